@@ -1,0 +1,22 @@
+# Vegetables
+frozen_pea: { en: ["frozen peas"], tr: ["dondurulmuş bezelye"], de: ["TK-Erbsen"], units: [g], synonyms: { en: ["peas", "green peas"], tr: ["bezelye"], de: ["Erbsen", "Tiefkühlerbsen"] } }
+frozen_spinach: { en: ["frozen spinach"], tr: ["dondurulmuş ıspanak"], de: ["TK-Blattspinat"], units: [g], synonyms: { de: ["TK-Spinat", "Tiefkühlspinat"] } }
+frozen_corn: { en: ["frozen corn kernels"], tr: ["dondurulmuş mısır"], de: ["TK-Mais"], units: [g], synonyms: { en: ["frozen corn"], de: ["Tiefkühlmais"] } }
+edamame: { en: ["shelled edamame"], tr: ["ayıklanmış edamame"], de: ["Edamame-Kerne"], units: [g], synonyms: { en: ["edamame"], tr: ["edamame"], de: ["Edamame"] } }
+frozen_mixed_vegetable: { en: ["frozen mixed vegetables"], tr: ["dondurulmuş karışık sebze"], de: ["TK-Gemüsemischung"], units: [g], synonyms: { en: ["frozen vegetables"], de: ["Tiefkühlgemüse"] } }
+french_fries: { en: ["frozen French fries"], tr: ["dondurulmuş parmak patates"], de: ["TK-Pommes"], units: [g], synonyms: { en: ["French fries", "fries", "oven chips"], tr: ["parmak patates"], de: ["Pommes", "Pommes frites"] } }
+
+# Fruit
+frozen_berry: { en: ["frozen mixed berries"], tr: ["dondurulmuş orman meyvesi"], de: ["TK-Beerenmischung"], units: [g], synonyms: { en: ["berries", "mixed berries", "frozen berries"], tr: ["orman meyvesi"], de: ["Beeren", "TK-Beeren", "gemischte Beeren"] } }
+frozen_raspberry: { en: ["frozen raspberries"], tr: ["dondurulmuş ahududu"], de: ["TK-Himbeeren"], units: [g], synonyms: { tr: ["dondurulmuş frambuaz"] } }
+
+# Pastry and wrappers
+puff_pastry: { en: ["puff pastry"], tr: ["milföy hamuru"], de: ["Blätterteig"], units: [g], saltPercent: 0.9, synonyms: { tr: ["milföy"] } }
+dumpling_wrapper: { en: ["dumpling wrapper", "dumpling wrappers"], tr: ["gyoza hamuru"], de: ["Gyoza-Teigblatt", "Gyoza-Teigblätter"], units: [piece], pieceGrams: 8, saltPercent: 0.8, synonyms: { en: ["gyoza wrappers"] } }
+wonton_wrapper: { en: ["wonton wrapper", "wonton wrappers"], tr: ["wonton hamuru"], de: ["Wan-Tan-Blatt", "Wan-Tan-Blätter"], units: [piece], pieceGrams: 7, saltPercent: 0.9, synonyms: { de: ["Wan-Tan-Teig"] } }
+spring_roll_wrapper: { en: ["spring roll wrapper", "spring roll wrappers"], tr: ["Çin böreği yufkası"], de: ["Frühlingsrollenblatt", "Frühlingsrollenblätter"], units: [piece], pieceGrams: 13, saltPercent: 1.2, synonyms: { en: ["spring roll pastry"], de: ["Frühlingsrollenteig"] } }
+
+# Ready to serve or heat
+vanilla_ice_cream: { en: ["vanilla ice cream"], tr: ["vanilyalı dondurma"], de: ["Vanilleeis"], units: [g], synonyms: { en: ["ice cream"], tr: ["dondurma"], de: ["Eiscreme", "Glace"] } }
+frozen_pizza: { en: ["frozen pizza", "frozen pizzas"], tr: ["dondurulmuş pizza"], de: ["Tiefkühlpizza", "Tiefkühlpizzas"], units: [piece], pieceGrams: 350, saltPercent: 1.2, synonyms: { en: ["pizza"], tr: ["pizza"], de: ["Pizza", "TK-Pizza"] } }
+fish_stick: { en: ["fish stick", "fish sticks"], tr: ["balık kroket"], de: ["Fischstäbchen"], units: [piece], pieceGrams: 30, saltPercent: 0.9, flags: [fish], synonyms: { en: ["fish fingers"] } }

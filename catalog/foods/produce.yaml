@@ -1,0 +1,179 @@
+# Alliums
+onion: { en: ["onion", "onions"], tr: ["soğan"], de: ["Zwiebel", "Zwiebeln"], units: [piece, g], pieceGrams: 150, synonyms: { en: ["yellow onion"], tr: ["kuru soğan"] } }
+red_onion: { en: ["red onion", "red onions"], tr: ["kırmızı soğan"], de: ["rote Zwiebel", "rote Zwiebeln"], units: [piece, g], pieceGrams: 130, synonyms: { en: ["purple onion"], tr: ["mor soğan"] } }
+pearl_onion: { en: ["pearl onions"], tr: ["arpacık soğan"], de: ["Perlzwiebeln"], units: [g], synonyms: { en: ["baby onions"], tr: ["arpacık soğanı"] } }
+shallot: { en: ["shallot", "shallots"], tr: ["şalot soğanı"], de: ["Schalotte", "Schalotten"], units: [piece, g], pieceGrams: 35, synonyms: { tr: ["şalot"] } }
+scallion: { en: ["scallion", "scallions"], tr: ["dal taze soğan"], de: ["Frühlingszwiebel", "Frühlingszwiebeln"], units: [piece, g], pieceGrams: 15, listName: { tr: "taze soğan (dal)" }, synonyms: { en: ["green onion", "green onions", "spring onion", "spring onions"], tr: ["taze soğan", "yeşil soğan"], de: ["Lauchzwiebel", "Lauchzwiebeln", "Jungzwiebel"] } }
+leek: { en: ["leek", "leeks"], tr: ["pırasa"], de: ["Lauchstange", "Lauchstangen"], units: [piece, g], pieceGrams: 200, synonyms: { de: ["Lauch", "Porree"] } }
+garlic_clove: { en: ["garlic clove", "garlic cloves"], tr: ["diş sarımsak"], de: ["Knoblauchzehe", "Knoblauchzehen"], units: [piece], pieceGrams: 4, listName: { tr: "sarımsak (diş)" }, synonyms: { en: ["garlic"], tr: ["sarımsak"], de: ["Knoblauch"] } }
+garlic_head: { en: ["garlic head", "garlic heads"], tr: ["baş sarımsak"], de: ["Knoblauchknolle", "Knoblauchknollen"], units: [piece], pieceGrams: 50, listName: { tr: "sarımsak (baş)" }, synonyms: { en: ["head of garlic", "garlic bulb"] } }
+
+# Roots and tubers
+potato: { en: ["potato", "potatoes"], tr: ["patates"], de: ["Kartoffel", "Kartoffeln"], units: [g, piece], pieceGrams: 170, synonyms: { en: ["Yukon Gold potatoes"], de: ["Erdäpfel", "vorwiegend festkochende Kartoffeln"] } }
+waxy_potato: { en: ["waxy potato", "waxy potatoes"], tr: ["haşlamalık patates"], de: ["festkochende Kartoffel", "festkochende Kartoffeln"], units: [g, piece], pieceGrams: 120, synonyms: { en: ["salad potatoes", "red potatoes"], de: ["Salatkartoffeln", "speckige Erdäpfel"] } }
+starchy_potato: { en: ["starchy potato", "starchy potatoes"], tr: ["nişastalı patates"], de: ["mehligkochende Kartoffel", "mehligkochende Kartoffeln"], units: [g, piece], pieceGrams: 220, synonyms: { en: ["russet potatoes", "floury potatoes", "baking potatoes"], tr: ["kızartmalık patates", "kumpirlik patates"], de: ["mehlige Erdäpfel"] } }
+baby_potato: { en: ["baby potatoes"], tr: ["bebek patates"], de: ["kleine Kartoffeln"], units: [g], synonyms: { en: ["new potatoes"], tr: ["taze patates"], de: ["Drillinge", "Frühkartoffeln"] } }
+sweet_potato: { en: ["sweet potato", "sweet potatoes"], tr: ["tatlı patates"], de: ["Süßkartoffel", "Süßkartoffeln"], units: [g, piece], pieceGrams: 300, synonyms: { de: ["Batate"] } }
+carrot: { en: ["carrot", "carrots"], tr: ["havuç"], de: ["Karotte", "Karotten"], units: [piece, g], pieceGrams: 100, synonyms: { de: ["Möhre", "Möhren", "Rüebli", "Mohrrübe", "gelbe Rübe"] } }
+parsnip: { en: ["parsnip", "parsnips"], tr: ["yaban havucu"], de: ["Pastinake", "Pastinaken"], units: [piece, g], pieceGrams: 130 }
+parsley_root: { en: ["parsley root", "parsley roots"], tr: ["maydanoz kökü"], de: ["Petersilienwurzel", "Petersilienwurzeln"], units: [piece, g], pieceGrams: 80, synonyms: { de: ["Wurzelpetersilie"] } }
+celeriac: { en: ["celery root"], tr: ["kereviz"], de: ["Knollensellerie"], units: [g], synonyms: { en: ["celeriac"], tr: ["kök kereviz"], de: ["Sellerie", "Sellerieknolle"] } }
+beet: { en: ["beet", "beets"], tr: ["pancar"], de: ["Rote Bete"], units: [g, piece], pieceGrams: 150, synonyms: { en: ["beetroot"], tr: ["kırmızı pancar"], de: ["Rote Beete", "Randen", "Rote Rüben"] } }
+cooked_beet: { en: ["cooked beets"], tr: ["haşlanmış pancar"], de: ["vorgegarte Rote Bete"], units: [g], synonyms: { en: ["cooked beetroot"], de: ["gekochte Rote Bete"] } }
+turnip: { en: ["turnip", "turnips"], tr: ["şalgam turpu"], de: ["Speiserübe", "Speiserüben"], units: [g, piece], pieceGrams: 150, synonyms: { de: ["Mairübe", "weiße Rübe"] } }
+rutabaga: { en: ["rutabaga"], tr: ["sarı şalgam"], de: ["Steckrübe"], units: [g], synonyms: { en: ["swede"], de: ["Kohlrübe"] } }
+radish: { en: ["radish", "radishes"], tr: ["kırmızı turp"], de: ["Radieschen"], units: [piece, g], pieceGrams: 15, synonyms: { tr: ["turp", "fındık turp"] } }
+daikon: { en: ["daikon"], tr: ["beyaz turp"], de: ["Rettich"], units: [g], synonyms: { en: ["mooli", "white radish"], tr: ["Japon turpu"], de: ["Radi"] } }
+kohlrabi: { en: ["kohlrabi"], tr: ["alabaş"], de: ["Kohlrabi"], units: [piece, g], pieceGrams: 300 }
+jerusalem_artichoke: { en: ["Jerusalem artichokes"], tr: ["yer elması"], de: ["Topinambur"], units: [g], synonyms: { en: ["sunchokes"] } }
+ginger: { en: ["fresh ginger"], tr: ["taze zencefil"], de: ["Ingwer"], units: [g], synonyms: { en: ["ginger", "ginger root"], tr: ["zencefil"], de: ["frischer Ingwer"] } }
+galangal: { en: ["galangal"], tr: ["havlıcan"], de: ["Galgant"], units: [g] }
+fresh_horseradish: { en: ["fresh horseradish"], tr: ["bayır turpu"], de: ["frischer Meerrettich"], units: [g], synonyms: { en: ["horseradish root"], de: ["Meerrettichwurzel", "Krenwurzel"] } }
+
+# Tomatoes, peppers and chilies
+tomato: { en: ["tomato", "tomatoes"], tr: ["domates"], de: ["Tomate", "Tomaten"], units: [piece, g], pieceGrams: 130, synonyms: { en: ["plum tomatoes", "Roma tomatoes"], tr: ["salkım domates"], de: ["Paradeiser", "Rispentomaten"] } }
+cherry_tomato: { en: ["cherry tomatoes"], tr: ["çeri domates"], de: ["Kirschtomaten"], units: [g], synonyms: { en: ["grape tomatoes"], tr: ["kiraz domates", "kokteyl domates"], de: ["Cherrytomaten", "Cocktailtomaten"] } }
+tomatillo: { en: ["tomatillos"], tr: ["tomatillo"], de: ["Tomatillos"], units: [g] }
+red_bell_pepper: { en: ["red bell pepper", "red bell peppers"], tr: ["kırmızı dolmalık biber"], de: ["rote Paprikaschote", "rote Paprikaschoten"], units: [piece, g], pieceGrams: 160, synonyms: { en: ["bell pepper", "bell peppers", "red pepper"], tr: ["Kaliforniya biberi"], de: ["Paprika", "rote Paprika", "Paprikaschote"] } }
+green_bell_pepper: { en: ["green bell pepper", "green bell peppers"], tr: ["iri yeşil dolmalık biber"], de: ["grüne Paprikaschote", "grüne Paprikaschoten"], units: [piece, g], pieceGrams: 160, synonyms: { en: ["green pepper"], de: ["grüne Paprika"] } }
+yellow_bell_pepper: { en: ["yellow bell pepper", "yellow bell peppers"], tr: ["sarı dolmalık biber"], de: ["gelbe Paprikaschote", "gelbe Paprikaschoten"], units: [piece, g], pieceGrams: 160, synonyms: { en: ["yellow pepper"], tr: ["sarı biber"], de: ["gelbe Paprika"] } }
+dolma_pepper: { en: ["small stuffing pepper", "small stuffing peppers"], tr: ["dolmalık biber"], de: ["Dolma-Paprika"], units: [piece, g], pieceGrams: 70, synonyms: { en: ["dolma pepper"], tr: ["dolma biberi"] } }
+red_pointed_pepper: { en: ["red pointed pepper", "red pointed peppers"], tr: ["kapya biber"], de: ["rote Spitzpaprika"], units: [piece, g], pieceGrams: 100, synonyms: { en: ["Romano pepper", "kapia pepper"], tr: ["kırmızı biber", "közlemelik biber"], de: ["Spitzpaprika"] } }
+turkish_green_pepper: { en: ["Turkish green pepper", "Turkish green peppers"], tr: ["sivri biber"], de: ["grüne Sivri-Paprika"], units: [piece, g], pieceGrams: 25, synonyms: { en: ["long green pepper", "sivri pepper"], tr: ["yeşil biber"], de: ["türkische Spitzpaprika"] } }
+banana_pepper: { en: ["banana pepper", "banana peppers"], tr: ["çarliston biber"], de: ["hellgrüne Spitzpaprika"], units: [piece, g], pieceGrams: 50, synonyms: { en: ["Cubanelle pepper"], tr: ["çarliston"], de: ["grüne Spitzpaprika"] } }
+padron_pepper: { en: ["Padrón peppers"], tr: ["Padrón biberi"], de: ["Bratpaprika"], units: [g], synonyms: { en: ["shishito peppers"], de: ["Pimientos de Padrón"] } }
+poblano: { en: ["poblano pepper", "poblano peppers"], tr: ["poblano biberi"], de: ["Poblano-Chili", "Poblano-Chilis"], units: [piece], pieceGrams: 100, synonyms: { en: ["poblano"] } }
+red_chili: { en: ["red chili", "red chilies"], tr: ["acı kırmızı biber"], de: ["rote Chilischote", "rote Chilischoten"], units: [piece], pieceGrams: 12, synonyms: { en: ["chili", "chilli", "red chilli", "Fresno chili"], de: ["Chili", "Chilischote", "rote Chili"] } }
+green_chili: { en: ["green chili", "green chilies"], tr: ["acı yeşil biber"], de: ["grüne Chilischote", "grüne Chilischoten"], units: [piece], pieceGrams: 10, synonyms: { en: ["green chilli", "serrano"], tr: ["acı biber"], de: ["grüne Chili"] } }
+birds_eye_chili: { en: ["bird's eye chili", "bird's eye chilies"], tr: ["Tayland acı biberi"], de: ["Thai-Chili", "Thai-Chilis"], units: [piece], pieceGrams: 2, synonyms: { en: ["Thai chili"], tr: ["cin biber"], de: ["Vogelaugenchili"] } }
+jalapeno: { en: ["jalapeño", "jalapeños"], tr: ["jalapeno biberi"], de: ["Jalapeño", "Jalapeños"], units: [piece], pieceGrams: 20, synonyms: { en: ["jalapeño pepper"], tr: ["jalapeno"] } }
+habanero: { en: ["habanero", "habaneros"], tr: ["habanero biberi"], de: ["Habanero", "Habaneros"], units: [piece], pieceGrams: 9, synonyms: { en: ["Scotch bonnet"] } }
+
+# Squashes, cucumbers and eggplants
+eggplant: { en: ["eggplant", "eggplants"], tr: ["patlıcan"], de: ["Aubergine", "Auberginen"], units: [piece, g], pieceGrams: 300, synonyms: { en: ["aubergine", "aubergines"], tr: ["bostan patlıcanı"], de: ["Melanzani"] } }
+long_eggplant: { en: ["long eggplant", "long eggplants"], tr: ["kemer patlıcan"], de: ["schlanke Aubergine", "schlanke Auberginen"], units: [piece, g], pieceGrams: 180, synonyms: { en: ["Japanese eggplant", "Chinese eggplant"] } }
+zucchini: { en: ["zucchini"], tr: ["kabak"], de: ["Zucchini"], units: [piece, g], pieceGrams: 220, synonyms: { en: ["courgette", "courgettes"], tr: ["sakız kabağı"], de: ["Zucchetti"] } }
+zucchini_blossom: { en: ["zucchini blossom", "zucchini blossoms"], tr: ["kabak çiçeği"], de: ["Zucchiniblüte", "Zucchiniblüten"], units: [piece], pieceGrams: 8, synonyms: { en: ["courgette flowers", "squash blossoms"] } }
+cucumber: { en: ["cucumber", "cucumbers"], tr: ["uzun salatalık"], de: ["Salatgurke", "Salatgurken"], units: [piece, g], pieceGrams: 350, synonyms: { en: ["English cucumber"], de: ["Gurke", "Gurken"] } }
+small_cucumber: { en: ["Persian cucumber", "Persian cucumbers"], tr: ["salatalık"], de: ["Minigurke", "Minigurken"], units: [piece, g], pieceGrams: 110, synonyms: { en: ["mini cucumber"], tr: ["hıyar"], de: ["Snackgurke"] } }
+pumpkin: { en: ["pumpkin"], tr: ["bal kabağı"], de: ["Kürbis"], units: [g], synonyms: { tr: ["balkabağı"], de: ["Muskatkürbis"] } }
+hokkaido_squash: { en: ["red kuri squash"], tr: ["Hokkaido kabağı"], de: ["Hokkaidokürbis"], units: [g], synonyms: { en: ["Hokkaido pumpkin", "kabocha"], de: ["Hokkaido"] } }
+butternut_squash: { en: ["butternut squash"], tr: ["butternut kabağı"], de: ["Butternutkürbis"], units: [g], synonyms: { de: ["Butternut"] } }
+
+# Brassicas
+white_cabbage: { en: ["green cabbage"], tr: ["beyaz lahana"], de: ["Weißkohl"], units: [g], synonyms: { en: ["cabbage", "white cabbage"], tr: ["lahana"], de: ["Weißkraut", "Kohl", "Kabis"] } }
+red_cabbage: { en: ["red cabbage"], tr: ["kırmızı lahana"], de: ["Rotkohl"], units: [g], synonyms: { tr: ["mor lahana"], de: ["Rotkraut", "Blaukraut"] } }
+savoy_cabbage: { en: ["savoy cabbage"], tr: ["kıvırcık lahana"], de: ["Wirsing"], units: [g], synonyms: { de: ["Wirz"] } }
+pointed_cabbage: { en: ["pointed cabbage"], tr: ["sivri lahana"], de: ["Spitzkohl"], units: [g], synonyms: { en: ["sweetheart cabbage", "hispi cabbage"], de: ["Spitzkraut"] } }
+napa_cabbage: { en: ["napa cabbage"], tr: ["Çin lahanası"], de: ["Chinakohl"], units: [g], synonyms: { en: ["Chinese cabbage", "Chinese leaf"], tr: ["Çin marulu"] } }
+bok_choy: { en: ["bok choy"], tr: ["pak choi"], de: ["Pak Choi"], units: [g], synonyms: { en: ["pak choi"] } }
+broccoli: { en: ["broccoli"], tr: ["brokoli"], de: ["Brokkoli"], units: [g], synonyms: { de: ["Broccoli"] } }
+broccoli_rabe: { en: ["broccoli rabe"], tr: ["rapini"], de: ["Stängelkohl"], units: [g], synonyms: { en: ["rapini"], de: ["Cime di Rapa"] } }
+cauliflower: { en: ["cauliflower"], tr: ["karnabahar"], de: ["Blumenkohl"], units: [g, piece], pieceGrams: 800, synonyms: { tr: ["karnıbahar"], de: ["Karfiol"] } }
+brussels_sprout: { en: ["Brussels sprouts"], tr: ["Brüksel lahanası"], de: ["Rosenkohl"], units: [g], synonyms: { de: ["Kohlsprossen"] } }
+kale: { en: ["kale"], tr: ["kale lahanası"], de: ["Grünkohl"], units: [g], synonyms: { en: ["curly kale"], de: ["Federkohl"] } }
+collard_greens: { en: ["collard greens"], tr: ["karalahana"], de: ["Blattkohl"], units: [g], synonyms: { en: ["spring greens"], tr: ["kara lahana"] } }
+
+# Leaves
+spinach: { en: ["spinach"], tr: ["ıspanak"], de: ["Blattspinat"], units: [g], synonyms: { de: ["Spinat"] } }
+baby_spinach: { en: ["baby spinach"], tr: ["bebek ıspanak"], de: ["Babyspinat"], units: [g], synonyms: { tr: ["körpe ıspanak"], de: ["junger Spinat"] } }
+chard: { en: ["Swiss chard"], tr: ["pazı"], de: ["Mangold"], units: [g], synonyms: { en: ["chard"], de: ["Krautstiel"] } }
+purslane: { en: ["purslane"], tr: ["semizotu"], de: ["Portulak"], units: [g], synonyms: { tr: ["semiz otu"] } }
+arugula: { en: ["arugula"], tr: ["roka"], de: ["Rucola"], units: [g], synonyms: { en: ["rocket"], de: ["Rauke"] } }
+romaine: { en: ["romaine lettuce"], tr: ["marul"], de: ["Römersalat"], units: [g], synonyms: { en: ["romaine", "cos lettuce", "Little Gem"], de: ["Romanasalat", "Salatherzen"] } }
+butter_lettuce: { en: ["butter lettuce"], tr: ["yağlı marul"], de: ["Kopfsalat"], units: [g], synonyms: { en: ["lettuce", "Bibb lettuce"], tr: ["kıvırcık"], de: ["Salat", "Häuptelsalat"] } }
+iceberg_lettuce: { en: ["iceberg lettuce"], tr: ["göbek marul"], de: ["Eisbergsalat"], units: [g], synonyms: { tr: ["aysberg", "atom marul"] } }
+mixed_greens: { en: ["mixed salad greens"], tr: ["Akdeniz yeşilliği"], de: ["gemischter Blattsalat"], units: [g], synonyms: { en: ["salad", "salad leaves", "mesclun"], tr: ["yeşillik"], de: ["Salatmischung"] } }
+lambs_lettuce: { en: ["mâche"], tr: ["kuzu marulu"], de: ["Feldsalat"], units: [g], synonyms: { en: ["lamb's lettuce"], de: ["Vogerlsalat", "Nüsslisalat"] } }
+radicchio: { en: ["radicchio"], tr: ["kırmızı hindiba"], de: ["Radicchio"], units: [g] }
+belgian_endive: { en: ["Belgian endive", "Belgian endives"], tr: ["beyaz hindiba"], de: ["Chicorée"], units: [piece, g], pieceGrams: 150, synonyms: { en: ["chicory"], tr: ["hindiba"] } }
+watercress: { en: ["watercress"], tr: ["su teresi"], de: ["Brunnenkresse"], units: [g] }
+garden_cress: { en: ["garden cress"], tr: ["tere"], de: ["Kresse"], units: [g], synonyms: { en: ["cress"], de: ["Gartenkresse"] } }
+sorrel: { en: ["sorrel"], tr: ["kuzukulağı"], de: ["Sauerampfer"], units: [g] }
+
+# Stalks, pods and shoots
+celery_stalk: { en: ["celery stalk", "celery stalks"], tr: ["kereviz sapı"], de: ["Selleriestange", "Selleriestangen"], units: [piece, g], pieceGrams: 50, synonyms: { en: ["celery"], tr: ["sap kereviz"], de: ["Staudensellerie", "Stangensellerie"] } }
+fennel: { en: ["fennel bulb", "fennel bulbs"], tr: ["rezene"], de: ["Fenchelknolle", "Fenchelknollen"], units: [piece, g], pieceGrams: 250, synonyms: { en: ["fennel"], de: ["Fenchel"] } }
+green_asparagus: { en: ["asparagus"], tr: ["kuşkonmaz"], de: ["grüner Spargel"], units: [g], synonyms: { en: ["green asparagus"] } }
+white_asparagus: { en: ["white asparagus"], tr: ["beyaz kuşkonmaz"], de: ["weißer Spargel"], units: [g], synonyms: { de: ["Spargel"] } }
+artichoke: { en: ["artichoke", "artichokes"], tr: ["enginar"], de: ["Artischocke", "Artischocken"], units: [piece], pieceGrams: 300, synonyms: { en: ["globe artichoke"] } }
+artichoke_bottom: { en: ["artichoke bottom", "artichoke bottoms"], tr: ["enginar çanağı"], de: ["Artischockenboden", "Artischockenböden"], units: [piece], pieceGrams: 80, synonyms: { tr: ["çanak enginar"] } }
+green_bean: { en: ["green beans"], tr: ["taze fasulye"], de: ["grüne Bohnen"], units: [g], synonyms: { en: ["string beans", "French beans"], de: ["Fisolen", "Buschbohnen"] } }
+romano_bean: { en: ["Romano beans"], tr: ["Ayşe kadın fasulye"], de: ["breite Bohnen"], units: [g], synonyms: { en: ["runner beans", "flat beans"], tr: ["çalı fasulyesi"], de: ["Stangenbohnen"] } }
+fresh_fava_bean: { en: ["fresh fava beans"], tr: ["taze iç bakla"], de: ["frische dicke Bohnen"], units: [g], synonyms: { en: ["fresh broad beans"], tr: ["taze bakla"] } }
+fresh_borlotti_bean: { en: ["fresh cranberry beans"], tr: ["taze barbunya"], de: ["frische Borlottibohnen"], units: [g], synonyms: { en: ["fresh borlotti beans"] } }
+snow_pea: { en: ["snow peas"], tr: ["sultani bezelye"], de: ["Zuckerschoten"], units: [g], synonyms: { en: ["mangetout", "sugar snap peas"], de: ["Kaiserschoten", "Kefen"] } }
+okra: { en: ["okra"], tr: ["bamya"], de: ["Okraschoten"], units: [g], synonyms: { de: ["Okra"] } }
+corn_cob: { en: ["ear of corn", "ears of corn"], tr: ["koçan mısır"], de: ["Maiskolben"], units: [piece], pieceGrams: 250, synonyms: { en: ["corn on the cob"], tr: ["taze mısır", "süt mısır"] } }
+bean_sprout: { en: ["bean sprouts"], tr: ["maş filizi"], de: ["Mungbohnensprossen"], units: [g], synonyms: { en: ["beansprouts"], tr: ["soya filizi"], de: ["Sojasprossen", "Sprossen"] } }
+lemongrass: { en: ["lemongrass stalk", "lemongrass stalks"], tr: ["dal limon otu"], de: ["Zitronengrasstängel"], units: [piece], pieceGrams: 20, listName: { tr: "limon otu (dal)" }, synonyms: { en: ["lemongrass"], tr: ["limon otu"], de: ["Zitronengras"] } }
+
+# Mushrooms
+mushroom: { en: ["mushrooms"], tr: ["mantar"], de: ["Champignons"], units: [g], synonyms: { en: ["button mushrooms", "cremini mushrooms", "chestnut mushrooms"], tr: ["kültür mantarı", "kestane mantarı"], de: ["Pilze", "Egerlinge"] } }
+portobello: { en: ["portobello mushroom", "portobello mushrooms"], tr: ["portobello mantarı"], de: ["Portobello-Pilz", "Portobello-Pilze"], units: [piece, g], pieceGrams: 90, synonyms: { de: ["Riesenchampignons"] } }
+oyster_mushroom: { en: ["oyster mushrooms"], tr: ["istiridye mantarı"], de: ["Austernpilze"], units: [g], synonyms: { de: ["Austernseitlinge"] } }
+king_oyster_mushroom: { en: ["king oyster mushrooms"], tr: ["kral istiridye mantarı"], de: ["Kräuterseitlinge"], units: [g], synonyms: { en: ["king trumpet mushrooms"] } }
+shiitake: { en: ["shiitake mushrooms"], tr: ["şitaki mantarı"], de: ["Shiitakepilze"], units: [g], synonyms: { en: ["shiitake"], tr: ["shiitake"], de: ["Shiitake"] } }
+chanterelle: { en: ["chanterelles"], tr: ["sarıkız mantarı"], de: ["Pfifferlinge"], units: [g], synonyms: { en: ["girolles"], de: ["Eierschwammerl"] } }
+
+# Fresh herbs
+parsley: { en: ["parsley"], tr: ["maydanoz"], de: ["Petersilie"], units: [g], synonyms: { en: ["flat-leaf parsley", "fresh parsley"], de: ["glatte Petersilie", "Peterli"] } }
+cilantro: { en: ["cilantro"], tr: ["taze kişniş"], de: ["Koriandergrün"], units: [g], synonyms: { en: ["fresh coriander", "coriander leaves"], de: ["frischer Koriander"] } }
+dill: { en: ["dill"], tr: ["dereotu"], de: ["Dill"], units: [g], synonyms: { en: ["fresh dill"], tr: ["dere otu"], de: ["Dille"] } }
+mint: { en: ["fresh mint"], tr: ["taze nane"], de: ["Minze"], units: [g], synonyms: { en: ["mint", "mint leaves"], tr: ["nane"], de: ["frische Minze"] } }
+basil: { en: ["basil"], tr: ["taze fesleğen"], de: ["Basilikum"], units: [g], synonyms: { en: ["fresh basil", "basil leaves"], tr: ["fesleğen"] } }
+thai_basil: { en: ["Thai basil"], tr: ["Tayland fesleğeni"], de: ["Thai-Basilikum"], units: [g] }
+chives: { en: ["chives"], tr: ["Frenk soğanı"], de: ["Schnittlauch"], units: [g] }
+tarragon: { en: ["fresh tarragon"], tr: ["taze tarhun"], de: ["Estragon"], units: [g], synonyms: { en: ["tarragon"] } }
+chervil: { en: ["chervil"], tr: ["Frenk maydanozu"], de: ["Kerbel"], units: [g] }
+wild_garlic: { en: ["wild garlic"], tr: ["ayı sarımsağı"], de: ["Bärlauch"], units: [g], synonyms: { en: ["ramsons", "ramps"], tr: ["yabani sarımsak"] } }
+fresh_oregano: { en: ["fresh oregano"], tr: ["taze İzmir kekiği"], de: ["frischer Oregano"], units: [g] }
+thyme_sprig: { en: ["thyme sprig", "thyme sprigs"], tr: ["dal taze kekik"], de: ["Thymianzweig", "Thymianzweige"], units: [piece], pieceGrams: 1, listName: { tr: "taze kekik (dal)" }, synonyms: { en: ["thyme", "fresh thyme"], tr: ["taze kekik"], de: ["Thymian"] } }
+rosemary_sprig: { en: ["rosemary sprig", "rosemary sprigs"], tr: ["dal biberiye"], de: ["Rosmarinzweig", "Rosmarinzweige"], units: [piece], pieceGrams: 3, listName: { tr: "biberiye (dal)" }, synonyms: { en: ["rosemary", "fresh rosemary"], tr: ["biberiye", "taze biberiye"], de: ["Rosmarin"] } }
+sage_leaf: { en: ["sage leaf", "sage leaves"], tr: ["taze adaçayı yaprağı"], de: ["Salbeiblatt", "Salbeiblätter"], units: [piece], pieceGrams: 0.5, synonyms: { en: ["sage", "fresh sage"], tr: ["taze adaçayı"], de: ["Salbei"] } }
+
+# Citrus
+lemon: { en: ["lemon", "lemons"], tr: ["limon"], de: ["Zitrone", "Zitronen"], units: [piece], pieceGrams: 110, synonyms: { de: ["Bio-Zitrone"] } }
+lemon_juice: { en: ["lemon juice"], tr: ["limon suyu"], de: ["Zitronensaft"], units: [tbsp, ml, tsp] }
+lemon_zest: { en: ["lemon zest"], tr: ["limon kabuğu rendesi"], de: ["Zitronenabrieb"], units: [tsp], synonyms: { en: ["lemon peel"], tr: ["limon kabuğu"], de: ["Zitronenschale"] } }
+lime: { en: ["lime", "limes"], tr: ["misket limonu"], de: ["Limette", "Limetten"], units: [piece], pieceGrams: 65, synonyms: { tr: ["lime"] } }
+lime_juice: { en: ["lime juice"], tr: ["misket limonu suyu"], de: ["Limettensaft"], units: [tbsp, ml, tsp], synonyms: { tr: ["lime suyu"] } }
+lime_zest: { en: ["lime zest"], tr: ["misket limonu kabuğu rendesi"], de: ["Limettenabrieb"], units: [tsp], synonyms: { tr: ["lime kabuğu"], de: ["Limettenschale"] } }
+orange: { en: ["orange", "oranges"], tr: ["portakal"], de: ["Orange", "Orangen"], units: [piece], pieceGrams: 200, synonyms: { de: ["Apfelsine", "Apfelsinen"] } }
+orange_zest: { en: ["orange zest"], tr: ["portakal kabuğu rendesi"], de: ["Orangenabrieb"], units: [tsp], synonyms: { en: ["orange peel"], tr: ["portakal kabuğu"], de: ["Orangenschale"] } }
+mandarin: { en: ["mandarin", "mandarins"], tr: ["mandalina"], de: ["Mandarine", "Mandarinen"], units: [piece, g], pieceGrams: 80, synonyms: { en: ["clementine", "clementines", "tangerine"], de: ["Clementine", "Clementinen"] } }
+grapefruit: { en: ["grapefruit", "grapefruits"], tr: ["greyfurt"], de: ["Grapefruit", "Grapefruits"], units: [piece], pieceGrams: 350 }
+
+# Other fruit
+apple: { en: ["apple", "apples"], tr: ["elma"], de: ["Apfel", "Äpfel"], units: [piece, g], pieceGrams: 180 }
+tart_apple: { en: ["tart apple", "tart apples"], tr: ["ekşi elma"], de: ["säuerlicher Apfel", "säuerliche Äpfel"], units: [piece, g], pieceGrams: 180, synonyms: { en: ["cooking apple", "Granny Smith"], tr: ["yeşil elma"], de: ["Boskoop"] } }
+pear: { en: ["pear", "pears"], tr: ["armut"], de: ["Birne", "Birnen"], units: [piece, g], pieceGrams: 180 }
+quince: { en: ["quince", "quinces"], tr: ["ayva"], de: ["Quitte", "Quitten"], units: [piece, g], pieceGrams: 320 }
+peach: { en: ["peach", "peaches"], tr: ["şeftali"], de: ["Pfirsich", "Pfirsiche"], units: [piece, g], pieceGrams: 150 }
+nectarine: { en: ["nectarine", "nectarines"], tr: ["nektarin"], de: ["Nektarine", "Nektarinen"], units: [piece, g], pieceGrams: 140 }
+apricot: { en: ["apricot", "apricots"], tr: ["kayısı"], de: ["Aprikose", "Aprikosen"], units: [g, piece], pieceGrams: 45, synonyms: { de: ["Marille", "Marillen"] } }
+plum: { en: ["plum", "plums"], tr: ["erik"], de: ["Pflaume", "Pflaumen"], units: [g, piece], pieceGrams: 65, synonyms: { tr: ["kırmızı erik"] } }
+prune_plum: { en: ["Italian plum", "Italian plums"], tr: ["mürdüm eriği"], de: ["Zwetschge", "Zwetschgen"], units: [g, piece], pieceGrams: 30, synonyms: { en: ["prune plums", "damsons"], de: ["Zwetschken", "Zwetschen"] } }
+cherry: { en: ["cherries"], tr: ["kiraz"], de: ["Kirschen"], units: [g], synonyms: { de: ["Süßkirschen"] } }
+sour_cherry: { en: ["sour cherries"], tr: ["vişne"], de: ["Sauerkirschen"], units: [g], synonyms: { en: ["tart cherries"], de: ["Weichseln"] } }
+strawberry: { en: ["strawberries"], tr: ["çilek"], de: ["Erdbeeren"], units: [g] }
+raspberry: { en: ["raspberries"], tr: ["ahududu"], de: ["Himbeeren"], units: [g], synonyms: { tr: ["frambuaz"] } }
+blueberry: { en: ["blueberries"], tr: ["yaban mersini"], de: ["Heidelbeeren"], units: [g], synonyms: { de: ["Blaubeeren"] } }
+blackberry: { en: ["blackberries"], tr: ["böğürtlen"], de: ["Brombeeren"], units: [g] }
+red_currant: { en: ["red currants"], tr: ["Frenk üzümü"], de: ["Rote Johannisbeeren"], units: [g], synonyms: { en: ["redcurrants"], de: ["Johannisbeeren", "Ribiseln"] } }
+cranberry: { en: ["fresh cranberries"], tr: ["taze turna yemişi"], de: ["frische Cranberrys"], units: [g] }
+grape: { en: ["grapes"], tr: ["üzüm"], de: ["Weintrauben"], units: [g], synonyms: { de: ["Trauben"] } }
+fig: { en: ["fig", "figs"], tr: ["incir"], de: ["Feige", "Feigen"], units: [piece, g], pieceGrams: 55, synonyms: { tr: ["taze incir"] } }
+pomegranate: { en: ["pomegranate", "pomegranates"], tr: ["nar"], de: ["Granatapfel", "Granatäpfel"], units: [piece], pieceGrams: 300 }
+pomegranate_seed: { en: ["pomegranate seeds"], tr: ["nar tanesi"], de: ["Granatapfelkerne"], units: [g], synonyms: { en: ["pomegranate arils"] } }
+persimmon: { en: ["persimmon", "persimmons"], tr: ["Trabzon hurması"], de: ["Kaki", "Kakis"], units: [piece], pieceGrams: 200, synonyms: { tr: ["cennet hurması"] } }
+watermelon: { en: ["watermelon"], tr: ["karpuz"], de: ["Wassermelone"], units: [g] }
+melon: { en: ["melon"], tr: ["kavun"], de: ["Melone"], units: [g], synonyms: { en: ["cantaloupe", "honeydew"], de: ["Honigmelone"] } }
+banana: { en: ["banana", "bananas"], tr: ["muz"], de: ["Banane", "Bananen"], units: [piece, g], pieceGrams: 120 }
+plantain: { en: ["plantain", "plantains"], tr: ["plantain muzu"], de: ["Kochbanane", "Kochbananen"], units: [piece], pieceGrams: 220 }
+avocado: { en: ["avocado", "avocados"], tr: ["avokado"], de: ["Avocado", "Avocados"], units: [piece], pieceGrams: 170 }
+mango: { en: ["mango", "mangoes"], tr: ["mango"], de: ["Mango", "Mangos"], units: [piece, g], pieceGrams: 330 }
+pineapple: { en: ["pineapple"], tr: ["ananas"], de: ["Ananas"], units: [g] }
+kiwi: { en: ["kiwi", "kiwis"], tr: ["kivi"], de: ["Kiwi", "Kiwis"], units: [piece], pieceGrams: 80, synonyms: { en: ["kiwifruit"] } }
+passion_fruit: { en: ["passion fruit", "passion fruits"], tr: ["çarkıfelek meyvesi"], de: ["Passionsfrucht", "Passionsfrüchte"], units: [piece], pieceGrams: 40, synonyms: { de: ["Maracuja"] } }
+green_papaya: { en: ["green papaya"], tr: ["yeşil papaya"], de: ["grüne Papaya"], units: [g] }
