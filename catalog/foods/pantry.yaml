@@ -224,6 +224,7 @@ pumpkin_seed_oil: { en: ["pumpkin seed oil"], tr: ["kabak çekirdeği yağı"], 
 walnut_oil: { en: ["walnut oil"], tr: ["ceviz yağı"], de: ["Walnussöl"], units: [tbsp, ml, tsp] }
 red_palm_oil: { en: ["red palm oil"], tr: ["kırmızı palm yağı"], de: ["rotes Palmöl"], units: [tbsp, ml, tsp], synonyms: { en: ["dendê oil"] } }
 chili_oil: { en: ["chili oil"], tr: ["acı biber yağı"], de: ["Chiliöl"], units: [tbsp, ml, tsp], synonyms: { en: ["chili crisp", "chilli oil"] } }
+ghee: { en: ["ghee"], tr: ["sadeyağ"], de: ["Butterschmalz"], units: [g, tbsp], synonyms: { en: ["clarified butter"], tr: ["sade yağ"], de: ["Ghee", "Bratbutter"] } }
 lard: { en: ["lard"], tr: ["domuz yağı"], de: ["Schweineschmalz"], units: [g], flags: [meat, pork], synonyms: { de: ["Schmalz"] } }
 duck_fat: { en: ["duck fat"], tr: ["ördek yağı"], de: ["Entenschmalz"], units: [g], flags: [meat] }
 shortening: { en: ["vegetable shortening"], tr: ["bitkisel katı yağ"], de: ["Pflanzenfett"], units: [g], synonyms: { en: ["shortening"] } }
