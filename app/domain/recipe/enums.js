@@ -1,0 +1,24 @@
+export const LANGUAGES = ['en', 'tr', 'de']
+
+export const UNIT_SYSTEMS = ['metric', 'imperial']
+
+export const UNITS = ['g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'cup', 'oz', 'lb', 'fl_oz', 'piece']
+
+export const USER_RECIPE_SOURCES = ['pasted', 'scanned', 'manual']
+
+export const CHAPTERS = [
+  'mains',
+  'quick-suppers',
+  'soups-stews',
+  'pasta-grains',
+  'seafood',
+  'plant-forward',
+  'baking-brunch',
+  'sauces-sides',
+  'desserts',
+]
+
+// In display order.
+export const AISLES = ['produce', 'dairy', 'meat_fish', 'bakery', 'pantry', 'frozen', 'spices', 'drinks', 'other']
+
+export const QUICK_MAX_MINUTES = 25
