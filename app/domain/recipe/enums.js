@@ -22,3 +22,5 @@ export const CHAPTERS = [
 export const AISLES = ['produce', 'dairy', 'meat_fish', 'bakery', 'pantry', 'frozen', 'spices', 'drinks', 'other']
 
 export const QUICK_MAX_MINUTES = 25
+
+export const YIELD_UNITS = ['serving', 'piece', 'slice', 'loaf', 'jar']
