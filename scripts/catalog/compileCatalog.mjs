@@ -1,0 +1,71 @@
+import { createHash } from 'node:crypto'
+import { findDurations } from '../../app/domain/duration/findDurations'
+import { mapLanguages } from './mapLanguages.mjs'
+
+function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
+  const { amount, unit, food } = row
+  const isSingular = unit === 'piece' && amount <= 1
+  const preparations = row.preparationIds.map(id => preparationsById.get(id))
+  const joinPreparations = language => preparations.map(preparation => preparation[language]).join(', ')
+  return {
+    id: `${recipeId}:${row.id}`,
+    amount,
+    unit,
+    name: mapLanguages(language => food[language].at(isSingular ? 0 : -1)),
+    note: preparations.length > 0 ? mapLanguages(joinPreparations) : null,
+    group: row.group ? mapLanguages(language => groupsById.get(row.group)[language]) : null,
+    foodId: food.id,
+    aisle: food.aisle,
+  }
+}
+
+function compileStep(step, index, recipeId) {
+  return {
+    id: `${recipeId}:step-${index + 1}`,
+    text: mapLanguages(language => step[language]),
+    durations: mapLanguages(language => findDurations(step[language])),
+    ingredientIds: step.ingredientIds.map(rowId => `${recipeId}:${rowId}`),
+  }
+}
+
+function compileRecipe({ id, chapter, title, baseYield, yieldUnit, totalMinutes, ingredients, steps }, catalog) {
+  return {
+    id,
+    source: 'builtin',
+    chapter,
+    chefCollectionId: catalog.collections.find(collection => collection.recipeIds.includes(id))?.id,
+    title,
+    baseYield,
+    yieldUnit,
+    totalMinutes,
+    ingredients: ingredients.map(row => compileIngredient(row, id, catalog)),
+    steps: steps.map((step, index) => compileStep(step, index, id)),
+  }
+}
+
+function compileFood(food) {
+  return {
+    id: food.id,
+    aisle: food.aisle,
+    names: mapLanguages(language => food[language]),
+    listName: food.listName,
+    synonyms: mapLanguages(language => food.synonyms[language] ?? []),
+    flags: food.flags,
+  }
+}
+
+function omitNull(key, value) {
+  return value ?? undefined
+}
+
+/** Returns the text of each generated file by file name. `catalog` must have passed validation. */
+export function compileCatalog(catalog) {
+  const collections = catalog.collections.map(({ file, ...collection }) => collection)
+  const recipes = catalog.recipes.map(recipe => compileRecipe(recipe, catalog))
+  const seedText = JSON.stringify({ collections, recipes }, omitNull)
+  return {
+    'catalog.seed': seedText,
+    'catalogVersion.json': JSON.stringify({ hash: createHash('sha256').update(seedText).digest('hex') }),
+    'foods.json': JSON.stringify(catalog.foods.map(compileFood)),
+  }
+}

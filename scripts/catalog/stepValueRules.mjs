@@ -1,0 +1,55 @@
+import { findDurations } from '../../app/domain/duration/findDurations'
+import { LANGUAGES } from '../../app/domain/recipe/enums'
+import { findTemperatures } from '../../app/domain/step/findTemperatures'
+
+const CONCURRENT_STEP = /^(Meanwhile|While)\b/
+const BOIL_VERB = /\bboil/i
+const KIDNEY_BEAN_BOIL_MINUTES = 10
+
+function findSeconds(text) {
+  return findDurations(text).map(({ seconds }) => seconds)
+}
+
+function findDegrees(text) {
+  return findTemperatures(text)
+    .map(({ degrees }) => degrees)
+    .sort((first, second) => first - second)
+}
+
+function* checkLanguagesAgree(steps, valueName, findValues) {
+  for (const [index, step] of steps.entries()) {
+    const valueLists = LANGUAGES.map(language => findValues(step[language]).join(', '))
+    if (new Set(valueLists).size === 1) continue
+    const details = LANGUAGES.map((language, languageIndex) => `${language} [${valueLists[languageIndex]}]`)
+    yield `step ${index + 1}: ${valueName} differ between languages: ${details.join(', ')}`
+  }
+}
+
+export function checkDurationsAgree({ steps }) {
+  return checkLanguagesAgree(steps, 'durations in seconds', findSeconds)
+}
+
+export function checkTemperaturesAgree({ steps }) {
+  return checkLanguagesAgree(steps, 'temperatures', findDegrees)
+}
+
+export function* checkTotalMinutes({ steps, totalMinutes }) {
+  const sequentialSeconds = steps
+    .filter(step => !CONCURRENT_STEP.test(step.en))
+    .flatMap(step => findSeconds(step.en))
+    .reduce((sum, seconds) => sum + seconds, 0)
+  const minimumMinutes = Math.ceil(Math.max(sequentialSeconds, ...steps.flatMap(step => findSeconds(step.en))) / 60)
+  if (totalMinutes < minimumMinutes) {
+    yield `totalMinutes ${totalMinutes} is less than the ${minimumMinutes} min that the steps' durations require`
+  }
+}
+
+// A simmer does not destroy the toxic lectin of kidney beans.
+export function* checkKidneyBeanBoil({ ingredients, steps }) {
+  if (!ingredients.some(row => row.foodId === 'dried_kidney_bean')) return
+
+  const boilSeconds = steps.filter(step => BOIL_VERB.test(step.en)).flatMap(step => findSeconds(step.en))
+  if (!boilSeconds.some(seconds => seconds >= KIDNEY_BEAN_BOIL_MINUTES * 60)) {
+    yield `dried_kidney_bean requires a step that boils for at least ${KIDNEY_BEAN_BOIL_MINUTES} min`
+  }
+}

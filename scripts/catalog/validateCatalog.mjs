@@ -1,0 +1,77 @@
+import { checkPlantForwardFoods, checkQuickSupperTime } from './chapterRules.mjs'
+import {
+  checkDictionaryReferences,
+  checkGroupOrder,
+  checkIngredientIds,
+  checkIngredientUsage,
+  checkRepeatedFoods,
+} from './ingredientRules.mjs'
+import { parseCatalog } from './parseCatalog.mjs'
+import { checkLeavening, checkSaltPercent, checkSaltPerServing, checkYieldWeight } from './plausibilityRules.mjs'
+import { createProblem } from './problems.mjs'
+import { findNearDuplicateProblems, findRepeatedStepProblems } from './similarityRules.mjs'
+import {
+  checkAmountsInText,
+  checkFinalPunctuation,
+  checkStepCount,
+  checkStepLengths,
+  checkTemperatureNotation,
+} from './stepTextRules.mjs'
+import {
+  checkDurationsAgree,
+  checkKidneyBeanBoil,
+  checkTemperaturesAgree,
+  checkTotalMinutes,
+} from './stepValueRules.mjs'
+import { findCollectionProblems, findDuplicateFoodProblems, findDuplicateRecipeProblems } from './uniquenessRules.mjs'
+
+// A recipe rule takes (recipe, catalog) and yields one message per violation.
+const RECIPE_RULES = [
+  checkDictionaryReferences,
+  checkRepeatedFoods,
+  checkGroupOrder,
+  checkIngredientIds,
+  checkIngredientUsage,
+  checkStepCount,
+  checkStepLengths,
+  checkFinalPunctuation,
+  checkDurationsAgree,
+  checkTemperaturesAgree,
+  checkTemperatureNotation,
+  checkAmountsInText,
+  checkTotalMinutes,
+  checkKidneyBeanBoil,
+  checkQuickSupperTime,
+]
+
+// These recipe rules read `row.food`, so they run only when every foodId of the recipe is known.
+const FOOD_DATA_RULES = [
+  checkPlantForwardFoods,
+  checkYieldWeight,
+  checkSaltPercent,
+  checkSaltPerServing,
+  checkLeavening,
+]
+
+// A catalog rule takes the catalog and returns problems.
+const CATALOG_RULES = [
+  findDuplicateFoodProblems,
+  findRecipeProblems,
+  findDuplicateRecipeProblems,
+  findNearDuplicateProblems,
+  findRepeatedStepProblems,
+  findCollectionProblems,
+]
+
+function findRecipeProblems(catalog) {
+  return catalog.recipes.flatMap(recipe => {
+    const rules = recipe.ingredients.every(row => row.food) ? [...RECIPE_RULES, ...FOOD_DATA_RULES] : RECIPE_RULES
+    return rules.flatMap(rule => [...rule(recipe, catalog)]).map(message => createProblem(recipe, message))
+  })
+}
+
+/** Parses `sourceFiles` (`[{ file, text }]`), applies every rule and returns `{ catalog, problems }`. */
+export function validateCatalog(sourceFiles) {
+  const { catalog, problems } = parseCatalog(sourceFiles)
+  return { catalog, problems: [...problems, ...CATALOG_RULES.flatMap(rule => rule(catalog))] }
+}
