@@ -1,0 +1,32 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import chimeAsset from '../../assets/sounds/timer_chime.wav'
+
+// iOS resets every omitted field, so the mode is always passed whole.
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  interruptionMode: 'duckOthers',
+  allowsRecording: false,
+  allowsBackgroundRecording: false,
+  shouldPlayInBackground: false,
+  shouldRouteThroughEarpiece: false,
+}
+
+export function createChimePlayer() {
+  const player = createAudioPlayer(chimeAsset)
+  let latestRequestId = 0
+
+  return {
+    /** Resolves when playback starts. The caller stops speech recognition first: iOS has one audio session. */
+    async play() {
+      const requestId = ++latestRequestId
+      // Each speech recognition session replaces the audio mode, and play() does not rewind a finished sound.
+      await setAudioModeAsync(AUDIO_MODE)
+      await player.seekTo(0)
+      if (requestId === latestRequestId) player.play()
+    },
+    stop() {
+      latestRequestId++
+      player.pause()
+    },
+  }
+}

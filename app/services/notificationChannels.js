@@ -1,0 +1,52 @@
+import {
+  AndroidAudioContentType,
+  AndroidAudioUsage,
+  AndroidImportance,
+  AndroidNotificationVisibility,
+  setNotificationChannelAsync,
+} from 'expo-notifications'
+import { Platform } from 'react-native'
+
+const CHIME_SOUND = 'timer_chime.wav'
+const SILENT_SOUND = 'timer_silent.wav'
+const VIBRATION_PATTERN_MS = [0, 500, 250, 500, 250, 500]
+
+// Android fixes a channel's sound and vibration at creation. Changing either needs a new version in the id.
+const CHANNELS = [
+  { id: 'timer-chime-vibration-v1', nameKey: 'chimeAndVibration', chime: true, haptics: true },
+  { id: 'timer-chime-v1', nameKey: 'chime', chime: true, haptics: false },
+  { id: 'timer-vibration-v1', nameKey: 'vibration', chime: false, haptics: true },
+  { id: 'timer-silent-v1', nameKey: 'silent', chime: false, haptics: false },
+]
+
+function createChannel({ id, chime, haptics }, name) {
+  return setNotificationChannelAsync(id, {
+    name,
+    importance: AndroidImportance.HIGH,
+    lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
+    sound: chime ? CHIME_SOUND : null,
+    audioAttributes: { usage: AndroidAudioUsage.ALARM, contentType: AndroidAudioContentType.SONIFICATION },
+    enableVibrate: haptics,
+    ...(haptics && { vibrationPattern: VIBRATION_PATTERN_MS }),
+  })
+}
+
+export async function createChannels(channelNames) {
+  if (Platform.OS !== 'android') return
+  await Promise.all(CHANNELS.map(channel => createChannel(channel, channelNames[channel.nameKey])))
+}
+
+export function getChannelId({ chime, haptics }) {
+  return CHANNELS.find(channel => channel.chime === chime && channel.haptics === haptics).id
+}
+
+function getSound({ chime, haptics }) {
+  if (chime) return CHIME_SOUND
+  // iOS vibrates only for a notification that has a sound.
+  return haptics && Platform.OS === 'ios' ? SILENT_SOUND : false
+}
+
+/** Android silences content that has neither `sound` nor `vibrate`, whatever its channel specifies. */
+export function getAlertContent({ chime, haptics }) {
+  return { sound: getSound({ chime, haptics }), ...(haptics && { vibrate: VIBRATION_PATTERN_MS }) }
+}

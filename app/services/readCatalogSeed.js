@@ -1,0 +1,8 @@
+import { Asset } from 'expo-asset'
+import { File } from 'expo-file-system'
+import catalogSeedAsset from '../../assets/generated/catalog.seed'
+
+export async function readCatalogSeed() {
+  const [asset] = await Asset.loadAsync(catalogSeedAsset)
+  return JSON.parse(await new File(asset.localUri).text())
+}

@@ -1,0 +1,91 @@
+import { ExpoSpeechRecognitionModule as recognitionModule } from 'expo-speech-recognition'
+import { Platform } from 'react-native'
+import { findOfflineSpeechLocale } from './findOfflineSpeechLocale'
+import { toPermissionState } from './toPermissionState'
+
+const RECOGNITION_OPTIONS = {
+  requiresOnDeviceRecognition: true,
+  continuous: true,
+  interimResults: true,
+  maxAlternatives: 1,
+  // The library's default session pauses other apps' audio and lowers the output volume.
+  iosCategory: {
+    category: 'playAndRecord',
+    categoryOptions: ['defaultToSpeaker', 'mixWithOthers', 'allowBluetoothA2DP'],
+    mode: 'default',
+  },
+}
+
+const ERROR_CODES = {
+  'not-allowed': 'permission',
+  'language-not-supported': 'language',
+  'service-not-allowed': Platform.select({ ios: 'language', android: 'permission' }),
+}
+
+function addNativeListeners(listener) {
+  return [
+    recognitionModule.addListener('start', () => listener({ type: 'start' })),
+    recognitionModule.addListener('end', () => listener({ type: 'end' })),
+    recognitionModule.addListener('result', ({ results, isFinal }) => {
+      listener({ type: 'result', transcript: results[0]?.transcript.trim() ?? '', isFinal })
+    }),
+    // A segment that closes without text emits 'nomatch' in place of its final result.
+    recognitionModule.addListener('nomatch', () => listener({ type: 'result', transcript: '', isFinal: true })),
+    recognitionModule.addListener('error', ({ error }) => {
+      if (error !== 'aborted') listener({ type: 'error', code: ERROR_CODES[error] ?? 'transient' })
+    }),
+  ]
+}
+
+export function createSpeechRecognizer() {
+  const listeners = new Set()
+  // Each lookup creates native recognizers, and listening restarts after every chime.
+  const localeByLanguage = new Map()
+  let latestRequestId = 0
+
+  async function refreshLocale(language) {
+    const locale = await findOfflineSpeechLocale(language)
+    localeByLanguage.set(language, locale)
+    return locale
+  }
+
+  function emitEvent(event) {
+    for (const listener of [...listeners]) listener(event)
+  }
+
+  async function start({ language, phrases }) {
+    const requestId = ++latestRequestId
+    const locale = localeByLanguage.get(language) ?? (await refreshLocale(language))
+    if (requestId !== latestRequestId) return
+    if (locale) {
+      recognitionModule.start({ ...RECOGNITION_OPTIONS, lang: locale, contextualStrings: phrases })
+    } else {
+      emitEvent({ type: 'error', code: 'language' })
+      emitEvent({ type: 'end' })
+    }
+  }
+
+  // The library's stop() would still deliver a final result; abort() discards it.
+  function stop() {
+    latestRequestId++
+    recognitionModule.abort()
+  }
+
+  function subscribe(listener) {
+    const subscriptions = addNativeListeners(listener)
+    listeners.add(listener)
+    return () => {
+      listeners.delete(listener)
+      subscriptions.forEach(subscription => subscription.remove())
+    }
+  }
+
+  return {
+    getPermission: async () => toPermissionState(await recognitionModule.getMicrophonePermissionsAsync()),
+    requestPermission: async () => toPermissionState(await recognitionModule.requestMicrophonePermissionsAsync()),
+    isAvailableOffline: async language => (await refreshLocale(language)) !== null,
+    start,
+    stop,
+    subscribe,
+  }
+}
