@@ -1,0 +1,73 @@
+import { NUMBER_SOURCE, parseNumber } from '../quantity/parseNumber'
+import { buildPhraseSource, findFoldedMatches, getPhraseKey, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
+import { DURATION_VOCABULARIES, NON_DURATIONS } from './durationVocabulary'
+
+const GAP = String.raw`[\s'’+‐-–-]{0,3}`
+const SIXTIETHS = String.raw`[0-5]\d(?!\d)`
+const NON_DURATION_KEYS = new Set(NON_DURATIONS.map(getPhraseKey))
+const MID_SENTENCE_DOT = /\.(?!\s*$|\s+\p{Lu}|\.)/uy
+
+function buildKeySource(valuesByPhrase) {
+  return buildPhraseSource(Object.keys(valuesByPhrase))
+}
+
+function buildTermPattern({ unitStems, unitSuffixSource, unitAbbreviations, numberWords, additions, fillers }) {
+  const number = `(?:(?<![a-z\\d])${buildKeySource(numberWords)}|${NUMBER_SOURCE})`
+  const addition = buildKeySource(additions)
+  const abbreviation = `(?<![a-z])(?<abbreviation>${buildKeySource(unitAbbreviations)})`
+  const unitName = `(?<stem>${buildKeySource(unitStems)})${unitSuffixSource}`
+  const parts = [
+    `(?:${number}${RANGE_SEPARATOR_SOURCE})??`,
+    `(?<number>${number})(?::(?<sixtieths>${SIXTIETHS}))?`,
+    `(?:${GAP}(?<addition>${addition}))?`,
+    `(?:${GAP}${buildPhraseSource(fillers)})?`,
+    `${GAP}(?:${abbreviation}|${unitName})`,
+    `(?:(?<=h)(?<trailingSixtieths>${SIXTIETHS})(?:\\s?m(?:in[a-z]{0,4})?)?)?`,
+    `(?:\\s(?<trailingAddition>${addition})(?!\\s(?:the|of)\\b))?(?![a-z])`,
+  ]
+  return new RegExp(parts.join(''), 'g')
+}
+
+function buildScanner([language, vocabulary]) {
+  const { unitStems, unitAbbreviations, numberWords, additions } = vocabulary
+  const entries = Object.entries({ ...unitStems, ...unitAbbreviations, ...numberWords, ...additions })
+  const valuesByKey = new Map(entries.map(([phrase, value]) => [getPhraseKey(phrase), value]))
+  return { language, valuesByKey, pattern: buildTermPattern(vocabulary) }
+}
+
+const SCANNERS = Object.entries(DURATION_VOCABULARIES).map(buildScanner)
+
+function hasMidSentenceDot(text, offset) {
+  MID_SENTENCE_DOT.lastIndex = offset
+  return MID_SENTENCE_DOT.test(text)
+}
+
+function parseTerm(text, { start, end, groups }, { language, valuesByKey }) {
+  const getValue = (phrase = '') => valuesByKey.get(getPhraseKey(phrase))
+  const number = getValue(groups.number) ?? parseNumber(groups.number, language) ?? 0
+  const addition = getValue(groups.addition ?? groups.trailingAddition) ?? 0
+  const sixtieths = Number(groups.sixtieths ?? groups.trailingSixtieths ?? 0)
+  const unitSeconds = getValue(groups.abbreviation ?? groups.stem)
+  return {
+    start,
+    end: groups.abbreviation && hasMidSentenceDot(text, end) ? end + 1 : end,
+    seconds: (number + addition + sixtieths / 60) * unitSeconds,
+    unitSeconds,
+  }
+}
+
+/** Returns each number or range with one time unit as { start, end, seconds, unitSeconds }, ordered and disjoint. */
+export function findDurationTerms(text) {
+  const candidates = SCANNERS.flatMap(scanner =>
+    findFoldedMatches(text, scanner.pattern).map(match => parseTerm(text, match, scanner)),
+  )
+    .filter(({ start, end }) => !NON_DURATION_KEYS.has(getPhraseKey(text.slice(start, end))))
+    .sort((first, second) => first.start - second.start || second.end - first.end)
+
+  // Languages share abbreviations, so "20 bis 25 min" also matches as the English "25 min".
+  const terms = []
+  for (const candidate of candidates) {
+    if (terms.length === 0 || candidate.start >= terms.at(-1).end) terms.push(candidate)
+  }
+  return terms
+}

@@ -1,0 +1,48 @@
+import { foldText } from '../text/foldText'
+
+const NON_ASCII_CHARACTERS = /[^\0-\x7f]/g
+const WORD_SEPARATORS = /[\s.-]/g
+
+/** Matches what stands between the two ends of a range in folded text, spaces included. */
+export const RANGE_SEPARATOR_SOURCE = String.raw`(?:\s{0,2}[-‐-―−~]\s{0,2}|-?[\s-]{1,2}(?:to|or|bis|oder|ila|ile|veya)[\s-]{1,2})`
+
+/** Returns a regular expression source that matches any of `phrases` in folded text, the longest first. */
+export function buildPhraseSource(phrases) {
+  const sources = [...new Set(phrases.map(foldText))]
+    .sort((first, second) => second.length - first.length)
+    .map(phrase => phrase.replaceAll('.', '\\.').replaceAll(' ', '[\\s-]{0,2}'))
+  return `(?:${sources.join('|')})`
+}
+
+/** Returns the lookup key that all matches of one phrase of `buildPhraseSource` share. */
+export function getPhraseKey(phrase) {
+  return foldText(phrase).replace(WORD_SEPARATORS, '')
+}
+
+function mapFoldedOffsets(text) {
+  const sourceOffsets = []
+  let sourceOffset = 0
+  for (const { 0: character, index } of text.matchAll(NON_ASCII_CHARACTERS)) {
+    while (sourceOffset < index) sourceOffsets.push(sourceOffset++)
+    for (let count = foldText(character).length; count > 0; count--) sourceOffsets.push(index)
+    sourceOffset++
+  }
+  while (sourceOffset <= text.length) sourceOffsets.push(sourceOffset++)
+  return sourceOffsets
+}
+
+/**
+ * Runs the global `pattern` over the folded `text`. Returns [{ start, end, groups }], where the offsets apply to the
+ * original `text` and `groups` holds the folded text of the named groups.
+ */
+export function findFoldedMatches(text, pattern) {
+  const matches = [...foldText(text).matchAll(pattern)]
+  if (matches.length === 0) return []
+
+  const sourceOffsets = mapFoldedOffsets(text)
+  return matches.map(match => ({
+    start: sourceOffsets[match.index],
+    end: sourceOffsets[match.index + match[0].length],
+    groups: match.groups,
+  }))
+}
