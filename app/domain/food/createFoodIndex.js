@@ -1,0 +1,67 @@
+import { LANGUAGES } from '../recipe/enums'
+import { findMentionedFood } from './findMentionedFood'
+import { splitFoldedWords, stemWord } from './foodWords'
+
+const getExactKey = words => words.join(' ')
+const getStemKey = (words, language) => words.map(word => stemWord(word, language)).join(' ')
+
+/** Returns every name and synonym of `food` in `language`. */
+export function listFoodNames(food, language) {
+  return [...food.names[language], food.listName?.[language], ...food.synonyms[language]].filter(Boolean)
+}
+
+// Each language's table is built at its first use, because the index is created at launch.
+function createLookup(foods, getKey) {
+  const tablesByLanguage = {}
+
+  function buildTable(language) {
+    const table = new Map()
+    for (const food of foods) {
+      for (const name of listFoodNames(food, language)) {
+        const key = getKey(splitFoldedWords(name), language)
+        const isAmbiguous = table.has(key) && table.get(key) !== food
+        table.set(key, isAmbiguous ? null : food)
+      }
+    }
+    return table
+  }
+
+  return (words, language) => {
+    tablesByLanguage[language] ??= buildTable(language)
+    return tablesByLanguage[language].get(getKey(words, language)) ?? null
+  }
+}
+
+function searchLanguages(preferredLanguage, findInLanguage) {
+  for (const language of new Set([preferredLanguage ?? LANGUAGES[0], ...LANGUAGES])) {
+    const food = findInLanguage(language)
+    if (food) return food
+  }
+  return null
+}
+
+/** Returns lookups over the food dictionary. Each tries `language` first, then the others, and gives null for no match. */
+export function createFoodIndex(foods) {
+  const findByExactWords = createLookup(foods, getExactKey)
+  const findByStems = createLookup(foods, getStemKey)
+  let foodsById = null
+
+  function getFood(id) {
+    foodsById ??= new Map(foods.map(food => [food.id, food]))
+    return foodsById.get(id) ?? null
+  }
+
+  function findFoodByExactName(name, preferredLanguage) {
+    const words = splitFoldedWords(name)
+    return searchLanguages(preferredLanguage, language => findByExactWords(words, language))
+  }
+
+  function findFood(name, preferredLanguage) {
+    return searchLanguages(preferredLanguage, language => {
+      const findFoodByWords = words => findByExactWords(words, language) ?? findByStems(words, language)
+      return findMentionedFood(name, { language, isLanguageKnown: language === preferredLanguage, findFoodByWords })
+    })
+  }
+
+  return { getFood, findFoodByExactName, findFood }
+}

@@ -1,0 +1,50 @@
+const splitWords = text => text.trim().split(/\s+/)
+
+/**
+ * The words that surround a food's name, in folded form.
+ * - descriptors, descriptorPattern: leave the food unchanged ("large onions", "basil leaves").
+ * - transformers: make it another product ("pickled onions"), even where descriptorPattern matches.
+ * - clauseWords: start a remark ("oil for frying"), or end one where isClauseFirst ("kızartmak için yağ").
+ * - inflection: the ending that is removed to compare the forms of a word.
+ * - hasClosedCompounds: a compound is one word, so a separate word in front of a name cannot change the food.
+ */
+export const FOOD_VOCABULARY = {
+  en: {
+    descriptors: splitWords(`
+      large small medium big little jumbo extra size thin thick fine coarse fresh ripe firm soft raw whole cold warm
+      lukewarm boiling cool room temperature organic free range good best quality pure plain homemade store bought lean
+      boneless skinless seedless low reduced sodium fat full nonfat virgin beaten torn ground cut flat leaf leaves
+      sprig sprigs stalk stalks rib ribs wedge wedges slice slices piece pieces chunks halves florets fillet fillets
+      cheese optional some few a an the of more additional very pinch dash handful bunch head`),
+    descriptorPattern: /^.{3,}(?:ed|ly)$/,
+    transformers: splitWords('dried pickled candied smoked powdered preserved condensed evaporated vegan'),
+    clauseWords: splitWords('for to as such like from plus at if about'),
+    alternativeWords: ['or'],
+    inflection: /(?:ies|es|ie|s|e|y|i)$/,
+  },
+  de: {
+    descriptors: splitWords(`
+      gross klein mittelgross frisch reif weich kalt warm lauwarm heiss zimmerwarm fein grob glatt bio optional
+      unbehandelt zerlassen entkernt halbiert tk m l n e s`),
+    descriptorPattern: /^ge.{3,}(?:t|en)$/,
+    transformers: splitWords(`
+      getrocknete getrockneter eingelegte eingelegter kandierte kandierter geraucherte geraucherter vegane veganer
+      veganes`),
+    clauseWords: splitWords('fur zum zur nach aus von vom als in a'),
+    alternativeWords: ['oder', 'bzw'],
+    inflection: /(?:en|er|es|e|n|s)$/,
+    hasClosedCompounds: true,
+  },
+  tr: {
+    descriptors: splitWords(`
+      buyuk kucuk orta iri boy boyda taze olgun ince incecik irice kabaca kup yumusak soguk sicak ilik kaynar oda
+      sicakliginda organik biraz az bir miktar kadar yeteri aldigi istege bagli arzuya gore dolusu silme tepeleme adet
+      tane tutam demet rendesi dilimi dilimleri yapragi yapraklari cekilmis sizma`),
+    descriptorPattern: /^.{3,}m[iu]s$/,
+    transformers: splitWords('kurutulmus tutsulenmis vegan'),
+    clauseWords: splitWords('icin uzerine'),
+    isClauseFirst: true,
+    alternativeWords: ['veya', 'yada'],
+    inflection: /(?:l[ae]ri?|s?[iu])$/,
+  },
+}
