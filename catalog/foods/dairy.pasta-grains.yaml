@@ -1,0 +1,3 @@
+# Cheeses
+fontina: { en: ["fontina"], tr: ["fontina peyniri"], de: ["Fontina"], units: [g], saltPercent: 1.8 }
+bryndza: { en: ["bryndza"], tr: ["bryndza peyniri"], de: ["Brimsen"], units: [g], saltPercent: 2.2, synonyms: { de: ["Bryndza"] } }
