@@ -3,7 +3,7 @@ import { LANGUAGES } from '../../app/domain/recipe/enums'
 import { findTemperatures } from '../../app/domain/step/findTemperatures'
 
 const CONCURRENT_STEP = /^(Meanwhile|While)\b/
-const BOIL_VERB = /\bboil/i
+const BOIL_CLAUSE = /\bboil.*?(?=simmer|$)/gi
 const KIDNEY_BEAN_BOIL_MINUTES = 10
 
 function findSeconds(text) {
@@ -12,7 +12,7 @@ function findSeconds(text) {
 
 function findDegrees(text) {
   return findTemperatures(text)
-    .map(({ degrees }) => degrees)
+    .flatMap(({ degrees, maxDegrees }) => (maxDegrees === null ? [degrees] : [degrees, maxDegrees]))
     .sort((first, second) => first - second)
 }
 
@@ -48,7 +48,7 @@ export function* checkTotalMinutes({ steps, totalMinutes }) {
 export function* checkKidneyBeanBoil({ ingredients, steps }) {
   if (!ingredients.some(row => row.foodId === 'dried_kidney_bean')) return
 
-  const boilSeconds = steps.filter(step => BOIL_VERB.test(step.en)).flatMap(step => findSeconds(step.en))
+  const boilSeconds = steps.flatMap(step => step.en.match(BOIL_CLAUSE) ?? []).flatMap(findSeconds)
   if (!boilSeconds.some(seconds => seconds >= KIDNEY_BEAN_BOIL_MINUTES * 60)) {
     yield `dried_kidney_bean requires a step that boils for at least ${KIDNEY_BEAN_BOIL_MINUTES} min`
   }

@@ -1,0 +1,79 @@
+import { spawnSync } from 'node:child_process'
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { dirname, join } from 'node:path'
+import { pathToFileURL } from 'node:url'
+import { buildFood, buildRecipe, buildRow, buildSourceFiles, localize, SOUP_FILE } from './catalogBuilders'
+
+const SCRIPT_PATH = join(__dirname, '../../scripts/buildCatalog.mjs')
+const LOADER_URL = pathToFileURL(join(__dirname, '../../scripts/support/registerLoader.mjs')).href
+const MAINS_FILE = 'catalog/recipes/mains/test.yaml'
+
+let projectDirectory
+
+beforeEach(() => {
+  projectDirectory = mkdtempSync(join(tmpdir(), 'catalog-'))
+})
+
+afterEach(() => rmSync(projectDirectory, { recursive: true }))
+
+function runBuild(contentByFile, ...paths) {
+  for (const { file, text } of buildSourceFiles({ [SOUP_FILE]: [buildRecipe()], ...contentByFile })) {
+    mkdirSync(join(projectDirectory, dirname(file)), { recursive: true })
+    writeFileSync(join(projectDirectory, file), text)
+  }
+  const options = { cwd: projectDirectory, encoding: 'utf8' }
+  return spawnSync(process.execPath, ['--import', LOADER_URL, SCRIPT_PATH, ...paths], options)
+}
+
+test('a valid catalog is written to assets/generated', () => {
+  const { status } = runBuild({})
+
+  expect(status).toBe(0)
+  expect(readdirSync(join(projectDirectory, 'assets/generated'))).toEqual([
+    'catalog.seed',
+    'catalogVersion.json',
+    'foods.json',
+  ])
+})
+
+test('an invalid catalog prints every problem and writes nothing', () => {
+  const { status, stderr } = runBuild({ [MAINS_FILE]: '', [SOUP_FILE]: [buildRecipe({ step: { en: 'Stir' } })] })
+
+  expect(status).toBe(1)
+  expect(stderr).toContain(`${MAINS_FILE}: expected a YAML sequence\n`)
+  expect(stderr).toContain(`${SOUP_FILE}: soup: step 1 en: final punctuation is missing\n`)
+  expect(readdirSync(projectDirectory)).toEqual(['catalog'])
+})
+
+test.each([SOUP_FILE, './catalog/recipes/soups-stews/'])('checking %s ignores other files and writes nothing', path => {
+  const result = runBuild({ [MAINS_FILE]: '- id: "incomplete', 'catalog/foods/dairy.yaml': { milk: {} } }, path)
+
+  expect(result).toMatchObject({ status: 0, stdout: 'No problems (files: 1, recipes: 1)\n' })
+  expect(readdirSync(projectDirectory)).toEqual(['catalog'])
+})
+
+test.each([SOUP_FILE, MAINS_FILE])('checking %s reports a duplicate in the other file', path => {
+  const stew = buildRecipe({ id: 'stew', title: { ...localize('stew'), de: 'soup' } })
+
+  expect(runBuild({ [MAINS_FILE]: [stew] }, path)).toMatchObject({
+    status: 1,
+    stderr: `${SOUP_FILE}: soup: de title "soup" is also used by stew (${MAINS_FILE})\n`,
+  })
+})
+
+test('checking a recipe file reports the problems of the foods that it uses', () => {
+  const contentByFile = {
+    [SOUP_FILE]: [buildRecipe({ ingredients: [buildRow('shallot', 990), buildRow('salt', 10)] })],
+    'catalog/foods/produce.soups.yaml': { shallot: buildFood('shallot', { synonyms: { en: ['onion'] } }) },
+  }
+
+  expect(runBuild(contentByFile, SOUP_FILE).stderr).toContain('produce.soups.yaml: shallot: en name or synonym "onion"')
+})
+
+test('a path that matches no catalog file is an error', () => {
+  expect(runBuild({}, 'catalog/recipes/soups')).toMatchObject({
+    status: 1,
+    stderr: 'catalog/recipes/soups: matches no catalog file\n',
+  })
+})

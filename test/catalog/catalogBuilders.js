@@ -1,0 +1,113 @@
+import { stringify } from 'yaml'
+import { formatProblem } from '../../scripts/catalog/problems.mjs'
+import { validateCatalog } from '../../scripts/catalog/validateCatalog.mjs'
+
+export const SOUP_FILE = 'catalog/recipes/soups-stews/test.yaml'
+
+export function localize(text) {
+  return { en: text, tr: text, de: text }
+}
+
+export function buildFood(name, overrides) {
+  return { ...localize([name]), units: ['g'], ...overrides }
+}
+
+const DICTIONARIES = {
+  'catalog/foods/produce.yaml': {
+    onion: {
+      en: ['onion', 'onions'],
+      tr: ['soğan'],
+      de: ['Zwiebel', 'Zwiebeln'],
+      units: ['piece', 'g'],
+      pieceGrams: 150,
+    },
+  },
+  'catalog/foods/meat_fish.yaml': {
+    beef: buildFood('beef', { flags: ['meat'] }),
+    salt_cod: buildFood('salt cod', { saltPercent: 17, flags: ['fish'] }),
+  },
+  'catalog/foods/pantry.yaml': {
+    ...Object.fromEntries(
+      [
+        'baking_powder',
+        'baking_soda',
+        'dried_kidney_bean',
+        'flour',
+        'fresh_yeast',
+        'instant_yeast',
+        'pasta',
+        'red_lentils',
+        'sugar',
+        'water',
+      ].map(id => [id, buildFood(id.replaceAll('_', ' '))]),
+    ),
+    salt: buildFood('salt', { units: ['tsp', 'g'], saltPercent: 100 }),
+    soy_sauce: buildFood('soy sauce', { units: ['tbsp'], saltPercent: 15 }),
+  },
+  'catalog/preparations.yaml': {
+    peeled: { en: 'peeled', tr: 'soyulmuş', de: 'geschält' },
+    chopped: { en: 'chopped', tr: 'doğranmış', de: 'gehackt' },
+    ...Object.fromEntries(
+      ['for_boiling', 'for_brine', 'for_crust', 'for_deep_frying', 'for_soaking'].map(id => [id, localize(id)]),
+    ),
+  },
+  'catalog/groups.yaml': {
+    soup: { en: 'Soup', tr: 'Çorba', de: 'Suppe' },
+    topping: { en: 'Topping', tr: 'Üzeri için', de: 'Topping' },
+  },
+}
+
+export function buildRow(foodId, amount, overrides) {
+  return { amount, unit: 'g', foodId, ...overrides }
+}
+
+/** Returns a valid soup for 4. Its first step uses every row; `step` overrides fields of that step. */
+export function buildRecipe({
+  id = 'soup',
+  ingredients = [buildRow('red_lentils', 990), buildRow('salt', 10)],
+  step,
+  ...overrides
+} = {}) {
+  const ingredientIds = [...new Set(ingredients.map(row => row.foodId))]
+  return {
+    id,
+    title: localize(id),
+    cuisine: 'tr',
+    baseYield: 4,
+    yieldUnit: 'serving',
+    totalMinutes: 25,
+    ingredients,
+    steps: [
+      { ingredientIds, ...localize(`Prepare ${id}.`), ...step },
+      localize(`Cook ${id}.`),
+      localize(`Serve ${id}.`),
+    ],
+    ...overrides,
+  }
+}
+
+export function buildRecipeWithSteps(texts, overrides) {
+  const recipe = buildRecipe({ step: localize(texts[0]), ...overrides })
+  return { ...recipe, steps: [recipe.steps[0], ...texts.slice(1).map(localize)] }
+}
+
+export function buildCollection({ id = 'saucier', ...overrides } = {}) {
+  return { id, name: localize(id), description: localize('Description'), emblem: id, recipeIds: [], ...overrides }
+}
+
+/** Returns the dictionaries plus `contentByFile`, whose values are YAML text or data to serialize. */
+export function buildSourceFiles(contentByFile) {
+  return Object.entries({ ...DICTIONARIES, ...contentByFile }).map(([file, content]) => ({
+    file,
+    text: typeof content === 'string' ? content : stringify(content),
+  }))
+}
+
+export function getProblemLines(contentByFile) {
+  return validateCatalog(buildSourceFiles(contentByFile)).problems.map(formatProblem)
+}
+
+export function getRecipeMessages(recipe, chapter = 'soups-stews') {
+  const sourceFiles = buildSourceFiles({ [`catalog/recipes/${chapter}/test.yaml`]: [recipe] })
+  return validateCatalog(sourceFiles).problems.map(problem => problem.message)
+}

@@ -1,0 +1,66 @@
+import { buildRecipe, buildRecipeWithSteps, buildRow, getRecipeMessages, localize } from './catalogBuilders'
+
+const BAKING_STEP = {
+  en: 'Bake at 200 °C for 15 min and rest for 5 min.',
+  tr: '200 °C fırında 15 dakika pişirin, 5 dakika dinlendirin.',
+  de: 'Bei 200 °C 15 Minuten backen und 5 Minuten ruhen lassen.',
+}
+
+test('equal durations and temperatures in all languages are accepted', () => {
+  expect(getRecipeMessages(buildRecipe({ step: BAKING_STEP }))).toEqual([])
+})
+
+test.each([
+  ['Bei 200 °C 15 Minuten backen.', '900'],
+  ['5 Minuten ruhen lassen und bei 200 °C 15 Minuten backen.', '300, 900'],
+])('the durations of "%s" are rejected', (de, expectedSeconds) => {
+  expect(getRecipeMessages(buildRecipe({ step: { ...BAKING_STEP, de } }))).toEqual([
+    `step 1: durations in seconds differ between languages: en [900, 300], tr [900, 300], de [${expectedSeconds}]`,
+  ])
+})
+
+test.each([
+  ['180', '180'],
+  ['200–220', '200, 220'],
+])('%s °C against 200 °C is rejected', (degrees, expectedDegrees) => {
+  const step = { ...BAKING_STEP, tr: BAKING_STEP.tr.replace('200', degrees) }
+
+  expect(getRecipeMessages(buildRecipe({ step }))).toEqual([
+    `step 1: temperatures differ between languages: en [200], tr [${expectedDegrees}], de [200]`,
+  ])
+})
+
+describe.each([
+  ['Fry for 10 min.', 32],
+  ['Fry for 8–10 min.', 32],
+  ['Fry for 30 seconds.', 23],
+  ['Meanwhile, fry for 10 min.', 22],
+  ['While it simmers, fry for 10 min.', 22],
+  ['Meanwhile, roast for 40 min.', 40],
+])('22 min of steps plus "%s"', (text, minimumMinutes) => {
+  const texts = ['Simmer for 20 min.', text, 'Rest for 2 min.']
+
+  test(`fit in ${minimumMinutes} min`, () => {
+    expect(getRecipeMessages(buildRecipeWithSteps(texts, { totalMinutes: minimumMinutes }))).toEqual([])
+  })
+
+  test('do not fit in 1 min less', () => {
+    expect(getRecipeMessages(buildRecipeWithSteps(texts, { totalMinutes: minimumMinutes - 1 }))).toEqual([
+      expect.stringContaining(`less than the ${minimumMinutes} min`),
+    ])
+  })
+})
+
+const BOIL_MESSAGE = 'dried_kidney_bean requires a step that boils for at least 10 min'
+
+test.each([
+  ['Boil the beans hard for 10 min.', []],
+  ['Boil the beans hard for 5 min.', [BOIL_MESSAGE]],
+  ['Simmer the beans for 20 min.', [BOIL_MESSAGE]],
+  ['Bring to a boil, then simmer for 20 min.', [BOIL_MESSAGE]],
+  ['Boil hard for 10 min, then simmer for 15 min.', []],
+])('dried kidney beans with "%s" give %j', (text, expectedMessages) => {
+  const ingredients = [buildRow('dried_kidney_bean', 990), buildRow('salt', 10)]
+
+  expect(getRecipeMessages(buildRecipe({ ingredients, step: localize(text) }))).toEqual(expectedMessages)
+})
