@@ -72,7 +72,8 @@ export const DURATION_VOCABULARIES = {
   },
   tr: {
     unitStems: { saat: 3600, dakika: 60, dakka: 60, dk: 60, saniye: 1 },
-    unitSuffixSource: "(?:['’]?[a-z]{1,10})?",
+    // A counted noun is never plural: "4-5 saatlerinde" is a time of day.
+    unitSuffixSource: "(?!l[ae]r)(?:['’]?[a-z]{1,10})?",
     unitAbbreviations: { sa: 3600, dak: 60, dk: 60, sn: 1 },
     numberWords: {
       ...buildCardinals(

@@ -81,6 +81,7 @@ test.each([
   'an eighth of it',
   '2 hot peppers',
   '1 sade kek',
+  'sabah 7-8 saatleri arasında',
 ])('%j has no chip', text => {
   expect(findDurations(text)).toEqual([])
 })

@@ -1,0 +1,12 @@
+import { UNITS } from '../../../app/domain/recipe/enums'
+
+/** `amounts` is a number or a [lower, upper] range. A `unitName` outside the unit enum becomes the `unitLabel`. */
+export function buildQuantity(amounts, unitName) {
+  const [amount, maxAmount = null] = [amounts].flat()
+  const isLabel = unitName !== null && !UNITS.includes(unitName)
+  return { amount, maxAmount, unit: isLabel ? 'piece' : unitName, unitLabel: isLabel ? unitName : null }
+}
+
+export function buildNamedQuantity(amounts, unitName, name, foodId = null) {
+  return { ...buildQuantity(amounts, unitName), name: { en: name, tr: name, de: name }, foodId }
+}
