@@ -42,20 +42,21 @@ export function formatUnitName(unit, language) {
 
 /** Returns the text of `formatQuantity` as { amountText, unitText }. Either part can be ''. */
 export function formatQuantityParts(quantity, options) {
-  const { language } = options
+  const { language, hasVolumeSuffix = true } = options
   const displayQuantity = getDisplayQuantity(quantity, options)
   const { amount, maxAmount, unit } = displayQuantity
   if (amount === null) return { amountText: '', unitText: '' }
   if (unit === 'tsp' && (maxAmount ?? amount) === PINCH_TEASPOONS)
     return { amountText: PINCH_NAMES[language], unitText: '' }
 
+  const volumeSuffix = hasVolumeSuffix ? formatVolumeSuffix(displayQuantity, language) : ''
   return {
     amountText: formatRange(displayQuantity, bound => formatAmount(bound, unit, language)),
-    unitText: inflectUnitName(displayQuantity, language) + formatVolumeSuffix(displayQuantity, language),
+    unitText: inflectUnitName(displayQuantity, language) + volumeSuffix,
   }
 }
 
-/** Prints the result of `getDisplayQuantity`. `options` is { ratio, unitSystem, language, isComputed? }. */
+/** Prints `getDisplayQuantity(quantity, options)` in `options.language`. `hasVolumeSuffix: false` omits "(≈ 200 ml)". */
 export function formatQuantity(quantity, options) {
   const { amountText, unitText } = formatQuantityParts(quantity, options)
   return unitText ? `${amountText} ${unitText}` : amountText

@@ -1,6 +1,7 @@
 import { foldText } from '../text/foldText'
 
 const NON_ASCII_CHARACTERS = /[^\0-\x7f]/g
+const NO_MATCH_SOURCE = '(?!)'
 const WORD_SEPARATORS = /[\s.-]/g
 
 /** Matches what stands between the two ends of a range in folded text, spaces included. */
@@ -11,7 +12,7 @@ export function buildPhraseSource(phrases) {
   const sources = [...new Set(phrases.map(foldText))]
     .sort((first, second) => second.length - first.length)
     .map(phrase => phrase.replaceAll('.', '\\.').replaceAll(' ', '[\\s-]{0,2}'))
-  return `(?:${sources.join('|')})`
+  return sources.length > 0 ? `(?:${sources.join('|')})` : NO_MATCH_SOURCE
 }
 
 /** Returns the lookup key that all matches of one phrase of `buildPhraseSource` share. */

@@ -1,7 +1,7 @@
 import { foldText } from '../text/foldText'
 
 // A fixed length keeps the total time linear in the length of the text.
-const CONTEXT_LENGTH = 60
+export const CONTEXT_LENGTH = 60
 const WHITESPACE_RUNS = /\s+/g
 
 function foldSlice(text, start, end) {

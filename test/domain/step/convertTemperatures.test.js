@@ -1,0 +1,41 @@
+import { convertTemperatures } from '../../../app/domain/step/convertTemperatures'
+import { applyReplacements } from '../../../app/domain/step/replacements'
+
+function convertText(text, unitSystem, language = 'en') {
+  return applyReplacements(text, convertTemperatures(text, { unitSystem, language }))
+}
+
+test.each([
+  ['Heat the oven to 200 °C.', 'Heat the oven to 400 °F.'],
+  ['Dust with sugar and bake at 220 °C.', 'Dust with sugar and bake at 425 °F.'],
+  ['Fry at 180–190 °C.', 'Fry at 350–375 °F.'],
+  ['Keep warm in the oven at 80 °C.', 'Keep warm in the oven at 175 °F.'],
+  ['Roast at 180 °C until the thigh reads 74 °C.', 'Roast at 350 °F until the thigh reads 165 °F.'],
+  ['Cook the pork to 63 °C.', 'Cook the pork to 145 °F.'],
+  ['Bake until the center is 95 °C.', 'Bake until the center is 203 °F.'],
+  ['Boil the syrup to 115 °C.', 'Boil the syrup to 239 °F.'],
+  ['Heat the sugar to 149 °C.', 'Heat the sugar to 300 °F.'],
+  ['Lower the oven by 20 °C.', 'Lower the oven by 36 °F.'],
+  ['Freeze at -18 °C.', 'Freeze at 0 °F.'],
+])('%s converts to and from %s', (metricText, imperialText) => {
+  expect(convertText(metricText, 'imperial')).toBe(imperialText)
+  expect(convertText(imperialText, 'metric')).toBe(metricText)
+})
+
+test('a core temperature is not rounded below the safe minimum', () => {
+  expect(convertText('Cook the patties to 160°F.', 'metric')).toBe('Cook the patties to 72 °C.')
+})
+
+test.each([
+  ['de', 'Mit Zucker bestreuen und bei 200° bräunen.', 'Mit Zucker bestreuen und bei 400 °F bräunen.'],
+  ['tr', 'Şeker serpip 180 derecede pişirin.', "Şeker serpip 350 °F'de pişirin."],
+])('a temperature without a scale is Celsius in %s', (language, text, expected) => {
+  expect(convertText(text, 'imperial', language)).toBe(expected)
+})
+
+test.each(['Bake at 350°F (175°C).', 'Heat to 200C/180C fan/400F.', 'Cook to 165 degrees.'])(
+  '%s stays in both unit systems',
+  text => {
+    expect([convertText(text, 'metric'), convertText(text, 'imperial')]).toEqual([text, text])
+  },
+)

@@ -1,0 +1,123 @@
+import * as fc from 'fast-check'
+import { createFoodIndex } from '../../../app/domain/food/createFoodIndex'
+import { scaleAmountsInText } from '../../../app/domain/step/scaleAmountsInText'
+import { buildNamedQuantity } from '../quantity/buildQuantity'
+
+const EGG = { id: 'egg', names: { en: ['egg', 'eggs'], tr: ['yumurta'], de: ['Ei', 'Eier'] } }
+const INGREDIENTS = [
+  { ...buildNamedQuantity(3, 'piece', 'eggs', 'egg'), name: { en: 'eggs', tr: 'yumurta', de: 'Eier' } },
+  buildNamedQuantity(2, 'piece', 'large red onions'),
+  buildNamedQuantity(2, 'can', 'beans'),
+  buildNamedQuantity(500, 'g', 'potatoes'),
+  ...['salt', 'pepper', 'Salz', 'Pfeffer'].map(name => buildNamedQuantity(1, 'tsp', name)),
+]
+
+function scaleText(text, options) {
+  return scaleAmountsInText(text, {
+    ratio: 1,
+    unitSystem: 'metric',
+    language: 'en',
+    ingredients: INGREDIENTS,
+    ...options,
+  })
+}
+
+test('an amount scales and a time does not', () => {
+  expect(scaleText('Pour in 400 ml stock, simmer 10 min', { ratio: 0.5 })).toBe('Pour in 200 ml stock, simmer 10 min')
+})
+
+test.each([
+  ['en', 'Add 2–3 tablespoons water to the pan.', 'Add 4–6 tbsp water to the pan.'],
+  ['en', 'ADD 100\u00a0G FLOUR', 'ADD 200 g FLOUR'],
+  ['en', 'Add 1 cup (240 ml) milk.', 'Add 2 cups (480 ml) milk.'],
+  ['en', 'Add ½ cup soft butter (115 g).', 'Add 1 cup soft butter (230 g).'],
+  ['en', 'Melt 1 stick (113 g) butter.', 'Melt 2 sticks (226 g) butter.'],
+  ['en', 'Add 2 eggs one at a time.', 'Add 4 eggs one at a time.'],
+  ['en', 'Fry 2 of the sliced red onions.', 'Fry 4 of the sliced red onions.'],
+  ['en', 'Drain 1 can (400 g) beans.', 'Drain 2 cans (400 g) beans.'],
+  ['en', 'Drain 2 (14 oz.) cans beans.', 'Drain 4 (14 oz.) cans beans.'],
+  ['en', 'Fry in 1 tbsp oil on each side.', 'Fry in 2 tbsp oil on each side.'],
+  ['en', 'Add 1 tsp each salt and pepper.', 'Add 2 tsp each salt and pepper.'],
+  ['en', 'Cut 600 g dough into 20 pieces of 30 g each.', 'Cut 1,200 g dough into 20 pieces of 30 g each.'],
+  ['de', '1.000 g Grieß und 250 ml 3,5% Milch mischen.', '2.000 g Grieß und 500 ml 3,5% Milch mischen.'],
+  [
+    'de',
+    '2 große Eier mit je 1 TL Salz und Pfeffer verrühren.',
+    '4 große Eier mit je 2 TL Salz und Pfeffer verrühren.',
+  ],
+  ['tr', '2 adet yumurtayı 1 su bardağı sütle çırpın.', '4 adet yumurtayı 2 su bardağı sütle çırpın.'],
+  ['tr', 'Unun 100 gramını ayırın.', "Unun 200 g'ını ayırın."],
+])('%s × 2: %s', (language, text, expected) => {
+  expect(scaleText(text, { ratio: 2, language })).toBe(expected)
+})
+
+test.each([
+  ['en', 'Bake at 200 C for 20 minutes in a 24 cm pan.'],
+  ['en', 'Shape into balls, 30 g each.'],
+  ['en', 'Roll into 30 g balls.'],
+  ['en', 'Spoon 2 tbsp. filling onto each wrapper.'],
+  ['en', 'Top each with 20 g cheese and 1 tsp oil.'],
+  ['en', 'Add water 1 tbsp at a time.'],
+  ['en', 'Crack 1 egg into each well.'],
+  ['en', 'Grease a 12-cup muffin tin.'],
+  ['en', 'Use a 2 quart (1.9 l) baking dish.'],
+  ['en', 'Cut into 8 slices.'],
+  ['en', 'Set out 2 large bowls.'],
+  ['en', 'Grate 2 potatoes.'],
+  ['en', 'Cook 3 minutes until eggs set.'],
+  ['de', 'Kugeln à ca. 125 g formen.'],
+  ['de', 'Je 1 EL Teig in die Pfanne geben.'],
+  ['de', 'Eine Auflaufform (ca. 2 l) fetten.'],
+  ['de', 'In einen Topf mit 3 l Inhalt geben.'],
+  ['de', 'In 4 Scheiben schneiden.'],
+  ['tr', 'Her birine 1 yemek kaşığı harç koyun.'],
+  ['tr', "400 g'lık konserveyi 2 litrelik tencereye boşaltın."],
+])('%s × 2 stays: %s', (language, text) => {
+  expect(scaleText(text, { ratio: 2, language })).toBe(text)
+})
+
+test.each([
+  ['imperial', 'Melt 200 g butter.', 'Melt 7.1 oz butter.'],
+  ['imperial', 'Shape balls of 30 g each.', 'Shape balls of 1.1 oz each.'],
+  ['imperial', 'Add 1 quart stock and 1/2 Tablespoon oil.', 'Add 1 quart stock and 1/2 Tablespoon oil.'],
+  ['imperial', 'Add 1 cup (240 ml) milk.', 'Add 1 cup (240 ml) milk.'],
+  ['metric', 'Add 1 cup (240 ml) milk and 1oz/30g butter.', 'Add 1 cup (240 ml) milk and 1oz/30g butter.'],
+  ['metric', 'Add 1 quart stock.', 'Add 960 ml stock.'],
+])('%s at ratio 1: %s', (unitSystem, text, expected) => {
+  expect(scaleText(text, { unitSystem })).toBe(expected)
+})
+
+test.each([
+  ['en', 'Beat 1 large egg.', 3, 'Beat 3 large eggs.'],
+  ['de', '1 Ei trennen.', 3, '3 Eier trennen.'],
+  ['de', '2 Eier trennen.', 0.5, '1 Ei trennen.'],
+  ['tr', '1 yumurta kırın.', 3, '3 yumurta kırın.'],
+])('a counted food follows its number in %s: %s', (language, text, ratio, expected) => {
+  expect(scaleText(text, { ratio, language, foodIndex: createFoodIndex([EGG]) })).toBe(expected)
+})
+
+test('metric text at ratio 1 is untouched', () => {
+  const token = fc.constantFrom(
+    '1',
+    '250',
+    '0.5',
+    '1/3',
+    '½',
+    '-',
+    '(',
+    ')',
+    'g',
+    'ml',
+    'tbsp',
+    'eggs',
+    'each',
+    '°C',
+    '\r\n',
+  )
+  const texts = fc.array(token, { maxLength: 20 }).map(tokens => tokens.join(' '))
+
+  fc.assert(
+    fc.property(texts, text => scaleText(text) === text),
+    { seed: 1, numRuns: 500 },
+  )
+})
