@@ -15,7 +15,8 @@ function buildContextPatterns(vocabulary) {
   return {
     sizeBefore: new RegExp(`${container} ?(?:\\(|a |von )${APPROXIMATION}$`),
     sizeAfter: new RegExp(`^(?:${SIZE_ENDING}\\b|\\)?[ -](?:${buildWordSource('containerModifiers')} )*${container})`),
-    portionAfter: new RegExp(`^\\)?[ -]${buildWordSource('portions')}`),
+    portionBefore: new RegExp(`${buildWordSource('portions')} (?:of|von|zu) ${APPROXIMATION}$`),
+    portionAfter: new RegExp(`^(?:${SIZE_ENDING})?\\)?[ -]${buildWordSource('portions')}`),
     clauseBoundary: new RegExp(`${CLAUSE_PUNCTUATION}|${conjunction}|${buildWordSource('clauseWords')}`),
     distributive: new RegExp(`${distributive}(?! ${buildWordSource('distributiveExceptions')})`),
     // In "2 Eier mit je 1 TL Salz", "je" belongs to the second amount.

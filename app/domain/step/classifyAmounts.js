@@ -19,11 +19,12 @@ function isPerPiece({ textBefore, textAfter }, options) {
 }
 
 function getRoleFromContext(amount, options) {
-  const { sizeBefore, sizeAfter, portionAfter, countPrefix } = AMOUNT_CONTEXT_PATTERNS[options.language]
+  const { sizeBefore, sizeAfter, portionBefore, portionAfter, countPrefix } = AMOUNT_CONTEXT_PATTERNS[options.language]
   const { textBefore, textAfter, isCount, isHyphenated } = amount
-  const isFixed = isCount ? countPrefix.test(textBefore) : sizeBefore.test(textBefore) || sizeAfter.test(textAfter)
-  if (isHyphenated || isFixed) return 'fixed'
-  return (!isCount && portionAfter.test(textAfter)) || isPerPiece(amount, options) ? 'perPiece' : 'total'
+  if (isHyphenated || (isCount && countPrefix.test(textBefore))) return 'fixed'
+  if (!isCount && (portionBefore.test(textBefore) || portionAfter.test(textAfter))) return 'perPiece'
+  if (!isCount && (sizeBefore.test(textBefore) || sizeAfter.test(textAfter))) return 'fixed'
+  return isPerPiece(amount, options) ? 'perPiece' : 'total'
 }
 
 function describeAmount(text, amount, options) {

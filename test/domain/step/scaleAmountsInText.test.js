@@ -69,6 +69,8 @@ test.each([
   ['de', 'Je 1 EL Teig in die Pfanne geben.'],
   ['de', 'Eine Auflaufform (ca. 2 l) fetten.'],
   ['de', 'In einen Topf mit 3 l Inhalt geben.'],
+  ['de', 'Den Teig in Stücke von 80 g teilen.'],
+  ['tr', "Hamuru 80 g'lık bezelere ayırın."],
   ['de', 'In 4 Scheiben schneiden.'],
   ['tr', 'Her birine 1 yemek kaşığı harç koyun.'],
   ['tr', "400 g'lık konserveyi 2 litrelik tencereye boşaltın."],
