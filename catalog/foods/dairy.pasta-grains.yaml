@@ -1,3 +1,4 @@
 # Cheeses
 fontina: { en: ["fontina"], tr: ["fontina peyniri"], de: ["Fontina"], units: [g], saltPercent: 1.8 }
 bryndza: { en: ["bryndza"], tr: ["bryndza peyniri"], de: ["Brimsen"], units: [g], saltPercent: 2.2, synonyms: { de: ["Bryndza"] } }
+ricotta_salata: { en: ["ricotta salata"], tr: ["ricotta salata"], de: ["Ricotta salata"], units: [g], saltPercent: 3.5 }

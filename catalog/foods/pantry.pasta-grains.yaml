@@ -1,0 +1,3 @@
+# Pasta
+bigoli: { en: ["bigoli"], tr: ["bigoli makarna"], de: ["Bigoli"], units: [g] }
+busiate: { en: ["busiate"], tr: ["busiate makarna"], de: ["Busiate"], units: [g] }
