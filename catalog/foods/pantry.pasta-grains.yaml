@@ -1,3 +1,7 @@
 # Pasta
 bigoli: { en: ["bigoli"], tr: ["bigoli makarna"], de: ["Bigoli"], units: [g] }
 busiate: { en: ["busiate"], tr: ["busiate makarna"], de: ["Busiate"], units: [g] }
+anelletti: { en: ["anelletti"], tr: ["halka makarna"], de: ["Anelletti"], units: [g] }
+fleckerl: { en: ["small pasta squares"], tr: ["kare makarna"], de: ["Fleckerl"], units: [g], synonyms: { en: ["fleckerl"] } }
+# Grains, preserves and seasonings
+mostarda: { en: ["mostarda"], tr: ["hardallı meyve şekerlemesi"], de: ["Senffrüchte"], units: [g], synonyms: { en: ["mustard fruits"], de: ["Mostarda"] } }
