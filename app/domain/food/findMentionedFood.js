@@ -1,5 +1,5 @@
 import { FOOD_VOCABULARY } from './foodVocabulary'
-import { splitFoldedWords } from './foodWords'
+import { isDescriptor, splitFoldedWords } from './foodWords'
 
 const PARENTHESIS = /\([^()]*\)/g
 // A longer text is a sentence, and the search over its word ranges is quadratic.
@@ -21,12 +21,11 @@ function listAlternatives(words, { alternativeWords }) {
   return second.length > 1 ? [[...first, second.at(-1)], second] : [first, second]
 }
 
-function isSameFood(wordsBefore, wordsAfter, vocabulary) {
-  const isDescriptor = word => vocabulary.descriptors.includes(word) || vocabulary.descriptorPattern.test(word)
-  if ([...wordsBefore, ...wordsAfter].some(word => vocabulary.transformers.includes(word))) return false
-  if (!wordsAfter.every(isDescriptor)) return false
+function isSameFood(wordsBefore, wordsAfter, { language, transformers, hasClosedCompounds }) {
+  if ([...wordsBefore, ...wordsAfter].some(word => transformers.includes(word))) return false
+  if (!wordsAfter.every(word => isDescriptor(word, language))) return false
   // An unknown word directly in front may form a compound with the name: "rose water" is not water.
-  return wordsBefore.length === 0 || vocabulary.hasClosedCompounds || isDescriptor(wordsBefore.at(-1))
+  return wordsBefore.length === 0 || hasClosedCompounds || isDescriptor(wordsBefore.at(-1), language)
 }
 
 function findLongestMatch(words, vocabulary, findFoodByWords) {
@@ -51,7 +50,7 @@ function findLongestMatch(words, vocabulary, findFoodByWords) {
 export function findMentionedFood(name, { language, isLanguageKnown, findFoodByWords }) {
   // "Shea butter" must not pass as German "Butter" with an adjective.
   const hasClosedCompounds = isLanguageKnown && FOOD_VOCABULARY[language].hasClosedCompounds
-  const vocabulary = { ...FOOD_VOCABULARY[language], hasClosedCompounds }
+  const vocabulary = { ...FOOD_VOCABULARY[language], language, hasClosedCompounds }
   const words = removeClause(splitFoldedWords(name.replace(PARENTHESIS, ' ')), vocabulary)
   if (words.length > MAX_WORD_COUNT) return null
 

@@ -16,7 +16,7 @@ export const FOOD_VOCABULARY = {
       boneless skinless seedless low reduced sodium fat full nonfat virgin beaten torn ground cut flat leaf leaves
       sprig sprigs stalk stalks rib ribs wedge wedges slice slices piece pieces chunks halves florets fillet fillets
       cheese optional some few a an the of more additional very pinch dash handful bunch head`),
-    descriptorPattern: /^.{3,}(?:ed|ly)$/,
+    descriptorPattern: /^.{3,}(?:(?<!e)ed|(?<!el)ly)$/,
     transformers: splitWords('dried pickled candied smoked powdered preserved condensed evaporated vegan'),
     clauseWords: splitWords('for to as such like from plus at if about'),
     alternativeWords: ['or'],

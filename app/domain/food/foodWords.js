@@ -14,3 +14,9 @@ export function stemWord(word, language) {
   const stem = word.replace(FOOD_VOCABULARY[language].inflection, '')
   return stem.length >= MIN_STEM_LENGTH ? stem : word
 }
+
+/** Returns whether a folded `word` describes a food without making it another one: "large", "gehackte". */
+export function isDescriptor(word, language) {
+  const { descriptors, descriptorPattern } = FOOD_VOCABULARY[language]
+  return [word, stemWord(word, language)].some(form => descriptors.includes(form) || descriptorPattern.test(form))
+}

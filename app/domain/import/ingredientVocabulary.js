@@ -1,0 +1,64 @@
+const splitPhrases = text => text.trim().split(/,\s*/)
+
+/**
+ * The words of an ingredient line, apart from units and the number words that durations also use.
+ * - nonAmounts: start like a number word and are none.
+ * - approximations: stand before the number. unitModifiers: stand between the number and the unit.
+ * - qualifiers: stand after the unit.
+ * - literalLabels: count something without being a measure, and become the unit label as typed ("2 cm Ingwer").
+ * - connectors: join a name to its amount ("2 cups of milk", "juice of 2 limes").
+ * - partNames: stand before the amount of the whole without a connector ("Saft einer Zitrone").
+ * - identifierWords: the number after one is no amount ("Mehl Type 405").
+ * - remarks: start the note when no comma does.
+ */
+export const INGREDIENT_VOCABULARY = {
+  en: {
+    numberWords: { 'a quarter': 0.25, 'one half': 0.5, 'a quarter of a': 0.25 },
+    nonAmounts: splitPhrases(`
+      a few, a little, a bit, a couple, a lot, a touch, a small amount, a good amount, a mix, a selection, a variety,
+      half and half, half & half, five spice, seven spice, four cheese, three cheese, another`),
+    approximations: splitPhrases(`
+      about, approx., approx, approximately, around, roughly, up to, at least, scant, a scant, heaping, heaped,
+      generous, optional, plus, ~, ≈`),
+    unitModifiers: splitPhrases(`
+      heaping, heaped, level, rounded, scant, generous, good, packed, lightly, loosely, firmly, tightly, large, big,
+      medium, small, thin, thick, full, fat`),
+    qualifiers: splitPhrases('each, heaped, level'),
+    literalLabels: splitPhrases('piece, pieces, dozen, inch, inches, cm'),
+    additionWords: ['plus', 'and'],
+    connectors: splitPhrases('of, from, a, an'),
+    partNames: splitPhrases('juice, zest, rind'),
+    identifierWords: splitPhrases('type, tipo, size, no, number, note, notes, page, step, grade, omega, day, part'),
+    remarks: splitPhrases(`
+      to taste, to serve, to garnish, to decorate, to finish, as needed, as required, if needed, if desired, for, plus,
+      optional, divided, such as, at room temperature, cut into`),
+  },
+  de: {
+    numberWords: { einen: 1, eines: 1, einem: 1, halber: 0.5, halbes: 0.5, 'ein halber': 0.5, 'ein halbes': 0.5 },
+    nonAmounts: splitPhrases('ein paar, ein wenig, ein bisschen, ein klein wenig'),
+    approximations: splitPhrases('ca., ca, circa, etwa, ungefähr, knapp, gut, je, evtl., evtl, ggf., bis zu, optional'),
+    unitModifiers: splitPhrases(`
+      geh., gehäufte, gehäufter, gehäuften, gestr., gestrichene, gestrichener, gestrichenen, kl., kleine, kleiner,
+      kleines, gr., große, großer, großes, dicke, dünne, gute, guter, knappe, knapper, kräftige, leicht`),
+    qualifiers: splitPhrases('gehäuft, gestrichen, gestr.'),
+    literalLabels: splitPhrases('Dutzend, cm'),
+    additionWords: ['plus', 'und'],
+    connectors: ['von'],
+    partNames: splitPhrases('Saft, Abrieb, Schale, Zesten, Mark'),
+    identifierWords: splitPhrases('Type, Typ, Tipo, Größe, Gr, Nr, Seite, S, Klasse, Schritt, Tag, Teil'),
+    remarks: splitPhrases('nach Geschmack, nach Belieben, nach Bedarf, zum, zur, für, plus, optional, à, ca.'),
+  },
+  tr: {
+    numberWords: {},
+    nonAmounts: splitPhrases('bir miktar, bir kaç, bir az'),
+    approximations: splitPhrases('yaklaşık, ortalama, en az, isteğe bağlı, isteğe göre, arzuya göre, tepeleme, silme'),
+    unitModifiers: splitPhrases('büyük, küçük, orta, boy, tepeleme, silme, dolu, ince, kalın, iri'),
+    qualifiers: splitPhrases('dolusu, kadar, yakın, silme, tepeleme, biraz az, biraz fazla, az'),
+    literalLabels: splitPhrases('düzine, cm'),
+    additionWords: ['artı', 've'],
+    connectors: [],
+    partNames: splitPhrases('için, üzerine'),
+    identifierWords: splitPhrases('no, numara, tip, sayfa, adım'),
+    remarks: splitPhrases('isteğe bağlı, isteğe göre, arzuya göre, damak tadına göre, yeteri kadar'),
+  },
+}

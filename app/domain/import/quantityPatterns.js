@@ -1,0 +1,48 @@
+import { DURATION_VOCABULARIES } from '../duration/durationVocabulary'
+import { NUMBER_SOURCE } from '../quantity/parseNumber'
+import { buildPhraseSource, getPhraseKey, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
+import { UNIT_SOURCE } from '../quantity/unitVocabulary'
+import { LANGUAGES } from '../recipe/enums'
+import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
+import { compilePrefix } from './takePrefix'
+
+const WORD_END = "(?![a-z'’])"
+// "Dose(n)", "Zehe/n", and the Turkish case endings of "2 su bardağına yakın".
+const UNIT_ENDING = String.raw`(?:\((?:e?[ns]|e)\)|/e?n|(?<=gi)n(?:a|dan))?`
+// Turkish "2'şer" is "2 of each".
+const DISTRIBUTIVE_ENDING = "(?:['’]s?[ae]r)?"
+const UNIT = String.raw`(?<unit>${UNIT_SOURCE})${UNIT_ENDING}(?:\.|${WORD_END}(?!-[a-z]))`
+const LENGTH_UNIT = String.raw`(?:(?:inch(?:es)?|in|cm|mm)\.?${WORD_END}|["”″])`
+const NUMBER_OR_RANGE = `${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SOURCE}${NUMBER_SOURCE})?`
+const DIMENSIONS = `${NUMBER_OR_RANGE}(?:(?:-by-| ?[x×] ?)${NUMBER_SOURCE})?`
+const MEASUREMENT = String.raw`${DIMENSIONS}[ -]{0,2}(?:${UNIT_SOURCE}\.?${WORD_END}|${LENGTH_UNIT}(?:-[a-z]+)?)`
+const MEASUREMENTS = `${MEASUREMENT}(?:[ /]${MEASUREMENT})?(?!-)`
+const PARENTHESIS = String.raw`\([^()]*\)|\[[^\]]*\]`
+
+export const UNIT_PREFIX = compilePrefix(UNIT)
+export const RANGE_SEPARATOR_PREFIX = compilePrefix(RANGE_SEPARATOR_SOURCE)
+export const MULTIPLIER_PREFIX = compilePrefix(String.raw`[x×](?=[ \d(]|$)`)
+export const SIZE_PREFIX = compilePrefix(`${PARENTHESIS}|${MEASUREMENTS}`)
+export const SECOND_AMOUNT_PREFIX = compilePrefix(`${PARENTHESIS}|(?:[/|=–-] ?|or )?${MEASUREMENTS}`)
+
+function compileVocabulary(language) {
+  const vocabulary = INGREDIENT_VOCABULARY[language]
+  const { numberWords, additions } = DURATION_VOCABULARIES[language]
+  const valuesByWord = { ...numberWords, ...vocabulary.numberWords }
+  const numberWord = `(?!${buildPhraseSource(vocabulary.nonAmounts)}${WORD_END})${buildPhraseSource(Object.keys(valuesByWord))}`
+  const addition = buildPhraseSource(Object.keys(additions))
+  const valueEntries = Object.entries({ ...valuesByWord, ...additions })
+  return {
+    valuesByKey: new Map(valueEntries.map(([phrase, value]) => [getPhraseKey(phrase), value])),
+    number: compilePrefix(
+      `(?:(?<digits>${NUMBER_SOURCE})${DISTRIBUTIVE_ENDING}|(?<word>${numberWord})(?= ))(?: (?<addition>${addition}) )?`,
+    ),
+    approximation: compilePrefix(`${buildPhraseSource(vocabulary.approximations)}${WORD_END}`),
+    unitModifiers: compilePrefix(`(?:${buildPhraseSource(vocabulary.unitModifiers)} ){1,2}`),
+    literalLabel: compilePrefix(`${buildPhraseSource(vocabulary.literalLabels)} `),
+    qualifier: compilePrefix(`,? ?${buildPhraseSource(vocabulary.qualifiers)},? `),
+    additionWord: compilePrefix(String.raw`\+|${buildPhraseSource(vocabulary.additionWords)} `),
+  }
+}
+
+export const QUANTITY_PATTERNS = Object.fromEntries(LANGUAGES.map(language => [language, compileVocabulary(language)]))

@@ -1,0 +1,112 @@
+import { parseNumber } from '../quantity/parseNumber'
+import { getPhraseKey } from '../quantity/textScanning'
+import { convertAmount, UNIT_DEFINITIONS } from '../quantity/units'
+import { findUnit } from '../quantity/unitVocabulary'
+import {
+  MULTIPLIER_PREFIX,
+  QUANTITY_PATTERNS,
+  RANGE_SEPARATOR_PREFIX,
+  SECOND_AMOUNT_PREFIX,
+  SIZE_PREFIX,
+  UNIT_PREFIX,
+} from './quantityPatterns'
+import { takePrefix } from './takePrefix'
+
+const PLAIN_PIECE = { unit: 'piece', factor: 1, unitLabel: null }
+const MAX_AMOUNT = 100_000
+// What makes a number part of a name: "3,5% Milch", "7up", "5-spice", "10:30".
+const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|[\p{L}'’"”]|-\p{L}|[:/]\d)/u
+const NOTE_DELIMITERS = /^[([/|=–-] ?|[)\]]$/g
+
+function readNumber(text, language) {
+  const { number, valuesByKey } = QUANTITY_PATTERNS[language]
+  const match = takePrefix(text, number)
+  if (!match) return null
+
+  const { digits, word, addition } = match.groups
+  const baseValue = digits ? parseNumber(digits, language) : valuesByKey.get(getPhraseKey(word))
+  const value = baseValue + (addition ? valuesByKey.get(getPhraseKey(addition)) : 0)
+  return value > 0 && value <= MAX_AMOUNT ? { value, suffix: text.slice(match.prefix.length), rest: match.rest } : null
+}
+
+function readBareUnit(text, language) {
+  const label = takePrefix(text, QUANTITY_PATTERNS[language].literalLabel)
+  if (label) return { ...PLAIN_PIECE, unitLabel: label.prefix, notes: [], rest: label.rest }
+
+  const match = takePrefix(text, UNIT_PREFIX)
+  // The unfolded spelling tells "T" from "t".
+  const unit = match && (findUnit(match.prefix, language) ?? findUnit(match.groups.unit, language))
+  return unit && { ...unit, notes: [], rest: match.rest }
+}
+
+function readUnit(text, language) {
+  const modifiers = takePrefix(text, QUANTITY_PATTERNS[language].unitModifiers)
+  const modifiedUnit = modifiers && readBareUnit(modifiers.rest, language)
+  return modifiedUnit ? { ...modifiedUnit, notes: [modifiers.prefix] } : readBareUnit(text, language)
+}
+
+// A package size or a second amount: "(14 oz)", "14-ounce", "/3½ oz".
+function readAside(text, pattern) {
+  const match = takePrefix(text, pattern)
+  return match ? { notes: [match.prefix.replace(NOTE_DELIMITERS, '')], rest: match.rest } : { notes: [], rest: text }
+}
+
+// One number with its unit. `hasUnit` is false for a plain count.
+function readTerm(text, language) {
+  const number = readNumber(text, language)
+  if (!number) return null
+
+  const multiplier = takePrefix(number.rest, MULTIPLIER_PREFIX)
+  const size = readAside(multiplier?.rest ?? number.rest, SIZE_PREFIX)
+  const unit = readUnit(size.rest, language)
+  if (unit) return { ...unit, value: number.value, hasUnit: true, notes: [...size.notes, ...unit.notes] }
+
+  if (!multiplier && NON_AMOUNT_SUFFIX.test(number.suffix)) return null
+  return { ...PLAIN_PIECE, ...size, value: number.value, hasUnit: false }
+}
+
+// Returns the value of `term` in the unit of `target`, or null when the two do not convert.
+function convertTerm(term, target) {
+  if (!term.hasUnit) return term.value * target.factor
+  const isSameDimension = UNIT_DEFINITIONS[term.unit].dimension === UNIT_DEFINITIONS[target.unit].dimension
+  if (!isSameDimension || term.unitLabel !== target.unitLabel) return null
+  return convertAmount(term.value * term.factor, term.unit, target.unit)
+}
+
+// Joins `first` with a second term, as a range ("3–4 tomatoes") or a sum ("½ cup plus 2 tbsp", "1 lb 4 oz").
+function readSecondTerm(first, language) {
+  const rangeSeparator = takePrefix(` ${first.rest}`, RANGE_SEPARATOR_PREFIX)
+  const separator = rangeSeparator ?? takePrefix(first.rest, QUANTITY_PATTERNS[language].additionWord)
+  const second = readTerm(separator?.rest ?? first.rest, language)
+  if (!second || (first.hasUnit && !second.hasUnit)) return null
+  if (!separator && !(first.unit === 'lb' && second.unit === 'oz')) return null
+
+  const target = first.hasUnit ? first : second
+  const [firstAmount, secondAmount] = [convertTerm(first, target), convertTerm(second, target)]
+  if (secondAmount === null) return null
+
+  const combined = { ...target, notes: [...first.notes, ...second.notes], rest: second.rest }
+  if (!rangeSeparator) return { ...combined, amount: firstAmount + secondAmount, maxAmount: null }
+  return secondAmount > firstAmount ? { ...combined, amount: firstAmount, maxAmount: secondAmount } : null
+}
+
+/**
+ * Reads the quantity at the start of `text`. Returns { quantity, hasUnit, notes, rest } or null, where `notes` are the
+ * words inside the quantity that it cannot hold ("about", "heaped", "14 oz").
+ */
+export function readQuantity(text, language) {
+  const approximation = takePrefix(text, QUANTITY_PATTERNS[language].approximation)
+  const first = readTerm(approximation?.rest ?? text, language)
+  if (!first) return null
+
+  const reading = readSecondTerm(first, language) ?? { ...first, amount: first.value * first.factor, maxAmount: null }
+  const { amount, maxAmount, unit, unitLabel, hasUnit } = reading
+  const qualifier = takePrefix(reading.rest, QUANTITY_PATTERNS[language].qualifier)
+  const aside = readAside(qualifier?.rest ?? reading.rest, SECOND_AMOUNT_PREFIX)
+  return {
+    quantity: { amount, maxAmount, unit, unitLabel },
+    hasUnit,
+    notes: [approximation?.prefix, ...reading.notes, qualifier?.prefix, ...aside.notes].filter(Boolean),
+    rest: aside.rest,
+  }
+}
