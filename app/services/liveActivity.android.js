@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo'
-import { formatRemainingTime, TIMERS_URL } from './liveActivityContent'
+import { formatCountdown } from '../domain/timer/timerDisplay'
+import { TIMERS_URL } from './deepLinks'
 
 const CHANNEL_ID = 'timer-countdown-v1'
 
@@ -9,7 +10,7 @@ function toNotificationOptions(timer, index, labels, nowMs) {
     tag: timer.id,
     channelId: CHANNEL_ID,
     title: timer.label,
-    text: isRunning ? null : `${labels.paused} · ${formatRemainingTime(timer.remainingSec)}`,
+    text: isRunning ? null : `${labels.paused} · ${formatCountdown(timer.remainingSec)}`,
     colorHex: timer.colorHex,
     sortKey: String(index),
     url: TIMERS_URL,

@@ -1,5 +1,6 @@
 import { createLiveActivity } from 'expo-widgets'
-import { formatRemainingTime, TIMERS_URL } from './liveActivityContent'
+import { formatCountdown } from '../domain/timer/timerDisplay'
+import { TIMERS_URL } from './deepLinks'
 import { renderTimerActivity } from './renderTimerActivity'
 
 // ActivityKit rejects content over 4 KB, and a label contains a recipe title of any length.
@@ -18,7 +19,7 @@ function toActivityProps({ timers, labels }) {
     timers: timers.map(timer => ({
       ...timer,
       label: truncateLabel(timer.label),
-      remainingText: timer.state === 'paused' ? formatRemainingTime(timer.remainingSec) : null,
+      remainingText: timer.state === 'paused' ? formatCountdown(timer.remainingSec) : null,
     })),
     pausedText: labels.paused,
     doneText: labels.done,

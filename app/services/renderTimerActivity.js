@@ -18,7 +18,8 @@ import {
 
 /**
  * Babel compiles this function to a string that the widget extension evaluates. Only its parameters and the @expo/ui
- * imports exist there, so every constant and helper is declared inside it.
+ * imports exist there, so every constant and helper is declared inside it. Syntax that Babel compiles to a runtime
+ * helper, such as array destructuring or spread, fails there too.
  */
 export function renderTimerActivity({ timers, pausedText, doneText, staleAt }, environment) {
   'widget'
@@ -26,7 +27,7 @@ export function renderTimerActivity({ timers, pausedText, doneText, staleAt }, e
   const TEXT_COLOR = '#fafaf7'
   // The Lock Screen clips at 160 pt: 3 × 38 + 2 × 8 + 24 = 154, and 6 × 19 + 5 × 4 + 24 = 158.
   const isCondensed = timers.length > 3
-  const [nearestTimer] = timers
+  const nearestTimer = timers[0]
 
   function renderTime(timer, size, width) {
     const modifiers = [

@@ -1,0 +1,1 @@
+export const TIMERS_URL = 'simmerfold://timers'

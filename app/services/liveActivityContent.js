@@ -1,8 +1,0 @@
-export const TIMERS_URL = 'simmerfold://timers'
-
-export function formatRemainingTime(totalSeconds) {
-  const hours = Math.floor(totalSeconds / 3600)
-  const minutes = String(Math.floor(totalSeconds / 60) % 60)
-  const seconds = String(totalSeconds % 60).padStart(2, '0')
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`
-}

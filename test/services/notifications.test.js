@@ -1,0 +1,157 @@
+import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
+import { createNotifications } from '../../app/services/notifications'
+
+jest.mock('expo-notifications', () => ({
+  AndroidAudioContentType: { SONIFICATION: 4 },
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidImportance: { HIGH: 6 },
+  AndroidNotificationPriority: { MAX: 'max' },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getExactAlarmPermissionsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestExactAlarmPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}))
+
+const NOW_MS = 1_000_000
+const VIBRATION = [0, 500, 250, 500, 250, 500]
+const TIMER = { id: 't1', endsAt: 1_060_000, title: 'Risotto', body: 'Step 2', chime: true, haptics: true }
+const LABELS = {
+  channelNames: { chimeAndVibration: 'Both', chime: 'Chime', vibration: 'Vibration', silent: 'Silent' },
+  addMinuteLabel: '+1 min',
+}
+const notifications = createNotifications()
+
+async function scheduleTimer(overrides) {
+  await notifications.schedule({ ...TIMER, ...overrides })
+  return Notifications.scheduleNotificationAsync.mock.lastCall[0]
+}
+
+beforeEach(() => {
+  jest.clearAllMocks()
+  jest.useFakeTimers({ now: NOW_MS })
+})
+
+test('schedule requests a time-sensitive alarm-clock notification under the timer id', async () => {
+  expect(await scheduleTimer()).toEqual({
+    identifier: 't1',
+    content: {
+      title: 'Risotto',
+      body: 'Step 2',
+      categoryIdentifier: 'timer',
+      interruptionLevel: 'timeSensitive',
+      priority: 'max',
+      sound: 'timer_chime.wav',
+      vibrate: VIBRATION,
+    },
+    trigger: { type: 'date', date: 1_060_000, channelId: 'timer-chime-vibration-v1', delivery: 'alarmClock' },
+  })
+})
+
+test.each([
+  [true, false, 'timer-chime-v1', 'timer_chime.wav', undefined],
+  [false, true, 'timer-vibration-v1', Platform.select({ ios: 'timer_silent.wav', android: false }), VIBRATION],
+  [false, false, 'timer-silent-v1', false, undefined],
+])('schedule with chime %s and haptics %s uses %s', async (chime, haptics, channelId, sound, vibrate) => {
+  const { content, trigger } = await scheduleTimer({ chime, haptics })
+
+  expect([trigger.channelId, content.sound, content.vibrate]).toEqual([channelId, sound, vibrate])
+})
+
+test.each([
+  ['rounds a fractional second up', 1_060_001, 1_061_000],
+  ['keeps a margin before an imminent end', 1_000_010, 1_001_000],
+  ['moves a past end into the future', 900_000, 1_001_000],
+])('schedule %s', async (_, endsAt, expectedDate) => {
+  const { trigger } = await scheduleTimer({ endsAt })
+
+  expect(trigger.date).toBe(expectedDate)
+})
+
+test('configure creates four alarm channels on Android and none on iOS', async () => {
+  const alarm = {
+    importance: 6,
+    lockscreenVisibility: 1,
+    audioAttributes: { usage: 4, contentType: 4 },
+  }
+  const vibration = { enableVibrate: true, vibrationPattern: VIBRATION }
+  const androidCalls = [
+    ['timer-chime-vibration-v1', { ...alarm, name: 'Both', sound: 'timer_chime.wav', ...vibration }],
+    ['timer-chime-v1', { ...alarm, name: 'Chime', sound: 'timer_chime.wav', enableVibrate: false }],
+    ['timer-vibration-v1', { ...alarm, name: 'Vibration', sound: null, ...vibration }],
+    ['timer-silent-v1', { ...alarm, name: 'Silent', sound: null, enableVibrate: false }],
+  ]
+
+  await notifications.configure(LABELS)
+
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(Platform.OS === 'android' ? androidCalls : [])
+})
+
+test('configure registers an add-minute action that opens the app', async () => {
+  await notifications.configure(LABELS)
+
+  expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('timer', [
+    { identifier: 'addMinute', buttonTitle: '+1 min', options: { opensAppToForeground: true } },
+  ])
+})
+
+test('configure suppresses notifications in the foreground', async () => {
+  await notifications.configure(LABELS)
+
+  const [handler] = Notifications.setNotificationHandler.mock.lastCall
+  expect(await handler.handleNotification()).toEqual({
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  })
+})
+
+test('cancel removes only the scheduled notification', async () => {
+  await notifications.cancel('t1')
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('t1')
+  expect(Notifications.dismissNotificationAsync).not.toHaveBeenCalled()
+})
+
+test('dismiss removes only the delivered notification', async () => {
+  await notifications.dismiss('t1')
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('t1')
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled()
+})
+
+test('getScheduledIds returns the request identifiers', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 't1' }, { identifier: 't2' }])
+
+  expect(await notifications.getScheduledIds()).toEqual(['t1', 't2'])
+})
+
+test('getPermissions reports both permissions', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false })
+  Notifications.getExactAlarmPermissionsAsync.mockResolvedValue({ status: 'granted' })
+
+  expect(await notifications.getPermissions()).toEqual({ notifications: 'denied', exactAlarms: 'granted' })
+})
+
+test('requestNotificationPermission asks for alerts and sounds only', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' })
+
+  expect(await notifications.requestNotificationPermission()).toBe('granted')
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledWith({ ios: { allowAlert: true, allowSound: true } })
+})
+
+test('a refused exact alarm permission can be requested again', async () => {
+  Notifications.requestExactAlarmPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true })
+
+  expect(await notifications.requestExactAlarmPermission()).toBe('undetermined')
+})

@@ -1,0 +1,60 @@
+import { render } from '@testing-library/react-native'
+import { CameraView } from 'expo-camera'
+import { launchImageLibraryAsync } from 'expo-image-picker'
+import { createRef } from 'react'
+import { photos } from '../../app/services/photos'
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
+jest.mock('expo-camera', () => ({
+  CameraView: jest.fn(() => null),
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
+    requestCameraPermissionsAsync: async () => ({ status: 'denied', canAskAgain: false }),
+  },
+}))
+
+test('the camera permission is read and requested', async () => {
+  expect(await photos.getCameraPermission()).toBe('undetermined')
+  expect(await photos.requestCameraPermission()).toBe('denied')
+})
+
+test('pickPhotos returns the URIs in selection order', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///b' }, { uri: 'file:///a' }] })
+
+  expect(await photos.pickPhotos()).toEqual(['file:///b', 'file:///a'])
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+  })
+})
+
+test('pickPhotos returns no URI when cancelled', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null })
+
+  expect(await photos.pickPhotos()).toEqual([])
+})
+
+test('CameraPreview shows the back camera and forwards its callbacks', async () => {
+  const props = { style: { aspectRatio: 0.75 }, onReady: jest.fn(), onError: jest.fn() }
+
+  await render(<photos.CameraPreview {...props} />)
+
+  expect(CameraView.mock.lastCall[0]).toEqual({
+    ref: expect.anything(),
+    style: props.style,
+    facing: 'back',
+    mode: 'picture',
+    onCameraReady: props.onReady,
+    onMountError: props.onError,
+  })
+})
+
+test('takePhoto resolves to the URI of the picture', async () => {
+  const previewRef = createRef()
+  await render(<photos.CameraPreview ref={previewRef} />)
+  const [{ ref: cameraRef }] = CameraView.mock.lastCall
+  cameraRef.current = { takePictureAsync: async () => ({ uri: 'file:///page.jpg' }) }
+
+  expect(await previewRef.current.takePhoto()).toBe('file:///page.jpg')
+})
