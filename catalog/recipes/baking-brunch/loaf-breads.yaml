@@ -584,7 +584,7 @@
       de: "Das Öl in einer Metallform (25 × 35 cm) verteilen, den Teig darin wenden und zu den Ecken drücken. 60 Minuten gehen lassen, bis er die Form ausfüllt."
     - ingredientIds: [olive_oil.topping, water.topping, rosemary_sprig, flaky_salt]
       en: "Heat the oven to 230 °C. Whisk the oil, water and rosemary, pour over and dimple the dough right down to the pan. Scatter with flaky salt."
-      tr: "Fırını 230 °C'ye ısıtın. Yağı, suyu ve biberiyeyi çırpıp hamura dökün; parmaklarınızla tabana kadar çukurlar açın. Yaprak tuz serpin."
+      tr: "Fırını 230 °C'ye ısıtın. Yağı, suyu ve biberiyeyi çırpıp hamura dökün; parmaklarınızla tabana kadar çukurlar açın. Pul deniz tuzunu serpin."
       de: "Den Ofen auf 230 °C vorheizen. Öl, Wasser und Rosmarin verquirlen, darübergießen und mit den Fingern Mulden bis zum Boden drücken. Mit Salzflocken bestreuen."
     - ingredientIds: []
       en: "Bake low in the oven for 22 min, until golden above and fried crisp below. Move straight to a rack so the base does not steam."
