@@ -23,4 +23,4 @@ export const AISLES = ['produce', 'dairy', 'meat_fish', 'bakery', 'pantry', 'fro
 
 export const QUICK_MAX_MINUTES = 25
 
-export const YIELD_UNITS = ['serving', 'piece', 'slice', 'loaf', 'jar']
+export const YIELD_UNITS = ['serving', 'piece', 'slice', 'loaf', 'jar', 'batch']
