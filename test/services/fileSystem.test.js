@@ -19,6 +19,8 @@ function pickExportFile() {
 
 beforeEach(() => contentByUri.clear())
 
+afterEach(() => jest.useRealTimers())
+
 test('shareFile replaces an earlier file and finishes writing before it shares', async () => {
   contentByUri.set('file:///cache/backup.json', 'earlier backup')
   shareAsync.mockImplementation(uri => contentByUri.get(uri))

@@ -12,6 +12,8 @@ function setUpService(activeTags = []) {
 
 beforeEach(() => jest.useFakeTimers({ now: 100_000 }))
 
+afterEach(() => jest.useRealTimers())
+
 test('start posts a countdown that the system removes at endsAt', async () => {
   const { nativeModule, liveActivity } = setUpService()
 

@@ -41,6 +41,8 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW_MS })
 })
 
+afterEach(() => jest.useRealTimers())
+
 test('schedule requests a time-sensitive alarm-clock notification under the timer id', async () => {
   expect(await scheduleTimer()).toEqual({
     identifier: 't1',
