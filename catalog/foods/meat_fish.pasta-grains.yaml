@@ -2,3 +2,4 @@
 beef_marrow: { en: ["beef marrow"], tr: ["dana iliği"], de: ["Rindermark"], units: [g], flags: [meat] }
 cuttlefish: { en: ["cuttlefish"], tr: ["sübye"], de: ["Sepia"], units: [g], flags: [fish] }
 squid_ink: { en: ["cuttlefish ink"], tr: ["sübye mürekkebi"], de: ["Sepiatinte"], units: [g], saltPercent: 8, flags: [fish], synonyms: { en: ["squid ink"] } }
+liverwurst: { en: ["liverwurst"], tr: ["ciğer sosisi"], de: ["Leberwurst"], units: [g], saltPercent: 1.8, flags: [meat, pork] }
