@@ -5,3 +5,5 @@ anelletti: { en: ["anelletti"], tr: ["halka makarna"], de: ["Anelletti"], units:
 fleckerl: { en: ["small pasta squares"], tr: ["kare makarna"], de: ["Fleckerl"], units: [g], synonyms: { en: ["fleckerl"] } }
 # Grains, preserves and seasonings
 mostarda: { en: ["mostarda"], tr: ["hardallı meyve şekerlemesi"], de: ["Senffrüchte"], units: [g], synonyms: { en: ["mustard fruits"], de: ["Mostarda"] } }
+einkorn_bulgur: { en: ["einkorn bulgur"], tr: ["siyez bulguru"], de: ["Einkornbulgur"], units: [g] }
+cracked_wheat: { en: ["cracked wheat"], tr: ["ince yarma"], de: ["Weizengrütze"], units: [g] }
