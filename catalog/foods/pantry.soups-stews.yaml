@@ -2,3 +2,7 @@ reshteh_noodle: { en: ["reshteh noodles"], tr: ["İran eriştesi"], de: ["Rescht
 dried_okra: { en: ["dried baby okra"], tr: ["kuru çiçek bamya"], de: ["getrocknete Mini-Okras"], units: [g], synonyms: { en: ["dried okra"], tr: ["kuru bamya"] } }
 cracked_corn: { en: ["cracked corn"], tr: ["mısır yarması"], de: ["Maisschrot"], units: [g], synonyms: { tr: ["korkota", "kırık mısır"] } }
 cracked_green_spelt: { en: ["cracked green spelt"], tr: ["yeşil dinkel kırması"], de: ["Grünkernschrot"], units: [g] }
+zurek_starter: { en: ["sour rye starter for żurek"], tr: ["żurek mayası"], de: ["Żurek-Ansatz"], units: [ml], synonyms: { en: ["zakwas"] } }
+sauerkraut_juice: { en: ["sauerkraut juice"], tr: ["lahana turşusu suyu"], de: ["Sauerkrautsaft"], units: [ml], saltPercent: 1.2 }
+naengmyeon_noodle: { en: ["dried naengmyeon noodles"], tr: ["naengmyeon eriştesi"], de: ["Naengmyeon-Nudeln"], units: [g] }
+tkemali: { en: ["tkemali plum sauce"], tr: ["tkemali erik sosu"], de: ["Tkemali-Pflaumensauce"], units: [g], saltPercent: 1.5, synonyms: { en: ["tkemali"] } }

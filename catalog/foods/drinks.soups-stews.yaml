@@ -1,0 +1,1 @@
+kvass: { en: ["kvass"], tr: ["kvas"], de: ["Kwas"], units: [ml], flags: [alcohol] }

@@ -1,0 +1,1 @@
+khmeli_suneli: { en: ["khmeli suneli"], tr: ["hmeli suneli"], de: ["Chmeli Suneli"], units: [tsp] }
