@@ -6,3 +6,4 @@ zurek_starter: { en: ["sour rye starter for żurek"], tr: ["żurek mayası"], de
 sauerkraut_juice: { en: ["sauerkraut juice"], tr: ["lahana turşusu suyu"], de: ["Sauerkrautsaft"], units: [ml], saltPercent: 1.2 }
 naengmyeon_noodle: { en: ["dried naengmyeon noodles"], tr: ["naengmyeon eriştesi"], de: ["Naengmyeon-Nudeln"], units: [g] }
 tkemali: { en: ["tkemali plum sauce"], tr: ["tkemali erik sosu"], de: ["Tkemali-Pflaumensauce"], units: [g], saltPercent: 1.5, synonyms: { en: ["tkemali"] } }
+dried_jujube: { en: ["dried jujube", "dried jujubes"], tr: ["kuru hünnap"], de: ["getrocknete Jujube", "getrocknete Jujuben"], units: [piece], pieceGrams: 4, synonyms: { en: ["red dates"] } }
