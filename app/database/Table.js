@@ -1,0 +1,70 @@
+import { splitIntoBatches } from '../domain/collection/splitIntoBatches'
+
+const SQLITE_MAX_VARIABLE_NUMBER = 32766
+
+/**
+ * Maps plain records to the rows of one table. `columns` hold strings and numbers as they are.
+ * Names and clauses come from the repositories; every value is bound as a parameter.
+ */
+export class Table {
+  constructor({ name, keyColumn = 'id', columns, jsonColumns = [], booleanColumns = [] }) {
+    this.name = name
+    this.keyColumn = keyColumn
+    this.columns = columns
+    this.jsonColumns = jsonColumns
+    this.booleanColumns = booleanColumns
+    this.quotedColumns = [...columns, ...jsonColumns, ...booleanColumns].map(column => `"${column}"`)
+  }
+
+  async selectRecords(connection, clause = 'ORDER BY rowid', parameters = []) {
+    const rows = await connection.getAllAsync(`SELECT ${this.quotedColumns} FROM ${this.name} ${clause}`, parameters)
+    for (const row of rows) {
+      for (const column of this.jsonColumns) row[column] = JSON.parse(row[column])
+      for (const column of this.booleanColumns) row[column] = row[column] === 1
+    }
+    return rows
+  }
+
+  async insertRecords(connection, records, conflictClause = '') {
+    const placeholders = `(${this.quotedColumns.map(() => '?')})`
+    const batchSize = Math.floor(SQLITE_MAX_VARIABLE_NUMBER / this.quotedColumns.length)
+    for (const batch of splitIntoBatches(records, batchSize)) {
+      await connection.runAsync(
+        `INSERT INTO ${this.name} (${this.quotedColumns}) VALUES ${batch.map(() => placeholders)} ${conflictClause}`,
+        this.serializeRecords(batch),
+      )
+    }
+  }
+
+  // INSERT OR REPLACE would delete the old row first and cascade into the rows that reference it.
+  upsertRecords(connection, records) {
+    const assignments = this.quotedColumns.map(column => `${column} = excluded.${column}`)
+    return this.insertRecords(connection, records, `ON CONFLICT DO UPDATE SET ${assignments}`)
+  }
+
+  async deleteByKeys(connection, keys) {
+    if (keys.length === 0) return
+    const sql = `DELETE FROM ${this.name} WHERE ${this.keyColumn} IN (SELECT value FROM json_each(?))`
+    await connection.runAsync(sql, [JSON.stringify(keys)])
+  }
+
+  /** Writes the difference between two arrays of immutable records: a changed record is a different object. */
+  async writeChanges(connection, records, savedRecords) {
+    const keys = new Set(records.map(record => record[this.keyColumn]))
+    const removedKeys = savedRecords.map(record => record[this.keyColumn]).filter(key => !keys.has(key))
+    const unchangedRecords = new Set(savedRecords)
+    const changedRecords = records.filter(record => !unchangedRecords.has(record))
+    await this.deleteByKeys(connection, removedKeys)
+    await this.upsertRecords(connection, changedRecords)
+  }
+
+  serializeRecords(records) {
+    const values = []
+    for (const record of records) {
+      for (const column of this.columns) values.push(record[column] ?? null)
+      for (const column of this.jsonColumns) values.push(JSON.stringify(record[column] ?? null))
+      for (const column of this.booleanColumns) values.push(record[column] ? 1 : 0)
+    }
+    return values
+  }
+}

@@ -1,0 +1,51 @@
+import { summarizeRecipe } from '../domain/recipe/summarizeRecipe'
+import { removeRecipeContributions } from '../domain/shopping/contributions'
+import { favoriteTable, ingredientTable, noteTable, recipeTable, shoppingItemTable, stepTable } from './tables'
+
+const CHILD_TABLES = Object.entries({ ingredients: ingredientTable, steps: stepTable })
+
+async function readRecipesWhere(connection, condition, parameters) {
+  const summaries = await recipeTable.selectRecords(connection, `WHERE ${condition} ORDER BY rowid`, parameters)
+  const recipesById = new Map(
+    summaries.map(({ foodIds, ingredientNames, ...fields }) => [fields.id, { ...fields, ingredients: [], steps: [] }]),
+  )
+
+  const childClause = `WHERE recipeId IN (SELECT id FROM recipe WHERE ${condition}) ORDER BY recipeId, "order"`
+  for (const [field, table] of CHILD_TABLES) {
+    for (const { recipeId, order, ...child } of await table.selectRecords(connection, childClause, parameters)) {
+      recipesById.get(recipeId)[field].push(child)
+    }
+  }
+  return [...recipesById.values()]
+}
+
+export function readSummaries(connection) {
+  return recipeTable.selectRecords(connection)
+}
+
+export async function readRecipe(connection, recipeId) {
+  const [recipe] = await readRecipesWhere(connection, 'id = ?', [recipeId])
+  return recipe ?? null
+}
+
+export function readUserRecipes(connection) {
+  return readRecipesWhere(connection, 'source != ?', ['builtin'])
+}
+
+export async function writeRecipes(connection, recipes) {
+  const recipeIds = recipes.map(recipe => recipe.id)
+  await recipeTable.upsertRecords(connection, recipes.map(summarizeRecipe))
+  for (const [field, table] of CHILD_TABLES) {
+    const records = recipes.flatMap(recipe =>
+      recipe[field].map((child, order) => ({ ...child, recipeId: recipe.id, order })),
+    )
+    await table.deleteByKeys(connection, recipeIds)
+    await table.insertRecords(connection, records)
+  }
+}
+
+export async function deleteRecipe(connection, recipeId) {
+  const shoppingItems = await shoppingItemTable.selectRecords(connection)
+  await shoppingItemTable.writeChanges(connection, removeRecipeContributions(shoppingItems, recipeId), shoppingItems)
+  for (const table of [recipeTable, favoriteTable, noteTable]) await table.deleteByKeys(connection, [recipeId])
+}
