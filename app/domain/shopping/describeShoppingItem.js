@@ -1,0 +1,27 @@
+import { formatQuantity } from '../quantity/formatQuantity'
+import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
+import { UNIT_DEFINITIONS } from '../quantity/units'
+import { foldText } from '../text/foldText'
+
+function getItemName(item, { language, foodIndex }) {
+  const food = item.isTyped ? null : foodIndex.getFood(item.foodId)
+  const isDictionaryName = food && Object.values(food.names).flat().map(foldText).includes(foldText(item.name))
+  if (!isDictionaryName) return item.name
+
+  const forms = food.names[language]
+  return food.listName[language] ?? (item.unit === 'piece' && !item.unitLabel ? forms[0] : forms.at(-1))
+}
+
+/** Returns a line's `name`, its displayed `quantity`, that as `quantityText`, and both together as `text`. */
+export function describeShoppingItem(item, { language, unitSystem, foodIndex }) {
+  const hasOnlyTypedAmounts = item.contributions.every(contribution => contribution.recipeId === null)
+  const options = {
+    ratio: 1,
+    language,
+    unitSystem: (hasOnlyTypedAmounts && UNIT_DEFINITIONS[item.unit]?.system) || unitSystem,
+    isComputed: !hasOnlyTypedAmounts,
+  }
+  const name = getItemName(item, { language, foodIndex })
+  const quantityText = formatQuantity(item, options)
+  return { name, quantity: getDisplayQuantity(item, options), quantityText, text: `${name} ${quantityText}`.trim() }
+}

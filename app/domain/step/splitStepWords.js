@@ -1,0 +1,19 @@
+/**
+ * Splits step segments into the words between which a line may break. A word is an array of segments, so that a
+ * duration chip stays on one line with the punctuation around it.
+ */
+export function splitStepWords(segments) {
+  const words = [[]]
+  for (const segment of segments) {
+    if (segment.type === 'duration') {
+      words.at(-1).push(segment)
+      continue
+    }
+    // A temperature stays with its scale: "200 °C".
+    for (const [index, text] of segment.text.split(/\s+(?![°\s])/).entries()) {
+      if (index > 0) words.push([])
+      if (text !== '') words.at(-1).push({ type: 'text', text })
+    }
+  }
+  return words.filter(word => word.length > 0)
+}

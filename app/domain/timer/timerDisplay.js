@@ -1,0 +1,43 @@
+import { getRemainingSeconds } from './timerState'
+
+const STATE_PRIORITIES = { done: 0, running: 1, paused: 2 }
+
+/** Returns the seconds left, or for a done timer the seconds since it ended. */
+export function getDisplaySeconds(timer, nowMs) {
+  if (timer.state !== 'done') return getRemainingSeconds(timer, nowMs)
+  return Math.max(0, Math.floor((nowMs - timer.endsAt) / 1000))
+}
+
+/** Returns the milliseconds until the digits of any timer change, or null if none will. */
+export function getNextTickDelay(timers, nowMs) {
+  const delays = timers
+    .filter(timer => timer.endsAt !== null)
+    .map(timer => (((timer.endsAt - nowMs) % 1000) + 1000) % 1000 || 1000)
+  return delays.length > 0 ? Math.min(...delays) : null
+}
+
+export function getProgress(timer, displaySeconds) {
+  return timer.state === 'done' ? 1 : 1 - displaySeconds / timer.durationSec
+}
+
+export function sortByUrgency(timers) {
+  return [...timers].sort(
+    (first, second) =>
+      STATE_PRIORITIES[first.state] - STATE_PRIORITIES[second.state] ||
+      (first.endsAt ?? first.remainingSec) - (second.endsAt ?? second.remainingSec),
+  )
+}
+
+export function splitSeconds(totalSeconds) {
+  return {
+    hours: Math.floor(totalSeconds / 3600),
+    minutes: Math.floor(totalSeconds / 60) % 60,
+    seconds: totalSeconds % 60,
+  }
+}
+
+export function formatCountdown(totalSeconds) {
+  const { hours, minutes, seconds } = splitSeconds(totalSeconds)
+  const minutesAndSeconds = [minutes, seconds].map(value => String(value).padStart(2, '0')).join(':')
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds
+}
