@@ -1,0 +1,81 @@
+import { makeAutoObservable, observableRef, reaction } from 'mobx'
+
+import { formatTimerLabel } from '../i18n/formatters'
+import { callOptionalService } from './callOptionalService'
+
+const RING_DURATION_MS = 60_000
+const CHIME_DURATION_MS = 2400
+// Voice commands are heard only between chimes.
+const CHIME_INTERVAL_MS = 3600
+// iOS delivers a notification up to a second after endsAt, and suppresses it if the app has opened by then.
+const NOTIFICATION_LATENCY_MS = 1000
+
+export class AlarmStore {
+  ringingTimers = []
+  isChiming = false
+  #timeoutId = null
+  #dependencies
+
+  constructor({ services, i18n, settings, device, timers, notifications }) {
+    this.#dependencies = { services, i18n, settings, device, timers, notifications }
+    makeAutoObservable(this, { ringingTimers: observableRef }, { autoBind: true })
+  }
+
+  startEffects() {
+    const { device, timers } = this.#dependencies
+    return [
+      reaction(
+        () => this.ringingTimers.length > 0 && device.isInForeground,
+        isRinging => (isRinging ? this.startChime() : this.stopChiming()),
+      ),
+      reaction(() => timers.doneTimers, this.updateRingingTimers),
+      this.stopChiming,
+    ]
+  }
+
+  updateRingingTimers(doneTimers, previousDoneTimers) {
+    const { services, i18n } = this.#dependencies
+    const completedTimers = doneTimers.filter(timer => !previousDoneTimers.includes(timer) && this.#shouldRing(timer))
+    this.ringingTimers = [...this.ringingTimers.filter(timer => doneTimers.includes(timer)), ...completedTimers]
+    for (const timer of completedTimers) {
+      const announcement = i18n.t('timers.doneAnnouncement', { label: formatTimerLabel(timer, i18n.t) })
+      callOptionalService(() => services.device.announce(announcement))
+    }
+  }
+
+  silenceAlarm() {
+    this.ringingTimers = []
+  }
+
+  startChime() {
+    const { services, settings } = this.#dependencies
+    this.ringingTimers = this.ringingTimers.filter(timer => Date.now() - timer.endsAt < RING_DURATION_MS)
+    if (this.ringingTimers.length === 0) return
+
+    const { chime, haptics } = settings.values
+    this.isChiming = chime || haptics
+    this.#timeoutId = setTimeout(this.endChime, CHIME_DURATION_MS)
+    // The recognizer stops in a reaction to isChiming, and must do so first: iOS mutes haptics while recording.
+    Promise.resolve().then(() => {
+      if (chime) callOptionalService(() => services.chimePlayer.play())
+      if (haptics) callOptionalService(() => services.haptics.playAlarm())
+    })
+  }
+
+  endChime() {
+    this.isChiming = false
+    this.#timeoutId = setTimeout(this.startChime, CHIME_INTERVAL_MS)
+  }
+
+  stopChiming() {
+    clearTimeout(this.#timeoutId)
+    if (this.isChiming) callOptionalService(() => this.#dependencies.services.chimePlayer.stop())
+    this.isChiming = false
+  }
+
+  #shouldRing(timer) {
+    const { device, notifications } = this.#dependencies
+    const hasEndedInBackground = timer.endsAt + NOTIFICATION_LATENCY_MS < device.foregroundSinceMs
+    return !(hasEndedInBackground && notifications.canRingInBackground) && Date.now() - timer.endsAt < RING_DURATION_MS
+  }
+}

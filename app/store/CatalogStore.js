@@ -1,0 +1,65 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+
+import { completeCatalog, readCatalogHash, readCollections } from '../database/catalogRepository'
+import { writeRecipes } from '../database/recipeRepository'
+import { splitIntoBatches } from '../domain/collection/splitIntoBatches'
+
+// Each batch is its own transaction, so that the user's writes run between batches.
+const SEED_BATCH_SIZE = 100
+
+export class CatalogStore {
+  collections = []
+  seedProgress = null
+  hasSeedFailed = false
+  #storedHash = null
+  #dependencies
+
+  constructor({ services, database, recipes }) {
+    this.#dependencies = { services, database, recipes }
+    makeAutoObservable(this, { collections: observableRef }, { autoBind: true })
+  }
+
+  async loadState() {
+    const { database } = this.#dependencies
+    this.#storedHash = await database.runQuery(readCatalogHash)
+    const collections = await database.runQuery(readCollections)
+    runInAction(() => (this.collections = collections))
+  }
+
+  startEffects() {
+    this.seedCatalog()
+    return []
+  }
+
+  get isSeeding() {
+    return this.seedProgress !== null
+  }
+
+  async seedCatalog() {
+    const { services, recipes } = this.#dependencies
+    if (this.isSeeding || this.#storedHash === services.catalogHash) return
+
+    this.hasSeedFailed = false
+    this.seedProgress = 0
+    try {
+      await this.#writeSeed(await services.readCatalogSeed())
+      await Promise.all([recipes.loadState(), this.loadState()])
+    } catch (error) {
+      console.warn(`Seeding catalog ${services.catalogHash} failed:`, error)
+      runInAction(() => (this.hasSeedFailed = true))
+    }
+    runInAction(() => (this.seedProgress = null))
+  }
+
+  async #writeSeed(seed) {
+    const { services, database } = this.#dependencies
+    const timestamps = { createdAt: Date.now(), updatedAt: Date.now() }
+    const batches = splitIntoBatches(seed.recipes, SEED_BATCH_SIZE)
+    for (const [batchIndex, batch] of batches.entries()) {
+      const recipes = batch.map(recipe => ({ ...recipe, ...timestamps }))
+      await database.runTransaction(connection => writeRecipes(connection, recipes))
+      runInAction(() => (this.seedProgress = (batchIndex + 1) / batches.length))
+    }
+    await database.runTransaction(connection => completeCatalog(connection, seed, services.catalogHash))
+  }
+}

@@ -1,0 +1,40 @@
+import { makeAutoObservable } from 'mobx'
+
+import { callOptionalService, subscribeToOptionalService } from './callOptionalService'
+
+export class DeviceStore {
+  isInForeground
+  foregroundSinceMs = Date.now()
+  #dependencies
+
+  constructor({ services, messages, settings }) {
+    this.#dependencies = { services, messages, settings }
+    this.isInForeground = services.device.isInForeground()
+    makeAutoObservable(this, {}, { autoBind: true })
+  }
+
+  startEffects() {
+    const { device } = this.#dependencies.services
+    return [subscribeToOptionalService(() => device.subscribeToForeground(this.setForeground))]
+  }
+
+  setForeground(isInForeground) {
+    if (isInForeground && !this.isInForeground) this.foregroundSinceMs = Date.now()
+    this.isInForeground = isInForeground
+  }
+
+  playTick() {
+    const { services, settings } = this.#dependencies
+    if (settings.values.haptics) callOptionalService(() => services.haptics.playTick())
+  }
+
+  shareText(text) {
+    const { services, messages } = this.#dependencies
+    return messages.reportFailure('errors.share', () => services.device.shareText(text))
+  }
+
+  openSystemSettings() {
+    const { services, messages } = this.#dependencies
+    return messages.reportFailure('errors.systemSettings', () => services.device.openSystemSettings())
+  }
+}

@@ -1,0 +1,63 @@
+import { computed, makeAutoObservable } from 'mobx'
+
+import { buildSearchIndex } from '../domain/search/buildSearchIndex'
+import { pickRandomRecipe } from '../domain/search/pickRandomRecipe'
+import { searchRecipes } from '../domain/search/searchRecipes'
+
+export class LibraryStore {
+  // These apply to every list and to Surprise Me.
+  filters = { isQuick: false, isVegetarian: false, isPorkFree: false }
+  #lastPickId = null
+  #dependencies
+
+  constructor({ services, messages, settings, recipes, annotations }) {
+    this.#dependencies = { services, messages, settings, recipes, annotations }
+    makeAutoObservable(this, { searchIndex: computed({ keepAlive: true }) }, { autoBind: true })
+  }
+
+  get searchIndex() {
+    const { services, settings, recipes } = this.#dependencies
+    return buildSearchIndex([...recipes.summariesById.values()], services.foods, settings.language)
+  }
+
+  get hasActiveFilter() {
+    return Object.values(this.filters).includes(true)
+  }
+
+  get favoriteSummaries() {
+    const { recipes, annotations } = this.#dependencies
+    return recipes.getSummaries([...annotations.favoriteIds])
+  }
+
+  /** Most recently changed first. */
+  get userSummaries() {
+    return [...this.#dependencies.recipes.summariesById.values()]
+      .filter(summary => summary.source !== 'builtin')
+      .sort((first, second) => second.updatedAt - first.updatedAt)
+  }
+
+  toggleFilter(filterName) {
+    this.filters[filterName] = !this.filters[filterName]
+  }
+
+  /** `criteria` may have `query`, `chapter`, `collectionId`, `isFavorite` and `isUserRecipe`. */
+  findRecipes({ isFavorite, ...criteria }) {
+    const { settings, annotations } = this.#dependencies
+    const recipeIds = isFavorite ? annotations.favoriteIds : null
+    return searchRecipes(this.searchIndex, { ...criteria, ...this.filters, recipeIds, language: settings.language })
+  }
+
+  hasUnfilteredMatch(query) {
+    return searchRecipes(this.searchIndex, { query, language: this.#dependencies.settings.language }).length > 0
+  }
+
+  pickSurpriseId(criteria) {
+    const pick = pickRandomRecipe(this.findRecipes(criteria), this.#lastPickId, Math.random())
+    if (!pick) {
+      this.#dependencies.messages.showError('library.noFilterMatch')
+      return null
+    }
+    this.#lastPickId = pick.id
+    return pick.id
+  }
+}

@@ -1,0 +1,49 @@
+import { autorun, makeAutoObservable } from 'mobx'
+
+import { settingsTable } from '../database/tables'
+import { createDefaultSettings } from '../domain/settings/createDefaultSettings'
+import { callOptionalService } from './callOptionalService'
+import { persistTable } from './PersistedValue'
+
+export class SettingsStore {
+  #dependencies
+  #records
+  #defaultValues
+
+  constructor(dependencies) {
+    this.#dependencies = dependencies
+    this.#records = persistTable(dependencies, settingsTable)
+    makeAutoObservable(this, {}, { autoBind: true })
+  }
+
+  async loadState() {
+    const locale = await callOptionalService(() => this.#dependencies.services.device.getLocale())
+    this.#defaultValues = createDefaultSettings(locale)
+    await this.#records.loadValue()
+  }
+
+  startEffects() {
+    return [autorun(() => this.#dependencies.i18n.changeLanguage(this.language))]
+  }
+
+  get values() {
+    return this.#records.value[0] ?? this.#defaultValues
+  }
+
+  get language() {
+    return this.values.language
+  }
+
+  get defaultUnits() {
+    return this.values.defaultUnits
+  }
+
+  updateSettings(changes) {
+    return this.#records.setValue([{ ...this.values, ...changes, updatedAt: Date.now() }])
+  }
+
+  setLanguage(language) {
+    const doesVoiceFollowLanguage = this.values.voiceLanguage === this.language
+    return this.updateSettings(doesVoiceFollowLanguage ? { language, voiceLanguage: language } : { language })
+  }
+}
