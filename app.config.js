@@ -14,7 +14,7 @@ module.exports = {
   version,
   platforms: ['ios', 'android'],
   orientation: 'default',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   backgroundColor: LINEN_COLOR,
   icon: './assets/images/icon.png',
   locales: Object.fromEntries(LANGUAGES.map(language => [language, `./assets/locales/${language}.json`])),

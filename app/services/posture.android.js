@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo'
 import { addHingeListener, getHinge } from 'expo-hinge'
+import { useAnimatedHinge } from 'expo-hinge/reanimated'
 import { PixelRatio } from 'react-native'
 
 // React Native lays out with one process-wide density, so that value converts the pixels, whatever the display.
@@ -17,6 +18,7 @@ export function createPosture() {
   const foldingFeature = requireNativeModule('FoldingFeature')
 
   return {
+    useAnimatedHinge,
     subscribe(listener) {
       const emitPosture = () => listener({ hinge: getHinge(), fold: toFold(foldingFeature.getFeature()) })
       const subscriptions = [addHingeListener(emitPosture), foldingFeature.addListener('featureChange', emitPosture)]

@@ -1,7 +1,9 @@
 import { addHingeListener, getHinge } from 'expo-hinge'
+import { useAnimatedHinge } from 'expo-hinge/reanimated'
 
 export function createPosture() {
   return {
+    useAnimatedHinge,
     subscribe(listener) {
       const subscription = addHingeListener(({ hinge }) => listener({ hinge, fold: null }))
       listener({ hinge: getHinge(), fold: null })

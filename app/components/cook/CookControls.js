@@ -1,0 +1,96 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useAppStores } from '../../context/AppContext'
+import { getStepChips, getStepTimerFields } from '../../domain/timer/getStepChips'
+import { DISABLED_OPACITY, GUTTER, LARGE_TARGET_SIZE, RADIUS } from '../../style/tokens'
+import AppText from '../core/AppText'
+import Icon from '../core/Icon'
+import Sheet from '../core/Sheet'
+import Touchable from '../core/Touchable'
+import NewTimerForm from '../timer/NewTimerForm'
+
+const VOICE_APPEARANCES = {
+  off: { icon: 'microphone-outline' },
+  waiting: { icon: 'microphone-settings', tone: 'accent' },
+  listening: { icon: 'microphone', fill: 'selectedFill', tone: 'onSelected' },
+  denied: { icon: 'microphone-off', style: { opacity: DISABLED_OPACITY } },
+}
+
+function CookButton({ icon, label, fill = 'control', tone = 'text', style, ...touchableProps }) {
+  return (
+    <Touchable aria-label={label} fill={fill} style={[styles.button, style]} {...touchableProps}>
+      <Icon name={icon} size={26} tone={tone} />
+      <AppText variant='bodyBold' tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
+        {label}
+      </AppText>
+    </Touchable>
+  )
+}
+
+function CookControls({ recipe, session, onFinish }) {
+  const { t, i18n } = useTranslation()
+  const { timers, voice } = useAppStores()
+  const [isTimerFormOpen, setTimerFormOpen] = useState(false)
+  const stepIndex = session.getStepIndex(recipe)
+  const forwardProps =
+    stepIndex === recipe.steps.length - 1
+      ? { icon: 'check', label: t('cook.finish'), onPress: onFinish }
+      : { icon: 'chevron-right', label: t('cook.next'), onPress: () => session.moveStep(recipe, 1) }
+
+  function handleTimerPress() {
+    const chip = timers.findUnusedChip(getStepChips(recipe, stepIndex, i18n.language))
+    if (chip) timers.startTimer(chip)
+    else setTimerFormOpen(true)
+  }
+
+  function startCustomTimer({ durationSec, name }) {
+    const fields = getStepTimerFields(recipe, stepIndex, i18n.language)
+    timers.startTimer({ ...fields, durationSec, label: name ? `${name} · ${fields.label}` : fields.label })
+    setTimerFormOpen(false)
+  }
+
+  return (
+    <View testID='cook-controls' style={styles.row}>
+      <CookButton
+        icon='chevron-left'
+        label={t('cook.previous')}
+        disabled={stepIndex === 0}
+        onPress={() => session.moveStep(recipe, -1)}
+      />
+      <CookButton icon='timer-outline' label={t('cook.timer')} onPress={handleTimerPress} />
+      <CookButton
+        {...VOICE_APPEARANCES[voice.status]}
+        role='switch'
+        aria-checked={voice.isEnabled}
+        accessibilityHint={t(`voice.status.${voice.status}`)}
+        label={t('cook.voice')}
+        onPress={voice.toggleVoice}
+      />
+      <CookButton {...forwardProps} fill='accentFill' tone='onAccent' style={styles.forward} />
+      {isTimerFormOpen && (
+        <Sheet title={t('timers.newTimer')} onDismiss={() => setTimerFormOpen(false)}>
+          <NewTimerForm onStart={startCustomTimer} />
+        </Sheet>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: LARGE_TARGET_SIZE,
+    minHeight: 72,
+    borderRadius: RADIUS,
+  },
+  forward: { flex: 1.4 },
+})
+
+export default observer(CookControls)

@@ -1,0 +1,111 @@
+import { observer } from 'mobx-react-lite'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { useIngredientDisplay } from '../../hooks/useIngredientDisplay'
+import { GUTTER, LARGE_TARGET_SIZE } from '../../style/tokens'
+import AppText from '../core/AppText'
+import CheckRow from '../core/CheckRow'
+import Icon from '../core/Icon'
+import Touchable from '../core/Touchable'
+import Grid from '../layout/Grid'
+import QuantityText from '../recipe/QuantityText'
+
+const PrepRow = observer(function PrepRow({ recipe, session, ingredient }) {
+  const { i18n } = useTranslation()
+  const display = useIngredientDisplay(recipe, ingredient)
+  const isChecked = session.checkedIngredientIds.includes(ingredient.id)
+  const tone = isChecked ? 'secondaryText' : 'text'
+  const detail = [display.note, ingredient.group?.[i18n.language]].filter(Boolean).join(' · ')
+
+  return (
+    <CheckRow
+      label={`${display.quantityText} ${display.name}`.trim()}
+      accessibilityHint={detail}
+      isChecked={isChecked}
+      onToggle={() => session.toggleIngredient(ingredient.id)}
+    >
+      <View style={styles.rowContent}>
+        <View style={styles.amount}>
+          <QuantityText display={display} variant='largeBold' tone={tone} />
+        </View>
+        <View style={styles.name}>
+          <AppText variant='large' tone={tone}>
+            {display.name}
+          </AppText>
+          {detail !== '' && (
+            <AppText variant='caption' tone='secondaryText'>
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </CheckRow>
+  )
+})
+
+/** The current step's ingredients, then the others. With `onToggleExpanded`, the others show only if `isExpanded`. */
+function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpanded }) {
+  const { t } = useTranslation()
+  const step = recipe.steps[session.getStepIndex(recipe)]
+  const stepIngredients = recipe.ingredients.filter(({ id }) => step.ingredientIds.includes(id))
+  const otherIngredients = recipe.ingredients.filter(ingredient => !stepIngredients.includes(ingredient))
+  const checkedCount = recipe.ingredients.filter(({ id }) => session.checkedIngredientIds.includes(id)).length
+  const progressText = (
+    <AppText variant='label' tone='secondaryText' style={styles.heading}>
+      {t('cook.prepProgress', { checked: checkedCount, total: recipe.ingredients.length })}
+    </AppText>
+  )
+
+  const renderRows = ingredients => (
+    <Grid columnCount={columnCount} gap={0}>
+      {ingredients.map(ingredient => (
+        <PrepRow key={ingredient.id} recipe={recipe} session={session} ingredient={ingredient} />
+      ))}
+    </Grid>
+  )
+
+  return (
+    <>
+      <ScrollView key={step.id} testID='checklist-scroll' persistentScrollbar contentContainerStyle={styles.list}>
+        {stepIngredients.length > 0 && (
+          <AppText role='heading' variant='label' tone='accent' style={styles.heading}>
+            {t('cook.thisStep')}
+          </AppText>
+        )}
+        {renderRows(stepIngredients)}
+        {!onToggleExpanded && progressText}
+        {onToggleExpanded && isExpanded && otherIngredients.length > 0 && (
+          <AppText role='heading' variant='label' tone='secondaryText' style={styles.heading}>
+            {t('cook.otherSteps')}
+          </AppText>
+        )}
+        {isExpanded && renderRows(otherIngredients)}
+      </ScrollView>
+      {onToggleExpanded && (
+        <Touchable aria-expanded={isExpanded} onPress={onToggleExpanded} style={styles.toggle}>
+          {progressText}
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={24} />
+        </Touchable>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER },
+  heading: { flexShrink: 1, paddingVertical: 4 },
+  rowContent: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: 8 },
+  amount: { minWidth: 76, maxWidth: '45%' },
+  name: { flex: 1 },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: LARGE_TARGET_SIZE,
+    marginBottom: -8,
+    paddingHorizontal: GUTTER,
+  },
+})
+
+export default observer(PrepChecklist)

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native'
+
+import AppText from './AppText'
+import Chip from './Chip'
+
+export default function ChoiceChips({ label, options, value, getOptionLabel, onChange }) {
+  return (
+    <View style={styles.group}>
+      {label && (
+        <AppText variant='label' tone='secondaryText'>
+          {label}
+        </AppText>
+      )}
+      <View role='radiogroup' aria-label={label} style={styles.chips}>
+        {options.map(option => (
+          <Chip
+            key={String(option)}
+            role='radio'
+            label={getOptionLabel(option)}
+            isSelected={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+})

@@ -1,0 +1,84 @@
+import { observer } from 'mobx-react-lite'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useAppStores } from '../../context/AppContext'
+import { usePalette } from '../../context/PaletteContext'
+import { FLOATING_SHADOW, GUTTER, LARGE_TARGET_SIZE, MAX_BAR_WIDTH, RADIUS } from '../../style/tokens'
+import AppButton from './AppButton'
+import AppText from './AppText'
+import Icon from './Icon'
+import IconButton from './IconButton'
+
+const DISPLAY_DURATION_MS = 4000
+const UNDO_DURATION_MS = 8000
+const BOTTOM_OFFSET = 116
+
+function MessageBar() {
+  const { t } = useTranslation()
+  const { messages, layout, cover } = useAppStores()
+  const palette = usePalette()
+  const insets = useSafeAreaInsets()
+  const { message, dismissMessage } = messages
+
+  useEffect(() => {
+    if (!message) return
+    const timeoutId = setTimeout(dismissMessage, message.onUndo ? UNDO_DURATION_MS : DISPLAY_DURATION_MS)
+    return () => clearTimeout(timeoutId)
+  }, [message, dismissMessage])
+
+  if (!message) return null
+
+  function handleUndo() {
+    dismissMessage()
+    message.onUndo()
+  }
+
+  const bottom = insets.bottom + (cover.isVisible ? GUTTER : BOTTOM_OFFSET)
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom - GUTTER }}
+      pointerEvents='box-none'
+      style={[styles.frame, { bottom, width: layout.verticalCrease?.offset ?? '100%' }]}
+    >
+      <View style={[styles.bar, { backgroundColor: palette.raised }]}>
+        <Icon name={message.icon} size={24} tone='accent' />
+        <View style={styles.texts}>
+          {message.caption && (
+            <AppText variant='caption' tone='secondaryText'>
+              {message.caption}
+            </AppText>
+          )}
+          <AppText>{message.text}</AppText>
+        </View>
+        {message.onUndo && (
+          <AppButton variant='link' label={t('common.undo')} onPress={handleUndo} style={styles.undo} />
+        )}
+        <IconButton icon='close' tone='secondaryText' label={t('common.dismissMessage')} onPress={dismissMessage} />
+      </View>
+    </KeyboardStickyView>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', alignItems: 'center', paddingHorizontal: GUTTER },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    width: '100%',
+    maxWidth: MAX_BAR_WIDTH,
+    minHeight: 60,
+    paddingLeft: 14,
+    paddingRight: 4,
+    borderRadius: RADIUS,
+    boxShadow: FLOATING_SHADOW,
+  },
+  texts: { flex: 1, paddingVertical: 8 },
+  undo: { minWidth: LARGE_TARGET_SIZE, minHeight: LARGE_TARGET_SIZE },
+})
+
+export default observer(MessageBar)

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native'
+import { TextInput } from 'react-native-paper'
+
+import AppText from './AppText'
+
+export default function TextField({ label, errorText, suffix, style, inputStyle, ...inputProps }) {
+  return (
+    <View style={[styles.field, style]}>
+      <TextInput
+        mode='outlined'
+        label={label}
+        aria-label={label}
+        error={Boolean(errorText)}
+        maxFontSizeMultiplier={2}
+        right={suffix ? <TextInput.Affix text={suffix} /> : null}
+        style={inputStyle}
+        {...inputProps}
+      />
+      {errorText ? (
+        <AppText role='alert' variant='caption' tone='error'>
+          {errorText}
+        </AppText>
+      ) : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+})

@@ -1,0 +1,73 @@
+import { observer } from 'mobx-react-lite'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { useAppStores } from '../../context/AppContext'
+import { formatTimerLabel } from '../../i18n/formatters'
+import IconButton from '../core/IconButton'
+import ListRow from '../core/ListRow'
+import ShoppingCheckRow from '../shopping/ShoppingCheckRow'
+import CountdownText from '../timer/CountdownText'
+import TimerControls from '../timer/TimerControls'
+import TimerFace from '../timer/TimerFace'
+import { TIMER_STATE_ICONS } from '../timer/TimerLabel'
+
+const PREVIEW_ITEM_COUNT = 3
+// The screen's padding and the two buttons beside the digits.
+const RESERVED_WIDTH = 150
+const DIGIT_WIDTH_RATIO = 0.64
+
+function getCountdownFontSize(timer, windowWidth) {
+  const characterCount = (timer.durationSec >= 3600 ? '00:00:00' : '00:00').length + (timer.state === 'done' ? 1 : 0)
+  return Math.floor((windowWidth - RESERVED_WIDTH) / (characterCount * DIGIT_WIDTH_RATIO))
+}
+
+function CoverTimer({ timer, openAppButton }) {
+  const { t } = useTranslation()
+  const { cover, layout, shopping, timers } = useAppStores()
+  const otherTimers = timers.timersByUrgency.filter(other => other.id !== timer.id)
+
+  const renderOtherTimer = other => (
+    <ListRow
+      key={other.id}
+      fill='control'
+      icon={TIMER_STATE_ICONS[other.state]}
+      label={formatTimerLabel(other, t)}
+      onPress={() => cover.pinTimer(other.id)}
+    >
+      <CountdownText timer={other} />
+    </ListRow>
+  )
+
+  return (
+    <>
+      <View testID='cover-timer' style={styles.timer}>
+        <TimerFace timer={timer} fontSize={getCountdownFontSize(timer, layout.windowSize.width)}>
+          <IconButton
+            isLarge
+            fill='control'
+            icon='basket-outline'
+            label={t('cover.showList')}
+            onPress={() => cover.setListExpanded(true)}
+          />
+          {openAppButton}
+        </TimerFace>
+        <TimerControls timer={timer} canCancel={false} />
+      </View>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.list}>
+        {otherTimers.filter(other => other.state === 'done').map(renderOtherTimer)}
+        {shopping.uncheckedItems.slice(0, PREVIEW_ITEM_COUNT).map(item => (
+          <ShoppingCheckRow key={item.id} item={item} />
+        ))}
+        {otherTimers.filter(other => other.state !== 'done').map(renderOtherTimer)}
+      </ScrollView>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  timer: { gap: 10 },
+  list: { gap: 2, paddingVertical: 6 },
+})
+
+export default observer(CoverTimer)

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useAppStores } from '../../context/AppContext'
+import AppButton from '../core/AppButton'
+import AppText from '../core/AppText'
+import ButtonRow from '../core/ButtonRow'
+import Sheet from '../core/Sheet'
+
+function RecipeActions({ recipe }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { sessions, shopping, messages } = useAppStores()
+  const session = sessions.getSession(recipe.id)
+  const [isAskingToReplace, setAskingToReplace] = useState(false)
+
+  function addToList(options) {
+    setAskingToReplace(false)
+    shopping.addRecipe(recipe, session.ratio, options)
+  }
+
+  function handleAddPress() {
+    if (shopping.recipeIds.includes(recipe.id)) setAskingToReplace(true)
+    else addToList()
+  }
+
+  function startCooking() {
+    messages.dismissMessage()
+    session.startCooking()
+    navigation.navigate('CookMode', { recipeId: recipe.id })
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <AppButton variant='tonal' label={t('recipe.addToList')} onPress={handleAddPress} />
+        <AppButton
+          label={t(session.isCooking ? 'recipe.continueCooking' : 'recipe.startCooking')}
+          disabled={recipe.steps.length === 0}
+          onPress={startCooking}
+        />
+      </ButtonRow>
+      {isAskingToReplace && (
+        <Sheet title={t('shopping.alreadyListedTitle')} onDismiss={() => setAskingToReplace(false)}>
+          <AppText>{t('shopping.alreadyListedMessage')}</AppText>
+          <ButtonRow>
+            <AppButton label={t('shopping.replace')} onPress={() => addToList({ replacesExisting: true })} />
+            <AppButton variant='tonal' label={t('shopping.addAgain')} onPress={addToList} />
+          </ButtonRow>
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+export default observer(RecipeActions)

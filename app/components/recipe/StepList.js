@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '../core/AppText'
+import SectionHeading from '../core/SectionHeading'
+import ScaledTimesNote from './ScaledTimesNote'
+import StepText from './StepText'
+
+export default function StepList({ recipe }) {
+  const { t } = useTranslation()
+  return (
+    <View>
+      <SectionHeading title={t('recipe.steps')} />
+      <ScaledTimesNote recipeId={recipe.id} />
+      {recipe.steps.length === 0 && <AppText tone='secondaryText'>{t('recipe.noSteps')}</AppText>}
+      {recipe.steps.map((step, stepIndex) => (
+        <View key={step.id} style={styles.step}>
+          <AppText variant='bodyBold' tone='accent' style={styles.number}>
+            {stepIndex + 1}
+          </AppText>
+          <View style={styles.text}>
+            <StepText recipe={recipe} stepIndex={stepIndex} fontSize={20} />
+          </View>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: 8, paddingVertical: 9 },
+  number: { minWidth: 20, marginTop: 3 },
+  text: { flex: 1 },
+})

@@ -1,0 +1,76 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useAppStores } from '../../context/AppContext'
+import { STEP_LINE_HEIGHT_RATIO } from '../../domain/layout/getStepFontSize'
+import { buildStepSegments } from '../../domain/step/buildStepSegments'
+import { splitStepWords } from '../../domain/step/splitStepWords'
+import { getStepChips } from '../../domain/timer/getStepChips'
+import { useComputed } from '../../hooks/useComputed'
+import { fontFamilies } from '../../style/tokens'
+import AppText from '../core/AppText'
+import DurationChip from './DurationChip'
+
+const MAX_SCALED_FONT_SIZE = 56
+
+/** A nested Text cannot have padding or a radius on a phone, so a step with chips is a wrapping row of words. */
+function StepText({ recipe, stepIndex, fontSize }) {
+  const { sessions, settings, foodIndex } = useAppStores()
+  const { language } = settings
+  const step = recipe.steps[stepIndex]
+  const segments = useComputed(() =>
+    buildStepSegments(step.text[language], step.durations[language], {
+      ...sessions.getSession(recipe.id).displayOptions,
+      language: recipe.textLanguage ?? language,
+      ingredients: recipe.ingredients,
+      foodIndex,
+    }),
+  )
+  const chips = getStepChips(recipe, stepIndex, language)
+  const sentence = segments.map(segment => segment.text).join('')
+  const textProps = {
+    maxFontSizeMultiplier: Math.min(2, MAX_SCALED_FONT_SIZE / fontSize),
+    style: [styles.text, { fontSize, lineHeight: Math.round(fontSize * STEP_LINE_HEIGHT_RATIO) }],
+  }
+  if (chips.length === 0)
+    return (
+      <AppText testID='step-text' aria-label={sentence} {...textProps}>
+        {sentence}
+      </AppText>
+    )
+
+  const renderSegment = ({ type, text, chipIndex }, index) =>
+    type === 'duration' ? (
+      <DurationChip
+        key={index}
+        chip={chips[chipIndex]}
+        text={text}
+        fontSize={Math.max(15, Math.round(fontSize * 0.66))}
+      />
+    ) : (
+      <AppText key={index} aria-hidden {...textProps}>
+        {text}
+      </AppText>
+    )
+
+  return (
+    <View testID='step-text' style={[styles.words, { columnGap: fontSize * 0.24 }]}>
+      <View accessible aria-label={sentence} style={StyleSheet.absoluteFill} />
+      {splitStepWords(segments).map((word, index) => (
+        <View key={index} style={[styles.word, word.some(segment => segment.type === 'duration') && styles.chipWord]}>
+          {word.map(renderSegment)}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontFamily: fontFamilies.serif },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  // A chip's target is taller than its pill and may overlap the neighboring lines.
+  chipWord: { marginVertical: -6 },
+})
+
+export default observer(StepText)

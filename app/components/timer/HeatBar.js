@@ -1,0 +1,77 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useAppStores } from '../../context/AppContext'
+import { usePalette } from '../../context/PaletteContext'
+import { LARGE_TARGET_SIZE, RADIUS } from '../../style/tokens'
+import AppText from '../core/AppText'
+import Icon from '../core/Icon'
+import Touchable from '../core/Touchable'
+import CountdownText from './CountdownText'
+import HeatFill from './HeatFill'
+import TimerLabel, { TIMER_STATE_ICONS } from './TimerLabel'
+
+const CONDENSED_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
+
+function CondensedContent({ timer }) {
+  const { t } = useTranslation()
+  const palette = usePalette()
+  return (
+    <>
+      <View style={styles.condensedRow}>
+        <AppText variant='caption' style={styles.condensedDish} {...CONDENSED_TEXT_PROPS}>
+          {timer.label}
+        </AppText>
+        {timer.stepNumber !== null && (
+          <View>
+            <AppText
+              variant='caption'
+              aria-label={t('timers.step', { number: timer.stepNumber })}
+              {...CONDENSED_TEXT_PROPS}
+            >
+              {`· ${timer.stepNumber}`}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={styles.condensedRow}>
+        <Icon name={TIMER_STATE_ICONS[timer.state]} size={15} color={palette.timerColors[timer.color]} />
+        <CountdownText timer={timer} adjustsFontSizeToFit style={styles.condensedDigits} {...CONDENSED_TEXT_PROPS} />
+      </View>
+    </>
+  )
+}
+
+/** A tap opens the timer's controls. Condensed bars sit side by side and keep the full target height. */
+function HeatBar({ timer, isCondensed = false }) {
+  const { timers } = useAppStores()
+  return (
+    <Touchable
+      fill='page'
+      onPress={() => timers.openTimer(timer.id)}
+      style={[styles.bar, isCondensed ? styles.condensed : styles.full]}
+    >
+      <HeatFill timer={timer} />
+      {isCondensed ? (
+        <CondensedContent timer={timer} />
+      ) : (
+        <>
+          <TimerLabel timer={timer} />
+          <CountdownText timer={timer} />
+        </>
+      )}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: LARGE_TARGET_SIZE, borderRadius: RADIUS, overflow: 'hidden' },
+  full: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8, paddingHorizontal: 12 },
+  condensed: { justifyContent: 'center', paddingHorizontal: 7 },
+  condensedRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  condensedDish: { flexShrink: 1 },
+  condensedDigits: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
+})
+
+export default memo(HeatBar)

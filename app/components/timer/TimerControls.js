@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next'
+
+import { useAppStores } from '../../context/AppContext'
+import AppButton from '../core/AppButton'
+import ButtonRow from '../core/ButtonRow'
+
+export default function TimerControls({ timer, canCancel = true }) {
+  const { t } = useTranslation()
+  const { timers } = useAppStores()
+  const mainAction = {
+    running: { label: t('timers.pause'), onPress: () => timers.pauseTimer(timer.id) },
+    paused: { label: t('timers.resume'), onPress: () => timers.resumeTimer(timer.id) },
+    done: { label: t('timers.dismiss'), onPress: () => timers.dismissTimer(timer.id) },
+  }[timer.state]
+
+  return (
+    <ButtonRow>
+      <AppButton variant={timer.state === 'running' ? 'tonal' : 'filled'} {...mainAction} />
+      <AppButton variant='tonal' label={t('timers.addMinute')} onPress={() => timers.extendTimer(timer.id)} />
+      {canCancel && timer.state !== 'done' && (
+        <AppButton variant='tonal' label={t('common.cancel')} onPress={() => timers.cancelTimer(timer.id)} />
+      )}
+    </ButtonRow>
+  )
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react'
+import { BackHandler, Platform } from 'react-native'
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of navigating. */
+export function useHardwareBack(isEnabled, onBack) {
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack()
+      return true
+    })
+    return () => subscription.remove()
+  }, [isEnabled, onBack])
+}

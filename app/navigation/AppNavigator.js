@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { memo } from 'react'
+
+import { useAppStores } from '../context/AppContext'
+import { usePalette } from '../context/PaletteContext'
+import AboutScreen from '../screens/AboutScreen'
+import CookModeScreen from '../screens/CookModeScreen'
+import ImportScreen from '../screens/ImportScreen'
+import LibraryScreen from '../screens/LibraryScreen'
+import RecipeDetailScreen from '../screens/RecipeDetailScreen'
+import RecipeEditorScreen from '../screens/RecipeEditorScreen'
+import SearchResultsScreen from '../screens/SearchResultsScreen'
+import SettingsScreen from '../screens/SettingsScreen'
+import ShoppingListScreen from '../screens/ShoppingListScreen'
+import TimersPanelScreen from '../screens/TimersPanelScreen'
+import TimersScreen from '../screens/TimersScreen'
+import { createNavigationTheme } from '../style/libraryThemes'
+import FloatingTabBar from './FloatingTabBar'
+import { useTimersLink } from './useTimersLink'
+
+const Stack = createNativeStackNavigator()
+const Tab = createBottomTabNavigator()
+
+const NO_HEADER = { headerShown: false }
+// These screens rise like modals but are not presented as such: a native modal would cover the app's sheets.
+const RISING_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
+const DRAFT_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'RecipeEditor' }] }
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={tabBarProps => <FloatingTabBar {...tabBarProps} />}>
+      <Tab.Screen name='Library' component={LibraryScreen} />
+      <Tab.Screen name='Shopping' component={ShoppingListScreen} />
+      <Tab.Screen name='Timers' component={TimersScreen} />
+      <Tab.Screen name='Settings' component={SettingsScreen} />
+    </Tab.Navigator>
+  )
+}
+
+function AppNavigator() {
+  const { editor } = useAppStores()
+  const theme = createNavigationTheme(usePalette())
+  const navigationRef = useNavigationContainerRef()
+  useTimersLink(navigationRef)
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={editor.hasUnsavedWork ? DRAFT_STATE : undefined}
+    >
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name='Tabs' component={TabNavigator} />
+        <Stack.Screen name='SearchResults' component={SearchResultsScreen} />
+        <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />
+        <Stack.Screen name='About' component={AboutScreen} />
+        <Stack.Group screenOptions={RISING_OPTIONS}>
+          <Stack.Screen name='CookMode' component={CookModeScreen} />
+          <Stack.Screen name='TimersPanel' component={TimersPanelScreen} />
+          <Stack.Screen name='Import' component={ImportScreen} />
+          <Stack.Screen name='RecipeEditor' component={RecipeEditorScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
+
+export default memo(AppNavigator)

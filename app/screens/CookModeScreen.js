@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useKeepAwake } from 'expo-keep-awake'
+import { observer } from 'mobx-react-lite'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import CookPanes from '../components/cook/CookPanes'
+import ConfirmSheet from '../components/core/ConfirmSheet'
+import RecipePlaceholder from '../components/recipe/RecipePlaceholder'
+import { useAppStores } from '../context/AppContext'
+import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation'
+import { useRecipe } from '../hooks/useRecipe'
+
+// Mounted only while Cook Mode is the focused screen.
+function HandsFreeEffects({ recipe }) {
+  const { voice } = useAppStores()
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useEffect(() => voice.setRecipe(recipe), [voice, recipe])
+  useEffect(() => () => voice.setRecipe(null), [voice])
+  return null
+}
+
+function CookModeScreen({ navigation, route }) {
+  const { t } = useTranslation()
+  const { sessions, timers } = useAppStores()
+  const { recipe, ...loadState } = useRecipe(route.params.recipeId)
+  const isFocused = useIsFocused()
+  const [isFinished, setFinished] = useState(false)
+  const { isConfirming, confirmLeave, cancelLeave } = useLeaveConfirmation(
+    !isFinished && timers.runningTimers.length > 0,
+  )
+  const selectDish = recipeId => navigation.setParams({ recipeId })
+  const exitScreen = () => navigation.goBack()
+
+  useEffect(() => {
+    if (isFinished) navigation.goBack()
+  }, [isFinished, navigation])
+
+  function finishDish() {
+    sessions.finishCooking(recipe)
+    if (sessions.cookingRecipeIds.length > 0) selectDish(sessions.cookingRecipeIds[0])
+    else setFinished(true)
+  }
+
+  return (
+    <>
+      {isFocused && <HandsFreeEffects recipe={recipe} />}
+      {recipe ? (
+        <CookPanes recipe={recipe} onSelectDish={selectDish} onExit={exitScreen} onFinish={finishDish} />
+      ) : (
+        <RecipePlaceholder {...loadState} onBack={exitScreen} />
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('cook.exitTitle')}
+          message={t('cook.exitMessage')}
+          confirmLabel={t('cook.leave')}
+          cancelLabel={t('cook.stay')}
+          onConfirm={confirmLeave}
+          onDismiss={cancelLeave}
+        />
+      )}
+    </>
+  )
+}
+
+export default observer(CookModeScreen)

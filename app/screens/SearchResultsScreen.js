@@ -1,0 +1,99 @@
+import { usePreventRemove } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+
+import IconButton from '../components/core/IconButton'
+import HingeShadow from '../components/layout/HingeShadow'
+import ScreenFooter from '../components/layout/ScreenFooter'
+import ScreenFrame from '../components/layout/ScreenFrame'
+import ScreenHeader from '../components/layout/ScreenHeader'
+import ResultList from '../components/library/ResultList'
+import SearchControls from '../components/library/SearchControls'
+import RecipeView from '../components/recipe/RecipeView'
+import { useAppStores } from '../context/AppContext'
+import { usePalette } from '../context/PaletteContext'
+import { GUTTER } from '../style/tokens'
+
+const MAX_LIST_WIDTH = 400
+const MIN_THREE_COLUMN_WIDTH = 1100
+
+function getTitleKey({ chapter, isFavorite, isUserRecipe }) {
+  if (isUserRecipe) return 'library.myRecipes'
+  if (isFavorite) return 'library.favorites'
+  return chapter ? `chapters.${chapter}` : 'library.allRecipes'
+}
+
+function SearchResultsScreen({ navigation, route }) {
+  const { t, i18n } = useTranslation()
+  const { catalog, layout, library } = useAppStores()
+  const palette = usePalette()
+  const { focusesSearch, ...initialCriteria } = route.params
+  const [criteria, setCriteria] = useState(initialCriteria)
+  const [selectedId, setSelectedId] = useState(null)
+  const updateCriteria = useCallback(changes => setCriteria(current => ({ ...current, ...changes })), [])
+  const clearSelection = () => setSelectedId(null)
+
+  const { isWide, verticalCrease: crease, windowSize } = layout
+  const summaries = library.findRecipes(criteria)
+  const collection = catalog.collections.find(({ id }) => id === criteria.collectionId)
+  const shownId = selectedId ?? (isWide ? summaries[0]?.id : null)
+  // A recipe that was open beside the list stays open, alone, when the window narrows.
+  const isListHidden = !isWide && selectedId !== null
+  usePreventRemove(isListHidden, clearSelection)
+
+  function showRecipe(recipeId) {
+    if (!recipeId) return
+    Keyboard.dismiss()
+    if (isWide) setSelectedId(recipeId)
+    else navigation.navigate('RecipeDetail', { recipeId })
+  }
+
+  const listColumnStyle = crease
+    ? { width: crease.offset, marginRight: crease.size }
+    : { width: Math.min(MAX_LIST_WIDTH, windowSize.width * 0.45), borderRightWidth: 1, borderColor: palette.border }
+  return (
+    <ScreenFrame style={styles.frame}>
+      <View style={[isWide ? listColumnStyle : styles.fill, isListHidden && styles.hidden]}>
+        <ScreenHeader
+          title={collection?.name[i18n.language] ?? t(getTitleKey(criteria))}
+          onBack={navigation.goBack}
+          actions={
+            <IconButton
+              icon='dice-5-outline'
+              label={t('library.surpriseMe')}
+              onPress={() => showRecipe(library.pickSurpriseId(criteria))}
+            />
+          }
+        />
+        <SearchControls criteria={criteria} autoFocus={focusesSearch} onChange={updateCriteria} />
+        <ResultList
+          summaries={summaries}
+          criteria={criteria}
+          description={collection?.description[i18n.language]}
+          selectedId={shownId}
+          onOpenRecipe={showRecipe}
+        />
+        {!shownId && <ScreenFooter />}
+      </View>
+      {shownId && (
+        <RecipeView
+          recipeId={shownId}
+          columnGap={windowSize.width >= MIN_THREE_COLUMN_WIDTH ? 2 * GUTTER : null}
+          onBack={isListHidden ? clearSelection : null}
+          onDeleted={clearSelection}
+        />
+      )}
+      {crease && <HingeShadow direction='row' crease={crease} />}
+    </ScreenFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+})
+
+export default observer(SearchResultsScreen)

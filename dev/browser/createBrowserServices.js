@@ -1,0 +1,41 @@
+import { Asset } from 'expo-asset'
+import { setStringAsync } from 'expo-clipboard'
+
+import { createChimePlayer } from '../../app/services/chimePlayer'
+import { openDatabase } from '../../app/services/databaseFile'
+import { device } from '../../app/services/device'
+import catalogSeedAsset from '../../assets/generated/catalog.seed'
+import catalogVersion from '../../assets/generated/catalogVersion.json'
+import foods from '../../assets/generated/foods.json'
+import { createFakeNotifications } from '../fakes/createFakeNotifications'
+import { createFakePosture } from '../fakes/createFakePosture'
+import { createFakePurchases } from '../fakes/createFakePurchases'
+import { createFakeSpeechRecognizer } from '../fakes/createFakeSpeechRecognizer'
+import { createFakePhotos, fakeTextRecognizer } from '../fakes/fakeScanning'
+import { browserFileSystem } from './browserFileSystem'
+
+const doNothing = async () => {}
+
+/** The real database, audio, clipboard and locale, with stand-ins for what a browser lacks. */
+export function createBrowserServices() {
+  const services = {
+    openDatabase,
+    foods,
+    catalogHash: catalogVersion.hash,
+    readCatalogSeed: async () => (await fetch(Asset.fromModule(catalogSeedAsset).uri)).json(),
+    device: { ...device, shareText: text => setStringAsync(text), openSystemSettings: doNothing },
+    chimePlayer: createChimePlayer(),
+    haptics: { playAlarm: doNothing, playTick: doNothing },
+    liveActivity: { start: doNothing, update: doNothing, end: doNothing },
+    notifications: createFakeNotifications(),
+    posture: createFakePosture(),
+    purchases: createFakePurchases(new URLSearchParams(location.search).get('store') ?? undefined),
+    speechRecognizer: createFakeSpeechRecognizer(),
+    photos: createFakePhotos(),
+    textRecognizer: fakeTextRecognizer,
+    fileSystem: browserFileSystem,
+  }
+  // The end-to-end tests drive the stand-ins through this reference.
+  globalThis.developmentServices = services
+  return services
+}

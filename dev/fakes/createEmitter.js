@@ -1,0 +1,10 @@
+export function createEmitter() {
+  const listeners = new Set()
+  return {
+    emit: event => [...listeners].forEach(listener => listener(event)),
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+  }
+}
