@@ -1,12 +1,15 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx'
+import { observableRef, reaction, runInAction } from 'mobx'
 
 import { formatTimerLabel } from '../i18n/formatters'
 import { callOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 
 const RING_DURATION_MS = 60_000
 const CHIME_DURATION_MS = 2400
 // Voice commands are heard only between chimes.
 const CHIME_INTERVAL_MS = 3600
+// iOS deactivates the audio session shortly after a sound stops, which would cut off a recognizer started earlier.
+const AUDIO_RELEASE_DELAY_MS = 300
 // iOS delivers a notification up to a second after endsAt, and suppresses it if the app has opened by then.
 const NOTIFICATION_LATENCY_MS = 1000
 
@@ -18,7 +21,7 @@ export class AlarmStore {
 
   constructor({ services, i18n, settings, device, timers, notifications }) {
     this.#dependencies = { services, i18n, settings, device, timers, notifications }
-    makeAutoObservable(this, { ringingTimers: observableRef }, { autoBind: true })
+    makeStoreObservable(this, { ringingTimers: observableRef })
   }
 
   startEffects() {
@@ -29,7 +32,7 @@ export class AlarmStore {
         isRinging => (isRinging ? this.startChime() : this.stopChiming()),
       ),
       reaction(() => timers.doneTimers, this.updateRingingTimers),
-      this.stopChiming,
+      () => clearTimeout(this.#timeoutId),
     ]
   }
 
@@ -53,6 +56,7 @@ export class AlarmStore {
     if (this.ringingTimers.length === 0) return
 
     const { chime, haptics } = settings.values
+    clearTimeout(this.#timeoutId)
     this.isChiming = chime || haptics
     this.#timeoutId = setTimeout(this.endChime, CHIME_DURATION_MS)
     // The recognizer stops in a reaction to isChiming, and must do so first: iOS mutes haptics while recording.
@@ -69,8 +73,9 @@ export class AlarmStore {
 
   stopChiming() {
     clearTimeout(this.#timeoutId)
-    if (this.isChiming) callOptionalService(() => this.#dependencies.services.chimePlayer.stop())
-    this.isChiming = false
+    if (!this.isChiming) return
+    callOptionalService(() => this.#dependencies.services.chimePlayer.stop())
+    this.#timeoutId = setTimeout(() => runInAction(() => (this.isChiming = false)), AUDIO_RELEASE_DELAY_MS)
   }
 
   #shouldRing(timer) {

@@ -1,7 +1,6 @@
-import { makeAutoObservable } from 'mobx'
-
 import { favoriteTable, noteTable } from '../database/tables'
 import { upsertRecord } from '../domain/collection/upsertRecord'
+import { makeStoreObservable } from './makeStoreObservable'
 import { persistTable } from './PersistedValue'
 
 /** Favorites and personal notes. A removed one keeps its record, so that an older backup does not bring it back. */
@@ -12,7 +11,7 @@ export class AnnotationStore {
   constructor(dependencies) {
     this.#favorites = persistTable(dependencies, favoriteTable)
     this.#notes = persistTable(dependencies, noteTable)
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   loadState() {

@@ -1,8 +1,9 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
 
 import { completeCatalog, readCatalogHash, readCollections } from '../database/catalogRepository'
 import { writeRecipes } from '../database/recipeRepository'
 import { splitIntoBatches } from '../domain/collection/splitIntoBatches'
+import { makeStoreObservable } from './makeStoreObservable'
 
 // Each batch is its own transaction, so that the user's writes run between batches.
 const SEED_BATCH_SIZE = 100
@@ -16,7 +17,7 @@ export class CatalogStore {
 
   constructor({ services, database, recipes }) {
     this.#dependencies = { services, database, recipes }
-    makeAutoObservable(this, { collections: observableRef }, { autoBind: true })
+    makeStoreObservable(this, { collections: observableRef })
   }
 
   async loadState() {

@@ -1,6 +1,5 @@
-import { makeAutoObservable } from 'mobx'
-
 import { upsertRecord } from '../domain/collection/upsertRecord'
+import { makeStoreObservable } from './makeStoreObservable'
 
 export const NO_PROGRESS = { currentStep: 0, checkedIngredientIds: [], startedAt: null }
 const DEFAULT_RECORD = { ratio: 1, onHandIngredientId: null, units: null, ...NO_PROGRESS }
@@ -18,7 +17,7 @@ export class CookSession {
     this.#recipeId = recipeId
     this.#records = records
     this.#settings = settings
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   get record() {

@@ -1,6 +1,7 @@
-import { makeAutoObservable, reaction } from 'mobx'
+import { reaction } from 'mobx'
 
 import { getDisplaySeconds, getNextTickDelay } from '../domain/timer/timerDisplay'
+import { makeStoreObservable } from './makeStoreObservable'
 
 const CLOCK_CHANGE_THRESHOLD_MS = 2000
 
@@ -13,7 +14,7 @@ export class CountdownStore {
 
   constructor({ device, timers }) {
     this.#dependencies = { device, timers }
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   startEffects() {

@@ -1,4 +1,6 @@
-import { makeAutoObservable, reaction } from 'mobx'
+import { reaction } from 'mobx'
+
+import { makeStoreObservable } from './makeStoreObservable'
 
 /** What a closed foldable shows. Unfolding resets it. */
 export class CoverStore {
@@ -10,7 +12,7 @@ export class CoverStore {
 
   constructor({ layout, timers }) {
     this.#dependencies = { layout, timers }
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   startEffects() {

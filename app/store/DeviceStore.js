@@ -1,6 +1,5 @@
-import { makeAutoObservable } from 'mobx'
-
 import { callOptionalService, subscribeToOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 
 export class DeviceStore {
   isInForeground
@@ -10,7 +9,7 @@ export class DeviceStore {
   constructor({ services, messages, settings }) {
     this.#dependencies = { services, messages, settings }
     this.isInForeground = services.device.isInForeground()
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   startEffects() {

@@ -1,10 +1,11 @@
-import { computedStruct, makeAutoObservable, runInAction } from 'mobx'
+import { computedStruct, runInAction } from 'mobx'
 
 import { moveElement } from '../domain/collection/moveElement'
 import * as drafts from '../domain/editor/createDraft'
 import { findDraftErrors, readDraft } from '../domain/editor/readDraft'
 import { parseIngredientLine } from '../domain/import/parseIngredientLine'
 import { buildUserRecipe } from '../domain/recipe/buildUserRecipe'
+import { makeStoreObservable } from './makeStoreObservable'
 import { persistProperty } from './PersistedValue'
 
 /** The one draft behind Import Review and the Recipe Editor. `listName` is 'ingredientRows' or 'stepRows'. */
@@ -17,7 +18,7 @@ export class EditorStore {
   constructor(dependencies) {
     this.#dependencies = dependencies
     this.#draft = persistProperty(dependencies, 'editorDraft', { revertsOnFailure: false })
-    makeAutoObservable(this, { errors: computedStruct }, { autoBind: true })
+    makeStoreObservable(this, { errors: computedStruct })
   }
 
   loadState() {

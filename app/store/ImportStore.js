@@ -1,8 +1,9 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
 
 import { parseRecipeText } from '../domain/import/parseRecipeText'
 import { findImportTextError } from '../domain/import/validateImportText'
 import { callOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 
 const MIN_RECOGNIZED_LENGTH = 20
 
@@ -19,7 +20,7 @@ export class ImportStore {
 
   constructor({ services, editor }) {
     this.#dependencies = { services, editor }
-    makeAutoObservable(this, { photoUris: observableRef }, { autoBind: true })
+    makeStoreObservable(this, { photoUris: observableRef })
   }
 
   selectTab(tab) {

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
 
 import { classifyDatabaseError } from '../database/databaseErrors'
 import { createTaskQueue } from '../domain/collection/createTaskQueue'
@@ -6,6 +6,7 @@ import { createDefaultSettings } from '../domain/settings/createDefaultSettings'
 import { createI18n } from '../i18n/createI18n'
 import { callOptionalService } from './callOptionalService'
 import { createStores } from './createStores'
+import { makeStoreObservable } from './makeStoreObservable'
 
 // Shared by all instances: when Android recreates the activity, the old connection closes before the new one opens.
 const enqueueTask = createTaskQueue()
@@ -19,7 +20,7 @@ export class LaunchStore {
 
   constructor(services) {
     this.#services = services
-    makeAutoObservable(this, { i18n: false, stores: observableRef }, { autoBind: true })
+    makeStoreObservable(this, { i18n: false, stores: observableRef })
   }
 
   launchApp() {

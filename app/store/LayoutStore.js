@@ -1,7 +1,8 @@
-import { computedStruct, makeAutoObservable, observableRef, observableStruct } from 'mobx'
+import { computedStruct, observableRef, observableStruct } from 'mobx'
 
 import { resolveLayout } from '../domain/layout/resolveLayout'
 import { subscribeToOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 
 const MIN_WIDE_WINDOW_WIDTH = 660
 
@@ -13,11 +14,7 @@ export class LayoutStore {
 
   constructor({ services }) {
     this.#services = services
-    makeAutoObservable(
-      this,
-      { posture: observableRef, windowSize: observableStruct, panes: computedStruct },
-      { autoBind: true },
-    )
+    makeStoreObservable(this, { posture: observableRef, windowSize: observableStruct, panes: computedStruct })
   }
 
   startEffects() {

@@ -1,8 +1,9 @@
-import { computed, makeAutoObservable } from 'mobx'
+import { computed } from 'mobx'
 
 import { buildSearchIndex } from '../domain/search/buildSearchIndex'
 import { pickRandomRecipe } from '../domain/search/pickRandomRecipe'
 import { searchRecipes } from '../domain/search/searchRecipes'
+import { makeStoreObservable } from './makeStoreObservable'
 
 export class LibraryStore {
   // These apply to every list and to Surprise Me.
@@ -12,7 +13,7 @@ export class LibraryStore {
 
   constructor({ services, messages, settings, recipes, annotations }) {
     this.#dependencies = { services, messages, settings, recipes, annotations }
-    makeAutoObservable(this, { searchIndex: computed({ keepAlive: true }) }, { autoBind: true })
+    makeStoreObservable(this, { searchIndex: computed({ keepAlive: true }) })
   }
 
   get searchIndex() {

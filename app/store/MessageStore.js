@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
 
 import { classifyDatabaseError } from '../database/databaseErrors'
 import { callOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 
 export class MessageStore {
   message = null
@@ -9,7 +10,7 @@ export class MessageStore {
 
   constructor({ services, i18n }) {
     this.#dependencies = { services, i18n }
-    makeAutoObservable(this, { message: observableRef }, { autoBind: true })
+    makeStoreObservable(this, { message: observableRef })
   }
 
   showMessage(translationKey, { values, icon = 'check-circle-outline', caption, onUndo } = {}) {

@@ -1,6 +1,7 @@
-import { makeAutoObservable, observableStruct, reaction, runInAction } from 'mobx'
+import { observableStruct, reaction, runInAction } from 'mobx'
 
 import { callOptionalService, subscribeToOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 import { persistProperty } from './PersistedValue'
 
 /** Notification permissions and the user's taps on notifications. NotificationScheduler schedules them. */
@@ -14,7 +15,7 @@ export class NotificationStore {
     this.#hasExplainedPermission = persistProperty(dependencies, 'hasExplainedNotifications', {
       revertsOnFailure: false,
     })
-    makeAutoObservable(this, { permissions: observableStruct }, { autoBind: true })
+    makeStoreObservable(this, { permissions: observableStruct })
   }
 
   loadState() {

@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
 
 import { readProperty, writeProperty } from '../database/propertyRepository'
 import { createTaskQueue } from '../domain/collection/createTaskQueue'
+import { makeStoreObservable } from './makeStoreObservable'
 
 /**
  * An observable, immutable value that is mirrored in the database. A change shows at once and is written afterwards;
@@ -17,7 +18,7 @@ export class PersistedValue {
 
   constructor({ database, messages }, { readValue, writeValue, revertsOnFailure = true }) {
     this.#options = { database, messages, readValue, writeValue, revertsOnFailure }
-    makeAutoObservable(this, { value: observableRef })
+    makeStoreObservable(this, { value: observableRef })
   }
 
   loadValue() {

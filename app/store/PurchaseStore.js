@@ -1,6 +1,7 @@
-import { makeAutoObservable, runInAction } from 'mobx'
+import { runInAction } from 'mobx'
 
 import { callOptionalService, subscribeToOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 import { persistProperty } from './PersistedValue'
 
 export class PurchaseStore {
@@ -15,7 +16,7 @@ export class PurchaseStore {
   constructor(dependencies) {
     this.#purchases = dependencies.services.purchases
     this.#isUnlocked = persistProperty(dependencies, 'isUnlocked', { revertsOnFailure: false })
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   loadState() {

@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef, observableShallow, runInAction } from 'mobx'
+import { observableRef, observableShallow, runInAction } from 'mobx'
 
 import { deleteRecipe, readRecipe, readSummaries, writeRecipes } from '../database/recipeRepository'
 import { summarizeRecipe } from '../domain/recipe/summarizeRecipe'
+import { makeStoreObservable } from './makeStoreObservable'
 
 export class RecipeStore {
   summariesById = new Map()
@@ -11,7 +12,7 @@ export class RecipeStore {
 
   constructor({ database, messages, annotations, sessions, shopping }) {
     this.#dependencies = { database, messages, annotations, sessions, shopping }
-    makeAutoObservable(this, { summariesById: observableRef, recipesById: observableShallow }, { autoBind: true })
+    makeStoreObservable(this, { summariesById: observableRef, recipesById: observableShallow })
   }
 
   async loadState() {

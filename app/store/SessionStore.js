@@ -1,7 +1,8 @@
-import { computedStruct, makeAutoObservable } from 'mobx'
+import { computedStruct } from 'mobx'
 
 import { cookSessionTable } from '../database/tables'
 import { CookSession, NO_PROGRESS } from './CookSession'
+import { makeStoreObservable } from './makeStoreObservable'
 import { persistTable } from './PersistedValue'
 
 export class SessionStore {
@@ -14,7 +15,7 @@ export class SessionStore {
     this.#records = persistTable(dependencies, cookSessionTable)
     this.#settings = dependencies.settings
     this.#messages = dependencies.messages
-    makeAutoObservable(this, { cookingRecipeIds: computedStruct }, { autoBind: true })
+    makeStoreObservable(this, { cookingRecipeIds: computedStruct })
   }
 
   loadState() {

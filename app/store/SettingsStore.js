@@ -1,8 +1,9 @@
-import { autorun, makeAutoObservable } from 'mobx'
+import { autorun } from 'mobx'
 
 import { settingsTable } from '../database/tables'
 import { createDefaultSettings } from '../domain/settings/createDefaultSettings'
 import { callOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
 import { persistTable } from './PersistedValue'
 
 export class SettingsStore {
@@ -13,7 +14,7 @@ export class SettingsStore {
   constructor(dependencies) {
     this.#dependencies = dependencies
     this.#records = persistTable(dependencies, settingsTable)
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   async loadState() {

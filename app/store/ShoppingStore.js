@@ -1,5 +1,3 @@
-import { makeAutoObservable } from 'mobx'
-
 import { readShoppingList, writeShoppingList } from '../database/shoppingRepository'
 import { moveElement } from '../domain/collection/moveElement'
 import { upsertRecord } from '../domain/collection/upsertRecord'
@@ -7,6 +5,7 @@ import { getContributingRecipeIds, removeRecipeContributions } from '../domain/s
 import { describeShoppingItem } from '../domain/shopping/describeShoppingItem'
 import { createRecipeEntries, createTypedEntry, resolveTypedName } from '../domain/shopping/shoppingEntries'
 import * as shoppingItems from '../domain/shopping/shoppingItems'
+import { makeStoreObservable } from './makeStoreObservable'
 import { PersistedValue } from './PersistedValue'
 
 export class ShoppingStore {
@@ -16,7 +15,7 @@ export class ShoppingStore {
   constructor(dependencies) {
     this.#dependencies = dependencies
     this.#list = new PersistedValue(dependencies, { readValue: readShoppingList, writeValue: writeShoppingList })
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   loadState() {

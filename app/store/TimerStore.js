@@ -1,9 +1,8 @@
-import { makeAutoObservable } from 'mobx'
-
 import { timerTable } from '../database/tables'
 import { upsertRecord } from '../domain/collection/upsertRecord'
 import { sortByUrgency } from '../domain/timer/timerDisplay'
 import * as timerState from '../domain/timer/timerState'
+import { makeStoreObservable } from './makeStoreObservable'
 import { persistTable } from './PersistedValue'
 
 export class TimerStore {
@@ -15,7 +14,7 @@ export class TimerStore {
     this.#dependencies = dependencies
     // A timer that cannot be saved must still ring.
     this.#records = persistTable(dependencies, timerTable, { revertsOnFailure: false })
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStoreObservable(this)
   }
 
   loadState() {

@@ -1,10 +1,11 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
 
 import { mergeUserData, readUserData } from '../database/backupRepository'
 import { classifyDatabaseError } from '../database/databaseErrors'
 import { createBackupFile, readBackupFile } from '../domain/backup/backupFile'
 import { callOptionalService } from './callOptionalService'
 import { importRecipeArchive } from './importRecipeArchive'
+import { makeStoreObservable } from './makeStoreObservable'
 
 /** Backup, restore and imports from other apps. One runs at a time. */
 export class TransferStore {
@@ -18,7 +19,7 @@ export class TransferStore {
 
   constructor(dependencies) {
     this.#dependencies = dependencies
-    makeAutoObservable(this, { progress: observableRef, outcome: observableRef }, { autoBind: true })
+    makeStoreObservable(this, { progress: observableRef, outcome: observableRef })
   }
 
   saveBackup() {

@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
+import { observableRef, reaction, runInAction } from 'mobx'
 
 import { callOptionalService } from './callOptionalService'
 import { executeVoiceCommand } from './executeVoiceCommand'
+import { makeStoreObservable } from './makeStoreObservable'
 import { SpeechListener } from './SpeechListener'
 
 export class VoiceStore {
@@ -15,7 +16,7 @@ export class VoiceStore {
 
   constructor(dependencies) {
     this.#dependencies = dependencies
-    makeAutoObservable(this, { recipe: observableRef }, { autoBind: true })
+    makeStoreObservable(this, { recipe: observableRef })
     this.#listener = new SpeechListener(dependencies.services.speechRecognizer, {
       onListeningChange: this.setListening,
       onCommand: this.handleCommand,
