@@ -210,7 +210,7 @@
       de: "Beides 40 Minuten auskühlen lassen, damit es sich sauber schneiden lässt. Pellen, Kartoffeln und Eiweiß würfeln, die Eigelbe beiseitelegen."
     - ingredientIds: [mustard, prepared_horseradish, sour_cream, salt]
       en: "Rub the yolks to a smooth dressing with the mustard, horseradish, sour cream and salt."
-      tr: "Yumurta sarılarını hardal, yaban turpu, ekşi krema ve tuzla pürüzsüz bir sos olana kadar ezin."
+      tr: "Yumurta sarılarını hardal, bayır turpu, ekşi krema ve tuzla pürüzsüz bir sos olana kadar ezin."
       de: "Eigelbe mit Senf, Meerrettich, saurer Sahne und Salz zu einer glatten Creme verreiben."
     - ingredientIds: [bologna, small_cucumber, radish, scallion, dill]
       en: "Fold in the potatoes, egg whites, sausage, cucumbers, radishes, scallions and dill and refrigerate for 30 min."
@@ -433,7 +433,7 @@
       de: "Den Ansatz aufschütteln, damit sich das Mehl vom Boden löst, und in die Brühe rühren. 8 Minuten köcheln, bis sie sämig und säuerlich ist."
     - ingredientIds: [garlic_clove, dried_marjoram, prepared_horseradish, heavy_cream, salt]
       en: "Add the sausage, garlic, marjoram, horseradish and cream. Heat for 2 min, salt to taste and serve over the halved eggs."
-      tr: "Sosisi, sarımsağı, mercanköşkü, yaban turpunu ve kremayı ekleyin. 2 dakika ısıtıp tuzunu ayarlayın, ikiye bölünmüş yumurtalarla servis edin."
+      tr: "Sosisi, sarımsağı, mercanköşkü, bayır turpunu ve kremayı ekleyin. 2 dakika ısıtıp tuzunu ayarlayın, ikiye bölünmüş yumurtalarla servis edin."
       de: "Wurst, Knoblauch, Majoran, Meerrettich und Sahne zugeben. 2 Minuten erhitzen, salzen und über die halbierten Eier schöpfen."
 
 - id: kulajda
