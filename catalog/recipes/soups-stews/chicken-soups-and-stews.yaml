@@ -77,7 +77,7 @@
       de: "Fleisch ohne Haut und Knochen in große Stücke zupfen und mit Sahne und Pfeffer wieder einrühren."
     - ingredientIds: [flour.dumplings, baking_powder, salt, buttermilk, butter]
       en: "Mix the flour, baking powder and salt. Fold in the buttermilk and butter just until shaggy; overmixing makes heavy dumplings."
-      tr: "Unu, kabartma tozunu ve tuzu karıştırın. Yayık ayranını ve tereyağını ekleyip kabaca toparlayın; çok karıştırırsanız hamur sertleşir."
+      tr: "Unu, kabartma tozunu ve tuzu karıştırın. Yayık altı suyunu ve tereyağını ekleyip kabaca toparlayın; çok karıştırırsanız hamur sertleşir."
       de: "Mehl, Backpulver und Salz mischen. Buttermilch und Butter nur grob unterheben, zu langes Rühren macht die Klöße schwer."
     - ingredientIds: []
       en: "Drop spoonfuls onto the simmering stew, cover and cook on low for 15 min without peeking, until doubled and dry in the middle."
@@ -197,7 +197,7 @@
     - ingredientIds: [dried_lima_bean]
       en: "Soak the lima beans for 8 hours. Drain, boil them hard in fresh water, uncovered, for 10 min and drain again."
       tr: "Fasulyeyi 8 saat ıslatın. Süzüp temiz suda, kapağı açık 10 dakika fokur fokur kaynatın ve yeniden süzün."
-      de: "Limabohnen 8 Stunden einweichen. Abgießen, in frischem Wasser offen 10 Minuten sprudelnd kochen und wieder abgießen."
+      de: "Riesenbohnen 8 Stunden einweichen. Abgießen, in frischem Wasser offen 10 Minuten sprudelnd kochen und wieder abgießen."
     - ingredientIds: [bacon, onion]
       en: "Cook the bacon with the onions in a heavy pot over medium heat for 10 min, until the onions are brown at the edges."
       tr: "Domuz pastırmasını soğanla birlikte kalın tabanlı tencerede orta ateşte, soğanların kenarları kızarana kadar 10 dakika kavurun."
@@ -602,12 +602,12 @@
       tr: "Bagetleri ve balık sosunu ekleyin; sos ete işleyip tencerenin suyu neredeyse bitene kadar 8 dakika çevirin."
       de: "Unterkeulen und Fischsauce zugeben und 8 Minuten wenden, bis die Sauce eingezogen und der Topf fast trocken ist."
     - ingredientIds: [water]
-      en: "Pour in the water, skim once it boils and simmer covered on low for 28 min, until the meat draws back from the ankles."
+      en: "Pour in the water, skim once it boils and simmer covered on low for 28 min, until the meat draws back from the bone ends."
       tr: "Suyu dökün, kaynayınca köpüğünü alın. Kapağı kapalı, kısık ateşte et kemiğin ucundan çekilene kadar 28 dakika pişirin."
       de: "Wasser angießen, nach dem Aufkochen abschäumen und zugedeckt 28 Minuten schwach köcheln, bis sich das Fleisch vom Knochenende zurückzieht."
     - ingredientIds: [green_papaya]
       en: "Add the papaya and cook for 10 min, until translucent at the edges yet firm enough to hold its shape."
-      tr: "Papayayı ekleyin; kenarları şeffaflaşana, ama şekli bozulmayana kadar 10 dakika pişirin."
+      tr: "Papayayı ekleyin; şekli bozulmadan kenarları şeffaflaşana kadar 10 dakika pişirin."
       de: "Papaya zugeben und 10 Minuten garen, bis sie am Rand glasig ist, aber noch ihre Form hält."
     - ingredientIds: [baby_spinach, black_pepper]
       en: "Turn off the heat, press the leaves under the broth and season with pepper."
@@ -643,7 +643,7 @@
     - ingredientIds: [peanut_butter, tomato_paste]
       en: "Meanwhile, stir the peanut butter and tomato paste with a few ladles of broth in a saucepan over medium-low heat for 12 min, until oil seeps out."
       tr: "Bu sırada fıstık ezmesini ve salçayı birkaç kepçe tavuk suyuyla küçük bir tencerede, orta-kısık ateşte yağını salana kadar 12 dakika karıştırın."
-      de: "Inzwischen Erdnussmus und Tomatenmark mit einigen Kellen Brühe in einem kleinen Topf bei mäßiger Hitze 12 Minuten rühren, bis Öl austritt."
+      de: "Inzwischen Erdnussbutter und Tomatenmark mit einigen Kellen Brühe in einem kleinen Topf bei mäßiger Hitze 12 Minuten rühren, bis Öl austritt."
     - ingredientIds: []
       en: "Fish out the tomatoes, onions and as much habanero as you dare, blend them and sieve back into the pot. Stir in the peanut paste."
       tr: "Domatesleri, soğanları ve dilediğiniz kadar habaneroyu çıkarıp püre yapın, süzerek tencereye dökün. Fıstıklı karışımı katın."
