@@ -1,0 +1,73 @@
+import { detectLanguage } from '../import/detectLanguage'
+import { isMarkedLabel } from '../import/groupLabels'
+import { normalizeLine, normalizeText } from '../import/normalizeText'
+import { PAGE_VOCABULARY } from '../import/pageVocabulary'
+import { buildIngredients } from '../import/readIngredients'
+import { buildSteps } from '../import/readSteps'
+import { getTotalMinutes, parseMinutes } from '../import/readTimes'
+import { parseYield } from '../import/readYield'
+import { classifyLines, splitLines } from '../import/splitLines'
+import { MAX_IMPORT_LENGTH } from '../import/validateImportText'
+
+const TEXT_BEFORE_NUMBER = /^\D{1,40}(?=\d)/
+const BARE_NUMBER = /^\d+$/
+const FNV_OFFSET_BASIS = 0x811c9dc5
+const FNV_PRIME = 0x01000193
+
+// 32-bit FNV-1a.
+function hashText(text) {
+  let hash = FNV_OFFSET_BASIS
+  for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME)
+  return (hash >>> 0).toString(16)
+}
+
+function readTotalMinutes(timeTexts) {
+  const parseTime = text => parseMinutes(BARE_NUMBER.test(text) ? `${text} min` : text)
+  const minutesByKind = Object.fromEntries(Object.entries(timeTexts).map(([kind, text]) => [kind, parseTime(text)]))
+  // The parts do not add up to a total such as "2 days".
+  return timeTexts.total ? minutesByKind.total : getTotalMinutes(minutesByKind)
+}
+
+// Keeps the text that the recipe has no field for.
+function buildNote({ notes, sources, timeTexts, yieldText }, { language, baseYield, totalMinutes }) {
+  const { timeLabels, yieldLabels } = PAGE_VOCABULARY[language ?? 'en']
+  const labeledValues = [
+    [yieldLabels[0], baseYield === null && yieldText],
+    [timeLabels.preparation[0], timeTexts.preparation],
+    [timeLabels.cooking[0], timeTexts.cooking],
+    [timeLabels.total[0], totalMinutes === null && timeTexts.total],
+  ]
+  const factLines = labeledValues.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`)
+  const paragraphs = [...notes, factLines.join('\n'), sources.filter(Boolean).join('\n')]
+  return normalizeText(paragraphs.filter(Boolean).join('\n\n')) || null
+}
+
+function buildRecipe({ title, ingredientText, stepText, yieldText, timeTexts }) {
+  const ingredientLines = classifyLines(splitLines(ingredientText))
+  const stepLines = classifyLines(splitLines(stepText))
+  const language = detectLanguage([...ingredientLines, ...stepLines])
+  const recipeYield = parseYield(normalizeLine(yieldText).replace(TEXT_BEFORE_NUMBER, ''), language)
+  return {
+    title: normalizeLine(title),
+    baseYield: recipeYield?.baseYield ?? null,
+    yieldUnit: recipeYield?.yieldUnit ?? null,
+    totalMinutes: readTotalMinutes(timeTexts),
+    language,
+    // The cook has curated these lines, so none is guessed to be a label.
+    ingredients: buildIngredients(ingredientLines, new Set(ingredientLines.filter(isMarkedLabel)), language),
+    steps: buildSteps(stepLines),
+    removedLines: [],
+  }
+}
+
+/** Converts the `fields` of an export format's schema into { externalId, recipe, note, isFavorite, photoCount }. */
+export function convertExportedRecipe(fields, { appName, entryName }) {
+  const { id, title, ingredientText, stepText, isFavorite, photoCount } = fields
+  const content = [title, ingredientText, stepText].join('\n')
+  if (content.trim() === '') throw new Error('The recipe has no title, ingredients or steps')
+  if (content.length > MAX_IMPORT_LENGTH) throw new Error(`The recipe text exceeds ${MAX_IMPORT_LENGTH} characters`)
+
+  const recipe = buildRecipe({ ...fields, title: title || entryName })
+  const externalId = `${appName}:${id || `${hashText(title)}-${hashText(content)}`}`
+  return { externalId, recipe, note: buildNote(fields, recipe), isFavorite, photoCount }
+}
