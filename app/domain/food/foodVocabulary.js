@@ -6,6 +6,8 @@ const splitWords = text => text.trim().split(/\s+/)
  * - transformers: make it another product ("pickled onions"), even where descriptorPattern matches.
  * - clauseWords: start a remark ("oil for frying"), or end one where isClauseFirst ("kızartmak için yağ").
  * - inflection: the ending that is removed to compare the forms of a word.
+ * - nounEnding: the endings that a noun's stem can take in a sentence.
+ * - attributes: stems of adjectives that tell foods apart, but name none on their own.
  * - hasClosedCompounds: a compound is one word, so a separate word in front of a name cannot change the food.
  */
 export const FOOD_VOCABULARY = {
@@ -21,6 +23,8 @@ export const FOOD_VOCABULARY = {
     clauseWords: splitWords('for to as such like from plus at if about'),
     alternativeWords: ['or'],
     inflection: /(?:ies|es|ie|s|e|y|i)$/,
+    nounEnding: /^e?s$/,
+    attributes: splitWords('red green yellow whit black brown golden dark light hot sweet heav all purpos baking'),
   },
   de: {
     descriptors: splitWords(`
@@ -33,6 +37,8 @@ export const FOOD_VOCABULARY = {
     clauseWords: splitWords('fur zum zur nach aus von vom als in a'),
     alternativeWords: ['oder', 'bzw'],
     inflection: /(?:en|er|es|e|n|s)$/,
+    nounEnding: /^ern?$/,
+    attributes: splitWords('rot grun gelb weiss schwarz braun dunkl hell suss trocken getrocknet'),
     hasClosedCompounds: true,
   },
   tr: {
@@ -46,5 +52,7 @@ export const FOOD_VOCABULARY = {
     isClauseFirst: true,
     alternativeWords: ['veya', 'yada'],
     inflection: /(?:l[ae]ri?|s?[iu])$/,
+    nounEnding: /^(?:l[ae]r)?(?:[sy]?[iu])?(?:[ny]?(?:[aeiu]|[iu]n|l[ae]|[dt][ae]n?))?$/,
+    attributes: splitWords('kirmiz yesil sar beyaz siyah kur toz tatl aci'),
   },
 }

@@ -1,4 +1,4 @@
-const splitPhrases = text => text.trim().split(/,\s*/)
+import { splitPhrases } from './splitPhrases'
 
 /**
  * The words of an ingredient line, apart from units and the number words that durations also use.
@@ -25,6 +25,7 @@ export const INGREDIENT_VOCABULARY = {
       medium, small, thin, thick, full, fat`),
     qualifiers: splitPhrases('each, heaped, level'),
     literalLabels: splitPhrases('piece, pieces, dozen, inch, inches, cm'),
+    formatSizePerPiece: size => `${size} each`,
     additionWords: ['plus', 'and'],
     connectors: splitPhrases('of, from, a, an'),
     partNames: splitPhrases('juice, zest, rind'),
@@ -41,7 +42,8 @@ export const INGREDIENT_VOCABULARY = {
       geh., gehäufte, gehäufter, gehäuften, gestr., gestrichene, gestrichener, gestrichenen, kl., kleine, kleiner,
       kleines, gr., große, großer, großes, dicke, dünne, gute, guter, knappe, knapper, kräftige, leicht`),
     qualifiers: splitPhrases('gehäuft, gestrichen, gestr.'),
-    literalLabels: splitPhrases('Dutzend, cm'),
+    literalLabels: splitPhrases('Dutzend, Hand voll, Schluck, Blätter, cm'),
+    formatSizePerPiece: size => `je ${size}`,
     additionWords: ['plus', 'und'],
     connectors: ['von'],
     partNames: splitPhrases('Saft, Abrieb, Schale, Zesten, Mark'),
@@ -55,6 +57,7 @@ export const INGREDIENT_VOCABULARY = {
     unitModifiers: splitPhrases('büyük, küçük, orta, boy, tepeleme, silme, dolu, ince, kalın, iri'),
     qualifiers: splitPhrases('dolusu, kadar, yakın, silme, tepeleme, biraz az, biraz fazla, az'),
     literalLabels: splitPhrases('düzine, cm'),
+    formatSizePerPiece: size => `tanesi ${size}`,
     additionWords: ['artı', 've'],
     connectors: [],
     partNames: splitPhrases('için, üzerine'),

@@ -1,6 +1,6 @@
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g
 // Control characters, soft hyphens, zero-width marks, variation selectors and icon font glyphs.
-const INVISIBLE = /[\0-\x08\x0e-\x1f\u00ad\u200b-\u200f\u2060\ufe0e\ufe0f\ufeff\ufffc\ue000-\uf8ff]/g
+const INVISIBLE = /[\0-\x08\x0e-\x1f\u00ad\u200b-\u200f\u2060-\u2064\ufe0e\ufe0f\ufeff\ufffc\ue000-\uf8ff]/g
 const IRREGULAR_SPACE = /[^\S\n]{2,}|[^\S\n ]/g
 const GLYPH = String.raw`[•‣⁃·∙»«\u2190-\u21ff\u25a0-\u27bf\u2b00-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]`
 const BULLETS = new RegExp(String.raw`^(?:(?:${GLYPH}|[-–—]|[*+>](?= )|\[[ xX]?\]) ?){1,8}`)

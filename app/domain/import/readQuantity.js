@@ -2,6 +2,7 @@ import { parseNumber } from '../quantity/parseNumber'
 import { getPhraseKey } from '../quantity/textScanning'
 import { convertAmount, UNIT_DEFINITIONS } from '../quantity/units'
 import { findUnit } from '../quantity/unitVocabulary'
+import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
 import {
   MULTIPLIER_PREFIX,
   QUANTITY_PATTERNS,
@@ -16,6 +17,7 @@ const PLAIN_PIECE = { unit: 'piece', factor: 1, unitLabel: null }
 const MAX_AMOUNT = 100_000
 // What makes a number part of a name: "3,5% Milch", "7up", "5-spice", "10:30".
 const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|[\p{L}'’"”]|-\p{L}|[:/]\d)/u
+const PLAIN_SIZE = /^[^\p{L}]+\p{L}+\.?$/u
 const NOTE_DELIMITERS = /^[([/|=–-] ?|[)\]]$/g
 
 function readNumber(text, language) {
@@ -59,10 +61,14 @@ function readTerm(text, language) {
   const multiplier = takePrefix(number.rest, MULTIPLIER_PREFIX)
   const size = readAside(multiplier?.rest ?? number.rest, SIZE_PREFIX)
   const unit = readUnit(size.rest, language)
-  if (unit) return { ...unit, value: number.value, hasUnit: true, notes: [...size.notes, ...unit.notes] }
+  if (!unit && !multiplier && NON_AMOUNT_SUFFIX.test(number.suffix)) return null
 
-  if (!multiplier && NON_AMOUNT_SUFFIX.test(number.suffix)) return null
-  return { ...PLAIN_PIECE, ...size, value: number.value, hasUnit: false }
+  // The size in "2 (6 oz) fillets" must not scale with the count; that of a package never does.
+  const isSizePerPiece = number.value > 1 && (unit?.unit ?? 'piece') === 'piece' && !unit?.measure?.isPackage
+  const { formatSizePerPiece } = INGREDIENT_VOCABULARY[language]
+  const sizeNotes = size.notes.map(note => (isSizePerPiece && PLAIN_SIZE.test(note) ? formatSizePerPiece(note) : note))
+  const term = unit ?? { ...PLAIN_PIECE, notes: [], rest: size.rest }
+  return { ...term, value: number.value, hasUnit: unit !== null, notes: [...sizeNotes, ...term.notes] }
 }
 
 // Returns the value of `term` in the unit of `target`, or null when the two do not convert.

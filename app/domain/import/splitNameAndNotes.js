@@ -6,7 +6,9 @@ import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
 const PARENTHESIS = /\(((?:[^()]|\([^()]*\))*)\)/g
 const NESTED_PARENTHESIS = /^\(([^()]*)\)$/
 const CLAUSE_SEPARATOR = /,(?!\d)|;|: | [-–—] /g
-const EDGE_PUNCTUATION = /^[\s,;:–—-]+|[\s,;:–—-]+$/g
+const EDGE_PUNCTUATION = /^[\s,;:–—-]+|(?<![\s,;:–—-])[\s,;:–—-]+$/g
+const MAX_ADJECTIVE_COUNT = 3
+const MAX_DESCRIPTION_LENGTH = 60
 const REMARK_PATTERNS = Object.fromEntries(
   LANGUAGES.map(language => [
     language,
@@ -20,15 +22,15 @@ export function trimPunctuation(text) {
 
 // The comma of "boneless, skinless chicken" follows no noun, and that of "salt, pepper" starts another food.
 function startsNote(text, index, { language, hasAmount }) {
-  const isDescription = word => isDescriptor(word, language)
-  const wordsAfter = splitFoldedWords(text.slice(index))
-  if (wordsAfter.every(isDescription)) return true
-  if (splitFoldedWords(text.slice(0, index)).every(isDescription)) return false
-  return hasAmount
+  const isDescription = part =>
+    part.length <= MAX_DESCRIPTION_LENGTH && splitFoldedWords(part).every(word => isDescriptor(word, language))
+  return isDescription(text.slice(index)) || (hasAmount && !isDescription(text.slice(0, index)))
 }
 
 function findNoteIndex(text, options) {
-  const separator = [...text.matchAll(CLAUSE_SEPARATOR)].find(({ index }) => startsNote(text, index, options))
+  const separator = [...text.matchAll(CLAUSE_SEPARATOR)]
+    .slice(0, MAX_ADJECTIVE_COUNT)
+    .find(({ index }) => startsNote(text, index, options))
   const [remark] = findFoldedMatches(text, REMARK_PATTERNS[options.language])
   return Math.min(separator?.index ?? text.length, remark?.start ?? text.length)
 }

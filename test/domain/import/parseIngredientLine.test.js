@@ -24,6 +24,7 @@ const LINES_BY_LANGUAGE = {
     ['50g/2oz lard, cold', { amount: 50, unit: 'g', name: 'lard', note: '2oz, cold' }],
     ['2 (14 oz) cans beans', { amount: 2, unit: 'piece', unitLabel: 'can', name: 'beans', note: '14 oz' }],
     ['2 x 400g tins tomatoes', { amount: 2, unit: 'piece', unitLabel: 'tin', name: 'tomatoes', note: '400g' }],
+    ['2 (6 oz) cod fillets', { amount: 2, unit: 'piece', name: 'cod fillets', note: '6 oz each' }],
     ['about 2 heaped tbsp cocoa', { amount: 2, unit: 'tbsp', name: 'cocoa', note: 'about, heaped' }],
     ['3 cloves garlic, sliced', { amount: 3, unit: 'piece', unitLabel: 'clove', name: 'garlic', note: 'sliced' }],
     ['4 cloves', { amount: 4, unit: 'piece', name: 'cloves' }],

@@ -1,0 +1,92 @@
+import { PHRASES } from './pageVocabulary'
+
+const MAX_TITLE_WORDS = 16
+const USUAL_TITLE_WORDS = 9
+const MAX_SEARCHED_LINES = 300
+const MAX_SEARCHED_WORDS = 40
+const MAX_NOTE_LINES = 10
+const NEAR_LINE_COUNT = 8
+const MIN_STEM_LENGTH = 3
+const MAX_STEM_LENGTH = 5
+
+// Each feature is between 0 and 1.
+const FEATURE_WEIGHTS = {
+  recipeOverlap: 4,
+  isQuoted: 3,
+  precedesDetails: 3,
+  proseOverlap: 2.5,
+  nearness: 2,
+  isInList: -2,
+  isShort: -2.5,
+  isLong: -2,
+  opensNote: 5,
+  isMarkedHeading: 5,
+}
+
+function getStems({ words }) {
+  return words
+    .slice(0, MAX_SEARCHED_WORDS)
+    .filter(word => word.length >= MIN_STEM_LENGTH && !PHRASES.genericWords.hasWord(word))
+    .map(word => word.slice(0, MAX_STEM_LENGTH))
+}
+
+function canBeTitle({ kind, words, text }, neighbors) {
+  if (words.length > MAX_TITLE_WORDS || /[»>]|[?…]$/.test(text) || PHRASES.factLabels.matchesStart(words)) return false
+  // "3 Bean Salad" looks like an ingredient, but stands in no list.
+  if (kind === 'ingredient') return neighbors.filter(line => line.kind === 'ingredient').length === 1
+  return kind === 'phrase' || (kind === 'sentence' && !/[^.]\.$/.test(text))
+}
+
+function countMatches(items, predicate, maxCount) {
+  return Math.min(items.filter(predicate).length, maxCount) / maxCount
+}
+
+function getFeatures(index, { lines, stemsByLine, keys, proseStems, recipeStems }) {
+  const [line, stems, key] = [lines[index], stemsByLine[index], keys[index]]
+  const followingLines = lines.slice(index + 1, index + 4)
+  const isQuotedBy = (otherKey, otherIndex) => otherIndex !== index && otherKey.includes(key)
+  return {
+    isQuoted: stems.length > 1 && countMatches(keys, isQuotedBy, 2),
+    nearness: NEAR_LINE_COUNT / (NEAR_LINE_COUNT + lines.length - index),
+    proseOverlap: countMatches(stems, stem => proseStems.has(stem), stems.length),
+    recipeOverlap: countMatches(stems, stem => recipeStems.has(stem), 2),
+    precedesDetails: followingLines.some(({ kind }) => kind === 'control' || kind === 'fact'),
+    isInList: countMatches(followingLines, ({ kind }) => kind === 'phrase', 3),
+    isShort: Math.max(0, 3 - stems.length) / 2,
+    isLong: line.words.length > USUAL_TITLE_WORDS,
+    opensNote: index === 0 && lines.length <= MAX_NOTE_LINES,
+    isMarkedHeading: line.isMarkedHeading,
+  }
+}
+
+// The first line of a note is its title even when it reads like a heading: "How to cook rice".
+function findNoteTitle(lines) {
+  if (lines.length === 0 || lines.length > MAX_NOTE_LINES) return null
+
+  const { kind, words } = lines[0]
+  const isHeadingLike = kind === 'endHeading' || (kind === 'stepHeading' && !PHRASES.stepHeadings.matchesWhole(words))
+  return kind === 'phrase' || isHeadingLike ? lines[0] : null
+}
+
+/** Returns the most likely title among the `precedingLines`, or null. A page repeats and discusses its title. */
+export function findTitleLine(precedingLines, recipeLines) {
+  const lines = precedingLines.slice(-MAX_SEARCHED_LINES)
+  const stemsByLine = lines.map(getStems)
+  const context = {
+    lines,
+    stemsByLine,
+    keys: stemsByLine.map(stems => stems.join(' ')),
+    proseStems: new Set(stemsByLine.filter((stems, index) => lines[index].kind !== 'phrase').flat()),
+    recipeStems: new Set(recipeLines.flatMap(getStems)),
+  }
+
+  let titleLine = findNoteTitle(lines)
+  let bestScore = -Infinity
+  lines.forEach((line, index) => {
+    if (stemsByLine[index].length === 0 || !canBeTitle(line, lines.slice(Math.max(0, index - 2), index + 3))) return
+    const features = getFeatures(index, context)
+    const score = Object.keys(features).reduce((sum, name) => sum + FEATURE_WEIGHTS[name] * Number(features[name]), 0)
+    if (score > bestScore) [titleLine, bestScore] = [line, score]
+  })
+  return titleLine
+}

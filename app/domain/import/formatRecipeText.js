@@ -1,0 +1,54 @@
+import { getIngredientName } from '../food/getIngredientName'
+import { formatNumber } from '../quantity/formatNumber'
+import { formatQuantity } from '../quantity/formatQuantity'
+import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
+import { scaleYield } from '../quantity/ratio'
+import { scaleAmountsInText, scaleIngredientNote } from '../step/scaleAmountsInText'
+import { PAGE_VOCABULARY } from './pageVocabulary'
+
+function formatFacts({ baseYield, yieldUnit, totalMinutes }, { ratio, language }) {
+  const { yieldLabels, yieldUnits, timeLabels, minuteUnit } = PAGE_VOCABULARY[language]
+  const lines = []
+  if (baseYield) {
+    const amount = scaleYield(baseYield, ratio)
+    const [plural, singular] = yieldUnits[yieldUnit]
+    lines.push(`${yieldLabels[0]}: ${formatNumber(amount, language)} ${amount === 1 ? singular : plural}`)
+  }
+  if (totalMinutes) lines.push(`${timeLabels.total[0]}: ${totalMinutes} ${minuteUnit}`)
+  return lines
+}
+
+function formatIngredient(ingredient, options) {
+  const name = getIngredientName(ingredient, getDisplayQuantity(ingredient, options), options)
+  const note = scaleIngredientNote(ingredient.note?.[options.language], ingredient, options)
+  return ['-', formatQuantity(ingredient, options), name, note && `(${note})`].filter(Boolean).join(' ')
+}
+
+function formatIngredients(ingredients, options) {
+  const [heading] = PAGE_VOCABULARY[options.language].ingredientHeadings
+  const [ungroupedHeading] = PAGE_VOCABULARY[options.language].ungroupedHeadings
+  const getGroup = ingredient => ingredient?.group?.[options.language] ?? ungroupedHeading
+  const lines = ingredients.flatMap((ingredient, index) => {
+    const startsGroup = getGroup(ingredient) !== getGroup(ingredients[index - 1])
+    return [...(startsGroup ? [`${getGroup(ingredient)}:`] : []), formatIngredient(ingredient, options)]
+  })
+  return [heading, ...lines]
+}
+
+function formatSteps({ steps, ingredients }, options) {
+  const [heading] = PAGE_VOCABULARY[options.language].stepHeadings
+  const texts = steps.map(step => scaleAmountsInText(step.text[options.language], { ...options, ingredients }))
+  return [heading, ...texts.map((text, index) => `${index + 1}. ${text.replace(/\n+/g, ' ')}`)]
+}
+
+/** Returns `recipe` as plain text at `ratio` and in `unitSystem`, in a form that parseRecipeText reads back. */
+export function formatRecipeText(recipe, { ratio, unitSystem, language, foodIndex }) {
+  // Numbers and headings follow the language of the text, because "1.000 g" is read back by that language's rules.
+  const options = { ratio, unitSystem, language: recipe.textLanguage ?? language, foodIndex }
+  const sections = [
+    [recipe.title[options.language], ...formatFacts(recipe, options)],
+    formatIngredients(recipe.ingredients, options),
+    formatSteps(recipe, options),
+  ]
+  return sections.map(lines => lines.join('\n')).join('\n\n')
+}

@@ -1,0 +1,44 @@
+// Every test in this file takes folded text.
+import { NUMBER_SOURCE } from '../quantity/parseNumber'
+import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
+import { UNIT_SOURCE } from '../quantity/unitVocabulary'
+import { TIME_UNIT } from './factPatterns'
+import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
+import { PAGE_VOCABULARY } from './pageVocabulary'
+
+const buildIngredientSource = listName =>
+  buildPhraseSource(Object.values(INGREDIENT_VOCABULARY).flatMap(vocabulary => vocabulary[listName]))
+
+const APPROXIMATION = `(?:${buildIngredientSource('approximations')}:? ?)?`
+const AMOUNT = `${APPROXIMATION}${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SOURCE}${NUMBER_SOURCE})?`
+const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
+
+function compileVerbs(vocabularies) {
+  const sources = vocabularies.map(
+    ({ verbs, verbPrefixSource, verbSuffixSource }) => verbPrefixSource + buildPhraseSource(verbs) + verbSuffixSource,
+  )
+  return new RegExp(`^(?:${sources.join('|')})$`)
+}
+
+const DIGIT = /[\d¼-¾⅐-⅞]/
+const AMOUNT_ONLY = new RegExp(
+  String.raw`^${AMOUNT}(?: ${buildIngredientSource('unitModifiers')})?(?: ?${UNIT})?(?: \(\d[^()]{0,9}\))?$`,
+)
+const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?![:%]|[./]\d)`)
+const LEADING_SETTING = new RegExp(String.raw`^${AMOUNT} ?(?:°|grad\b|derece|${TIME_UNIT}\b)`)
+const LEADING_UNIT = new RegExp(`^(?:${UNIT}|${TIME_UNIT}\\.?) `)
+const TRAILING_AMOUNT = new RegExp(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)
+const SENTENCE_END = /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u
+const VERB = compileVerbs(Object.values(PAGE_VOCABULARY))
+const CLAUSE_FINAL_VERB = compileVerbs(Object.values(PAGE_VOCABULARY).filter(({ isVerbFinal }) => isVerbFinal))
+// Patterns that are anchored at the end of the line search only this many characters.
+const ENDING_LENGTH = 20
+
+export const hasDigit = text => DIGIT.test(text)
+export const isAmountOnly = text => AMOUNT_ONLY.test(text)
+export const hasLeadingAmount = text => LEADING_AMOUNT.test(text) && !LEADING_SETTING.test(text)
+export const startsWithUnit = text => LEADING_UNIT.test(text)
+export const hasTrailingAmount = text => TRAILING_AMOUNT.test(text.slice(-ENDING_LENGTH))
+export const hasSentenceEnd = text => SENTENCE_END.test(text.slice(-ENDING_LENGTH))
+export const isCookingVerb = word => VERB.test(word)
+export const isClauseFinalVerb = word => CLAUSE_FINAL_VERB.test(word)

@@ -1,0 +1,46 @@
+import { findDurationTerms } from '../duration/findDurationTerms'
+import { TIME_UNIT } from './factPatterns'
+import { buildVocabularySource, PAGE_VOCABULARY } from './pageVocabulary'
+
+const TIME_KINDS = Object.keys(PAGE_VOCABULARY.en.timeLabels)
+const LABELS = TIME_KINDS.map(kind => `(?<${kind}>${buildVocabularySource(({ timeLabels }) => timeLabels[kind])})`)
+const TIME_LABEL = new RegExp(`(?:${LABELS.join('|')})(?![a-z])`, 'g')
+const VALUE_PREFIX = /^[\s:=|~]*(?:[a-z.]{2,13} )?$/
+// Recipe cards repeat each unit for screen readers: "1 hour hr 30 minutes mins".
+const TERM_SEPARATOR = new RegExp(String.raw`^(?:[\s.,&]|${TIME_UNIT}\b|and|und|ve){0,8}$`)
+const ATTACHED_LABEL = /(?<=minutes|mins|hours)(?=[a-z])/g
+const MAX_VALUE_LENGTH = 60
+
+/** Returns the minutes of the duration that starts `text`, or null. Unlike a timer it can exceed 24 hours. */
+export function parseMinutes(text) {
+  const value = text
+    .slice(0, MAX_VALUE_LENGTH)
+    .toLowerCase()
+    .replace(ATTACHED_LABEL, ' ')
+    .replace(/(?<=\d ?)m\b/, 'min')
+  const [first, second] = findDurationTerms(value)
+  if (!first || !VALUE_PREFIX.test(value.slice(0, first.start))) return null
+
+  const hasSmallerTerm =
+    second?.unitSeconds < first.unitSeconds && TERM_SEPARATOR.test(value.slice(first.end, second.start))
+  const minutes = Math.round((first.seconds + (hasSmallerTerm ? second.seconds : 0)) / 60)
+  return Number.isSafeInteger(minutes) && minutes > 0 ? minutes : null
+}
+
+/** Returns the minutes by kind of time, for the labels in the first line of the folded `text`. */
+export function findTimes(text) {
+  const [firstLine] = text.split('\n', 1)
+  const minutesByKind = {}
+  for (const { 0: label, groups, index } of firstLine.matchAll(TIME_LABEL)) {
+    const minutes = parseMinutes(text.slice(index + label.length))
+    if (minutes) minutesByKind[TIME_KINDS.find(kind => groups[kind])] ??= minutes
+  }
+  return minutesByKind
+}
+
+/** Returns the stated total, else the sum of the parts. One part alone would understate the time, and gives null. */
+export function getTotalMinutes({ total, unspecified, preparation, cooking, resting }) {
+  if (total) return total
+  const parts = [preparation, cooking, preparation && cooking ? null : unspecified, resting].filter(Boolean)
+  return parts.length > 1 ? parts.reduce((sum, minutes) => sum + minutes) : (unspecified ?? null)
+}

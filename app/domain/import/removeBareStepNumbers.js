@@ -1,0 +1,24 @@
+import { classifyLine } from './classifyLine'
+import { isInstruction } from './isInstruction'
+import { startsWithUnit } from './lineShapes'
+
+const BARE_NUMBER = /^(\d{1,2}) ?(?=[a-z])/
+
+/** Removes the numbers of "1 Melt the butter." and "2 Add flour.", which only their sequence tells from amounts. */
+export function removeBareStepNumbers(lines) {
+  const sequences = [[]]
+  lines.forEach((line, index) => {
+    const match = line.endsSentence && BARE_NUMBER.exec(line.foldedText)
+    if (!match || startsWithUnit(line.foldedText.slice(match[0].length))) return
+
+    const entry = { index, prefixLength: match[0].length }
+    if (match[1] === '1') sequences.push(isInstruction(line) ? [entry] : [])
+    else if (Number(match[1]) === sequences.at(-1).length + 1) sequences.at(-1).push(entry)
+  })
+
+  const numberedLines = [...lines]
+  for (const { index, prefixLength } of sequences.filter(sequence => sequence.length > 1).flat()) {
+    numberedLines[index] = classifyLine({ text: lines[index].text.slice(prefixLength), isNumbered: true })
+  }
+  return numberedLines
+}

@@ -1,0 +1,96 @@
+import { classifyLine } from './classifyLine'
+import { isInstruction } from './isInstruction'
+import { endsMidPhrase } from './joinLines'
+import { joinWrappedLines, MIN_COLUMN_WIDTH } from './joinWrappedLines'
+import { startsWithUnit } from './lineShapes'
+import { buildVocabularySource } from './pageVocabulary'
+
+const MAX_COLUMN_WIDTH = 130
+const SHORT_LINE_RATIO = 0.75
+const MIN_INTERLEAVED_LINES = 2
+const INNER_SENTENCE_END = /[a-z]{4}[.!?] [a-z]/
+const PAGE_NUMBER = /^\d{2,3}$/
+const PAGE_HEADER = /^(?:\d{2,3} [^\d]{3,30}|[^\d]{3,30} \d{2,3})$/
+const LIST_KINDS = ['ingredient', 'amount', 'ingredientHeading']
+const MISREAD_AMOUNTS = [
+  { pattern: /^[Il|] /, replacement: '1 ' },
+  { pattern: /^[YV]2 /, replacement: '½ ' },
+  { pattern: /^[YV]4 /, replacement: '¼ ' },
+]
+// "1 l Milch" is often read as "11 Milch".
+const MISREAD_LITER = /^(\d(?:[.,/]\d)?) ?[1|I] /
+const LIQUID = new RegExp(`${buildVocabularySource(({ liquids }) => liquids)}$`)
+
+function interruptsSentence(line, index, lines) {
+  const previousLine = lines[index - 1]
+  if (line.kind !== 'ingredient' || line.endsSentence || previousLine?.kind !== 'phrase') return false
+  if (previousLine.text.length < MIN_COLUMN_WIDTH || !lines[index + 1]?.endsSentence) return false
+  return line.text.length < SHORT_LINE_RATIO * previousLine.text.length
+}
+
+function breaksSentence(line, index, lines) {
+  const nextLine = lines[index + 1]
+  if (line.text.length < MIN_COLUMN_WIDTH || line.endsSentence || !nextLine) return false
+  if (endsMidPhrase(line)) return true
+  if (line.kind === 'ingredient') return false
+  return (nextLine.endsSentence && nextLine.text.length < line.text.length) || INNER_SENTENCE_END.test(line.foldedText)
+}
+
+function isHardWrapped(lines) {
+  return (
+    lines.every(line => line.text.length <= MAX_COLUMN_WIDTH) &&
+    (lines.some(breaksSentence) || lines.some(interruptsSentence))
+  )
+}
+
+function repairAmount(line) {
+  if (line.kind === 'ingredient' && MISREAD_LITER.test(line.text) && LIQUID.test(line.foldedText)) {
+    return classifyLine({ ...line, text: line.text.replace(MISREAD_LITER, '$1 l ') })
+  }
+  if (line.kind !== 'phrase' || line.words.length < 3) return line
+
+  const misreading = MISREAD_AMOUNTS.find(({ pattern }) => pattern.test(line.text))
+  if (!misreading || !startsWithUnit(line.foldedText.slice(line.text.indexOf(' ') + 1))) return line
+  return classifyLine({ ...line, text: line.text.replace(misreading.pattern, misreading.replacement) })
+}
+
+function isOutsideList(lines, index) {
+  return ![lines[index - 1], lines[index + 1], lines[index + 2]].some(line => LIST_KINDS.includes(line?.kind))
+}
+
+function isPageNumber(lines, index) {
+  if (!PAGE_NUMBER.test(lines[index].text) || lines[index - 1]?.kind === 'fact') return false
+  return lines[index + 1]?.kind === 'sentence' || isOutsideList(lines, index)
+}
+
+function isPageHeader(lines, index) {
+  const { text, kind, endsSentence } = lines[index]
+  if (kind === 'fact' || endsSentence || !PAGE_HEADER.test(text)) return false
+  return (index === 0 || lines[index - 1].endsSentence) && isOutsideList(lines, index) && !isInstruction(lines[index])
+}
+
+// A header stays as a control line, so that the cook can restore a title that only looks like one.
+function removePageMargins(lines) {
+  return lines
+    .map((line, index) => (isPageHeader(lines, index) ? { ...line, kind: 'control' } : line))
+    .filter((line, index) => !isPageNumber(lines, index))
+}
+
+// A recognizer that orders lines from top to bottom alternates between the ingredient column and the method column.
+function separateColumns(lines) {
+  const interruptions = lines.filter(interruptsSentence)
+  if (interruptions.length < MIN_INTERLEAVED_LINES) return lines
+
+  const width = lines[lines.indexOf(interruptions[0]) - 1].text.length
+  const start = lines.findIndex(line => LIST_KINDS.includes(line.kind))
+  const isListLine = ({ kind, text, endsSentence }) =>
+    !endsSentence && (LIST_KINDS.includes(kind) || (kind === 'phrase' && text.length < SHORT_LINE_RATIO * width))
+  const columnLines = lines.slice(start)
+  return [...lines.slice(0, start), ...columnLines.filter(isListLine), ...columnLines.filter(line => !isListLine(line))]
+}
+
+/** Undoes the page layout and common misreadings in recognized text. Text that is not hard-wrapped stays as it is. */
+export function repairScannedLines(lines) {
+  if (!isHardWrapped(lines)) return lines
+  return joinWrappedLines(separateColumns(removePageMargins(lines.map(repairAmount))))
+}
