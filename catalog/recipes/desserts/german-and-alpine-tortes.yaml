@@ -39,7 +39,7 @@
       de: "Inzwischen den kalten Saft mit der Stärke verrühren und bei mittlerer Hitze 1 Minute klar kochen. Kirschen unterheben und abkühlen lassen."
     - ingredientIds: [heavy_cream, powdered_sugar, cream_stabilizer, kirsch]
       en: "Whip the cream stiff with the powdered sugar and stabilizer, and put a little in a piping bag. Sprinkle all three layers with the kirsch."
-      tr: "Kremayı pudra şekeri ve sertleştiriciyle katılaşana kadar çırpın, birazını sıkma torbasına ayırın. Üç katı da vişne brendisiyle ıslatın."
+      tr: "Kremayı pudra şekeri ve sertleştiriciyle katılaşana kadar çırpın, birazını sıkma torbasına ayırın. Üç katı da kiraz brendisiyle ıslatın."
       de: "Sahne mit Puderzucker und Sahnesteif steif schlagen, etwas davon in einen Spritzbeutel füllen. Alle drei Böden mit Kirschwasser tränken."
     - ingredientIds: []
       en: "Top the first layer with the cherries and a thin coat of cream, the second with a thick coat. Add the third and mask the whole cake in cream."
@@ -76,7 +76,7 @@
       tr: "Unu, tereyağını, şekeri, yumurtayı ve tuzu çabucak yoğurun. 26 cm'lik kelepçeli kalıba, kenarları 4 cm yükselterek yayın ve 30 dakika soğutun."
       de: "Mehl, Butter, Zucker, Ei und Salz rasch verkneten. In eine Springform (26 cm) drücken, einen 4 cm hohen Rand formen und 30 Minuten kühlen."
     - ingredientIds: [low_fat_quark, schmand, egg_yolk, butter.filling, custard_powder, lemon_zest]
-      en: "Heat the oven to 165 °C. Stir the quark, schmand, yolks, butter, custard powder and zest until smooth, without beating in air."
+      en: "Heat the oven to 165 °C. Stir the quark, sour cream, yolks, butter, custard powder and zest until smooth, without beating in air."
       tr: "Fırını 165 °C'ye ısıtın. Kuarkı, ekşi kremayı, yumurta sarılarını, tereyağını, puding tozunu ve limon kabuğunu köpürtmeden karıştırın."
       de: "Ofen auf 165 °C vorheizen. Quark, Schmand, Eigelbe, Butter, Puddingpulver und Zitronenschale glatt, aber nicht schaumig rühren."
     - ingredientIds: [egg_white, sugar.filling]
@@ -901,11 +901,11 @@
       de: "Ofen auf 180 °C stellen. Eier und Zucker zu dichtem Schaum schlagen, Mehl unterziehen und in einer ausgelegten Form (22 cm) 22 Minuten backen, bis der Biskuit federt."
     - ingredientIds: [water, sugar.syrup, kirsch.syrup]
       en: "Cool the sponge for 1 hour and shave off its top skin. Dissolve the sugar in the hot water and, once cold, add the kirsch."
-      tr: "Pandispanyayı 1 saat soğutup üst kabuğunu ince kesin. Şekeri sıcak suda eritin, soğuyunca vişne brendisini ekleyin."
+      tr: "Pandispanyayı 1 saat soğutup üst kabuğunu ince kesin. Şekeri sıcak suda eritin, soğuyunca kiraz brendisini ekleyin."
       de: "Biskuit 1 Stunde auskühlen lassen und die Backhaut abschneiden. Zucker im heißen Wasser lösen und nach dem Erkalten den Kirsch zugeben."
     - ingredientIds: [butter, powdered_sugar.cream, red_currant_jelly, kirsch.cream]
       en: "Beat the butter and powdered sugar for 5 min, until airy, then tint it pale pink with the jelly and work in the kirsch."
-      tr: "Tereyağını pudra şekeriyle kabarana kadar 5 dakika çırpın. Jöleyle uçuk pembeye boyayıp vişne brendisini yedirin."
+      tr: "Tereyağını pudra şekeriyle kabarana kadar 5 dakika çırpın. Jöleyle uçuk pembeye boyayıp kiraz brendisini yedirin."
       de: "Butter und Puderzucker 5 Minuten luftig schlagen, mit dem Gelee zartrosa färben und den Kirsch unterrühren."
     - ingredientIds: []
       en: "Spread one disc with buttercream, add the sponge and drench it with all the syrup. Spread with more cream and top with the second disc, flat side up."

@@ -424,7 +424,7 @@
     - ingredientIds: [phyllo, ghee]
       en: "Build two stacks of phyllo, brushing every sheet with ghee and the top ones generously. Cut each stack into squares of about 9 cm."
       tr: "Yufkaları, her katı yağlayarak iki deste halinde üst üste koyun; en üst katları bolca yağlayın. Desteleri yaklaşık 9 cm'lik karelere kesin."
-      de: "Filoteig zu zwei Stapeln schichten, jedes Blatt mit Ghee bestreichen, die obersten großzügig. Die Stapel in etwa 9 cm große Quadrate schneiden."
+      de: "Filoteig zu zwei Stapeln schichten, jedes Blatt mit Butterschmalz bestreichen, die obersten großzügig. Die Stapel in etwa 9 cm große Quadrate schneiden."
     - ingredientIds: [pistachio]
       en: "Put a little cream and pistachio on each square and fold into a triangle. Do not seal the edges, so they can fan out. Overlap slightly in a rimmed pan."
       tr: "Her kareye biraz krema ve fıstık koyup üçgen katlayın. Katları açılabilsin diye kenarlarını bastırmayın. Tepsiye hafifçe bindirerek dizin."
@@ -599,7 +599,7 @@
     - ingredientIds: [ghee, pistachio.topping]
       en: "Lift onto parchment, brush with ghee and bake each on the hot sheet for 7 min, until blistered. Cut into squares, dust with pistachios and eat hot."
       tr: "Pişirme kâğıdına alıp sadeyağ sürün. Her birini kızgın tepside, kabarıp benek benek olana kadar 7 dakika pişirin. Kare kesip fıstık serpin, sıcak yiyin."
-      de: "Auf Backpapier heben, mit Ghee bestreichen und auf dem heißen Blech je 7 Minuten backen, bis der Teig Blasen wirft. In Quadrate schneiden, mit Pistazien bestreuen und heiß essen."
+      de: "Auf Backpapier heben, mit Butterschmalz bestreichen und auf dem heißen Blech je 7 Minuten backen, bis der Teig Blasen wirft. In Quadrate schneiden, mit Pistazien bestreuen und heiß essen."
 
 - id: dilber-dudagi
   title: { en: "Dilber Dudağı (Lady's Lips)", tr: "Dilber Dudağı", de: "Dilber Dudağı" }
@@ -715,7 +715,7 @@
     - ingredientIds: [milk_powder, flour, baking_powder, ghee, milk]
       en: "Rub the ghee into the milk powder, flour and baking powder. Add the milk gradually and gather into a soft dough; kneading would make it tough."
       tr: "Süt tozunu, unu ve kabartma tozunu sadeyağla ovun. Sütü azar azar ekleyip yumuşak bir hamur toparlayın; yoğurursanız sertleşir."
-      de: "Ghee mit Milchpulver, Mehl und Backpulver verreiben. Nach und nach die Milch zugeben und zu einem weichen Teig zusammenfügen; Kneten macht ihn zäh."
+      de: "Butterschmalz mit Milchpulver, Mehl und Backpulver verreiben. Nach und nach die Milch zugeben und zu einem weichen Teig zusammenfügen; Kneten macht ihn zäh."
     - ingredientIds: []
       en: "Rest for 5 min, then roll into 2.5 cm balls without a single crack. Moisten your palms if the dough feels dry."
       tr: "5 dakika dinlendirin, sonra hiç çatlağı olmayan 2,5 cm'lik toplar yuvarlayın. Hamur kuru gelirse avuçlarınızı ıslatın."
@@ -763,7 +763,7 @@
     - ingredientIds: [ghee]
       en: "Heat the ghee to 170 °C in a wide pan. Pipe in 7 cm spirals from the center outward and fry for 3 min, turning once, until stiff and golden."
       tr: "Sadeyağı geniş tavada 170 °C'ye ısıtın. Ortadan dışa doğru 7 cm'lik sarmallar sıkın; bir kez çevirerek sertleşip kızarana kadar 3 dakika pişirin."
-      de: "Ghee in einer weiten Pfanne auf 170 °C erhitzen. Von innen nach außen 7 cm große Spiralen hineinspritzen und 3 Minuten beidseitig fest und goldgelb ausbacken."
+      de: "Butterschmalz in einer weiten Pfanne auf 170 °C erhitzen. Von innen nach außen 7 cm große Spiralen hineinspritzen und 3 Minuten beidseitig fest und goldgelb ausbacken."
     - ingredientIds: []
       en: "Hold each batch under the syrup for 1 min, so the hollow coils fill up. Drain and eat while they still crunch."
       tr: "Her partiyi, içleri şerbetle dolsun diye 1 dakika şerbete bastırın. Süzüp çıtırken yiyin."
