@@ -22,7 +22,7 @@ function RecipeEditorScreen({ navigation }) {
   const { t } = useTranslation()
   const { editor, importer } = useAppStores()
   const { draft } = editor
-  const [mode] = useState(draft.mode)
+  const [mode] = useState(() => draft.mode)
   const [savedRecipeId, setSavedRecipeId] = useState(null)
   const { isConfirming, confirmLeave, cancelLeave } = useLeaveConfirmation(editor.hasUnsavedWork)
 

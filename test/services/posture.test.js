@@ -5,6 +5,7 @@ import { createPosture } from '../../app/services/posture'
 import { createNativeEmitter } from './support/createNativeEmitter'
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }))
+jest.mock('expo-hinge/reanimated', () => ({ useAnimatedHinge: jest.fn() }))
 jest.mock('expo-hinge', () => ({ addHingeListener: jest.fn(), getHinge: jest.fn() }))
 
 const HALF_OPEN_HINGE = { angle: 90, status: 'partiallyOpen' }

@@ -15,6 +15,13 @@ export default function SectionHeading({ title, variant = 'title', style, childr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, minHeight: 44 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: 8,
+    minHeight: 44,
+  },
   title: { flexGrow: 1, maxWidth: '100%' },
 })

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: 10,
     minHeight: MIN_TARGET_SIZE,

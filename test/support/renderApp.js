@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+
+import App from '../../App'
+import { createFakePosture } from '../../dev/fakes/createFakePosture'
+import { createFakePhotos, fakeTextRecognizer } from '../../dev/fakes/fakeScanning'
+import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
+import { createTestServices } from './createTestServices'
+import { START_TIME_MS } from './startTime'
+
+beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS }))
+
+/** Advances the fake clock, and lets pending writes, service calls and renders finish. */
+export function advanceTime(durationMs = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs))
+}
+
+export function resizeWindow(windowSize) {
+  return fireEvent(screen.getByTestId('app-window'), 'layout', { nativeEvent: { layout: windowSize } })
+}
+
+export async function changePosture(services, presetName) {
+  await act(() => services.posture.overridePosture(buildPosture(presetName)))
+  await resizeWindow(POSTURE_PRESETS[presetName].windowSize)
+}
+
+async function mountApp(services) {
+  await render(<App services={services} />)
+  await advanceTime()
+  if (screen.queryByTestId('app-window')) await resizeWindow(POSTURE_PRESETS.compact.windowSize)
+  await advanceTime()
+}
+
+/** Renders the real App on real SQLite, at a phone's size, and returns its services. */
+export async function renderApp(serviceOverrides) {
+  const services = createTestServices({
+    posture: createFakePosture(),
+    photos: createFakePhotos(),
+    textRecognizer: fakeTextRecognizer,
+    ...serviceOverrides,
+  })
+  await mountApp(services)
+  return services
+}
+
+/** Terminates the app, lets `downtimeMs` pass, and launches it on the same database and services. */
+export async function restartApp(services, downtimeMs = 0) {
+  await screen.unmount()
+  await advanceTime(downtimeMs)
+  await mountApp(services)
+}
