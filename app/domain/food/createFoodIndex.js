@@ -40,7 +40,7 @@ function searchLanguages(preferredLanguage, findInLanguage) {
   return null
 }
 
-/** Returns lookups over the food dictionary. Each tries `language` first, then the others, and gives null for no match. */
+/** Returns lookups over the food dictionary. Each tries the preferred language first, and can give null. */
 export function createFoodIndex(foods) {
   const findByExactWords = createLookup(foods, getExactKey)
   const findByStems = createLookup(foods, getStemKey)

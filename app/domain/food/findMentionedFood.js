@@ -18,7 +18,8 @@ function listAlternatives(words, { alternativeWords }) {
 
   const first = words.slice(0, separatorIndex)
   const second = words.slice(separatorIndex + 1)
-  return second.length > 1 ? [[...first, second.at(-1)], second] : [first, second]
+  if (second.length < 2) return [first, second]
+  return first.length > 1 ? [[...first, second.at(-1)], first, second] : [[...first, second.at(-1)], second]
 }
 
 function isSameFood(wordsBefore, wordsAfter, { language, transformers, hasClosedCompounds }) {
@@ -36,7 +37,7 @@ function findLongestMatch(words, vocabulary, findFoodByWords) {
       if (!food || !isSameFood(wordsBefore, words.slice(start + length), vocabulary)) continue
 
       // "Salz und Pfeffer" names two foods.
-      const hasSecondFood = wordsBefore.some(word => findFoodByWords([word]))
+      const hasSecondFood = wordsBefore.some(word => (findFoodByWords([word]) ?? food) !== food)
       return hasSecondFood ? null : food
     }
   }

@@ -19,7 +19,9 @@ export const FOOD_VOCABULARY = {
       sprig sprigs stalk stalks rib ribs wedge wedges slice slices piece pieces chunks halves florets fillet fillets
       cheese optional some few a an the of more additional very pinch dash handful bunch head`),
     descriptorPattern: /^.{3,}(?:(?<!e)ed|(?<!el)ly)$/,
-    transformers: splitWords('dried pickled candied smoked powdered preserved condensed evaporated vegan'),
+    transformers: splitWords(
+      'dried pickled candied smoked powdered preserved condensed evaporated glazed gluten vegan',
+    ),
     clauseWords: splitWords('for to as such like from plus at if about'),
     alternativeWords: ['or'],
     inflection: /(?:ies|es|ie|s|e|y|i)$/,

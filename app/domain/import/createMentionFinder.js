@@ -1,7 +1,7 @@
 import { listFoodNames } from '../food/createFoodIndex'
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { isDescriptor, splitFoldedWords, stemWord } from '../food/foodWords'
-import { PHRASES } from './pageVocabulary'
+import { PHRASES } from './vocabulary/pageVocabulary'
 
 const MIN_KEYWORD_LENGTH = 3
 const MIN_COMPOUND_PART_LENGTH = 4

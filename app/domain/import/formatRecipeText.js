@@ -4,7 +4,7 @@ import { formatQuantity } from '../quantity/formatQuantity'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
 import { scaleYield } from '../quantity/ratio'
 import { scaleAmountsInText, scaleIngredientNote } from '../step/scaleAmountsInText'
-import { PAGE_VOCABULARY } from './pageVocabulary'
+import { PAGE_VOCABULARY } from './vocabulary/pageVocabulary'
 
 function formatFacts({ baseYield, yieldUnit, totalMinutes }, { ratio, language }) {
   const { yieldLabels, yieldUnits, timeLabels, minuteUnit } = PAGE_VOCABULARY[language]

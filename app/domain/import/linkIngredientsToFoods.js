@@ -1,12 +1,19 @@
+import { splitFoldedWords } from '../food/foodWords'
 import { createMentionFinder } from './createMentionFinder'
+import { PHRASES } from './vocabulary/pageVocabulary'
 
-function findIngredientFood({ name, unitLabel }, language, foodIndex) {
+// "1 can tomatoes" is the food canned_tomato, which is in another aisle than tomato.
+const CANNED_ID_PREFIX = 'canned_'
+
+function findIngredientFood({ name, note, unitLabel }, language, foodIndex) {
   // A measure can be part of a food's name: "1 head garlic" is not a garlic clove.
   const labeledNames = unitLabel ? [`${unitLabel} ${name}`, `${name} ${unitLabel}`, name + unitLabel] : []
   const labeledFood = labeledNames
     .map(labeledName => foodIndex.findFoodByExactName(labeledName, language))
     .find(Boolean)
-  return labeledFood ?? foodIndex.findFood(name, language)
+  const food = labeledFood ?? foodIndex.findFood(name, language)
+  const isCanned = PHRASES.canWords.matchesPart(splitFoldedWords([unitLabel, name, note].join(' ')))
+  return (food && isCanned && foodIndex.getFood(`${CANNED_ID_PREFIX}${food.id}`)) || food
 }
 
 function linkIngredient(ingredient, language, foodIndex) {

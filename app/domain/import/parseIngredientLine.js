@@ -1,20 +1,23 @@
 import { splitFoldedWords } from '../food/foodWords'
 import { formatQuantityParts } from '../quantity/formatQuantity'
 import { foldText } from '../text/foldText'
-import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
-import { normalizeLine, removeBullets } from './normalizeText'
-import { readQuantity } from './readQuantity'
-import { splitNameAndNotes, trimPunctuation } from './splitNameAndNotes'
+import { readQuantity } from './ingredientLine/readQuantity'
+import { splitNameAndNotes, trimPunctuation } from './ingredientLine/splitNameAndNotes'
+import { hasDigit } from './line/lineShapes'
+import { normalizeLine, removeBullets } from './line/normalizeText'
+import { INGREDIENT_VOCABULARY } from './vocabulary/ingredientVocabulary'
 
 const NO_QUANTITY = { amount: null, maxAmount: null, unit: null, unitLabel: null }
 // A longer line is prose. It is kept whole, which also bounds the cost of the searches below.
 const MAX_LINE_LENGTH = 400
-const MAX_WORDS_BEFORE_AMOUNT = 8
+const MAX_HEAD_LENGTH = 80
+const MAX_HEAD_WORDS = 6
 const WORD_START = /[ :(]+(?:[x×] ?(?=\d))?/gi
-const DIGIT = /[\d¼-¾⅐-⅞]/
 const OPTIONAL_PLURAL = /(?<=\p{L})(?:\((e?[nsr]?)\)|\/(e?n|er)\b)/giu
 const AMOUNT_SEPARATOR = /(?: [x×]|[ :(,–—-])+$/i
 const OPEN_REMARK = /\([^()]+$/
+const LEADING_NUMBER = /^[^\p{L}(]+|^\p{L}+ /u
+const MISSING_NAME = /^(?:$|[,;])/
 const END_OF_AMOUNT = /^(?:$|[,;)(])/
 
 function includesWord(phrases, word) {
@@ -27,7 +30,7 @@ function removeLeadingConnectors(text, { connectors }) {
   return words.slice(Math.max(nameIndex, 0)).join(' ')
 }
 
-// Shared text carries milliliters that the app added: "2 su bardağı (≈ 400 ml)", and "1 çay kaşığı (5 ml)" for a tsp.
+// Shared text has milliliters that the app added: "2 su bardağı (≈ 400 ml)", or "1 çay kaşığı (5 ml)" for a tsp.
 function absorbDisplayedVolume(reading, language) {
   const { quantity, notes } = reading
   if (!quantity.unitLabel || notes.length === 0) return reading
@@ -46,47 +49,44 @@ function readLeadingAmount(line, language) {
 
   const { quantity, notes, rest } = absorbDisplayedVolume(reading, language)
   const description = removeLeadingConnectors(rest, INGREDIENT_VOCABULARY[language])
-  if (!quantity.unitLabel || !END_OF_AMOUNT.test(description) || description.startsWith('(')) {
-    return { quantity, notes, description }
-  }
-  // Nothing follows the measure in "4 cloves", so it is the food.
-  const lastWord = line
-    .slice(0, line.length - rest.length)
-    .split('(')[0]
-    .trim()
-    .split(' ')
-    .at(-1)
-  return { quantity: { ...quantity, unitLabel: null }, notes, description: lastWord + description }
+  if (!quantity.unitLabel || !MISSING_NAME.test(description)) return { quantity, notes, description }
+
+  // No name follows the measure in "4 cloves", so the measure is the food.
+  return { quantity: { ...quantity, unitLabel: null }, notes: [], description: line.replace(LEADING_NUMBER, '') }
 }
 
-// "zest of 2 limes", "Topping: 50 g almonds", "milk 1 l", "onion 2"
-function readLaterAmount(head, tail, language) {
-  const { connectors, partNames, identifierWords } = INGREDIENT_VOCABULARY[language]
-  const headWords = splitFoldedWords(head)
-  const lastWord = headWords.at(-1)
-  const hasConnector = includesWord(connectors, lastWord)
-  const isIntroduced = (hasConnector || includesWord(partNames, lastWord)) && !/[,(]/.test(head)
-  if (!lastWord || (!isIntroduced && !DIGIT.test(tail)) || includesWord(identifierWords, lastWord)) return null
+// "milk 1 l", "Mehl: 500 g", "onion 2"
+function readTrailingAmount({ head, lastWord, tail }, language) {
+  if (!hasDigit(tail) || OPEN_REMARK.test(head)) return null
 
   const reading = readQuantity(tail, language)
   if (!reading) return null
 
-  const isTrailing = reading.hasUnit ? END_OF_AMOUNT.test(reading.rest) : reading.rest === '' && !DIGIT.test(lastWord)
-  if (isTrailing && !OPEN_REMARK.test(head)) {
-    const name = head.replace(AMOUNT_SEPARATOR, '')
-    return { ...reading, description: name + reading.rest.replace(/^\)/, '') }
-  }
-  if (!isIntroduced && !head.endsWith(': ')) return null
+  const isComplete = reading.hasUnit ? END_OF_AMOUNT.test(reading.rest) : reading.rest === '' && !hasDigit(lastWord)
+  const description = head.replace(AMOUNT_SEPARATOR, '') + reading.rest.replace(/^\)/, '')
+  return isComplete ? { ...reading, description } : null
+}
 
-  const introduction = hasConnector ? head.trimEnd().replace(/\S+$/, '') : head
-  const leadingReading = readLeadingAmount(tail, language)
-  return { ...leadingReading, notes: [introduction, ...leadingReading.notes] }
+// "zest of 2 limes", "Saft einer Zitrone", "Topping: 50 g almonds"
+function readIntroducedAmount({ head, lastWord, tail }, language) {
+  const { connectors, partNames } = INGREDIENT_VOCABULARY[language]
+  const hasConnector = includesWord(connectors, lastWord)
+  const namesPart = (hasConnector || includesWord(partNames, lastWord)) && !/[,(]/.test(head)
+  const reading = (namesPart || head.endsWith(': ')) && readLeadingAmount(tail, language)
+  if (!reading) return null
+
+  const introduction = hasConnector ? head.trimEnd().slice(0, -lastWord.length) : head
+  return { ...reading, notes: [introduction, ...reading.notes] }
 }
 
 function findLaterAmount(line, language) {
-  for (const match of [...line.matchAll(WORD_START)].slice(0, MAX_WORDS_BEFORE_AMOUNT)) {
-    const index = match.index + match[0].length
-    const reading = readLaterAmount(line.slice(0, index), line.slice(index), language)
+  for (const match of [...line.slice(0, MAX_HEAD_LENGTH).matchAll(WORD_START)].slice(0, MAX_HEAD_WORDS)) {
+    const head = line.slice(0, match.index + match[0].length)
+    const lastWord = splitFoldedWords(head).at(-1)
+    if (!lastWord || includesWord(INGREDIENT_VOCABULARY[language].identifierWords, lastWord)) continue
+
+    const parts = { head, lastWord, tail: line.slice(head.length) }
+    const reading = readTrailingAmount(parts, language) ?? readIntroducedAmount(parts, language)
     if (reading) return reading
   }
   return null
@@ -99,7 +99,7 @@ function resolveOptionalPlurals(text, { amount, unit }) {
 
 /**
  * Parses one ingredient into { amount, maxAmount, unit, unitLabel, name, note, sourceLine }. Words that are neither
- * the quantity nor the name go to `note`. `language` is that of the text, or null when it is unknown.
+ * the quantity nor the name go to `note`. `textLanguage` is null when it is unknown.
  */
 export function parseIngredientLine(line, textLanguage) {
   const language = textLanguage ?? 'en'

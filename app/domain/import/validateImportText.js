@@ -1,4 +1,4 @@
-import { normalizeText } from './normalizeText'
+import { normalizeText } from './line/normalizeText'
 
 export const MAX_IMPORT_LENGTH = 50_000
 

@@ -1,13 +1,13 @@
-import { detectLanguage } from '../import/detectLanguage'
-import { isMarkedLabel } from '../import/groupLabels'
-import { normalizeLine, normalizeText } from '../import/normalizeText'
-import { PAGE_VOCABULARY } from '../import/pageVocabulary'
-import { buildIngredients } from '../import/readIngredients'
-import { buildSteps } from '../import/readSteps'
-import { getTotalMinutes, parseMinutes } from '../import/readTimes'
-import { parseYield } from '../import/readYield'
-import { classifyLines, splitLines } from '../import/splitLines'
+import { normalizeLine, normalizeText } from '../import/line/normalizeText'
+import { classifyLines, splitLines } from '../import/line/splitLines'
+import { detectLanguage } from '../import/section/detectLanguage'
+import { isMarkedLabel } from '../import/section/groupLabels'
+import { buildIngredients } from '../import/section/readIngredients'
+import { buildSteps } from '../import/section/readSteps'
+import { getTotalMinutes, parseMinutes } from '../import/section/readTimes'
+import { parseYield } from '../import/section/readYield'
 import { MAX_IMPORT_LENGTH } from '../import/validateImportText'
+import { PAGE_VOCABULARY } from '../import/vocabulary/pageVocabulary'
 
 const TEXT_BEFORE_NUMBER = /^\D{1,40}(?=\d)/
 const BARE_NUMBER = /^\d+$/

@@ -22,6 +22,8 @@ export const SAMPLE_FOODS = [
   ),
   buildFood('parsley', 'produce', { en: ['parsley'], tr: ['maydanoz'], de: ['Petersilie'] }),
   buildFood('bell_pepper', 'produce', { en: ['bell pepper', 'bell peppers'], tr: ['dolmalık biber'], de: ['Paprika'] }),
+  buildFood('tomato', 'produce', { en: ['tomato', 'tomatoes'], tr: ['domates'], de: ['Tomate', 'Tomaten'] }),
+  buildFood('canned_tomato', 'pantry', { en: ['canned tomatoes'], tr: ['konserve domates'], de: ['Dosentomaten'] }),
   buildFood('paprika', 'spices', { en: ['paprika'], tr: ['toz biber'], de: ['Paprikapulver'] }),
   buildFood('salt', 'spices', { en: ['salt'], tr: ['tuz'], de: ['Salz'] }),
   buildFood('black_pepper', 'spices', { en: ['black pepper'], tr: ['karabiber'], de: ['Pfeffer'] }, { en: ['pepper'] }),

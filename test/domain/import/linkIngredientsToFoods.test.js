@@ -14,6 +14,7 @@ test.each([
   ['2 large onions, diced', 'en', 'onion', 'produce'],
   ['3 diş sarımsak', 'tr', 'garlic_clove', 'produce'],
   ['2 Eier', null, 'egg', 'dairy'],
+  ['1 Dose Tomaten', 'de', 'canned_tomato', 'pantry'],
   ['1 quince', 'en', null, 'other'],
 ])('%p in %p links to %p in %p', (line, language, foodId, aisle) => {
   expect(linkLines(language, [line]).ingredients[0]).toMatchObject({ foodId, aisle, sourceLine: line })

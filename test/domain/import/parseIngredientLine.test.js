@@ -15,6 +15,8 @@ const LINES_BY_LANGUAGE = {
     ['one and a half cups rice', { amount: 1.5, unit: 'cup', name: 'rice' }],
     ['1 quart buttermilk', { amount: 4, unit: 'cup', name: 'buttermilk' }],
     ['2 onions', { amount: 2, unit: 'piece', name: 'onions' }],
+    ['3pears', { amount: 3, unit: 'piece', name: 'pears' }],
+    ['1 cup sugar 200 g', { amount: 1, unit: 'cup', name: 'sugar', note: '200 g' }],
     ['3–4 tomatoes', { amount: 3, maxAmount: 4, unit: 'piece', name: 'tomatoes' }],
     ['2-3 tbsp capers', { amount: 2, maxAmount: 3, unit: 'tbsp', name: 'capers' }],
     ['750 g to 1 kg plums', { amount: 750, maxAmount: 1000, unit: 'g', name: 'plums' }],

@@ -95,6 +95,10 @@ test.each([
   expect(parseWithFacts(facts).totalMinutes).toBe(expectedMinutes)
 })
 
+test('a breadcrumb gives the title', () => {
+  expect(parseRecipeText('Tarifler > Tatlılar > Sütlaç\nMalzemeler\n1 l süt').title).toBe('Sütlaç')
+})
+
 test('empty text gives an empty recipe', () => {
   expect(parseRecipeText(' \n')).toEqual({
     title: null,

@@ -1,4 +1,4 @@
-import { splitPhrases } from '../splitPhrases'
+import { splitPhrases } from './splitPhrases'
 
 export const DE_VOCABULARY = {
   ingredientHeadings: splitPhrases(`
@@ -6,28 +6,33 @@ export const DE_VOCABULARY = {
   ungroupedHeadings: ['Weitere Zutaten'],
   stepHeadings: splitPhrases(`
     Zubereitung, Anleitung, Anleitungen, Anweisungen, Zubereitungsschritte, Arbeitsschritte, Schritte, zubereiten,
-    so geht's, so geht es, und so geht's, so wird's gemacht, so wird es gemacht, und so wird's gemacht, Schritt für Schritt`),
+    so geht's, so geht es, und so geht's, so wird's gemacht, so wird es gemacht, und so wird's gemacht,
+    Schritt für Schritt`),
   endHeadings: splitPhrases(`
     Notizen, Hinweis, Hinweise, Anmerkungen, Tipp, Tipps, Nährwerte, Nährwert, Nährwertangaben, Video, Utensilien,
-    Kochutensilien, Küchenutensilien, Zubehör, Küchengeräte, Aufbewahrung, Variante, Varianten, Kommentare, Bewertungen,
-    ähnliche, weitere Rezepte, mehr Rezepte, noch mehr, passende, das könnte, Schlagwörter, Stichworte, Kategorien,
-    Allergene, häufige Fragen, vorheriges, nächstes Rezept, schreibe einen, hilfreich`),
+    Kochutensilien, Küchenutensilien, Zubehör, Küchengeräte, Aufbewahrung, Variante, Varianten, Kommentare,
+    Bewertungen, ähnliche, weitere Rezepte, mehr Rezepte, noch mehr, passende, das könnte, Schlagwörter, Stichworte,
+    Kategorien, Allergene, häufige Fragen, vorheriges, nächstes Rezept, schreibe einen, hilfreich`),
   nonHeadings: [],
   closings: splitPhrases(`
     hast du das, hast du dieses, hast du mein, du hast das Rezept, haben Sie das Rezept, wie hat, hat es dir,
     hat's geschmeckt, guten Appetit, viel Spaß, Rezept von, Rezeptautor, Quelle, Rezept bewerten`),
   controls: splitPhrases('teilen, Menü, Startseite, Suche, Rezepte, mehr, Menge, im Angebot, fertig, antworten'),
   controlPrefixes: splitPhrases(`
-    drucken, Rezept drucken, Rezept speichern, Rezept teilen, speichern, merken, bewerten, kommentieren, anmelden, Anzeige,
-    Werbung, zum Rezept, direkt zum, Kochmodus, per E-Mail, PDF, Foto, Bild, umrechnen, berechnen, mehr anzeigen`),
+    drucken, Rezept drucken, Rezept speichern, Rezept teilen, speichern, merken, bewerten, kommentieren, anmelden,
+    Anzeige, Werbung, zum Rezept, direkt zum, Kochmodus, per E-Mail, PDF, Foto, Bild, umrechnen, berechnen,
+    mehr anzeigen`),
   boilerplate: splitPhrases(`
-    abonnieren, abonniere, Einkaufsliste, Einkaufszettel, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz, Impressum,
-    herunterladen, Download, folge mir, folge uns, Rechte vorbehalten`),
-  factLabels: splitPhrases(
-    'Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von',
-  ),
+    abonnieren, abonniere, Einkaufsliste, Einkaufszettel, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz,
+    Impressum, herunterladen, Download, folge mir, folge uns, Rechte vorbehalten`),
+  factLabels: splitPhrases(`
+    Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von`),
   nutrients: splitPhrases('Kalorien, Energie, Brennwert, kJ, Kohlenhydrate, Ballaststoffe'),
   yieldLabels: splitPhrases('Ergibt, Portionen, Personen, reicht für, Menge, Zutaten für'),
+  yieldVerbs: ['ergibt'],
+  valuePrefixes: ['für', 'ca.', 'etwa'],
+  perWords: ['pro'],
+  degreeWords: ['Grad'],
   yieldUnits: {
     serving: splitPhrases('Portionen, Portion, Personen, Person, Pers'),
     piece: splitPhrases('Stück, Stück, Stücke'),
@@ -47,21 +52,23 @@ export const DE_VOCABULARY = {
   stepWords: ['Schritt'],
   groupStarts: splitPhrases('für, zum, zur, außerdem, ausserdem, dazu, sonstiges'),
   groupEnds: splitPhrases(`
-    Teig, Hefeteig, Mürbeteig, Rührteig, Vorteig, Füllung, Belag, Boden, Guss, Glasur, Creme, Soße, Deko, Dekoration,
-    Garnitur, Beilage`),
-  staples: splitPhrases(
-    'Salz, Pfeffer, Öl, Olivenöl, Butter, Wasser, Zucker, Mehl, Fett, etwas, Muskat, Petersilie, Schnittlauch, Kräuter, Puderzucker',
-  ),
-  counters: splitPhrases('Bewertungen, Stimmen, Kommentare, Sterne'),
+    Teig, Hefeteig, Mürbeteig, Rührteig, Vorteig, Füllung, Belag, Boden, Guss, Glasur, Creme, Soße, Deko,
+    Dekoration, Garnitur, Beilage`),
+  staples: splitPhrases(`
+    Salz, Pfeffer, Öl, Olivenöl, Butter, Wasser, Zucker, Mehl, Fett, etwas, Muskat, Petersilie, Schnittlauch,
+    Kräuter, Puderzucker`),
+  controlSuffixes: splitPhrases(`
+    Bewertungen, Stimmen, Kommentare, Sterne, anzeigen, ansehen, ausblenden, einkaufen, drucken`),
   conjunctions: splitPhrases('und, oder'),
   purposeWords: splitPhrases('zum, zur, für'),
-  vagueAmounts: splitPhrases('etwas, Prise, Saft, Schuss, einige, ein, eine, halbe, zwei, drei, Handvoll, frische'),
+  vagueAmounts: splitPhrases('etwas, wenig, einige, Prise, n. B.'),
+  itemWords: splitPhrases('etwas, Prise, Saft, Schuss, einige, ein, eine, halbe, zwei, drei, Handvoll, frische'),
   genericWords: splitPhrases('Rezept, Rezepte, und, mit, der, die, das, für'),
+  canWords: splitPhrases('Dose, Dosen'),
   liquids: splitPhrases('Wasser, Milch, Brühe, Fond, Öl, Wein, Saft'),
   connectives: splitPhrases('und, oder, mit, zum, zur, für, der, die, das, den, dem, von, fein, grob'),
-  commonWords: splitPhrases(
-    'und, mit, die, der, den, das, für, EL, TL, Prise, Salz, Mehl, Eier, Zucker, Milch, Minuten',
-  ),
+  commonWords: splitPhrases(`
+    und, mit, die, der, den, das, für, EL, TL, Prise, Salz, Mehl, Eier, Zucker, Milch, Minuten`),
   verbs: splitPhrases(`
     back, brat, dünst, füg, füll, geb, gib, gieß, grill, hack, heb, heiz, hitz, knet, koch, köchel, kühl, lass, leg,
     lösch, meng, misch, nehm, nimm, pürier, reib, richt, roll, röst, rühr, schäl, schlag, schmeck, schmelz, schmor,

@@ -1,28 +1,31 @@
-import { splitPhrases } from '../splitPhrases'
+import { splitPhrases } from './splitPhrases'
 
 export const TR_VOCABULARY = {
-  ingredientHeadings: splitPhrases(
-    'Malzemeler, malzemeleri, malzeme listesi, malzemesi, içindekiler, gerekenler, malzemeleri nelerdir',
-  ),
+  ingredientHeadings: splitPhrases(`
+    Malzemeler, malzemeleri, malzeme listesi, malzemesi, içindekiler, gerekenler, malzemeleri nelerdir`),
   ungroupedHeadings: ['Diğer malzemeler'],
   stepHeadings: splitPhrases(`
-    Hazırlanışı, hazırlanış, yapılışı, yapılış, yapımı, nasıl yapılır, nasıl hazırlanır, talimatlar, adımlar, adımları,
-    yapım aşamaları, yöntem`),
+    Hazırlanışı, hazırlanış, yapılışı, yapılış, yapımı, nasıl yapılır, nasıl hazırlanır, talimatlar, adımlar,
+    adımları, yapım aşamaları, yöntem`),
   endHeadings: splitPhrases(`
-    not, notlar, püf noktası, püf noktaları, ipucu, ipuçları, önerisi, önerileri, besin değerleri, besin değeri, videosu,
-    yorumlar, etiketler, kategoriler, benzer, ilgili, ilginizi, diğer tarifler, bunları da, önceki, sonraki, sıkça sorulan`),
+    not, notlar, püf noktası, püf noktaları, ipucu, ipuçları, önerisi, önerileri, besin değerleri, besin değeri,
+    videosu, yorumlar, etiketler, kategoriler, benzer, ilgili, ilginizi, diğer tarifler, bunları da, önceki,
+    sonraki, sıkça sorulan`),
   nonHeadings: [],
   closings: splitPhrases('afiyet olsun, afiyetler, deneyenlere, şimdiden afiyet, bu tarifi, tarifi denediniz, kaynak'),
   controls: splitPhrases('ara, menü, yanıtla, devamı'),
   controlPrefixes: splitPhrases(`
-    yazdır, kaydet, paylaş, beğen, yorum yap, abone ol, giriş yap, reklam, tarife git, deftere ekle, ana sayfa, anasayfa,
-    tarifler, fotoğraf`),
-  boilerplate: splitPhrases(
-    'abone, tıklayın, tıklayınız, alışveriş listesi, alışveriş listesine, hakları saklıdır, yorumlarda, takip etmeyi',
-  ),
+    yazdır, kaydet, paylaş, beğen, yorum yap, abone ol, giriş yap, reklam, tarife git, deftere ekle, ana sayfa,
+    anasayfa, tarifler, fotoğraf`),
+  boilerplate: splitPhrases(`
+    abone, tıklayın, tıklayınız, alışveriş listesi, alışveriş listesine, hakları saklıdır, yorumlarda, takip etmeyi`),
   factLabels: splitPhrases('yazar, şef, kategori, zorluk, güncelleme'),
   nutrients: splitPhrases('kalori, karbonhidrat, enerji'),
   yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon, servis'),
+  yieldVerbs: [],
+  valuePrefixes: ['yaklaşık'],
+  perWords: [],
+  degreeWords: ['derece', 'derecede'],
   yieldUnits: {
     serving: splitPhrases('porsiyon, porsiyon, kişilik, kişi, porsiyonluk'),
     piece: splitPhrases('adet, adet, tane'),
@@ -42,21 +45,22 @@ export const TR_VOCABULARY = {
   stepWords: ['adım'],
   groupStarts: [],
   groupEnds: splitPhrases('için, üzerine, üzeri, arasına, içine, harcı, harç, hamur, şerbeti, şerbet, sos, terbiyesi'),
-  staples: splitPhrases(
-    'tuz, karabiber, yağ, zeytinyağı, tereyağı, su, şeker, un, biraz, biber, susam, maydanoz, nane, kekik, kimyon',
-  ),
-  counters: splitPhrases('yorum, beğeni, oy'),
+  staples: splitPhrases(`
+    tuz, karabiber, yağ, zeytinyağı, tereyağı, su, şeker, un, biraz, biber, susam, maydanoz, nane, kekik, kimyon`),
+  controlSuffixes: splitPhrases('yorum, beğeni, oy, göster, yazdır, kaydet'),
   conjunctions: splitPhrases('ve, veya'),
   purposeWords: [],
-  vagueAmounts: splitPhrases('biraz, tutam, yarım, bir, iki, üç, kadar'),
+  vagueAmounts: splitPhrases('biraz, bir tutam'),
+  itemWords: splitPhrases('biraz, tutam, yarım, bir, iki, üç, kadar'),
   genericWords: splitPhrases('tarif, tarifi, tarifin, tarifleri, için'),
+  canWords: splitPhrases('konserve, kutu'),
   liquids: splitPhrases('su, suyu, süt, yağ'),
   connectives: splitPhrases('ve, veya, ile, bir, ince'),
   commonWords: splitPhrases('ve, ile, bir, için, adet, kaşığı, bardağı, su, tuz, un, yumurta, şeker, süt, dakika'),
   verbs: splitPhrases(`
-    aç, al, aktar, at, beklet, bırak, böl, çevir, çıkar, çırp, dilimle, dinlendir, diz, doğra, doldur, dök, ed, ekle, erit,
-    ez, gezdir, haşla, hazırla, ısıt, kapat, karıştır, kat, kavur, kaynat, kes, kır, kızart, koy, pişir, rendele, sar, serp,
-    serpiştir, soğut, sotele, soy, sür, süsle, süz, ver, yağla, yap, yay, yerleştir, yıka, yoğur`),
+    aç, al, aktar, at, beklet, bırak, böl, çevir, çıkar, çırp, dilimle, dinlendir, diz, doğra, doldur, dök, ed,
+    ekle, erit, ez, gezdir, haşla, hazırla, ısıt, kapat, karıştır, kat, kavur, kaynat, kes, kır, kızart, koy, pişir,
+    rendele, sar, serp, serpiştir, soğut, sotele, soy, sür, süsle, süz, ver, yağla, yap, yay, yerleştir, yıka, yoğur`),
   isVerbFinal: true,
   verbPrefixSource: '',
   // The bare stem counts only when it is long: "at" and "soy" are also English words.

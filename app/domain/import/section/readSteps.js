@@ -1,5 +1,5 @@
-import { isInstruction } from './isInstruction'
-import { trimPunctuation } from './splitNameAndNotes'
+import { trimPunctuation } from '../ingredientLine/splitNameAndNotes'
+import { isInstruction } from '../line/isInstruction'
 
 const MAX_SUBHEADING_WORDS = 6
 

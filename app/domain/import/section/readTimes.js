@@ -1,14 +1,16 @@
-import { findDurationTerms } from '../duration/findDurationTerms'
-import { TIME_UNIT } from './factPatterns'
-import { buildVocabularySource, PAGE_VOCABULARY } from './pageVocabulary'
+import { findDurationTerms } from '../../duration/findDurationTerms'
+import { TIME_UNIT } from '../line/factPatterns'
+import { buildVocabularySource, PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
 
 const TIME_KINDS = Object.keys(PAGE_VOCABULARY.en.timeLabels)
 const LABELS = TIME_KINDS.map(kind => `(?<${kind}>${buildVocabularySource(({ timeLabels }) => timeLabels[kind])})`)
 const TIME_LABEL = new RegExp(`(?:${LABELS.join('|')})(?![a-z])`, 'g')
+const CONJUNCTION = buildVocabularySource(({ conjunctions }) => conjunctions)
 const VALUE_PREFIX = /^[\s:=|~]*(?:[a-z.]{2,13} )?$/
 // Recipe cards repeat each unit for screen readers: "1 hour hr 30 minutes mins".
-const TERM_SEPARATOR = new RegExp(String.raw`^(?:[\s.,&]|${TIME_UNIT}\b|and|und|ve){0,8}$`)
+const TERM_SEPARATOR = new RegExp(String.raw`^(?:[\s.,&]|${TIME_UNIT}\b|${CONJUNCTION}){0,8}$`)
 const ATTACHED_LABEL = /(?<=minutes|mins|hours)(?=[a-z])/g
+const MAX_LABEL_COUNT = 6
 const MAX_VALUE_LENGTH = 60
 
 /** Returns the minutes of the duration that starts `text`, or null. Unlike a timer it can exceed 24 hours. */
@@ -31,7 +33,7 @@ export function parseMinutes(text) {
 export function findTimes(text) {
   const [firstLine] = text.split('\n', 1)
   const minutesByKind = {}
-  for (const { 0: label, groups, index } of firstLine.matchAll(TIME_LABEL)) {
+  for (const { 0: label, groups, index } of [...firstLine.matchAll(TIME_LABEL)].slice(0, MAX_LABEL_COUNT)) {
     const minutes = parseMinutes(text.slice(index + label.length))
     if (minutes) minutesByKind[TIME_KINDS.find(kind => groups[kind])] ??= minutes
   }

@@ -1,4 +1,4 @@
-import { findFoldedMatches } from '../quantity/textScanning'
+import { findFoldedMatches } from '../../quantity/textScanning'
 
 // Longer than any prefix, so that the cost of a match does not grow with the line.
 const SEARCH_LENGTH = 60

@@ -1,4 +1,5 @@
-import { PHRASES } from './pageVocabulary'
+import { classifyLine } from '../line/classifyLine'
+import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_TITLE_WORDS = 16
 const USUAL_TITLE_WORDS = 9
@@ -6,6 +7,7 @@ const MAX_SEARCHED_LINES = 300
 const MAX_SEARCHED_WORDS = 40
 const MAX_NOTE_LINES = 10
 const NEAR_LINE_COUNT = 8
+const BREADCRUMB_SEPARATOR = / ?[»›>] ?/
 const MIN_STEM_LENGTH = 3
 const MAX_STEM_LENGTH = 5
 
@@ -19,8 +21,15 @@ const FEATURE_WEIGHTS = {
   isInList: -2,
   isShort: -2.5,
   isLong: -2,
+  isSentence: -3,
   opensNote: 5,
   isMarkedHeading: 5,
+}
+
+// "Recipes > Soups > Leek Soup" ends with the title.
+function shortenBreadcrumb(line) {
+  const segments = line.text.split(BREADCRUMB_SEPARATOR)
+  return segments.length > 1 ? classifyLine({ text: segments.at(-1) }) : line
 }
 
 function getStems({ words }) {
@@ -31,7 +40,7 @@ function getStems({ words }) {
 }
 
 function canBeTitle({ kind, words, text }, neighbors) {
-  if (words.length > MAX_TITLE_WORDS || /[»>]|[?…]$/.test(text) || PHRASES.factLabels.matchesStart(words)) return false
+  if (words.length > MAX_TITLE_WORDS || text.endsWith('?') || PHRASES.factLabels.matchesStart(words)) return false
   // "3 Bean Salad" looks like an ingredient, but stands in no list.
   if (kind === 'ingredient') return neighbors.filter(line => line.kind === 'ingredient').length === 1
   return kind === 'phrase' || (kind === 'sentence' && !/[^.]\.$/.test(text))
@@ -54,6 +63,7 @@ function getFeatures(index, { lines, stemsByLine, keys, proseStems, recipeStems 
     isInList: countMatches(followingLines, ({ kind }) => kind === 'phrase', 3),
     isShort: Math.max(0, 3 - stems.length) / 2,
     isLong: line.words.length > USUAL_TITLE_WORDS,
+    isSentence: line.endsSentence,
     opensNote: index === 0 && lines.length <= MAX_NOTE_LINES,
     isMarkedHeading: line.isMarkedHeading,
   }
@@ -70,7 +80,7 @@ function findNoteTitle(lines) {
 
 /** Returns the most likely title among the `precedingLines`, or null. A page repeats and discusses its title. */
 export function findTitleLine(precedingLines, recipeLines) {
-  const lines = precedingLines.slice(-MAX_SEARCHED_LINES)
+  const lines = precedingLines.slice(-MAX_SEARCHED_LINES).map(shortenBreadcrumb)
   const stemsByLine = lines.map(getStems)
   const context = {
     lines,

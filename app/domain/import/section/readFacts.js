@@ -1,3 +1,4 @@
+import { SERVING_UNIT, TIME_UNIT } from '../line/factPatterns'
 import { findTimes, getTotalMinutes, parseMinutes } from './readTimes'
 import { findLabeledYield, findServingCount } from './readYield'
 
@@ -7,7 +8,7 @@ const MAX_FACT_LENGTH = 300
 const FACT_LINE_SPAN = 5
 // Facts mostly stand above the ingredients, so one below them counts as this many lines further away.
 const BELOW_PENALTY_LINES = 20
-const FACT_HINT = /[:|(·] ?(?:[a-z]+ )?\d|\d ?(?:serv|port|pers|kisi|min)/
+const FACT_HINT = new RegExp(String.raw`[:|(·] ?(?:[a-z]+ )?\d|\d ?(?:${SERVING_UNIT}|${TIME_UNIT}\b)`)
 const VALUE_LINE = /^\d[^:]{0,20}$/
 const LABEL_LINE = /^[^\d:]+$/
 
@@ -16,19 +17,25 @@ function canHoldFact({ kind, foldedText, endsSentence }) {
   return kind !== 'ingredient' && !endsSentence && FACT_HINT.test(foldedText)
 }
 
-// Some pages put each value above its label. Such a run of pairs starts with a value.
-function hasValueAbove(lines, index) {
-  const isLabel = line => line?.kind === 'fact' && LABEL_LINE.test(line.text)
-  const isValue = line => (line?.kind === 'fact' || line?.kind === 'amount') && VALUE_LINE.test(line.text)
-  if (!isLabel(lines[index])) return false
+const isLabel = line => line?.kind === 'fact' && LABEL_LINE.test(line.text)
+const isValue = line => (line?.kind === 'fact' || line?.kind === 'amount') && VALUE_LINE.test(line.text)
 
-  let firstIndex = index
-  while (index - firstIndex < MAX_FACT_COUNT && isValue(lines[firstIndex - 1]) && isLabel(lines[firstIndex - 2]))
-    firstIndex -= 2
-  let lastIndex = index
-  while (lastIndex - index < MAX_FACT_COUNT && isValue(lines[lastIndex + 1]) && isLabel(lines[lastIndex + 2]))
-    lastIndex += 2
-  return isValue(lines[firstIndex - 1]) && !/^\d/.test(lines[lastIndex + 1]?.text)
+// Follows alternating labels and values from the label at `index`, in the `direction` +1 or -1.
+function findOutermostLabel(lines, index, direction) {
+  let labelIndex = index
+  while (isValue(lines[labelIndex + direction]) && isLabel(lines[labelIndex + 2 * direction])) {
+    labelIndex += 2 * direction
+    if (Math.abs(labelIndex - index) > MAX_FACT_COUNT) break
+  }
+  return labelIndex
+}
+
+// Some pages put each value above its label. Such a run starts with a value and ends with a label.
+function hasValueAbove(lines, index) {
+  if (!isLabel(lines[index])) return false
+  return (
+    isValue(lines[findOutermostLabel(lines, index, -1) - 1]) && !isValue(lines[findOutermostLabel(lines, index, 1) + 1])
+  )
 }
 
 function getFactText(lines, index) {
@@ -42,9 +49,8 @@ function getFactText(lines, index) {
 // Sidebars show the facts of other recipes, so the nearest to the ingredients come first.
 function listFacts(lines, { start, end }) {
   const getDistance = index => (index < end ? Math.abs(start - index) : BELOW_PENALTY_LINES + index - end)
-  const indexes = []
-  lines.forEach((line, index) => canHoldFact(line) && indexes.push(index))
-  return indexes
+  return [...lines.keys()]
+    .filter(index => canHoldFact(lines[index]))
     .sort((first, second) => getDistance(first) - getDistance(second))
     .slice(0, MAX_FACT_COUNT)
     .map(index => ({ line: lines[index], text: getFactText(lines, index), isAbove: index < start }))

@@ -1,5 +1,5 @@
+import { PHRASES } from '../vocabulary/pageVocabulary'
 import { isClauseFinalVerb, isCookingVerb } from './lineShapes'
-import { PHRASES } from './pageVocabulary'
 
 const MAX_SEARCHED_WORDS = 40
 const MIN_CLAUSE_WORDS = 5

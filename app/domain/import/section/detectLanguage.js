@@ -1,5 +1,5 @@
-import { foldText } from '../text/foldText'
-import { PAGE_VOCABULARY } from './pageVocabulary'
+import { foldText } from '../../text/foldText'
+import { PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
 
 const LANGUAGES_BY_WORD = new Map(
   Object.entries(PAGE_VOCABULARY).flatMap(([language, { commonWords, ingredientHeadings, stepHeadings }]) =>

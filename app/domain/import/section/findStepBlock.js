@@ -1,5 +1,5 @@
-import { isAside, isInstruction } from './isInstruction'
-import { PHRASES } from './pageVocabulary'
+import { isAside, isInstruction } from '../line/isInstruction'
+import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_BLOCK_LINES = 300
 const MAX_CANDIDATE_COUNT = 8
@@ -7,6 +7,8 @@ const MAX_NOTE_LINES = 10
 const MAX_GAP_LINES = 4
 const MAX_LEADING_GAP_LINES = 12
 const MAX_SENTENCES_AFTER_INGREDIENTS = 2
+// A method can have subheadings, and can repeat the ingredients of each step.
+const NESTED_KINDS = ['stepHeading', 'ingredient']
 const SCORES = { maxInstructionCount: 5, heading: 3, plainHeading: 2, adjacent: 8 }
 
 function isText(line) {
@@ -29,8 +31,10 @@ function findInstructionIndexes(lines, { start, limit, hasHeading }) {
     if (isInstruction(line)) {
       indexes.push(index)
       gapLineCount = 0
-    } else if (line.kind !== 'stepHeading' && ++gapLineCount > (isOpening ? MAX_LEADING_GAP_LINES : MAX_GAP_LINES))
-      break
+    } else if (!NESTED_KINDS.includes(line.kind)) {
+      gapLineCount++
+    }
+    if (gapLineCount > (isOpening ? MAX_LEADING_GAP_LINES : MAX_GAP_LINES)) break
   }
   return indexes
 }
@@ -58,8 +62,7 @@ function scoreBlock({ start, end, instructionCount }, positionScore) {
 
 function listCandidates(lines, ingredientBlock) {
   const getDistance = index => Math.abs(index - ingredientBlock.end)
-  const headingIndexes = []
-  lines.forEach((line, index) => line.kind === 'stepHeading' && headingIndexes.push(index))
+  const headingIndexes = [...lines.keys()].filter(index => lines[index].kind === 'stepHeading')
   const nextHeadingIndex = headingIndexes.find(index => index >= ingredientBlock.end)
 
   function buildCandidate(headingIndex) {

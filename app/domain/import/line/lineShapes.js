@@ -1,16 +1,17 @@
 // Every test in this file takes folded text.
-import { NUMBER_SOURCE } from '../quantity/parseNumber'
-import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
-import { UNIT_SOURCE } from '../quantity/unitVocabulary'
+import { NUMBER_SOURCE } from '../../quantity/parseNumber'
+import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
+import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
+import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
+import { buildVocabularySource, PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
 import { TIME_UNIT } from './factPatterns'
-import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
-import { PAGE_VOCABULARY } from './pageVocabulary'
 
 const buildIngredientSource = listName =>
   buildPhraseSource(Object.values(INGREDIENT_VOCABULARY).flatMap(vocabulary => vocabulary[listName]))
 
 const APPROXIMATION = `(?:${buildIngredientSource('approximations')}:? ?)?`
 const AMOUNT = `${APPROXIMATION}${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SOURCE}${NUMBER_SOURCE})?`
+const DEGREES = buildVocabularySource(({ degreeWords }) => degreeWords)
 const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
 
 function compileVerbs(vocabularies) {
@@ -21,11 +22,12 @@ function compileVerbs(vocabularies) {
 }
 
 const DIGIT = /[\d¼-¾⅐-⅞]/
-const AMOUNT_ONLY = new RegExp(
-  String.raw`^${AMOUNT}(?: ${buildIngredientSource('unitModifiers')})?(?: ?${UNIT})?(?: \(\d[^()]{0,9}\))?$`,
-)
+const UNIT_MODIFIER = buildIngredientSource('unitModifiers')
+const MEASURE = `(?: ${UNIT_MODIFIER})?(?: ?${UNIT}| ${buildIngredientSource('literalLabels')})?`
+const SECOND_AMOUNT = String.raw`(?: \(\d[^()]{0,9}\))?`
+const AMOUNT_ONLY = new RegExp(`^${AMOUNT}${MEASURE}${SECOND_AMOUNT}$`)
 const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?![:%]|[./]\d)`)
-const LEADING_SETTING = new RegExp(String.raw`^${AMOUNT} ?(?:°|grad\b|derece|${TIME_UNIT}\b)`)
+const LEADING_SETTING = new RegExp(String.raw`^${AMOUNT} ?(?:°|${DEGREES}\b|${TIME_UNIT}\b)`)
 const LEADING_UNIT = new RegExp(`^(?:${UNIT}|${TIME_UNIT}\\.?) `)
 const TRAILING_AMOUNT = new RegExp(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)
 const SENTENCE_END = /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u

@@ -1,4 +1,4 @@
-import { classifyLine } from './classifyLine'
+import { classifyLine } from '../line/classifyLine'
 
 const BARE_INTEGER = /^\d+$/
 const TABLE_WINDOW = 6

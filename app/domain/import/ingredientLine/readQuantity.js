@@ -1,8 +1,8 @@
-import { parseNumber } from '../quantity/parseNumber'
-import { getPhraseKey } from '../quantity/textScanning'
-import { convertAmount, UNIT_DEFINITIONS } from '../quantity/units'
-import { findUnit } from '../quantity/unitVocabulary'
-import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
+import { parseNumber } from '../../quantity/parseNumber'
+import { getPhraseKey } from '../../quantity/textScanning'
+import { convertAmount, UNIT_DEFINITIONS } from '../../quantity/units'
+import { findUnit } from '../../quantity/unitVocabulary'
+import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import {
   MULTIPLIER_PREFIX,
   QUANTITY_PATTERNS,
@@ -16,7 +16,7 @@ import { takePrefix } from './takePrefix'
 const PLAIN_PIECE = { unit: 'piece', factor: 1, unitLabel: null }
 const MAX_AMOUNT = 100_000
 // What makes a number part of a name: "3,5% Milch", "7up", "5-spice", "10:30".
-const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|[\p{L}'’"”]|-\p{L}|[:/]\d)/u
+const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|\p{L}{1,2}(?!\p{L})|['’"”]|-\p{L}|[:/]\d)/u
 const PLAIN_SIZE = /^[^\p{L}]+\p{L}+\.?$/u
 const NOTE_DELIMITERS = /^[([/|=–-] ?|[)\]]$/g
 

@@ -1,6 +1,6 @@
-import { classifyLine } from './classifyLine'
-import { isInstruction } from './isInstruction'
-import { startsWithUnit } from './lineShapes'
+import { classifyLine } from '../line/classifyLine'
+import { isInstruction } from '../line/isInstruction'
+import { startsWithUnit } from '../line/lineShapes'
 
 const BARE_NUMBER = /^(\d{1,2}) ?(?=[a-z])/
 

@@ -1,9 +1,9 @@
-import { classifyLine } from './classifyLine'
-import { isInstruction } from './isInstruction'
-import { endsMidPhrase } from './joinLines'
+import { classifyLine } from '../line/classifyLine'
+import { isInstruction } from '../line/isInstruction'
+import { endsMidPhrase } from '../line/joinLines'
+import { startsWithUnit } from '../line/lineShapes'
+import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 import { joinWrappedLines, MIN_COLUMN_WIDTH } from './joinWrappedLines'
-import { startsWithUnit } from './lineShapes'
-import { buildVocabularySource } from './pageVocabulary'
 
 const MAX_COLUMN_WIDTH = 130
 const SHORT_LINE_RATIO = 0.75

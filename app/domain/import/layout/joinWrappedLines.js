@@ -1,5 +1,5 @@
-import { endsMidPhrase, joinLines } from './joinLines'
-import { isCookingVerb } from './lineShapes'
+import { endsMidPhrase, joinLines } from '../line/joinLines'
+import { isCookingVerb } from '../line/lineShapes'
 
 export const MIN_COLUMN_WIDTH = 24
 // Letters differ in width, so the full lines of one column differ in length.

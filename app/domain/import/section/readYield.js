@@ -1,14 +1,16 @@
-import { YIELD_UNITS } from '../recipe/enums'
-import { foldText } from '../text/foldText'
-import { SERVING_UNIT, TIME_UNIT, YIELD_LABEL } from './factPatterns'
-import { buildVocabularySource } from './pageVocabulary'
-import { readQuantity } from './readQuantity'
+import { RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
+import { YIELD_UNITS } from '../../recipe/enums'
+import { foldText } from '../../text/foldText'
+import { readQuantity } from '../ingredientLine/readQuantity'
+import { SERVING_UNIT, TIME_UNIT, YIELD_LABEL } from '../line/factPatterns'
+import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 
 const MAX_YIELD = 999
-const LABEL = String.raw`(?<!per |pro )${YIELD_LABEL}(?:\(\w+\))?(?![a-z])`
-const LABELED_VALUE = new RegExp(String.raw`^.*?(?:(?<!\d ?)${LABEL}[ :=|\n]{0,3}|${LABEL} ?:[ \n]?)(.{1,40})`)
+const PER_WORD = buildVocabularySource(({ perWords }) => perWords)
+const LABEL = String.raw`(?<!${PER_WORD} )${YIELD_LABEL}(?:\(\w+\))?(?![a-z])`
+const LABELED_VALUE = new RegExp(String.raw`^.*?(?:(?<!\d )${LABEL}[ :=|\n]{0,3}|${LABEL} ?:[ \n]?)(.{1,40})`)
 const SERVING_COUNT = new RegExp(
-  String.raw`^.*?(?<![\d/.,])(\d{1,3}(?: ?(?:to|bis|[–-]) ?\d{1,3})? ?${SERVING_UNIT})\b`,
+  String.raw`^.*?(?<![\d/.,])(\d{1,3}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?${SERVING_UNIT})\b`,
 )
 const OTHER_MEASUREMENT = new RegExp(String.raw`^[\d.,]+ ?(?:g|kcal|x|${TIME_UNIT})(?![a-z])`)
 const DIGIT_LETTER_BOUNDARY = /(?<=\d)(?=[a-z])/

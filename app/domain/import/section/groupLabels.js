@@ -1,4 +1,4 @@
-import { PHRASES } from './pageVocabulary'
+import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const LABEL_END = /[:;-]$/
 const INNER_PUNCTUATION = /[:,;] /
@@ -33,7 +33,7 @@ function isShortLineBeforeAmount({ kind, words, hasBullet, text }, index, lines)
   return (
     !PHRASES.staples.matchesEnd(words) &&
     !PHRASES.purposeWords.matchesPart(words) &&
-    !PHRASES.vagueAmounts.matchesPart(words)
+    !PHRASES.itemWords.matchesPart(words)
   )
 }
 

@@ -1,5 +1,5 @@
+import { PHRASES } from '../vocabulary/pageVocabulary'
 import { classifyLine } from './classifyLine'
-import { PHRASES } from './pageVocabulary'
 
 const HYPHENATED_END = /\p{L}[-‐¬]$/u
 const LETTER_END = /\p{L}$/u

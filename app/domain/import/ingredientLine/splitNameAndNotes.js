@@ -1,7 +1,9 @@
-import { isDescriptor, splitFoldedWords } from '../food/foodWords'
-import { buildPhraseSource, findFoldedMatches } from '../quantity/textScanning'
-import { LANGUAGES } from '../recipe/enums'
-import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
+import { isDescriptor, splitFoldedWords } from '../../food/foodWords'
+import { NUMBER_SOURCE } from '../../quantity/parseNumber'
+import { buildPhraseSource, findFoldedMatches } from '../../quantity/textScanning'
+import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
+import { LANGUAGES } from '../../recipe/enums'
+import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 
 const PARENTHESIS = /\(((?:[^()]|\([^()]*\))*)\)/g
 const NESTED_PARENTHESIS = /^\(([^()]*)\)$/
@@ -9,12 +11,15 @@ const CLAUSE_SEPARATOR = /,(?!\d)|;|: | [-–—] /g
 const EDGE_PUNCTUATION = /^[\s,;:–—-]+|(?<![\s,;:–—-])[\s,;:–—-]+$/g
 const MAX_ADJECTIVE_COUNT = 3
 const MAX_DESCRIPTION_LENGTH = 60
-const REMARK_PATTERNS = Object.fromEntries(
-  LANGUAGES.map(language => [
-    language,
-    new RegExp(` (?:or )?${buildPhraseSource(INGREDIENT_VOCABULARY[language].remarks)}(?![a-z])`, 'g'),
-  ]),
-)
+// "sugar 200 g" after "1 cup": the second amount scales only as part of the note.
+const SECOND_AMOUNT = `${NUMBER_SOURCE} ?${UNIT_SOURCE}$`
+
+function compileRemarks(language) {
+  const remark = buildPhraseSource(INGREDIENT_VOCABULARY[language].remarks)
+  return new RegExp(` (?:${remark}(?![a-z])|${SECOND_AMOUNT})`, 'g')
+}
+
+const REMARK_PATTERNS = Object.fromEntries(LANGUAGES.map(language => [language, compileRemarks(language)]))
 
 export function trimPunctuation(text) {
   return text.replace(EDGE_PUNCTUATION, '')

@@ -1,8 +1,8 @@
-import { buildPhraseSource } from '../quantity/textScanning'
-import { foldText } from '../text/foldText'
-import { DE_VOCABULARY } from './vocabulary/de'
-import { EN_VOCABULARY } from './vocabulary/en'
-import { TR_VOCABULARY } from './vocabulary/tr'
+import { buildPhraseSource } from '../../quantity/textScanning'
+import { foldText } from '../../text/foldText'
+import { DE_VOCABULARY } from './de'
+import { EN_VOCABULARY } from './en'
+import { TR_VOCABULARY } from './tr'
 
 /** docs/importer.md describes each list. */
 export const PAGE_VOCABULARY = { en: EN_VOCABULARY, de: DE_VOCABULARY, tr: TR_VOCABULARY }
@@ -65,5 +65,5 @@ function createPhraseMatcher(listName) {
 
 const LIST_NAMES = Object.keys(EN_VOCABULARY).filter(name => Array.isArray(EN_VOCABULARY[name]))
 
-/** For each vocabulary list, tests whether a line's `words` start with, contain, equal or end with one of its phrases. */
+/** For each list, tests whether a line's `words` start with, contain, equal or end with one of its phrases. */
 export const PHRASES = Object.fromEntries(LIST_NAMES.map(listName => [listName, createPhraseMatcher(listName)]))

@@ -1,10 +1,10 @@
-import { isDescriptor } from '../food/foodWords'
+import { isDescriptor } from '../../food/foodWords'
+import { trimPunctuation } from '../ingredientLine/splitNameAndNotes'
+import { endsMidPhrase, joinLines } from '../line/joinLines'
+import { hasDigit } from '../line/lineShapes'
+import { parseIngredientLine } from '../parseIngredientLine'
+import { PHRASES } from '../vocabulary/pageVocabulary'
 import { findGroupLabels, isGroupLabel } from './groupLabels'
-import { endsMidPhrase, joinLines } from './joinLines'
-import { hasDigit } from './lineShapes'
-import { PHRASES } from './pageVocabulary'
-import { parseIngredientLine } from './parseIngredientLine'
-import { trimPunctuation } from './splitNameAndNotes'
 
 const MAX_SHORT_SENTENCE_WORDS = 5
 

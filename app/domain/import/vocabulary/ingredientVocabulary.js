@@ -15,14 +15,14 @@ export const INGREDIENT_VOCABULARY = {
   en: {
     numberWords: { 'a quarter': 0.25, 'one half': 0.5, 'a quarter of a': 0.25 },
     nonAmounts: splitPhrases(`
-      a few, a little, a bit, a couple, a lot, a touch, a small amount, a good amount, a mix, a selection, a variety,
-      half and half, half & half, five spice, seven spice, four cheese, three cheese, another`),
+      a few, a little, a bit, a couple, a lot, a touch, a small amount, a good amount, a mix, a selection,
+      a variety, half and half, half & half, five spice, seven spice, four cheese, three cheese, another`),
     approximations: splitPhrases(`
       about, approx., approx, approximately, around, roughly, up to, at least, scant, a scant, heaping, heaped,
       generous, optional, plus, ~, ≈`),
     unitModifiers: splitPhrases(`
       heaping, heaped, level, rounded, scant, generous, good, packed, lightly, loosely, firmly, tightly, large, big,
-      medium, small, thin, thick, full, fat`),
+      medium, small, thin, thick, full, fat, or more, or so`),
     qualifiers: splitPhrases('each, heaped, level'),
     literalLabels: splitPhrases('piece, pieces, dozen, inch, inches, cm'),
     formatSizePerPiece: size => `${size} each`,
@@ -31,8 +31,8 @@ export const INGREDIENT_VOCABULARY = {
     partNames: splitPhrases('juice, zest, rind'),
     identifierWords: splitPhrases('type, tipo, size, no, number, note, notes, page, step, grade, omega, day, part'),
     remarks: splitPhrases(`
-      to taste, to serve, to garnish, to decorate, to finish, as needed, as required, if needed, if desired, for, plus,
-      optional, divided, such as, at room temperature, cut into`),
+      to taste, to serve, to garnish, to decorate, to finish, as needed, as required, if needed, if desired, for,
+      plus, optional, divided, such as, at room temperature, cut into, or to taste, or more, about`),
   },
   de: {
     numberWords: { einen: 1, eines: 1, einem: 1, halber: 0.5, halbes: 0.5, 'ein halber': 0.5, 'ein halbes': 0.5 },

@@ -1,9 +1,9 @@
-import { DURATION_VOCABULARIES } from '../duration/durationVocabulary'
-import { NUMBER_SOURCE } from '../quantity/parseNumber'
-import { buildPhraseSource, getPhraseKey, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
-import { UNIT_SOURCE } from '../quantity/unitVocabulary'
-import { LANGUAGES } from '../recipe/enums'
-import { INGREDIENT_VOCABULARY } from './ingredientVocabulary'
+import { DURATION_VOCABULARIES } from '../../duration/durationVocabulary'
+import { NUMBER_SOURCE } from '../../quantity/parseNumber'
+import { buildPhraseSource, getPhraseKey, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
+import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
+import { LANGUAGES } from '../../recipe/enums'
+import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import { compilePrefix } from './takePrefix'
 
 const WORD_END = "(?![a-z'’])"
@@ -29,13 +29,14 @@ function compileVocabulary(language) {
   const vocabulary = INGREDIENT_VOCABULARY[language]
   const { numberWords, additions } = DURATION_VOCABULARIES[language]
   const valuesByWord = { ...numberWords, ...vocabulary.numberWords }
-  const numberWord = `(?!${buildPhraseSource(vocabulary.nonAmounts)}${WORD_END})${buildPhraseSource(Object.keys(valuesByWord))}`
+  const nonAmount = buildPhraseSource(vocabulary.nonAmounts) + WORD_END
+  const numberWord = `(?<word>(?!${nonAmount})${buildPhraseSource(Object.keys(valuesByWord))})(?= )`
   const addition = buildPhraseSource(Object.keys(additions))
   const valueEntries = Object.entries({ ...valuesByWord, ...additions })
   return {
     valuesByKey: new Map(valueEntries.map(([phrase, value]) => [getPhraseKey(phrase), value])),
     number: compilePrefix(
-      `(?:(?<digits>${NUMBER_SOURCE})${DISTRIBUTIVE_ENDING}|(?<word>${numberWord})(?= ))(?: (?<addition>${addition}) )?`,
+      `(?:(?<digits>${NUMBER_SOURCE})${DISTRIBUTIVE_ENDING}|${numberWord})(?: (?<addition>${addition}) )?`,
     ),
     approximation: compilePrefix(`${buildPhraseSource(vocabulary.approximations)}${WORD_END}`),
     unitModifiers: compilePrefix(`(?:${buildPhraseSource(vocabulary.unitModifiers)} ){1,2}`),

@@ -1,6 +1,6 @@
+import { isInstruction } from '../line/isInstruction'
+import { PHRASES } from '../vocabulary/pageVocabulary'
 import { isGroupLabel } from './groupLabels'
-import { isInstruction } from './isInstruction'
-import { PHRASES } from './pageVocabulary'
 
 const MAX_BLOCK_LINES = 200
 const MAX_GAP_LINES = 12
@@ -86,7 +86,7 @@ function extendStart(lines, { start, hasHeading }) {
     return (
       index > 0 &&
       lines[index - 1].kind !== 'control' &&
-      (PHRASES.vagueAmounts.matchesStart(words) || PHRASES.staples.matchesEnd(words))
+      (PHRASES.itemWords.matchesStart(words) || PHRASES.staples.matchesEnd(words))
     )
   }
   if (hasHeading) return start

@@ -1,7 +1,7 @@
-import { foldText } from '../text/foldText'
+import { foldText } from '../../text/foldText'
+import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 import { classifyLine } from './classifyLine'
 import { normalizeText, removeBullets } from './normalizeText'
-import { buildVocabularySource } from './pageVocabulary'
 
 const MARKDOWN_IMAGE = /!\[[^[\]\n]*\]\([^()\n]*\)/g
 const MARKDOWN_LINK = /\[([^[\]\n]*)\]\([^()\s]*\)/g
@@ -13,8 +13,9 @@ const LINE_CONTENT = /\S(?:.*\S)?/g
 const CHAT_PREFIX = /^\[?\d[\d.:/]{3,9},? [\d.:/]{4,10}(?: [ap]m)?(?:\]| -) [^:\n]{1,40}: /gim
 const MARKDOWN_HEADING = /^#{1,6} /
 const STEP_WORD = buildVocabularySource(({ stepWords }) => stepWords)
+const STEP_TOTAL = String.raw`(?: ?(?:/|[a-z]{2,3}) ?\d{1,2}$)?`
 // "Step 2", "Schritt 2 von 5", "2. Adım"
-const NAMED_NUMBER = String.raw`(?:${STEP_WORD} ?\d{1,2}(?: ?(?:/|[a-z]{2,3}) ?\d{1,2}$)?|\d{1,2}\.? ${STEP_WORD}\b)[ .:|)–—-]*`
+const NAMED_NUMBER = String.raw`(?:${STEP_WORD} ?\d{1,2}${STEP_TOTAL}|\d{1,2}\.? ${STEP_WORD}\b)[ .:|)–—-]*`
 // "2.", "2)", "2 - " and the keycap emoji, but not the start of "2.5" or "2 - 3".
 const LIST_NUMBER = String.raw`\(?\d{1,2}(?:\.?\)|\u20e3|\.(?!\d)| ?[:-] (?![\d¼-¾])) ?`
 const STEP_NUMBER = new RegExp(`^(?:${NAMED_NUMBER}|${LIST_NUMBER})`)

@@ -1,4 +1,5 @@
-import { foldText } from '../text/foldText'
+import { foldText } from '../../text/foldText'
+import { PHRASES, splitWords } from '../vocabulary/pageVocabulary'
 import { startsWithFact } from './factPatterns'
 import {
   hasDigit,
@@ -9,9 +10,16 @@ import {
   isClauseFinalVerb,
   isCookingVerb,
 } from './lineShapes'
-import { PHRASES, splitWords } from './pageVocabulary'
 
-const MAX_WORD_COUNTS = { heading: 9, button: 8, trailingAmount: 5, fact: 6, phrase: 14, ingredient: 45 }
+const MAX_WORD_COUNTS = {
+  heading: 9,
+  button: 8,
+  numericButton: 4,
+  trailingAmount: 5,
+  fact: 6,
+  phrase: 14,
+  ingredient: 45,
+}
 const MIN_INSTRUCTION_WORDS = 3
 const SCALE_BUTTONS = String.raw`^(?:[\d½./]{1,3} ?[x×] ?)+$`
 const UNIT_SWITCH = String.raw`metric$|^u\.s\.$`
@@ -41,13 +49,14 @@ function isControl({ text, foldedText, words, isNumbered }) {
   if (PHRASES.boilerplate.matchesPart(words)) return !(text.endsWith('.') && isCookingVerb(words[0]))
   if (words.length > MAX_WORD_COUNTS.button) return false
   if (CONTROL_SHAPE.test(foldedText) || PHRASES.controls.matchesWhole(words)) return true
+  if (PHRASES.controlSuffixes.matchesEnd(words)) return !PHRASES.endHeadings.matchesPart(words)
   return PHRASES.controlPrefixes.matchesStart(words) && !text.endsWith('.') && !words.slice(2).some(isCookingVerb)
 }
 
 function findKindWithAmount({ foldedText, words, endsSentence }) {
   if (isAmountOnly(foldedText)) return 'amount'
-  if (words.length === 0 || PHRASES.counters.matchesEnd(words)) return 'control'
-  if (words.length <= MIN_INSTRUCTION_WORDS && CONTROL_SHAPE.test(foldedText)) return 'control'
+  if (words.length === 0 || PHRASES.controlSuffixes.matchesEnd(words)) return 'control'
+  if (words.length <= MAX_WORD_COUNTS.numericButton && CONTROL_SHAPE.test(foldedText)) return 'control'
   if (startsWithFact(foldedText)) return 'fact'
 
   // German and Turkish instructions can start with an amount, and end with their verb.
@@ -71,6 +80,7 @@ function findKind(line) {
   if (hasNumber && hasLeadingAmount(foldedText)) return findKindWithAmount(line)
   if (PHRASES.closings.matchesStart(words) && !isNumbered) return 'endHeading'
   if (isControl(line)) return 'control'
+  if (PHRASES.vagueAmounts.matchesWhole(words)) return 'amount'
 
   const headingKind = findHeadingKind(line)
   // "Zubereitung: 20 Min." is a fact, and "Zutaten für 4 Personen" a heading.

@@ -1,5 +1,5 @@
-import { classifyLine } from './classifyLine'
-import { buildVocabularySource, PHRASES } from './pageVocabulary'
+import { classifyLine } from '../line/classifyLine'
+import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_LIST_LENGTH = 1000
 const MAX_MESSAGE_LINES = 12
