@@ -1,0 +1,2 @@
+# Oils
+mustard_oil: { en: ["mustard oil"], tr: ["hardal yağı"], de: ["Senföl"], units: [tbsp, ml, tsp] }

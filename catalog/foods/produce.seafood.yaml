@@ -1,0 +1,4 @@
+# Tropical produce
+banana_leaf: { en: ["banana leaf", "banana leaves"], tr: ["muz yaprağı"], de: ["Bananenblatt", "Bananenblätter"], units: [piece], pieceGrams: 50 }
+cassava: { en: ["cassava"], tr: ["manyok"], de: ["Maniok"], units: [g], synonyms: { en: ["yuca", "manioc"] } }
+fresh_coconut: { en: ["fresh coconut"], tr: ["taze Hindistan cevizi"], de: ["frisches Kokosfleisch"], units: [g] }
