@@ -1,4 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs'
+import { LinearGradient } from 'expo-linear-gradient'
 import { use, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
@@ -29,6 +30,7 @@ const TAB_ICONS = {
   Settings: 'cog-outline',
 }
 const CENTER_BUTTON_OVERHANG = 12
+const BACKDROP_HEIGHT = 120
 
 function TabButton({ routeName, isSelected, onPress }) {
   const { t } = useTranslation()
@@ -71,6 +73,11 @@ export default function FloatingTabBar({ state, navigation, insets }) {
   ))
   return (
     <>
+      <LinearGradient
+        colors={[`${palette.page}00`, palette.page]}
+        locations={[0, 0.25]}
+        style={[styles.backdrop, { height: insets.bottom + BACKDROP_HEIGHT }]}
+      />
       {isMenuOpen && <Pressable aria-hidden onPress={closeMenu} style={[StyleSheet.absoluteFill, styles.scrim]} />}
       <View
         onLayout={({ nativeEvent }) => !isMenuOpen && reportHeight(nativeEvent.layout.height)}
@@ -102,6 +109,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
   scrim: { backgroundColor: SCRIM_COLOR },
   frame: {
     position: 'absolute',

@@ -7,11 +7,12 @@ import { buildStepSegments } from '../../domain/step/buildStepSegments'
 import { splitStepWords } from '../../domain/step/splitStepWords'
 import { getStepChips } from '../../domain/timer/getStepChips'
 import { useComputed } from '../../hooks/useComputed'
-import { fontFamilies } from '../../style/tokens'
+import { fontFamilies, LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
 import DurationChip from './DurationChip'
 
 const MAX_SCALED_FONT_SIZE = 56
+const CHIP_LINE_HEIGHT_RATIO = 1.6
 
 /** A nested Text cannot have padding or a radius on a phone, so a step with chips is a wrapping row of words. */
 function StepText({ recipe, stepIndex, fontSize }) {
@@ -39,6 +40,8 @@ function StepText({ recipe, stepIndex, fontSize }) {
       </AppText>
     )
 
+  // A chip's target is taller than its pill and overlaps the neighboring lines instead of spreading them.
+  const chipWordStyle = { marginVertical: Math.min(0, (fontSize * CHIP_LINE_HEIGHT_RATIO - LARGE_TARGET_SIZE) / 2) }
   const renderSegment = ({ type, text, chipIndex }, index) =>
     type === 'duration' ? (
       <DurationChip
@@ -57,7 +60,7 @@ function StepText({ recipe, stepIndex, fontSize }) {
     <View testID='step-text' style={[styles.words, { columnGap: fontSize * 0.24 }]}>
       <View accessible aria-label={sentence} style={StyleSheet.absoluteFill} />
       {splitStepWords(segments).map((word, index) => (
-        <View key={index} style={[styles.word, word.some(segment => segment.type === 'duration') && styles.chipWord]}>
+        <View key={index} style={[styles.word, word.some(segment => segment.type === 'duration') && chipWordStyle]}>
           {word.map(renderSegment)}
         </View>
       ))}
@@ -69,8 +72,6 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, fontFamily: fontFamilies.serif },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  // A chip's target is taller than its pill and may overlap the neighboring lines.
-  chipWord: { marginVertical: -6 },
 })
 
 export default observer(StepText)
