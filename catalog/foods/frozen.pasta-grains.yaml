@@ -1,1 +1,0 @@
-# Fried tofu
