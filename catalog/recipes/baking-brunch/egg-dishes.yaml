@@ -391,7 +391,7 @@
       de: "Zwiebel und Paprika in einer Pfanne (28 cm) im Öl bei mittelstarker Hitze 10 Minuten braten und selten rühren, bis sie weich und stellenweise dunkel sind."
     - ingredientIds: [garlic_clove, harissa, ground_cumin, caraway_seed]
       en: "Clear a space and fry the garlic, harissa, cumin and caraway in it for 1 min, until the oil runs red."
-      tr: "Ortada yer açın; sarımsağı, harissayı, kimyonu ve Frenk kimyonunu yağ kızarana kadar 1 dakika kavurun."
+      tr: "Ortada yer açın; sarımsağı, harissayı, kimyonu ve Frenk kimyonunu yağ kırmızıya dönene kadar 1 dakika kavurun."
       de: "In der Mitte Platz schaffen und Knoblauch, Harissa, Kreuzkümmel und Kümmel 1 Minute anrösten, bis sich das Öl rot färbt."
     - ingredientIds: [canned_tomato, salt]
       en: "Squash in the tomatoes, add the salt and reduce over medium-low heat for 14 min, until a spoon leaves a hollow that holds."

@@ -661,7 +661,7 @@
       de: "Den Teig in die Pfanne gießen; es muss zischen. 20 Minuten backen, bis sich der braune Rand löst. In Stücke schneiden und warm servieren."
 
 - id: challah
-  title: { en: "Challah", tr: "Hala Ekmeği", de: "Challa" }
+  title: { en: "Challah", tr: "Challah Ekmeği", de: "Challa" }
   cuisine: il
   baseYield: 1
   yieldUnit: loaf

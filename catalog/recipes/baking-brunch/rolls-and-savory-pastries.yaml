@@ -589,7 +589,7 @@
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten] }
   steps:
     - ingredientIds: [ground_pork, onion, breadcrumb, sage_leaf, mace, white_pepper, salt]
-      en: "Squelch the pork with the onion, breadcrumbs, sage, mace, pepper and salt until sticky. The crumbs trap juices that would sog the pastry."
+      en: "Knead the pork with the onion, breadcrumbs, sage, mace, pepper and salt until sticky. The crumbs trap juices that would soak the pastry."
       tr: "Kıymayı soğan, galeta unu, adaçayı, besbase, beyaz biber ve tuzla yapışkan olana kadar yoğurun. Galeta unu etin suyunu tutar, hamur ıslanmaz."
       de: "Hack mit Zwiebel, Semmelbröseln, Salbei, Macis, Pfeffer und Salz kneten, bis es bindet. Die Brösel halten den Saft vom Teig fern."
     - ingredientIds: [puff_pastry, mustard]
