@@ -12,8 +12,8 @@ import { readFacts } from './section/readFacts'
 import { readIngredients } from './section/readIngredients'
 import { readSteps } from './section/readSteps'
 
-// Several times the line count of a long web page. Further lines go to `removedLines`, which bounds the parse time.
-const MAX_LINE_COUNT = 4000
+// More than the line count of a long web page. Further lines go to `removedLines`, which bounds the parse time.
+const MAX_LINE_COUNT = 2500
 const LAYOUT_STAGES = [splitInlineLists, repairScannedLines, joinSplitIngredients, removeBareStepNumbers]
 
 // Gives each heading, ingredient and step exactly one classified line.

@@ -113,7 +113,7 @@ test('empty text gives an empty recipe', () => {
 })
 
 test('prose gives no ingredients', () => {
-  expect(parseRecipeText('The meeting moved to Tuesday.\nThe room is still the same.').ingredients).toEqual([])
+  expect(parseRecipeText('The meeting moved to Tuesday.\n3 people cannot come.').ingredients).toEqual([])
 })
 
 test('the lines beyond the longest ingredient list stay restorable', () => {

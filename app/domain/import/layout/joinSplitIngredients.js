@@ -1,6 +1,7 @@
 import { classifyLine } from '../line/classifyLine'
 
 const BARE_INTEGER = /^\d+$/
+const TABLE_KINDS = ['amount', 'phrase']
 const TABLE_WINDOW = 6
 
 function countLeadingLines(lines, start, kind) {
@@ -22,11 +23,31 @@ function countNamedAmounts(lines, index, amountCount) {
   return nameCount >= amountCount ? amountCount : 1
 }
 
-/**
- * Joins each amount that stands on a line of its own with its name. A table gives the two in turn; text recognition
- * can give the whole column of amounts first.
- */
-export function joinSplitIngredients(lines) {
+function joinAmountAndName(amountLine, nameLine) {
+  return classifyLine({ text: `${amountLine.text} ${nameLine.text}`, hasBullet: amountLine.hasBullet })
+}
+
+// Only the end of a table shows that its names come first: the last amount has no name after it.
+function joinNamesBeforeAmounts(lines) {
+  const isRowEnd = index => lines[index]?.kind === 'amount' && lines[index - 1]?.kind === 'phrase'
+  const joinedLines = [...lines]
+  for (let end = 0; end < lines.length; end++) {
+    const isTableEnd = isRowEnd(end) && isRowEnd(end - 2) && !TABLE_KINDS.includes(lines[end + 1]?.kind)
+    if (!isTableEnd || !isInAmountTable(lines, end)) continue
+
+    let start = end
+    while (isRowEnd(start - 2)) start -= 2
+    if (lines[start - 2]?.kind === 'amount') continue
+
+    for (let index = start; index <= end; index += 2) {
+      joinedLines[index] = joinAmountAndName(lines[index], lines[index - 1])
+      joinedLines[index - 1] = null
+    }
+  }
+  return joinedLines.filter(Boolean)
+}
+
+function joinAmountsBeforeNames(lines) {
   const joinedLines = [...lines]
   for (let start = 0; start < lines.length; start++) {
     const amountCount = countLeadingLines(lines, start, 'amount')
@@ -35,10 +56,17 @@ export function joinSplitIngredients(lines) {
     start += amountCount
     const rowCount = countNamedAmounts(lines, start, amountCount)
     for (let nameIndex = start; nameIndex < start + rowCount; nameIndex++) {
-      const { text, hasBullet } = lines[nameIndex - rowCount]
-      joinedLines[nameIndex - rowCount] = classifyLine({ text: `${text} ${lines[nameIndex].text}`, hasBullet })
+      joinedLines[nameIndex - rowCount] = joinAmountAndName(lines[nameIndex - rowCount], lines[nameIndex])
       joinedLines[nameIndex] = null
     }
   }
   return joinedLines.filter(Boolean)
+}
+
+/**
+ * Joins each amount that stands on a line of its own with its name. A table gives the two in turn, in either order;
+ * text recognition can give the whole column of amounts first.
+ */
+export function joinSplitIngredients(lines) {
+  return joinAmountsBeforeNames(joinNamesBeforeAmounts(lines))
 }

@@ -5,6 +5,8 @@ const MAX_LIST_LENGTH = 1000
 const MAX_MESSAGE_LINES = 12
 const MAX_ITEM_WORDS = 7
 const LABELED_TEXT = /^([^:.]{1,40}): (.+)$/
+// "you need 2 eggs, …" has a label without a colon.
+const INTRODUCED_LIST = /^([^\d,:.]{1,40}) (\d.+)$/
 const LIST_END = /(?<=\p{L}{3}|\))[.!] (?!\d)|\.$/u
 const CONJUNCTION = buildVocabularySource(({ conjunctions }) => conjunctions.slice(0, 1))
 const ITEM_SEPARATOR = new RegExp(String.raw`(?:[,;] (?:${CONJUNCTION} )?| ${CONJUNCTION} (?=\d))(?![^()]*\))`, 'i')
@@ -28,7 +30,8 @@ function splitList(text, minAmountCount) {
 function splitLine(line, isMessage) {
   if (line.text.length > MAX_LIST_LENGTH || line.isNumbered) return [line]
 
-  const [, labelText, content] = LABELED_TEXT.exec(line.text) ?? []
+  const isIntroduced = line.text.includes(', ') && PHRASES.ingredientHeadings.matchesStart(line.words)
+  const [, labelText, content] = LABELED_TEXT.exec(line.text) || (isIntroduced && INTRODUCED_LIST.exec(line.text)) || []
   if (!labelText) return (isMessage && splitList(line.text, 2)) || [line]
 
   const label = classifyLine({ text: labelText })

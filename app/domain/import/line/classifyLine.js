@@ -3,6 +3,7 @@ import { PHRASES, splitWords } from '../vocabulary/pageVocabulary'
 import { startsWithFact } from './factPatterns'
 import {
   hasDigit,
+  hasDuration,
   hasLeadingAmount,
   hasSentenceEnd,
   hasTrailingAmount,
@@ -43,10 +44,16 @@ function findHeadingKind(line) {
   return matchesHeading(line, PHRASES.stepHeadings) ? 'stepHeading' : null
 }
 
+function isEvidentInstruction({ text, foldedText, words }) {
+  if (!text.endsWith('.')) return false
+  return isCookingVerb(words[0]) || (hasDuration(foldedText) && words.some(isCookingVerb))
+}
+
 // "Share the batter between two pans and bake" starts like a button, but has a cooking verb.
-function isControl({ text, foldedText, words, isNumbered }) {
+function isControl(line) {
+  const { text, foldedText, words, isNumbered } = line
   if (isNumbered) return false
-  if (PHRASES.boilerplate.matchesPart(words)) return !(text.endsWith('.') && isCookingVerb(words[0]))
+  if (PHRASES.boilerplate.matchesPart(words)) return !isEvidentInstruction(line)
   if (words.length > MAX_WORD_COUNTS.button) return false
   if (CONTROL_SHAPE.test(foldedText) || PHRASES.controls.matchesWhole(words)) return true
   if (PHRASES.controlSuffixes.matchesEnd(words)) return !PHRASES.endHeadings.matchesPart(words)

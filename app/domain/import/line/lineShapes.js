@@ -29,6 +29,7 @@ const AMOUNT_ONLY = new RegExp(`^${AMOUNT}${MEASURE}${SECOND_AMOUNT}$`)
 const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?![:%]|[./]\d)`)
 const LEADING_SETTING = new RegExp(String.raw`^${AMOUNT} ?(?:°|${DEGREES}\b|${TIME_UNIT}\b)`)
 const LEADING_UNIT = new RegExp(`^(?:${UNIT}|${TIME_UNIT}\\.?) `)
+const DURATION = new RegExp(String.raw`\d ?${TIME_UNIT}\b`)
 const TRAILING_AMOUNT = new RegExp(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)
 const SENTENCE_END = /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u
 const VERB = compileVerbs(Object.values(PAGE_VOCABULARY))
@@ -37,6 +38,7 @@ const CLAUSE_FINAL_VERB = compileVerbs(Object.values(PAGE_VOCABULARY).filter(({ 
 const ENDING_LENGTH = 20
 
 export const hasDigit = text => DIGIT.test(text)
+export const hasDuration = text => DURATION.test(text)
 export const isAmountOnly = text => AMOUNT_ONLY.test(text)
 export const hasLeadingAmount = text => LEADING_AMOUNT.test(text) && !LEADING_SETTING.test(text)
 export const startsWithUnit = text => LEADING_UNIT.test(text)

@@ -5,6 +5,8 @@ import { normalizeText, removeBullets } from './normalizeText'
 
 const MARKDOWN_IMAGE = /!\[[^[\]\n]*\]\([^()\n]*\)/g
 const MARKDOWN_LINK = /\[([^[\]\n]*)\]\([^()\s]*\)/g
+const MARKDOWN_TABLE_ROW = /^\|.*\|$/gm
+const CELL_SEPARATORS = / ?\|[| ]*/g
 const MARKDOWN_BOLD = /\*\*|__/g
 const EMPHASIZED_LINE = /^[*_](\S[^\n*_]*)[*_]$/gm
 const EDGE_SPACE = /^ | $/gm
@@ -41,6 +43,7 @@ export function splitLines(text) {
     .replace(CHAT_PREFIX, '')
     .replace(MARKDOWN_IMAGE, '')
     .replace(MARKDOWN_LINK, '$1')
+    .replace(MARKDOWN_TABLE_ROW, row => row.replace(CELL_SEPARATORS, ' '))
     .replace(MARKDOWN_BOLD, '')
     .replace(EMPHASIZED_LINE, '$1')
   return plainText.match(LINE_CONTENT) ?? []

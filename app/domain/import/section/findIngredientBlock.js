@@ -2,7 +2,7 @@ import { isInstruction } from '../line/isInstruction'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 import { isGroupLabel } from './groupLabels'
 
-const MAX_BLOCK_LINES = 200
+const MAX_BLOCK_LINES = 120
 const MAX_GAP_LINES = 12
 const MAX_GAP_SENTENCES = 2
 const MAX_TITLE_DISTANCE = 2
@@ -64,7 +64,9 @@ function scanBlock(lines, start) {
   return block
 }
 
-function scoreBlock(lines, { end, hasHeading, amountCount }) {
+function scoreBlock(lines, { start, end, hasHeading, amountCount }) {
+  // A single sentence that starts with a number is prose.
+  if (!hasHeading && amountCount === 1 && lines[start].endsSentence) return 0
   if (amountCount === 0)
     return SCORES.headingWithoutAmounts + Number(lines[end]?.kind === 'stepHeading') * SCORES.sentence
 
