@@ -7,3 +7,8 @@ sauerkraut_juice: { en: ["sauerkraut juice"], tr: ["lahana turşusu suyu"], de: 
 naengmyeon_noodle: { en: ["dried naengmyeon noodles"], tr: ["naengmyeon eriştesi"], de: ["Naengmyeon-Nudeln"], units: [g] }
 tkemali: { en: ["tkemali plum sauce"], tr: ["tkemali erik sosu"], de: ["Tkemali-Pflaumensauce"], units: [g], saltPercent: 1.5, synonyms: { en: ["tkemali"] } }
 dried_jujube: { en: ["dried jujube", "dried jujubes"], tr: ["kuru hünnap"], de: ["getrocknete Jujube", "getrocknete Jujuben"], units: [piece], pieceGrams: 4, synonyms: { en: ["red dates"] } }
+shirataki_noodle: { en: ["shirataki noodles"], tr: ["shirataki eriştesi"], de: ["Shirataki-Nudeln"], units: [g] }
+konjac_block: { en: ["konjac block"], tr: ["kalıp konjak"], de: ["Konjakblock"], units: [g], synonyms: { en: ["konnyaku"] } }
+pickled_mustard_greens: { en: ["pickled mustard greens"], tr: ["hardal otu turşusu"], de: ["eingelegter Senfkohl"], units: [g], saltPercent: 3 }
+chinese_wheat_noodle: { en: ["Chinese wheat noodles"], tr: ["Çin buğday eriştesi"], de: ["chinesische Weizennudeln"], units: [g] }
+thai_chili_jam: { en: ["Thai roasted chili paste"], tr: ["Tay kavrulmuş biber ezmesi"], de: ["geröstete Thai-Chilipaste"], units: [tbsp], saltPercent: 3.5, flags: [fish], synonyms: { en: ["nam prik pao", "Thai chili jam"] } }
