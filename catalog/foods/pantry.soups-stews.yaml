@@ -12,3 +12,5 @@ konjac_block: { en: ["konjac block"], tr: ["kalıp konjak"], de: ["Konjakblock"]
 pickled_mustard_greens: { en: ["pickled mustard greens"], tr: ["hardal otu turşusu"], de: ["eingelegter Senfkohl"], units: [g], saltPercent: 3 }
 chinese_wheat_noodle: { en: ["Chinese wheat noodles"], tr: ["Çin buğday eriştesi"], de: ["chinesische Weizennudeln"], units: [g] }
 thai_chili_jam: { en: ["Thai roasted chili paste"], tr: ["Tay kavrulmuş biber ezmesi"], de: ["geröstete Thai-Chilipaste"], units: [tbsp], saltPercent: 3.5, flags: [fish], synonyms: { en: ["nam prik pao", "Thai chili jam"] } }
+ground_egusi: { en: ["ground egusi seeds"], tr: ["öğütülmüş egusi çekirdeği"], de: ["gemahlene Egusi-Kerne"], units: [g], synonyms: { en: ["egusi"] } }
+bagoong: { en: ["sautéed bagoong shrimp paste"], tr: ["kavrulmuş bagoong karides ezmesi"], de: ["gebratene Bagoong-Garnelenpaste"], units: [tbsp], saltPercent: 12, flags: [fish], synonyms: { en: ["bagoong"] } }
