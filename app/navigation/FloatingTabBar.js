@@ -38,6 +38,7 @@ function TabButton({ routeName, isSelected, onPress }) {
   return (
     <Touchable
       role='tab'
+      aria-label={t(`tabs.${routeName}`)}
       aria-selected={isSelected}
       fill={isSelected ? 'surface' : null}
       onPress={onPress}

@@ -25,6 +25,7 @@ function ChapterGrid({ onOpenChapter }) {
       {CHAPTERS.map(chapter => (
         <Touchable
           key={chapter}
+          aria-label={t(`chapters.${chapter}`)}
           fill='surface'
           onPress={() => onOpenChapter(chapter)}
           style={[styles.tile, isHorizontal && styles.horizontalTile]}
