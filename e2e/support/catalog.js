@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs'
+
+const { recipes } = JSON.parse(readFileSync('assets/generated/catalog.seed', 'utf8'))
+
+function findLongest(candidates, getText) {
+  return candidates.reduce((longest, candidate) =>
+    getText(candidate).length > getText(longest).length ? candidate : longest,
+  )
+}
+
+export function getRecipe(recipeId) {
+  return recipes.find(recipe => recipe.id === recipeId)
+}
+
+export function findLongestTitleRecipe(language) {
+  return findLongest(recipes, recipe => recipe.title[language])
+}
+
+export function findLongestStep(language) {
+  const steps = recipes.flatMap(recipe => recipe.steps.map((step, stepIndex) => ({ recipe, stepIndex, step })))
+  return findLongest(steps, ({ step }) => step.text[language])
+}

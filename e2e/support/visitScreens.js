@@ -1,0 +1,69 @@
+import { SAMPLE_BLOG_TEXT } from '../../dev/samples/sampleTexts'
+import { getRecipe } from './catalog'
+
+async function visitImport(app, inspectScreen) {
+  await app.pressButton('create.open')
+  await inspectScreen('creation-menu')
+  await app.pressButton('create.scan')
+  await app.pressButton('import.allowCamera')
+  await app.pressButton('import.takePhoto')
+  await inspectScreen('import-scan')
+  await app.findControl('tab', app.t('import.tabs.paste')).click()
+  await app.fillField('import.textLabel', SAMPLE_BLOG_TEXT)
+  await inspectScreen('import-paste')
+  await app.pressButton('import.parse')
+  await inspectScreen('import-review')
+  await app.pressButton('common.save')
+  await app.findControl('checkbox', app.t('recipe.favorite')).click()
+  await app.pressButton('common.back')
+}
+
+async function visitSettings(app, inspectScreen) {
+  await app.selectTab('Settings')
+  await inspectScreen('settings')
+  await app.pressButton('voice.phrases')
+  await inspectScreen('voice-phrases')
+  await app.dismissSheet()
+  await app.pressButton('about.title')
+  await inspectScreen('about')
+  await app.pressButton('common.back')
+}
+
+async function visitRecipe(app, inspectScreen) {
+  await app.showRecipe(getRecipe('parmesan-risotto'))
+  await app.findControl('button', /^300 g/).click()
+  await app.fillField('scale.onHandLabel', '250')
+  await inspectScreen('amount-on-hand')
+  await app.pressButton('scale.apply')
+  await inspectScreen('recipe')
+  await app.pressButton('recipe.addToList')
+  await app.pressButton('common.dismissMessage')
+  await app.startCooking(2)
+  await app.pressButton('cook.timer')
+  await inspectScreen('cook-mode')
+  await app.leaveCookMode()
+  await app.returnToLibrary()
+}
+
+/** Opens every screen of a fresh install at a phone's size, and awaits `inspectScreen(name)` on each. */
+export async function visitScreens(app, inspectScreen) {
+  async function visitTabs(suffix) {
+    for (const routeName of ['Shopping', 'Timers', 'Library']) {
+      await app.selectTab(routeName)
+      await inspectScreen(routeName.toLowerCase() + suffix)
+    }
+  }
+
+  await app.page.goto('/?panel=off&store=locked')
+  await app.findControl('button', app.t('purchase.restore')).waitFor({ timeout: 0 })
+  await inspectScreen('purchase')
+  await app.launchApp()
+  await visitTabs('-empty')
+  await app.findControl('list', app.t('library.collections')).getByRole('button').first().click()
+  await inspectScreen('collection')
+  await app.pressButton('common.back')
+  await visitImport(app, inspectScreen)
+  await visitRecipe(app, inspectScreen)
+  await visitTabs('')
+  await visitSettings(app, inspectScreen)
+}
