@@ -15,6 +15,7 @@ hare_leg: { en: ["hare legs"], tr: ["yaban tavşanı budu"], de: ["Hasenkeulen"]
 # Cured pork and sausages
 bone_in_ham: { en: ["cooked bone-in ham"], tr: ["kemikli pişmiş jambon"], de: ["Beinschinken am Knochen"], units: [g], saltPercent: 1.8, flags: [meat, pork] }
 pinkel_sausage: { en: ["Pinkel sausage", "Pinkel sausages"], tr: ["Pinkel sosisi"], de: ["Pinkelwurst", "Pinkelwürste"], units: [piece], pieceGrams: 90, saltPercent: 1.8, flags: [meat, pork], synonyms: { de: ["Pinkel"] } }
+toulouse_sausage: { en: ["Toulouse sausage", "Toulouse sausages"], tr: ["Toulouse sosisi"], de: ["Toulouser Bratwurst", "Toulouser Bratwürste"], units: [g], saltPercent: 1.7, flags: [meat, pork] }
 
 # Preserved fish
 rollmop: { en: ["rollmop", "rollmops"], tr: ["rulo ringa turşusu"], de: ["Rollmops", "Rollmöpse"], units: [piece], pieceGrams: 60, saltPercent: 2.5, flags: [fish] }
