@@ -412,7 +412,7 @@
       de: "Auf 160 °C senken und etwa 35 Minuten weiterbraten, bis der Kern für ein zartrosa Ergebnis 52 °C hat."
     - ingredientIds: [prepared_horseradish, creme_fraiche]
       en: "Rest the joint loosely covered for 30 min, while it climbs a few more degrees. Stir the horseradish into the crème fraîche."
-      tr: "Eti gevşekçe örtüp 30 dakika dinlendirin; bu sırada ısısı biraz daha yükselir. Bayır turpunu kremayla karıştırın."
+      tr: "Eti gevşekçe örtüp 30 dakika dinlendirin; bu sırada ısısı biraz daha yükselir. Bayır turpunu krem freşle karıştırın."
       de: "Locker abgedeckt 30 Minuten ruhen lassen, dabei zieht das Fleisch noch nach. Den Meerrettich in die Crème fraîche rühren."
     - ingredientIds: [flour, beef_stock, worcestershire_sauce]
       en: "Meanwhile, work the flour into the pan fat over medium heat. Add the stock and Worcestershire sauce, boil for 8 min, squashing the onions, and strain."

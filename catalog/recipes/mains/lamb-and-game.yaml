@@ -320,7 +320,7 @@
       de: "Inzwischen die Birnen in Weißwein und Zucker zugedeckt bei schwacher Hitze 12 Minuten glasig, aber bissfest pochieren."
     - ingredientIds: [red_wine, veal_stock, creme_fraiche]
       en: "Rest the saddle under foil. Boil the red wine and stock in the pan for 12 min, until halved, then strain and whisk in the crème fraîche."
-      tr: "Eti folyo altında dinlendirin. Kırmızı şarabı ve et suyunu aynı kapta yarıya inene kadar 12 dakika kaynatın; süzüp kremayı çırparak ekleyin."
+      tr: "Eti folyo altında dinlendirin. Kırmızı şarabı ve et suyunu aynı kapta yarıya inene kadar 12 dakika kaynatın; süzüp krem freşi çırparak ekleyin."
       de: "Den Rücken unter Folie ruhen lassen. Rotwein und Fond im Bräter 12 Minuten auf die Hälfte einkochen, abseihen und die Crème fraîche einrühren."
     - ingredientIds: [red_currant_jelly]
       en: "Free the loins, slice on a slant and lay them back on the bone. Surround with the pears, their hollows filled with jelly, and pass the sauce."
@@ -571,7 +571,7 @@
       de: "Die Rückenstücke, die schneller trocken werden, zugeben und 20 Minuten weitergaren, bis die Keulen zart sind. Das Fleisch warm stellen."
     - ingredientIds: [creme_fraiche, whole_grain_mustard]
       en: "Boil the liquid with the crème fraîche for 6 min, until it coats a spoon. Add the grain mustard off the heat and pour over the rabbit."
-      tr: "Suyunu kremayla, kaşığı kaplayana kadar 6 dakika kaynatın. Ocaktan alıp taneli hardalı katın, tavşanın üstüne dökün."
+      tr: "Suyunu krem freşle, kaşığı kaplayana kadar 6 dakika kaynatın. Ocaktan alıp taneli hardalı katın, tavşanın üstüne dökün."
       de: "Den Fond mit der Crème fraîche 6 Minuten sämig kochen. Abseits des Herds den körnigen Senf einrühren und über das Kaninchen gießen."
 
 - id: kleftiko
@@ -637,7 +637,7 @@
   steps:
     - ingredientIds: [lamb_neck, ras_el_hanout, ground_ginger, saffron, salt]
       en: "With damp hands, rub the ras el hanout, ginger, saffron and salt into the lamb. Give it 4 hours in the refrigerator."
-      tr: "Ras el hanut, zencefil, safran ve tuzu nemli elle ete yedirin. Buzdolabında 4 saat dinlendirin."
+      tr: "Ras el hanout, zencefil, safran ve tuzu nemli elle ete yedirin. Buzdolabında 4 saat dinlendirin."
       de: "Ras el-Hanout, Ingwer, Safran und Salz mit feuchten Händen ins Lamm reiben. 4 Stunden im Kühlschrank ziehen lassen."
     - ingredientIds: [ghee, almond]
       en: "Fry the almonds in the ghee in a heavy pot over medium heat for 4 min, until golden, and save them for the top."

@@ -66,7 +66,7 @@
   steps:
     - ingredientIds: [ghee, black_cardamom_pod, cardamom_pod, whole_clove, cinnamon_stick, asafoetida]
       en: "Heat the ghee over medium-high heat and drop in the whole spices. When the cloves swell, add the asafoetida, which replaces onion and garlic here."
-      tr: "Sadeyağı orta-yüksek ateşte kızdırıp tane baharatları atın. Karanfiller şişince, bu yemekte soğan ve sarımsağın yerini tutan asafetidayı ekleyin."
+      tr: "Sadeyağı orta-yüksek ateşte kızdırıp tane baharatları atın. Karanfiller şişince, bu yemekte soğan ve sarımsağın yerini tutan asafoetidayı ekleyin."
       de: "Das Ghee mittelstark erhitzen und die ganzen Gewürze hineingeben. Sobald die Nelken aufquellen, den Asant zufügen, der hier Zwiebel und Knoblauch ersetzt."
     - ingredientIds: [lamb_shoulder]
       en: "Follow at once with the lamb and fry for 15 min, until its moisture is gone and it is nut brown."
