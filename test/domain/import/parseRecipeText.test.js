@@ -99,6 +99,13 @@ test('a breadcrumb gives the title', () => {
   expect(parseRecipeText('Tarifler > Tatlılar > Sütlaç\nMalzemeler\n1 l süt').title).toBe('Sütlaç')
 })
 
+test('the text after a fully numbered method is no step', () => {
+  const text =
+    '2 leeks\n1 l water\nMethod\n1\nWash well.\n2\nSlice thinly.\n3\nBoil gently.\n4\nServe hot.\nCook our stew next.'
+
+  expect(parseRecipeText(text).removedLines).toEqual(['Cook our stew next.'])
+})
+
 test('empty text gives an empty recipe', () => {
   expect(parseRecipeText(' \n')).toEqual({
     title: null,

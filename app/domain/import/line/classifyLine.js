@@ -62,7 +62,7 @@ function isControl(line) {
 
 function findKindWithAmount({ foldedText, words, endsSentence }) {
   if (isAmountOnly(foldedText)) return 'amount'
-  if (words.length === 0 || PHRASES.controlSuffixes.matchesEnd(words)) return 'control'
+  if (words.length === 0 || PHRASES.counters.matchesEnd(words)) return 'control'
   if (words.length <= MAX_WORD_COUNTS.numericButton && CONTROL_SHAPE.test(foldedText)) return 'control'
   if (startsWithFact(foldedText)) return 'fact'
 

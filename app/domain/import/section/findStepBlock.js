@@ -3,6 +3,7 @@ import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_BLOCK_LINES = 300
 const MAX_CANDIDATE_COUNT = 8
+const MIN_NUMBERED_STEPS = 4
 const MAX_NOTE_LINES = 10
 const MAX_GAP_LINES = 4
 const MAX_LEADING_GAP_LINES = 12
@@ -39,6 +40,14 @@ function findInstructionIndexes(lines, { start, limit, hasHeading }) {
   return indexes
 }
 
+// When every step has a number, the text after the last one is no step.
+function dropUnnumberedTail(lines, indexes) {
+  const numberedIndexes = indexes.filter(index => lines[index].isNumbered)
+  const isNumberedList =
+    numberedIndexes.length >= MIN_NUMBERED_STEPS && numberedIndexes.at(-1) === indexes[numberedIndexes.length - 1]
+  return isNumberedList ? numberedIndexes : indexes
+}
+
 // The vocabulary lacks some verbs, so a block also takes the rest of a short note, or else one adjacent sentence.
 function extendEnd(lines, end, limit) {
   const isLastText = lines.length - end <= MAX_NOTE_LINES && lines.slice(end).every(isText)
@@ -48,7 +57,7 @@ function extendEnd(lines, end, limit) {
 }
 
 function scanBlock(lines, candidate) {
-  const indexes = findInstructionIndexes(lines, candidate)
+  const indexes = dropUnnumberedTail(lines, findInstructionIndexes(lines, candidate))
   let start = indexes[0] ?? candidate.start
   const end = extendEnd(lines, indexes.length > 0 ? indexes.at(-1) + 1 : start, candidate.limit)
   while (start > candidate.start && isText(lines[start - 1])) start--

@@ -8,6 +8,7 @@ const MAX_SEARCHED_WORDS = 40
 const MAX_NOTE_LINES = 10
 const NEAR_LINE_COUNT = 8
 const BREADCRUMB_SEPARATOR = / ?[»›>] ?/
+const MIN_COMPOUND_LENGTH = 12
 const MIN_STEM_LENGTH = 3
 const MAX_STEM_LENGTH = 5
 
@@ -53,15 +54,17 @@ function countMatches(items, predicate, maxCount) {
 function getFeatures(index, { lines, stemsByLine, keys, proseStems, recipeStems }) {
   const [line, stems, key] = [lines[index], stemsByLine[index], keys[index]]
   const followingLines = lines.slice(index + 1, index + 4)
+  // A German compound holds several words.
+  const partCount = stems.length + line.words.filter(word => word.length >= MIN_COMPOUND_LENGTH).length
   const isQuotedBy = (otherKey, otherIndex) => otherIndex !== index && otherKey.includes(key)
   return {
-    isQuoted: stems.length > 1 && countMatches(keys, isQuotedBy, 2),
+    isQuoted: partCount > 1 && countMatches(keys, isQuotedBy, 2),
     nearness: NEAR_LINE_COUNT / (NEAR_LINE_COUNT + lines.length - index),
     proseOverlap: countMatches(stems, stem => proseStems.has(stem), stems.length),
     recipeOverlap: countMatches(stems, stem => recipeStems.has(stem), 2),
     precedesDetails: followingLines.some(({ kind }) => kind === 'control' || kind === 'fact'),
     isInList: countMatches(followingLines, ({ kind }) => kind === 'phrase', 3),
-    isShort: Math.max(0, 3 - stems.length) / 2,
+    isShort: Math.max(0, 3 - partCount) / 2,
     isLong: line.words.length > USUAL_TITLE_WORDS,
     isSentence: line.endsSentence,
     opensNote: index === 0 && lines.length <= MAX_NOTE_LINES,

@@ -57,8 +57,8 @@ export const DE_VOCABULARY = {
   staples: splitPhrases(`
     Salz, Pfeffer, Öl, Olivenöl, Butter, Wasser, Zucker, Mehl, Fett, etwas, Muskat, Petersilie, Schnittlauch,
     Kräuter, Puderzucker`),
-  controlSuffixes: splitPhrases(`
-    Bewertungen, Stimmen, Kommentare, Sterne, anzeigen, ansehen, ausblenden, einkaufen, drucken`),
+  controlSuffixes: splitPhrases('anzeigen, ansehen, ausblenden, einkaufen, drucken'),
+  counters: splitPhrases('Bewertungen, Stimmen, Kommentare, Sterne'),
   conjunctions: splitPhrases('und, oder'),
   purposeWords: splitPhrases('zum, zur, für'),
   vagueAmounts: splitPhrases('etwas, wenig, einige, Prise, n. B.'),
@@ -72,8 +72,10 @@ export const DE_VOCABULARY = {
   verbs: splitPhrases(`
     back, brat, dünst, füg, füll, geb, gib, gieß, grill, hack, heb, heiz, hitz, knet, koch, köchel, kühl, lass, leg,
     lösch, meng, misch, nehm, nimm, pürier, reib, richt, roll, röst, rühr, schäl, schlag, schmeck, schmelz, schmor,
-    schneid, servier, garnier, stampf, stell, streich, streu, teil, tropf, wasch, wend, würfel, würz, stäub, träufel`),
+    schneid, servier, garnier, stampf, stell, streich, streu, teil, tropf, wasch, wend, würfel, würz, stäub, träufel,
+    drück, raspel, schließ, setz, spül, erwärm, wickel, zerkleiner, zieh, zupf`),
   isVerbFinal: true,
-  verbPrefixSource: '(?:ab|an|auf|aus|be|dazu|durch|ein|er|heraus|hinzu|uber|um|unter|ver|vor|zer|zu)?',
+  verbPrefixSource:
+    '(?:ab|an|auf|aus|be|beiseite|darauf|daruber|dazu|durch|ein|er|heraus|hinzu|uber|um|unter|ver|vor|zer|zu)?',
   verbSuffixSource: '(?:e?n|e|e?t)?',
 }

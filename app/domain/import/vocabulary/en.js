@@ -31,7 +31,7 @@ export const EN_VOCABULARY = {
     imperial, convert, cook mode, cooking mode, keep screen, keep the screen, add to favorites, add to favourites,
     add to list, add to meal, shop, buy, order, get ingredients, get recipe, view, show, hide, see, read more,
     watch, photo, image, credit, copy, select, deselect, original recipe, amount measure, visit,
-    amount ingredient`),
+    amount ingredient, add to bag, add to basket`),
   boilerplate: splitPhrases(`
     subscribe, newsletter, advertisement, affiliate, your email, your inbox, email this, save this,
     share this, a comment, the comments, a rating, a review, follow me, follow us, tag me, tag us, instagram,
@@ -76,7 +76,8 @@ export const EN_VOCABULARY = {
   staples: splitPhrases(`
     salt, pepper, oil, spray, water, ice, sugar, flour, soy, hot, worcestershire, fish, ranch, taste, or, favorite,
     choice, desired, juice, zest, cheese, butter, parsley, cilantro, herbs, seeds`),
-  controlSuffixes: splitPhrases('votes, vote, reviews, review, ratings, comments, comment, shares, stars, star, likes'),
+  controlSuffixes: splitPhrases('reviews, review'),
+  counters: splitPhrases('votes, vote, reviews, review, ratings, comments, comment, shares, stars, star, likes'),
   conjunctions: splitPhrases('and, or'),
   purposeWords: splitPhrases('to, for'),
   vagueAmounts: splitPhrases('pinch, a pinch, dash, handful'),

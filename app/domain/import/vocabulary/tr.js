@@ -47,7 +47,8 @@ export const TR_VOCABULARY = {
   groupEnds: splitPhrases('için, üzerine, üzeri, arasına, içine, harcı, harç, hamur, şerbeti, şerbet, sos, terbiyesi'),
   staples: splitPhrases(`
     tuz, karabiber, yağ, zeytinyağı, tereyağı, su, şeker, un, biraz, biber, susam, maydanoz, nane, kekik, kimyon`),
-  controlSuffixes: splitPhrases('yorum, beğeni, oy, göster, yazdır, kaydet'),
+  controlSuffixes: splitPhrases('göster, yazdır, kaydet'),
+  counters: splitPhrases('yorum, beğeni, oy'),
   conjunctions: splitPhrases('ve, veya'),
   purposeWords: [],
   vagueAmounts: splitPhrases('biraz, bir tutam'),
