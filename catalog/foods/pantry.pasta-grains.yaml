@@ -14,6 +14,7 @@ yellow_bean_paste: { en: ["yellow soybean paste"], tr: ["sarı soya ezmesi"], de
 sweet_bean_sauce: { en: ["Chinese sweet bean sauce"], tr: ["tianmianjiang ezmesi"], de: ["Tianmianjiang-Paste"], units: [tbsp], saltPercent: 7, synonyms: { en: ["tianmianjiang"] } }
 moong_dal: { en: ["split yellow mung beans"], tr: ["kabuksuz kırık maş"], de: ["geschälte halbe Mungbohnen"], units: [g] }
 dried_anchovy: { en: ["small dried anchovies"], tr: ["küçük kuru hamsi"], de: ["kleine getrocknete Sardellen"], units: [g], saltPercent: 6, flags: [fish], synonyms: { en: ["ikan bilis"] } }
+lizano_sauce: { en: ["Lizano sauce"], tr: ["Lizano sosu"], de: ["Lizano-Sauce"], units: [tbsp], saltPercent: 5, synonyms: { en: ["Salsa Lizano"] } }
 # Fresh noodles
 fresh_rice_noodle: { en: ["fresh wide rice noodles"], tr: ["taze geniş pirinç eriştesi"], de: ["frische breite Reisnudeln"], units: [g], synonyms: { en: ["ho fun"] } }
 fresh_wheat_noodle: { en: ["fresh thin wheat noodles"], tr: ["taze ince buğday eriştesi"], de: ["frische dünne Weizennudeln"], units: [g] }
