@@ -9,6 +9,7 @@ lake_whitefish_fillet: { en: ["lake whitefish fillets"], tr: ["göl akbalığı 
 # Sea fish
 fresh_herring: { en: ["whole fresh herring"], tr: ["taze ringa"], de: ["grüner Hering", "grüne Heringe"], units: [piece, g], pieceGrams: 130, flags: [fish] }
 fresh_herring_fillet: { en: ["fresh herring fillet", "fresh herring fillets"], tr: ["taze ringa fileto"], de: ["frisches Heringsfilet", "frische Heringsfilets"], units: [piece, g], pieceGrams: 70, flags: [fish] }
+horse_mackerel: { en: ["horse mackerel"], tr: ["istavrit"], de: ["Stöcker"], units: [g], flags: [fish], synonyms: { de: ["Bastardmakrele"] } }
 red_snapper: { en: ["whole red snapper"], tr: ["mercan balığı"], de: ["Red Snapper"], units: [piece, g], pieceGrams: 700, flags: [fish], synonyms: { en: ["snapper"], de: ["Schnapper"] } }
 yellowtail_fillet: { en: ["yellowtail fillet"], tr: ["sarıkuyruk fileto"], de: ["Gelbschwanzmakrelenfilet"], units: [g], flags: [fish], synonyms: { en: ["hamachi", "amberjack"], de: ["Hamachi"] } }
 trout_roe: { en: ["trout roe"], tr: ["alabalık havyarı"], de: ["Forellenkaviar"], units: [g], saltPercent: 3.5, flags: [fish] }
