@@ -15,9 +15,9 @@
     - { amount: 200, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
   steps:
     - ingredientIds: [sour_cherry_juice, cornstarch, sugar, vanilla_bean]
-      en: "Stir the cornstarch with a small glass of the juice. Simmer the remaining juice with the sugar and vanilla over medium heat for 3 min."
-      tr: "Nişastayı vişne suyunun küçük bir bardağıyla ezin. Kalan suyu şeker ve vanilyayla orta ateşte 3 dakika kaynatın."
-      de: "Stärke mit einem Gläschen Saft anrühren. Den übrigen Saft mit Zucker und Vanille bei mittlerer Hitze 3 Minuten köcheln."
+      en: "Stir the cornstarch with a little of the juice. Simmer the remaining juice with the sugar and vanilla over medium heat for 3 min."
+      tr: "Nişastayı biraz vişne suyuyla ezin. Kalan suyu şeker ve vanilyayla orta ateşte 3 dakika kaynatın."
+      de: "Stärke mit etwas Saft anrühren. Den übrigen Saft mit Zucker und Vanille bei mittlerer Hitze 3 Minuten köcheln."
     - ingredientIds: [sour_cherry, red_currant]
       en: "Whisk in the starch. When the liquid clears, add the cherries and currants and cook for 2 min, until the first currants pop."
       tr: "Nişastayı çırparak ekleyin. Sıvı berraklaşınca vişneleri ve frenk üzümlerini katın, ilk taneler patlayana kadar 2 dakika pişirin."
