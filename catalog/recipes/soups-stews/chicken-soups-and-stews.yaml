@@ -61,7 +61,7 @@
   steps:
     - ingredientIds: [chicken_thigh]
       en: "Lay the thighs skin down in a dry 28 cm Dutch oven and cook over medium heat for 12 min, until golden and the fat has run. Remove them."
-      tr: "Butları derisi alta gelecek şekilde 28 cm döküm tencereye yağsız dizin. Orta ateşte kızarıp yağını salana kadar 12 dakika pişirip çıkarın."
+      tr: "Butları derisi alta gelecek şekilde 28 cm'lik döküm tencereye yağsız dizin. Orta ateşte kızarıp yağını salana kadar 12 dakika pişirip çıkarın."
       de: "Oberkeulen auf der Hautseite in einem trockenen Bräter von 28 cm bei mittlerer Hitze 12 Minuten goldbraun braten, bis das Fett austritt. Herausnehmen."
     - ingredientIds: [onion, carrot, celery_stalk, flour.stew]
       en: "Cook the onion, carrots and celery in the chicken fat for 6 min, until softening, then stir in the flour to soak up the fat."
@@ -69,7 +69,7 @@
       de: "Zwiebel, Möhren und Sellerie 6 Minuten im Hühnerfett andünsten, dann das Mehl einrühren, bis es das Fett aufgenommen hat."
     - ingredientIds: [chicken_stock, dried_sage]
       en: "Stir in the stock and sage and put the chicken back. Cover and simmer on low for 35 min, until it comes easily off the bone."
-      tr: "Tavuk suyunu ve adaçayını karıştırın, butları geri koyun. Kapağı kapalı, kısık ateşte et kemikten kolayca ayrılana kadar 35 dakika pişirin."
+      tr: "Tavuk suyunu ve adaçayını karıştırarak ekleyin, butları geri koyun. Kapağı kapalı, kısık ateşte et kemikten kolayca ayrılana kadar 35 dakika pişirin."
       de: "Brühe und Salbei einrühren, das Fleisch zurückgeben. Zugedeckt 35 Minuten schwach köcheln, bis es sich leicht vom Knochen löst."
     - ingredientIds: [heavy_cream, black_pepper]
       en: "Pull the meat into big pieces, discarding skin and bones, and stir it back in with the cream and pepper."
@@ -82,7 +82,7 @@
     - ingredientIds: []
       en: "Drop spoonfuls onto the simmering stew, cover and cook on low for 15 min without peeking, until doubled and dry in the middle."
       tr: "Hamuru kaşık kaşık hafifçe kaynayan yahninin üzerine bırakın. Kapağı hiç açmadan kısık ateşte, kabarıp içleri pişene kadar 15 dakika pişirin."
-      de: "Löffelweise auf den köchelnden Eintopf setzen und zugedeckt bei schwacher Hitze 15 Minuten garen, bis sie doppelt so groß und innen trocken sind."
+      de: "Teig löffelweise auf den köchelnden Eintopf setzen. Zugedeckt bei schwacher Hitze 15 Minuten garen, ohne den Deckel zu heben, bis die Klöße doppelt so groß und innen trocken sind."
 
 - id: chicken-and-sausage-gumbo
   title: { en: "Chicken and Sausage Gumbo", tr: "Tavuklu Sosisli Gumbo", de: "Gumbo mit Huhn und Räucherwurst" }
@@ -109,7 +109,7 @@
     - ingredientIds: [neutral_oil, flour]
       en: "With the vegetables cut and at hand, stir the oil and flour in a heavy pot over medium heat for 30 min, without stopping, until chocolate brown."
       tr: "Sebzeleri doğrayıp hazır edin. Yağı ve unu kalın tabanlı tencerede orta ateşte, hiç durmadan karıştırarak çikolata rengini alana kadar 30 dakika kavurun."
-      de: "Gemüse geschnitten bereitstellen. Öl und Mehl in einem schweren Topf bei mittlerer Hitze 30 Minuten ohne Pause rühren, bis es schokoladenbraun ist."
+      de: "Gemüse geschnitten bereitstellen. Öl und Mehl in einem schweren Topf bei mittlerer Hitze 30 Minuten ohne Pause rühren, bis die Einbrenne schokoladenbraun ist."
     - ingredientIds: [onion, green_bell_pepper, celery_stalk]
       en: "Stop the roux by tipping in the onions, peppers and celery; stand back from the steam. Stir for 7 min, until soft."
       tr: "Meyanenin yanmasını önlemek için soğanı, biberi ve kereviz sapını hemen ekleyin; buharına dikkat edin. Yumuşayana kadar 7 dakika karıştırın."
@@ -171,7 +171,7 @@
       de: "Ein Drittel der Bohnen mit der Gabel zerdrücken. Alle Bohnen und den Mais zugeben und offen 12 Minuten dick einköcheln."
     - ingredientIds: [sour_cream, lime_juice, monterey_jack]
       en: "Off the heat, stir in the shredded chicken, sour cream and lime juice. Let the cheese melt over each bowl."
-      tr: "Ocaktan alın; didiklediğiniz tavuğu, ekşi kremayı ve misket limonu suyunu karıştırın. Peyniri kâselerin üzerine serpin."
+      tr: "Ocaktan alın; didiklediğiniz tavuğu, ekşi kremayı ve misket limonu suyunu katın. Peyniri kâselerin üzerine serpin."
       de: "Neben dem Herd das zerzupfte Fleisch, saure Sahne und Limettensaft einrühren. Den Käse auf den Portionen schmelzen lassen."
 
 - id: brunswick-stew
@@ -212,7 +212,7 @@
       de: "Fleisch mit Kartoffeln, Tomaten und Salz zurückgeben. Offen 40 Minuten kochen und oft am Boden rühren, bis die Kartoffeln zerfallen."
     - ingredientIds: [frozen_corn, barbecue_sauce, worcestershire_sauce, cayenne_pepper]
       en: "Stir in the corn, both sauces and the cayenne. Give it 15 min more, until the spoon can stand up in the middle."
-      tr: "Mısırı, iki sosu ve acı biberi karıştırın. Kaşık ortasında dik duracak kıvama gelene kadar 15 dakika daha pişirin."
+      tr: "Mısırı, iki sosu ve kayen biberini katın. Kaşık ortasında dik duracak kıvama gelene kadar 15 dakika daha pişirin."
       de: "Mais, beide Saucen und Cayennepfeffer einrühren. Weitere 15 Minuten köcheln, bis der Kochlöffel darin stehen bleibt."
 
 - id: matzo-ball-soup
@@ -245,7 +245,7 @@
       de: "Die Fettschicht von der Brühe in eine Schüssel schöpfen. Dieses Hühnerschmalz lauwarm mit Eiern, Mineralwasser und Salz verschlagen."
     - ingredientIds: [matzo_meal]
       en: "Stir in the matzo meal. The batter will look too wet, but it firms up after 60 min in the refrigerator."
-      tr: "Matsa ununu karıştırın. Harç fazla cıvık görünür, ama buzdolabında 60 dakika bekleyince toparlanır."
+      tr: "Matsa ununu ekleyip karıştırın. Harç fazla cıvık görünür, ama buzdolabında 60 dakika bekleyince toparlanır."
       de: "Matzemehl einrühren. Die Masse wirkt zu weich, wird aber nach 60 Minuten im Kühlschrank fest."
     - ingredientIds: []
       en: "Roll walnut-size balls lightly with wet hands. Simmer them in a covered pot of water for 35 min, until puffed and one color throughout."
@@ -374,7 +374,7 @@
     - ingredientIds: [lime]
       en: "Cut a few lime slices and juice the rest. Steep juice and slices in the soup off the heat for 2 min; remove the slices before they turn it bitter."
       tr: "Misket limonundan birkaç dilim kesin, kalanını sıkın. Suyunu ve dilimleri ocaktan aldığınız çorbada 2 dakika bekletin; acılaşmadan dilimleri çıkarın."
-      de: "Einige Limettenscheiben abschneiden, den Rest auspressen. Beides neben dem Herd 2 Minuten in der Suppe ziehen lassen, die Scheiben entfernen, bevor sie bitter wird."
+      de: "Einige Limettenscheiben abschneiden, den Rest auspressen. Beides zugeben und neben dem Herd 2 Minuten ziehen lassen. Die Scheiben entfernen, bevor die Suppe bitter wird."
     - ingredientIds: []
       en: "Serve with a nest of the crisp strips on each portion."
       tr: "Her porsiyonun üzerine bir öbek çıtır tortilla koyarak servis edin."
@@ -453,7 +453,7 @@
     - ingredientIds: [scallion, salt, black_pepper]
       en: "Serve each hen whole in its broth with scallions. Mix the salt and pepper in saucers, for dipping the meat and seasoning the soup."
       tr: "Piliçleri bütün olarak suyuyla ve taze soğanla servis edin. Eti banmak ve çorbayı tatlandırmak için tuzla karabiberi küçük tabaklarda karıştırın."
-      de: "Je ein Küken in der Brühe mit Frühlingszwiebeln servieren. Salz und Pfeffer in Schälchen mischen, zum Stippen und zum Würzen der Suppe."
+      de: "Je ein Stubenküken in der Brühe mit Frühlingszwiebeln servieren. Salz und Pfeffer in Schälchen mischen, zum Stippen und zum Würzen der Suppe."
 
 - id: ajiaco
   title: { en: "Ajiaco Chicken and Potato Soup", tr: "Ajiaco (Kolombiya Tavuk Çorbası)", de: "Ajiaco" }
@@ -560,7 +560,7 @@
       de: "Huhn und Thymian in die siedende Brühe legen und zugedeckt bei schwacher Hitze 30 Minuten pochieren, bis es am Knochen mindestens 74 °C hat."
     - ingredientIds: [butter, leek, carrot, celery_stalk]
       en: "Meanwhile, let the leeks, carrots and celery go limp in the butter in a wide pot over low heat for 8 min."
-      tr: "Bu sırada pırasayı, havucu ve kereviz sapını geniş bir tencerede tereyağıyla kısık ateşte 8 dakika söndürün."
+      tr: "Bu sırada pırasayı, havucu ve kereviz sapını geniş bir tencerede tereyağıyla kısık ateşte, yumuşayana kadar 8 dakika çevirin."
       de: "Inzwischen Lauch, Möhren und Sellerie in einem weiten Topf in der Butter bei schwacher Hitze 8 Minuten zusammenfallen lassen."
     - ingredientIds: [waxy_potato, salt]
       en: "Strain the stock over the vegetables, add the potatoes and salt and simmer for 15 min, until tender. Bone the chicken in large pieces."
@@ -568,7 +568,7 @@
       de: "Brühe über das Gemüse seihen, Kartoffeln und Salz zugeben und 15 Minuten gar köcheln. Das Fleisch in großen Stücken auslösen."
     - ingredientIds: [egg_yolk, heavy_cream]
       en: "Whisk the yolks and cream with a ladle of broth, pour back and stir on the lowest heat for 3 min, until like thin custard. It must not bubble."
-      tr: "Yumurta sarılarını ve kremayı bir kepçe suyla çırpıp tencereye dökün. En kısık ateşte, kaynatmadan hafifçe koyulaşana kadar 3 dakika karıştırın."
+      tr: "Yumurta sarılarını ve kremayı bir kepçe yemek suyuyla çırpıp tencereye dökün. En kısık ateşte, kaynatmadan hafifçe koyulaşana kadar 3 dakika karıştırın."
       de: "Eigelbe und Sahne mit einer Kelle Brühe verquirlen, zugießen und bei kleinster Hitze 3 Minuten leicht cremig rühren. Es darf nicht kochen."
     - ingredientIds: [parsley]
       en: "Warm the chicken in the sauce and serve in soup plates, green with parsley."
@@ -610,9 +610,9 @@
       tr: "Papayayı ekleyin; şekli bozulmadan kenarları şeffaflaşana kadar 10 dakika pişirin."
       de: "Papaya zugeben und 10 Minuten garen, bis sie am Rand glasig ist, aber noch ihre Form hält."
     - ingredientIds: [baby_spinach, black_pepper]
-      en: "Turn off the heat, press the leaves under the broth and season with pepper."
+      en: "Turn off the heat, press the spinach under the broth and season with pepper."
       tr: "Ocağı kapatın, ıspanak yapraklarını suya bastırıp karabiber serpin."
-      de: "Herd ausschalten, die Blätter in die Brühe drücken und mit Pfeffer würzen."
+      de: "Herd ausschalten, den Spinat in die Brühe drücken und mit Pfeffer würzen."
 
 - id: ghanaian-groundnut-soup
   title: { en: "Ghanaian Groundnut Soup", tr: "Gana Usulü Yer Fıstıklı Tavuk Çorbası", de: "Ghanaische Erdnusssuppe" }
