@@ -1,0 +1,14 @@
+# Grains and pulses
+samp: { en: ["samp"], tr: ["iri kırılmış beyaz mısır"], de: ["grob gebrochener weißer Mais"], units: [g] }
+puffed_rice: { en: ["unsweetened puffed rice"], tr: ["şekersiz pirinç patlağı"], de: ["ungesüßter Puffreis"], units: [g], synonyms: { en: ["murmura"] } }
+dried_runner_bean: { en: ["dried scarlet runner beans"], tr: ["kuru ateş fasulyesi"], de: ["getrocknete Käferbohnen"], units: [g], synonyms: { de: ["Käferbohnen", "Feuerbohnen"] } }
+
+# Asian pantry goods
+sev: { en: ["fine sev"], tr: ["sev (çıtır nohut şehriyesi)"], de: ["feine Sev-Knuspernudeln"], units: [g], saltPercent: 2 }
+papdi: { en: ["papdi crackers"], tr: ["papdi krakeri"], de: ["Papdi-Cracker"], units: [g], saltPercent: 1.5 }
+kao_fu: { en: ["kao fu wheat gluten"], tr: ["kao fu (buğday glüteni)"], de: ["Kao Fu (Weizengluten)"], units: [g] }
+dried_lily_bud: { en: ["dried lily buds"], tr: ["kuru zambak tomurcuğu"], de: ["getrocknete Lilienknospen"], units: [g] }
+young_jackfruit: { en: ["canned young jackfruit"], tr: ["konserve ham jak meyvesi"], de: ["junge Jackfrucht aus der Dose"], units: [g], saltPercent: 0.7, synonyms: { en: ["jackfruit"], de: ["Jackfrucht"] } }
+
+# Oils
+flaxseed_oil: { en: ["flaxseed oil"], tr: ["keten tohumu yağı"], de: ["Leinöl"], units: [tbsp, ml, tsp], synonyms: { en: ["linseed oil"] } }
