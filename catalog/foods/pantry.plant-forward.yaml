@@ -12,3 +12,6 @@ young_jackfruit: { en: ["canned young jackfruit"], tr: ["konserve ham jak meyves
 
 # Oils
 flaxseed_oil: { en: ["flaxseed oil"], tr: ["keten tohumu yağı"], de: ["Leinöl"], units: [tbsp, ml, tsp], synonyms: { en: ["linseed oil"] } }
+
+# Condiments
+amba: { en: ["amba (pickled mango sauce)"], tr: ["amba (mango turşusu sosu)"], de: ["Amba (saure Mangosauce)"], units: [tbsp], saltPercent: 4 }
