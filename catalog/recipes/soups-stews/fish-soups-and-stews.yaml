@@ -25,7 +25,7 @@
   steps:
     - ingredientIds: [red_mullet, sea_bream]
       en: "Fillet the mullet and bream and chill the fillets. Cut out the gills, chop the heads and bones and rinse away all blood."
-      tr: "Barbunları ve çipuraları fileto çıkarıp buzdolabına koyun. Solungaçları atın, kafa ve kılçıkları parçalayıp kanını iyice yıkayın."
+      tr: "Barbunların ve çipuraların filetosunu çıkarıp buzdolabına koyun. Solungaçları atın, kafa ve kılçıkları parçalayıp kanını iyice yıkayın."
       de: "Rotbarben und Doraden filetieren, die Filets kalt stellen. Kiemen entfernen, Köpfe und Gräten zerteilen und alles Blut abspülen."
     - ingredientIds: [olive_oil.broth, onion, fennel, tomato]
       en: "Cook the onions, fennel, tomatoes, heads and bones in the oil over medium-high heat for 12 min, crushing them until they turn to pulp."
@@ -48,9 +48,9 @@
       tr: "Fener balığını çorbada kısık ateşte 4 dakika pişirin; filetoları üzerine yatırıp etleri beyazlaşana kadar 4 dakika daha tutun."
       de: "Seeteufel bei schwacher Hitze 4 Minuten in der Suppe pochieren, dann die Filets auflegen und weitere 4 Minuten gar ziehen lassen."
     - ingredientIds: [baguette]
-      en: "Serve the broth first, over toasts spread with rouille, and follow with the fish and potatoes."
-      tr: "Önce suyunu rouille sürülmüş kızarmış ekmeklerin üzerinde, ardından balıkları ve patatesi servis edin."
-      de: "Zuerst die Brühe über Röstbrot mit Rouille servieren, danach Fisch und Kartoffeln."
+      en: "Serve the broth first, over toasts spread with rouille, and follow with the fish and potatoes. The rouille contains raw egg."
+      tr: "Önce suyunu rouille sürülmüş kızarmış ekmeklerin üzerinde, ardından balıkları ve patatesi servis edin. Rouille çiğ yumurta içerir."
+      de: "Zuerst die Brühe über Röstbrot mit Rouille servieren, danach Fisch und Kartoffeln. Die Rouille enthält rohes Ei."
 
 - id: shrimp-bisque
   title: { en: "Shrimp Bisque", tr: "Karides Bisk", de: "Garnelenbisque" }
@@ -79,7 +79,7 @@
       de: "Garnelen schälen, entdarmen und kühlen. Schalen und Köpfe in der Butter bei mittelstarker Hitze 7 Minuten ziegelrot rösten und dabei zerdrücken."
     - ingredientIds: [shallot, carrot, tomato_paste, brandy]
       en: "Stir in the shallots, carrot and tomato paste for 4 min. Pull the pot from the flame, add the brandy and scrape the bottom clean."
-      tr: "Şalotu, havucu ve salçayı ekleyip 4 dakika kavurun. Tencereyi ateşten çekin, brendiyi döküp dibini sıyırın."
+      tr: "Şalotu, havucu ve salçayı ekleyip 4 dakika kavurun. Tencereyi ateşten çekin, konyağı döküp dibini sıyırın."
       de: "Schalotten, Möhre und Tomatenmark 4 Minuten mitrösten. Topf von der Flamme ziehen, mit Weinbrand ablöschen und den Ansatz lösen."
     - ingredientIds: [white_wine, water, tarragon]
       en: "Add the wine, water and tarragon and simmer on low for 25 min. Strain, squeezing every drop of orange butter from the shells."
@@ -124,7 +124,7 @@
       de: "Das Fleisch auslösen und grob hacken. Den Sud durch einen Papierfilter gießen, um den Sand aufzufangen."
     - ingredientIds: [slab_bacon, onion, celery_stalk, flour]
       en: "Let the bacon give up its fat over medium-low heat. Add the onion and celery for 8 min, until soft and unbrowned, then the flour."
-      tr: "Füme döşü orta-kısık ateşte yağını salana kadar pişirin. Soğanı ve kereviz sapını kızartmadan 8 dakika yumuşatın, unu karıştırın."
+      tr: "Füme döşü orta-kısık ateşte yağını salana kadar pişirin. Soğanı ve kereviz sapını kızartmadan 8 dakika yumuşatın, unu ekleyip karıştırın."
       de: "Speck bei mäßiger Hitze auslassen. Zwiebel und Sellerie darin 8 Minuten hell dünsten, dann das Mehl einrühren."
     - ingredientIds: [starchy_potato, bay_leaf, milk]
       en: "Stir in the clam broth and milk, add the potatoes and bay and simmer for 15 min, until the dice have rounded corners."
@@ -294,7 +294,7 @@
     - ingredientIds: [dill]
       en: "Add all the dill and ladle carefully, so the salmon stays in pieces."
       tr: "Dereotunun tamamını ekleyin, somonu dağıtmadan kâselere paylaştırın."
-      de: "Den ganzen Dill zugeben und behutsam ausschöpfen, damit der Lachs nicht zerfällt."
+      de: "Den ganzen Dill zugeben und die Suppe behutsam in Teller schöpfen, damit der Lachs nicht zerfällt."
 
 - id: tom-yum-goong
   title: { en: "Tom Yum Goong", tr: "Karidesli Tom Yum", de: "Tom Yam Gung" }
@@ -364,7 +364,7 @@
       de: "Fisch in Limettensaft, Knoblauch und Salz wenden und 20 Minuten kühlen, nicht länger, sonst wird er trocken."
     - ingredientIds: [olive_oil, onion, red_bell_pepper, yellow_bell_pepper, tomato, red_chili]
       en: "Oil a wide 28 cm pot and layer in the onions, peppers, tomatoes and chili. Cover and cook over medium heat for 10 min, until juicy."
-      tr: "28 cm yayvan bir tencereyi yağlayın; soğanı, biberleri, domatesi ve acı biberi kat kat dizin. Kapağı kapalı, orta ateşte sulanana kadar 10 dakika pişirin."
+      tr: "28 cm'lik yayvan bir tencereyi yağlayın; soğanı, biberleri, domatesi ve acı biberi kat kat dizin. Kapağı kapalı, orta ateşte sulanana kadar 10 dakika pişirin."
       de: "Einen weiten Topf von 28 cm ölen, Zwiebeln, Paprika, Tomaten und Chili einschichten. Zugedeckt bei mittlerer Hitze 10 Minuten Saft ziehen lassen."
     - ingredientIds: [coconut_milk]
       en: "Bed the fish and its marinade among the vegetables and pour on the coconut milk. Simmer covered for 8 min, shaking the pot instead of stirring."
@@ -441,14 +441,14 @@
       de: "Schalotten und die Krabben für den Ansatz in der Butter bei mittlerer Hitze 4 Minuten anbraten, bis die Butter süßlich danach duftet."
     - ingredientIds: [tomato_paste, flour, white_wine, fish_stock]
       en: "Blend in the tomato paste and flour, then the wine and stock. Simmer on low for 15 min, until salmon pink and lightly bound."
-      tr: "Salçayı ve unu, ardından şarabı ve balık suyunu karıştırın. Kısık ateşte somon rengini alıp hafifçe koyulaşana kadar 15 dakika pişirin."
+      tr: "Salçayı ve unu, ardından şarabı ve balık suyunu karıştırarak ekleyin. Kısık ateşte somon rengini alıp hafifçe koyulaşana kadar 15 dakika pişirin."
       de: "Tomatenmark und Mehl einrühren, mit Wein und Fond ablöschen. 15 Minuten schwach köcheln, bis die Suppe lachsrosa und leicht gebunden ist."
     - ingredientIds: [heavy_cream]
       en: "Purée and sieve the soup and bring it back to a boil. Whip the cream to soft peaks and fold it in off the heat."
       tr: "Çorbayı blenderden geçirip süzün, yeniden kaynatın. Kremayı yumuşak kıvamda çırpın, ocaktan aldığınız çorbaya söndürmeden katın."
       de: "Suppe pürieren, passieren und nochmals aufkochen. Die Sahne halb steif schlagen und neben dem Herd unterheben."
     - ingredientIds: [brown_shrimp.to_finish, dill]
-      en: "Heap the remaining shrimp in hot plates and pour the soup over; they only need warming and toughen if cooked. Top with dill."
+      en: "Heap the remaining shrimp in hot soup plates and pour the soup over; they only need warming and toughen if cooked. Top with dill."
       tr: "Kalan karidesleri sıcak tabaklara koyup çorbayı üzerine dökün; ısınmaları yeterlidir, pişerlerse sertleşirler. Dereotuyla süsleyin."
       de: "Die übrigen Krabben in heiße Teller häufen und mit der Suppe übergießen, gekocht würden sie zäh. Mit Dill garnieren."
 
@@ -493,7 +493,7 @@
       de: "Inzwischen den Aal separat im Wasser mit Essig, Lorbeer und Salz bei schwacher Hitze 15 Minuten ziehen lassen, bis er sich von der Gräte löst."
     - ingredientIds: [butter, flour, frozen_pea, dried_savory, dried_marjoram]
       en: "Knead the butter with the flour and stir it into the soup in flakes. Add the peas, savory and marjoram and simmer for 5 min, until lightly bound."
-      tr: "Tereyağını unla yoğurup parça parça çorbaya karıştırın. Bezelyeyi, sater otunu ve mercanköşkü ekleyin; hafifçe koyulaşana kadar 5 dakika kaynatın."
+      tr: "Tereyağını unla yoğurup parça parça çorbaya katın. Bezelyeyi, sater otunu ve mercanköşkü ekleyin; hafifçe koyulaşana kadar 5 dakika kaynatın."
       de: "Butter mit Mehl verkneten und in Flöckchen in die Suppe rühren. Erbsen, Bohnenkraut und Majoran zugeben und 5 Minuten leicht sämig köcheln."
     - ingredientIds: [sugar, parsley]
       en: "Add the ham and boned eel. Stir in the sugar and enough of the eel's vinegar broth to taste clearly sweet and sour, then the parsley."
@@ -524,7 +524,7 @@
     - ingredientIds: [onion, tomato, banana_pepper, water]
       en: "Boil the head, minus gills, and the bones with the onions, tomato, pepper and water over medium-low heat for 75 min, until the onions dissolve."
       tr: "Solungaçsız kafayı ve kılçıkları soğan, domates, biber ve suyla orta-kısık ateşte, soğanlar eriyene kadar 75 dakika kaynatın."
-      de: "Kopf ohne Kiemen und Gräten mit Zwiebeln, Tomate, Paprika und Wasser bei mäßiger Hitze 75 Minuten kochen, bis die Zwiebeln zerfallen."
+      de: "Die Gräten und den von den Kiemen befreiten Kopf mit Zwiebeln, Tomate, Paprika und Wasser bei mäßiger Hitze 75 Minuten kochen, bis die Zwiebeln zerfallen."
     - ingredientIds: []
       en: "Remove the big bones and rub everything else through a fine sieve. This purée is the soup's only thickener."
       tr: "İri kılçıkları çıkarın, kalan her şeyi ince süzgeçten ezerek geçirin. Çorbaya kıvamını yalnızca bu püre verir."
@@ -620,7 +620,7 @@
     - ingredientIds: [cilantro]
       en: "Add the cilantro and serve by digging straight down, so each plate gets every layer."
       tr: "Kişnişi serpin; her tabağa bütün katlardan gelmesi için kaşığı dibe kadar daldırarak servis edin."
-      de: "Koriandergrün aufstreuen und senkrecht ausstechen, damit jeder Teller von allen Schichten bekommt."
+      de: "Koriandergrün aufstreuen und bis zum Boden ausstechen, damit auf jeden Teller etwas von allen Schichten kommt."
 
 - id: chupe-de-camarones
   title: { en: "Peruvian Shrimp Chowder", tr: "Peru Usulü Karides Çorbası", de: "Chupe de Camarones" }
@@ -746,14 +746,14 @@
     - ingredientIds: [neutral_oil, garlic_clove, ginger, ground_turmeric, hot_paprika]
       en: "Sizzle the garlic, ginger, turmeric and paprika in the oil. Mash in the fish and fry for 8 min, until it is a dry, red-gold floss."
       tr: "Sarımsağı, zencefili, zerdeçalı ve toz biberi yağda cızırdatın. Balığı ezerek ekleyin, suyunu çekip tel tel olana kadar 8 dakika kavurun."
-      de: "Knoblauch, Ingwer, Kurkuma und Paprika im Öl anbraten. Den Fisch hineindrücken und 8 Minuten zu trockenen, rotgoldenen Fasern braten."
+      de: "Knoblauch, Ingwer, Kurkuma und Paprika im Öl anbraten. Den Fisch darin zerdrücken und 8 Minuten zu trockenen, rotgoldenen Fasern braten."
     - ingredientIds: [shallot, black_pepper]
       en: "Stir the fish, flour slurry, whole shallots and pepper into the broth. Simmer on low for 30 min, until the shallots are soft. Remove the lemongrass."
-      tr: "Balığı, unlu suyu, bütün şalotları ve karabiberi tencereye karıştırın. Kısık ateşte şalotlar yumuşayana kadar 30 dakika pişirip limon otunu çıkarın."
+      tr: "Balığı, unlu suyu, bütün şalotları ve karabiberi balık suyuna katın. Kısık ateşte şalotlar yumuşayana kadar 30 dakika pişirip limon otunu çıkarın."
       de: "Fisch, angerührtes Mehl, ganze Schalotten und Pfeffer in den Sud rühren. 30 Minuten schwach köcheln, bis die Schalotten weich sind. Zitronengras entfernen."
     - ingredientIds: [rice_vermicelli, egg, cilantro, lime]
       en: "Boil the vermicelli for 3 min, until soft enough to cut with a spoon. Smother with the soup and add egg, cilantro and lime."
-      tr: "Pirinç şehriyesini kaşıkla kesilecek kadar yumuşayana dek 3 dakika haşlayın. Üzerine çorbayı dökün; yumurta, kişniş ve misket limonu ekleyin."
+      tr: "Pirinç eriştesini kaşıkla kesilecek kadar yumuşayana dek 3 dakika haşlayın. Üzerine çorbayı dökün; yumurta, kişniş ve misket limonu ekleyin."
       de: "Reisnudeln 3 Minuten kochen, bis sie sich mit dem Löffel teilen lassen. Mit Suppe bedecken, Ei, Koriandergrün und Limette dazugeben."
 
 - id: ecuadorian-encebollado
@@ -795,7 +795,7 @@
       de: "Wasser und Salz zugeben und aufkochen. Thunfisch darin 10 Minuten schwach ziehen lassen, bis er sich in Lamellen teilt, und herausnehmen."
     - ingredientIds: []
       en: "Blend the broth with a quarter of the cassava. Reheat with the remaining cassava and flaked tuna and bury each bowl in pickled onions."
-      tr: "Suyunu manyokun dörtte biriyle blenderden geçirin. Kalan manyok ve parçalanmış balıkla ısıtın, üzerini bolca soğanla kaplayın."
+      tr: "Suyunu manyokun dörtte biriyle blenderden geçirin. Kalan manyok ve parçalanmış balıkla ısıtın, üzerini ovduğunuz soğanla bolca kaplayın."
       de: "Sud mit einem Viertel des Manioks pürieren. Mit dem übrigen Maniok und dem zerteilten Fisch erhitzen und dick mit den Zwiebeln bedecken."
 
 - id: bourride
@@ -837,4 +837,4 @@
     - ingredientIds: []
       en: "Stir it into the pan over the gentlest heat for 4 min, to 75 °C, until the sauce coats the vegetables. Spoon over the fish."
       tr: "Tavaya ekleyin; en kısık ateşte 75 °C olup sebzeleri saracak kıvama gelene kadar 4 dakika karıştırın. Balığın üzerine gezdirin."
-      de: "In die Pfanne geben und bei kleinster Hitze 4 Minuten bis 75 °C rühren, bis die Sauce das Gemüse überzieht. Über den Fisch löffeln."
+      de: "In die Pfanne geben und bei kleinster Hitze 4 Minuten unter Rühren auf 75 °C erhitzen, bis die Sauce das Gemüse überzieht. Über den Fisch löffeln."
