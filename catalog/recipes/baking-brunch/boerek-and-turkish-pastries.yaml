@@ -38,7 +38,7 @@
     - ingredientIds: []
       en: "Heat the oven to 200 °C. Bake on a low rack for 45 min, until top and bottom are deep gold. Let stand for 15 min and cut into squares."
       tr: "Fırını 200 °C'ye ısıtın. Alt rafta, altı üstü nar gibi kızarana kadar 45 dakika pişirin. 15 dakika dinlendirip kare kare dilimleyin."
-      de: "Den Ofen auf 200 °C vorheizen. Unten 45 Minuten backen, bis Ober- und Unterseite goldbraun sind. 15 Minuten ruhen lassen und in Quadrate schneiden."
+      de: "Den Ofen auf 200 °C vorheizen. Auf der unteren Schiene 45 Minuten backen, bis Ober- und Unterseite goldbraun sind. 15 Minuten ruhen lassen und in Quadrate schneiden."
 
 - id: sigara-boregi
   title: { en: "Fried Cheese Börek Rolls", tr: "Sigara Böreği", de: "Zigarrenbörek" }
@@ -228,7 +228,7 @@
     - ingredientIds: [neutral_oil]
       en: "Bring the oil to 190 °C in a deep pan over medium-high heat. Fry in pairs for 3 min, basting and turning, until puffed, golden and cooked through."
       tr: "Yağı derin tencerede orta-yüksek ateşte 190 °C'ye getirin. İkişer ikişer, üzerine yağ atıp çevirerek, kabarıp kızarana ve içi pişene kadar 3 dakika kızartın."
-      de: "Öl in einem tiefen Topf bei mittelstarker Hitze auf 190 °C bringen. Paarweise 3 Minuten ausbacken, begießen und wenden, bis sie gebläht, golden und durchgegart sind."
+      de: "Öl in einem tiefen Topf bei mittelstarker Hitze auf 190 °C bringen. Paarweise 3 Minuten ausbacken, begießen und wenden, bis sie aufgebläht, goldbraun und durchgegart sind."
 
 - id: talas-boregi
   title: { en: "Puff Pastry Börek with Lamb", tr: "Talaş Böreği", de: "Blätterteigbörek mit Lamm" }
@@ -326,13 +326,13 @@
     - { amount: 1, unit: piece, foodId: egg_white, group: dough }
     - { amount: 500, unit: g, foodId: flour, group: dough }
     - { amount: 1.25, unit: tsp, foodId: salt, group: dough }
-    - { amount: 220, unit: g, foodId: white_cheese, preparationIds: [mashed], group: filling }
+    - { amount: 220, unit: g, foodId: white_cheese, preparationIds: [crumbled], group: filling }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [finely_chopped], group: filling }
     - { amount: 1, unit: piece, foodId: egg_yolk, group: topping }
     - { amount: 2, unit: tsp, foodId: nigella_seed, group: topping }
   steps:
     - ingredientIds: [milk, instant_yeast, sugar, neutral_oil, butter, egg_white]
-      en: "Swish the milk, yeast and sugar together in a wide bowl, then blend in the oil, butter and egg white with your hand."
+      en: "Stir the milk, yeast and sugar together in a wide bowl, then blend in the oil, butter and egg white with your hand."
       tr: "Sütü, mayayı ve şekeri geniş bir kapta karıştırın; sıvı yağı, tereyağını ve yumurta akını elinizle yedirin."
       de: "Milch, Hefe und Zucker in einer weiten Schüssel verrühren, dann Öl, Butter und Eiweiß mit der Hand untermengen."
     - ingredientIds: [flour, salt]
@@ -592,9 +592,9 @@
       de: "24 Minuten backen und die Bleche zur Halbzeit tauschen, bis die Schnecken dunkelgolden und in den Fugen karamellisiert sind."
 
 - id: hashasli-corek
-  title: { en: "Afyon Poppy Seed Buns", tr: "Haşhaşlı Çörek", de: "Mohnkringel aus Afyon" }
+  title: { en: "Afyon Poppy Seed Buns", tr: "Haşhaşlı Çörek", de: "Mohnknoten aus Afyon" }
   cuisine: tr
-  baseYield: 14
+  baseYield: 15
   yieldUnit: piece
   totalMinutes: 150
   ingredients:
@@ -619,7 +619,7 @@
     - ingredientIds: []
       en: "Roll the dough to 45 × 60 cm and spread with most of the paste. Fold in thirds to 45 × 20 cm, coating each bare fold with the rest."
       tr: "Hamuru 45 × 60 cm açıp haşhaşın çoğunu sürün. Boş kalan yüzlere de kalanını sürerek 45 × 20 cm olacak şekilde üçe katlayın."
-      de: "Den Teig auf 45 × 60 cm ausrollen und mit dem Großteil der Paste bestreichen. Dreifach auf 45 × 20 cm falten und den Rest zwischen die Lagen streichen."
+      de: "Den Teig auf 45 × 60 cm ausrollen und mit dem Großteil der Paste bestreichen. Dreilagig auf 45 × 20 cm falten und den Rest zwischen die Lagen streichen."
     - ingredientIds: []
       en: "Cut crosswise into 3 cm strips. Stretch and twist each, loop it around your fingers into a knot and proof on a lined sheet for 25 min."
       tr: "Enine 3 cm'lik şeritler kesin. Her birini uzatarak burun, parmaklarınıza dolayıp düğüm yapın; kâğıtlı tepside 25 dakika bekletin."
@@ -684,7 +684,7 @@
     - { amount: 125, unit: g, foodId: butter, preparationIds: [softened], group: dough }
     - { amount: 350, unit: g, foodId: flour, group: dough }
     - { amount: 0.5, unit: tsp, foodId: salt, group: dough }
-    - { amount: 200, unit: g, foodId: butter_cookie, preparationIds: [crushed], group: filling }
+    - { amount: 200, unit: g, foodId: butter_cookie, preparationIds: [ground], group: filling }
     - { amount: 25, unit: g, foodId: cocoa_powder, group: filling }
     - { amount: 60, unit: g, foodId: sugar, group: filling }
     - { amount: 2, unit: tsp, foodId: ground_cinnamon, group: filling }
