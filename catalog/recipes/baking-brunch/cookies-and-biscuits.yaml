@@ -44,7 +44,7 @@
     - { amount: 1, unit: tsp, foodId: ground_cinnamon, group: dough }
     - { amount: 1, unit: tsp, foodId: baking_soda, group: dough }
     - { amount: 0.25, unit: tsp, foodId: salt, group: dough }
-    - { amount: 125, unit: g, foodId: butter, preparationIds: [cold, cubed], group: dough }
+    - { amount: 125, unit: g, foodId: butter, preparationIds: [cold, diced], group: dough }
     - { amount: 160, unit: g, foodId: brown_sugar, group: dough }
     - { amount: 1, unit: piece, foodId: egg, group: dough }
     - { amount: 80, unit: g, foodId: golden_syrup, group: dough }
@@ -165,7 +165,7 @@
     - { amount: 170, unit: g, foodId: flour }
     - { amount: 0.5, unit: tsp, foodId: baking_soda }
     - { amount: 0.25, unit: tsp, foodId: salt }
-    - { amount: 60, unit: g, foodId: peanut, preparationIds: [toasted, finely_chopped] }
+    - { amount: 60, unit: g, foodId: peanut, preparationIds: [finely_chopped] }
     - { amount: 30, unit: g, foodId: sugar, preparationIds: [for_coating] }
   steps:
     - ingredientIds: [peanut_butter, butter, brown_sugar, egg]
@@ -238,7 +238,7 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 20, unit: piece, foodId: baking_wafer }
     - { amount: 180, unit: g, foodId: dark_chocolate, preparationIds: [chopped] }
-    - { amount: 40, unit: g, foodId: almond, preparationIds: [blanched, halved] }
+    - { amount: 40, unit: g, foodId: almond, preparationIds: [peeled, halved] }
   steps:
     - ingredientIds: [egg, brown_sugar, honey]
       en: "Beat the eggs, brown sugar and honey at high speed for 8 min, until thick and foamy with no grit of sugar left."
@@ -387,7 +387,7 @@
     - { amount: 70, unit: g, foodId: powdered_sugar, group: dough }
     - { amount: 0.25, unit: tsp, foodId: salt, group: dough }
     - { amount: 1, unit: piece, foodId: vanilla_bean, preparationIds: [seeds_scraped], group: dough }
-    - { amount: 210, unit: g, foodId: butter, preparationIds: [cold, cubed], group: dough }
+    - { amount: 210, unit: g, foodId: butter, preparationIds: [cold, diced], group: dough }
     - { amount: 80, unit: g, foodId: powdered_sugar, group: coating }
     - { amount: 24, unit: g, foodId: vanilla_sugar, group: coating }
   steps:
@@ -467,8 +467,8 @@
     - { amount: 60, unit: ml, foodId: kirsch, group: dough }
     - { amount: 420, unit: g, foodId: flour, group: dough }
     - { amount: 2, unit: tsp, foodId: baking_powder, group: dough }
-    - { amount: 120, unit: g, foodId: powdered_sugar, group: glaze }
-    - { amount: 35, unit: ml, foodId: water, preparationIds: [hot], group: glaze }
+    - { amount: 120, unit: g, foodId: powdered_sugar, group: icing }
+    - { amount: 35, unit: ml, foodId: water, preparationIds: [hot], group: icing }
   steps:
     - ingredientIds: [honey, sugar, ground_cinnamon, ground_clove, nutmeg]
       en: "Warm the honey, sugar and spices over low heat for 5 min, until runny; do not let them boil. Cool off the heat for 10 min."
@@ -575,14 +575,14 @@
   cuisine: tr
   baseYield: 8
   yieldUnit: piece
-  totalMinutes: 110
+  totalMinutes: 130
   ingredients:
     - { amount: 180, unit: g, foodId: ground_almond }
     - { amount: 280, unit: g, foodId: sugar }
     - { amount: 4, unit: piece, foodId: egg_white }
     - { amount: 1, unit: tsp, foodId: lemon_juice }
     - { amount: 0.5, unit: tsp, foodId: almond_extract }
-    - { amount: 20, unit: g, foodId: almond, preparationIds: [blanched] }
+    - { amount: 20, unit: g, foodId: almond, preparationIds: [whole, peeled] }
   steps:
     - ingredientIds: [ground_almond, sugar, egg_white]
       en: "Stir the ground almonds, sugar and egg whites in a heavy pan over low heat for 8 min, until hot to the touch and slack. Never let it bubble."
@@ -593,13 +593,13 @@
       tr: "Ocaktan alıp limon suyunu ve badem aromasını ekleyin. Ara sıra karıştırarak, sıkılacak kıvama gelene kadar 20 dakika soğutun."
       de: "Vom Herd nehmen, Zitronensaft und Mandelextrakt zugeben. Unter gelegentlichem Rühren 20 Minuten abkühlen lassen, bis die Masse spritzfähig ist."
     - ingredientIds: [almond]
-      en: "Heat the oven to 160 °C. Pipe an even number of 5 cm rounds far apart on a large lined sheet, pat with a damp finger and top each with an almond."
-      tr: "Fırını 160 °C'ye ısıtın. Kâğıt serili büyük tepsiye geniş aralıklarla çift sayıda 5 cm'lik yuvarlaklar sıkın, ıslak parmakla düzeltip birer badem koyun."
-      de: "Den Ofen auf 160 °C vorheizen. Eine gerade Zahl Tupfen (5 cm) weit auseinander auf ein großes Blech mit Backpapier spritzen, feucht glätten und mit je einer Mandel belegen."
+      en: "Heat the oven to 160 °C. Pipe an even number of 6 cm rounds far apart on lined sheets, pat with a damp finger and top each with an almond."
+      tr: "Fırını 160 °C'ye ısıtın. Kâğıt serili tepsilere geniş aralıklarla çift sayıda 6 cm'lik yuvarlaklar sıkın, ıslak parmakla düzeltip birer badem koyun."
+      de: "Den Ofen auf 160 °C vorheizen. Eine gerade Zahl Tupfen (6 cm) weit auseinander auf Bleche mit Backpapier spritzen, feucht glätten und mit je einer Mandel belegen."
     - ingredientIds: []
-      en: "Bake for 22 min, until amber and crackled on top but chewy within. Leave on the paper for 40 min to cool fully."
-      tr: "Üstleri çatlayıp bal rengini alana, içleri sakız gibi kalana kadar 22 dakika pişirin. Kâğıdın üzerinde 40 dakika tamamen soğutun."
-      de: "22 Minuten backen, bis sie oben bernsteinfarben und rissig, innen aber noch zäh-weich sind. Auf dem Papier 40 Minuten ganz auskühlen lassen."
+      en: "Bake each sheet for 22 min, until amber and crackled on top but chewy within. Leave on the paper for 40 min to cool fully."
+      tr: "Her tepsiyi, kurabiyelerin üstü çatlayıp bal rengini alana kadar 22 dakika pişirin; içleri sakız gibi kalmalı. Kâğıdın üzerinde 40 dakika tamamen soğutun."
+      de: "Jedes Blech 22 Minuten backen, bis die Makronen oben bernsteinfarben und rissig, innen aber noch zäh-weich sind. Auf dem Papier 40 Minuten ganz auskühlen lassen."
     - ingredientIds: []
       en: "Turn the paper over, wipe its back with a wet cloth and peel it away. Press the sticky bases together in pairs."
       tr: "Kâğıdı ters çevirin, arkasını ıslak bezle silip sıyırın. Kurabiyeleri nemli tabanlarından ikişer ikişer yapıştırın."
@@ -645,7 +645,7 @@
   yieldUnit: piece
   totalMinutes: 90
   ingredients:
-    - { amount: 150, unit: g, foodId: almond, preparationIds: [whole, unpeeled] }
+    - { amount: 150, unit: g, foodId: almond, preparationIds: [whole] }
     - { amount: 2, unit: piece, foodId: egg }
     - { amount: 160, unit: g, foodId: sugar }
     - { amount: 1, unit: tbsp, foodId: honey }
