@@ -31,7 +31,7 @@
       de: "Kartoffeln, Brühe und Majoran zugeben. Zugedeckt bei mäßiger Hitze 22 Minuten kochen, bis die Kartoffeln an den Kanten zerfallen."
     - ingredientIds: [schmand, nutmeg]
       en: "Crush about half with a potato masher; a blender would make it gluey. Stir in the sour cream and nutmeg."
-      tr: "Sebzelerin yaklaşık yarısını patates eziciyle ezin; blender çorbayı sakızlaştırır. Ekşi kremayı ve muskatı karıştırın."
+      tr: "Sebzelerin yaklaşık yarısını patates eziciyle ezin; blender çorbayı sakızlaştırır. Ekşi kremayı ve muskatı katın."
       de: "Etwa die Hälfte mit dem Kartoffelstampfer zerdrücken, der Mixer würde die Suppe kleistrig machen. Schmand und Muskat einrühren."
     - ingredientIds: [parsley]
       en: "Serve in deep plates with the crisp bacon and parsley on top."
@@ -51,11 +51,11 @@
     - { amount: 1, unit: piece, foodId: leek, preparationIds: [halved], group: broth }
     - { amount: 120, unit: g, foodId: celeriac, group: broth }
     - { amount: 2, unit: tsp, foodId: salt, group: broth }
-    - { amount: 3, unit: piece, foodId: egg, group: custard }
-    - { amount: 120, unit: ml, foodId: milk, group: custard }
-    - { amount: 0.25, unit: tsp, foodId: nutmeg, group: custard }
-    - { amount: 0.25, unit: tsp, foodId: salt, group: custard }
-    - { amount: 5, unit: g, foodId: butter, preparationIds: [for_greasing], group: custard }
+    - { amount: 3, unit: piece, foodId: egg, group: eggs }
+    - { amount: 120, unit: ml, foodId: milk, group: eggs }
+    - { amount: 0.25, unit: tsp, foodId: nutmeg, group: eggs }
+    - { amount: 0.25, unit: tsp, foodId: salt, group: eggs }
+    - { amount: 5, unit: g, foodId: butter, preparationIds: [for_greasing], group: eggs }
     - { amount: 250, unit: g, foodId: sausage_meat, group: soup }
     - { amount: 250, unit: g, foodId: white_asparagus, preparationIds: [peeled, pieces], group: soup }
     - { amount: 80, unit: g, foodId: vermicelli, group: soup }
@@ -65,7 +65,7 @@
       en: "Heat the chicken, carrots, leek, celeriac and salt in the water. Skim and keep just below a boil, uncovered, for 90 min for a clear golden broth."
       tr: "Tavuğu, havucu, pırasayı, kerevizi ve tuzu suyla ocağa koyun. Köpüğünü alın; berrak olması için kapağı açık, fokurdatmadan 90 dakika pişirin."
       de: "Hähnchen, Möhren, Lauch, Sellerie und Salz im Wasser erhitzen. Abschäumen und offen 90 Minuten knapp unter dem Siedepunkt zu einer klaren Brühe ziehen lassen."
-    - ingredientIds: [egg, milk, nutmeg, salt.custard, butter]
+    - ingredientIds: [egg, milk, nutmeg, salt.eggs, butter]
       en: "Meanwhile, stir the eggs, milk, nutmeg and salt together without frothing. Pour into a small buttered dish and cover tightly."
       tr: "Bu sırada yumurtaları süt, muskat ve tuzla köpürtmeden karıştırın. Yağladığınız küçük bir kaba döküp üzerini sıkıca kapatın."
       de: "Inzwischen für den Eierstich Eier, Milch, Muskat und Salz verrühren, nicht schaumig schlagen. In eine kleine gebutterte Form gießen und gut abdecken."
@@ -107,7 +107,7 @@
     - ingredientIds: [white_asparagus]
       en: "Peel the asparagus thickly and trim the ends, saving all the trimmings. Cut off the tips and slice the stalks."
       tr: "Kuşkonmazı kalınca soyup diplerini kesin; kabukları ve dipleri atmayın. Uçlarını ayırın, saplarını dilimleyin."
-      de: "Spargel großzügig schälen und die Enden abschneiden, beides aufheben. Köpfe abtrennen und die Stangen in Scheiben schneiden."
+      de: "Spargel großzügig schälen und die Enden abschneiden, Schalen und Enden aufheben. Köpfe abtrennen und die Stangen in Scheiben schneiden."
     - ingredientIds: [water, salt, sugar]
       en: "Simmer the trimmings with the water, salt and sugar over low heat for 15 min, no longer or they turn bitter. Strain, pressing well."
       tr: "Kabukları ve dipleri su, tuz ve şekerle kısık ateşte 15 dakika kaynatın; fazlası acılaştırır. Bastırarak süzün."
@@ -375,7 +375,7 @@
       de: "Möhren- und Lauchwürfelchen zugeben und 8 Minuten mitgaren, bis sie weich, aber noch farbig sind."
     - ingredientIds: [heavy_cream, nutmeg, parsley]
       en: "Enrich with the cream, grate in a little nutmeg and stir the parsley through."
-      tr: "Kremayı katın, biraz muskat rendeleyip maydanozu karıştırın."
+      tr: "Kremayı katın, biraz muskat rendeleyin; maydanozu ekleyip karıştırın."
       de: "Mit der Sahne verfeinern, etwas Muskat hineinreiben und die Petersilie unterziehen."
 
 - id: riebele-soup
@@ -400,7 +400,7 @@
     - ingredientIds: []
       en: "Rub the dough over the coarse side of a grater onto a towel, moving along so the crumbs never pile up. Let them dry for 25 min."
       tr: "Hamuru rendenin iri tarafıyla bir bezin üzerine, kırıntılar üst üste yığılmayacak şekilde rendeleyin. 25 dakika kurumaya bırakın."
-      de: "Teig auf der groben Reibe über ein Tuch reiben und dabei wandern, damit sich die Riebele nicht häufen. 25 Minuten antrocknen lassen."
+      de: "Teig mit der groben Reibe auf ein Tuch reiben und dabei so verteilen, dass die Riebele nicht aufeinanderliegen. 25 Minuten antrocknen lassen."
     - ingredientIds: [beef_stock, carrot]
       en: "Bring the stock to a boil and give the carrot a head start of 3 min over medium heat."
       tr: "Et suyunu kaynatın, önce havucu orta ateşte 3 dakika haşlayın."
@@ -470,7 +470,7 @@
   steps:
     - ingredientIds: [butter.soup, onion, sugar, flour]
       en: "Caramelize the onion lightly with the butter and sugar over medium heat for 8 min, then stir in the flour."
-      tr: "Soğanı tereyağı ve şekerle orta ateşte 8 dakika hafifçe karamelize edin, ardından unu karıştırın."
+      tr: "Soğanı tereyağı ve şekerle orta ateşte 8 dakika hafifçe karamelize edin, ardından unu ekleyip karıştırın."
       de: "Zwiebel mit Butter und Zucker bei mittlerer Hitze 8 Minuten leicht karamellisieren, dann das Mehl einrühren."
     - ingredientIds: [beef_stock]
       en: "Add the stock bit by bit and cook over low heat for 10 min, until smooth and as thick as gravy."
@@ -518,7 +518,7 @@
     - ingredientIds: [beef_bone, beef_shank, water]
       en: "Add the bones, shank and cold water. Heat slowly, skim and let it tremble uncovered over low heat for 90 min."
       tr: "Kemikleri, inciği ve soğuk suyu ekleyin. Yavaşça ısıtıp köpüğünü alın; kapağı açık, kısık ateşte 90 dakika tıkırdatın."
-      de: "Knochen, Beinscheibe und kaltes Wasser zugeben. Langsam erhitzen, abschäumen und offen bei schwacher Hitze 90 Minuten sieden."
+      de: "Knochen, Rinderwade und kaltes Wasser zugeben. Langsam erhitzen, abschäumen und offen bei schwacher Hitze 90 Minuten sieden."
     - ingredientIds: [carrot, parsley_root, black_peppercorn, salt.broth]
       en: "Add the carrots, parsley root, peppercorns and salt and continue for 60 min, until the broth tastes full."
       tr: "Havucu, maydanoz kökünü, tane karabiberi ve tuzu ekleyip suyu iyice lezzetlenene kadar 60 dakika daha pişirin."
@@ -529,7 +529,7 @@
       de: "Inzwischen Mehl erst mit der Milch, dann mit Eiern und Salz glatt rühren und den dünnen Teig 20 Minuten rasten lassen."
     - ingredientIds: [ghee]
       en: "Fry thin pancakes in the ghee in a 24 cm pan over medium heat, 1 min per side, until freckled. Cool, roll up and slice into fine ribbons."
-      tr: "24 cm tavada sadeyağla orta ateşte, her yüzü 1 dakika olmak üzere ince krepler pişirin. Soğuyunca rulo yapıp ince şeritler kesin."
+      tr: "24 cm'lik tavada sadeyağla orta ateşte, her yüzü 1 dakika olmak üzere ince krepler pişirin. Soğuyunca rulo yapıp ince şeritler kesin."
       de: "In einer Pfanne von 24 cm im Butterschmalz bei mittlerer Hitze dünne Palatschinken backen, je Seite 1 Minute. Abgekühlt aufrollen und fein schneiden."
     - ingredientIds: [chives]
       en: "Put the ribbons in bowls, strain the boiling broth over them and add chives. Keep the beef for another meal."
@@ -558,7 +558,7 @@
       de: "Butter hellcremig rühren und das Ei unterschlagen. Beides muss gleich warm sein, sonst gerinnt die Masse."
     - ingredientIds: [semolina, salt, nutmeg]
       en: "Mix in the semolina, salt and nutmeg and refrigerate for 20 min, until it holds a sharp edge."
-      tr: "İrmiği, tuzu ve muskatı karıştırın; şeklini koruyacak kadar toparlanana dek buzdolabında 20 dakika bekletin."
+      tr: "İrmiği, tuzu ve muskatı katın; şeklini koruyacak kadar toparlanana dek buzdolabında 20 dakika bekletin."
       de: "Grieß, Salz und Muskat einrühren und 20 Minuten im Kühlschrank anziehen lassen, bis die Masse formfest ist."
     - ingredientIds: []
       en: "Shape small three-sided ovals between two wet teaspoons. Drop them into a wide pot of simmering water and cook on low for 12 min."
@@ -597,7 +597,7 @@
       de: "Knoblauchscheiben in der Butter bei schwacher Hitze 5 Minuten weich dünsten. Sie müssen weiß bleiben, sonst wird die Suppe bitter."
     - ingredientIds: [flour, milk, vegetable_stock]
       en: "Stir in the flour, smooth it out with the milk and add the stock. Simmer for 15 min, until the garlic tastes sweet."
-      tr: "Unu karıştırın, sütle pürüzsüzce açıp sebze suyunu ekleyin. Sarımsağın tadı yumuşayana kadar 15 dakika pişirin."
+      tr: "Unu ekleyip karıştırın, sütle pürüzsüzce açıp sebze suyunu ekleyin. Sarımsağın tadı yumuşayana kadar 15 dakika pişirin."
       de: "Mehl einstreuen, mit der Milch glatt rühren und die Brühe zugießen. 15 Minuten köcheln, bis der Knoblauch süßlich schmeckt."
     - ingredientIds: [butter.croutons, rye_bread]
       en: "Meanwhile, toss the rye cubes in the butter over medium heat for 5 min, until they rattle in the pan."
@@ -671,7 +671,7 @@
       tr: "Soğanı tereyağında orta ateşte sararana kadar 6 dakika kavurun. Sütü aynı tavada ısıtıp hepsini ekmeklerin üzerine dökün."
       de: "Zwiebel in der Butter bei mittlerer Hitze 6 Minuten hell anrösten. Die Milch darin erwärmen und alles über das Brot gießen."
     - ingredientIds: [mountain_cheese, egg, caraway_seed]
-      en: "Once lukewarm, squeeze in the cheese, eggs and caraway by hand. Rest for 15 min, until the mixture clings together."
+      en: "Once lukewarm, knead in the cheese, eggs and caraway by hand. Rest for 15 min, until the mixture clings together."
       tr: "Ilıyınca peyniri, yumurtaları ve Frenk kimyonunu elle yoğurarak katın. Harç birbirini tutana kadar 15 dakika dinlendirin."
       de: "Käse, Eier und Kümmel mit der Hand unter die lauwarme Masse kneten. 15 Minuten ziehen lassen, bis sie zusammenhält."
     - ingredientIds: []
@@ -795,7 +795,7 @@
     - ingredientIds: [egg_yolk, heavy_cream]
       en: "Beat the yolks with the cream and a ladle of soup. Pour in and whisk over very low heat for 4 min, to 75 °C, until thick and foamy."
       tr: "Yumurta sarılarını krema ve bir kepçe çorbayla çırpıp tencereye dökün. Çok kısık ateşte 75 °C olup köpüklü bir kıvam alana kadar 4 dakika çırpın."
-      de: "Eigelbe mit Sahne und einer Kelle Suppe verquirlen. Zugießen und bei kleinster Hitze 4 Minuten bis 75 °C dickschaumig aufschlagen."
+      de: "Eigelbe mit Sahne und einer Kelle Suppe verquirlen. Zugießen und bei kleinster Hitze 4 Minuten dickschaumig aufschlagen, bis die Suppe 75 °C hat."
     - ingredientIds: [nutmeg, salt, grape]
       en: "Season with nutmeg and salt, pour over the grapes in small cups and scatter the almonds on the foam."
       tr: "Muskat ve tuzla tatlandırın, küçük kâselerdeki üzümlerin üzerine dökün; köpüğüne bademleri serpin."
