@@ -213,7 +213,7 @@
       de: "Die Butter in einer beschichteten Pfanne (20 cm) bei mittlerer Hitze aufschäumen, nicht bräunen, und die Eier hineingeben."
     - ingredientIds: []
       en: "Shake the pan while stirring in fast little circles for 45 seconds, until like wet, tiny curds. Smooth flat and take off the heat."
-      tr: "Tavayı sallarken küçük, hızlı dairelerle 45 saniye karıştırın; nemli, minik pıhtılar oluşmalı. Düzleyip ocaktan alın."
+      tr: "Tavayı sallarken küçük, hızlı dairelerle 45 saniye karıştırın; nemli, minik taneler oluşmalı. Düzleyip ocaktan alın."
       de: "Die Pfanne rütteln und dabei 45 Sekunden in schnellen kleinen Kreisen rühren, bis feine, feuchte Flocken entstehen. Glatt streichen und vom Herd ziehen."
     - ingredientIds: []
       en: "Tilt the pan, roll the omelet down to the far lip and tip it seam down onto a plate. It should be unbrowned, and barely set inside."
@@ -282,7 +282,7 @@
     - ingredientIds: [butter, lemon_juice, salt, cayenne_pepper]
       en: "Off the heat, whisk in the butter, first by drops, then in a thread. Add the lemon juice, salt and cayenne and keep covered over the warm water."
       tr: "Ocaktan alın; tereyağını önce damla damla, sonra ip gibi akıtarak çırpın. Limon suyu, tuz ve acı biberi katıp ılık suyun üzerinde kapalı tutun."
-      de: "Neben dem Herd die Butter erst tropfenweise, dann im Faden einrühren. Mit Zitronensaft, Salz und Cayenne würzen und über dem Wasser zugedeckt warm halten."
+      de: "Neben dem Herd die Butter erst tropfenweise, dann in dünnem Strahl einrühren. Mit Zitronensaft, Salz und Cayenne würzen und über dem Wasser zugedeckt warm halten."
     - ingredientIds: [ham, english_muffin]
       en: "Sizzle the ham in a dry skillet over medium heat for 2 min, until browned at the edges. Toast the muffin halves and lay the ham on them."
       tr: "Jambonu yağsız tavada orta ateşte kenarları kızarana kadar 2 dakika çevirin. Muffin yarılarını kızartıp üzerlerine jambonu koyun."
@@ -351,8 +351,8 @@
       de: "Den Speck in einer großen beschichteten Pfanne bei mittlerer Hitze 5 Minuten kross braten. Herausheben, das Fett bleibt in der Pfanne."
     - ingredientIds: [waxy_potato, chili_powder]
       en: "Fry the potatoes in that fat for 13 min, until crusty and tender. Toss with the chili powder and add to the bacon."
-      tr: "Patatesleri bu yağda dışı kızarıp içi yumuşayana kadar 13 dakika pişirin. Acı baharatla harmanlayıp pastırmanın yanına alın."
-      de: "Die Kartoffeln darin 13 Minuten knusprig und gar braten. Mit Chilipulver schwenken und zum Speck geben."
+      tr: "Patatesleri bu yağda dışı kızarıp içi yumuşayana kadar 13 dakika pişirin. Baharat karışımıyla harmanlayıp pastırmanın yanına alın."
+      de: "Die Kartoffeln darin 13 Minuten knusprig und gar braten. Mit der Chili-Gewürzmischung schwenken und zum Speck geben."
     - ingredientIds: [egg, salt]
       en: "Scramble the salted eggs in the same pan on low for 2 min, into large, just-set curds."
       tr: "Tuzladığınız yumurtaları aynı tavada kısık ateşte, iri parçalar halinde tutana kadar 2 dakika karıştırın."
@@ -379,7 +379,7 @@
     - { amount: 3, unit: piece, foodId: garlic_clove, preparationIds: [sliced] }
     - { amount: 1, unit: tbsp, foodId: harissa }
     - { amount: 1, unit: tsp, foodId: ground_cumin }
-    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [crushed] }
+    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [pounded] }
     - { amount: 600, unit: g, foodId: canned_tomato }
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 6, unit: piece, foodId: egg }
@@ -436,7 +436,7 @@
       de: "Knoblauch schälen und alles mit dem Salz grob mixen. Die Salsa in einem Topf im Öl bei mittlerer Hitze 5 Minuten braten, bis sie nachdunkelt."
     - ingredientIds: [canned_pinto_bean, water]
       en: "Meanwhile, heat the beans with the water over low heat for 4 min, mashing them until creamy."
-      tr: "Bu arada fasulyeyi suyla kısık ateşte, ezerek püre olana kadar 4 dakika ısıtın."
+      tr: "Bu arada barbunyayı suyla kısık ateşte, ezerek püre olana kadar 4 dakika ısıtın."
       de: "Inzwischen die Bohnen mit dem Wasser bei schwacher Hitze 4 Minuten erwärmen und cremig stampfen."
     - ingredientIds: [neutral_oil.main, corn_tortilla]
       en: "Pass the tortillas through the hot oil in a skillet on medium for 15 seconds a side, so they soften without crisping. Overlap them on plates."
@@ -444,7 +444,7 @@
       de: "Die Tortillas bei mittlerer Hitze pro Seite 15 Sekunden durchs heiße Öl ziehen; sie sollen weich bleiben. Überlappend auf Teller legen."
     - ingredientIds: [egg, queso_fresco]
       en: "Fry the eggs in that oil for 3 min, keeping the yolks runny. Set on the tortillas, ladle salsa over the whites and add the beans and cheese."
-      tr: "Yumurtaları aynı yağda, sarıları akışkan kalacak şekilde 3 dakika pişirin. Tortillalara alın, aklara sos döküp fasulye ve peynirle sunun."
+      tr: "Yumurtaları aynı yağda, sarıları akışkan kalacak şekilde 3 dakika pişirin. Tortillalara alın, aklara sos döküp barbunya ve peynirle sunun."
       de: "Die Eier im selben Öl 3 Minuten braten, die Dotter bleiben flüssig. Auf die Tortillas setzen, das Eiweiß mit Salsa bedecken, Bohnen und Käse dazugeben."
 
 - id: tortilla-de-patatas
@@ -465,7 +465,7 @@
       tr: "Patatesleri ve soğanı 24 cm'lik derin, yapışmaz tavada yağın içinde, orta-kısık ateşte kızartmadan yumuşayana kadar 22 dakika pişirin."
       de: "Kartoffeln und Zwiebel in einer hohen beschichteten Pfanne (24 cm) im Öl bei mäßiger Hitze 22 Minuten weich schmoren, ohne sie zu bräunen."
     - ingredientIds: [egg, salt]
-      en: "Drain, keeping the oil. Lightly beat the eggs with the salt, fold in the hot potatoes and let them drink for 15 min."
+      en: "Drain, keeping the oil. Lightly beat the eggs with the salt, fold in the hot potatoes and let them soak for 15 min."
       tr: "Yağını bir kaba süzün. Yumurtaları tuzla hafifçe çırpın, sıcak patatesleri katıp yumurtayı çekmeleri için 15 dakika bekletin."
       de: "Abgießen und das Öl auffangen. Eier mit Salz leicht verquirlen, die heißen Kartoffeln unterheben und 15 Minuten durchziehen lassen."
     - ingredientIds: []
@@ -475,7 +475,7 @@
     - ingredientIds: []
       en: "Clamp a large plate on top, invert in one move and slide the tortilla back. Cook 3 min for a soft, partly raw center, or longer for firm."
       tr: "Üzerine geniş bir tabak kapatıp tek hamlede çevirin, tavaya geri kaydırın. İçi az pişmiş, sulu kalsın isterseniz 3 dakika, katı isterseniz daha uzun pişirin."
-      de: "Mit Schwung auf einen großen Teller stürzen und zurückgleiten lassen. Für einen weichen, teils rohen Kern 3 Minuten braten, für einen festen länger."
+      de: "Einen großen Teller fest auflegen, die Tortilla in einem Zug stürzen und zurück in die Pfanne gleiten lassen. Für einen weichen, teils rohen Kern 3 Minuten braten, für einen festen länger."
     - ingredientIds: []
       en: "Turn out and wait 10 min; it tastes best warm rather than hot."
       tr: "Tabağa alıp 10 dakika bekleyin; ılıkken daha lezzetlidir."
@@ -603,13 +603,13 @@
     - { amount: 1, unit: tsp, foodId: sesame_oil }
   steps:
     - ingredientIds: [egg, chicken_stock, fish_sauce, carrot]
-      en: "Whisk the eggs, stock, fish sauce and carrot until frothy. Choose a flameproof 12 cm clay pot that they fill by four-fifths, or they will not dome."
+      en: "Whisk the eggs, stock, fish sauce and carrot until frothy. Pour into a flameproof 12 cm clay pot; it must be four-fifths full, or the egg will not dome."
       tr: "Yumurtaları, tavuk suyunu, balık sosunu ve havucu köpürene kadar çırpın. Kabarması için beşte dördünü dolduracağı, ateşe dayanıklı 12 cm'lik güvece dökün."
-      de: "Eier, Brühe, Fischsauce und Karotte schaumig schlagen. In einen herdfesten Tontopf (12 cm) gießen; nur zu vier Fünfteln gefüllt wölbt sich das Ei."
+      de: "Eier, Brühe, Fischsauce und Karotte schaumig schlagen. In einen herdfesten Tontopf (12 cm) gießen; er muss zu vier Fünfteln voll sein, sonst wölbt sich das Ei nicht."
     - ingredientIds: []
       en: "Set over medium heat and scrape the bottom and sides with a spoon for 5 min, until mostly curds with a little liquid between."
-      tr: "Orta ateşe koyun; dibini ve kenarlarını kaşıkla sıyırarak, çoğu pıhtılaşıp az sıvı kalana kadar 5 dakika pişirin."
-      de: "Bei mittlerer Hitze 5 Minuten mit einem Löffel von Boden und Wand schaben, bis fast alles geflockt und nur wenig flüssig ist."
+      tr: "Orta ateşe koyun; dibini ve kenarlarını kaşıkla sıyırarak, çoğu katılaşıp az sıvı kalana kadar 5 dakika pişirin."
+      de: "Bei mittlerer Hitze 5 Minuten mit einem Löffel von Boden und Wand schaben, bis fast alles gestockt und nur wenig flüssig ist."
     - ingredientIds: []
       en: "Invert a heatproof bowl over the pot and turn the heat very low for 3 min, until steam sputters from the rim."
       tr: "Güvecin üzerine ısıya dayanıklı bir kâseyi ters kapatın; kenarlardan buhar fışkırana kadar çok kısık ateşte 3 dakika tutun."
@@ -637,9 +637,9 @@
     - { amount: 1200, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
   steps:
     - ingredientIds: [egg.eggs]
-      en: "Boil the eggs over medium heat for exactly 6 min and chill them in ice water for 10 min. Peel with care; the yolks are still liquid."
+      en: "Lower the eggs into boiling water, cook over medium heat for exactly 6 min and chill in ice water for 10 min. Peel with care; the yolks are still liquid."
       tr: "Yumurtaları orta ateşte kaynar suda tam 6 dakika haşlayıp 10 dakika buzlu suda soğutun. Sarıları hâlâ sıvı olduğundan dikkatle soyun."
-      de: "Die Eier bei mittlerer Hitze genau 6 Minuten kochen und 10 Minuten in Eiswasser kühlen. Vorsichtig pellen, die Dotter sind noch flüssig."
+      de: "Die Eier in kochendes Wasser legen, bei mittlerer Hitze genau 6 Minuten kochen und 10 Minuten in Eiswasser kühlen. Vorsichtig pellen, die Dotter sind noch flüssig."
     - ingredientIds: [sausage_meat, thyme_sprig, mustard_powder, black_pepper]
       en: "Season the sausage meat with the thyme, mustard and pepper. Press a portion for each egg into a thin oval between sheets of plastic wrap."
       tr: "Sosis harcını kekik, hardal tozu ve karabiberle yoğurun. Her yumurta için bir parçayı streç film arasında ince bir oval halinde açın."
@@ -653,9 +653,13 @@
       tr: "Önce çırpılmış yumurtaya, sonra galeta ununa bulayın; toparlanmaları için 15 dakika buzdolabında tutun."
       de: "Durch das verquirlte Ei ziehen, in den Bröseln wälzen und 15 Minuten im Kühlschrank fest werden lassen."
     - ingredientIds: [neutral_oil]
-      en: "Deep-fry half at a time at 170 °C over medium heat for 7 min, until russet and the meat reaches 72 °C. Drain and halve; the yolk stays soft."
-      tr: "İki partide, orta ateşte 170 °C'lik bol yağda, kızarıp et 72 °C'ye ulaşana kadar 7 dakika pişirin. Süzdürüp ikiye kesin; sarısı yumuşak kalır."
-      de: "Je die Hälfte bei mittlerer Hitze und 170 °C 7 Minuten braun frittieren, bis das Brät 72 °C hat. Abtropfen lassen und halbieren; der Dotter bleibt weich."
+      en: "Heat the oil to 170 °C over medium heat in a deep pot that it fills no more than halfway."
+      tr: "Yağı, en çok yarısına kadar dolduracağı derin bir tencerede orta ateşte 170 °C'ye ısıtın."
+      de: "Das Öl in einem hohen, höchstens halb gefüllten Topf bei mittlerer Hitze auf 170 °C erhitzen."
+    - ingredientIds: []
+      en: "Lower in half the eggs at a time and fry for 7 min, turning, until russet and the meat reaches 72 °C. Drain and halve; the yolk stays soft."
+      tr: "Yumurtaları iki partide yağa yavaşça indirin; çevirerek, dışı kızarıp et 72 °C'ye ulaşana kadar 7 dakika pişirin. Süzdürüp ikiye kesin; sarısı yumuşak kalır."
+      de: "Je die Hälfte der Eier hineingleiten lassen und 7 Minuten rundum braun frittieren, bis das Brät 72 °C hat. Abtropfen lassen und halbieren; der Dotter bleibt weich."
 
 - id: egg-bhurji
   title: { en: "Egg Bhurji", tr: "Baharatlı Hint Yumurtası", de: "Indisches Gewürzrührei" }
@@ -688,7 +692,7 @@
     - ingredientIds: [egg]
       en: "Pour in the eggs and chop and stir briskly for 3 min, until they form small, fully cooked crumbles."
       tr: "Yumurtaları dökün; küçük, tam pişmiş taneler oluşana kadar spatulayla doğrar gibi hızla 3 dakika karıştırın."
-      de: "Die Eier zugießen und 3 Minuten kräftig rühren und zerstoßen, bis kleine, durchgegarte Krümel entstehen."
+      de: "Die Eier zugießen und 3 Minuten kräftig rühren und zerteilen, bis kleine, durchgegarte Krümel entstehen."
     - ingredientIds: [cilantro, lime_juice]
       en: "Freshen with the cilantro and lime juice once the pan is off the flame."
       tr: "Tavayı ateşten aldıktan sonra kişniş ve misket limonu suyuyla tatlandırın."
