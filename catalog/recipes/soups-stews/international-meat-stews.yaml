@@ -43,7 +43,7 @@
       de: "Inzwischen die Zwiebeln in der Butter bei mittlerer Hitze 15 Minuten weich schwenken. Pilze zugeben und bei starker Hitze 6 Minuten bräunen."
     - ingredientIds: []
       en: "Skim the stew and discard the herbs. Add the onions, mushrooms and bacon and simmer uncovered on the stove for 10 min, until the sauce shines."
-      tr: "Yahninin yağını alın, otları çıkarın. Soğanı, mantarı ve döşü ekleyip ocakta, kapağı açık, sos parlayana kadar 10 dakika kaynatın."
+      tr: "Yahninin yağını alın, otları çıkarın. Soğanı, mantarı ve füme döşü ekleyip ocakta, kapağı açık, sos parlayana kadar 10 dakika kaynatın."
       de: "Entfetten und die Kräuter entfernen. Zwiebeln, Pilze und Speck zugeben und offen auf dem Herd 10 Minuten köcheln, bis die Sauce glänzt."
 
 - id: blanquette-de-veau
@@ -114,7 +114,7 @@
     - ingredientIds: [beef_short_rib, beef_shank, water]
       en: "Let the ribs and shank come to a simmer in the cold water over medium heat, about 25 min, lifting off the scum as it gathers."
       tr: "Kaburgayı ve inciği soğuk suyla orta ateşte, biriken köpüğü alarak yaklaşık 25 dakika içinde kaynama noktasına getirin."
-      de: "Rippe und Beinscheibe im kalten Wasser bei mittlerer Hitze in etwa 25 Minuten zum Sieden bringen und laufend abschäumen."
+      de: "Rippe und Rinderwade im kalten Wasser bei mittlerer Hitze in etwa 25 Minuten zum Sieden bringen und laufend abschäumen."
     - ingredientIds: [onion, whole_clove, bay_leaf, salt]
       en: "Add the onion, cloves, bay and salt. Cook uncovered on low for 150 min, with the surface just shivering."
       tr: "Soğanı, karanfili, defneyi ve tuzu ekleyin. Kapağı açık, kısık ateşte yüzeyi ancak titreyecek şekilde 150 dakika pişirin."
@@ -276,9 +276,9 @@
     - { amount: 120, unit: ml, foodId: water, preparationIds: [cold], group: dumplings }
   steps:
     - ingredientIds: [stewing_beef, flour.stew, salt.stew, neutral_oil]
-      en: "Heat the oven to 160 °C. Dredge the beef in the flour and salt and brown it in batches in the oil in a Dutch oven over medium-high heat, 5 min each."
-      tr: "Fırını 160 °C'ye ısıtın. Eti un ve tuza bulayın; döküm tencerede yağla orta-yüksek ateşte her partiyi 5 dakika kızartın."
-      de: "Ofen auf 160 °C vorheizen. Fleisch in Mehl und Salz wenden und in einem Bräter im Öl bei mittelstarker Hitze portionsweise je 5 Minuten anbraten."
+      en: "Heat the oven to 160 °C. Dredge the beef in the flour and salt and brown it in batches in the oil in a Dutch oven over medium-high heat, 5 min each. Lift it out."
+      tr: "Fırını 160 °C'ye ısıtın. Eti un ve tuza bulayın; döküm tencerede yağla orta-yüksek ateşte her partiyi 5 dakika kızartıp çıkarın."
+      de: "Ofen auf 160 °C vorheizen. Fleisch in Mehl und Salz wenden und in einem Bräter im Öl bei mittelstarker Hitze portionsweise je 5 Minuten anbraten. Herausnehmen."
     - ingredientIds: [onion, carrot, rutabaga]
       en: "Give the onions, carrots and rutabaga 6 min in the emptied pot, until tinged with brown."
       tr: "Boşalan tencerede soğanı, havucu ve şalgamı hafifçe renk alana kadar 6 dakika kavurun."
@@ -322,7 +322,7 @@
     - ingredientIds: [lard, onion, sweet_paprika]
       en: "Sweat the onions in the lard over medium-low heat for 12 min, until glassy. Draw the pot aside and let the paprika bloom in the hot fat."
       tr: "Soğanı domuz yağında orta-kısık ateşte şeffaflaşana kadar 12 dakika kavurun. Tencereyi kenara çekip toz biberi sıcak yağa karıştırın."
-      de: "Zwiebeln im Schmalz bei mäßiger Hitze 12 Minuten glasig dünsten. Topf beiseiteziehen und das Paprikapulver im heißen Fett aufblühen lassen."
+      de: "Zwiebeln im Schmalz bei mäßiger Hitze 12 Minuten glasig dünsten. Topf beiseiteziehen und das Paprikapulver ins heiße Fett rühren."
     - ingredientIds: [beef_shank, tomato, banana_pepper, caraway_seed, salt.soup]
       en: "Add the beef, tomatoes, peppers, caraway and salt. Cover and stew in their own juices on low for 45 min, until reduced to a thick base."
       tr: "Eti, domatesi, biberi, Frenk kimyonunu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte kendi suyuyla koyulaşana kadar 45 dakika pişirin."
@@ -457,9 +457,9 @@
       tr: "Bu sırada biberleri kızgın, yağsız tavaya renkleri değişene kadar bastırın; ardından sıcak suda 25 dakika bekletin."
       de: "Inzwischen die Chilis in eine heiße trockene Pfanne drücken, bis sie die Farbe wechseln, und 25 Minuten in heißem Wasser einweichen."
     - ingredientIds: [garlic_clove, lard]
-      en: "Blend the drained chilies with the garlic, the boiled onion and some broth. Sieve into the hot lard and fry over medium heat for 6 min, until darker."
-      tr: "Süzdüğünüz biberleri sarımsak, haşlanmış soğan ve biraz et suyuyla püre yapın. Kızgın domuz yağına süzüp orta ateşte koyulaşana kadar 6 dakika kavurun."
-      de: "Abgetropfte Chilis mit Knoblauch, der gekochten Zwiebel und etwas Brühe mixen. Ins heiße Schmalz passieren und bei mittlerer Hitze 6 Minuten dunkler braten."
+      en: "Blend the drained chilies with the garlic, the boiled onion and some broth. Sieve into the hot lard and fry over medium heat for 6 min, until darker. It will spit."
+      tr: "Süzdüğünüz biberleri sarımsak, haşlanmış soğan ve biraz et suyuyla püre yapın. Kızgın domuz yağına süzüp orta ateşte koyulaşana kadar 6 dakika kavurun. Dikkat edin, sıçrar."
+      de: "Abgetropfte Chilis mit Knoblauch, der gekochten Zwiebel und etwas Brühe mixen. Ins heiße Schmalz passieren und bei mittlerer Hitze 6 Minuten dunkel einbraten. Vorsicht, es spritzt."
     - ingredientIds: [hominy]
       en: "Add the sauce and hominy to the pork and simmer for 45 min, until the kernels are stained red. Break up the meat and remove the bones."
       tr: "Sosu ve mısırı ete ekleyin, taneler kızarana kadar 45 dakika kaynatın. Eti parçalayıp kemiklerini çıkarın."
@@ -467,7 +467,7 @@
     - ingredientIds: [iceberg_lettuce, radish, dried_oregano, lime]
       en: "Fill big bowls and let everyone pile on lettuce and radishes, crush oregano over them and squeeze in lime."
       tr: "Büyük kâselere doldurun; herkes üzerine marul ve turp ekleyip kekik ufalasın, misket limonu sıksın."
-      de: "In große Schalen füllen. Bei Tisch Salat und Radieschen daraufhäufen, Oregano darüberreiben und Limette hineindrücken."
+      de: "In große Schalen füllen. Bei Tisch Salat und Radieschen daraufhäufen, Oregano darüberreiben und mit Limettensaft beträufeln."
 
 - id: beef-birria
   title: { en: "Beef Birria", tr: "Birria (Acılı Meksika Et Yahnisi)", de: "Birria vom Rind" }
@@ -583,7 +583,7 @@
     - ingredientIds: [beef_shank, beef_bone, pancetta, water]
       en: "Boil the shank, bones and pancetta in the measured water and skim. Add the drained chickpeas once it is hot and simmer on low for 2 hours."
       tr: "İnciği, kemikleri ve pancettayı ölçülü suyla kaynatıp köpüğünü alın. Süzdüğünüz nohudu su kaynarken ekleyin, kısık ateşte 2 saat pişirin."
-      de: "Beinscheibe, Knochen und Pancetta im abgemessenen Wasser aufkochen und abschäumen. Erst dann die abgetropften Kichererbsen zugeben und 2 Stunden schwach köcheln."
+      de: "Rinderwade, Knochen und Pancetta im abgemessenen Wasser aufkochen und abschäumen. Erst dann die abgetropften Kichererbsen zugeben und 2 Stunden schwach köcheln."
     - ingredientIds: [chicken_leg, carrot, waxy_potato, salt]
       en: "Add the chicken, carrots, whole potatoes and salt and go on for 50 min, until every part is tender."
       tr: "Tavuğu, havucu, bütün patatesleri ve tuzu ekleyip hepsi yumuşayana kadar 50 dakika daha pişirin."
@@ -773,7 +773,7 @@
       de: "Fleisch, gemahlene Garnelen und grobe Makrelenstücke unterheben und 10 Minuten köcheln, bis das Öl nach oben steigt."
     - ingredientIds: [spinach]
       en: "Stir the spinach through and take the pot off after 2 min, while it is still bright."
-      tr: "Ispanağı karıştırın, 2 dakika sonra rengi solmadan ocaktan alın."
+      tr: "Ispanağı katın, 2 dakika sonra rengi solmadan ocaktan alın."
       de: "Spinat unterziehen und den Topf nach 2 Minuten vom Herd nehmen, solange er noch leuchtet."
 
 - id: tomato-bredie
@@ -815,7 +815,7 @@
       de: "Kartoffeln in die Sauce drücken und 45 Minuten weich garen, in der Säure brauchen sie länger."
     - ingredientIds: [sugar]
       en: "Stir in the sugar and bubble without the lid for 8 min, until the gravy sticks to the meat. Pick out the whole spices."
-      tr: "Şekeri karıştırın, kapağı açık, sos ete yapışacak kıvama gelene kadar 8 dakika kaynatın. Tane baharatları ayıklayın."
+      tr: "Şekeri katın, kapağı açık, sos ete yapışacak kıvama gelene kadar 8 dakika kaynatın. Tane baharatları ayıklayın."
       de: "Zucker einrühren und ohne Deckel 8 Minuten einkochen, bis die Sauce am Fleisch haftet. Die ganzen Gewürze herauslesen."
 
 - id: kare-kare
@@ -842,7 +842,7 @@
     - ingredientIds: [oxtail, water, salt]
       en: "Simmer the oxtail in the salted water, skimmed and half covered, on low for 3 hours, until wobbly and soft. Spoon the fat off the broth."
       tr: "Kuyruğu tuzlu suda, köpüğünü aldıktan sonra kapağı aralık, kısık ateşte yumuşacık olana kadar 3 saat haşlayın. Suyunun yağını alın."
-      de: "Ochsenschwanz im gesalzenen Wasser abgeschäumt und halb zugedeckt 3 Stunden schwach köcheln, bis er ganz weich ist. Die Brühe entfetten."
+      de: "Ochsenschwanz im gesalzenen Wasser aufkochen, abschäumen und halb zugedeckt 3 Stunden schwach köcheln, bis er ganz weich ist. Die Brühe entfetten."
     - ingredientIds: [rice_flour]
       en: "Stir the rice flour in a dry wide pot over medium heat for 5 min, until it smells like popcorn, and tip it into a bowl."
       tr: "Pirinç ununu geniş, yağsız bir tencerede orta ateşte patlamış mısır gibi kokana kadar 5 dakika kavurup kâseye alın."
@@ -854,12 +854,12 @@
     - ingredientIds: [peanut_butter]
       en: "Whisk in the peanut butter, toasted flour and, gradually, the broth. Add the oxtail and simmer on low for 15 min, stirring, until thick."
       tr: "Fıstık ezmesini, kavrulmuş unu ve azar azar et suyunu çırparak ekleyin. Kuyruğu katıp kısık ateşte karıştırarak koyulaşana kadar 15 dakika pişirin."
-      de: "Erdnussbutter, geröstetes Mehl und nach und nach die Brühe einrühren. Ochsenschwanz zugeben und unter Rühren 15 Minuten schwach dick einköcheln."
+      de: "Erdnussbutter, geröstetes Mehl und nach und nach die Brühe einrühren. Ochsenschwanz zugeben und bei schwacher Hitze 15 Minuten unter Rühren dick einkochen."
     - ingredientIds: [long_eggplant, green_bean, bok_choy]
-      en: "Meanwhile, boil the eggplant and beans for 8 min, until tender, adding the bok choy for the last 2 min."
-      tr: "Bu sırada patlıcanı ve fasulyeyi yumuşayana kadar 8 dakika haşlayın; pak choiyi son 2 dakika ekleyin."
-      de: "Inzwischen Auberginen und Bohnen 8 Minuten gar kochen, den Pak Choi die letzten 2 Minuten zugeben."
+      en: "Meanwhile, boil the eggplant and beans for 10 min, until tender, adding the bok choy for the last 2 min."
+      tr: "Bu sırada patlıcanı ve fasulyeyi yumuşayana kadar 10 dakika haşlayın; pak choiyi son 2 dakika ekleyin."
+      de: "Inzwischen Auberginen und Bohnen 10 Minuten gar kochen, den Pak Choi die letzten 2 Minuten zugeben."
     - ingredientIds: [bagoong]
       en: "Arrange the vegetables on the stew. The sauce is mild on purpose: season each mouthful with a dab of bagoong."
-      tr: "Sebzeleri yahninin üzerine dizin. Sos özellikle az tuzludur; her lokmayı biraz bagoong ile tatlandırın."
+      tr: "Sebzeleri yahninin üzerine dizin. Sos bilerek az tuzlu bırakılır; her lokmayı biraz bagoong ile tatlandırın."
       de: "Das Gemüse auf dem Eintopf anrichten. Die Sauce ist bewusst mild, jeden Bissen mit einem Tupfer Bagoong würzen."
