@@ -18,10 +18,11 @@
     - { amount: 1, unit: tbsp, foodId: red_pepper_paste, group: topping }
     - { amount: 2, unit: tsp, foodId: urfa_pepper, group: topping }
     - { amount: 1, unit: tsp, foodId: salt, group: topping }
+    - { amount: 40, unit: g, foodId: flour, preparationIds: [for_rolling], group: shaping }
     - { amount: 40, unit: g, foodId: parsley, preparationIds: [leaves_picked], group: to_serve }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [flour, water, instant_yeast, salt.dough]
+    - ingredientIds: [flour.dough, water, instant_yeast, salt.dough]
       en: "Knead the flour, water, yeast and salt for 8 min, until smooth. Divide into 65 g balls and rest under a damp cloth for 45 min."
       tr: "Unu, suyu, mayayı ve tuzu pürüzsüz olana kadar 8 dakika yoğurun. 65 g'lık bezelere ayırıp nemli bez altında 45 dakika dinlendirin."
       de: "Mehl, Wasser, Hefe und Salz 8 Minuten glatt kneten. In Kugeln von 65 g teilen und unter einem feuchten Tuch 45 Minuten ruhen lassen."
@@ -33,14 +34,14 @@
       en: "Mix the vegetables and their juice with the lamb, pepper paste, Urfa pepper and salt until spreadable."
       tr: "Sebzeleri suyuyla birlikte kıyma, biber salçası, isot ve tuzla sürülebilir kıvama gelene kadar karıştırın."
       de: "Das Gemüse samt Saft mit Hackfleisch, Paprikamark, Isot und Salz zu einer streichfähigen Masse vermengen."
+    - ingredientIds: [flour.shaping]
+      en: "Flour a ball, roll it into a 24 cm round and lay it on a floured peel. Press a thin layer of topping over it with your fingers, right to the edge."
+      tr: "Bir bezeyi unlayarak 24 cm çapında açın, unlanmış fırın küreğine alın. Harcı parmaklarınızla bastırarak kenarlara kadar ince bir kat halinde yayın."
+      de: "Eine Kugel auf Mehl zu einem Fladen von 24 cm ausrollen und auf einen bemehlten Schieber legen. Den Belag mit den Fingern dünn bis zum Rand verteilen und andrücken."
     - ingredientIds: []
-      en: "Roll a ball into a 24 cm round on parchment. Press a thin layer of topping over it with your fingers, right to the edge."
-      tr: "Bir bezeyi pişirme kâğıdında 24 cm çapında açın. Harcı parmaklarınızla bastırarak kenarlara kadar ince bir kat halinde yayın."
-      de: "Eine Kugel auf Backpapier zu einem Fladen von 24 cm ausrollen. Den Belag mit den Fingern dünn bis zum Rand verteilen und andrücken."
-    - ingredientIds: []
-      en: "Slide it off the paper onto the stone. Bake each one for 5 min, until the meat is cooked and the rim is speckled; stack under a towel."
-      tr: "Kâğıttan taşın üzerine kaydırın. Her birini kıyma pişip kenarlar beneklenene kadar 5 dakika pişirin, bez altında üst üste dizin."
-      de: "Vom Papier auf den Stein gleiten lassen. Jeden Fladen 5 Minuten backen, bis das Fleisch gar und der Rand gefleckt ist; unter einem Tuch stapeln."
+      en: "Slide it onto the stone at once, before it sticks. Bake each one for 5 min, until the meat is cooked and the rim is speckled; stack under a towel."
+      tr: "Küreğe yapışmadan hemen taşın üzerine kaydırın. Her birini kıyma pişip kenarlar beneklenene kadar 5 dakika pişirin, bez altında üst üste dizin."
+      de: "Sofort auf den Stein gleiten lassen, bevor er festklebt. Jeden Fladen 5 Minuten backen, bis das Fleisch gar und der Rand gefleckt ist; unter einem Tuch stapeln."
     - ingredientIds: [parsley.to_serve, lemon]
       en: "Pile parsley down the middle, squeeze lemon over it and roll up to eat."
       tr: "Ortasına maydanoz koyun, limon sıkın ve dürüm yaparak yiyin."
@@ -314,12 +315,12 @@
       tr: "Bir bezeyi irmik ununa bulayın, ortadan dışa doğru bastırarak havayı kenarlara itin. Ellerinizin sırtında 28 cm'ye genişletin."
       de: "Eine Kugel im Hartweizenmehl wenden und von der Mitte aus die Luft in den Rand drücken. Über den Handrücken auf 28 cm ziehen."
     - ingredientIds: []
-      en: "Lay it on a peel, swirl on tomato and dot with mozzarella. Bake each pizza for 6 min, until the rim is puffed and charred in spots."
-      tr: "Küreğe alın, domatesi yayıp mozzarellayı dağıtın. Her pizzayı kenarları kabarıp yer yer közlenene kadar 6 dakika pişirin."
-      de: "Auf einen Schieber legen, mit Tomaten bestreichen und mit Mozzarella belegen. Jede Pizza 6 Minuten backen, bis der Rand aufgeht und dunkle Flecken hat."
+      en: "Lay it on a peel dusted with leftover semolina, swirl on tomato and dot with mozzarella. Bake each on the stone for 6 min, until the rim is puffed and charred in spots."
+      tr: "Artan irmik ununu serptiğiniz küreğe alın, domatesi yayıp mozzarellayı dağıtın. Her pizzayı taşın üzerinde, kenarları kabarıp yer yer közlenene kadar 6 dakika pişirin."
+      de: "Auf einen mit übrigem Hartweizenmehl bestreuten Schieber legen, mit Tomaten bestreichen und mit Mozzarella belegen. Jede Pizza auf dem Stein 6 Minuten backen, bis der Rand aufgeht und dunkle Flecken hat."
     - ingredientIds: [basil, olive_oil]
       en: "Finish with basil leaves and a thread of olive oil as each one leaves the oven."
-      tr: "Fırından çıkan her pizzaya fesleğen yapraklarını koyup ince bir zeytinyağı gezdirin."
+      tr: "Fırından çıkan her pizzaya fesleğen yapraklarını koyup biraz zeytinyağı gezdirin."
       de: "Jede Pizza direkt aus dem Ofen mit Basilikum belegen und mit etwas Olivenöl beträufeln."
 
 - id: calzone
@@ -437,9 +438,9 @@
       tr: "Kremayı kenarda 1 cm bırakarak sürün, soğanı ve füme döşü seyrekçe dağıtın; fazla malzeme tabanı yumuşatır."
       de: "Den Schmand bis 1 cm vor den Rand verstreichen, Zwiebeln und Speck locker darauf verteilen; zu dichter Belag weicht den Boden auf."
     - ingredientIds: [chives]
-      en: "Bake each for 10 min, until the edges blister and turn dark brown. Scatter with chives and eat immediately."
-      tr: "Her birini kenarları kabarıp koyu kahverengi olana kadar 10 dakika pişirin. Frenk soğanı serpip hemen servis edin."
-      de: "Nacheinander je 10 Minuten backen, bis der Rand Blasen wirft und dunkelbraun wird. Mit Schnittlauch bestreuen und sofort essen."
+      en: "Bake each on its paper on the hot sheet for 10 min, until the edges blister and turn dark brown. Scatter with chives and eat immediately."
+      tr: "Her birini kâğıdıyla kızgın tepsiye alın, kenarları kabarıp koyu kahverengi olana kadar 10 dakika pişirin. Frenk soğanı serpip hemen servis edin."
+      de: "Nacheinander samt Papier auf dem heißen Blech je 10 Minuten backen, bis der Rand Blasen wirft und dunkelbraun wird. Mit Schnittlauch bestreuen und sofort essen."
 
 - id: naan
   title: { en: "Naan", tr: "Naan Ekmeği", de: "Naan-Brot" }
@@ -723,7 +724,7 @@
     - ingredientIds: [flour.dough, water]
       en: "Stir the very hot water into the flour with chopsticks. Once you can touch it, knead for 5 min, until smooth, and rest it covered for 30 min."
       tr: "Çok sıcak suyu una çubukla karıştırarak ekleyin. El değecek kadar ılıyınca pürüzsüz olana dek 5 dakika yoğurun, örtüp 30 dakika dinlendirin."
-      de: "Das sehr heiße Wasser mit Stäbchen ins Mehl rühren. Sobald er sich anfassen lässt, den Teig 5 Minuten glatt kneten und abgedeckt 30 Minuten ruhen lassen."
+      de: "Das sehr heiße Wasser mit Stäbchen ins Mehl rühren. Den Teig, sobald er sich anfassen lässt, 5 Minuten glatt kneten und abgedeckt 30 Minuten ruhen lassen."
     - ingredientIds: [flour.filling, sesame_oil, five_spice, salt]
       en: "Mix the flour, sesame oil, five-spice and salt to a runny paste. It is what keeps the layers apart."
       tr: "Unu, susam yağını, beş baharatı ve tuzu akışkan bir macun olana kadar karıştırın. Katları birbirinden ayıran budur."
