@@ -309,11 +309,11 @@
       tr: "Kapalı bir kapta, arada bir kez katlayarak iki katına çıkana kadar 80 dakika mayalandırın."
       de: "In der abgedeckten Schüssel 80 Minuten auf das Doppelte gehen lassen und zwischendurch einmal falten."
     - ingredientIds: [rye_flour]
-      en: "Shape an oval on the rye flour and rest it on a lined sheet under a towel for 40 min. Heat the oven to 240 °C with a dish of water on its floor."
-      tr: "Çavdar unu üzerinde oval şekil verin, kâğıt serili tepside bez altında 40 dakika bekletin. Tabanına su dolu bir kap koyduğunuz fırını 240 °C'ye ısıtın."
-      de: "Auf dem Roggenmehl oval formen und auf einem belegten Blech unter einem Tuch 40 Minuten gehen lassen. Den Ofen mit einer Schale Wasser auf 240 °C vorheizen."
+      en: "Shape an oval on the rye flour and rest it on a lined sheet under a towel for 40 min. Heat the oven to 240 °C with a metal pan of water on its floor."
+      tr: "Çavdar unu üzerinde oval şekil verin, kâğıt serili tepside bez altında 40 dakika bekletin. Tabanına su dolu metal bir kap koyduğunuz fırını 240 °C'ye ısıtın."
+      de: "Auf dem Roggenmehl oval formen und auf einem belegten Blech unter einem Tuch 40 Minuten gehen lassen. Den Ofen mit einer Metallschale Wasser am Boden auf 240 °C vorheizen."
     - ingredientIds: []
-      en: "Cut a diamond pattern in the top. Bake for 50 min, dropping to 200 °C and removing the dish once the crust colors. Cool for 75 min."
+      en: "Cut a diamond pattern in the top. Bake for 50 min, dropping to 200 °C and removing the pan once the crust colors. Cool for 75 min."
       tr: "Üstünü baklava dilimi şeklinde çizin. 50 dakika pişirin; kabuk renk alınca su kabını çıkarıp ısıyı 200 °C'ye düşürün. 75 dakika soğutun."
       de: "Rautenförmig einschneiden und 50 Minuten backen; sobald die Kruste bräunt, die Schale entfernen und auf 200 °C schalten. 75 Minuten abkühlen lassen."
 
@@ -608,10 +608,10 @@
     - ingredientIds: [flour, baking_soda, whole_wheat_flour, salt, butter]
       en: "Have the oven ready at 220 °C. Sift the white flour with the baking soda, add the whole wheat flour and salt, and rub in the butter."
       tr: "Fırını önceden 220 °C'ye ısıtın. Beyaz unu karbonatla eleyin, tam buğday ununu ve tuzu ekleyip tereyağını ovalayarak yedirin."
-      de: "Zuerst den Ofen auf 220 °C vorheizen. Helles Mehl mit Natron sieben, Vollkornmehl und Salz zugeben und die Butter hineinreiben."
+      de: "Zuerst den Ofen auf 220 °C vorheizen. Helles Mehl mit Natron sieben, Vollkornmehl und Salz zugeben und alles mit der Butter verreiben."
     - ingredientIds: [buttermilk]
       en: "Pour in the buttermilk and stir with spread fingers just until a soft dough forms. Do not knead; the soda is already working."
-      tr: "Yayık altı suyunu döküp açık parmaklarla, yumuşak bir hamur oluşana kadar karıştırın. Yoğurmayın; karbonat hemen çalışmaya başlar."
+      tr: "Yayık altı suyunu döküp açık parmaklarla, yumuşak bir hamur oluşana kadar karıştırın. Yoğurmayın; karbonat hemen etkisini gösterir."
       de: "Buttermilch zugießen und mit gespreizten Fingern gerade eben zu einem weichen Teig mischen. Nicht kneten; das Natron wirkt sofort."
     - ingredientIds: []
       en: "Pat into a round 4 cm high on a lined sheet. Cut a cross halfway through it and prick each quarter."
@@ -717,7 +717,7 @@
     - { amount: 1, unit: tsp, foodId: neutral_oil }
   steps:
     - ingredientIds: [fresh_yeast, water, sugar, bread_flour, salt]
-      en: "Melt the yeast in the water with the sugar. Add the flour and salt and knead hard for 15 min; the cottony crumb depends on it."
+      en: "Dissolve the yeast in the water with the sugar. Add the flour and salt and knead hard for 15 min; the cottony crumb depends on it."
       tr: "Mayayı şekerle birlikte suda eritin. Unu ve tuzu ekleyip 15 dakika kuvvetlice yoğurun; içinin pamuk gibi olması buna bağlıdır."
       de: "Hefe mit dem Zucker im Wasser auflösen. Mehl und Salz zugeben und 15 Minuten kräftig kneten; nur so wird die Krume watteweich."
     - ingredientIds: []
