@@ -100,7 +100,7 @@
     - ingredientIds: [sugar]
       en: "Sprinkle each with sugar and fold into quarters."
       tr: "Her krepe şeker serpip dörde katlayın."
-      de: "Jede Crêpe mit Zucker bestreuen und zu einem Viertel falten."
+      de: "Jede Crêpe mit Zucker bestreuen und zweimal zum Dreieck falten."
 
 - id: galette-complete
   title: { en: "Galette Complète", tr: "Yumurtalı Jambonlu Karabuğday Krepi", de: "Bretonische Galette mit Schinken und Ei" }
@@ -160,7 +160,7 @@
     - ingredientIds: [tart_apple]
       en: "Meanwhile, peel and core the apples and cut rings 4 mm thin; thicker ones would still be hard when the pancake is done."
       tr: "Bu arada elmaları soyup ortalarını çıkarın, 4 mm'lik halkalar kesin; daha kalın olursa krep piştiğinde diri kalırlar."
-      de: "Inzwischen die Äpfel schälen, ausstechen und in 4 mm dünne Ringe schneiden; dickere wären noch hart, wenn der Teig gar ist."
+      de: "Inzwischen die Äpfel schälen, das Kerngehäuse ausstechen und 4 mm dünne Ringe schneiden; dickere wären noch hart, wenn der Teig gar ist."
     - ingredientIds: [egg_white, salt]
       en: "Whip the whites and salt to soft peaks and fold them through the batter."
       tr: "Akları tuzla yumuşak köpük olana kadar çırpıp söndürmeden hamura katın."
@@ -234,7 +234,7 @@
       tr: "Mayayı ve şekeri büyük bir kapta sütle eritin. Çiğ patatesleri, kararmamaları için doğrudan içine ince ince rendeleyin."
       de: "Hefe und Zucker in einer großen Schüssel in der Milch auflösen. Die rohen Kartoffeln direkt fein hineinreiben, damit sie nicht grau werden."
     - ingredientIds: [flour, egg, salt, raisin]
-      en: "Beat in the flour, eggs and salt until the thick batter throws bubbles. Add the raisins and cover for 60 min, until doubled."
+      en: "Beat in the flour, eggs and salt until the thick batter blisters. Add the raisins and cover for 60 min, until doubled."
       tr: "Unu, yumurtaları ve tuzu, koyu hamur kabarcıklanana kadar çırpın. Üzümleri ekleyin, örtüp iki katı olana kadar 60 dakika bekletin."
       de: "Mehl, Eier und Salz unterschlagen, bis der zähe Teig Blasen wirft. Rosinen zugeben und zugedeckt 60 Minuten aufs Doppelte gehen lassen."
     - ingredientIds: [neutral_oil]
@@ -390,7 +390,7 @@
     - ingredientIds: [sour_cream, smoked_salmon, dill]
       en: "Once they are only just warm, crown each with sour cream, a curl of smoked salmon and a frond of dill. The salmon is cured but uncooked."
       tr: "Ilıyınca her birine ekşi krema, bir kıvrım füme somon ve bir dal dereotu koyun. Somon tütsülenmiştir, pişmiş değildir."
-      de: "Lauwarm mit saurer Sahne, einer Locke Räucherlachs und etwas Dill belegen. Der Lachs ist geräuchert, aber nicht gegart."
+      de: "Lauwarm mit saurer Sahne, einem Röllchen Räucherlachs und etwas Dill belegen. Der Lachs ist geräuchert, aber nicht gegart."
 
 - id: syrniki
   title: { en: "Syrniki", tr: "Peynirli Pankek Sırniki", de: "Syrniki" }
@@ -468,7 +468,7 @@
     - ingredientIds: [maple_syrup]
       en: "Roll them over gently and cover for 5 min, until the sides are dry to the touch. Serve instantly with the syrup, while they jiggle."
       tr: "Nazikçe çevirin, kapağı kapatıp yanları ele yapışmayana kadar 5 dakika pişirin. Sönmeden, şurupla hemen servis edin."
-      de: "Behutsam umrollen und zugedeckt 5 Minuten garen, bis sich die Seiten trocken anfühlen. Sofort mit dem Sirup servieren, solange sie wackeln."
+      de: "Behutsam wenden und zugedeckt 5 Minuten garen, bis sich die Seiten trocken anfühlen. Sofort mit dem Sirup servieren, solange sie wackeln."
 
 - id: baghrir
   title: { en: "Baghrir Thousand-Hole Pancakes", tr: "Bin Delikli Fas Krepi", de: "Marokkanische Baghrir" }
@@ -540,7 +540,7 @@
     - ingredientIds: []
       en: "Fold in thirds into a strip, and in thirds again into a square. After 10 min, pat the squares out to 16 cm."
       tr: "Üçe katlayıp şerit, yeniden üçe katlayıp kare yapın. 10 dakika sonra kareleri elinizle 16 cm'ye genişletin."
-      de: "Dreifach zu einem Streifen und nochmals dreifach zum Quadrat falten. Nach 10 Minuten die Quadrate auf 16 cm flach klopfen."
+      de: "Dreilagig zu einem Streifen und diesen wieder dreilagig zum Quadrat falten. Nach 10 Minuten die Quadrate auf 16 cm flach klopfen."
     - ingredientIds: [honey]
       en: "Griddle over medium heat for 4 min, turning several times, until crisp and spotted. Clap each from the sides to flake it and serve with honey."
       tr: "Orta ateşte birkaç kez çevirerek beneklenip çıtırlaşana kadar 4 dakika pişirin. Katları açılsın diye yanlardan sıkıştırın, balla sunun."
@@ -597,7 +597,7 @@
     - ingredientIds: [ghee]
       en: "Drizzle with ghee and cook on one side for 3 min, until brown shows through. Spoon potato down the middle and roll the crisp sheet over it."
       tr: "Sadeyağ gezdirin, kızarıklığı üstten görünene kadar tek yüzünü 3 dakika pişirin. Ortasına patates koyup çıtır hamuru üzerine sarın."
-      de: "Mit Butterschmalz beträufeln und einseitig 3 Minuten backen, bis es braun durchscheint. Kartoffeln in die Mitte geben und knusprig einrollen."
+      de: "Mit Butterschmalz beträufeln und einseitig 3 Minuten backen, bis es braun durchscheint. Kartoffeln in die Mitte geben und die knusprige Dosa darüber aufrollen."
 
 - id: banh-xeo
   title: { en: "Bánh Xèo", tr: "Çıtır Vietnam Krepi", de: "Bánh Xèo" }
@@ -675,9 +675,9 @@
       tr: "Maş fasulyesini suda 4 saat bekletin. Suyuyla birlikte süt gibi pürüzsüz olana kadar blenderdan geçirin, unu ve tuzu ekleyin."
       de: "Mungbohnen 4 Stunden im Wasser einweichen. Samt Wasser milchig glatt mixen, dann Mehl und Salz untermixen."
     - ingredientIds: [neutral_oil, wonton_wrapper]
-      en: "Fry the wonton wrappers in the oil in a small pan over medium-high heat for 40 seconds, until bubbled and golden. These are the crunch inside."
-      tr: "Wonton hamurlarını küçük bir tavada, yağda orta-yüksek ateşte kabarıp kızarana kadar 40 saniye kızartın. Krepin içindeki çıtır bunlardır."
-      de: "Wan-Tan-Blätter in einer kleinen Pfanne im Öl bei mittelstarker Hitze 40 Sekunden blasig und golden ausbacken. Sie sind der knusprige Kern."
+      en: "Heat the oil to 180 °C in a small pan over medium-high heat. Fry the wonton wrappers one at a time for 40 seconds, until bubbled and golden, and drain on paper."
+      tr: "Yağı küçük bir tavada orta-yüksek ateşte 180 °C'ye ısıtın. Wonton hamurlarını tek tek, kabarıp altın rengi olana kadar 40 saniye kızartın ve kâğıt havluya alın."
+      de: "Öl in einer kleinen Pfanne bei mittelstarker Hitze auf 180 °C erhitzen. Die Wan-Tan-Blätter einzeln 40 Sekunden blasig und goldgelb ausbacken und auf Küchenpapier abtropfen lassen."
     - ingredientIds: []
       en: "Pour a ladle of batter into a barely hot 30 cm nonstick pan, scrape it into a thin circle and set over medium heat until the top dulls."
       tr: "Hafif ısınmış 30 cm'lik yapışmaz tavaya bir kepçe hamur dökün, spatulayla ince bir daire yapın; üstü matlaşana kadar orta ateşte tutun."
@@ -687,9 +687,9 @@
       tr: "Üzerine bir yumurta kırıp kenarlara kadar yayın. Taze soğan, kişniş ve susam serpin; yumurta tutmaya başlayana kadar 90 saniye pişirin."
       de: "Ein Ei daraufschlagen und bis zum Rand verstreichen. Mit Frühlingszwiebel, Koriander und Sesam bestreuen und 90 Sekunden fast stocken lassen."
     - ingredientIds: [hoisin_sauce, chili_oil]
-      en: "Flip, paint with hoisin and chili oil and lay crackers in the center. Fold into a packet, chop in half and repeat for the others."
-      tr: "Çevirin, hoisin sosu ve acı yağ sürüp ortasına çıtırlardan koyun. Paket gibi katlayıp ikiye bölün; diğerlerini de aynı şekilde yapın."
-      de: "Wenden, mit Hoisinsauce und Chiliöl bestreichen und Knusperblätter auflegen. Zum Päckchen falten, halbieren und die übrigen ebenso backen."
+      en: "Flip, paint with hoisin and chili oil and lay fried wrappers in the center. Fold into a packet, chop in half and repeat for the others."
+      tr: "Çevirin, hoisin sosu ve acı yağ sürüp ortasına kızarmış wontonlardan koyun. Paket gibi katlayıp ikiye bölün; diğerlerini de aynı şekilde yapın."
+      de: "Wenden, mit Hoisinsauce und Chiliöl bestreichen und ausgebackene Wan-Tan-Blätter auflegen. Zum Päckchen falten, halbieren und die übrigen ebenso backen."
 
 - id: akitma
   title: { en: "Thracian Yeast Crêpes", tr: "Mayalı Akıtma", de: "Thrakische Hefepfannkuchen" }
@@ -751,9 +751,9 @@
       tr: "Yumurtaları, unu ve tuzu çırparak kek hamurundan biraz koyu bir hamur yapın; peyniri ve dereotunu katın."
       de: "Eier, Mehl und Salz unterschlagen, bis die Masse etwas fester als Rührteig ist, dann Käse und Dill zugeben."
     - ingredientIds: [neutral_oil]
-      en: "Heat the oil to 170 °C in a 24 cm pan over medium heat. Dip a spoon in the oil before each scoop so the batter slides off."
+      en: "Heat the oil to 170 °C in a 24 cm pan over medium heat. Slip in spoonfuls of batter, dipping the spoon in the oil each time so they slide off."
       tr: "Yağı 24 cm'lik tavada orta ateşte 170 °C'ye ısıtın. Hamur kolay kaysın diye kaşığı her seferinde yağa batırarak kaşık kaşık dökün."
-      de: "Öl in einer Pfanne (24 cm) bei mittlerer Hitze auf 170 °C erhitzen. Den Löffel vor jedem Abstechen ins Öl tauchen, damit der Teig abgleitet."
+      de: "Öl in einer Pfanne (24 cm) bei mittlerer Hitze auf 170 °C erhitzen. Den Teig löffelweise hineingleiten lassen; den Löffel jedes Mal vorher ins Öl tauchen, damit nichts haftet."
     - ingredientIds: []
       en: "Fry with room between them for 2 min per side, until plump and golden. Drain on paper and serve with breakfast tea."
       tr: "Tavayı sıkıştırmadan, kabarıp kızarana kadar her yüzünü 2 dakika pişirin. Kâğıt havluya alıp çayın yanında servis edin."
