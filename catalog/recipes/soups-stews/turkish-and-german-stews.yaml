@@ -103,7 +103,7 @@
       de: "Lamm und Zwiebeln in einem hohen schweren Topf in der Butter bei mittelstarker Hitze 10 Minuten braten, bis das Fleisch wieder brutzelt."
     - ingredientIds: [red_pepper_paste, water]
       en: "Stir in the pepper paste and water, cover and give the meat a start of 35 min on low."
-      tr: "Biber salçasını ve suyu karıştırın; kapağını kapatıp eti kısık ateşte 35 dakika önden pişirin."
+      tr: "Biber salçasını ve suyu ekleyip karıştırın; kapağını kapatıp eti kısık ateşte 35 dakika önden pişirin."
       de: "Paprikamark und Wasser einrühren und das Fleisch zugedeckt bei schwacher Hitze 35 Minuten vorgaren."
     - ingredientIds: [olive_oil, long_eggplant]
       en: "Meanwhile, peel the eggplants in stripes, cut them into chunks and sear in the oil over high heat for 5 min, so they will hold together."
@@ -189,7 +189,7 @@
       de: "Hack in einem geräumigen Topf im Öl bei mittelstarker Hitze insgesamt 10 Minuten bräunen, nach der Hälfte der Zeit die Zwiebeln zugeben."
     - ingredientIds: [red_pepper_paste, tomato_paste, aleppo_pepper]
       en: "Stir in the pastes and Aleppo pepper, then pile in the cabbage. Turn it over medium heat for 8 min, until shrunk by half and red all over."
-      tr: "Salçaları ve pul biberi karıştırıp lahanayı ekleyin. Orta ateşte yarıya inip her yanı salçalanana kadar 8 dakika çevirin."
+      tr: "Salçaları ve pul biberi katıp lahanayı ekleyin. Orta ateşte yarıya inip her yanı salçalanana kadar 8 dakika çevirin."
       de: "Paprikamark, Tomatenmark und Pul Biber einrühren, dann den Kohl zugeben. Bei mittlerer Hitze 8 Minuten wenden, bis er rot und auf die Hälfte geschrumpft ist."
     - ingredientIds: [coarse_bulgur, water]
       en: "Sprinkle in the bulgur, add the water and cover. Cook on low for 35 min, until the cabbage is sweet and only a little sauce remains."
@@ -286,7 +286,7 @@
     - { amount: 1500, unit: ml, foodId: water }
     - { amount: 2, unit: tsp, foodId: salt }
     - { amount: 400, unit: g, foodId: green_garlic }
-    - { amount: 400, unit: g, foodId: scallion }
+    - { amount: 24, unit: piece, foodId: scallion }
     - { amount: 650, unit: g, foodId: greek_yogurt }
     - { amount: 1, unit: piece, foodId: egg }
     - { amount: 40, unit: g, foodId: butter }
@@ -378,7 +378,7 @@
     - ingredientIds: [lamb_shoulder, water]
       en: "Cook them with the lamb and measured water, skimmed and covered, on low for 90 min, until the meat shreds. Take the meat out."
       tr: "Et ve ölçülü suyla, köpüğünü aldıktan sonra kapağı kapalı, kısık ateşte et didiklenecek hâle gelene kadar 90 dakika pişirin. Eti çıkarın."
-      de: "Mit Lamm und dem abgemessenen Wasser abgeschäumt und zugedeckt 90 Minuten schwach kochen, bis das Fleisch zerfasert. Fleisch herausnehmen."
+      de: "Mit Lamm und dem abgemessenen Wasser aufkochen, abschäumen und zugedeckt 90 Minuten schwach köcheln, bis das Fleisch zerfasert. Fleisch herausnehmen."
     - ingredientIds: [green_lentil, chard, salt]
       en: "Add the lentils, salt and chard, which stands in for Van's wild white beet. Simmer uncovered for 35 min, until thick and very soft."
       tr: "Mercimeği, tuzu ve Van'ın ak pancarının yerini tutan pazıyı ekleyin. Kapağı açık, koyulaşıp iyice yumuşayana kadar 35 dakika pişirin."
@@ -557,8 +557,8 @@
       tr: "Patatesi ve havucu katın, çatalla deldiğiniz sosisleri üzerine koyup hepsi yumuşayana kadar 25 dakika daha pişirin."
       de: "Kartoffeln und Möhren zufügen, die angestochenen Mettenden darauflegen und weitere 25 Minuten garen, bis alles weich ist."
     - ingredientIds: [mustard, parsley]
-      en: "Slice the sausages. Stamp through the stew a few times with a masher, then mix in the sausage, mustard and parsley."
-      tr: "Sosisleri dilimleyin. Yemeği patates eziciyle birkaç kez bastırın; sosisi, hardalı ve maydanozu karıştırın."
+      en: "Slice the sausages. Press a masher through the stew a few times, then mix in the sausage, mustard and parsley."
+      tr: "Sosisleri dilimleyin. Yemeği patates eziciyle birkaç kez bastırın; sosisi, hardalı ve maydanozu katın."
       de: "Würste in Scheiben schneiden. Den Eintopf einige Male anstampfen, dann Wurst, Senf und Petersilie untermischen."
 
 - id: pfefferpotthast
@@ -594,12 +594,12 @@
       de: "Brühe, Lorbeer, Nelken und Salz zugeben. Zugedeckt 2 Stunden schwach schmoren, bis das Fleisch fast zerfällt."
     - ingredientIds: [breadcrumb, black_peppercorn]
       en: "Pick out the bay and cloves. Stir in the breadcrumbs and pepper and let them swell for 5 min, until the sauce is creamy."
-      tr: "Defneyi ve karanfilleri çıkarın. Galeta ununu ve karabiberi karıştırıp sos koyulaşana kadar 5 dakika pişirin."
+      tr: "Defneyi ve karanfilleri çıkarın. Galeta ununu ve karabiberi katıp sos koyulaşana kadar 5 dakika pişirin."
       de: "Lorbeer und Nelken entfernen. Semmelbrösel und Pfeffer einrühren und 5 Minuten quellen lassen, bis die Sauce sämig ist."
     - ingredientIds: [caper, lemon]
       en: "Finish with the capers, lemon zest and juice. The pepper should leave a definite glow."
       tr: "Kapariyi, limon kabuğunu ve suyunu ekleyin. Karabiberin yakıcılığı belirgin olmalı."
-      de: "Mit Kapern, Zitronenschale und Zitronensaft abschmecken. Der Pfeffer soll deutlich nachwärmen."
+      de: "Mit Kapern, Zitronenschale und Zitronensaft abschmecken. Die Schärfe des Pfeffers soll deutlich zu spüren sein."
 
 - id: savoy-cabbage-stew
   title: { en: "Savoy Cabbage Stew with Sausage Balls", tr: "Sosis Köfteli Kıvırcık Lahana Yahnisi", de: "Wirsingeintopf" }
@@ -696,12 +696,12 @@
     - { amount: 1, unit: tsp, foodId: lemon_zest }
   steps:
     - ingredientIds: [lard, onion]
-      en: "Roast the onions in the lard over medium heat for 35 min, stirring often, until evenly golden brown. They alone make the gravy."
+      en: "Fry the onions in the lard over medium heat for 35 min, stirring often, until evenly golden brown. They alone make the gravy."
       tr: "Soğanları domuz yağında orta ateşte, sık sık karıştırarak her yanı kızarana kadar 35 dakika kavurun. Sosu yalnızca bu soğanlar oluşturur."
       de: "Zwiebeln im Schmalz bei mittlerer Hitze 35 Minuten unter häufigem Rühren gleichmäßig goldbraun rösten. Sie allein ergeben den Saft."
     - ingredientIds: [sweet_paprika, tomato_paste, apple_cider_vinegar, water]
       en: "Stir in the tomato paste and paprika and, within 20 seconds, douse with the vinegar and water, before the paprika can turn bitter."
-      tr: "Salçayı ve toz biberi karıştırın; biber acılaşmadan, 20 saniye içinde sirkeyi ve suyu dökün."
+      tr: "Salçayı ve toz biberi ekleyip karıştırın; biber acılaşmadan, 20 saniye içinde sirkeyi ve suyu dökün."
       de: "Tomatenmark und Paprikapulver einrühren und binnen 20 Sekunden mit Essig und Wasser ablöschen, bevor der Paprika bitter wird."
     - ingredientIds: [beef_shank, salt]
       en: "Add the beef raw, with no browning, and the salt. Stew with the lid ajar on low for 150 min, until the onions have melted away."
@@ -778,11 +778,11 @@
     - ingredientIds: [sweet_paprika, garlic_clove, caraway_seed, salt, water]
       en: "Mix in the paprika, garlic, caraway and salt, followed quickly by the water. Cover and stew on low for 45 min, until the pork is half done."
       tr: "Toz biberi, sarımsağı, Frenk kimyonunu ve tuzu katıp hemen suyu ekleyin. Kapağı kapalı, kısık ateşte et yarı pişene kadar 45 dakika tutun."
-      de: "Paprikapulver, Knoblauch, Kümmel und Salz einrühren und rasch mit dem Wasser aufgießen. Zugedeckt 45 Minuten schwach halb weich dünsten."
+      de: "Paprikapulver, Knoblauch, Kümmel und Salz einrühren und rasch mit dem Wasser aufgießen. Zugedeckt bei schwacher Hitze 45 Minuten dünsten, bis das Fleisch halb gar ist."
     - ingredientIds: [sauerkraut]
       en: "Taste the sauerkraut and rinse it if very sharp. Fork it through the meat and cook for 45 min, until the pork is soft and the kraut keeps a little bite."
       tr: "Lahana turşusunu tadın, çok ekşiyse sudan geçirin. Çatalla ete karıştırıp et yumuşayana kadar 45 dakika pişirin; lahana hafif diri kalmalı."
-      de: "Sauerkraut kosten und abspülen, falls es sehr sauer ist. Unter das Fleisch lockern und 45 Minuten garen, bis es weich ist und das Kraut noch Biss hat."
+      de: "Sauerkraut kosten und abspülen, falls es sehr sauer ist. Locker untermischen und 45 Minuten garen, bis das Fleisch weich ist und das Kraut noch Biss hat."
     - ingredientIds: [sour_cream, flour]
       en: "Whisk the flour into the sour cream so it cannot curdle, stir it in and simmer for 5 min, until the sauce is a creamy orange."
       tr: "Kesilmemesi için ekşi kremayı unla çırpıp yemeğe katın; sos turuncu ve kıvamlı olana kadar 5 dakika kaynatın."
