@@ -7,22 +7,22 @@
   ingredients:
     - { amount: 15, unit: g, foodId: butter, preparationIds: [softened], group: pan }
     - { amount: 15, unit: g, foodId: breadcrumb, group: pan }
-    - { amount: 250, unit: g, foodId: butter, preparationIds: [softened], group: batter }
-    - { amount: 240, unit: g, foodId: sugar, group: batter }
-    - { amount: 16, unit: g, foodId: vanilla_sugar, group: batter }
-    - { amount: 0.25, unit: tsp, foodId: salt, group: batter }
-    - { amount: 5, unit: piece, foodId: egg, preparationIds: [room_temperature], group: batter }
-    - { amount: 350, unit: g, foodId: flour, group: batter }
-    - { amount: 3, unit: tsp, foodId: baking_powder, group: batter }
-    - { amount: 120, unit: g, foodId: sour_cream, group: batter }
-    - { amount: 35, unit: g, foodId: cocoa_powder, group: batter }
-    - { amount: 60, unit: ml, foodId: milk, group: batter }
+    - { amount: 250, unit: g, foodId: butter, preparationIds: [softened], group: cake }
+    - { amount: 240, unit: g, foodId: sugar, group: cake }
+    - { amount: 16, unit: g, foodId: vanilla_sugar, group: cake }
+    - { amount: 0.25, unit: tsp, foodId: salt, group: cake }
+    - { amount: 5, unit: piece, foodId: egg, preparationIds: [room_temperature], group: cake }
+    - { amount: 350, unit: g, foodId: flour, group: cake }
+    - { amount: 3, unit: tsp, foodId: baking_powder, group: cake }
+    - { amount: 120, unit: g, foodId: sour_cream, group: cake }
+    - { amount: 35, unit: g, foodId: cocoa_powder, group: cake }
+    - { amount: 60, unit: ml, foodId: milk, group: cake }
   steps:
     - ingredientIds: [butter.pan, breadcrumb]
       en: "Heat the oven to 175 °C. Butter every groove of a 24 cm Bundt pan and coat it with the breadcrumbs."
       tr: "Fırını 175 °C'ye ısıtın. 24 cm'lik ortası delik kek kalıbının bütün kıvrımlarını yağlayıp galeta unuyla kaplayın."
       de: "Den Ofen auf 175 °C vorheizen. Eine Gugelhupfform (24 cm) bis in jede Rille buttern und mit den Semmelbröseln ausstreuen."
-    - ingredientIds: [butter.batter, sugar, vanilla_sugar, salt, egg]
+    - ingredientIds: [butter.cake, sugar, vanilla_sugar, salt, egg]
       en: "Whip the butter, sugar, vanilla sugar and salt for 5 min, until almost white. Add each egg only when the last has disappeared."
       tr: "Tereyağını, şekeri, şekerli vanilini ve tuzu beyazlaşana kadar 5 dakika çırpın. Yumurtaları, her birini iyice yedirerek tek tek ekleyin."
       de: "Butter, Zucker, Vanillezucker und Salz 5 Minuten weißcremig schlagen. Jedes Ei erst zugeben, wenn das vorige ganz untergerührt ist."
@@ -59,7 +59,7 @@
     - { amount: 100, unit: ml, foodId: heavy_cream, group: topping }
   steps:
     - ingredientIds: [flour, fresh_yeast, milk, sugar.dough]
-      en: "Hollow out the flour and stir the yeast, milk and sugar together in the hollow. Wait 10 min, until it foams."
+      en: "Make a well in the flour and stir the yeast, milk and sugar together in it. Wait 10 min, until it foams."
       tr: "Unun ortasını açın; mayayı, sütü ve şekeri bu havuzda karıştırın. Köpürene kadar 10 dakika bekleyin."
       de: "Eine Mulde ins Mehl drücken und darin Hefe, Milch und Zucker verrühren. 10 Minuten warten, bis es schäumt."
     - ingredientIds: [egg, butter.dough, salt]
@@ -188,9 +188,9 @@
       tr: "Bu arada erikleri tek yanından yarıp çekirdeklerini çıkarın ve kitap gibi açın. Her yarının ucuna bir çentik atın."
       de: "Inzwischen die Zwetschgen an einer Seite aufschneiden, entsteinen und aufklappen. Jede Hälfte an der Spitze einschneiden."
     - ingredientIds: [breadcrumb]
-      en: "Heat the oven to 190 °C. Stretch the dough over a lined, deep 30 × 40 cm pan with a small rim and sprinkle with crumbs to catch the juice."
+      en: "Heat the oven to 190 °C. Stretch the dough over a lined, deep 30 × 40 cm pan, pinching up a small rim, and sprinkle with breadcrumbs to catch the juice."
       tr: "Fırını 190 °C'ye ısıtın. Hamuru kâğıtlı, derin 30 × 40 cm'lik tepsiye kenarlarını yükselterek yayın; meyve suyunu çeksin diye galeta unu serpin."
-      de: "Den Ofen auf 190 °C vorheizen. Den Teig mit kleinem Rand auf ein tiefes, belegtes Blech (30 × 40 cm) ziehen und gegen den Saft mit Bröseln bestreuen."
+      de: "Den Ofen auf 190 °C vorheizen. Den Teig mit kleinem Rand auf ein tiefes, belegtes Blech (30 × 40 cm) ziehen und mit den Bröseln bestreuen, die den Saft aufsaugen."
     - ingredientIds: []
       en: "Shingle the plums almost upright in tight rows, flesh up. Bake for 35 min, until their tips darken and the underside is browned."
       tr: "Erikleri iç yüzleri üstte, neredeyse dik, sık sıralar halinde bindirerek dizin. Uçları koyulaşıp hamurun altı kızarana kadar 35 dakika pişirin."
@@ -287,14 +287,14 @@
   yieldUnit: piece
   totalMinutes: 95
   ingredients:
-    - { amount: 100, unit: g, foodId: butter, preparationIds: [softened], group: batter }
-    - { amount: 100, unit: g, foodId: sugar, group: batter }
-    - { amount: 2, unit: piece, foodId: egg, group: batter }
-    - { amount: 250, unit: g, foodId: flour, group: batter }
-    - { amount: 37, unit: g, foodId: custard_powder, group: batter }
-    - { amount: 2.5, unit: tsp, foodId: baking_powder, group: batter }
-    - { amount: 0.25, unit: tsp, foodId: salt, group: batter }
-    - { amount: 90, unit: ml, foodId: milk, group: batter }
+    - { amount: 100, unit: g, foodId: butter, preparationIds: [softened], group: cake }
+    - { amount: 100, unit: g, foodId: sugar, group: cake }
+    - { amount: 2, unit: piece, foodId: egg, group: cake }
+    - { amount: 250, unit: g, foodId: flour, group: cake }
+    - { amount: 37, unit: g, foodId: custard_powder, group: cake }
+    - { amount: 2.5, unit: tsp, foodId: baking_powder, group: cake }
+    - { amount: 0.25, unit: tsp, foodId: salt, group: cake }
+    - { amount: 90, unit: ml, foodId: milk, group: cake }
     - { amount: 130, unit: g, foodId: powdered_sugar, group: icing }
     - { amount: 1.5, unit: tbsp, foodId: lemon_juice, group: icing }
     - { amount: 80, unit: g, foodId: dark_chocolate, preparationIds: [melted], group: icing }
@@ -439,7 +439,7 @@
     - ingredientIds: [shredded_coconut]
       en: "Leave for 60 min, until wet right through, and mark each square with a pinch of coconut."
       tr: "İçine kadar ıslanması için 60 dakika dinlendirin, her dilimi Hindistan ceviziyle süsleyin."
-      de: "60 Minuten ganz durchziehen lassen und jedes Stück mit etwas Kokosraspeln verzieren."
+      de: "60 Minuten ganz durchziehen lassen und jedes Stück mit ein paar Kokosraspeln verzieren."
 
 - id: portakalli-kek
   title: { en: "Turkish Orange Tea Cake", tr: "Portakallı Kek", de: "Türkischer Orangenkuchen" }
@@ -636,18 +636,18 @@
   yieldUnit: slice
   totalMinutes: 135
   ingredients:
-    - { amount: 175, unit: g, foodId: butter, preparationIds: [softened], group: batter }
-    - { amount: 165, unit: g, foodId: sugar, group: batter }
-    - { amount: 3, unit: piece, foodId: egg, group: batter }
-    - { amount: 200, unit: g, foodId: flour, group: batter }
-    - { amount: 2, unit: tsp, foodId: baking_powder, group: batter }
-    - { amount: 0.25, unit: tsp, foodId: salt, group: batter }
-    - { amount: 4, unit: tsp, foodId: lemon_zest, group: batter }
-    - { amount: 45, unit: ml, foodId: milk, group: batter }
+    - { amount: 175, unit: g, foodId: butter, preparationIds: [softened], group: cake }
+    - { amount: 165, unit: g, foodId: sugar, group: cake }
+    - { amount: 3, unit: piece, foodId: egg, group: cake }
+    - { amount: 200, unit: g, foodId: flour, group: cake }
+    - { amount: 2, unit: tsp, foodId: baking_powder, group: cake }
+    - { amount: 0.25, unit: tsp, foodId: salt, group: cake }
+    - { amount: 4, unit: tsp, foodId: lemon_zest, group: cake }
+    - { amount: 45, unit: ml, foodId: milk, group: cake }
     - { amount: 5, unit: tbsp, foodId: lemon_juice, group: topping }
     - { amount: 100, unit: g, foodId: sugar, group: topping }
   steps:
-    - ingredientIds: [butter, sugar.batter, egg, flour, baking_powder, salt, lemon_zest]
+    - ingredientIds: [butter, sugar.cake, egg, flour, baking_powder, salt, lemon_zest]
       en: "Heat the oven to 175 °C. Put the very soft butter, sugar, eggs, flour, baking powder, salt and zest in one bowl and beat for 2 min, until smooth."
       tr: "Fırını 175 °C'ye ısıtın. İyice yumuşamış tereyağını, şekeri, yumurtaları, unu, kabartma tozunu, tuzu ve limon kabuğunu birlikte, pürüzsüzleşene dek 2 dakika çırpın."
       de: "Den Ofen auf 175 °C vorheizen. Sehr weiche Butter, Zucker, Eier, Mehl, Backpulver, Salz und Zitronenschale zusammen 2 Minuten glatt rühren."
@@ -687,7 +687,7 @@
     - { amount: 30, unit: ml, foodId: whiskey }
     - { amount: 400, unit: g, foodId: raisin }
     - { amount: 60, unit: g, foodId: candied_orange_peel, preparationIds: [chopped] }
-    - { amount: 80, unit: g, foodId: almond, preparationIds: [whole, blanched] }
+    - { amount: 80, unit: g, foodId: almond, preparationIds: [whole, peeled] }
   steps:
     - ingredientIds: []
       en: "Heat the oven to 150 °C. Line a deep 20 cm round pan with a double layer of parchment to shield the sides during the long bake."
