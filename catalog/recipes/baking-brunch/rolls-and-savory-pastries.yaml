@@ -356,7 +356,7 @@
   steps:
     - ingredientIds: [butter, shallot, parsley]
       en: "Sweat the shallot and parsley in the butter over low heat for 4 min, until limp, and scrape into a bowl to cool."
-      tr: "Arpacık soğanını ve maydanozu tereyağında kısık ateşte yumuşayana kadar 4 dakika çevirin, bir kâseye alıp soğutun."
+      tr: "Şalot soğanını ve maydanozu tereyağında kısık ateşte yumuşayana kadar 4 dakika çevirin, bir kâseye alıp soğutun."
       de: "Schalotte und Petersilie in der Butter bei schwacher Hitze 4 Minuten weich dünsten und in einer Schüssel abkühlen lassen."
     - ingredientIds: [ham, pickle, quark, mustard, black_pepper]
       en: "Chop the ham and pickle as finely as you can. Bind them with the shallot, quark, mustard and pepper."
@@ -496,7 +496,7 @@
   totalMinutes: 165
   ingredients:
     - { amount: 220, unit: g, foodId: flour, group: pastry }
-    - { amount: 110, unit: g, foodId: butter, preparationIds: [cold, cubed], group: pastry }
+    - { amount: 110, unit: g, foodId: butter, preparationIds: [cold, diced], group: pastry }
     - { amount: 0.5, unit: tsp, foodId: salt, group: pastry }
     - { amount: 1, unit: piece, foodId: egg_yolk, group: pastry }
     - { amount: 40, unit: ml, foodId: water, preparationIds: [ice_cold], group: pastry }
@@ -605,7 +605,7 @@
       tr: "Fırını 200 °C'ye ısıtın. 6 cm'lik parçalar kesin, üstlerini çizip kâğıtlı tepsiye aralıklı dizin."
       de: "Den Ofen auf 200 °C vorheizen. In 6 cm lange Stücke schneiden, oben einritzen und auf einem belegten Blech verteilen."
     - ingredientIds: []
-      en: "Bake for 30 min, until deeply golden and the meat is at least 72 °C. Lift off the fat onto a rack for 10 min."
+      en: "Bake for 30 min, until deeply golden and the meat is at least 72 °C. Lift them out of their fat and cool on a rack for 10 min."
       tr: "İyice kızarıp etin içi en az 72 °C olana kadar 30 dakika pişirin. Yağın içinde bırakmadan tele alıp 10 dakika bekletin."
       de: "30 Minuten goldbraun backen, bis das Fleisch im Kern mindestens 72 °C hat. Aus dem Fett heben und 10 Minuten auf ein Gitter legen."
 
@@ -702,7 +702,7 @@
     - { amount: 500, unit: g, foodId: potato, preparationIds: [peeled, quartered], group: filling }
     - { amount: 1, unit: tbsp, foodId: neutral_oil, group: filling }
     - { amount: 1, unit: tsp, foodId: cumin_seed, group: filling }
-    - { amount: 2, unit: tsp, foodId: coriander_seed, preparationIds: [crushed], group: filling }
+    - { amount: 2, unit: tsp, foodId: coriander_seed, preparationIds: [pounded], group: filling }
     - { amount: 15, unit: g, foodId: ginger, preparationIds: [minced], group: filling }
     - { amount: 2, unit: piece, foodId: green_chili, preparationIds: [minced], group: filling }
     - { amount: 90, unit: g, foodId: frozen_pea, group: filling }
@@ -732,9 +732,9 @@
       tr: "65 g'lık bezeleri 22 × 15 cm'lik oval açıp enine ikiye kesin. Kenarlarını ıslatıp külah yapın, doldurun ve ağzını sıkıca kapatın."
       de: "Teigstücke von 65 g zu Ovalen (22 × 15 cm) ausrollen und quer halbieren. Die Ränder befeuchten, Tüten formen, füllen und zukneifen."
     - ingredientIds: [neutral_oil.frying]
-      en: "Fry half at a time over medium-low heat for 14 min, starting at 140 °C and rising to 170 °C, until golden. Hotter oil leaves the crust soft."
-      tr: "İki partide, orta-kısık ateşte 140 °C'den başlayıp 170 °C'ye çıkarak altın rengi olana kadar 14 dakika kızartın. Kızgın yağda kabuk yumuşak kalır."
-      de: "Jeweils die Hälfte bei mäßiger Hitze 14 Minuten goldgelb frittieren, von 140 °C auf 170 °C steigend. In heißerem Öl bleibt die Hülle weich."
+      en: "Heat the oil to 140 °C in a deep pot. Fry half at a time over medium-low heat for 14 min, until golden, letting it rise to 170 °C. A hotter start leaves the crust soft."
+      tr: "Yağı derin tencerede 140 °C'ye ısıtın. Samosaları iki partide, orta-kısık ateşte, yağ 170 °C'ye çıkarken altın rengi olana kadar 14 dakika kızartın. Kızgın yağla başlarsanız kabuk yumuşak kalır."
+      de: "Öl in einem hohen Topf auf 140 °C erhitzen. Jeweils die Hälfte bei mäßiger Hitze 14 Minuten goldgelb frittieren, dabei auf 170 °C steigen lassen. Bei heißerem Start bleibt die Hülle weich."
 
 - id: pao-de-queijo
   title: { en: "Pão de Queijo", tr: "Brezilya Peynir Topları", de: "Brasilianische Käsebällchen" }
