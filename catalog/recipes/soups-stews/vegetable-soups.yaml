@@ -211,7 +211,7 @@
     - ingredientIds: [kohlrabi]
       en: "Peel the kohlrabi, cutting away the woody base, and dice it. Set aside a handful of dice and any tender leaves, finely shredded."
       tr: "Alabaşları soyun, odunsu diplerini kesip küp küp doğrayın. Bir avuç küpü ve varsa ince kıyılmış körpe yapraklarını ayırın."
-      de: "Kohlrabi schälen, holzige Stellen entfernen und würfeln. Eine Handvoll Würfel und die fein geschnittenen Herzblätter beiseitelegen."
+      de: "Kohlrabi schälen, von holzigen Stellen befreien und würfeln. Eine Handvoll Würfel und die fein geschnittenen Herzblätter beiseitelegen."
     - ingredientIds: [butter, scallion, starchy_potato]
       en: "Turn the rest in the butter with the scallions and potato over medium heat for 4 min, until glistening but not browned."
       tr: "Kalanını taze soğan ve patatesle tereyağında orta ateşte, kızartmadan 4 dakika çevirin."
@@ -254,7 +254,7 @@
     - ingredientIds: [vegetable_stock, milk]
       en: "Add the stock and the milk, which keeps it ivory. Simmer uncovered for 22 min, until the cubes are soft to the middle."
       tr: "Sebze suyunu ve rengini beyaz tutacak sütü ekleyin. Kapağı açık, kerevizler içine kadar yumuşayana dek 22 dakika pişirin."
-      de: "Brühe und Milch zugießen, sie hält den Sellerie hell. Offen 22 Minuten köcheln, bis die Würfel durch und durch weich sind."
+      de: "Brühe und Milch zugießen, die Milch hält den Sellerie hell. Offen 22 Minuten köcheln, bis die Würfel durch und durch weich sind."
     - ingredientIds: [butter.topping, hazelnut, tart_apple]
       en: "Meanwhile, brown the hazelnuts in the butter over medium heat for 3 min. Toss in the apple off the heat so it stays crisp."
       tr: "Bu sırada fındığı tereyağında orta ateşte 3 dakika kavurun. Diri kalması için elmayı ocaktan aldıktan sonra katın."
@@ -293,7 +293,7 @@
       de: "Offen bei mäßiger Hitze 45 Minuten dunkel karamellisieren und den Bratsatz dabei immer wieder vom Boden lösen."
     - ingredientIds: [flour, white_wine, beef_stock, thyme_sprig]
       en: "Stir in the flour, then the wine, and let it boil up. Add the stock and thyme and simmer for 25 min, until rich and rounded."
-      tr: "Önce unu, sonra şarabı karıştırıp bir taşım kaynatın. Et suyunu ve kekiği ekleyin, tadı oturana kadar 25 dakika pişirin."
+      tr: "Önce unu, sonra şarabı katıp bir taşım kaynatın. Et suyunu ve kekiği ekleyin, tadı oturana kadar 25 dakika pişirin."
       de: "Erst das Mehl, dann den Wein einrühren und aufkochen. Brühe und Thymian zugeben und 25 Minuten köcheln, bis die Suppe kräftig schmeckt."
     - ingredientIds: [baguette, garlic_clove]
       en: "Meanwhile, heat the broiler and toast the baguette for 2 min per side, until dry enough to float. Rub it with the garlic."
@@ -301,7 +301,7 @@
       de: "Inzwischen den Ofengrill vorheizen und das Baguette je Seite 2 Minuten trocken rösten. Mit dem Knoblauch einreiben."
     - ingredientIds: [brandy, gruyere]
       en: "Remove the thyme, add the brandy and fill ovenproof bowls. Cover with toast and cheese and broil for 4 min, until bubbling and browned."
-      tr: "Kekiği çıkarıp brendiyi ekleyin, çorbayı fırına dayanıklı kâselere doldurun. Ekmek ve peynirle kaplayıp ızgarada kızarana kadar 4 dakika tutun."
+      tr: "Kekiği çıkarıp konyağı ekleyin, çorbayı fırına dayanıklı kâselere doldurun. Ekmek ve peynirle kaplayıp ızgarada kızarana kadar 4 dakika tutun."
       de: "Thymian entfernen, Weinbrand zugeben und in ofenfeste Tassen füllen. Mit Brot und Käse bedecken und 4 Minuten goldbraun überbacken."
 
 - id: soupe-au-pistou
@@ -336,7 +336,7 @@
       de: "Breite Bohnen, Zucchini, Kartoffeln, Zwiebel und Salz zugeben. 35 Minuten schwach köcheln, bis die Zucchini in der Brühe zerfallen."
     - ingredientIds: [garlic_clove, salt.pesto, basil]
       en: "Meanwhile, crush the garlic with the salt in a mortar, then grind in the basil, a few leaves at a time, to a dark paste."
-      tr: "Bu sırada sarımsağı tuzla havanda dövün; fesleğeni birkaç yaprak hâlinde ekleyerek koyu bir ezme yapın."
+      tr: "Bu sırada sarımsağı tuzla havanda dövün; fesleğeni azar azar ekleyerek koyu bir ezme yapın."
       de: "Inzwischen Knoblauch und Salz im Mörser zerstoßen und das Basilikum nach und nach zu einer dunklen Paste einarbeiten."
     - ingredientIds: [tomato, parmesan, olive_oil]
       en: "Work the tomato and cheese into the paste and stir in the oil in a slow trickle."
@@ -370,7 +370,7 @@
       de: "Vom Blumenkohl eine Handvoll winziger Röschen für die Einlage abschneiden. Den Rest samt Strunk in Scheiben schneiden."
     - ingredientIds: [butter, leek, flour]
       en: "Melt the white of the leek in the butter over low heat for 6 min, then blend in the flour. Nothing may brown in this soup."
-      tr: "Pırasanın beyaz kısmını tereyağında kısık ateşte 6 dakika yumuşatıp unu karıştırın. Bu çorbada hiçbir şey kızarmamalı."
+      tr: "Pırasanın beyaz kısmını tereyağında kısık ateşte 6 dakika yumuşatın, unu ekleyip karıştırın. Bu çorbada hiçbir şey kızarmamalı."
       de: "Das Weiße vom Lauch in der Butter bei schwacher Hitze 6 Minuten weich dünsten, dann das Mehl einrühren. Nichts darf bräunen."
     - ingredientIds: [chicken_stock]
       en: "Stir in the stock, add the sliced cauliflower and simmer without a lid for 20 min, until the stalk pieces break apart."
@@ -430,7 +430,7 @@
       de: "Reis und Bohnen einrühren und offen bei mittlerer Hitze 13 Minuten kochen, bis der Reis fast gar ist."
     - ingredientIds: [frozen_pea, basil]
       en: "Add the peas for the last 3 min. Take out the rind and stir in the basil and grated cheese."
-      tr: "Bezelyeyi ekleyip 3 dakika daha pişirin. Peynir kabuğunu çıkarın, fesleğeni ve rendelenmiş peyniri karıştırın."
+      tr: "Bezelyeyi ekleyip 3 dakika daha pişirin. Peynir kabuğunu çıkarın, fesleğeni ve rendelenmiş peyniri katın."
       de: "Erbsen die letzten 3 Minuten mitgaren. Rinde herausnehmen, Basilikum und geriebenen Käse unterrühren."
 
 - id: pappa-al-pomodoro
@@ -542,7 +542,7 @@
       de: "Den Kolbensud dazuseihen, Kartoffeln, Thymian und Salz zugeben. Bei mäßiger Hitze 14 Minuten köcheln, bis die Kartoffeln weich sind."
     - ingredientIds: [heavy_cream, scallion]
       en: "Blend a third of the chowder with the cream, stir it back in and heat through. Scatter the bacon and scallions over the top."
-      tr: "Çorbanın üçte birini kremayla blenderden geçirip tencereye katın ve ısıtın. Üzerine pastırmayı ve taze soğanı serpin."
+      tr: "Çorbanın üçte birini kremayla blenderden geçirip tencereye katın ve ısıtın. Üzerine domuz pastırmasını ve taze soğanı serpin."
       de: "Ein Drittel der Suppe mit der Sahne pürieren, zurückgießen und erhitzen. Mit Speck und Frühlingszwiebeln bestreuen."
 
 - id: pea-and-mint-soup
@@ -614,7 +614,7 @@
       de: "Inzwischen die Streifen im Öl bei mittlerer Hitze 2 Minuten goldgelb ausbacken. Beim Abtropfen werden sie knusprig."
     - ingredientIds: [light_cream, lemon_juice]
       en: "Blend the soup, stir in the cream and then the lemon juice, and pile the parsnip chips on top."
-      tr: "Çorbayı blenderden geçirin; önce kremayı, sonra limon suyunu karıştırın. Üzerine çıtır şeritleri yığın."
+      tr: "Çorbayı blenderden geçirin; önce kremayı, sonra limon suyunu katın. Üzerine çıtır şeritleri yığın."
       de: "Suppe pürieren, erst die Sahne, dann den Zitronensaft einrühren und die Pastinakenchips daraufhäufen."
 
 - id: caldo-verde
@@ -731,7 +731,7 @@
       de: "Tomaten, Kurkuma und Salz zugeben und 8 Minuten musig kochen, dabei mit dem Löffel zerdrücken."
     - ingredientIds: [tamarind_paste, water]
       en: "Stir in the tamarind and water. Heat on medium-low for 7 min, until froth covers the surface, and stop before it boils."
-      tr: "Demirhindiyi ve suyu karıştırın. Orta-kısık ateşte yüzeyi köpükle kaplanana kadar 7 dakika ısıtın; kaynamadan ocağı kapatın."
+      tr: "Demirhindiyi ve suyu ekleyip karıştırın. Orta-kısık ateşte yüzeyi köpükle kaplanana kadar 7 dakika ısıtın; kaynamadan ocağı kapatın."
       de: "Tamarinde und Wasser einrühren. Bei mäßiger Hitze 7 Minuten erhitzen, bis Schaum die Oberfläche bedeckt, und vor dem Aufkochen ausschalten."
     - ingredientIds: [cilantro]
       en: "Add the cilantro and keep covered for 5 min to trap the aroma. Sip it from cups."
