@@ -143,7 +143,7 @@
     - ingredientIds: [carrot]
       en: "Add the carrots and cook uncovered for 35 min, until they and the beef cut with a spoon. The sauce stays soupy."
       tr: "Havuçları ekleyin; kapağı açık, et ve havuç kaşıkla bölünene kadar 35 dakika pişirin. Yemek sulu kalmalı."
-      de: "Möhren zugeben und offen 35 Minuten garen, bis sie sich wie das Fleisch mit dem Löffel teilen lassen. Die Sauce bleibt suppig."
+      de: "Karotten zugeben und offen 35 Minuten garen, bis sie sich wie das Fleisch mit dem Löffel teilen lassen. Die Sauce bleibt suppig."
     - ingredientIds: [thai_basil, baguette]
       en: "Pick out the lemongrass and anise, tear the basil over and serve with baguette for dunking."
       tr: "Limon otunu ve anasonu çıkarın, fesleğeni kopararak serpin; suyuna banmak için bagetle servis edin."
@@ -387,7 +387,7 @@
     - ingredientIds: [waxy_potato, carrot, onion]
       en: "Stir the potatoes, carrots and onions in the same pot for 4 min, until the potato edges look translucent."
       tr: "Aynı tencerede patatesi, havucu ve soğanı patateslerin kenarları şeffaflaşana kadar 4 dakika çevirin."
-      de: "Kartoffeln, Möhren und Zwiebeln im selben Topf 4 Minuten anbraten, bis die Kartoffelkanten glasig aussehen."
+      de: "Kartoffeln, Karotten und Zwiebeln im selben Topf 4 Minuten anbraten, bis die Kartoffelkanten glasig aussehen."
     - ingredientIds: [dashi, mirin, sugar]
       en: "Add the dashi, mirin and sugar and simmer over medium-low heat for 7 min, so the sweetness soaks in before the salt."
       tr: "Dashiyi, mirini ve şekeri ekleyin; tatlılık tuzdan önce işlesin diye orta-kısık ateşte 7 dakika kaynatın."
@@ -870,4 +870,4 @@
     - ingredientIds: [chinese_wheat_noodle, carrot, white_cabbage, lemon_juice, cilantro]
       en: "Cook the noodles, carrot and cabbage in the soup for 5 min, until the noodles are tender. Stir in the lemon juice and cilantro."
       tr: "Erişteyi, havucu ve lahanayı çorbada erişte yumuşayana kadar 5 dakika pişirin. Limon suyunu ve kişnişi katın."
-      de: "Nudeln, Möhre und Kohl 5 Minuten in der Suppe garen, bis die Nudeln weich sind. Zitronensaft und Koriandergrün einrühren."
+      de: "Nudeln, Karotte und Kohl 5 Minuten in der Suppe garen, bis die Nudeln weich sind. Zitronensaft und Koriandergrün einrühren."

@@ -27,7 +27,7 @@
     - ingredientIds: [carrot, celery_stalk]
       en: "Strain, leaving some golden fat on top. Cook the carrots and celery in the broth over medium heat for 6 min, until they start to give."
       tr: "Üzerinde biraz yağ bırakarak süzün. Havucu ve kereviz sapını bu suda orta ateşte yumuşamaya başlayana kadar 6 dakika pişirin."
-      de: "Abseihen und einige Fettaugen belassen. Möhren und Sellerie in der Brühe bei mittlerer Hitze 6 Minuten kochen, bis sie weich zu werden beginnen."
+      de: "Abseihen und einige Fettaugen belassen. Karotten und Sellerie in der Brühe bei mittlerer Hitze 6 Minuten kochen, bis sie weich zu werden beginnen."
     - ingredientIds: [egg_noodle]
       en: "Add the noodles and boil for 6 min, stopping while they are still a little firm."
       tr: "Erişteyi ekleyip hafif diri kalacak şekilde 6 dakika kaynatın."
@@ -66,7 +66,7 @@
     - ingredientIds: [onion, carrot, celery_stalk, flour.stew]
       en: "Cook the onion, carrots and celery in the chicken fat for 6 min, until softening, then stir in the flour to soak up the fat."
       tr: "Soğanı, havucu ve kereviz sapını tavuk yağında yumuşamaya başlayana kadar 6 dakika kavurun; unu ekleyip yağı çektirin."
-      de: "Zwiebel, Möhren und Sellerie 6 Minuten im Hühnerfett andünsten, dann das Mehl einrühren, bis es das Fett aufgenommen hat."
+      de: "Zwiebel, Karotten und Sellerie 6 Minuten im Hühnerfett andünsten, dann das Mehl einrühren, bis es das Fett aufgenommen hat."
     - ingredientIds: [chicken_stock, dried_sage]
       en: "Stir in the stock and sage and put the chicken back. Cover and simmer on low for 35 min, until it comes easily off the bone."
       tr: "Tavuk suyunu ve adaçayını karıştırarak ekleyin, butları geri koyun. Kapağı kapalı, kısık ateşte et kemikten kolayca ayrılana kadar 35 dakika pişirin."
@@ -254,7 +254,7 @@
     - ingredientIds: [carrot, dill]
       en: "Meanwhile, cook the carrots in the broth for 10 min, until tender. Transfer the matzo balls to bowls and add the broth and dill."
       tr: "Bu sırada havuçları tavuk suyunda yumuşayana kadar 10 dakika pişirin. Matsa toplarını kâselere alın, üzerine çorbayı ve dereotunu ekleyin."
-      de: "Inzwischen die Möhren 10 Minuten in der Brühe weich kochen. Knödel in Teller heben, Brühe und Dill darübergeben."
+      de: "Inzwischen die Karotten 10 Minuten in der Brühe weich kochen. Knödel in Teller heben, Brühe und Dill darübergeben."
 
 - id: avgolemono
   title: { en: "Avgolemono", tr: "Avgolemono (Limonlu Tavuk Çorbası)", de: "Avgolemono (Zitronen-Hühnersuppe)" }
@@ -561,7 +561,7 @@
     - ingredientIds: [butter, leek, carrot, celery_stalk]
       en: "Meanwhile, let the leeks, carrots and celery go limp in the butter in a wide pot over low heat for 8 min."
       tr: "Bu sırada pırasayı, havucu ve kereviz sapını geniş bir tencerede tereyağıyla kısık ateşte, yumuşayana kadar 8 dakika çevirin."
-      de: "Inzwischen Lauch, Möhren und Sellerie in einem weiten Topf in der Butter bei schwacher Hitze 8 Minuten zusammenfallen lassen."
+      de: "Inzwischen Lauch, Karotten und Sellerie in einem weiten Topf in der Butter bei schwacher Hitze 8 Minuten zusammenfallen lassen."
     - ingredientIds: [waxy_potato, salt]
       en: "Strain the stock over the vegetables, add the potatoes and salt and simmer for 15 min, until tender. Bone the chicken in large pieces."
       tr: "Tavuk suyunu sebzelerin üzerine süzün, patatesi ve tuzu ekleyip yumuşayana kadar 15 dakika pişirin. Tavuğu iri parçalar hâlinde kemiğinden ayırın."

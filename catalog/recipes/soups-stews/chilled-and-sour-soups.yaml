@@ -248,7 +248,7 @@
     - ingredientIds: [butter, onion, carrot, sauerkraut]
       en: "Meanwhile, braise the onion, carrot and sauerkraut in the butter with a ladle of broth, covered, on low for 75 min, until tan and sweet-sour."
       tr: "Bu sırada soğanı, havucu ve lahana turşusunu tereyağı ve bir kepçe et suyuyla, kapağı kapalı, kısık ateşte rengi koyulaşana kadar 75 dakika pişirin."
-      de: "Inzwischen Zwiebel, Möhre und Sauerkraut mit der Butter und einer Kelle Brühe zugedeckt bei schwacher Hitze 75 Minuten hellbraun schmoren."
+      de: "Inzwischen Zwiebel, Karotte und Sauerkraut mit der Butter und einer Kelle Brühe zugedeckt bei schwacher Hitze 75 Minuten hellbraun schmoren."
     - ingredientIds: [potato]
       en: "Remove and cube the beef. Cook the potatoes in the broth for 15 min, until fully soft; once the kraut is in, they will soften no further."
       tr: "Eti çıkarıp küp doğrayın. Patatesi et suyunda tamamen yumuşayana kadar 15 dakika haşlayın; turşu eklendikten sonra yumuşamaz."
@@ -297,7 +297,7 @@
     - ingredientIds: [neutral_oil, onion, carrot, pickle]
       en: "Meanwhile, stew the onion, carrots and pickles, ideally salt-fermented ones, in the oil over medium heat for 12 min, until translucent."
       tr: "Bu sırada soğanı, havucu ve tercihen sirkesiz salamura turşuyu yağda orta ateşte şeffaflaşana kadar 12 dakika kavurun."
-      de: "Inzwischen Zwiebel, Möhren und Gurken, am besten milchsaure Salzgurken, im Öl bei mittlerer Hitze 12 Minuten glasig dünsten."
+      de: "Inzwischen Zwiebel, Karotten und Gurken, am besten milchsaure Salzgurken, im Öl bei mittlerer Hitze 12 Minuten glasig dünsten."
     - ingredientIds: [pickle_brine, salt]
       en: "Add them to the soup with the brine and simmer for 8 min. Taste before adding any salt."
       tr: "Turşu suyuyla birlikte çorbaya ekleyip 8 dakika pişirin. Tuz eklemeden önce tadına bakın."
@@ -337,7 +337,7 @@
     - ingredientIds: [lard, onion, carrot]
       en: "Meanwhile, fry the onion and carrot in the lard in a skillet over medium heat for 7 min, until the fat is golden."
       tr: "Bu sırada soğanı ve havucu tavada domuz yağıyla orta ateşte, yağ altın rengini alana kadar 7 dakika kavurun."
-      de: "Inzwischen Zwiebel und Möhre in einer Pfanne im Schmalz bei mittlerer Hitze 7 Minuten braten, bis das Fett goldgelb ist."
+      de: "Inzwischen Zwiebel und Karotte in einer Pfanne im Schmalz bei mittlerer Hitze 7 Minuten braten, bis das Fett goldgelb ist."
     - ingredientIds: [beet, tomato_paste, apple_cider_vinegar, sugar]
       en: "Add the beets, tomato paste, sugar, a ladle of broth and the vinegar, which fixes the red. Cover and stew on low for 20 min, until tender."
       tr: "Pancarı, salçayı, şekeri, bir kepçe et suyunu ve rengini koruyacak sirkeyi ekleyin. Kapağı kapalı, kısık ateşte yumuşayana kadar 20 dakika pişirin."
@@ -376,7 +376,7 @@
     - ingredientIds: [butter, carrot, scallion]
       en: "Let the carrot and scallions soften in the foaming butter over medium heat for 4 min."
       tr: "Havucu ve taze soğanı köpüren tereyağında orta ateşte 4 dakika yumuşatın."
-      de: "Möhre und Frühlingszwiebeln in der schäumenden Butter bei mittlerer Hitze 4 Minuten weich werden lassen."
+      de: "Karotte und Frühlingszwiebeln in der schäumenden Butter bei mittlerer Hitze 4 Minuten weich werden lassen."
     - ingredientIds: [chicken_stock, potato]
       en: "Add the stock and potatoes and simmer for 18 min, until quite soft. Crush a few against the pot to give the broth body."
       tr: "Tavuk suyunu ve patatesi ekleyip iyice yumuşayana kadar 18 dakika pişirin. Kıvam vermesi için birkaçını tencerenin kenarında ezin."
@@ -541,7 +541,7 @@
     - ingredientIds: [neutral_oil, onion, carrot, parsnip, red_bell_pepper]
       en: "Stir the onion, carrots, parsnip and bell pepper in the oil over medium heat for 6 min, until the oil takes on their color."
       tr: "Soğanı, havucu, yaban havucunu ve biberi yağda orta ateşte, renklerini yağa verene kadar 6 dakika kavurun."
-      de: "Zwiebel, Möhren, Pastinake und Paprika im Öl bei mittlerer Hitze 6 Minuten anschwitzen, bis das Öl Farbe annimmt."
+      de: "Zwiebel, Karotten, Pastinake und Paprika im Öl bei mittlerer Hitze 6 Minuten anschwitzen, bis das Öl Farbe annimmt."
     - ingredientIds: [water, salt.soup]
       en: "Add the water and salt and let the vegetables simmer for 10 min, until half tender."
       tr: "Suyu ve tuzu ekleyin, sebzeler yarı yarıya yumuşayana kadar 10 dakika kaynatın."

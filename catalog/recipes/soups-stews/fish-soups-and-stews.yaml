@@ -80,7 +80,7 @@
     - ingredientIds: [shallot, carrot, tomato_paste, brandy]
       en: "Stir in the shallots, carrot and tomato paste for 4 min. Pull the pot from the flame, add the brandy and scrape the bottom clean."
       tr: "Şalotu, havucu ve salçayı ekleyip 4 dakika kavurun. Tencereyi ateşten çekin, konyağı döküp dibini sıyırın."
-      de: "Schalotten, Möhre und Tomatenmark 4 Minuten mitrösten. Topf von der Flamme ziehen, mit Weinbrand ablöschen und den Ansatz lösen."
+      de: "Schalotten, Karotte und Tomatenmark 4 Minuten mitrösten. Topf von der Flamme ziehen, mit Weinbrand ablöschen und den Ansatz lösen."
     - ingredientIds: [white_wine, water, tarragon]
       en: "Add the wine, water and tarragon and simmer on low for 25 min. Strain, squeezing every drop of orange butter from the shells."
       tr: "Şarabı, suyu ve tarhunu ekleyip kısık ateşte 25 dakika kaynatın. Kabuklardaki turuncu yağı son damlasına kadar sıkarak süzün."
@@ -286,7 +286,7 @@
     - ingredientIds: [fish_stock, waxy_potato, carrot, allspice_berry]
       en: "Add the stock, potatoes, carrots, allspice and salmon skin. Simmer for 14 min, until the vegetables are done, and discard the skin."
       tr: "Balık suyunu, patatesi, havucu, yenibaharı ve somon derisini ekleyin. Sebzeler pişene kadar 14 dakika kaynatıp deriyi çıkarın."
-      de: "Fond, Kartoffeln, Möhren, Piment und Lachshaut zugeben. 14 Minuten köcheln, bis das Gemüse gar ist, dann die Haut entfernen."
+      de: "Fond, Kartoffeln, Karotten, Piment und Lachshaut zugeben. 14 Minuten köcheln, bis das Gemüse gar ist, dann die Haut entfernen."
     - ingredientIds: [heavy_cream, salt]
       en: "Add the cream, salt and salmon and bring just to a simmer. Cover, turn off the heat and wait 5 min, until the cubes are pale pink throughout."
       tr: "Kremayı, tuzu ve somonu ekleyip kaynama noktasına getirin. Kapağını kapatıp ocağı söndürün; balığın içi açık pembe olana kadar 5 dakika bekletin."
@@ -407,7 +407,7 @@
     - ingredientIds: [olive_oil, carrot, celeriac, potato, flour]
       en: "Turn the carrots, celeriac and potato in the oil over medium heat for 5 min, then sprinkle on the flour and stir until it smells cooked."
       tr: "Havucu, kerevizi ve patatesi zeytinyağında orta ateşte 5 dakika çevirin; unu serpip kokusu çıkana kadar kavurun."
-      de: "Möhren, Sellerie und Kartoffel im Öl bei mittlerer Hitze 5 Minuten andünsten, mit Mehl bestäuben und rühren, bis es nicht mehr roh riecht."
+      de: "Karotten, Sellerie und Kartoffel im Öl bei mittlerer Hitze 5 Minuten andünsten, mit Mehl bestäuben und rühren, bis es nicht mehr roh riecht."
     - ingredientIds: []
       en: "Add the fish broth in stages and cook for 15 min, until the vegetables are soft."
       tr: "Balık suyunu yavaş yavaş ekleyin, sebzeler yumuşayana kadar 15 dakika pişirin."
@@ -486,7 +486,7 @@
     - ingredientIds: [carrot, celeriac, leek, prune, pear]
       en: "Cook the carrots, celeriac, leek, prunes and pears in the broth over medium heat for 15 min, until the pears are glassy."
       tr: "Havucu, kerevizi, pırasayı, kuru eriği ve armudu bu suda orta ateşte, armutlar şeffaflaşana kadar 15 dakika pişirin."
-      de: "Möhren, Sellerie, Lauch, Pflaumen und Birnen in der Brühe bei mittlerer Hitze 15 Minuten garen, bis die Birnen glasig sind."
+      de: "Karotten, Sellerie, Lauch, Pflaumen und Birnen in der Brühe bei mittlerer Hitze 15 Minuten garen, bis die Birnen glasig sind."
     - ingredientIds: [eel, water.fish, white_wine_vinegar, bay_leaf, salt]
       en: "Meanwhile, poach the eel separately in the water with the vinegar, bay and salt on low for 15 min, until it parts from the bone."
       tr: "Bu sırada yılan balığını ayrı bir tencerede su, sirke, defne ve tuzla kısık ateşte, kılçığından ayrılana kadar 15 dakika haşlayın."
@@ -825,7 +825,7 @@
     - ingredientIds: [olive_oil.stew, leek, carrot, chard]
       en: "Smother the leek, carrots and chard in the oil in a covered sauté pan over low heat for 12 min, until they have melted down."
       tr: "Pırasayı, havucu ve pazıyı kapaklı derin tavada zeytinyağıyla kısık ateşte iyice sönene kadar 12 dakika pişirin."
-      de: "Lauch, Möhren und Mangold in einer Schmorpfanne im Öl zugedeckt bei schwacher Hitze 12 Minuten weich schmoren."
+      de: "Lauch, Karotten und Mangold in einer Schmorpfanne im Öl zugedeckt bei schwacher Hitze 12 Minuten weich schmoren."
     - ingredientIds: [white_wine, fish_stock, monkfish]
       en: "Boil up the wine and stock in the pan. Strip the membrane from the monkfish, cut thick medallions and poach on low for 8 min, until firm."
       tr: "Şarabı ve balık suyunu ekleyip kaynatın. Fener balığının zarını soyup kalın madalyonlar kesin, kısık ateşte sıkılaşana kadar 8 dakika pişirin."

@@ -24,7 +24,7 @@
     - ingredientIds: [leek, carrot, celeriac]
       en: "Sweat the leek, carrots and celeriac in it for 6 min, until the leek goes limp."
       tr: "Pırasayı, havucu ve kerevizi bu yağda pırasa sönene kadar 6 dakika soteleyin."
-      de: "Lauch, Möhren und Sellerie darin 6 Minuten anschwitzen, bis der Lauch zusammenfällt."
+      de: "Lauch, Karotten und Sellerie darin 6 Minuten anschwitzen, bis der Lauch zusammenfällt."
     - ingredientIds: [starchy_potato, vegetable_stock, dried_marjoram]
       en: "Add the potatoes, stock and marjoram. Cook covered over medium-low heat for 22 min, until the potatoes crumble at the edges."
       tr: "Patatesi, sebze suyunu ve mercanköşkü ekleyin. Kapağı kapalı, orta-kısık ateşte patateslerin kenarları dağılana kadar 22 dakika pişirin."
@@ -64,7 +64,7 @@
     - ingredientIds: [chicken_leg, water, carrot, leek, celeriac, salt.broth]
       en: "Heat the chicken, carrots, leek, celeriac and salt in the water. Skim and keep just below a boil, uncovered, for 90 min for a clear golden broth."
       tr: "Tavuğu, havucu, pırasayı, kerevizi ve tuzu suyla ocağa koyun. Köpüğünü alın; berrak olması için kapağı açık, fokurdatmadan 90 dakika pişirin."
-      de: "Hähnchen, Möhren, Lauch, Sellerie und Salz im Wasser erhitzen. Abschäumen und offen 90 Minuten knapp unter dem Siedepunkt zu einer klaren Brühe ziehen lassen."
+      de: "Hähnchen, Karotten, Lauch, Sellerie und Salz im Wasser erhitzen. Abschäumen und offen 90 Minuten knapp unter dem Siedepunkt zu einer klaren Brühe ziehen lassen."
     - ingredientIds: [egg, milk, nutmeg, salt.eggs, butter]
       en: "Meanwhile, stir the eggs, milk, nutmeg and salt together without frothing. Pour into a small buttered dish and cover tightly."
       tr: "Bu sırada yumurtaları süt, muskat ve tuzla köpürtmeden karıştırın. Yağladığınız küçük bir kaba döküp üzerini sıkıca kapatın."
@@ -76,7 +76,7 @@
     - ingredientIds: [sausage_meat]
       en: "Strain the broth through a fine sieve. Dice the chicken meat and carrots, and roll the sausage meat into marble-size balls."
       tr: "Tavuk suyunu ince süzgeçten geçirin. Tavuk etini ve havucu küp doğrayın, sosis harcından misket kadar köfteler yuvarlayın."
-      de: "Brühe durch ein feines Sieb gießen. Hähnchenfleisch und Möhren würfeln, aus dem Brät murmelgroße Klößchen rollen."
+      de: "Brühe durch ein feines Sieb gießen. Hähnchenfleisch und Karotten würfeln, aus dem Brät murmelgroße Klößchen rollen."
     - ingredientIds: [white_asparagus]
       en: "Poach the meatballs and asparagus in the broth over low heat for 10 min, until the meatballs are cooked through."
       tr: "Köfteleri ve kuşkonmazı tavuk suyunda kısık ateşte, köftelerin içi pişene kadar 10 dakika haşlayın."
@@ -84,7 +84,7 @@
     - ingredientIds: [vermicelli, parsley]
       en: "Meanwhile, boil the vermicelli separately for 4 min so it cannot cloud the soup. Add it with the chicken, carrots, custard and parsley."
       tr: "Bu sırada şehriyeyi çorbayı bulandırmaması için ayrı yerde 4 dakika haşlayın. Tavuk, havuç, yumurta dilimleri ve maydanozla çorbaya katın."
-      de: "Inzwischen die Nudeln separat 4 Minuten kochen, damit die Suppe klar bleibt. Mit Fleisch, Möhren, Eierstich und Petersilie hineingeben."
+      de: "Inzwischen die Nudeln separat 4 Minuten kochen, damit die Suppe klar bleibt. Mit Fleisch, Karotten, Eierstich und Petersilie hineingeben."
 
 - id: cream-of-white-asparagus-soup
   title: { en: "Cream of White Asparagus Soup", tr: "Kremalı Beyaz Kuşkonmaz Çorbası", de: "Spargelcremesuppe" }
@@ -287,7 +287,7 @@
     - ingredientIds: [onion, carrot, celeriac, tomato_paste, red_wine]
       en: "Roast the onions, carrots, celeriac and tomato paste with it for 8 min. Add the wine in splashes, letting each boil away."
       tr: "Soğanı, havucu, kerevizi ve salçayı ekleyip 8 dakika kavurun. Şarabı azar azar, her seferinde çektirerek ilave edin."
-      de: "Zwiebeln, Möhren, Sellerie und Tomatenmark 8 Minuten mitrösten. Den Wein portionsweise angießen und jeweils einkochen lassen."
+      de: "Zwiebeln, Karotten, Sellerie und Tomatenmark 8 Minuten mitrösten. Den Wein portionsweise angießen und jeweils einkochen lassen."
     - ingredientIds: [water, bay_leaf, juniper_berry, salt]
       en: "Add the water, bay, juniper and salt. Simmer almost covered over low heat for 3 hours, until the meat falls from the vertebrae."
       tr: "Suyu, defneyi, ardıcı ve tuzu ekleyin. Kapağı hafif aralık, kısık ateşte et kemikten dökülene kadar 3 saat pişirin."
@@ -372,7 +372,7 @@
     - ingredientIds: [carrot, leek]
       en: "Add the tiny dice of carrot and leek and cook for 8 min, until tender but still colorful."
       tr: "Minik doğranmış havucu ve pırasayı ekleyip renkleri solmadan yumuşayana kadar 8 dakika pişirin."
-      de: "Möhren- und Lauchwürfelchen zugeben und 8 Minuten mitgaren, bis sie weich, aber noch farbig sind."
+      de: "Karotten- und Lauchwürfelchen zugeben und 8 Minuten mitgaren, bis sie weich, aber noch farbig sind."
     - ingredientIds: [heavy_cream, nutmeg, parsley]
       en: "Enrich with the cream, grate in a little nutmeg and stir the parsley through."
       tr: "Kremayı katın, biraz muskat rendeleyin; maydanozu ekleyip karıştırın."
@@ -404,7 +404,7 @@
     - ingredientIds: [beef_stock, carrot]
       en: "Bring the stock to a boil and give the carrot a head start of 3 min over medium heat."
       tr: "Et suyunu kaynatın, önce havucu orta ateşte 3 dakika haşlayın."
-      de: "Brühe aufkochen und die Möhre darin bei mittlerer Hitze 3 Minuten vorgaren."
+      de: "Brühe aufkochen und die Karotte darin bei mittlerer Hitze 3 Minuten vorgaren."
     - ingredientIds: [chives]
       en: "Trickle in the crumbs while stirring and simmer for 4 min, until they bob to the top. Shower with chives."
       tr: "Hamur kırıntılarını karıştırarak serpin, yüzeye çıkana kadar 4 dakika pişirin. Bolca Frenk soğanıyla servis edin."
@@ -522,7 +522,7 @@
     - ingredientIds: [carrot, parsley_root, black_peppercorn, salt.broth]
       en: "Add the carrots, parsley root, peppercorns and salt and continue for 60 min, until the broth tastes full."
       tr: "Havucu, maydanoz kökünü, tane karabiberi ve tuzu ekleyip suyu iyice lezzetlenene kadar 60 dakika daha pişirin."
-      de: "Möhren, Petersilienwurzel, Pfefferkörner und Salz zugeben und weitere 60 Minuten sieden, bis die Suppe kräftig schmeckt."
+      de: "Karotten, Petersilienwurzel, Pfefferkörner und Salz zugeben und weitere 60 Minuten sieden, bis die Suppe kräftig schmeckt."
     - ingredientIds: [flour, milk, egg, salt.batter]
       en: "Meanwhile, whisk the flour with the milk, then the eggs and salt, and let the thin batter stand for 20 min."
       tr: "Bu sırada unu önce sütle, sonra yumurta ve tuzla çırpın; akışkan hamuru 20 dakika dinlendirin."
@@ -571,7 +571,7 @@
     - ingredientIds: [beef_stock, carrot, parsley]
       en: "Meanwhile, simmer the carrot in the stock for 4 min, until just tender. Ladle it over the drained dumplings and add the parsley."
       tr: "Bu sırada havucu et suyunda hafifçe yumuşayana kadar 4 dakika haşlayın. Süzdüğünüz irmik toplarının üzerine döküp maydanoz serpin."
-      de: "Inzwischen die Möhre in der Brühe 4 Minuten knapp gar köcheln. Über die abgetropften Nockerl schöpfen und mit Petersilie bestreuen."
+      de: "Inzwischen die Karotte in der Brühe 4 Minuten knapp gar köcheln. Über die abgetropften Nockerl schöpfen und mit Petersilie bestreuen."
 
 - id: austrian-garlic-cream-soup
   title: { en: "Austrian Garlic Cream Soup", tr: "Kremalı Sarımsak Çorbası", de: "Knoblauchcremesuppe" }
@@ -711,7 +711,7 @@
     - ingredientIds: [butter, leek, carrot, celeriac]
       en: "Sweat the leek, carrots and celeriac, cut hardly larger than barley grains, in the butter over medium heat for 5 min."
       tr: "Arpa tanesinden biraz iri doğradığınız pırasayı, havucu ve kerevizi tereyağında orta ateşte 5 dakika soteleyin."
-      de: "Lauch, Möhren und Sellerie, kaum größer als Gerstenkörner geschnitten, in der Butter bei mittlerer Hitze 5 Minuten andünsten."
+      de: "Lauch, Karotten und Sellerie, kaum größer als Gerstenkörner geschnitten, in der Butter bei mittlerer Hitze 5 Minuten andünsten."
     - ingredientIds: [air_dried_beef, pearl_barley]
       en: "Add the dried beef and the unrinsed barley and stir for 2 min, until every grain is buttery."
       tr: "Kuru eti ve yıkanmamış arpayı ekleyip bütün taneler yağlanana kadar 2 dakika karıştırın."

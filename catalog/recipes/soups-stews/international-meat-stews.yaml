@@ -32,7 +32,7 @@
     - ingredientIds: [carrot, garlic_clove, tomato_paste, flour, red_wine]
       en: "Over medium heat, stir the carrots, garlic, tomato paste and flour until toasty. Add the wine and boil for 5 min, scraping the base."
       tr: "Orta ateşte havucu, sarımsağı, salçayı ve unu kokusu çıkana kadar kavurun. Şarabı ekleyip dibini kazıyarak 5 dakika kaynatın."
-      de: "Möhren, Knoblauch, Tomatenmark und Mehl bei mittlerer Hitze anrösten. Wein angießen, 5 Minuten kochen und den Bratsatz lösen."
+      de: "Karotten, Knoblauch, Tomatenmark und Mehl bei mittlerer Hitze anrösten. Wein angießen, 5 Minuten kochen und den Bratsatz lösen."
     - ingredientIds: [beef_stock, thyme_sprig, bay_leaf]
       en: "Put back the beef with the stock, thyme and bay. Cover and braise in the oven for 150 min, until a fork slides out without lifting the meat."
       tr: "Eti, et suyu, kekik ve defneyle tencereye koyun. Kapağı kapalı, fırında çatal ete zorlanmadan girip çıkana kadar 150 dakika pişirin."
@@ -79,7 +79,7 @@
     - ingredientIds: [carrot, pearl_onion]
       en: "Add the carrots and onions for 30 min, until all is tender. Drain, saving the broth, and discard the leek, thyme and cloves."
       tr: "Havucu ve soğanları ekleyip hepsi yumuşayana kadar 30 dakika pişirin. Suyunu saklayarak süzün; pırasayı, kekiği ve karanfili atın."
-      de: "Möhren und Zwiebeln 30 Minuten mitgaren, bis alles weich ist. Abgießen, den Sud auffangen, Lauch, Thymian und Nelken entfernen."
+      de: "Karotten und Zwiebeln 30 Minuten mitgaren, bis alles weich ist. Abgießen, den Sud auffangen, Lauch, Thymian und Nelken entfernen."
     - ingredientIds: [butter, flour, mushroom]
       en: "Foam the butter and flour together without color and whisk in the broth. Simmer the mushrooms in this sauce for 15 min, until it is velvety."
       tr: "Unu tereyağında renk aldırmadan köpürtün, et suyunu çırparak ekleyin. Mantarları bu sosta, sos kadife gibi olana kadar 15 dakika pişirin."
@@ -122,7 +122,7 @@
     - ingredientIds: [carrot, leek, turnip, beef_bone]
       en: "Add the carrots, leeks and turnips for 45 min, until soft. Stand the marrow bones among them for the final 20 min."
       tr: "Havucu, pırasayı ve şalgamı ekleyip yumuşayana kadar 45 dakika pişirin. İlikli kemikleri son 20 dakika aralarına dik olarak yerleştirin."
-      de: "Möhren, Lauch und Rüben 45 Minuten weich mitgaren. Die Markknochen die letzten 20 Minuten aufrecht dazwischenstellen."
+      de: "Karotten, Lauch und Rüben 45 Minuten weich mitgaren. Die Markknochen die letzten 20 Minuten aufrecht dazwischenstellen."
     - ingredientIds: [waxy_potato]
       en: "Meanwhile, boil the potatoes apart for 25 min, until tender, so their starch does not cloud the broth."
       tr: "Bu sırada patatesleri, nişastası et suyunu bulandırmasın diye ayrı bir tencerede yumuşayana kadar 25 dakika haşlayın."
@@ -164,7 +164,7 @@
     - ingredientIds: [carrot]
       en: "Add the carrots and sit the halved potatoes on top to steam. Cover for 40 min, until they are floury and the lamb leaves the bone."
       tr: "Havuçları ekleyin, yarım patatesleri buharda pişmeleri için en üste oturtun. Kapağı kapalı, patatesler yumuşayıp et kemikten ayrılana kadar 40 dakika pişirin."
-      de: "Möhren zugeben und die Kartoffelhälften zum Dämpfen obenauf setzen. Zugedeckt 40 Minuten garen, bis sie mehlig sind und sich das Lamm vom Knochen löst."
+      de: "Karotten zugeben und die Kartoffelhälften zum Dämpfen obenauf setzen. Zugedeckt 40 Minuten garen, bis sie mehlig sind und sich das Lamm vom Knochen löst."
     - ingredientIds: [parsley]
       en: "Tilt the pot to spoon off the fat, remove the thyme and add the parsley."
       tr: "Tencereyi eğip fazla yağı kaşıkla alın, kekiği çıkarıp maydanozu serpin."
@@ -282,7 +282,7 @@
     - ingredientIds: [onion, carrot, rutabaga]
       en: "Give the onions, carrots and rutabaga 6 min in the emptied pot, until tinged with brown."
       tr: "Boşalan tencerede soğanı, havucu ve şalgamı hafifçe renk alana kadar 6 dakika kavurun."
-      de: "Zwiebeln, Möhren und Steckrübe im geleerten Bräter 6 Minuten anrösten, bis sie leicht bräunen."
+      de: "Zwiebeln, Karotten und Steckrübe im geleerten Bräter 6 Minuten anrösten, bis sie leicht bräunen."
     - ingredientIds: [beef_stock, worcestershire_sauce]
       en: "Add the beef, stock and Worcestershire sauce and bring to a boil. Cover and cook in the oven for 2 hours, until the meat is nearly falling apart."
       tr: "Eti, et suyunu ve Worcestershire sosunu ekleyip kaynatın. Kapağı kapalı, fırında et dağılmaya yaklaşana kadar 2 saat pişirin."
@@ -334,7 +334,7 @@
     - ingredientIds: [carrot, parsley_root, waxy_potato]
       en: "Add the carrots, parsley root and potatoes and cook for 20 min, until a fork splits them."
       tr: "Havucu, maydanoz kökünü ve patatesi ekleyip çatalla bölünene kadar 20 dakika pişirin."
-      de: "Möhren, Petersilienwurzel und Kartoffeln zugeben und 20 Minuten garen, bis sie sich mit der Gabel teilen lassen."
+      de: "Karotten, Petersilienwurzel und Kartoffeln zugeben und 20 Minuten garen, bis sie sich mit der Gabel teilen lassen."
     - ingredientIds: [flour, egg, salt.noodles]
       en: "Knead the flour, egg and salt until stiff. Pinch pea-size bits into the bubbling soup and boil for 5 min, until they all float."
       tr: "Un, yumurta ve tuzla sert bir hamur yoğurun. Bezelye kadar parçalar koparıp kaynayan çorbaya atın, hepsi yüzeye çıkana kadar 5 dakika pişirin."
@@ -587,7 +587,7 @@
     - ingredientIds: [chicken_leg, carrot, waxy_potato, salt]
       en: "Add the chicken, carrots, whole potatoes and salt and go on for 50 min, until every part is tender."
       tr: "Tavuğu, havucu, bütün patatesleri ve tuzu ekleyip hepsi yumuşayana kadar 50 dakika daha pişirin."
-      de: "Huhn, Möhren, ganze Kartoffeln und Salz zugeben und 50 Minuten weitergaren, bis alles weich ist."
+      de: "Huhn, Karotten, ganze Kartoffeln und Salz zugeben und 50 Minuten weitergaren, bis alles weich ist."
     - ingredientIds: [white_cabbage, chorizo, blood_sausage]
       en: "Meanwhile, simmer the cabbage and both sausages in a second pot for 30 min, until soft, so their red fat stays out of the broth."
       tr: "Bu sırada lahanayı ve iki çeşit sosisi, kırmızı yağları et suyuna karışmasın diye ayrı tencerede yumuşayana kadar 30 dakika haşlayın."

@@ -20,7 +20,7 @@
     - ingredientIds: [olive_oil, onion, carrot]
       en: "Warm the oil in a soup pot over medium heat. Cook the onion and carrot for 5 min, stirring now and then, until the onion looks glassy."
       tr: "Zeytinyağını çorba tenceresinde orta ateşte ısıtın. Soğanı ve havucu ara sıra karıştırarak, soğan şeffaflaşana kadar 5 dakika kavurun."
-      de: "Öl in einem Suppentopf bei mittlerer Hitze erwärmen. Zwiebel und Möhre darin unter gelegentlichem Rühren 5 Minuten dünsten, bis die Zwiebel glasig ist."
+      de: "Öl in einem Suppentopf bei mittlerer Hitze erwärmen. Zwiebel und Karotte darin unter gelegentlichem Rühren 5 Minuten dünsten, bis die Zwiebel glasig ist."
     - ingredientIds: [red_lentil, potato, ground_cumin, water]
       en: "Stir in the lentils, potato and cumin, then pour on the water. Bring to a boil and spoon off the foam."
       tr: "Mercimeği, patatesi ve kimyonu katıp karıştırın, suyu dökün. Kaynayınca yüzeyde biriken köpüğü alın."
@@ -28,7 +28,7 @@
     - ingredientIds: []
       en: "Turn the heat to low, set the lid ajar and cook for 25 min. The lentils should be yellow and shapeless and the carrot easy to crush."
       tr: "Ateşi kısın, kapağı aralık bırakıp 25 dakika pişirin. Mercimek sararıp dağılmalı, havuç kolayca ezilmeli."
-      de: "Bei schwacher Hitze mit schräg aufgelegtem Deckel 25 Minuten garen. Die Linsen sollen gelb und zerfallen sein, die Möhre soll sich leicht zerdrücken lassen."
+      de: "Bei schwacher Hitze mit schräg aufgelegtem Deckel 25 Minuten garen. Die Linsen sollen gelb und zerfallen sein, die Karotte soll sich leicht zerdrücken lassen."
     - ingredientIds: [salt]
       en: "Add the salt and blend off the heat until completely smooth. Cover to keep warm."
       tr: "Tuzu ekleyin, tencereyi ocaktan alıp çorbayı blenderle pürüzsüz olana kadar çekin. Soğumaması için kapağını kapatın."
@@ -226,7 +226,7 @@
     - ingredientIds: [onion, carrot, celeriac]
       en: "Turn the onion, carrots and celeriac in the fat for 5 min, until glossy and sweet-smelling."
       tr: "Soğanı, havucu ve kerevizi bu yağda parlayıp kokusu çıkana kadar 5 dakika çevirin."
-      de: "Zwiebel, Möhren und Sellerie 5 Minuten im Speckfett andünsten, bis sie glänzen und süßlich duften."
+      de: "Zwiebel, Karotten und Sellerie 5 Minuten im Speckfett andünsten, bis sie glänzen und süßlich duften."
     - ingredientIds: [green_lentil, water, bay_leaf]
       en: "Add the lentils, water and bay leaves. Cover and simmer over low heat for 20 min, until the lentils are half done."
       tr: "Mercimeği, suyu ve defne yapraklarını ekleyin. Kapağı kapalı, kısık ateşte mercimek yarı yarıya yumuşayana kadar 20 dakika pişirin."
@@ -275,7 +275,7 @@
     - ingredientIds: [starchy_potato, carrot, celeriac, leek]
       en: "Lift out the pork. Add the potatoes, carrots, celeriac and leek and simmer for 25 min, until soft. Stir often, as the peas now catch easily."
       tr: "Eti çıkarın. Patatesi, havucu, kerevizi ve pırasayı ekleyip yumuşayana kadar 25 dakika pişirin. Bu aşamada dibi kolay tutar, sık sık karıştırın."
-      de: "Fleisch herausheben. Kartoffeln, Möhren, Sellerie und Lauch zugeben und 25 Minuten weich köcheln. Oft rühren, die Erbsen setzen jetzt leicht an."
+      de: "Fleisch herausheben. Kartoffeln, Karotten, Sellerie und Lauch zugeben und 25 Minuten weich köcheln. Oft rühren, die Erbsen setzen jetzt leicht an."
     - ingredientIds: [dried_marjoram, salt, black_pepper]
       en: "Cube the pork and return it with the marjoram. Pepper generously, but taste before salting: the cured meat brings plenty."
       tr: "Eti küp küp doğrayıp mercanköşkle birlikte çorbaya katın. Bolca karabiber ekleyin; et tuzlu olduğundan tuzunu tadarak ayarlayın."
@@ -399,7 +399,7 @@
     - ingredientIds: [olive_oil, pancetta, onion, carrot, celery_stalk]
       en: "Cook the pancetta, onion, carrot and celery in the oil over medium-low heat for 10 min, until the fat is clear and the vegetables are soft."
       tr: "Pancettayı, soğanı, havucu ve kereviz sapını zeytinyağında orta-kısık ateşte, yağı şeffaflaşıp sebzeler yumuşayana kadar 10 dakika kavurun."
-      de: "Pancetta, Zwiebel, Möhre und Sellerie im Öl bei mäßiger Hitze 10 Minuten dünsten, bis der Speck glasig und das Gemüse weich ist."
+      de: "Pancetta, Zwiebel, Karotte und Sellerie im Öl bei mäßiger Hitze 10 Minuten dünsten, bis der Speck glasig und das Gemüse weich ist."
     - ingredientIds: [rosemary_sprig, water]
       en: "Add the beans, rosemary and measured water. Boil hard for 10 min, then cover and simmer over low heat for 70 min, until creamy inside."
       tr: "Barbunyayı, biberiyeyi ve ölçülü suyu ekleyin. 10 dakika fokur fokur kaynatın, sonra kapağı kapalı, kısık ateşte içi yumuşacık olana kadar 70 dakika pişirin."
@@ -443,7 +443,7 @@
     - ingredientIds: [olive_oil.soup, red_onion, carrot, celery_stalk]
       en: "Let the onion, carrots and celery stew in the oil in a wide pot over medium heat for 10 min, until they begin to color."
       tr: "Soğanı, havucu ve kereviz sapını geniş bir tencerede zeytinyağıyla orta ateşte renk almaya başlayana kadar 10 dakika kavurun."
-      de: "Zwiebel, Möhren und Sellerie in einem weiten Topf im Öl bei mittlerer Hitze 10 Minuten schmoren, bis sie Farbe annehmen."
+      de: "Zwiebel, Karotten und Sellerie in einem weiten Topf im Öl bei mittlerer Hitze 10 Minuten schmoren, bis sie Farbe annehmen."
     - ingredientIds: [tomato_paste, kale, savoy_cabbage, potato]
       en: "Stir in the tomato paste and potato, then the kale and cabbage by the handful. Turn for 5 min, until collapsed."
       tr: "Salçayı ve patatesi katın, ardından iki lahanayı avuç avuç ekleyin. Yapraklar sönene kadar 5 dakika çevirin."
@@ -490,7 +490,7 @@
     - ingredientIds: [water, carrot, celery_stalk, red_onion]
       en: "Add the measured water, carrots, onions and celery with its leaves. Simmer covered over low heat for 60 min, until the beans are tender."
       tr: "Ölçülü suyu, havucu, soğanı ve yapraklarıyla birlikte kereviz sapını ekleyin. Kapağı kapalı, kısık ateşte fasulye yumuşayana kadar 60 dakika pişirin."
-      de: "Das abgemessene Wasser, Möhren, Zwiebeln und Sellerie samt Grün zugeben. Zugedeckt bei schwacher Hitze 60 Minuten köcheln, bis die Bohnen weich sind."
+      de: "Das abgemessene Wasser, Karotten, Zwiebeln und Sellerie samt Grün zugeben. Zugedeckt bei schwacher Hitze 60 Minuten köcheln, bis die Bohnen weich sind."
     - ingredientIds: [tomato_paste, chili_flake, salt]
       en: "Only now stir in the tomato paste, chili and salt, and cook for 15 min, until the beans take on the color."
       tr: "Salçayı, acı biberi ve tuzu ancak şimdi ekleyin; fasulyeler rengini alana kadar 15 dakika pişirin."
@@ -755,7 +755,7 @@
     - ingredientIds: [shallot, carrot, long_eggplant, tomato, salt]
       en: "Whisk the dal, add the shallots, carrot, eggplant, tomatoes and salt and simmer for 15 min, until the vegetables are just tender."
       tr: "Pişen toor dalı çırpın; şalotları, havucu, patlıcanı, domatesi ve tuzu ekleyip sebzeler yumuşayana kadar 15 dakika pişirin."
-      de: "Das Dal glatt rühren, Schalotten, Möhre, Aubergine, Tomaten und Salz zugeben und 15 Minuten köcheln, bis das Gemüse gerade gar ist."
+      de: "Das Dal glatt rühren, Schalotten, Karotte, Aubergine, Tomaten und Salz zugeben und 15 Minuten köcheln, bis das Gemüse gerade gar ist."
     - ingredientIds: [tamarind_paste]
       en: "Stir in the tamarind and the ground spices. Let it bubble for 8 min, until the raw sourness softens."
       tr: "Demirhindiyi ve öğüttüğünüz baharatı katın. Çiğ ekşiliği yumuşayana kadar 8 dakika tıkırdatın."
@@ -791,7 +791,7 @@
     - ingredientIds: [ghee, onion, carrot, tart_apple]
       en: "Sauté the onion, carrot and apple in the ghee over medium heat for 8 min, until the apple starts to slump."
       tr: "Soğanı, havucu ve elmayı sadeyağda orta ateşte, elma dağılmaya başlayana kadar 8 dakika soteleyin."
-      de: "Zwiebel, Möhre und Apfel im Butterschmalz bei mittlerer Hitze 8 Minuten dünsten, bis der Apfel zu zerfallen beginnt."
+      de: "Zwiebel, Karotte und Apfel im Butterschmalz bei mittlerer Hitze 8 Minuten dünsten, bis der Apfel zu zerfallen beginnt."
     - ingredientIds: [ginger, garlic_clove, curry_powder, black_pepper]
       en: "Add the ginger, garlic, curry powder and pepper and stir for 1 min, until the spices smell toasted."
       tr: "Zencefili, sarımsağı, köriyi ve karabiberi ekleyip baharatların kokusu çıkana kadar 1 dakika karıştırın."
@@ -843,7 +843,7 @@
     - ingredientIds: [carrot, parsley_root]
       en: "Lift out the hock. Simmer the carrots and parsley root in the soup for 15 min, until tender, while you bone and dice the meat."
       tr: "İnciği çıkarın. Havucu ve maydanoz kökünü çorbada yumuşayana kadar 15 dakika pişirin; bu arada eti kemiğinden ayırıp doğrayın."
-      de: "Eisbein herausheben. Möhren und Petersilienwurzel 15 Minuten in der Suppe weich köcheln, derweil das Fleisch auslösen und würfeln."
+      de: "Eisbein herausheben. Karotten und Petersilienwurzel 15 Minuten in der Suppe weich köcheln, derweil das Fleisch auslösen und würfeln."
     - ingredientIds: [lard, smoked_sausage]
       en: "Brown the sausage in the lard over medium heat for 4 min. Move it to the soup, leaving the fat in the skillet."
       tr: "Sosisi domuz yağında orta ateşte 4 dakika kızartın. Yağını tavada bırakarak çorbaya aktarın."

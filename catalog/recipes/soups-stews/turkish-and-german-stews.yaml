@@ -151,7 +151,7 @@
     - ingredientIds: [butter, carrot, water, salt.stew]
       en: "Glaze the carrots in the butter over medium heat for 3 min, add the water and salt and bring to a boil."
       tr: "Havucu tereyağında orta ateşte 3 dakika çevirin, suyu ve tuzu ekleyip kaynatın."
-      de: "Möhren in der Butter bei mittlerer Hitze 3 Minuten andünsten, Wasser und Salz zugeben und aufkochen."
+      de: "Karotten in der Butter bei mittlerer Hitze 3 Minuten andünsten, Wasser und Salz zugeben und aufkochen."
     - ingredientIds: [potato]
       en: "Add the meatballs a few at a time, then the potatoes. Simmer half covered on low for 22 min, until soft rice grains bristle from the meat."
       tr: "Köfteleri azar azar, ardından patatesi ekleyin. Kapağı aralık, kısık ateşte pirinçler yumuşayıp köftelerden dışarı çıkana kadar 22 dakika pişirin."
@@ -229,7 +229,7 @@
     - ingredientIds: [carrot, potato, salt]
       en: "Add the carrots, potato and salt and cook for 12 min, until almost soft."
       tr: "Havucu, patatesi ve tuzu katıp yumuşamaya yaklaşana kadar 12 dakika pişirin."
-      de: "Möhren, Kartoffeln und Salz zugeben und 12 Minuten fast weich garen."
+      de: "Karotten, Kartoffeln und Salz zugeben und 12 Minuten fast weich garen."
     - ingredientIds: [frozen_pea, dill]
       en: "Tip in the peas, still frozen, and simmer for 12 min, until they have absorbed some sauce. Dill goes on at the very end."
       tr: "Bezelyeyi çözdürmeden ekleyin, yemeğin suyunu çekene kadar 12 dakika pişirin. Dereotunu en son serpin."
@@ -346,7 +346,7 @@
     - ingredientIds: [carrot, waxy_potato, salt]
       en: "Put in the carrots, potatoes and salt and continue for 30 min, until the big pieces are soft right through."
       tr: "Havucu, patatesi ve tuzu koyun; iri parçalar içine kadar yumuşayana dek 30 dakika daha pişirin."
-      de: "Möhren, Kartoffeln und Salz hineingeben und 30 Minuten weitergaren, bis die großen Stücke durch und durch weich sind."
+      de: "Karotten, Kartoffeln und Salz hineingeben und 30 Minuten weitergaren, bis die großen Stücke durch und durch weich sind."
     - ingredientIds: [parsley, lemon]
       en: "Serve the meat on the bone with vegetables and plenty of clear broth, adding parsley and lemon at the table."
       tr: "Eti kemiğiyle, sebzeleri ve bol berrak suyuyla tabaklara alın; maydanoz ve limonla servis edin."
@@ -425,7 +425,7 @@
     - ingredientIds: [carrot, celeriac, waxy_potato, leek, white_cabbage, salt, caraway_seed]
       en: "Stack the carrots, celeriac, potatoes, leek and lastly the cabbage on top, seasoning every layer with salt and caraway."
       tr: "Üzerine havucu, kerevizi, patatesi, pırasayı ve en son lahanayı dizin; her kata tuz ve Frenk kimyonu serpin."
-      de: "Möhren, Sellerie, Kartoffeln, Lauch und zuletzt den Kohl daraufschichten, jede Lage mit Salz und Kümmel würzen."
+      de: "Karotten, Sellerie, Kartoffeln, Lauch und zuletzt den Kohl daraufschichten, jede Lage mit Salz und Kümmel würzen."
     - ingredientIds: []
       en: "Replace the lid and let the layers steam on low for 50 min, undisturbed, until a knife glides to the bottom."
       tr: "Kapağı yeniden kapatın; hiç dokunmadan, kısık ateşte bıçak dibe kadar rahatça inene dek 50 dakika buharında pişirin."
@@ -555,7 +555,7 @@
     - ingredientIds: [starchy_potato, carrot, smoked_sausage]
       en: "Add the potatoes and carrots, lay the pricked sausages on top and cook for 25 min more, until all is soft."
       tr: "Patatesi ve havucu katın, çatalla deldiğiniz sosisleri üzerine koyup hepsi yumuşayana kadar 25 dakika daha pişirin."
-      de: "Kartoffeln und Möhren zufügen, die angestochenen Mettenden darauflegen und weitere 25 Minuten garen, bis alles weich ist."
+      de: "Kartoffeln und Karotten zufügen, die angestochenen Mettenden darauflegen und weitere 25 Minuten garen, bis alles weich ist."
     - ingredientIds: [mustard, parsley]
       en: "Slice the sausages. Press a masher through the stew a few times, then mix in the sausage, mustard and parsley."
       tr: "Sosisleri dilimleyin. Yemeği patates eziciyle birkaç kez bastırın; sosisi, hardalı ve maydanozu katın."
@@ -665,7 +665,7 @@
     - ingredientIds: [water, salt, green_bean, carrot, kohlrabi]
       en: "Meanwhile, cook the beans, carrots and kohlrabi in the salted water under a lid over medium heat for 14 min, until tender and almost dry."
       tr: "Bu sırada fasulyeyi, havucu ve alabaşı tuzlu suda, kapağı kapalı, orta ateşte yumuşayıp suyu azalana kadar 14 dakika pişirin."
-      de: "Inzwischen Bohnen, Möhren und Kohlrabi im gesalzenen Wasser zugedeckt bei mittlerer Hitze 14 Minuten garen, bis sie weich sind und kaum Sud bleibt."
+      de: "Inzwischen Bohnen, Karotten und Kohlrabi im gesalzenen Wasser zugedeckt bei mittlerer Hitze 14 Minuten garen, bis sie weich sind und kaum Sud bleibt."
     - ingredientIds: [frozen_pea, milk]
       en: "Add the peas, potatoes and milk. Simmer uncovered on low for 7 min, until the potatoes have thickened the milk a little."
       tr: "Bezelyeyi, patatesi ve sütü ekleyin. Kapağı açık, kısık ateşte patatesler sütü hafifçe koyulaştırana kadar 7 dakika pişirin."

@@ -95,7 +95,7 @@
     - ingredientIds: [onion, carrot, salt]
       en: "Add the onion, carrot and salt. Cover and keep at a low simmer for 100 min, until the meat slips from the bones."
       tr: "Soğanı, havucu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte et kemiğinden sıyrılana kadar 100 dakika haşlayın."
-      de: "Zwiebel, Möhre und Salz zugeben. Zugedeckt 100 Minuten schwach köcheln, bis das Fleisch von den Knochen gleitet."
+      de: "Zwiebel, Karotte und Salz zugeben. Zugedeckt 100 Minuten schwach köcheln, bis das Fleisch von den Knochen gleitet."
     - ingredientIds: []
       en: "Strain the broth into a clean pot. Tease the meat into fine threads, feeling for small bones as you go."
       tr: "Et suyunu temiz bir tencereye süzün. Eti küçük kemiklere dikkat ederek tel tel didikleyin."
