@@ -116,9 +116,9 @@
       tr: "Unu, kakaoyu, karbonatı ve tuzu eleyin. Kırmızı karışımla dönüşümlü olarak üç seferde ekleyin, yalnızca bütünleşene kadar karıştırın."
       de: "Mehl, Kakao, Natron und Salz sieben. In drei Portionen abwechselnd mit der roten Buttermilch nur kurz unterrühren."
     - ingredientIds: []
-      en: "Bake for 32 min, until the tops spring back, and cool for 2 hours. Slice off the domes and crumble them."
-      tr: "Üstleri bastırınca geri gelene kadar 32 dakika pişirin, 2 saat soğutun. Kubbelerini kesip ufalayın."
-      de: "32 Minuten backen, bis die Oberfläche zurückfedert, und 2 Stunden abkühlen lassen. Die Wölbungen abschneiden und zerkrümeln."
+      en: "Divide between the pans and bake for 32 min, until the tops spring back. Cool for 2 hours. Slice off the domes and crumble them."
+      tr: "Kalıplara bölüştürün; üstleri bastırınca geri gelene kadar 32 dakika pişirin, 2 saat soğutun. Kubbelerini kesip ufalayın."
+      de: "Auf die Formen verteilen und 32 Minuten backen, bis die Oberfläche zurückfedert. 2 Stunden abkühlen lassen. Die Wölbungen abschneiden und zerkrümeln."
     - ingredientIds: [butter.frosting, powdered_sugar, cream_cheese]
       en: "Whip the butter and powdered sugar until white, and only then beat in the cream cheese briefly; in this order the frosting stays firm."
       tr: "Tereyağını pudra şekeriyle beyazlaşana kadar çırpın, krem peyniri en son kısaca yedirin; bu sırayla krema sulanmaz."
@@ -210,7 +210,7 @@
       de: "Butter und Zucker 3 Minuten hell aufschlagen und die Eier einarbeiten."
     - ingredientIds: [flour, baking_powder, salt, sour_cream, pineapple_juice]
       en: "Stir in the flour, baking powder and salt in turns with the sour cream and juice. Dollop over the fruit and level without shifting it."
-      tr: "Unu, kabartma tozunu ve tuzu ekşi krema ve ananas suyuyla sırayla karıştırın. Meyveleri kaydırmadan üzerine kaşıkla koyup düzleyin."
+      tr: "Unu, kabartma tozunu ve tuzu ekşi krema ve ananas suyuyla dönüşümlü olarak ekleyip karıştırın. Meyveleri kaydırmadan üzerine kaşıkla koyup düzleyin."
       de: "Mehl, Backpulver und Salz im Wechsel mit saurer Sahne und Saft unterrühren. In Klecksen auf die Früchte geben und glatt streichen, ohne sie zu verschieben."
     - ingredientIds: []
       en: "Bake for 45 min, until caramel bubbles at the rim and a toothpick comes out clean."
@@ -254,12 +254,12 @@
       de: "Ofen auf 165 °C vorheizen und zwei Formen (22 cm) mit Backpapier auslegen. Eier und Zucker auf höchster Stufe 5 Minuten hell und luftig schlagen."
     - ingredientIds: [milk.cake, butter, flour, baking_powder, salt]
       en: "Heat the milk and butter until steaming and whisk into the eggs while hot. Whisk in the flour, baking powder and salt by hand."
-      tr: "Sütü tereyağıyla buharı çıkana kadar ısıtın, sıcakken yumurtalara çırparak ekleyin. Unu, kabartma tozunu ve tuzu el çırpıcısıyla karıştırın."
+      tr: "Sütü tereyağıyla buharı çıkana kadar ısıtın, sıcakken yumurtalara çırparak ekleyin. Unu, kabartma tozunu ve tuzu katıp el çırpıcısıyla karıştırın."
       de: "Milch mit Butter erhitzen, bis sie dampft, und heiß unter die Eier rühren. Mehl, Backpulver und Salz mit dem Schneebesen unterziehen."
     - ingredientIds: []
-      en: "Bake right away for 22 min, until light brown and springy. Turn out and cool for 2 hours."
-      tr: "Bekletmeden, hafif kızarıp esnek olana kadar 22 dakika pişirin. Kalıptan çıkarıp 2 saat soğutun."
-      de: "Sofort 22 Minuten hellbraun und elastisch backen. Stürzen und 2 Stunden auskühlen lassen."
+      en: "Divide between the pans and bake right away for 22 min, until light brown and springy. Turn out and cool for 2 hours."
+      tr: "Kalıplara bölüştürün; bekletmeden, hafif kızarıp esnek olana kadar 22 dakika pişirin. Kalıptan çıkarıp 2 saat soğutun."
+      de: "Auf die Formen verteilen und sofort 22 Minuten hellbraun und elastisch backen. Stürzen und 2 Stunden auskühlen lassen."
     - ingredientIds: []
       en: "Stir the cold custard just to loosen it, spread it over one layer and press the other lightly on top."
       tr: "Soğuk kremayı yalnızca gevşeyecek kadar karıştırın, bir kata yayın ve diğer katı üzerine hafifçe bastırın."
@@ -446,7 +446,7 @@
       de: "Ofen auf 175 °C vorheizen, eine Springform (26 cm) buttern und den Boden auslegen. Mandeln ohne Fett bei schwacher Hitze 5 Minuten duftend rösten und abkühlen lassen."
     - ingredientIds: [sugar, lemon_zest, ground_cinnamon, salt, egg]
       en: "Rub the sugar with the zest, cinnamon and salt. Stir in the eggs without whipping, then the almonds; this cake should be low and moist."
-      tr: "Şekeri limon kabuğu, tarçın ve tuzla ovun. Yumurtaları köpürtmeden, ardından bademi karıştırın; bu kek alçak ve nemli olmalı."
+      tr: "Şekeri limon kabuğu, tarçın ve tuzla ovun. Yumurtaları köpürtmeden yedirin, ardından bademi katın; bu kek alçak ve nemli olmalı."
       de: "Zucker mit Zitronenschale, Zimt und Salz verreiben. Eier einrühren, ohne sie aufzuschlagen, dann die Mandeln; der Kuchen soll flach und saftig werden."
     - ingredientIds: []
       en: "Bake for 32 min, until it has a thin golden crust and the center is just firm. Cool in the pan for 90 min."
@@ -491,7 +491,7 @@
       de: "30 Minuten abkühlen lassen, den Rand lösen und den Biskuit mit einer Gabel dicht an dicht bis zum Boden einstechen."
     - ingredientIds: [condensed_milk, evaporated_milk, heavy_cream.soaking, vanilla_extract]
       en: "Stir both canned milks with the cream and vanilla. Pour on in three rounds, favoring the edges, then cover and chill for 8 hours."
-      tr: "İki yoğunlaştırılmış sütü krema ve vanilyayla karıştırın. Kenarlara ağırlık vererek üç turda dökün; örtüp 8 saat soğutun."
+      tr: "Şekerli ve şekersiz yoğunlaştırılmış sütü krema ve vanilyayla karıştırın. Kenarlara ağırlık vererek üç turda dökün; örtüp 8 saat soğutun."
       de: "Beide Kondensmilchsorten mit Sahne und Vanille verrühren. In drei Runden aufgießen, besonders am Rand, und abgedeckt 8 Stunden kühlen."
     - ingredientIds: [heavy_cream.topping, ground_cinnamon]
       en: "Whip the cream without sugar, spread it over the cake and dust with cinnamon. Serve from the dish with any milk that pools."
@@ -523,7 +523,7 @@
       de: "Honig, Zucker und Butter in einem großen Topf bei mittlerer Hitze schmelzen. Natron zugeben und 2 Minuten rühren, bis der Schaum bernsteinfarben ist."
     - ingredientIds: [egg, flour.dough, salt]
       en: "Cool for 5 min, whisk in the eggs fast and stir in the flour and salt. Divide the sticky dough into eight and chill for 1 hour."
-      tr: "5 dakika ılıtın, yumurtaları hızla çırparak ekleyin; unu ve tuzu karıştırın. Yapışkan hamuru sekize bölüp 1 saat soğutun."
+      tr: "5 dakika ılıtın, yumurtaları hızla çırparak ekleyin; unu ve tuzu katıp karıştırın. Yapışkan hamuru sekize bölüp 1 saat soğutun."
       de: "5 Minuten abkühlen lassen, die Eier rasch einrühren, dann Mehl und Salz. Den klebrigen Teig achteln und 1 Stunde kühlen."
     - ingredientIds: [flour.shaping]
       en: "Heat the oven to 180 °C. Roll each piece 2 mm thin on floured parchment, cut a 22 cm circle and prick it. Leave the trimmings in place."
@@ -568,7 +568,7 @@
       de: "Sahne aufkochen, über die Schokolade gießen und glatt rühren. Die Ganache während der übrigen Arbeit bei Zimmertemperatur fest werden lassen."
     - ingredientIds: [egg, sugar, flour, cocoa_powder, salt]
       en: "Heat the oven to 190 °C. Beat the whites and sugar to a meringue, whisk in the yolks briefly, then sift on the flour, cocoa and salt and fold."
-      tr: "Fırını 190 °C'ye ısıtın. Akları şekerle beze kıvamında çırpın, sarıları kısaca karıştırın. Unu, kakaoyu ve tuzu eleyip söndürmeden katın."
+      tr: "Fırını 190 °C'ye ısıtın. Akları şekerle beze kıvamında çırpın, sarıları ekleyip kısaca karıştırın. Unu, kakaoyu ve tuzu eleyip söndürmeden katın."
       de: "Ofen auf 190 °C vorheizen. Eiweiße mit Zucker zu Baiser schlagen, Eigelbe kurz einrühren, dann Mehl, Kakao und Salz daraufsieben und unterheben."
     - ingredientIds: []
       en: "Bake on a lined 30 × 40 cm sheet for 10 min, until soft but not sticky. Cover with a damp towel to keep it pliable and cool for 30 min."
@@ -750,9 +750,9 @@
       tr: "Kâğıtlı 23 cm'lik kelepçeli kalıpta kürdan temiz çıkana kadar 30 dakika pişirin. 90 dakika soğutun; en incesi üstte olmak üzere üçe bölün."
       de: "In einer ausgelegten Springform (23 cm) 30 Minuten backen, bis ein Stäbchen sauber bleibt. 90 Minuten auskühlen lassen und in drei Böden teilen, den obersten am dünnsten."
     - ingredientIds: [raspberry_jam, heavy_cream]
-      en: "Spread jam on the first layer and custard on the second. Whip the cream very stiff and mound most of it on top in a smooth dome."
-      tr: "İlk kata reçeli, ikinciye pastacı kremasını sürün. Sıvı kremayı çok katı çırpın, çoğunu üstüne düzgün bir kubbe halinde yığın."
-      de: "Den ersten Boden mit Konfitüre, den zweiten mit Vanillecreme bestreichen. Sahne sehr steif schlagen und den Großteil als glatte Kuppel daraufsetzen."
+      en: "Spread jam on the first layer, add the second and spread it with the custard. Whip the cream very stiff and mound most of it on top in a smooth dome."
+      tr: "İlk kata reçeli sürün; ikinci katı üstüne koyup pastacı kremasını yayın. Sıvı kremayı çok katı çırpın, çoğunu üstüne düzgün bir kubbe halinde yığın."
+      de: "Den ersten Boden mit Konfitüre bestreichen, den zweiten auflegen und die Vanillecreme darauf verteilen. Sahne sehr steif schlagen und den Großteil als glatte Kuppel daraufsetzen."
     - ingredientIds: []
       en: "Mold the thin layer over the dome, mask with the remaining cream and chill for 2 hours."
       tr: "İnce katı kubbenin üzerine bastırarak oturtun, kalan kremayla sıvayıp 2 saat soğutun."
@@ -797,7 +797,7 @@
     - ingredientIds: [pistachio]
       en: "Freeze for 3 hours. Unwrap, sprinkle the ridge with pistachios and let soften for 10 min before slicing."
       tr: "Dondurucuda 3 saat bekletin. Streci açıp üzerine fıstık serpin, dilimlemeden önce 10 dakika yumuşamasını bekleyin."
-      de: "3 Stunden gefrieren. Auswickeln, den First mit Pistazien bestreuen und vor dem Aufschneiden 10 Minuten antauen lassen."
+      de: "3 Stunden gefrieren. Auswickeln, die Oberkante mit Pistazien bestreuen und vor dem Aufschneiden 10 Minuten antauen lassen."
 
 - id: lamingtons
   title: { en: "Lamingtons", tr: "Lamington (Hindistan Cevizli Lokum Kek)", de: "Lamingtons" }
