@@ -30,7 +30,7 @@
       de: "Den heißen Sirup nach und nach einrühren. Bei schwacher Hitze 60 Minuten unter häufigem Rühren kochen, bis die Masse golden ist und eine Löffelspur offen bleibt."
     - ingredientIds: [rose_water, food_coloring]
       en: "Test a blob in ice water: it should spring back and not smear. Then stir in the rose water and tint it pink."
-      tr: "Bir parçasını buzlu suda deneyin; bastırınca geri gelmeli, sıvaşmamalı. Sonra gül suyunu karıştırıp pembeye boyayın."
+      tr: "Bir parçasını buzlu suda deneyin; bastırınca geri gelmeli, sıvaşmamalı. Sonra gül suyunu katıp pembeye boyayın."
       de: "Einen Klecks in Eiswasser prüfen: Er soll federn und nicht schmieren. Dann Rosenwasser einrühren und rosa färben."
     - ingredientIds: [neutral_oil]
       en: "Scrape into an 18 cm square pan lined with oiled parchment. Leave uncovered at room temperature for 12 hours."
@@ -105,7 +105,7 @@
       de: "Zucker und Wasser bei mittlerer Hitze 8 Minuten auf 114 °C kochen, bis der Sirup einen kurzen Faden zieht, aber farblos ist."
     - ingredientIds: [rose_water]
       en: "Off the heat, stir in the almonds and rose water until the paste turns opaque. Cover and cool for 25 min."
-      tr: "Ocaktan alıp bademi ve gül suyunu, ezme matlaşana kadar karıştırın. Örtüp 25 dakika ılıtın."
+      tr: "Ocaktan alıp bademi ve gül suyunu ekleyin, ezme matlaşana kadar karıştırın. Örtüp 25 dakika ılıtın."
       de: "Neben dem Herd Mandeln und Rosenwasser einrühren, bis die Masse matt wird. Abgedeckt 25 Minuten abkühlen lassen."
     - ingredientIds: [powdered_sugar]
       en: "Knead on the powdered sugar for 5 min, until pliable. Roll into ropes 2 cm thick, cut on the slant and store airtight."
@@ -117,7 +117,7 @@
   cuisine: tr
   baseYield: 30
   yieldUnit: piece
-  totalMinutes: 1680
+  totalMinutes: 1740
   ingredients:
     - { amount: 750, unit: g, foodId: chestnut, preparationIds: [large] }
     - { amount: 1, unit: piece, foodId: cheesecloth }
@@ -133,7 +133,7 @@
     - ingredientIds: [cheesecloth]
       en: "Tie them in pairs in squares of cheesecloth so they stay whole. Poach in fresh water over low heat for 25 min, until a needle goes in easily."
       tr: "Dağılmamaları için ikişer ikişer tülbent parçalarına bağlayın. Temiz suda, kısık ateşte iğne rahatça batana kadar 25 dakika haşlayın."
-      de: "Paarweise in Mullstücke binden, damit sie ganz bleiben. In frischem Wasser bei schwacher Hitze 25 Minuten garen, bis eine Nadel leicht eindringt."
+      de: "Paarweise in Stücke vom Passiertuch binden, damit sie ganz bleiben. In frischem Wasser bei schwacher Hitze 25 Minuten garen, bis eine Nadel leicht eindringt."
     - ingredientIds: [sugar, water, vanilla_bean]
       en: "Dissolve the sugar in the water with the vanilla. Add the drained bundles and keep on the lowest heat for 90 min; the syrup may shiver but never boil."
       tr: "Şekeri vanilyayla suda eritin. Süzdüğünüz bohçaları ekleyip en kısık ateşte 90 dakika tutun; şerbet titremeli ama kaynamamalı."
@@ -179,7 +179,7 @@
       de: "Zucker, Honig, Wasser und Zitronensaft bei mittlerer Hitze 8 Minuten auf 150 °C kochen, bis ein Tropfen in kaltem Wasser glashart bricht."
     - ingredientIds: []
       en: "Stir in the sesame, scrape between the sheets and roll 6 mm thin. Keep your fingers off it: it is scalding."
-      tr: "Susamı karıştırın, iki kâğıdın arasına döküp 6 mm kalınlığında açın. Elinizle dokunmayın; çok sıcaktır."
+      tr: "Susamı katıp karıştırın, iki kâğıdın arasına döküp 6 mm kalınlığında açın. Elinizle dokunmayın; çok sıcaktır."
       de: "Sesam einrühren, zwischen die Bögen geben und 6 mm dünn ausrollen. Nicht anfassen, die Masse ist glühend heiß."
     - ingredientIds: []
       en: "Cut into bars while still warm and flexible. Let harden for 30 min and store away from moisture."
@@ -197,22 +197,22 @@
     - { amount: 8, unit: g, foodId: vanilla_sugar }
     - { amount: 1, unit: tsp, foodId: ground_cinnamon }
     - { amount: 100, unit: ml, foodId: water }
-    - { amount: 250, unit: g, foodId: almond, preparationIds: [unpeeled] }
+    - { amount: 250, unit: g, foodId: almond, preparationIds: [whole] }
   steps:
     - ingredientIds: [sugar, vanilla_sugar, ground_cinnamon, water]
       en: "Bring both sugars, the cinnamon and the water to a boil in a 28 cm stainless steel skillet. Have a sheet of parchment ready."
       tr: "Şekeri, vanilini, tarçını ve suyu 28 cm'lik çelik tavada kaynatın. Bir pişirme kâğıdını hazırda tutun."
       de: "Zucker, Vanillezucker, Zimt und Wasser in einer Edelstahlpfanne (28 cm) aufkochen. Einen Bogen Backpapier bereitlegen."
     - ingredientIds: [almond]
-      en: "Add the almonds and stir over medium-high heat for 8 min, until the water is gone and the sugar abruptly turns dry and sandy."
-      tr: "Bademleri ekleyin; orta-yüksek ateşte, su uçup şeker birden kuruyarak kumlaşana kadar 8 dakika karıştırın."
-      de: "Mandeln zugeben und bei mittlerer bis starker Hitze 8 Minuten rühren, bis das Wasser verdampft ist und der Zucker plötzlich trocken und sandig wird."
+      en: "Add the almonds, skins on, and stir over medium-high heat for 8 min, until the water is gone and the sugar abruptly turns dry and sandy."
+      tr: "Bademleri zarlarını soymadan ekleyin; orta-yüksek ateşte, su uçup şeker birden kuruyarak kumlaşana kadar 8 dakika karıştırın."
+      de: "Mandeln mit Haut zugeben und bei mittlerer bis starker Hitze 8 Minuten rühren, bis das Wasser verdampft ist und der Zucker plötzlich trocken und sandig wird."
     - ingredientIds: []
       en: "Reduce to medium-low and keep turning them for 5 min, until the sugar partly melts again and the nuts are half glossy, half crusted."
       tr: "Ateşi orta-kısığa alın; şeker yer yer yeniden eriyip bademler yarı parlak, yarı pütürlü olana kadar 5 dakika çevirmeyi sürdürün."
       de: "Auf schwache bis mittlere Hitze schalten und 5 Minuten weiterwenden, bis der Zucker teils wieder schmilzt und die Mandeln halb glänzen, halb krustig sind."
     - ingredientIds: []
-      en: "Tip onto the parchment and pull apart at once with two forks. Cool for 20 min before tasting, as the sugar burns."
+      en: "Tip onto the parchment and pull apart at once with two forks. Cool for 20 min before tasting, as the sugar is scalding."
       tr: "Kâğıda döküp hemen iki çatalla birbirinden ayırın. Şeker ağzı yakacağı için tatmadan önce 20 dakika soğutun."
       de: "Auf das Papier schütten und sofort mit zwei Gabeln trennen. Vor dem Probieren 20 Minuten abkühlen lassen, der Zucker ist sehr heiß."
 
@@ -237,7 +237,7 @@
       de: "Löffelbiskuits fein mahlen, mit dem Rum beträufeln und abgedeckt 15 Minuten durchziehen lassen."
     - ingredientIds: [dark_chocolate, butter, apricot_jam, cocoa_powder]
       en: "Melt the chocolate and butter over hot water and stir in the jam and cocoa."
-      tr: "Çikolatayla tereyağını benmaride eritin, reçeli ve kakaoyu karıştırın."
+      tr: "Çikolatayla tereyağını benmaride eritin, reçeli ve kakaoyu ekleyip karıştırın."
       de: "Schokolade und Butter über heißem Wasser schmelzen, Konfitüre und Kakao einrühren."
     - ingredientIds: []
       en: "Work in the crumbs until no pale specks remain. Chill for 40 min, until the mixture molds like clay."
@@ -271,7 +271,7 @@
       de: "Den Flaum abreiben, die Quitten entkernen und mit der pektinreichen Schale klein schneiden. Mit dem Wasser zugedeckt bei schwacher Hitze 40 Minuten weich kochen."
     - ingredientIds: [sugar.main, lemon_juice]
       en: "Drain and pass through a food mill into a wide, tall pot. Stir in the sugar and lemon juice."
-      tr: "Süzün, geniş ve derin bir tencereye kevgirden ezerek geçirin. Şekeri ve limon suyunu karıştırın."
+      tr: "Süzün, geniş ve derin bir tencereye kevgirden ezerek geçirin. Şekeri ve limon suyunu ekleyip karıştırın."
       de: "Abgießen und durch eine Passiermühle in einen weiten, hohen Topf drehen. Zucker und Zitronensaft einrühren."
     - ingredientIds: []
       en: "Stir over medium-low heat for 50 min, until brick red and so stiff that the spoon clears a lasting path. Wear a mitt, as it spits."
@@ -305,11 +305,11 @@
   steps:
     - ingredientIds: [butter, dark_chocolate, cocoa_powder]
       en: "Heat the oven to 175 °C and line a 22 cm square metal pan. Melt the butter over medium heat, take it off and stir in the chocolate and cocoa."
-      tr: "Fırını 175 °C'ye ısıtın, 22 cm'lik kare metal kalıba kâğıt serin. Tereyağını orta ateşte eritin; ocaktan alıp çikolatayı ve kakaoyu karıştırın."
+      tr: "Fırını 175 °C'ye ısıtın, 22 cm'lik kare metal kalıba kâğıt serin. Tereyağını orta ateşte eritin; ocaktan alıp çikolatayı ve kakaoyu ekleyin, karıştırın."
       de: "Ofen auf 175 °C vorheizen, eine quadratische Metallform (22 cm) auslegen. Butter bei mittlerer Hitze zerlassen, vom Herd nehmen, Schokolade und Kakao einrühren."
     - ingredientIds: [egg, sugar, brown_sugar]
       en: "Beat the eggs with both sugars for 5 min, until like a milkshake. The dissolved sugar is what forms the papery, shiny top."
-      tr: "Yumurtaları iki şekerle, koyu ve köpüklü olana kadar 5 dakika çırpın. İnce, parlak kabuğu eriyen şeker oluşturur."
+      tr: "Yumurtaları toz şeker ve esmer şekerle, koyu ve köpüklü olana kadar 5 dakika çırpın. İnce, parlak kabuğu eriyen şeker oluşturur."
       de: "Eier mit beiden Zuckersorten 5 Minuten dickschaumig schlagen. Der gelöste Zucker ergibt die hauchdünne, glänzende Kruste."
     - ingredientIds: [flour, salt, walnut]
       en: "Fold in the warm chocolate, then the flour, salt and walnuts, stopping as the last streak disappears."
@@ -435,7 +435,7 @@
       de: "Rasch in die Form streichen, bevor die Masse anzieht, und offen 6 Stunden stehen lassen, bis sie federt."
     - ingredientIds: [powdered_sugar, cornstarch]
       en: "Mix the powdered sugar and cornstarch and turn the slab onto it. Snip into cubes with dusted scissors, coat the cut sides and shake in a sieve."
-      tr: "Pudra şekerini nişastayla karıştırıp kalıbı üzerine çevirin. Tozladığınız makasla küp küp kesin, kesik yüzleri bulayıp elekte silkeleyin."
+      tr: "Pudra şekerini nişastayla karıştırıp kalıbı üzerine çevirin. Bu karışıma batırdığınız makasla küp küp kesin, kesik yüzleri bulayıp elekte silkeleyin."
       de: "Puderzucker und Stärke mischen und die Platte daraufstürzen. Mit bestäubter Schere würfeln, die Schnittflächen wälzen und im Sieb abschütteln."
 
 - id: raspberry-macarons
@@ -514,7 +514,7 @@
       de: "Kirschgroße Stücke abstechen und mit kalten Fingerspitzen grob runden. Nochmals 20 Minuten kühlen."
     - ingredientIds: [dark_chocolate.coating, cocoa_powder]
       en: "Roll each in a palmful of barely warm chocolate for a thin shell, then in the cocoa. Let set there for 15 min and store in the fridge."
-      tr: "İnce bir kabuk için her birini avucunuzda ılık çikolataya, sonra kakaoya bulayın. Kakaonun içinde 15 dakika dondurun, buzdolabında saklayın."
+      tr: "İnce bir kabuk için her birini avucunuzda ılık çikolataya, sonra kakaoya bulayın. Kakaonun içinde 15 dakika donmaya bırakın, buzdolabında saklayın."
       de: "Jede Kugel für eine dünne Hülle in der Hand in lauwarmer Schokolade rollen, dann im Kakao. Darin 15 Minuten fest werden lassen und gekühlt aufbewahren."
 
 - id: salted-butter-caramels
@@ -614,7 +614,7 @@
       de: "Auf ein dickes Stärkebett geben, bestäuben und 5 Minuten abkühlen lassen. Achteln und jedes Stück zu einer Scheibe von 8 cm drücken."
     - ingredientIds: []
       en: "Brush off the starch, draw the warm dough up around a ball of paste and pinch shut. Set seam down. Eat the same day, in small bites, as mochi is very chewy."
-      tr: "Nişastayı fırçalayın, ılık hamuru ezmenin çevresine çekip büzün. Ek yerini alta getirin. Çok yapışkan olduğundan küçük lokmalarla, aynı gün yiyin."
+      tr: "Fazla nişastayı fırçayla alın, ılık hamuru ezmenin çevresine çekip büzün. Ek yerini alta getirin. Çok yapışkan olduğundan küçük lokmalarla, aynı gün yiyin."
       de: "Stärke abpinseln, den warmen Teig um eine Kugel ziehen, zukneifen und auf die Naht setzen. Am selben Tag in kleinen Bissen essen, Mochi sind sehr zäh."
 
 - id: besan-ladoo
@@ -721,7 +721,7 @@
       de: "Butter, Zucker und Kakao über siedendem Wasser schmelzen. Das Ei einrühren und 3 Minuten weiterrühren, bis die Masse bei 72 °C puddingartig bindet."
     - ingredientIds: [graham_cracker, shredded_coconut, almond]
       en: "Mix in the crumbs, coconut and almonds. Press very firmly into a lined 20 cm square pan and chill for 30 min."
-      tr: "Bisküviyi, Hindistan cevizini ve bademi karıştırın. Kâğıtlı 20 cm'lik kare kalıba sımsıkı bastırıp 30 dakika soğutun."
+      tr: "Bisküviyi, Hindistan cevizini ve bademi ekleyip karıştırın. Kâğıtlı 20 cm'lik kare kalıba sımsıkı bastırıp 30 dakika soğutun."
       de: "Keksbrösel, Kokosraspel und Mandeln untermischen. Sehr fest in eine ausgelegte quadratische Form (20 cm) drücken und 30 Minuten kühlen."
     - ingredientIds: [butter.filling, powdered_sugar, custard_powder, heavy_cream]
       en: "Beat the butter, powdered sugar, custard powder and cream until fluffy and yellow. Spread dead level and chill for 45 min."
