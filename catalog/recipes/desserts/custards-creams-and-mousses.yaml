@@ -94,7 +94,7 @@
       de: "Ofen auf 150 °C vorheizen. Milch erhitzen, bis sie dampft. Eier, Eigelbe, Zucker und Vanille mit der Gabel verrühren und die Milch nach und nach zugießen."
     - ingredientIds: []
       en: "Strain onto the hardened caramel. Stand the ramekins on a towel in a deep pan and add hot water two thirds of the way up."
-      tr: "Donmuş karamelin üzerine süzün. Kapları, içine bez serilmiş derin tepsiye dizin ve üçte ikilerine kadar sıcak su doldurun."
+      tr: "Donmuş karamelin üzerine süzün. Kapları, içine bez serilmiş derin tepsiye dizin; tepsiye kapların üçte ikisine gelecek kadar sıcak su koyun."
       de: "Durch ein Sieb auf den erstarrten Karamell gießen. Die Förmchen auf ein Tuch in einen Bräter stellen und zu zwei Dritteln heißes Wasser angießen."
     - ingredientIds: []
       en: "Bake for 40 min, until a knife near the center comes out clean. The water must never boil, or the custard will be full of holes."
@@ -127,7 +127,7 @@
       de: "Milch mit der Vanille zum Sieden bringen. Eigelbe und Zucker hell rühren, die Milch dazugießen und alles zurück in den Topf geben."
     - ingredientIds: []
       en: "Stir over low heat for 6 min, to 83 °C, when a finger leaves a clean line on the spoon. Strain and chill for 2 hours."
-      tr: "Kısık ateşte 6 dakika, 83 °C'ye gelip kaşığın sırtında parmak izi kalana kadar karıştırın. Süzüp 2 saat soğutun."
+      tr: "Kısık ateşte 6 dakika, 83 °C'ye gelip kaşığın sırtında parmakla çizilen iz kapanmayana kadar karıştırın. Süzüp 2 saat soğutun."
       de: "Bei schwacher Hitze 6 Minuten bis 83 °C zur Rose abziehen. Durch ein Sieb gießen und 2 Stunden kühlen."
     - ingredientIds: [egg_white, sugar.meringue]
       en: "Whip the whites to soft peaks, then add the sugar and beat until tight and glossy."
@@ -261,7 +261,7 @@
     - { amount: 250, unit: g, foodId: strawberry, preparationIds: [quartered] }
   steps:
     - ingredientIds: [gelatin_sheet, milk, vanilla_bean]
-      en: "Put the gelatin to soak in cold water. Boil up the milk with the vanilla and let it stand for 10 min."
+      en: "Put the gelatin to soak in cold water. Bring the milk to a boil with the vanilla and let it stand for 10 min."
       tr: "Jelatini soğuk suya yatırın. Sütü vanilyayla bir taşım kaynatıp 10 dakika bekletin."
       de: "Gelatine in kaltem Wasser einweichen. Milch mit der Vanille aufkochen und 10 Minuten ziehen lassen."
     - ingredientIds: [egg_yolk, sugar]
@@ -277,7 +277,7 @@
       tr: "Kremayı yalnızca yumuşak kıvam alana kadar çırpın ve karışım donmadan hemen katın."
       de: "Sahne nur halb steif schlagen und sofort unterziehen, bevor die Creme fest wird."
     - ingredientIds: [strawberry]
-      en: "Fill into glasses and chill for 4 hours. Pile the strawberries on top to serve."
+      en: "Spoon into glasses and chill for 4 hours. Pile the strawberries on top to serve."
       tr: "Kuplara doldurup 4 saat soğutun. Üzerine çilekleri koyarak servis edin."
       de: "In Gläser füllen und 4 Stunden kalt stellen. Mit den Erdbeeren anrichten."
 
@@ -410,7 +410,7 @@
       de: "Inzwischen Pumpernickel fein zerbröseln und ohne Fett bei mittlerer Hitze 5 Minuten rösten, bis er malzig duftet."
     - ingredientIds: [kirsch, dark_chocolate]
       en: "Tip the crumbs into a bowl, sprinkle with the kirsch and, when they are cold, mix in the chocolate."
-      tr: "Kırıntıları kâseye alıp kiraz brendisini gezdirin; soğuyunca çikolatayı karıştırın."
+      tr: "Kırıntıları kâseye alıp kiraz brendisini gezdirin; soğuyunca çikolatayı ekleyip karıştırın."
       de: "Die Brösel in einer Schüssel mit Kirschwasser beträufeln und nach dem Erkalten die Schokolade untermischen."
     - ingredientIds: [quark, sugar, heavy_cream]
       en: "Whisk the quark and sugar until no longer gritty, and loosen it with the whipped cream."
@@ -450,7 +450,7 @@
       de: "30 Minuten kühlen und zweimal umrühren, bis die Masse so dick wie rohes Eiweiß ist. Früher zugegeben, würde sich die Sahne oben absetzen."
     - ingredientIds: [heavy_cream, lingonberry_jam]
       en: "Whip the cream, fold it through and let the mousse set in a glass bowl in the fridge for 4 hours. Serve with dabs of lingonberry jam."
-      tr: "Kremayı çırpıp karışıma katın, cam kâsede buzdolabında 4 saat dondurun. Üzerine küçük öbekler halinde reçel koyarak sunun."
+      tr: "Kremayı çırpıp karışıma katın, cam kâsede buzdolabında 4 saat donmaya bırakın. Üzerine küçük öbekler halinde reçel koyarak sunun."
       de: "Sahne steif schlagen, unterziehen und die Creme in einer Glasschale im Kühlschrank 4 Stunden fest werden lassen. Mit Preiselbeertupfen servieren."
 
 - id: vermicelles
@@ -476,7 +476,7 @@
     - ingredientIds: [vanilla_extract, kirsch]
       en: "Blend with the vanilla and kirsch to a paste like soft marzipan. Sieve it, since any lump will block the press, and chill for 2 hours."
       tr: "Vanilya ve kiraz brendisiyle yumuşak badem ezmesi kıvamında çekin. Topaklar presi tıkayacağı için elekten geçirin, 2 saat soğutun."
-      de: "Mit Vanille und Kirsch zu einer marzipanweichen Masse pürieren. Passieren, denn jedes Klümpchen verstopft die Presse, und 2 Stunden kühlen."
+      de: "Mit Vanille und Kirschwasser zu einer marzipanweichen Masse pürieren. Passieren, denn jedes Klümpchen verstopft die Presse, und 2 Stunden kühlen."
     - ingredientIds: [egg_white, sugar.meringue]
       en: "Meanwhile, heat the oven to 100 °C. Whip the white and sugar very stiff, spoon small mounds onto parchment and dry for 80 min, until crisp. Cool."
       tr: "Bu arada fırını 100 °C'ye ısıtın. Akı şekerle çok katı çırpın, pişirme kâğıdına küçük öbekler koyup gevreyene kadar 80 dakika kurutun. Soğutun."
@@ -588,7 +588,7 @@
       de: "9 Minuten lebhaft köcheln und um etwa ein Fünftel einkochen, nur dann wird die Creme fest. Aufpassen, dass nichts überkocht."
     - ingredientIds: [lemon_juice]
       en: "Remove from the heat and stir in the lemon juice, which thickens the cream at once. Let stand for 15 min, then strain into small glasses."
-      tr: "Ocaktan alıp limon suyunu karıştırın; krema hemen koyulaşır. 15 dakika bekletin, küçük bardaklara süzün."
+      tr: "Ocaktan alıp limon suyunu ekleyin, karıştırın; krema hemen koyulaşır. 15 dakika bekletin, küçük bardaklara süzün."
       de: "Vom Herd nehmen und den Zitronensaft einrühren, die Sahne dickt sofort an. 15 Minuten stehen lassen und durch ein Sieb in kleine Gläser gießen."
     - ingredientIds: [blueberry]
       en: "Chill uncovered for 4 hours, until a spoon leaves a clean hollow, and top with the blueberries."
@@ -644,7 +644,7 @@
     - { amount: 250, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
   steps:
     - ingredientIds: [sugar, cornstarch, salt, egg_yolk, milk]
-      en: "Whisk the sugar, cornstarch, salt and yolks to a paste in a saucepan, then thin with the milk. Whisk over medium heat for 10 min, until it burps."
+      en: "Whisk the sugar, cornstarch, salt and yolks to a paste in a saucepan, then thin with the milk. Whisk over medium heat for 10 min, until thick and bubbling."
       tr: "Şekeri, nişastayı, tuzu ve sarıları tencerede macun gibi karıştırıp sütle açın. Orta ateşte göz göz kaynayana kadar 10 dakika çırpın."
       de: "Zucker, Stärke, Salz und Eigelbe im Topf zu einer Paste rühren und mit der Milch verdünnen. Bei mittlerer Hitze 10 Minuten rühren, bis es dick blubbert."
     - ingredientIds: [butter, vanilla_extract]
@@ -692,5 +692,5 @@
       de: "Sahne fast steif schlagen, die Fruchtmasse unterheben und auf Schälchen verteilen. 4 Stunden kühlen."
     - ingredientIds: [passion_fruit.sauce, sugar, water]
       en: "Meanwhile, simmer the pulp for the sauce, seeds and all, with the sugar and water over low heat for 4 min. Cool and spoon over the set mousse."
-      tr: "Bu arada sosluk meyvelerin içini çekirdekleriyle, şeker ve suyla kısık ateşte 4 dakika kaynatın. Soğutup donmuş musun üzerine gezdirin."
+      tr: "Bu arada sosluk meyvelerin içini çekirdekleriyle, şeker ve suyla kısık ateşte 4 dakika kaynatın. Soğutup kıvam almış tatlının üzerine gezdirin."
       de: "Inzwischen das Fruchtfleisch für die Sauce samt Kernen mit Zucker und Wasser bei schwacher Hitze 4 Minuten köcheln. Abgekühlt auf die feste Mousse löffeln."
