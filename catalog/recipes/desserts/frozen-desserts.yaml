@@ -49,11 +49,11 @@
   steps:
     - ingredientIds: [cocoa_powder, milk, salt, dark_chocolate]
       en: "Whisk the cocoa, milk and salt over low heat for 2 min, to a hot paste, so the cocoa will not taste dusty. Off the heat, melt in the chocolate."
-      tr: "Kakaonun çiğ tadı gitsin diye süt ve tuzla kısık ateşte 2 dakika çırpıp sıcak bir macun yapın. Ocaktan alıp çikolatayı içinde eritin."
+      tr: "Kakaoyu, çiğ tadı gitsin diye süt ve tuzla kısık ateşte 2 dakika çırpıp sıcak bir macun yapın. Ocaktan alıp çikolatayı içinde eritin."
       de: "Kakao, Milch und Salz bei schwacher Hitze 2 Minuten zu einer heißen Paste rühren, damit nichts staubig schmeckt. Neben dem Herd die Schokolade darin schmelzen."
     - ingredientIds: [condensed_milk]
       en: "Stir in the condensed milk and cool for 15 min. Put a 23 cm metal loaf pan in the freezer."
-      tr: "Yoğunlaştırılmış sütü karıştırıp 15 dakika soğutun. 23 cm'lik metal baton kalıbı dondurucuya koyun."
+      tr: "Yoğunlaştırılmış sütü ekleyip karıştırın, 15 dakika soğutun. 23 cm'lik metal baton kalıbı dondurucuya koyun."
       de: "Kondensmilch einrühren und 15 Minuten abkühlen lassen. Eine Kastenform aus Metall (23 cm) ins Gefrierfach stellen."
     - ingredientIds: [heavy_cream]
       en: "Whip the cream until it holds firm peaks; this air replaces the churning. Beat a scoop into the chocolate, then fold in all the rest."
@@ -90,8 +90,8 @@
       tr: "Isı tazeliğini alacağı için limon suyunu şurup soğuduktan sonra ekleyin ve süzün."
       de: "Den Saft erst in den kalten Sirup geben, Hitze nähme ihm die Frische, und abseihen."
     - ingredientIds: []
-      en: "Churn for 30 min, until snow white and thick enough to mound on a spoon."
-      tr: "Makinede, kar gibi beyazlaşıp kaşıkta tepe yapana kadar 30 dakika çevirin."
+      en: "Churn in an ice cream maker for 30 min, until snow white and thick enough to mound on a spoon."
+      tr: "Dondurma makinesinde, kar gibi beyazlaşıp kaşıkta tepe yapana kadar 30 dakika çevirin."
       de: "In der Eismaschine 30 Minuten rühren, bis das Sorbet schneeweiß ist und sich auf dem Löffel häuft."
     - ingredientIds: []
       en: "Freeze in a sealed tub for 3 hours and serve in frosted glasses, since it melts fast."
@@ -115,15 +115,15 @@
   steps:
     - ingredientIds: [greek_yogurt, yogurt, sugar, salt]
       en: "Whisk both yogurts with the sugar and salt. Use full-fat yogurt and all the sugar, or it will freeze into a block."
-      tr: "İki yoğurdu şeker ve tuzla çırpın. Tam yağlı yoğurt kullanın ve şekeri azaltmayın, yoksa buz kalıbı gibi donar."
+      tr: "Her iki yoğurdu şeker ve tuzla çırpın. Tam yağlı yoğurt kullanın ve şekeri azaltmayın, yoksa buz kalıbı gibi donar."
       de: "Beide Joghurts mit Zucker und Salz verrühren. Vollfetten Joghurt und den ganzen Zucker nehmen, sonst friert alles zum Block."
     - ingredientIds: [lemon_juice]
       en: "Refrigerate for 1 hour, until the sugar has dissolved, then whisk in the lemon juice."
       tr: "Şeker eriyene kadar buzdolabında 1 saat bekletin, sonra limon suyunu ekleyip çırpın."
       de: "1 Stunde kalt stellen, bis sich der Zucker gelöst hat, dann den Zitronensaft einrühren."
     - ingredientIds: []
-      en: "Churn for 20 min and stop as soon as it holds soft ridges; longer makes it grainy."
-      tr: "Makinede 20 dakika çevirin, yumuşak izler tutar tutmaz durdurun; fazlası pütürlü yapar."
+      en: "Churn in an ice cream maker for 20 min and stop as soon as it holds soft ridges; longer makes it grainy."
+      tr: "Dondurma makinesinde 20 dakika çevirin, yumuşak izler tutar tutmaz durdurun; fazlası pütürlü yapar."
       de: "In der Eismaschine 20 Minuten rühren und aufhören, sobald weiche Rillen stehen bleiben; länger wird es grießig."
     - ingredientIds: [blueberry, honey]
       en: "Firm up in the freezer for 2 hours, then serve with the blueberries and a drizzle of honey."
@@ -145,7 +145,7 @@
   steps:
     - ingredientIds: [banana]
       en: "Choose bananas with brown speckles. Peel, cut into 1 cm coins and freeze in a single layer on a lined tray for 4 hours."
-      tr: "Kabuğu benekli muzlar seçin. Soyup 1 cm'lik dilimleyin, kâğıtlı tepside tek kat halinde 4 saat dondurun."
+      tr: "Kabuğu benekli muzlar seçin. Soyup 1 cm kalınlığında dilimleyin, kâğıtlı tepside tek kat halinde 4 saat dondurun."
       de: "Braun gesprenkelte Bananen wählen. Schälen, in 1 cm dicke Scheiben schneiden und nebeneinander auf Backpapier 4 Stunden gefrieren."
     - ingredientIds: []
       en: "Let them thaw for 5 min to spare the motor, then pulse in a food processor until they look like gravel."
@@ -157,7 +157,7 @@
       de: "Kokosmilch und Vanille zugeben und 3 Minuten mixen, oft nach unten schieben, bis aus den Krümeln plötzlich eine helle Creme wird."
     - ingredientIds: [peanut_butter, dark_chocolate]
       en: "Swirl in the peanut butter, top with the chocolate and eat right away from cold bowls."
-      tr: "Fıstık ezmesini ebruli karıştırın, çikolatayı serpip soğuk kâselerde hemen yiyin."
+      tr: "Yer fıstığı ezmesini ekleyip ebruli karıştırın, çikolatayı serpip soğuk kâselerde hemen yiyin."
       de: "Erdnussbutter in Schlieren unterziehen, mit Schokolade bestreuen und sofort aus kalten Schalen essen."
 
 - id: pistachio-gelato
@@ -279,8 +279,8 @@
       de: "Je eine große, feste Kugel Eis in zwei dickwandige, hitzefeste Tassen geben und 20 Minuten gefrieren, damit sie langsam schmilzt."
     - ingredientIds: [amaretti]
       en: "Crush the amaretti coarsely and set out the spoons before you make the coffee."
-      tr: "Kahveyi yapmadan önce amaretti kurabiyelerini iri iri kırın ve kaşıkları hazırlayın."
-      de: "Amaretti grob zerdrücken und die Löffel bereitlegen, bevor der Kaffee gebrüht wird."
+      tr: "Kahveyi yapmadan önce acıbadem kurabiyelerini iri iri kırın ve kaşıkları hazırlayın."
+      de: "Amaretti grob zerbröseln und die Löffel bereitlegen, bevor der Kaffee gebrüht wird."
     - ingredientIds: [espresso]
       en: "At the table, pour the unsweetened espresso over the ice cream, add the crumbs and eat while it is both hot and cold."
       tr: "Şekersiz espressoyu sofrada dondurmanın üzerine dökün, kırıntıları serpin; sıcakla soğuk bir aradayken yiyin."
@@ -305,7 +305,7 @@
   steps:
     - ingredientIds: [water, sugar.filling, cocoa_powder.filling, dark_chocolate, rum]
       en: "Boil the water, sugar and cocoa over medium heat for 2 min. Stir in the chocolate and rum and chill; sugar and alcohol keep this center from freezing."
-      tr: "Suyu, şekeri ve kakaoyu orta ateşte 2 dakika kaynatın. Çikolatayı ve romu karıştırıp soğutun; şeker ve alkol dolgunun donmasını önler."
+      tr: "Suyu, şekeri ve kakaoyu orta ateşte 2 dakika kaynatın. Çikolatayı ve romu ekleyip karıştırın, soğutun; şeker ve alkol dolgunun donmasını önler."
       de: "Wasser, Zucker und Kakao bei mittlerer Hitze 2 Minuten kochen. Schokolade und Rum einrühren und kühlen; Zucker und Alkohol halten den Kern flüssig."
     - ingredientIds: [hazelnut_ice_cream]
       en: "Line six small cups with plastic wrap, press in the hazelnut ice cream and make a deep well in each. Freeze for 1 hour."
@@ -413,7 +413,7 @@
     - { amount: 35, unit: g, foodId: white_chocolate, preparationIds: [cold] }
   steps:
     - ingredientIds: [heavy_cream]
-      en: "Whip the cream and put a mound on each of four plates. Freeze them with a potato ricer for 30 min; the half-frozen cream is the best part."
+      en: "Whip the cream and put a mound on each of four plates. Put the plates and a potato ricer in the freezer for 30 min; the half-frozen cream is the best part."
       tr: "Kremayı çırpıp dört tabağa birer öbek koyun. Patates presiyle birlikte 30 dakika dondurun; yarı donmuş krema tatlının en güzel yeridir."
       de: "Sahne steif schlagen und als Häufchen auf vier Teller setzen. Samt einer Kartoffelpresse 30 Minuten gefrieren; die angefrorene Sahne ist das Beste daran."
     - ingredientIds: [strawberry, powdered_sugar, lemon_juice]
@@ -460,7 +460,7 @@
       de: "Erdbeeren mit Puderzucker pürieren, passieren und unter die zweite Portion ziehen. Auf die braune Schicht streichen und weitere 40 Minuten gefrieren."
     - ingredientIds: [amaretti, kirsch, vanilla_extract]
       en: "Dampen the amaretti with the kirsch and vanilla and fold into the last bowl. Add as the third layer, cover and freeze for 6 hours."
-      tr: "Amaretti kırıntılarını kiraz brendisi ve vanilyayla nemlendirip son kâseye katın. Üçüncü kat olarak yayın, örtüp 6 saat dondurun."
+      tr: "Kurabiye kırıntılarını kiraz brendisi ve vanilyayla nemlendirip son kâseye katın. Üçüncü kat olarak yayın, örtüp 6 saat dondurun."
       de: "Amaretti mit Kirschwasser und Vanille befeuchten und unter die letzte Portion heben. Als dritte Schicht einfüllen und abgedeckt 6 Stunden gefrieren."
     - ingredientIds: []
       en: "Unmold, wait 10 min and cut into striped slices, wiping the knife between cuts."
@@ -522,7 +522,7 @@
       de: "Die Haut vom Topfrand zurück in die Milch schaben, sie gibt Kulfi die Körnung. Zucker und Safran zugeben und 6 Minuten wieder dick kochen."
     - ingredientIds: [ground_cardamom, pistachio]
       en: "Stir in the cardamom and pistachios and cool for 1 hour. Do not whisk, as kulfi should be dense."
-      tr: "Kakuleyi ve fıstığı karıştırıp 1 saat soğutun. Çırpmayın; kulfi yoğun olmalı."
+      tr: "Kakuleyi ve fıstığı ekleyip karıştırın, 1 saat soğutun. Çırpmayın; kulfi yoğun olmalı."
       de: "Kardamom und Pistazien einrühren und 1 Stunde abkühlen lassen. Nicht aufschlagen, Kulfi soll kompakt sein."
     - ingredientIds: []
       en: "Pour into eight cone molds or small cups, cover tightly and freeze for 8 hours."
@@ -633,7 +633,7 @@
       de: "Ofen auf 175 °C vorheizen. Butter, Zucker, Eier und Sirup verrühren; durch den Sirup bleiben die Böden auch gefroren weich."
     - ingredientIds: [flour, cocoa_powder, salt]
       en: "Stir in the flour, cocoa and salt and spread thinly over a lined 28 × 38 cm sheet. Bake for 9 min, until the shine has gone."
-      tr: "Unu, kakaoyu ve tuzu karıştırın; kâğıtlı 28 × 38 cm'lik tepsiye incecik yayın. Parlaklığı gidene kadar 9 dakika pişirin."
+      tr: "Unu, kakaoyu ve tuzu ekleyip karıştırın; kâğıtlı 28 × 38 cm'lik tepsiye incecik yayın. Parlaklığı gidene kadar 9 dakika pişirin."
       de: "Mehl, Kakao und Salz einrühren und dünn auf ein ausgelegtes Blech (28 × 38 cm) streichen. 9 Minuten backen, bis der Teig nicht mehr glänzt."
     - ingredientIds: []
       en: "Poke rows of holes with a skewer while hot. Cool for 40 min and cut the slab in half crosswise."
