@@ -1,5 +1,6 @@
 # Grains and pulses
 samp: { en: ["samp"], tr: ["iri kırılmış beyaz mısır"], de: ["grob gebrochener weißer Mais"], units: [g] }
+whole_urad_bean: { en: ["whole black urad beans"], tr: ["kabuklu siyah urad fasulyesi"], de: ["ganze schwarze Urdbohnen"], units: [g] }
 puffed_rice: { en: ["unsweetened puffed rice"], tr: ["şekersiz pirinç patlağı"], de: ["ungesüßter Puffreis"], units: [g], synonyms: { en: ["murmura"] } }
 dried_runner_bean: { en: ["dried scarlet runner beans"], tr: ["kuru ateş fasulyesi"], de: ["getrocknete Käferbohnen"], units: [g], synonyms: { de: ["Käferbohnen", "Feuerbohnen"] } }
 
