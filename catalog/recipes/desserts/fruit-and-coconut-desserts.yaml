@@ -16,7 +16,7 @@
   steps:
     - ingredientIds: [sour_cherry_juice, cornstarch, sugar, vanilla_bean]
       en: "Stir the cornstarch with a little of the juice. Simmer the remaining juice with the sugar and vanilla over medium heat for 3 min."
-      tr: "Nişastayı biraz vişne suyuyla ezin. Kalan suyu şeker ve vanilyayla orta ateşte 3 dakika kaynatın."
+      tr: "Nişastayı biraz vişne suyuyla ezin. Kalan vişne suyunu şeker ve vanilyayla orta ateşte 3 dakika kaynatın."
       de: "Stärke mit etwas Saft anrühren. Den übrigen Saft mit Zucker und Vanille bei mittlerer Hitze 3 Minuten köcheln."
     - ingredientIds: [sour_cherry, red_currant]
       en: "Whisk in the starch. When the liquid clears, add the cherries and currants and cook for 2 min, until the first currants pop."
@@ -127,7 +127,7 @@
       de: "Sirup bei schwacher Hitze 2 Minuten erwärmen, keinesfalls kochen, und die Gelatine darin restlos auflösen."
     - ingredientIds: [water, lemon_juice]
       en: "Slowly stir in the water and the lemon juice, strained so the jelly stays crystal clear. Avoid making foam."
-      tr: "Suyu ve jöle berrak kalsın diye süzdüğünüz limon suyunu yavaşça karıştırın. Köpürtmemeye özen gösterin."
+      tr: "Suyu ve jöle berrak kalsın diye süzdüğünüz limon suyunu yavaşça ekleyip karıştırın. Köpürtmemeye özen gösterin."
       de: "Langsam das Wasser und den gesiebten Zitronensaft einrühren, damit die Speise glasklar bleibt. Schaum vermeiden."
     - ingredientIds: []
       en: "Pour into glass dishes and refrigerate for 6 hours, until it wobbles without sloshing."
@@ -194,7 +194,7 @@
       de: "Butter mit den Fingerspitzen in Mehl und Salz reiben, Zucker und Haferflocken zugeben. Einen Teil zu groben Klümpchen drücken und alles 10 Minuten anfrieren."
     - ingredientIds: [tart_apple, sugar, ground_cinnamon, water]
       en: "Heat the oven to 190 °C. Cut the apples into 2 cm chunks and toss in a 20 × 28 cm dish with the sugar, cinnamon and water."
-      tr: "Fırını 190 °C'ye ısıtın. Elmaları 2 cm'lik doğrayın, 20 × 28 cm'lik fırın kabında şeker, tarçın ve suyla harmanlayın."
+      tr: "Fırını 190 °C'ye ısıtın. Elmaları 2 cm'lik parçalar halinde doğrayın, 20 × 28 cm'lik fırın kabında şeker, tarçın ve suyla harmanlayın."
       de: "Ofen auf 190 °C vorheizen. Äpfel in 2 cm große Stücke schneiden und in einer Form (20 × 28 cm) mit Zucker, Zimt und Wasser mischen."
     - ingredientIds: []
       en: "Scatter the crumble on loosely; pressed down, it would steam. Bake for 42 min, until brown, with juice welling up at the corners."
@@ -303,7 +303,7 @@
       de: "Früchte und Sirup getrennt 90 Minuten kalt stellen."
     - ingredientIds: [heavy_cream, greek_yogurt]
       en: "Whip the cream and yogurt to very soft peaks; the acid will firm them further. Ripple in the rhubarb and serve with the syrup on top."
-      tr: "Kremayı yoğurtla çok yumuşak kıvamda çırpın; meyvenin asidi onu daha da koyulaştırır. Raventi ebruli karıştırın, şurubu gezdirerek sunun."
+      tr: "Kremayı yoğurtla çok yumuşak kıvamda çırpın; meyvenin asidi onu daha da koyulaştırır. Raventi ekleyip ebruli karıştırın, şurubu gezdirerek sunun."
       de: "Sahne und Joghurt nur sehr weich aufschlagen, die Säure festigt sie noch. Den Rhabarber in Schlieren unterziehen und mit dem Sirup beträufeln."
 
 - id: cherry-clafoutis
@@ -331,7 +331,7 @@
     - ingredientIds: [milk, butter.batter, almond_extract]
       en: "Thin with the milk, butter and almond extract to a crêpe batter. Rest it for 20 min and heat the oven to 180 °C."
       tr: "Süt, tereyağı ve badem aromasıyla krep hamuru kıvamına getirin. 20 dakika dinlendirin, fırını 180 °C'ye ısıtın."
-      de: "Mit Milch, Butter und Mandelaroma zu einem Crêpeteig verdünnen. 20 Minuten quellen lassen und den Ofen auf 180 °C vorheizen."
+      de: "Mit Milch, Butter und Mandelextrakt zu einem Crêpeteig verdünnen. 20 Minuten quellen lassen und den Ofen auf 180 °C vorheizen."
     - ingredientIds: [butter.pan, sugar.pan, cherry]
       en: "Butter and sugar a 26 cm ceramic dish. Crowd the cherries into it in one layer and pour the batter around until only their tops show."
       tr: "26 cm'lik seramik kabı yağlayıp şekerleyin. Kirazları tek kat sıkıca dizin, yalnızca tepeleri görünecek şekilde hamuru dökün."
@@ -408,7 +408,7 @@
       de: "Herausheben und die Haut abzupfen, ihre Röte bleibt zurück. Mit etwas Sirup begießen und samt den Servierschalen 90 Minuten kühlen."
     - ingredientIds: [raspberry, powdered_sugar, lemon_juice]
       en: "Rub the raw raspberries through a fine sieve and stir in the powdered sugar and lemon juice."
-      tr: "Ahududuları pişirmeden ince süzgeçten ezerek geçirin, pudra şekerini ve limon suyunu karıştırın."
+      tr: "Ahududuları pişirmeden ince süzgeçten ezerek geçirin, pudra şekerini ve limon suyunu ekleyip karıştırın."
       de: "Die rohen Himbeeren durch ein feines Sieb streichen und mit Puderzucker und Zitronensaft verrühren."
     - ingredientIds: [vanilla_ice_cream, sliced_almond]
       en: "Make a bed of ice cream in each glass, lay two drained halves on it, coat with the purée and add a few almonds."
@@ -487,8 +487,8 @@
       de: "Die Früchte allein 15 Minuten backen, bis sie zu blubbern beginnen; so garen sie den Teig später von unten."
     - ingredientIds: [flour, sugar.dough, baking_powder, salt, butter, buttermilk]
       en: "Meanwhile, combine the flour, sugar, baking powder and salt and grate in the butter. Stir in the buttermilk just until shaggy."
-      tr: "Bu arada unu, şekeri, kabartma tozunu ve tuzu karıştırıp tereyağını içine rendeleyin. Yayık altı suyunu, hamur kabaca toplanana kadar karıştırın."
-      de: "Inzwischen Mehl, Zucker, Backpulver und Salz mischen und die Butter hineinraspeln. Buttermilch nur unterrühren, bis ein zottiger Teig entsteht."
+      tr: "Bu arada unu, şekeri, kabartma tozunu ve tuzu karıştırıp tereyağını içine rendeleyin. Yayık altı suyunu ekleyin, hamur kabaca toplanana kadar karıştırın."
+      de: "Inzwischen Mehl, Zucker, Backpulver und Salz mischen und die Butter hineinraspeln. Buttermilch nur unterrühren, bis ein grober Teig entsteht."
     - ingredientIds: [sugar.topping]
       en: "Drop eight rough mounds on the peaches with gaps between and sprinkle with sugar. Bake for 27 min, until golden and cooked underneath."
       tr: "Şeftalilerin üzerine aralıklı sekiz öbek bırakıp şeker serpin. Üstleri kızarıp altları da pişene kadar 27 dakika fırınlayın."
@@ -650,8 +650,8 @@
       de: "Inzwischen Kokosmilch, Reismehl und Salz bei schwacher bis mittlerer Hitze 3 Minuten zu einer gießfähigen, deutlich salzigen Sauce rühren."
     - ingredientIds: [mango, sesame_seed]
       en: "Peel the mangoes and slice their cheeks. Serve beside the barely warm rice, with sauce and sesame on top. Eat it fresh, as cold rice hardens."
-      tr: "Mangoları soyup yanaklarını dilimleyin. Ilık pirincin yanına koyun, sos ve susamla bitirin. Pirinç soğuyunca sertleştiği için taze tüketin."
-      de: "Mangos schälen und die Backen in Scheiben schneiden. Neben dem lauwarmen Reis anrichten, Sauce und Sesam darübergeben. Frisch essen, kalt wird der Reis hart."
+      tr: "Mangoları soyup çekirdeğinden ayırarak dilimleyin. Ilık pirincin yanına koyun, sos ve susamla bitirin. Pirinç soğuyunca sertleştiği için taze tüketin."
+      de: "Mangos schälen, vom Stein lösen und in Scheiben schneiden. Neben dem lauwarmen Reis anrichten, Sauce und Sesam darübergeben. Frisch essen, kalt wird der Reis hart."
 
 - id: sago-gula-melaka
   title: { en: "Sago Pudding with Palm Sugar", tr: "Palmiye Şekerli Sago Pudingi", de: "Sagopudding mit Palmzuckersirup" }
