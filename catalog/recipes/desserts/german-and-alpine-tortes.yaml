@@ -134,7 +134,7 @@
       de: "Teig in eine ausgelegte Springform (26 cm) drücken und nochmals 25 Minuten aufgehen lassen. Ofen auf 180 °C vorheizen."
     - ingredientIds: [butter.topping, sugar.topping, honey, heavy_cream.topping, sliced_almond]
       en: "Meanwhile, bubble the butter, sugar, honey and cream over medium heat for 2 min without browning. Stir in the almonds and cool to lukewarm."
-      tr: "Bu arada tereyağını, şekeri, balı ve kremayı orta ateşte rengi dönmeden 2 dakika kaynatın. Bademi karıştırıp ılıtın."
+      tr: "Bu arada tereyağını, şekeri, balı ve kremayı orta ateşte rengi dönmeden 2 dakika kaynatın. Bademi ekleyip karıştırın, ılıtın."
       de: "Inzwischen Butter, Zucker, Honig und Sahne bei mittlerer Hitze 2 Minuten kochen, ohne zu bräunen. Mandeln einrühren und lauwarm abkühlen lassen."
     - ingredientIds: []
       en: "Spread the almonds gently over the dough and bake for 27 min, until caramel gold. Loosen the rim at once and cool for 1 hour."
@@ -142,7 +142,7 @@
       de: "Mandelmasse behutsam auf dem Teig verteilen und 27 Minuten karamellgolden backen. Sofort vom Rand lösen und 1 Stunde auskühlen lassen."
     - ingredientIds: [heavy_cream.filling]
       en: "Beat the pudding smooth, whip the cream stiff and fold together. Split the cake and cut the almond lid into wedges now, so the filling is not squashed."
-      tr: "Pudingi çırparak açın, katı çırptığınız kremayı katın. Keki ikiye bölün; dolgu sonradan taşmasın diye bademli kapağı şimdiden dilimleyin."
+      tr: "Pudingi çırparak açın, katı çırptığınız kremayı katın. Keki yatay olarak ikiye bölün; dolgu sonradan taşmasın diye bademli kapağı şimdiden dilimleyin."
       de: "Pudding glatt rühren, Sahne steif schlagen und unterheben. Kuchen waagerecht teilen und den Mandeldeckel schon jetzt in Stücke schneiden, damit später nichts herausquillt."
     - ingredientIds: []
       en: "Clip the ring around the base, fill with the cream, reassemble the lid on top and chill for 2 hours."
@@ -178,7 +178,7 @@
       de: "Milch, Puddingpulver und Zucker bei mittlerer Hitze unter Rühren aufkochen. Die Oberfläche abdecken und bei Zimmertemperatur abkühlen lassen."
     - ingredientIds: [butter.cake, sugar.cake, egg, flour, baking_powder, salt]
       en: "Heat the oven to 180 °C. Cream the butter and sugar for 4 min, add the eggs singly, then briefly mix in the flour, baking powder and salt."
-      tr: "Fırını 180 °C'ye ısıtın. Tereyağıyla şekeri 4 dakika çırpın, yumurtaları tek tek ekleyin. Unu, kabartma tozunu ve tuzu kısaca karıştırın."
+      tr: "Fırını 180 °C'ye ısıtın. Tereyağıyla şekeri 4 dakika çırpın, yumurtaları tek tek ekleyin. Unu, kabartma tozunu ve tuzu ekleyip kısaca karıştırın."
       de: "Ofen auf 180 °C vorheizen. Butter und Zucker 4 Minuten cremig rühren, Eier einzeln zugeben, dann Mehl, Backpulver und Salz kurz unterrühren."
     - ingredientIds: [cocoa_powder, milk.cake]
       en: "Spread half the batter in a lined, deep 30 × 40 cm pan. Stir the cocoa and milk into the other half and spread it on top."
@@ -235,7 +235,7 @@
       de: "Mehl, Stärke, Backpulver und Salz unterheben. 35 Minuten backen, bis sich der Kranz vom Rand löst, stürzen und 2 Stunden auskühlen lassen."
     - ingredientIds: [sugar.caramel, almond]
       en: "Meanwhile, melt the sugar over medium heat and stir the almonds in it for 4 min, until golden. Let harden on parchment and crush finely."
-      tr: "Bu arada şekeri orta ateşte eritin, bademi içinde kızarana kadar 4 dakika çevirin. Pişirme kâğıdında dondurup ince ince kırın."
+      tr: "Bu arada şekeri orta ateşte eritin, bademi içinde kızarana kadar 4 dakika çevirin. Pişirme kâğıdına dökün, sertleşince ince ince kırın."
       de: "Inzwischen Zucker bei mittlerer Hitze schmelzen und die Mandeln darin 4 Minuten goldbraun rösten. Auf Backpapier erstarren lassen und fein zerstoßen."
     - ingredientIds: [butter.cream]
       en: "Beat the butter for 6 min, until almost white, then gradually beat in the room-temperature pudding."
@@ -275,7 +275,7 @@
       de: "Ofen auf 180 °C vorheizen. Eier und Zucker auf höchster Stufe 7 Minuten cremig aufschlagen, Mehl und Backpulver daraufsieben und unterziehen."
     - ingredientIds: []
       en: "Bake in a base-lined 26 cm springform for 20 min, until light gold. Cool for 1 hour, split in two and put the bottom back in the ring."
-      tr: "Tabanı kâğıtlı 26 cm'lik kelepçeli kalıpta hafif kızarana kadar 20 dakika pişirin. 1 saat soğutup ikiye bölün, alt katı çembere geri koyun."
+      tr: "Tabanı kâğıtlı 26 cm'lik kelepçeli kalıpta hafif kızarana kadar 20 dakika pişirin. 1 saat soğutup yatay olarak ikiye bölün, alt katı çembere geri koyun."
       de: "In einer mit Backpapier belegten Springform (26 cm) 20 Minuten hellgolden backen. 1 Stunde abkühlen lassen, durchschneiden und den Boden wieder in den Ring legen."
     - ingredientIds: [gelatin_sheet, lemon_juice]
       en: "Soak the gelatin in cold water for 5 min, squeeze it out and melt it in the lemon juice over low heat without boiling."
@@ -417,7 +417,7 @@
       de: "Milch, Stärke und Zucker bei mittlerer Hitze unter Rühren aufkochen. Schokolade darin schmelzen, direkt abdecken und auf Zimmertemperatur abkühlen lassen."
     - ingredientIds: [egg, sugar.sponge, salt, flour, butter.sponge]
       en: "Heat the oven to 210 °C. Whip the whites with the sugar and salt until firm, stir in the yolks, then fold in the flour and lastly the butter."
-      tr: "Fırını 210 °C'ye ısıtın. Akları şeker ve tuzla katılaşana kadar çırpın. Sarıları karıştırın; önce unu, en son tereyağını söndürmeden ekleyin."
+      tr: "Fırını 210 °C'ye ısıtın. Akları şeker ve tuzla katılaşana kadar çırpın. Sarıları yedirin; önce unu, en son tereyağını söndürmeden ekleyin."
       de: "Ofen auf 210 °C vorheizen. Eiweiße mit Zucker und Salz steif schlagen, Eigelbe einrühren, dann das Mehl und zuletzt die Butter unterziehen."
     - ingredientIds: []
       en: "Draw seven 24 cm circles on parchment and spread the batter thinly over them. Bake one by one for 6 min, until pale gold, and peel off while warm."
@@ -453,10 +453,10 @@
     - ingredientIds: [heavy_cream, coconut_oil, instant_coffee]
       en: "Warm the cream, coconut oil and coffee over low heat for 4 min, until the fat has melted; do not let it boil."
       tr: "Kremayı, Hindistan cevizi yağını ve kahveyi kısık ateşte, yağ eriyene kadar 4 dakika ısıtın; kaynatmayın."
-      de: "Sahne, Kokosfett und Kaffee bei schwacher Hitze 4 Minuten erwärmen, bis das Fett geschmolzen ist; nicht kochen lassen."
+      de: "Sahne, Kokosöl und Kaffee bei schwacher Hitze 4 Minuten erwärmen, bis das Fett geschmolzen ist; nicht kochen lassen."
     - ingredientIds: [dark_chocolate, milk_chocolate]
       en: "Off the heat, add both chocolates and stir from the center until glossy, with no oil floating on top."
-      tr: "Ocaktan alıp iki çikolatayı ekleyin. Yüzeyde yağ kalmayıp karışım parlayana kadar ortadan başlayarak karıştırın."
+      tr: "Ocaktan alıp her iki çikolatayı ekleyin. Yüzeyde yağ kalmayıp karışım parlayana kadar ortadan başlayarak karıştırın."
       de: "Vom Herd nehmen, beide Schokoladen zugeben und von der Mitte aus rühren, bis die Masse glänzt und kein Fett mehr obenauf schwimmt."
     - ingredientIds: [butter_cookie]
       en: "Line a 25 cm loaf pan with parchment. Alternate thin layers of chocolate and single layers of cookies, starting and ending with chocolate."
@@ -489,7 +489,7 @@
   steps:
     - ingredientIds: [rhubarb]
       en: "Heat the oven to 175 °C and line a 26 cm springform. String the rhubarb and cut it into 2 cm pieces. Leave it unsugared, or it will weep."
-      tr: "Fırını 175 °C'ye ısıtın, 26 cm'lik kelepçeli kalıba kâğıt serin. Raventin liflerini alıp 2 cm'lik doğrayın. Sulanmaması için şekerlemeyin."
+      tr: "Fırını 175 °C'ye ısıtın, 26 cm'lik kelepçeli kalıba kâğıt serin. Raventin liflerini alıp 2 cm'lik parçalara doğrayın. Sulanmaması için şekerlemeyin."
       de: "Ofen auf 175 °C vorheizen, eine Springform (26 cm) auslegen. Rhabarber abziehen und in 2 cm lange Stücke schneiden. Nicht zuckern, sonst zieht er Saft."
     - ingredientIds: [butter, sugar.cake, egg, egg_yolk, flour, baking_powder, salt, milk]
       en: "Cream the butter and sugar, beat in the egg and yolks, then mix in the flour, baking powder, salt and milk to a thick batter."
@@ -536,9 +536,9 @@
       tr: "Unu, tereyağını ve şekeri ovup yumurta sarısıyla toparlayın. Pişirme kâğıdında 26 cm'lik daire açın, çatalla delip 30 dakika soğutun."
       de: "Mehl, Butter und Zucker verreiben und mit dem Eigelb binden. Auf Backpapier rund (26 cm) ausrollen, einstechen und 30 Minuten kühlen."
     - ingredientIds: [puff_pastry, egg_white, pearl_sugar]
-      en: "Heat the oven to 200 °C. Cut two 28 cm rounds of puff pastry and prick well. Brush one with egg white, add the pearl sugar and cut it into 12 wedges."
-      tr: "Fırını 200 °C'ye ısıtın. Milföyden 28 cm'lik iki daire kesip sık sık delin. Birine yumurta akı sürüp inci şeker serpin ve 12 dilime bölün."
-      de: "Ofen auf 200 °C vorheizen. Aus Blätterteig zwei Kreise (28 cm) schneiden und dicht einstechen. Einen mit Eiweiß bestreichen, mit Hagelzucker bestreuen und in 12 Stücke teilen."
+      en: "Heat the oven to 200 °C. Roll out the puff pastry, cut two 28 cm rounds and prick well. Brush one with egg white, add the pearl sugar and cut it into 12 wedges."
+      tr: "Fırını 200 °C'ye ısıtın. Milföyü açın, 28 cm'lik iki daire kesip sık sık delin. Birine yumurta akı sürüp inci şeker serpin ve 12 dilime bölün."
+      de: "Ofen auf 200 °C vorheizen. Blätterteig ausrollen, zwei Kreise (28 cm) schneiden und dicht einstechen. Einen mit Eiweiß bestreichen, mit Hagelzucker bestreuen und in 12 Stücke teilen."
     - ingredientIds: []
       en: "Bake the shortcrust for 12 min, until sandy gold, then each sheet of puff pastry for 16 min, until dry and well browned. Cool completely."
       tr: "Tabanı hafif kızarana kadar 12 dakika, ardından her milföy tepsisini kuruyup iyice kızarana kadar 16 dakika pişirin. Tamamen soğutun."
@@ -549,7 +549,7 @@
       de: "Sahne mit Vanillezucker und Sahnesteif schnittfest schlagen und in einen Spritzbeutel mit Sterntülle füllen."
     - ingredientIds: [plum_butter]
       en: "Spread plum butter on the shortcrust and the whole puff round. Pipe half the cream on the base, add the round and pipe the rest in 12 thick spokes."
-      tr: "Tabana ve bütün milföye erik marmelatı sürün. Kremanın yarısını tabana sıkın, milföyü oturtun; kalanını ortadan kenara 12 kalın şerit halinde sıkın."
+      tr: "Tabana ve bütün milföye erik marmeladı sürün. Kremanın yarısını tabana sıkın, milföyü oturtun; kalanını ortadan kenara 12 kalın şerit halinde sıkın."
       de: "Mürbeteig und ganzen Blätterteigboden mit Pflaumenmus bestreichen. Die halbe Sahne auf den Mürbeteig spritzen, Boden auflegen und den Rest in 12 dicken Strahlen aufspritzen."
     - ingredientIds: []
       en: "Lean a sugared wedge against each spoke like windmill sails. Chill for just 30 min and serve while the pastry is crisp."
@@ -635,9 +635,9 @@
       tr: "Şeker serpilmiş bir beze ters çevirin, kâğıdını soyup bezle birlikte rulo yapın. 30 dakika soğutun."
       de: "Auf ein gezuckertes Küchentuch stürzen, das Papier abziehen und mit dem Tuch aufrollen. 30 Minuten abkühlen lassen."
     - ingredientIds: [gelatin_sheet, lemon_juice, powdered_sugar, lemon_zest, yogurt]
-      en: "Dissolve the squeezed gelatin in the lemon juice over low heat. Whisk in the powdered sugar, zest and yogurt and chill for 15 min, until it starts to gel."
-      tr: "Suyunu sıktığınız jelatini kısık ateşte limon suyunda eritin. Pudra şekerini, kabuğu ve yoğurdu çırparak ekleyin; tutmaya başlayana kadar 15 dakika soğutun."
-      de: "Ausgedrückte Gelatine bei schwacher Hitze im Zitronensaft lösen. Puderzucker, Schale und Joghurt einrühren und 15 Minuten kühlen, bis die Masse zu gelieren beginnt."
+      en: "Dissolve the squeezed gelatin in the lemon juice over low heat. Off the heat, whisk in the powdered sugar, zest and yogurt. Chill for 15 min, until it starts to gel."
+      tr: "Suyunu sıktığınız jelatini kısık ateşte limon suyunda eritin. Ocaktan alıp pudra şekerini, limon kabuğunu ve yoğurdu çırparak ekleyin; tutmaya başlayana kadar 15 dakika soğutun."
+      de: "Ausgedrückte Gelatine bei schwacher Hitze im Zitronensaft lösen. Neben dem Herd Puderzucker, Schale und Joghurt einrühren und 15 Minuten kühlen, bis die Masse zu gelieren beginnt."
     - ingredientIds: [heavy_cream]
       en: "Fold in the cream. Unroll the sponge, spread it to 3 cm short of the far edge and roll up again. Chill seam down for 3 hours and trim the ends."
       tr: "Kremayı katın. Ruloyu açın, uzak kenarda 3 cm bırakarak dolguyu sürüp yeniden sarın. Ek yeri altta 3 saat soğutun, uçlarını kesin."
@@ -676,16 +676,16 @@
       tr: "Üstü düzleşsin diye keki ters çevirip 2 saat soğutun. Enlemesine ikiye kesin."
       de: "Die Torte stürzen, damit sie eben wird, und 2 Stunden auskühlen lassen. Einmal waagerecht durchschneiden."
     - ingredientIds: [apricot_jam]
-      en: "Boil up the jam and sieve it. Sandwich the layers with half, brush the rest over top and sides and let dry on a rack for 30 min."
+      en: "Bring the jam to a boil and sieve it. Sandwich the layers with half, brush the rest over top and sides and let dry on a rack for 30 min."
       tr: "Reçeli bir taşım kaynatıp süzün. Yarısıyla katları birleştirin, kalanını üste ve kenarlara sürün. Tel üzerinde 30 dakika kurutun."
-      de: "Marmelade aufkochen und passieren. Die Böden mit der Hälfte zusammensetzen, mit dem Rest rundum bestreichen und auf einem Gitter 30 Minuten antrocknen lassen."
+      de: "Konfitüre aufkochen und passieren. Die Böden mit der Hälfte zusammensetzen, mit dem Rest rundum bestreichen und auf einem Gitter 30 Minuten antrocknen lassen."
     - ingredientIds: [sugar.glaze, water, dark_chocolate.glaze]
       en: "Boil the sugar and water over high heat for 5 min. Let it cool slightly, then stir it little by little into the chocolate, until thick and smooth."
       tr: "Şekerle suyu yüksek ateşte 5 dakika kaynatın. İlk sıcağı çıkınca azar azar çikolataya karıştırıp koyu, pürüzsüz bir sos yapın."
       de: "Zucker und Wasser bei starker Hitze 5 Minuten kochen. Etwas überkühlen lassen und nach und nach mit der Schokolade zu einer dickflüssigen, glatten Glasur rühren."
     - ingredientIds: [heavy_cream]
       en: "Pour the warm glaze on all at once and guide it over the sides in a few strokes. Let it set unchilled for 3 hours. Serve with unsweetened cream."
-      tr: "Ilık sosu tek seferde dökün, birkaç hareketle kenarlara yayın. Buzdolabına koymadan 3 saat dondurun. Şekersiz kremayla servis edin."
+      tr: "Ilık sosu tek seferde dökün, birkaç hareketle kenarlara yayın. Buzdolabına koymadan 3 saat donmaya bırakın. Şekersiz kremayla servis edin."
       de: "Die warme Glasur auf einmal aufgießen und mit wenigen Strichen über den Rand ziehen. Ungekühlt 3 Stunden erstarren lassen. Mit ungesüßter Schlagsahne servieren."
 
 - id: linzer-torte
@@ -771,7 +771,7 @@
     - ingredientIds: [apricot_jam, powdered_sugar, water]
       en: "Brush the top with jam. Stir the powdered sugar and water into a thick, opaque icing and spread it over."
       tr: "Üstüne reçeli sürün. Pudra şekerini suyla koyu, örtücü bir glazür olana kadar karıştırıp yayın."
-      de: "Die Oberfläche mit Marmelade bestreichen. Puderzucker und Wasser zu einem dicken, deckenden Guss rühren und auftragen."
+      de: "Die Oberfläche mit Konfitüre bestreichen. Puderzucker und Wasser zu einem dicken, deckenden Guss rühren und auftragen."
     - ingredientIds: [dark_chocolate]
       en: "At once pipe a fine chocolate spiral on the wet icing and drag a skewer through it, alternately inward and outward, to make a web."
       tr: "Glazür kurumadan üzerine çikolatayla ince bir sarmal çizin. Kürdanı bir içe bir dışa çekerek örümcek ağı deseni yapın."
@@ -849,7 +849,7 @@
       de: "Mehl, Zucker, Salz und Butter gleichmäßig krümelig reiben, das Ei zugeben und ohne Kneten zusammenfügen. 1 Stunde kühl stellen."
     - ingredientIds: [sugar.filling, water]
       en: "Meanwhile, boil the sugar and water in a wide pan over medium-high heat for 8 min, swirling but not stirring, until light brown."
-      tr: "Bu arada şekerle suyu geniş tavada, orta-yüksek ateşte karıştırmadan, yalnızca sallayarak açık kahve olana kadar 8 dakika kaynatın."
+      tr: "Bu arada şekerle suyu geniş tencerede, orta-yüksek ateşte karıştırmadan, yalnızca sallayarak açık kahve olana kadar 8 dakika kaynatın."
       de: "Inzwischen Zucker und Wasser in einem weiten Topf bei mittlerer bis starker Hitze 8 Minuten hellbraun karamellisieren; nur schwenken, nicht rühren."
     - ingredientIds: [heavy_cream, honey, walnut]
       en: "Carefully add the cream, honey and walnuts. Simmer over low heat for 5 min, until the caramel clings to the nuts, and let it cool."
@@ -902,11 +902,11 @@
     - ingredientIds: [water, sugar.syrup, kirsch.syrup]
       en: "Cool the sponge for 1 hour and shave off its top skin. Dissolve the sugar in the hot water and, once cold, add the kirsch."
       tr: "Pandispanyayı 1 saat soğutup üst kabuğunu ince kesin. Şekeri sıcak suda eritin, soğuyunca kiraz brendisini ekleyin."
-      de: "Biskuit 1 Stunde auskühlen lassen und die Backhaut abschneiden. Zucker im heißen Wasser lösen und nach dem Erkalten den Kirsch zugeben."
+      de: "Biskuit 1 Stunde auskühlen lassen und die Backhaut abschneiden. Zucker im heißen Wasser lösen und nach dem Erkalten das Kirschwasser zugeben."
     - ingredientIds: [butter, powdered_sugar.cream, red_currant_jelly, kirsch.cream]
       en: "Beat the butter and powdered sugar for 5 min, until airy, then tint it pale pink with the jelly and work in the kirsch."
       tr: "Tereyağını pudra şekeriyle kabarana kadar 5 dakika çırpın. Jöleyle uçuk pembeye boyayıp kiraz brendisini yedirin."
-      de: "Butter und Puderzucker 5 Minuten luftig schlagen, mit dem Gelee zartrosa färben und den Kirsch unterrühren."
+      de: "Butter und Puderzucker 5 Minuten luftig schlagen, mit dem Gelee zartrosa färben und das Kirschwasser unterrühren."
     - ingredientIds: []
       en: "Spread one disc with buttercream, add the sponge and drench it with all the syrup. Spread with more cream and top with the second disc, flat side up."
       tr: "Bir bezeye krema sürüp pandispanyayı oturtun, şurubun tamamıyla ıslatın. Yine krema sürün, ikinci bezeyi düz yüzü üstte kapatın."
