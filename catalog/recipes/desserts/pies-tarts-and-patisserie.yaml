@@ -31,7 +31,7 @@
       de: "Den Saft bei mittlerer bis starker Hitze 4 Minuten sirupartig einkochen. Äpfel erst mit der Stärke, dann mit dem Sirup mischen. Ofen samt Blech auf 200 °C vorheizen."
     - ingredientIds: [egg]
       en: "Roll both discs to 31 cm. Line a 23 cm pie dish, pack in the apples and cover. Roll the edges under, crimp, brush with egg and cut five vents."
-      tr: "İki diski de 31 cm açın. Birini 23 cm'lik turta kalıbına serin, elmaları sıkıca doldurup diğeriyle örtün. Kenarları kıvırın, yumurta sürüp beş yarık açın."
+      tr: "İki diski de 31 cm çapında açın. Birini 23 cm'lik turta kalıbına serin, elmaları sıkıca doldurup diğeriyle örtün. Kenarları kıvırın, yumurta sürüp beş yarık açın."
       de: "Beide Scheiben auf 31 cm ausrollen. Eine Pieform (23 cm) auslegen, dicht mit Äpfeln füllen und bedecken. Den Rand einschlagen und wellen, mit Ei bestreichen, fünfmal einschneiden."
     - ingredientIds: []
       en: "Bake on the hot sheet for 60 min, until juice bubbles through the vents. Tent with foil once the crust is well browned."
@@ -98,20 +98,20 @@
     - { amount: 2, unit: tsp, foodId: vanilla_extract }
   steps:
     - ingredientIds: [pie_dough]
-      en: "Heat the oven to 190 °C. Line a 23 cm pie dish with the dough but do not prick it, or syrup will leak under. Bake with pie weights for 22 min, until set."
-      tr: "Fırını 190 °C'ye ısıtın. Hamuru 23 cm'lik turta kalıbına serin; şurup altına sızacağı için delmeyin. Ağırlıkla, şeklini alana kadar 22 dakika pişirin."
+      en: "Heat the oven to 190 °C. Line a 23 cm pie dish with the dough but do not prick it, or syrup will leak under. Bake with parchment and weights for 22 min, until set."
+      tr: "Fırını 190 °C'ye ısıtın. Hamuru 23 cm'lik turta kalıbına serin; şurup altına sızacağı için delmeyin. Pişirme kâğıdı ve ağırlıkla, şeklini alana kadar 22 dakika pişirin."
       de: "Ofen auf 190 °C vorheizen. Eine Pieform (23 cm) mit Teig auslegen, aber nicht einstechen, sonst läuft Sirup darunter. 22 Minuten blindbacken, bis er fest ist."
     - ingredientIds: [pecan]
-      en: "Remove the weights and turn the oven to 165 °C. Toast the pecans for 8 min, until a shade darker, and chop two thirds of them."
-      tr: "Ağırlığı çıkarıp fırını 165 °C'ye getirin. Pekan cevizlerini rengi bir ton koyulaşana kadar 8 dakika kavurun, üçte ikisini doğrayın."
-      de: "Die Backkugeln entfernen und den Ofen auf 165 °C stellen. Pekannüsse 8 Minuten eine Spur dunkler rösten und zwei Drittel davon hacken."
+      en: "Remove the weights and turn the oven to 165 °C. Toast the pecans on a baking sheet for 8 min, until a shade darker, and chop two thirds of them."
+      tr: "Ağırlığı çıkarıp fırını 165 °C'ye getirin. Pekan cevizlerini fırın tepsisinde rengi bir ton koyulaşana kadar 8 dakika kavurun, üçte ikisini doğrayın."
+      de: "Die Backkugeln entfernen und den Ofen auf 165 °C stellen. Pekannüsse auf einem Blech 8 Minuten eine Spur dunkler rösten und zwei Drittel davon hacken."
     - ingredientIds: [butter, brown_sugar, corn_syrup, salt]
       en: "Cook the butter over medium heat for 4 min, until flecked with brown. Take it off and stir in the sugar, corn syrup and salt."
-      tr: "Tereyağını orta ateşte kahverengi benekler oluşana kadar 4 dakika kızdırın. Ocaktan alıp şekeri, glikozu ve tuzu karıştırın."
+      tr: "Tereyağını orta ateşte kahverengi benekler oluşana kadar 4 dakika kızdırın. Ocaktan alıp şekeri, glikozu ve tuzu ekleyin, karıştırın."
       de: "Butter bei mittlerer Hitze 4 Minuten erhitzen, bis sie braune Pünktchen zeigt. Vom Herd nehmen, Zucker, Sirup und Salz einrühren."
     - ingredientIds: [egg, vanilla_extract]
       en: "When it is just warm, stir in the eggs, vanilla and chopped nuts. Pour into the crust and float the whole pecans on top in rings."
-      tr: "Ilıyınca yumurtaları, vanilyayı ve doğranmış cevizi karıştırın. Hamura dökün, bütün cevizleri üstüne halka halka dizin."
+      tr: "Ilıyınca yumurtaları, vanilyayı ve doğranmış cevizi ekleyip karıştırın. Hamura dökün, bütün cevizleri üstüne halka halka dizin."
       de: "In die nur noch warme Masse Eier, Vanille und gehackte Nüsse rühren. Einfüllen und die ganzen Nüsse in Kreisen darauflegen."
     - ingredientIds: []
       en: "Bake for 50 min, until puffed and the center feels like firm jelly. Let it stand for 4 hours to slice cleanly."
@@ -185,7 +185,7 @@
     - ingredientIds: [sour_cherry, sugar.filling, tapioca_starch, almond_extract]
       en: "Blend the sugar with the starch, toss with the cherries and almond extract and scrape everything into the crust."
       tr: "Şekeri nişastayla karıştırın; vişne ve badem aromasıyla harmanlayıp hepsini hamurun içine sıyırın."
-      de: "Zucker mit der Stärke mischen, mit Kirschen und Mandelaroma vermengen und alles in die Form geben."
+      de: "Zucker mit der Stärke mischen, mit Kirschen und Mandelextrakt vermengen und alles in die Form geben."
     - ingredientIds: [heavy_cream, sugar.brushing]
       en: "Weave the strips over and under on top and crimp the overhang onto their ends. Brush with cream and sprinkle with sugar."
       tr: "Şeritleri bir alttan bir üstten geçirerek örün, taşan kenarı uçlarının üzerine kıvırın. Krema sürüp şeker serpin."
@@ -219,7 +219,7 @@
       de: "Blätterteig 3 mm dick ausrollen, einen Kreis von 29 cm ausschneiden, einstechen und kalt legen."
     - ingredientIds: [sugar, butter, salt]
       en: "Melt the sugar in an ovenproof 26 cm skillet over medium heat for 6 min, until amber. Off the heat, stir in the butter and salt."
-      tr: "Şekeri fırına girebilen 26 cm'lik tavada, orta ateşte kehribar rengi olana kadar 6 dakika eritin. Ocaktan alıp tereyağını ve tuzu karıştırın."
+      tr: "Şekeri fırına girebilen 26 cm'lik tavada, orta ateşte kehribar rengi olana kadar 6 dakika eritin. Ocaktan alıp tereyağını ve tuzu ekleyin, karıştırın."
       de: "Zucker in einer ofenfesten Pfanne (26 cm) bei mittlerer Hitze 6 Minuten bernsteinfarben schmelzen. Neben dem Herd Butter und Salz einrühren."
     - ingredientIds: [apple]
       en: "Core the apples and wedge them in upright, as tightly as possible. Cook over medium-low heat for 22 min, until their juice reduces to thick bubbles."
@@ -235,7 +235,7 @@
       de: "35 Minuten backen, bis der Teig bis zur Mitte tiefbraun und knusprig ist."
     - ingredientIds: [creme_fraiche]
       en: "Rest for 15 min, clamp a lipped plate over the pan and flip with oven mitts, minding the hot caramel. Serve warm with crème fraîche."
-      tr: "15 dakika dinlendirin. Üzerine kenarlı bir tabak kapatıp sıcak karamele dikkat ederek eldivenle çevirin. Ilıkken crème fraîche ile sunun."
+      tr: "15 dakika dinlendirin. Üzerine kenarlı bir tabak kapatıp sıcak karamele dikkat ederek eldivenle çevirin. Ilıkken krem freşle sunun."
       de: "15 Minuten ruhen lassen, einen Teller mit Rand auflegen und mit Ofenhandschuhen stürzen; Vorsicht, heißer Karamell. Warm mit Crème fraîche servieren."
 
 - id: french-lemon-tart
@@ -304,9 +304,9 @@
     - { amount: 100, unit: ml, foodId: heavy_cream, preparationIds: [hot], group: glaze }
   steps:
     - ingredientIds: [milk.cream, egg_yolk, sugar, cornstarch, dark_chocolate.cream]
-      en: "Scald the milk and pour it onto the yolks beaten with the sugar and cornstarch. Boil over medium heat for 1 min, stir in the chocolate, cover and chill."
-      tr: "Sütü ısıtıp şeker ve nişastayla çırptığınız sarılara dökün. Orta ateşte 1 dakika kaynatın, çikolatayı karıştırın; örtüp soğutun."
-      de: "Milch erhitzen und auf die mit Zucker und Stärke verrührten Eigelbe gießen. Bei mittlerer Hitze 1 Minute kochen, Schokolade einrühren und abgedeckt kühlen."
+      en: "Scald the milk and pour it onto the yolks beaten with the sugar and cornstarch. Boil over medium heat for 1 min, whisking. Stir in the chocolate, cover and chill."
+      tr: "Sütü ısıtıp şeker ve nişastayla çırptığınız sarılara dökün. Orta ateşte çırparak 1 dakika kaynatın, çikolatayı içinde eritin; örtüp soğutun."
+      de: "Milch erhitzen und auf die mit Zucker und Stärke verrührten Eigelbe gießen. Bei mittlerer Hitze unter Rühren 1 Minute kochen, Schokolade einrühren und abgedeckt kühlen."
     - ingredientIds: [milk.dough, water, butter, salt, flour]
       en: "Heat the oven to 180 °C. Bring the milk, water, butter and salt to a boil, add the flour and dry the paste over medium heat for 2 min, stirring hard."
       tr: "Fırını 180 °C'ye ısıtın. Sütü, suyu, tereyağını ve tuzu kaynatıp unu ekleyin. Hamuru orta ateşte kuvvetle karıştırarak 2 dakika kurutun."
@@ -432,7 +432,7 @@
   steps:
     - ingredientIds: [butter, sugar, ground_almond, cornstarch, egg, rum]
       en: "Mash the butter with the sugar, almonds and cornstarch, then stir in the eggs and rum. Do not whip it, or the filling will burst the pastry."
-      tr: "Tereyağını şeker, badem ve nişastayla ezin; yumurtaları ve romu karıştırın. Köpürtmeyin, yoksa dolgu kabarıp hamuru patlatır."
+      tr: "Tereyağını şeker, badem ve nişastayla ezin; yumurtaları ve romu ekleyip karıştırın. Köpürtmeyin, yoksa dolgu kabarıp hamuru patlatır."
       de: "Butter mit Zucker, Mandeln und Stärke verrühren, dann Eier und Rum zugeben. Nicht aufschlagen, sonst sprengt die Füllung den Teig."
     - ingredientIds: [puff_pastry]
       en: "Roll the pastry out and cut two 26 cm rounds with a sharp knife. Put one on a lined sheet and spread with the cream, leaving 3 cm bare."
@@ -520,8 +520,8 @@
       de: "Mit Papier und Gewicht 17 Minuten, dann offen 6 Minuten trocken vorbacken, damit die Konfitüre den Boden nicht aufweicht."
     - ingredientIds: [butter.filling, sugar, egg, ground_almond, flour.filling, almond_extract]
       en: "Meanwhile, for the frangipane, cream the butter and sugar, beat in the eggs and fold in the ground almonds, flour and extract."
-      tr: "Bu arada badem kreması için tereyağıyla şekeri çırpın, yumurtaları yedirin; toz bademi, unu ve aromayı katın."
-      de: "Inzwischen für die Frangipane Butter und Zucker cremig rühren, Eier unterschlagen, gemahlene Mandeln, Mehl und Aroma unterheben."
+      tr: "Bu arada badem kreması için tereyağıyla şekeri çırpın, yumurtaları yedirin; toz bademi, unu ve badem aromasını katın."
+      de: "Inzwischen für die Frangipane Butter und Zucker cremig rühren, Eier unterschlagen, gemahlene Mandeln, Mehl und Mandelextrakt unterheben."
     - ingredientIds: [raspberry_jam, sliced_almond]
       en: "Spread the jam in the shell. Add the frangipane from the rim inward to seal the jam in, and strew with the sliced almonds."
       tr: "Reçeli tabana sürün. Taşmaması için badem kremasını kenardan ortaya doğru yayın, üzerine file bademi serpin."
@@ -548,7 +548,7 @@
     - { amount: 5, unit: piece, foodId: egg_yolk }
   steps:
     - ingredientIds: [puff_pastry]
-      en: "Roll the pastry into a tight log and cut 12 slices. Set each spiral up in a 7 cm tartlet tin and push it up the sides with wet thumbs. Keep cold."
+      en: "Roll the pastry into a tight log and cut 12 slices. Set each, spiral side up, in a 7 cm tartlet tin and push it up the sides with wet thumbs. Keep cold."
       tr: "Milföyü sıkı bir rulo yapıp 12 dilime bölün. Sarmalı üste bakacak şekilde 7 cm'lik tartölet kalıplarına koyun, ıslak başparmakla kenarlara yayın. Soğukta tutun."
       de: "Teig straff aufrollen und in 12 Scheiben schneiden. Mit der Spirale nach oben in Förmchen (7 cm) legen und mit nassen Daumen am Rand hochdrücken. Kalt stellen."
     - ingredientIds: [sugar, water, cinnamon_stick, lemon]
@@ -561,7 +561,7 @@
       de: "Mehl in die kalte Milch rühren und bei mittlerer Hitze 4 Minuten andicken lassen. Neben dem Herd den Sirup in feinem Strahl einrühren."
     - ingredientIds: [egg_yolk]
       en: "Cool for 15 min, stir in the yolks and strain. The custard will be thin; pour it into the shells to 1 cm below the rim."
-      tr: "15 dakika ılıtın, sarıları karıştırıp süzün. Krema sulu olacaktır; hamurlara, ağzından 1 cm aşağıya kadar doldurun."
+      tr: "15 dakika ılıtın, sarıları ekleyip karıştırın ve süzün. Krema sulu olacaktır; hamurlara, ağzından 1 cm aşağıya kadar doldurun."
       de: "15 Minuten abkühlen lassen, Eigelbe einrühren und abseihen. Die dünne Creme bis 1 cm unter den Rand einfüllen."
     - ingredientIds: []
       en: "Bake on the hot sheet for 13 min, until the pastry is brown and the custard has black blisters. Unmold after 10 min and eat warm."
@@ -603,12 +603,12 @@
       tr: "Birkaç kez katlayıp açarak 1 mm'ye inceltin. 11 cm'lik daireler kesin, cannoli borularına gevşekçe sarıp uçlarını yumurta akıyla yapıştırın."
       de: "Mehrmals falten und ausrollen, zuletzt 1 mm dünn. Kreise (11 cm) ausstechen, locker um Cannoliröhrchen legen und die Naht mit Eiweiß verkleben."
     - ingredientIds: [neutral_oil]
-      en: "Heat the oil to 180 °C and fry three at a time for 2 min, until blistered and brown. Tip the oil out of the tubes, cool briefly and twist them free."
-      tr: "Yağı 180 °C'ye ısıtın; üçer üçer, kabarcıklanıp kızarana kadar 2 dakika pişirin. Borulardaki yağı akıtın, biraz soğuyunca çevirerek çıkarın."
-      de: "Öl auf 180 °C erhitzen und je drei Rollen 2 Minuten blasig und braun frittieren. Das Öl aus den Röhrchen kippen, kurz abkühlen lassen und diese herausdrehen."
+      en: "Heat the oil to 180 °C in a deep pot and fry three at a time for 2 min, until blistered and brown. Tip the oil out of the tubes, cool briefly and twist them free."
+      tr: "Yağı derin tencerede 180 °C'ye ısıtın; üçer üçer, kabarcıklanıp kızarana kadar 2 dakika pişirin. Borulardaki yağı akıtın, biraz soğuyunca çevirerek çıkarın."
+      de: "Öl in einem hohen Topf auf 180 °C erhitzen und je drei Rollen 2 Minuten blasig und braun frittieren. Das Öl aus den Röhrchen kippen, kurz abkühlen lassen und diese herausdrehen."
     - ingredientIds: [powdered_sugar, chocolate_chip]
       en: "Push the ricotta through a fine sieve rather than beating it, which makes it runny. Stir in the powdered sugar and chocolate chips."
-      tr: "Ricottayı sulanmaması için çırpmak yerine ince elekten geçirin. Pudra şekerini ve damla çikolatayı karıştırın."
+      tr: "Ricottayı sulanmaması için çırpmak yerine ince elekten geçirin. Pudra şekerini ve damla çikolatayı ekleyip karıştırın."
       de: "Ricotta durch ein feines Sieb streichen, gemixt würde er flüssig. Puderzucker und Schokotropfen unterrühren."
     - ingredientIds: [pistachio, candied_orange_peel]
       en: "Fill the cold shells from both ends only when ready to eat. Dip one end in pistachios and press orange peel into the other."
@@ -654,7 +654,7 @@
       de: "Eine Tarteform (26 cm) mit der größeren Scheibe auslegen und die Creme leicht gewölbt einfüllen. Mit der dünn ausgerollten zweiten bedecken, andrücken und einstechen."
     - ingredientIds: [pine_nut]
       en: "Rinse the pine nuts so they stick and do not burn, and press them on. Bake on the lower rack for 45 min, until light gold."
-      tr: "Çam fıstıklarını yapışsınlar ve yanmasınlar diye ıslatıp üstüne bastırın. Alt rafta hafif kızarana kadar 45 dakika pişirin."
+      tr: "Dolmalık fıstıkları yapışsınlar ve yanmasınlar diye ıslatıp üstüne bastırın. Alt rafta hafif kızarana kadar 45 dakika pişirin."
       de: "Pinienkerne abspülen, damit sie haften und nicht verbrennen, und aufdrücken. Auf der unteren Schiene 45 Minuten hellgolden backen."
     - ingredientIds: [powdered_sugar]
       en: "Let it cool, chill for 2 hours so the custard cuts cleanly, and veil with powdered sugar."
@@ -734,7 +734,7 @@
     - { amount: 10, unit: g, foodId: powdered_sugar, group: to_finish }
   steps:
     - ingredientIds: [water, butter, salt, flour]
-      en: "Heat the oven to 210 °C. Boil the water, butter and salt, shoot in the flour and stir over medium heat for 2 min, until a white film coats the pan."
+      en: "Heat the oven to 210 °C. Boil the water, butter and salt, tip in the flour and stir over medium heat for 2 min, until a white film coats the pan."
       tr: "Fırını 210 °C'ye ısıtın. Suyu, tereyağını ve tuzu kaynatın; unu bir anda döküp orta ateşte, dipte beyaz bir tabaka oluşana kadar 2 dakika karıştırın."
       de: "Ofen auf 210 °C vorheizen. Wasser, Butter und Salz aufkochen, Mehl hineinschütten und bei mittlerer Hitze 2 Minuten rühren, bis der Topfboden weiß belegt ist."
     - ingredientIds: [egg]
@@ -761,7 +761,7 @@
   yieldUnit: piece
   totalMinutes: 120
   ingredients:
-    - { amount: 400, unit: g, foodId: pie_dough }
+    - { amount: 480, unit: g, foodId: pie_dough }
     - { amount: 70, unit: g, foodId: raisin }
     - { amount: 65, unit: g, foodId: butter, preparationIds: [melted] }
     - { amount: 150, unit: g, foodId: brown_sugar }
