@@ -108,7 +108,7 @@
       de: "Ofen auf 175 °C vorheizen, eine Form (20 × 30 cm) mit Backpapier auslegen. Eier und Zucker auf hoher Stufe 5 Minuten zum dreifachen Volumen aufschlagen."
     - ingredientIds: [yogurt, neutral_oil, lemon_zest, semolina, flour, baking_powder]
       en: "Whisk in the yogurt, oil and zest, then fold in the semolina, flour and baking powder to make a pourable batter."
-      tr: "Yoğurdu, yağı ve limon kabuğunu karıştırın. İrmiği, unu ve kabartma tozunu söndürmeden ekleyip akışkan bir hamur yapın."
+      tr: "Yoğurdu, yağı ve limon kabuğunu ekleyip çırpın. İrmiği, unu ve kabartma tozunu söndürmeden ekleyip akışkan bir hamur yapın."
       de: "Joghurt, Öl und Zitronenschale einrühren. Grieß, Mehl und Backpulver unterheben, sodass ein gießfähiger Teig entsteht."
     - ingredientIds: []
       en: "Pour into the dish and bake for 30 min, until well browned and springy; a pale cake turns pasty in the syrup."
@@ -155,7 +155,7 @@
       tr: "Üzerleri kızarıp ince ince çatlayana kadar 25 dakika pişirin."
       de: "25 Minuten backen, bis die Oberfläche goldbraun und fein gerissen ist."
     - ingredientIds: []
-      en: "Flood with the syrup straight from the oven and cover with a second pan. Soak for 2 hours, basting now and then, until soft to the center."
+      en: "As soon as they leave the oven, flood them with the syrup and cover with a second pan. Soak for 2 hours, basting now and then, until soft to the center."
       tr: "Fırından çıkar çıkmaz şerbeti döküp üzerine başka bir tepsi kapatın. Arada şerbet gezdirerek içleri yumuşayana kadar 2 saat bekletin."
       de: "Ofenheiß mit dem Sirup übergießen und mit einem Blech abdecken. 2 Stunden ziehen lassen und ab und zu beschöpfen, bis das Gebäck durch und durch weich ist."
 
@@ -196,7 +196,7 @@
       de: "Öl in einem weiten, hohen Topf nur lauwarm werden lassen. Die Hälfte des Teigs hineinspritzen und mit geölter Schere 4 cm lange Stücke abschneiden."
     - ingredientIds: []
       en: "Turn the heat to medium and fry for 18 min, rolling them constantly once they float, until hard-shelled and amber."
-      tr: "Ateşi ortaya getirin. Yüzeye çıktıklarında sürekli çevirerek, kabukları sertleşip kehribar rengi alana kadar 18 dakika kızartın."
+      tr: "Ocağı orta ateşe alın. Yüzeye çıktıklarında sürekli çevirerek, kabukları sertleşip kehribar rengi alana kadar 18 dakika kızartın."
       de: "Auf mittlere Hitze schalten und 18 Minuten knusprig und bernsteinfarben ausbacken; sobald die Stücke aufsteigen, ständig wenden."
     - ingredientIds: []
       en: "Drain, dunk in the cold syrup for 3 min and lift out. Let the oil cool to lukewarm again before frying the second batch."
@@ -301,9 +301,9 @@
       tr: "Temiz bir bezi üzerine hafifçe bastırıp sıkarak, su çıkmayana kadar fazla suyunu alın. Kadayıfı parçalamamaya dikkat edin."
       de: "Ein sauberes Tuch sanft aufdrücken und immer wieder auswringen, bis der Boden kein Wasser mehr abgibt. Er darf dabei nicht reißen."
     - ingredientIds: [sugar.caramel, water.syrup, sugar.syrup, lemon_juice]
-      en: "Melt the caramel sugar over medium heat until mahogany. Standing back, add the hot water, then the syrup sugar and lemon juice, and boil for 5 min."
-      tr: "Karamelin şekerini orta ateşte koyu kızıl olana kadar eritin. Uzak durarak sıcak suyu, sonra şerbetin şekerini ve limon suyunu ekleyip 5 dakika kaynatın."
-      de: "Zucker für den Karamell bei mittlerer Hitze rotbraun schmelzen. Vorsichtig das heiße Wasser, dann Sirupzucker und Zitronensaft zugeben und 5 Minuten kochen."
+      en: "Melt the caramel sugar in a deep pot over medium heat until mahogany. Standing back, add the hot water, then the syrup sugar and lemon juice, and boil for 5 min."
+      tr: "Karamelin şekerini derin tencerede, orta ateşte koyu kızıl olana kadar eritin. Uzak durarak sıcak suyu, sonra şerbetin şekerini ve limon suyunu ekleyip 5 dakika kaynatın."
+      de: "Zucker für den Karamell in einem hohen Topf bei mittlerer Hitze rotbraun schmelzen. Vorsichtig das heiße Wasser, dann Sirupzucker und Zitronensaft zugeben und 5 Minuten kochen."
     - ingredientIds: []
       en: "Pour over the rusk and simmer on the stove over low heat for 35 min, turning the pan and basting the middle, until the syrup is as thick as honey."
       tr: "Şerbeti kadayıfa dökün. Kısık ateşte, tepsiyi çevirip kenardaki şerbeti ortaya gezdirerek bal kıvamına gelene kadar 35 dakika pişirin."
@@ -388,7 +388,7 @@
       tr: "Her yanı kızarıp yüzeyi kuruyana kadar 22 dakika pişirin."
       de: "22 Minuten backen, bis sie gleichmäßig gebräunt sind und sich trocken anfühlen."
     - ingredientIds: [sugar, water, lemon_juice]
-      en: "Boil up the sugar, water and lemon juice in a wide pot. Add the dumplings and simmer over medium-low heat for 18 min, until swollen and fork-tender."
+      en: "Bring the sugar, water and lemon juice to a boil in a wide pot. Add the dumplings and simmer over medium-low heat for 18 min, until swollen and fork-tender."
       tr: "Şekeri, suyu ve limon suyunu geniş tencerede kaynatın. Tatlıları atıp orta-kısık ateşte, şişip çatal rahatça batana kadar 18 dakika pişirin."
       de: "Zucker, Wasser und Zitronensaft in einem weiten Topf aufkochen. Die Bällchen darin bei schwacher bis mittlerer Hitze 18 Minuten köcheln, bis sie prall und weich sind."
     - ingredientIds: [kaymak, tahini]
@@ -415,7 +415,7 @@
   steps:
     - ingredientIds: [milk, semolina, kaymak]
       en: "Whisk the milk and semolina over medium heat for 6 min, until thick enough to mound. Let it cool, then stir in the kaymak."
-      tr: "Sütle irmiği orta ateşte, kaşıkta duracak kadar koyulaşana dek 6 dakika çırparak pişirin. Soğuyunca kaymağı karıştırın."
+      tr: "Sütle irmiği orta ateşte, kaşıkta duracak kadar koyulaşana dek 6 dakika çırparak pişirin. Soğuyunca kaymağı ekleyip karıştırın."
       de: "Milch und Grieß bei mittlerer Hitze 6 Minuten unter Rühren zu einem dicken Brei kochen. Abkühlen lassen und den Kaymak unterrühren."
     - ingredientIds: [sugar, water, lemon_juice]
       en: "In another pot, simmer the sugar, water and lemon juice for 12 min over medium heat and set aside. Heat the oven to 180 °C."
@@ -467,9 +467,9 @@
       tr: "Yumurtaları sütle çırpın. Dolmaları buna bulayın, avucunuzda sıkarak fazlasını akıtın ve telleri birbirine yapıştırın."
       de: "Eier mit Milch verquirlen. Jedes Röllchen darin wenden und in der Faust ausdrücken, damit überschüssiges Ei abläuft und die Fäden haften."
     - ingredientIds: [neutral_oil]
-      en: "Heat the oil to 165 °C and fry a few rolls at a time for 7 min, turning, until chestnut brown. Hotter oil leaves the inside raw."
-      tr: "Yağı 165 °C'ye ısıtın. Dolmaları azar azar, çevirerek kestane rengi alana kadar 7 dakika kızartın. Yağ fazla kızgın olursa içleri çiğ kalır."
-      de: "Öl auf 165 °C erhitzen und jeweils wenige Röllchen 7 Minuten unter Wenden kastanienbraun frittieren. In heißerem Öl bleiben sie innen roh."
+      en: "Heat the oil to 165 °C in a deep pot and fry a few rolls at a time for 7 min, turning, until chestnut brown. Hotter oil leaves the inside raw."
+      tr: "Yağı derin tencerede 165 °C'ye ısıtın. Dolmaları azar azar, çevirerek kestane rengi alana kadar 7 dakika kızartın. Yağ fazla kızgın olursa içleri çiğ kalır."
+      de: "Öl in einem hohen Topf auf 165 °C erhitzen und jeweils wenige Röllchen 7 Minuten unter Wenden kastanienbraun frittieren. In heißerem Öl bleiben sie innen roh."
     - ingredientIds: []
       en: "Move them straight from the oil into the syrup for 4 min, then lift onto a plate and serve warm and crunchy."
       tr: "Yağdan alır almaz şerbete atıp 4 dakika bekletin. Tabağa çıkarıp ılık ve çıtırken servis edin."
@@ -508,7 +508,7 @@
       de: "Inzwischen Zucker, Wasser und Zitronensaft bei mittlerer Hitze 10 Minuten gleichmäßig kochen und abkühlen lassen. Ofen auf 180 °C vorheizen."
     - ingredientIds: [peanut]
       en: "Mark out long bars, press a row of peanuts into each and bake for 15 min, until the surface is set."
-      tr: "Üzerini uzun dikdörtgenler halinde çizin, her dilime sırayla yer fıstığı bastırın. Yüzeyi tutana kadar 15 dakika pişirin."
+      tr: "Üzerini uzun dikdörtgenler halinde çizin, her dilime bir sıra yer fıstığı bastırın. Yüzeyi tutana kadar 15 dakika pişirin."
       de: "Längliche Schnitten anritzen, in jede eine Reihe Erdnüsse drücken und 15 Minuten backen, bis die Oberfläche fest ist."
     - ingredientIds: [grape_molasses]
       en: "Brush with the grape molasses and bake for another 20 min, to a glossy reddish brown."
@@ -637,7 +637,7 @@
       de: "Jede Kugel auf Stärke papierdünn ausrollen. Je sechs Blätter mit Butter dazwischen stapeln, straff aufrollen und 30 Minuten kühlen."
     - ingredientIds: [walnut]
       en: "Heat the oven to 180 °C. Cut 2 cm slices, roll them cut side up into small ovals, add walnuts and fold loosely in half to look like lips."
-      tr: "Fırını 180 °C'ye ısıtın. Ruloları 2 cm'lik dilimleyin, kesik yüzü üstteyken küçük ovaller açın. Ceviz koyup dudak biçiminde gevşekçe ikiye katlayın."
+      tr: "Fırını 180 °C'ye ısıtın. Ruloları 2 cm kalınlığında dilimleyin, kesik yüzü üstteyken küçük ovaller açın. Ceviz koyup dudak biçiminde gevşekçe ikiye katlayın."
       de: "Ofen auf 180 °C vorheizen. 2 cm dicke Scheiben schneiden, mit der Schnittfläche nach oben oval ausrollen, mit Walnüssen belegen und locker zu Lippen zusammenklappen."
     - ingredientIds: [butter.topping]
       en: "Arrange in a 30 × 40 cm pan, spoon the butter over and bake for 35 min, until the layers stand apart and are golden."
@@ -721,9 +721,9 @@
       tr: "5 dakika dinlendirin, sonra hiç çatlağı olmayan 2,5 cm'lik toplar yuvarlayın. Hamur kuru gelirse avuçlarınızı ıslatın."
       de: "5 Minuten ruhen lassen, dann völlig rissfreie Kugeln von 2,5 cm rollen. Wirkt der Teig trocken, die Hände anfeuchten."
     - ingredientIds: [neutral_oil]
-      en: "Heat the oil to only 140 °C. Fry in two batches for 8 min each, swirling the oil so the balls spin, until an even deep brown."
-      tr: "Yağı yalnızca 140 °C'ye ısıtın. Topları iki partide, dönmeleri için yağı karıştırarak her yanı koyu kahve olana kadar 8 dakika kızartın."
-      de: "Öl auf nur 140 °C erhitzen. In zwei Portionen je 8 Minuten gleichmäßig tiefbraun frittieren, dabei das Öl rühren, damit sich die Kugeln drehen."
+      en: "Heat the oil to only 140 °C in a deep pot. Fry in two batches for 8 min each, swirling the oil so the balls spin, until an even deep brown."
+      tr: "Yağı derin tencerede yalnızca 140 °C'ye ısıtın. Topları iki partide, dönmeleri için yağı karıştırarak her yanı koyu kahve olana kadar 8 dakika kızartın."
+      de: "Öl in einem hohen Topf auf nur 140 °C erhitzen. In zwei Portionen je 8 Minuten gleichmäßig tiefbraun frittieren, dabei das Öl rühren, damit sich die Kugeln drehen."
     - ingredientIds: []
       en: "Drop into the warm, not boiling, syrup and soak for 2 hours, until plump and spongy. Rewarm gently to serve."
       tr: "Kaynar değil, sıcak şerbete atın; şişip sünger gibi olana kadar 2 saat bekletin. Hafifçe ısıtarak servis edin."
@@ -750,7 +750,7 @@
   steps:
     - ingredientIds: [flour, chickpea_flour, yogurt, water.batter]
       en: "Whisk both flours with the yogurt and water until lump-free. Cover and ferment at room temperature for 12 hours, until bubbly and faintly sour."
-      tr: "İki unu yoğurt ve suyla topaksız olana kadar çırpın. Örtüp oda sıcaklığında, kabarcıklanıp hafifçe ekşiyene kadar 12 saat mayalandırın."
+      tr: "Unu ve nohut ununu yoğurt ve suyla topaksız olana kadar çırpın. Örtüp oda sıcaklığında, kabarcıklanıp hafifçe ekşiyene kadar 12 saat mayalandırın."
       de: "Beide Mehle mit Joghurt und Wasser klümpchenfrei verrühren. Zugedeckt bei Zimmertemperatur 12 Stunden gären lassen, bis der Teig Bläschen zeigt und säuerlich riecht."
     - ingredientIds: [sugar, water.syrup, saffron, ground_cardamom, lemon_juice]
       en: "Boil the sugar, water and saffron over medium heat for 7 min, to 105 °C. Stir in the cardamom and lemon juice and keep the syrup warm."
@@ -803,7 +803,7 @@
       de: "Ofen auf 180 °C hochschalten. Eier und Zucker schaumig schlagen, dann Joghurt, Öl, Saft, Orangenschale und Backpulver unterrühren."
     - ingredientIds: []
       en: "Stir in the phyllo a handful at a time so it cannot clump. Spread in a lined 22 × 32 cm dish and bake for 45 min, until deeply golden."
-      tr: "Yufkayı topaklanmaması için avuç avuç karıştırın. Kâğıt serili 22 × 32 cm'lik kaba yayıp iyice kızarana kadar 45 dakika pişirin."
+      tr: "Yufkayı topaklanmaması için avuç avuç ekleyip karıştırın. Kâğıt serili 22 × 32 cm'lik kaba yayıp iyice kızarana kadar 45 dakika pişirin."
       de: "Filoflocken handvollweise einrühren, damit sie nicht verkleben. In einer ausgelegten Form (22 × 32 cm) 45 Minuten kräftig goldbraun backen."
     - ingredientIds: []
       en: "Prick the hot cake all over and slowly feed it the cold syrup. Wait 3 hours before slicing."
