@@ -1,5 +1,6 @@
 # Beef and veal
 beef_cheek: { en: ["beef cheeks"], tr: ["dana yanak"], de: ["Ochsenbäckchen"], units: [g], flags: [meat], synonyms: { en: ["ox cheeks"], de: ["Rinderbäckchen"] } }
+beef_sirloin_roast: { en: ["sirloin roast"], tr: ["bütün dana kontrfile"], de: ["Roastbeef am Stück"], units: [g], flags: [meat], synonyms: { en: ["strip loin roast"] } }
 corned_beef: { en: ["corned beef"], tr: ["konserve sığır eti"], de: ["Corned Beef"], units: [g], saltPercent: 2.2, flags: [meat] }
 ground_veal: { en: ["ground veal"], tr: ["süt danası kıyması"], de: ["Kalbshackfleisch"], units: [g], flags: [meat], synonyms: { en: ["veal mince"], de: ["Kalbshack"] } }
 veal_breast: { en: ["veal breast"], tr: ["süt danası döş"], de: ["Kalbsbrust"], units: [g], flags: [meat] }
