@@ -29,7 +29,7 @@
     - ingredientIds: []
       en: "Heat the oven to 240 °C, top heat only. Fill clay bowls almost to the brim and stand them in a roasting pan with cold water halfway up."
       tr: "Fırını yalnızca üst ayarda 240 °C'ye ısıtın. Güveç kaplarını ağzına yakın doldurup derin tepsiye dizin, tepsiye kapların yarısına kadar soğuk su koyun."
-      de: "Ofen auf 240 °C Oberhitze vorheizen. Tonschalen fast randvoll füllen und in eine Fettpfanne mit halbhoch kaltem Wasser stellen."
+      de: "Ofen auf 240 °C Oberhitze vorheizen. Tonschalen fast randvoll füllen, in eine Fettpfanne stellen und diese bis zur halben Höhe der Schalen mit kaltem Wasser füllen."
     - ingredientIds: []
       en: "Bake on the top rack for 15 min, until the skin is mottled dark brown."
       tr: "En üst rafta, yüzeyi yer yer koyu kahve olana kadar 15 dakika fırınlayın."
@@ -99,7 +99,7 @@
       tr: "Eti ovarak saç teli inceliğinde liflere ayırın. Kokusu kalmayana kadar suyunu sık sık değiştirerek buz gibi suda 30 dakika bekletin, iyice sıkın."
       de: "Das Fleisch zu haarfeinen Fasern zerreiben. 30 Minuten eiskalt wässern, das Wasser mehrmals wechseln, bis nichts mehr nach Huhn riecht, und ausdrücken."
     - ingredientIds: [milk, rice_flour, wheat_starch, water]
-      en: "Bring the milk to a simmer over medium heat. Slake the rice flour and starch with the water, whisk in and cook for 6 min, until thick."
+      en: "Bring the milk to a simmer over medium heat. Mix the rice flour and starch with the water, whisk in and cook for 6 min, until thick."
       tr: "Sütü orta ateşte kaynama noktasına getirin. Pirinç ununu ve nişastayı suyla ezip çırparak ekleyin, koyulaşana kadar 6 dakika pişirin."
       de: "Milch bei mittlerer Hitze zum Sieden bringen. Reismehl und Stärke mit dem Wasser anrühren, einrühren und 6 Minuten dick kochen."
     - ingredientIds: [sugar]
@@ -394,7 +394,7 @@
       de: "Quitten schälen, halbieren, entkernen und mit Zitronensaft einreiben. Schalen und Kerne aufheben: Sie färben den Sirup und lassen ihn gelieren."
     - ingredientIds: [apple, sugar, water, whole_clove, cinnamon_stick]
       en: "Bed the halves on the peel and whole seeds in a wide pot. Fill with apple, cover with the sugar and add the water, cloves and cinnamon at the side."
-      tr: "Kabukları ve bütün çekirdekleri geniş tencereye yayıp ayvaları oturtun. Oyuklara elmayı doldurun, şekeri serpin; kenardan suyu, karanfili ve tarçını ekleyin."
+      tr: "Kabukları ve kırılmamış çekirdekleri geniş tencereye yayıp ayvaları oturtun. Oyuklara elmayı doldurun, şekeri serpin; kenardan suyu, karanfili ve tarçını ekleyin."
       de: "Die Hälften in einem weiten Topf auf Schalen und ganze Kerne setzen. Mit Apfel füllen, mit Zucker bedecken und seitlich Wasser, Nelken und Zimt zugeben."
     - ingredientIds: []
       en: "Bring to a boil, cover tightly and cook on the lowest heat for 2 hours, basting occasionally, until tender and rosy red."
@@ -465,7 +465,7 @@
       tr: "Kayısıların üzerine suyu dökün, şişmeleri için 4 saat bekletin."
       de: "Aprikosen mit dem Wasser bedecken und 4 Stunden quellen lassen."
     - ingredientIds: [sugar, lemon_juice]
-      en: "Boil up the soaking water with the sugar. Add the fruit and lemon juice and poach over low heat for 15 min, until soft but whole."
+      en: "Bring the soaking water to a boil with the sugar. Add the fruit and lemon juice and poach over low heat for 15 min, until soft but whole."
       tr: "Islatma suyunu şekerle kaynatın. Kayısıları ve limon suyunu ekleyip kısık ateşte, dağılmadan yumuşayana kadar 15 dakika pişirin."
       de: "Einweichwasser mit dem Zucker aufkochen. Früchte und Zitronensaft zugeben und bei schwacher Hitze 15 Minuten pochieren, bis sie weich, aber noch ganz sind."
     - ingredientIds: []
@@ -498,12 +498,12 @@
       tr: "İncirleri suda 20 dakika yumuşatın. Güneşte kurutulmuş incir kullanın; ısıl işlem görmüş olanlar sütü tutmaz. Süzün, saplarını alıp ince doğrayın."
       de: "Feigen 20 Minuten im Wasser einweichen. Sonnengetrocknete nehmen, mit erhitzten Softfeigen stockt die Milch nicht. Abgießen, entstielen und fein würfeln."
     - ingredientIds: [milk]
-      en: "Warm the milk over medium-low heat to 55 °C; boiling-hot milk would destroy the enzyme in the figs."
-      tr: "Sütü orta-kısık ateşte 55 °C'ye ısıtın; kaynar süt incirin mayasını öldürür."
-      de: "Milch bei schwacher bis mittlerer Hitze auf 55 °C erwärmen; kochend heiße Milch würde das Enzym der Feigen zerstören."
+      en: "Use pasteurized milk and warm it over medium-low heat to 55 °C; boiling-hot milk would destroy the enzyme in the figs."
+      tr: "Pastörize süt kullanın ve orta-kısık ateşte 55 °C'ye ısıtın; kaynar süt incirin mayasını öldürür."
+      de: "Pasteurisierte Milch verwenden und bei schwacher bis mittlerer Hitze auf 55 °C erwärmen; kochend heiße Milch würde das Enzym der Feigen zerstören."
     - ingredientIds: []
       en: "Blend the figs to a paste with a ladle of the milk, then stir in the rest and pour straight into small bowls."
-      tr: "İncirleri bir kepçe sütle püre yapın, kalan sütü karıştırıp bekletmeden küçük kâselere dökün."
+      tr: "İncirleri bir kepçe sütle püre yapın, kalan sütü ekleyip karıştırın ve bekletmeden küçük kâselere dökün."
       de: "Feigen mit einer Kelle Milch zu Mus pürieren, die übrige Milch einrühren und sofort in Schälchen gießen."
     - ingredientIds: []
       en: "Cover with a tray, wrap in a thick towel and let them sleep undisturbed for 2 hours, until softly set like yogurt."
@@ -703,7 +703,7 @@
       tr: "Sütü, irmiği ve şekeri soğukken karıştırın; orta ateşte kaynayana kadar 10 dakika karıştırarak ısıtın."
       de: "Milch, Grieß und Zucker kalt verrühren und bei mittlerer Hitze in 10 Minuten unter Rühren zum Kochen bringen."
     - ingredientIds: [butter, vanilla_sugar, lemon_zest]
-      en: "Let it plop over low heat for 4 min, until the spoon leaves a track. Off the heat, beat in the butter, vanilla sugar and zest."
+      en: "Let it bubble over low heat for 4 min, until the spoon leaves a track. Off the heat, beat in the butter, vanilla sugar and zest."
       tr: "Kaşık iz bırakana kadar kısık ateşte 4 dakika fokurdatın. Ocaktan alıp tereyağını, vanilini ve limon kabuğunu yedirin."
       de: "Bei schwacher Hitze 4 Minuten blubbern lassen, bis der Löffel eine Spur zieht. Neben dem Herd Butter, Vanillezucker und Zitronenschale unterschlagen."
     - ingredientIds: []
