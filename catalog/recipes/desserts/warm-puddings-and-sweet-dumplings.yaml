@@ -109,12 +109,12 @@
   steps:
     - ingredientIds: [butter.dough, egg, quark, semolina, flour, salt]
       en: "Beat the butter with the egg, then mix in the quark, semolina, flour and salt. Chill for 1 hour; the sticky dough firms as the semolina swells."
-      tr: "Tereyağını yumurtayla çırpın; kuarkı, irmiği, unu ve tuzu karıştırın. 1 saat soğutun; irmik şiştikçe yapışkan hamur toparlanır."
+      tr: "Tereyağını yumurtayla çırpın; kuarkı, irmiği, unu ve tuzu ekleyip karıştırın. 1 saat soğutun; irmik şiştikçe yapışkan hamur toparlanır."
       de: "Butter mit dem Ei verrühren, dann Quark, Grieß, Mehl und Salz untermengen. 1 Stunde kühlen; der klebrige Teig wird fest, wenn der Grieß quillt."
     - ingredientIds: [apricot, sugar.filling]
       en: "Push the pit out of each apricot with a wooden spoon handle, keeping the fruit whole, and fill the cavity with sugar."
       tr: "Kayısıların çekirdeğini, meyveyi bölmeden tahta kaşığın sapıyla itip çıkarın; yerine şeker doldurun."
-      de: "Die Kerne mit einem Kochlöffelstiel aus den Marillen drücken, ohne die Früchte zu teilen, und Zucker hineinfüllen."
+      de: "Die Kerne mit einem Kochlöffelstiel aus den Aprikosen drücken, ohne die Früchte zu teilen, und Zucker hineinfüllen."
     - ingredientIds: []
       en: "With wet hands, flatten a piece of dough for each apricot and wrap it thinly and without gaps, or water will seep in."
       tr: "Islak elle her kayısı için bir parça hamuru yassıltın. İçine su girmemesi için meyveyi ince ve boşluksuz sarın."
@@ -154,8 +154,8 @@
       de: "Mehl, Hefe, Zucker, Salz, Milch, Eigelb und Butter kneten, bis sich der Teig von der Schüssel löst. Zugedeckt 1 Stunde aufs Doppelte gehen lassen."
     - ingredientIds: [plum_butter, rum]
       en: "Stir the rum into the plum butter. Pat the dough into four discs, thicker in the middle, fill them and pinch tightly shut."
-      tr: "Romu erik marmelatına karıştırın. Hamuru ortası daha kalın dört daire halinde açın, doldurup sıkıca büzerek kapatın."
-      de: "Powidl mit Rum verrühren. Den Teig zu vier in der Mitte dickeren Scheiben drücken, füllen und fest zusammenkneifen."
+      tr: "Romu erik marmeladına karıştırın. Hamuru ortası daha kalın dört daire halinde açın, doldurup sıkıca büzerek kapatın."
+      de: "Pflaumenmus mit Rum verrühren. Den Teig zu vier in der Mitte dickeren Scheiben drücken, füllen und fest zusammenkneifen."
     - ingredientIds: []
       en: "Set each seam down on a square of parchment, cover and prove for 25 min, until a light poke fills back slowly."
       tr: "Her birini ek yeri altta, bir parça pişirme kâğıdına koyun. Örtüp parmak izi yavaşça kapanana kadar 25 dakika mayalandırın."
@@ -203,7 +203,7 @@
       tr: "Hamur kazıyıcıyla reçelin üzerine üç dik tepe oturtun. Sırtları kızarana kadar 11 dakika pişirin."
       de: "Mit einer Teigkarte drei steile Berge auf die Preiselbeeren setzen. 11 Minuten backen, bis die Grate goldbraun sind."
     - ingredientIds: [powdered_sugar]
-      en: "Snow with powdered sugar and rush to the table. The creamy center contains egg that is still partly raw."
+      en: "Dust with powdered sugar and rush to the table. The creamy center contains egg that is still partly raw."
       tr: "Pudra şekerini kar gibi eleyip hemen sofraya götürün. Kremamsı ortasındaki yumurta kısmen çiğ kalır."
       de: "Mit Puderzucker beschneien und sofort auftragen. Im cremigen Kern ist das Ei noch teilweise roh."
 
@@ -236,7 +236,7 @@
     - ingredientIds: [apricot_jam]
       en: "Roll out 1 cm thick and cut into 12 squares. Put a dab of jam on each, gather up the corners and twist closed."
       tr: "1 cm kalınlığında açıp 12 kareye bölün. Ortalarına reçel koyun, köşelerini toplayıp burarak kapatın."
-      de: "1 cm dick ausrollen und in 12 Quadrate schneiden. Je einen Klecks Marmelade daraufgeben, die Ecken hochnehmen und zudrehen."
+      de: "1 cm dick ausrollen und in 12 Quadrate schneiden. Je einen Klecks Konfitüre daraufgeben, die Ecken hochnehmen und zudrehen."
     - ingredientIds: [butter.coating]
       en: "Roll each bun in melted butter so they pull apart later. Pack seam down in a 20 × 26 cm dish and prove for 30 min. Heat the oven to 180 °C."
       tr: "Pişince kolay ayrılmaları için çörekleri erimiş tereyağına bulayın. Ek yerleri altta 20 × 26 cm'lik kaba dizip 30 dakika mayalandırın. Fırını 180 °C'ye ısıtın."
@@ -274,13 +274,13 @@
     - ingredientIds: [low_fat_quark, sandwich_bread]
       en: "Wring the quark in a cloth until it is crumbly; wet quark makes dumplings fall apart. Grind the bread to fluffy crumbs."
       tr: "Kuarkı bezde ufalanacak hale gelene kadar sıkın; sulu kalırsa toplar dağılır. Ekmeği rondoda ince kırıntı yapın."
-      de: "Topfen in einem Tuch ausdrücken, bis er bröselig ist, sonst zerfallen die Knödel. Das Toastbrot zu lockeren Bröseln mixen."
+      de: "Quark in einem Tuch ausdrücken, bis er bröselig ist, sonst zerfallen die Knödel. Das Toastbrot zu lockeren Bröseln mixen."
     - ingredientIds: [butter.dumplings, powdered_sugar.dumplings, egg, semolina, lemon_zest, salt]
       en: "Cream the butter and powdered sugar. Stir in the eggs, quark, fresh crumbs, semolina, zest and salt and refrigerate for 2 hours."
-      tr: "Tereyağını pudra şekeriyle çırpın. Yumurtaları, kuarkı, ekmek kırıntısını, irmiği, limon kabuğunu ve tuzu karıştırıp buzdolabında 2 saat bekletin."
-      de: "Butter und Puderzucker cremig rühren. Eier, Topfen, Toastbrösel, Grieß, Zitronenschale und Salz untermischen und 2 Stunden kalt stellen."
+      tr: "Tereyağını pudra şekeriyle çırpın. Yumurtaları, kuarkı, ekmek kırıntısını, irmiği, limon kabuğunu ve tuzu ekleyip karıştırın; buzdolabında 2 saat bekletin."
+      de: "Butter und Puderzucker cremig rühren. Eier, Quark, Toastbrösel, Grieß, Zitronenschale und Salz untermischen und 2 Stunden kalt stellen."
     - ingredientIds: []
-      en: "Shape 12 smooth balls with damp hands. Let them steep, half covered, in trembling water over low heat for 12 min, until risen and light."
+      en: "Shape 12 smooth balls with damp hands. Poach them, half covered, in barely simmering water over low heat for 12 min, until risen and light."
       tr: "Nemli elle 12 pürüzsüz top yapın. Kısık ateşte, hafifçe kıpırdayan suda, kapağı aralık olarak kabarıp yüzene kadar 12 dakika pişirin."
       de: "Mit feuchten Händen 12 glatte Knödel formen. In leise siedendem Wasser bei schwacher Hitze halb zugedeckt 12 Minuten ziehen lassen, bis sie flaumig aufgegangen sind."
     - ingredientIds: [butter.coating, breadcrumb, ground_cinnamon]
@@ -320,7 +320,7 @@
     - ingredientIds: [flour.shaping]
       en: "On a floured board, cut off small nuggets and roll each under your palm into a finger-length noodle with pointed ends."
       tr: "Unlu tahtada küçük parçalar kesin; her birini avucunuzun altında yuvarlayarak uçları sivri, parmak boyunda şekillendirin."
-      de: "Auf bemehltem Brett kleine Stücke abstechen und mit der flachen Hand zu fingerlangen, spitz zulaufenden Nudeln wuzeln."
+      de: "Auf bemehltem Brett kleine Stücke abstechen und mit der flachen Hand zu fingerlangen, spitz zulaufenden Nudeln rollen."
     - ingredientIds: []
       en: "Simmer in plenty of water over medium-low heat for 4 min, until they all bob on the surface."
       tr: "Bol suda, orta-kısık ateşte hepsi yüzeye çıkana kadar 4 dakika haşlayın."
@@ -359,15 +359,15 @@
       de: "Brotwürfel mit der Milch befeuchten und 10 Minuten ziehen lassen. Ofen auf 175 °C vorheizen."
     - ingredientIds: [butter.filling, egg_yolk, quark, sour_cream, lemon_zest, raisin]
       en: "Beat the butter and yolks until creamy, then stir in the quark, sour cream, zest, raisins and soaked bread."
-      tr: "Tereyağıyla sarıları krema gibi çırpın; kuarkı, ekşi kremayı, limon kabuğunu, kuru üzümü ve ıslanmış ekmeği karıştırın."
-      de: "Butter und Eigelbe schaumig rühren, dann Topfen, saure Sahne, Zitronenschale, Rosinen und das eingeweichte Brot untermengen."
+      tr: "Tereyağıyla sarıları krema gibi çırpın; kuarkı, ekşi kremayı, limon kabuğunu, kuru üzümü ve ıslanmış ekmeği ekleyip karıştırın."
+      de: "Butter und Eigelbe schaumig rühren, dann Quark, saure Sahne, Zitronenschale, Rosinen und das eingeweichte Brot untermengen."
     - ingredientIds: [egg_white, sugar]
       en: "Whisk the whites and sugar until they hold a soft point, and lighten the filling with them."
       tr: "Akları şekerle ucu kıvrılan tepeler oluşana kadar çırpın, harca söndürmeden katın."
       de: "Eiweiße und Zucker zu halbfestem Schnee schlagen und die Füllung damit auflockern."
     - ingredientIds: [strudel_dough, butter.dough]
       en: "Butter the sheets and lay them in pairs on a cloth. Fill, roll loosely into two strudels, as the filling swells, and set in a buttered 20 × 30 cm dish."
-      tr: "Hamurları yağlayıp bez üzerinde ikişerli serin. Harç kabaracağı için gevşekçe iki rulo sarın, yağlanmış 20 × 30 cm'lik kaba yerleştirin."
+      tr: "Hamurları yağlayıp bez üzerinde ikişerli serin. Harcı üzerlerine yayın; kabaracağı için gevşekçe iki rulo sarın, yağlanmış 20 × 30 cm'lik kaba yerleştirin."
       de: "Teigblätter buttern und paarweise auf ein Tuch legen. Füllen, locker zu zwei Strudeln rollen, da die Masse aufgeht, und in eine gebutterte Form (20 × 30 cm) setzen."
     - ingredientIds: []
       en: "Bake for 15 min, until the pastry has dried and begins to color."
@@ -475,7 +475,7 @@
       de: "Brötchen mit der heißen Milch übergießen und 20 Minuten weichen lassen, einmal wenden. Ofen auf 180 °C vorheizen."
     - ingredientIds: [butter.main, egg_yolk, ground_cinnamon, cherry]
       en: "Beat the butter, yolks and cinnamon until pale. Mix in the bread, keeping some pieces intact, and then the cherries."
-      tr: "Tereyağını, sarıları ve tarçını rengi açılana kadar çırpın. Ekmeği tamamen ezmeden, ardından kirazları karıştırın."
+      tr: "Tereyağını, sarıları ve tarçını rengi açılana kadar çırpın. Ekmeği tamamen ezmeden harca katın, ardından kirazları ekleyin."
       de: "Butter, Eigelbe und Zimt hell aufschlagen. Die Brötchen untermengen, ohne sie ganz zu zerdrücken, dann die Kirschen."
     - ingredientIds: [egg_white, sugar]
       en: "Beat the whites with the sugar until firm. Stir in a third to loosen the heavy mixture, then fold in the rest."
@@ -504,7 +504,7 @@
     - { amount: 3, unit: piece, foodId: tart_apple, preparationIds: [large] }
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
     - { amount: 2, unit: piece, foodId: egg_white }
-    - { amount: 250, unit: g, foodId: ghee, preparationIds: [for_deep_frying] }
+    - { amount: 450, unit: g, foodId: ghee, preparationIds: [for_deep_frying] }
     - { amount: 60, unit: g, foodId: sugar }
     - { amount: 1.5, unit: tsp, foodId: ground_cinnamon }
   steps:
@@ -552,7 +552,7 @@
     - ingredientIds: [starchy_potato]
       en: "Cook the unpeeled potatoes in water over medium heat for 25 min, until tender. Cool for 1 hour, then peel and grate finely."
       tr: "Patatesleri soymadan orta ateşte yumuşayana kadar 25 dakika haşlayın. 1 saat soğutun, sonra soyup ince rendeleyin."
-      de: "Kartoffeln als Pellkartoffeln bei mittlerer Hitze 25 Minuten gar kochen. 1 Stunde auskühlen lassen, pellen und fein reiben."
+      de: "Kartoffeln in der Schale bei mittlerer Hitze 25 Minuten gar kochen. 1 Stunde auskühlen lassen, pellen und fein reiben."
     - ingredientIds: [low_fat_quark, egg, sugar.dough, flour.dough, lemon_zest, salt, raisin]
       en: "Mix lightly with the quark, egg, sugar, flour, zest, salt and raisins. Resist adding flour; a soft dough makes tender cakes."
       tr: "Kuark, yumurta, şeker, un, limon kabuğu, tuz ve kuru üzümle hafifçe karıştırın. Fazladan un eklemeyin; hamur yumuşak kalmalı."
@@ -779,16 +779,16 @@
     - { amount: 40, unit: g, foodId: sugar, group: meringue }
   steps:
     - ingredientIds: [butter, sugar.pan]
-      en: "Brush four 10 cm soufflé dishes with butter in upward strokes, coat with the sugar and keep them in the fridge."
-      tr: "10 cm'lik dört sufle kabını aşağıdan yukarı fırça darbeleriyle yağlayın, şekerle kaplayıp buzdolabına koyun."
-      de: "Vier Souffléformen (10 cm) von unten nach oben mit Butter auspinseln, mit Zucker ausstreuen und kalt stellen."
+      en: "Brush four 9 cm soufflé dishes with butter in upward strokes, coat with the sugar and keep them in the fridge."
+      tr: "9 cm'lik dört sufle kabını aşağıdan yukarı fırça darbeleriyle yağlayın, şekerle kaplayıp buzdolabına koyun."
+      de: "Vier Souffléformen (9 cm) von unten nach oben mit Butter auspinseln, mit Zucker ausstreuen und kalt stellen."
     - ingredientIds: [egg_yolk, sugar.custard, flour, milk]
       en: "Beat the yolks, sugar and flour, whisk in the hot milk and cook over medium heat for 3 min, whisking, to a thick pastry cream."
       tr: "Sarıları, şekeri ve unu çırpın. Sıcak sütü ekleyip orta ateşte, koyu bir pastacı kreması olana kadar 3 dakika çırparak pişirin."
       de: "Eigelbe, Zucker und Mehl verrühren, die heiße Milch zugießen und bei mittlerer Hitze 3 Minuten unter Rühren zu einer dicken Creme kochen."
     - ingredientIds: [orange_liqueur, orange_zest]
       en: "Cool for 15 min, then stir in the liqueur and zest. Heat the oven to 190 °C with a baking sheet on the lower rack."
-      tr: "15 dakika ılıtın, likörü ve portakal kabuğunu karıştırın. Fırını, alt rafında bir tepsiyle 190 °C'ye ısıtın."
+      tr: "15 dakika ılıtın, likörü ve portakal kabuğunu ekleyip karıştırın. Fırını, alt rafında bir tepsiyle 190 °C'ye ısıtın."
       de: "15 Minuten abkühlen lassen, dann Likör und Orangenschale einrühren. Ofen mit einem Blech auf der unteren Schiene auf 190 °C vorheizen."
     - ingredientIds: [egg_white, sugar.meringue]
       en: "Whip the whites with the sugar until the peak curls like a bird's beak. Whisk a spoonful into the cream and gently fold in the remainder."
