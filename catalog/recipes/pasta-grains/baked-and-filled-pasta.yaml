@@ -78,7 +78,7 @@
       de: "Spinat mit Ricotta, Ei, Parmesan, Muskat und Salz verrühren und in einen Spritzbeutel füllen. Den Ofen auf 190 °C vorheizen."
     - ingredientIds: [olive_oil, garlic_clove, tomato_passata, light_cream, salt.sauce]
       en: "Warm the garlic in the oil, add the passata and salt and simmer on medium for 6 min, keeping it runny. Stir in the cream."
-      tr: "Sarımsağı yağda çevirin, domates püresini ve tuzu ekleyin. Orta ateşte koyulaştırmadan 6 dakika pişirip kremayı karıştırın."
+      tr: "Sarımsağı yağda çevirin, domates püresini ve tuzu ekleyin. Orta ateşte koyulaştırmadan 6 dakika pişirip kremayı katın."
       de: "Knoblauch im Öl andünsten, passierte Tomaten und Salz zugeben und bei mittlerer Hitze 6 Minuten köcheln, die Sauce soll dünn bleiben. Sahne einrühren."
     - ingredientIds: [cannelloni]
       en: "Spread a third of the sauce in a 24 × 34 cm dish. Pipe the dry tubes full from both ends, line them up and submerge in the rest."
@@ -101,7 +101,7 @@
   totalMinutes: 170
   ingredients:
     - { amount: 800, unit: g, foodId: hokkaido_squash, preparationIds: [seeded, wedges], group: filling }
-    - { amount: 50, unit: g, foodId: amaretti, preparationIds: [crushed], group: filling }
+    - { amount: 50, unit: g, foodId: amaretti, preparationIds: [crumbled], group: filling }
     - { amount: 70, unit: g, foodId: mostarda, preparationIds: [minced], group: filling }
     - { amount: 80, unit: g, foodId: parmesan, preparationIds: [grated], group: filling }
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: filling }
@@ -117,7 +117,7 @@
       de: "Ofen auf 190 °C vorheizen. Kürbis ohne Öl 40 Minuten backen, bis er weich und außen trocken ist. Das Fruchtfleisch von der Schale schaben und zerdrücken."
     - ingredientIds: [amaretti, mostarda, parmesan.filling, nutmeg, salt]
       en: "Mix with the amaretti, mostarda, Parmesan, nutmeg and salt. Chill for 1 hour, until the cookies have soaked up the moisture."
-      tr: "Amaretti, hardallı meyve, parmesan, muskat ve tuzla karıştırın. Kurabiyeler nemi çekene kadar buzdolabında 1 saat bekletin."
+      tr: "Kabağı acıbadem kurabiyesi, hardallı meyve şekerlemesi, parmesan, muskat ve tuzla karıştırın. Kurabiyeler nemi çekene kadar buzdolabında 1 saat bekletin."
       de: "Mit Amaretti, Senffrüchten, Parmesan, Muskat und Salz mischen. 1 Stunde kühlen, bis die Kekse die Feuchtigkeit aufgesogen haben."
     - ingredientIds: [tipo_00_flour, egg]
       en: "Meanwhile, work the flour and eggs into a firm, satiny dough and leave it under a bowl for 30 min."
@@ -160,7 +160,7 @@
     - { amount: 50, unit: g, foodId: butter, group: sauce }
   steps:
     - ingredientIds: [olive_oil, veal_shoulder, pork_neck, onion, salt]
-      en: "Salt the veal and pork and roast with the onion in the oil in a heavy pot over medium-high heat for 12 min, until mahogany."
+      en: "Salt the veal and pork and brown with the onion in the oil in a heavy pot over medium-high heat for 12 min, until mahogany."
       tr: "Dana ve domuz etini tuzlayın. Kalın bir tencerede soğanla birlikte yağda, orta-yüksek ateşte koyu renk alana kadar 12 dakika kızartın."
       de: "Kalb und Schwein salzen und mit der Zwiebel in einem schweren Topf im Öl bei mittelstarker Hitze 12 Minuten dunkelbraun anbraten."
     - ingredientIds: [rosemary_sprig, white_wine, veal_stock]
@@ -260,11 +260,11 @@
     - { amount: 50, unit: g, foodId: breadcrumb, group: pan }
   steps:
     - ingredientIds: [olive_oil.sauce, onion, ground_beef, tomato_paste]
-      en: "Fry the onion and beef in the oil over medium-high heat for 9 min, until finely crumbled, then let the tomato paste catch a little."
+      en: "Fry the onion and beef in the oil over medium-high heat for 9 min, until finely crumbled, then stir in the tomato paste and fry it briefly."
       tr: "Soğanı ve kıymayı yağda orta-yüksek ateşte, tane tane olana kadar 9 dakika kavurun. Salçayı ekleyip kokusunu çıkarın."
       de: "Zwiebel und Hack im Öl bei mittelstarker Hitze 9 Minuten feinkrümelig braten, dann das Tomatenmark leicht anrösten."
     - ingredientIds: [tomato_passata, frozen_pea, salt]
-      en: "Add the passata, peas and salt and let it mutter on low for 40 min, lid ajar, until dense."
+      en: "Add the passata, peas and salt and simmer on low for 40 min, lid ajar, until dense."
       tr: "Domates püresini, bezelyeyi ve tuzu ekleyin. Kapağı aralık, kısık ateşte koyulaşana kadar 40 dakika pişirin."
       de: "Passierte Tomaten, Erbsen und Salz zugeben und halb zugedeckt bei schwacher Hitze 40 Minuten dick einköcheln."
     - ingredientIds: [eggplant, olive_oil.filling]
@@ -278,7 +278,7 @@
     - ingredientIds: [butter, breadcrumb, provolone]
       en: "Butter and crumb a 26 cm springform. Pack in half the pasta, the eggplant and provolone, then the other half. Press down; top with the spare crumbs."
       tr: "26 cm'lik kelepçeli kalıbı yağlayıp galeta unu serpin. Makarnanın yarısını, patlıcanı, provoloneyi, sonra kalan makarnayı koyun. Bastırıp artan galeta ununu serpin."
-      de: "Eine Springform (26 cm) buttern und ausbröseln. Die halben Nudeln, Auberginen, Provolone und übrige Nudeln einschichten. Festdrücken, restliche Brösel aufstreuen."
+      de: "Eine Springform (26 cm) buttern und ausbröseln. Die Hälfte der Nudeln, Auberginen, Provolone und übrige Nudeln einschichten. Festdrücken, restliche Brösel aufstreuen."
     - ingredientIds: []
       en: "Bake on a tray for 40 min, until the top rings are crunchy."
       tr: "Kalıbı bir tepsiye oturtup üstteki halkalar kıtırlaşana kadar 40 dakika pişirin."
@@ -314,12 +314,12 @@
       de: "Basilikum abzupfen. Die Stiele mit Öl, Knoblauch, passierten Tomaten und Salz bei mäßiger Hitze 20 Minuten glänzend einköcheln. Stiele und Knoblauch entfernen."
     - ingredientIds: [gnocchi]
       en: "Boil the gnocchi for 2 min, skimming them into the sauce as they surface. Fold in the basil leaves."
-      tr: "Gnocchileri 2 dakika haşlayın, yüzeye çıkanları kevgirle sosa alın. Fesleğen yapraklarını karıştırın."
+      tr: "Gnocchileri 2 dakika haşlayın, yüzeye çıkanları kevgirle sosa alın. Fesleğen yapraklarını ekleyip karıştırın."
       de: "Gnocchi 2 Minuten kochen und in die Sauce schöpfen, sobald sie aufsteigen. Die Basilikumblätter unterheben."
     - ingredientIds: [parmesan]
       en: "Spoon into 15 cm clay dishes, hiding half the mozzarella in the middle. Put the rest on top with the Parmesan."
       tr: "15 cm'lik güveç kaplarına paylaştırın, mozzarellanın yarısını ortalarına saklayın. Kalanını parmesanla birlikte üste serpin."
-      de: "In Tonförmchen (15 cm) füllen und den halben Mozzarella in der Mitte verstecken. Den Rest mit dem Parmesan daraufgeben."
+      de: "In Tonförmchen (15 cm) füllen und die Hälfte des Mozzarellas in der Mitte verstecken. Den Rest mit dem Parmesan daraufgeben."
     - ingredientIds: []
       en: "Bake near the top of the oven for just 8 min, until the cheese is molten and singed. Any longer and the gnocchi turn to mush."
       tr: "Fırının üst rafında, peynir eriyip kızarana kadar yalnızca 8 dakika pişirin. Daha uzun kalırsa gnocchiler lapalaşır."
@@ -486,7 +486,7 @@
       de: "Den Ofen auf 190 °C vorheizen. Hörnchen in Salzwasser 5 Minuten vorkochen, sodass sie noch zu fest zum Essen sind, und abgießen."
     - ingredientIds: [butter.sauce, flour, mustard_powder, cayenne_pepper]
       en: "In the empty pot, whisk the butter, flour, mustard and cayenne over medium heat for 2 min, until it smells like pie crust."
-      tr: "Boşalan tencerede tereyağını, unu, hardalı ve kayen biberini orta ateşte, unun kokusu çıkana kadar 2 dakika kavurun."
+      tr: "Boşalan tencerede tereyağını, unu, toz hardalı ve kayen biberini orta ateşte, unun kokusu çıkana kadar 2 dakika kavurun."
       de: "Im leeren Topf Butter, Mehl, Senfpulver und Cayennepfeffer bei mittlerer Hitze 2 Minuten anschwitzen, bis es nach Gebäck duftet."
     - ingredientIds: [milk, evaporated_milk, salt]
       en: "Stream in both milks, add the salt and whisk at a low bubble for 6 min, until as thick as heavy cream."
@@ -521,7 +521,7 @@
     - { amount: 300, unit: g, foodId: canned_tuna, preparationIds: [drained] }
     - { amount: 180, unit: g, foodId: frozen_pea }
     - { amount: 100, unit: g, foodId: cheddar, preparationIds: [grated] }
-    - { amount: 70, unit: g, foodId: potato_chip, preparationIds: [lightly_crushed] }
+    - { amount: 70, unit: g, foodId: potato_chip, preparationIds: [crumbled] }
   steps:
     - ingredientIds: [egg_noodle]
       en: "Heat the oven to 200 °C. Cook the noodles for 4 min, until just bendable, and rinse them cold so they do not bloat."
@@ -651,9 +651,9 @@
       tr: "Fırını 220 °C'ye ısıtın. Sebzeleri yağlayıp tuzlayın, iki tepsiye seyrek yayın. Küçülüp kenarları kızarana kadar 30 dakika fırınlayın."
       de: "Ofen auf 220 °C vorheizen. Gemüse mit Öl und Salz mischen, locker auf zwei Bleche verteilen und 30 Minuten rösten, bis es schrumpft und dunkle Ränder hat."
     - ingredientIds: [tomato_passata, water, garlic_clove]
-      en: "Lower the oven to 180 °C. Loosen the browned bits on the trays with the water and mix it all with the passata and garlic."
-      tr: "Fırını 180 °C'ye düşürün. Tepsilere yapışan kızarıkları suyla çözün, hepsini domates püresi ve sarımsakla karıştırın."
-      de: "Den Ofen auf 180 °C herunterschalten. Den Röstsatz mit dem Wasser von den Blechen lösen und alles mit passierten Tomaten und Knoblauch mischen."
+      en: "Lower the oven to 180 °C. Loosen the browned bits on the trays with the water and mix them with the vegetables, passata and garlic."
+      tr: "Fırını 180 °C'ye düşürün. Tepsilere yapışan kızarmış parçaları suyla çözün; sebzeler, domates püresi ve sarımsakla karıştırın."
+      de: "Den Ofen auf 180 °C herunterschalten. Den Röstsatz mit dem Wasser von den Blechen lösen und mit Gemüse, passierten Tomaten und Knoblauch mischen."
     - ingredientIds: [ricotta, milk, basil_pesto]
       en: "Whisk the ricotta with the milk and pesto to a pourable green cream."
       tr: "Ricottayı süt ve pestoyla çırparak akışkan, yeşil bir krema hazırlayın."
@@ -765,7 +765,7 @@
       de: "Kritharaki in der Butter bei mittlerer Hitze 4 Minuten stellenweise braun rösten, dann kleben sie nicht zusammen."
     - ingredientIds: [beef_stock]
       en: "Stir the orzo and stock into the casserole. Bake uncovered for 22 min, stirring once, until the pasta is tender and still saucy."
-      tr: "Şehriyeyi ve et suyunu tencereye karıştırın. Kapağı açık, bir kez karıştırarak, şehriye yumuşayıp hafif sulu kalana dek 22 dakika fırınlayın."
+      tr: "Şehriyeyi ve et suyunu tencereye ekleyip karıştırın. Kapağı açık, bir kez karıştırarak, şehriye yumuşayıp hafif sulu kalana dek 22 dakika fırınlayın."
       de: "Nudeln und Brühe in den Bräter rühren. Offen 22 Minuten backen, einmal umrühren, bis die Nudeln weich und noch saftig sind."
     - ingredientIds: [kefalotyri]
       en: "Pick out the spices, sprinkle with the cheese and drape a towel over the pot for 10 min."
@@ -798,7 +798,7 @@
       tr: "Tereyağının birazıyla 22 × 32 cm'lik cam kabı yağlayın. Kalanını eritip unu orta ateşte, rengini döndürmeden 2 dakika kavurun."
       de: "Eine Glasform (22 × 32 cm) mit etwas Butter fetten. Den Rest zerlassen und das Mehl darin bei mittlerer Hitze 2 Minuten hell anschwitzen."
     - ingredientIds: [milk, salt, black_pepper, egg]
-      en: "Whisk in the milk, salt and pepper and cook for 7 min, until it blips. Let it cool slightly, then whisk in the eggs fast."
+      en: "Whisk in the milk, salt and pepper and cook for 7 min, until it bubbles. Let it cool slightly, then whisk in the eggs fast."
       tr: "Sütü, tuzu ve karabiberi çırparak ekleyin, göz göz olana kadar 7 dakika pişirin. Biraz ılıyınca yumurtaları hızla yedirin."
       de: "Milch, Salz und Pfeffer einrühren und 7 Minuten kochen, bis die Sauce Blasen wirft. Etwas abkühlen lassen, dann zügig die Eier unterschlagen."
     - ingredientIds: [white_cheese, kasar]
@@ -838,8 +838,8 @@
       de: "Fleckerl in Salzwasser 6 Minuten bissfest kochen und kalt abschrecken. Den Ofen auf 180 °C vorheizen."
     - ingredientIds: [butter.main, egg, sour_cream, ham, nutmeg, parsley]
       en: "Cream the soft butter and beat in the yolks one by one until fluffy. Stir in the sour cream, ham, nutmeg, parsley and pasta."
-      tr: "Yumuşak tereyağını çırpın, sarıları teker teker ekleyip kabartın. Ekşi kremayı, jambonu, muskatı, maydanozu ve makarnayı karıştırın."
-      de: "Die weiche Butter schaumig rühren und die Eigelbe einzeln unterschlagen. Sauerrahm, Schinken, Muskat, Petersilie und Fleckerl einrühren."
+      tr: "Yumuşak tereyağını çırpın, sarıları teker teker ekleyip kabartın. Ekşi kremayı, jambonu, muskatı, maydanozu ve makarnayı ekleyip karıştırın."
+      de: "Die weiche Butter schaumig rühren und die Eigelbe einzeln unterschlagen. Saure Sahne, Schinken, Muskat, Petersilie und Fleckerl einrühren."
     - ingredientIds: [salt]
       en: "Whip the whites with the salt to soft peaks and fold them in; they give the bake its soufflé lightness."
       tr: "Akları tuzla yumuşak tepeler oluşana kadar çırpın ve söndürmeden karışıma katın; sufle hafifliğini bunlar verir."
@@ -881,7 +881,7 @@
       de: "Inzwischen Kartoffeln und Magronen zusammen in der Brühe unter Rühren 12 Minuten köcheln, bis beides gar und die Flüssigkeit fast aufgesogen ist. Nicht abgießen."
     - ingredientIds: [heavy_cream, nutmeg, gruyere]
       en: "Heat the oven to 200 °C. Stir the cream and nutmeg into the pot, then layer the mixture with the Gruyère in a 20 × 28 cm dish."
-      tr: "Fırını 200 °C'ye ısıtın. Kremayı ve muskatı tencereye karıştırın. Karışımı gravyerle birlikte 20 × 28 cm'lik kaba kat kat koyun."
+      tr: "Fırını 200 °C'ye ısıtın. Kremayı ve muskatı tencereye ekleyip karıştırın. Karışımı gravyerle birlikte 20 × 28 cm'lik kaba kat kat koyun."
       de: "Den Ofen auf 200 °C vorheizen. Sahne und Muskat in den Topf rühren und alles lagenweise mit dem Gruyère in eine Form (20 × 28 cm) füllen."
     - ingredientIds: []
       en: "Bake for 10 min, only until the cheese has melted through. It should stay creamy, without a crust."
