@@ -24,7 +24,7 @@
       de: "Die Haxen in einem hohen Topf im Öl bei mittelstarker Hitze 10 Minuten rundum goldbraun anbraten."
     - ingredientIds: [water, bay_leaf, salt]
       en: "Add the water, bay and salt, skim and simmer covered on low for 75 min, until the meat has crept up the bone but still holds."
-      tr: "Su, defne ve tuzu ekleyip köpüğünü alın. Kapalı, kısık ateşte et kemikten çekilene ama dağılmayacak şekilde 75 dakika haşlayın."
+      tr: "Su, defne ve tuzu ekleyip köpüğünü alın. Kapağı kapalı, kısık ateşte et kemikten çekilene kadar 75 dakika haşlayın; et dağılmamalıdır."
       de: "Wasser, Lorbeer und Salz zugeben, abschäumen und zugedeckt bei schwacher Hitze 75 Minuten köcheln, bis der Knochen freiliegt, das Fleisch aber noch hält."
     - ingredientIds: [baby_potato, carrot, pearl_onion, garlic_clove]
       en: "Heat the oven to 200 °C and move the shanks to a baking dish. Boil the vegetables and garlic in the broth for 10 min and spoon them around the meat."
@@ -65,7 +65,7 @@
       de: "Lamm, Zwiebel und Knoblauch in der Butter bei mittelstarker Hitze 10 Minuten hell anbraten."
     - ingredientIds: [water, salt.meat, black_pepper]
       en: "Add the water, salt and pepper and simmer covered for 1 hour, until tender. Spread the meat in a 26 cm clay dish and keep the broth."
-      tr: "Su, tuz ve karabiberi ekleyip kapalı, kısık ateşte yumuşayana kadar 1 saat pişirin. Etleri 26 cm'lik güvece yayın, suyunu ayırın."
+      tr: "Su, tuz ve karabiberi ekleyip kapağı kapalı, kısık ateşte yumuşayana kadar 1 saat pişirin. Etleri 26 cm'lik güvece yayın, suyunu ayırın."
       de: "Wasser, Salz und Pfeffer zugeben und zugedeckt 1 Stunde weich köcheln. Das Fleisch in einer Tonform (26 cm) verteilen, die Brühe aufheben."
     - ingredientIds: [greek_yogurt, egg, flour, salt.yogurt_sauce]
       en: "Heat the oven to 190 °C. Whisk the yogurt, eggs, flour and salt in a saucepan, then two ladles of warm broth in a thin stream."
@@ -99,9 +99,9 @@
     - { amount: 2, unit: tbsp, foodId: lemon_juice }
   steps:
     - ingredientIds: [butter, lamb_shoulder]
-      en: "Turn the lamb in the butter in a wide pot over medium heat for 6 min, just to stiffen it. This dish should stay pale."
+      en: "Turn the lamb in the butter in a wide pot over medium heat for 6 min, just until opaque. This dish should stay pale."
       tr: "Etleri geniş bir tencerede, tereyağında orta ateşte yalnızca rengi dönene kadar 6 dakika çevirin. Bu yemek açık renkli kalmalıdır."
-      de: "Das Lamm in einem weiten Topf in der Butter bei mittlerer Hitze 6 Minuten nur steif werden lassen. Das Gericht soll hell bleiben."
+      de: "Das Lamm in einem weiten Topf in der Butter bei mittlerer Hitze 6 Minuten wenden, ohne es zu bräunen. Das Gericht soll hell bleiben."
     - ingredientIds: [scallion, garlic_clove, salt, black_pepper]
       en: "Arrange the pieces in one layer, season them and fill the gaps with the scallions and garlic."
       tr: "Parçaları tek sıra dizin, tuz ve karabiber serpin; aralarını taze soğan ve sarımsakla doldurun."
@@ -116,7 +116,7 @@
       de: "Bei sehr schwacher Hitze 100 Minuten garen, bis der Salat zu einem Sud zerfallen ist und sich das Fleisch vom Knochen löst (etwa 90 °C)."
     - ingredientIds: [dill, lemon_juice]
       en: "Add the dill and lemon juice and cover again for 5 min off the heat. Serve in deep plates with the greens and broth."
-      tr: "Dereotunu ve limon suyunu ekleyin, ocaktan alıp 5 dakika kapalı demlendirin. Yeşillikleri ve suyuyla çukur tabakta servis edin."
+      tr: "Dereotunu ve limon suyunu ekleyin, ocaktan alıp 5 dakika kapağı kapalı demlendirin. Yeşillikleri ve suyuyla çukur tabakta servis edin."
       de: "Dill und Zitronensaft zugeben und ohne Hitze 5 Minuten zugedeckt ziehen lassen. Mit Gemüse und Sud in tiefen Tellern anrichten."
 
 - id: kaburga-dolmasi
@@ -138,8 +138,8 @@
     - { amount: 1800, unit: g, foodId: lamb_breast, preparationIds: [bone_in], group: meat }
     - { amount: 2, unit: tsp, foodId: salt, group: meat }
     - { amount: 900, unit: ml, foodId: water, preparationIds: [for_steaming], group: meat }
-    - { amount: 1, unit: tbsp, foodId: red_pepper_paste, group: glaze }
-    - { amount: 25, unit: g, foodId: butter, preparationIds: [melted], group: glaze }
+    - { amount: 1, unit: tbsp, foodId: red_pepper_paste, group: brushing }
+    - { amount: 25, unit: g, foodId: butter, preparationIds: [melted], group: brushing }
   steps:
     - ingredientIds: [butter.stuffing, almond, stewing_lamb]
       en: "Fry the almonds and diced lamb in the butter over medium heat for 10 min, until both are browned."
@@ -147,7 +147,7 @@
       de: "Mandeln und Lammwürfel in der Butter bei mittlerer Hitze 10 Minuten braten, bis beides gebräunt ist."
     - ingredientIds: [baldo_rice, ground_allspice, black_pepper, dried_basil, salt.stuffing, water.stuffing]
       en: "Add the rice, spices, basil, salt and water and cook covered on low for 8 min. The rice should be dry and only half done. Let it cool."
-      tr: "Pirinç, baharatlar, reyhan, tuz ve suyu ekleyin; kapalı, kısık ateşte 8 dakika pişirin. Pirinç suyunu çekmiş ama yarı diri olmalıdır. Soğutun."
+      tr: "Pirinç, baharatlar, fesleğen, tuz ve suyu ekleyin; kapağı kapalı, kısık ateşte 8 dakika pişirin. Pirinç suyunu çekmiş ama yarı diri olmalıdır. Soğutun."
       de: "Reis, Gewürze, Basilikum, Salz und Wasser zugeben und zugedeckt bei schwacher Hitze 8 Minuten garen. Der Reis soll trocken und halb gar sein. Abkühlen lassen."
     - ingredientIds: [lamb_breast, salt.meat]
       en: "Slide a knife between the ribs and the meat to open a wide pouch. Salt it, spoon in the rice without packing and stitch it closed."
@@ -155,9 +155,9 @@
       de: "Mit dem Messer zwischen Rippen und Fleisch eine weite Tasche öffnen. Salzen, den Reis locker einfüllen und zunähen."
     - ingredientIds: [water.meat]
       en: "Set on a trivet above the water in a big pot. Steam tightly covered on low heat for 3 hours, checking the level, until the ribs twist out, at 90 °C."
-      tr: "Büyük bir tencerede, suyun üstünde kalan bir altlığa oturtun. Sıkıca kapatıp suyunu kontrol ederek, kemikler dönene (90 °C) kadar kısık ateşte 3 saat buharda pişirin."
+      tr: "Büyük bir tencerede, suyun üstünde kalan bir altlığa oturtun. Sıkıca kapatıp suyunu kontrol ederek, kemikler yerinden oynayana (90 °C) kadar kısık ateşte 3 saat buharda pişirin."
       de: "In einem großen Topf auf einen Einsatz über das Wasser legen. Dicht zugedeckt bei schwacher Hitze 3 Stunden dämpfen, Wasserstand prüfen, bis die Rippen locker sind (90 °C)."
-    - ingredientIds: [red_pepper_paste, butter.glaze]
+    - ingredientIds: [red_pepper_paste, butter.brushing]
       en: "Heat the oven to 220 °C. Ease the lamb onto a tray, coat with the pepper paste mixed with butter and roast for 18 min, until crisp and red."
       tr: "Fırını 220 °C'ye ısıtın. Kaburgayı dikkatle tepsiye alın, tereyağıyla karıştırdığınız salçayı sürüp çıtır ve kırmızı olana kadar 18 dakika kızartın."
       de: "Den Ofen auf 220 °C vorheizen. Das Lamm behutsam auf ein Blech heben, mit Paprikamark und Butter bestreichen und 18 Minuten rot und knusprig rösten."
@@ -220,8 +220,8 @@
     - { amount: 2, unit: piece, foodId: red_onion, preparationIds: [half_moons] }
     - { amount: 2, unit: tsp, foodId: sumac }
     - { amount: 30, unit: g, foodId: parsley, preparationIds: [chopped] }
-    - { amount: 400, unit: g, foodId: potato, preparationIds: [peeled, diced] }
-    - { amount: 350, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
+    - { amount: 400, unit: g, foodId: potato, preparationIds: [peeled, diced, patted_dry] }
+    - { amount: 500, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
     - { amount: 60, unit: g, foodId: flour }
     - { amount: 1.25, unit: tsp, foodId: salt }
     - { amount: 2, unit: tsp, foodId: aleppo_pepper }
@@ -236,13 +236,13 @@
       tr: "Bu arada soğanları sudan geçirin, sumakla ovup maydanozla birlikte servis tabağına yayın."
       de: "Inzwischen die Zwiebeln abspülen, mit dem Sumach einreiben und mit der Petersilie auf einer Platte verteilen."
     - ingredientIds: [potato, neutral_oil]
-      en: "Fry the potatoes in the oil at 180 °C for 7 min, until crisp, and scoop them into a bowl."
-      tr: "Patatesleri 180 °C'deki yağda çıtırlaşana kadar 7 dakika kızartıp bir kâseye alın."
-      de: "Die Kartoffeln im Öl bei 180 °C 7 Minuten knusprig frittieren und in eine Schüssel schöpfen."
+      en: "Heat the oil to 180 °C in a deep pot. Fry the potatoes for 7 min, until crisp, and scoop them into a bowl."
+      tr: "Yağı derin bir tencerede 180 °C'ye ısıtın. Patatesleri çıtırlaşana kadar 7 dakika kızartıp bir kâseye alın."
+      de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Die Kartoffeln 7 Minuten knusprig frittieren und in eine Schüssel schöpfen."
     - ingredientIds: [flour]
-      en: "Dry the liver, flour it and shake it in a sieve. Fry small batches for 3 min, until crusted and just cooked through; any longer makes it tough."
-      tr: "Ciğeri kurulayın, unlayıp elekte silkeleyin. Azar azar, kabuk bağlayıp içi ancak pişene kadar 3 dakika kızartın; fazlası sertleştirir."
-      de: "Die Leber trocknen, mehlieren und im Sieb abschütteln. In kleinen Portionen 3 Minuten frittieren, bis sie kross und eben gar ist; danach wird sie zäh."
+      en: "Drain and dry the liver, flour it and shake it in a sieve. Fry small batches for 3 min, until crusted and just cooked through; any longer makes it tough."
+      tr: "Ciğeri süzüp kurulayın, unlayıp elekte silkeleyin. Azar azar, kabuk bağlayıp içi ancak pişene kadar 3 dakika kızartın; fazlası sertleştirir."
+      de: "Die Leber abtropfen lassen, trocken tupfen, mehlieren und im Sieb abschütteln. In kleinen Portionen 3 Minuten frittieren, bis sie kross und eben gar ist; danach wird sie zäh."
     - ingredientIds: [salt, aleppo_pepper, ground_cumin]
       en: "Toss the hot liver and potatoes with the salt, Aleppo pepper and cumin and tumble them onto the onions."
       tr: "Sıcak ciğeri ve patatesi tuz, pul biber ve kimyonla harmanlayıp soğanların üstüne aktarın."
@@ -279,7 +279,7 @@
       de: "Inzwischen die Disteln von Stacheln befreien, die Wurzeln schaben und den holzigen Kern herausziehen. Mehrmals waschen und in 5 cm lange Stücke schneiden."
     - ingredientIds: [salt]
       en: "Lay the roots on the meat, then the stalks, and add the salt. Cook covered without stirring for 35 min, until the roots are buttery."
-      tr: "Etin üstüne önce kökleri, sonra sapları yerleştirip tuzu ekleyin. Karıştırmadan, kapalı olarak kökler iyice yumuşayana kadar 35 dakika pişirin."
+      tr: "Etin üstüne önce kökleri, sonra sapları yerleştirip tuzu ekleyin. Karıştırmadan, kapağı kapalı olarak kökler iyice yumuşayana kadar 35 dakika pişirin."
       de: "Erst die Wurzeln, dann die Stiele auf das Fleisch legen und salzen. Zugedeckt ohne Rühren 35 Minuten garen, bis die Wurzeln butterzart sind."
     - ingredientIds: [egg_yolk, flour, lemon_juice]
       en: "Whisk the yolks, flour and lemon juice and temper with a ladle of broth. Pour in and shake the pot over low heat for 3 min, until silky."
@@ -316,7 +316,7 @@
       de: "Auf den Schalotten etwa 28 Minuten braten, gegen Ende den Speck abnehmen, bis das Fleisch bei 56 °C rosa ist."
     - ingredientIds: [pear, white_wine, sugar]
       en: "Meanwhile, poach the pears in the white wine and sugar, covered, over low heat for 12 min, until translucent but firm."
-      tr: "Bu arada armutları beyaz şarap ve şekerle kapalı, kısık ateşte şeffaflaşana ama diri kalacak şekilde 12 dakika haşlayın."
+      tr: "Bu arada armutları beyaz şarap ve şekerle kapağı kapalı, kısık ateşte şeffaflaşana kadar 12 dakika haşlayın; diri kalmalıdırlar."
       de: "Inzwischen die Birnen in Weißwein und Zucker zugedeckt bei schwacher Hitze 12 Minuten glasig, aber bissfest pochieren."
     - ingredientIds: [red_wine, veal_stock, creme_fraiche]
       en: "Rest the saddle under foil. Boil the red wine and stock in the pan for 12 min, until halved, then strain and whisk in the crème fraîche."
@@ -366,7 +366,7 @@
       de: "Zugedeckt im Ofen 150 Minuten schmoren, zweimal wenden, bis es mürbe ist und mindestens 80 °C hat. Wildschwein immer durchgaren."
     - ingredientIds: [pumpernickel, plum_butter]
       en: "Strain the liquid, simmer it with the pumpernickel and plum butter for 10 min and blend to a dark gravy. Slice the roast and warm it in the gravy."
-      tr: "Suyunu süzün; çavdar ekmeği ve erik marmeladıyla 10 dakika kaynatıp koyu bir sos olana kadar çekin. Eti dilimleyip sosta ısıtın."
+      tr: "Suyunu süzün; pumpernickel ekmeği ve erik marmeladıyla 10 dakika kaynatıp koyu bir sos olana kadar çekin. Eti dilimleyip sosta ısıtın."
       de: "Den Fond abseihen, mit Pumpernickel und Pflaumenmus 10 Minuten köcheln und zu einer dunklen Sauce pürieren. Den Braten aufschneiden und darin erwärmen."
 
 - id: venison-ragout
@@ -445,7 +445,7 @@
       de: "Die Beize abseihen und aufheben. Das Fleisch trocknen, salzen und mehlieren. Den Speck bei mittlerer Hitze auslassen und den Hasen darin 12 Minuten anbraten."
     - ingredientIds: [onion, beef_stock]
       en: "Soften the onions alongside, add the marinade and stock, boil and skim. Cover and braise on low for 110 min, until the meat parts from the bone."
-      tr: "Soğanı da ekleyip yumuşatın. Marine suyunu ve et suyunu dökün, kaynatıp köpüğünü alın. Kapalı, kısık ateşte et kemikten ayrılana kadar 110 dakika pişirin."
+      tr: "Soğanı da ekleyip yumuşatın. Marine suyunu ve et suyunu dökün, kaynatıp köpüğünü alın. Kapağı kapalı, kısık ateşte et kemikten ayrılana kadar 110 dakika pişirin."
       de: "Die Zwiebeln mitdünsten, Beize und Brühe zugießen, aufkochen und abschäumen. Zugedeckt bei schwacher Hitze 110 Minuten schmoren, bis sich das Fleisch löst."
     - ingredientIds: [blood_sausage]
       en: "Lift out the hare. Whisk the blood sausage into the sauce, in place of the traditional blood, and simmer for 8 min, until nearly black and thick."
@@ -454,7 +454,7 @@
     - ingredientIds: [red_currant_jelly, black_pepper]
       en: "Add the jelly and all the pepper, which should be clearly felt, and reheat the meat in the sauce."
       tr: "Jöleyi ve karabiberin tamamını ekleyin; biber belirgin hissedilmelidir. Etleri sosun içinde yeniden ısıtın."
-      de: "Gelee und den ganzen Pfeffer einrühren, er soll deutlich zu schmecken sein, und das Fleisch in der Sauce erhitzen."
+      de: "Gelee und den gesamten Pfeffer einrühren, er soll deutlich zu schmecken sein, und das Fleisch in der Sauce erhitzen."
 
 - id: roast-leg-of-lamb
   title: { en: "Roast Leg of Lamb with Mint Sauce", tr: "Nane Soslu Fırın Kuzu But", de: "Lammkeule mit Minzsauce" }
@@ -508,7 +508,7 @@
     - { amount: 5, unit: piece, foodId: thyme_sprig, preparationIds: [leaves_picked] }
     - { amount: 1, unit: piece, foodId: garlic_clove }
     - { amount: 35, unit: g, foodId: butter, preparationIds: [melted] }
-    - { amount: 1000, unit: g, foodId: lamb_rack, preparationIds: [trimmed] }
+    - { amount: 1000, unit: g, foodId: lamb_rack, preparationIds: [cleaned] }
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 1, unit: tbsp, foodId: olive_oil }
     - { amount: 5, unit: tsp, foodId: dijon_mustard }
@@ -563,7 +563,7 @@
       de: "Die Teile in Butter und Öl 12 Minuten bei höchstens mittlerer Hitze anbraten, damit der Senf röstet, aber nicht verbrennt. Herausnehmen."
     - ingredientIds: [shallot, white_wine, chicken_stock, thyme_sprig]
       en: "Wilt the shallots in the pot and scrape it clean with the wine. Add the stock, thyme and legs and simmer covered on low for 35 min."
-      tr: "Şalotları aynı tencerede yumuşatın, şarapla dibini sıyırın. Tavuk suyunu, kekiği, but ve kolları ekleyip kapalı, kısık ateşte 35 dakika pişirin."
+      tr: "Şalotları aynı tencerede yumuşatın, şarapla dibini sıyırın. Tavuk suyunu, kekiği, but ve kolları ekleyip kapağı kapalı, kısık ateşte 35 dakika pişirin."
       de: "Die Schalotten im Topf andünsten und den Satz mit dem Wein lösen. Brühe, Thymian, Keulen und Läufe zugeben und zugedeckt bei schwacher Hitze 35 Minuten schmoren."
     - ingredientIds: []
       en: "Add the saddle pieces, which dry out sooner, and cook for another 20 min, until the hind legs are tender. Move the meat to a warm dish."
@@ -649,7 +649,7 @@
       de: "Lamm und Zwiebeln im selben Fett 10 Minuten wenden, bis die Gewürze duften, ohne anzubrennen."
     - ingredientIds: [water]
       en: "Pour the water down the side, so as not to rinse the meat. Cover and simmer on low for 2 hours, until it pinches off the bone."
-      tr: "Suyu, etin baharatını akıtmamak için kenardan dökün. Kapalı, kısık ateşte et kemikten kopana kadar 2 saat pişirin."
+      tr: "Suyu, etin baharatını akıtmamak için kenardan dökün. Kapağı kapalı, kısık ateşte et kemikten kopana kadar 2 saat pişirin."
       de: "Das Wasser am Rand angießen, um die Gewürze nicht abzuspülen. Zugedeckt bei schwacher Hitze 2 Stunden schmoren, bis sich das Fleisch abzupfen lässt."
     - ingredientIds: [raisin, honey, ground_cinnamon]
       en: "Add the raisins, honey and cinnamon and cook uncovered for 30 min, basting, until the sauce is a dark syrup. Strew with the almonds."
@@ -686,9 +686,9 @@
       tr: "Cemidi suyun içinde, parçaları ufalanacak hâle gelene kadar buzdolabında 12 saat ıslatın."
       de: "Den Jameed im Wasser 12 Stunden im Kühlschrank einweichen, bis die Stücke zerbröckeln."
     - ingredientIds: [lamb_shoulder, water.meat, onion, cardamom_pod, bay_leaf]
-      en: "Boil the lamb in its water and skim well. Add the onion, cardamom and bay, but no salt, and simmer covered for 90 min, until nearly tender. Strain."
-      tr: "Eti suyuyla kaynatıp köpüğünü iyice alın. Tuz koymadan soğan, kakule ve defneyi ekleyin; kapalı, yumuşamaya yakın olana kadar 90 dakika haşlayıp süzün."
-      de: "Das Lamm in seinem Wasser aufkochen und gut abschäumen. Mit Zwiebel, Kardamom und Lorbeer, ohne Salz, zugedeckt 90 Minuten fast weich köcheln. Abseihen."
+      en: "Boil the lamb in the water and skim well. Add the onion, cardamom and bay, but no salt, and simmer covered for 90 min, until nearly tender. Strain, keeping the broth."
+      tr: "Eti suda kaynatıp köpüğünü iyice alın. Tuz koymadan soğan, kakule ve defneyi ekleyin; kapağı kapalı, yumuşamaya yakın olana kadar 90 dakika haşlayın. Suyunu süzüp saklayın."
+      de: "Das Lamm im Wasser aufkochen und gut abschäumen. Mit Zwiebel, Kardamom und Lorbeer, ohne Salz, zugedeckt 90 Minuten fast weich köcheln. Die Brühe abseihen und aufheben."
     - ingredientIds: [yogurt, cornstarch]
       en: "Blend the jameed and its water with the yogurt and cornstarch. Sieve into a pot and stir constantly over medium heat for 10 min, until it boils."
       tr: "Cemidi suyuyla birlikte yoğurt ve nişastayla çekin. Tencereye süzün; orta ateşte sürekli karıştırarak kaynayana kadar 10 dakika pişirin."
@@ -698,9 +698,9 @@
       tr: "Eti ve üç kepçe suyunu ekleyin. Sos kesilmesin diye kapağını kapatmadan, et iyice yumuşayana kadar kısık ateşte 35 dakika pişirin."
       de: "Das Lamm und drei Kellen Brühe zugeben. Bei schwacher Hitze 35 Minuten sehr weich köcheln, ohne Deckel, damit die Sauce nicht gerinnt."
     - ingredientIds: [ghee, baldo_rice, ground_turmeric, salt, water.rice]
-      en: "Meanwhile, coat the rice in the ghee with the turmeric and salt, add its water and steam covered on low for 18 min, until tender."
-      tr: "Bu arada pirinci zerdeçal ve tuzla sadeyağda çevirin. Suyunu ekleyip kapalı, kısık ateşte yumuşayana kadar 18 dakika pişirin."
-      de: "Inzwischen den Reis mit Kurkuma und Salz im Butterschmalz wenden, sein Wasser zugießen und zugedeckt bei schwacher Hitze 18 Minuten garen."
+      en: "Meanwhile, coat the rice in the ghee with the turmeric and salt, add the water and steam covered on low for 18 min, until tender."
+      tr: "Bu arada pirinci zerdeçal ve tuzla sadeyağda çevirin. Suyunu ekleyip kapağı kapalı, kısık ateşte yumuşayana kadar 18 dakika pişirin."
+      de: "Inzwischen den Reis mit Kurkuma und Salz im Butterschmalz wenden, das Wasser zugießen und zugedeckt bei schwacher Hitze 18 Minuten garen."
     - ingredientIds: [lavash, almond, parsley]
       en: "Line a platter with bread and soak it with sauce. Mound on the rice, then the lamb, almonds and parsley. Serve the remaining sauce for pouring."
       tr: "Siniye lavaşı serip sosla ıslatın. Üstüne pilavı, sonra eti, bademi ve maydanozu koyun. Kalan sosu gezdirmek için yanında verin."
@@ -773,7 +773,7 @@
       de: "Die frischen Kräuter in einer weiten Pfanne bei mittlerer Hitze trocknen, das Öl zugeben und 20 Minuten unter Rühren tief dunkelgrün, nicht braun braten."
     - ingredientIds: [dried_fenugreek_leaf, water, salt]
       en: "Add them to the lamb with the fenugreek, water and salt. Cover and simmer on low for 90 min, until herbs and broth have become one."
-      tr: "Çemen yaprağı, su ve tuzla birlikte ete ekleyin. Kapalı, kısık ateşte otlar suyuyla özleşene kadar 90 dakika pişirin."
+      tr: "Çemen yaprağı, su ve tuzla birlikte ete ekleyin. Kapağı kapalı, kısık ateşte otlar suyuyla özleşene kadar 90 dakika pişirin."
       de: "Mit Bockshornklee, Wasser und Salz zum Lamm geben. Zugedeckt bei schwacher Hitze 90 Minuten köcheln, bis Kräuter und Sud sich verbunden haben."
     - ingredientIds: [dried_lime]
       en: "Meanwhile, pierce the dried limes in a few places and soak them in hot water for 20 min to remove bitterness. Drain."
@@ -811,7 +811,7 @@
       de: "Für das Awaze Berbere mit Wein und Honig verrühren, die den Honigwein ersetzen, und 15 Minuten quellen lassen."
     - ingredientIds: [neutral_oil, lamb_leg, salt]
       en: "Heat the oil in an iron pan until it smokes. Sear the salted lamb in two batches for 3 min each, until crusty outside, and tip it out."
-      tr: "Yağı döküm tavada dumanı çıkana kadar kızdırın. Tuzladığınız eti iki parti hâlinde, dışı kızarana kadar 3 dakika mühürleyip çıkarın."
+      tr: "Yağı döküm tavada dumanı çıkana kadar kızdırın. Tuzladığınız eti iki parti hâlinde, dışı kızarana kadar her seferinde 3 dakika mühürleyip çıkarın."
       de: "Das Öl in einer Eisenpfanne rauchheiß werden lassen. Das gesalzene Lamm in zwei Portionen je 3 Minuten scharf anbraten und herausnehmen."
     - ingredientIds: [ghee, red_onion, garlic_clove, ground_cardamom, rosemary_sprig]
       en: "Over medium-high heat, fry the onions, garlic, cardamom and rosemary in the ghee for 5 min, leaving the onions some bite."
