@@ -76,13 +76,13 @@
       tr: "Yassı ruloya her 7 cm'de bir tahta kaşık sapıyla kuvvetlice bastırın ve olukların ortasından kesin."
       de: "Die flache Rolle alle 7 cm mit einem Kochlöffelstiel fest eindrücken und in der Mitte der Rillen durchschneiden."
     - ingredientIds: []
-      en: "Steep the parcels in salted water just below a boil for 14 min, until firm and 72 °C in the center."
+      en: "Poach the parcels in salted water just below a boil for 14 min, until firm and 72 °C in the center."
       tr: "Mantıları kaynama noktasının hemen altındaki tuzlu suda, sıkılaşıp ortası 72 °C olana kadar 14 dakika pişirin."
       de: "Die Maultaschen in Salzwasser knapp unter dem Siedepunkt 14 Minuten ziehen lassen, bis sie fest sind und im Kern 72 °C haben."
     - ingredientIds: [onion, butter, beef_stock]
-      en: "Meanwhile, melt the onions in the butter on medium for 14 min, until golden. Serve the Maultaschen in the hot stock with a spoonful on each."
+      en: "Meanwhile, cook the onions in the butter on medium for 14 min, until golden. Serve the Maultaschen in the hot stock with a spoonful on each."
       tr: "Bu sırada soğanı tereyağında orta ateşte, altın rengini alana kadar 14 dakika kavurun. Mantıları sıcak et suyunda, üzerinde birer kaşık soğanla sunun."
-      de: "Inzwischen die Zwiebeln in der Butter bei mittlerer Hitze 14 Minuten goldgelb schmelzen. Die Maultaschen in der heißen Brühe anrichten und damit abschmälzen."
+      de: "Inzwischen die Zwiebeln in der Butter bei mittlerer Hitze 14 Minuten goldgelb schmelzen. Die Maultaschen in der heißen Brühe anrichten und je einen Löffel Zwiebeln daraufgeben."
 
 - id: schupfnudeln-mit-sauerkraut
   title: { en: "Potato Noodles with Sauerkraut", tr: "Ekşi Lahanalı Patates Eriştesi", de: "Schupfnudeln mit Sauerkraut" }
@@ -108,7 +108,7 @@
       de: "Kartoffeln mit Schale 35 Minuten weich dämpfen. Pellen, auf die Arbeitsfläche pressen und völlig auskühlen lassen."
     - ingredientIds: [slab_bacon, onion, sauerkraut, apple_juice, caraway_seed]
       en: "Fry the bacon and onion until golden. Add the sauerkraut, juice and caraway and cook uncovered on medium for 20 min, until dry and tinged brown."
-      tr: "Füme döşü ve soğanı sararana kadar kavurun. Ekşi lahanayı, elma suyunu ve Frenk kimyonunu ekleyip orta ateşte suyunu çekip hafif kızarana dek 20 dakika pişirin."
+      tr: "Füme döşü ve soğanı sararana kadar kavurun. Lahana turşusunu, elma suyunu ve Frenk kimyonunu ekleyip orta ateşte suyunu çekip hafif kızarana dek 20 dakika pişirin."
       de: "Speck und Zwiebel goldgelb braten. Sauerkraut, Saft und Kümmel zugeben und offen bei mittlerer Hitze 20 Minuten schmoren, bis es trocken und leicht gebräunt ist."
     - ingredientIds: [flour, egg_yolk, salt]
       en: "Briefly knead the potato with the flour, yolks and salt. Roll walnut-size pieces under a cupped palm into fingers with pointed ends."
@@ -143,7 +143,7 @@
     - ingredientIds: [bread_roll, milk]
       en: "Drizzle the hot milk over the sliced rolls, set a plate on the bowl and let them soften in the steam for 20 min."
       tr: "Sıcak sütü dilimlenmiş ekmeklere gezdirin. Kâsenin üzerine tabak kapatıp buharında 20 dakika yumuşatın."
-      de: "Die heiße Milch über die Semmelscheiben gießen, einen Teller auf die Schüssel legen und 20 Minuten durchziehen lassen."
+      de: "Die heiße Milch über die Brötchenscheiben gießen, einen Teller auf die Schüssel legen und 20 Minuten durchziehen lassen."
     - ingredientIds: [butter, onion, parsley]
       en: "Meanwhile, cook the onion in the butter on low for 5 min, until clear, and wilt the parsley in it at the end."
       tr: "Bu sırada soğanı tereyağında kısık ateşte şeffaflaşana kadar 5 dakika pişirin, en son maydanozu ekleyip çevirin."
@@ -151,7 +151,7 @@
     - ingredientIds: [egg, salt, nutmeg, breadcrumb]
       en: "Mix loosely with the bread, eggs, salt and nutmeg, leaving some pieces whole. If it is too soft, add breadcrumbs, never flour."
       tr: "Ekmek, yumurta, tuz ve muskatla, bazı parçalar bütün kalacak şekilde hafifçe karıştırın. Çok yumuşaksa un değil, galeta unu ekleyin."
-      de: "Locker mit Semmeln, Eiern, Salz und Muskat vermengen, es sollen Stücke erkennbar bleiben. Ist die Masse zu weich, Brösel zugeben, kein Mehl."
+      de: "Locker mit Brötchen, Eiern, Salz und Muskat vermengen, es sollen Stücke erkennbar bleiben. Ist die Masse zu weich, Brösel zugeben, kein Mehl."
     - ingredientIds: []
       en: "Shape peach-size balls with wet hands, smoothing the surface until it has no cracks for water to get in."
       tr: "Islak elle şeftali kadar toplar yapın. Su girecek çatlak kalmayana kadar yüzeylerini düzeltin."
@@ -182,7 +182,7 @@
       de: "Die Brötchenwürfel in der Butter bei mittlerer Hitze 4 Minuten kross und goldgelb rösten."
     - ingredientIds: [starchy_potato.dough, white_vinegar]
       en: "Finely grate the raw potatoes, mixing in the vinegar to keep them white. Wring in a cloth over a bowl until as dry as sawdust."
-      tr: "Çiğ patatesleri ince rendeleyin, kararmaması için sirkeyi karıştırın. Bir kâsenin üzerinde bezle, talaş gibi kuruyana kadar sıkın."
+      tr: "Çiğ patatesleri ince rendeleyin, kararmaması için sirkeyi ekleyip karıştırın. Bir kâsenin üzerinde bezle, talaş gibi kuruyana kadar sıkın."
       de: "Die rohen Kartoffeln fein reiben und den Essig untermischen, damit sie hell bleiben. In einem Tuch über einer Schüssel krümelig trocken auspressen."
     - ingredientIds: [starchy_potato.puree, water]
       en: "Boil the diced potatoes in the water, covered, for 20 min, until collapsing. Mash without draining to a thin purée and keep it bubbling."
@@ -197,7 +197,7 @@
       tr: "Kaynar püreyi iki seferde rendenin üzerine dökün. Hamur şeffaflaşıp kâseden ayrılana kadar kuvvetle karıştırın."
       de: "Die Masse in zwei Schüben mit dem kochenden Brei überbrühen und kräftig schlagen, bis der Teig glasig wird und sich von der Schüssel löst."
     - ingredientIds: []
-      en: "Dipping your hands in cold water, close balls of dough around a few croutons. Steep in hot, never boiling, salted water for 20 min, until they rise."
+      en: "Dipping your hands in cold water, close balls of dough around a few croutons. Poach in hot, never boiling, salted water for 20 min, until they rise."
       tr: "Ellerinizi soğuk suya batırarak, ortasına birkaç kıtır ekmek koyduğunuz toplar yapın. Kaynamayan sıcak tuzlu suda yüzeye çıkana kadar 20 dakika tutun."
       de: "Mit in kaltes Wasser getauchten Händen Klöße formen, je einige Röstwürfel in die Mitte. In heißem, nie kochendem Salzwasser 20 Minuten ziehen lassen, bis sie steigen."
 
@@ -239,7 +239,7 @@
     - ingredientIds: [frankfurter]
       en: "Stir this roux into the lentils, lay the sausages on top and keep on the lowest heat for 12 min, until thickened and hot through."
       tr: "Bu meyaneyi mercimeğe karıştırın, sosisleri üzerine yatırın. Yemek koyulaşıp sosisler ısınana kadar en kısık ateşte 12 dakika tutun."
-      de: "Die Einbrenne unter die Linsen rühren, die Saitenwürstle darauflegen und bei kleinster Hitze 12 Minuten ziehen lassen, bis alles sämig und heiß ist."
+      de: "Die Einbrenne unter die Linsen rühren, die Würstchen darauflegen und bei kleinster Hitze 12 Minuten ziehen lassen, bis alles sämig und heiß ist."
     - ingredientIds: []
       en: "Smear the batter thinly on a wet board and scrape long slivers into boiling salted water. Fish them out after 2 min, when afloat."
       tr: "Hamuru ıslak bir tahtaya ince yayın, kaynar tuzlu suya uzun şeritler halinde sıyırın. 2 dakika sonra, yüzeye çıkınca alın."
@@ -247,7 +247,7 @@
     - ingredientIds: [red_wine_vinegar]
       en: "Remove the bay, slice the bacon and sour the lentils with the vinegar. Ladle over the spaetzle and add the meats."
       tr: "Defneyi çıkarın, füme döşü dilimleyin, mercimeği sirkeyle ekşitin. Spätzlenin üzerine döküp sosis ve döşle servis edin."
-      de: "Lorbeer entfernen, den Speck aufschneiden und die Linsen mit dem Essig säuern. Über die Spätzle schöpfen, Würstle und Speck dazulegen."
+      de: "Lorbeer entfernen, den Speck aufschneiden und die Linsen mit dem Essig säuern. Über die Spätzle schöpfen, Würstchen und Speck dazulegen."
 
 - id: krautkrapfen
   title: { en: "Allgäu Sauerkraut Pasta Rolls", tr: "Ekşi Lahanalı Hamur Ruloları", de: "Allgäuer Krautkrapfen" }
@@ -274,7 +274,7 @@
       de: "Aus Mehl, Eiern, Wasser und Salz einen glatten, geschmeidigen Teig kneten und 30 Minuten unter einen warmen Topf legen."
     - ingredientIds: [slab_bacon, onion, sauerkraut, sugar, black_pepper]
       en: "Meanwhile, render the bacon with the onion, add the sauerkraut, sugar and pepper and fry on medium for 15 min, until toasty. Let it cool."
-      tr: "Bu sırada füme döşü soğanla kavurun. Ekşi lahanayı, şekeri ve karabiberi ekleyip orta ateşte kızarana kadar 15 dakika çevirin, soğutun."
+      tr: "Bu sırada füme döşü soğanla kavurun. Lahana turşusunu, şekeri ve karabiberi ekleyip orta ateşte kızarana kadar 15 dakika çevirin, soğutun."
       de: "Inzwischen Speck mit der Zwiebel auslassen, Sauerkraut, Zucker und Pfeffer zugeben und bei mittlerer Hitze 15 Minuten anrösten. Abkühlen lassen."
     - ingredientIds: []
       en: "Roll the dough to a 40 × 50 cm rectangle, cover with the kraut, roll up tightly from the long side and cut into 4 cm lengths."
@@ -412,7 +412,7 @@
     - ingredientIds: [egg, salt]
       en: "Stir, taste for salt now that it is cold, and arrange the egg wedges on top."
       tr: "Karıştırın, tuzunu soğukken kontrol edin ve yumurta dilimlerini üzerine dizin."
-      de: "Durchmischen, erst jetzt mit Salz abschmecken und mit den Eispalten belegen."
+      de: "Durchmischen, erst jetzt mit Salz abschmecken und mit den Eierspalten belegen."
 
 - id: mehlknepp
   title: { en: "Palatinate Flour Dumplings", tr: "Pfalz Usulü Kaşık Hamuru", de: "Pfälzer Mehlknepp" }
@@ -437,7 +437,7 @@
     - ingredientIds: [butter, bread_roll]
       en: "Meanwhile, toast the bread cubes in all the butter over medium heat for 6 min, until crunchy. Scoop them out, leaving the browned butter behind."
       tr: "Bu sırada ekmek küplerini tereyağının tamamında orta ateşte, kıtırlaşana kadar 6 dakika kızartın. Kızaran yağı tavada bırakarak çıkarın."
-      de: "Inzwischen die Weckwürfel in der ganzen Butter bei mittlerer Hitze 6 Minuten zu Kracherle rösten. Herausheben, die braune Butter bleibt in der Pfanne."
+      de: "Inzwischen die Brötchenwürfel in der ganzen Butter bei mittlerer Hitze 6 Minuten zu knusprigen Kracherle rösten. Herausheben, die braune Butter bleibt in der Pfanne."
     - ingredientIds: []
       en: "Dip a tablespoon in boiling salted water and use it to cut oval lumps of dough straight into the pot, dipping again each time."
       tr: "Bir yemek kaşığını kaynar tuzlu suya batırın, hamurdan oval parçalar koparıp doğrudan tencereye bırakın. Kaşığı her seferinde yeniden ıslatın."
@@ -488,9 +488,9 @@
       tr: "Mandalina büyüklüğünde sıkı toplar yapın. Hafif kaynayan tuzlu suda, dokununca esneyene kadar 13 dakika pişirin."
       de: "Feste, mandarinengroße Knödel formen und in leicht siedendem Salzwasser 13 Minuten garen, bis sie sich elastisch anfühlen."
     - ingredientIds: [butter.topping, parmesan]
-      en: "Meanwhile, brown the butter over medium heat for 5 min, until it goes quiet. Spoon it over the dumplings and their Parmesan shavings."
+      en: "Meanwhile, brown the butter over medium heat for 5 min, until it goes quiet. Top the dumplings with the Parmesan and spoon the butter over."
       tr: "Bu sırada tereyağını orta ateşte, cızırtısı kesilip kahverengileşene kadar 5 dakika ısıtın. Parmesan serptiğiniz knödellerin üzerine gezdirin."
-      de: "Inzwischen die Butter bei mittlerer Hitze 5 Minuten bräunen, bis sie nicht mehr zischt. Die Knödel mit Parmesan bestreuen und damit übergießen."
+      de: "Inzwischen die Butter bei mittlerer Hitze 5 Minuten bräunen, bis sie nicht mehr zischt. Die Knödel mit Parmesan bestreuen und mit der Butter übergießen."
 
 - id: tiroler-speckknoedel
   title: { en: "Tyrolean Speck Dumplings", tr: "Tirol Usulü Füme Jambonlu Knödel", de: "Tiroler Speckknödel" }
@@ -514,7 +514,7 @@
     - { amount: 2, unit: tbsp, foodId: neutral_oil, group: salad }
   steps:
     - ingredientIds: [smoked_ham, butter, onion, stale_bread]
-      en: "Sizzle the speck and onion in the butter on medium for 5 min, until fragrant but not hard. Toss with the bread so it soaks up the smoky fat."
+      en: "Sizzle the ham (speck) and onion in the butter on medium for 5 min, until fragrant but not hard. Toss with the bread so it soaks up the smoky fat."
       tr: "Füme jambonu ve soğanı tereyağında orta ateşte, sertleştirmeden kokusu çıkana kadar 5 dakika kavurun. İsli yağı çekmesi için ekmekle harmanlayın."
       de: "Speck und Zwiebel in der Butter bei mittlerer Hitze 5 Minuten anbraten, ohne dass er hart wird. Mit dem Brot mischen, damit es das rauchige Fett aufsaugt."
     - ingredientIds: [egg, milk, chives]
@@ -565,7 +565,7 @@
     - ingredientIds: [low_fat_quark, mint, chervil, salt.filling]
       en: "Wring the quark in a cloth until crumbly. Knead with the cooled potato, herbs and salt, and roll into apricot-size balls."
       tr: "Kuarkı bezle, ufalanacak hale gelene kadar sıkın. Soğumuş patates, otlar ve tuzla yoğurup kayısı kadar toplar yapın."
-      de: "Den Topfen in einem Tuch bröselig auswringen. Mit den abgekühlten Kartoffeln, Kräutern und Salz verkneten und marillengroße Kugeln rollen."
+      de: "Den Quark in einem Tuch bröselig auswringen. Mit den abgekühlten Kartoffeln, Kräutern und Salz verkneten und marillengroße Kugeln rollen."
     - ingredientIds: []
       en: "Roll the dough 2 mm thick, cut 10 cm disks and fold each over a ball. Flatten the rim and turn it over with your thumb bit by bit into a rope."
       tr: "Hamuru 2 mm açın, 10 cm'lik daireler kesip her birini bir topun üzerine katlayın. Kenarı yassıltıp başparmağınızla kıvıra kıvıra burgu yapın."
@@ -603,21 +603,21 @@
       tr: "İki unu yumurta, su, yağ ve tuzla birleştirin. Çavdar başta yapışır; un eklemeden yoğurmayı sürdürün. Örtüp 30 dakika dinlendirin."
       de: "Beide Mehle mit Ei, Wasser, Öl und Salz vermengen. Roggen klebt anfangs, also ohne weiteres Mehl weiterkneten. Zugedeckt 30 Minuten rasten lassen."
     - ingredientIds: [butter.filling, onion, frozen_spinach]
-      en: "Meanwhile, glaze the onion in the butter, add the spinach and steam off its moisture over medium heat for 7 min."
+      en: "Meanwhile, soften the onion in the butter, add the spinach and steam off its moisture over medium heat for 7 min."
       tr: "Bu sırada soğanı tereyağında şeffaflaştırın. Ispanağı ekleyip orta ateşte suyu uçana kadar 7 dakika kavurun."
       de: "Inzwischen die Zwiebel in der Butter glasig dünsten, Spinat zugeben und bei mittlerer Hitze 7 Minuten die Feuchtigkeit verdampfen lassen."
     - ingredientIds: [quark, salt.filling, nutmeg]
       en: "Once it is cool, stir in the quark, salt and nutmeg. The filling should be more green than white."
-      tr: "Soğuyunca kuarkı, tuzu ve muskatı karıştırın. İç harçta yeşil, beyazdan baskın olmalıdır."
-      de: "Nach dem Abkühlen Topfen, Salz und Muskat einrühren. Die Fülle soll mehr grün als weiß sein."
+      tr: "Soğuyunca kuarkı, tuzu ve muskatı ekleyip karıştırın. İç harçta yeşil, beyazdan baskın olmalıdır."
+      de: "Nach dem Abkühlen Quark, Salz und Muskat einrühren. Die Füllung soll mehr grün als weiß sein."
     - ingredientIds: []
       en: "Roll a quarter of the dough at a time very thin, as it dries fast. Cut 7 cm rounds, add a dab of filling and pinch into flat crescents."
       tr: "Hamur çabuk kuruduğu için her seferinde dörtte birini çok ince açın. 7 cm'lik daireler kesin, biraz iç koyup yassı yarım aylar kapatın."
-      de: "Jeweils nur ein Viertel vom Teig sehr dünn ausrollen, er trocknet rasch. Kreise von 7 cm ausstechen, etwas Fülle daraufgeben und zu flachen Halbmonden drücken."
+      de: "Jeweils nur ein Viertel vom Teig sehr dünn ausrollen, er trocknet rasch. Kreise von 7 cm ausstechen, etwas Füllung daraufgeben und zu flachen Halbmonden drücken."
     - ingredientIds: [butter.topping, mountain_cheese, chives]
       en: "Boil in salted water for 4 min, until slippery, while the butter browns in a pan. Plate with the cheese and chives and douse with the butter."
       tr: "Tuzlu suda kayganlaşana kadar 4 dakika haşlayın, bu arada tereyağını tavada kızdırın. Peynir ve Frenk soğanı serpip yağı üzerine dökün."
-      de: "In Salzwasser 4 Minuten kochen, bis sie glatt und weich sind, nebenher die Butter bräunen. Mit Käse und Schnittlauch anrichten und abschmalzen."
+      de: "In Salzwasser 4 Minuten kochen, bis sie glatt und weich sind, nebenher die Butter bräunen. Mit Käse und Schnittlauch anrichten und mit der Butter übergießen."
 
 - id: krautfleckerl
   title: { en: "Caramelized Cabbage Pasta", tr: "Karamelize Lahanalı Kare Makarna", de: "Krautfleckerl" }
@@ -631,7 +631,7 @@
     - { amount: 60, unit: g, foodId: ghee }
     - { amount: 25, unit: g, foodId: sugar }
     - { amount: 2, unit: piece, foodId: onion, preparationIds: [diced] }
-    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [crushed] }
+    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [pounded] }
     - { amount: 100, unit: ml, foodId: vegetable_stock }
     - { amount: 280, unit: g, foodId: fleckerl }
     - { amount: 1, unit: tsp, foodId: black_pepper, preparationIds: [freshly_ground] }
@@ -646,11 +646,11 @@
       tr: "Şekeri geniş bir tencerede sadeyağla, orta ateşte bakır rengini alana kadar 3 dakika karamelize edin. Sıçramasına dikkat ederek soğanı hemen ekleyin."
       de: "Zucker in einem weiten Topf im Butterschmalz bei mittlerer Hitze 3 Minuten kupferbraun karamellisieren. Sofort die Zwiebeln zugeben, Vorsicht, es spritzt."
     - ingredientIds: [caraway_seed, vegetable_stock]
-      en: "Add the cabbage and caraway and roast uncovered on medium-low for 40 min, until deep brown. Use a dash of stock only when it sticks."
+      en: "Add the cabbage and caraway and fry uncovered on medium-low for 40 min, until deep brown. Use a dash of stock only when it sticks."
       tr: "Lahanayı ve Frenk kimyonunu katın; kapağı açık, orta-kısık ateşte koyu kahverengi olana kadar 40 dakika kavurun. Yalnızca yapıştıkça biraz sebze suyu ekleyin."
       de: "Kraut und Kümmel zugeben und offen bei mäßiger Hitze 40 Minuten tiefbraun rösten. Nur wenn es ansetzt, einen Schuss Brühe zugießen."
     - ingredientIds: [fleckerl]
-      en: "Cook the fleckerl in salted water for 7 min, until al dente, and shake them dry."
+      en: "Cook the pasta squares in salted water for 7 min, until al dente, and shake them dry."
       tr: "Kare makarnayı tuzlu suda 7 dakika diri haşlayın, suyunu iyice silkeleyin."
       de: "Die Fleckerl in Salzwasser 7 Minuten kernig kochen und gut abschütteln."
     - ingredientIds: [black_pepper, apple_cider_vinegar]
@@ -679,7 +679,7 @@
     - ingredientIds: [waxy_potato]
       en: "Boil the potatoes whole for 22 min, until barely done. Let them steam dry and cool, then peel and cut into thick slices."
       tr: "Patatesleri bütün olarak, ancak pişene kadar 22 dakika haşlayın. Buharı çıkıp soğuyunca soyun ve kalın dilimleyin."
-      de: "Die Erdäpfel im Ganzen 22 Minuten knapp gar kochen. Ausdampfen und abkühlen lassen, schälen und in dicke Scheiben schneiden."
+      de: "Die Kartoffeln im Ganzen 22 Minuten knapp gar kochen. Ausdampfen und abkühlen lassen, schälen und in dicke Scheiben schneiden."
     - ingredientIds: [macaroni]
       en: "Meanwhile, cook the macaroni for 7 min, until al dente, and spread on a tray; damp pasta would steam instead of fry."
       tr: "Bu sırada makarnayı 7 dakika diri haşlayıp tepsiye yayın; ıslak kalırsa kızarmaz, buğulanır."
@@ -687,15 +687,15 @@
     - ingredientIds: [lard, onion, smoked_sausage]
       en: "Fry the potatoes in the lard in your largest skillet on medium-high for 14 min, adding the onions and sausage halfway, until all is browned."
       tr: "Patatesi en büyük tavanızda domuz yağıyla orta-yüksek ateşte 14 dakika kızartın. Sürenin yarısında soğanı ve sosisi ekleyin; hepsi kızarmalıdır."
-      de: "Erdäpfel in der größten Pfanne im Schmalz bei mittelstarker Hitze 14 Minuten braten, nach der Hälfte Zwiebeln und Wurst zugeben, bis alles gebräunt ist."
+      de: "Kartoffeln in der größten Pfanne im Schmalz bei mittelstarker Hitze 14 Minuten braten, nach der Hälfte Zwiebeln und Wurst zugeben, bis alles gebräunt ist."
     - ingredientIds: [dried_marjoram, salt]
       en: "Turn in the pasta, marjoram and salt, press flat and leave for 5 min, until a crust forms underneath."
-      tr: "Makarnayı, mercanköşkü ve tuzu karıştırın. Bastırarak düzleyin, altı kabuk tutana kadar 5 dakika dokunmayın."
+      tr: "Makarnayı, mercanköşkü ve tuzu ekleyip karıştırın. Bastırarak düzleyin, altı kabuk tutana kadar 5 dakika dokunmayın."
       de: "Nudeln, Majoran und Salz untermischen, flach drücken und 5 Minuten anbraten lassen, bis sich unten eine Kruste bildet."
     - ingredientIds: [sweet_paprika, parsley, pickle]
       en: "Toss with the paprika off the heat, where it cannot burn. Add the parsley and serve from the pan with the pickles."
-      tr: "Toz biberi, yanmaması için ocaktan aldıktan sonra karıştırın. Maydanozu serpip turşuyla birlikte tavadan servis edin."
-      de: "Das Paprikapulver neben dem Herd unterschwenken, damit es nicht verbrennt. Mit Petersilie und den Gurkerln in der Pfanne auftragen."
+      tr: "Toz biberi, yanmaması için ocaktan aldıktan sonra ekleyip karıştırın. Maydanozu serpip turşuyla birlikte tavadan servis edin."
+      de: "Das Paprikapulver neben dem Herd unterschwenken, damit es nicht verbrennt. Mit Petersilie und den Gewürzgurken in der Pfanne auftragen."
 
 - id: capuns
   title: { en: "Capuns (Swiss Chard Dumplings)", tr: "Capuns (Hamurlu Pazı Sarması)", de: "Bündner Capuns" }
@@ -737,7 +737,7 @@
     - ingredientIds: [beef_stock, light_cream, mountain_cheese]
       en: "Add the stock and cream and simmer covered on low for 14 min, until firm to the touch. Serve in soup plates with the sauce and cheese."
       tr: "Et suyunu ve kremayı ekleyin. Kapağı kapalı, kısık ateşte dokununca sıkı olana kadar 14 dakika pişirin. Çukur tabaklarda sosu ve peynirle sunun."
-      de: "Bouillon und Rahm zugießen und zugedeckt 14 Minuten leise köcheln, bis sie sich fest anfühlen. In tiefen Tellern mit Sauce und Käse anrichten."
+      de: "Brühe und Sahne zugießen und zugedeckt 14 Minuten leise köcheln, bis sich die Päckchen fest anfühlen. In tiefen Tellern mit Sauce und Käse anrichten."
 
 - id: ghackets-mit-hoernli
   title: { en: "Swiss Ground Beef with Macaroni", tr: "İsviçre Usulü Kıymalı Dirsek Makarna", de: "Ghackets mit Hörnli" }
@@ -762,8 +762,8 @@
   steps:
     - ingredientIds: [ghee, ground_beef, salt]
       en: "Sear the beef in the very hot ghee in two lots, 5 min each, so it browns rather than stews. Return it all to the pan and salt it."
-      tr: "Kıymayı çok kızgın sadeyağda iki parti halinde 5 dakika kavurun; sulanmadan kızarmalıdır. Hepsini tavaya geri koyup tuzlayın."
-      de: "Das Hackfleisch in der sehr heißen Bratbutter in zwei Portionen je 5 Minuten anbraten, damit es bräunt und nicht kocht. Alles zurückgeben und salzen."
+      tr: "Kıymayı çok kızgın sadeyağda iki seferde, her partiyi 5 dakika çevirerek kavurun; sulanmadan kızarmalıdır. Hepsini tavaya geri koyup tuzlayın."
+      de: "Das Hackfleisch im sehr heißen Butterschmalz in zwei Portionen je 5 Minuten anbraten, damit es bräunt und nicht kocht. Alles zurückgeben und salzen."
     - ingredientIds: [onion, tomato_paste, flour]
       en: "Add the onion, tomato paste and flour and stir over medium heat for 4 min, until a dark film covers the pan."
       tr: "Soğanı, salçayı ve unu ekleyin. Tavanın dibinde koyu bir tabaka oluşana kadar orta ateşte 4 dakika karıştırın."
@@ -771,7 +771,7 @@
     - ingredientIds: [red_wine, beef_stock, bay_leaf]
       en: "Lift it with the wine, add the stock and bay and cook covered on low for 25 min. You want a brown gravy, not a tomato sauce."
       tr: "Bu tabakayı şarapla çözün, et suyunu ve defneyi ekleyin. Kapağı kapalı, kısık ateşte 25 dakika pişirin. Domatesli değil, kahverengi bir sos olmalıdır."
-      de: "Mit dem Wein lösen, Bouillon und Lorbeer zugeben und zugedeckt 25 Minuten leise schmoren. Es soll eine braune Sauce werden, keine Tomatensauce."
+      de: "Mit dem Wein lösen, Brühe und Lorbeer zugeben und zugedeckt 25 Minuten leise schmoren. Es soll eine braune Sauce werden, keine Tomatensauce."
     - ingredientIds: [macaroni, butter]
       en: "Meanwhile, boil the macaroni in salted water for 8 min, until tender, and gloss it with the butter."
       tr: "Bu sırada makarnayı tuzlu suda yumuşayana kadar 8 dakika haşlayın, tereyağıyla parlatın."
@@ -805,7 +805,7 @@
     - ingredientIds: [flour, semolina, egg, salt, bread_roll]
       en: "Knead in the flour, semolina, egg and salt until smooth, then work in the bread cubes. Let rise, covered, for 50 min, until doubled."
       tr: "Unu, irmiği, yumurtayı ve tuzu ekleyip pürüzsüz yoğurun, sonra ekmek küplerini yedirin. Örtüp iki katına çıkana kadar 50 dakika mayalandırın."
-      de: "Mit Mehl, Grieß, Ei und Salz glatt kneten, dann die Semmelwürfel einarbeiten. Zugedeckt 50 Minuten auf das Doppelte aufgehen lassen."
+      de: "Mit Mehl, Grieß, Ei und Salz glatt kneten, dann die Brötchenwürfel einarbeiten. Zugedeckt 50 Minuten auf das Doppelte aufgehen lassen."
     - ingredientIds: []
       en: "Shape into logs 6 cm thick and well shorter than your widest pot. Proof under a towel for 15 min, until puffy."
       tr: "6 cm kalınlığında, en geniş tencerenizden epey kısa rulolar yapın. Bez altında kabarana kadar 15 dakika bekletin."
