@@ -103,7 +103,7 @@
       tr: "Biriken yağı kaşıkla alın. Ketçabı, Worcestershire sosunu, hardalı, şekeri, baharat karışımını ve suyu ekleyin."
       de: "Überschüssiges Fett abschöpfen. Ketchup, Worcestersauce, Senf, Zucker, Chiligewürz und Wasser einrühren."
     - ingredientIds: []
-      en: "Let it burble over medium-low heat for 9 min, until a spoonful holds a mound and only slowly slumps."
+      en: "Let it simmer over medium-low heat for 9 min, until a spoonful holds a mound and only slowly slumps."
       tr: "Orta-kısık ateşte, kaşıkta tepeleme duracak kadar koyulaşana dek 9 dakika pişirin."
       de: "Bei mäßiger Hitze 9 Minuten köcheln, bis die Masse gehäuft auf dem Löffel liegen bleibt."
     - ingredientIds: [burger_bun, butter]
@@ -205,12 +205,12 @@
       de: "Den Backofengrill vorheizen, den Rost 15 cm darunter einschieben. Den Thunfisch im Sieb ausdrücken, bis nichts mehr tropft, und fein zerpflücken."
     - ingredientIds: [mayonnaise, celery_stalk, pickle, scallion, lemon_juice]
       en: "Bind it with the mayonnaise and mix in the celery, pickle, scallion and lemon juice."
-      tr: "Mayonezle bağlayın; kereviz sapını, turşuyu, taze soğanı ve limon suyunu karıştırın."
+      tr: "Mayonezle bağlayın; kereviz sapını, turşuyu, taze soğanı ve limon suyunu ekleyip karıştırın."
       de: "Mit der Mayonnaise binden und Sellerie, Gurke, Frühlingszwiebel und Zitronensaft untermischen."
     - ingredientIds: [english_muffin]
       en: "Broil the bare muffin halves for 2 min, until the craters are crisp, and mound the tuna on them from edge to edge."
       tr: "Muffin yarımlarını ızgarada yüzeyi kıtırlaşana kadar 2 dakika kızartın. Ton balığını kenarlarına kadar tepeleme yayın."
-      de: "Die Muffinhälften 2 Minuten unter dem Grill knusprig rösten und den Thunfisch bis an den Rand daraufhäufen."
+      de: "Die Brötchenhälften 2 Minuten unter dem Grill knusprig rösten und den Thunfisch bis an den Rand daraufhäufen."
     - ingredientIds: [tomato, cheddar]
       en: "Add tomato, drape with the cheddar and return to the broiler for 4 min, until it bubbles and runs down the sides."
       tr: "Domatesi koyup çedarla örtün. Peynir fokurdayıp kenarlardan akana kadar 4 dakika daha ızgarada tutun."
@@ -407,6 +407,7 @@
   ingredients:
     - { amount: 180, unit: g, foodId: pork_cutlet, preparationIds: [pounded_thin] }
     - { amount: 0.5, unit: tsp, foodId: ground_cumin }
+    - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 1, unit: tbsp, foodId: olive_oil }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed] }
     - { amount: 40, unit: ml, foodId: orange_juice }
@@ -418,14 +419,14 @@
     - { amount: 50, unit: g, foodId: pickle, preparationIds: [thinly_sliced] }
     - { amount: 20, unit: g, foodId: butter, preparationIds: [softened] }
   steps:
-    - ingredientIds: [pork_cutlet, ground_cumin, olive_oil]
-      en: "Dust the pork with the cumin and brown it in the oil over high heat for 4 min, flipping halfway, until just cooked."
-      tr: "Ete kimyon serpin. Yüksek ateşte yağda, arada çevirerek kızarıp yeni pişene kadar 4 dakika tutun."
-      de: "Das Fleisch mit Kreuzkümmel bestäuben und im Öl bei starker Hitze 4 Minuten gerade gar braten, zur Halbzeit wenden."
+    - ingredientIds: [pork_cutlet, ground_cumin, salt, olive_oil]
+      en: "Dust the pork with the cumin and salt and brown it in the oil over high heat for 4 min, flipping halfway, until just cooked."
+      tr: "Ete kimyon ve tuz serpin. Yüksek ateşte yağda, arada çevirerek kızarıp içi pişene kadar 4 dakika tutun."
+      de: "Das Fleisch mit Kreuzkümmel und Salz würzen und im Öl bei starker Hitze 4 Minuten gerade gar braten, zur Halbzeit wenden."
     - ingredientIds: [garlic_clove, orange_juice, lime_juice]
       en: "Add the garlic and both juices and let them boil onto the meat for 1 min. Slice it into ribbons and rinse the pan."
       tr: "Sarımsağı, portakal ve misket limonu suyunu ekleyip ete işleyene kadar 1 dakika kaynatın. Eti şerit şerit kesin, tavayı çalkalayın."
-      de: "Knoblauch und beide Säfte zugeben und 1 Minute am Fleisch einkochen. Es in Streifen schneiden und die Pfanne ausspülen."
+      de: "Knoblauch und beide Säfte zugeben und 1 Minute am Fleisch einkochen. Das Fleisch in Streifen schneiden und die Pfanne ausspülen."
     - ingredientIds: [hoagie_roll, mustard, ham, emmental, pickle]
       en: "Paint the rolls with the mustard and layer in the ham, pork, cheese and pickles, in that order."
       tr: "Ekmeklere hardal sürün; sırayla jambonu, eti, peyniri ve turşuyu dizin."
@@ -461,7 +462,7 @@
       tr: "Defneyle birlikte yüksek ateşte yağda, sarımsaklı yüzü sona bırakarak her yüzünü 1 dakika, kurutmadan kızartın ve çıkarın."
       de: "Mit dem Lorbeer im Öl bei starker Hitze je Seite 1 Minute braun und saftig braten, die Knoblauchseite zuletzt. Herausheben."
     - ingredientIds: [white_wine, butter]
-      en: "Rinse the pan with the wine, add the butter and bubble for 1 min, down to a few rich spoonfuls."
+      en: "Deglaze the pan with the wine, add the butter and bubble for 1 min, down to a few rich spoonfuls."
       tr: "Şarabı tavaya döküp tereyağını ekleyin. Birkaç kaşık koyu sos kalana kadar 1 dakika kaynatın."
       de: "Mit dem Wein ablöschen, die Butter zugeben und 1 Minute auf wenige kräftige Löffel einkochen."
     - ingredientIds: [bread_roll, mustard]
@@ -531,7 +532,7 @@
     - ingredientIds: [carrot, rice_vinegar, sugar]
       en: "Scrunch the carrot with the vinegar and sugar until limp and leave it to pickle while you go on."
       tr: "Havucu sirke ve şekerle yumuşayana kadar ovun, siz devam ederken turşulaşmaya bırakın."
-      de: "Die Möhre mit Essig und Zucker weich kneten und bis zum Belegen ziehen lassen."
+      de: "Die Karotte mit Essig und Zucker weich kneten und bis zum Belegen ziehen lassen."
     - ingredientIds: [hoagie_roll]
       en: "Dampen the rolls, put them in a cold oven set to 200 °C and leave for 8 min, until the crust shatters."
       tr: "Ekmekleri hafifçe ıslatıp soğuk fırına koyun. 200 °C'ye ayarlayın ve kabuğu çıtırlaşana kadar 8 dakika bırakın."
@@ -543,7 +544,7 @@
     - ingredientIds: [mayonnaise, small_cucumber, red_chili, cilantro]
       en: "Slit the rolls and swipe with mayonnaise. Fold in the eggs, then wedge in the squeezed carrot, cucumber, chili and whole cilantro sprigs."
       tr: "Ekmekleri yarıp mayonez sürün. Yumurtaları katlayarak koyun; suyunu sıktığınız havucu, salatalığı, acı biberi ve kişniş dallarını sıkıştırın."
-      de: "Die Brötchen aufschneiden und mit Mayonnaise bestreichen. Die Eier hineinfalten, dann ausgedrückte Möhre, Gurke, Chili und ganze Korianderstiele dazustecken."
+      de: "Die Brötchen aufschneiden und mit Mayonnaise bestreichen. Die Eier hineinfalten, dann ausgedrückte Karotte, Gurke, Chili und ganze Korianderstiele dazustecken."
 
 - id: bosna
   title: { en: "Salzburg Bosna", tr: "Salzburg Usulü Bosna Sosisli", de: "Salzburger Bosna" }
@@ -564,7 +565,7 @@
     - ingredientIds: [bratwurst, neutral_oil]
       en: "Use thin bratwursts, a pair per bun. Roll them on an oiled grill pan over medium heat for 9 min, until well browned and cooked through."
       tr: "Her ekmek için bir çift ince sosis kullanın. Yağlanmış ızgara tavasında, orta ateşte çevirerek kızarıp içi pişene kadar 9 dakika pişirin."
-      de: "Pro Weckerl ein Paar dünne Bratwürste nehmen. In der geölten Grillpfanne bei mittlerer Hitze 9 Minuten rundum braun und gar braten."
+      de: "Pro Brötchen ein Paar dünne Bratwürste nehmen. In der geölten Grillpfanne bei mittlerer Hitze 9 Minuten rundum braun und gar braten."
     - ingredientIds: [onion, parsley, curry_powder, hot_paprika]
       en: "Meanwhile, chop the onion and parsley together until fine. Blend the curry powder and paprika in a cup."
       tr: "Bu sırada soğanı ve maydanozu birlikte ince ince kıyın. Köriyi ve acı toz biberi bir fincanda karıştırın."
@@ -572,7 +573,7 @@
     - ingredientIds: [hot_dog_bun]
       en: "Squash the closed buns on the grill pan with a spatula for 2 min, turning once, until flattened and striped."
       tr: "Ekmekleri kapalı halde ızgara tavasına spatulayla bastırın. Bir kez çevirerek yassılaşıp iz alana kadar 2 dakika kızartın."
-      de: "Die geschlossenen Weckerl mit dem Wender 2 Minuten in die Grillpfanne drücken, einmal wenden, bis sie flach und gestreift sind."
+      de: "Die geschlossenen Brötchen mit dem Wender 2 Minuten in die Grillpfanne drücken, einmal wenden, bis sie flach und gestreift sind."
     - ingredientIds: [mustard]
       en: "Open them, add mustard and the raw onion, lay in the sausages and shake the spice mix generously over."
       tr: "Açıp hardalı ve çiğ soğanı koyun, sosisleri yerleştirin ve baharat karışımını bolca serpin."
@@ -633,14 +634,14 @@
       de: "Den Backofengrill hoch einstellen. Butter, Mehl und Senfpulver bei mittlerer Hitze 2 Minuten rühren, bis es nach Keks duftet, dann das Stout unterschlagen."
     - ingredientIds: [cheddar, worcestershire_sauce, cayenne_pepper]
       en: "On the lowest heat, melt in the cheddar to a smooth paste and spike it with the Worcestershire sauce and cayenne."
-      tr: "En kısık ateşte çedarı pürüzsüz bir macun olana kadar eritin. Worcestershire sosu ve acı biberle tatlandırın."
+      tr: "En kısık ateşte çedarı pürüzsüz bir macun olana kadar eritin. Worcestershire sosu ve kayen biberiyle tatlandırın."
       de: "Auf kleinster Stufe den Cheddar darin zu einer glatten Masse schmelzen und mit Worcestersauce und Cayennepfeffer würzen."
     - ingredientIds: [sourdough_bread]
       en: "Scrape it onto a plate to stiffen for 5 min, and toast the bread on both sides in that time."
       tr: "Koyulaşması için bir tabağa alıp 5 dakika bekletin. Bu sürede ekmeklerin iki yüzünü kızartın."
       de: "Auf einem Teller 5 Minuten anziehen lassen und in dieser Zeit das Brot beidseitig rösten."
     - ingredientIds: []
-      en: "Trowel the cheese on right over the crusts and broil for 3 min, until it heaves and has dark blisters."
+      en: "Spread the cheese thickly, right over the crusts, and broil for 3 min, until it puffs and has dark blisters."
       tr: "Peyniri ekmeklerin kenarlarını da örtecek şekilde kalınca sürün. Kabarıp koyu lekeler oluşana kadar 3 dakika kızartın."
       de: "Die Käsemasse dick bis über die Rinde aufstreichen und 3 Minuten grillen, bis sie aufgeht und dunkle Blasen bekommt."
 
