@@ -114,7 +114,7 @@
       de: "Brühe und Sahne angießen, die Filets einlegen und 4 Minuten sanft köcheln, bis sie im Kern 74 °C haben."
     - ingredientIds: [baby_spinach, parmesan]
       en: "Push the spinach into the sauce by the handful and cook for 2 min, until wilted. Off the heat, stir in the Parmesan."
-      tr: "Ispanağı avuç avuç sosa bastırın ve sönene kadar 2 dakika pişirin. Ocaktan alıp parmesanı karıştırın."
+      tr: "Ispanağı avuç avuç sosa bastırın ve sönene kadar 2 dakika pişirin. Ocaktan alıp parmesanı ekleyin, karıştırın."
       de: "Den Spinat portionsweise in die Sauce drücken und 2 Minuten zusammenfallen lassen. Vom Herd nehmen und den Parmesan einrühren."
 
 - id: blackened-chicken-with-corn
@@ -138,7 +138,7 @@
   steps:
     - ingredientIds: [smoked_paprika, garlic_powder, dried_thyme, cayenne_pepper, salt, boneless_chicken_thigh]
       en: "Mix the paprika, garlic powder, thyme, cayenne and salt. Open the thighs out flat and press the spices into both sides."
-      tr: "Toz biberi, sarımsak tozunu, kekiği, acı biberi ve tuzu karıştırın. Butları açıp düzleştirin, baharatı iki yüzüne bastırın."
+      tr: "Toz biberi, sarımsak tozunu, kekiği, kayen biberini ve tuzu karıştırın. Butları açıp düzleştirin, baharatı iki yüzüne bastırın."
       de: "Paprikapulver, Knoblauchpulver, Thymian, Cayennepfeffer und Salz mischen. Die Schenkel flach ausbreiten und die Gewürze beidseitig andrücken."
     - ingredientIds: [neutral_oil]
       en: "Turn on the vent. Cook the thighs in the oil in a cast-iron pan over medium-high heat for 10 min, flipping once, until very dark and 74 °C inside."
@@ -296,7 +296,7 @@
       de: "Auf mittlere Hitze schalten, Harissa und Kreuzkümmel 1 Minute mitrösten, bis die Paste etwas dunkler wird."
     - ingredientIds: [canned_chickpea, cherry_tomato, water]
       en: "Tip in the chickpeas, whole tomatoes and water. Cover and simmer for 7 min, until the tomatoes split and the chicken is done."
-      tr: "Nohudu, bütün domatesleri ve suyu ekleyin. Kapağı kapalı, domatesler çatlayıp tavuk pişene kadar 7 dakika pişirin."
+      tr: "Nohudu, suyu ve bütün halde domatesleri ekleyin. Kapağı kapalı, domatesler çatlayıp tavuk pişene kadar 7 dakika pişirin."
       de: "Kichererbsen, ganze Tomaten und Wasser zugeben. Zugedeckt 7 Minuten köcheln, bis die Tomaten platzen und das Fleisch gar ist."
     - ingredientIds: [lemon_juice, greek_yogurt, mint]
       en: "Crush the tomatoes and a few chickpeas to thicken the sauce. Sharpen with the lemon juice and serve with dollops of yogurt and the mint."
@@ -338,7 +338,7 @@
       de: "Crème fraîche zugeben und bei schwacher Hitze 5 Minuten köcheln, bis die Sauce sämig ist und das dickste Stück 74 °C hat."
     - ingredientIds: [dijon_mustard, white_pepper]
       en: "Fish out the stems. Away from the heat, stir in the mustard, chopped tarragon and white pepper."
-      tr: "Sapları çıkarın. Tavayı ocaktan alıp hardalı, kıyılmış tarhunu ve beyaz biberi karıştırın."
+      tr: "Sapları çıkarın. Tavayı ocaktan alıp hardalı, kıyılmış tarhunu ve beyaz biberi ekleyin, karıştırın."
       de: "Die Stiele herausfischen. Abseits vom Herd Senf, gehackten Estragon und weißen Pfeffer unterrühren."
 
 - id: chicken-teriyaki
@@ -411,7 +411,7 @@
       tr: "Sarımsağı ve salçayı katın, çiğ kokusu gidene kadar 1 dakika kavurun."
       de: "Knoblauch und Tomatenmark einrühren und 1 Minute anrösten, bis es nicht mehr roh riecht."
     - ingredientIds: [tomato, water, salt]
-      en: "Add the tomatoes, water and salt. Cover and cook over medium heat for 6 min, until the tomatoes melt into a short sauce."
+      en: "Add the tomatoes, water and salt. Cover and cook over medium heat for 6 min, until the tomatoes melt into a thick sauce."
       tr: "Domatesi, suyu ve tuzu ekleyin. Kapağı kapalı, orta ateşte domatesler eriyip özleşene kadar 6 dakika pişirin."
       de: "Tomaten, Wasser und Salz zugeben. Zugedeckt bei mittlerer Hitze 6 Minuten schmoren, bis die Tomaten zu einer sämigen Sauce zerfallen."
     - ingredientIds: [dried_oregano, aleppo_pepper]
@@ -452,7 +452,7 @@
       de: "Bei mittlerer Hitze die Butter am Pfannenrand schmelzen, Currypulver und Knoblauch darin 1 Minute anschwitzen, bis es duftet."
     - ingredientIds: [heavy_cream, milk, salt, black_pepper]
       en: "Stir in the cream, milk, salt and pepper. Simmer over low heat for 4 min and stop while the sauce still pours; it thickens on the plate."
-      tr: "Kremayı, sütü, tuzu ve karabiberi karıştırın. Kısık ateşte 4 dakika pişirip sos hâlâ akışkanken ocaktan alın; tabakta koyulaşır."
+      tr: "Kremayı, sütü, tuzu ve karabiberi ekleyip karıştırın. Kısık ateşte 4 dakika pişirip sos hâlâ akışkanken ocaktan alın; tabakta koyulaşır."
       de: "Sahne, Milch, Salz und Pfeffer einrühren. Bei schwacher Hitze 4 Minuten köcheln; die Sauce soll noch fließen, sie dickt auf dem Teller nach."
 
 - id: tavuk-kulbasti
@@ -483,7 +483,7 @@
       de: "Joghurt, Öl, Paprikamark, Knoblauch und Salz verrühren und dünn und gleichmäßig ins Fleisch einmassieren."
     - ingredientIds: [turkish_green_pepper, tomato]
       en: "While the chicken marinates, char the whole peppers and the tomatoes in the dry pan for 5 min, until blistered. Take them out."
-      tr: "Tavuk sosta beklerken bütün biberleri ve domatesleri yağsız tavada kabukları kabarana kadar 5 dakika közleyin. Tavadan alın."
+      tr: "Tavuk sosta beklerken doğranmamış biberleri ve domatesleri yağsız tavada kabukları kabarana kadar 5 dakika közleyin. Tavadan alın."
       de: "Während das Fleisch durchzieht, ganze Paprika und Tomaten ohne Fett 5 Minuten rösten, bis die Haut Blasen wirft. Herausnehmen."
     - ingredientIds: []
       en: "Grill the chicken over medium-high heat for 4 min per side without moving it, until boldly striped and no longer pink inside."
@@ -523,10 +523,10 @@
       de: "Zwiebel und Paprika im Bratfett bei mittelstarker Hitze 4 Minuten braten, bis die Streifen biegsam werden."
     - ingredientIds: [tomato_paste, sweet_paprika, dried_marjoram, chicken_stock]
       en: "Stir in the tomato paste, paprika and marjoram, then add the stock at once, before the paprika turns bitter. Simmer for 5 min, until crisp-tender."
-      tr: "Salçayı, toz biberi ve mercanköşkü karıştırın; toz biber acılaşmadan hemen tavuk suyunu dökün. Biberler hafif diri kalacak şekilde 5 dakika pişirin."
+      tr: "Salçayı, toz biberi ve mercanköşkü ekleyip karıştırın; toz biber acılaşmadan hemen tavuk suyunu dökün. Biberler hafif diri kalacak şekilde 5 dakika pişirin."
       de: "Tomatenmark, Paprikapulver und Majoran einrühren und sofort mit Brühe ablöschen, bevor das Pulver bitter wird. 5 Minuten bissfest köcheln."
     - ingredientIds: [schmand]
-      en: "Blend in the schmand, return the turkey with its juices and heat gently for 3 min, until the strips are white all the way through."
+      en: "Blend in the sour cream, return the turkey with its juices and heat gently for 3 min, until the strips are white all the way through."
       tr: "Ekşi kremayı sosa yedirin, hindiyi suyuyla birlikte geri ekleyin. İçi tamamen beyazlaşana kadar kısık ateşte 3 dakika pişirin."
       de: "Schmand unterrühren, das Fleisch samt Saft zugeben und bei schwacher Hitze 3 Minuten ziehen lassen, bis es durchgegart ist."
 
@@ -584,7 +584,7 @@
   steps:
     - ingredientIds: [pine_nut]
       en: "Shake the pine nuts in a large dry skillet over medium heat for 2 min, until golden, and tip them out."
-      tr: "Çam fıstığını büyük, yağsız bir tavada orta ateşte sallayarak 2 dakika pembeleştirin ve tavadan alın."
+      tr: "Dolmalık fıstığı büyük, yağsız bir tavada orta ateşte sallayarak 2 dakika pembeleştirin ve tavadan alın."
       de: "Pinienkerne in einer großen Pfanne ohne Fett bei mittlerer Hitze 2 Minuten goldgelb rösten und herausnehmen."
     - ingredientIds: [chicken_breast, flour, salt]
       en: "Tumble the chicken with the flour and salt, then shake it in a sieve so only a veil of flour stays on."
@@ -600,7 +600,7 @@
       de: "Knoblauch und Rosmarin entfernen. Essig und Wasser zugeben und bei mittlerer Hitze 3 Minuten rühren, bis das Fleisch gar und von dunkler Sauce umhüllt ist."
     - ingredientIds: [lambs_lettuce]
       en: "Spoon onto a bed of mâche and top with the pine nuts."
-      tr: "Yeşillikleri tabaklara yayın, tavuğu üzerine paylaştırıp çam fıstığını serpin."
+      tr: "Kuzu marulunu tabaklara yayın, tavuğu üzerine paylaştırıp fıstığı serpin."
       de: "Auf dem Feldsalat anrichten und mit den Pinienkernen bestreuen."
 
 - id: chicken-livers-with-pomegranate
@@ -636,11 +636,11 @@
       de: "Die Zwiebeln an den Rand schieben, Öl zugeben und die Leber bei starker Hitze 4 Minuten braun anbraten, dabei einmal wenden."
     - ingredientIds: [garlic_clove, ground_coriander, ground_fenugreek, salt, pomegranate_juice]
       en: "Add the garlic, coriander, fenugreek, salt and juice. Simmer over medium heat for 4 min, until syrupy and the livers reach 74 °C."
-      tr: "Sarımsağı, toz kişnişi, çemen otunu, tuzu ve nar suyunu ekleyin. Sos koyulaşıp ciğerlerin içi 74 °C olana kadar orta ateşte 4 dakika pişirin."
+      tr: "Sarımsağı, toz kişnişi, toz çemeni, tuzu ve nar suyunu ekleyin. Sos koyulaşıp ciğerlerin içi 74 °C olana kadar orta ateşte 4 dakika pişirin."
       de: "Knoblauch, gemahlenen Koriander, Bockshornklee, Salz und Saft zugeben. Bei mittlerer Hitze 4 Minuten sirupartig einköcheln, bis die Leber 74 °C hat."
     - ingredientIds: [cilantro, pomegranate_seed]
       en: "Fold in the cilantro and cover the top with the pomegranate seeds."
-      tr: "Taze kişnişi karıştırın ve üzerini nar taneleriyle kaplayın."
+      tr: "Taze kişnişi ekleyip karıştırın ve üzerini nar taneleriyle kaplayın."
       de: "Das Koriandergrün unterheben und alles dicht mit Granatapfelkernen bestreuen."
 
 - id: pollo-a-la-plancha
