@@ -25,9 +25,9 @@
       tr: "Köfte malzemelerini iyice yoğurun, uçları sivri parmak köfteler yapıp buzdolabında 20 dakika dinlendirin. Fırını 190 °C'ye ısıtın."
       de: "Die Zutaten für die Köfte gut verkneten, zu dicken, spitz zulaufenden Fingern rollen und 20 Minuten kühlen. Den Ofen auf 190 °C vorheizen."
     - ingredientIds: [potato, neutral_oil]
-      en: "Fry the dried potato wedges in the oil over medium-high heat for 8 min, until golden outside but still firm within."
-      tr: "Kuruladığınız elma dilim patatesleri sıvı yağda orta-yüksek ateşte, dışı kızarıp içi diri kalacak şekilde 8 dakika kızartın."
-      de: "Die abgetrockneten Kartoffelspalten im Öl bei mittelstarker Hitze 8 Minuten braten, bis sie außen golden, innen aber noch fest sind."
+      en: "Heat the oil in a deep skillet over medium-high heat. Pat the potato wedges dry and fry them for 8 min, until golden outside but still firm within."
+      tr: "Yağı derin bir tavada orta-yüksek ateşte kızdırın. Kuruladığınız elma dilim patatesleri, dışı kızarıp içi diri kalacak şekilde 8 dakika kızartın."
+      de: "Das Öl in einer tiefen Pfanne mittelstark erhitzen. Die abgetrockneten Kartoffelspalten darin 8 Minuten braten, bis sie außen golden, innen aber noch fest sind."
     - ingredientIds: []
       en: "Roll the meatballs through the same oil for 4 min, only to give them a crust."
       tr: "Köfteleri aynı yağda, yalnızca kabuk bağlayacak kadar 4 dakika çevirin."
@@ -109,9 +109,9 @@
       tr: "Kavrulmuş ve çiğ kıymayı soğumuş pirinç, yumurta, maydanoz, baharatlar ve tuzla yoğurun. Avuç içi kadar yassı, oval köfteler yapıp 30 dakika soğutun."
       de: "Gebratenes und rohes Hack mit kaltem Reis, Ei, Petersilie, Gewürzen und Salz verkneten. Handtellergroße, flache Ovale formen und 30 Minuten kühlen."
     - ingredientIds: [flour, egg.coating, neutral_oil]
-      en: "Heat the oil over medium heat. Coat the köfte first in flour and last in egg, and slide them straight from the egg into the pan."
-      tr: "Yağı orta ateşte kızdırın. Köfteleri önce una, sonra yumurtaya bulayın ve yumurtadan çıkarır çıkarmaz tavaya bırakın."
-      de: "Das Öl bei mittlerer Hitze heiß werden lassen. Die Köfte erst in Mehl, zuletzt in Ei wenden und direkt in die Pfanne gleiten lassen."
+      en: "Heat the oil in a deep skillet over medium heat. Coat the köfte first in flour and last in egg, and slide them straight from the egg into the pan."
+      tr: "Yağı derin bir tavada orta ateşte kızdırın. Köfteleri önce una, sonra yumurtaya bulayın ve yumurtadan çıkarır çıkarmaz tavaya bırakın."
+      de: "Das Öl in einer tiefen Pfanne bei mittlerer Hitze heiß werden lassen. Die Köfte erst in Mehl, zuletzt in Ei wenden und direkt hineingleiten lassen."
     - ingredientIds: []
       en: "Fry for 4 min per side, until the egg forms a lacy golden jacket and the center is 72 °C. Drain on paper."
       tr: "Yumurta dantel gibi kızarıp ortası 72 °C olana kadar her yüzünü 4 dakika kızartın. Kâğıt havluya alın."
@@ -162,9 +162,9 @@
       tr: "Yumurta kadar bezeyi avucunuzda döndürerek, ıslak parmakla 4 mm incelikte oyun. İçini doldurun, ağzını büzüp limon biçimi verin."
       de: "Eine eigroße Kugel mit nassem Finger unter Drehen aushöhlen, bis die Wand 4 mm dünn ist. Füllen, schließen und zitronenförmig glätten."
     - ingredientIds: [neutral_oil]
-      en: "Patch any cracks. Deep-fry a few at a time at 180 °C for 5 min, without stirring at first, until reddish brown."
-      tr: "Çatlakları kapatın. 180 °C'deki bol yağda azar azar, başta hiç dokunmadan, nar gibi olana kadar 5 dakika kızartın."
-      de: "Risse verstreichen. Jeweils wenige Klöße bei 180 °C 5 Minuten rotbraun frittieren, anfangs ohne sie zu bewegen."
+      en: "Heat the oil to 180 °C in a deep pot. Patch any cracks and fry a few köfte at a time for 5 min, without stirring at first, until reddish brown."
+      tr: "Yağı derin bir tencerede 180 °C'ye ısıtın. Çatlakları kapatın; köfteleri azar azar, başta hiç dokunmadan, nar gibi olana kadar 5 dakika kızartın."
+      de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Risse verstreichen und jeweils wenige Klöße 5 Minuten rotbraun frittieren, anfangs ohne sie zu bewegen."
 
 - id: hasanpasa-kofte
   title: { en: "Hasan Pasha Meatballs", tr: "Hasanpaşa Köftesi", de: "Hasanpaşa-Köfte mit Püreehaube" }
@@ -205,9 +205,9 @@
       tr: "Çanaklara püreyi yüksekçe sıkın, üstüne kaşar koyun. Salçayı suda açıp köftelerin arasına dökün."
       de: "In jedes Schälchen eine hohe Rosette spritzen und mit Käse bestreuen. Das Tomatenmark im Wasser verrühren und zwischen die Köfte gießen."
     - ingredientIds: []
-      en: "Return to the oven for 15 min, until the peaks are toasted. Spoon the sauce around each one on the plate."
-      tr: "Pürelerin tepesi kızarana kadar 15 dakika daha fırınlayın. Tabakta çevresine sosundan gezdirin."
-      de: "Nochmals 15 Minuten backen, bis die Spitzen gebräunt sind. Auf dem Teller mit der Sauce umgießen."
+      en: "Return to the oven for 15 min, until the peaks are toasted and the meat is 72 °C. Spoon the sauce around each one on the plate."
+      tr: "Pürelerin tepesi kızarıp et 72 °C olana kadar 15 dakika daha fırınlayın. Tabakta çevresine sosundan gezdirin."
+      de: "Nochmals 15 Minuten backen, bis die Spitzen gebräunt sind und das Hack 72 °C hat. Auf dem Teller mit der Sauce umgießen."
 
 - id: dalyan-kofte
   title: { en: "Dalyan Meatloaf with Peas and Carrots", tr: "Dalyan Köfte", de: "Dalyan-Köfte (Türkische Hackrolle)" }
@@ -226,7 +226,7 @@
     - { amount: 1.5, unit: tsp, foodId: ground_cumin, group: meat }
     - { amount: 0.5, unit: tsp, foodId: ground_allspice, group: meat }
     - { amount: 1.75, unit: tsp, foodId: salt, group: meat }
-    - { amount: 1, unit: piece, foodId: egg_yolk, group: glaze }
+    - { amount: 1, unit: piece, foodId: egg_yolk, group: brushing }
     - { amount: 25, unit: g, foodId: butter, group: sauce }
     - { amount: 1.5, unit: tbsp, foodId: tomato_paste, group: sauce }
     - { amount: 250, unit: ml, foodId: beef_stock, group: sauce }
@@ -234,7 +234,7 @@
     - ingredientIds: [carrot, frozen_pea]
       en: "Blanch the carrot sticks and peas for 5 min, until barely tender, then cool and dry them. Heat the oven to 190 °C."
       tr: "Havuç çubuklarını ve bezelyeyi hafif diri kalacak şekilde 5 dakika haşlayın, soğutup kurulayın. Fırını 190 °C'ye ısıtın."
-      de: "Möhrenstifte und Erbsen 5 Minuten bissfest blanchieren, abschrecken und trocknen. Den Ofen auf 190 °C vorheizen."
+      de: "Karottenstifte und Erbsen 5 Minuten bissfest blanchieren, abschrecken und trocknen. Den Ofen auf 190 °C vorheizen."
     - ingredientIds: [ground_beef, stale_bread, onion, egg_white, ground_cumin, ground_allspice, salt]
       en: "Knead the beef with the bread, onion, egg white, spices and salt. Pat it out on parchment to a 25 × 30 cm sheet."
       tr: "Kıymayı ekmek, soğan, yumurta akı, baharatlar ve tuzla yoğurun. Pişirme kâğıdının üstünde 25 × 30 cm boyutunda açın."
@@ -242,7 +242,7 @@
     - ingredientIds: [egg]
       en: "Press the peas into the meat and line up the eggs along it, flanked by carrots. Lift the paper to roll it up and pinch every seam closed."
       tr: "Bezelyeleri ete bastırın; yumurtaları uç uca, havuçları iki yanına dizin. Kâğıt yardımıyla rulo yapın, ek yerlerini iyice kapatın."
-      de: "Die Erbsen ins Hack drücken, die Eier aufreihen und die Möhren daneben legen. Mithilfe des Papiers aufrollen und alle Nähte gut schließen."
+      de: "Die Erbsen ins Hack drücken, die Eier aufreihen und die Karotten daneben legen. Mithilfe des Papiers aufrollen und alle Nähte gut schließen."
     - ingredientIds: []
       en: "Bake on a tray, still wrapped so that it keeps its round shape, for 30 min."
       tr: "Yuvarlak biçimi bozulmasın diye kâğıda sarılı hâlde, tepside 30 dakika pişirin."
@@ -284,9 +284,9 @@
       tr: "Patlıcanları saplarını koparmadan alacalı soyun. Tuzla ovun, 20 dakika bekletip iyice kurulayın."
       de: "Die Auberginen längs im Zebramuster schälen, die Stiele daranlassen. Mit dem Salz einreiben, 20 Minuten warten und sehr gut abtrocknen."
     - ingredientIds: [neutral_oil]
-      en: "Fry them whole in the oil over medium-high heat for 10 min, turning, until the stripes are golden and they give when pressed. Drain well."
-      tr: "Bütün hâlde sıvı yağda, orta-yüksek ateşte çevirerek, kızarıp bastırınca yumuşayana kadar 10 dakika kızartın. Yağını iyice süzdürün."
-      de: "Im Ganzen im Öl bei mittelstarker Hitze 10 Minuten rundum braten, bis die Streifen golden sind und sie auf Druck nachgeben. Gut abtropfen lassen."
+      en: "Heat the oil in a deep skillet over medium-high heat. Fry the eggplants whole for 10 min, turning, until the stripes are golden and they give when pressed. Drain well."
+      tr: "Yağı derin bir tavada orta-yüksek ateşte kızdırın. Patlıcanları bütün hâlde, çevirerek, renk alıp yumuşayana kadar 10 dakika kızartın. Yağını iyice süzdürün."
+      de: "Das Öl in einer tiefen Pfanne mittelstark erhitzen. Die ganzen Auberginen 10 Minuten rundum braten, bis die Streifen golden sind und sie auf Druck nachgeben. Gut abtropfen lassen."
     - ingredientIds: [olive_oil, ground_beef, onion, garlic_clove]
       en: "Heat the oven to 190 °C. Cook the onions, garlic and beef in the olive oil over medium heat for 10 min, until the meat sizzles in its fat."
       tr: "Fırını 190 °C'ye ısıtın. Soğan, sarımsak ve kıymayı zeytinyağında orta ateşte, kıyma yağına kalana kadar 10 dakika kavurun."
@@ -340,7 +340,7 @@
       de: "Die Schoten bis einen Fingerbreit unter den Rand füllen, da der Reis quillt. Die Deckel einsetzen und die Paprika dicht an dicht in einen Topf stellen."
     - ingredientIds: [tomato_paste, water, butter]
       en: "Pour in the water mixed with the tomato paste and dot with the butter. Cover and simmer over low heat for 40 min, until the top grains of rice are soft."
-      tr: "Salçayla karıştırdığınız suyu dökün, tereyağını üstlerine paylaştırın. Kapalı, kısık ateşte üstteki pirinçler de yumuşayana kadar 40 dakika pişirin."
+      tr: "Salçayla karıştırdığınız suyu dökün, tereyağını üstlerine paylaştırın. Kapağı kapalı, kısık ateşte üstteki pirinçler de yumuşayana kadar 40 dakika pişirin."
       de: "Das mit Tomatenmark verrührte Wasser angießen, die Butter in Flöckchen aufsetzen. Zugedeckt bei schwacher Hitze 40 Minuten garen, bis auch der obere Reis weich ist."
     - ingredientIds: [yogurt]
       en: "Leave the lid on for 10 min off the heat, then serve with some of the broth and cold yogurt."
@@ -379,7 +379,7 @@
     - ingredientIds: []
       en: "Lay a leaf veins up, put a little filling at the stem end, fold in the sides and roll to the size of a thumb joint. Pack in close layers."
       tr: "Yaprağı damarlı yüzü üstte açın, sap tarafına biraz iç koyun; kenarlarını kapatıp kısa, tombul sarın. Tencereye sıkı sıralar hâlinde dizin."
-      de: "Ein Blatt mit den Adern nach oben legen, etwas Füllung ans Stielende geben, die Seiten einschlagen und daumenkurz aufrollen. Dicht einschichten."
+      de: "Ein Blatt mit den Adern nach oben legen, etwas Füllung ans Stielende geben, die Seiten einschlagen und zu kurzen, dicken Röllchen wickeln. Dicht einschichten."
     - ingredientIds: [butter, water]
       en: "Add the butter and water and hold the rolls down with an upturned plate. Cook covered over low heat for 55 min, until a leaf cuts without pulling."
       tr: "Tereyağını ve suyu ekleyin, sarmaların üstüne ters bir tabak kapatın. Kapağı kapalı, kısık ateşte yaprak kolayca kesilene kadar 55 dakika pişirin."
@@ -559,7 +559,7 @@
     - ingredientIds: [carrot, beef_stock]
       en: "Scatter the carrot around and roast for 60 min, pouring in the stock once the bacon colors, until the meat registers 72 °C."
       tr: "Havucu çevresine serpin. Et 72 °C olana kadar 60 dakika pişirin; üstü renk almaya başlayınca et suyunu ekleyin."
-      de: "Die Möhre ringsum verteilen und 60 Minuten braten, bis das Hack 72 °C hat. Die Brühe angießen, sobald der Speck bräunt."
+      de: "Die Karotte ringsum verteilen und 60 Minuten braten, bis das Hack 72 °C hat. Die Brühe angießen, sobald der Speck bräunt."
     - ingredientIds: [schmand, flour]
       en: "Rest the loaf on a board. Strain the juices, whisk in the sour cream blended with the flour and simmer over medium heat for 6 min. Slice thickly."
       tr: "Köfteyi tahtada dinlendirin. Suyunu süzün, unla karıştırdığınız ekşi kremayı çırparak ekleyip orta ateşte 6 dakika kaynatın. Kalın dilimleyin."
@@ -597,7 +597,7 @@
       de: "Hack, Zwiebel, Ei, Piment, Pfeffer und Salz nur kurz unterarbeiten. 3 cm kleine Bällchen rollen und auf ein nasses Brett setzen."
     - ingredientIds: [butter]
       en: "Fry in two batches in the butter over medium heat for 8 min each, shaking the pan to keep them round, until cooked through. Remove."
-      tr: "Tereyağında orta ateşte iki parti hâlinde, yuvarlak kalsınlar diye tavayı sallayarak içleri pişene kadar 8 dakika kızartın. Tavadan alın."
+      tr: "Tereyağında orta ateşte iki parti hâlinde, yuvarlak kalsınlar diye tavayı sallayarak içleri pişene kadar her seferinde 8 dakika kızartın. Tavadan alın."
       de: "In zwei Portionen in der Butter bei mittlerer Hitze je 8 Minuten gar braten; die Pfanne rütteln, damit sie rund bleiben. Herausnehmen."
     - ingredientIds: [flour, beef_stock, heavy_cream, soy_sauce]
       en: "Toast the flour in the pan butter, then whisk in the stock, cream and soy sauce. Bubble for 5 min, until smooth and the color of toffee."
@@ -618,7 +618,7 @@
     - { amount: 20, unit: g, foodId: butter }
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [minced] }
     - { amount: 1, unit: piece, foodId: celery_stalk, preparationIds: [minced] }
-    - { amount: 80, unit: g, foodId: cracker, preparationIds: [crushed] }
+    - { amount: 80, unit: g, foodId: cracker, preparationIds: [crumbled] }
     - { amount: 120, unit: ml, foodId: milk }
     - { amount: 2, unit: piece, foodId: egg }
     - { amount: 4, unit: tsp, foodId: worcestershire_sauce }
@@ -676,7 +676,7 @@
   steps:
     - ingredientIds: [olive_oil, shallot, carrot, celery_stalk, stewing_beef, pork_shoulder, white_wine]
       en: "Brown the vegetables and both meats in the olive oil. Add the wine and cook half covered over low heat for 35 min, until tender and dry."
-      tr: "Sebzeleri ve iki eti zeytinyağında kavurun. Şarabı ekleyin; kapağı aralık, kısık ateşte yumuşayıp suyunu çekene kadar 35 dakika pişirin."
+      tr: "Sebzeleri ve etleri zeytinyağında kavurun. Şarabı ekleyin; kapağı aralık, kısık ateşte yumuşayıp suyunu çekene kadar 35 dakika pişirin."
       de: "Gemüse und beide Fleischsorten im Olivenöl anbraten. Den Wein zugießen und halb zugedeckt bei schwacher Hitze 35 Minuten weich und trocken schmoren."
     - ingredientIds: [green_olive]
       en: "Meanwhile, pare each olive from its pit in one unbroken spiral, as you would peel an apple."
@@ -691,9 +691,9 @@
       tr: "Her sarmalı fındıktan iri bir parça harca sararak yeniden zeytin biçimi verin. Una, yumurtaya ve galeta ununa bulayıp 30 dakika soğutun."
       de: "Jede Spirale um ein Klößchen Füllung wickeln, sodass wieder eine Olive entsteht. In Mehl, Ei und Bröseln wenden und 30 Minuten kühlen."
     - ingredientIds: [neutral_oil]
-      en: "Fry in batches in the oil at 175 °C for 3 min, until golden all over, and eat them hot."
-      tr: "175 °C'deki yağda partiler hâlinde, her yanı altın rengi olana kadar 3 dakika kızartın; sıcak yiyin."
-      de: "Portionsweise im 175 °C heißen Öl 3 Minuten rundum goldbraun frittieren und heiß essen."
+      en: "Heat the oil to 175 °C in a deep pot. Fry the olives in batches for 3 min each, until golden all over, and eat them hot."
+      tr: "Yağı derin bir tencerede 175 °C'ye ısıtın. Zeytinleri partiler hâlinde, her yanı altın rengi olana kadar 3 dakika kızartın; sıcak yiyin."
+      de: "Das Öl in einem hohen Topf auf 175 °C erhitzen. Die Oliven portionsweise je 3 Minuten rundum goldbraun frittieren und heiß essen."
 
 - id: cevapi
   title: { en: "Ćevapi", tr: "Boşnak Köftesi (Ćevapi)", de: "Ćevapčići" }
@@ -773,7 +773,7 @@
     - ingredientIds: [mango_chutney, raisin, sliced_almond, lemon_juice, salt]
       en: "Squeeze the bread, saving the milk, and mash it in with the chutney, raisins, almonds, lemon juice and salt. Press level in a 20 × 28 cm dish."
       tr: "Ekmeği sıkın, sütünü saklayın. Ekmeği çatni, üzüm, badem, limon suyu ve tuzla kıymaya yedirin. 20 × 28 cm'lik kaba bastırarak yayın."
-      de: "Das Brot ausdrücken, die Milch aufheben. Mit Chutney, Rosinen, Mandeln, Zitronensaft und Salz untermengen und in eine Form (20 × 28 cm) drücken."
+      de: "Das Brot ausdrücken, die Milch aufheben. Das Brot mit Chutney, Rosinen, Mandeln, Zitronensaft und Salz untermengen und in eine Form (20 × 28 cm) drücken."
     - ingredientIds: [egg, ground_turmeric, bay_leaf]
       en: "Beat the eggs and turmeric with the saved milk, pour over and stick in the bay leaves. Bake for 38 min, until the custard is set and freckled."
       tr: "Yumurtaları zerdeçal ve ayırdığınız sütle çırpıp üstüne dökün, defne yapraklarını saplayın. Üstü tutup benek benek kızarana kadar 38 dakika pişirin."
@@ -810,9 +810,9 @@
       tr: "Su kestanesi, taze soğan, yumurta ve nişastayı katın. Harcı elden ele çarparak tenis topu büyüklüğünde, pürüzsüz köfteler yapın."
       de: "Wasserkastanien, Frühlingszwiebeln, Ei und Stärke untermischen. Portionen von Hand zu Hand schlagen, bis glatte, tennisballgroße Kugeln entstehen."
     - ingredientIds: [neutral_oil]
-      en: "Lower them into the oil in a wok over medium-high heat and fry for 6 min, ladling oil on top and turning gently, until a brown skin forms."
+      en: "Heat the oil in a wok over medium-high heat. Lower in the meatballs and fry for 6 min, ladling oil on top and turning gently, until a brown skin forms."
       tr: "Vokta orta-yüksek ateşte kızan yağa bırakın. Üstlerine yağ gezdirip nazikçe çevirerek, kabuk bağlayana kadar 6 dakika kızartın."
-      de: "Im Wok bei mittelstarker Hitze 6 Minuten im Öl braten, dabei übergießen und behutsam wenden, bis sich eine braune Haut bildet."
+      de: "Das Öl im Wok mittelstark erhitzen. Die Bällchen darin 6 Minuten braten, dabei übergießen und behutsam wenden, bis sich eine braune Haut bildet."
     - ingredientIds: [napa_cabbage, chicken_stock, dark_soy_sauce, sugar]
       en: "Line a clay or cast-iron pot with the cabbage stems, add the meatballs, stock, soy sauce and sugar and drape the leafy tops over them."
       tr: "Güvecin ya da döküm tencerenin dibine lahana saplarını döşeyin. Köfteleri, tavuk suyunu, soya sosunu ve şekeri ekleyip yapraklı kısımlarla örtün."
