@@ -20,10 +20,10 @@
   steps:
     - ingredientIds: [neutral_oil.sauce, onion, curry_powder.sauce, hot_paprika]
       en: "Cook the onion in the oil in a saucepan over medium heat for 3 min, until it loses its sting, then stir in the curry powder and paprika."
-      tr: "Soğanı küçük bir tencerede, orta ateşte yağda keskin kokusu gidene kadar 3 dakika kavurun. Köriyi ve acı toz biberi karıştırın."
+      tr: "Soğanı küçük bir tencerede, orta ateşte yağda keskin kokusu gidene kadar 3 dakika kavurun. Köriyi ve acı toz biberi ekleyip karıştırın."
       de: "Die Zwiebel in einem Topf im Öl bei mittlerer Hitze 3 Minuten dünsten, bis sie mild riecht, dann Curry- und Paprikapulver einrühren."
     - ingredientIds: [apple_juice, tomato_passata, ketchup, worcestershire_sauce]
-      en: "Add the apple juice, passata, ketchup and Worcestershire sauce. Let it blip over low heat for 12 min, until dark and shiny."
+      en: "Add the apple juice, passata, ketchup and Worcestershire sauce. Let it simmer over low heat for 12 min, until dark and shiny."
       tr: "Elma suyunu, domates püresini, ketçabı ve Worcestershire sosunu ekleyin. Kısık ateşte koyulaşıp parlayana kadar 12 dakika pişirin."
       de: "Apfelsaft, passierte Tomaten, Ketchup und Worcestersauce zugeben. Bei schwacher Hitze 12 Minuten köcheln, bis die Soße dunkel glänzt."
     - ingredientIds: [bratwurst, neutral_oil.meat]
@@ -164,9 +164,9 @@
       tr: "Lahana turşusunu didikleyerek ekleyin. Elma suyunu, ardıcı ve Frenk kimyonunu katıp kapağı kapalı, ekşiliği yumuşayana kadar 16 dakika pişirin."
       de: "Das Sauerkraut locker hineinzupfen. Apfelsaft, Wacholder und Kümmel zugeben und zugedeckt 16 Minuten mild schmoren."
     - ingredientIds: [nuremberg_sausage, neutral_oil]
-      en: "Meanwhile, brush the sausages with the oil and grill them in a ridged pan over medium heat for 9 min, until deeply browned; fierce heat bursts them."
-      tr: "Bu sırada sosisleri yağlayın, ızgara tavasında orta ateşte çevirerek iyice kızarana kadar 9 dakika pişirin; yüksek ateşte patlarlar."
-      de: "Inzwischen die Würste mit Öl bepinseln und in der Grillpfanne bei mittlerer Hitze 9 Minuten rundum kräftig bräunen; bei zu viel Hitze platzen sie."
+      en: "Meanwhile, brush the sausages with the oil and grill them in a ridged pan over medium heat for 9 min, until browned and cooked through; fierce heat bursts them."
+      tr: "Bu sırada sosisleri yağlayın, ızgara tavasında orta ateşte çevirerek iyice kızarıp içi pişene kadar 9 dakika pişirin; yüksek ateşte patlarlar."
+      de: "Inzwischen die Würste mit Öl bepinseln und in der Grillpfanne bei mittlerer Hitze 9 Minuten rundum kräftig bräunen und durchgaren; bei zu viel Hitze platzen sie."
     - ingredientIds: [prepared_horseradish]
       en: "Mound the kraut on plates, line the sausages up across it and add a spoonful of horseradish, as they do in Franconia."
       tr: "Lahanayı tabaklara paylaştırın, sosisleri üzerine yan yana dizin. Frankonya usulü, yanına bayır turpu sosu koyun."
@@ -194,14 +194,14 @@
       de: "Das Filet in 4 cm dicke Stücke schneiden, aufstellen und mit dem Handballen auf 3 cm flach drücken. Salzen."
     - ingredientIds: [ghee]
       en: "Give the medallions 3 min on each face in the ghee over medium-high heat, until chestnut brown, and park them on a plate."
-      tr: "Madalyonların her yüzünü orta-yüksek ateşte sade yağda, kestane rengi alana kadar 3 dakika kızartıp tabağa çıkarın."
+      tr: "Madalyonların her yüzünü orta-yüksek ateşte sadeyağda, kestane rengi alana kadar 3 dakika kızartıp tabağa çıkarın."
       de: "Die Medaillons im Butterschmalz bei mittelstarker Hitze je Seite 3 Minuten kastanienbraun braten und herausnehmen."
     - ingredientIds: [shallot, green_peppercorn]
       en: "Stir the shallots and peppercorns in the pan over medium heat for 2 min, squashing about half the peppercorns with a fork."
       tr: "Şalotu ve tane biberleri orta ateşte 2 dakika çevirin, biberlerin yarısını çatalla ezin."
       de: "Schalotten und Pfefferkörner bei mittlerer Hitze 2 Minuten anschwitzen, dabei etwa die Hälfte der Körner mit einer Gabel zerdrücken."
     - ingredientIds: [sherry, beef_stock, heavy_cream]
-      en: "Loosen the crust with the sherry, add the stock and cream and reduce at a rolling boil for 4 min, until creamy."
+      en: "Deglaze the pan with the sherry, add the stock and cream and reduce at a rolling boil for 4 min, until creamy."
       tr: "Tavanın dibini şeriyle çözdürün, et suyunu ve kremayı ekleyip kıvam alana kadar 4 dakika fokurdatın."
       de: "Mit Sherry ablöschen, Brühe und Sahne zugießen und 4 Minuten sprudelnd cremig einkochen."
     - ingredientIds: []
@@ -282,7 +282,7 @@
       de: "Die Scheiben einzeln in die Marinade geben und 15 Minuten durchziehen lassen, einmal wenden."
     - ingredientIds: [neutral_oil, black_pepper, chives, rye_bread]
       en: "Mix in the oil last. Serve in deep plates with plenty of the marinade, the pepper and chives on top and the bread on the side."
-      tr: "Yağı en son karıştırın. Bol sosuyla çukur tabaklara alın, karabiber ve Frenk soğanı serpip ekmekle servis edin."
+      tr: "Yağı en son ekleyip karıştırın. Bol sosuyla çukur tabaklara alın, karabiber ve Frenk soğanı serpip ekmekle servis edin."
       de: "Das Öl zuletzt untermischen. Mit reichlich Marinade in tiefen Tellern anrichten, mit Pfeffer und Schnittlauch bestreuen und das Brot dazu reichen."
 
 - id: spitzkohl-hack-pfanne
@@ -348,7 +348,7 @@
       tr: "Makarna suyunu ocağa koyun. Küçük bir tencerede tereyağını, unu ve salçayı orta ateşte kiremit rengi alana kadar 2 dakika kavurun."
       de: "Nudelwasser aufsetzen. Butter, Mehl und Tomatenmark in einem Topf bei mittlerer Hitze 2 Minuten rostrot anschwitzen."
     - ingredientIds: [water, ketchup]
-      en: "Whisk in the water a little at a time, add the ketchup and leave the sauce ticking over on the lowest heat."
+      en: "Whisk in the water a little at a time, add the ketchup and leave the sauce simmering on the lowest heat."
       tr: "Suyu azar azar çırparak ekleyin, ketçabı katın ve sosu en kısık ateşte tıkırdamaya bırakın."
       de: "Nach und nach das Wasser einrühren, den Ketchup zugeben und die Soße auf kleinster Stufe köcheln lassen."
     - ingredientIds: [jagdwurst, egg, breadcrumb]
@@ -358,7 +358,7 @@
     - ingredientIds: [fusilli]
       en: "Salt the boiling water and cook the fusilli for 10 min, until tender, then drain."
       tr: "Kaynayan suyu tuzlayın, burgu makarnayı yumuşayana kadar 10 dakika haşlayıp süzün."
-      de: "Das kochende Wasser salzen, die Spirelli darin 10 Minuten gar kochen und abgießen."
+      de: "Das kochende Wasser salzen, die Fusilli darin 10 Minuten gar kochen und abgießen."
     - ingredientIds: [neutral_oil, salt]
       en: "Meanwhile, fry the slabs in the oil over medium heat for 3 min per side, until crunchy. Salt the sauce, pour it over the pasta and set them on top."
       tr: "Bu sırada dilimlerin her yüzünü orta ateşte yağda çıtırlaşana kadar 3 dakika kızartın. Sosu tuzlayıp makarnaya dökün, salamları üzerine koyun."
@@ -394,8 +394,8 @@
       de: "Zwiebel und alle Pilze in einer weiten Pfanne in der Butter bei starker Hitze 6 Minuten braten, bis keine Flüssigkeit mehr austritt."
     - ingredientIds: [flour, vegetable_stock, heavy_cream, caraway_seed]
       en: "Sprinkle on the flour, then stir in the stock, cream and caraway. Cook gently for 8 min, until the sauce hangs on the spoon."
-      tr: "Unu serpin; sebze suyunu, kremayı ve Frenk kimyonunu karıştırın. Sos kaşığa tutunana kadar kısık ateşte 8 dakika pişirin."
-      de: "Mit dem Mehl stauben, Brühe, Sahne und Kümmel einrühren. 8 Minuten sanft köcheln, bis die Soße am Löffel haftet."
+      tr: "Unu serpin; sebze suyunu, kremayı ve Frenk kimyonunu ekleyip karıştırın. Sos kaşığa tutunana kadar kısık ateşte 8 dakika pişirin."
+      de: "Mit dem Mehl bestäuben, Brühe, Sahne und Kümmel einrühren. 8 Minuten sanft köcheln, bis die Soße am Löffel haftet."
     - ingredientIds: [bread_dumpling]
       en: "Meanwhile, reheat the dumplings in barely trembling water for 8 min, until hot in the middle."
       tr: "Bu sırada knödelleri kaynama noktasının hemen altındaki suda, ortaları ısınana kadar 8 dakika bekletin."
@@ -423,7 +423,7 @@
     - ingredientIds: [daikon, salt]
       en: "Bring a large pot of water to a boil. Shave the radish into translucent slices, salt them and leave them to weep."
       tr: "Büyük bir tencerede su kaynatın. Turpu ışık geçirecek kadar ince dilimleyin, tuzlayıp suyunu salmaya bırakın."
-      de: "In einem großen Topf Wasser aufkochen. Den Radi hauchdünn hobeln, salzen und weinen lassen."
+      de: "In einem großen Topf Wasser aufkochen. Den Rettich hauchdünn hobeln, salzen und Wasser ziehen lassen."
     - ingredientIds: [weisswurst, parsley]
       en: "Take the pot off the heat, as boiling splits the skins. Slip in the sausages and parsley, cover and steep for 12 min, until plump and hot through."
       tr: "Kaynar su sosisleri patlatacağı için tencereyi ocaktan alın. Sosisleri ve maydanozu koyun, kapağı kapalı içleri ısınana kadar 12 dakika bekletin."
@@ -431,11 +431,11 @@
     - ingredientIds: [chives]
       en: "Pour the liquid off the radish, which will now be supple and mild, and strew it with the chives."
       tr: "Yumuşayıp acısı giden turpun suyunu süzün, üzerine Frenk soğanı serpin."
-      de: "Vom nun weichen, milden Radi das Wasser abgießen und den Schnittlauch darüberstreuen."
+      de: "Vom nun weichen, milden Rettich das Wasser abgießen und den Schnittlauch darüberstreuen."
     - ingredientIds: [sweet_mustard, soft_pretzel]
       en: "Serve the sausages in their water. Slit each lengthwise, roll it out of the skin and eat with the sweet mustard, pretzels and radish."
       tr: "Sosisleri suyunun içinde sofraya getirin. Boydan yarıp zarından çıkarın; tatlı hardal, pretzel ve turpla yiyin."
-      de: "Die Würste im Sud auftragen. Längs einschneiden, aus der Haut drehen und mit süßem Senf, Brezen und Radi essen."
+      de: "Die Würste im Sud auftragen. Längs einschneiden, aus der Haut drehen und mit süßem Senf, Brezen und Rettich essen."
 
 - id: wurstgulasch
   title: { en: "Sausage Goulash", tr: "Sosisli Gulaş", de: "Wurstgulasch" }
@@ -471,7 +471,7 @@
     - ingredientIds: [macaroni]
       en: "Meanwhile, boil the macaroni in salted water for 8 min, until just done, and drain it."
       tr: "Bu sırada makarnayı tuzlu suda, yumuşayana kadar 8 dakika haşlayıp süzün."
-      de: "Inzwischen die Makkaroni in Salzwasser 8 Minuten gerade gar kochen und abgießen."
+      de: "Inzwischen die Hörnchennudeln in Salzwasser 8 Minuten gerade gar kochen und abgießen."
     - ingredientIds: [pickle, heavy_cream]
       en: "Stir the pickles and cream into the goulash and spoon it over the pasta."
       tr: "Turşuyu ve kremayı gulaşa karıştırıp makarnanın üzerine paylaştırın."
@@ -533,11 +533,11 @@
   steps:
     - ingredientIds: [veal_cutlet, flour]
       en: "Cut the veal across the grain into thin slivers the size of a postage stamp and toss them with the flour."
-      tr: "Eti liflerine dik, pul büyüklüğünde ince yapraklar halinde kesip unla harmanlayın."
+      tr: "Eti liflerine dik, posta pulu büyüklüğünde ince yapraklar halinde kesip unla harmanlayın."
       de: "Das Kalbfleisch quer zur Faser in briefmarkengroße, dünne Scheibchen schnetzeln und mit dem Mehl mischen."
     - ingredientIds: [ghee]
       en: "Sear half at a time in the ghee over very high heat for 1 min, just until it loses its raw color. Collect it in a warm bowl."
-      tr: "Eti iki seferde, çok yüksek ateşte sade yağda yalnızca rengi dönene kadar 1 dakika çevirin. Ilık bir kâsede toplayın."
+      tr: "Eti iki seferde, çok yüksek ateşte sadeyağda yalnızca rengi dönene kadar 1 dakika çevirin. Ilık bir kâsede toplayın."
       de: "Jeweils die Hälfte im Butterschmalz bei sehr starker Hitze 1 Minute anbraten, bis es nicht mehr roh aussieht. In einer warmen Schüssel sammeln."
     - ingredientIds: [shallot, mushroom]
       en: "Sweat the shallots and mushrooms in the pan over medium heat for 3 min, keeping them pale for a light sauce."
@@ -546,7 +546,7 @@
     - ingredientIds: [white_wine, veal_stock, heavy_cream]
       en: "Add the wine and boil it down hard, then follow with the stock and cream. Reduce for 6 min in all, until it coats the mushrooms."
       tr: "Şarabı ekleyip harlı ateşte çektirin, ardından et suyunu ve kremayı katın. Sos mantarları kaplayana kadar toplam 6 dakika kaynatın."
-      de: "Mit Wein ablöschen und stark reduzieren, dann Fond und Rahm zugießen. Insgesamt 6 Minuten einkochen, bis die Sauce die Pilze überzieht."
+      de: "Mit Wein ablöschen und stark reduzieren, dann Fond und Sahne zugießen. Insgesamt 6 Minuten einkochen, bis die Sauce die Pilze überzieht."
     - ingredientIds: [salt, lemon_zest, parsley]
       en: "Add the veal, its juices, the salt and zest. Hold just below a simmer for 2 min, until hot through, and top with the parsley."
       tr: "Eti suyuyla birlikte, tuzu ve limon kabuğunu ekleyin. Kaynatmadan, iyice ısınana kadar 2 dakika tutun ve maydanoz serpin."
@@ -584,7 +584,7 @@
     - ingredientIds: [butter.topping, egg, black_pepper, pickle]
       en: "Meanwhile, cook the eggs in the remaining butter for 3 min, leaving the yolks runny. Lay them on the cheese and serve with pepper and the pickles."
       tr: "Bu sırada yumurtaları kalan tereyağında, sarıları akışkan kalacak şekilde 3 dakika pişirin. Peynirin üzerine koyup karabiber ve turşuyla servis edin."
-      de: "Inzwischen die Eier in der übrigen Butter 3 Minuten braten, das Eigelb bleibt flüssig. Auf den Käse setzen und mit Pfeffer und Cornichons servieren."
+      de: "Inzwischen die Eier in der übrigen Butter 3 Minuten braten, das Eigelb bleibt flüssig. Auf den Käse setzen und mit Pfeffer und Gewürzgurken servieren."
 
 - id: kaesefondue
   title: { en: "Cheese Fondue", tr: "Peynir Fondü", de: "Käsefondue" }
@@ -618,8 +618,8 @@
       de: "Beide Käsesorten bei mäßiger Hitze handvollweise zugeben und 7 Minuten in Achterbewegungen rühren, bis alles geschmolzen ist."
     - ingredientIds: [cornstarch, kirsch, nutmeg, black_pepper]
       en: "Dissolve the cornstarch in the kirsch, stir it in and let the fondue bubble for 1 min, until smooth and united. Season with nutmeg and pepper."
-      tr: "Nişastayı kiraz brendisinde açıp karıştırın. Fondü pürüzsüzleşip bağlanana kadar 1 dakika fokurdatın, muskat ve karabiber ekleyin."
-      de: "Die Stärke im Kirsch auflösen, einrühren und 1 Minute aufwallen lassen, bis das Fondue glatt bindet. Mit Muskat und Pfeffer würzen."
+      tr: "Nişastayı kiraz brendisinde açıp peynire katın. Fondü pürüzsüzleşip bağlanana kadar 1 dakika fokurdatın, muskat ve karabiber ekleyin."
+      de: "Die Stärke im Kirschwasser auflösen, einrühren und 1 Minute aufwallen lassen, bis das Fondue glatt bindet. Mit Muskat und Pfeffer würzen."
     - ingredientIds: []
       en: "Move the pot to a table burner on a low flame. Sweep the bottom with each piece of bread, so the cheese does not catch."
       tr: "Tencereyi sofrada kısık alevli fondü ocağına alın. Dibi tutmasın diye her ekmek parçasıyla tabanı karıştırın."
@@ -654,7 +654,7 @@
     - ingredientIds: [mustard, fresh_horseradish]
       en: "Serve while the filling is molten, with the mustard and a pinch of horseradish for each bite."
       tr: "Peyniri akışkanken hardal ve rendelenmiş bayır turpuyla servis edin."
-      de: "Mit Senf und frisch gerissenem Kren servieren, solange der Käse flüssig ist."
+      de: "Mit Senf und frisch geriebenem Meerrettich servieren, solange der Käse flüssig ist."
 
 - id: geroestete-knoedel-mit-ei
   title: { en: "Fried Bread Dumplings with Egg", tr: "Yumurtalı Knödel Kızartması", de: "Geröstete Knödel mit Ei" }
@@ -677,7 +677,7 @@
       de: "Die Knödel halbieren und in 8 mm dicke Scheiben schneiden. Kühlschrankkalt lassen sie sich sauber schneiden."
     - ingredientIds: [ghee]
       en: "Lay them flat in the ghee in a large pan over medium-high heat. Fry for 7 min, flipping only once, until both sides have a brown crust."
-      tr: "Büyük bir tavada, orta-yüksek ateşte sade yağa dizin. Yalnızca bir kez çevirerek iki yüzü de kabuk bağlayana kadar 7 dakika kızartın."
+      tr: "Büyük bir tavada, orta-yüksek ateşte sadeyağa dizin. Yalnızca bir kez çevirerek iki yüzü de kabuk bağlayana kadar 7 dakika kızartın."
       de: "In einer großen Pfanne flach ins Butterschmalz legen und bei mittelstarker Hitze 7 Minuten rösten, nur einmal wenden, bis beide Seiten eine Kruste haben."
     - ingredientIds: [onion]
       en: "Shake the onion into the gaps and let it color for 3 min."
@@ -686,7 +686,7 @@
     - ingredientIds: [egg, salt, dried_marjoram, parsley]
       en: "Beat the eggs with the salt and marjoram and pour them in. Turn gently over low heat for 2 min, until set on the slices, and add the parsley."
       tr: "Yumurtaları tuz ve mercanköşkle çırpıp dökün. Kısık ateşte, dilimleri sarıp pişene kadar 2 dakika nazikçe çevirin. Maydanozu ekleyin."
-      de: "Die Eier mit Salz und Majoran versprudeln und darübergießen. Bei schwacher Hitze 2 Minuten vorsichtig wenden, bis sie stocken. Mit Petersilie bestreuen."
+      de: "Die Eier mit Salz und Majoran verquirlen und darübergießen. Bei schwacher Hitze 2 Minuten vorsichtig wenden, bis sie stocken. Mit Petersilie bestreuen."
 
 - id: eiernockerl
   title: { en: "Viennese Egg Dumplings", tr: "Viyana Usulü Yumurtalı Nockerl", de: "Eiernockerl" }
@@ -700,10 +700,10 @@
     - { amount: 170, unit: ml, foodId: milk, group: dough }
     - { amount: 0.75, unit: tsp, foodId: salt, group: dough }
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: dough }
-    - { amount: 40, unit: g, foodId: butter, group: pan }
-    - { amount: 4, unit: piece, foodId: egg, preparationIds: [beaten], group: pan }
-    - { foodId: black_pepper, preparationIds: [to_taste], group: pan }
-    - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped], group: pan }
+    - { amount: 40, unit: g, foodId: butter, group: to_finish }
+    - { amount: 4, unit: piece, foodId: egg, preparationIds: [beaten], group: to_finish }
+    - { foodId: black_pepper, preparationIds: [to_taste], group: to_finish }
+    - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped], group: to_finish }
   steps:
     - ingredientIds: [flour, egg.dough, milk, salt, nutmeg]
       en: "Set a wide pot of salted water to boil. Stir the flour, eggs, milk, salt and nutmeg just to a sticky dough; beating makes it tough."
@@ -717,7 +717,7 @@
       en: "Toss them in the butter in a large skillet over medium heat for 3 min, until dry and hot but not browned."
       tr: "Büyük bir tavada tereyağıyla, orta ateşte kızartmadan, suyu uçup ısınana kadar 3 dakika çevirin."
       de: "In einer großen Pfanne in der Butter bei mittlerer Hitze 3 Minuten schwenken, bis sie trocken und heiß, aber nicht gebräunt sind."
-    - ingredientIds: [egg.pan, black_pepper, chives]
+    - ingredientIds: [egg.to_finish, black_pepper, chives]
       en: "Pour the beaten eggs over and stir for 90 seconds, stopping while they still shine. Finish with pepper and lots of chives."
       tr: "Çırpılmış yumurtaları döküp 90 saniye karıştırın, hâlâ parlakken ocaktan alın. Karabiber ve bolca Frenk soğanı serpin."
       de: "Die verquirlten Eier darübergießen und 90 Sekunden rühren; sie sollen noch glänzen. Pfeffern und mit viel Schnittlauch bestreuen."
