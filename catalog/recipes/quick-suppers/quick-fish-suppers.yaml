@@ -26,7 +26,7 @@
       de: "In einer weiten Pfanne im Öl bei starker Hitze je Seite 1 Minute braten. Herausnehmen, solange die Mitte noch glasig ist."
     - ingredientIds: [garlic_clove, chili_flake, white_wine]
       en: "Over medium heat, stir the garlic and chili until fragrant but still white. Add the wine and reduce it by half, about 3 min."
-      tr: "Orta ateşte sarımsağı ve acı biberi, kızartmadan kokusu çıkana kadar çevirin. Şarabı ekleyip yaklaşık 3 dakika, yarıya inene kadar kaynatın."
+      tr: "Orta ateşte sarımsağı ve pul biberi, kızartmadan kokusu çıkana kadar çevirin. Şarabı ekleyip yaklaşık 3 dakika, yarıya inene kadar kaynatın."
       de: "Knoblauch und Chili bei mittlerer Hitze farblos anschwitzen, bis es duftet. Den Wein angießen und in etwa 3 Minuten auf die Hälfte reduzieren."
     - ingredientIds: [butter, lemon_juice]
       en: "Shake the pan as you feed in the butter, until the sauce is opaque and creamy, then add the lemon juice."
@@ -34,7 +34,7 @@
       de: "Unter Rütteln der Pfanne die Butter einarbeiten, bis die Sauce hell und cremig ist, dann den Zitronensaft zugeben."
     - ingredientIds: [parsley, baguette]
       en: "Roll the shrimp and parsley in it for 1 min, until just opaque, and serve with the bread for the sauce."
-      tr: "Karidesleri ve maydanozu sosta, karidesler yeni matlaşana kadar 1 dakika çevirin. Sosu için ekmekle servis edin."
+      tr: "Karidesleri ve maydanozu sosta, karidesler matlaşana kadar 1 dakika çevirin. Sosu için ekmekle servis edin."
       de: "Garnelen und Petersilie 1 Minute darin wenden, bis sie gerade gar sind, und mit dem Brot für die Sauce servieren."
 
 - id: blackened-catfish
@@ -61,7 +61,7 @@
       de: "Eine leere Gusspfanne, keinesfalls eine beschichtete, 5 Minuten stark erhitzen. Die Fenster öffnen, es wird rauchen."
     - ingredientIds: [sweet_paprika, onion_powder, cayenne_pepper, white_pepper, dried_thyme, dried_oregano, salt]
       en: "Meanwhile, combine the paprika, onion powder, cayenne, white pepper, herbs and salt in a saucer."
-      tr: "Bu sırada toz biberi, soğan tozunu, acı biberi, beyaz biberi, kekikleri ve tuzu küçük bir tabakta karıştırın."
+      tr: "Bu sırada toz biberi, soğan tozunu, kayen biberini, beyaz biberi, kekikleri ve tuzu küçük bir tabakta karıştırın."
       de: "Inzwischen Paprika- und Zwiebelpulver, Cayennepfeffer, weißen Pfeffer, Kräuter und Salz in einem Schälchen mischen."
     - ingredientIds: [butter, catfish_fillet]
       en: "Use fillets no thicker than 1.5 cm. Draw them through the butter, then sprinkle and pat the spices on until no flesh shows."
@@ -170,7 +170,7 @@
     - ingredientIds: [salmon_fillet, green_asparagus, salt]
       en: "Portion the salmon and squeegee the skin dry with the back of a knife. Snap the woody ends off the asparagus. Salt both."
       tr: "Somonu porsiyonlayın, derisinin nemini bıçak sırtıyla sıyırın. Kuşkonmazların odunsu uçlarını kırın. İkisini de tuzlayın."
-      de: "Den Lachs portionieren und die Haut mit dem Messerrücken trocken abziehen. Die holzigen Spargelenden abbrechen. Beides salzen."
+      de: "Den Lachs portionieren und die Haut mit dem Messerrücken trocken schaben. Die holzigen Spargelenden abbrechen. Beides salzen."
     - ingredientIds: [olive_oil]
       en: "Heat the oil in a 30 cm pan over medium-high heat. Lay the fish in skin down and hold it flat for 20 seconds, until it stops arching."
       tr: "Yağı 30 cm'lik tavada orta-yüksek ateşte ısıtın. Balığı derisi altta koyun, kıvrılması durana kadar 20 saniye bastırın."
@@ -251,7 +251,7 @@
       de: "Die Chorizo in einer Schmorpfanne im Öl bei mittlerer Hitze 3 Minuten braten, bis sie es rot färbt. Etwas Öl in eine Tasse löffeln."
     - ingredientIds: [garlic_clove, canned_white_bean, roasted_red_pepper, chicken_stock]
       en: "Add the garlic, beans, peppers and stock and boil for 4 min, stirring roughly so the beans cloud the broth."
-      tr: "Sarımsağı, fasulyeyi, közlenmiş biberi ve tavuk suyunu ekleyin. Fasulye suyu koyulaştırsın diye sertçe karıştırarak 4 dakika kaynatın."
+      tr: "Sarımsağı, fasulyeyi, közlenmiş biberi ve tavuk suyunu ekleyin. Fasulyeler sosu koyulaştırsın diye sertçe karıştırarak 4 dakika kaynatın."
       de: "Knoblauch, Bohnen, Paprika und Brühe zugeben und 4 Minuten kochen, dabei kräftig rühren, damit die Bohnen den Sud binden."
     - ingredientIds: []
       en: "Sink the cod halfway into the beans, cover and cook over low heat for 6 min, until pearly and 63 °C in the thickest part."
@@ -298,7 +298,7 @@
       de: "Die Muscheln salzen und im Uhrzeigersinn ins Öl einer sehr heißen Pfanne setzen. 2 Minuten nicht berühren, bis die Kruste tiefbraun ist."
     - ingredientIds: [butter, lemon_juice]
       en: "Turn them in the same order and baste with the butter for 1 min, until just opaque. Serve on the purée with the butter and lemon juice on top."
-      tr: "Aynı sırayla çevirin, tereyağını üzerlerine gezdirerek yeni matlaşana kadar 1 dakika pişirin. Pürenin üzerine dizip tereyağını ve limon suyunu dökün."
+      tr: "Aynı sırayla çevirin, tereyağını üzerlerine gezdirerek matlaşana kadar 1 dakika pişirin. Pürenin üzerine dizip tereyağını ve limon suyunu dökün."
       de: "In derselben Reihenfolge wenden und 1 Minute mit der Butter übergießen, bis sie gerade gar sind. Auf dem Püree mit Butter und Zitronensaft anrichten."
 
 - id: smoked-mackerel-and-beet-salad
@@ -337,7 +337,7 @@
       de: "Die Makrele häuten und in daumengroße Stücke teilen, dabei entlang der dunklen Mittellinie nach Gräten tasten."
     - ingredientIds: [lambs_lettuce]
       en: "Layer the mâche, beets, apple and fish on plates without tossing. Dot with the cream and scatter with the warm crumbs."
-      tr: "Yeşilliği, pancarı, elmayı ve balığı karıştırmadan tabaklara kat kat yerleştirin. Kremayı gezdirip ılık kırıntıları serpin."
+      tr: "Kuzu marulunu, pancarı, elmayı ve balığı karıştırmadan tabaklara kat kat yerleştirin. Kremayı gezdirip ılık kırıntıları serpin."
       de: "Feldsalat, Rote Bete, Apfel und Fisch auf Teller schichten, nicht mischen. Mit der Creme betupfen und mit den warmen Bröseln bestreuen."
 
 - id: pesto-crusted-cod-with-cherry-tomatoes
@@ -398,7 +398,7 @@
       de: "Die Teller vorwärmen. Die Filets salzen, erst mehlieren, wenn die Pfanne bereit ist, und alles lose Mehl abklopfen."
     - ingredientIds: [ghee]
       en: "Fry them in the ghee in a large pan over medium-high heat for 2 min, until pale gold on the underside."
-      tr: "Büyük bir tavada, orta-yüksek ateşte sade yağda altı hafifçe kızarana kadar 2 dakika pişirin."
+      tr: "Büyük bir tavada, orta-yüksek ateşte sadeyağda altı hafifçe kızarana kadar 2 dakika pişirin."
       de: "In einer großen Pfanne im Butterschmalz bei mittelstarker Hitze 2 Minuten braten, bis die Unterseite hellgolden ist."
     - ingredientIds: [parsley, lemon_juice]
       en: "Turn with a wide spatula and cook for 1 min, until the flesh is white through. Plate them and sprinkle with the parsley and lemon juice."
@@ -429,7 +429,7 @@
   steps:
     - ingredientIds: [olive_oil, scallion, garlic_clove, chili_flake]
       en: "Soften the scallions, garlic and chili in the oil in a pan you can serve from, over medium heat for 3 min."
-      tr: "Taze soğanı, sarımsağı ve acı biberi sofraya çıkarabileceğiniz bir sahanda, orta ateşte yağda 3 dakika yumuşatın."
+      tr: "Taze soğanı, sarımsağı ve pul biberi sofraya çıkarabileceğiniz bir sahanda, orta ateşte yağda 3 dakika yumuşatın."
       de: "Frühlingszwiebeln, Knoblauch und Chili in einer Servierpfanne im Öl bei mittlerer Hitze 3 Minuten weich dünsten."
     - ingredientIds: [ouzo]
       en: "Lift the pan clear of the burner, pour in the ouzo and wait for the hissing to die down."
@@ -584,7 +584,7 @@
     - ingredientIds: [onion, turkish_green_pepper, mushroom]
       en: "Keep the heat high and toss the onion, peppers and mushrooms for 4 min, until they pick up color."
       tr: "Ateşi kısmadan soğanı, biberi ve mantarı renk alana kadar 4 dakika soteleyin."
-      de: "Bei weiter starker Hitze Zwiebel, Paprika und Pilze 4 Minuten schwenken, bis sie Farbe annehmen."
+      de: "Bei weiterhin starker Hitze Zwiebel, Paprika und Pilze 4 Minuten schwenken, bis sie Farbe annehmen."
     - ingredientIds: [tomato, garlic_clove, bay_leaf, salt]
       en: "Add the tomatoes, garlic, bay, salt and any liquid from the fish. Cook for 4 min, until the pan is nearly dry."
       tr: "Domatesi, sarımsağı, defneyi, tuzu ve balığın saldığı suyu ekleyin. Suyunu çekmeye yakın olana kadar 4 dakika pişirin."
@@ -612,7 +612,7 @@
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
     - ingredientIds: [slab_bacon, onion]
-      en: "Melt the bacon in your largest pan over medium heat for 7 min, adding the onion after the fat appears, until both are golden."
+      en: "Render the bacon in your largest pan over medium heat for 7 min, adding the onion after the fat appears, until both are golden."
       tr: "Füme döşü en büyük tavanızda, orta ateşte 7 dakika kavurun; yağı çıkınca soğanı ekleyin ve ikisini de pembeleştirin."
       de: "Den Speck in der größten Pfanne bei mittlerer Hitze 7 Minuten auslassen; die Zwiebel zugeben, sobald Fett austritt, und goldgelb mitbraten."
     - ingredientIds: [brown_shrimp]
@@ -687,9 +687,9 @@
     - { amount: 2, unit: tsp, foodId: sesame_oil }
   steps:
     - ingredientIds: [squid]
-      en: "Slit the squid tubes open and score the inside in fine diamonds. Cut into 2 by 5 cm strips, divide the tentacles and dry it all."
-      tr: "Kalamar gövdelerini yarıp açın, iç yüzünü ince baklava deseniyle çizin. 2'ye 5 cm'lik şeritler kesin, bacakları ayırın ve hepsini kurulayın."
-      de: "Die Tuben aufschneiden und innen fein rautenförmig einritzen. In Streifen von 2 mal 5 cm schneiden, die Fangarme teilen und alles trocknen."
+      en: "Slit the squid tubes open and score the inside in fine diamonds. Cut into 2 × 5 cm strips, divide any tentacles and dry it all."
+      tr: "Kalamar gövdelerini yarıp açın, iç yüzünü ince baklava deseniyle çizin. 2 × 5 cm'lik şeritler kesin, varsa bacakları ayırın ve hepsini kurulayın."
+      de: "Die Tuben aufschneiden und innen fein rautenförmig einritzen. In Streifen von 2 × 5 cm schneiden, etwaige Fangarme teilen und alles trocknen."
     - ingredientIds: [gochugaru, gochujang, soy_sauce, sugar, garlic_clove]
       en: "Mix the gochugaru, gochujang, soy sauce, sugar and garlic. Keep it stiff; the squid brings its own liquid."
       tr: "Kore pul biberini, gochujangı, soya sosunu, şekeri ve sarımsağı karıştırın. Koyu kalsın; kalamar kendi suyunu salar."
@@ -697,10 +697,10 @@
     - ingredientIds: [neutral_oil, scallion, onion, carrot]
       en: "Scorch the scallions, onion and carrot in the oil in a wok over the fiercest heat for 3 min, until almost tender."
       tr: "Taze soğanı, soğanı ve havucu vokta, en harlı ateşte yağda yumuşamaya yakın olana kadar 3 dakika soteleyin."
-      de: "Frühlingszwiebeln, Zwiebel und Möhre im Wok im Öl bei größter Hitze 3 Minuten scharf anbraten, bis sie fast gar sind."
+      de: "Frühlingszwiebeln, Zwiebel und Karotte im Wok im Öl bei größter Hitze 3 Minuten scharf anbraten, bis sie fast gar sind."
     - ingredientIds: [sesame_oil]
       en: "Add the squid and paste and toss for 2 min, only until the strips roll up like pinecones. Stir in the sesame oil and serve."
-      tr: "Kalamarı ve sosu ekleyin, yalnızca şeritler kozalak gibi kıvrılana kadar 2 dakika çevirin. Susam yağını karıştırıp servis edin."
+      tr: "Kalamarı ve sosu ekleyin, yalnızca şeritler kozalak gibi kıvrılana kadar 2 dakika çevirin. Susam yağını katıp servis edin."
       de: "Tintenfisch und Paste zugeben und 2 Minuten schwenken, nur bis sich die Streifen wie Zapfen einrollen. Das Sesamöl einrühren und servieren."
 
 - id: merluza-en-salsa-verde
@@ -727,7 +727,7 @@
       de: "Bereits entsandete Muscheln abspülen und alle wegwerfen, die sich beim Anklopfen nicht schließen. Den Fisch, am besten Seehecht, portionieren und salzen."
     - ingredientIds: [olive_oil, garlic_clove, flour]
       en: "Warm the oil and garlic in a shallow casserole over medium-low heat for 2 min, until the garlic dances but has no color. Stir in the flour."
-      tr: "Yağı ve sarımsağı yayvan bir tencerede, orta-kısık ateşte sarımsak renk almadan kıpırdayana kadar 2 dakika ısıtın. Unu karıştırın."
+      tr: "Yağı ve sarımsağı yayvan bir tencerede, orta-kısık ateşte sarımsak renk almadan kıpırdayana kadar 2 dakika ısıtın. Unu ekleyip karıştırın."
       de: "Öl und Knoblauch in einem flachen Schmortopf bei mäßiger Hitze 2 Minuten erwärmen, bis er tanzt, aber nicht bräunt. Das Mehl einrühren."
     - ingredientIds: [white_wine, fish_stock, frozen_pea]
       en: "Blend in the wine and stock, add the peas and simmer for 2 min, until smooth."
