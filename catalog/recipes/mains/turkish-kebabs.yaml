@@ -295,7 +295,7 @@
     - ingredientIds: [lavash, urfa_pepper]
       en: "At the table, slip the eggplant from its skin, mash it onto lavash with the meat, add Urfa pepper and roll up."
       tr: "Sofrada patlıcanı kabuğundan sıyırın, köfteyle birlikte lavaşa ezin; isot serpip dürüm yapın."
-      de: "Bei Tisch die Auberginen aus der Schale lösen, mit dem Fleisch auf Lavash zerdrücken, mit Urfa-Pfeffer würzen und einrollen."
+      de: "Bei Tisch die Auberginen aus der Schale lösen, mit dem Fleisch auf Lavash zerdrücken, mit Isot würzen und einrollen."
 
 - id: antakya-tray-kebab
   title: { en: "Antakya Tray Kebab", tr: "Tepsi Kebabı", de: "Blech-Kebab aus Antakya" }
@@ -377,12 +377,12 @@
       tr: "Domatesi tereyağı ve pul biberle orta ateşte koyulaşana kadar 10 dakika pişirin. Ayrı bir kapta yoğurdu sarımsakla çırpın."
       de: "Tomaten mit Butter und Pul Biber bei mittlerer Hitze 10 Minuten eindicken. Den Joghurt separat mit dem Knoblauch glatt schlagen."
     - ingredientIds: [neutral_oil, salt.potatoes]
-      en: "Deep-fry the potatoes by the handful at 175 °C for 4 min, until golden and stiff. Drain on paper and salt them."
-      tr: "Patatesleri avuç avuç, 175 °C'deki yağda altın rengi ve çıtır olana kadar 4 dakika kızartın. Kâğıda alıp tuzlayın."
-      de: "Die Kartoffeln handvollweise bei 175 °C 4 Minuten goldgelb und kross frittieren. Auf Küchenpapier abtropfen lassen und salzen."
+      en: "Heat the oil to 175 °C in a deep pot. Fry the potatoes by the handful for 4 min, until golden and stiff. Drain on paper and salt them."
+      tr: "Yağı derin bir tencerede 175 °C'ye ısıtın. Patatesleri avuç avuç, altın rengi ve çıtır olana kadar 4 dakika kızartın. Kâğıda alıp tuzlayın."
+      de: "Das Öl in einem hohen Topf auf 175 °C erhitzen. Jeweils eine Handvoll Kartoffeln 4 Minuten goldgelb und kross frittieren. Auf Küchenpapier abtropfen lassen und salzen."
     - ingredientIds: [salt.meat]
       en: "Sear the beef in two batches in a smoking-hot skillet for 2 min each, until browned but juicy, and add the salt."
-      tr: "Etleri dumanı tüten tavada iki parti hâlinde, kızarıp sulu kalacak şekilde 2 dakika soteleyin ve tuzlayın."
+      tr: "Etleri dumanı tüten tavada iki parti hâlinde, kızarıp sulu kalacak şekilde her seferinde 2 dakika soteleyin ve tuzlayın."
       de: "Das Fleisch in zwei Portionen in einer rauchend heißen Pfanne je 2 Minuten braun, aber saftig braten und salzen."
     - ingredientIds: []
       en: "Build each plate at the last moment: a nest of potatoes, then yogurt, then beef, then tomato sauce."
@@ -424,7 +424,7 @@
     - ingredientIds: [olive_oil, carrot, waxy_potato]
       en: "Meanwhile, fry the carrots and potatoes in the oil over medium-high heat for 8 min; a light crust keeps the dice whole in the pot."
       tr: "Bu arada havuç ve patatesi zeytinyağında orta-yüksek ateşte 8 dakika kızartın; hafif kabuk bağlayınca yemekte dağılmazlar."
-      de: "Inzwischen Möhren und Kartoffeln im Öl bei mittelstarker Hitze 8 Minuten anbraten; mit leichter Kruste zerfallen die Würfel später nicht."
+      de: "Inzwischen Karotten und Kartoffeln im Öl bei mittelstarker Hitze 8 Minuten anbraten; mit leichter Kruste zerfallen die Würfel später nicht."
     - ingredientIds: [frozen_pea, salt, dried_thyme]
       en: "Tip them into the pot with the peas and salt and simmer for 15 min, until tender. Crumble in the thyme, the scent that names the dish."
       tr: "Bezelye ve tuzla birlikte tencereye ekleyin, yumuşayana kadar 15 dakika pişirin. Yemeğe orman kokusunu veren kekiği en son ufalayın."
@@ -439,7 +439,7 @@
   ingredients:
     - { amount: 4, unit: piece, foodId: long_eggplant }
     - { amount: 300, unit: g, foodId: waxy_potato, preparationIds: [peeled] }
-    - { amount: 700, unit: g, foodId: lamb_loin, preparationIds: [chunks] }
+    - { amount: 700, unit: g, foodId: lamb_leg, preparationIds: [boneless, chunks] }
     - { amount: 2, unit: tbsp, foodId: olive_oil }
     - { amount: 2, unit: tsp, foodId: salt }
     - { amount: 100, unit: g, foodId: lamb_tail_fat, preparationIds: [thinly_sliced] }
@@ -452,7 +452,7 @@
       en: "Peel the eggplants in stripes and cut them into 5 cm lengths. Slice the potatoes only 5 mm thick, or they will lag behind the meat."
       tr: "Patlıcanları alacalı soyup 5 cm'lik parçalara bölün. Patatesleri etle birlikte pişebilmeleri için yalnızca 5 mm kalınlığında dilimleyin."
       de: "Die Auberginen streifig schälen und in 5 cm lange Stücke teilen. Die Kartoffeln nur 5 mm dick schneiden, sonst brauchen sie länger als das Fleisch."
-    - ingredientIds: [lamb_loin, olive_oil, salt]
+    - ingredientIds: [lamb_leg, olive_oil, salt]
       en: "Rub them and the lamb with the oil and salt and leave for 20 min, until the eggplant sweats. Heat the oven to 230 °C."
       tr: "Sebzeleri ve eti zeytinyağı ve tuzla ovun, patlıcanlar terleyene kadar 20 dakika bekletin. Fırını 230 °C'ye ısıtın."
       de: "Gemüse und Lamm mit Öl und Salz einreiben und 20 Minuten stehen lassen, bis die Auberginen schwitzen. Den Ofen auf 230 °C vorheizen."
@@ -495,7 +495,7 @@
       de: "Das Lamm in der Butter bei mittelstarker Hitze 10 Minuten anbraten; die Zwiebel zugeben, sobald der Saft verkocht ist."
     - ingredientIds: [tomato_paste, ground_allspice, salt.meat, water]
       en: "Add the tomato paste, allspice, salt and water and braise covered over low heat for 55 min, until fully tender. Strain, keeping the sauce."
-      tr: "Salça, yenibahar, tuz ve suyu ekleyin; kapalı, kısık ateşte iyice yumuşayana kadar 55 dakika pişirin. Eti süzün, suyunu ayırın."
+      tr: "Salça, yenibahar, tuz ve suyu ekleyin; kapağı kapalı, kısık ateşte iyice yumuşayana kadar 55 dakika pişirin. Eti süzün, suyunu ayırın."
       de: "Tomatenmark, Piment, Salz und Wasser zugeben und zugedeckt bei schwacher Hitze 55 Minuten ganz weich schmoren. Abgießen und die Sauce auffangen."
     - ingredientIds: [long_eggplant, salt.vegetables]
       en: "Meanwhile, slice the eggplants lengthwise into 6 mm ribbons, salt them and blot dry after 20 min."
@@ -617,7 +617,7 @@
     - ingredientIds: [pearl_onion, carrot, waxy_potato, garlic_clove, salt, dried_oregano]
       en: "Toss in the onions, carrot, potatoes, garlic, salt and oregano and stir for 3 min, until everything shines with butter."
       tr: "Arpacık soğan, havuç, patates, sarımsak, tuz ve kekiği ekleyin; hepsi yağa bulanana kadar 3 dakika çevirin."
-      de: "Perlzwiebeln, Möhre, Kartoffeln, Knoblauch, Salz und Oregano 3 Minuten mitschwenken, bis alles von Butter glänzt."
+      de: "Perlzwiebeln, Karotte, Kartoffeln, Knoblauch, Salz und Oregano 3 Minuten mitschwenken, bis alles von Butter glänzt."
     - ingredientIds: [tomato, turkish_green_pepper]
       en: "Heap each portion, with its juices, on a doubled 40 cm square of parchment. Top with tomato and pepper and pleat the edges tightly shut."
       tr: "Her porsiyonu suyuyla birlikte 40 cm'lik çift kat pişirme kâğıdına koyun. Üstüne domates ve biber yerleştirip kenarlarını sıkıca kıvırın."
@@ -700,16 +700,16 @@
       tr: "Eti tereyağında orta-yüksek ateşte renk alana kadar çevirin, soğanı ve sarımsağı ekleyin; soğan pembeleşene dek toplam 14 dakika kavurun."
       de: "Das Lamm in der Butter bei mittelstarker Hitze bräunen, dann Zwiebel und Knoblauch goldgelb mitbraten; das dauert zusammen 14 Minuten."
     - ingredientIds: [tomato_paste, tomato, salt.meat, water]
-      en: "Add the tomato paste, tomatoes, salt and water. Cover and leave on low heat for 70 min, until spoon-tender in a short, thick sauce."
+      en: "Add the tomato paste, tomatoes, salt and water. Cover and leave on low heat for 70 min, until spoon-tender in a thick sauce."
       tr: "Salça, domates, tuz ve suyu ekleyin. Kapağı kapalı, kısık ateşte et lokum gibi olup sosu koyulaşana kadar 70 dakika pişirin."
-      de: "Tomatenmark, Tomaten, Salz und Wasser zufügen. Zugedeckt bei schwacher Hitze 70 Minuten schmoren, bis das Fleisch löffelzart und die Sauce kurz ist."
+      de: "Tomatenmark, Tomaten, Salz und Wasser zufügen. Zugedeckt bei schwacher Hitze 70 Minuten schmoren, bis das Fleisch löffelzart und die Sauce dick ist."
     - ingredientIds: [eggplant, lemon_juice]
       en: "Meanwhile, prick the eggplants and blacken them over a flame for 20 min, until collapsed. Peel, sprinkle with lemon juice, press dry and chop to a pulp."
       tr: "Bu arada patlıcanları delip alevde, çökene kadar 20 dakika közleyin. Soyun, kararmasın diye limon suyu gezdirin; suyunu sıkıp ezercesine kıyın."
       de: "Inzwischen die Auberginen einstechen und über der Flamme 20 Minuten schwarz und weich rösten. Schälen, mit Zitronensaft beträufeln, ausdrücken und musig hacken."
     - ingredientIds: [butter.puree, flour]
-      en: "Stir the flour in the butter over medium-low heat for 3 min, until it smells of biscuits but is still blond. Beat in the eggplant."
-      tr: "Unu tereyağında orta-kısık ateşte, kokusu çıkana ama rengi dönmeyecek şekilde 3 dakika kavurun. Patlıcanı ekleyip ezerek yedirin."
+      en: "Stir the flour in the butter over medium-low heat for 3 min, until it smells toasty but is still blond. Beat in the eggplant."
+      tr: "Unu tereyağında orta-kısık ateşte, rengini döndürmeden, kokusu çıkana kadar 3 dakika kavurun. Patlıcanı ekleyip ezerek yedirin."
       de: "Das Mehl in der Butter bei mäßiger Hitze 3 Minuten anschwitzen, bis es duftet, aber hell bleibt. Das Auberginenmus unterschlagen."
     - ingredientIds: [milk, aged_kasar, nutmeg, salt.puree]
       en: "Whisk in the milk in stages and cook for 5 min, until the purée holds a trail. Melt in the cheese with the nutmeg and salt."
@@ -753,10 +753,14 @@
       en: "Overlap the sheets on plastic wrap, roll into a fat sausage and twist the ends to force out the air. Freeze for 6 hours."
       tr: "Etleri streç filmin üstüne bindirerek dizin, kalın bir rulo yapın; havası çıksın diye uçlarını burun. 6 saat dondurun."
       de: "Die Scheiben überlappend auf Frischhaltefolie legen, zu einer dicken Wurst rollen und die Enden fest zudrehen. 6 Stunden einfrieren."
+    - ingredientIds: []
+      en: "Let the roll soften for 10 min, so that the knife cannot skid. Hold it on a board with a towel and carve thin shavings away from your hand."
+      tr: "Bıçak kaymasın diye ruloyu 10 dakika yumuşamaya bırakın. Tahtanın üstünde bezle tutun, bıçağı elinizden uzağa doğru sürerek ince yapraklar kesin."
+      de: "Die Rolle 10 Minuten antauen lassen, damit das Messer nicht abrutscht. Mit einem Tuch auf einem Brett halten und von der Hand weg dünne Späne abschneiden."
     - ingredientIds: [butter]
-      en: "Holding the roll in a towel, carve off thin shavings. Fry still frozen, in batches, in butter over high heat for 5 min, until crisp-edged and cooked through."
-      tr: "Ruloyu bezle tutarak ince yapraklar kesin. Çözülmeden, partiler hâlinde tereyağında yüksek ateşte, kenarları kızarıp içi pişene kadar 5 dakika çevirin."
-      de: "Die Rolle mit einem Tuch halten und dünne Späne abschneiden. Noch gefroren portionsweise in Butter bei starker Hitze 5 Minuten knusprig und gar braten."
+      en: "Fry them still frozen, in batches, in the butter over high heat for 5 min each, until crisp-edged and cooked through."
+      tr: "Etleri çözülmeden, partiler hâlinde tereyağında yüksek ateşte, kenarları kızarıp içi pişene kadar 5 dakika çevirin."
+      de: "Noch gefroren portionsweise in der Butter bei starker Hitze je 5 Minuten knusprig und gar braten."
     - ingredientIds: [lavash, tomato, pickle, romaine]
       en: "Warm the lavash in the pan fat, fill with döner, tomato, pickles and lettuce and roll up tightly."
       tr: "Lavaşları tavadaki yağda ısıtın; döner, domates, turşu ve marulla sıkıca dürüm yapın."
