@@ -99,7 +99,7 @@
     - ingredientIds: [pork_belly, white_cabbage, carrot]
       en: "Fry the pork until its fat runs, then add the cabbage and carrot and toss for 4 min, until the meat is cooked and the cabbage wilts."
       tr: "Eti yağını salana kadar kızartın. Lahanayı ve havucu ekleyip et pişene, lahana sönene kadar 4 dakika çevirin."
-      de: "Das Fleisch anbraten, bis Fett austritt. Kohl und Möhre zugeben und 4 Minuten schwenken, bis das Fleisch gar ist und der Kohl zusammenfällt."
+      de: "Das Fleisch anbraten, bis Fett austritt. Kohl und Karotte zugeben und 4 Minuten schwenken, bis das Fleisch gar ist und der Kohl zusammenfällt."
     - ingredientIds: [tonkatsu_sauce, worcestershire_sauce, oyster_sauce]
       en: "Put the noodles back, douse with the three sauces and lift and drop with tongs for 2 min, until it smells of caramel."
       tr: "Erişteyi geri koyup üç sosu da dökün. Karamel kokusu gelene kadar maşayla havalandırarak 2 dakika karıştırın."
@@ -176,7 +176,7 @@
       de: "Erst Ketchup und Sojasauce darin aufkochen, dann den Reis 3 Minuten unterarbeiten, bis er heiß und gleichmäßig rot ist. Die Pfanne leeren und auswischen."
     - ingredientIds: [egg, milk, salt, butter]
       en: "Beat the eggs, milk and salt. For each omelet, melt a share of the butter, swirl in a share of egg and cook over medium heat for 90 seconds, until barely set."
-      tr: "Yumurtayı, sütü ve tuzu çırpın. Her omlet için bir pay tereyağı eritip bir pay yumurtayı yayın, orta ateşte üstü yeni tutana kadar 90 saniye pişirin."
+      tr: "Yumurtayı, sütü ve tuzu çırpın. Her omlet için bir pay tereyağı eritip bir pay yumurtayı yayın, orta ateşte üstü hafifçe tutana kadar 90 saniye pişirin."
       de: "Eier, Milch und Salz verquirlen. Pro Omelett einen Teil der Butter schmelzen, einen Teil Ei darin verteilen und bei mittlerer Hitze 90 Sekunden gerade stocken lassen."
     - ingredientIds: []
       en: "Lay a portion of rice across the center, flap both sides over it and roll the omelet out of the pan so the seam lands underneath."
@@ -288,10 +288,10 @@
     - ingredientIds: [neutral_oil, carrot]
       en: "Stir-fry the chicken and carrot in the oil in a wok on full heat for 4 min, until the strips are browned and done."
       tr: "Tavuğu ve havucu vokta, en yüksek ateşte yağda et kızarıp pişene kadar 4 dakika soteleyin."
-      de: "Hähnchen und Möhre im Wok im Öl bei voller Hitze 4 Minuten pfannenrühren, bis die Streifen braun und gar sind."
+      de: "Hähnchen und Karotte im Wok im Öl bei voller Hitze 4 Minuten pfannenrühren, bis die Streifen braun und gar sind."
     - ingredientIds: [soy_sauce, dark_soy_sauce]
       en: "Add the noodles and both soy sauces. Fry for 3 min, pausing between tosses so some strands singe."
-      tr: "Noodle'ı ve iki soya sosunu ekleyin. Bazı teller kızarsın diye çevirmeler arasında bekleyerek 3 dakika kavurun."
+      tr: "Noodle'ı ve her iki soya sosunu ekleyin. Bazı teller kızarsın diye çevirmeler arasında bekleyerek 3 dakika kavurun."
       de: "Nudeln und beide Sojasaucen zugeben. 3 Minuten braten und zwischen dem Wenden pausieren, damit einige Nudeln anrösten."
     - ingredientIds: [bean_sprout, scallion]
       en: "Bury the sprouts and scallions under the noodles for 90 seconds, until hot through, then mix."
@@ -325,9 +325,9 @@
       tr: "Bu sırada, soğanlar renk almaya başlayınca erişteyi diri kalacak şekilde 3 dakika haşlayıp süzün."
       de: "Inzwischen, sobald die Zwiebeln Farbe annehmen, die Nudeln 3 Minuten bissfest kochen und abgießen."
     - ingredientIds: [soy_sauce, dark_soy_sauce, sugar]
-      en: "Pour both soy sauces and the sugar into the scented oil and stir on low heat for 45 seconds, until it froths."
-      tr: "İki soya sosunu ve şekeri soğanlı yağa dökün, kısık ateşte köpürene kadar 45 saniye karıştırın."
-      de: "Beide Sojasaucen und den Zucker ins Würzöl geben und bei schwacher Hitze 45 Sekunden rühren, bis es schäumt."
+      en: "Let the oil cool briefly off the heat, or it will spit. Add both soy sauces and the sugar and stir on low heat for 45 seconds, until it froths."
+      tr: "Sıçramaması için yağı ocaktan alıp biraz soğutun. Her iki soya sosunu ve şekeri ekleyin, kısık ateşte köpürene kadar 45 saniye karıştırın."
+      de: "Das Öl neben dem Herd kurz abkühlen lassen, sonst spritzt es. Beide Sojasaucen und den Zucker zugeben und bei schwacher Hitze 45 Sekunden rühren, bis es schäumt."
     - ingredientIds: []
       en: "Turn the noodles in the wok until uniformly dark and top with the crisp scallions."
       tr: "Erişteyi vokta her yanı koyulaşana kadar çevirin, çıtır soğanları üzerine koyun."
@@ -349,7 +349,7 @@
     - { amount: 12, unit: g, foodId: sugar }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [grated] }
     - { amount: 2, unit: piece, foodId: small_cucumber, preparationIds: [matchsticks] }
-    - { amount: 30, unit: g, foodId: peanut, preparationIds: [toasted, crushed] }
+    - { amount: 30, unit: g, foodId: peanut, preparationIds: [roughly_chopped] }
     - { amount: 1, unit: tbsp, foodId: chili_oil }
   steps:
     - ingredientIds: [chinese_egg_noodle]
@@ -404,7 +404,7 @@
       de: "Doubanjiang, Ingwer und Knoblauch 1 Minute einarbeiten, bis das Fleisch rot gefärbt ist."
     - ingredientIds: [chicken_stock, dark_soy_sauce, scallion]
       en: "Add the stock, soy sauce and noodles. Simmer for 4 min, lifting often, until they are glassy and have soaked up the liquid. Toss with the scallions."
-      tr: "Tavuk suyunu, soya sosunu ve erişteyi ekleyin. Sık sık havalandırarak, şeffaflaşıp suyunu çekene kadar 4 dakika pişirin. Taze soğanı karıştırın."
+      tr: "Tavuk suyunu, soya sosunu ve erişteyi ekleyin. Sık sık havalandırarak, şeffaflaşıp suyunu çekene kadar 4 dakika pişirin. Taze soğanı ekleyip karıştırın."
       de: "Brühe, Sojasauce und Nudeln zugeben. 4 Minuten köcheln und oft anheben, bis sie glasig sind und alles aufgesogen haben. Die Frühlingszwiebeln untermischen."
 
 - id: kimchi-bokkeumbap
@@ -633,7 +633,7 @@
       de: "Reis, Fischsauce und Sojasauce zugeben und 4 Minuten schwenken, bis alles trocken, locker und sehr heiß ist."
     - ingredientIds: [cashew, raisin, cilantro]
       en: "Fold through the pineapple, cashews and raisins and garnish with the cilantro."
-      tr: "Ananası, kajuyu ve kuru üzümü karıştırın, kişnişle süsleyin."
+      tr: "Ananası, kajuyu ve kuru üzümü ekleyip karıştırın, kişnişle süsleyin."
       de: "Ananas, Cashews und Rosinen unterheben und mit Koriander garnieren."
 
 - id: nasi-goreng
@@ -743,7 +743,7 @@
       de: "Der Thunfisch wird roh gegessen, daher Sushi-Qualität kaufen und kalt halten. Mit glatten Schnitten 2 cm groß würfeln, weiße Sehnen entfernen."
     - ingredientIds: [soy_sauce, sesame_oil, chili_flake, scallion]
       en: "Fold it with the soy sauce, sesame oil, chili flakes and scallions and refrigerate for 10 min, until ruby and glistening."
-      tr: "Soya sosu, susam yağı, acı biber ve taze soğanla nazikçe karıştırın. Yakut gibi parlayana kadar buzdolabında 10 dakika bekletin."
+      tr: "Soya sosu, susam yağı, pul biber ve taze soğanla nazikçe karıştırın. Yakut gibi parlayana kadar buzdolabında 10 dakika bekletin."
       de: "Mit Sojasauce, Sesamöl, Chiliflocken und Frühlingszwiebeln mischen und 10 Minuten kalt stellen, bis er rubinrot glänzt."
     - ingredientIds: [wakame, avocado, small_cucumber]
       en: "Meanwhile, let the wakame swell in cold water for 5 min and squeeze it out. Dice the avocado and slice the cucumber."
