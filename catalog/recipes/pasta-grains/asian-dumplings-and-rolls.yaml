@@ -37,9 +37,9 @@
       tr: "İki yapışmaz tavayı yağlayıp gyozaları sıra sıra dizin. Orta-yüksek ateşte altları hafif kızarana kadar 2 dakika pişirin."
       de: "Zwei beschichtete Pfannen ölen, die Gyoza in Reihen hineinsetzen und bei mittelstarker Hitze 2 Minuten braten, bis die Böden hellgolden sind."
     - ingredientIds: [water]
-      en: "Shielding yourself with the lid, divide the boiling water between the pans. Cover and steam for 5 min, until the filling is firm."
-      tr: "Kapağı siper ederek kaynar suyu tavalara paylaştırın. Kapatıp içleri pişip sıkılaşana kadar 5 dakika buharda tutun."
-      de: "Den Deckel als Spritzschutz halten und das kochende Wasser auf die Pfannen verteilen. Zugedeckt 5 Minuten dämpfen, bis die Füllung fest ist."
+      en: "Shielding yourself with the lid, divide the boiling water between the pans. Cover and steam for 5 min, until the filling is firm and 72 °C."
+      tr: "Kapağı siper ederek kaynar suyu tavalara paylaştırın. Kapatıp içleri sıkılaşıp 72 °C olana kadar 5 dakika buharda tutun."
+      de: "Den Deckel als Spritzschutz halten und das kochende Wasser auf die Pfannen verteilen. Zugedeckt 5 Minuten dämpfen, bis die Füllung fest ist und 72 °C hat."
     - ingredientIds: [sesame_oil]
       en: "Uncover, run the sesame oil around the edge and fry for 2 min, until dry and crisp. Flip onto a plate, brown side up."
       tr: "Kapağı açın, susam yağını kenardan gezdirin. Suyu uçup altları çıtırlaşana kadar 2 dakika kızartın. Tabağa ters çevirin."
@@ -165,13 +165,13 @@
       tr: "Tencerede 1 saat bırakın; tadı asıl soğurken içlerine çekerler."
       de: "1 Stunde im Topf lassen, denn den Geschmack nehmen sie beim Abkühlen auf."
     - ingredientIds: [sushi_rice, water]
-      en: "Meanwhile, cook the rice in the water under a tight lid on low for 15 min, until tender, and let it finish in its own steam for 10 min."
-      tr: "Bu sırada pirinci suyla, kapağı sıkıca kapalı kısık ateşte yumuşayana kadar 15 dakika pişirin, kendi buharında 10 dakika demlendirin."
-      de: "Inzwischen den Reis im Wasser fest zugedeckt bei schwacher Hitze 15 Minuten weich garen und 10 Minuten im eigenen Dampf nachziehen lassen."
+      en: "Meanwhile, bring the rice and water to a boil and cook tightly covered on low for 15 min, until tender. Let it finish in its own steam for 10 min."
+      tr: "Bu sırada pirinci suyla kaynatın; kapağı sıkıca kapalı kısık ateşte yumuşayana kadar 15 dakika pişirin, kendi buharında 10 dakika demlendirin."
+      de: "Inzwischen den Reis im Wasser aufkochen, fest zugedeckt bei schwacher Hitze 15 Minuten weich garen und 10 Minuten im eigenen Dampf nachziehen lassen."
     - ingredientIds: [rice_vinegar, salt, sesame_seed, pickled_ginger]
       en: "Season it with the vinegar, salt, sesame and ginger. When lukewarm, mold into loose ovals the size of a small egg."
       tr: "Pirinci sirke, tuz, susam ve zencefille tatlandırın. Ilıyınca sıkmadan küçük yumurta büyüklüğünde ovaller yapın."
-      de: "Mit Essig, Salz, Sesam und Ingwer würzen. Lauwarm zu lockeren Ovalen von der Größe eines kleinen Eis formen."
+      de: "Mit Essig, Salz, Sesam und Ingwer würzen. Lauwarm zu lockeren Ovalen von der Größe eines kleinen Eies formen."
     - ingredientIds: []
       en: "Squeeze each pouch lightly, so it stays juicy, nudge an oval into the corners and fold the flaps underneath."
       tr: "Cepleri sulu kalacak şekilde hafifçe sıkın. Pirinci köşelere kadar yerleştirip ağzını alta katlayın."
@@ -204,7 +204,7 @@
     - ingredientIds: [sichuan_pepper, water.filling, napa_cabbage, salt]
       en: "Meanwhile, steep the Sichuan pepper in the boiling water and toss the cabbage with the salt. After 20 min, strain the one and wring out the other."
       tr: "Bu sırada Siçuan biberini kaynar suda demleyin, lahanayı tuzla karıştırın. 20 dakika sonra biber suyunu süzün, lahanayı sıkın."
-      de: "Inzwischen den Sichuanpfeffer mit dem kochenden Wasser aufgießen und den Kohl salzen. Nach 20 Minuten den Aufguss abseihen und den Kohl auswringen."
+      de: "Inzwischen den Szechuanpfeffer mit dem kochenden Wasser aufgießen und den Kohl salzen. Nach 20 Minuten den Aufguss abseihen und den Kohl auswringen."
     - ingredientIds: [ground_pork, soy_sauce, scallion, ginger, sesame_oil]
       en: "Stir the pork in one direction, adding the soy sauce and cooled pepper water, until stringy. Add the scallions, ginger, oil and cabbage."
       tr: "Kıymayı hep aynı yöne karıştırarak soya sosunu ve soğumuş biber suyunu lif lif olana kadar yedirin. Taze soğanı, zencefili, yağı ve lahanayı ekleyin."
@@ -338,9 +338,9 @@
       tr: "Ceviz kadar bezeleri 10 cm açın. Doldurun, döndürerek pilileyin ve tepesini sıkıca kapatın. 10 dakika dinlendirin."
       de: "Walnussgroße Teigstücke auf 10 cm ausrollen. Füllen, spiralförmig fälteln und oben dicht zukneifen. 10 Minuten ruhen lassen."
     - ingredientIds: [neutral_oil, water.frying]
-      en: "Fry the buns in the oil in a 30 cm pan on medium until golden beneath. Add the water, cover and cook for 9 min, until puffed and 72 °C inside."
-      tr: "Çörekleri 30 cm'lik tavada yağla, orta ateşte altları kızarana kadar pişirin. Suyu ekleyip kapatın; kabarıp içi 72 °C olana kadar 9 dakika pişirin."
-      de: "In einer Pfanne (30 cm) im Öl bei mittlerer Hitze unten goldgelb braten. Wasser angießen und zugedeckt 9 Minuten garen, bis sie prall sind und innen 72 °C haben."
+      en: "Fry the buns in the oil in a 30 cm pan on medium until golden beneath. Carefully add the water (it spits), cover and cook for 9 min, until puffed and 72 °C inside."
+      tr: "Çörekleri 30 cm'lik tavada yağla, orta ateşte altları kızarana kadar pişirin. Sıçramasına dikkat ederek suyu ekleyip kapatın; kabarıp içi 72 °C olana kadar 9 dakika pişirin."
+      de: "In einer Pfanne (30 cm) im Öl bei mittlerer Hitze unten goldgelb braten. Wasser angießen (Vorsicht, es spritzt) und zugedeckt 9 Minuten garen, bis sie prall sind und innen 72 °C haben."
     - ingredientIds: [scallion, sesame_seed]
       en: "Strew with scallions and sesame and crisp uncovered for 2 min. Nibble a vent before biting, as the broth is scalding."
       tr: "Taze soğan ve susam serpin, kapağı açık 2 dakika çıtırlaştırın. Suyu çok sıcak olduğundan önce küçük bir delik açarak yiyin."
@@ -386,7 +386,7 @@
     - ingredientIds: [sichuan_pepper, scallion]
       en: "Boil the wontons on medium for 5 min, until crinkled and cooked through. Scoop into the bowls, add the Sichuan pepper and scallions, and stir."
       tr: "Wontonları orta ateşte, buruşup içi pişene kadar 5 dakika haşlayın. Kâselere alın, Siçuan biberini ve taze soğanı ekleyip karıştırın."
-      de: "Die Wan Tan bei mittlerer Hitze 5 Minuten kochen, bis sie runzlig und gar sind. In die Schalen schöpfen, Sichuanpfeffer und Frühlingszwiebeln zugeben und mischen."
+      de: "Die Wan Tan bei mittlerer Hitze 5 Minuten kochen, bis sie runzlig und gar sind. In die Schalen schöpfen, Szechuanpfeffer und Frühlingszwiebeln zugeben und mischen."
 
 - id: lo-mai-gai
   title: { en: "Sticky Rice in Lotus Leaf", tr: "Lotus Yaprağında Tavuklu Pirinç", de: "Klebreis im Lotusblatt" }
@@ -509,9 +509,9 @@
       tr: "Unu suyla karıştırıp yapıştırıcı yapın. İçi yufkanın bir köşesine koyun, yarıya kadar sarıp yanları katlayın. Sonuna kadar sarıp ucunu yapıştırın."
       de: "Mehl und Wasser zu Kleister rühren. Füllung nahe einer Ecke auf jedes Blatt geben, halb aufrollen, die Seiten einschlagen, fertig rollen und die Spitze ankleben."
     - ingredientIds: [neutral_oil.frying]
-      en: "Heat 4 cm of oil to 170 °C and fry a few rolls at a time for 5 min, turning them, until evenly golden."
-      tr: "4 cm derinliğinde yağı 170 °C'ye ısıtın. Börekleri azar azar, çevirerek her yanı eşit kızarana kadar 5 dakika pişirin."
-      de: "Öl 4 cm hoch auf 170 °C erhitzen und jeweils wenige Rollen unter Wenden 5 Minuten gleichmäßig goldbraun frittieren."
+      en: "Heat 4 cm of oil to 170 °C in a deep pot and fry a few rolls at a time for 5 min, turning them, until evenly golden."
+      tr: "Derin bir tencerede 4 cm yağı 170 °C'ye ısıtın. Börekleri azar azar, çevirerek her yanı eşit kızarana kadar 5 dakika pişirin."
+      de: "Öl 4 cm hoch in einem tiefen Topf auf 170 °C erhitzen und jeweils wenige Rollen unter Wenden 5 Minuten gleichmäßig goldbraun frittieren."
     - ingredientIds: [black_vinegar]
       en: "Stand them upright in a sieve so the oil runs out of the folds. Serve with black vinegar."
       tr: "Katlardaki yağ aksın diye süzgece dik olarak yerleştirin. Siyah sirkeyle servis edin."
@@ -639,7 +639,7 @@
       de: "Kimchi, Tofu und Sprossenmischung nacheinander in einem Tuch auswringen, bis alles trocken und krümelig ist."
     - ingredientIds: [ground_pork, scallion, gochugaru, sesame_oil, salt]
       en: "Massage them with the pork, scallions, gochugaru, sesame oil and salt until evenly orange."
-      tr: "Hepsini kıyma, taze soğan, gochugaru, susam yağı ve tuzla, her yeri turuncu olana kadar yoğurun."
+      tr: "Hepsini kıyma, taze soğan, Kore pul biberi, susam yağı ve tuzla, her yeri turuncu olana kadar yoğurun."
       de: "Mit Hack, Frühlingszwiebeln, Gochugaru, Sesamöl und Salz durchkneten, bis die Masse gleichmäßig orange ist."
     - ingredientIds: [dumpling_wrapper]
       en: "Fill the wrappers plumply, seal with a wet finger and bend the two ends around to meet, making round hats."
@@ -673,9 +673,9 @@
     - { amount: 2, unit: tsp, foodId: sesame_oil, group: shaping }
   steps:
     - ingredientIds: [sushi_rice, water, sesame_oil.rice, salt]
-      en: "Simmer the rice in the water, covered on low, for 17 min, until cooked but dryish. Fold in the sesame oil and salt and cool under a damp towel."
-      tr: "Pirinci suda, kapağı kapalı kısık ateşte, pişmiş ama kuruca olana kadar 17 dakika pişirin. Susam yağını ve tuzu karıştırıp nemli bez altında ılıtın."
-      de: "Den Reis im Wasser zugedeckt bei schwacher Hitze 17 Minuten eher trocken garen. Sesamöl und Salz unterheben und unter einem feuchten Tuch abkühlen lassen."
+      en: "Bring the rice and water to a boil, then cook covered on low for 17 min, until done but dryish. Fold in the sesame oil and salt and cool under a damp towel."
+      tr: "Pirinci suyla kaynatın; kapağı kapalı, kısık ateşte yumuşayıp suyunu iyice çekene kadar 17 dakika pişirin. Susam yağını ve tuzu katıp nemli bez altında ılıtın."
+      de: "Den Reis im Wasser aufkochen und zugedeckt bei schwacher Hitze 17 Minuten eher trocken garen. Sesamöl und Salz unterheben und unter einem feuchten Tuch abkühlen lassen."
     - ingredientIds: [spinach]
       en: "Plunge the spinach into boiling salted water for 1 min, shock it cold and squeeze into a tight ball, then tease it apart."
       tr: "Ispanağı kaynar tuzlu suya 1 dakika daldırın. Soğuk suda şoklayıp top yaparak sıkın, sonra elinizle ayırın."
@@ -728,19 +728,19 @@
     - ingredientIds: [tomato, garlic_clove, dried_red_chili, sesame_seed, sichuan_pepper, salt.dip]
       en: "Meanwhile, char the tomatoes and garlic in a dry pan on medium-high for 12 min, until soft. Blend with the chilies, sesame, Sichuan pepper and salt."
       tr: "Bu sırada domatesi ve sarımsağı yağsız tavada orta-yüksek ateşte, yumuşayana kadar 12 dakika közleyin. Acı biber, susam, Siçuan biberi ve tuzla çekin."
-      de: "Inzwischen Tomaten und Knoblauch ohne Fett bei mittelstarker Hitze 12 Minuten dunkel und weich rösten. Mit Chilis, Sesam, Sichuanpfeffer und Salz pürieren."
+      de: "Inzwischen Tomaten und Knoblauch ohne Fett bei mittelstarker Hitze 12 Minuten dunkel und weich rösten. Mit Chilis, Sesam, Szechuanpfeffer und Salz pürieren."
     - ingredientIds: [ground_chicken, red_onion, ginger, cilantro, garam_masala, salt.filling, ghee, ground_turmeric]
       en: "Put the chicken, onion, ginger, cilantro, garam masala and salt in a bowl. Sizzle the turmeric in the ghee, pour it over and mix."
-      tr: "Tavuğu, soğanı, zencefili, kişnişi, garam masalayı ve tuzu bir kâseye koyun. Zerdeçalı sadeyağda kızdırıp üzerine dökün ve karıştırın."
-      de: "Hack, Zwiebel, Ingwer, Koriander, Garam Masala und Salz in eine Schüssel geben. Kurkuma im Ghee aufzischen lassen, darübergießen und mischen."
+      tr: "Tavuk kıymasını, soğanı, zencefili, kişnişi, garam masalayı ve tuzu bir kâseye koyun. Zerdeçalı sadeyağda kızdırıp üzerine dökün ve karıştırın."
+      de: "Hack, Zwiebel, Ingwer, Koriander, Garam Masala und Salz in eine Schüssel geben. Kurkuma im Butterschmalz aufzischen lassen, darübergießen und mischen."
     - ingredientIds: []
-      en: "Roll marbles of dough into 9 cm disks. Add filling and pleat all the way around, turning it in your palm, then twist the top closed."
-      tr: "Misket kadar bezeleri 9 cm açın. İçini koyun, avucunuzda döndürerek çepeçevre pilileyin ve tepesini burarak kapatın."
-      de: "Teigmurmeln zu Scheiben von 9 cm ausrollen. Füllen, in der Handfläche drehend rundum fälteln und oben zudrehen."
+      en: "Roll cherry-size pieces of dough into 9 cm disks. Add filling and pleat all the way around, turning it in your palm, then twist the top closed."
+      tr: "Kiraz kadar bezeleri 9 cm açın. İçini koyun, avucunuzda döndürerek çepeçevre pilileyin ve tepesini burarak kapatın."
+      de: "Kirschgroße Teigstücke zu Scheiben von 9 cm ausrollen. Füllen, in der Handfläche drehend rundum fälteln und oben zudrehen."
     - ingredientIds: []
-      en: "Steam in a lined basket on high for 11 min, until the skins are shiny, not tacky, and the filling is 74 °C. Serve with the achar."
+      en: "Steam in a lined basket on high for 11 min, until the skins are shiny, not tacky, and the filling is 74 °C. Serve with the tomato achar."
       tr: "Kâğıt serili sepette yüksek ateşte buharda, hamur parlayıp yapışmaz olana ve içi 74 °C'ye gelene kadar 11 dakika pişirin. Domates sosuyla sunun."
-      de: "Im ausgelegten Korb bei starker Hitze 11 Minuten dämpfen, bis der Teig glänzt, nicht mehr klebt und die Füllung 74 °C hat. Mit dem Achar servieren."
+      de: "Im ausgelegten Korb bei starker Hitze 11 Minuten dämpfen, bis der Teig glänzt, nicht mehr klebt und die Füllung 74 °C hat. Mit dem Tomaten-Achar servieren."
 
 - id: goi-cuon
   title: { en: "Vietnamese Summer Rolls", tr: "Karidesli Vietnam Dürümü", de: "Vietnamesische Sommerrollen" }
@@ -848,7 +848,7 @@
     - { amount: 450, unit: g, foodId: lamb_shoulder, preparationIds: [boneless, cold], group: filling }
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [minced], group: filling }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [minced], group: filling }
-    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [crushed], group: filling }
+    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [pounded], group: filling }
     - { amount: 1, unit: tsp, foodId: salt, group: filling }
     - { amount: 60, unit: ml, foodId: water, group: filling }
     - { foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
@@ -866,9 +866,9 @@
       tr: "İri ceviz kadar bezeleri 14 cm açın. Yarısına eti ince yayıp katlayın. Havasını tamamen alın ve suyu yağa sızmayacak şekilde kenarını kıvırın."
       de: "Golfballgroße Teigstücke auf 14 cm ausrollen. Zur Hälfte dünn mit Fleisch belegen, zuklappen, alle Luft ausstreichen und so fest schließen, dass kein Saft ins Öl läuft."
     - ingredientIds: [neutral_oil]
-      en: "Slide them in pairs into 3 cm of oil at 175 °C. Fry for 3 min per side, until blistered, golden and 72 °C within."
-      tr: "İkişer ikişer, 175 °C'deki 3 cm derinliğinde yağa bırakın. Her yüzünü, kabarıp kızarana ve içi 72 °C olana kadar 3 dakika kızartın."
-      de: "Paarweise in 3 cm hohes, 175 °C heißes Öl gleiten lassen. Pro Seite 3 Minuten ausbacken, bis sie blasig und goldbraun sind und innen 72 °C haben."
+      en: "Heat 3 cm of oil to 175 °C in a deep pot. Slide the pockets in two at a time and fry for 3 min per side, until blistered, golden and 72 °C within."
+      tr: "Derin bir tencerede 3 cm yağı 175 °C'ye ısıtın, börekleri ikişer ikişer içine bırakın. Her yüzünü, kabarıp kızarana ve içi 72 °C olana kadar 3 dakika kızartın."
+      de: "Öl 3 cm hoch in einem tiefen Topf auf 175 °C erhitzen und die Taschen paarweise hineingleiten lassen. Pro Seite 3 Minuten ausbacken, bis sie blasig und goldbraun sind und innen 72 °C haben."
     - ingredientIds: []
       en: "Drain on edge and eat from the hand, biting off a corner first to drink the juice."
       tr: "Dik tutarak yağını süzdürün. Önce bir köşesini ısırıp suyunu içerek elle yiyin."
