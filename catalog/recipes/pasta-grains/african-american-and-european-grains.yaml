@@ -6,7 +6,7 @@
   totalMinutes: 100
   ingredients:
     - { amount: 6, unit: tbsp, foodId: olive_oil }
-    - { amount: 500, unit: g, foodId: chicken_thigh, preparationIds: [bone_in, pieces] }
+    - { amount: 500, unit: g, foodId: chicken_thigh, preparationIds: [pieces] }
     - { amount: 400, unit: g, foodId: rabbit, preparationIds: [pieces] }
     - { amount: 2, unit: tsp, foodId: salt }
     - { amount: 220, unit: g, foodId: romano_bean, preparationIds: [pieces] }
@@ -25,7 +25,7 @@
     - ingredientIds: [romano_bean, sweet_paprika, tomato]
       en: "Push the meat to the rim and fry the flat beans in the middle. Stir in the paprika, then instantly the tomatoes, and cook for 5 min, until pasty."
       tr: "Etleri kenara itip ortada taze fasulyeyi kavurun. Toz biberi, hemen ardından domatesi ekleyin ve salça gibi olana kadar 5 dakika pişirin."
-      de: "Das Fleisch an den Rand schieben und die grünen Bohnen in der Mitte anbraten. Paprika und sofort die Tomaten einrühren und 5 Minuten zur Paste schmoren."
+      de: "Das Fleisch an den Rand schieben und die breiten Bohnen in der Mitte anbraten. Paprika und sofort die Tomaten einrühren und 5 Minuten zur Paste schmoren."
     - ingredientIds: [water, saffron]
       en: "Add the water and saffron and let it simmer for 25 min, until about a third has boiled away. This is your stock."
       tr: "Suyu ve safranı ekleyin; yaklaşık üçte biri buharlaşana kadar 25 dakika hafifçe kaynatın. Et suyunuz budur."
@@ -74,7 +74,7 @@
       de: "Tintenfisch und Paprika bei mittlerer Hitze 8 Minuten braten, bis sie anhängen und einen braunen Film hinterlassen."
     - ingredientIds: [garlic_clove, parsley, saffron, tomato, smoked_paprika]
       en: "Grind the garlic, parsley and saffron in a mortar. Add with the paprika and tomatoes and fry for 7 min, until dark and free of water."
-      tr: "Sarımsağı, maydanozu ve safranı havanda ezin. İsli biber ve domatesle tavaya ekleyip koyulaşana ve suyu kalmayana dek 7 dakika kavurun."
+      tr: "Sarımsağı, maydanozu ve safranı havanda ezin. Füme toz biber ve domatesle tavaya ekleyip koyulaşana ve suyu kalmayana dek 7 dakika kavurun."
       de: "Knoblauch, Petersilie und Safran im Mörser zerreiben. Mit Paprikapulver und Tomaten zugeben und 7 Minuten dunkel und trocken schmoren."
     - ingredientIds: [paella_rice, fish_stock]
       en: "Seal the rice in this sofrito, pour in the stock and shake it flat. Cook on medium-high, untouched, for 10 min, rotating the pan for even heat."
@@ -235,7 +235,7 @@
     - { amount: 150, unit: g, foodId: feta, group: to_finish }
   steps:
     - ingredientIds: [olive_oil.main, scallion]
-      en: "Melt the scallions in the oil in your biggest pot over medium heat for 4 min."
+      en: "Soften the scallions in the oil in your biggest pot over medium heat for 4 min."
       tr: "Taze soğanı en büyük tencerenizde zeytinyağıyla, orta ateşte 4 dakika öldürün."
       de: "Die Frühlingszwiebeln im größten Topf im Öl bei mittlerer Hitze 4 Minuten weich werden lassen."
     - ingredientIds: [spinach]
@@ -248,7 +248,7 @@
       de: "Ungewaschenen Reis, Wasser und Salz zugeben. Zugedeckt 18 Minuten leise köcheln, zweimal umrühren, bis die Körner weich sind und noch Saft im Topf steht."
     - ingredientIds: [dill, lemon_juice, olive_oil.to_finish, feta]
       en: "Off the heat, stir in the dill, lemon juice and raw oil. In 10 min the juices turn creamy; serve with a slab of feta."
-      tr: "Ocaktan alıp dereotunu, limon suyunu ve çiğ zeytinyağını karıştırın. Suyu 10 dakika içinde özleşir; bir dilim fetayla servis edin."
+      tr: "Ocaktan alın; dereotunu, limon suyunu ve çiğ zeytinyağını ekleyip karıştırın. Suyu 10 dakika içinde özleşir; bir dilim fetayla servis edin."
       de: "Neben dem Herd Dill, Zitronensaft und das rohe Öl einrühren. Nach 10 Minuten ist der Saft cremig. Mit einer Scheibe Feta servieren."
 
 - id: djuvec-rice
@@ -279,9 +279,9 @@
       tr: "Pirinci, ajvarı ve toz biberi ekleyin; közlenmiş biber kokusu gelene kadar 2 dakika karıştırın."
       de: "Reis, Ajvar und Paprikapulver zugeben und 2 Minuten rühren, bis es nach Röstpaprika duftet."
     - ingredientIds: [canned_tomato, vegetable_stock, salt]
-      en: "Pour in the tomatoes and stock, add the salt and cook covered on low for 20 min. Unlike a pilaf, it needs a few stirs so the ajvar does not catch."
-      tr: "Domatesi, sebze suyunu ve tuzu ekleyip kapağı kapalı, kısık ateşte 20 dakika pişirin. Ajvar dibini tutmasın diye birkaç kez karıştırın."
-      de: "Tomaten, Brühe und Salz zugeben und zugedeckt 20 Minuten leise garen. Anders als Pilaw ein paarmal umrühren, damit das Ajvar nicht ansetzt."
+      en: "Add the tomatoes, stock and salt, bring to a boil and cook covered on low for 20 min. Unlike a pilaf, it needs a few stirs so the ajvar does not catch."
+      tr: "Domatesi, sebze suyunu ve tuzu ekleyip kaynatın; kapağı kapalı, kısık ateşte 20 dakika pişirin. Ajvar dibini tutmasın diye birkaç kez karıştırın."
+      de: "Tomaten, Brühe und Salz zugeben, aufkochen und zugedeckt 20 Minuten leise garen. Anders als Pilaw ein paarmal umrühren, damit das Ajvar nicht ansetzt."
     - ingredientIds: [frozen_pea]
       en: "Mix in the peas and cook uncovered for 4 min, until the rice is soft and juicy rather than fluffy."
       tr: "Bezelyeyi katın; kapağı açık 4 dakika pişirin. Pilav tane tane değil, yumuşak ve hafif sulu olmalıdır."
@@ -309,12 +309,12 @@
     - { amount: 40, unit: g, foodId: parmesan, preparationIds: [grated] }
   steps:
     - ingredientIds: [lard, onion]
-      en: "Begin as for goulash: roast the onions in the lard over medium heat for 12 min, until evenly golden brown."
+      en: "Begin as for goulash: fry the onions in the lard over medium heat for 12 min, until evenly golden brown."
       tr: "Gulaş yapar gibi başlayın: soğanı domuz yağında orta ateşte, her yanı eşit kızarana kadar 12 dakika kavurun."
       de: "Wie beim Gulasch beginnen: die Zwiebeln im Schmalz bei mittlerer Hitze 12 Minuten gleichmäßig goldbraun rösten."
     - ingredientIds: [sweet_paprika, apple_cider_vinegar, water]
       en: "Stir in the paprika off the heat and douse it at once with the vinegar and water, before it can turn bitter."
-      tr: "Tencereyi ocaktan çekip toz biberi karıştırın. Acılaşmasına fırsat vermeden sirkeyi ve suyu dökün."
+      tr: "Tencereyi ocaktan çekin, toz biberi ekleyip karıştırın. Acılaşmasına fırsat vermeden sirkeyi ve suyu dökün."
       de: "Das Paprikapulver neben dem Herd einrühren und sofort mit Essig und Wasser ablöschen, bevor es bitter wird."
     - ingredientIds: [pork_shoulder, garlic_clove, caraway_seed, salt]
       en: "Add the pork, unbrowned, with the garlic, caraway and salt. Stew covered on low for 50 min, until three-quarters tender."
@@ -358,18 +358,18 @@
     - ingredientIds: [onion, green_bell_pepper, celery_stalk]
       en: "Add the onion, pepper and celery and scrape for 8 min, until their moisture has cleaned the bottom."
       tr: "Soğanı, biberi ve kereviz sapını ekleyin. Saldıkları su tencerenin dibini temizleyene kadar 8 dakika kazıyarak kavurun."
-      de: "Zwiebel, Paprika und Sellerie zugeben und 8 Minuten schaben und rühren, bis ihr Saft den Topfboden gelöst hat."
+      de: "Zwiebel, Paprika und Sellerie zugeben und 8 Minuten schaben und rühren, bis ihr Saft den Bratsatz gelöst hat."
     - ingredientIds: [garlic_clove, cajun_seasoning, canned_tomato]
       en: "Cook the garlic, seasoning and tomatoes with them for 5 min, until thick enough to mound."
       tr: "Sarımsağı, baharatı ve domatesi katıp iyice koyulaşana kadar 5 dakika pişirin."
       de: "Knoblauch, Gewürz und Tomaten 5 Minuten mitschmoren, bis die Masse auf dem Löffel stehen bleibt."
     - ingredientIds: [long_grain_rice, chicken_stock]
       en: "Stir in the rice and stock and bring to a boil. Cover and bake for 28 min, until tender; in the oven it cannot scorch."
-      tr: "Pirinci ve tavuk suyunu karıştırıp kaynatın. Kapatın ve pirinç yumuşayana kadar 28 dakika fırınlayın; fırında dibi yanmaz."
+      tr: "Pirinci ve tavuk suyunu ekleyin, karıştırıp kaynatın. Kapatın ve pirinç yumuşayana kadar 28 dakika fırınlayın; fırında dibi yanmaz."
       de: "Reis und Brühe einrühren und aufkochen. Zugedeckt im Ofen 28 Minuten weich garen, dort kann nichts anbrennen."
     - ingredientIds: [shrimp, scallion, hot_sauce]
-      en: "Turn the shrimp and scallions under the rice, cover and bake for 6 min more, until the shrimp are opaque. Put hot sauce on the table."
-      tr: "Karidesi ve taze soğanı pilavın altına çevirin. Kapatıp karidesler matlaşana kadar 6 dakika daha fırınlayın. Sofraya acı sos koyun."
+      en: "Fold the shrimp and scallions into the rice, cover and bake for 6 min more, until the shrimp are opaque. Put hot sauce on the table."
+      tr: "Karidesi ve taze soğanı pilava katıp harmanlayın. Kapatıp karidesler matlaşana kadar 6 dakika daha fırınlayın. Sofraya acı sos koyun."
       de: "Garnelen und Frühlingszwiebeln unter den Reis heben und zugedeckt noch 6 Minuten backen, bis die Garnelen gar sind. Chilisauce auf den Tisch stellen."
 
 - id: red-beans-and-rice
@@ -578,7 +578,7 @@
       de: "Kokosmilch, Frühlingszwiebeln, Thymian, Salz und die unverletzte Chili zugeben, die so Duft ohne Schärfe gibt. 8 Minuten sanft kochen."
     - ingredientIds: [long_grain_rice]
       en: "Stir in the rice; the liquid should stand 2 cm above it. Steam tightly covered on the lowest heat for 25 min, until dry and loose."
-      tr: "Pirinci karıştırın; su üzerini 2 cm geçmelidir. Sıkıca kapatıp en kısık ateşte, kuru ve tane tane olana kadar 25 dakika pişirin."
+      tr: "Pirinci ekleyip karıştırın; su üzerini 2 cm geçmelidir. Sıkıca kapatıp en kısık ateşte, kuru ve tane tane olana kadar 25 dakika pişirin."
       de: "Den Reis einrühren, die Flüssigkeit soll 2 cm darüberstehen. Fest zugedeckt bei kleinster Hitze 25 Minuten trocken und locker dämpfen."
     - ingredientIds: []
       en: "Lift out the chili by its stem, then the thyme, scallions and allspice, and only then fluff."
@@ -604,9 +604,9 @@
     - { amount: 100, unit: g, foodId: sour_cream, preparationIds: [for_serving] }
   steps:
     - ingredientIds: [long_grain_rice, water, salt]
-      en: "Steam the rice with the water and salt in a lidded pan on low for 15 min, until on the dry side."
-      tr: "Pirinci su ve tuzla kapaklı bir tencerede, kısık ateşte kuruca olana kadar 15 dakika pişirin."
-      de: "Den Reis mit Wasser und Salz im geschlossenen Topf bei schwacher Hitze 15 Minuten eher trocken dämpfen."
+      en: "Bring the rice, water and salt to a boil, then cover and cook on low for 15 min, until on the dry side."
+      tr: "Pirinci su ve tuzla kaynatın; kapağı kapalı, kısık ateşte suyunu iyice çekene kadar 15 dakika pişirin."
+      de: "Den Reis mit Wasser und Salz aufkochen und im geschlossenen Topf bei schwacher Hitze 15 Minuten eher trocken dämpfen."
     - ingredientIds: []
       en: "Scatter it on a plate and chill uncovered for 30 min, until it behaves like yesterday's."
       tr: "Bir tabağa dağıtın; dünden kalmış gibi sertleşene kadar buzdolabında üstü açık 30 dakika soğutun."
@@ -659,9 +659,9 @@
       tr: "Püreyi ekleyin; ekşiliği gidip yağ üste çıkana kadar 10 dakika kavurun."
       de: "Das Püree zugeben und 10 Minuten braten, bis die Säure verschwunden ist und Öl obenauf schwimmt."
     - ingredientIds: [long_grain_rice, chicken_stock, salt]
-      en: "Stir in the stock, salt and rice; it will look short of liquid. Seal with foil and a lid and steam on low for 35 min, turning once, until tender."
-      tr: "Tavuk suyunu, tuzu ve pirinci karıştırın; suyu az görünecektir. Folyo ve kapakla kapatıp kısık ateşte, bir kez çevirerek yumuşayana kadar 35 dakika buharında pişirin."
-      de: "Brühe, Salz und Reis einrühren, es wirkt zu trocken. Mit Folie und Deckel verschließen und bei schwacher Hitze 35 Minuten weich dämpfen, einmal wenden."
+      en: "Stir in the stock, salt and rice and bring to a boil; it will look dry. Seal with foil and a lid and steam on low for 35 min, turning once, until tender."
+      tr: "Tavuk suyunu, tuzu ve pirinci ekleyip kaynatın; suyu az görünecektir. Folyo ve kapakla kapatıp kısık ateşte, bir kez çevirerek yumuşayana kadar 35 dakika buharında pişirin."
+      de: "Brühe, Salz und Reis einrühren und aufkochen, es wirkt zu trocken. Mit Folie und Deckel verschließen und bei schwacher Hitze 35 Minuten weich dämpfen, einmal wenden."
     - ingredientIds: [butter]
       en: "Add the butter, cover and turn the heat to high for 3 min, so the bottom singes. Keep the lid on for 10 min off the heat to let the smoke spread."
       tr: "Tereyağını ekleyip kapatın; dibi hafifçe yansın diye ateşi 3 dakika yükseltin. İs kokusu yayılsın diye ocak dışında 10 dakika kapalı tutun."
@@ -711,7 +711,7 @@
       de: "Wasser, Fischsauce, Salz, Chili und alles Gemüse zugeben. Zugedeckt 25 Minuten köcheln, bis sich die Wurzeln einstechen lassen."
     - ingredientIds: [tamarind_paste]
       en: "Poach the fish on top for 8 min, to 63 °C. Lift fish and vegetables into a covered dish, and mix a ladle of broth with the tamarind."
-      tr: "Balığı üstte, içi 63 °C olana kadar 8 dakika pişirin. Balığı ve sebzeleri kapaklı bir kaba alın; bir kepçe suyu demirhindiyle karıştırın."
+      tr: "Balığı üstte, içi 63 °C olana kadar 8 dakika pişirin. Balığı ve sebzeleri kapaklı bir kaba alın; yemeğin suyundan bir kepçeyi demirhindiyle karıştırın."
       de: "Den Fisch obenauf 8 Minuten bis 63 °C pochieren. Fisch und Gemüse in eine Schüssel mit Deckel heben und eine Kelle Sud mit der Tamarinde verrühren."
     - ingredientIds: [jasmine_rice]
       en: "Add the rice, ladling off any broth more than 1 cm above it. Cook covered on low for 25 min, until red, tender and crusty at the base."
@@ -746,17 +746,17 @@
     - { amount: 240, unit: g, foodId: canned_chickpea, preparationIds: [drained], group: pasta }
   steps:
     - ingredientIds: [onion, cornstarch, neutral_oil]
-      en: "Dust the onions with the starch and fry in the oil on medium-high in two rounds of 12 min, until brown. Drain; the oil will flavor everything else."
-      tr: "Soğanı nişastaya bulayın; yağda orta-yüksek ateşte iki parti halinde, kahverengi olana kadar 12 dakika kızartıp süzün. Bu yağ diğer her şeye tat verecek."
-      de: "Zwiebeln mit der Stärke bestäuben und im Öl bei mittelstarker Hitze in zwei Durchgängen je 12 Minuten braun frittieren. Abtropfen lassen, das Öl würzt alles Weitere."
+      en: "Heat the oil in a deep pot on medium-high. Dust the onions with the starch and fry in two rounds of 12 min, until brown. Drain, keeping the oil."
+      tr: "Yağı derin bir tencerede orta-yüksek ateşte kızdırın. Soğanı nişastaya bulayıp ikiye ayırın; her partiyi kahverengi olana kadar 12 dakika kızartıp süzün. Yağı saklayın."
+      de: "Das Öl in einem hohen Topf mittelstark erhitzen. Zwiebeln mit der Stärke bestäuben und in zwei Durchgängen je 12 Minuten braun frittieren. Abtropfen lassen, das Öl aufheben."
     - ingredientIds: [green_lentil]
       en: "Meanwhile, give the lentils 16 min in boiling water, until swollen but firm, and strain."
       tr: "Bu sırada mercimeği kaynar suda, şişip diri kalacak şekilde 16 dakika haşlayın ve süzün."
       de: "Inzwischen die Linsen 16 Minuten in Wasser kochen, bis sie gequollen, aber fest sind, und abseihen."
     - ingredientIds: [short_grain_rice, water, salt.rice]
-      en: "Gloss the rice and lentils with a spoonful of onion oil, add the water and salt, and cook under a lid on low for 18 min, until dry."
-      tr: "Pirinci ve mercimeği bir kaşık soğan yağında çevirin. Suyu ve tuzu ekleyip kapağı kapalı, kısık ateşte suyunu çekene kadar 18 dakika pişirin."
-      de: "Reis und Linsen in einem Löffel Zwiebelöl wenden, Wasser und Salz zugeben und zugedeckt bei schwacher Hitze 18 Minuten trocken garen."
+      en: "Gloss the rice and lentils with a spoonful of onion oil, add the water and salt, bring to a boil and cook under a lid on low for 18 min, until dry."
+      tr: "Pirinci ve mercimeği bir kaşık soğan yağında çevirin. Suyu ve tuzu ekleyip kaynatın; kapağı kapalı, kısık ateşte suyunu çekene kadar 18 dakika pişirin."
+      de: "Reis und Linsen in einem Löffel Zwiebelöl wenden, Wasser und Salz zugeben, aufkochen und zugedeckt bei schwacher Hitze 18 Minuten trocken garen."
     - ingredientIds: [garlic_clove, ground_cumin, cayenne_pepper, white_vinegar, tomato_passata, salt.tomato_sauce]
       en: "Fry the garlic and spices in more onion oil until golden and stop them with the vinegar. Add the passata and salt; simmer for 12 min, keeping it pourable."
       tr: "Sarımsağı ve baharatları biraz soğan yağında sarartın, sirkeyi dökün. Domates püresini ve tuzu ekleyip akışkan kalacak şekilde kısık ateşte 12 dakika pişirin."
@@ -787,9 +787,10 @@
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [grated], group: broth }
     - { amount: 1800, unit: ml, foodId: water, group: broth }
     - { amount: 500, unit: g, foodId: couscous, group: grains }
-    - { amount: 480, unit: ml, foodId: water, preparationIds: [cold], group: grains }
+    - { amount: 320, unit: ml, foodId: water, preparationIds: [cold], group: grains }
     - { amount: 0.75, unit: tsp, foodId: salt, group: grains }
     - { amount: 45, unit: g, foodId: butter, group: grains }
+    - { amount: 160, unit: ml, foodId: water, preparationIds: [cold], group: soaking }
     - { amount: 3, unit: piece, foodId: carrot, preparationIds: [halved_lengthwise], group: vegetables }
     - { amount: 250, unit: g, foodId: turnip, preparationIds: [quartered], group: vegetables }
     - { amount: 300, unit: g, foodId: white_cabbage, preparationIds: [wedges], group: vegetables }
@@ -798,17 +799,17 @@
   steps:
     - ingredientIds: [olive_oil, lamb_shoulder, onion, ground_ginger, ras_el_hanout, ground_turmeric, salt.broth]
       en: "In the base of a couscoussier or a tall pot, turn the lamb, onions, spices and salt in the oil on medium for 10 min, until yellow and fragrant."
-      tr: "Kuskus tenceresinin altında ya da derin bir tencerede eti, soğanı, baharatları ve tuzu yağla orta ateşte, sararıp kokusu çıkana kadar 10 dakika kavurun."
+      tr: "Kuskus tenceresinin alt bölmesinde ya da derin bir tencerede eti, soğanı, baharatları ve tuzu yağla orta ateşte, sararıp kokusu çıkana kadar 10 dakika kavurun."
       de: "Im Unterteil einer Couscoussière oder einem hohen Topf Lamm, Zwiebeln, Gewürze und Salz im Öl bei mittlerer Hitze 10 Minuten wenden, bis alles gelb ist und duftet."
     - ingredientIds: [tomato, water.broth]
       en: "Add the tomatoes and water, cover and keep at a steady simmer for 50 min, until the meat begins to relax."
       tr: "Domatesi ve suyu ekleyip kapatın. Et yumuşamaya başlayana kadar 50 dakika hafifçe kaynatın."
       de: "Tomaten und Wasser zugeben und zugedeckt 50 Minuten gleichmäßig köcheln, bis das Fleisch nachzugeben beginnt."
-    - ingredientIds: [couscous, water.grains, carrot, turnip, white_cabbage]
-      en: "Add the carrots, turnips and cabbage. Dampen the couscous with a third of the cold water and steam it uncovered above them for 20 min, until hot through."
-      tr: "Havucu, şalgamı ve lahanayı ekleyin. Kuskusu soğuk suyun üçte biriyle nemlendirin; tencerenin üstündeki süzgeçte, buhar içinden geçene kadar açık 20 dakika pişirin."
-      de: "Karotten, Rüben und Kohl zugeben. Den Couscous mit einem Drittel vom kalten Wasser anfeuchten und darüber offen 20 Minuten dämpfen, bis er durch und durch heiß ist."
-    - ingredientIds: [salt.grains]
+    - ingredientIds: [couscous, water.soaking, carrot, turnip, white_cabbage]
+      en: "Add the carrots, turnips and cabbage. Dampen the couscous with the cold water and steam it uncovered above them for 20 min, until hot through."
+      tr: "Havucu, şalgamı ve lahanayı ekleyin. Kuskusu soğuk suyla nemlendirin; tencerenin üstündeki süzgeçte, buhar içinden geçene kadar açık 20 dakika pişirin."
+      de: "Karotten, Rüben und Kohl zugeben. Den Couscous mit dem kalten Wasser anfeuchten und darüber offen 20 Minuten dämpfen, bis er durch und durch heiß ist."
+    - ingredientIds: [water.grains, salt.grains]
       en: "Turn it into a wide dish, sprinkle on the remaining water and the salt, and rub out the lumps between your palms. Let it swell for 10 min."
       tr: "Geniş bir kaba boşaltın, kalan suyu ve tuzu serpin. Topaklarını avuçlarınızda ovarak açın ve 10 dakika şişmeye bırakın."
       de: "In eine weite Schale stürzen, mit dem übrigen Wasser und Salz besprengen und die Klumpen zwischen den Handflächen zerreiben. 10 Minuten quellen lassen."
@@ -818,7 +819,7 @@
       de: "Zucchini und Kürbis in den Topf geben und den Couscous ein zweites Mal 22 Minuten dämpfen, bis er federleicht und das Lamm weich ist."
     - ingredientIds: [butter]
       en: "Toss with the butter and a ladle of broth. Mound it, bury the meat in the top, lean the vegetables around it and pass more broth."
-      tr: "Tereyağı ve bir kepçe et suyuyla harmanlayın. Tepe yapıp eti ortasına gömün, sebzeleri çevresine yaslayın. Kalan suyu yanında verin."
+      tr: "Tereyağı ve bir kepçe et suyuyla harmanlayın. Tepe yapıp eti ortasına gömün, sebzeleri çevresine yaslayın. Kalan et suyunu yanında verin."
       de: "Mit der Butter und einer Kelle Brühe mischen. Aufhäufen, das Fleisch oben einbetten, das Gemüse rundum anlehnen und weitere Brühe dazu reichen."
 
 - id: buckwheat-kasha-with-mushrooms
