@@ -452,7 +452,7 @@
   steps:
     - ingredientIds: [catfish_fillet, fish_sauce, shallot, garlic_clove]
       en: "Marinate the catfish in the fish sauce with the shallots and garlic for 25 min, turning it once."
-      tr: "Yayın balığını balık sosu, arpacık soğan ve sarımsakla, bir kez çevirerek 25 dakika marine edin."
+      tr: "Yayın balığını balık sosu, şalot ve sarımsakla, bir kez çevirerek 25 dakika marine edin."
       de: "Den Wels mit Fischsauce, Schalotten und Knoblauch 25 Minuten marinieren und einmal wenden."
     - ingredientIds: [neutral_oil, sugar]
       en: "Melt the sugar in the oil in a flameproof 22 cm pot over medium heat for 5 min, until as dark as strong tea. A slight bitterness is the point."
@@ -579,7 +579,7 @@
   steps:
     - ingredientIds: [red_chili, garlic_clove, shallot, neutral_oil.sauce]
       en: "Pound the chilies, garlic and shallots coarsely. Fry in the oil over medium heat for 3 min, until the raw smell is gone."
-      tr: "Biberi, sarımsağı ve arpacık soğanı irice dövün. Yağda, orta ateşte çiğ kokusu gidene kadar 3 dakika kavurun."
+      tr: "Biberi, sarımsağı ve şalotu irice dövün. Yağda, orta ateşte çiğ kokusu gidene kadar 3 dakika kavurun."
       de: "Chilis, Knoblauch und Schalotten grob zerstoßen. Im Öl bei mittlerer Hitze 3 Minuten braten, bis nichts mehr roh riecht."
     - ingredientIds: [palm_sugar, tamarind_paste, fish_sauce, water]
       en: "Add the sugar, tamarind, fish sauce and water and boil for 4 min, to a runny syrup that is equally sweet, sour and salty."
@@ -622,7 +622,7 @@
   steps:
     - ingredientIds: [shallot, garlic_clove, red_chili, ginger, ground_coriander, ground_turmeric, salt]
       en: "Grind the shallots, garlic, chilies, ginger, coriander, turmeric and salt to a fine bumbu."
-      tr: "Arpacık soğanı, sarımsağı, biberi, zencefili, kişnişi, zerdeçalı ve tuzu ince bir ezme olana kadar çekin."
+      tr: "Şalotu, sarımsağı, biberi, zencefili, kişnişi, zerdeçalı ve tuzu ince bir ezme olana kadar çekin."
       de: "Schalotten, Knoblauch, Chilis, Ingwer, Koriander, Kurkuma und Salz zu einer feinen Würzpaste mahlen."
     - ingredientIds: [coconut_oil, tamarind_paste]
       en: "Fry it in the coconut oil over medium heat for 7 min, until darker and sweet-smelling. Stir in the tamarind and cool."
@@ -665,7 +665,7 @@
   steps:
     - ingredientIds: [shallot, garlic_clove, red_chili, galangal, ground_turmeric, shrimp_paste, coconut_oil]
       en: "Purée the shallots, garlic, chilies, galangal, turmeric and shrimp paste. Cook in the oil over medium heat for 6 min, until dry; let it go cold."
-      tr: "Arpacık soğanı, sarımsağı, biberi, havlıcanı, zerdeçalı ve karides ezmesini çekin. Yağda, orta ateşte suyu bitene kadar 6 dakika kavurup soğutun."
+      tr: "Şalotu, sarımsağı, biberi, havlıcanı, zerdeçalı ve karides ezmesini çekin. Yağda, orta ateşte suyu bitene kadar 6 dakika kavurup soğutun."
       de: "Schalotten, Knoblauch, Chilis, Galgant, Kurkuma und Garnelenpaste pürieren. Im Öl bei mittlerer Hitze 6 Minuten trocken braten und erkalten lassen."
     - ingredientIds: [mackerel_fillet, fresh_coconut, coconut_cream, makrut_lime_leaf, palm_sugar, salt]
       en: "Mince the mackerel finely. Knead with the paste, coconut, coconut cream, lime leaves, sugar and salt for 4 min, until it sticks to your palm."

@@ -453,7 +453,7 @@
   yieldUnit: piece
   totalMinutes: 1520
   ingredients:
-    - { amount: 300, unit: g, foodId: salt_cod, preparationIds: [soaked] }
+    - { amount: 300, unit: g, foodId: salt_cod }
     - { amount: 400, unit: g, foodId: starchy_potato, preparationIds: [unpeeled] }
     - { amount: 0.5, unit: piece, foodId: onion, preparationIds: [minced] }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [finely_chopped] }

@@ -24,7 +24,7 @@
       de: "Die Haut mit Milch befeuchten, so bräunt sie besser. Im Mehl wenden und abklopfen, bis nur ein Hauch haftet."
     - ingredientIds: [ghee]
       en: "Fry in the ghee in a large skillet over medium heat for 6 min per side, basting the thick back, until crisp and 63 °C inside."
-      tr: "Büyük bir tavada, sade yağda orta ateşte her yüzünü 6 dakika kızartın; derisi çıtır, içi 63 °C olana kadar sırtına yağ gezdirin."
+      tr: "Büyük bir tavada, sadeyağda orta ateşte her yüzünü 6 dakika kızartın; derisi çıtır, içi 63 °C olana kadar sırtına yağ gezdirin."
       de: "In einer großen Pfanne im Butterschmalz bei mittlerer Hitze 6 Minuten pro Seite knusprig braten. Den Rücken begießen, bis er innen 63 °C hat."
     - ingredientIds: [butter]
       en: "Move the fish to warm plates. Wipe out the skillet and cook the butter in it for 2 min, until it smells of hazelnuts."
@@ -56,7 +56,7 @@
     - ingredientIds: [water, salt, onion, carrot, bay_leaf, juniper_berry]
       en: "In a pot long enough for the fish, simmer the water, salt, onion, carrot, bay leaves and juniper over medium heat for 15 min."
       tr: "Balıkların sığacağı bir tencerede suyu tuz, soğan, havuç, defne ve ardıçla orta ateşte 15 dakika kaynatın."
-      de: "In einem Topf, in den die Fische passen, Wasser mit Salz, Zwiebel, Möhre, Lorbeer und Wacholder bei mittlerer Hitze 15 Minuten köcheln."
+      de: "In einem Topf, in den die Fische passen, Wasser mit Salz, Zwiebel, Karotte, Lorbeer und Wacholder bei mittlerer Hitze 15 Minuten köcheln."
     - ingredientIds: [trout]
       en: "With wet hands, rinse only the inside of the trout and lay them on a wet platter. Do not rub the skin: its slime is what turns blue."
       tr: "Islak ellerle alabalıkların yalnızca içini yıkayın ve ıslak bir tabağa dizin. Derisini ovmayın; maviye dönen, üzerindeki kaygan tabakadır."
@@ -98,7 +98,7 @@
       tr: "Soğan halkalarını acısı gitsin diye süzgeçte kaynar suyla haşlayın, soğuk sudan geçirip süzün."
       de: "Die Zwiebelringe in einem Sieb mit kochendem Wasser überbrühen, damit sie mild werden. Abschrecken und abtropfen lassen."
     - ingredientIds: [schmand, yogurt, pickle_brine, sugar, black_pepper, tart_apple, pickle]
-      en: "Stir the schmand, yogurt, brine, sugar and pepper together and fold in the apples, pickles and onions. The herring supplies the salt."
+      en: "Stir the sour cream, yogurt, brine, sugar and pepper together and fold in the apples, pickles and onions. The herring supplies the salt."
       tr: "Ekşi kremayı yoğurt, turşu suyu, şeker ve karabiberle karıştırın; elmayı, turşuyu ve soğanı katın. Tuzunu ringa verecektir."
       de: "Schmand, Joghurt, Gurkenwasser, Zucker und Pfeffer verrühren, Äpfel, Gurken und Zwiebeln unterheben. Das Salz bringt der Matjes mit."
     - ingredientIds: [matjes]
@@ -137,7 +137,7 @@
   steps:
     - ingredientIds: [waxy_potato, ghee]
       en: "Peel and slice the cold potatoes. Fry in the ghee over medium-high heat for 12 min, turning rarely, until crusty."
-      tr: "Soğuk patatesleri soyup dilimleyin. Sade yağda, orta-yüksek ateşte seyrek çevirerek kabuk bağlayana kadar 12 dakika kızartın."
+      tr: "Soğuk patatesleri soyup dilimleyin. Sadeyağda, orta-yüksek ateşte seyrek çevirerek kabuk bağlayana kadar 12 dakika kızartın."
       de: "Die kalten Kartoffeln pellen und in Scheiben schneiden. Im Butterschmalz bei mittlerer bis starker Hitze 12 Minuten kross braten, selten wenden."
     - ingredientIds: [fish_stock, heavy_cream, whole_grain_mustard, mustard]
       en: "Meanwhile, boil the stock and cream for 10 min, until they coat a spoon. Add both mustards off the heat, as boiling dulls them."
@@ -218,7 +218,7 @@
   steps:
     - ingredientIds: [butter, shallot, sugar]
       en: "Cook the shallots with the butter and sugar in a saucepan over medium heat for 3 min, until glossy."
-      tr: "Arpacık soğanı tereyağı ve şekerle tencerede, orta ateşte parlayana kadar 3 dakika çevirin."
+      tr: "Şalotu tereyağı ve şekerle tencerede, orta ateşte parlayana kadar 3 dakika çevirin."
       de: "Die Schalotten mit Butter und Zucker in einem Topf bei mittlerer Hitze 3 Minuten glasig dünsten."
     - ingredientIds: [sauerkraut, white_wine, apple_juice, juniper_berry]
       en: "Pull the sauerkraut apart into the pan, add the wine, apple juice and juniper and braise covered on low for 20 min, until mellow."
@@ -234,7 +234,7 @@
       de: "Den Zander portionieren, die Haut fein einritzen und salzen. Nur die Hautseite mehlieren."
     - ingredientIds: [ghee]
       en: "Fry skin side down in the ghee over medium-high heat for 4 min, pressing at first against curling, until only the top is still glassy."
-      tr: "Sade yağda, orta-yüksek ateşte derili yüzünü 4 dakika kızartın; kıvrılmasın diye başta bastırın. Yalnızca üstü saydam kalmalı."
+      tr: "Sadeyağda, orta-yüksek ateşte derili yüzünü 4 dakika kızartın; kıvrılmasın diye başta bastırın. Yalnızca üstü saydam kalmalı."
       de: "Im Butterschmalz bei mittlerer bis starker Hitze 4 Minuten auf der Haut braten, anfangs andrücken. Nur die Oberseite soll noch glasig sein."
     - ingredientIds: []
       en: "Turn, take the pan off the heat and leave for 1 min to finish. Serve skin side up on the sauerkraut."
@@ -303,7 +303,7 @@
   steps:
     - ingredientIds: [butter, shallot, garlic_clove]
       en: "Heat the oven to 200 °C. Let the shallots and garlic bubble gently in the butter over low heat for 5 min, until sweet."
-      tr: "Fırını 200 °C'ye ısıtın. Arpacık soğanı ve sarımsağı tereyağında, kısık ateşte tatlanana kadar 5 dakika pişirin."
+      tr: "Fırını 200 °C'ye ısıtın. Şalotu ve sarımsağı tereyağında, kısık ateşte tatlanana kadar 5 dakika pişirin."
       de: "Den Ofen auf 200 °C vorheizen. Schalotten und Knoblauch in der Butter bei schwacher Hitze 5 Minuten weich schmoren."
     - ingredientIds: [breadcrumb, parsley, dried_thyme, sweet_paprika, vegetable_stock]
       en: "Off the heat, stir in the breadcrumbs, parsley, thyme, paprika and stock until the mixture feels like damp sand."
@@ -380,7 +380,7 @@
       de: "Den Karpfen samt Kopf und Flossen längs spalten lassen, die Kiemen entfernen. Alles Blut abwaschen, salzen, pfeffern und 20 Minuten ruhen lassen."
     - ingredientIds: [ghee]
       en: "Heat the oven to 100 °C. Melt the ghee in a deep, wide pot, no more than half full, and bring it to 170 °C."
-      tr: "Fırını 100 °C'ye ısıtın. Sade yağı, yarısını geçmeyecek kadar derin ve geniş bir tencerede eritip 170 °C'ye getirin."
+      tr: "Fırını 100 °C'ye ısıtın. Sadeyağı, yarısını geçmeyecek kadar derin ve geniş bir tencerede eritip 170 °C'ye getirin."
       de: "Den Ofen auf 100 °C vorheizen. Das Butterschmalz in einem weiten, hohen Topf, höchstens halb voll, auf 170 °C erhitzen."
     - ingredientIds: [beer, flour, semolina]
       en: "Wet the halves with the beer and press them into the mixed flour and semolina, spreading the fins so they are coated too."
@@ -428,7 +428,7 @@
       de: "Durch ein feines Sieb streichen, um die vielen kleinen Gräten zu entfernen, und 30 Minuten kalt stellen."
     - ingredientIds: [shallot, white_wine, fish_stock, creme_fraiche]
       en: "Meanwhile, boil the shallot, wine and stock over high heat for 12 min, down to a third. Strain and whisk in the crème fraîche."
-      tr: "Bu arada arpacık soğanı, şarabı ve balık suyunu yüksek ateşte üçte bire inene kadar 12 dakika kaynatın. Süzüp krem freşi karıştırın."
+      tr: "Bu arada şalotu, şarabı ve balık suyunu yüksek ateşte üçte bire inene kadar 12 dakika kaynatın. Süzüp krem freşi karıştırın."
       de: "Inzwischen Schalotte, Wein und Fond bei starker Hitze 12 Minuten auf ein Drittel einkochen. Abseihen und die Crème fraîche einrühren."
     - ingredientIds: []
       en: "Shape ovals between two wet spoons and poach in barely trembling water for 8 min, rolling them over once, until springy."
@@ -664,7 +664,7 @@
     - ingredientIds: [carrot, celeriac, leek]
       en: "Cut the carrots, celery root and leek into fine, finger-long matchsticks and keep the clean trimmings."
       tr: "Havucu, kerevizi ve pırasayı parmak boyunda, kibrit çöpü inceliğinde doğrayın; temiz artıklarını atmayın."
-      de: "Möhren, Sellerie und Lauch in feine, fingerlange Streifen schneiden und die sauberen Abschnitte aufheben."
+      de: "Karotten, Sellerie und Lauch in feine, fingerlange Streifen schneiden und die sauberen Abschnitte aufheben."
     - ingredientIds: [fish_stock, white_wine, apple_cider_vinegar, sugar, juniper_berry, bay_leaf]
       en: "Simmer the trimmings with the stock, wine, vinegar, sugar, juniper and bay over medium heat for 12 min. Strain into a wide pan."
       tr: "Artıkları balık suyu, şarap, sirke, şeker, ardıç ve defneyle orta ateşte 12 dakika kaynatın. Yayvan bir tencereye süzün."
@@ -709,7 +709,7 @@
       de: "Die kleinen Filets salzen, pfeffern, im Mehl wenden und in einem Sieb gut abschütteln."
     - ingredientIds: [ghee]
       en: "Fry in small batches in the ghee over medium-high heat for 1 min per side, until the edges are golden. Fan out on the warm platter."
-      tr: "Sade yağda, orta-yüksek ateşte azar azar, kenarları kızarana kadar her yüzünü 1 dakika pişirin. Sıcak tabağa yelpaze gibi dizin."
+      tr: "Sadeyağda, orta-yüksek ateşte azar azar, kenarları kızarana kadar her yüzünü 1 dakika pişirin. Sıcak tabağa yelpaze gibi dizin."
       de: "In kleinen Portionen in der Bratbutter bei mittlerer bis starker Hitze 1 Minute pro Seite goldgelb braten. Auf der warmen Platte auffächern."
     - ingredientIds: [butter]
       en: "Discard the frying fat. Foam the butter in the skillet over medium heat and swirl the almonds in it for 1 min, until amber."
@@ -742,7 +742,7 @@
   steps:
     - ingredientIds: [butter, shallot, sage_leaf, thyme_sprig]
       en: "Sweat the shallots, sage and thyme in the butter in a wide sauté pan over low heat for 4 min, keeping them pale."
-      tr: "Arpacık soğanı, adaçayını ve kekiği geniş tavada, tereyağında kısık ateşte renk aldırmadan 4 dakika öldürün."
+      tr: "Şalotu, adaçayını ve kekiği geniş tavada, tereyağında kısık ateşte renk aldırmadan 4 dakika öldürün."
       de: "Schalotten, Salbei und Thymian in einer weiten Pfanne in der Butter bei schwacher Hitze 4 Minuten farblos andünsten."
     - ingredientIds: [lake_whitefish_fillet, salt, white_wine]
       en: "Salt the fillets, fold each in half and set them in the pan. Add the wine, bring to a tremble and poach covered for 5 min, until opaque."

@@ -55,7 +55,7 @@
   steps:
     - ingredientIds: [water, white_wine, fennel, shallot, black_peppercorn, salt]
       en: "Make a court bouillon: simmer the water, wine, fennel, shallot, peppercorns and salt in a deep skillet for 15 min."
-      tr: "Haşlama suyu için suyu, şarabı, rezeneyi, arpacık soğanı, tane karabiberi ve tuzu derin bir tavada 15 dakika kaynatın."
+      tr: "Haşlama suyu için suyu, şarabı, rezeneyi, şalotu, tane karabiberi ve tuzu derin bir tavada 15 dakika kaynatın."
       de: "Für den Sud Wasser, Wein, Fenchel, Schalotte, Pfefferkörner und Salz in einer tiefen Pfanne 15 Minuten köcheln."
     - ingredientIds: [salmon_fillet]
       en: "Submerge the salmon and wait for the first bubble. Cover, turn off the heat and leave for 12 min, until it reads 63 °C."
@@ -171,7 +171,7 @@
   steps:
     - ingredientIds: [butter, shallot, baby_spinach]
       en: "Cook the shallots and spinach in the butter over medium heat for 6 min, until collapsed. Cool in a sieve, then press out every drop."
-      tr: "Arpacık soğanı ve ıspanağı tereyağında, orta ateşte sönene kadar 6 dakika pişirin. Süzgeçte soğutup suyunu son damlasına kadar sıkın."
+      tr: "Şalotu ve ıspanağı tereyağında, orta ateşte sönene kadar 6 dakika pişirin. Süzgeçte soğutup suyunu son damlasına kadar sıkın."
       de: "Schalotten und Spinat in der Butter bei mittlerer Hitze 6 Minuten dünsten. In einem Sieb abkühlen lassen und restlos ausdrücken."
     - ingredientIds: [cream_cheese, tarragon, lemon_zest]
       en: "Chop the spinach and work it into the cream cheese with the tarragon and lemon zest."
@@ -222,7 +222,7 @@
       de: "Den Lachs waagerecht in breite, 1 cm dicke Schnitzel schneiden, mit der Klinge flach streichen und kalt stellen."
     - ingredientIds: [shallot, fish_stock, white_wine, dry_vermouth]
       en: "Boil the shallots, stock, wine and vermouth over high heat for 12 min, until only a shiny syrup covers the pan."
-      tr: "Arpacık soğanı, balık suyunu, şarabı ve vermutu yüksek ateşte, dipte parlak bir şurup kalana kadar 12 dakika kaynatın."
+      tr: "Şalotu, balık suyunu, şarabı ve vermutu yüksek ateşte, dipte parlak bir şurup kalana kadar 12 dakika kaynatın."
       de: "Schalotten, Fond, Wein und Wermut bei starker Hitze 12 Minuten einkochen, bis nur ein glänzender Sirup den Boden bedeckt."
     - ingredientIds: [heavy_cream]
       en: "Add the cream and reduce over medium heat for 5 min, until a finger leaves a track on the spoon. Strain into a clean pan."
@@ -257,7 +257,7 @@
   steps:
     - ingredientIds: [white_wine, shallot, salmon_fillet]
       en: "Bring the wine and shallot to a simmer in a small pan. Add the fresh salmon, cover and cook on low for 5 min, until it just flakes."
-      tr: "Şarabı arpacık soğanla küçük tencerede kaynatın. Taze somonu ekleyin; kapağı kapalı, kısık ateşte ayrılmaya başlayana kadar 5 dakika pişirin."
+      tr: "Şarabı şalotla küçük tencerede kaynatın. Taze somonu ekleyin; kapağı kapalı, kısık ateşte ayrılmaya başlayana kadar 5 dakika pişirin."
       de: "Wein und Schalotte in einem kleinen Topf aufkochen. Den frischen Lachs darin zugedeckt bei schwacher Hitze 5 Minuten knapp gar ziehen lassen."
     - ingredientIds: []
       en: "Lift the fish onto a plate. Boil the wine down to a spoonful, scrape it over the fish and cool for 20 min."
@@ -421,7 +421,7 @@
     - ingredientIds: [onion, carrot, green_bell_pepper]
       en: "Pour it boiling over the onion, carrot and pepper in a shallow dish; they will relax but stay crunchy."
       tr: "Kaynar haldeyken yayvan kaptaki soğan, havuç ve biberin üzerine dökün; sebzeler hafif yumuşar ama diri kalır."
-      de: "Kochend über Zwiebel, Möhre und Paprika in einer flachen Form gießen; das Gemüse wird geschmeidig, bleibt aber knackig."
+      de: "Kochend über Zwiebel, Karotte und Paprika in einer flachen Form gießen; das Gemüse wird geschmeidig, bleibt aber knackig."
     - ingredientIds: [salmon_fillet, salt, potato_starch, neutral_oil]
       en: "Heat the oil to 175 °C. Salt the salmon, roll it in the starch and fry in batches for 3 min, until the coating feels hard."
       tr: "Yağı 175 °C'ye ısıtın. Somonu tuzlayıp nişastaya bulayın ve azar azar, kabuğu sertleşene kadar 3 dakika kızartın."

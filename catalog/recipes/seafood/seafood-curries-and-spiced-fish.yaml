@@ -126,7 +126,7 @@
       de: "Ingwer und Chili kurz mitbraten. Kokosmilch und Salz zugeben und 6 Minuten köcheln, bis rote Fettaugen erscheinen."
     - ingredientIds: [ghee, garam_masala]
       en: "Return the shrimp and cook covered on low for 4 min, until loosely curled. Perfume with the ghee and garam masala."
-      tr: "Karidesleri geri koyun; kapağı kapalı, kısık ateşte hafifçe kıvrılana kadar 4 dakika pişirin. Sade yağı ve garam masalayı ekleyin."
+      tr: "Karidesleri geri koyun; kapağı kapalı, kısık ateşte hafifçe kıvrılana kadar 4 dakika pişirin. Sadeyağı ve garam masalayı ekleyin."
       de: "Die Garnelen zugedeckt bei schwacher Hitze 4 Minuten darin garen, bis sie sich leicht krümmen. Mit Ghee und Garam Masala abrunden."
 
 - id: prawn-balchao
@@ -284,7 +284,7 @@
   steps:
     - ingredientIds: [lemongrass, galangal, dried_red_chili, shallot, garlic_clove, ground_turmeric, shrimp_paste]
       en: "For the kroeung, pound the lemongrass, galangal and dried chilies until no fibers show, then the shallots, garlic, turmeric and shrimp paste."
-      tr: "Kroeung ezmesi için limon otunu, havlıcanı ve kuru biberi lif kalmayana kadar dövün; arpacık soğanı, sarımsağı, zerdeçalı ve karides ezmesini de ezin."
+      tr: "Kroeung ezmesi için limon otunu, havlıcanı ve kuru biberi lif kalmayana kadar dövün; şalotu, sarımsağı, zerdeçalı ve karides ezmesini de ezin."
       de: "Für das Kroeung Zitronengras, Galgant und getrocknete Chilis faserfrei stoßen, dann Schalotten, Knoblauch, Kurkuma und Garnelenpaste einarbeiten."
     - ingredientIds: [coconut_milk, egg, fish_sauce, palm_sugar, catfish_fillet]
       en: "Mix it with the coconut milk, eggs, fish sauce and sugar. Add the fish and stir for 3 min, until the mixture thickens around it."
@@ -329,7 +329,7 @@
   steps:
     - ingredientIds: [dried_red_chili, shallot, garlic_clove, ginger, shrimp_paste, ground_turmeric]
       en: "Boil the chilies for 8 min, until plump. Drain and blend very smooth with the shallots, garlic, ginger, shrimp paste and turmeric."
-      tr: "Kuru biberleri şişene kadar 8 dakika haşlayın. Süzüp arpacık soğan, sarımsak, zencefil, karides ezmesi ve zerdeçalla pürüzsüzce çekin."
+      tr: "Kuru biberleri şişene kadar 8 dakika haşlayın. Süzüp şalot, sarımsak, zencefil, karides ezmesi ve zerdeçalla pürüzsüzce çekin."
       de: "Die Chilis 8 Minuten prall kochen. Abgießen und mit Schalotten, Knoblauch, Ingwer, Garnelenpaste und Kurkuma sehr fein mixen."
     - ingredientIds: [neutral_oil, lemongrass]
       en: "Fry the paste and lemongrass in the oil over medium-low heat for 12 min, until red oil breaks out. Undercooked, the chili tastes harsh."
@@ -374,7 +374,7 @@
       de: "Die getrockneten Chilis in eine Schale schneiden, mit kochendem Wasser bedecken und 15 Minuten weich werden lassen."
     - ingredientIds: [shrimp_paste, red_chili, shallot, garlic_clove]
       en: "Toast the shrimp paste in a dry wok on low for 2 min, until crumbly. Blend it with both kinds of chili, the shallots and garlic."
-      tr: "Karides ezmesini yağsız vokta, kısık ateşte ufalanana kadar 2 dakika kavurun. İki çeşit biber, arpacık soğan ve sarımsakla çekin."
+      tr: "Karides ezmesini yağsız vokta, kısık ateşte ufalanana kadar 2 dakika kavurun. İki çeşit biber, şalot ve sarımsakla çekin."
       de: "Die Garnelenpaste im trockenen Wok bei schwacher Hitze 2 Minuten krümelig rösten. Mit beiden Chilisorten, Schalotten und Knoblauch pürieren."
     - ingredientIds: [neutral_oil]
       en: "Stir the sambal in the oil over medium-low heat for 15 min, until it deepens from scarlet to brick and looks curdled."
@@ -414,7 +414,7 @@
   steps:
     - ingredientIds: [egg, evaporated_milk, oyster_sauce, fish_sauce, chili_oil, sugar]
       en: "Beat the eggs with the evaporated milk, both sauces, the chili oil and sugar, and keep the bowl by the stove."
-      tr: "Yumurtaları konsantre süt, iki sos, acı yağ ve şekerle çırpın; kâseyi ocağın yanında hazır tutun."
+      tr: "Yumurtaları yoğunlaştırılmış süt, iki sos, acı yağ ve şekerle çırpın; kâseyi ocağın yanında hazır tutun."
       de: "Die Eier mit Kondensmilch, beiden Saucen, Chiliöl und Zucker verquirlen und neben dem Herd bereitstellen."
     - ingredientIds: [neutral_oil, onion, garlic_clove, curry_powder]
       en: "Stir-fry the onion and garlic in the oil over medium-high heat for 2 min, then let the curry powder bloom briefly in the fat."
@@ -461,7 +461,7 @@
       de: "Die Krebse kurz vorher fachgerecht töten lassen. Die Panzer abheben und aufbewahren, Kiemen und Magen entfernen, die Körper vierteln, die Scheren anknacken."
     - ingredientIds: [red_chili, shallot, garlic_clove, ginger, shrimp_paste, neutral_oil]
       en: "Blitz the chilies, shallots, garlic, ginger and shrimp paste. Fry in the oil in a large wok over medium heat for 6 min, until glossy."
-      tr: "Biberi, arpacık soğanı, sarımsağı, zencefili ve karides ezmesini çekin. Büyük vokta, yağda orta ateşte parlayana kadar 6 dakika kavurun."
+      tr: "Biberi, şalotu, sarımsağı, zencefili ve karides ezmesini çekin. Büyük vokta, yağda orta ateşte parlayana kadar 6 dakika kavurun."
       de: "Chilis, Schalotten, Knoblauch, Ingwer und Garnelenpaste mixen. In einem großen Wok im Öl bei mittlerer Hitze 6 Minuten glänzend braten."
     - ingredientIds: []
       en: "Turn the heat to high, add the crab, claws first, and toss for 3 min, until the shells start to redden."

@@ -131,7 +131,7 @@
     - ingredientIds: [olive_oil, onion, leek, carrot]
       en: "Cook the onion, leek and carrot in the oil on low for 22 min, until they can be crushed to nothing with a spoon."
       tr: "Soğanı, pırasayı ve havucu yağda, kısık ateşte kaşıkla ezilecek kadar yumuşayana dek 22 dakika pişirin."
-      de: "Zwiebel, Lauch und Möhre im Öl bei schwacher Hitze 22 Minuten dünsten, bis sie sich mit dem Löffel zerdrücken lassen."
+      de: "Zwiebel, Lauch und Karotte im Öl bei schwacher Hitze 22 Minuten dünsten, bis sie sich mit dem Löffel zerdrücken lassen."
     - ingredientIds: [brandy, tomato_passata, fish_stock, cayenne_pepper]
       en: "Add the brandy away from the flame, then the passata, stock and cayenne. Reduce over medium heat for 10 min, until a spoon leaves a path."
       tr: "Konyağı ateşten uzakta ekleyin; domates püresini, balık suyunu ve acı biberi katın. Orta ateşte kaşık iz bırakana kadar 10 dakika çektirin."
@@ -410,7 +410,7 @@
       de: "Den Ofen auf 200 °C vorheizen. Die Garnelen bis auf die Schwänze schälen, entdarmen und an der Innenseite so tief einschneiden, dass sie aufklappen."
     - ingredientIds: [butter, shallot, celery_stalk, sherry]
       en: "Melt the butter and brush a sheet pan with a little. Cook the shallot and celery in the rest over medium heat for 4 min, then add the sherry."
-      tr: "Tereyağını eritip birazıyla tepsiyi yağlayın. Kalanında arpacık soğanı ve kereviz sapını orta ateşte 4 dakika çevirin, şeriyi ekleyin."
+      tr: "Tereyağını eritip birazıyla tepsiyi yağlayın. Kalanında şalotu ve kereviz sapını orta ateşte 4 dakika çevirin, şeriyi ekleyin."
       de: "Die Butter zerlassen und ein Blech mit etwas davon fetten. Schalotte und Sellerie im Rest bei mittlerer Hitze 4 Minuten dünsten, den Sherry zugeben."
     - ingredientIds: [cracker, crab_meat, parsley]
       en: "Off the heat, toss in the crackers, crab and parsley with a fork, keeping the stuffing loose and rubbly."
@@ -455,7 +455,7 @@
       de: "Schwanz- und Scherenfleisch auslösen und in dicke Stücke schneiden. Die Panzerhälften auswischen und kippsicher in eine Form setzen."
     - ingredientIds: [butter, shallot, flour]
       en: "Sweat the shallots in the butter over medium-low heat for 4 min, until clear, and dust in the flour."
-      tr: "Arpacık soğanı tereyağında, orta-kısık ateşte saydamlaşana kadar 4 dakika çevirin ve unu serpin."
+      tr: "Şalotu tereyağında, orta-kısık ateşte saydamlaşana kadar 4 dakika çevirin ve unu serpin."
       de: "Die Schalotten in der Butter bei schwacher bis mittlerer Hitze 4 Minuten glasig dünsten und mit dem Mehl bestäuben."
     - ingredientIds: [white_wine, brandy, fish_stock, heavy_cream]
       en: "Whisk in the wine, stock, brandy and cream. Boil over medium heat for 12 min, until reduced by half and heavy on the whisk."

@@ -389,8 +389,8 @@
   steps:
     - ingredientIds: [olive_oil, shallot, red_pointed_pepper, carrot]
       en: "Heat the oven to 210 °C. Sauté the shallots, pepper and carrot in the oil over medium heat for 5 min; raw, they would stay hard in the parcel."
-      tr: "Fırını 210 °C'ye ısıtın. Arpacık soğanı, biberi ve havucu yağda, orta ateşte 5 dakika soteleyin; çiğ konursa kâğıtta diri kalırlar."
-      de: "Den Ofen auf 210 °C vorheizen. Schalotten, Paprika und Möhre im Öl bei mittlerer Hitze 5 Minuten andünsten; roh blieben sie im Päckchen hart."
+      tr: "Fırını 210 °C'ye ısıtın. Şalotu, biberi ve havucu yağda, orta ateşte 5 dakika soteleyin; çiğ konursa kâğıtta diri kalırlar."
+      de: "Den Ofen auf 210 °C vorheizen. Schalotten, Paprika und Karotte im Öl bei mittlerer Hitze 5 Minuten andünsten; roh blieben sie im Päckchen hart."
     - ingredientIds: [parchment_paper, sea_bass_fillet, salt]
       en: "Crease 40 cm sheets of parchment down the middle. Pile the vegetables beside each crease, set the fish on top and salt it."
       tr: "40 cm'lik pişirme kâğıtlarını ortadan katlayıp açın. Kat izinin yanına sebzeleri paylaştırın, balığı üstüne koyup tuzlayın."
@@ -463,7 +463,7 @@
     - ingredientIds: [olive_oil, onion, garlic_clove, carrot]
       en: "Warm the oil in a wide, shallow pot over medium heat and stew the onions, garlic and carrots for 8 min, until the oil turns orange."
       tr: "Zeytinyağını yayvan tencerede orta ateşte ısıtın; soğanı, sarımsağı ve havucu yağ turuncuya dönene kadar 8 dakika kavurun."
-      de: "Das Öl in einem flachen Topf bei mittlerer Hitze erwärmen. Zwiebeln, Knoblauch und Möhren 8 Minuten dünsten, bis sich das Öl orange färbt."
+      de: "Das Öl in einem flachen Topf bei mittlerer Hitze erwärmen. Zwiebeln, Knoblauch und Karotten 8 Minuten dünsten, bis sich das Öl orange färbt."
     - ingredientIds: [celeriac, waxy_potato, tomato, water, salt, sugar]
       en: "Add the celery root, potato, tomatoes, water, salt and sugar. Simmer covered for 18 min, until a knife slips into the roots."
       tr: "Kerevizi, patatesi, domatesi, suyu, tuzu ve şekeri ekleyin. Kapağı kapalı, sebzelere bıçak rahatça batana kadar 18 dakika pişirin."
