@@ -177,7 +177,7 @@
   ingredients:
     - { amount: 1000, unit: g, foodId: fresh_anchovy, group: fish }
     - { amount: 0.75, unit: tsp, foodId: salt, group: fish }
-    - { amount: 35, unit: g, foodId: butter, preparationIds: [softened], group: fish }
+    - { amount: 15, unit: g, foodId: butter, preparationIds: [softened], group: pan }
     - { amount: 5, unit: tbsp, foodId: olive_oil, group: rice }
     - { amount: 2, unit: piece, foodId: onion, preparationIds: [finely_chopped], group: rice }
     - { amount: 25, unit: g, foodId: pine_nut, group: rice }
@@ -188,6 +188,7 @@
     - { amount: 1.25, unit: tsp, foodId: salt, group: rice }
     - { amount: 430, unit: ml, foodId: water, preparationIds: [hot], group: rice }
     - { amount: 25, unit: g, foodId: parsley, preparationIds: [chopped], group: rice }
+    - { amount: 20, unit: g, foodId: butter, group: topping }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges], group: to_serve }
   steps:
     - ingredientIds: [fresh_anchovy, salt.fish]
@@ -202,11 +203,11 @@
       en: "Add the currants, mint, allspice, salt and water. Cover and half-cook on low for 10 min, until dry. Stir in the parsley; heat the oven to 190 °C."
       tr: "Kuş üzümü, nane, yenibahar, tuz ve suyu ekleyin. Kapağı kapalı, kısık ateşte suyunu çekene kadar 10 dakika yarı pişirin. Maydanozu katın; fırını 190 °C'ye ısıtın."
       de: "Korinthen, Minze, Piment, Salz und Wasser zugeben. Zugedeckt bei schwacher Hitze 10 Minuten halb gar quellen lassen. Petersilie einrühren, Ofen auf 190 °C vorheizen."
-    - ingredientIds: [butter]
-      en: "Spread half the butter in a round 26 cm dish. Line it with overlapping fish, skin down, like sun rays, letting them hang over the rim."
-      tr: "Tereyağının yarısını 26 cm'lik yuvarlak kaba sürün. Hamsileri derisi alta gelecek ve kenardan sarkacak şekilde, üst üste bindirerek güneş gibi dizin."
-      de: "Eine runde Form (26 cm) mit der Hälfte der Butter fetten. Strahlenförmig überlappend mit Fischen auslegen, Haut nach unten, und sie über den Rand hängen lassen."
-    - ingredientIds: []
+    - ingredientIds: [butter.pan]
+      en: "Spread the butter in a round 26 cm dish. Line it with overlapping fish, skin down, like sun rays, letting them hang over the rim."
+      tr: "Tereyağını 26 cm'lik yuvarlak kaba sürün. Hamsileri derisi alta gelecek ve kenardan sarkacak şekilde, üst üste bindirerek güneş gibi dizin."
+      de: "Eine runde Form (26 cm) mit der Butter fetten. Strahlenförmig überlappend mit Fischen auslegen, Haut nach unten, und sie über den Rand hängen lassen."
+    - ingredientIds: [butter.topping]
       en: "Fill with the rice, fold the fish over and close the top with the rest, skin up. Dot with the remaining butter and bake for 30 min, until bronzed."
       tr: "Pilavı doldurun, sarkan hamsileri kapatın, üstünü derisi yukarı bakan kalan hamsilerle örtün. Kalan tereyağını koyup kızarana kadar 30 dakika pişirin."
       de: "Reis einfüllen, die Fische darüberklappen und mit den übrigen abdecken, Haut nach oben. Restliche Butter daraufsetzen und 30 Minuten goldbraun backen."
