@@ -83,7 +83,7 @@
   steps:
     - ingredientIds: [waxy_potato]
       en: "Dice the potatoes to 1 cm, skins on, while a little water comes to a boil. Cook them for 6 min, until barely tender, and drain."
-      tr: "Az miktarda su kaynarken patatesleri kabuğuyla 1 cm'lik küpler halinde doğrayın. Yeni yumuşayana kadar 6 dakika haşlayıp süzün."
+      tr: "Az miktarda su kaynarken patatesleri kabuğuyla 1 cm'lik küpler halinde doğrayın. Hafifçe yumuşayana kadar 6 dakika haşlayıp süzün."
       de: "Während wenig Wasser aufkocht, die Kartoffeln mit Schale 1 cm groß würfeln. 6 Minuten knapp gar kochen und abgießen."
     - ingredientIds: [mexican_chorizo]
       en: "Meanwhile, crumble the chorizo into a skillet over medium heat and cook for 6 min, until it sits in a pool of red fat."
@@ -164,9 +164,9 @@
       tr: "Yağı tavada orta-yüksek ateşte ısıtın. Sosta yırtılmamaları için her tortillayı yumuşayana kadar 15 saniye yağdan geçirin."
       de: "Das Öl in einer Pfanne mittelstark erhitzen. Jede Tortilla 15 Sekunden durchziehen, damit sie geschmeidig wird und in der Sauce nicht reißt."
     - ingredientIds: []
-      en: "Carefully pour the purée into the oily pan. Stir over medium heat for 5 min, until it is like pouring cream; add water if it gets thicker."
-      tr: "Püreyi yağlı tavaya dikkatle dökün. Orta ateşte akışkan krema kıvamına gelene kadar 5 dakika karıştırın; fazla koyulaşırsa su ekleyin."
-      de: "Das Püree vorsichtig in die ölige Pfanne gießen. Bei mittlerer Hitze 5 Minuten rühren, bis es dickflüssig ist; bei Bedarf mit Wasser verdünnen."
+      en: "Off the heat, carefully pour the purée into the oily pan. Stir over medium heat for 5 min, until it is like pouring cream; add water if it gets thicker."
+      tr: "Tavayı ocaktan alıp püreyi kalan yağa dikkatle dökün. Orta ateşte akışkan krema kıvamına gelene kadar 5 dakika karıştırın; fazla koyulaşırsa su ekleyin."
+      de: "Das Püree neben dem Herd vorsichtig in die ölige Pfanne gießen. Bei mittlerer Hitze 5 Minuten rühren, bis es dickflüssig ist; bei Bedarf mit Wasser verdünnen."
     - ingredientIds: []
       en: "Submerge the tortillas one by one, fold into quarters with tongs and overlap on plates. Pour the rest of the beans on top."
       tr: "Tortillaları tek tek sosa daldırın, maşayla dörde katlayıp tabaklara dizin. Kalan sosu üzerlerine dökün."
@@ -188,15 +188,16 @@
     - { amount: 1, unit: piece, foodId: green_chili, preparationIds: [minced] }
     - { amount: 8, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 2, unit: tsp, foodId: lime_juice }
+    - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 3, unit: piece, foodId: bread_roll }
     - { amount: 20, unit: g, foodId: butter, preparationIds: [softened] }
     - { amount: 240, unit: g, foodId: refried_bean }
     - { amount: 110, unit: g, foodId: gouda, preparationIds: [grated] }
   steps:
-    - ingredientIds: [tomato, onion, green_chili, cilantro, lime_juice]
-      en: "Get the broiler hot. Toss the tomatoes, onion, chili, cilantro and lime juice into a salsa and let it draw."
-      tr: "Fırının ızgarasını kızdırın. Domatesi, soğanı, acı biberi, kişnişi ve misket limonu suyunu karıştırıp dinlenmeye bırakın."
-      de: "Den Backofengrill aufheizen. Tomaten, Zwiebel, Chili, Koriander und Limettensaft zu einer Salsa mischen und ziehen lassen."
+    - ingredientIds: [tomato, onion, green_chili, cilantro, lime_juice, salt]
+      en: "Get the broiler hot. Toss the tomatoes, onion, chili, cilantro, lime juice and salt into a salsa and let it stand."
+      tr: "Fırının ızgarasını kızdırın. Domatesi, soğanı, acı biberi, kişnişi, misket limonu suyunu ve tuzu karıştırıp dinlenmeye bırakın."
+      de: "Den Backofengrill aufheizen. Tomaten, Zwiebel, Chili, Koriander, Limettensaft und Salz zu einer Salsa mischen und ziehen lassen."
     - ingredientIds: [bread_roll, butter]
       en: "Halve the rolls and pinch out some crumb to make shallow boats. Butter them and broil for 2 min, until toasted inside."
       tr: "Ekmekleri ikiye kesin, içlerinden biraz alıp kayık şekli verin. Yağlayıp içleri kızarana kadar 2 dakika ızgarada tutun."
@@ -314,7 +315,7 @@
       de: "Die Zwiebel in einem Topf im Öl bei mittelstarker Hitze 4 Minuten richtig braun braten und den Kreuzkümmel einrühren."
     - ingredientIds: [canned_pinto_bean, water, pickled_jalapeno, salt]
       en: "Add the beans and water and mash as they bubble for 6 min, until creamy and pulling from the sides. Mix in the jalapeños and salt."
-      tr: "Fasulyeyi ve suyu ekleyin. Kaynarken ezerek, krema gibi olup kenarlardan ayrılana kadar 6 dakika pişirin. Biber turşusunu ve tuzu karıştırın."
+      tr: "Fasulyeyi ve suyu ekleyin. Kaynarken ezerek, krema gibi olup kenarlardan ayrılana kadar 6 dakika pişirin. Biber turşusunu ve tuzu ekleyip karıştırın."
       de: "Bohnen und Wasser zugeben und 6 Minuten köchelnd stampfen, bis das Mus cremig ist und sich vom Rand löst. Jalapeños und Salz untermischen."
     - ingredientIds: [flour_tortilla]
       en: "Meanwhile, soften each tortilla in a large dry skillet for 20 seconds, so it stretches instead of splitting."
@@ -433,7 +434,7 @@
     - ingredientIds: [egg]
       en: "Steam the eggs in 2 cm of boiling water in a covered pan for 10 min, until hard. Crack the shells and cool them under the tap."
       tr: "Yumurtaları 2 cm derinliğinde kaynar suda, kapağı kapalı katılaşana kadar 10 dakika pişirin. Kabuklarını çatlatıp akan suda soğutun."
-      de: "Die Eier in 2 cm hoch kochendem Wasser zugedeckt 10 Minuten hart dämpfen. Die Schalen anschlagen und unter fließendem Wasser abkühlen."
+      de: "Die Eier in 2 cm hohem, kochendem Wasser zugedeckt 10 Minuten hart dämpfen. Die Schalen anschlagen und unter fließendem Wasser abkühlen."
     - ingredientIds: [bacon]
       en: "Meanwhile, let the bacon go brittle in a skillet over medium heat for 7 min, and drain it."
       tr: "Bu sırada domuz pastırmasını tavada, orta ateşte kırılacak kadar gevrekleşene dek 7 dakika kızartıp yağını süzün."
@@ -448,7 +449,7 @@
       de: "Hähnchen, Tomaten, Avocado, Speck und gepellte Eier getrennt in gleichmäßige, 1 cm große Würfel schneiden."
     - ingredientIds: [blue_cheese, chives]
       en: "Lay them and the blue cheese across the greens in neat stripes. Finish with the chives and remaining dressing."
-      tr: "Hepsini küflü peynirle birlikte yeşilliklerin üzerine düzgün şeritler halinde dizin. Frenk soğanını ve kalan sosu ekleyin."
+      tr: "Hepsini rokfor peyniriyle birlikte yeşilliklerin üzerine düzgün şeritler halinde dizin. Frenk soğanını ve kalan sosu ekleyin."
       de: "Alles mit dem Blauschimmelkäse in ordentlichen Streifen auf den Salat legen. Schnittlauch und übriges Dressing darübergeben."
 
 - id: chinese-chicken-salad
@@ -472,9 +473,9 @@
     - { amount: 40, unit: g, foodId: sliced_almond }
   steps:
     - ingredientIds: [wonton_wrapper, neutral_oil]
-      en: "Cut the wrappers into ribbons. Fry by the handful in the oil in a small pan over medium-high heat for 40 seconds, until bubbled and golden."
-      tr: "Wonton hamurlarını şerit şerit kesin. Küçük bir tavada, orta-yüksek ateşte yağda avuç avuç, kabarıp sararana kadar 40 saniye kızartın."
-      de: "Die Teigblätter in Bänder schneiden. Portionsweise in einem Pfännchen im Öl bei mittelstarker Hitze 40 Sekunden blasig und golden frittieren."
+      en: "Cut the wrappers into ribbons. Heat the oil in a small, deep pan over medium-high heat and fry them by the handful for 40 seconds, until bubbled and golden."
+      tr: "Wonton hamurlarını şerit şerit kesin. Yağı küçük bir tencerede orta-yüksek ateşte kızdırın; şeritleri avuç avuç, kabarıp sararana kadar 40 saniye kızartın."
+      de: "Die Teigblätter in Bänder schneiden. Das Öl in einem kleinen Topf mittelstark erhitzen und sie darin portionsweise 40 Sekunden blasig und golden frittieren."
     - ingredientIds: [rice_vinegar, soy_sauce, sesame_oil, honey, mustard_powder]
       en: "In your biggest bowl, whisk the vinegar, soy sauce, sesame oil, honey and mustard powder until free of lumps."
       tr: "En büyük kâsenizde sirkeyi, soya sosunu, susam yağını, balı ve toz hardalı topak kalmayana kadar çırpın."
@@ -520,7 +521,7 @@
       de: "Das Hack im Wok im Öl bei starker Hitze 5 Minuten rühren, bis der Saft verdampft ist und es zu bräunen beginnt."
     - ingredientIds: [shiitake, ginger]
       en: "Let the shiitakes and ginger fry in the pork fat for 2 min, until the mushrooms soften."
-      tr: "Şitake mantarını ve zencefili kıymanın yağında, mantarlar yumuşayana kadar 2 dakika kavurun."
+      tr: "Şitaki mantarını ve zencefili kıymanın yağında, mantarlar yumuşayana kadar 2 dakika kavurun."
       de: "Shiitake und Ingwer 2 Minuten im Bratfett mitbraten, bis die Pilze weich sind."
     - ingredientIds: [water_chestnut, oyster_sauce, shaoxing_wine, scallion]
       en: "Add the water chestnuts, oyster sauce, wine and scallions and toss for 1 min. The filling must be dry, or it will run down your wrist."
@@ -559,7 +560,7 @@
       de: "Das Hähnchenhack ohne Öl mit dem Wasser bei mittelstarker Hitze 6 Minuten krümelig rühren, bis es durchgegart, aber nicht gebräunt ist."
     - ingredientIds: [shallot, fish_sauce, lime_juice, chili_flake]
       en: "Off the stove, mix in the shallots, fish sauce, lime juice and chili. Sour should lead, with salty close behind."
-      tr: "Ocaktan alıp şalotu, balık sosunu, misket limonu suyunu ve acı biberi karıştırın. Önce ekşi, hemen ardından tuz hissedilmeli."
+      tr: "Ocaktan alıp şalotu, balık sosunu, misket limonu suyunu ve pul biberi ekleyin, karıştırın. Önce ekşi, hemen ardından tuz hissedilmeli."
       de: "Abseits vom Herd Schalotten, Fischsauce, Limettensaft und Chili untermischen. Die Säure soll vorangehen, das Salz dicht folgen."
     - ingredientIds: [mint, cilantro, pointed_cabbage]
       en: "When it stops steaming, add the herbs and rice powder. Serve warm, using the raw cabbage leaves as scoops."
@@ -604,7 +605,7 @@
       de: "Das Fleisch dünn aufschneiden und samt Saft in einer großen Schüssel als Erstes im Dressing wenden."
     - ingredientIds: [small_cucumber, cherry_tomato, red_onion, celery_stalk, mint]
       en: "Lift the cucumbers, tomatoes, onion, celery and mint through it lightly and serve before they weep."
-      tr: "Salatalığı, domatesi, soğanı, kereviz sapını ve naneyi hafifçe harmanlayın, sulanmadan servis edin."
+      tr: "Salatalığı, domatesi, soğanı, kereviz sapını ve naneyi ekleyip hafifçe harmanlayın, sulanmadan servis edin."
       de: "Gurken, Tomaten, Zwiebel, Sellerie und Minze locker unterheben und servieren, bevor sie Wasser ziehen."
 
 - id: piadina-con-prosciutto-e-rucola
@@ -673,7 +674,7 @@
       de: "Jedes Ei in ein feines Sieb schlagen, damit wässriges Eiweiß abläuft. In kaum siedendem Wasser 3 Minuten pochieren, das Eigelb bleibt flüssig."
     - ingredientIds: [black_pepper]
       en: "Toss the salad with the dressing, nest the blotted eggs on top and pepper them. The broken yolk completes the sauce."
-      tr: "Salatayı sosla harmanlayın, kuruladığınız yumurtaları üzerine oturtup karabiber serpin. Patlayan sarı sosu tamamlar."
+      tr: "Salatayı sosla harmanlayın, kuruladığınız yumurtaları üzerine oturtup karabiber serpin. Akan yumurta sarısı sosu tamamlar."
       de: "Den Salat mit dem Dressing mischen, die abgetupften Eier daraufsetzen und pfeffern. Das auslaufende Eigelb vollendet die Sauce."
 
 - id: coronation-chicken
@@ -706,7 +707,7 @@
       de: "Schalotte und Currypulver im Öl bei schwacher Hitze 4 Minuten weich dünsten. Rohes Currypulver würde staubig schmecken."
     - ingredientIds: [mango_chutney, lemon_juice]
       en: "Stir in the chutney and lemon juice, spread the paste around a large cold bowl and let it cool for 5 min."
-      tr: "Mango çatnisini ve limon suyunu katın. Karışımı büyük, soğuk bir kâseye yayıp 5 dakika soğutun."
+      tr: "Mango chutneyi ve limon suyunu katın. Karışımı büyük, soğuk bir kâseye yayıp 5 dakika soğutun."
       de: "Chutney und Zitronensaft einrühren, die Paste in einer großen, kalten Schüssel ausstreichen und 5 Minuten abkühlen lassen."
     - ingredientIds: [cooked_chicken, dried_apricot]
       en: "Meanwhile, tear the chicken into generous chunks and snip the apricots into slivers."
