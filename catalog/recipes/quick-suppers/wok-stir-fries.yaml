@@ -20,7 +20,7 @@
     - { amount: 3, unit: piece, foodId: garlic_clove, preparationIds: [sliced], group: frying }
     - { amount: 15, unit: g, foodId: ginger, preparationIds: [thinly_sliced], group: frying }
     - { amount: 5, unit: piece, foodId: scallion, preparationIds: [thickly_sliced], group: frying }
-    - { amount: 70, unit: g, foodId: peanut, preparationIds: [toasted], group: frying }
+    - { amount: 70, unit: g, foodId: peanut, group: frying }
   steps:
     - ingredientIds: [boneless_chicken_thigh, shaoxing_wine, salt, cornstarch.chicken]
       en: "Cut the chicken into 1.5 cm cubes and work in the wine, salt and cornstarch with your fingers."
@@ -110,7 +110,7 @@
       de: "Das Hack im Wok im Öl bei starker Hitze 4 Minuten zu kleinen, knusprigen Krümeln braten."
     - ingredientIds: [doubanjiang, fermented_black_bean, chili_flake, garlic_clove]
       en: "Over medium heat, stir in the doubanjiang, black beans, chili flakes and garlic for 2 min, until the oil is clear and deep red."
-      tr: "Orta ateşte doubanjiangı, fermente fasulyeyi, acı biberi ve sarımsağı ekleyin. Yağ berrak ve kıpkırmızı olana kadar 2 dakika kavurun."
+      tr: "Orta ateşte doubanjiangı, fermente fasulyeyi, pul biberi ve sarımsağı ekleyin. Yağ berrak ve kıpkırmızı olana kadar 2 dakika kavurun."
       de: "Bei mittlerer Hitze Doubanjiang, schwarze Bohnen, Chiliflocken und Knoblauch 2 Minuten mitbraten, bis das Öl klar und tiefrot ist."
     - ingredientIds: [chicken_stock]
       en: "Add the stock and the drained tofu. Simmer for 5 min, nudging with the back of a ladle rather than stirring."
@@ -193,7 +193,7 @@
     - ingredientIds: []
       en: "Stir-fry the pork, scallions and well-dried wood ears over high heat for 3 min, until the meat is white throughout. The mushrooms may pop."
       tr: "Eti, taze soğanı ve iyice kuruladığınız mantarları yüksek ateşte, et tamamen beyazlaşana kadar 3 dakika soteleyin. Mantarlar sıçrayabilir."
-      de: "Fleisch, Frühlingszwiebeln und gut getrocknete Pilze bei starker Hitze 3 Minuten pfannenrühren, bis das Fleisch gar ist. Die Pilze können spritzen."
+      de: "Fleisch, Frühlingszwiebeln und gut abgetupfte Pilze bei starker Hitze 3 Minuten pfannenrühren, bis das Fleisch gar ist. Die Pilze können spritzen."
     - ingredientIds: [soy_sauce, hoisin_sauce, sesame_oil]
       en: "Add the cucumbers, eggs, soy sauce, hoisin and sesame oil and toss for 1 min, so the cucumber heats but keeps its snap."
       tr: "Salatalığı, yumurtayı, soya sosunu, hoisin sosunu ve susam yağını ekleyin. Salatalık ısınıp diri kalacak şekilde 1 dakika çevirin."
@@ -235,7 +235,7 @@
       de: "Das Öl im Wok stark erhitzen und die Streifen darin 90 Sekunden mit Stäbchen auseinanderziehen, bis sie hell sind."
     - ingredientIds: [doubanjiang, garlic_clove, ginger]
       en: "Bank the pork on one side and tilt the wok. Fry the doubanjiang, garlic and ginger in the pooled oil for 1 min, until it runs red."
-      tr: "Eti bir kenara toplayıp voku eğin. Doubanjiangı, sarımsağı ve zencefili biriken yağda, yağ kızarana kadar 1 dakika kavurun."
+      tr: "Eti bir kenara toplayıp voku eğin. Doubanjiangı, sarımsağı ve zencefili biriken yağda, yağ kırmızıya dönene kadar 1 dakika kavurun."
       de: "Das Fleisch zur Seite schieben und den Wok neigen. Doubanjiang, Knoblauch und Ingwer im gesammelten Öl 1 Minute braten, bis es rot ist."
     - ingredientIds: [bamboo_shoot, celery_stalk, scallion]
       en: "Toss in the bamboo and celery, then the sauce, and cook for 2 min, until the pork is done and glossy. Mix in the scallions."
@@ -356,7 +356,7 @@
       de: "Knoblauch und schwarze Bohnen 30 Sekunden in diesem Fett brutzeln lassen, dann mit Reiswein ablöschen."
     - ingredientIds: [soy_sauce, dark_soy_sauce]
       en: "Bring back the peppers with both soy sauces and toss over high heat for 1 min, until they gleam with pork fat."
-      tr: "Biberleri iki soya sosuyla birlikte geri ekleyin, yağla parlayana kadar yüksek ateşte 1 dakika çevirin."
+      tr: "Biberleri her iki soya sosuyla birlikte geri ekleyin, yağla parlayana kadar yüksek ateşte 1 dakika çevirin."
       de: "Die Schoten mit beiden Sojasaucen zurückgeben und bei starker Hitze 1 Minute schwenken, bis sie vom Fett glänzen."
 
 - id: moo-goo-gai-pan
@@ -506,7 +506,7 @@
       de: "Austern-, Fisch- und Sojasauce, Zucker und Wasser zugeben und 1 Minute ins Fleisch einziehen lassen."
     - ingredientIds: [holy_basil, cooked_rice]
       en: "Cut the heat and fold in the basil just until it wilts. Spoon over the rice and top with the eggs."
-      tr: "Ocağı kapatın, fesleğeni yalnızca sönene kadar karıştırın. Pilavın üzerine paylaştırıp yumurtaları yerleştirin."
+      tr: "Ocağı kapatın, fesleğeni ekleyip yalnızca sönene kadar karıştırın. Pilavın üzerine paylaştırıp yumurtaları yerleştirin."
       de: "Den Herd ausschalten und das Basilikum nur unterheben, bis es zusammenfällt. Auf den Reis geben und mit den Eiern krönen."
 
 - id: cashew-chicken
@@ -584,8 +584,8 @@
       tr: "Zencefili, mantarı ve soğanı ekleyin, zencefil yumuşayana kadar 2 dakika çevirin."
       de: "Ingwer, Pilze und Zwiebel zugeben und 2 Minuten braten, bis die Fäden weich werden."
     - ingredientIds: [oyster_sauce, fish_sauce, sugar, water, red_chili, scallion]
-      en: "Add both sauces, the sugar, water, chili and scallions. Let it boil up for 1 min; the juices should stay thin enough to spoon over rice."
-      tr: "İki sosu, şekeri, suyu, acı biberi ve taze soğanı ekleyin. 1 dakika kaynatın; suyu pilava gezdirilecek kadar akışkan kalmalı."
+      en: "Add both sauces, the sugar, water, chili and scallions. Let it boil for 1 min; the juices should stay thin enough to spoon over rice."
+      tr: "Her iki sosu, şekeri, suyu, acı biberi ve taze soğanı ekleyin. 1 dakika kaynatın; suyu pilava gezdirilecek kadar akışkan kalmalı."
       de: "Beide Saucen, Zucker, Wasser, Chili und Frühlingszwiebeln zugeben. 1 Minute aufkochen; der Sud soll dünn genug bleiben, um Reis zu tränken."
 
 - id: pad-prik-king
