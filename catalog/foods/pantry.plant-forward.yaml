@@ -8,6 +8,7 @@ dried_runner_bean: { en: ["dried scarlet runner beans"], tr: ["kuru ateş fasuly
 sev: { en: ["fine sev"], tr: ["sev (çıtır nohut şehriyesi)"], de: ["feine Sev-Knuspernudeln"], units: [g], saltPercent: 2 }
 papdi: { en: ["papdi crackers"], tr: ["papdi krakeri"], de: ["Papdi-Cracker"], units: [g], saltPercent: 1.5 }
 kao_fu: { en: ["kao fu wheat gluten"], tr: ["kao fu (buğday glüteni)"], de: ["Kao Fu (Weizengluten)"], units: [g] }
+red_fermented_tofu: { en: ["red fermented tofu"], tr: ["kırmızı fermente tofu"], de: ["roter fermentierter Tofu"], units: [g], saltPercent: 8, flags: [alcohol] }
 dried_lily_bud: { en: ["dried lily buds"], tr: ["kuru zambak tomurcuğu"], de: ["getrocknete Lilienknospen"], units: [g] }
 young_jackfruit: { en: ["canned young jackfruit"], tr: ["konserve ham jak meyvesi"], de: ["junge Jackfrucht aus der Dose"], units: [g], saltPercent: 0.7, synonyms: { en: ["jackfruit"], de: ["Jackfrucht"] } }
 
