@@ -96,7 +96,7 @@
     - ingredientIds: [onion, olive_oil, black_pepper]
       en: "Grate the onion and squeeze its juice into a dish, discarding the pulp, which would burn. Add the oil and pepper."
       tr: "Soğanı rendeleyip suyunu bir kaba sıkın; posası yanacağı için kullanmayın. Yağı ve karabiberi ekleyin."
-      de: "Die Zwiebel reiben und nur den Saft in eine Schale pressen, das Mark würde verbrennen. Öl und Pfeffer zugeben."
+      de: "Die Zwiebel reiben und nur den Saft in eine Schale pressen, die Fasern würden verbrennen. Öl und Pfeffer zugeben."
     - ingredientIds: [lamb_chop]
       en: "Tap the meat of the chops out to 1.5 cm, coat them in the onion juice and let stand for 10 min."
       tr: "Pirzolaların etini hafifçe döverek 1,5 cm'ye inceltin. Soğan suyuna bulayıp 10 dakika bekletin."
@@ -276,7 +276,7 @@
       de: "Knoblauch und Tomatenmark in der Butter anschwitzen, Ketchup, Oregano und Wasser zugeben. Bei schwacher Hitze 6 Minuten zu einer dünnen Sauce köcheln."
     - ingredientIds: [ground_beef, breadcrumb, ground_cumin, ground_allspice, salt]
       en: "Meanwhile, put a steamer on to boil. Knead the beef with the breadcrumbs, spices and salt and flatten into thin patties, wider than the buns."
-      tr: "Bu sırada buharlı tencereyi ocağa koyun. Kıymayı galeta unu, baharat ve tuzla yoğurup ekmeklerden geniş, ince köfteler yapın."
+      tr: "Bu sırada buhar sepetli bir tencere suyu ocağa koyun. Kıymayı galeta unu, baharat ve tuzla yoğurup ekmeklerden geniş, ince köfteler yapın."
       de: "Inzwischen einen Dämpftopf aufsetzen. Hack mit Bröseln, Gewürzen und Salz verkneten und zu dünnen Pattys drücken, etwas größer als die Brötchen."
     - ingredientIds: [neutral_oil]
       en: "Fry the patties in the oil over medium-high heat for 5 min, flipping once, until no longer pink, and drop them into the sauce."
@@ -320,7 +320,7 @@
       de: "Den Spinat nach und nach zugeben und 3 Minuten unter das Hack wenden, bis alles in den Topf passt."
     - ingredientIds: [fine_bulgur, water, salt, black_pepper]
       en: "Stir in the bulgur, water, salt and pepper. Cover and cook over low heat for 8 min, until the grains have swollen in the juices."
-      tr: "Bulguru, suyu, tuzu ve karabiberi karıştırın. Kapağı kapalı, kısık ateşte bulgur şişene kadar 8 dakika pişirin."
+      tr: "Bulguru, suyu, tuzu ve karabiberi ekleyip karıştırın. Kapağı kapalı, kısık ateşte bulgur şişene kadar 8 dakika pişirin."
       de: "Bulgur, Wasser, Salz und Pfeffer einrühren. Zugedeckt bei schwacher Hitze 8 Minuten garen, bis die Körner im Sud gequollen sind."
     - ingredientIds: [yogurt, garlic_clove]
       en: "Meanwhile, crush the garlic into the yogurt and beat it smooth. Spoon it cold over the hot spinach."
@@ -477,7 +477,7 @@
       de: "Die Tomatenmischung mit Salz und Pul Biber zugeben. Offen 4 Minuten einkochen, bis sie das Gemüse gerade umhüllt."
     - ingredientIds: [butter, parsley]
       en: "Gloss with the butter off the heat and scatter the parsley over."
-      tr: "Ocaktan alın, parlaması için tereyağını karıştırın ve maydanozu serpin."
+      tr: "Ocaktan alın, parlaması için tereyağını yedirin ve maydanozu serpin."
       de: "Vom Herd nehmen, die Butter für den Glanz unterrühren und die Petersilie darüberstreuen."
 
 - id: yumurtali-kabak-kavurmasi
@@ -514,7 +514,7 @@
       de: "Die Eier darüberschlagen, das Eiweiß anziehen lassen und bei schwacher Hitze 2 Minuten unterheben, bis sie weiß-gelb marmoriert gestockt sind."
     - ingredientIds: [dill, white_cheese]
       en: "Turn the dill through and top with the cheese."
-      tr: "Dereotunu karıştırın, üzerine peyniri serpin."
+      tr: "Dereotunu ekleyip karıştırın, üzerine peyniri serpin."
       de: "Den Dill unterziehen und den Käse darüberstreuen."
 
 - id: kofte-ekmek
@@ -663,7 +663,7 @@
       de: "Inzwischen Hack, Zwiebel, Salz und Pfeffer in einer großen Pfanne bei mittelstarker Hitze 9 Minuten zu feinen braunen Krümeln braten."
     - ingredientIds: [pasta_water]
       en: "Scoop the shells into the meat with the pasta water and stir until the crumbs have lodged inside them."
-      tr: "Makarnayı haşlama suyuyla birlikte kıymaya aktarın, kıyma makarnaların içine dolana kadar karıştırın."
+      tr: "Makarnayı kevgirle kıymaya aktarıp ölçülü makarna suyunu ekleyin; kıyma makarnaların içine dolana kadar karıştırın."
       de: "Die Nudeln mit dem Nudelwasser zum Hack geben und rühren, bis sich die Krümel in den Muscheln sammeln."
     - ingredientIds: [butter, tomato_paste, dried_mint, aleppo_pepper]
       en: "Froth the butter in a small pan over medium heat with the tomato paste, mint and Aleppo pepper for 2 min, until deep red."
@@ -741,5 +741,5 @@
       de: "Mit den Tomaten bedecken und salzen, kein Wasser zugeben. Bei mittelstarker Hitze 12 Minuten sämig schmoren, die erste Hälfte der Zeit zugedeckt."
     - ingredientIds: [black_pepper, pide_bread]
       en: "Stir in the black pepper and set the pan in the middle of the table with the flatbread."
-      tr: "Karabiberi karıştırın, tavayı pideyle birlikte sofranın ortasına koyun."
+      tr: "Karabiberi ekleyip karıştırın, tavayı pideyle birlikte sofranın ortasına koyun."
       de: "Den Pfeffer einrühren und die Pfanne mit dem Fladenbrot mitten auf den Tisch stellen."
