@@ -14,6 +14,14 @@ async function prepareConnection(connection) {
   }
 }
 
+async function runInTransaction(connection, task) {
+  let result
+  await connection.withTransactionAsync(async () => {
+    result = await task(connection)
+  })
+  return result
+}
+
 /**
  * Opens and migrates the database. `runQuery` and `runTransaction` pass the connection to a task. Both share one
  * queue, because any statement issued during an expo-sqlite transaction would become part of that transaction.
@@ -30,7 +38,7 @@ export async function connectDatabase(openDatabase) {
   const enqueueTask = createTaskQueue()
   return {
     runQuery: task => enqueueTask(() => task(connection)),
-    runTransaction: task => enqueueTask(() => connection.withTransactionAsync(() => task(connection))),
+    runTransaction: task => enqueueTask(() => runInTransaction(connection, task)),
     close: () => enqueueTask(() => connection.closeAsync()),
   }
 }

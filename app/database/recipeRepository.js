@@ -1,6 +1,15 @@
+import { relinkSession } from '../domain/editor/relinkToRecipe'
 import { summarizeRecipe } from '../domain/recipe/summarizeRecipe'
 import { removeRecipeContributions } from '../domain/shopping/contributions'
-import { favoriteTable, ingredientTable, noteTable, recipeTable, shoppingItemTable, stepTable } from './tables'
+import {
+  cookSessionTable,
+  favoriteTable,
+  ingredientTable,
+  noteTable,
+  recipeTable,
+  shoppingItemTable,
+  stepTable,
+} from './tables'
 
 const CHILD_TABLES = Object.entries({ ingredients: ingredientTable, steps: stepTable })
 
@@ -44,8 +53,23 @@ export async function writeRecipes(connection, recipes) {
   }
 }
 
+/** Writes `recipe` and adapts its cook session. Resolves to the version that it replaced, or null. */
+export async function saveRecipe(connection, recipe) {
+  const previousRecipe = await readRecipe(connection, recipe.id)
+  const sessions = await cookSessionTable.selectRecords(connection, 'WHERE recipeId = ?', [recipe.id])
+  const relinkedSessions = sessions.map(session => relinkSession(session, previousRecipe, recipe))
+  await writeRecipes(connection, [recipe])
+  await cookSessionTable.upsertRecords(connection, relinkedSessions)
+  return previousRecipe
+}
+
+/** Resolves to false, without a change, unless `recipeId` is a stored user recipe. */
 export async function deleteRecipe(connection, recipeId) {
+  const [summary] = await recipeTable.selectRecords(connection, 'WHERE id = ?', [recipeId])
+  if (!summary || summary.source === 'builtin') return false
+
   const shoppingItems = await shoppingItemTable.selectRecords(connection)
   await shoppingItemTable.writeChanges(connection, removeRecipeContributions(shoppingItems, recipeId), shoppingItems)
   for (const table of [recipeTable, favoriteTable, noteTable]) await table.deleteByKeys(connection, [recipeId])
+  return true
 }

@@ -1,5 +1,6 @@
 import { observableRef, reaction, runInAction } from 'mobx'
 
+import { excludeRecords } from '../domain/collection/excludeRecords'
 import { formatTimerLabel } from '../i18n/formatters'
 import { callOptionalService } from './callOptionalService'
 import { makeStoreObservable } from './makeStoreObservable'
@@ -38,8 +39,10 @@ export class AlarmStore {
 
   updateRingingTimers(doneTimers, previousDoneTimers) {
     const { services, i18n } = this.#dependencies
-    const completedTimers = doneTimers.filter(timer => !previousDoneTimers.includes(timer) && this.#shouldRing(timer))
-    this.ringingTimers = [...this.ringingTimers.filter(timer => doneTimers.includes(timer)), ...completedTimers]
+    const completedTimers = excludeRecords(doneTimers, previousDoneTimers).filter(timer => this.#shouldRing(timer))
+    this.ringingTimers = [...this.ringingTimers, ...completedTimers].flatMap(({ id }) =>
+      doneTimers.filter(timer => timer.id === id),
+    )
     for (const timer of completedTimers) {
       const announcement = i18n.t('timers.doneAnnouncement', { label: formatTimerLabel(timer, i18n.t) })
       callOptionalService(() => services.device.announce(announcement))

@@ -1,4 +1,5 @@
 import { favoriteTable, noteTable } from '../database/tables'
+import { getUpdateTime } from '../domain/backup/getUpdateTime'
 import { upsertRecord } from '../domain/collection/upsertRecord'
 import { makeStoreObservable } from './makeStoreObservable'
 import { persistTable } from './PersistedValue'
@@ -39,7 +40,8 @@ export class AnnotationStore {
   }
 
   #writeRecord(persistedRecords, fields) {
-    const record = { ...fields, updatedAt: Date.now() }
+    const previousRecord = persistedRecords.value.find(({ recipeId }) => recipeId === fields.recipeId)
+    const record = { ...fields, updatedAt: getUpdateTime(previousRecord, Date.now()) }
     return persistedRecords.setValue(upsertRecord(persistedRecords.value, record, 'recipeId'))
   }
 }

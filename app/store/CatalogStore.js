@@ -22,9 +22,10 @@ export class CatalogStore {
 
   async loadState() {
     const { database } = this.#dependencies
-    this.#storedHash = await database.runQuery(readCatalogHash)
     const collections = await database.runQuery(readCollections)
     runInAction(() => (this.collections = collections))
+    // Read last, so that seedCatalog can be retried after any earlier failure.
+    this.#storedHash = await database.runQuery(readCatalogHash)
   }
 
   startEffects() {
@@ -44,7 +45,8 @@ export class CatalogStore {
     this.seedProgress = 0
     try {
       await this.#writeSeed(await services.readCatalogSeed())
-      await Promise.all([recipes.loadState(), this.loadState()])
+      await recipes.loadState()
+      await this.loadState()
     } catch (error) {
       console.warn(`Seeding catalog ${services.catalogHash} failed:`, error)
       runInAction(() => (this.hasSeedFailed = true))

@@ -10,8 +10,8 @@ export class CoverStore {
   isAppOpen = false
   #dependencies
 
-  constructor({ layout, timers }) {
-    this.#dependencies = { layout, timers }
+  constructor({ layout, timers, alarm }) {
+    this.#dependencies = { layout, timers, alarm }
     makeStoreObservable(this)
   }
 
@@ -34,8 +34,9 @@ export class CoverStore {
 
   get timer() {
     if (!this.isVisible) return null
-    const { timers } = this.#dependencies
-    return timers.getTimer(this.pinnedTimerId) ?? timers.timersByUrgency.find(timer => timer.state !== 'paused') ?? null
+    const { timers, alarm } = this.#dependencies
+    const nearestTimer = alarm.ringingTimers[0] ?? timers.timersByUrgency.find(timer => timer.state === 'running')
+    return timers.getTimer(this.pinnedTimerId) ?? timers.getTimer(nearestTimer?.id)
   }
 
   pinTimer(timerId) {

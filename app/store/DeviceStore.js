@@ -2,18 +2,19 @@ import { callOptionalService, subscribeToOptionalService } from './callOptionalS
 import { makeStoreObservable } from './makeStoreObservable'
 
 export class DeviceStore {
-  isInForeground
+  isInForeground = true
   foregroundSinceMs = Date.now()
   #dependencies
 
   constructor({ services, messages, settings }) {
     this.#dependencies = { services, messages, settings }
-    this.isInForeground = services.device.isInForeground()
     makeStoreObservable(this)
   }
 
   startEffects() {
     const { device } = this.#dependencies.services
+    // Read together with subscribing, because the state can change while the stores load.
+    callOptionalService(() => this.setForeground(device.isInForeground()))
     return [subscribeToOptionalService(() => device.subscribeToForeground(this.setForeground))]
   }
 

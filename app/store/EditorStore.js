@@ -1,5 +1,6 @@
-import { computedStruct, runInAction } from 'mobx'
+import { compareStructural, computedStruct, runInAction } from 'mobx'
 
+import { getUpdateTime } from '../domain/backup/getUpdateTime'
 import { moveElement } from '../domain/collection/moveElement'
 import * as drafts from '../domain/editor/createDraft'
 import { findDraftErrors, readDraft } from '../domain/editor/readDraft'
@@ -60,48 +61,45 @@ export class EditorStore {
   }
 
   updateDraft(changes) {
-    this.#draft.setValue({ ...this.draft, ...changes, hasChanges: true })
+    this.#changeDraft(() => changes)
   }
 
   updateRow(listName, rowId, changes) {
-    this.updateDraft({ [listName]: this.draft[listName].map(row => (row.id === rowId ? { ...row, ...changes } : row)) })
+    this.#changeRows(listName, rows => rows.map(row => (row.id === rowId ? { ...row, ...changes } : row)))
   }
 
   moveRow(listName, rowId, offset) {
-    const index = this.draft[listName].findIndex(row => row.id === rowId)
-    this.updateDraft({ [listName]: moveElement(this.draft[listName], index, index + offset) })
+    const index = this.#findRowIndex(listName, rowId)
+    this.#changeRows(listName, rows => moveElement(rows, index, index + offset))
   }
 
   removeRow(listName, rowId) {
-    const { recipeId, [listName]: rows } = this.draft
-    const index = rows.findIndex(row => row.id === rowId)
+    const index = this.#findRowIndex(listName, rowId)
     if (index === -1) return
-    this.updateDraft({ [listName]: rows.toSpliced(index, 1) })
+    const { recipeId, [listName]: previousRows } = this.draft
+    this.#changeRows(listName, rows => rows.toSpliced(index, 1))
 
     const onUndo = () => {
-      const canRestore = this.draft?.recipeId === recipeId && !this.draft[listName].some(row => row.id === rowId)
-      if (canRestore) this.updateDraft({ [listName]: this.draft[listName].toSpliced(index, 0, rows[index]) })
+      const canRestore = this.draft?.recipeId === recipeId && this.#findRowIndex(listName, rowId) === -1
+      if (canRestore) this.#changeRows(listName, rows => rows.toSpliced(index, 0, previousRows[index]))
     }
     this.#dependencies.messages.showMessage('editor.rowRemoved', { onUndo })
   }
 
   addIngredient(ingredient = drafts.EMPTY_INGREDIENT) {
-    this.#appendRow(
-      'ingredientRows',
-      drafts.createIngredientRow({ ...ingredient, id: this.#createId() }, this.draft.language),
-    )
+    this.#appendRow('ingredientRows', id => drafts.createIngredientRow({ ...ingredient, id }, this.draft.language))
   }
 
   addGroup() {
-    this.#appendRow('ingredientRows', drafts.createGroupRow({ id: this.#createId(), name: '' }))
+    this.#appendRow('ingredientRows', id => drafts.createGroupRow({ id, name: '' }))
   }
 
   addStep(text = '') {
-    this.#appendRow('stepRows', drafts.createStepRow({ id: this.#createId(), text }))
+    this.#appendRow('stepRows', id => drafts.createStepRow({ id, text }))
   }
 
   restoreLine(listName, line) {
-    if (!this.draft.removedLines.includes(line)) return
+    if (!this.draft?.removedLines.includes(line)) return
     this.updateDraft({ removedLines: this.draft.removedLines.filter(other => other !== line) })
     if (listName === 'stepRows') this.addStep(line.text)
     else this.addIngredient(parseIngredientLine(line.text, this.draft.language))
@@ -123,18 +121,23 @@ export class EditorStore {
     }
 
     const { recipeId, mode, hasChanges } = this.draft
+    if (mode === 'edit' && !hasChanges) {
+      this.discardDraft()
+      return recipeId
+    }
+
+    const recipe = this.#buildRecipe()
     this.isSaving = true
-    const isSaved = (mode === 'edit' && !hasChanges) || (await recipes.saveRecipe(this.#buildRecipe()))
+    const isSaved = await this.#draft.commitValue(null, clearDraft => recipes.saveRecipe(recipe, clearDraft))
     runInAction(() => (this.isSaving = false))
-    if (!isSaved) return null
-    this.discardDraft()
-    return recipeId
+    return isSaved ? recipeId : null
   }
 
   #buildRecipe() {
     const { services, recipes, foodIndex } = this.#dependencies
     const { recipeId: id, source, chapter } = this.draft
-    const timestamps = { createdAt: recipes.summariesById.get(id)?.createdAt ?? Date.now(), updatedAt: Date.now() }
+    const summary = recipes.summariesById.get(id)
+    const timestamps = { createdAt: summary?.createdAt ?? Date.now(), updatedAt: getUpdateTime(summary, Date.now()) }
     const { createId } = services.device
     return buildUserRecipe(readDraft(this.draft), { id, source, chapter, ...timestamps, foodIndex, createId })
   }
@@ -143,8 +146,23 @@ export class EditorStore {
     return this.#dependencies.services.device.createId()
   }
 
-  #appendRow(listName, row) {
-    this.updateDraft({ [listName]: [...this.draft[listName], row] })
+  #changeDraft(getChanges) {
+    // A text field can report its last change after the draft was saved or discarded.
+    if (this.draft === null) return
+    const draft = { ...this.draft, ...getChanges() }
+    if (!compareStructural(draft, this.draft)) this.#draft.setValue({ ...draft, hasChanges: true })
+  }
+
+  #changeRows(listName, updateRows) {
+    this.#changeDraft(() => ({ [listName]: updateRows(this.draft[listName]) }))
+  }
+
+  #appendRow(listName, createRow) {
+    this.#changeRows(listName, rows => [...rows, createRow(this.#createId())])
+  }
+
+  #findRowIndex(listName, rowId) {
+    return this.draft?.[listName].findIndex(row => row.id === rowId) ?? -1
   }
 
   #openDraft(parsedRecipe, fields) {

@@ -1,6 +1,7 @@
 import { compareStructural, reaction } from 'mobx'
 
 import { createTaskQueue } from '../domain/collection/createTaskQueue'
+import { excludeRecords } from '../domain/collection/excludeRecords'
 import { formatTimerLabel } from '../i18n/formatters'
 import { callOptionalService } from './callOptionalService'
 
@@ -35,7 +36,7 @@ export class NotificationScheduler {
       reaction(
         () => timers.doneTimers,
         (doneTimers, previousDoneTimers) => {
-          const acknowledgedTimers = previousDoneTimers.filter(timer => !doneTimers.includes(timer))
+          const acknowledgedTimers = excludeRecords(previousDoneTimers, doneTimers)
           for (const timer of acknowledgedTimers) this.#enqueueCall(() => service.dismiss(timer.id))
         },
       ),
@@ -71,7 +72,7 @@ export class NotificationScheduler {
 
   async #reconcileNotifications({ reschedulesAll = false } = {}) {
     const { service } = this.#dependencies
-    const scheduledIds = await service.getScheduledIds()
+    const scheduledIds = (await callOptionalService(() => service.getScheduledIds())) ?? [...this.#requestsById.keys()]
     const requests = this.#createRequests()
     const previousRequestsById = this.#requestsById
     this.#requestsById = new Map()
@@ -79,7 +80,8 @@ export class NotificationScheduler {
     for (const id of scheduledIds) {
       if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancel(id))
     }
-    for (const request of requests) {
+    // In the background an overdue timer is still running, and scheduling it again would alert a second time.
+    for (const request of requests.filter(({ endsAt }) => endsAt > Date.now())) {
       const isCurrent =
         scheduledIds.includes(request.id) && compareStructural(previousRequestsById.get(request.id), request)
       await callOptionalService(async () => {

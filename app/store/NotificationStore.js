@@ -68,7 +68,9 @@ export class NotificationStore {
   }
 
   handleResponse({ timerId, action }) {
-    const { timers } = this.#dependencies
+    const { services, timers } = this.#dependencies
+    // Android keeps a notification after a tap on its action button.
+    callOptionalService(() => services.notifications.dismiss(timerId))
     if (action === 'addMinute') timers.extendTimer(timerId)
     timers.openTimer(timerId)
   }

@@ -1,4 +1,4 @@
-import { observableRef } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
 
 import { readProperty, writeProperty } from '../database/propertyRepository'
 import { createTaskQueue } from '../domain/collection/createTaskQueue'
@@ -21,11 +21,17 @@ export class PersistedValue {
     makeStoreObservable(this, { value: observableRef })
   }
 
-  loadValue() {
-    return this.#enqueueTask(async () => {
-      this.#savedValue = await this.#options.database.runQuery(this.#options.readValue)
-      this.revertValue()
+  /** A change made during the read is written first, and the value is then read again. */
+  async loadValue() {
+    const { database, readValue } = this.#options
+    const initialValue = this.value
+    const isLoaded = await this.#enqueueTask(async () => {
+      const storedValue = await database.runQuery(readValue)
+      const isUnchanged = this.value === initialValue
+      if (isUnchanged) this.#adoptValue(storedValue)
+      return isUnchanged
     })
+    if (!isLoaded) await this.loadValue()
   }
 
   /** Resolves to whether `value` was saved. */
@@ -37,8 +43,21 @@ export class PersistedValue {
     })
   }
 
-  revertValue() {
-    this.value = this.#savedValue
+  /**
+   * Saves `value` within another store's transaction, and shows it only once that has committed.
+   * `runTransaction(task)` must run `task(connection)` in the transaction and resolve to whether it committed.
+   */
+  commitValue(value, runTransaction) {
+    return this.#enqueueTask(async () => {
+      const isSaved = await runTransaction(connection => this.#options.writeValue(connection, value, this.#savedValue))
+      if (isSaved) this.#adoptValue(value)
+      return isSaved
+    })
+  }
+
+  #adoptValue(savedValue) {
+    this.#savedValue = savedValue
+    runInAction(() => (this.value = savedValue))
   }
 
   async #writeLatestValue() {
@@ -49,7 +68,7 @@ export class PersistedValue {
       this.#savedValue = value
       return true
     } catch (error) {
-      if (revertsOnFailure) this.revertValue()
+      if (revertsOnFailure) this.#adoptValue(this.#savedValue)
       messages.showWriteError(error)
       return false
     }

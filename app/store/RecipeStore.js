@@ -1,8 +1,9 @@
 import { observableRef, observableShallow, runInAction } from 'mobx'
 
-import { deleteRecipe, readRecipe, readSummaries, writeRecipes } from '../database/recipeRepository'
+import { deleteRecipe, readRecipe, readSummaries, saveRecipe } from '../database/recipeRepository'
 import { summarizeRecipe } from '../domain/recipe/summarizeRecipe'
 import { makeStoreObservable } from './makeStoreObservable'
+import { reloadStores } from './reloadStores'
 
 export class RecipeStore {
   summariesById = new Map()
@@ -10,8 +11,8 @@ export class RecipeStore {
   recipesById = new Map()
   #dependencies
 
-  constructor({ database, messages, annotations, sessions, shopping }) {
-    this.#dependencies = { database, messages, annotations, sessions, shopping }
+  constructor({ database, messages, annotations, sessions, shopping, timers }) {
+    this.#dependencies = { database, messages, annotations, sessions, shopping, timers }
     makeStoreObservable(this, { summariesById: observableRef, recipesById: observableShallow })
   }
 
@@ -31,21 +32,34 @@ export class RecipeStore {
     return recipeIds.map(recipeId => this.summariesById.get(recipeId)).filter(Boolean)
   }
 
-  /** Resolves to whether `recipe` was saved. */
-  async saveRecipe(recipe) {
-    if (!(await this.#runTransaction(connection => writeRecipes(connection, [recipe])))) return false
+  /** Resolves to whether `recipe` was saved. The optional `writeRelatedData(connection)` shares its transaction. */
+  async saveRecipe(recipe, writeRelatedData) {
+    const { messages, sessions, timers } = this.#dependencies
+    const result = await this.#runTransaction(async connection => {
+      await writeRelatedData?.(connection)
+      return { previousRecipe: await saveRecipe(connection, recipe) }
+    })
+    if (result === null) return false
 
     runInAction(() => {
       this.summariesById = new Map(this.summariesById).set(recipe.id, summarizeRecipe(recipe))
       this.recipesById.set(recipe.id, recipe)
     })
+    if (result.previousRecipe) {
+      timers.relinkTimers(result.previousRecipe, recipe)
+      await reloadStores([sessions], messages)
+    }
     return true
   }
 
-  /** Deletes a user recipe with its favorite, note, session and shopping contributions. Its timers keep running. */
+  /**
+   * Deletes a user recipe with its favorite, note, session and shopping contributions. Its timers keep running.
+   * Resolves to whether this call deleted it.
+   */
   async deleteRecipe(recipeId) {
     const { messages, annotations, sessions, shopping } = this.#dependencies
-    if (!(await this.#runTransaction(connection => deleteRecipe(connection, recipeId)))) return false
+    const isDeleted = await this.#runTransaction(connection => deleteRecipe(connection, recipeId))
+    if (!isDeleted) return false
 
     runInAction(() => {
       this.summariesById = new Map(this.summariesById)
@@ -53,20 +67,18 @@ export class RecipeStore {
       this.recipesById.set(recipeId, null)
     })
     messages.showMessage('recipe.deleted')
-    await messages.reportFailure('errors.read', () =>
-      Promise.all([annotations, sessions, shopping].map(store => store.loadState())),
-    )
+    await reloadStores([annotations, sessions, shopping], messages)
     return true
   }
 
+  /** Resolves to the result of `task`, or reports a failure and resolves to null. */
   async #runTransaction(task) {
     const { database, messages } = this.#dependencies
     try {
-      await database.runTransaction(task)
-      return true
+      return await database.runTransaction(task)
     } catch (error) {
       messages.showWriteError(error)
-      return false
+      return null
     }
   }
 }

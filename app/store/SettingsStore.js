@@ -1,6 +1,7 @@
 import { autorun } from 'mobx'
 
 import { settingsTable } from '../database/tables'
+import { getUpdateTime } from '../domain/backup/getUpdateTime'
 import { createDefaultSettings } from '../domain/settings/createDefaultSettings'
 import { callOptionalService } from './callOptionalService'
 import { makeStoreObservable } from './makeStoreObservable'
@@ -40,7 +41,7 @@ export class SettingsStore {
   }
 
   updateSettings(changes) {
-    return this.#records.setValue([{ ...this.values, ...changes, updatedAt: Date.now() }])
+    return this.#records.setValue([{ ...this.values, ...changes, updatedAt: getUpdateTime(this.values, Date.now()) }])
   }
 
   setLanguage(language) {

@@ -1,4 +1,6 @@
 import { readShoppingList, writeShoppingList } from '../database/shoppingRepository'
+import { getUpdateTime } from '../domain/backup/getUpdateTime'
+import { excludeRecords } from '../domain/collection/excludeRecords'
 import { moveElement } from '../domain/collection/moveElement'
 import { upsertRecord } from '../domain/collection/upsertRecord'
 import { getContributingRecipeIds, removeRecipeContributions } from '../domain/shopping/contributions'
@@ -68,18 +70,13 @@ export class ShoppingStore {
   }
 
   /** Each of `name`, `quantity` and `aisle` is null if the user left it unchanged. */
-  editItem(itemId, { name, quantity, aisle }) {
+  async editItem(itemId, { name, quantity, aisle }) {
     let item = this.getItem(itemId)
+    if (item === null) return false
     if (name) item = { ...item, ...resolveTypedName(name, this.displayOptions), aisle: item.aisle }
     if (quantity) item = shoppingItems.replaceQuantity(item, quantity)
-    if (!aisle) return this.#setItems(upsertRecord(this.items, item))
-
-    const otherItems = this.items.filter(other => other.id !== itemId)
-    const preference = { nameKey: item.nameKey, aisle, updatedAt: Date.now() }
-    return this.#list.setValue({
-      items: shoppingItems.insertItem(otherItems, { ...item, aisle }),
-      aislePreferences: upsertRecord(this.#list.value.aislePreferences, preference, 'nameKey'),
-    })
+    const items = upsertRecord(this.items, item)
+    return aisle ? this.#moveToAisle(items, item.nameKey, aisle) : this.#setItems(items)
   }
 
   reorderAisle(orderedIds) {
@@ -87,7 +84,7 @@ export class ShoppingStore {
   }
 
   moveItem(itemId, offset) {
-    const aisleIds = shoppingItems.getAisleItems(this.items, this.getItem(itemId).aisle).map(item => item.id)
+    const aisleIds = shoppingItems.getAisleItems(this.items, this.getItem(itemId)?.aisle).map(item => item.id)
     const index = aisleIds.indexOf(itemId)
     return this.reorderAisle(moveElement(aisleIds, index, index + offset))
   }
@@ -115,6 +112,16 @@ export class ShoppingStore {
     return this.#list.setValue({ ...this.#list.value, items })
   }
 
+  #moveToAisle(items, nameKey, aisle) {
+    const { aislePreferences } = this.#list.value
+    const previousPreference = aislePreferences.find(preference => preference.nameKey === nameKey)
+    const preference = { nameKey, aisle, updatedAt: getUpdateTime(previousPreference, Date.now()) }
+    return this.#list.setValue({
+      items: shoppingItems.moveToAisle(items, nameKey, aisle),
+      aislePreferences: upsertRecord(aislePreferences, preference, 'nameKey'),
+    })
+  }
+
   #addEntries(items, entries) {
     const { createId } = this.#dependencies.services.device
     const { aislePreferences } = this.#list.value
@@ -125,7 +132,7 @@ export class ShoppingStore {
     const removedItems = this.items.filter(shouldRemove)
     if (removedItems.length === 0 || !(await this.#setItems(this.items.filter(item => !shouldRemove(item))))) return
 
-    const onUndo = () => this.#setItems([...this.items, ...removedItems.filter(item => !this.getItem(item.id))])
+    const onUndo = () => this.#setItems([...this.items, ...excludeRecords(removedItems, this.items)])
     this.#dependencies.messages.showMessage('shopping.itemsRemoved', { values: { count: removedItems.length }, onUndo })
   }
 }

@@ -69,6 +69,8 @@ export class SpeechListener {
     } else if (event.type === 'end') {
       this.#callbacks.onListeningChange(false)
       this.#scheduleRestart()
+      // A pending interim result would otherwise be read as part of the next session.
+      if (this.#lastTranscript !== null) this.#handleResult({ transcript: this.#lastTranscript, isFinal: true })
     } else if (event.code !== 'transient') {
       this.setLanguage(null)
       this.#callbacks.onFatalError(event.code)

@@ -1,5 +1,6 @@
 import { timerTable } from '../database/tables'
 import { upsertRecord } from '../domain/collection/upsertRecord'
+import { relinkTimer } from '../domain/editor/relinkToRecipe'
 import { sortByUrgency } from '../domain/timer/timerDisplay'
 import * as timerState from '../domain/timer/timerState'
 import { makeStoreObservable } from './makeStoreObservable'
@@ -98,11 +99,20 @@ export class TimerStore {
 
   /** Completes the timers that are due, after correcting for a system clock change of `clockOffsetMs`. */
   advanceTimers(clockOffsetMs = 0) {
+    this.#updateTimers(timer => {
+      const shiftedTimer = clockOffsetMs === 0 ? timer : timerState.shiftTimer(timer, clockOffsetMs)
+      return timerState.advanceTimer(shiftedTimer, Date.now())
+    })
+  }
+
+  relinkTimers(previousRecipe, recipe) {
+    this.#updateTimers(timer => (timer.recipeId === recipe.id ? relinkTimer(timer, previousRecipe, recipe) : timer))
+  }
+
+  #updateTimers(updateTimer) {
     const timers = this.#records.value
-    const advancedTimers = timers
-      .map(timer => (clockOffsetMs === 0 ? timer : timerState.shiftTimer(timer, clockOffsetMs)))
-      .map(timer => timerState.advanceTimer(timer, Date.now()))
-    if (advancedTimers.some((timer, index) => timer !== timers[index])) this.#records.setValue(advancedTimers)
+    const updatedTimers = timers.map(updateTimer)
+    if (updatedTimers.some((timer, index) => timer !== timers[index])) this.#records.setValue(updatedTimers)
   }
 
   #applyTransition(timerId, transitionTimer) {

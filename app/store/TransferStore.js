@@ -6,6 +6,7 @@ import { createBackupFile, readBackupFile } from '../domain/backup/backupFile'
 import { callOptionalService } from './callOptionalService'
 import { importRecipeArchive } from './importRecipeArchive'
 import { makeStoreObservable } from './makeStoreObservable'
+import { reloadStores } from './reloadStores'
 
 /** Backup, restore and imports from other apps. One runs at a time. */
 export class TransferStore {
@@ -30,13 +31,10 @@ export class TransferStore {
   }
 
   restoreBackup() {
+    const { database } = this.#dependencies
     return this.#runFileTask('restore', async file => {
       const userData = await readBackupFile(file)
-      const result = {}
-      await this.#dependencies.database.runTransaction(async connection => {
-        result.recipeCount = await mergeUserData(connection, userData)
-      })
-      return result
+      return { recipeCount: await database.runTransaction(connection => mergeUserData(connection, userData)) }
     })
   }
 
@@ -53,7 +51,7 @@ export class TransferStore {
   }
 
   #runFileTask(task, processFile) {
-    const { services, settings, recipes, annotations, shopping } = this.#dependencies
+    const { services, messages, settings, recipes, annotations, shopping } = this.#dependencies
     return this.#runTask(task, async () => {
       const file = await services.fileSystem.pickFile()
       if (file === null) return null
@@ -61,7 +59,7 @@ export class TransferStore {
         return await processFile(file)
       } finally {
         await callOptionalService(() => file.close())
-        await Promise.all([settings, recipes, annotations, shopping].map(store => store.loadState()))
+        await reloadStores([settings, recipes, annotations, shopping], messages)
       }
     })
   }

@@ -47,8 +47,9 @@ export class VoiceStore {
   }
 
   get listeningLanguage() {
-    const { settings, device, alarm } = this.#dependencies
-    const shouldListen = this.isEnabled && this.recipe !== null && device.isInForeground && !alarm.isChiming
+    const { settings, device, alarm, cover } = this.#dependencies
+    const isCookModeVisible = this.recipe !== null && device.isInForeground && !cover.isVisible
+    const shouldListen = this.isEnabled && isCookModeVisible && !alarm.isChiming
     return shouldListen ? settings.values.voiceLanguage : null
   }
 

@@ -39,6 +39,7 @@ export async function readBackupFile(file) {
   const backup = parseJson(strFromU8(await file.readBytes(0, file.size)))
   if (backup?.format !== BACKUP_FORMAT) throw new BackupError('notBackup')
   if (backup.version > BACKUP_VERSION) throw new BackupError('newerBackup')
+  if (backup.version !== BACKUP_VERSION) throw new BackupError('invalidBackup', 'version')
 
   const { data: userData, error } = userDataSchema.safeParse(backup)
   if (error) throw new BackupError('invalidBackup', error.issues[0].path.join('.'))

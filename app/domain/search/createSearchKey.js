@@ -4,8 +4,18 @@ const APOSTROPHES = /['’‘`´]/g
 const SEPARATORS = /[^\p{L}\p{N}%]+/gu
 const UMLAUT_DIGRAPHS = /([aou])e/g
 
-/** Returns the folded words of `text`, each with a space on both sides. "Käse", "kase" and "kaese" share one key. */
+const foldWords = text => foldText(text).replace(APOSTROPHES, '').replace(SEPARATORS, ' ').trim()
+const collapseDigraphs = words => words.replace(UMLAUT_DIGRAPHS, '$1')
+
+/** Returns the distinct words of `query`. "Käse", "kase" and "kaese" are the same word. */
+export function splitQueryWords(query) {
+  return [...new Set(collapseDigraphs(foldWords(query)).split(' ').filter(Boolean))]
+}
+
+/** Returns the words of `text` that a query word can match, each with a space on both sides. */
 export function createSearchKey(text) {
-  const words = foldText(text).replace(APOSTROPHES, '').replace(SEPARATORS, ' ').replace(UMLAUT_DIGRAPHS, '$1')
-  return ` ${words.trim()} `
+  const words = foldWords(text)
+  const collapsedWords = collapseDigraphs(words)
+  // A digraph can span the parts of a compound, and "eis" must find "Mangoeis".
+  return collapsedWords === words ? ` ${words} ` : ` ${collapsedWords} ${words} `
 }

@@ -1,5 +1,5 @@
 import { QUICK_MAX_MINUTES } from '../recipe/enums'
-import { createSearchKey } from './createSearchKey'
+import { splitQueryWords } from './createSearchKey'
 
 const MIN_STEM_LENGTH = 3
 const SINGULAR_ENDINGS_BY_PLURAL = {
@@ -63,8 +63,7 @@ function createPredicates({ chapter, collectionId, recipeIds, isUserRecipe, isQu
 
 /** Returns the summaries that pass every filter and match every word of `query`, best match first. */
 export function searchRecipes(searchIndex, { query = '', language, ...filters }) {
-  const queryWords = new Set(createSearchKey(query).split(' ').filter(Boolean))
-  const terms = [...queryWords].map(word => createTerm(word, language))
+  const terms = splitQueryWords(query).map(word => createTerm(word, language))
   const entries = createPredicates(filters).reduce((matches, predicate) => matches.filter(predicate), searchIndex)
 
   const summariesByRank = []

@@ -1,4 +1,7 @@
+import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { parseIngredientLine } from '../import/parseIngredientLine'
+import { MEASURES } from '../quantity/measures'
+import { LANGUAGES } from '../recipe/enums'
 import { foldText } from '../text/foldText'
 
 // An entry is what gets added to the list: a name, a quantity, an aisle and the recipe that needs it.
@@ -7,12 +10,19 @@ function createNameKey(name, foodId) {
   return foodId ? `food:${foodId}` : `text:${foldText(name).trim().replace(/\s+/g, ' ')}`
 }
 
+function findCountedName(food, unitLabel, language) {
+  if (!MEASURES[language].some(measure => measure.singular === unitLabel)) return null
+  const wordStart = FOOD_VOCABULARY[language].hasClosedCompounds ? '' : ' '
+  const [singularName] = food.names[language]
+  return ` ${foldText(singularName)} `.includes(`${wordStart}${foldText(unitLabel)} `) ? singularName : null
+}
+
 // The dictionary counts garlic as "garlic clove", so "2 cloves garlic" is two plain pieces of that food.
 function absorbCountingNoun(entry, foodIndex) {
   const food = entry.unitLabel && foodIndex.getFood(entry.foodId)
-  if (!food) return entry
-  const hasCountingNoun = name => `${foldText(name)} `.includes(`${foldText(entry.unitLabel)} `)
-  const countedName = Object.values(food.names).flat().find(hasCountingNoun)
+  const isCountable = food && food.names.en.length > 1
+  if (!isCountable) return entry
+  const countedName = LANGUAGES.map(language => findCountedName(food, entry.unitLabel, language)).find(Boolean)
   return countedName ? { ...entry, name: countedName, unitLabel: null } : entry
 }
 

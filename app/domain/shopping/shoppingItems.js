@@ -12,7 +12,7 @@ export function groupByAisle(items) {
 }
 
 /** Adds `newItem` after the last line with the same name in its aisle, or else at the end of the aisle. */
-export function insertItem(items, newItem) {
+function insertItem(items, newItem) {
   const aisleItems = items.filter(item => item.aisle === newItem.aisle)
   const sameNameItems = aisleItems.filter(item => item.nameKey === newItem.nameKey)
   const precedingItems = sameNameItems.length > 0 ? sameNameItems : aisleItems
@@ -23,7 +23,7 @@ export function insertItem(items, newItem) {
   return (sameNameItems.length > 0 ? items.map(shiftItem) : items).concat({ ...newItem, order })
 }
 
-function canMerge(item, entry) {
+export function canMerge(item, entry) {
   return (
     item.nameKey === entry.nameKey && item.unit === entry.unit && item.unitLabel === entry.unitLabel && !item.checked
   )
@@ -42,6 +42,13 @@ function addEntry(items, { recipeId, amount, maxAmount, ...entry }, { aislePrefe
 
 export function addEntries(items, entries, options) {
   return entries.reduce((mergedItems, entry) => addEntry(mergedItems, entry, options), items)
+}
+
+/** Moves every line named `nameKey`, so that its different units stay adjacent. */
+export function moveToAisle(items, nameKey, aisle) {
+  const movedItems = items.filter(item => item.nameKey === nameKey)
+  const otherItems = items.filter(item => item.nameKey !== nameKey)
+  return movedItems.reduce((allItems, item) => insertItem(allItems, { ...item, aisle }), otherItems)
 }
 
 /** Gives the items in `orderedIds`, which is one whole aisle, that order. */

@@ -1,3 +1,6 @@
+// A temperature stays with its scale: "200 °C".
+const WORD_SEPARATOR = /(?<!\s)\s+(?![°\s])/
+
 /**
  * Splits step segments into the words between which a line may break. A word is an array of segments, so that a
  * duration chip stays on one line with the punctuation around it.
@@ -9,8 +12,7 @@ export function splitStepWords(segments) {
       words.at(-1).push(segment)
       continue
     }
-    // A temperature stays with its scale: "200 °C".
-    for (const [index, text] of segment.text.split(/\s+(?![°\s])/).entries()) {
+    for (const [index, text] of segment.text.split(WORD_SEPARATOR).entries()) {
       if (index > 0) words.push([])
       if (text !== '') words.at(-1).push({ type: 'text', text })
     }

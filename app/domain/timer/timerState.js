@@ -54,6 +54,8 @@ export function cancelTimer(timer) {
 
 /** Applies the passage of time. Returns `timer` itself while it is merely counting down. */
 export function advanceTimer(timer, nowMs) {
+  // After the clock is set back, a done timer would otherwise ring until endsAt recurs.
+  if (timer.state === 'done' && timer.endsAt > nowMs) return { ...timer, endsAt: nowMs }
   if (timer.state !== 'running') return timer
   if (timer.endsAt <= nowMs) return { ...timer, state: 'done', remainingSec: 0 }
 
@@ -61,7 +63,7 @@ export function advanceTimer(timer, nowMs) {
   return hasClockMovedBack ? runTimer(timer, timer.remainingSec, nowMs) : timer
 }
 
-/** Keeps the remaining time of a running timer when the system clock is changed by `offsetMs`. */
+/** Keeps the time until or since the end of `timer` when the system clock is changed by `offsetMs`. */
 export function shiftTimer(timer, offsetMs) {
-  return timer.state === 'running' ? { ...timer, endsAt: timer.endsAt + offsetMs } : timer
+  return timer.endsAt === null ? timer : { ...timer, endsAt: timer.endsAt + offsetMs }
 }

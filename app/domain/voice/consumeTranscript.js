@@ -1,6 +1,22 @@
 import { matchVoiceCommand, splitWords } from './matchVoiceCommand'
 
-export const EMPTY_SEGMENT = { consumedWordCount: 0, hasCommand: false }
+// The word range of the last utterance that was read, and whether it was a command.
+export const EMPTY_SEGMENT = { startIndex: 0, endIndex: 0, isCommand: false }
+
+function readUtterance(segment, words, language) {
+  // A later result can correct or complete the last utterance: "back" becomes "go back".
+  const isRevision = matchVoiceCommand(words.slice(segment.startIndex).join(' '), language) !== null
+  if (!isRevision && words.length <= segment.endIndex) return { utterance: '', command: null, segment }
+
+  const startIndex = isRevision ? segment.startIndex : segment.endIndex
+  const utterance = words.slice(startIndex).join(' ')
+  const command = matchVoiceCommand(utterance, language)
+  return {
+    utterance,
+    command: isRevision && segment.isCommand ? null : command,
+    segment: { startIndex, endIndex: words.length, isCommand: command !== null },
+  }
+}
 
 /**
  * Reads the words that `transcript` adds to `segment`. A recognizer repeats the whole segment in each interim result
@@ -9,14 +25,6 @@ export const EMPTY_SEGMENT = { consumedWordCount: 0, hasCommand: false }
  */
 export function consumeTranscript(segment, { transcript, isFinal }, language) {
   const words = transcript.split(/\s+/).filter(word => splitWords(word).length > 0)
-  // A later result can correct or complete words that were not a command when they were first read.
-  const isCorrection = !segment.hasCommand && matchVoiceCommand(transcript, language) !== null
-  const utterance = words.slice(isCorrection ? 0 : segment.consumedWordCount).join(' ')
-  const command = matchVoiceCommand(utterance, language)
-
-  const nextSegment = {
-    consumedWordCount: Math.max(words.length, segment.consumedWordCount),
-    hasCommand: segment.hasCommand || command !== null,
-  }
-  return { utterance, command, segment: isFinal ? EMPTY_SEGMENT : nextSegment }
+  const result = readUtterance(segment, words, language)
+  return isFinal ? { ...result, segment: EMPTY_SEGMENT } : result
 }
