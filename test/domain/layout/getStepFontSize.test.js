@@ -1,0 +1,11 @@
+import { getStepFontSize } from '../../../app/domain/layout/getStepFontSize'
+
+test.each([
+  [400, 320, 200, 28],
+  [100, 0, 0, 28],
+  [20, 340, 600, 34],
+  [200, 800, 300, 40],
+  [60, 800, 500, 52],
+])('%i characters in %i × %i pt are set at %i pt', (characterCount, width, height, expected) => {
+  expect(getStepFontSize(characterCount, { width, height })).toBe(expected)
+})

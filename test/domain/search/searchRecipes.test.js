@@ -1,0 +1,106 @@
+import foods from '../../../assets/generated/foods.json'
+import { summarizeRecipe } from '../../../app/domain/recipe/summarizeRecipe'
+import { buildSearchIndex } from '../../../app/domain/search/buildSearchIndex'
+import { searchRecipes } from '../../../app/domain/search/searchRecipes'
+import { buildRecipe } from '../../support/recipeBuilders'
+
+/** `fieldsByTitle` maps the title of each recipe to its other fields. Returns the matching titles. */
+function findTitles(fieldsByTitle, { language = 'en', ...criteria }) {
+  const recipes = Object.entries(fieldsByTitle).map(([title, fields]) => buildRecipe(title, fields))
+  const searchIndex = buildSearchIndex(recipes.map(summarizeRecipe), foods, language)
+  return searchRecipes(searchIndex, { language, ...criteria }).map(summary => summary.id)
+}
+
+const listIngredients = (...ingredientLines) => ({ ingredientLines })
+
+test.each([
+  ['tr', 'imam', 'İmam bayıldı'],
+  ['tr', 'ispanak', 'Ispanak'],
+  ['tr', 'ıspanak', 'Ispanak'],
+  ['tr', 'ISPANAK', 'Kıymalı ıspanak'],
+  ['de', 'kase', 'Käse'],
+  ['de', 'kaese', 'Käse'],
+  ['de', 'Käse', 'Kaese'],
+  ['de', 'Käse'.normalize('NFD'), 'Käse'],
+  ['de', 'griess', 'Grieß'],
+  ['de', 'brust', 'Hähnchenbrust'],
+  ['de', 'eis', 'Mangoeis'],
+  ['de', 'eintopf', 'Kabeljaueintopf'],
+  ['en', 'tomatoes', 'Tomato Soup'],
+  ['en', 'cherries', 'Cherry Pie'],
+  ['en', 'stir-fry', 'Beef Stir-Fry'],
+  ['en', 'stir\u00a0fry', 'Beef Stir-Fry'],
+  ['en', "chef's", 'Chef’s Salad'],
+  ['en', '100%', '100% Rye'],
+  ['en', '(rye', '100% Rye'],
+])('in %s, %j finds only the title %j', (language, query, title) => {
+  expect(findTitles({ [title]: {}, '100 Buns': {} }, { language, query })).toEqual([title])
+})
+
+test.each([
+  ['en', 'tomatoes', ['Salad']],
+  ['de', 'Paradeiser', ['Salad']],
+  ['tr', 'domates', ['Salad']],
+  ['en', 'domates', []],
+])('in %s, the ingredient query %j finds %j', (language, query, expected) => {
+  expect(findTitles({ Salad: listIngredients('1 tomato') }, { language, query })).toEqual(expected)
+})
+
+test('a user recipe is found by an ingredient outside the dictionary', () => {
+  const recipes = { Stew: { source: 'manual', ...listIngredients('1 tsp zorblax') } }
+
+  expect(findTitles(recipes, { query: 'zorblax' })).toEqual(['Stew'])
+})
+
+test('every word must match', () => {
+  const recipes = { Soup: listIngredients('1 leek', '2 potatoes'), Mash: listIngredients('2 potatoes') }
+
+  expect(findTitles(recipes, { query: 'leek potato' })).toEqual(['Soup'])
+})
+
+test('a title match ranks before an ingredient match', () => {
+  const recipes = { Broth: listIngredients('1 onion'), 'Onion Tart': {} }
+
+  expect(findTitles(recipes, { query: 'onion' })).toEqual(['Onion Tart', 'Broth'])
+})
+
+test('a whole word ranks before part of a word', () => {
+  const recipes = { Balık: {}, Kek: listIngredients('50 g honey') }
+
+  expect(findTitles(recipes, { language: 'tr', query: 'bal' })).toEqual(['Kek', 'Balık'])
+})
+
+test('an empty query lists every recipe in title order', () => {
+  expect(findTitles({ Zopf: {}, Äpfel: {}, brot: {} }, { query: ' ' })).toEqual(['Äpfel', 'brot', 'Zopf'])
+})
+
+test('Quick-25 includes 25 minutes and excludes an unknown time', () => {
+  const recipes = { Quick: { totalMinutes: 25 }, Slow: { totalMinutes: 26 }, Unknown: { totalMinutes: null } }
+
+  expect(findTitles(recipes, { isQuick: true })).toEqual(['Quick'])
+})
+
+test.each([
+  ['isVegetarian', ['Egg']],
+  ['isPorkFree', ['Chicken', 'Egg', 'Fish']],
+])('%s passes %j, and no recipe with unknown ingredients', (filterName, expected) => {
+  const recipes = {
+    Bacon: listIngredients('1 egg', '50 g bacon'),
+    Chicken: listIngredients('1 l chicken stock'),
+    Egg: listIngredients('1 egg'),
+    Empty: listIngredients(),
+    Fish: listIngredients('1 tbsp fish sauce'),
+    Gelatin: listIngredients('5 g gelatin'),
+    Unknown: listIngredients('1 egg', '1 tsp zorblax'),
+  }
+
+  expect(findTitles(recipes, { [filterName]: true })).toEqual(expected)
+})
+
+test.each([
+  [{ chapter: 'desserts' }, { chapter: 'desserts' }],
+  [{ collectionId: 'hearth' }, { chefCollectionId: 'hearth' }],
+  [{ isUserRecipe: true }, { source: 'pasted' }],
+])('the filter %j passes only the recipe with %j', (criteria, fields) => {
+  expect(findTitles({ Match: fields, Other: {} }, criteria)).toEqual(['Match'])
+})

@@ -1,0 +1,48 @@
+import { createI18n } from '../../app/i18n/createI18n'
+import {
+  formatDuration,
+  formatRecipeCaption,
+  formatRecipeCount,
+  formatTimerLabel,
+  formatYield,
+} from '../../app/i18n/formatters'
+
+const { t } = createI18n('en')
+
+test.each([
+  [0, '0 sec'],
+  [90, '1 min 30 sec'],
+  [4500, '1 hr 15 min'],
+])('%i seconds read %j', (seconds, expected) => {
+  expect(formatDuration(seconds, t)).toBe(expected)
+})
+
+test.each([
+  ['en', 1, '1 serving'],
+  ['en', 3.3, '3.3 servings'],
+  ['de', 1.5, '1,5 Portionen'],
+])('in %s, a yield of %d reads %j', (language, amount, expected) => {
+  expect(formatYield(amount, 'serving', createI18n(language))).toBe(expected)
+})
+
+test.each([
+  ['en', '1,800 recipes'],
+  ['tr', '1.800 tarif'],
+  ['de', '1.800 Rezepte'],
+])('in %s, the recipe count reads %j', (language, expected) => {
+  expect(formatRecipeCount(1800, createI18n(language))).toBe(expected)
+})
+
+test.each([
+  [{ chapter: 'soups-stews', totalMinutes: 75 }, 'Soups & Stews · 1 hr 15 min'],
+  [{ chapter: null, totalMinutes: null }, 'My Recipes'],
+])('the caption of %j is %j', (summary, expected) => {
+  expect(formatRecipeCaption(summary, t)).toBe(expected)
+})
+
+test.each([
+  [4, 'Risotto · step 4'],
+  [null, 'Risotto'],
+])('a timer with step number %s is labeled %j', (stepNumber, expected) => {
+  expect(formatTimerLabel({ label: 'Risotto', stepNumber }, t)).toBe(expected)
+})

@@ -1,0 +1,135 @@
+import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
+import { dumpDatabase } from '../support/databaseFaults'
+import { advanceTime } from '../support/launchStores'
+import { OMELET, USER_STEW } from '../support/recipeBuilders'
+import { getShoppingLines, launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
+
+const FIRST_VERSION = { title: 'First', note: 'First', isFavorite: true, aisle: 'pantry', chime: false }
+const SECOND_VERSION = { title: 'Second', note: '', isFavorite: false, aisle: 'frozen', chime: true }
+let source
+let target
+let backupText
+
+async function writeVersion({ editor, annotations, shopping, settings }, { title, note, aisle, chime }) {
+  editor.openExistingRecipe(USER_STEW)
+  editor.updateDraft({ title })
+  await editor.saveDraft()
+  await annotations.saveNote('soup', note)
+  await annotations.toggleFavorite('soup')
+  await shopping.editItem(shopping.items.find(item => item.foodId === 'carrot').id, { aisle })
+  await settings.updateSettings({ chime })
+}
+
+function readVersion({ recipes, annotations, settings, services }) {
+  return {
+    title: recipes.summariesById.get('stew').title.en,
+    note: annotations.getNote('soup'),
+    isFavorite: annotations.favoriteIds.has('soup'),
+    aisle: dumpDatabase(services.testDatabase).aislePreference[0].aisle,
+    chime: settings.values.chime,
+  }
+}
+
+beforeEach(async () => {
+  source = await launchSampleStores()
+  await source.shopping.addRecipe(USER_STEW, 1)
+  await writeVersion(source, FIRST_VERSION)
+  backupText = await saveBackup(source)
+  target = await launchSampleStores({ purchases: createFakePurchases('locked') })
+})
+
+test('a restore on a new device shows the data without a restart', async () => {
+  expect(await restoreBackup(target, backupText)).toEqual({ task: 'restore', result: { recipeCount: 1 } })
+  expect(readVersion(target)).toEqual(FIRST_VERSION)
+  expect(getShoppingLines(target)).toEqual(['onion 2', 'carrots 300 g'])
+})
+
+test('the file holds no built-in recipe', () => {
+  expect(JSON.parse(backupText).recipes).toMatchObject([{ id: 'stew' }])
+})
+
+test('the unlock is not in the file', () => {
+  expect(source.purchase.isUnlocked).toBe(true)
+  expect(backupText).not.toMatch(/unlock/i)
+})
+
+test('a restore does not unlock the app', async () => {
+  await restoreBackup(target, JSON.stringify({ ...JSON.parse(backupText), isUnlocked: true }))
+
+  expect(target.purchase.isUnlocked).toBe(false)
+})
+
+test('restoring twice changes nothing the second time', async () => {
+  await target.shopping.addRecipe(OMELET, 1)
+  await restoreBackup(target, backupText)
+  const firstDump = dumpDatabase(target.services.testDatabase)
+
+  expect((await restoreBackup(target, backupText)).result).toEqual({ recipeCount: 0 })
+  expect(dumpDatabase(target.services.testDatabase)).toEqual(firstDump)
+})
+
+test.each([1000, -3_600_000])('later edits are kept when the clock has moved by %i ms', async offsetMs => {
+  jest.setSystemTime(Date.now() + offsetMs)
+  await writeVersion(source, SECOND_VERSION)
+
+  await restoreBackup(source, backupText)
+
+  expect(readVersion(source)).toEqual(SECOND_VERSION)
+})
+
+test('a newer backup updates older records', async () => {
+  await restoreBackup(target, backupText)
+  await advanceTime(1000)
+  await writeVersion(source, SECOND_VERSION)
+
+  await restoreBackup(target, await saveBackup(source))
+
+  expect(readVersion(target)).toEqual(SECOND_VERSION)
+})
+
+test('a line that was checked after the backup stays checked', async () => {
+  await source.shopping.toggleItem(source.shopping.uncheckedItems[0].id)
+
+  await restoreBackup(source, backupText)
+
+  expect(source.shopping.uncheckedItems).toMatchObject([{ foodId: 'carrot' }])
+})
+
+test('a recipe that was replaced on the list after the backup is not listed twice', async () => {
+  await source.shopping.addRecipe(USER_STEW, 2, { replacesExisting: true })
+
+  await restoreBackup(source, backupText)
+
+  expect(getShoppingLines(source)).toEqual(['onion 4', 'carrots 600 g'])
+})
+
+test('a restored line merges with the same food of another recipe', async () => {
+  await target.shopping.addRecipe(OMELET, 1)
+
+  await restoreBackup(target, backupText)
+
+  expect(getShoppingLines(target)).toEqual(['onion 3', 'egg 3', 'bacon 50 g', 'carrots 300 g', 'salt'])
+})
+
+test('a backup cannot overwrite a built-in recipe', async () => {
+  const recipes = [{ ...USER_STEW, id: 'soup', updatedAt: Date.now() + 1000 }]
+
+  await restoreBackup(target, JSON.stringify({ ...JSON.parse(backupText), recipes }))
+
+  expect(target.recipes.summariesById.get('soup').title.en).toBe('Onion Soup')
+})
+
+test('an error in the last section prevents every write', async () => {
+  const initialDump = dumpDatabase(target.services.testDatabase)
+
+  const { error } = await restoreBackup(target, backupText.replace('"chime":false', '"chime":"no"'))
+
+  expect(error).toMatchObject({ code: 'invalidBackup', fieldPath: 'settings.0.chime' })
+  expect(dumpDatabase(target.services.testDatabase)).toEqual(initialDump)
+})
+
+test('cancelling the file picker shows no outcome', async () => {
+  await target.transfer.restoreBackup()
+
+  expect(target.transfer).toMatchObject({ activeTask: null, outcome: null })
+})

@@ -1,0 +1,109 @@
+import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
+import { advanceTime } from '../support/launchStores'
+import { SOUP } from '../support/recipeBuilders'
+import { launchSampleStores, startTimer, suspendApp } from '../support/sampleStores'
+
+let stores
+
+beforeEach(async () => (stores = await launchSampleStores()))
+
+function changePosture(presetName) {
+  stores.services.posture.overridePosture(buildPosture(presetName))
+  stores.layout.setWindowSize(POSTURE_PRESETS[presetName].windowSize)
+}
+
+function refoldDevice() {
+  changePosture('flat')
+  changePosture('folded')
+}
+
+test('without a running timer, the Cover Screen shows no timer', () => {
+  stores.timers.pauseTimer(startTimer(stores, 60))
+
+  changePosture('folded')
+
+  expect([stores.cover.isVisible, stores.cover.timer]).toEqual([true, null])
+})
+
+test('the whole app stays open until the next unfold', () => {
+  changePosture('folded')
+
+  stores.cover.openApp()
+  expect(stores.cover.isVisible).toBe(false)
+  refoldDevice()
+
+  expect(stores.cover.isVisible).toBe(true)
+})
+
+test('the full list stays open until the next unfold', () => {
+  changePosture('folded')
+  stores.cover.setListExpanded(true)
+
+  refoldDevice()
+
+  expect(stores.cover.isListExpanded).toBe(false)
+})
+
+test('changing posture keeps the step, the checks and an open draft', () => {
+  const session = stores.sessions.getSession('soup')
+  session.moveStep(SOUP, 1)
+  session.toggleIngredient('soup-1')
+  stores.editor.openNewRecipe()
+  stores.editor.updateDraft({ title: 'Pie' })
+
+  Object.keys(POSTURE_PRESETS).forEach(changePosture)
+
+  expect([session.currentStep, session.checkedIngredientIds, stores.editor.draft.title]).toEqual([1, ['soup-1'], 'Pie'])
+})
+
+describe('folded with two running timers', () => {
+  let nearestId
+
+  beforeEach(() => {
+    startTimer(stores, 600, { label: 'Later' })
+    nearestId = startTimer(stores, 5, { label: 'Nearest' })
+    changePosture('folded')
+  })
+
+  test.each([
+    ['nothing happens', () => {}],
+    ['it is paused', () => stores.timers.pauseTimer(nearestId)],
+    ['it finishes', () => suspendApp(stores, 120_000)],
+    ['another timer becomes nearer', () => startTimer(stores, 2)],
+  ])('the nearest timer stays shown when %s', async (_, changeTimers) => {
+    await changeTimers()
+
+    expect(stores.cover.timer.label).toBe('Nearest')
+  })
+
+  test('dismissing the shown timer shows the next one', () => {
+    stores.timers.dismissTimer(nearestId)
+
+    expect(stores.cover.timer.label).toBe('Later')
+  })
+
+  test.each([
+    ['paused', () => stores.timers.pauseTimer(nearestId)],
+    ['finished', () => suspendApp(stores, 120_000)],
+  ])('after an unfold, a %s timer gives way to the running one', async (_, stopTimer) => {
+    await stopTimer()
+
+    refoldDevice()
+
+    expect(stores.cover.timer.label).toBe('Later')
+  })
+
+  test('a timer that is ringing at the fold is shown, so that it can be silenced', async () => {
+    await advanceTime(5000)
+
+    refoldDevice()
+
+    expect(stores.cover.timer.label).toBe('Nearest')
+  })
+
+  test('a notification shows its timer on the Cover Screen instead of in a sheet', () => {
+    stores.services.notifications.emitResponse({ timerId: stores.timers.visibleTimers[0].id, action: 'open' })
+
+    expect([stores.cover.timer.label, stores.timers.openTimerId]).toEqual(['Later', null])
+  })
+})

@@ -1,0 +1,87 @@
+import { advanceTime, relaunchStores } from '../support/launchStores'
+import { buildRecipe, OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
+import { getMessageText, launchSampleStores } from '../support/sampleStores'
+
+const BROTH = buildRecipe('broth', { totalMinutes: 25, ingredientLines: ['1 l chicken stock'] })
+let stores
+
+beforeEach(async () => (stores = await launchSampleStores({ recipes: [SOUP, OMELET, BROTH] })))
+
+const getIds = summaries => summaries.map(summary => summary.id)
+const pickSurpriseIds = () => Array.from({ length: 30 }, () => stores.library.pickSurpriseId({}))
+
+test.each([
+  [['isQuick'], ['broth', 'omelet']],
+  [['isVegetarian'], ['soup']],
+  [['isPorkFree'], ['broth', 'soup']],
+  [['isQuick', 'isPorkFree'], ['broth']],
+])('with the filters %j, Surprise Me picks among %j', (filterNames, expected) => {
+  filterNames.forEach(stores.library.toggleFilter)
+
+  expect(new Set(pickSurpriseIds())).toEqual(new Set(expected))
+})
+
+test('Surprise Me does not repeat its last pick', () => {
+  const pickedIds = pickSurpriseIds()
+
+  expect(pickedIds.filter((id, index) => id === pickedIds[index - 1])).toEqual([])
+})
+
+test('Surprise Me reports that nothing matches', () => {
+  stores.library.toggleFilter('isQuick')
+  stores.library.toggleFilter('isVegetarian')
+
+  expect(stores.library.pickSurpriseId({})).toBeNull()
+  expect(getMessageText(stores)).toBe('No recipe matches these filters.')
+})
+
+test('hasUnfilteredMatch ignores the filters', () => {
+  stores.library.toggleFilter('isVegetarian')
+
+  expect(['bacon', 'durian'].map(stores.library.hasUnfilteredMatch)).toEqual([true, false])
+})
+
+test('search follows the language setting', () => {
+  expect(stores.library.findRecipes({ query: 'yumurta' })).toEqual([])
+
+  stores.settings.setLanguage('tr')
+
+  expect(getIds(stores.library.findRecipes({ query: 'yumurta' }))).toEqual(['omelet'])
+})
+
+test('search follows a recipe being saved and deleted', async () => {
+  await stores.recipes.saveRecipe(USER_STEW)
+  expect(getIds(stores.library.findRecipes({ query: 'carrot' }))).toEqual(['stew'])
+
+  await stores.recipes.deleteRecipe('stew')
+
+  expect(stores.library.findRecipes({ query: 'carrot' })).toEqual([])
+})
+
+test('My Recipes lists the most recently changed first', async () => {
+  await stores.recipes.saveRecipe(USER_STEW)
+  await stores.recipes.saveRecipe({ ...USER_STEW, id: 'newer', updatedAt: 2000 })
+
+  expect(getIds(stores.library.userSummaries)).toEqual(['newer', 'stew'])
+})
+
+test('favorites survive a restart, most recent first', async () => {
+  for (const recipeId of ['soup', 'broth', 'omelet', 'broth']) {
+    stores.annotations.toggleFavorite(recipeId)
+    await advanceTime(1000)
+  }
+
+  expect(getIds((await relaunchStores(stores)).library.favoriteSummaries)).toEqual(['omelet', 'soup'])
+})
+
+test('the favorite filter narrows a search', () => {
+  stores.annotations.toggleFavorite('omelet')
+
+  expect(getIds(stores.library.findRecipes({ query: 'onion', isFavorite: true }))).toEqual(['omelet'])
+})
+
+test('a note on a built-in recipe survives a restart', async () => {
+  await stores.annotations.saveNote('soup', ' Less salt\n')
+
+  expect((await relaunchStores(stores)).annotations.getNote('soup')).toBe('Less salt')
+})

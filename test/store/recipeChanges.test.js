@@ -1,0 +1,110 @@
+import { getStepChips } from '../../app/domain/timer/getStepChips'
+import { dumpDatabase } from '../support/databaseFaults'
+import { advanceTime, relaunchStores } from '../support/launchStores'
+import { OMELET, USER_STEW } from '../support/recipeBuilders'
+import { getShoppingLines, launchSampleStores } from '../support/sampleStores'
+
+const [FIRST_STEP_ID, TIMED_STEP_ID, LAST_STEP_ID] = USER_STEW.steps.map(step => step.id)
+let stores
+
+beforeEach(async () => {
+  stores = await launchSampleStores()
+  await stores.recipes.saveRecipe(USER_STEW)
+  const progress = { currentStep: 1, checkedIngredientIds: ['stew-1', 'stew-2'], startedAt: Date.now() }
+  stores.sessions.getSession('stew').setProgress(progress)
+  stores.timers.pressChip(getStepChips(USER_STEW, 1, 'en')[0])
+  await advanceTime()
+})
+
+describe('editing a recipe that is cooking at its timed second step', () => {
+  // The restart empties the recipe cache, as when a draft is resumed.
+  beforeEach(async () => {
+    stores.editor.openExistingRecipe(USER_STEW)
+    stores = await relaunchStores(stores)
+  })
+
+  async function saveWithoutRows(listName, rowIds) {
+    rowIds.forEach(rowId => stores.editor.removeRow(listName, rowId))
+    await stores.editor.saveDraft()
+    stores = await relaunchStores(stores)
+  }
+
+  const getNotificationTitles = () => stores.services.notifications.getScheduledRequests().map(({ title }) => title)
+
+  test.each([
+    [[FIRST_STEP_ID], 0],
+    [[TIMED_STEP_ID], 1],
+    [[LAST_STEP_ID], 1],
+    [[TIMED_STEP_ID, LAST_STEP_ID], 0],
+  ])('removing the steps %j moves the session to index %i', async (stepIds, expected) => {
+    await saveWithoutRows('stepRows', stepIds)
+
+    expect(stores.sessions.getSession('stew').currentStep).toBe(expected)
+  })
+
+  test('removing an ingredient removes its check', async () => {
+    await saveWithoutRows('ingredientRows', ['stew-1'])
+
+    expect(stores.sessions.getSession('stew').checkedIngredientIds).toEqual(['stew-2'])
+  })
+
+  test.each([
+    [FIRST_STEP_ID, 'My Stew · step 1'],
+    [TIMED_STEP_ID, 'My Stew'],
+  ])('removing the step %s leaves the timer running as %j', async (stepId, expected) => {
+    await saveWithoutRows('stepRows', [stepId])
+
+    expect(getNotificationTitles()).toEqual([expected])
+  })
+
+  test('renaming the recipe renames its timer', async () => {
+    stores.editor.updateDraft({ title: '$5 Ragout $&' })
+
+    await saveWithoutRows('stepRows', [])
+
+    expect(getNotificationTitles()).toEqual(['$5 Ragout $& · step 2'])
+  })
+
+  test('a chip whose time was edited does not adopt the old timer', async () => {
+    stores.editor.updateRow('stepRows', TIMED_STEP_ID, { text: 'Stew for 45 min.' })
+
+    const recipe = await stores.recipes.loadRecipe(await stores.editor.saveDraft())
+
+    expect(stores.timers.findChipTimer(getStepChips(recipe, 1, 'en')[0])).toBeNull()
+  })
+})
+
+describe('deleting', () => {
+  beforeEach(async () => {
+    await stores.annotations.toggleFavorite('stew')
+    await stores.annotations.saveNote('stew', 'Good')
+    await stores.shopping.addRecipe(USER_STEW, 1)
+    await stores.shopping.addRecipe(OMELET, 1)
+  })
+
+  test('a user recipe leaves only its running timer in the database', async () => {
+    await stores.recipes.deleteRecipe('stew')
+
+    const { timer, ...otherTables } = dumpDatabase(stores.services.testDatabase)
+    expect(timer).toMatchObject([{ state: 'running', label: 'My Stew' }])
+    expect(JSON.stringify(otherTables)).not.toContain('stew')
+  })
+
+  test('a user recipe updates the other stores without a restart', async () => {
+    await stores.recipes.deleteRecipe('stew')
+
+    expect(getShoppingLines(stores)).toEqual(['onion 1', 'egg 3', 'bacon 50 g', 'salt'])
+    expect([...stores.sessions.cookingRecipeIds, ...stores.annotations.favoriteIds]).toEqual([])
+  })
+
+  test('succeeds only once for a double tap, so that the screen goes back once', async () => {
+    expect(await Promise.all(['stew', 'stew'].map(stores.recipes.deleteRecipe))).toEqual([true, false])
+  })
+
+  test('a built-in recipe is refused', async () => {
+    const initialDump = dumpDatabase(stores.services.testDatabase)
+
+    expect(await stores.recipes.deleteRecipe('omelet')).toBe(false)
+    expect(dumpDatabase(stores.services.testDatabase)).toEqual(initialDump)
+  })
+})

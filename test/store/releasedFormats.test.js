@@ -1,0 +1,92 @@
+import { copyFileSync, readFileSync } from 'node:fs'
+
+import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
+import { createTestDatabase } from '../support/createTestDatabase'
+import { createTemporaryDatabasePath } from '../support/databaseFaults'
+import { getShoppingLines, launchSampleStores, restoreBackup } from '../support/sampleStores'
+
+// The fixtures stand for files on users' phones. Never regenerate one; add a file for each new format version.
+
+function launchFromDatabase() {
+  const filePath = createTemporaryDatabasePath()
+  copyFileSync('test/fixtures/database-v1.db', filePath)
+  return launchSampleStores({ testDatabase: createTestDatabase(filePath), purchases: createFakePurchases('refusing') })
+}
+
+async function launchFromBackup() {
+  const stores = await launchSampleStores()
+  await restoreBackup(stores, readFileSync('test/fixtures/backup-v1.json', 'utf8'))
+  return stores
+}
+
+describe.each([
+  ['database', launchFromDatabase],
+  ['backup', launchFromBackup],
+])('a version 1 %s', (_, launchFromFixture) => {
+  let stores
+
+  beforeEach(async () => (stores = await launchFromFixture()))
+
+  test('has its user recipe', async () => {
+    expect(await stores.recipes.loadRecipe('porridge')).toMatchObject({
+      source: 'pasted',
+      title: { de: 'Grießbrei' },
+      textLanguage: 'de',
+      ingredients: [
+        { amount: 0.125, unit: 'l', foodId: 'milk' },
+        { amount: 1, maxAmount: 2, note: { de: 'verquirlt' } },
+        { unit: 'piece', unitLabel: 'Prise' },
+      ],
+      steps: [{ durations: { de: [{ seconds: 300 }] }, ingredientIds: ['porridge-1'] }, {}],
+    })
+  })
+
+  test('has its favorites and notes', () => {
+    expect(stores.annotations.favoriteIds).toEqual(new Set(['porridge', 'soup']))
+    expect(stores.annotations.getNote('soup')).toBe('Daha az tuz 🧂')
+  })
+
+  test('has its shopping list', () => {
+    expect(getShoppingLines(stores)).toEqual(['soğan 4', 'tereyağı 300 g', 'tuz', 'Kerzen'])
+    expect(stores.shopping.uncheckedItems).toHaveLength(3)
+  })
+
+  test('has its remembered aisle', async () => {
+    await stores.shopping.addTypedItem('2 Kerzen')
+
+    expect(stores.shopping.items.at(-1).aisle).toBe('drinks')
+  })
+
+  test('has its settings', () => {
+    expect(stores.settings.values).toMatchObject({ language: 'tr', voiceLanguage: 'de', chime: false, haptics: true })
+  })
+})
+
+describe('a version 1 database also', () => {
+  let stores
+
+  beforeEach(async () => (stores = await launchFromDatabase()))
+
+  test('has its unlock', () => {
+    expect(stores.purchase.isUnlocked).toBe(true)
+  })
+
+  test('has its timers', () => {
+    expect(stores.timers.visibleTimers).toMatchObject([
+      { label: 'Onion Soup', stepNumber: 2, state: 'running', color: 'ember' },
+      { label: 'Çay', state: 'paused', remainingSec: 180 },
+    ])
+  })
+
+  test('has its cook session', () => {
+    const { record } = stores.sessions.getSession('soup')
+
+    expect(record).toMatchObject({ ratio: 1.5, currentStep: 1, checkedIngredientIds: ['soup-1'] })
+  })
+
+  test('has a draft that can be saved', async () => {
+    const recipe = await stores.recipes.loadRecipe(await stores.editor.saveDraft())
+
+    expect(recipe).toMatchObject({ title: { de: 'Omas Grießbrei' }, ingredients: [{ amount: 0.125 }, {}, {}] })
+  })
+})

@@ -1,0 +1,91 @@
+import { reaction } from 'mobx'
+
+import { advanceTime, relaunchStores } from '../support/launchStores'
+import { SOUP } from '../support/recipeBuilders'
+import { getMessageText, launchSampleStores, startTimer } from '../support/sampleStores'
+
+let stores
+let session
+
+beforeEach(async () => {
+  stores = await launchSampleStores()
+  session = stores.sessions.getSession('soup')
+  session.setRatio(2 / 3, 'soup-1')
+  session.setUnitSystem('imperial')
+  session.startCooking()
+  session.moveStep(SOUP, 2)
+  await session.toggleIngredient('soup-2')
+})
+
+test('the unrounded ratio, units, step and checks survive a restart', async () => {
+  const { sessions } = await relaunchStores(stores)
+
+  expect(sessions.getSession('soup').record).toMatchObject({
+    ratio: 2 / 3,
+    onHandIngredientId: 'soup-1',
+    units: 'imperial',
+    currentStep: 2,
+    checkedIngredientIds: ['soup-2'],
+  })
+})
+
+test('another recipe has its own session', () => {
+  expect(stores.sessions.getSession('omelet').record).toMatchObject({ ratio: 1, units: null, currentStep: 0 })
+})
+
+test('dishes are listed in the order in which they were first started', async () => {
+  await advanceTime(1000)
+  stores.sessions.getSession('omelet').startCooking()
+  await advanceTime(1000)
+  session.startCooking()
+
+  expect(stores.sessions.cookingRecipeIds).toEqual(['soup', 'omelet'])
+})
+
+test.each([1, -3])('moveStep refuses the offset %i from the last of three steps', offset => {
+  expect([session.moveStep(SOUP, offset), session.currentStep]).toEqual([false, 2])
+})
+
+test('a second tap unchecks an ingredient', () => {
+  session.toggleIngredient('soup-2')
+
+  expect(session.checkedIngredientIds).toEqual([])
+})
+
+test('Finish clears the progress and keeps the scale', async () => {
+  await stores.sessions.finishCooking(SOUP)
+
+  expect(session.record).toMatchObject({ ratio: 2 / 3, currentStep: 0, checkedIngredientIds: [], startedAt: null })
+})
+
+test('Finish leaves timers running', async () => {
+  startTimer(stores, 60, { recipeId: 'soup' })
+
+  await stores.sessions.finishCooking(SOUP)
+
+  expect(stores.timers.runningTimers).toHaveLength(1)
+})
+
+test('Undo after Finish restores the progress', async () => {
+  const { record } = session
+  await stores.sessions.finishCooking(SOUP)
+
+  stores.messages.message.onUndo()
+
+  expect(session.record).toEqual(record)
+})
+
+test('a title with placeholder syntax stays text in the Finish message', async () => {
+  await stores.sessions.finishCooking({ ...SOUP, title: { en: 'Mac & {{cheese}} $t(cook.next) $&' } })
+
+  expect(getMessageText(stores)).toBe('Mac & {{cheese}} $t(cook.next) $& is finished. Enjoy!')
+})
+
+test('a dial step does not notify the observers of the progress', () => {
+  const onChange = jest.fn()
+  reaction(() => [session.currentStep, session.checkedIngredientIds, stores.sessions.cookingRecipeIds], onChange)
+
+  session.setRatio(2)
+
+  expect(onChange).not.toHaveBeenCalled()
+})

@@ -1,0 +1,62 @@
+import { createPickedFile, createTestServices } from './createTestServices'
+import { advanceTime, launchStores } from './launchStores'
+import { OMELET, SOUP } from './recipeBuilders'
+
+/** Test services whose catalog holds only `recipes`. */
+export function createSampleServices({ recipes = [SOUP, OMELET], collections = [], ...overrides } = {}) {
+  return createTestServices({ readCatalogSeed: jest.fn(async () => ({ recipes, collections })), ...overrides })
+}
+
+export function launchSampleStores(options) {
+  return launchStores(createSampleServices(options))
+}
+
+/** Returns the id of the new timer. */
+export function startTimer({ timers }, durationSec, fields) {
+  timers.startTimer({ label: `${durationSec} s`, durationSec, ...fields })
+  return timers.visibleTimers.at(-1).id
+}
+
+export function startSixTimers(stores) {
+  return [600, 660, 720, 780, 840, 900].map(durationSec => startTimer(stores, durationSec))
+}
+
+export async function suspendApp({ services }, durationMs) {
+  await advanceTime()
+  services.device.setForeground(false)
+  await advanceTime(durationMs)
+  services.device.setForeground(true)
+  await advanceTime()
+}
+
+export function getMessageText({ messages }) {
+  return messages.message?.text ?? null
+}
+
+export function getShoppingLines({ shopping }) {
+  return shopping.sections.flatMap(section => section.items).map(item => shopping.describeItem(item).text)
+}
+
+/** Resolves to the text of the shared backup file. */
+export async function saveBackup({ transfer, services }) {
+  await advanceTime()
+  await transfer.saveBackup()
+  return services.fileSystem.shareFile.mock.lastCall[0].text
+}
+
+/** Resolves to the outcome that the user is shown. */
+export async function restoreBackup({ transfer, services }, text) {
+  services.fileSystem.pickFile.mockResolvedValueOnce(createPickedFile('backup.json', text))
+  await transfer.restoreBackup()
+  return transfer.outcome
+}
+
+/** Launches with voice on and Cook Mode showing the second step of `SOUP`. */
+export async function launchListeningStores() {
+  const stores = await launchSampleStores()
+  await stores.voice.requestPermission()
+  stores.sessions.getSession(SOUP.id).moveStep(SOUP, 1)
+  stores.voice.setRecipe(SOUP)
+  await advanceTime()
+  return stores
+}
