@@ -315,7 +315,7 @@
       de: "Mit Gewürzen, Knoblauch, Salz, Zitronensaft und Öl 3 Minuten zu einer dichten, fast glatten Paste mixen, dabei öfter vom Rand schaben."
     - ingredientIds: [olive_oil.to_finish]
       en: "Press into a clean jar and cover with the remaining oil. Refrigerate, and freeze whatever you will not use this week."
-      tr: "Temiz bir kavanoza bastırıp üzerini kalan yağla örtün. Buzdolabında saklayın, hafta içinde kullanmayacağınız kısmı dondurun."
+      tr: "Temiz bir kavanoza bastırıp üzerini kalan yağla örtün. Buzdolabında saklayın, aynı hafta kullanmayacağınız kısmı dondurun."
       de: "In ein sauberes Glas drücken und mit dem übrigen Öl bedecken. Kalt stellen und einfrieren, was in dieser Woche nicht verbraucht wird."
 
 - id: zhug
