@@ -8,3 +8,6 @@ huacatay_paste: { en: ["huacatay paste"], tr: ["huacatay ezmesi"], de: ["Huacata
 pickled_green_bean: { en: ["pickled green beans"], tr: ["fasulye turşusu"], de: ["sauer eingelegte grüne Bohnen"], units: [g], saltPercent: 2.2 }
 salted_shrimp: { en: ["Korean salted shrimp"], tr: ["Kore usulü tuzlanmış karides"], de: ["koreanische Salzgarnelen"], units: [tbsp], saltPercent: 22, flags: [fish], synonyms: { en: ["saeujeot"] } }
 yuzu_juice: { en: ["yuzu juice"], tr: ["yuzu suyu"], de: ["Yuzusaft"], units: [tbsp, ml, tsp] }
+
+# Dried mushrooms
+dried_morel: { en: ["dried morels"], tr: ["kuru kuzugöbeği mantarı"], de: ["getrocknete Morcheln"], units: [g] }
