@@ -1,14 +1,17 @@
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of navigating. */
 export function useHardwareBack(isEnabled, onBack) {
+  // The newest subscription runs first, so resubscribing on a render would put a covered layer ahead of the top one.
+  const handleBack = useEffectEvent(onBack)
+
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack()
+      handleBack()
       return true
     })
     return () => subscription.remove()
-  }, [isEnabled, onBack])
+  }, [isEnabled])
 }

@@ -24,6 +24,8 @@ const Stack = createNativeStackNavigator()
 const Tab = createBottomTabNavigator()
 
 const NO_HEADER = { headerShown: false }
+// From iOS 26 a rightward swipe anywhere goes back by default, which competes with the ratio dial.
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false }
 // These screens rise like modals but are not presented as such: a native modal would cover the app's sheets.
 const RISING_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
 const DRAFT_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'RecipeEditor' }] }
@@ -51,7 +53,7 @@ function AppNavigator() {
       theme={theme}
       initialState={editor.hasUnsavedWork ? DRAFT_STATE : undefined}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name='Tabs' component={TabNavigator} />
         <Stack.Screen name='SearchResults' component={SearchResultsScreen} />
         <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />

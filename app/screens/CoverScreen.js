@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar'
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { BackHandler, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import IconButton from '../components/core/IconButton'
@@ -9,6 +9,7 @@ import Material from '../components/core/Material'
 import CoverShoppingList from '../components/cover/CoverShoppingList'
 import CoverTimer from '../components/cover/CoverTimer'
 import { useAppStores } from '../context/AppContext'
+import { useHardwareBack } from '../hooks/useHardwareBack'
 
 /** Shown over the navigator, which keeps its state, while a foldable is closed. */
 function CoverScreen() {
@@ -24,6 +25,12 @@ function CoverScreen() {
   const openAppButton = (
     <IconButton isLarge fill='control' icon='arrow-expand' label={t('cover.openApp')} onPress={cover.openApp} />
   )
+
+  // Android's back button must not reach the navigator or a sheet behind this screen.
+  useHardwareBack(true, () => {
+    if (cover.timer && cover.isListExpanded) cover.setListExpanded(false)
+    else BackHandler.exitApp()
+  })
 
   return (
     <Material kind='iron' testID='cover-screen' style={[StyleSheet.absoluteFill, insetStyle]}>

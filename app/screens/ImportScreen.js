@@ -1,5 +1,7 @@
 import { observer } from 'mobx-react-lite'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 
 import Notice from '../components/core/Notice'
 import SegmentedControl from '../components/core/SegmentedControl'
@@ -21,6 +23,16 @@ function ImportScreen({ navigation }) {
   const Panel = PANELS[importer.tab]
   const limit = formatNumber(MAX_IMPORT_LENGTH, i18n.language, 0)
 
+  // The keyboard would cover the error in the footer.
+  useEffect(() => {
+    if (importer.errorCode) Keyboard.dismiss()
+  }, [importer.errorCode])
+
+  function openReview() {
+    Keyboard.dismiss()
+    navigation.navigate('RecipeEditor')
+  }
+
   return (
     <ScreenFrame>
       <ScreenHeader title={t('import.title')} backIcon='close' onBack={navigation.goBack} />
@@ -32,7 +44,7 @@ function ImportScreen({ navigation }) {
           getOptionLabel={tab => t(`import.tabs.${tab}`)}
           onChange={importer.selectTab}
         />
-        <Panel onReviewReady={() => navigation.navigate('RecipeEditor')} />
+        <Panel onReviewReady={openReview} />
       </FormScrollView>
       <ScreenFooter>
         {importer.errorCode && <Notice text={t(`import.errors.${importer.errorCode}`, { limit })} />}

@@ -1,8 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native'
+import { useIsFocused, usePreventRemove } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import IconButton from '../components/core/IconButton'
 import HingeShadow from '../components/layout/HingeShadow'
@@ -29,6 +30,8 @@ function SearchResultsScreen({ navigation, route }) {
   const { t, i18n } = useTranslation()
   const { catalog, layout, library } = useAppStores()
   const palette = usePalette()
+  const insets = useSafeAreaInsets()
+  const isFocused = useIsFocused()
   const { focusesSearch, ...initialCriteria } = route.params
   const [criteria, setCriteria] = useState(initialCriteria)
   const [selectedId, setSelectedId] = useState(null)
@@ -41,7 +44,7 @@ function SearchResultsScreen({ navigation, route }) {
   const shownId = selectedId ?? (isWide ? summaries[0]?.id : null)
   // A recipe that was open beside the list stays open, alone, when the window narrows.
   const isListHidden = !isWide && selectedId !== null
-  usePreventRemove(isListHidden, clearSelection)
+  usePreventRemove(isListHidden && isFocused, clearSelection)
 
   function showRecipe(recipeId) {
     if (!recipeId) return
@@ -51,11 +54,15 @@ function SearchResultsScreen({ navigation, route }) {
   }
 
   const listColumnStyle = crease
-    ? { width: crease.offset, marginRight: crease.size }
+    ? { width: crease.offset - insets.left, marginRight: crease.size }
     : { width: Math.min(MAX_LIST_WIDTH, windowSize.width * 0.45), borderRightWidth: 1, borderColor: palette.border }
   return (
     <ScreenFrame style={styles.frame}>
-      <View style={[isWide ? listColumnStyle : styles.fill, isListHidden && styles.hidden]}>
+      <View
+        aria-hidden={isListHidden}
+        collapsable={false}
+        style={[isWide ? listColumnStyle : styles.fill, isListHidden && styles.hidden]}
+      >
         <ScreenHeader
           title={collection?.name[i18n.language] ?? t(getTitleKey(criteria))}
           onBack={navigation.goBack}
@@ -83,6 +90,7 @@ function SearchResultsScreen({ navigation, route }) {
           columnGap={windowSize.width >= MIN_THREE_COLUMN_WIDTH ? 2 * GUTTER : null}
           onBack={isListHidden ? clearSelection : null}
           onDeleted={clearSelection}
+          onTouchStart={() => setSelectedId(shownId)}
         />
       )}
       {crease && <HingeShadow direction='row' crease={crease} />}
@@ -93,7 +101,8 @@ function SearchResultsScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row' },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // With display: 'none', FlashList would measure its rows as empty and iOS would discard the scroll position.
+  hidden: { position: 'absolute', width: '100%', height: '100%', opacity: 0, pointerEvents: 'none' },
 })
 
 export default observer(SearchResultsScreen)

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { usePalette } from '../../context/PaletteContext'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { RADIUS } from '../../style/tokens'
 import AppButton from './AppButton'
 import AppText from './AppText'
@@ -8,11 +9,12 @@ import Icon from './Icon'
 
 export default function Notice({ icon = 'alert-circle-outline', text, actionLabel, onAction }) {
   const palette = usePalette()
+  useAnnouncement(text)
   return (
     <View style={[styles.notice, { borderColor: palette.accent, backgroundColor: palette.page }]}>
       <Icon name={icon} size={22} tone='accent' />
       <View style={styles.content}>
-        <AppText role='alert' aria-live='polite' style={styles.text}>
+        <AppText role='alert' style={styles.text}>
           {text}
         </AppText>
         {actionLabel && <AppButton variant='link' label={actionLabel} onPress={onAction} style={styles.action} />}

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
-import { useEffect } from 'react'
+import { useEffect, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Portal } from 'react-native-paper'
@@ -86,6 +86,9 @@ const SheetContent = observer(function SheetContent({ title, onDismiss, children
  * of a controlled text input jump, so the state of a text input belongs in a component inside the sheet.
  */
 export default function Sheet(props) {
+  // A field behind the sheet would keep the focus. This runs before the Portal mounts an autoFocus field.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
+
   return (
     <Portal>
       <SheetContent {...props} />

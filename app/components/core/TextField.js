@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 import { TextInput } from 'react-native-paper'
 
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import AppText from './AppText'
 
 export default function TextField({ label, errorText, suffix, style, inputStyle, ...inputProps }) {
+  useAnnouncement(errorText)
+
   return (
     <View style={[styles.field, style]}>
       <TextInput

@@ -14,6 +14,7 @@ export default function TabScrollView({ ref, contentStyle, children }) {
       <Animated.ScrollView
         ref={ref}
         keyboardShouldPersistTaps='handled'
+        keyboardDismissMode='on-drag'
         contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + GUTTER }, contentStyle]}
       >
         {children}

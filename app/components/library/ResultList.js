@@ -42,7 +42,7 @@ function ResultList({ summaries, criteria, description, selectedId, onOpenRecipe
       <CatalogStatus />
       {description && <AppText variant='subtitle'>{description}</AppText>}
       {summaries.length > 0 && (
-        <AppText variant='caption' tone='secondaryText' aria-live='polite'>
+        <AppText variant='caption' tone='secondaryText' accessibilityLiveRegion='polite'>
           {formatRecipeCount(summaries.length, { t, language: i18n.language })}
         </AppText>
       )}

@@ -37,7 +37,7 @@ const FavoriteButton = observer(function FavoriteButton({ recipeId }) {
 })
 
 /** Recipe Detail, as a screen or beside a list. With `columnGap`, ingredients and steps are side by side. */
-function RecipeView({ recipeId, columnGap = null, onBack, onDeleted }) {
+function RecipeView({ recipeId, columnGap = null, onBack, onDeleted, onTouchStart }) {
   const { t, i18n } = useTranslation()
   const { recipe, ...loadState } = useRecipe(recipeId)
   if (!recipe) return <RecipePlaceholder {...loadState} onBack={onBack} />
@@ -52,7 +52,7 @@ function RecipeView({ recipeId, columnGap = null, onBack, onDeleted }) {
   )
 
   return (
-    <View style={styles.fill}>
+    <View onTouchStart={onTouchStart} style={styles.fill}>
       <ScreenHeader onBack={onBack} actions={actions} />
       <ScrollView key={recipe.id} style={styles.fill}>
         <Material kind='linen' style={styles.titleBlock}>

@@ -65,7 +65,8 @@ function ScalePanel({ recipe }) {
 const styles = StyleSheet.create({
   panel: { gap: 10 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  unitControl: { flexGrow: 1 },
+  // Without a height, Yoga measures the growing segments at full width and reserves a second line for them.
+  unitControl: { flexGrow: 1, height: MIN_TARGET_SIZE },
   dialCard: { paddingTop: 4, paddingBottom: 8, borderRadius: RADIUS },
   summary: {
     flexDirection: 'row',

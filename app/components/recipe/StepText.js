@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
@@ -27,7 +28,7 @@ function StepText({ recipe, stepIndex, fontSize }) {
       foodIndex,
     }),
   )
-  const chips = getStepChips(recipe, stepIndex, language)
+  const chips = useMemo(() => getStepChips(recipe, stepIndex, language), [recipe, stepIndex, language])
   const sentence = segments.map(segment => segment.text).join('')
   const textProps = {
     maxFontSizeMultiplier: Math.min(2, MAX_SCALED_FONT_SIZE / fontSize),
@@ -41,7 +42,11 @@ function StepText({ recipe, stepIndex, fontSize }) {
     )
 
   // A chip's target is taller than its pill and overlaps the neighboring lines instead of spreading them.
-  const chipWordStyle = { marginVertical: Math.min(0, (fontSize * CHIP_LINE_HEIGHT_RATIO - LARGE_TARGET_SIZE) / 2) }
+  // zIndex keeps the words of the next line from receiving its touches.
+  const chipWordStyle = {
+    zIndex: 1,
+    marginVertical: Math.min(0, (fontSize * CHIP_LINE_HEIGHT_RATIO - LARGE_TARGET_SIZE) / 2),
+  }
   const renderSegment = ({ type, text, chipIndex }, index) =>
     type === 'duration' ? (
       <DurationChip

@@ -25,7 +25,7 @@ function YieldStepper({ recipe, session }) {
   return (
     <View style={[styles.stepper, { flexBasis: BASE_WIDTH * fontScale, backgroundColor: palette.control }]}>
       <IconButton icon='minus' label={t('scale.decrease')} {...getButtonProps(-1)} />
-      <AppText variant='label' aria-live='polite' style={styles.label}>
+      <AppText variant='label' accessibilityLiveRegion='polite' style={styles.label}>
         {formatYield(scaleYield(recipe.baseYield, session.ratio), recipe.yieldUnit, { t, language: i18n.language })}
       </AppText>
       <IconButton icon='plus' label={t('scale.increase')} {...getButtonProps(1)} />

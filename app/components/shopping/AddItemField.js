@@ -24,7 +24,7 @@ export default function AddItemField() {
       value={text}
       onChangeText={setText}
       onSubmitEditing={addItem}
-      submitBehavior='submit'
+      submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
       autoCapitalize='none'
       enterKeyHint='done'
     >

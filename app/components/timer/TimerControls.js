@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next'
 
 import { useAppStores } from '../../context/AppContext'
+import { formatTimerLabel } from '../../i18n/formatters'
 import AppButton from '../core/AppButton'
 import ButtonRow from '../core/ButtonRow'
 
 export default function TimerControls({ timer, canCancel = true }) {
   const { t } = useTranslation()
   const { timers } = useAppStores()
+  const buttonProps = { variant: 'tonal', accessibilityHint: formatTimerLabel(timer, t) }
   const mainAction = {
     running: { label: t('timers.pause'), onPress: () => timers.pauseTimer(timer.id) },
     paused: { label: t('timers.resume'), onPress: () => timers.resumeTimer(timer.id) },
@@ -15,10 +17,10 @@ export default function TimerControls({ timer, canCancel = true }) {
 
   return (
     <ButtonRow>
-      <AppButton variant={timer.state === 'running' ? 'tonal' : 'filled'} {...mainAction} />
-      <AppButton variant='tonal' label={t('timers.addMinute')} onPress={() => timers.extendTimer(timer.id)} />
+      <AppButton {...buttonProps} variant={timer.state === 'running' ? 'tonal' : 'filled'} {...mainAction} />
+      <AppButton {...buttonProps} label={t('timers.addMinute')} onPress={() => timers.extendTimer(timer.id)} />
       {canCancel && timer.state !== 'done' && (
-        <AppButton variant='tonal' label={t('common.cancel')} onPress={() => timers.cancelTimer(timer.id)} />
+        <AppButton {...buttonProps} label={t('common.cancel')} onPress={() => timers.cancelTimer(timer.id)} />
       )}
     </ButtonRow>
   )
