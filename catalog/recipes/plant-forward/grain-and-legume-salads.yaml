@@ -735,7 +735,7 @@
       de: "Bis auf einen Schuss Sud abgießen, Lorbeer entfernen. Essig, Salz und Zwiebel zugeben und 30 Minuten ziehen lassen."
     - ingredientIds: [pumpkin_seed_oil, pumpkin_seed, fresh_horseradish]
       en: "Only now add the pumpkin seed oil, which would have sealed out the vinegar. Top with the seeds and grate the horseradish over."
-      tr: "Sirkenin işlemesini engelleyeceği için kabak çekirdeği yağını ancak şimdi ekleyin. Çekirdekleri serpin, yaban turpunu üzerine rendeleyin."
+      tr: "Sirkenin işlemesini engelleyeceği için kabak çekirdeği yağını ancak şimdi ekleyin. Çekirdekleri serpin, bayır turpunu üzerine rendeleyin."
       de: "Erst jetzt das Kernöl zugeben, es hätte den Essig am Einziehen gehindert. Mit Kürbiskernen bestreuen und den Meerrettich darüberreiben."
 
 - id: solterito

@@ -483,7 +483,7 @@
       de: "Backofen auf 210 °C vorheizen. Jackfrucht 8 Minuten kochen, damit der Lakegeschmack verschwindet, kalt abspülen und in einem Tuch auswringen."
     - ingredientIds: [onion, neutral_oil, smoked_paprika, garlic_powder]
       en: "Pull it into shreds, crushing the firm cores and seeds with a fork. Rub with the onion, oil, paprika and garlic powder."
-      tr: "Didikleyin; sert kısımlarını ve çekirdeklerini çatalla ezin. Soğan, yağ, isli biber ve sarımsak tozuyla ovun."
+      tr: "Didikleyin; sert kısımlarını ve çekirdeklerini çatalla ezin. Soğan, yağ, füme biber ve sarımsak tozuyla ovun."
       de: "In Fasern zupfen, feste Spitzen und Kerne mit der Gabel zerdrücken. Mit Zwiebel, Öl, Paprika- und Knoblauchpulver verkneten."
     - ingredientIds: []
       en: "Spread thinly on a baking sheet and roast for 20 min, until the strands are dry and chewy."
@@ -524,7 +524,7 @@
   steps:
     - ingredientIds: [flour, cornstarch, garlic_powder, salt, buttermilk]
       en: "Heat the oven to 230 °C. In a big bowl, whisk the flour, cornstarch, garlic powder, salt and buttermilk into a clinging batter."
-      tr: "Fırını 230 °C'ye ısıtın. Büyük bir kapta unu, nişastayı, sarımsak tozunu, tuzu ve yayık ayranını koyuca bir bulamaç olana kadar çırpın."
+      tr: "Fırını 230 °C'ye ısıtın. Büyük bir kapta unu, nişastayı, sarımsak tozunu, tuzu ve yayık altı suyunu koyuca bir bulamaç olana kadar çırpın."
       de: "Backofen auf 230 °C vorheizen. In einer großen Schüssel Mehl, Stärke, Knoblauchpulver, Salz und Buttermilch zu einem haftenden Teig rühren."
     - ingredientIds: [cauliflower, panko]
       en: "Turn the florets in it and tap off the excess, which would puddle and stay soft. Touch each into the panko and space on a lined sheet."
@@ -536,7 +536,7 @@
       de: "22 Minuten backen und einmal wenden, bis die Hülle hart ist und bräunt."
     - ingredientIds: [sour_cream, blue_cheese, butter, hot_sauce]
       en: "Meanwhile, mash the blue cheese into the sour cream. Separately, melt the butter on low and whisk in the hot sauce."
-      tr: "Bu arada küflü peyniri ekşi kremanın içinde ezin. Ayrı bir yerde tereyağını kısık ateşte eritip acı sosla çırpın."
+      tr: "Bu arada rokforu ekşi kremanın içinde ezin. Ayrı bir yerde tereyağını kısık ateşte eritip acı sosla çırpın."
       de: "Inzwischen den Blauschimmelkäse in der sauren Sahne zerdrücken. Butter bei schwacher Hitze schmelzen und mit der Chilisauce verquirlen."
     - ingredientIds: [celery_stalk]
       en: "Brush the florets all over with the hot butter and bake for 12 min, until crisp again. Serve with the dip and celery."
@@ -576,7 +576,7 @@
       de: "Inzwischen die Zwiebel mit Zitronensaft und Salz kneten und 20 Minuten ziehen lassen, bis sie pink ist."
     - ingredientIds: [yogurt, tahini, smoked_paprika, ground_cumin]
       en: "Drain the onion's juice into the yogurt and tahini and stir. Toss the hot chickpeas in the paprika and cumin, which would have burned in the oven."
-      tr: "Soğanın suyunu yoğurt ve tahine süzüp karıştırın. Fırında yanacakları için isli biberi ve kimyonu sıcak nohuda şimdi katın."
+      tr: "Soğanın suyunu yoğurt ve tahine süzüp karıştırın. Fırında yanacakları için füme biberi ve kimyonu sıcak nohuda şimdi katın."
       de: "Den Zwiebelsud mit Joghurt und Tahin verrühren. Die heißen Kichererbsen erst jetzt in Paprika und Kreuzkümmel wenden, im Ofen wären diese verbrannt."
     - ingredientIds: [baby_spinach]
       en: "Slit the potatoes, pinch them open and fork the spinach into the steaming flesh. Fill with sauce, chickpeas and onion."
@@ -815,7 +815,7 @@
       de: "Zwiebeln in einem großen Topf im Palmöl andünsten. Das Püree zugeben und bei mittlerer Hitze 10 Minuten braten, bis es nicht mehr schäumt."
     - ingredientIds: [vegetable_stock, smoked_paprika, salt]
       en: "Add the yam, stock, smoked paprika and salt. Cover and cook on medium-low for 25 min, until the chunks are floury to the center."
-      tr: "Yamı, sebze suyunu, isli biberi ve tuzu ekleyin. Kapağı kapalı, orta-kısık ateşte parçalar ortasına kadar yumuşayana dek 25 dakika pişirin."
+      tr: "Yamı, sebze suyunu, füme biberi ve tuzu ekleyin. Kapağı kapalı, orta-kısık ateşte parçalar ortasına kadar yumuşayana dek 25 dakika pişirin."
       de: "Yams, Brühe, Räucherpaprika und Salz zugeben. Zugedeckt bei mäßiger Hitze 25 Minuten garen, bis die Stücke bis innen mehlig sind."
     - ingredientIds: [spinach]
       en: "Crush a third of the yam to thicken the sauce. Fold in the spinach and leave on low for 3 min; keep it loose, as it stiffens on the plate."

@@ -865,7 +865,7 @@
       de: "Backofen auf 200 °C vorheizen. Rohe Bete 2 mm dünn hobeln, sonst gart sie nicht durch, und mit Öl, Thymian und Salz mischen."
     - ingredientIds: [goat_cheese, prepared_horseradish]
       en: "Roll the dough on parchment to a 34 cm round. Mash the cheese with the horseradish and spread it to within 5 cm of the edge."
-      tr: "Hamuru yağlı kâğıt üzerinde 34 cm çapında açın. Peyniri yaban turpuyla ezin, kenarda 5 cm boşluk bırakarak sürün."
+      tr: "Hamuru yağlı kâğıt üzerinde 34 cm çapında açın. Peyniri bayır turpu sosuyla ezin, kenarda 5 cm boşluk bırakarak sürün."
       de: "Teig auf Backpapier rund auf 34 cm ausrollen. Käse mit Meerrettich zerdrücken und aufstreichen, dabei 5 cm Rand frei lassen."
     - ingredientIds: [egg]
       en: "Fan the beets over the cheese, leaving their juice behind. Pleat the border up over them and brush it with egg."
