@@ -60,15 +60,15 @@
   steps:
     - ingredientIds: [catfish_fillet, shaoxing_wine, salt, egg_white, potato_starch]
       en: "With the knife almost flat, cut the fish into 5 mm slices. Massage with the wine, salt, egg white and starch until slippery; rest for 15 min."
-      tr: "Bıçağı yatık tutarak balığı 5 mm'lik dilimleyin. Şarap, tuz, yumurta akı ve nişastayla kayganlaşana kadar ovup 15 dakika dinlendirin."
+      tr: "Bıçağı yatık tutarak balığı 5 mm kalınlığında dilimleyin. Şarap, tuz, yumurta akı ve nişastayla kayganlaşana kadar ovup 15 dakika dinlendirin."
       de: "Den Fisch mit flach gehaltenem Messer in 5 mm dünne Scheiben schneiden. Mit Wein, Salz, Eiweiß und Stärke glitschig kneten und 15 Minuten ruhen lassen."
     - ingredientIds: [dried_red_chili, sichuan_pepper]
       en: "Meanwhile, toast the chilies and Sichuan pepper in a dry wok on low for 3 min, until maroon and brittle. Chop them roughly."
-      tr: "Bu arada kuru biberleri ve Sichuan biberini yağsız vokta, kısık ateşte koyulaşıp gevreyene kadar 3 dakika kavurun. İrice kıyın."
-      de: "Inzwischen Chilis und Sichuanpfeffer im trockenen Wok bei schwacher Hitze 3 Minuten dunkelrot und spröde rösten. Grob hacken."
+      tr: "Bu arada kuru biberleri ve Siçuan biberini yağsız vokta, kısık ateşte koyulaşıp gevreyene kadar 3 dakika kavurun. İrice kıyın."
+      de: "Inzwischen Chilis und Szechuanpfeffer im trockenen Wok bei schwacher Hitze 3 Minuten dunkelrot und spröde rösten. Grob hacken."
     - ingredientIds: [neutral_oil.broth, doubanjiang, ginger, fish_stock]
       en: "Fry the doubanjiang and ginger in the oil over medium heat for 2 min, until the oil is red. Add the stock and bring to a boil."
-      tr: "Doubanjiangı ve zencefili yağda, orta ateşte yağ kızarana kadar 2 dakika kavurun. Balık suyunu ekleyip kaynatın."
+      tr: "Doubanjiangı ve zencefili yağda, orta ateşte yağın rengi kırmızıya dönene kadar 2 dakika kavurun. Balık suyunu ekleyip kaynatın."
       de: "Doubanjiang und Ingwer im Öl bei mittlerer Hitze 2 Minuten braten, bis das Öl rot ist. Den Fond angießen und aufkochen."
     - ingredientIds: [bean_sprout, celery_stalk]
       en: "Cook the sprouts and celery in the broth for 1 min, then scoop them into a deep heatproof serving bowl."
@@ -179,7 +179,7 @@
   steps:
     - ingredientIds: [sake, mirin, white_miso, sugar]
       en: "Boil the sake and mirin for 1 min to drive off the alcohol. Off the heat, stir in the miso and sugar until smooth, and let it get cold."
-      tr: "Sake ve mirini alkolü uçsun diye 1 dakika kaynatın. Ocaktan alıp misoyu ve şekeri pürüzsüzce karıştırın, tamamen soğutun."
+      tr: "Sake ve mirini alkolü uçsun diye 1 dakika kaynatın. Ocaktan alıp misoyu ve şekeri ekleyin, pürüzsüz olana kadar karıştırıp tamamen soğutun."
       de: "Sake und Mirin 1 Minute kochen, damit der Alkohol verfliegt. Neben dem Herd Miso und Zucker glatt einrühren und erkalten lassen."
     - ingredientIds: [cod_fillet]
       en: "Cut the cod into thick portions, slather them all over with the paste and refrigerate covered for 24 hours, until firm and amber."
@@ -219,8 +219,8 @@
       de: "Die Makrele mit Sake benetzen und abtupfen. Beidseitig aus der Höhe salzen, damit es gleichmäßig fällt, und auf schrägem Blech 20 Minuten ruhen lassen."
     - ingredientIds: [neutral_oil]
       en: "Heat the broiler to high. Wipe off the beads of liquid, which carry the strong smell. Cut a shallow cross in the skin and set on an oiled rack."
-      tr: "Fırın ızgarasını en yüksek ayara getirin. Ağır kokuyu taşıyan su damlacıklarını silin. Deriye yüzeysel bir çarpı çizip yağlanmış tele koyun."
-      de: "Den Backofengrill stark vorheizen. Die Tröpfchen abwischen, in ihnen steckt der strenge Geruch. Die Haut kreuzweise einritzen und auf einen geölten Rost legen."
+      tr: "Fırın ızgarasını en yüksek ayara getirin. Ağır kokuyu taşıyan su damlacıklarını silin. Deriye yüzeysel bir çarpı çizip filetoları yağlanmış tele koyun."
+      de: "Den Backofengrill stark vorheizen. Die Tröpfchen abwischen, in ihnen steckt der strenge Geruch. Die Haut kreuzweise einritzen und die Filets auf einen geölten Rost legen."
     - ingredientIds: []
       en: "Broil skin side up, 12 cm from the heat, for 8 min without turning, until the skin bubbles, browns and spits fat."
       tr: "Derisi üstte, ısıdan 12 cm uzakta, çevirmeden deri kabarıp kızarana ve yağı cızırdayana kadar 8 dakika pişirin."
@@ -258,7 +258,7 @@
       de: "Wasser, Sake, Mirin, Sojasauce, Zucker und Ingwer in einer Pfanne (28 cm) sprudelnd aufkochen."
     - ingredientIds: [shiitake, parchment_paper]
       en: "Add the fish, skin up, and the shiitake. Lay a parchment circle with a center hole right on top, so the bubbles baste the fish."
-      tr: "Balığı derisi üstte, mantarlarla birlikte yerleştirin. Köpüren sos balığın üstünden aksın diye ortası delik yuvarlak bir kâğıtla örtün."
+      tr: "Balığı derisi üstte, mantarlarla birlikte yerleştirin. Köpüren sos balığın üstünden aksın diye ortası delik yuvarlak bir pişirme kâğıdıyla örtün."
       de: "Den Fisch mit der Haut nach oben und die Shiitake einlegen. Einen Backpapierkreis mit Loch direkt auflegen, damit der Sud über den Fisch wallt."
     - ingredientIds: []
       en: "Keep at a lively simmer over medium heat for 5 min, until the flesh splits at the thick end. Ease into shallow bowls."
@@ -492,7 +492,7 @@
     - { amount: 90, unit: ml, foodId: water, group: dip }
     - { amount: 1, unit: piece, foodId: birds_eye_chili, preparationIds: [sliced], group: dip }
     - { amount: 250, unit: g, foodId: rice_vermicelli, group: to_serve }
-    - { amount: 60, unit: g, foodId: peanut, preparationIds: [toasted], group: to_serve }
+    - { amount: 60, unit: g, foodId: peanut, group: to_serve }
   steps:
     - ingredientIds: [galangal, ground_turmeric, yogurt, shrimp_paste, catfish_fillet]
       en: "Mash the galangal, turmeric, yogurt and shrimp paste together, coat the fish and chill for 1 hour, until dyed yellow."
