@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 
 import App from '../../App'
 import { createFakePosture } from '../../dev/fakes/createFakePosture'
@@ -7,14 +8,23 @@ import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
 import { createTestServices } from './createTestServices'
 import { START_TIME_MS } from './startTime'
 
+// The preset's default fontScale is 2.
+Dimensions.set({ window: { ...POSTURE_PRESETS.compact.windowSize, scale: 3, fontScale: 1 } })
+
 beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS }))
+afterEach(() => jest.restoreAllMocks())
+
+/** For a test that provokes a failure which the app logs. */
+export function suppressWarnings() {
+  jest.spyOn(console, 'warn').mockImplementation(() => {})
+}
 
 /** Advances the fake clock, and lets pending writes, service calls and renders finish. */
 export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
 
-export function resizeWindow(windowSize) {
+export function resizeWindow(windowSize = POSTURE_PRESETS.compact.windowSize) {
   return fireEvent(screen.getByTestId('app-window'), 'layout', { nativeEvent: { layout: windowSize } })
 }
 
@@ -26,7 +36,7 @@ export async function changePosture(services, presetName) {
 async function mountApp(services) {
   await render(<App services={services} />)
   await advanceTime()
-  if (screen.queryByTestId('app-window')) await resizeWindow(POSTURE_PRESETS.compact.windowSize)
+  if (screen.queryByTestId('app-window')) await resizeWindow()
   await advanceTime()
 }
 

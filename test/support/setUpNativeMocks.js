@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup'
+import { format } from 'node:util'
 import 'react-native-gesture-handler/jestSetup'
 import { setUpTests } from 'react-native-reanimated'
 
@@ -7,3 +8,25 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 
 setUpTests()
+
+// The preset wraps Date.now in a jest.fn, which would retain each of React's millions of calls.
+performance.now = Date.now
+
+// react-native-sortables causes both. The second appears only where a scroll view has no native instance.
+const KNOWN_WARNING_PREFIXES = [
+  '[Reanimated] Dependencies should only be used on the web',
+  '[Reanimated] animatedRef is not initialized in useScrollOffset',
+]
+
+const printWarning = console.warn
+console.warn = (...parameters) => {
+  if (!KNOWN_WARNING_PREFIXES.some(prefix => String(parameters[0]).startsWith(prefix))) printWarning(...parameters)
+}
+
+// Throwing from console.error would not fail the test, because React and MobX call it inside try blocks.
+const errorMessages = []
+console.error = (...parameters) => errorMessages.push(format(...parameters))
+
+afterEach(() => {
+  if (errorMessages.length > 0) throw new Error(`Unexpected console.error:\n${errorMessages.splice(0).join('\n\n')}`)
+})

@@ -1,11 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { DeviceEventEmitter } from 'react-native'
+import { createGestureController } from 'react-native-gesture-handler/jest-utils'
 
 import { advanceTime } from './renderApp'
 
-const SEARCH_DELAY_MS = 300
+const SEARCH_DELAY_MS = 150
 
-export async function pressControl(role, name) {
-  await fireEvent.press(screen.getByRole(role, { name }))
+export const PORRIDGE_TEXT = `Plain Porridge
+Serves 2
+Ingredients
+100 g oats
+400 ml milk
+Instructions
+Pour 400 ml milk over the oats and simmer for 5 minutes.
+Stir well and serve in warm bowls.`
+
+export async function pressControl(role, name, scope = screen) {
+  await fireEvent.press(scope.getByRole(role, { name }))
   await advanceTime()
 }
 
@@ -15,6 +26,38 @@ export function pressButton(name) {
 
 export function selectTab(name) {
   return pressControl('tab', name)
+}
+
+export function selectOption(groupLabel, name) {
+  return pressControl('radio', name, within(screen.getByLabelText(groupLabel)))
+}
+
+export async function pressAndroidBack() {
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'))
+  await advanceTime()
+}
+
+export async function dragDial(translationX) {
+  const gesture = createGestureController('ratio-dial')
+  await act(() => {
+    gesture.begin()
+    gesture.activate()
+    gesture.update({ translationX })
+    gesture.end({ translationX })
+  })
+  await advanceTime()
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name })
+}
+
+export function queryHeading(name) {
+  return screen.queryByRole('heading', { name })
+}
+
+export function getLabels(elements) {
+  return elements.map(element => element.props['aria-label'] ?? element.props.accessibilityLabel)
 }
 
 export async function enterText(label, text) {
@@ -58,10 +101,30 @@ export async function startPresetTimers(...presetLabels) {
   for (const label of presetLabels) await pressButton(label)
 }
 
+/** From any tab. */
+export async function addShoppingItems(...texts) {
+  await selectTab('Shopping')
+  for (const text of texts) {
+    await enterText('Add an item', text)
+    await pressButton('Add')
+  }
+}
+
+/** From any tab. `actionLabel` is an entry of the creation menu. */
+export async function createRecipe(actionLabel) {
+  await pressButton('Add a recipe')
+  await pressButton(actionLabel)
+}
+
 /** From any tab, opens Import Review for `text`. */
 export async function parseRecipe(text) {
-  await pressButton('Add a recipe')
-  await pressButton('Paste a recipe')
+  await createRecipe('Paste a recipe')
   await enterText('Recipe text', text)
   await pressButton('Parse')
+}
+
+/** From any tab, saves PORRIDGE_TEXT as a user recipe and leaves it open. */
+export async function savePorridge() {
+  await parseRecipe(PORRIDGE_TEXT)
+  await pressButton('Save')
 }

@@ -1,0 +1,160 @@
+import { screen, within } from '@testing-library/react-native'
+import { useKeepAwake } from 'expo-keep-awake'
+import { useEffect } from 'react'
+import { Platform } from 'react-native'
+
+import { advanceTime, renderApp } from '../support/renderApp'
+import {
+  getLabels,
+  pressAndroidBack,
+  pressButton,
+  pressControl,
+  queryButton,
+  queryHeading,
+  returnToLibrary,
+  selectTab,
+  startCooking,
+} from '../support/userActions'
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }))
+
+const getSelectedDish = () => screen.getByRole('tab', { selected: true })
+
+let isKeptAwake
+
+beforeEach(async () => {
+  useKeepAwake.mockImplementation(function useFakeKeepAwake() {
+    useEffect(() => {
+      isKeptAwake = true
+      return () => (isKeptAwake = false)
+    }, [])
+  })
+  await renderApp()
+  await startCooking('Scottish Shortbread')
+})
+
+async function finishDish() {
+  while (queryButton('Next')) await pressButton('Next')
+  await pressButton('Finish')
+}
+
+test('Prev returns to the first step and is disabled there', async () => {
+  await pressButton('Next')
+
+  await pressButton('Prev')
+
+  expect(getSelectedDish()).toHaveAccessibleName('Scottish Shortbread, Step 1 of 5')
+  expect(queryButton('Prev')).toBeDisabled()
+})
+
+test('a tap on an ingredient checks it and counts toward the mise en place', async () => {
+  await pressControl('checkbox', '200 g butter')
+
+  expect(screen.getByRole('checkbox', { name: '200 g butter' })).toBeChecked()
+  expect(screen.getByText('Mise en place · 1 of 5')).toBeOnTheScreen()
+})
+
+test("the expanded checklist lists the current step's ingredients first", async () => {
+  await pressButton('Next')
+
+  await pressButton(/Mise en place/)
+
+  expect(getLabels(screen.getAllByRole('checkbox'))).toEqual([
+    '250 g all-purpose flour',
+    '50 g rice flour',
+    '½ tsp salt',
+    '200 g butter',
+    '100 g sugar',
+  ])
+})
+
+test('the screen stays awake until Cook Mode is exited', async () => {
+  expect(isKeptAwake).toBe(true)
+
+  await pressButton('Exit Cook Mode')
+
+  expect(isKeptAwake).toBe(false)
+})
+
+test("the Timer control starts the step's unused chip", async () => {
+  await pressButton('Timer')
+
+  expect(queryButton('Open timer: 2 min')).toBeOnTheScreen()
+})
+
+describe('with a running timer', () => {
+  const getHeatBarTimers = () => within(screen.getByTestId('heat-bars')).getAllByRole('timer')
+
+  beforeEach(() => pressButton('Start timer: 2 min'))
+
+  test('a second tap on the chip opens its timer and starts no other', async () => {
+    await pressButton('Open timer: 2 min')
+
+    expect(queryHeading('Scottish Shortbread · step 1')).toBeOnTheScreen()
+    await pressButton('Close')
+    expect(getHeatBarTimers()).toHaveLength(1)
+  })
+
+  test('the Timer control offers presets once every chip is used', async () => {
+    await pressButton('Timer')
+    await pressButton('10 min')
+
+    expect(getLabels(getHeatBarTimers())).toEqual(['2 min left', '10 min left'])
+  })
+
+  test('Stay cancels the exit', async () => {
+    await pressButton('Exit Cook Mode')
+    await pressButton('Stay')
+
+    expect(queryButton('Next')).toBeOnTheScreen()
+  })
+
+  test('Leave exits and keeps the dish and the timer', async () => {
+    await pressButton('Exit Cook Mode')
+    await pressButton('Leave')
+    await advanceTime(1000)
+
+    expect(queryButton('Keep cooking')).toBeOnTheScreen()
+    expect(screen.getByTestId('timer-strip')).toHaveTextContent(/01:59/)
+  })
+
+  test('Finish ends the dish without a confirmation and keeps the timer', async () => {
+    await finishDish()
+
+    expect(screen.getByText('Scottish Shortbread is finished. Enjoy!')).toBeOnTheScreen()
+    expect(queryButton('Start cooking')).toBeOnTheScreen()
+    expect(screen.getByTestId('timer-strip')).toHaveTextContent(/02:00/)
+  })
+
+  if (Platform.OS === 'android') {
+    test('the back button opens the exit confirmation, then closes it', async () => {
+      await pressAndroidBack()
+      expect(queryHeading('Leave Cook Mode?')).toBeOnTheScreen()
+
+      await pressAndroidBack()
+      expect(queryButton('Next')).toBeOnTheScreen()
+    })
+  }
+})
+
+describe('with two dishes', () => {
+  beforeEach(async () => {
+    await pressButton('Next')
+    await pressButton('Exit Cook Mode')
+    await returnToLibrary()
+    await startCooking('Parmesan Risotto')
+  })
+
+  test('the switcher opens the other dish at its own step', async () => {
+    await selectTab('Scottish Shortbread, Step 2 of 5')
+
+    expect(screen.getByText(/^Work in both flours/)).toBeOnTheScreen()
+  })
+
+  test('Finish moves on to the remaining dish', async () => {
+    await finishDish()
+
+    expect(screen.getAllByRole('tab')).toHaveLength(1)
+    expect(getSelectedDish()).toHaveAccessibleName('Scottish Shortbread, Step 2 of 5')
+  })
+})

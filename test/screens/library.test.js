@@ -1,0 +1,179 @@
+import { screen, within } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
+
+import { advanceTime, renderApp, restartApp, suppressWarnings } from '../support/renderApp'
+import { TEST_SEED } from '../support/testCatalog'
+import {
+  enterText,
+  getLabels,
+  pressButton,
+  pressControl,
+  queryButton,
+  queryHeading,
+  savePorridge,
+  searchRecipes,
+  showRecipe,
+  startCooking,
+} from '../support/userActions'
+
+const RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'scottish-shortbread']
+const localizeText = text => ({ en: text, tr: text, de: text })
+const SEED = {
+  recipes: TEST_SEED.recipes
+    .filter(recipe => RECIPE_IDS.includes(recipe.id))
+    .map(recipe => ({ ...recipe, chefCollectionId: recipe.id === 'roast-chicken' ? 'roasts' : null })),
+  collections: [
+    {
+      id: 'roasts',
+      emblem: 'grill',
+      name: localizeText('Sunday Roasts'),
+      description: localizeText('For long afternoons.'),
+      recipeIds: ['roast-chicken'],
+    },
+  ],
+}
+
+const renderLibrary = () => renderApp({ readCatalogSeed: async () => SEED })
+const getResultTitles = () => getLabels(screen.queryAllByTestId('recipe-row')).sort()
+
+describe('seeding', () => {
+  function renderWithFailedSeed() {
+    suppressWarnings()
+    return renderApp({ readCatalogSeed: jest.fn(async () => SEED).mockRejectedValueOnce(new Error('Read failed')) })
+  }
+
+  test('progress shows above a usable Library until the catalog is stored', async () => {
+    await renderApp({ readCatalogSeed: () => new Promise(resolve => setTimeout(resolve, 500, SEED)) })
+    expect(screen.getByRole('progressbar', { name: 'Setting up your cookbook…' })).toBeOnTheScreen()
+    expect(queryButton('Add a recipe')).toBeEnabled()
+
+    await advanceTime(500)
+
+    expect(screen.queryByRole('progressbar')).toBeNull()
+    expect(queryButton('Sunday Roasts')).toBeOnTheScreen()
+  })
+
+  test('user recipes show after a failed seed', async () => {
+    await renderWithFailedSeed()
+
+    await savePorridge()
+    await pressButton('Back')
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The built-in recipes couldn't be loaded/)
+    expect(queryButton('Plain Porridge')).toBeOnTheScreen()
+  })
+
+  test('Try again loads a seed that failed', async () => {
+    await renderWithFailedSeed()
+
+    await pressButton('Try again')
+
+    expect(screen.queryByRole('alert')).toBeNull()
+    expect(queryButton('Sunday Roasts')).toBeOnTheScreen()
+  })
+})
+
+describe('Library', () => {
+  test('empty rows say how to fill them', async () => {
+    await renderLibrary()
+
+    expect(screen.getByText('Tap the heart on a recipe to keep it here.')).toBeOnTheScreen()
+    expect(screen.getByText('Tap + to paste, scan or write a recipe of your own.')).toBeOnTheScreen()
+    expect(queryHeading('Cooking now')).toBeNull()
+  })
+
+  test('a favorite is in the Favorites row after a restart', async () => {
+    const services = await renderLibrary()
+    await showRecipe('Scottish Shortbread')
+
+    await pressControl('checkbox', 'Favorite')
+    await restartApp(services)
+
+    expect(within(screen.getByLabelText('Favorites')).getByText('Scottish Shortbread')).toBeOnTheScreen()
+  })
+
+  test('Cooking now resumes a dish at its step after a restart', async () => {
+    const services = await renderLibrary()
+    await startCooking('Parmesan Risotto', { stepNumber: 2 })
+    await restartApp(services)
+
+    await pressControl('button', 'Parmesan Risotto', within(screen.getByLabelText('Cooking now')))
+
+    expect(screen.getByRole('tab', { name: 'Parmesan Risotto, Step 2 of 6' })).toBeSelected()
+  })
+
+  test.each([
+    ['Soups & Stews', ['Red Lentil Soup']],
+    ['Sunday Roasts', ['Roast Chicken']],
+  ])('the %s tile lists its recipes', async (tileLabel, expectedTitles) => {
+    await renderLibrary()
+
+    await pressButton(tileLabel)
+
+    expect(queryHeading(tileLabel)).toBeOnTheScreen()
+    expect(getResultTitles()).toEqual(expectedTitles)
+  })
+
+  test('Surprise Me says when the filters match nothing', async () => {
+    await renderLibrary()
+    await pressControl('checkbox', 'Quick-25')
+
+    await pressButton('Surprise Me')
+
+    expect(screen.getByText('No recipe matches these filters.')).toBeOnTheScreen()
+  })
+})
+
+describe('search', () => {
+  test('results follow the query after the debounce delay', async () => {
+    await renderLibrary()
+    await pressButton('Search recipes')
+
+    await enterText('Ingredient or dish', 'lemon')
+    expect(screen.getByText('4 recipes')).toBeOnTheScreen()
+    await advanceTime(150)
+
+    expect(getResultTitles()).toEqual(['Red Lentil Soup', 'Roast Chicken'])
+  })
+
+  test('a filter chip narrows the results', async () => {
+    await renderLibrary()
+    await searchRecipes('lemon')
+
+    await pressControl('checkbox', 'Vegetarian')
+
+    expect(getResultTitles()).toEqual(['Red Lentil Soup'])
+  })
+
+  test('the chapter picker narrows the results', async () => {
+    await renderLibrary()
+    await searchRecipes('lemon')
+
+    await pressButton('Chapter: All chapters')
+    await pressControl('radio', 'Mains')
+
+    expect(getResultTitles()).toEqual(['Roast Chicken'])
+  })
+
+  test('opening a sheet dismisses the keyboard of the field behind it', async () => {
+    await renderLibrary()
+    await pressButton('Search recipes')
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+
+    await pressButton('Chapter: All chapters')
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1)
+  })
+
+  test.each([
+    ['durian', 'No recipes use that ingredient.'],
+    ['lemon', 'No recipe matches these filters.'],
+  ])('searching the empty favorites for "%s" shows "%s"', async (query, expectedTitle) => {
+    await renderLibrary()
+    await searchRecipes(query)
+
+    await pressControl('checkbox', 'Favorites')
+
+    expect(queryHeading(expectedTitle)).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,146 @@
+import { screen, userEvent } from '@testing-library/react-native'
+import { strToU8, zipSync } from 'fflate'
+
+import { createPickedFile } from '../support/createTestServices'
+import { advanceTime, renderApp, restartApp, suppressWarnings } from '../support/renderApp'
+import {
+  getLabels,
+  pressButton,
+  pressControl,
+  queryButton,
+  queryHeading,
+  savePorridge,
+  selectOption,
+  selectTab,
+} from '../support/userActions'
+
+const ARCHIVE_LABEL = 'Import from Paprika or Mela'
+
+let services
+
+async function renderSettings() {
+  services = await renderApp()
+  await selectTab('Settings')
+}
+
+async function pickFile(buttonLabel, file) {
+  services.fileSystem.pickFile.mockResolvedValue(file)
+  await pressButton(buttonLabel)
+}
+
+beforeEach(renderSettings)
+
+test('switching the language translates the interface and the recipes', async () => {
+  await selectOption('Language', 'Deutsch')
+
+  await selectTab('Rezepte')
+  await pressButton('Suppen & Eintöpfe')
+
+  expect(queryButton('Rote Linsensuppe')).toBeOnTheScreen()
+})
+
+test('a switch keeps its state across a restart', async () => {
+  await pressControl('switch', 'Chime')
+
+  await restartApp(services)
+  await selectTab('Settings')
+
+  expect(getLabels(screen.getAllByRole('switch', { checked: true }))).toEqual(['Haptics'])
+})
+
+test('the phrase list shows what can be said', async () => {
+  await pressButton('What you can say')
+
+  expect(screen.getByText('“next step” or “next”')).toBeOnTheScreen()
+})
+
+test('About shows the version, the privacy statement and the font licenses', async () => {
+  await pressButton('About')
+
+  expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen()
+  expect(screen.getByText(/makes no network calls/)).toBeOnTheScreen()
+  await pressButton('EB Garamond')
+  expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen()
+})
+
+describe('backup', () => {
+  test('a saved backup restores a recipe on another device', async () => {
+    await savePorridge()
+    await pressButton('Back')
+    await pressButton('Save a backup')
+    const [{ fileName, text }] = services.fileSystem.shareFile.mock.lastCall
+    await screen.unmount()
+    await renderSettings()
+
+    await pickFile('Restore a backup', createPickedFile(fileName, text))
+
+    expect(screen.getByText('1 recipe added or updated.')).toBeOnTheScreen()
+    await pressButton('OK')
+    await selectTab('Library')
+    expect(queryButton('Plain Porridge')).toBeOnTheScreen()
+  })
+
+  test('a backup that cannot be shared is reported', async () => {
+    suppressWarnings()
+    services.fileSystem.shareFile.mockRejectedValue(new Error('Sharing failed'))
+
+    await pressButton('Save a backup')
+
+    expect(queryHeading("The backup wasn't saved")).toBeOnTheScreen()
+  })
+
+  test('cancelling the file picker shows no outcome', async () => {
+    await pickFile('Restore a backup', null)
+
+    expect(queryButton('Restore a backup')).toBeEnabled()
+  })
+})
+
+test.each([
+  ['Restore a backup', 'Nothing was restored', /^This file isn't a Simmerfold backup/],
+  [ARCHIVE_LABEL, "The import didn't finish", /^This file isn't a Paprika or Mela export/],
+])('%s names the cause for a wrong file', async (buttonLabel, expectedTitle, expectedCause) => {
+  await pickFile(buttonLabel, createPickedFile('letter.txt', 'Dear Ada, thank you for the plums.'))
+
+  expect(queryHeading(expectedTitle)).toBeOnTheScreen()
+  expect(screen.getByText(expectedCause)).toBeOnTheScreen()
+})
+
+describe('archive import', () => {
+  const teaFields = { id: 'tea', title: 'Tea', ingredients: '1 tsp tea', instructions: 'Steep.', images: ['AAAA'] }
+  const archiveBytes = zipSync({
+    'Tea.melarecipe': strToU8(JSON.stringify(teaFields)),
+    'Cake.melarecipe': strToU8('{'),
+  })
+  const archiveFile = createPickedFile('All.melarecipes', archiveBytes)
+  const importArchive = () => pickFile(ARCHIVE_LABEL, archiveFile)
+
+  test('progress shows during a slow write', async () => {
+    services.testDatabase.setInterceptor(() => new Promise(resolve => setTimeout(resolve, 200)))
+    services.fileSystem.pickFile.mockResolvedValue(archiveFile)
+
+    // Unlike fireEvent, userEvent does not await the handler's promise.
+    await userEvent.press(queryButton(ARCHIVE_LABEL))
+    expect(screen.getByRole('progressbar', { name: 'Importing 1 of 2…' })).toBeOnTheScreen()
+
+    await advanceTime(10_000)
+    expect(queryHeading('Import finished')).toBeOnTheScreen()
+  })
+
+  test('the summary lists what was imported, unreadable and left out', async () => {
+    await importArchive()
+
+    expect(screen.getByText('1 recipe imported.')).toBeOnTheScreen()
+    expect(screen.getByText(/^1 couldn't be read: Cake/)).toBeOnTheScreen()
+    expect(screen.getByText(/^1 photo left out/)).toBeOnTheScreen()
+  })
+
+  test('a second import reports the skipped recipe', async () => {
+    await importArchive()
+    await pressButton('OK')
+
+    await importArchive()
+
+    expect(screen.getByText('1 skipped because you already have it.')).toBeOnTheScreen()
+  })
+})
