@@ -21,12 +21,12 @@
       tr: "Kuşkonmazları tezgâha yatırın, başının hemen altından başlayıp dibe doğru daha kalın soyun. Odunsu uçları kesin, kabukları atmayın."
       de: "Spargel flach auflegen und knapp unter dem Kopf beginnend schälen, nach unten hin dicker. Holzige Enden abschneiden, alle Abschnitte aufheben."
     - ingredientIds: [baby_potato]
-      en: "Boil the new potatoes for 20 min, until they slip off a knife. Drain and keep warm under a towel."
-      tr: "Taze patatesleri bıçaktan kayacak kadar yumuşayana dek 20 dakika haşlayın. Süzüp bez altında sıcak tutun."
-      de: "Die neuen Kartoffeln 20 Minuten kochen, bis sie vom Messer rutschen. Abgießen und unter einem Tuch warm halten."
+      en: "Boil the baby potatoes for 20 min, until they slip off a knife. Drain and keep warm under a towel."
+      tr: "Bebek patatesleri bıçaktan kayacak kadar yumuşayana dek 20 dakika haşlayın. Süzüp bez altında sıcak tutun."
+      de: "Die kleinen Kartoffeln 20 Minuten kochen, bis sie vom Messer rutschen. Abgießen und unter einem Tuch warm halten."
     - ingredientIds: [salt.vegetables, sugar]
       en: "Meanwhile, simmer the trimmings in a wide pot of water with the salt and sugar for 10 min; any longer turns it bitter. Lift them out."
-      tr: "Bu arada kabukları geniş bir tencere suda tuz ve şekerle 10 dakika kaynatın; fazlası suyu acıtır. Kabukları çıkarın."
+      tr: "Bu arada kabukları geniş bir tencere suda tuz ve şekerle 10 dakika kaynatın; fazlası suyu acılaştırır. Kabukları çıkarın."
       de: "Inzwischen die Schalen in einem weiten Topf mit Wasser, Salz und Zucker 10 Minuten auskochen; länger wird der Sud bitter. Herausheben."
     - ingredientIds: []
       en: "Poach the spears in this broth over low heat for 14 min, until one lifted on a fork bows slightly."
@@ -112,7 +112,7 @@
       de: "Inzwischen den Quark mit Milch, Salz und Pfeffer kräftig schlagen, bis er glatt ist und glänzt."
     - ingredientIds: [onion]
       en: "Rinse the onion in a sieve and fold it in only just before eating; left to stand, it makes quark bitter."
-      tr: "Soğanı süzgeçte yıkayın ve yemeden hemen önce karıştırın; beklerse kuarkı acılaştırır."
+      tr: "Soğanı süzgeçte yıkayın ve yemeden hemen önce ekleyip karıştırın; beklerse kuarkı acılaştırır."
       de: "Zwiebel im Sieb abspülen und erst kurz vor dem Essen unterheben, sonst wird der Quark bitter."
     - ingredientIds: [flaxseed_oil, chives]
       en: "Mound the quark on plates, press in a hollow and fill it with the oil. Shower with chives and peel the drained potatoes at the table."
@@ -142,7 +142,7 @@
     - ingredientIds: [butter, onion, carrot, cracked_green_spelt]
       en: "Soften the onion and carrot in the butter over medium heat for 4 min. Add the green spelt and stir until its smoky smell rises."
       tr: "Soğanı ve havucu tereyağında orta ateşte 4 dakika yumuşatın. Dinkel kırmasını ekleyip isli kokusu çıkana kadar çevirin."
-      de: "Zwiebel und Möhre in der Butter bei mittlerer Hitze 4 Minuten andünsten. Grünkernschrot mitrösten, bis er rauchig duftet."
+      de: "Zwiebel und Karotte in der Butter bei mittlerer Hitze 4 Minuten andünsten. Grünkernschrot mitrösten, bis er rauchig duftet."
     - ingredientIds: [vegetable_stock]
       en: "Pour in the stock and cook on low for 8 min, scraping the bottom often, until the spoon stands up in it."
       tr: "Sebze suyunu dökün; dibini sık sık sıyırarak kısık ateşte, kaşık içinde dik durana kadar 8 dakika pişirin."
@@ -157,7 +157,7 @@
       de: "Eier, Käse, Semmelbrösel, Senf, Majoran und Salz unterkneten. Mit nassen Händen feste, 2 cm dicke Küchle formen."
     - ingredientIds: [neutral_oil]
       en: "Fry in the oil over medium heat for 5 min a side. Turn them only when they slide freely on a brown crust."
-      tr: "Yağda orta ateşte her yüzünü 5 dakika kızartın. Altları kabuk tutup tavada kaymadan çevirmeyin."
+      tr: "Yağda orta ateşte her yüzünü 5 dakika kızartın. Ancak altları kabuk tutup tavadan kolayca ayrılınca çevirin."
       de: "Im Öl bei mittlerer Hitze je Seite 5 Minuten braten. Erst wenden, wenn sie eine braune Kruste haben und sich von selbst lösen."
 
 - id: sellerieschnitzel
@@ -198,7 +198,7 @@
       de: "Brösel mit den Haselnüssen mischen. Sellerie in Mehl, Ei und Nussbröseln wenden, dabei auch die Ränder bedecken."
     - ingredientIds: [neutral_oil]
       en: "Fry in batches in the oil for 3 min a side, until golden, keeping the heat at medium because the nuts scorch easily. Serve with the dip."
-      tr: "Partiler hâlinde yağda her yüzünü 3 dakika, altın rengi olana kadar kızartın; fındık çabuk yandığından ateşi ortada tutun. Sosla servis edin."
+      tr: "Partiler hâlinde yağda her yüzünü 3 dakika, altın rengi olana kadar kızartın; fındık çabuk yandığından orta ateşi geçmeyin. Sosla servis edin."
       de: "Portionsweise im Öl je Seite 3 Minuten goldbraun braten, nur bei mittlerer Hitze, da die Nüsse leicht verbrennen. Mit dem Dip servieren."
 
 - id: spinat-mit-spiegelei
@@ -266,9 +266,9 @@
       tr: "Alabaşları soyun, körpe yapraklarını ayırın. Bütün hâlde sebze suyunda, kapağı kapalı, orta-kısık ateşte hafif diri kalana dek 25 dakika haşlayın. Suyunu saklayın."
       de: "Kohlrabi schälen, die Herzblätter aufheben. Im Ganzen in der Brühe zugedeckt bei schwacher bis mittlerer Hitze 25 Minuten fast gar kochen. Brühe aufheben."
     - ingredientIds: [butter, shallot, carrot, millet, water, salt]
-      en: "Meanwhile, turn the shallots, carrot and millet in the melted butter. Add the water and salt and cook covered on low for 15 min, until fluffy."
-      tr: "Bu arada şalotu, havucu ve darıyı eritilmiş tereyağında çevirin. Suyu ve tuzu ekleyip kapağı kapalı, kısık ateşte suyunu çekene kadar 15 dakika pişirin."
-      de: "Inzwischen Schalotten, Möhre und Hirse in der Butter andünsten. Mit Wasser und Salz zugedeckt bei schwacher Hitze 15 Minuten ausquellen lassen."
+      en: "Meanwhile, turn the shallots, carrot and millet in the melted butter. Add the water and salt, bring to a boil and cook covered on low for 15 min, until fluffy."
+      tr: "Bu arada şalotu, havucu ve darıyı eritilmiş tereyağında çevirin. Suyu ve tuzu ekleyip kaynatın; kapağı kapalı, kısık ateşte suyunu çekene kadar 15 dakika pişirin."
+      de: "Inzwischen Schalotten, Karotte und Hirse in der Butter andünsten. Mit Wasser und Salz aufkochen und zugedeckt bei schwacher Hitze 15 Minuten ausquellen lassen."
     - ingredientIds: []
       en: "Heat the oven to 200 °C. Cool the kohlrabi under the tap and hollow them with a melon baller, leaving walls 1 cm thick."
       tr: "Fırını 200 °C'ye ısıtın. Alabaşları soğuk suya tutun, kenarlarında 1 cm pay bırakarak içlerini oyun."
@@ -351,14 +351,14 @@
     - ingredientIds: [vegetable_stock, carrot, kohlrabi, white_asparagus]
       en: "Simmer the carrots, kohlrabi and asparagus in the stock over medium heat for 8 min, until firm-tender. Strain, catching all the stock."
       tr: "Havucu, alabaşı ve kuşkonmazı sebze suyunda orta ateşte hafif diri kalacak şekilde 8 dakika haşlayın. Süzün, suyunu saklayın."
-      de: "Möhren, Kohlrabi und Spargel in der Brühe bei mittlerer Hitze 8 Minuten bissfest garen. Abgießen und die Brühe auffangen."
+      de: "Karotten, Kohlrabi und Spargel in der Brühe bei mittlerer Hitze 8 Minuten bissfest garen. Abgießen und die Brühe auffangen."
     - ingredientIds: [long_grain_rice]
       en: "Boil the rice in plenty of water for 15 min, until tender, then drain it and keep it covered."
       tr: "Pirinci bol suda yumuşayana kadar 15 dakika haşlayın, süzüp üzerini kapatın."
       de: "Reis in reichlich Wasser 15 Minuten gar kochen, abgießen und zugedeckt warm halten."
     - ingredientIds: [butter, mushroom, flour]
       en: "Meanwhile, cook the mushrooms in the butter over medium heat for 3 min without browning, since the sauce must stay white. Stir in the flour."
-      tr: "Bu arada mantarları tereyağında orta ateşte 3 dakika çevirin; sos beyaz kalmalı, kızartmayın. Unu karıştırın."
+      tr: "Bu arada mantarları tereyağında orta ateşte 3 dakika çevirin; sos beyaz kalmalı, kızartmayın. Unu ekleyip karıştırın."
       de: "Inzwischen die Champignons in der Butter bei mittlerer Hitze 3 Minuten farblos dünsten, die Sauce soll hell bleiben. Mehl einrühren."
     - ingredientIds: []
       en: "Work in the stock a ladle at a time and simmer on low for 8 min, until velvety and no longer floury."
@@ -422,7 +422,7 @@
       de: "Brühe angießen und zugedeckt bei schwacher Hitze 25 Minuten schmoren, bis die Rippen weich sind. Herausheben und das Garn entfernen."
     - ingredientIds: [heavy_cream, lingonberry_jam]
       en: "Boil the juices with the cream over high heat for 4 min, until they cling. Stir in the lingonberries and pour around the rolls."
-      tr: "Kalan suyu kremayla yüksek ateşte koyulaşana kadar 4 dakika kaynatın. Reçeli karıştırıp sarmaların çevresine dökün."
+      tr: "Kalan suyu kremayla yüksek ateşte koyulaşana kadar 4 dakika kaynatın. Reçeli katıp sarmaların çevresine dökün."
       de: "Den Fond mit der Sahne bei starker Hitze 4 Minuten sämig einkochen. Preiselbeeren einrühren und die Rouladen damit umgießen."
 
 - id: saure-kartoffelraedle
@@ -462,9 +462,9 @@
       tr: "Defneyi, karanfili ve ardıcı ekleyin; kısık ateşte sos parlayana kadar 20 dakika pişirin. Baharatları çıkarın."
       de: "Lorbeer, Nelken und Wacholder zugeben und bei schwacher Hitze 20 Minuten köcheln, bis die Sauce glänzt. Gewürze herausfischen."
     - ingredientIds: [red_wine_vinegar, sugar, salt, parsley]
-      en: "Season with the vinegar, sugar and salt. Peel the potatoes, slice them in 5 mm thick and steep on low for 10 min. Finish with parsley."
+      en: "Season with the vinegar, sugar and salt. Peel the potatoes, slice them 5 mm thick and steep in the sauce on low for 10 min. Finish with parsley."
       tr: "Sirkeyi, şekeri ve tuzu ekleyin. Patatesleri soyup 5 mm'lik halkalar hâlinde sosa doğrayın, kısık ateşte 10 dakika bekletin. Maydanoz serpin."
-      de: "Mit Essig, Zucker und Salz würzen. Kartoffeln pellen, in 5 mm dicken Rädle hineinschneiden und bei schwacher Hitze 10 Minuten ziehen lassen. Petersilie darüberstreuen."
+      de: "Mit Essig, Zucker und Salz würzen. Kartoffeln pellen, in 5 mm dicke Rädle schneiden und darin bei schwacher Hitze 10 Minuten ziehen lassen. Petersilie darüberstreuen."
 
 - id: gratinierter-chicoree
   title: { en: "Belgian Endive Gratin", tr: "Hindiba Graten", de: "Gratinierter Chicorée" }
@@ -606,9 +606,9 @@
     - { amount: 100, unit: g, foodId: mountain_cheese, preparationIds: [grated], group: filling }
     - { amount: 1, unit: tsp, foodId: salt, group: filling }
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: filling }
-    - { amount: 120, unit: g, foodId: strudel_dough, group: pastry }
-    - { amount: 50, unit: g, foodId: butter, preparationIds: [melted], group: pastry }
-    - { amount: 30, unit: g, foodId: breadcrumb, group: pastry }
+    - { amount: 120, unit: g, foodId: strudel_dough, group: dough }
+    - { amount: 50, unit: g, foodId: butter, preparationIds: [melted], group: dough }
+    - { amount: 30, unit: g, foodId: breadcrumb, group: dough }
     - { amount: 200, unit: g, foodId: sour_cream, group: sauce }
     - { amount: 15, unit: g, foodId: chives, preparationIds: [thin_rings], group: sauce }
   steps:
@@ -626,7 +626,7 @@
       de: "Das Gemüse mit Quark, Eiern, Käse, Salz und Muskat vermengen."
     - ingredientIds: [strudel_dough, butter, breadcrumb]
       en: "Stack the dough sheets on a towel, buttering each and saving some butter. Cover the near third with the crumbs, then the filling."
-      tr: "Yufkaları bir bezin üzerinde, aralarını yağlayarak üst üste koyun; biraz yağ ayırın. Size yakın üçte birine galeta ununu, sonra harcı yayın."
+      tr: "Hamur yapraklarını bir bezin üzerinde, aralarına tereyağı sürerek üst üste koyun; yağın birazını ayırın. Size yakın üçte birine galeta ununu, sonra harcı yayın."
       de: "Teigblätter auf einem Tuch stapeln, jedes buttern, etwas Butter aufheben. Das vordere Drittel mit Bröseln bestreuen und die Füllung daraufgeben."
     - ingredientIds: []
       en: "Fold in the sides and lift the towel to roll it onto a lined sheet, seam down. Butter the top and bake for 35 min, until golden and crackly."
@@ -635,7 +635,7 @@
     - ingredientIds: [sour_cream, chives]
       en: "Let the filling settle for 10 min, then saw into thick slices. Serve with the sour cream stirred with the chives."
       tr: "İçi otursun diye 10 dakika bekletin, tırtıklı bıçakla kalın dilimleyin. Frenk soğanıyla karıştırdığınız ekşi kremayla sunun."
-      de: "10 Minuten ruhen lassen und mit dem Sägemesser in dicke Stücke schneiden. Den Sauerrahm mit Schnittlauch verrührt dazu reichen."
+      de: "10 Minuten ruhen lassen und mit dem Sägemesser in dicke Stücke schneiden. Die saure Sahne mit Schnittlauch verrührt dazu reichen."
 
 - id: gebackene-champignons
   title: { en: "Viennese Breaded Mushrooms", tr: "Viyana Usulü Mantar Pane", de: "Gebackene Champignons" }
@@ -660,7 +660,7 @@
     - ingredientIds: [mayonnaise, sour_cream, pickle, caper, parsley]
       en: "For the tartar sauce, lighten the mayonnaise with the sour cream and add the pickle, capers and parsley. Keep it cold."
       tr: "Tartar sos için mayonezi ekşi kremayla açın; turşuyu, kapariyi ve maydanozu ekleyin. Buzdolabında bekletin."
-      de: "Für die Sauce tartare Mayonnaise mit Sauerrahm, Gurke, Kapern und Petersilie verrühren und kalt stellen."
+      de: "Für die Sauce tartare Mayonnaise mit saurer Sahne, Gurke, Kapern und Petersilie verrühren und kalt stellen."
     - ingredientIds: [mushroom, flour]
       en: "Trim the stems level with the caps. Wipe the mushrooms with a wet cloth and shake them in a bag with the flour while still damp."
       tr: "Sapları şapka hizasında kesin. Mantarları ıslak bezle silin, nemliyken unla birlikte bir poşette sallayın."
@@ -708,7 +708,7 @@
     - ingredientIds: [chanterelle]
       en: "Meanwhile, brush the chanterelles clean without soaking them, and tear the big ones lengthwise."
       tr: "Bu arada mantarları suya sokmadan fırçayla temizleyin, irilerini elinizle boyuna bölün."
-      de: "Inzwischen die Eierschwammerl trocken abpinseln und große Pilze längs zerzupfen."
+      de: "Inzwischen die Pfifferlinge trocken abpinseln und große Pilze längs zerzupfen."
     - ingredientIds: [ghee, caraway_seed]
       en: "Fry the potatoes with the caraway in the ghee in a 30 cm iron pan over medium-high heat for 12 min, turning seldom, until crusted. Take them out."
       tr: "Patatesleri Frenk kimyonuyla 30 cm'lik döküm tavada, sadeyağda orta-yüksek ateşte az çevirerek kabuk tutana kadar 12 dakika kızartın. Tavadan alın."
@@ -716,11 +716,11 @@
     - ingredientIds: [butter, onion, garlic_clove]
       en: "Add the butter, onion and chanterelles and fry on high for 7 min, until the liquid is gone and the mushrooms squeak. Stir in the garlic."
       tr: "Tereyağını, soğanı ve mantarları tavaya koyun; yüksek ateşte suyunu çekip cızırdayana kadar 7 dakika kavurun. Sarımsağı katın."
-      de: "Butter, Zwiebel und Schwammerl bei starker Hitze 7 Minuten braten, bis die Flüssigkeit verdampft ist. Knoblauch einrühren."
+      de: "Zwiebel und Pfifferlinge in der Butter bei starker Hitze 7 Minuten braten, bis die Flüssigkeit verdampft ist. Knoblauch einrühren."
     - ingredientIds: [dried_marjoram, salt, parsley, sour_cream]
       en: "Toss the potatoes back in with the marjoram, salt and parsley. Bring the pan to the table with the sour cream alongside."
       tr: "Patatesleri mercanköşk, tuz ve maydanozla birlikte geri ekleyip harmanlayın. Tavasıyla, yanında ekşi kremayla sofraya getirin."
-      de: "Kartoffeln mit Majoran, Salz und Petersilie unterschwenken. In der Pfanne auftragen und den Sauerrahm dazustellen."
+      de: "Kartoffeln mit Majoran, Salz und Petersilie unterschwenken. In der Pfanne auftragen und die saure Sahne dazustellen."
 
 - id: kuerbisgemuese-mit-dill
   title: { en: "Austrian Creamed Squash with Dill", tr: "Avusturya Usulü Dereotlu Kabak", de: "Kürbisgemüse mit Dill" }
@@ -734,7 +734,7 @@
     - { amount: 35, unit: g, foodId: butter }
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [finely_chopped] }
     - { amount: 2, unit: tsp, foodId: sweet_paprika }
-    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [crushed] }
+    - { amount: 0.5, unit: tsp, foodId: caraway_seed, preparationIds: [pounded] }
     - { amount: 2, unit: tbsp, foodId: apple_cider_vinegar }
     - { amount: 200, unit: ml, foodId: vegetable_stock }
     - { amount: 250, unit: g, foodId: sour_cream }
@@ -744,7 +744,7 @@
   steps:
     - ingredientIds: [pumpkin, salt]
       en: "Shred the pumpkin into long, noodle-thick strands. Mix with the salt, leave for 20 min and press out the water so the strands keep their shape."
-      tr: "Kabağı erişte kalınlığında uzun şeritler hâlinde rendeleyin. Tuzlayıp 20 dakika bekletin; pişerken dağılmaması için suyunu sıkın."
+      tr: "Bal kabağını erişte kalınlığında uzun şeritler hâlinde rendeleyin. Tuzlayıp 20 dakika bekletin; pişerken dağılmaması için suyunu sıkın."
       de: "Kürbis in lange, nudeldicke Streifen hobeln. Salzen, 20 Minuten ziehen lassen und ausdrücken, damit die Streifen ihre Form behalten."
     - ingredientIds: [butter, onion]
       en: "Let the onion turn light gold in the butter in a wide pot over medium heat, about 6 min."
@@ -752,7 +752,7 @@
       de: "Zwiebel in einem weiten Topf in der Butter bei mittlerer Hitze etwa 6 Minuten hell anrösten."
     - ingredientIds: [sweet_paprika, caraway_seed, apple_cider_vinegar, vegetable_stock]
       en: "Stir in the paprika and caraway and quench right away with the vinegar and stock, before the paprika turns bitter."
-      tr: "Toz biberi ve Frenk kimyonunu karıştırın; biber yanıp acılaşmadan hemen sirkeyi ve sebze suyunu dökün."
+      tr: "Toz biberi ve Frenk kimyonunu ekleyip karıştırın; biber yanıp acılaşmadan hemen sirkeyi ve sebze suyunu dökün."
       de: "Paprikapulver und Kümmel einrühren und sofort mit Essig und Brühe ablöschen, bevor der Paprika bitter wird."
     - ingredientIds: []
       en: "Add the pumpkin and stew covered over medium-low heat for 8 min, until the strands bend but do not break."
@@ -761,7 +761,7 @@
     - ingredientIds: [sour_cream, flour, dill, rye_bread]
       en: "Whisk the flour into the sour cream, fold it in and simmer for 4 min, until creamy. Add the dill off the heat and serve with the bread."
       tr: "Unu ekşi kremayla çırpıp yavaşça katın, koyulaşana kadar 4 dakika pişirin. Ocaktan alıp dereotunu ekleyin, ekmekle servis edin."
-      de: "Sauerrahm mit Mehl versprudeln, unterziehen und 4 Minuten cremig köcheln. Neben dem Herd den Dill zugeben und mit Brot servieren."
+      de: "Saure Sahne mit Mehl verquirlen, unterziehen und 4 Minuten cremig köcheln. Neben dem Herd den Dill zugeben und mit Brot servieren."
 
 - id: walliser-cholera
   title: { en: "Valais Leek, Potato and Apple Pie", tr: "Valais Usulü Pırasalı Elmalı Turta", de: "Walliser Cholera" }
@@ -797,7 +797,7 @@
     - ingredientIds: [pie_dough]
       en: "Use an all-butter dough. Roll out two thirds to line a 26 cm springform pan with some overhang, and the rest into a lid."
       tr: "Tereyağlı hamur kullanın. Üçte ikisini açıp 26 cm'lik kelepçeli kalıba kenarları taşacak şekilde yerleştirin, kalanını kapak olarak açın."
-      de: "Einen Butterteig verwenden. Mit zwei Dritteln eine Springform (26 cm) überlappend auslegen, den Rest als Deckel ausrollen."
+      de: "Einen Butterteig verwenden. Mit zwei Dritteln eine Springform (26 cm) mit etwas Überstand auslegen, den Rest als Deckel ausrollen."
     - ingredientIds: [tart_apple, raclette_cheese, egg]
       en: "Layer in potatoes, leeks, apples and cheese twice over. Lay on the lid, fold the overhang onto it, brush with egg and prick all over."
       tr: "Patatesi, pırasayı, elmayı ve peyniri ikişer kat dizin. Kapağı örtün, taşan hamuru üzerine katlayın, yumurta sürüp çatalla delin."
