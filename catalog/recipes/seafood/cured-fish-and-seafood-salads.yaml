@@ -101,7 +101,7 @@
       de: "Die ungeschälten Kartoffeln 28 Minuten kochen, bis die Schale platzt. Heiß pellen, zweimal durchpressen und ausgebreitet erkalten lassen."
     - ingredientIds: [aji_amarillo_paste, neutral_oil, lime_juice, salt]
       en: "Knead in the chili paste, oil, lime juice and salt until the mash is evenly yellow and rolls into a ball without cracking."
-      tr: "Biber ezmesini, yağı, misket limonu suyunu ve tuzu; püre eşit sararıp çatlamadan top olana kadar yoğurarak yedirin."
+      tr: "Biber ezmesini, yağı, misket limonu suyunu ve tuzu ekleyin; püre eşit sararıp çatlamadan top olana kadar yoğurun."
       de: "Chilipaste, Öl, Limettensaft und Salz einkneten, bis die Masse gleichmäßig gelb ist und sich ohne Risse rollen lässt."
     - ingredientIds: [canned_tuna, mayonnaise, red_onion]
       en: "Break up the tuna and bind it with the mayonnaise and onion."
@@ -139,7 +139,7 @@
     - ingredientIds: [mussel]
       en: "Add the mussels, all firmly shut, and cook covered on high for 4 min, until wide open. Throw away any that are not."
       tr: "Hepsi sıkıca kapalı olan midyeleri ekleyin; kapağı kapalı, yüksek ateşte iyice açılana kadar 4 dakika pişirin. Açılmayanları atın."
-      de: "Die fest geschlossenen Muscheln hineingeben und zugedeckt bei starker Hitze 4 Minuten garen, bis sie weit offen sind. Alle anderen wegwerfen."
+      de: "Die fest geschlossenen Muscheln hineingeben und zugedeckt bei starker Hitze 4 Minuten garen, bis sie weit offen sind. Ungeöffnete wegwerfen."
     - ingredientIds: []
       en: "Detach each mussel and put it back on a half shell. Cover and refrigerate for 30 min; save a few spoonfuls of broth."
       tr: "Her midyeyi kabuğundan ayırıp yarım kabuğa geri koyun. Örtüp 30 dakika buzdolabında soğutun; suyundan birkaç kaşık ayırın."
@@ -147,7 +147,7 @@
     - ingredientIds: [red_onion, tomato, red_chili, lime_juice, salt, cilantro]
       en: "Meanwhile, rinse the onion and macerate it with the tomato, chili, corn, lime juice, salt, cilantro and cooled broth for 10 min, until pink."
       tr: "Bu arada soğanı sudan geçirin; domates, biber, mısır, misket limonu suyu, tuz, kişniş ve soğumuş midye suyuyla pembeleşene kadar 10 dakika bekletin."
-      de: "Inzwischen die Zwiebel abspülen und mit Tomate, Chili, Mais, Limettensaft, Salz, Koriander und kaltem Sud 10 Minuten rosa ziehen lassen."
+      de: "Inzwischen die Zwiebel abspülen und mit Tomate, Chili, Mais, Limettensaft, Salz, Koriander und kaltem Sud 10 Minuten ziehen lassen, bis sie rosa ist."
     - ingredientIds: []
       en: "Heap salsa and juice into every shell, to be tipped into the mouth in one go."
       tr: "Her kabuğa suyuyla birlikte tepeleme salsa koyun; tek lokmada, kabuğundan yenir."
@@ -189,7 +189,7 @@
       de: "Über die Garnelen gießen, die Zwiebel zugeben und nur 5 Minuten warten, bis die Ränder rosa werden, die Mitte aber glasig bleibt."
     - ingredientIds: [avocado, tortilla_chip]
       en: "Border the platter with the cucumber and avocado and scoop everything up with the chips."
-      tr: "Tabağın çevresine salatalığı ve avokadoyu dizin, tortilla cipsiyle alarak yiyin."
+      tr: "Tabağın çevresine salatalığı ve avokadoyu dizin, mısır cipsiyle alarak yiyin."
       de: "Die Platte mit Gurke und Avocado umranden und alles mit den Chips aufnehmen."
 
 - id: gravlax
@@ -213,10 +213,10 @@
     - ingredientIds: [salmon_fillet]
       en: "Gravlax is cured, not cooked: use salmon that has been deep-frozen for raw eating. Pull the pin bones and cut it into two matching pieces."
       tr: "Gravlaks pişmez, tuzla olgunlaşır; çiğ tüketim için dondurulmuş somon kullanın. İnce kılçıklarını çekip iki eş parçaya kesin."
-      de: "Graved Lachs wird nur gebeizt: für den Rohverzehr tiefgefrorenen Fisch verwenden. Die Gräten ziehen und in zwei gleiche Stücke teilen."
+      de: "Graved Lachs wird nur gebeizt: für den Rohverzehr tiefgefrorenen Fisch verwenden. Die Gräten ziehen und das Filet in zwei gleiche Stücke teilen."
     - ingredientIds: [salt, sugar.fish, white_pepper, dill.fish]
       en: "Rub the salt, sugar and pepper into the flesh, most where it is thickest. Sandwich the dill between the pieces, skin out, thick end on thin."
-      tr: "Tuzu, şekeri ve biberi, en çok kalın yerlere gelecek şekilde ete yedirin. Dereotunu araya koyup parçaları derisi dışta, kalın ucu inceye denk kapatın."
+      tr: "Tuzu, şekeri ve biberi, en çok kalın yerlere gelecek şekilde ete yedirin. Dereotunu araya koyup parçaları derisi dışta, kalın ucu inceye denk gelecek şekilde üst üste kapatın."
       de: "Salz, Zucker und Pfeffer ins Fleisch reiben, an dicken Stellen mehr. Mit dem Dill dazwischen gegengleich aufeinanderlegen, die Haut nach außen."
     - ingredientIds: []
       en: "Seal in a bag, set a light weight on top and refrigerate for 48 hours, turning morning and evening, until firm and deep orange."
@@ -359,9 +359,9 @@
     - { amount: 35, unit: g, foodId: pine_nut }
   steps:
     - ingredientIds: [fresh_sardine, flour, neutral_oil, salt]
-      en: "Take the heads off the sardines, flour them and fry in the oil at 175 °C for 2 min per side, until lightly golden. Drain and salt."
-      tr: "Sardalyaların başını ayırın, unlayın ve 175 °C yağda her yüzünü hafif kızarana kadar 2 dakika pişirin. Süzdürüp tuzlayın."
-      de: "Die Sardinen köpfen, mehlieren und im 175 °C heißen Öl 2 Minuten pro Seite hellgolden ausbacken. Abtropfen lassen und salzen."
+      en: "Heat the oil to 175 °C in a deep pan. Take the heads off the sardines, flour them and fry in batches for 2 min per side, until lightly golden. Drain and salt."
+      tr: "Yağı derin tavada 175 °C'ye ısıtın. Başını ayırdığınız sardalyaları unlayın ve azar azar, her yüzünü hafif kızarana kadar 2 dakika pişirin. Süzdürüp tuzlayın."
+      de: "Das Öl in einer tiefen Pfanne auf 175 °C erhitzen. Die Sardinen köpfen, mehlieren und portionsweise 2 Minuten pro Seite hellgolden ausbacken. Abtropfen lassen und salzen."
     - ingredientIds: [olive_oil, onion]
       en: "In a clean pan, sweat the onions in the olive oil, covered, on low for 25 min. They should be meltingly soft and still white."
       tr: "Temiz bir tavada soğanı zeytinyağında, kapağı kapalı, kısık ateşte 25 dakika pişirin. İyice yumuşamalı ama beyaz kalmalı."
@@ -423,7 +423,7 @@
   ingredients:
     - { amount: 2, unit: piece, foodId: shallot }
     - { amount: 6, unit: tbsp, foodId: red_wine_vinegar }
-    - { amount: 1, unit: tsp, foodId: black_peppercorn, preparationIds: [crushed] }
+    - { amount: 1, unit: tsp, foodId: black_peppercorn, preparationIds: [pounded] }
     - { amount: 24, unit: piece, foodId: oyster, preparationIds: [very_fresh] }
     - { amount: 1000, unit: g, foodId: ice_cube, preparationIds: [for_cooling] }
     - { amount: 4, unit: piece, foodId: rye_bread }
@@ -701,8 +701,8 @@
       de: "Für die Roshi Mehl, Salz, Öl und heißes Wasser mit einem Löffel verrühren, dann weich und glatt kneten. Zugedeckt 15 Minuten ruhen lassen."
     - ingredientIds: [red_onion, habanero, curry_leaf, lime_juice, salt.salad]
       en: "Meanwhile, crush the onion, chili, curry leaves, lime juice and salt with a pestle or a gloved hand until the onion runs with juice."
-      tr: "Bu arada soğanı, biberi, köri yaprağını, misket limonu suyunu ve tuzu havan eliyle ya da eldivenle, soğan suyunu salana kadar ezin."
-      de: "Inzwischen Zwiebel, Chili, Curryblätter, Limettensaft und Salz mit Stößel oder Handschuh quetschen, bis die Zwiebel Saft lässt."
+      tr: "Bu arada soğanı, biberi, köri yaprağını, misket limonu suyunu ve tuzu havan eliyle ya da eldivenli elinizle, soğan suyunu salana kadar ezin."
+      de: "Inzwischen Zwiebel, Chili, Curryblätter, Limettensaft und Salz mit dem Stößel oder der behandschuhten Hand quetschen, bis die Zwiebel Saft lässt."
     - ingredientIds: [canned_tuna, fresh_coconut]
       en: "Work in the tuna until no chunks remain, then mix the coconut through lightly, so it stays moist and crumbly."
       tr: "Ton balığını iri parça kalmayana kadar yedirin; Hindistan cevizini, karışım nemli ve tane tane kalacak şekilde hafifçe katın."
@@ -754,5 +754,5 @@
       de: "Die Scheiben in Öl, Zitronensaft und Knoblauch legen und 1 Stunde im Kühlschrank marinieren."
     - ingredientIds: [red_pointed_pepper, pickle, green_olive, red_onion, dill, salt]
       en: "Mix in the pepper, pickles, olives, onion and dill. Taste before salting, since octopus and olives bring their own."
-      tr: "Kapya biberi, turşuyu, zeytini, soğanı ve dereotunu karıştırın. Ahtapot ve zeytin tuzlu olduğundan tuz eklemeden önce tadın."
+      tr: "Kapya biberi, turşuyu, zeytini, soğanı ve dereotunu ekleyip karıştırın. Ahtapot ve zeytin tuzlu olduğundan tuz eklemeden önce tadın."
       de: "Paprika, Gurken, Oliven, Zwiebel und Dill untermischen. Vor dem Salzen probieren, denn Oktopus und Oliven bringen Salz mit."
