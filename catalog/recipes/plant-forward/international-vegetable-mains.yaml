@@ -39,7 +39,7 @@
       de: "Öl in einer tiefen Pfanne auf 180 °C erhitzen. Eiweiße steif schlagen und die Eigelbe kurz unterrühren, sodass ein luftiger Schaum entsteht."
     - ingredientIds: []
       en: "Swathe each chile in foam and fry singly for 2 min a side, spooning oil over the flanks, until golden. Drain and serve in the tomato broth."
-      tr: "Biberleri köpüğe bulayın; tek tek, yanlarına kaşıkla yağ dökerek her yüzünü 2 dakika altın rengi kızartın. Süzdürüp domates sosunun içinde sunun."
+      tr: "Biberleri köpüğe bulayın; tek tek, yanlarına kaşıkla yağ dökerek altın rengi olana kadar her yüzünü 2 dakika kızartın. Süzdürüp domates sosunun içinde sunun."
       de: "Schoten in Schaum hüllen und einzeln je Seite 2 Minuten goldgelb ausbacken, die Flanken mit Öl beschöpfen. Abgetropft im Tomatensud servieren."
 
 - id: rajas-con-crema
@@ -114,7 +114,7 @@
       de: "Zucchini und Salz zugeben und zugedeckt bei mäßiger Hitze 9 Minuten dünsten. Die Würfel sollen zart, die Schalen noch kräftig grün sein."
     - ingredientIds: [queso_fresco]
       en: "Turn off the heat, dot with the cheese and replace the lid for 3 min, until it is soft but not melted."
-      tr: "Ocağı kapatın, peyniri serpiştirin; erimeden yumuşayana kadar 3 dakika kapalı tutun."
+      tr: "Ocağı kapatın, peyniri serpiştirin; erimeden yumuşayana kadar kapağı kapalı 3 dakika bekletin."
       de: "Herd ausschalten, den Käse darauf verteilen und 3 Minuten zudecken, bis er weich, aber nicht geschmolzen ist."
     - ingredientIds: [cilantro, corn_tortilla]
       en: "Spoon into bowls with the juices, add the cilantro and pass the tortillas."
@@ -146,7 +146,7 @@
       de: "Guajillos in dünne Ringe schneiden, Kerne ausschütteln. Mit dem Knoblauch im Öl bei mäßiger Hitze 3 Minuten knusprig ziehen und herausschöpfen."
     - ingredientIds: [oyster_mushroom]
       en: "Raise the heat to high. Sear the mushrooms in the red oil in two batches, 6 min each, stirring little, until their frills are brown."
-      tr: "Ateşi yükseltin. Mantarları kırmızı yağda iki partide, az karıştırarak uçları kızarana kadar 6 dakika mühürleyin."
+      tr: "Ateşi yükseltin. Mantarları iki partiye ayırın; her partiyi kırmızı yağda, az karıştırarak uçları kızarana kadar 6 dakika mühürleyin."
       de: "Auf starke Hitze schalten. Pilze im roten Öl in zwei Portionen je 6 Minuten scharf braten und wenig rühren, bis die Ränder braun sind."
     - ingredientIds: [onion, epazote, salt]
       en: "Return them all with the onion and salt and toss for 3 min, until it wilts. Mix in the epazote, garlic and chile rings."
@@ -190,7 +190,7 @@
       de: "Inzwischen das Epazote im gesalzenen Wasser 5 Minuten zu einem kräftigen Sud köcheln."
     - ingredientIds: [pumpkin_seed]
       en: "Toast the pumpkin seeds in a dry pan on medium-low for 5 min, until they swell but are still green. Cool briefly and grind to a fine powder."
-      tr: "Kabak çekirdeğini yağsız tavada orta-kısık ateşte, yeşilliğini kaybetmeden şişene kadar 5 dakika kavurun. Biraz soğutup un gibi öğütün."
+      tr: "Kabak çekirdeğini yağsız tavada orta-kısık ateşte, yeşil rengini kaybetmeden şişene kadar 5 dakika kavurun. Biraz soğutup un gibi öğütün."
       de: "Kürbiskerne ohne Fett bei mäßiger Hitze 5 Minuten rösten, bis sie sich blähen, aber grün bleiben. Kurz abkühlen lassen und pulverfein mahlen."
     - ingredientIds: []
       en: "Blend the powder with the strained tea until like heavy cream. Keep it warm in a wide pan but never let it boil, or it curdles."
@@ -236,9 +236,9 @@
       tr: "Her birinin yarısına, kenarda 1 cm boşluk bırakarak patates sürün. Katlayıp bastırın; püre onları yapıştırır."
       de: "Jeweils eine Hälfte bis 1 cm vor den Rand mit Kartoffel bestreichen. Zuklappen und andrücken; der Stampf klebt sie zusammen."
     - ingredientIds: [neutral_oil]
-      en: "Shallow-fry three at a time in the oil at 180 °C for 2 min a side, until rigid and golden. Drain open edge down."
-      tr: "180 °C'deki yağda üçer üçer, sertleşip kızarana kadar her yüzünü 2 dakika pişirin. Açık kenarı altta kalacak şekilde süzdürün."
-      de: "Je drei im 180 °C heißen Öl pro Seite 2 Minuten starr und goldgelb braten. Mit der offenen Kante nach unten abtropfen lassen."
+      en: "Heat the oil to 180 °C in a deep skillet. Fry three at a time for 2 min a side, until rigid and golden. Drain open edge down."
+      tr: "Yağı derin tavada 180 °C'ye ısıtın. Tortillaları üçer üçer, sertleşip kızarana kadar her yüzünü 2 dakika pişirin. Açık kenarı altta kalacak şekilde süzdürün."
+      de: "Öl in einer tiefen Pfanne auf 180 °C erhitzen. Je drei Tacos pro Seite 2 Minuten knusprig und goldgelb braten. Mit der offenen Kante nach unten abtropfen lassen."
     - ingredientIds: [white_cabbage, tomato_salsa, sour_cream, queso_fresco]
       en: "Bury under cabbage, salsa, sour cream and cheese only as they go to the table."
       tr: "Lahanayı, salsayı, ekşi kremayı ve peyniri tam sofraya götürürken üzerlerine yığın."
@@ -268,7 +268,7 @@
     - ingredientIds: [white_cabbage, carrot, apple_cider_vinegar, dried_oregano, salt.pickle]
       en: "For the curtido, scald the cabbage with a kettle of boiling water and drain. Mix with the carrot, vinegar, oregano and salt and set aside."
       tr: "Turşusu için lahananın üzerinden kaynar su geçirip süzün. Havuç, sirke, kekik ve tuzla karıştırıp kenarda bekletin."
-      de: "Für das Curtido den Kohl überbrühen und abtropfen lassen. Mit Möhre, Essig, Oregano und Salz mischen und ziehen lassen."
+      de: "Für das Curtido den Kohl überbrühen und abtropfen lassen. Mit Karotte, Essig, Oregano und Salz mischen und ziehen lassen."
     - ingredientIds: [neutral_oil.filling, onion, canned_kidney_bean]
       en: "Fry the onion in the oil over medium heat until very dark. Add the beans and stir for 7 min, until they hold a shape, then let cool."
       tr: "Soğanı yağda orta ateşte iyice koyulaşana kadar kavurun. Fasulyeyi ekleyip toparlanana dek 7 dakika karıştırın, soğumaya bırakın."
@@ -325,7 +325,7 @@
       de: "Kartoffeln mit Zwiebel und Salz glatt stampfen. Abgedeckt 1 Stunde ruhen lassen; ohne Ei und Mehl gibt nur das der Masse Halt."
     - ingredientIds: [peanut_butter, milk, scallion, ground_cumin]
       en: "Whisk unsweetened peanut butter with the milk, scallions and cumin over low heat for 8 min, until smooth and pourable."
-      tr: "Şekersiz fıstık ezmesini süt, taze soğan ve kimyonla kısık ateşte, pürüzsüz ve akıcı olana kadar 8 dakika çırpın."
+      tr: "Şekersiz yer fıstığı ezmesini süt, taze soğan ve kimyonla kısık ateşte, pürüzsüz ve akıcı olana kadar 8 dakika çırpın."
       de: "Ungesüßte Erdnussbutter mit Milch, Frühlingszwiebeln und Kreuzkümmel bei schwacher Hitze 8 Minuten zu einer glatten Sauce rühren."
     - ingredientIds: [shredded_mozzarella]
       en: "Roll the potato into balls the size of an egg, push cheese into the middle of each, seal and flatten to 2 cm."
@@ -397,16 +397,16 @@
   steps:
     - ingredientIds: [frozen_corn, egg, milk, arepa_flour, sugar, salt]
       en: "Pulse the corn, egg, milk, arepa flour, sugar and salt in a blender, stopping while bits of kernel are still visible."
-      tr: "Mısırı, yumurtayı, sütü, arepa ununu, şekeri ve tuzu blenderde kısa aralıklarla çekin; tane parçaları hâlâ seçilmeli."
-      de: "Mais, Ei, Milch, Arepamehl, Zucker und Salz stoßweise mixen; es sollen noch Maisstückchen zu sehen sein."
+      tr: "Mısırı, yumurtayı, sütü, mısır ununu, şekeri ve tuzu blenderde kısa aralıklarla çekin; tane parçaları hâlâ seçilmeli."
+      de: "Mais, Ei, Milch, Maismehl, Zucker und Salz stoßweise mixen; es sollen noch Maisstückchen zu sehen sein."
     - ingredientIds: []
       en: "Let the batter thicken for 15 min, until it has to be spread, not poured."
       tr: "Hamuru, dökülmeyip sürülecek kadar koyulaşana dek 15 dakika bekletin."
       de: "Den Teig 15 Minuten quellen lassen, bis er sich eher streichen als gießen lässt."
     - ingredientIds: [neutral_oil]
-      en: "Film a nonstick pan with oil over medium-low heat and spread an 18 cm round, 1 cm thick. Cook for 5 min, until the top is dry."
-      tr: "Yapışmaz tavayı hafifçe yağlayın; orta-kısık ateşte 18 cm çapında, 1 cm kalınlığında hamur yayın. Üstü kuruyana kadar 5 dakika pişirin."
-      de: "Eine beschichtete Pfanne dünn ölen und bei mäßiger Hitze einen 1 cm dicken Fladen (18 cm) hineinstreichen. 5 Minuten backen, bis er oben trocken ist."
+      en: "Film a nonstick pan with oil over medium-low heat and spread a 16 cm round, 1 cm thick. Cook for 5 min, until the top is dry."
+      tr: "Yapışmaz tavayı hafifçe yağlayın; orta-kısık ateşte 16 cm çapında, 1 cm kalınlığında hamur yayın. Üstü kuruyana kadar 5 dakika pişirin."
+      de: "Eine beschichtete Pfanne dünn ölen und bei mäßiger Hitze einen 1 cm dicken Fladen (16 cm) hineinstreichen. 5 Minuten backen, bis er oben trocken ist."
     - ingredientIds: [mozzarella]
       en: "It is fragile, so turn it with the help of a plate. Lay cheese on one half and cook for 4 min, until mottled brown beneath."
       tr: "Kolay kırıldığı için bir tabak yardımıyla çevirin. Yarısına peynir dizin, altı benek benek kızarana kadar 4 dakika pişirin."
@@ -529,7 +529,7 @@
     - ingredientIds: [cauliflower, panko]
       en: "Turn the florets in it and tap off the excess, which would puddle and stay soft. Touch each into the panko and space on a lined sheet."
       tr: "Karnabaharları bulayın; altta birikip yumuşak kalacağı için fazlasını silkeleyin. Pankoya değdirip kâğıtlı tepsiye aralıklı dizin."
-      de: "Röschen darin wenden und gut abklopfen, überschüssiger Teig bliebe weich. In Panko tupfen und mit Abstand auf ein belegtes Blech setzen."
+      de: "Röschen darin wenden und gut abklopfen, überschüssiger Teig bliebe weich. In Panko tupfen und mit Abstand auf ein Blech mit Backpapier setzen."
     - ingredientIds: []
       en: "Bake for 22 min, flipping once, until the coating is hard and browning."
       tr: "Bir kez çevirerek, kaplaması sertleşip kızarmaya başlayana kadar 22 dakika pişirin."
@@ -565,7 +565,7 @@
     - ingredientIds: [sweet_potato]
       en: "Heat the oven to 210 °C. Stab the sweet potatoes a few times and start them at one end of a lined sheet for 25 min."
       tr: "Fırını 210 °C'ye ısıtın. Tatlı patatesleri birkaç yerinden delin, kâğıtlı tepsinin bir ucunda 25 dakika pişirin."
-      de: "Backofen auf 210 °C vorheizen. Süßkartoffeln mehrmals einstechen und auf einer Seite eines belegten Blechs 25 Minuten vorbacken."
+      de: "Backofen auf 210 °C vorheizen. Süßkartoffeln mehrmals einstechen und auf einer Seite eines mit Backpapier belegten Blechs 25 Minuten vorbacken."
     - ingredientIds: [canned_chickpea, olive_oil]
       en: "Towel the chickpeas dry, oil them and spread at the other end. Roast for 30 min, until they rattle and the potatoes ooze syrup."
       tr: "Nohudu bezle kurulayıp yağlayın, tepsinin öbür ucuna yayın. Nohutlar tıkırdayıp patateslerin şerbeti sızana kadar 30 dakika pişirin."
@@ -730,8 +730,8 @@
   steps:
     - ingredientIds: [neutral_oil, onion, carrot, ground_turmeric]
       en: "Cook the onions and carrots in the oil in a large pot over medium heat for 7 min, until the onions slacken, then stir in the turmeric."
-      tr: "Soğanı ve havucu büyük tencerede, yağda orta ateşte soğanlar gevşeyene kadar 7 dakika çevirin; zerdeçalı karıştırın."
-      de: "Zwiebeln und Möhren in einem großen Topf im Öl bei mittlerer Hitze 7 Minuten dünsten, bis die Zwiebeln schlaff sind. Kurkuma einrühren."
+      tr: "Soğanı ve havucu büyük tencerede, yağda orta ateşte soğanlar yumuşayana kadar 7 dakika çevirin; zerdeçalı ekleyip karıştırın."
+      de: "Zwiebeln und Karotten in einem großen Topf im Öl bei mittlerer Hitze 7 Minuten dünsten, bis die Zwiebeln schlaff sind. Kurkuma einrühren."
     - ingredientIds: [waxy_potato, water]
       en: "Turn the potatoes in the yellow oil, add the water and cover for 8 min, until their outsides look glassy."
       tr: "Patatesleri sarı yağa bulayın, suyu ekleyin; kapağı kapalı, dışları şeffaflaşana kadar 8 dakika pişirin."
@@ -772,12 +772,12 @@
       de: "Zwiebeln in einem weiten Topf im Öl bei mäßiger Hitze 10 Minuten glasig dünsten. Vom Herd ziehen und beide Paprikapulver im Fett lösen."
     - ingredientIds: [salt]
       en: "Add the peppers and salt, cover and stew over medium heat for 10 min, until they bend. Tomatoes added too soon would keep their skins tough."
-      tr: "Biberi ve tuzu ekleyin; kapağı kapalı, orta ateşte bükülene kadar 10 dakika pişirin. Domates erken girerse kabukları sert kalır."
+      tr: "Biberi ve tuzu ekleyin; kapağı kapalı, orta ateşte bükülene kadar 10 dakika pişirin. Domates erken girerse biberlerin kabuğu sert kalır."
       de: "Paprika und Salz zugeben und zugedeckt bei mittlerer Hitze 10 Minuten biegsam dünsten. Kämen die Tomaten früher dazu, bliebe die Haut zäh."
     - ingredientIds: []
-      en: "Now add the tomatoes and simmer with the lid off for 18 min, until they have dissolved into a short sauce."
+      en: "Now add the tomatoes and simmer with the lid off for 18 min, until they have dissolved into a thick sauce."
       tr: "Şimdi domatesi ekleyin; kapaksız, eriyip koyu bir sosa dönene kadar 18 dakika pişirin."
-      de: "Nun die Tomaten zugeben und ohne Deckel 18 Minuten köcheln, bis sie zu einer kurzen Sauce zerfallen sind."
+      de: "Nun die Tomaten zugeben und ohne Deckel 18 Minuten köcheln, bis sie zu einer dicken Sauce zerfallen sind."
     - ingredientIds: [egg, white_bread]
       en: "Stream in the eggs and stir on low for 2 min, until they set in creamy curds. Eat with thick slices of bread."
       tr: "Yumurtaları ince ince akıtın; kısık ateşte yumuşak bir kıvamda tutana kadar 2 dakika karıştırın. Kalın ekmek dilimleriyle yiyin."
@@ -804,7 +804,7 @@
     - ingredientIds: [african_yam]
       en: "Cut the yam into rounds, pare off the bark and chop into 4 cm chunks, wearing gloves because raw yam can itch. Rinse well."
       tr: "Çiğ yam kaşındırabileceğinden eldiven takın. Halkalar hâlinde kesip sert kabuğunu soyun, 4 cm'lik parçalara bölün ve iyice yıkayın."
-      de: "Yams mit Handschuhen, da sie roh jucken kann, in Scheiben schneiden, schälen und 4 cm groß würfeln. Gut abspülen."
+      de: "Handschuhe tragen, denn rohe Yams kann die Haut reizen. Die Wurzel in Scheiben schneiden, schälen und 4 cm groß würfeln. Gut abspülen."
     - ingredientIds: [red_bell_pepper, tomato, habanero]
       en: "Blend the bell peppers, tomatoes and habanero to a slightly coarse puree."
       tr: "Kırmızı biberi, domatesi ve habaneroyu hafif pütürlü bir püre olacak şekilde çekin."
