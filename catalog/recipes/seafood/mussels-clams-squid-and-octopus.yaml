@@ -78,9 +78,9 @@
       tr: "Unu, tuzu ve birayı çırpın; şişleri kolay batırmak için bulamacı uzun bir bardağa dökün."
       de: "Mehl, Salz und Bier verquirlen und den Teig in ein hohes Glas füllen, so lassen sich die Spieße leicht eintauchen."
     - ingredientIds: [flour.seafood, neutral_oil]
-      en: "Heat the oil to 185 °C in a wide pan. Roll each skewer in flour, dunk it, let it drip and fry for 3 min, turning, until craggy and golden."
-      tr: "Yağı geniş tavada 185 °C'ye ısıtın. Şişleri una bulayıp bulamaca batırın, fazlasını akıtın; çevirerek kızarana kadar 3 dakika pişirin."
-      de: "Das Öl in einer weiten Pfanne auf 185 °C erhitzen. Die Spieße mehlieren, eintauchen, abtropfen lassen und 3 Minuten rundum goldbraun frittieren."
+      en: "Heat the oil to 185 °C in a wide, deep pan. Roll each skewer in flour, dunk it, let it drip and fry for 3 min, turning, until craggy and golden."
+      tr: "Yağı geniş, derin bir tavada 185 °C'ye ısıtın. Şişleri una bulayıp bulamaca batırın, fazlasını akıtın; çevirerek kızarana kadar 3 dakika pişirin."
+      de: "Das Öl in einer weiten, tiefen Pfanne auf 185 °C erhitzen. Die Spieße mehlieren, eintauchen, abtropfen lassen und 3 Minuten rundum goldbraun frittieren."
     - ingredientIds: []
       en: "Rest them briefly on paper and serve with the tarator spooned down their length."
       tr: "Kâğıt üzerinde kısaca bekletin ve boydan boya tarator gezdirerek servis edin."
@@ -113,7 +113,7 @@
     - ingredientIds: [sparkling_water]
       en: "Cover with the sparkling water and refrigerate for 3 hours, until a fingernail cuts easily into a ring."
       tr: "Üzerine maden suyunu dökün; tırnak halkaya kolayca batana kadar buzdolabında 3 saat bekletin."
-      de: "Mit dem Sprudel bedecken und 3 Stunden kühlen, bis sich ein Ring leicht mit dem Fingernagel einkerben lässt."
+      de: "Mit dem Mineralwasser bedecken und 3 Stunden kühlen, bis sich ein Ring leicht mit dem Fingernagel einkerben lässt."
     - ingredientIds: [greek_yogurt, mayonnaise, garlic_clove, dill]
       en: "Meanwhile, beat the yogurt with the mayonnaise, garlic and dill and keep it cold."
       tr: "Bu arada süzme yoğurdu mayonez, sarımsak ve dereotuyla çırpıp soğukta tutun."
@@ -123,9 +123,9 @@
       tr: "Karbonat tadı kalmaması için halkaları iyice durulayın. Henüz nemliyken un, nişasta ve tuzla poşette çalkalayın."
       de: "Die Ringe gründlich abspülen, damit nichts seifig schmeckt. Noch feucht in einem Beutel mit Mehl, Stärke und Salz schütteln."
     - ingredientIds: [neutral_oil]
-      en: "Drop them one by one into the oil at 185 °C and fry each batch for no more than 2 min, until light gold. Serve with the dip."
-      tr: "185 °C yağa teker teker atın ve her seferde en fazla 2 dakika, açık altın rengi olana kadar kızartın. Sosla sunun."
-      de: "Einzeln ins 185 °C heiße Öl geben und jede Portion höchstens 2 Minuten hellgolden frittieren. Mit dem Dip servieren."
+      en: "Heat the oil to 185 °C in a deep pot. Add the rings one by one and fry each batch for no more than 2 min, until light gold. Serve with the dip."
+      tr: "Yağı derin tencerede 185 °C'ye ısıtın. Halkaları teker teker bırakın ve her seferde en fazla 2 dakika, açık altın rengi olana kadar kızartın. Sosla sunun."
+      de: "Das Öl in einem hohen Topf auf 185 °C erhitzen. Die Ringe einzeln hineingeben und jede Portion höchstens 2 Minuten hellgolden frittieren. Mit dem Dip servieren."
 
 - id: kalamar-dolmasi
   title: { en: "Aegean Cheese-Stuffed Squid", tr: "Kalamar Dolması", de: "Ägäische Calamari mit Käsefüllung" }
@@ -276,7 +276,7 @@
       de: "In einem sehr großen Topf Schalotten und Thymian in der Butter bei mittlerer Hitze 4 Minuten dünsten. Den Wein angießen und aufkochen."
     - ingredientIds: []
       en: "Tip in the mussels, cover and cook on the highest heat for 5 min, shaking the pot twice, until they gape. Ladle into bowls, minus any still closed."
-      tr: "Midyeleri atın; kapağı kapalı, en yüksek ateşte tencereyi iki kez sallayarak açılana kadar 5 dakika pişirin. Açılmayanları atıp kâselere alın."
+      tr: "Midyeleri ekleyin; kapağı kapalı, en yüksek ateşte tencereyi iki kez sallayarak açılana kadar 5 dakika pişirin. Açılmayanları atın, kalanları kâselere alın."
       de: "Die Muscheln zugedeckt bei stärkster Hitze 5 Minuten garen, bis sie offen sind, und zweimal rütteln. In Schalen heben, geschlossene wegwerfen."
     - ingredientIds: [butter.to_finish, parsley, black_pepper]
       en: "Swirl the cold butter, parsley and pepper into the broth, which needs no salt. Pour it over, holding back the last gritty spoonful."
@@ -381,7 +381,7 @@
     - { amount: 5, unit: tbsp, foodId: olive_oil }
   steps:
     - ingredientIds: [mussel]
-      en: "Heat the oven to 230 °C. Shake the live, closed mussels in a dry covered pan on high for 3 min, only until they part. Drop any that do not."
+      en: "Heat the oven to 230 °C. Shake the live, closed mussels in a dry covered pan on high for 3 min, only until they part. Discard any that do not."
       tr: "Fırını 230 °C'ye ısıtın. Canlı, kapalı midyeleri susuz, kapaklı tavada yüksek ateşte aralanana kadar 3 dakika sallayın. Açılmayanları atın."
       de: "Den Ofen auf 230 °C vorheizen. Lebende, geschlossene Muscheln zugedeckt bei starker Hitze 3 Minuten rütteln, bis sie aufgehen. Ungeöffnete wegwerfen."
     - ingredientIds: []
@@ -469,7 +469,7 @@
     - ingredientIds: [white_wine, tomato_passata, water]
       en: "Let the wine boil away, then add the passata and water. Braise covered on low for 35 min; it toughens first and then turns tender."
       tr: "Şarabı döküp uçurun, domates püresini ve suyu ekleyin. Kapağı kapalı, kısık ateşte 35 dakika pişirin; önce sertleşir, sonra yumuşar."
-      de: "Den Wein angießen und verkochen lassen, Passata und Wasser zugeben. Zugedeckt bei schwacher Hitze 35 Minuten schmoren; sie wird erst zäh, dann zart."
+      de: "Den Wein angießen und verkochen lassen, passierte Tomaten und Wasser zugeben. Zugedeckt bei schwacher Hitze 35 Minuten schmoren; die Sepia wird erst zäh, dann zart."
     - ingredientIds: [frozen_pea, salt]
       en: "Add the peas and salt and simmer uncovered for 12 min, until they are soft and sweet and the sauce just binds them."
       tr: "Bezelyeyi ve tuzu ekleyin; kapağı açık, bezelyeler yumuşayıp sos özleşene kadar 12 dakika pişirin."
@@ -547,7 +547,7 @@
     - ingredientIds: [tomato_passata, white_wine, squid_ink, fish_stock]
       en: "Add the passata, wine and the ink dissolved in the stock. Boil for 8 min and blend until jet black and smooth."
       tr: "Domates püresini, şarabı ve balık suyunda açtığınız mürekkebi ekleyin. 8 dakika kaynatıp simsiyah ve pürüzsüz olana kadar blenderdan geçirin."
-      de: "Passata, Wein und die im Fond gelöste Tinte zugeben. 8 Minuten kochen und tiefschwarz und glatt pürieren."
+      de: "Passierte Tomaten, Wein und die im Fond gelöste Tinte zugeben. 8 Minuten kochen und tiefschwarz und glatt pürieren."
     - ingredientIds: []
       en: "Return the squid and simmer covered on low for 35 min, stirring now and then, until a spoon cuts them and the sauce shines."
       tr: "Kalamarları geri koyun; kapağı kapalı, kısık ateşte ara sıra karıştırarak kaşıkla kesilene ve sos parlayana kadar 35 dakika pişirin."
@@ -609,7 +609,7 @@
   steps:
     - ingredientIds: [butter, scallion, celery_stalk, baby_spinach, watercress, parsley]
       en: "Stew the scallions and celery in the butter over medium heat for 5 min. Stir in the spinach, watercress and parsley just until they collapse."
-      tr: "Taze soğanı ve kereviz sapını tereyağında, orta ateşte 5 dakika pişirin. Ispanağı, su teresini ve maydanozu yalnızca sönene kadar çevirin."
+      tr: "Taze soğanı ve kereviz sapını tereyağında, orta ateşte 5 dakika pişirin. Ispanağı, su teresini ve maydanozu ekleyip yalnızca sönene kadar çevirin."
       de: "Frühlingszwiebeln und Sellerie in der Butter bei mittlerer Hitze 5 Minuten dünsten. Spinat, Brunnenkresse und Petersilie darin nur zusammenfallen lassen."
     - ingredientIds: [pastis, hot_sauce, salt, anchovy_fillet, breadcrumb]
       en: "Process with the pastis, hot sauce, salt, anchovies and breadcrumbs to a vivid green paste, and chill for 15 min, until spreadable."
@@ -646,13 +646,13 @@
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
     - ingredientIds: [clam, white_wine]
-      en: "Steam the clams in the wine on high for 5 min, plucking each out as it pops. Discard unopened ones and keep the broth."
-      tr: "Midyeleri şarapta, yüksek ateşte 5 dakika buğulayın; açılanı hemen alın. Açılmayanları atın, suyunu saklayın."
-      de: "Die Muscheln im Wein bei starker Hitze 5 Minuten dämpfen und jede herausnehmen, sobald sie aufspringt. Geschlossene wegwerfen, den Sud aufheben."
+      en: "Steam the clams in the wine, covered, on high for 5 min, plucking each out as it pops. Discard unopened ones and keep the broth."
+      tr: "Midyeleri şarapta, kapağı kapalı, yüksek ateşte 5 dakika buğulayın; açılanı hemen alın. Açılmayanları atın, suyunu saklayın."
+      de: "Die Muscheln im Wein zugedeckt bei starker Hitze 5 Minuten dämpfen und jede herausnehmen, sobald sie aufspringt. Geschlossene wegwerfen, den Sud aufheben."
     - ingredientIds: [bacon]
       en: "Cut the bacon into one small square per clam. Fry over medium heat for 3 min, until it has given up fat but is still floppy; remove."
       tr: "Domuz pastırmasını her midyeye bir tane düşecek küçük karelere kesin. Orta ateşte, yağını salıp yumuşak kalacak şekilde 3 dakika kızartıp alın."
-      de: "Den Bacon in ein kleines Quadrat pro Muschel schneiden. Bei mittlerer Hitze 3 Minuten anbraten, bis Fett austritt, und noch weich herausnehmen."
+      de: "Den Speck in ein kleines Quadrat pro Muschel schneiden. Bei mittlerer Hitze 3 Minuten anbraten, bis Fett austritt, und noch weich herausnehmen."
     - ingredientIds: [red_bell_pepper, shallot, butter, dried_oregano, panko]
       en: "Cook the pepper and shallots in that fat for 5 min, until soft. Stir in the butter, oregano, panko and a splash of clear broth."
       tr: "Biberi ve şalotu bu yağda yumuşayana kadar 5 dakika kavurun. Tereyağını, kekiği, pankoyu ve biraz duru midye suyunu katın."
@@ -660,11 +660,11 @@
     - ingredientIds: []
       en: "Heat the broiler. Twist off the top shells, loosen the clams and give each a spoonful of topping and a bacon lid."
       tr: "Fırın ızgarasını ısıtın. Üst kabukları koparın, etleri gevşetin; her birine bir kaşık harç ve üstüne bir pastırma karesi koyun."
-      de: "Den Backofengrill vorheizen. Die oberen Schalen abdrehen, das Fleisch lösen und mit je einem Löffel Masse und einem Stück Bacon belegen."
+      de: "Den Backofengrill vorheizen. Die oberen Schalen abdrehen, das Fleisch lösen und mit je einem Löffel Masse und einem Stück Speck belegen."
     - ingredientIds: [lemon]
       en: "Broil on a sheet pan for 4 min, until the bacon curls and crisps. Hand around with the lemon."
       tr: "Tepside, pastırma kıvrılıp çıtırlaşana kadar 4 dakika ızgarada tutun. Limonla ikram edin."
-      de: "Auf einem Blech 4 Minuten übergrillen, bis sich der Bacon kross wellt. Mit der Zitrone herumreichen."
+      de: "Auf einem Blech 4 Minuten übergrillen, bis sich der Speck kross wellt. Mit der Zitrone herumreichen."
 
 - id: salt-and-pepper-squid
   title: { en: "Salt and Pepper Squid", tr: "Çin Usulü Tuzlu Biberli Kalamar", de: "Salz-und-Pfeffer-Tintenfisch" }
@@ -686,20 +686,20 @@
   steps:
     - ingredientIds: [salt, sichuan_pepper, white_pepper]
       en: "Roast the salt and Sichuan pepper in a dry wok over medium heat for 3 min, until the salt turns beige. Grind with the white pepper."
-      tr: "Tuzu ve Sichuan biberini yağsız vokta, orta ateşte tuz bejleşene kadar 3 dakika kavurun. Beyaz biberle birlikte öğütün."
-      de: "Salz und Sichuanpfeffer im trockenen Wok bei mittlerer Hitze 3 Minuten rösten, bis das Salz beige ist. Mit dem weißen Pfeffer mörsern."
+      tr: "Tuzu ve Siçuan biberini yağsız vokta, orta ateşte tuz bejleşene kadar 3 dakika kavurun. Beyaz biberle birlikte öğütün."
+      de: "Salz und Szechuanpfeffer im trockenen Wok bei mittlerer Hitze 3 Minuten rösten, bis das Salz beige ist. Mit dem weißen Pfeffer mörsern."
     - ingredientIds: [squid, shaoxing_wine]
       en: "Open the squid flat, score the inner side in a fine lattice and cut into 5 cm triangles. Toss with the wine."
       tr: "Kalamarları yarıp açın, iç yüzüne ince kafes çizikler atın ve 5 cm'lik üçgenlere kesin. Şarapla harmanlayın."
       de: "Die Tuben aufschneiden, innen fein gitterförmig einritzen und in 5 cm große Dreiecke teilen. Mit dem Wein mischen."
     - ingredientIds: [potato_starch, neutral_oil]
-      en: "Heat the oil to 190 °C. Drain the squid, work the starch into the scoring and fry in batches for 1 min, until rolled up like pine cones."
-      tr: "Yağı 190 °C'ye ısıtın. Kalamarı süzün, nişastayı çiziklere yedirin; azar azar, kozalak gibi kıvrılana kadar 1 dakika kızartın."
-      de: "Das Öl auf 190 °C erhitzen. Den Tintenfisch abtropfen lassen, die Stärke einreiben und portionsweise 1 Minute frittieren, bis er sich wie Zapfen rollt."
+      en: "Heat the oil to 190 °C in the wok. Drain the squid, work the starch into the scoring and fry in batches for 1 min, until rolled up like pine cones."
+      tr: "Yağı vokta 190 °C'ye ısıtın. Kalamarı süzün, nişastayı çiziklere yedirin; azar azar, kozalak gibi kıvrılana kadar 1 dakika kızartın."
+      de: "Das Öl im Wok auf 190 °C erhitzen. Den Tintenfisch abtropfen lassen, die Stärke einreiben und portionsweise 1 Minute frittieren, bis er sich wie Zapfen rollt."
     - ingredientIds: [garlic_clove, red_chili, scallion]
-      en: "Pour out all but a slick of oil and stir-fry the garlic, chilies and scallions over medium-high heat for 1 min, until the garlic is crisp."
-      tr: "Vokta incecik bir kat bırakıp yağı boşaltın. Sarımsağı, biberi ve taze soğanı orta-yüksek ateşte, sarımsak gevreyene kadar 1 dakika çevirin."
-      de: "Das Öl bis auf einen Film abgießen. Knoblauch, Chilis und Frühlingszwiebeln bei mittlerer bis starker Hitze 1 Minute knusprig rühren."
+      en: "Ladle all but a slick of the oil into a metal bowl. Stir-fry the garlic, chilies and scallions over medium-high heat for 1 min, until the garlic is crisp."
+      tr: "Vokta incecik bir kat bırakıp yağı kepçeyle metal bir kaba alın. Sarımsağı, biberi ve taze soğanı orta-yüksek ateşte, sarımsak gevreyene kadar 1 dakika çevirin."
+      de: "Das Öl bis auf einen Film in eine Metallschüssel schöpfen. Knoblauch, Chilis und Frühlingszwiebeln bei mittlerer bis starker Hitze 1 Minute knusprig rühren."
     - ingredientIds: []
       en: "Throw the squid back in, rain the spiced salt over it while tossing, and tip out immediately."
       tr: "Kalamarı voka geri atın, savururken baharatlı tuzu serpin ve hemen tabağa alın."
@@ -726,7 +726,7 @@
     - { amount: 8, unit: g, foodId: cornstarch }
   steps:
     - ingredientIds: [clam, water]
-      en: "Steam the clams with the water in a covered wok on high for 3 min, until just ajar. Scoop them out, dropping any closed or sand-filled ones."
+      en: "Steam the clams with the water in a covered wok on high for 3 min, until just ajar. Scoop them out, discarding any closed or sand-filled ones."
       tr: "Midyeleri suyla, kapaklı vokta yüksek ateşte aralanana kadar 3 dakika pişirin. Kevgirle alın; kapalı ya da kum dolu olanları atın."
       de: "Die Muscheln mit dem Wasser im geschlossenen Wok bei starker Hitze 3 Minuten dämpfen, bis sie sich öffnen. Herausheben, geschlossene und sandige wegwerfen."
     - ingredientIds: [shaoxing_wine, oyster_sauce, sugar, cornstarch]
@@ -776,7 +776,7 @@
       de: "Stärke, Wasser, Salz und Pfeffer verrühren und angießen. 2 Minuten braten, bis der milchige Teig glasig und am Rand kross wird."
     - ingredientIds: [egg, bok_choy]
       en: "Spread egg over it, pile on bok choy and flip the whole thing. Cook for 2 min, until the egg is set and the oysters are firm."
-      tr: "Üzerine yumurtayı yayın, pak çoyu yığın ve bütün halde çevirin. Yumurta pişip istiridyeler sıkılaşana kadar 2 dakika pişirin."
+      tr: "Üzerine yumurtayı yayın, pak choiyi yığın ve bütün halde çevirin. Yumurta pişip istiridyeler sıkılaşana kadar 2 dakika pişirin."
       de: "Ei darauf verteilen, Pak Choi aufhäufen und alles wenden. 2 Minuten braten, bis das Ei gestockt ist und die Austern fest sind."
     - ingredientIds: []
       en: "Slide onto a plate and flood with the sauce. The inside is meant to be stretchy and chewy."
