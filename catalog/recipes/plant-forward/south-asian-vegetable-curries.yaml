@@ -85,7 +85,7 @@
       de: "Paneer hineingleiten lassen und 3 Minuten erhitzen, bis er weich ist; länger gegart wird er zäh."
     - ingredientIds: [dried_fenugreek_leaf, garam_masala, heavy_cream]
       en: "Powder the fenugreek leaves between your palms and stir them in off the heat with the garam masala and cream."
-      tr: "Ocaktan alın; çemen yaprağını avuçlarınızda ufalayıp garam masala ve kremayla birlikte karıştırın."
+      tr: "Ocaktan alın; çemen yaprağını avuçlarınızda ufalayıp garam masala ve kremayla birlikte sosa katın."
       de: "Bockshornkleeblätter zwischen den Händen zerreiben und neben dem Herd mit Garam Masala und Sahne einrühren."
 
 - id: aloo-gobi
@@ -116,7 +116,7 @@
       de: "Kartoffeln und Blumenkohl abtrocknen und im Wok im Öl bei mittlerer bis starker Hitze 9 Minuten anbräunen. Herausheben, das Öl bleibt im Wok."
     - ingredientIds: [cumin_seed, onion, ginger, green_chili]
       en: "Lower the heat to medium. Drop in the cumin, then the onion, ginger and chili, and stir for 5 min, until the onion is limp."
-      tr: "Ateşi ortaya alın. Önce kimyonu, ardından soğanı, zencefili ve acı biberi atın; soğan yumuşayana kadar 5 dakika kavurun."
+      tr: "Orta ateşe alın. Önce kimyonu, ardından soğanı, zencefili ve acı biberi atın; soğan yumuşayana kadar 5 dakika kavurun."
       de: "Auf mittlere Hitze schalten. Erst Kreuzkümmel, dann Zwiebel, Ingwer und Chili zugeben und 5 Minuten weich braten."
     - ingredientIds: [tomato, ground_turmeric, ground_coriander, salt]
       en: "Cook the tomatoes, turmeric, coriander and salt down with them for 4 min, to a thick paste."
@@ -159,9 +159,9 @@
       tr: "Üzerlerine bir kâse kapatıp 10 dakika bekletin. İs kokusu gitmesin diye yıkamadan soyun, sarımsaklarla birlikte kıyın."
       de: "10 Minuten unter einer Schüssel schwitzen lassen. Häuten, aber nicht abspülen, sonst geht das Raucharoma verloren. Samt Knoblauch hacken."
     - ingredientIds: [mustard_oil, red_onion, ginger, green_chili]
-      en: "Meanwhile, heat the oil until it just smokes, then turn to medium. Fry the onions, ginger and chilies for 5 min, until clear but not brown."
-      tr: "Bu arada yağı hafifçe tütene kadar kızdırıp ateşi ortaya alın. Soğanı, zencefili ve acı biberi rengi dönmeden 5 dakika kavurun."
-      de: "Inzwischen das Öl bis zum ersten Rauch erhitzen, dann auf mittlere Hitze schalten. Zwiebeln, Ingwer und Chilis 5 Minuten glasig braten."
+      en: "Meanwhile, heat the oil until it just smokes, then let it cool a little. Fry the onions, ginger and chilies on medium for 5 min, until clear but not brown."
+      tr: "Bu arada yağı hafifçe tütene kadar kızdırıp biraz soğutun. Soğanı, zencefili ve acı biberi orta ateşte, rengi dönmeden 5 dakika kavurun."
+      de: "Inzwischen das Öl bis zum ersten Rauch erhitzen und etwas abkühlen lassen. Zwiebeln, Ingwer und Chilis darin bei mittlerer Hitze 5 Minuten glasig braten."
     - ingredientIds: [tomato, kashmiri_chili_powder, salt]
       en: "Add the tomatoes, chili powder and salt and let them break down for 7 min, until jammy."
       tr: "Domatesi, toz biberi ve tuzu ekleyin; eriyip koyulaşana kadar 7 dakika pişirin."
@@ -218,7 +218,7 @@
       de: "Walnussgroße Kugeln mit ein paar Rosinen in der Mitte formen. Jeden Riss verstreichen, sonst dringt Öl ein."
     - ingredientIds: [neutral_oil]
       en: "Heat the oil to 180 °C in a small deep pot. Fry four at a time for 3 min, nudging them only once a skin has formed, until golden."
-      tr: "Yağı küçük, derin bir tencerede 180 °C'ye ısıtın. Köfteleri dörder dörder, kabuk tutmadan oynatmayarak 3 dakika altın rengi kızartın."
+      tr: "Yağı küçük, derin bir tencerede 180 °C'ye ısıtın. Köfteleri dörder dörder, altın rengi olana kadar 3 dakika kızartın; kabuk tutana dek oynatmayın."
       de: "Öl in einem kleinen hohen Topf auf 180 °C erhitzen. Je vier Koftas 3 Minuten goldbraun frittieren und erst anstoßen, wenn sie eine Haut haben."
     - ingredientIds: []
       en: "Pour the hot sauce into a dish and set the koftas in it at the table, since they soon soften and fall apart."
@@ -290,7 +290,7 @@
     - { amount: 120, unit: g, foodId: green_bean, preparationIds: [pieces], group: vegetables }
     - { amount: 100, unit: g, foodId: frozen_pea, group: vegetables }
     - { amount: 45, unit: g, foodId: ghee, group: garnish }
-    - { amount: 30, unit: g, foodId: almond, preparationIds: [blanched], group: garnish }
+    - { amount: 30, unit: g, foodId: almond, preparationIds: [peeled], group: garnish }
     - { amount: 25, unit: g, foodId: raisin, group: garnish }
     - { amount: 100, unit: g, foodId: canned_pineapple, preparationIds: [diced], group: garnish }
     - { amount: 40, unit: g, foodId: pomegranate_seed, group: garnish }
@@ -302,7 +302,7 @@
     - ingredientIds: [carrot, waxy_potato, cauliflower, green_bean]
       en: "Meanwhile, steam the carrots, potato, cauliflower and beans for 10 min, until tender but still bright."
       tr: "Bu arada havucu, patatesi, karnabaharı ve fasulyeyi renkleri solmadan yumuşayana kadar 10 dakika buharda pişirin."
-      de: "Inzwischen Möhren, Kartoffel, Blumenkohl und Bohnen 10 Minuten dämpfen, bis sie gar sind, aber noch leuchten."
+      de: "Inzwischen Karotten, Kartoffel, Blumenkohl und Bohnen 10 Minuten dämpfen, bis sie gar sind, aber noch leuchten."
     - ingredientIds: [ghee, almond, raisin]
       en: "Fry the almonds and raisins in the ghee in a wide pan over medium heat for 2 min, until the raisins balloon. Spoon them out."
       tr: "Bademi ve kuru üzümü geniş tavada, sadeyağda orta ateşte üzümler şişene kadar 2 dakika kavurun. Kaşıkla çıkarın."
@@ -317,7 +317,7 @@
       de: "Mit dem Wasser verdünnen, Salz, Erbsen und Gemüse zugeben und 6 Minuten köcheln, bis die Sauce alles überzieht."
     - ingredientIds: [heavy_cream, garam_masala, canned_pineapple, pomegranate_seed]
       en: "Fold in the cream, garam masala and pineapple. Decorate with the almonds, raisins and pomegranate seeds."
-      tr: "Kremayı, garam masalayı ve ananası karıştırın. Badem, kuru üzüm ve nar taneleriyle süsleyin."
+      tr: "Kremayı, garam masalayı ve ananası ekleyip karıştırın. Badem, kuru üzüm ve nar taneleriyle süsleyin."
       de: "Sahne, Garam Masala und Ananas unterheben. Mit Mandeln, Rosinen und Granatapfelkernen garnieren."
 
 - id: avial
@@ -344,12 +344,12 @@
   steps:
     - ingredientIds: [carrot, plantain, green_bean, pumpkin, small_cucumber]
       en: "Peel the carrots, plantain and pumpkin. Cut them, the beans and the cucumbers into matching batons, 5 cm by 1 cm."
-      tr: "Havucu, muzu ve kabağı soyun. Fasulye ve salatalıkla birlikte hepsini 5 cm boyunda, 1 cm kalınlığında çubuklar hâlinde kesin."
-      de: "Möhren, Kochbanane und Kürbis schälen. Wie Bohnen und Gurken in gleiche Stifte von 5 cm Länge und 1 cm Dicke schneiden."
+      tr: "Havucu, muzu ve bal kabağını soyun. Fasulye ve salatalıkla birlikte hepsini 5 cm boyunda, 1 cm kalınlığında çubuklar hâlinde kesin."
+      de: "Karotten, Kochbanane und Kürbis schälen. Wie Bohnen und Gurken in gleiche Stifte von 5 cm Länge und 1 cm Dicke schneiden."
     - ingredientIds: [water, ground_turmeric, salt]
       en: "Layer in a pot, beans and carrots lowest and cucumber on top. Add the water, turmeric and salt and cook covered over medium heat for 12 min, until just tender."
       tr: "En alta fasulye ve havuç, en üste salatalık gelecek şekilde tencereye dizin. Suyu, zerdeçalı ve tuzu ekleyip kapağı kapalı, orta ateşte 12 dakika yumuşatın."
-      de: "In einen Topf schichten, Bohnen und Möhren unten, Gurke oben. Mit Wasser, Kurkuma und Salz zugedeckt bei mittlerer Hitze 12 Minuten knapp gar dünsten."
+      de: "In einen Topf schichten, Bohnen und Karotten unten, Gurke oben. Mit Wasser, Kurkuma und Salz zugedeckt bei mittlerer Hitze 12 Minuten knapp gar dünsten."
     - ingredientIds: [fresh_coconut, green_chili, cumin_seed]
       en: "Meanwhile, crush the coconut, chilies and cumin in a blender in short bursts. It should be damp and coarse, not a paste."
       tr: "Bu arada Hindistan cevizini, acı biberi ve kimyonu blenderde kısa aralıklarla çekin. Macun değil, nemli ve iri taneli olmalı."
@@ -360,8 +360,8 @@
       de: "Kokosmasse auf das Gemüse häufen und zugedeckt bei schwacher Hitze 4 Minuten dämpfen, bis der Topf fast trocken ist. Behutsam unterheben."
     - ingredientIds: [yogurt, curry_leaf, coconut_oil]
       en: "Off the heat, mix in the yogurt. Bruise the curry leaves in the unheated coconut oil, spoon over and cover for 10 min to trap the scent."
-      tr: "Ocaktan alıp yoğurdu katın. Köri yapraklarını çiğ Hindistan cevizi yağında ezip üzerine dökün; kokusu sinsin diye 10 dakika kapalı tutun."
-      de: "Neben dem Herd den Joghurt einrühren. Curryblätter im kalten Kokosöl zerdrücken, darübergeben und zugedeckt 10 Minuten durchziehen lassen."
+      tr: "Ocaktan alıp yoğurdu katın. Köri yapraklarını çiğ Hindistan cevizi yağında ezip üzerine dökün; kokusu sinsin diye kapağı kapalı 10 dakika bekletin."
+      de: "Neben dem Herd den Joghurt einrühren. Curryblätter im nicht erhitzten Kokosöl zerdrücken, darübergeben und zugedeckt 10 Minuten durchziehen lassen."
 
 - id: dum-aloo
   title: { en: "Kashmiri Dum Aloo", tr: "Dum Aloo (Keşmir Usulü Patates)", de: "Dum Aloo aus Kaschmir" }
@@ -387,17 +387,17 @@
       tr: "Patatesleri yarı pişene kadar 10 dakika haşlayın. Soyun; sos içlerine işlesin diye her birini kürdanla birkaç yerinden boydan boya delin."
       de: "Kartoffeln 10 Minuten halb gar kochen. Pellen und jede mehrmals mit einem Zahnstocher ganz durchstechen, damit die Sauce eindringen kann."
     - ingredientIds: [mustard_oil]
-      en: "Get the oil very hot in a heavy pot, then fry the potatoes over medium heat for 12 min, until they have a blistered golden hide. Lift them out."
-      tr: "Yağı kalın tabanlı tencerede iyice kızdırın; patatesleri orta ateşte kabarcıklı, altın bir kabuk tutana kadar 12 dakika kızartıp çıkarın."
-      de: "Öl in einem schweren Topf stark erhitzen, dann die Kartoffeln bei mittlerer Hitze 12 Minuten braten, bis sie eine blasige goldene Haut haben. Herausheben."
+      en: "Heat the oil in a heavy pot. Dry the potatoes well and fry over medium heat for 12 min, until they have a blistered golden crust. Lift them out."
+      tr: "Yağı kalın tabanlı tencerede kızdırın. Patatesleri iyice kurulayın; orta ateşte kabarcıklı, altın bir kabuk tutana kadar 12 dakika kızartıp çıkarın."
+      de: "Öl in einem schweren Topf erhitzen. Kartoffeln gut abtrocknen und bei mittlerer Hitze 12 Minuten braten, bis sie eine blasige goldene Haut haben. Herausheben."
     - ingredientIds: [yogurt, kashmiri_chili_powder, fennel_seed, ground_ginger]
       en: "Whisk the yogurt with the chili powder, fennel and ginger until perfectly smooth."
       tr: "Yoğurdu toz biber, rezene ve zencefille hiç pütürü kalmayana kadar çırpın."
       de: "Joghurt mit Chilipulver, Fenchel und Ingwer vollkommen glatt rühren."
     - ingredientIds: [black_cardamom_pod, whole_clove, asafoetida]
-      en: "On low heat, sizzle the cardamom, cloves and asafoetida in the oil. Add the yogurt and stir nonstop for 5 min, until it boils, so it cannot split."
-      tr: "Kısık ateşte kakuleyi, karanfili ve asafoetidayı yağda cızırdatın. Yoğurdu ekleyin; kesilmemesi için kaynayana kadar 5 dakika durmadan karıştırın."
-      de: "Kardamom, Nelken und Asant bei schwacher Hitze im Öl anbraten. Joghurt zugeben und 5 Minuten ständig rühren, bis er kocht, damit er nicht gerinnt."
+      en: "Let the oil cool a little and sizzle the cardamom, cloves and asafoetida on low. Add the yogurt and stir nonstop for 5 min, until it boils, so it cannot split."
+      tr: "Yağı biraz soğutun; siyah kakuleyi, karanfili ve asafoetidayı kısık ateşte cızırdatın. Yoğurdu ekleyin; kesilmemesi için kaynayana kadar 5 dakika durmadan karıştırın."
+      de: "Öl etwas abkühlen lassen. Kardamom, Nelken und Asant darin bei schwacher Hitze anbraten. Joghurt zugeben und 5 Minuten ständig rühren, bis er kocht, damit er nicht gerinnt."
     - ingredientIds: [water, salt]
       en: "Add the water, salt and potatoes. Seal with foil and the lid and cook on very low heat for 25 min, until red oil floats on a thick sauce."
       tr: "Suyu, tuzu ve patatesleri ekleyin. Folyo ve kapakla sıkıca kapatın; çok kısık ateşte sos koyulaşıp kırmızı yağı yüze çıkana kadar 25 dakika pişirin."
@@ -529,7 +529,7 @@
   steps:
     - ingredientIds: [mustard_oil, chickpea_flour, kashmiri_chili_powder, ajwain]
       en: "Toast the chickpea flour in the oil over medium heat for 2 min, until nutty. Off the heat, stir in the chili powder and ajwain."
-      tr: "Nohut ununu yağda orta ateşte kokusu çıkana kadar 2 dakika kavurun. Ocaktan alıp toz biberi ve ajvaini karıştırın."
+      tr: "Nohut ununu yağda orta ateşte kokusu çıkana kadar 2 dakika kavurun. Ocaktan alın, toz biberi ve ajvaini ekleyip karıştırın."
       de: "Kichererbsenmehl im Öl bei mittlerer Hitze 2 Minuten nussig rösten. Neben dem Herd Chilipulver und Ajowan einrühren."
     - ingredientIds: [greek_yogurt, garlic_clove, ginger, garam_masala, salt]
       en: "Beat this into the yogurt with the garlic, ginger, garam masala and salt. The marinade must be too thick to drip."
@@ -577,9 +577,9 @@
       tr: "Hardal otunun kalın saplarındaki lifli kabuğu soyun; en tatlı yeri içidir. Sapları, yaprakları ve ıspanağı ince kıyın."
       de: "Von den dicken Senfstielen die faserige Haut abziehen, ihr Mark ist das Süßeste. Stiele, Blätter und Spinat fein hacken."
     - ingredientIds: [daikon, green_chili, water, salt]
-      en: "Cook all the greens with the radish, chilies, water and salt, covered, on low for 45 min, until olive-colored and mellow."
-      tr: "Bütün yeşillikleri turp, acı biber, su ve tuzla kapağı kapalı, kısık ateşte rengi dönüp acılığı gidene kadar 45 dakika pişirin."
-      de: "Alles Grün mit Rettich, Chilis, Wasser und Salz zugedeckt bei schwacher Hitze 45 Minuten garen, bis es olivgrün und mild ist."
+      en: "Bring all the greens to a boil with the radish, chilies, water and salt. Cook covered on low for 45 min, until olive-colored and mellow."
+      tr: "Bütün yeşillikleri turp, acı biber, su ve tuzla kaynatın. Kapağı kapalı, kısık ateşte rengi dönüp acılığı gidene kadar 45 dakika pişirin."
+      de: "Alles Grün mit Rettich, Chilis, Wasser und Salz aufkochen und zugedeckt bei schwacher Hitze 45 Minuten garen, bis es olivgrün und mild ist."
     - ingredientIds: [cornmeal]
       en: "Mash to a coarse puree and rain in the cornmeal. Keep it plopping on low for 20 min, stirring often, until no water separates."
       tr: "İri bir püre olacak şekilde ezin, mısır ununu serperek katın. Kısık ateşte sık sık karıştırarak, suyu ayrılmayana kadar 20 dakika pişirin."
@@ -590,7 +590,7 @@
       de: "Inzwischen Zwiebel, Knoblauch und Ingwer im Butterschmalz bei mittlerer Hitze 10 Minuten bernsteinfarben braten."
     - ingredientIds: [butter]
       en: "Stir this into the greens and simmer together for 5 min. Serve with a lump of butter melting in each bowl."
-      tr: "Kavurmayı otlara katıp birlikte 5 dakika pişirin. Her kâseye bir parça tereyağı koyarak servis edin."
+      tr: "Soğanlı karışımı otlara katıp birlikte 5 dakika pişirin. Her kâseye bir parça tereyağı koyarak servis edin."
       de: "Unter das Grün rühren und 5 Minuten mitköcheln. In jeder Schale ein Stück Butter darauf schmelzen lassen."
 
 - id: undhiyu
@@ -630,7 +630,7 @@
       de: "Bockshornklee mit dem Salz feucht kneten. Mit beiden Mehlen, Kurkuma und Joghurt zu einem festen Teig drücken und dattelgroße Klößchen rollen."
     - ingredientIds: [fresh_coconut, peanut, cilantro, garlic_clove, green_chili, ground_coriander, sugar, lemon_juice, salt.spice_paste]
       en: "Chop the coconut, peanuts, cilantro, garlic and chilies in a processor with the coriander, sugar, lemon juice and salt to a rough green paste."
-      tr: "Hindistan cevizini, yer fıstığını, taze kişnişi, sarımsağı ve acı biberi toz kişniş, şeker, limon suyu ve tuzla robotta iri bir ezme yapın."
+      tr: "Hindistan cevizini, yer fıstığını, taze kişnişi, sarımsağı ve acı biberi toz kişniş, şeker, limon suyu ve tuzla robotta çekip iri bir ezme yapın."
       de: "Kokos, Erdnüsse, Koriandergrün, Knoblauch und Chilis mit Koriander, Zucker, Zitronensaft und Salz zu einer groben grünen Paste hacken."
     - ingredientIds: [baby_potato, long_eggplant, sweet_potato, plantain]
       en: "Cut a deep cross in each potato and eggplant chunk and pack with paste. Toss the sweet potato and plantain with what remains."
@@ -641,9 +641,13 @@
       tr: "Köfteleri büyük, kalın tabanlı tencerede, yağda orta ateşte her yanı kabuk tutana kadar 6 dakika kızartıp çıkarın."
       de: "Klößchen in einem großen schweren Topf im Öl bei mittlerer Hitze 6 Minuten rundum knusprig braten und herausnehmen."
     - ingredientIds: [ajwain, romano_bean, water]
-      en: "Add the ajwain and beans, then the water. Stack on potatoes, sweet potato, plantain and eggplant. Cover tightly and cook on low for 30 min, unstirred."
-      tr: "Yağa ajvaini ve fasulyeyi, ardından suyu ekleyin. Sırayla patatesi, tatlı patatesi, muzu ve patlıcanı dizin. Sıkıca kapatıp kısık ateşte karıştırmadan 30 dakika pişirin."
-      de: "Ajowan und Bohnen, dann das Wasser zugeben. Kartoffeln, Süßkartoffel, Banane und Aubergine daraufschichten. Zugedeckt bei schwacher Hitze 30 Minuten garen, nicht rühren."
+      en: "Let the oil cool a little. Stir in the ajwain and beans, then add the water and bring to a boil."
+      tr: "Yağı biraz soğutun. Ajvaini ve fasulyeyi katıp çevirin, ardından suyu ekleyip kaynatın."
+      de: "Öl etwas abkühlen lassen. Ajowan und Bohnen einrühren, dann das Wasser zugeben und aufkochen."
+    - ingredientIds: []
+      en: "Stack on the potatoes, sweet potato, plantain and eggplant. Cover tightly and cook on low for 30 min, unstirred."
+      tr: "Üzerine sırayla patatesi, tatlı patatesi, muzu ve patlıcanı dizin. Kapağı sıkıca kapatıp kısık ateşte karıştırmadan 30 dakika pişirin."
+      de: "Kartoffeln, Süßkartoffel, Kochbanane und Aubergine daraufschichten. Zugedeckt bei schwacher Hitze 30 Minuten garen, nicht rühren."
     - ingredientIds: []
       en: "Perch the dumplings on top and steam for 15 min, until the potatoes are soft. Turn out so that the beans and juices land on top."
       tr: "Köfteleri en üste koyun, patatesler yumuşayana kadar 15 dakika daha pişirin. Fasulye ve suyu üste gelecek şekilde tabağa boşaltın."
@@ -747,7 +751,7 @@
   ingredients:
     - { amount: 220, unit: g, foodId: chickpea_flour, group: dumplings }
     - { amount: 0.5, unit: tsp, foodId: ajwain, group: dumplings }
-    - { amount: 1, unit: tsp, foodId: fennel_seed, preparationIds: [crushed], group: dumplings }
+    - { amount: 1, unit: tsp, foodId: fennel_seed, preparationIds: [pounded], group: dumplings }
     - { amount: 0.5, unit: tsp, foodId: salt, group: dumplings }
     - { amount: 3, unit: tbsp, foodId: neutral_oil, group: dumplings }
     - { amount: 85, unit: g, foodId: yogurt, group: dumplings }
@@ -811,9 +815,9 @@
       tr: "Pandan yaprağını düğümleyin; soğan, sarımsak, acı biber ve tarçınla yağda orta ateşte, rengi dönmeden kokusu çıkana kadar 5 dakika çevirin."
       de: "Pandanblatt verknoten und mit Zwiebel, Knoblauch, Chilis und Zimt im Öl bei mittlerer Hitze 5 Minuten farblos dünsten, bis es duftet."
     - ingredientIds: [curry_powder, salt, water]
-      en: "Add the cashews, curry powder, salt and water. Simmer covered on low for 25 min, until a nut squashes like a cooked bean."
-      tr: "Kajuyu, köriyi, tuzu ve suyu ekleyin. Kapağı kapalı, kısık ateşte kajular pişmiş fasulye gibi ezilene kadar 25 dakika pişirin."
-      de: "Cashews, Currypulver, Salz und Wasser zugeben. Zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Kerne weich wie gekochte Bohnen sind."
+      en: "Add the cashews, curry powder, salt and water and bring to a boil. Simmer covered on low for 25 min, until a nut squashes like a cooked bean."
+      tr: "Kajuyu, köriyi, tuzu ve suyu ekleyip kaynatın. Kapağı kapalı, kısık ateşte kajular pişmiş fasulye gibi ezilene kadar 25 dakika pişirin."
+      de: "Cashews, Currypulver, Salz und Wasser zugeben und aufkochen. Zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Kerne weich wie gekochte Bohnen sind."
     - ingredientIds: [coconut_milk, frozen_pea]
       en: "Add the coconut milk and peas and cook uncovered for 8 min, crushing a few nuts to thicken the sauce. Remove the pandan and cinnamon."
       tr: "Hindistan cevizi sütünü ve bezelyeyi ekleyin; sos koyulaşsın diye birkaç kajuyu ezerek kapaksız 8 dakika pişirin. Pandanı ve tarçını çıkarın."
@@ -855,9 +859,9 @@
       tr: "Soğanı, sarımsağı, köri yaprağını ve tarçını kalın tencerede, yağda orta ateşte kızarana kadar 7 dakika kavurun. Jak meyvesini katın."
       de: "Zwiebel, Knoblauch, Curryblätter und Zimt in einem schweren Topf im Öl bei mittlerer Hitze 7 Minuten bräunen. Jackfrucht untermischen."
     - ingredientIds: [goraka, coconut_milk, water]
-      en: "Add the goraka, coconut milk and water. Cover and leave on the lowest heat for 50 min, until the cores are soft and stained through."
-      tr: "Gorakayı, Hindistan cevizi sütünü ve suyu ekleyin. Kapağı kapalı, en kısık ateşte parçaların özü yumuşayıp renk alana kadar 50 dakika pişirin."
-      de: "Goraka, Kokosmilch und Wasser zugeben. Zugedeckt bei schwächster Hitze 50 Minuten schmoren, bis die Stücke durch und durch weich und dunkel sind."
+      en: "Add the goraka, coconut milk and water and bring to a boil. Cover and leave on the lowest heat for 50 min, until the cores are soft and stained through."
+      tr: "Gorakayı, Hindistan cevizi sütünü ve suyu ekleyip kaynatın. Kapağı kapalı, en kısık ateşte parçaların özü yumuşayıp renk alana kadar 50 dakika pişirin."
+      de: "Goraka, Kokosmilch und Wasser zugeben und aufkochen. Zugedeckt bei schwächster Hitze 50 Minuten schmoren, bis die Stücke durch und durch weich und dunkel sind."
     - ingredientIds: []
       en: "Uncover and reduce for 15 min, until the gravy is dark, scant and oily. Pick out the goraka, which is too sour to eat."
       tr: "Kapağı açın; sos azalıp koyulaşana ve yağını salana kadar 15 dakika çektirin. Yenmeyecek kadar ekşi olan gorakayı çıkarın."
@@ -879,7 +883,7 @@
     - { amount: 1, unit: piece, foodId: red_onion, preparationIds: [sliced] }
     - { amount: 2, unit: piece, foodId: green_chili, preparationIds: [sliced] }
     - { amount: 12, unit: piece, foodId: curry_leaf }
-    - { amount: 800, unit: g, foodId: hokkaido_squash, preparationIds: [unpeeled, chunks] }
+    - { amount: 800, unit: g, foodId: hokkaido_squash, preparationIds: [unpeeled, seeded, chunks] }
     - { amount: 2, unit: tsp, foodId: curry_powder }
     - { amount: 1.25, unit: tsp, foodId: salt }
     - { amount: 300, unit: ml, foodId: water }
