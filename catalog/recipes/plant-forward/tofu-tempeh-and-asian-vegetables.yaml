@@ -64,16 +64,16 @@
       de: "Miso, Mirin, Sake und Zucker in einem Töpfchen bei schwacher Hitze 4 Minuten rühren, bis die Paste glänzt und wieder fast so dick wie Miso ist."
     - ingredientIds: [long_eggplant]
       en: "Halve the eggplants lengthwise. Run a knife around just inside the skin, then crosshatch the flesh deeply so it lifts out with chopsticks."
-      tr: "Patlıcanları boyuna ikiye bölün. Kabuğun hemen içinden bıçakla çevresini dolaşın; lokma lokma ayrılması için etini derin baklava dilimi çizin."
+      tr: "Patlıcanları boyuna ikiye bölün. Kabuğun hemen içinden bıçakla çevresini dolaşın; lokma lokma ayrılması için etine baklava deseninde derin çizikler atın."
       de: "Auberginen längs halbieren. Innen an der Schale entlangschneiden und das Fleisch tief rautenförmig einritzen, damit es sich mit Stäbchen lösen lässt."
     - ingredientIds: [neutral_oil]
       en: "Turn on the broiler. Sear the halves cut side down in the oil, in two skillets if need be, over medium-high heat for 4 min, until browned."
       tr: "Fırının ızgarasını açın. Patlıcanları kesik yüzü altta, gerekirse iki tavada, yağda orta-yüksek ateşte kızarana kadar 4 dakika pişirin."
       de: "Backofengrill einschalten. Die Hälften auf der Schnittfläche im Öl, notfalls in zwei Pfannen, bei mittlerer bis starker Hitze 4 Minuten bräunen."
     - ingredientIds: [water]
-      en: "Flip, splash in the water and cover at once. Steam on medium-low for 5 min, until the flesh is completely soft."
-      tr: "Çevirin, suyu döküp hemen kapağı kapatın. Orta-kısık ateşte etleri tamamen yumuşayana kadar 5 dakika buharda bırakın."
-      de: "Wenden, das Wasser zugeben und sofort zudecken. Bei mäßiger Hitze 5 Minuten dämpfen, bis das Fleisch ganz weich ist."
+      en: "Flip and turn the heat to medium-low. Carefully add the water, cover at once and steam for 5 min, until the flesh is completely soft."
+      tr: "Çevirip orta-kısık ateşe alın. Suyu dikkatle ekleyip hemen kapağı kapatın; etleri tamamen yumuşayana kadar 5 dakika buharda bırakın."
+      de: "Wenden und auf mäßige Hitze schalten. Das Wasser vorsichtig zugeben, sofort zudecken und 5 Minuten dämpfen, bis das Fleisch ganz weich ist."
     - ingredientIds: [sesame_seed]
       en: "Move to a baking sheet and spread the miso to the edges. Broil for 3 min, until it bubbles and just catches, and sprinkle with sesame."
       tr: "Tepsiye alın, misoyu kenarlarına kadar sürün. Izgarada kabarıp hafifçe yanana dek 3 dakika tutun, susam serpin."
@@ -167,9 +167,9 @@
       tr: "Tombul ovaller yapın; önce una, sonra yumurtaya bulayın. Pankoya gömüp pulları ezmeden hafifçe bastırın."
       de: "Zu dicken Ovalen formen, in Mehl und dann in Ei wenden. In Panko betten und nur sanft andrücken, damit die Flocken abstehen."
     - ingredientIds: [neutral_oil, white_cabbage, tonkatsu_sauce]
-      en: "Deep-fry three at a time in the oil at 180 °C for 3 min, until golden. Lean them on the cabbage and drizzle with a fish-free tonkatsu sauce."
-      tr: "180 °C'deki yağda üçer üçer, altın rengi olana kadar 3 dakika kızartın. Lahanaya yaslayın, balık içermeyen tonkatsu sosu gezdirin."
-      de: "Je drei Stück im 180 °C heißen Öl 3 Minuten goldbraun frittieren. An den Kohl lehnen und mit fischfreier Tonkatsu-Sauce beträufeln."
+      en: "Heat the oil to 180 °C in a deep pot and fry three at a time for 3 min, until golden. Lean them on the cabbage and drizzle with a fish-free tonkatsu sauce."
+      tr: "Yağı derin tencerede 180 °C'ye ısıtın; kroketleri üçer üçer, altın rengi olana kadar 3 dakika kızartın. Lahanaya yaslayın, balık içermeyen tonkatsu sosu gezdirin."
+      de: "Öl in einem hohen Topf auf 180 °C erhitzen und je drei Kroketten 3 Minuten goldbraun frittieren. An den Kohl lehnen und mit fischfreier Tonkatsu-Sauce beträufeln."
 
 - id: ganmodoki
   title: { en: "Ganmodoki (Tofu Fritters)", tr: "Ganmodoki (Tofu Köftesi)", de: "Ganmodoki (Tofubällchen)" }
@@ -185,7 +185,7 @@
     - { amount: 1, unit: tsp, foodId: sugar }
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 1, unit: piece, foodId: carrot, preparationIds: [small, coarsely_grated] }
-    - { amount: 80, unit: g, foodId: edamame, preparationIds: [shelled, thawed] }
+    - { amount: 80, unit: g, foodId: edamame, preparationIds: [thawed] }
     - { amount: 10, unit: g, foodId: black_sesame_seed }
     - { amount: 700, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
     - { amount: 2, unit: tbsp, foodId: soy_sauce }
@@ -206,11 +206,11 @@
     - ingredientIds: [carrot, edamame, black_sesame_seed]
       en: "Mix in the mushrooms, carrot, edamame and sesame. Form 5 cm pucks, tossing each from palm to palm to knock out the air."
       tr: "Mantarı, havucu, edamameyi ve susamı katın. Havası çıksın diye avuçtan avuca atarak 5 cm'lik yassı köfteler yapın."
-      de: "Pilze, Möhre, Edamame und Sesam untermischen. Taler von 5 cm formen und von Hand zu Hand werfen, damit die Luft entweicht."
+      de: "Pilze, Karotte, Edamame und Sesam untermischen. Taler von 5 cm formen und von Hand zu Hand werfen, damit die Luft entweicht."
     - ingredientIds: [neutral_oil]
-      en: "Fry slowly in the oil at 165 °C, in two batches, for 7 min each, turning often, until swollen and fox brown."
-      tr: "165 °C'deki yağda iki parti hâlinde, sık sık çevirerek kabarıp kızarana kadar 7 dakika ağır ağır kızartın."
-      de: "In zwei Portionen im 165 °C heißen Öl je 7 Minuten langsam frittieren und oft wenden, bis sie aufgegangen und fuchsbraun sind."
+      en: "Heat the oil to 165 °C in a deep pot. Fry in two batches for 7 min each, turning often, until swollen and golden brown."
+      tr: "Yağı derin tencerede 165 °C'ye ısıtın. Köfteleri iki partiye ayırın; her partiyi sık sık çevirerek, kabarıp altın rengi olana kadar 7 dakika ağır ağır kızartın."
+      de: "Öl in einem hohen Topf auf 165 °C erhitzen. Die Taler in zwei Portionen je 7 Minuten langsam frittieren und oft wenden, bis sie aufgegangen und goldbraun sind."
     - ingredientIds: [soy_sauce, ginger]
       en: "Drain and eat hot, each with a dab of ginger and a few drops of soy sauce."
       tr: "Yağını süzdürün; üzerlerine biraz zencefil ve birkaç damla soya sosu koyarak sıcak yiyin."
@@ -296,9 +296,9 @@
       tr: "Yağ yeniden kızınca patlıcanı dışı çıtırlaşana kadar 3 dakika kızartın, çıkarmaya yakın biberi de atın. İkisini de süzdürün."
       de: "Öl wieder aufheizen und die Auberginen 3 Minuten knusprig frittieren, ganz zum Schluss die Paprika zugeben. Beides abtropfen lassen."
     - ingredientIds: [garlic_clove, scallion]
-      en: "Carefully empty the wok. Fry the scallions and garlic in the film of oil over high heat, then add the restirred sauce and boil until clear."
-      tr: "Voktaki yağı dikkatle boşaltın. Kalan yağda taze soğanı ve sarımsağı yüksek ateşte çevirin; sosu karıştırıp dökün, şeffaflaşana kadar kaynatın."
-      de: "Wok vorsichtig leeren. Frühlingszwiebeln und Knoblauch im Ölfilm bei starker Hitze anbraten, die aufgerührte Sauce zugeben und klar kochen."
+      en: "Ladle the hot oil into a dry metal pot. Fry the scallions and garlic in the film left behind on high, then add the restirred sauce and boil until clear."
+      tr: "Kızgın yağı kepçeyle kuru bir metal tencereye alın. Vokta kalan yağda taze soğanı ve sarımsağı yüksek ateşte çevirin; sosu karıştırıp dökün, şeffaflaşana kadar kaynatın."
+      de: "Das heiße Öl in einen trockenen Metalltopf schöpfen. Frühlingszwiebeln und Knoblauch im Ölfilm bei starker Hitze anbraten, die aufgerührte Sauce zugeben und klar kochen."
     - ingredientIds: []
       en: "Toss all three vegetables in the sauce for 30 seconds, just until lacquered, and serve before they soften."
       tr: "Üç sebzeyi de sosta yalnızca kaplanana kadar 30 saniye çevirin, yumuşamadan servis edin."
@@ -333,9 +333,9 @@
       tr: "Bu arada şekeri ve nişastayı su ve soya sosunda eritin."
       de: "Inzwischen Zucker und Stärke in Wasser und Sojasauce auflösen."
     - ingredientIds: [neutral_oil]
-      en: "Deep-fry the batons in a wok in the oil at 190 °C, in three lots, for 3 min each, until limp and lightly gilded. Ladle out all but a small pool of oil."
-      tr: "Patlıcanları vokta, 190 °C'deki yağda üç partide, yumuşayıp hafif kızarana kadar 3 dakika kızartın. Dibinde az bir miktar bırakarak yağı kepçeyle alın."
-      de: "Die Stifte im Wok im 190 °C heißen Öl in drei Portionen je 3 Minuten weich und hellgolden frittieren. Das Öl bis auf einen kleinen Rest abschöpfen."
+      en: "Heat the oil to 190 °C in a wok. Fry the batons in three batches for 3 min each, until limp and lightly gilded. Ladle out all but a small pool of oil."
+      tr: "Yağı vokta 190 °C'ye ısıtın. Patlıcanları üç partiye ayırın; her partiyi yumuşayıp hafif renk alana kadar 3 dakika kızartın. Dibinde biraz bırakarak yağı kepçeyle alın."
+      de: "Öl im Wok auf 190 °C erhitzen. Die Stifte in drei Portionen je 3 Minuten weich und hellgolden frittieren. Das Öl bis auf einen kleinen Rest abschöpfen."
     - ingredientIds: [doubanjiang, garlic_clove, ginger]
       en: "Over medium heat, coax the doubanjiang for 1 min, until the oil is ruby red, then add the garlic and ginger and stir until you smell them."
       tr: "Orta ateşte doubanjiangı yağ kıpkırmızı olana kadar 1 dakika kavurun; sarımsağı ve zencefili ekleyip kokusu çıkana dek çevirin."
@@ -417,7 +417,7 @@
       de: "Shiitake und Lilienknospen 45 Minuten im Wasser einweichen. Pilze vierteln, Knospen putzen und das Einweichwasser zum Schmoren abseihen."
     - ingredientIds: [kao_fu]
       en: "Meanwhile, tear fresh or thawed kao fu into 3 cm lumps and boil for 4 min to remove its sourness. Rinse and wring out like a sponge, several times."
-      tr: "Bu arada taze ya da çözülmüş kao fuyu 3 cm'lik parçalara koparın, ekşiliği gitsin diye 4 dakika haşlayın. Birkaç kez yıkayıp sünger gibi sıkın."
+      tr: "Bu arada taze ya da çözülmüş kao fuyu elinizle 3 cm'lik parçalara ayırın, ekşiliği gitsin diye 4 dakika haşlayın. Birkaç kez yıkayıp sünger gibi sıkın."
       de: "Inzwischen frisches oder aufgetautes Kao Fu in Stücke von 3 cm reißen und 4 Minuten kochen, das nimmt die Säure. Mehrmals spülen und wie einen Schwamm ausdrücken."
     - ingredientIds: [neutral_oil]
       en: "Fry the lumps in the oil in a wok over medium-high heat for 9 min, until browned and hard enough to rattle."
@@ -425,7 +425,7 @@
       de: "Die Stücke im Wok im Öl bei mittlerer bis starker Hitze 9 Minuten braten, bis sie braun sind und beim Rühren rascheln."
     - ingredientIds: [ginger, star_anise, peanut, soy_sauce, dark_soy_sauce]
       en: "Add the ginger, star anise, peanuts, mushrooms, buds, both soy sauces and the soaking liquid. Cover and braise on low for 30 min, until dark throughout."
-      tr: "Zencefili, yıldız anasonu, fıstığı, mantarı, tomurcukları, soya soslarını ve ıslatma suyunu ekleyin. Kapağı kapalı, kısık ateşte içi de renk alana dek 30 dakika pişirin."
+      tr: "Zencefili, yıldız anasonu, yer fıstığını, mantarı, tomurcukları, soya soslarını ve ıslatma suyunu ekleyin. Kapağı kapalı, kısık ateşte içi de renk alana dek 30 dakika pişirin."
       de: "Ingwer, Sternanis, Erdnüsse, Pilze, Knospen, beide Sojasaucen und Einweichwasser zugeben. Zugedeckt bei schwacher Hitze 30 Minuten dunkel schmoren."
     - ingredientIds: [sugar, sesame_oil]
       en: "Add the sugar and stir uncovered on high for 6 min, until the liquid has shrunk to a syrup. Gloss with the sesame oil."
@@ -465,7 +465,7 @@
       de: "Inzwischen Sojasauce, Gochugaru, Zucker, Knoblauch, Frühlingszwiebeln und Wasser verrühren, damit die Chiliflocken quellen können."
     - ingredientIds: [neutral_oil]
       en: "Sear the slabs in the oil in a 28 cm skillet over medium-high heat for 3 min per side, just to a pale gold skin; a hard crust shuts out the sauce."
-      tr: "Dilimleri 28 cm'lik tavada, yağda orta-yüksek ateşte her yüzünü 3 dakika, yalnızca hafif sararana kadar kızartın; sert kabuk sosu çekmez."
+      tr: "Dilimlerin her yüzünü 28 cm'lik tavada, yağda orta-yüksek ateşte yalnızca hafif sararana kadar 3 dakika kızartın; sert kabuk sosu çekmez."
       de: "Scheiben in einer Pfanne (28 cm) im Öl bei mittlerer bis starker Hitze je Seite 3 Minuten nur hell anbraten; eine harte Kruste nimmt keine Sauce auf."
     - ingredientIds: [onion]
       en: "Slide the onion underneath and spoon the sauce over each slab. Simmer on medium-low for 10 min, basting, until a few spoonfuls remain."
@@ -541,7 +541,7 @@
     - { amount: 2, unit: tsp, foodId: tamarind_paste }
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 60, unit: ml, foodId: water }
-    - { amount: 50, unit: g, foodId: peanut, preparationIds: [toasted] }
+    - { amount: 50, unit: g, foodId: peanut }
   steps:
     - ingredientIds: [tempeh]
       en: "Cut the tempeh into stubby matchsticks, 3 cm long and 5 mm thick."
@@ -549,7 +549,7 @@
       de: "Tempeh in kurze Stifte von 3 cm Länge und 5 mm Dicke schneiden."
     - ingredientIds: [neutral_oil]
       en: "Fry half at a time in the oil in a wok over medium-high heat for 5 min, until golden outside but not dried through. Lift onto paper."
-      tr: "Vokta, yağda orta-yüksek ateşte iki partide, içi kurumadan dışı kızarana kadar 5 dakika kızartın. Kâğıt havluya alın."
+      tr: "İki partiye ayırın; her partiyi vokta, yağda orta-yüksek ateşte, içi kurumadan dışı kızarana kadar 5 dakika kızartın. Kâğıt havluya alın."
       de: "In zwei Portionen im Wok im Öl bei mittlerer bis starker Hitze je 5 Minuten goldbraun, aber nicht trocken braten. Auf Küchenpapier heben."
     - ingredientIds: [shallot, garlic_clove, red_chili, galangal]
       en: "In what oil is left, stir the shallots, garlic, chilies and galangal over medium heat for 3 min, until wilted."
@@ -584,7 +584,7 @@
   steps:
     - ingredientIds: [red_chili, shallot, garlic_clove, tomato]
       en: "Pound or pulse the chilies, shallots, garlic and tomatoes to a chunky relish. Balado should show flakes of chili skin."
-      tr: "Acı biberi, şalotu, sarımsağı ve domatesi havanda ya da robotta iri bir ezme yapın. Biber kabukları seçilebilmeli."
+      tr: "Acı biberi, şalotu, sarımsağı ve domatesi havanda ya da robotta irice ezin. Biber kabukları seçilebilmeli."
       de: "Chilis, Schalotten, Knoblauch und Tomaten grob zerstoßen oder hacken. Im Balado sollen Stückchen der Chilihaut sichtbar bleiben."
     - ingredientIds: [long_eggplant, neutral_oil]
       en: "Halve the eggplants lengthwise and cut into 6 cm lengths. Get the oil shimmering in a wok over medium-high heat."
@@ -595,9 +595,9 @@
       tr: "Mor rengi kalsın diye önce kabuklu yüzünden başlayarak, partiler hâlinde yumuşayıp kızarana kadar 5 dakika pişirin. Süzgece alın."
       de: "Portionsweise 5 Minuten weich und braun braten, zuerst auf der Schale, damit das Violett bleibt. In einem Sieb abtropfen lassen."
     - ingredientIds: [makrut_lime_leaf, salt, sugar]
-      en: "Cook the relish, lime leaves, salt and sugar in the remaining oil on medium-low for 12 min, until it darkens and sits in clear red oil."
-      tr: "Ezmeyi, limon yapraklarını, tuzu ve şekeri kalan yağda orta-kısık ateşte, koyulaşıp berrak kırmızı yağını salana kadar 12 dakika pişirin."
-      de: "Chilimasse, Limettenblätter, Salz und Zucker im restlichen Öl bei mäßiger Hitze 12 Minuten schmoren, bis sie dunkel in klarem rotem Öl liegt."
+      en: "Let the remaining oil cool a little. Cook the relish, lime leaves, salt and sugar in it on medium-low for 12 min, until it darkens and sits in clear red oil."
+      tr: "Kalan yağı biraz soğutun. Ezmeyi, misket limonu yapraklarını, tuzu ve şekeri bu yağda orta-kısık ateşte, koyulaşıp berrak kırmızı yağını salana kadar 12 dakika pişirin."
+      de: "Das restliche Öl etwas abkühlen lassen. Chilimasse, Limettenblätter, Salz und Zucker darin bei mäßiger Hitze 12 Minuten schmoren, bis sie dunkel in klarem rotem Öl liegt."
     - ingredientIds: [lime_juice]
       en: "Turn off the heat before adding the lime juice and eggplant, and fold just until every piece is red."
       tr: "Ocağı kapattıktan sonra misket limonu suyunu ve patlıcanları ekleyin; her parça sosa bulanana kadar nazikçe çevirin."
@@ -625,9 +625,9 @@
     - { amount: 15, unit: g, foodId: fried_onion }
   steps:
     - ingredientIds: [neutral_oil, peanut, garlic_clove, birds_eye_chili]
-      en: "Fry the peanuts, garlic and chilies in the oil in a small wok over medium heat for 3 min, until browned. Strain out, keeping the oil in the wok."
-      tr: "Yer fıstığını, sarımsağı ve acı biberi küçük vokta, yağda orta ateşte kızarana kadar 3 dakika çevirin. Yağı vokta bırakarak çıkarın."
-      de: "Erdnüsse, Knoblauch und Chilis in einem kleinen Wok im Öl bei mittlerer Hitze 3 Minuten bräunen. Herausschöpfen, das Öl im Wok lassen."
+      en: "Fry the peanuts, garlic and chilies in the oil in a small wok over medium heat for 2 min, until the garlic is golden. Strain out, keeping the oil in the wok."
+      tr: "Yer fıstığını, sarımsağı ve acı biberi küçük vokta, yağda orta ateşte sarımsak sararana kadar 2 dakika çevirin. Yağı vokta bırakarak çıkarın."
+      de: "Erdnüsse, Knoblauch und Chilis in einem kleinen Wok im Öl bei mittlerer Hitze 2 Minuten braten, bis der Knoblauch goldgelb ist. Herausschöpfen, das Öl im Wok lassen."
     - ingredientIds: [sweet_soy_sauce, lime_juice, water]
       en: "Grind them with the sweet soy, lime juice and water into a dark, slightly gritty sauce."
       tr: "Tatlı soya sosu, misket limonu suyu ve suyla koyu renkli, hafif pütürlü bir sos olana kadar ezin."
@@ -646,7 +646,7 @@
       de: "Zwei Omeletts backen: Ei ins heiße Öl gießen, wo es aufwallt, und jedes 5 Minuten braten, einmal wenden, bis es gestockt und am Rand kraus ist."
     - ingredientIds: [small_cucumber, fried_onion]
       en: "Top each with a haystack of sprouts and cucumber, drench with the sauce and add the fried onions."
-      tr: "Üzerlerine filizi ve salatalığı yığın, bolca sos döküp kızarmış soğanı serpin."
+      tr: "Üzerlerine filizi ve salatalığı yığın, bolca sos döküp çıtır soğanı serpin."
       de: "Sprossen und Gurke daraufhäufen, mit der Sauce übergießen und mit Röstzwiebeln bestreuen."
 
 - id: dau-hu-sot-ca-chua
@@ -685,7 +685,7 @@
       de: "Tofu mit Sojasauce und Wasser zurückgeben. Bei schwacher Hitze 8 Minuten köcheln und wenden, bis die Würfel vollgesogen sind."
     - ingredientIds: [scallion, black_pepper]
       en: "Stir in the scallions, let them just droop in the heat, and sprinkle with the pepper."
-      tr: "Taze soğanı karıştırın, sıcakta hafifçe sönünce karabiberi serpin."
+      tr: "Taze soğanı ekleyip karıştırın, sıcakta hafifçe sönünce karabiberi serpin."
       de: "Frühlingszwiebeln einrühren, gerade eben zusammenfallen lassen und mit dem Pfeffer bestreuen."
 
 - id: lemongrass-tofu
@@ -767,7 +767,7 @@
       de: "Paste im Öl bei mittlerer Hitze 5 Minuten braten und löffelweise Kokosmilch zugeben, bis rotes Öl perlt. Dann den Rest angießen."
     - ingredientIds: [water, makrut_lime_leaf, soy_sauce, palm_sugar, butternut_squash, long_eggplant, green_bean]
       en: "Add the water, lime leaves, soy sauce, sugar, squash, eggplant and beans. Simmer gently for 12 min, until the squash can be pierced."
-      tr: "Suyu, limon yapraklarını, soya sosunu, şekeri, kabağı, patlıcanı ve fasulyeyi ekleyin. Kabağa çatal batana kadar 12 dakika ağır ağır pişirin."
+      tr: "Suyu, misket limonu yapraklarını, soya sosunu, şekeri, kabağı, patlıcanı ve fasulyeyi ekleyin. Kabağa çatal batana kadar 12 dakika ağır ağır pişirin."
       de: "Wasser, Limettenblätter, Sojasauce, Zucker, Kürbis, Aubergine und Bohnen zugeben. 12 Minuten sanft köcheln, bis sich der Kürbis einstechen lässt."
     - ingredientIds: [red_bell_pepper, thai_basil]
       en: "Give the bell pepper 2 min in the curry, then turn off the heat and push the basil under the surface so it stays green."
@@ -786,13 +786,13 @@
     - { amount: 40, unit: g, foodId: cornstarch, group: tofu }
     - { amount: 400, unit: g, foodId: broccoli, preparationIds: [florets], group: vegetables }
     - { amount: 1, unit: tbsp, foodId: neutral_oil, group: vegetables }
-    - { amount: 4, unit: tbsp, foodId: soy_sauce, group: glaze }
-    - { amount: 4, unit: tbsp, foodId: maple_syrup, group: glaze }
-    - { amount: 2, unit: tbsp, foodId: rice_vinegar, group: glaze }
-    - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [grated], group: glaze }
-    - { amount: 15, unit: g, foodId: ginger, preparationIds: [grated], group: glaze }
-    - { amount: 1, unit: tbsp, foodId: sesame_oil, group: glaze }
-    - { amount: 3, unit: tbsp, foodId: sesame_seed, preparationIds: [toasted], group: glaze }
+    - { amount: 4, unit: tbsp, foodId: soy_sauce, group: sauce }
+    - { amount: 4, unit: tbsp, foodId: maple_syrup, group: sauce }
+    - { amount: 2, unit: tbsp, foodId: rice_vinegar, group: sauce }
+    - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [grated], group: sauce }
+    - { amount: 15, unit: g, foodId: ginger, preparationIds: [grated], group: sauce }
+    - { amount: 1, unit: tbsp, foodId: sesame_oil, group: sauce }
+    - { amount: 3, unit: tbsp, foodId: sesame_seed, preparationIds: [toasted], group: sauce }
   steps:
     - ingredientIds: [tofu]
       en: "Heat the oven to 220 °C. Squeeze the tofu gently in a towel and tear it into nuggets; craggy edges crisp better than cut ones."
@@ -842,7 +842,7 @@
       de: "Pfefferkörner im trockenen Wok bei mittlerer Hitze 2 Minuten rösten, bis sie springen. Grob zerstoßen; fein gemahlen wären sie nur scharf."
     - ingredientIds: [tofu, tapioca_starch, neutral_oil]
       en: "Dredge the tofu in the starch and fry in the oil over medium-high heat, in two rounds of 6 min, until crackly. Drain it and wipe out the wok."
-      tr: "Tofuyu nişastaya bulayın; yağda orta-yüksek ateşte iki partide, çıtır olana kadar 6 dakika kızartın. Süzdürüp voku silin."
+      tr: "Tofuyu nişastaya bulayıp iki partiye ayırın; her partiyi yağda orta-yüksek ateşte, çıtır olana kadar 6 dakika kızartın. Süzdürüp voku silin."
       de: "Tofu in der Stärke wälzen und im Öl bei mittlerer bis starker Hitze in zwei Portionen je 6 Minuten kross braten. Abtropfen lassen, den Wok auswischen."
     - ingredientIds: [butter, curry_leaf, shallot, garlic_clove, birds_eye_chili]
       en: "Foam the butter over medium heat and crisp the curry leaves in it. Add the shallots, garlic and chilies and fry for 6 min, until soft and golden."
