@@ -143,7 +143,7 @@
       de: "Inzwischen Kapern und Zitronenschale unter die Mayonnaise rühren."
     - ingredientIds: [neutral_oil]
       en: "Cook the patties in the oil in a nonstick pan over medium-high heat for 3 min per side, never pressing, until crusted and just opaque inside."
-      tr: "Köfteleri yapışmaz tavada, yağda orta-yüksek ateşte bastırmadan her yüzünü 3 dakika pişirin; dışı kızarmalı, içi yeni matlaşmalı."
+      tr: "Köfteleri yapışmaz tavada, yağda orta-yüksek ateşte bastırmadan her yüzünü 3 dakika pişirin; dışı kızarmalı, içi kurumadan matlaşmalı."
       de: "Die Patties im Öl bei mittlerer bis starker Hitze 3 Minuten pro Seite braten, ohne zu drücken, bis sie außen kross und innen gerade gar sind."
     - ingredientIds: [burger_bun, small_cucumber, butter_lettuce]
       en: "Toast the buns in the same pan, spread with the caper mayonnaise and stack with lettuce, salmon and cucumber ribbons."
@@ -180,11 +180,11 @@
     - ingredientIds: [puff_pastry, semolina, salmon_fillet, salt]
       en: "Roll the pastry into two sheets, each 4 cm wider all around than the fish. Put one on a lined pan, dust its center with semolina and add the salted salmon."
       tr: "Hamuru balıktan her yanda 4 cm geniş iki parça halinde açın. Birini kâğıtlı tepsiye serin, ortasına irmik serpip tuzladığınız somonu koyun."
-      de: "Den Teig zu zwei Platten ausrollen, rundum 4 cm größer als der Fisch. Eine aufs belegte Blech legen, mittig mit Grieß bestreuen und den gesalzenen Lachs auflegen."
+      de: "Den Teig zu zwei Platten ausrollen, rundum 4 cm größer als der Fisch. Eine auf ein Blech mit Backpapier legen, mittig mit Grieß bestreuen und den gesalzenen Lachs auflegen."
     - ingredientIds: [egg]
       en: "Spread with the spinach, brush the border with egg and drape on the second sheet. Crimp, glaze, mark scales with a spoon and cut two vents."
       tr: "Ispanağı üzerine yayın, kenarlara yumurta sürüp ikinci hamuru örtün. Kenarları bastırın, yumurta sürün, kaşıkla pul deseni verip iki delik açın."
-      de: "Den Spinat aufstreichen, den Rand mit Ei bepinseln und die zweite Platte auflegen. Andrücken, bestreichen, mit einem Löffel Schuppen prägen und zweimal einstechen."
+      de: "Den Spinat aufstreichen, den Rand mit Ei bepinseln und die zweite Platte auflegen. Andrücken, mit Ei bestreichen, mit einem Löffel Schuppen prägen und zweimal einstechen."
     - ingredientIds: []
       en: "Chill the parcel for 20 min, until the pastry is firm again, and heat the oven to 210 °C."
       tr: "Hamur yeniden sertleşene kadar 20 dakika buzdolabında bekletin ve fırını 210 °C'ye ısıtın."
@@ -269,7 +269,7 @@
       de: "Die Butter rühren, bis sie weich wie Mayonnaise ist, dann Crème fraîche, Zitronensaft und Salz unterschlagen."
     - ingredientIds: [smoked_salmon, chives]
       en: "Fork in both salmons and the chives, leaving visible shreds. Pack into a crock, cover and chill for 2 hours."
-      tr: "İki somonu ve frenk soğanını çatalla, lifleri belli olacak şekilde karıştırın. Kâseye bastırın, kapatıp 2 saat soğutun."
+      tr: "İki somonu ve frenk soğanını ekleyip çatalla, lifleri belli olacak şekilde karıştırın. Kâseye bastırın, kapatıp 2 saat soğutun."
       de: "Beide Lachssorten und den Schnittlauch mit der Gabel einarbeiten, sodass Fasern sichtbar bleiben. In ein Töpfchen drücken und abgedeckt 2 Stunden kühlen."
     - ingredientIds: [baguette]
       en: "Take out 15 min before serving so the rillettes spread easily, and offer with the warm toasts."
@@ -346,7 +346,7 @@
     - ingredientIds: [maple_syrup, whiskey, dijon_mustard]
       en: "Heat a lidded grill to 200 °C. Simmer the maple syrup and whiskey over low heat for 3 min, until thicker, and stir in the mustard."
       tr: "Kapaklı ızgarayı 200 °C'ye ısıtın. Akçaağaç şurubuyla viskiyi kısık ateşte koyulaşana kadar 3 dakika kaynatıp hardalı katın."
-      de: "Einen Grill mit Deckel auf 200 °C vorheizen. Ahornsirup und Whiskey bei schwacher Hitze 3 Minuten eindicken und den Senf einrühren."
+      de: "Einen Grill mit Deckel auf 200 °C vorheizen. Ahornsirup und Whisky bei schwacher Hitze 3 Minuten eindicken und den Senf einrühren."
     - ingredientIds: []
       en: "Lay the plank over the fire for 4 min, until it crackles. Flip it, set the salmon skin down on the scorched side and brush with the glaze."
       tr: "Tahtayı çıtırdayana kadar 4 dakika ateşin üzerinde tutun. Çevirin, somonu derisi altta yanık yüze koyun ve sosu sürün."
@@ -423,9 +423,9 @@
       tr: "Kaynar haldeyken yayvan kaptaki soğan, havuç ve biberin üzerine dökün; sebzeler hafif yumuşar ama diri kalır."
       de: "Kochend über Zwiebel, Karotte und Paprika in einer flachen Form gießen; das Gemüse wird geschmeidig, bleibt aber knackig."
     - ingredientIds: [salmon_fillet, salt, potato_starch, neutral_oil]
-      en: "Heat the oil to 175 °C. Salt the salmon, roll it in the starch and fry in batches for 3 min, until the coating feels hard."
-      tr: "Yağı 175 °C'ye ısıtın. Somonu tuzlayıp nişastaya bulayın ve azar azar, kabuğu sertleşene kadar 3 dakika kızartın."
-      de: "Das Öl auf 175 °C erhitzen. Den Lachs salzen, in Stärke wälzen und portionsweise 3 Minuten ausbacken, bis die Hülle fest ist."
+      en: "Heat the oil to 175 °C in a small, deep pan. Salt the salmon, roll it in the starch and fry in batches for 3 min, until the coating feels hard."
+      tr: "Yağı küçük, derin bir tavada 175 °C'ye ısıtın. Somonu tuzlayıp nişastaya bulayın ve azar azar, kabuğu sertleşene kadar 3 dakika kızartın."
+      de: "Das Öl in einer kleinen, tiefen Pfanne auf 175 °C erhitzen. Den Lachs salzen, in Stärke wälzen und portionsweise 3 Minuten ausbacken, bis die Hülle fest ist."
     - ingredientIds: []
       en: "Shake off the oil and drop each piece into the marinade while still sizzling, when it absorbs the most. Pull the vegetables on top."
       tr: "Yağını silkeleyip her parçayı cızırdarken marinada bırakın; sosu en çok sıcakken çeker. Sebzeleri üzerine alın."
@@ -457,7 +457,7 @@
     - { amount: 700, unit: g, foodId: salmon_fillet, preparationIds: [skinless, thickly_sliced], group: filling }
     - { amount: 3, unit: piece, foodId: egg, preparationIds: [hard_boiled, chopped], group: filling }
     - { amount: 1.5, unit: tsp, foodId: salt, group: filling }
-    - { amount: 1, unit: piece, foodId: egg_yolk, preparationIds: [beaten], group: glaze }
+    - { amount: 1, unit: piece, foodId: egg_yolk, preparationIds: [beaten], group: brushing }
     - { amount: 200, unit: g, foodId: sour_cream, group: to_serve }
   steps:
     - ingredientIds: [flour, instant_yeast, salt.dough, milk, egg.dough, butter.dough]
@@ -465,9 +465,9 @@
       tr: "Unu, mayayı, tuzu, sütü ve yumurtayı yoğurun; tereyağını ipek gibi olana kadar yedirin. Örtüp iki katına çıkana kadar 75 dakika mayalandırın."
       de: "Mehl, Hefe, Salz, Milch und Ei verkneten, dann die Butter einarbeiten, bis der Teig seidig ist. Zugedeckt 75 Minuten auf das Doppelte gehen lassen."
     - ingredientIds: [long_grain_rice, fish_stock, dill]
-      en: "Meanwhile, cook the rice in the stock, covered, on low for 14 min, until dry. Fork in the dill and cool."
-      tr: "Bu arada pirinci balık suyunda, kapağı kapalı, kısık ateşte suyunu çekene kadar 14 dakika pişirin. Dereotunu katıp soğutun."
-      de: "Inzwischen den Reis im Fond zugedeckt bei schwacher Hitze 14 Minuten ausquellen lassen. Den Dill unterheben und abkühlen lassen."
+      en: "Meanwhile, bring the rice to a boil in the stock and cook covered on low for 14 min, until dry. Fork in the dill and cool."
+      tr: "Bu arada pirinci balık suyuyla kaynatın; kapağı kapalı, kısık ateşte suyunu çekene kadar 14 dakika pişirin. Dereotunu katıp soğutun."
+      de: "Inzwischen den Reis im Fond aufkochen und zugedeckt bei schwacher Hitze 14 Minuten ausquellen lassen. Den Dill unterheben und abkühlen lassen."
     - ingredientIds: [butter.filling, onion, mushroom]
       en: "Fry the onion and mushrooms in the butter over medium-high heat for 10 min, until the pan is dry. Spread out until cold."
       tr: "Soğanı ve mantarı tereyağında, orta-yüksek ateşte tavada su kalmayana kadar 10 dakika kavurun. Yayarak soğutun."
@@ -479,7 +479,7 @@
     - ingredientIds: []
       en: "Pinch the dough shut over the filling and roll the pie seam down onto a lined pan. Let rise for 20 min and heat the oven to 190 °C."
       tr: "Hamuru harcın üzerinde birleştirip yapıştırın, ek yeri altta kâğıtlı tepsiye çevirin. 20 dakika mayalandırın ve fırını 190 °C'ye ısıtın."
-      de: "Den Teig über der Füllung zusammendrücken und mit der Naht nach unten aufs belegte Blech rollen. 20 Minuten gehen lassen, den Ofen auf 190 °C vorheizen."
+      de: "Den Teig über der Füllung zusammendrücken und mit der Naht nach unten auf ein Blech mit Backpapier rollen. 20 Minuten gehen lassen, den Ofen auf 190 °C vorheizen."
     - ingredientIds: [egg_yolk]
       en: "Paint with the yolk and cut three steam holes. Bake for 40 min, until chestnut brown and 63 °C in the center."
       tr: "Yumurta sarısını sürüp üç buhar deliği açın. Kestane rengini alıp ortası 63 °C olana kadar 40 dakika pişirin."
@@ -509,7 +509,7 @@
   steps:
     - ingredientIds: [waxy_potato]
       en: "Boil the potatoes whole for 18 min, until barely tender. When you can handle them, peel and cut into 5 mm slices."
-      tr: "Patatesleri bütün halde, hafif diri kalacak şekilde 18 dakika haşlayın. El yakmayacak kadar soğuyunca soyup 5 mm'lik dilimleyin."
+      tr: "Patatesleri bütün halde, hafif diri kalacak şekilde 18 dakika haşlayın. El yakmayacak kadar soğuyunca soyup 5 mm kalınlığında dilimleyin."
       de: "Die Kartoffeln im Ganzen 18 Minuten knapp gar kochen. Etwas ausdampfen lassen, pellen und in 5 mm dicke Scheiben schneiden."
     - ingredientIds: [butter.layers, onion]
       en: "Heat the oven to 175 °C. Grease a 20 × 28 cm dish with a little of the butter and soften the onion in the rest over medium heat for 6 min."
@@ -552,14 +552,14 @@
     - ingredientIds: [gouda]
       en: "Spread in a lined 25 × 35 cm pan and sprinkle with the Gouda. Bake for 11 min, until set but not browned, or it will crack when rolled."
       tr: "Kâğıt serili 25 × 35 cm'lik tepsiye yayıp peyniri serpin. Tutana kadar 11 dakika pişirin; kızarırsa sararken çatlar."
-      de: "Auf ein belegtes Blech (25 × 35 cm) streichen und mit Gouda bestreuen. 11 Minuten stocken, aber nicht bräunen lassen, sonst bricht die Platte."
+      de: "Auf ein Blech (25 × 35 cm) mit Backpapier streichen und mit Gouda bestreuen. 11 Minuten stocken, aber nicht bräunen lassen, sonst bricht die Platte."
     - ingredientIds: []
       en: "Cool for 20 min, turn cheese side down onto a board and peel away the paper."
       tr: "20 dakika soğutun, peynirli yüzü alta gelecek şekilde tahtaya çevirip kâğıdını soyun."
       de: "20 Minuten abkühlen lassen, mit der Käseseite nach unten auf ein Brett stürzen und das Papier abziehen."
     - ingredientIds: [cream_cheese, prepared_horseradish, lemon_zest, smoked_salmon]
       en: "Mix the cream cheese, horseradish and zest and spread it to the edges. Cover with the salmon, leaving a strip bare along the far long side."
-      tr: "Krem peyniri bayır turpu ve limon kabuğuyla karıştırıp kenarlara kadar sürün. Uzak uzun kenarda bir şerit boş bırakarak somonu serin."
+      tr: "Krem peyniri bayır turpu sosu ve limon kabuğuyla karıştırıp kenarlara kadar sürün. Karşıdaki uzun kenarda bir şerit boş bırakarak somonu serin."
       de: "Frischkäse, Meerrettich und Zitronenschale verrühren und bis zum Rand aufstreichen. Mit Lachs belegen, an der hinteren Längsseite einen Streifen frei lassen."
     - ingredientIds: []
       en: "Roll up tightly toward the bare strip, wrap and chill for 4 hours, until firm. Cut 2 cm slices, wiping the knife between cuts."
@@ -591,7 +591,7 @@
       de: "Die Gelatine 5 Minuten kalt einweichen. Den Fond erwärmen, nicht kochen, und die ausgedrückten Blätter darin auflösen."
     - ingredientIds: [smoked_trout, schmand, prepared_horseradish, lemon_juice]
       en: "Blend the trout with the warm stock, schmand, horseradish and lemon juice, then rub through a sieve to remove stray bones."
-      tr: "Alabalığı ılık balık suyu, ekşi krema, bayır turpu ve limon suyuyla püre yapın; kılçık kalmasın diye süzgeçten geçirin."
+      tr: "Alabalığı ılık balık suyu, ekşi krema, bayır turpu sosu ve limon suyuyla püre yapın; kılçık kalmasın diye süzgeçten geçirin."
       de: "Die Forelle mit warmem Fond, Schmand, Meerrettich und Zitronensaft pürieren und durch ein Sieb streichen, damit keine Gräte bleibt."
     - ingredientIds: [heavy_cream, salt]
       en: "Chill for 10 min, until the purée starts to thicken. Whip the cream to soft peaks, fold it in and salt a little boldly, as cold mutes flavor."
@@ -603,7 +603,7 @@
       de: "In eine tiefe Schüssel füllen und abgedeckt 3 Stunden kalt stellen, bis die Mousse stichfest ist."
     - ingredientIds: [pumpernickel, trout_roe, garden_cress]
       en: "Scoop ovals with a spoon dipped in hot water, set them on the pumpernickel and crown with roe and cress."
-      tr: "Sıcak suya batırdığınız kaşıkla oval parçalar alın, çavdar ekmeğinin üzerine koyup havyar ve tereyle süsleyin."
+      tr: "Sıcak suya batırdığınız kaşıkla oval parçalar alın, pumpernickel ekmeğinin üzerine koyup havyar ve tereyle süsleyin."
       de: "Mit einem heiß abgespülten Löffel Nocken abstechen, auf den Pumpernickel setzen und mit Kaviar und Kresse krönen."
 
 - id: trucha-a-la-navarra
@@ -670,7 +670,7 @@
       de: "Im selben Öl Zwiebeln, Knoblauch und Lorbeer bei schwacher bis mittlerer Hitze 25 Minuten weich und honigfarben schmoren."
     - ingredientIds: [sweet_paprika, dried_oregano, sherry, sherry_vinegar, fish_stock]
       en: "Stir in the paprika and oregano, follow at once with the sherry, vinegar and stock and simmer for 7 min, until jammy."
-      tr: "Toz biberi ve kekiği karıştırın; hemen ardından şeriyi, sirkeyi ve balık suyunu ekleyip koyulaşana kadar 7 dakika pişirin."
+      tr: "Toz biberi ve kekiği katın; hemen ardından şeriyi, sirkeyi ve balık suyunu ekleyip koyulaşana kadar 7 dakika pişirin."
       de: "Paprikapulver und Oregano einrühren, sofort mit Sherry, Essig und Fond ablöschen und 7 Minuten sämig köcheln."
     - ingredientIds: []
       en: "Tuck the tuna and its juices under the onions and cook on low for only 3 min; any longer and it turns dry."
@@ -701,7 +701,7 @@
     - { amount: 1, unit: tsp, foodId: smoked_paprika, group: dough }
     - { amount: 170, unit: ml, foodId: water, preparationIds: [lukewarm], group: dough }
     - { amount: 50, unit: ml, foodId: white_wine, group: dough }
-    - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: glaze }
+    - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: brushing }
   steps:
     - ingredientIds: [olive_oil, onion, red_bell_pepper, salt.filling, tomato_paste]
       en: "Stew the onions and peppers with the salt in the oil over medium-low heat for 25 min, until melting. Stir in the tomato paste near the end."
@@ -714,12 +714,12 @@
     - ingredientIds: [flour, instant_yeast, salt.dough, smoked_paprika, water, white_wine]
       en: "Knead the flour, yeast, salt, paprika, water, wine and the saved oil into a supple dough. Cover and rest for 1 hour; it rises only a little."
       tr: "Unu, mayayı, tuzu, toz biberi, suyu, şarabı ve ayırdığınız yağı yumuşak bir hamur olana kadar yoğurun. Örtüp 1 saat dinlendirin; az kabarır."
-      de: "Mehl, Hefe, Salz, Paprikapulver, Wasser, Wein und das Öl geschmeidig kneten. Zugedeckt 1 Stunde ruhen lassen; der Teig geht nur wenig auf."
+      de: "Mehl, Hefe, Salz, Paprikapulver, Wasser, Wein und das aufgefangene Öl geschmeidig kneten. Zugedeckt 1 Stunde ruhen lassen; der Teig geht nur wenig auf."
     - ingredientIds: [canned_tuna, egg.filling]
       en: "Heat the oven to 190 °C. Roll half the dough to 30 × 40 cm, lay it on a lined pan and top with the vegetables, tuna and eggs, leaving a 2 cm rim."
       tr: "Fırını 190 °C'ye ısıtın. Hamurun yarısını 30 × 40 cm açıp kâğıtlı tepsiye serin. Kenarda 2 cm bırakarak sebzeyi, ton balığını ve yumurtayı yayın."
-      de: "Den Ofen auf 190 °C vorheizen. Den halben Teig auf 30 × 40 cm ausrollen, aufs belegte Blech legen und bis auf 2 cm Rand mit Gemüse, Thunfisch und Eiern belegen."
-    - ingredientIds: [egg.glaze]
+      de: "Den Ofen auf 190 °C vorheizen. Den halben Teig auf 30 × 40 cm ausrollen, auf ein Blech mit Backpapier legen und bis auf 2 cm Rand mit Gemüse, Thunfisch und Eiern belegen."
+    - ingredientIds: [egg.brushing]
       en: "Roll out the rest as a lid and twist the edges together into a rope. Cut a chimney in the center, prick all over and brush with egg."
       tr: "Kalan hamuru açıp üzerine kapatın, kenarları halat gibi bükün. Ortasına baca açın, çatalla delip yumurta sürün."
       de: "Den Rest als Deckel ausrollen, auflegen und die Ränder zur Kordel drehen. Mittig ein Loch ausschneiden, einstechen und mit Ei bestreichen."
@@ -756,9 +756,9 @@
       tr: "Patatesi çatalla ezin; ton balığı, taze soğan, maydanoz, kapari, harissa ve tuzla karıştırın."
       de: "Die Kartoffel mit der Gabel zerdrücken und mit Thunfisch, Frühlingszwiebeln, Petersilie, Kapern, Harissa und Salz mischen."
     - ingredientIds: [neutral_oil]
-      en: "Heat the oil to 180 °C in a 28 cm skillet before you fill anything; a filled brik soaks through if it waits."
-      tr: "Doldurmaya başlamadan yağı 28 cm'lik tavada 180 °C'ye ısıtın; dolu brik beklerse ıslanıp yırtılır."
-      de: "Das Öl schon vor dem Füllen in einer Pfanne (28 cm) auf 180 °C erhitzen, denn ein gefülltes Brik weicht schnell durch."
+      en: "Heat the oil to 180 °C in a deep 28 cm skillet before you fill anything; a filled brik soaks through if it waits."
+      tr: "Doldurmaya başlamadan yağı 28 cm'lik derin tavada 180 °C'ye ısıtın; dolu brik beklerse ıslanıp yırtılır."
+      de: "Das Öl schon vor dem Füllen in einer tiefen Pfanne (28 cm) auf 180 °C erhitzen, denn ein gefülltes Brik weicht schnell durch."
     - ingredientIds: [brik_pastry, egg]
       en: "Lay a sheet in a soup plate and fold its edges in to make a square. Build a ring of filling on one half, crack an egg into it and fold to a triangle."
       tr: "Bir yaprağı çukur tabağa serip kenarlarını kare olacak şekilde katlayın. Yarısına harçtan halka yapın, içine yumurta kırıp üçgen kapatın."
@@ -807,7 +807,7 @@
     - ingredientIds: [curry_leaf, pandan_leaf, cinnamon_stick, water.fish]
       en: "Line a heavy pot with the curry leaves, pandan and cinnamon and fit in the fish in one layer. Rinse the paste bowl with the water and add it."
       tr: "Kalın tabanlı tencereye köri yaprağını, pandanı ve tarçını serin, balığı tek sıra dizin. Macun kabını suyla çalkalayıp ekleyin."
-      de: "Einen schweren Topf mit Curryblättern, Pandan und Zimt auslegen und den Fisch nebeneinander hineinsetzen. Die Schüssel mit dem Wasser ausspülen und angießen."
+      de: "Einen schweren Topf mit Curryblättern, Pandan und Zimt auslegen und den Fisch nebeneinander hineinsetzen. Die Schüssel mit dem Wasser ausschwenken und es angießen."
     - ingredientIds: []
       en: "Cook half covered on low for 25 min, shaking rather than stirring, until the pot is dry and the fish is firm and black-crusted."
       tr: "Kapağı aralık, kısık ateşte, karıştırmadan sallayarak suyu bitip balık sıkı ve kara kabuklu olana kadar 25 dakika pişirin."
