@@ -422,7 +422,7 @@
   totalMinutes: 65
   ingredients:
     - { amount: 240, unit: g, foodId: brown_rice }
-    - { amount: 250, unit: g, foodId: edamame, preparationIds: [shelled] }
+    - { amount: 250, unit: g, foodId: edamame }
     - { amount: 1, unit: tbsp, foodId: soy_sauce }
     - { amount: 1, unit: tbsp, foodId: sesame_oil }
     - { amount: 1, unit: piece, foodId: carrot, preparationIds: [roughly_chopped] }
