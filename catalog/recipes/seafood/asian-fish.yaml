@@ -669,7 +669,7 @@
       de: "Schalotten, Knoblauch, Chilis, Galgant, Kurkuma und Garnelenpaste pürieren. Im Öl bei mittlerer Hitze 6 Minuten trocken braten und erkalten lassen."
     - ingredientIds: [mackerel_fillet, fresh_coconut, coconut_cream, makrut_lime_leaf, palm_sugar, salt]
       en: "Mince the mackerel finely. Knead with the paste, coconut, coconut cream, lime leaves, sugar and salt for 4 min, until it sticks to your palm."
-      tr: "Uskumruyu incecik kıyın. Ezme, Hindistan cevizi ve kreması, limon yaprağı, şeker ve tuzla avucunuza yapışana kadar 4 dakika yoğurun."
+      tr: "Uskumruyu incecik kıyın. Ezme, Hindistan cevizi ve kreması, misket limonu yaprağı, şeker ve tuzla avucunuza yapışana kadar 4 dakika yoğurun."
       de: "Die Makrele fein hacken. Mit Paste, Kokosfleisch, Kokoscreme, Limettenblättern, Zucker und Salz 4 Minuten kneten, bis die Masse an der Hand klebt."
     - ingredientIds: [lemongrass]
       en: "Bruise the thick ends of the lemongrass. Wind a lump of the mixture around each, twirling the stalk to make a slim drumstick."
