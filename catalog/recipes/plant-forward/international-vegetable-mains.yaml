@@ -396,7 +396,7 @@
     - { amount: 30, unit: g, foodId: butter }
   steps:
     - ingredientIds: [frozen_corn, egg, milk, arepa_flour, sugar, salt]
-      en: "Pulse the corn, egg, milk, arepa flour, sugar and salt in a blender, stopping while bits of kernel are still visible."
+      en: "Pulse the corn, egg, milk, cornmeal, sugar and salt in a blender, stopping while bits of kernel are still visible."
       tr: "Mısırı, yumurtayı, sütü, mısır ununu, şekeri ve tuzu blenderde kısa aralıklarla çekin; tane parçaları hâlâ seçilmeli."
       de: "Mais, Ei, Milch, Maismehl, Zucker und Salz stoßweise mixen; es sollen noch Maisstückchen zu sehen sein."
     - ingredientIds: []
