@@ -17,6 +17,7 @@ trout_roe: { en: ["trout roe"], tr: ["alabalık havyarı"], de: ["Forellenkaviar
 # Shellfish
 whole_crab: { en: ["whole crab", "whole crabs"], tr: ["bütün yengeç"], de: ["Taschenkrebs", "Taschenkrebse"], units: [piece, g], pieceGrams: 700, flags: [fish], synonyms: { en: ["mud crab", "brown crab"], tr: ["pavurya"] } }
 whole_lobster: { en: ["whole lobster", "whole lobsters"], tr: ["bütün ıstakoz"], de: ["ganzer Hummer", "ganze Hummer"], units: [piece, g], pieceGrams: 600, flags: [fish] }
+whole_squid: { en: ["whole squid"], tr: ["bütün kalamar"], de: ["ganze Kalmare"], units: [g], flags: [fish] }
 
 # Dried fish
 stockfish: { en: ["stockfish"], tr: ["tuzsuz kurutulmuş morina"], de: ["Stockfisch"], units: [g], flags: [fish] }
