@@ -24,7 +24,7 @@
       de: "Zucchini in einem Sieb salzen und 15 Minuten stehen lassen. In einem Tuch kräftig auswringen, sonst saugen die Puffer Fett auf."
     - ingredientIds: [egg, scallion, dill, mint, white_cheese, black_pepper]
       en: "Beat the eggs and mix in the scallions, dill, mint, cheese and pepper."
-      tr: "Yumurtaları çırpın; taze soğanı, dereotunu, naneyi, peyniri ve karabiberi karıştırın."
+      tr: "Yumurtaları çırpın; taze soğanı, dereotunu, naneyi, peyniri ve karabiberi ekleyip karıştırın."
       de: "Eier verquirlen und mit Frühlingszwiebeln, Dill, Minze, Käse und Pfeffer mischen."
     - ingredientIds: [flour, baking_powder]
       en: "Just before frying, fold in the zucchini, flour and baking powder to make a batter that drops thickly from the spoon."
@@ -62,12 +62,12 @@
     - { amount: 300, unit: g, foodId: romaine, preparationIds: [leaves_separated] }
   steps:
     - ingredientIds: [red_lentil, water]
-      en: "Cook the lentils in the water, lid ajar, over medium-low heat for 18 min, until they are a loose porridge with some liquid left."
-      tr: "Mercimeği suyla, kapağı aralık, orta-kısık ateşte 18 dakika pişirin. Taneler dağılmalı ama biraz sulu kalmalı."
-      de: "Linsen im Wasser halb zugedeckt bei schwacher bis mittlerer Hitze 18 Minuten zu einem noch recht flüssigen Brei kochen."
+      en: "Bring the lentils to a boil in the water. Cook, lid ajar, over medium-low heat for 18 min, until they are a loose porridge with some liquid left."
+      tr: "Mercimeği suyla kaynatın. Kapağı aralık, orta-kısık ateşte 18 dakika pişirin. Taneler dağılmalı ama biraz sulu kalmalı."
+      de: "Linsen im Wasser aufkochen und halb zugedeckt bei schwacher bis mittlerer Hitze 18 Minuten zu einem noch recht flüssigen Brei kochen."
     - ingredientIds: [fine_bulgur, salt]
       en: "Turn off the heat, stir in the bulgur and salt and cover for 25 min, until the bulgur has swollen and lost its grit."
-      tr: "Ocağı kapatın, bulguru ve tuzu karıştırın. Kapağını örtüp bulgur şişene kadar 25 dakika bekletin."
+      tr: "Ocağı kapatın, bulguru ve tuzu ekleyip karıştırın. Kapağını örtüp bulgur şişene kadar 25 dakika bekletin."
       de: "Herd ausschalten, Bulgur und Salz einrühren und zugedeckt 25 Minuten weich quellen lassen."
     - ingredientIds: [olive_oil, onion, tomato_paste, red_pepper_paste, ground_cumin, aleppo_pepper]
       en: "Meanwhile, fry the onion in the oil over medium heat for 8 min, until golden. Add both pastes and the spices and stir until they smell toasty."
@@ -124,7 +124,7 @@
       de: "Walnüsse, Öl und Granatapfelsirup 5 Minuten unterkneten, bis die Masse dunkel glänzt und geschmeidig ist."
     - ingredientIds: [parsley, iceberg_lettuce, lemon]
       en: "Fold in the parsley and clench small pieces into ridged shapes. Eat each wrapped in lettuce with a good squeeze of lemon."
-      tr: "Maydanozu ezmeden karıştırın, küçük parçaları avucunuzda sıkarak şekillendirin. Marula sarıp bol limonla yiyin."
+      tr: "Maydanozu ekleyip ezmeden karıştırın, küçük parçaları avucunuzda sıkarak şekillendirin. Marula sarıp bol limonla yiyin."
       de: "Petersilie unterheben und kleine Stücke in der Faust zu gerillten Happen drücken. In Salat gewickelt mit viel Zitrone essen."
 
 - id: yesil-mercimek-yemegi
@@ -156,7 +156,7 @@
     - ingredientIds: [olive_oil, onion, turkish_green_pepper, carrot]
       en: "Meanwhile, cook the onion, peppers and carrot in the oil in a second pot over medium heat for 7 min, until the onion starts to color."
       tr: "Bu arada başka bir tencerede soğanı, biberi ve havucu zeytinyağında orta ateşte soğan pembeleşene kadar 7 dakika kavurun."
-      de: "Inzwischen Zwiebel, Paprika und Möhre in einem zweiten Topf im Öl bei mittlerer Hitze 7 Minuten leicht anbräunen."
+      de: "Inzwischen Zwiebel, Paprika und Karotte in einem zweiten Topf im Öl bei mittlerer Hitze 7 Minuten leicht anbräunen."
     - ingredientIds: [garlic_clove, tomato_paste, red_pepper_paste, ground_cumin]
       en: "Clear a space and fry the garlic, both pastes and the cumin in it for 2 min, until the raw smell is gone."
       tr: "Tencerenin ortasını açın; sarımsağı, salçaları ve kimyonu çiğ kokusu gidene kadar 2 dakika kavurun."
@@ -192,7 +192,7 @@
   steps:
     - ingredientIds: [pumpkin, flour]
       en: "Heat the oven to 190 °C. Slice the pumpkin 1 cm thick, dust with the flour and overlap the slices in a 32 cm round baking pan."
-      tr: "Fırını 190 °C'ye ısıtın. Kabağı 1 cm kalınlığında dilimleyip unlayın, 32 cm'lik yuvarlak tepsiye balık sırtı dizin."
+      tr: "Fırını 190 °C'ye ısıtın. Bal kabağını 1 cm kalınlığında dilimleyip unlayın, 32 cm'lik yuvarlak tepsiye balık sırtı dizin."
       de: "Backofen auf 190 °C vorheizen. Kürbis in 1 cm dicke Scheiben schneiden, mehlieren und dachziegelartig in eine runde Form (32 cm) legen."
     - ingredientIds: [onion, salt, dried_mint, aleppo_pepper]
       en: "Rub the onions with the salt, mint and Aleppo pepper until they weep. Push half between the slices and strew the rest on top."
@@ -239,12 +239,12 @@
       de: "Backofen auf 220 °C vorheizen. Pro Person eine sehr große Kartoffel einstechen und auf dem Rost 80 Minuten backen, bis sie außen fest und innen weich ist."
     - ingredientIds: [red_cabbage, lemon_juice, salt.topping]
       en: "Meanwhile, squeeze the cabbage with the lemon juice and salt until it turns magenta and soft."
-      tr: "Bu arada mor lahanayı limon suyu ve tuzla, rengi açılıp yumuşayana kadar ovun."
+      tr: "Bu arada kırmızı lahanayı limon suyu ve tuzla, rengi açılıp yumuşayana kadar ovun."
       de: "Inzwischen den Rotkohl mit Zitronensaft und Salz kneten, bis er weich und leuchtend rot ist."
     - ingredientIds: [carrot, frozen_pea, frozen_corn, mayonnaise]
       en: "Boil the carrot, peas and corn together for 5 min, until tender. Rinse cold, shake dry and bind with the mayonnaise."
       tr: "Havucu, bezelyeyi ve mısırı yumuşayana kadar 5 dakika haşlayın. Soğuk sudan geçirip süzün, mayonezle karıştırın."
-      de: "Möhre, Erbsen und Mais 5 Minuten weich kochen. Abschrecken, gut abtropfen lassen und mit der Mayonnaise mischen."
+      de: "Karotte, Erbsen und Mais 5 Minuten weich kochen. Abschrecken, gut abtropfen lassen und mit der Mayonnaise mischen."
     - ingredientIds: [butter, kasar, salt.potatoes]
       en: "Split the potatoes straight from the oven. Beat the butter, cheese and salt into the flesh, inside the skin, until it pulls in strings."
       tr: "Patatesleri fırından çıkar çıkmaz yarın. Tereyağını, kaşarı ve tuzu ekleyip kabuğun içinde, sünene kadar ezerek karıştırın."
@@ -280,12 +280,12 @@
       de: "Inzwischen die Kohlblätter aufrollen und fein schneiden. 5 Minuten blanchieren, um die Bitterstoffe zu mildern, und abgießen."
     - ingredientIds: [neutral_oil, onion, salt]
       en: "Brown the onions lightly in the oil in a heavy pot over medium heat for 8 min. Toss with the greens and salt."
-      tr: "Soğanı kalın tabanlı tencerede, sıvı yağda orta ateşte pembeleşene kadar 8 dakika kavurun. Lahanayı ve tuzu karıştırın."
+      tr: "Soğanı kalın tabanlı tencerede, sıvı yağda orta ateşte pembeleşene kadar 8 dakika kavurun. Lahanayı ve tuzu ekleyip karıştırın."
       de: "Zwiebeln in einem schweren Topf im Öl bei mittlerer Hitze 8 Minuten leicht bräunen. Kohl und Salz untermischen."
     - ingredientIds: [water]
-      en: "Make a nest in the greens, fill with the rice, pour the water on it and draw the greens over. Cover and cook on very low heat for 25 min, until tender."
-      tr: "Lahananın ortasını havuz gibi açın, pirinci koyup suyu dökün ve üzerini lahanayla örtün. Kapağı kapalı, çok kısık ateşte yumuşayana kadar 25 dakika pişirin."
-      de: "Eine Mulde in den Kohl drücken, Reis und Wasser hineingeben und mit Kohl bedecken. Zugedeckt bei schwächster Hitze 25 Minuten weich garen."
+      en: "Make a nest in the greens, add the rice and water and draw the greens over. Bring to a boil, cover and cook on very low heat for 25 min, until tender."
+      tr: "Lahananın ortasını havuz gibi açın, pirinci koyup suyu dökün ve üzerini lahanayla örtün. Kaynayınca kapağı kapatın, çok kısık ateşte yumuşayana kadar 25 dakika pişirin."
+      de: "Eine Mulde in den Kohl drücken, Reis und Wasser hineingeben und mit Kohl bedecken. Aufkochen und zugedeckt bei schwächster Hitze 25 Minuten weich garen."
     - ingredientIds: [butter, aleppo_pepper]
       en: "Sizzle the butter with the Aleppo pepper and pour it in. Rest covered for 10 min, and only then fork rice and greens together."
       tr: "Tereyağını pul biberle kızdırıp üzerine dökün. Kapağı kapalı 10 dakika demlendirin, ancak ondan sonra çatalla harmanlayın."
@@ -357,7 +357,7 @@
       de: "Eier, Mehl, Salz und Kreuzkümmel glatt rühren und mit dem Mineralwasser zu einem dickflüssigen Teig verdünnen."
     - ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep pot. Dip the florets by the stalk and fry a few at a time for 4 min, until puffed and golden. Drain on paper."
-      tr: "Yağı derin tencerede 175 °C'ye ısıtın. Karnabaharları sapından tutup bulamaca batırın, azar azar kabarıp kızarana kadar 4 dakika pişirin. Kâğıt havluya alın."
+      tr: "Yağı derin tencerede 175 °C'ye ısıtın. Karnabaharları sapından tutup bulamaca batırın; partiler hâlinde, kabarıp kızarana kadar 4 dakika pişirin. Kâğıt havluya alın."
       de: "Öl in einem hohen Topf auf 175 °C erhitzen. Röschen am Stiel durch den Teig ziehen, portionsweise 4 Minuten goldgelb ausbacken und abtropfen lassen."
     - ingredientIds: [yogurt, garlic_clove, sumac]
       en: "Mix the yogurt and garlic, dust with the sumac and serve on the side so the crust stays crisp."
@@ -429,7 +429,7 @@
       de: "Backofen auf 210 °C vorheizen. Champignons abreiben, die Stiele herausdrehen und klein hacken."
     - ingredientIds: [olive_oil]
       en: "Rub the caps with the oil and roast hollow side down in a baking dish for 10 min, until they shed their water. Pour it off."
-      tr: "Şapkaları zeytinyağıyla ovun, fırın kabına ters dizip suyunu salana kadar 10 dakika pişirin. Biriken suyu dökün."
+      tr: "Şapkaları zeytinyağıyla ovun, fırın kabına oyukları alta gelecek şekilde dizip suyunu salana kadar 10 dakika pişirin. Biriken suyu dökün."
       de: "Die Hüte mit Öl einreiben und mit der Öffnung nach unten in einer Form 10 Minuten backen, bis Wasser austritt. Dieses abgießen."
     - ingredientIds: [butter, red_pointed_pepper, turkish_green_pepper, garlic_clove, dried_oregano, salt]
       en: "Meanwhile, fry the stems, peppers and garlic in the butter over medium-high heat for 7 min, until dry. Season with the oregano and salt."
@@ -467,9 +467,9 @@
       tr: "Soğanı büyük tencerede, zeytinyağında orta ateşte sararana kadar 8 dakika kavurun. Ispanağı söndükçe parça parça ekleyin."
       de: "Zwiebeln in einem großen Topf im Öl bei mittlerer Hitze 8 Minuten goldgelb dünsten. Den Spinat nach und nach darin zusammenfallen lassen."
     - ingredientIds: [baldo_rice, salt]
-      en: "Push the rice and salt down into the spinach juices. Cover and cook on low for 18 min, until the grains are soft."
-      tr: "Pirinci ve tuzu ıspanağın saldığı suya gömün. Kapağı kapalı, kısık ateşte pirinç yumuşayana kadar 18 dakika pişirin."
-      de: "Reis und Salz in den Spinatsaft drücken. Zugedeckt bei schwacher Hitze 18 Minuten garen, bis die Körner weich sind."
+      en: "Push the rice and salt down into the spinach juices and bring to a simmer. Cover and cook on low for 18 min, until the grains are soft."
+      tr: "Pirinci ve tuzu ıspanağın saldığı suya gömün. Kaynayınca kapağı kapatın, kısık ateşte pirinç yumuşayana kadar 18 dakika pişirin."
+      de: "Reis und Salz in den Spinatsaft drücken und aufkochen. Zugedeckt bei schwacher Hitze 18 Minuten garen, bis die Körner weich sind."
     - ingredientIds: []
       en: "Boil off any liquid and spread on a platter. Let it cool for 5 min so the yogurt will not run, then cover with the yogurt."
       tr: "Kalan suyu çektirip servis tabağına yayın. Yoğurt sulanmasın diye 5 dakika ılıtın, sonra yoğurtla kaplayın."
@@ -586,9 +586,9 @@
     - { amount: 0.25, unit: tsp, foodId: salt, group: sauce }
   steps:
     - ingredientIds: [dried_chickpea]
-      en: "Soak the chickpeas in the fridge for 18 hours, then drain and dry well. Do not cook them: boiled or canned chickpeas dissolve in the oil."
+      en: "Soak the chickpeas in plenty of water in the fridge for 18 hours, then drain and dry well. Do not cook them: boiled or canned ones dissolve in the oil."
       tr: "Nohudu bol suyla buzdolabında 18 saat ıslatın, süzüp iyice kurulayın. Haşlamayın; haşlanmış ya da konserve nohut yağda dağılır."
-      de: "Kichererbsen im Kühlschrank 18 Stunden einweichen, abgießen und gut trocknen. Nicht kochen: Gegarte Kichererbsen zerfallen im Öl."
+      de: "Kichererbsen in reichlich Wasser im Kühlschrank 18 Stunden einweichen, abgießen und gut trocknen. Nicht kochen: Gegarte Kichererbsen zerfallen im Öl."
     - ingredientIds: [onion, garlic_clove, parsley, cilantro, ground_cumin, ground_coriander, salt.patties]
       en: "Pulse them in a food processor with the onion, garlic, herbs, spices and salt until as fine as couscous and a squeezed handful holds."
       tr: "Soğan, sarımsak, yeşillikler, baharatlar ve tuzla robotta ince bulgur iriliğinde çekin; avuçta sıkınca dağılmamalı."
@@ -607,7 +607,7 @@
       de: "Öl in einem hohen Topf auf 175 °C erhitzen. Backpulver unter die Masse mischen und locker leicht abgeflachte Bällchen von 4 cm formen."
     - ingredientIds: []
       en: "Fry in small batches for 4 min, untouched until a crust forms, until walnut brown outside and fluffy green inside. Serve with the sauce."
-      tr: "Azar azar, kabuk tutana dek dokunmadan 4 dakika kızartın; dışı koyu kahve, içi yeşil ve kabarık olmalı. Tahin sosuyla servis edin."
+      tr: "Küçük partiler hâlinde, kabuk tutana dek dokunmadan 4 dakika kızartın; dışı koyu kahve, içi yeşil ve kabarık olmalı. Tahin sosuyla servis edin."
       de: "In kleinen Portionen 4 Minuten nussbraun frittieren, erst bewegen, wenn sich eine Kruste gebildet hat. Mit der Sauce servieren."
 
 - id: maghmour
@@ -686,12 +686,12 @@
       de: "Joghurt, Tahin, Knoblauch, Zitronensaft und Salz verquirlen und mit etwas Kichererbsensud anwärmen."
     - ingredientIds: [ghee, pine_nut]
       en: "Fry the pine nuts in the ghee over medium heat for 2 min, pulling the pan away as soon as they turn gold."
-      tr: "Çam fıstığını sadeyağda orta ateşte 2 dakika kavurun, rengi döner dönmez ocaktan alın."
-      de: "Pinienkerne im Ghee bei mittlerer Hitze 2 Minuten rösten und vom Herd ziehen, sobald sie golden sind."
+      tr: "Dolmalık fıstığı sadeyağda orta ateşte 2 dakika kavurun, rengi döner dönmez ocaktan alın."
+      de: "Pinienkerne im Butterschmalz bei mittlerer Hitze 2 Minuten rösten und vom Herd ziehen, sobald sie golden sind."
     - ingredientIds: [sweet_paprika]
       en: "Layer the bread, the chickpeas with a small ladle of broth, and the yogurt. Top with paprika, nuts and hot ghee and eat before the crunch goes."
       tr: "Tabağa sırayla ekmeği, küçük bir kepçe suyuyla nohudu ve yoğurdu koyun. Toz biberi, fıstığı ve kızgın yağı ekleyip ekmek yumuşamadan yiyin."
-      de: "Brot, Kichererbsen mit einer kleinen Kelle Sud und Joghurt schichten. Paprikapulver, Kerne und heißes Ghee darübergeben und sofort essen."
+      de: "Brot, Kichererbsen mit einer kleinen Kelle Sud und Joghurt schichten. Paprikapulver, Kerne und heißes Butterschmalz darübergeben und sofort essen."
 
 - id: ful-medames
   title: { en: "Ful Medames", tr: "Ful Medames", de: "Ful Medames" }
@@ -745,7 +745,7 @@
     - { amount: 850, unit: ml, foodId: water }
     - { amount: 2, unit: piece, foodId: eggplant, preparationIds: [peeled, diced] }
     - { amount: 3, unit: tsp, foodId: ground_cumin }
-    - { amount: 1, unit: tsp, foodId: fennel_seed, preparationIds: [crushed] }
+    - { amount: 1, unit: tsp, foodId: fennel_seed, preparationIds: [pounded] }
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 200, unit: ml, foodId: pomegranate_juice }
     - { amount: 15, unit: g, foodId: flour }
@@ -817,4 +817,4 @@
     - ingredientIds: [pita, amba]
       en: "Open the pitas at the top. Fill in two rounds of tahini, eggplant, egg, salad and amba, so that the last bite has everything too."
       tr: "Pitaları üstten cep gibi açın. Son lokmada da hepsi olsun diye tahini, patlıcanı, yumurtayı, salatayı ve ambayı iki kat hâlinde doldurun."
-      de: "Pitas oben öffnen. Tahin, Aubergine, Ei, Salat und Amba in zwei Lagen einfüllen, damit auch der letzte Bissen von allem hat."
+      de: "Pitas oben öffnen. Tahin, Aubergine, Ei, Salat und Amba in zwei Lagen einfüllen, damit auch der letzte Bissen von allem etwas hat."
