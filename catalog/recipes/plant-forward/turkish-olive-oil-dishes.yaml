@@ -111,11 +111,11 @@
     - ingredientIds: [olive_oil, pearl_onion, carrot, waxy_potato]
       en: "In a pot wide enough for all the artichokes, turn the onions, carrots and potato in the oil over medium heat for 5 min, until glossy."
       tr: "Enginarların yan yana sığacağı bir tencerede soğanı, havucu ve patatesi zeytinyağında orta ateşte 5 dakika, parlayana kadar çevirin."
-      de: "In einem Topf, in den alle Böden nebeneinander passen, Zwiebeln, Möhren und Kartoffeln im Öl bei mittlerer Hitze 5 Minuten andünsten."
+      de: "In einem Topf, in den alle Böden nebeneinander passen, Zwiebeln, Karotten und Kartoffeln im Öl bei mittlerer Hitze 5 Minuten andünsten."
     - ingredientIds: []
-      en: "Nestle in the artichokes hollow side up and pour in their liquid. Cover with damp parchment and the lid and simmer on low for 25 min."
-      tr: "Enginarları çukur tarafı üste gelecek şekilde dizip limonlu suyu dökün. Islak yağlı kâğıt ve kapakla örtün, kısık ateşte 25 dakika pişirin."
-      de: "Böden mit der Mulde nach oben hineinsetzen, das Zitronenwasser angießen. Mit nassem Backpapier und Deckel bei schwacher Hitze 25 Minuten garen."
+      en: "Nestle in the artichokes hollow side up, pour in their liquid and bring to a boil. Cover with damp parchment and the lid and simmer on low for 25 min."
+      tr: "Enginarları çukur tarafı üste gelecek şekilde dizip limonlu suyu dökün. Kaynayınca ıslak yağlı kâğıt ve kapakla örtün, kısık ateşte 25 dakika pişirin."
+      de: "Böden mit der Mulde nach oben hineinsetzen, das Zitronenwasser angießen und aufkochen. Mit nassem Backpapier und Deckel bei schwacher Hitze 25 Minuten garen."
     - ingredientIds: [frozen_pea]
       en: "Slip in the peas and cook for 8 min more, until a knife tip meets no resistance in the artichokes."
       tr: "Bezelyeyi ekleyin, bıçağın ucu enginara kolayca batana kadar 8 dakika daha pişirin."
@@ -149,15 +149,15 @@
     - ingredientIds: [olive_oil, carrot]
       en: "Give the carrots a head start in the oil in a wide pot: 4 min over medium heat, until the oil turns orange."
       tr: "Havuçları geniş bir tencerede, zeytinyağında orta ateşte yağa rengini verene kadar 4 dakika kavurun."
-      de: "Zuerst die Möhren in einem weiten Topf im Öl bei mittlerer Hitze 4 Minuten dünsten, bis sich das Öl orange färbt."
+      de: "Zuerst die Karotten in einem weiten Topf im Öl bei mittlerer Hitze 4 Minuten dünsten, bis sich das Öl orange färbt."
     - ingredientIds: []
       en: "Add the leeks, cover and sweat for 6 min, until they begin to give. Shake the pot instead of stirring."
       tr: "Pırasaları ekleyip kapağı kapatın, hafifçe yumuşayana kadar 6 dakika pişirin. Karıştırmak yerine tencereyi sallayın."
       de: "Lauch zugeben und zugedeckt 6 Minuten dünsten, bis er etwas nachgibt. Den Topf rütteln, statt zu rühren."
     - ingredientIds: [baldo_rice, sugar, salt, water]
-      en: "Trickle the rice into the gaps, then add the sugar, salt and water. Simmer covered on low for 22 min, until the grains are plump."
-      tr: "Pirinci aralara serpin; şekeri, tuzu ve suyu ekleyin. Kapağı kapalı, kısık ateşte pirinçler uzayana kadar 22 dakika pişirin."
-      de: "Reis in die Lücken streuen, Zucker, Salz und Wasser zugeben. Zugedeckt bei schwacher Hitze 22 Minuten garen, bis der Reis gequollen ist."
+      en: "Trickle the rice into the gaps, then add the sugar, salt and water and bring to a boil. Simmer covered on low for 22 min, until the grains are plump."
+      tr: "Pirinci aralara serpin; şekeri, tuzu ve suyu ekleyip kaynatın. Kapağı kapalı, kısık ateşte pirinçler uzayana kadar 22 dakika pişirin."
+      de: "Reis in die Lücken streuen, Zucker, Salz und Wasser zugeben und aufkochen. Zugedeckt bei schwacher Hitze 22 Minuten garen, bis der Reis gequollen ist."
     - ingredientIds: [lemon_juice, parsley]
       en: "Sprinkle with the lemon juice and leave covered off the heat for 1 hour. Serve barely warm or cold, with the parsley."
       tr: "Limon suyunu gezdirip ocaktan alın, kapağı kapalı 1 saat dinlendirin. Maydanozla ılık ya da soğuk servis edin."
@@ -188,11 +188,11 @@
     - ingredientIds: [olive_oil, onion, carrot]
       en: "Cook the onion and carrots in the oil in a shallow pot over medium heat for 6 min, until the onion is clear."
       tr: "Soğanı ve havucu yayvan tencerede, zeytinyağında orta ateşte soğan şeffaflaşana kadar 6 dakika kavurun."
-      de: "Zwiebel und Möhren in einem flachen Topf im Öl bei mittlerer Hitze 6 Minuten dünsten, bis die Zwiebel glasig ist."
+      de: "Zwiebel und Karotten in einem flachen Topf im Öl bei mittlerer Hitze 6 Minuten dünsten, bis die Zwiebel glasig ist."
     - ingredientIds: [water, sugar, salt]
-      en: "Lay the celeriac on top with all the juice, the water, sugar and salt. Cover and cook on low for 25 min, until tender but holding its edges."
-      tr: "Kerevizi meyve suyuyla birlikte üzerine dizin; suyu, şekeri ve tuzu ekleyin. Kapağı kapalı, kısık ateşte dağılmadan yumuşayana kadar 25 dakika pişirin."
-      de: "Sellerie samt Saft, Wasser, Zucker und Salz daraufgeben. Zugedeckt bei schwacher Hitze 25 Minuten garen, bis er weich ist, aber nicht zerfällt."
+      en: "Lay the celeriac on top with all the juice, the water, sugar and salt. Bring to a boil, cover and cook on low for 25 min, until tender but holding its edges."
+      tr: "Kerevizi meyve suyuyla birlikte üzerine dizin; suyu, şekeri ve tuzu ekleyip kaynatın. Kapağı kapalı, kısık ateşte dağılmadan yumuşayana kadar 25 dakika pişirin."
+      de: "Sellerie samt Saft, Wasser, Zucker und Salz daraufgeben und aufkochen. Zugedeckt bei schwacher Hitze 25 Minuten garen, bis er weich ist, aber nicht zerfällt."
     - ingredientIds: []
       en: "Move the vegetables to a dish. Boil the juices over high heat for 3 min, until lightly syrupy, and pour them over."
       tr: "Sebzeleri servis tabağına alın. Kalan suyu yüksek ateşte hafifçe koyulaşana kadar 3 dakika kaynatıp üzerine dökün."
@@ -232,7 +232,7 @@
       de: "Weinblätter trennen, überbrühen und 15 Minuten wässern. Abspülen, entstielen und einen Topf mit den eingerissenen Blättern auslegen."
     - ingredientIds: [olive_oil.filling, onion, pine_nut]
       en: "Meanwhile, cook the onions and pine nuts in the oil in a deep skillet over medium heat for 12 min, until the nuts are straw-colored."
-      tr: "Bu arada soğanı ve fıstığı derin bir tavada, zeytinyağında orta ateşte fıstıklar sararana kadar 12 dakika kavurun."
+      tr: "Bu arada soğanı ve dolmalık fıstığı derin bir tavada, zeytinyağında orta ateşte fıstıklar sararana kadar 12 dakika kavurun."
       de: "Inzwischen Zwiebeln und Pinienkerne in einer tiefen Pfanne im Öl bei mittlerer Hitze 12 Minuten dünsten, bis die Kerne goldgelb sind."
     - ingredientIds: [baldo_rice, dried_currant, sugar, salt, water.filling]
       en: "Stir in the rice, then the currants, sugar, salt and water. Cover and cook on low for 8 min, until dry; the rice should be only half done."
@@ -240,19 +240,19 @@
       de: "Reis einrühren, dann Korinthen, Zucker, Salz und Wasser. Zugedeckt bei schwacher Hitze 8 Minuten quellen lassen; der Reis soll nur halb gar sein."
     - ingredientIds: [ground_allspice, ground_cinnamon, dried_mint, parsley]
       en: "Fold in the allspice, cinnamon, mint and parsley and spread the filling out to cool for 15 min."
-      tr: "Yenibaharı, tarçını, naneyi ve maydanozu karıştırın. Harcı yayıp 15 dakika ılıtın."
+      tr: "Yenibaharı, tarçını, naneyi ve maydanozu ekleyip karıştırın. Harcı yayıp 15 dakika ılıtın."
       de: "Piment, Zimt, Minze und Petersilie unterheben und die Füllung ausgebreitet 15 Minuten abkühlen lassen."
     - ingredientIds: []
       en: "Lay each leaf veins up, put a thin line of filling at the stem end, fold in the sides and roll finger-thin. Pack seam down in the pot."
-      tr: "Yaprağı damarlı yüzü üste gelecek şekilde serin, sap tarafına ince bir sıra harç koyun. Yanları kapatıp parmak inceliğinde sarın, tencereye sıkıca dizin."
+      tr: "Yaprağı damarlı yüzü üste gelecek şekilde serin, sap tarafına ince bir sıra harç koyun. Yanları kapatıp parmak inceliğinde sarın; ek yerleri altta kalacak şekilde tencereye sıkıca dizin."
       de: "Blätter mit den Rippen nach oben legen, am Stielende etwas Füllung auflegen, Seiten einschlagen und fingerdünn aufrollen. Mit der Naht nach unten dicht einschichten."
     - ingredientIds: [lemon, olive_oil.cooking, water.cooking]
-      en: "Top with the lemon, oil and water and weigh down with a heatproof plate. Cover and simmer on low for 45 min, until a leaf bites through easily."
-      tr: "Limonu dizin, yağı ve suyu döküp ısıya dayanıklı bir tabakla bastırın. Kapağı kapalı, kısık ateşte yapraklar yumuşayana kadar 45 dakika pişirin."
-      de: "Zitrone, Öl und Wasser daraufgeben, mit einem hitzefesten Teller beschweren. Zugedeckt bei schwacher Hitze 45 Minuten garen, bis die Blätter zart sind."
+      en: "Top with the lemon, oil and water and weigh down with a heatproof plate. Bring to a boil, cover and simmer on low for 45 min, until the leaves are tender."
+      tr: "Limonu dizin, yağı ve suyu döküp ısıya dayanıklı bir tabakla bastırın. Kaynayınca kapağı kapatın, kısık ateşte yapraklar yumuşayana kadar 45 dakika pişirin."
+      de: "Zitrone, Öl und Wasser daraufgeben, mit einem hitzefesten Teller beschweren. Aufkochen und zugedeckt bei schwacher Hitze 45 Minuten garen, bis die Blätter zart sind."
     - ingredientIds: []
       en: "Let the rolls firm up in the closed pot for 2 hours; uncovered while hot, the leaves darken and dry."
-      tr: "Sarmaları kapalı tencerede 2 saat dinlendirin; sıcakken açılırsa yapraklar kararır ve kurur."
+      tr: "Sarmaları kapağı kapalı tencerede 2 saat dinlendirin; sıcakken açılırsa yapraklar kararır ve kurur."
       de: "Die Röllchen im geschlossenen Topf 2 Stunden fest werden lassen; heiß aufgedeckt werden sie dunkel und trocken."
 
 - id: zeytinyagli-biber-dolmasi
@@ -281,7 +281,7 @@
   steps:
     - ingredientIds: [olive_oil, pine_nut, onion]
       en: "Let the pine nuts just color in the oil over medium heat, add the onions and cook for 15 min, until they have shrunk by half."
-      tr: "Fıstıkları zeytinyağında orta ateşte hafifçe pembeleştirin. Soğanı ekleyip hacmi yarıya inene kadar 15 dakika kavurun."
+      tr: "Dolmalık fıstıkları zeytinyağında orta ateşte hafifçe pembeleştirin. Soğanı ekleyip hacmi yarıya inene kadar 15 dakika kavurun."
       de: "Pinienkerne im Öl bei mittlerer Hitze leicht anrösten. Zwiebeln zugeben und 15 Minuten dünsten, bis sie auf die Hälfte zusammengefallen sind."
     - ingredientIds: [baldo_rice]
       en: "Add the rice and keep it moving for 4 min, until the grains look translucent."
@@ -296,9 +296,9 @@
       tr: "Biberlerin saplarını bastırıp çıkarın, tohumlarını temizleyin, diplerini delin. Üstte 1 cm pay bırakarak gevşekçe doldurun, domatesten kapak yapın."
       de: "Paprikastiele eindrücken, samt Kernen herausziehen, die Böden einstechen. Locker bis 1 cm unter den Rand füllen und mit einem Stück Tomate verschließen."
     - ingredientIds: [water.cooking, lemon_juice]
-      en: "Stand them snugly in a pot and pour the water and lemon juice around. Cover and cook on low for 35 min, until the skins wrinkle and the rice is soft."
-      tr: "Dolmaları tencereye dik ve sıkı dizin, suyu ve limon suyunu kenardan dökün. Kapağı kapalı, kısık ateşte biberler buruşup pirinç yumuşayana kadar 35 dakika pişirin."
-      de: "Dicht in einen Topf stellen, Wasser und Zitronensaft angießen. Zugedeckt bei schwacher Hitze 35 Minuten garen, bis die Haut runzelt und der Reis weich ist."
+      en: "Stand them snugly in a pot, pour the water and lemon juice around and bring to a boil. Cook covered on low for 35 min, until the skins wrinkle and the rice is soft."
+      tr: "Dolmaları tencereye dik ve sıkı dizin, suyu ve limon suyunu kenardan dökün. Kaynayınca kapağı kapatın, kısık ateşte biberler buruşup pirinç yumuşayana kadar 35 dakika pişirin."
+      de: "Dicht in einen Topf stellen, Wasser und Zitronensaft angießen und aufkochen. Zugedeckt bei schwacher Hitze 35 Minuten garen, bis die Haut runzelt und der Reis weich ist."
     - ingredientIds: []
       en: "Off the heat, stretch a towel under the lid and cool for 2 hours before lifting the peppers out."
       tr: "Ocaktan alıp kapağın altına bir bez gerin. Dolmaları tabağa almadan önce 2 saat soğutun."
@@ -332,10 +332,10 @@
     - ingredientIds: [olive_oil, onion, carrot, garlic_clove]
       en: "Dry the pot and soften the onion, carrot and garlic in the oil over medium heat for 7 min."
       tr: "Tencereyi kurulayın; soğanı, havucu ve sarımsağı zeytinyağında orta ateşte yumuşayana kadar 7 dakika kavurun."
-      de: "Den Topf trocknen und Zwiebel, Möhre und Knoblauch im Öl bei mittlerer Hitze 7 Minuten weich dünsten."
+      de: "Den Topf trocknen und Zwiebel, Karotte und Knoblauch im Öl bei mittlerer Hitze 7 Minuten weich dünsten."
     - ingredientIds: [tomato_paste, tomato]
       en: "Work in the tomato paste, follow with the tomatoes and cook for 4 min, until the oil shows red at the edges."
-      tr: "Salçayı ezerek karıştırın, domatesi ekleyin ve kenarlarda kırmızı yağ görünene kadar 4 dakika pişirin."
+      tr: "Salçayı katıp ezerek karıştırın, domatesi ekleyin ve kenarlarda kırmızı yağ görünene kadar 4 dakika pişirin."
       de: "Tomatenmark einrühren, Tomaten zugeben und 4 Minuten schmoren, bis sich am Rand rotes Öl absetzt."
     - ingredientIds: [waxy_potato, water, sugar, salt]
       en: "Return the beans with the potato, water, sugar and salt. Simmer covered on low for 35 min, until a bean crushes to cream between your fingers."
@@ -451,15 +451,15 @@
     - ingredientIds: [olive_oil, pearl_onion, carrot]
       en: "Roll the pearl onions and carrot around in the oil in a pot over medium heat for 6 min, until the onions' outer layer softens."
       tr: "Arpacık soğanı ve havucu tencerede, zeytinyağında orta ateşte soğanların dışı yumuşayana kadar 6 dakika çevirin."
-      de: "Perlzwiebeln und Möhre in einem Topf im Öl bei mittlerer Hitze 6 Minuten schwenken, bis die Zwiebeln außen weich werden."
+      de: "Perlzwiebeln und Karotte in einem Topf im Öl bei mittlerer Hitze 6 Minuten schwenken, bis die Zwiebeln außen weich werden."
     - ingredientIds: [baldo_rice, mandarin, water, salt]
       en: "Scatter in the rice, set the tubers on top and add the mandarin juice, water and salt. They are sweet enough to need no sugar."
       tr: "Pirinci serpin, yer elmalarını üzerine koyun; mandalina suyunu, suyu ve tuzu ekleyin. Yer elması tatlı olduğundan şeker gerekmez."
       de: "Reis einstreuen, die Knollen daraufsetzen, Mandarinensaft, Wasser und Salz zugeben. Zucker braucht der süße Topinambur nicht."
     - ingredientIds: []
-      en: "Simmer covered on low for 20 min. Stop as soon as a fork goes in, since they pass from firm to mush very fast."
-      tr: "Kapağı kapalı, kısık ateşte 20 dakika pişirin. Çatal batar batmaz ocaktan alın; yer elması çok çabuk dağılır."
-      de: "Zugedeckt bei schwacher Hitze 20 Minuten garen. Vom Herd nehmen, sobald die Gabel hineingleitet, denn die Knollen zerfallen rasch."
+      en: "Bring to a boil and simmer covered on low for 20 min. Stop as soon as a fork goes in, since they pass from firm to mush very fast."
+      tr: "Kaynayınca kapağı kapatın, kısık ateşte 20 dakika pişirin. Çatal batar batmaz ocaktan alın; yer elması çok çabuk dağılır."
+      de: "Aufkochen und zugedeckt bei schwacher Hitze 20 Minuten garen. Vom Herd nehmen, sobald die Gabel hineingleitet, denn die Knollen zerfallen rasch."
     - ingredientIds: [dill]
       en: "Let the pot stand for 1 hour, then spoon out gently and strew with the dill."
       tr: "Tencerede 1 saat bekletin. Ezmeden tabağa alıp dereotu serpin."
@@ -502,9 +502,9 @@
       tr: "Çiçekleri yarıya kadar doldurup uçlarını üst üste kapatın. Açılmamaları için 22 cm'lik tencereye birbirine yaslayarak dizin."
       de: "Blüten zur Hälfte füllen und die Spitzen übereinanderschlagen. In einem Topf (22 cm) dicht aneinanderlehnen, damit sie nicht aufgehen."
     - ingredientIds: [water, olive_oil.cooking, lemon_juice]
-      en: "Add the water, oil and lemon juice from the side. Cover and keep at the faintest simmer on low for 22 min, until the rice is tender."
-      tr: "Suyu, yağı ve limon suyunu kenardan ekleyin. Kapağı kapalı, çok kısık ateşte pirinç yumuşayana kadar 22 dakika pişirin."
-      de: "Wasser, Öl und Zitronensaft seitlich angießen. Zugedeckt bei schwächster Hitze 22 Minuten garen, bis der Reis weich ist."
+      en: "Add the water, oil and lemon juice from the side and bring just to a boil. Cover and cook on very low heat for 22 min, until the rice is tender."
+      tr: "Suyu, yağı ve limon suyunu kenardan ekleyin. Kaynamaya başlayınca kapağı kapatın, çok kısık ateşte pirinç yumuşayana kadar 22 dakika pişirin."
+      de: "Wasser, Öl und Zitronensaft seitlich angießen und kurz aufkochen. Zugedeckt bei schwächster Hitze 22 Minuten garen, bis der Reis weich ist."
     - ingredientIds: []
       en: "Wait 45 min before moving them, because hot blossoms tear. Serve lukewarm."
       tr: "Sıcakken yırtılacakları için tabağa almadan önce 45 dakika bekleyin. Ilık servis edin."
@@ -525,7 +525,7 @@
     - { amount: 1, unit: tsp, foodId: ground_cinnamon, group: filling }
     - { amount: 1, unit: tsp, foodId: ground_allspice, group: filling }
     - { amount: 1.25, unit: tsp, foodId: salt, group: filling }
-    - { amount: 220, unit: ml, foodId: water, group: filling }
+    - { amount: 220, unit: ml, foodId: water, preparationIds: [hot], group: filling }
     - { amount: 120, unit: g, foodId: cooked_chestnut, preparationIds: [chopped], group: filling }
     - { amount: 20, unit: g, foodId: dill, preparationIds: [chopped], group: filling }
     - { amount: 300, unit: ml, foodId: water, preparationIds: [hot], group: cooking }
@@ -554,9 +554,9 @@
       tr: "Her parçaya biraz harç koyup puro gibi sarın. Avucunuzda hafifçe sıkıp tencereye aralıksız dizin."
       de: "Jedes Stück mit etwas Füllung wie eine Zigarre aufrollen, in der Faust leicht andrücken und dicht in den Topf schichten."
     - ingredientIds: [water.cooking, olive_oil.cooking, lemon_juice, salt.cooking]
-      en: "Pour on the water, oil, lemon juice and salt. Hold down with a heatproof plate, cover and cook on low for 45 min, until the cabbage is translucent."
-      tr: "Suyu, yağı, limon suyunu ve tuzu ekleyin. Isıya dayanıklı bir tabakla bastırıp kapağı kapatın, kısık ateşte lahana şeffaflaşana kadar 45 dakika pişirin."
-      de: "Wasser, Öl, Zitronensaft und Salz zugeben. Mit einem hitzefesten Teller beschweren und zugedeckt bei schwacher Hitze 45 Minuten garen, bis der Kohl glasig ist."
+      en: "Pour on the water, oil, lemon juice and salt. Hold down with a heatproof plate, bring to a boil, cover and cook on low for 45 min, until the cabbage is translucent."
+      tr: "Suyu, yağı, limon suyunu ve tuzu ekleyin. Isıya dayanıklı bir tabakla bastırın; kaynayınca kapağı kapatın, kısık ateşte lahana şeffaflaşana kadar 45 dakika pişirin."
+      de: "Wasser, Öl, Zitronensaft und Salz zugeben. Mit einem hitzefesten Teller beschweren, aufkochen und zugedeckt bei schwacher Hitze 45 Minuten garen, bis der Kohl glasig ist."
     - ingredientIds: []
       en: "Leave the plate in place while the rolls cool for 2 hours, then stack them on a platter."
       tr: "Tabağı kaldırmadan 2 saat soğutun, sonra sarmaları servis tabağına dizin."
@@ -594,11 +594,11 @@
       de: "Inzwischen den Sumach 15 Minuten im heißen Wasser ziehen lassen. Abseihen und den Granatapfelsirup in den sauren Sud rühren."
     - ingredientIds: [olive_oil, onion, garlic_clove, red_pepper_paste, tomato_paste]
       en: "Fry the onions and garlic in the oil over medium heat for 8 min, adding both pastes toward the end, until the oil is brick red."
-      tr: "Soğanı ve sarımsağı zeytinyağında orta ateşte 8 dakika kavurun; sonuna doğru salçaları ekleyip yağ kızarana kadar çevirin."
+      tr: "Soğanı ve sarımsağı zeytinyağında orta ateşte 8 dakika kavurun; sonuna doğru salçaları ekleyip yağ kiremit rengini alana kadar çevirin."
       de: "Zwiebeln und Knoblauch im Öl bei mittlerer Hitze 8 Minuten braten, gegen Ende Paprika- und Tomatenmark mitrösten, bis das Öl ziegelrot ist."
     - ingredientIds: [baldo_rice, dried_mint, aleppo_pepper, salt, parsley]
       en: "Take off the heat and mix in the uncooked rice, mint, Aleppo pepper, salt and parsley."
-      tr: "Ocaktan alın; çiğ pirinci, naneyi, pul biberi, tuzu ve maydanozu karıştırın."
+      tr: "Ocaktan alın; çiğ pirinci, naneyi, pul biberi, tuzu ve maydanozu ekleyip karıştırın."
       de: "Vom Herd nehmen und den rohen Reis, Minze, Pul Biber, Salz und Petersilie untermischen."
     - ingredientIds: []
       en: "Fill the shells two-thirds full and pinch the mouths shut. Lay them in a pot in circles, each one closing the mouth of the next."
@@ -639,16 +639,16 @@
       tr: "Soğanı doğranmış saplarla birlikte büyük tencerede, zeytinyağında orta ateşte yumuşayana kadar 5 dakika kavurun."
       de: "Zwiebel mit den Stielen in einem großen Topf im Öl bei mittlerer Hitze 5 Minuten weich dünsten."
     - ingredientIds: [tomato, baldo_rice, water, salt]
-      en: "Add the tomatoes, rice, water and salt. Cover and simmer on low for 10 min, until the rice has only a small hard core."
-      tr: "Domatesi, pirinci, suyu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte pirinç hafif diri kalacak şekilde 10 dakika pişirin."
-      de: "Tomaten, Reis, Wasser und Salz zugeben. Zugedeckt bei schwacher Hitze 10 Minuten köcheln, bis der Reis nur noch einen kleinen Kern hat."
+      en: "Add the tomatoes, rice, water and salt and bring to a boil. Cover and simmer on low for 10 min, until the rice has only a small hard core."
+      tr: "Domatesi, pirinci, suyu ve tuzu ekleyip kaynatın. Kapağı kapalı, kısık ateşte pirinç hafif diri kalacak şekilde 10 dakika pişirin."
+      de: "Tomaten, Reis, Wasser und Salz zugeben und aufkochen. Zugedeckt bei schwacher Hitze 10 Minuten köcheln, bis der Reis nur noch einen kleinen Kern hat."
     - ingredientIds: []
       en: "Pile on the leaves and cover again for 8 min, until collapsed. They give off all the liquid the rice still needs."
       tr: "Yaprakları üzerine yığın, kapağı kapatıp sönene kadar 8 dakika pişirin. Saldıkları su pirince yeter."
       de: "Die Blätter daraufhäufen und zugedeckt 8 Minuten zusammenfallen lassen. Ihr Saft genügt dem Reis zum Fertiggaren."
     - ingredientIds: [yogurt, garlic_clove]
       en: "Stir once and let settle off the heat for 20 min. Mix the yogurt with the garlic and dollop it on each plate."
-      tr: "Bir kez karıştırıp ocaktan alın, 20 dakika dinlendirin. Yoğurdu sarımsakla karıştırıp tabaklara paylaştırın."
+      tr: "Bir kez karıştırıp ocaktan alın, 20 dakika dinlendirin. Yoğurdu sarımsakla karıştırıp her porsiyonun üzerine koyun."
       de: "Einmal umrühren und neben dem Herd 20 Minuten ruhen lassen. Joghurt mit Knoblauch verrühren und auf jede Portion geben."
 
 - id: kabak-kalye
@@ -846,7 +846,7 @@
       de: "Malvenstiele, die nicht glatt brechen, entfernen. Den Rest samt Blättern hacken und mit dem Salz kneten, bis alles dunkel und schlaff ist."
     - ingredientIds: [olive_oil, onion, leek, red_pepper_paste]
       en: "Cook the onion and leek in the oil in a large pot over medium heat for 8 min, until sweet, then stir the pepper paste through."
-      tr: "Soğanı ve pırasayı büyük tencerede, zeytinyağında orta ateşte yumuşayana kadar 8 dakika kavurun, ardından salçayı karıştırın."
+      tr: "Soğanı ve pırasayı büyük tencerede, zeytinyağında orta ateşte yumuşayana kadar 8 dakika kavurun, ardından salçayı ekleyip karıştırın."
       de: "Zwiebel und Lauch in einem großen Topf im Öl bei mittlerer Hitze 8 Minuten weich dünsten, dann das Paprikamark einrühren."
     - ingredientIds: []
       en: "Add the mallow by the handful and fry for 4 min, until all of it is coated in the red oil."
