@@ -12,7 +12,8 @@ const AUDIO_MODE = {
 }
 
 export function createChimePlayer() {
-  const player = createAudioPlayer(chimeAsset)
+  // Created on first use: the native constructor blocks on Android's main thread, and an exception would end the launch.
+  let player = null
   let latestRequestId = 0
 
   return {
@@ -21,12 +22,13 @@ export function createChimePlayer() {
       const requestId = ++latestRequestId
       // Each speech recognition session replaces the audio mode, and play() does not rewind a finished sound.
       await setAudioModeAsync(AUDIO_MODE)
-      await player.seekTo(0)
+      if (player) await player.seekTo(0)
+      else player = createAudioPlayer(chimeAsset)
       if (requestId === latestRequestId) player.play()
     },
     stop() {
       latestRequestId++
-      player.pause()
+      player?.pause()
     },
   }
 }

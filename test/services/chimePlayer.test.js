@@ -29,21 +29,42 @@ test('the chime plays in silent mode and ducks other audio', async () => {
   })
 })
 
-test('each play sets the audio mode and rewinds first', async () => {
+test('each play sets the audio mode, and a repeated play rewinds first', async () => {
   const { calls, chimePlayer } = setUpPlayer()
 
   await chimePlayer.play()
   await chimePlayer.play()
 
-  expect(calls).toEqual(['setAudioMode', 'seekTo(0)', 'play', 'setAudioMode', 'seekTo(0)', 'play'])
+  expect(calls).toEqual(['setAudioMode', 'play', 'setAudioMode', 'seekTo(0)', 'play'])
 })
 
-test('stop pauses, and cancels a play that has not started', async () => {
+test('stop pauses a playing chime', async () => {
+  const { calls, chimePlayer } = setUpPlayer()
+  await chimePlayer.play()
+
+  chimePlayer.stop()
+
+  expect(calls).toEqual(['setAudioMode', 'play', 'pause'])
+})
+
+test('a failure to create the player rejects play, and the next play retries', async () => {
+  createAudioPlayer.mockImplementationOnce(() => {
+    throw new Error('Player construction failed')
+  })
+  const { calls, chimePlayer } = setUpPlayer()
+
+  await expect(chimePlayer.play()).rejects.toThrow('Player construction failed')
+  await chimePlayer.play()
+
+  expect(calls).toEqual(['setAudioMode', 'setAudioMode', 'play'])
+})
+
+test('stop cancels a play that has not started', async () => {
   const { calls, chimePlayer } = setUpPlayer()
   const playPromise = chimePlayer.play()
 
   chimePlayer.stop()
   await playPromise
 
-  expect(calls).toEqual(['setAudioMode', 'pause', 'seekTo(0)'])
+  expect(calls).toEqual(['setAudioMode'])
 })

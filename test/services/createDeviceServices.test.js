@@ -14,7 +14,7 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   requireNativeModule: jest.fn(() => ({ addListener: jest.fn() })),
 }))
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }))
+jest.mock('expo-audio', () => ({}))
 jest.mock('expo-crypto', () => ({}))
 jest.mock('expo-file-system', () => require('./support/fakeExpoFileSystem'))
 jest.mock('expo-notifications', () => ({}))
