@@ -2,23 +2,8 @@ import { getStringAsync } from 'expo-clipboard'
 import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import { getLocales } from 'expo-localization'
-import { AccessibilityInfo, AppState, Linking, Share } from 'react-native'
-
-// iOS reports 'inactive' under a permission prompt or Control Center. The notification handler still suppresses
-// timer notifications in that state, so the app must play the chime itself.
-function isInForeground() {
-  return AppState.currentState !== 'background'
-}
-
-function subscribeToForeground(listener) {
-  let wasInForeground = isInForeground()
-  const subscription = AppState.addEventListener('change', () => {
-    if (isInForeground() === wasInForeground) return
-    wasInForeground = isInForeground()
-    listener(wasInForeground)
-  })
-  return () => subscription.remove()
-}
+import { AccessibilityInfo, Linking, Share } from 'react-native'
+import { isInForeground, subscribeToForeground } from './foregroundState'
 
 /** `measurementSystem` is 'metric', 'us', 'uk' or null. */
 function getLocale() {

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications'
+import { isInForeground } from './foregroundState'
 import { createChannels, getAlertContent, getChannelId } from './notificationChannels'
 import { toPermissionState } from './toPermissionState'
 
@@ -6,12 +7,16 @@ const CATEGORY_ID = 'timer'
 const ADD_MINUTE_ACTION_ID = 'addMinute'
 const MIN_TRIGGER_DELAY_MS = 1000
 
-// The app plays its own chime in the foreground, and the library's default would add a second one.
-const FOREGROUND_BEHAVIOR = {
-  shouldShowBanner: false,
-  shouldShowList: false,
-  shouldPlaySound: false,
-  shouldSetBadge: false,
+// The app plays its own chime in the foreground, and the library's default would add a second one. Android also
+// calls the handler for about 700 ms after the activity pauses, when the app has already stopped chiming.
+async function getNotificationBehavior() {
+  const shouldAlert = !isInForeground()
+  return {
+    shouldShowBanner: shouldAlert,
+    shouldShowList: shouldAlert,
+    shouldPlaySound: shouldAlert,
+    shouldSetBadge: false,
+  }
 }
 
 async function getPermissions() {
@@ -32,7 +37,7 @@ async function requestExactAlarmPermission() {
 }
 
 async function configure({ channelNames, addMinuteLabel }) {
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR })
+  Notifications.setNotificationHandler({ handleNotification: getNotificationBehavior })
   await createChannels(channelNames)
   // A terminated app receives an action only if the action opens it.
   await Notifications.setNotificationCategoryAsync(CATEGORY_ID, [

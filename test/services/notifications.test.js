@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications'
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { createNotifications } from '../../app/services/notifications'
 
 jest.mock('expo-notifications', () => ({
@@ -106,14 +106,19 @@ test('configure registers an add-minute action that opens the app', async () => 
   ])
 })
 
-test('configure suppresses notifications in the foreground', async () => {
+test.each([
+  ['active', false],
+  ['inactive', false],
+  ['background', true],
+])('in app state %s the notification handler alerts: %s', async (appState, shouldAlert) => {
   await notifications.configure(LABELS)
+  AppState.currentState = appState
 
   const [handler] = Notifications.setNotificationHandler.mock.lastCall
   expect(await handler.handleNotification()).toEqual({
-    shouldShowBanner: false,
-    shouldShowList: false,
-    shouldPlaySound: false,
+    shouldShowBanner: shouldAlert,
+    shouldShowList: shouldAlert,
+    shouldPlaySound: shouldAlert,
     shouldSetBadge: false,
   })
 })
