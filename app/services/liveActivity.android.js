@@ -4,7 +4,7 @@ import { TIMERS_URL } from './deepLinks'
 
 const CHANNEL_ID = 'timer-countdown-v1'
 
-function toNotificationOptions(timer, index, labels, nowMs) {
+function toNotificationContent(timer, labels) {
   const isRunning = timer.state === 'running'
   return {
     tag: timer.id,
@@ -12,17 +12,17 @@ function toNotificationOptions(timer, index, labels, nowMs) {
     title: timer.label,
     text: isRunning ? null : `${labels.paused} · ${formatCountdown(timer.remainingSec)}`,
     colorHex: timer.colorHex,
-    sortKey: String(index),
+    // Android compares sort keys as text, so paused timers follow running ones.
+    sortKey: isRunning ? String(timer.endsAt) : 'paused',
     url: TIMERS_URL,
     endsAt: isRunning ? timer.endsAt : null,
-    // Without a timeout the chronometer continues below zero.
-    timeoutMs: isRunning ? timer.endsAt - nowMs : null,
   }
 }
 
 /** Posts one notification per timer: each has one chronometer, and a suspended app cannot switch it to the next timer. */
 export function createLiveActivityService() {
   const countdownNotification = requireNativeModule('CountdownNotification')
+  const postedJsonByTag = new Map()
 
   function cancelAllExcept(retainedTags) {
     for (const tag of countdownNotification.getActiveTags()) {
@@ -30,15 +30,28 @@ export function createLiveActivityService() {
     }
   }
 
-  async function showContent({ timers, labels }) {
+  // Android drops updates above about five per second, so an unchanged notification is not posted again.
+  function showIfChanged(content, nowMs) {
+    const { tag, endsAt } = content
+    const contentJson = JSON.stringify(content)
+    if (postedJsonByTag.get(tag) === contentJson && countdownNotification.getActiveTags().includes(tag)) return
+    // Without a timeout the chronometer continues below zero.
+    countdownNotification.show({ ...content, timeoutMs: endsAt === null ? null : endsAt - nowMs })
+    postedJsonByTag.set(tag, contentJson)
+  }
+
+  async function showChangedTimers({ timers, labels }) {
     const nowMs = Date.now()
     const pendingTimers = timers.filter(timer => timer.state === 'paused' || timer.endsAt > nowMs)
     countdownNotification.createChannel(CHANNEL_ID, labels.channelName)
     cancelAllExcept(pendingTimers.map(timer => timer.id))
-    pendingTimers.forEach((timer, index) => {
-      countdownNotification.show(toNotificationOptions(timer, index, labels, nowMs))
-    })
+    for (const timer of pendingTimers) showIfChanged(toNotificationContent(timer, labels), nowMs)
   }
 
-  return { start: showContent, update: showContent, end: async () => cancelAllExcept([]) }
+  function showAllTimers(content) {
+    postedJsonByTag.clear()
+    return showChangedTimers(content)
+  }
+
+  return { start: showAllTimers, update: showChangedTimers, end: async () => cancelAllExcept([]) }
 }

@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo'
 import { createLiveActivityService } from '../../app/services/liveActivity.android'
-import { buildContent, PAUSED_TIMER, RUNNING_TIMER } from './support/liveActivityFixtures'
+import { buildContent, buildSixTimers, PAUSED_TIMER, RUNNING_TIMER } from './support/liveActivityFixtures'
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }))
 
@@ -26,7 +26,7 @@ test('start posts a countdown that the system removes at endsAt', async () => {
     title: 'Risotto · Step 2',
     text: null,
     colorHex: '#e8977a',
-    sortKey: '0',
+    sortKey: '700000',
     url: 'simmerfold://timers',
     endsAt: 700_000,
     timeoutMs: 600_000,
@@ -42,7 +42,32 @@ test.each([
 
   await liveActivity.update(buildContent([RUNNING_TIMER, { ...PAUSED_TIMER, remainingSec }]))
 
-  expect(nativeModule.show.mock.lastCall[0]).toMatchObject({ text, sortKey: '1', endsAt: null, timeoutMs: null })
+  expect(nativeModule.show.mock.lastCall[0]).toMatchObject({ text, sortKey: 'paused', endsAt: null, timeoutMs: null })
+})
+
+test('pausing one of six timers posts only its notification', async () => {
+  const timers = buildSixTimers()
+  const [firstTimer, ...otherTimers] = timers
+  const { nativeModule, liveActivity } = setUpService(timers.map(timer => timer.id))
+  await liveActivity.start(buildContent(timers))
+  nativeModule.show.mockClear()
+  jest.advanceTimersByTime(1000)
+
+  await liveActivity.update(buildContent([...otherTimers, { ...firstTimer, state: 'paused', endsAt: null }]))
+
+  expect(nativeModule.show.mock.calls).toMatchObject([[{ tag: firstTimer.id, endsAt: null }]])
+})
+
+test.each([
+  ['update', 'dismissed', []],
+  ['start', 'visible', ['t1']],
+])('%s posts an unchanged %s notification again', async (method, _state, activeTags) => {
+  const { nativeModule, liveActivity } = setUpService(activeTags)
+  await liveActivity.start(buildContent([RUNNING_TIMER]))
+
+  await liveActivity[method](buildContent([RUNNING_TIMER]))
+
+  expect(nativeModule.show).toHaveBeenCalledTimes(2)
 })
 
 test('update cancels only the notifications of absent timers', async () => {
