@@ -26,4 +26,12 @@ const BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ]
 
-exports.BLOCKED_ANDROID_PERMISSIONS = [...TEMPLATE_PERMISSIONS, ...PUSH_PERMISSIONS, ...BADGE_PERMISSIONS]
+// expo-notifications depends on expo-application, which links the Play Install Referrer library.
+const INSTALL_REFERRER_PERMISSIONS = ['com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE']
+
+exports.BLOCKED_ANDROID_PERMISSIONS = [
+  ...TEMPLATE_PERMISSIONS,
+  ...PUSH_PERMISSIONS,
+  ...BADGE_PERMISSIONS,
+  ...INSTALL_REFERRER_PERMISSIONS,
+]

@@ -59,6 +59,15 @@ test('Android requests only the permissions that a feature needs', () => {
   ])
 })
 
+test('Android removes the push and install referrer permissions that libraries add', () => {
+  for (const name of [
+    'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ]) {
+    assert.ok(findByName(manifest['uses-permission'].filter(isRemoved), name), `The manifest does not remove ${name}`)
+  }
+})
+
 test('the Android release manifest removes INTERNET', () => {
   assert.deepEqual(getNames(releaseManifest['uses-permission']), ['android.permission.INTERNET'])
   assert.ok(releaseManifest['uses-permission'].every(isRemoved))
