@@ -22,7 +22,7 @@
       de: "Tonschalen (14 cm) in den kalten Ofen stellen und auf 230 °C aufheizen. Pilze und Paprika im Öl bei starker Hitze 5 Minuten braun braten."
     - ingredientIds: [butter, garlic_clove, tomato, aleppo_pepper, salt]
       en: "Add the butter, garlic, tomatoes, Aleppo pepper and salt. Cook over medium heat for 8 min, until quite dry, because the shrimp will add juice."
-      tr: "Tereyağını, sarımsağı, domatesi, pul biberi ve tuzu ekleyin. Karides de su salacağı için orta ateşte iyice çekene kadar 8 dakika pişirin."
+      tr: "Tereyağını, sarımsağı, domatesi, pul biberi ve tuzu ekleyin. Karides de su salacağı için orta ateşte suyunu iyice çekene kadar 8 dakika pişirin."
       de: "Butter, Knoblauch, Tomaten, Pul Biber und Salz zugeben. Bei mittlerer Hitze 8 Minuten fast trocken schmoren, die Garnelen ziehen noch Saft."
     - ingredientIds: [shrimp]
       en: "Turn the shrimp in the sauce for 1 min, leaving them mostly raw, and divide among the hot dishes."
@@ -62,15 +62,15 @@
     - ingredientIds: [kadayif]
       en: "Tease the kadayıf into thin skeins 20 cm long and keep them under a damp cloth; dry strands snap."
       tr: "Kadayıfı 20 cm'lik ince tutamlara ayırın ve nemli bez altında tutun; kuruyan teller kırılır."
-      de: "Das Engelshaar zu dünnen, 20 cm langen Strängen zupfen und unter ein feuchtes Tuch legen; trockene Fäden brechen."
+      de: "Die Kadayıf-Fäden zu dünnen, 20 cm langen Strängen zupfen und unter ein feuchtes Tuch legen; trockene Fäden brechen."
     - ingredientIds: [egg_white]
       en: "Dip each shrimp in egg white and wind a skein tightly around it from neck to tail. Stick down the loose end with more white."
       tr: "Her karidesi yumurta akına batırın ve bir tutam kadayıfı baştan kuyruğa sıkıca dolayın. Ucunu yine akla yapıştırın."
       de: "Jede Garnele in Eiweiß tauchen und von vorn bis zum Schwanz straff mit einem Strang umwickeln. Das Ende mit Eiweiß ankleben."
     - ingredientIds: [neutral_oil]
-      en: "Lower seam first into the oil at 170 °C, a few at a time, and fry for 3 min, until honey brown. Drain well and serve with the dip."
-      tr: "170 °C yağa birkaçar, ek yeri altta bırakın ve bal rengi olana kadar 3 dakika kızartın. İyice süzdürüp sosla sunun."
-      de: "Portionsweise mit der Naht voran ins 170 °C heiße Öl legen und 3 Minuten honigbraun ausbacken. Gut abtropfen lassen und mit dem Dip reichen."
+      en: "Heat the oil to 170 °C in a deep pot. Lower them in seam first, a few at a time, and fry for 3 min, until honey brown. Drain well and serve with the dip."
+      tr: "Yağı derin tencerede 170 °C'ye ısıtın. Karidesleri azar azar, ek yeri altta bırakın ve bal rengi olana kadar 3 dakika kızartın. İyice süzdürüp sosla sunun."
+      de: "Das Öl in einem hohen Topf auf 170 °C erhitzen. Die Garnelen portionsweise mit der Naht voran einlegen und 3 Minuten honigbraun ausbacken. Gut abtropfen lassen und mit dem Dip reichen."
 
 - id: gambas-al-ajillo
   title: { en: "Spanish Garlic Shrimp", tr: "İspanyol Usulü Sarımsaklı Karides", de: "Gambas al Ajillo" }
@@ -135,7 +135,7 @@
     - ingredientIds: [brandy, tomato_passata, fish_stock, cayenne_pepper]
       en: "Add the brandy away from the flame, then the passata, stock and cayenne. Reduce over medium heat for 10 min, until a spoon leaves a path."
       tr: "Konyağı ateşten uzakta ekleyin; domates püresini, balık suyunu ve acı biberi katın. Orta ateşte kaşık iz bırakana kadar 10 dakika çektirin."
-      de: "Abseits der Flamme den Weinbrand, dann Passata, Fond und Cayenne zugeben. Bei mittlerer Hitze 10 Minuten einkochen, bis der Löffel eine Spur zieht."
+      de: "Abseits der Flamme den Weinbrand, dann passierte Tomaten, Fond und Cayenne zugeben. Bei mittlerer Hitze 10 Minuten einkochen, bis der Löffel eine Spur zieht."
     - ingredientIds: [crab_meat]
       en: "Heat the oven to 220 °C. Stir the crab, with any brown meat, into the sauce and warm for 2 min, so it stays juicy."
       tr: "Fırını 220 °C'ye ısıtın. Yengeç etini, varsa koyu renkli kısmıyla birlikte sosa katın; sulu kalması için yalnızca 2 dakika ısıtın."
@@ -179,7 +179,7 @@
     - ingredientIds: [bacon, mushroom]
       en: "Meanwhile, render the bacon over medium heat for 7 min and set the crisp bits aside. Brown the mushrooms in the drippings."
       tr: "Bu arada domuz pastırmasını orta ateşte 7 dakika kızartıp çıtır parçaları ayırın. Kalan yağda mantarları kızartın."
-      de: "Inzwischen den Bacon bei mittlerer Hitze 7 Minuten auslassen und herausnehmen. Die Pilze im Fett bräunen."
+      de: "Inzwischen den Speck bei mittlerer Hitze 7 Minuten auslassen und herausnehmen. Die Pilze im Fett bräunen."
     - ingredientIds: [shrimp, flour, garlic_clove]
       en: "Toss the shrimp in the flour and add with the garlic. Sauté over medium-high heat for 2 min, until pink on the outside."
       tr: "Karidesleri una bulayıp sarımsakla birlikte ekleyin. Orta-yüksek ateşte dışı pembeleşene kadar 2 dakika soteleyin."
@@ -191,7 +191,7 @@
     - ingredientIds: [cheddar, butter, scallion]
       en: "Melt the cheddar and butter into the grits. Ladle into bowls and top with the shrimp, gravy, bacon and scallions."
       tr: "Çedarı ve tereyağını lapanın içinde eritin. Kâselere paylaştırıp üzerine soslu karidesi, pastırmayı ve taze soğanı koyun."
-      de: "Cheddar und Butter in der Grütze schmelzen. In Schalen schöpfen und Garnelen, Sauce, Bacon und Frühlingszwiebeln daraufgeben."
+      de: "Cheddar und Butter in der Grütze schmelzen. In Schalen schöpfen und Garnelen, Sauce, Speck und Frühlingszwiebeln daraufgeben."
 
 - id: shrimp-etouffee
   title: { en: "Shrimp Étouffée", tr: "Louisiana Usulü Soslu Karides", de: "Garnelen-Étouffée" }
@@ -259,7 +259,7 @@
   steps:
     - ingredientIds: [water, seafood_seasoning.cooking_liquid, lemon, garlic_head]
       en: "Fill your biggest pot with the water, seasoning and garlic. Squeeze in the lemons, add the spent halves and bring to a rolling boil."
-      tr: "En büyük tencerenize suyu, baharatı ve sarımsağı koyun. Limonları sıkıp kabuklarını da atın ve fokur fokur kaynatın."
+      tr: "En büyük tencerenize suyu, baharatı ve sarımsağı koyun. Limonları içine sıkın, kabuklarını da ekleyin ve fokur fokur kaynatın."
       de: "Wasser, Gewürz und Knoblauch in den größten Topf geben. Die Zitronen hineinpressen, die Hälften dazuwerfen und sprudelnd aufkochen."
     - ingredientIds: [baby_potato]
       en: "Start with the potatoes: 12 min over high heat, until a knife meets only a small hard center."
@@ -311,7 +311,7 @@
       de: "Worcestersauce, Bier und Zitronensaft angießen und 3 Minuten kochen, bis die Garnelen eben gar sind und der Sud halb verkocht ist."
     - ingredientIds: [butter]
       en: "On the lowest heat, add the butter a few cubes at a time, shaking the skillet until the sauce is brown and creamy, not oily."
-      tr: "En kısık ateşte tereyağını birkaç küp halinde ekleyin; sos yağlı değil, kahverengi ve kremamsı olana kadar tavayı sallayın."
+      tr: "En kısık ateşte tereyağı küplerini azar azar ekleyin; sos yağlı değil, kahverengi ve kremamsı olana kadar tavayı sallayın."
       de: "Bei kleinster Hitze die Butter nach und nach zugeben und die Pfanne rütteln, bis die Sauce braun und cremig, nicht ölig ist."
     - ingredientIds: [baguette]
       en: "Serve in bowls to be peeled by hand, with the bread and a stack of napkins."
@@ -398,7 +398,7 @@
     - { amount: 1, unit: piece, foodId: shallot, preparationIds: [minced] }
     - { amount: 1, unit: piece, foodId: celery_stalk, preparationIds: [minced] }
     - { amount: 30, unit: ml, foodId: sherry }
-    - { amount: 100, unit: g, foodId: cracker, preparationIds: [crushed] }
+    - { amount: 100, unit: g, foodId: cracker, preparationIds: [crumbled] }
     - { amount: 120, unit: g, foodId: crab_meat }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 0.5, unit: tsp, foodId: sweet_paprika }
@@ -414,7 +414,7 @@
       de: "Die Butter zerlassen und ein Blech mit etwas davon fetten. Schalotte und Sellerie im Rest bei mittlerer Hitze 4 Minuten dünsten, den Sherry zugeben."
     - ingredientIds: [cracker, crab_meat, parsley]
       en: "Off the heat, toss in the crackers, crab and parsley with a fork, keeping the stuffing loose and rubbly."
-      tr: "Ocaktan alın; krakeri, yengeci ve maydanozu çatalla, harç tane tane kalacak şekilde karıştırın."
+      tr: "Ocaktan alın; krakeri, yengeci ve maydanozu ekleyip çatalla, harç tane tane kalacak şekilde karıştırın."
       de: "Neben dem Herd Cracker, Krebsfleisch und Petersilie mit einer Gabel untermischen; die Füllung soll locker und krümelig bleiben."
     - ingredientIds: [sweet_paprika]
       en: "Lay the shrimp open side up on the pan, mound with stuffing, curl each tail over its mound and dust with paprika."
@@ -463,7 +463,7 @@
       de: "Wein, Fond, Weinbrand und Sahne einrühren. Bei mittlerer Hitze 12 Minuten auf die Hälfte einkochen, bis die Sauce schwer vom Besen läuft."
     - ingredientIds: [egg_yolk, dijon_mustard, tarragon]
       en: "Heat the broiler. Off the heat, beat the yolks, mustard and tarragon into the sauce, then let the lobster warm in it for 2 min."
-      tr: "Fırın ızgarasını ısıtın. Ocaktan aldığınız sosa yumurta sarısını, hardalı ve tarhunu çırpın; ıstakoz etini içinde 2 dakika ısıtın."
+      tr: "Fırın ızgarasını ısıtın. Ocaktan aldığınız sosa yumurta sarısını, hardalı ve tarhunu çırparak katın; ıstakoz etini içinde 2 dakika ısıtın."
       de: "Den Backofengrill vorheizen. Neben dem Herd Eigelb, Senf und Estragon in die Sauce schlagen und das Hummerfleisch 2 Minuten darin erwärmen."
     - ingredientIds: [gruyere]
       en: "Refill the shells, top with the Gruyère and broil for 4 min, until puffed and glazed brown."
@@ -479,7 +479,7 @@
   ingredients:
     - { amount: 800, unit: g, foodId: shrimp, preparationIds: [large, whole] }
     - { amount: 3, unit: tbsp, foodId: olive_oil }
-    - { amount: 1, unit: tsp, foodId: fennel_seed, preparationIds: [crushed] }
+    - { amount: 1, unit: tsp, foodId: fennel_seed, preparationIds: [pounded] }
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 3, unit: piece, foodId: garlic_clove, preparationIds: [minced] }
     - { amount: 50, unit: ml, foodId: pastis }
@@ -505,7 +505,7 @@
       de: "Auf die Köpfe drücken, damit Saft austritt, und die Gambas herausheben. Crème fraîche und Piment d'Espelette im Bratsatz 2 Minuten korallenrosa kochen."
     - ingredientIds: [parsley]
       en: "Run the anise-scented sauce over the shrimp and finish with the parsley."
-      tr: "Anason kokulu sosu karideslerin üzerine gezdirin ve maydanozla bitirin."
+      tr: "Anason kokulu sosu karideslerin üzerine gezdirin ve maydanozu serpin."
       de: "Die nach Anis duftende Sauce über die Gambas geben und mit Petersilie bestreuen."
 
 - id: camarones-a-la-diabla
@@ -573,7 +573,7 @@
       de: "Die Walnüsse 2 Minuten blanchieren, um der Haut die Bitterkeit zu nehmen, und abgießen."
     - ingredientIds: [sugar, water]
       en: "Cook them with the sugar and water over medium heat for 7 min, until the syrup is amber and clings. Separate on parchment to harden."
-      tr: "Şeker ve suyla orta ateşte, şurup kehribar rengi alıp cevizleri sarana kadar 7 dakika pişirin. Kâğıda tek tek dizip sertleşmeye bırakın."
+      tr: "Şeker ve suyla orta ateşte, şurup kehribar rengi alıp cevizleri sarana kadar 7 dakika pişirin. Pişirme kâğıdına tek tek dizip sertleşmeye bırakın."
       de: "Mit Zucker und Wasser bei mittlerer Hitze 7 Minuten kochen, bis der Sirup bernsteinfarben haftet. Einzeln auf Backpapier hart werden lassen."
     - ingredientIds: [mayonnaise, honey, condensed_milk, lemon_juice]
       en: "In a bowl big enough for the shrimp, smooth together the mayonnaise, honey, condensed milk and lemon juice."
@@ -584,9 +584,9 @@
       tr: "Karidesleri yumurta akı ve tuzla köpürene kadar ovun, sonra teker teker nişastaya bulayın."
       de: "Die Garnelen mit Eiweiß und Salz schaumig vermengen und einzeln in der Stärke wälzen."
     - ingredientIds: [neutral_oil]
-      en: "Deep-fry in three batches at 180 °C for 3 min each, until they ball up and rustle against the strainer."
-      tr: "180 °C yağda üç seferde, top gibi kıvrılıp kevgirde hışırdayana kadar 3 dakika kızartın."
-      de: "In drei Portionen bei 180 °C je 3 Minuten frittieren, bis sie sich einrollen und in der Kelle rascheln."
+      en: "Heat the oil to 180 °C in a wok. Fry the shrimp in three batches for 3 min each, until they ball up and rustle against the strainer."
+      tr: "Yağı vokta 180 °C'ye ısıtın. Karidesleri üç seferde, top gibi kıvrılıp kevgirde hışırdayana kadar 3 dakika kızartın."
+      de: "Das Öl im Wok auf 180 °C erhitzen. Die Garnelen in drei Portionen je 3 Minuten frittieren, bis sie sich einrollen und in der Kelle rascheln."
     - ingredientIds: []
       en: "Let the steam escape briefly so the sauce will not split, tumble the shrimp in it and top with the walnuts."
       tr: "Sos kesilmesin diye buharının çıkmasını kısaca bekleyin; karidesleri sosa bulayıp cevizleri üzerine serpin."
@@ -725,13 +725,13 @@
     - { amount: 0.75, unit: tsp, foodId: salt, group: to_finish }
   steps:
     - ingredientIds: [shrimp, cornstarch, neutral_oil]
-      en: "Trim the legs off the shrimp, dry and dust with the cornstarch. Fry in the oil at 185 °C for 2 min, until the shells are crisp enough to eat."
-      tr: "Karideslerin bacaklarını kesin, kurulayıp nişastaya bulayın. 185 °C yağda, kabukları yenecek kadar çıtırlaşana dek 2 dakika kızartın."
-      de: "Die Garnelen von den Beinen befreien, trocknen und mit Stärke bestäuben. Im 185 °C heißen Öl 2 Minuten frittieren, bis die Schalen essbar kross sind."
+      en: "Heat the oil to 185 °C in a wok. Trim the legs off the shrimp, dry and dust with the cornstarch. Fry in batches for 2 min, until the shells are crisp enough to eat."
+      tr: "Yağı vokta 185 °C'ye ısıtın. Karideslerin bacaklarını kesin, kurulayıp nişastaya bulayın. Azar azar, kabukları yenecek kadar çıtırlaşana dek 2 dakika kızartın."
+      de: "Das Öl im Wok auf 185 °C erhitzen. Die Garnelen von den Beinen befreien, trocknen und mit Stärke bestäuben. Portionsweise 2 Minuten frittieren, bis die Schalen zum Mitessen kross sind."
     - ingredientIds: [butter, egg_yolk]
-      en: "Empty the wok but for a ladle of oil and foam the butter in it over medium heat. Stir up a whirlpool and pour in the yolks from high, thread thin."
-      tr: "Vokta bir kepçe yağ bırakın, tereyağını içinde orta ateşte köpürtün. Hızla girdap yaparken yumurta sarısını yüksekten ip gibi akıtın."
-      de: "Das Öl bis auf eine Kelle abgießen und die Butter darin bei mittlerer Hitze aufschäumen. Einen Strudel rühren und das Eigelb von hoch oben fadendünn einlaufen lassen."
+      en: "Keep a ladle of oil in the wok, cool it a little and foam the butter in it over medium heat. Stir up a whirlpool and pour in the yolks from high, thread thin."
+      tr: "Vokta bir kepçe yağ bırakıp biraz ılıtın, tereyağını içinde orta ateşte köpürtün. Hızla girdap yaparken yumurta sarısını yüksekten ip gibi akıtın."
+      de: "Das Öl bis auf eine Kelle abgießen, etwas abkühlen lassen und die Butter darin bei mittlerer Hitze aufschäumen. Einen Strudel rühren und das Eigelb von hoch oben fadendünn einlaufen lassen."
     - ingredientIds: []
       en: "Keep stirring for 4 min, until the foam subsides around golden strands. Strain them and press out the fat; they crisp as they cool."
       tr: "Köpük sönüp altın rengi teller ortaya çıkana kadar 4 dakika karıştırın. Süzüp yağını bastırarak alın; soğudukça gevrerler."
