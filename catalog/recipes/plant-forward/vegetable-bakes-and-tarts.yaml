@@ -26,9 +26,9 @@
       tr: "Bu arada sarımsağı zeytinyağında sarartın; domates püresini ve tuzu ekleyip kısık ateşte koyulaşana kadar 30 dakika pişirin. Sarımsağı çıkarın."
       de: "Inzwischen Knoblauch im Olivenöl anbraten, Tomaten und Salz zugeben und bei schwacher Hitze 30 Minuten dick einkochen. Knoblauch entfernen."
     - ingredientIds: [flour, neutral_oil]
-      en: "Wipe the slices dry and flour thinly. Fry a few at a time in the oil at 175 °C for 2 min a side, until golden, layering them between paper towels."
-      tr: "Dilimleri kurulayıp ince unlayın. 175 °C'deki yağda azar azar, her yüzünü 2 dakika altın rengi kızartın; kâğıt havlu katları arasına alın."
-      de: "Scheiben abtrocknen und dünn mehlieren. Portionsweise im 175 °C heißen Öl je Seite 2 Minuten goldgelb ausbacken und zwischen Küchenpapier stapeln."
+      en: "Heat the oil to 175 °C in a deep pan. Wipe the slices dry, flour thinly and fry a few at a time for 2 min a side, until golden. Layer between paper towels."
+      tr: "Yağı derin tavada 175 °C'ye ısıtın. Dilimleri kurulayıp hafifçe unlayın; partiler hâlinde, altın rengi olana kadar her yüzünü 2 dakika kızartın. Kâğıt havlu katları arasına alın."
+      de: "Öl in einer tiefen Pfanne auf 175 °C erhitzen. Scheiben abtrocknen und dünn mehlieren. Portionsweise je Seite 2 Minuten goldgelb ausbacken und zwischen Küchenpapier stapeln."
     - ingredientIds: [vegetarian_hard_cheese, basil]
       en: "Heat the oven to 180 °C. In a 20 x 30 cm dish, repeat thin layers of sauce, eggplant, both cheeses and basil, ending with sauce and grated cheese."
       tr: "Fırını 180 °C'ye ısıtın. 20 x 30 cm'lik kaba ince katlar hâlinde sos, patlıcan, iki peynir ve fesleğen dizin; sos ve rendelenmiş peynirle bitirin."
@@ -129,7 +129,7 @@
     - ingredientIds: [ricotta, vegetarian_hard_cheese, egg, dried_marjoram, salt]
       en: "Beat in the bread mixture, both cheeses, eggs, marjoram and salt. Fill the boats only level, as the stuffing rises, and set on a lined sheet."
       tr: "Ekmekli karışımı, peynirleri, yumurtaları, mercanköşkü ve tuzu katın. Harç kabaracağından kabakları silme doldurun, kâğıtlı tepsiye dizin."
-      de: "Brotmasse, beide Käse, Eier, Majoran und Salz unterschlagen. Die Schiffchen nur randvoll füllen, die Masse geht auf, und auf ein belegtes Blech setzen."
+      de: "Brotmasse, beide Käse, Eier, Majoran und Salz unterschlagen. Die Schiffchen nur randvoll füllen, die Masse geht auf, und auf ein Blech mit Backpapier setzen."
     - ingredientIds: [breadcrumb, olive_oil.topping]
       en: "Veil with the breadcrumbs and a thread of oil and bake for 30 min, until puffed and toasty."
       tr: "İnce bir kat galeta unu serpip zeytinyağı gezdirin; kabarıp kızarana kadar 30 dakika pişirin."
@@ -159,12 +159,12 @@
       de: "Wasser nach und nach ins Mehl rühren; der Teig ist dünn wie Milch. Abgedeckt 4 Stunden kühl quellen lassen und ab und zu umrühren."
     - ingredientIds: [salt]
       en: "Heat the oven to 250 °C with a heavy 34 cm round pan inside. Skim all the foam off the batter, as it would blacken, and stir in the salt."
-      tr: "Fırını, içinde 34 cm'lik kalın yuvarlak bir tepsiyle 250 °C'ye ısıtın. Kararacağı için hamurun köpüğünü tamamen alın, tuzu karıştırın."
+      tr: "Fırını, içinde 34 cm'lik kalın yuvarlak bir tepsiyle 250 °C'ye ısıtın. Kararacağı için hamurun köpüğünü tamamen alın, tuzu ekleyip karıştırın."
       de: "Backofen mit einem schweren runden Blech (34 cm) auf 250 °C vorheizen. Den Schaum vom Teig schöpfen, er würde schwarz, und das Salz einrühren."
     - ingredientIds: [olive_oil, rosemary_sprig]
-      en: "Coat the hot pan with the oil and pour in the batter over the back of a spoon, so the oil creeps over its edges. Scatter with rosemary."
-      tr: "Yağı kızgın tepsiye yayın; yağ kenarlardan üste çıksın diye hamuru bir kaşığın sırtından akıtarak dökün. Biberiyeyi serpin."
-      de: "Öl im heißen Blech verteilen und den Teig über einen Löffelrücken eingießen, sodass das Öl über den Rand kriecht. Mit Rosmarin bestreuen."
+      en: "With oven mitts on, take out the pan and coat it with the oil. At once pour in the batter slowly over the back of a spoon, as it may spit. Scatter with rosemary."
+      tr: "Tepsiyi fırın eldiveniyle çıkarıp yağı yayın. Hamuru beklemeden, bir kaşığın sırtından yavaşça akıtın; yağ sıçrayabilir. Biberiyeyi serpin."
+      de: "Das Blech mit Ofenhandschuhen herausnehmen und das Öl darin verteilen. Den Teig sofort langsam über einen Löffelrücken eingießen, es kann spritzen. Mit Rosmarin bestreuen."
     - ingredientIds: []
       en: "Bake perfectly level on the lowest rack for 14 min, until set and frying at the rim."
       tr: "En alt rafta, tepsi tam düz duracak şekilde, hamur tutup kenarları cızırdayana kadar 14 dakika pişirin."
@@ -206,7 +206,7 @@
       de: "Mehl in der Butter anschwitzen, Milch einrühren und bei mittlerer Hitze 5 Minuten zu einer sehr festen Béchamel kochen. Salz und Muskat zugeben."
     - ingredientIds: [egg, vegetarian_hard_cheese]
       en: "Off the heat, stir in the spinach and cheese, then the eggs one by one. Fill the mold and rap it on the counter to settle."
-      tr: "Ocaktan alıp ıspanağı ve peyniri, ardından teker teker yumurtaları karıştırın. Kalıba doldurun, otursun diye tezgâha vurun."
+      tr: "Ocaktan alın; ıspanağı ve peyniri, ardından teker teker yumurtaları ekleyip karıştırın. Kalıba doldurun, otursun diye tezgâha vurun."
       de: "Neben dem Herd Spinat und Käse, dann einzeln die Eier einrühren. In die Form füllen und diese kurz aufstoßen."
     - ingredientIds: []
       en: "Stand it in a roasting pan with hot water halfway up and bake for 45 min, until firm to a light touch."
@@ -227,17 +227,17 @@
     - { amount: 2, unit: piece, foodId: eggplant, group: vegetables }
     - { amount: 2, unit: piece, foodId: zucchini, group: vegetables }
     - { amount: 6, unit: tbsp, foodId: olive_oil, group: vegetables }
-    - { amount: 3, unit: tbsp, foodId: olive_oil, group: base }
-    - { amount: 2, unit: piece, foodId: onion, preparationIds: [sliced], group: base }
-    - { amount: 2, unit: piece, foodId: red_bell_pepper, preparationIds: [strips], group: base }
-    - { amount: 5, unit: piece, foodId: tomato, preparationIds: [peeled, chopped], group: base }
-    - { amount: 4, unit: piece, foodId: garlic_clove, preparationIds: [chopped], group: base }
-    - { amount: 4, unit: piece, foodId: thyme_sprig, group: base }
-    - { amount: 1, unit: piece, foodId: bay_leaf, group: base }
-    - { amount: 1.5, unit: tsp, foodId: salt, group: base }
+    - { amount: 3, unit: tbsp, foodId: olive_oil, group: sauce }
+    - { amount: 2, unit: piece, foodId: onion, preparationIds: [sliced], group: sauce }
+    - { amount: 2, unit: piece, foodId: red_bell_pepper, preparationIds: [strips], group: sauce }
+    - { amount: 5, unit: piece, foodId: tomato, preparationIds: [peeled, chopped], group: sauce }
+    - { amount: 4, unit: piece, foodId: garlic_clove, preparationIds: [chopped], group: sauce }
+    - { amount: 4, unit: piece, foodId: thyme_sprig, group: sauce }
+    - { amount: 1, unit: piece, foodId: bay_leaf, group: sauce }
+    - { amount: 1.5, unit: tsp, foodId: salt, group: sauce }
     - { amount: 15, unit: g, foodId: basil, preparationIds: [torn], group: to_finish }
   steps:
-    - ingredientIds: [olive_oil.base, onion, red_bell_pepper]
+    - ingredientIds: [olive_oil.sauce, onion, red_bell_pepper]
       en: "Let the onions and peppers go limp in the oil in a Dutch oven over medium-low heat for 15 min."
       tr: "Soğanı ve biberi döküm tencerede, zeytinyağında orta-kısık ateşte iyice yumuşayana kadar 15 dakika pişirin."
       de: "Zwiebeln und Paprika in einem Schmortopf im Öl bei mäßiger Hitze 15 Minuten ganz weich werden lassen."
@@ -280,7 +280,7 @@
   steps:
     - ingredientIds: [tomato, salt]
       en: "Heat the oven to 200 °C. Slice the tomatoes 6 mm thick, salt them and let them shed their juice on a rack for 30 min."
-      tr: "Fırını 200 °C'ye ısıtın. Domatesleri 6 mm kalınlığında dilimleyip tuzlayın, tel üzerinde 30 dakika suyunu bıraktırın."
+      tr: "Fırını 200 °C'ye ısıtın. Domatesleri 6 mm kalınlığında dilimleyip tuzlayın, tel üzerinde 30 dakika süzdürün."
       de: "Backofen auf 200 °C vorheizen. Tomaten in 6 mm dicke Scheiben schneiden, salzen und auf einem Gitter 30 Minuten abtropfen lassen."
     - ingredientIds: [pie_dough]
       en: "Meanwhile, fit an all-butter dough into a 28 cm tart pan and prick it. Bake under parchment and dried beans for 15 min, until matte, then remove them."
@@ -312,13 +312,13 @@
   ingredients:
     - { amount: 15, unit: g, foodId: butter, preparationIds: [softened], group: pan }
     - { amount: 15, unit: g, foodId: breadcrumb, group: pan }
-    - { amount: 45, unit: g, foodId: butter, group: base }
-    - { amount: 40, unit: g, foodId: flour, group: base }
-    - { amount: 280, unit: ml, foodId: milk, group: base }
-    - { amount: 4, unit: piece, foodId: egg_yolk, group: base }
-    - { amount: 1, unit: tsp, foodId: dijon_mustard, group: base }
-    - { amount: 0.25, unit: tsp, foodId: nutmeg, group: base }
-    - { amount: 0.5, unit: tsp, foodId: salt, group: base }
+    - { amount: 45, unit: g, foodId: butter, group: bechamel }
+    - { amount: 40, unit: g, foodId: flour, group: bechamel }
+    - { amount: 280, unit: ml, foodId: milk, group: bechamel }
+    - { amount: 4, unit: piece, foodId: egg_yolk, group: bechamel }
+    - { amount: 1, unit: tsp, foodId: dijon_mustard, group: bechamel }
+    - { amount: 0.25, unit: tsp, foodId: nutmeg, group: bechamel }
+    - { amount: 0.5, unit: tsp, foodId: salt, group: bechamel }
     - { amount: 5, unit: piece, foodId: egg_white, preparationIds: [room_temperature], group: to_finish }
     - { amount: 1, unit: tsp, foodId: lemon_juice, group: to_finish }
     - { amount: 140, unit: g, foodId: emmental, preparationIds: [coarsely_grated], group: to_finish }
@@ -327,7 +327,7 @@
       en: "Heat the oven to 190 °C, without the fan. Butter an 18 cm soufflé dish in upward strokes and line it with crumbs for the batter to climb."
       tr: "Fırını fansız 190 °C'ye ısıtın. 18 cm'lik sufle kabını aşağıdan yukarı doğru yağlayın; karışım tutunup yükselsin diye galeta unuyla kaplayın."
       de: "Backofen ohne Umluft auf 190 °C vorheizen. Eine Souffléform (18 cm) von unten nach oben buttern und ausbröseln, damit die Masse Halt findet."
-    - ingredientIds: [butter.base, flour, milk]
+    - ingredientIds: [butter.bechamel, flour, milk]
       en: "Make a pale roux of the butter and flour over medium heat. Add the milk and whisk at a boil for 3 min, until very thick."
       tr: "Unu tereyağında orta ateşte rengini döndürmeden kavurun. Sütü ekleyin, iyice koyulaşana kadar çırparak 3 dakika kaynatın."
       de: "Aus Butter und Mehl bei mittlerer Hitze eine helle Schwitze bereiten. Milch zugeben und unter Rühren 3 Minuten sehr dick kochen."
@@ -340,8 +340,8 @@
       tr: "Yumurta aklarını limon suyuyla, ucu hafif kıvrılan parlak tepeler oluşana kadar çırpın. Matlaşmadan durun."
       de: "Eiweiße mit Zitronensaft zu glänzendem Schnee schlagen, dessen Spitzen sich leicht neigen. Er darf nicht trocken werden."
     - ingredientIds: [emmental]
-      en: "Stir a quarter of the whites into the base, then fold in the rest while sprinkling in the cheese. Fill the dish and run a thumb around the rim."
-      tr: "Akların dörtte birini karışıma yedirin, kalanını peyniri serperek söndürmeden katın. Kaba doldurup başparmağınızı iç kenarında gezdirin."
+      en: "Stir a quarter of the whites into the béchamel, then fold in the rest while sprinkling in the cheese. Fill the dish and run a thumb around the rim."
+      tr: "Akların dörtte birini beşamele yedirin, kalanını peyniri serperek söndürmeden katın. Kaba doldurup başparmağınızı iç kenarında gezdirin."
       de: "Ein Viertel des Schnees einrühren, den Rest mit dem Käse unterheben. Einfüllen und mit dem Daumen innen am Rand entlangfahren."
     - ingredientIds: []
       en: "Bake low in the oven, door shut, for 28 min, until towering and brown with a slight wobble. The center stays soft-cooked. Serve that instant."
@@ -362,8 +362,8 @@
     - { amount: 3, unit: piece, foodId: egg_yolk, group: filling }
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: filling }
     - { amount: 0.25, unit: tsp, foodId: white_pepper, group: filling }
-    - { amount: 500, unit: g, foodId: puff_pastry, preparationIds: [cold], group: pastry }
-    - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: pastry }
+    - { amount: 500, unit: g, foodId: puff_pastry, preparationIds: [cold], group: dough }
+    - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: dough }
   steps:
     - ingredientIds: [leek, butter, salt]
       en: "Slice the white and pale green of the leeks finely and wash. Sweat covered in the butter with the salt on low for 25 min, until they melt."
@@ -375,7 +375,7 @@
       de: "Crème fraîche zugeben und offen bei mittlerer bis starker Hitze 5 Minuten einkochen, bis beim Kippen der Pfanne nichts mehr läuft."
     - ingredientIds: [egg_yolk, nutmeg, white_pepper]
       en: "Cool on a plate for 25 min, then mix in the yolks, nutmeg and pepper. Heat the oven to 200 °C with a baking sheet in it."
-      tr: "Bir tabakta 25 dakika soğutun; yumurta sarılarını, muskatı ve biberi karıştırın. Fırını içinde bir tepsiyle 200 °C'ye ısıtın."
+      tr: "Bir tabakta 25 dakika soğutun; yumurta sarılarını, muskatı ve beyaz biberi ekleyip karıştırın. Fırını içinde bir tepsiyle 200 °C'ye ısıtın."
       de: "Auf einem Teller 25 Minuten abkühlen lassen, dann Eigelbe, Muskat und Pfeffer untermischen. Backofen samt Blech auf 200 °C vorheizen."
     - ingredientIds: [puff_pastry, egg]
       en: "Cut the pastry into two rounds. Line a 26 cm tart pan with one, fill, and glue on the other with egg. Glaze, score a lattice and cut a vent."
@@ -540,7 +540,7 @@
       de: "Mit Minze, Oregano und Tomatenmark mischen; das Mark ersetzt die Intensität der unbewässerten Inseltomaten."
     - ingredientIds: [flour, baking_powder]
       en: "Stir in the flour and baking powder only until a sticky batter forms, and refrigerate for 15 min."
-      tr: "Unu ve kabartma tozunu yalnızca yapışkan bir harç olana kadar karıştırın, buzdolabında 15 dakika bekletin."
+      tr: "Unu ve kabartma tozunu ekleyip yalnızca yapışkan bir harç olana kadar karıştırın, buzdolabında 15 dakika bekletin."
       de: "Mehl und Backpulver nur unterrühren, bis ein klebriger Teig entsteht, und 15 Minuten kalt stellen."
     - ingredientIds: [olive_oil]
       en: "Heat the oil to 175 °C in a 24 cm skillet. Drop in thin spoonfuls, as thick ones stay doughy, and fry for 3 min a side, until rusty brown."
@@ -583,7 +583,7 @@
       de: "Spinat in der heißen Pfanne 2 Minuten zusammenfallen lassen und im Sieb trocken pressen."
     - ingredientIds: [butter, mushroom, shallot, thyme_sprig]
       en: "Cook the minced mushrooms, shallots and thyme in the butter for 15 min, until dark and so dry that they start to stick."
-      tr: "Kıyılmış mantarı, şalotu ve kekiği tereyağında, kararıp tavaya yapışacak kadar kuruyana dek 15 dakika kavurun."
+      tr: "Kıyılmış mantarı, şalotu ve kekiği tereyağında, rengi koyulaşıp tavaya yapışacak kadar kuruyana dek 15 dakika kavurun."
       de: "Gehackte Pilze, Schalotten und Thymian in der Butter 15 Minuten braten, bis sie dunkel und so trocken sind, dass sie ansetzen."
     - ingredientIds: [cooked_chestnut, breadcrumb, soy_sauce, salt]
       en: "Work in the chestnuts, crumbs, soy sauce and salt. Chill everything for 40 min, until quite cold. Heat the oven to 200 °C."
@@ -596,7 +596,7 @@
     - ingredientIds: [egg]
       en: "Wrap snugly, seal the seam and ends with egg and roll seam down onto a lined sheet. Glaze, score diagonally and pierce twice."
       tr: "Sıkıca sarın, ek yerini ve uçlarını yumurtayla kapatın; ek yeri altta kâğıtlı tepsiye alın. Yumurta sürüp verev çizin, iki yerinden delin."
-      de: "Straff einschlagen, Naht und Enden mit Ei verkleben und auf der Naht auf ein belegtes Blech rollen. Bestreichen, schräg einritzen und zweimal einstechen."
+      de: "Straff einschlagen, Naht und Enden mit Ei verkleben und auf der Naht auf ein Blech mit Backpapier rollen. Bestreichen, schräg einritzen und zweimal einstechen."
     - ingredientIds: []
       en: "Bake for 38 min, until chestnut brown, with a firm base when lifted with a spatula."
       tr: "Kestane rengini alıp tabanı spatulayla kaldırınca sert duruncaya kadar 38 dakika pişirin."
@@ -638,9 +638,9 @@
       tr: "Soğanı, kereviz sapını, yaban havucunu ve adaçayını derin tavada, tereyağında orta ateşte sararıp yumuşayana kadar 10 dakika kavurun."
       de: "Zwiebel, Sellerie, Pastinaken und Salbei in einer tiefen Pfanne in der Butter bei mittlerer Hitze 10 Minuten goldgelb schmoren."
     - ingredientIds: [red_lentil, vegetable_stock]
-      en: "Add the lentils and stock and simmer covered on low for 15 min, to a stiff puree. This is what keeps the loaf moist."
-      tr: "Mercimeği ve sebze suyunu ekleyin; kapağı kapalı, kısık ateşte koyu bir püre olana kadar 15 dakika pişirin. Ruloyu nemli tutan budur."
-      de: "Linsen und Brühe zugeben und zugedeckt bei schwacher Hitze 15 Minuten zu festem Püree kochen. Es hält den Braten saftig."
+      en: "Add the lentils and stock, bring to a boil and simmer covered on low for 15 min, to a stiff puree. This is what keeps the loaf moist."
+      tr: "Mercimeği ve sebze suyunu ekleyip kaynatın; kapağı kapalı, kısık ateşte koyu bir püre olana kadar 15 dakika pişirin. Ruloyu nemli tutan budur."
+      de: "Linsen und Brühe zugeben, aufkochen und zugedeckt bei schwacher Hitze 15 Minuten zu festem Püree kochen. Es hält den Braten saftig."
     - ingredientIds: [stale_bread, cheddar, dried_cranberry, egg, salt]
       en: "In a bowl, mix it with the nuts, bread, cheese, cranberries and salt, and lastly the eggs. Ram into a parchment-lined 25 cm loaf pan."
       tr: "Bir kapta kuruyemiş, ekmek, peynir, turna yemişi ve tuzla, en son da yumurtalarla karıştırın. Kâğıt serili 25 cm'lik baton kalıba sıkıca bastırın."
@@ -682,7 +682,7 @@
       de: "Butter mit beiden Mehlen und Salz verreiben, mit dem Wasser binden. Mit 5 cm Rand in eine Springform (22 cm) drücken und 30 Minuten kühlen."
     - ingredientIds: [butter.filling, onion, garlic_clove]
       en: "Meanwhile, cook the onions in the butter on medium-low for 20 min, until floppy and straw-colored, and stir in the garlic."
-      tr: "Bu arada soğanı tereyağında orta-kısık ateşte, iyice yumuşayıp sararana kadar 20 dakika pişirin; sarımsağı karıştırın."
+      tr: "Bu arada soğanı tereyağında orta-kısık ateşte, iyice yumuşayıp sararana kadar 20 dakika pişirin; sarımsağı ekleyip karıştırın."
       de: "Inzwischen die Zwiebeln in der Butter bei mäßiger Hitze 20 Minuten weich und strohgelb dünsten, dann den Knoblauch einrühren."
     - ingredientIds: [potato]
       en: "Heat the oven to 200 °C. Boil the potato cubes for 10 min, until just tender, then drain and shake to roughen them."
@@ -723,11 +723,11 @@
   steps:
     - ingredientIds: [butter, leek]
       en: "Cook the leek in the butter over medium-low heat for 7 min, until soft and still green, and scrape it into a bowl to cool."
-      tr: "Pırasayı tereyağında orta-kısık ateşte, yeşilliğini kaybetmeden yumuşayana kadar 7 dakika pişirin; soğuması için bir kaba alın."
+      tr: "Pırasayı tereyağında orta-kısık ateşte, yeşil rengini kaybetmeden yumuşayana kadar 7 dakika pişirin; soğuması için bir kaba alın."
       de: "Lauch in der Butter bei mäßiger Hitze 7 Minuten weich dünsten, er soll grün bleiben, und in einer Schüssel abkühlen lassen."
     - ingredientIds: [white_bread, cheddar, thyme_sprig, mustard_powder, salt, egg_yolk, milk]
       en: "Blitz the bread to soft crumbs. Add to the leek with the cheese, thyme, mustard, salt, yolks and milk and squeeze until it clumps."
-      tr: "Ekmeği robotta yumuşak kırıntı yapın. Peynir, kekik, hardal, tuz, yumurta sarısı ve sütle birlikte pırasaya katıp toparlanana kadar yoğurun."
+      tr: "Ekmeği robotta çekip ufalayın. Peynir, kekik, hardal, tuz, yumurta sarısı ve sütle birlikte pırasaya katıp toparlanana kadar yoğurun."
       de: "Brot zu weichen Krumen mixen. Mit Käse, Thymian, Senfpulver, Salz, Eigelben und Milch zum Lauch geben und zusammendrücken, bis es bindet."
     - ingredientIds: [egg_white, breadcrumb]
       en: "Roll into sausages 10 cm long. Fork the whites to a froth, dip the sausages and coat in the dry crumbs, ends too, so no cheese leaks."
@@ -815,11 +815,11 @@
     - ingredientIds: []
       en: "Roast face down on a lined sheet for 45 min, until the necks dent under a finger."
       tr: "Kesik yüzleri altta, kâğıtlı tepside boyun kısımları parmakla bastırınca çökene kadar 45 dakika pişirin."
-      de: "Auf der Schnittfläche auf einem belegten Blech 45 Minuten backen, bis die Hälse auf Druck nachgeben."
+      de: "Auf der Schnittfläche auf einem Blech mit Backpapier 45 Minuten backen, bis die Hälse auf Druck nachgeben."
     - ingredientIds: [pearl_barley, vegetable_stock]
-      en: "Meanwhile, simmer the barley in the stock, covered, on low for 30 min, until chewy and the liquid is absorbed."
-      tr: "Bu arada arpayı sebze suyunda kapağı kapalı, kısık ateşte suyunu çekip yumuşayana kadar 30 dakika pişirin."
-      de: "Inzwischen die Graupen in der Brühe zugedeckt bei schwacher Hitze 30 Minuten bissfest ausquellen lassen."
+      en: "Meanwhile, bring the barley to a boil in the stock and simmer covered on low for 30 min, until chewy and the liquid is absorbed."
+      tr: "Bu arada arpayı sebze suyunda kaynatın; kapağı kapalı, kısık ateşte suyunu çekip yumuşayana kadar 30 dakika pişirin."
+      de: "Inzwischen die Graupen in der Brühe aufkochen und zugedeckt bei schwacher Hitze 30 Minuten bissfest ausquellen lassen."
     - ingredientIds: [butter, sage_leaf, red_onion, kale]
       en: "Let the butter brown with the sage over medium heat, then fry the onion and kale in it for 7 min, until tender."
       tr: "Tereyağını adaçayıyla orta ateşte hafifçe yakın; soğanı ve lahanayı içinde yumuşayana kadar 7 dakika kavurun."
@@ -857,7 +857,7 @@
   steps:
     - ingredientIds: [flour, rye_flour, salt.pastry, butter, water]
       en: "Flatten the butter into flakes in the flours and salt. Toss with the water, fold the shaggy mass over itself a few times and chill for 1 hour."
-      tr: "Tereyağını unlar ve tuzun içinde pul pul ezin. Suyu karıştırın, dağınık hamuru birkaç kez kendi üzerine katlayıp 1 saat soğutun."
+      tr: "Tereyağını unlar ve tuzun içinde pul pul ezin. Suyu ekleyip karıştırın, dağınık hamuru birkaç kez kendi üzerine katlayıp 1 saat soğutun."
       de: "Butter in Mehlen und Salz zu Blättchen drücken. Wasser untermischen, den groben Teig einige Male falten und 1 Stunde kühlen."
     - ingredientIds: [beet, olive_oil, thyme_sprig, salt.filling]
       en: "Heat the oven to 200 °C. Shave the raw beets 2 mm thin, or they will not cook through, and toss with the oil, thyme and salt."
