@@ -130,10 +130,10 @@
     - { amount: 1.5, unit: tsp, foodId: salt, group: fish }
     - { amount: 4, unit: piece, foodId: bay_leaf, group: fish }
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: fish }
-    - { amount: 4, unit: tbsp, foodId: olive_oil, group: dressing }
-    - { amount: 3, unit: tbsp, foodId: lemon_juice, group: dressing }
-    - { amount: 1, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: dressing }
-    - { amount: 1, unit: tsp, foodId: dried_oregano, group: dressing }
+    - { amount: 4, unit: tbsp, foodId: olive_oil, group: sauce }
+    - { amount: 3, unit: tbsp, foodId: lemon_juice, group: sauce }
+    - { amount: 1, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: sauce }
+    - { amount: 1, unit: tsp, foodId: dried_oregano, group: sauce }
     - { amount: 100, unit: g, foodId: arugula, group: to_serve }
     - { amount: 1, unit: piece, foodId: red_onion, preparationIds: [rings], group: to_serve }
   steps:
@@ -141,7 +141,7 @@
       en: "Slash each fish twice on both sides, salt inside and out and tuck in a bay leaf. Chill uncovered for 20 min so the skin dries."
       tr: "Balıkların iki yüzüne ikişer çizik atın, içini dışını tuzlayıp karnına defne koyun. Derisi kurusun diye buzdolabında üstü açık 20 dakika bekletin."
       de: "Die Fische beidseitig zweimal einschneiden, innen und außen salzen und mit Lorbeer füllen. Offen 20 Minuten kalt stellen, damit die Haut trocknet."
-    - ingredientIds: [olive_oil.dressing, lemon_juice, garlic_clove, dried_oregano]
+    - ingredientIds: [olive_oil.sauce, lemon_juice, garlic_clove, dried_oregano]
       en: "Meanwhile, heat a grill to medium-high and scrub the grate. Whisk the oil, lemon juice, garlic and oregano until cloudy."
       tr: "Bu arada ızgarayı orta-yüksek ısıya getirip telini fırçalayın. Zeytinyağını, limon suyunu, sarımsağı ve kekiği bulanıklaşana kadar çırpın."
       de: "Inzwischen den Grill auf mittlere bis starke Hitze bringen und den Rost abbürsten. Öl, Zitronensaft, Knoblauch und Oregano sämig schlagen."
@@ -154,9 +154,9 @@
       tr: "Geniş bir spatulayla çevirin ve kılçığın yanındaki et 63 °C olana kadar 6 dakika daha pişirin."
       de: "Mit einem breiten Wender umdrehen und weitere 6 Minuten grillen, bis das Fleisch an der Mittelgräte 63 °C hat."
     - ingredientIds: [arugula, red_onion]
-      en: "Spoon the dressing into the slashes while the fish is hot and serve with the arugula and onion."
+      en: "Spoon the sauce into the slashes while the fish is hot and serve with the arugula and onion."
       tr: "Sosu balık sıcakken çiziklerin içine gezdirin, roka ve soğanla servis edin."
-      de: "Das Dressing in die Einschnitte der heißen Fische löffeln und mit Rucola und Zwiebel servieren."
+      de: "Die Sauce in die Einschnitte der heißen Fische löffeln und mit Rucola und Zwiebel servieren."
 
 - id: firinda-palamut
   title: { en: "Oven-Baked Bonito Steaks", tr: "Fırında Palamut", de: "Bonito aus dem Ofen" }
@@ -219,9 +219,9 @@
       tr: "Asma yapraklarını tuzu çıksın diye ılık suda 15 dakika bekletin, kurulayıp saplarını kesin. Izgarayı orta-yüksek ısıya getirin."
       de: "Die Weinblätter 15 Minuten in warmem Wasser entsalzen, trocknen und entstielen. Den Grill auf mittlere bis starke Hitze bringen."
     - ingredientIds: [fresh_sardine, olive_oil, garlic_clove, lemon_zest, salt, black_pepper]
-      en: "Rub the scales off the sardines under the tap and dry them. Toss with the oil, garlic, lemon zest, salt and pepper."
-      tr: "Sardalyaların pullarını akan suyun altında ovarak temizleyin ve kurulayın. Yağ, sarımsak, limon kabuğu, tuz ve karabiberle harmanlayın."
-      de: "Die Schuppen unter fließendem Wasser von den Sardinen reiben. Trocknen und mit Öl, Knoblauch, Zitronenschale, Salz und Pfeffer mischen."
+      en: "Rub any remaining scales off the sardines under the tap and dry them. Toss with the oil, garlic, lemon zest, salt and pepper."
+      tr: "Sardalyaların kalan pullarını akan suyun altında ovarak temizleyin ve kurulayın. Yağ, sarımsak, limon kabuğu, tuz ve karabiberle harmanlayın."
+      de: "Restliche Schuppen unter fließendem Wasser von den Sardinen reiben. Trocknen und mit Öl, Knoblauch, Zitronenschale, Salz und Pfeffer mischen."
     - ingredientIds: []
       en: "Roll each fish snugly in a leaf, shiny side out, with head and tail showing. Brush the leaves with the oil left in the bowl."
       tr: "Her balığı, yaprağın parlak yüzü dışta, başı ve kuyruğu açıkta kalacak şekilde sıkıca sarın. Kâsede kalan yağı yapraklara sürün."
@@ -318,9 +318,9 @@
       tr: "Harcı solungaçtan doldurup kuyruğa doğru iterek balıklara eski biçimini verin. Sırayla una, yumurtaya ve galeta ununa bulayın."
       de: "Die Füllung durch die Kiemen einfüllen und zum Schwanz schieben, bis die Fische wieder ihre Form haben. In Mehl, Ei und Bröseln wenden."
     - ingredientIds: [neutral_oil]
-      en: "Heat the oil in a wide pan over medium heat and fry the fish for 5 min per side, until evenly brown."
-      tr: "Yağı geniş bir tavada orta ateşte kızdırın, balıkların her yüzünü eşit renk alana kadar 5 dakika kızartın."
-      de: "Das Öl in einer großen Pfanne bei mittlerer Hitze erhitzen und die Fische 5 Minuten pro Seite gleichmäßig braun ausbacken."
+      en: "Heat the oil in a wide, deep pan over medium heat and fry the fish for 5 min per side, until evenly brown."
+      tr: "Yağı geniş, derin bir tavada orta ateşte kızdırın, balıkların her yüzünü eşit renk alana kadar 5 dakika kızartın."
+      de: "Das Öl in einer großen, tiefen Pfanne bei mittlerer Hitze erhitzen und die Fische 5 Minuten pro Seite gleichmäßig braun ausbacken."
     - ingredientIds: []
       en: "Cool for 30 min so the stuffing sets, then cut into thick slanting slices and reassemble each fish on the platter."
       tr: "İç harcı otursun diye 30 dakika soğutun. Kalın, verev dilimler kesin ve tabağa bütün balık biçiminde dizin."
@@ -624,16 +624,16 @@
       de: "Auf starke Hitze schalten, Fisch, Salz und Pfeffer zugeben und 2 Minuten schwenken, bis der Fisch gerade weiß wird."
     - ingredientIds: [kasar, dill]
       en: "Cool the filling in a sieve for 15 min, since a wet one bursts the pastry. Mix in the cheese and dill."
-      tr: "Harcı süzgeçte 15 dakika soğutun; sulu kalırsa yufkayı patlatır. Kaşarı ve dereotunu karıştırın."
+      tr: "Harcı süzgeçte 15 dakika soğutun; sulu kalırsa yufkayı patlatır. Kaşarı ve dereotunu ekleyip karıştırın."
       de: "Die Füllung 15 Minuten in einem Sieb abkühlen lassen, denn Nässe lässt den Teig platzen. Käse und Dill untermischen."
     - ingredientIds: [yufka]
       en: "Cut each yufka into eighths. Put filling on the wide end of each wedge, fold in the sides and roll up, wetting the tip to seal."
       tr: "Her yufkayı sekiz üçgene bölün. Geniş kenara harç koyun, yanları kapatıp sarın ve ucunu ıslatarak yapıştırın."
       de: "Jedes Yufkablatt achteln. Füllung auf das breite Ende setzen, die Seiten einschlagen, aufrollen und die Spitze angefeuchtet festkleben."
     - ingredientIds: [egg, breadcrumb, neutral_oil]
-      en: "Heat the oil to 175 °C. Dip the rolls in egg, then breadcrumbs, and fry in batches for 4 min, turning, until deep golden."
-      tr: "Yağı 175 °C'ye ısıtın. Börekleri önce yumurtaya, sonra galeta ununa bulayın; azar azar, çevirerek iyice kızarana kadar 4 dakika pişirin."
-      de: "Das Öl auf 175 °C erhitzen. Die Rollen in Ei und Bröseln wenden und portionsweise 4 Minuten rundum goldbraun ausbacken."
+      en: "Heat the oil to 175 °C in a deep pan. Dip the rolls in egg, then breadcrumbs, and fry in batches for 4 min, turning, until deep golden."
+      tr: "Yağı derin tavada 175 °C'ye ısıtın. Börekleri önce yumurtaya, sonra galeta ununa bulayın; azar azar, çevirerek iyice kızarana kadar 4 dakika pişirin."
+      de: "Das Öl in einer tiefen Pfanne auf 175 °C erhitzen. Die Rollen in Ei und Bröseln wenden und portionsweise 4 Minuten rundum goldbraun ausbacken."
 
 - id: balik-kokorec
   title: { en: "Spicy Chopped Fish Kokoreç", tr: "Balık Kokoreç", de: "Scharfes Fisch-Kokoreç" }
@@ -698,9 +698,9 @@
       tr: "Levreği ekleyin, kısık ateşte içi hafif çiğ kalacak şekilde 2 dakika pişirin. Kevgirle 24 cm'lik fırın kabına alın ve sütü süzün."
       de: "Den Fisch bei schwacher Hitze 2 Minuten darin ziehen lassen, innen bleibt er glasig. In eine Auflaufform (24 cm) heben, die Milch abseihen."
     - ingredientIds: [butter, flour]
-      en: "Stir the flour into the melted butter over medium heat until it foams. Whisk in the fish milk and simmer for 5 min, until smooth and thick."
+      en: "Stir the flour into the melted butter over medium heat until it foams. Whisk in the strained milk and simmer for 5 min, until smooth and thick."
       tr: "Tereyağını orta ateşte eritip unu köpürene kadar kavurun. Süzdüğünüz sütü çırparak ekleyin ve koyulaşana kadar 5 dakika pişirin."
-      de: "Die Butter bei mittlerer Hitze zerlassen und das Mehl darin aufschäumen. Die Fischmilch einrühren und 5 Minuten glatt und dicklich kochen."
+      de: "Die Butter bei mittlerer Hitze zerlassen und das Mehl darin aufschäumen. Die abgeseihte Milch einrühren und 5 Minuten glatt und dicklich kochen."
     - ingredientIds: [heavy_cream, white_pepper, kasar]
       en: "Add the cream, white pepper and any juices from the dish. Pour over the fish and cover with the cheese."
       tr: "Kremayı, beyaz biberi ve kapta biriken suyu sosa katın. Balığın üzerine döküp kaşarla kaplayın."
