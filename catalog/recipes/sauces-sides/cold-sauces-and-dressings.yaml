@@ -51,11 +51,11 @@
       de: "Schalotte mit Essig und Salz 10 Minuten ziehen lassen, bis sie rosa wird und ihre Schärfe verliert."
     - ingredientIds: [dijon_mustard, olive_oil, neutral_oil]
       en: "Stir in the mustard, then trickle in both oils, whisking hard, until the dressing is cloudy and holds together."
-      tr: "Hardalı karıştırın. İki yağı da ince ince akıtarak, sos bulanıklaşıp bağlanana kadar hızlıca çırpın."
+      tr: "Hardalı ekleyip karıştırın. İki yağı da ince ince akıtarak, sos bulanıklaşıp bağlanana kadar hızlıca çırpın."
       de: "Senf einrühren, dann beide Öle unter kräftigem Schlagen einlaufen lassen, bis die Sauce trüb ist und bindet."
     - ingredientIds: [black_pepper]
       en: "Grind in pepper. Whisk again just before using, and dress only well-dried leaves, or it will slide off."
-      tr: "Karabiber çekin. Kullanmadan hemen önce yeniden çırpın; sos ıslak yaprağa tutunmadığı için yeşillikleri iyice kurulayın."
+      tr: "Taze çekilmiş karabiber ekleyin. Kullanmadan hemen önce yeniden çırpın; sos ıslak yaprağa tutunmadığı için yeşillikleri iyice kurulayın."
       de: "Pfeffer hineinmahlen. Kurz vor Gebrauch nochmals aufschlagen und nur gut getrocknete Blätter anmachen, sonst perlt sie ab."
 
 - id: rouille
@@ -115,7 +115,7 @@
     - ingredientIds: [olive_oil]
       en: "Drip the oil down the side while circling the pestle for 18 min. Let each few drops vanish before you add more."
       tr: "Havan elini daireler çizerek çevirirken yağı kenardan 18 dakika boyunca damlatın. Eklediğiniz damlalar kaybolmadan yenisini eklemeyin."
-      de: "Öl am Rand hineintropfen lassen und dabei 18 Minuten mit dem Stößel kreisen. Erst nachgeben, wenn die vorigen Tropfen aufgenommen sind."
+      de: "Öl am Rand hineintropfen lassen und dabei 18 Minuten mit dem Stößel kreisen. Erst nachgießen, wenn die vorigen Tropfen aufgenommen sind."
     - ingredientIds: [lemon_juice]
       en: "When the pestle stands up in the sauce, work in the lemon juice. Serve from the mortar, without chilling."
       tr: "Havan eli sosun içinde dik durunca limon suyunu yedirin. Soğutmadan, havanıyla servis edin."
@@ -132,7 +132,7 @@
     - { amount: 1, unit: piece, foodId: garlic_head }
     - { amount: 3, unit: piece, foodId: nora_pepper, preparationIds: [seeded] }
     - { amount: 300, unit: ml, foodId: water, preparationIds: [hot, for_soaking] }
-    - { amount: 50, unit: g, foodId: almond, preparationIds: [blanched] }
+    - { amount: 50, unit: g, foodId: almond, preparationIds: [peeled] }
     - { amount: 40, unit: g, foodId: hazelnut, preparationIds: [peeled] }
     - { amount: 25, unit: g, foodId: stale_bread, preparationIds: [cubed] }
     - { amount: 1.5, unit: tbsp, foodId: sherry_vinegar }
@@ -191,7 +191,7 @@
       de: "Paprikafleisch von der Haut schaben, Chilis hacken. Beides mit dem Paprikapulver zugeben und zu einer Paste stoßen."
     - ingredientIds: [red_wine_vinegar, olive_oil]
       en: "Stir in the vinegar, then gradually the oil. Thin with a splash of the soaking water until the mojo just drips from a spoon."
-      tr: "Önce sirkeyi, sonra azar azar zeytinyağını karıştırın. Kaşıktan ancak damlayacak kıvama gelene kadar biraz ıslatma suyuyla açın."
+      tr: "Önce sirkeyi, sonra azar azar zeytinyağını ekleyip karıştırın. Kaşıktan ancak damlayacak kıvama gelene kadar biraz ıslatma suyuyla açın."
       de: "Erst den Essig, dann nach und nach das Öl einrühren. Mit etwas Einweichwasser verdünnen, bis die Mojo gerade vom Löffel tropft."
 
 - id: pesto-genovese
@@ -215,7 +215,7 @@
       de: "Basilikum in kaltem Wasser schwenken und zwischen Tüchern trocknen, ohne zu reiben. Geknickte Blätter werden schwarz und bitter."
     - ingredientIds: [garlic_clove, pine_nut]
       en: "Crush the garlic and the untoasted pine nuts to a cream in a large mortar."
-      tr: "Sarımsağı ve kavrulmamış çam fıstığını büyük bir havanda krema haline gelene kadar ezin."
+      tr: "Sarımsağı ve kavrulmamış dolmalık fıstığı büyük bir havanda krema haline gelene kadar ezin."
       de: "Knoblauch und die ungerösteten Pinienkerne in einem großen Mörser cremig zerreiben."
     - ingredientIds: [coarse_salt]
       en: "Add the basil by the handful with the salt, grinding it against the sides for 8 min, until it runs with bright green juice."
@@ -323,16 +323,16 @@
   steps:
     - ingredientIds: [egg, shallot]
       en: "Boil the egg for 10 min, until hard. Scald the shallot in a sieve with boiling water so it stays mild, and cool both under the tap."
-      tr: "Yumurtayı katılaşana kadar 10 dakika haşlayın. Acımaması için şalot soğanını süzgeçte kaynar sudan geçirin; ikisini de muslukta soğutun."
+      tr: "Yumurtayı katılaşana kadar 10 dakika haşlayın. Acısı gitsin diye şalot soğanını süzgeçte kaynar sudan geçirin; ikisini de muslukta soğutun."
       de: "Ei in 10 Minuten hart kochen. Schalotte in einem Sieb überbrühen, damit sie mild bleibt, und beides kalt abschrecken."
     - ingredientIds: [pickle, caper, anchovy_fillet]
       en: "Chop the peeled egg, pickles, capers and anchovies as fine as rice. Blot the pickles and shallot on paper towels."
       tr: "Soyduğunuz yumurtayı, turşuyu, kapariyi ve ançüezi pirinç tanesi kadar ince kıyın. Turşu ve soğanın suyunu kağıt havluyla alın."
       de: "Gepelltes Ei, Gewürzgurken, Kapern und Sardellen reiskornfein hacken. Gurken und Schalotte auf Küchenpapier trocken tupfen."
     - ingredientIds: [mayonnaise, yogurt, mustard, parsley, tarragon, black_pepper]
-      en: "Stir the mayonnaise smooth with the yogurt and mustard, then fold in everything you chopped, the parsley, tarragon and pepper."
-      tr: "Mayonezi yoğurt ve hardalla pürüzsüzce karıştırın; kıydığınız malzemeleri, maydanozu, tarhunu ve karabiberi ekleyin."
-      de: "Mayonnaise mit Joghurt und Senf glatt rühren, dann alles Gehackte, Petersilie, Estragon und Pfeffer unterheben."
+      en: "Stir the mayonnaise smooth with the yogurt and mustard, then fold in everything you chopped, the shallot, parsley, tarragon and pepper."
+      tr: "Mayonezi yoğurt ve hardalla pürüzsüzce karıştırın; kıydığınız malzemeleri, şalot soğanını, maydanozu, tarhunu ve karabiberi ekleyin."
+      de: "Mayonnaise mit Joghurt und Senf glatt rühren, dann alles Gehackte, Schalotte, Petersilie, Estragon und Pfeffer unterheben."
     - ingredientIds: []
       en: "Give it 30 min in the fridge for the tarragon to come through, and stir once more before serving."
       tr: "Tarhunun aroması çıksın diye buzdolabında 30 dakika dinlendirin, servisten önce bir kez daha karıştırın."
@@ -364,7 +364,7 @@
       de: "Knoblauch hacken, mit dem Salz bestreuen und mit der flachen Klinge zu einer Paste zerreiben."
     - ingredientIds: [butter, lemon_zest, lemon_juice]
       en: "Whip the butter with a mixer for 3 min, until almost white. Beat in the garlic, zest and juice, then fold in the herbs."
-      tr: "Tereyağını mikserle beyazlaşana kadar 3 dakika çırpın. Sarımsağı, limon kabuğunu ve suyunu yedirin, otları spatulayla karıştırın."
+      tr: "Tereyağını mikserle beyazlaşana kadar 3 dakika çırpın. Sarımsağı, limon kabuğunu ve suyunu yedirin, otları ekleyip spatulayla karıştırın."
       de: "Butter mit dem Handrührgerät 3 Minuten weißcremig schlagen. Knoblauch, Zitronenschale und -saft unterrühren, dann die Kräuter unterziehen."
     - ingredientIds: []
       en: "Roll in parchment into a log 4 cm thick and twist the ends tight. Chill for 2 hours, until firm, and slice with a warm knife."
@@ -402,7 +402,7 @@
       de: "Weitermixen und das Öl langsam einlaufen lassen, bis die Soße milchweiß ist und wie Sahne fließt."
     - ingredientIds: [sour_cream]
       en: "Stir in the sour cream and reserved onion. Chill in a bottle for 20 min and shake before pouring."
-      tr: "Ekşi kremayı ve ayırdığınız soğanı karıştırın. Bir şişede 20 dakika soğutun, dökmeden önce çalkalayın."
+      tr: "Ekşi kremayı ve ayırdığınız soğanı ekleyip karıştırın. Bir şişede 20 dakika soğutun, dökmeden önce çalkalayın."
       de: "Saure Sahne und übrige Zwiebel einrühren. In einer Flasche 20 Minuten kühlen und vor Gebrauch schütteln."
 
 - id: suesser-senf
@@ -469,11 +469,11 @@
     - ingredientIds: []
       en: "Crush them roughly, spread on a plate and cool for 25 min. Warm apple would drive off the pungency of the horseradish."
       tr: "Kabaca ezin, bir tabağa yayıp 25 dakika soğutun. Elma sıcak olursa bayır turpunun keskinliği uçar."
-      de: "Grob zerdrücken, auf einem Teller verstreichen und 25 Minuten auskühlen lassen. In warmem Mus verfliegt die Schärfe des Krens."
+      de: "Grob zerdrücken, auf einem Teller verstreichen und 25 Minuten auskühlen lassen. In warmem Mus verfliegt die Schärfe des Meerrettichs."
     - ingredientIds: [fresh_horseradish]
       en: "Grate the horseradish finely straight onto the apple, holding the root upright so it does not come away in long fibers."
       tr: "Bayır turpunu doğrudan elmanın üzerine ince rendeleyin; uzun lifler çıkmaması için kökü dik tutun."
-      de: "Kren direkt auf die Äpfel fein reißen und die Wurzel dabei senkrecht halten, damit keine langen Fasern entstehen."
+      de: "Meerrettich fein direkt auf die Äpfel reiben und die Wurzel dabei senkrecht halten, damit keine langen Fasern entstehen."
     - ingredientIds: [neutral_oil, salt]
       en: "Mix with the oil and salt and keep tightly covered until it goes to the table."
       tr: "Yağ ve tuzla karıştırın, sofraya getirene kadar üzerini sıkıca kapalı tutun."
@@ -494,7 +494,7 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 150, unit: ml, foodId: neutral_oil }
     - { amount: 1.5, unit: tbsp, foodId: white_wine_vinegar }
-    - { amount: 25, unit: g, foodId: chives, preparationIds: [thinly_sliced] }
+    - { amount: 25, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
     - ingredientIds: [egg]
       en: "Cook the eggs in boiling water for 10 min, until the yolks are firm. Cool in cold water and peel."
@@ -510,7 +510,7 @@
       de: "Gekochte Dotter, Senf, Zucker und Salz zugeben und glatt mixen, dann das Öl langsam einlaufen lassen, bis die Sauce einer leichten Mayonnaise gleicht."
     - ingredientIds: [white_wine_vinegar]
       en: "Stir in the vinegar and chill for 20 min, while the bread thickens the sauce further."
-      tr: "Sirkeyi karıştırıp buzdolabında 20 dakika bekletin; ekmek sosu biraz daha koyulaştırır."
+      tr: "Sirkeyi katıp buzdolabında 20 dakika bekletin; ekmek sosu biraz daha koyulaştırır."
       de: "Essig einrühren und 20 Minuten kalt stellen; das Brot bindet dabei noch nach."
     - ingredientIds: [chives]
       en: "Fold in the chives only when you serve, so the sauce stays white. Scatter the finely chopped egg whites on top."
@@ -563,7 +563,7 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 120, unit: g, foodId: mayonnaise }
     - { amount: 100, unit: g, foodId: sour_cream }
-    - { amount: 10, unit: g, foodId: chives, preparationIds: [thinly_sliced] }
+    - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
     - { amount: 6, unit: g, foodId: dill, preparationIds: [finely_chopped] }
     - { amount: 2, unit: tsp, foodId: lemon_juice }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
