@@ -165,7 +165,7 @@
   name: { en: "The Noodle Maker", tr: "Erişte Ustası", de: "Der Nudelmeister" }
   description:
     en: "Steaming bowls, wok-tossed noodles and hand-folded dumplings from across Asia."
-    tr: "Asya'nın dört yanından dumanı tüten kâseler, wokta erişteler ve elde kapatılan mantılar."
+    tr: "Asya'nın dört yanından dumanı tüten kâseler, vokta erişteler ve elde kapatılan mantılar."
     de: "Dampfende Suppen, Nudeln aus dem Wok und handgefaltete Teigtaschen aus ganz Asien."
   emblem: noodles
   recipeIds:
