@@ -25,7 +25,7 @@
       de: "Abgießen und die Kartoffeln im Topf bei schwacher Hitze 2 Minuten rütteln, bis die Kanten mehlig weiß sind."
     - ingredientIds: [butter]
       en: "Put them through a ricer and stir in the butter before any liquid. It coats the starch and keeps the mash from turning gluey."
-      tr: "Presten geçirin, sütten önce tereyağını karıştırın. Yağ nişastayı kaplar ve pürenin sakızlaşmasını önler."
+      tr: "Presten geçirin, sütten önce tereyağını ekleyip karıştırın. Yağ nişastayı kaplar ve pürenin sakızlaşmasını önler."
       de: "Durch die Presse drücken und noch vor der Milch die Butter einrühren. Sie umhüllt die Stärke, sodass nichts kleistrig wird."
     - ingredientIds: [nutmeg]
       en: "Fold in the hot milk in three parts, stopping as soon as the mash is soft and billowy. Grate in a little nutmeg."
@@ -44,7 +44,7 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil }
     - { amount: 40, unit: g, foodId: butter }
     - { amount: 120, unit: g, foodId: sour_cream }
-    - { amount: 10, unit: g, foodId: chives, preparationIds: [thinly_sliced] }
+    - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
     - ingredientIds: [starchy_potato, salt]
       en: "Heat the oven to 220 °C. Stab each potato several times with a fork and rub the salt over the skins while they are still wet."
@@ -64,7 +64,7 @@
       de: "Sofort kreuzweise einschneiden und die Enden mit einem Tuch zusammendrücken, damit der Dampf entweicht."
     - ingredientIds: [butter, sour_cream, chives]
       en: "Fluff the insides with the butter and top with the sour cream and chives."
-      tr: "İçlerini tereyağıyla çatalla kabartın, üzerine ekşi krema ve Frenk soğanı koyun."
+      tr: "Tereyağını ekleyip içlerini çatalla kabartın, üzerine ekşi krema ve Frenk soğanı koyun."
       de: "Das Innere mit der Butter auflockern, saure Sahne und Schnittlauch daraufgeben."
 
 - id: potato-wedges
@@ -189,7 +189,7 @@
       de: "Inzwischen das Entenschmalz in einem großen Metallbräter im Ofen sehr heiß werden lassen."
     - ingredientIds: [salt]
       en: "Drain and steam dry for 5 min. Add the salt and rattle them in the lidded pot until the surfaces are fuzzy; that fuzz becomes the crust."
-      tr: "Süzüp buharı çıksın diye 5 dakika bekletin. Tuzu ekleyin, kapalı tencerede yüzeyleri pürüzlenene kadar sallayın; kabuğu bu pürüzler oluşturur."
+      tr: "Süzüp buharı çıksın diye 5 dakika bekletin. Tuzu ekleyin, kapağı kapalı tencerede yüzeyleri pürüzlenene kadar sallayın; kabuğu bu pürüzler oluşturur."
       de: "Abgießen und 5 Minuten ausdampfen lassen. Salzen und im geschlossenen Topf schütteln, bis die Oberfläche aufgeraut ist; daraus wird die Kruste."
     - ingredientIds: []
       en: "Lower them carefully into the fat, baste each one and roast undisturbed for 30 min, until they release from the pan."
@@ -218,7 +218,7 @@
     - ingredientIds: [waxy_potato]
       en: "Boil the potatoes unpeeled over medium heat for 20 min, until a knife still meets slight resistance."
       tr: "Patatesleri kabuklarıyla orta ateşte, bıçak hafif bir dirençle girene kadar 20 dakika haşlayın."
-      de: "Kartoffeln mit Schale bei mittlerer Hitze 20 Minuten kochen, bis ein Messer noch leichten Widerstand spürt."
+      de: "Kartoffeln mit Schale bei mittlerer Hitze 20 Minuten kochen, bis ein Messer noch auf leichten Widerstand stößt."
     - ingredientIds: []
       en: "Peel them and chill uncovered for at least 3 hours, so the starch sets. Cut into 5 mm slices."
       tr: "Soyun; nişastası otursun diye üzeri açık en az 3 saat buzdolabında bekletin. 5 mm kalınlığında dilimleyin."
@@ -279,9 +279,9 @@
       tr: "Hiç açık yer bırakmadan önce yumurta akına, sonra galeta ununa bulayın. Kaplama kuruyana kadar buzdolabında 30 dakika bekletin."
       de: "Lückenlos erst in Eiweiß, dann in Semmelbröseln wenden. 30 Minuten kalt stellen, bis sich die Panade trocken anfühlt."
     - ingredientIds: [neutral_oil]
-      en: "Deep-fry a few at a time in the oil at 175 °C for 3 min, until evenly golden. Lift out promptly onto paper towels."
-      tr: "175 °C'deki yağda birkaç tanesini bir arada, her yanı altın rengi olana kadar 3 dakika kızartın. Bekletmeden kağıt havluya alın."
-      de: "Portionsweise im 175 °C heißen Öl 3 Minuten gleichmäßig goldbraun frittieren. Sofort auf Küchenpapier heben."
+      en: "Heat the oil to 175 °C in a deep pot. Fry a few at a time for 3 min, until evenly golden. Lift out promptly onto paper towels."
+      tr: "Yağı derin tencerede 175 °C'ye ısıtın. Kroketleri azar azar, her yanı altın rengi olana kadar 3 dakika kızartın. Bekletmeden kağıt havluya alın."
+      de: "Das Öl in einem hohen Topf auf 175 °C erhitzen. Die Kroketten portionsweise 3 Minuten gleichmäßig goldbraun frittieren. Sofort auf Küchenpapier heben."
 
 - id: bechamelkartoffeln
   title: { en: "German Creamed Potatoes", tr: "Beşamel Soslu Patates", de: "Béchamelkartoffeln" }
@@ -303,15 +303,15 @@
   steps:
     - ingredientIds: [waxy_potato]
       en: "Give the potatoes 20 min in gently boiling water, skins on, until barely tender. Run cold water over them."
-      tr: "Patatesleri kabuklarıyla hafif kaynayan suda, ancak yumuşayana kadar 20 dakika haşlayın. Soğuk sudan geçirin."
+      tr: "Patatesleri kabuklarıyla hafif kaynayan suda, hafif diri kalacak şekilde 20 dakika haşlayın. Soğuk sudan geçirin."
       de: "Kartoffeln in der Schale 20 Minuten sanft kochen, bis sie knapp gar sind. Kalt abschrecken."
     - ingredientIds: [butter, onion, smoked_ham, flour]
       en: "Meanwhile, sweat the onion and ham in the butter in a wide pot over medium-low heat for 5 min, then blend in the flour."
-      tr: "Bu sırada soğanı ve jambonu geniş bir tencerede tereyağıyla orta-kısık ateşte 5 dakika soteleyin, unu karıştırın."
+      tr: "Bu sırada soğanı ve jambonu geniş bir tencerede tereyağıyla orta-kısık ateşte 5 dakika soteleyin, unu ekleyip karıştırın."
       de: "Inzwischen Zwiebel und Schinken in einem weiten Topf in der Butter bei schwacher bis mittlerer Hitze 5 Minuten andünsten, dann das Mehl einrühren."
     - ingredientIds: [vegetable_stock, milk, salt, nutmeg]
       en: "Stir in the stock and milk, season with the salt and nutmeg and simmer for 8 min. Keep it thin; the potatoes will thicken it."
-      tr: "Sebze suyunu ve sütü karıştırarak ekleyin, tuz ve muskat katıp 8 dakika pişirin. Sos ince kalsın; patates onu koyulaştırır."
+      tr: "Sebze suyunu ve sütü karıştırarak ekleyin, tuz ve muskat katıp 8 dakika pişirin. Sos akışkan kalsın; patates onu koyulaştırır."
       de: "Brühe und Milch einrühren, mit Salz und Muskat würzen und 8 Minuten köcheln. Die Soße dünn halten; die Kartoffeln binden nach."
     - ingredientIds: []
       en: "Peel the potatoes, slice them thickly into the sauce and steep over very low heat for 7 min, shaking the pot instead of stirring."
@@ -338,11 +338,11 @@
     - ingredientIds: [baby_potato, caraway_seed]
       en: "Choose potatoes of one size and simmer them with the caraway in water to cover over medium heat for 18 min, until tender."
       tr: "Aynı boyda patatesler seçin. Üzerini örtecek kadar suda Frenk kimyonuyla orta ateşte yumuşayana kadar 18 dakika haşlayın."
-      de: "Gleich große Erdäpfel wählen und mit dem Kümmel knapp mit Wasser bedeckt bei mittlerer Hitze 18 Minuten weich kochen."
+      de: "Gleich große Kartoffeln wählen und mit dem Kümmel knapp mit Wasser bedeckt bei mittlerer Hitze 18 Minuten weich kochen."
     - ingredientIds: []
       en: "Drain, spear each on a fork and pull off the thin skin while hot, leaving the potatoes whole."
       tr: "Süzün. Her birini çatala takıp ince kabuğunu sıcakken soyun; patatesleri bütün bırakın."
-      de: "Abseihen, einzeln auf eine Gabel spießen und die dünne Schale heiß abziehen. Die Erdäpfel ganz lassen."
+      de: "Abseihen, einzeln auf eine Gabel spießen und die dünne Schale heiß abziehen. Die Kartoffeln ganz lassen."
     - ingredientIds: [butter, salt]
       en: "Roll them in the foaming butter with the salt over medium-low heat for 4 min, until glazed. They should not brown."
       tr: "Köpüren tereyağında tuzla birlikte orta-kısık ateşte, parlayana kadar 4 dakika yuvarlayın. Kızarmamaları gerekir."
@@ -350,7 +350,7 @@
     - ingredientIds: [parsley]
       en: "Pull the pan aside, add the parsley and swirl until every potato wears a green coat."
       tr: "Tavayı ocaktan çekin, maydanozu ekleyip her patates yeşile bulanana kadar sallayın."
-      de: "Pfanne vom Herd ziehen, Petersilie zugeben und schwenken, bis jeder Erdapfel rundum grün ist."
+      de: "Pfanne vom Herd ziehen, Petersilie zugeben und schwenken, bis jede Kartoffel rundum grün ist."
 
 - id: swiss-roesti
   title: { en: "Swiss Rösti", tr: "İsviçre Usulü Rösti", de: "Schweizer Rösti" }
@@ -366,11 +366,11 @@
   steps:
     - ingredientIds: [waxy_potato]
       en: "Parboil the potatoes in their skins for 12 min; the centers must still be firm."
-      tr: "Patatesleri kabuklarıyla 12 dakika ön haşlayın; ortaları hâlâ sert olmalı."
+      tr: "Patatesleri kabuklarıyla yalnızca 12 dakika haşlayın; ortaları hâlâ sert olmalı."
       de: "Kartoffeln in der Schale 12 Minuten vorkochen; im Kern müssen sie noch fest sein."
     - ingredientIds: [salt]
       en: "Refrigerate them for 4 hours. Peel, grate into long, coarse strands and mix in the salt with two forks."
-      tr: "Buzdolabında 4 saat bekletin. Soyup uzun, iri şeritler halinde rendeleyin ve tuzu iki çatalla karıştırın."
+      tr: "Buzdolabında 4 saat bekletin. Soyup uzun, iri şeritler halinde rendeleyin ve tuzu ekleyip iki çatalla karıştırın."
       de: "4 Stunden kalt stellen. Schälen, an der Röstiraffel in lange Streifen reiben und das Salz mit zwei Gabeln untermischen."
     - ingredientIds: [ghee]
       en: "Heat the ghee in a 26 cm nonstick skillet over medium heat. Turn the strands in it for 3 min, until all are glossy."
@@ -473,8 +473,8 @@
     - { amount: 1, unit: tsp, foodId: salt, group: puree }
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: puree }
     - { amount: 3, unit: piece, foodId: egg_yolk, group: puree }
-    - { amount: 1, unit: piece, foodId: egg_yolk, group: glaze }
-    - { amount: 1, unit: tbsp, foodId: milk, group: glaze }
+    - { amount: 1, unit: piece, foodId: egg_yolk, group: brushing }
+    - { amount: 1, unit: tbsp, foodId: milk, group: brushing }
   steps:
     - ingredientIds: [starchy_potato]
       en: "Simmer the potatoes over medium heat for 20 min, until soft. Drain and rub through a sieve, since one lump can block the piping tip."
@@ -492,9 +492,9 @@
       en: "Chill for 20 min to fix the ridges, and heat the oven to 210 °C."
       tr: "Çizgileri bozulmasın diye 20 dakika soğutun; fırını 210 °C'ye ısıtın."
       de: "20 Minuten kühlen, damit die Rillen fest werden, und den Backofen auf 210 °C vorheizen."
-    - ingredientIds: [egg_yolk.glaze, milk]
+    - ingredientIds: [egg_yolk.brushing, milk]
       en: "Dab with the last yolk mixed with the milk. Bake for 16 min, until the ridges are brown and the grooves still yellow."
-      tr: "Kalan yumurta sarısını sütle karıştırıp fırçayla hafifçe dokundurun. Çıkıntılar kızarıp aralar sarı kalacak şekilde 16 dakika pişirin."
+      tr: "Kalan yumurta sarısını sütle karıştırıp fırçayla hafifçe üzerlerine sürün. Çıkıntılar kızarıp aralar sarı kalacak şekilde 16 dakika pişirin."
       de: "Das letzte Eigelb mit der Milch verrühren und auftupfen. 16 Minuten backen, bis die Kanten braun und die Rillen noch gelb sind."
 
 - id: hasselback-potatoes
@@ -552,20 +552,20 @@
       de: "Für die Sauce Zwiebel und Knoblauch im Öl bei schwacher bis mittlerer Hitze 8 Minuten süß und goldgelb dünsten."
     - ingredientIds: [smoked_paprika, hot_paprika, flour, chicken_stock, sherry_vinegar]
       en: "Off the heat, stir in both paprikas and the flour. Add the stock, simmer for 8 min, until it coats a spoon, and blend with the vinegar."
-      tr: "Ocaktan alıp iki toz biberi ve unu karıştırın. Tavuk suyunu ekleyin, kaşığı kaplayana kadar 8 dakika pişirin ve sirkeyle blenderdan geçirin."
+      tr: "Ocaktan alıp iki toz biberi ve unu ekleyip karıştırın. Tavuk suyunu ekleyin, kaşığı kaplayana kadar 8 dakika pişirin ve sirkeyle blenderdan geçirin."
       de: "Neben dem Herd beide Paprikapulver und das Mehl einrühren. Brühe zugeben, 8 Minuten sämig köcheln und mit dem Essig pürieren."
     - ingredientIds: [potato]
       en: "Cut partway into the potatoes and twist the knife to crack off ragged 3 cm chunks. Dry them thoroughly."
       tr: "Bıçağı patatese yarıya kadar batırıp bükerek 3 cm'lik düzensiz parçalar koparın. İyice kurulayın."
       de: "Kartoffeln anschneiden und mit einer Drehung des Messers unregelmäßige Stücke von 3 cm abbrechen. Gründlich abtrocknen."
     - ingredientIds: [olive_oil.potatoes]
-      en: "Poach them in the frying oil in a deep pot at 140 °C for 12 min, until tender right through, and lift out."
-      tr: "Derin bir tencerede 140 °C'deki kızartma yağında içi tamamen yumuşayana kadar 12 dakika pişirip çıkarın."
-      de: "In einem hohen Topf im Frittieröl bei 140 °C 12 Minuten garen, bis sie durch und durch weich sind, und herausheben."
+      en: "Heat the frying oil to 140 °C in a deep pot. Poach the potatoes in it for 12 min, until tender right through, and lift out."
+      tr: "Kızartma yağını derin bir tencerede 140 °C'ye ısıtın. Patatesleri içi tamamen yumuşayana kadar 12 dakika pişirip çıkarın."
+      de: "Das Frittieröl in einem hohen Topf auf 140 °C erhitzen. Die Kartoffeln darin 12 Minuten garen, bis sie durch und durch weich sind, und herausheben."
     - ingredientIds: [salt]
       en: "Raise the oil to 190 °C and fry in two batches for 3 min each, until crusty. Drain, salt and spoon the warm sauce over the middle."
       tr: "Yağı 190 °C'ye yükseltin; iki partide, her birini kabuk tutana kadar 3 dakika kızartın. Süzüp tuzlayın, ılık sosu ortasına dökün."
-      de: "Öl auf 190 °C erhitzen und in zwei Portionen je 3 Minuten kross frittieren. Abtropfen lassen, salzen und die warme Sauce in die Mitte geben."
+      de: "Öl auf 190 °C erhitzen und die Kartoffeln in zwei Portionen je 3 Minuten kross frittieren. Abtropfen lassen, salzen und die warme Sauce in die Mitte geben."
 
 - id: greek-lemon-potatoes
   title: { en: "Greek Lemon Potatoes", tr: "Yunan Usulü Limonlu Patates", de: "Griechische Zitronenkartoffeln" }
@@ -635,7 +635,7 @@
       de: "Frühlingszwiebeln mit dem Salz in der Milch bei schwacher Hitze 4 Minuten ziehen lassen, bis sie mild sind."
     - ingredientIds: [black_pepper]
       en: "Skin and mash the hot potatoes. Beat in the scallion milk, then the buttery kale and pepper, until flecked green throughout."
-      tr: "Sıcak patatesleri soyup ezin. Önce soğanlı sütü, sonra tereyağlı lahanayı ve karabiberi her yeri yeşil benekli olana kadar karıştırın."
+      tr: "Sıcak patatesleri soyup ezin. Önce soğanlı sütü, sonra tereyağlı lahanayı ve karabiberi ekleyip her yeri yeşil benekli olana kadar karıştırın."
       de: "Heiße Kartoffeln pellen und stampfen. Zwiebelmilch, dann den buttrigen Kohl und Pfeffer unterschlagen, bis alles grün gesprenkelt ist."
     - ingredientIds: [butter.to_serve]
       en: "Make a well in each helping and let a piece of butter melt in it, for dipping every forkful."
@@ -678,7 +678,7 @@
     - ingredientIds: [lemon_juice]
       en: "Tumble in the potatoes, toss until green all over, splash with the lemon juice and serve."
       tr: "Patatesleri ekleyip her yanı yeşile bulanana kadar çevirin, limon suyunu gezdirip servis edin."
-      de: "Kartoffeln hineingeben, rundum grün schwenken, mit dem Zitronensaft beträufeln und servieren."
+      de: "Kartoffeln hineingeben, schwenken, bis sie rundum grün sind, mit dem Zitronensaft beträufeln und servieren."
 
 - id: jeera-aloo
   title: { en: "Jeera Aloo (Cumin Potatoes)", tr: "Jeera Aloo (Kimyonlu Patates)", de: "Jeera Aloo (Kreuzkümmelkartoffeln)" }
