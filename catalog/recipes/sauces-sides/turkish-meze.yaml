@@ -19,12 +19,12 @@
       tr: "Kuru naneyi tereyağında kısık ateşte, karartmadan kokusu çıkana kadar 1 dakika çevirin. Ilımaya bırakın."
       de: "Getrocknete Minze in der Butter bei schwacher Hitze 1 Minute erwärmen, bis sie duftet, aber grün bleibt. Lauwarm abkühlen lassen."
     - ingredientIds: [white_cheese, garlic_clove, greek_yogurt]
-      en: "Mash the cheese with the garlic until no crumbs remain. Pour any whey off the yogurt and work it in with the fork."
-      tr: "Peyniri sarımsakla pütürü kalmayana kadar ezin. Yoğurdun üzerinde biriken suyu döküp çatalla peynire yedirin."
+      en: "Mash the cheese with the garlic until no crumbs remain. Pour any whey off the yogurt and work the yogurt in with the fork."
+      tr: "Peyniri sarımsakla pütürü kalmayana kadar ezin. Yoğurdun üzerinde biriken suyu süzün, yoğurdu çatalla peynire yedirin."
       de: "Käse mit dem Knoblauch krümelfrei zerdrücken. Abgesetzte Molke vom Joghurt abgießen und ihn mit der Gabel einarbeiten."
     - ingredientIds: [dill, salt]
       en: "Fold in the mint butter and dill and add salt if needed. Chill for 30 min, until it stays on an upturned spoon."
-      tr: "Naneli yağı ve dereotunu karıştırın, gerekirse tuz ekleyin. Ters çevrilen kaşıktan düşmeyecek hale gelene kadar 30 dakika soğutun."
+      tr: "Naneli yağı ve dereotunu katın, gerekirse tuz ekleyin. Ters çevrilen kaşıktan düşmeyecek hale gelene kadar 30 dakika soğutun."
       de: "Minzbutter und Dill unterziehen, bei Bedarf salzen. 30 Minuten kühlen, bis die Creme am umgedrehten Löffel hält."
     - ingredientIds: [olive_oil]
       en: "Spread on a small plate, press grooves into it with a spoon and fill them with the olive oil."
@@ -57,11 +57,11 @@
       de: "Tomaten mit einem großen Messer fast zu Mus hacken und 10 Minuten in einem Sieb abtropfen lassen."
     - ingredientIds: [onion, turkish_green_pepper, red_pointed_pepper, garlic_clove, parsley]
       en: "Rock the knife over the onion, all the peppers, garlic and parsley until as fine as bulgur. A machine would make them watery and bitter."
-      tr: "Soğanı, bütün biberleri, sarımsağı ve maydanozu zırhla ya da bıçakla bulgur inceliğinde kıyın. Robot sebzeleri sulandırır ve acıtır."
+      tr: "Soğanı, bütün biberleri, sarımsağı ve maydanozu zırhla ya da bıçakla bulgur inceliğinde kıyın. Robot sebzeleri sulandırır ve acılaştırır."
       de: "Zwiebel, alle Paprika, Knoblauch und Petersilie mit dem Messer so fein wie Bulgur wiegen. In der Maschine würden sie wässrig und bitter."
     - ingredientIds: [red_pepper_paste, aleppo_pepper, sumac, salt]
       en: "Pile the tomatoes, pepper paste, Aleppo pepper, sumac and salt on top and chop through once more, until evenly red."
-      tr: "Domatesi, biber salçasını, pul biberi, sumağı ve tuzu üzerine koyun; her yeri kızarana kadar hepsini birlikte bir kez daha kıyın."
+      tr: "Domatesi, biber salçasını, pul biberi, sumağı ve tuzu üzerine koyun; her yeri kırmızı olana kadar hepsini birlikte bir kez daha kıyın."
       de: "Tomaten, Paprikamark, Pul Biber, Sumach und Salz daraufgeben und alles nochmals durchhacken, bis es gleichmäßig rot ist."
     - ingredientIds: [pomegranate_molasses, olive_oil]
       en: "Mix with the pomegranate molasses and oil, chill for 30 min and serve spread thinly over a flat plate."
@@ -247,7 +247,7 @@
       de: "Joghurt mit dem Knoblauch glatt rühren und die Karotten samt dem ganzen Öl unterheben."
     - ingredientIds: [walnut, dill]
       en: "Stir in most of the walnuts just before serving and scatter the rest on top with the dill."
-      tr: "Cevizin çoğunu servisten hemen önce karıştırın, kalanını dereotuyla üzerine serpin."
+      tr: "Cevizin çoğunu servisten hemen önce ekleyip karıştırın, kalanını dereotuyla üzerine serpin."
       de: "Den Großteil der Walnüsse kurz vor dem Servieren einrühren, den Rest mit dem Dill darüberstreuen."
 
 - id: atom-meze
@@ -322,7 +322,7 @@
       de: "Die Hälfte der Sauce mit dem Fleisch mischen, auf einer Platte anrichten und mit dem Rest überziehen. 1 Stunde kalt stellen."
     - ingredientIds: [walnut_oil, sweet_paprika]
       en: "Warm the walnut oil with the paprika over low heat for 1 min, until red, and trickle it over the top."
-      tr: "Ceviz yağını toz biberle kısık ateşte kızarana kadar 1 dakika ısıtın ve üzerine gezdirin."
+      tr: "Ceviz yağını toz biberle kısık ateşte rengi kırmızıya dönene kadar 1 dakika ısıtın ve üzerine gezdirin."
       de: "Walnussöl mit dem Paprikapulver bei schwacher Hitze 1 Minute erwärmen, bis es rot ist, und darüberträufeln."
 
 - id: girit-ezmesi
@@ -351,7 +351,7 @@
       de: "Knoblauch, Basilikum und Oregano im Mörser zerstoßen und mit dem Olivenöl zu einem grünen Würzöl verrühren."
     - ingredientIds: [white_cheese, lor_cheese]
       en: "Crush both cheeses with a fork, leaving them a little crumbly, and mix in the green oil and the nuts."
-      tr: "İki peyniri çatalla hafif pütürlü kalacak şekilde ezin; yeşil sosu, fıstığı ve cevizi karıştırın."
+      tr: "İki peyniri çatalla hafif pütürlü kalacak şekilde ezin; yeşil sosu, fıstığı ve cevizi ekleyip karıştırın."
       de: "Beide Käsesorten mit der Gabel zerdrücken, sodass sie leicht krümelig bleiben, und Würzöl und Nüsse untermischen."
     - ingredientIds: []
       en: "Firm up in the fridge for 30 min, then shape into small mounds with two spoons."
@@ -429,7 +429,7 @@
       de: "Inzwischen die Kartoffeln 25 Minuten weich kochen und pellen. Kichererbsen in einem Tuch reiben und die Häutchen entfernen."
     - ingredientIds: [dried_currant, pine_nut, ground_cinnamon.filling, ground_allspice, sugar, tahini.filling]
       en: "Stir the currants, pine nuts, cinnamon, allspice and sugar into the hot onions. Cool for 20 min, then bind with the tahini."
-      tr: "Kuş üzümü, çam fıstığı, tarçın, yenibahar ve şekeri sıcak soğana karıştırın. 20 dakika soğutup tahini ekleyin."
+      tr: "Kuş üzümü, dolmalık fıstık, tarçın, yenibahar ve şekeri sıcak soğana karıştırın. 20 dakika soğutup tahini ekleyin."
       de: "Korinthen, Pinienkerne, Zimt, Piment und Zucker unter die heißen Zwiebeln rühren. 20 Minuten abkühlen lassen und mit dem Tahin binden."
     - ingredientIds: [tahini.dough, salt.dough]
       en: "Grind the chickpeas very finely. Mash the potatoes by hand and knead both with the tahini and salt into a dough that does not crack."
@@ -533,7 +533,7 @@
       de: "Knoblauch mit dem Salz cremig zerstoßen und mit dem Zitronensaft aus dem Mörser in eine Schüssel spülen."
     - ingredientIds: [tahini, ground_cumin, sweet_paprika]
       en: "Stir in the tahini, cumin and paprika. The mixture will seize and look curdled, which is as it should be."
-      tr: "Tahin, kimyon ve toz biberi karıştırın. Karışım katılaşıp kesilmiş gibi görünecektir; bu normaldir."
+      tr: "Tahin, kimyon ve toz biberi ekleyip karıştırın. Karışım katılaşıp kesilmiş gibi görünecektir; bu normaldir."
       de: "Tahin, Kreuzkümmel und Paprikapulver einrühren. Die Masse wird fest und sieht geronnen aus; das ist richtig so."
     - ingredientIds: [water]
       en: "Beat in the water by the spoonful until it turns smooth again and drops softly. Rest for 20 min to let the cumin open up."
@@ -596,7 +596,7 @@
     - ingredientIds: [black_olive, water]
       en: "Soak the olives in the hot water for 15 min, because frying concentrates their salt. Drain and pat dry."
       tr: "Kavrulunca tuzu yoğunlaşacağı için zeytinleri sıcak suda 15 dakika bekletin. Süzüp kurulayın."
-      de: "Oliven 15 Minuten im heißen Wasser wässern, denn beim Braten werden sie salziger. Abgießen und trocken tupfen."
+      de: "Oliven 15 Minuten ins heiße Wasser legen, denn beim Braten werden sie salziger. Abgießen und trocken tupfen."
     - ingredientIds: [olive_oil, onion]
       en: "In a small skillet, fry the onion in the oil over medium heat for 8 min, until soft and lightly golden."
       tr: "Soğanı sahanda zeytinyağıyla orta ateşte yumuşayıp pembeleşene kadar 8 dakika kavurun."
@@ -696,7 +696,7 @@
     - ingredientIds: [sun_dried_tomato, water]
       en: "Use dry-packed tomatoes. Rinse off their salt and steep them in the boiling water for 20 min, until supple but still chewy."
       tr: "Yağda bekletilmemiş kuru domates kullanın. Tuzunu yıkayın; kaynar suda, dağılmadan yumuşayana kadar 20 dakika bekletin."
-      de: "Nicht eingelegte Tomaten verwenden. Das Salz abspülen und sie 20 Minuten im kochend heißen Wasser ziehen lassen, bis sie weich sind, aber Biss haben."
+      de: "Getrocknete Tomaten ohne Öl verwenden. Das Salz abspülen und sie 20 Minuten im kochend heißen Wasser ziehen lassen, bis sie weich sind, aber Biss haben."
     - ingredientIds: []
       en: "Squeeze them out by the handful, so they can take up the dressing, and cut into finger-wide strips."
       tr: "Sosu çekebilmeleri için avucunuzda sıkarak suyunu alın ve parmak eninde şeritler halinde kesin."
