@@ -45,11 +45,11 @@
     - { amount: 200, unit: g, foodId: butter, group: sauce }
     - { amount: 3, unit: piece, foodId: egg_yolk, preparationIds: [very_fresh], group: sauce }
     - { amount: 1, unit: tbsp, foodId: water, group: sauce }
-    - { amount: 2, unit: piece, foodId: shallot, preparationIds: [minced], group: base }
-    - { amount: 60, unit: ml, foodId: white_wine, group: base }
-    - { amount: 3, unit: tbsp, foodId: white_wine_vinegar, group: base }
-    - { amount: 0.5, unit: tsp, foodId: black_peppercorn, preparationIds: [lightly_crushed], group: base }
-    - { amount: 5, unit: g, foodId: tarragon, preparationIds: [whole], group: base }
+    - { amount: 2, unit: piece, foodId: shallot, preparationIds: [minced], group: cooking_liquid }
+    - { amount: 60, unit: ml, foodId: white_wine, group: cooking_liquid }
+    - { amount: 3, unit: tbsp, foodId: white_wine_vinegar, group: cooking_liquid }
+    - { amount: 0.5, unit: tsp, foodId: black_peppercorn, preparationIds: [lightly_crushed], group: cooking_liquid }
+    - { amount: 5, unit: g, foodId: tarragon, preparationIds: [whole], group: cooking_liquid }
     - { amount: 6, unit: g, foodId: tarragon, preparationIds: [finely_chopped], group: to_finish }
     - { amount: 4, unit: g, foodId: chervil, preparationIds: [finely_chopped], group: to_finish }
     - { amount: 0.5, unit: tsp, foodId: salt, group: to_finish }
@@ -58,7 +58,7 @@
       en: "Melt the butter over low heat, skim off the foam and keep it just warm."
       tr: "Tereyağını kısık ateşte eritin, köpüğünü alın ve ılık tutun."
       de: "Butter bei schwacher Hitze zerlassen, abschäumen und lauwarm halten."
-    - ingredientIds: [shallot, white_wine, white_wine_vinegar, black_peppercorn, tarragon.base]
+    - ingredientIds: [shallot, white_wine, white_wine_vinegar, black_peppercorn, tarragon.cooking_liquid]
       en: "Simmer the shallots, wine, vinegar, peppercorns and tarragon sprigs over medium heat for 5 min, until a third of the liquid is left."
       tr: "Şalot soğanı, şarap, sirke, tane karabiber ve tarhun dallarını orta ateşte, sıvının üçte biri kalana kadar 5 dakika kaynatın."
       de: "Schalotten, Wein, Essig, Pfefferkörner und Estragonzweige bei mittlerer Hitze 5 Minuten auf ein Drittel einkochen."
@@ -72,7 +72,7 @@
       de: "Vom Wasserbad nehmen und die Butter erst tropfenweise, dann in dünnem Strahl unterschlagen. Die Molke im Topf zurücklassen."
     - ingredientIds: [tarragon.to_finish, chervil, salt]
       en: "Fold in the chopped tarragon, chervil and salt. Serve warm and do not reheat. The yolks are only partly cooked."
-      tr: "Kıyılmış tarhunu, Frenk maydanozunu ve tuzu karıştırın. Ilık servis edin, yeniden ısıtmayın. Yumurta sarıları tam pişmez."
+      tr: "Kıyılmış tarhunu, Frenk maydanozunu ve tuzu ekleyip karıştırın. Ilık servis edin, yeniden ısıtmayın. Yumurta sarıları tam pişmez."
       de: "Gehackten Estragon, Kerbel und Salz unterziehen. Warm servieren und nicht wieder erhitzen. Die Eigelbe sind nicht durchgegart."
 
 - id: beurre-blanc
@@ -100,7 +100,7 @@
       de: "Auf die kleinste Stufe schalten und das kalte Wasser zugeben, damit der Topf etwas abkühlt."
     - ingredientIds: [butter]
       en: "Whisk in the butter a few cubes at a time over 5 min, adding more just before the last melt. It must turn creamy and never bubble."
-      tr: "Tereyağını birkaç küp halinde, öncekiler erimek üzereyken ekleyerek 5 dakika boyunca çırpın. Sos kremalaşmalı, asla kaynamamalı."
+      tr: "Tereyağı küplerini azar azar, öncekiler erimek üzereyken ekleyerek 5 dakika boyunca çırpın. Sos kremalaşmalı, asla kaynamamalı."
       de: "Butter im Lauf von 5 Minuten würfelweise einschlagen, stets kurz bevor die vorigen Würfel geschmolzen sind. Die Sauce soll cremig werden und darf nie kochen."
     - ingredientIds: [salt, white_pepper]
       en: "Season with the salt and white pepper, strain into a warm jug if you like it smooth, and serve at once."
@@ -135,7 +135,7 @@
       de: "Wein, Thymian, Lorbeer und Pfefferkörner zugeben. Bei mittlerer bis starker Hitze 12 Minuten sirupartig einkochen, bis der Alkoholgeruch verflogen ist."
     - ingredientIds: [veal_stock]
       en: "Pour in the stock and reduce over medium heat for 30 min, skimming, until it glazes a spoon. Strain into a small pan."
-      tr: "Et suyunu ekleyin, köpüğünü alarak orta ateşte kaşığı kaplayana kadar 30 dakika çektirin. Küçük bir tencereye süzün."
+      tr: "Kemik suyunu ekleyin, köpüğünü alarak orta ateşte kaşığı kaplayana kadar 30 dakika çektirin. Küçük bir tencereye süzün."
       de: "Fond angießen und bei mittlerer Hitze 30 Minuten reduzieren, dabei abschäumen, bis er den Löffel glänzend überzieht. In einen kleinen Topf passieren."
     - ingredientIds: [beef_marrow]
       en: "Poach the marrow in barely simmering water for 2 min, until no longer pink, and lift it out before it melts."
@@ -143,7 +143,7 @@
       de: "Mark in kaum siedendem Wasser 2 Minuten pochieren, bis es nicht mehr rosa ist, und herausheben, bevor es schmilzt."
     - ingredientIds: [butter.to_finish, salt]
       en: "Swirl the cold butter into the hot sauce off the heat, then add the marrow. Salt only now, as the stock has concentrated."
-      tr: "Soğuk tereyağını ocaktan aldığınız sıcak sosa tencereyi sallayarak yedirin, iliği ekleyin. Et suyu yoğunlaştığı için tuzunu ancak şimdi ayarlayın."
+      tr: "Soğuk tereyağını ocaktan aldığınız sıcak sosa tencereyi sallayarak yedirin, iliği ekleyin. Kemik suyu yoğunlaştığı için tuzunu ancak şimdi ayarlayın."
       de: "Kalte Butter neben dem Herd in die heiße Sauce schwenken und das Mark zugeben. Erst jetzt salzen, da der Fond stark konzentriert ist."
 
 - id: veloute-sauce
@@ -423,11 +423,11 @@
       de: "Schalotte in der Butter bei mittlerer Hitze 3 Minuten weich dünsten, dann das Mehl einrühren, bis nichts Trockenes mehr zu sehen ist."
     - ingredientIds: [milk]
       en: "Whisk in the parsley stock and the milk. Cook gently over low heat for 8 min, until lightly thickened."
-      tr: "Maydanozlu suyu ve sütü çırparak ekleyin. Kısık ateşte hafifçe koyulaşana kadar 8 dakika pişirin."
+      tr: "Süzdüğünüz sebze suyunu ve sütü çırparak ekleyin. Kısık ateşte hafifçe koyulaşana kadar 8 dakika pişirin."
       de: "Petersilienbrühe und Milch mit dem Schneebesen einrühren. Bei schwacher Hitze 8 Minuten leicht sämig köcheln."
     - ingredientIds: [lemon_juice, salt, nutmeg]
       en: "Off the heat, blend in half the leaves and stir in the rest. Add the lemon juice, salt and nutmeg and serve while bright green."
-      tr: "Ocaktan alın; yaprakların yarısını blenderla sosa çekin, kalanını karıştırın. Limon suyu, tuz ve muskatı ekleyip rengi canlıyken servis edin."
+      tr: "Ocaktan alın; yaprakların yarısını ekleyip blenderdan geçirin, kalanını kaşıkla katın. Limon suyu, tuz ve muskatı ekleyip rengi canlıyken servis edin."
       de: "Neben dem Herd die Hälfte der Blätter untermixen, den Rest einrühren. Mit Zitronensaft, Salz und Muskat würzen und servieren, solange die Soße leuchtend grün ist."
 
 - id: onion-gravy
@@ -539,7 +539,7 @@
       de: "Ketchup, Melasse, Zucker, Essig und Wasser einrühren. Halb zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Sauce am Pinsel haftet."
     - ingredientIds: [worcestershire_sauce, mustard]
       en: "Stir in the Worcestershire sauce and mustard. Serve warm or brush on at the end of grilling, as it scorches easily. Refrigerate the rest."
-      tr: "Worcestershire sosunu ve hardalı karıştırın. Ilık servis edin ya da çabuk yandığı için ızgaranın sonunda sürün. Artanı buzdolabında saklayın."
+      tr: "Worcestershire sosunu ve hardalı ekleyip karıştırın. Ilık servis edin ya da çabuk yandığı için ızgaranın sonunda sürün. Artanı buzdolabında saklayın."
       de: "Worcestersauce und Senf einrühren. Warm servieren oder erst am Ende der Grillzeit aufstreichen, da sie leicht verbrennt. Reste kalt stellen."
 
 - id: cranberry-sauce
@@ -670,9 +670,9 @@
     - { amount: 2, unit: tbsp, foodId: sweet_soy_sauce }
   steps:
     - ingredientIds: [neutral_oil, peanut]
-      en: "Fry the peanuts in the oil in a wok over medium-low heat for 6 min, stirring constantly, until deep golden. Scoop them out."
-      tr: "Yer fıstığını vokta yağla orta-kısık ateşte, sürekli karıştırarak koyu altın rengi olana kadar 6 dakika kavurun. Kevgirle alın."
-      de: "Erdnüsse im Wok im Öl bei schwacher bis mittlerer Hitze unter ständigem Rühren 6 Minuten goldbraun rösten. Herausheben."
+      en: "Fry the peanuts in the oil in a wok over medium-low heat for 3 min, stirring constantly, until a shade darker. Scoop them out."
+      tr: "Yer fıstığını vokta yağla orta-kısık ateşte, sürekli karıştırarak rengi biraz koyulaşana kadar 3 dakika kavurun. Kevgirle alın."
+      de: "Erdnüsse im Wok im Öl bei schwacher bis mittlerer Hitze unter ständigem Rühren 3 Minuten etwas dunkler rösten. Herausheben."
     - ingredientIds: [shallot, garlic_clove, red_chili]
       en: "In the same oil, fry the shallots, garlic and chilies over medium heat for 4 min, until soft and spotted brown."
       tr: "Aynı yağda şalot soğanı, sarımsak ve acı biberleri orta ateşte yumuşayıp yer yer kızarana kadar 4 dakika kavurun."
@@ -687,7 +687,7 @@
       de: "Mit Palmzucker, Limettenblättern und Salz zurück in den Wok geben. Bei schwacher Hitze 12 Minuten rühren, bis rote Öltröpfchen aufsteigen."
     - ingredientIds: [tamarind_paste, sweet_soy_sauce]
       en: "Remove the leaves, stir in the tamarind and sweet soy sauce and serve warm."
-      tr: "Yaprakları çıkarın, demirhindi ve tatlı soya sosunu karıştırıp ılık servis edin."
+      tr: "Yaprakları çıkarın, demirhindi ve tatlı soya sosunu katıp ılık servis edin."
       de: "Blätter entfernen, Tamarinde und süße Sojasauce einrühren und warm servieren."
 
 - id: thai-sweet-chili-sauce
