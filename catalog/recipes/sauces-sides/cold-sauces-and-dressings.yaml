@@ -15,7 +15,7 @@
   steps:
     - ingredientIds: [egg_yolk, dijon_mustard, salt]
       en: "Steady a bowl on a damp towel. Whisk the yolks, mustard and salt in it until slightly sticky."
-      tr: "Kaymaması için kaseyi nemli bir bezin üzerine koyun. Yumurta sarısı, hardal ve tuzu hafifçe koyulaşana kadar çırpın."
+      tr: "Kaymaması için kâseyi nemli bir bezin üzerine koyun. Yumurta sarısı, hardal ve tuzu hafifçe koyulaşana kadar çırpın."
       de: "Eine Schüssel rutschfest auf ein feuchtes Tuch stellen. Eigelbe, Senf und Salz darin leicht dicklich rühren."
     - ingredientIds: [neutral_oil]
       en: "Whisk in the oil drop by drop until the mixture turns opaque, then in a fine thread. Allow 7 min, and pause whenever oil pools."
@@ -244,7 +244,7 @@
   steps:
     - ingredientIds: [stale_bread, red_wine_vinegar]
       en: "Crumble the bread into a bowl, wet it with the vinegar and leave for 5 min, then mash with a fork."
-      tr: "Ekmeği bir kaseye ufalayın, sirkeyle ıslatıp 5 dakika bekletin ve çatalla ezin."
+      tr: "Ekmeği bir kâseye ufalayın, sirkeyle ıslatıp 5 dakika bekletin ve çatalla ezin."
       de: "Brot in eine Schüssel bröseln, mit dem Essig tränken, 5 Minuten stehen lassen und mit einer Gabel zerdrücken."
     - ingredientIds: [parsley, anchovy_fillet, caper, garlic_clove]
       en: "Heap the parsley, anchovies, capers and garlic on a board and chop them together very finely. A blender would make the sauce frothy."
@@ -327,7 +327,7 @@
       de: "Ei in 10 Minuten hart kochen. Schalotte in einem Sieb überbrühen, damit sie mild bleibt, und beides kalt abschrecken."
     - ingredientIds: [pickle, caper, anchovy_fillet]
       en: "Chop the peeled egg, pickles, capers and anchovies as fine as rice. Blot the pickles and shallot on paper towels."
-      tr: "Soyduğunuz yumurtayı, turşuyu, kapariyi ve ançüezi pirinç tanesi kadar ince kıyın. Turşu ve soğanın suyunu kağıt havluyla alın."
+      tr: "Soyduğunuz yumurtayı, turşuyu, kapariyi ve ançüezi pirinç tanesi kadar ince kıyın. Turşu ve soğanın suyunu kâğıt havluyla alın."
       de: "Gepelltes Ei, Gewürzgurken, Kapern und Sardellen reiskornfein hacken. Gurken und Schalotte auf Küchenpapier trocken tupfen."
     - ingredientIds: [mayonnaise, yogurt, mustard, parsley, tarragon, black_pepper]
       en: "Stir the mayonnaise smooth with the yogurt and mustard, then fold in everything you chopped, the shallot, parsley, tarragon and pepper."
@@ -368,7 +368,7 @@
       de: "Butter mit dem Handrührgerät 3 Minuten weißcremig schlagen. Knoblauch, Zitronenschale und -saft unterrühren, dann die Kräuter unterziehen."
     - ingredientIds: []
       en: "Roll in parchment into a log 4 cm thick and twist the ends tight. Chill for 2 hours, until firm, and slice with a warm knife."
-      tr: "Yağlı kağıtta 4 cm kalınlığında rulo yapıp uçlarını sıkıca bükün. Sertleşene kadar 2 saat soğutun, ılık bıçakla dilimleyin."
+      tr: "Yağlı kâğıtta 4 cm kalınlığında rulo yapıp uçlarını sıkıca bükün. Sertleşene kadar 2 saat soğutun, ılık bıçakla dilimleyin."
       de: "In Backpapier zu einer 4 cm dicken Rolle formen und die Enden fest zudrehen. 2 Stunden kühlen, bis sie fest ist, und mit warmem Messer in Scheiben schneiden."
 
 - id: sylter-salatsosse
@@ -669,7 +669,7 @@
       de: "Für ein schnelles Relish Gewürzgurken und Zwiebel mit Essig und Zucker mischen und 10 Minuten stehen lassen, bis die Zwiebel glasig wirkt."
     - ingredientIds: [roasted_red_pepper]
       en: "Press the roasted pepper dry between paper towels and cut it into tiny dice."
-      tr: "Közlenmiş biberin suyunu kağıt havlu arasında bastırarak alın ve minicik küpler halinde doğrayın."
+      tr: "Közlenmiş biberin suyunu kâğıt havlu arasında bastırarak alın ve minicik küpler halinde doğrayın."
       de: "Geröstete Paprika zwischen Küchenpapier trocken drücken und winzig würfeln."
     - ingredientIds: [mayonnaise, ketchup, sweet_paprika, hot_sauce]
       en: "Whisk the mayonnaise, ketchup, paprika and hot sauce to an even salmon pink, then fold in the relish and diced pepper."

@@ -34,7 +34,7 @@
       de: "Tahin zugeben, das Eiswasser einlaufen lassen und volle 4 Minuten weitermixen, bis die Creme hell und luftig ist."
     - ingredientIds: [olive_oil, sweet_paprika]
       en: "Rest, covered, for 30 min. Swirl into a bowl and fill the hollow with the oil, paprika and saved chickpeas."
-      tr: "Üzeri kapalı 30 dakika dinlendirin. Kaseye yayıp ortasını çukurlaştırın; zeytinyağı, toz biber ve ayırdığınız nohutla süsleyin."
+      tr: "Üzeri kapalı 30 dakika dinlendirin. Kâseye yayıp ortasını çukurlaştırın; zeytinyağı, toz biber ve ayırdığınız nohutla süsleyin."
       de: "Zugedeckt 30 Minuten ruhen lassen. In eine Schale streichen und Öl, Paprikapulver und die übrigen Kichererbsen in die Mulde geben."
 
 - id: baba-ghanoush
@@ -259,7 +259,7 @@
       de: "Paprika und Chilis unter dem heißen Backofengrill 12 Minuten rösten, oft wenden und jeweils herausnehmen, sobald die Haut schwarz wird."
     - ingredientIds: [olive_oil, red_wine_vinegar]
       en: "Let them steam in a covered bowl for 10 min. Skin and seed them, then puree with the oil and vinegar."
-      tr: "Üzeri örtülü bir kasede 10 dakika buharında bekletin. Kabuklarını ve çekirdeklerini ayıklayıp zeytinyağı ve sirkeyle püre yapın."
+      tr: "Üzeri örtülü bir kâsede 10 dakika buharında bekletin. Kabuklarını ve çekirdeklerini ayıklayıp zeytinyağı ve sirkeyle püre yapın."
       de: "In einer abgedeckten Schüssel 10 Minuten nachdämpfen lassen. Häuten, entkernen und mit Öl und Essig pürieren."
     - ingredientIds: [feta, greek_yogurt]
       en: "Pulse in the feta and yogurt just until creamy with small curds left; overworked feta goes runny."
@@ -365,7 +365,7 @@
   steps:
     - ingredientIds: [camembert, butter]
       en: "Cut up the Camembert, rind and all, and the butter. Leave both in a bowl for 30 min, until soft enough to squash."
-      tr: "Kamamberi kabuğuyla birlikte, tereyağını da küçük parçalara kesin. Ezilecek kadar yumuşamaları için kasede 30 dakika bekletin."
+      tr: "Kamamberi kabuğuyla birlikte, tereyağını da küçük parçalara kesin. Ezilecek kadar yumuşamaları için kâsede 30 dakika bekletin."
       de: "Camembert samt Rinde und die Butter klein schneiden. In einer Schüssel 30 Minuten weich werden lassen."
     - ingredientIds: [cream_cheese, sweet_paprika, caraway_seed]
       en: "Mash with a fork along with the cream cheese, paprika and caraway, until orange throughout but still lumpy."
@@ -523,7 +523,7 @@
       de: "Kapern und Sardellen zusammen mit dem Kümmel hacken, so springt er nicht weg. Mit Gurke, Zwiebel und Senf einrühren."
     - ingredientIds: [chives]
       en: "Let the flavors merge in the fridge for 1 hour, then mound in a dish and cover with the chives."
-      tr: "Tatlar kaynaşsın diye buzdolabında 1 saat bekletin; kaseye tepeleme doldurup Frenk soğanıyla kaplayın."
+      tr: "Tatlar kaynaşsın diye buzdolabında 1 saat bekletin; kâseye tepeleme doldurup Frenk soğanıyla kaplayın."
       de: "1 Stunde im Kühlschrank durchziehen lassen, in eine Schale häufen und dicht mit Schnittlauch bestreuen."
 
 - id: erdaepfelkaes

@@ -96,7 +96,7 @@
       de: "Mayonnaise, Essig, Honig und Salz verrühren und mit Zwiebel und Cranberrys gründlich unter die Röschen mischen. 1 Stunde kühlen, damit sie zarter werden."
     - ingredientIds: [bacon]
       en: "Meanwhile, fry the bacon over medium heat for 8 min, until it will shatter when cool. Drain it on paper."
-      tr: "Bu sırada domuz pastırmasını orta ateşte, soğuyunca kırılacak kadar gevreyene dek 8 dakika kızartın. Kağıt havluya alın."
+      tr: "Bu sırada domuz pastırmasını orta ateşte, soğuyunca kırılacak kadar gevreyene dek 8 dakika kızartın. Kâğıt havluya alın."
       de: "Inzwischen den Speck bei mittlerer Hitze 8 Minuten so kross braten, dass er abgekühlt bricht. Auf Küchenpapier abtropfen lassen."
     - ingredientIds: [sunflower_seed]
       en: "Pour off the fat and toast the sunflower seeds in the film that remains for 2 min, until golden."
@@ -132,7 +132,7 @@
       de: "Lose Außenblätter entfernen und den Salat durch den Strunk vierteln, der die Spalten zusammenhält. Mit den Tellern 20 Minuten kühlen."
     - ingredientIds: [bacon]
       en: "Meanwhile, sizzle the bacon over medium heat for 7 min, until the bits are dark red and crisp, and blot them."
-      tr: "Bu sırada domuz pastırmasını orta ateşte koyu kırmızı ve çıtır olana kadar 7 dakika kızartın, yağını kağıtla alın."
+      tr: "Bu sırada domuz pastırmasını orta ateşte koyu kırmızı ve çıtır olana kadar 7 dakika kızartın, yağını kâğıtla alın."
       de: "Inzwischen die Speckwürfel bei mittlerer Hitze 7 Minuten dunkelrot und knusprig braten und abtupfen."
     - ingredientIds: [blue_cheese.dressing, buttermilk, sour_cream, mayonnaise, red_wine_vinegar, black_pepper]
       en: "Mash the cheese for the dressing into the buttermilk until it looks like cottage cheese. Stir in the sour cream, mayonnaise, vinegar and pepper."
@@ -276,7 +276,7 @@
       de: "Eier mit Mehl und Salz zu einem glatten Brei schlagen und mit der Milch verdünnen, bis er wie Sahne fließt. In einen Krug füllen."
     - ingredientIds: []
       en: "Rest the batter on the counter for 1 hour, which gives a taller rise. Toward the end, heat the oven to 225 °C."
-      tr: "Daha iyi kabarması için hamuru tezgahta 1 saat dinlendirin. Sürenin sonuna doğru fırını 225 °C'ye ısıtın."
+      tr: "Daha iyi kabarması için hamuru tezgâhta 1 saat dinlendirin. Sürenin sonuna doğru fırını 225 °C'ye ısıtın."
       de: "Teig bei Zimmertemperatur 1 Stunde ruhen lassen, dann geht er höher auf. Gegen Ende den Backofen auf 225 °C vorheizen."
     - ingredientIds: [neutral_oil]
       en: "Divide the oil among the 7 cm cups of a metal muffin pan and put it in the oven for 10 min, until shimmering."
@@ -341,7 +341,7 @@
   steps:
     - ingredientIds: [fennel, red_onion, water]
       en: "Save the fennel fronds. Shave the bulbs crosswise and the onion paper-thin and leave in the ice water for 10 min, until they curl."
-      tr: "Rezenenin yeşil yapraklarını ayırın. Gövdesini enine, soğanı da kağıt inceliğinde dilimleyin; kıvrılana kadar buzlu suda 10 dakika bekletin."
+      tr: "Rezenenin yeşil yapraklarını ayırın. Gövdesini enine, soğanı da kâğıt inceliğinde dilimleyin; kıvrılana kadar buzlu suda 10 dakika bekletin."
       de: "Fenchelgrün aufheben. Die Knollen quer und die Zwiebel hauchdünn hobeln und 10 Minuten ins Eiswasser legen, bis sie sich kräuseln."
     - ingredientIds: [orange]
       en: "Meanwhile, carve the peel and white pith off the oranges and slice them into wheels. Squeeze the trimmings into a cup."
@@ -458,7 +458,7 @@
       de: "Essig, Zucker und Sojasauce bei schwacher Hitze 1 Minute erwärmen, um die Säure zu mildern, und den Topf in kaltem Wasser abkühlen."
     - ingredientIds: [ginger]
       en: "Wring the cucumbers out firmly and dress them with the wakame. Build a little peak in each bowl and top with ginger threads."
-      tr: "Salatalığı kuvvetlice sıkın, wakameyle birlikte sosa bulayın. Kaselere küçük tepeler halinde koyup üzerine zencefili yerleştirin."
+      tr: "Salatalığı kuvvetlice sıkın, wakameyle birlikte sosa bulayın. Kâselere küçük tepeler halinde koyup üzerine zencefili yerleştirin."
       de: "Gurken fest ausdrücken und mit dem Wakame anmachen. In Schälchen zu kleinen Bergen häufen und mit Ingwerfäden krönen."
 
 - id: spinach-goma-ae
@@ -703,5 +703,5 @@
       de: "Maniokmehl und Salz einrieseln lassen. Bei schwacher bis mittlerer Hitze 7 Minuten ständig rühren, bis es sandig, hellbraun und knusprig ist."
     - ingredientIds: [scallion]
       en: "Tip into a bowl at once so it cannot burn, and fork in the scallions."
-      tr: "Yanmaması için hemen bir kaseye aktarın, taze soğanı ekleyip çatalla karıştırın."
+      tr: "Yanmaması için hemen bir kâseye aktarın, taze soğanı ekleyip çatalla karıştırın."
       de: "Sofort in eine Schüssel geben, damit nichts verbrennt, und die Frühlingszwiebeln unterheben."

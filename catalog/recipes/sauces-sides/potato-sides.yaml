@@ -92,7 +92,7 @@
       de: "Zuerst im Öl wenden. Grieß, Paprikapulver, Knoblauchpulver, Oregano und Salz mischen und die Spalten gleichmäßig damit überziehen."
     - ingredientIds: []
       en: "Lay them on a cut side on a lined sheet, not touching. Bake on the lower rack for 22 min, until the undersides are golden."
-      tr: "Kağıt serili tepsiye kesik yüzleri üzerine, birbirine değmeden dizin. Alt rafta altları kızarana kadar 22 dakika pişirin."
+      tr: "Kâğıt serili tepsiye kesik yüzleri üzerine, birbirine değmeden dizin. Alt rafta altları kızarana kadar 22 dakika pişirin."
       de: "Mit Abstand auf einer Schnittfläche auf ein Blech mit Backpapier legen. Auf der unteren Schiene 22 Minuten backen, bis die Unterseite goldbraun ist."
     - ingredientIds: []
       en: "Tip each onto its other cut side and bake for 15 min, until blistered with crisp tips."
@@ -122,7 +122,7 @@
       de: "In einer verschlossenen Dose mit der Stärke schütteln, den Überschuss abklopfen und mit dem Öl einreiben, bis nichts Weißes mehr zu sehen ist."
     - ingredientIds: []
       en: "Space them a finger apart over two lined sheets. Bake for 28 min, flipping halfway, until matte, puffed and browning at the ends."
-      tr: "Kağıt serili iki tepsiye birer parmak arayla dizin. Yarı sürede çevirerek, matlaşıp kabarana ve uçları kızarana kadar 28 dakika pişirin."
+      tr: "Kâğıt serili iki tepsiye birer parmak arayla dizin. Yarı sürede çevirerek, matlaşıp kabarana ve uçları kızarana kadar 28 dakika pişirin."
       de: "Fingerbreit auseinander auf zwei Bleche mit Backpapier legen. 28 Minuten backen und nach der Hälfte wenden, bis sie matt, gebläht und an den Enden braun sind."
     - ingredientIds: []
       en: "Switch off the oven and leave them inside with the door ajar for 5 min to firm up."
@@ -163,7 +163,7 @@
       de: "Öl auf 180 °C erhitzen. Jede Portion nochmals 3 Minuten frittieren, bis sie goldgelb ist und raschelt; das Öl dazwischen wieder heiß werden lassen."
     - ingredientIds: [salt, mayonnaise]
       en: "Toss with the salt in a paper-lined bowl and hand around with the mayonnaise."
-      tr: "Kağıt serili bir kasede tuzla silkeleyin ve mayonezle servis edin."
+      tr: "Kâğıt serili bir kâsede tuzla silkeleyin ve mayonezle servis edin."
       de: "In einer mit Küchenpapier ausgelegten Schüssel mit dem Salz schwenken und mit der Mayonnaise reichen."
 
 - id: british-roast-potatoes
@@ -280,7 +280,7 @@
       de: "Lückenlos erst in Eiweiß, dann in Semmelbröseln wenden. 30 Minuten kalt stellen, bis sich die Panade trocken anfühlt."
     - ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep pot. Fry a few at a time for 3 min, until evenly golden. Lift out promptly onto paper towels."
-      tr: "Yağı derin tencerede 175 °C'ye ısıtın. Kroketleri azar azar, her yanı altın rengi olana kadar 3 dakika kızartın. Bekletmeden kağıt havluya alın."
+      tr: "Yağı derin tencerede 175 °C'ye ısıtın. Kroketleri azar azar, her yanı altın rengi olana kadar 3 dakika kızartın. Bekletmeden kâğıt havluya alın."
       de: "Das Öl in einem hohen Topf auf 175 °C erhitzen. Die Kroketten portionsweise 3 Minuten gleichmäßig goldbraun frittieren. Sofort auf Küchenpapier heben."
 
 - id: bechamelkartoffeln
@@ -486,7 +486,7 @@
       de: "Püree im Topf bei schwacher Hitze 3 Minuten rühren, bis sich am Boden ein Film bildet. Neben dem Herd Butter, Salz und Muskat unterschlagen."
     - ingredientIds: [egg_yolk.puree]
       en: "Beat in the yolks one by one. While warm, pipe 5 cm rosettes onto a lined sheet through a large star tip."
-      tr: "Yumurta sarılarını teker teker yedirin. Püre ılıkken büyük yıldız uçla kağıt serili tepsiye 5 cm'lik güller sıkın."
+      tr: "Yumurta sarılarını teker teker yedirin. Püre ılıkken büyük yıldız uçla kâğıt serili tepsiye 5 cm'lik güller sıkın."
       de: "Eigelbe einzeln unterrühren. Noch warm mit großer Sterntülle 5 cm große Rosetten auf ein Blech mit Backpapier spritzen."
     - ingredientIds: []
       en: "Chill for 20 min to fix the ridges, and heat the oven to 210 °C."

@@ -397,7 +397,7 @@
   steps:
     - ingredientIds: [corn_cob, red_bell_pepper, onion, celery_stalk]
       en: "Stand the cobs in a bowl and slice off the kernels without scraping. Dice the pepper, onion and celery to kernel size."
-      tr: "Mısırları bir kasede dik tutup tanelerini koçanı kazımadan kesin. Biber, soğan ve kereviz sapını mısır tanesi büyüklüğünde doğrayın."
+      tr: "Mısırları bir kâsede dik tutup tanelerini koçanı kazımadan kesin. Biber, soğan ve kereviz sapını mısır tanesi büyüklüğünde doğrayın."
       de: "Kolben in eine Schüssel stellen und die Körner abschneiden, ohne nachzuschaben. Paprika, Zwiebel und Sellerie maiskorngroß würfeln."
     - ingredientIds: [apple_cider_vinegar, sugar, salt]
       en: "Bring the vinegar, sugar and salt to a boil, add the vegetables and simmer over medium heat for 12 min, until cooked but still crisp."
@@ -723,7 +723,7 @@
   steps:
     - ingredientIds: [lemon]
       en: "Scrub the lemons and roll them hard on the counter. Quarter each from the tip, stopping 1 cm short so it holds together at the stem."
-      tr: "Limonları fırçalayıp tezgahta bastırarak yuvarlayın. Sap tarafında 1 cm bitişik kalacak şekilde ucundan dörde yarın."
+      tr: "Limonları fırçalayıp tezgâhta bastırarak yuvarlayın. Sap tarafında 1 cm bitişik kalacak şekilde ucundan dörde yarın."
       de: "Zitronen abbürsten und kräftig auf der Arbeitsfläche rollen. Von der Spitze her vierteln, aber 1 cm vor dem Stielansatz aufhören."
     - ingredientIds: [coarse_salt, bay_leaf]
       en: "Cram the cuts with the salt and squash the lemons into a scalded 1-liter jar, adding the bay leaves and all spilled salt."

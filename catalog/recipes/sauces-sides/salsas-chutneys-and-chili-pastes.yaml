@@ -75,7 +75,7 @@
   steps:
     - ingredientIds: [tomatillo]
       en: "Heat the broiler on high. Pull the husks off the tomatillos and wash away their sticky, bitter film in warm water."
-      tr: "Fırının ızgarasını en yüksek ayarda ısıtın. Tomatilloların kağıtsı kabuklarını soyun, yapışkan ve acı tabakayı ılık suyla yıkayın."
+      tr: "Fırının ızgarasını en yüksek ayarda ısıtın. Tomatilloların kâğıtsı kabuklarını soyun, yapışkan ve acı tabakayı ılık suyla yıkayın."
       de: "Backofengrill auf höchster Stufe vorheizen. Tomatillos aus den Hüllen lösen und den klebrigen, bitteren Film warm abwaschen."
     - ingredientIds: [jalapeno, garlic_clove]
       en: "Broil them with the jalapeños and garlic on a rimmed sheet for 12 min, turning halfway, until blotched black and olive green."
@@ -268,7 +268,7 @@
       de: "Mit dem heißen Wasser in den Mixer geben und 15 Minuten weich werden lassen."
     - ingredientIds: [fresh_coconut, green_chili, ginger, salt]
       en: "Add the coconut, green chilies, ginger and salt and grind to a thick, faintly grainy cream. Scrape into a bowl."
-      tr: "Hindistan cevizi, yeşil acı biber, zencefil ve tuzu ekleyin; koyu, hafif taneli bir krema olana kadar çekip kaseye alın."
+      tr: "Hindistan cevizi, yeşil acı biber, zencefil ve tuzu ekleyin; koyu, hafif taneli bir krema olana kadar çekip kâseye alın."
       de: "Kokos, grüne Chilis, Ingwer und Salz zugeben und zu einer dicken, leicht körnigen Creme mixen. In eine Schale füllen."
     - ingredientIds: [coconut_oil, mustard_seed, urad_dal]
       en: "Heat the coconut oil over medium heat. Add the mustard seeds and, once they pop, fry the urad dal for 1 min, until golden."
@@ -372,11 +372,11 @@
   steps:
     - ingredientIds: [chili_flake, sichuan_pepper, fermented_black_bean, sugar, salt]
       en: "Mix the pepper flakes, Sichuan pepper, black beans, sugar and salt in a dry metal bowl with plenty of room for foaming."
-      tr: "Acı pul biber, Siçuan biberi, fermente fasulye, şeker ve tuzu, köpürünce taşmayacak büyüklükte kuru bir metal kasede karıştırın."
+      tr: "Acı pul biber, Siçuan biberi, fermente fasulye, şeker ve tuzu, köpürünce taşmayacak büyüklükte kuru bir metal kâsede karıştırın."
       de: "Chiliflocken, Szechuanpfeffer, schwarze Bohnen, Zucker und Salz in einer trockenen Metallschüssel mischen, die viel Platz zum Aufschäumen bietet."
     - ingredientIds: [neutral_oil, shallot, star_anise]
       en: "Start the shallots and star anise in the cold oil and stir over medium heat for 14 min, until light brown. Lift onto paper towels."
-      tr: "Şalot soğanını ve yıldız anasonu soğuk yağa koyun, orta ateşte karıştırarak açık kahverengi olana kadar 14 dakika kızartın. Kağıt havluya alın."
+      tr: "Şalot soğanını ve yıldız anasonu soğuk yağa koyun, orta ateşte karıştırarak açık kahverengi olana kadar 14 dakika kızartın. Kâğıt havluya alın."
       de: "Schalotten und Sternanis im kalten Öl aufsetzen und bei mittlerer Hitze unter Rühren 14 Minuten hellbraun frittieren. Auf Küchenpapier heben."
     - ingredientIds: [garlic_clove]
       en: "Fry the garlic over medium-low heat for 3 min, until straw-colored and barely bubbling, and lift it out too. Discard the star anise."
@@ -410,11 +410,11 @@
       de: "Ingwer quer zur Faser in Scheiben schneiden, mit der Klinge flach klopfen und fein hacken. Gerieben wäre er zu nass."
     - ingredientIds: [scallion, salt, white_pepper]
       en: "Quarter the scallions lengthwise and chop them just as finely. Combine with the ginger, salt and pepper in a deep heatproof bowl."
-      tr: "Taze soğanları boyuna dörde bölüp aynı incelikte doğrayın. Isıya dayanıklı derin bir kasede zencefil, tuz ve beyaz biberle karıştırın."
+      tr: "Taze soğanları boyuna dörde bölüp aynı incelikte doğrayın. Isıya dayanıklı derin bir kâsede zencefil, tuz ve beyaz biberle karıştırın."
       de: "Frühlingszwiebeln längs vierteln und ebenso fein schneiden. In einer tiefen, hitzefesten Schüssel mit Ingwer, Salz und Pfeffer mischen."
     - ingredientIds: [neutral_oil]
       en: "Heat the oil over medium-high heat for 3 min, until a scrap of scallion sizzles instantly. Pour it into the bowl at arm's length."
-      tr: "Yağı orta-yüksek ateşte, attığınız soğan parçası hemen cızırdayana kadar 3 dakika kızdırın. Uzak durarak kaseye dökün."
+      tr: "Yağı orta-yüksek ateşte, attığınız soğan parçası hemen cızırdayana kadar 3 dakika kızdırın. Uzak durarak kâseye dökün."
       de: "Öl bei mittlerer bis starker Hitze 3 Minuten erhitzen, bis ein Zwiebelstückchen sofort zischt. Mit ausgestrecktem Arm in die Schüssel gießen."
     - ingredientIds: []
       en: "Stir and let it settle for 10 min, until the scallions have wilted. On its own it should taste a little too salty."
@@ -645,7 +645,7 @@
       de: "Bei laufendem Motor das Öl im Lauf von 10 Minuten haarfein einlaufen lassen. Immer wenn die Masse steif wird, mit etwas Zitronenwasser lockern."
     - ingredientIds: []
       en: "When it looks like meringue, chill it for 2 hours under a paper towel before putting a lid on; condensation would split it."
-      tr: "Beze gibi olunca üzerine kağıt havlu örtüp 2 saat soğutun, kapağını sonra kapatın; damlayan buğu sosu keser."
+      tr: "Beze gibi olunca üzerine kâğıt havlu örtüp 2 saat soğutun, kapağını sonra kapatın; damlayan buğu sosu keser."
       de: "Sieht die Creme aus wie Eischnee, unter Küchenpapier 2 Stunden kühlen und erst dann verschließen; Kondenswasser ließe sie gerinnen."
 
 - id: kahvaltilik-cemen

@@ -16,7 +16,7 @@
   steps:
     - ingredientIds: [onion, lemon_juice]
       en: "Put the onion in the salad bowl with the lemon juice, where it can mellow while you cut the rest."
-      tr: "Soğanı limon suyuyla salata kasesine koyun; siz diğerlerini doğrarken acısı gitsin."
+      tr: "Soğanı limon suyuyla salata kâsesine koyun; siz diğerlerini doğrarken acısı gitsin."
       de: "Zwiebel mit dem Zitronensaft in die Salatschüssel geben; dort wird sie milder, während der Rest geschnitten wird."
     - ingredientIds: [small_cucumber, turkish_green_pepper]
       en: "Cut the cucumbers into 1 cm cubes. Split and seed the peppers and slice them into thin half rings."
@@ -24,7 +24,7 @@
       de: "Gurken 1 cm groß würfeln. Paprika längs halbieren, entkernen und in feine Halbringe schneiden."
     - ingredientIds: [tomato]
       en: "Dice the tomatoes to the same size and sweep them into the bowl with all their juice, which is half the dressing."
-      tr: "Domatesleri aynı büyüklükte doğrayın ve suyuyla birlikte kaseye alın; salatanın lezzeti bu sudadır."
+      tr: "Domatesleri aynı büyüklükte doğrayın ve suyuyla birlikte kâseye alın; salatanın lezzeti bu sudadır."
       de: "Tomaten ebenso groß würfeln und mit dem ganzen Saft in die Schüssel geben; er ist das halbe Dressing."
     - ingredientIds: [parsley, olive_oil, salt]
       en: "Toss everything with the parsley, oil and salt only when you sit down to eat, so the cucumbers stay crisp."
@@ -121,7 +121,7 @@
       de: "Kartoffeln mit Schale kalt aufsetzen, aufkochen und bei mittlerer Hitze 25 Minuten garen, bis eine Gabel leicht hineingleitet."
     - ingredientIds: [olive_oil, lemon_juice, salt, aleppo_pepper, ground_cumin]
       en: "Meanwhile, whisk the oil, lemon juice, salt, Aleppo pepper and cumin in a roomy bowl."
-      tr: "Bu sırada zeytinyağı, limon suyu, tuz, pul biber ve kimyonu geniş bir kasede çırpın."
+      tr: "Bu sırada zeytinyağı, limon suyu, tuz, pul biber ve kimyonu geniş bir kâsede çırpın."
       de: "Inzwischen Öl, Zitronensaft, Salz, Pul Biber und Kreuzkümmel in einer großen Schüssel verrühren."
     - ingredientIds: []
       en: "Peel the potatoes as soon as you can hold them and cube them straight into the dressing. Leave for 20 min to absorb it and cool."
@@ -190,7 +190,7 @@
       de: "15 Minuten in ein verschlossenes Gefäß legen, damit der eigene Dampf die Haut löst."
     - ingredientIds: []
       en: "Peel and seed them over a sieve set on a bowl to catch the sweet juice. Tear the flesh into long ribbons."
-      tr: "Tatlı suyunu biriktirmek için bir kaseye oturttuğunuz süzgecin üzerinde soyup ayıklayın. Elinizle uzun şeritlere ayırın."
+      tr: "Tatlı suyunu biriktirmek için bir kâseye oturttuğunuz süzgecin üzerinde soyup ayıklayın. Elinizle uzun şeritlere ayırın."
       de: "Über einem Sieb häuten und entkernen und den süßen Saft in einer Schüssel auffangen. Das Fruchtfleisch in lange Streifen reißen."
     - ingredientIds: [garlic_clove, white_wine_vinegar, olive_oil, salt, dill]
       en: "Whisk the juice with the garlic, vinegar, oil and salt. Marinate the ribbons in it for 30 min and finish with the dill."
@@ -345,7 +345,7 @@
       de: "Kartoffeln in der Schale bei mittlerer Hitze 25 Minuten kochen, bis sie vom Messer rutschen. Abgießen und heiß pellen."
     - ingredientIds: []
       en: "Wait 10 min, until they are firm enough to cut but still warm, and slice them 2 mm thin into a wide bowl."
-      tr: "Dağılmadan kesilecek kadar ılımaları için 10 dakika bekleyin, geniş bir kaseye 2 mm inceliğinde dilimleyin."
+      tr: "Dağılmadan kesilecek kadar ılımaları için 10 dakika bekleyin, geniş bir kâseye 2 mm inceliğinde dilimleyin."
       de: "10 Minuten warten, bis sie schnittfest, aber noch warm sind, und 2 mm dünn in eine weite Schüssel rädeln."
     - ingredientIds: [beef_stock, onion, white_wine_vinegar, mustard, salt, white_pepper]
       en: "Boil the onion in the stock for 2 min. Whisk in the vinegar, mustard, salt and pepper and pour it hot over the slices."
@@ -532,7 +532,7 @@
       de: "Bohnen in 4 cm lange Stücke brechen und mit dem Bohnenkraut 12 Minuten kochen, bis sie ganz gar sind und nicht mehr quietschen."
     - ingredientIds: [onion]
       en: "Put the onion in a bowl and soften it with a small ladleful of the boiling bean water before you drain the pot."
-      tr: "Soğanı bir kaseye koyun; fasulyeyi süzmeden önce kaynar suyundan küçük bir kepçe alıp soğanın üzerine dökün."
+      tr: "Soğanı bir kâseye koyun; fasulyeyi süzmeden önce kaynar suyundan küçük bir kepçe alıp soğanın üzerine dökün."
       de: "Zwiebel in eine Schüssel geben und mit einer kleinen Kelle kochendem Bohnenwasser überbrühen, dann die Bohnen abgießen."
     - ingredientIds: [white_wine_vinegar, sugar, salt, neutral_oil, black_pepper]
       en: "Add the vinegar, sugar, salt, oil and pepper to the onion and mix in the beans steaming hot, when they take up the most flavor."
@@ -561,7 +561,7 @@
   steps:
     - ingredientIds: [lemon_juice, orange_juice, honey, neutral_oil, salt]
       en: "Stir both juices, the honey, oil and salt in a salad bowl until the honey has dissolved."
-      tr: "Limon ve portakal suyunu bal, yağ ve tuzla salata kasesinde, bal eriyene kadar karıştırın."
+      tr: "Limon ve portakal suyunu bal, yağ ve tuzla salata kâsesinde, bal eriyene kadar karıştırın."
       de: "Beide Säfte mit Honig, Öl und Salz in einer Salatschüssel verrühren, bis sich der Honig gelöst hat."
     - ingredientIds: [tart_apple]
       en: "Grate the apples on the large holes, down to the core, directly into the juice, and toss so they stay pale."
@@ -622,7 +622,7 @@
   steps:
     - ingredientIds: [daikon, salt]
       en: "Plane the daikon into wafer-thin slices, layering them with the salt. Wait 15 min, until they are limp and much of the heat is gone."
-      tr: "Beyaz turpu kağıt inceliğinde dilimleyin, aralarına tuz serperek üst üste koyun. Yumuşayıp acısı azalana kadar 15 dakika bekleyin."
+      tr: "Beyaz turpu kâğıt inceliğinde dilimleyin, aralarına tuz serperek üst üste koyun. Yumuşayıp acısı azalana kadar 15 dakika bekleyin."
       de: "Rettich hauchdünn hobeln und lagenweise salzen. 15 Minuten Wasser ziehen lassen, bis er weich ist und viel Schärfe verloren hat."
     - ingredientIds: [apple_cider_vinegar, sugar, neutral_oil]
       en: "Pour off the liquid, keeping a spoonful. Shake that with the vinegar, sugar and oil for a dressing that tastes of radish."
@@ -667,5 +667,5 @@
       de: "Sobald nichts mehr dampft, den Meerrettich untermischen. Dicht verschlossen 4 Stunden kühlen, bis die Marinade tief rubinrot ist."
     - ingredientIds: [neutral_oil]
       en: "Serve in small bowls with some of the marinade and a thread of oil."
-      tr: "Biraz suyuyla küçük kaselere alın, üzerine yağı gezdirin."
+      tr: "Biraz suyuyla küçük kâselere alın, üzerine yağı gezdirin."
       de: "Mit etwas Marinade in Schälchen anrichten und mit dem Öl beträufeln."

@@ -98,7 +98,7 @@
       de: "Gurken und Dill in den Joghurt rühren und 20 Minuten in den Kühlschrank stellen, bis er sehr kalt ist."
     - ingredientIds: [dried_mint, olive_oil]
       en: "Ladle into individual bowls, rub the mint over them between your palms and dot with the oil."
-      tr: "Kaselere paylaştırın, naneyi avucunuzda ovarak serpin ve zeytinyağını damlatın."
+      tr: "Kâselere paylaştırın, naneyi avucunuzda ovarak serpin ve zeytinyağını damlatın."
       de: "In Schälchen schöpfen, die Minze zwischen den Handflächen darüberreiben und das Öl darauftropfen."
 
 - id: saksuka
@@ -129,7 +129,7 @@
       de: "Inzwischen den Knoblauch im Olivenöl andünsten, Tomaten, Zucker und Salz zugeben und bei mittlerer Hitze 15 Minuten dick einkochen."
     - ingredientIds: [neutral_oil]
       en: "Heat the frying oil to 180 °C in a deep pan. Fry the eggplant in three batches for 4 min each, until golden, and drain on paper towels."
-      tr: "Kızartma yağını derin bir tavada 180 °C'ye ısıtın. Patlıcanı üç partide, her birini altın rengi olana kadar 4 dakika kızartıp kağıt havluya alın."
+      tr: "Kızartma yağını derin bir tavada 180 °C'ye ısıtın. Patlıcanı üç partide, her birini altın rengi olana kadar 4 dakika kızartıp kâğıt havluya alın."
       de: "Frittieröl in einem hohen Topf auf 180 °C erhitzen. Auberginen in drei Portionen je 4 Minuten goldbraun frittieren und auf Küchenpapier abtropfen lassen."
     - ingredientIds: [turkish_green_pepper]
       en: "Dry the peppers well and fry them for 2 min, until their skins blister white."
@@ -164,11 +164,11 @@
       de: "Backofen auf 230 °C vorheizen. Paprika im oberen Drittel 25 Minuten rösten und einmal wenden, bis sie zusammenfallen und Blasen werfen."
     - ingredientIds: []
       en: "Cover them with a bowl for 10 min, then peel, seed and press them dry."
-      tr: "Üzerlerine bir kase kapatıp 10 dakika bekletin; soyun, çekirdeklerini çıkarın ve suyunu sıkın."
+      tr: "Üzerlerine bir kâse kapatıp 10 dakika bekletin; soyun, çekirdeklerini çıkarın ve suyunu sıkın."
       de: "10 Minuten unter einer Schüssel ruhen lassen, dann häuten, entkernen und trocken drücken."
     - ingredientIds: [walnut]
       en: "Pulse the walnuts on their own to the size of coarse bulgur and tip them into a bowl, so they keep their bite."
-      tr: "Dişe gelmesi için cevizi robotta tek başına, pilavlık bulgur iriliğinde çekip bir kaseye alın."
+      tr: "Dişe gelmesi için cevizi robotta tek başına, pilavlık bulgur iriliğinde çekip bir kâseye alın."
       de: "Walnüsse für sich so grob wie Bulgur hacken und in eine Schüssel geben, damit sie Biss behalten."
     - ingredientIds: [garlic_clove, red_pepper_paste, pomegranate_molasses, aleppo_pepper, ground_cumin, salt]
       en: "Process the roasted peppers with the garlic, pepper paste, pomegranate molasses, Aleppo pepper, cumin and salt to a rough puree."
@@ -389,7 +389,7 @@
       de: "Alles mit feuchten Fingern häuten, nie unter fließendem Wasser. Paprika entkernen und das Auberginenfleisch 10 Minuten abtropfen lassen."
     - ingredientIds: [lemon_juice, olive_oil, garlic_clove, salt]
       en: "Mix the lemon juice, oil, garlic and salt in a bowl. Chop the vegetables into small pieces and turn them in it while still warm."
-      tr: "Limon suyu, zeytinyağı, sarımsak ve tuzu bir kasede karıştırın. Sebzeleri küçük doğrayıp henüz ılıkken sosla harmanlayın."
+      tr: "Limon suyu, zeytinyağı, sarımsak ve tuzu bir kâsede karıştırın. Sebzeleri küçük doğrayıp henüz ılıkken sosla harmanlayın."
       de: "Zitronensaft, Öl, Knoblauch und Salz in einer Schüssel verrühren. Das Gemüse klein schneiden und noch warm darin wenden."
     - ingredientIds: [tomato, parsley]
       en: "Add the raw tomato and the parsley last, with a light hand, so the salad does not become a puree."
@@ -529,7 +529,7 @@
   steps:
     - ingredientIds: [garlic_clove, salt, lemon_juice]
       en: "Crush the garlic to a cream with the salt and rinse it out of the mortar into a bowl with the lemon juice."
-      tr: "Sarımsağı tuzla krema gibi olana kadar dövün, havanı limon suyuyla çalkalayarak bir kaseye aktarın."
+      tr: "Sarımsağı tuzla krema gibi olana kadar dövün, havanı limon suyuyla çalkalayarak bir kâseye aktarın."
       de: "Knoblauch mit dem Salz cremig zerstoßen und mit dem Zitronensaft aus dem Mörser in eine Schüssel spülen."
     - ingredientIds: [tahini, ground_cumin, sweet_paprika]
       en: "Stir in the tahini, cumin and paprika. The mixture will seize and look curdled, which is as it should be."

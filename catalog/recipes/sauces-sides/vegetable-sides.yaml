@@ -243,7 +243,7 @@
       de: "Backofen auf 230 °C vorheizen. Trockene Enden vom Rosenkohl schneiden und ihn durch den Strunk halbieren. Abfallende Blättchen aufheben."
     - ingredientIds: [olive_oil, salt]
       en: "Toss the halves with the oil and salt and set every one cut side down on a bare metal sheet. Wipe out the oily bowl with the loose leaves."
-      tr: "Yarımları zeytinyağı ve tuzla harmanlayıp kağıtsız tepsiye kesik yüzleri alta gelecek şekilde dizin. Yaprakları kasede kalan yağa bulayın."
+      tr: "Yarımları zeytinyağı ve tuzla harmanlayıp kâğıtsız tepsiye kesik yüzleri alta gelecek şekilde dizin. Yaprakları kâsede kalan yağa bulayın."
       de: "Die Hälften mit Öl und Salz mischen und mit der Schnittfläche auf ein Blech ohne Papier setzen. Die losen Blättchen im Restöl der Schüssel wenden."
     - ingredientIds: []
       en: "Roast on the bottom rack for 16 min without turning, until the cut faces are dark brown."
@@ -314,7 +314,7 @@
       de: "Backofen auf 220 °C vorheizen. Karotten und Rote Bete in 2 cm, die schneller garenden Pastinaken und den Sellerie in 3 cm große Stücke schneiden."
     - ingredientIds: [olive_oil, salt]
       en: "Mix the oil and salt in a big bowl and turn the roots in it, the beets last and alone so they stain nothing. Spread over two sheets."
-      tr: "Zeytinyağını ve tuzu büyük bir kasede karıştırıp sebzeleri bulayın; diğerlerini boyamaması için pancarı en son, ayrı çevirin. İki tepsiye yayın."
+      tr: "Zeytinyağını ve tuzu büyük bir kâsede karıştırıp sebzeleri bulayın; diğerlerini boyamaması için pancarı en son, ayrı çevirin. İki tepsiye yayın."
       de: "Öl und Salz in einer großen Schüssel mischen und das Gemüse darin wenden, die Rote Bete zuletzt und allein, damit sie nicht färbt. Auf zwei Bleche verteilen."
     - ingredientIds: []
       en: "Roast for 20 min, until the surfaces have dried and the bottoms are starting to color."
@@ -440,7 +440,7 @@
       de: "Eisbein herausheben, das Fleisch von Schwarte und Knochen lösen und zerzupft zum Kohl geben."
     - ingredientIds: [apple_cider_vinegar, brown_sugar, hot_sauce]
       en: "Season with the vinegar, sugar and hot sauce; the hock supplies the salt. Serve in bowls with plenty of the broth."
-      tr: "Sirke, şeker ve acı sosla tatlandırın; tuzunu incikten alır. Bol suyuyla kaselerde servis edin."
+      tr: "Sirke, şeker ve acı sosla tatlandırın; tuzunu incikten alır. Bol suyuyla kâselerde servis edin."
       de: "Mit Essig, Zucker und Chilisauce abschmecken; das Salz kommt vom Eisbein. Mit reichlich Brühe in Schalen servieren."
 
 - id: elote
@@ -609,7 +609,7 @@
       de: "Das Öl in einer hohen Pfanne auf 160 °C erhitzen. Die Stücke darin 7 Minuten garen und einmal wenden, bis sie sattgelb und leicht einzustechen sind. Nicht bräunen."
     - ingredientIds: []
       en: "While they are hot, stand each on end between sheets of parchment and press to 7 mm with a mug. Cold ones crumble."
-      tr: "Sıcakken her parçayı iki yağlı kağıt arasına dik koyun, bir kupanın tabanıyla 7 mm kalınlığa bastırın. Soğursa dağılır."
+      tr: "Sıcakken her parçayı iki yağlı kâğıt arasına dik koyun, bir kupanın tabanıyla 7 mm kalınlığa bastırın. Soğursa dağılır."
       de: "Noch heiß aufrecht zwischen Backpapier stellen und mit einem Becher auf 7 mm flach drücken. Kalte Stücke zerbröckeln."
     - ingredientIds: [salt]
       en: "Bring the oil up to 190 °C and fry the disks in batches for 3 min, until the frilly edges are crisp. Drain and salt at once."
@@ -694,7 +694,7 @@
       de: "Öl in einem hohen Topf auf 170 °C erhitzen. Je fünf lockere, zerzauste Häufchen hineingeben und unter Wenden 5 Minuten rotgolden frittieren."
     - ingredientIds: []
       en: "Drain on a rack rather than paper, where they would steam, and serve while the spiky ends are brittle."
-      tr: "Buharıyla yumuşamamaları için kağıtta değil, tel üzerinde süzdürün; uçları çıtırken servis edin."
+      tr: "Buharıyla yumuşamamaları için kâğıtta değil, tel üzerinde süzdürün; uçları çıtırken servis edin."
       de: "Auf einem Gitter statt auf Papier abtropfen lassen, damit sie nicht weich werden, und servieren, solange die Spitzen splittern."
 
 - id: tursu-kavurmasi

@@ -232,7 +232,7 @@
   steps:
     - ingredientIds: [canned_tomato, water]
       en: "Crush the tomatoes by hand in a bowl, picking out any hard cores. Rinse the cans with the water and add that too."
-      tr: "Domatesleri bir kasede elinizle ezin, sert sap kısımlarını ayıklayın. Kutuları suyla çalkalayıp bu suyu da ekleyin."
+      tr: "Domatesleri bir kâsede elinizle ezin, sert sap kısımlarını ayıklayın. Kutuları suyla çalkalayıp bu suyu da ekleyin."
       de: "Tomaten in einer Schüssel von Hand zerdrücken und harte Stielansätze entfernen. Die Dosen mit dem Wasser ausschwenken und es dazugießen."
     - ingredientIds: [olive_oil, garlic_clove]
       en: "Warm the oil and garlic together in a 30 cm skillet over medium heat for 3 min, until the slices sizzle and are barely golden."
@@ -610,7 +610,7 @@
       de: "Bei schwacher Hitze erst den Schmelzkäse, dann handvollweise den geriebenen Käse darin schmelzen. 4 Minuten rühren, bis die Sauce glänzt und dick ist."
     - ingredientIds: [tortilla_chip]
       en: "Pour into a heated bowl and serve straight away, with the chips for scooping."
-      tr: "Isıtılmış bir kaseye aktarın ve banmak için cipslerle hemen sofraya getirin."
+      tr: "Isıtılmış bir kâseye aktarın ve banmak için cipslerle hemen sofraya getirin."
       de: "In eine vorgewärmte Schale füllen und gleich mit den Chips zum Dippen servieren."
 
 - id: sausage-gravy
