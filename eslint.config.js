@@ -30,9 +30,10 @@ const layerRules = [
   }),
 ]
 
-// Node has these APIs and Hermes does not, so no test would notice their use.
+// Node has the APIs that Hermes lacks, so no test would notice their use.
 const HERMES_MESSAGE = 'Hermes does not implement this API.'
-const hermesRules = {
+const OFFLINE_MESSAGE = 'The app makes no network calls.'
+const runtimeRules = {
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message: HERMES_MESSAGE },
@@ -49,14 +50,12 @@ const hermesRules = {
     { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
     { selector: 'NewExpression[callee.name="RegExp"][arguments.1.value=/v/]', message: HERMES_MESSAGE },
     { selector: 'NewExpression[callee.name="Worker"]', message: HERMES_MESSAGE },
+    { selector: 'Literal[value=/^https?:/], TemplateElement[value.raw=/^https?:/]', message: OFFLINE_MESSAGE },
   ],
-}
-
-const offlineRules = {
   'no-restricted-globals': [
     'error',
     {
-      globals: NETWORK_GLOBALS.map(name => ({ name, message: 'The app makes no network calls.' })),
+      globals: NETWORK_GLOBALS.map(name => ({ name, message: OFFLINE_MESSAGE })),
       checkGlobalObject: true,
     },
   ],
@@ -67,7 +66,7 @@ module.exports = defineConfig([
   expoConfig,
   { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'prefer-const': 'error' } },
   ...layerRules,
-  { files: PRODUCTION_FILES, rules: { ...hermesRules, ...offlineRules } },
+  { files: PRODUCTION_FILES, rules: runtimeRules },
   { files: ['test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['{benchmarks,e2e,plugins,scripts}/**', '**/*.config.js'],
