@@ -1,8 +1,7 @@
 import { screen, within } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
 
-import { advanceTime, renderApp, restartApp, suppressWarnings } from '../support/renderApp'
-import { TEST_SEED } from '../support/testCatalog'
+import { advanceTime, NAMED_RECIPES, renderApp, restartApp, suppressWarnings } from '../support/renderApp'
 import {
   enterText,
   getLabels,
@@ -16,12 +15,12 @@ import {
   startCooking,
 } from '../support/userActions'
 
-const RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'scottish-shortbread']
 const localizeText = text => ({ en: text, tr: text, de: text })
 const SEED = {
-  recipes: TEST_SEED.recipes
-    .filter(recipe => RECIPE_IDS.includes(recipe.id))
-    .map(recipe => ({ ...recipe, chefCollectionId: recipe.id === 'roast-chicken' ? 'roasts' : null })),
+  recipes: NAMED_RECIPES.map(recipe => ({
+    ...recipe,
+    chefCollectionId: recipe.id === 'roast-chicken' ? 'roasts' : null,
+  })),
   collections: [
     {
       id: 'roasts',

@@ -7,6 +7,16 @@ import { createFakePhotos, fakeTextRecognizer } from '../../dev/fakes/fakeScanni
 import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
 import { createTestServices } from './createTestServices'
 import { START_TIME_MS } from './startTime'
+import { TEST_SEED } from './testCatalog'
+
+const NAMED_RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'scottish-shortbread']
+
+/** The built-in recipes that tests open by title. None of them matches Quick-25. */
+export const NAMED_RECIPES = TEST_SEED.recipes.filter(recipe => NAMED_RECIPE_IDS.includes(recipe.id))
+
+// Seeding recipes and rendering their rows are the largest avoidable costs of a test.
+const QUICK_RECIPES = TEST_SEED.recipes.filter(recipe => recipe.totalMinutes <= 25).slice(0, 2)
+const SEED = { collections: [], recipes: [...NAMED_RECIPES, ...QUICK_RECIPES] }
 
 // The preset's default fontScale is 2.
 Dimensions.set({ window: { ...POSTURE_PRESETS.compact.windowSize, scale: 3, fontScale: 1 } })
@@ -43,6 +53,7 @@ async function mountApp(services) {
 /** Renders the real App on real SQLite, at a phone's size, and returns its services. */
 export async function renderApp(serviceOverrides) {
   const services = createTestServices({
+    readCatalogSeed: async () => SEED,
     posture: createFakePosture(),
     photos: createFakePhotos(),
     textRecognizer: fakeTextRecognizer,
