@@ -1,6 +1,7 @@
 // Usage: npm run build:catalog [-- FILE_OR_DIRECTORY...]
 import { findFilesInPath, readSourceFiles, writeOutputFiles } from './catalog/catalogFiles.mjs'
 import { compileCatalog } from './catalog/compileCatalog.mjs'
+import { findCountProblems } from './catalog/countRules.mjs'
 import { formatProblem, selectProblems } from './catalog/problems.mjs'
 import { validateCatalog } from './catalog/validateCatalog.mjs'
 
@@ -14,7 +15,8 @@ function reportErrors(messages) {
 
 function buildCatalog(sourceFiles) {
   const { catalog, problems } = validateCatalog(sourceFiles)
-  if (problems.length > 0) return reportErrors(problems.map(formatProblem))
+  const allProblems = [...problems, ...findCountProblems(catalog)]
+  if (allProblems.length > 0) return reportErrors(allProblems.map(formatProblem))
 
   writeOutputFiles(OUTPUT_DIRECTORY, compileCatalog(catalog))
   console.log(`Wrote ${catalog.recipes.length} recipes and ${catalog.foods.length} foods to ${OUTPUT_DIRECTORY}`)

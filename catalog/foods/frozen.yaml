@@ -1,7 +1,8 @@
 # Vegetables
 frozen_pea: { en: ["frozen peas"], tr: ["dondurulmuş bezelye"], de: ["TK-Erbsen"], units: [g], synonyms: { en: ["peas", "green peas"], tr: ["bezelye"], de: ["Erbsen", "Tiefkühlerbsen"] } }
 frozen_spinach: { en: ["frozen spinach"], tr: ["dondurulmuş ıspanak"], de: ["TK-Blattspinat"], units: [g], synonyms: { de: ["TK-Spinat", "Tiefkühlspinat"] } }
-frozen_corn: { en: ["frozen corn kernels"], tr: ["dondurulmuş mısır"], de: ["TK-Mais"], units: [g], synonyms: { en: ["frozen corn"], de: ["Tiefkühlmais"] } }
+frozen_molokhia: { en: ["frozen minced molokhia"], tr: ["dondurulmuş kıyılmış molehiya"], de: ["gehackte TK-Molokhia"], units: [g], synonyms: { en: ["jute leaves"] } }
+frozen_corn: { en: ["frozen corn kernels"], tr: ["dondurulmuş mısır"], de: ["TK-Mais"], units: [g], synonyms: { en: ["frozen corn", "corn", "sweetcorn"], tr: ["mısır"], de: ["Tiefkühlmais", "Mais"] } }
 edamame: { en: ["shelled edamame"], tr: ["ayıklanmış edamame"], de: ["Edamame-Kerne"], units: [g], synonyms: { en: ["edamame"], tr: ["edamame"], de: ["Edamame"] } }
 frozen_mixed_vegetable: { en: ["frozen mixed vegetables"], tr: ["dondurulmuş karışık sebze"], de: ["TK-Gemüsemischung"], units: [g], synonyms: { en: ["frozen vegetables"], de: ["Tiefkühlgemüse"] } }
 french_fries: { en: ["frozen French fries"], tr: ["dondurulmuş parmak patates"], de: ["TK-Pommes"], units: [g], synonyms: { en: ["French fries", "fries", "oven chips"], tr: ["parmak patates"], de: ["Pommes", "Pommes frites"] } }
@@ -18,5 +19,10 @@ spring_roll_wrapper: { en: ["spring roll wrapper", "spring roll wrappers"], tr: 
 
 # Ready to serve or heat
 vanilla_ice_cream: { en: ["vanilla ice cream"], tr: ["vanilyalı dondurma"], de: ["Vanilleeis"], units: [g], synonyms: { en: ["ice cream"], tr: ["dondurma"], de: ["Eiscreme", "Glace"] } }
+chocolate_ice_cream: { en: ["chocolate ice cream"], tr: ["çikolatalı dondurma"], de: ["Schokoladeneis"], units: [g] }
+hazelnut_ice_cream: { en: ["hazelnut ice cream"], tr: ["fındıklı dondurma"], de: ["Haselnusseis"], units: [g] }
+strawberry_ice_cream: { en: ["strawberry ice cream"], tr: ["çilekli dondurma"], de: ["Erdbeereis"], units: [g] }
 frozen_pizza: { en: ["frozen pizza", "frozen pizzas"], tr: ["dondurulmuş pizza"], de: ["Tiefkühlpizza", "Tiefkühlpizzas"], units: [piece], pieceGrams: 350, saltPercent: 1.2, synonyms: { en: ["pizza"], tr: ["pizza"], de: ["Pizza", "TK-Pizza"] } }
 fish_stick: { en: ["fish stick", "fish sticks"], tr: ["balık kroket"], de: ["Fischstäbchen"], units: [piece], pieceGrams: 30, saltPercent: 0.9, flags: [fish], synonyms: { en: ["fish fingers"] } }
+asian_fish_cake: { en: ["Asian fish cakes"], tr: ["Asya balık köftesi"], de: ["asiatische Fischküchlein"], units: [g], saltPercent: 2, flags: [fish] }
+aburaage: { en: ["aburaage tofu pouch", "aburaage tofu pouches"], tr: ["aburaage tofu"], de: ["Aburaage-Tofutasche", "Aburaage-Tofutaschen"], units: [piece], pieceGrams: 25 }

@@ -6,6 +6,8 @@ pasta_water: { en: ["pasta water"], tr: ["makarna suyu"], de: ["Nudelwasser"], u
 # Kitchen supplies
 wooden_skewer: { en: ["wooden skewer", "wooden skewers"], tr: ["çöp şiş"], de: ["Holzspieß", "Holzspieße"], units: [piece], pieceGrams: 2, synonyms: { en: ["skewers", "bamboo skewers"], tr: ["tahta şiş"], de: ["Schaschlikspieße"] } }
 toothpick: { en: ["toothpick", "toothpicks"], tr: ["kürdan"], de: ["Zahnstocher"], units: [piece], pieceGrams: 0.1, synonyms: { en: ["cocktail sticks"] } }
+ice_pop_stick: { en: ["ice pop stick", "ice pop sticks"], tr: ["dondurma çubuğu"], de: ["Eisstiel", "Eisstiele"], units: [piece], pieceGrams: 1 }
+cedar_plank: { en: ["cedar grilling plank", "cedar grilling planks"], tr: ["ızgaralık sedir tahtası"], de: ["Zedernholz-Grillbrett", "Zedernholz-Grillbretter"], units: [piece], pieceGrams: 300 }
 kitchen_twine: { en: ["kitchen twine"], tr: ["mutfak ipi"], de: ["Küchengarn"], units: [piece], pieceGrams: 1, synonyms: { en: ["butcher's twine"] } }
 parchment_paper: { en: ["parchment paper"], tr: ["pişirme kâğıdı"], de: ["Backpapier"], units: [piece], pieceGrams: 6, synonyms: { en: ["baking paper"], tr: ["yağlı kâğıt"] } }
 aluminum_foil: { en: ["aluminum foil"], tr: ["alüminyum folyo"], de: ["Alufolie"], units: [piece], pieceGrams: 5, synonyms: { en: ["foil", "tin foil"], tr: ["folyo"] } }

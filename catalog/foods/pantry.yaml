@@ -5,8 +5,11 @@ whole_wheat_flour: { en: ["whole wheat flour"], tr: ["tam buğday unu"], de: ["W
 tipo_00_flour: { en: ["tipo 00 flour"], tr: ["tip 00 un"], de: ["Weizenmehl Tipo 00"], units: [g], synonyms: { en: ["00 flour", "pizza flour"], tr: ["pizza unu"], de: ["Pizzamehl"] } }
 rye_flour: { en: ["rye flour"], tr: ["çavdar unu"], de: ["Roggenmehl"], units: [g] }
 spelt_flour: { en: ["spelt flour"], tr: ["dinkel unu"], de: ["Dinkelmehl"], units: [g] }
+whole_spelt_flour: { en: ["whole spelt flour"], tr: ["tam dinkel unu"], de: ["Dinkelvollkornmehl"], units: [g], synonyms: { en: ["wholemeal spelt flour"] } }
 buckwheat_flour: { en: ["buckwheat flour"], tr: ["karabuğday unu"], de: ["Buchweizenmehl"], units: [g] }
 chickpea_flour: { en: ["chickpea flour"], tr: ["nohut unu"], de: ["Kichererbsenmehl"], units: [g], synonyms: { en: ["gram flour", "besan"] } }
+roasted_soybean_flour: { en: ["roasted soybean flour"], tr: ["kavrulmuş soya unu"], de: ["geröstetes Sojamehl"], units: [g], synonyms: { en: ["kinako"], de: ["Kinako"] } }
+coarse_cassava_flour: { en: ["coarse cassava flour"], tr: ["iri manyok unu"], de: ["grobes Maniokmehl"], units: [g], synonyms: { en: ["farinha de mandioca"] } }
 rice_flour: { en: ["rice flour"], tr: ["pirinç unu"], de: ["Reismehl"], units: [g] }
 glutinous_rice_flour: { en: ["glutinous rice flour"], tr: ["yapışkan pirinç unu"], de: ["Klebreismehl"], units: [g], synonyms: { en: ["sweet rice flour", "mochiko"] } }
 cornmeal: { en: ["cornmeal"], tr: ["mısır unu"], de: ["Maismehl"], units: [g], synonyms: { en: ["maize flour"] } }
@@ -26,6 +29,7 @@ brown_sugar: { en: ["brown sugar"], tr: ["esmer şeker"], de: ["brauner Zucker"]
 powdered_sugar: { en: ["powdered sugar"], tr: ["pudra şekeri"], de: ["Puderzucker"], units: [g], synonyms: { en: ["icing sugar", "confectioners' sugar"], de: ["Staubzucker"] } }
 vanilla_sugar: { en: ["vanilla sugar"], tr: ["şekerli vanilin"], de: ["Vanillezucker"], units: [g], synonyms: { tr: ["vanilya", "vanilin", "vanilyalı şeker"], de: ["Vanillinzucker"] } }
 palm_sugar: { en: ["palm sugar"], tr: ["palmiye şekeri"], de: ["Palmzucker"], units: [g] }
+jaggery: { en: ["jaggery"], tr: ["Hint kamış şekeri"], de: ["Jaggery"], units: [g] }
 pearl_sugar: { en: ["pearl sugar"], tr: ["inci şeker"], de: ["Hagelzucker"], units: [g] }
 honey: { en: ["honey"], tr: ["bal"], de: ["Honig"], units: [tbsp, g, tsp], synonyms: { tr: ["süzme bal"] } }
 maple_syrup: { en: ["maple syrup"], tr: ["akçaağaç şurubu"], de: ["Ahornsirup"], units: [tbsp, ml, tsp] }
@@ -33,14 +37,17 @@ golden_syrup: { en: ["golden syrup"], tr: ["altın şurup"], de: ["heller Zucker
 corn_syrup: { en: ["corn syrup"], tr: ["glikoz şurubu"], de: ["Glukosesirup"], units: [g], synonyms: { en: ["glucose syrup"], tr: ["mısır şurubu"], de: ["Maissirup"] } }
 molasses: { en: ["molasses"], tr: ["şeker kamışı melası"], de: ["Melasse"], units: [g, tbsp], synonyms: { en: ["black treacle"], tr: ["melas"] } }
 sugar_beet_syrup: { en: ["sugar beet syrup"], tr: ["şeker pancarı pekmezi"], de: ["Zuckerrübensirup"], units: [g, tbsp], synonyms: { de: ["Rübenkraut"] } }
+barley_malt_syrup: { en: ["barley malt syrup"], tr: ["arpa maltı şurubu"], de: ["Gerstenmalzsirup"], units: [g], synonyms: { en: ["malt extract"], tr: ["malt özü"], de: ["Malzextrakt"] } }
 grape_molasses: { en: ["grape molasses"], tr: ["üzüm pekmezi"], de: ["Traubensirup"], units: [tbsp, g], synonyms: { en: ["pekmez"], tr: ["pekmez"], de: ["Pekmez"] } }
 pomegranate_molasses: { en: ["pomegranate molasses"], tr: ["nar ekşisi"], de: ["Granatapfelsirup"], units: [tbsp, tsp], synonyms: { de: ["Granatapfelmelasse"] } }
+woodruff_syrup: { en: ["woodruff syrup"], tr: ["kokulu yoğurt otu şurubu"], de: ["Waldmeistersirup"], units: [ml] }
 
 # Baking
 baking_powder: { en: ["baking powder"], tr: ["kabartma tozu"], de: ["Backpulver"], units: [tsp], saltPercent: 25, synonyms: { tr: ["hamur kabartma tozu"] } }
 baking_soda: { en: ["baking soda"], tr: ["karbonat"], de: ["Natron"], units: [tsp, g], saltPercent: 68, synonyms: { en: ["bicarbonate of soda"], de: ["Speisenatron"] } }
 instant_yeast: { en: ["instant yeast"], tr: ["instant maya"], de: ["Trockenhefe"], units: [g, tsp], synonyms: { en: ["yeast", "dry yeast", "active dry yeast"], tr: ["maya", "kuru maya", "toz maya"], de: ["Trockengerm"] } }
 sourdough_starter: { en: ["sourdough starter"], tr: ["ekşi maya"], de: ["Sauerteig"], units: [g], synonyms: { de: ["Anstellgut"] } }
+zurek_starter: { en: ["sour rye starter for żurek"], tr: ["żurek mayası"], de: ["Żurek-Ansatz"], units: [ml], synonyms: { en: ["zakwas"] } }
 cream_of_tartar: { en: ["cream of tartar"], tr: ["krem tartar"], de: ["Weinstein"], units: [tsp] }
 citric_acid: { en: ["citric acid"], tr: ["limon tuzu"], de: ["Zitronensäure"], units: [tsp] }
 gelatin: { en: ["powdered gelatin"], tr: ["toz jelatin"], de: ["gemahlene Gelatine"], units: [g], flags: [meat, pork], synonyms: { en: ["gelatin", "gelatine"], tr: ["jelatin"], de: ["Gelatine"] } }
@@ -53,14 +60,22 @@ rose_water: { en: ["rose water"], tr: ["gül suyu"], de: ["Rosenwasser"], units:
 orange_blossom_water: { en: ["orange blossom water"], tr: ["portakal çiçeği suyu"], de: ["Orangenblütenwasser"], units: [tbsp, tsp] }
 food_coloring: { en: ["food coloring"], tr: ["gıda boyası"], de: ["Lebensmittelfarbe"], units: [tsp], synonyms: { en: ["food colouring"] } }
 custard_powder: { en: ["custard powder"], tr: ["şekersiz vanilyalı puding tozu"], de: ["Vanillepuddingpulver"], units: [g], synonyms: { en: ["vanilla pudding powder"], de: ["Puddingpulver"] } }
+cream_stabilizer: { en: ["whipped cream stabilizer"], tr: ["krema sertleştirici"], de: ["Sahnesteif"], units: [g] }
 milk_powder: { en: ["milk powder"], tr: ["süt tozu"], de: ["Milchpulver"], units: [g], saltPercent: 1 }
 condensed_milk: { en: ["sweetened condensed milk"], tr: ["şekerli yoğunlaştırılmış süt"], de: ["gezuckerte Kondensmilch"], units: [g], synonyms: { en: ["condensed milk"] } }
 evaporated_milk: { en: ["evaporated milk"], tr: ["şekersiz yoğunlaştırılmış süt"], de: ["Kondensmilch"], units: [ml] }
 dulce_de_leche: { en: ["dulce de leche"], tr: ["süt reçeli"], de: ["Dulce de Leche"], units: [g] }
 marzipan: { en: ["almond paste"], tr: ["badem ezmesi"], de: ["Marzipanrohmasse"], units: [g], synonyms: { en: ["marzipan"], tr: ["marzipan"], de: ["Marzipan"] } }
 sprinkle: { en: ["sprinkles"], tr: ["pasta süsü"], de: ["Zuckerstreusel"], units: [g] }
+chocolate_sprinkle: { en: ["chocolate sprinkles"], tr: ["granül çikolata"], de: ["Schokostreusel"], units: [g] }
+candied_cherry: { en: ["candied cherry", "candied cherries"], tr: ["kiraz şekerlemesi"], de: ["Belegkirsche", "Belegkirschen"], units: [piece, g], pieceGrams: 4, synonyms: { en: ["glacé cherries"] } }
+maraschino_cherry: { en: ["maraschino cherry", "maraschino cherries"], tr: ["kokteyl kirazı"], de: ["Cocktailkirsche", "Cocktailkirschen"], units: [piece], pieceGrams: 5 }
 marshmallow: { en: ["marshmallows"], tr: ["marshmallow"], de: ["Marshmallows"], units: [g], flags: [meat, pork] }
+mini_mochi: { en: ["mini mochi"], tr: ["mini moçi"], de: ["Mini-Mochi"], units: [g] }
+torrone: { en: ["hard almond nougat"], tr: ["sert bademli nuga"], de: ["harter Torrone"], units: [g], synonyms: { en: ["torrone"] } }
 baking_wafer: { en: ["baking wafer", "baking wafers"], tr: ["yenilebilir gofret kâğıdı"], de: ["Backoblate", "Backoblaten"], units: [piece], pieceGrams: 0.5, synonyms: { de: ["Oblaten"] } }
+gullac_sheet: { en: ["güllaç sheet", "güllaç sheets"], tr: ["güllaç yaprağı"], de: ["Güllaç-Blatt", "Güllaç-Blätter"], units: [piece], pieceGrams: 30 }
+ekmek_kadayif_rusk: { en: ["dried ekmek kadayıf rusk"], tr: ["kuru ekmek kadayıfı"], de: ["getrockneter Ekmek-Kadayıf-Boden"], units: [g] }
 
 # Chocolate
 cocoa_powder: { en: ["cocoa powder"], tr: ["kakao"], de: ["Kakaopulver"], units: [g], synonyms: { en: ["cocoa", "unsweetened cocoa powder"], tr: ["toz kakao"], de: ["Kakao", "Backkakao"] } }
@@ -72,6 +87,7 @@ chocolate_hazelnut_spread: { en: ["chocolate hazelnut spread"], tr: ["kakaolu f�
 
 # Cookies, crumbs and snacks
 butter_cookie: { en: ["butter cookies"], tr: ["pötibör bisküvi"], de: ["Butterkekse"], units: [g], saltPercent: 1, synonyms: { en: ["cookies", "biscuits", "tea biscuits"], tr: ["bisküvi", "petibör"], de: ["Kekse"] } }
+vanilla_wafer: { en: ["vanilla wafer cookies"], tr: ["vanilyalı bisküvi"], de: ["Vanillekekse"], units: [g], saltPercent: 0.8 }
 graham_cracker: { en: ["graham crackers"], tr: ["tam buğdaylı bisküvi"], de: ["Vollkornkekse"], units: [g], saltPercent: 1.2, synonyms: { en: ["digestive biscuits"], tr: ["burçak bisküvi"] } }
 chocolate_sandwich_cookie: { en: ["chocolate sandwich cookies"], tr: ["kremalı kakaolu bisküvi"], de: ["Kakao-Doppelkekse"], units: [g], saltPercent: 0.8, synonyms: { en: ["Oreos"] } }
 ladyfinger: { en: ["ladyfingers"], tr: ["kedidili"], de: ["Löffelbiskuits"], units: [g], synonyms: { en: ["savoiardi", "sponge fingers"], tr: ["kedi dili"], de: ["Biskotten"] } }
@@ -84,6 +100,10 @@ matzo_meal: { en: ["matzo meal"], tr: ["matsa unu"], de: ["Matzemehl"], units: [
 tortilla_chip: { en: ["tortilla chips"], tr: ["mısır cipsi"], de: ["Tortillachips"], units: [g], saltPercent: 1.1, synonyms: { en: ["nachos"], de: ["Nachos"] } }
 potato_chip: { en: ["potato chips"], tr: ["patates cipsi"], de: ["Kartoffelchips"], units: [g], saltPercent: 1.4, synonyms: { en: ["crisps"], tr: ["cips"], de: ["Chips"] } }
 fried_onion: { en: ["crispy fried onions"], tr: ["çıtır soğan"], de: ["Röstzwiebeln"], units: [g], saltPercent: 1.2, synonyms: { en: ["fried shallots"] } }
+sev: { en: ["fine sev"], tr: ["sev (çıtır nohut şehriyesi)"], de: ["feine Sev-Knuspernudeln"], units: [g], saltPercent: 2 }
+papdi: { en: ["papdi crackers"], tr: ["papdi krakeri"], de: ["Papdi-Cracker"], units: [g], saltPercent: 1.5 }
+boondi: { en: ["plain boondi"], tr: ["boondi (nohut unu çıtırı)"], de: ["Boondi"], units: [g], saltPercent: 1.5 }
+puffed_rice: { en: ["unsweetened puffed rice"], tr: ["şekersiz pirinç patlağı"], de: ["ungesüßter Puffreis"], units: [g], synonyms: { en: ["murmura"] } }
 cornflake: { en: ["cornflakes"], tr: ["mısır gevreği"], de: ["Cornflakes"], units: [g], saltPercent: 1.1, synonyms: { en: ["cereal"] } }
 muesli: { en: ["muesli"], tr: ["müsli"], de: ["Müsli"], units: [g], synonyms: { en: ["granola"], tr: ["granola"] } }
 
@@ -91,17 +111,22 @@ muesli: { en: ["muesli"], tr: ["müsli"], de: ["Müsli"], units: [g], synonyms: 
 spaghetti: { en: ["spaghetti"], tr: ["spagetti"], de: ["Spaghetti"], units: [g], synonyms: { en: ["pasta"], tr: ["makarna", "çubuk makarna"], de: ["Nudeln", "Pasta"] } }
 linguine: { en: ["linguine"], tr: ["linguine"], de: ["Linguine"], units: [g], synonyms: { tr: ["yassı spagetti"] } }
 bucatini: { en: ["bucatini"], tr: ["bucatini"], de: ["Bucatini"], units: [g], synonyms: { tr: ["fırın makarna"] } }
+bigoli: { en: ["bigoli"], tr: ["bigoli makarna"], de: ["Bigoli"], units: [g] }
 tagliatelle: { en: ["tagliatelle"], tr: ["tagliatelle"], de: ["Tagliatelle"], units: [g], synonyms: { de: ["Bandnudeln"] } }
+tagliolini: { en: ["tagliolini"], tr: ["tagliolini"], de: ["Tagliolini"], units: [g] }
 fettuccine: { en: ["fettuccine"], tr: ["fettuccine"], de: ["Fettuccine"], units: [g] }
 pappardelle: { en: ["pappardelle"], tr: ["pappardelle"], de: ["Pappardelle"], units: [g] }
 penne: { en: ["penne"], tr: ["kalem makarna"], de: ["Penne"], units: [g], synonyms: { en: ["ziti"], tr: ["penne"] } }
 rigatoni: { en: ["rigatoni"], tr: ["rigatoni"], de: ["Rigatoni"], units: [g] }
 fusilli: { en: ["fusilli"], tr: ["burgu makarna"], de: ["Fusilli"], units: [g], synonyms: { en: ["rotini"], de: ["Spiralnudeln"] } }
+busiate: { en: ["busiate"], tr: ["busiate makarna"], de: ["Busiate"], units: [g] }
 farfalle: { en: ["farfalle"], tr: ["fiyonk makarna"], de: ["Farfalle"], units: [g], synonyms: { en: ["bow tie pasta"], tr: ["kelebek makarna"] } }
 macaroni: { en: ["elbow macaroni"], tr: ["dirsek makarna"], de: ["Hörnchennudeln"], units: [g], synonyms: { en: ["macaroni"], de: ["Hörnli", "Makkaroni"] } }
 orecchiette: { en: ["orecchiette"], tr: ["orecchiette"], de: ["Orecchiette"], units: [g] }
 pasta_shell: { en: ["pasta shells"], tr: ["deniz kabuğu makarna"], de: ["Muschelnudeln"], units: [g], synonyms: { en: ["conchiglie"] } }
 ditalini: { en: ["ditalini"], tr: ["boncuk makarna"], de: ["Ditalini"], units: [g] }
+anelletti: { en: ["anelletti"], tr: ["halka makarna"], de: ["Anelletti"], units: [g] }
+fleckerl: { en: ["small pasta squares"], tr: ["kare makarna"], de: ["Fleckerl"], units: [g], synonyms: { en: ["fleckerl"] } }
 lasagna_sheet: { en: ["lasagna sheets"], tr: ["lazanya yaprağı"], de: ["Lasagneplatten"], units: [g], synonyms: { en: ["lasagna noodles", "lasagne sheets"], tr: ["lazanya"], de: ["Lasagneblätter"] } }
 cannelloni: { en: ["cannelloni"], tr: ["cannelloni"], de: ["Cannelloni"], units: [g], synonyms: { en: ["manicotti"] } }
 orzo: { en: ["orzo"], tr: ["arpa şehriye"], de: ["Kritharaki"], units: [g], synonyms: { en: ["risoni"], tr: ["şehriye"], de: ["Orzo", "Risoni"] } }
@@ -113,14 +138,26 @@ gnocchi: { en: ["potato gnocchi"], tr: ["gnocchi"], de: ["Gnocchi"], units: [g],
 
 # Noodles
 rice_noodle: { en: ["flat rice noodles"], tr: ["pirinç eriştesi"], de: ["Reisbandnudeln"], units: [g], synonyms: { en: ["rice noodles"], de: ["Reisnudeln"] } }
+fresh_rice_noodle: { en: ["fresh wide rice noodles"], tr: ["taze geniş pirinç eriştesi"], de: ["frische breite Reisnudeln"], units: [g], synonyms: { en: ["ho fun"] } }
 rice_vermicelli: { en: ["rice vermicelli"], tr: ["ince pirinç eriştesi"], de: ["Reisfadennudeln"], units: [g] }
 glass_noodle: { en: ["glass noodles"], tr: ["cam erişte"], de: ["Glasnudeln"], units: [g], synonyms: { en: ["cellophane noodles"] } }
 sweet_potato_noodle: { en: ["sweet potato noodles"], tr: ["tatlı patates eriştesi"], de: ["Süßkartoffelnudeln"], units: [g], synonyms: { en: ["dangmyeon"] } }
 chinese_egg_noodle: { en: ["Chinese egg noodles"], tr: ["yumurtalı noodle"], de: ["Mie-Nudeln"], units: [g], saltPercent: 0.8, synonyms: { en: ["noodles", "lo mein noodles"], tr: ["noodle", "Çin eriştesi"] } }
+chinese_wheat_noodle: { en: ["Chinese wheat noodles"], tr: ["Çin buğday eriştesi"], de: ["chinesische Weizennudeln"], units: [g] }
+fresh_wheat_noodle: { en: ["fresh thin wheat noodles"], tr: ["taze ince buğday eriştesi"], de: ["frische dünne Weizennudeln"], units: [g] }
 ramen_noodle: { en: ["ramen noodles"], tr: ["ramen eriştesi"], de: ["Ramen-Nudeln"], units: [g], saltPercent: 1 }
 udon_noodle: { en: ["udon noodles"], tr: ["udon eriştesi"], de: ["Udon-Nudeln"], units: [g], saltPercent: 0.6 }
 soba_noodle: { en: ["soba noodles"], tr: ["soba eriştesi"], de: ["Soba-Nudeln"], units: [g], saltPercent: 1.5 }
+somen_noodle: { en: ["somen noodles"], tr: ["somen eriştesi"], de: ["Somen-Nudeln"], units: [g], saltPercent: 1.5, synonyms: { en: ["somyeon"] } }
+naengmyeon_noodle: { en: ["dried naengmyeon noodles"], tr: ["naengmyeon eriştesi"], de: ["Naengmyeon-Nudeln"], units: [g] }
+shirataki_noodle: { en: ["shirataki noodles"], tr: ["shirataki eriştesi"], de: ["Shirataki-Nudeln"], units: [g] }
+reshteh_noodle: { en: ["reshteh noodles"], tr: ["İran eriştesi"], de: ["Reschteh-Nudeln"], units: [g], synonyms: { en: ["Persian noodles"], tr: ["reşte"] } }
+korean_rice_cake: { en: ["Korean rice cakes"], tr: ["Kore pirinç keki"], de: ["koreanische Reiskuchen"], units: [g], saltPercent: 0.6, synonyms: { en: ["tteok"] } }
 rice_paper: { en: ["rice paper sheet", "rice paper sheets"], tr: ["pirinç yufkası"], de: ["Blatt Reispapier"], units: [piece], pieceGrams: 9, listName: { de: "Reispapier" }, synonyms: { en: ["rice paper"], tr: ["pirinç kâğıdı"], de: ["Reispapier"] } }
+
+# Dried leaves for wrapping
+corn_husk: { en: ["dried corn husk", "dried corn husks"], tr: ["kuru mısır yaprağı"], de: ["getrocknetes Maisblatt", "getrocknete Maisblätter"], units: [piece], pieceGrams: 3 }
+lotus_leaf: { en: ["dried lotus leaf", "dried lotus leaves"], tr: ["kuru lotus yaprağı"], de: ["getrocknetes Lotusblatt", "getrocknete Lotusblätter"], units: [piece], pieceGrams: 20 }
 
 # Rice and grains
 long_grain_rice: { en: ["long-grain rice"], tr: ["uzun taneli pirinç"], de: ["Langkornreis"], units: [g], synonyms: { en: ["rice", "white rice"], de: ["Reis"] } }
@@ -134,11 +171,18 @@ short_grain_rice: { en: ["short-grain rice"], tr: ["yuvarlak taneli pirinç"], d
 glutinous_rice: { en: ["glutinous rice"], tr: ["yapışkan pirinç"], de: ["Klebreis"], units: [g], synonyms: { en: ["sticky rice"] } }
 brown_rice: { en: ["brown rice"], tr: ["esmer pirinç"], de: ["Naturreis"], units: [g], synonyms: { tr: ["kepekli pirinç"], de: ["Vollkornreis"] } }
 wild_rice: { en: ["wild rice"], tr: ["yabani pirinç"], de: ["Wildreis"], units: [g] }
+flattened_rice: { en: ["thick flattened rice"], tr: ["kalın pirinç ezmesi"], de: ["dicke Reisflocken"], units: [g], synonyms: { en: ["poha", "flattened rice"], de: ["Reisflocken"] } }
+cooked_rice: { en: ["cooked long-grain rice"], tr: ["pişmiş uzun taneli pirinç"], de: ["gekochter Langkornreis"], units: [g], synonyms: { en: ["cooked rice", "leftover rice"], tr: ["pişmiş pirinç"], de: ["gekochter Reis"] } }
+cooked_short_grain_rice: { en: ["cooked short-grain rice"], tr: ["pişmiş kısa taneli pirinç"], de: ["gekochter Rundkornreis"], units: [g] }
 coarse_bulgur: { en: ["coarse bulgur"], tr: ["pilavlık bulgur"], de: ["grober Bulgur"], units: [g], synonyms: { en: ["bulgur"], tr: ["bulgur"], de: ["Bulgur"] } }
 fine_bulgur: { en: ["fine bulgur"], tr: ["köftelik bulgur"], de: ["feiner Bulgur"], units: [g], synonyms: { tr: ["ince bulgur"] } }
+einkorn_bulgur: { en: ["einkorn bulgur"], tr: ["siyez bulguru"], de: ["Einkornbulgur"], units: [g] }
 couscous: { en: ["couscous"], tr: ["ince kuskus"], de: ["Couscous"], units: [g] }
 pearl_couscous: { en: ["pearl couscous"], tr: ["kuskus"], de: ["Perlcouscous"], units: [g], synonyms: { en: ["Israeli couscous", "fregola"] } }
 wheat_berry: { en: ["hulled wheat berries"], tr: ["aşurelik buğday"], de: ["geschälter Weizen"], units: [g], synonyms: { en: ["wheat berries"], tr: ["buğday", "yarma", "dövme"], de: ["Weizenkörner"] } }
+cracked_wheat: { en: ["cracked wheat"], tr: ["ince yarma"], de: ["Weizengrütze"], units: [g] }
+cracked_rye: { en: ["cracked rye"], tr: ["çavdar kırması"], de: ["Roggenschrot"], units: [g], synonyms: { en: ["rye chops"] } }
+cracked_green_spelt: { en: ["cracked green spelt"], tr: ["yeşil dinkel kırması"], de: ["Grünkernschrot"], units: [g] }
 freekeh: { en: ["freekeh"], tr: ["firik"], de: ["Freekeh"], units: [g], synonyms: { tr: ["firik bulguru"] } }
 pearl_barley: { en: ["pearl barley"], tr: ["arpa yarması"], de: ["Perlgraupen"], units: [g], synonyms: { en: ["barley"], tr: ["arpa"], de: ["Graupen", "Rollgerste"] } }
 farro: { en: ["farro"], tr: ["gernik buğdayı"], de: ["Emmer"], units: [g] }
@@ -146,7 +190,10 @@ quinoa: { en: ["quinoa"], tr: ["kinoa"], de: ["Quinoa"], units: [g] }
 millet: { en: ["millet"], tr: ["darı"], de: ["Hirse"], units: [g] }
 buckwheat: { en: ["buckwheat groats"], tr: ["karabuğday"], de: ["Buchweizen"], units: [g], synonyms: { en: ["buckwheat", "kasha"], tr: ["greçka"] } }
 polenta: { en: ["polenta"], tr: ["mısır irmiği"], de: ["Polenta"], units: [g], synonyms: { en: ["grits"], tr: ["polenta"], de: ["Maisgrieß"] } }
+cracked_corn: { en: ["cracked corn"], tr: ["mısır yarması"], de: ["Maisschrot"], units: [g], synonyms: { tr: ["korkota", "kırık mısır"] } }
+samp: { en: ["samp"], tr: ["iri kırılmış beyaz mısır"], de: ["grob gebrochener weißer Mais"], units: [g] }
 rolled_oat: { en: ["rolled oats"], tr: ["yulaf ezmesi"], de: ["Haferflocken"], units: [g], synonyms: { en: ["oats", "oatmeal", "porridge oats"], tr: ["yulaf"] } }
+steel_cut_oat: { en: ["steel-cut oats"], tr: ["yulaf kırması"], de: ["Hafergrütze"], units: [g], synonyms: { en: ["pinhead oatmeal"] } }
 popcorn_kernel: { en: ["popcorn kernels"], tr: ["cin mısır"], de: ["Popcornmais"], units: [g] }
 tarhana: { en: ["tarhana"], tr: ["tarhana"], de: ["Tarhana"], units: [g], saltPercent: 4 }
 
@@ -159,13 +206,17 @@ green_split_pea: { en: ["green split peas"], tr: ["yeşil kırık bezelye"], de:
 chana_dal: { en: ["chana dal"], tr: ["kırık nohut"], de: ["Chana Dal"], units: [g] }
 toor_dal: { en: ["toor dal"], tr: ["toor dal"], de: ["Toor Dal"], units: [g], synonyms: { en: ["split pigeon peas"] } }
 urad_dal: { en: ["urad dal"], tr: ["urad dal"], de: ["Urad Dal"], units: [g], synonyms: { en: ["black gram"] } }
-mung_bean: { en: ["mung beans"], tr: ["maş fasulyesi"], de: ["Mungbohnen"], units: [g], synonyms: { en: ["moong dal"] } }
+whole_urad_bean: { en: ["whole black urad beans"], tr: ["kabuklu siyah urad fasulyesi"], de: ["ganze schwarze Urdbohnen"], units: [g] }
+moong_dal: { en: ["split yellow mung beans"], tr: ["kabuksuz kırık maş"], de: ["geschälte halbe Mungbohnen"], units: [g], synonyms: { en: ["moong dal"] } }
+mung_bean: { en: ["mung beans"], tr: ["maş fasulyesi"], de: ["Mungbohnen"], units: [g] }
+dried_adzuki_bean: { en: ["dried adzuki beans"], tr: ["kuru adzuki fasulyesi"], de: ["getrocknete Adzukibohnen"], units: [g] }
 dried_chickpea: { en: ["dried chickpeas"], tr: ["nohut"], de: ["getrocknete Kichererbsen"], units: [g], synonyms: { tr: ["kuru nohut"] } }
 dried_white_bean: { en: ["dried white beans"], tr: ["kuru fasulye"], de: ["getrocknete weiße Bohnen"], units: [g], synonyms: { en: ["dried navy beans"], tr: ["dermason fasulye"] } }
 dried_kidney_bean: { en: ["dried kidney beans"], tr: ["kuru Meksika fasulyesi"], de: ["getrocknete Kidneybohnen"], units: [g] }
 dried_black_bean: { en: ["dried black beans"], tr: ["kuru siyah fasulye"], de: ["getrocknete schwarze Bohnen"], units: [g] }
 dried_borlotti_bean: { en: ["dried cranberry beans"], tr: ["kuru barbunya"], de: ["getrocknete Borlottibohnen"], units: [g], synonyms: { en: ["dried borlotti beans", "dried pinto beans"] } }
 dried_lima_bean: { en: ["dried lima beans"], tr: ["bombay fasulye"], de: ["getrocknete Riesenbohnen"], units: [g], synonyms: { en: ["gigantes beans"] } }
+dried_runner_bean: { en: ["dried scarlet runner beans"], tr: ["kuru ateş fasulyesi"], de: ["getrocknete Käferbohnen"], units: [g], synonyms: { de: ["Käferbohnen", "Feuerbohnen"] } }
 dried_fava_bean: { en: ["dried split fava beans"], tr: ["kuru iç bakla"], de: ["getrocknete geschälte Ackerbohnen"], units: [g], synonyms: { en: ["dried broad beans"], tr: ["kuru bakla"] } }
 dried_black_eyed_pea: { en: ["dried black-eyed peas"], tr: ["kuru börülce"], de: ["getrocknete Schwarzaugenbohnen"], units: [g], synonyms: { en: ["black-eyed peas"] } }
 
@@ -176,6 +227,8 @@ canned_kidney_bean: { en: ["canned kidney beans"], tr: ["konserve Meksika fasuly
 canned_black_bean: { en: ["canned black beans"], tr: ["konserve siyah fasulye"], de: ["schwarze Bohnen aus der Dose"], units: [g], saltPercent: 0.6, synonyms: { en: ["black beans"], tr: ["siyah fasulye"], de: ["schwarze Bohnen"] } }
 canned_pinto_bean: { en: ["canned pinto beans"], tr: ["haşlanmış barbunya"], de: ["Wachtelbohnen aus der Dose"], units: [g], saltPercent: 0.6, synonyms: { en: ["pinto beans"], de: ["Wachtelbohnen"] } }
 canned_fava_bean: { en: ["canned fava beans"], tr: ["konserve bakla"], de: ["Ackerbohnen aus der Dose"], units: [g], saltPercent: 0.6 }
+baked_bean: { en: ["canned baked beans"], tr: ["domates soslu konserve fasulye"], de: ["Baked Beans"], units: [g], saltPercent: 0.7, synonyms: { en: ["baked beans"] } }
+refried_bean: { en: ["vegetarian refried beans"], tr: ["vejetaryen Meksika fasulye ezmesi"], de: ["vegetarisches mexikanisches Bohnenmus"], units: [g], saltPercent: 0.9, synonyms: { en: ["refried beans"], de: ["Bohnenmus"] } }
 
 # Cans and jars
 canned_tomato: { en: ["canned tomatoes"], tr: ["konserve domates"], de: ["Dosentomaten"], units: [g], synonyms: { en: ["tinned tomatoes", "crushed tomatoes", "canned diced tomatoes"], tr: ["domates konservesi"], de: ["gehackte Tomaten", "stückige Tomaten", "Pelati"] } }
@@ -188,6 +241,7 @@ artichoke_heart: { en: ["canned artichoke hearts"], tr: ["konserve enginar kalbi
 hominy: { en: ["canned hominy"], tr: ["konserve hominy mısırı"], de: ["Hominy-Mais aus der Dose"], units: [g], saltPercent: 0.6, synonyms: { en: ["hominy"] } }
 bamboo_shoot: { en: ["bamboo shoots"], tr: ["bambu filizi"], de: ["Bambussprossen"], units: [g] }
 water_chestnut: { en: ["water chestnuts"], tr: ["su kestanesi"], de: ["Wasserkastanien"], units: [g] }
+young_jackfruit: { en: ["canned young jackfruit"], tr: ["konserve ham jak meyvesi"], de: ["junge Jackfrucht aus der Dose"], units: [g], saltPercent: 0.7, synonyms: { en: ["jackfruit"], de: ["Jackfrucht"] } }
 coconut_milk: { en: ["coconut milk"], tr: ["Hindistan cevizi sütü"], de: ["Kokosmilch"], units: [ml] }
 coconut_cream: { en: ["coconut cream"], tr: ["Hindistan cevizi kreması"], de: ["Kokoscreme"], units: [ml] }
 pumpkin_puree: { en: ["pumpkin puree"], tr: ["bal kabağı püresi"], de: ["Kürbispüree"], units: [g] }
@@ -196,8 +250,12 @@ jarred_sour_cherry: { en: ["jarred sour cherries"], tr: ["konserve vişne"], de:
 canned_peach: { en: ["canned peaches"], tr: ["konserve şeftali"], de: ["Pfirsiche aus der Dose"], units: [g] }
 canned_pineapple: { en: ["canned pineapple"], tr: ["konserve ananas"], de: ["Ananas aus der Dose"], units: [g] }
 canned_tuna: { en: ["canned tuna"], tr: ["konserve ton balığı"], de: ["Thunfisch aus der Dose"], units: [g], saltPercent: 0.9, flags: [fish], synonyms: { en: ["tuna", "tinned tuna"], tr: ["ton balığı"], de: ["Thunfisch"] } }
-canned_sardine: { en: ["canned sardines"], tr: ["konserve sardalya"], de: ["Ölsardinen"], units: [g], saltPercent: 1, flags: [fish] }
-anchovy_fillet: { en: ["anchovy fillet", "anchovy fillets"], tr: ["ançüez fileto"], de: ["Sardellenfilet", "Sardellenfilets"], units: [piece], pieceGrams: 4, saltPercent: 12, flags: [fish], synonyms: { tr: ["ançüez"], de: ["Anchovis"] } }
+canned_sardine: { en: ["canned sardines"], tr: ["konserve sardalya"], de: ["Ölsardinen"], units: [g], saltPercent: 1, flags: [fish], synonyms: { en: ["sardines"] } }
+anchovy_fillet: { en: ["anchovy fillet", "anchovy fillets"], tr: ["ançüez fileto"], de: ["Sardellenfilet", "Sardellenfilets"], units: [piece], pieceGrams: 4, saltPercent: 12, flags: [fish], synonyms: { tr: ["ançüez"], de: ["Anchovis", "Sardellen"] } }
+
+# Gluten and konjac
+kao_fu: { en: ["kao fu wheat gluten"], tr: ["kao fu (buğday glüteni)"], de: ["Kao Fu (Weizengluten)"], units: [g] }
+konjac_block: { en: ["konjac block"], tr: ["kalıp konjak"], de: ["Konjakblock"], units: [g], synonyms: { en: ["konnyaku"] } }
 
 # Pickles and olives
 black_olive: { en: ["black olives"], tr: ["siyah zeytin"], de: ["schwarze Oliven"], units: [g], saltPercent: 3.5, synonyms: { en: ["olives", "Kalamata olives"], tr: ["zeytin"], de: ["Oliven"] } }
@@ -209,11 +267,16 @@ pickled_jalapeno: { en: ["pickled jalapeños"], tr: ["jalapeño turşusu"], de: 
 pickled_pepper: { en: ["pickled peppers"], tr: ["biber turşusu"], de: ["eingelegte Peperoni"], units: [g], saltPercent: 3, synonyms: { en: ["pepperoncini"] } }
 pickled_beet: { en: ["pickled beets"], tr: ["pancar turşusu"], de: ["eingelegte Rote Bete"], units: [g], saltPercent: 0.8 }
 pickled_ginger: { en: ["pickled ginger"], tr: ["zencefil turşusu"], de: ["eingelegter Ingwer"], units: [g], saltPercent: 2.5 }
+pickled_daikon: { en: ["yellow pickled radish"], tr: ["sarı turp turşusu"], de: ["eingelegter gelber Rettich"], units: [g], saltPercent: 2.5, synonyms: { en: ["danmuji", "takuan"] } }
+pickled_green_bean: { en: ["pickled green beans"], tr: ["fasulye turşusu"], de: ["sauer eingelegte grüne Bohnen"], units: [g], saltPercent: 2.2 }
+pickled_mustard_greens: { en: ["pickled mustard greens"], tr: ["hardal otu turşusu"], de: ["eingelegter Senfkohl"], units: [g], saltPercent: 3 }
+ya_cai: { en: ["Sichuan ya cai"], tr: ["ya cai turşusu"], de: ["Ya Cai"], units: [g], saltPercent: 10, synonyms: { en: ["sui mi ya cai"] } }
 sauerkraut: { en: ["sauerkraut"], tr: ["lahana turşusu"], de: ["Sauerkraut"], units: [g], saltPercent: 1.5 }
+sauerkraut_juice: { en: ["sauerkraut juice"], tr: ["lahana turşusu suyu"], de: ["Sauerkrautsaft"], units: [ml], saltPercent: 1.2 }
 kimchi: { en: ["kimchi"], tr: ["kimçi"], de: ["Kimchi"], units: [g], saltPercent: 2, flags: [fish], synonyms: { tr: ["kimchi"] } }
 grape_leaf: { en: ["brined grape leaves"], tr: ["salamura asma yaprağı"], de: ["eingelegte Weinblätter"], units: [g], saltPercent: 3, synonyms: { en: ["grape leaves", "vine leaves"], tr: ["asma yaprağı"], de: ["Weinblätter"] } }
 preserved_lemon: { en: ["preserved lemon", "preserved lemons"], tr: ["salamura limon"], de: ["Salzzitrone", "Salzzitronen"], units: [piece], pieceGrams: 60, saltPercent: 8 }
-prepared_horseradish: { en: ["prepared horseradish"], tr: ["bayır turpu sosu"], de: ["Tafelmeerrettich"], units: [tbsp, tsp], saltPercent: 1.2 }
+prepared_horseradish: { en: ["prepared horseradish"], tr: ["bayır turpu sosu"], de: ["Tafelmeerrettich"], units: [tbsp, tsp], saltPercent: 1.2, synonyms: { en: ["horseradish"], de: ["Meerrettich"] } }
 
 # Oils and fats
 olive_oil: { en: ["olive oil"], tr: ["zeytinyağı"], de: ["Olivenöl"], units: [tbsp, ml, tsp], synonyms: { en: ["extra-virgin olive oil", "extra virgin olive oil"], tr: ["sızma zeytinyağı", "zeytin yağı"] } }
@@ -222,6 +285,8 @@ sesame_oil: { en: ["toasted sesame oil"], tr: ["susam yağı"], de: ["geröstete
 coconut_oil: { en: ["coconut oil"], tr: ["Hindistan cevizi yağı"], de: ["Kokosöl"], units: [tbsp, g], synonyms: { de: ["Kokosfett"] } }
 pumpkin_seed_oil: { en: ["pumpkin seed oil"], tr: ["kabak çekirdeği yağı"], de: ["Kürbiskernöl"], units: [tbsp, ml, tsp], synonyms: { de: ["Kernöl"] } }
 walnut_oil: { en: ["walnut oil"], tr: ["ceviz yağı"], de: ["Walnussöl"], units: [tbsp, ml, tsp] }
+flaxseed_oil: { en: ["flaxseed oil"], tr: ["keten tohumu yağı"], de: ["Leinöl"], units: [tbsp, ml, tsp], synonyms: { en: ["linseed oil"] } }
+mustard_oil: { en: ["mustard oil"], tr: ["hardal yağı"], de: ["Senföl"], units: [tbsp, ml, tsp] }
 red_palm_oil: { en: ["red palm oil"], tr: ["kırmızı palm yağı"], de: ["rotes Palmöl"], units: [tbsp, ml, tsp], synonyms: { en: ["dendê oil"] } }
 chili_oil: { en: ["chili oil"], tr: ["acı biber yağı"], de: ["Chiliöl"], units: [tbsp, ml, tsp], synonyms: { en: ["chili crisp", "chilli oil"] } }
 ghee: { en: ["ghee"], tr: ["sadeyağ"], de: ["Butterschmalz"], units: [g, tbsp], synonyms: { en: ["clarified butter"], tr: ["sade yağ"], de: ["Ghee", "Bratbutter"] } }
@@ -236,6 +301,7 @@ apple_cider_vinegar: { en: ["apple cider vinegar"], tr: ["elma sirkesi"], de: ["
 white_vinegar: { en: ["distilled white vinegar"], tr: ["beyaz sirke"], de: ["Branntweinessig"], units: [tbsp, ml, tsp], synonyms: { en: ["white vinegar"], de: ["Tafelessig"] } }
 balsamic_vinegar: { en: ["balsamic vinegar"], tr: ["balzamik sirke"], de: ["Balsamico"], units: [tbsp, ml, tsp], synonyms: { de: ["Balsamessig", "Aceto balsamico"] } }
 sherry_vinegar: { en: ["sherry vinegar"], tr: ["şeri sirkesi"], de: ["Sherryessig"], units: [tbsp, ml, tsp] }
+malt_vinegar: { en: ["malt vinegar"], tr: ["malt sirkesi"], de: ["Malzessig"], units: [tbsp, ml, tsp] }
 rice_vinegar: { en: ["rice vinegar"], tr: ["pirinç sirkesi"], de: ["Reisessig"], units: [tbsp, ml, tsp], synonyms: { en: ["rice wine vinegar"] } }
 black_vinegar: { en: ["Chinese black vinegar"], tr: ["siyah pirinç sirkesi"], de: ["schwarzer Reisessig"], units: [tbsp, ml, tsp], synonyms: { en: ["Chinkiang vinegar"] } }
 
@@ -255,12 +321,17 @@ macadamia: { en: ["macadamia nuts"], tr: ["makademya fındığı"], de: ["Macada
 cooked_chestnut: { en: ["cooked chestnuts"], tr: ["haşlanmış kestane"], de: ["gegarte Maronen"], units: [g] }
 shredded_coconut: { en: ["shredded coconut"], tr: ["Hindistan cevizi rendesi"], de: ["Kokosraspel"], units: [g], synonyms: { en: ["desiccated coconut"], de: ["Kokosflocken"] } }
 sesame_seed: { en: ["sesame seeds"], tr: ["susam"], de: ["Sesam"], units: [tbsp, g, tsp], synonyms: { en: ["sesame"], de: ["Sesamsamen"] } }
+black_sesame_seed: { en: ["black sesame seeds"], tr: ["siyah susam"], de: ["schwarzer Sesam"], units: [g, tbsp, tsp] }
 poppy_seed: { en: ["poppy seeds"], tr: ["haşhaş tohumu"], de: ["Mohn"], units: [g, tbsp], synonyms: { tr: ["haşhaş", "mavi haşhaş"] } }
+ground_poppy_seed: { en: ["ground poppy seeds"], tr: ["öğütülmüş haşhaş"], de: ["gemahlener Mohn"], units: [g], synonyms: { de: ["Dampfmohn"] } }
+poppy_seed_paste: { en: ["poppy seed paste"], tr: ["haşhaş ezmesi"], de: ["Mohnpaste"], units: [g], synonyms: { tr: ["sürtülmüş haşhaş"] } }
 pumpkin_seed: { en: ["pumpkin seeds"], tr: ["kabak çekirdeği içi"], de: ["Kürbiskerne"], units: [g], synonyms: { en: ["pepitas"], tr: ["kabak çekirdeği"] } }
 sunflower_seed: { en: ["sunflower seeds"], tr: ["ay çekirdeği içi"], de: ["Sonnenblumenkerne"], units: [g], synonyms: { tr: ["ay çekirdeği"] } }
 flaxseed: { en: ["flaxseed"], tr: ["keten tohumu"], de: ["Leinsamen"], units: [g], synonyms: { en: ["linseed"] } }
 chia_seed: { en: ["chia seeds"], tr: ["chia tohumu"], de: ["Chiasamen"], units: [g] }
+ground_egusi: { en: ["ground egusi seeds"], tr: ["öğütülmüş egusi çekirdeği"], de: ["gemahlene Egusi-Kerne"], units: [g], synonyms: { en: ["egusi"] } }
 tahini: { en: ["tahini"], tr: ["tahin"], de: ["Tahin"], units: [g, tbsp], synonyms: { en: ["sesame paste"], de: ["Tahini", "Sesammus"] } }
+chinese_sesame_paste: { en: ["Chinese sesame paste"], tr: ["Çin susam ezmesi"], de: ["chinesische Sesampaste"], units: [g, tbsp] }
 peanut_butter: { en: ["peanut butter"], tr: ["yer fıstığı ezmesi"], de: ["Erdnussbutter"], units: [g, tbsp], saltPercent: 1, synonyms: { tr: ["fıstık ezmesi"], de: ["Erdnussmus"] } }
 tahini_halva: { en: ["tahini halva"], tr: ["tahin helvası"], de: ["Sesam-Halva"], units: [g], synonyms: { en: ["halva"], tr: ["helva"], de: ["Halva"] } }
 
@@ -270,15 +341,19 @@ dried_currant: { en: ["dried currants"], tr: ["kuş üzümü"], de: ["Korinthen"
 dried_apricot: { en: ["dried apricots"], tr: ["kuru kayısı"], de: ["getrocknete Aprikosen"], units: [g] }
 dried_fig: { en: ["dried fig", "dried figs"], tr: ["kuru incir"], de: ["getrocknete Feige", "getrocknete Feigen"], units: [g, piece], pieceGrams: 20 }
 date: { en: ["dates"], tr: ["hurma"], de: ["Datteln"], units: [g], synonyms: { en: ["Medjool dates"] } }
+dried_jujube: { en: ["dried jujube", "dried jujubes"], tr: ["kuru hünnap"], de: ["getrocknete Jujube", "getrocknete Jujuben"], units: [piece], pieceGrams: 4, synonyms: { en: ["red dates"] } }
 prune: { en: ["prunes"], tr: ["kuru erik"], de: ["Backpflaumen"], units: [g], synonyms: { de: ["Trockenpflaumen", "Dörrzwetschken"] } }
 dried_cranberry: { en: ["dried cranberries"], tr: ["kuru turna yemişi"], de: ["getrocknete Cranberrys"], units: [g] }
 dried_barberry: { en: ["dried barberries"], tr: ["zereşk"], de: ["getrocknete Berberitzen"], units: [g], synonyms: { en: ["barberries"] } }
 candied_orange_peel: { en: ["candied orange peel"], tr: ["portakal kabuğu şekerlemesi"], de: ["Orangeat"], units: [g], synonyms: { en: ["mixed peel"], de: ["Aranzini"] } }
 candied_lemon_peel: { en: ["candied lemon peel"], tr: ["limon kabuğu şekerlemesi"], de: ["Zitronat"], units: [g] }
 dried_porcini: { en: ["dried porcini"], tr: ["kuru porçini mantarı"], de: ["getrocknete Steinpilze"], units: [g] }
-dried_shiitake: { en: ["dried shiitake mushrooms"], tr: ["kuru şitake mantarı"], de: ["getrocknete Shiitake"], units: [g] }
+dried_morel: { en: ["dried morels"], tr: ["kuru kuzugöbeği mantarı"], de: ["getrocknete Morcheln"], units: [g] }
+dried_shiitake: { en: ["dried shiitake mushrooms"], tr: ["kuru şitaki mantarı"], de: ["getrocknete Shiitake"], units: [g] }
 dried_wood_ear: { en: ["dried wood ear mushrooms"], tr: ["kuru kulak mantarı"], de: ["getrocknete Mu-Err-Pilze"], units: [g] }
 dried_eggplant: { en: ["dried eggplant shell", "dried eggplant shells"], tr: ["dolmalık kuru patlıcan"], de: ["getrocknete Aubergine", "getrocknete Auberginen"], units: [piece], pieceGrams: 6, synonyms: { tr: ["kuru patlıcan"] } }
+dried_okra: { en: ["dried baby okra"], tr: ["kuru çiçek bamya"], de: ["getrocknete Mini-Okras"], units: [g], synonyms: { en: ["dried okra"], tr: ["kuru bamya"] } }
+dried_lily_bud: { en: ["dried lily buds"], tr: ["kuru zambak tomurcuğu"], de: ["getrocknete Lilienknospen"], units: [g] }
 
 # Jams
 apricot_jam: { en: ["apricot jam"], tr: ["kayısı reçeli"], de: ["Aprikosenkonfitüre"], units: [g], synonyms: { en: ["apricot preserves"], tr: ["kayısı marmeladı"], de: ["Marillenmarmelade", "Aprikosenmarmelade"] } }
@@ -290,6 +365,7 @@ plum_butter: { en: ["plum butter"], tr: ["erik marmeladı"], de: ["Pflaumenmus"]
 orange_marmalade: { en: ["orange marmalade"], tr: ["portakal reçeli"], de: ["Orangenmarmelade"], units: [g], synonyms: { en: ["marmalade"] } }
 red_bean_paste: { en: ["sweet red bean paste"], tr: ["tatlı kırmızı fasulye ezmesi"], de: ["süße rote Bohnenpaste"], units: [g], synonyms: { en: ["anko"] } }
 mango_chutney: { en: ["mango chutney"], tr: ["mango chutney"], de: ["Mango-Chutney"], units: [tbsp], saltPercent: 2 }
+mostarda: { en: ["mostarda"], tr: ["hardallı meyve şekerlemesi"], de: ["Senffrüchte"], units: [g], synonyms: { en: ["mustard fruits"], de: ["Mostarda"] } }
 
 # Sauces and condiments
 mayonnaise: { en: ["mayonnaise"], tr: ["mayonez"], de: ["Mayonnaise"], units: [g, tbsp], saltPercent: 1.3, synonyms: { en: ["mayo"], de: ["Mayo"] } }
@@ -304,6 +380,7 @@ sweet_soy_sauce: { en: ["kecap manis"], tr: ["tatlı soya sosu"], de: ["Ketjap M
 fish_sauce: { en: ["fish sauce"], tr: ["balık sosu"], de: ["Fischsauce"], units: [tbsp, tsp], saltPercent: 24, flags: [fish], synonyms: { de: ["Fischsoße"] } }
 oyster_sauce: { en: ["oyster sauce"], tr: ["istiridye sosu"], de: ["Austernsauce"], units: [tbsp, tsp], saltPercent: 11, flags: [fish] }
 hoisin_sauce: { en: ["hoisin sauce"], tr: ["hoisin sosu"], de: ["Hoisin-Sauce"], units: [tbsp, tsp], saltPercent: 6 }
+sweet_bean_sauce: { en: ["Chinese sweet bean sauce"], tr: ["tianmianjiang ezmesi"], de: ["Tianmianjiang-Paste"], units: [tbsp], saltPercent: 7, synonyms: { en: ["tianmianjiang"] } }
 worcestershire_sauce: { en: ["Worcestershire sauce"], tr: ["Worcestershire sosu"], de: ["Worcestersauce"], units: [tsp, tbsp], saltPercent: 3, flags: [fish] }
 tonkatsu_sauce: { en: ["tonkatsu sauce"], tr: ["tonkatsu sosu"], de: ["Tonkatsu-Sauce"], units: [tbsp], saltPercent: 5.5 }
 hot_sauce: { en: ["hot sauce"], tr: ["acı sos"], de: ["scharfe Chilisauce"], units: [tsp, tbsp], saltPercent: 4, synonyms: { en: ["Tabasco"], de: ["Tabasco"] } }
@@ -312,6 +389,10 @@ sweet_chili_sauce: { en: ["sweet chili sauce"], tr: ["tatlı acı biber sosu"], 
 barbecue_sauce: { en: ["barbecue sauce"], tr: ["barbekü sosu"], de: ["Barbecuesauce"], units: [g, tbsp], saltPercent: 2.2, synonyms: { en: ["BBQ sauce"] } }
 tomato_salsa: { en: ["tomato salsa"], tr: ["salsa sos"], de: ["Tomatensalsa"], units: [g], saltPercent: 1.5, synonyms: { en: ["salsa"], de: ["Salsa"] } }
 basil_pesto: { en: ["basil pesto"], tr: ["pesto sos"], de: ["Basilikumpesto"], units: [g], saltPercent: 2.5, synonyms: { en: ["pesto"], tr: ["pesto"], de: ["Pesto"] } }
+lizano_sauce: { en: ["Lizano sauce"], tr: ["Lizano sosu"], de: ["Lizano-Sauce"], units: [tbsp], saltPercent: 5, synonyms: { en: ["Salsa Lizano"] } }
+amba: { en: ["amba (pickled mango sauce)"], tr: ["amba (mango turşusu sosu)"], de: ["Amba (saure Mangosauce)"], units: [tbsp], saltPercent: 4 }
+tkemali: { en: ["tkemali plum sauce"], tr: ["tkemali erik sosu"], de: ["Tkemali-Pflaumensauce"], units: [g], saltPercent: 1.5, synonyms: { en: ["tkemali"] } }
+yuzu_juice: { en: ["yuzu juice"], tr: ["yuzu suyu"], de: ["Yuzusaft"], units: [tbsp, ml, tsp] }
 nutritional_yeast: { en: ["nutritional yeast"], tr: ["besin mayası"], de: ["Hefeflocken"], units: [tbsp] }
 
 # Pastes
@@ -321,6 +402,8 @@ gochujang: { en: ["gochujang"], tr: ["gochujang"], de: ["Gochujang"], units: [tb
 doenjang: { en: ["doenjang"], tr: ["doenjang"], de: ["Doenjang"], units: [tbsp, tsp], saltPercent: 11 }
 doubanjiang: { en: ["doubanjiang"], tr: ["doubanjiang"], de: ["Doubanjiang"], units: [tbsp, tsp], saltPercent: 16, synonyms: { en: ["chili bean paste"], de: ["Chilibohnenpaste"] } }
 fermented_black_bean: { en: ["fermented black beans"], tr: ["fermente siyah fasulye"], de: ["fermentierte schwarze Bohnen"], units: [tbsp], saltPercent: 13, synonyms: { en: ["douchi"] } }
+yellow_bean_paste: { en: ["yellow soybean paste"], tr: ["sarı soya ezmesi"], de: ["gelbe Sojabohnenpaste"], units: [tbsp], saltPercent: 11, synonyms: { en: ["tao jiao"] } }
+red_fermented_tofu: { en: ["red fermented tofu"], tr: ["kırmızı fermente tofu"], de: ["roter fermentierter Tofu"], units: [g], saltPercent: 8, flags: [alcohol] }
 sambal_oelek: { en: ["sambal oelek"], tr: ["sambal oelek"], de: ["Sambal Oelek"], units: [tsp, tbsp], saltPercent: 7 }
 harissa: { en: ["harissa"], tr: ["harissa"], de: ["Harissa"], units: [tbsp, tsp], saltPercent: 3, synonyms: { en: ["harissa paste"] } }
 red_curry_paste: { en: ["red curry paste"], tr: ["kırmızı köri ezmesi"], de: ["rote Currypaste"], units: [tbsp], saltPercent: 10, flags: [fish] }
@@ -328,9 +411,13 @@ green_curry_paste: { en: ["green curry paste"], tr: ["yeşil köri ezmesi"], de:
 yellow_curry_paste: { en: ["yellow curry paste"], tr: ["sarı köri ezmesi"], de: ["gelbe Currypaste"], units: [tbsp], saltPercent: 10, flags: [fish] }
 massaman_curry_paste: { en: ["massaman curry paste"], tr: ["massaman köri ezmesi"], de: ["Massaman-Currypaste"], units: [tbsp], saltPercent: 10, flags: [fish] }
 shrimp_paste: { en: ["shrimp paste"], tr: ["karides ezmesi"], de: ["Garnelenpaste"], units: [tsp], saltPercent: 25, flags: [fish], synonyms: { en: ["belacan"] } }
+bagoong: { en: ["sautéed bagoong shrimp paste"], tr: ["kavrulmuş bagoong karides ezmesi"], de: ["gebratene Bagoong-Garnelenpaste"], units: [tbsp], saltPercent: 12, flags: [fish], synonyms: { en: ["bagoong"] } }
+salted_shrimp: { en: ["Korean salted shrimp"], tr: ["Kore usulü tuzlanmış karides"], de: ["koreanische Salzgarnelen"], units: [tbsp], saltPercent: 22, flags: [fish], synonyms: { en: ["saeujeot"] } }
+thai_chili_jam: { en: ["Thai roasted chili paste"], tr: ["Tay kavrulmuş biber ezmesi"], de: ["geröstete Thai-Chilipaste"], units: [tbsp], saltPercent: 3.5, flags: [fish], synonyms: { en: ["nam prik pao", "Thai chili jam"] } }
 tamarind_paste: { en: ["tamarind paste"], tr: ["demirhindi ezmesi"], de: ["Tamarindenpaste"], units: [tbsp, tsp], synonyms: { en: ["tamarind"], tr: ["demirhindi"] } }
 chipotle_in_adobo: { en: ["chipotles in adobo"], tr: ["adobo soslu chipotle biberi"], de: ["Chipotles in Adobo"], units: [g], saltPercent: 2 }
 aji_amarillo_paste: { en: ["ají amarillo paste"], tr: ["ají amarillo ezmesi"], de: ["Ají-Amarillo-Paste"], units: [tbsp, tsp], saltPercent: 2 }
+huacatay_paste: { en: ["huacatay paste"], tr: ["huacatay ezmesi"], de: ["Huacatay-Paste"], units: [tbsp], saltPercent: 2, synonyms: { en: ["black mint paste"] } }
 achiote_paste: { en: ["achiote paste"], tr: ["achiote ezmesi"], de: ["Achiote-Paste"], units: [g], saltPercent: 7 }
 wasabi: { en: ["wasabi paste"], tr: ["wasabi"], de: ["Wasabipaste"], units: [tsp], saltPercent: 5, synonyms: { en: ["wasabi"], de: ["Wasabi"] } }
 ajvar: { en: ["ajvar"], tr: ["ajvar"], de: ["Ajvar"], units: [g], saltPercent: 1.6 }
@@ -350,3 +437,4 @@ kombu: { en: ["kombu"], tr: ["kombu yosunu"], de: ["Kombu"], units: [g], saltPer
 wakame: { en: ["dried wakame"], tr: ["kuru wakame yosunu"], de: ["getrocknete Wakame"], units: [g], saltPercent: 16, synonyms: { en: ["wakame"], de: ["Wakame"] } }
 bonito_flake: { en: ["bonito flakes"], tr: ["katsuobushi"], de: ["Bonitoflocken"], units: [g], saltPercent: 1.2, flags: [fish], synonyms: { en: ["katsuobushi"] } }
 dried_shrimp: { en: ["dried shrimp"], tr: ["kurutulmuş karides"], de: ["getrocknete Garnelen"], units: [g], saltPercent: 7, flags: [fish] }
+dried_anchovy: { en: ["small dried anchovies"], tr: ["küçük kuru hamsi"], de: ["kleine getrocknete Sardellen"], units: [g], saltPercent: 6, flags: [fish], synonyms: { en: ["ikan bilis"] } }

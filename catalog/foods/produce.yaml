@@ -7,6 +7,7 @@ scallion: { en: ["scallion", "scallions"], tr: ["dal taze soğan"], de: ["Frühl
 leek: { en: ["leek", "leeks"], tr: ["pırasa"], de: ["Lauchstange", "Lauchstangen"], units: [piece, g], pieceGrams: 200, synonyms: { de: ["Lauch", "Porree"] } }
 garlic_clove: { en: ["garlic clove", "garlic cloves"], tr: ["diş sarımsak"], de: ["Knoblauchzehe", "Knoblauchzehen"], units: [piece], pieceGrams: 4, listName: { tr: "sarımsak (diş)" }, synonyms: { en: ["garlic"], tr: ["sarımsak"], de: ["Knoblauch"] } }
 garlic_head: { en: ["garlic head", "garlic heads"], tr: ["baş sarımsak"], de: ["Knoblauchknolle", "Knoblauchknollen"], units: [piece], pieceGrams: 50, listName: { tr: "sarımsak (baş)" }, synonyms: { en: ["head of garlic", "garlic bulb"] } }
+green_garlic: { en: ["green garlic"], tr: ["taze sarımsak"], de: ["junger Knoblauch mit Grün"], units: [g], synonyms: { en: ["spring garlic"] } }
 
 # Roots and tubers
 potato: { en: ["potato", "potatoes"], tr: ["patates"], de: ["Kartoffel", "Kartoffeln"], units: [g, piece], pieceGrams: 170, synonyms: { en: ["Yukon Gold potatoes"], de: ["Erdäpfel", "vorwiegend festkochende Kartoffeln"] } }
@@ -14,10 +15,12 @@ waxy_potato: { en: ["waxy potato", "waxy potatoes"], tr: ["haşlamalık patates"
 starchy_potato: { en: ["starchy potato", "starchy potatoes"], tr: ["nişastalı patates"], de: ["mehligkochende Kartoffel", "mehligkochende Kartoffeln"], units: [g, piece], pieceGrams: 220, synonyms: { en: ["russet potatoes", "floury potatoes", "baking potatoes"], tr: ["kızartmalık patates", "kumpirlik patates"], de: ["mehlige Erdäpfel"] } }
 baby_potato: { en: ["baby potatoes"], tr: ["bebek patates"], de: ["kleine Kartoffeln"], units: [g], synonyms: { en: ["new potatoes"], tr: ["taze patates"], de: ["Drillinge", "Frühkartoffeln"] } }
 sweet_potato: { en: ["sweet potato", "sweet potatoes"], tr: ["tatlı patates"], de: ["Süßkartoffel", "Süßkartoffeln"], units: [g, piece], pieceGrams: 300, synonyms: { de: ["Batate"] } }
+african_yam: { en: ["African yam"], tr: ["yam kökü"], de: ["Yamswurzel"], units: [g], synonyms: { en: ["puna yam"] } }
+cassava: { en: ["cassava"], tr: ["manyok"], de: ["Maniok"], units: [g], synonyms: { en: ["yuca", "manioc"] } }
 carrot: { en: ["carrot", "carrots"], tr: ["havuç"], de: ["Karotte", "Karotten"], units: [piece, g], pieceGrams: 100, synonyms: { de: ["Möhre", "Möhren", "Rüebli", "Mohrrübe", "gelbe Rübe"] } }
 parsnip: { en: ["parsnip", "parsnips"], tr: ["yaban havucu"], de: ["Pastinake", "Pastinaken"], units: [piece, g], pieceGrams: 130 }
 parsley_root: { en: ["parsley root", "parsley roots"], tr: ["maydanoz kökü"], de: ["Petersilienwurzel", "Petersilienwurzeln"], units: [piece, g], pieceGrams: 80, synonyms: { de: ["Wurzelpetersilie"] } }
-celeriac: { en: ["celery root"], tr: ["kereviz"], de: ["Knollensellerie"], units: [g], synonyms: { en: ["celeriac"], tr: ["kök kereviz"], de: ["Sellerie", "Sellerieknolle"] } }
+celeriac: { en: ["celeriac"], tr: ["kereviz"], de: ["Knollensellerie"], units: [g], synonyms: { en: ["celery root"], tr: ["kök kereviz"], de: ["Sellerie", "Sellerieknolle"] } }
 beet: { en: ["beet", "beets"], tr: ["pancar"], de: ["Rote Bete"], units: [g, piece], pieceGrams: 150, synonyms: { en: ["beetroot"], tr: ["kırmızı pancar"], de: ["Rote Beete", "Randen", "Rote Rüben"] } }
 cooked_beet: { en: ["cooked beets"], tr: ["haşlanmış pancar"], de: ["vorgegarte Rote Bete"], units: [g], synonyms: { en: ["cooked beetroot"], de: ["gekochte Rote Bete"] } }
 turnip: { en: ["turnip", "turnips"], tr: ["şalgam turpu"], de: ["Speiserübe", "Speiserüben"], units: [g, piece], pieceGrams: 150, synonyms: { de: ["Mairübe", "weiße Rübe"] } }
@@ -26,13 +29,17 @@ radish: { en: ["radish", "radishes"], tr: ["kırmızı turp"], de: ["Radieschen"
 daikon: { en: ["daikon"], tr: ["beyaz turp"], de: ["Rettich"], units: [g], synonyms: { en: ["mooli", "white radish"], tr: ["Japon turpu"], de: ["Radi"] } }
 kohlrabi: { en: ["kohlrabi"], tr: ["alabaş"], de: ["Kohlrabi"], units: [piece, g], pieceGrams: 300 }
 jerusalem_artichoke: { en: ["Jerusalem artichokes"], tr: ["yer elması"], de: ["Topinambur"], units: [g], synonyms: { en: ["sunchokes"] } }
+black_salsify: { en: ["black salsify"], tr: ["iskorçina kökü"], de: ["Schwarzwurzeln"], units: [g], synonyms: { en: ["scorzonera"] } }
+burdock_root: { en: ["burdock root"], tr: ["dulavratotu kökü"], de: ["Klettenwurzel"], units: [g], synonyms: { en: ["gobo"] } }
 ginger: { en: ["fresh ginger"], tr: ["taze zencefil"], de: ["Ingwer"], units: [g], synonyms: { en: ["ginger", "ginger root"], tr: ["zencefil"], de: ["frischer Ingwer"] } }
 galangal: { en: ["galangal"], tr: ["havlıcan"], de: ["Galgant"], units: [g] }
-fresh_horseradish: { en: ["fresh horseradish"], tr: ["bayır turpu"], de: ["frischer Meerrettich"], units: [g], synonyms: { en: ["horseradish root"], de: ["Meerrettichwurzel", "Krenwurzel"] } }
+ginseng_root: { en: ["fresh ginseng root"], tr: ["taze ginseng kökü"], de: ["frische Ginsengwurzel"], units: [g] }
+fresh_horseradish: { en: ["fresh horseradish"], tr: ["bayır turpu"], de: ["frischer Meerrettich"], units: [g], synonyms: { en: ["horseradish root"], de: ["Meerrettichwurzel", "Krenwurzel", "Kren"] } }
 
 # Tomatoes, peppers and chilies
 tomato: { en: ["tomato", "tomatoes"], tr: ["domates"], de: ["Tomate", "Tomaten"], units: [piece, g], pieceGrams: 130, synonyms: { en: ["plum tomatoes", "Roma tomatoes"], tr: ["salkım domates"], de: ["Paradeiser", "Rispentomaten"] } }
 cherry_tomato: { en: ["cherry tomatoes"], tr: ["çeri domates"], de: ["Kirschtomaten"], units: [g], synonyms: { en: ["grape tomatoes"], tr: ["kiraz domates", "kokteyl domates"], de: ["Cherrytomaten", "Cocktailtomaten"] } }
+green_tomato: { en: ["green tomatoes"], tr: ["yeşil domates"], de: ["grüne Tomaten"], units: [g], synonyms: { tr: ["gök domates"] } }
 tomatillo: { en: ["tomatillos"], tr: ["tomatillo"], de: ["Tomatillos"], units: [g] }
 red_bell_pepper: { en: ["red bell pepper", "red bell peppers"], tr: ["kırmızı dolmalık biber"], de: ["rote Paprikaschote", "rote Paprikaschoten"], units: [piece, g], pieceGrams: 160, synonyms: { en: ["bell pepper", "bell peppers", "red pepper"], tr: ["Kaliforniya biberi"], de: ["Paprika", "rote Paprika", "Paprikaschote"] } }
 green_bell_pepper: { en: ["green bell pepper", "green bell peppers"], tr: ["iri yeşil dolmalık biber"], de: ["grüne Paprikaschote", "grüne Paprikaschoten"], units: [piece, g], pieceGrams: 160, synonyms: { en: ["green pepper"], de: ["grüne Paprika"] } }
@@ -56,6 +63,8 @@ zucchini: { en: ["zucchini"], tr: ["kabak"], de: ["Zucchini"], units: [piece, g]
 zucchini_blossom: { en: ["zucchini blossom", "zucchini blossoms"], tr: ["kabak çiçeği"], de: ["Zucchiniblüte", "Zucchiniblüten"], units: [piece], pieceGrams: 8, synonyms: { en: ["courgette flowers", "squash blossoms"] } }
 cucumber: { en: ["cucumber", "cucumbers"], tr: ["uzun salatalık"], de: ["Salatgurke", "Salatgurken"], units: [piece, g], pieceGrams: 350, synonyms: { en: ["English cucumber"], de: ["Gurke", "Gurken"] } }
 small_cucumber: { en: ["Persian cucumber", "Persian cucumbers"], tr: ["salatalık"], de: ["Minigurke", "Minigurken"], units: [piece, g], pieceGrams: 110, synonyms: { en: ["mini cucumber"], tr: ["hıyar"], de: ["Snackgurke"] } }
+pickling_cucumber: { en: ["pickling cucumbers"], tr: ["turşuluk salatalık"], de: ["Einlegegurken"], units: [g], synonyms: { en: ["Kirby cucumbers"] } }
+field_cucumber: { en: ["large field cucumbers"], tr: ["iri tarla salatalığı"], de: ["Schmorgurken"], units: [g] }
 pumpkin: { en: ["pumpkin"], tr: ["bal kabağı"], de: ["Kürbis"], units: [g], synonyms: { tr: ["balkabağı"], de: ["Muskatkürbis"] } }
 hokkaido_squash: { en: ["red kuri squash"], tr: ["Hokkaido kabağı"], de: ["Hokkaidokürbis"], units: [g], synonyms: { en: ["Hokkaido pumpkin", "kabocha"], de: ["Hokkaido"] } }
 butternut_squash: { en: ["butternut squash"], tr: ["butternut kabağı"], de: ["Butternutkürbis"], units: [g], synonyms: { de: ["Butternut"] } }
@@ -69,10 +78,12 @@ napa_cabbage: { en: ["napa cabbage"], tr: ["Çin lahanası"], de: ["Chinakohl"],
 bok_choy: { en: ["bok choy"], tr: ["pak choi"], de: ["Pak Choi"], units: [g], synonyms: { en: ["pak choi"] } }
 broccoli: { en: ["broccoli"], tr: ["brokoli"], de: ["Brokkoli"], units: [g], synonyms: { de: ["Broccoli"] } }
 broccoli_rabe: { en: ["broccoli rabe"], tr: ["rapini"], de: ["Stängelkohl"], units: [g], synonyms: { en: ["rapini"], de: ["Cime di Rapa"] } }
+gai_lan: { en: ["Chinese broccoli"], tr: ["Çin brokolisi"], de: ["Kai-lan"], units: [g], synonyms: { en: ["gai lan"] } }
 cauliflower: { en: ["cauliflower"], tr: ["karnabahar"], de: ["Blumenkohl"], units: [g, piece], pieceGrams: 800, synonyms: { tr: ["karnıbahar"], de: ["Karfiol"] } }
 brussels_sprout: { en: ["Brussels sprouts"], tr: ["Brüksel lahanası"], de: ["Rosenkohl"], units: [g], synonyms: { de: ["Kohlsprossen"] } }
 kale: { en: ["kale"], tr: ["kale lahanası"], de: ["Grünkohl"], units: [g], synonyms: { en: ["curly kale"], de: ["Federkohl"] } }
 collard_greens: { en: ["collard greens"], tr: ["karalahana"], de: ["Blattkohl"], units: [g], synonyms: { en: ["spring greens"], tr: ["kara lahana"] } }
+mustard_greens: { en: ["mustard greens"], tr: ["hardal otu"], de: ["Blattsenf"], units: [g] }
 
 # Leaves
 spinach: { en: ["spinach"], tr: ["ıspanak"], de: ["Blattspinat"], units: [g], synonyms: { de: ["Spinat"] } }
@@ -86,10 +97,18 @@ iceberg_lettuce: { en: ["iceberg lettuce"], tr: ["göbek marul"], de: ["Eisbergs
 mixed_greens: { en: ["mixed salad greens"], tr: ["Akdeniz yeşilliği"], de: ["gemischter Blattsalat"], units: [g], synonyms: { en: ["salad", "salad leaves", "mesclun"], tr: ["yeşillik"], de: ["Salatmischung"] } }
 lambs_lettuce: { en: ["mâche"], tr: ["kuzu marulu"], de: ["Feldsalat"], units: [g], synonyms: { en: ["lamb's lettuce"], de: ["Vogerlsalat", "Nüsslisalat"] } }
 radicchio: { en: ["radicchio"], tr: ["kırmızı hindiba"], de: ["Radicchio"], units: [g] }
+frisee: { en: ["frisée"], tr: ["kıvırcık hindiba"], de: ["Friséesalat"], units: [g], synonyms: { en: ["curly endive"] } }
 belgian_endive: { en: ["Belgian endive", "Belgian endives"], tr: ["beyaz hindiba"], de: ["Chicorée"], units: [piece, g], pieceGrams: 150, synonyms: { en: ["chicory"], tr: ["hindiba"] } }
 watercress: { en: ["watercress"], tr: ["su teresi"], de: ["Brunnenkresse"], units: [g] }
 garden_cress: { en: ["garden cress"], tr: ["tere"], de: ["Kresse"], units: [g], synonyms: { en: ["cress"], de: ["Gartenkresse"] } }
 sorrel: { en: ["sorrel"], tr: ["kuzukulağı"], de: ["Sauerampfer"], units: [g] }
+
+# Wild greens
+mallow: { en: ["mallow leaves"], tr: ["ebegümeci"], de: ["Malvenblätter"], units: [g] }
+golden_thistle: { en: ["golden thistle"], tr: ["şevketibostan"], de: ["Golddistel"], units: [g], synonyms: { tr: ["şevketi bostan"] } }
+ciris_greens: { en: ["çiriş greens"], tr: ["çiriş otu"], de: ["Çiriş-Blätter"], units: [g], synonyms: { en: ["foxtail lily shoots"], tr: ["çiriş", "gulik"] } }
+wild_radish_greens: { en: ["wild radish greens"], tr: ["turp otu"], de: ["wildes Rettichgrün"], units: [g], synonyms: { de: ["Hederich"] } }
+samphire: { en: ["samphire"], tr: ["deniz börülcesi"], de: ["Queller"], units: [g], saltPercent: 2, synonyms: { en: ["sea beans", "glasswort"], de: ["Meeresspargel"] } }
 
 # Stalks, pods and shoots
 celery_stalk: { en: ["celery stalk", "celery stalks"], tr: ["kereviz sapı"], de: ["Selleriestange", "Selleriestangen"], units: [piece, g], pieceGrams: 50, synonyms: { en: ["celery"], tr: ["sap kereviz"], de: ["Staudensellerie", "Stangensellerie"] } }
@@ -101,12 +120,17 @@ artichoke_bottom: { en: ["artichoke bottom", "artichoke bottoms"], tr: ["enginar
 green_bean: { en: ["green beans"], tr: ["taze fasulye"], de: ["grüne Bohnen"], units: [g], synonyms: { en: ["string beans", "French beans"], de: ["Fisolen", "Buschbohnen"] } }
 romano_bean: { en: ["Romano beans"], tr: ["Ayşe kadın fasulye"], de: ["breite Bohnen"], units: [g], synonyms: { en: ["runner beans", "flat beans"], tr: ["çalı fasulyesi"], de: ["Stangenbohnen"] } }
 fresh_fava_bean: { en: ["fresh fava beans"], tr: ["taze iç bakla"], de: ["frische dicke Bohnen"], units: [g], synonyms: { en: ["fresh broad beans"], tr: ["taze bakla"] } }
+fava_bean_pod: { en: ["young fava bean pods"], tr: ["kabuklu körpe bakla"], de: ["junge Ackerbohnenschoten"], units: [g], synonyms: { tr: ["sakız bakla"] } }
+cowpea_pod: { en: ["fresh black-eyed pea pods"], tr: ["taze börülce"], de: ["frische Augenbohnenschoten"], units: [g], synonyms: { en: ["cowpea pods"] } }
 fresh_borlotti_bean: { en: ["fresh cranberry beans"], tr: ["taze barbunya"], de: ["frische Borlottibohnen"], units: [g], synonyms: { en: ["fresh borlotti beans"] } }
 snow_pea: { en: ["snow peas"], tr: ["sultani bezelye"], de: ["Zuckerschoten"], units: [g], synonyms: { en: ["mangetout", "sugar snap peas"], de: ["Kaiserschoten", "Kefen"] } }
 okra: { en: ["okra"], tr: ["bamya"], de: ["Okraschoten"], units: [g], synonyms: { de: ["Okra"] } }
 corn_cob: { en: ["ear of corn", "ears of corn"], tr: ["koçan mısır"], de: ["Maiskolben"], units: [piece], pieceGrams: 250, synonyms: { en: ["corn on the cob"], tr: ["taze mısır", "süt mısır"] } }
 bean_sprout: { en: ["bean sprouts"], tr: ["maş filizi"], de: ["Mungbohnensprossen"], units: [g], synonyms: { en: ["beansprouts"], tr: ["soya filizi"], de: ["Sojasprossen", "Sprossen"] } }
+soybean_sprout: { en: ["soybean sprouts"], tr: ["soya fasulyesi filizi"], de: ["Sojabohnenkeimlinge"], units: [g], synonyms: { en: ["kongnamul"] } }
 lemongrass: { en: ["lemongrass stalk", "lemongrass stalks"], tr: ["dal limon otu"], de: ["Zitronengrasstängel"], units: [piece], pieceGrams: 20, listName: { tr: "limon otu (dal)" }, synonyms: { en: ["lemongrass"], tr: ["limon otu"], de: ["Zitronengras"] } }
+rhubarb: { en: ["rhubarb"], tr: ["ravent"], de: ["Rhabarber"], units: [g] }
+sugarcane_stick: { en: ["peeled sugarcane stick", "peeled sugarcane sticks"], tr: ["soyulmuş şeker kamışı çubuğu"], de: ["geschälter Zuckerrohrstab", "geschälte Zuckerrohrstäbe"], units: [piece], pieceGrams: 15 }
 
 # Mushrooms
 mushroom: { en: ["mushrooms"], tr: ["mantar"], de: ["Champignons"], units: [g], synonyms: { en: ["button mushrooms", "cremini mushrooms", "chestnut mushrooms"], tr: ["kültür mantarı", "kestane mantarı"], de: ["Pilze", "Egerlinge"] } }
@@ -118,19 +142,33 @@ chanterelle: { en: ["chanterelles"], tr: ["sarıkız mantarı"], de: ["Pfifferli
 
 # Fresh herbs
 parsley: { en: ["parsley"], tr: ["maydanoz"], de: ["Petersilie"], units: [g], synonyms: { en: ["flat-leaf parsley", "fresh parsley"], de: ["glatte Petersilie", "Peterli"] } }
-cilantro: { en: ["cilantro"], tr: ["taze kişniş"], de: ["Koriandergrün"], units: [g], synonyms: { en: ["fresh coriander", "coriander leaves"], de: ["frischer Koriander"] } }
+cilantro: { en: ["cilantro"], tr: ["taze kişniş"], de: ["Koriandergrün"], units: [g], synonyms: { en: ["fresh coriander", "coriander leaves"], tr: ["kişniş"], de: ["frischer Koriander", "Koriander"] } }
 dill: { en: ["dill"], tr: ["dereotu"], de: ["Dill"], units: [g], synonyms: { en: ["fresh dill"], tr: ["dere otu"], de: ["Dille"] } }
 mint: { en: ["fresh mint"], tr: ["taze nane"], de: ["Minze"], units: [g], synonyms: { en: ["mint", "mint leaves"], tr: ["nane"], de: ["frische Minze"] } }
 basil: { en: ["basil"], tr: ["taze fesleğen"], de: ["Basilikum"], units: [g], synonyms: { en: ["fresh basil", "basil leaves"], tr: ["fesleğen"] } }
 thai_basil: { en: ["Thai basil"], tr: ["Tayland fesleğeni"], de: ["Thai-Basilikum"], units: [g] }
+holy_basil: { en: ["holy basil"], tr: ["kutsal fesleğen"], de: ["Krapao-Basilikum"], units: [g] }
 chives: { en: ["chives"], tr: ["Frenk soğanı"], de: ["Schnittlauch"], units: [g] }
+garlic_chives: { en: ["garlic chives"], tr: ["Çin sarımsak otu"], de: ["Schnittknoblauch"], units: [g], synonyms: { en: ["Chinese chives", "nira"] } }
 tarragon: { en: ["fresh tarragon"], tr: ["taze tarhun"], de: ["Estragon"], units: [g], synonyms: { en: ["tarragon"] } }
 chervil: { en: ["chervil"], tr: ["Frenk maydanozu"], de: ["Kerbel"], units: [g] }
+lovage: { en: ["lovage"], tr: ["selam otu"], de: ["Liebstöckel"], units: [g], synonyms: { de: ["Maggikraut"] } }
+borage: { en: ["borage"], tr: ["hodan"], de: ["Borretsch"], units: [g] }
+salad_burnet: { en: ["salad burnet"], tr: ["çayır düğmesi"], de: ["Pimpinelle"], units: [g], synonyms: { de: ["Kleiner Wiesenknopf"] } }
 wild_garlic: { en: ["wild garlic"], tr: ["ayı sarımsağı"], de: ["Bärlauch"], units: [g], synonyms: { en: ["ramsons", "ramps"], tr: ["yabani sarımsak"] } }
 fresh_oregano: { en: ["fresh oregano"], tr: ["taze İzmir kekiği"], de: ["frischer Oregano"], units: [g] }
+fresh_zaatar: { en: ["fresh za'atar shoots"], tr: ["taze zahter"], de: ["frisches Zahter-Kraut"], units: [g], synonyms: { en: ["spiked thyme"], tr: ["karabaş kekik"] } }
+fresh_fenugreek_leaf: { en: ["fresh fenugreek leaves"], tr: ["taze çemen yaprağı"], de: ["frische Bockshornkleeblätter"], units: [g], synonyms: { en: ["methi"] } }
+epazote: { en: ["epazote"], tr: ["epazote otu"], de: ["Epazote"], units: [g] }
 thyme_sprig: { en: ["thyme sprig", "thyme sprigs"], tr: ["dal taze kekik"], de: ["Thymianzweig", "Thymianzweige"], units: [piece], pieceGrams: 1, listName: { tr: "taze kekik (dal)" }, synonyms: { en: ["thyme", "fresh thyme"], tr: ["taze kekik"], de: ["Thymian"] } }
 rosemary_sprig: { en: ["rosemary sprig", "rosemary sprigs"], tr: ["dal biberiye"], de: ["Rosmarinzweig", "Rosmarinzweige"], units: [piece], pieceGrams: 3, listName: { tr: "biberiye (dal)" }, synonyms: { en: ["rosemary", "fresh rosemary"], tr: ["biberiye", "taze biberiye"], de: ["Rosmarin"] } }
 sage_leaf: { en: ["sage leaf", "sage leaves"], tr: ["taze adaçayı yaprağı"], de: ["Salbeiblatt", "Salbeiblätter"], units: [piece], pieceGrams: 0.5, synonyms: { en: ["sage", "fresh sage"], tr: ["taze adaçayı"], de: ["Salbei"] } }
+
+# Aromatic and wrapping leaves
+curry_leaf: { en: ["curry leaf", "curry leaves"], tr: ["köri yaprağı"], de: ["Curryblatt", "Curryblätter"], units: [piece], pieceGrams: 0.2 }
+makrut_lime_leaf: { en: ["makrut lime leaf", "makrut lime leaves"], tr: ["misket limonu yaprağı"], de: ["Makrut-Limettenblatt", "Makrut-Limettenblätter"], units: [piece], pieceGrams: 0.5 }
+pandan_leaf: { en: ["pandan leaf", "pandan leaves"], tr: ["pandan yaprağı"], de: ["Pandanblatt", "Pandanblätter"], units: [piece], pieceGrams: 5 }
+banana_leaf: { en: ["banana leaf", "banana leaves"], tr: ["muz yaprağı"], de: ["Bananenblatt", "Bananenblätter"], units: [piece], pieceGrams: 50 }
 
 # Citrus
 lemon: { en: ["lemon", "lemons"], tr: ["limon"], de: ["Zitrone", "Zitronen"], units: [piece], pieceGrams: 110, synonyms: { de: ["Bio-Zitrone"] } }
@@ -161,8 +199,10 @@ raspberry: { en: ["raspberries"], tr: ["ahududu"], de: ["Himbeeren"], units: [g]
 blueberry: { en: ["blueberries"], tr: ["yaban mersini"], de: ["Heidelbeeren"], units: [g], synonyms: { de: ["Blaubeeren"] } }
 blackberry: { en: ["blackberries"], tr: ["böğürtlen"], de: ["Brombeeren"], units: [g] }
 red_currant: { en: ["red currants"], tr: ["Frenk üzümü"], de: ["Rote Johannisbeeren"], units: [g], synonyms: { en: ["redcurrants"], de: ["Johannisbeeren", "Ribiseln"] } }
+black_currant: { en: ["black currants"], tr: ["siyah frenk üzümü"], de: ["Schwarze Johannisbeeren"], units: [g] }
 cranberry: { en: ["fresh cranberries"], tr: ["taze turna yemişi"], de: ["frische Cranberrys"], units: [g] }
 grape: { en: ["grapes"], tr: ["üzüm"], de: ["Weintrauben"], units: [g], synonyms: { de: ["Trauben"] } }
+concord_grape: { en: ["Concord or Isabella grapes"], tr: ["kokulu kara üzüm"], de: ["Isabellatrauben"], units: [g], synonyms: { de: ["Erdbeertrauben"] } }
 fig: { en: ["fig", "figs"], tr: ["incir"], de: ["Feige", "Feigen"], units: [piece, g], pieceGrams: 55, synonyms: { tr: ["taze incir"] } }
 pomegranate: { en: ["pomegranate", "pomegranates"], tr: ["nar"], de: ["Granatapfel", "Granatäpfel"], units: [piece], pieceGrams: 300 }
 pomegranate_seed: { en: ["pomegranate seeds"], tr: ["nar tanesi"], de: ["Granatapfelkerne"], units: [g], synonyms: { en: ["pomegranate arils"] } }
@@ -177,3 +217,5 @@ pineapple: { en: ["pineapple"], tr: ["ananas"], de: ["Ananas"], units: [g] }
 kiwi: { en: ["kiwi", "kiwis"], tr: ["kivi"], de: ["Kiwi", "Kiwis"], units: [piece], pieceGrams: 80, synonyms: { en: ["kiwifruit"] } }
 passion_fruit: { en: ["passion fruit", "passion fruits"], tr: ["çarkıfelek meyvesi"], de: ["Passionsfrucht", "Passionsfrüchte"], units: [piece], pieceGrams: 40, synonyms: { de: ["Maracuja"] } }
 green_papaya: { en: ["green papaya"], tr: ["yeşil papaya"], de: ["grüne Papaya"], units: [g] }
+fresh_coconut: { en: ["fresh coconut"], tr: ["taze Hindistan cevizi"], de: ["frisches Kokosfleisch"], units: [g] }
+chestnut: { en: ["fresh chestnuts"], tr: ["kestane"], de: ["frische Maronen"], units: [g], synonyms: { en: ["chestnuts"], de: ["Esskastanien", "Marroni", "Maronen"] } }

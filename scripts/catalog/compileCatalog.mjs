@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto'
-import { findDurations } from '../../app/domain/duration/findDurations'
 import { mapLanguages } from './mapLanguages.mjs'
 
 function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
@@ -23,7 +22,7 @@ function compileStep(step, index, recipeId) {
   return {
     id: `${recipeId}:step-${index + 1}`,
     text: mapLanguages(language => step[language]),
-    durations: mapLanguages(language => findDurations(step[language])),
+    durations: step.durations,
     ingredientIds: step.ingredientIds.map(rowId => `${recipeId}:${rowId}`),
   }
 }

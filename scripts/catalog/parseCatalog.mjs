@@ -1,4 +1,6 @@
+import { findDurations } from '../../app/domain/duration/findDurations'
 import { AISLES, CHAPTERS } from '../../app/domain/recipe/enums'
+import { mapLanguages } from './mapLanguages.mjs'
 import { parseDictionary, parseList, parseSourceFile } from './parseSourceFile.mjs'
 import { createProblem } from './problems.mjs'
 import { collectionSchema, foodSchema, localizedSchema, recipeSchema } from './schemas.mjs'
@@ -9,7 +11,7 @@ function defineFormat(section, pathSource, parseContent, schema) {
 
 // A named group of the path becomes a field of each entry in the file.
 const SOURCE_FORMATS = [
-  defineFormat('foods', `foods/(?<aisle>${AISLES.join('|')})(\\.[^/]+)?`, parseDictionary, foodSchema),
+  defineFormat('foods', `foods/(?<aisle>${AISLES.join('|')})`, parseDictionary, foodSchema),
   defineFormat('preparations', 'preparations', parseDictionary, localizedSchema),
   defineFormat('groups', 'groups', parseDictionary, localizedSchema),
   defineFormat('recipes', `recipes/(?<chapter>${CHAPTERS.join('|')})/[^/]+`, parseList, recipeSchema),
@@ -22,9 +24,13 @@ function indexById(entries) {
   return new Map(entries.map(entry => [entry.id, entry]).reverse())
 }
 
-// Files such as pantry.desserts.yaml sort last, so that a duplicate is reported there and not in the aisle's main file.
-function compareBySuffixCount(first, second) {
-  return first.file.split('.').length - second.file.split('.').length
+// Duration detection is the slowest part of the build, so the rules and the compiler share one result per text.
+function addStepDurations(recipe) {
+  const steps = recipe.steps.map(step => ({
+    ...step,
+    durations: mapLanguages(language => findDurations(step[language])),
+  }))
+  return { ...recipe, steps }
 }
 
 function linkIngredientRows(recipe, foodsById) {
@@ -42,19 +48,20 @@ function linkSections({ foods, preparations, groups, recipes, collections }) {
     foods,
     preparationsById: indexById(preparations),
     groupsById: indexById(groups),
-    recipes: recipes.map(recipe => linkIngredientRows(recipe, foodsById)),
+    recipes: recipes.map(recipe => linkIngredientRows(recipe, foodsById)).map(addStepDurations),
     collections,
   }
 }
 
 /**
  * Parses `sourceFiles` (`[{ file, text }]`) into `{ catalog, problems }`. `catalog` omits entries that fail their
- * schema. Each ingredient row gains its row `id` and its `food`, which is null for an unknown `foodId`.
+ * schema. Each ingredient row gains its row `id` and its `food`, which is null for an unknown `foodId`. Each step
+ * gains its `durations` per language.
  */
 export function parseCatalog(sourceFiles) {
   const sections = Object.fromEntries(SOURCE_FORMATS.map(({ section }) => [section, []]))
   const problems = []
-  for (const sourceFile of sourceFiles.toSorted(compareBySuffixCount)) {
+  for (const sourceFile of sourceFiles) {
     const { file } = sourceFile
     const format = SOURCE_FORMATS.find(({ pathPattern }) => pathPattern.test(file))
     if (!format) {

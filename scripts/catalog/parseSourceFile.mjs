@@ -1,4 +1,4 @@
-import { parseDocument } from 'yaml'
+import { load, YAMLException } from 'js-yaml'
 import { createProblem } from './problems.mjs'
 import { dictionaryIdSchema } from './schemas.mjs'
 
@@ -41,8 +41,11 @@ export function parseDictionary(file, content, schema) {
 
 /** Returns `{ entries, problems }`. `parseContent` is `parseList` or `parseDictionary`. */
 export function parseSourceFile({ file, text }, { parseContent, schema }) {
-  const document = parseDocument(text.normalize('NFC'))
-  // The lines after the first one of a YAML error are a source excerpt.
-  const syntaxErrors = document.errors.map(error => error.message.split(/:?\n/)[0])
-  return syntaxErrors.length > 0 ? rejectFile(file, syntaxErrors) : parseContent(file, document.toJS(), schema)
+  try {
+    return parseContent(file, load(text.normalize('NFC')), schema)
+  } catch (error) {
+    if (!(error instanceof YAMLException)) throw error
+    // The lines after the first one of a YAML error are a source excerpt.
+    return rejectFile(file, [error.message.split('\n')[0]])
+  }
 }

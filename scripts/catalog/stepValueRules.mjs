@@ -6,8 +6,8 @@ const CONCURRENT_STEP = /^(Meanwhile|While)\b/
 const BOIL_CLAUSE = /\bboil.*?(?=simmer|$)/gi
 const KIDNEY_BEAN_BOIL_MINUTES = 10
 
-function findSeconds(text) {
-  return findDurations(text).map(({ seconds }) => seconds)
+function getSeconds(durations) {
+  return durations.map(({ seconds }) => seconds)
 }
 
 function findDegrees(text) {
@@ -16,9 +16,9 @@ function findDegrees(text) {
     .sort((first, second) => first - second)
 }
 
-function* checkLanguagesAgree(steps, valueName, findValues) {
+function* checkLanguagesAgree(steps, valueName, getValues) {
   for (const [index, step] of steps.entries()) {
-    const valueLists = LANGUAGES.map(language => findValues(step[language]).join(', '))
+    const valueLists = LANGUAGES.map(language => getValues(step, language).join(', '))
     if (new Set(valueLists).size === 1) continue
     const details = LANGUAGES.map((language, languageIndex) => `${language} [${valueLists[languageIndex]}]`)
     yield `step ${index + 1}: ${valueName} differ between languages: ${details.join(', ')}`
@@ -26,19 +26,20 @@ function* checkLanguagesAgree(steps, valueName, findValues) {
 }
 
 export function checkDurationsAgree({ steps }) {
-  return checkLanguagesAgree(steps, 'durations in seconds', findSeconds)
+  return checkLanguagesAgree(steps, 'durations in seconds', (step, language) => getSeconds(step.durations[language]))
 }
 
 export function checkTemperaturesAgree({ steps }) {
-  return checkLanguagesAgree(steps, 'temperatures', findDegrees)
+  return checkLanguagesAgree(steps, 'temperatures', (step, language) => findDegrees(step[language]))
 }
 
 export function* checkTotalMinutes({ steps, totalMinutes }) {
   const sequentialSeconds = steps
     .filter(step => !CONCURRENT_STEP.test(step.en))
-    .flatMap(step => findSeconds(step.en))
+    .flatMap(step => getSeconds(step.durations.en))
     .reduce((sum, seconds) => sum + seconds, 0)
-  const minimumMinutes = Math.ceil(Math.max(sequentialSeconds, ...steps.flatMap(step => findSeconds(step.en))) / 60)
+  const allSeconds = steps.flatMap(step => getSeconds(step.durations.en))
+  const minimumMinutes = Math.ceil(Math.max(sequentialSeconds, ...allSeconds) / 60)
   if (totalMinutes < minimumMinutes) {
     yield `totalMinutes ${totalMinutes} is less than the ${minimumMinutes} min that the steps' durations require`
   }
@@ -48,8 +49,8 @@ export function* checkTotalMinutes({ steps, totalMinutes }) {
 export function* checkKidneyBeanBoil({ ingredients, steps }) {
   if (!ingredients.some(row => row.foodId === 'dried_kidney_bean')) return
 
-  const boilSeconds = steps.flatMap(step => step.en.match(BOIL_CLAUSE) ?? []).flatMap(findSeconds)
-  if (!boilSeconds.some(seconds => seconds >= KIDNEY_BEAN_BOIL_MINUTES * 60)) {
+  const boilDurations = steps.flatMap(step => step.en.match(BOIL_CLAUSE) ?? []).flatMap(findDurations)
+  if (!boilDurations.some(({ seconds }) => seconds >= KIDNEY_BEAN_BOIL_MINUTES * 60)) {
     yield `dried_kidney_bean requires a step that boils for at least ${KIDNEY_BEAN_BOIL_MINUTES} min`
   }
 }

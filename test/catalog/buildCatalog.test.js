@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process'
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { pathToFileURL } from 'node:url'
@@ -17,24 +17,33 @@ beforeEach(() => {
 
 afterEach(() => rmSync(projectDirectory, { recursive: true }))
 
+function runScript(...paths) {
+  const options = { cwd: projectDirectory, encoding: 'utf8' }
+  return spawnSync(process.execPath, ['--import', LOADER_URL, SCRIPT_PATH, ...paths], options)
+}
+
 function runBuild(contentByFile, ...paths) {
   for (const { file, text } of buildSourceFiles({ [SOUP_FILE]: [buildRecipe()], ...contentByFile })) {
     mkdirSync(join(projectDirectory, dirname(file)), { recursive: true })
     writeFileSync(join(projectDirectory, file), text)
   }
-  const options = { cwd: projectDirectory, encoding: 'utf8' }
-  return spawnSync(process.execPath, ['--import', LOADER_URL, SCRIPT_PATH, ...paths], options)
+  return runScript(...paths)
 }
 
-test('a valid catalog is written to assets/generated', () => {
-  const { status } = runBuild({})
+test('the real catalog validates and compiles to exactly 1,800 recipes', () => {
+  const outputDirectory = join(projectDirectory, 'assets/generated')
+  cpSync(join(__dirname, '../../catalog'), join(projectDirectory, 'catalog'), { recursive: true })
 
-  expect(status).toBe(0)
-  expect(readdirSync(join(projectDirectory, 'assets/generated'))).toEqual([
-    'catalog.seed',
-    'catalogVersion.json',
-    'foods.json',
-  ])
+  expect(runScript()).toMatchObject({ status: 0, stderr: '' })
+  expect(readdirSync(outputDirectory)).toEqual(['catalog.seed', 'catalogVersion.json', 'foods.json'])
+  expect(JSON.parse(readFileSync(join(outputDirectory, 'catalog.seed'), 'utf8')).recipes.length).toBe(1800)
+})
+
+test('the full build rejects an incomplete catalog', () => {
+  const { status, stderr } = runBuild({})
+
+  expect(status).toBe(1)
+  expect(stderr).toContain('catalog/recipes/soups-stews: recipe count is 1; expected 200\n')
 })
 
 test('an invalid catalog prints every problem and writes nothing', () => {
@@ -65,10 +74,10 @@ test.each([SOUP_FILE, MAINS_FILE])('checking %s reports a duplicate in the other
 test('checking a recipe file reports the problems of the foods that it uses', () => {
   const contentByFile = {
     [SOUP_FILE]: [buildRecipe({ ingredients: [buildRow('shallot', 990), buildRow('salt', 10)] })],
-    'catalog/foods/produce.soups.yaml': { shallot: buildFood('shallot', { synonyms: { en: ['onion'] } }) },
+    'catalog/foods/spices.yaml': { shallot: buildFood('shallot', { synonyms: { en: ['onion'] } }) },
   }
 
-  expect(runBuild(contentByFile, SOUP_FILE).stderr).toContain('produce.soups.yaml: shallot: en name or synonym "onion"')
+  expect(runBuild(contentByFile, SOUP_FILE).stderr).toContain('spices.yaml: shallot: en name or synonym "onion"')
 })
 
 test('a path that matches no catalog file is an error', () => {

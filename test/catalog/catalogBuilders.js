@@ -1,4 +1,4 @@
-import { stringify } from 'yaml'
+import { dump } from 'js-yaml'
 import { formatProblem } from '../../scripts/catalog/problems.mjs'
 import { validateCatalog } from '../../scripts/catalog/validateCatalog.mjs'
 
@@ -99,7 +99,7 @@ export function buildCollection({ id = 'saucier', ...overrides } = {}) {
 export function buildSourceFiles(contentByFile) {
   return Object.entries({ ...DICTIONARIES, ...contentByFile }).map(([file, content]) => ({
     file,
-    text: typeof content === 'string' ? content : stringify(content),
+    text: typeof content === 'string' ? content : dump(content),
   }))
 }
 

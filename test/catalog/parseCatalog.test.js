@@ -39,20 +39,22 @@ test.each([
 })
 
 test.each([
-  [SOUP_FILE, '- id: "soup', 'Missing closing "quote at line 1, column 12'],
+  [SOUP_FILE, '- id: "soup', 'unexpected end of the stream within a double quoted scalar (2:1)'],
   [SOUP_FILE, '', 'expected a YAML sequence'],
   [FOOD_FILE, '- milk', 'expected a YAML mapping'],
-  [FOOD_FILE, 'milk: 1\nmilk: 2', 'Map keys must be unique at line 2, column 1'],
+  [FOOD_FILE, 'milk: 1\nmilk: 2', 'duplicated mapping key (2:1)'],
 ])('%s with the text %j gives a one-line problem', (file, text, expectedMessage) => {
   expect(getProblemLines({ [file]: text })).toEqual([`${file}: ${expectedMessage}`])
 })
 
-test.each(['catalog/recipes/snacks/nuts.yaml', 'catalog/foods/cheese.yaml', 'catalog/recipes/mains/beef.yml'])(
-  'the path %s is rejected',
-  file => {
-    expect(getProblemLines({ [file]: [] })).toEqual([expect.stringContaining(`${file}: unknown path`)])
-  },
-)
+test.each([
+  'catalog/recipes/snacks/nuts.yaml',
+  'catalog/foods/cheese.yaml',
+  'catalog/foods/dairy.desserts.yaml',
+  'catalog/recipes/mains/beef.yml',
+])('the path %s is rejected', file => {
+  expect(getProblemLines({ [file]: [] })).toEqual([expect.stringContaining(`${file}: unknown path`)])
+})
 
 test('an invalid entry does not hide the problems of the other recipes in its file', () => {
   const lines = getProblemLines({ [SOUP_FILE]: [null, buildRecipe({ step: { en: 'Stir' } })] })

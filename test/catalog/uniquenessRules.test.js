@@ -9,7 +9,7 @@ import {
 } from './catalogBuilders'
 
 const MAINS_FILE = 'catalog/recipes/mains/test.yaml'
-const FOOD_FILE = 'catalog/foods/dairy.desserts.yaml'
+const FOOD_FILE = 'catalog/foods/spices.yaml'
 const COLLECTIONS_FILE = 'catalog/collections.yaml'
 
 test.each([

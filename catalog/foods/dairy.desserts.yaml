@@ -1,2 +1,0 @@
-# Milk
-goat_milk: { en: ["goat milk"], tr: ["keçi sütü"], de: ["Ziegenmilch"], units: [ml] }

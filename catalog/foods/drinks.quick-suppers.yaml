@@ -1,2 +1,0 @@
-# Spirits
-ouzo: { en: ["ouzo"], tr: ["uzo"], de: ["Ouzo"], units: [ml, tbsp], flags: [alcohol] }

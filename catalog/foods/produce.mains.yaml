@@ -1,2 +1,0 @@
-# Wild greens
-golden_thistle: { en: ["golden thistle"], tr: ["şevketibostan"], de: ["Golddistel"], units: [g], synonyms: { tr: ["şevketi bostan"] } }
