@@ -1,4 +1,5 @@
-import { NUMBER_SOURCE, parseNumber } from '../quantity/parseNumber'
+import { NUMBER_WORDS, parseNumberPhrase } from '../quantity/numberWords'
+import { NUMBER_SOURCE } from '../quantity/parseNumber'
 import { buildPhraseSource, findFoldedMatches, getPhraseKey, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { DURATION_VOCABULARIES, NON_DURATIONS } from './durationVocabulary'
 
@@ -11,9 +12,9 @@ function buildKeySource(valuesByPhrase) {
   return buildPhraseSource(Object.keys(valuesByPhrase))
 }
 
-function buildTermPattern({ unitStems, unitSuffixSource, unitAbbreviations, numberWords, additions, fillers }) {
-  const number = `(?:(?<![a-z\\d])${buildKeySource(numberWords)}|${NUMBER_SOURCE})`
-  const addition = buildKeySource(additions)
+function buildTermPattern({ unitStems, unitSuffixSource, unitAbbreviations, fillers }, language) {
+  const { wordSource, additionSource: addition } = NUMBER_WORDS[language]
+  const number = `(?:(?<![a-z\\d])${wordSource}|${NUMBER_SOURCE})`
   const abbreviation = `(?<![a-z])(?<abbreviation>${buildKeySource(unitAbbreviations)})`
   const unitName = `(?<stem>${buildKeySource(unitStems)})${unitSuffixSource}`
   const parts = [
@@ -29,10 +30,9 @@ function buildTermPattern({ unitStems, unitSuffixSource, unitAbbreviations, numb
 }
 
 function buildScanner([language, vocabulary]) {
-  const { unitStems, unitAbbreviations, numberWords, additions } = vocabulary
-  const entries = Object.entries({ ...unitStems, ...unitAbbreviations, ...numberWords, ...additions })
-  const valuesByKey = new Map(entries.map(([phrase, value]) => [getPhraseKey(phrase), value]))
-  return { language, valuesByKey, pattern: buildTermPattern(vocabulary) }
+  const entries = Object.entries({ ...vocabulary.unitStems, ...vocabulary.unitAbbreviations })
+  const secondsByUnit = new Map(entries.map(([unit, seconds]) => [getPhraseKey(unit), seconds]))
+  return { language, secondsByUnit, pattern: buildTermPattern(vocabulary, language) }
 }
 
 const SCANNERS = Object.entries(DURATION_VOCABULARIES).map(buildScanner)
@@ -42,16 +42,15 @@ function hasMidSentenceDot(text, offset) {
   return MID_SENTENCE_DOT.test(text)
 }
 
-function parseTerm(text, { start, end, groups }, { language, valuesByKey }) {
-  const getValue = (phrase = '') => valuesByKey.get(getPhraseKey(phrase))
-  const number = getValue(groups.number) ?? parseNumber(groups.number, language) ?? 0
-  const addition = getValue(groups.addition ?? groups.trailingAddition) ?? 0
+function parseTerm(text, { start, end, groups }, { language, secondsByUnit }) {
+  const addition = groups.addition ?? groups.trailingAddition
+  const number = parseNumberPhrase({ number: groups.number, addition }, language)
   const sixtieths = Number(groups.sixtieths ?? groups.trailingSixtieths ?? 0)
-  const unitSeconds = getValue(groups.abbreviation ?? groups.stem)
+  const unitSeconds = secondsByUnit.get(getPhraseKey(groups.abbreviation ?? groups.stem))
   return {
     start,
     end: groups.abbreviation && hasMidSentenceDot(text, end) ? end + 1 : end,
-    seconds: (number + addition + sixtieths / 60) * unitSeconds,
+    seconds: (number + sixtieths / 60) * unitSeconds,
     unitSeconds,
   }
 }

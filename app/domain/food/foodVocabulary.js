@@ -31,7 +31,7 @@ export const FOOD_VOCABULARY = {
   de: {
     descriptors: splitWords(`
       gross klein mittelgross frisch reif weich kalt warm lauwarm heiss zimmerwarm fein grob glatt bio optional
-      unbehandelt zerlassen entkernt halbiert tk m l n e s`),
+      unbehandelt altbacken siedend kochend wenig zerlassen entkernt halbiert tk m l n e s`),
     descriptorPattern: /^ge.{3,}(?:t|en)$/,
     transformers: splitWords(`
       getrocknete getrockneter eingelegte eingelegter kandierte kandierter geraucherte geraucherter vegane veganer

@@ -1,6 +1,7 @@
 import { foldText } from '../text/foldText'
 
-function isSingular({ amount, maxAmount, unit, unitLabel }) {
+/** Returns whether the food after a quantity is named in the singular. */
+export function isSingular({ amount, maxAmount, unit, unitLabel }) {
   return unit === 'piece' && !unitLabel && (maxAmount ?? amount) <= 1
 }
 

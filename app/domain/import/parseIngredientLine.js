@@ -1,13 +1,15 @@
 import { splitFoldedWords } from '../food/foodWords'
+import { isSingular } from '../food/getIngredientName'
 import { formatQuantityParts } from '../quantity/formatQuantity'
+import { NO_QUANTITY } from '../quantity/quantityFields'
 import { foldText } from '../text/foldText'
 import { readQuantity } from './ingredientLine/readQuantity'
 import { splitNameAndNotes, trimPunctuation } from './ingredientLine/splitNameAndNotes'
 import { hasDigit } from './line/lineShapes'
 import { normalizeLine, removeBullets } from './line/normalizeText'
 import { INGREDIENT_VOCABULARY } from './vocabulary/ingredientVocabulary'
+import { PHRASES } from './vocabulary/pageVocabulary'
 
-const NO_QUANTITY = { amount: null, maxAmount: null, unit: null, unitLabel: null }
 // A longer line is prose. It is kept whole, which also bounds the cost of the searches below.
 const MAX_LINE_LENGTH = 400
 const MAX_HEAD_LENGTH = 80
@@ -93,8 +95,8 @@ function findLaterAmount(line, language) {
 }
 
 // "1 Ei(er)" is "Ei" and "2 Ei(er)" is "Eier".
-function resolveOptionalPlurals(text, { amount, unit }) {
-  return text.replace(OPTIONAL_PLURAL, unit === 'piece' && amount <= 1 ? '' : '$1$2')
+function resolveOptionalPlurals(text, quantity) {
+  return text.replace(OPTIONAL_PLURAL, isSingular(quantity) ? '' : '$1$2')
 }
 
 /**
@@ -113,7 +115,8 @@ export function parseIngredientLine(line, textLanguage) {
     language,
     hasAmount: reading !== null,
   })
-  if (!parts.name) return unparsedIngredient
+  // "A ingredients" and "5 ingredients" are labels.
+  if (!parts.name || PHRASES.ingredientHeadings.matchesWhole([foldText(parts.name)])) return unparsedIngredient
 
   const note = [...notes, ...parts.notes].map(trimPunctuation).filter(Boolean).join(', ')
   return { ...quantity, name: parts.name, note: note || null, sourceLine }

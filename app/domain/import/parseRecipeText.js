@@ -1,4 +1,3 @@
-import { trimPunctuation } from './ingredientLine/splitNameAndNotes'
 import { joinSplitIngredients } from './layout/joinSplitIngredients'
 import { removeBareStepNumbers } from './layout/removeBareStepNumbers'
 import { repairScannedLines } from './layout/repairScannedLines'
@@ -11,6 +10,7 @@ import { findTitleLine } from './section/findTitleLine'
 import { readFacts } from './section/readFacts'
 import { readIngredients } from './section/readIngredients'
 import { readSteps } from './section/readSteps'
+import { readTitle } from './section/readTitle'
 
 // More than the line count of a long web page. Further lines go to `removedLines`, which bounds the parse time.
 const MAX_LINE_COUNT = 2500
@@ -46,6 +46,6 @@ export function parseRecipeText(text) {
     .filter(line => !usedLines.has(line) && line.kind !== 'stepHeading')
     .map(line => line.text)
     .concat(rawLines.slice(MAX_LINE_COUNT))
-  const title = titleLine && trimPunctuation(titleLine.text)
+  const title = titleLine && readTitle(titleLine, factLines)
   return { title, ...facts, language, ingredients, steps, removedLines }
 }

@@ -48,7 +48,7 @@ function buildRecipe({ title, ingredientText, stepText, yieldText, timeTexts }) 
   const language = detectLanguage([...ingredientLines, ...stepLines])
   const recipeYield = parseYield(normalizeLine(yieldText).replace(TEXT_BEFORE_NUMBER, ''), language)
   return {
-    title: normalizeLine(title),
+    title,
     baseYield: recipeYield?.baseYield ?? null,
     yieldUnit: recipeYield?.yieldUnit ?? null,
     totalMinutes: readTotalMinutes(timeTexts),
@@ -67,7 +67,7 @@ export function convertExportedRecipe(fields, { appName, entryName }) {
   if (content.trim() === '') throw new Error('The recipe has no title, ingredients or steps')
   if (content.length > MAX_IMPORT_LENGTH) throw new Error(`The recipe text exceeds ${MAX_IMPORT_LENGTH} characters`)
 
-  const recipe = buildRecipe({ ...fields, title: title || entryName })
+  const recipe = buildRecipe({ ...fields, title: normalizeLine(title) || entryName })
   const externalId = `${appName}:${id || `${hashText(title)}-${hashText(content)}`}`
   return { externalId, recipe, note: buildNote(fields, recipe), isFavorite, photoCount }
 }

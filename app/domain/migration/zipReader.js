@@ -96,6 +96,8 @@ export async function readZipEntry(file, { method, compressedSize, uncompressedS
   const size = Math.max(compressedSize, uncompressedSize)
   if (size > MAX_ENTRY_BYTES) throw new Error(`The entry has ${size} bytes; the limit is ${MAX_ENTRY_BYTES}`)
   if (!Object.values(METHODS).includes(method)) throw new Error(`ZIP compression method ${method} is not supported`)
+  if (headerOffset + LOCAL_HEADER.size > file.size)
+    throw new Error(`headerOffset ${headerOffset} is beyond the file's end`)
 
   const header = await file.readBytes(headerOffset, LOCAL_HEADER.size)
   if (!hasRecord(header, 0, LOCAL_HEADER)) throw new Error(`There is no ZIP local header at offset ${headerOffset}`)
@@ -104,6 +106,9 @@ export async function readZipEntry(file, { method, compressedSize, uncompressedS
     LOCAL_HEADER.size +
     readInteger(header, LOCAL_HEADER.nameLength, 2) +
     readInteger(header, LOCAL_HEADER.extraLength, 2)
-  const bytes = await file.readBytes(headerOffset + headerSize, compressedSize)
+  const dataOffset = headerOffset + headerSize
+  if (dataOffset + compressedSize > file.size) throw new Error(`The entry at offset ${dataOffset} is truncated`)
+
+  const bytes = await file.readBytes(dataOffset, compressedSize)
   return method === METHODS.stored ? bytes : inflateBytes(bytes)
 }

@@ -9,7 +9,7 @@ export const FRACTION_DIGITS_BY_UNIT = { g: 0, ml: 0, oz: 1, fl_oz: 1, lb: 2, kg
 const STEPS_BY_ROUNDING_CLASS = { spoon: [1 / 4, 1 / 8], piece: [1 / 2, 1 / 4, 1 / 8] }
 const FINEST_STEP = 1 / 8
 const MIN_FRACTION_AMOUNT = (FINEST_STEP + PINCH_TEASPOONS) / 2
-const MIN_AMOUNT = 0.001
+export const MIN_AMOUNT = 0.001
 
 export function roundToStep(value, step) {
   return Math.round(value / step + EPSILON) * step

@@ -1,6 +1,6 @@
 import { foldText } from '../text/foldText'
 
-const NON_ASCII_CHARACTERS = /[^\0-\x7f]/g
+const NON_ASCII_CHARACTERS = /[^\0-\x7f]/gu
 const NO_MATCH_SOURCE = '(?!)'
 const WORD_SEPARATORS = /[\s.-]/g
 
@@ -26,7 +26,7 @@ function mapFoldedOffsets(text) {
   for (const { 0: character, index } of text.matchAll(NON_ASCII_CHARACTERS)) {
     while (sourceOffset < index) sourceOffsets.push(sourceOffset++)
     for (let count = foldText(character).length; count > 0; count--) sourceOffsets.push(index)
-    sourceOffset++
+    sourceOffset += character.length
   }
   while (sourceOffset <= text.length) sourceOffsets.push(sourceOffset++)
   return sourceOffsets

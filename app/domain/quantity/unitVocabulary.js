@@ -29,6 +29,7 @@ export const AMBIGUOUS_UNITS = { en: [], de: [], tr: ['tsp'] }
 // `factor` converts a unit outside the enum to `unit`.
 const UNIT_SPELLINGS = [
   { unit: 'g', en: ['g', 'gr', 'gm', 'gms', 'gram', 'grams', 'gramme', 'grammes'], de: ['Gramm'] },
+  { unit: 'g', factor: 10, de: ['dag', 'dkg', 'Deka', 'Dekagramm'] },
   { unit: 'kg', en: ['kg', 'kgs', 'kilo', 'kilos', 'kilogram', 'kilograms'], de: ['Kilogramm'] },
   { unit: 'ml', en: ['ml', 'mls', 'cc', 'milliliter', 'milliliters', 'millilitre', 'millilitres'], tr: ['mililitre'] },
   { unit: 'ml', factor: 10, en: ['cl', 'centiliter', 'centiliters', 'centilitre', 'centilitres'], de: ['Zentiliter'] },
@@ -37,13 +38,13 @@ const UNIT_SPELLINGS = [
   {
     unit: 'tsp',
     en: ['t', 'tsp', 'tsps', 'teaspoon', 'teaspoons', 'teaspoonful'],
-    de: ['TL', 'Teel', 'Teelöffel', 'Teelöffeln'],
+    de: ['TL', 'Teel', 'Teelöffel', 'Teelöffeln', 'Kaffeelöffel'],
   },
   {
     unit: 'tbsp',
     en: ['tb', 'tbs', 'tbl', 'tbls', 'tbsp', 'tbsps', 'tblsp', 'tablespoon', 'tablespoons', 'tablespoonful'],
     de: ['EL', 'Essl', 'Esslöffel', 'Esslöffeln'],
-    tr: ['yk', 'yemek kaşığı', 'yemek kaşık', 'y. kaşığı', 'çorba kaşığı'],
+    tr: ['yk', 'y.k', 'yemek k', 'yemek kaşığı', 'yemek kaşık', 'y. kaşığı', 'çorba kaşığı'],
   },
   { unit: 'cup', en: ['c', 'cup', 'cups'] },
   { unit: 'cup', factor: 2, en: ['pt', 'pint', 'pints'] },
@@ -57,9 +58,13 @@ const UNIT_SPELLINGS = [
 ]
 
 // In another language these keys are a food or an ordinary word: "kase" is also "Käse".
-const HOMOGRAPH_KEYS = new Set(['kase', 'dal', 'sap', 'bag', 'c', 't'])
-// The one spelling in which case matters: "t" is a teaspoon.
-const TABLESPOON_LETTER = /^T\.?$/
+const HOMOGRAPH_KEYS = new Set(['kase', 'dal', 'sap', 'bag', 'c', 't', 'sub', 'tk', 'fl'])
+// In lower case these mean something else: "t" is a teaspoon, and "kl" is "klein".
+const KEYS_BY_UPPER_CASE_SPELLING = {
+  en: new Map(Object.entries({ T: 'tbsp', 'T.': 'tbsp' })),
+  de: new Map([['KL', 'tl']]),
+  tr: new Map(),
+}
 
 function listSpellings(language) {
   const unitSpellings = UNIT_SPELLINGS.flatMap(({ unit, factor = 1, [language]: spellings = [] }) =>
@@ -87,7 +92,9 @@ const INDEXES_BY_LANGUAGE = Object.fromEntries(
 
 /** Matches any spelling of a unit or measure in folded text, without a final dot. It checks no word boundary. */
 export const UNIT_SOURCE = buildPhraseSource(
-  ALL_SPELLINGS.map(([spelling]) => spelling).filter(spelling => !spelling.endsWith('.')),
+  [...ALL_SPELLINGS, ...LANGUAGES.flatMap(language => [...KEYS_BY_UPPER_CASE_SPELLING[language]])]
+    .map(([spelling]) => spelling)
+    .filter(spelling => !spelling.endsWith('.')),
 )
 
 /**
@@ -96,7 +103,7 @@ export const UNIT_SOURCE = buildPhraseSource(
  * where they conflict.
  */
 export function findUnit(spelling, language) {
-  const key = language === 'en' && TABLESPOON_LETTER.test(spelling) ? 'tbsp' : getPhraseKey(spelling)
+  const key = KEYS_BY_UPPER_CASE_SPELLING[language].get(spelling) ?? getPhraseKey(spelling)
   const sharedEntry = HOMOGRAPH_KEYS.has(key) ? null : SHARED_INDEX.get(key)
   return INDEXES_BY_LANGUAGE[language].get(key) ?? sharedEntry ?? null
 }

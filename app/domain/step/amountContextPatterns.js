@@ -2,21 +2,26 @@ import { buildPhraseSource } from '../quantity/textScanning'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 
 const APPROXIMATION = String.raw`(?:(?:about|approx\.|ca\.|etwa|yaklasik) )?`
-// Turkish marks a size with an ending: "400 g'lık".
-const SIZE_ENDING = String.raw`\.?['’ ]?l[iu]k`
 // The dot of an abbreviation ends no clause.
 const CLAUSE_PUNCTUATION = String.raw`[,;:!?]|(?<!\b(?:ca|approx|oz|lb|tsp|tbsp|gr))\.`
 
 function buildContextPatterns(vocabulary) {
   const buildWordSource = listName => `\\b${buildPhraseSource(vocabulary[listName])}\\b`
-  const container = `\\b${vocabulary.containerSource(buildPhraseSource(vocabulary.containers))}\\b`
+  const buildNounSource = listName => `\\b${vocabulary.buildNounSource(buildPhraseSource(vocabulary[listName]))}\\b`
+  const container = buildNounSource('containers')
+  const portion = buildNounSource('portions')
   const distributive = buildWordSource('distributives')
   const conjunction = buildWordSource('conjunctions')
   return {
-    sizeBefore: new RegExp(`${container} ?(?:\\(|a |von )${APPROXIMATION}$`),
-    sizeAfter: new RegExp(`^(?:${SIZE_ENDING}\\b|\\)?[ -](?:${buildWordSource('containerModifiers')} )*${container})`),
-    portionBefore: new RegExp(`${buildWordSource('portions')} (?:of|von|zu) ${APPROXIMATION}$`),
-    portionAfter: new RegExp(`^(?:${SIZE_ENDING})?\\)?[ -]${buildWordSource('portions')}`),
+    containerBefore: new RegExp(`${container} ?(?:\\(|a |von )${APPROXIMATION}$`),
+    containerAfter: new RegExp(`^\\)?[ -](?:${buildWordSource('containerModifiers')} )*${container}`),
+    sizePrefix: new RegExp(`${buildWordSource('sizePrefixes')} $`),
+    portionBefore: new RegExp(`${portion} (?:\\(|of |von |zu )${APPROXIMATION}$`),
+    portionAfter: new RegExp(`^\\)?[ -]${buildPhraseSource(vocabulary.portions)}[a-z]?\\b`),
+    placement: new RegExp(buildWordSource('placements')),
+    nonCount: new RegExp(`^${buildPhraseSource(vocabulary.nonCounts)}$`),
+    nonCountSuffix: new RegExp(`^ [a-z]+ ${buildWordSource('nonCountSuffixes')}`),
+    distributiveNumber: new RegExp(`^${buildPhraseSource(vocabulary.distributiveNumbers)}$`),
     clauseBoundary: new RegExp(`${CLAUSE_PUNCTUATION}|${conjunction}|${buildWordSource('clauseWords')}`),
     distributive: new RegExp(`${distributive}(?! ${buildWordSource('distributiveExceptions')})`),
     // In "2 Eier mit je 1 TL Salz", "je" belongs to the second amount.

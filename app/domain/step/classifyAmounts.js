@@ -1,31 +1,12 @@
 import { foldText } from '../text/foldText'
 import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
+import { getAmountRole, isPartOfListedAmount } from './amountRoles'
 import { findAmounts } from './findAmounts'
 import { findTemperatures } from './findTemperatures'
 import { getMatchContext } from './getMatchContext'
-import { mentionsIngredient } from './ingredientMentions'
 
 const LEADING_EQUIVALENT = /^(?: ?\([^)]*\)| ?\/ ?[\d.,]+ ?[a-z]+)/
 const ABBREVIATION_DOT = /^\.\s?[\p{Ll}()]/u
-
-function isPerPiece({ textBefore, textAfter }, options) {
-  const { clauseBoundary, distributive, foodList, fromNextAmount } = AMOUNT_CONTEXT_PATTERNS[options.language]
-  const listedFoods = foodList.exec(`${textBefore}#${textAfter}`)?.slice(1)
-  if (listedFoods?.every(food => mentionsIngredient(food, options))) return false
-
-  const clauseBefore = textBefore.split(clauseBoundary).at(-1)
-  const [clauseAfter] = textAfter.replace(fromNextAmount, '').split(clauseBoundary)
-  return distributive.test(clauseBefore) || distributive.test(clauseAfter)
-}
-
-function getRoleFromContext(amount, options) {
-  const { sizeBefore, sizeAfter, portionBefore, portionAfter, countPrefix } = AMOUNT_CONTEXT_PATTERNS[options.language]
-  const { textBefore, textAfter, isCount, isHyphenated } = amount
-  if (isHyphenated || (isCount && countPrefix.test(textBefore))) return 'fixed'
-  if (!isCount && (portionBefore.test(textBefore) || portionAfter.test(textAfter))) return 'perPiece'
-  if (!isCount && (sizeBefore.test(textBefore) || sizeAfter.test(textAfter))) return 'fixed'
-  return isPerPiece(amount, options) ? 'perPiece' : 'total'
-}
 
 function describeAmount(text, amount, options) {
   const { start, end, numberEnd } = amount
@@ -33,16 +14,17 @@ function describeAmount(text, amount, options) {
   const { textBefore, textAfter } = getMatchContext(text, { start, end: hasAbbreviationDot ? end + 1 : end })
   const isCount = amount.quantity.unit === 'piece' && amount.measure?.roundingClass !== 'spoon'
   const description = { ...amount, isCount, textBefore, textAfter: textAfter.replace(LEADING_EQUIVALENT, '') }
-  return { ...description, role: getRoleFromContext(description, options), hasEquivalent: false }
+  return { ...description, role: getAmountRole(description, options), hasEquivalent: false }
 }
 
-/** Returns `previous` and `current` with what the text between them, `separator`, says about both. */
-function linkAmounts(previous, current, separator, language) {
+/** Returns `previous` and `current` with what the `text` between them says about both. */
+function linkAmounts(text, previous, current, language) {
+  const separator = foldText(text.slice(previous.end, current.start))
   const { equivalentSeparator, listSeparator } = AMOUNT_CONTEXT_PATTERNS[language]
   if (previous.quantity.unit !== current.quantity.unit && equivalentSeparator.test(separator)) {
     if (previous.measure?.isPackage) return [previous, { ...current, role: 'fixed' }]
     const hasEquivalent = !previous.isCount && !current.isCount
-    const role = previous.role === 'total' ? current.role : previous.role
+    const role = previous.role === 'total' || current.hasSizeEnding ? current.role : previous.role
     return [
       { ...previous, hasEquivalent: previous.hasEquivalent || hasEquivalent },
       { ...current, role, hasEquivalent },
@@ -55,7 +37,7 @@ function linkAmounts(previous, current, separator, language) {
 }
 
 /**
- * Returns the result of `findAmounts`, without temperatures, with these added fields:
+ * Returns the result of `findAmounts`, without temperatures and number words that measure no ingredient. It adds:
  * - role: 'total' follows the ratio and the unit system, 'perPiece' only the unit system, and 'fixed' neither.
  * - isCount: the amount is a number of things, not a weight or volume.
  * - hasEquivalent: an adjacent amount gives the same weight or volume in another unit.
@@ -67,12 +49,10 @@ export function classifyAmounts(text, options) {
   for (const amount of findAmounts(text, options.language)) {
     if (temperatureEnds.has(amount.end)) continue
     const current = describeAmount(text, amount, options)
+    if (current.isInWords && !isPartOfListedAmount(current, options)) continue
+
     const previous = amounts.pop()
-    if (!previous) amounts.push(current)
-    else
-      amounts.push(
-        ...linkAmounts(previous, current, foldText(text.slice(previous.end, current.start)), options.language),
-      )
+    amounts.push(...(previous ? linkAmounts(text, previous, current, options.language) : [current]))
   }
   return amounts
 }

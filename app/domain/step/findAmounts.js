@@ -1,45 +1,76 @@
-import { NUMBER_SOURCE, parseNumber } from '../quantity/parseNumber'
+import { NUMBER_WORDS, parseNumberPhrase } from '../quantity/numberWords'
+import { NUMBER_SOURCE } from '../quantity/parseNumber'
+import { MIN_AMOUNT } from '../quantity/roundAmount'
 import { findFoldedMatches, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { findUnit, UNIT_SOURCE } from '../quantity/unitVocabulary'
+import { LANGUAGES } from '../recipe/enums'
+import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
 
 // A Turkish possessive ending on a unit's full name: "100 gramını".
-const UNIT_ENDING = String.raw`(?<=[a-z]{4})(?=(?:s?i)?ni\b)`
-const AMOUNT_PATTERN = new RegExp(
-  [
-    `(?<![a-z])(?<number>${NUMBER_SOURCE})(?:${RANGE_SEPARATOR_SOURCE}(?<maxNumber>${NUMBER_SOURCE}))?`,
-    String.raw`(?:(?:(?<hyphen>-)|\s{0,2})(?<unit>${UNIT_SOURCE})(?:(?![a-z])|${UNIT_ENDING}))?`,
-  ].join(''),
+const POSSESSIVE_ENDING = String.raw`(?<=[a-z]{4})(?=(?:s?i)?ni\b)`
+// Turkish marks a size with an ending: "400 g'lık", "45 gramlık".
+const SIZE_ENDING = String.raw`\.?['’ ]?l[iu]k\b`
+const BARE_COUNT = { unit: 'piece', factor: 1, unitLabel: null, measure: null }
+const LEADING_LETTER = /^[a-z]/
+const MAX_AMOUNT = 1_000_000
+
+function compileNumberPattern(language) {
+  const { amountWordSource, additionSource } = NUMBER_WORDS[language]
+  const number = String.raw`${amountWordSource}(?=\s)|${NUMBER_SOURCE}`
+  const parts = [
+    String.raw`(?<![a-z\d])(?=\S)(?<number>${number})(?:\s(?<addition>${additionSource})(?=\s))?`,
+    `(?:${RANGE_SEPARATOR_SOURCE}(?<maxNumber>${number}))?`,
+  ]
+  return new RegExp(parts.join(''), 'g')
+}
+
+const NUMBER_PATTERNS = Object.fromEntries(LANGUAGES.map(language => [language, compileNumberPattern(language)]))
+const UNIT_PATTERN = new RegExp(
+  String.raw`^(?:(?<hyphen>-)|\s{0,2})(?<unit>${UNIT_SOURCE})(?:(?<sizeEnding>${SIZE_ENDING})|(?![a-z])|${POSSESSIVE_ENDING})`,
   'g',
 )
-const BARE_COUNT = { unit: 'piece', factor: 1, unitLabel: null, measure: null }
-const UNIT_TEXT = /\P{N}*$/u
+const MAX_UNIT_LENGTH = 40
 
-function parseAmount(text, { start, end, groups }, language) {
-  const unitText = groups.unit ? UNIT_TEXT.exec(text.slice(start, end))[0] : ''
-  const unitEntry = findUnit(unitText.trim(), language)
+function readUnit(text, language) {
+  const [match] = findFoldedMatches(text, UNIT_PATTERN)
+  if (!match) return null
+
+  const { unit, hyphen, sizeEnding } = match.groups
+  // The unfolded spelling tells "T" from "t".
+  const entry = findUnit(sizeEnding ? unit : text.slice(0, match.end).trim(), language)
+  return entry && { ...entry, length: match.end, hyphen, sizeEnding }
+}
+
+function parseAmount(text, { start, end: numberEnd, groups }, language) {
+  const unitEntry = readUnit(text.slice(numberEnd, numberEnd + MAX_UNIT_LENGTH), language)
+  const { nonCount, distributiveNumber } = AMOUNT_CONTEXT_PATTERNS[language]
+  if (distributiveNumber.test(groups.number) || (!unitEntry && nonCount.test(groups.number))) return null
+
   const { unit, factor, unitLabel, measure } = unitEntry ?? BARE_COUNT
-  const [amount, maxAmount] = [groups.number, groups.maxNumber ?? ''].map(
-    number => (parseNumber(number, language) ?? 0) * factor,
-  )
-  if (amount === 0 || (groups.maxNumber && maxAmount <= amount)) return null
+  const amount = parseNumberPhrase(groups, language) * factor
+  const maxAmount = groups.maxNumber ? parseNumberPhrase({ number: groups.maxNumber }, language) * factor : null
+  if (amount < MIN_AMOUNT || (maxAmount ?? amount) > MAX_AMOUNT) return null
+  if (maxAmount !== null && maxAmount <= amount) return null
 
-  const numberEnd = end - unitText.length
   return {
     start,
-    end: unitEntry ? end : numberEnd,
+    end: numberEnd + (unitEntry?.length ?? 0),
     numberEnd,
-    quantity: { amount, maxAmount: maxAmount || null, unit, unitLabel },
+    quantity: { amount, maxAmount, unit, unitLabel },
     measure,
-    isHyphenated: Boolean(groups.hyphen),
+    isInWords: LEADING_LETTER.test(groups.number),
+    isSingleUnit: amount === factor,
+    isHyphenated: Boolean(unitEntry?.hyphen),
+    hasSizeEnding: Boolean(unitEntry?.sizeEnding),
   }
 }
 
 /**
- * Returns each number or range in `text`, with its unit, as { start, end, numberEnd, quantity, measure, isHyphenated }.
- * A number without a unit has the unit 'piece'.
+ * Returns each number or range in `text`, with its unit, as { start, end, numberEnd, quantity, measure, isInWords,
+ * isSingleUnit, isHyphenated, hasSizeEnding }. A number without a unit has the unit 'piece'.
  */
 export function findAmounts(text, language) {
-  return findFoldedMatches(text, AMOUNT_PATTERN)
+  return findFoldedMatches(text, NUMBER_PATTERNS[language])
     .map(match => parseAmount(text, match, language))
     .filter(Boolean)
 }

@@ -13,11 +13,13 @@ const DEGREE_SIGN = '[°º˚]'
 const CELSIUS_WORD = 'grad(?![a-z])|(?:santigrat )?derece'
 const DEGREE_WORD = `${DEGREE_SIGN}|deg(?:rees?)?(?![a-z])|(?<celsiusWord>${CELSIUS_WORD})`
 const SCALE_NAME = '(?:celsius|centigrade|santigrat|fahrenheit|[cf℃℉])(?![a-z])'
+// "Bake at 350 for an hour" has neither a degree sign nor a scale.
+const BARE_OVEN_SETTING_END = String.raw`(?<=\b(?:oven|preheat|bake|roast) (?:to|at) [3-5]\d[05])(?=$|[.,;]| (?:for|and|until) )`
 const TEMPERATURE_PATTERN = new RegExp(
   [
     `(?<sign>${SIGN})?(?<number>${NUMBER_SOURCE})`,
     `(?:${DEGREE_SIGN}?${RANGE_SEPARATOR_SOURCE}(?<maxNumber>${NUMBER_SOURCE}))?`,
-    String.raw`(?:[\s-]{0,2}(?:${DEGREE_WORD})(?:\s{0,2}(?<scaleName>${SCALE_NAME}))?|\s?(?<bareScaleName>${SCALE_NAME}))`,
+    String.raw`(?:[\s-]{0,2}(?:${DEGREE_WORD})(?:\s{0,2}(?<scaleName>${SCALE_NAME}))?|\s?(?<bareScaleName>${SCALE_NAME})|${BARE_OVEN_SETTING_END})`,
   ].join(''),
   'g',
 )
@@ -35,7 +37,6 @@ function getScale({ scaleName, bareScaleName, celsiusWord }, degrees) {
 }
 
 function isTemperature({ scaleName, bareScaleName }, degrees, { textBefore, textAfter }) {
-  if (degrees === null || degrees > MAX_DEGREES) return false
   if (bareScaleName) return !BARE_LETTER.test(bareScaleName) || degrees >= MIN_BARE_LETTER_DEGREES
   return Boolean(scaleName) || !(ANGLE_BEFORE.test(textBefore) || ANGLE_AFTER.test(textAfter))
 }
@@ -43,6 +44,9 @@ function isTemperature({ scaleName, bareScaleName }, degrees, { textBefore, text
 function parseTemperature(text, match) {
   const { start, end, groups } = match
   const degrees = parseNumber(groups.number, 'en')
+  const maxDegrees = groups.maxNumber ? parseNumber(groups.maxNumber, 'en') : null
+  if (degrees === null || Math.max(degrees, maxDegrees) > MAX_DEGREES) return null
+
   const context = getMatchContext(text, match)
   if (!isTemperature(groups, degrees, context)) return null
 
@@ -50,7 +54,7 @@ function parseTemperature(text, match) {
     start,
     end,
     degrees: groups.sign ? -degrees : degrees,
-    maxDegrees: groups.maxNumber ? parseNumber(groups.maxNumber, 'en') : null,
+    maxDegrees,
     ...getScale(groups, degrees),
     isDifference: DIFFERENCE_BEFORE.test(context.textBefore),
   }

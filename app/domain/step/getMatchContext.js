@@ -8,10 +8,10 @@ function foldSlice(text, start, end) {
   return foldText(text.slice(Math.max(0, start), end)).replace(WHITESPACE_RUNS, ' ')
 }
 
-/** Returns the folded, single-spaced text on both sides of the span from `start` to `end`. */
-export function getMatchContext(text, { start, end }) {
+/** Returns `length` characters of folded, single-spaced text on both sides of the span from `start` to `end`. */
+export function getMatchContext(text, { start, end }, length = CONTEXT_LENGTH) {
   return {
-    textBefore: foldSlice(text, start - CONTEXT_LENGTH, start),
-    textAfter: foldSlice(text, end, end + CONTEXT_LENGTH),
+    textBefore: foldSlice(text, start - length, start),
+    textAfter: foldSlice(text, end, end + length),
   }
 }

@@ -1,8 +1,12 @@
-import { FOOD_VOCABULARY } from '../food/foodVocabulary'
-import { splitFoldedWords, stemWord } from '../food/foodWords'
+import { isDescriptor, splitFoldedWords, stemWord } from '../food/foodWords'
+import { foldText } from '../text/foldText'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 
 const LEADING_WORDS = /^(?: [a-z-]+){1,5}/
+
+function splitLeadingWords(textAfter) {
+  return splitFoldedWords(LEADING_WORDS.exec(textAfter)?.[0] ?? '')
+}
 
 function listWordForms(word, language) {
   return [word, stemWord(word, language), ...AMOUNT_VOCABULARIES[language].nounSuffixes.map(suffix => word + suffix)]
@@ -14,9 +18,7 @@ function includesWordForm(words, word, language) {
 }
 
 function isModifier(word, language) {
-  const { descriptors, descriptorPattern } = FOOD_VOCABULARY[language]
-  const isDescriptor = descriptors.includes(word) || descriptors.includes(stemWord(word, language))
-  return isDescriptor || descriptorPattern.test(word) || AMOUNT_VOCABULARIES[language].fillers.includes(word)
+  return isDescriptor(word, language) || AMOUNT_VOCABULARIES[language].fillers.some(filler => foldText(filler) === word)
 }
 
 function findCountedNoun(words, { name, unitLabel }, language) {
@@ -31,11 +33,23 @@ function findCountedNoun(words, { name, unitLabel }, language) {
 
 /** Returns { ingredient, noun } when the folded `textAfter` a number names an ingredient counted in pieces, or null. */
 export function findCountedIngredient(textAfter, { ingredients, language }) {
-  const words = splitFoldedWords(LEADING_WORDS.exec(textAfter)?.[0] ?? '')
+  const words = splitLeadingWords(textAfter)
   const mentions = ingredients
     .filter(ingredient => ingredient.unit === 'piece')
     .map(ingredient => ({ ingredient, noun: findCountedNoun(words, ingredient, language) }))
   return mentions.find(mention => mention.noun !== null) ?? null
+}
+
+/** Returns the ingredients that the folded `textAfter` a unit names, directly or after modifiers: " of warm milk". */
+export function findMeasuredIngredients(textAfter, { ingredients, language }) {
+  const words = splitLeadingWords(textAfter)
+  const nounIndex = words.findIndex(word => !isModifier(word, language))
+  const phrase = nounIndex === -1 ? words : words.slice(0, nounIndex + 1)
+  return ingredients.filter(ingredient => {
+    const nameWords = splitFoldedWords(ingredient.name[language])
+    const keywords = nameWords.filter(word => word === nameWords.at(-1) || !isDescriptor(word, language))
+    return phrase.some(word => includesWordForm(keywords, word, language))
+  })
 }
 
 export function mentionsIngredient(text, { ingredients, language }) {

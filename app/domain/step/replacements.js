@@ -3,6 +3,8 @@ import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
 import { UNIT_DEFINITIONS } from '../quantity/units'
 
 const LETTER = /\p{L}/u
+// The vowel of the Turkish size ending follows the spoken unit: "gramlık", "onsluk", "librelik".
+const SIZE_ENDINGS = { g: "'lık", kg: "'lık", oz: "'luk", lb: "'lik" }
 
 /** Returns the unit system in which `quantity` is not converted. Spoons stay spoons in Metric. */
 export function getOwnUnitSystem(quantity) {
@@ -10,13 +12,14 @@ export function getOwnUnitSystem(quantity) {
 }
 
 /** Returns the replacement, [{ start, end, text }], for one result of `findAmounts`, or [] when its value stays. */
-export function replaceAmount({ start, end, numberEnd, quantity }, options) {
+export function replaceAmount({ start, end, numberEnd, quantity, hasSizeEnding }, options) {
   const { amount, maxAmount, unit } = getDisplayQuantity(quantity, options)
   if (amount === quantity.amount && maxAmount === quantity.maxAmount && unit === quantity.unit) return []
 
   const isPlainCount = unit === 'piece' && quantity.unitLabel === null
   const text = formatQuantity(quantity, { ...options, hasVolumeSuffix: unit !== 'piece' })
-  return [{ start, end: isPlainCount ? numberEnd : end, text }]
+  const ending = hasSizeEnding ? SIZE_ENDINGS[unit] : ''
+  return [{ start, end: isPlainCount ? numberEnd : end, text: text + ending }]
 }
 
 /** Returns `text` from `start` to `end` with the ordered, disjoint `replacements` of that span applied. */

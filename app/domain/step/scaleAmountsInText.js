@@ -4,6 +4,7 @@ import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
 import { findMeasure } from '../quantity/unitVocabulary'
 import { foldText } from '../text/foldText'
 import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
+import { countsProducedShapes } from './amountRoles'
 import { classifyAmounts } from './classifyAmounts'
 import { convertTemperatures } from './convertTemperatures'
 import { CONTEXT_LENGTH } from './getMatchContext'
@@ -27,7 +28,8 @@ function inflectFoodName(text, { end, quantity }, { ingredient, noun }, options)
 
 function replaceCount(text, amount, options) {
   const replacements = amount.role === 'total' ? replaceAmount(amount, options) : []
-  if (replacements.length === 0 || amount.measure) return replacements
+  if (replacements.length === 0) return []
+  if (amount.measure) return countsProducedShapes(amount, options) ? [] : replacements
 
   const mention = findCountedIngredient(amount.textAfter, options)
   if (!mention) return []

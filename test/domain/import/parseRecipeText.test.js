@@ -90,9 +90,49 @@ test.each([
   ['Prep time: 10 min', null],
   ['Zubereitung: ca. 45 Min.', 45],
   ['Toplam süre: 1 saat 15 dakika', 75],
+  ['40 min. Gesamtzeit 20 min. Zubereitungszeit', 40],
+  ['15dk Hazırlık, 30dk Pişirme', 45],
   ['35 min', 35],
 ])('%j gives %p total minutes', (facts, expectedMinutes) => {
   expect(parseWithFacts(facts).totalMinutes).toBe(expectedMinutes)
+})
+
+test.each([
+  ['Zutaten\n1\nkg\nKürbis\n2\nKarotten\n400\nml\nBrühe', ['1 kg Kürbis', '2 Karotten', '400 ml Brühe']],
+  ['Ingredients\n2\npounds\nbeef\n, cubed\n3\ncarrots', ['2 pounds beef, cubed', '3 carrots']],
+  ['Zutaten\n500 gMehl\n2 ELÖl\n1 BioZitrone', ['500 g Mehl', '2 EL Öl', '1 BioZitrone']],
+  ['Das brauchts\nMenge\tZutaten\n1 kg\tKartoffeln\n2 dl\tRahm', ['1 kg Kartoffeln', '2 dl Rahm']],
+  ['Ingredients\nDeselect All\nTwo 8-ounce steaks\nSalt', ['Two 8-ounce steaks', 'Salt']],
+  ['Für den Salat brauchst du 2 Gurken, 1 Becher Joghurt, Dill.', ['2 Gurken', '1 Becher Joghurt', 'Dill']],
+])('%j gives its ingredient lines', (text, expectedLines) => {
+  expect(parseRecipeText(text).ingredients.map(ingredient => ingredient.sourceLine)).toEqual(expectedLines)
+})
+
+test.each([
+  ['Kuchen – Foto: Eva Muster\nDen Teig rühren.', ['Den Teig rühren.']],
+  ['Den Teig rühren.\nBackzeit: 55 Min.\nDann kühlen.', ['Den Teig rühren.', 'Backzeit: 55 Min.', 'Dann kühlen.']],
+  ['Den Teig rühren.\nWir geben keine Garantie und übernehmen keine Haftung.', ['Den Teig rühren.']],
+  ['Teig rühren.\nNährwerte pro Stück: 300 kcal | 9 g E | 8 g F | 40 g KH\nReste kühlen.', ['Teig rühren.']],
+  [
+    'Gut rühren. Kurz kneten.\nDünn ausrollen. Hell backen.\nGut rühren.\nKurz kneten.\nDünn ausrollen.\nHell backen.',
+    ['Gut rühren.', 'Kurz kneten.', 'Dünn ausrollen.', 'Hell backen.'],
+  ],
+  [
+    'Gut rühren. Mehl zugeben.\nMilch zugießen.\nGut rühren.',
+    ['Gut rühren. Mehl zugeben.', 'Milch zugießen.', 'Gut rühren.'],
+  ],
+])('the method %j gives its steps', (method, expectedSteps) => {
+  const { steps } = parseRecipeText(`Zutaten\n2 Eier\n100 g Mehl\nZubereitung\n${method}`)
+
+  expect(steps.map(step => step.text)).toEqual(expectedSteps)
+})
+
+test.each([
+  ['title: Waffeln', { title: 'Waffeln' }],
+  ['Hier das Rezept für Waffeln', { title: 'Waffeln' }],
+  ['Waffeln (10 Stück)', { title: 'Waffeln', baseYield: 10, yieldUnit: 'piece' }],
+])('the first line %j gives %j', (firstLine, expectedFields) => {
+  expect(parseRecipeText(`${firstLine}\n2 Eier\n100 g Mehl\nAlles verrühren.`)).toMatchObject(expectedFields)
 })
 
 test('a breadcrumb gives the title', () => {

@@ -186,3 +186,21 @@ test('an archive with any damaged byte is read, or fails with a code or an entry
 
   await fc.assert(property, { seed: 7, numRuns: 500 })
 })
+
+test('a title of invisible characters is replaced by the file name', async () => {
+  const { recipe } = await readMelaFields({ title: '\u200b', ingredients: '2 leeks' })
+
+  expect(recipe.title).toBe('Stew')
+})
+
+test.each([
+  ['compressedSize', 20],
+  ['headerOffset', 42],
+])('an entry whose %s exceeds the file causes no read beyond its end', async (fieldName, fieldOffset) => {
+  const bytes = Buffer.from(zipSync({ 'Soup.melarecipe': MELA_SOUP }))
+  bytes.writeUInt32LE(100_000, bytes.indexOf(DIRECTORY_SIGNATURE) + fieldOffset)
+  const file = buildFile('All.melarecipes', bytes)
+
+  await expect(readFirstEntry(file)).rejects.toMatchObject({ entryName: 'Soup' })
+  expect(file.readBytes.mock.calls.filter(([offset, length]) => offset + length > file.size)).toEqual([])
+})

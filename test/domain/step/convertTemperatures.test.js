@@ -22,6 +22,24 @@ test.each([
   expect(convertText(imperialText, 'metric')).toBe(metricText)
 })
 
+test.each([
+  ['Roast until the internal temperature is 165 degrees.', 'Roast until the internal temperature is 74 °C.'],
+  ['Cook to 145 degrees in the thickest part.', 'Cook to 63 °C in the thickest part.'],
+  ['Roast at 180 degrees to an internal 75 degrees.', 'Roast at 180 degrees to an internal 75 degrees.'],
+  ['Bake at 350 for an hour.', 'Bake at 180 °C for an hour.'],
+])('the context gives the scale in %s', (text, expected) => {
+  expect(convertText(text, 'metric')).toBe(expected)
+})
+
+test.each([
+  ['en', 'Rest until the center is warm, and bring the oil to 190 °C.', '375 °F'],
+  ['de', 'Den Zucker bei mittlerer Hitze auf 105 °C kochen.', '221 °F'],
+  ['de', 'Bei schwacher Hitze weich schmoren (90 °C).', '194 °F'],
+  ['tr', 'Yumuşayana (içi 90 °C) kadar fırınlayın.', '194 °F'],
+])('a setting is told from a reading in %s: %s', (language, text, expected) => {
+  expect(convertText(text, 'imperial', language)).toContain(expected)
+})
+
 test('a core temperature is not rounded below the safe minimum', () => {
   expect(convertText('Cook the patties to 160°F.', 'metric')).toBe('Cook the patties to 72 °C.')
 })

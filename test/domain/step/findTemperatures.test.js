@@ -7,6 +7,7 @@ test.each([
   ['Bake at 375 DEGREES FAHRENHEIT.', '375 DEGREES FAHRENHEIT', 375, 'F'],
   ['Use a 425-degree oven.', '425-degree', 425, 'F'],
   ['Turn the oven to 400 degrees.', '400 degrees', 400, 'F'],
+  ['\u{1d15e} 200 °C', '200 °C', 200, 'C'],
   ['Freeze at -18 °C.', '-18 °C', -18, 'C'],
   ['Klöße bei 180°\u00a0C backen.', '180°\u00a0C', 180, 'C'],
   ['Bei 56,5 ℃ garen.', '56,5 ℃', 56.5, 'C'],
@@ -27,6 +28,7 @@ test.each([
   'Den Teig um 90 Grad drehen.',
   'Hamuru 90 derece çevirin.',
   'Add 2 gradually.',
+  'Heat to 180–99999 °C.',
 ])('%j has no temperature', text => {
   expect(findTemperatures(text)).toEqual([])
 })

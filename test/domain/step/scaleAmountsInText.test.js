@@ -9,6 +9,9 @@ const INGREDIENTS = [
   buildNamedQuantity(2, 'piece', 'large red onions'),
   buildNamedQuantity(2, 'can', 'beans'),
   buildNamedQuantity(500, 'g', 'potatoes'),
+  buildNamedQuantity(1, 'piece', 'lemon'),
+  buildNamedQuantity(2, 'l', 'water'),
+  buildNamedQuantity(2, 'su bardağı', 'süt'),
   ...['salt', 'pepper', 'Salz', 'Pfeffer'].map(name => buildNamedQuantity(1, 'tsp', name)),
 ]
 
@@ -46,6 +49,17 @@ test.each([
     '4 große Eier mit je 2 TL Salz und Pfeffer verrühren.',
   ],
   ['tr', '2 adet yumurtayı 1 su bardağı sütle çırpın.', '4 adet yumurtayı 2 su bardağı sütle çırpın.'],
+  ['en', 'Whisk two eggs with half a cup of milk.', 'Whisk 4 eggs with 240 ml of milk.'],
+  ['en', 'Add a teaspoon of salt and two cans beans.', 'Add 2 tsp of salt and 4 cans beans.'],
+  ['en', 'Add one and a half tablespoons oil.', 'Add 3 tbsp oil.'],
+  ['en', 'Add two or three tablespoons oil.', 'Add 4–6 tbsp oil.'],
+  ['en', 'Squeeze half a lemon.', 'Squeeze 1 lemon.'],
+  ['en', 'Put 1 tsp salt in the center of the flour.', 'Put 2 tsp salt in the center of the flour.'],
+  ['en', 'Add 2 slices of lemon.', 'Add 4 slices of lemon.'],
+  ['de', 'Zwei Eier mit einem halben Liter Milch verrühren.', '4 Eier mit 1 l Milch verrühren.'],
+  ['de', 'Die 2 übrigen Eier und 5 dag Mehl zugeben.', 'Die 4 übrigen Eier und 100 g Mehl zugeben.'],
+  ['tr', 'İki yumurtayı yarım su bardağı sütle çırpın.', '4 yumurtayı 1 su bardağı sütle çırpın.'],
+  ['tr', '1 buçuk su bardağı un ekleyin.', '3 su bardağı un ekleyin.'],
   ['tr', 'Unun 100 gramını ayırın.', "Unun 200 g'ını ayırın."],
 ])('%s × 2: %s', (language, text, expected) => {
   expect(scaleText(text, { ratio: 2, language })).toBe(expected)
@@ -65,6 +79,27 @@ test.each([
   ['en', 'Set out 2 large bowls.'],
   ['en', 'Grate 2 potatoes.'],
   ['en', 'Cook 3 minutes until eggs set.'],
+  ['en', 'Flatten the dough and put 1 tbsp in the center.'],
+  ['en', 'Pour into four cups.'],
+  ['en', 'Divide among 4 cups and chill.'],
+  ['en', 'I use a 7 quart.'],
+  ['en', 'Use a teaspoon to hollow them out.'],
+  ['en', 'Brush with an egg wash.'],
+  ['en', 'Add half the eggs, then quarter the onions.'],
+  ['en', 'Top with half an egg.'],
+  ['en', 'Drain, keeping a cup of the water.'],
+  ['en', 'Roll into a log and cut 12 slices.'],
+  ['en', 'Choose a bird of about 5 kg.'],
+  ['en', 'Add 0.0000001 tsp salt and 9999999999999999999999999 g pepper.'],
+  ['de', 'Teigstücke von 55 g flach drücken.'],
+  ['de', '4 Kugeln formen.'],
+  ['de', '1 TL Füllung in die Mitte setzen.'],
+  ['de', 'Mit einem Esslöffel Nocken abstechen.'],
+  ['de', 'Mit zwei Teelöffeln Häufchen auf das Blech setzen.'],
+  ['en', 'Shape quenelles with two tablespoons.'],
+  ['tr', 'Ortasına 1 tatlı kaşığı harç koyun.'],
+  ['tr', 'İkişer yemek kaşığı süt dökün.'],
+  ['tr', 'Pürüzsüz bir yumurta karışımı elde edin.'],
   ['de', 'Kugeln à ca. 125 g formen.'],
   ['de', 'Je 1 EL Teig in die Pfanne geben.'],
   ['de', 'Eine Auflaufform (ca. 2 l) fetten.'],
@@ -96,6 +131,12 @@ test.each([
   ['tr', '1 yumurta kırın.', 3, '3 yumurta kırın.'],
 ])('a counted food follows its number in %s: %s', (language, text, ratio, expected) => {
   expect(scaleText(text, { ratio, language, foodIndex: createFoodIndex([EGG]) })).toBe(expected)
+})
+
+test('a Turkish portion weight converts with its ending', () => {
+  const options = { ratio: 2, unitSystem: 'imperial', language: 'tr' }
+
+  expect(scaleText("80 g'lık toplar yapın.", options)).toBe("2,8 oz'luk toplar yapın.")
 })
 
 test('metric text at ratio 1 is untouched', () => {

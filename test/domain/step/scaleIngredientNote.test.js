@@ -1,3 +1,4 @@
+import { parseIngredientLine } from '../../../app/domain/import/parseIngredientLine'
 import { scaleIngredientNote } from '../../../app/domain/step/scaleAmountsInText'
 import { buildQuantity } from '../quantity/buildQuantity'
 
@@ -26,4 +27,10 @@ test.each([
   [1, 'g', null, 'en'],
 ])('%j %s × 2 keeps the note %j', (amount, unitName, note, language) => {
   expect(scaleIngredientNote(note, buildQuantity(amount, unitName), { ratio: 2, language })).toBe(note)
+})
+
+test.each(['6 oz', '6 to 8 oz', 'about 6 ounces', '6 oz/170 g'])('4 (%s) fillets × 2 keeps the size', size => {
+  const ingredient = parseIngredientLine(`4 (${size}) fillets`, 'en')
+
+  expect(scaleIngredientNote(ingredient.note, ingredient, { ratio: 2, language: 'en' })).toBe(`${size} each`)
 })

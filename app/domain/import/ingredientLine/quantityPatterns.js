@@ -1,6 +1,6 @@
-import { DURATION_VOCABULARIES } from '../../duration/durationVocabulary'
+import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
-import { buildPhraseSource, getPhraseKey, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
+import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
 import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
 import { LANGUAGES } from '../../recipe/enums'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
@@ -27,16 +27,10 @@ export const SECOND_AMOUNT_PREFIX = compilePrefix(`${PARENTHESIS}|(?:[/|=–-] ?
 
 function compileVocabulary(language) {
   const vocabulary = INGREDIENT_VOCABULARY[language]
-  const { numberWords, additions } = DURATION_VOCABULARIES[language]
-  const valuesByWord = { ...numberWords, ...vocabulary.numberWords }
-  const nonAmount = buildPhraseSource(vocabulary.nonAmounts) + WORD_END
-  const numberWord = `(?<word>(?!${nonAmount})${buildPhraseSource(Object.keys(valuesByWord))})(?= )`
-  const addition = buildPhraseSource(Object.keys(additions))
-  const valueEntries = Object.entries({ ...valuesByWord, ...additions })
+  const { amountWordSource, additionSource } = NUMBER_WORDS[language]
   return {
-    valuesByKey: new Map(valueEntries.map(([phrase, value]) => [getPhraseKey(phrase), value])),
     number: compilePrefix(
-      `(?:(?<digits>${NUMBER_SOURCE})${DISTRIBUTIVE_ENDING}|${numberWord})(?: (?<addition>${addition}) )?`,
+      `(?<number>${NUMBER_SOURCE}|${amountWordSource}(?= ))${DISTRIBUTIVE_ENDING}(?: (?<addition>${additionSource}) )?`,
     ),
     approximation: compilePrefix(`${buildPhraseSource(vocabulary.approximations)}${WORD_END}`),
     unitModifiers: compilePrefix(`(?:${buildPhraseSource(vocabulary.unitModifiers)} ){1,2}`),

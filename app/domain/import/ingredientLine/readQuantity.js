@@ -1,7 +1,7 @@
-import { parseNumber } from '../../quantity/parseNumber'
-import { getPhraseKey } from '../../quantity/textScanning'
+import { parseNumberPhrase } from '../../quantity/numberWords'
+import { MIN_AMOUNT } from '../../quantity/roundAmount'
 import { convertAmount, UNIT_DEFINITIONS } from '../../quantity/units'
-import { findUnit } from '../../quantity/unitVocabulary'
+import { findUnit, UNIT_SOURCE } from '../../quantity/unitVocabulary'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import {
   MULTIPLIER_PREFIX,
@@ -17,18 +17,18 @@ const PLAIN_PIECE = { unit: 'piece', factor: 1, unitLabel: null }
 const MAX_AMOUNT = 100_000
 // What makes a number part of a name: "3,5% Milch", "7up", "5-spice", "10:30".
 const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|\p{L}{1,2}(?!\p{L})|['’"”]|-\p{L}|[:/]\d)/u
-const PLAIN_SIZE = /^[^\p{L}]+\p{L}+\.?$/u
+// "6 oz" or "about 6 to 8 oz", but not "6 oz each" or "2 lb total".
+const UNQUALIFIED_SIZE = new RegExp(String.raw`^(?!je |à |total).*[\d¼-¾][ -]?${UNIT_SOURCE}\.?$`, 'i')
 const NOTE_DELIMITERS = /^[([/|=–-] ?|[)\]]$/g
 
 function readNumber(text, language) {
-  const { number, valuesByKey } = QUANTITY_PATTERNS[language]
-  const match = takePrefix(text, number)
+  const match = takePrefix(text, QUANTITY_PATTERNS[language].number)
   if (!match) return null
 
-  const { digits, word, addition } = match.groups
-  const baseValue = digits ? parseNumber(digits, language) : valuesByKey.get(getPhraseKey(word))
-  const value = baseValue + (addition ? valuesByKey.get(getPhraseKey(addition)) : 0)
-  return value > 0 && value <= MAX_AMOUNT ? { value, suffix: text.slice(match.prefix.length), rest: match.rest } : null
+  const value = parseNumberPhrase(match.groups, language)
+  return value >= MIN_AMOUNT && value <= MAX_AMOUNT
+    ? { value, suffix: text.slice(match.prefix.length), rest: match.rest }
+    : null
 }
 
 function readBareUnit(text, language) {
@@ -66,7 +66,9 @@ function readTerm(text, language) {
   // The size in "2 (6 oz) fillets" must not scale with the count; that of a package never does.
   const isSizePerPiece = number.value > 1 && (unit?.unit ?? 'piece') === 'piece' && !unit?.measure?.isPackage
   const { formatSizePerPiece } = INGREDIENT_VOCABULARY[language]
-  const sizeNotes = size.notes.map(note => (isSizePerPiece && PLAIN_SIZE.test(note) ? formatSizePerPiece(note) : note))
+  const sizeNotes = size.notes.map(note =>
+    isSizePerPiece && UNQUALIFIED_SIZE.test(note) ? formatSizePerPiece(note) : note,
+  )
   const term = unit ?? { ...PLAIN_PIECE, notes: [], rest: size.rest }
   return { ...term, value: number.value, hasUnit: unit !== null, notes: [...sizeNotes, ...term.notes] }
 }

@@ -1,4 +1,5 @@
 import { classifyLine } from '../line/classifyLine'
+import { isUnitOnly } from '../line/lineShapes'
 
 const BARE_INTEGER = /^\d+$/
 const TABLE_KINDS = ['amount', 'phrase']
@@ -23,8 +24,20 @@ function countNamedAmounts(lines, index, amountCount) {
   return nameCount >= amountCount ? amountCount : 1
 }
 
-function joinAmountAndName(amountLine, nameLine) {
-  return classifyLine({ text: `${amountLine.text} ${nameLine.text}`, hasBullet: amountLine.hasBullet })
+function joinCells(amountLine, nextLine) {
+  return classifyLine({ text: `${amountLine.text} ${nextLine.text}`, hasBullet: amountLine.hasBullet })
+}
+
+// A table can have one cell each for the number, the unit and the name.
+function joinNumbersAndUnits(lines) {
+  const isUnitCell = index =>
+    lines[index - 1]?.kind === 'amount' &&
+    lines[index - 1].words.length === 0 &&
+    lines[index + 1]?.kind === 'phrase' &&
+    isUnitOnly(lines[index].foldedText)
+  return lines
+    .map((line, index) => (isUnitCell(index + 1) ? joinCells(line, lines[index + 1]) : line))
+    .filter((line, index) => !isUnitCell(index))
 }
 
 // Only the end of a table shows that its names come first: the last amount has no name after it.
@@ -40,7 +53,7 @@ function joinNamesBeforeAmounts(lines) {
     if (lines[start - 2]?.kind === 'amount') continue
 
     for (let index = start; index <= end; index += 2) {
-      joinedLines[index] = joinAmountAndName(lines[index], lines[index - 1])
+      joinedLines[index] = joinCells(lines[index], lines[index - 1])
       joinedLines[index - 1] = null
     }
   }
@@ -56,7 +69,7 @@ function joinAmountsBeforeNames(lines) {
     start += amountCount
     const rowCount = countNamedAmounts(lines, start, amountCount)
     for (let nameIndex = start; nameIndex < start + rowCount; nameIndex++) {
-      joinedLines[nameIndex - rowCount] = joinAmountAndName(lines[nameIndex - rowCount], lines[nameIndex])
+      joinedLines[nameIndex - rowCount] = joinCells(lines[nameIndex - rowCount], lines[nameIndex])
       joinedLines[nameIndex] = null
     }
   }
@@ -68,5 +81,5 @@ function joinAmountsBeforeNames(lines) {
  * text recognition can give the whole column of amounts first.
  */
 export function joinSplitIngredients(lines) {
-  return joinAmountsBeforeNames(joinNamesBeforeAmounts(lines))
+  return joinAmountsBeforeNames(joinNamesBeforeAmounts(joinNumbersAndUnits(lines)))
 }

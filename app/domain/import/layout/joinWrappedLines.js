@@ -38,6 +38,14 @@ function continuesOnNextLine(lines, index, paragraphStart) {
   return isFullLine(lines, index, paragraphStart)
 }
 
+function joinParagraph(lines) {
+  if (!lines.at(-1).endsSentence && !lines[0].isNumbered) return lines
+
+  // A step that is joined to boilerplate would be removed with it.
+  const paragraph = joinLines(lines)
+  return paragraph.kind === 'control' ? lines : [paragraph]
+}
+
 /** Joins the lines of each hard-wrapped paragraph. */
 export function joinWrappedLines(lines) {
   const paragraphs = []
@@ -45,8 +53,7 @@ export function joinWrappedLines(lines) {
   while (start < lines.length) {
     let end = start
     while (continuesOnNextLine(lines, end, start)) end++
-    const paragraphLines = lines.slice(start, end + 1)
-    paragraphs.push(lines[end].endsSentence || lines[start].isNumbered ? joinLines(paragraphLines) : paragraphLines)
+    paragraphs.push(joinParagraph(lines.slice(start, end + 1)))
     start = end + 1
   }
   return paragraphs.flat()

@@ -2,7 +2,7 @@ import { classifyLine } from '../line/classifyLine'
 import { isInstruction } from '../line/isInstruction'
 import { startsWithUnit } from '../line/lineShapes'
 
-const BARE_NUMBER = /^(\d{1,2}) ?(?=[a-z])/
+const BARE_NUMBER = /^(\d{1,2})[ -]?(?=[a-z])/
 const MIN_PROSE_WORDS = 15
 const NUMBER_ONLY = /^\d{1,2}$/
 

@@ -30,7 +30,7 @@ function splitList(text, minAmountCount) {
 function splitLine(line, isMessage) {
   if (line.text.length > MAX_LIST_LENGTH || line.isNumbered) return [line]
 
-  const isIntroduced = line.text.includes(', ') && PHRASES.ingredientHeadings.matchesStart(line.words)
+  const isIntroduced = line.text.includes(', ') && PHRASES.ingredientHeadings.matchesPart(line.words)
   const [, labelText, content] = LABELED_TEXT.exec(line.text) || (isIntroduced && INTRODUCED_LIST.exec(line.text)) || []
   if (!labelText) return (isMessage && splitList(line.text, 2)) || [line]
 

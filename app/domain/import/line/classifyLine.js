@@ -1,10 +1,11 @@
 import { foldText } from '../../text/foldText'
-import { PHRASES, splitWords } from '../vocabulary/pageVocabulary'
+import { buildVocabularySource, PHRASES, splitWords } from '../vocabulary/pageVocabulary'
 import { startsWithFact } from './factPatterns'
 import {
   hasDigit,
   hasDuration,
   hasLeadingAmount,
+  hasLeadingWordAmount,
   hasSentenceEnd,
   hasTrailingAmount,
   isAmountOnly,
@@ -27,6 +28,7 @@ const UNIT_SWITCH = String.raw`metric$|^u\.s\.$`
 const PRICE = String.raw`^[$£€] ?\d|\d ?[€₺]`
 const ADDRESS = String.raw`^(?:https?:\S+|[@#]\w.*|\w{3,}\.\w{2,}\S*)$`
 const CONTROL_SHAPE = new RegExp([SCALE_BUTTONS, UNIT_SWITCH, PRICE, ADDRESS].join('|'))
+const PHOTO_CREDIT = new RegExp(`[-–—|(] ?${buildVocabularySource(({ creditLabels }) => creditLabels)}: `)
 
 // "Zutaten verrühren" only starts like a heading; "Mix the dry ingredients" and "stock (see notes)" only end like one.
 function matchesHeading({ text, words, hasBullet }, headings) {
@@ -36,8 +38,19 @@ function matchesHeading({ text, words, hasBullet }, headings) {
   return headings.matchesEnd(words) && !isCookingVerb(words[0]) && !hasBullet && !/[,(]/.test(text)
 }
 
+// A whole nutrition table can stand on the line of its heading.
+function isNutritionSummary({ words, endsSentence }) {
+  return (
+    !endsSentence &&
+    PHRASES.endHeadings.matchesStart(words) &&
+    PHRASES.nutrients.matchesPart(words) &&
+    !PHRASES.nonHeadings.matchesStart(words)
+  )
+}
+
 function findHeadingKind(line) {
   const { text, words, isNumbered } = line
+  if (isNutritionSummary(line)) return 'endHeading'
   if (isNumbered || words.length > MAX_WORD_COUNTS.heading || (text.endsWith('.') && words.length > 2)) return null
   if (matchesHeading(line, PHRASES.endHeadings)) return PHRASES.nonHeadings.matchesPart(words) ? null : 'endHeading'
   if (matchesHeading(line, PHRASES.ingredientHeadings)) return 'ingredientHeading'
@@ -53,7 +66,7 @@ function isEvidentInstruction({ text, foldedText, words }) {
 function isControl(line) {
   const { text, foldedText, words, isNumbered } = line
   if (isNumbered) return false
-  if (PHRASES.boilerplate.matchesPart(words)) return !isEvidentInstruction(line)
+  if (PHRASES.boilerplate.matchesPart(words) || PHOTO_CREDIT.test(foldedText)) return !isEvidentInstruction(line)
   if (words.length > MAX_WORD_COUNTS.button) return false
   if (CONTROL_SHAPE.test(foldedText) || PHRASES.controls.matchesWhole(words)) return true
   if (PHRASES.controlSuffixes.matchesEnd(words)) return !PHRASES.endHeadings.matchesPart(words)
@@ -81,6 +94,10 @@ function isNameBeforeAmount({ foldedText, words }) {
   return words.length <= MAX_WORD_COUNTS.trailingAmount && hasTrailingAmount(foldedText) && !isCookingVerb(words[0])
 }
 
+function isItemWithWordAmount({ foldedText, words, endsSentence }) {
+  return !endsSentence && hasLeadingWordAmount(foldedText) && !isCookingVerb(words.at(-1))
+}
+
 function findKind(line) {
   const { foldedText, words, endsSentence, isNumbered } = line
   const hasNumber = hasDigit(foldedText)
@@ -93,7 +110,7 @@ function findKind(line) {
   // "Zubereitung: 20 Min." is a fact, and "Zutaten für 4 Personen" a heading.
   if (headingKind) return headingKind === 'stepHeading' && hasNumber && isFact(line) ? 'fact' : headingKind
   if (isFact(line)) return 'fact'
-  if (hasNumber && isNameBeforeAmount(line)) return 'ingredient'
+  if ((hasNumber && isNameBeforeAmount(line)) || isItemWithWordAmount(line)) return 'ingredient'
   return endsSentence || words.length > MAX_WORD_COUNTS.phrase ? 'sentence' : 'phrase'
 }
 

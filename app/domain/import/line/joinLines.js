@@ -14,7 +14,7 @@ export function endsMidPhrase({ text, words }) {
 }
 
 function getTextBefore({ text }, nextLine) {
-  if (!nextLine) return text
+  if (!nextLine || nextLine.text.startsWith(',')) return text
   // The hyphen of "Ober- und Unterhitze" stays, with its space.
   if (!isHyphenated(text) || PHRASES.conjunctions.matchesStart(nextLine.words)) return `${text} `
   return COMPOUND_BREAK.test(text.slice(-2) + nextLine.text[0]) ? text : text.slice(0, -1)

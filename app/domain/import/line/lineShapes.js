@@ -1,4 +1,5 @@
 // Every test in this file takes folded text.
+import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
 import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
@@ -29,6 +30,8 @@ const AMOUNT_ONLY = new RegExp(`^${AMOUNT}${MEASURE}${SECOND_AMOUNT}$`)
 const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?![:%]|[./]\d)`)
 const LEADING_SETTING = new RegExp(String.raw`^${AMOUNT} ?(?:°|${DEGREES}\b|${TIME_UNIT}\b)`)
 const LEADING_UNIT = new RegExp(`^(?:${UNIT}|${TIME_UNIT}\\.?) `)
+const UNIT_ONLY = new RegExp(`^(?:${UNIT_MODIFIER} )?${UNIT}$`)
+const WORD_BEFORE_MEASURE = new RegExp(`^[a-z]{2,10} (?:${NUMBER_SOURCE}[ -]?)?${UNIT} `)
 const DURATION = new RegExp(String.raw`\d ?${TIME_UNIT}\b`)
 const TRAILING_AMOUNT = new RegExp(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)
 const SENTENCE_END = /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u
@@ -40,9 +43,18 @@ const ENDING_LENGTH = 20
 export const hasDigit = text => DIGIT.test(text)
 export const hasDuration = text => DURATION.test(text)
 export const isAmountOnly = text => AMOUNT_ONLY.test(text)
+export const isUnitOnly = text => UNIT_ONLY.test(text)
 export const hasLeadingAmount = text => LEADING_AMOUNT.test(text) && !LEADING_SETTING.test(text)
 export const startsWithUnit = text => LEADING_UNIT.test(text)
 export const hasTrailingAmount = text => TRAILING_AMOUNT.test(text.slice(-ENDING_LENGTH))
 export const hasSentenceEnd = text => SENTENCE_END.test(text.slice(-ENDING_LENGTH))
 export const isCookingVerb = word => VERB.test(word)
 export const isClauseFinalVerb = word => CLAUSE_FINAL_VERB.test(word)
+
+/** Returns whether `text` starts with a number word and a measure: "two 8-ounce steaks", "yarım demet nane". */
+export function hasLeadingWordAmount(text) {
+  const [firstWord] = text.split(' ', 1)
+  return (
+    Object.values(NUMBER_WORDS).some(({ valuesByKey }) => valuesByKey.has(firstWord)) && WORD_BEFORE_MEASURE.test(text)
+  )
+}

@@ -1,3 +1,4 @@
+import { findUnit } from '../../quantity/unitVocabulary'
 import { foldText } from '../../text/foldText'
 import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 import { classifyLine } from './classifyLine'
@@ -9,6 +10,8 @@ const MARKDOWN_TABLE_ROW = /^\|.*\|$/gm
 const CELL_SEPARATORS = / ?\|[| ]*/g
 const MARKDOWN_BOLD = /\*\*|__/g
 const EMPHASIZED_LINE = /^[*_](\S[^\n*_]*)[*_]$/gm
+// A browser copies adjacent inline elements with no space between them: "500 gMehl".
+const ATTACHED_UNIT = /^[\d¼-¾][\d.,/]{0,5} ?([A-Za-z]{1,5}?)(?=[A-ZÄÖÜ][a-zäöü])/gm
 const EDGE_SPACE = /^ | $/gm
 const LINE_CONTENT = /\S(?:.*\S)?/g
 // "[12/03/26, 18:04] Ayşe: " and "12.03.26, 18:04 - Jonas: "
@@ -46,6 +49,7 @@ export function splitLines(text) {
     .replace(MARKDOWN_TABLE_ROW, row => row.replace(CELL_SEPARATORS, ' '))
     .replace(MARKDOWN_BOLD, '')
     .replace(EMPHASIZED_LINE, '$1')
+    .replace(ATTACHED_UNIT, (amount, unit) => (findUnit(unit, 'de') ? `${amount} ` : amount))
   return plainText.match(LINE_CONTENT) ?? []
 }
 

@@ -7,22 +7,29 @@ const MAX_SEARCHED_LINES = 300
 const MAX_SEARCHED_WORDS = 40
 const MAX_NOTE_LINES = 10
 const NEAR_LINE_COUNT = 8
+const WINDOW_LINE_COUNTS = { adjacent: 3, factsAfter: 11, factsBefore: 6 }
 const BREADCRUMB_SEPARATOR = / ?[»›>] ?/
 const MIN_COMPOUND_LENGTH = 12
 const MIN_STEM_LENGTH = 3
 const MAX_STEM_LENGTH = 5
 
-// Each feature is between 0 and 1.
+// Each feature is between 0 and 1. The weights are a softmax regression on labelled pages, rounded to halves.
 const FEATURE_WEIGHTS = {
-  recipeOverlap: 4,
-  isQuoted: 3,
-  precedesDetails: 3,
-  proseOverlap: 2.5,
-  nearness: 2,
-  isInList: -2,
-  isShort: -2.5,
-  isLong: -2,
-  isSentence: -3,
+  recipeWordCount: 3.5,
+  recipeWordShare: 1.5,
+  proseWordShare: 2,
+  isQuoted: 2.5,
+  nearness: 3,
+  precedesControlOrFact: 2,
+  precedesFactList: 2.5,
+  precedesByline: 1.5,
+  precedesRating: 1.5,
+  followsFactList: -1.5,
+  followsPhrase: -0.5,
+  isInList: -1.5,
+  isShort: -3,
+  isLong: -2.5,
+  isSentence: -2,
   opensNote: 5,
   isMarkedHeading: 5,
 }
@@ -47,27 +54,41 @@ function canBeTitle({ kind, words, text }, neighbors) {
   return kind === 'phrase' || (kind === 'sentence' && !/[^.]\.$/.test(text))
 }
 
-function countMatches(items, predicate, maxCount) {
+function getMatchRatio(items, predicate, maxCount) {
   return Math.min(items.filter(predicate).length, maxCount) / maxCount
 }
 
-function getFeatures(index, { lines, stemsByLine, keys, proseStems, recipeStems }) {
+const isFact = line => line.kind === 'fact'
+
+// A recipe card opens with the title; the author, rating, buttons and facts follow.
+function getPositionFeatures(index, lines) {
+  const nextLines = lines.slice(index + 1, index + 1 + WINDOW_LINE_COUNTS.adjacent)
+  return {
+    nearness: NEAR_LINE_COUNT / (NEAR_LINE_COUNT + lines.length - index),
+    precedesControlOrFact: nextLines.some(line => line.kind === 'control' || isFact(line)),
+    precedesFactList: getMatchRatio(lines.slice(index + 1, index + 1 + WINDOW_LINE_COUNTS.factsAfter), isFact, 2),
+    precedesByline: nextLines.some(({ words }) => PHRASES.factLabels.matchesStart(words)),
+    precedesRating: nextLines.some(({ words }) => PHRASES.counters.matchesPart(words)),
+    followsFactList: getMatchRatio(lines.slice(Math.max(0, index - WINDOW_LINE_COUNTS.factsBefore), index), isFact, 2),
+    followsPhrase: lines[index - 1]?.kind === 'phrase',
+    isInList: getMatchRatio(nextLines, ({ kind }) => kind === 'phrase', WINDOW_LINE_COUNTS.adjacent),
+    opensNote: index === 0 && lines.length <= MAX_NOTE_LINES,
+  }
+}
+
+function getWordingFeatures(index, { lines, stemsByLine, keys, proseStems, recipeStems }) {
   const [line, stems, key] = [lines[index], stemsByLine[index], keys[index]]
-  const followingLines = lines.slice(index + 1, index + 4)
   // A German compound holds several words.
   const partCount = stems.length + line.words.filter(word => word.length >= MIN_COMPOUND_LENGTH).length
   const isQuotedBy = (otherKey, otherIndex) => otherIndex !== index && otherKey.includes(key)
   return {
-    isQuoted: partCount > 1 && countMatches(keys, isQuotedBy, 2),
-    nearness: NEAR_LINE_COUNT / (NEAR_LINE_COUNT + lines.length - index),
-    proseOverlap: countMatches(stems, stem => proseStems.has(stem), stems.length),
-    recipeOverlap: countMatches(stems, stem => recipeStems.has(stem), 2),
-    precedesDetails: followingLines.some(({ kind }) => kind === 'control' || kind === 'fact'),
-    isInList: countMatches(followingLines, ({ kind }) => kind === 'phrase', 3),
+    recipeWordCount: getMatchRatio(stems, stem => recipeStems.has(stem), 2),
+    recipeWordShare: getMatchRatio(stems, stem => recipeStems.has(stem), stems.length),
+    proseWordShare: getMatchRatio(stems, stem => proseStems.has(stem), stems.length),
+    isQuoted: partCount > 1 && getMatchRatio(keys, isQuotedBy, 2),
     isShort: Math.max(0, 3 - partCount) / 2,
     isLong: line.words.length > USUAL_TITLE_WORDS,
     isSentence: line.endsSentence,
-    opensNote: index === 0 && lines.length <= MAX_NOTE_LINES,
     isMarkedHeading: line.isMarkedHeading,
   }
 }
@@ -97,7 +118,7 @@ export function findTitleLine(precedingLines, recipeLines) {
   let bestScore = -Infinity
   lines.forEach((line, index) => {
     if (stemsByLine[index].length === 0 || !canBeTitle(line, lines.slice(Math.max(0, index - 2), index + 3))) return
-    const features = getFeatures(index, context)
+    const features = { ...getPositionFeatures(index, lines), ...getWordingFeatures(index, context) }
     const score = Object.keys(features).reduce((sum, name) => sum + FEATURE_WEIGHTS[name] * Number(features[name]), 0)
     if (score > bestScore) [titleLine, bestScore] = [line, score]
   })

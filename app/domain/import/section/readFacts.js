@@ -1,6 +1,6 @@
 import { SERVING_UNIT, TIME_UNIT } from '../line/factPatterns'
 import { findTimes, getTotalMinutes, parseMinutes } from './readTimes'
-import { findLabeledYield, findServingCount } from './readYield'
+import { findLabeledYield, findUnlabeledYield } from './readYield'
 
 const MAX_FACT_COUNT = 30
 const MAX_FACT_LENGTH = 300
@@ -57,7 +57,7 @@ function listFacts(lines, { start, end }) {
 }
 
 function readYield(facts, language) {
-  for (const findYield of [findLabeledYield, findServingCount]) {
+  for (const findYield of [findLabeledYield, findUnlabeledYield]) {
     const fact = facts.find(({ text }) => findYield(text, language))
     if (fact) return { ...findYield(fact.text, language), yieldLine: fact.line }
   }

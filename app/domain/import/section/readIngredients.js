@@ -15,7 +15,7 @@ function isListLine({ kind, text, words, hasBullet, endsSentence }) {
 
 function isRemark({ text, words }, language) {
   if (text.startsWith('(')) return text.endsWith(')')
-  if (PHRASES.conjunctions.matchesStart(words)) return true
+  if (text.startsWith(',') || PHRASES.conjunctions.matchesStart(words)) return true
   return words.every(word => isDescriptor(word, language ?? 'en')) && !PHRASES.staples.matchesEnd(words)
 }
 

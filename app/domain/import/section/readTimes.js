@@ -10,6 +10,7 @@ const VALUE_PREFIX = /^[\s:=|~]*(?:[a-z.]{2,13} )?$/
 // Recipe cards repeat each unit for screen readers: "1 hour hr 30 minutes mins".
 const TERM_SEPARATOR = new RegExp(String.raw`^(?:[\s.,&]|${TIME_UNIT}\b|${CONJUNCTION}){0,8}$`)
 const ATTACHED_LABEL = /(?<=minutes|mins|hours)(?=[a-z])/g
+const TRAILING_DURATION = new RegExp(String.raw`(?:\d[\d.,]{0,3} ?${TIME_UNIT}\.? ?){1,2}$`)
 const MAX_LABEL_COUNT = 6
 const MAX_VALUE_LENGTH = 60
 
@@ -29,12 +30,25 @@ export function parseMinutes(text) {
   return Number.isSafeInteger(minutes) && minutes > 0 ? minutes : null
 }
 
+function findTrailingDuration(text) {
+  return TRAILING_DURATION.exec(text)?.[0] ?? ''
+}
+
+// In "15 dk hazırlık, 30 dk pişirme" each value stands before its label.
+function hasLeadingValues(line, labels) {
+  return line.endsWith(labels.at(-1)[0]) && findTrailingDuration(line.slice(0, labels[0].index)) !== ''
+}
+
 /** Returns the minutes by kind of time, for the labels in the first line of the folded `text`. */
 export function findTimes(text) {
   const [firstLine] = text.split('\n', 1)
+  const labels = [...firstLine.matchAll(TIME_LABEL)].slice(0, MAX_LABEL_COUNT)
   const minutesByKind = {}
-  for (const { 0: label, groups, index } of [...firstLine.matchAll(TIME_LABEL)].slice(0, MAX_LABEL_COUNT)) {
-    const minutes = parseMinutes(text.slice(index + label.length))
+  for (const { 0: label, groups, index } of labels) {
+    const value = hasLeadingValues(firstLine, labels)
+      ? findTrailingDuration(firstLine.slice(0, index))
+      : text.slice(index + label.length)
+    const minutes = parseMinutes(value)
     if (minutes) minutesByKind[TIME_KINDS.find(kind => groups[kind])] ??= minutes
   }
   return minutesByKind

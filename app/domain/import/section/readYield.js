@@ -12,6 +12,8 @@ const LABELED_VALUE = new RegExp(String.raw`^.*?(?:(?<!\d )${LABEL}[ :=|\n]{0,3}
 const SERVING_COUNT = new RegExp(
   String.raw`^.*?(?<![\d/.,])(\d{1,3}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?${SERVING_UNIT})\b`,
 )
+const PIECE_UNIT = buildVocabularySource(({ yieldUnits }) => yieldUnits.piece)
+const PIECE_COUNT = new RegExp(String.raw`^[^\d\n]*\((\d{1,3} ${PIECE_UNIT})\)(?:\n|$)`)
 const OTHER_MEASUREMENT = new RegExp(String.raw`^[\d.,]+ ?(?:g|kcal|x|${TIME_UNIT})(?![a-z])`)
 const DIGIT_LETTER_BOUNDARY = /(?<=\d)(?=[a-z])/
 // "24 cookies" counts pieces, but in "4 Calories: 310" the word is the next label.
@@ -38,8 +40,8 @@ export function findLabeledYield(text, language) {
   return match && parseYield(match[1], language)
 }
 
-/** Reads "für 4 Personen" from the first line of the folded `text`. */
-export function findServingCount(text, language) {
-  const match = SERVING_COUNT.exec(text)
+/** Reads "für 4 Personen" or "Waffeln (10 Stück)" from the first line of the folded `text`. */
+export function findUnlabeledYield(text, language) {
+  const match = SERVING_COUNT.exec(text) ?? PIECE_COUNT.exec(text)
   return match && parseYield(match[1], language)
 }

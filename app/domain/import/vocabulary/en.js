@@ -1,4 +1,4 @@
-import { splitPhrases } from './splitPhrases'
+import { splitPhrases } from '../../text/splitPhrases'
 
 export const EN_VOCABULARY = {
   ingredientHeadings: splitPhrases(`
@@ -24,7 +24,7 @@ export const EN_VOCABULARY = {
     excerpted, posted, copyright, ©, this post, rate this`),
   controls: splitPhrases(`
     ad, add, remove, close, reply, saved, us, usa, usm, menu, home, search, recipes, amount, ingredient, loading,
-    log in, log out, tweet, twitter, whatsapp, share, save, pin it`),
+    log in, log out, tweet, twitter, whatsapp, share, save, pin it, thanks, thank you, media omitted`),
   controlPrefixes: splitPhrases(`
     print, pin, save recipe, save to, share this, share on, share recipe, share tweet, email, rate, review, comment,
     add comment, sign up, sponsored, jump to, skip to, back to, scale, units, metric, us customary, us standard,
@@ -85,6 +85,8 @@ export const EN_VOCABULARY = {
     pinch, dash, handful, splash, juice, zest, few, some, a, half, one, two, three, four, bunch, fresh, chopped,
     grated, sprig`),
   genericWords: splitPhrases('recipe, recipes, the, and, with, for, this, you, your, our, all'),
+  titlePrefixes: splitPhrases("title:, recipe:, recipe for, here's the recipe for, here is the recipe for"),
+  creditLabels: splitPhrases('photo, photos, image'),
   canWords: splitPhrases('can, cans, tin, tins, canned, tinned'),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
   connectives: splitPhrases(`

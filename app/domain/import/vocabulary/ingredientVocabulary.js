@@ -1,8 +1,7 @@
-import { splitPhrases } from './splitPhrases'
+import { splitPhrases } from '../../text/splitPhrases'
 
 /**
- * The words of an ingredient line, apart from units and the number words that durations also use.
- * - nonAmounts: start like a number word and are none.
+ * The words of an ingredient line, apart from units and number words.
  * - approximations: stand before the number. unitModifiers: stand between the number and the unit.
  * - qualifiers: stand after the unit.
  * - literalLabels: count something without being a measure, and become the unit label as typed ("2 cm Ingwer").
@@ -13,17 +12,13 @@ import { splitPhrases } from './splitPhrases'
  */
 export const INGREDIENT_VOCABULARY = {
   en: {
-    numberWords: { 'a quarter': 0.25, 'one half': 0.5, 'a quarter of a': 0.25 },
-    nonAmounts: splitPhrases(`
-      a few, a little, a bit, a couple, a lot, a touch, a small amount, a good amount, a mix, a selection,
-      a variety, half and half, half & half, five spice, seven spice, four cheese, three cheese, another`),
     approximations: splitPhrases(`
       about, approx., approx, approximately, around, roughly, up to, at least, scant, a scant, heaping, heaped,
       generous, optional, plus, ~, ≈`),
     unitModifiers: splitPhrases(`
       heaping, heaped, level, rounded, scant, generous, good, packed, lightly, loosely, firmly, tightly, large, big,
       medium, small, thin, thick, full, fat, or more, or so`),
-    qualifiers: splitPhrases('each, heaped, level'),
+    qualifiers: splitPhrases('each, heaped, level, can, tin, jar, pack, packet, bag, tub'),
     literalLabels: splitPhrases('piece, pieces, dozen, inch, inches, cm'),
     formatSizePerPiece: size => `${size} each`,
     additionWords: ['plus', 'and'],
@@ -35,8 +30,6 @@ export const INGREDIENT_VOCABULARY = {
       plus, optional, divided, such as, at room temperature, cut into, or to taste, or more, about`),
   },
   de: {
-    numberWords: { einen: 1, eines: 1, einem: 1, halber: 0.5, halbes: 0.5, 'ein halber': 0.5, 'ein halbes': 0.5 },
-    nonAmounts: splitPhrases('ein paar, ein wenig, ein bisschen, ein klein wenig'),
     approximations: splitPhrases('ca., ca, circa, etwa, ungefähr, knapp, gut, je, evtl., evtl, ggf., bis zu, optional'),
     unitModifiers: splitPhrases(`
       geh., gehäufte, gehäufter, gehäuften, gestr., gestrichene, gestrichener, gestrichenen, kl., kleine, kleiner,
@@ -51,8 +44,6 @@ export const INGREDIENT_VOCABULARY = {
     remarks: splitPhrases('nach Geschmack, nach Belieben, nach Bedarf, zum, zur, für, plus, optional, à, ca.'),
   },
   tr: {
-    numberWords: {},
-    nonAmounts: splitPhrases('bir miktar, bir kaç, bir az'),
     approximations: splitPhrases('yaklaşık, ortalama, en az, isteğe bağlı, isteğe göre, arzuya göre, tepeleme, silme'),
     unitModifiers: splitPhrases('büyük, küçük, orta, boy, tepeleme, silme, dolu, ince, kalın, iri'),
     qualifiers: splitPhrases('dolusu, kadar, yakın, silme, tepeleme, biraz az, biraz fazla, az'),
@@ -62,6 +53,6 @@ export const INGREDIENT_VOCABULARY = {
     connectors: [],
     partNames: splitPhrases('için, üzerine'),
     identifierWords: splitPhrases('no, numara, tip, sayfa, adım'),
-    remarks: splitPhrases('isteğe bağlı, isteğe göre, arzuya göre, damak tadına göre, yeteri kadar'),
+    remarks: splitPhrases('isteğe bağlı, isteğe göre, arzuya göre, damak tadına göre, yeteri kadar, lazım'),
   },
 }

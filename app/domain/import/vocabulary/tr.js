@@ -1,4 +1,4 @@
-import { splitPhrases } from './splitPhrases'
+import { splitPhrases } from '../../text/splitPhrases'
 
 export const TR_VOCABULARY = {
   ingredientHeadings: splitPhrases(`
@@ -13,7 +13,7 @@ export const TR_VOCABULARY = {
     sonraki, sıkça sorulan`),
   nonHeadings: [],
   closings: splitPhrases('afiyet olsun, afiyetler, deneyenlere, şimdiden afiyet, bu tarifi, tarifi denediniz, kaynak'),
-  controls: splitPhrases('ara, menü, yanıtla, devamı'),
+  controls: splitPhrases('ara, menü, yanıtla, devamı, teşekkürler, teşekkür ederim, medya dahil edilmedi'),
   controlPrefixes: splitPhrases(`
     yazdır, kaydet, paylaş, beğen, yorum yap, abone ol, giriş yap, reklam, tarife git, deftere ekle, ana sayfa,
     anasayfa, tarifler, fotoğraf`),
@@ -54,6 +54,8 @@ export const TR_VOCABULARY = {
   vagueAmounts: splitPhrases('biraz, bir tutam'),
   itemWords: splitPhrases('biraz, tutam, yarım, bir, iki, üç, kadar'),
   genericWords: splitPhrases('tarif, tarifi, tarifin, tarifleri, için'),
+  titlePrefixes: splitPhrases('başlık:, tarif:'),
+  creditLabels: ['fotoğraf'],
   canWords: splitPhrases('konserve, kutu'),
   liquids: splitPhrases('su, suyu, süt, yağ'),
   connectives: splitPhrases('ve, veya, ile, bir, ince'),
