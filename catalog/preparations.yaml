@@ -58,6 +58,7 @@ pitted: { en: "pitted", tr: "çekirdeği çıkarılmış", de: "entsteint" }
 hollowed: { en: "hollowed out", tr: "içi oyulmuş", de: "ausgehöhlt" }
 trimmed: { en: "trimmed", tr: "ayıklanmış", de: "geputzt" }
 fat_trimmed: { en: "trimmed of fat and sinew", tr: "yağı ve siniri alınmış", de: "pariert" }
+membranes_removed: { en: "membranes removed", tr: "zarı ve siniri alınmış", de: "von Häuten und Sehnen befreit" }
 stemmed: { en: "stems removed", tr: "sapları ayıklanmış", de: "entstielt" }
 leaves_picked: { en: "leaves picked", tr: "yaprakları ayıklanmış", de: "Blätter abgezupft" }
 leaves_separated: { en: "leaves separated", tr: "yapraklarına ayrılmış", de: "in Blätter zerteilt" }

@@ -62,7 +62,7 @@ chicken_liver: { en: ["chicken livers"], tr: ["tavuk ciğeri"], de: ["Hähnchenl
 cooked_chicken: { en: ["cooked chicken"], tr: ["pişmiş tavuk eti"], de: ["gegartes Hähnchenfleisch"], units: [g], flags: [meat], synonyms: { en: ["rotisserie chicken"], tr: ["haşlanmış tavuk"] } }
 turkey_breast: { en: ["turkey breast"], tr: ["hindi göğsü"], de: ["Putenbrust"], units: [g], flags: [meat], synonyms: { en: ["turkey cutlets"], de: ["Putenschnitzel"] } }
 ground_turkey: { en: ["ground turkey"], tr: ["hindi kıyma"], de: ["Putenhackfleisch"], units: [g], flags: [meat], synonyms: { en: ["turkey mince"], de: ["Putenhack"] } }
-whole_turkey: { en: ["whole turkey", "whole turkeys"], tr: ["bütün hindi"], de: ["ganze Pute", "ganze Puten"], units: [piece], pieceGrams: 5000, flags: [meat], synonyms: { en: ["turkey"], tr: ["hindi"], de: ["Pute", "Truthahn"] } }
+whole_turkey: { en: ["whole turkey", "whole turkeys"], tr: ["bütün hindi"], de: ["ganzer Truthahn", "ganze Truthähne"], units: [piece], pieceGrams: 5000, flags: [meat], synonyms: { en: ["turkey"], tr: ["hindi"], de: ["Pute", "Truthahn", "ganze Pute"] } }
 duck_breast: { en: ["duck breast", "duck breasts"], tr: ["ördek göğsü"], de: ["Entenbrustfilet", "Entenbrustfilets"], units: [piece, g], pieceGrams: 300, flags: [meat], synonyms: { de: ["Entenbrust"] } }
 duck_leg: { en: ["duck leg", "duck legs"], tr: ["ördek budu"], de: ["Entenkeule", "Entenkeulen"], units: [piece, g], pieceGrams: 250, flags: [meat] }
 whole_duck: { en: ["whole duck", "whole ducks"], tr: ["bütün ördek"], de: ["ganze Ente", "ganze Enten"], units: [piece], pieceGrams: 2200, flags: [meat], synonyms: { en: ["duck"], tr: ["ördek"], de: ["Ente"] } }

@@ -23,7 +23,15 @@ import {
   checkTemperaturesAgree,
   checkTotalMinutes,
 } from './stepValueRules.mjs'
+import { checkBoilBeforeLowHeat, checkCoreTemperature, checkDeepFryingVessel } from './techniqueRules.mjs'
 import { findCollectionProblems, findDuplicateFoodProblems, findDuplicateRecipeProblems } from './uniquenessRules.mjs'
+import {
+  checkPastryGroup,
+  checkPreparationConflicts,
+  checkRedundantPreparations,
+  checkRegionalNames,
+  checkTurkishAddingVerbs,
+} from './wordingRules.mjs'
 
 // A recipe rule takes (recipe, catalog) and yields one message per violation.
 const RECIPE_RULES = [
@@ -42,6 +50,11 @@ const RECIPE_RULES = [
   checkTotalMinutes,
   checkKidneyBeanBoil,
   checkQuickSupperTime,
+  checkDeepFryingVessel,
+  checkBoilBeforeLowHeat,
+  checkCoreTemperature,
+  checkPastryGroup,
+  checkTurkishAddingVerbs,
 ]
 
 // These recipe rules read `row.food`, so they run only when every foodId of the recipe is known.
@@ -51,6 +64,9 @@ const FOOD_DATA_RULES = [
   checkSaltPercent,
   checkSaltPerServing,
   checkLeavening,
+  checkPreparationConflicts,
+  checkRedundantPreparations,
+  checkRegionalNames,
 ]
 
 // A catalog rule takes the catalog and returns problems.

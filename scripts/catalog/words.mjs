@@ -10,3 +10,8 @@ export function splitWords(text) {
 export function getFoodWords(recipe) {
   return new Set(recipe.ingredients.flatMap(row => row.food?.en ?? []).flatMap(splitWords))
 }
+
+/** Returns whether `prefix` occurs at the start of `text` or after a space, ignoring case and diacritics. */
+export function hasWordPrefix(text, prefix) {
+  return ` ${foldText(text)}`.includes(` ${foldText(prefix)}`)
+}

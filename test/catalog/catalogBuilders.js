@@ -107,7 +107,7 @@ export function getProblemLines(contentByFile) {
   return validateCatalog(buildSourceFiles(contentByFile)).problems.map(formatProblem)
 }
 
-export function getRecipeMessages(recipe, chapter = 'soups-stews') {
-  const sourceFiles = buildSourceFiles({ [`catalog/recipes/${chapter}/test.yaml`]: [recipe] })
+export function getRecipeMessages(recipe, chapter = 'soups-stews', contentByFile = {}) {
+  const sourceFiles = buildSourceFiles({ ...contentByFile, [`catalog/recipes/${chapter}/test.yaml`]: [recipe] })
   return validateCatalog(sourceFiles).problems.map(problem => problem.message)
 }

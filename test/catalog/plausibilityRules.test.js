@@ -63,7 +63,12 @@ test.each(['for_boiling', 'for_brine', 'for_crust', 'for_deep_frying', 'for_soak
   'rows with %s count toward neither weight nor salt',
   preparationId => {
     const overrides = { preparationIds: [preparationId] }
+    const ingredients = [
+      buildRow('red_lentils', 1000),
+      buildRow('water', 6000, overrides),
+      buildRow('salt', 1500, overrides),
+    ]
 
-    expect(getSoupMessages(buildRow('water', 6000, overrides), buildRow('salt', 1500, overrides))).toEqual([])
+    expect(getRecipeMessages(buildRecipe({ ingredients, step: { en: 'Heat in a pot.' } }))).toEqual([])
   },
 )

@@ -96,7 +96,7 @@
       de: "Zwiebeln im Olivenöl bei mittlerer Hitze 6 Minuten dünsten. Spinat zugeben und bei starker Hitze 3 Minuten zusammenfallen lassen."
     - ingredientIds: [white_cheese, black_pepper]
       en: "Press the spinach in a colander until it stops dripping, let it cool a little and mix in the cheese and pepper."
-      tr: "Ispanağı süzgeçte suyu kalmayana kadar bastırın, biraz ılıyınca peyniri ve karabiberi karıştırın."
+      tr: "Ispanağı süzgeçte suyu kalmayana kadar bastırın, biraz ılıyınca peyniri ve karabiberi ekleyip karıştırın."
       de: "Den Spinat in einem Sieb ausdrücken, bis nichts mehr tropft, etwas abkühlen lassen und mit Käse und Pfeffer mischen."
     - ingredientIds: [egg, milk, yogurt, neutral_oil, yufka]
       en: "Whisk the eggs, milk, yogurt and oil. Drape a yufka over a lined 25 × 35 cm pan so it overhangs, and tear the rest into large pieces."
@@ -296,7 +296,7 @@
       de: "Kartoffeln bei mittlerer Hitze 18 Minuten kochen, bis sie leicht zerfallen. Abgießen und mit einer Gabel grob zerdrücken."
     - ingredientIds: [olive_oil, onion, red_pepper_paste, aleppo_pepper, salt]
       en: "Fry the onion in the olive oil over medium heat for 7 min, until golden. Stir in the pepper paste, Aleppo pepper, salt and potatoes; cool to lukewarm."
-      tr: "Soğanı zeytinyağında orta ateşte pembeleşene kadar 7 dakika kavurun. Salçayı, pul biberi, tuzu ve patatesi karıştırıp ılımaya bırakın."
+      tr: "Soğanı zeytinyağında orta ateşte pembeleşene kadar 7 dakika kavurun. Salçayı, pul biberi, tuzu ve patatesi ekleyip karıştırın, ılımaya bırakın."
       de: "Zwiebel im Olivenöl bei mittlerer Hitze 7 Minuten goldgelb braten. Paprikamark, Pul Biber, Salz und Kartoffeln unterrühren und lauwarm abkühlen lassen."
     - ingredientIds: [yogurt, neutral_oil, sparkling_water, yufka]
       en: "Heat the oven to 190 °C. Whisk the yogurt, oil and sparkling water, brush it over each yufka and cut the sheets into quarters."

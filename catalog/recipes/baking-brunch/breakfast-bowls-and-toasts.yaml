@@ -402,7 +402,7 @@
       de: "Die Körner von den Kolben schneiden. Ein Drittel mit den Eiern pürieren; so schmeckt der Teig selbst nach Mais und braucht keine Milch."
     - ingredientIds: [flour, baking_powder, salt, scallion, cilantro]
       en: "Stir in the flour, baking powder and salt, then the whole kernels, scallions and cilantro. There should be barely enough batter to bind them."
-      tr: "Unu, kabartma tozunu ve tuzu, ardından bütün taneleri, taze soğanı ve kişnişi karıştırın. Hamur taneleri ancak bir arada tutmalı."
+      tr: "Unu, kabartma tozunu ve tuzu, ardından bütün taneleri, taze soğanı ve kişnişi ekleyip karıştırın. Hamur taneleri ancak bir arada tutmalı."
       de: "Mehl, Backpulver und Salz einrühren, dann ganze Körner, Frühlingszwiebeln und Koriander. Der Teig soll sie gerade eben binden."
     - ingredientIds: [neutral_oil]
       en: "Fry 8 cm heaps in batches in the oil over medium heat for 3 min per side, until craggy and golden. Stand back, as kernels may pop."

@@ -140,7 +140,7 @@
       de: "Inzwischen Butter und braunen Zucker 3 Minuten hellcremig schlagen, dann Ei und Vanille unterrühren."
     - ingredientIds: [flour, ground_cinnamon, baking_soda, salt, rolled_oat]
       en: "Stir in the flour, cinnamon, baking soda and salt, then the oats and raisins. Refrigerate for 30 min while the oats soften."
-      tr: "Unu, tarçını, karbonatı ve tuzu, ardından yulafı ve üzümleri karıştırın. Yulafın yumuşaması için buzdolabında 30 dakika bekletin."
+      tr: "Unu, tarçını, karbonatı ve tuzu, ardından yulafı ve üzümleri katıp karıştırın. Yulafın yumuşaması için buzdolabında 30 dakika bekletin."
       de: "Mehl, Zimt, Natron und Salz einrühren, dann Haferflocken und Rosinen. 30 Minuten im Kühlschrank quellen lassen."
     - ingredientIds: []
       en: "Heat the oven to 175 °C. Drop heaped spoonfuls well apart on lined baking sheets and pat them down to 2 cm thick."
@@ -364,7 +364,7 @@
       de: "Eiweiß halbsteif schlagen, den Zucker einrieseln lassen und 5 Minuten weiterschlagen, bis feste Spitzen stehen."
     - ingredientIds: [low_fat_quark, lemon_zest]
       en: "Gently fold in the coconut, lemon zest and quark, which keeps the macaroons moist."
-      tr: "Hindistan cevizini, limon kabuğunu ve kokoları nemli tutacak olan kuarkı söndürmeden karıştırın."
+      tr: "Hindistan cevizini, limon kabuğunu ve kokoları nemli tutacak olan kuarkı ekleyip köpüğü söndürmeden karıştırın."
       de: "Kokosraspel, Zitronenschale und Quark behutsam unterheben; der Quark hält die Makronen saftig."
     - ingredientIds: [baking_wafer]
       en: "Lay 5 cm wafers on a baking sheet and use a pair of teaspoons to pile a tall, rough heap on each."
@@ -551,7 +551,7 @@
       de: "Äpfel und Zucker in einer Pfanne bei mittlerer Hitze 12 Minuten dünsten, bis der Saft ganz verdampft ist."
     - ingredientIds: [walnut, ground_cinnamon]
       en: "Stir in the walnuts and cinnamon and spread on a plate to cool for 20 min; warm filling would melt the dough."
-      tr: "Cevizi ve tarçını karıştırın, harcı tabağa yayıp 20 dakika soğutun; sıcak harç hamuru eritir."
+      tr: "Cevizi ve tarçını katın, harcı tabağa yayıp 20 dakika soğutun; sıcak harç hamuru eritir."
       de: "Walnüsse und Zimt untermischen und auf einem Teller 20 Minuten abkühlen lassen; warme Füllung würde den Teig aufweichen."
     - ingredientIds: [butter, neutral_oil, yogurt, powdered_sugar.dough, flour, baking_powder]
       en: "Meanwhile, blend the butter, oil, yogurt and powdered sugar, then knead in the flour and baking powder until as soft as an earlobe."

@@ -569,7 +569,7 @@
   steps:
     - ingredientIds: [dashi, sugar, soy_sauce, egg]
       en: "Dissolve the sugar in the dashi and soy sauce. Mix in the eggs with a cutting motion, avoiding foam, and strain for an even yellow."
-      tr: "Şekeri daşi ve soya sosunda eritin. Yumurtaları köpürtmeden, keser gibi karıştırın; rengi eşit olsun diye süzgeçten geçirin."
+      tr: "Şekeri daşi ve soya sosunda eritin. Yumurtaları ekleyip köpürtmeden, keser gibi karıştırın; rengi eşit olsun diye süzgeçten geçirin."
       de: "Zucker in Dashi und Sojasauce lösen. Die Eier mit schneidenden Bewegungen schaumfrei einrühren und für ein gleichmäßiges Gelb durchsieben."
     - ingredientIds: [neutral_oil]
       en: "Swab a 13 × 18 cm omelet pan with an oil-soaked paper towel over medium heat. Coat it thinly with egg and cook for 30 seconds, until half set."

@@ -244,7 +244,7 @@
     - ingredientIds: [butter, sugar_beet_syrup]
       en: "Serve each batch hot, spread with butter and dark beet syrup."
       tr: "Pişenleri sıcak sıcak, tereyağı ve pancar pekmezi sürerek servis edin."
-      de: "Heiß aus der Pfanne mit Butter und Rübenkraut bestreichen."
+      de: "Heiß aus der Pfanne mit Butter und Zuckerrübensirup bestreichen."
 
 - id: liege-waffles
   title: { en: "Liège Waffles", tr: "Liège Usulü Waffle", de: "Lütticher Waffeln" }

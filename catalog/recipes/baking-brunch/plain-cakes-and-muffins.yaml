@@ -269,7 +269,7 @@
       de: "Eiweiß, Salz und weißen Zucker mit sauberen Quirlen 3 Minuten zu cremigem, nicht ganz steifem Schnee schlagen."
     - ingredientIds: [butter, brown_sugar, egg_yolk, milk, flour, baking_powder]
       en: "In another bowl, beat the butter, brown sugar and yolks until light. Stir in the milk, nuts, flour and baking powder."
-      tr: "Başka bir kapta tereyağını, esmer şekeri ve sarıları rengi açılana kadar çırpın. Sütü, fındığı, unu ve kabartma tozunu karıştırın."
+      tr: "Başka bir kapta tereyağını, esmer şekeri ve sarıları rengi açılana kadar çırpın. Sütü, fındığı, unu ve kabartma tozunu ekleyip karıştırın."
       de: "In einer zweiten Schüssel Butter, braunen Zucker und Eigelbe hell aufschlagen. Milch, Nüsse, Mehl und Backpulver einrühren."
     - ingredientIds: []
       en: "Loosen with a third of the meringue and fold in the remainder. Bake in a lined 25 cm loaf pan for 55 min, until it springs back."
@@ -341,7 +341,7 @@
     - ingredientIds: [raisin, rum, milk, fresh_yeast, flour.starter]
       en: "Douse the raisins with the rum. Separately, whisk the milk, yeast and flour and keep warm for 20 min, until the sponge has doubled."
       tr: "Üzümleri romla ıslatın. Ayrı bir kapta sütü, mayayı ve unu çırpın; iki katına çıkana kadar ılık yerde 20 dakika bekletin."
-      de: "Rosinen mit dem Rum beträufeln. Aus Milch, Germ und Mehl ein Dampfl rühren und 20 Minuten warm stellen, bis es sich verdoppelt hat."
+      de: "Rosinen mit dem Rum beträufeln. Aus Milch, Hefe und Mehl einen Vorteig (Dampfl) rühren und 20 Minuten warm stellen, bis er sich verdoppelt hat."
     - ingredientIds: [butter.dough, sugar, egg_yolk, lemon_zest, flour.dough, salt]
       en: "Cream the butter, sugar, yolks and zest. Add the sponge, flour and salt and beat for 10 min, until silky; it is too soft to knead."
       tr: "Tereyağını, şekeri, sarıları ve limon kabuğunu çırpın. Ön mayayı, unu ve tuzu ekleyip ipeksi olana kadar 10 dakika çırpın; hamur yoğrulmayacak kadar yumuşaktır."
@@ -385,7 +385,7 @@
       de: "Den Ofen auf 180 °C vorheizen, eine Springform (24 cm) auslegen. Eigelbe, Zucker und Zitronenschale 5 Minuten dickcremig schlagen."
     - ingredientIds: [carrot, ground_almond, flour, baking_powder]
       en: "Stir in the carrots, almonds, flour and baking powder. Do not squeeze the carrots: with no butter, their juice is the moisture."
-      tr: "Havucu, bademi, unu ve kabartma tozunu karıştırın. Havucun suyunu sıkmayın; yağsız olan bu keki o nemlendirir."
+      tr: "Havucu, bademi, unu ve kabartma tozunu ekleyip karıştırın. Havucun suyunu sıkmayın; yağsız olan bu keki o nemlendirir."
       de: "Karotten, Mandeln, Mehl und Backpulver untermischen. Die Karotten nicht ausdrücken: Ihr Saft hält die butterlose Torte feucht."
     - ingredientIds: [egg_white, salt]
       en: "Beat the whites with the salt until stiff and lift them through the heavy mixture in several additions."

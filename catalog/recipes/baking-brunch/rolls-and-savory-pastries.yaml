@@ -138,7 +138,7 @@
       de: "Inzwischen die Zwiebeln in der Butter bei mäßiger Hitze 30 Minuten glasig und süß dünsten, nicht bräunen. Abkühlen lassen."
     - ingredientIds: [sour_cream, egg, flour.filling, salt.filling]
       en: "Heat the oven to 200 °C. Whisk the sour cream, eggs, flour and salt and stir in the onions."
-      tr: "Fırını 200 °C'ye ısıtın. Ekşi kremayı, yumurtaları, unu ve tuzu çırpıp soğanları karıştırın."
+      tr: "Fırını 200 °C'ye ısıtın. Ekşi kremayı, yumurtaları, unu ve tuzu çırpın, soğanları katıp karıştırın."
       de: "Den Ofen auf 200 °C vorheizen. Saure Sahne, Eier, Mehl und Salz verquirlen und die Zwiebeln einrühren."
     - ingredientIds: [slab_bacon, caraway_seed]
       en: "Fit the dough into a lined 28 cm springform pan with a 4 cm rim. Pour in the filling and scatter the bacon and caraway on top."

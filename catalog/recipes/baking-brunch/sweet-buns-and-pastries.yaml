@@ -106,7 +106,7 @@
       de: "Mehl, Backpulver, Zucker, Salz, Butter und Eier zu einem Mürbeteig verkneten. Auf einem belegten Blech (30 × 40 cm) ausrollen und 30 Minuten kühlen."
     - ingredientIds: [butter.topping, sugar.topping, water, ground_hazelnut, hazelnut]
       en: "Meanwhile, boil the butter, sugar and water over medium heat for 2 min, until the sugar dissolves. Stir in all the hazelnuts and let cool a bit."
-      tr: "Bu arada tereyağını, şekeri ve suyu orta ateşte şeker eriyene kadar 2 dakika kaynatın. Fındıkların hepsini karıştırıp biraz ılıtın."
+      tr: "Bu arada tereyağını, şekeri ve suyu orta ateşte şeker eriyene kadar 2 dakika kaynatın. Fındıkların hepsini ekleyip karıştırın, biraz ılıtın."
       de: "Inzwischen Butter, Zucker und Wasser bei mittlerer Hitze 2 Minuten kochen, bis der Zucker gelöst ist. Alle Haselnüsse einrühren und etwas abkühlen lassen."
     - ingredientIds: [apricot_jam]
       en: "Heat the oven to 180 °C. Spread the base with jam, level the nut mixture over it and bake for 27 min, until toffee brown."
@@ -188,7 +188,7 @@
       de: "Eier, Zucker und Vanillezucker 3 Minuten schaumig schlagen, dann den Quark unterrühren."
     - ingredientIds: [flour, baking_powder, salt]
       en: "Stir in the flour, baking powder and salt and let the batter stand for 10 min. It should drop reluctantly from a spoon."
-      tr: "Unu, kabartma tozunu ve tuzu karıştırıp hamuru 10 dakika bekletin. Kaşıktan zorlukla düşecek kıvamda olmalı."
+      tr: "Unu, kabartma tozunu ve tuzu ekleyip karıştırın, hamuru 10 dakika bekletin. Kaşıktan zorlukla düşecek kıvamda olmalı."
       de: "Mehl, Backpulver und Salz einrühren und den Teig 10 Minuten stehen lassen. Er soll schwer reißend vom Löffel fallen."
     - ingredientIds: [neutral_oil]
       en: "Warm the oil to 165 °C in a tall pot over medium heat. Dip a small ice cream scoop in it, then use it to drop in balls of batter."
@@ -353,11 +353,11 @@
     - ingredientIds: [quark]
       en: "Wring the quark in a cloth until it is crumbly; wet curd would burst the parcels. Heat the oven to 195 °C."
       tr: "Kuarkı bir bezde ufalanacak hale gelene kadar sıkın; sulu peynir bohçaları patlatır. Fırını 195 °C'ye ısıtın."
-      de: "Den Topfen in einem Tuch ausdrücken, bis er bröselig ist; zu nasse Fülle sprengt die Taschen. Den Ofen auf 195 °C vorheizen."
+      de: "Den Quark in einem Tuch ausdrücken, bis er bröselig ist; zu nasse Fülle sprengt die Taschen. Den Ofen auf 195 °C vorheizen."
     - ingredientIds: [butter, powdered_sugar.filling, egg_yolk, lemon_zest, custard_powder, raisin]
       en: "Cream the butter, powdered sugar, yolks and zest, then stir in the quark, custard powder and raisins."
-      tr: "Tereyağını, pudra şekerini, yumurta sarılarını ve limon kabuğunu çırpın; kuarkı, puding tozunu ve üzümleri karıştırın."
-      de: "Butter, Puderzucker, Eigelbe und Zitronenschale cremig rühren, dann Topfen, Puddingpulver und Rosinen untermengen."
+      tr: "Tereyağını, pudra şekerini, yumurta sarılarını ve limon kabuğunu çırpın; kuarkı, puding tozunu ve üzümleri ekleyip karıştırın."
+      de: "Butter, Puderzucker, Eigelbe und Zitronenschale cremig rühren, dann Quark, Puddingpulver und Rosinen untermengen."
     - ingredientIds: [puff_pastry]
       en: "Cut the pastry into 12 cm squares and the trimmings into stamp-size patches. Spoon filling into the middle of each square."
       tr: "Milföyü 12 cm'lik karelere, artan parçaları da pul büyüklüğünde küçük karelere kesin. Büyük karelerin ortasına harç koyun."
@@ -735,7 +735,7 @@
       de: "Mehl, Zucker, Hefe, Salz, Eier und Milch vermengen, dann die Butter 12 Minuten unterkneten, bis der Teig glänzt. Abgedeckt 8 Stunden kühlen."
     - ingredientIds: [dark_chocolate, butter.filling, powdered_sugar, cocoa_powder]
       en: "Melt the chocolate and butter over very low heat, whisk in the powdered sugar and cocoa, and cool for 20 min to a soft spread."
-      tr: "Çikolatayla tereyağını çok kısık ateşte eritin, pudra şekerini ve kakaoyu karıştırın; sürülecek kıvama gelene kadar 20 dakika soğutun."
+      tr: "Çikolatayla tereyağını çok kısık ateşte eritin, pudra şekerini ve kakaoyu ekleyip çırpın; sürülecek kıvama gelene kadar 20 dakika soğutun."
       de: "Schokolade und Butter bei sehr schwacher Hitze schmelzen, Puderzucker und Kakao einrühren und 20 Minuten streichfähig abkühlen lassen."
     - ingredientIds: []
       en: "Roll the cold dough to 28 × 45 cm, coat with the chocolate and roll up from a short side. Firm it in the freezer for 15 min."

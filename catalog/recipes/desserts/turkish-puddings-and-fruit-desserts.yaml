@@ -15,9 +15,9 @@
     - { amount: 30, unit: g, foodId: hazelnut, preparationIds: [toasted, finely_chopped], group: to_serve }
   steps:
     - ingredientIds: [short_grain_rice, water]
-      en: "Cook the rice in the water over low heat for 18 min, until very soft and almost dry; it will not soften further once sugar is added."
-      tr: "Pirinci suyla kısık ateşte, iyice yumuşayıp suyunu çekene kadar 18 dakika haşlayın; şeker eklendikten sonra daha fazla yumuşamaz."
-      de: "Reis im Wasser bei schwacher Hitze 18 Minuten garen, bis er sehr weich und fast trocken ist; mit Zucker wird er später nicht mehr weicher."
+      en: "Bring the rice and water to a boil. Cook over low heat for 18 min, until very soft and almost dry; it will not soften further once sugar is added."
+      tr: "Pirinci suyla kaynatın. Kısık ateşte, iyice yumuşayıp suyunu çekene kadar 18 dakika haşlayın; şeker eklendikten sonra daha fazla yumuşamaz."
+      de: "Reis im Wasser aufkochen und bei schwacher Hitze 18 Minuten garen, bis er sehr weich und fast trocken ist; mit Zucker wird er später nicht mehr weicher."
     - ingredientIds: [milk.pudding, sugar]
       en: "Add the milk and sugar, bring to a boil and simmer over medium-low heat for 10 min, scraping the bottom often."
       tr: "Sütü ve şekeri ekleyip kaynatın. Dibini sık sık sıyırarak orta-kısık ateşte 10 dakika pişirin."
@@ -243,9 +243,9 @@
       tr: "Buğdayı, nohudu ve fasulyeyi ayrı kaplarda soğuk suda 12 saat ıslatıp süzün."
       de: "Weizen, Kichererbsen und Bohnen getrennt 12 Stunden in kaltem Wasser einweichen und abgießen."
     - ingredientIds: [water, short_grain_rice, salt]
-      en: "In a very large pot, simmer the wheat with the water, rice and salt over low heat for 80 min, skimming, until the grains burst and the liquid is silky."
-      tr: "Buğdayı çok büyük bir tencerede su, pirinç ve tuzla, köpüğünü alarak kısık ateşte 80 dakika pişirin; taneler patlayıp özünü salmalı."
-      de: "Weizen in einem sehr großen Topf mit Wasser, Reis und Salz bei schwacher Hitze 80 Minuten köcheln und abschäumen, bis die Körner platzen und der Sud sämig ist."
+      en: "Bring the wheat, water, rice and salt to a boil in a very large pot. Simmer over low heat for 80 min, skimming, until the grains burst and the liquid is silky."
+      tr: "Buğdayı çok büyük bir tencerede su, pirinç ve tuzla kaynatın. Köpüğünü alarak kısık ateşte 80 dakika pişirin; taneler patlayıp özünü salmalı."
+      de: "Weizen in einem sehr großen Topf mit Wasser, Reis und Salz aufkochen. Bei schwacher Hitze 80 Minuten köcheln und abschäumen, bis die Körner platzen und der Sud sämig ist."
     - ingredientIds: []
       en: "Meanwhile, boil the chickpeas and beans hard in separate pots for 10 min, then simmer for 60 min, until tender. Drain and slip off loose skins."
       tr: "Bu arada nohudu ve fasulyeyi ayrı tencerelerde 10 dakika fokur fokur kaynatın, sonra kısık ateşte yumuşayana kadar 60 dakika haşlayın. Süzüp kabuklarını ayıklayın."
@@ -286,9 +286,9 @@
       tr: "Safranı ezin, gül suyunda koyu turuncu rengini verene kadar 30 dakika bekletin."
       de: "Safran zerreiben und 30 Minuten im Rosenwasser ziehen lassen, bis es tieforange ist."
     - ingredientIds: [baldo_rice, water.pudding]
-      en: "Wash the rice until the water runs clear, or the zerde will be cloudy. Simmer it in the measured water over low heat for 20 min, until soft."
-      tr: "Zerde bulanık olmasın diye pirinci suyu berrak akana kadar yıkayın. Ölçülü suyla kısık ateşte yumuşayana kadar 20 dakika pişirin."
-      de: "Reis waschen, bis das Wasser klar bleibt, sonst wird Zerde trüb. Im abgemessenen Wasser bei schwacher Hitze 20 Minuten weich köcheln."
+      en: "Wash the rice until the water runs clear, or the zerde will be cloudy. Bring to a boil in the measured water and simmer on low for 20 min, until soft."
+      tr: "Zerde bulanık olmasın diye pirinci suyu berrak akana kadar yıkayın. Ölçülü suyla kaynatın, ardından kısık ateşte yumuşayana kadar 20 dakika pişirin."
+      de: "Reis waschen, bis das Wasser klar bleibt, sonst wird Zerde trüb. Im abgemessenen Wasser aufkochen und bei schwacher Hitze 20 Minuten weich köcheln."
     - ingredientIds: [sugar]
       en: "Add the sugar and the saffron infusion and cook for 5 min, until the grains are stained yellow."
       tr: "Şekeri ve safranlı gül suyunu ekleyin, taneler sararana kadar 5 dakika kaynatın."

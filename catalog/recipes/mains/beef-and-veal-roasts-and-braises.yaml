@@ -257,7 +257,7 @@
     - ingredientIds: [tart_apple, lemon_juice, fresh_horseradish, sugar]
       en: "Meanwhile, grate the apples finely, straight into the lemon juice, and mix with the horseradish and sugar."
       tr: "Bu arada elmaları doğrudan limon suyunun içine ince rendeleyin; bayır turpu ve şekerle karıştırın."
-      de: "Inzwischen die Äpfel fein direkt in den Zitronensaft reiben und mit Kren und Zucker verrühren."
+      de: "Inzwischen die Äpfel fein direkt in den Zitronensaft reiben und mit Meerrettich und Zucker verrühren."
     - ingredientIds: [chives]
       en: "Cut finger-thick slices across the grain. Serve in a ladle of broth with the vegetables and chives, and the apple horseradish on the side."
       tr: "Eti liflerine dik, parmak kalınlığında dilimleyin. Bir kepçe suyu, sebzeleri ve Frenk soğanıyla; yanında elmalı turp sosuyla servis edin."
@@ -286,7 +286,7 @@
     - ingredientIds: [egg, heavy_cream, ghee]
       en: "Break up the eggs with the cream using a fork, leaving them streaky. Heat the ghee to 170 °C in a deep 28 cm skillet."
       tr: "Yumurtaları kremayla, tam karışmayacak şekilde çatalla hafifçe çırpın. Sadeyağı 28 cm'lik derin tavada 170 °C'ye ısıtın."
-      de: "Eier und Obers mit der Gabel nur leicht verschlagen. Das Butterschmalz in einer tiefen Pfanne (28 cm) auf 170 °C erhitzen."
+      de: "Eier und Sahne mit der Gabel nur leicht verschlagen. Das Butterschmalz in einer tiefen Pfanne (28 cm) auf 170 °C erhitzen."
     - ingredientIds: [flour, breadcrumb]
       en: "Just before frying, flour a cutlet, draw it through the egg and turn it in the crumbs. Shake it off and never press."
       tr: "Kızartmadan hemen önce bir dilimi unlayın, yumurtadan geçirip galeta ununda çevirin. Fazlasını silkeleyin, asla bastırmayın."
@@ -324,7 +324,7 @@
     - ingredientIds: [butter.stuffing, egg, milk, bread_roll, parsley, nutmeg, salt.stuffing]
       en: "Cream the butter, beat in the eggs and milk and fold through the bread, parsley, nutmeg and salt. Let it soak for 20 min."
       tr: "Tereyağını krema gibi çırpın, yumurtaları ve sütü yedirin; ekmek, maydanoz, muskat ve tuzu katın. 20 dakika çekmeye bırakın."
-      de: "Die Butter schaumig rühren, Eier und Milch unterschlagen, Semmeln, Petersilie, Muskat und Salz unterheben. 20 Minuten ziehen lassen."
+      de: "Die Butter schaumig rühren, Eier und Milch unterschlagen, Brötchen, Petersilie, Muskat und Salz unterheben. 20 Minuten ziehen lassen."
     - ingredientIds: [veal_breast, salt.meat]
       en: "Heat the oven to 160 °C. Cut a deep pocket between the veal's layers from one end, without piercing the sides, and salt it inside and out."
       tr: "Fırını 160 °C'ye ısıtın. Döşün bir ucundan, kenarlarını delmeden katmanları arasına derin bir cep açın; içini ve dışını tuzlayın."
@@ -375,7 +375,7 @@
     - ingredientIds: [flour, egg, breadcrumb]
       en: "Bread with flour, egg and crumbs, giving the seam a second dip, and chill for 15 min."
       tr: "Un, yumurta ve galeta unuyla paneleyin; ek yerini ikinci kez bulayın. Buzdolabında 15 dakika bekletin."
-      de: "Mit Mehl, Ei und Paniermehl panieren, die Naht doppelt, und 15 Minuten kühl stellen."
+      de: "Mit Mehl, Ei und Semmelbröseln panieren, die Naht doppelt, und 15 Minuten kühl stellen."
     - ingredientIds: [ghee, lemon]
       en: "Fry in the ghee over medium heat for 5 min per side, until deep gold and at least 63 °C in the middle. Pull the toothpicks and serve with lemon."
       tr: "Sadeyağda orta ateşte, kızarıp ortası en az 63 °C olana kadar her yüzünü 5 dakika pişirin. Kürdanları çıkarıp limonla servis edin."

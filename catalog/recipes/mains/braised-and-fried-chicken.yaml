@@ -82,7 +82,7 @@
       de: "Das Fleisch mit der Haut nach oben ins Gemüse betten. Halb zugedeckt bei schwacher Hitze 30 Minuten schmoren, bis es zart und die Sauce dicklich ist."
     - ingredientIds: [espelette_pepper]
       en: "Stir in the Espelette pepper only now, off the heat, as long cooking dulls its fruitiness."
-      tr: "Espelette biberini en son, ocaktan alınca karıştırın; uzun pişerse meyvemsi kokusu kaybolur."
+      tr: "Espelette biberini en son, ocaktan alınca katın; uzun pişerse meyvemsi kokusu kaybolur."
       de: "Den Piment d'Espelette erst jetzt abseits des Herds einrühren, denn langes Kochen nimmt ihm das fruchtige Aroma."
 
 - id: chicken-cacciatore
@@ -150,9 +150,9 @@
     - { amount: 0.25, unit: tsp, foodId: nutmeg }
   steps:
     - ingredientIds: [whole_chicken, water, leek, bay_leaf, salt]
-      en: "Bring the chicken to a boil in the water with the leek, bay and salt. Skim, then poach over low heat for 55 min, until a leg pulls away easily."
-      tr: "Tavuğu su, pırasa, defne ve tuzla kaynatın. Köpüğünü alın; kısık ateşte, butu kolayca ayrılana kadar 55 dakika haşlayın."
-      de: "Das Huhn im Wasser mit Lauch, Lorbeer und Salz aufkochen. Abschäumen und bei schwacher Hitze 55 Minuten sieden, bis sich eine Keule leicht löst."
+      en: "Bring the chicken to a boil in the water with the leek, bay and salt. Skim, then poach over low heat for 55 min, until the thigh reads 74 °C and pulls away easily."
+      tr: "Tavuğu su, pırasa, defne ve tuzla kaynatın. Köpüğünü alın; kısık ateşte, butun iç sıcaklığı 74 °C olup but kolayca ayrılana kadar 55 dakika haşlayın."
+      de: "Das Huhn im Wasser mit Lauch, Lorbeer und Salz aufkochen. Abschäumen und bei schwacher Hitze 55 Minuten sieden, bis die Keule im Kern 74 °C hat und sich leicht löst."
     - ingredientIds: []
       en: "Let the bird cool for 15 min and strain the broth. Remove skin and bones and tear the meat into generous bites."
       tr: "Tavuğu 15 dakika ılıtın, suyunu süzün. Derisini ve kemiklerini ayıklayıp etini iri lokmalar hâlinde didikleyin."
@@ -171,7 +171,7 @@
       de: "Erbsen und Fleisch zugeben und 4 Minuten erhitzen, bis alles wieder köchelt."
     - ingredientIds: [egg_yolk, heavy_cream, lemon_juice, nutmeg]
       en: "Beat the yolks with the cream and a ladle of sauce. Stir in off the heat, do not boil again, and season with the lemon juice and nutmeg."
-      tr: "Yumurta sarılarını krema ve bir kepçe sosla çırpın. Ocaktan aldığınız tencereye karıştırın, artık kaynatmayın; limon suyu ve muskatla tatlandırın."
+      tr: "Yumurta sarılarını krema ve bir kepçe sosla çırpın. Ocaktan aldığınız tencereye karıştırarak ekleyin, artık kaynatmayın; limon suyu ve muskatla tatlandırın."
       de: "Eigelbe mit Sahne und einer Kelle Sauce verquirlen. Das Frikassee damit legieren, nicht mehr kochen lassen und mit Zitronensaft und Muskat abschmecken."
 
 - id: backhendl
@@ -195,7 +195,7 @@
     - ingredientIds: [whole_chicken, salt, lemon_juice]
       en: "Cut up and skin the chicken, halve the breasts and nick the leg pieces along the bone. Rub with the salt and lemon juice and leave for 30 min."
       tr: "Tavuğu parçalayıp derisini yüzün; göğüsleri ikiye bölün, butları kemik boyunca çizin. Tuz ve limon suyuyla ovup 30 dakika bekletin."
-      de: "Das Hendl zerteilen und häuten, die Brüste halbieren, die Keulen am Knochen einschneiden. Mit Salz und Zitronensaft 30 Minuten ziehen lassen."
+      de: "Das Hähnchen zerteilen und häuten, die Brüste halbieren, die Keulen am Knochen einschneiden. Mit Salz und Zitronensaft 30 Minuten ziehen lassen."
     - ingredientIds: [flour, egg, breadcrumb]
       en: "Dry the pieces and pass them through the flour, eggs and breadcrumbs. Press only lightly, but leave no bare spot."
       tr: "Parçaları kurulayıp una, yumurtaya ve galeta ununa bulayın. Fazla bastırmayın ama açık yer de bırakmayın."
@@ -211,7 +211,7 @@
     - ingredientIds: [parsley, lemon]
       en: "Drop the parsley sprigs into the fat, standing back, and lift out as soon as they stop crackling. Pile on the chicken and add the lemon."
       tr: "Maydanoz dallarını sıçramasına dikkat ederek yağa atın, çıtırtısı kesilince çıkarın. Tavukların üstüne koyup limonla servis edin."
-      de: "Die Petersilie vorsichtig ins Fett geben und herausheben, sobald sie nicht mehr knistert. Mit den Zitronenspalten auf dem Hendl anrichten."
+      de: "Die Petersilie vorsichtig ins Fett geben und herausheben, sobald sie nicht mehr knistert. Mit den Zitronenspalten auf den Hähnchenteilen anrichten."
 
 - id: chicken-paprikash
   title: { en: "Chicken Paprikash", tr: "Tavuk Paprikaş", de: "Ungarisches Paprikahuhn" }
@@ -414,7 +414,7 @@
       de: "Marinade, Brühe, Lorbeer und die ganze Habanero zugeben und aufkochen. Das Fleisch darin zugedeckt bei schwacher Hitze 30 Minuten weich schmoren."
     - ingredientIds: [green_olive]
       en: "Stir in the olives. Remove the habanero, first pressing it against the pot if you want more fire."
-      tr: "Zeytinleri karıştırın. Habaneroyu çıkarın; daha acı isterseniz önce tencerenin kenarında ezin."
+      tr: "Zeytinleri ekleyip karıştırın. Habaneroyu çıkarın; daha acı isterseniz önce tencerenin kenarında ezin."
       de: "Die Oliven unterrühren. Die Habanero entfernen; für mehr Schärfe vorher am Topfrand ausdrücken."
 
 - id: chicken-tagine-with-preserved-lemon
@@ -622,7 +622,7 @@
       de: "Das Fleisch in 4 cm große Stücke schneiden, Sojasauce, Sake, Ingwer und Knoblauch einmassieren. 30 Minuten kühlen, bis fast alles eingezogen ist."
     - ingredientIds: [flour, potato_starch]
       en: "Mix in the flour to bind the marinade. Wrap each piece in its own skin and roll it in the potato starch."
-      tr: "Sosu bağlaması için unu karıştırın. Her parçayı kendi derisine sarıp patates nişastasına bulayın."
+      tr: "Sosu bağlaması için unu ekleyip karıştırın. Her parçayı kendi derisine sarıp patates nişastasına bulayın."
       de: "Das Mehl untermischen, um die Marinade zu binden. Jedes Stück in seine Haut einschlagen und in Kartoffelstärke wälzen."
     - ingredientIds: [neutral_oil]
       en: "Heat the oil to 160 °C in a deep pot. Fry a handful at a time for 3 min, until set and still pale."

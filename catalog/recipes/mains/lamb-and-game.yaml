@@ -146,9 +146,9 @@
       tr: "Bademleri ve küçük doğranmış eti tereyağında orta ateşte, ikisi de kızarana kadar 10 dakika kavurun."
       de: "Mandeln und Lammwürfel in der Butter bei mittlerer Hitze 10 Minuten braten, bis beides gebräunt ist."
     - ingredientIds: [baldo_rice, ground_allspice, black_pepper, dried_basil, salt.stuffing, water.stuffing]
-      en: "Add the rice, spices, basil, salt and water and cook covered on low for 8 min. The rice should be dry and only half done. Let it cool."
-      tr: "Pirinç, baharatlar, fesleğen, tuz ve suyu ekleyin; kapağı kapalı, kısık ateşte 8 dakika pişirin. Pirinç suyunu çekmiş ama yarı diri olmalıdır. Soğutun."
-      de: "Reis, Gewürze, Basilikum, Salz und Wasser zugeben und zugedeckt bei schwacher Hitze 8 Minuten garen. Der Reis soll trocken und halb gar sein. Abkühlen lassen."
+      en: "Add the rice, spices, basil, salt and water, bring to a boil and cook covered on low for 8 min. The rice should be dry and only half done. Let it cool."
+      tr: "Pirinç, baharatlar, fesleğen, tuz ve suyu ekleyip kaynatın; kapağı kapalı, kısık ateşte 8 dakika pişirin. Pirinç suyunu çekmiş ama yarı diri olmalıdır. Soğutun."
+      de: "Reis, Gewürze, Basilikum, Salz und Wasser zugeben, aufkochen und zugedeckt bei schwacher Hitze 8 Minuten garen. Der Reis soll trocken und halb gar sein. Abkühlen lassen."
     - ingredientIds: [lamb_breast, salt.meat]
       en: "Slide a knife between the ribs and the meat to open a wide pouch. Salt it, spoon in the rice without packing and stitch it closed."
       tr: "Bıçağı kemiklerle etin arasından yürüterek geniş bir cep açın. Tuzlayın, pilavı sıkıştırmadan doldurup ağzını dikin."

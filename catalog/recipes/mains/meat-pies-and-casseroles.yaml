@@ -807,7 +807,7 @@
       de: "Im Butterschmalz bei starker Hitze 4 Minuten anbraten, zuerst auf der Specknaht; innen bleiben sie roh. In eine Form (20 × 30 cm) setzen."
     - ingredientIds: [mushroom, shallot, tomato_paste, sweet_paprika, flour]
       en: "Brown the mushrooms and shallots in the same fat for 7 min. Lower the heat and stir in the tomato paste, paprika and flour."
-      tr: "Aynı yağda mantarı ve şalotu 7 dakika kızartın. Ateşi kısıp salçayı, toz biberi ve unu karıştırın."
+      tr: "Aynı yağda mantarı ve şalotu 7 dakika kızartın. Ateşi kısın; salçayı, toz biberi ve unu ekleyip karıştırın."
       de: "Pilze und Schalotten im selben Fett 7 Minuten bräunen. Die Hitze senken und Tomatenmark, Paprikapulver und Mehl einrühren."
     - ingredientIds: [white_wine, chicken_stock, heavy_cream]
       en: "Add the wine, stock and cream and boil for 6 min. Make it a little too thick, since the meat's juices will thin it."
@@ -907,7 +907,7 @@
     - ingredientIds: [flour, white_wine, heavy_cream]
       en: "Stir in the flour, then the wine, poaching stock and cream. Simmer for 12 min, until thick enough not to soak the pastry."
       tr: "Önce unu, sonra şarabı, haşlama suyunu ve kremayı karıştırın. Hamuru ıslatmayacak kadar koyulaşana dek 12 dakika kaynatın."
-      de: "Das Mehl, dann Wein, Pochierfond und Rahm einrühren. 12 Minuten köcheln, bis die Sauce so dick ist, dass sie den Teig nicht aufweicht."
+      de: "Das Mehl, dann Wein, Pochierfond und Sahne einrühren. 12 Minuten köcheln, bis die Sauce so dick ist, dass sie den Teig nicht aufweicht."
     - ingredientIds: [salt, white_pepper]
       en: "Heat the veal, meatballs and raisins in the sauce for 4 min and add salt and pepper. Fill the warm case at the last moment and set on its lid."
       tr: "Eti, köfteleri ve üzümleri sosta 4 dakika ısıtın, tuzlayıp biberleyin. Ilık volovanı son anda doldurun, kapağını kapatın."

@@ -97,9 +97,9 @@
     - { amount: 250, unit: ml, foodId: neutral_oil, preparationIds: [for_frying], group: frying }
   steps:
     - ingredientIds: [baldo_rice, water]
-      en: "Cook the rice in the water, covered, over low heat for 15 min, until quite soft and the pot is dry."
-      tr: "Pirinci suyla, kapağı kapalı olarak kısık ateşte iyice yumuşayıp suyunu çekene kadar 15 dakika haşlayın."
-      de: "Den Reis im Wasser zugedeckt bei schwacher Hitze 15 Minuten garen, bis er ganz weich und der Topf trocken ist."
+      en: "Bring the rice and water to a boil. Cover and cook over low heat for 15 min, until quite soft and the pot is dry."
+      tr: "Pirinci suyla kaynatın. Kapağını kapatıp kısık ateşte iyice yumuşayıp suyunu çekene kadar 15 dakika haşlayın."
+      de: "Den Reis im Wasser aufkochen und zugedeckt bei schwacher Hitze 15 Minuten garen, bis er ganz weich und der Topf trocken ist."
     - ingredientIds: [butter, onion, ground_beef]
       en: "Meanwhile, keep back a third of the beef. Fry the rest with the onion in the butter over medium heat for 12 min, until no liquid remains. Let it cool."
       tr: "Bu arada kıymanın üçte birini ayırın. Kalanını soğanla tereyağında, orta ateşte suyunu çekene kadar 12 dakika kavurup soğutun."
@@ -433,7 +433,7 @@
       de: "Aus Butter und Mehl eine helle Schwitze bereiten, gut die Hälfte des Suds einrühren und bei schwacher Hitze 10 Minuten köcheln, bis der Mehlgeschmack weg ist."
     - ingredientIds: [heavy_cream, egg_yolk, caper, lemon_juice, sugar]
       en: "Off the boil, stir in the cream beaten with the yolk, then the capers, lemon juice and sugar. Steep the meatballs in the sauce for 5 min."
-      tr: "Kaynaması durunca yumurta sarısıyla çırptığınız kremayı, ardından kapari, limon suyu ve şekeri karıştırın. Köfteleri sosta 5 dakika bekletin."
+      tr: "Kaynaması durunca yumurta sarısıyla çırptığınız kremayı, ardından kapari, limon suyu ve şekeri karıştırarak ekleyin. Köfteleri sosta 5 dakika bekletin."
       de: "Sahne und Eigelb verquirlen und in die nicht mehr kochende Sauce rühren, dann Kapern, Zitronensaft und Zucker. Die Klopse 5 Minuten darin ziehen lassen."
 
 - id: frikadellen
@@ -639,7 +639,7 @@
       de: "Cracker, Milch, Eier, Worcestersauce, Thymian und Salz in einer großen Schüssel zu einem Brei rühren und das Gemüse zugeben."
     - ingredientIds: [ground_beef]
       en: "Fold in the beef with a light hand. Shape a freestanding 24 × 12 cm loaf on a foil-lined sheet and bake for 40 min, until firm outside."
-      tr: "Kıymayı fazla yoğurmadan karıştırın. Folyolu tepside, kalıpsız, 24 × 12 cm'lik bir somun yapın; dışı sertleşene kadar 40 dakika pişirin."
+      tr: "Kıymayı ekleyip fazla yoğurmadan karıştırın. Folyolu tepside, kalıpsız, 24 × 12 cm'lik bir somun yapın; dışı sertleşene kadar 40 dakika pişirin."
       de: "Das Hack locker untermengen. Auf einem Blech mit Folie einen Laib von 24 × 12 cm formen und 40 Minuten backen, bis er außen fest ist."
     - ingredientIds: [ketchup, brown_sugar, apple_cider_vinegar]
       en: "Stir the ketchup, sugar and vinegar together and slather the top and sides. Bake at 200 °C for 20 min, until tacky and 72 °C at the core."

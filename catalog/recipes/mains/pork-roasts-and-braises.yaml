@@ -139,7 +139,7 @@
       de: "Den Grünkohl portionsweise 2 Minuten blanchieren, bis er zusammenfällt. Abgießen, ausdrücken und grob hacken."
     - ingredientIds: [lard, onion]
       en: "In your largest pot, turn the onions in the lard over medium heat for 6 min, until clear, and mix in the kale."
-      tr: "En büyük tencerenizde soğanları domuz yağında orta ateşte şeffaflaşana kadar 6 dakika kavurun, lahanayı karıştırın."
+      tr: "En büyük tencerenizde soğanları domuz yağında orta ateşte şeffaflaşana kadar 6 dakika kavurun, lahanayı ekleyip karıştırın."
       de: "Im größten Topf die Zwiebeln im Schmalz bei mittlerer Hitze 6 Minuten glasig werden lassen und den Kohl untermengen."
     - ingredientIds: [water, slab_bacon, ground_allspice]
       en: "Add the water, allspice and the bacon in one piece. Stew covered on low heat for 75 min, until the kale is olive green and mellow."
@@ -301,9 +301,9 @@
       tr: "İncikleri süzüp tencereye alın; temiz suyu, soğanı, defneyi ve yenibaharı ekleyin. Kısık ateşte, derisi titreyip kemiği gevşeyene (yaklaşık 90 °C) kadar 150 dakika haşlayın."
       de: "Abgießen und mit dem frischen Wasser, Zwiebel, Lorbeer und Piment bei schwacher Hitze 150 Minuten sieden, bis die Schwarte wackelt und der Knochen locker ist (etwa 90 °C)."
     - ingredientIds: [yellow_split_pea, water.puree, dried_marjoram]
-      en: "Meanwhile, cook the peas in the water with the marjoram, covered, over low heat for 70 min, stirring near the end, until they disintegrate."
-      tr: "Bu arada kırık bezelyeyi suyu ve mercanköşkle kapağı kapalı, kısık ateşte dağılana kadar 70 dakika pişirin; sona doğru karıştırın."
-      de: "Inzwischen die Erbsen im Wasser mit dem Majoran zugedeckt bei schwacher Hitze 70 Minuten kochen, bis sie zerfallen; gegen Ende umrühren."
+      en: "Meanwhile, bring the peas, water and marjoram to a boil. Cook covered over low heat for 70 min, stirring near the end, until they disintegrate."
+      tr: "Bu arada kırık bezelyeyi su ve mercanköşkle kaynatın. Kapağı kapalı, kısık ateşte dağılana kadar 70 dakika pişirin; sona doğru karıştırın."
+      de: "Inzwischen die Erbsen im Wasser mit dem Majoran aufkochen und zugedeckt bei schwacher Hitze 70 Minuten köcheln, bis sie zerfallen; gegen Ende umrühren."
     - ingredientIds: [butter, onion.topping]
       en: "Brown the onion rings slowly in the butter over medium heat for 14 min."
       tr: "Soğan halkalarını tereyağında orta ateşte 14 dakika, ağır ağır kızartın."
@@ -486,7 +486,7 @@
     - { amount: 2, unit: tsp, foodId: lemon_zest }
     - { amount: 2800, unit: g, foodId: pork_belly, preparationIds: [boneless, rind_on] }
     - { amount: 5.5, unit: tsp, foodId: salt }
-    - { amount: 500, unit: g, foodId: pork_tenderloin, preparationIds: [trimmed] }
+    - { amount: 500, unit: g, foodId: pork_tenderloin, preparationIds: [fat_trimmed] }
   steps:
     - ingredientIds: [fennel_seed, black_peppercorn, garlic_clove, rosemary_sprig, sage_leaf, lemon_zest]
       en: "Crack the fennel and peppercorns in a mortar, then pound in the garlic, rosemary, sage and lemon zest."

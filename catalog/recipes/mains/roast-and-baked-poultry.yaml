@@ -412,9 +412,9 @@
       tr: "Küçük bir tencerede soğanı Antep fıstığıyla birlikte tereyağında, orta ateşte yumuşayana kadar 5 dakika kavurun."
       de: "Die Zwiebel mit den Pistazien in einem kleinen Topf in der Butter bei mittlerer Hitze 5 Minuten weich dünsten."
     - ingredientIds: [baldo_rice, dried_currant, ground_allspice, chicken_stock, dill]
-      en: "Stir in the rice, currants, allspice and stock. Steam covered over low heat for 13 min, until dry, then fork in the dill and let it cool a little."
-      tr: "Pirinç, kuş üzümü, yenibahar ve tavuk suyunu ekleyin. Kapağı kapalı, kısık ateşte suyunu çekene kadar 13 dakika pişirin; dereotunu katıp ılıtın."
-      de: "Reis, Korinthen, Piment und Brühe einrühren. Zugedeckt bei schwacher Hitze 13 Minuten ausquellen lassen, den Dill unterheben und etwas abkühlen lassen."
+      en: "Stir in the rice, currants, allspice and stock and bring to a boil. Steam covered over low heat for 13 min, until dry, then fork in the dill and let it cool a little."
+      tr: "Pirinç, kuş üzümü, yenibahar ve tavuk suyunu ekleyip kaynatın. Kapağı kapalı, kısık ateşte suyunu çekene kadar 13 dakika pişirin; dereotunu katıp ılıtın."
+      de: "Reis, Korinthen, Piment und Brühe einrühren und aufkochen. Zugedeckt bei schwacher Hitze 13 Minuten ausquellen lassen, den Dill unterheben und etwas abkühlen lassen."
     - ingredientIds: [chicken_leg, salt]
       en: "Heat the oven to 200 °C. Flatten the boned legs with a mallet, taking care not to tear the skin, and salt them."
       tr: "Fırını 200 °C'ye ısıtın. Kemiksiz butları derisini yırtmadan döverek inceltin ve tuzlayın."

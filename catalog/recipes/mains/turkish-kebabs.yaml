@@ -148,7 +148,7 @@
   steps:
     - ingredientIds: [yogurt, red_pepper_paste, olive_oil, garlic_clove, dried_oregano, aleppo_pepper, salt]
       en: "Work the pepper paste into the oil until smooth, then stir in the yogurt, garlic, oregano, Aleppo pepper and salt."
-      tr: "Biber salçasını zeytinyağında ezerek açın; yoğurt, sarımsak, kekik, pul biber ve tuzu karıştırın."
+      tr: "Biber salçasını zeytinyağında ezerek açın; yoğurt, sarımsak, kekik, pul biber ve tuzu ekleyip karıştırın."
       de: "Das Paprikamark im Öl glatt rühren, dann Joghurt, Knoblauch, Oregano, Pul Biber und Salz untermischen."
     - ingredientIds: [boneless_chicken_thigh]
       en: "Cut the thighs into 3 cm pieces, coat them evenly and marinate under cover in the refrigerator for 4 hours."

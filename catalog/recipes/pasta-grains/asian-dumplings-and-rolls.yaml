@@ -579,7 +579,7 @@
     - { amount: 20, unit: g, foodId: sugar, group: dough }
     - { amount: 185, unit: ml, foodId: milk, preparationIds: [lukewarm], group: dough }
     - { amount: 1, unit: tbsp, foodId: neutral_oil, group: dough }
-    - { amount: 50, unit: g, foodId: peanut, preparationIds: [toasted], group: topping }
+    - { amount: 50, unit: g, foodId: peanut, group: topping }
     - { amount: 10, unit: g, foodId: sugar, group: topping }
     - { amount: 100, unit: g, foodId: pickled_mustard_greens, preparationIds: [rinsed, chopped], group: topping }
     - { amount: 15, unit: g, foodId: cilantro, group: topping }

@@ -38,7 +38,7 @@
       de: "Das Tomatenmark in der Butter bei mäßiger Hitze 3 Minuten rösten, bis es körnig und dunkelrot ist."
     - ingredientIds: []
       en: "Boil the manti in salted water for 12 min, until the knots are tender. Pour off all but a few ladles of water and stir in the red butter."
-      tr: "Mantıyı tuzlu suda, düğümleri yumuşayana kadar 12 dakika haşlayın. Birkaç kepçe su kalacak şekilde süzün, salçalı yağı içine karıştırın."
+      tr: "Mantıyı tuzlu suda, düğümleri yumuşayana kadar 12 dakika haşlayın. Birkaç kepçe su kalacak şekilde süzün, salçalı yağı döküp karıştırın."
       de: "Mantı in Salzwasser 12 Minuten kochen, bis die Spitzen weich sind. Das Wasser bis auf einige Kellen abgießen und die rote Butter einrühren."
     - ingredientIds: [yogurt, garlic_clove, sumac, dried_mint]
       en: "Ladle into deep plates with the broth. Top with the yogurt beaten with garlic, then the sumac and mint."
@@ -551,9 +551,9 @@
       tr: "Soğanı yağda orta-yüksek ateşte kızıl kahve olana kadar kavurun. Kıymayı ekleyip tanelenene kadar 6 dakika çevirin."
       de: "Die Zwiebel im Öl bei mittelstarker Hitze rotbraun rösten, dann das Hack 6 Minuten krümelig mitbraten."
     - ingredientIds: [chana_dal, tomato_paste, ground_coriander, salt.sauce, water]
-      en: "Add the dal, tomato paste, coriander, salt and water. Simmer covered on low for 60 min, until the dal is soft and oil rises."
-      tr: "Kırık nohudu, salçayı, kişnişi, tuzu ve suyu ekleyin. Kapağı kapalı, kısık ateşte nohut yumuşayıp yağı üste çıkana kadar 60 dakika pişirin."
-      de: "Dal, Tomatenmark, Koriander, Salz und Wasser zugeben. Zugedeckt 60 Minuten leise köcheln, bis das Dal weich ist und das Öl aufsteigt."
+      en: "Add the dal, tomato paste, coriander, salt and water and bring to a boil. Simmer covered on low for 60 min, until the dal is soft and oil rises."
+      tr: "Kırık nohudu, salçayı, kişnişi, tuzu ve suyu ekleyip kaynatın. Kapağı kapalı, kısık ateşte nohut yumuşayıp yağı üste çıkana kadar 60 dakika pişirin."
+      de: "Dal, Tomatenmark, Koriander, Salz und Wasser zugeben und aufkochen. Zugedeckt 60 Minuten leise köcheln, bis das Dal weich ist und das Öl aufsteigt."
     - ingredientIds: [leek, salt.filling, chili_flake, neutral_oil.filling]
       en: "Meanwhile, scrunch the raw leeks with the salt until they wilt. Wring out the green juice and toss with the chili and oil."
       tr: "Bu sırada çiğ pırasayı tuzla sönene kadar ovun. Yeşil suyunu sıkıp pul biber ve yağla karıştırın."

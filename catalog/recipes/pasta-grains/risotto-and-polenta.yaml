@@ -715,7 +715,7 @@
       tr: "Arpayı süzgeçte, suyu berraklaşana kadar sıcak suyla yıkayın; böylece yapış yapış değil, kremamsı olur."
       de: "Graupen in einem Sieb heiß abspülen, bis das Wasser klar bleibt. So werden sie cremig statt schleimig."
     - ingredientIds: [butter, carrot, celeriac, white_wine]
-      en: "Sauté the carrots and celery root in the butter over medium heat for 5 min. Add the barley and wine and boil until dry."
+      en: "Sauté the carrots and celeriac in the butter over medium heat for 5 min. Add the barley and wine and boil until dry."
       tr: "Havucu ve kerevizi tereyağında orta ateşte 5 dakika soteleyin. Arpayı ve şarabı ekleyip suyunu çektirin."
       de: "Karotten und Sellerie in der Butter bei mittlerer Hitze 5 Minuten andünsten. Graupen und Wein zugeben und vollständig einkochen."
     - ingredientIds: [vegetable_stock, bay_leaf]

@@ -225,9 +225,9 @@
     - { amount: 3, unit: tbsp, foodId: red_wine_vinegar, group: to_finish }
   steps:
     - ingredientIds: [green_lentil, water, slab_bacon, carrot, bay_leaf]
-      en: "Simmer the lentils in the water with the whole piece of bacon, the carrot and bay, covered on low for 35 min, until soft but intact."
-      tr: "Mercimeği suda, bütün füme döş, havuç ve defneyle, kapağı kapalı kısık ateşte dağılmadan yumuşayana kadar 35 dakika pişirin."
-      de: "Linsen im Wasser mit dem Speck am Stück, Karotte und Lorbeer zugedeckt 35 Minuten leise köcheln, bis sie weich, aber noch ganz sind."
+      en: "Bring the lentils and water to a boil with the whole piece of bacon, the carrot and bay. Simmer covered on low for 35 min, until soft but intact."
+      tr: "Mercimeği suda, bütün füme döş, havuç ve defneyle kaynatın. Kapağı kapalı, kısık ateşte dağılmadan yumuşayana kadar 35 dakika pişirin."
+      de: "Linsen im Wasser mit dem Speck am Stück, Karotte und Lorbeer aufkochen. Zugedeckt 35 Minuten leise köcheln, bis sie weich, aber noch ganz sind."
     - ingredientIds: [flour.batter, egg, sparkling_water, salt.batter]
       en: "Meanwhile, slap the flour, eggs, sparkling water and salt around a bowl for 5 min, until stretchy and full of air pockets."
       tr: "Bu sırada unu, yumurtayı, maden suyunu ve tuzu bir kâsede, esneyip hava kabarcıklarıyla dolana kadar 5 dakika çırpın."

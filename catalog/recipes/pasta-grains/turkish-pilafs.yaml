@@ -45,7 +45,7 @@
     - { amount: 70, unit: g, foodId: butter }
     - { amount: 40, unit: g, foodId: pine_nut }
     - { amount: 2, unit: piece, foodId: onion, preparationIds: [finely_chopped] }
-    - { amount: 180, unit: g, foodId: lamb_liver, preparationIds: [trimmed, finely_diced] }
+    - { amount: 180, unit: g, foodId: lamb_liver, preparationIds: [membranes_removed, finely_diced] }
     - { amount: 380, unit: g, foodId: baldo_rice, preparationIds: [rinsed, drained] }
     - { amount: 40, unit: g, foodId: dried_currant, preparationIds: [rinsed] }
     - { amount: 1, unit: tsp, foodId: ground_allspice }

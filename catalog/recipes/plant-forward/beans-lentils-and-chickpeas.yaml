@@ -773,9 +773,9 @@
       tr: "Mantarı, soğanı ve havucu büyük tencerede, yağda orta-yüksek ateşte dibinde kahverengi bir tabaka oluşana kadar 12 dakika kavurun."
       de: "Pilze, Zwiebel und Karotten in einem großen Topf im Öl bei mittlerer bis starker Hitze 12 Minuten braten, bis sich brauner Bratsatz bildet."
     - ingredientIds: [tomato_paste, green_lentil, vegetable_stock, dried_thyme]
-      en: "Add the tomato paste, lentils, stock and thyme, scraping the film loose. Simmer half covered on low for 35 min, until tender in a little gravy."
-      tr: "Salçayı, mercimeği, sebze suyunu ve kekiği ekleyip dibini kazıyın. Kapağı aralık, kısık ateşte yumuşayıp az sulu kalana kadar 35 dakika pişirin."
-      de: "Tomatenmark, Linsen, Brühe und Thymian zugeben, den Satz lösen. Halb zugedeckt bei schwacher Hitze 35 Minuten weich köcheln; etwas Sauce soll bleiben."
+      en: "Add the tomato paste, lentils, stock and thyme, scrape the film loose and bring to a boil. Simmer half covered on low for 35 min, until tender in a little gravy."
+      tr: "Salçayı, mercimeği, sebze suyunu ve kekiği ekleyip dibini kazıyın ve kaynatın. Kapağı aralık, kısık ateşte yumuşayıp az sulu kalana kadar 35 dakika pişirin."
+      de: "Tomatenmark, Linsen, Brühe und Thymian zugeben, den Satz lösen und aufkochen. Halb zugedeckt bei schwacher Hitze 35 Minuten weich köcheln; etwas Sauce soll bleiben."
     - ingredientIds: [starchy_potato, butter, milk, salt]
       en: "Meanwhile, boil the potatoes for 18 min, until soft. Drain and mash stiffly with the butter, milk and salt. Heat the oven to 200 °C."
       tr: "Bu arada patatesi yumuşayana kadar 18 dakika haşlayın. Süzüp tereyağı, süt ve tuzla koyu bir püre yapın. Fırını 200 °C'ye ısıtın."

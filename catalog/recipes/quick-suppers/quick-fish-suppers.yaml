@@ -329,7 +329,7 @@
       de: "Den Pumpernickel grob zerbröseln und im Öl bei mittlerer Hitze 4 Minuten rösten, bis er in der Pfanne raschelt."
     - ingredientIds: [sour_cream, prepared_horseradish, dill]
       en: "Meanwhile, sharpen the sour cream with the horseradish and stir in the dill."
-      tr: "Bu sırada ekşi kremaya bayır turpunu ve dereotunu karıştırın."
+      tr: "Bu sırada ekşi kremaya bayır turpunu ve dereotunu katıp karıştırın."
       de: "Inzwischen die saure Sahne mit Meerrettich schärfen und den Dill einrühren."
     - ingredientIds: [smoked_mackerel]
       en: "Peel the skin off the mackerel and pull the flesh into thumb-size pieces, feeling for bones along the dark center line."
@@ -617,7 +617,7 @@
       de: "Den Speck in der größten Pfanne bei mittlerer Hitze 7 Minuten auslassen; die Zwiebel zugeben, sobald Fett austritt, und goldgelb mitbraten."
     - ingredientIds: [brown_shrimp]
       en: "Strain them into a warm bowl, leaving the fat in the pan, and stir in the shrimp to take the chill off."
-      tr: "Yağı tavada bırakarak ılık bir kâseye alın. Soğukluğu gitsin diye karidesleri içine karıştırın."
+      tr: "Yağı tavada bırakarak ılık bir kâseye alın. Soğukluğu gitsin diye karidesleri de kâseye ekleyip karıştırın."
       de: "Beides in eine warme Schale heben, das Fett bleibt in der Pfanne. Die Krabben untermischen, damit sie lauwarm werden."
     - ingredientIds: [plaice_fillet, salt, flour]
       en: "Dry the plaice, salt it sparingly in view of the bacon and give it a thin coat of flour."

@@ -666,7 +666,7 @@
       de: "Die Speckstreifen bei mittlerer Hitze 8 Minuten braten; das Brot zugeben, sobald Fett austritt. Beides goldbraun auf den Salat geben."
     - ingredientIds: [shallot, red_wine_vinegar, dijon_mustard, walnut_oil]
       en: "With the heat off, stir the shallot and vinegar into the hot pan, then whisk in the mustard and oil for a warm dressing."
-      tr: "Ocağı kapatın, şalotu ve sirkeyi sıcak tavada karıştırın. Hardalı ve yağı çırparak ılık bir sos yapın."
+      tr: "Ocağı kapatın, şalotu ve sirkeyi sıcak tavaya ekleyip karıştırın. Hardalı ve yağı da katıp çırparak ılık bir sos yapın."
       de: "Bei ausgeschaltetem Herd Schalotte und Essig in die heiße Pfanne rühren, dann Senf und Öl zu einem warmen Dressing unterschlagen."
     - ingredientIds: [egg]
       en: "Crack each egg into a fine sieve to shed the watery white. Poach in water that barely shivers for 3 min, leaving the yolk liquid."

@@ -519,7 +519,7 @@
       de: "Brimsen und Quark durch ein Sieb streichen und nach und nach unterrühren. Sind sie zu kalt, flockt die Butter."
     - ingredientIds: [caper, anchovy_fillet, caraway_seed, pickle, onion, mustard]
       en: "Chop the capers and anchovies together with the caraway, so the seeds cannot jump. Stir in with the pickle, onion and mustard."
-      tr: "Taneler sıçramasın diye Frenk kimyonunu kapari ve ançüezle birlikte kıyın. Turşu, soğan ve hardalla peynire karıştırın."
+      tr: "Taneler sıçramasın diye Frenk kimyonunu kapari ve ançüezle birlikte kıyın. Turşu, soğan ve hardalla birlikte peynire katıp karıştırın."
       de: "Kapern und Sardellen zusammen mit dem Kümmel hacken, so springt er nicht weg. Mit Gurke, Zwiebel und Senf einrühren."
     - ingredientIds: [chives]
       en: "Let the flavors merge in the fridge for 1 hour, then mound in a dish and cover with the chives."

@@ -662,7 +662,7 @@
     - { amount: 30, unit: g, foodId: fresh_horseradish, preparationIds: [peeled] }
   steps:
     - ingredientIds: [carrot, celeriac, leek]
-      en: "Cut the carrots, celery root and leek into fine, finger-long matchsticks and keep the clean trimmings."
+      en: "Cut the carrots, celeriac and leek into fine, finger-long matchsticks and keep the clean trimmings."
       tr: "Havucu, kerevizi ve pırasayı parmak boyunda, kibrit çöpü inceliğinde doğrayın; temiz artıklarını atmayın."
       de: "Karotten, Sellerie und Lauch in feine, fingerlange Streifen schneiden und die sauberen Abschnitte aufheben."
     - ingredientIds: [fish_stock, white_wine, apple_cider_vinegar, sugar, juniper_berry, bay_leaf]
@@ -672,7 +672,7 @@
     - ingredientIds: [catfish_fillet, salt]
       en: "Pare the gray fat off the catfish, as it can taste muddy. Cut into portions and salt."
       tr: "Yayın balığının gri yağ tabakasını, çamur tadı verebileceği için kesip atın. Porsiyonlara bölüp tuzlayın."
-      de: "Die graue Fettschicht vom Waller abschneiden, sie kann modrig schmecken. Den Fisch portionieren und salzen."
+      de: "Die graue Fettschicht vom Wels abschneiden, sie kann modrig schmecken. Den Fisch portionieren und salzen."
     - ingredientIds: []
       en: "Bring the matchsticks to a boil in the broth, lay the fish on them and poach covered on low for 9 min, until it reads 63 °C."
       tr: "Sebze çubuklarını süzdüğünüz balık suyunda bir taşım kaynatın, balığı üzerine koyun. Kapağı kapalı, kısık ateşte içi 63 °C olana kadar 9 dakika pişirin."

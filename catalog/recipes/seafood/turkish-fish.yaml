@@ -465,7 +465,7 @@
       tr: "Zeytinyağını yayvan tencerede orta ateşte ısıtın; soğanı, sarımsağı ve havucu yağ turuncuya dönene kadar 8 dakika kavurun."
       de: "Das Öl in einem flachen Topf bei mittlerer Hitze erwärmen. Zwiebeln, Knoblauch und Karotten 8 Minuten dünsten, bis sich das Öl orange färbt."
     - ingredientIds: [celeriac, waxy_potato, tomato, water, salt, sugar]
-      en: "Add the celery root, potato, tomatoes, water, salt and sugar. Simmer covered for 18 min, until a knife slips into the roots."
+      en: "Add the celeriac, potato, tomatoes, water, salt and sugar. Simmer covered for 18 min, until a knife slips into the roots."
       tr: "Kerevizi, patatesi, domatesi, suyu, tuzu ve şekeri ekleyin. Kapağı kapalı, sebzelere bıçak rahatça batana kadar 18 dakika pişirin."
       de: "Sellerie, Kartoffeln, Tomaten, Wasser, Salz und Zucker zugeben. Zugedeckt 18 Minuten köcheln, bis das Wurzelgemüse weich ist."
     - ingredientIds: [bluefish, lemon_juice]

@@ -738,7 +738,7 @@
     - { amount: 2, unit: piece, foodId: whole_clove }
     - { amount: 1.75, unit: tsp, foodId: salt }
     - { amount: 110, unit: g, foodId: short_grain_rice }
-    - { amount: 120, unit: g, foodId: chicken_liver, preparationIds: [trimmed, diced] }
+    - { amount: 120, unit: g, foodId: chicken_liver, preparationIds: [membranes_removed, diced] }
     - { amount: 12, unit: g, foodId: mint }
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:

@@ -368,7 +368,7 @@
       de: "Einen weiten Topf von 28 cm ölen, Zwiebeln, Paprika, Tomaten und Chili einschichten. Zugedeckt bei mittlerer Hitze 10 Minuten Saft ziehen lassen."
     - ingredientIds: [coconut_milk]
       en: "Bed the fish and its marinade among the vegetables and pour on the coconut milk. Simmer covered for 8 min, shaking the pot instead of stirring."
-      tr: "Balığı sosuyla sebzelerin arasına yerleştirip hindistan cevizi sütünü dökün. Kapağı kapalı, karıştırmak yerine tencereyi sallayarak 8 dakika pişirin."
+      tr: "Balığı sosuyla sebzelerin arasına yerleştirip Hindistan cevizi sütünü dökün. Kapağı kapalı, karıştırmak yerine tencereyi sallayarak 8 dakika pişirin."
       de: "Fisch samt Marinade ins Gemüse betten und die Kokosmilch angießen. Zugedeckt 8 Minuten köcheln, den Topf nur rütteln, nicht rühren."
     - ingredientIds: [red_palm_oil, cilantro]
       en: "Drizzle on the palm oil and bubble uncovered for 3 min, until the broth is marigold and the fish flakes. Strew with cilantro."

@@ -179,7 +179,7 @@
     - { amount: 100, unit: ml, foodId: milk, preparationIds: [lukewarm] }
     - { amount: 20, unit: g, foodId: butter }
     - { amount: 0.5, unit: piece, foodId: onion, preparationIds: [finely_chopped] }
-    - { amount: 250, unit: g, foodId: calf_liver, preparationIds: [trimmed, cold] }
+    - { amount: 250, unit: g, foodId: calf_liver, preparationIds: [membranes_removed, cold] }
     - { amount: 1, unit: piece, foodId: egg }
     - { amount: 2, unit: tsp, foodId: dried_marjoram }
     - { amount: 0.5, unit: tsp, foodId: lemon_zest }

@@ -142,9 +142,9 @@
     - { amount: 10, unit: g, foodId: tarragon, preparationIds: [finely_chopped] }
   steps:
     - ingredientIds: [mung_bean, water]
-      en: "Simmer the mung beans in the water over medium-low heat for 30 min, until they begin to burst. Lift off any skins that float up."
-      tr: "Maşı suyla birlikte orta-kısık ateşte taneler çatlamaya başlayana kadar 30 dakika pişirin. Yüzeye çıkan kabukları kevgirle alın."
-      de: "Mungbohnen im Wasser bei mäßiger Hitze 30 Minuten köcheln, bis sie aufzuplatzen beginnen. Aufsteigende Schalen abschöpfen."
+      en: "Bring the mung beans and water to a boil. Simmer over medium-low heat for 30 min, until they begin to burst. Lift off any skins that float up."
+      tr: "Maşı suyla birlikte kaynatın, ardından orta-kısık ateşte taneler çatlamaya başlayana kadar 30 dakika pişirin. Yüzeye çıkan kabukları kevgirle alın."
+      de: "Mungbohnen im Wasser aufkochen und bei mäßiger Hitze 30 Minuten köcheln, bis sie aufzuplatzen beginnen. Aufsteigende Schalen abschöpfen."
     - ingredientIds: [baldo_rice, salt]
       en: "Add the rice and salt and cook over low heat for 20 min more, scraping the bottom occasionally, until the rice is very soft."
       tr: "Pirinci ve tuzu ekleyin. Dibi tutmasın diye ara sıra karıştırarak kısık ateşte pirinç iyice yumuşayana kadar 20 dakika daha pişirin."
@@ -228,9 +228,9 @@
       tr: "Soğanı, havucu ve kerevizi bu yağda parlayıp kokusu çıkana kadar 5 dakika çevirin."
       de: "Zwiebel, Karotten und Sellerie 5 Minuten im Speckfett andünsten, bis sie glänzen und süßlich duften."
     - ingredientIds: [green_lentil, water, bay_leaf]
-      en: "Add the lentils, water and bay leaves. Cover and simmer over low heat for 20 min, until the lentils are half done."
-      tr: "Mercimeği, suyu ve defne yapraklarını ekleyin. Kapağı kapalı, kısık ateşte mercimek yarı yarıya yumuşayana kadar 20 dakika pişirin."
-      de: "Linsen, Wasser und Lorbeer zugeben. Zugedeckt bei schwacher Hitze 20 Minuten köcheln, bis die Linsen halb gar sind."
+      en: "Add the lentils, water and bay leaves and bring to a boil. Cover and simmer over low heat for 20 min, until the lentils are half done."
+      tr: "Mercimeği, suyu ve defne yapraklarını ekleyip kaynatın. Kapağı kapalı, kısık ateşte mercimek yarı yarıya yumuşayana kadar 20 dakika pişirin."
+      de: "Linsen, Wasser und Lorbeer zugeben und aufkochen. Zugedeckt bei schwacher Hitze 20 Minuten köcheln, bis die Linsen halb gar sind."
     - ingredientIds: [waxy_potato, leek, salt]
       en: "Put in the potatoes, leek and salt and simmer for another 20 min, until everything is soft."
       tr: "Patatesi, pırasayı ve tuzu katıp hepsi yumuşayana kadar 20 dakika daha pişirin."
@@ -317,9 +317,9 @@
       tr: "Soğanı, kereviz sapını, zencefili, zerdeçalı, tarçını ve karabiberi ekleyin. Orta ateşte soğan suyunu çekene kadar 5 dakika kavurun."
       de: "Zwiebel, Sellerie, Ingwer, Kurkuma, Zimt und Pfeffer zugeben. Bei mittlerer Hitze 5 Minuten rühren, bis der Zwiebelsaft verdampft ist."
     - ingredientIds: [green_lentil, water.soup]
-      en: "Tip in the lentils and water, cover and cook over low heat for 40 min, until the lentils are tender."
-      tr: "Mercimeği ve suyu ekleyip kapağını kapatın, kısık ateşte mercimek yumuşayana kadar 40 dakika pişirin."
-      de: "Linsen und Wasser zufügen und zugedeckt bei schwacher Hitze 40 Minuten garen, bis die Linsen weich sind."
+      en: "Tip in the lentils and water and bring to a boil. Cover and cook over low heat for 40 min, until the lentils are tender."
+      tr: "Mercimeği ve suyu ekleyin. Kaynayınca kapağını kapatın, kısık ateşte mercimek yumuşayana kadar 40 dakika pişirin."
+      de: "Linsen und Wasser zufügen, aufkochen und zugedeckt bei schwacher Hitze 40 Minuten garen, bis die Linsen weich sind."
     - ingredientIds: [tomato_passata, canned_chickpea, salt]
       en: "Add the passata, chickpeas and salt. Simmer for 30 min, until the lamb is soft and the tomato tastes mellow."
       tr: "Domates püresini, nohudu ve tuzu katın. Et yumuşayıp domatesin çiğ tadı gidene kadar 30 dakika pişirin."
@@ -618,9 +618,9 @@
       tr: "Sarımsağı ve zerdeçalı ekleyip sararana kadar 2 dakika kavurun. Ocaktan alıp naneyi katın, karışımın yarısını süslemek için ayırın."
       de: "Knoblauch und Kurkuma 2 Minuten goldgelb mitbraten. Neben dem Herd die Minze einrühren und die Hälfte der Mischung zum Garnieren aufheben."
     - ingredientIds: [green_lentil, water, salt]
-      en: "Put the lentils, water and salt in the pot and simmer over medium-low heat for 20 min, until the lentils are nearly done."
-      tr: "Mercimeği, suyu ve tuzu tencereye ekleyin; orta-kısık ateşte mercimek yumuşamaya başlayana kadar 20 dakika pişirin."
-      de: "Linsen, Wasser und Salz in den Topf geben und bei mäßiger Hitze 20 Minuten köcheln, bis die Linsen fast gar sind."
+      en: "Put the lentils, water and salt in the pot and bring to a boil. Simmer over medium-low heat for 20 min, until the lentils are nearly done."
+      tr: "Mercimeği, suyu ve tuzu tencereye ekleyip kaynatın; orta-kısık ateşte mercimek yumuşamaya başlayana kadar 20 dakika pişirin."
+      de: "Linsen, Wasser und Salz in den Topf geben, aufkochen und bei mäßiger Hitze 20 Minuten köcheln, bis die Linsen fast gar sind."
     - ingredientIds: [canned_chickpea, canned_kidney_bean, spinach, parsley, cilantro, dill]
       en: "Add the chickpeas, beans, spinach and all the fresh herbs. Cover and cook over low heat for 30 min, until the greens are dark and silky."
       tr: "Nohudu, fasulyeyi, ıspanağı ve bütün taze otları ekleyin. Kapağı kapalı, kısık ateşte yeşillikler koyulaşıp yumuşayana kadar 30 dakika pişirin."
@@ -659,9 +659,9 @@
       tr: "Nohudu 12 saat önceden, üzerini iyice geçecek kadar soğuk suda ıslatın."
       de: "Die Kichererbsen 12 Stunden vorher gut mit kaltem Wasser bedeckt einweichen."
     - ingredientIds: [water]
-      en: "Drain and simmer in the measured water, covered, over low heat for 80 min, until very soft. Keep all the broth for the bread."
-      tr: "Süzüp ölçülü suda, kapağı kapalı, kısık ateşte iyice yumuşayana kadar 80 dakika haşlayın. Suyunu dökmeyin, ekmek için gerekecek."
-      de: "Abgießen und im abgemessenen Wasser zugedeckt bei schwacher Hitze 80 Minuten sehr weich kochen. Die ganze Brühe wird für das Brot gebraucht."
+      en: "Drain and bring to a boil in the measured water. Simmer covered over low heat for 80 min, until very soft. Keep all the broth for the bread."
+      tr: "Süzüp ölçülü suda kaynatın. Kapağı kapalı, kısık ateşte iyice yumuşayana kadar 80 dakika haşlayın. Suyunu dökmeyin, ekmek için gerekecek."
+      de: "Abgießen und im abgemessenen Wasser aufkochen. Zugedeckt bei schwacher Hitze 80 Minuten sehr weich köcheln. Die ganze Brühe wird für das Brot gebraucht."
     - ingredientIds: [garlic_clove, salt, ground_cumin]
       en: "Pound the garlic with the salt and cumin, add to the pot and simmer for 10 min, until the garlic loses its bite."
       tr: "Sarımsağı tuz ve kimyonla dövüp tencereye ekleyin, keskinliği gidene kadar 10 dakika pişirin."
@@ -745,9 +745,9 @@
     - { amount: 0.25, unit: tsp, foodId: asafoetida, group: spiced_oil }
   steps:
     - ingredientIds: [toor_dal, water, ground_turmeric]
-      en: "Simmer the toor dal with the water and turmeric, partly covered, over medium-low heat for 45 min, until you can whisk it smooth."
-      tr: "Toor dalı su ve zerdeçalla, kapağı aralık, orta-kısık ateşte çırpınca dağılacak hâle gelene kadar 45 dakika pişirin."
-      de: "Toor Dal mit Wasser und Kurkuma halb zugedeckt bei mäßiger Hitze 45 Minuten köcheln, bis es sich glatt rühren lässt."
+      en: "Bring the toor dal, water and turmeric to a boil. Simmer partly covered over medium-low heat for 45 min, until you can whisk it smooth."
+      tr: "Toor dalı su ve zerdeçalla kaynatın. Kapağı aralık, orta-kısık ateşte çırpınca dağılacak hâle gelene kadar 45 dakika pişirin."
+      de: "Toor Dal mit Wasser und Kurkuma aufkochen. Halb zugedeckt bei mäßiger Hitze 45 Minuten köcheln, bis es sich glatt rühren lässt."
     - ingredientIds: [coriander_seed, cumin_seed, chana_dal, dried_red_chili, ground_fenugreek]
       en: "Meanwhile, dry-roast the coriander, cumin, chana dal and chilies over medium heat for 4 min, until the dal is golden. Cool and grind with the fenugreek."
       tr: "Bu sırada kişniş tohumunu, kimyonu, kırık nohudu ve biberleri yağsız tavada orta ateşte nohutlar kızarana kadar 4 dakika kavurun. Soğuyunca çemenle öğütün."
@@ -797,12 +797,12 @@
       tr: "Zencefili, sarımsağı, köriyi ve karabiberi ekleyip baharatların kokusu çıkana kadar 1 dakika karıştırın."
       de: "Ingwer, Knoblauch, Curry und Pfeffer zugeben und 1 Minute rühren, bis die Gewürze geröstet duften."
     - ingredientIds: [red_lentil, chicken_stock, boneless_chicken_thigh]
-      en: "Add the lentils and stock and sink the whole thighs in. Cover and simmer over low heat for 25 min, until the chicken pulls apart."
-      tr: "Mercimeği ve tavuk suyunu ekleyin, butları bütün olarak içine bırakın. Kapağı kapalı, kısık ateşte tavuk liflerine ayrılana kadar 25 dakika pişirin."
-      de: "Linsen und Brühe zugeben und das Hähnchenfleisch im Ganzen einlegen. Zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis es sich zerzupfen lässt."
+      en: "Add the lentils and stock, sink the whole thighs in and bring to a boil. Cover and simmer over low heat for 25 min, until the chicken pulls apart."
+      tr: "Mercimeği ve tavuk suyunu ekleyin, butları bütün olarak içine bırakıp kaynatın. Kapağı kapalı, kısık ateşte tavuk liflerine ayrılana kadar 25 dakika pişirin."
+      de: "Linsen und Brühe zugeben, das Hähnchenfleisch im Ganzen einlegen und aufkochen. Zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis es sich zerzupfen lässt."
     - ingredientIds: [coconut_milk]
       en: "Take out and shred the chicken. Blend the soup with the coconut milk, return the meat and warm over low heat for 3 min."
-      tr: "Tavuğu çıkarıp didikleyin. Çorbayı hindistan cevizi sütüyle blenderden geçirin, eti geri ekleyip kısık ateşte 3 dakika ısıtın."
+      tr: "Tavuğu çıkarıp didikleyin. Çorbayı Hindistan cevizi sütüyle blenderdan geçirin, eti geri ekleyip kısık ateşte 3 dakika ısıtın."
       de: "Fleisch herausnehmen und zerzupfen. Die Suppe mit der Kokosmilch pürieren und das Fleisch darin bei schwacher Hitze 3 Minuten erwärmen."
     - ingredientIds: [lime_juice, salt, fried_onion]
       en: "Brighten with lime juice and salt, and sprinkle with the fried onions at the table."

@@ -376,8 +376,8 @@
       tr: "Nohudu ve buğdayı soğuk suda 12 saat şişmeye bırakıp süzün."
       de: "Kichererbsen und Weizen 12 Stunden in kaltem Wasser aufquellen lassen und abseihen."
     - ingredientIds: [lamb_shoulder, water]
-      en: "Cook them with the lamb and measured water, skimmed and covered, on low for 90 min, until the meat shreds. Take the meat out."
-      tr: "Et ve ölçülü suyla, köpüğünü aldıktan sonra kapağı kapalı, kısık ateşte et didiklenecek hâle gelene kadar 90 dakika pişirin. Eti çıkarın."
+      en: "Bring them to a boil with the lamb and measured water. Skim, cover and cook on low for 90 min, until the meat shreds. Take the meat out."
+      tr: "Et ve ölçülü suyla kaynatın. Köpüğünü aldıktan sonra kapağı kapalı, kısık ateşte et didiklenecek hâle gelene kadar 90 dakika pişirin. Eti çıkarın."
       de: "Mit Lamm und dem abgemessenen Wasser aufkochen, abschäumen und zugedeckt 90 Minuten schwach köcheln, bis das Fleisch zerfasert. Fleisch herausnehmen."
     - ingredientIds: [green_lentil, chard, salt]
       en: "Add the lentils, salt and chard, which stands in for Van's wild white beet. Simmer uncovered for 35 min, until thick and very soft."

@@ -15,9 +15,9 @@
     - { amount: 3, unit: tsp, foodId: dried_mint }
   steps:
     - ingredientIds: [baldo_rice, water]
-      en: "Cook the rice in the water over medium-low heat for 18 min, until softer than you would want it for pilaf."
-      tr: "Pirinci suyla birlikte orta-kısık ateşte, pilavdakinden daha yumuşak olana kadar 18 dakika haşlayın."
-      de: "Reis im Wasser bei mäßiger Hitze 18 Minuten kochen, er soll weicher sein als für einen Pilaw."
+      en: "Bring the rice and water to a boil. Cook over medium-low heat for 18 min, until softer than you would want it for pilaf."
+      tr: "Pirinci suyla birlikte kaynatın. Orta-kısık ateşte, pilavdakinden daha yumuşak olana kadar 18 dakika haşlayın."
+      de: "Reis im Wasser aufkochen und bei mäßiger Hitze 18 Minuten garen; er soll weicher sein als für einen Pilaw."
     - ingredientIds: [yogurt, egg_yolk, flour]
       en: "Whisk the yogurt, yolk and flour until no lump is left. Whisk in hot rice water, ladle by ladle, until the bowl feels warm."
       tr: "Yoğurdu, yumurta sarısını ve unu topak kalmayana kadar çırpın. Kâse ısınana kadar kepçe kepçe sıcak pirinç suyu ekleyerek ılıştırın."
@@ -614,9 +614,9 @@
       tr: "Buğdayı ve nohudu akşamdan suya koyup 12 saat bekletin."
       de: "Weizen und Kichererbsen am Vorabend mit Wasser bedecken und 12 Stunden stehen lassen."
     - ingredientIds: [water]
-      en: "Drain, add the measured water and cook with the lid ajar over low heat for 80 min, until the wheat blooms. Its starchy water is the soup base."
-      tr: "Süzüp ölçülü suyu ekleyin; kapağı aralık, kısık ateşte buğdaylar çiçek gibi açılana kadar 80 dakika pişirin. Özlü suyu çorbanın temelidir."
-      de: "Abgießen und im abgemessenen Wasser halb zugedeckt bei schwacher Hitze 80 Minuten kochen, bis der Weizen aufplatzt. Das sämige Kochwasser ist die Suppenbasis."
+      en: "Drain, add the measured water and bring to a boil. Cook with the lid ajar on low for 80 min, until the wheat blooms. Its starchy water is the soup base."
+      tr: "Süzüp ölçülü suyu ekleyin ve kaynatın; kapağı aralık, kısık ateşte buğdaylar çiçek gibi açılana kadar 80 dakika pişirin. Özlü suyu çorbanın temelidir."
+      de: "Abgießen und im abgemessenen Wasser aufkochen. Halb zugedeckt bei schwacher Hitze 80 Minuten köcheln, bis der Weizen aufplatzt. Das sämige Kochwasser ist die Suppenbasis."
     - ingredientIds: [greek_yogurt, egg, flour]
       en: "Work the egg and flour into the yogurt. Slacken it with ladles of the cooking water until pourable and warm, then stir it into the pot."
       tr: "Yumurtayı ve unu yoğurda yedirin. Akışkan ve ılık olana kadar kepçeyle haşlama suyu ekleyin, sonra karıştırarak tencereye dökün."
@@ -815,9 +815,9 @@
       tr: "Bu sırada kıymayı soğanla birlikte tereyağında orta ateşte, ezerek 10 dakika kavurun. Salçayı katın."
       de: "Inzwischen Hackfleisch und Zwiebel in der Butter bei mittlerer Hitze 10 Minuten krümelig braten. Tomatenmark einrühren."
     - ingredientIds: [green_lentil, water.soup, salt.soup]
-      en: "Add the lentils, water and salt to the meat and simmer over medium-low heat for 30 min, until the lentils are soft but intact."
-      tr: "Kıymaya mercimeği, suyu ve tuzu ekleyin; orta-kısık ateşte mercimekler dağılmadan yumuşayana kadar 30 dakika pişirin."
-      de: "Linsen, Wasser und Salz zum Fleisch geben und bei mäßiger Hitze 30 Minuten köcheln, bis die Linsen weich, aber noch ganz sind."
+      en: "Add the lentils, water and salt to the meat and bring to a boil. Simmer over medium-low heat for 30 min, until the lentils are soft but intact."
+      tr: "Kıymaya mercimeği, suyu ve tuzu ekleyip kaynatın; orta-kısık ateşte mercimekler dağılmadan yumuşayana kadar 30 dakika pişirin."
+      de: "Linsen, Wasser und Salz zum Fleisch geben, aufkochen und bei mäßiger Hitze 30 Minuten köcheln, bis die Linsen weich, aber noch ganz sind."
     - ingredientIds: [flour.shaping]
       en: "Meanwhile, roll the dough 2 mm thin, flour it well and cut 3 cm bands. Stack them and slice across into matchsticks."
       tr: "Bu sırada hamuru 2 mm inceliğinde açın, bolca unlayıp 3 cm eninde şeritler kesin. Üst üste koyup kibrit çöpü gibi doğrayın."

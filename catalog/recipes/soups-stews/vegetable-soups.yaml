@@ -491,7 +491,7 @@
       de: "Brokkoli in daumennagelgroße Röschen teilen. Die Stiele schälen und fein hacken."
     - ingredientIds: [butter, onion, flour, mustard_powder]
       en: "Soften the stems and onion in the butter over medium heat for 6 min. Stir in the flour and mustard powder until no dry spots show."
-      tr: "Sapları ve soğanı tereyağında orta ateşte 6 dakika yumuşatın. Unu ve toz hardalı kuru yer kalmayana kadar karıştırın."
+      tr: "Sapları ve soğanı tereyağında orta ateşte 6 dakika yumuşatın. Unu ve toz hardalı ekleyip kuru yer kalmayana kadar karıştırın."
       de: "Stiele und Zwiebel in der Butter bei mittlerer Hitze 6 Minuten dünsten. Mehl und Senfpulver einrühren, bis nichts Trockenes mehr zu sehen ist."
     - ingredientIds: [vegetable_stock, milk]
       en: "Gradually add the stock and milk and simmer for 8 min, stirring, until it is as thick as cream."
