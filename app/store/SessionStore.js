@@ -1,9 +1,10 @@
 import { computedStruct } from 'mobx'
 
+import { writeSessions } from '../database/sessionRepository'
 import { cookSessionTable } from '../database/tables'
 import { CookSession, NO_PROGRESS } from './CookSession'
 import { makeStoreObservable } from './makeStoreObservable'
-import { persistTable } from './PersistedValue'
+import { PersistedValue } from './PersistedValue'
 
 export class SessionStore {
   #records
@@ -12,7 +13,12 @@ export class SessionStore {
   #sessionsByRecipeId = new Map()
 
   constructor(dependencies) {
-    this.#records = persistTable(dependencies, cookSessionTable)
+    this.#records = new PersistedValue(dependencies, {
+      readValue: connection => cookSessionTable.selectRecords(connection),
+      writeValue: writeSessions,
+      // On a full disk the user must still be able to advance through the steps.
+      revertsOnFailure: false,
+    })
     this.#settings = dependencies.settings
     this.#messages = dependencies.messages
     makeStoreObservable(this, { cookingRecipeIds: computedStruct })
@@ -29,13 +35,20 @@ export class SessionStore {
       .map(record => record.recipeId)
   }
 
-  /** Finish is where Next was, so one tap too many must be reversible. */
+  /**
+   * Finish is where Next was, so one tap too many must be reversible. The message of a failed write has no Undo, so
+   * in that case the progress is restored.
+   */
   async finishCooking(recipe) {
     const session = this.getSession(recipe.id)
     const { record } = session
-    if (!session.isCooking || !(await session.setProgress(NO_PROGRESS))) return
+    if (!session.isCooking) return
+
+    const restoreProgress = () => session.setProgress(record)
     const values = { title: recipe.title[this.#settings.language] }
-    this.#messages.showMessage('cook.finished', { values, onUndo: () => session.setProgress(record) })
+    const isSaved = await session.setProgress(NO_PROGRESS)
+    if (isSaved) this.#messages.showMessage('cook.finished', { values, onUndo: restoreProgress })
+    else await restoreProgress()
   }
 
   getSession(recipeId) {

@@ -1,7 +1,8 @@
 import { reaction } from 'mobx'
 
+import { failWrites, silenceWarnings } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
-import { SOUP } from '../support/recipeBuilders'
+import { SOUP, USER_STEW } from '../support/recipeBuilders'
 import { getMessageText, launchSampleStores, startTimer } from '../support/sampleStores'
 
 let stores
@@ -88,4 +89,33 @@ test('a dial step does not notify the observers of the progress', () => {
   session.setRatio(2)
 
   expect(onChange).not.toHaveBeenCalled()
+})
+
+test('a change to the session of a deleted recipe does not block later writes', async () => {
+  await stores.recipes.saveRecipe(USER_STEW)
+  await stores.recipes.deleteRecipe('stew')
+  await stores.sessions.getSession('stew').setRatio(2)
+
+  expect(await session.setRatio(3)).toBe(true)
+})
+
+describe('a step change whose write fails', () => {
+  beforeEach(async () => {
+    silenceWarnings()
+    failWrites(stores.services.testDatabase)
+    session.moveStep(SOUP, -1)
+    await advanceTime()
+  })
+
+  test('is kept and reported', () => {
+    expect([session.currentStep, getMessageText(stores)]).toEqual([1, "Couldn't save that change. Please try again."])
+  })
+
+  test('is part of the next write', async () => {
+    stores.services.testDatabase.setInterceptor(null)
+
+    await stores.sessions.getSession('omelet').setRatio(2)
+
+    expect((await relaunchStores(stores)).sessions.getSession('soup').currentStep).toBe(1)
+  })
 })
