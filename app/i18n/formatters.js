@@ -1,8 +1,15 @@
 import { formatNumber } from '../domain/quantity/formatNumber'
 import { splitSeconds } from '../domain/timer/timerDisplay'
 
+const MIN_HOURS_SHOWN_AS_DAYS = 48
+
+function splitDuration(totalSeconds) {
+  const parts = splitSeconds(totalSeconds)
+  return parts.hours < MIN_HOURS_SHOWN_AS_DAYS ? parts : { days: Math.floor(parts.hours / 24), hours: parts.hours % 24 }
+}
+
 export function formatDuration(totalSeconds, t) {
-  const parts = Object.entries(splitSeconds(totalSeconds))
+  const parts = Object.entries(splitDuration(totalSeconds))
     .filter(([, value]) => value > 0)
     .map(([unit, value]) => t(`duration.${unit}`, { value }))
   return parts.join(' ') || t('duration.seconds', { value: 0 })

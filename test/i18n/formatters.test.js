@@ -13,6 +13,10 @@ test.each([
   [0, '0 sec'],
   [90, '1 min 30 sec'],
   [4500, '1 hr 15 min'],
+  [172_740, '47 hr 59 min'],
+  [172_800, '2 days'],
+  [195_600, '2 days 6 hr'],
+  [2_592_000, '30 days'],
 ])('%i seconds read %j', (seconds, expected) => {
   expect(formatDuration(seconds, t)).toBe(expected)
 })
