@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup'
+import { configure } from 'mobx'
 import { format } from 'node:util'
 import 'react-native-gesture-handler/jestSetup'
 import { setUpTests } from 'react-native-reanimated'
@@ -8,6 +9,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 
 setUpTests()
+
+// After a render error, a finalizer disposes the observer's reaction, possibly after Jest has cleared the globals.
+configure({ isolateGlobalState: true })
 
 // The preset wraps Date.now in a jest.fn, which would retain each of React's millions of calls.
 performance.now = Date.now
