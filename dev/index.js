@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo'
 import { Suspense, use } from 'react'
 import { Platform } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import App from '../App'
 import { createBrowserServices } from './browser/createBrowserServices'
@@ -30,8 +31,10 @@ function DevelopmentApp() {
 
 registerRootComponent(function DevelopmentRoot() {
   return (
-    <Suspense>
-      <DevelopmentApp />
-    </Suspense>
+    <SafeAreaProvider>
+      <Suspense>
+        <DevelopmentApp />
+      </Suspense>
+    </SafeAreaProvider>
   )
 })

@@ -34,7 +34,7 @@ export function findOverlaps({ testIds, fold }) {
   )
 }
 
-/** Lists the visible texts that extend past a clipping ancestor. A text that is limited to N lines is exempt. */
+/** Lists the visible texts that extend past a clipping ancestor. */
 export function findClippedTexts() {
   function isClipped(box, element) {
     if (element === null) return false
@@ -45,9 +45,17 @@ export function findClippedTexts() {
     return !/auto|scroll/.test(overflowX + overflowY) && isClipped(box, element.parentElement)
   }
 
+  // Horizontally the glyphs count, not the element's padding or the part that an ellipsis replaces.
+  function measureText(text) {
+    const range = new Range()
+    range.selectNodeContents(text)
+    const [glyphBox, { top, bottom, left, right }] = [range, text].map(target => target.getBoundingClientRect())
+    return { top, bottom, left: Math.max(left, glyphBox.left), right: Math.min(right, glyphBox.right) }
+  }
+
   return [...document.querySelectorAll('[dir=auto]')]
     .filter(text => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
-    .filter(text => isClipped(text.getBoundingClientRect(), text.parentElement))
+    .filter(text => text.textContent !== '' && isClipped(measureText(text), text.parentElement))
     .map(text => text.textContent)
 }
 
