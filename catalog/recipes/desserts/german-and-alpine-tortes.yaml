@@ -765,9 +765,9 @@
       tr: "İkişer ikişer, açık kahve olup ele yapışmayana kadar 15 dakika pişirin. Ters çevirip kâğıdını soyun, soğutun."
       de: "Je zwei Böden 15 Minuten backen, bis sie hellbraun sind und nicht mehr kleben. Wenden, das Papier abziehen und auskühlen lassen."
     - ingredientIds: [butter, brandy]
-      en: "Whip the butter, then beat in the custard and brandy. Stack the discs with it, the last one bare and smooth side up, and keep some for the sides."
-      tr: "Tereyağını çırpın, kremayı ve konyağı yedirin. Katları bununla üst üste dizin; sonuncuyu düz yüzü üstte ve kremasız bırakın. Kenarlar için biraz ayırın."
-      de: "Butter aufschlagen, Creme und Weinbrand unterrühren. Die Böden damit stapeln, den letzten unbestrichen mit der glatten Seite nach oben. Etwas für den Rand aufheben."
+      en: "Whip the butter, then beat in the custard by the spoonful and the brandy. Save some for the sides and stack the discs with the rest, the top one bare, smooth side up."
+      tr: "Tereyağını çırpın, kaşık kaşık pastacı kremasını, sonra konyağı yedirin. Birazını kenarlar için ayırın, kalanını aralarına sürerek katları dizin; sonuncuyu düz yüzü üstte ve kremasız bırakın."
+      de: "Butter aufschlagen, löffelweise die Creme, dann den Weinbrand unterrühren. Etwas für den Rand aufheben, mit dem Rest die Böden zusammensetzen, den letzten unbestrichen mit der glatten Seite nach oben."
     - ingredientIds: [apricot_jam, powdered_sugar, water]
       en: "Brush the top with jam. Stir the powdered sugar and water into a thick, opaque icing and spread it over."
       tr: "Üstüne reçeli sürün. Pudra şekerini suyla koyu, örtücü bir glazür olana kadar karıştırıp yayın."
@@ -775,7 +775,7 @@
     - ingredientIds: [dark_chocolate]
       en: "At once pipe a fine chocolate spiral on the wet icing and drag a skewer through it, alternately inward and outward, to make a web."
       tr: "Glazür kurumadan üzerine çikolatayla ince bir sarmal çizin. Kürdanı bir içe bir dışa çekerek örümcek ağı deseni yapın."
-      de: "Sofort eine feine Schokoladenspirale auf den feuchten Guss spritzen und ein Stäbchen abwechselnd nach innen und außen hindurchziehen."
+      de: "Sofort eine feine Schokoladenspirale auf den feuchten Guss spritzen und ein Stäbchen abwechselnd nach innen und außen hindurchziehen, sodass ein Netzmuster entsteht."
     - ingredientIds: [sliced_almond]
       en: "Coat the sides with the saved cream and the almonds. Refrigerate for 12 hours so the layers soften into one another."
       tr: "Kenarları ayırdığınız kremayla sıvayıp bademle kaplayın. Katların yumuşayıp kaynaşması için buzdolabında 12 saat bekletin."

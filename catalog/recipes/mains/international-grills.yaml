@@ -198,15 +198,15 @@
       tr: "Domatesleri ve jalapeñoları harlı mangalda kararana kadar 8 dakika közleyin. Havanda tuzla ezip kişnişi katın."
       de: "Tomaten und Jalapeños über sehr heißer Glut 8 Minuten schwarz rösten. Im Mörser mit dem Salz zerstoßen und den Koriander zugeben."
     - ingredientIds: [neutral_oil, scallion]
-      en: "Dry the steak thoroughly and oil it and the scallions. Grill both for 3 min per side, until the meat is charred outside and pink within."
-      tr: "Eti iyice kurulayın, taze soğanlarla birlikte yağlayın. Etin dışı közlenip içi pembe kalacak şekilde ikisinin de her yüzünü 3 dakika pişirin."
-      de: "Das Steak gründlich trocknen und samt Frühlingszwiebeln ölen. Beides je Seite 3 Minuten grillen, bis das Fleisch außen dunkel und innen rosa ist."
+      en: "Dry the steak thoroughly and oil it and the scallions. Grill both for 4 min per side, until the meat is charred outside and 54 °C within."
+      tr: "Eti iyice kurulayın, taze soğanlarla birlikte yağlayın. Etin dışı közlenip içi 54 °C olana kadar ikisinin de her yüzünü 4 dakika pişirin."
+      de: "Das Steak gründlich trocknen und samt Frühlingszwiebeln ölen. Beides je Seite 4 Minuten grillen, bis das Fleisch außen dunkel ist und im Kern 54 °C hat."
     - ingredientIds: []
       en: "After a 6 min rest, slice it across the grain and then chop the slices small."
       tr: "6 dakika dinlendirdikten sonra liflerine dik dilimleyin, dilimleri de küçük küçük doğrayın."
       de: "Nach 6 Minuten Ruhe quer zur Faser aufschneiden und die Scheiben klein hacken."
     - ingredientIds: [flour_tortilla]
-      en: "Puff the tortillas on the grill and fill them with meat and salsa, with the scallions to bite on between."
+      en: "Puff the tortillas on the grill and fill them with meat and salsa. Serve the scallions on the side."
       tr: "Tortillaları ızgarada kabartın, et ve salsayla doldurun; közlenmiş soğanları yanında verin."
       de: "Die Tortillas auf dem Rost aufblähen lassen, mit Fleisch und Salsa füllen und die Frühlingszwiebeln dazu essen."
 

@@ -171,9 +171,9 @@
       tr: "Kakule ve karanfili soğanın yağında çıtırdatın. Tavuk, zencefil ve sarımsağı ekleyin; kızartmadan, beyazlaşana kadar 7 dakika çevirin."
       de: "Kardamom und Nelken im Zwiebelfett knistern lassen. Hähnchen, Ingwer und Knoblauch 7 Minuten darin wenden, bis das Fleisch weiß, aber nicht braun ist."
     - ingredientIds: [ground_coriander, kashmiri_chili_powder, salt, water]
-      en: "Add the coriander, chili powder, salt, onion cream and water and stir until it simmers. Cover and cook on low for 35 min, until the ghee rises."
-      tr: "Kişniş, toz biber, tuz, soğanlı karışım ve suyu ekleyip kaynayana kadar karıştırın. Kapağı kapalı, kısık ateşte yağı üste çıkana kadar 35 dakika pişirin."
-      de: "Koriander, Chilipulver, Salz, Zwiebelcreme und Wasser zugeben und bis zum Köcheln rühren. Zugedeckt bei schwacher Hitze 35 Minuten garen, bis das Butterschmalz aufsteigt."
+      en: "Add the coriander, chili powder, salt, onion cream and water and stir to a simmer. Cook covered on low for 35 min, until the ghee rises and the chicken is 74 °C."
+      tr: "Kişniş, toz biber, tuz, soğanlı karışım ve suyu ekleyip kaynayana kadar karıştırın. Kapağı kapalı, kısık ateşte yağı üste çıkıp tavuğun içi 74 °C olana kadar 35 dakika pişirin."
+      de: "Koriander, Chilipulver, Salz, Zwiebelcreme und Wasser zugeben und bis zum Köcheln rühren. Zugedeckt bei schwacher Hitze 35 Minuten garen, bis das Fett aufsteigt und das Fleisch 74 °C hat."
     - ingredientIds: [mace, saffron, rose_water]
       en: "Turn off the heat, add the mace, crumbled saffron and rose water and trap their scent under the lid for 10 min."
       tr: "Ocağı kapatın; besbaseyi, ufaladığınız safranı ve gül suyunu ekleyin. Kokusu kaçmasın diye 10 dakika kapağı kapalı tutun."

@@ -197,9 +197,9 @@
       tr: "Mandalina kadar toplar yapın, çay bardağının dibiyle bastırarak çanak biçimi verin. Fırın kabında, toparlanıp kızarana kadar 20 dakika pişirin."
       de: "Mandarinengroße Kugeln rollen und mit dem Boden eines kleinen Glases zu tiefen Schälchen drücken. In einer Form 20 Minuten fest und braun backen."
     - ingredientIds: [starchy_potato, butter, milk, salt.puree]
-      en: "Meanwhile, boil the potatoes for 18 min, until soft. Mash with the butter, milk and salt to a lump-free purée stiff enough to pipe."
-      tr: "Bu arada patatesleri yumuşayana kadar 18 dakika haşlayın. Tereyağı, süt ve tuzla, sıkılacak kadar koyu ve pürüzsüz bir püre yapın."
-      de: "Inzwischen die Kartoffeln 18 Minuten weich kochen. Mit Butter, Milch und Salz zu einem glatten, spritzfesten Püree stampfen."
+      en: "Meanwhile, boil the potatoes for 18 min, until soft. Drain and mash with the butter, milk and salt to a lump-free purée stiff enough to pipe."
+      tr: "Bu arada patatesleri yumuşayana kadar 18 dakika haşlayın. Süzün; tereyağı, süt ve tuzla, torbadan sıkılabilecek kadar koyu ve pürüzsüz bir püre yapın."
+      de: "Inzwischen die Kartoffeln 18 Minuten weich kochen und abgießen. Mit Butter, Milch und Salz zu einem glatten, spritzfesten Püree stampfen."
     - ingredientIds: [kasar, tomato_paste, water]
       en: "Pipe a tall swirl into each cup and top with cheese. Blend the tomato paste into the water and pour it between the köfte."
       tr: "Çanaklara püreyi yüksekçe sıkın, üstüne kaşar koyun. Salçayı suda açıp köftelerin arasına dökün."

@@ -536,9 +536,9 @@
     - { amount: 3, unit: tbsp, foodId: neutral_oil, group: frying }
   steps:
     - ingredientIds: [flour, water]
-      en: "Pour the hot water over the flour, stir until you can touch it and knead to a very soft dough. Bag it for 30 min."
+      en: "Pour the hot water over the flour, stir until you can touch it and knead to a very soft dough. Rest it in a bag for 30 min."
       tr: "Sıcak suyu una dökün, el değecek kadar ılıyana dek karıştırıp çok yumuşak bir hamur yoğurun. Poşette 30 dakika bekletin."
-      de: "Das heiße Wasser auf das Mehl gießen, rühren, bis man es anfassen kann, und sehr weich kneten. 30 Minuten in einen Beutel legen."
+      de: "Das heiße Wasser auf das Mehl gießen, rühren, bis man die Masse anfassen kann, und zu einem sehr weichen Teig kneten. 30 Minuten in einem Beutel ruhen lassen."
     - ingredientIds: [glass_noodle]
       en: "Scald the glass noodles for 2 min, until limp, drain and snip short. They will catch the juice of the chives."
       tr: "Cam erişteyi kaynar suda yumuşayana kadar 2 dakika tutun, süzüp kısa kısa kesin. Otun salacağı suyu bunlar çeker."
@@ -554,11 +554,11 @@
     - ingredientIds: []
       en: "Roll egg-size lumps of dough into 16 cm rounds. Heap filling on one side, fold over and seal by running a plate rim along the edge."
       tr: "Yumurta kadar bezeleri 16 cm çapında açın. Bir yarısına bolca iç koyup katlayın, kenarından tabak yuvarlayarak kapatın."
-      de: "Eigroße Teigstücke zu Kreisen von 16 cm ausrollen. Eine Hälfte reichlich füllen, zuklappen und mit einem Tellerrand abrollend verschließen."
+      de: "Eigroße Teigstücke zu Kreisen von 16 cm ausrollen. Eine Hälfte reichlich füllen, zuklappen und zum Verschließen einen Tellerrand über die Kante rollen."
     - ingredientIds: [neutral_oil.frying]
-      en: "Cook in a film of oil in a covered skillet on medium for 3 min per side, until domed and patched with brown."
-      tr: "Az yağlı tavada, kapağı kapalı orta ateşte her yüzünü, şişip yer yer kızarana kadar 3 dakika pişirin."
-      de: "In wenig Öl zugedeckt bei mittlerer Hitze pro Seite 3 Minuten braten, bis sie sich wölben und braune Flecken haben."
+      en: "Cook in batches in a film of oil in a covered skillet on medium for 3 min per side, until domed and patched with brown."
+      tr: "Az yağlı tavada partiler hâlinde, kapağı kapalı orta ateşte her yüzünü, şişip yer yer kızarana kadar 3 dakika pişirin."
+      de: "Portionsweise in einer Pfanne in wenig Öl zugedeckt bei mittlerer Hitze pro Seite 3 Minuten braten, bis sie sich wölben und braune Flecken haben."
 
 - id: gua-bao
   title: { en: "Gua Bao (Pork Belly Buns)", tr: "Gua Bao", de: "Gua Bao mit Schweinebauch" }

@@ -415,9 +415,9 @@
       tr: "Pirinci yayarak 15 dakika ılıtın, çırpılmış yumurtayı ve parmesanı ekleyip karıştırın. Fırını 180 °C'ye ısıtın."
       de: "Reis ausgebreitet 15 Minuten abkühlen lassen, dann verquirlte Eier und Parmesan untermischen. Den Ofen auf 180 °C vorheizen."
     - ingredientIds: [butter, breadcrumb]
-      en: "Butter a deep 22 cm mold thickly and coat with the crumbs. Press three quarters of the rice over the base and up the sides."
-      tr: "22 cm'lik derin bir kalıbı bolca yağlayıp galeta unuyla kaplayın. Pirincin dörtte üçünü tabana ve kenarlara bastırın."
-      de: "Eine hohe Form (22 cm) dick buttern und mit den Bröseln ausstreuen. Drei Viertel vom Reis an Boden und Rand drücken."
+      en: "Butter a deep 22 cm mold (3 liters) thickly and coat with the crumbs. Press three quarters of the rice over the base and up the sides."
+      tr: "22 cm'lik derin bir kalıbı (3 litre) bolca yağlayıp galeta unuyla kaplayın. Pirincin dörtte üçünü tabana ve kenarlara bastırın."
+      de: "Eine hohe Form (22 cm, 3 Liter) dick buttern und mit den Bröseln ausstreuen. Drei Viertel vom Reis an Boden und Rand drücken."
     - ingredientIds: [frozen_pea, mozzarella, egg.filling]
       en: "Fill with the meatballs, sausage, peas, mozzarella, boiled eggs and a ladle of sauce. Close with the remaining rice."
       tr: "Ortasını köfte, sosis, bezelye, mozzarella, haşlanmış yumurta ve bir kepçe sosla doldurun. Kalan pirinçle kapatın."

@@ -615,9 +615,9 @@
       tr: "Hamur çabuk kuruduğu için her seferinde dörtte birini çok ince açın. 7 cm'lik daireler kesin, biraz iç koyup yassı yarım aylar kapatın."
       de: "Jeweils nur ein Viertel vom Teig sehr dünn ausrollen, er trocknet rasch. Kreise von 7 cm ausstechen, etwas Füllung daraufgeben und zu flachen Halbmonden drücken."
     - ingredientIds: [butter.topping, mountain_cheese, chives]
-      en: "Boil in salted water for 4 min, until slippery, while the butter browns in a pan. Plate with the cheese and chives and douse with the butter."
-      tr: "Tuzlu suda kayganlaşana kadar 4 dakika haşlayın, bu arada tereyağını tavada kızdırın. Peynir ve Frenk soğanı serpip yağı üzerine dökün."
-      de: "In Salzwasser 4 Minuten kochen, bis sie glatt und weich sind, nebenher die Butter bräunen. Mit Käse und Schnittlauch anrichten und mit der Butter übergießen."
+      en: "Boil in salted water for 4 min, until the edges are tender, while the butter browns in a pan. Plate with the cheese and chives and douse with the butter."
+      tr: "Tuzlu suda kenarları yumuşayana kadar 4 dakika haşlayın, bu arada tereyağını tavada kızdırın. Peynir ve Frenk soğanı serpip yağı üzerine dökün."
+      de: "In Salzwasser 4 Minuten kochen, bis die Ränder weich sind, nebenher die Butter bräunen. Mit Käse und Schnittlauch anrichten und mit der Butter übergießen."
 
 - id: krautfleckerl
   title: { en: "Caramelized Cabbage Pasta", tr: "Karamelize Lahanalı Kare Makarna", de: "Krautfleckerl" }

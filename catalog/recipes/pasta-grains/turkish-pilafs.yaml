@@ -202,7 +202,7 @@
     - ingredientIds: [dried_currant, dried_mint, ground_allspice, salt.rice, water, parsley]
       en: "Add the currants, mint, allspice, salt and water. Cover and half-cook on low for 10 min, until dry. Stir in the parsley; heat the oven to 190 °C."
       tr: "Kuş üzümü, nane, yenibahar, tuz ve suyu ekleyin. Kapağı kapalı, kısık ateşte suyunu çekene kadar 10 dakika yarı pişirin. Maydanozu katın; fırını 190 °C'ye ısıtın."
-      de: "Korinthen, Minze, Piment, Salz und Wasser zugeben. Zugedeckt bei schwacher Hitze 10 Minuten halb gar quellen lassen. Petersilie einrühren, Ofen auf 190 °C vorheizen."
+      de: "Korinthen, Minze, Piment, Salz und Wasser zugeben. Zugedeckt bei schwacher Hitze 10 Minuten halb garen, bis das Wasser aufgesogen ist. Petersilie einrühren, Ofen auf 190 °C vorheizen."
     - ingredientIds: [butter.pan]
       en: "Spread the butter in a round 26 cm dish. Line it with overlapping fish, skin down, like sun rays, letting them hang over the rim."
       tr: "Tereyağını 26 cm'lik yuvarlak kaba sürün. Hamsileri derisi alta gelecek ve kenardan sarkacak şekilde, üst üste bindirerek güneş gibi dizin."

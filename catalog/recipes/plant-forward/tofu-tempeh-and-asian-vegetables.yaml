@@ -197,7 +197,7 @@
       de: "Tofu zwischen Tüchern unter einem schweren Topf 40 Minuten pressen, bis er etwa ein Viertel flacher ist."
     - ingredientIds: [dried_shiitake]
       en: "Meanwhile, plump the shiitake in hot water for 30 min. Squeeze them, cut off the stems and sliver the caps."
-      tr: "Bu arada şitakeyi sıcak suda 30 dakika şişirin. Sıkın, saplarını atın ve şapkalarını ince ince kıyın."
+      tr: "Bu arada şitakeyi sıcak suda 30 dakika bekletin. Sıkın, saplarını atın ve şapkalarını ince ince kıyın."
       de: "Inzwischen die Shiitake 30 Minuten in heißem Wasser quellen lassen. Ausdrücken, entstielen und in feine Streifen schneiden."
     - ingredientIds: [egg_white, potato_starch, sugar, salt]
       en: "Push the tofu through a sieve and beat it with the egg white, starch, sugar and salt until it turns tacky."

@@ -322,7 +322,7 @@
       de: "Blätter, Knoblauch, Pul Biber und Salz zugeben. Bei mittlerer bis starker Hitze 4 Minuten rühren, bis es brutzelt statt blubbert."
     - ingredientIds: [egg, yogurt]
       en: "Crack in the eggs and drag a spoon through just to streak them. Cover and set on low for 3 min, then serve with the yogurt."
-      tr: "Yumurtaları kırın, kaşıkla şöyle bir dağıtın. Kapağı kapalı, kısık ateşte tutana kadar 3 dakika pişirip yoğurtla servis edin."
+      tr: "Yumurtaları kırın, kaşıkla şöyle bir dağıtın. Kapağı kapalı, kısık ateşte yumurtalar katılaşana kadar 3 dakika pişirip yoğurtla servis edin."
       de: "Eier hineinschlagen und nur grob durchziehen. Zugedeckt bei schwacher Hitze 3 Minuten stocken lassen und mit Joghurt servieren."
 
 - id: karnabahar-kizartmasi

@@ -761,9 +761,9 @@
       tr: "Pirinci, taze soğanı, yeşillikleri, yağı, tuzu ve karabiberi karıştırın. Enginarların ortasını gevşekçe doldurun, kalanını yaprak aralarına itin."
       de: "Reis, Frühlingszwiebeln, Kräuter, Öl, Salz und Pfeffer mischen. Locker in die Mitte füllen, den Rest tief zwischen die Blätter schieben."
     - ingredientIds: [water, olive_oil.cooking, lemon_juice, sugar]
-      en: "Wedge them upright in a narrow pot. Stir the water, oil, lemon juice and sugar together and pour over, wetting all the rice."
-      tr: "Enginarları dar bir tencereye dik oturtun. Suyu, yağı, limon suyunu ve şekeri karıştırıp bütün pirinçleri ıslatacak şekilde dökün."
-      de: "Aufrecht in einen engen Topf setzen. Wasser, Öl, Zitronensaft und Zucker verrühren und so darübergießen, dass aller Reis benetzt ist."
+      en: "Wedge them upright in a narrow pot. Stir the water, oil, lemon juice and sugar together and pour over, wetting all the rice. Bring to a boil."
+      tr: "Enginarları dar bir tencereye dik oturtun. Suyu, yağı, limon suyunu ve şekeri karıştırıp bütün pirinçleri ıslatacak şekilde dökün ve kaynamaya başlayana kadar ısıtın."
+      de: "Aufrecht in einen engen Topf setzen. Wasser, Öl, Zitronensaft und Zucker verrühren und so darübergießen, dass aller Reis benetzt ist. Aufkochen."
     - ingredientIds: []
       en: "Seal with damp parchment and the lid. Cook on low for 50 min, basting twice, until a leaf pulls out easily and the top rice is soft."
       tr: "Islak yağlı kâğıt ve kapakla örtün. Kısık ateşte, iki kez suyundan gezdirerek yapraklar kolayca kopana ve üstteki pirinç yumuşayana dek 50 dakika pişirin."

@@ -153,6 +153,7 @@
   ingredients:
     - { amount: 80, unit: g, foodId: bacon }
     - { amount: 220, unit: g, foodId: chicken_breast, preparationIds: [butterflied] }
+    - { amount: 0.125, unit: tsp, foodId: salt }
     - { amount: 0.25, unit: tsp, foodId: black_pepper }
     - { amount: 6, unit: piece, foodId: sandwich_bread }
     - { amount: 50, unit: g, foodId: mayonnaise }
@@ -165,10 +166,10 @@
       en: "Crisp the bacon in a skillet over medium heat for 5 min and drain it on paper, leaving the drippings behind."
       tr: "Domuz pastırmasını tavada, orta ateşte çıtırlaşana kadar 5 dakika kızartın. Yağını tavada bırakıp kâğıt havluya alın."
       de: "Den Speck in einer Pfanne bei mittlerer Hitze 5 Minuten kross braten und auf Küchenpapier legen; das Fett bleibt in der Pfanne."
-    - ingredientIds: [chicken_breast, black_pepper]
-      en: "Press the chicken to 1 cm, pepper it and cook in the drippings for 7 min, turning once, to 74 °C. Slice it thinly."
-      tr: "Tavuğu 1 cm'ye inceltip karabiberleyin. Aynı yağda bir kez çevirerek içi 74 °C olana kadar 7 dakika pişirin ve ince dilimleyin."
-      de: "Das Hähnchen auf 1 cm flach drücken, pfeffern und im Speckfett 7 Minuten auf 74 °C braten, einmal wenden. Dünn aufschneiden."
+    - ingredientIds: [chicken_breast, salt, black_pepper]
+      en: "Press the chicken to 1 cm, season with the salt and pepper and cook in the drippings for 7 min, turning once, to 74 °C. Slice it thinly."
+      tr: "Tavuğu 1 cm'ye inceltip tuz ve karabiber serpin. Aynı yağda bir kez çevirerek içi 74 °C olana kadar 7 dakika pişirin ve ince dilimleyin."
+      de: "Das Hähnchen auf 1 cm flach drücken, salzen, pfeffern und im Speckfett 7 Minuten auf 74 °C braten, einmal wenden. Dünn aufschneiden."
     - ingredientIds: [sandwich_bread, mayonnaise, dijon_mustard]
       en: "Meanwhile, toast the bread. Mix the mayonnaise and mustard and spread it on one side of each slice."
       tr: "Bu sırada ekmekleri kızartın. Mayonezle hardalı karıştırıp her dilimin bir yüzüne sürün."
@@ -180,7 +181,7 @@
     - ingredientIds: [toothpick]
       en: "Pin near the middle of each edge, then saw from corner to corner into four triangles."
       tr: "Her kenarın ortasına yakın birer kürdan batırın, köşeden köşeye keserek dört üçgene ayırın."
-      de: "Nahe jeder Kantenmitte feststecken und über Kreuz in vier Dreiecke sägen."
+      de: "Nahe jeder Kantenmitte feststecken und mit einem Sägemesser über Kreuz in vier Dreiecke schneiden."
 
 - id: tuna-melt
   title: { en: "Tuna Melt", tr: "Ton Balıklı Peynirli Tost", de: "Thunfisch-Käse-Toast" }

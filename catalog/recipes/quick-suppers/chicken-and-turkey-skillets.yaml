@@ -628,8 +628,8 @@
       de: "Die Zwiebeln in einer großen Pfanne in der Butter bei mittelstarker Hitze 6 Minuten braten, bis sie weich und an den Spitzen golden sind."
     - ingredientIds: [chicken_liver]
       en: "Meanwhile, separate the liver lobes, cut away sinews and any green spots, and dry them thoroughly so they spit less."
-      tr: "Bu sırada ciğerleri loblarından ayırın, sinirlerini ve yeşil kısımlarını kesin. Yağ sıçratmamaları için iyice kurulayın."
-      de: "Inzwischen die Leberlappen trennen, Sehnen und grüne Stellen wegschneiden und gründlich trocken tupfen, damit es weniger spritzt."
+      tr: "Bu sırada ciğerleri loblarına ayırın, sinirlerini ve yeşil kısımlarını kesin. Yağ sıçratmamaları için iyice kurulayın."
+      de: "Inzwischen die Leberlappen trennen, Sehnen und grüne Stellen wegschneiden und die Leber gründlich trocken tupfen, damit es weniger spritzt."
     - ingredientIds: [neutral_oil]
       en: "Push the onions to the rim, add the oil and sear the livers over high heat for 4 min, turning once, until crusted."
       tr: "Soğanları kenara çekin, yağı ekleyin. Ciğerleri yüksek ateşte bir kez çevirerek, kabuk bağlayana kadar 4 dakika kızartın."

@@ -150,7 +150,7 @@
     - ingredientIds: [scallion, rice_vinegar]
       en: "Wake the sauce up with the scallions and vinegar as it leaves the heat."
       tr: "Ocaktan alırken taze soğan ve sirkeyle sosun tadını canlandırın."
-      de: "Die Sauce beim Herunternehmen mit Frühlingszwiebeln und Essig auffrischen."
+      de: "Vom Herd nehmen und die Sauce mit Frühlingszwiebeln und Essig auffrischen."
 
 - id: pan-seared-salmon-with-asparagus
   title: { en: "Pan-Seared Salmon with Asparagus", tr: "Kuşkonmazlı Tavada Somon", de: "Gebratener Lachs mit grünem Spargel" }

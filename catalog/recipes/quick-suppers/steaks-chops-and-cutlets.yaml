@@ -177,7 +177,7 @@
     - ingredientIds: [olive_oil]
       en: "Fry veal side down in the oil over medium-high heat for 2 min, until the edges whiten. Flip for 30 seconds and move to warm plates."
       tr: "Etli yüzü altta, orta-yüksek ateşte yağda kenarları beyazlaşana kadar 2 dakika kızartın. Çevirip 30 saniye tutun ve ılık tabaklara alın."
-      de: "Auf der Fleischseite im Öl bei mittelstarker Hitze 2 Minuten braten, bis die Ränder hell werden. Für 30 Sekunden wenden und auf warme Teller legen."
+      de: "Auf der Fleischseite im Öl bei mittelstarker Hitze 2 Minuten braten, bis die Ränder hell werden. Wenden, 30 Sekunden weiterbraten und auf warme Teller legen."
     - ingredientIds: [white_wine, butter, black_pepper]
       en: "Deglaze with the wine for 1 min, then shake in the butter until creamy. Add pepper and pour it around the veal."
       tr: "Şarabı tavaya döküp 1 dakika kaynatın, tereyağını tavayı sallayarak eritin. Karabiber ekleyip sosu etlerin çevresine dökün."

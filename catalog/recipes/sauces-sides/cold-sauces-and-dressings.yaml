@@ -107,7 +107,7 @@
     - ingredientIds: [garlic_clove]
       en: "Halve the garlic, lift out the shoots and slice it. Use plump, juicy cloves, since they alone bind this eggless sauce."
       tr: "Sarımsakları ikiye bölün, filizlerini çıkarıp dilimleyin. Bu yumurtasız sosu yalnızca sarımsak bağladığı için dolgun, sulu dişler seçin."
-      de: "Knoblauch halbieren, die Keime entfernen und ihn in Scheiben schneiden. Pralle, saftige Zehen nehmen, denn nur sie binden diese Sauce ohne Ei."
+      de: "Knoblauch halbieren, vom Keim befreien und in Scheiben schneiden. Pralle, saftige Zehen nehmen, denn nur sie binden diese Sauce ohne Ei."
     - ingredientIds: [coarse_salt]
       en: "Pound with the salt in a mortar for 5 min, until you have a sticky cream without a single lump."
       tr: "Havanda tuzla, tek bir parça kalmayıp yapışkan bir krema olana kadar 5 dakika dövün."

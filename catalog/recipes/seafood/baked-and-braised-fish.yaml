@@ -265,7 +265,7 @@
       tr: "Biber etini, ekmeği ve suyu soğana ekleyip 15 dakika kaynatın. Koyu kırmızı kalması için sosu elekten geçirin ve tencereye geri alın."
       de: "Mark, Brot und Wasser zu den Zwiebeln geben und 15 Minuten köcheln. Durch die Passiermühle zurück in den Topf drehen, so bleibt die Sauce tiefrot."
     - ingredientIds: [salt]
-      en: "Settle the drained cod in the sauce, skin up, and cook on low for 8 min, rocking the pan, until the flakes slide apart. Only now taste for salt."
+      en: "Pat the cod dry, settle it in the sauce, skin up, and cook on low for 8 min, rocking the pan, until the flakes slide apart. Only now taste for salt."
       tr: "Kuruladığınız morinayı derisi üstte sosa yerleştirin; kısık ateşte, tencereyi sallayarak katları ayrılana kadar 8 dakika pişirin. Tuzuna en son bakın."
       de: "Den abgetupften Fisch mit der Haut nach oben einlegen und bei schwacher Hitze unter Schwenken 8 Minuten garen, bis er aufblättert. Erst jetzt mit Salz abschmecken."
 
@@ -586,13 +586,13 @@
       tr: "Morinayı iri tuza yatırın ve hafif tuzlanmış balık gibi sıkılaşana kadar buzdolabında 40 dakika bekletin. Çok iyi yıkayın."
       de: "Den Kabeljau ins grobe Salz packen und 40 Minuten kühlen, bis er fest wie milder Klippfisch ist. Sehr gründlich abspülen."
     - ingredientIds: [garlic_clove, salt, egg_yolk]
-      en: "Meanwhile, remove any green germ from the garlic and pound it with the salt to a cream. Stir in the yolks, which are served raw."
-      tr: "Bu arada sarımsağın yeşil filizini çıkarın ve tuzla krema gibi olana kadar dövün. Yumurta sarılarını ekleyip karıştırın; sarılar çiğ yenir."
+      en: "Meanwhile, remove any green germ from the garlic and pound the cloves with the salt to a cream. Stir in the yolks, which are served raw."
+      tr: "Bu arada yeşil filizini çıkardığınız sarımsağı tuzla krema gibi olana kadar dövün. Yumurta sarılarını ekleyip karıştırın; sarılar çiğ yenir."
       de: "Inzwischen den Knoblauch vom grünen Keim befreien und mit dem Salz cremig mörsern. Das Eigelb einrühren; es wird roh gegessen."
     - ingredientIds: [olive_oil, lemon_juice]
-      en: "Work in the oil by drops, then in a thread, loosening with the lemon juice, until the pestle stands up in the aïoli. Keep cool."
-      tr: "Yağı önce damla damla, sonra ip gibi akıtarak yedirin; arada limon suyuyla açın. Havan eli içinde dik durunca serin yere kaldırın."
-      de: "Das Öl erst tropfenweise, dann im Faden einarbeiten und mit Zitronensaft lockern, bis der Stößel in der Aïoli steht. Kühl stellen."
+      en: "Work in the oil by drops, then in a thread, loosening with the lemon juice, until the pestle stands up in the aïoli. Refrigerate until serving."
+      tr: "Yağı önce damla damla, sonra ip gibi akıtarak yedirin; arada limon suyuyla açın. Havan eli içinde dik durunca buzdolabına kaldırın."
+      de: "Das Öl erst tropfenweise, dann im Faden einarbeiten und mit Zitronensaft lockern, bis der Stößel in der Aïoli steht. In den Kühlschrank stellen."
     - ingredientIds: [baby_potato, carrot]
       en: "Steam the potatoes and carrots in a big covered pot over medium-high heat for 12 min."
       tr: "Patatesi ve havucu büyük, kapaklı bir tencerede orta-yüksek ateşte 12 dakika buharda pişirin."
@@ -604,7 +604,7 @@
     - ingredientIds: [bay_leaf]
       en: "Meanwhile, cover the cod and bay leaves with cold water and heat until it quivers. Leave off the heat, lid on, for 8 min, to 63 °C."
       tr: "Bu arada morinayı defneyle soğuk suya koyup su titreyene kadar ısıtın. Ocaktan alın; kapağı kapalı, içi 63 °C olana kadar 8 dakika bekletin."
-      de: "Inzwischen Kabeljau und Lorbeer kalt aufsetzen und bis zum Siedepunkt erhitzen. Neben dem Herd zugedeckt 8 Minuten auf 63 °C ziehen lassen."
+      de: "Inzwischen Kabeljau und Lorbeer kalt aufsetzen und bis knapp unter den Siedepunkt erhitzen. Neben dem Herd zugedeckt 8 Minuten auf 63 °C ziehen lassen."
     - ingredientIds: [egg]
       en: "Group the drained fish, vegetables and eggs around the mortar on your largest platter, and serve just warm."
       tr: "Süzdüğünüz balığı, sebzeleri ve yumurtaları en büyük tabağınızda havanın çevresine dizin; ılık servis edin."

@@ -725,7 +725,11 @@
     - { amount: 1, unit: tsp, foodId: sugar }
     - { amount: 8, unit: g, foodId: cornstarch }
   steps:
-    - ingredientIds: [clam, water]
+    - ingredientIds: [clam]
+      en: "Sort through the clams and throw away any that are cracked or do not shut when tapped."
+      tr: "Midyeleri ayıklayın; kabuğu kırık olanları ve hafifçe vurunca kapanmayanları atın."
+      de: "Die Muscheln verlesen: Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
+    - ingredientIds: [water]
       en: "Steam the clams with the water in a covered wok on high for 3 min, until just ajar. Scoop them out, discarding any closed or sand-filled ones."
       tr: "Midyeleri suyla, kapaklı vokta yüksek ateşte aralanana kadar 3 dakika pişirin. Kevgirle alın; kapalı ya da kum dolu olanları atın."
       de: "Die Muscheln mit dem Wasser im geschlossenen Wok bei starker Hitze 3 Minuten dämpfen, bis sie sich öffnen. Herausheben, geschlossene und sandige wegwerfen."

@@ -612,17 +612,17 @@
       tr: "Eti, soya sosunu ve şarabı ekleyin; harlı ateşte etler parlak bir renk alana kadar 4 dakika çevirin."
       de: "Fleisch, Sojasauce und Reiswein zugeben und bei starker Hitze 4 Minuten wenden, bis es wie lackiert glänzt."
     - ingredientIds: [tomato, star_anise, sichuan_pepper, water]
-      en: "Add the tomatoes, anise, Sichuan pepper and water. Simmer covered on low for 150 min, until the sinew has turned to jelly."
-      tr: "Domatesi, anasonu, Siçuan biberini ve suyu ekleyin. Kapağı kapalı, kısık ateşte sinirler jöleleşene kadar 150 dakika pişirin."
-      de: "Tomaten, Sternanis, Sichuanpfeffer und Wasser zugeben. Zugedeckt 150 Minuten schwach köcheln, bis die Sehnen gallertweich sind."
+      en: "Add the tomatoes, star anise, Sichuan pepper and water. Simmer covered on low for 150 min, until the sinew has turned to jelly."
+      tr: "Domatesi, yıldız anasonu, Siçuan biberini ve suyu ekleyin. Kapağı kapalı, kısık ateşte sinirler jöleleşene kadar 150 dakika pişirin."
+      de: "Tomaten, Sternanis, Szechuanpfeffer und Wasser zugeben. Zugedeckt 150 Minuten schwach köcheln, bis die Sehnen gallertweich sind."
     - ingredientIds: []
       en: "Let the beef steep off the heat for 30 min. Lift it out, strain the broth and bring both back to a boil."
       tr: "Ocağı kapatıp eti suyunda 30 dakika dinlendirin. Eti çıkarın, suyunu süzün ve ikisini birlikte yeniden kaynatın."
       de: "Das Fleisch neben dem Herd 30 Minuten nachziehen lassen. Herausheben, die Brühe abseihen und beides wieder aufkochen."
     - ingredientIds: [chinese_wheat_noodle, bok_choy, pickled_mustard_greens]
-      en: "Boil the noodles for 5 min, dunking the bok choy in at the end. Serve with beef and broth and a spoonful of pickled greens."
-      tr: "Erişteyi 5 dakika haşlayın, pak choiyi son anda suya daldırın. Et ve suyuyla, üzerinde bir kaşık hardal otu turşusuyla servis edin."
-      de: "Nudeln 5 Minuten kochen, den Pak Choi zuletzt kurz eintauchen. Mit Fleisch, Brühe und einem Löffel Senfkohl anrichten."
+      en: "Boil the noodles in a separate pot for 5 min, until tender, dunking the bok choy in at the end. Serve with beef and broth and a spoonful of pickled greens."
+      tr: "Erişteyi ayrı bir tencerede yumuşayana kadar 5 dakika haşlayın, pak choiyi son anda suya daldırın. Et ve suyuyla, üzerinde bir kaşık hardal otu turşusuyla servis edin."
+      de: "Nudeln in einem zweiten Topf 5 Minuten gar kochen, den Pak Choi zuletzt kurz eintauchen. Mit Fleisch, Brühe und einem Löffel Senfkohl anrichten."
 
 - id: wonton-soup
   title: { en: "Wonton Soup", tr: "Wonton Çorbası", de: "Wan-Tan-Suppe" }
@@ -850,11 +850,12 @@
     - { amount: 150, unit: g, foodId: white_cabbage, preparationIds: [shredded] }
     - { amount: 2, unit: tbsp, foodId: lemon_juice }
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped] }
+    - { foodId: salt, preparationIds: [to_taste] }
   steps:
     - ingredientIds: [ginger, garlic_clove, green_chili, cumin_seed, sichuan_pepper]
       en: "Pound the cumin and Sichuan pepper, then the ginger, garlic and chilies, into a rough paste."
       tr: "Önce kimyonu ve Siçuan biberini, sonra zencefili, sarımsağı ve biberleri havanda iri bir ezme olana kadar dövün."
-      de: "Erst Kreuzkümmel und Sichuanpfeffer, dann Ingwer, Knoblauch und Chilis im Mörser zu einer groben Paste stoßen."
+      de: "Erst Kreuzkümmel und Szechuanpfeffer, dann Ingwer, Knoblauch und Chilis im Mörser zu einer groben Paste stoßen."
     - ingredientIds: [neutral_oil, red_onion, boneless_chicken_thigh]
       en: "Fry the onion and chicken in the oil over high heat for 5 min, until the strips pick up some brown."
       tr: "Soğanı ve tavuğu yağda harlı ateşte, etler hafifçe kızarana kadar 5 dakika soteleyin."
@@ -867,7 +868,7 @@
       en: "Add the stock and let it bubble for 10 min, until the broth is rust-colored and tingles on the tongue."
       tr: "Tavuk suyunu ekleyip rengi kızarana ve baharatın tadını alana kadar 10 dakika kaynatın."
       de: "Brühe zugießen und 10 Minuten köcheln, bis sie rostrot ist und auf der Zunge prickelt."
-    - ingredientIds: [chinese_wheat_noodle, carrot, white_cabbage, lemon_juice, cilantro]
-      en: "Cook the noodles, carrot and cabbage in the soup for 5 min, until the noodles are tender. Stir in the lemon juice and cilantro."
-      tr: "Erişteyi, havucu ve lahanayı çorbada erişte yumuşayana kadar 5 dakika pişirin. Limon suyunu ve kişnişi katın."
-      de: "Nudeln, Karotte und Kohl 5 Minuten in der Suppe garen, bis die Nudeln weich sind. Zitronensaft und Koriandergrün einrühren."
+    - ingredientIds: [chinese_wheat_noodle, carrot, white_cabbage, lemon_juice, cilantro, salt]
+      en: "Cook the noodles, carrot and cabbage in the soup for 5 min, until the noodles are tender. Stir in the lemon juice and cilantro, then taste for salt."
+      tr: "Erişteyi, havucu ve lahanayı çorbada erişte yumuşayana kadar 5 dakika pişirin. Limon suyunu ve kişnişi katın, tuzunu ayarlayın."
+      de: "Nudeln, Karotte und Kohl 5 Minuten in der Suppe garen, bis die Nudeln weich sind. Zitronensaft und Koriandergrün einrühren und mit Salz abschmecken."

@@ -672,9 +672,9 @@
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
     - ingredientIds: [chicken_leg, water, onion, cardamom_pod, salt]
-      en: "Pack the chicken into a pot with the water, onion, cardamom and salt. Simmer on low for 45 min, until tender, then lift it out to dry."
-      tr: "Tavuğu su, soğan, kakule ve tuzla tencereye yerleştirin. Kısık ateşte yumuşayana kadar 45 dakika haşlayıp çıkarın, kurumaya bırakın."
-      de: "Huhn mit Wasser, Zwiebel, Kardamom und Salz in einen engen Topf geben. 45 Minuten schwach köcheln, bis es weich ist, herausheben und abtrocknen lassen."
+      en: "Bring the chicken, water, onion, cardamom and salt to a boil in a snug pot. Simmer covered on low for 45 min, until tender, then lift it out to dry."
+      tr: "Tavuğu su, soğan, kakule ve tuzla dar bir tencereye koyun. Kaynayınca kapağını kapatın, kısık ateşte yumuşayana kadar 45 dakika haşlayıp çıkarın, kurumaya bırakın."
+      de: "Huhn mit Wasser, Zwiebel, Kardamom und Salz in einem engen Topf aufkochen. Zugedeckt 45 Minuten schwach köcheln, bis es weich ist, herausheben und abtrocknen lassen."
     - ingredientIds: [frozen_molokhia]
       en: "Strain the broth and melt the molokhia in it over medium-low heat for 12 min, whisking. Do not cover or boil it, or the leaves will sink."
       tr: "Suyunu süzün, molehiyayı içinde orta-kısık ateşte çırparak 12 dakika çözdürün. Kapağını kapatmayın ve fokurdatmayın; yapraklar dibe çöker."

@@ -318,6 +318,8 @@
     - { amount: 1, unit: tsp, foodId: caraway_seed, preparationIds: [lightly_crushed] }
     - { amount: 1, unit: piece, foodId: garlic_clove, preparationIds: [minced] }
     - { amount: 1, unit: tsp, foodId: dried_marjoram }
+    - { foodId: salt, preparationIds: [to_taste] }
+    - { foodId: black_pepper, preparationIds: [to_taste] }
     - { amount: 30, unit: g, foodId: butter }
     - { amount: 5, unit: piece, foodId: rye_bread, preparationIds: [stale, thin_strips] }
     - { amount: 80, unit: g, foodId: sour_cream }
@@ -327,10 +329,10 @@
       en: "Let the onion rings brown slowly in the lard in a skillet over medium heat for 18 min. Tip them onto a plate."
       tr: "Soğan halkalarını tavada domuz yağıyla orta ateşte 18 dakika ağır ağır kızartın. Bir tabağa alın."
       de: "Zwiebelringe in einer Pfanne im Schmalz bei mittlerer Hitze 18 Minuten langsam bräunen. Auf einen Teller geben."
-    - ingredientIds: [beef_stock, caraway_seed, garlic_clove, dried_marjoram]
-      en: "Meanwhile, infuse the stock with the caraway, garlic and marjoram at a low simmer for 10 min."
-      tr: "Bu sırada et suyunu Frenk kimyonu, sarımsak ve mercanköşkle kısık ateşte 10 dakika kaynatın."
-      de: "Inzwischen die Brühe mit Kümmel, Knoblauch und Majoran 10 Minuten leise köcheln lassen."
+    - ingredientIds: [beef_stock, caraway_seed, garlic_clove, dried_marjoram, salt, black_pepper]
+      en: "Meanwhile, infuse the stock with the caraway, garlic and marjoram at a low simmer for 10 min. Season with salt and pepper."
+      tr: "Bu sırada et suyunu Frenk kimyonu, sarımsak ve mercanköşkle kısık ateşte 10 dakika kaynatın. Tuzunu ve karabiberini ayarlayın."
+      de: "Inzwischen die Brühe mit Kümmel, Knoblauch und Majoran 10 Minuten leise köcheln lassen. Mit Salz und Pfeffer abschmecken."
     - ingredientIds: [butter, rye_bread]
       en: "Add the butter to the onion skillet and fry the bread for 6 min, until hard and toasty; untoasted bread would turn to mush."
       tr: "Aynı tavada tereyağını eritip ekmekleri kıtır kıtır olana kadar 6 dakika kızartın; kızarmamış ekmek çorbada hamurlaşır."

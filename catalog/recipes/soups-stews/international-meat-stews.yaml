@@ -806,9 +806,9 @@
       tr: "Eti, zencefili, biberi ve tuzu ekleyin. Su koymadan, kapağı kapalı, orta-kısık ateşte sık sık çevirerek rengi koyulaşana kadar 30 dakika pişirin."
       de: "Lamm, Ingwer, Chili und Salz zugeben. Zugedeckt ohne Flüssigkeit bei mäßiger Hitze 30 Minuten schmoren und oft wenden, bis es dunkel und klebrig ist."
     - ingredientIds: [tomato, tomato_paste]
-      en: "Add the tomatoes and paste; their juice is all the liquid a bredie needs. Simmer covered on low for 50 min, until the meat loosens."
-      tr: "Domatesi ve salçayı ekleyin; bu yemeğe domatesin suyu yeter. Kapağı kapalı, kısık ateşte et gevşeyene kadar 50 dakika pişirin."
-      de: "Tomaten und Tomatenmark zugeben, mehr Flüssigkeit braucht ein Bredie nicht. Zugedeckt 50 Minuten schwach köcheln, bis sich das Fleisch lockert."
+      en: "Add the tomatoes and paste; their juice is all the liquid a bredie needs. Simmer covered on low for 50 min, until the meat starts to soften."
+      tr: "Domatesi ve salçayı ekleyin; bu yemeğe domatesin suyu yeter. Kapağı kapalı, kısık ateşte et yumuşamaya başlayana kadar 50 dakika pişirin."
+      de: "Tomaten und Tomatenmark zugeben, mehr Flüssigkeit braucht ein Bredie nicht. Zugedeckt 50 Minuten schwach köcheln, bis das Fleisch weich zu werden beginnt."
     - ingredientIds: [starchy_potato]
       en: "Push the potatoes down into the sauce and cook for 45 min, until soft; the acid slows them down."
       tr: "Patatesleri sosa gömüp yumuşayana kadar 45 dakika pişirin; domatesin asidi pişmelerini yavaşlatır."
