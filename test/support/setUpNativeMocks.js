@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup'
 import { configure } from 'mobx'
+import { setTimeout as waitForTimeout } from 'node:timers/promises'
 import { format } from 'node:util'
 import 'react-native-gesture-handler/jestSetup'
 import { setUpTests } from 'react-native-reanimated'
@@ -9,6 +10,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 
 setUpTests()
+
+// Importing Reanimated requests a frame, which would otherwise run after the teardown of a short test file.
+beforeAll(() => waitForTimeout(1))
 
 // After a render error, a finalizer disposes the observer's reaction, possibly after Jest has cleared the globals.
 configure({ isolateGlobalState: true })
