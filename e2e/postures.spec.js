@@ -29,7 +29,7 @@ for (const locale of LOCALES) {
     }) => {
       const { recipe, stepIndex } = findLongestStep(app.language)
       await app.launchApp()
-      await app.startPresetTimers([10, 10, 15, 15, 30, 30])
+      await app.startPresetTimers([10, 15, 30, 10, 15, 30])
       await app.showRecipe(recipe)
       await app.pressButton('recipe.addToList')
       await app.startCooking(stepIndex)

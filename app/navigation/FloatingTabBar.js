@@ -1,5 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs'
 import { LinearGradient } from 'expo-linear-gradient'
+import { observer } from 'mobx-react-lite'
 import { use, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
@@ -10,6 +11,7 @@ import Icon from '../components/core/Icon'
 import IconButton from '../components/core/IconButton'
 import Touchable from '../components/core/Touchable'
 import TimerStrip from '../components/timer/TimerStrip'
+import { useAppStores } from '../context/AppContext'
 import { usePalette } from '../context/PaletteContext'
 import { useHardwareBack } from '../hooks/useHardwareBack'
 import {
@@ -30,7 +32,7 @@ const TAB_ICONS = {
   Settings: 'cog-outline',
 }
 const CENTER_BUTTON_OVERHANG = 12
-const BACKDROP_HEIGHT = 120
+const BACKDROP_FADE_HEIGHT = 16
 
 function TabButton({ routeName, isSelected, onPress }) {
   const { t } = useTranslation()
@@ -52,8 +54,10 @@ function TabButton({ routeName, isSelected, onPress }) {
   )
 }
 
-export default function FloatingTabBar({ state, navigation, insets }) {
+function FloatingTabBar({ state, navigation, insets }) {
   const { t } = useTranslation()
+  const { rightPageOffset } = useAppStores().layout
+  const [backdropHeight, setBackdropHeight] = useState(BACKDROP_FADE_HEIGHT)
   const palette = usePalette()
   const reportHeight = use(BottomTabBarHeightCallbackContext)
   const [isMenuOpen, setMenuOpen] = useState(false)
@@ -62,6 +66,12 @@ export default function FloatingTabBar({ state, navigation, insets }) {
     transform: [{ rotate: withTiming(isMenuOpen ? '45deg' : '0deg', { duration: FADE_DURATION_MS }) }],
   }))
   useHardwareBack(isMenuOpen, closeMenu)
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (isMenuOpen) return
+    reportHeight(layout.height)
+    setBackdropHeight(layout.height + BACKDROP_FADE_HEIGHT)
+  }
 
   function openRoute(routeName) {
     closeMenu()
@@ -76,13 +86,17 @@ export default function FloatingTabBar({ state, navigation, insets }) {
     <>
       <LinearGradient
         colors={[`${palette.page}00`, palette.page]}
-        locations={[0, 0.25]}
-        style={[styles.backdrop, { height: insets.bottom + BACKDROP_HEIGHT }]}
+        locations={[0, BACKDROP_FADE_HEIGHT / backdropHeight]}
+        style={[styles.backdrop, { height: backdropHeight }]}
       />
       {isMenuOpen && <Pressable aria-hidden onPress={closeMenu} style={[StyleSheet.absoluteFill, styles.scrim]} />}
       <View
-        onLayout={({ nativeEvent }) => !isMenuOpen && reportHeight(nativeEvent.layout.height)}
-        style={[styles.frame, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
+        onLayout={handleLayout}
+        style={[
+          styles.frame,
+          { paddingBottom: Math.max(insets.bottom, GUTTER) },
+          rightPageOffset ? { left: rightPageOffset, right: 0 } : styles.centered,
+        ]}
       >
         {isMenuOpen && <CreationMenu onNavigate={openRoute} />}
         {!isMenuOpen && selectedName !== 'Timers' && <TimerStrip />}
@@ -112,16 +126,8 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
   scrim: { backgroundColor: SCRIM_COLOR },
-  frame: {
-    position: 'absolute',
-    bottom: 0,
-    alignSelf: 'center',
-    gap: 2,
-    width: '100%',
-    maxWidth: MAX_BAR_WIDTH,
-    paddingHorizontal: GUTTER,
-    pointerEvents: 'box-none',
-  },
+  frame: { position: 'absolute', bottom: 0, gap: 2, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  centered: { alignSelf: 'center', width: '100%', maxWidth: MAX_BAR_WIDTH },
   // Android delivers no touches outside a parent's bounds, so the frame includes the center button's overhang.
   barFrame: { paddingTop: CENTER_BUTTON_OVERHANG, pointerEvents: 'box-none' },
   bar: {
@@ -137,3 +143,5 @@ const styles = StyleSheet.create({
   tabLabel: { maxWidth: '100%', fontSize: 12, lineHeight: 18 },
   centerButton: { position: 'absolute', top: 0, alignSelf: 'center' },
 })
+
+export default observer(FloatingTabBar)

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { Linking } from 'react-native'
 
-const TIMERS_URL = 'simmerfold://timers'
+import { TIMERS_URL } from '../domain/deepLinks'
 
 /** Opens the Timers Panel on top of the current screen for the live activity's link, the app's only deep link. */
 export function useTimersLink(navigationRef) {

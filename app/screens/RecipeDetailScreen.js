@@ -13,6 +13,7 @@ function RecipeDetailScreen({ navigation, route }) {
       <RecipeView
         recipeId={route.params.recipeId}
         columnGap={columnGap}
+        footerInset={layout.rightPageOffset}
         onBack={navigation.goBack}
         onDeleted={navigation.goBack}
       />

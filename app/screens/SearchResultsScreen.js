@@ -78,7 +78,7 @@ function SearchResultsScreen({ navigation, route }) {
         <ResultList
           summaries={summaries}
           criteria={criteria}
-          description={collection?.description[i18n.language]}
+          collection={collection}
           selectedId={shownId}
           onOpenRecipe={showRecipe}
         />

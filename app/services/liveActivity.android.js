@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo'
 import { formatCountdown } from '../domain/timer/timerDisplay'
-import { TIMERS_URL } from './deepLinks'
+import { TIMERS_URL } from '../domain/deepLinks'
 
 const CHANNEL_ID = 'timer-countdown-v1'
 

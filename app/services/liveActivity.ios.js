@@ -1,6 +1,6 @@
 import { createLiveActivity } from 'expo-widgets'
 import { formatCountdown } from '../domain/timer/timerDisplay'
-import { TIMERS_URL } from './deepLinks'
+import { TIMERS_URL } from '../domain/deepLinks'
 import { renderTimerActivity } from './renderTimerActivity'
 
 // ActivityKit rejects content over 4 KB, and a label contains a recipe title of any length.

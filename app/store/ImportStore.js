@@ -84,13 +84,19 @@ export class ImportStore {
     const { photoUris } = this
     this.isRecognizing = true
     const pageTexts = await callOptionalService(() => this.#recognizePages(photoUris))
-    runInAction(() => (this.isRecognizing = false))
+    if (!this.isRecognizing) return false
+    this.stopRecognition()
 
     const unreadableIndex = pageTexts?.findIndex(pageText => pageText.trim().length < MIN_RECOGNIZED_LENGTH)
     if (pageTexts === null) this.setError('recognizerFailed')
     else if (unreadableIndex !== -1) this.setError('unreadablePhoto', photoUris[unreadableIndex])
     else return this.#openReview(pageTexts.join('\n'), 'scanned')
     return false
+  }
+
+  /** A result that arrives afterwards is discarded, so that it cannot replace a draft opened in the meantime. */
+  stopRecognition() {
+    this.isRecognizing = false
   }
 
   async #recognizePages(photoUris) {

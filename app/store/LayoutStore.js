@@ -41,6 +41,12 @@ export class LayoutStore {
     return this.panes.direction === 'row' ? this.panes.crease : null
   }
 
+  /** In the book posture, bars and sheets start here so that they do not bend around the fold. Otherwise 0. */
+  get rightPageOffset() {
+    const { mode, crease } = this.panes
+    return mode === 'book' ? crease.offset + crease.size : 0
+  }
+
   get hasOpenSheet() {
     return this.openSheetCount > 0
   }

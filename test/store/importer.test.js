@@ -87,3 +87,14 @@ test.each([
 
   expect(importer.cameraPermission).toBe(expected)
 })
+
+test('a recognition result that arrives after stopRecognition opens no draft', async () => {
+  const { importer, editor } = await launchImporter({ pickPhotos: async () => ['first.jpg'] })
+  await importer.pickPhotos()
+
+  const recognition = importer.recognizePhotos()
+  importer.stopRecognition()
+  await recognition
+
+  expect(editor.draft).toBeNull()
+})

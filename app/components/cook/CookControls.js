@@ -60,7 +60,7 @@ function CookControls({ recipe, session, onFinish }) {
         disabled={stepIndex === 0}
         onPress={() => session.moveStep(recipe, -1)}
       />
-      <CookButton icon='timer-outline' label={t('cook.timer')} onPress={handleTimerPress} />
+      <CookButton ignoresDoubleTap icon='timer-outline' label={t('cook.timer')} onPress={handleTimerPress} />
       <CookButton
         {...VOICE_APPEARANCES[voice.status]}
         role='switch'

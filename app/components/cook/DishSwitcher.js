@@ -5,10 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
+import { useMeasuredSize } from '../../hooks/useMeasuredSize'
 import { useRecipe } from '../../hooks/useRecipe'
 import { GUTTER, LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
+
+const MIN_TITLE_WIDTH = 64
+const TAB_WIDTH_WITHOUT_TITLE = 76
 
 const DishTab = observer(function DishTab({ recipeId, isSelected, maxTitleWidth, onSelect, onLayout }) {
   const { t, i18n } = useTranslation()
@@ -46,6 +50,7 @@ const DishTab = observer(function DishTab({ recipeId, isSelected, maxTitleWidth,
 
 function DishSwitcher({ selectedId, onSelect }) {
   const { cookingRecipeIds } = useAppStores().sessions
+  const [{ width }, handleLayout] = useMeasuredSize()
   const scrollRef = useRef(null)
   const revealTab = ({ nativeEvent }) =>
     scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LARGE_TARGET_SIZE), animated: false })
@@ -55,6 +60,7 @@ function DishSwitcher({ selectedId, onSelect }) {
       ref={scrollRef}
       horizontal
       role='tablist'
+      onLayout={handleLayout}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.tabs}
     >
@@ -63,7 +69,7 @@ function DishSwitcher({ selectedId, onSelect }) {
           key={recipeId}
           recipeId={recipeId}
           isSelected={recipeId === selectedId}
-          maxTitleWidth={cookingRecipeIds.length > 1 ? 86 : 180}
+          maxTitleWidth={Math.max(MIN_TITLE_WIDTH, width / cookingRecipeIds.length - TAB_WIDTH_WITHOUT_TITLE)}
           onSelect={onSelect}
           onLayout={recipeId === selectedId ? revealTab : undefined}
         />

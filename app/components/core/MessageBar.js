@@ -15,11 +15,11 @@ import IconButton from './IconButton'
 
 const DISPLAY_DURATION_MS = 4000
 const UNDO_DURATION_MS = 8000
-const BOTTOM_OFFSET = 102
+const BOTTOM_OFFSET = 96
 
 function MessageBar() {
   const { t } = useTranslation()
-  const { messages, layout, cover, timers } = useAppStores()
+  const { messages, layout, cover, timers, voice } = useAppStores()
   const palette = usePalette()
   const insets = useSafeAreaInsets()
   const { message, dismissMessage } = messages
@@ -37,7 +37,8 @@ function MessageBar() {
     message.onUndo()
   }
 
-  const stripHeight = timers.visibleTimers.length > 0 ? LARGE_TARGET_SIZE : 0
+  const isInCookMode = voice.recipe !== null
+  const stripHeight = timers.visibleTimers.length > 0 && !isInCookMode ? LARGE_TARGET_SIZE + 4 : 0
   const bottom = insets.bottom + (cover.isVisible ? GUTTER : BOTTOM_OFFSET + stripHeight)
   return (
     <KeyboardStickyView

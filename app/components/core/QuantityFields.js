@@ -10,7 +10,6 @@ export default function QuantityFields({ amountText, unitText, hasError, onChang
   return (
     <View style={styles.row}>
       <NumberField
-        dense
         label={t('editor.amount')}
         value={amountText}
         errorText={hasError && t('editor.errors.invalidAmount')}
@@ -18,7 +17,6 @@ export default function QuantityFields({ amountText, unitText, hasError, onChang
         style={styles.field}
       />
       <TextField
-        dense
         label={t('editor.unit')}
         placeholder={t('editor.unitExamples')}
         value={unitText}

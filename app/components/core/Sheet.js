@@ -45,8 +45,7 @@ const SheetContent = observer(function SheetContent({ title, onDismiss, children
     },
   })
 
-  const crease = layout.verticalCrease
-  const frameStyle = { paddingTop: insets.top + GUTTER, paddingLeft: crease ? crease.offset + crease.size : 0 }
+  const frameStyle = { paddingTop: insets.top + GUTTER, paddingLeft: layout.rightPageOffset }
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]} onAccessibilityEscape={dismissSheet}>
       <Pressable

@@ -9,9 +9,15 @@ export default function TextField({ label, errorText, suffix, style, inputStyle,
 
   return (
     <View style={[styles.field, style]}>
+      {/* Paper's floating label is limited to one line, which large text would overflow. */}
+      {label && (
+        <AppText aria-hidden variant='label' tone='secondaryText'>
+          {label}
+        </AppText>
+      )}
       <TextInput
+        dense
         mode='outlined'
-        label={label}
         aria-label={label}
         error={Boolean(errorText)}
         maxFontSizeMultiplier={2}

@@ -16,10 +16,13 @@ const PREVIEW_ITEM_COUNT = 3
 // The screen's padding and the two buttons beside the digits.
 const RESERVED_WIDTH = 150
 const DIGIT_WIDTH_RATIO = 0.64
+const MAX_HEIGHT_SHARE = 0.18
 
-function getCountdownFontSize(timer, windowWidth) {
+function getCountdownFontSize(timer, { width, height }) {
   const characterCount = (timer.durationSec >= 3600 ? '00:00:00' : '00:00').length + (timer.state === 'done' ? 1 : 0)
-  return Math.floor((windowWidth - RESERVED_WIDTH) / (characterCount * DIGIT_WIDTH_RATIO))
+  return Math.floor(
+    Math.min((width - RESERVED_WIDTH) / (characterCount * DIGIT_WIDTH_RATIO), height * MAX_HEIGHT_SHARE),
+  )
 }
 
 function CoverTimer({ timer, openAppButton }) {
@@ -42,7 +45,7 @@ function CoverTimer({ timer, openAppButton }) {
   return (
     <>
       <View testID='cover-timer' style={styles.timer}>
-        <TimerFace timer={timer} fontSize={getCountdownFontSize(timer, layout.windowSize.width)}>
+        <TimerFace timer={timer} fontSize={getCountdownFontSize(timer, layout.windowSize)}>
           <IconButton
             isLarge
             fill='control'

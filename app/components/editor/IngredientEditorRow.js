@@ -41,7 +41,7 @@ function IngredientEditorRow({ row, ingredientNumber, isFirst, isLast }) {
   if (row.kind === 'group') {
     return (
       <EditorRow {...frameProps} title={t('editor.group')}>
-        <TextField dense label={t('editor.groupName')} value={row.name} onChangeText={name => updateRow({ name })} />
+        <TextField label={t('editor.groupName')} value={row.name} onChangeText={name => updateRow({ name })} />
       </EditorRow>
     )
   }
@@ -51,7 +51,6 @@ function IngredientEditorRow({ row, ingredientNumber, isFirst, isLast }) {
     <EditorRow {...frameProps} title={t('editor.ingredientNumber', { number: ingredientNumber })}>
       <QuantityFields {...row} hasError={hasAmountError} onChange={updateRow} />
       <TextField
-        dense
         label={t('editor.name')}
         value={row.name}
         errorText={hasNameError && t('editor.errors.nameRequired')}
@@ -59,7 +58,6 @@ function IngredientEditorRow({ row, ingredientNumber, isFirst, isLast }) {
         onChangeText={name => updateRow({ name })}
       />
       <TextField
-        dense
         label={t('editor.note')}
         value={row.note}
         autoCapitalize='none'

@@ -53,6 +53,8 @@ function ScanPanel({ onReviewReady }) {
     importer.refreshCameraPermission()
   }, [importer, device.foregroundSinceMs])
 
+  useEffect(() => importer.stopRecognition, [importer])
+
   async function recognizePhotos() {
     if (await importer.recognizePhotos()) onReviewReady()
   }

@@ -6,11 +6,16 @@ import { centeredColumn, GUTTER } from '../../style/tokens'
 import TimerStrip from '../timer/TimerStrip'
 
 /** The bottom of a stack screen: the timer strip, the screen's main actions and the safe area. */
-export default function ScreenFooter({ children }) {
+export default function ScreenFooter({ leftInset = 0, children }) {
   const palette = usePalette()
   const insets = useSafeAreaInsets()
   return (
-    <View style={[{ paddingBottom: insets.bottom }, children && { borderTopWidth: 1, borderColor: palette.border }]}>
+    <View
+      style={[
+        { paddingBottom: insets.bottom, paddingLeft: leftInset },
+        children && { borderTopWidth: 1, borderColor: palette.border },
+      ]}
+    >
       <View style={styles.content}>
         <TimerStrip style={children ? styles.stripAboveActions : styles.section} />
         {children && <View style={styles.section}>{children}</View>}

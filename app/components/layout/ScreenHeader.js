@@ -13,7 +13,7 @@ export default function ScreenHeader({ title, backIcon = 'arrow-left', onBack, a
   return (
     <Material kind='linen' style={{ paddingTop: insets.top }}>
       <View style={styles.bar}>
-        {onBack && <IconButton icon={backIcon} label={t('common.back')} onPress={() => onBack()} />}
+        {onBack && <IconButton icon={backIcon} label={t('common.back')} onPress={onBack} />}
         <View style={styles.title}>
           {title && (
             <AppText role='heading' variant='title'>

@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { formatRecipeCount } from '../../i18n/formatters'
-import { GUTTER } from '../../style/tokens'
+import { GUTTER, RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
+import Emblem from '../core/Emblem'
 import EmptyState from '../core/EmptyState'
+import Material from '../core/Material'
 import CatalogStatus from './CatalogStatus'
 import RecipeRow from './RecipeRow'
 
@@ -29,7 +31,7 @@ const NoResults = observer(function NoResults({ query }) {
   )
 })
 
-function ResultList({ summaries, criteria, description, selectedId, onOpenRecipe }) {
+function ResultList({ summaries, criteria, collection, selectedId, onOpenRecipe }) {
   const { t, i18n } = useTranslation()
   const listRef = useRef(null)
 
@@ -40,7 +42,14 @@ function ResultList({ summaries, criteria, description, selectedId, onOpenRecipe
   const header = (
     <View style={styles.header}>
       <CatalogStatus />
-      {description && <AppText variant='subtitle'>{description}</AppText>}
+      {collection && (
+        <Material kind='iron' style={styles.collection}>
+          <Emblem collectionEmblem={collection.emblem} size={60} />
+          <AppText variant='subtitle' style={styles.description}>
+            {collection.description[i18n.language]}
+          </AppText>
+        </Material>
+      )}
       {summaries.length > 0 && (
         <AppText variant='caption' tone='secondaryText' accessibilityLiveRegion='polite'>
           {formatRecipeCount(summaries.length, { t, language: i18n.language })}
@@ -70,6 +79,8 @@ function ResultList({ summaries, criteria, description, selectedId, onOpenRecipe
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   header: { gap: 8, paddingBottom: 8 },
+  collection: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, borderRadius: RADIUS },
+  description: { flex: 1 },
   row: { marginBottom: 8 },
 })
 

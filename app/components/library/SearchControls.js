@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import debounce from 'lodash.debounce'
 import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { usePalette } from '../../context/PaletteContext'
 import { CHAPTERS } from '../../domain/recipe/enums'
 import { GUTTER } from '../../style/tokens'
 import Chip from '../core/Chip'
@@ -13,6 +15,7 @@ import FilterChip from './FilterChip'
 
 const SEARCH_DEBOUNCE_MS = 150
 const MAX_QUERY_LENGTH = 200
+const FADE_WIDTH = 44
 
 function SearchField({ autoFocus, onChange }) {
   const { t } = useTranslation()
@@ -52,6 +55,7 @@ function SearchField({ autoFocus, onChange }) {
 /** `onChange` receives the changed criteria and must keep its identity between renders. */
 export default function SearchControls({ criteria, autoFocus, onChange }) {
   const { t } = useTranslation()
+  const palette = usePalette()
   const getToggleProps = name => ({
     role: 'checkbox',
     isSelected: criteria[name],
@@ -82,6 +86,7 @@ export default function SearchControls({ criteria, autoFocus, onChange }) {
         <FilterChip filterName='isPorkFree' />
         <Chip icon='notebook-outline' label={t('library.myRecipes')} {...getToggleProps('isUserRecipe')} />
       </ScrollView>
+      <LinearGradient colors={[`${palette.page}00`, palette.page]} start={[0, 0]} end={[1, 0]} style={styles.fade} />
     </View>
   )
 }
@@ -89,5 +94,7 @@ export default function SearchControls({ criteria, autoFocus, onChange }) {
 const styles = StyleSheet.create({
   controls: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10 },
   scrollView: { marginHorizontal: -GUTTER },
-  chips: { gap: 8, paddingHorizontal: GUTTER },
+  chips: { gap: 8, paddingLeft: GUTTER, paddingRight: FADE_WIDTH },
+  // Shows that the row scrolls even when a chip happens to end at the window's edge.
+  fade: { position: 'absolute', right: 0, bottom: 0, width: FADE_WIDTH, height: 60, pointerEvents: 'none' },
 })

@@ -37,7 +37,7 @@ const FavoriteButton = observer(function FavoriteButton({ recipeId }) {
 })
 
 /** Recipe Detail, as a screen or beside a list. With `columnGap`, ingredients and steps are side by side. */
-function RecipeView({ recipeId, columnGap = null, onBack, onDeleted, onTouchStart }) {
+function RecipeView({ recipeId, columnGap = null, footerInset, onBack, onDeleted, onTouchStart }) {
   const { t, i18n } = useTranslation()
   const { recipe, ...loadState } = useRecipe(recipeId)
   if (!recipe) return <RecipePlaceholder {...loadState} onBack={onBack} />
@@ -77,7 +77,7 @@ function RecipeView({ recipeId, columnGap = null, onBack, onDeleted, onTouchStar
           </View>
         </View>
       </ScrollView>
-      <ScreenFooter>
+      <ScreenFooter leftInset={footerInset}>
         <RecipeActions recipe={recipe} />
       </ScreenFooter>
     </View>

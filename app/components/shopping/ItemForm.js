@@ -41,7 +41,6 @@ export default function ItemForm({ item, onClose }) {
   return (
     <>
       <TextField
-        dense
         label={t('editor.name')}
         value={fields.name}
         errorText={hasAttemptedSave && !hasName && t('editor.errors.nameRequired')}

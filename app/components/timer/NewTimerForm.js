@@ -17,6 +17,7 @@ export function TimerPresets({ onSelect }) {
       {PRESET_MINUTES.map(minutes => (
         <AppButton
           key={minutes}
+          ignoresDoubleTap
           variant='tonal'
           label={formatDuration(minutes * 60, t)}
           onPress={() => onSelect(minutes * 60)}
@@ -63,7 +64,7 @@ export default function NewTimerForm({ onStart }) {
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   preset: { flexGrow: 1, minWidth: '30%' },
-  customRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  customRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   durationField: { flex: 1 },
   startButton: { minWidth: 100 },
 })
