@@ -1,77 +1,55 @@
 import { QUICK_MAX_MINUTES } from '../recipe/enums'
 import { splitQueryWords } from './createSearchKey'
+import { matchQueryWord } from './matchQueryWord'
 
-const MIN_STEM_LENGTH = 3
-const SINGULAR_ENDINGS_BY_PLURAL = {
-  en: { s: '', es: '', ies: 'y' },
-  tr: { lar: '', ler: '' },
-  de: { n: '', e: '', s: '' },
-}
+// The rank of one query word. Rows are its match level in the title, and columns that in the ingredients: none, part of
+// a word, prefix, whole word. A recipe's rank is the sum over the query's words; lower ranks come first.
+const RANKS_BY_MATCH_LEVEL = [
+  [null, 6, 5, 2],
+  [4, 4, 4, 1],
+  [3, 3, 3, 1],
+  [0, 0, 0, 0],
+]
 
-// A recipe's rank is the sum over the query's words; lower ranks come first.
-const RANKS = {
-  titleWord: 0,
-  ingredientWordAndTitlePart: 1,
-  ingredientWord: 2,
-  titlePrefix: 3,
-  titlePart: 4,
-  ingredientPrefix: 5,
-  ingredientPart: 6,
-}
-
-function createTerm(text, language) {
-  const singularForms = Object.entries(SINGULAR_ENDINGS_BY_PLURAL[language])
-    .filter(([plural]) => text.endsWith(plural) && text.length - plural.length >= MIN_STEM_LENGTH)
-    .map(([plural, singular]) => text.slice(0, -plural.length) + singular)
-  return { part: text, prefix: ` ${text}`, words: [text, ...singularForms].map(form => ` ${form} `) }
-}
-
-function containsWord(key, words) {
-  for (let index = 0; index < words.length; index++) {
-    if (key.includes(words[index])) return true
-  }
-  return false
-}
-
-function rankTerm({ titleKey, ingredientKey }, { part, prefix, words }) {
-  if (containsWord(titleKey, words)) return RANKS.titleWord
-
-  const isInTitle = titleKey.includes(part)
-  if (containsWord(ingredientKey, words)) return isInTitle ? RANKS.ingredientWordAndTitlePart : RANKS.ingredientWord
-  if (isInTitle) return titleKey.includes(prefix) ? RANKS.titlePrefix : RANKS.titlePart
-  if (!ingredientKey.includes(part)) return Infinity
-  return ingredientKey.includes(prefix) ? RANKS.ingredientPrefix : RANKS.ingredientPart
-}
-
-function rankEntry(entry, terms) {
+/** Returns null unless every word matches the summary at `index`. */
+function getRank(wordMatches, index) {
   let rank = 0
-  for (let index = 0; index < terms.length && rank < Infinity; index++) rank += rankTerm(entry, terms[index])
+  for (let wordIndex = 0; wordIndex < wordMatches.length; wordIndex++) {
+    const { titleLevels, ingredientLevels } = wordMatches[wordIndex]
+    const wordRank = RANKS_BY_MATCH_LEVEL[titleLevels[index]][ingredientLevels[index]]
+    if (wordRank === null) return null
+    rank += wordRank
+  }
   return rank
 }
 
-function createPredicates({ chapter, collectionId, recipeIds, isUserRecipe, isQuick, isVegetarian, isPorkFree }) {
+function rankSummaries(summaries, wordMatches) {
+  const summariesByRank = []
+  summaries.forEach((summary, index) => {
+    const rank = getRank(wordMatches, index)
+    if (rank === null) return
+    summariesByRank[rank] ??= []
+    summariesByRank[rank].push(summary)
+  })
+  return [].concat(...Object.values(summariesByRank))
+}
+
+function createPredicates(searchIndex, filters) {
+  const { chapter, collectionId, recipeIds, isUserRecipe, isQuick, isVegetarian, isPorkFree } = filters
   return [
-    chapter && (({ summary }) => summary.chapter === chapter),
-    collectionId && (({ summary }) => summary.chefCollectionId === collectionId),
-    recipeIds && (({ summary }) => recipeIds.has(summary.id)),
-    isUserRecipe && (({ summary }) => summary.source !== 'builtin'),
-    isQuick && (({ summary }) => summary.totalMinutes !== null && summary.totalMinutes <= QUICK_MAX_MINUTES),
-    isVegetarian && (entry => entry.isVegetarian),
-    isPorkFree && (entry => entry.isPorkFree),
+    chapter && (summary => summary.chapter === chapter),
+    collectionId && (summary => summary.chefCollectionId === collectionId),
+    recipeIds && (summary => recipeIds.has(summary.id)),
+    isUserRecipe && (summary => summary.source !== 'builtin'),
+    isQuick && (summary => summary.totalMinutes !== null && summary.totalMinutes <= QUICK_MAX_MINUTES),
+    isVegetarian && searchIndex.isVegetarian,
+    isPorkFree && searchIndex.isPorkFree,
   ].filter(Boolean)
 }
 
 /** Returns the summaries that pass every filter and match every word of `query`, best match first. */
 export function searchRecipes(searchIndex, { query = '', language, ...filters }) {
-  const terms = splitQueryWords(query).map(word => createTerm(word, language))
-  const entries = createPredicates(filters).reduce((matches, predicate) => matches.filter(predicate), searchIndex)
-
-  const summariesByRank = []
-  entries.forEach(entry => {
-    const rank = rankEntry(entry, terms)
-    if (rank === Infinity) return
-    summariesByRank[rank] ??= []
-    summariesByRank[rank].push(entry.summary)
-  })
-  return summariesByRank.flat()
+  const wordMatches = splitQueryWords(query).map(word => matchQueryWord(searchIndex, word, language))
+  const summaries = rankSummaries(searchIndex.summaries, wordMatches)
+  return createPredicates(searchIndex, filters).reduce((matches, predicate) => matches.filter(predicate), summaries)
 }

@@ -70,6 +70,31 @@ test('a whole word ranks before part of a word', () => {
   expect(findTitles(recipes, { language: 'tr', query: 'bal' })).toEqual(['Kek', 'Balık'])
 })
 
+test('matches rank from a whole title word down to part of an ingredient', () => {
+  const withIngredient = name => ({ source: 'manual', ...listIngredients(`1 ${name}`) })
+  const recipes = {
+    A: withIngredient('azorb'),
+    B: withIngredient('zorba'),
+    'C azorb': {},
+    'D zorba': {},
+    E: withIngredient('zorb'),
+    'F azorb': withIngredient('zorb'),
+    'G zorb': {},
+  }
+
+  expect(findTitles(recipes, { query: 'zorb' })).toEqual(['G zorb', 'F azorb', 'E', 'D zorba', 'C azorb', 'B', 'A'])
+})
+
+test('a recipe with several matching words appears once, at its best rank', () => {
+  const recipes = { Peach: {}, 'Sweet Pea and Chickpea': {} }
+
+  expect(findTitles(recipes, { query: 'pea' })).toEqual(['Sweet Pea and Chickpea', 'Peach'])
+})
+
+test('the stem of a plural query does not match part of another word', () => {
+  expect(findTitles({ Peach: {}, 'Pea Soup': {} }, { query: 'peas' })).toEqual(['Pea Soup'])
+})
+
 test('an empty query lists every recipe in title order', () => {
   expect(findTitles({ Zopf: {}, Äpfel: {}, brot: {} }, { query: ' ' })).toEqual(['Äpfel', 'brot', 'Zopf'])
 })
