@@ -1,3 +1,4 @@
+import { diffRecords } from '../domain/collection/diffRecords'
 import { splitIntoBatches } from '../domain/collection/splitIntoBatches'
 
 const SQLITE_MAX_VARIABLE_NUMBER = 32766
@@ -50,10 +51,7 @@ export class Table {
 
   /** Writes the difference between two arrays of immutable records: a changed record is a different object. */
   async writeChanges(connection, records, savedRecords) {
-    const keys = new Set(records.map(record => record[this.keyColumn]))
-    const removedKeys = savedRecords.map(record => record[this.keyColumn]).filter(key => !keys.has(key))
-    const unchangedRecords = new Set(savedRecords)
-    const changedRecords = records.filter(record => !unchangedRecords.has(record))
+    const { changedRecords, removedKeys } = diffRecords(records, savedRecords, this.keyColumn)
     await this.deleteByKeys(connection, removedKeys)
     await this.upsertRecords(connection, changedRecords)
   }

@@ -1,3 +1,4 @@
+import { createStringInterner } from '../domain/collection/createStringInterner'
 import { relinkSession } from '../domain/editor/relinkToRecipe'
 import { summarizeRecipe } from '../domain/recipe/summarizeRecipe'
 import { removeRecipeContributions } from '../domain/shopping/contributions'
@@ -28,8 +29,12 @@ async function readRecipesWhere(connection, condition, parameters) {
   return [...recipesById.values()]
 }
 
-export function readSummaries(connection) {
-  return recipeTable.selectRecords(connection)
+export async function readSummaries(connection) {
+  const summaries = await recipeTable.selectRecords(connection)
+  // Summaries stay in memory, and each row arrives with its own copies of the same few hundred food ids.
+  const internString = createStringInterner()
+  for (const summary of summaries) summary.foodIds = summary.foodIds.map(internString)
+  return summaries
 }
 
 export async function readRecipe(connection, recipeId) {
@@ -46,7 +51,7 @@ export async function writeRecipes(connection, recipes) {
   await recipeTable.upsertRecords(connection, recipes.map(summarizeRecipe))
   for (const [field, table] of CHILD_TABLES) {
     const records = recipes.flatMap(recipe =>
-      recipe[field].map((child, order) => ({ ...child, recipeId: recipe.id, order })),
+      recipe[field].map((child, order) => ({ recipeId: recipe.id, order, ...child })),
     )
     await table.deleteByKeys(connection, recipeIds)
     await table.insertRecords(connection, records)

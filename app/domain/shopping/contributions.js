@@ -17,7 +17,8 @@ export function applyContributions(item, contributions) {
 
 export function getContributingRecipeIds(items) {
   const recipeIds = new Set()
-  for (const item of items) item.contributions.forEach(contribution => recipeIds.add(contribution.recipeId))
+  const addRecipeId = contribution => recipeIds.add(contribution.recipeId)
+  items.forEach(item => item.contributions.forEach(addRecipeId))
   recipeIds.delete(null)
   return [...recipeIds]
 }

@@ -3,10 +3,15 @@ import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
 import { UNIT_DEFINITIONS } from '../quantity/units'
 import { foldText } from '../text/foldText'
 
+function isDictionaryName(name, food) {
+  const nameLists = Object.values(food.names)
+  // Built-in recipes use the dictionary's spelling, so most lines need no folding.
+  return nameLists.some(names => names.includes(name)) || nameLists.flat().map(foldText).includes(foldText(name))
+}
+
 function getItemName(item, { language, foodIndex }) {
   const food = item.isTyped ? null : foodIndex.getFood(item.foodId)
-  const isDictionaryName = food && Object.values(food.names).flat().map(foldText).includes(foldText(item.name))
-  if (!isDictionaryName) return item.name
+  if (!food || !isDictionaryName(item.name, food)) return item.name
 
   const forms = food.names[language]
   return food.listName[language] ?? (item.unit === 'piece' && !item.unitLabel ? forms[0] : forms.at(-1))

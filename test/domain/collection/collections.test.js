@@ -1,4 +1,6 @@
+import { createStringInterner } from '../../../app/domain/collection/createStringInterner'
 import { createTaskQueue } from '../../../app/domain/collection/createTaskQueue'
+import { diffRecords } from '../../../app/domain/collection/diffRecords'
 import { moveElement } from '../../../app/domain/collection/moveElement'
 import { splitIntoBatches } from '../../../app/domain/collection/splitIntoBatches'
 import { upsertRecord } from '../../../app/domain/collection/upsertRecord'
@@ -48,4 +50,22 @@ test('upsertRecord replaces a record at its index', () => {
 
 test('upsertRecord appends a record with a new key', () => {
   expect(upsertRecord([{ name: 'a' }], { name: 'b' }, 'name')).toEqual([{ name: 'a' }, { name: 'b' }])
+})
+
+describe('diffRecords', () => {
+  const [FIRST, SECOND, THIRD] = [{ id: 1 }, { id: 2 }, { id: 3 }]
+
+  test.each([
+    ['reordered', [SECOND, FIRST], [], []],
+    ['inserted', [THIRD, FIRST, SECOND], [THIRD], []],
+    ['removed', [SECOND], [], [1]],
+    ['replaced', [FIRST, { id: 2, text: 'new' }], [{ id: 2, text: 'new' }], []],
+    ['replaced and shifted', [{ id: 2, text: 'new' }], [{ id: 2, text: 'new' }], [1]],
+  ])('compares %s records', (_, records, changedRecords, removedKeys) => {
+    expect(diffRecords(records, [FIRST, SECOND], 'id')).toEqual({ changedRecords, removedKeys })
+  })
+})
+
+test('interning preserves each value, including a null food id', () => {
+  expect(['egg', null, 'leek', 'egg', null].map(createStringInterner())).toEqual(['egg', null, 'leek', 'egg', null])
 })
