@@ -8,6 +8,10 @@ import { getMatchContext } from './getMatchContext'
 const LEADING_EQUIVALENT = /^(?: ?\([^)]*\)| ?\/ ?[\d.,]+ ?[a-z]+)/
 const ABBREVIATION_DOT = /^\.\s?[\p{Ll}()]/u
 
+function listOffsets({ start, end }) {
+  return Array.from({ length: end - start }, (_, index) => start + index)
+}
+
 function describeAmount(text, amount, options) {
   const { start, end, numberEnd } = amount
   const hasAbbreviationDot = end > numberEnd && ABBREVIATION_DOT.test(text.slice(end, end + 3))
@@ -44,10 +48,10 @@ function linkAmounts(text, previous, current, language) {
  * - textBefore, textAfter: the folded context.
  */
 export function classifyAmounts(text, options) {
-  const temperatureEnds = new Set(findTemperatures(text).map(temperature => temperature.end))
+  const temperatureOffsets = new Set(findTemperatures(text).flatMap(listOffsets))
   const amounts = []
   for (const amount of findAmounts(text, options.language)) {
-    if (temperatureEnds.has(amount.end)) continue
+    if (temperatureOffsets.has(amount.numberEnd - 1)) continue
     const current = describeAmount(text, amount, options)
     if (current.isInWords && !isPartOfListedAmount(current, options)) continue
 

@@ -139,6 +139,12 @@ test('a Turkish portion weight converts with its ending', () => {
   expect(scaleText("80 g'lık toplar yapın.", options)).toBe("2,8 oz'luk toplar yapın.")
 })
 
+test('the number of a temperature is never also a count', () => {
+  const ingredients = [buildNamedQuantity(1, 'piece', 'egg at 70 degrees')]
+
+  expect(scaleText('Heat to 350 degrees F.', { ratio: 2, ingredients })).toBe('Heat to 180 °C.')
+})
+
 test('metric text at ratio 1 is untouched', () => {
   const token = fc.constantFrom(
     '1',
