@@ -12,7 +12,7 @@ const VARIANTS = {
   en: { locale: 'en-GB' },
   tr: { locale: 'tr-TR' },
   de: { locale: 'de-DE' },
-  dark: { locale: 'en-US', colorScheme: 'dark' },
+  dark: { locale: 'en-GB', colorScheme: 'dark' },
   'large-text': { locale: 'de-DE', fontScale: 2 },
 }
 const WIDE_DEVICE_NAMES = ['Pixel Fold half open', 'tablet', 'tablet rotated']
@@ -34,7 +34,7 @@ const getDevice = deviceName => DEVICE_CASES.find(({ name }) => name === deviceN
 for (const [variantName, { fontScale = 1, ...browserOptions }] of Object.entries(VARIANTS)) {
   async function captureScreen({ page }, screenName) {
     await page.waitForTimeout(ANIMATION_DURATION_MS)
-    if (fontScale !== 1) await page.evaluate(emulateFontScale, fontScale)
+    await page.evaluate(emulateFontScale)
     await page.screenshot({ path: `screenshots/${variantName}/${screenName}.png` })
     expect.soft(await page.evaluate(findClippedTexts), screenName).toEqual([])
   }
@@ -49,6 +49,7 @@ for (const [variantName, { fontScale = 1, ...browserOptions }] of Object.entries
 
   test.describe(variantName, () => {
     test.use(browserOptions)
+    test.beforeEach(({ app }) => app.setFontScale(fontScale))
 
     test('screens', ({ app }) => visitScreens(app, screenName => captureScreen(app, screenName)))
 

@@ -11,10 +11,11 @@ for (const locale of LOCALES) {
 
     test('no screen clips its text at 200%', async ({ app, page }) => {
       async function measureScaledScreen() {
-        await page.evaluate(emulateFontScale, 2)
+        await page.evaluate(emulateFontScale)
         return page.evaluate(findClippedTexts)
       }
 
+      await app.setFontScale(2)
       await visitScreens(app, screenName => expect.poll(measureScaledScreen, screenName).toEqual([]))
     })
 

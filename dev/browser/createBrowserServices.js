@@ -13,11 +13,13 @@ import { createFakePurchases } from '../fakes/createFakePurchases'
 import { createFakeSpeechRecognizer } from '../fakes/createFakeSpeechRecognizer'
 import { createFakePhotos, fakeTextRecognizer } from '../fakes/fakeScanning'
 import { browserFileSystem } from './browserFileSystem'
+import { reportFontScale } from './reportFontScale'
 
 const doNothing = async () => {}
 
 /** The real database, audio, clipboard and locale, with stand-ins for what a browser lacks. */
 export function createBrowserServices() {
+  reportFontScale(globalThis.emulatedFontScale ?? 1)
   const services = {
     openDatabase,
     foods,

@@ -19,6 +19,11 @@ export class AppDriver {
     })
   }
 
+  /** Takes effect at the next launch. `emulateFontScale` then enlarges the text of the current screen. */
+  setFontScale(fontScale) {
+    return this.page.addInitScript(value => (globalThis.emulatedFontScale = value), fontScale)
+  }
+
   findControl(role, name) {
     return this.page.getByRole(role, { name, exact: true })
   }

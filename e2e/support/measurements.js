@@ -60,21 +60,16 @@ export function findClippedTexts() {
 }
 
 /** The browser has no system text size, so this applies one the way a phone does, honoring maxFontSizeMultiplier. */
-export function emulateFontScale(fontScale) {
+export function emulateFontScale() {
+  const fontScale = globalThis.emulatedFontScale
   const findMaxScale = fiber =>
     fiber &&
     (fiber.memoizedProps?.allowFontScaling === false
       ? 1
       : (fiber.memoizedProps?.maxFontSizeMultiplier ?? findMaxScale(fiber.return)))
 
-  for (const text of document.querySelectorAll('[dir=auto]:not([data-scaled]), [dir=auto] > span:not([data-scaled])')) {
+  for (const text of document.querySelectorAll('[dir=auto]:not(input, textarea)')) {
     const fiber = text[Object.keys(text).find(key => key.startsWith('__reactFiber'))]
-    const scale = Math.min(fontScale, findMaxScale(fiber) ?? fontScale)
-    const { fontSize, lineHeight } = getComputedStyle(text)
-    Object.assign(text.style, {
-      fontSize: `${parseFloat(fontSize) * scale}px`,
-      lineHeight: `${parseFloat(lineHeight) * scale}px`,
-    })
-    text.dataset.scaled = 'true'
+    text.style.zoom = Math.min(fontScale, findMaxScale(fiber) ?? fontScale)
   }
 }

@@ -23,7 +23,7 @@ function CookButton({ icon, label, fill = 'control', tone = 'text', style, ...to
   return (
     <Touchable aria-label={label} fill={fill} style={[styles.button, style]} {...touchableProps}>
       <Icon name={icon} size={26} tone={tone} />
-      <AppText variant='bodyBold' tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
+      <AppText variant='bodyBold' tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.05}>
         {label}
       </AppText>
     </Touchable>

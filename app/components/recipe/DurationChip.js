@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
+    gap: 5,
     paddingLeft: 10,
     paddingRight: 11,
     paddingVertical: 5,

@@ -33,7 +33,10 @@ const RatioSummary = observer(function RatioSummary({ recipe, session }) {
       <AppText variant='caption' tone='secondaryText' style={styles.caption}>
         {onHandIngredient ? <OnHandCaption recipe={recipe} ingredient={onHandIngredient} /> : t('scale.dialHint')}
       </AppText>
-      {session.isScaled && <AppButton variant='link' label={t('scale.reset')} onPress={() => session.setRatio(1)} />}
+      {/* Reset always takes its space, or its appearing could wrap the line and move the dial during a drag. */}
+      <View aria-hidden={!session.isScaled} style={!session.isScaled && styles.invisible}>
+        <AppButton variant='link' label={t('scale.reset')} onPress={() => session.setRatio(1)} />
+      </View>
     </View>
   )
 })
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 14,
   },
+  invisible: { opacity: 0, pointerEvents: 'none' },
   caption: { flexGrow: 1, flexBasis: 90 },
 })
 

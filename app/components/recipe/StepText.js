@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { STEP_LINE_HEIGHT_RATIO } from '../../domain/layout/getStepFontSize'
@@ -13,12 +13,14 @@ import AppText from '../core/AppText'
 import DurationChip from './DurationChip'
 
 const MAX_SCALED_FONT_SIZE = 56
+const SPACE_WIDTH_RATIO = 0.24
 const CHIP_LINE_HEIGHT_RATIO = 1.6
 
 /** A nested Text cannot have padding or a radius on a phone, so a step with chips is a wrapping row of words. */
 function StepText({ recipe, stepIndex, fontSize }) {
   const { sessions, settings, foodIndex } = useAppStores()
   const { language } = settings
+  const { fontScale } = useWindowDimensions()
   const step = recipe.steps[stepIndex]
   const segments = useComputed(() =>
     buildStepSegments(step.text[language], step.durations[language], {
@@ -62,7 +64,13 @@ function StepText({ recipe, stepIndex, fontSize }) {
     )
 
   return (
-    <View testID='step-text' style={[styles.words, { columnGap: fontSize * 0.24 }]}>
+    <View
+      testID='step-text'
+      style={[
+        styles.words,
+        { columnGap: fontSize * Math.min(fontScale, textProps.maxFontSizeMultiplier) * SPACE_WIDTH_RATIO },
+      ]}
+    >
       <View accessible aria-label={sentence} style={StyleSheet.absoluteFill} />
       {splitStepWords(segments).map((word, index) => (
         <View key={index} style={[styles.word, word.some(segment => segment.type === 'duration') && chipWordStyle]}>

@@ -20,7 +20,9 @@ function ShoppingCheckRow({ item, caption, ...checkRowProps }) {
     >
       <AppText variant='large' tone={tone} style={item.checked && styles.checked}>
         {name}
-        {quantityText !== '' && <AppText variant='largeBold' tone={tone}>{` ${quantityText}`}</AppText>}
+        {quantityText !== '' && (
+          <AppText variant='largeBold' tone={tone}>{` ${quantityText.replace(' ', '\u00a0')}`}</AppText>
+        )}
       </AppText>
       {caption ? (
         <AppText variant='caption' tone='secondaryText' numberOfLines={2}>

@@ -28,7 +28,7 @@ export default function TimerFace({ timer, fontSize = 40, children }) {
           timer={timer}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1}
           style={[styles.digits, { fontSize, lineHeight: fontSize * 1.2 }]}
         />
         {children}

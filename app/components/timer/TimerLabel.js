@@ -11,7 +11,7 @@ export const TIMER_STATE_ICONS = { running: 'timer-outline', paused: 'pause-circ
 export default function TimerLabel({ timer, variant = 'bodyBold' }) {
   const { t } = useTranslation()
   const palette = usePalette()
-  const textProps = { variant, numberOfLines: 1, maxFontSizeMultiplier: 1.4 }
+  const textProps = { variant, numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
   return (
     <View style={styles.row}>
       <Icon name={TIMER_STATE_ICONS[timer.state]} color={palette.timerColors[timer.color]} />
