@@ -1,6 +1,7 @@
-import { computed } from 'mobx'
+import { compareShallow, computed } from 'mobx'
 
 import { buildSearchIndex } from '../domain/search/buildSearchIndex'
+import { buildSearchSegment, createFoodKeys } from '../domain/search/buildSearchSegment'
 import { pickRandomRecipe } from '../domain/search/pickRandomRecipe'
 import { searchRecipes } from '../domain/search/searchRecipes'
 import { makeStoreObservable } from './makeStoreObservable'
@@ -13,12 +14,26 @@ export class LibraryStore {
 
   constructor({ services, messages, settings, recipes, annotations }) {
     this.#dependencies = { services, messages, settings, recipes, annotations }
-    makeStoreObservable(this, { searchIndex: computed({ keepAlive: true }) })
+    makeStoreObservable(this, {
+      builtinSummaries: computed({ equals: compareShallow }),
+      searchIndex: computed({ keepAlive: true }),
+    })
   }
 
+  get foodKeysById() {
+    const { services, settings } = this.#dependencies
+    return createFoodKeys(services.foods, settings.language)
+  }
+
+  get builtinSegment() {
+    return buildSearchSegment(this.builtinSummaries, this.foodKeysById, this.#dependencies.settings.language)
+  }
+
+  // User recipes have their own segment, so that saving one does not index the catalog again.
   get searchIndex() {
-    const { services, settings, recipes } = this.#dependencies
-    return buildSearchIndex([...recipes.summariesById.values()], services.foods, settings.language)
+    const { services, settings } = this.#dependencies
+    const userSegment = buildSearchSegment(this.userSummaries, this.foodKeysById, settings.language)
+    return buildSearchIndex([this.builtinSegment, userSegment], services.foods)
   }
 
   get hasActiveFilter() {
@@ -28,6 +43,10 @@ export class LibraryStore {
   get favoriteSummaries() {
     const { recipes, annotations } = this.#dependencies
     return recipes.getSummaries([...annotations.favoriteIds])
+  }
+
+  get builtinSummaries() {
+    return [...this.#dependencies.recipes.summariesById.values()].filter(summary => summary.source === 'builtin')
   }
 
   /** Most recently changed first. */

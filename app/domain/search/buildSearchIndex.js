@@ -1,34 +1,3 @@
-import { createSearchKey } from './createSearchKey'
-import { createPostingTable } from './postingTable'
-
-/** Maps each value in `valueLists` to the indexes of the lists that contain it. */
-function invertLists(valueLists) {
-  const indexesByValue = new Map()
-  valueLists.forEach((values, index) => {
-    values.forEach(value => {
-      const indexes = indexesByValue.get(value)
-      if (indexes) indexes.push(index)
-      else indexesByValue.set(value, [index])
-    })
-  })
-  return indexesByValue
-}
-
-function createWordPostings(keys) {
-  const indexesByWord = invertLists(keys.map(key => key?.trim().split(' ') ?? []))
-  return Array.from(indexesByWord, ([word, indexes]) => ({ key: ` ${word} `, indexes }))
-}
-
-function createFoodPostings(summaries, foods, language) {
-  const indexesByFoodId = invertLists(summaries.map(summary => summary.foodIds))
-  return foods
-    .filter(food => indexesByFoodId.has(food.id))
-    .map(({ id, names, synonyms }) => ({
-      key: createSearchKey([...names[language], ...synonyms[language]].join(' ')),
-      indexes: indexesByFoodId.get(id),
-    }))
-}
-
 // An ingredient that is not in the food dictionary could be anything, so it fails both diet filters.
 function createDietPredicate(foods, excludedFlags) {
   const allowedFoods = foods.filter(food => !food.flags.some(flag => excludedFlags.includes(flag)))
@@ -37,20 +6,17 @@ function createDietPredicate(foods, excludedFlags) {
   return ({ foodIds }) => foodIds.length > 0 && foodIds.every(isAllowed)
 }
 
-/** Returns the summaries in title order, with an inverted index of their titles and one of their ingredients. */
-export function buildSearchIndex(unsortedSummaries, foods, language) {
-  const entries = unsortedSummaries
-    .map(summary => ({ summary, titleKey: createSearchKey(summary.title[language]) }))
-    .sort((first, second) => (first.titleKey < second.titleKey ? -1 : 1))
-  const summaries = entries.map(entry => entry.summary)
-  const ingredientKeys = summaries.map(({ ingredientNames }) => ingredientNames && createSearchKey(ingredientNames))
+/**
+ * Combines results of buildSearchSegment. `summaries` is their concatenation, and `titleOrder` holds its indexes,
+ * sorted by title.
+ */
+export function buildSearchIndex(segments, foods) {
+  const titleKeys = segments.flatMap(segment => segment.titleKeys)
   return {
-    summaries,
-    titlePostings: createPostingTable(createWordPostings(entries.map(entry => entry.titleKey))),
-    ingredientPostings: createPostingTable([
-      ...createFoodPostings(summaries, foods, language),
-      ...createWordPostings(ingredientKeys),
-    ]),
+    summaries: segments.flatMap(segment => segment.summaries),
+    titleOrder: [...titleKeys.keys()].sort((first, second) => (titleKeys[first] < titleKeys[second] ? -1 : 1)),
+    titleFields: segments.map(segment => segment.titleField),
+    ingredientFields: segments.map(segment => segment.ingredientField),
     isVegetarian: createDietPredicate(foods, ['meat', 'fish']),
     isPorkFree: createDietPredicate(foods, ['pork']),
   }

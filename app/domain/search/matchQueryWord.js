@@ -27,11 +27,15 @@ function getMatchLevel(key, term) {
   return key.includes(term.part) ? MATCH_LEVELS.part : 0
 }
 
-function matchPostings(postingTable, term, summaryCount) {
-  const levels = new Array(summaryCount).fill(0)
-  findPostings(postingTable, term.stem).forEach(({ key, indexes }) => {
+function matchField({ postingTable, characterLists }, term) {
+  // One character is part of most keys. Testing each summary for it leaves only the postings of words that start with it.
+  const isSingleCharacter = term.part.length === 1
+  const levels = isSingleCharacter
+    ? characterLists.map(characters => (characters.includes(term.part) ? MATCH_LEVELS.part : 0))
+    : new Array(characterLists.length).fill(0)
+  findPostings(postingTable, isSingleCharacter ? term.prefix : term.stem).forEach(({ key, indexes }) => {
     const level = getMatchLevel(key, term)
-    // A one-letter query visits most of the index, and an interpreter pays for each callback or iterator step.
+    // A short word visits thousands of indexes, and an interpreter pays for each callback or iterator step.
     for (let offset = indexes.length - 1; offset >= 0; offset--) {
       const index = indexes[offset]
       if (levels[index] < level) levels[index] = level
@@ -41,10 +45,8 @@ function matchPostings(postingTable, term, summaryCount) {
 }
 
 /** Returns the best match level of `word` in the title and in the ingredients of each summary, by its index. */
-export function matchQueryWord({ summaries, titlePostings, ingredientPostings }, word, language) {
+export function matchQueryWord({ titleFields, ingredientFields }, word, language) {
   const term = createTerm(word, language)
-  return {
-    titleLevels: matchPostings(titlePostings, term, summaries.length),
-    ingredientLevels: matchPostings(ingredientPostings, term, summaries.length),
-  }
+  const matchFields = fields => [].concat(...fields.map(field => matchField(field, term)))
+  return { titleLevels: matchFields(titleFields), ingredientLevels: matchFields(ingredientFields) }
 }

@@ -23,13 +23,13 @@ function getRank(wordMatches, index) {
   return rank
 }
 
-function rankSummaries(summaries, wordMatches) {
+function rankSummaries({ summaries, titleOrder }, wordMatches) {
   const summariesByRank = []
-  summaries.forEach((summary, index) => {
+  titleOrder.forEach(index => {
     const rank = getRank(wordMatches, index)
     if (rank === null) return
     summariesByRank[rank] ??= []
-    summariesByRank[rank].push(summary)
+    summariesByRank[rank].push(summaries[index])
   })
   return [].concat(...Object.values(summariesByRank))
 }
@@ -50,6 +50,6 @@ function createPredicates(searchIndex, filters) {
 /** Returns the summaries that pass every filter and match every word of `query`, best match first. */
 export function searchRecipes(searchIndex, { query = '', language, ...filters }) {
   const wordMatches = splitQueryWords(query).map(word => matchQueryWord(searchIndex, word, language))
-  const summaries = rankSummaries(searchIndex.summaries, wordMatches)
+  const summaries = rankSummaries(searchIndex, wordMatches)
   return createPredicates(searchIndex, filters).reduce((matches, predicate) => matches.filter(predicate), summaries)
 }

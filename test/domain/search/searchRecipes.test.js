@@ -1,13 +1,15 @@
 import foods from '../../../assets/generated/foods.json'
 import { summarizeRecipe } from '../../../app/domain/recipe/summarizeRecipe'
 import { buildSearchIndex } from '../../../app/domain/search/buildSearchIndex'
+import { buildSearchSegment, createFoodKeys } from '../../../app/domain/search/buildSearchSegment'
 import { searchRecipes } from '../../../app/domain/search/searchRecipes'
 import { buildRecipe } from '../../support/recipeBuilders'
 
 /** `fieldsByTitle` maps the title of each recipe to its other fields. Returns the matching titles. */
 function findTitles(fieldsByTitle, { language = 'en', ...criteria }) {
   const recipes = Object.entries(fieldsByTitle).map(([title, fields]) => buildRecipe(title, fields))
-  const searchIndex = buildSearchIndex(recipes.map(summarizeRecipe), foods, language)
+  const segment = buildSearchSegment(recipes.map(summarizeRecipe), createFoodKeys(foods, language), language)
+  const searchIndex = buildSearchIndex([segment], foods)
   return searchRecipes(searchIndex, { language, ...criteria }).map(summary => summary.id)
 }
 
@@ -128,4 +130,16 @@ test.each([
   [{ isUserRecipe: true }, { source: 'pasted' }],
 ])('the filter %j passes only the recipe with %j', (criteria, fields) => {
   expect(findTitles({ Match: fields, Other: {} }, criteria)).toEqual(['Match'])
+})
+
+test('a one-letter query ranks prefixes before parts of words, in titles and then in ingredients', () => {
+  const fieldsByTitle = {
+    A: listIngredients('1 egg'),
+    B: listIngredients('100 g mozzarella'),
+    C: listIngredients('1 zucchini'),
+    Pizza: listIngredients('1 egg'),
+    Ziti: listIngredients('1 egg'),
+  }
+
+  expect(findTitles(fieldsByTitle, { query: 'z' })).toEqual(['Ziti', 'Pizza', 'C', 'B'])
 })
