@@ -32,18 +32,34 @@ function mapFoldedOffsets(text) {
   return sourceOffsets
 }
 
+function createOffsetMapper(text, maxOffset) {
+  const isAscii = text.slice(0, maxOffset + 1).search(NON_ASCII_CHARACTERS) === -1
+  if (isAscii) return offset => offset
+
+  const sourceOffsets = mapFoldedOffsets(text)
+  return offset => sourceOffsets[offset]
+}
+
+// matchAll copies `pattern` at each call, which costs more than the search in a short text.
+function findMatches(text, pattern) {
+  const matches = []
+  pattern.lastIndex = 0
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    matches.push(match)
+    if (match[0] === '') pattern.lastIndex++
+  }
+  return matches
+}
+
 /**
  * Runs the global `pattern` over the folded `text`. Returns [{ start, end, groups }], where the offsets apply to the
  * original `text` and `groups` holds the folded text of the named groups.
  */
 export function findFoldedMatches(text, pattern) {
-  const matches = [...foldText(text).matchAll(pattern)]
+  const matches = findMatches(foldText(text), pattern)
   if (matches.length === 0) return []
 
-  const sourceOffsets = mapFoldedOffsets(text)
-  return matches.map(match => ({
-    start: sourceOffsets[match.index],
-    end: sourceOffsets[match.index + match[0].length],
-    groups: match.groups,
-  }))
+  const getEnd = match => match.index + match[0].length
+  const mapOffset = createOffsetMapper(text, getEnd(matches.at(-1)))
+  return matches.map(match => ({ start: mapOffset(match.index), end: mapOffset(getEnd(match)), groups: match.groups }))
 }

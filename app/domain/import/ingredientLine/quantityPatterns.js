@@ -22,8 +22,9 @@ const PARENTHESIS = String.raw`\([^()]*\)|\[[^\]]*\]`
 export const UNIT_PREFIX = compilePrefix(UNIT)
 export const RANGE_SEPARATOR_PREFIX = compilePrefix(RANGE_SEPARATOR_SOURCE)
 export const MULTIPLIER_PREFIX = compilePrefix(String.raw`[x×](?=[ \d(]|$)`)
-export const SIZE_PREFIX = compilePrefix(`${PARENTHESIS}|${MEASUREMENTS}`)
-export const SECOND_AMOUNT_PREFIX = compilePrefix(`${PARENTHESIS}|(?:[/|=–-] ?|or )?${MEASUREMENTS}`)
+export const PARENTHESIS_PREFIX = compilePrefix(PARENTHESIS)
+export const SIZE_PREFIX = compilePrefix(MEASUREMENTS)
+export const SECOND_AMOUNT_PREFIX = compilePrefix(`(?:[/|=–-] ?|or )?${MEASUREMENTS}`)
 
 function compileVocabulary(language) {
   const vocabulary = INGREDIENT_VOCABULARY[language]

@@ -2,9 +2,11 @@ import { parseNumberPhrase } from '../../quantity/numberWords'
 import { MIN_AMOUNT } from '../../quantity/roundAmount'
 import { convertAmount, UNIT_DEFINITIONS } from '../../quantity/units'
 import { findUnit, UNIT_SOURCE } from '../../quantity/unitVocabulary'
+import { hasDigit } from '../line/lineShapes'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import {
   MULTIPLIER_PREFIX,
+  PARENTHESIS_PREFIX,
   QUANTITY_PATTERNS,
   RANGE_SEPARATOR_PREFIX,
   SECOND_AMOUNT_PREFIX,
@@ -19,6 +21,7 @@ const MAX_AMOUNT = 100_000
 const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|\p{L}{1,2}(?!\p{L})|['’"”]|-\p{L}|[:/]\d)/u
 // "6 oz" or "about 6 to 8 oz", but not "6 oz each" or "2 lb total".
 const UNQUALIFIED_SIZE = new RegExp(String.raw`^(?!je |à |total).*[\d¼-¾][ -]?${UNIT_SOURCE}\.?$`, 'i')
+const OPENING_BRACKET = /^[([]/
 const NOTE_DELIMITERS = /^[([/|=–-] ?|[)\]]$/g
 
 function readNumber(text, language) {
@@ -47,9 +50,15 @@ function readUnit(text, language) {
   return modifiedUnit ? { ...modifiedUnit, notes: [modifiers.prefix] } : readBareUnit(text, language)
 }
 
+// The measurement patterns are slow to compile, and few lines have a second number.
+function takeAside(text, measurementPattern) {
+  if (OPENING_BRACKET.test(text)) return takePrefix(text, PARENTHESIS_PREFIX)
+  return hasDigit(text) ? takePrefix(text, measurementPattern) : null
+}
+
 // A package size or a second amount: "(14 oz)", "14-ounce", "/3½ oz".
-function readAside(text, pattern) {
-  const match = takePrefix(text, pattern)
+function readAside(text, measurementPattern) {
+  const match = takeAside(text, measurementPattern)
   return match ? { notes: [match.prefix.replace(NOTE_DELIMITERS, '')], rest: match.rest } : { notes: [], rest: text }
 }
 
@@ -85,9 +94,11 @@ function convertTerm(term, target) {
 function readSecondTerm(first, language) {
   const rangeSeparator = takePrefix(` ${first.rest}`, RANGE_SEPARATOR_PREFIX)
   const separator = rangeSeparator ?? takePrefix(first.rest, QUANTITY_PATTERNS[language].additionWord)
+  if (!separator && first.unit !== 'lb') return null
+
   const second = readTerm(separator?.rest ?? first.rest, language)
   if (!second || (first.hasUnit && !second.hasUnit)) return null
-  if (!separator && !(first.unit === 'lb' && second.unit === 'oz')) return null
+  if (!separator && second.unit !== 'oz') return null
 
   const target = first.hasUnit ? first : second
   const [firstAmount, secondAmount] = [convertTerm(first, target), convertTerm(second, target)]
