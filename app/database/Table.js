@@ -3,6 +3,9 @@ import { splitIntoBatches } from '../domain/collection/splitIntoBatches'
 
 const SQLITE_MAX_VARIABLE_NUMBER = 32766
 
+// SQL NULL is cheaper to bind and store than the text 'null', and JSON.parse returns null for both.
+const serializeJson = value => (value === null ? null : JSON.stringify(value))
+
 /**
  * Maps plain records to the rows of one table. `columns` hold strings and numbers as they are.
  * Names and clauses come from the repositories; every value is bound as a parameter.
@@ -60,7 +63,7 @@ export class Table {
     const values = []
     for (const record of records) {
       for (const column of this.columns) values.push(record[column] ?? null)
-      for (const column of this.jsonColumns) values.push(JSON.stringify(record[column] ?? null))
+      for (const column of this.jsonColumns) values.push(serializeJson(record[column] ?? null))
       for (const column of this.booleanColumns) values.push(record[column] ? 1 : 0)
     }
     return values

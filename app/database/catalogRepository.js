@@ -22,10 +22,10 @@ export function readCollections(connection) {
   return chefCollectionTable.selectRecords(connection)
 }
 
-/** Runs after the last recipe of `seed` is written. Until it stores `catalogHash`, each launch loads the seed again. */
-export async function completeCatalog(connection, seed, catalogHash) {
-  await connection.runAsync(DELETE_OBSOLETE_RECIPES, [JSON.stringify(seed.recipes.map(recipe => recipe.id))])
+/** Runs after the last recipe of the seed is written. Until it stores `catalogHash`, each launch loads the seed again. */
+export async function completeCatalog(connection, { collections, recipeIds }, catalogHash) {
+  await connection.runAsync(DELETE_OBSOLETE_RECIPES, [JSON.stringify(recipeIds)])
   await connection.runAsync('DELETE FROM chefCollection', [])
-  await chefCollectionTable.insertRecords(connection, seed.collections)
+  await chefCollectionTable.insertRecords(connection, collections)
   await writeProperty(connection, CATALOG_HASH_PROPERTY, catalogHash)
 }

@@ -2,7 +2,6 @@ import { observableRef, runInAction } from 'mobx'
 
 import { completeCatalog, readCatalogHash, readCollections } from '../database/catalogRepository'
 import { writeRecipes } from '../database/recipeRepository'
-import { splitIntoBatches } from '../domain/collection/splitIntoBatches'
 import { makeStoreObservable } from './makeStoreObservable'
 
 // Each batch is its own transaction, so that the user's writes run between batches.
@@ -54,15 +53,19 @@ export class CatalogStore {
     runInAction(() => (this.seedProgress = null))
   }
 
-  async #writeSeed(seed) {
+  async #writeSeed({ collections, recipes }) {
     const { services, database } = this.#dependencies
     const timestamps = { createdAt: Date.now(), updatedAt: Date.now() }
-    const batches = splitIntoBatches(seed.recipes, SEED_BATCH_SIZE)
-    for (const [batchIndex, batch] of batches.entries()) {
-      const recipes = batch.map(recipe => ({ ...recipe, ...timestamps }))
-      await database.runTransaction(connection => writeRecipes(connection, recipes))
-      runInAction(() => (this.seedProgress = (batchIndex + 1) / batches.length))
+    const recipeIds = []
+    for (let start = 0; start < recipes.length; start += SEED_BATCH_SIZE) {
+      // slice parses its range, so only one batch is in memory at a time.
+      const batch = recipes.slice(start, start + SEED_BATCH_SIZE).map(recipe => ({ ...recipe, ...timestamps }))
+      await database.runTransaction(connection => writeRecipes(connection, batch))
+      recipeIds.push(...batch.map(recipe => recipe.id))
+      runInAction(() => (this.seedProgress = recipeIds.length / recipes.length))
     }
-    await database.runTransaction(connection => completeCatalog(connection, seed, services.catalogHash))
+    await database.runTransaction(connection =>
+      completeCatalog(connection, { collections, recipeIds }, services.catalogHash),
+    )
   }
 }

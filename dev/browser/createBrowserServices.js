@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset'
 import { setStringAsync } from 'expo-clipboard'
 
+import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { createChimePlayer } from '../../app/services/chimePlayer'
 import { openDatabase } from '../../app/services/databaseFile'
 import { device } from '../../app/services/device'
@@ -17,6 +18,11 @@ import { reportFontScale } from './reportFontScale'
 
 const doNothing = async () => {}
 
+async function readCatalogSeed() {
+  const response = await fetch(Asset.fromModule(catalogSeedAsset).uri)
+  return parseCatalogSeed(await response.text())
+}
+
 /** The real database, audio, clipboard and locale, with stand-ins for what a browser lacks. */
 export function createBrowserServices() {
   reportFontScale(globalThis.emulatedFontScale ?? 1)
@@ -24,7 +30,7 @@ export function createBrowserServices() {
     openDatabase,
     foods,
     catalogHash: catalogVersion.hash,
-    readCatalogSeed: async () => (await fetch(Asset.fromModule(catalogSeedAsset).uri)).json(),
+    readCatalogSeed,
     device: { ...device, shareText: text => setStringAsync(text), openSystemSettings: doNothing },
     chimePlayer: createChimePlayer(),
     haptics: { playAlarm: doNothing, playTick: doNothing },

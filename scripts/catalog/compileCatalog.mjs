@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto'
+import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { mapLanguages } from './mapLanguages.mjs'
 
 function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
@@ -53,15 +54,11 @@ function compileFood(food) {
   }
 }
 
-function omitNull(key, value) {
-  return value ?? undefined
-}
-
 /** Returns the text of each generated file by file name. `catalog` must have passed validation. */
 export function compileCatalog(catalog) {
   const collections = catalog.collections.map(({ file, ...collection }) => collection)
   const recipes = catalog.recipes.map(recipe => compileRecipe(recipe, catalog))
-  const seedText = JSON.stringify({ collections, recipes }, omitNull)
+  const seedText = formatCatalogSeed({ collections, recipes })
   return {
     'catalog.seed': seedText,
     'catalogVersion.json': JSON.stringify({ hash: createHash('sha256').update(seedText).digest('hex') }),

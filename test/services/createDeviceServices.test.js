@@ -45,8 +45,10 @@ test('openDatabase opens simmerfold.db', async () => {
 
 test('readCatalogSeed parses the local copy of the bundled asset', async () => {
   const loadAsync = jest.spyOn(Asset, 'loadAsync').mockResolvedValue([{ localUri: 'file:///cache/catalog.seed' }])
-  contentByUri.set('file:///cache/catalog.seed', '{"recipes":[]}')
+  contentByUri.set('file:///cache/catalog.seed', '{"collections":[],"recipes":[\n{"id":"soup"}\n]}')
 
-  expect(await createDeviceServices().readCatalogSeed()).toEqual({ recipes: [] })
+  const { collections, recipes } = await createDeviceServices().readCatalogSeed()
+
+  expect([collections, recipes.slice()]).toEqual([[], [{ id: 'soup' }]])
   expect(loadAsync).toHaveBeenCalledWith(7)
 })
