@@ -4,7 +4,7 @@ goat_milk: { en: ["goat milk"], tr: ["keçi sütü"], de: ["Ziegenmilch"], units
 soy_milk: { en: ["unsweetened soy milk"], tr: ["şekersiz soya sütü"], de: ["ungesüßter Sojadrink"], units: [ml], synonyms: { en: ["soy milk"], tr: ["soya sütü"], de: ["Sojamilch", "Sojadrink"] } }
 buttermilk: { en: ["buttermilk"], tr: ["yayık altı suyu"], de: ["Buttermilch"], units: [ml] }
 kefir: { en: ["kefir"], tr: ["kefir"], de: ["Kefir"], units: [ml] }
-heavy_cream: { en: ["heavy cream"], tr: ["krema"], de: ["Sahne"], units: [ml, tbsp], synonyms: { en: ["cream", "double cream", "whipping cream"], tr: ["sıvı krema", "çiğ krema"], de: ["Schlagsahne", "Schlagobers", "Obers", "Rahm"] } }
+heavy_cream: { en: ["heavy cream"], tr: ["krema"], de: ["Sahne"], units: [ml, tbsp], synonyms: { en: ["cream", "double cream", "whipping cream"], tr: ["sıvı krema", "çiğ krema"], de: ["Schlagsahne", "Schlagobers", "Obers", "Rahm", "Vollrahm"] } }
 light_cream: { en: ["light cream"], tr: ["yemeklik krema"], de: ["Kochsahne"], units: [ml], synonyms: { en: ["single cream", "half-and-half"], de: ["Halbrahm"] } }
 sour_cream: { en: ["sour cream"], tr: ["ekşi krema"], de: ["saure Sahne"], units: [g], synonyms: { en: ["soured cream"], de: ["Sauerrahm"] } }
 schmand: { en: ["full-fat sour cream"], tr: ["tam yağlı ekşi krema"], de: ["Schmand"], units: [g], synonyms: { en: ["schmand"] } }

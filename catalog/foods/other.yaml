@@ -1,5 +1,5 @@
 # Water
-water: { en: ["water"], tr: ["su"], de: ["Wasser"], units: [ml, tbsp], flags: [notPurchased], synonyms: { en: ["warm water", "cold water", "hot water", "boiling water"], tr: ["ılık su", "soğuk su", "sıcak su", "kaynar su"], de: ["lauwarmes Wasser", "kaltes Wasser", "heißes Wasser"] } }
+water: { en: ["water"], tr: ["su"], de: ["Wasser"], units: [ml, tbsp], flags: [notPurchased], synonyms: { en: ["warm water", "cold water", "hot water", "boiling water"], tr: ["ılık su", "soğuk su", "sıcak su", "kaynar su"], de: ["lauwarmes Wasser", "kaltes Wasser", "heißes Wasser", "Salzwasser"] } }
 ice_cube: { en: ["ice cube", "ice cubes"], tr: ["buz küpü"], de: ["Eiswürfel"], units: [piece, g], pieceGrams: 20, flags: [notPurchased], synonyms: { en: ["ice"], tr: ["buz"] } }
 pasta_water: { en: ["pasta water"], tr: ["makarna suyu"], de: ["Nudelwasser"], units: [ml], flags: [notPurchased], synonyms: { en: ["pasta cooking water"], tr: ["makarna haşlama suyu"], de: ["Nudelkochwasser"] } }
 

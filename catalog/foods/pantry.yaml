@@ -17,7 +17,7 @@ masa_harina: { en: ["masa harina"], tr: ["masa harina"], de: ["Masa Harina"], un
 arepa_flour: { en: ["precooked cornmeal"], tr: ["ön pişirilmiş mısır unu"], de: ["vorgekochtes Maismehl"], units: [g], synonyms: { en: ["masarepa", "arepa flour"] } }
 semolina: { en: ["semolina"], tr: ["irmik"], de: ["Hartweizengrieß"], units: [g], synonyms: { en: ["sooji", "rava"], de: ["Grieß", "Weizengrieß", "Weichweizengrieß"] } }
 semolina_flour: { en: ["semolina flour"], tr: ["irmik unu"], de: ["Hartweizenmehl"], units: [g], synonyms: { en: ["durum flour"], de: ["Semola"] } }
-cornstarch: { en: ["cornstarch"], tr: ["mısır nişastası"], de: ["Speisestärke"], units: [g, tsp], synonyms: { en: ["cornflour", "corn starch"], tr: ["nişasta"], de: ["Maisstärke", "Stärke", "Maizena"] } }
+cornstarch: { en: ["cornstarch"], tr: ["mısır nişastası"], de: ["Speisestärke"], units: [g, tsp], synonyms: { en: ["cornflour", "corn starch"], tr: ["nişasta"], de: ["Maisstärke", "Stärke", "Stärkepulver", "Stärkemehl", "Maizena"] } }
 wheat_starch: { en: ["wheat starch"], tr: ["buğday nişastası"], de: ["Weizenstärke"], units: [g] }
 potato_starch: { en: ["potato starch"], tr: ["patates nişastası"], de: ["Kartoffelstärke"], units: [g], synonyms: { de: ["Kartoffelmehl"] } }
 tapioca_starch: { en: ["tapioca starch"], tr: ["tapyoka nişastası"], de: ["Tapiokastärke"], units: [g], synonyms: { en: ["tapioca flour"] } }
@@ -233,7 +233,7 @@ refried_bean: { en: ["vegetarian refried beans"], tr: ["vejetaryen Meksika fasul
 # Cans and jars
 canned_tomato: { en: ["canned tomatoes"], tr: ["konserve domates"], de: ["Dosentomaten"], units: [g], synonyms: { en: ["tinned tomatoes", "crushed tomatoes", "canned diced tomatoes"], tr: ["domates konservesi"], de: ["gehackte Tomaten", "stückige Tomaten", "Pelati"] } }
 tomato_passata: { en: ["tomato passata"], tr: ["domates püresi"], de: ["passierte Tomaten"], units: [g], synonyms: { en: ["passata", "tomato puree", "tomato sauce"], de: ["Passata"] } }
-tomato_paste: { en: ["tomato paste"], tr: ["domates salçası"], de: ["Tomatenmark"], units: [tbsp, tsp], saltPercent: 1, synonyms: { tr: ["salça"] } }
+tomato_paste: { en: ["tomato paste"], tr: ["domates salçası"], de: ["Tomatenmark"], units: [tbsp, tsp], saltPercent: 1, synonyms: { tr: ["salça"], de: ["Paradeismark"] } }
 red_pepper_paste: { en: ["Turkish red pepper paste"], tr: ["biber salçası"], de: ["Paprikamark"], units: [tbsp, tsp], saltPercent: 4, synonyms: { en: ["red pepper paste"], tr: ["tatlı biber salçası", "acı biber salçası"] } }
 sun_dried_tomato: { en: ["sun-dried tomatoes"], tr: ["kuru domates"], de: ["getrocknete Tomaten"], units: [g], saltPercent: 2, synonyms: { tr: ["kurutulmuş domates"] } }
 roasted_red_pepper: { en: ["roasted red peppers"], tr: ["közlenmiş kırmızı biber"], de: ["geröstete Paprika"], units: [g], saltPercent: 1, synonyms: { tr: ["köz biber"] } }

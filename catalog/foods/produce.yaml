@@ -11,7 +11,7 @@ green_garlic: { en: ["green garlic"], tr: ["taze sarımsak"], de: ["junger Knobl
 
 # Roots and tubers
 potato: { en: ["potato", "potatoes"], tr: ["patates"], de: ["Kartoffel", "Kartoffeln"], units: [g, piece], pieceGrams: 170, synonyms: { en: ["Yukon Gold potatoes"], de: ["Erdäpfel", "vorwiegend festkochende Kartoffeln"] } }
-waxy_potato: { en: ["waxy potato", "waxy potatoes"], tr: ["haşlamalık patates"], de: ["festkochende Kartoffel", "festkochende Kartoffeln"], units: [g, piece], pieceGrams: 120, synonyms: { en: ["salad potatoes", "red potatoes"], de: ["Salatkartoffeln", "speckige Erdäpfel"] } }
+waxy_potato: { en: ["waxy potato", "waxy potatoes"], tr: ["haşlamalık patates"], de: ["festkochende Kartoffel", "festkochende Kartoffeln"], units: [g, piece], pieceGrams: 120, synonyms: { en: ["salad potatoes", "red potatoes"], de: ["Salatkartoffeln", "speckige Erdäpfel", "Pellkartoffeln", "Gschwellti"] } }
 starchy_potato: { en: ["starchy potato", "starchy potatoes"], tr: ["nişastalı patates"], de: ["mehligkochende Kartoffel", "mehligkochende Kartoffeln"], units: [g, piece], pieceGrams: 220, synonyms: { en: ["russet potatoes", "floury potatoes", "baking potatoes"], tr: ["kızartmalık patates", "kumpirlik patates"], de: ["mehlige Erdäpfel"] } }
 baby_potato: { en: ["baby potatoes"], tr: ["bebek patates"], de: ["kleine Kartoffeln"], units: [g], synonyms: { en: ["new potatoes"], tr: ["taze patates"], de: ["Drillinge", "Frühkartoffeln"] } }
 sweet_potato: { en: ["sweet potato", "sweet potatoes"], tr: ["tatlı patates"], de: ["Süßkartoffel", "Süßkartoffeln"], units: [g, piece], pieceGrams: 300, synonyms: { de: ["Batate"] } }
@@ -50,7 +50,7 @@ turkish_green_pepper: { en: ["Turkish green pepper", "Turkish green peppers"], t
 banana_pepper: { en: ["banana pepper", "banana peppers"], tr: ["çarliston biber"], de: ["hellgrüne Spitzpaprika"], units: [piece, g], pieceGrams: 50, synonyms: { en: ["Cubanelle pepper"], tr: ["çarliston"], de: ["grüne Spitzpaprika"] } }
 padron_pepper: { en: ["Padrón peppers"], tr: ["Padrón biberi"], de: ["Bratpaprika"], units: [g], synonyms: { en: ["shishito peppers"], de: ["Pimientos de Padrón"] } }
 poblano: { en: ["poblano pepper", "poblano peppers"], tr: ["poblano biberi"], de: ["Poblano-Chili", "Poblano-Chilis"], units: [piece], pieceGrams: 100, synonyms: { en: ["poblano"] } }
-red_chili: { en: ["red chili", "red chilies"], tr: ["acı kırmızı biber"], de: ["rote Chilischote", "rote Chilischoten"], units: [piece], pieceGrams: 12, synonyms: { en: ["chili", "chilli", "red chilli", "Fresno chili"], de: ["Chili", "Chilischote", "rote Chili"] } }
+red_chili: { en: ["red chili", "red chilies"], tr: ["acı kırmızı biber"], de: ["rote Chilischote", "rote Chilischoten"], units: [piece], pieceGrams: 12, synonyms: { en: ["chili", "chilli", "red chilli", "Fresno chili", "Fresno pepper"], de: ["Chili", "Chilischote", "rote Chili"] } }
 green_chili: { en: ["green chili", "green chilies"], tr: ["acı yeşil biber"], de: ["grüne Chilischote", "grüne Chilischoten"], units: [piece], pieceGrams: 10, synonyms: { en: ["green chilli", "serrano"], tr: ["acı biber"], de: ["grüne Chili"] } }
 birds_eye_chili: { en: ["bird's eye chili", "bird's eye chilies"], tr: ["Tayland acı biberi"], de: ["Thai-Chili", "Thai-Chilis"], units: [piece], pieceGrams: 2, synonyms: { en: ["Thai chili"], tr: ["cin biber"], de: ["Vogelaugenchili"] } }
 jalapeno: { en: ["jalapeño", "jalapeños"], tr: ["jalapeno biberi"], de: ["Jalapeño", "Jalapeños"], units: [piece], pieceGrams: 20, synonyms: { en: ["jalapeño pepper"], tr: ["jalapeno"] } }
@@ -59,7 +59,7 @@ habanero: { en: ["habanero", "habaneros"], tr: ["habanero biberi"], de: ["Habane
 # Squashes, cucumbers and eggplants
 eggplant: { en: ["eggplant", "eggplants"], tr: ["patlıcan"], de: ["Aubergine", "Auberginen"], units: [piece, g], pieceGrams: 300, synonyms: { en: ["aubergine", "aubergines"], tr: ["bostan patlıcanı"], de: ["Melanzani"] } }
 long_eggplant: { en: ["long eggplant", "long eggplants"], tr: ["kemer patlıcan"], de: ["schlanke Aubergine", "schlanke Auberginen"], units: [piece, g], pieceGrams: 180, synonyms: { en: ["Japanese eggplant", "Chinese eggplant"] } }
-zucchini: { en: ["zucchini"], tr: ["kabak"], de: ["Zucchini"], units: [piece, g], pieceGrams: 220, synonyms: { en: ["courgette", "courgettes"], tr: ["sakız kabağı"], de: ["Zucchetti"] } }
+zucchini: { en: ["zucchini"], tr: ["kabak"], de: ["Zucchini"], units: [piece, g], pieceGrams: 220, synonyms: { en: ["zucchinis", "courgette", "courgettes"], tr: ["sakız kabağı"], de: ["Zucchetti"] } }
 zucchini_blossom: { en: ["zucchini blossom", "zucchini blossoms"], tr: ["kabak çiçeği"], de: ["Zucchiniblüte", "Zucchiniblüten"], units: [piece], pieceGrams: 8, synonyms: { en: ["courgette flowers", "squash blossoms"] } }
 cucumber: { en: ["cucumber", "cucumbers"], tr: ["uzun salatalık"], de: ["Salatgurke", "Salatgurken"], units: [piece, g], pieceGrams: 350, synonyms: { en: ["English cucumber"], de: ["Gurke", "Gurken"] } }
 small_cucumber: { en: ["Persian cucumber", "Persian cucumbers"], tr: ["salatalık"], de: ["Minigurke", "Minigurken"], units: [piece, g], pieceGrams: 110, synonyms: { en: ["mini cucumber"], tr: ["hıyar"], de: ["Snackgurke"] } }
@@ -90,7 +90,7 @@ spinach: { en: ["spinach"], tr: ["ıspanak"], de: ["Blattspinat"], units: [g], s
 baby_spinach: { en: ["baby spinach"], tr: ["bebek ıspanak"], de: ["Babyspinat"], units: [g], synonyms: { tr: ["körpe ıspanak"], de: ["junger Spinat"] } }
 chard: { en: ["Swiss chard"], tr: ["pazı"], de: ["Mangold"], units: [g], synonyms: { en: ["chard"], de: ["Krautstiel"] } }
 purslane: { en: ["purslane"], tr: ["semizotu"], de: ["Portulak"], units: [g], synonyms: { tr: ["semiz otu"] } }
-arugula: { en: ["arugula"], tr: ["roka"], de: ["Rucola"], units: [g], synonyms: { en: ["rocket"], de: ["Rauke"] } }
+arugula: { en: ["arugula"], tr: ["roka"], de: ["Rucola"], units: [g], synonyms: { en: ["rocket", "baby arugula"], de: ["Rauke"] } }
 romaine: { en: ["romaine lettuce"], tr: ["marul"], de: ["Römersalat"], units: [g], synonyms: { en: ["romaine", "cos lettuce", "Little Gem"], de: ["Romanasalat", "Salatherzen"] } }
 butter_lettuce: { en: ["butter lettuce"], tr: ["yağlı marul"], de: ["Kopfsalat"], units: [g], synonyms: { en: ["lettuce", "Bibb lettuce"], tr: ["kıvırcık"], de: ["Salat", "Häuptelsalat"] } }
 iceberg_lettuce: { en: ["iceberg lettuce"], tr: ["göbek marul"], de: ["Eisbergsalat"], units: [g], synonyms: { tr: ["aysberg", "atom marul"] } }
