@@ -14,18 +14,31 @@ import AisleSection from '../components/shopping/AisleSection'
 import ItemForm from '../components/shopping/ItemForm'
 import ListedRecipes from '../components/shopping/ListedRecipes'
 import { useAppStores } from '../context/AppContext'
+import { useRowLimit } from '../hooks/useRowLimit'
+
+/** Returns the sections that begin within `totalRowLimit` rows, each with the `rowLimit` that remains for it. */
+function limitSections(sections, totalRowLimit) {
+  const limitedSections = []
+  let rowLimit = totalRowLimit
+  for (const section of sections) {
+    if (rowLimit > 0) limitedSections.push({ ...section, rowLimit })
+    rowLimit -= section.items.length
+  }
+  return limitedSections
+}
 
 function ShoppingListScreen() {
   const { t } = useTranslation()
   const { shopping } = useAppStores()
   const scrollRef = useAnimatedRef()
+  const [rowLimit, handleScroll] = useRowLimit()
   const [editedItemId, setEditedItemId] = useState(null)
   const editedItem = shopping.getItem(editedItemId)
   const closeSheet = () => setEditedItemId(null)
   const isEmpty = shopping.items.length === 0
 
   return (
-    <TabScrollView ref={scrollRef}>
+    <TabScrollView ref={scrollRef} testID='shopping-scroll' onScroll={handleScroll}>
       <SectionHeading variant='display' title={t('tabs.Shopping')}>
         {!isEmpty && (
           <>
@@ -43,7 +56,7 @@ function ShoppingListScreen() {
       {isEmpty && (
         <EmptyState icon='basket-outline' title={t('shopping.emptyTitle')} message={t('shopping.emptyMessage')} />
       )}
-      {shopping.sections.map(section => (
+      {limitSections(shopping.sections, rowLimit).map(section => (
         <AisleSection key={section.aisle} {...section} scrollRef={scrollRef} onEditItem={setEditedItemId} />
       ))}
       <ListedRecipes />

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { renderApp, suppressWarnings } from '../support/renderApp'
 import {
@@ -10,6 +10,7 @@ import {
   savePorridge,
   selectOption,
 } from '../support/userActions'
+import { recordRenders } from './recordRenders'
 
 const getAisleLines = aisleLabel => getLabels(within(screen.getByLabelText(aisleLabel)).getAllByRole('checkbox'))
 
@@ -111,4 +112,30 @@ test("removing a recipe's items keeps the typed ones", async () => {
   await pressButton('Remove the items of Plain Porridge')
 
   expect(getLabels(screen.getAllByRole('checkbox'))).toEqual(['lemons 2', 'parsley'])
+})
+
+test('checking an item re-renders no other row', async () => {
+  const { updatedElements } = await recordRenders(() => pressControl('checkbox', 'parsley'))
+
+  expect(getLabels(updatedElements.filter(element => element.props.role === 'checkbox'))).toEqual(['parsley'])
+})
+
+test('rows after the first 30 mount when the list scrolls', async () => {
+  await addShoppingItems(...Array.from({ length: 29 }, (_, index) => `battery A${index}`))
+  expect(screen.getAllByRole('checkbox')).toHaveLength(30)
+
+  await fireEvent.scroll(screen.getByTestId('shopping-scroll'), {
+    nativeEvent: { contentOffset: { y: 500 }, layoutMeasurement: { height: 800 } },
+  })
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(31)
+})
+
+test('a message moves to the top while a sheet is open', async () => {
+  await pressControl('checkbox', 'lemons 2')
+  await pressButton('Clear checked')
+
+  await pressButton('Edit parsley')
+
+  expect(screen.getByTestId('message-bar')).toHaveStyle({ top: 16 })
 })

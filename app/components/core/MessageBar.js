@@ -40,11 +40,16 @@ function MessageBar() {
   const isInCookMode = voice.recipe !== null
   const stripHeight = timers.visibleTimers.length > 0 && !isInCookMode ? LARGE_TARGET_SIZE + 4 : 0
   const bottom = insets.bottom + (cover.isVisible ? GUTTER : BOTTOM_OFFSET + stripHeight)
+  // At the bottom, the bar would cover the controls of an open sheet.
+  const isAtTop = layout.hasOpenSheet && !cover.isVisible
+  const position = isAtTop ? { top: insets.top + GUTTER } : { bottom }
   return (
     <KeyboardStickyView
+      testID='message-bar'
+      enabled={!isAtTop}
       offset={{ opened: bottom - GUTTER }}
       pointerEvents='box-none'
-      style={[styles.frame, { bottom, width: layout.verticalCrease?.offset ?? '100%' }]}
+      style={[styles.frame, position, { width: layout.verticalCrease?.offset ?? '100%' }]}
     >
       <View style={[styles.bar, { backgroundColor: palette.raised }]}>
         <Icon name={message.icon} size={24} tone='accent' />

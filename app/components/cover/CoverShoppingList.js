@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { LARGE_TARGET_SIZE } from '../../style/tokens'
@@ -14,6 +15,17 @@ import CountdownText from '../timer/CountdownText'
 function CoverShoppingList({ openAppButton }) {
   const { t } = useTranslation()
   const { cover, shopping } = useAppStores()
+  const rows = shopping.sections.flatMap(({ aisle, items }) => [{ id: aisle, isHeading: true }, ...items])
+
+  const renderRow = ({ item: row }) =>
+    row.isHeading ? (
+      <AppText role='heading' variant='label' tone='accent' style={styles.heading}>
+        {t(`aisles.${row.id}`)}
+      </AppText>
+    ) : (
+      <ShoppingCheckRow item={row} />
+    )
+
   return (
     <>
       <SectionHeading title={t('tabs.Shopping')}>
@@ -29,19 +41,15 @@ function CoverShoppingList({ openAppButton }) {
         )}
         {openAppButton}
       </SectionHeading>
-      <ScrollView persistentScrollbar contentContainerStyle={styles.sections}>
-        {shopping.items.length === 0 && <EmptyState icon='basket-outline' title={t('shopping.emptyTitle')} />}
-        {shopping.sections.map(({ aisle, items }) => (
-          <View key={aisle}>
-            <AppText role='heading' variant='label' tone='accent'>
-              {t(`aisles.${aisle}`)}
-            </AppText>
-            {items.map(item => (
-              <ShoppingCheckRow key={item.id} item={item} />
-            ))}
-          </View>
-        ))}
-      </ScrollView>
+      <FlashList
+        persistentScrollbar
+        data={rows}
+        keyExtractor={row => row.id}
+        getItemType={row => (row.isHeading ? 'heading' : 'item')}
+        renderItem={renderRow}
+        ListEmptyComponent={<EmptyState icon='basket-outline' title={t('shopping.emptyTitle')} />}
+        contentContainerStyle={styles.list}
+      />
     </>
   )
 }
@@ -53,7 +61,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: LARGE_TARGET_SIZE / 2,
   },
-  sections: { gap: 8, paddingBottom: 12 },
+  list: { paddingBottom: 12 },
+  heading: { paddingTop: 6 },
 })
 
 export default observer(CoverShoppingList)

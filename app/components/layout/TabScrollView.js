@@ -7,7 +7,7 @@ import { centeredColumn, GUTTER } from '../../style/tokens'
 import ScreenFrame from './ScreenFrame'
 
 /** The page of a tab. Its content scrolls clear of the floating tab bar. */
-export default function TabScrollView({ ref, contentStyle, children }) {
+export default function TabScrollView({ ref, contentStyle, children, ...scrollViewProps }) {
   const tabBarHeight = use(BottomTabBarHeightContext)
   return (
     <ScreenFrame hasTopInset>
@@ -16,6 +16,7 @@ export default function TabScrollView({ ref, contentStyle, children }) {
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
         contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + GUTTER }, contentStyle]}
+        {...scrollViewProps}
       >
         {children}
       </Animated.ScrollView>

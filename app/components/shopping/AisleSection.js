@@ -39,7 +39,7 @@ const ShoppingRow = observer(function ShoppingRow({ item, onEdit }) {
   )
 })
 
-export default function AisleSection({ aisle, items, scrollRef, onEditItem }) {
+export default function AisleSection({ aisle, items, rowLimit, scrollRef, onEditItem }) {
   const { t } = useTranslation()
   const { shopping } = useAppStores()
   const renderItem = useCallback(({ item }) => <ShoppingRow item={item} onEdit={onEditItem} />, [onEditItem])
@@ -49,7 +49,7 @@ export default function AisleSection({ aisle, items, scrollRef, onEditItem }) {
       <SectionHeading title={t(`aisles.${aisle}`)} />
       <Sortable.Grid
         customHandle
-        data={items}
+        data={items.slice(0, rowLimit)}
         renderItem={renderItem}
         rowGap={8}
         activeItemScale={1.02}
@@ -58,7 +58,7 @@ export default function AisleSection({ aisle, items, scrollRef, onEditItem }) {
         itemEntering={null}
         itemExiting={null}
         scrollableRef={scrollRef}
-        onDragEnd={({ data }) => shopping.reorderAisle(data.map(item => item.id))}
+        onDragEnd={({ data }) => shopping.reorderAisle([...data, ...items.slice(rowLimit)].map(item => item.id))}
       />
     </View>
   )
