@@ -141,6 +141,7 @@ describe('archive import', () => {
 
     await importArchive()
 
+    expect(screen.getByText('No new recipes.')).toBeOnTheScreen()
     expect(screen.getByText('1 skipped because you already have it.')).toBeOnTheScreen()
   })
 })

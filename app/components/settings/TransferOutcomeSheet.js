@@ -15,7 +15,7 @@ function describeOutcome({ task, result, error }, t) {
   const { importedCount, duplicateCount, photoCount, failedEntryNames } = result
   const names = failedEntryNames.slice(0, MAX_LISTED_NAMES).join(', ')
   return [
-    t('transfer.imported', { count: importedCount }),
+    importedCount > 0 ? t('transfer.imported', { count: importedCount }) : t('transfer.nothingImported'),
     duplicateCount > 0 && t('transfer.duplicates', { count: duplicateCount }),
     failedEntryNames.length > 0 && t('transfer.unreadable', { count: failedEntryNames.length, names }),
     photoCount > 0 && t('transfer.photos', { count: photoCount }),
