@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { DEVICE_CASES } from '../test/support/devices'
-import { findLongestStep } from './support/catalog'
+import { findLongestStep, getRecipe } from './support/catalog'
 import { LOCALES, test } from './support/fixtures'
 import { findBadTargets, findClippedTexts, findOverlaps } from './support/measurements'
 
@@ -41,3 +41,19 @@ for (const locale of LOCALES) {
     })
   })
 }
+
+test('the switcher shows three dishes at once on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await app.launchApp()
+  for (const recipeId of ['roast-chicken', 'red-lentil-soup']) {
+    await app.showRecipe(getRecipe(recipeId))
+    await app.startCooking(0)
+    await app.pressButton('cook.exit')
+    await app.returnToLibrary()
+  }
+
+  await app.showRecipe(getRecipe('parmesan-risotto'))
+  await app.startCooking(0)
+
+  for (const index of [0, 1, 2]) await expect(page.getByRole('tab').nth(index)).toBeInViewport({ ratio: 1 })
+})

@@ -56,3 +56,9 @@ export const darkLinenPalette = {
   raised: '#35302b',
   border: '#3d3832',
 }
+
+/** White on the timer's own color in both color schemes, so that a done timer stands out from the running ones. */
+export function createDoneTimerPalette(colorName) {
+  const { onAccent, timerColors } = linenPalette
+  return { ...linenPalette, page: timerColors[colorName], text: onAccent, timerColors: { [colorName]: onAccent } }
+}

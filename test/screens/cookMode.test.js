@@ -102,6 +102,14 @@ describe('with a running timer', () => {
     expect(getLabels(getHeatBarTimers())).toEqual(['2 min left', '10 min left'])
   })
 
+  test('a done heat bar is filled with the color of its timer', async () => {
+    jest.setSystemTime(Date.now() + 120_000)
+    await advanceTime(1000)
+
+    expect(within(screen.getByTestId('heat-bars')).getByRole('button')).toHaveStyle({ backgroundColor: '#a84a2b' })
+    expect(getHeatBarTimers()[0]).toHaveStyle({ color: '#ffffff' })
+  })
+
   test('Stay cancels the exit', async () => {
     await pressButton('Exit Cook Mode')
     await pressButton('Stay')

@@ -80,7 +80,7 @@ function CookControls({ recipe, session, onFinish }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
   button: {
     flex: 1,
     alignItems: 'center',
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     minHeight: 72,
     borderRadius: RADIUS,
   },
-  forward: { flex: 1.4 },
+  forward: { flex: 1.25 },
 })
 
 export default observer(CookControls)

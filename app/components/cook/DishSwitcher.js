@@ -11,10 +11,11 @@ import { GUTTER, LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
 
-const MIN_TITLE_WIDTH = 64
-const TAB_WIDTH_WITHOUT_TITLE = 76
+const TAB_GAP = 6
+const MIN_TAB_WIDTH = 76
+const MIN_SINGLE_LINE_TAB_WIDTH = 150
 
-const DishTab = observer(function DishTab({ recipeId, isSelected, maxTitleWidth, onSelect, onLayout }) {
+const DishTab = observer(function DishTab({ recipeId, isSelected, maxWidth, onSelect, onLayout }) {
   const { t, i18n } = useTranslation()
   const palette = usePalette()
   const session = useAppStores().sessions.getSession(recipeId)
@@ -23,11 +24,12 @@ const DishTab = observer(function DishTab({ recipeId, isSelected, maxTitleWidth,
 
   const title = recipe.title[i18n.language]
   const position = { number: session.getStepIndex(recipe) + 1, total: recipe.steps.length }
+  const isStacked = maxWidth < MIN_SINGLE_LINE_TAB_WIDTH
   const textProps = {
     variant: 'label',
     tone: isSelected ? 'onSelected' : 'text',
     numberOfLines: 1,
-    maxFontSizeMultiplier: 1.4,
+    maxFontSizeMultiplier: 1.2,
   }
   return (
     <Touchable
@@ -38,19 +40,28 @@ const DishTab = observer(function DishTab({ recipeId, isSelected, maxTitleWidth,
       onLayout={onLayout}
       style={styles.target}
     >
-      <View style={[styles.pill, { backgroundColor: isSelected ? palette.selectedFill : palette.page }]}>
-        <AppText {...textProps} style={{ maxWidth: maxTitleWidth }}>
+      <View
+        style={[
+          styles.pill,
+          isStacked ? styles.stacked : styles.singleLine,
+          { maxWidth, backgroundColor: isSelected ? palette.selectedFill : palette.page },
+        ]}
+      >
+        <AppText {...textProps} style={styles.title}>
           {title}
         </AppText>
-        <AppText {...textProps}>{`· ${position.number}/${position.total}`}</AppText>
+        <View>
+          <AppText {...textProps}>{`${isStacked ? '' : '· '}${position.number}/${position.total}`}</AppText>
+        </View>
       </View>
     </Touchable>
   )
 })
 
 function DishSwitcher({ selectedId, onSelect }) {
-  const { cookingRecipeIds } = useAppStores().sessions
-  const [{ width }, handleLayout] = useMeasuredSize()
+  const { layout, sessions } = useAppStores()
+  const { cookingRecipeIds } = sessions
+  const [{ width }, handleLayout] = useMeasuredSize(layout.windowSize)
   const scrollRef = useRef(null)
   const revealTab = ({ nativeEvent }) =>
     scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LARGE_TARGET_SIZE), animated: false })
@@ -69,7 +80,7 @@ function DishSwitcher({ selectedId, onSelect }) {
           key={recipeId}
           recipeId={recipeId}
           isSelected={recipeId === selectedId}
-          maxTitleWidth={Math.max(MIN_TITLE_WIDTH, width / cookingRecipeIds.length - TAB_WIDTH_WITHOUT_TITLE)}
+          maxWidth={Math.max(MIN_TAB_WIDTH, (width - GUTTER + TAB_GAP) / cookingRecipeIds.length - TAB_GAP)}
           onSelect={onSelect}
           onLayout={recipeId === selectedId ? revealTab : undefined}
         />
@@ -79,9 +90,12 @@ function DishSwitcher({ selectedId, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { gap: 6, paddingRight: GUTTER },
+  tabs: { gap: TAB_GAP, paddingRight: GUTTER },
   target: { justifyContent: 'center', minHeight: LARGE_TARGET_SIZE },
-  pill: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 42, paddingHorizontal: 12, borderRadius: 21 },
+  pill: { alignItems: 'center', justifyContent: 'center', minHeight: 42, borderRadius: 21 },
+  singleLine: { flexDirection: 'row', gap: 4, paddingHorizontal: 12 },
+  stacked: { paddingHorizontal: 10, paddingVertical: 4 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 })
 
 export default observer(DishSwitcher)

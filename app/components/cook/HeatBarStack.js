@@ -13,7 +13,7 @@ const MIN_FULL_BAR_WIDTH = 300
 
 /** The bars condense into columns rather than take more than their share of a pane of `paneSize`. */
 function HeatBarStack({ paneSize }) {
-  const { visibleTimers } = useAppStores().timers
+  const { visibleTimers, openTimer } = useAppStores().timers
   if (visibleTimers.length === 0) return null
 
   const maxRowCount = Math.max(1, Math.floor((paneSize.height * MAX_HEIGHT_SHARE) / (LARGE_TARGET_SIZE + BAR_GAP)))
@@ -23,7 +23,7 @@ function HeatBarStack({ paneSize }) {
     <View testID='heat-bars' style={styles.stack}>
       <Grid columnCount={columnCount} gap={BAR_GAP}>
         {visibleTimers.map(timer => (
-          <HeatBar key={timer.id} timer={timer} isCondensed={isCondensed} />
+          <HeatBar key={timer.id} timer={timer} isCondensed={isCondensed} onPress={openTimer} />
         ))}
       </Grid>
     </View>

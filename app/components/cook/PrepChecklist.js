@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useIngredientDisplay } from '../../hooks/useIngredientDisplay'
 import { GUTTER, LARGE_TARGET_SIZE } from '../../style/tokens'
@@ -11,8 +11,12 @@ import Touchable from '../core/Touchable'
 import Grid from '../layout/Grid'
 import QuantityText from '../recipe/QuantityText'
 
+// With less room than this, times the font scale, a name goes below its amount instead of breaking inside a word.
+const MIN_NAME_WIDTH = 110
+
 const PrepRow = observer(function PrepRow({ recipe, session, ingredient }) {
   const { i18n } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const display = useIngredientDisplay(recipe, ingredient)
   const isChecked = session.checkedIngredientIds.includes(ingredient.id)
   const tone = isChecked ? 'secondaryText' : 'text'
@@ -29,7 +33,7 @@ const PrepRow = observer(function PrepRow({ recipe, session, ingredient }) {
         <View style={styles.amount}>
           <QuantityText display={display} variant='largeBold' tone={tone} />
         </View>
-        <View style={styles.name}>
+        <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <AppText variant='large' tone={tone}>
             {display.name}
           </AppText>
@@ -44,6 +48,12 @@ const PrepRow = observer(function PrepRow({ recipe, session, ingredient }) {
   )
 })
 
+function ChecklistLabel(textProps) {
+  return (
+    <AppText variant='label' tone='secondaryText' maxFontSizeMultiplier={1.4} style={styles.heading} {...textProps} />
+  )
+}
+
 /** The current step's ingredients, then the others. With `onToggleExpanded`, the others show only if `isExpanded`. */
 function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpanded }) {
   const { t } = useTranslation()
@@ -52,9 +62,9 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
   const otherIngredients = recipe.ingredients.filter(ingredient => !stepIngredients.includes(ingredient))
   const checkedCount = recipe.ingredients.filter(({ id }) => session.checkedIngredientIds.includes(id)).length
   const progressText = (
-    <AppText variant='label' tone='secondaryText' style={styles.heading}>
+    <ChecklistLabel>
       {t('cook.prepProgress', { checked: checkedCount, total: recipe.ingredients.length })}
-    </AppText>
+    </ChecklistLabel>
   )
 
   const renderRows = ingredients => (
@@ -69,16 +79,14 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
     <>
       <ScrollView key={step.id} testID='checklist-scroll' persistentScrollbar contentContainerStyle={styles.list}>
         {stepIngredients.length > 0 && (
-          <AppText role='heading' variant='label' tone='accent' style={styles.heading}>
+          <ChecklistLabel role='heading' tone='accent'>
             {t('cook.thisStep')}
-          </AppText>
+          </ChecklistLabel>
         )}
         {renderRows(stepIngredients)}
         {!onToggleExpanded && progressText}
         {onToggleExpanded && isExpanded && otherIngredients.length > 0 && (
-          <AppText role='heading' variant='label' tone='secondaryText' style={styles.heading}>
-            {t('cook.otherSteps')}
-          </AppText>
+          <ChecklistLabel role='heading'>{t('cook.otherSteps')}</ChecklistLabel>
         )}
         {isExpanded && renderRows(otherIngredients)}
       </ScrollView>
@@ -95,9 +103,9 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER },
   heading: { flexShrink: 1, paddingVertical: 4 },
-  rowContent: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: 8 },
-  amount: { minWidth: 76, maxWidth: '45%' },
-  name: { flex: 1 },
+  rowContent: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, paddingRight: 8 },
+  amount: { minWidth: 76, maxWidth: '100%' },
+  name: { flexGrow: 1, flexShrink: 1 },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

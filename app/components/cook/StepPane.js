@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { useLinenPalette } from '../../context/PaletteContext'
 import { getStepFontSize } from '../../domain/layout/getStepFontSize'
 import { useMeasuredSize } from '../../hooks/useMeasuredSize'
 import { GUTTER } from '../../style/tokens'
@@ -19,6 +21,7 @@ const TEXT_HEIGHT_SHARE = 0.58
 function StepPane({ recipe, session, style, onSelectDish, onExit }) {
   const { t, i18n } = useTranslation()
   const { notifications, timers } = useAppStores()
+  const { surface } = useLinenPalette()
   const [paneSize, handleLayout] = useMeasuredSize()
   const stepIndex = session.getStepIndex(recipe)
   const step = recipe.steps[stepIndex]
@@ -53,6 +56,7 @@ function StepPane({ recipe, session, style, onSelectDish, onExit }) {
         />
         <ScaledTimesNote recipeId={recipe.id} />
       </ScrollView>
+      <LinearGradient colors={[`${surface}00`, surface]} style={styles.scrollFade} />
       <HeatBarStack paneSize={paneSize} />
     </Material>
   )
@@ -61,6 +65,7 @@ function StepPane({ recipe, session, style, onSelectDish, onExit }) {
 const styles = StyleSheet.create({
   topBar: { flexDirection: 'row', alignItems: 'center', paddingTop: 4 },
   scrollView: { flex: 1 },
+  scrollFade: { height: GUTTER, marginTop: -GUTTER, pointerEvents: 'none' },
   text: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },
 })
 

@@ -58,7 +58,11 @@ const SheetContent = observer(function SheetContent({ title, onDismiss, children
         <Animated.View
           role='dialog'
           aria-label={title}
-          style={[styles.sheet, { backgroundColor: palette.page }, offsetStyle]}
+          style={[
+            styles.sheet,
+            { backgroundColor: palette.page, boxShadow: `0 0 0 1px ${palette.border}` },
+            offsetStyle,
+          ]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>

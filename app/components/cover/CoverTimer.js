@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { formatTimerLabel } from '../../i18n/formatters'
 import IconButton from '../core/IconButton'
-import ListRow from '../core/ListRow'
 import ShoppingCheckRow from '../shopping/ShoppingCheckRow'
-import CountdownText from '../timer/CountdownText'
+import HeatBar from '../timer/HeatBar'
 import TimerControls from '../timer/TimerControls'
 import TimerFace from '../timer/TimerFace'
-import { TIMER_STATE_ICONS } from '../timer/TimerLabel'
 
 const PREVIEW_ITEM_COUNT = 3
 // The screen's padding and the two buttons beside the digits.
@@ -30,17 +27,7 @@ function CoverTimer({ timer, openAppButton }) {
   const { cover, layout, shopping, timers } = useAppStores()
   const otherTimers = timers.timersByUrgency.filter(other => other.id !== timer.id)
 
-  const renderOtherTimer = other => (
-    <ListRow
-      key={other.id}
-      fill='control'
-      icon={TIMER_STATE_ICONS[other.state]}
-      label={formatTimerLabel(other, t)}
-      onPress={() => cover.pinTimer(other.id)}
-    >
-      <CountdownText timer={other} />
-    </ListRow>
-  )
+  const renderOtherTimer = other => <HeatBar key={other.id} timer={other} onPress={cover.pinTimer} />
 
   return (
     <>
@@ -70,7 +57,7 @@ function CoverTimer({ timer, openAppButton }) {
 
 const styles = StyleSheet.create({
   timer: { gap: 10 },
-  list: { gap: 2, paddingVertical: 6 },
+  list: { gap: 4, paddingVertical: 6 },
 })
 
 export default observer(CoverTimer)

@@ -30,7 +30,9 @@ function RecipeRow({ summary, isSelected, onPress, style }) {
     >
       <Emblem chapter={summary.chapter} />
       <View style={styles.texts}>
-        <AppText variant='subtitle'>{title}</AppText>
+        <AppText variant='subtitle' maxFontSizeMultiplier={1.6}>
+          {title}
+        </AppText>
         <AppText variant='caption' tone='secondaryText'>
           {caption}
         </AppText>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import AppButton from '../core/AppButton'
@@ -9,9 +10,12 @@ import AppText from '../core/AppText'
 import ButtonRow from '../core/ButtonRow'
 import Sheet from '../core/Sheet'
 
+const MIN_BUTTON_WIDTH = 136
+
 function RecipeActions({ recipe }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { fontScale } = useWindowDimensions()
   const { sessions, shopping, messages } = useAppStores()
   const session = sessions.getSession(recipe.id)
   const [isAskingToReplace, setAskingToReplace] = useState(false)
@@ -34,7 +38,7 @@ function RecipeActions({ recipe }) {
 
   return (
     <>
-      <ButtonRow>
+      <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH * fontScale}>
         <AppButton variant='tonal' label={t('recipe.addToList')} onPress={handleAddPress} />
         <AppButton
           label={t(session.isCooking ? 'recipe.continueCooking' : 'recipe.startCooking')}

@@ -2,8 +2,8 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { useAppStores } from '../../context/AppContext'
-import { usePalette } from '../../context/PaletteContext'
+import { PaletteContext, usePalette } from '../../context/PaletteContext'
+import { createDoneTimerPalette } from '../../style/palettes'
 import { LARGE_TARGET_SIZE, RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
@@ -43,25 +43,28 @@ function CondensedContent({ timer }) {
   )
 }
 
-/** A tap opens the timer's controls. Condensed bars sit side by side and keep the full target height. */
-function HeatBar({ timer, isCondensed = false }) {
-  const { timers } = useAppStores()
+/** `onPress` receives the timer's id. Condensed bars sit side by side and keep the full target height. */
+function HeatBar({ timer, isCondensed = false, onPress }) {
+  const palette = usePalette()
+  const isDone = timer.state === 'done'
   return (
-    <Touchable
-      fill='page'
-      onPress={() => timers.openTimer(timer.id)}
-      style={[styles.bar, isCondensed ? styles.condensed : styles.full]}
-    >
-      <HeatFill timer={timer} />
-      {isCondensed ? (
-        <CondensedContent timer={timer} />
-      ) : (
-        <>
-          <TimerLabel timer={timer} />
-          <CountdownText timer={timer} />
-        </>
-      )}
-    </Touchable>
+    <PaletteContext value={isDone ? createDoneTimerPalette(timer.color) : palette}>
+      <Touchable
+        fill='page'
+        onPress={() => onPress(timer.id)}
+        style={[styles.bar, isCondensed ? styles.condensed : styles.full]}
+      >
+        {!isDone && <HeatFill timer={timer} />}
+        {isCondensed ? (
+          <CondensedContent timer={timer} />
+        ) : (
+          <>
+            <TimerLabel timer={timer} />
+            <CountdownText timer={timer} />
+          </>
+        )}
+      </Touchable>
+    </PaletteContext>
   )
 }
 
