@@ -1,6 +1,8 @@
 import { SAMPLE_BLOG_TEXT } from '../../dev/samples/sampleTexts'
 import { getRecipe } from './catalog'
 
+const CATALOG_SEED_URL = /catalog\.seed/
+
 async function visitImport(app, inspectScreen) {
   await app.pressButton('create.open')
   await inspectScreen('creation-menu')
@@ -16,6 +18,53 @@ async function visitImport(app, inspectScreen) {
   await app.pressButton('common.save')
   await app.findControl('checkbox', app.t('recipe.favorite')).click()
   await app.pressButton('common.back')
+}
+
+async function visitEditorErrors(app, inspectScreen) {
+  await app.pressButton('create.open')
+  await app.pressButton('create.write')
+  await app.pressButton('common.save')
+  await inspectScreen('editor-errors')
+  await app.pressButton('common.back')
+}
+
+async function visitEmptyResults(app, inspectScreen) {
+  await app.pressButton('library.search')
+  await app.fillField('library.searchPlaceholder', 'durian')
+  await app.findControl('heading', app.t('library.noIngredientMatch')).waitFor()
+  await inspectScreen('results-empty')
+  await app.pressButton('common.back')
+}
+
+async function visitItemSheet(app, inspectScreen) {
+  await app.selectTab('Shopping')
+  await app.findControl('list', app.t('aisles.dairy')).getByRole('button').first().click()
+  await inspectScreen('item-sheet')
+  await app.dismissSheet()
+}
+
+async function visitTimerStates(app, inspectScreen) {
+  await app.selectTab('Library')
+  await app.findControl('list', app.t('library.cookingNow')).getByRole('button').click()
+  await app.pressButton('cook.timer')
+  await inspectScreen('new-timer-sheet')
+  await app.pressButton('duration.minutes', { value: 30 })
+  await app.page.clock.setSystemTime(Date.now() + 2 * 60_000)
+  await inspectScreen('timer-ringing')
+  await app.page.getByTestId('heat-bars').getByRole('button').first().click()
+  await inspectScreen('timer-sheet')
+}
+
+/** The request for the catalog gets no response, so these launches never finish seeding. */
+async function visitFirstLaunch(app, inspectScreen) {
+  await app.page.route(CATALOG_SEED_URL, () => {})
+  await app.page.goto('/?panel=off&store=locked')
+  await app.findControl('button', app.t('purchase.restore')).waitFor({ timeout: 0 })
+  await inspectScreen('purchase')
+  await app.page.goto('/?panel=off')
+  await app.findControl('progressbar', app.t('library.seeding')).waitFor({ timeout: 0 })
+  await inspectScreen('library-seeding')
+  await app.page.unroute(CATALOG_SEED_URL)
 }
 
 async function visitSettings(app, inspectScreen) {
@@ -54,16 +103,18 @@ export async function visitScreens(app, inspectScreen) {
     }
   }
 
-  await app.page.goto('/?panel=off&store=locked')
-  await app.findControl('button', app.t('purchase.restore')).waitFor({ timeout: 0 })
-  await inspectScreen('purchase')
+  await visitFirstLaunch(app, inspectScreen)
   await app.launchApp()
   await visitTabs('-empty')
   await app.findControl('list', app.t('library.collections')).getByRole('button').first().click()
   await inspectScreen('collection')
   await app.pressButton('common.back')
+  await visitEmptyResults(app, inspectScreen)
+  await visitEditorErrors(app, inspectScreen)
   await visitImport(app, inspectScreen)
   await visitRecipe(app, inspectScreen)
   await visitTabs('')
+  await visitItemSheet(app, inspectScreen)
   await visitSettings(app, inspectScreen)
+  await visitTimerStates(app, inspectScreen)
 }
