@@ -18,15 +18,15 @@ export function createChimePlayer() {
 
   return {
     /** Resolves when playback starts. The caller stops speech recognition first: iOS has one audio session. */
-    async play() {
+    async playChime() {
       const requestId = ++latestRequestId
-      // Each speech recognition session replaces the audio mode, and play() does not rewind a finished sound.
+      // Each speech recognition session replaces the audio mode, and player.play() does not rewind a finished sound.
       await setAudioModeAsync(AUDIO_MODE)
       if (player) await player.seekTo(0)
       else player = createAudioPlayer(chimeAsset)
       if (requestId === latestRequestId) player.play()
     },
-    stop() {
+    stopChime() {
       latestRequestId++
       player?.pause()
     },

@@ -36,7 +36,7 @@ async function requestExactAlarmPermission() {
   return toPermissionState(await Notifications.requestExactAlarmPermissionsAsync())
 }
 
-async function configure({ channelNames, addMinuteLabel }) {
+async function configureNotifications({ channelNames, addMinuteLabel }) {
   Notifications.setNotificationHandler({ handleNotification: getNotificationBehavior })
   await createChannels(channelNames)
   // A terminated app receives an action only if the action opens it.
@@ -51,7 +51,7 @@ function getTriggerTime(endsAt) {
   return Math.ceil(earliestTime / 1000) * 1000
 }
 
-async function schedule({ id, endsAt, title, body, chime, haptics }) {
+async function scheduleNotification({ id, endsAt, title, body, chime, haptics }) {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
@@ -103,10 +103,10 @@ export function createNotifications() {
     getPermissions,
     requestNotificationPermission,
     requestExactAlarmPermission,
-    configure,
-    schedule,
-    cancel: id => Notifications.cancelScheduledNotificationAsync(id),
-    dismiss: id => Notifications.dismissNotificationAsync(id),
+    configureNotifications,
+    scheduleNotification,
+    cancelNotification: id => Notifications.cancelScheduledNotificationAsync(id),
+    dismissNotification: id => Notifications.dismissNotificationAsync(id),
     getScheduledIds,
     subscribeToResponses,
   }

@@ -19,7 +19,7 @@ export function createPosture() {
 
   return {
     useAnimatedHinge,
-    subscribe(listener) {
+    subscribeToPosture(listener) {
       const emitPosture = () => listener({ hinge: getHinge(), fold: toFold(foldingFeature.getFeature()) })
       const subscriptions = [addHingeListener(emitPosture), foldingFeature.addListener('featureChange', emitPosture)]
       emitPosture()

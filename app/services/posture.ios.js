@@ -4,7 +4,7 @@ import { useAnimatedHinge } from 'expo-hinge/reanimated'
 export function createPosture() {
   return {
     useAnimatedHinge,
-    subscribe(listener) {
+    subscribeToPosture(listener) {
       const subscription = addHingeListener(({ hinge }) => listener({ hinge, fold: null }))
       listener({ hinge: getHinge(), fold: null })
       return () => subscription.remove()

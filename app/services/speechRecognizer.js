@@ -53,7 +53,7 @@ export function createSpeechRecognizer() {
     for (const listener of [...listeners]) listener(event)
   }
 
-  async function start({ language, phrases }) {
+  async function startListening({ language, phrases }) {
     const requestId = ++latestRequestId
     const locale = localeByLanguage.get(language) ?? (await refreshLocale(language))
     if (requestId !== latestRequestId) return
@@ -66,12 +66,12 @@ export function createSpeechRecognizer() {
   }
 
   // The library's stop() would still deliver a final result; abort() discards it.
-  function stop() {
+  function stopListening() {
     latestRequestId++
     recognitionModule.abort()
   }
 
-  function subscribe(listener) {
+  function subscribeToEvents(listener) {
     const subscriptions = addNativeListeners(listener)
     listeners.add(listener)
     return () => {
@@ -84,8 +84,8 @@ export function createSpeechRecognizer() {
     getPermission: async () => toPermissionState(await recognitionModule.getMicrophonePermissionsAsync()),
     requestPermission: async () => toPermissionState(await recognitionModule.requestMicrophonePermissionsAsync()),
     isAvailableOffline: async language => (await refreshLocale(language)) !== null,
-    start,
-    stop,
-    subscribe,
+    startListening,
+    stopListening,
+    subscribeToEvents,
   }
 }

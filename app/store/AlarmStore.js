@@ -64,7 +64,7 @@ export class AlarmStore {
     this.#timeoutId = setTimeout(this.endChime, CHIME_DURATION_MS)
     // The recognizer stops in a reaction to isChiming, and must do so first: iOS mutes haptics while recording.
     Promise.resolve().then(() => {
-      if (chime) callOptionalService(() => services.chimePlayer.play())
+      if (chime) callOptionalService(() => services.chimePlayer.playChime())
       if (haptics) callOptionalService(() => services.haptics.playAlarm())
     })
   }
@@ -77,7 +77,7 @@ export class AlarmStore {
   stopChiming() {
     clearTimeout(this.#timeoutId)
     if (!this.isChiming) return
-    callOptionalService(() => this.#dependencies.services.chimePlayer.stop())
+    callOptionalService(() => this.#dependencies.services.chimePlayer.stopChime())
     this.#timeoutId = setTimeout(() => runInAction(() => (this.isChiming = false)), AUDIO_RELEASE_DELAY_MS)
   }
 

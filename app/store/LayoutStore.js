@@ -18,7 +18,7 @@ export class LayoutStore {
   }
 
   startEffects() {
-    return [subscribeToOptionalService(() => this.#services.posture.subscribe(this.setPosture))]
+    return [subscribeToOptionalService(() => this.#services.posture.subscribeToPosture(this.setPosture))]
   }
 
   get panes() {

@@ -20,7 +20,7 @@ export class NotificationScheduler {
     return [
       reaction(
         () => settings.language,
-        () => this.#enqueueCall(() => service.configure(this.#createLabels())),
+        () => this.#enqueueCall(() => service.configureNotifications(this.#createLabels())),
         { fireImmediately: true },
       ),
       reaction(
@@ -37,7 +37,7 @@ export class NotificationScheduler {
         () => timers.doneTimers,
         (doneTimers, previousDoneTimers) => {
           const acknowledgedTimers = excludeRecords(previousDoneTimers, doneTimers)
-          for (const timer of acknowledgedTimers) this.#enqueueCall(() => service.dismiss(timer.id))
+          for (const timer of acknowledgedTimers) this.#enqueueCall(() => service.dismissNotification(timer.id))
         },
       ),
     ]
@@ -78,14 +78,14 @@ export class NotificationScheduler {
     this.#requestsById = new Map()
 
     for (const id of scheduledIds) {
-      if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancel(id))
+      if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancelNotification(id))
     }
     // In the background an overdue timer is still running, and scheduling it again would alert a second time.
     for (const request of requests.filter(({ endsAt }) => endsAt > Date.now())) {
       const isCurrent =
         scheduledIds.includes(request.id) && compareStructural(previousRequestsById.get(request.id), request)
       await callOptionalService(async () => {
-        if (reschedulesAll || !isCurrent) await service.schedule(request)
+        if (reschedulesAll || !isCurrent) await service.scheduleNotification(request)
         this.#requestsById.set(request.id, request)
       })
     }

@@ -70,7 +70,7 @@ export class NotificationStore {
   handleResponse({ timerId, action }) {
     const { services, timers } = this.#dependencies
     // Android keeps a notification after a tap on its action button.
-    callOptionalService(() => services.notifications.dismiss(timerId))
+    callOptionalService(() => services.notifications.dismissNotification(timerId))
     if (action === 'addMinute') timers.extendTimer(timerId)
     timers.openTimer(timerId)
   }

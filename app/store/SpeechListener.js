@@ -26,7 +26,9 @@ export class SpeechListener {
   }
 
   subscribeToRecognizer() {
-    const unsubscribe = subscribeToOptionalService(() => this.#recognizer.subscribe(event => this.#handleEvent(event)))
+    const unsubscribe = subscribeToOptionalService(() =>
+      this.#recognizer.subscribeToEvents(event => this.#handleEvent(event)),
+    )
     return () => {
       this.setLanguage(null)
       unsubscribe()
@@ -39,7 +41,7 @@ export class SpeechListener {
     this.#language = null
     clearTimeout(this.#restartTimeoutId)
     clearTimeout(this.#silenceTimeoutId)
-    if (wasActive) callOptionalService(() => this.#recognizer.stop())
+    if (wasActive) callOptionalService(() => this.#recognizer.stopListening())
     this.#callbacks.onListeningChange(false)
 
     this.#language = language
@@ -52,7 +54,7 @@ export class SpeechListener {
     this.#sessionStartMs = Date.now()
     try {
       const phrases = Object.values(VOICE_PHRASES[this.#language]).flat()
-      await this.#recognizer.start({ language: this.#language, phrases })
+      await this.#recognizer.startListening({ language: this.#language, phrases })
     } catch (error) {
       console.warn(`Starting speech recognition in language ${this.#language} failed:`, error)
       this.#handleEvent({ type: 'end' })

@@ -15,14 +15,14 @@ export function createFakePosture(deviceService) {
     emitter.emit(postureOverride ?? devicePosture)
   }
 
-  deviceService?.subscribe(posture => {
+  deviceService?.subscribeToPosture(posture => {
     devicePosture = posture
     overridePosture(postureOverride)
   })
 
   return {
     useAnimatedHinge: () => animatedHinge,
-    subscribe(listener) {
+    subscribeToPosture(listener) {
       listener(postureOverride ?? devicePosture)
       return emitter.subscribe(listener)
     },

@@ -25,12 +25,12 @@ export function createFakeSpeechRecognizer() {
     getPermission: async () => permission,
     requestPermission: async () => (permission = permission === 'denied' ? 'denied' : 'granted'),
     isAvailableOffline: async () => true,
-    async start({ language }) {
+    async startListening({ language }) {
       activeLanguage = language
       emitter.emit({ type: 'start' })
     },
-    stop: endSession,
-    subscribe: emitter.subscribe,
+    stopListening: endSession,
+    subscribeToEvents: emitter.subscribe,
 
     emitEvent: emitter.emit,
     emitUtterance,

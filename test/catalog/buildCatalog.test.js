@@ -3,7 +3,7 @@ import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writ
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { pathToFileURL } from 'node:url'
-import { buildFood, buildRecipe, buildRow, buildSourceFiles, localize, SOUP_FILE } from './catalogBuilders'
+import { buildFood, buildRecipe, buildRow, buildSourceFiles, buildLocalizedText, SOUP_FILE } from './catalogBuilders'
 
 const SCRIPT_PATH = join(__dirname, '../../scripts/buildCatalog.mjs')
 const LOADER_URL = pathToFileURL(join(__dirname, '../../scripts/support/registerLoader.mjs')).href
@@ -63,7 +63,7 @@ test.each([SOUP_FILE, './catalog/recipes/soups-stews/'])('checking %s ignores ot
 })
 
 test.each([SOUP_FILE, MAINS_FILE])('checking %s reports a duplicate in the other file', path => {
-  const stew = buildRecipe({ id: 'stew', title: { ...localize('stew'), de: 'soup' } })
+  const stew = buildRecipe({ id: 'stew', title: { ...buildLocalizedText('stew'), de: 'soup' } })
 
   expect(runBuild({ [MAINS_FILE]: [stew] }, path)).toMatchObject({
     status: 1,

@@ -4,12 +4,12 @@ import { validateCatalog } from '../../scripts/catalog/validateCatalog.mjs'
 
 export const SOUP_FILE = 'catalog/recipes/soups-stews/test.yaml'
 
-export function localize(text) {
+export function buildLocalizedText(text) {
   return { en: text, tr: text, de: text }
 }
 
 export function buildFood(name, overrides) {
-  return { ...localize([name]), units: ['g'], ...overrides }
+  return { ...buildLocalizedText([name]), units: ['g'], ...overrides }
 }
 
 const DICTIONARIES = {
@@ -48,7 +48,10 @@ const DICTIONARIES = {
     peeled: { en: 'peeled', tr: 'soyulmuş', de: 'geschält' },
     chopped: { en: 'chopped', tr: 'doğranmış', de: 'gehackt' },
     ...Object.fromEntries(
-      ['for_boiling', 'for_brine', 'for_crust', 'for_deep_frying', 'for_soaking'].map(id => [id, localize(id)]),
+      ['for_boiling', 'for_brine', 'for_crust', 'for_deep_frying', 'for_soaking'].map(id => [
+        id,
+        buildLocalizedText(id),
+      ]),
     ),
   },
   'catalog/groups.yaml': {
@@ -71,28 +74,35 @@ export function buildRecipe({
   const ingredientIds = [...new Set(ingredients.map(row => row.foodId))]
   return {
     id,
-    title: localize(id),
+    title: buildLocalizedText(id),
     cuisine: 'tr',
     baseYield: 4,
     yieldUnit: 'serving',
     totalMinutes: 25,
     ingredients,
     steps: [
-      { ingredientIds, ...localize(`Prepare ${id}.`), ...step },
-      localize(`Cook ${id}.`),
-      localize(`Serve ${id}.`),
+      { ingredientIds, ...buildLocalizedText(`Prepare ${id}.`), ...step },
+      buildLocalizedText(`Cook ${id}.`),
+      buildLocalizedText(`Serve ${id}.`),
     ],
     ...overrides,
   }
 }
 
 export function buildRecipeWithSteps(texts, overrides) {
-  const recipe = buildRecipe({ step: localize(texts[0]), ...overrides })
-  return { ...recipe, steps: [recipe.steps[0], ...texts.slice(1).map(localize)] }
+  const recipe = buildRecipe({ step: buildLocalizedText(texts[0]), ...overrides })
+  return { ...recipe, steps: [recipe.steps[0], ...texts.slice(1).map(buildLocalizedText)] }
 }
 
 export function buildCollection({ id = 'saucier', ...overrides } = {}) {
-  return { id, name: localize(id), description: localize('Description'), emblem: id, recipeIds: [], ...overrides }
+  return {
+    id,
+    name: buildLocalizedText(id),
+    description: buildLocalizedText('Description'),
+    emblem: id,
+    recipeIds: [],
+    ...overrides,
+  }
 }
 
 /** Returns the dictionaries plus `contentByFile`, whose values are YAML text or data to serialize. */

@@ -1,4 +1,11 @@
-import { buildRecipe, buildRecipeWithSteps, buildRow, getProblemLines, localize, SOUP_FILE } from './catalogBuilders'
+import {
+  buildRecipe,
+  buildRecipeWithSteps,
+  buildRow,
+  getProblemLines,
+  buildLocalizedText,
+  SOUP_FILE,
+} from './catalogBuilders'
 
 const LENTIL_SOUP = buildRecipeWithSteps([
   'Rinse the red lentils in a sieve.',
@@ -36,7 +43,7 @@ test.each([
   [4, ['catalog/recipes: 26 of 30 steps are unique; expected at least 90%']],
 ])('one step shared by %i of 10 recipes gives %j', (sharingCount, expectedLines) => {
   const recipes = Array.from({ length: 10 }, (_, index) =>
-    buildRecipe({ id: `soup${index}`, step: index < sharingCount ? localize('Stir.') : {} }),
+    buildRecipe({ id: `soup${index}`, step: index < sharingCount ? buildLocalizedText('Stir.') : {} }),
   )
 
   expect(getProblemLines({ [SOUP_FILE]: recipes })).toEqual(expectedLines)

@@ -1,4 +1,4 @@
-import { buildRecipe, buildRecipeWithSteps, buildRow, getRecipeMessages, localize } from './catalogBuilders'
+import { buildRecipe, buildRecipeWithSteps, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
 
 function getStepMessages(step) {
   return getRecipeMessages(buildRecipe({ ingredients: [buildRow('pasta', 990), buildRow('salt', 10)], step }))
@@ -34,7 +34,7 @@ test('text without final punctuation is rejected', () => {
 })
 
 test('a Fahrenheit temperature is rejected', () => {
-  expect(getStepMessages({ ...localize('Bake at 200 °C.'), en: 'Bake at 200 °F.' })).toEqual([
+  expect(getStepMessages({ ...buildLocalizedText('Bake at 200 °C.'), en: 'Bake at 200 °F.' })).toEqual([
     'step 1 en: temperature "200 °F" must be in °C',
   ])
 })

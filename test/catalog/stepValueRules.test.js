@@ -1,4 +1,4 @@
-import { buildRecipe, buildRecipeWithSteps, buildRow, getRecipeMessages, localize } from './catalogBuilders'
+import { buildRecipe, buildRecipeWithSteps, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
 
 const BAKING_STEP = {
   en: 'Bake at 200 °C for 15 min and rest for 5 min.',
@@ -62,5 +62,5 @@ test.each([
 ])('dried kidney beans with "%s" give %j', (text, expectedMessages) => {
   const ingredients = [buildRow('dried_kidney_bean', 990), buildRow('salt', 10)]
 
-  expect(getRecipeMessages(buildRecipe({ ingredients, step: localize(text) }))).toEqual(expectedMessages)
+  expect(getRecipeMessages(buildRecipe({ ingredients, step: buildLocalizedText(text) }))).toEqual(expectedMessages)
 })

@@ -1,4 +1,4 @@
-import { buildFood, buildRecipe, buildRow, getRecipeMessages, localize } from './catalogBuilders'
+import { buildFood, buildRecipe, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
 
 const FOOD_IDS = [
   'basmati_rice',
@@ -21,7 +21,10 @@ const LOW_HEAT_TEXT = 'Cook over low heat for 18 min.'
 const BOIL_MESSAGE = 'en: rice or legumes in cold liquid require a boil before a duration on low heat'
 
 function getMessages(rows, text) {
-  const recipe = buildRecipe({ ingredients: [...rows, buildRow('onion', 700), SALT_ROW], step: localize(text) })
+  const recipe = buildRecipe({
+    ingredients: [...rows, buildRow('onion', 700), SALT_ROW],
+    step: buildLocalizedText(text),
+  })
   return getRecipeMessages(recipe, 'mains', DICTIONARIES)
 }
 
@@ -53,9 +56,9 @@ describe('low heat', () => {
 
   test('rice from the previous step requires a boil', () => {
     const steps = [
-      { ingredientIds: ['basmati_rice'], ...localize('Rinse the rice.') },
-      { ingredientIds: ['vegetable_stock', 'salt'], ...localize(LOW_HEAT_TEXT) },
-      localize('Serve.'),
+      { ingredientIds: ['basmati_rice'], ...buildLocalizedText('Rinse the rice.') },
+      { ingredientIds: ['vegetable_stock', 'salt'], ...buildLocalizedText(LOW_HEAT_TEXT) },
+      buildLocalizedText('Serve.'),
     ]
     const recipe = buildRecipe({ ingredients: [buildRow('basmati_rice', 300), STOCK_ROW, SALT_ROW], steps })
 

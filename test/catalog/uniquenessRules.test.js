@@ -4,7 +4,7 @@ import {
   buildRecipe,
   buildRecipeWithSteps,
   getProblemLines,
-  localize,
+  buildLocalizedText,
   SOUP_FILE,
 } from './catalogBuilders'
 
@@ -14,8 +14,8 @@ const COLLECTIONS_FILE = 'catalog/collections.yaml'
 
 test.each([
   [{ id: 'soup' }, 'soup: id "soup"'],
-  [{ title: { ...localize('Stew'), en: 'Sour-Soup' } }, 'stew: en title "sour soup"'],
-  [{ title: { ...localize('Stew'), tr: 'EKŞİ ÇORBA' } }, 'stew: tr title "eksi corba"'],
+  [{ title: { ...buildLocalizedText('Stew'), en: 'Sour-Soup' } }, 'stew: en title "sour soup"'],
+  [{ title: { ...buildLocalizedText('Stew'), tr: 'EKŞİ ÇORBA' } }, 'stew: tr title "eksi corba"'],
 ])('a second recipe with %j is a duplicate', (overrides, expectedText) => {
   const soup = buildRecipe({ title: { en: 'Sour Soup', tr: 'Ekşi Çorba', de: 'Saure Suppe' } })
   const stew = buildRecipeWithSteps(['Brown.', 'Braise.', 'Rest.'], { id: 'stew' })
@@ -45,7 +45,7 @@ test.each([
 test.each([
   [{ recipeIds: ['soup'] }, 'baker: recipe id "soup" is also used by saucier'],
   [{ recipeIds: ['bread'] }, 'baker: recipe id "bread" matches no valid recipe'],
-  [{ id: 'saucier', name: localize('Baker') }, 'saucier: id "saucier" is also used by saucier'],
+  [{ id: 'saucier', name: buildLocalizedText('Baker') }, 'saucier: id "saucier" is also used by saucier'],
 ])('a second collection with %j is rejected', (overrides, expectedText) => {
   const collections = [buildCollection({ recipeIds: ['soup'] }), buildCollection({ id: 'baker', ...overrides })]
 

@@ -1,4 +1,4 @@
-import { buildFood, buildRecipe, buildRow, getRecipeMessages, localize } from './catalogBuilders'
+import { buildFood, buildRecipe, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
 
 const FOOD_IDS = ['almond', 'black_peppercorn', 'butter_cookie', 'coconut', 'phyllo', 'puff_pastry', 'sesame_seed']
 const DICTIONARIES = {
@@ -11,10 +11,10 @@ const DICTIONARIES = {
     pine_nut: buildFood('pine nuts', { tr: ['dolmalık fıstık'] }),
   },
   'catalog/preparations.yaml': {
-    ...Object.fromEntries(['blanched', 'crushed', 'trimmed', 'unpeeled'].map(id => [id, localize(id)])),
+    ...Object.fromEntries(['blanched', 'crushed', 'trimmed', 'unpeeled'].map(id => [id, buildLocalizedText(id)])),
     toasted: { en: 'toasted', tr: 'kavrulmuş', de: 'geröstet' },
   },
-  'catalog/groups.yaml': { dough: localize('Dough'), pastry: localize('Pastry') },
+  'catalog/groups.yaml': { dough: buildLocalizedText('Dough'), pastry: buildLocalizedText('Pastry') },
 }
 
 function getMessages(foodId, { row, step }) {

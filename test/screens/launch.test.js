@@ -141,7 +141,7 @@ describe('after a render error', () => {
 
     expect(queryHeading('Something went wrong')).toBeOnTheScreen()
     expect(screen.getByText('Done')).toBeOnTheScreen()
-    expect(services.chimePlayer.play).toHaveBeenCalled()
+    expect(services.chimePlayer.playChime).toHaveBeenCalled()
   })
 
   test('Back to the app opens the Library with the timer', async () => {

@@ -16,7 +16,7 @@ function setUpPlayer() {
 }
 
 test('the chime plays in silent mode and ducks other audio', async () => {
-  await setUpPlayer().chimePlayer.play()
+  await setUpPlayer().chimePlayer.playChime()
 
   expect(createAudioPlayer).toHaveBeenLastCalledWith(chimeAsset)
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({
@@ -29,41 +29,41 @@ test('the chime plays in silent mode and ducks other audio', async () => {
   })
 })
 
-test('each play sets the audio mode, and a repeated play rewinds first', async () => {
+test('each playChime call sets the audio mode, and a repeated call rewinds first', async () => {
   const { calls, chimePlayer } = setUpPlayer()
 
-  await chimePlayer.play()
-  await chimePlayer.play()
+  await chimePlayer.playChime()
+  await chimePlayer.playChime()
 
   expect(calls).toEqual(['setAudioMode', 'play', 'setAudioMode', 'seekTo(0)', 'play'])
 })
 
-test('stop pauses a playing chime', async () => {
+test('stopChime pauses a playing chime', async () => {
   const { calls, chimePlayer } = setUpPlayer()
-  await chimePlayer.play()
+  await chimePlayer.playChime()
 
-  chimePlayer.stop()
+  chimePlayer.stopChime()
 
   expect(calls).toEqual(['setAudioMode', 'play', 'pause'])
 })
 
-test('a failure to create the player rejects play, and the next play retries', async () => {
+test('a failure to create the player rejects playChime, and the next call retries', async () => {
   createAudioPlayer.mockImplementationOnce(() => {
     throw new Error('Player construction failed')
   })
   const { calls, chimePlayer } = setUpPlayer()
 
-  await expect(chimePlayer.play()).rejects.toThrow('Player construction failed')
-  await chimePlayer.play()
+  await expect(chimePlayer.playChime()).rejects.toThrow('Player construction failed')
+  await chimePlayer.playChime()
 
   expect(calls).toEqual(['setAudioMode', 'setAudioMode', 'play'])
 })
 
-test('stop cancels a play that has not started', async () => {
+test('stopChime cancels playback that has not started', async () => {
   const { calls, chimePlayer } = setUpPlayer()
-  const playPromise = chimePlayer.play()
+  const playPromise = chimePlayer.playChime()
 
-  chimePlayer.stop()
+  chimePlayer.stopChime()
   await playPromise
 
   expect(calls).toEqual(['setAudioMode'])

@@ -32,7 +32,7 @@ const LABELS = {
 const notifications = createNotifications()
 
 async function scheduleTimer(overrides) {
-  await notifications.schedule({ ...TIMER, ...overrides })
+  await notifications.scheduleNotification({ ...TIMER, ...overrides })
   return Notifications.scheduleNotificationAsync.mock.lastCall[0]
 }
 
@@ -43,7 +43,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers())
 
-test('schedule requests a time-sensitive alarm-clock notification under the timer id', async () => {
+test('scheduleNotification requests a time-sensitive alarm-clock notification under the timer id', async () => {
   expect(await scheduleTimer()).toEqual({
     identifier: 't1',
     content: {
@@ -63,7 +63,7 @@ test.each([
   [true, false, 'timer-chime-v1', 'timer_chime.wav', undefined],
   [false, true, 'timer-vibration-v1', Platform.select({ ios: 'timer_silent.wav', android: false }), VIBRATION],
   [false, false, 'timer-silent-v1', false, undefined],
-])('schedule with chime %s and haptics %s uses %s', async (chime, haptics, channelId, sound, vibrate) => {
+])('scheduleNotification with chime %s and haptics %s uses %s', async (chime, haptics, channelId, sound, vibrate) => {
   const { content, trigger } = await scheduleTimer({ chime, haptics })
 
   expect([trigger.channelId, content.sound, content.vibrate]).toEqual([channelId, sound, vibrate])
@@ -73,13 +73,13 @@ test.each([
   ['rounds a fractional second up', 1_060_001, 1_061_000],
   ['keeps a margin before an imminent end', 1_000_010, 1_001_000],
   ['moves a past end into the future', 900_000, 1_001_000],
-])('schedule %s', async (_, endsAt, expectedDate) => {
+])('scheduleNotification %s', async (_, endsAt, expectedDate) => {
   const { trigger } = await scheduleTimer({ endsAt })
 
   expect(trigger.date).toBe(expectedDate)
 })
 
-test('configure creates four alarm channels on Android and none on iOS', async () => {
+test('configureNotifications creates four alarm channels on Android and none on iOS', async () => {
   const alarm = {
     importance: 6,
     lockscreenVisibility: 1,
@@ -93,13 +93,13 @@ test('configure creates four alarm channels on Android and none on iOS', async (
     ['timer-silent-v1', { ...alarm, name: 'Silent', sound: null, enableVibrate: false }],
   ]
 
-  await notifications.configure(LABELS)
+  await notifications.configureNotifications(LABELS)
 
   expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(Platform.OS === 'android' ? androidCalls : [])
 })
 
-test('configure registers an add-minute action that opens the app', async () => {
-  await notifications.configure(LABELS)
+test('configureNotifications registers an add-minute action that opens the app', async () => {
+  await notifications.configureNotifications(LABELS)
 
   expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('timer', [
     { identifier: 'addMinute', buttonTitle: '+1 min', options: { opensAppToForeground: true } },
@@ -111,7 +111,7 @@ test.each([
   ['inactive', false],
   ['background', true],
 ])('in app state %s the notification handler alerts: %s', async (appState, shouldAlert) => {
-  await notifications.configure(LABELS)
+  await notifications.configureNotifications(LABELS)
   AppState.currentState = appState
 
   const [handler] = Notifications.setNotificationHandler.mock.lastCall
@@ -123,15 +123,15 @@ test.each([
   })
 })
 
-test('cancel removes only the scheduled notification', async () => {
-  await notifications.cancel('t1')
+test('cancelNotification removes only the scheduled notification', async () => {
+  await notifications.cancelNotification('t1')
 
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('t1')
   expect(Notifications.dismissNotificationAsync).not.toHaveBeenCalled()
 })
 
-test('dismiss removes only the delivered notification', async () => {
-  await notifications.dismiss('t1')
+test('dismissNotification removes only the delivered notification', async () => {
+  await notifications.dismissNotification('t1')
 
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('t1')
   expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled()

@@ -19,7 +19,7 @@ function subscribeToPosture({ initialHinge = null } = {}) {
   const listener = jest.fn()
   return {
     listener,
-    unsubscribe: createPosture().subscribe(listener),
+    unsubscribe: createPosture().subscribeToPosture(listener),
     emitHinge(hinge) {
       getHinge.mockReturnValue(hinge)
       emitter.emit('hingeChange', { hinge })
@@ -31,7 +31,7 @@ function subscribeToPosture({ initialHinge = null } = {}) {
   }
 }
 
-test.each([null, HALF_OPEN_HINGE])('subscribe emits the current hinge %j at once', hinge => {
+test.each([null, HALF_OPEN_HINGE])('subscribeToPosture emits the current hinge %j at once', hinge => {
   const { listener } = subscribeToPosture({ initialHinge: hinge })
 
   expect(listener.mock.calls).toEqual([[{ hinge, fold: null }]])

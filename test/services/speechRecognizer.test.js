@@ -22,15 +22,15 @@ beforeEach(() => {
   })
   events = []
   recognizer = createSpeechRecognizer()
-  unsubscribe = recognizer.subscribe(event => events.push(event))
+  unsubscribe = recognizer.subscribeToEvents(event => events.push(event))
 })
 
 test('the permission is the microphone permission only', async () => {
   expect([await recognizer.getPermission(), await recognizer.requestPermission()]).toEqual(['undetermined', 'granted'])
 })
 
-test('start requests continuous on-device recognition that mixes with other audio', async () => {
-  await recognizer.start(GERMAN_OPTIONS)
+test('startListening requests continuous on-device recognition that mixes with other audio', async () => {
+  await recognizer.startListening(GERMAN_OPTIONS)
 
   expect(nativeModule.start).toHaveBeenCalledWith({
     lang: 'de-DE',
@@ -47,16 +47,16 @@ test('start requests continuous on-device recognition that mixes with other audi
   })
 })
 
-test('start without an on-device model emits a language error and does not open the microphone', async () => {
-  await recognizer.start({ language: 'tr', phrases: [] })
+test('startListening without an on-device model emits a language error and does not open the microphone', async () => {
+  await recognizer.startListening({ language: 'tr', phrases: [] })
 
   expect(nativeModule.start).not.toHaveBeenCalled()
   expect(events).toEqual([{ type: 'error', code: 'language' }, { type: 'end' }])
 })
 
 test('a restart reuses the locale', async () => {
-  await recognizer.start(GERMAN_OPTIONS)
-  await recognizer.start(GERMAN_OPTIONS)
+  await recognizer.startListening(GERMAN_OPTIONS)
+  await recognizer.startListening(GERMAN_OPTIONS)
 
   expect(nativeModule.getSupportedLocales).toHaveBeenCalledTimes(1)
 })
@@ -69,10 +69,10 @@ test('isAvailableOffline detects a model that was installed after the first call
   expect(await recognizer.isAvailableOffline('tr')).toBe(true)
 })
 
-test('stop aborts, and cancels a start that is still looking up its locale', async () => {
-  const startPromise = recognizer.start(GERMAN_OPTIONS)
+test('stopListening aborts, and cancels a start that is still looking up its locale', async () => {
+  const startPromise = recognizer.startListening(GERMAN_OPTIONS)
 
-  recognizer.stop()
+  recognizer.stopListening()
   await startPromise
 
   expect(nativeModule.abort).toHaveBeenCalledTimes(1)
@@ -118,7 +118,7 @@ test('no event is delivered after unsubscribing', async () => {
   unsubscribe()
 
   nativeModule.emit('end', null)
-  await recognizer.start({ language: 'tr', phrases: [] })
+  await recognizer.startListening({ language: 'tr', phrases: [] })
 
   expect(events).toEqual([])
 })

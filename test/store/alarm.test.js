@@ -2,7 +2,7 @@ import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { launchSampleStores, startTimer, suspendApp } from '../support/sampleStores'
 
-const getChimeCount = ({ services }) => services.chimePlayer.play.mock.calls.length
+const getChimeCount = ({ services }) => services.chimePlayer.playChime.mock.calls.length
 
 async function launchRingingTimer(settings = {}) {
   const stores = await launchSampleStores()
@@ -52,7 +52,7 @@ test.each(['dismissTimer', 'extendTimer'])('%s stops the ringing', async actionN
   stores.timers[actionName](timerId)
   await advanceTime(10_000)
 
-  expect(stores.services.chimePlayer.stop).toHaveBeenCalledTimes(1)
+  expect(stores.services.chimePlayer.stopChime).toHaveBeenCalledTimes(1)
   expect(getChimeCount(stores)).toBe(1)
 })
 
@@ -78,9 +78,9 @@ test('Pause on a timer that has just ended does not alert a second time', async 
 test('a completion in the foreground delivers no notification', async () => {
   const stores = await launchSampleStores()
   const { notifications } = stores.services
-  const { schedule } = notifications
+  const { scheduleNotification } = notifications
   // The system delivers slightly after endsAt.
-  notifications.schedule = request => schedule({ ...request, endsAt: request.endsAt + 500 })
+  notifications.scheduleNotification = request => scheduleNotification({ ...request, endsAt: request.endsAt + 500 })
 
   startTimer(stores, 1)
   await advanceTime(3000)

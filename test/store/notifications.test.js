@@ -9,7 +9,7 @@ async function launchWithTimer(permissions) {
   const stores = await launchSampleStores({ notifications: service })
   const timerId = startTimer(stores, 60, { label: 'Soup', stepNumber: 2 })
   await advanceTime()
-  jest.spyOn(service, 'schedule')
+  jest.spyOn(service, 'scheduleNotification')
   return { stores, service, timerId }
 }
 
@@ -43,10 +43,11 @@ describe('scheduling', () => {
   test.each([
     [['extendTimer', 'pauseTimer', 'resumeTimer', 'extendTimer'], [180.02]],
     [['extendTimer', 'pauseTimer'], []],
-  ])('%j during a slow schedule call leaves notifications at %j seconds', async (actionNames, expected) => {
+  ])('%j during a slow scheduleNotification call leaves notifications at %j seconds', async (actionNames, expected) => {
     const { stores, service, timerId } = await launchWithTimer()
-    const { schedule } = service
-    service.schedule = request => new Promise(resolve => setTimeout(() => resolve(schedule(request)), 200))
+    const { scheduleNotification } = service
+    service.scheduleNotification = request =>
+      new Promise(resolve => setTimeout(() => resolve(scheduleNotification(request)), 200))
 
     for (const actionName of actionNames) {
       stores.timers[actionName](timerId)
@@ -75,8 +76,8 @@ describe('scheduling', () => {
     ['a return to the foreground', suspendApp],
   ])('%s restores a missing notification and cancels a stray one', async (_, leaveApp) => {
     const { stores, service, timerId } = await launchWithTimer()
-    await service.cancel(timerId)
-    await service.schedule({ id: 'stray', endsAt: START_TIME_MS + 30_000 })
+    await service.cancelNotification(timerId)
+    await service.scheduleNotification({ id: 'stray', endsAt: START_TIME_MS + 30_000 })
 
     await leaveApp(stores, 1000)
 
@@ -89,7 +90,7 @@ describe('scheduling', () => {
 
     await relaunchStores(stores, 70_000)
 
-    expect(service.schedule).not.toHaveBeenCalled()
+    expect(service.scheduleNotification).not.toHaveBeenCalled()
   })
 
   test('notifications follow the timers when the system cannot list the scheduled ones', async () => {
@@ -188,6 +189,6 @@ describe('permissions', () => {
     await stores.notifications.requestPermissions()
     await advanceTime()
 
-    expect(service.schedule).toHaveBeenCalledTimes(1)
+    expect(service.scheduleNotification).toHaveBeenCalledTimes(1)
   })
 })

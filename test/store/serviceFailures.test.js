@@ -4,7 +4,7 @@ import { SOUP, USER_STEW } from '../support/recipeBuilders'
 import { createSampleServices, getMessageText, launchSampleStores, startTimer } from '../support/sampleStores'
 
 const OPTIONAL_METHODS = Object.entries({
-  chimePlayer: ['play', 'stop'],
+  chimePlayer: ['playChime', 'stopChime'],
   device: ['getLocale', 'subscribeToForeground', 'announce'],
   haptics: ['playAlarm', 'playTick'],
   liveActivity: ['start', 'update', 'end'],
@@ -12,16 +12,23 @@ const OPTIONAL_METHODS = Object.entries({
     'getPermissions',
     'requestNotificationPermission',
     'requestExactAlarmPermission',
-    'configure',
-    'schedule',
-    'cancel',
-    'dismiss',
+    'configureNotifications',
+    'scheduleNotification',
+    'cancelNotification',
+    'dismissNotification',
     'getScheduledIds',
     'subscribeToResponses',
   ],
-  posture: ['subscribe'],
+  posture: ['subscribeToPosture'],
   purchases: ['isUnlocked', 'getPriceText', 'subscribeToUnlock'],
-  speechRecognizer: ['getPermission', 'requestPermission', 'isAvailableOffline', 'start', 'stop', 'subscribe'],
+  speechRecognizer: [
+    'getPermission',
+    'requestPermission',
+    'isAvailableOffline',
+    'startListening',
+    'stopListening',
+    'subscribeToEvents',
+  ],
 }).flatMap(([serviceName, methodNames]) => methodNames.map(methodName => `${serviceName}.${methodName}`))
 
 // The service method, the store action that calls it, and what the user is shown.

@@ -104,7 +104,7 @@ describe('with voice on in Cook Mode', () => {
 
   test('listening stops before a chime plays and resumes after it', async () => {
     const statuses = []
-    stores.services.chimePlayer.play.mockImplementation(() => statuses.push(stores.voice.status))
+    stores.services.chimePlayer.playChime.mockImplementation(() => statuses.push(stores.voice.status))
 
     startTimer(stores, 1)
     await advanceTime(4000)
@@ -124,12 +124,12 @@ describe('with voice on in Cook Mode', () => {
 
   test('a recognizer that cannot start is retried with backoff', async () => {
     silenceWarnings()
-    jest.spyOn(recognizer, 'start').mockRejectedValue(new Error('Recognizer busy'))
+    jest.spyOn(recognizer, 'startListening').mockRejectedValue(new Error('Recognizer busy'))
 
     recognizer.endSession()
     await advanceTime(30_000)
 
-    expect(recognizer.start).toHaveBeenCalledTimes(6)
+    expect(recognizer.startListening).toHaveBeenCalledTimes(6)
   })
 
   test.each([

@@ -113,7 +113,7 @@ describe('with populated stores', () => {
     await advanceTime(1000)
 
     expect(getMessageText(stores)).toBe(WRITE_ERROR_MESSAGE)
-    expect(stores.services.chimePlayer.play).toHaveBeenCalledTimes(1)
+    expect(stores.services.chimePlayer.playChime).toHaveBeenCalledTimes(1)
   })
 
   test('a timer that could not be saved is part of the next write', async () => {

@@ -43,11 +43,11 @@ export function createTestServices({
     catalogHash: 'test-hash',
     readCatalogSeed: createAsyncMock(TEST_SEED),
     device: createFakeDevice({ languageCodes: [language], measurementSystem }),
-    chimePlayer: { play: createAsyncMock(), stop: jest.fn() },
+    chimePlayer: { playChime: createAsyncMock(), stopChime: jest.fn() },
     haptics: { playAlarm: createAsyncMock(), playTick: createAsyncMock() },
     liveActivity: { start: createAsyncMock(), update: createAsyncMock(), end: createAsyncMock() },
     notifications: createFakeNotifications(),
-    posture: { subscribe: postureEmitter.subscribe, overridePosture: postureEmitter.emit },
+    posture: { subscribeToPosture: postureEmitter.subscribe, overridePosture: postureEmitter.emit },
     purchases: createFakePurchases(),
     speechRecognizer: createFakeSpeechRecognizer(),
     fileSystem: {
