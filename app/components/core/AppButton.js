@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: RADIUS,
   },
-  large: { minHeight: LARGE_TARGET_SIZE, paddingHorizontal: 12, paddingVertical: 6 },
+  large: { minHeight: LARGE_TARGET_SIZE, paddingHorizontal: 14, paddingVertical: 6 },
   label: { flexShrink: 1, textAlign: 'center' },
 })

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import AppButton from '../core/AppButton'
@@ -39,7 +39,7 @@ function RecipeActions({ recipe }) {
   return (
     <>
       <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH * fontScale}>
-        <AppButton variant='tonal' label={t('recipe.addToList')} onPress={handleAddPress} />
+        <AppButton variant='tonal' label={t('recipe.addToList')} onPress={handleAddPress} style={styles.addButton} />
         <AppButton
           label={t(session.isCooking ? 'recipe.continueCooking' : 'recipe.startCooking')}
           disabled={recipe.steps.length === 0}
@@ -58,5 +58,9 @@ function RecipeActions({ recipe }) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  addButton: { paddingHorizontal: 6 },
+})
 
 export default observer(RecipeActions)
