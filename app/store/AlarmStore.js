@@ -8,7 +8,7 @@ import { makeStoreObservable } from './makeStoreObservable'
 const RING_DURATION_MS = 60_000
 const CHIME_DURATION_MS = 2400
 // Voice commands are heard only between chimes.
-const CHIME_INTERVAL_MS = 3600
+const CHIME_REPEAT_DELAY_MS = 3600
 // iOS deactivates the audio session shortly after a sound stops, which would cut off a recognizer started earlier.
 const AUDIO_RELEASE_DELAY_MS = 300
 // iOS delivers a notification up to a second after endsAt, and suppresses it if the app has opened by then.
@@ -71,7 +71,7 @@ export class AlarmStore {
 
   endChime() {
     this.isChiming = false
-    this.#timeoutId = setTimeout(this.startChime, CHIME_INTERVAL_MS)
+    this.#timeoutId = setTimeout(this.startChime, CHIME_REPEAT_DELAY_MS)
   }
 
   stopChiming() {

@@ -5,7 +5,7 @@ import { makeStoreObservable } from './makeStoreObservable'
 
 const CLOCK_CHANGE_THRESHOLD_MS = 2000
 
-/** Ticks while the app is in the foreground and a timer is counting. In the background, notifications take over. */
+/** Ticks while the app is in the foreground and a timer is counting. In the background, notifications alert instead. */
 export class CountdownStore {
   // Observed per key, so that a tick re-renders only the digits that changed.
   secondsByTimerId = new Map()
@@ -45,13 +45,13 @@ export class CountdownStore {
     if (delayMs !== null) this.#scheduleTick(delayMs)
   }
 
-  // In the foreground the monotonic clock keeps pace with the system clock unless the latter is changed.
+  // In the foreground the monotonic clock has a constant offset from the system clock unless the latter is changed.
   #scheduleTick(delayMs) {
     const getClockSkew = () => Date.now() - performance.now()
     const initialSkewMs = getClockSkew()
     this.#timeoutId = setTimeout(() => {
       const offsetMs = Math.round(getClockSkew() - initialSkewMs)
-      // A forward jump is left alone: device sleep looks the same, and a timer must never ring late.
+      // A forward jump is ignored: device sleep causes the same skew, and a timer must never ring late.
       this.runTick(offsetMs < -CLOCK_CHANGE_THRESHOLD_MS ? offsetMs : 0)
     }, delayMs)
   }

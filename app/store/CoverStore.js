@@ -4,7 +4,7 @@ import { makeStoreObservable } from './makeStoreObservable'
 
 /** What a closed foldable shows. Unfolding resets it. */
 export class CoverStore {
-  // The shown timer is pinned, so that the buttons under a finger never start to act on another timer.
+  // The shown timer is pinned, so that the target of its buttons cannot change during a press.
   pinnedTimerId = null
   isListExpanded = false
   isAppOpen = false

@@ -59,7 +59,7 @@ export class ImportStore {
   }
 
   requestCameraPermission() {
-    // Android lets the app ask again after one refusal, but the user has just said no.
+    // After a first refusal on Android the state is 'undetermined', which counts as 'denied' here.
     return this.#updateCameraPermission(async photos =>
       (await photos.requestCameraPermission()) === 'granted' ? 'granted' : 'denied',
     )

@@ -28,7 +28,7 @@ export class PersistedValue {
     const isLoaded = await this.#enqueueTask(async () => {
       const storedValue = await database.runQuery(readValue)
       const isUnchanged = this.value === initialValue
-      if (isUnchanged) this.#adoptValue(storedValue)
+      if (isUnchanged) this.#applySavedValue(storedValue)
       return isUnchanged
     })
     if (!isLoaded) await this.loadValue()
@@ -50,12 +50,12 @@ export class PersistedValue {
   commitValue(value, runTransaction) {
     return this.#enqueueTask(async () => {
       const isSaved = await runTransaction(connection => this.#options.writeValue(connection, value, this.#savedValue))
-      if (isSaved) this.#adoptValue(value)
+      if (isSaved) this.#applySavedValue(value)
       return isSaved
     })
   }
 
-  #adoptValue(savedValue) {
+  #applySavedValue(savedValue) {
     this.#savedValue = savedValue
     runInAction(() => (this.value = savedValue))
   }
@@ -68,7 +68,7 @@ export class PersistedValue {
       this.#savedValue = value
       return true
     } catch (error) {
-      if (revertsOnFailure) this.#adoptValue(this.#savedValue)
+      if (revertsOnFailure) this.#applySavedValue(this.#savedValue)
       messages.showWriteError(error)
       return false
     }

@@ -36,7 +36,7 @@ export class SessionStore {
   }
 
   /**
-   * Finish is where Next was, so one tap too many must be reversible. The message of a failed write has no Undo, so
+   * Finish replaces the Next button, so an extra tap must be reversible. The message of a failed write has no Undo, so
    * in that case the progress is restored.
    */
   async finishCooking(recipe) {

@@ -56,7 +56,7 @@ export class TimerStore {
   /** `fields` needs `label` and `durationSec`. Returns false at the timer limit. */
   startTimer(fields) {
     const id = this.#dependencies.services.device.createId()
-    return this.#admitTimer(timerState.startTimer({ ...fields, id }, Date.now()))
+    return this.#upsertTimer(timerState.startTimer({ ...fields, id }, Date.now()))
   }
 
   pressChip(chip) {
@@ -85,7 +85,7 @@ export class TimerStore {
   cancelTimer(timerId) {
     const timer = this.getTimer(timerId)
     if (!this.dismissTimer(timerId)) return
-    const onUndo = () => this.#admitTimer(timerState.advanceTimer(timer, Date.now()))
+    const onUndo = () => this.#upsertTimer(timerState.advanceTimer(timer, Date.now()))
     this.#dependencies.messages.showMessage('timers.cancelled', { icon: 'timer-off-outline', onUndo })
   }
 
@@ -118,11 +118,11 @@ export class TimerStore {
   #applyTransition(timerId, transitionTimer) {
     this.advanceTimers()
     const timer = this.getTimer(timerId)
-    return timer !== null && this.#admitTimer(transitionTimer(timer, Date.now()))
+    return timer !== null && this.#upsertTimer(transitionTimer(timer, Date.now()))
   }
 
-  // Every change passes through here, which enforces the limit and the distinct colors.
-  #admitTimer(timer) {
+  // Every user action on a timer calls this method, which enforces the timer limit and distinct colors.
+  #upsertTimer(timer) {
     this.advanceTimers()
     const otherTimers = this.visibleTimers.filter(other => other.id !== timer.id)
     const color = timerState.isTimerActive(timer) ? timerState.findFreeColor(otherTimers, timer.color) : timer.color

@@ -12,7 +12,7 @@ function convertEntry({ externalId, recipe, note, isFavorite }, { services, i18n
     title: recipe.title ?? i18n.t('recipe.untitled'),
     language: recipe.language ?? settings.language,
   }
-  // The other app's id becomes ours, so that a second import recognizes the recipe.
+  // externalId becomes the recipe id, so that a second import recognizes the recipe.
   const fields = { id: externalId, source: 'pasted', createdAt: nowMs, updatedAt: nowMs }
   return {
     recipe: buildUserRecipe(parsedRecipe, { ...fields, foodIndex, createId: services.device.createId }),

@@ -1,6 +1,4 @@
-import { QUICK_MAX_MINUTES } from '../../app/domain/recipe/enums'
-
-const NON_VEGETARIAN_FLAGS = ['meat', 'fish']
+import { NON_VEGETARIAN_FLAGS, QUICK_MAX_MINUTES } from '../../app/domain/recipe/enums'
 
 export function* checkQuickSupperTime({ chapter, totalMinutes }) {
   if (chapter === 'quick-suppers' && totalMinutes > QUICK_MAX_MINUTES) {

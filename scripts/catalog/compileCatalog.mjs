@@ -1,17 +1,17 @@
 import { createHash } from 'node:crypto'
 import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
-import { mapLanguages } from './mapLanguages.mjs'
+import { isSingular } from '../../app/domain/food/getIngredientName'
+import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
 
 function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
   const { amount, unit, food } = row
-  const isSingular = unit === 'piece' && amount <= 1
   const preparations = row.preparationIds.map(id => preparationsById.get(id))
   const joinPreparations = language => preparations.map(preparation => preparation[language]).join(', ')
   return {
     id: `${recipeId}:${row.id}`,
     amount,
     unit,
-    name: mapLanguages(language => food[language].at(isSingular ? 0 : -1)),
+    name: mapLanguages(language => food[language].at(isSingular(row) ? 0 : -1)),
     note: preparations.length > 0 ? mapLanguages(joinPreparations) : null,
     group: row.group ? mapLanguages(language => groupsById.get(row.group)[language]) : null,
     foodId: food.id,

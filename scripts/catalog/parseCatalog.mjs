@@ -1,6 +1,6 @@
 import { findDurations } from '../../app/domain/duration/findDurations'
 import { AISLES, CHAPTERS } from '../../app/domain/recipe/enums'
-import { mapLanguages } from './mapLanguages.mjs'
+import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
 import { parseDictionary, parseList, parseSourceFile } from './parseSourceFile.mjs'
 import { createProblem } from './problems.mjs'
 import { collectionSchema, foodSchema, localizedSchema, recipeSchema } from './schemas.mjs'

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { LANGUAGES, YIELD_UNITS } from '../../app/domain/recipe/enums'
-import { mapLanguages } from './mapLanguages.mjs'
+import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
 
 const REGION_NAMES = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' })
 

@@ -1,5 +1,6 @@
+import { splitUnicodeWords } from '../../app/domain/text/splitUnicodeWords'
 import { createProblem } from './problems.mjs'
-import { getFoodWords, splitWords } from './words.mjs'
+import { getFoodWords } from './words.mjs'
 
 const SIMILARITY_THRESHOLD = 0.35
 const MIN_UNIQUE_STEP_PERCENT = 90
@@ -9,7 +10,7 @@ const FOOD_MASK = '*'
 function maskSteps(recipe) {
   const foodWords = getFoodWords(recipe)
   return recipe.steps.map(step =>
-    splitWords(step.en)
+    splitUnicodeWords(step.en)
       .map(word => (foodWords.has(word) ? FOOD_MASK : word))
       .filter((word, index, words) => word !== FOOD_MASK || words[index - 1] !== FOOD_MASK),
   )

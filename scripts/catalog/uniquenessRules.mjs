@@ -1,13 +1,13 @@
 import { LANGUAGES } from '../../app/domain/recipe/enums'
+import { splitUnicodeWords } from '../../app/domain/text/splitUnicodeWords'
 import { createProblem, findDuplicateKeyProblems } from './problems.mjs'
-import { splitWords } from './words.mjs'
 
 function findDuplicateIdsAndNames(entries, nameField, getNames) {
   return [
     ...findDuplicateKeyProblems(entries, 'id', entry => [entry.id]),
     ...LANGUAGES.flatMap(language =>
       findDuplicateKeyProblems(entries, `${language} ${nameField}`, entry =>
-        getNames(entry, language).map(name => splitWords(name).join(' ')),
+        getNames(entry, language).map(name => splitUnicodeWords(name).join(' ')),
       ),
     ),
   ]

@@ -1,14 +1,9 @@
 import { foldText } from '../../app/domain/text/foldText'
-
-const WORD = /[\p{L}\p{N}]+/gu
-
-export function splitWords(text) {
-  return foldText(text).match(WORD) ?? []
-}
+import { splitUnicodeWords } from '../../app/domain/text/splitUnicodeWords'
 
 /** Returns the Set of folded words in the English names of the foods of `recipe`. */
 export function getFoodWords(recipe) {
-  return new Set(recipe.ingredients.flatMap(row => row.food?.en ?? []).flatMap(splitWords))
+  return new Set(recipe.ingredients.flatMap(row => row.food?.en ?? []).flatMap(splitUnicodeWords))
 }
 
 /** Returns whether `prefix` occurs at the start of `text` or after a space, ignoring case and diacritics. */

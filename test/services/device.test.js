@@ -30,12 +30,16 @@ test('getLocale returns the known language codes in order and the first measurem
   expect(device.getLocale()).toEqual({ languageCodes: ['tr', 'en'], measurementSystem: 'metric' })
 })
 
-test('the version, ids and clipboard text come from their libraries', async () => {
-  expect([device.appVersion, device.createId(), await device.readClipboardText()]).toEqual([
-    '1.2.3',
-    'uuid-1',
-    '2 eggs',
-  ])
+test('appVersion comes from the app configuration', () => {
+  expect(device.appVersion).toBe('1.2.3')
+})
+
+test('createId returns a random UUID', () => {
+  expect(device.createId()).toBe('uuid-1')
+})
+
+test('readClipboardText resolves to the clipboard string', async () => {
+  expect(await device.readClipboardText()).toBe('2 eggs')
 })
 
 test.each([

@@ -13,8 +13,11 @@ jest.mock('expo-camera', () => ({
   },
 }))
 
-test('the camera permission is read and requested', async () => {
+test('getCameraPermission returns the current state', async () => {
   expect(await photos.getCameraPermission()).toBe('undetermined')
+})
+
+test('requestCameraPermission returns the result of the prompt', async () => {
   expect(await photos.requestCameraPermission()).toBe('denied')
 })
 

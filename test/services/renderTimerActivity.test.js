@@ -67,9 +67,10 @@ test.each([1, 2, 3, 4, 5, 6])('%d timers fit the 160 pt Lock Screen height', tim
   expect(rowsHeight + spacing * (timerCount - 1) + paddingHeight).toBeLessThanOrEqual(160)
 })
 
-test('the Dynamic Island shows the nearest timer when compact and four when expanded', () => {
-  const { compactTrailing, expandedBottom } = renderLayout(buildSixTimers())
+test('the compact Dynamic Island shows the nearest timer', () => {
+  expect(getTexts(renderLayout(buildSixTimers()).compactTrailing)).toEqual([1_800_000_000_000])
+})
 
-  expect(getTexts(compactTrailing)).toEqual([1_800_000_000_000])
-  expect(findProps(expandedBottom, ProgressView)).toHaveLength(4)
+test('the expanded Dynamic Island shows four timers', () => {
+  expect(findProps(renderLayout(buildSixTimers()).expandedBottom, ProgressView)).toHaveLength(4)
 })

@@ -85,7 +85,7 @@ describe('folded with two running timers', () => {
   test.each([
     ['paused', () => stores.timers.pauseTimer(nearestId)],
     ['finished', () => suspendApp(stores, 120_000)],
-  ])('after an unfold, a %s timer gives way to the running one', async (_, stopTimer) => {
+  ])('after an unfold, a %s timer is replaced by the running one', async (_, stopTimer) => {
     await stopTimer()
 
     refoldDevice()

@@ -74,10 +74,10 @@ describe('scheduling', () => {
   test.each([
     ['a launch', relaunchStores],
     ['a return to the foreground', suspendApp],
-  ])('%s restores a missing notification and cancels a stray one', async (_, leaveApp) => {
+  ])('%s restores a missing notification and cancels an orphaned one', async (_, leaveApp) => {
     const { stores, service, timerId } = await launchWithTimer()
     await service.cancelNotification(timerId)
-    await service.scheduleNotification({ id: 'stray', endsAt: START_TIME_MS + 30_000 })
+    await service.scheduleNotification({ id: 'orphan', endsAt: START_TIME_MS + 30_000 })
 
     await leaveApp(stores, 1000)
 

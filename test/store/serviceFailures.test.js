@@ -61,7 +61,7 @@ async function launchWithFailure(methodPath, failCall) {
 }
 
 /** Uses every optional service, and resolves to the labels of the timers that rang. */
-async function cookDish(stores) {
+async function callOptionalServices(stores) {
   const { purchase, voice, device, notifications, timers, alarm } = stores
   await purchase.purchaseApp()
   await voice.toggleVoice()
@@ -86,7 +86,7 @@ describe.each([
   test.each(OPTIONAL_METHODS)('%s does not prevent buying the app and timing a dish', async methodPath => {
     const { stores, failingMethod } = await launchWithFailure(methodPath, failCall)
 
-    expect(await cookDish(stores)).toEqual(['2 s'])
+    expect(await callOptionalServices(stores)).toEqual(['2 s'])
     expect(stores.purchase.isUnlocked).toBe(true)
     expect(failingMethod).toHaveBeenCalled()
     await stores.disposeStores()
@@ -128,7 +128,7 @@ describe.each([
 test('an error in isInForeground does not prevent timing a dish', async () => {
   const { stores } = await launchWithFailure('device.isInForeground', throwError)
 
-  expect(await cookDish(stores)).toEqual(['2 s'])
+  expect(await callOptionalServices(stores)).toEqual(['2 s'])
 })
 
 test('an error in createId reaches the caller before any state changes', async () => {

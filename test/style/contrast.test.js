@@ -39,7 +39,7 @@ describe.each(Object.entries({ linenPalette, darkLinenPalette, ironPalette }))('
     expect(computeContrast(palette[tone], palette[fill])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST)
   })
 
-  test.each(Object.entries(palette.timerColors))('timer color %s stands out from its track', (_, color) => {
+  test.each(Object.entries(palette.timerColors))('timer color %s meets WCAG AA on its track', (_, color) => {
     expect(computeContrast(color, palette.control)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST)
   })
 
@@ -57,6 +57,9 @@ test.each(Object.entries(linenPalette.timerColors))('the digits on a running %s 
   expect(computeContrast(linenPalette.onAccent, color)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST)
 })
 
-test.each(Object.entries({ ...CHAPTER_EMBLEMS, ...COLLECTION_EMBLEMS }))('the %s emblem stands out', (_, { color }) => {
-  expect(computeContrast(linenPalette.onAccent, color)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST)
-})
+test.each(Object.entries({ ...CHAPTER_EMBLEMS, ...COLLECTION_EMBLEMS }))(
+  'the %s emblem meets WCAG AA',
+  (_, { color }) => {
+    expect(computeContrast(linenPalette.onAccent, color)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST)
+  },
+)

@@ -35,8 +35,8 @@ export function failWrites(testDatabase) {
 /** Blocks the next statement that matches `pattern`, until the returned function is called. */
 export function blockStatement(testDatabase, pattern) {
   let releaseStatement
-  const release = new Promise(resolve => (releaseStatement = resolve))
-  testDatabase.setInterceptor(sql => pattern.test(sql) && release)
+  const releasePromise = new Promise(resolve => (releaseStatement = resolve))
+  testDatabase.setInterceptor(sql => pattern.test(sql) && releasePromise)
   return releaseStatement
 }
 

@@ -7,9 +7,7 @@ import { createFakePhotos, fakeTextRecognizer } from '../../dev/fakes/fakeScanni
 import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
 import { createTestServices } from './createTestServices'
 import { START_TIME_MS } from './startTime'
-import { TEST_SEED } from './testCatalog'
-
-const NAMED_RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'scottish-shortbread']
+import { NAMED_RECIPE_IDS, TEST_SEED } from './testCatalog'
 
 /** The built-in recipes that tests open by title. None of them matches Quick-25. */
 export const NAMED_RECIPES = TEST_SEED.recipes.filter(recipe => NAMED_RECIPE_IDS.includes(recipe.id))

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import { CHAPTERS } from '../../app/domain/recipe/enums'
 
-const NAMED_RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'scottish-shortbread']
+export const NAMED_RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'scottish-shortbread']
 const RECIPES_PER_CHAPTER = 2
 
 function selectTestRecipes(recipes) {

@@ -7,7 +7,7 @@ export const MAX_BACKUP_MEGABYTES = 100
 const BACKUP_FORMAT = 'simmerfold-backup'
 const BACKUP_VERSION = 1
 
-export class BackupError extends Error {
+class BackupError extends Error {
   constructor(code, fieldPath = null) {
     super(`Backup rejected with code ${code}, fieldPath ${fieldPath}`)
     this.code = code

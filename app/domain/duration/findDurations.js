@@ -1,10 +1,9 @@
 import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { foldText } from '../text/foldText'
+import { isValidTimerDuration } from '../timer/timerState'
 import { DURATION_CONJUNCTIONS } from './durationVocabulary'
 import { findDurationTerms } from './findDurationTerms'
 
-const MIN_SECONDS = 1
-const MAX_SECONDS = 24 * 3600
 const CONJUNCTION_PATTERN = new RegExp(String.raw`^\s{0,2}(?:${buildPhraseSource(DURATION_CONJUNCTIONS)}\s{0,2})?$`)
 const RANGE_SEPARATOR_PATTERN = new RegExp(`^${RANGE_SEPARATOR_SOURCE}$`)
 
@@ -33,6 +32,6 @@ function mergeTerms(text, terms, combineSeconds) {
 export function findDurations(text) {
   const compoundTerms = mergeTerms(text, findDurationTerms(text), addSmallerUnit)
   return mergeTerms(text, compoundTerms, getUpperBound)
-    .filter(({ seconds }) => seconds >= MIN_SECONDS && seconds <= MAX_SECONDS)
+    .filter(({ seconds }) => isValidTimerDuration(seconds))
     .map(({ start, end, seconds }) => ({ start, end, seconds: Math.round(seconds) }))
 }

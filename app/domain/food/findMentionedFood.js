@@ -11,7 +11,7 @@ function removeClause(words, { clauseWords, isClauseFirst }) {
   return isClauseFirst ? words.slice(clauseIndex + 1) : words.slice(0, clauseIndex)
 }
 
-// In "chicken or vegetable stock" the first alternative borrows its noun from the second.
+// In "chicken or vegetable stock" the first alternative shares its noun with the second.
 function listAlternatives(words, { alternativeWords }) {
   const separatorIndex = words.findIndex(word => alternativeWords.includes(word))
   if (separatorIndex === -1) return [words]
@@ -46,7 +46,7 @@ function findLongestMatch(words, vocabulary, findFoodByWords) {
 
 /**
  * Returns the food that `name` describes in `language`, or null. A wrong food would replace the cook's text on the
- * shopping list, so a doubtful match returns null.
+ * shopping list, so an ambiguous match returns null.
  */
 export function findMentionedFood(name, { language, isLanguageKnown, findFoodByWords }) {
   // "Shea butter" must not pass as German "Butter" with an adjective.

@@ -33,7 +33,7 @@ function removeLeadingConnectors(text, { connectors }) {
 }
 
 // Shared text has milliliters that the app added: "2 su bardağı (≈ 400 ml)", or "1 çay kaşığı (5 ml)" for a tsp.
-function absorbDisplayedVolume(reading, language) {
+function removeDisplayedVolume(reading, language) {
   const { quantity, notes } = reading
   if (!quantity.unitLabel || notes.length === 0) return reading
 
@@ -49,7 +49,7 @@ function readLeadingAmount(line, language) {
   const reading = readQuantity(line, language)
   if (!reading) return null
 
-  const { quantity, notes, rest } = absorbDisplayedVolume(reading, language)
+  const { quantity, notes, rest } = removeDisplayedVolume(reading, language)
   const description = removeLeadingConnectors(rest, INGREDIENT_VOCABULARY[language])
   if (!quantity.unitLabel || !MISSING_NAME.test(description)) return { quantity, notes, description }
 

@@ -1,6 +1,6 @@
-export const MIN_STEP_FONT_SIZE = 28
 export const STEP_LINE_HEIGHT_RATIO = 1.4
 
+const MIN_STEP_FONT_SIZE = 28
 const MAX_STEP_FONT_SIZE = 52
 const MIN_CHARACTERS_PER_LINE = 20
 // EB Garamond's mean advance in em, plus an allowance for ragged lines and duration chips.

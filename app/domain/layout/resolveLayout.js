@@ -28,7 +28,7 @@ function findCrease({ hinge, fold, windowSize }, isTabletSized) {
   return isOpen && isTabletSized ? getCenteredCrease(windowSize) : null
 }
 
-function hasRoomForPanes({ direction, offset, size }, { width, height }) {
+function meetsMinPaneSize({ direction, offset, size }, { width, height }) {
   const windowLength = direction === 'row' ? width : height
   return Math.min(offset, windowLength - offset - size) >= MIN_PANE_SIZE
 }
@@ -43,7 +43,7 @@ export function resolveLayout(posture) {
   if (isClosed(posture.hinge, isTabletSized)) return { mode: 'cover', direction: 'column', crease: null }
 
   const foldGeometry = findCrease(posture, isTabletSized)
-  if (foldGeometry && hasRoomForPanes(foldGeometry, posture.windowSize)) {
+  if (foldGeometry && meetsMinPaneSize(foldGeometry, posture.windowSize)) {
     const { direction, ...crease } = foldGeometry
     if (posture.hinge?.status === 'partiallyOpen') {
       return { mode: direction === 'row' ? 'book' : 'tabletop', direction, crease }

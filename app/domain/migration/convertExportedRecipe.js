@@ -53,7 +53,7 @@ function buildRecipe({ title, ingredientText, stepText, yieldText, timeTexts }) 
     yieldUnit: recipeYield?.yieldUnit ?? null,
     totalMinutes: readTotalMinutes(timeTexts),
     language,
-    // The cook has curated these lines, so none is guessed to be a label.
+    // The export already separates its ingredient lines, so only explicit markup identifies a group label.
     ingredients: buildIngredients(ingredientLines, new Set(ingredientLines.filter(isMarkedLabel)), language),
     steps: buildSteps(stepLines),
     removedLines: [],

@@ -34,7 +34,7 @@ async function readRecipe(fileName, { appName, decompress, schema }, readBytes) 
 
 async function openZipArchive(file) {
   const zipEntries = (await listZipEntries(file)).map(entry => ({ ...entry, fileName: getFileName(entry.path) }))
-  // macOS adds a hidden "._" twin of each file when it compresses a directory.
+  // macOS adds a hidden "._" metadata file for each file when it compresses a directory.
   const fileEntries = zipEntries.filter(({ fileName }) => fileName !== '' && !fileName.startsWith('.'))
   if (fileEntries.length === 0) throw createArchiveError('emptyArchive', `${file.name} contains no files`)
 
@@ -79,5 +79,5 @@ export async function openRecipeArchive(file) {
   if (singleRecipe) return openSingleRecipe(file, findExportFormat(singleRecipe.extension))
 
   const isHtml = HTML_SIGNATURE.test(signature) || HTML_FILE_NAME.test(file.name)
-  throw createArchiveError(isHtml ? 'htmlExport' : 'unsupportedFile', `${file.name} is no Paprika or Mela export`)
+  throw createArchiveError(isHtml ? 'htmlExport' : 'unsupportedFile', `${file.name} is not a Paprika or Mela export`)
 }

@@ -3,8 +3,9 @@ import { formatUnitName, inflectUnitName } from './formatQuantity'
 import { getDisplayQuantity } from './getDisplayQuantity'
 import { parseNumber } from './parseNumber'
 import { isRatioInRange } from './ratio'
+import { findMeasure } from './unitLookup'
 import { convertAmount, UNIT_DEFINITIONS } from './units'
-import { AMBIGUOUS_UNITS, findMeasure } from './unitVocabulary'
+import { AMBIGUOUS_UNITS } from './unitVocabulary'
 
 function isSameFood(first, second) {
   if (first.foodId && second.foodId) return first.foodId === second.foodId

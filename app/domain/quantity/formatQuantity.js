@@ -2,8 +2,9 @@ import { formatAmount } from './formatAmount'
 import { formatNumber } from './formatNumber'
 import { getDisplayQuantity } from './getDisplayQuantity'
 import { PINCH_TEASPOONS } from './roundAmount'
+import { findMeasure } from './unitLookup'
 import { UNIT_DEFINITIONS } from './units'
-import { AMBIGUOUS_UNITS, findMeasure, PINCH_NAMES, UNIT_NAMES } from './unitVocabulary'
+import { AMBIGUOUS_UNITS, PINCH_NAMES, UNIT_NAMES } from './unitVocabulary'
 
 function formatRange({ amount, maxAmount }, formatBound) {
   return maxAmount === null ? formatBound(amount) : `${formatBound(amount)}–${formatBound(maxAmount)}`

@@ -2,7 +2,7 @@ import { formatAmount } from './formatAmount'
 import { inflectUnitName } from './formatQuantity'
 import { parseNumber } from './parseNumber'
 import { RANGE_SEPARATOR_SOURCE } from './textScanning'
-import { findUnit } from './unitVocabulary'
+import { findUnit } from './unitLookup'
 
 export const NO_QUANTITY = { amount: null, maxAmount: null, unit: null, unitLabel: null }
 

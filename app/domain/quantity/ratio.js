@@ -5,8 +5,8 @@ export const DIAL_MIN_RATIO = 0.25
 export const DIAL_MAX_RATIO = 4
 export const DIAL_STEP = 0.05
 /** A ratio from "I have …" or from the yield stepper can lie outside the dial's range, within these limits. */
-export const MIN_RATIO = 0.05
-export const MAX_RATIO = 20
+const MIN_RATIO = 0.05
+const MAX_RATIO = 20
 
 const MIN_YIELD = 0.1
 

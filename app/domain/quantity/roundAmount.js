@@ -1,6 +1,6 @@
-import { findMeasure } from './unitVocabulary'
+import { findMeasure } from './unitLookup'
 
-/** Absorbs floating-point error in comparisons and at rounding ties: 50 × 1.15 is 57.49999999999999. */
+/** The tolerance for floating-point error in comparisons and at rounding ties: 50 × 1.15 is 57.49999999999999. */
 export const EPSILON = 1e-9
 export const PINCH_TEASPOONS = 1 / 16
 /** The units that are written with decimals, and their number of fraction digits. Other units use fractions. */

@@ -1,9 +1,9 @@
 import { findDurations } from '../duration/findDurations'
 import { linkIngredientsToFoods } from '../import/linkIngredientsToFoods'
-import { LANGUAGES } from './enums'
+import { mapLanguages } from './mapLanguages'
 
 function fillLanguages(value) {
-  return value === null ? null : Object.fromEntries(LANGUAGES.map(language => [language, value]))
+  return value === null ? null : mapLanguages(() => value)
 }
 
 /**

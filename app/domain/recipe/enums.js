@@ -21,6 +21,8 @@ export const CHAPTERS = [
 // In display order.
 export const AISLES = ['produce', 'dairy', 'meat_fish', 'bakery', 'pantry', 'frozen', 'spices', 'drinks', 'other']
 
+export const NON_VEGETARIAN_FLAGS = ['meat', 'fish']
+
 export const QUICK_MAX_MINUTES = 25
 
 export const YIELD_UNITS = ['serving', 'piece', 'slice', 'loaf', 'jar', 'batch']

@@ -1,4 +1,6 @@
-// An ingredient that is not in the food dictionary could be anything, so it fails both diet filters.
+import { NON_VEGETARIAN_FLAGS } from '../recipe/enums'
+
+// An ingredient that is not in the food dictionary has unknown flags, so it fails both diet filters.
 function createDietPredicate(foods, excludedFlags) {
   const allowedFoods = foods.filter(food => !food.flags.some(flag => excludedFlags.includes(flag)))
   const allowedIds = new Set(allowedFoods.map(food => food.id))
@@ -17,7 +19,7 @@ export function buildSearchIndex(segments, foods) {
     titleOrder: [...titleKeys.keys()].sort((first, second) => (titleKeys[first] < titleKeys[second] ? -1 : 1)),
     titleFields: segments.map(segment => segment.titleField),
     ingredientFields: segments.map(segment => segment.ingredientField),
-    isVegetarian: createDietPredicate(foods, ['meat', 'fish']),
+    isVegetarian: createDietPredicate(foods, NON_VEGETARIAN_FLAGS),
     isPorkFree: createDietPredicate(foods, ['pork']),
   }
 }

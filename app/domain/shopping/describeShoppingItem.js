@@ -17,7 +17,7 @@ function getItemName(item, { language, foodIndex }) {
   return food.listName[language] ?? (item.unit === 'piece' && !item.unitLabel ? forms[0] : forms.at(-1))
 }
 
-/** Returns a line's `name`, its displayed `quantity`, that as `quantityText`, and both together as `text`. */
+/** Returns a line's `name`, its displayed `quantity`, its formatted `quantityText`, and the whole line as `text`. */
 export function describeShoppingItem(item, { language, unitSystem, foodIndex }) {
   const hasOnlyTypedAmounts = item.contributions.every(contribution => contribution.recipeId === null)
   const options = {

@@ -18,7 +18,7 @@ function findCountedName(food, unitLabel, language) {
 }
 
 // The dictionary counts garlic as "garlic clove", so "2 cloves garlic" is two plain pieces of that food.
-function absorbCountingNoun(entry, foodIndex) {
+function mergeUnitLabelIntoName(entry, foodIndex) {
   const food = entry.unitLabel && foodIndex.getFood(entry.foodId)
   const isCountable = food && food.names.en.length > 1
   if (!isCountable) return entry
@@ -41,10 +41,10 @@ export function createRecipeEntries(recipe, { ratio, language, foodIndex }) {
       unitLabel,
       recipeId: recipe.id,
     }))
-    .map(entry => absorbCountingNoun(entry, foodIndex))
+    .map(entry => mergeUnitLabelIntoName(entry, foodIndex))
 }
 
-/** Only an exact food name merges with that food. A longer name such as "organic milk" just borrows its aisle. */
+/** Only an exact food name merges with that food. A longer name such as "organic milk" takes only its aisle. */
 export function resolveTypedName(name, { language, foodIndex }) {
   const food = foodIndex.findFoodByExactName(name, language)
   const foodId = food?.id ?? null
@@ -56,5 +56,5 @@ export function createTypedEntry(text, { language, foodIndex }) {
   const { name, note, amount, maxAmount, unit, unitLabel } = parseIngredientLine(text, language)
   const typedName = amount === null ? text.trim() : [name, note].filter(Boolean).join(', ')
   const nameFields = resolveTypedName(typedName, { language, foodIndex })
-  return absorbCountingNoun({ ...nameFields, amount, maxAmount, unit, unitLabel, recipeId: null }, foodIndex)
+  return mergeUnitLabelIntoName({ ...nameFields, amount, maxAmount, unit, unitLabel, recipeId: null }, foodIndex)
 }

@@ -60,7 +60,7 @@ export function reorderItems(items, orderedIds) {
   })
 }
 
-/** An amount that the user typed replaces every contribution, so that removing a recipe leaves it alone. */
+/** An amount that the user typed replaces every contribution, so that removing a recipe leaves it unchanged. */
 export function replaceQuantity(item, { amount, maxAmount, unit, unitLabel }) {
   return applyContributions({ ...item, unit, unitLabel }, [{ recipeId: null, amount, maxAmount }])
 }

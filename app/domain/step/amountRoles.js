@@ -1,5 +1,5 @@
 import { UNIT_DEFINITIONS } from '../quantity/units'
-import { findMeasure } from '../quantity/unitVocabulary'
+import { findMeasure } from '../quantity/unitLookup'
 import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 import { findCountedIngredient, findMeasuredIngredients, mentionsIngredient } from './ingredientMentions'

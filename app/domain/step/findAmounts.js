@@ -2,8 +2,8 @@ import { NUMBER_WORDS, parseNumberPhrase } from '../quantity/numberWords'
 import { NUMBER_SOURCE } from '../quantity/parseNumber'
 import { MIN_AMOUNT } from '../quantity/roundAmount'
 import { findFoldedMatches, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
-import { findUnit, UNIT_SOURCE } from '../quantity/unitVocabulary'
-import { LANGUAGES } from '../recipe/enums'
+import { findUnit, UNIT_SOURCE } from '../quantity/unitLookup'
+import { mapLanguages } from '../recipe/mapLanguages'
 import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
 
 // A Turkish possessive ending on a unit's full name: "100 gramını".
@@ -24,7 +24,7 @@ function compileNumberPattern(language) {
   return new RegExp(parts.join(''), 'g')
 }
 
-const NUMBER_PATTERNS = Object.fromEntries(LANGUAGES.map(language => [language, compileNumberPattern(language)]))
+const NUMBER_PATTERNS = mapLanguages(compileNumberPattern)
 const UNIT_PATTERN = new RegExp(
   String.raw`^(?:(?<hyphen>-)|\s{0,2})(?<unit>${UNIT_SOURCE})(?:(?<sizeEnding>${SIZE_ENDING})|(?![a-z])|${POSSESSIVE_ENDING})`,
   'g',

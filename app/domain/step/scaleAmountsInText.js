@@ -1,7 +1,7 @@
 import { splitFoldedWords } from '../food/foodWords'
 import { getIngredientName } from '../food/getIngredientName'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
-import { findMeasure } from '../quantity/unitVocabulary'
+import { findMeasure } from '../quantity/unitLookup'
 import { foldText } from '../text/foldText'
 import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
 import { countsProducedShapes } from './amountRoles'

@@ -1,6 +1,6 @@
 import { findDurations } from '../duration/findDurations'
 import { parseNumber } from '../quantity/parseNumber'
-import { MAX_TIMER_SECONDS } from './timerState'
+import { isValidTimerDuration } from './timerState'
 
 const COUNTDOWN_FORMAT = /^\d{1,3}(:[0-5]\d){1,2}$/
 
@@ -14,5 +14,5 @@ function parseSeconds(text, language) {
 /** Reads minutes ("7,5"), a countdown ("7:30") or words ("90 sec"). Returns null outside 1 second to 24 hours. */
 export function parseTimerDuration(text, language) {
   const seconds = parseSeconds(text.trim(), language)
-  return seconds >= 1 && seconds <= MAX_TIMER_SECONDS ? seconds : null
+  return isValidTimerDuration(seconds) ? seconds : null
 }

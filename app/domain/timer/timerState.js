@@ -1,7 +1,12 @@
 export const TIMER_COLORS = ['ember', 'teal', 'saffron', 'plum', 'basil', 'indigo']
-export const MAX_TIMER_SECONDS = 24 * 60 * 60
+const MIN_TIMER_SECONDS = 1
+const MAX_TIMER_SECONDS = 24 * 60 * 60
 
 const EXTENSION_SECONDS = 60
+
+export function isValidTimerDuration(seconds) {
+  return seconds >= MIN_TIMER_SECONDS && seconds <= MAX_TIMER_SECONDS
+}
 
 export function isTimerActive(timer) {
   return timer.state === 'running' || timer.state === 'paused'
@@ -52,7 +57,7 @@ export function cancelTimer(timer) {
   return { ...timer, state: 'cancelled', endsAt: null }
 }
 
-/** Applies the passage of time. Returns `timer` itself while it is merely counting down. */
+/** Applies the passage of time. Returns `timer` itself if no field changes. */
 export function advanceTimer(timer, nowMs) {
   // After the clock is set back, a done timer would otherwise ring until endsAt recurs.
   if (timer.state === 'done' && timer.endsAt > nowMs) return { ...timer, endsAt: nowMs }

@@ -1,4 +1,5 @@
-import { matchVoiceCommand, splitWords } from './matchVoiceCommand'
+import { splitUnicodeWords } from '../text/splitUnicodeWords'
+import { matchVoiceCommand } from './matchVoiceCommand'
 
 // The word range of the last utterance that was read, and whether it was a command.
 export const EMPTY_SEGMENT = { startIndex: 0, endIndex: 0, isCommand: false }
@@ -24,7 +25,7 @@ function readUtterance(segment, words, language) {
  * Returns `{ utterance, command, segment }`; `command` is null unless the new words are a command.
  */
 export function consumeTranscript(segment, { transcript, isFinal }, language) {
-  const words = transcript.split(/\s+/).filter(word => splitWords(word).length > 0)
+  const words = transcript.split(/\s+/).filter(word => splitUnicodeWords(word).length > 0)
   const result = readUtterance(segment, words, language)
   return isFinal ? { ...result, segment: EMPTY_SEGMENT } : result
 }

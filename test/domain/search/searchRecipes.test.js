@@ -73,14 +73,14 @@ test('a whole word ranks before part of a word', () => {
 })
 
 test('matches rank from a whole title word down to part of an ingredient', () => {
-  const withIngredient = name => ({ source: 'manual', ...listIngredients(`1 ${name}`) })
+  const buildIngredientFields = name => ({ source: 'manual', ...listIngredients(`1 ${name}`) })
   const recipes = {
-    A: withIngredient('azorb'),
-    B: withIngredient('zorba'),
+    A: buildIngredientFields('azorb'),
+    B: buildIngredientFields('zorba'),
     'C azorb': {},
     'D zorba': {},
-    E: withIngredient('zorb'),
-    'F azorb': withIngredient('zorb'),
+    E: buildIngredientFields('zorb'),
+    'F azorb': buildIngredientFields('zorb'),
     'G zorb': {},
   }
 

@@ -1,8 +1,8 @@
 import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
-import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
-import { LANGUAGES } from '../../recipe/enums'
+import { UNIT_SOURCE } from '../../quantity/unitLookup'
+import { mapLanguages } from '../../recipe/mapLanguages'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import { compilePrefix } from './takePrefix'
 
@@ -41,4 +41,4 @@ function compileVocabulary(language) {
   }
 }
 
-export const QUANTITY_PATTERNS = Object.fromEntries(LANGUAGES.map(language => [language, compileVocabulary(language)]))
+export const QUANTITY_PATTERNS = mapLanguages(compileVocabulary)

@@ -1,7 +1,7 @@
 import { parseNumberPhrase } from '../../quantity/numberWords'
 import { MIN_AMOUNT } from '../../quantity/roundAmount'
 import { convertAmount, UNIT_DEFINITIONS } from '../../quantity/units'
-import { findUnit, UNIT_SOURCE } from '../../quantity/unitVocabulary'
+import { findUnit, UNIT_SOURCE } from '../../quantity/unitLookup'
 import { hasDigit } from '../line/lineShapes'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import {
@@ -51,14 +51,14 @@ function readUnit(text, language) {
 }
 
 // The measurement patterns are slow to compile, and few lines have a second number.
-function takeAside(text, measurementPattern) {
+function takeMeasurementNote(text, measurementPattern) {
   if (OPENING_BRACKET.test(text)) return takePrefix(text, PARENTHESIS_PREFIX)
   return hasDigit(text) ? takePrefix(text, measurementPattern) : null
 }
 
 // A package size or a second amount: "(14 oz)", "14-ounce", "/3½ oz".
-function readAside(text, measurementPattern) {
-  const match = takeAside(text, measurementPattern)
+function readMeasurementNote(text, measurementPattern) {
+  const match = takeMeasurementNote(text, measurementPattern)
   return match ? { notes: [match.prefix.replace(NOTE_DELIMITERS, '')], rest: match.rest } : { notes: [], rest: text }
 }
 
@@ -68,7 +68,7 @@ function readTerm(text, language) {
   if (!number) return null
 
   const multiplier = takePrefix(number.rest, MULTIPLIER_PREFIX)
-  const size = readAside(multiplier?.rest ?? number.rest, SIZE_PREFIX)
+  const size = readMeasurementNote(multiplier?.rest ?? number.rest, SIZE_PREFIX)
   const unit = readUnit(size.rest, language)
   if (!unit && !multiplier && NON_AMOUNT_SUFFIX.test(number.suffix)) return null
 
@@ -121,11 +121,11 @@ export function readQuantity(text, language) {
   const reading = readSecondTerm(first, language) ?? { ...first, amount: first.value * first.factor, maxAmount: null }
   const { amount, maxAmount, unit, unitLabel, hasUnit } = reading
   const qualifier = takePrefix(reading.rest, QUANTITY_PATTERNS[language].qualifier)
-  const aside = readAside(qualifier?.rest ?? reading.rest, SECOND_AMOUNT_PREFIX)
+  const secondAmount = readMeasurementNote(qualifier?.rest ?? reading.rest, SECOND_AMOUNT_PREFIX)
   return {
     quantity: { amount, maxAmount, unit, unitLabel },
     hasUnit,
-    notes: [approximation?.prefix, ...reading.notes, qualifier?.prefix, ...aside.notes].filter(Boolean),
-    rest: aside.rest,
+    notes: [approximation?.prefix, ...reading.notes, qualifier?.prefix, ...secondAmount.notes].filter(Boolean),
+    rest: secondAmount.rest,
   }
 }

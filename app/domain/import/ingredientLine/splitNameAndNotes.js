@@ -1,15 +1,15 @@
 import { isDescriptor, splitFoldedWords } from '../../food/foodWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, findFoldedMatches } from '../../quantity/textScanning'
-import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
-import { LANGUAGES } from '../../recipe/enums'
+import { UNIT_SOURCE } from '../../quantity/unitLookup'
+import { mapLanguages } from '../../recipe/mapLanguages'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 
 const PARENTHESIS = /\(((?:[^()]|\([^()]*\))*)\)/g
 const NESTED_PARENTHESIS = /^\(([^()]*)\)$/
 const CLAUSE_SEPARATOR = /,(?!\d)|;|: | [-–—] /g
 const EDGE_PUNCTUATION = /^[\s,;:–—-]+|(?<![\s,;:–—-])[\s,;:–—-]+$/g
-const MAX_ADJECTIVE_COUNT = 3
+const MAX_SEPARATOR_COUNT = 3
 const MAX_DESCRIPTION_LENGTH = 60
 // "sugar 200 g" after "1 cup": the second amount scales only as part of the note.
 const SECOND_AMOUNT = `${NUMBER_SOURCE} ?${UNIT_SOURCE}$`
@@ -19,7 +19,7 @@ function compileRemarks(language) {
   return new RegExp(` (?:${remark}(?![a-z])|${SECOND_AMOUNT})`, 'g')
 }
 
-const REMARK_PATTERNS = Object.fromEntries(LANGUAGES.map(language => [language, compileRemarks(language)]))
+const REMARK_PATTERNS = mapLanguages(compileRemarks)
 
 export function trimPunctuation(text) {
   return text.replace(EDGE_PUNCTUATION, '')
@@ -34,7 +34,7 @@ function startsNote(text, index, { language, hasAmount }) {
 
 function findNoteIndex(text, options) {
   const separator = [...text.matchAll(CLAUSE_SEPARATOR)]
-    .slice(0, MAX_ADJECTIVE_COUNT)
+    .slice(0, MAX_SEPARATOR_COUNT)
     .find(({ index }) => startsNote(text, index, options))
   const [remark] = findFoldedMatches(text, REMARK_PATTERNS[options.language])
   return Math.min(separator?.index ?? text.length, remark?.start ?? text.length)

@@ -20,7 +20,7 @@ function isShortCommand(words) {
 }
 
 /** Returns whether a classified `line` is a sentence that opens with a label such as "Tip:" or "Storage:". */
-export function isAside({ words }) {
+export function isLabeledNote({ words }) {
   return PHRASES.endHeadings.matchesStart(words) && !PHRASES.nonHeadings.matchesStart(words)
 }
 
@@ -28,7 +28,7 @@ export function isAside({ words }) {
 export function isInstruction(line) {
   const { kind, words, isNumbered, endsSentence } = line
   if (kind === 'ingredient') return endsSentence && (isNumbered || hasVerb(words))
-  if (kind === 'sentence') return isNumbered || (hasVerb(words) && !isAside(line))
+  if (kind === 'sentence') return isNumbered || (hasVerb(words) && !isLabeledNote(line))
   if (kind !== 'phrase') return false
   return isNumbered || (words.length >= MIN_CLAUSE_WORDS ? hasVerb(words) : isShortCommand(words))
 }

@@ -1,8 +1,8 @@
-// Every test in this file takes folded text.
+// Every predicate in this file takes folded text.
 import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
-import { UNIT_SOURCE } from '../../quantity/unitVocabulary'
+import { UNIT_SOURCE } from '../../quantity/unitLookup'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import { buildVocabularySource, PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
 import { TIME_UNIT } from './factPatterns'

@@ -1,4 +1,4 @@
-import { findUnit } from '../../quantity/unitVocabulary'
+import { findUnit } from '../../quantity/unitLookup'
 import { foldText } from '../../text/foldText'
 import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 import { classifyLine } from './classifyLine'

@@ -1,4 +1,4 @@
-import { isAside, isInstruction } from '../line/isInstruction'
+import { isLabeledNote, isInstruction } from '../line/isInstruction'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_BLOCK_LINES = 300
@@ -13,7 +13,7 @@ const NESTED_KINDS = ['stepHeading', 'ingredient']
 const SCORES = { maxInstructionCount: 5, heading: 3, plainHeading: 2, adjacent: 8 }
 
 function isText(line) {
-  return (line.kind === 'phrase' || line.kind === 'sentence') && !isAside(line)
+  return (line.kind === 'phrase' || line.kind === 'sentence') && !isLabeledNote(line)
 }
 
 function startsOtherSection({ kind, words }) {

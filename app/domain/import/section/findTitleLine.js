@@ -16,10 +16,10 @@ const MAX_STEM_LENGTH = 5
 // Each feature is between 0 and 1. The weights are a softmax regression on labelled pages, rounded to halves.
 const FEATURE_WEIGHTS = {
   recipeWordCount: 3.5,
-  recipeWordShare: 1.5,
-  proseWordShare: 2,
-  isQuoted: 2.5,
-  nearness: 3,
+  recipeWordRatio: 1.5,
+  proseWordRatio: 2,
+  isRepeated: 2.5,
+  proximity: 3,
   precedesControlOrFact: 2,
   precedesFactList: 2.5,
   precedesByline: 1.5,
@@ -64,7 +64,7 @@ const isFact = line => line.kind === 'fact'
 function getPositionFeatures(index, lines) {
   const nextLines = lines.slice(index + 1, index + 1 + WINDOW_LINE_COUNTS.adjacent)
   return {
-    nearness: NEAR_LINE_COUNT / (NEAR_LINE_COUNT + lines.length - index),
+    proximity: NEAR_LINE_COUNT / (NEAR_LINE_COUNT + lines.length - index),
     precedesControlOrFact: nextLines.some(line => line.kind === 'control' || isFact(line)),
     precedesFactList: getMatchRatio(lines.slice(index + 1, index + 1 + WINDOW_LINE_COUNTS.factsAfter), isFact, 2),
     precedesByline: nextLines.some(({ words }) => PHRASES.factLabels.matchesStart(words)),
@@ -80,12 +80,12 @@ function getWordingFeatures(index, { lines, stemsByLine, keys, proseStems, recip
   const [line, stems, key] = [lines[index], stemsByLine[index], keys[index]]
   // A German compound holds several words.
   const partCount = stems.length + line.words.filter(word => word.length >= MIN_COMPOUND_LENGTH).length
-  const isQuotedBy = (otherKey, otherIndex) => otherIndex !== index && otherKey.includes(key)
+  const isRepeatedIn = (otherKey, otherIndex) => otherIndex !== index && otherKey.includes(key)
   return {
     recipeWordCount: getMatchRatio(stems, stem => recipeStems.has(stem), 2),
-    recipeWordShare: getMatchRatio(stems, stem => recipeStems.has(stem), stems.length),
-    proseWordShare: getMatchRatio(stems, stem => proseStems.has(stem), stems.length),
-    isQuoted: partCount > 1 && getMatchRatio(keys, isQuotedBy, 2),
+    recipeWordRatio: getMatchRatio(stems, stem => recipeStems.has(stem), stems.length),
+    proseWordRatio: getMatchRatio(stems, stem => proseStems.has(stem), stems.length),
+    isRepeated: partCount > 1 && getMatchRatio(keys, isRepeatedIn, 2),
     isShort: Math.max(0, 3 - partCount) / 2,
     isLong: line.words.length > USUAL_TITLE_WORDS,
     isSentence: line.endsSentence,

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../../app/domain/recipe/enums'
+import { LANGUAGES } from './enums'
 
 /** Returns `{ en, tr, de }` with the result of `getValue(language)` for each language. */
 export function mapLanguages(getValue) {

@@ -1,4 +1,4 @@
-import { findMeasure, findUnit } from '../../../app/domain/quantity/unitVocabulary'
+import { findMeasure, findUnit } from '../../../app/domain/quantity/unitLookup'
 
 test.each([
   ['Tbsp.', 'en', 'tbsp', 1],
