@@ -69,13 +69,18 @@ test('isAvailableOffline detects a model that was installed after the first call
   expect(await recognizer.isAvailableOffline('tr')).toBe(true)
 })
 
-test('stopListening aborts, and cancels a start that is still looking up its locale', async () => {
+test('stopListening aborts recognition', () => {
+  recognizer.stopListening()
+
+  expect(nativeModule.abort).toHaveBeenCalledTimes(1)
+})
+
+test('stopListening cancels a start that is still looking up its locale', async () => {
   const startPromise = recognizer.startListening(GERMAN_OPTIONS)
 
   recognizer.stopListening()
   await startPromise
 
-  expect(nativeModule.abort).toHaveBeenCalledTimes(1)
   expect(nativeModule.start).not.toHaveBeenCalled()
 })
 

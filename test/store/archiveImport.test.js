@@ -2,9 +2,10 @@ import { zipSync } from 'fflate'
 import { reaction } from 'mobx'
 
 import { encodeMelaRecipe, encodePaprikaRecipe } from '../domain/migration/archiveFixtures'
-import { dumpDatabase, failStatements, silenceWarnings } from '../support/databaseFaults'
+import { dumpDatabase, failStatements } from '../support/databaseFaults'
 import { createPickedFile } from '../support/createTestServices'
 import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 const ARCHIVE = zipSync({
   'Pancakes.paprikarecipe': encodePaprikaRecipe({
@@ -101,7 +102,7 @@ test.each([
 })
 
 test('an import that fails between batches is completed by the next one', async () => {
-  silenceWarnings()
+  suppressWarnings()
   const entries = Array.from({ length: 60 }, (_, id) => [`${id}.melarecipe`, encodeMelaRecipe({ id, title: 'Tea' })])
   const largeArchive = zipSync(Object.fromEntries(entries))
   let commitCount = 0

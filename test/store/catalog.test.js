@@ -1,7 +1,8 @@
-import { blockStatement, dumpDatabase, failStatements, silenceWarnings } from '../support/databaseFaults'
+import { blockStatement, dumpDatabase, failStatements } from '../support/databaseFaults'
 import { advanceTime, launchStores, relaunchStores } from '../support/launchStores'
 import { buildRecipe, OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
 import { createSampleServices, launchSampleStores } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 const copyRecipe = (recipe, length) => Array.from({ length }, (_, index) => ({ ...recipe, id: `recipe-${index}` }))
 
@@ -35,7 +36,7 @@ describe('database calls', () => {
 })
 
 describe('seeding', () => {
-  beforeEach(silenceWarnings)
+  beforeEach(suppressWarnings)
 
   test("runs after launch, with the user's writes between its batches", async () => {
     const services = createSampleServices({ recipes: copyRecipe(SOUP, 400) })

@@ -2,14 +2,15 @@ import { readFileSync, writeFileSync } from 'node:fs'
 
 import { LaunchStore } from '../../app/store/LaunchStore'
 import { createTestDatabase } from '../support/createTestDatabase'
-import { blockStatement, createTemporaryDatabasePath, failStatements, silenceWarnings } from '../support/databaseFaults'
+import { blockStatement, createTemporaryDatabasePath, failStatements } from '../support/databaseFaults'
 import { advanceTime } from '../support/launchStores'
 import { createSampleServices } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 const DATABASE_BYTES = readFileSync('test/fixtures/database-v1.db')
 const PAGE_SIZE = DATABASE_BYTES.readUInt16BE(16)
 
-beforeEach(silenceWarnings)
+beforeEach(suppressWarnings)
 
 function openDatabaseCopy(bytes = DATABASE_BYTES) {
   const filePath = createTemporaryDatabasePath()

@@ -1,6 +1,6 @@
-import { silenceWarnings } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { launchSampleStores, startTimer, suspendApp } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 let stores
 let service
@@ -57,7 +57,7 @@ test.each([
 })
 
 test('the change after a failed update starts the activity again', async () => {
-  silenceWarnings()
+  suppressWarnings()
   service.update.mockRejectedValueOnce(new Error('Activity not found'))
 
   stores.timers.pauseTimer(timerId)

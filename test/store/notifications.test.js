@@ -1,8 +1,8 @@
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications'
-import { silenceWarnings } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { launchSampleStores, startTimer, suspendApp } from '../support/sampleStores'
 import { START_TIME_MS } from '../support/startTime'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 async function launchWithTimer(permissions) {
   const service = createFakeNotifications(permissions)
@@ -94,7 +94,7 @@ describe('scheduling', () => {
   })
 
   test('notifications follow the timers when the system cannot list the scheduled ones', async () => {
-    silenceWarnings()
+    suppressWarnings()
     const { stores, service, timerId } = await launchWithTimer()
     jest.spyOn(service, 'getScheduledIds').mockRejectedValue(new Error('Service unavailable'))
 

@@ -1,11 +1,12 @@
 import { createFakePurchases, SLOW_STORE_DELAY_MS } from '../../dev/fakes/createFakePurchases'
-import { failWrites, silenceWarnings } from '../support/databaseFaults'
+import { failWrites } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { launchSampleStores } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 const launchInState = state => launchSampleStores({ purchases: createFakePurchases(state) })
 
-beforeEach(silenceWarnings)
+beforeEach(suppressWarnings)
 
 test.each([
   ['unlocked', true, null],

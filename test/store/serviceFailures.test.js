@@ -1,7 +1,7 @@
-import { silenceWarnings } from '../support/databaseFaults'
 import { advanceTime, launchStores } from '../support/launchStores'
 import { SOUP, USER_STEW } from '../support/recipeBuilders'
 import { createSampleServices, getMessageText, launchSampleStores, startTimer } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 const OPTIONAL_METHODS = Object.entries({
   chimePlayer: ['playChime', 'stopChime'],
@@ -77,7 +77,7 @@ async function callOptionalServices(stores) {
   return ringingLabels
 }
 
-beforeEach(silenceWarnings)
+beforeEach(suppressWarnings)
 
 describe.each([
   ['throws', throwError],

@@ -1,9 +1,10 @@
 import { reaction } from 'mobx'
 
-import { failWrites, silenceWarnings } from '../support/databaseFaults'
+import { failWrites } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { SOUP, USER_STEW } from '../support/recipeBuilders'
 import { getMessageText, launchSampleStores, startTimer } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 let stores
 let session
@@ -101,7 +102,7 @@ test('a change to the session of a deleted recipe does not block later writes', 
 
 describe('a step change whose write fails', () => {
   beforeEach(async () => {
-    silenceWarnings()
+    suppressWarnings()
     failWrites(stores.services.testDatabase)
     session.moveStep(SOUP, -1)
     await advanceTime()

@@ -1,5 +1,4 @@
 import { buildPosture } from '../../dev/fakes/posturePresets'
-import { silenceWarnings } from '../support/databaseFaults'
 import { advanceTime } from '../support/launchStores'
 import {
   getMessageText,
@@ -8,6 +7,7 @@ import {
   startTimer,
   suspendApp,
 } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 const DENIED_MESSAGE = 'Enable microphone in system settings.'
 const UNAVAILABLE_MESSAGE = 'Voice not available offline for this language'
@@ -123,7 +123,7 @@ describe('with voice on in Cook Mode', () => {
   })
 
   test('a recognizer that cannot start is retried with backoff', async () => {
-    silenceWarnings()
+    suppressWarnings()
     jest.spyOn(recognizer, 'startListening').mockRejectedValue(new Error('Recognizer busy'))
 
     recognizer.endSession()

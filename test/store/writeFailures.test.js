@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs'
 
-import { blockStatement, dumpDatabase, failStatements, failWrites, silenceWarnings } from '../support/databaseFaults'
+import { blockStatement, dumpDatabase, failStatements, failWrites } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { launchPopulatedStores } from '../support/populatedStores'
 import { OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
 import { getMessageText, getShoppingLines, restoreBackup, startTimer } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 
 const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8')
 const WRITE_ERROR_MESSAGE = "Couldn't save that change. Please try again."
@@ -53,7 +54,7 @@ async function runWithFailure(performAction, failingIndex = null) {
   return { statements, visibleState, isFailureReported, dump: dumpDatabase(testDatabase) }
 }
 
-beforeEach(silenceWarnings)
+beforeEach(suppressWarnings)
 
 test.each(Object.entries(ACTIONS))(
   '%s is atomic and truthfully reported, whichever statement fails',

@@ -5,14 +5,8 @@ import { join } from 'node:path'
 const temporaryDirectories = []
 
 afterEach(() => {
-  jest.restoreAllMocks()
   for (const directory of temporaryDirectories.splice(0)) rmSync(directory, { recursive: true })
 })
-
-/** Suppresses console.warn until the end of the current test. */
-export function silenceWarnings() {
-  jest.spyOn(console, 'warn').mockImplementation(() => {})
-}
 
 /** Returns a database path in a directory that is removed after the current test. */
 export function createTemporaryDatabasePath() {

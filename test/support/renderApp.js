@@ -9,6 +9,8 @@ import { createTestServices } from './createTestServices'
 import { START_TIME_MS } from './startTime'
 import { NAMED_RECIPE_IDS, TEST_SEED } from './testCatalog'
 
+export { suppressWarnings } from './suppressWarnings'
+
 /** The built-in recipes that tests open by title. None of them matches Quick-25. */
 export const NAMED_RECIPES = TEST_SEED.recipes.filter(recipe => NAMED_RECIPE_IDS.includes(recipe.id))
 
@@ -21,11 +23,6 @@ Dimensions.set({ window: { ...POSTURE_PRESETS.compact.windowSize, scale: 3, font
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS }))
 afterEach(() => jest.restoreAllMocks())
-
-/** For a test that provokes a failure which the app logs. */
-export function suppressWarnings() {
-  jest.spyOn(console, 'warn').mockImplementation(() => {})
-}
 
 /** Advances the fake clock, and lets pending writes, service calls and renders finish. */
 export function advanceTime(durationMs = 0) {
