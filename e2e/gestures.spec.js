@@ -3,9 +3,6 @@ import { expect } from '@playwright/test'
 import { getRecipe } from './support/catalog'
 import { test } from './support/fixtures'
 
-// react-native-sortables ignores a drag until 100 ms after it has measured its rows.
-const SORTABLE_LAYOUT_DELAY_MS = 1500
-
 test.beforeEach(async ({ app }) => {
   await app.launchApp()
   await app.showRecipe(getRecipe('parmesan-risotto'))
@@ -30,9 +27,8 @@ test('dragging a shopping item by its handle reorders the aisle', async ({ app }
   await app.returnToLibrary()
   await app.selectTab('Shopping')
   const dairyAisle = app.findControl('list', 'Dairy')
-  await app.page.waitForTimeout(SORTABLE_LAYOUT_DELAY_MS)
 
   await app.dragControl(dairyAisle.getByTestId('drag-handle').first(), { y: 70 })
 
-  await expect(dairyAisle.getByRole('checkbox')).toHaveText([/Parmesan 90 g/, /butter 50 g/])
+  await expect(dairyAisle.getByRole('checkbox')).toHaveText([/Parmesan 90\sg/, /butter 50\sg/])
 })

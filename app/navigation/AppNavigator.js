@@ -30,7 +30,7 @@ const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false }
 const RISING_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
 const DRAFT_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'RecipeEditor' }] }
 
-function TabNavigator() {
+function TabScreens() {
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={tabBarProps => <FloatingTabBar {...tabBarProps} />}>
       <Tab.Screen name='Library' component={LibraryScreen} />
@@ -54,7 +54,7 @@ function AppNavigator() {
       initialState={editor.hasUnsavedWork ? DRAFT_STATE : undefined}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name='Tabs' component={TabNavigator} />
+        <Stack.Screen name='Tabs' component={TabScreens} />
         <Stack.Screen name='SearchResults' component={SearchResultsScreen} />
         <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />
         <Stack.Screen name='About' component={AboutScreen} />

@@ -25,8 +25,14 @@ function startTimer(context) {
   return changeTimer(context, chip, () => timers.startTimer(chip), 'voice.timerStarted')
 }
 
-function stopAlarm({ alarm }) {
-  if (alarm.ringingTimers.length === 0) return { translationKey: 'voice.noAlarm' }
+function dismissDoneTimers(timers) {
+  if (timers.doneTimers.length === 0) return { translationKey: 'voice.noAlarm' }
+  timers.doneTimers.forEach(timer => timers.dismissTimer(timer.id))
+  return { translationKey: 'voice.timersDismissed' }
+}
+
+function stopAlarm({ alarm, timers }) {
+  if (alarm.ringingTimers.length === 0) return dismissDoneTimers(timers)
   alarm.silenceAlarm()
   return { translationKey: 'voice.alarmStopped' }
 }

@@ -1,7 +1,8 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native'
 
 import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
-import { changePosture, renderApp, suppressWarnings } from '../support/renderApp'
+import { changePosture, renderApp } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import {
   addShoppingItems,
   enterText,

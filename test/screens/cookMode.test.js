@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useEffect } from 'react'
-import { Platform } from 'react-native'
 
 import { advanceTime, renderApp } from '../support/renderApp'
 import {
@@ -134,15 +133,13 @@ describe('with a running timer', () => {
     expect(screen.getByTestId('timer-strip')).toHaveTextContent(/02:00/)
   })
 
-  if (Platform.OS === 'android') {
-    test('the back button opens the exit confirmation, then closes it', async () => {
-      await pressAndroidBack()
-      expect(queryHeading('Leave Cook Mode?')).toBeOnTheScreen()
+  test('the back button opens the exit confirmation, then closes it', async () => {
+    await pressAndroidBack()
+    expect(queryHeading('Leave Cook Mode?')).toBeOnTheScreen()
 
-      await pressAndroidBack()
-      expect(queryButton('Next')).toBeOnTheScreen()
-    })
-  }
+    await pressAndroidBack()
+    expect(queryButton('Next')).toBeOnTheScreen()
+  })
 })
 
 describe('with two dishes', () => {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
 
 import { advanceTime, renderApp, restartApp } from '../support/renderApp'
 import {
@@ -83,13 +82,11 @@ describe('a new recipe', () => {
       expect(queryButton('Search recipes')).toBeOnTheScreen()
     })
 
-    if (Platform.OS === 'android') {
-      test('the back button asks before discarding', async () => {
-        await pressAndroidBack()
+    test('the back button asks before discarding', async () => {
+      await pressAndroidBack()
 
-        expect(queryHeading('Discard your changes?')).toBeOnTheScreen()
-      })
-    }
+      expect(queryHeading('Discard your changes?')).toBeOnTheScreen()
+    })
   })
 })
 

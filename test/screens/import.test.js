@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
 
 import { createFakePhotos } from '../../dev/fakes/fakeScanning'
-import { renderApp, suppressWarnings } from '../support/renderApp'
+import { renderApp } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import { createRecipe, parseRecipe, PORRIDGE_TEXT, pressButton, queryButton } from '../support/userActions'
 
 describe('Paste', () => {

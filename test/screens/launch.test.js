@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native'
 import { createFakePurchases, SLOW_STORE_DELAY_MS } from '../../dev/fakes/createFakePurchases'
 import { createFakePhotos } from '../../dev/fakes/fakeScanning'
 import { createTestDatabase } from '../support/createTestDatabase'
-import { advanceTime, renderApp, resizeWindow, suppressWarnings } from '../support/renderApp'
+import { advanceTime, renderApp, resizeWindow } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import { createRecipe, pressButton, queryButton, queryHeading, startPresetTimers } from '../support/userActions'
 
 const queryLibraryTab = () => screen.queryByRole('tab', { name: 'Library' })

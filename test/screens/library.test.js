@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
 
-import { advanceTime, NAMED_RECIPES, renderApp, restartApp, suppressWarnings } from '../support/renderApp'
+import { advanceTime, NAMED_RECIPES, renderApp, restartApp } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import {
   enterText,
   getLabels,

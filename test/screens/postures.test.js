@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
-import { BackHandler, Platform } from 'react-native'
+import { BackHandler } from 'react-native'
 
 import { advanceTime, changePosture, renderApp } from '../support/renderApp'
 import {
@@ -174,19 +174,17 @@ describe('Cover Screen', () => {
       expect(getShownTimer()).toHaveTextContent('01:00')
     })
 
-    if (Platform.OS === 'android') {
-      test('the back button closes the list, then exits without navigating the hidden app', async () => {
-        const exitApp = jest.spyOn(BackHandler, 'exitApp')
-        await pressButton('Show the whole list')
+    test('the back button closes the list, then exits without navigating the hidden app', async () => {
+      const exitApp = jest.spyOn(BackHandler, 'exitApp')
+      await pressButton('Show the whole list')
 
-        await pressAndroidBack()
-        expect(getShownTimer()).toBeOnTheScreen()
-        await pressAndroidBack()
+      await pressAndroidBack()
+      expect(getShownTimer()).toBeOnTheScreen()
+      await pressAndroidBack()
 
-        expect(exitApp).toHaveBeenCalledTimes(1)
-        await changePosture(services, 'compact')
-        expect(screen.getByRole('tab', { name: 'Timers' })).toBeSelected()
-      })
-    }
+      expect(exitApp).toHaveBeenCalledTimes(1)
+      await changePosture(services, 'compact')
+      expect(screen.getByRole('tab', { name: 'Timers' })).toBeSelected()
+    })
   })
 })

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 
-import { renderApp, suppressWarnings } from '../support/renderApp'
+import { renderApp } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import {
   dragDial,
   enterText,

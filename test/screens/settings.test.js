@@ -2,7 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { strToU8, zipSync } from 'fflate'
 
 import { createPickedFile } from '../support/createTestServices'
-import { advanceTime, renderApp, restartApp, suppressWarnings } from '../support/renderApp'
+import { advanceTime, renderApp, restartApp } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import {
   getLabels,
   pressButton,

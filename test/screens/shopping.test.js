@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
-import { renderApp, suppressWarnings } from '../support/renderApp'
+import { renderApp } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import {
   addShoppingItems,
   enterText,

@@ -102,3 +102,13 @@ test.each([
   expect(stores.alarm.ringingTimers).toEqual([])
   expect(getTimerStates()).toEqual(expected)
 })
+
+test('"stop the alarm" dismisses a done timer that no longer rings', async () => {
+  startTimer(stores, 1)
+  startTimer(stores, 600)
+  await advanceTime(70_000)
+
+  emitUtterance('stop the alarm')
+
+  expect(getTimerStates()).toEqual(['running'])
+})

@@ -9,8 +9,6 @@ import { createTestServices } from './createTestServices'
 import { START_TIME_MS } from './startTime'
 import { NAMED_RECIPE_IDS, TEST_SEED } from './testCatalog'
 
-export { suppressWarnings } from './suppressWarnings'
-
 /** The built-in recipes that tests open by title. None of them matches Quick-25. */
 export const NAMED_RECIPES = TEST_SEED.recipes.filter(recipe => NAMED_RECIPE_IDS.includes(recipe.id))
 

@@ -41,8 +41,8 @@ export const DE_VOCABULARY = {
   degreeWords: ['Grad'],
   yieldUnits: {
     serving: splitPhrases('Portionen, Portion, Personen, Person, Pers'),
-    piece: splitPhrases('Stück, Stück, Stücke'),
-    slice: splitPhrases('Scheiben, Scheibe'),
+    piece: splitPhrases('Stück, Stück'),
+    slice: splitPhrases('Stücke, Scheibe, Scheiben'),
     loaf: splitPhrases('Laibe, Laib, Brote, Brot'),
     jar: splitPhrases('Gläser, Glas'),
     batch: splitPhrases('Ansätze, Ansatz'),
