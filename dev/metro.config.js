@@ -1,8 +1,15 @@
 const { getDefaultConfig } = require('expo/metro-config')
-const { resolve } = require('node:path')
+const { dirname } = require('node:path')
+
+// Expo's development server calls this on every reload, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {}
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }))
+  return resolvers
+}
 
 const config = getDefaultConfig(__dirname)
-config.watchFolders = [resolve(__dirname, '..')]
+config.watchFolders = [dirname(__dirname)]
 config.resolver.assetExts.push('seed', 'wasm')
 
 module.exports = config
