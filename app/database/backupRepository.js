@@ -25,8 +25,8 @@ export async function readUserData(connection) {
 
 async function mergeRecipes(connection, recipes) {
   const summaries = await readSummaries(connection)
-  const builtInSummaries = summaries.filter(summary => summary.source === 'builtin')
-  const newerRecipes = selectNewerRecords(excludeRecords(recipes, builtInSummaries), summaries, 'id')
+  const builtinSummaries = summaries.filter(summary => summary.source === 'builtin')
+  const newerRecipes = selectNewerRecords(excludeRecords(recipes, builtinSummaries), summaries, 'id')
   await writeRecipes(connection, newerRecipes)
   return newerRecipes.length
 }

@@ -30,7 +30,6 @@ function CookModeScreen({ navigation, route }) {
     !isFinished && timers.runningTimers.length > 0,
   )
   const selectDish = recipeId => navigation.setParams({ recipeId })
-  const exitScreen = () => navigation.goBack()
 
   useEffect(() => {
     if (isFinished) navigation.goBack()
@@ -46,9 +45,9 @@ function CookModeScreen({ navigation, route }) {
     <>
       {isFocused && <HandsFreeEffects recipe={recipe} />}
       {recipe ? (
-        <CookPanes recipe={recipe} onSelectDish={selectDish} onExit={exitScreen} onFinish={finishDish} />
+        <CookPanes recipe={recipe} onSelectDish={selectDish} onExit={navigation.goBack} onFinish={finishDish} />
       ) : (
-        <RecipePlaceholder {...loadState} onBack={exitScreen} />
+        <RecipePlaceholder {...loadState} onBack={navigation.goBack} />
       )}
       {isConfirming && (
         <ConfirmSheet
