@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test'
 
 import { chromiumLaunchOptions } from './scripts/support/chromiumLaunchOptions.mjs'
 
-const PORT = 8099
+const PORT = Number(process.env.PREVIEW_PORT ?? 8099)
 
 export default defineConfig({
   testDir: 'e2e',

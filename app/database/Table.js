@@ -1,5 +1,4 @@
-import { diffRecords } from '../domain/collection/diffRecords'
-import { splitIntoBatches } from '../domain/collection/splitIntoBatches'
+import { diffRecords, splitIntoBatches } from '../domain/records/recordLists'
 
 const SQLITE_MAX_VARIABLE_NUMBER = 32766
 

@@ -1,6 +1,6 @@
 import { mergeShoppingItems } from '../domain/backup/mergeShoppingItems'
 import { selectNewerRecords } from '../domain/backup/selectNewerRecords'
-import { excludeRecords } from '../domain/collection/excludeRecords'
+import { excludeRecords } from '../domain/records/recordLists'
 import { readSummaries, readUserRecipes, writeRecipes } from './recipeRepository'
 import { aislePreferenceTable, favoriteTable, noteTable, settingsTable, shoppingItemTable } from './tables'
 

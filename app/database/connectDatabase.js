@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../domain/collection/createTaskQueue'
+import { createTaskQueue } from '../domain/records/createTaskQueue'
 import { NewerSchemaError } from './databaseErrors'
 import { MIGRATIONS } from './migrations'
 

@@ -1,4 +1,4 @@
-import { createStringInterner } from '../domain/collection/createStringInterner'
+import { createStringInterner } from '../domain/records/createStringInterner'
 import { relinkSession } from '../domain/editor/relinkToRecipe'
 import { summarizeRecipe } from '../domain/recipe/summarizeRecipe'
 import { removeRecipeContributions } from '../domain/shopping/contributions'

@@ -1,4 +1,4 @@
-import { diffRecords } from '../domain/collection/diffRecords'
+import { diffRecords } from '../domain/records/recordLists'
 import { cookSessionTable } from './tables'
 
 const SELECT_EXISTING_RECIPES = 'SELECT id FROM recipe WHERE id IN (SELECT value FROM json_each(?))'

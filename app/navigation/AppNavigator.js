@@ -27,7 +27,7 @@ const NO_HEADER = { headerShown: false }
 // From iOS 26 a rightward swipe anywhere goes back by default, which competes with the ratio dial.
 const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false }
 // These screens rise like modals but are not presented as such: a native modal would cover the app's sheets.
-const RISING_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
+const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
 const DRAFT_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'RecipeEditor' }] }
 
 function TabScreens() {
@@ -58,7 +58,7 @@ function AppNavigator() {
         <Stack.Screen name='SearchResults' component={SearchResultsScreen} />
         <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />
         <Stack.Screen name='About' component={AboutScreen} />
-        <Stack.Group screenOptions={RISING_OPTIONS}>
+        <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
           <Stack.Screen name='CookMode' component={CookModeScreen} />
           <Stack.Screen name='TimersPanel' component={TimersPanelScreen} />
           <Stack.Screen name='Import' component={ImportScreen} />

@@ -29,7 +29,7 @@ function CookModeScreen({ navigation, route }) {
   const { isConfirming, confirmLeave, cancelLeave } = useLeaveConfirmation(
     !isFinished && timers.runningTimers.length > 0,
   )
-  const selectDish = recipeId => navigation.setParams({ recipeId })
+  const selectRecipe = recipeId => navigation.setParams({ recipeId })
 
   useEffect(() => {
     if (isFinished) navigation.goBack()
@@ -37,7 +37,7 @@ function CookModeScreen({ navigation, route }) {
 
   function finishDish() {
     sessions.finishCooking(recipe)
-    if (sessions.cookingRecipeIds.length > 0) selectDish(sessions.cookingRecipeIds[0])
+    if (sessions.cookingRecipeIds.length > 0) selectRecipe(sessions.cookingRecipeIds[0])
     else setFinished(true)
   }
 
@@ -45,7 +45,7 @@ function CookModeScreen({ navigation, route }) {
     <>
       {isFocused && <HandsFreeEffects recipe={recipe} />}
       {recipe ? (
-        <CookPanes recipe={recipe} onSelectDish={selectDish} onExit={navigation.goBack} onFinish={finishDish} />
+        <CookPanes recipe={recipe} onSelectDish={selectRecipe} onExit={navigation.goBack} onFinish={finishDish} />
       ) : (
         <RecipePlaceholder {...loadState} onBack={navigation.goBack} />
       )}

@@ -15,7 +15,7 @@ export function openDatabase() {
 }
 
 /** The caller closes the connection first: expo-sqlite caches open connections by path and would reuse it. */
-export async function moveDatabaseAside() {
+export async function renameCorruptDatabase() {
   const archiveName = `simmerfold-damaged-${Date.now()}.db`
   for (const suffix of FILE_SUFFIXES) {
     const file = getDatabaseFile(suffix)

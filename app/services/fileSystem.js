@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import { moveDatabaseAside, shareDatabaseFile } from './databaseFile'
+import { renameCorruptDatabase, shareDatabaseFile } from './databaseFile'
 
 // The file stays in the cache directory, because the receiving app can read it after shareAsync resolves.
 async function shareFile({ fileName, text, mimeType }) {
@@ -37,4 +37,4 @@ async function pickFile() {
   }
 }
 
-export const fileSystem = { shareFile, pickFile, moveDatabaseAside, shareDatabaseFile }
+export const fileSystem = { shareFile, pickFile, renameCorruptDatabase, shareDatabaseFile }

@@ -1,12 +1,12 @@
 import { observableRef, runInAction } from 'mobx'
 
 import { classifyDatabaseError } from '../database/databaseErrors'
-import { createTaskQueue } from '../domain/collection/createTaskQueue'
+import { createTaskQueue } from '../domain/records/createTaskQueue'
 import { createDefaultSettings } from '../domain/settings/createDefaultSettings'
 import { createI18n } from '../i18n/createI18n'
-import { callOptionalService } from './callOptionalService'
+import { callOptionalService } from './core/callOptionalService'
 import { createStores } from './createStores'
-import { makeStoreObservable } from './makeStoreObservable'
+import { makeStoreObservable } from './core/makeStoreObservable'
 
 // Shared by all instances: when Android recreates the activity, the old connection closes before the new one opens.
 const enqueueTask = createTaskQueue()
@@ -52,7 +52,7 @@ export class LaunchStore {
 
   /** Keeps the damaged file under another name and launches with a new database. */
   replaceDamagedDatabase() {
-    enqueueTask(() => this.stores ?? callOptionalService(() => this.#services.fileSystem.moveDatabaseAside()))
+    enqueueTask(() => this.stores ?? callOptionalService(() => this.#services.fileSystem.renameCorruptDatabase()))
     return this.launchApp()
   }
 }

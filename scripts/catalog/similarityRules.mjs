@@ -1,4 +1,4 @@
-import { splitUnicodeWords } from '../../app/domain/text/splitUnicodeWords'
+import { splitUnicodeWords } from '../../app/domain/text/splitText'
 import { createProblem } from './problems.mjs'
 import { getFoodWords } from './words.mjs'
 

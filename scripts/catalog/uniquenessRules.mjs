@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../app/domain/recipe/enums'
-import { splitUnicodeWords } from '../../app/domain/text/splitUnicodeWords'
+import { splitUnicodeWords } from '../../app/domain/text/splitText'
 import { createProblem, findDuplicateKeyProblems } from './problems.mjs'
 
 function findDuplicateIdsAndNames(entries, nameField, getNames) {

@@ -1,5 +1,5 @@
 import { foldText } from '../../app/domain/text/foldText'
-import { splitUnicodeWords } from '../../app/domain/text/splitUnicodeWords'
+import { splitUnicodeWords } from '../../app/domain/text/splitText'
 
 /** Returns the Set of folded words in the English names of the foods of `recipe`. */
 export function getFoodWords(recipe) {

@@ -111,12 +111,12 @@ describe('launch errors', () => {
     const { fileSystem } = await renderWithOpenError('file is not a database')
     await pressButton('Save the damaged file')
     expect(fileSystem.shareDatabaseFile).toHaveBeenCalledTimes(1)
-    expect(fileSystem.moveDatabaseAside).not.toHaveBeenCalled()
+    expect(fileSystem.renameCorruptDatabase).not.toHaveBeenCalled()
 
     await pressButton('Start fresh')
     await resizeWindow()
 
-    expect(fileSystem.moveDatabaseAside).toHaveBeenCalledTimes(1)
+    expect(fileSystem.renameCorruptDatabase).toHaveBeenCalledTimes(1)
     expect(queryLibraryTab()).toBeOnTheScreen()
   })
 })

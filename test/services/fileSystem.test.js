@@ -61,12 +61,12 @@ test('close deletes the cached copy and is idempotent', async () => {
 })
 
 test.each([[['', '-wal', '-shm']], [['']], [[]]])(
-  'moveDatabaseAside renames the files with suffixes %j',
+  'renameCorruptDatabase renames the files with suffixes %j',
   async suffixes => {
     jest.useFakeTimers({ now: 1234 })
     for (const suffix of suffixes) contentByUri.set(`file:///files/SQLite/simmerfold.db${suffix}`, suffix)
 
-    await fileSystem.moveDatabaseAside()
+    await fileSystem.renameCorruptDatabase()
 
     expect(contentByUri).toEqual(
       new Map(suffixes.map(suffix => [`file:///files/SQLite/simmerfold-damaged-1234.db${suffix}`, suffix])),

@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate'
 import { reaction } from 'mobx'
 
-import { encodeMelaRecipe, encodePaprikaRecipe } from '../domain/migration/archiveFixtures'
+import { encodeMelaRecipe, encodePaprikaRecipe } from '../domain/archiveImport/archiveFixtures'
 import { dumpDatabase, failStatements } from '../support/databaseFaults'
 import { createPickedFile } from '../support/createTestServices'
 import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'

@@ -37,7 +37,7 @@ test.each([
 
   expect(launch.errorCode).toBe('damaged')
   expect(readFileSync(filePath).equals(bytes)).toBe(true)
-  expect(services.fileSystem.moveDatabaseAside).not.toHaveBeenCalled()
+  expect(services.fileSystem.renameCorruptDatabase).not.toHaveBeenCalled()
 })
 
 test('a row with damaged JSON is reported as damaged', async () => {
@@ -49,13 +49,13 @@ test('a row with damaged JSON is reported as damaged', async () => {
 
 test('a double tap on Start fresh moves the damaged file aside once and launches', async () => {
   const { launch, services } = await launchApp(openDatabaseCopy(Buffer.alloc(PAGE_SIZE, 0xff)))
-  services.fileSystem.moveDatabaseAside.mockImplementation(async () => {
+  services.fileSystem.renameCorruptDatabase.mockImplementation(async () => {
     services.openDatabase = async () => createTestDatabase().connection
   })
 
   await Promise.all([launch.replaceDamagedDatabase(), launch.replaceDamagedDatabase()])
 
-  expect(services.fileSystem.moveDatabaseAside).toHaveBeenCalledTimes(1)
+  expect(services.fileSystem.renameCorruptDatabase).toHaveBeenCalledTimes(1)
   expect(launch.errorCode).toBeNull()
 })
 
@@ -117,7 +117,7 @@ test('a remount closes the old connection before it opens a new one', async () =
 })
 
 test.each([
-  ['moveDatabaseAside', 'replaceDamagedDatabase'],
+  ['renameCorruptDatabase', 'replaceDamagedDatabase'],
   ['shareDatabaseFile', 'shareDatabaseFile'],
 ])('a failure of fileSystem.%s leaves the damaged file reported', async (methodName, actionName) => {
   const { launch, services } = await launchApp(openDatabaseCopy(Buffer.alloc(PAGE_SIZE, 0xff)))

@@ -53,7 +53,7 @@ export function createTestServices({
     fileSystem: {
       shareFile: createAsyncMock(),
       pickFile: createAsyncMock(null),
-      moveDatabaseAside: createAsyncMock(),
+      renameCorruptDatabase: createAsyncMock(),
       shareDatabaseFile: createAsyncMock(),
     },
     ...overrides,

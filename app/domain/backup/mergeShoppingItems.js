@@ -1,4 +1,4 @@
-import { excludeRecords } from '../collection/excludeRecords'
+import { excludeRecords } from '../records/recordLists'
 import { applyContributions } from '../shopping/contributions'
 import { canMerge } from '../shopping/shoppingItems'
 

@@ -1,4 +1,4 @@
-import { splitPhrases } from '../text/splitPhrases'
+import { splitPhrases } from '../text/splitText'
 
 /** Maps the words for 1 to 99 to their values. `joinWords` spells a compound such as 25 from its two words. */
 function buildCardinals(smallNumberWords, tensWords, joinWords) {

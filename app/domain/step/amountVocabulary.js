@@ -1,4 +1,4 @@
-import { splitPhrases } from '../text/splitPhrases'
+import { splitPhrases } from '../text/splitText'
 
 /**
  * The words around an amount that tell whether it follows the ratio.

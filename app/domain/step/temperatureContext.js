@@ -1,5 +1,5 @@
 import { buildPhraseSource } from '../quantity/textScanning'
-import { splitPhrases } from '../text/splitPhrases'
+import { splitPhrases } from '../text/splitText'
 import { getMatchContext } from './getMatchContext'
 
 export const MIN_OVEN_CELSIUS = 79

@@ -1,4 +1,4 @@
-import { splitUnicodeWords } from '../text/splitUnicodeWords'
+import { splitUnicodeWords } from '../text/splitText'
 import { matchVoiceCommand } from './matchVoiceCommand'
 
 // The word range of the last utterance that was read, and whether it was a command.

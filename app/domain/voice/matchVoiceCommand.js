@@ -1,4 +1,4 @@
-import { splitUnicodeWords } from '../text/splitUnicodeWords'
+import { splitUnicodeWords } from '../text/splitText'
 import { FILLER_WORDS, VOICE_PHRASES } from './voiceVocabulary'
 
 /** Returns the command that the whole `utterance` states, or null: a command word within conversation is ignored. */

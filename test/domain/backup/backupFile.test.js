@@ -1,7 +1,7 @@
 import { createBackupFile, readBackupFile } from '../../../app/domain/backup/backupFile'
 import { USER_STEW } from '../../support/recipeBuilders'
 import { START_TIME_MS } from '../../support/startTime'
-import { buildFile } from '../migration/archiveFixtures'
+import { buildFile } from '../archiveImport/archiveFixtures'
 
 const NOTE = { recipeId: 'stew', text: 'Daha az tuz 🧂', updatedAt: 1 }
 const USER_DATA = {

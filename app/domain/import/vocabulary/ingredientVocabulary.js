@@ -1,4 +1,4 @@
-import { splitPhrases } from '../../text/splitPhrases'
+import { splitPhrases } from '../../text/splitText'
 
 /**
  * The words of an ingredient line, apart from units and number words.

@@ -1,4 +1,4 @@
-import { splitPhrases } from '../../text/splitPhrases'
+import { splitPhrases } from '../../text/splitText'
 
 export const TR_VOCABULARY = {
   ingredientHeadings: splitPhrases(`

@@ -1,0 +1,60 @@
+import { computedStruct } from 'mobx'
+
+import { writeSessions } from '../../database/sessionRepository'
+import { cookSessionTable } from '../../database/tables'
+import { CookSession, NO_PROGRESS } from './CookSession'
+import { makeStoreObservable } from '../core/makeStoreObservable'
+import { PersistedValue } from '../core/PersistedValue'
+
+export class SessionStore {
+  #records
+  #settings
+  #messages
+  #sessionsByRecipeId = new Map()
+
+  constructor(dependencies) {
+    this.#records = new PersistedValue(dependencies, {
+      readValue: connection => cookSessionTable.selectRecords(connection),
+      writeValue: writeSessions,
+      // On a full disk the user must still be able to advance through the steps.
+      revertsOnFailure: false,
+    })
+    this.#settings = dependencies.settings
+    this.#messages = dependencies.messages
+    makeStoreObservable(this, { cookingRecipeIds: computedStruct })
+  }
+
+  loadState() {
+    return this.#records.loadValue()
+  }
+
+  get cookingRecipeIds() {
+    return this.#records.value
+      .filter(record => record.startedAt !== null)
+      .sort((first, second) => first.startedAt - second.startedAt)
+      .map(record => record.recipeId)
+  }
+
+  /**
+   * Finish replaces the Next button, so an extra tap must be reversible. The message of a failed write has no Undo, so
+   * in that case the progress is restored.
+   */
+  async finishCooking(recipe) {
+    const session = this.getSession(recipe.id)
+    const { record } = session
+    if (!session.isCooking) return
+
+    const restoreProgress = () => session.setProgress(record)
+    const values = { title: recipe.title[this.#settings.language] }
+    const isSaved = await session.setProgress(NO_PROGRESS)
+    if (isSaved) this.#messages.showMessage('cook.finished', { values, onUndo: restoreProgress })
+    else await restoreProgress()
+  }
+
+  getSession(recipeId) {
+    if (!this.#sessionsByRecipeId.has(recipeId)) {
+      this.#sessionsByRecipeId.set(recipeId, new CookSession(recipeId, this.#records, this.#settings))
+    }
+    return this.#sessionsByRecipeId.get(recipeId)
+  }
+}

@@ -1,0 +1,46 @@
+import { observableRef } from 'mobx'
+
+import { classifyDatabaseError } from '../../database/databaseErrors'
+import { callOptionalService } from './callOptionalService'
+import { makeStoreObservable } from './makeStoreObservable'
+
+export class MessageStore {
+  message = null
+  #dependencies
+
+  constructor({ services, i18n }) {
+    this.#dependencies = { services, i18n }
+    makeStoreObservable(this, { message: observableRef })
+  }
+
+  showMessage(translationKey, { values, icon = 'check-circle-outline', caption, onUndo } = {}) {
+    const { services, i18n } = this.#dependencies
+    const text = i18n.t(translationKey, values)
+    this.message = { text, icon, caption, onUndo }
+    callOptionalService(() => services.device.announce(text))
+  }
+
+  showError(translationKey, values) {
+    this.showMessage(translationKey, { values, icon: 'alert-circle-outline' })
+  }
+
+  showWriteError(error) {
+    console.warn('Database write failed:', error)
+    this.showError(`writeErrors.${classifyDatabaseError(error)}`)
+  }
+
+  /** Awaits `task`. If it fails, shows the message `translationKey` and resolves to null. */
+  async reportFailure(translationKey, task) {
+    try {
+      return await task()
+    } catch (error) {
+      console.warn(`Task failed with message ${translationKey}:`, error)
+      this.showError(translationKey)
+      return null
+    }
+  }
+
+  dismissMessage() {
+    this.message = null
+  }
+}

@@ -1,0 +1,58 @@
+import { reaction } from 'mobx'
+
+import { getDisplaySeconds, getNextTickDelay } from '../../domain/timer/timerDisplay'
+import { makeStoreObservable } from '../core/makeStoreObservable'
+
+const CLOCK_CHANGE_THRESHOLD_MS = 2000
+
+/** Ticks while the app is in the foreground and a timer is counting. In the background, notifications alert instead. */
+export class CountdownStore {
+  // Observed per key, so that a tick re-renders only the digits that changed.
+  secondsByTimerId = new Map()
+  #timeoutId = null
+  #dependencies
+
+  constructor({ device, timers }) {
+    this.#dependencies = { device, timers }
+    makeStoreObservable(this)
+  }
+
+  startEffects() {
+    const { device, timers } = this.#dependencies
+    return [
+      reaction(
+        () => [device.isInForeground, timers.visibleTimers],
+        () => this.runTick(),
+        { fireImmediately: true },
+      ),
+      () => clearTimeout(this.#timeoutId),
+    ]
+  }
+
+  getSeconds(timer) {
+    return this.secondsByTimerId.get(timer.id) ?? timer.remainingSec
+  }
+
+  runTick(clockOffsetMs) {
+    const { device, timers } = this.#dependencies
+    clearTimeout(this.#timeoutId)
+    if (!device.isInForeground) return
+
+    timers.advanceTimers(clockOffsetMs)
+    const nowMs = Date.now()
+    this.secondsByTimerId.replace(timers.visibleTimers.map(timer => [timer.id, getDisplaySeconds(timer, nowMs)]))
+    const delayMs = getNextTickDelay(timers.visibleTimers, nowMs)
+    if (delayMs !== null) this.#scheduleTick(delayMs)
+  }
+
+  // In the foreground the monotonic clock has a constant offset from the system clock unless the latter is changed.
+  #scheduleTick(delayMs) {
+    const getClockSkew = () => Date.now() - performance.now()
+    const initialSkewMs = getClockSkew()
+    this.#timeoutId = setTimeout(() => {
+      const offsetMs = Math.round(getClockSkew() - initialSkewMs)
+      // A forward jump is ignored: device sleep causes the same skew, and a timer must never ring late.
+      this.runTick(offsetMs < -CLOCK_CHANGE_THRESHOLD_MS ? offsetMs : 0)
+    }, delayMs)
+  }
+}

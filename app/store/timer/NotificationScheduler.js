@@ -1,0 +1,93 @@
+import { compareStructural, reaction } from 'mobx'
+
+import { createTaskQueue } from '../../domain/records/createTaskQueue'
+import { excludeRecords } from '../../domain/records/recordLists'
+import { formatTimerLabel } from '../../i18n/formatters'
+import { callOptionalService } from '../core/callOptionalService'
+
+/** Keeps exactly one notification scheduled per running timer. */
+export class NotificationScheduler {
+  #requestsById = new Map()
+  #enqueueTask = createTaskQueue()
+  #dependencies
+
+  constructor({ services, i18n, settings, device, timers, notifications }) {
+    this.#dependencies = { service: services.notifications, i18n, settings, device, timers, notifications }
+  }
+
+  startEffects() {
+    const { service, settings, device, timers, notifications } = this.#dependencies
+    return [
+      reaction(
+        () => settings.language,
+        () => this.#enqueueCall(() => service.configureNotifications(this.#createLabels())),
+        { fireImmediately: true },
+      ),
+      reaction(
+        () => this.#createRequests(),
+        () => this.#enqueueCall(() => this.#reconcileNotifications()),
+        { equals: compareStructural, fireImmediately: true },
+      ),
+      // The system neither upgrades an alarm when a permission is granted nor reports one that it dropped.
+      reaction(
+        () => [device.foregroundSinceMs, notifications.permissions],
+        () => this.#enqueueCall(() => this.#reconcileNotifications({ reschedulesAll: true })),
+      ),
+      reaction(
+        () => timers.doneTimers,
+        (doneTimers, previousDoneTimers) => {
+          const acknowledgedTimers = excludeRecords(previousDoneTimers, doneTimers)
+          for (const timer of acknowledgedTimers) this.#enqueueCall(() => service.dismissNotification(timer.id))
+        },
+      ),
+    ]
+  }
+
+  #enqueueCall(callService) {
+    return this.#enqueueTask(() => callOptionalService(callService))
+  }
+
+  #getTranslator() {
+    const { i18n, settings } = this.#dependencies
+    return i18n.getFixedT(settings.language)
+  }
+
+  #createLabels() {
+    const t = this.#getTranslator()
+    return { channelNames: t('notifications.channels', { returnObjects: true }), addMinuteLabel: t('timers.addMinute') }
+  }
+
+  #createRequests() {
+    const { settings, timers } = this.#dependencies
+    const t = this.#getTranslator()
+    return timers.runningTimers.map(timer => ({
+      id: timer.id,
+      endsAt: timer.endsAt,
+      title: formatTimerLabel(timer, t),
+      body: t('notifications.body'),
+      chime: settings.values.chime,
+      haptics: settings.values.haptics,
+    }))
+  }
+
+  async #reconcileNotifications({ reschedulesAll = false } = {}) {
+    const { service } = this.#dependencies
+    const scheduledIds = (await callOptionalService(() => service.getScheduledIds())) ?? [...this.#requestsById.keys()]
+    const requests = this.#createRequests()
+    const previousRequestsById = this.#requestsById
+    this.#requestsById = new Map()
+
+    for (const id of scheduledIds) {
+      if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancelNotification(id))
+    }
+    // In the background an overdue timer is still running, and scheduling it again would alert a second time.
+    for (const request of requests.filter(({ endsAt }) => endsAt > Date.now())) {
+      const isCurrent =
+        scheduledIds.includes(request.id) && compareStructural(previousRequestsById.get(request.id), request)
+      await callOptionalService(async () => {
+        if (reschedulesAll || !isCurrent) await service.scheduleNotification(request)
+        this.#requestsById.set(request.id, request)
+      })
+    }
+  }
+}

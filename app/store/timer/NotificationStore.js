@@ -1,0 +1,77 @@
+import { observableStruct, reaction, runInAction } from 'mobx'
+
+import { callOptionalService, subscribeToOptionalService } from '../core/callOptionalService'
+import { makeStoreObservable } from '../core/makeStoreObservable'
+import { persistProperty } from '../core/PersistedValue'
+
+/** Notification permissions and the user's taps on notifications. NotificationScheduler schedules them. */
+export class NotificationStore {
+  permissions = { notifications: 'denied', exactAlarms: 'denied' }
+  #hasExplainedPermission
+  #dependencies
+
+  constructor(dependencies) {
+    this.#dependencies = dependencies
+    this.#hasExplainedPermission = persistProperty(dependencies, 'hasExplainedNotifications', {
+      revertsOnFailure: false,
+    })
+    makeStoreObservable(this, { permissions: observableStruct })
+  }
+
+  loadState() {
+    return Promise.all([this.#hasExplainedPermission.loadValue(), this.refreshPermissions()])
+  }
+
+  startEffects() {
+    const { services, device } = this.#dependencies
+    return [
+      reaction(() => device.foregroundSinceMs, this.refreshPermissions),
+      subscribeToOptionalService(() => services.notifications.subscribeToResponses(this.handleResponse)),
+    ]
+  }
+
+  get canRingInBackground() {
+    return this.permissions.notifications === 'granted' && this.permissions.exactAlarms === 'granted'
+  }
+
+  get shouldWarn() {
+    return !this.canRingInBackground && this.#dependencies.timers.runningTimers.length > 0
+  }
+
+  get shouldExplainPermission() {
+    return this.shouldWarn && this.permissions.notifications !== 'denied' && !this.#hasExplainedPermission.value
+  }
+
+  async refreshPermissions() {
+    const permissions = await callOptionalService(() => this.#dependencies.services.notifications.getPermissions())
+    if (permissions) runInAction(() => (this.permissions = permissions))
+  }
+
+  dismissExplanation() {
+    this.#hasExplainedPermission.setValue(true)
+  }
+
+  /** Asks for whichever permission is missing, or opens the system settings if the system no longer asks. */
+  async requestPermissions() {
+    const { services, device } = this.#dependencies
+    this.dismissExplanation()
+    if (this.permissions.notifications === 'denied') return device.openSystemSettings()
+
+    if (this.permissions.notifications === 'undetermined') {
+      await callOptionalService(() => services.notifications.requestNotificationPermission())
+      await this.refreshPermissions()
+    }
+    if (this.permissions.notifications === 'granted' && this.permissions.exactAlarms !== 'granted') {
+      await callOptionalService(() => services.notifications.requestExactAlarmPermission())
+      await this.refreshPermissions()
+    }
+  }
+
+  handleResponse({ timerId, action }) {
+    const { services, timers } = this.#dependencies
+    // Android keeps a notification after a tap on its action button.
+    callOptionalService(() => services.notifications.dismissNotification(timerId))
+    if (action === 'addMinute') timers.extendTimer(timerId)
+    timers.openTimer(timerId)
+  }
+}

@@ -1,0 +1,73 @@
+import { getStepChips } from '../../domain/timer/getStepChips'
+import { selectTargetTimer } from '../../domain/voice/selectTargetTimer'
+import { formatTimerLabel } from '../../i18n/formatters'
+
+function moveStep({ recipe, sessions }, offset, boundaryKey) {
+  const session = sessions.getSession(recipe.id)
+  if (!session.moveStep(recipe, offset)) return { translationKey: boundaryKey }
+  const values = { number: session.getStepIndex(recipe) + 1, total: recipe.steps.length }
+  return { translationKey: 'cook.stepPosition', values }
+}
+
+function changeTimer({ i18n }, timer, applyChange, translationKey) {
+  if (!timer) return { translationKey: 'voice.noTimer' }
+  if (!applyChange(timer.id)) return { translationKey: 'timers.limitReached' }
+  return { translationKey, values: { label: formatTimerLabel(timer, i18n.t) } }
+}
+
+function startTimer(context) {
+  const { recipe, sessions, settings, timers } = context
+  const chips = getStepChips(recipe, sessions.getSession(recipe.id).getStepIndex(recipe), settings.language)
+  if (chips.length === 0) return { translationKey: 'voice.noDuration' }
+
+  const chip = timers.findUnusedChip(chips)
+  if (!chip) return { translationKey: 'voice.alreadyStarted' }
+  return changeTimer(context, chip, () => timers.startTimer(chip), 'voice.timerStarted')
+}
+
+function dismissDoneTimers(timers) {
+  if (timers.doneTimers.length === 0) return { translationKey: 'voice.noAlarm' }
+  timers.doneTimers.forEach(timer => timers.dismissTimer(timer.id))
+  return { translationKey: 'voice.timersDismissed' }
+}
+
+function stopAlarm({ alarm, timers }) {
+  if (alarm.ringingTimers.length === 0) return dismissDoneTimers(timers)
+  alarm.silenceAlarm()
+  return { translationKey: 'voice.alarmStopped' }
+}
+
+function pauseTimer(context) {
+  const { recipe, alarm, timers } = context
+  if (alarm.ringingTimers.length > 0) return stopAlarm(context)
+  const timer = selectTargetTimer(timers.visibleTimers, ['running'], recipe.id)
+  return changeTimer(context, timer, timers.pauseTimer, 'voice.timerPaused')
+}
+
+function resumeTimer(context) {
+  const { recipe, timers } = context
+  const timer = selectTargetTimer(timers.visibleTimers, ['paused'], recipe.id)
+  return changeTimer(context, timer, timers.resumeTimer, 'voice.timerResumed')
+}
+
+function addMinute(context) {
+  const { recipe, alarm, timers } = context
+  const timer =
+    alarm.ringingTimers.at(-1) ?? selectTargetTimer(timers.visibleTimers, ['running', 'paused', 'done'], recipe.id)
+  return changeTimer(context, timer, timers.extendTimer, 'voice.minuteAdded')
+}
+
+const HANDLERS_BY_COMMAND = {
+  nextStep: context => moveStep(context, 1, 'voice.lastStep'),
+  previousStep: context => moveStep(context, -1, 'voice.firstStep'),
+  startTimer,
+  pauseTimer,
+  resumeTimer,
+  addMinute,
+  stopAlarm,
+}
+
+/** `context` holds the stores and the `recipe` being cooked. Returns the `{ translationKey, values }` of the outcome. */
+export function executeVoiceCommand(command, context) {
+  return HANDLERS_BY_COMMAND[command](context)
+}
