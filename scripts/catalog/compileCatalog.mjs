@@ -19,27 +19,24 @@ function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
   }
 }
 
-function compileStep(step, index, recipeId) {
+function compileStep(step, recipeId) {
   return {
-    id: `${recipeId}:step-${index + 1}`,
+    id: `${recipeId}:step-${step.id}`,
     text: mapLanguages(language => step[language]),
     durations: step.durations,
+    timing: step.timing,
     ingredientIds: step.ingredientIds.map(rowId => `${recipeId}:${rowId}`),
   }
 }
 
-function compileRecipe({ id, chapter, title, baseYield, yieldUnit, totalMinutes, ingredients, steps }, catalog) {
+function compileRecipe({ id, file, ingredients, steps, ...fields }, catalog) {
   return {
     id,
     source: 'builtin',
-    chapter,
     chefCollectionId: catalog.collections.find(collection => collection.recipeIds.includes(id))?.id,
-    title,
-    baseYield,
-    yieldUnit,
-    totalMinutes,
+    ...fields,
     ingredients: ingredients.map(row => compileIngredient(row, id, catalog)),
-    steps: steps.map((step, index) => compileStep(step, index, id)),
+    steps: steps.map(step => compileStep(step, id)),
   }
 }
 

@@ -3,6 +3,7 @@ import { AISLES, CHAPTERS } from '../../app/domain/recipe/enums'
 import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
 import { parseDictionary, parseList, parseSourceFile } from './parseSourceFile.mjs'
 import { createProblem } from './problems.mjs'
+import { readScalingMarkers } from './scalingMarkers.mjs'
 import { collectionSchema, foodSchema, localizedSchema, recipeSchema } from './schemas.mjs'
 
 function defineFormat(section, pathSource, parseContent, schema) {
@@ -25,12 +26,14 @@ function indexById(entries) {
 }
 
 // Duration detection is the slowest part of the build, so the rules and the compiler share one result per text.
-function addStepDurations(recipe) {
-  const steps = recipe.steps.map(step => ({
+function analyzeStep(step) {
+  const markers = mapLanguages(language => readScalingMarkers(step[language]))
+  return {
     ...step,
-    durations: mapLanguages(language => findDurations(step[language])),
-  }))
-  return { ...recipe, steps }
+    ...mapLanguages(language => markers[language].text),
+    markedSpans: mapLanguages(language => markers[language].spans),
+    durations: mapLanguages(language => findDurations(markers[language].text)),
+  }
 }
 
 function linkIngredientRows(recipe, foodsById) {
@@ -44,11 +47,16 @@ function linkIngredientRows(recipe, foodsById) {
 
 function linkSections({ foods, preparations, groups, recipes, collections }) {
   const foodsById = indexById(foods)
+  const linkedRecipes = recipes.map(recipe => ({
+    ...linkIngredientRows(recipe, foodsById),
+    steps: recipe.steps.map(analyzeStep),
+  }))
   return {
     foods,
     preparationsById: indexById(preparations),
     groupsById: indexById(groups),
-    recipes: recipes.map(recipe => linkIngredientRows(recipe, foodsById)).map(addStepDurations),
+    recipes: linkedRecipes,
+    recipesById: indexById(linkedRecipes),
     collections,
   }
 }
@@ -56,7 +64,7 @@ function linkSections({ foods, preparations, groups, recipes, collections }) {
 /**
  * Parses `sourceFiles` (`[{ file, text }]`) into `{ catalog, problems }`. `catalog` omits entries that fail their
  * schema. Each ingredient row gains its row `id` and its `food`, which is null for an unknown `foodId`. Each step
- * gains its `durations` per language.
+ * gains its `durations` and `markedSpans` per language.
  */
 export function parseCatalog(sourceFiles) {
   const sections = Object.fromEntries(SOURCE_FORMATS.map(({ section }) => [section, []]))

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { LANGUAGES, YIELD_UNITS } from '../../app/domain/recipe/enums'
+import { COURSES, DISH_KINDS, LANGUAGES, YIELD_UNITS } from '../../app/domain/recipe/enums'
 import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
 
 const REGION_NAMES = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' })
@@ -8,12 +8,14 @@ function isCuisine(code) {
   return code === 'intl' || (/^[a-z]{2}$/.test(code) && REGION_NAMES.of(code.toUpperCase()) !== undefined)
 }
 
+const hasUniqueValues = values => new Set(values).size === values.length
+
 const text = z.string().trim().min(1)
 const language = z.enum(LANGUAGES)
 const unit = z.enum(['g', 'ml', 'tsp', 'tbsp', 'piece'])
 const kebabCaseId = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'expected kebab-case ASCII')
 const nameForms = z.array(text).min(1).max(2)
-const uniqueIds = z.array(text).refine(ids => new Set(ids).size === ids.length, 'contains a duplicate id')
+const uniqueIds = z.array(text).refine(hasUniqueValues, 'contains a duplicate id')
 
 export const dictionaryIdSchema = z.string().regex(/^[a-z0-9]+(_[a-z0-9]+)*$/, 'expected a snake_case ASCII id')
 
@@ -47,17 +49,48 @@ const ingredientRow = z
   })
   .refine(row => (row.amount === undefined) === (row.unit === undefined), 'amount and unit require each other')
 
-const step = z.strictObject({ ingredientIds: uniqueIds.default([]), ...mapLanguages(() => text) })
+const timing = z.strictObject({
+  handsOnMinutes: z.int().nonnegative(),
+  unattendedMinutes: z.int().positive().default(0),
+  ovenCelsius: z.int().min(40).max(300).optional(),
+  isConcurrent: z.literal(true).optional(),
+  isExtensible: z.literal(true).optional(),
+})
+
+const step = z.strictObject({
+  id: z.int().positive(),
+  ingredientIds: uniqueIds.default([]),
+  timing: timing.optional(),
+  ...mapLanguages(() => text),
+})
+
+const panLength = z.number().min(5).max(60)
+const pan = z.discriminatedUnion('shape', [
+  z.strictObject({ shape: z.literal('round'), diameterCm: panLength }),
+  z.strictObject({ shape: z.literal('rectangle'), widthCm: panLength, lengthCm: panLength }),
+])
+
+const kinds = z
+  .array(z.enum(DISH_KINDS))
+  .max(4)
+  .refine(([firstKind]) => COURSES.includes(firstKind), `the first kind must be one of ${COURSES.join(', ')}`)
 
 export const recipeSchema = z.strictObject({
   id: kebabCaseId,
   title: localizedSchema,
+  description: localizedSchema.optional(),
+  aliases: z.partialRecord(language, z.array(text)).default({}),
   cuisine: z.string().refine(isCuisine, 'expected a lower-case ISO 3166 country code or intl'),
+  kinds: kinds.optional(),
+  everydayIn: z.array(language).default([]),
+  goesWithIds: uniqueIds.max(3).default([]),
   baseYield: z.int().positive(),
   yieldUnit: z.enum(YIELD_UNITS),
   totalMinutes: z.int().positive(),
+  holdMinutes: z.int().min(0).max(1440).optional(),
+  pan: pan.optional(),
   ingredients: z.array(ingredientRow).min(1),
-  steps: z.array(step),
+  steps: z.array(step).refine(steps => hasUniqueValues(steps.map(({ id }) => id)), 'contains a duplicate id'),
 })
 
 export const collectionSchema = z.strictObject({

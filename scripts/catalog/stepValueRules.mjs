@@ -33,7 +33,14 @@ export function checkTemperaturesAgree({ steps }) {
   return checkLanguagesAgree(steps, 'temperatures', (step, language) => findDegrees(step[language]))
 }
 
+export function checkMarkersAgree({ steps }) {
+  return checkLanguagesAgree(steps, 'marked numbers', (step, language) =>
+    step.markedSpans[language].map(({ start, end }) => step[language].slice(start, end).replace(/\P{N}/gu, '')).sort(),
+  )
+}
+
 export function* checkTotalMinutes({ steps, totalMinutes }) {
+  if (steps.every(step => step.timing)) return
   const sequentialSeconds = steps
     .filter(step => !CONCURRENT_STEP.test(step.en))
     .flatMap(step => getSeconds(step.durations.en))

@@ -6,7 +6,7 @@ const FRYING_VESSEL = /\b(pot|pan|saucepan|skillet|wok|Dutch oven)\b/i
 const RAW_RICE_ID = /^(?!cooked_|puffed_|flattened_).+_rice$/
 const DRIED_LEGUME_ID = /^dried_.*(bean|pea)$|(_lentil|_split_pea|_dal|mung_bean|urad_bean)$/
 const COOKING_LIQUID_ID = /^(water|dashi|milk)$|_stock$/
-const MIN_COOKING_LIQUID_ML = 100
+const MIN_COLD_LIQUID_ML = { withRiceOrLegumes: 100, otherwise: 700 }
 const EXEMPT_LIQUID_PREPARATION_IDS = ['boiling', 'hot', 'warmed', 'for_soaking', 'for_steaming']
 const LOW_HEAT = /\blow(est)? heat\b|\bon (medium-)?low\b/i
 const BOIL = /\bboil|\bto a (\w+ )?simmer\b/i
@@ -24,6 +24,7 @@ const CORE_TEMPERATURES = [
 ]
 const MIN_ROAST_GRAMS = 500
 const OVEN = /(?<!Dutch )\boven\b/
+const NO_PREHEATING = /\bbroil|\bcold oven\b/i
 const MAX_CORE_CELSIUS = 99
 const CUT_PREPARATION_IDS = [
   'bite_size',
@@ -47,7 +48,7 @@ function isRiceOrLegume({ foodId }) {
 }
 
 function isColdCookingLiquid(row) {
-  const isCookingLiquid = COOKING_LIQUID_ID.test(row.foodId) && row.unit === 'ml' && row.amount >= MIN_COOKING_LIQUID_ML
+  const isCookingLiquid = COOKING_LIQUID_ID.test(row.foodId) && row.unit === 'ml'
   return isCookingLiquid && !hasAnyPreparation(row, EXEMPT_LIQUID_PREPARATION_IDS)
 }
 
@@ -71,9 +72,23 @@ export function* checkBoilBeforeLowHeat({ ingredients, steps }) {
       .slice(Math.max(index - 1, 0), index + 1)
       .flatMap(getRows)
       .some(isRiceOrLegume)
-    if (hasRiceOrLegume && getRows(step).some(isColdCookingLiquid)) {
-      yield `step ${index + 1} en: rice or legumes in cold liquid require a boil before a duration on low heat`
+    const liquidMl = getRows(step)
+      .filter(isColdCookingLiquid)
+      .reduce((sum, row) => sum + row.amount, 0)
+    if (
+      liquidMl >= (hasRiceOrLegume ? MIN_COLD_LIQUID_ML.withRiceOrLegumes : MIN_COLD_LIQUID_ML.otherwise) &&
+      (hasRiceOrLegume || step.timing)
+    ) {
+      yield `step ${index + 1} en: cold liquid requires a boil before a duration on low heat`
     }
+  }
+}
+
+export function* checkOvenPreheating({ steps }) {
+  const ovenStepIndex = steps.findIndex(step => step.timing?.ovenCelsius)
+  if (ovenStepIndex < 1 || NO_PREHEATING.test(steps[ovenStepIndex].en)) return
+  if (!steps.slice(0, ovenStepIndex).some(step => OVEN.test(step.en) || NO_PREHEATING.test(step.en))) {
+    yield `step ${ovenStepIndex + 1}: an earlier step must heat the oven`
   }
 }
 

@@ -1,4 +1,5 @@
 import { checkPlantForwardFoods, checkQuickSupperTime } from './chapterRules.mjs'
+import { checkAliases, checkDescription, checkGoesWithIds, findDescriptionProblems } from './descriptionRules.mjs'
 import {
   checkDictionaryReferences,
   checkGroupOrder,
@@ -20,10 +21,22 @@ import {
 import {
   checkDurationsAgree,
   checkKidneyBeanBoil,
+  checkMarkersAgree,
   checkTemperaturesAgree,
   checkTotalMinutes,
 } from './stepValueRules.mjs'
-import { checkBoilBeforeLowHeat, checkCoreTemperature, checkDeepFryingVessel } from './techniqueRules.mjs'
+import {
+  checkBoilBeforeLowHeat,
+  checkCoreTemperature,
+  checkDeepFryingVessel,
+  checkOvenPreheating,
+} from './techniqueRules.mjs'
+import {
+  checkConcurrentSteps,
+  checkOvenTemperatures,
+  checkTimingCoversDurations,
+  checkTimingTotal,
+} from './timingRules.mjs'
 import { findCollectionProblems, findDuplicateFoodProblems, findDuplicateRecipeProblems } from './uniquenessRules.mjs'
 import {
   checkPastryGroup,
@@ -35,6 +48,9 @@ import {
 
 // A recipe rule takes (recipe, catalog) and yields one message per violation.
 const RECIPE_RULES = [
+  checkDescription,
+  checkAliases,
+  checkGoesWithIds,
   checkDictionaryReferences,
   checkRepeatedFoods,
   checkGroupOrder,
@@ -47,11 +63,17 @@ const RECIPE_RULES = [
   checkTemperaturesAgree,
   checkTemperatureNotation,
   checkAmountsInText,
+  checkMarkersAgree,
   checkTotalMinutes,
+  checkTimingTotal,
+  checkTimingCoversDurations,
+  checkConcurrentSteps,
+  checkOvenTemperatures,
   checkKidneyBeanBoil,
   checkQuickSupperTime,
   checkDeepFryingVessel,
   checkBoilBeforeLowHeat,
+  checkOvenPreheating,
   checkCoreTemperature,
   checkPastryGroup,
   checkTurkishAddingVerbs,
@@ -74,6 +96,7 @@ const CATALOG_RULES = [
   findDuplicateFoodProblems,
   findRecipeProblems,
   findDuplicateRecipeProblems,
+  findDescriptionProblems,
   findNearDuplicateProblems,
   findRepeatedStepProblems,
   findCollectionProblems,

@@ -64,6 +64,10 @@ export function buildRow(foodId, amount, overrides) {
   return { amount, unit: 'g', foodId, ...overrides }
 }
 
+export function addStepIds(steps) {
+  return steps.map((step, index) => ({ id: index + 1, ...step }))
+}
+
 /** Returns a valid soup for 4. Its first step uses every row; `step` overrides fields of that step. */
 export function buildRecipe({
   id = 'soup',
@@ -80,18 +84,18 @@ export function buildRecipe({
     yieldUnit: 'serving',
     totalMinutes: 25,
     ingredients,
-    steps: [
+    steps: addStepIds([
       { ingredientIds, ...buildLocalizedText(`Prepare ${id}.`), ...step },
       buildLocalizedText(`Cook ${id}.`),
       buildLocalizedText(`Serve ${id}.`),
-    ],
+    ]),
     ...overrides,
   }
 }
 
 export function buildRecipeWithSteps(texts, overrides) {
   const recipe = buildRecipe({ step: buildLocalizedText(texts[0]), ...overrides })
-  return { ...recipe, steps: [recipe.steps[0], ...texts.slice(1).map(buildLocalizedText)] }
+  return { ...recipe, steps: addStepIds([recipe.steps[0], ...texts.slice(1).map(buildLocalizedText)]) }
 }
 
 export function buildCollection({ id = 'saucier', ...overrides } = {}) {

@@ -1,4 +1,4 @@
-import { buildFood, buildRecipe, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
+import { addStepIds, buildFood, buildRecipe, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
 
 const FOOD_IDS = [
   'basmati_rice',
@@ -18,7 +18,7 @@ const DICTIONARIES = {
 const SALT_ROW = { foodId: 'salt' }
 const STOCK_ROW = buildRow('vegetable_stock', 600, { unit: 'ml' })
 const LOW_HEAT_TEXT = 'Cook over low heat for 18 min.'
-const BOIL_MESSAGE = 'en: rice or legumes in cold liquid require a boil before a duration on low heat'
+const BOIL_MESSAGE = 'en: cold liquid requires a boil before a duration on low heat'
 
 function getMessages(rows, text) {
   const recipe = buildRecipe({
@@ -60,7 +60,10 @@ describe('low heat', () => {
       { ingredientIds: ['vegetable_stock', 'salt'], ...buildLocalizedText(LOW_HEAT_TEXT) },
       buildLocalizedText('Serve.'),
     ]
-    const recipe = buildRecipe({ ingredients: [buildRow('basmati_rice', 300), STOCK_ROW, SALT_ROW], steps })
+    const recipe = buildRecipe({
+      ingredients: [buildRow('basmati_rice', 300), STOCK_ROW, SALT_ROW],
+      steps: addStepIds(steps),
+    })
 
     expect(getRecipeMessages(recipe, 'mains', DICTIONARIES)).toEqual([`step 2 ${BOIL_MESSAGE}`])
   })

@@ -26,3 +26,12 @@ export const NON_VEGETARIAN_FLAGS = ['meat', 'fish']
 export const QUICK_MAX_MINUTES = 25
 
 export const YIELD_UNITS = ['serving', 'piece', 'slice', 'loaf', 'jar', 'batch']
+
+export const COURSES = ['main_dish', 'side_dish', 'starter', 'snack', 'breakfast', 'dessert', 'condiment']
+
+export const DISH_KINDS = [
+  ...COURSES,
+  ...['soup', 'stew', 'curry', 'salad', 'meze', 'casserole', 'roast', 'grill', 'stir_fry', 'sandwich'],
+  ...['pasta', 'noodles', 'rice', 'dumpling', 'pizza', 'bread', 'pastry', 'pie', 'cake', 'cookie', 'pancake'],
+  ...['pudding', 'ice_cream', 'candy', 'sauce', 'dip', 'preserve'],
+]

@@ -15,27 +15,33 @@
     - { amount: 200, unit: g, foodId: butter, preparationIds: [melted], group: layers }
     - { amount: 50, unit: ml, foodId: neutral_oil, group: layers }
   steps:
-    - ingredientIds: [bread_flour, egg, water, salt]
+    - id: 1
+      ingredientIds: [bread_flour, egg, water, salt]
       en: "Knead the flour, eggs, water and salt for 12 min into a stiff, pasta-like dough. Divide into 10 balls and rest under a damp cloth for 45 min."
       tr: "Unu, yumurtaları, suyu ve tuzu 12 dakika yoğurarak erişte hamuru gibi sert bir hamur yapın. 10 bezeye ayırıp nemli bez altında 45 dakika dinlendirin."
       de: "Mehl, Eier, Wasser und Salz 12 Minuten zu einem festen Nudelteig kneten. In 10 Kugeln teilen und unter einem feuchten Tuch 45 Minuten ruhen lassen."
-    - ingredientIds: [wheat_starch]
+    - id: 2
+      ingredientIds: [wheat_starch]
       en: "Dusting with starch, roll each ball into a thin sheet about 40 cm across. Lay the sheets out on cloths so they do not stick together."
       tr: "Bezeleri nişasta serperek yaklaşık 40 cm çapında ince yufkalar halinde açın. Birbirine yapışmamaları için bezlerin üzerine serin."
       de: "Jede Kugel auf Stärke zu einem dünnen Blatt von etwa 40 cm ausrollen. Die Blätter auf Tüchern ausbreiten, damit sie nicht verkleben."
-    - ingredientIds: [butter, neutral_oil]
+    - id: 3
+      ingredientIds: [butter, neutral_oil]
       en: "Mix the butter and oil. Grease a 34 cm round pan with some, line it with a raw sheet and butter that. Save your best sheet for the top."
       tr: "Tereyağıyla sıvı yağı karıştırın. 34 cm'lik yuvarlak tepsiyi yağlayın, çiğ bir yufka serip onu da yağlayın. En düzgün yufkayı üstü için ayırın."
       de: "Butter und Öl mischen. Eine runde Form (34 cm) damit fetten, mit einem rohen Blatt auslegen und dieses bestreichen. Das schönste Blatt für oben aufheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Boil the other sheets singly in plenty of salted water over high heat for 1 min, until they float. Plunge into cold water and drain well."
       tr: "Kalan yufkaları yüksek ateşte, bol tuzlu kaynar suda yüzeye çıkana kadar tek tek 1 dakika haşlayın. Soğuk suya alıp iyice süzün."
       de: "Die übrigen Blätter einzeln in reichlich Salzwasser bei starker Hitze 1 Minute kochen, bis sie aufsteigen. Kalt abschrecken und gut abtropfen lassen."
-    - ingredientIds: [white_cheese, parsley]
+    - id: 5
+      ingredientIds: [white_cheese, parsley]
       en: "Layer them loosely rumpled, buttering each, with the cheese and parsley halfway up. Cover with the raw sheet and the remaining butter."
       tr: "Haşlanan yufkaları aralarını yağlayarak hafif buruşuk serin; yarıya gelince peyniri ve maydanozu yayın. Çiğ yufkayla kapatıp kalan yağı sürün."
       de: "Locker gewellt einschichten, jedes Blatt buttern und nach der Hälfte Käse und Petersilie einstreuen. Mit dem rohen Blatt und der restlichen Butter abschließen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Heat the oven to 200 °C. Bake on a low rack for 45 min, until top and bottom are deep gold. Let stand for 15 min and cut into squares."
       tr: "Fırını 200 °C'ye ısıtın. Alt rafta, altı üstü nar gibi kızarana kadar 45 dakika pişirin. 15 dakika dinlendirip kare kare dilimleyin."
       de: "Den Ofen auf 200 °C vorheizen. Auf der unteren Schiene 45 Minuten backen, bis Ober- und Unterseite goldbraun sind. 15 Minuten ruhen lassen und in Quadrate schneiden."
@@ -54,19 +60,23 @@
     - { amount: 50, unit: ml, foodId: water }
     - { amount: 300, unit: ml, foodId: neutral_oil, preparationIds: [for_frying] }
   steps:
-    - ingredientIds: [white_cheese, lor_cheese, parsley]
+    - id: 1
+      ingredientIds: [white_cheese, lor_cheese, parsley]
       en: "Crush the white cheese with a fork and mix with the lor and parsley. Keep it dry and crumbly, as a wet filling spits in the oil."
       tr: "Beyaz peyniri çatalla ezip lor ve maydanozla karıştırın. Harç kuru olmalı; sulu harç yağı sıçratır."
       de: "Weißkäse mit einer Gabel zerdrücken und mit Lor und Petersilie mischen. Die Füllung muss trocken sein, sonst spritzt das Öl."
-    - ingredientIds: [yufka]
+    - id: 2
+      ingredientIds: [yufka]
       en: "Stack the round yufka sheets and cut them like a cake into 12 long triangles each. Cover with a towel so they do not turn brittle."
       tr: "Yufkaları üst üste koyup her birinden 12 uzun üçgen çıkacak şekilde kesin. Kurumamaları için üzerlerini bezle örtün."
       de: "Die runden Yufkablätter stapeln und wie eine Torte in je 12 lange Dreiecke schneiden. Mit einem Tuch abdecken, damit sie nicht brüchig werden."
-    - ingredientIds: [water]
+    - id: 3
+      ingredientIds: [water]
       en: "Lay a line of cheese along each wide end, fold in the corners and roll as thin as a finger. Dip the tip in the water to glue it down."
       tr: "Geniş kenara şerit halinde peynir koyun, yanları içe katlayıp parmak kalınlığında sarın. Ucunu suya batırarak yapıştırın."
       de: "Auf das breite Ende einen Streifen Käse geben, die Ecken einschlagen und fingerdünn aufrollen. Die Spitze ins Wasser tauchen und festkleben."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a skillet over medium-high heat. Fry in batches for 3 min, rolling them over, until blistered and golden. Drain on paper."
       tr: "Yağı tavada orta-yüksek ateşte 175 °C'ye ısıtın. Börekleri partiler halinde, çevirerek altın rengi olana kadar 3 dakika kızartın. Kâğıt havluya alın."
       de: "Öl in einer Pfanne bei mittelstarker Hitze auf 175 °C bringen. Die Röllchen portionsweise 3 Minuten rundum goldbraun ausbacken. Auf Küchenpapier entfetten."
@@ -90,27 +100,33 @@
     - { amount: 5, unit: piece, foodId: yufka, group: layers }
     - { amount: 2, unit: tsp, foodId: nigella_seed, group: topping }
   steps:
-    - ingredientIds: [olive_oil, onion, spinach]
+    - id: 1
+      ingredientIds: [olive_oil, onion, spinach]
       en: "Soften the onions in the olive oil over medium heat for 6 min. Add the spinach and toss over high heat for 3 min, until just collapsed."
       tr: "Soğanları zeytinyağında orta ateşte 6 dakika yumuşatın. Ispanağı ekleyip yüksek ateşte sönene kadar 3 dakika çevirin."
       de: "Zwiebeln im Olivenöl bei mittlerer Hitze 6 Minuten dünsten. Spinat zugeben und bei starker Hitze 3 Minuten zusammenfallen lassen."
-    - ingredientIds: [white_cheese, black_pepper]
+    - id: 2
+      ingredientIds: [white_cheese, black_pepper]
       en: "Press the spinach in a colander until it stops dripping, let it cool a little and mix in the cheese and pepper."
       tr: "Ispanağı süzgeçte suyu kalmayana kadar bastırın, biraz ılıyınca peyniri ve karabiberi ekleyip karıştırın."
       de: "Den Spinat in einem Sieb ausdrücken, bis nichts mehr tropft, etwas abkühlen lassen und mit Käse und Pfeffer mischen."
-    - ingredientIds: [egg, milk, yogurt, neutral_oil, yufka]
+    - id: 3
+      ingredientIds: [egg, milk, yogurt, neutral_oil, yufka]
       en: "Whisk the eggs, milk, yogurt and oil. Drape a yufka over a lined 25 × 35 cm pan so it overhangs, and tear the rest into large pieces."
       tr: "Yumurtaları, sütü, yoğurdu ve sıvı yağı çırpın. Bir yufkayı kâğıt serili 25 × 35 cm'lik tepsiye kenarları taşacak şekilde serin, kalanları iri parçalara ayırın."
       de: "Eier, Milch, Joghurt und Öl verquirlen. Eine Form (25 × 35 cm) mit Backpapier und einem überhängenden Yufkablatt auslegen, die übrigen grob zerreißen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Layer half the pieces, spooning egg mixture over each layer. Add the spinach, repeat with the other half and fold in the overhang."
       tr: "Parçaların yarısını, her kata sos gezdirerek döşeyin. Ispanağı yayın, kalan yufkaları aynı şekilde serip sarkan kenarları üzerine kapatın."
       de: "Die Hälfte der Stücke einschichten und jede Lage mit Guss beträufeln. Spinat verteilen, den Rest ebenso schichten und den Überhang darüberklappen."
-    - ingredientIds: [nigella_seed]
+    - id: 5
+      ingredientIds: [nigella_seed]
       en: "Cut into portions, pour on the last of the mixture and sprinkle with nigella. Let it soak for 30 min and heat the oven to 180 °C."
       tr: "Böreği dilimleyin, kalan sosu üzerine döküp çörek otu serpin. Sosu çekmesi için 30 dakika bekletin, fırını 180 °C'ye ısıtın."
       de: "In Stücke schneiden, den restlichen Guss darübergießen und mit Schwarzkümmel bestreuen. 30 Minuten durchziehen lassen und den Ofen auf 180 °C vorheizen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake for 40 min, until risen and well browned even in the center. Serve warm rather than hot."
       tr: "Ortası da kabarıp iyice kızarana kadar 40 dakika pişirin. İlk sıcaklığı geçince servis edin."
       de: "40 Minuten backen, bis der Börek auch in der Mitte aufgegangen und gut gebräunt ist. Lauwarm servieren."
@@ -134,27 +150,33 @@
     - { amount: 1, unit: tsp, foodId: black_pepper, group: filling }
     - { amount: 1, unit: tsp, foodId: salt, group: filling }
   steps:
-    - ingredientIds: [bread_flour, water, white_wine_vinegar, salt.dough]
+    - id: 1
+      ingredientIds: [bread_flour, water, white_wine_vinegar, salt.dough]
       en: "Knead the flour, water, vinegar and salt for 12 min, slapping the dough on the counter, until very smooth and stretchy."
       tr: "Unu, suyu, sirkeyi ve tuzu, hamuru tezgâha çarpa çarpa, pürüzsüz ve çok esnek olana kadar 12 dakika yoğurun."
       de: "Mehl, Wasser, Essig und Salz 12 Minuten kneten und dabei auf die Arbeitsfläche schlagen, bis der Teig sehr glatt und dehnbar ist."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Divide into 6 pieces and roll each to the size of a plate. Stack with the oil between and over them, cover and rest for 60 min."
       tr: "6 bezeye ayırıp her birini tabak büyüklüğünde açın. Aralarına ve üstüne sıvı yağı dökerek üst üste koyun, örtüp 60 dakika dinlendirin."
       de: "In 6 Stücke teilen und tellergroß ausrollen. Mit dem Öl dazwischen und darüber stapeln und abgedeckt 60 Minuten ruhen lassen."
-    - ingredientIds: [ground_beef, onion, dried_currant, black_pepper, salt.filling]
+    - id: 3
+      ingredientIds: [ground_beef, onion, dried_currant, black_pepper, salt.filling]
       en: "Meanwhile, fry the beef and onions over medium heat for 15 min, until the juices are gone. Add the currants, pepper and salt and let cool."
       tr: "Bu arada kıymayı ve soğanları orta ateşte suyunu çekene kadar 15 dakika kavurun. Kuş üzümünü, karabiberi ve tuzu ekleyip soğutun."
       de: "Inzwischen Hack und Zwiebeln bei mittlerer Hitze 15 Minuten braten, bis der Saft verkocht ist. Korinthen, Pfeffer und Salz zugeben und abkühlen lassen."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Heat the oven to 210 °C. Lift the edges of each disk and pull outward until it is about 60 cm wide and transparent. Drizzle with butter."
       tr: "Fırını 210 °C'ye ısıtın. Her hamuru kenarlarından kaldırıp çekerek yaklaşık 60 cm genişliğinde, zar gibi açın. Üzerine tereyağı gezdirin."
       de: "Den Ofen auf 210 °C vorheizen. Jede Scheibe an den Rändern anheben und durchsichtig dünn auf etwa 60 cm ausziehen. Mit Butter beträufeln."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Run a line of filling along one edge and roll up loosely. Wind the rolls end to end into a spiral in a lined 32 cm round pan."
       tr: "Bir kenarı boyunca harç koyup gevşekçe sarın. Ruloları kâğıt serili 32 cm'lik yuvarlak tepsiye ortadan başlayarak uç uca dolayın."
       de: "An einer Kante Füllung verteilen und locker aufrollen. Die Rollen in einer ausgelegten runden Form (32 cm) zu einer Spirale aneinanderlegen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Dab with the fat left on the counter and bake for 35 min, until flaky and russet. Chop into short lengths to serve."
       tr: "Tezgâhta kalan yağı üzerine sürün, pul pul olup kızarana kadar 35 dakika pişirin. Kısa parçalara doğrayarak servis edin."
       de: "Mit dem Fett von der Arbeitsfläche betupfen und 35 Minuten blättrig und rotbraun backen. Zum Servieren in kurze Stücke hacken."
@@ -174,19 +196,23 @@
     - { amount: 1, unit: piece, foodId: egg_white }
     - { amount: 250, unit: ml, foodId: neutral_oil, preparationIds: [for_frying] }
   steps:
-    - ingredientIds: [tomato, turkish_green_pepper, pastirma]
+    - id: 1
+      ingredientIds: [tomato, turkish_green_pepper, pastirma]
       en: "Scoop the wet core out of the tomato and dice the flesh. Slice the peppers finely, and trim the spice crust off the pastırma if it is thick."
       tr: "Domatesin sulu içini çıkarıp etli kısmını küp doğrayın. Biberleri incecik dilimleyin; pastırmanın çemeni kalınsa ayıklayın."
       de: "Die Tomate entkernen und das Fruchtfleisch würfeln. Paprika in feine Ringe schneiden und vom Pastırma einen sehr dicken Gewürzrand entfernen."
-    - ingredientIds: [yufka, kasar]
+    - id: 2
+      ingredientIds: [yufka, kasar]
       en: "Quarter the yufka. Near each curved edge, layer pastırma, kaşar, pepper and tomato in a 12 cm strip."
       tr: "Yufkaları dörde bölün. Her parçanın geniş kenarına 12 cm'lik şerit halinde pastırma, kaşar, biber ve domates koyun."
       de: "Die Yufkablätter vierteln. Nahe der runden Kante je einen 12 cm langen Streifen aus Pastırma, Kaşar, Paprika und Tomate schichten."
-    - ingredientIds: [egg_white]
+    - id: 3
+      ingredientIds: [egg_white]
       en: "Fold the sides well over and wrap into wide, flat parcels. Seal every opening with egg white so no cheese can leak."
       tr: "Yanları iyice içe katlayıp geniş ve yassı biçimde sarın. Peynir akmasın diye bütün açık yerleri yumurta akıyla yapıştırın."
       de: "Die Seiten weit einschlagen und zu breiten, flachen Päckchen wickeln. Alle Öffnungen mit Eiweiß verkleben, damit kein Käse ausläuft."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Shallow-fry in the hot oil over medium heat, seam down first, for 2 min per side, until crunchy. Blot, halve diagonally and serve while molten."
       tr: "Kızgın yağda orta ateşte, ek yerinden başlayarak her yüzünü çıtırlaşana kadar 2 dakika kızartın. Yağını süzdürün, verev kesip sıcak servis edin."
       de: "Im heißen Öl bei mittlerer Hitze mit der Naht zuerst pro Seite 2 Minuten knusprig braten. Abtupfen, schräg halbieren und heiß servieren."
@@ -209,23 +235,28 @@
     - { amount: 90, unit: ml, foodId: water, preparationIds: [cold], group: filling }
     - { amount: 700, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
   steps:
-    - ingredientIds: [flour, water.dough, white_wine_vinegar, salt.dough]
+    - id: 1
+      ingredientIds: [flour, water.dough, white_wine_vinegar, salt.dough]
       en: "Make a rather hard dough from the flour, water, vinegar and salt and knead it for 10 min. Bag it and set aside for 30 min."
       tr: "Un, su, sirke ve tuzla sertçe bir hamur tutup 10 dakika yoğurun. Poşete koyup 30 dakika dinlendirin."
       de: "Aus Mehl, Wasser, Essig und Salz einen recht festen Teig bereiten und 10 Minuten kneten. In einem Beutel 30 Minuten ruhen lassen."
-    - ingredientIds: [ground_beef, onion, salt.filling, black_pepper, water.filling]
+    - id: 2
+      ingredientIds: [ground_beef, onion, salt.filling, black_pepper, water.filling]
       en: "Stir the raw beef with the onion, salt, pepper and cold water until slushy. The water becomes the broth inside the pastry."
       tr: "Çiğ kıymayı soğan, tuz, karabiber ve soğuk suyla cıvık bir harç olana kadar karıştırın. Böreğin içindeki sorpayı bu su oluşturur."
       de: "Das rohe Hack mit Zwiebel, Salz, Pfeffer und kaltem Wasser breiig rühren. Aus dem Wasser wird später die Brühe in der Teigtasche."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll 45 g pieces into 18 cm circles. Just before frying, smear a thin layer of meat over half of each, staying clear of the edge."
       tr: "45 g'lık bezeleri 18 cm çapında açın. Kızartmadan hemen önce her birinin yarısına, kenarlara taşırmadan ince bir kat harç sürün."
       de: "Stücke von 45 g zu Kreisen von 18 cm ausrollen. Erst kurz vor dem Ausbacken je eine Hälfte dünn mit Fleisch bestreichen, den Rand frei lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fold into half-moons, stroke out the air and press hard along the rim. Trim with a pastry wheel; any leak will make the oil spatter."
       tr: "Yarım ay şeklinde kapatın, havasını çıkarıp kenarlara kuvvetle bastırın. Ruletle düzeltin; en küçük delik bile yağı sıçratır."
       de: "Zu Halbmonden klappen, die Luft ausstreichen und den Rand fest andrücken. Mit dem Teigrad nachschneiden; jedes Loch lässt das Öl spritzen."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Bring the oil to 190 °C in a deep pan over medium-high heat. Fry in pairs for 3 min, basting and turning, until puffed, golden and cooked through."
       tr: "Yağı derin tencerede orta-yüksek ateşte 190 °C'ye getirin. İkişer ikişer, üzerine yağ atıp çevirerek, kabarıp kızarana ve içi pişene kadar 3 dakika kızartın."
       de: "Öl in einem tiefen Topf bei mittelstarker Hitze auf 190 °C bringen. Paarweise 3 Minuten ausbacken, begießen und wenden, bis sie aufgebläht, goldbraun und durchgegart sind."
@@ -249,23 +280,28 @@
     - { amount: 500, unit: g, foodId: puff_pastry, preparationIds: [thawed] }
     - { amount: 1, unit: piece, foodId: egg_yolk, preparationIds: [for_brushing] }
   steps:
-    - ingredientIds: [butter, stewing_lamb, onion]
+    - id: 1
+      ingredientIds: [butter, stewing_lamb, onion]
       en: "Sear the lamb in the butter over high heat for 8 min, adding the onion once the meat has taken back its juices."
       tr: "Eti tereyağında yüksek ateşte 8 dakika kavurun; suyunu salıp çekince soğanı ekleyin."
       de: "Das Lamm in der Butter bei starker Hitze 8 Minuten anbraten; die Zwiebel zugeben, sobald der Fleischsaft verkocht ist."
-    - ingredientIds: [water, salt]
+    - id: 2
+      ingredientIds: [water, salt]
       en: "Pour in the water, add the salt and braise with a lid on low for 30 min, until the cubes are nearly tender."
       tr: "Suyu ve tuzu ekleyin, kapağı kapalı kısık ateşte etler yumuşamaya yüz tutana kadar 30 dakika pişirin."
       de: "Wasser angießen, salzen und mit Deckel bei schwacher Hitze 30 Minuten schmoren, bis die Würfel fast weich sind."
-    - ingredientIds: [carrot, frozen_pea, black_pepper, dried_thyme]
+    - id: 3
+      ingredientIds: [carrot, frozen_pea, black_pepper, dried_thyme]
       en: "Add the carrot, peas, pepper and thyme. Cook uncovered on medium for 10 min, until the pan is dry, then cool for 30 min."
       tr: "Havucu, bezelyeyi, karabiberi ve kekiği katın. Kapağı açık, orta ateşte hiç suyu kalmayana kadar 10 dakika pişirip 30 dakika soğutun."
       de: "Karotte, Erbsen, Pfeffer und Thymian zugeben. Offen bei mittlerer Hitze 10 Minuten garen, bis keine Flüssigkeit bleibt, dann 30 Minuten abkühlen lassen."
-    - ingredientIds: [puff_pastry]
+    - id: 4
+      ingredientIds: [puff_pastry]
       en: "Heat the oven to 200 °C. Roll and cut the pastry into 16 cm squares, heap filling in the centers and overlap the corners like a bundle."
       tr: "Fırını 200 °C'ye ısıtın. Milföyü açıp 16 cm'lik kareler hazırlayın; ortalarına harç koyup köşeleri bohça gibi üst üste kapatın."
       de: "Den Ofen auf 200 °C vorheizen. Blätterteig ausrollen, in Quadrate von 16 cm schneiden, füllen und die Ecken wie bei einem Bündel übereinanderlegen."
-    - ingredientIds: [egg_yolk]
+    - id: 5
+      ingredientIds: [egg_yolk]
       en: "Set folded side down on a lined sheet, brush with yolk and scratch with a fork. Bake for 28 min, until the layers flake like wood shavings."
       tr: "Kat yerleri alta gelecek şekilde kâğıtlı tepsiye dizin, yumurta sarısı sürüp çatalla çizin. Katları talaş gibi ayrılana kadar 28 dakika pişirin."
       de: "Mit der Faltseite nach unten auf ein belegtes Blech setzen, mit Eigelb bestreichen und mit einer Gabel ritzen. 28 Minuten backen, bis der Teig wie Späne blättert."
@@ -290,23 +326,28 @@
     - { amount: 2, unit: piece, foodId: egg_yolk, group: topping }
     - { amount: 1, unit: tbsp, foodId: sesame_seed, group: topping }
   steps:
-    - ingredientIds: [potato]
+    - id: 1
+      ingredientIds: [potato]
       en: "Boil the potatoes over medium heat for 18 min, until they break easily. Drain and crush coarsely with a fork."
       tr: "Patatesleri orta ateşte kolayca dağılana kadar 18 dakika haşlayın. Süzüp çatalla iri iri ezin."
       de: "Kartoffeln bei mittlerer Hitze 18 Minuten kochen, bis sie leicht zerfallen. Abgießen und mit einer Gabel grob zerdrücken."
-    - ingredientIds: [olive_oil, onion, red_pepper_paste, aleppo_pepper, salt]
+    - id: 2
+      ingredientIds: [olive_oil, onion, red_pepper_paste, aleppo_pepper, salt]
       en: "Fry the onion in the olive oil over medium heat for 7 min, until golden. Stir in the pepper paste, Aleppo pepper, salt and potatoes; cool to lukewarm."
       tr: "Soğanı zeytinyağında orta ateşte pembeleşene kadar 7 dakika kavurun. Salçayı, pul biberi, tuzu ve patatesi ekleyip karıştırın, ılımaya bırakın."
       de: "Zwiebel im Olivenöl bei mittlerer Hitze 7 Minuten goldgelb braten. Paprikamark, Pul Biber, Salz und Kartoffeln unterrühren und lauwarm abkühlen lassen."
-    - ingredientIds: [yogurt, neutral_oil, sparkling_water, yufka]
+    - id: 3
+      ingredientIds: [yogurt, neutral_oil, sparkling_water, yufka]
       en: "Heat the oven to 190 °C. Whisk the yogurt, oil and sparkling water, brush it over each yufka and cut the sheets into quarters."
       tr: "Fırını 190 °C'ye ısıtın. Yoğurdu, sıvı yağı ve maden suyunu çırpın; her yufkaya sürüp yufkaları dörde kesin."
       de: "Den Ofen auf 190 °C vorheizen. Joghurt, Öl und Mineralwasser verquirlen, jedes Yufkablatt damit bestreichen und vierteln."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Spread potato along the rounded edges and roll up slackly so the pastry will not split. Curl each roll into a rose and hide the end beneath."
       tr: "Geniş kenarlara patatesi yayın, patlamaması için gevşek sarın. Her ruloyu kendi etrafında gül gibi dolayıp ucunu altına saklayın."
       de: "Die Füllung an den runden Kanten verteilen und locker aufrollen, damit nichts platzt. Jede Rolle zur Rose drehen und das Ende darunterstecken."
-    - ingredientIds: [egg_yolk, sesame_seed]
+    - id: 5
+      ingredientIds: [egg_yolk, sesame_seed]
       en: "Space on a lined sheet, gloss with yolk and top with sesame. Bake for 30 min, until the coils are crisp and brown."
       tr: "Kâğıt serili tepsiye aralıklı dizin, yumurta sarısı sürüp susam serpin. Kıvrımları çıtır çıtır kızarana kadar 30 dakika pişirin."
       de: "Mit Abstand auf ein belegtes Blech setzen, mit Eigelb bepinseln und mit Sesam bestreuen. 30 Minuten backen, bis die Windungen knusprig braun sind."
@@ -331,23 +372,28 @@
     - { amount: 1, unit: piece, foodId: egg_yolk, group: topping }
     - { amount: 2, unit: tsp, foodId: nigella_seed, group: topping }
   steps:
-    - ingredientIds: [milk, instant_yeast, sugar, neutral_oil, butter, egg_white]
+    - id: 1
+      ingredientIds: [milk, instant_yeast, sugar, neutral_oil, butter, egg_white]
       en: "Stir the milk, yeast and sugar together in a wide bowl, then blend in the oil, butter and egg white with your hand."
       tr: "Sütü, mayayı ve şekeri geniş bir kapta karıştırın; sıvı yağı, tereyağını ve yumurta akını elinizle yedirin."
       de: "Milch, Hefe und Zucker in einer weiten Schüssel verrühren, dann Öl, Butter und Eiweiß mit der Hand untermengen."
-    - ingredientIds: [flour, salt]
+    - id: 2
+      ingredientIds: [flour, salt]
       en: "Add the flour and salt gradually and knead for 8 min to a very soft, oily dough. Cover and leave to double for 60 min."
       tr: "Unu ve tuzu azar azar ekleyip 8 dakika yoğurarak çok yumuşak, yağlı bir hamur yapın. Örtün, iki katı olana kadar 60 dakika mayalandırın."
       de: "Mehl und Salz nach und nach zugeben und 8 Minuten zu einem sehr weichen, fettigen Teig kneten. Zugedeckt 60 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [white_cheese, parsley]
+    - id: 3
+      ingredientIds: [white_cheese, parsley]
       en: "Mix the cheese and parsley. Open 55 g pieces of dough in your palm, fill, pinch closed and shape into plump ovals."
       tr: "Peynirle maydanozu karıştırın. 55 g'lık hamur parçalarını avucunuzda açın, harç koyup kapatın ve tombul oval şekil verin."
       de: "Käse und Petersilie mischen. Teigstücke von 55 g in der Hand flach drücken, füllen, zukneifen und zu dicken Ovalen formen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Arrange seam down on a lined sheet and let them rise there for 30 min, until puffy. Heat the oven to 185 °C."
       tr: "Ek yerleri altta kalacak şekilde kâğıtlı tepsiye dizin, kabarana kadar 30 dakika tepsi mayasına bırakın. Fırını 185 °C'ye ısıtın."
       de: "Mit der Naht nach unten auf einem belegten Blech 30 Minuten locker aufgehen lassen. Den Ofen auf 185 °C vorheizen."
-    - ingredientIds: [egg_yolk, nigella_seed]
+    - id: 5
+      ingredientIds: [egg_yolk, nigella_seed]
       en: "Coat with yolk, add a pinch of nigella to each and bake for 20 min, until shiny and golden. Cover with a cloth as they cool."
       tr: "Yumurta sarısı sürüp çörek otu serpin, parlayıp kızarana kadar 20 dakika pişirin. Soğurken üzerlerini bezle örtün."
       de: "Mit Eigelb bestreichen, mit Schwarzkümmel bestreuen und 20 Minuten glänzend goldbraun backen. Unter einem Tuch abkühlen lassen."
@@ -370,23 +416,28 @@
     - { amount: 2, unit: piece, foodId: egg_yolk, preparationIds: [for_brushing] }
     - { amount: 1, unit: tsp, foodId: nigella_seed }
   steps:
-    - ingredientIds: [milk, water, fresh_yeast, sugar, neutral_oil, bread_flour, salt]
+    - id: 1
+      ingredientIds: [milk, water, fresh_yeast, sugar, neutral_oil, bread_flour, salt]
       en: "Dissolve the yeast and sugar in the milk and water. Add the oil, flour and salt and knead for 10 min, until slack but smooth."
       tr: "Mayayı ve şekeri süt ile suda eritin. Sıvı yağı, unu ve tuzu ekleyip gevşek ama pürüzsüz olana kadar 10 dakika yoğurun."
       de: "Hefe und Zucker in Milch und Wasser auflösen. Öl, Mehl und Salz zugeben und 10 Minuten weich und glatt kneten."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let it rise under plastic wrap for 50 min, until doubled. Form 80 g balls and rest them for 10 min."
       tr: "Streç film altında iki katı olana kadar 50 dakika mayalandırın. 80 g'lık bezeler yapıp 10 dakika dinlendirin."
       de: "Unter Folie 50 Minuten auf doppelte Größe gehen lassen. Kugeln von 80 g formen und 10 Minuten ruhen lassen."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Push each ball out to 20 cm with your fingers, spread with soft butter and roll up. Melted butter would soak in and leave no layers."
       tr: "Her bezeyi parmaklarınızla 20 cm açın, yumuşak tereyağı sürüp rulo yapın. Yağı eritmeyin; hamur emer ve kat oluşmaz."
       de: "Jede Kugel mit den Fingern auf 20 cm ausziehen, mit weicher Butter bestreichen und aufrollen. Flüssige Butter würde einziehen, statt Schichten zu bilden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Twist the ends in opposite directions and join into rings. Proof on lined sheets for 40 min, until swollen, away from any heat."
       tr: "Uçlarını ters yönlere burup halka şeklinde birleştirin. Kâğıtlı tepsilerde, sıcaktan uzak bir yerde kabarana kadar 40 dakika bekletin."
       de: "Die Enden gegeneinander verdrehen und zu Ringen schließen. Auf belegten Blechen nicht zu warm 40 Minuten gehen lassen, bis sie prall sind."
-    - ingredientIds: [egg_yolk, nigella_seed]
+    - id: 5
+      ingredientIds: [egg_yolk, nigella_seed]
       en: "Heat the oven to 195 °C. Brush on the yolks with a feather-light touch, dot with nigella and bake each sheet for 16 min, until amber."
       tr: "Fırını 195 °C'ye ısıtın. Yumurta sarısını söndürmeden sürün, çörek otu serpin; her tepsiyi kızarana kadar 16 dakika pişirin."
       de: "Den Ofen auf 195 °C vorheizen. Ganz sacht mit Eigelb bepinseln, mit Schwarzkümmel bestreuen und jedes Blech 16 Minuten bernsteinbraun backen."
@@ -406,27 +457,33 @@
     - { amount: 6, unit: tbsp, foodId: grape_molasses, group: coating }
     - { amount: 80, unit: ml, foodId: water, group: coating }
   steps:
-    - ingredientIds: [bread_flour, water.dough, instant_yeast, salt]
+    - id: 1
+      ingredientIds: [bread_flour, water.dough, instant_yeast, salt]
       en: "Knead the flour, water, yeast and salt for 10 min. The dough must be firm and fat-free for a real street simit. Cover for 45 min."
       tr: "Unu, suyu, mayayı ve tuzu 10 dakika yoğurun. Gerçek sokak simidinin hamuru sert ve yağsız olur. Örtüp 45 dakika dinlendirin."
       de: "Mehl, Wasser, Hefe und Salz 10 Minuten kneten. Für echte Straßen-Simit muss der Teig fest und fettfrei sein. 45 Minuten zugedeckt gehen lassen."
-    - ingredientIds: [sesame_seed]
+    - id: 2
+      ingredientIds: [sesame_seed]
       en: "Meanwhile, toast the sesame in a wide pan over medium heat for 8 min, stirring constantly, until tan. Spread it on a tray."
       tr: "Bu arada susamı geniş bir tavada orta ateşte, sürekli karıştırarak esmerleşene kadar 8 dakika kavurun. Bir tepsiye yayın."
       de: "Inzwischen den Sesam in einer weiten Pfanne bei mittlerer Hitze unter Rühren 8 Minuten hellbraun rösten. Auf einem Tablett ausbreiten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll 50 g pieces into 45 cm strands. Twist them together in pairs, close into rings and roll the joins under your palm."
       tr: "50 g'lık parçaları 45 cm'lik fitiller halinde yuvarlayın. İkişer ikişer burun, halka yapıp ek yerlerini avucunuzun altında yuvarlayarak kaynaştırın."
       de: "Stücke von 50 g zu 45 cm langen Strängen rollen. Paarweise verzwirbeln, zu Ringen schließen und die Nahtstelle unter der Hand festrollen."
-    - ingredientIds: [grape_molasses, water.coating]
+    - id: 4
+      ingredientIds: [grape_molasses, water.coating]
       en: "Thin the molasses with the water. Dunk each ring, let it drip, then press it into the sesame until completely covered."
       tr: "Pekmezi suyla açın. Halkaları içine batırıp süzdürün, ardından her yanı kaplanana kadar susama bulayın."
       de: "Traubensirup mit dem Wasser verdünnen. Jeden Ring eintauchen, abtropfen lassen und rundum in den Sesam drücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Widen the rings to 14 cm and leave on lined sheets for 15 min as the oven heats to 240 °C."
       tr: "Halkaları 14 cm çapına genişletin; fırın 240 °C'ye ısınırken kâğıtlı tepsilerde 15 dakika bekletin."
       de: "Die Ringe auf 14 cm weiten und auf belegten Blechen 15 Minuten liegen lassen, während der Ofen auf 240 °C vorheizt."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Give each sheet 16 min, until the simit are reddish brown and crackle when squeezed. Eat them fresh."
       tr: "Her tepsiyi, simitler kızıl kahve olup sıkınca çıtırdayana kadar 16 dakika pişirin. Tazeyken yiyin."
       de: "Jedes Blech 16 Minuten backen, bis die Ringe rotbraun sind und auf Druck knistern. Frisch essen."
@@ -446,27 +503,33 @@
     - { amount: 200, unit: ml, foodId: neutral_oil }
     - { amount: 40, unit: g, foodId: tahini }
   steps:
-    - ingredientIds: [bread_flour, water, lemon_juice, sugar, salt]
+    - id: 1
+      ingredientIds: [bread_flour, water, lemon_juice, sugar, salt]
       en: "Knead the flour, cold water, lemon juice, sugar and salt for a full 15 min, until it pulls like gum. Shape 4 balls and cover for 30 min."
       tr: "Unu, soğuk suyu, limon suyunu, şekeri ve tuzu sakız gibi uzayana kadar tam 15 dakika yoğurun. 4 beze yapıp üstü kapalı 30 dakika bekletin."
       de: "Mehl, kaltes Wasser, Zitronensaft, Zucker und Salz volle 15 Minuten kneten, bis sich der Teig wie Kaugummi zieht. 4 Kugeln formen und 30 Minuten abdecken."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Flatten the balls, fit them into a snug dish and pour the oil over them. Leave in this bath for 2 hours, turning once."
       tr: "Bezeleri yassıltıp dar bir kaba yerleştirin, yağı üzerlerine dökün. Arada bir kez çevirerek yağın içinde 2 saat dinlendirin."
       de: "Die Kugeln flach drücken, in eine enge Form legen und mit dem Öl übergießen. 2 Stunden im Ölbad ruhen lassen, einmal wenden."
-    - ingredientIds: [tahini]
+    - id: 3
+      ingredientIds: [tahini]
       en: "Stretch each piece over the counter by hand until you could read through it. Loosen the tahini with some of the oil and smear it on."
       tr: "Her parçayı tezgâhta elinizle, altındaki yazı okunacak kadar ince açın. Tahini kaptaki yağın birazıyla inceltip üzerine sürün."
       de: "Jedes Stück von Hand so dünn ausziehen, dass man hindurchlesen könnte. Tahin mit etwas von dem Öl verdünnen und darauf verstreichen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fold each sheet into a narrow band, roll it up and chill for 20 min. Heat the oven to 250 °C."
       tr: "Her yufkayı dar bir şerit olacak şekilde katlayıp rulo yapın ve 20 dakika buzdolabında tutun. Fırını 250 °C'ye ısıtın."
       de: "Jedes Blatt zu einem schmalen Band falten, aufrollen und 20 Minuten kühlen. Den Ofen auf 250 °C vorheizen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pinch each roll into quarters, tuck the torn edges underneath and press into 7 cm cushions on a rimmed baking sheet."
       tr: "Her ruloyu boğarak dörde ayırın, kopan uçları alta toplayın ve kenarlı tepside 7 cm'lik yuvarlaklar halinde hafifçe bastırın."
       de: "Jede Rolle in Viertel abdrehen, die offenen Enden nach unten schlagen und auf einem Blech mit Rand zu 7 cm großen Kissen drücken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake for 16 min, until blistered, mottled brown and shattering. Serve straight from the oven."
       tr: "Üstleri kabarıp benek benek kızarana ve çıtırlaşana kadar 16 dakika pişirin. Fırından çıkar çıkmaz servis edin."
       de: "16 Minuten backen, bis sie blasig, braun gesprenkelt und splittrig sind. Ofenheiß servieren."
@@ -487,23 +550,28 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil, group: shaping }
     - { amount: 500, unit: ml, foodId: neutral_oil, group: frying }
   steps:
-    - ingredientIds: [flour, instant_yeast, sugar, salt, yogurt, water]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, sugar, salt, yogurt, water]
       en: "Mix the flour, yeast, sugar and salt with the yogurt and water and knead in the bowl for 6 min. It should stay a little sticky."
       tr: "Unu, mayayı, şekeri ve tuzu yoğurt ve suyla karıştırıp kabın içinde 6 dakika yoğurun. Hamur biraz yapışkan kalmalı."
       de: "Mehl, Hefe, Zucker und Salz mit Joghurt und Wasser mischen und in der Schüssel 6 Minuten kneten. Der Teig bleibt etwas klebrig."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Put a plate on top and wait 45 min, until the dough is webbed with bubbles when you lift it."
       tr: "Üzerine tabak kapatın; kaldırdığınızda içi tel tel ve gözenekli olana kadar 45 dakika bekleyin."
       de: "Mit einem Teller abdecken und 45 Minuten warten, bis der Teig beim Anheben voller Blasen ist."
-    - ingredientIds: [neutral_oil.shaping]
+    - id: 3
+      ingredientIds: [neutral_oil.shaping]
       en: "With oiled hands, pull off small egg-size lumps, stretch to 10 cm and poke a hole in each. Use no flour; it burns in the pan."
       tr: "Ellerinizi yağlayıp küçük yumurta kadar parçalar koparın, 10 cm açıp ortalarını delin. Un kullanmayın; tavada yanar."
       de: "Mit geölten Händen knapp eigroße Stücke abreißen, auf 10 cm ziehen und in der Mitte durchstechen. Kein Mehl verwenden, es verbrennt im Öl."
-    - ingredientIds: [neutral_oil.frying]
+    - id: 4
+      ingredientIds: [neutral_oil.frying]
       en: "Heat the oil to 180 °C in a deep skillet over medium-high heat. Fry a few at a time for 3 min, turning once, until inflated and golden."
       tr: "Yağı derin bir tavada orta-yüksek ateşte 180 °C'ye ısıtın. Pişileri azar azar, bir kez çevirerek kabarıp kızarana kadar 3 dakika pişirin."
       de: "Öl in einer tiefen Pfanne bei mittelstarker Hitze auf 180 °C erhitzen. Portionsweise 3 Minuten ausbacken und einmal wenden, bis sie aufgebläht und golden sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Stand them on edge on paper towels to drain, and bring them to the table hot."
       tr: "Yağı süzülsün diye kâğıt havlu üzerine dik olarak dizin ve sıcak sıcak sofraya getirin."
       de: "Zum Abtropfen hochkant auf Küchenpapier stellen und heiß auf den Tisch bringen."
@@ -526,27 +594,33 @@
     - { amount: 110, unit: g, foodId: butter, preparationIds: [melted], group: layers }
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: brushing }
   steps:
-    - ingredientIds: [flour.dough, milk, yogurt, instant_yeast, salt.dough]
+    - id: 1
+      ingredientIds: [flour.dough, milk, yogurt, instant_yeast, salt.dough]
       en: "Knead the flour, milk, yogurt, yeast and salt for 10 min, until it leaves your hands clean. Keep warm and covered for 60 min."
       tr: "Unu, sütü, yoğurdu, mayayı ve tuzu ele yapışmayana kadar 10 dakika yoğurun. Üstü örtülü, ılık bir yerde 60 dakika mayalandırın."
       de: "Mehl, Milch, Joghurt, Hefe und Salz 10 Minuten kneten, bis nichts mehr an den Händen klebt. Zugedeckt 60 Minuten warm stellen."
-    - ingredientIds: [butter.filling, flour.filling, salt.filling]
+    - id: 2
+      ingredientIds: [butter.filling, flour.filling, salt.filling]
       en: "Meanwhile, melt the butter and stir in the flour and salt. Toast over low heat for 15 min, stirring, until sandy, beige and nutty. Let cool."
       tr: "Bu arada tereyağını eritip unu ve tuzu ekleyin. Kısık ateşte karıştırarak, kum gibi olup kokusu çıkana kadar 15 dakika kavurun. Soğutun."
       de: "Inzwischen Butter zerlassen, Mehl und Salz einrühren. Bei schwacher Hitze unter Rühren 15 Minuten rösten, bis es sandig ist und nussig duftet. Abkühlen lassen."
-    - ingredientIds: [butter.layers]
+    - id: 3
+      ingredientIds: [butter.layers]
       en: "Halve the dough and roll each half as thin as you can. Brush with melted butter, roll into a log and cut each log into quarters."
       tr: "Hamuru ikiye bölüp her yarıyı açabildiğiniz kadar ince açın. Eritilmiş tereyağı sürün, rulo yapıp her ruloyu dörde kesin."
       de: "Den Teig halbieren und jede Hälfte so dünn wie möglich ausrollen. Mit flüssiger Butter bestreichen, aufrollen und jede Rolle vierteln."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stand each piece on end and squash it flat. Fill with toasted flour, gather like a purse, turn over and press to 12 cm."
       tr: "Parçaları dik koyup üstten bastırarak açın. Ortasına kavrulmuş unu koyun, bohça gibi büzüp ters çevirin ve 12 cm çapında yassıltın."
       de: "Die Stücke hochkant stellen und platt drücken. Mit Röstmehl füllen, wie einen Beutel schließen, umdrehen und auf 12 cm flach drücken."
-    - ingredientIds: [egg]
+    - id: 5
+      ingredientIds: [egg]
       en: "Rest on a lined sheet for 20 min and heat the oven to 190 °C. Wash with egg and comb a pattern on top with a fork."
       tr: "Kâğıtlı tepside 20 dakika dinlendirin, fırını 190 °C'ye ısıtın. Yumurta sürüp üzerlerine çatalla desen çizin."
       de: "Auf einem belegten Blech 20 Minuten ruhen lassen, den Ofen auf 190 °C vorheizen. Mit Ei bestreichen und mit einer Gabel ein Muster ziehen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake for 28 min, until the tops are a rich brown and the sides feel crisp."
       tr: "Üstleri iyice kızarıp yanları gevrekleşene kadar 28 dakika pişirin."
       de: "28 Minuten backen, bis die Oberseite kräftig braun und der Rand knusprig ist."
@@ -570,23 +644,28 @@
     - { amount: 1, unit: tbsp, foodId: grape_molasses, group: topping }
     - { amount: 2, unit: tbsp, foodId: sesame_seed, group: topping }
   steps:
-    - ingredientIds: [flour, milk, instant_yeast, butter, salt]
+    - id: 1
+      ingredientIds: [flour, milk, instant_yeast, butter, salt]
       en: "Work the flour, milk, yeast, butter and salt for 10 min, until the dough stretches without tearing. Cover it for 60 min to rise."
       tr: "Unu, sütü, mayayı, tereyağını ve tuzu, hamur yırtılmadan uzayana kadar 10 dakika yoğurun. Örtüp 60 dakika mayalandırın."
       de: "Mehl, Milch, Hefe, Butter und Salz 10 Minuten kneten, bis sich der Teig dehnen lässt, ohne zu reißen. Abgedeckt 60 Minuten gehen lassen."
-    - ingredientIds: [tahini, neutral_oil, sugar]
+    - id: 2
+      ingredientIds: [tahini, neutral_oil, sugar]
       en: "Thin the tahini with the oil. Roll 110 g pieces of dough to 35 cm, coat them to the edges with tahini and sprinkle evenly with sugar."
       tr: "Tahini sıvı yağla inceltin. 110 g'lık bezeleri 35 cm açın, kenarlarına kadar tahin sürüp şekeri eşit biçimde serpin."
       de: "Tahin mit dem Öl verdünnen. Teigstücke von 110 g auf 35 cm ausrollen, bis zum Rand bestreichen und gleichmäßig mit Zucker bestreuen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll up, swing gently to lengthen to 60 cm, twist and wind into spirals. Let them relax for 20 min."
       tr: "Rulo yapın, hafifçe sallayarak 60 cm'ye uzatın; burup kendi etrafında dolayın. 20 dakika dinlendirin."
       de: "Aufrollen, durch sanftes Schwingen auf 60 cm verlängern, verdrehen und zu Schnecken winden. 20 Minuten entspannen lassen."
-    - ingredientIds: [egg, grape_molasses, sesame_seed]
+    - id: 4
+      ingredientIds: [egg, grape_molasses, sesame_seed]
       en: "Heat the oven to 180 °C. Flatten to 14 cm on lined sheets; some oozing is fine. Brush with egg beaten with molasses and scatter with sesame."
       tr: "Fırını 180 °C'ye ısıtın. Çörekleri kâğıtlı tepsilerde 14 cm'ye yassıltın; biraz tahin taşabilir. Pekmezle çırpılmış yumurtayı sürüp susam serpin."
       de: "Den Ofen auf 180 °C vorheizen. Auf belegten Blechen auf 14 cm flach drücken; etwas Tahin darf austreten. Ei mit Traubensirup verquirlen, aufstreichen, mit Sesam bestreuen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 24 min, swapping the sheets midway, until dark gold with caramelized seams."
       tr: "Yarı sürede tepsilerin yerini değiştirerek, kat araları karamelleşip koyu altın rengi olana kadar 24 dakika pişirin."
       de: "24 Minuten backen und die Bleche zur Halbzeit tauschen, bis die Schnecken dunkelgolden und in den Fugen karamellisiert sind."
@@ -608,23 +687,28 @@
     - { amount: 1, unit: piece, foodId: egg_yolk, group: brushing }
     - { amount: 20, unit: g, foodId: yogurt, group: brushing }
   steps:
-    - ingredientIds: [fresh_yeast, sugar, water, flour, salt]
+    - id: 1
+      ingredientIds: [fresh_yeast, sugar, water, flour, salt]
       en: "Cream the yeast with the sugar, add the water, flour and salt, and knead for 8 min. Leave under a cloth for 55 min, until doubled."
       tr: "Mayayı şekerle ezin; suyu, unu ve tuzu ekleyip 8 dakika yoğurun. Bez altında iki katı olana kadar 55 dakika bekletin."
       de: "Hefe mit Zucker verreiben, Wasser, Mehl und Salz zugeben und 8 Minuten kneten. Unter einem Tuch 55 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [poppy_seed_paste, neutral_oil]
+    - id: 2
+      ingredientIds: [poppy_seed_paste, neutral_oil]
       en: "Mash the stiff poppy seed paste with the warm oil until it flows from the spoon."
       tr: "Katı haşhaş ezmesini ılık yağla, kaşıktan akacak kıvama gelene kadar ezin."
       de: "Die feste Mohnpaste mit dem warmen Öl zerdrücken, bis sie vom Löffel fließt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough to 45 × 60 cm and spread with most of the paste. Fold in thirds to 45 × 20 cm, coating each bare fold with the rest."
       tr: "Hamuru 45 × 60 cm açıp haşhaşın çoğunu sürün. Boş kalan yüzlere de kalanını sürerek 45 × 20 cm olacak şekilde üçe katlayın."
       de: "Den Teig auf 45 × 60 cm ausrollen und mit dem Großteil der Paste bestreichen. Dreilagig auf 45 × 20 cm falten und den Rest zwischen die Lagen streichen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut crosswise into 3 cm strips. Stretch and twist each, loop it around your fingers into a knot and proof on a lined sheet for 25 min."
       tr: "Enine 3 cm'lik şeritler kesin. Her birini uzatarak burun, parmaklarınıza dolayıp düğüm yapın; kâğıtlı tepside 25 dakika bekletin."
       de: "Quer in 3 cm breite Streifen schneiden. Dehnen, verdrehen, um die Finger zu Knoten schlingen und auf einem belegten Blech 25 Minuten gehen lassen."
-    - ingredientIds: [egg_yolk, yogurt]
+    - id: 5
+      ingredientIds: [egg_yolk, yogurt]
       en: "Heat the oven to 190 °C. Blend the yolk and yogurt, dab it on and bake for 24 min, until the pale stripes turn golden."
       tr: "Fırını 190 °C'ye ısıtın. Yumurta sarısını yoğurtla karıştırıp sürün; açık renkli çizgiler kızarana kadar 24 dakika pişirin."
       de: "Den Ofen auf 190 °C vorheizen. Eigelb und Joghurt verrühren, auftupfen und 24 Minuten backen, bis die hellen Streifen goldbraun sind."
@@ -649,23 +733,28 @@
     - { amount: 1, unit: piece, foodId: egg_white, preparationIds: [beaten] }
     - { amount: 90, unit: g, foodId: sesame_seed }
   steps:
-    - ingredientIds: [butter, neutral_oil, yogurt, egg_yolk, apple_cider_vinegar, sugar]
+    - id: 1
+      ingredientIds: [butter, neutral_oil, yogurt, egg_yolk, apple_cider_vinegar, sugar]
       en: "Blend the butter, oil, yogurt, yolk, vinegar and sugar by hand. The vinegar bakes off and leaves the rings short and crisp."
       tr: "Tereyağını, sıvı yağı, yoğurdu, yumurta sarısını, sirkeyi ve şekeri elle karıştırın. Sirkenin kokusu pişince uçar, simitler kıyır kıyır olur."
       de: "Butter, Öl, Joghurt, Eigelb, Essig und Zucker von Hand vermengen. Der Essig verfliegt beim Backen und macht die Kringel mürbe."
-    - ingredientIds: [flour, mahlab, baking_powder, salt]
+    - id: 2
+      ingredientIds: [flour, mahlab, baking_powder, salt]
       en: "Knead in the flour, mahlab, baking powder and salt just until it rolls without cracking. Rest on the counter, covered, for 20 min."
       tr: "Unu, mahlebi, kabartma tozunu ve tuzu ekleyip hamur çatlamadan yuvarlanana kadar yoğurun. Üstü kapalı, tezgâhta 20 dakika dinlendirin."
       de: "Mehl, Mahlep, Backpulver und Salz nur so lange unterkneten, bis sich der Teig ohne Risse rollen lässt. Abgedeckt 20 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 175 °C. Roll walnut-size pieces into 14 cm sticks and press the ends together."
       tr: "Fırını 175 °C'ye ısıtın. Ceviz kadar parçaları 14 cm'lik çubuklar halinde yuvarlayıp uçlarını birleştirin."
       de: "Den Ofen auf 175 °C vorheizen. Walnussgroße Stücke zu 14 cm langen Röllchen formen und die Enden zusammendrücken."
-    - ingredientIds: [egg_white, sesame_seed]
+    - id: 4
+      ingredientIds: [egg_white, sesame_seed]
       en: "Dip the face of each ring in egg white, then in sesame, and set seeded side up on a lined baking sheet."
       tr: "Halkaların üst yüzünü önce yumurta akına, sonra susama batırın; susamlı yüzü üstte kalacak şekilde kâğıtlı tepsiye dizin."
       de: "Die Oberseiten erst in Eiweiß, dann in Sesam tauchen und mit der Sesamseite nach oben auf ein belegtes Blech legen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 27 min, until golden and dry all the way through. Cool for 25 min before boxing them."
       tr: "Kızarıp içleri tamamen kuruyana kadar 27 dakika pişirin. Kutuya koymadan önce 25 dakika soğutun."
       de: "27 Minuten backen, bis sie goldbraun und durchgetrocknet sind. Vor dem Verpacken 25 Minuten auskühlen lassen."
@@ -694,23 +783,28 @@
     - { amount: 1, unit: piece, foodId: egg_yolk, group: topping }
     - { amount: 25, unit: g, foodId: sliced_almond, group: topping }
   steps:
-    - ingredientIds: [milk.dough, instant_yeast, powdered_sugar, egg_white, butter, flour, salt]
+    - id: 1
+      ingredientIds: [milk.dough, instant_yeast, powdered_sugar, egg_white, butter, flour, salt]
       en: "Combine the milk, yeast, powdered sugar, egg white and butter, then knead in the flour and salt. Cover for 40 min; it rises only slightly."
       tr: "Sütü, mayayı, pudra şekerini, yumurta akını ve tereyağını karıştırın; un ve tuzla yoğurun. Örtüp 40 dakika bekletin; hamur az kabarır."
       de: "Milch, Hefe, Puderzucker, Eiweiß und Butter vermengen, Mehl und Salz unterkneten. 40 Minuten abdecken; der Teig geht nur wenig auf."
-    - ingredientIds: [butter_cookie, cocoa_powder, sugar, ground_cinnamon, walnut, raisin, milk.filling]
+    - id: 2
+      ingredientIds: [butter_cookie, cocoa_powder, sugar, ground_cinnamon, walnut, raisin, milk.filling]
       en: "Meanwhile, mix the cookie crumbs, cocoa, sugar, cinnamon, walnuts and raisins and moisten with the milk until they can be molded."
       tr: "Bu arada bisküvi kırıntısını, kakaoyu, şekeri, tarçını, cevizi ve üzümü karıştırın; sütle ıslatıp şekil alacak kıvama getirin."
       de: "Inzwischen Keksbrösel, Kakao, Zucker, Zimt, Walnüsse und Rosinen mischen und mit der Milch zu einer formbaren Masse verrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll 65 g pieces of dough into 20 × 11 cm ovals. Lay a thick sausage of filling on each, wrap it snugly and taper the ends."
       tr: "65 g'lık bezeleri 20 × 11 cm'lik oval açın. Her birine kalın bir fitil halinde harç koyun, sıkıca sarıp uçlarını inceltin."
       de: "Teigstücke von 65 g zu Ovalen (20 × 11 cm) ausrollen. Je eine dicke Rolle Füllung auflegen, eng einwickeln und die Enden zuspitzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bend into horseshoes, seam down, on a lined sheet. Let stand for 15 min while the oven reaches 180 °C."
       tr: "Kâğıtlı tepside, ek yerleri altta kalacak şekilde at nalı gibi kıvırın. Fırın 180 °C'ye gelene kadar 15 dakika bekletin."
       de: "Mit der Naht nach unten auf einem belegten Blech zu Hufeisen biegen. 15 Minuten stehen lassen, während der Ofen auf 180 °C vorheizt."
-    - ingredientIds: [egg_yolk, sliced_almond]
+    - id: 5
+      ingredientIds: [egg_yolk, sliced_almond]
       en: "Brush with yolk, stick on the almonds and bake for 25 min, until browned and starting to crack over the dark filling."
       tr: "Yumurta sarısı sürüp bademleri yapıştırın; kızarıp çatlaklarından içi görünmeye başlayana kadar 25 dakika pişirin."
       de: "Mit Eigelb bestreichen, die Mandeln andrücken und 25 Minuten backen, bis der Teig braun ist und über der Füllung leicht aufreißt."
@@ -734,23 +828,28 @@
     - { amount: 1, unit: piece, foodId: egg_yolk, preparationIds: [for_brushing] }
     - { amount: 30, unit: g, foodId: hazelnut, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [mastic, sugar, milk, fresh_yeast, egg]
+    - id: 1
+      ingredientIds: [mastic, sugar, milk, fresh_yeast, egg]
       en: "Pound the mastic to powder with a little of the sugar so it cannot gum up. Whisk with the remaining sugar, milk, yeast and eggs."
       tr: "Damla sakızını, yapışmaması için şekerin birazıyla döverek toz haline getirin. Kalan şeker, süt, maya ve yumurtalarla çırpın."
       de: "Mastix mit etwas Zucker zu Pulver mörsern, damit er nicht verklebt. Mit dem übrigen Zucker, Milch, Hefe und Eiern verquirlen."
-    - ingredientIds: [bread_flour, mahlab, salt, butter]
+    - id: 2
+      ingredientIds: [bread_flour, mahlab, salt, butter]
       en: "Add the flour, mahlab and salt, then the butter bit by bit. Knead for 18 min, until it draws long threads; these give the stringy crumb."
       tr: "Unu, mahlebi ve tuzu, ardından azar azar tereyağını ekleyin. Hamur sünene kadar 18 dakika yoğurun; içi ancak böyle tel tel olur."
       de: "Mehl, Mahlep und Salz zugeben, dann stückweise die Butter. 18 Minuten kneten, bis der Teig Fäden zieht; so wird die Krume faserig."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover and put somewhere warm for 2 hours, until doubled. Such a sweet dough is slow to move."
       tr: "Örtüp ılık bir yerde iki katı olana kadar 2 saat mayalandırın. Bu kadar şekerli hamur yavaş kabarır."
       de: "Zugedeckt an einem warmen Ort 2 Stunden aufs Doppelte gehen lassen. Ein so süßer Teig braucht Zeit."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll 175 g pieces into 35 cm ropes and plait them loosely in threes. Proof, covered, on a lined sheet for 60 min, until jiggly."
       tr: "175 g'lık parçaları 35 cm'lik fitil yapıp üçerli, gevşek saç örgüsü örün. Kâğıtlı tepside üstü örtülü, iyice kabarana kadar 60 dakika bekletin."
       de: "Stücke von 175 g zu 35 cm langen Strängen rollen und lockere Dreierzöpfe flechten. Auf einem belegten Blech abgedeckt 60 Minuten luftig aufgehen lassen."
-    - ingredientIds: [egg_yolk, hazelnut]
+    - id: 5
+      ingredientIds: [egg_yolk, hazelnut]
       en: "Heat the oven to 170 °C. Lacquer with yolk, strew with hazelnuts and bake for 28 min, until chestnut colored. Cool under a towel."
       tr: "Fırını 170 °C'ye ısıtın. Yumurta sarısı sürüp fındık serpin, kestane rengini alana kadar 28 dakika pişirin. Bez altında soğutun."
       de: "Den Ofen auf 170 °C vorheizen. Mit Eigelb bestreichen, mit Haselnüssen bestreuen und 28 Minuten kastanienbraun backen. Unter einem Tuch abkühlen lassen."
@@ -774,23 +873,28 @@
     - { amount: 120, unit: g, foodId: sugar, group: filling }
     - { amount: 1, unit: piece, foodId: egg_yolk, group: brushing }
   steps:
-    - ingredientIds: [flour, instant_yeast, salt, water, yogurt, neutral_oil]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, salt, water, yogurt, neutral_oil]
       en: "Turn the flour, yeast, salt, water, yogurt and oil into a supple dough by kneading for 8 min. Cover and let it swell for 50 min."
       tr: "Unu, mayayı, tuzu, suyu, yoğurdu ve sıvı yağı 8 dakika yoğurarak yumuşak bir hamur yapın. Örtüp 50 dakika kabarmaya bırakın."
       de: "Mehl, Hefe, Salz, Wasser, Joghurt und Öl in 8 Minuten zu einem geschmeidigen Teig kneten. Zugedeckt 50 Minuten aufgehen lassen."
-    - ingredientIds: [walnut, raisin, sugar]
+    - id: 2
+      ingredientIds: [walnut, raisin, sugar]
       en: "Meanwhile, pound the walnuts coarsely in a mortar and toss them with the raisins and sugar."
       tr: "Bu arada cevizleri havanda irice dövün, kuru üzüm ve şekerle harmanlayın."
       de: "Inzwischen die Walnüsse im Mörser grob zerstoßen und mit Rosinen und Zucker mischen."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Split the dough into thirds and roll each 2 mm thin, about 35 cm wide. Butter generously, scatter with the filling and roll up tight."
       tr: "Hamuru üçe bölüp her parçayı yaklaşık 35 cm genişliğinde, 2 mm inceliğinde açın. Bolca yağlayın, harcı serpip sıkıca sarın."
       de: "Den Teig dritteln und jedes Stück 2 mm dünn und etwa 35 cm breit ausrollen. Großzügig buttern, mit der Füllung bestreuen und fest aufrollen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Dent the rolls every 4 cm with the side of your hand and cut there, which seals in the sugar. Leave on a lined sheet for 15 min."
       tr: "Rulolara 4 cm arayla elinizin yanıyla bastırıp oradan kesin; böylece şeker akmaz. Kâğıtlı tepside 15 dakika bekletin."
       de: "Die Rollen alle 4 cm mit der Handkante eindrücken und dort durchschneiden, so läuft kein Zucker aus. Auf einem belegten Blech 15 Minuten ruhen lassen."
-    - ingredientIds: [egg_yolk]
+    - id: 5
+      ingredientIds: [egg_yolk]
       en: "Heat the oven to 180 °C. Touch the tops with yolk and bake for 28 min, until crusty outside and golden underneath."
       tr: "Fırını 180 °C'ye ısıtın. Üstlerine yumurta sarısı sürün; dışı gevrekleşip altı kızarana kadar 28 dakika pişirin."
       de: "Den Ofen auf 180 °C vorheizen. Oben mit Eigelb bepinseln und 28 Minuten backen, bis sie außen knusprig und unten goldbraun sind."

@@ -14,19 +14,23 @@
     - { amount: 4, unit: piece, foodId: tart_apple, preparationIds: [unpeeled] }
     - { amount: 50, unit: g, foodId: hazelnut, preparationIds: [toasted, chopped] }
   steps:
-    - ingredientIds: [rolled_oat, raisin, milk]
+    - id: 1
+      ingredientIds: [rolled_oat, raisin, milk]
       en: "Moisten the oats and raisins with the milk and refrigerate for 30 min, until soft."
       tr: "Yulafı ve kuru üzümü sütle ıslatın, yumuşayana kadar 30 dakika buzdolabında bekletin."
       de: "Haferflocken und Rosinen mit der Milch mischen und im Kühlschrank 30 Minuten einweichen."
-    - ingredientIds: [yogurt, condensed_milk, lemon_juice]
+    - id: 2
+      ingredientIds: [yogurt, condensed_milk, lemon_juice]
       en: "Loosen with the yogurt, sweeten with the condensed milk and sharpen with the lemon juice."
       tr: "Yoğurtla açın, yoğunlaştırılmış sütle tatlandırıp limon suyunu ekleyin."
       de: "Mit dem Joghurt lockern, mit der Kondensmilch süßen und den Zitronensaft einrühren."
-    - ingredientIds: [tart_apple]
+    - id: 3
+      ingredientIds: [tart_apple]
       en: "Grate the apples, skin and all, directly into the bowl, stirring after each so they stay white. There should be more apple than oats."
       tr: "Elmaları kabuklarıyla doğrudan kâseye rendeleyin; kararmamaları için her birinden sonra karıştırın. Elma yulaftan çok olmalı."
       de: "Die Äpfel samt Schale direkt hineinraffeln und jeweils gleich umrühren, damit sie hell bleiben. Es soll mehr Apfel als Hafer sein."
-    - ingredientIds: [hazelnut]
+    - id: 4
+      ingredientIds: [hazelnut]
       en: "Spoon into bowls and add the hazelnuts at the table so they keep their crunch."
       tr: "Kâselere paylaştırın; yumuşamaması için fındığı sofrada ekleyin."
       de: "In Schalen verteilen und die Haselnüsse erst bei Tisch aufstreuen, damit sie knackig bleiben."
@@ -48,19 +52,23 @@
     - { amount: 60, unit: g, foodId: pumpkin_seed }
     - { amount: 100, unit: g, foodId: dried_cranberry }
   steps:
-    - ingredientIds: [maple_syrup, coconut_oil, ground_cinnamon, salt]
+    - id: 1
+      ingredientIds: [maple_syrup, coconut_oil, ground_cinnamon, salt]
       en: "Heat the oven to 150 °C. In your largest bowl, whisk the syrup, coconut oil, cinnamon and salt until they no longer separate."
       tr: "Fırını 150 °C'ye ısıtın. Büyük bir kapta şurubu, Hindistan cevizi yağını, tarçını ve tuzu bütünleşene kadar çırpın."
       de: "Den Ofen auf 150 °C vorheizen. Sirup, Kokosöl, Zimt und Salz in einer großen Schüssel verquirlen, bis sich alles verbindet."
-    - ingredientIds: [rolled_oat, almond, pecan, pumpkin_seed]
+    - id: 2
+      ingredientIds: [rolled_oat, almond, pecan, pumpkin_seed]
       en: "Turn the oats, almonds, pecans and pumpkin seeds in it until every flake is damp, and spread over a lined sheet pan."
       tr: "Yulafı, bademi, pekan cevizini ve kabak çekirdeğini her tane ıslanana kadar karıştırıp kâğıtlı tepsiye yayın."
       de: "Haferflocken, Mandeln, Pekannüsse und Kürbiskerne darin wenden, bis jede Flocke benetzt ist, und auf einem belegten Blech verteilen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake for 20 min and stir. For clusters, now tamp it down hard with a spatula and bake for another 20 min, until evenly toasted."
       tr: "20 dakika fırınlayıp karıştırın. İri parçalar için bu kez spatulayla iyice bastırın ve her yanı kızarana kadar 20 dakika daha pişirin."
       de: "20 Minuten backen und umrühren. Für Knusperstücke nun mit einem Spatel fest andrücken und weitere 20 Minuten gleichmäßig rösten."
-    - ingredientIds: [dried_cranberry]
+    - id: 4
+      ingredientIds: [dried_cranberry]
       en: "Leave it alone for 45 min to harden. Break into shards, mix in the cranberries and seal in a jar."
       tr: "Sertleşmesi için 45 dakika dokunmadan bekletin. Parçalara kırın, turna yemişini katıp kavanoza doldurun."
       de: "45 Minuten unberührt hart werden lassen. In Stücke brechen, die Cranberrys untermischen und in einem Glas verschließen."
@@ -81,19 +89,23 @@
     - { amount: 1, unit: piece, foodId: banana }
     - { amount: 20, unit: g, foodId: peanut, preparationIds: [roughly_chopped] }
   steps:
-    - ingredientIds: [peanut_butter, greek_yogurt, honey, milk]
+    - id: 1
+      ingredientIds: [peanut_butter, greek_yogurt, honey, milk]
       en: "Work the peanut butter into the yogurt and honey first, or it will stay in lumps, then gradually add the milk."
       tr: "Topaklanmaması için fıstık ezmesini önce yoğurt ve balla ezin, sonra sütü azar azar ekleyin."
       de: "Die Erdnussbutter zuerst mit Joghurt und Honig glatt rühren, sonst klumpt sie, dann nach und nach die Milch zugeben."
-    - ingredientIds: [rolled_oat, flaxseed]
+    - id: 2
+      ingredientIds: [rolled_oat, flaxseed]
       en: "Share the oats and flaxseed between jars; thick flakes keep the most bite. Pour the liquid over and stir down to the corners."
       tr: "Yulafı ve keten tohumunu kavanozlara paylaştırın; iri yulaf daha diri kalır. Sütlü karışımı döküp dibine kadar karıştırın."
       de: "Haferflocken und Leinsamen auf Gläser verteilen; kernige Flocken behalten mehr Biss. Die Flüssigkeit aufgießen und bis zum Boden umrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Screw on the lids and refrigerate for 8 hours, until thick enough to hold a spoon."
       tr: "Kapaklarını kapatın, kaşık dik duracak kadar koyulaşana dek 8 saat buzdolabında bekletin."
       de: "Zuschrauben und 8 Stunden im Kühlschrank quellen lassen, bis der Löffel darin steht."
-    - ingredientIds: [banana, peanut]
+    - id: 4
+      ingredientIds: [banana, peanut]
       en: "Stir again, slice the banana on top just before eating and finish with the peanuts."
       tr: "Yeniden karıştırın, yemeden hemen önce üzerine muzu dilimleyip yer fıstığını serpin."
       de: "Nochmals durchrühren, die Banane erst kurz vor dem Essen darüberschneiden und mit Erdnüssen bestreuen."
@@ -113,19 +125,23 @@
     - { amount: 1, unit: piece, foodId: mango, preparationIds: [ripe, diced] }
     - { amount: 1, unit: tbsp, foodId: lime_juice }
   steps:
-    - ingredientIds: [coconut_milk, water, maple_syrup, vanilla_extract]
+    - id: 1
+      ingredientIds: [coconut_milk, water, maple_syrup, vanilla_extract]
       en: "Whisk the coconut milk with the warm water, syrup and vanilla until the solid cream has melted in."
       tr: "Hindistan cevizi sütünü ılık su, şurup ve vanilyayla, katı kısmı eriyene kadar çırpın."
       de: "Kokosmilch mit warmem Wasser, Sirup und Vanille verrühren, bis sich die feste Creme aufgelöst hat."
-    - ingredientIds: [chia_seed]
+    - id: 2
+      ingredientIds: [chia_seed]
       en: "Sprinkle in the chia seeds, whisking. Come back after 10 min and whisk again, or they will set in a clump at the bottom."
       tr: "Chia tohumlarını çırparak serpin. 10 dakika sonra yeniden çırpın; yoksa dipte topak halinde katılaşırlar."
       de: "Die Chiasamen unter Rühren einstreuen. Nach 10 Minuten erneut durchrühren, sonst verklumpen sie am Boden."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Divide among glasses and chill, covered, for 4 hours, until each seed is swollen and the pudding mounds."
       tr: "Bardaklara paylaştırın; tohumlar şişip puding koyulaşana kadar üstü kapalı 4 saat soğutun."
       de: "In Gläser füllen und abgedeckt 4 Stunden kühlen, bis die Samen gequollen sind und der Pudding löffelfest ist."
-    - ingredientIds: [mango, lime_juice]
+    - id: 4
+      ingredientIds: [mango, lime_juice]
       en: "Purée half the mango with the lime juice, fold in the remaining dice and spoon over the puddings."
       tr: "Mangonun yarısını misket limonu suyuyla püre yapın, kalan küpleri katıp pudinglerin üzerine koyun."
       de: "Die Hälfte der Mango mit Limettensaft pürieren, die übrigen Würfel unterheben und auf den Pudding geben."
@@ -145,19 +161,23 @@
     - { amount: 1, unit: piece, foodId: kiwi, preparationIds: [peeled, sliced] }
     - { amount: 10, unit: g, foodId: shredded_coconut }
   steps:
-    - ingredientIds: [frozen_berry]
+    - id: 1
+      ingredientIds: [frozen_berry]
       en: "Put the serving bowls in the freezer and take the berries out for 5 min, until they lose their frost but are still hard."
       tr: "Servis kâselerini dondurucuya koyun; meyveleri çıkarıp, üzerindeki buz çözülene ama sert kalana kadar 5 dakika bekletin."
       de: "Die Schalen ins Gefrierfach stellen und die Beeren 5 Minuten antauen lassen, bis der Reif verschwindet, sie aber noch hart sind."
-    - ingredientIds: [greek_yogurt, banana, apple_juice]
+    - id: 2
+      ingredientIds: [greek_yogurt, banana, apple_juice]
       en: "Load the blender with the yogurt, banana and juice nearest the blades and the berries on top."
       tr: "Blendera önce yoğurdu, muzu ve elma suyunu, en üste de donmuş meyveleri koyun."
       de: "Joghurt, Banane und Saft zuunterst in den Mixer geben, die Beeren obendrauf."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Blend on low for 2 min, stopping to push the fruit down, until like soft-serve. Adding more liquid would make the toppings sink."
       tr: "Arada durup meyveleri aşağı iterek, yumuşak dondurma kıvamına gelene kadar düşük devirde 2 dakika çekin. Sıvı eklerseniz süsler batar."
       de: "Auf kleiner Stufe 2 Minuten softeisartig mixen, zwischendurch anhalten und nachschieben. Mit mehr Flüssigkeit würde das Topping versinken."
-    - ingredientIds: [muesli, kiwi, shredded_coconut]
+    - id: 4
+      ingredientIds: [muesli, kiwi, shredded_coconut]
       en: "Scrape into the cold bowls and lay the muesli, kiwi and coconut across in stripes."
       tr: "Soğuk kâselere aktarın; müsliyi, kiviyi ve Hindistan cevizini şeritler halinde dizin."
       de: "In die kalten Schalen füllen und streifenweise mit Müsli, Kiwi und Kokosraspeln belegen."
@@ -180,23 +200,28 @@
     - { amount: 200, unit: g, foodId: strawberry, preparationIds: [halved] }
     - { amount: 4, unit: tbsp, foodId: maple_syrup }
   steps:
-    - ingredientIds: [brioche]
+    - id: 1
+      ingredientIds: [brioche]
       en: "Heat the oven to 120 °C. Slice the brioche 2.5 cm thick and dry it on the rack for 10 min, so it can soak without falling apart."
       tr: "Fırını 120 °C'ye ısıtın. Briyoşu 2,5 cm kalınlığında dilimleyin; ıslanınca dağılmaması için telde 10 dakika kurutun."
       de: "Den Ofen auf 120 °C vorheizen. Brioche in 2,5 cm dicke Scheiben schneiden und 10 Minuten auf dem Rost trocknen, damit sie beim Tränken nicht zerfallen."
-    - ingredientIds: [sugar, ground_cinnamon, salt, egg, milk, vanilla_extract]
+    - id: 2
+      ingredientIds: [sugar, ground_cinnamon, salt, egg, milk, vanilla_extract]
       en: "Mix the sugar, cinnamon and salt first, which stops the spice from floating. Beat in the eggs, then the milk and vanilla."
       tr: "Tarçın yüzeyde toplanmasın diye önce şeker ve tuzla karıştırın. Yumurtaları, ardından sütü ve vanilyayı çırparak ekleyin."
       de: "Zuerst Zucker, Zimt und Salz mischen, dann schwimmt das Gewürz nicht oben. Die Eier, danach Milch und Vanille unterschlagen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Steep each slice for 30 seconds a side, until heavy, and let the excess drip off."
       tr: "Dilimlerin her yüzünü, ekmek ağırlaşana kadar 30 saniye karışımda tutun; fazlasını süzdürün."
       de: "Jede Scheibe pro Seite 30 Sekunden in die Eiermilch legen, bis sie vollgesogen ist, und abtropfen lassen."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Fry in foaming butter over medium-low heat for 3 min per side, until mottled brown and puffed in the center. Hold finished slices in the oven."
       tr: "Köpüren tereyağında orta-kısık ateşte, kızarıp ortası kabarana kadar her yüzünü 3 dakika pişirin. Pişenleri fırında sıcak tutun."
       de: "In schäumender Butter bei mäßiger Hitze pro Seite 3 Minuten braten, bis sie gebräunt sind und sich wölben. Fertige Scheiben im Ofen warm halten."
-    - ingredientIds: [strawberry, maple_syrup]
+    - id: 5
+      ingredientIds: [strawberry, maple_syrup]
       en: "Lean the slices against each other, tumble on the strawberries and pour the syrup over."
       tr: "Dilimleri birbirine yaslayarak tabağa koyun, çilekleri ekleyip şurubu gezdirin."
       de: "Die Scheiben aneinanderlehnen, die Erdbeeren darübergeben und mit Sirup beträufeln."
@@ -215,19 +240,23 @@
     - { amount: 25, unit: g, foodId: brown_sugar }
     - { amount: 50, unit: ml, foodId: light_cream, preparationIds: [cold] }
   steps:
-    - ingredientIds: [rolled_oat]
+    - id: 1
+      ingredientIds: [rolled_oat]
       en: "Shake the oats in a dry saucepan over medium heat for 2 min, until they smell of cookies."
       tr: "Yulafı yağsız tencerede orta ateşte, bisküvi gibi kokana kadar sallayarak 2 dakika kavurun."
       de: "Die Haferflocken in einem trockenen Topf bei mittlerer Hitze 2 Minuten schwenken, bis sie nach Keks duften."
-    - ingredientIds: [water, milk, salt]
+    - id: 2
+      ingredientIds: [water, milk, salt]
       en: "Add the water, milk and salt and bring slowly to a boil. Stir on low with the handle of a wooden spoon for 7 min, until it heaves and plops."
       tr: "Suyu, sütü ve tuzu ekleyip yavaşça kaynatın. Kısık ateşte tahta kaşığın sapıyla karıştırarak ağır ağır fokurdayana kadar 7 dakika pişirin."
       de: "Wasser, Milch und Salz zugeben und langsam aufkochen. Bei schwacher Hitze 7 Minuten mit einem Kochlöffelstiel rühren, bis der Brei träge blubbert."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover and let it stand off the heat for 3 min. It should be thick but still pourable."
       tr: "Kapağını kapatıp ocaktan alın, 3 dakika demlendirin. Koyu ama akışkan olmalı."
       de: "Zugedeckt neben dem Herd 3 Minuten nachquellen lassen. Der Brei soll dick sein, aber noch fließen."
-    - ingredientIds: [brown_sugar, light_cream]
+    - id: 4
+      ingredientIds: [brown_sugar, light_cream]
       en: "Pour into bowls, let the brown sugar melt on top and run a moat of cold cream around the edge."
       tr: "Kâselere dökün, esmer şekeri üzerinde erimeye bırakın ve çevresine soğuk kremayı gezdirin."
       de: "In Schalen gießen, den braunen Zucker darauf schmelzen lassen und mit der kalten Sahne umgießen."
@@ -251,23 +280,28 @@
     - { amount: 2, unit: piece, foodId: sandwich_bread, preparationIds: [toasted_bread] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [neutral_oil, bratwurst]
+    - id: 1
+      ingredientIds: [neutral_oil, bratwurst]
       en: "Warm plates in the oven at 100 °C. Fry the sausages in the oil in a big skillet over medium-low heat for 14 min, until brown and 72 °C inside."
       tr: "Tabakları 100 °C fırında ısıtın. Sosisleri geniş tavada yağla, orta-kısık ateşte kızarıp içi 72 °C olana kadar 14 dakika pişirin."
       de: "Teller im Ofen bei 100 °C wärmen. Die Würste in einer großen Pfanne im Öl bei mäßiger Hitze 14 Minuten braun braten, bis sie innen 72 °C haben."
-    - ingredientIds: [bacon, blood_sausage]
+    - id: 2
+      ingredientIds: [bacon, blood_sausage]
       en: "Raise the heat to medium and add the bacon and blood sausage for 5 min, turning once, until crisp-edged. Move all the meat to the oven."
       tr: "Ateşi ortaya yükseltin; domuz pastırmasını ve kan sosisini bir kez çevirerek kenarları kızarana kadar 5 dakika pişirin. Etlerin hepsini fırına alın."
       de: "Auf mittlere Hitze erhöhen, Speck und Blutwurst 5 Minuten mitbraten und einmal wenden, bis die Ränder kross sind. Alles im Ofen warm stellen."
-    - ingredientIds: [mushroom, tomato]
+    - id: 3
+      ingredientIds: [mushroom, tomato]
       en: "Put the mushrooms and tomato cut side down in the drippings and leave for 6 min, until well colored. Add them to the plates."
       tr: "Mantarları ve domatesi kesik yüzleri altta, tavadaki yağa koyun; iyice kızarana kadar 6 dakika bırakın. Tabaklara ekleyin."
       de: "Pilze und Tomate mit der Schnittfläche ins Bratfett legen und 6 Minuten kräftig bräunen. Mit auf die Teller geben."
-    - ingredientIds: [baked_bean]
+    - id: 4
+      ingredientIds: [baked_bean]
       en: "Meanwhile, simmer the beans in a small pot over low heat for 5 min, until the sauce is thick enough not to flood the plate."
       tr: "Bu arada fasulyeyi küçük tencerede kısık ateşte, sosu tabağa yayılmayacak kadar koyulaşana dek 5 dakika ısıtın."
       de: "Inzwischen die Bohnen in einem kleinen Topf bei schwacher Hitze 5 Minuten köcheln, bis die Sauce nicht mehr verläuft."
-    - ingredientIds: [butter, egg, sandwich_bread, black_pepper]
+    - id: 5
+      ingredientIds: [butter, egg, sandwich_bread, black_pepper]
       en: "Wipe the skillet and fry the eggs in the butter on medium for 3 min, leaving the yolks runny. Pepper them and serve everything with the toast."
       tr: "Tavayı silin, yumurtaları tereyağında orta ateşte sarıları akışkan kalacak şekilde 3 dakika pişirin. Karabiber serpip hepsini kızarmış ekmekle sunun."
       de: "Die Pfanne auswischen und die Eier in der Butter bei mittlerer Hitze 3 Minuten braten, die Dotter bleiben flüssig. Pfeffern und alles mit Toast servieren."
@@ -285,19 +319,23 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 330, unit: g, foodId: rolled_oat }
   steps:
-    - ingredientIds: [butter, golden_syrup, brown_sugar, salt]
+    - id: 1
+      ingredientIds: [butter, golden_syrup, brown_sugar, salt]
       en: "Heat the oven to 165 °C. Stir the butter, syrup, sugar and salt in a large pot over low heat for 4 min, until they merge into a toffee sauce."
       tr: "Fırını 165 °C'ye ısıtın. Tereyağını, şurubu, şekeri ve tuzu büyük tencerede kısık ateşte, karamel sos gibi olana kadar 4 dakika karıştırın."
       de: "Den Ofen auf 165 °C vorheizen. Butter, Sirup, Zucker und Salz in einem großen Topf bei schwacher Hitze 4 Minuten zu einer Toffeesauce verrühren."
-    - ingredientIds: [rolled_oat]
+    - id: 2
+      ingredientIds: [rolled_oat]
       en: "Chop a third of the oats finely, which keeps the bars from crumbling, and mix all the oats into the pot."
       tr: "Barlar dağılmasın diye yulafın üçte birini ince çekin; yulafın tamamını tencereye karıştırın."
       de: "Ein Drittel der Haferflocken fein hacken, damit die Schnitten nicht bröseln, und alle Flocken in den Topf rühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Compact into a lined 20 cm square pan with the base of a glass. Bake for 25 min, until the border is brown and the middle still soft."
       tr: "Kâğıtlı 20 cm'lik kare kalıba bardağın dibiyle sıkıştırın. Kenarları kızarıp ortası yumuşak kalacak şekilde 25 dakika pişirin."
       de: "Mit einem Glasboden fest in eine ausgelegte quadratische Form (20 cm) drücken. 25 Minuten backen, bis der Rand braun und die Mitte noch weich ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Press down once more and mark into bars while warm. They turn chewy and can be separated after 60 min."
       tr: "Bir kez daha bastırın, ılıkken dilim yerlerini çizin. 60 dakika sonra kıvam alınca ayırın."
       de: "Nochmals andrücken und warm in Riegel einteilen. Nach 60 Minuten sind sie fest genug zum Trennen."
@@ -322,23 +360,28 @@
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 2, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [smoked_haddock, water, bay_leaf]
+    - id: 1
+      ingredientIds: [smoked_haddock, water, bay_leaf]
       en: "Bring the water and bay to a simmer. Poach the haddock in it, covered, over low heat for 6 min, until it flakes. Lift it out and keep all the smoky liquid."
       tr: "Suyu defneyle kaynatın. Füme balığı ekleyip kapağı kapalı, kısık ateşte lif lif ayrılana kadar 6 dakika haşlayın. Balığı çıkarın, isli suyunu saklayın."
       de: "Wasser mit Lorbeer aufkochen. Den Fisch darin zugedeckt bei schwacher Hitze 6 Minuten ziehen lassen, bis er sich leicht zerteilen lässt. Herausheben und den rauchigen Sud aufbewahren."
-    - ingredientIds: [butter, onion, curry_powder, cardamom_pod]
+    - id: 2
+      ingredientIds: [butter, onion, curry_powder, cardamom_pod]
       en: "Give the onion and cardamom 6 min in the butter in a lidded pot over medium heat. When soft, stir in the curry powder until aromatic."
       tr: "Soğanı ve kakuleyi kapaklı bir tencerede tereyağıyla orta ateşte 6 dakika kavurun. Yumuşayınca köriyi ekleyip kokusu çıkana kadar çevirin."
       de: "Zwiebel und Kardamom in einem Topf in der Butter bei mittlerer Hitze 6 Minuten weich dünsten. Das Currypulver einrühren, bis es duftet."
-    - ingredientIds: [basmati_rice, salt]
+    - id: 3
+      ingredientIds: [basmati_rice, salt]
       en: "Add the rice, salt and poaching liquid and bring to a boil. Cover and cook on the lowest heat for 12 min, until absorbed; keep the lid on."
       tr: "Pirinci, tuzu ve balık suyunu ekleyip kaynatın. Kapağı kapalı, en kısık ateşte suyunu çekene kadar 12 dakika pişirin; kapağı açmayın."
       de: "Reis, Salz und Fischsud zugeben und aufkochen. Zugedeckt bei kleinster Hitze 12 Minuten ausquellen lassen; den Deckel geschlossen halten."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Meanwhile, boil the eggs on medium for 8 min for fudgy yolks, then peel and quarter. Skin the fish and part it into big flakes, removing bones."
       tr: "Bu arada yumurtaları orta ateşte kayısı kıvamında 8 dakika haşlayın, soyup dörde bölün. Balığın derisini ve kılçıklarını ayıklayıp iri parçalara ayırın."
       de: "Inzwischen die Eier bei mittlerer Hitze 8 Minuten wachsweich kochen, pellen und vierteln. Den Fisch häuten, entgräten und grob zerpflücken."
-    - ingredientIds: [parsley, lemon_juice]
+    - id: 5
+      ingredientIds: [parsley, lemon_juice]
       en: "Lay the fish on the rice and cover off the heat for 5 min. Fork through the parsley and lemon juice and top with the eggs."
       tr: "Balığı pilavın üzerine koyun, ocaktan alıp kapalı olarak 5 dakika demlendirin. Maydanozu ve limon suyunu çatalla karıştırıp yumurtaları dizin."
       de: "Den Fisch auf den Reis legen und neben dem Herd 5 Minuten zugedeckt erwärmen. Petersilie und Zitronensaft unterziehen und mit den Eiern belegen."
@@ -360,19 +403,23 @@
     - { amount: 50, unit: g, foodId: feta }
     - { amount: 0.25, unit: tsp, foodId: chili_flake }
   steps:
-    - ingredientIds: [sourdough_bread, olive_oil]
+    - id: 1
+      ingredientIds: [sourdough_bread, olive_oil]
       en: "Brush thick slices of sourdough with the oil and griddle over medium-high heat for 2 min a side, until sturdy and charred at the crust."
       tr: "Kalın ekşi mayalı ekmek dilimlerine yağı sürün; orta-yüksek ateşte, sertleşip kenarları kızarana kadar her yüzünü 2 dakika tavada tutun."
       de: "Dicke Scheiben Sauerteigbrot mit dem Öl bestreichen und bei mittelstarker Hitze pro Seite 2 Minuten rösten, bis sie stabil und am Rand dunkel sind."
-    - ingredientIds: [pumpkin_seed]
+    - id: 2
+      ingredientIds: [pumpkin_seed]
       en: "Toss the pumpkin seeds in the empty pan for 1 min, until they pop."
       tr: "Kabak çekirdeklerini boşalan tavada çıtlayana kadar 1 dakika çevirin."
       de: "Die Kürbiskerne in der leeren Pfanne 1 Minute schwenken, bis sie knacken."
-    - ingredientIds: [avocado, lemon_juice, mint, flaky_salt]
+    - id: 3
+      ingredientIds: [avocado, lemon_juice, mint, flaky_salt]
       en: "Scoop the avocado into a bowl with the lemon juice, mint and salt. Crush with just a few presses of a fork, so half stays in chunks."
       tr: "Avokadoların içini limon suyu, nane ve tuzla bir kâseye alın. Yarısı parça kalacak şekilde çatalla birkaç kez ezin."
       de: "Das Avocadofleisch mit Zitronensaft, Minze und Salz in eine Schüssel geben und mit der Gabel nur so weit zerdrücken, dass die Hälfte stückig bleibt."
-    - ingredientIds: [feta, chili_flake]
+    - id: 4
+      ingredientIds: [feta, chili_flake]
       en: "Pile it on the toast from edge to edge, crumble the feta over and finish with the seeds and chili flakes."
       tr: "Ekmeklerin üzerine kenarlara kadar yığın, fetayı ufalayıp çekirdekleri ve acı biberi serpin."
       de: "Bis zum Rand auf die Brote häufen, den Feta darüberbröckeln und mit Kernen und Chiliflocken bestreuen."
@@ -396,19 +443,23 @@
     - { amount: 120, unit: g, foodId: sour_cream }
     - { amount: 3, unit: tbsp, foodId: sweet_chili_sauce }
   steps:
-    - ingredientIds: [corn_cob, egg]
+    - id: 1
+      ingredientIds: [corn_cob, egg]
       en: "Shave the kernels from the cobs. Purée a third of them with the eggs, so the batter itself tastes of corn and needs no milk."
       tr: "Mısır tanelerini koçanlardan sıyırın. Üçte birini yumurtalarla püre yapın; böylece hamur süt istemez ve mısır tadı yoğun olur."
       de: "Die Körner von den Kolben schneiden. Ein Drittel mit den Eiern pürieren; so schmeckt der Teig selbst nach Mais und braucht keine Milch."
-    - ingredientIds: [flour, baking_powder, salt, scallion, cilantro]
+    - id: 2
+      ingredientIds: [flour, baking_powder, salt, scallion, cilantro]
       en: "Stir in the flour, baking powder and salt, then the whole kernels, scallions and cilantro. There should be barely enough batter to bind them."
       tr: "Unu, kabartma tozunu ve tuzu, ardından bütün taneleri, taze soğanı ve kişnişi ekleyip karıştırın. Hamur taneleri ancak bir arada tutmalı."
       de: "Mehl, Backpulver und Salz einrühren, dann ganze Körner, Frühlingszwiebeln und Koriander. Der Teig soll sie gerade eben binden."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Fry 8 cm heaps in batches in the oil over medium heat for 3 min per side, until craggy and golden. Stand back, as kernels may pop."
       tr: "8 cm'lik parçaları yağda orta ateşte, partiler halinde her yüzü kızarana kadar 3 dakika pişirin. Taneler patlayabilir, uzak durun."
       de: "Häufchen von 8 cm portionsweise im Öl bei mittlerer Hitze pro Seite 3 Minuten goldbraun braten. Abstand halten, einzelne Körner können platzen."
-    - ingredientIds: [arugula, sour_cream, sweet_chili_sauce]
+    - id: 4
+      ingredientIds: [arugula, sour_cream, sweet_chili_sauce]
       en: "Stack the fritters with arugula between them and top with sour cream and sweet chili sauce."
       tr: "Mücverleri aralarına roka koyarak üst üste dizin; ekşi krema ve tatlı acı sosla tamamlayın."
       de: "Die Puffer mit Rucola dazwischen stapeln und saure Sahne und süße Chilisauce daraufgeben."
@@ -431,19 +482,23 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 70, unit: g, foodId: walnut, preparationIds: [broken] }
   steps:
-    - ingredientIds: [butter, milk, egg, maple_syrup]
+    - id: 1
+      ingredientIds: [butter, milk, egg, maple_syrup]
       en: "Grease a 22 cm square baking dish with some of the butter. Whisk what is left with the milk, eggs and maple syrup."
       tr: "22 cm'lik kare fırın kabını tereyağının birazıyla yağlayın. Kalanını süt, yumurta ve akçaağaç şurubuyla çırpın."
       de: "Eine quadratische Auflaufform (22 cm) mit etwas Butter fetten. Den Rest mit Milch, Eiern und Ahornsirup verquirlen."
-    - ingredientIds: [pear, rolled_oat, ground_cinnamon, baking_powder, salt]
+    - id: 2
+      ingredientIds: [pear, rolled_oat, ground_cinnamon, baking_powder, salt]
       en: "Cover the bottom with the pears. Mix the oats, cinnamon, baking powder and salt and spread them over the fruit."
       tr: "Kabın tabanına armutları yayın. Yulafı tarçın, kabartma tozu ve tuzla karıştırıp meyvelerin üzerine dağıtın."
       de: "Den Boden mit den Birnen bedecken. Haferflocken, Zimt, Backpulver und Salz mischen und darauf verteilen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Slowly pour on the milk mixture and thump the dish so it seeps through. Let the oats soak for 10 min as the oven heats to 185 °C."
       tr: "Sütlü karışımı yavaşça dökün, dibe işlemesi için kabı tezgâha hafifçe vurun. Fırın 185 °C'ye ısınırken 10 dakika bekletin."
       de: "Die Eiermilch langsam angießen und die Form aufstoßen, damit sie durchsickert. 10 Minuten quellen lassen, während der Ofen auf 185 °C vorheizt."
-    - ingredientIds: [walnut]
+    - id: 4
+      ingredientIds: [walnut]
       en: "Top with the walnuts and bake for 38 min, until no milk wells up when you press the center. Cut into squares after 10 min."
       tr: "Cevizi serpin, ortasına bastırınca süt çıkmayana kadar 38 dakika pişirin. 10 dakika sonra kare dilimleyin."
       de: "Mit Walnüssen bestreuen und 38 Minuten backen, bis auf Druck in der Mitte keine Milch mehr austritt. Nach 10 Minuten in Stücke schneiden."
@@ -467,23 +522,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [italian_sausage, onion, baby_spinach]
+    - id: 1
+      ingredientIds: [italian_sausage, onion, baby_spinach]
       en: "Brown the sausage and onion over medium-high heat for 8 min, breaking the meat into nuggets. Wilt the spinach in the pan, cook it dry and let cool."
       tr: "Sosisi ve soğanı orta-yüksek ateşte, eti parçalayarak 8 dakika kavurun. Ispanağı ekleyip söndürün, suyunu çektirin ve soğutun."
       de: "Brät und Zwiebel bei mittelstarker Hitze 8 Minuten bräunen und dabei zerteilen. Den Spinat darin zusammenfallen lassen, trocken dünsten und abkühlen lassen."
-    - ingredientIds: [butter, stale_bread, cheddar]
+    - id: 2
+      ingredientIds: [butter, stale_bread, cheddar]
       en: "In a buttered 23 × 33 cm dish, build alternating layers of bread, sausage mixture and cheese, finishing with cheese."
       tr: "Yağlanmış 23 × 33 cm'lik fırın kabına sırayla ekmek, sosisli harç ve peynir döşeyin; en üste peynir gelsin."
       de: "In eine gebutterte Form (23 × 33 cm) abwechselnd Brot, Wurstmischung und Käse schichten und mit Käse abschließen."
-    - ingredientIds: [egg, milk, dijon_mustard, salt, black_pepper]
+    - id: 3
+      ingredientIds: [egg, milk, dijon_mustard, salt, black_pepper]
       en: "Beat the eggs, milk, mustard, salt and pepper and flood the layers. Cover, weigh down lightly and refrigerate for 8 hours."
       tr: "Yumurtaları süt, hardal, tuz ve karabiberle çırpıp katların üzerine dökün. Örtün, hafif bir ağırlık koyup 8 saat buzdolabında bekletin."
       de: "Eier, Milch, Senf, Salz und Pfeffer verquirlen und darübergießen. Abdecken, leicht beschweren und 8 Stunden im Kühlschrank durchziehen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stand the dish on the counter while the oven heats to 170 °C. Bake uncovered for 55 min, until puffed, browned and 72 °C in the middle."
       tr: "Fırın 170 °C'ye ısınırken kabı tezgâhta bekletin. Üstü açık, kabarıp kızarana ve ortası 72 °C olana kadar 55 dakika pişirin."
       de: "Die Form herausstellen, während der Ofen auf 170 °C vorheizt. Offen 55 Minuten backen, bis der Auflauf aufgegangen und braun ist und innen 72 °C hat."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Allow 10 min for the custard to settle, then lift out portions with a wide spatula."
       tr: "İçinin oturması için 10 dakika bekleyin, sonra geniş bir spatulayla porsiyonlayın."
       de: "10 Minuten setzen lassen und dann mit einem breiten Pfannenwender portionieren."
@@ -501,19 +561,23 @@
     - { amount: 4, unit: tbsp, foodId: olive_oil }
     - { amount: 0.75, unit: tsp, foodId: flaky_salt }
   steps:
-    - ingredientIds: [tomato]
+    - id: 1
+      ingredientIds: [tomato]
       en: "Rub the cut faces of the tomatoes on a coarse grater until only skin is left in your hand. Let the pulp drip in a sieve for 5 min."
       tr: "Domatesleri kesik yüzlerinden, elinizde yalnızca kabuğu kalana kadar iri rendeleyin. Rendeyi süzgeçte 5 dakika süzdürün."
       de: "Die Tomaten mit der Schnittfläche grob reiben, bis nur die Haut übrig ist. Das Fruchtfleisch 5 Minuten in einem Sieb abtropfen lassen."
-    - ingredientIds: [ciabatta]
+    - id: 2
+      ingredientIds: [ciabatta]
       en: "Meanwhile, split the ciabatta, cut it into hand-size pieces and broil on high for 3 min, until the crumb is golden and rough as sandpaper."
       tr: "Bu arada ciabattayı ortadan yarıp el büyüklüğünde kesin; içi kızarıp zımpara gibi olana kadar yüksek ayarlı ızgarada 3 dakika tutun."
       de: "Inzwischen die Ciabatta aufschneiden, in handgroße Stücke teilen und unter dem heißen Grill 3 Minuten rösten, bis die Krume golden und rau ist."
-    - ingredientIds: [garlic_clove]
+    - id: 3
+      ingredientIds: [garlic_clove]
       en: "Swipe the garlic over the hot toast once or twice only; it should be a whisper."
       tr: "Sarımsağı sıcak ekmeklere yalnızca bir iki kez sürtün; kokusu hafif kalmalı."
       de: "Mit dem Knoblauch nur ein- oder zweimal über das heiße Brot fahren; ein Hauch genügt."
-    - ingredientIds: [olive_oil, flaky_salt]
+    - id: 4
+      ingredientIds: [olive_oil, flaky_salt]
       en: "Press the pulp into the holes with the back of a spoon, pour on the oil and add the salt. Eat before the crust softens."
       tr: "Domatesi kaşığın sırtıyla gözeneklere yedirin, zeytinyağını gezdirip tuzu serpin. Kabuğu yumuşamadan yiyin."
       de: "Das Tomatenmus mit dem Löffelrücken in die Poren drücken, mit Öl begießen und salzen. Essen, bevor die Kruste weich wird."
@@ -537,23 +601,28 @@
     - { amount: 100, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
     - { amount: 0.5, unit: piece, foodId: red_onion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [tomatillo, jalapeno]
+    - id: 1
+      ingredientIds: [tomatillo, jalapeno]
       en: "Simmer the husked tomatillos and jalapeños in water over medium heat for 8 min, until olive green. Drain before they burst and turn bitter."
       tr: "Yapraklarını ayıkladığınız tomatilloları ve jalapeñoları orta ateşte zeytin yeşili olana kadar 8 dakika haşlayın. Patlayıp acılaşmadan süzün."
       de: "Enthülste Tomatillos und Jalapeños bei mittlerer Hitze 8 Minuten in Wasser köcheln, bis sie olivgrün sind. Abgießen, bevor sie platzen und bitter werden."
-    - ingredientIds: [garlic_clove, cilantro, chicken_stock, salt]
+    - id: 2
+      ingredientIds: [garlic_clove, cilantro, chicken_stock, salt]
       en: "Whiz them with the garlic, cilantro, stock and salt into a fairly thin sauce."
       tr: "Sarımsak, kişniş, tavuk suyu ve tuzla birlikte blenderda akışkan bir sos haline getirin."
       de: "Mit Knoblauch, Koriander, Brühe und Salz zu einer eher dünnen Sauce mixen."
-    - ingredientIds: [neutral_oil, corn_tortilla]
+    - id: 3
+      ingredientIds: [neutral_oil, corn_tortilla]
       en: "In a deep skillet over medium-high heat, fry the tortillas in the oil at 180 °C, a handful at a time, for 2 min, until the bubbling stops. Drain."
       tr: "Tortillaları derin tavada, orta-yüksek ateşte 180 °C'lik yağda avuç avuç, kabarcıklar kesilene kadar 2 dakika kızartın. Yağını süzdürün."
       de: "Die Tortillas in einer tiefen Pfanne bei mittelstarker Hitze im 180 °C heißen Öl handvollweise 2 Minuten frittieren, bis es nicht mehr sprudelt. Abtropfen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Let the oil cool a little off the heat, then pour all but a film into a metal bowl. Add the sauce, which may spit, and cook on medium for 6 min, until it coats a spoon."
       tr: "Tavayı ocaktan alıp biraz soğutun; ince bir kat bırakarak yağı metal bir kaba boşaltın. Sıçrayabileceği için sosu dikkatle ekleyin, kaşığı kaplayana kadar orta ateşte 6 dakika pişirin."
       de: "Das Öl neben dem Herd etwas abkühlen lassen und bis auf einen Film in eine Metallschüssel gießen. Die Sauce zugeben (es kann spritzen) und bei mittlerer Hitze 6 Minuten kochen, bis sie den Löffel überzieht."
-    - ingredientIds: [sour_cream, queso_fresco, red_onion]
+    - id: 5
+      ingredientIds: [sour_cream, queso_fresco, red_onion]
       en: "Turn the chips in it for 45 seconds, until soft at the tips but crunchy within. Dish up with sour cream, cheese and onion."
       tr: "Cipsleri sosta, uçları yumuşayıp ortası çıtır kalana kadar 45 saniye çevirin. Ekşi krema, peynir ve soğanla servis edin."
       de: "Die Chips 45 Sekunden darin wenden, bis die Spitzen weich sind, der Kern aber knuspert. Mit saurer Sahne, Käse und Zwiebel anrichten."
@@ -578,23 +647,28 @@
     - { amount: 1.5, unit: tbsp, foodId: lime_juice }
     - { amount: 12, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [flattened_rice, salt, sugar]
+    - id: 1
+      ingredientIds: [flattened_rice, salt, sugar]
       en: "Rinse the flattened rice in a sieve; never soak it. Toss with the salt and sugar and let drain for 8 min, until a flake crushes easily."
       tr: "Pirinç ezmesini süzgeçte sudan geçirin; suda bekletmeyin. Tuz ve şekerle harmanlayıp taneler kolayca ezilene kadar 8 dakika süzülmeye bırakın."
       de: "Die Reisflocken im Sieb abbrausen, keinesfalls einweichen. Mit Salz und Zucker mischen und 8 Minuten abtropfen lassen, bis sie sich leicht zerdrücken lassen."
-    - ingredientIds: [neutral_oil, peanut]
+    - id: 2
+      ingredientIds: [neutral_oil, peanut]
       en: "Meanwhile, fry the peanuts in the oil in a wok over medium heat for 1 min, until a shade darker, and spoon them out."
       tr: "Bu arada yer fıstıklarını vokta yağla, orta ateşte rengi biraz koyulaşana kadar 1 dakika kavurup kaşıkla çıkarın."
       de: "Inzwischen die Erdnüsse im Wok im Öl bei mittlerer Hitze 1 Minute rösten, bis sie etwas dunkler sind, und herausnehmen."
-    - ingredientIds: [mustard_seed, curry_leaf, green_chili, onion]
+    - id: 3
+      ingredientIds: [mustard_seed, curry_leaf, green_chili, onion]
       en: "Drop the mustard seeds into the same oil. When they crackle, add the curry leaves, chilies and onion and cook for 4 min, until translucent."
       tr: "Hardal tohumlarını aynı yağa atın. Çıtırdayınca köri yapraklarını, biberleri ve soğanı ekleyip şeffaflaşana kadar 4 dakika pişirin."
       de: "Die Senfsamen ins selbe Öl geben. Sobald sie knistern, Curryblätter, Chilis und Zwiebel zugeben und 4 Minuten glasig dünsten."
-    - ingredientIds: [ground_turmeric]
+    - id: 4
+      ingredientIds: [ground_turmeric]
       en: "Add the turmeric, then lift the rice through until evenly yellow. Cover and steam on low for 3 min, until hot and fluffy."
       tr: "Zerdeçalı ekleyin, pirinç ezmesini her yanı sararana kadar ezmeden karıştırın. Kapağı kapalı, kısık ateşte ısınıp kabarana kadar 3 dakika tutun."
       de: "Kurkuma einrühren und die Flocken locker unterheben, bis alles gelb ist. Zugedeckt bei schwacher Hitze 3 Minuten heiß und locker dämpfen."
-    - ingredientIds: [lime_juice, cilantro]
+    - id: 5
+      ingredientIds: [lime_juice, cilantro]
       en: "Sprinkle on the lime juice, cilantro and fried peanuts and fluff once more."
       tr: "Misket limonu suyunu, kişnişi ve kavrulmuş fıstığı ekleyip bir kez daha havalandırın."
       de: "Limettensaft, Koriander und Erdnüsse darübergeben und noch einmal auflockern."
@@ -618,23 +692,28 @@
     - { amount: 15, unit: g, foodId: butter }
     - { amount: 4, unit: piece, foodId: egg }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Cook the potatoes in their jackets over medium heat for 22 min, until just done. Peel, let go cold for 30 min and cut into thick coins."
       tr: "Patatesleri kabuklu olarak orta ateşte, dağılmadan pişene kadar 22 dakika haşlayın. Soyun, 30 dakika soğutup kalın halkalar kesin."
       de: "Die Kartoffeln in der Schale bei mittlerer Hitze 22 Minuten knapp gar kochen. Schälen, 30 Minuten auskühlen lassen und dickblättrig schneiden."
-    - ingredientIds: [slab_bacon, pork_neck, onion]
+    - id: 2
+      ingredientIds: [slab_bacon, pork_neck, onion]
       en: "Run the fat out of the bacon in a 30 cm iron pan over medium-high heat. Add the pork and onions for 9 min, until cooked through and brown; remove."
       tr: "Füme döşün yağını 30 cm'lik demir tavada orta-yüksek ateşte çıkarın. Eti ve soğanı ekleyip pişip kızarana kadar 9 dakika kavurun; tavadan alın."
       de: "Den Speck in einer Eisenpfanne (30 cm) bei mittelstarker Hitze auslassen. Fleisch und Zwiebeln 9 Minuten mitrösten, bis alles gar und braun ist; herausnehmen."
-    - ingredientIds: [ghee, caraway_seed]
+    - id: 3
+      ingredientIds: [ghee, caraway_seed]
       en: "Add the ghee, potatoes and caraway to the pan and roast for 10 min, scraping up the crusty bits whenever you turn them."
       tr: "Tavaya sadeyağı, patatesleri ve Frenk kimyonunu koyun; her çevirişte dibe tutan çıtırları kazıyarak 10 dakika kızartın."
       de: "Butterschmalz, Kartoffeln und Kümmel in die Pfanne geben und 10 Minuten rösten, beim Wenden die Kruste vom Boden lösen."
-    - ingredientIds: [dried_marjoram, salt, black_pepper]
+    - id: 4
+      ingredientIds: [dried_marjoram, salt, black_pepper]
       en: "Return the meat, rub the marjoram over it between your palms and add the salt and pepper. Toss on low for 3 min, until hot throughout."
       tr: "Eti geri koyun, mercanköşkü avuçlarınızda ovarak serpin, tuzu ve karabiberi ekleyin. Kısık ateşte iyice ısınana kadar 3 dakika harmanlayın."
       de: "Das Fleisch zurückgeben, den Majoran darüberrebeln, salzen und pfeffern. Bei schwacher Hitze 3 Minuten durchschwenken, bis alles heiß ist."
-    - ingredientIds: [butter, egg]
+    - id: 5
+      ingredientIds: [butter, egg]
       en: "Meanwhile, fry the eggs sunny side up in the butter over medium heat for 3 min. Set them on the hash so the runny yolks become the sauce."
       tr: "Bu arada yumurtaları tereyağında orta ateşte, sarılarını bozmadan 3 dakika pişirin. Patatesin üzerine koyun; akışkan sarılar sos yerine geçer."
       de: "Inzwischen in der Butter bei mittlerer Hitze 3 Minuten Spiegeleier braten. Auf das Gröstl setzen; die flüssigen Dotter sind die Sauce."
@@ -653,19 +732,23 @@
     - { amount: 3, unit: tbsp, foodId: honey }
     - { amount: 30, unit: g, foodId: walnut, preparationIds: [pounded] }
   steps:
-    - ingredientIds: [egg, salt]
+    - id: 1
+      ingredientIds: [egg, salt]
       en: "Have the eggs beaten with the salt and waiting by the stove, because the flour cannot be left once it colors."
       tr: "Yumurtaları tuzla çırpıp ocağın yanında hazır tutun; un renk almaya başlayınca başından ayrılamazsınız."
       de: "Die Eier mit dem Salz verquirlen und am Herd bereitstellen, denn das Mehl muss beim Bräunen ständig gerührt werden."
-    - ingredientIds: [butter, flour]
+    - id: 2
+      ingredientIds: [butter, flour]
       en: "Melt the butter in a 20 cm pan, add the flour and stir without pause over medium-low heat for 6 min, until it is tan and smells like halva."
       tr: "Tereyağını 20 cm'lik sahanda eritin, unu ekleyip orta-kısık ateşte durmadan karıştırarak, rengi dönüp helva gibi kokana kadar 6 dakika kavurun."
       de: "Butter in einer Pfanne (20 cm) zerlassen, das Mehl zugeben und bei mäßiger Hitze 6 Minuten ständig rühren, bis es hellbraun ist und nach Halva duftet."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour in the eggs, let them puff, then turn them through the flour for 90 seconds, until set in soft, buttery lumps."
       tr: "Yumurtaları dökün, kabarmalarını bekleyin; yumuşak, yağlı parçalar halinde pişene kadar unla birlikte 90 saniye çevirin."
       de: "Die Eier zugießen, aufgehen lassen und 90 Sekunden mit dem Mehl wenden, bis weiche, buttrige Brocken gestockt sind."
-    - ingredientIds: [honey, walnut]
+    - id: 4
+      ingredientIds: [honey, walnut]
       en: "Trail the honey over the top, scatter on the walnuts and serve before the butter cools."
       tr: "Üzerine balı gezdirip cevizi serpin, yağı soğumadan servis edin."
       de: "Mit Honig beträufeln, mit Walnüssen bestreuen und servieren, bevor die Butter abkühlt."
@@ -687,19 +770,23 @@
     - { amount: 30, unit: g, foodId: black_olive, preparationIds: [pitted, sliced] }
     - { amount: 90, unit: g, foodId: kasar, preparationIds: [grated] }
   steps:
-    - ingredientIds: [stale_bread, olive_oil]
+    - id: 1
+      ingredientIds: [stale_bread, olive_oil]
       en: "Heat the oven to 190 °C. Oil one side of each slice and lay them oiled side down on a lined sheet, so the bases fry as they bake."
       tr: "Fırını 190 °C'ye ısıtın. Dilimlerin birer yüzünü yağlayın; altları kızarsın diye yağlı yüzleri alta gelecek şekilde kâğıtlı tepsiye dizin."
       de: "Den Ofen auf 190 °C vorheizen. Die Scheiben einseitig ölen und mit dieser Seite nach unten auf ein belegtes Blech legen, damit sie unten rösten."
-    - ingredientIds: [white_cheese, egg, dried_oregano, tomato, turkish_green_pepper, black_olive]
+    - id: 2
+      ingredientIds: [white_cheese, egg, dried_oregano, tomato, turkish_green_pepper, black_olive]
       en: "Mash the white cheese into the eggs with the oregano, then add the tomato, peppers and olives. The cheese supplies all the salt needed."
       tr: "Beyaz peyniri yumurta ve kekikle ezin; domatesi, biberi ve zeytini ekleyin. Peynirin tuzu yeterlidir."
       de: "Weißkäse mit Eiern und Oregano zerdrücken, dann Tomate, Paprika und Oliven zugeben. Der Käse bringt genug Salz mit."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Spoon it over the bread right out to the crusts, which would harden if left bare. Bake for 9 min, until the egg has set."
       tr: "Harcı ekmeklere kenarlarına kadar yayın; boş kalan yerler sertleşir. Yumurta tutana kadar 9 dakika pişirin."
       de: "Die Masse bis zur Rinde auf den Broten verteilen, freie Stellen würden hart. 9 Minuten backen, bis das Ei gestockt ist."
-    - ingredientIds: [kasar]
+    - id: 4
+      ingredientIds: [kasar]
       en: "Cover with the kaşar and put back for 4 min, until it bubbles and takes on brown spots."
       tr: "Kaşarı serpin, eriyip yer yer kızarana kadar 4 dakika daha fırınlayın."
       de: "Mit Kaşar bestreuen und noch 4 Minuten überbacken, bis er Blasen wirft und braune Tupfen bekommt."

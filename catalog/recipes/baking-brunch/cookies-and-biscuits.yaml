@@ -11,23 +11,28 @@
     - { amount: 50, unit: g, foodId: rice_flour }
     - { amount: 0.5, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [butter, sugar]
+    - id: 1
+      ingredientIds: [butter, sugar]
       en: "Beat the butter and sugar with a wooden spoon for 2 min, until smooth but not fluffy. Too much air makes shortbread rise and sink."
       tr: "Tereyağı ile şekeri tahta kaşıkla, kabartmadan, pürüzsüz olana kadar 2 dakika karıştırın. Fazla hava alan hamur fırında kabarıp çöker."
       de: "Butter und Zucker mit einem Holzlöffel 2 Minuten glatt, aber nicht schaumig rühren. Mit zu viel Luft geht Shortbread auf und fällt zusammen."
-    - ingredientIds: [flour, rice_flour, salt]
+    - id: 2
+      ingredientIds: [flour, rice_flour, salt]
       en: "Work in both flours and the salt with your fingertips, stopping as soon as the crumbs hold together when squeezed."
       tr: "Unu, pirinç ununu ve tuzu parmak uçlarınızla yedirin; kırıntılar avucunuzda sıkınca birleşiyorsa yoğurmayı bırakın."
       de: "Beide Mehlsorten und das Salz mit den Fingerspitzen nur so lange einarbeiten, bis die Krümel beim Drücken zusammenhalten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Press evenly into a lined 20 cm square pan. Score into fingers, prick each one deeply with a fork and chill for 30 min, until firm."
       tr: "Hamuru pişirme kâğıdı serili 20 cm'lik kare kalıba bastırın. Parmak dilimler halinde çizin, çatalla derince delin ve buzdolabında 30 dakika sertleştirin."
       de: "In eine mit Backpapier ausgelegte quadratische Form (20 cm) drücken. Streifen einritzen, mit einer Gabel tief einstechen und 30 Minuten kalt stellen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 160 °C. Bake on the middle rack for 45 min, until the color of pale straw and dry in the center."
       tr: "Fırını 160 °C'ye ısıtın. Orta rafta, açık saman rengini alıp ortası kuruyana kadar 45 dakika pişirin."
       de: "Den Ofen auf 160 °C vorheizen. Auf mittlerer Schiene 45 Minuten backen, bis das Gebäck strohgelb und in der Mitte trocken ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cut through the scored lines while hot, then leave in the pan for 40 min to turn crisp before lifting out."
       tr: "Sıcakken çizgilerden kesin, gevrekleşmesi için kalıpta 40 dakika soğuttuktan sonra çıkarın."
       de: "Noch heiß entlang der Linien durchschneiden und vor dem Herausheben 40 Minuten in der Form mürbe und fest werden lassen."
@@ -51,23 +56,28 @@
     - { amount: 100, unit: g, foodId: powdered_sugar, group: icing }
     - { amount: 1, unit: tbsp, foodId: lemon_juice, group: icing }
   steps:
-    - ingredientIds: [flour, ground_ginger, ground_cinnamon, baking_soda, salt, butter]
+    - id: 1
+      ingredientIds: [flour, ground_ginger, ground_cinnamon, baking_soda, salt, butter]
       en: "Sift the flour, ginger, cinnamon, baking soda and salt into a bowl and rub in the butter until it looks like fine sand."
       tr: "Unu, zencefili, tarçını, karbonatı ve tuzu bir kaba eleyin; tereyağını ince kum görünümü alana kadar ovalayarak yedirin."
       de: "Mehl, Ingwer, Zimt, Natron und Salz in eine Schüssel sieben und mit der Butter zu feinen, sandigen Bröseln verreiben."
-    - ingredientIds: [brown_sugar, egg, golden_syrup]
+    - id: 2
+      ingredientIds: [brown_sugar, egg, golden_syrup]
       en: "Add the brown sugar, egg and syrup and knead until smooth. Flatten, wrap and chill for 60 min so the figures keep their shape."
       tr: "Esmer şekeri, yumurtayı ve şurubu ekleyip pürüzsüz olana kadar yoğurun. Şekillerin bozulmaması için hamuru yassıltıp sarın, 60 dakika soğutun."
       de: "Braunen Zucker, Ei und Sirup unterkneten. Den Teig flach drücken, einwickeln und 60 Minuten kühlen, damit die Figuren ihre Form behalten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 180 °C. Roll the dough 5 mm thick between sheets of parchment, cut out 10 cm figures and space them on lined baking sheets."
       tr: "Fırını 180 °C'ye ısıtın. Hamuru pişirme kâğıtları arasında 5 mm kalınlığında açın, 10 cm'lik adam kalıbıyla kesip kâğıt serili tepsilere aralıklı dizin."
       de: "Den Ofen auf 180 °C vorheizen. Teig zwischen Backpapier 5 mm dick ausrollen, 10 cm große Männchen ausstechen und mit Abstand auf Bleche mit Backpapier legen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake each sheet for 11 min, until the hands and feet darken slightly. Cool on a rack for 20 min."
       tr: "Her tepsiyi, kurabiyelerin el ve ayakları hafifçe koyulaşana kadar 11 dakika pişirin. Tel üzerinde 20 dakika soğutun."
       de: "Jedes Blech 11 Minuten backen, bis Hände und Füße etwas dunkler werden. Auf einem Gitter 20 Minuten abkühlen lassen."
-    - ingredientIds: [powdered_sugar, lemon_juice]
+    - id: 5
+      ingredientIds: [powdered_sugar, lemon_juice]
       en: "Stir the powdered sugar and lemon juice to a stiff icing and pipe on faces and buttons. Let it dry before stacking."
       tr: "Pudra şekerini limon suyuyla koyu bir glazür olana kadar karıştırın, ince uçla yüzleri ve düğmeleri çizin. Üst üste koymadan önce kurutun."
       de: "Puderzucker und Zitronensaft zu einem zähen Guss rühren, Gesichter und Knöpfe aufspritzen. Vor dem Stapeln trocknen lassen."
@@ -90,23 +100,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 220, unit: g, foodId: chocolate_chip }
   steps:
-    - ingredientIds: [butter]
+    - id: 1
+      ingredientIds: [butter]
       en: "Cook the butter over medium heat for 5 min, until it smells nutty and shows brown flecks. Scrape into a bowl and cool for 10 min."
       tr: "Tereyağını orta ateşte, fındık gibi kokup dibinde kahverengi benekler oluşana kadar 5 dakika pişirin. Bir kaba sıyırıp 10 dakika ılıtın."
       de: "Butter bei mittlerer Hitze 5 Minuten bräunen, bis sie nussig duftet. Samt den braunen Flöckchen in eine Schüssel geben und 10 Minuten abkühlen lassen."
-    - ingredientIds: [brown_sugar, sugar, egg, egg_yolk, vanilla_extract]
+    - id: 2
+      ingredientIds: [brown_sugar, sugar, egg, egg_yolk, vanilla_extract]
       en: "Whisk in both sugars, the egg, yolk and vanilla for 2 min, until thick and shiny like caramel."
       tr: "Esmer ve beyaz şekeri, yumurtayı, yumurta sarısını ve vanilyayı ekleyin; karamel gibi koyu ve parlak olana kadar 2 dakika çırpın."
       de: "Beide Zuckersorten, Ei, Eigelb und Vanille 2 Minuten unterschlagen, bis die Masse dick ist und wie Karamell glänzt."
-    - ingredientIds: [flour, baking_soda, salt, chocolate_chip]
+    - id: 3
+      ingredientIds: [flour, baking_soda, salt, chocolate_chip]
       en: "Fold in the flour, baking soda and salt, adding the chocolate chips while a few white streaks remain. Chill for 60 min, until scoopable."
       tr: "Unu, karbonatı ve tuzu spatulayla katın; un tam kaybolmadan damla çikolatayı ekleyin. Kaşıkla şekil alacak hale gelene kadar 60 dakika soğutun."
       de: "Mehl, Natron und Salz unterheben, die Schokotropfen zugeben, solange noch Mehlspuren zu sehen sind. 60 Minuten kühlen, bis der Teig formbar ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 180 °C. Scoop mounds the size of a golf ball onto lined baking sheets, 7 cm apart."
       tr: "Fırını 180 °C'ye ısıtın. Hamurdan iri ceviz büyüklüğünde toplar alıp pişirme kâğıdı serili tepsilere 7 cm arayla koyun."
       de: "Den Ofen auf 180 °C vorheizen. Golfballgroße Portionen mit 7 cm Abstand auf Bleche mit Backpapier setzen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake one sheet at a time for 12 min, until the rims are golden and the centers still look underdone. Let set on the sheet for 10 min."
       tr: "Tepsileri sırayla 12 dakika pişirin; kenarlar kızarmalı, ortalar az pişmiş görünmeli. Tepside 10 dakika toparlanmaya bırakın."
       de: "Nacheinander je 12 Minuten backen, bis der Rand goldbraun ist und die Mitte noch weich aussieht. Auf dem Blech 10 Minuten fest werden lassen."
@@ -130,23 +145,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 150, unit: g, foodId: rolled_oat }
   steps:
-    - ingredientIds: [raisin, water]
+    - id: 1
+      ingredientIds: [raisin, water]
       en: "Plump the raisins in the hot water for 10 min so they stay soft in the oven, then drain and blot dry."
       tr: "Kuru üzümleri fırında sertleşmemeleri için sıcak suda 10 dakika şişirin, sonra süzüp kurulayın."
       de: "Rosinen 10 Minuten im heißen Wasser quellen lassen, damit sie im Ofen weich bleiben. Abgießen und trocken tupfen."
-    - ingredientIds: [butter, brown_sugar, egg, vanilla_extract]
+    - id: 2
+      ingredientIds: [butter, brown_sugar, egg, vanilla_extract]
       en: "Meanwhile, cream the butter and brown sugar for 3 min, until a shade lighter, and beat in the egg and vanilla."
       tr: "Bu arada tereyağı ile esmer şekeri rengi açılana kadar 3 dakika çırpın, yumurtayı ve vanilyayı yedirin."
       de: "Inzwischen Butter und braunen Zucker 3 Minuten hellcremig schlagen, dann Ei und Vanille unterrühren."
-    - ingredientIds: [flour, ground_cinnamon, baking_soda, salt, rolled_oat]
+    - id: 3
+      ingredientIds: [flour, ground_cinnamon, baking_soda, salt, rolled_oat]
       en: "Stir in the flour, cinnamon, baking soda and salt, then the oats and raisins. Refrigerate for 30 min while the oats soften."
       tr: "Unu, tarçını, karbonatı ve tuzu, ardından yulafı ve üzümleri katıp karıştırın. Yulafın yumuşaması için buzdolabında 30 dakika bekletin."
       de: "Mehl, Zimt, Natron und Salz einrühren, dann Haferflocken und Rosinen. 30 Minuten im Kühlschrank quellen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 175 °C. Drop heaped spoonfuls well apart on lined baking sheets and pat them down to 2 cm thick."
       tr: "Fırını 175 °C'ye ısıtın. Hamuru tepeleme kaşıklarla kâğıt serili tepsilere aralıklı koyun, 2 cm kalınlığa gelene kadar bastırın."
       de: "Den Ofen auf 175 °C vorheizen. Mit einem Löffel Häufchen weit auseinander auf Bleche mit Backpapier setzen und 2 cm flach drücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake each batch for 12 min, until browned at the edge and chewy in the middle. Wait 5 min before moving them to a rack."
       tr: "Her tepsiyi, kenarları kızarıp ortaları yumuşak kalacak şekilde 12 dakika pişirin. Tele almadan önce 5 dakika bekleyin."
       de: "Pro Blech 12 Minuten backen, bis die Cookies außen gebräunt und innen noch weich sind. Erst nach 5 Minuten auf ein Gitter setzen."
@@ -168,19 +188,23 @@
     - { amount: 60, unit: g, foodId: peanut, preparationIds: [finely_chopped] }
     - { amount: 30, unit: g, foodId: sugar, preparationIds: [for_coating] }
   steps:
-    - ingredientIds: [peanut_butter, butter, brown_sugar, egg]
+    - id: 1
+      ingredientIds: [peanut_butter, butter, brown_sugar, egg]
       en: "Heat the oven to 175 °C. Beat the peanut butter, butter and brown sugar for 3 min, until creamy, then mix in the egg."
       tr: "Fırını 175 °C'ye ısıtın. Fıstık ezmesini, tereyağını ve esmer şekeri krema kıvamına gelene kadar 3 dakika çırpın, yumurtayı ekleyin."
       de: "Den Ofen auf 175 °C vorheizen. Erdnussbutter, Butter und braunen Zucker 3 Minuten cremig rühren, dann das Ei untermischen."
-    - ingredientIds: [flour, baking_soda, salt, peanut]
+    - id: 2
+      ingredientIds: [flour, baking_soda, salt, peanut]
       en: "On low speed, add the flour, baking soda, salt and peanuts to make a soft dough that no longer sticks to your fingers."
       tr: "Düşük devirde unu, karbonatı, tuzu ve yer fıstığını ekleyerek ele yapışmayan yumuşak bir hamur yapın."
       de: "Auf kleiner Stufe Mehl, Natron, Salz und Erdnüsse einarbeiten, bis ein weicher Teig entsteht, der nicht mehr klebt."
-    - ingredientIds: [sugar]
+    - id: 3
+      ingredientIds: [sugar]
       en: "Shape walnut-size balls, roll them in the sugar and set 6 cm apart on lined sheets. Press a crisscross into each with a fork, down to 1 cm thick."
       tr: "Ceviz büyüklüğünde toplar yapıp toz şekere bulayın, kâğıt serili tepsilere 6 cm arayla dizin. Çatalla çaprazlama bastırarak 1 cm'ye inceltin."
       de: "Walnussgroße Kugeln im Zucker wälzen und mit 6 cm Abstand auf Bleche mit Backpapier legen. Mit einer Gabel kreuzweise 1 cm flach drücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 11 min per sheet, until puffed and just coloring on the ridges. They are fragile when hot, so leave them untouched for 10 min."
       tr: "Her tepsiyi, kurabiyeler kabarıp çizgileri renk alana kadar 11 dakika pişirin. Sıcakken kolay dağılırlar; 10 dakika dokunmayın."
       de: "Je Blech 11 Minuten backen, bis die Rillen gerade Farbe annehmen. Heiß sind die Cookies zerbrechlich, daher 10 Minuten liegen lassen."
@@ -199,23 +223,28 @@
     - { amount: 3, unit: tsp, foodId: ground_cinnamon, group: dough }
     - { amount: 30, unit: g, foodId: powdered_sugar, preparationIds: [for_rolling], group: shaping }
   steps:
-    - ingredientIds: [egg_white, lemon_juice, powdered_sugar.meringue]
+    - id: 1
+      ingredientIds: [egg_white, lemon_juice, powdered_sugar.meringue]
       en: "Whip the egg whites with the lemon juice, add the powdered sugar gradually and beat for 6 min, until stiff and glossy. Cover a quarter for the glaze."
       tr: "Yumurta aklarını limon suyuyla köpürtün, pudra şekerini azar azar ekleyip sert ve parlak olana kadar 6 dakika çırpın. Dörtte birini üzeri için ayırıp örtün."
       de: "Eiweiß mit Zitronensaft aufschlagen, Puderzucker nach und nach zugeben und 6 Minuten steif und glänzend schlagen. Ein Viertel für die Glasur zugedeckt beiseitestellen."
-    - ingredientIds: [ground_almond, ground_cinnamon]
+    - id: 2
+      ingredientIds: [ground_almond, ground_cinnamon]
       en: "Work the almonds and cinnamon into the remaining meringue. Wrap the sticky dough and refrigerate for 60 min."
       tr: "Kalan bezeye bademi ve tarçını yedirin. Yapışkan hamuru sarıp buzdolabında 60 dakika dinlendirin."
       de: "Mandeln und Zimt unter den übrigen Eischnee arbeiten. Den klebrigen Teig einwickeln und 60 Minuten kalt stellen."
-    - ingredientIds: [powdered_sugar.shaping]
+    - id: 3
+      ingredientIds: [powdered_sugar.shaping]
       en: "Roll out 1 cm thick on the powdered sugar. Cut 5 cm stars, rinsing the cutter often, and lay them on lined baking sheets."
       tr: "Hamuru pudra şekeri üzerinde 1 cm kalınlığında açın. Kalıbı sık sık yıkayarak 5 cm'lik yıldızlar kesin, kâğıt serili tepsilere dizin."
       de: "Auf dem Puderzucker 1 cm dick ausrollen. Sterne (5 cm) ausstechen, die Form dabei oft abspülen, und auf Bleche mit Backpapier legen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 140 °C. Spread the reserved meringue over the stars, drawing it into the points with the tip of a knife."
       tr: "Fırını 140 °C'ye ısıtın. Ayırdığınız bezeyi yıldızlara sürün, bıçağın ucuyla köşelere kadar çekin."
       de: "Den Ofen auf 140 °C vorheizen. Die Sterne mit dem zurückbehaltenen Eischnee bestreichen und ihn mit einer Messerspitze bis in die Zacken ziehen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake each sheet on the lowest rack for 15 min; the tops must stay white and the insides moist. Let them cool on the paper."
       tr: "Her tepsiyi en alt rafta 15 dakika pişirin; üstleri beyaz, içleri nemli kalmalı. Kâğıdın üzerinde soğutun."
       de: "Jedes Blech auf unterster Schiene 15 Minuten backen; die Glasur soll weiß, das Innere saftig bleiben. Auf dem Papier auskühlen lassen."
@@ -240,23 +269,28 @@
     - { amount: 180, unit: g, foodId: dark_chocolate, preparationIds: [chopped] }
     - { amount: 40, unit: g, foodId: almond, preparationIds: [peeled, halved] }
   steps:
-    - ingredientIds: [egg, brown_sugar, honey]
+    - id: 1
+      ingredientIds: [egg, brown_sugar, honey]
       en: "Beat the eggs, brown sugar and honey at high speed for 8 min, until thick and foamy with no grit of sugar left."
       tr: "Yumurtaları, esmer şekeri ve balı, şeker tamamen eriyip karışım koyu bir köpük olana kadar yüksek devirde 8 dakika çırpın."
       de: "Eier, braunen Zucker und Honig auf höchster Stufe 8 Minuten dickschaumig schlagen, bis sich der Zucker gelöst hat."
-    - ingredientIds: [candied_orange_peel, candied_lemon_peel, ground_almond, ground_hazelnut, gingerbread_spice, salt]
+    - id: 2
+      ingredientIds: [candied_orange_peel, candied_lemon_peel, ground_almond, ground_hazelnut, gingerbread_spice, salt]
       en: "Process both candied peels with the ground almonds until very fine. Fold into the eggs with the hazelnuts, spice and salt."
       tr: "Portakal ve limon şekerlemelerini toz bademle birlikte robotta incecik çekin. Fındık, baharat ve tuzla beraber yumurtalara katın."
       de: "Orangeat und Zitronat mit den gemahlenen Mandeln im Blitzhacker sehr fein zerkleinern. Mit Haselnüssen, Gewürz und Salz unter die Eimasse heben."
-    - ingredientIds: [baking_wafer]
+    - id: 3
+      ingredientIds: [baking_wafer]
       en: "Mound the mixture 1.5 cm high on 7 cm wafers, smoothing it down to the rims with a wet knife. Dry uncovered in the fridge for 12 hours."
       tr: "Karışımı 7 cm'lik gofret kâğıtlarına 1,5 cm yüksekliğinde koyun, ıslak bıçakla kenarlara doğru düzeltin. Buzdolabında üstü açık 12 saat kurutun."
       de: "Die Masse 1,5 cm hoch auf Oblaten (7 cm) häufen und mit nassem Messer kuppelförmig verstreichen. Offen im Kühlschrank 12 Stunden antrocknen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 160 °C. Bake on a lined sheet for 22 min, until lightly browned but still soft when pressed. Cool for 30 min."
       tr: "Fırını 160 °C'ye ısıtın. Kâğıt serili tepside 22 dakika pişirin; hafifçe kızarmalı ama bastırınca yumuşak olmalılar. 30 dakika soğutun."
       de: "Den Ofen auf 160 °C vorheizen. Auf einem Blech mit Backpapier 22 Minuten hellbraun backen; sie sollen auf Druck nachgeben. 30 Minuten abkühlen lassen."
-    - ingredientIds: [dark_chocolate, almond]
+    - id: 5
+      ingredientIds: [dark_chocolate, almond]
       en: "Melt the chocolate over barely simmering water, dip the domes and decorate with almond halves. Let set for 40 min and store in a tin."
       tr: "Çikolatayı benmari usulü eritin, kurabiyelerin üstünü batırıp yarım bademlerle süsleyin. 40 dakika donmaya bırakın, teneke kutuda saklayın."
       de: "Schokolade über dem Wasserbad schmelzen, die Oberseiten eintauchen und mit Mandelhälften belegen. 40 Minuten fest werden lassen und in einer Dose lagern."
@@ -278,23 +312,28 @@
     - { amount: 60, unit: g, foodId: ground_almond }
     - { amount: 120, unit: g, foodId: dark_chocolate, preparationIds: [melted] }
   steps:
-    - ingredientIds: [butter, powdered_sugar, vanilla_sugar, salt]
+    - id: 1
+      ingredientIds: [butter, powdered_sugar, vanilla_sugar, salt]
       en: "Beat the very soft butter with the powdered sugar, vanilla sugar and salt for 3 min, until it is as smooth as mayonnaise."
       tr: "İyice yumuşamış tereyağını pudra şekeri, şekerli vanilin ve tuzla mayonez kıvamına gelene kadar 3 dakika çırpın."
       de: "Die sehr weiche Butter mit Puderzucker, Vanillezucker und Salz 3 Minuten zu einer geschmeidigen Creme rühren."
-    - ingredientIds: [egg, milk, flour, ground_almond]
+    - id: 2
+      ingredientIds: [egg, milk, flour, ground_almond]
       en: "Beat in the egg and milk. Stir in the flour and almonds only briefly, or the dough will get too tough to pipe."
       tr: "Yumurtayı ve sütü yedirin. Unu ve bademi kısaca karıştırın; fazla karıştırılan hamur sertleşir ve sıkılmaz."
       de: "Ei und Milch unterschlagen. Mehl und Mandeln nur kurz einrühren, sonst wird der Teig zum Spritzen zu zäh."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pipe rings and S shapes through a 1 cm star tip onto lined baking sheets. Chill for 20 min to keep the ridges sharp."
       tr: "Hamuru 1 cm'lik yıldız uçla kâğıt serili tepsilere halka ve S biçiminde sıkın. Çizgilerin belirgin kalması için 20 dakika soğutun."
       de: "Mit einer Sterntülle (1 cm) Kringel und S-Formen auf Bleche mit Backpapier spritzen. 20 Minuten kühlen, damit die Rillen erhalten bleiben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 180 °C and bake the sheets in turn for 12 min, until the ridges are tipped with gold. Let cool."
       tr: "Fırını 180 °C'ye ısıtın, tepsileri sırayla çizgilerin uçları pembeleşene kadar 12 dakika pişirin. Soğumaya bırakın."
       de: "Den Ofen auf 180 °C vorheizen und die Bleche nacheinander je 12 Minuten backen, bis die Kanten goldgelb sind. Auskühlen lassen."
-    - ingredientIds: [dark_chocolate]
+    - id: 5
+      ingredientIds: [dark_chocolate]
       en: "Dip one end of each cookie in the chocolate and leave on parchment for 30 min to harden."
       tr: "Kurabiyelerin birer ucunu çikolataya batırın, pişirme kâğıdında 30 dakika donmaya bırakın."
       de: "Jedes Plätzchen mit einem Ende in die Schokolade tauchen und auf Backpapier 30 Minuten trocknen lassen."
@@ -319,23 +358,28 @@
     - { amount: 50, unit: g, foodId: sliced_almond }
     - { amount: 15, unit: g, foodId: cornstarch, preparationIds: [for_dusting] }
   steps:
-    - ingredientIds: [butter, brown_sugar, ground_cinnamon, ground_cardamom, ground_clove, mace, salt]
+    - id: 1
+      ingredientIds: [butter, brown_sugar, ground_cinnamon, ground_cardamom, ground_clove, mace, salt]
       en: "Mash the butter with the brown sugar, cinnamon, cardamom, cloves, mace and salt to an even paste without whipping it."
       tr: "Tereyağını esmer şeker, tarçın, kakule, karanfil, besbase ve tuzla, köpürtmeden ezerek macun haline getirin."
       de: "Butter mit braunem Zucker, Zimt, Kardamom, Nelken, Macis und Salz glatt verkneten, ohne sie aufzuschlagen."
-    - ingredientIds: [milk, flour, baking_powder]
+    - id: 2
+      ingredientIds: [milk, flour, baking_powder]
       en: "Knead in the milk, flour and baking powder. Wrap and refrigerate for 12 hours so the spices permeate the dough."
       tr: "Sütü, unu ve kabartma tozunu ekleyip yoğurun. Baharatların hamura işlemesi için sarıp buzdolabında 12 saat bekletin."
       de: "Milch, Mehl und Backpulver unterkneten. Eingewickelt 12 Stunden im Kühlschrank ruhen lassen, damit die Gewürze durchziehen."
-    - ingredientIds: [sliced_almond]
+    - id: 3
+      ingredientIds: [sliced_almond]
       en: "Heat the oven to 180 °C. Line baking sheets and scatter the sliced almonds over the paper."
       tr: "Fırını 180 °C'ye ısıtın. Tepsilere pişirme kâğıdı serip üzerine file bademi serpin."
       de: "Den Ofen auf 180 °C vorheizen. Bleche mit Backpapier belegen und mit den Mandelblättchen bestreuen."
-    - ingredientIds: [cornstarch]
+    - id: 4
+      ingredientIds: [cornstarch]
       en: "Dust wooden molds with cornstarch, press in cold dough, slice off the excess and tap out onto the almonds. Or roll 3 mm thin and cut rectangles."
       tr: "Tahta kalıpları nişastalayın, soğuk hamuru bastırıp fazlasını kesin ve bademlerin üzerine çıkarın. Kalıbınız yoksa 3 mm açıp dikdörtgenler kesin."
       de: "Holzmodel mit Stärke ausstäuben, kalten Teig hineindrücken, Überstand abschneiden und auf die Mandeln klopfen. Oder 3 mm dünn ausrollen und Rechtecke schneiden."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake in batches for 11 min, until evenly nut brown. Cool flat on a rack, where they will become crisp enough to snap."
       tr: "Tepsileri sırayla, her yanı fındık rengini alana kadar 11 dakika pişirin. Çıtırlaşmaları için tel üzerinde düz şekilde soğutun."
       de: "Blechweise 11 Minuten gleichmäßig nussbraun backen. Flach auf einem Gitter auskühlen lassen, dabei werden sie knusprig."
@@ -354,23 +398,28 @@
     - { amount: 1, unit: tsp, foodId: lemon_zest }
     - { amount: 30, unit: piece, foodId: baking_wafer }
   steps:
-    - ingredientIds: [shredded_coconut]
+    - id: 1
+      ingredientIds: [shredded_coconut]
       en: "Heat the oven to 150 °C. Stir the coconut in a dry skillet over low heat for 3 min, until fragrant but still white, and tip onto a plate to cool."
       tr: "Fırını 150 °C'ye ısıtın. Hindistan cevizini yağsız tavada kısık ateşte, rengi dönmeden kokusu çıkana kadar 3 dakika çevirin; tabakta soğutun."
       de: "Den Ofen auf 150 °C vorheizen. Kokosraspel ohne Fett bei schwacher Hitze 3 Minuten rösten, bis sie duften, aber weiß bleiben. Auf einem Teller abkühlen lassen."
-    - ingredientIds: [egg_white, sugar]
+    - id: 2
+      ingredientIds: [egg_white, sugar]
       en: "Whisk the egg whites to soft peaks, trickle in the sugar and keep whisking for 5 min, until the peaks stand upright."
       tr: "Yumurta aklarını köpürtün, şekeri yavaş yavaş ekleyip tepecikler dik durana kadar 5 dakika daha çırpın."
       de: "Eiweiß halbsteif schlagen, den Zucker einrieseln lassen und 5 Minuten weiterschlagen, bis feste Spitzen stehen."
-    - ingredientIds: [low_fat_quark, lemon_zest]
+    - id: 3
+      ingredientIds: [low_fat_quark, lemon_zest]
       en: "Gently fold in the coconut, lemon zest and quark, which keeps the macaroons moist."
       tr: "Hindistan cevizini, limon kabuğunu ve kokoları nemli tutacak olan kuarkı ekleyip köpüğü söndürmeden karıştırın."
       de: "Kokosraspel, Zitronenschale und Quark behutsam unterheben; der Quark hält die Makronen saftig."
-    - ingredientIds: [baking_wafer]
+    - id: 4
+      ingredientIds: [baking_wafer]
       en: "Lay 5 cm wafers on a baking sheet and use a pair of teaspoons to pile a tall, rough heap on each."
       tr: "Tepsiye 5 cm'lik gofret kâğıtlarını dizin, her birinin üzerine tatlı kaşığıyla yüksekçe birer tepecik yapın."
       de: "Oblaten (5 cm) auf einem Blech verteilen und mit Teelöffeln je ein hohes, lockeres Häufchen daraufsetzen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 20 min, until the tips are golden and the sides still give a little. Cool for 15 min before packing them airtight."
       tr: "Uçları kızarana kadar 20 dakika pişirin; yanları hafif yumuşak kalmalı. 15 dakika soğutup hava almayan bir kaba koyun."
       de: "20 Minuten backen, bis die Spitzen goldgelb sind und die Seiten noch leicht nachgeben. 15 Minuten abkühlen lassen und luftdicht verpacken."
@@ -391,23 +440,28 @@
     - { amount: 80, unit: g, foodId: powdered_sugar, group: coating }
     - { amount: 24, unit: g, foodId: vanilla_sugar, group: coating }
   steps:
-    - ingredientIds: [flour, ground_almond, powdered_sugar.dough, salt, vanilla_bean, butter]
+    - id: 1
+      ingredientIds: [flour, ground_almond, powdered_sugar.dough, salt, vanilla_bean, butter]
       en: "Heap the flour, almonds, powdered sugar, salt and vanilla seeds on the counter. Chop in the butter with a knife, then knead quickly with cool hands."
       tr: "Unu, bademi, pudra şekerini, tuzu ve vanilya tohumlarını tezgâha yığın. Tereyağını bıçakla kıyarak karıştırın, soğuk ellerle hızlıca yoğurun."
       de: "Mehl, Mandeln, Puderzucker, Salz und Vanillemark auf die Arbeitsfläche häufen. Butter mit einem Messer unterhacken und mit kühlen Händen rasch verkneten."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Form logs 3 cm thick, wrap them and refrigerate for 60 min, until firm enough to slice."
       tr: "Hamurdan 3 cm kalınlığında rulolar yapın, sarıp dilimlenecek kadar sertleşene dek 60 dakika buzdolabında tutun."
       de: "Zu 3 cm dicken Rollen formen, einwickeln und 60 Minuten kühlen, bis sie schnittfest sind."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 170 °C. Cut 1.5 cm slices, roll each into a short rope with tapered ends and curve into crescents on lined sheets."
       tr: "Fırını 170 °C'ye ısıtın. 1,5 cm'lik dilimler kesin, uçları ince kısa fitiller yapıp kâğıt serili tepsilerde ay biçiminde kıvırın."
       de: "Den Ofen auf 170 °C vorheizen. 1,5 cm dicke Scheiben abschneiden, zu Röllchen mit spitzen Enden formen und auf Blechen mit Backpapier zu Kipferln biegen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake each sheet for 12 min, until only the tips take on color. Leave for 3 min, as they break when piping hot."
       tr: "Her tepsiyi yalnızca uçlar renk alana kadar 12 dakika pişirin. Çok sıcakken kırıldıkları için 3 dakika bekletin."
       de: "Jedes Blech 12 Minuten backen, bis nur die Spitzen Farbe annehmen. 3 Minuten ruhen lassen, da sie ganz heiß leicht brechen."
-    - ingredientIds: [powdered_sugar.coating, vanilla_sugar]
+    - id: 5
+      ingredientIds: [powdered_sugar.coating, vanilla_sugar]
       en: "Mix the powdered sugar and vanilla sugar in a shallow dish and carefully turn the warm crescents in it."
       tr: "Pudra şekeriyle şekerli vanilini yayvan bir tabakta karıştırın, ılık kurabiyeleri dikkatlice bulayın."
       de: "Puderzucker und Vanillezucker in einem tiefen Teller mischen und die warmen Kipferl vorsichtig darin wenden."
@@ -428,23 +482,28 @@
     - { amount: 200, unit: g, foodId: red_currant_jelly, group: filling }
     - { amount: 20, unit: g, foodId: powdered_sugar, preparationIds: [for_dusting], group: to_finish }
   steps:
-    - ingredientIds: [butter, powdered_sugar.dough, vanilla_sugar, salt, egg_white]
+    - id: 1
+      ingredientIds: [butter, powdered_sugar.dough, vanilla_sugar, salt, egg_white]
       en: "Stir the butter, powdered sugar, vanilla sugar and salt until pale. Loosen the egg white with a fork and mix it in."
       tr: "Tereyağını, pudra şekerini, şekerli vanilini ve tuzu rengi açılana kadar karıştırın. Yumurta akını çatalla hafifçe çırpıp ekleyin."
       de: "Butter, Puderzucker, Vanillezucker und Salz rühren, bis die Masse hell ist. Eiweiß leicht verquirlen und unterrühren."
-    - ingredientIds: [flour]
+    - id: 2
+      ingredientIds: [flour]
       en: "Add the flour and push the dough together without kneading. Pat into flat disks and chill, covered, for 60 min."
       tr: "Unu ekleyip hamuru yoğurmadan toparlayın. Yassı bezeler yapın, üzerini örtüp 60 dakika soğutun."
       de: "Mehl zugeben und den Teig zusammenfügen, nicht kneten. Portionsweise flach drücken und zugedeckt 60 Minuten kalt stellen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll 3 mm thin between parchment and stamp out 5 cm rounds. Cut a small window in half of them and chill on lined sheets for 15 min."
       tr: "Pişirme kâğıtları arasında 3 mm açıp 5 cm'lik daireler kesin. Yarısının ortasına küçük birer delik açın, kâğıt serili tepsilerde 15 dakika soğutun."
       de: "Zwischen Backpapier 3 mm dünn ausrollen und Kreise (5 cm) ausstechen. Bei der Hälfte ein Fenster ausstechen und auf Blechen mit Backpapier 15 Minuten kühlen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 190 °C. Bake sheet by sheet for 8 min, until set and barely blond, and slide onto a rack to cool."
       tr: "Fırını 190 °C'ye ısıtın. Tepsileri tek tek, kurabiyeler çok hafif sararana kadar 8 dakika pişirin ve tel üzerinde soğutun."
       de: "Den Ofen auf 190 °C vorheizen. Blech für Blech 8 Minuten ganz hell backen und zum Auskühlen auf ein Gitter ziehen."
-    - ingredientIds: [red_currant_jelly, powdered_sugar.to_finish]
+    - id: 5
+      ingredientIds: [red_currant_jelly, powdered_sugar.to_finish]
       en: "Warm the jelly over low heat until spreadable and spoon onto the solid rounds. Dust the windowed tops with powdered sugar, then set them on."
       tr: "Jöleyi kısık ateşte sürülecek kıvama getirip deliksiz kurabiyelere paylaştırın. Delikli olanlara önce pudra şekeri eleyin, sonra üzerlerine kapatın."
       de: "Gelee bei schwacher Hitze glatt rühren und auf die Böden geben. Die Deckel erst mit Puderzucker bestäuben, dann aufsetzen."
@@ -470,23 +529,28 @@
     - { amount: 120, unit: g, foodId: powdered_sugar, group: icing }
     - { amount: 35, unit: ml, foodId: water, preparationIds: [hot], group: icing }
   steps:
-    - ingredientIds: [honey, sugar, ground_cinnamon, ground_clove, nutmeg]
+    - id: 1
+      ingredientIds: [honey, sugar, ground_cinnamon, ground_clove, nutmeg]
       en: "Warm the honey, sugar and spices over low heat for 5 min, until runny; do not let them boil. Cool off the heat for 10 min."
       tr: "Balı, şekeri ve baharatları kısık ateşte, kaynatmadan, akışkan olana kadar 5 dakika ısıtın. Ocaktan alıp 10 dakika ılıtın."
       de: "Honig, Zucker und Gewürze bei schwacher Hitze 5 Minuten erwärmen, bis alles flüssig ist; nicht kochen. Neben dem Herd 10 Minuten abkühlen lassen."
-    - ingredientIds: [almond, candied_orange_peel, candied_lemon_peel, kirsch, flour, baking_powder]
+    - id: 2
+      ingredientIds: [almond, candied_orange_peel, candied_lemon_peel, kirsch, flour, baking_powder]
       en: "Stir in the almonds, candied peels and kirsch, then work in the flour and baking powder to make a heavy, tacky dough."
       tr: "Bademi, kabuk şekerlemelerini ve kiraz brendisini karıştırın; unu ve kabartma tozunu yedirerek ağır, yapışkan bir hamur elde edin."
       de: "Mandeln, Orangeat, Zitronat und Kirschwasser einrühren, dann Mehl und Backpulver zu einem schweren, klebrigen Teig einarbeiten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "While warm, roll it between parchment to about 30 × 40 cm. Move to a baking sheet, peel off the top paper and let dry for 5 hours."
       tr: "Hamuru ılıkken pişirme kâğıtları arasında yaklaşık 30 × 40 cm açın. Tepsiye alın, üstteki kâğıdı kaldırıp 5 saat kurumaya bırakın."
       de: "Noch warm zwischen Backpapier auf etwa 30 × 40 cm ausrollen. Auf ein Blech ziehen, das obere Papier abnehmen und 5 Stunden trocknen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 200 °C. Prick the slab all over and bake for 15 min, until honey brown and slightly risen."
       tr: "Fırını 200 °C'ye ısıtın. Hamuru çatalla yer yer delin, bal rengini alıp hafifçe kabarana kadar 15 dakika pişirin."
       de: "Den Ofen auf 200 °C vorheizen. Die Teigplatte mehrmals einstechen und 15 Minuten backen, bis sie honigbraun und leicht aufgegangen ist."
-    - ingredientIds: [powdered_sugar, water]
+    - id: 5
+      ingredientIds: [powdered_sugar, water]
       en: "Mix the powdered sugar and water and brush over the hot slab. Trim, cut into 4 × 5 cm bars before it hardens and let dry for 30 min."
       tr: "Pudra şekerini suyla açıp sıcak hamura fırçayla sürün. Kenarlarını düzeltin, sertleşmeden 4 × 5 cm'lik parçalara kesin ve 30 dakika kurutun."
       de: "Puderzucker mit Wasser verrühren und auf die heiße Platte pinseln. Ränder begradigen, sofort in Stücke von 4 × 5 cm schneiden und 30 Minuten trocknen lassen."
@@ -505,23 +569,28 @@
     - { amount: 400, unit: g, foodId: flour, preparationIds: [sifted], group: dough }
     - { amount: 60, unit: g, foodId: powdered_sugar, preparationIds: [for_dusting], group: to_finish }
   steps:
-    - ingredientIds: [butter, neutral_oil, powdered_sugar.dough]
+    - id: 1
+      ingredientIds: [butter, neutral_oil, powdered_sugar.dough]
       en: "Work the butter, oil and powdered sugar with the palm of your hand for 4 min, until white and creamy."
       tr: "Tereyağını, sıvı yağı ve pudra şekerini avuç içinizle, beyazlaşıp krema gibi olana kadar 4 dakika ezin."
       de: "Butter, Öl und Puderzucker mit dem Handballen 4 Minuten verreiben, bis die Masse weiß und cremig ist."
-    - ingredientIds: [wheat_starch, flour]
+    - id: 2
+      ingredientIds: [wheat_starch, flour]
       en: "Add the starch, then the flour a little at a time. Knead for 8 min: the dough crumbles at first, then turns smooth and free of cracks."
       tr: "Nişastayı, ardından azar azar unu ekleyin. 8 dakika yoğurun; hamur önce ufalanır, sonra çatlaksız ve pürüzsüz olur."
       de: "Stärke und nach und nach das Mehl zugeben. 8 Minuten kneten: Der Teig krümelt zuerst und wird dann glatt und rissfrei."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll into ropes 3 cm thick, ridge the tops with a fork and cut on the diagonal into 3 cm pieces. Chill on a lined sheet for 20 min."
       tr: "3 cm kalınlığında rulolar yapın, üstlerini çatalla çizip 3 cm'lik verev dilimler kesin. Kâğıt serili tepside 20 dakika buzdolabında bekletin."
       de: "3 cm dicke Rollen formen, mit einer Gabel Rillen ziehen und schräg in 3 cm breite Stücke schneiden. Auf einem Blech mit Backpapier 20 Minuten kühlen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 160 °C and bake for 20 min. The cookies should stay white on top, with only a blush underneath."
       tr: "Fırını 160 °C'ye ısıtıp 20 dakika pişirin. Kurabiyelerin üstü beyaz kalmalı, yalnızca altı hafifçe pembeleşmeli."
       de: "Den Ofen auf 160 °C vorheizen und die Plätzchen 20 Minuten backen. Sie sollen oben weiß bleiben und nur unten zart bräunen."
-    - ingredientIds: [powdered_sugar.to_finish]
+    - id: 5
+      ingredientIds: [powdered_sugar.to_finish]
       en: "Do not touch them for 30 min, until they are cool and firm, then bury them under sifted powdered sugar."
       tr: "Soğuyup sertleşene kadar 30 dakika hiç dokunmayın, sonra üzerlerine bolca pudra şekeri eleyin."
       de: "30 Minuten nicht berühren, bis sie kalt und fest sind, dann dick mit Puderzucker übersieben."
@@ -545,27 +614,33 @@
     - { amount: 1.5, unit: tsp, foodId: baking_powder, group: dough }
     - { amount: 20, unit: g, foodId: powdered_sugar, preparationIds: [for_dusting], group: to_finish }
   steps:
-    - ingredientIds: [apple, sugar]
+    - id: 1
+      ingredientIds: [apple, sugar]
       en: "Cook the apples and sugar in a skillet over medium heat for 12 min, until all their juice has evaporated."
       tr: "Elmaları şekerle birlikte tavada, orta ateşte suyunu salıp tamamen çekene kadar 12 dakika pişirin."
       de: "Äpfel und Zucker in einer Pfanne bei mittlerer Hitze 12 Minuten dünsten, bis der Saft ganz verdampft ist."
-    - ingredientIds: [walnut, ground_cinnamon]
+    - id: 2
+      ingredientIds: [walnut, ground_cinnamon]
       en: "Stir in the walnuts and cinnamon and spread on a plate to cool for 20 min; warm filling would melt the dough."
       tr: "Cevizi ve tarçını katın, harcı tabağa yayıp 20 dakika soğutun; sıcak harç hamuru eritir."
       de: "Walnüsse und Zimt untermischen und auf einem Teller 20 Minuten abkühlen lassen; warme Füllung würde den Teig aufweichen."
-    - ingredientIds: [butter, neutral_oil, yogurt, powdered_sugar.dough, flour, baking_powder]
+    - id: 3
+      ingredientIds: [butter, neutral_oil, yogurt, powdered_sugar.dough, flour, baking_powder]
       en: "Meanwhile, blend the butter, oil, yogurt and powdered sugar, then knead in the flour and baking powder until as soft as an earlobe."
       tr: "Bu arada tereyağını, sıvı yağı, yoğurdu ve pudra şekerini karıştırın; un ve kabartma tozuyla kulak memesi yumuşaklığında bir hamur yoğurun."
       de: "Inzwischen Butter, Öl, Joghurt und Puderzucker verrühren und mit Mehl und Backpulver zu einem weichen, glatten Teig verkneten."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 180 °C. Divide the dough into thirds, roll each into a 26 cm circle and cut it into 8 wedges."
       tr: "Fırını 180 °C'ye ısıtın. Hamuru üç bezeye ayırın, her birini 26 cm çapında açıp 8 üçgene bölün."
       de: "Den Ofen auf 180 °C vorheizen. Den Teig dritteln, jedes Stück zu einem Kreis von 26 cm ausrollen und in 8 Dreiecke schneiden."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Put filling on each wide end and roll toward the point. Bake on a lined sheet for 22 min, until faintly golden."
       tr: "Geniş kenarlara harç koyup uca doğru sarın. Kâğıt serili tepside hafif pembeleşene kadar 22 dakika pişirin."
       de: "Füllung auf die breiten Enden geben und zur Spitze hin aufrollen. Auf einem Blech mit Backpapier 22 Minuten zart goldgelb backen."
-    - ingredientIds: [powdered_sugar.to_finish]
+    - id: 6
+      ingredientIds: [powdered_sugar.to_finish]
       en: "Let the rolls cool for 15 min so the sugar will not melt, then sift it over them."
       tr: "Şekerin erimemesi için kurabiyeleri 15 dakika ılıtın, ardından pudra şekerini üzerlerine eleyin."
       de: "Die Hörnchen 15 Minuten abkühlen lassen, damit der Puderzucker nicht schmilzt, und dann bestäuben."
@@ -584,23 +659,28 @@
     - { amount: 0.5, unit: tsp, foodId: almond_extract }
     - { amount: 20, unit: g, foodId: almond, preparationIds: [whole, peeled] }
   steps:
-    - ingredientIds: [ground_almond, sugar, egg_white]
+    - id: 1
+      ingredientIds: [ground_almond, sugar, egg_white]
       en: "Stir the ground almonds, sugar and egg whites in a heavy pan over low heat for 8 min, until hot to the touch and slack. Never let it bubble."
       tr: "Toz bademi, şekeri ve yumurta aklarını kalın tabanlı tencerede, kısık ateşte el yakacak kadar ısınıp gevşeyene dek 8 dakika karıştırın. Sakın kaynatmayın."
       de: "Gemahlene Mandeln, Zucker und Eiweiß in einem schweren Topf bei schwacher Hitze 8 Minuten rühren, bis die Masse heiß und weich ist. Sie darf nicht kochen."
-    - ingredientIds: [lemon_juice, almond_extract]
+    - id: 2
+      ingredientIds: [lemon_juice, almond_extract]
       en: "Off the heat, add the lemon juice and almond extract. Cool for 20 min, stirring now and then, until thick enough to pipe."
       tr: "Ocaktan alıp limon suyunu ve badem aromasını ekleyin. Ara sıra karıştırarak, sıkılacak kıvama gelene kadar 20 dakika soğutun."
       de: "Vom Herd nehmen, Zitronensaft und Mandelextrakt zugeben. Unter gelegentlichem Rühren 20 Minuten abkühlen lassen, bis die Masse spritzfähig ist."
-    - ingredientIds: [almond]
+    - id: 3
+      ingredientIds: [almond]
       en: "Heat the oven to 160 °C. Pipe an even number of 6 cm rounds far apart on lined sheets, pat with a damp finger and top each with an almond."
       tr: "Fırını 160 °C'ye ısıtın. Kâğıt serili tepsilere geniş aralıklarla çift sayıda 6 cm'lik yuvarlaklar sıkın, ıslak parmakla düzeltip birer badem koyun."
       de: "Den Ofen auf 160 °C vorheizen. Eine gerade Zahl Tupfen (6 cm) weit auseinander auf Bleche mit Backpapier spritzen, feucht glätten und mit je einer Mandel belegen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake each sheet for 22 min, until amber and crackled on top but chewy within. Leave on the paper for 40 min to cool fully."
       tr: "Her tepsiyi, kurabiyelerin üstü çatlayıp bal rengini alana kadar 22 dakika pişirin; içleri sakız gibi kalmalı. Kâğıdın üzerinde 40 dakika tamamen soğutun."
       de: "Jedes Blech 22 Minuten backen, bis die Makronen oben bernsteinfarben und rissig, innen aber noch zäh-weich sind. Auf dem Papier 40 Minuten ganz auskühlen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Turn the paper over, wipe its back with a wet cloth and peel it away. Press the sticky bases together in pairs."
       tr: "Kâğıdı ters çevirin, arkasını ıslak bezle silip sıyırın. Kurabiyeleri nemli tabanlarından ikişer ikişer yapıştırın."
       de: "Das Papier wenden, die Rückseite mit einem nassen Tuch befeuchten und abziehen. Die Makronen paarweise an den klebrigen Böden zusammensetzen."
@@ -621,19 +701,23 @@
     - { amount: 1, unit: tsp, foodId: baking_powder }
     - { amount: 2, unit: tbsp, foodId: sesame_seed }
   steps:
-    - ingredientIds: [tahini, neutral_oil, powdered_sugar, salt]
+    - id: 1
+      ingredientIds: [tahini, neutral_oil, powdered_sugar, salt]
       en: "Heat the oven to 165 °C. Stir the tahini well in its jar, then whisk it with the oil, powdered sugar and salt until free of lumps."
       tr: "Fırını 165 °C'ye ısıtın. Tahini kavanozunda iyice karıştırın; sıvı yağ, pudra şekeri ve tuzla topak kalmayana kadar çırpın."
       de: "Den Ofen auf 165 °C vorheizen. Tahin im Glas gut aufrühren und mit Öl, Puderzucker und Salz klümpchenfrei verquirlen."
-    - ingredientIds: [walnut, flour, baking_powder]
+    - id: 2
+      ingredientIds: [walnut, flour, baking_powder]
       en: "Mix in the walnuts, then the flour and baking powder by the handful. The dough should feel like damp sand and hold when pressed."
       tr: "Cevizi, ardından kabartma tozuyla unu avuç avuç ekleyin. Hamur ıslak kum gibi olmalı, sıkınca dağılmamalı."
       de: "Walnüsse untermischen, dann Mehl und Backpulver handvollweise. Der Teig soll sich wie feuchter Sand anfühlen und beim Drücken halten."
-    - ingredientIds: [sesame_seed]
+    - id: 3
+      ingredientIds: [sesame_seed]
       en: "Squeeze walnut-size pieces tight in your fist, round them gently and dip the tops in sesame. Arrange on a lined baking sheet."
       tr: "Ceviz büyüklüğünde parçaları avucunuzda sıkıştırıp nazikçe yuvarlayın, üstlerini susama batırın. Kâğıt serili tepsiye dizin."
       de: "Walnussgroße Stücke in der Faust fest zusammendrücken, sanft rund formen und oben in Sesam tauchen. Auf ein Blech mit Backpapier setzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 18 min, until fine cracks open. They will be very soft; give them 30 min on the sheet before you lift one."
       tr: "Üstleri ince ince çatlayana kadar 18 dakika pişirin. Fırından çok yumuşak çıkarlar; kaldırmadan önce tepside 30 dakika bekletin."
       de: "18 Minuten backen, bis sich feine Risse zeigen. Sie sind dann noch sehr weich und müssen 30 Minuten auf dem Blech auskühlen."
@@ -655,23 +739,28 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 1, unit: piece, foodId: egg_yolk, preparationIds: [for_brushing] }
   steps:
-    - ingredientIds: [almond]
+    - id: 1
+      ingredientIds: [almond]
       en: "Heat the oven to 180 °C and toast the almonds on a baking sheet for 7 min, until they smell sweet. Let them cool."
       tr: "Fırını 180 °C'ye ısıtın, bademleri tepside kokusu çıkana kadar 7 dakika kavurun ve soğumaya bırakın."
       de: "Den Ofen auf 180 °C vorheizen und die Mandeln auf einem Blech 7 Minuten rösten, bis sie duften. Abkühlen lassen."
-    - ingredientIds: [egg, sugar, honey, orange_zest, flour, baking_powder, salt]
+    - id: 2
+      ingredientIds: [egg, sugar, honey, orange_zest, flour, baking_powder, salt]
       en: "Stir the eggs, sugar, honey and zest together without foaming. Mix in the flour, baking powder and salt, then knead in the almonds."
       tr: "Yumurtaları, şekeri, balı ve portakal kabuğunu köpürtmeden karıştırın. Unu, kabartma tozunu ve tuzu ekleyin, en son bademleri yedirin."
       de: "Eier, Zucker, Honig und Orangenschale verrühren, nicht aufschlagen. Mehl, Backpulver und Salz untermischen, dann die Mandeln einkneten."
-    - ingredientIds: [egg_yolk]
+    - id: 3
+      ingredientIds: [egg_yolk]
       en: "With damp hands, shape logs 4 cm wide on a lined sheet, leaving room to spread. Brush with yolk and bake for 22 min, until golden and firm."
       tr: "Islak ellerle, kâğıt serili tepside aralıklı olarak 4 cm eninde rulolar yapın. Yumurta sarısı sürüp kızarana ve sertleşene kadar 22 dakika pişirin."
       de: "Mit feuchten Händen 4 cm breite Stangen mit Abstand auf ein Blech mit Backpapier legen. Mit Eigelb bestreichen und 22 Minuten goldbraun und fest backen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lower the oven to 150 °C. Rest the logs for 10 min, then saw them diagonally into 1.5 cm slices with a serrated knife."
       tr: "Fırını 150 °C'ye düşürün. Ruloları 10 dakika dinlendirip tırtıklı bıçakla 1,5 cm'lik verev dilimlere kesin."
       de: "Den Ofen auf 150 °C herunterschalten. Die Stangen 10 Minuten ruhen lassen und mit einem Sägemesser schräg in 1,5 cm dicke Scheiben schneiden."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Lay the slices on their sides and bake again for 15 min, turning halfway, until dry. They harden further as they cool."
       tr: "Dilimleri yan yatırıp yarı sürede çevirerek kuruyana kadar 15 dakika daha fırınlayın. Soğudukça daha da sertleşirler."
       de: "Die Scheiben auf die Schnittfläche legen und weitere 15 Minuten trocken backen, dabei einmal wenden. Beim Abkühlen härten sie nach."
@@ -694,23 +783,28 @@
     - { amount: 380, unit: g, foodId: dulce_de_leche, preparationIds: [cold] }
     - { amount: 40, unit: g, foodId: shredded_coconut }
   steps:
-    - ingredientIds: [butter, powdered_sugar, egg_yolk, brandy, lemon_zest]
+    - id: 1
+      ingredientIds: [butter, powdered_sugar, egg_yolk, brandy, lemon_zest]
       en: "Cream the butter with the powdered sugar for 3 min, until light, then beat in the yolks, brandy and lemon zest."
       tr: "Tereyağını pudra şekeriyle kabarana kadar 3 dakika çırpın; yumurta sarılarını, konyağı ve limon kabuğunu ekleyin."
       de: "Butter und Puderzucker 3 Minuten luftig rühren, dann Eigelbe, Weinbrand und Zitronenschale unterschlagen."
-    - ingredientIds: [cornstarch, flour, baking_powder]
+    - id: 2
+      ingredientIds: [cornstarch, flour, baking_powder]
       en: "Sift over the cornstarch, flour and baking powder and gather with a scraper; kneading would spoil the melting texture. Chill for 60 min."
       tr: "Nişastayı, unu ve kabartma tozunu üzerine eleyip spatulayla toparlayın; yoğurursanız ağızda dağılmaz. 60 dakika soğutun."
       de: "Stärke, Mehl und Backpulver darübersieben und mit einer Teigkarte zusammenschieben; Kneten nimmt den Keksen das Zarte. 60 Minuten kühlen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 170 °C. Roll out on parchment to 6 mm, cut 5 cm circles and lift them onto lined sheets with a spatula."
       tr: "Fırını 170 °C'ye ısıtın. Hamuru pişirme kâğıdında 6 mm açın, 5 cm'lik daireler kesip spatulayla kâğıt serili tepsilere alın."
       de: "Den Ofen auf 170 °C vorheizen. Teig auf Backpapier 6 mm dick ausrollen, Kreise (5 cm) ausstechen und mit einer Palette auf belegte Bleche heben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake each sheet for 10 min, until the tops are dry but have no color at all. Cool for 25 min before handling."
       tr: "Her tepsiyi, kurabiyelerin üstü kuruyana kadar, hiç renk aldırmadan 10 dakika pişirin. Elinize almadan önce 25 dakika soğutun."
       de: "Jedes Blech 10 Minuten backen, bis die Oberfläche trocken, aber noch ganz blass ist. Vor dem Anfassen 25 Minuten abkühlen lassen."
-    - ingredientIds: [dulce_de_leche, shredded_coconut]
+    - id: 5
+      ingredientIds: [dulce_de_leche, shredded_coconut]
       en: "Sandwich pairs with a thick layer of dulce de leche, press until it bulges at the sides and roll the edges through the coconut."
       tr: "Kurabiyeleri aralarına bolca süt reçeli sürerek birleştirin, reçel yanlardan taşana kadar bastırıp kenarlarını Hindistan cevizinde yuvarlayın."
       de: "Die Kekse paarweise dick mit Dulce de Leche füllen, andrücken, bis sie seitlich hervorquillt, und die Ränder durch die Kokosraspel rollen."
@@ -732,23 +826,28 @@
     - { amount: 0.75, unit: tsp, foodId: baking_soda }
     - { amount: 30, unit: ml, foodId: water, preparationIds: [boiling] }
   steps:
-    - ingredientIds: [rolled_oat, flour, shredded_coconut, brown_sugar, salt]
+    - id: 1
+      ingredientIds: [rolled_oat, flour, shredded_coconut, brown_sugar, salt]
       en: "Heat the oven to 165 °C. Toss the oats, flour, coconut, brown sugar and salt in a large bowl, breaking up any lumps of sugar."
       tr: "Fırını 165 °C'ye ısıtın. Yulafı, unu, Hindistan cevizini, esmer şekeri ve tuzu geniş bir kapta, şeker topaklarını ezerek harmanlayın."
       de: "Den Ofen auf 165 °C vorheizen. Haferflocken, Mehl, Kokosraspel, braunen Zucker und Salz mischen und Zuckerklümpchen zerdrücken."
-    - ingredientIds: [butter, golden_syrup]
+    - id: 2
+      ingredientIds: [butter, golden_syrup]
       en: "Melt the butter with the golden syrup in a roomy saucepan over medium heat for 3 min, until it starts to bubble. Take it off the heat."
       tr: "Tereyağını şurupla birlikte derin bir sos tenceresinde, orta ateşte fokurdamaya başlayana kadar 3 dakika eritin. Ocaktan alın."
       de: "Butter und Sirup in einem hohen Topf bei mittlerer Hitze 3 Minuten schmelzen, bis Bläschen aufsteigen. Vom Herd ziehen."
-    - ingredientIds: [baking_soda, water]
+    - id: 3
+      ingredientIds: [baking_soda, water]
       en: "Dissolve the baking soda in the boiling water and stir it into the pan. While it froths, pour it over the oat mixture and mix well."
       tr: "Karbonatı kaynar suda eritip tencereye katın. Karışım köpürürken yulaflı harcın üzerine döküp iyice karıştırın."
       de: "Natron im kochenden Wasser lösen und in den Topf rühren. Noch schäumend über die Hafermischung gießen und gut vermengen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll spoonfuls into balls, place them 6 cm apart on lined sheets and flatten to 1 cm with your palm."
       tr: "Kaşık kaşık aldığınız hamuru yuvarlayın, kâğıt serili tepsilere 6 cm arayla koyup avucunuzla 1 cm'ye yassıltın."
       de: "Löffelweise Kugeln formen, mit 6 cm Abstand auf Bleche mit Backpapier setzen und mit der Hand 1 cm flach drücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake each batch for 14 min, until deep golden right across. The biscuits crisp up as they cool on the sheet."
       tr: "Her tepsiyi, bisküvilerin her yanı koyu altın rengi olana kadar 14 dakika pişirin. Tepside soğurken gevrekleşirler."
       de: "Jedes Blech 14 Minuten backen, bis die Kekse durchgehend goldbraun sind. Beim Abkühlen auf dem Blech werden sie knusprig."

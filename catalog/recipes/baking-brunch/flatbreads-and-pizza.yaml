@@ -22,27 +22,33 @@
     - { amount: 40, unit: g, foodId: parsley, preparationIds: [leaves_picked], group: to_serve }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [flour.dough, water, instant_yeast, salt.dough]
+    - id: 1
+      ingredientIds: [flour.dough, water, instant_yeast, salt.dough]
       en: "Knead the flour, water, yeast and salt for 8 min, until smooth. Divide into 65 g balls and rest under a damp cloth for 45 min."
       tr: "Unu, suyu, mayayı ve tuzu pürüzsüz olana kadar 8 dakika yoğurun. 65 g'lık bezelere ayırıp nemli bez altında 45 dakika dinlendirin."
       de: "Mehl, Wasser, Hefe und Salz 8 Minuten glatt kneten. In Kugeln von 65 g teilen und unter einem feuchten Tuch 45 Minuten ruhen lassen."
-    - ingredientIds: [onion, tomato, red_pointed_pepper, garlic_clove, parsley.topping]
+    - id: 2
+      ingredientIds: [onion, tomato, red_pointed_pepper, garlic_clove, parsley.topping]
       en: "Meanwhile, heat the oven and a baking stone to 275 °C. Chop the onion, tomatoes, pepper, garlic and parsley almost to a pulp."
       tr: "Bu arada fırını pişirme taşıyla birlikte 275 °C'ye ısıtın. Soğanı, domatesleri, biberi, sarımsağı ve maydanozu incecik kıyın."
       de: "Inzwischen den Ofen mit einem Backstein auf 275 °C vorheizen. Zwiebel, Tomaten, Paprika, Knoblauch und Petersilie fast zu Mus hacken."
-    - ingredientIds: [ground_lamb, red_pepper_paste, urfa_pepper, salt.topping]
+    - id: 3
+      ingredientIds: [ground_lamb, red_pepper_paste, urfa_pepper, salt.topping]
       en: "Mix the vegetables and their juice with the lamb, pepper paste, Urfa pepper and salt until spreadable."
       tr: "Sebzeleri suyuyla birlikte kıyma, biber salçası, isot ve tuzla sürülebilir kıvama gelene kadar karıştırın."
       de: "Das Gemüse samt Saft mit Hackfleisch, Paprikamark, Isot und Salz zu einer streichfähigen Masse vermengen."
-    - ingredientIds: [flour.shaping]
+    - id: 4
+      ingredientIds: [flour.shaping]
       en: "Flour a ball, roll it into a 24 cm round and lay it on a floured peel. Press a thin layer of topping over it with your fingers, right to the edge."
       tr: "Bir bezeyi unlayarak 24 cm çapında açın, unlanmış fırın küreğine alın. Harcı parmaklarınızla bastırarak kenarlara kadar ince bir kat halinde yayın."
       de: "Eine Kugel auf Mehl zu einem Fladen von 24 cm ausrollen und auf einen bemehlten Schieber legen. Den Belag mit den Fingern dünn bis zum Rand verteilen und andrücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Slide it onto the stone at once, before it sticks. Bake each one for 5 min, until the meat is cooked and the rim is speckled; stack under a towel."
       tr: "Küreğe yapışmadan hemen taşın üzerine kaydırın. Her birini kıyma pişip kenarlar beneklenene kadar 5 dakika pişirin, bez altında üst üste dizin."
       de: "Sofort auf den Stein gleiten lassen, bevor er festklebt. Jeden Fladen 5 Minuten backen, bis das Fleisch gar und der Rand gefleckt ist; unter einem Tuch stapeln."
-    - ingredientIds: [parsley.to_serve, lemon]
+    - id: 6
+      ingredientIds: [parsley.to_serve, lemon]
       en: "Pile parsley down the middle, squeeze lemon over it and roll up to eat."
       tr: "Ortasına maydanoz koyun, limon sıkın ve dürüm yaparak yiyin."
       de: "Petersilie in die Mitte geben, mit Zitrone beträufeln und zum Essen aufrollen."
@@ -67,23 +73,28 @@
     - { amount: 0.5, unit: tsp, foodId: black_pepper, group: filling }
     - { amount: 30, unit: g, foodId: butter, group: to_finish }
   steps:
-    - ingredientIds: [bread_flour, instant_yeast, sugar, salt.dough, water]
+    - id: 1
+      ingredientIds: [bread_flour, instant_yeast, sugar, salt.dough, water]
       en: "Make a soft dough from the flour, yeast, sugar, salt and water, kneading for 10 min. Cover until doubled, about 60 min."
       tr: "Un, maya, şeker, tuz ve suyu 10 dakika yoğurarak yumuşak bir hamur yapın. Örtüp iki katı olana kadar yaklaşık 60 dakika mayalandırın."
       de: "Aus Mehl, Hefe, Zucker, Salz und Wasser in 10 Minuten einen weichen Teig kneten. Zugedeckt etwa 60 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [ground_beef, onion, turkish_green_pepper, tomato, salt.filling, black_pepper]
+    - id: 2
+      ingredientIds: [ground_beef, onion, turkish_green_pepper, tomato, salt.filling, black_pepper]
       en: "Meanwhile, loosely combine the raw beef, onion, peppers, tomato, salt and pepper and refrigerate. Heat the oven and a baking sheet to 250 °C."
       tr: "Bu arada çiğ kıymayı soğan, biber, domates, tuz ve karabiberle sıkıştırmadan karıştırıp dolaba kaldırın. Fırını içindeki tepsiyle 250 °C'ye ısıtın."
       de: "Inzwischen das rohe Hack locker mit Zwiebel, Paprika, Tomate, Salz und Pfeffer mischen und kalt stellen. Den Ofen samt Blech auf 250 °C vorheizen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll 170 g pieces of dough into 38 × 15 cm ovals and lay them on parchment. Spread with the filling, leaving a 2 cm border."
       tr: "170 g'lık bezeleri 38 × 15 cm'lik ovaller halinde açıp pişirme kâğıdına alın. Kenarlarda 2 cm boşluk bırakarak harcı yayın."
       de: "Teigstücke von 170 g zu Ovalen (38 × 15 cm) ausrollen und auf Backpapier legen. Die Füllung verteilen, dabei 2 cm Rand frei lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fold the long sides over the edge of the meat and pinch the tips firmly to make boats."
       tr: "Uzun kenarları harcın üzerine katlayın, uçları sıkıca birleştirerek kayık şekli verin."
       de: "Die Längsseiten über den Rand der Füllung klappen und die Enden fest zu Schiffchen zusammendrücken."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Bake in pairs on the hot sheet for 12 min, until the beef is cooked through and the crust browned. Rub the rims with butter and cut into strips."
       tr: "Kızgın tepside ikişer ikişer, kıyma pişip kenarlar kızarana kadar 12 dakika pişirin. Kenarlarına tereyağı sürüp dilimleyin."
       de: "Paarweise auf dem heißen Blech 12 Minuten backen, bis das Hack durchgegart und der Teig braun ist. Die Ränder mit Butter einreiben und in Streifen schneiden."
@@ -107,23 +118,28 @@
     - { amount: 1, unit: tbsp, foodId: sesame_seed, group: topping }
     - { amount: 2, unit: tsp, foodId: nigella_seed, group: topping }
   steps:
-    - ingredientIds: [bread_flour, water.dough, fresh_yeast, sugar, salt]
+    - id: 1
+      ingredientIds: [bread_flour, water.dough, fresh_yeast, sugar, salt]
       en: "Work the bread flour, water, yeast, sugar and salt for 10 min into a loose, sticky dough. Let it rise, covered, for 60 min."
       tr: "Ekmeklik unu, suyu, mayayı, şekeri ve tuzu 10 dakika yoğurarak ele yapışan gevşek bir hamur yapın. Örtüp 60 dakika mayalandırın."
       de: "Weizenmehl, Wasser, Hefe, Zucker und Salz 10 Minuten zu einem weichen, klebrigen Teig verarbeiten. Abgedeckt 60 Minuten gehen lassen."
-    - ingredientIds: [whole_wheat_flour]
+    - id: 2
+      ingredientIds: [whole_wheat_flour]
       en: "Halve and pat into thick disks on parchment dusted with whole wheat flour. Leave for 25 min while the oven and a baking sheet heat to 250 °C."
       tr: "İkiye bölün, tam buğday unu serpilmiş kâğıtlarda kalınca yassıltın. Fırın, içindeki tepsiyle 250 °C'ye ısınırken 25 dakika bekletin."
       de: "Halbieren und auf mit Vollkornmehl bestreutem Backpapier zu dicken Scheiben drücken. 25 Minuten ruhen lassen, den Ofen samt Blech auf 250 °C vorheizen."
-    - ingredientIds: [egg_yolk, yogurt, water.topping]
+    - id: 3
+      ingredientIds: [egg_yolk, yogurt, water.topping]
       en: "Beat the yolk, yogurt and water. Smear it over the disks with your hands, spreading them to 27 cm as you go."
       tr: "Yumurta sarısını yoğurt ve suyla çırpın. Ellerinizle hamurlara sürerken pideleri 27 cm çapına genişletin."
       de: "Eigelb, Joghurt und Wasser verquirlen. Mit den Händen auf den Fladen verstreichen und diese dabei auf 27 cm weiten."
-    - ingredientIds: [sesame_seed, nigella_seed]
+    - id: 4
+      ingredientIds: [sesame_seed, nigella_seed]
       en: "With your fingertips, press a deep ring 3 cm from the edge and a diamond lattice inside it. Sprinkle with sesame and nigella."
       tr: "Parmak uçlarınızla kenardan 3 cm içeride derin bir halka, içine de baklava deseni yapın. Susam ve çörek otu serpin."
       de: "Mit den Fingerspitzen 3 cm vom Rand einen tiefen Ring und darin ein Rautenmuster eindrücken. Mit Sesam und Schwarzkümmel bestreuen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake each pide on the hot sheet for 11 min, until pillowy and reddish gold. Wrap in a cloth and serve warm."
       tr: "Her pideyi kızgın tepside kabarıp nar gibi kızarana kadar 11 dakika pişirin. Beze sarın ve sıcak servis edin."
       de: "Jeden Fladen auf dem heißen Blech 11 Minuten backen, bis er luftig und rotgolden ist. In ein Tuch schlagen und warm servieren."
@@ -143,23 +159,28 @@
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 25, unit: g, foodId: butter, preparationIds: [for_brushing] }
   steps:
-    - ingredientIds: [water, yogurt, instant_yeast, sugar, flour, salt]
+    - id: 1
+      ingredientIds: [water, yogurt, instant_yeast, sugar, flour, salt]
       en: "Stir together the water, yogurt, yeast and sugar. Gradually knead in the flour and salt for 8 min; the dough should cling slightly to your hand."
       tr: "Suyu, yoğurdu, mayayı ve şekeri karıştırın. Unu ve tuzu azar azar ekleyip 8 dakika yoğurun; hamur ele hafifçe yapışmalı."
       de: "Wasser, Joghurt, Hefe und Zucker verrühren. Mehl und Salz nach und nach 8 Minuten unterkneten; der Teig darf leicht an der Hand haften."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Wrap the bowl in a towel and keep it warm for 50 min, until the dough has doubled."
       tr: "Kabı bir havluya sarın, hamur iki katına çıkana kadar ılık bir yerde 50 dakika tutun."
       de: "Die Schüssel in ein Handtuch packen und 50 Minuten warm stellen, bis der Teig doppelt so groß ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Form balls the size of an orange and pat them into 18 cm rounds, just under 1 cm thick. Rest on a cloth for 15 min."
       tr: "Portakal büyüklüğünde bezeler yapın, 18 cm çapında ve 1 cm'den biraz ince açın. Bez üzerinde 15 dakika dinlendirin."
       de: "Orangengroße Kugeln formen und zu knapp 1 cm dicken Fladen von 18 cm drücken. Auf einem Tuch 15 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cook each in a dry, heavy skillet over medium heat for 6 min, flipping often. Frequent turning is what makes it balloon."
       tr: "Her birini kalın tabanlı yağsız tavada, orta ateşte sık sık çevirerek 6 dakika pişirin. Balon gibi şişmesinin sırrı sık çevirmektir."
       de: "Einzeln in einer schweren Pfanne ohne Fett bei mittlerer Hitze 6 Minuten backen und oft wenden, denn so blähen sie sich auf."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Butter the breads while hot and stack them in a towel so they stay tender."
       tr: "Bazlamaları sıcakken yağlayın, yumuşak kalmaları için bezin arasında üst üste koyun."
       de: "Die heißen Brote mit Butter bestreichen und in einem Tuch stapeln, damit sie weich bleiben."
@@ -179,23 +200,28 @@
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: dough }
     - { amount: 30, unit: g, foodId: flour, preparationIds: [for_rolling], group: shaping }
   steps:
-    - ingredientIds: [flour.dough, instant_yeast, salt, water, milk, olive_oil]
+    - id: 1
+      ingredientIds: [flour.dough, instant_yeast, salt, water, milk, olive_oil]
       en: "Make a well in the flour, yeast and salt and pour in the water, milk and oil. Knead for 8 min, until supple and no longer tacky."
       tr: "Un, maya ve tuzun ortasını havuz gibi açıp suyu, sütü ve yağı dökün. Ele yapışmayan esnek bir hamur olana kadar 8 dakika yoğurun."
       de: "Mehl, Hefe und Salz mischen, Wasser, Milch und Öl in eine Mulde gießen. 8 Minuten kneten, bis der Teig geschmeidig ist und nicht mehr klebt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Pinch off egg-size balls and keep them covered for 40 min, so they roll out without springing back."
       tr: "Yumurta büyüklüğünde bezeler koparın; açarken geri toplanmamaları için üstü örtülü 40 dakika bekletin."
       de: "Eigroße Kugeln abteilen und 40 Minuten zugedeckt liegen lassen, damit sie sich beim Ausrollen nicht zusammenziehen."
-    - ingredientIds: [flour.shaping]
+    - id: 3
+      ingredientIds: [flour.shaping]
       en: "Roll each on a floured board to 26 cm, thin enough to see your hand through. Shake off loose flour, which would scorch."
       tr: "Her bezeyi unlu tezgâhta, altından eliniz görünecek incelikte 26 cm açın. Tavada yanmaması için fazla unu silkeleyin."
       de: "Jede Kugel auf Mehl durchscheinend dünn auf 26 cm ausrollen. Loses Mehl abschütteln, es würde verbrennen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lay in a wide, dry pan over medium-high heat for 45 seconds, until blistered. Turn and cook for 30 seconds; any longer dries it out."
       tr: "Geniş, yağsız tavada orta-yüksek ateşte göz göz kabarana kadar 45 saniye pişirin. Çevirip 30 saniye daha tutun; fazlası kurutur."
       de: "In einer großen, trockenen Pfanne bei mittelstarker Hitze 45 Sekunden backen, bis Blasen entstehen. Wenden und nur 30 Sekunden weiterbacken, sonst trocknet er aus."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Slip each one straight into a folded, slightly damp cloth, where the steam makes it pliable for wrapping."
       tr: "Pişenleri hemen hafif nemli bir bezin arasına alın; buharla yumuşayıp dürüm yapmaya hazır olurlar."
       de: "Sofort in ein leicht feuchtes Tuch einschlagen; im eigenen Dampf werden die Fladen biegsam genug zum Rollen."
@@ -218,23 +244,28 @@
     - { amount: 40, unit: g, foodId: flour, preparationIds: [for_rolling], group: shaping }
     - { amount: 50, unit: g, foodId: butter, preparationIds: [melted], group: brushing }
   steps:
-    - ingredientIds: [flour.dough, water, olive_oil, salt]
+    - id: 1
+      ingredientIds: [flour.dough, water, olive_oil, salt]
       en: "Knead the flour with the water, oil and salt for 7 min, until springy. Shape 105 g balls and leave under an upturned bowl for 30 min."
       tr: "Unu su, yağ ve tuzla esnek bir hamur olana kadar 7 dakika yoğurun. 105 g'lık bezeler yapın, üzerine kap kapatıp 30 dakika dinlendirin."
       de: "Mehl mit Wasser, Öl und Salz 7 Minuten elastisch kneten. Kugeln von 105 g formen und unter einer Schüssel 30 Minuten ruhen lassen."
-    - ingredientIds: [spinach, scallion, white_cheese, aleppo_pepper]
+    - id: 2
+      ingredientIds: [spinach, scallion, white_cheese, aleppo_pepper]
       en: "Toss the raw spinach with the scallions, cheese and Aleppo pepper. Add no salt, or the leaves will weep."
       tr: "Çiğ ıspanağı taze soğan, peynir ve pul biberle harmanlayın. Tuz eklemeyin, yoksa ıspanak sulanır."
       de: "Den rohen Spinat mit Frühlingszwiebeln, Käse und Pul Biber mischen. Nicht salzen, sonst zieht er Wasser."
-    - ingredientIds: [flour.shaping]
+    - id: 3
+      ingredientIds: [flour.shaping]
       en: "Flour a ball and roll it to 35 cm. Scatter filling over the middle, fold all sides in to make a square envelope and press the air out."
       tr: "Bir bezeyi unlayıp 35 cm çapında açın. Ortasına harç serpin, kenarlarını zarf gibi kare şeklinde katlayıp havasını bastırarak çıkarın."
       de: "Eine Kugel bemehlen und auf 35 cm ausrollen. Füllung in der Mitte verteilen, die Seiten zu einem Quadrat einschlagen und die Luft herausdrücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cook on a large ungreased griddle over medium heat for 5 min, turning a few times, until brown spots cover it and no raw dough shows."
       tr: "Yağsız sacda ya da geniş tavada, orta ateşte birkaç kez çevirerek, göz göz kızarıp çiğ yeri kalmayana kadar 5 dakika pişirin."
       de: "In einer großen Pfanne ohne Fett bei mittlerer Hitze 5 Minuten backen und mehrmals wenden, bis der Teig braun gefleckt und nirgends mehr roh ist."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Brush both sides with butter and keep covered while you roll and cook the rest."
       tr: "İki yüzüne tereyağı sürün; diğerlerini açıp pişirirken üstünü kapalı tutun."
       de: "Beidseitig mit Butter bepinseln und abdecken, während die übrigen ausgerollt und gebacken werden."
@@ -259,23 +290,28 @@
     - { amount: 3, unit: tsp, foodId: dried_thyme, group: topping }
     - { amount: 1.5, unit: tsp, foodId: ground_cumin, group: topping }
   steps:
-    - ingredientIds: [flour, instant_yeast, salt, water]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, salt, water]
       en: "Bring the flour, yeast, salt and water together and knead for 8 min. Set aside, covered, for 50 min, until well risen."
       tr: "Unu, mayayı, tuzu ve suyu toparlayıp 8 dakika yoğurun. Üzerini örtün, iyice kabarana kadar 50 dakika bekletin."
       de: "Mehl, Hefe, Salz und Wasser vermengen und 8 Minuten kneten. Zugedeckt 50 Minuten gut aufgehen lassen."
-    - ingredientIds: [onion, red_pepper_paste, olive_oil]
+    - id: 2
+      ingredientIds: [onion, red_pepper_paste, olive_oil]
       en: "Meanwhile, wring the juice from the onions and rub them with the pepper paste and olive oil until they soften."
       tr: "Bu arada soğanların suyunu sıkın; biber salçası ve zeytinyağıyla yumuşayana kadar ovun."
       de: "Inzwischen die Zwiebeln ausdrücken und mit Paprikamark und Olivenöl verreiben, bis sie weich werden."
-    - ingredientIds: [lor_cheese, sesame_seed, nigella_seed, dried_thyme, ground_cumin]
+    - id: 3
+      ingredientIds: [lor_cheese, sesame_seed, nigella_seed, dried_thyme, ground_cumin]
       en: "Add the cheese, sesame, nigella, thyme and cumin to make an oily, brick-red paste. Heat the oven to 230 °C."
       tr: "Peyniri, susamı, çörek otunu, kekiği ve kimyonu ekleyerek yağlı, kiremit renginde bir harç yapın. Fırını 230 °C'ye ısıtın."
       de: "Käse, Sesam, Schwarzkümmel, Thymian und Kreuzkümmel zu einer öligen, ziegelroten Paste untermischen. Den Ofen auf 230 °C vorheizen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Put 60 g pieces of dough on lined sheets, top with the paste and use it to push each out to a 15 cm round with your fingers."
       tr: "60 g'lık hamur parçalarını kâğıt serili tepsilere koyun, üzerlerine harç paylaştırıp parmaklarınızla harçla birlikte 15 cm çapında açın."
       de: "Teigstücke von 60 g auf belegte Bleche setzen, die Paste daraufgeben und beides zusammen mit den Fingern zu Fladen von 15 cm drücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake each sheet for 10 min, until the undersides color; the topping must not blacken. Stack face to face to keep them soft."
       tr: "Her tepsiyi ekmeklerin altı kızarana kadar 10 dakika pişirin; harç kararmamalı. Yumuşak kalmaları için yüz yüze kapatarak dizin."
       de: "Jedes Blech 10 Minuten backen, bis die Unterseiten bräunen; der Belag darf nicht schwarz werden. Belag auf Belag stapeln, damit sie weich bleiben."
@@ -298,27 +334,33 @@
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: topping }
     - { amount: 40, unit: g, foodId: semolina_flour, group: shaping }
   steps:
-    - ingredientIds: [tipo_00_flour, water, fresh_yeast, salt.dough]
+    - id: 1
+      ingredientIds: [tipo_00_flour, water, fresh_yeast, salt.dough]
       en: "Disperse the yeast in the water, work in the flour and add the salt last. Knead for 12 min, until satiny, then cover for 2 hours."
       tr: "Mayayı suda dağıtın, unu yedirin, en son tuzu ekleyin. Pürüzsüz olana kadar 12 dakika yoğurup üstü kapalı 2 saat bekletin."
       de: "Hefe im Wasser auflösen, das Mehl einarbeiten und zuletzt das Salz zugeben. 12 Minuten samtig kneten, dann 2 Stunden abgedeckt ruhen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Shape tight 225 g balls and proof in a closed box at room temperature for 6 hours, until soft and spread out."
       tr: "225 g'lık sıkı bezeler yapın; kapalı bir kutuda, oda sıcaklığında yumuşayıp yayılana kadar 6 saat mayalandırın."
       de: "Straffe Kugeln von 225 g formen und in einer geschlossenen Box bei Raumtemperatur 6 Stunden reifen lassen, bis sie weich und breit sind."
-    - ingredientIds: [canned_tomato, salt.topping, mozzarella]
+    - id: 3
+      ingredientIds: [canned_tomato, salt.topping, mozzarella]
       en: "Meanwhile, crush the tomatoes with the salt and drain the mozzarella in the fridge. For the last 45 min, heat a stone high in the oven at 275 °C."
       tr: "Bu arada domatesleri tuzla ezin, mozzarellayı buzdolabında süzülmeye bırakın. Son 45 dakika pizza taşını üst rafta 275 °C'de ısıtın."
       de: "Inzwischen Tomaten mit Salz zerdrücken und Mozzarella im Kühlschrank abtropfen lassen. Die letzten 45 Minuten einen Pizzastein oben im Ofen bei 275 °C aufheizen."
-    - ingredientIds: [semolina_flour]
+    - id: 4
+      ingredientIds: [semolina_flour]
       en: "Dip a ball in semolina flour and press from the center out, driving the air into the rim. Stretch over your knuckles to 28 cm."
       tr: "Bir bezeyi irmik ununa bulayın, ortadan dışa doğru bastırarak havayı kenarlara itin. Ellerinizin sırtında 28 cm'ye genişletin."
       de: "Eine Kugel im Hartweizenmehl wenden und von der Mitte aus die Luft in den Rand drücken. Über den Handrücken auf 28 cm ziehen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Lay it on a peel dusted with leftover semolina, swirl on tomato and dot with mozzarella. Bake each on the stone for 6 min, until the rim is puffed and charred in spots."
       tr: "Artan irmik ununu serptiğiniz küreğe alın, domatesi yayıp mozzarellayı dağıtın. Her pizzayı taşın üzerinde, kenarları kabarıp yer yer közlenene kadar 6 dakika pişirin."
       de: "Auf einen mit übrigem Hartweizenmehl bestreuten Schieber legen, mit Tomaten bestreichen und mit Mozzarella belegen. Jede Pizza auf dem Stein 6 Minuten backen, bis der Rand aufgeht und dunkle Flecken hat."
-    - ingredientIds: [basil, olive_oil]
+    - id: 6
+      ingredientIds: [basil, olive_oil]
       en: "Finish with basil leaves and a thread of olive oil as each one leaves the oven."
       tr: "Fırından çıkan her pizzaya fesleğen yapraklarını koyup biraz zeytinyağı gezdirin."
       de: "Jede Pizza direkt aus dem Ofen mit Basilikum belegen und mit etwas Olivenöl beträufeln."
@@ -342,23 +384,28 @@
     - { amount: 100, unit: g, foodId: tomato_passata, group: topping }
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: topping }
   steps:
-    - ingredientIds: [tipo_00_flour, water, instant_yeast, salt]
+    - id: 1
+      ingredientIds: [tipo_00_flour, water, instant_yeast, salt]
       en: "Knead a firm dough of flour, water, yeast and salt for 10 min. Portion into 170 g balls, cover and let them double, about 2 hours."
       tr: "Un, su, maya ve tuzu 10 dakika yoğurarak diri bir hamur yapın. 170 g'lık bezelere bölün, örtüp iki katı olana kadar yaklaşık 2 saat bekletin."
       de: "Aus Mehl, Wasser, Hefe und Salz 10 Minuten einen festen Teig kneten. Kugeln von 170 g formen und abgedeckt etwa 2 Stunden aufs Doppelte gehen lassen."
-    - ingredientIds: [ricotta, parmesan, black_pepper, mozzarella, salami]
+    - id: 2
+      ingredientIds: [ricotta, parmesan, black_pepper, mozzarella, salami]
       en: "Heat the oven to 250 °C with a baking sheet inside. Mash the ricotta with the Parmesan and pepper, then fold in the mozzarella and salami."
       tr: "Fırını, içinde bir tepsiyle 250 °C'ye ısıtın. Ricottayı parmesan ve karabiberle ezin, mozzarellayı ve salamı katın."
       de: "Den Ofen mit einem Blech auf 250 °C vorheizen. Ricotta mit Parmesan und Pfeffer zerdrücken, Mozzarella und Salami unterheben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Stretch the balls to 25 cm on parchment and mound filling on one half. Fold over and pound the clean edges shut with your fist."
       tr: "Bezeleri pişirme kâğıdında 25 cm açın, yarısına harcı yığın. Diğer yarıyı kapatıp harç bulaşmamış kenarları yumruğunuzla bastırarak yapıştırın."
       de: "Die Kugeln auf Backpapier auf 25 cm ausziehen und je eine Hälfte füllen. Zuklappen und die sauberen Ränder mit der Faust festklopfen."
-    - ingredientIds: [tomato_passata, olive_oil]
+    - id: 4
+      ingredientIds: [tomato_passata, olive_oil]
       en: "Tear a small steam vent in each. Smear the tops with passata and oil, which keep the domes from burning."
       tr: "Her birine buhar çıkışı için küçük bir delik açın. Üstleri yanmasın diye domates püresi ve zeytinyağı sürün."
       de: "Oben je ein kleines Loch für den Dampf einreißen. Mit passierten Tomaten und Öl bestreichen, damit die Wölbung nicht verbrennt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake on the hot sheet for 14 min, until swollen and browned along the seam. Let the filling settle for 5 min before cutting."
       tr: "Kızgın tepside, şişip ek yerleri kızarana kadar 14 dakika pişirin. Kesmeden önce içinin oturması için 5 dakika bekleyin."
       de: "Auf dem heißen Blech 14 Minuten backen, bis sie prall und an der Naht gebräunt sind. Vor dem Anschneiden 5 Minuten ruhen lassen."
@@ -382,23 +429,28 @@
     - { amount: 220, unit: g, foodId: shredded_mozzarella }
     - { amount: 90, unit: g, foodId: salami, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [bread_flour, water, instant_yeast, salt]
+    - id: 1
+      ingredientIds: [bread_flour, water, instant_yeast, salt]
       en: "Mix the flour, water, yeast and salt with a fork until evenly wet. Cover tightly and leave on the counter for 10 hours; no kneading is needed."
       tr: "Unu, suyu, mayayı ve tuzu çatalla her yeri ıslanana kadar karıştırın. Sıkıca örtüp tezgâhta 10 saat bekletin; yoğurmaya gerek yok."
       de: "Mehl, Wasser, Hefe und Salz mit einer Gabel gleichmäßig vermischen. Dicht abgedeckt 10 Stunden bei Raumtemperatur stehen lassen; Kneten ist unnötig."
-    - ingredientIds: [olive_oil]
+    - id: 2
+      ingredientIds: [olive_oil]
       en: "Pour the oil into a 30 cm cast-iron skillet and flip the dough in it. Flatten, cover and wait 2 hours, until it has crept to the sides."
       tr: "Yağı 30 cm'lik döküm tavaya dökün, hamuru içinde çevirip yassıltın. Örtün ve kenarlara yayılana kadar 2 saat bekleyin."
       de: "Das Öl in eine Gusseisenpfanne (30 cm) gießen, den Teig darin wenden und flach drücken. Zugedeckt 2 Stunden gehen lassen, bis er den Rand erreicht."
-    - ingredientIds: [tomato_passata, garlic_clove, dried_oregano, chili_flake]
+    - id: 3
+      ingredientIds: [tomato_passata, garlic_clove, dried_oregano, chili_flake]
       en: "Meanwhile, simmer the passata, garlic, oregano and chili over low heat for 10 min, until thick. Shortly before baking, heat the oven to 250 °C."
       tr: "Bu arada domates püresini sarımsak, kekik ve acı biberle kısık ateşte koyulaşana kadar 10 dakika kaynatın. Pişirmeye yakın fırını 250 °C'ye ısıtın."
       de: "Inzwischen Tomaten mit Knoblauch, Oregano und Chili bei schwacher Hitze 10 Minuten dick einkochen. Kurz vor dem Backen den Ofen auf 250 °C vorheizen."
-    - ingredientIds: [shredded_mozzarella, salami]
+    - id: 4
+      ingredientIds: [shredded_mozzarella, salami]
       en: "Pop any big bubbles and spread on the sauce. Take the cheese right up to the iron for a lacy edge, then cover with spicy pepperoni salami."
       tr: "İri kabarcıkları söndürüp sosu sürün. Kenarları çıtır olsun diye peyniri tavaya değecek şekilde serpin, acılı pepperoni salamını dizin."
       de: "Große Blasen aufstechen und die Sauce verstreichen. Für einen Knusperrand den Käse bis ans Eisen streuen, dann mit scharfer Salami belegen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake on the bottom rack for 16 min, until the salami curls and the base is fried golden. Loosen the edge and slide onto a board."
       tr: "En alt rafta, salamlar kıvrılıp taban kızarana kadar 16 dakika pişirin. Kenarlarını ayırıp tahtaya kaydırın."
       de: "Auf unterster Schiene 16 Minuten backen, bis sich die Salami wölbt und der Boden goldbraun ist. Den Rand lösen und die Pizza auf ein Brett schieben."
@@ -421,23 +473,28 @@
     - { amount: 150, unit: g, foodId: slab_bacon, preparationIds: [matchsticks] }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [flour, water, neutral_oil, salt]
+    - id: 1
+      ingredientIds: [flour, water, neutral_oil, salt]
       en: "Work the flour, water, oil and salt for 5 min into a smooth, yeastless dough. Wrap it and let it slacken for 30 min."
       tr: "Unu, suyu, yağı ve tuzu 5 dakika yoğurarak pürüzsüz, mayasız bir hamur yapın. Sarıp gevşemesi için 30 dakika dinlendirin."
       de: "Mehl, Wasser, Öl und Salz in 5 Minuten zu einem glatten Teig ohne Hefe verkneten. Eingewickelt 30 Minuten entspannen lassen."
-    - ingredientIds: [schmand, nutmeg, black_pepper, onion]
+    - id: 2
+      ingredientIds: [schmand, nutmeg, black_pepper, onion]
       en: "Meanwhile, heat the oven to 250 °C with a sheet on the lowest rack. Season the sour cream with nutmeg and pepper; shave the onions paper-thin."
       tr: "Bu arada en alt rafa tepsi koyup fırını 250 °C'ye ısıtın. Ekşi kremayı muskat ve karabiberle tatlandırın, soğanları zar gibi ince dilimleyin."
       de: "Inzwischen den Ofen mit einem Blech auf unterster Schiene auf 250 °C vorheizen. Schmand mit Muskat und Pfeffer würzen, die Zwiebeln hauchdünn hobeln."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Halve the dough and roll each piece on parchment into an oval no more than 2 mm thick."
       tr: "Hamuru ikiye bölün, her parçayı pişirme kâğıdında en fazla 2 mm kalınlığında oval açın."
       de: "Den Teig halbieren und jede Hälfte auf Backpapier höchstens 2 mm dünn oval ausrollen."
-    - ingredientIds: [slab_bacon]
+    - id: 4
+      ingredientIds: [slab_bacon]
       en: "Spread the cream to within 1 cm of the edge and strew sparingly with onion and bacon; a heavy topping leaves the base limp."
       tr: "Kremayı kenarda 1 cm bırakarak sürün, soğanı ve füme döşü seyrekçe dağıtın; fazla malzeme tabanı yumuşatır."
       de: "Den Schmand bis 1 cm vor den Rand verstreichen, Zwiebeln und Speck locker darauf verteilen; zu dichter Belag weicht den Boden auf."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Bake each on its paper on the hot sheet for 10 min, until the edges blister and turn dark brown. Scatter with chives and eat immediately."
       tr: "Her birini kâğıdıyla kızgın tepsiye alın, kenarları kabarıp koyu kahverengi olana kadar 10 dakika pişirin. Frenk soğanı serpip hemen servis edin."
       de: "Nacheinander samt Papier auf dem heißen Blech je 10 Minuten backen, bis der Rand Blasen wirft und dunkelbraun wird. Mit Schnittlauch bestreuen und sofort essen."
@@ -459,23 +516,28 @@
     - { amount: 1, unit: tsp, foodId: nigella_seed }
     - { amount: 40, unit: g, foodId: ghee, preparationIds: [melted] }
   steps:
-    - ingredientIds: [flour, instant_yeast, sugar, salt, yogurt, milk]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, sugar, salt, yogurt, milk]
       en: "Combine the flour, yeast, sugar and salt with the yogurt and milk. Knead for 8 min; keep the dough very soft and resist adding flour."
       tr: "Unu, mayayı, şekeri ve tuzu yoğurt ve sütle birleştirip 8 dakika yoğurun. Hamur çok yumuşak kalsın, un eklemeyin."
       de: "Mehl, Hefe, Zucker und Salz mit Joghurt und Milch 8 Minuten verkneten. Der Teig soll sehr weich bleiben, also kein Mehl zugeben."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Slick it with the oil and cover for 80 min, until doubled. Squeeze off 90 g balls and give them another 15 min."
       tr: "Hamuru yağla sıvayıp örtün, iki katı olana kadar 80 dakika mayalandırın. 90 g'lık bezeler koparıp 15 dakika daha bekletin."
       de: "Mit dem Öl einreiben und zugedeckt 80 Minuten aufs Doppelte gehen lassen. Kugeln von 90 g abdrehen und noch 15 Minuten ruhen lassen."
-    - ingredientIds: [nigella_seed]
+    - id: 3
+      ingredientIds: [nigella_seed]
       en: "Sprinkle the balls with nigella, flatten to 5 mm and tug one end to make a teardrop about 22 cm long."
       tr: "Bezelere çörek otu serpin, 5 mm kalınlığında açıp bir ucundan çekerek yaklaşık 22 cm'lik damla şekli verin."
       de: "Die Kugeln mit Schwarzkümmel bestreuen, 5 mm flach drücken und an einem Ende zu etwa 22 cm langen Tropfen ziehen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Get a cast-iron pan very hot over high heat. Slap in a naan and cover for 90 seconds, until bubbled; flip for 45 seconds to char the blisters."
       tr: "Döküm tavayı yüksek ateşte iyice kızdırın. Hamuru koyup kapağı kapatın, kabarana kadar 90 saniye pişirin; çevirip kabarcıkları 45 saniye kızartın."
       de: "Eine Gusseisenpfanne stark erhitzen. Ein Naan hineinlegen und zugedeckt 90 Sekunden backen, bis es Blasen wirft; wenden und die Blasen 45 Sekunden rösten."
-    - ingredientIds: [ghee]
+    - id: 5
+      ingredientIds: [ghee]
       en: "Brush with ghee and tuck into a napkin while you cook the others."
       tr: "Sadeyağ sürün, diğerlerini pişirirken bez peçetenin arasında sıcak tutun."
       de: "Mit Butterschmalz bestreichen und in einer Serviette warm halten, bis alle gebacken sind."
@@ -493,23 +555,28 @@
     - { amount: 30, unit: g, foodId: whole_wheat_flour, preparationIds: [for_rolling], group: shaping }
     - { amount: 20, unit: g, foodId: ghee, group: brushing }
   steps:
-    - ingredientIds: [whole_wheat_flour.dough, salt, water]
+    - id: 1
+      ingredientIds: [whole_wheat_flour.dough, salt, water]
       en: "Salt the flour and add the water in splashes. Punch with your knuckles for 7 min, until soft and pliant, then cover for 30 min."
       tr: "Una tuzu katıp suyu azar azar ekleyin. Yumuşayana kadar yumruklarınızla 7 dakika yoğurun, örtüp 30 dakika dinlendirin."
       de: "Das Mehl salzen und das Wasser schluckweise zugeben. Mit den Knöcheln 7 Minuten weich kneten, dann 30 Minuten abgedeckt ruhen lassen."
-    - ingredientIds: [whole_wheat_flour.shaping]
+    - id: 2
+      ingredientIds: [whole_wheat_flour.shaping]
       en: "Dip lime-size balls in flour and roll to 16 cm with a light hand. They only puff if the thickness is even and there are no creases."
       tr: "İri ceviz kadar bezeleri una batırıp fazla bastırmadan 16 cm açın. Şişmeleri için her yeri eşit kalınlıkta ve kırışıksız olmalı."
       de: "Limettengroße Kugeln in Mehl tauchen und mit wenig Druck auf 16 cm ausrollen. Nur gleichmäßig dünne, faltenfreie Fladen blähen sich auf."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Place one on a dry griddle over medium-high heat for 20 seconds, until tiny bumps rise. Turn and leave for 40 seconds, until freckled."
       tr: "Birini orta-yüksek ateşteki yağsız tavaya koyun, minik kabarcıklar çıkana kadar 20 saniye tutun. Çevirip beneklenene kadar 40 saniye pişirin."
       de: "Einen Fladen ohne Fett bei mittelstarker Hitze 20 Sekunden backen, bis kleine Bläschen erscheinen. Wenden und 40 Sekunden backen, bis er braune Tupfen hat."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Turn again and press around the edge with a wadded cloth for 20 seconds, until the chapati fills with steam."
       tr: "Tekrar çevirin, çapati buharla dolup şişene kadar katlanmış bir bezle kenarlarına 20 saniye bastırın."
       de: "Erneut wenden und den Rand 20 Sekunden mit einem geknüllten Tuch andrücken, bis sich der Fladen mit Dampf füllt."
-    - ingredientIds: [ghee]
+    - id: 5
+      ingredientIds: [ghee]
       en: "Smear with ghee and pile up in a cloth-lined dish with a lid as you go."
       tr: "Pişenlere sadeyağ sürün, içine bez serilmiş kapaklı bir kapta biriktirin."
       de: "Die fertigen Chapatis dünn mit Butterschmalz bestreichen und in einer mit Tuch ausgelegten Schüssel zugedeckt stapeln."
@@ -533,23 +600,28 @@
     - { amount: 30, unit: g, foodId: whole_wheat_flour, preparationIds: [for_rolling], group: shaping }
     - { amount: 60, unit: g, foodId: ghee, group: frying }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Simmer the whole potatoes over medium heat for 25 min, until a knife slides in. Drain and let them cool and dry for 15 min."
       tr: "Patatesleri bütün halde orta ateşte, bıçak rahat batana kadar 25 dakika haşlayın. Süzüp 15 dakika soğumaya ve kurumaya bırakın."
       de: "Die ganzen Kartoffeln bei mittlerer Hitze 25 Minuten gar kochen. Abgießen und 15 Minuten abkühlen und trocknen lassen."
-    - ingredientIds: [whole_wheat_flour.dough, water, salt.dough]
+    - id: 2
+      ingredientIds: [whole_wheat_flour.dough, water, salt.dough]
       en: "Meanwhile, knead the flour, water and salt until as soft as mashed potato; a stiff dough would squeeze the filling out. Keep covered."
       tr: "Bu arada unu, suyu ve tuzu patates püresi kadar yumuşak olana dek yoğurun; sert hamur harcı dışarı iter. Üzerini örtün."
       de: "Inzwischen Mehl, Wasser und Salz zu einem Teig kneten, der so weich wie Püree ist; ein fester würde die Füllung herausdrücken. Abdecken."
-    - ingredientIds: [green_chili, cilantro, amchur, garam_masala, salt.filling]
+    - id: 3
+      ingredientIds: [green_chili, cilantro, amchur, garam_masala, salt.filling]
       en: "Peel and grate the potatoes so that no lumps can tear the dough. Season with the chili, cilantro, amchur, garam masala and salt."
       tr: "Hamuru yırtacak topak kalmaması için patatesleri soyup rendeleyin. Acı biber, kişniş, mango tozu, garam masala ve tuzla karıştırın."
       de: "Kartoffeln pellen und reiben, damit keine Stückchen den Teig aufreißen. Mit Chili, Koriander, Amchur, Garam Masala und Salz würzen."
-    - ingredientIds: [whole_wheat_flour.shaping]
+    - id: 4
+      ingredientIds: [whole_wheat_flour.shaping]
       en: "Cup 60 g pieces of dough around equal balls of filling and pleat shut. Dust with flour, pat flat and roll gently to 18 cm."
       tr: "60 g'lık hamur parçalarını çukurlaştırıp aynı büyüklükte harç koyun ve büzerek kapatın. Unlayın, yassıltıp nazikçe 18 cm açın."
       de: "Teigstücke von 60 g um gleich große Kugeln Füllung legen und in Falten schließen. Bemehlen, flach klopfen und sanft auf 18 cm ausrollen."
-    - ingredientIds: [ghee]
+    - id: 5
+      ingredientIds: [ghee]
       en: "Griddle each over medium heat for 4 min: first dry on both sides, then with ghee, pressing the edges until crisp brown patches form."
       tr: "Her birini orta ateşte 4 dakika pişirin: önce iki yüzünü yağsız, sonra sadeyağ sürüp kenarlarına bastırarak, yer yer kızarana kadar."
       de: "Jeden Fladen bei mittlerer Hitze 4 Minuten braten: erst beidseitig trocken, dann mit Butterschmalz. Die Ränder andrücken, bis knusprige braune Stellen entstehen."
@@ -569,23 +641,28 @@
     - { amount: 1, unit: tbsp, foodId: olive_oil }
     - { amount: 25, unit: g, foodId: flour, preparationIds: [for_rolling] }
   steps:
-    - ingredientIds: [bread_flour, instant_yeast, sugar, salt, water, olive_oil]
+    - id: 1
+      ingredientIds: [bread_flour, instant_yeast, sugar, salt, water, olive_oil]
       en: "Stir the bread flour, yeast, sugar and salt, add the water and oil and knead for 10 min, until elastic. Let double under a lid for 60 min."
       tr: "Ekmeklik unu, mayayı, şekeri ve tuzu karıştırın; su ve yağla esneyene kadar 10 dakika yoğurun. Kapağı kapalı, iki katı olana dek 60 dakika bekletin."
       de: "Mehl Type 550, Hefe, Zucker und Salz mischen und mit Wasser und Öl 10 Minuten elastisch kneten. Mit Deckel 60 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Heat the oven to 260 °C with a stone or heavy sheet near the bottom. Roll the dough into seamless 80 g balls and cover for 10 min."
       tr: "Alt rafa taş ya da kalın bir tepsi koyup fırını 260 °C'ye ısıtın. Hamurdan 80 g'lık pürüzsüz bezeler yapın, örtüp 10 dakika dinlendirin."
       de: "Den Ofen mit einem Stein oder schweren Blech unten auf 260 °C vorheizen. Nahtlose Kugeln von 80 g schleifen und 10 Minuten abdecken."
-    - ingredientIds: [flour]
+    - id: 3
+      ingredientIds: [flour]
       en: "On a floured surface, roll even 16 cm rounds. Rest them between towels for 15 min; a dried-out or nicked skin will not form a pocket."
       tr: "Unlu tezgâhta 16 cm'lik düzgün daireler açın. Bezler arasında 15 dakika bekletin; yüzeyi kuruyan ya da zedelenen hamur cep yapmaz."
       de: "Auf Mehl gleichmäßige Kreise von 16 cm ausrollen. Zwischen Tüchern 15 Minuten ruhen lassen; ist die Haut trocken oder verletzt, entsteht keine Tasche."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Flip a few at a time onto the stone and shut the door fast. Bake for 4 min, until inflated like balloons and hardly colored."
       tr: "Hamurları birkaçar birkaçar ters çevirerek taşa koyun, kapağı hemen kapatın. Fazla renk almadan balon gibi şişene kadar 4 dakika pişirin."
       de: "Portionsweise umgedreht auf den Stein legen und die Tür rasch schließen. 4 Minuten backen, bis sie ballonrund und kaum gebräunt sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bundle them in a towel and let them collapse by themselves. Watch for hot steam when you open one."
       tr: "Bir beze sarıp kendiliğinden sönmelerini bekleyin. Açarken sıcak buhara dikkat edin."
       de: "In ein Tuch hüllen und von selbst zusammensinken lassen. Beim Öffnen auf den heißen Dampf achten."
@@ -607,23 +684,28 @@
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [sliced], group: to_serve }
     - { amount: 10, unit: g, foodId: mint, preparationIds: [leaves_picked], group: to_serve }
   steps:
-    - ingredientIds: [flour, milk_powder, instant_yeast, salt, water]
+    - id: 1
+      ingredientIds: [flour, milk_powder, instant_yeast, salt, water]
       en: "Blend the flour, milk powder, yeast and salt, then knead with the water for 8 min. Cover the tender dough for 70 min, until twice as large."
       tr: "Unu, süt tozunu, mayayı ve tuzu harmanlayıp suyla 8 dakika yoğurun. Yumuşak hamuru örtün, iki katına çıkana kadar 70 dakika mayalandırın."
       de: "Mehl, Milchpulver, Hefe und Salz mischen und mit dem Wasser 8 Minuten kneten. Den zarten Teig abgedeckt 70 Minuten auf doppelte Größe gehen lassen."
-    - ingredientIds: [zaatar, olive_oil]
+    - id: 2
+      ingredientIds: [zaatar, olive_oil]
       en: "Meanwhile, steep the za'atar in the oil so the herbs soften and do not burn. Heat the oven and an inverted baking sheet to 240 °C."
       tr: "Bu arada zahteri, otlar yumuşasın ve yanmasın diye zeytinyağında bekletin. Fırını ters çevrilmiş bir tepsiyle 240 °C'ye ısıtın."
       de: "Inzwischen Zatar im Öl ziehen lassen, damit die Kräuter weich werden und nicht verbrennen. Den Ofen mit einem umgedrehten Blech auf 240 °C vorheizen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll 100 g pieces to 20 cm on parchment. Dent them all over with your fingertips to stop them puffing, and spoon on the za'atar oil."
       tr: "100 g'lık parçaları pişirme kâğıdında 20 cm açın. Şişmemeleri için parmak uçlarınızla her yerini çukurlaştırın, zahterli yağı sürün."
       de: "Stücke von 100 g auf Backpapier auf 20 cm ausrollen. Überall Dellen eindrücken, damit sie sich nicht aufblähen, und das Zatar-Öl darauf verteilen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake in pairs for 7 min, until the oil bubbles and the border is light gold but still bendable."
       tr: "İkişer ikişer 7 dakika pişirin; yağ fokurdamalı, kenarlar hafif kızarmalı ama bükülebilir kalmalı."
       de: "Paarweise 7 Minuten backen, bis das Öl brodelt und der Rand hellgolden, aber noch biegsam ist."
-    - ingredientIds: [tomato, mint]
+    - id: 5
+      ingredientIds: [tomato, mint]
       en: "Fold each warm bread around tomato slices and mint leaves."
       tr: "Sıcak ekmeklerin içine domates dilimleri ve nane yaprakları koyup ikiye katlayın."
       de: "Die warmen Fladen mit Tomatenscheiben und Minze belegen und zusammenklappen."
@@ -639,23 +721,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 340, unit: ml, foodId: water, preparationIds: [warmed] }
   steps:
-    - ingredientIds: [masa_harina, salt, water]
+    - id: 1
+      ingredientIds: [masa_harina, salt, water]
       en: "Massage the masa harina, salt and warm water for 3 min, until a flattened ball does not crack at the edge. Cover for 15 min to hydrate."
       tr: "Masa harinayı tuz ve ılık suyla, bastırılan bezenin kenarı çatlamayana kadar 3 dakika yoğurun. Suyunu çekmesi için örtüp 15 dakika bekletin."
       de: "Masa Harina, Salz und warmes Wasser 3 Minuten kneten, bis eine flach gedrückte Kugel am Rand nicht mehr reißt. Zugedeckt 15 Minuten quellen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Roll 35 g balls. Flatten one at a time to 14 cm between sheets cut from a freezer bag, using a tortilla press or a heavy pot."
       tr: "35 g'lık toplar yapın. Kesilmiş buzdolabı poşetinin arasında, tortilla presi ya da ağır bir tencereyle teker teker 14 cm'ye yassıltın."
       de: "Kugeln von 35 g rollen. Einzeln in einem aufgeschnittenen Gefrierbeutel mit einer Tortillapresse oder einem schweren Topf auf 14 cm pressen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Peel onto your palm and drape onto a dry comal or skillet over medium-high heat. Flip after 15 seconds, as soon as it slides."
       tr: "Avucunuza alıp orta-yüksek ateşteki yağsız saca ya da tavaya yatırın. 15 saniye sonra, tavada kaymaya başlayınca çevirin."
       de: "Auf die Handfläche abziehen und bei mittelstarker Hitze in eine trockene Pfanne legen. Nach 15 Sekunden wenden, sobald sie sich verschieben lässt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cook for 45 seconds, until lightly spotted, then flip back for 30 seconds and tap the center to coax it into puffing."
       tr: "Hafifçe beneklenene kadar 45 saniye pişirin; yeniden çevirip şişmesi için ortasına dokunarak 30 saniye daha tutun."
       de: "45 Sekunden backen, bis sie leicht gefleckt ist, dann für 30 Sekunden zurückdrehen und in die Mitte tippen, damit sie aufgeht."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Stack in a thick cloth and let the last one steam there for 5 min; this is when they turn flexible."
       tr: "Kalın bir bezin içinde üst üste dizin, sonuncusundan sonra 5 dakika buharında bekletin; esnekliklerini bu sırada kazanırlar."
       de: "In einem dicken Tuch stapeln und nach der letzten noch 5 Minuten nachdämpfen lassen; erst dabei werden sie geschmeidig."
@@ -679,27 +766,33 @@
     - { amount: 4, unit: piece, foodId: egg_yolk, group: to_finish }
     - { amount: 40, unit: g, foodId: butter, group: to_finish }
   steps:
-    - ingredientIds: [bread_flour, milk, instant_yeast, salt, neutral_oil]
+    - id: 1
+      ingredientIds: [bread_flour, milk, instant_yeast, salt, neutral_oil]
       en: "Knead the flour, milk, yeast and salt for 9 min, working in the oil at the end. Leave covered for 75 min, until light and doubled."
       tr: "Unu, sütü, mayayı ve tuzu 9 dakika yoğurun, en sonda yağı yedirin. Üstü kapalı, iki katına çıkana kadar 75 dakika mayalandırın."
       de: "Mehl, Milch, Hefe und Salz 9 Minuten kneten, zuletzt das Öl einarbeiten. Zugedeckt 75 Minuten locker aufs Doppelte gehen lassen."
-    - ingredientIds: [shredded_mozzarella, feta, water]
+    - id: 2
+      ingredientIds: [shredded_mozzarella, feta, water]
       en: "Heat the oven to 240 °C. Mash both cheeses with the water to a thick porridge, so the filling melts instead of drying."
       tr: "Fırını 240 °C'ye ısıtın. İç harcın kurumadan erimesi için peynirleri suyla ezerek koyu bir lapa haline getirin."
       de: "Den Ofen auf 240 °C vorheizen. Beide Käsesorten mit dem Wasser zu einem dicken Brei zerdrücken, damit die Füllung schmilzt und nicht austrocknet."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Stretch 160 g pieces into 26 cm ovals. Roll the long sides inward, twist the ends together and pull open into boats on a lined sheet."
       tr: "160 g'lık parçaları 26 cm'lik oval açın. Uzun kenarları içe doğru sarın, uçları burarak birleştirin ve kâğıtlı tepside kayık gibi genişletin."
       de: "Stücke von 160 g zu 26 cm langen Ovalen ziehen. Die Längsseiten einrollen, die Enden verdrehen und auf einem belegten Blech zu Booten öffnen."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Fill with the cheese, paint the dough with beaten egg and bake for 13 min, until golden and bubbling."
       tr: "İçlerini peynirle doldurun, hamura çırpılmış yumurta sürün; kızarıp fokurdayana kadar 13 dakika pişirin."
       de: "Mit dem Käse füllen, den Teig mit verquirltem Ei bestreichen und 13 Minuten backen, bis er golden ist und der Käse brodelt."
-    - ingredientIds: [egg_yolk]
+    - id: 5
+      ingredientIds: [egg_yolk]
       en: "Hollow the cheese with a spoon, slip a yolk into each boat and return to the oven for 1 min. The yolk warms but stays raw."
       tr: "Peynirin ortasını kaşıkla açın, her kayığa bir yumurta sarısı bırakıp 1 dakika daha fırınlayın. Sarı ısınır ama çiğ kalır."
       de: "Eine Mulde in den Käse drücken, je ein Eigelb hineingleiten lassen und noch 1 Minute backen. Das Eigelb wird warm, bleibt aber roh."
-    - ingredientIds: [butter]
+    - id: 6
+      ingredientIds: [butter]
       en: "Add a pat of butter. At the table, stir it with the yolk into the cheese and dip in pieces torn from the crust."
       tr: "Üzerine birer parça tereyağı koyun. Sofrada yağı ve sarıyı peynire karıştırın, kenarlardan koparıp banarak yiyin."
       de: "Je ein Stück Butter daraufsetzen. Bei Tisch mit dem Eigelb unter den Käse rühren und abgebrochene Randstücke hineintunken."
@@ -721,27 +814,33 @@
     - { amount: 4, unit: tbsp, foodId: neutral_oil, group: frying }
     - { amount: 2, unit: tbsp, foodId: black_vinegar, group: to_serve }
   steps:
-    - ingredientIds: [flour.dough, water]
+    - id: 1
+      ingredientIds: [flour.dough, water]
       en: "Stir the very hot water into the flour with chopsticks. Once you can touch it, knead for 5 min, until smooth, and rest it covered for 30 min."
       tr: "Çok sıcak suyu una çubukla karıştırarak ekleyin. El değecek kadar ılıyınca pürüzsüz olana dek 5 dakika yoğurun, örtüp 30 dakika dinlendirin."
       de: "Das sehr heiße Wasser mit Stäbchen ins Mehl rühren. Den Teig, sobald er sich anfassen lässt, 5 Minuten glatt kneten und abgedeckt 30 Minuten ruhen lassen."
-    - ingredientIds: [flour.filling, sesame_oil, five_spice, salt]
+    - id: 2
+      ingredientIds: [flour.filling, sesame_oil, five_spice, salt]
       en: "Mix the flour, sesame oil, five-spice and salt to a runny paste. It is what keeps the layers apart."
       tr: "Unu, susam yağını, beş baharatı ve tuzu akışkan bir macun olana kadar karıştırın. Katları birbirinden ayıran budur."
       de: "Mehl, Sesamöl, Fünf-Gewürze-Pulver und Salz zu einer dünnen Paste verrühren. Sie trennt später die Schichten."
-    - ingredientIds: [scallion]
+    - id: 3
+      ingredientIds: [scallion]
       en: "Roll 120 g pieces of dough into very thin rectangles. Coat with paste, strew with scallions, roll into ropes and coil like snails."
       tr: "120 g'lık hamur parçalarını çok ince dikdörtgenler halinde açın. Macunu sürün, taze soğanı serpin; rulo yapıp salyangoz gibi dolayın."
       de: "Teigstücke von 120 g zu sehr dünnen Rechtecken ausrollen. Mit Paste bestreichen, mit Frühlingszwiebeln bestreuen, aufrollen und zu Schnecken drehen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Let the coils relax for 15 min, then roll them lightly to 18 cm."
       tr: "Sarmalları 15 dakika dinlendirin, sonra fazla bastırmadan 18 cm çapında açın."
       de: "Die Schnecken 15 Minuten entspannen lassen und dann sachte auf 18 cm ausrollen."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Fry singly in a share of the oil over medium heat for 6 min, covered until the first flip, until crisp and golden on both sides."
       tr: "Her birini biraz yağla orta ateşte, iki yüzü çıtır çıtır kızarana kadar 6 dakika pişirin; ilk çevirmeye kadar kapağı kapalı tutun."
       de: "Einzeln in etwas Öl bei mittlerer Hitze 6 Minuten beidseitig knusprig braten, bis zum ersten Wenden mit Deckel."
-    - ingredientIds: [black_vinegar]
+    - id: 6
+      ingredientIds: [black_vinegar]
       en: "Scrunch each pancake between spatulas to loosen the flakes. Cut into wedges and dip in the vinegar."
       tr: "Katların açılması için her birini spatulalar arasında hafifçe sıkıştırın. Dilimleyip sirkeye banarak yiyin."
       de: "Jeden Fladen zwischen Pfannenwendern stauchen, damit er aufblättert. In Ecken schneiden und in den Essig dippen."
@@ -760,23 +859,28 @@
     - { amount: 30, unit: g, foodId: butter }
     - { amount: 200, unit: g, foodId: queso_fresco, preparationIds: [coarsely_grated] }
   steps:
-    - ingredientIds: [water, salt, arepa_flour]
+    - id: 1
+      ingredientIds: [water, salt, arepa_flour]
       en: "Heat the oven to 200 °C. Salt the water and rain in the cornmeal, stirring with your fingers. Let it thicken for 5 min."
       tr: "Fırını 200 °C'ye ısıtın. Suyu tuzlayın, parmaklarınızla karıştırarak mısır ununu yavaşça serpin. Koyulaşması için 5 dakika bekletin."
       de: "Den Ofen auf 200 °C vorheizen. Das Wasser salzen und das Maismehl einrieseln lassen, dabei mit den Fingern rühren. 5 Minuten quellen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Knead out any lumps, form 120 g balls and pat between wet palms into 10 cm cakes, smoothing over cracks in the rim."
       tr: "Topakları ezin, 120 g'lık toplar yapıp ıslak avuçlarınız arasında 10 cm çapında yassıltın; kenardaki çatlakları düzeltin."
       de: "Klümpchen auskneten, Kugeln von 120 g formen und zwischen nassen Händen zu Talern von 10 cm klopfen. Risse am Rand glatt streichen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Wipe a large griddle with the oil. Cook over medium heat for 6 min per side, without moving them, until a toasted shell forms."
       tr: "Geniş bir tavayı yağla silin. Orta ateşte, kımıldatmadan, kızarmış bir kabuk oluşana kadar her yüzünü 6 dakika pişirin."
       de: "Eine große Pfanne mit dem Öl ausreiben. Bei mittlerer Hitze pro Seite 6 Minuten braten, ohne sie zu bewegen, bis sich eine Röstkruste bildet."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Move them directly onto the oven rack for 12 min, until slightly swollen and hollow when tapped."
       tr: "Doğrudan fırın teline alın; hafifçe şişip vurunca kof ses verene kadar 12 dakika fırınlayın."
       de: "Direkt auf dem Ofenrost 12 Minuten backen, bis sie sich leicht wölben und beim Klopfen hohl klingen."
-    - ingredientIds: [butter, queso_fresco]
+    - id: 5
+      ingredientIds: [butter, queso_fresco]
       en: "Slit each one like a pocket, butter the steaming inside and pack with cheese."
       tr: "Her birini cep gibi yarın, buharı tüten içine tereyağı sürüp peynirle doldurun."
       de: "Taschenartig aufschneiden, das dampfende Innere buttern und mit Käse füllen."

@@ -12,31 +12,38 @@
     - { amount: 1.75, unit: tsp, foodId: salt }
     - { amount: 15, unit: g, foodId: rice_flour, preparationIds: [for_dusting] }
   steps:
-    - ingredientIds: [bread_flour, whole_wheat_flour, water]
+    - id: 1
+      ingredientIds: [bread_flour, whole_wheat_flour, water]
       en: "Mix the bread flour, whole wheat flour and water until no dry patches remain. Cover and leave for 45 min to let the gluten form."
       tr: "Ekmeklik unu, tam buğday ununu ve suyu kuru yer kalmayana kadar karıştırın. Glutenin gelişmesi için üzerini örtüp 45 dakika bekletin."
       de: "Weizenmehl, Vollkornmehl und Wasser mischen, bis nichts Trockenes mehr zu sehen ist. Zugedeckt 45 Minuten quellen lassen."
-    - ingredientIds: [sourdough_starter, salt]
+    - id: 2
+      ingredientIds: [sourdough_starter, salt]
       en: "Squeeze in the starter, which must be bubbly and at its peak, and the salt. Over 2 hours, stretch and fold the dough over itself in 4 rounds."
       tr: "Beslenip iyice kabarmış ekşi mayayı ve tuzu hamura yedirin. 2 saat içinde eşit aralıklarla 4 kez hamuru uzatıp kendi üzerine katlayın."
       de: "Den aktiven, voll aufgegangenen Sauerteig und das Salz einkneten. Den Teig innerhalb von 2 Stunden in 4 Durchgängen dehnen und falten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Leave covered in a warm room for 3 hours, until half again as big, wobbly and bubbled along the sides."
       tr: "Ilık bir odada üstü kapalı 3 saat mayalandırın; hacmi yarı yarıya artmalı, kenarlarında kabarcıklar oluşmalı."
       de: "Zugedeckt im Warmen 3 Stunden reifen lassen, bis er um die Hälfte gewachsen ist und am Rand Blasen zeigt."
-    - ingredientIds: [rice_flour]
+    - id: 4
+      ingredientIds: [rice_flour]
       en: "Drag the dough into a taut ball and lay it seam up in a 23 cm basket dusted with rice flour. Cover and refrigerate for 12 hours."
       tr: "Hamuru tezgâhta gerdirerek yuvarlayın, pirinç unu serpilmiş 23 cm'lik sepete ek yeri üstte koyun. Örtüp buzdolabında 12 saat bekletin."
       de: "Straff rund wirken und mit dem Schluss nach oben in einen mit Reismehl bestäubten Gärkorb (23 cm) legen. Abgedeckt 12 Stunden kühlen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heat a 24 cm Dutch oven at 250 °C for 40 min. Turn the cold loaf onto parchment, slash it 1 cm deep and lower it into the pot."
       tr: "24 cm'lik döküm tencereyi 250 °C fırında 40 dakika ısıtın. Soğuk hamuru pişirme kâğıdına çevirin, 1 cm derinliğinde çizip tencereye indirin."
       de: "Einen Gusseisentopf (24 cm) bei 250 °C 40 Minuten aufheizen. Den kalten Laib auf Backpapier stürzen, 1 cm tief einschneiden und hineinsetzen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake with the lid on for 20 min. Uncover, reduce to 225 °C and bake for 25 min more, until the crust is chestnut brown."
       tr: "Kapağı kapalı 20 dakika pişirin. Kapağı alın, fırını 225 °C'ye düşürüp kabuk kestane rengini alana kadar 25 dakika daha pişirin."
       de: "Mit Deckel 20 Minuten backen. Deckel abnehmen, auf 225 °C schalten und weitere 25 Minuten kastanienbraun backen."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Wait 2 hours before slicing; the crumb is gummy until it has cooled."
       tr: "Dilimlemeden önce 2 saat bekleyin; soğumadan kesilen ekmeğin içi hamurumsu olur."
       de: "Vor dem Anschneiden 2 Stunden warten; solange das Brot warm ist, klebt die Krume."
@@ -57,27 +64,33 @@
     - { amount: 45, unit: g, foodId: butter, preparationIds: [softened], group: dough }
     - { amount: 10, unit: g, foodId: butter, preparationIds: [for_greasing], group: pan }
   steps:
-    - ingredientIds: [bread_flour, instant_yeast, sugar, salt, milk, water]
+    - id: 1
+      ingredientIds: [bread_flour, instant_yeast, sugar, salt, milk, water]
       en: "Combine the flour, yeast, sugar, salt, milk and water with a dough hook on low speed for 4 min, until the bowl is clean."
       tr: "Unu, mayayı, şekeri, tuzu, sütü ve suyu hamur kancasıyla düşük devirde, hamur kaptan ayrılana kadar 4 dakika karıştırın."
       de: "Mehl, Hefe, Zucker, Salz, Milch und Wasser mit dem Knethaken 4 Minuten langsam mischen, bis sich der Teig von der Schüssel löst."
-    - ingredientIds: [butter.dough]
+    - id: 2
+      ingredientIds: [butter.dough]
       en: "Add the butter in bits and knead on medium for 8 min, until a piece stretches into a translucent film."
       tr: "Tereyağını parça parça ekleyin; hamur yırtılmadan zar gibi açılana kadar orta devirde 8 dakika yoğurun."
       de: "Butter stückchenweise zugeben und auf mittlerer Stufe 8 Minuten kneten, bis sich der Teig hauchdünn ausziehen lässt."
-    - ingredientIds: [butter.pan]
+    - id: 3
+      ingredientIds: [butter.pan]
       en: "Cover and let double in size, about 60 min. Butter a 23 × 13 cm loaf pan."
       tr: "Üzerini örtüp iki katına çıkana kadar yaklaşık 60 dakika mayalandırın. 23 × 13 cm'lik baton kalıbı yağlayın."
       de: "Zugedeckt etwa 60 Minuten auf doppelte Größe gehen lassen. Eine Kastenform (23 × 13 cm) buttern."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Press out every bubble for a fine crumb, roll up tightly and place seam down in the pan. Proof, covered, for 55 min, until 2 cm above the rim."
       tr: "İnce gözenekli olması için havasını tamamen alın, sıkıca sarıp ek yeri altta kalıba koyun. Üstü örtülü, kalıbı 2 cm aşana kadar 55 dakika bekletin."
       de: "Für feine Poren alle Luft herausdrücken, straff aufrollen und mit der Naht nach unten einlegen. Abgedeckt 55 Minuten gehen lassen, bis er 2 cm über dem Rand steht."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heat the oven to 190 °C. Bake on a low rack for 35 min, until golden and 92 °C in the center."
       tr: "Fırını 190 °C'ye ısıtın. Alt rafta, üstü kızarıp iç sıcaklığı 92 °C olana kadar 35 dakika pişirin."
       de: "Den Ofen auf 190 °C vorheizen. Im unteren Drittel 35 Minuten goldgelb backen, bis die Kerntemperatur 92 °C beträgt."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Unmold right away and cool under a towel for 90 min to keep the crust soft."
       tr: "Hemen kalıptan çıkarın, kabuğu yumuşak kalsın diye bez altında 90 dakika soğutun."
       de: "Sofort aus der Form nehmen und unter einem Tuch 90 Minuten auskühlen lassen, damit die Kruste weich bleibt."
@@ -95,27 +108,33 @@
     - { amount: 340, unit: ml, foodId: water, preparationIds: [cold] }
     - { amount: 30, unit: g, foodId: flour, preparationIds: [for_dusting] }
   steps:
-    - ingredientIds: [bread_flour, instant_yeast, salt, water]
+    - id: 1
+      ingredientIds: [bread_flour, instant_yeast, salt, water]
       en: "Stir the bread flour, yeast, salt and water with a spoon into a wet, shaggy mass. It is not meant to be smooth."
       tr: "Ekmeklik unu, mayayı, tuzu ve suyu kaşıkla karıştırıp cıvık bir hamur yapın. Pürüzsüz olması gerekmez."
       de: "Mehl Type 550, Hefe, Salz und Wasser mit einem Löffel zu einer feuchten, zottigen Masse verrühren. Glatt muss sie nicht werden."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Seal the bowl and leave at room temperature for 14 hours, until the surface is dotted with bubbles."
       tr: "Kabın ağzını kapatın, yüzeyi göz göz olana kadar oda sıcaklığında 14 saat bekletin."
       de: "Die Schüssel dicht abdecken und 14 Stunden bei Raumtemperatur stehen lassen, bis die Oberfläche voller Blasen ist."
-    - ingredientIds: [flour]
+    - id: 3
+      ingredientIds: [flour]
       en: "Scrape onto the floured counter and fold the edges to the middle. Rest seam down on parchment under a bowl for 90 min, until puffy."
       tr: "Hamuru unlanmış tezgâha sıyırıp kenarlarını ortaya katlayın. Ek yeri altta pişirme kâğıdına alın, üzerine kap kapatıp 90 dakika kabartın."
       de: "Auf die bemehlte Arbeitsfläche schaben und die Ränder zur Mitte falten. Mit dem Schluss nach unten auf Backpapier unter einer Schüssel 90 Minuten gehen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Meanwhile, put a lidded 24 cm cast-iron pot in the oven and heat it to 240 °C."
       tr: "Bu arada 24 cm'lik döküm tencereyi kapağıyla fırına koyup fırını 240 °C'ye ısıtın."
       de: "Inzwischen einen gusseisernen Topf (24 cm) samt Deckel im Ofen auf 240 °C vorheizen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Lift the dough into the hot pot on its paper and snip a cross in the top. Bake covered for 30 min, then open for 15 min, until well browned."
       tr: "Hamuru kâğıdıyla sıcak tencereye koyun, üstünü makasla artı şeklinde kesin. Kapalı 30 dakika, sonra iyice kızarana kadar kapaksız 15 dakika pişirin."
       de: "Den Teig mit dem Papier in den heißen Topf heben und kreuzweise einschneiden. 30 Minuten geschlossen, dann 15 Minuten offen kräftig braun backen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Tip the loaf out and let it crackle on a rack for 60 min before cutting."
       tr: "Ekmeği tencereden çıkarın, kesmeden önce tel üzerinde 60 dakika dinlendirin."
       de: "Das Brot herausstürzen und vor dem Anschnitt 60 Minuten auf einem Rost ausdampfen lassen."
@@ -136,23 +155,28 @@
     - { amount: 1, unit: tsp, foodId: neutral_oil, preparationIds: [for_greasing], group: shaping }
     - { amount: 20, unit: g, foodId: rolled_oat, group: shaping }
   steps:
-    - ingredientIds: [whole_wheat_flour, water]
+    - id: 1
+      ingredientIds: [whole_wheat_flour, water]
       en: "Soak the flour in the water for 45 min. This softens the bran, which would otherwise make the loaf dense."
       tr: "Unu suyla karıştırıp 45 dakika bekletin. Böylece kepek yumuşar ve ekmek basık olmaz."
       de: "Mehl und Wasser verrühren und 45 Minuten stehen lassen. So wird die Kleie weich und das Brot lockerer."
-    - ingredientIds: [instant_yeast, honey, neutral_oil.dough, salt]
+    - id: 2
+      ingredientIds: [instant_yeast, honey, neutral_oil.dough, salt]
       en: "Add the yeast, honey, oil and salt. Knead for 10 min, until stretchy, wetting your hands rather than adding flour."
       tr: "Mayayı, balı, yağı ve tuzu ekleyin. Un eklemek yerine ellerinizi ıslatarak, hamur esneyene kadar 10 dakika yoğurun."
       de: "Hefe, Honig, Öl und Salz zugeben und 10 Minuten elastisch kneten. Klebt der Teig, die Hände befeuchten, statt Mehl zuzugeben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Let rise under a damp cloth for 60 min, until not quite doubled."
       tr: "Nemli bez altında, iki katına yaklaşana kadar 60 dakika mayalandırın."
       de: "Unter einem feuchten Tuch 60 Minuten gehen lassen, bis er sich knapp verdoppelt hat."
-    - ingredientIds: [neutral_oil.shaping, rolled_oat]
+    - id: 4
+      ingredientIds: [neutral_oil.shaping, rolled_oat]
       en: "Oil a 23 × 13 cm loaf pan. Shape a firm log, roll its top in the oats and proof in the pan for 40 min, until it just crests the rim."
       tr: "23 × 13 cm'lik baton kalıbı yağlayın. Hamuru sıkı bir rulo yapıp üstünü yulafa bulayın; kalıpta, kenarı az geçene kadar 40 dakika kabartın."
       de: "Eine Kastenform (23 × 13 cm) ölen. Eine feste Rolle formen, oben in Haferflocken wälzen und in der Form 40 Minuten bis knapp über den Rand gehen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heat the oven to 200 °C and bake for 40 min, until the base sounds hollow. Turn out and cool for 90 min."
       tr: "Fırını 200 °C'ye ısıtın; altına vurunca kof ses gelene kadar 40 dakika pişirin. Kalıptan çıkarıp 90 dakika soğutun."
       de: "Den Ofen auf 200 °C vorheizen und das Brot 40 Minuten backen, bis der Boden beim Klopfen hohl klingt. Stürzen und 90 Minuten auskühlen lassen."
@@ -175,27 +199,33 @@
     - { amount: 1, unit: tsp, foodId: caraway_seed, preparationIds: [ground], group: dough }
     - { amount: 30, unit: g, foodId: rye_flour, preparationIds: [for_dusting], group: shaping }
   steps:
-    - ingredientIds: [sourdough_starter, rye_flour.starter, water.starter]
+    - id: 1
+      ingredientIds: [sourdough_starter, rye_flour.starter, water.starter]
       en: "Stir the starter, rye flour and water to a paste. Cover and ripen somewhere warm for 14 hours, until spongy and pleasantly sour."
       tr: "Ekşi mayayı çavdar unu ve suyla karıştırın. Üzerini örtüp ılık bir yerde, süngerleşip ekşi kokana kadar 14 saat olgunlaştırın."
       de: "Sauerteig mit Roggenmehl und Wasser verrühren. Zugedeckt an einem warmen Ort 14 Stunden reifen lassen, bis er locker ist und säuerlich duftet."
-    - ingredientIds: [rye_flour.dough, bread_flour, water.dough, fresh_yeast, salt, caraway_seed]
+    - id: 2
+      ingredientIds: [rye_flour.dough, bread_flour, water.dough, fresh_yeast, salt, caraway_seed]
       en: "Add both flours, the water, yeast, salt and caraway. Mix slowly for 6 min; rye dough stays sticky like clay. Rest it, covered, for 30 min."
       tr: "Unları, suyu, mayayı, tuzu ve Frenk kimyonunu ekleyip yavaşça 6 dakika yoğurun; çavdar hamuru kil gibi yapışkan kalır. Örtüp 30 dakika dinlendirin."
       de: "Beide Mehle, Wasser, Hefe, Salz und Kümmel zugeben und 6 Minuten langsam kneten; Roggenteig bleibt klebrig. Abgedeckt 30 Minuten ruhen lassen."
-    - ingredientIds: [rye_flour.shaping]
+    - id: 3
+      ingredientIds: [rye_flour.shaping]
       en: "Round the dough on plenty of rye flour and put it seam down in a floured 25 cm basket. Proof for 55 min, until cracks appear in the flour."
       tr: "Hamuru bol çavdar unuyla yuvarlayıp unlanmış 25 cm'lik sepete ek yeri altta koyun. Yüzeyinde çatlaklar belirene kadar 55 dakika mayalandırın."
       de: "Auf reichlich Roggenmehl rund wirken und mit dem Schluss nach unten in einen bemehlten Gärkorb (25 cm) legen. 55 Minuten gehen lassen, bis sich Risse zeigen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Meanwhile, heat the oven to 250 °C with a baking stone in the middle and a pan of water below for steam."
       tr: "Bu arada orta rafa pişirme taşını, altına buhar için su dolu bir tepsi koyup fırını 250 °C'ye ısıtın."
       de: "Inzwischen den Ofen mit einem Backstein in der Mitte und einer Schale Wasser darunter auf 250 °C vorheizen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Invert the loaf onto the stone and bake for 10 min, until the seam bursts. Remove the pan and finish at 200 °C for 45 min, until dark brown."
       tr: "Hamuru taşın üzerine ters çevirip ek yeri yarılana kadar 10 dakika pişirin. Su tepsisini alın, 200 °C'de koyu kahverengi olana dek 45 dakika daha pişirin."
       de: "Den Laib auf den Stein stürzen und 10 Minuten anbacken, bis er aufreißt. Schale entfernen und bei 200 °C in 45 Minuten dunkelbraun ausbacken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Give the bread at least 4 hours on a rack so the rye crumb can set."
       tr: "Çavdarlı içinin oturması için ekmeği tel üzerinde en az 4 saat bekletin."
       de: "Mindestens 4 Stunden auf einem Gitter liegen lassen, damit sich die Krume festigt."
@@ -218,27 +248,33 @@
     - { amount: 2, unit: tsp, foodId: salt, group: dough }
     - { amount: 30, unit: g, foodId: pumpkin_seed, group: topping }
   steps:
-    - ingredientIds: [sunflower_seed, flaxseed, rolled_oat, water.soaking]
+    - id: 1
+      ingredientIds: [sunflower_seed, flaxseed, rolled_oat, water.soaking]
       en: "Scald the sunflower seeds, flaxseed and oats with the boiling water and let swell for 60 min. This keeps spelt bread from drying out."
       tr: "Ay çekirdeğini, keten tohumunu ve yulafı kaynar suyla ıslatıp 60 dakika şişmeye bırakın. Bu, dinkel ekmeğinin kurumasını önler."
       de: "Sonnenblumenkerne, Leinsamen und Haferflocken mit dem kochenden Wasser übergießen und 60 Minuten quellen lassen. Das Brühstück hält das Brot saftig."
-    - ingredientIds: [fresh_yeast, water.dough, whole_spelt_flour, apple_cider_vinegar, salt]
+    - id: 2
+      ingredientIds: [fresh_yeast, water.dough, whole_spelt_flour, apple_cider_vinegar, salt]
       en: "Dissolve the yeast in the lukewarm water. Add the flour, vinegar, salt and soaked seeds and mix gently for only 4 min; spelt overkneads easily."
       tr: "Mayayı ılık suda eritin. Unu, sirkeyi, tuzu ve şişen tohumları ekleyip yalnızca 4 dakika yavaşça karıştırın; dinkel fazla yoğurmaya gelmez."
       de: "Hefe im lauwarmen Wasser auflösen. Mehl, Essig, Salz und Brühstück zugeben und nur 4 Minuten langsam mischen; Dinkel ist schnell überknetet."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover the soft dough and let it stand for 50 min, until visibly aerated."
       tr: "Yumuşak hamurun üzerini örtün, belirgin biçimde kabarana kadar 50 dakika bekletin."
       de: "Den weichen Teig abdecken und 50 Minuten gehen lassen, bis er sichtbar locker ist."
-    - ingredientIds: [pumpkin_seed]
+    - id: 4
+      ingredientIds: [pumpkin_seed]
       en: "Spoon into a lined 25 cm loaf pan, smooth with a wet hand and press on the pumpkin seeds. Let rise for 30 min while the oven heats to 230 °C."
       tr: "Kâğıt serili 25 cm'lik baton kalıba aktarın, ıslak elle düzleyip kabak çekirdeklerini bastırın. Fırın 230 °C'ye ısınırken 30 dakika kabartın."
       de: "In eine ausgelegte Kastenform (25 cm) füllen, nass glatt streichen und die Kürbiskerne andrücken. 30 Minuten gehen lassen, dabei den Ofen auf 230 °C vorheizen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Put the pan in, turn down to 200 °C and bake for 50 min. Unmold and bake 10 min more to crisp the sides."
       tr: "Kalıbı fırına verin, ısıyı 200 °C'ye düşürüp 50 dakika pişirin. Yanları da kızarsın diye kalıptan çıkarıp 10 dakika daha fırınlayın."
       de: "Einschieben, auf 200 °C zurückschalten und 50 Minuten backen. Ohne Form 10 Minuten nachbacken, damit auch die Seiten knusprig werden."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Peel off any paper and cool for 2 hours, until the loaf slices cleanly."
       tr: "Kâğıdını sıyırın, düzgün dilimlenebilmesi için 2 saat soğutun."
       de: "Das Papier abziehen und das Brot 2 Stunden abkühlen lassen, bis es sich sauber schneiden lässt."
@@ -260,23 +296,28 @@
     - { amount: 2, unit: tsp, foodId: salt }
     - { amount: 15, unit: g, foodId: butter, preparationIds: [for_greasing] }
   steps:
-    - ingredientIds: [buttermilk, sugar_beet_syrup, fresh_yeast]
+    - id: 1
+      ingredientIds: [buttermilk, sugar_beet_syrup, fresh_yeast]
       en: "Warm the buttermilk and beet syrup over low heat until just lukewarm; any hotter and it curdles. Crumble in the yeast."
       tr: "Yayık altı suyunu pancar pekmeziyle kısık ateşte ılıtın; fazla ısınırsa kesilir. Mayayı içine ufalayın."
       de: "Buttermilch und Rübensirup bei schwacher Hitze gerade lauwarm werden lassen, sonst gerinnt sie. Die Hefe hineinbröckeln."
-    - ingredientIds: [cracked_rye, whole_wheat_flour, sunflower_seed, flaxseed, salt]
+    - id: 2
+      ingredientIds: [cracked_rye, whole_wheat_flour, sunflower_seed, flaxseed, salt]
       en: "Pour over the cracked rye, flour, seeds and salt. Beat slowly for 10 min, until the grains bind into a thick porridge."
       tr: "Çavdar kırması, un, ay çekirdeği, keten tohumu ve tuzun üzerine dökün. Koyu bir lapa halinde özleşene kadar 10 dakika yavaşça karıştırın."
       de: "Über Roggenschrot, Mehl, Kerne, Leinsamen und Salz gießen. 10 Minuten langsam rühren, bis das Schrot zu einem dicken Brei bindet."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Butter a 30 cm loaf pan and a sheet of foil. Pack in the mixture, seal with the foil and leave for 75 min, until risen by a quarter."
       tr: "30 cm'lik baton kalıbı ve bir parça folyoyu yağlayın. Harcı kalıba bastırın, folyoyla sıkıca kapatıp dörtte bir oranında kabarana kadar 75 dakika bekletin."
       de: "Eine Kastenform (30 cm) und ein Stück Alufolie buttern. Die Masse hineindrücken, dicht verschließen und 75 Minuten um ein Viertel aufgehen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 150 °C. Bake still sealed for 3 hours; the long, low heat turns the loaf dark and malty."
       tr: "Fırını 150 °C'ye ısıtın. Folyoyu açmadan 3 saat pişirin; uzun ve düşük ısı ekmeğe koyu rengini ve malt tadını verir."
       de: "Den Ofen auf 150 °C vorheizen. Verschlossen 3 Stunden backen; die lange, milde Hitze macht das Brot dunkel und malzig."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Turn out when cool enough to handle, wrap in a cloth and mature for 24 hours. Slice thinly."
       tr: "El değecek kadar soğuyunca kalıptan çıkarın, beze sarıp 24 saat dinlendirin. İnce dilimleyin."
       de: "Lauwarm aus der Form stürzen, in ein Tuch schlagen und 24 Stunden durchziehen lassen. Dünn aufschneiden."
@@ -296,23 +337,28 @@
     - { amount: 0.25, unit: tsp, foodId: nutmeg }
     - { amount: 25, unit: g, foodId: rye_flour, preparationIds: [for_dusting] }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes in their skins over medium heat for 25 min, until soft. Peel, press through a ricer and let the steam escape for 20 min."
       tr: "Patatesleri kabuklarıyla orta ateşte yumuşayana kadar 25 dakika haşlayın. Soyup ezin, buharı çıksın diye 20 dakika bekletin."
       de: "Kartoffeln mit Schale bei mittlerer Hitze 25 Minuten weich kochen. Pellen, durch die Presse drücken und 20 Minuten ausdampfen lassen."
-    - ingredientIds: [fresh_yeast, water, bread_flour, salt, nutmeg]
+    - id: 2
+      ingredientIds: [fresh_yeast, water, bread_flour, salt, nutmeg]
       en: "Knead the potatoes with the yeast, water, bread flour, salt and nutmeg for 9 min. The dough seems dry at first but softens by itself."
       tr: "Patatesi maya, su, ekmeklik un, tuz ve muskatla 9 dakika yoğurun. Hamur başta kuru görünür ama kendiliğinden yumuşar."
       de: "Kartoffeln mit Hefe, Wasser, Weizenmehl, Salz und Muskat 9 Minuten kneten. Der Teig wirkt anfangs trocken, wird aber von selbst weicher."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Leave in a covered bowl for 80 min, until twice the size, folding it once along the way."
       tr: "Kapalı bir kapta, arada bir kez katlayarak iki katına çıkana kadar 80 dakika mayalandırın."
       de: "In der abgedeckten Schüssel 80 Minuten auf das Doppelte gehen lassen und zwischendurch einmal falten."
-    - ingredientIds: [rye_flour]
+    - id: 4
+      ingredientIds: [rye_flour]
       en: "Shape an oval on the rye flour and rest it on a lined sheet under a towel for 40 min. Heat the oven to 240 °C with a metal pan of water on its floor."
       tr: "Çavdar unu üzerinde oval şekil verin, kâğıt serili tepside bez altında 40 dakika bekletin. Tabanına su dolu metal bir kap koyduğunuz fırını 240 °C'ye ısıtın."
       de: "Auf dem Roggenmehl oval formen und auf einem belegten Blech unter einem Tuch 40 Minuten gehen lassen. Den Ofen mit einer Metallschale Wasser am Boden auf 240 °C vorheizen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cut a diamond pattern in the top. Bake for 50 min, dropping to 200 °C and removing the pan once the crust colors. Cool for 75 min."
       tr: "Üstünü baklava dilimi şeklinde çizin. 50 dakika pişirin; kabuk renk alınca su kabını çıkarıp ısıyı 200 °C'ye düşürün. 75 dakika soğutun."
       de: "Rautenförmig einschneiden und 50 Minuten backen; sobald die Kruste bräunt, die Schale entfernen und auf 200 °C schalten. 75 Minuten abkühlen lassen."
@@ -335,23 +381,28 @@
     - { amount: 70, unit: g, foodId: butter, preparationIds: [softened], group: dough }
     - { amount: 20, unit: ml, foodId: heavy_cream, group: brushing }
   steps:
-    - ingredientIds: [raisin, apple_juice]
+    - id: 1
+      ingredientIds: [raisin, apple_juice]
       en: "Steep the raisins in the warm apple juice for 20 min so they will not draw moisture from the bread. Drain thoroughly."
       tr: "Ekmeğin nemini çekmemeleri için kuru üzümleri ılık elma suyunda 20 dakika bekletin. İyice süzün."
       de: "Rosinen 20 Minuten im warmen Apfelsaft einweichen, damit sie dem Stuten keine Feuchtigkeit entziehen. Gut abtropfen lassen."
-    - ingredientIds: [fresh_yeast, milk, bread_flour, sugar, egg, salt, butter]
+    - id: 2
+      ingredientIds: [fresh_yeast, milk, bread_flour, sugar, egg, salt, butter]
       en: "Meanwhile, stir the yeast into the milk. Add the flour, sugar, egg and salt, then the butter, and knead for 12 min, until silky."
       tr: "Bu arada mayayı sütte ezin. Unu, şekeri, yumurtayı ve tuzu, sonra tereyağını ekleyip ipek gibi olana kadar 12 dakika yoğurun."
       de: "Inzwischen die Hefe in der Milch verrühren. Mehl, Zucker, Ei und Salz, dann die Butter zugeben und 12 Minuten seidig kneten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fold the raisins in by hand so they stay whole. Cover and set in a warm spot for 70 min, until doubled."
       tr: "Üzümleri ezmeden elle hamura katın. Üzerini örtüp ılık bir yerde iki katı olana kadar 70 dakika mayalandırın."
       de: "Die Rosinen von Hand einarbeiten, damit sie ganz bleiben. Zugedeckt im Warmen 70 Minuten auf doppelte Größe gehen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll into a log, tucking in exposed raisins, and lay it in a lined 30 cm loaf pan. Let it climb to the rim, about 45 min. Heat the oven to 180 °C."
       tr: "Dışarıda kalan üzümleri içeri iterek rulo yapın, kâğıt serili 30 cm'lik kalıba koyun. Kalıbın ağzına gelene dek 45 dakika bekletin. Fırını 180 °C'ye ısıtın."
       de: "Zur Rolle formen, vorstehende Rosinen eindrücken und in einer ausgelegten Kastenform (30 cm) 45 Minuten bis zum Rand gehen lassen. Den Ofen auf 180 °C vorheizen."
-    - ingredientIds: [heavy_cream]
+    - id: 5
+      ingredientIds: [heavy_cream]
       en: "Brush with cream, slit lengthwise and bake for 40 min, until richly browned; tent with foil if it darkens early. Cool unmolded for 60 min."
       tr: "Krema sürüp boydan çizin, iyice kızarana kadar 40 dakika pişirin; erken koyulaşırsa folyo örtün. Kalıptan çıkarıp 60 dakika soğutun."
       de: "Mit Sahne bestreichen, längs einschneiden und 40 Minuten satt braun backen; notfalls mit Folie abdecken. Ohne Form 60 Minuten auskühlen lassen."
@@ -372,27 +423,33 @@
     - { amount: 75, unit: g, foodId: butter, preparationIds: [softened] }
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten, for_brushing] }
   steps:
-    - ingredientIds: [bread_flour, spelt_flour, salt, sugar, fresh_yeast, milk, butter]
+    - id: 1
+      ingredientIds: [bread_flour, spelt_flour, salt, sugar, fresh_yeast, milk, butter]
       en: "Knead both flours, the salt, sugar, yeast, milk and butter for 12 min. When you cut the dough open, it should show tiny air pockets."
       tr: "Unları, tuzu, şekeri, mayayı, sütü ve tereyağını 12 dakika yoğurun. Hamuru kestiğinizde içinde minik hava gözenekleri görünmeli."
       de: "Beide Mehle, Salz, Zucker, Hefe, Milch und Butter 12 Minuten kneten. Beim Aufschneiden soll der Teig kleine Luftblasen zeigen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Lay a damp towel over the bowl and allow 90 min at room temperature for the dough to double."
       tr: "Kabın üzerine nemli bez örtün, hamuru oda sıcaklığında iki katına çıkana kadar 90 dakika bekletin."
       de: "Mit einem feuchten Tuch bedeckt bei Raumtemperatur 90 Minuten aufs Doppelte aufgehen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Halve it and roll 70 cm ropes, thick in the middle and thin at the ends. Lay one across the other to form a cross."
       tr: "İkiye bölüp ortası kalın, uçları ince 70 cm'lik fitiller yapın. Artı oluşturacak şekilde üst üste koyun."
       de: "Halbieren und zu 70 cm langen Strängen rollen, in der Mitte dick, an den Enden dünn. Über Kreuz aufeinanderlegen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Swap the ends of the lower rope over the top, then those of the other. Keep alternating to the tips and tuck them under."
       tr: "Alttaki fitilin uçlarını üstten çaprazlayarak yer değiştirin, sonra diğerininkileri. Sonuna kadar sırayla örüp uçları alta kıvırın."
       de: "Die Enden des unteren Strangs über Kreuz auf die Gegenseite legen, dann die des anderen. Abwechselnd fertig flechten und die Spitzen unterschlagen."
-    - ingredientIds: [egg]
+    - id: 5
+      ingredientIds: [egg]
       en: "Rest on a lined sheet for 30 min and heat the oven to 200 °C. Paint with egg, let it dry briefly and paint again for a deep shine."
       tr: "Kâğıt serili tepside 30 dakika dinlendirin, fırını 200 °C'ye ısıtın. Yumurta sürün, biraz kuruyunca parlaması için bir kat daha sürün."
       de: "Auf einem belegten Blech 30 Minuten ruhen lassen, den Ofen auf 200 °C vorheizen. Mit Ei bestreichen, kurz antrocknen lassen und nochmals bestreichen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake in the lower half of the oven for 38 min, until golden brown and hollow-sounding underneath. Cool on a rack."
       tr: "Fırının alt yarısında, kızarıp altından kof ses gelene kadar 38 dakika pişirin. Tel üzerinde soğutun."
       de: "In der unteren Ofenhälfte 38 Minuten backen, bis der Zopf goldbraun ist und hohl klingt. Auf einem Gitter auskühlen lassen."
@@ -411,23 +468,28 @@
     - { amount: 1.75, unit: tsp, foodId: salt }
     - { amount: 40, unit: g, foodId: rye_flour, preparationIds: [for_shaping] }
   steps:
-    - ingredientIds: [bread_flour, whole_wheat_flour, fresh_yeast, water, salt]
+    - id: 1
+      ingredientIds: [bread_flour, whole_wheat_flour, fresh_yeast, water, salt]
       en: "Work the bread flour, whole wheat flour, yeast, cold water and salt in a mixer for 12 min, until the very soft dough pulls long strands."
       tr: "Ekmeklik unu, tam buğday ununu, mayayı, soğuk suyu ve tuzu mikserde, çok yumuşak hamur sünerek uzayana kadar 12 dakika yoğurun."
       de: "Weizenmehl, Vollkornmehl, Hefe, kaltes Wasser und Salz in der Maschine 12 Minuten kneten, bis der sehr weiche Teig lange Fäden zieht."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Transfer to a rectangular lidded tub. Leave out for 60 min, fold once like a letter, then refrigerate for 16 hours."
       tr: "Kapaklı dikdörtgen bir kaba alın. Dışarıda 60 dakika bekletin, zarf gibi bir kez katlayıp 16 saat buzdolabına kaldırın."
       de: "In eine eckige Dose mit Deckel geben. 60 Minuten anspringen lassen, einmal wie einen Brief falten und 16 Stunden in den Kühlschrank stellen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Let the tub warm up on the counter for 60 min. Toward the end, heat the oven to 250 °C with a shallow pan of water inside."
       tr: "Kabı tezgâhta 60 dakika oda sıcaklığına getirin. Sürenin sonuna doğru fırını, içinde su dolu sığ bir tepsiyle 250 °C'ye ısıtın."
       de: "Den Teig 60 Minuten Raumtemperatur annehmen lassen. Gegen Ende den Ofen mit einer flachen Schale Wasser auf 250 °C vorheizen."
-    - ingredientIds: [rye_flour]
+    - id: 4
+      ingredientIds: [rye_flour]
       en: "Slide the dough onto the rye flour without deflating it. Halve lengthwise, coat in flour and twist each piece like a wrung towel on a lined sheet."
       tr: "Hamuru söndürmeden çavdar ununun üzerine kaydırın. Boyuna ikiye kesip una bulayın, kâğıt serili tepside çamaşır sıkar gibi burun."
       de: "Den Teig auf das Roggenmehl gleiten lassen, nicht kneten. Längs halbieren, im Mehl wenden und auf einem belegten Blech mehrmals in sich verdrehen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake at once for 10 min. Take out the water, set 220 °C and give the loaves 18 min more, until the ridges are dark and hard. Let cool."
       tr: "Bekletmeden 10 dakika pişirin. Suyu çıkarıp ısıyı 220 °C'ye getirin, kıvrımlar koyulaşıp sertleşene kadar 18 dakika daha pişirin. Soğutun."
       de: "Sofort 10 Minuten backen. Das Wasser herausnehmen und bei 220 °C noch 18 Minuten backen, bis die Grate dunkel und hart sind. Abkühlen lassen."
@@ -448,27 +510,33 @@
     - { amount: 1.5, unit: tsp, foodId: salt, group: dough }
     - { amount: 25, unit: g, foodId: bread_flour, preparationIds: [for_dusting], group: shaping }
   steps:
-    - ingredientIds: [bread_flour.starter, water.starter, fresh_yeast.starter]
+    - id: 1
+      ingredientIds: [bread_flour.starter, water.starter, fresh_yeast.starter]
       en: "For the poolish, whisk the flour, water and yeast. Cover and keep in a cool room for 12 hours, until frothy and about to sink."
       tr: "Ön maya için unu, suyu ve mayayı çırpın. Üzerini örtüp serin bir odada, köpürüp çökmeye yüz tutana kadar 12 saat bekletin."
       de: "Für den Poolish Mehl, Wasser und Hefe verrühren. Abgedeckt in einem kühlen Raum 12 Stunden reifen lassen, bis er blasig ist und fast einfällt."
-    - ingredientIds: [bread_flour.dough, water.dough, fresh_yeast.dough, salt]
+    - id: 2
+      ingredientIds: [bread_flour.dough, water.dough, fresh_yeast.dough, salt]
       en: "Knead the poolish with the flour, water, yeast and salt for 6 min. Cover and ferment for 2 hours, folding twice, until airy."
       tr: "Ön mayayı un, su, maya ve tuzla 6 dakika yoğurun. Üzerini örtün, arada iki kez katlayarak kabarana kadar 2 saat mayalandırın."
       de: "Poolish mit Mehl, Wasser, Hefe und Salz 6 Minuten kneten. Zugedeckt 2 Stunden luftig aufgehen lassen, dabei zweimal falten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cut into 280 g pieces, roll each loosely into a cylinder and let relax under a cloth for 20 min."
       tr: "280 g'lık parçalara bölün, her birini gevşekçe rulo yapıp bez altında 20 dakika dinlendirin."
       de: "In Stücke von 280 g teilen, locker zu Zylindern rollen und unter einem Tuch 20 Minuten entspannen lassen."
-    - ingredientIds: [bread_flour.shaping]
+    - id: 4
+      ingredientIds: [bread_flour.shaping]
       en: "Fold each lengthwise, seal with the heel of your hand and roll to 36 cm. Proof between pleats of a floured linen towel for 45 min."
       tr: "Her parçayı boyuna katlayın, avuç dibiyle kapatıp 36 cm'ye uzatın. Unlanmış keten bezin kıvrımları arasında 45 dakika mayalandırın."
       de: "Jedes Stück längs einschlagen, mit dem Handballen verschließen und auf 36 cm rollen. In den Falten eines bemehlten Leinentuchs 45 Minuten gehen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Meanwhile, heat an upturned baking sheet in the oven at 250 °C, with a roasting pan of boiling water on the bottom rack."
       tr: "Bu arada ters çevrilmiş bir tepsiyi 250 °C fırında kızdırın; en alt rafa kaynar su dolu bir kap koyun."
       de: "Inzwischen ein umgedrehtes Blech im Ofen auf 250 °C aufheizen und eine Fettpfanne mit kochendem Wasser ganz unten einschieben."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Roll the loaves onto parchment and make long, overlapping cuts. Bake on the hot sheet for 22 min, until deep gold, removing the water halfway."
       tr: "Bagetleri pişirme kâğıdına alıp birbirine binen uzun kesikler atın. Kızgın tepside, yarı sürede suyu çıkararak iyice kızarana kadar 22 dakika pişirin."
       de: "Auf Backpapier rollen und mit langen, überlappenden Schnitten einritzen. Auf dem heißen Blech 22 Minuten goldbraun backen; zur Halbzeit das Wasser entfernen."
@@ -489,23 +557,28 @@
     - { amount: 175, unit: g, foodId: butter, preparationIds: [cubed], group: dough }
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: brushing }
   steps:
-    - ingredientIds: [bread_flour, sugar, instant_yeast, salt, egg.dough, milk]
+    - id: 1
+      ingredientIds: [bread_flour, sugar, instant_yeast, salt, egg.dough, milk]
       en: "In a stand mixer, knead the flour, sugar, yeast, salt, cold eggs and milk for 10 min, until firm and elastic."
       tr: "Unu, şekeri, mayayı, tuzu, soğuk yumurtaları ve sütü hamur makinesinde, diri ve esnek olana kadar 10 dakika yoğurun."
       de: "Mehl, Zucker, Hefe, Salz, kalte Eier und Milch in der Küchenmaschine 10 Minuten zu einem festen, elastischen Teig kneten."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Feed in the cool but pliable butter cube by cube. Keep kneading for 15 min, until the dough is glossy and slaps the sides of the bowl."
       tr: "Serin ama ezilebilir kıvamdaki tereyağını küp küp ekleyin. Hamur parlayıp kabın kenarlarından ayrılana kadar 15 dakika daha yoğurun."
       de: "Die kühle, aber formbare Butter Würfel für Würfel zugeben. 15 Minuten weiterkneten, bis der Teig glänzt und sich von der Schüssel löst."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Let rise, covered, for 60 min. Press flat, wrap well and refrigerate for 12 hours to firm up the butter."
       tr: "Üstü kapalı 60 dakika mayalandırın. Bastırıp havasını alın, iyice sarın ve tereyağı sertleşsin diye 12 saat buzdolabında tutun."
       de: "Abgedeckt 60 Minuten gehen lassen. Flach drücken, gut verpacken und 12 Stunden kühlen, damit die Butter fest wird."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll the cold dough into 8 tight balls and stagger them in a lined 25 cm loaf pan. Cover and proof for 2 hours, until they fill it."
       tr: "Soğuk hamurdan 8 sıkı top yapın, kâğıt serili 25 cm'lik baton kalıba zikzak dizin. Örtüp kalıbı doldurana kadar 2 saat kabartın."
       de: "Aus dem kalten Teig 8 straffe Kugeln formen und versetzt in eine ausgelegte Kastenform (25 cm) setzen. Zugedeckt 2 Stunden gehen lassen, bis sie die Form füllen."
-    - ingredientIds: [egg.brushing]
+    - id: 5
+      ingredientIds: [egg.brushing]
       en: "Heat the oven to 175 °C. Glaze lightly with egg and bake for 32 min, until mahogany brown. Lift out and cool for 45 min."
       tr: "Fırını 175 °C'ye ısıtın. İnce bir kat yumurta sürüp kızıl kahve olana kadar 32 dakika pişirin. Kalıptan alıp 45 dakika soğutun."
       de: "Den Ofen auf 175 °C vorheizen. Dünn mit Ei bestreichen und 32 Minuten mahagonibraun backen. Herausheben und 45 Minuten abkühlen lassen."
@@ -527,27 +600,33 @@
     - { amount: 1, unit: tbsp, foodId: olive_oil, group: shaping }
     - { amount: 50, unit: g, foodId: semolina_flour, group: shaping }
   steps:
-    - ingredientIds: [bread_flour.starter, water.starter, instant_yeast.starter]
+    - id: 1
+      ingredientIds: [bread_flour.starter, water.starter, instant_yeast.starter]
       en: "Make the biga: rub the flour, water and yeast into a rough, stiff lump. Cover and leave somewhere cool for 14 hours."
       tr: "Biga için unu, suyu ve mayayı kabaca karıştırıp sert bir hamur yapın. Örtüp serin bir yerde 14 saat bekletin."
       de: "Für die Biga Mehl, Wasser und Hefe grob zu einem festen Klumpen vermengen. Zugedeckt 14 Stunden an einen kühlen Ort stellen."
-    - ingredientIds: [bread_flour.dough, instant_yeast.dough, salt, water.dough]
+    - id: 2
+      ingredientIds: [bread_flour.dough, instant_yeast.dough, salt, water.dough]
       en: "Tear the biga into a mixer bowl with the flour, yeast and salt. Beat for 14 min, trickling in the water, until slack, shiny and stretchy."
       tr: "Bigayı parçalayıp un, maya ve tuzla mikser kabına alın. Suyu azar azar ekleyerek cıvık, parlak ve esnek olana kadar 14 dakika yoğurun."
       de: "Biga zerzupfen und mit Mehl, Hefe und Salz in die Maschine geben. 14 Minuten kneten, das Wasser schluckweise zugießen, bis der Teig weich, glänzend und dehnbar ist."
-    - ingredientIds: [olive_oil]
+    - id: 3
+      ingredientIds: [olive_oil]
       en: "Coat a wide container with the oil and pour in the dough. Cover for 2 hours, folding it twice early on, until large bubbles show."
       tr: "Geniş bir kabı zeytinyağıyla yağlayıp hamuru dökün. Kapatın, başlarda iki kez katlayarak iri kabarcıklar oluşana kadar 2 saat bekletin."
       de: "Eine weite Wanne mit dem Öl ausstreichen und den Teig hineingeben. Abgedeckt 2 Stunden gehen lassen, anfangs zweimal falten, bis er große Blasen wirft."
-    - ingredientIds: [semolina_flour]
+    - id: 4
+      ingredientIds: [semolina_flour]
       en: "Invert onto a thick bed of semolina flour and cut in half. Ease each slab to 28 cm on parchment, without pressing, and rest covered for 40 min."
       tr: "Bol irmik ununun üzerine ters çevirip ikiye kesin. Parçaları bastırmadan pişirme kâğıdında 28 cm'ye uzatın, örtüp 40 dakika dinlendirin."
       de: "Auf reichlich Hartweizenmehl stürzen und halbieren. Die Stücke ohne Druck auf Backpapier auf 28 cm ziehen und abgedeckt 40 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Meanwhile, bring the oven and a baking stone to 240 °C, adding a small pan of water to make steam."
       tr: "Bu arada fırını pişirme taşıyla birlikte 240 °C'ye getirin; buhar için içine küçük bir kap su koyun."
       de: "Inzwischen den Ofen samt Backstein auf 240 °C bringen und für Dampf eine kleine Schale Wasser hineinstellen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Slide the loaves in uncut and bake for 24 min, until golden and very light for their size. Cool for 30 min before tearing."
       tr: "Ekmekleri çizmeden taşa kaydırın; kızarıp iyice hafifleyene kadar 24 dakika pişirin. Bölmeden önce 30 dakika soğutun."
       de: "Ohne Einschnitt einschießen und 24 Minuten backen, bis die Brote goldbraun und auffallend leicht sind. 30 Minuten abkühlen lassen."
@@ -570,23 +649,28 @@
     - { amount: 2, unit: piece, foodId: rosemary_sprig, preparationIds: [leaves_picked], group: topping }
     - { amount: 1, unit: tsp, foodId: flaky_salt, group: topping }
   steps:
-    - ingredientIds: [bread_flour, water.dough, instant_yeast, honey, salt]
+    - id: 1
+      ingredientIds: [bread_flour, water.dough, instant_yeast, honey, salt]
       en: "Beat the flour, water, yeast, honey and salt with a cupped hand for 5 min, until the sticky dough starts to resist."
       tr: "Unu, suyu, mayayı, balı ve tuzu, yapışkan hamur direnç kazanana kadar elinizle çarparak 5 dakika karıştırın."
       de: "Mehl, Wasser, Hefe, Honig und Salz mit der hohlen Hand 5 Minuten schlagen, bis der klebrige Teig Widerstand leistet."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover for 2 hours, until billowy, lifting the edges over the center a few times as it rises."
       tr: "Üzerini örtün, arada birkaç kez kenarlarını ortaya katlayarak puf puf olana kadar 2 saat mayalandırın."
       de: "Abgedeckt 2 Stunden wolkig aufgehen lassen und dabei die Ränder einige Male zur Mitte schlagen."
-    - ingredientIds: [olive_oil.pan]
+    - id: 3
+      ingredientIds: [olive_oil.pan]
       en: "Spread the oil in a 25 × 35 cm metal pan, turn the dough in it and nudge it toward the corners. Leave for 60 min, until it fills the pan."
       tr: "Zeytinyağını 25 × 35 cm'lik metal tepsiye yayın, hamuru yağda çevirip köşelere doğru açın. Tepsiyi kaplayana kadar 60 dakika bekletin."
       de: "Das Öl in einer Metallform (25 × 35 cm) verteilen, den Teig darin wenden und zu den Ecken drücken. 60 Minuten gehen lassen, bis er die Form ausfüllt."
-    - ingredientIds: [olive_oil.topping, water.topping, rosemary_sprig, flaky_salt]
+    - id: 4
+      ingredientIds: [olive_oil.topping, water.topping, rosemary_sprig, flaky_salt]
       en: "Heat the oven to 230 °C. Whisk the oil, water and rosemary, pour over and dimple the dough right down to the pan. Scatter with flaky salt."
       tr: "Fırını 230 °C'ye ısıtın. Yağı, suyu ve biberiyeyi çırpıp hamura dökün; parmaklarınızla tabana kadar çukurlar açın. Pul deniz tuzunu serpin."
       de: "Den Ofen auf 230 °C vorheizen. Öl, Wasser und Rosmarin verquirlen, darübergießen und mit den Fingern Mulden bis zum Boden drücken. Mit Salzflocken bestreuen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake low in the oven for 22 min, until golden above and fried crisp below. Move straight to a rack so the base does not steam."
       tr: "Alt rafta, üstü kızarıp altı çıtırlaşana kadar 22 dakika pişirin. Tabanı terlemesin diye hemen tele alın."
       de: "Unten im Ofen 22 Minuten backen, bis sie oben golden und unten kross ist. Gleich auf ein Gitter heben, damit der Boden nicht schwitzt."
@@ -605,23 +689,28 @@
     - { amount: 25, unit: g, foodId: butter, preparationIds: [cold] }
     - { amount: 400, unit: ml, foodId: buttermilk }
   steps:
-    - ingredientIds: [flour, baking_soda, whole_wheat_flour, salt, butter]
+    - id: 1
+      ingredientIds: [flour, baking_soda, whole_wheat_flour, salt, butter]
       en: "Have the oven ready at 220 °C. Sift the white flour with the baking soda, add the whole wheat flour and salt, and rub in the butter."
       tr: "Fırını önceden 220 °C'ye ısıtın. Beyaz unu karbonatla eleyin, tam buğday ununu ve tuzu ekleyip tereyağını ovalayarak yedirin."
       de: "Zuerst den Ofen auf 220 °C vorheizen. Helles Mehl mit Natron sieben, Vollkornmehl und Salz zugeben und alles mit der Butter verreiben."
-    - ingredientIds: [buttermilk]
+    - id: 2
+      ingredientIds: [buttermilk]
       en: "Pour in the buttermilk and stir with spread fingers just until a soft dough forms. Do not knead; the soda is already working."
       tr: "Yayık altı suyunu döküp açık parmaklarla, yumuşak bir hamur oluşana kadar karıştırın. Yoğurmayın; karbonat hemen etkisini gösterir."
       de: "Buttermilch zugießen und mit gespreizten Fingern gerade eben zu einem weichen Teig mischen. Nicht kneten; das Natron wirkt sofort."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pat into a round 4 cm high on a lined sheet. Cut a cross halfway through it and prick each quarter."
       tr: "Kâğıt serili tepside 4 cm yüksekliğinde yuvarlak şekil verin. Yarı derinliğe kadar artı şeklinde kesin, her çeyreği bıçağın ucuyla delin."
       de: "Auf einem Blech mit Backpapier zu einem 4 cm hohen Laib klopfen. Bis zur Hälfte kreuzweise einschneiden und jedes Viertel einstechen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 15 min, then at 200 °C for 25 min, until the bottom of the cross looks dry."
       tr: "15 dakika pişirin, ardından 200 °C'de kesiğin dibi kuruyana kadar 25 dakika daha pişirin."
       de: "15 Minuten backen, dann bei 200 °C weitere 25 Minuten, bis der Einschnitt auch in der Tiefe trocken ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wrap in a dish towel for 30 min to soften the crust. It is best eaten freshly baked."
       tr: "Kabuğunun yumuşaması için 30 dakika mutfak bezine sarın. En güzeli taze taze yemektir."
       de: "Für eine weichere Kruste 30 Minuten in ein Küchentuch wickeln. Am besten ganz frisch essen."
@@ -643,19 +732,23 @@
     - { amount: 0.5, unit: tsp, foodId: baking_soda }
     - { amount: 1, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [cornmeal, buttermilk]
+    - id: 1
+      ingredientIds: [cornmeal, buttermilk]
       en: "Heat the oven to 220 °C with a 25 cm cast-iron skillet in it. Soak the cornmeal in the buttermilk for 15 min to take away its grittiness."
       tr: "Fırını, içinde 25 cm'lik döküm tavayla 220 °C'ye ısıtın. Mısır ununu, taneleri yumuşasın diye yayık altı suyunda 15 dakika bekletin."
       de: "Den Ofen mit einer Gusseisenpfanne (25 cm) auf 220 °C vorheizen. Maismehl 15 Minuten in der Buttermilch quellen lassen, damit es nicht sandig bleibt."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Swirl the butter in the hot skillet until it foams. Whisk most of it into the cornmeal, leaving a generous film, and return the pan to the oven."
       tr: "Tereyağını kızgın tavada köpürene kadar gezdirin. Tavada kalınca bir kat bırakıp gerisini mısır ununa karıştırın, tavayı fırına geri koyun."
       de: "Butter in der heißen Pfanne aufschäumen lassen. Bis auf einen dicken Film unter das Maismehl rühren und die Pfanne zurück in den Ofen stellen."
-    - ingredientIds: [egg, flour, sugar, baking_powder, baking_soda, salt]
+    - id: 3
+      ingredientIds: [egg, flour, sugar, baking_powder, baking_soda, salt]
       en: "Quickly whisk in the eggs, followed by the flour, sugar, baking powder, baking soda and salt."
       tr: "Yumurtaları, ardından unu, şekeri, kabartma tozunu, karbonatı ve tuzu hızlıca çırparak ekleyin."
       de: "Zügig die Eier unterschlagen, danach Mehl, Zucker, Backpulver, Natron und Salz."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour the batter into the skillet; it should sizzle. Bake for 20 min, until the edge is brown and shrinks from the pan. Serve warm in wedges."
       tr: "Harcı tavaya dökün; cızırdamalı. Kenarları kızarıp tavadan ayrılana kadar 20 dakika pişirin. Üçgen dilimleyip ılık servis edin."
       de: "Den Teig in die Pfanne gießen; es muss zischen. 20 Minuten backen, bis sich der braune Rand löst. In Stücke schneiden und warm servieren."
@@ -677,27 +770,33 @@
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: topping }
     - { amount: 1, unit: tbsp, foodId: sesame_seed, group: topping }
   steps:
-    - ingredientIds: [water, egg.dough, neutral_oil, honey, bread_flour, instant_yeast, salt]
+    - id: 1
+      ingredientIds: [water, egg.dough, neutral_oil, honey, bread_flour, instant_yeast, salt]
       en: "Whisk the water, eggs, oil and honey, then add the flour, yeast and salt. Knead for 10 min to a fairly firm dough that will hold a braid."
       tr: "Suyu, yumurtaları, yağı ve balı çırpın; unu, mayayı ve tuzu ekleyin. Örgüyü tutacak kadar diri bir hamur olana dek 10 dakika yoğurun."
       de: "Wasser, Eier, Öl und Honig verquirlen, Mehl, Hefe und Salz zugeben. 10 Minuten zu einem eher festen Teig kneten, der sich gut flechten lässt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Keep it covered and out of drafts for 90 min, until doubled in bulk."
       tr: "Üzerini örtüp hava akımı olmayan bir yerde, hacmi ikiye katlanana kadar 90 dakika mayalandırın."
       de: "Zugedeckt und vor Zugluft geschützt 90 Minuten gehen lassen, bis sich das Volumen verdoppelt hat."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Divide into quarters. Flatten each, roll it up tightly and stretch to a 40 cm strand. Pinch the strands together at the top."
       tr: "Dörde bölün. Her parçayı yassıltıp sıkıca sarın ve 40 cm'lik fitil yapın. Fitilleri üst uçlarından birleştirin."
       de: "Vierteln, jedes Stück flach drücken, eng aufrollen und zu einem 40 cm langen Strang formen. Die Stränge oben zusammendrücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Weave the right-hand strand over, under and over its neighbors; repeat to the end. Proof covered on a lined sheet for 70 min, until a dent lingers."
       tr: "En sağdaki fitili diğerlerinin bir üstünden, bir altından geçirin; sonuna kadar tekrarlayın. Kâğıtlı tepside örtülü, parmak izi kalana dek 70 dakika bekletin."
       de: "Stets den rechten Strang über, unter und über die anderen führen. Auf einem belegten Blech abgedeckt 70 Minuten gehen lassen, bis eine Druckstelle bleibt."
-    - ingredientIds: [egg.topping, sesame_seed]
+    - id: 5
+      ingredientIds: [egg.topping, sesame_seed]
       en: "Heat the oven to 180 °C. Brush egg into every crease, sprinkle with sesame and bake for 32 min, until even the seams are colored."
       tr: "Fırını 180 °C'ye ısıtın. Yumurtayı bütün kıvrımlara sürün, susam serpin ve örgü araları da renk alana kadar 32 dakika pişirin."
       de: "Den Ofen auf 180 °C vorheizen. Bis in die Fugen mit Ei bestreichen, mit Sesam bestreuen und 32 Minuten backen, bis auch die Nahtstellen Farbe haben."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Cool for 50 min, then pull apart or slice."
       tr: "50 dakika soğuttuktan sonra elle bölün ya da dilimleyin."
       de: "50 Minuten abkühlen lassen, dann brechen oder aufschneiden."
@@ -716,23 +815,28 @@
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 1, unit: tsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [fresh_yeast, water, sugar, bread_flour, salt]
+    - id: 1
+      ingredientIds: [fresh_yeast, water, sugar, bread_flour, salt]
       en: "Dissolve the yeast in the water with the sugar. Add the flour and salt and knead hard for 15 min; the cottony crumb depends on it."
       tr: "Mayayı şekerle birlikte suda eritin. Unu ve tuzu ekleyip 15 dakika kuvvetlice yoğurun; içinin pamuk gibi olması buna bağlıdır."
       de: "Hefe mit dem Zucker im Wasser auflösen. Mehl und Salz zugeben und 15 Minuten kräftig kneten; nur so wird die Krume watteweich."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover and let double for 50 min. Punch down, divide into 420 g balls and rest them for 15 min."
       tr: "Üzerini örtüp iki katına çıkana kadar 50 dakika mayalandırın. Havasını alın, 420 g'lık bezelere ayırıp 15 dakika dinlendirin."
       de: "Zugedeckt 50 Minuten aufs Doppelte gehen lassen. Zusammendrücken, in Kugeln von 420 g teilen und 15 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Flatten each ball and roll it into a plump 28 cm loaf with pointed ends. Let rise under a cloth on a lined sheet for 45 min, until very light."
       tr: "Her bezeyi yassıltıp ortası tombul, uçları sivri 28 cm'lik somun biçiminde sarın. Kâğıtlı tepside bez altında iyice kabarana kadar 45 dakika bekletin."
       de: "Jede Kugel flach drücken und zu einem bauchigen, 28 cm langen Laib mit Spitzen rollen. Auf belegtem Blech unter einem Tuch 45 Minuten gut aufgehen lassen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oven to 240 °C with a metal bowl of water in it. Slit each loaf end to end with a slanted blade and run the oil along the cut so it opens."
       tr: "Fırını, içinde su dolu metal bir kapla 240 °C'ye ısıtın. Somunları yatık tuttuğunuz jiletle boydan boya çizin, açılması için kesiğe yağı gezdirin."
       de: "Den Ofen mit einer Metallschale Wasser auf 240 °C vorheizen. Die Laibe mit flacher Klinge längs einschneiden und das Öl in den Schnitt träufeln, damit er aufspringt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 10 min in the steam, then without the bowl at 210 °C for 15 min, until the thin crust is golden and crackly. Cool uncovered."
       tr: "Buharda 10 dakika, sonra kabı çıkarıp 210 °C'de ince kabuğu kızarıp çıtırdayana kadar 15 dakika pişirin. Üstünü örtmeden soğutun."
       de: "10 Minuten im Dampf backen, dann ohne Schale bei 210 °C noch 15 Minuten, bis die dünne Kruste golden und splittrig ist. Offen abkühlen lassen."
@@ -751,23 +855,28 @@
     - { amount: 100, unit: g, foodId: yogurt, group: dough }
     - { amount: 25, unit: g, foodId: butter, preparationIds: [for_greasing], group: pan }
   steps:
-    - ingredientIds: [cornmeal, salt, butter.dough, water]
+    - id: 1
+      ingredientIds: [cornmeal, salt, butter.dough, water]
       en: "Put the cornmeal, salt and butter in a bowl and scald with the boiling water, stirring with a wooden spoon. Cover for 20 min to swell."
       tr: "Mısır ununu, tuzu ve tereyağını bir kaba alın; tahta kaşıkla karıştırarak kaynar suyla haşlayın. Kapatıp 20 dakika şişmeye bırakın."
       de: "Maismehl, Salz und Butter in einer Schüssel unter Rühren mit dem kochenden Wasser überbrühen. Zugedeckt 20 Minuten quellen lassen."
-    - ingredientIds: [yogurt]
+    - id: 2
+      ingredientIds: [yogurt]
       en: "Heat the oven to 210 °C. Add the yogurt and squeeze the mixture through your fingers for 4 min, until it is like soft, wet clay."
       tr: "Fırını 210 °C'ye ısıtın. Yoğurdu ekleyin, hamuru yumuşak ve ıslak bir kıvam alana kadar 4 dakika mıncıklayarak yoğurun."
       de: "Den Ofen auf 210 °C vorheizen. Joghurt zugeben und die Masse 4 Minuten durchkneten, bis sie sich wie weicher, feuchter Ton anfühlt."
-    - ingredientIds: [butter.pan]
+    - id: 3
+      ingredientIds: [butter.pan]
       en: "Butter a 28 cm round pan thickly. Pat the dough in about 2 cm deep, polish the top with a wet palm and mark out wedges."
       tr: "28 cm'lik yuvarlak tepsiyi bolca yağlayın. Hamuru yaklaşık 2 cm kalınlığında yayın, üstünü ıslak elle sıvazlayıp dilim yerlerini çizin."
       de: "Eine runde Form (28 cm) dick buttern. Den Teig etwa 2 cm hoch hineindrücken, mit nasser Hand glätten und Stücke markieren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 45 min, until the surface cracks and the rim is brown. This bread is unleavened and meant to be dense."
       tr: "Üstü çatlayıp kenarları kızarana kadar 45 dakika pişirin. Bu ekmek mayasızdır, sıkı dokulu olur."
       de: "45 Minuten backen, bis die Oberfläche reißt und der Rand braun ist. Das Brot kommt ohne Triebmittel aus und bleibt kompakt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Rest it under a cloth for 20 min before breaking it along the marks."
       tr: "Bez altında 20 dakika dinlendirdikten sonra çizgilerden bölün."
       de: "Unter einem Tuch 20 Minuten ruhen lassen und an den Markierungen brechen."

@@ -16,19 +16,23 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil }
     - { amount: 6, unit: tbsp, foodId: maple_syrup, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [flour, sugar, baking_powder, baking_soda, salt]
+    - id: 1
+      ingredientIds: [flour, sugar, baking_powder, baking_soda, salt]
       en: "Whisk the flour, sugar, baking powder, soda and salt thoroughly now, so the batter needs little stirring later."
       tr: "Unu, şekeri, kabartma tozunu, karbonatı ve tuzu baştan iyice harmanlayın; böylece hamuru az karıştırmanız yeter."
       de: "Mehl, Zucker, Backpulver, Natron und Salz gründlich mischen, damit der Teig später kaum gerührt werden muss."
-    - ingredientIds: [buttermilk, egg, butter]
+    - id: 2
+      ingredientIds: [buttermilk, egg, butter]
       en: "Beat the buttermilk, eggs and butter and stir into the flour, leaving it lumpy. Let it sit for 10 min to thicken and bubble."
       tr: "Yayık altı suyunu, yumurtaları ve tereyağını çırpıp una katın; pütürlü kalsın. Koyulaşıp kabarcıklanması için 10 dakika bekletin."
       de: "Buttermilch, Eier und Butter verquirlen und nur grob unters Mehl rühren. 10 Minuten stehen lassen, bis der Teig dick und blasig ist."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Film a griddle with oil over medium heat. Ladle on 11 cm rounds and cook for 2 min, until bubbles burst and the edges look matte."
       tr: "Orta ateşteki tavayı ince bir kat yağlayın. Kepçeyle 11 cm'lik yuvarlaklar dökün; kabarcıklar patlayıp kenarlar matlaşana kadar 2 dakika pişirin."
       de: "Eine Pfanne bei mittlerer Hitze hauchdünn ölen. Kreise von 11 cm hineingeben und 2 Minuten backen, bis die Bläschen platzen und der Rand matt ist."
-    - ingredientIds: [maple_syrup]
+    - id: 4
+      ingredientIds: [maple_syrup]
       en: "Flip once, never pressing down, and cook for 90 seconds, until golden. Stack as you finish each batch and serve with maple syrup."
       tr: "Bir kez çevirin, hiç bastırmadan kızarana kadar 90 saniye pişirin. Pişenleri üst üste dizip akçaağaç şurubuyla servis edin."
       de: "Einmal wenden, nicht andrücken, und in 90 Sekunden goldbraun backen. Die fertigen Pancakes stapeln und mit Ahornsirup servieren."
@@ -49,19 +53,23 @@
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
     - { amount: 15, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [egg, milk, flour, sugar, salt]
+    - id: 1
+      ingredientIds: [egg, milk, flour, sugar, salt]
       en: "Whirl the eggs, milk, flour, sugar and salt in a blender for 20 seconds, until thin and perfectly smooth."
       tr: "Yumurtaları, sütü, unu, şekeri ve tuzu blenderda akışkan ve pürüzsüz olana kadar 20 saniye çekin."
       de: "Eier, Milch, Mehl, Zucker und Salz im Mixer 20 Sekunden zu einem dünnen, völlig glatten Teig mixen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Rest the batter for 20 min while a 26 cm cast-iron skillet heats with the oven to 220 °C. Leave plenty of headroom above it."
       tr: "26 cm'lik döküm tava fırınla birlikte 220 °C'ye ısınırken hamuru 20 dakika dinlendirin. Tavanın üstünde kabarma payı bırakın."
       de: "Den Teig 20 Minuten ruhen lassen und eine Gusseisenpfanne (26 cm) im Ofen auf 220 °C aufheizen. Darüber reichlich Platz lassen."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Drop the butter into the scorching pan and tilt to coat the sides. Pour the batter into the center and get it straight back in."
       tr: "Tereyağını kızgın tavaya atın, eğerek kenarlara yayın. Hamuru ortasına döküp tavayı hemen fırına geri koyun."
       de: "Die Butter in die heiße Pfanne geben und bis an den Rand schwenken. Den Teig in die Mitte gießen und sofort zurück in den Ofen stellen."
-    - ingredientIds: [lemon_juice, powdered_sugar]
+    - id: 4
+      ingredientIds: [lemon_juice, powdered_sugar]
       en: "Bake undisturbed for 16 min, until the edges tower and brown. Splash with lemon, dust with powdered sugar and serve before it deflates."
       tr: "Kapağı açmadan, kenarlar yükselip kızarana kadar 16 dakika pişirin. Limon suyu gezdirin, pudra şekeri eleyip sönmeden servis edin."
       de: "Ungestört 16 Minuten backen, bis sich der Rand hoch auftürmt und bräunt. Mit Zitrone beträufeln, mit Puderzucker bestäuben und sofort servieren."
@@ -81,23 +89,28 @@
     - { amount: 15, unit: g, foodId: butter, group: frying }
     - { amount: 60, unit: g, foodId: sugar, group: to_serve }
   steps:
-    - ingredientIds: [flour, salt, egg, milk]
+    - id: 1
+      ingredientIds: [flour, salt, egg, milk]
       en: "Whisk the flour, salt and eggs with a splash of the milk to a thick, smooth paste, then thin it with the rest. That way no lumps form."
       tr: "Unu, tuzu ve yumurtaları sütün birazıyla koyu, pürüzsüz bir kıvama getirin; sonra kalan sütle açın. Böylece topaklanmaz."
       de: "Mehl, Salz und Eier mit einem Schuss Milch zu einer dicken, glatten Masse rühren, dann mit dem Rest verdünnen. So gibt es keine Klümpchen."
-    - ingredientIds: [butter.batter]
+    - id: 2
+      ingredientIds: [butter.batter]
       en: "Whisk in the melted butter and refrigerate for 60 min; rested batter spreads thinner and tears less."
       tr: "Eritilmiş tereyağını çırparak ekleyin, 60 dakika buzdolabında bekletin; dinlenen hamur daha ince yayılır ve yırtılmaz."
       de: "Die flüssige Butter einrühren und den Teig 60 Minuten kalt stellen; ausgeruht verläuft er dünner und reißt weniger."
-    - ingredientIds: [butter.frying]
+    - id: 3
+      ingredientIds: [butter.frying]
       en: "Rub a 24 cm pan with butter over medium-high heat. Lift it, add a small ladle of batter and roll your wrist to cover the base."
       tr: "24 cm'lik tavayı orta-yüksek ateşte tereyağıyla hafifçe yağlayın. Tavayı kaldırın, küçük bir kepçe hamur döküp çevirerek tabana yayın."
       de: "Eine Pfanne (24 cm) bei mittelstarker Hitze mit Butter ausreiben. Anheben, eine kleine Kelle Teig hineingeben und aus dem Handgelenk verteilen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cook for 60 seconds, until the lacy edge lifts, then turn for 20 seconds. Pile the crêpes on a plate to keep each other supple."
       tr: "Dantel gibi kenarları kalkana kadar 60 saniye, çevirip 20 saniye pişirin. Yumuşak kalmaları için krepleri tabakta üst üste koyun."
       de: "60 Sekunden backen, bis sich der feine Rand hebt, dann für 20 Sekunden wenden. Auf einem Teller stapeln, so bleiben die Crêpes geschmeidig."
-    - ingredientIds: [sugar]
+    - id: 5
+      ingredientIds: [sugar]
       en: "Sprinkle each with sugar and fold into quarters."
       tr: "Her krepe şeker serpip dörde katlayın."
       de: "Jede Crêpe mit Zucker bestreuen und zweimal zum Dreieck falten."
@@ -119,19 +132,23 @@
     - { amount: 140, unit: g, foodId: ham, preparationIds: [thinly_sliced], group: filling }
     - { foodId: black_pepper, preparationIds: [to_taste], group: filling }
   steps:
-    - ingredientIds: [buckwheat_flour, salt, egg.batter, water]
+    - id: 1
+      ingredientIds: [buckwheat_flour, salt, egg.batter, water]
       en: "Beat the buckwheat flour, salt, egg and water hard for 4 min, until bubbles rise to the surface. Cover and chill for 2 hours."
       tr: "Karabuğday ununu, tuzu, yumurtayı ve suyu yüzeye kabarcıklar çıkana kadar 4 dakika kuvvetle çırpın. Örtüp 2 saat soğutun."
       de: "Buchweizenmehl, Salz, Ei und Wasser 4 Minuten kräftig schlagen, bis Blasen aufsteigen. Zugedeckt 2 Stunden kühlen."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Butter a 30 cm pan over medium-high heat. Swirl in a ladle of batter, which should hiss and pit with holes, and cook for 90 seconds, until dry."
       tr: "30 cm'lik tavayı orta-yüksek ateşte yağlayın. Bir kepçe hamuru yayın; cızırdayıp delik delik olmalı. Üstü kuruyana kadar 90 saniye pişirin."
       de: "Eine Pfanne (30 cm) bei mittelstarker Hitze buttern. Eine Kelle Teig verteilen, er soll zischen und löchrig werden, und 90 Sekunden trocken backen."
-    - ingredientIds: [egg.filling, emmental, ham]
+    - id: 3
+      ingredientIds: [egg.filling, emmental, ham]
       en: "Reduce to medium. Crack an egg in the middle and spread the white outward so it cooks quickly. Surround the yolk with cheese and ham."
       tr: "Ateşi ortaya alın. Ortasına bir yumurta kırın, çabuk pişmesi için akını çevreye yayın. Sarının etrafına peynir ve jambon koyun."
       de: "Auf mittlere Hitze schalten. Ein Ei in die Mitte schlagen und das Eiweiß verstreichen, damit es rasch stockt. Käse und Schinken um das Eigelb legen."
-    - ingredientIds: [black_pepper]
+    - id: 4
+      ingredientIds: [black_pepper]
       en: "Fold in the sides to frame the yolk and cook for 3 min, until the white is set; the yolk stays runny. Pepper, serve and start the next."
       tr: "Kenarları sarı açıkta kalacak şekilde kare katlayın, ak pişene kadar 3 dakika tutun; sarı akışkan kalır. Karabiberle servis edip diğerine geçin."
       de: "Die Seiten zum Quadrat einschlagen und 3 Minuten backen, bis das Eiweiß fest ist; das Eigelb bleibt flüssig. Pfeffern, servieren und die nächste backen."
@@ -153,23 +170,28 @@
     - { amount: 50, unit: g, foodId: sugar }
     - { amount: 1, unit: tsp, foodId: ground_cinnamon }
   steps:
-    - ingredientIds: [flour, milk, egg_yolk]
+    - id: 1
+      ingredientIds: [flour, milk, egg_yolk]
       en: "Stir the flour, milk and yolks into a smooth batter and let the flour swell for 15 min."
       tr: "Unu, sütü ve yumurta sarılarını pürüzsüz olana kadar karıştırın; unun şişmesi için 15 dakika bekletin."
       de: "Mehl, Milch und Eigelbe zu einem glatten Teig verrühren und 15 Minuten quellen lassen."
-    - ingredientIds: [tart_apple]
+    - id: 2
+      ingredientIds: [tart_apple]
       en: "Meanwhile, peel and core the apples and cut rings 4 mm thin; thicker ones would still be hard when the pancake is done."
       tr: "Bu arada elmaları soyup ortalarını çıkarın, 4 mm'lik halkalar kesin; daha kalın olursa krep piştiğinde diri kalırlar."
       de: "Inzwischen die Äpfel schälen, das Kerngehäuse ausstechen und 4 mm dünne Ringe schneiden; dickere wären noch hart, wenn der Teig gar ist."
-    - ingredientIds: [egg_white, salt]
+    - id: 3
+      ingredientIds: [egg_white, salt]
       en: "Whip the whites and salt to soft peaks and fold them through the batter."
       tr: "Akları tuzla yumuşak köpük olana kadar çırpıp söndürmeden hamura katın."
       de: "Eiweiß mit Salz zu weichem Schnee schlagen und unter den Teig ziehen."
-    - ingredientIds: [ghee]
+    - id: 4
+      ingredientIds: [ghee]
       en: "For each pancake, melt some ghee in a 24 cm skillet over medium heat, pour in batter and lay apples on it. Cover for 4 min, until nearly set."
       tr: "Her krep için 24 cm'lik tavada orta ateşte biraz sadeyağ eritin, hamur döküp elmaları dizin. Kapağı kapalı, üstü tutana kadar 4 dakika pişirin."
       de: "Je Pfannkuchen etwas Butterschmalz bei mittlerer Hitze in einer Pfanne (24 cm) zerlassen, Teig eingießen und mit Äpfeln belegen. Zugedeckt 4 Minuten stocken lassen."
-    - ingredientIds: [sugar, ground_cinnamon]
+    - id: 5
+      ingredientIds: [sugar, ground_cinnamon]
       en: "Turn it with the help of a plate and brown the apple side for 3 min. Serve fruit side up, under plenty of sugar and cinnamon."
       tr: "Bir tabak yardımıyla çevirip elmalı yüzünü 3 dakika kızartın. Elmalar üstte olacak şekilde, bol şeker ve tarçınla servis edin."
       de: "Mithilfe eines Tellers wenden und die Apfelseite 3 Minuten bräunen. Mit den Äpfeln nach oben und reichlich Zimt und Zucker servieren."
@@ -193,19 +215,23 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil, preparationIds: [for_greasing] }
     - { amount: 20, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [butter, sugar, vanilla_sugar, egg]
+    - id: 1
+      ingredientIds: [butter, sugar, vanilla_sugar, egg]
       en: "Beat the butter with the sugar and vanilla sugar, add the eggs and carry on for 4 min, until pale yellow and airy."
       tr: "Tereyağını şeker ve şekerli vanilinle çırpın; yumurtaları ekleyip açık sarı ve kabarık olana kadar 4 dakika devam edin."
       de: "Butter mit Zucker und Vanillezucker verrühren, die Eier zugeben und 4 Minuten hellgelb und luftig schlagen."
-    - ingredientIds: [flour, baking_powder, salt, milk, sparkling_water]
+    - id: 2
+      ingredientIds: [flour, baking_powder, salt, milk, sparkling_water]
       en: "Mix in the flour, baking powder and salt along with the milk. Stir in the sparkling water last, briefly, to keep its fizz."
       tr: "Unu, kabartma tozunu ve tuzu sütle birlikte ekleyin. Maden suyunu, gazı kaçmasın diye en son ve kısaca karıştırın."
       de: "Mehl, Backpulver und Salz zusammen mit der Milch unterrühren. Zuletzt kurz das Mineralwasser einrühren, damit die Kohlensäure bleibt."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat a heart waffle iron to medium-high and oil both plates. Put a small ladle of batter in the center and close the lid gently."
       tr: "Kalpli waffle makinesini orta-yüksek ayarda ısıtıp iki yüzünü yağlayın. Ortasına küçük bir kepçe hamur koyun, kapağı yavaşça kapatın."
       de: "Ein Herzwaffeleisen auf mittlerer bis hoher Stufe vorheizen und ölen. Eine kleine Kelle Teig in die Mitte geben und sanft schließen."
-    - ingredientIds: [powdered_sugar]
+    - id: 4
+      ingredientIds: [powdered_sugar]
       en: "Bake each for 3 min, until the steam dies down. Lay them side by side on a rack, since stacking makes them limp, and dust with powdered sugar."
       tr: "Her birini buharı azalana kadar 3 dakika pişirin. Üst üste koyunca yumuşadıkları için tele yan yana dizin, pudra şekeri eleyin."
       de: "Jede Waffel 3 Minuten backen, bis kaum noch Dampf austritt. Nebeneinander auf ein Gitter legen, gestapelt werden sie weich, und mit Puderzucker bestäuben."
@@ -229,19 +255,23 @@
     - { amount: 30, unit: g, foodId: butter, preparationIds: [for_serving] }
     - { amount: 80, unit: g, foodId: sugar_beet_syrup, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [fresh_yeast, sugar, milk, starchy_potato]
+    - id: 1
+      ingredientIds: [fresh_yeast, sugar, milk, starchy_potato]
       en: "Dissolve the yeast and sugar in the milk in a big bowl. Grate the raw potatoes finely straight into it, before they can turn gray."
       tr: "Mayayı ve şekeri büyük bir kapta sütle eritin. Çiğ patatesleri, kararmamaları için doğrudan içine ince ince rendeleyin."
       de: "Hefe und Zucker in einer großen Schüssel in der Milch auflösen. Die rohen Kartoffeln direkt fein hineinreiben, damit sie nicht grau werden."
-    - ingredientIds: [flour, egg, salt, raisin]
+    - id: 2
+      ingredientIds: [flour, egg, salt, raisin]
       en: "Beat in the flour, eggs and salt until the thick batter blisters. Add the raisins and cover for 60 min, until doubled."
       tr: "Unu, yumurtaları ve tuzu, koyu hamur kabarcıklanana kadar çırpın. Üzümleri ekleyin, örtüp iki katı olana kadar 60 dakika bekletin."
       de: "Mehl, Eier und Salz unterschlagen, bis der zähe Teig Blasen wirft. Rosinen zugeben und zugedeckt 60 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Fry palm-size cakes, a finger thick, in the oil over medium-low heat for 5 min per side, until brown and the potato inside is cooked."
       tr: "Avuç büyüklüğünde, parmak kalınlığında parçaları yağda orta-kısık ateşte, kızarıp içindeki patates pişene kadar her yüzünü 5 dakika kızartın."
       de: "Handtellergroße, fingerdicke Küchlein im Öl bei mäßiger Hitze pro Seite 5 Minuten backen, bis sie braun und innen gar sind."
-    - ingredientIds: [butter, sugar_beet_syrup]
+    - id: 4
+      ingredientIds: [butter, sugar_beet_syrup]
       en: "Serve each batch hot, spread with butter and dark beet syrup."
       tr: "Pişenleri sıcak sıcak, tereyağı ve pancar pekmezi sürerek servis edin."
       de: "Heiß aus der Pfanne mit Butter und Zuckerrübensirup bestreichen."
@@ -263,23 +293,28 @@
     - { amount: 2, unit: tsp, foodId: vanilla_extract }
     - { amount: 180, unit: g, foodId: pearl_sugar }
   steps:
-    - ingredientIds: [bread_flour, instant_yeast, brown_sugar, salt, milk, egg]
+    - id: 1
+      ingredientIds: [bread_flour, instant_yeast, brown_sugar, salt, milk, egg]
       en: "These waffles start from a dough, not a batter. Knead the flour, yeast, brown sugar, salt, milk and eggs for 6 min, until springy."
       tr: "Bu waffle akışkan değil, yoğrulan bir hamurdan yapılır. Unu, mayayı, esmer şekeri, tuzu, sütü ve yumurtaları esneyene kadar 6 dakika yoğurun."
       de: "Diese Waffeln entstehen aus Hefeteig. Mehl, Hefe, braunen Zucker, Salz, Milch und Eier 6 Minuten elastisch kneten."
-    - ingredientIds: [butter, vanilla_extract]
+    - id: 2
+      ingredientIds: [butter, vanilla_extract]
       en: "Add the vanilla and the butter by the spoonful, mixing for 8 min, until absorbed. Cover the sticky dough for 75 min, until doubled."
       tr: "Vanilyayı ve kaşık kaşık tereyağını ekleyip hamur yağı alana kadar 8 dakika yoğurun. Yapışkan hamuru örtün, iki katı olana dek 75 dakika bekletin."
       de: "Vanille und löffelweise die Butter 8 Minuten einarbeiten, bis sie aufgenommen ist. Den klebrigen Teig abgedeckt 75 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [pearl_sugar]
+    - id: 3
+      ingredientIds: [pearl_sugar]
       en: "Fold in the pearl sugar only now, so it does not dissolve. Divide into 100 g lumps and rest them for 15 min."
       tr: "İnci şekeri, erimemesi için ancak şimdi katın. Hamuru 100 g'lık parçalara ayırıp 15 dakika dinlendirin."
       de: "Den Hagelzucker erst jetzt einarbeiten, damit er sich nicht auflöst. In Portionen von 100 g teilen und 15 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cook in a deep waffle iron on a medium setting for 4 min, until glazed with caramel. Turn it down if the melted sugar starts to darken."
       tr: "Derin gözlü waffle makinesinde orta ayarda, karamelle kaplanana kadar 4 dakika pişirin. Eriyen şeker kararmaya başlarsa ısıyı azaltın."
       de: "In einem tiefen Waffeleisen auf mittlerer Stufe 4 Minuten backen, bis sie karamellisiert glänzen. Zurückschalten, wenn der Zucker dunkel wird."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Lift out with a fork, as the caramel burns fingers, and let the coating harden on a rack for 3 min."
       tr: "Karamel el yaktığı için çatalla çıkarın, kabuğu sertleşsin diye telde 3 dakika bekletin."
       de: "Mit einer Gabel herausheben, der Karamell ist sehr heiß, und auf einem Gitter 3 Minuten knusprig werden lassen."
@@ -301,19 +336,23 @@
     - { amount: 40, unit: g, foodId: butter, group: to_serve }
     - { amount: 50, unit: g, foodId: powdered_sugar, group: to_serve }
   steps:
-    - ingredientIds: [flour, buckwheat_flour, instant_yeast, milk, egg, salt]
+    - id: 1
+      ingredientIds: [flour, buckwheat_flour, instant_yeast, milk, egg, salt]
       en: "Whisk both flours and the yeast with the milk, then the egg and salt. Cover for 55 min, until foamy, and funnel into a squeeze bottle."
       tr: "Unları ve mayayı sütle, ardından yumurta ve tuzla çırpın. Örtüp köpürene kadar 55 dakika bekletin, sonra sıkma şişesine doldurun."
       de: "Beide Mehle und die Hefe mit der Milch verrühren, dann Ei und Salz. Abgedeckt 55 Minuten schaumig aufgehen lassen und in eine Spritzflasche füllen."
-    - ingredientIds: [butter.frying]
+    - id: 2
+      ingredientIds: [butter.frying]
       en: "Set a poffertjes pan over medium heat and brush its hollows with butter. Working quickly, squirt each one almost full."
       tr: "Gözlü poffertjes tavasını orta ateşe koyup gözlerini tereyağıyla yağlayın. Her gözü hızlıca, neredeyse ağzına kadar doldurun."
       de: "Eine Poffertjes-Pfanne bei mittlerer Hitze erwärmen und die Mulden buttern. Zügig jede fast voll spritzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "After 90 seconds, while the tops are still wet, flick them over with a skewer so both sides round out. Cook 60 seconds more, until golden."
       tr: "90 saniye sonra, üstleri henüz ıslakken çöp şişle çevirin; böylece iki yüzü de yuvarlak olur. Kızarana kadar 60 saniye daha pişirin."
       de: "Nach 90 Sekunden, solange sie oben noch feucht sind, mit einem Spieß wenden, damit beide Seiten rund werden. In 60 Sekunden goldbraun backen."
-    - ingredientIds: [butter.to_serve, powdered_sugar]
+    - id: 4
+      ingredientIds: [butter.to_serve, powdered_sugar]
       en: "Heap each panful on a plate with a lump of cold butter and a thick drift of powdered sugar."
       tr: "Her tavadan çıkanları tabağa yığın, bir parça soğuk tereyağı ve bol pudra şekeriyle sunun."
       de: "Jede Pfannenladung auf einen Teller häufen, ein Stück kalte Butter daraufsetzen und dick mit Puderzucker bestäuben."
@@ -335,23 +374,28 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil, preparationIds: [for_greasing] }
     - { amount: 60, unit: g, foodId: butter, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [flour, instant_yeast, sugar, salt, water]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, sugar, salt, water]
       en: "Whisk the flour, yeast, sugar, salt and water vigorously for 3 min, until ropy. Keep covered and warm for 45 min, until seething with bubbles."
       tr: "Unu, mayayı, şekeri, tuzu ve suyu sünene kadar 3 dakika kuvvetle çırpın. Üstü kapalı, ılık yerde iyice kabarcıklanana dek 45 dakika bekletin."
       de: "Mehl, Hefe, Zucker, Salz und Wasser 3 Minuten kräftig schlagen, bis der Teig zieht. Zugedeckt 45 Minuten warm stellen, bis er voller Blasen ist."
-    - ingredientIds: [baking_powder, milk]
+    - id: 2
+      ingredientIds: [baking_powder, milk]
       en: "Stir the baking powder into the milk and beat it in. The batter should pour like thick paint; if it is stiffer, no holes will open."
       tr: "Kabartma tozunu sütle karıştırıp hamura çırpın. Hamur koyu boza kıvamında akmalı; daha koyu olursa gözenekler açılmaz."
       de: "Backpulver in die Milch rühren und unterschlagen. Der Teig soll dickflüssig laufen; ist er fester, öffnen sich keine Löcher."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Oil a skillet and 9 cm metal rings and heat them over medium. Fill the rings 1.5 cm deep, then drop the heat to medium-low."
       tr: "Tavayı ve 9 cm'lik metal çemberleri yağlayıp orta ateşte ısıtın. Çemberleri 1,5 cm doldurun, ateşi orta-kısığa alın."
       de: "Eine Pfanne und Metallringe (9 cm) ölen und bei mittlerer Hitze erwärmen. Die Ringe 1,5 cm hoch füllen und die Hitze etwas verringern."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cook each batch for 9 min, until the tops are dry and riddled with holes. Remove the rings and flip for 30 seconds, just to tint them."
       tr: "Her partiyi üstleri kuruyup delik deşik olana kadar 9 dakika pişirin. Çemberleri alın, hafif renk alması için çevirip 30 saniye tutun."
       de: "Jede Portion 9 Minuten backen, bis die Oberfläche trocken und durchlöchert ist. Die Ringe abziehen und für etwas Farbe 30 Sekunden wenden."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Let them cool, then toast until crisp and butter so lavishly that it runs through to the plate."
       tr: "Soğuduktan sonra ekmek kızartıcıda çıtırlaştırın, gözeneklerden akacak kadar bol tereyağı sürün."
       de: "Abkühlen lassen, dann knusprig toasten und so üppig buttern, dass es durch die Löcher tropft."
@@ -375,19 +419,23 @@
     - { amount: 180, unit: g, foodId: smoked_salmon }
     - { amount: 5, unit: g, foodId: dill }
   steps:
-    - ingredientIds: [buckwheat_flour, flour, instant_yeast, salt, milk, egg_yolk]
+    - id: 1
+      ingredientIds: [buckwheat_flour, flour, instant_yeast, salt, milk, egg_yolk]
       en: "Blend the buckwheat and wheat flours, yeast and salt with the milk and yolks. Let ferment under a cloth for 60 min, until spongy."
       tr: "Karabuğday ununu, unu, mayayı ve tuzu süt ve yumurta sarılarıyla karıştırın. Bez altında süngerleşene kadar 60 dakika mayalandırın."
       de: "Buchweizen- und Weizenmehl, Hefe und Salz mit Milch und Eigelben verrühren. Unter einem Tuch 60 Minuten schwammig aufgehen lassen."
-    - ingredientIds: [egg_white]
+    - id: 2
+      ingredientIds: [egg_white]
       en: "Whisk the whites until they just hold a peak and cut them into the risen batter without knocking it flat."
       tr: "Akları tepecik tutana kadar çırpın, kabarmış hamura söndürmeden yedirin."
       de: "Eiweiß schlagen, bis es gerade Spitzen hält, und unterziehen, ohne dass der Teig zusammenfällt."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "In a buttered pan over medium heat, cook 6 cm spoonfuls in batches for 90 seconds per side, until pocked and brown."
       tr: "Tereyağlı tavada orta ateşte, kaşıkla döktüğünüz 6 cm'lik yuvarlakların her yüzünü gözeneklenip kızarana kadar 90 saniye pişirin."
       de: "In einer gebutterten Pfanne bei mittlerer Hitze portionsweise Taler von 6 cm pro Seite 90 Sekunden backen, bis sie porig und braun sind."
-    - ingredientIds: [sour_cream, smoked_salmon, dill]
+    - id: 4
+      ingredientIds: [sour_cream, smoked_salmon, dill]
       en: "Once they are only just warm, crown each with sour cream, a curl of smoked salmon and a frond of dill. The salmon is cured but uncooked."
       tr: "Ilıyınca her birine ekşi krema, bir kıvrım füme somon ve bir dal dereotu koyun. Somon tütsülenmiştir, pişmiş değildir."
       de: "Lauwarm mit saurer Sahne, einem Röllchen Räucherlachs und etwas Dill belegen. Der Lachs ist geräuchert, aber nicht gegart."
@@ -409,23 +457,28 @@
     - { amount: 120, unit: g, foodId: sour_cream, group: to_serve }
     - { amount: 100, unit: g, foodId: raspberry_jam, group: to_serve }
   steps:
-    - ingredientIds: [quark]
+    - id: 1
+      ingredientIds: [quark]
       en: "Tie the quark in a cloth and press under a full pot for 60 min, until as dry as farmer cheese. Dry curd needs less flour and stays tender."
       tr: "Kuarkı beze bağlayın, lor gibi kuruyana kadar dolu bir tencerenin altında 60 dakika süzdürün. Kuru peynir az un ister, içi yumuşak kalır."
       de: "Quark in ein Tuch binden und unter einem vollen Topf 60 Minuten trocken pressen. So braucht er wenig Mehl und bleibt zart."
-    - ingredientIds: [egg, sugar, salt, flour.dough]
+    - id: 2
+      ingredientIds: [egg, sugar, salt, flour.dough]
       en: "Mash it with the egg, sugar and salt, then bind with the flour to a soft, damp mass."
       tr: "Yumurta, şeker ve tuzla ezin; unu ekleyip yumuşak, nemli bir hamur yapın."
       de: "Mit Ei, Zucker und Salz zerdrücken und mit dem Mehl zu einer weichen, feuchten Masse binden."
-    - ingredientIds: [flour.shaping]
+    - id: 3
+      ingredientIds: [flour.shaping]
       en: "Roll 60 g portions in flour. Spin each under an upturned glass to round it, then pat into a puck 2 cm tall."
       tr: "60 g'lık parçaları una bulayın. Ters çevrilmiş bir bardağın altında döndürerek yuvarlayın, 2 cm kalınlığında yassıltın."
       de: "Portionen von 60 g in Mehl wälzen. Unter einem umgedrehten Glas rund kreisen lassen und zu 2 cm hohen Talern klopfen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Fry in the oil in a wide pan over medium-low heat for 5 min, until golden. Turn, cover and cook for 5 min, until the sides feel springy."
       tr: "Geniş tavada, yağda orta-kısık ateşte kızarana kadar 5 dakika pişirin. Çevirip kapağı kapatın, yanları esnekleşene kadar 5 dakika daha tutun."
       de: "In einer großen Pfanne im Öl bei mäßiger Hitze 5 Minuten goldbraun braten. Wenden und zugedeckt 5 Minuten garen, bis die Seiten federn."
-    - ingredientIds: [sour_cream, raspberry_jam]
+    - id: 5
+      ingredientIds: [sour_cream, raspberry_jam]
       en: "Eat them warm, with cold sour cream and jam alongside."
       tr: "Yanında soğuk ekşi krema ve reçelle ılık olarak yiyin."
       de: "Warm mit kalter saurer Sahne und Konfitüre essen."
@@ -449,23 +502,28 @@
     - { amount: 20, unit: ml, foodId: water, preparationIds: [for_steaming] }
     - { amount: 2, unit: tbsp, foodId: maple_syrup }
   steps:
-    - ingredientIds: [egg_yolk, milk, vanilla_extract, flour, baking_powder]
+    - id: 1
+      ingredientIds: [egg_yolk, milk, vanilla_extract, flour, baking_powder]
       en: "Froth the yolks with the milk and vanilla, then sift in the flour and baking powder and whisk to a smooth paste."
       tr: "Sarıları süt ve vanilyayla köpürtün; unu ve kabartma tozunu eleyip pürüzsüz olana kadar çırpın."
       de: "Eigelbe mit Milch und Vanille aufschäumen, Mehl und Backpulver darübersieben und glatt rühren."
-    - ingredientIds: [egg_white, lemon_juice, sugar]
+    - id: 2
+      ingredientIds: [egg_white, lemon_juice, sugar]
       en: "Beat the cold whites and lemon juice for 4 min, adding the sugar in stages, to a dense, stiff meringue. Fold it into the yolks in thirds."
       tr: "Soğuk akları limon suyuyla, şekeri azar azar ekleyerek sert ve yoğun bir beze olana kadar 4 dakika çırpın. Üç seferde sarılara katın."
       de: "Kaltes Eiweiß und Zitronensaft 4 Minuten zu dichtem, steifem Schnee schlagen, den Zucker nach und nach zugeben. In drei Portionen unterheben."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Wipe a large nonstick pan with the oil and warm it over low heat. Build 4 tall mounds, piling spoonful upon spoonful."
       tr: "Geniş, yapışmaz bir tavayı yağla silip kısık ateşte ısıtın. Hamuru kaşık kaşık üst üste koyarak 4 yüksek tepe yapın."
       de: "Eine große beschichtete Pfanne mit dem Öl auswischen und bei schwacher Hitze erwärmen. Löffel auf Löffel 4 hohe Häufchen aufschichten."
-    - ingredientIds: [water]
+    - id: 4
+      ingredientIds: [water]
       en: "Drip the water into the gaps, cover with a domed lid and steam for 7 min, until the bases are golden and release easily."
       tr: "Suyu boşluklara damlatın, yüksek bir kapak kapatın; altları kızarıp tavadan kolayca ayrılana kadar 7 dakika buharda pişirin."
       de: "Das Wasser in die Lücken träufeln und unter einem gewölbten Deckel 7 Minuten dämpfen, bis die Böden goldgelb sind und sich leicht lösen."
-    - ingredientIds: [maple_syrup]
+    - id: 5
+      ingredientIds: [maple_syrup]
       en: "Roll them over gently and cover for 5 min, until the sides are dry to the touch. Serve instantly with the syrup, while they jiggle."
       tr: "Nazikçe çevirin, kapağı kapatıp yanları ele yapışmayana kadar 5 dakika pişirin. Sönmeden, şurupla hemen servis edin."
       de: "Behutsam wenden und zugedeckt 5 Minuten garen, bis sich die Seiten trocken anfühlen. Sofort mit dem Sirup servieren, solange sie wackeln."
@@ -487,23 +545,28 @@
     - { amount: 5, unit: tbsp, foodId: honey }
     - { amount: 1, unit: tsp, foodId: orange_blossom_water }
   steps:
-    - ingredientIds: [semolina_flour, flour, instant_yeast, salt, water, baking_powder]
+    - id: 1
+      ingredientIds: [semolina_flour, flour, instant_yeast, salt, water, baking_powder]
       en: "Blend the semolina flour, flour, yeast, salt and water for 1 min, until like thin cream. Pulse in the baking powder."
       tr: "İrmik ununu, unu, mayayı, tuzu ve suyu blenderda sıvı krema kıvamına gelene kadar 1 dakika çekin. Kabartma tozunu ekleyip kısaca karıştırın."
       de: "Hartweizenmehl, Mehl, Hefe, Salz und Wasser 1 Minute mixen, bis der Teig wie flüssige Sahne ist. Das Backpulver kurz untermixen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover for 25 min, until a light froth sits on top, then stir it softly with the ladle."
       tr: "Üzerinde hafif bir köpük oluşana kadar kapalı olarak 25 dakika bekletin, sonra kepçeyle yavaşça karıştırın."
       de: "Abgedeckt 25 Minuten stehen lassen, bis sich leichter Schaum bildet, dann mit der Kelle sanft durchrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour 15 cm pools into a dry nonstick pan over medium heat. Cook each for 2 min, without turning, until holes cover it and no wet spot remains."
       tr: "Orta ateşteki yağsız, yapışmaz tavaya 15 cm'lik yuvarlaklar dökün. Her birini çevirmeden, üstü delik delik olup kuruyana kadar 2 dakika pişirin."
       de: "Bei mittlerer Hitze Kreise von 15 cm in eine trockene, beschichtete Pfanne gießen. Ohne Wenden je 2 Minuten backen, bis sie voller Löcher und trocken sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Spread them on a cloth, as they stick when stacked hot. If the holes get sparse, let the pan cool a little between pancakes."
       tr: "Sıcakken üst üste yapıştıkları için bir beze yan yana serin. Delikler azalırsa aralarda tavayı biraz soğutun."
       de: "Auf einem Tuch ausbreiten, heiß gestapelt kleben sie. Werden die Löcher weniger, die Pfanne zwischendurch etwas abkühlen lassen."
-    - ingredientIds: [butter, honey, orange_blossom_water]
+    - id: 5
+      ingredientIds: [butter, honey, orange_blossom_water]
       en: "Melt the butter with the honey on low, scent with orange blossom water and pour into the holes."
       tr: "Tereyağını balla kısık ateşte eritin, portakal çiçeği suyunu katıp deliklere dolacak şekilde gezdirin."
       de: "Butter mit Honig bei schwacher Hitze schmelzen, mit Orangenblütenwasser parfümieren und in die Löcher laufen lassen."
@@ -525,23 +588,28 @@
     - { amount: 50, unit: g, foodId: semolina }
     - { amount: 4, unit: tbsp, foodId: honey, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [flour, semolina_flour, salt, instant_yeast, water]
+    - id: 1
+      ingredientIds: [flour, semolina_flour, salt, instant_yeast, water]
       en: "Knead the flour, semolina flour, salt and yeast with the water for 12 min, until very soft and extensible."
       tr: "Unu, irmik ununu, tuzu ve mayayı suyla, çok yumuşak ve uzayan bir hamur olana kadar 12 dakika yoğurun."
       de: "Mehl, Hartweizenmehl, Salz und Hefe mit dem Wasser 12 Minuten kneten, bis der Teig sehr weich und ziehfähig ist."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Squeeze off 70 g balls and coat them in oil, keeping the rest for your hands and the counter. Cover for 25 min."
       tr: "70 g'lık bezeler koparıp yağa bulayın; kalan yağı elleriniz ve tezgâh için ayırın. Örtüp 25 dakika dinlendirin."
       de: "Kugeln von 70 g abdrehen und in Öl wenden, den Rest für Hände und Arbeitsfläche aufheben. 25 Minuten zugedeckt ruhen lassen."
-    - ingredientIds: [butter, semolina]
+    - id: 3
+      ingredientIds: [butter, semolina]
       en: "Sweep each ball outward with oily palms until it is a see-through sheet. Fleck with butter and a pinch of semolina to separate the layers."
       tr: "Her bezeyi yağlı avuçlarınızla, altı görünene kadar dışa doğru yayın. Katlar ayrılsın diye tereyağı ve bir tutam irmik serpin."
       de: "Jede Kugel mit öligen Händen durchsichtig dünn ausstreichen. Mit Butter besprenkeln und mit etwas Grieß bestreuen, der die Lagen trennt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fold in thirds into a strip, and in thirds again into a square. After 10 min, pat the squares out to 16 cm."
       tr: "Üçe katlayıp şerit, yeniden üçe katlayıp kare yapın. 10 dakika sonra kareleri elinizle 16 cm'ye genişletin."
       de: "Dreilagig zu einem Streifen und diesen wieder dreilagig zum Quadrat falten. Nach 10 Minuten die Quadrate auf 16 cm flach klopfen."
-    - ingredientIds: [honey]
+    - id: 5
+      ingredientIds: [honey]
       en: "Griddle over medium heat for 4 min, turning several times, until crisp and spotted. Clap each from the sides to flake it and serve with honey."
       tr: "Orta ateşte birkaç kez çevirerek beneklenip çıtırlaşana kadar 4 dakika pişirin. Katları açılsın diye yanlardan sıkıştırın, balla sunun."
       de: "Bei mittlerer Hitze unter mehrmaligem Wenden 4 Minuten knusprig und fleckig backen. Von den Seiten zusammenklatschen, damit sie aufblättern, und mit Honig reichen."
@@ -570,31 +638,38 @@
     - { amount: 100, unit: ml, foodId: water, group: filling }
     - { amount: 60, unit: g, foodId: ghee, preparationIds: [melted], group: frying }
   steps:
-    - ingredientIds: [long_grain_rice, urad_dal, water.batter]
+    - id: 1
+      ingredientIds: [long_grain_rice, urad_dal, water.batter]
       en: "Soak the rice and skinned urad dal in the water for 5 hours, until a grain snaps under your nail. Drain, saving the water."
       tr: "Pirinci ve kabuksuz urad dalı, taneler tırnakla kırılana kadar 5 saat suda bekletin. Süzün, suyunu saklayın."
       de: "Reis und geschältes Urad Dal 5 Stunden im Wasser einweichen, bis sich ein Korn mit dem Nagel brechen lässt. Abgießen, das Wasser auffangen."
-    - ingredientIds: [ground_fenugreek, salt.batter]
+    - id: 2
+      ingredientIds: [ground_fenugreek, salt.batter]
       en: "Grind with the fenugreek, salt and enough saved water for a thick, pourable batter. Ferment, covered and warm, for 12 hours, until risen and sour."
       tr: "Çemen, tuz ve ayırdığınız sudan yeterince ekleyip koyu, akışkan bir hamur olana kadar çekin. Kapalı, ılık yerde kabarıp ekşiyene dek 12 saat mayalandırın."
       de: "Mit Bockshornklee, Salz und etwas Einweichwasser zu einem dickflüssigen Teig mixen. Zugedeckt im Warmen 12 Stunden gären lassen, bis er luftig und säuerlich ist."
-    - ingredientIds: [potato]
+    - id: 3
+      ingredientIds: [potato]
       en: "Cook the potatoes in water over medium heat for 15 min, until their corners crumble, and drain."
       tr: "Patatesleri orta ateşte, köşeleri dağılmaya başlayana kadar 15 dakika haşlayıp süzün."
       de: "Kartoffeln bei mittlerer Hitze 15 Minuten kochen, bis die Kanten zerfallen, und abgießen."
-    - ingredientIds: [neutral_oil, mustard_seed, curry_leaf, onion, green_chili, ginger]
+    - id: 4
+      ingredientIds: [neutral_oil, mustard_seed, curry_leaf, onion, green_chili, ginger]
       en: "Pop the mustard seeds in the oil over medium heat. Add the curry leaves, onions, chilies and ginger for 7 min, until soft but uncolored."
       tr: "Hardal tohumlarını yağda orta ateşte patlatın. Köri yapraklarını, soğanı, biberi ve zencefili ekleyip rengi dönmeden 7 dakika yumuşatın."
       de: "Senfsamen im Öl bei mittlerer Hitze springen lassen. Curryblätter, Zwiebeln, Chilis und Ingwer 7 Minuten farblos weich dünsten."
-    - ingredientIds: [ground_turmeric, salt.filling, water.filling]
+    - id: 5
+      ingredientIds: [ground_turmeric, salt.filling, water.filling]
       en: "Add the turmeric, salt, water and potatoes and simmer for 4 min, crushing them to a rough, moist mash."
       tr: "Zerdeçalı, tuzu, suyu ve patatesleri ekleyin; ezerek nemli, taneli bir püre olana kadar 4 dakika pişirin."
       de: "Kurkuma, Salz, Wasser und Kartoffeln zugeben und 4 Minuten köcheln, dabei zu einem groben, saftigen Stampf zerdrücken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Wipe a 30 cm griddle on medium heat with a wet cloth before each dosa. Ladle batter in the center and spiral it outward, paper-thin."
       tr: "Her dosadan önce orta ateşteki 30 cm'lik tavayı ıslak bezle silin. Ortasına hamur dökün, kepçenin altıyla daireler çizerek incecik yayın."
       de: "Eine mittelheiße Pfanne (30 cm) vor jeder Dosa feucht auswischen. Teig in die Mitte geben und mit der Kelle spiralförmig hauchdünn verstreichen."
-    - ingredientIds: [ghee]
+    - id: 7
+      ingredientIds: [ghee]
       en: "Drizzle with ghee and cook on one side for 3 min, until brown shows through. Spoon potato down the middle and roll the crisp sheet over it."
       tr: "Sadeyağ gezdirin, kızarıklığı üstten görünene kadar tek yüzünü 3 dakika pişirin. Ortasına patates koyup çıtır hamuru üzerine sarın."
       de: "Mit Butterschmalz beträufeln und einseitig 3 Minuten backen, bis es braun durchscheint. Kartoffeln in die Mitte geben und die knusprige Dosa darüber aufrollen."
@@ -625,27 +700,33 @@
     - { amount: 200, unit: g, foodId: butter_lettuce, preparationIds: [leaves_separated], group: to_serve }
     - { amount: 25, unit: g, foodId: mint, group: to_serve }
   steps:
-    - ingredientIds: [rice_flour, cornstarch, ground_turmeric, salt, coconut_milk, water.batter, scallion]
+    - id: 1
+      ingredientIds: [rice_flour, cornstarch, ground_turmeric, salt, coconut_milk, water.batter, scallion]
       en: "Whisk the rice flour, cornstarch, turmeric, salt, coconut milk, water and scallions. Leave the watery batter to hydrate for 30 min."
       tr: "Pirinç ununu, nişastayı, zerdeçalı, tuzu, Hindistan cevizi sütünü, suyu ve taze soğanı çırpın. Sulu hamuru 30 dakika dinlendirin."
       de: "Reismehl, Stärke, Kurkuma, Salz, Kokosmilch, Wasser und Frühlingszwiebeln verquirlen. Den wässrigen Teig 30 Minuten quellen lassen."
-    - ingredientIds: [fish_sauce, lime_juice, sugar, water.dip, birds_eye_chili]
+    - id: 2
+      ingredientIds: [fish_sauce, lime_juice, sugar, water.dip, birds_eye_chili]
       en: "Meanwhile, stir the fish sauce, lime juice, sugar and water until clear, and float the chili in it."
       tr: "Bu arada balık sosunu, misket limonu suyunu, şekeri ve suyu şeker eriyene kadar karıştırın, acı biberi ekleyin."
       de: "Inzwischen Fischsauce, Limettensaft, Zucker und Wasser klar rühren und die Chili hineingeben."
-    - ingredientIds: [pork_belly, shrimp]
+    - id: 3
+      ingredientIds: [pork_belly, shrimp]
       en: "For each crêpe, sear a share of the pork and shrimp in a 28 cm nonstick skillet over medium-high heat for 2 min, until no longer raw."
       tr: "Her krep için etin ve karidesin bir bölümünü 28 cm'lik yapışmaz tavada, orta-yüksek ateşte çiğliği gidene kadar 2 dakika soteleyin."
       de: "Pro Crêpe einen Teil von Schweinebauch und Garnelen in einer beschichteten Pfanne (28 cm) bei mittelstarker Hitze 2 Minuten braten, bis nichts mehr roh ist."
-    - ingredientIds: [bean_sprout]
+    - id: 4
+      ingredientIds: [bean_sprout]
       en: "Stir the batter and swirl a ladleful around them and up the sides; it must sizzle loudly. Add a handful of sprouts and cover for 2 min."
       tr: "Hamuru karıştırıp bir kepçe dökün, tavayı çevirerek kenarlara yayın; yüksek sesle cızırdamalı. Bir avuç filiz koyup 2 dakika kapağı kapatın."
       de: "Den Teig aufrühren und eine Kelle bis an den Pfannenrand schwenken; es muss laut zischen. Eine Handvoll Sprossen zugeben und 2 Minuten zudecken."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Uncover, trickle oil around the rim and fry on medium for 3 min, until the underside is brittle and browned. Fold in half."
       tr: "Kapağı açın, kenarlardan yağ gezdirin; altı kızarıp gevrekleşene kadar orta ateşte 3 dakika pişirin. İkiye katlayın."
       de: "Aufdecken, Öl am Rand einlaufen lassen und bei mittlerer Hitze 3 Minuten braten, bis die Unterseite braun und splittrig ist. Zusammenklappen."
-    - ingredientIds: [butter_lettuce, mint]
+    - id: 6
+      ingredientIds: [butter_lettuce, mint]
       en: "Break off pieces, wrap them in lettuce with mint and dunk in the sauce."
       tr: "Parçalar koparın, naneyle birlikte marula sarıp sosa batırın."
       de: "Stücke abbrechen, mit Minze in Salatblätter wickeln und in die Sauce tunken."
@@ -670,23 +751,28 @@
     - { amount: 3, unit: tbsp, foodId: hoisin_sauce }
     - { amount: 1, unit: tbsp, foodId: chili_oil }
   steps:
-    - ingredientIds: [mung_bean, water, flour, salt]
+    - id: 1
+      ingredientIds: [mung_bean, water, flour, salt]
       en: "Soak the mung beans in the water for 4 hours. Blend beans and water until milky and smooth, then blend in the flour and salt."
       tr: "Maş fasulyesini suda 4 saat bekletin. Suyuyla birlikte süt gibi pürüzsüz olana kadar blenderdan geçirin, unu ve tuzu ekleyin."
       de: "Mungbohnen 4 Stunden im Wasser einweichen. Samt Wasser milchig glatt mixen, dann Mehl und Salz untermixen."
-    - ingredientIds: [neutral_oil, wonton_wrapper]
+    - id: 2
+      ingredientIds: [neutral_oil, wonton_wrapper]
       en: "Heat the oil to 180 °C in a small pan over medium-high heat. Fry the wonton wrappers one at a time for 40 seconds, until bubbled and golden, and drain on paper."
       tr: "Yağı küçük bir tavada orta-yüksek ateşte 180 °C'ye ısıtın. Wonton hamurlarını tek tek, kabarıp altın rengi olana kadar 40 saniye kızartın ve kâğıt havluya alın."
       de: "Öl in einer kleinen Pfanne bei mittelstarker Hitze auf 180 °C erhitzen. Die Wan-Tan-Blätter einzeln 40 Sekunden blasig und goldgelb ausbacken und auf Küchenpapier abtropfen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour a ladle of batter into a barely hot 30 cm nonstick pan, scrape it into a thin circle and set over medium heat until the top dulls."
       tr: "Hafif ısınmış 30 cm'lik yapışmaz tavaya bir kepçe hamur dökün, spatulayla ince bir daire yapın; üstü matlaşana kadar orta ateşte tutun."
       de: "Eine Kelle Teig in eine nur warme, beschichtete Pfanne (30 cm) geben, dünn ausstreichen und bei mittlerer Hitze matt werden lassen."
-    - ingredientIds: [egg, scallion, cilantro, sesame_seed]
+    - id: 4
+      ingredientIds: [egg, scallion, cilantro, sesame_seed]
       en: "Break an egg on it and smear it to the edges. Scatter with scallion, cilantro and sesame and cook for 90 seconds, until almost set."
       tr: "Üzerine bir yumurta kırıp kenarlara kadar yayın. Taze soğan, kişniş ve susam serpin; yumurta tutmaya başlayana kadar 90 saniye pişirin."
       de: "Ein Ei daraufschlagen und bis zum Rand verstreichen. Mit Frühlingszwiebel, Koriander und Sesam bestreuen und 90 Sekunden fast stocken lassen."
-    - ingredientIds: [hoisin_sauce, chili_oil]
+    - id: 5
+      ingredientIds: [hoisin_sauce, chili_oil]
       en: "Flip, paint with hoisin and chili oil and lay fried wrappers in the center. Fold into a packet, chop in half and repeat for the others."
       tr: "Çevirin, hoisin sosu ve acı yağ sürüp ortasına kızarmış wontonlardan koyun. Paket gibi katlayıp ikiye bölün; diğerlerini de aynı şekilde yapın."
       de: "Wenden, mit Hoisinsauce und Chiliöl bestreichen und ausgebackene Wan-Tan-Blätter auflegen. Zum Päckchen falten, halbieren und die übrigen ebenso backen."
@@ -709,19 +795,23 @@
     - { amount: 60, unit: g, foodId: butter }
     - { amount: 150, unit: g, foodId: white_cheese, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [milk, water, fresh_yeast, sugar, egg, flour, salt]
+    - id: 1
+      ingredientIds: [milk, water, fresh_yeast, sugar, egg, flour, salt]
       en: "Whisk the milk, water, yeast, sugar and egg, then shake in the flour and salt, whisking until as fluid as drinking yogurt."
       tr: "Sütü, suyu, mayayı, şekeri ve yumurtayı çırpın; unu ve tuzu yavaş yavaş ekleyerek koyu ayran kıvamına getirin."
       de: "Milch, Wasser, Hefe, Zucker und Ei verquirlen, Mehl und Salz einrieseln lassen und rühren, bis der Teig wie Trinkjoghurt fließt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Put a lid on the bowl and leave it near the stove for 35 min, until the batter is alive with bubbles."
       tr: "Kabın kapağını kapatın, hamur göz göz olana kadar ılık bir yerde 35 dakika bekletin."
       de: "Die Schüssel zudecken und 35 Minuten in Herdnähe stellen, bis der Teig lebhaft Bläschen wirft."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Lightly oil a 24 cm pan over medium heat. Let a ladleful flow across it and cook for 2 min, until full of pores; turn for 30 seconds."
       tr: "24 cm'lik tavayı orta ateşte hafifçe yağlayın. Bir kepçe hamuru akıtıp yayın, üstü gözeneklenene kadar 2 dakika, çevirip 30 saniye pişirin."
       de: "Eine Pfanne (24 cm) bei mittlerer Hitze leicht ölen. Eine Kelle Teig verlaufen lassen und 2 Minuten backen, bis er voller Poren ist; für 30 Sekunden wenden."
-    - ingredientIds: [butter, white_cheese]
+    - id: 4
+      ingredientIds: [butter, white_cheese]
       en: "Butter the porous side of each and build a stack. Cut it into wedges like a cake and pass the cheese to roll inside."
       tr: "Her birinin gözenekli yüzünü yağlayıp üst üste dizin. Pasta gibi dilimleyin, içine sarmak için peynirle sunun."
       de: "Jeweils die porige Seite buttern und alle aufstapeln. Wie eine Torte aufschneiden und den Käse zum Einrollen dazu reichen."
@@ -742,19 +832,23 @@
     - { amount: 10, unit: g, foodId: dill, preparationIds: [finely_chopped] }
     - { amount: 300, unit: ml, foodId: neutral_oil, preparationIds: [for_frying] }
   steps:
-    - ingredientIds: [yogurt, baking_soda]
+    - id: 1
+      ingredientIds: [yogurt, baking_soda]
       en: "Stir the baking soda into the yogurt and watch it swell for 2 min. Starting it this way leaves no soapy taste."
       tr: "Karbonatı yoğurda karıştırıp kabarması için 2 dakika bekleyin. Böylece karbonat tadı kalmaz."
       de: "Natron in den Joghurt rühren und 2 Minuten aufschäumen lassen. So bleibt kein seifiger Geschmack."
-    - ingredientIds: [egg, flour, salt, white_cheese, dill]
+    - id: 2
+      ingredientIds: [egg, flour, salt, white_cheese, dill]
       en: "Beat in the eggs, flour and salt for a batter a bit thicker than for cake, then add the cheese and dill."
       tr: "Yumurtaları, unu ve tuzu çırparak kek hamurundan biraz koyu bir hamur yapın; peyniri ve dereotunu katın."
       de: "Eier, Mehl und Salz unterschlagen, bis die Masse etwas fester als Rührteig ist, dann Käse und Dill zugeben."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 170 °C in a 24 cm pan over medium heat. Slip in spoonfuls of batter, dipping the spoon in the oil each time so they slide off."
       tr: "Yağı 24 cm'lik tavada orta ateşte 170 °C'ye ısıtın. Hamur kolay kaysın diye kaşığı her seferinde yağa batırarak kaşık kaşık dökün."
       de: "Öl in einer Pfanne (24 cm) bei mittlerer Hitze auf 170 °C erhitzen. Den Teig löffelweise hineingleiten lassen; den Löffel jedes Mal vorher ins Öl tauchen, damit nichts haftet."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fry with room between them for 2 min per side, until plump and golden. Drain on paper and serve with breakfast tea."
       tr: "Tavayı sıkıştırmadan, kabarıp kızarana kadar her yüzünü 2 dakika pişirin. Kâğıt havluya alıp çayın yanında servis edin."
       de: "Mit Abstand pro Seite 2 Minuten ausbacken, bis sie rund und goldbraun sind. Auf Küchenpapier abtropfen lassen und zum Tee servieren."

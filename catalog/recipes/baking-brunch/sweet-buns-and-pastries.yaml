@@ -15,27 +15,33 @@
     - { amount: 160, unit: g, foodId: sugar, group: filling }
     - { amount: 4, unit: tsp, foodId: ground_cinnamon, group: filling }
   steps:
-    - ingredientIds: [bread_flour, milk, fresh_yeast, sugar.dough, butter.dough, salt]
+    - id: 1
+      ingredientIds: [bread_flour, milk, fresh_yeast, sugar.dough, butter.dough, salt]
       en: "Knead the flour, cold milk, yeast, sugar, soft butter and salt for 8 min, until smooth. Press flat, cover and chill for 60 min."
       tr: "Unu, soğuk sütü, mayayı, şekeri, yumuşak tereyağını ve tuzu pürüzsüz olana kadar 8 dakika yoğurun. Yassıltın, örtüp 60 dakika soğutun."
       de: "Mehl, kalte Milch, Hefe, Zucker, weiche Butter und Salz 8 Minuten glatt kneten. Flach drücken und abgedeckt 60 Minuten kühlen."
-    - ingredientIds: [butter.layers]
+    - id: 2
+      ingredientIds: [butter.layers]
       en: "Roll to 40 × 25 cm, tile one half with the butter slices and seal the other half over them."
       tr: "Hamuru 40 × 25 cm açın, yarısına tereyağı dilimlerini döşeyin, diğer yarıyı üzerine kapatıp kenarlarını bastırın."
       de: "Auf 40 × 25 cm ausrollen, eine Hälfte mit den Butterscheiben belegen, die andere darüberklappen und die Ränder andrücken."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll out to 55 cm long, fold in thirds and return to the fridge for 30 min, until the butter is firm again."
       tr: "55 cm uzunluğunda açıp üçe katlayın; tereyağı yeniden sertleşene kadar 30 dakika buzdolabında tutun."
       de: "Auf 55 cm Länge ausrollen, dreilagig falten und 30 Minuten kühlen, bis die Butter wieder fest ist."
-    - ingredientIds: [sugar.filling, ground_cinnamon]
+    - id: 4
+      ingredientIds: [sugar.filling, ground_cinnamon]
       en: "Roll to 50 × 40 cm, dampen the surface and cover with the sugar mixed with cinnamon. Roll up from a long side and cut 4 cm pieces."
       tr: "50 × 40 cm açın, yüzeyini nemlendirip tarçınla karıştırdığınız şekeri serpin. Uzun kenardan sarıp 4 cm'lik parçalar kesin."
       de: "Auf 50 × 40 cm ausrollen, anfeuchten und mit der Mischung aus Zucker und Zimt bestreuen. Von der Längsseite aufrollen und in 4 cm breite Stücke schneiden."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Press a spoon handle down the middle of each, parallel to the cuts, so the spirals fan out. Proof on lined sheets for 40 min."
       tr: "Her parçanın ortasına, kesiklere paralel olarak kaşık sapıyla bastırın; katlar yanlara açılsın. Kâğıtlı tepsilerde 40 dakika kabartın."
       de: "Jedes Stück parallel zu den Schnittflächen mit einem Löffelstiel tief eindrücken, sodass es auffächert. Auf belegten Blechen 40 Minuten gehen lassen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Heat the oven to 200 °C. Flatten them slightly and bake each sheet for 18 min, until they sit in a rim of caramel."
       tr: "Fırını 200 °C'ye ısıtın. Çörekleri hafifçe yassıltın; her tepsiyi kenarlarda karamel birikene kadar 18 dakika pişirin."
       de: "Den Ofen auf 200 °C vorheizen. Leicht flach drücken und jedes Blech 18 Minuten backen, bis sich ein Karamellrand bildet."
@@ -58,23 +64,28 @@
     - { amount: 100, unit: g, foodId: sugar, preparationIds: [for_coating], group: to_finish }
     - { amount: 280, unit: g, foodId: raspberry_jam, group: to_finish }
   steps:
-    - ingredientIds: [bread_flour, milk, fresh_yeast, sugar.dough, egg_yolk, salt, butter]
+    - id: 1
+      ingredientIds: [bread_flour, milk, fresh_yeast, sugar.dough, egg_yolk, salt, butter]
       en: "Mix the flour, milk, yeast, sugar, yolks and salt, add the butter and knead for 14 min, until the dough blisters. Cover for 45 min."
       tr: "Unu, sütü, mayayı, şekeri, yumurta sarılarını ve tuzu karıştırın; tereyağını ekleyip kabarcıklanana kadar 14 dakika yoğurun. Örtüp 45 dakika bekletin."
       de: "Mehl, Milch, Hefe, Zucker, Eigelbe und Salz mischen, Butter zugeben und 14 Minuten kneten, bis der Teig Blasen wirft. Zugedeckt 45 Minuten gehen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Shape flawless 68 g balls and flatten a little on squares of parchment. Proof covered for 45 min, then uncovered for 10 min to form a skin."
       tr: "68 g'lık pürüzsüz toplar yapın, kare kesilmiş pişirme kâğıtlarında hafifçe bastırın. Örtülü 45 dakika, sonra yüzeyi kurusun diye açık 10 dakika bekletin."
       de: "Glatte Kugeln von 68 g schleifen und auf Backpapierstücken etwas flach drücken. 45 Minuten abgedeckt gehen, dann 10 Minuten offen absteifen lassen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Hold the oil at 165 °C in a wide pot over medium heat. Slip in a few at a time, top side down and without the paper, and fry for 3 min."
       tr: "Yağı geniş tencerede orta ateşte 165 °C'de tutun. Hamurları kâğıtsız, üst yüzleri alta gelecek şekilde azar azar bırakıp 3 dakika kızartın."
       de: "Das Öl in einem weiten Topf bei mittlerer Hitze auf 165 °C halten. Portionsweise ohne Papier mit der Oberseite nach unten einlegen und 3 Minuten backen."
-    - ingredientIds: [sugar.to_finish]
+    - id: 4
+      ingredientIds: [sugar.to_finish]
       en: "Turn and fry for 3 min more, until brown with a pale band around the middle. Drain briefly and roll in the sugar while hot."
       tr: "Çevirin; ortasında açık renkli bir kuşak kalacak şekilde kızarana kadar 3 dakika daha pişirin. Kısaca süzdürüp sıcakken şekere bulayın."
       de: "Wenden und weitere 3 Minuten backen, bis sie braun sind und einen hellen Kragen haben. Kurz abtropfen lassen und heiß im Zucker wälzen."
-    - ingredientIds: [raspberry_jam]
+    - id: 5
+      ingredientIds: [raspberry_jam]
       en: "Sieve the jam into a bag with a long nozzle. Pierce each doughnut at the band and fill until it feels heavy."
       tr: "Reçeli süzgeçten geçirip uzun uçlu sıkma torbasına doldurun. Her çöreği kuşağından delip ağırlaşana kadar doldurun."
       de: "Konfitüre passieren und in einen Spritzbeutel mit Fülltülle geben. Am Kragen einstechen und füllen, bis der Berliner spürbar schwerer wird."
@@ -100,23 +111,28 @@
     - { amount: 200, unit: g, foodId: hazelnut, preparationIds: [chopped], group: topping }
     - { amount: 180, unit: g, foodId: dark_chocolate, preparationIds: [melted], group: to_finish }
   steps:
-    - ingredientIds: [flour, baking_powder, sugar.base, salt, butter.base, egg]
+    - id: 1
+      ingredientIds: [flour, baking_powder, sugar.base, salt, butter.base, egg]
       en: "Work the flour, baking powder, sugar, salt, butter and eggs into a short dough. Roll it out in a lined 30 × 40 cm pan and chill for 30 min."
       tr: "Un, kabartma tozu, şeker, tuz, tereyağı ve yumurtalarla bir tart hamuru yapın. Kâğıtlı 30 × 40 cm'lik tepside açıp 30 dakika soğutun."
       de: "Mehl, Backpulver, Zucker, Salz, Butter und Eier zu einem Mürbeteig verkneten. Auf einem belegten Blech (30 × 40 cm) ausrollen und 30 Minuten kühlen."
-    - ingredientIds: [butter.topping, sugar.topping, water, ground_hazelnut, hazelnut]
+    - id: 2
+      ingredientIds: [butter.topping, sugar.topping, water, ground_hazelnut, hazelnut]
       en: "Meanwhile, boil the butter, sugar and water over medium heat for 2 min, until the sugar dissolves. Stir in all the hazelnuts and let cool a bit."
       tr: "Bu arada tereyağını, şekeri ve suyu orta ateşte şeker eriyene kadar 2 dakika kaynatın. Fındıkların hepsini ekleyip karıştırın, biraz ılıtın."
       de: "Inzwischen Butter, Zucker und Wasser bei mittlerer Hitze 2 Minuten kochen, bis der Zucker gelöst ist. Alle Haselnüsse einrühren und etwas abkühlen lassen."
-    - ingredientIds: [apricot_jam]
+    - id: 3
+      ingredientIds: [apricot_jam]
       en: "Heat the oven to 180 °C. Spread the base with jam, level the nut mixture over it and bake for 27 min, until toffee brown."
       tr: "Fırını 180 °C'ye ısıtın. Tabana reçeli sürün, fındıklı harcı düzgünce yayıp karamel rengini alana kadar 27 dakika pişirin."
       de: "Den Ofen auf 180 °C vorheizen. Den Boden mit Konfitüre bestreichen, die Nussmasse darauf glätten und 27 Minuten karamellbraun backen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "While still warm, cut 10 cm squares and halve them corner to corner. Let them harden for 40 min."
       tr: "Ilıkken 10 cm'lik kareler kesin, kareleri köşeden köşeye ikiye bölün. Sertleşmeleri için 40 dakika bekletin."
       de: "Noch warm in Quadrate von 10 cm schneiden und diese diagonal halbieren. 40 Minuten fest werden lassen."
-    - ingredientIds: [dark_chocolate]
+    - id: 5
+      ingredientIds: [dark_chocolate]
       en: "Dunk both sharp corners of each triangle in the chocolate and rest on parchment for 30 min, until dry to the touch."
       tr: "Her üçgenin sivri köşelerini çikolataya batırın, pişirme kâğıdında donana kadar 30 dakika bekletin."
       de: "Die beiden spitzen Ecken in die Schokolade tauchen und auf Backpapier 30 Minuten trocknen lassen."
@@ -143,23 +159,28 @@
     - { amount: 120, unit: g, foodId: powdered_sugar, group: icing }
     - { amount: 2, unit: tbsp, foodId: lemon_juice, group: icing }
   steps:
-    - ingredientIds: [flour, fresh_yeast, milk.dough, sugar.dough, egg, butter.dough, salt]
+    - id: 1
+      ingredientIds: [flour, fresh_yeast, milk.dough, sugar.dough, egg, butter.dough, salt]
       en: "Give the flour, yeast, milk, sugar, egg, butter and salt 10 min of kneading. Let the dough rise in a covered bowl for 60 min, until doubled."
       tr: "Unu, mayayı, sütü, şekeri, yumurtayı, tereyağını ve tuzu 10 dakika yoğurun. Kapalı kapta iki katı olana kadar 60 dakika mayalandırın."
       de: "Mehl, Hefe, Milch, Zucker, Ei, Butter und Salz 10 Minuten verkneten. In der abgedeckten Schüssel 60 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [milk.filling, sugar.filling, butter.filling, ground_poppy_seed, semolina]
+    - id: 2
+      ingredientIds: [milk.filling, sugar.filling, butter.filling, ground_poppy_seed, semolina]
       en: "Meanwhile, boil the milk, sugar and butter. Add the poppy seeds and semolina and stir on low for 2 min, until thick. Leave to swell and cool."
       tr: "Bu arada sütü, şekeri ve tereyağını kaynatın. Haşhaşı ve irmiği ekleyip kısık ateşte koyulaşana kadar 2 dakika karıştırın. Şişip soğumaya bırakın."
       de: "Inzwischen Milch, Zucker und Butter aufkochen. Mohn und Grieß zugeben und bei schwacher Hitze 2 Minuten dick rühren. Quellen und abkühlen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough to 35 × 50 cm and spread the poppy paste to the edges. Roll up from a short side for plenty of turns and cut 2.5 cm slices."
       tr: "Hamuru 35 × 50 cm açıp haşhaşlı harcı kenarlara kadar sürün. Bol katlı olması için kısa kenardan sarın ve 2,5 cm'lik dilimler kesin."
       de: "Den Teig auf 35 × 50 cm ausrollen und ganz mit Mohnmasse bestreichen. Für viele Windungen von der kurzen Seite aufrollen und in 2,5 cm dicke Scheiben schneiden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lay them well apart on lined sheets, tails tucked under, and cover for 25 min, until plump. Heat the oven to 185 °C."
       tr: "Uçlarını alta sıkıştırarak kâğıtlı tepsilere aralıklı dizin, örtüp kabarana kadar 25 dakika bekletin. Fırını 185 °C'ye ısıtın."
       de: "Mit untergeschlagenen Enden weit auseinander auf belegte Bleche legen und zugedeckt 25 Minuten aufgehen lassen. Den Ofen auf 185 °C vorheizen."
-    - ingredientIds: [powdered_sugar, lemon_juice]
+    - id: 5
+      ingredientIds: [powdered_sugar, lemon_juice]
       en: "Bake each sheet for 17 min, until light gold. Stir the powdered sugar into the lemon juice and paint it over the hot swirls."
       tr: "Her tepsiyi hafifçe kızarana kadar 17 dakika pişirin. Pudra şekerini limon suyuyla karıştırıp sıcak çöreklere sürün."
       de: "Jedes Blech 17 Minuten hellgolden backen. Puderzucker mit Zitronensaft verrühren und die heißen Schnecken damit glasieren."
@@ -182,23 +203,28 @@
     - { amount: 90, unit: g, foodId: sugar, group: coating }
     - { amount: 1, unit: tsp, foodId: ground_cinnamon, group: coating }
   steps:
-    - ingredientIds: [egg, sugar.dough, vanilla_sugar, low_fat_quark]
+    - id: 1
+      ingredientIds: [egg, sugar.dough, vanilla_sugar, low_fat_quark]
       en: "Whip the eggs, sugar and vanilla sugar for 3 min, until frothy, then whisk in the quark."
       tr: "Yumurtaları, şekeri ve şekerli vanilini köpürene kadar 3 dakika çırpın, ardından kuarkı ekleyin."
       de: "Eier, Zucker und Vanillezucker 3 Minuten schaumig schlagen, dann den Quark unterrühren."
-    - ingredientIds: [flour, baking_powder, salt]
+    - id: 2
+      ingredientIds: [flour, baking_powder, salt]
       en: "Stir in the flour, baking powder and salt and let the batter stand for 10 min. It should drop reluctantly from a spoon."
       tr: "Unu, kabartma tozunu ve tuzu ekleyip karıştırın, hamuru 10 dakika bekletin. Kaşıktan zorlukla düşecek kıvamda olmalı."
       de: "Mehl, Backpulver und Salz einrühren und den Teig 10 Minuten stehen lassen. Er soll schwer reißend vom Löffel fallen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Warm the oil to 165 °C in a tall pot over medium heat. Dip a small ice cream scoop in it, then use it to drop in balls of batter."
       tr: "Yağı derin tencerede orta ateşte 165 °C'ye ısıtın. Küçük bir dondurma kaşığını yağa batırın, hamurdan toplar alıp içine bırakın."
       de: "Öl in einem hohen Topf bei mittlerer Hitze auf 165 °C erhitzen. Einen kleinen Eisportionierer eintauchen und damit Teigkugeln ins Öl setzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fry each batch for 6 min, nudging any that do not roll over by themselves, until brown and no longer wet at the core."
       tr: "Her partiyi, kendiliğinden dönmeyenleri çevirerek, dışı kızarıp içi pişene kadar 6 dakika kızartın."
       de: "Jede Portion 6 Minuten ausbacken, bis die Bällchen braun und im Kern gar sind. Anstupsen, wenn sie sich nicht von selbst drehen."
-    - ingredientIds: [sugar.coating, ground_cinnamon]
+    - id: 5
+      ingredientIds: [sugar.coating, ground_cinnamon]
       en: "Blot on paper towels and shake in a bowl with the sugar and cinnamon before they cool."
       tr: "Kâğıt havluda yağını alın, soğumadan şeker ve tarçınla bir kâsede sallayarak kaplayın."
       de: "Auf Küchenpapier abtropfen lassen und noch warm in einer Schüssel mit Zucker und Zimt schwenken."
@@ -229,31 +255,38 @@
     - { amount: 32, unit: g, foodId: vanilla_sugar, group: to_finish }
     - { amount: 80, unit: g, foodId: powdered_sugar, group: to_finish }
   steps:
-    - ingredientIds: [raisin, candied_lemon_peel, candied_orange_peel, almond, rum]
+    - id: 1
+      ingredientIds: [raisin, candied_lemon_peel, candied_orange_peel, almond, rum]
       en: "Macerate the raisins, candied peels and almonds in the rum, covered, for 12 hours, until it is all absorbed."
       tr: "Kuru üzümü, kabuk şekerlemelerini ve bademi romla karıştırın; üstü kapalı, romu tamamen çekene kadar 12 saat bekletin."
       de: "Rosinen, Zitronat, Orangeat und Mandeln zugedeckt 12 Stunden im Rum ziehen lassen, bis er aufgesogen ist."
-    - ingredientIds: [bread_flour.starter, milk, fresh_yeast]
+    - id: 2
+      ingredientIds: [bread_flour.starter, milk, fresh_yeast]
       en: "Knead a sponge from the flour, milk and yeast and let it double for 30 min. The yeast needs this head start before it meets the butter."
       tr: "Un, süt ve mayayla bir ön hamur yoğurup iki katı olana kadar 30 dakika bekletin. Mayanın tereyağından önce güçlenmesi gerekir."
       de: "Aus Mehl, Milch und Hefe einen Vorteig kneten und 30 Minuten aufs Doppelte gehen lassen. Diesen Vorsprung vor der Butter braucht die Hefe."
-    - ingredientIds: [bread_flour.dough, butter.dough, sugar, lemon_zest, mace, ground_cardamom, salt]
+    - id: 3
+      ingredientIds: [bread_flour.dough, butter.dough, sugar, lemon_zest, mace, ground_cardamom, salt]
       en: "Add the flour, butter, sugar, zest, mace, cardamom and salt and knead for 10 min, until cohesive. Rest the heavy dough, covered, for 60 min."
       tr: "Unu, tereyağını, şekeri, limon kabuğunu, besbaseyi, kakuleyi ve tuzu ekleyip özleşene kadar 10 dakika yoğurun. Örtüp 60 dakika dinlendirin."
       de: "Mehl, Butter, Zucker, Zitronenschale, Macis, Kardamom und Salz zugeben und 10 Minuten glatt kneten. Den schweren Teig abgedeckt 60 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Work in the fruit. Form a 32 cm log, roll a trough along it and fold the smaller side over. Leave on a lined sheet for 30 min."
       tr: "Meyveleri hamura yedirin. 32 cm'lik bir rulo yapın, oklavayla boydan bir oluk açıp dar tarafı üstüne katlayın. Kâğıtlı tepside 30 dakika bekletin."
       de: "Die Früchte kurz einarbeiten. Eine 32 cm lange Rolle formen, längs eine Mulde einrollen und die schmale Seite überschlagen. Auf belegtem Blech 30 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heat the oven to 175 °C. Fence the loaf with folded foil so it cannot spread, and bake for 55 min, until 93 °C at the core."
       tr: "Fırını 175 °C'ye ısıtın. Yayılmaması için çöreğin çevresini katlanmış folyoyla sarın; iç sıcaklığı 93 °C olana kadar 55 dakika pişirin."
       de: "Den Ofen auf 175 °C vorheizen. Den Stollen mit gefalteter Alufolie umlegen, damit er nicht breit läuft, und 55 Minuten backen, bis er im Kern 93 °C hat."
-    - ingredientIds: [butter.to_finish, vanilla_sugar]
+    - id: 6
+      ingredientIds: [butter.to_finish, vanilla_sugar]
       en: "Pick off any burnt raisins. Drench the hot loaf with the melted butter, coat with vanilla sugar and cool for 3 hours."
       tr: "Yanmış üzümleri ayıklayın. Sıcak çöreğe eritilmiş tereyağını içirin, şekerli vanilinle kaplayıp 3 saat soğutun."
       de: "Verbrannte Rosinen abzupfen. Den heißen Stollen mit der flüssigen Butter tränken, mit Vanillezucker bestreuen und 3 Stunden auskühlen lassen."
-    - ingredientIds: [powdered_sugar]
+    - id: 7
+      ingredientIds: [powdered_sugar]
       en: "Blanket with powdered sugar. It can be cut now, but grows moister if left to mature, tightly wrapped, somewhere cool."
       tr: "Kalın bir kat pudra şekeriyle örtün. Hemen kesilebilir, ancak sıkıca sarılıp serin yerde bekledikçe yumuşar."
       de: "Dick mit Puderzucker bedecken. Er lässt sich sofort anschneiden, wird aber gut verpackt und kühl gelagert noch saftiger."
@@ -269,23 +302,28 @@
     - { amount: 8, unit: g, foodId: vanilla_sugar }
     - { amount: 275, unit: g, foodId: puff_pastry, preparationIds: [thawed] }
   steps:
-    - ingredientIds: [sugar, vanilla_sugar, puff_pastry]
+    - id: 1
+      ingredientIds: [sugar, vanilla_sugar, puff_pastry]
       en: "Mix both sugars and use them in place of flour, under and over the pastry, as you roll it to 40 × 24 cm. Press the grains well in."
       tr: "Şekeri şekerli vanilinle karıştırın; un yerine milföyün altına ve üstüne serperek hamuru 40 × 24 cm açın. Şeker hamura iyice gömülsün."
       de: "Zucker und Vanillezucker mischen und statt Mehl unter und auf den Blätterteig streuen. Auf 40 × 24 cm ausrollen und die Kristalle dabei gut eindrücken."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Fold each short side inward in 5 cm turns until they meet, then close like a book. Freeze for 15 min, until sliceable."
       tr: "Kısa kenarları ortada buluşana kadar 5 cm'lik katlarla içe katlayın, sonra kitap gibi kapatın. Kesilecek kadar sertleşmesi için 15 dakika dondurun."
       de: "Beide kurzen Seiten in 5 cm breiten Lagen bis zur Mitte einschlagen und wie ein Buch zuklappen. 15 Minuten anfrieren, bis der Teig schnittfest ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 200 °C. Cut 1 cm slices, dab them in the sugar left on the counter and lay 5 cm apart on a large lined sheet."
       tr: "Fırını 200 °C'ye ısıtın. 1 cm'lik dilimler kesin, tezgâhta kalan şekere bulayıp kâğıtlı büyük tepsiye 5 cm arayla yatırın."
       de: "Den Ofen auf 200 °C vorheizen. 1 cm dicke Scheiben abschneiden, in den übrigen Zucker drücken und mit 5 cm Abstand auf ein großes belegtes Blech legen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 11 min, until caramelized underneath. Flip with a spatula and bake for 5 min, watching closely, until glassy amber."
       tr: "Altları karamelleşene kadar 11 dakika pişirin. Spatulayla çevirin; başından ayrılmadan, parlak kehribar rengi olana dek 5 dakika daha pişirin."
       de: "11 Minuten backen, bis die Unterseite karamellisiert. Mit einer Palette wenden und unter Aufsicht in 5 Minuten glänzend bernsteinfarben backen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cool for 15 min without letting them touch, or the caramel will weld them together."
       tr: "Karamelden birbirine yapışmamaları için ayrı ayrı 15 dakika soğutun."
       de: "15 Minuten abkühlen lassen, ohne dass sie sich berühren, sonst klebt der Karamell sie zusammen."
@@ -311,23 +349,28 @@
     - { amount: 2, unit: piece, foodId: egg_white, group: filling }
     - { amount: 70, unit: g, foodId: apricot_jam, preparationIds: [warmed], group: brushing }
   steps:
-    - ingredientIds: [fresh_yeast, milk, bread_flour, sugar.dough, egg_yolk, butter, salt]
+    - id: 1
+      ingredientIds: [fresh_yeast, milk, bread_flour, sugar.dough, egg_yolk, butter, salt]
       en: "Whisk the yeast into the milk, then knead with the flour, sugar, yolks, butter and salt for 10 min. Leave covered to double, about 60 min."
       tr: "Mayayı sütte çırparak eritin; un, şeker, yumurta sarıları, tereyağı ve tuzla 10 dakika yoğurun. Örtüp iki katı olana dek yaklaşık 60 dakika bekletin."
       de: "Hefe in der Milch verquirlen und mit Mehl, Zucker, Eigelben, Butter und Salz 10 Minuten kneten. Zugedeckt etwa 60 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [ground_hazelnut, sugar.filling, ground_cinnamon, heavy_cream, egg_white]
+    - id: 2
+      ingredientIds: [ground_hazelnut, sugar.filling, ground_cinnamon, heavy_cream, egg_white]
       en: "Meanwhile, toast the hazelnuts over medium heat for 5 min, until fragrant. Once cool, mix with the sugar, cinnamon, cream and egg whites."
       tr: "Bu arada fındığı orta ateşte kokusu çıkana kadar 5 dakika kavurun. Soğuyunca şeker, tarçın, krema ve yumurta aklarıyla karıştırın."
       de: "Inzwischen die Haselnüsse bei mittlerer Hitze 5 Minuten rösten, bis sie duften. Abgekühlt mit Zucker, Zimt, Sahne und Eiweiß verrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough into a 40 cm square, cover with the nut paste and roll up. Split the roll down its whole length."
       tr: "Hamuru 40 cm'lik kare şeklinde açın, fındıklı harcı sürüp sarın. Ruloyu boydan boya ikiye kesin."
       de: "Den Teig zu einem Quadrat von 40 cm ausrollen, mit der Nussmasse bestreichen und aufrollen. Die Rolle der Länge nach durchschneiden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Wind the halves around each other, stripes facing up, and let rise on a lined sheet for 30 min. Heat the oven to 180 °C."
       tr: "Parçaları kesik yüzleri yukarı bakacak şekilde birbirine dolayın, kâğıtlı tepside 30 dakika kabartın. Fırını 180 °C'ye ısıtın."
       de: "Die Hälften mit den Schnittflächen nach oben umeinanderschlingen und auf einem belegten Blech 30 Minuten gehen lassen. Den Ofen auf 180 °C vorheizen."
-    - ingredientIds: [apricot_jam]
+    - id: 5
+      ingredientIds: [apricot_jam]
       en: "Bake for 35 min, until the crossings are firm and brown. Seal the hot loaf with the jam to keep it moist, and cool for 40 min."
       tr: "Örgü araları sertleşip kızarana kadar 35 dakika pişirin. Kurumaması için sıcakken reçeli sürün ve 40 dakika soğutun."
       de: "35 Minuten backen, bis auch die Kreuzungen fest und braun sind. Heiß aprikotieren, damit der Zopf saftig bleibt, und 40 Minuten abkühlen lassen."
@@ -350,23 +393,28 @@
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: dough }
     - { amount: 15, unit: g, foodId: powdered_sugar, preparationIds: [for_dusting], group: to_finish }
   steps:
-    - ingredientIds: [quark]
+    - id: 1
+      ingredientIds: [quark]
       en: "Wring the quark in a cloth until it is crumbly; wet curd would burst the parcels. Heat the oven to 195 °C."
       tr: "Kuarkı bir bezde ufalanacak hale gelene kadar sıkın; sulu peynir bohçaları patlatır. Fırını 195 °C'ye ısıtın."
       de: "Den Quark in einem Tuch ausdrücken, bis er bröselig ist; zu nasse Fülle sprengt die Taschen. Den Ofen auf 195 °C vorheizen."
-    - ingredientIds: [butter, powdered_sugar.filling, egg_yolk, lemon_zest, custard_powder, raisin]
+    - id: 2
+      ingredientIds: [butter, powdered_sugar.filling, egg_yolk, lemon_zest, custard_powder, raisin]
       en: "Cream the butter, powdered sugar, yolks and zest, then stir in the quark, custard powder and raisins."
       tr: "Tereyağını, pudra şekerini, yumurta sarılarını ve limon kabuğunu çırpın; kuarkı, puding tozunu ve üzümleri ekleyip karıştırın."
       de: "Butter, Puderzucker, Eigelbe und Zitronenschale cremig rühren, dann Quark, Puddingpulver und Rosinen untermengen."
-    - ingredientIds: [puff_pastry]
+    - id: 3
+      ingredientIds: [puff_pastry]
       en: "Cut the pastry into 12 cm squares and the trimmings into stamp-size patches. Spoon filling into the middle of each square."
       tr: "Milföyü 12 cm'lik karelere, artan parçaları da pul büyüklüğünde küçük karelere kesin. Büyük karelerin ortasına harç koyun."
       de: "Den Blätterteig in Quadrate von 12 cm und die Reste in briefmarkengroße Fleckerl schneiden. Die Fülle jeweils in die Mitte setzen."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Pull the corners over the filling so they overlap. Glue a patch on top with egg, then brush the whole parcel."
       tr: "Köşeleri üst üste gelecek şekilde harcın üzerine çekin. Ortasına yumurtayla küçük bir kare yapıştırın, sonra bohçanın tamamına yumurta sürün."
       de: "Die Ecken überlappend über die Fülle ziehen. Je ein Fleckerl mit Ei daraufkleben und die ganze Golatsche bestreichen."
-    - ingredientIds: [powdered_sugar.to_finish]
+    - id: 5
+      ingredientIds: [powdered_sugar.to_finish]
       en: "Bake on a lined sheet for 24 min, until high and golden brown. After 15 min of cooling, dust with powdered sugar."
       tr: "Kâğıtlı tepside kabarıp kızarana kadar 24 dakika pişirin. 15 dakika ılıttıktan sonra pudra şekeri eleyin."
       de: "Auf einem belegten Blech 24 Minuten backen, bis sie hoch und goldbraun sind. 15 Minuten überkühlen lassen und anzuckern."
@@ -388,31 +436,38 @@
     - { amount: 260, unit: g, foodId: butter, preparationIds: [cold], group: butter_block }
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: brushing }
   steps:
-    - ingredientIds: [bread_flour, water, milk, sugar, instant_yeast, salt, butter.dough]
+    - id: 1
+      ingredientIds: [bread_flour, water, milk, sugar, instant_yeast, salt, butter.dough]
       en: "Knead the flour, water, milk, sugar, yeast, salt and soft butter for 6 min, until just smooth. Wrap as a flat slab and refrigerate for 12 hours."
       tr: "Unu, suyu, sütü, şekeri, mayayı, tuzu ve yumuşak tereyağını toparlanana kadar 6 dakika yoğurun. Yassıltıp sarın, 12 saat buzdolabında tutun."
       de: "Mehl, Wasser, Milch, Zucker, Hefe, Salz und weiche Butter 6 Minuten gerade glatt kneten. Als flache Platte einwickeln und 12 Stunden kühlen."
-    - ingredientIds: [butter.butter_block]
+    - id: 2
+      ingredientIds: [butter.butter_block]
       en: "Beat the cold butter between parchment into an 18 cm square. It should bend without snapping and be as firm as the dough."
       tr: "Soğuk tereyağını pişirme kâğıtları arasında döverek 18 cm'lik kare yapın. Kırılmadan bükülmeli ve hamurla aynı sertlikte olmalı."
       de: "Die kalte Butter zwischen Backpapier zu einem Quadrat von 18 cm klopfen. Sie soll biegsam und genauso fest wie der Teig sein."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough to 37 × 19 cm and enclose the butter. Roll to 65 cm long, fold both ends to the middle, fold in half and chill for 40 min."
       tr: "Hamuru 37 × 19 cm açıp tereyağını içine kapatın. 65 cm'ye uzatın, iki ucu ortada buluşturup ikiye katlayın ve 40 dakika soğutun."
       de: "Den Teig auf 37 × 19 cm ausrollen und die Butter einschlagen. Auf 65 cm ausrollen, beide Enden zur Mitte falten, zusammenklappen und 40 Minuten kühlen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Give it a quarter turn, roll to 55 cm and fold like a letter. Chill for 60 min, and again whenever the butter starts to soften."
       tr: "Çeyrek tur çevirin, 55 cm'ye açıp mektup gibi üçe katlayın. 60 dakika soğutun; yağ her yumuşadığında hamuru yine dolaba koyun."
       de: "Um ein Viertel drehen, auf 55 cm ausrollen und wie einen Brief falten. 60 Minuten kühlen, ebenso immer dann, wenn die Butter weich wird."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Roll to 58 × 27 cm, trim the edges and cut long triangles with 9 cm bases. Stretch each slightly and roll up without squeezing."
       tr: "58 × 27 cm açın, kenarlarını düzeltip tabanı 9 cm olan uzun üçgenler kesin. Her birini hafifçe uzatıp sıkmadan sarın."
       de: "Auf 58 × 27 cm ausrollen, die Ränder begradigen und lange Dreiecke mit 9 cm Basis schneiden. Leicht dehnen und ohne Druck aufrollen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Proof tip down on lined sheets, covered and no warmer than 25 °C, for 150 min, until they wobble and the layers part."
       tr: "Uçları altta, kâğıtlı tepsilerde, üstü örtülü ve en çok 25 °C'de, sallayınca titreyip katları ayrılana kadar 150 dakika mayalandırın."
       de: "Mit der Spitze nach unten auf belegten Blechen abgedeckt bei höchstens 25 °C 150 Minuten gehen lassen, bis sie wackeln und sich die Schichten öffnen."
-    - ingredientIds: [egg]
+    - id: 7
+      ingredientIds: [egg]
       en: "Heat the oven to 200 °C. Egg-wash the tops, avoiding the cut edges, and bake each sheet for 19 min, until a deep, even brown."
       tr: "Fırını 200 °C'ye ısıtın. Kesik kenarlara değdirmeden yumurta sürün; her tepsiyi iyice kızarana kadar 19 dakika pişirin."
       de: "Den Ofen auf 200 °C vorheizen. Mit Ei bestreichen, dabei die Schnittkanten aussparen, und jedes Blech 19 Minuten satt goldbraun backen."
@@ -433,23 +488,28 @@
     - { amount: 25, unit: g, foodId: sugar, group: syrup }
     - { amount: 20, unit: ml, foodId: water, preparationIds: [boiling], group: syrup }
   steps:
-    - ingredientIds: [tart_apple, butter, sugar.compote, vanilla_bean]
+    - id: 1
+      ingredientIds: [tart_apple, butter, sugar.compote, vanilla_bean]
       en: "Stew the apples with the butter, sugar and vanilla seeds over medium-low heat for 20 min, to a dry, chunky compote. Chill for 35 min."
       tr: "Elmaları tereyağı, şeker ve vanilya tohumlarıyla orta-kısık ateşte, susuz ve taneli bir püre olana kadar 20 dakika pişirin. 35 dakika soğutun."
       de: "Äpfel mit Butter, Zucker und Vanillemark bei mäßiger Hitze 20 Minuten zu einem trockenen, stückigen Kompott kochen. 35 Minuten kalt stellen."
-    - ingredientIds: [puff_pastry]
+    - id: 2
+      ingredientIds: [puff_pastry]
       en: "Cut 12 cm fluted rounds from the pastry and roll across only their middles to make 17 cm ovals with thick ends."
       tr: "Milföyden tırtıklı kalıpla 12 cm'lik daireler kesin; yalnızca ortalarından merdane geçirerek uçları kalın 17 cm'lik ovaller yapın."
       de: "Gewellte Kreise (12 cm) aus dem Blätterteig stechen und nur in der Mitte zu 17 cm langen Ovalen mit dicken Enden ausrollen."
-    - ingredientIds: [egg_yolk]
+    - id: 3
+      ingredientIds: [egg_yolk]
       en: "Fill with compote, moisten the rims and fold shut. Turn them over onto a lined sheet, brush with yolk and refrigerate for 25 min."
       tr: "Elmalı harcı koyun, kenarları ıslatıp kapatın. Ters çevirerek kâğıtlı tepsiye dizin, yumurta sarısı sürüp 25 dakika buzdolabında tutun."
       de: "Mit Kompott füllen, die Ränder befeuchten und zuklappen. Umgedreht auf ein belegtes Blech legen, mit Eigelb bestreichen und 25 Minuten kühlen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 190 °C. Etch leaf veins with the back of a knife, prick a vent and bake for 32 min, until the sides are browned too."
       tr: "Fırını 190 °C'ye ısıtın. Bıçağın sırtıyla yaprak damarları çizin, birer hava deliği açın; yanları da kızarana kadar 32 dakika pişirin."
       de: "Den Ofen auf 190 °C vorheizen. Mit dem Messerrücken Blattadern einritzen, einmal einstechen und 32 Minuten backen, bis auch die Seiten braun sind."
-    - ingredientIds: [sugar.syrup, water]
+    - id: 5
+      ingredientIds: [sugar.syrup, water]
       en: "Dissolve the sugar in the boiling water and sweep it over the turnovers straight from the oven for a bakery shine."
       tr: "Şekeri kaynar suda eritin; pastane parlaklığı için fırından çıkar çıkmaz üzerlerine sürün."
       de: "Zucker im kochenden Wasser lösen und die ofenheißen Taschen damit abglänzen."
@@ -475,27 +535,33 @@
     - { amount: 110, unit: g, foodId: powdered_sugar, group: frosting }
     - { amount: 1, unit: tsp, foodId: vanilla_extract, group: frosting }
   steps:
-    - ingredientIds: [milk, egg, butter.dough, sugar, bread_flour, instant_yeast, salt]
+    - id: 1
+      ingredientIds: [milk, egg, butter.dough, sugar, bread_flour, instant_yeast, salt]
       en: "Beat the milk, eggs, melted butter and sugar, add the flour, yeast and salt, and knead for 10 min, until tacky but smooth."
       tr: "Sütü, yumurtaları, eritilmiş tereyağını ve şekeri çırpın; unu, mayayı ve tuzu ekleyip hafif yapışkan ama pürüzsüz olana kadar 10 dakika yoğurun."
       de: "Milch, Eier, flüssige Butter und Zucker verquirlen, Mehl, Hefe und Salz zugeben und 10 Minuten zu einem glatten, leicht klebrigen Teig kneten."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover and wait for it to double, about 75 min. Roll into a 45 × 35 cm rectangle with square corners."
       tr: "Örtüp iki katına çıkmasını bekleyin, yaklaşık 75 dakika. Köşeleri düzgün, 45 × 35 cm'lik bir dikdörtgen açın."
       de: "Abgedeckt etwa 75 Minuten aufs Doppelte gehen lassen. Zu einem sauberen Rechteck von 45 × 35 cm ausrollen."
-    - ingredientIds: [butter.filling, brown_sugar, ground_cinnamon]
+    - id: 3
+      ingredientIds: [butter.filling, brown_sugar, ground_cinnamon]
       en: "Mash the soft butter, brown sugar and cinnamon and spread over the dough. Roll up from a long side, not too tight, or the centers will pop up."
       tr: "Yumuşak tereyağını esmer şeker ve tarçınla ezip hamura sürün. Uzun kenardan sarın; çok sıkarsanız ortaları pişerken fırlar."
       de: "Weiche Butter, braunen Zucker und Zimt verrühren und aufstreichen. Von der Längsseite nicht zu fest aufrollen, sonst drückt sich die Mitte hoch."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut slices just under 4 cm with a loop of thread. Proof covered in a lined 23 × 33 cm pan for 45 min, until they touch."
       tr: "İplik yardımıyla 4 cm'den biraz ince dilimler kesin. Kâğıtlı 23 × 33 cm'lik kalıpta, üstü örtülü, birbirine değene kadar 45 dakika kabartın."
       de: "Mit einer Fadenschlinge knapp 4 cm dicke Scheiben abtrennen. In einer ausgelegten Form (23 × 33 cm) zugedeckt 45 Minuten gehen lassen, bis sie sich berühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heat the oven to 180 °C. Bake for 24 min, until lightly browned and the middle rolls are no longer doughy between the coils."
       tr: "Fırını 180 °C'ye ısıtın. Hafifçe kızarıp ortadaki ruloların kat araları da pişene kadar 24 dakika fırınlayın."
       de: "Den Ofen auf 180 °C vorheizen. 24 Minuten hellbraun backen, bis auch die mittleren Schnecken zwischen den Windungen gar sind."
-    - ingredientIds: [cream_cheese, powdered_sugar, vanilla_extract]
+    - id: 6
+      ingredientIds: [cream_cheese, powdered_sugar, vanilla_extract]
       en: "Stir the cream cheese, powdered sugar and vanilla smooth. Let the rolls cool for 10 min, then frost so it melts into the spirals."
       tr: "Krem peyniri, pudra şekerini ve vanilyayı karıştırın. Ruloları 10 dakika ılıtıp kremayı sürün; eriyerek kıvrımlara dolsun."
       de: "Frischkäse, Puderzucker und Vanille glatt rühren. Die Schnecken 10 Minuten abkühlen lassen und bestreichen, sodass der Guss in die Rillen läuft."
@@ -520,27 +586,33 @@
     - { amount: 1, unit: tsp, foodId: vanilla_extract, group: icing }
     - { amount: 1200, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
   steps:
-    - ingredientIds: [flour, sugar, instant_yeast, salt, nutmeg, milk.dough, egg, butter]
+    - id: 1
+      ingredientIds: [flour, sugar, instant_yeast, salt, nutmeg, milk.dough, egg, butter]
       en: "With a dough hook, work the flour, sugar, yeast, salt, nutmeg, milk, egg and butter for 12 min, until the dough climbs the hook."
       tr: "Unu, şekeri, mayayı, tuzu, muskatı, sütü, yumurtayı ve tereyağını, hamur kancaya dolanana kadar makinede 12 dakika yoğurun."
       de: "Mehl, Zucker, Hefe, Salz, Muskat, Milch, Ei und Butter 12 Minuten kneten, bis der Teig am Knethaken hochwandert."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let it double under a cover for 60 min, then chill for 30 min so the rings cut cleanly."
       tr: "Üstü kapalı 60 dakika iki katına çıkarın; halkalar düzgün kesilsin diye ardından 30 dakika soğutun."
       de: "Zugedeckt 60 Minuten aufs Doppelte gehen lassen, dann 30 Minuten kühlen, damit sich die Ringe sauber ausstechen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll 12 mm thick and cut 8 cm rings with 3 cm holes. Proof each on its own piece of parchment for 45 min, until a touch leaves a dent."
       tr: "12 mm kalınlığında açın, deliği 3 cm olan 8 cm'lik halkalar kesin. Ayrı kâğıt parçalarında, dokununca iz kalana kadar 45 dakika kabartın."
       de: "12 mm dick ausrollen und Ringe (8 cm) mit 3 cm großem Loch ausstechen. Einzeln auf Backpapier 45 Minuten gehen lassen, bis ein Fingerdruck sichtbar bleibt."
-    - ingredientIds: [powdered_sugar, milk.icing, vanilla_extract]
+    - id: 4
+      ingredientIds: [powdered_sugar, milk.icing, vanilla_extract]
       en: "Meanwhile, whisk the powdered sugar, milk and vanilla in a shallow bowl to a glaze as thin as pouring cream."
       tr: "Bu arada pudra şekerini, sütü ve vanilyayı yayvan bir kâsede sıvı krema kıvamına gelene kadar çırpın."
       de: "Inzwischen Puderzucker, Milch und Vanille in einer flachen Schale zu einer dünnflüssigen Glasur rühren."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Get the oil to 180 °C in a deep pot over medium heat. Fry a few at a time, without their paper, for 70 seconds per side, until golden, turning with chopsticks."
       tr: "Yağı derin tencerede orta ateşte 180 °C'ye getirin. Halkaları kâğıtsız, birkaçar tane yağa bırakın; çubukla çevirerek her yüzünü altın rengi olana kadar 70 saniye kızartın."
       de: "Öl in einem tiefen Topf bei mittlerer Hitze auf 180 °C bringen. Die Ringe portionsweise ohne Papier hineingleiten lassen, pro Seite 70 Sekunden goldgelb ausbacken und mit Stäbchen wenden."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Drain, dunk both sides in the glaze while warm and let drip on a rack for 15 min, until it sets to a thin shell."
       tr: "Yağını süzdürün, ılıkken iki yüzünü glazüre batırın; ince bir kabuk bağlayana kadar telde 15 dakika bekletin."
       de: "Abtropfen lassen, warm beidseitig in die Glasur tauchen und auf einem Gitter 15 Minuten trocknen lassen, bis sie eine dünne Kruste bildet."
@@ -565,23 +637,28 @@
     - { amount: 30, unit: g, foodId: golden_syrup, preparationIds: [warmed], group: to_finish }
     - { amount: 20, unit: g, foodId: sugar, group: to_finish }
   steps:
-    - ingredientIds: [bread_flour, milk, fresh_yeast, sugar.dough, ground_cardamom, salt, butter.dough]
+    - id: 1
+      ingredientIds: [bread_flour, milk, fresh_yeast, sugar.dough, ground_cardamom, salt, butter.dough]
       en: "Machine-knead the flour, milk, yeast, sugar, ground cardamom, salt and butter for 15 min, until shiny. Cover and refrigerate for 45 min."
       tr: "Unu, sütü, mayayı, şekeri, toz kakuleyi, tuzu ve tereyağını makinede parlayana kadar 15 dakika yoğurun. Örtüp 45 dakika buzdolabında tutun."
       de: "Mehl, Milch, Hefe, Zucker, gemahlenen Kardamom, Salz und Butter in der Maschine 15 Minuten kneten, bis der Teig glänzt. Abgedeckt 45 Minuten kühlen."
-    - ingredientIds: [cardamom_pod, butter.filling, sugar.filling]
+    - id: 2
+      ingredientIds: [cardamom_pod, butter.filling, sugar.filling]
       en: "Meanwhile, shell the cardamom pods and pound the seeds as coarse as cracked pepper. Cream them with the butter and sugar."
       tr: "Bu arada kakulelerin kabuğunu ayıklayın, tohumlarını iri çekilmiş karabiber gibi dövün. Tereyağı ve şekerle karıştırın."
       de: "Inzwischen die Samen aus den Kardamomkapseln lösen und grob mörsern. Mit Butter und Zucker cremig rühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough to 30 × 60 cm, spread with the cardamom butter and fold in thirds. Roll to a 30 cm square and cut 2 cm ribbons."
       tr: "Hamuru 30 × 60 cm açın, kakuleli yağı sürüp üçe katlayın. 30 cm'lik kare olacak şekilde açıp 2 cm'lik şeritler kesin."
       de: "Den Teig auf 30 × 60 cm ausrollen, mit der Kardamombutter bestreichen und dreilagig falten. Auf 30 cm im Quadrat rollen und in 2 cm breite Bänder schneiden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stretch each ribbon, wind it twice around your fingers, cross the end over and tuck it under. Proof on lined sheets for 75 min, until airy."
       tr: "Her şeridi uzatıp parmaklarınıza iki kez dolayın, ucunu üstten geçirip alta sıkıştırın. Kâğıtlı tepsilerde kabarana kadar 75 dakika bekletin."
       de: "Jedes Band dehnen, zweimal um die Finger wickeln, das Ende darüberführen und unterstecken. Auf belegten Blechen 75 Minuten luftig aufgehen lassen."
-    - ingredientIds: [golden_syrup, sugar.to_finish]
+    - id: 5
+      ingredientIds: [golden_syrup, sugar.to_finish]
       en: "Heat the oven to 220 °C and bake each sheet for 10 min, until browned on the ridges. Brush with syrup and sprinkle with sugar at once."
       tr: "Fırını 220 °C'ye ısıtın, her tepsiyi kıvrımlar kızarana kadar 10 dakika pişirin. Hemen şurup sürüp şeker serpin."
       de: "Den Ofen auf 220 °C vorheizen und jedes Blech 10 Minuten backen, bis die Kanten braun sind. Sofort mit Sirup bestreichen und mit Zucker bestreuen."
@@ -606,23 +683,28 @@
     - { amount: 350, unit: ml, foodId: heavy_cream, preparationIds: [cold], group: filling }
     - { amount: 15, unit: g, foodId: powdered_sugar, group: to_finish }
   steps:
-    - ingredientIds: [bread_flour, milk.dough, fresh_yeast, sugar, ground_cardamom, salt, butter]
+    - id: 1
+      ingredientIds: [bread_flour, milk.dough, fresh_yeast, sugar, ground_cardamom, salt, butter]
       en: "Stir the yeast into the milk with the sugar and cardamom. Knead in the flour, salt and butter for 12 min, until elastic; cover for 35 min."
       tr: "Mayayı şeker ve kakuleyle sütte eritin. Unu, tuzu ve tereyağını ekleyip esneyene kadar 12 dakika yoğurun; örtüp 35 dakika bekletin."
       de: "Hefe mit Zucker und Kardamom in der Milch verrühren. Mehl, Salz und Butter 12 Minuten unterkneten, bis der Teig elastisch ist; 35 Minuten abdecken."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Roll perfectly round 70 g buns and let them rise under a cloth on a lined sheet for 60 min, until doubled."
       tr: "70 g'lık yusyuvarlak bezeler yapın; kâğıtlı tepside bez altında iki katı olana kadar 60 dakika kabartın."
       de: "Kugelrunde Brötchen von 70 g formen und auf einem belegten Blech unter einem Tuch 60 Minuten aufs Doppelte gehen lassen."
-    - ingredientIds: [egg]
+    - id: 3
+      ingredientIds: [egg]
       en: "Heat the oven to 210 °C. Glaze with egg and bake for 10 min, until nut brown on top. They need 40 min to cool completely."
       tr: "Fırını 210 °C'ye ısıtın. Yumurta sürüp üstleri fındık rengi olana kadar 10 dakika pişirin. 40 dakika tamamen soğutun."
       de: "Den Ofen auf 210 °C vorheizen. Mit Ei bestreichen und 10 Minuten nussbraun backen. 40 Minuten vollständig auskühlen lassen."
-    - ingredientIds: [marzipan, milk.filling]
+    - id: 4
+      ingredientIds: [marzipan, milk.filling]
       en: "Snip a triangular lid from each and dig out some crumb. Mash the crumb with the almond paste and milk and spoon it back in."
       tr: "Her çörekten üçgen bir kapak kesip içini biraz oyun. Çıkan içi badem ezmesi ve sütle ezin, oyuklara geri doldurun."
       de: "Je einen dreieckigen Deckel herausschneiden und etwas Krume auslösen. Diese mit Marzipan und Milch zerdrücken und zurückfüllen."
-    - ingredientIds: [heavy_cream, powdered_sugar]
+    - id: 5
+      ingredientIds: [heavy_cream, powdered_sugar]
       en: "Whip the cream until it just holds a ridge and pipe it high over the filling. Perch the lids on top and dust with powdered sugar."
       tr: "Kremayı şekil tutana kadar çırpıp dolgunun üzerine yüksekçe sıkın. Kapakları oturtup pudra şekeri eleyin."
       de: "Die Sahne gerade eben steif schlagen und hoch auf die Füllung spritzen. Die Deckel aufsetzen und mit Puderzucker bestäuben."
@@ -644,23 +726,28 @@
     - { amount: 150, unit: g, foodId: strawberry_jam, preparationIds: [for_serving] }
     - { amount: 150, unit: g, foodId: kaymak, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [flour, baking_powder, salt, butter]
+    - id: 1
+      ingredientIds: [flour, baking_powder, salt, butter]
       en: "Heat the oven and a baking sheet to 220 °C. Rub the butter into the flour, baking powder and salt, lifting your hands to let air in."
       tr: "Fırını tepsiyle birlikte 220 °C'ye ısıtın. Tereyağını un, kabartma tozu ve tuzla, havalansın diye yukarıdan dökerek ovalayın."
       de: "Den Ofen samt Blech auf 220 °C vorheizen. Butter mit Mehl, Backpulver und Salz verreiben und die Brösel dabei locker herabrieseln lassen."
-    - ingredientIds: [sugar, milk]
+    - id: 2
+      ingredientIds: [sugar, milk]
       en: "Add the sugar and cut in the milk with a table knife. Fold the soft dough over a few times, only until it looks smoother."
       tr: "Şekeri ekleyin, sütü yemek bıçağıyla keser gibi karıştırın. Yumuşak hamuru yalnızca toparlanana kadar birkaç kez katlayın."
       de: "Zucker zugeben und die Milch mit einem Tafelmesser untermengen. Den weichen Teig nur wenige Male falten, bis er glatter aussieht."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pat it a good 3 cm thick. Punch out 6 cm rounds without twisting the cutter, or they will rise lopsided."
       tr: "Elinizle en az 3 cm kalınlığında yayın. Kalıbı döndürmeden 6 cm'lik daireler kesin; döndürürseniz eğri kabarırlar."
       de: "Gut 3 cm dick flach drücken. Kreise (6 cm) ausstechen, ohne den Ausstecher zu drehen, sonst gehen sie schief auf."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Brush only the tops with egg and bake on the hot sheet for 13 min, until golden and split around the middle."
       tr: "Yalnızca üstlerine yumurta sürün; sıcak tepside kızarıp ortadan yarılana kadar 13 dakika pişirin."
       de: "Nur die Oberseiten mit Ei bestreichen und auf dem heißen Blech 13 Minuten backen, bis sie goldgelb und seitlich aufgerissen sind."
-    - ingredientIds: [strawberry_jam, kaymak]
+    - id: 5
+      ingredientIds: [strawberry_jam, kaymak]
       en: "Break open while barely warm and pile with jam and kaymak or clotted cream."
       tr: "Hafif ılıkken elle ikiye ayırın, reçel ve kaymakla servis edin."
       de: "Lauwarm aufbrechen und dick mit Konfitüre und Kaymak oder Clotted Cream bestreichen."
@@ -687,23 +774,28 @@
     - { amount: 65, unit: ml, foodId: water, group: topping }
     - { amount: 40, unit: g, foodId: golden_syrup, preparationIds: [warmed], group: brushing }
   steps:
-    - ingredientIds: [bread_flour, brown_sugar, instant_yeast, ground_cinnamon, ground_allspice, salt, milk, egg, butter]
+    - id: 1
+      ingredientIds: [bread_flour, brown_sugar, instant_yeast, ground_cinnamon, ground_allspice, salt, milk, egg, butter]
       en: "Mix the bread flour, sugar, yeast, spices and salt. Pour in the milk, egg and butter and knead for 10 min, until it stops sticking."
       tr: "Ekmeklik unu, şekeri, mayayı, baharatları ve tuzu karıştırın. Sütü, yumurtayı ve tereyağını ekleyip yapışmayana kadar 10 dakika yoğurun."
       de: "Mehl Type 550, Zucker, Hefe, Gewürze und Salz mischen. Milch, Ei und Butter zugießen und 10 Minuten kneten, bis der Teig nicht mehr klebt."
-    - ingredientIds: [dried_currant, candied_orange_peel]
+    - id: 2
+      ingredientIds: [dried_currant, candied_orange_peel]
       en: "Flatten the dough, cover with the currants and peel, and knead them through. Let double, covered, for 90 min; spice slows the yeast."
       tr: "Hamuru yayın, kuş üzümünü ve portakal şekerlemesini serpip yedirin. Örtüp iki katı olana kadar 90 dakika bekletin; baharat mayayı yavaşlatır."
       de: "Den Teig flach drücken, Korinthen und Orangeat einkneten. Zugedeckt 90 Minuten aufs Doppelte gehen lassen; die Gewürze bremsen die Hefe."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Line up 95 g balls in rows, 2 cm apart, on a lined sheet. Cover for 55 min, until shoulder to shoulder. Heat the oven to 200 °C."
       tr: "95 g'lık bezeleri kâğıtlı tepsiye 2 cm arayla sıra sıra dizin. Örtüp birbirine değene kadar 55 dakika bekletin. Fırını 200 °C'ye ısıtın."
       de: "Kugeln von 95 g mit 2 cm Abstand in Reihen auf ein belegtes Blech setzen. Abgedeckt 55 Minuten zusammenwachsen lassen. Den Ofen auf 200 °C vorheizen."
-    - ingredientIds: [flour, water]
+    - id: 4
+      ingredientIds: [flour, water]
       en: "Beat the all-purpose flour and water to a paste. Pipe thin lines along every row, then across, letting them hug the curves."
       tr: "Unu suyla karıştırıp koyu bir bulamaç yapın. Sıralar boyunca, sonra enine ince çizgiler sıkarak her çöreğe bir artı çizin."
       de: "Weizenmehl und Wasser zu einer Paste rühren. Dünne Linien längs und quer über alle Reihen spritzen, sodass jedes Brötchen ein Kreuz trägt."
-    - ingredientIds: [golden_syrup]
+    - id: 5
+      ingredientIds: [golden_syrup]
       en: "Bake for 20 min, until the buns are brown and the crosses stand out white. Make them sticky with the syrup while hot."
       tr: "Çörekler kızarıp artılar beyaz kalana kadar 20 dakika pişirin. Sıcakken üzerlerine şurubu sürün."
       de: "20 Minuten backen, bis sich die Kreuze hell von den braunen Brötchen abheben. Heiß mit dem Sirup bestreichen."
@@ -729,27 +821,33 @@
     - { amount: 60, unit: g, foodId: sugar, group: syrup }
     - { amount: 50, unit: ml, foodId: water, preparationIds: [boiling], group: syrup }
   steps:
-    - ingredientIds: [bread_flour, sugar.dough, instant_yeast, salt, egg, milk, butter.dough]
+    - id: 1
+      ingredientIds: [bread_flour, sugar.dough, instant_yeast, salt, egg, milk, butter.dough]
       en: "Bring the flour, sugar, yeast, salt, eggs and milk together, then knead in the butter for 12 min, until glossy. Refrigerate, covered, for 8 hours."
       tr: "Unu, şekeri, mayayı, tuzu, yumurtaları ve sütü toparlayın; tereyağını ekleyip parlayana kadar 12 dakika yoğurun. Örtüp 8 saat buzdolabında tutun."
       de: "Mehl, Zucker, Hefe, Salz, Eier und Milch vermengen, dann die Butter 12 Minuten unterkneten, bis der Teig glänzt. Abgedeckt 8 Stunden kühlen."
-    - ingredientIds: [dark_chocolate, butter.filling, powdered_sugar, cocoa_powder]
+    - id: 2
+      ingredientIds: [dark_chocolate, butter.filling, powdered_sugar, cocoa_powder]
       en: "Melt the chocolate and butter over very low heat, whisk in the powdered sugar and cocoa, and cool for 20 min to a soft spread."
       tr: "Çikolatayla tereyağını çok kısık ateşte eritin, pudra şekerini ve kakaoyu ekleyip çırpın; sürülecek kıvama gelene kadar 20 dakika soğutun."
       de: "Schokolade und Butter bei sehr schwacher Hitze schmelzen, Puderzucker und Kakao einrühren und 20 Minuten streichfähig abkühlen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the cold dough to 28 × 45 cm, coat with the chocolate and roll up from a short side. Firm it in the freezer for 15 min."
       tr: "Soğuk hamuru 28 × 45 cm açın, çikolatayı sürüp kısa kenardan sarın. Sertleşmesi için 15 dakika dondurucuya koyun."
       de: "Den kalten Teig auf 28 × 45 cm ausrollen, mit der Schokocreme bestreichen und von der kurzen Seite aufrollen. 15 Minuten ins Gefrierfach legen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Halve lengthwise, twist with the layers exposed and squeeze into a lined 23 cm loaf pan. Cover for 90 min, until near the rim."
       tr: "Boyuna ikiye kesin, katlar üstte kalacak şekilde burup kâğıtlı 23 cm'lik baton kalıba yerleştirin. Örtüp kalıbı doldurana kadar 90 dakika bekletin."
       de: "Längs halbieren, mit offenen Schichten verdrehen und in eine ausgelegte Kastenform (23 cm) legen. Zugedeckt 90 Minuten fast bis zum Rand gehen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heat the oven to 175 °C and bake for 38 min, until a skewer slides in without meeting stretchy dough."
       tr: "Fırını 175 °C'ye ısıtın; batırdığınız çöp şişe çiğ hamur gelmeyene kadar 38 dakika pişirin."
       de: "Den Ofen auf 175 °C vorheizen und die Babka 38 Minuten backen, bis an einem Holzstäbchen kein roher Teig mehr haftet."
-    - ingredientIds: [sugar.syrup, water]
+    - id: 6
+      ingredientIds: [sugar.syrup, water]
       en: "Stir the sugar into the boiling water until clear and brush every drop over the hot loaf. Leave for 60 min before slicing."
       tr: "Şekeri kaynar suda tamamen eritin, son damlasına kadar sıcak babkaya sürün. Dilimlemeden önce 60 dakika bekletin."
       de: "Zucker im kochenden Wasser klar lösen und den heißen Laib restlos damit tränken. Vor dem Anschneiden 60 Minuten stehen lassen."
@@ -774,27 +872,33 @@
     - { amount: 1, unit: tsp, foodId: vanilla_extract, group: topping }
     - { amount: 8, unit: g, foodId: cocoa_powder, group: topping }
   steps:
-    - ingredientIds: [bread_flour, instant_yeast, salt, egg, milk, sugar, butter]
+    - id: 1
+      ingredientIds: [bread_flour, instant_yeast, salt, egg, milk, sugar, butter]
       en: "Knead the bread flour, yeast, salt, eggs and milk, then add the sugar and butter in turns. Keep going for 15 min, until the dough comes back together."
       tr: "Ekmeklik unu, mayayı, tuzu, yumurtaları ve sütü yoğurun; şekeri ve tereyağını sırayla azar azar ekleyin. Hamur yeniden toparlanana kadar 15 dakika sürdürün."
       de: "Mehl Type 550, Hefe, Salz, Eier und Milch verkneten, dann abwechselnd Zucker und Butter zugeben. 15 Minuten weiterkneten, bis der Teig wieder bindet."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Set it, covered, in a warm corner for 100 min, until twice its volume."
       tr: "Üzerini örtüp ılık bir köşede, hacmi iki katı olana kadar 100 dakika mayalandırın."
       de: "Zugedeckt an einem warmen Platz 100 Minuten auf das doppelte Volumen gehen lassen."
-    - ingredientIds: [shortening, powdered_sugar, flour, vanilla_extract, cocoa_powder]
+    - id: 3
+      ingredientIds: [shortening, powdered_sugar, flour, vanilla_extract, cocoa_powder]
       en: "Meanwhile, work the shortening, powdered sugar, flour and vanilla into a paste like modeling clay. Knead the cocoa into half of it."
       tr: "Bu arada katı yağı, pudra şekerini, unu ve vanilyayı oyun hamuru kıvamına gelene kadar yoğurun. Yarısına kakaoyu yedirin."
       de: "Inzwischen Pflanzenfett, Puderzucker, Mehl und Vanille zu einer Masse wie Knete verarbeiten. Unter eine Hälfte den Kakao kneten."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Space 84 g balls of dough on a large lined sheet. Flatten 30 g lumps of paste between your palms and drape one over each bun."
       tr: "84 g'lık bezeleri kâğıtlı büyük tepsiye aralıklı dizin. Şekerli hamurdan 30 g'lık parçaları avucunuzda inceltip her bezenin üzerine örtün."
       de: "Teigkugeln von 84 g mit Abstand auf ein großes belegtes Blech setzen. Portionen von 30 g der Masse flach drücken und über die Kugeln legen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Score seashell ribs through the paste only. Proof for 65 min, until the pattern has spread open."
       tr: "Yalnızca üst katmanı keserek deniz kabuğu çizgileri yapın. Desen iyice açılana kadar 65 dakika kabartın."
       de: "Nur die Decke muschelförmig einritzen. 65 Minuten gehen lassen, bis sich das Muster geöffnet hat."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Heat the oven to 175 °C and bake for 19 min, until golden in the grooves while the vanilla shells stay pale."
       tr: "Fırını 175 °C'ye ısıtıp 19 dakika pişirin; çizgi araları kızarmalı, vanilyalı kabuklar beyaz kalmalı."
       de: "Den Ofen auf 175 °C vorheizen und 19 Minuten backen, bis die Rillen goldgelb sind, die Vanillekruste aber hell bleibt."
@@ -825,31 +929,38 @@
     - { amount: 70, unit: g, foodId: powdered_sugar, group: icing }
     - { amount: 12, unit: ml, foodId: water, group: icing }
   steps:
-    - ingredientIds: [bread_flour, milk.dough, egg.dough, fresh_yeast, sugar.dough, salt]
+    - id: 1
+      ingredientIds: [bread_flour, milk.dough, egg.dough, fresh_yeast, sugar.dough, salt]
       en: "Keeping everything cold, knead the flour, milk, egg, yeast, sugar and salt for 5 min, until even. Wrap and chill for 40 min."
       tr: "Bütün malzemeler soğukken unu, sütü, yumurtayı, mayayı, şekeri ve tuzu özleşene kadar 5 dakika yoğurun. Sarıp 40 dakika soğutun."
       de: "Mehl, Milch, Ei, Hefe, Zucker und Salz gut gekühlt 5 Minuten gleichmäßig verkneten. Einwickeln und 40 Minuten kalt stellen."
-    - ingredientIds: [milk.custard, egg_yolk, sugar.custard, cornstarch, vanilla_extract]
+    - id: 2
+      ingredientIds: [milk.custard, egg_yolk, sugar.custard, cornstarch, vanilla_extract]
       en: "Meanwhile, whisk the milk, yolks, sugar, cornstarch and vanilla over medium heat for 5 min, until it boils and thickens. Cover the surface; chill."
       tr: "Bu arada sütü, sarıları, şekeri, nişastayı ve vanilyayı orta ateşte çırparak kaynayıp koyulaşana kadar 5 dakika pişirin. Yüzeyini örtüp soğutun."
       de: "Inzwischen Milch, Eigelbe, Zucker, Stärke und Vanille bei mittlerer Hitze 5 Minuten rühren, bis die Creme aufkocht und dick wird. Direkt abdecken und kühlen."
-    - ingredientIds: [butter.butter_block]
+    - id: 3
+      ingredientIds: [butter.butter_block]
       en: "Pound the butter into a 19 cm square. Set it diagonally on the dough, rolled to 28 cm square, and close the flaps over it."
       tr: "Tereyağını döverek 19 cm'lik kare yapın. 28 cm'lik kare açtığınız hamura çapraz koyup köşeleri üzerine kapatın."
       de: "Die Butter zu einem Quadrat von 19 cm klopfen. Über Eck auf den 28 cm groß ausgerollten Teig legen und die Ecken darüber schließen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll to 50 × 20 cm and fold in thirds. Do this 3 times over 90 min, resting the dough in the fridge after every fold."
       tr: "50 × 20 cm açıp üçe katlayın. Her katlamadan sonra buzdolabında dinlendirerek bunu 90 dakika içinde 3 kez yapın."
       de: "Auf 50 × 20 cm ausrollen und dreilagig falten. Innerhalb von 90 Minuten 3 solche Touren geben und den Teig nach jeder kühlen."
-    - ingredientIds: [marzipan, butter.filling]
+    - id: 5
+      ingredientIds: [marzipan, butter.filling]
       en: "Roll to 44 × 33 cm and cut 11 cm squares. Cream the almond paste with the soft butter, dab it on the centers and press the corners into it."
       tr: "44 × 33 cm açıp 11 cm'lik kareler kesin. Badem ezmesini yumuşak tereyağıyla ezip ortalarına koyun, köşeleri ortaya bastırın."
       de: "Auf 44 × 33 cm ausrollen und Quadrate von 11 cm schneiden. Marzipan mit weicher Butter verrühren, mittig auftupfen und die Ecken hineindrücken."
-    - ingredientIds: [egg.topping, sliced_almond]
+    - id: 6
+      ingredientIds: [egg.topping, sliced_almond]
       en: "Proof on lined sheets for 50 min, until puffy. Press the centers down, fill with custard, and finish the rims with egg and almonds."
       tr: "Kâğıtlı tepsilerde kabarana kadar 50 dakika bekletin. Ortalarını çukurlaştırıp kremayla doldurun; kenarlara yumurta sürüp badem serpin."
       de: "Auf belegten Blechen 50 Minuten aufgehen lassen. Die Mitte eindrücken, mit Creme füllen, die Ränder mit Ei bestreichen und mit Mandeln bestreuen."
-    - ingredientIds: [powdered_sugar, water]
+    - id: 7
+      ingredientIds: [powdered_sugar, water]
       en: "Heat the oven to 210 °C and bake each sheet for 15 min, until flaky and brown. Once cool, ring with the powdered sugar mixed with water."
       tr: "Fırını 210 °C'ye ısıtın, her tepsiyi kat kat açılıp kızarana kadar 15 dakika pişirin. Soğuyunca suyla açılmış pudra şekerini halka şeklinde gezdirin."
       de: "Den Ofen auf 210 °C vorheizen und jedes Blech 15 Minuten blättrig braun backen. Abgekühlt mit einem Ring aus Puderzucker und Wasser verzieren."

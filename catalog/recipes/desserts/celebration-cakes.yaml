@@ -15,23 +15,28 @@
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
     - { amount: 4, unit: piece, foodId: egg, preparationIds: [room_temperature] }
   steps:
-    - ingredientIds: [graham_cracker, butter]
+    - id: 1
+      ingredientIds: [graham_cracker, butter]
       en: "Heat the oven to 175 °C. Mix the crumbs and butter, tamp into a lined 23 cm springform with a glass and bake for 10 min, until fragrant."
       tr: "Fırını 175 °C'ye ısıtın. Bisküviyi tereyağıyla karıştırıp kâğıtlı 23 cm'lik kelepçeli kalıba bardakla bastırın. Kokusu çıkana kadar 10 dakika pişirin."
       de: "Ofen auf 175 °C vorheizen. Keksbrösel und Butter mischen, mit einem Glas in eine ausgelegte Springform (23 cm) pressen und 10 Minuten backen, bis es duftet."
-    - ingredientIds: [cream_cheese, sugar, cornstarch]
+    - id: 2
+      ingredientIds: [cream_cheese, sugar, cornstarch]
       en: "Lower the oven to 150 °C. Beat the cream cheese, sugar and cornstarch on low speed, scraping the bowl, until there is not a lump left."
       tr: "Fırını 150 °C'ye düşürün. Krem peyniri, şekeri ve nişastayı düşük devirde, kabı sıyırarak hiç topak kalmayana kadar çırpın."
       de: "Ofen auf 150 °C zurückschalten. Frischkäse, Zucker und Stärke auf kleiner Stufe völlig glatt rühren, dabei den Schüsselrand abstreifen."
-    - ingredientIds: [sour_cream, vanilla_extract, lemon_juice, egg]
+    - id: 3
+      ingredientIds: [sour_cream, vanilla_extract, lemon_juice, egg]
       en: "Add the sour cream, vanilla and lemon juice, then stir in the eggs one at a time. Beaten-in air would make the cake rise and crack."
       tr: "Ekşi kremayı, vanilyayı ve limon suyunu ekleyin; yumurtaları tek tek, çırpmadan yedirin. İçine hava girerse kek kabarıp çatlar."
       de: "Saure Sahne, Vanille und Zitronensaft zugeben, dann die Eier einzeln nur unterrühren. Eingeschlagene Luft ließe den Kuchen aufgehen und reißen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Wrap the pan in several layers of wide foil and fill it. Bake in a roasting pan with 3 cm of hot water for 80 min, until only the center wobbles."
       tr: "Kalıbın dışını birkaç kat geniş folyoyla sarıp harcı dökün. 3 cm sıcak su dolu tepside, yalnızca ortası sallanana kadar 80 dakika pişirin."
       de: "Die Form außen mehrfach in breite Alufolie packen und füllen. In einem Bräter mit 3 cm heißem Wasser 80 Minuten backen, bis nur noch die Mitte wackelt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Leave it in the turned-off oven, door cracked open, for 1 hour. Refrigerate for 8 hours and slice with a hot, dry knife."
       tr: "Kapattığınız fırında, kapak aralıkken 1 saat bırakın. Buzdolabında 8 saat dinlendirip sıcak, kuru bıçakla dilimleyin."
       de: "Im abgeschalteten Ofen bei angelehnter Tür 1 Stunde stehen lassen. 8 Stunden kühlen und mit einem heißen, trockenen Messer schneiden."
@@ -59,23 +64,28 @@
     - { amount: 220, unit: g, foodId: dark_chocolate, preparationIds: [melted, cooled], group: frosting }
     - { amount: 100, unit: g, foodId: sour_cream, preparationIds: [room_temperature], group: frosting }
   steps:
-    - ingredientIds: [cocoa_powder, instant_coffee, water]
+    - id: 1
+      ingredientIds: [cocoa_powder, instant_coffee, water]
       en: "Heat the oven to 175 °C and line two leakproof 23 cm pans. Whisk the cocoa and coffee with the boiling water and let the flavor bloom for 5 min."
       tr: "Fırını 175 °C'ye ısıtın, sızdırmayan 23 cm'lik iki kalıba kâğıt serin. Kakaoyu ve kahveyi kaynar suyla çırpın, aroması açılsın diye 5 dakika bekletin."
       de: "Ofen auf 175 °C vorheizen, zwei dichte Formen (23 cm) auslegen. Kakao und Kaffee mit dem kochenden Wasser verrühren und 5 Minuten Aroma entfalten lassen."
-    - ingredientIds: [buttermilk, neutral_oil, egg, sugar, flour, baking_soda, baking_powder, salt]
+    - id: 2
+      ingredientIds: [buttermilk, neutral_oil, egg, sugar, flour, baking_soda, baking_powder, salt]
       en: "Whisk in the buttermilk, oil, eggs and sugar, then the flour, baking soda, baking powder and salt. The batter is meant to be very thin."
       tr: "Yayık altı suyunu, yağı, yumurtaları ve şekeri; ardından unu, karbonatı, kabartma tozunu ve tuzu çırparak ekleyin. Hamur çok akışkan olmalı."
       de: "Buttermilch, Öl, Eier und Zucker einrühren, dann Mehl, Natron, Backpulver und Salz. Der Teig soll sehr dünnflüssig sein."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Divide between the pans and bake for 30 min, until a tester shows only moist crumbs. Cool for 2 hours, as the layers are fragile when warm."
       tr: "Kalıplara bölüştürün, kürdanda yalnızca nemli kırıntı kalana kadar 30 dakika pişirin. Ilıkken kolay kırıldıkları için 2 saat soğutun."
       de: "Auf die Formen verteilen und 30 Minuten backen, bis am Stäbchen nur feuchte Krümel haften. 2 Stunden auskühlen lassen, warm brechen die Böden leicht."
-    - ingredientIds: [butter, powdered_sugar, dark_chocolate, sour_cream]
+    - id: 4
+      ingredientIds: [butter, powdered_sugar, dark_chocolate, sour_cream]
       en: "Beat the butter and powdered sugar for 4 min, until fluffy. Blend in the chocolate, cool but still fluid, and the sour cream."
       tr: "Tereyağını pudra şekeriyle kabarana kadar 4 dakika çırpın. Soğumuş ama hâlâ akışkan çikolatayı ve ekşi kremayı yedirin."
       de: "Butter und Puderzucker 4 Minuten luftig schlagen. Die abgekühlte, noch flüssige Schokolade und die saure Sahne unterrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Sandwich the layers with a third of the frosting, flat sides together. Cover with the rest, making swoops with the back of a spoon."
       tr: "Katları, düz yüzleri birbirine bakacak şekilde kremanın üçte biriyle birleştirin. Kalanıyla kaplayıp kaşığın sırtıyla dalgalar yapın."
       de: "Die Böden mit den glatten Seiten zueinander mit einem Drittel der Creme füllen. Mit dem Rest einstreichen und mit dem Löffelrücken Schwünge ziehen."
@@ -103,27 +113,33 @@
     - { amount: 260, unit: g, foodId: powdered_sugar, group: frosting }
     - { amount: 400, unit: g, foodId: cream_cheese, preparationIds: [drained], group: frosting }
   steps:
-    - ingredientIds: [butter.cake, sugar, neutral_oil, egg]
+    - id: 1
+      ingredientIds: [butter.cake, sugar, neutral_oil, egg]
       en: "Heat the oven to 175 °C and line two 22 cm pans. Cream the butter and sugar for 4 min, stream in the oil and add the eggs one after another."
       tr: "Fırını 175 °C'ye ısıtın, 22 cm'lik iki kalıba kâğıt serin. Tereyağıyla şekeri 4 dakika çırpın; sıvı yağı akıtın, yumurtaları sırayla ekleyin."
       de: "Ofen auf 175 °C vorheizen, zwei Formen (22 cm) auslegen. Butter und Zucker 4 Minuten cremig schlagen, das Öl einlaufen lassen und die Eier nacheinander zugeben."
-    - ingredientIds: [buttermilk, food_coloring, vanilla_extract, white_vinegar]
+    - id: 2
+      ingredientIds: [buttermilk, food_coloring, vanilla_extract, white_vinegar]
       en: "In a jug, stir the buttermilk with bake-stable red coloring, the vanilla and the vinegar until evenly scarlet."
       tr: "Bir sürahide yayık altı suyunu ısıya dayanıklı kırmızı gıda boyası, vanilya ve sirkeyle her yanı al olana kadar karıştırın."
       de: "Buttermilch in einem Becher mit backfester roter Lebensmittelfarbe, Vanille und Essig gleichmäßig scharlachrot verrühren."
-    - ingredientIds: [flour, cocoa_powder, baking_soda, salt]
+    - id: 3
+      ingredientIds: [flour, cocoa_powder, baking_soda, salt]
       en: "Sift the flour, cocoa, baking soda and salt. Add in three parts, alternating with the red buttermilk, and mix only until even."
       tr: "Unu, kakaoyu, karbonatı ve tuzu eleyin. Kırmızı karışımla dönüşümlü olarak üç seferde ekleyin, yalnızca bütünleşene kadar karıştırın."
       de: "Mehl, Kakao, Natron und Salz sieben. In drei Portionen abwechselnd mit der roten Buttermilch nur kurz unterrühren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Divide between the pans and bake for 32 min, until the tops spring back. Cool for 2 hours. Slice off the domes and crumble them."
       tr: "Kalıplara bölüştürün; üstleri bastırınca geri gelene kadar 32 dakika pişirin, 2 saat soğutun. Kubbelerini kesip ufalayın."
       de: "Auf die Formen verteilen und 32 Minuten backen, bis die Oberfläche zurückfedert. 2 Stunden abkühlen lassen. Die Wölbungen abschneiden und zerkrümeln."
-    - ingredientIds: [butter.frosting, powdered_sugar, cream_cheese]
+    - id: 5
+      ingredientIds: [butter.frosting, powdered_sugar, cream_cheese]
       en: "Whip the butter and powdered sugar until white, and only then beat in the cream cheese briefly; in this order the frosting stays firm."
       tr: "Tereyağını pudra şekeriyle beyazlaşana kadar çırpın, krem peyniri en son kısaca yedirin; bu sırayla krema sulanmaz."
       de: "Butter und Puderzucker weiß aufschlagen und erst dann kurz den Frischkäse unterrühren; in dieser Reihenfolge bleibt das Frosting fest."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Fill and thinly coat the cake, then chill for 30 min to trap the crumbs. Add a clean white coat and press red crumbs around the base."
       tr: "Pastanın arasını doldurup dışını ince sıvayın, kırıntılar sabitlensin diye 30 dakika soğutun. Bembeyaz son katı sürün, eteğine kırmızı kırıntıları bastırın."
       de: "Die Torte füllen, dünn einstreichen und 30 Minuten kühlen, um die Krümel zu binden. Sauber weiß einstreichen und unten rote Brösel andrücken."
@@ -151,27 +167,33 @@
     - { amount: 1, unit: tsp, foodId: orange_zest, group: frosting }
     - { amount: 300, unit: g, foodId: cream_cheese, group: frosting }
   steps:
-    - ingredientIds: [pecan]
+    - id: 1
+      ingredientIds: [pecan]
       en: "Heat the oven to 175 °C and toast the pecans for 7 min, until fragrant. Chop them, keeping a few halves for the top."
       tr: "Fırını 175 °C'ye ısıtın, pekan cevizlerini kokusu çıkana kadar 7 dakika kavurun. Süs için birkaçını ayırıp kalanını doğrayın."
       de: "Ofen auf 175 °C vorheizen und die Pekannüsse 7 Minuten rösten, bis sie duften. Einige Hälften zum Verzieren aufheben, den Rest hacken."
-    - ingredientIds: [egg, brown_sugar, neutral_oil]
+    - id: 2
+      ingredientIds: [egg, brown_sugar, neutral_oil]
       en: "Beat the eggs and sugar until frothy, then add the oil in a thin stream, as for mayonnaise, so the cake will not be greasy."
       tr: "Yumurtayla şekeri köpürtün. Kek yağlı olmasın diye yağı, mayonez yapar gibi incecik akıtarak yedirin."
       de: "Eier und Zucker schaumig schlagen und das Öl wie bei Mayonnaise in dünnem Strahl einarbeiten, damit der Kuchen nicht speckig wird."
-    - ingredientIds: [flour, baking_powder, baking_soda, ground_cinnamon, ground_ginger, salt, carrot]
+    - id: 3
+      ingredientIds: [flour, baking_powder, baking_soda, ground_cinnamon, ground_ginger, salt, carrot]
       en: "Mix the flour with both leaveners, the spices and salt and fold it in, followed by the carrots and chopped nuts."
       tr: "Unu kabartma tozu, karbonat, baharatlar ve tuzla karıştırıp harca katın. Ardından havucu ve doğranmış cevizi ekleyin."
       de: "Mehl mit Backpulver, Natron, Gewürzen und Salz mischen und unterheben, danach Karotten und gehackte Nüsse."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake in two lined 22 cm pans for 35 min, until a skewer in the middle comes out clean. Cool on racks for 2 hours."
       tr: "Kâğıt serili 22 cm'lik iki kalıpta, ortasına batırılan şiş temiz çıkana kadar 35 dakika pişirin. Tel üzerinde 2 saat soğutun."
       de: "In zwei ausgelegten Formen (22 cm) 35 Minuten backen, bis an einem Spieß nichts mehr klebt. Auf Gittern 2 Stunden auskühlen lassen."
-    - ingredientIds: [butter, powdered_sugar, orange_zest, cream_cheese]
+    - id: 5
+      ingredientIds: [butter, powdered_sugar, orange_zest, cream_cheese]
       en: "Cream the butter, powdered sugar and zest. Pour any whey off the cream cheese and beat it in by the spoonful until just smooth."
       tr: "Tereyağını, pudra şekerini ve portakal kabuğunu çırpın. Krem peynirin suyunu süzün, kaşık kaşık ekleyip pürüzsüz olunca bırakın."
       de: "Butter, Puderzucker und Orangenschale cremig rühren. Molke vom Frischkäse abgießen und ihn löffelweise nur eben glatt unterschlagen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Spread thickly between the layers and on top, leaving the sides bare. Add the pecan halves and chill for 1 hour."
       tr: "Kremayı katların arasına ve üste kalınca sürün, kenarları açık bırakın. Ayırdığınız cevizleri dizip 1 saat soğutun."
       de: "Dick zwischen die Böden und obenauf streichen, den Rand frei lassen. Mit den Nusshälften belegen und 1 Stunde kühlen."
@@ -196,27 +218,33 @@
     - { amount: 90, unit: g, foodId: sour_cream, group: cake }
     - { amount: 60, unit: ml, foodId: pineapple_juice, group: cake }
   steps:
-    - ingredientIds: [butter.topping, brown_sugar]
+    - id: 1
+      ingredientIds: [butter.topping, brown_sugar]
       en: "Heat the oven to 175 °C. Swirl the butter around a deep, solid 24 cm cake pan, not a springform, and sprinkle the brown sugar over the base."
       tr: "Fırını 175 °C'ye ısıtın. Tereyağını kelepçesiz, derin 24 cm'lik kalıbın her yanına yayın, tabanına esmer şekeri serpin."
       de: "Ofen auf 175 °C vorheizen. Eine hohe, geschlossene Form (24 cm, keine Springform) mit der Butter ausschwenken und den braunen Zucker auf den Boden streuen."
-    - ingredientIds: [canned_pineapple, maraschino_cherry]
+    - id: 2
+      ingredientIds: [canned_pineapple, maraschino_cherry]
       en: "Blot the fruit very dry. Lay the rings on the sugar, stand halved ones around the side and put cherries in the holes and gaps."
       tr: "Meyveleri iyice kurulayın. Halkaları şekerin üzerine dizin, ikiye böldüklerinizi kenara yaslayın; deliklere ve boşluklara kiraz koyun."
       de: "Die Früchte gut trocken tupfen. Ringe auf den Zucker legen, halbierte an den Rand stellen und Kirschen in Löcher und Lücken setzen."
-    - ingredientIds: [butter.cake, sugar, egg]
+    - id: 3
+      ingredientIds: [butter.cake, sugar, egg]
       en: "Beat the butter and sugar for 3 min, until light, and work in the eggs."
       tr: "Tereyağıyla şekeri rengi açılana kadar 3 dakika çırpın, yumurtaları yedirin."
       de: "Butter und Zucker 3 Minuten hell aufschlagen und die Eier einarbeiten."
-    - ingredientIds: [flour, baking_powder, salt, sour_cream, pineapple_juice]
+    - id: 4
+      ingredientIds: [flour, baking_powder, salt, sour_cream, pineapple_juice]
       en: "Stir in the flour, baking powder and salt in turns with the sour cream and juice. Dollop over the fruit and level without shifting it."
       tr: "Unu, kabartma tozunu ve tuzu ekşi krema ve ananas suyuyla dönüşümlü olarak ekleyip karıştırın. Meyveleri kaydırmadan üzerine kaşıkla koyup düzleyin."
       de: "Mehl, Backpulver und Salz im Wechsel mit saurer Sahne und Saft unterrühren. In Klecksen auf die Früchte geben und glatt streichen, ohne sie zu verschieben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 45 min, until caramel bubbles at the rim and a toothpick comes out clean."
       tr: "Kenarlarda karamel fokurdayıp kürdan temiz çıkana kadar 45 dakika pişirin."
       de: "45 Minuten backen, bis am Rand Karamell blubbert und ein Holzstäbchen sauber bleibt."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "After 10 min, before the caramel sets, invert onto a platter using oven mitts. Cool for 30 min before cutting."
       tr: "10 dakika sonra, karamel donmadan fırın eldiveniyle servis tabağına ters çevirin. Kesmeden önce 30 dakika soğutun."
       de: "Nach 10 Minuten, bevor der Karamell erstarrt, mit Ofenhandschuhen auf eine Platte stürzen. Vor dem Anschneiden 30 Minuten abkühlen lassen."
@@ -244,27 +272,33 @@
     - { amount: 115, unit: g, foodId: dark_chocolate, preparationIds: [finely_chopped], group: glaze }
     - { amount: 25, unit: g, foodId: corn_syrup, group: glaze }
   steps:
-    - ingredientIds: [milk.cream, egg_yolk, sugar.cream, cornstarch, vanilla_extract]
+    - id: 1
+      ingredientIds: [milk.cream, egg_yolk, sugar.cream, cornstarch, vanilla_extract]
       en: "Whisk the milk, yolks, sugar and cornstarch over medium heat and let it bubble for 2 min, so it will hold up a cake. Add the vanilla, cover and chill."
       tr: "Sütü, sarıları, şekeri ve nişastayı orta ateşte çırpın; keki taşıyacak kıvam için 2 dakika fokurdatın. Vanilyayı ekleyin, örtüp soğutun."
       de: "Milch, Eigelbe, Zucker und Stärke bei mittlerer Hitze rühren und 2 Minuten blubbern lassen, damit die Creme standfest wird. Vanille zugeben, abgedeckt kalt stellen."
-    - ingredientIds: [egg, sugar.cake]
+    - id: 2
+      ingredientIds: [egg, sugar.cake]
       en: "Heat the oven to 165 °C and line two 22 cm pans. Whip the eggs and sugar at top speed for 5 min, until airy and pale."
       tr: "Fırını 165 °C'ye ısıtın, 22 cm'lik iki kalıbı kâğıtla kaplayın. Yumurtayla şekeri en yüksek devirde kabarıp beyazlaşana kadar 5 dakika çırpın."
       de: "Ofen auf 165 °C vorheizen und zwei Formen (22 cm) mit Backpapier auslegen. Eier und Zucker auf höchster Stufe 5 Minuten hell und luftig schlagen."
-    - ingredientIds: [milk.cake, butter, flour, baking_powder, salt]
+    - id: 3
+      ingredientIds: [milk.cake, butter, flour, baking_powder, salt]
       en: "Heat the milk and butter until steaming and whisk into the eggs while hot. Whisk in the flour, baking powder and salt by hand."
       tr: "Sütü tereyağıyla buharı çıkana kadar ısıtın, sıcakken yumurtalara çırparak ekleyin. Unu, kabartma tozunu ve tuzu katıp el çırpıcısıyla karıştırın."
       de: "Milch mit Butter erhitzen, bis sie dampft, und heiß unter die Eier rühren. Mehl, Backpulver und Salz mit dem Schneebesen unterziehen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Divide between the pans and bake right away for 22 min, until light brown and springy. Turn out and cool for 2 hours."
       tr: "Kalıplara bölüştürün; bekletmeden, hafif kızarıp esnek olana kadar 22 dakika pişirin. Kalıptan çıkarıp 2 saat soğutun."
       de: "Auf die Formen verteilen und sofort 22 Minuten hellbraun und elastisch backen. Stürzen und 2 Stunden auskühlen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Stir the cold custard just to loosen it, spread it over one layer and press the other lightly on top."
       tr: "Soğuk kremayı yalnızca gevşeyecek kadar karıştırın, bir kata yayın ve diğer katı üzerine hafifçe bastırın."
       de: "Die kalte Creme nur kurz geschmeidig rühren, auf einen Boden streichen und den anderen leicht andrücken."
-    - ingredientIds: [heavy_cream, dark_chocolate, corn_syrup]
+    - id: 6
+      ingredientIds: [heavy_cream, dark_chocolate, corn_syrup]
       en: "Stir the hot cream, chocolate and corn syrup smooth. Once it thickens, pour it on and coax a few drips over the edge. Chill for 2 hours."
       tr: "Sıcak kremayı, çikolatayı ve glikozu pürüzsüz olana kadar karıştırın. Koyulaşınca pastaya döküp kenarlardan biraz akıtın. 2 saat soğutun."
       de: "Heiße Sahne, Schokolade und Sirup glatt rühren. Sobald die Glasur andickt, aufgießen und etwas über den Rand tropfen lassen. 2 Stunden kühlen."
@@ -286,23 +320,28 @@
     - { amount: 2, unit: tsp, foodId: vanilla_extract }
     - { amount: 400, unit: g, foodId: strawberry, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [flour, cornstarch, powdered_sugar, salt]
+    - id: 1
+      ingredientIds: [flour, cornstarch, powdered_sugar, salt]
       en: "Heat the oven to 170 °C. Sift the flour, cornstarch, powdered sugar and salt together three times."
       tr: "Fırını 170 °C'ye ısıtın. Unu, nişastayı, pudra şekerini ve tuzu birlikte üç kez eleyin."
       de: "Ofen auf 170 °C vorheizen. Mehl, Stärke, Puderzucker und Salz dreimal zusammen sieben."
-    - ingredientIds: [egg_white, cream_of_tartar, sugar, vanilla_extract]
+    - id: 2
+      ingredientIds: [egg_white, cream_of_tartar, sugar, vanilla_extract]
       en: "Froth the whites with the cream of tartar in a spotless bowl. Add the sugar gradually and beat on medium for 7 min, to soft peaks. Add the vanilla."
       tr: "Akları krem tartarla tertemiz bir kapta köpürtün. Şekeri azar azar ekleyip orta devirde yumuşak tepeler oluşana kadar 7 dakika çırpın. Vanilyayı katın."
       de: "Eiweiße mit Weinstein in einer fettfreien Schüssel anschlagen. Zucker einrieseln lassen und auf mittlerer Stufe 7 Minuten zu weichen Spitzen schlagen. Vanille zugeben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fold in the flour a quarter at a time. Spoon into an ungreased, uncoated 25 cm tube pan, which the batter must grip, and cut through to pop air pockets."
       tr: "Unu dört seferde katın. Hamurun tutunabilmesi için yağlanmamış, kaplamasız, ortası delik 25 cm'lik kalıba alın; bıçak gezdirip hava boşluklarını giderin."
       de: "Das Mehl in vier Portionen unterheben. In eine ungefettete, unbeschichtete Rohrform (25 cm) füllen, an der der Teig Halt findet, und ein Messer hindurchziehen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake on the lower rack for 40 min, until golden and the cracks on top feel dry."
       tr: "Alt rafta, üzeri kızarıp çatlakları kuruyana kadar 40 dakika pişirin."
       de: "Auf der unteren Schiene 40 Minuten backen, bis der Kuchen goldbraun ist und sich die Risse trocken anfühlen."
-    - ingredientIds: [strawberry]
+    - id: 5
+      ingredientIds: [strawberry]
       en: "Turn the pan upside down at once and let it hang for 3 hours. Cut the cake free, slice with a serrated knife and serve with strawberries."
       tr: "Kalıbı hemen ters çevirip 3 saat öyle soğutun. Keki bıçakla kalıptan ayırın, tırtıklı bıçakla dilimleyip çilekle servis edin."
       de: "Die Form sofort umdrehen und den Kuchen 3 Stunden kopfüber auskühlen lassen. Herauslösen, mit dem Sägemesser schneiden und mit Erdbeeren servieren."
@@ -329,23 +368,28 @@
     - { amount: 0.5, unit: piece, foodId: vanilla_bean, preparationIds: [seeds_scraped], group: frosting }
     - { amount: 15, unit: g, foodId: sprinkle, group: frosting }
   steps:
-    - ingredientIds: [muffin_liner, flour, sugar, baking_powder, salt, butter.cake]
+    - id: 1
+      ingredientIds: [muffin_liner, flour, sugar, baking_powder, salt, butter.cake]
       en: "Heat the oven to 175 °C and put the liners in a muffin pan. Mix the flour, sugar, baking powder, salt and butter on low until it looks like damp sand."
       tr: "Fırını 175 °C'ye ısıtın, kâğıtları muffin kalıbına yerleştirin. Unu, şekeri, kabartma tozunu, tuzu ve tereyağını düşük devirde ıslak kum gibi olana kadar karıştırın."
       de: "Ofen auf 175 °C vorheizen, die Förmchen in ein Muffinblech setzen. Mehl, Zucker, Backpulver, Salz und Butter auf kleiner Stufe rühren, bis alles feuchtem Sand gleicht."
-    - ingredientIds: [egg, milk, vanilla_extract]
+    - id: 2
+      ingredientIds: [egg, milk, vanilla_extract]
       en: "Whisk the eggs, milk and vanilla, add in two parts and beat for 1 min, until satiny."
       tr: "Yumurtaları, sütü ve vanilyayı çırpıp iki seferde ekleyin; saten gibi olana kadar 1 dakika çırpın."
       de: "Eier, Milch und Vanille verquirlen, in zwei Portionen zugeben und 1 Minute seidig glatt schlagen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fill the liners only two thirds and bake for 19 min, until barely golden and bouncy. Cool out of the pan for 1 hour."
       tr: "Kâğıtları yalnızca üçte ikisine kadar doldurun. Çok hafif kızarıp esnek olana kadar 19 dakika pişirin. Kalıptan çıkarıp 1 saat soğutun."
       de: "Die Förmchen nur zu zwei Dritteln füllen und 19 Minuten backen, bis die Küchlein zart golden sind und federn. Ohne Blech 1 Stunde abkühlen lassen."
-    - ingredientIds: [butter.frosting, powdered_sugar, heavy_cream, vanilla_bean]
+    - id: 4
+      ingredientIds: [butter.frosting, powdered_sugar, heavy_cream, vanilla_bean]
       en: "Whip the butter, powdered sugar, cream and vanilla seeds for 6 min, until nearly white, then press out the air bubbles with a spatula."
       tr: "Tereyağını, pudra şekerini, kremayı ve vanilyanın içini neredeyse beyazlaşana kadar 6 dakika çırpın. Hava kabarcıklarını spatulayla ezerek çıkarın."
       de: "Butter, Puderzucker, Sahne und Vanillemark 6 Minuten fast weiß schlagen, dann die Luftblasen mit einem Teigschaber herausstreichen."
-    - ingredientIds: [sprinkle]
+    - id: 5
+      ingredientIds: [sprinkle]
       en: "Pipe a swirl on each with a large star tip, from the edge inward, and add the sprinkles before the frosting crusts."
       tr: "İri yıldız uçla her keke kenardan ortaya doğru krema sıkın; krema kabuk tutmadan süsleri serpin."
       de: "Mit großer Sterntülle von außen nach innen Hauben aufspritzen und die Streusel aufstreuen, bevor das Frosting antrocknet."
@@ -368,23 +412,28 @@
     - { amount: 200, unit: ml, foodId: heavy_cream, preparationIds: [whipped], group: filling }
     - { amount: 10, unit: g, foodId: sugar, group: to_finish }
   steps:
-    - ingredientIds: [butter, sugar.cake]
+    - id: 1
+      ingredientIds: [butter, sugar.cake]
       en: "Heat the oven to 180 °C and line two shallow 20 cm pans. Cream the butter and sugar for a full 6 min, until ivory; the lightness comes from this."
       tr: "Fırını 180 °C'ye ısıtın, 20 cm'lik iki sığ kalıba kâğıt serin. Tereyağıyla şekeri fildişi rengine dönene kadar tam 6 dakika çırpın; kek hafifliğini buradan alır."
       de: "Ofen auf 180 °C vorheizen, zwei flache Formen (20 cm) auslegen. Butter und Zucker volle 6 Minuten elfenbeinhell schlagen, das macht den Kuchen locker."
-    - ingredientIds: [egg]
+    - id: 2
+      ingredientIds: [egg]
       en: "Add the egg a spoonful at a time, beating until each addition disappears so the mixture does not curdle."
       tr: "Yumurtayı kaşık kaşık ekleyin; karışımın kesilmemesi için her seferinde tamamen yedirin."
       de: "Das Ei löffelweise zugeben und jede Portion ganz einarbeiten, damit die Masse nicht gerinnt."
-    - ingredientIds: [flour, baking_powder, salt, milk]
+    - id: 3
+      ingredientIds: [flour, baking_powder, salt, milk]
       en: "Sift in the flour, baking powder and salt and fold with a large spoon. Loosen with the milk until the batter drops off the spoon when tapped."
       tr: "Unu, kabartma tozunu ve tuzu eleyip büyük bir kaşıkla katın. Hamur, kaşığa vurunca düşecek kıvama gelene kadar sütle gevşetin."
       de: "Mehl, Backpulver und Salz daraufsieben und mit einem großen Löffel unterheben. Mit der Milch lockern, bis der Teig schwer vom Löffel fällt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Level in the pans and bake side by side for 24 min, until golden and pulling from the edges. Cool on a rack for 1 hour."
       tr: "Kalıplara yayıp yan yana, kızarıp kenarlardan ayrılana kadar 24 dakika pişirin. Tel üzerinde 1 saat soğutun."
       de: "In den Formen glatt streichen und nebeneinander 24 Minuten backen, bis die Böden golden sind und sich vom Rand lösen. Auf einem Gitter 1 Stunde abkühlen lassen."
-    - ingredientIds: [raspberry_jam, heavy_cream, sugar.to_finish]
+    - id: 5
+      ingredientIds: [raspberry_jam, heavy_cream, sugar.to_finish]
       en: "Spread the less handsome layer with jam and then cream. Set the other on top and sprinkle with the sugar."
       tr: "Daha az düzgün olan kata önce reçeli, sonra kremayı sürün. Diğerini üstüne kapatıp şekeri serpin."
       de: "Den weniger schönen Boden erst mit Konfitüre, dann mit Sahne bestreichen. Den anderen aufsetzen und mit dem Zucker bestreuen."
@@ -403,23 +452,28 @@
     - { amount: 400, unit: ml, foodId: heavy_cream }
     - { amount: 25, unit: g, foodId: flour }
   steps:
-    - ingredientIds: []
+    - id: 1
+      ingredientIds: []
       en: "Heat the oven to 220 °C. Crumple two sheets of damp parchment and press them into a 23 cm springform so they stand 5 cm above the rim."
       tr: "Fırını 220 °C'ye ısıtın. İki pişirme kâğıdını ıslatıp buruşturun; 23 cm'lik kelepçeli kalıba, kenardan 5 cm taşacak şekilde yerleştirin."
       de: "Ofen auf 220 °C vorheizen. Zwei feuchte Bögen Backpapier zerknüllen und so in eine Springform (23 cm) drücken, dass sie 5 cm überstehen."
-    - ingredientIds: [cream_cheese, sugar, salt, egg]
+    - id: 2
+      ingredientIds: [cream_cheese, sugar, salt, egg]
       en: "Mix the cream cheese, sugar and salt until the sugar has dissolved, then blend in the eggs at low speed."
       tr: "Krem peyniri, şekeri ve tuzu şeker eriyene kadar karıştırın; yumurtaları düşük devirde yedirin."
       de: "Frischkäse, Zucker und Salz rühren, bis der Zucker gelöst ist, dann die Eier auf kleiner Stufe untermischen."
-    - ingredientIds: [heavy_cream, flour]
+    - id: 3
+      ingredientIds: [heavy_cream, flour]
       en: "Make a slurry of the flour and a little cream, and add it with the rest of the cream. Sieve into the pan and tap out the bubbles."
       tr: "Unu biraz kremayla ezin, kalan kremayla birlikte ekleyin. Süzgeçten kalıba dökün, tezgâha vurarak kabarcıkları çıkarın."
       de: "Mehl mit etwas Sahne anrühren und mit der übrigen Sahne zugeben. Durch ein Sieb in die Form gießen und die Luftblasen herausklopfen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 40 min, until the top is very dark brown. Take it out even though the middle still sways like a liquid."
       tr: "Üstü çok koyu kahve olana kadar 40 dakika pişirin. Ortası hâlâ sıvı gibi sallansa da fırından çıkarın."
       de: "40 Minuten backen, bis die Oberfläche sehr dunkelbraun ist. Herausnehmen, auch wenn die Mitte noch stark schwabbelt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let it sink and cool for 90 min, then chill for 4 hours. It is creamiest once the fridge chill has worn off."
       tr: "90 dakika çöküp soğumaya bırakın, sonra buzdolabında 4 saat bekletin. Dolap soğuğu geçince en kremamsı halini alır."
       de: "90 Minuten einsinken und abkühlen lassen, dann 4 Stunden kalt stellen. Am cremigsten ist er, wenn er nicht mehr kühlschrankkalt ist."
@@ -440,19 +494,23 @@
     - { amount: 5, unit: piece, foodId: egg }
     - { amount: 20, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [butter, ground_almond]
+    - id: 1
+      ingredientIds: [butter, ground_almond]
       en: "Heat the oven to 175 °C; butter and base-line a 26 cm springform. Stir the almonds in a dry skillet over low heat for 5 min, until fragrant, and cool."
       tr: "Fırını 175 °C'ye ısıtın; 26 cm'lik kelepçeli kalıbı yağlayıp tabanına kâğıt serin. Bademi yağsız tavada kısık ateşte kokusu çıkana kadar 5 dakika çevirip soğutun."
       de: "Ofen auf 175 °C vorheizen, eine Springform (26 cm) buttern und den Boden auslegen. Mandeln ohne Fett bei schwacher Hitze 5 Minuten duftend rösten und abkühlen lassen."
-    - ingredientIds: [sugar, lemon_zest, ground_cinnamon, salt, egg]
+    - id: 2
+      ingredientIds: [sugar, lemon_zest, ground_cinnamon, salt, egg]
       en: "Rub the sugar with the zest, cinnamon and salt. Stir in the eggs without whipping, then the almonds; this cake should be low and moist."
       tr: "Şekeri limon kabuğu, tarçın ve tuzla ovun. Yumurtaları köpürtmeden yedirin, ardından bademi katın; bu kek alçak ve nemli olmalı."
       de: "Zucker mit Zitronenschale, Zimt und Salz verreiben. Eier einrühren, ohne sie aufzuschlagen, dann die Mandeln; der Kuchen soll flach und saftig werden."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake for 32 min, until it has a thin golden crust and the center is just firm. Cool in the pan for 90 min."
       tr: "İnce, altın rengi bir kabuk bağlayıp ortası tutana kadar 32 dakika pişirin. Kalıpta 90 dakika soğutun."
       de: "32 Minuten backen, bis sich eine dünne goldene Kruste bildet und die Mitte gerade fest ist. In der Form 90 Minuten auskühlen lassen."
-    - ingredientIds: [powdered_sugar]
+    - id: 4
+      ingredientIds: [powdered_sugar]
       en: "Cut a cross of Saint James from paper and lay it on the cake. Sift the powdered sugar over it and lift the paper straight up."
       tr: "Kâğıttan bir Santiago haçı kesip kekin ortasına koyun. Pudra şekerini eleyin, kâğıdı dümdüz yukarı kaldırın."
       de: "Ein Jakobskreuz aus Papier ausschneiden und auflegen. Den Puderzucker darübersieben und die Schablone senkrecht abheben."
@@ -477,23 +535,28 @@
     - { amount: 400, unit: ml, foodId: heavy_cream, preparationIds: [cold], group: topping }
     - { amount: 0.5, unit: tsp, foodId: ground_cinnamon, group: topping }
   steps:
-    - ingredientIds: [egg, sugar]
+    - id: 1
+      ingredientIds: [egg, sugar]
       en: "Heat the oven to 175 °C. Whip the whites, raining in the sugar, until stiff, then beat in the yolks one by one."
       tr: "Fırını 175 °C'ye ısıtın. Akları, şekeri serperek katılaşana kadar çırpın; sarıları teker teker ekleyin."
       de: "Ofen auf 175 °C vorheizen. Eiweiße steif schlagen, dabei den Zucker einrieseln lassen, dann die Eigelbe einzeln unterschlagen."
-    - ingredientIds: [flour, baking_powder, salt, milk]
+    - id: 2
+      ingredientIds: [flour, baking_powder, salt, milk]
       en: "Fold in the flour, baking powder and salt, then the milk. Bake in an ungreased 23 × 33 cm dish for 26 min, until golden and dry inside."
       tr: "Unu, kabartma tozunu ve tuzu, sonra sütü söndürmeden katın. Yağlanmamış 23 × 33 cm'lik kapta, kızarıp içi kuruyana kadar 26 dakika pişirin."
       de: "Mehl, Backpulver und Salz, dann die Milch unterheben. In einer ungefetteten Form (23 × 33 cm) 26 Minuten goldgelb und innen trocken backen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cool for 30 min, loosen the sides and prick the sponge closely with a fork, all the way down."
       tr: "30 dakika soğutun, kenarlarını gevşetin ve keki çatalla dibine kadar sık sık delin."
       de: "30 Minuten abkühlen lassen, den Rand lösen und den Biskuit mit einer Gabel dicht an dicht bis zum Boden einstechen."
-    - ingredientIds: [condensed_milk, evaporated_milk, heavy_cream.soaking, vanilla_extract]
+    - id: 4
+      ingredientIds: [condensed_milk, evaporated_milk, heavy_cream.soaking, vanilla_extract]
       en: "Stir both canned milks with the cream and vanilla. Pour on in three rounds, favoring the edges, then cover and chill for 8 hours."
       tr: "Şekerli ve şekersiz yoğunlaştırılmış sütü krema ve vanilyayla karıştırın. Kenarlara ağırlık vererek üç turda dökün; örtüp 8 saat soğutun."
       de: "Beide Kondensmilchsorten mit Sahne und Vanille verrühren. In drei Runden aufgießen, besonders am Rand, und abgedeckt 8 Stunden kühlen."
-    - ingredientIds: [heavy_cream.topping, ground_cinnamon]
+    - id: 5
+      ingredientIds: [heavy_cream.topping, ground_cinnamon]
       en: "Whip the cream without sugar, spread it over the cake and dust with cinnamon. Serve from the dish with any milk that pools."
       tr: "Kremayı şekersiz çırpıp kekin üzerine yayın, tarçın serpin. Dipte biriken sütüyle birlikte kaptan servis edin."
       de: "Sahne ohne Zucker steif schlagen, aufstreichen und mit Zimt bestäuben. Aus der Form mit der ausgetretenen Milch servieren."
@@ -517,27 +580,33 @@
     - { amount: 150, unit: g, foodId: powdered_sugar, group: cream }
     - { amount: 700, unit: g, foodId: schmand, group: cream }
   steps:
-    - ingredientIds: [honey, sugar, butter, baking_soda]
+    - id: 1
+      ingredientIds: [honey, sugar, butter, baking_soda]
       en: "Melt the honey, sugar and butter in a large pan over medium heat. Add the baking soda and stir for 2 min, until the foam turns amber."
       tr: "Balı, şekeri ve tereyağını büyük bir tencerede orta ateşte eritin. Karbonatı ekleyip köpük kehribar rengine dönene kadar 2 dakika karıştırın."
       de: "Honig, Zucker und Butter in einem großen Topf bei mittlerer Hitze schmelzen. Natron zugeben und 2 Minuten rühren, bis der Schaum bernsteinfarben ist."
-    - ingredientIds: [egg, flour.dough, salt]
+    - id: 2
+      ingredientIds: [egg, flour.dough, salt]
       en: "Cool for 5 min, whisk in the eggs fast and stir in the flour and salt. Divide the sticky dough into eight and chill for 1 hour."
       tr: "5 dakika ılıtın, yumurtaları hızla çırparak ekleyin; unu ve tuzu katıp karıştırın. Yapışkan hamuru sekize bölüp 1 saat soğutun."
       de: "5 Minuten abkühlen lassen, die Eier rasch einrühren, dann Mehl und Salz. Den klebrigen Teig achteln und 1 Stunde kühlen."
-    - ingredientIds: [flour.shaping]
+    - id: 3
+      ingredientIds: [flour.shaping]
       en: "Heat the oven to 180 °C. Roll each piece 2 mm thin on floured parchment, cut a 22 cm circle and prick it. Leave the trimmings in place."
       tr: "Fırını 180 °C'ye ısıtın. Her parçayı unlu pişirme kâğıdında 2 mm açın, 22 cm'lik daire kesip çatalla delin. Artan kenarları kâğıtta bırakın."
       de: "Ofen auf 180 °C vorheizen. Jedes Stück auf bemehltem Backpapier 2 mm dünn ausrollen, einen Kreis (22 cm) ausschneiden und einstechen. Die Reste liegen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake each for 5 min, until evenly caramel colored. They harden as they cool. Grind the trimmings to crumbs."
       tr: "Her birini karamel rengini alana kadar 5 dakika pişirin; soğudukça sertleşirler. Kenar parçalarını rondoda kırıntı yapın."
       de: "Jeden Boden 5 Minuten gleichmäßig karamellbraun backen; beim Abkühlen wird er hart. Die Reste zu Bröseln mahlen."
-    - ingredientIds: [heavy_cream, powdered_sugar, schmand]
+    - id: 5
+      ingredientIds: [heavy_cream, powdered_sugar, schmand]
       en: "Whip the cream and powdered sugar and fold in the sour cream. Stack the layers with a generous ladle between each and coat the outside."
       tr: "Kremayı pudra şekeriyle çırpıp ekşi kremayı katın. Katları, aralarına bolca krema sürerek dizin ve dışını sıvayın."
       de: "Sahne mit Puderzucker steif schlagen und den Schmand unterziehen. Die Böden mit je einer guten Kelle Creme stapeln und außen einstreichen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Cover completely with the crumbs and refrigerate for 12 hours, until a fork glides through."
       tr: "Her yanını kırıntıyla kaplayın, çatal kolayca batana kadar buzdolabında 12 saat dinlendirin."
       de: "Vollständig mit den Bröseln bedecken und 12 Stunden kühlen, bis eine Gabel mühelos hindurchgleitet."
@@ -562,27 +631,33 @@
     - { amount: 2, unit: tsp, foodId: instant_coffee, group: filling }
     - { amount: 5, unit: g, foodId: powdered_sugar, group: garnish }
   steps:
-    - ingredientIds: [dark_chocolate, heavy_cream.ganache]
+    - id: 1
+      ingredientIds: [dark_chocolate, heavy_cream.ganache]
       en: "Bring the cream to a boil, pour it over the chocolate and stir smooth. Leave the ganache on the counter to thicken while you work."
       tr: "Kremayı kaynatıp çikolatanın üzerine dökün, pürüzsüz olana kadar karıştırın. Siz çalışırken ganajı tezgâhta koyulaşmaya bırakın."
       de: "Sahne aufkochen, über die Schokolade gießen und glatt rühren. Die Ganache während der übrigen Arbeit bei Zimmertemperatur fest werden lassen."
-    - ingredientIds: [egg, sugar, flour, cocoa_powder, salt]
+    - id: 2
+      ingredientIds: [egg, sugar, flour, cocoa_powder, salt]
       en: "Heat the oven to 190 °C. Beat the whites and sugar to a meringue, whisk in the yolks briefly, then sift on the flour, cocoa and salt and fold."
       tr: "Fırını 190 °C'ye ısıtın. Akları şekerle beze kıvamında çırpın, sarıları ekleyip kısaca karıştırın. Unu, kakaoyu ve tuzu eleyip söndürmeden katın."
       de: "Ofen auf 190 °C vorheizen. Eiweiße mit Zucker zu Baiser schlagen, Eigelbe kurz einrühren, dann Mehl, Kakao und Salz daraufsieben und unterheben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake on a lined 30 × 40 cm sheet for 10 min, until soft but not sticky. Cover with a damp towel to keep it pliable and cool for 30 min."
       tr: "Kâğıtlı 30 × 40 cm'lik tepside, yumuşak kalıp ele yapışmayana kadar 10 dakika pişirin. Esnek kalması için nemli bezle örtüp 30 dakika soğutun."
       de: "Auf einem ausgelegten Blech (30 × 40 cm) 10 Minuten backen, bis der Biskuit weich ist, aber nicht klebt. Unter einem feuchten Tuch 30 Minuten abkühlen lassen, so bleibt er biegsam."
-    - ingredientIds: [mascarpone, heavy_cream.filling, powdered_sugar.filling, instant_coffee]
+    - id: 4
+      ingredientIds: [mascarpone, heavy_cream.filling, powdered_sugar.filling, instant_coffee]
       en: "Whip the mascarpone, cream, powdered sugar and coffee until firm. Peel the sponge off its paper, spread, roll from a long side and chill for 1 hour."
       tr: "Mascarponeyi, kremayı, pudra şekerini ve kahveyi katı çırpın. Keki kâğıdından ayırıp kremayı sürün, uzun kenarından sarın ve 1 saat soğutun."
       de: "Mascarpone, Sahne, Puderzucker und Kaffee steif schlagen. Biskuit vom Papier lösen, bestreichen, von der Längsseite aufrollen und 1 Stunde kühlen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cut one end off at a slant and set it against the side as a branch. Coat with the ganache, leaving the spirals bare, and drag a fork along for bark."
       tr: "Bir ucunu verev kesip dal gibi yanına yapıştırın. Kesik yüzleri açık bırakarak ganajla kaplayın, çatalla ağaç kabuğu deseni çizin."
       de: "Ein Ende schräg abschneiden und als Ast seitlich ansetzen. Bis auf die Schnittflächen mit Ganache bestreichen und mit einer Gabel Rinde ziehen."
-    - ingredientIds: [powdered_sugar.garnish]
+    - id: 6
+      ingredientIds: [powdered_sugar.garnish]
       en: "Chill the log for 2 hours more and give it a light snowfall of powdered sugar."
       tr: "Kütüğü 2 saat daha soğutun, üzerine ince bir kar gibi pudra şekeri eleyin."
       de: "Den Baumstamm weitere 2 Stunden kühlen und leicht mit Puderzucker beschneien."
@@ -609,31 +684,38 @@
     - { amount: 600, unit: g, foodId: strawberry, preparationIds: [stemmed], group: fruit }
     - { amount: 160, unit: g, foodId: marzipan, group: topping }
   steps:
-    - ingredientIds: [milk, vanilla_bean, egg_yolk, sugar.cream, cornstarch]
+    - id: 1
+      ingredientIds: [milk, vanilla_bean, egg_yolk, sugar.cream, cornstarch]
       en: "Heat the milk with the vanilla seeds and whisk into the yolks, sugar and cornstarch. Boil over medium heat for 2 min, whisking, then cover and cool."
       tr: "Sütü vanilyanın içiyle ısıtın; sarılar, şeker ve nişastaya çırparak ekleyin. Orta ateşte çırparak 2 dakika kaynatın, örtüp soğutun."
       de: "Milch mit Vanillemark erhitzen und unter Eigelbe, Zucker und Stärke rühren. Bei mittlerer Hitze unter Rühren 2 Minuten kochen, abdecken und abkühlen lassen."
-    - ingredientIds: [egg, sugar.sponge, flour]
+    - id: 2
+      ingredientIds: [egg, sugar.sponge, flour]
       en: "Heat the oven to 180 °C. Whisk the eggs and sugar over hot water until warm, then beat off the heat for 7 min, until cool and tripled. Fold in the flour."
       tr: "Fırını 180 °C'ye ısıtın. Yumurtayla şekeri benmaride ılınana kadar, sonra ocak dışında soğuyup üç katına çıkana kadar 7 dakika çırpın. Unu katın."
       de: "Ofen auf 180 °C vorheizen. Eier und Zucker über heißem Wasser warm schlagen, dann 7 Minuten kalt und auf dreifaches Volumen schlagen. Mehl unterheben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake in a lined 22 cm pan for 20 min, until springy, and cool for 1 hour. Split in two and trim both layers to 20 cm."
       tr: "Kâğıtlı 22 cm'lik kalıpta esnek olana kadar 20 dakika pişirin, 1 saat soğutun. İkiye bölüp katları 20 cm çapa küçültün."
       de: "In einer ausgelegten Form (22 cm) 20 Minuten backen, bis der Biskuit federt, und 1 Stunde abkühlen lassen. Teilen und beide Böden auf 20 cm zuschneiden."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "For the mousseline, whip the butter and add the custard bit by bit, both at room temperature. Beat for 5 min, until light as mousse."
       tr: "Muslin krema için tereyağını çırpın, pastacı kremasını azar azar ekleyin; ikisi de oda sıcaklığında olmalı. Mus gibi hafifleyene kadar 5 dakika çırpın."
       de: "Für die Mousseline die Butter aufschlagen und die ebenso zimmerwarme Creme nach und nach zugeben. 5 Minuten luftig wie eine Mousse schlagen."
-    - ingredientIds: [water, sugar.syrup, kirsch]
+    - id: 5
+      ingredientIds: [water, sugar.syrup, kirsch]
       en: "Stir the water, sugar and kirsch to a syrup and brush it over both layers. Center one in a 22 cm ring lined with acetate."
       tr: "Suyu, şekeri ve kiraz brendisini karıştırıp iki kata da fırçayla sürün. Birini asetatla kaplanmış 22 cm'lik çemberin ortasına koyun."
       de: "Wasser, Zucker und Kirschwasser zu Sirup verrühren und beide Böden damit tränken. Einen mittig in einen Ring (22 cm) mit Tortenrandfolie legen."
-    - ingredientIds: [strawberry]
+    - id: 6
+      ingredientIds: [strawberry]
       en: "Stand halved strawberries around the ring, cut side out, and pipe cream into every gap. Fill the middle with cream and the other berries, diced."
       tr: "İkiye bölünmüş çilekleri kesik yüzü dışa bakacak şekilde çembere dizin, her boşluğa krema sıkın. Ortayı krema ve doğradığınız kalan çileklerle doldurun."
       de: "Halbierte Erdbeeren mit der Schnittfläche an den Ring stellen und Creme in jede Lücke spritzen. Die Mitte mit Creme und den übrigen, gewürfelten Beeren füllen."
-    - ingredientIds: [marzipan]
+    - id: 7
+      ingredientIds: [marzipan]
       en: "Add the second layer, skim with the last cream and chill for 5 hours. Top with a thinly rolled disc of almond paste and remove the ring."
       tr: "İkinci katı koyun, kalan kremayı ince sürüp 5 saat soğutun. İnce açtığınız badem ezmesinden bir daire kesip üstüne yerleştirin, çemberi çıkarın."
       de: "Den zweiten Boden auflegen, mit der restlichen Creme abziehen und 5 Stunden kühlen. Mit einer dünn ausgerollten Marzipanscheibe belegen und den Ring abnehmen."
@@ -653,23 +735,28 @@
     - { amount: 160, unit: g, foodId: sugar }
     - { amount: 15, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [almond, salt]
+    - id: 1
+      ingredientIds: [almond, salt]
       en: "Heat the oven to 170 °C and line a 24 cm springform. Pulse the almonds and salt to a meal that still has some grit."
       tr: "Fırını 170 °C'ye ısıtın, 24 cm'lik kelepçeli kalıbı kâğıtla kaplayın. Bademi tuzla, hafif dişe gelecek irilikte çekin."
       de: "Ofen auf 170 °C vorheizen und eine Springform (24 cm) mit Backpapier auslegen. Mandeln mit Salz so mahlen, dass sie noch etwas körnig sind."
-    - ingredientIds: [dark_chocolate, butter]
+    - id: 2
+      ingredientIds: [dark_chocolate, butter]
       en: "Melt the chocolate and butter together over very low heat and let them cool for 10 min."
       tr: "Çikolatayla tereyağını çok kısık ateşte birlikte eritin, 10 dakika ılıtın."
       de: "Schokolade und Butter bei sehr schwacher Hitze zusammen schmelzen und 10 Minuten abkühlen lassen."
-    - ingredientIds: [egg, sugar]
+    - id: 3
+      ingredientIds: [egg, sugar]
       en: "Whip the whites with half the sugar to soft peaks. With the same beaters, whip the yolks with the other half until thick."
       tr: "Akları şekerin yarısıyla yumuşak tepeler oluşana kadar çırpın. Aynı çırpıcıyla sarıları kalan şekerle koyulaşana kadar çırpın."
       de: "Eiweiße mit der Hälfte des Zuckers halb steif schlagen. Mit denselben Quirlen die Eigelbe mit dem übrigen Zucker dick aufschlagen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stir the chocolate and almonds into the yolks and fold in the whites. Bake for 40 min, until crackled on top and still damp inside."
       tr: "Çikolatayı ve bademi sarılara karıştırın, akları söndürmeden katın. Üstü çatlayıp içi nemli kalacak şekilde 40 dakika pişirin."
       de: "Schokolade und Mandeln unter die Eigelbe rühren, Eischnee unterheben. 40 Minuten backen, bis die Kruste reißt und das Innere noch feucht ist."
-    - ingredientIds: [powdered_sugar]
+    - id: 5
+      ingredientIds: [powdered_sugar]
       en: "Leave in the pan for 2 hours, as it has no flour to hold it while warm. Serve bottom up, white with powdered sugar."
       tr: "Unsuz olduğu için ılıkken dağılır; kalıpta 2 saat bekletin. Ters çevirip pudra şekeriyle bembeyaz kaplayarak sunun."
       de: "2 Stunden in der Form lassen, ohne Mehl zerbricht der Kuchen warm. Mit der Unterseite nach oben dick mit Puderzucker bestäubt servieren."
@@ -692,23 +779,28 @@
     - { amount: 105, unit: g, foodId: sugar }
     - { amount: 25, unit: g, foodId: apricot_jam, preparationIds: [warmed] }
   steps:
-    - ingredientIds: [cream_cheese, butter, milk]
+    - id: 1
+      ingredientIds: [cream_cheese, butter, milk]
       en: "Heat the oven to 150 °C and line a solid 20 cm pan with a 10 cm parchment collar. Whisk the cheese, butter and milk over hot water until melted."
       tr: "Fırını 150 °C'ye ısıtın; kelepçesiz 20 cm'lik kalıbı, kenarı 10 cm olacak şekilde kâğıtla kaplayın. Peyniri, tereyağını ve sütü benmaride eriyene kadar çırpın."
       de: "Ofen auf 150 °C vorheizen, eine geschlossene Form (20 cm) mit 10 cm hohem Papierrand auslegen. Frischkäse, Butter und Milch über heißem Wasser glatt schmelzen."
-    - ingredientIds: [egg_yolk, lemon_juice, flour, cornstarch]
+    - id: 2
+      ingredientIds: [egg_yolk, lemon_juice, flour, cornstarch]
       en: "Off the heat, whisk in the yolks, lemon juice, flour and cornstarch, and pass the batter through a sieve."
       tr: "Benmariden alıp sarıları, limon suyunu, unu ve nişastayı çırparak ekleyin; karışımı süzgeçten geçirin."
       de: "Vom Wasserbad nehmen, Eigelbe, Zitronensaft, Mehl und Stärke einrühren und die Masse durch ein Sieb streichen."
-    - ingredientIds: [egg_white, sugar]
+    - id: 3
+      ingredientIds: [egg_white, sugar]
       en: "Beat the whites and sugar on medium speed until the tip of a peak folds over; a stiffer meringue splits the cake. Fold it in by thirds."
       tr: "Akları şekerle orta devirde, tepelerin ucu eğilene kadar çırpın; daha katı beze keki çatlatır. Üç seferde karışıma katın."
       de: "Eiweiße und Zucker auf mittlerer Stufe schlagen, bis die Spitzen noch umknicken; festerer Schnee lässt den Kuchen reißen. In Dritteln unterheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour into the pan, tap twice and stand it in 3 cm of hot water. Bake low in the oven for 75 min, until tall, golden and jiggly."
       tr: "Kalıba dökün, iki kez tezgâha vurup 3 cm sıcak suya oturtun. Alt rafta, yükselip kızarana ve titrek olana kadar 75 dakika pişirin."
       de: "Einfüllen, zweimal aufklopfen und in 3 cm heißes Wasser stellen. Unten im Ofen 75 Minuten backen, bis der Kuchen hoch, golden und wackelig ist."
-    - ingredientIds: [apricot_jam]
+    - id: 5
+      ingredientIds: [apricot_jam]
       en: "Let it settle in the switched-off oven, slightly open, for 30 min. Unmold, glaze the top with jam and chill for 3 hours."
       tr: "Kapatıp hafifçe araladığınız fırında 30 dakika dinlendirin. Kalıptan çıkarın, üstüne reçel sürüp 3 saat soğutun."
       de: "Im ausgeschalteten, leicht geöffneten Ofen 30 Minuten ruhen lassen. Aus der Form nehmen, mit Konfitüre abglänzen und 3 Stunden kühlen."
@@ -737,31 +829,38 @@
     - { amount: 0.25, unit: tsp, foodId: food_coloring, group: topping }
     - { amount: 5, unit: g, foodId: powdered_sugar, group: garnish }
   steps:
-    - ingredientIds: [milk, egg_yolk, sugar.custard, cornstarch, vanilla_extract]
+    - id: 1
+      ingredientIds: [milk, egg_yolk, sugar.custard, cornstarch, vanilla_extract]
       en: "Put the milk, yolks, sugar, cornstarch and vanilla in a pan and whisk over medium heat for 6 min, until very thick. Refrigerate, covered."
       tr: "Sütü, sarıları, şekeri, nişastayı ve vanilyayı tencereye alın, orta ateşte iyice koyulaşana kadar 6 dakika çırpın. Örtüp buzdolabına kaldırın."
       de: "Milch, Eigelbe, Zucker, Stärke und Vanille in einem Topf bei mittlerer Hitze 6 Minuten sehr dick rühren. Abgedeckt in den Kühlschrank stellen."
-    - ingredientIds: [egg, sugar.sponge, flour, potato_starch, baking_powder]
+    - id: 2
+      ingredientIds: [egg, sugar.sponge, flour, potato_starch, baking_powder]
       en: "Heat the oven to 175 °C. Beat the eggs and sugar until they fall in a thick ribbon, then fold in the sifted flour, starch and baking powder."
       tr: "Fırını 175 °C'ye ısıtın. Yumurtayla şekeri kalın bir şerit halinde akana kadar çırpın; elenmiş unu, nişastayı ve kabartma tozunu katın."
       de: "Ofen auf 175 °C vorheizen. Eier und Zucker schlagen, bis die Masse als dickes Band fällt, dann Mehl, Stärke und Backpulver gesiebt unterheben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake in a lined 23 cm springform for 30 min, until a tester is clean. Cool for 90 min and cut into three, the top layer thinnest."
       tr: "Kâğıtlı 23 cm'lik kelepçeli kalıpta kürdan temiz çıkana kadar 30 dakika pişirin. 90 dakika soğutun; en incesi üstte olmak üzere üçe bölün."
       de: "In einer ausgelegten Springform (23 cm) 30 Minuten backen, bis ein Stäbchen sauber bleibt. 90 Minuten auskühlen lassen und in drei Böden teilen, den obersten am dünnsten."
-    - ingredientIds: [raspberry_jam, heavy_cream]
+    - id: 4
+      ingredientIds: [raspberry_jam, heavy_cream]
       en: "Spread jam on the first layer, add the second and spread it with the custard. Whip the cream very stiff and mound most of it on top in a smooth dome."
       tr: "İlk kata reçeli sürün; ikinci katı üstüne koyup pastacı kremasını yayın. Sıvı kremayı çok katı çırpın, çoğunu üstüne düzgün bir kubbe halinde yığın."
       de: "Den ersten Boden mit Konfitüre bestreichen, den zweiten auflegen und die Vanillecreme darauf verteilen. Sahne sehr steif schlagen und den Großteil als glatte Kuppel daraufsetzen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Mold the thin layer over the dome, mask with the remaining cream and chill for 2 hours."
       tr: "İnce katı kubbenin üzerine bastırarak oturtun, kalan kremayla sıvayıp 2 saat soğutun."
       de: "Den dünnen Boden über die Kuppel wölben, mit der restlichen Sahne einstreichen und 2 Stunden kühlen."
-    - ingredientIds: [marzipan, powdered_sugar.topping, food_coloring]
+    - id: 6
+      ingredientIds: [marzipan, powdered_sugar.topping, food_coloring]
       en: "Knead the almond paste with the powdered sugar. Curl a small piece into a rose, tint the rest pale green and roll it between parchment to 36 cm."
       tr: "Badem ezmesini pudra şekeriyle yoğurun. Küçük bir parçadan gül yapın; kalanını açık yeşile boyayıp iki kâğıt arasında 36 cm çapında açın."
       de: "Marzipan mit Puderzucker verkneten. Aus einem Stückchen eine Rose formen, den Rest hellgrün färben und zwischen Backpapier auf 36 cm ausrollen."
-    - ingredientIds: [powdered_sugar.garnish]
+    - id: 7
+      ingredientIds: [powdered_sugar.garnish]
       en: "Drape it over the cake, ease out the folds with your palms and trim the hem. Dust the crown with powdered sugar and add the rose."
       tr: "Pastanın üzerine örtün, kıvrımları avuçlarınızla düzeltip eteğini kesin. Tepesine pudra şekeri eleyip gülü yerleştirin."
       de: "Über die Torte legen, die Falten mit den Handflächen ausstreichen und den Saum abschneiden. Oben mit Puderzucker bestäuben und die Rose aufsetzen."
@@ -782,19 +881,23 @@
     - { amount: 80, unit: g, foodId: dark_chocolate, preparationIds: [chopped] }
     - { amount: 15, unit: g, foodId: pistachio, preparationIds: [ground] }
   steps:
-    - ingredientIds: [butter_cookie, walnut]
+    - id: 1
+      ingredientIds: [butter_cookie, walnut]
       en: "Snap each cookie into four or five pieces by hand, since crumbs would blur the mosaic. Mix with the walnuts."
       tr: "Bisküvileri elinizle dört beş parçaya kırın; ufalanırlarsa mozaik deseni kaybolur. Cevizle karıştırın."
       de: "Jeden Keks von Hand in vier, fünf Stücke brechen, Krümel würden das Mosaik verwischen. Mit den Walnüssen mischen."
-    - ingredientIds: [milk, sugar, cocoa_powder, butter, dark_chocolate]
+    - id: 2
+      ingredientIds: [milk, sugar, cocoa_powder, butter, dark_chocolate]
       en: "Whisk the milk, sugar and cocoa over low heat for 4 min, until steaming. Take it off, melt in the butter and chocolate and cool for 10 min."
       tr: "Sütü, şekeri ve kakaoyu kısık ateşte buharı çıkana kadar 4 dakika çırpın. Ocaktan alıp tereyağını ve çikolatayı içinde eritin, 10 dakika ılıtın."
       de: "Milch, Zucker und Kakao bei schwacher Hitze 4 Minuten rühren, bis es dampft. Vom Herd nehmen, Butter und Schokolade darin schmelzen und 10 Minuten abkühlen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Turn the cookies gently in the sauce. Heap on plastic wrap, wrap tightly and press into a 25 cm log with three flat sides."
       tr: "Bisküvileri ezmeden sosa bulayın. Streç filmin üzerine döküp sıkıca sarın, 25 cm boyunda üçgen prizma şekli verin."
       de: "Die Kekse behutsam in der Sauce wenden. Auf Frischhaltefolie häufen, fest einwickeln und zu einer 25 cm langen Dreiecksstange drücken."
-    - ingredientIds: [pistachio]
+    - id: 4
+      ingredientIds: [pistachio]
       en: "Freeze for 3 hours. Unwrap, sprinkle the ridge with pistachios and let soften for 10 min before slicing."
       tr: "Dondurucuda 3 saat bekletin. Streci açıp üzerine fıstık serpin, dilimlemeden önce 10 dakika yumuşamasını bekleyin."
       de: "3 Stunden gefrieren. Auswickeln, die Oberkante mit Pistazien bestreuen und vor dem Aufschneiden 10 Minuten antauen lassen."
@@ -820,23 +923,28 @@
     - { amount: 130, unit: ml, foodId: water, preparationIds: [boiling], group: icing }
     - { amount: 220, unit: g, foodId: shredded_coconut, group: coating }
   steps:
-    - ingredientIds: [butter.cake, sugar, vanilla_extract, egg]
+    - id: 1
+      ingredientIds: [butter.cake, sugar, vanilla_extract, egg]
       en: "Heat the oven to 180 °C and line a 22 cm square pan. Beat the butter, sugar and vanilla until creamy, then beat in each egg well."
       tr: "Fırını 180 °C'ye ısıtın, 22 cm'lik kare kalıbı kâğıtla kaplayın. Tereyağını, şekeri ve vanilyayı krema gibi çırpın; her yumurtayı iyice yedirin."
       de: "Ofen auf 180 °C vorheizen und eine quadratische Form (22 cm) auslegen. Butter, Zucker und Vanille cremig rühren, dann jedes Ei gut unterschlagen."
-    - ingredientIds: [flour, baking_powder, salt, milk]
+    - id: 2
+      ingredientIds: [flour, baking_powder, salt, milk]
       en: "Fold in the flour, baking powder, salt and milk in two rounds. Bake for 28 min, until the middle is firm, and cool for 1 hour."
       tr: "Unu, kabartma tozunu, tuzu ve sütü iki turda katın. Ortası pişene kadar 28 dakika fırınlayın, 1 saat soğutun."
       de: "Mehl, Backpulver, Salz und Milch in zwei Runden unterheben. 28 Minuten backen, bis die Mitte fest ist, und 1 Stunde abkühlen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Trim the crusts, cut into 16 cubes and freeze for 40 min so they do not crumble in the icing."
       tr: "Kenarlarını tıraşlayıp 16 küpe bölün. Sosta dağılmamaları için 40 dakika dondurucuda tutun."
       de: "Die Ränder abschneiden, 16 Würfel schneiden und 40 Minuten anfrieren, damit sie im Guss nicht zerbröseln."
-    - ingredientIds: [powdered_sugar, cocoa_powder, butter.icing, water]
+    - id: 4
+      ingredientIds: [powdered_sugar, cocoa_powder, butter.icing, water]
       en: "Whisk the powdered sugar, cocoa, butter and boiling water to a runny icing. Keep the bowl over hot water so it stays thin."
       tr: "Pudra şekerini, kakaoyu, tereyağını ve kaynar suyu akışkan bir sos olana kadar çırpın. Koyulaşmaması için kâseyi sıcak suyun üzerinde tutun."
       de: "Puderzucker, Kakao, Butter und kochendes Wasser zu einem dünnen Guss rühren. Über heißem Wasser flüssig halten."
-    - ingredientIds: [shredded_coconut]
+    - id: 5
+      ingredientIds: [shredded_coconut]
       en: "Turn each cube in the icing with two forks, let it drip and roll in coconut. Leave on a rack for 1 hour to set."
       tr: "Küpleri iki çatalla sosta çevirin, fazlasını akıtıp Hindistan cevizine bulayın. Tel üzerinde 1 saat kurumaya bırakın."
       de: "Jeden Würfel mit zwei Gabeln im Guss wenden, abtropfen lassen und in Kokosraspeln wälzen. Auf einem Gitter 1 Stunde trocknen lassen."

@@ -16,27 +16,33 @@
     - { amount: 50, unit: g, foodId: cornstarch, group: coating }
     - { amount: 50, unit: g, foodId: powdered_sugar, group: coating }
   steps:
-    - ingredientIds: [sugar, water.syrup, citric_acid]
+    - id: 1
+      ingredientIds: [sugar, water.syrup, citric_acid]
       en: "Boil the sugar, water and citric acid over medium heat for 20 min, to 116 °C. The acid keeps the lokum from crystallizing."
       tr: "Şekeri, suyu ve limon tuzunu orta ateşte 20 dakika, 116 °C'ye gelene kadar kaynatın. Limon tuzu lokumun şekerlenmesini önler."
       de: "Zucker, Wasser und Zitronensäure bei mittlerer Hitze 20 Minuten auf 116 °C kochen. Die Säure verhindert, dass das Lokum kristallisiert."
-    - ingredientIds: [cornstarch.main, water.main]
+    - id: 2
+      ingredientIds: [cornstarch.main, water.main]
       en: "Meanwhile, whisk the cornstarch and cold water in a heavy pot over medium heat for 6 min, to a thick, gluey paste."
       tr: "Bu arada nişastayı soğuk suyla kalın tabanlı tencerede, orta ateşte tutkal gibi koyulaşana kadar 6 dakika çırpın."
       de: "Inzwischen Stärke und kaltes Wasser in einem schweren Topf bei mittlerer Hitze 6 Minuten zu dickem Kleister rühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Whisk in the hot syrup a little at a time. Cook over low heat for 60 min, stirring often, until golden and a spoon leaves a trench that stays open."
       tr: "Sıcak şurubu azar azar çırparak ekleyin. Kısık ateşte sık sık karıştırarak, sararıp kaşığın açtığı yol kapanmayana kadar 60 dakika pişirin."
       de: "Den heißen Sirup nach und nach einrühren. Bei schwacher Hitze 60 Minuten unter häufigem Rühren kochen, bis die Masse golden ist und eine Löffelspur offen bleibt."
-    - ingredientIds: [rose_water, food_coloring]
+    - id: 4
+      ingredientIds: [rose_water, food_coloring]
       en: "Test a blob in ice water: it should spring back and not smear. Then stir in the rose water and tint it pink."
       tr: "Bir parçasını buzlu suda deneyin; bastırınca geri gelmeli, sıvaşmamalı. Sonra gül suyunu katıp pembeye boyayın."
       de: "Einen Klecks in Eiswasser prüfen: Er soll federn und nicht schmieren. Dann Rosenwasser einrühren und rosa färben."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Scrape into an 18 cm square pan lined with oiled parchment. Leave uncovered at room temperature for 12 hours."
       tr: "Yağlanmış pişirme kâğıdı serili 18 cm'lik kare kalıba dökün. Üstü açık, oda sıcaklığında 12 saat bekletin."
       de: "In eine quadratische Form (18 cm) mit geöltem Backpapier streichen. Offen bei Zimmertemperatur 12 Stunden stehen lassen."
-    - ingredientIds: [cornstarch.coating, powdered_sugar]
+    - id: 6
+      ingredientIds: [cornstarch.coating, powdered_sugar]
       en: "Cut into cubes on the cornstarch, coat them and dry for 4 hours before adding the powdered sugar. Keep in a paper box, as they sweat if sealed."
       tr: "Nişastanın üzerinde küp küp kesip bulayın; 4 saat kuruttuktan sonra pudra şekerini ekleyin. Kapalı kapta terleyeceği için karton kutuda saklayın."
       de: "Auf der Stärke würfeln, darin wälzen und 4 Stunden trocknen, erst dann den Puderzucker zugeben. In einer Pappschachtel lagern, luftdicht schwitzt es."
@@ -57,23 +63,28 @@
     - { amount: 0.125, unit: tsp, foodId: ground_clove }
     - { amount: 60, unit: g, foodId: shredded_coconut }
   steps:
-    - ingredientIds: [carrot, water]
+    - id: 1
+      ingredientIds: [carrot, water]
       en: "Cook the carrots with the water in a wide, covered pan over medium-low heat for 25 min, until very soft, and mash them."
       tr: "Havucu suyla geniş tencerede, kapağı kapalı, orta-kısık ateşte iyice yumuşayana kadar 25 dakika pişirip ezin."
       de: "Karotten mit dem Wasser in einem weiten Topf zugedeckt bei schwacher bis mittlerer Hitze 25 Minuten sehr weich garen und zerstampfen."
-    - ingredientIds: [sugar, lemon_juice]
+    - id: 2
+      ingredientIds: [sugar, lemon_juice]
       en: "Add the sugar and lemon juice. Cook uncovered for 45 min, stirring more as it thickens, until dark, translucent and pulling into one lump."
       tr: "Şekeri ve limon suyunu ekleyin. Kapaksız, koyulaştıkça daha sık karıştırarak, saydamlaşıp tek parça toplanana kadar 45 dakika pişirin."
       de: "Zucker und Zitronensaft zugeben. Offen 45 Minuten einkochen und zunehmend öfter rühren, bis die Masse dunkel und glasig ist und sich zum Kloß ballt."
-    - ingredientIds: [walnut, ground_cinnamon, ground_clove]
+    - id: 3
+      ingredientIds: [walnut, ground_cinnamon, ground_clove]
       en: "When a cooled pinch rolls into a chewy ball, take the pan off the heat and work in the walnuts and spices."
       tr: "Soğuttuğunuz bir tutam, sakız gibi top olabiliyorsa tencereyi ocaktan alın; cevizi ve baharatları yedirin."
       de: "Lässt sich eine abgekühlte Probe zur zähen Kugel rollen, den Topf vom Herd nehmen und Walnüsse und Gewürze einarbeiten."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Press into a slab 1.5 cm thick between sheets of parchment. Peel off the top sheet and let it firm up for 6 hours."
       tr: "İki pişirme kâğıdı arasında 1,5 cm kalınlığında bastırın. Üstteki kâğıdı alıp 6 saat sertleşmeye bırakın."
       de: "Zwischen Backpapier zu einer 1,5 cm dicken Platte drücken. Das obere Papier abziehen und 6 Stunden fest werden lassen."
-    - ingredientIds: [shredded_coconut]
+    - id: 5
+      ingredientIds: [shredded_coconut]
       en: "Cut into fingers with a wet knife and press every side into the coconut."
       tr: "Islak bıçakla parmak dilimler kesin, her yüzünü Hindistan cevizine bastırın."
       de: "Mit nassem Messer in Stäbchen schneiden und alle Seiten in die Kokosraspel drücken."
@@ -91,23 +102,28 @@
     - { amount: 1, unit: tsp, foodId: rose_water }
     - { amount: 20, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [almond]
+    - id: 1
+      ingredientIds: [almond]
       en: "Blanch the almonds in boiling water for 2 min and pop them out of their skins. Dry on a towel for 2 hours; damp nuts grind to mush."
       tr: "Bademleri kaynar suda 2 dakika haşlayıp kabuklarını soyun. Bez üzerinde 2 saat kurutun; nemli badem çekilirken çamurlaşır."
       de: "Mandeln 2 Minuten in kochendem Wasser blanchieren und aus der Haut drücken. Auf einem Tuch 2 Stunden trocknen, feucht werden sie beim Mahlen breiig."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Grind in short bursts so they do not turn oily. Sift, and regrind whatever stays in the sieve."
       tr: "Yağını salmaması için kısa aralıklarla çekin. Eleyin, elekte kalanları yeniden çekin."
       de: "In kurzen Stößen mahlen, damit kein Öl austritt. Sieben und die groben Reste nochmals mahlen."
-    - ingredientIds: [sugar, water]
+    - id: 3
+      ingredientIds: [sugar, water]
       en: "Boil the sugar and water over medium heat for 8 min, to 114 °C, when the syrup spins a short thread but has no color."
       tr: "Şekerle suyu orta ateşte 8 dakika, 114 °C'ye kadar kaynatın; şurup renk almadan kısa bir tel vermeli."
       de: "Zucker und Wasser bei mittlerer Hitze 8 Minuten auf 114 °C kochen, bis der Sirup einen kurzen Faden zieht, aber farblos ist."
-    - ingredientIds: [rose_water]
+    - id: 4
+      ingredientIds: [rose_water]
       en: "Off the heat, stir in the almonds and rose water until the paste turns opaque. Cover and cool for 25 min."
       tr: "Ocaktan alıp bademi ve gül suyunu ekleyin, ezme matlaşana kadar karıştırın. Örtüp 25 dakika ılıtın."
       de: "Neben dem Herd Mandeln und Rosenwasser einrühren, bis die Masse matt wird. Abgedeckt 25 Minuten abkühlen lassen."
-    - ingredientIds: [powdered_sugar]
+    - id: 5
+      ingredientIds: [powdered_sugar]
       en: "Knead on the powdered sugar for 5 min, until pliable. Roll into ropes 2 cm thick, cut on the slant and store airtight."
       tr: "Pudra şekerinin üzerinde yumuşayana kadar 5 dakika yoğurun. 2 cm kalınlığında fitiller yapıp verev kesin, hava almayan kapta saklayın."
       de: "Auf dem Puderzucker 5 Minuten geschmeidig kneten. Zu 2 cm dicken Rollen formen, schräg schneiden und luftdicht aufbewahren."
@@ -126,27 +142,33 @@
     - { amount: 0.5, unit: piece, foodId: vanilla_bean, preparationIds: [split] }
     - { amount: 2, unit: tsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [chestnut]
+    - id: 1
+      ingredientIds: [chestnut]
       en: "Slit the shells without cutting the flesh and boil the chestnuts for 8 min. Peel off the shell and inner skin, taking only a few from the hot water at a time."
       tr: "Kestaneleri içini kesmeden çizip 8 dakika kaynatın. Sıcak sudan azar azar çıkararak dış kabuklarını ve iç zarlarını soyun."
       de: "Die Schalen einritzen, ohne das Innere zu verletzen, und die Maronen 8 Minuten kochen. Immer nur wenige aus dem heißen Wasser nehmen und samt Innenhaut schälen."
-    - ingredientIds: [cheesecloth]
+    - id: 2
+      ingredientIds: [cheesecloth]
       en: "Tie them in pairs in squares of cheesecloth so they stay whole. Poach in fresh water over low heat for 25 min, until a needle goes in easily."
       tr: "Dağılmamaları için ikişer ikişer tülbent parçalarına bağlayın. Temiz suda, kısık ateşte iğne rahatça batana kadar 25 dakika haşlayın."
       de: "Paarweise in Stücke vom Passiertuch binden, damit sie ganz bleiben. In frischem Wasser bei schwacher Hitze 25 Minuten garen, bis eine Nadel leicht eindringt."
-    - ingredientIds: [sugar, water, vanilla_bean]
+    - id: 3
+      ingredientIds: [sugar, water, vanilla_bean]
       en: "Dissolve the sugar in the water with the vanilla. Add the drained bundles and keep on the lowest heat for 90 min; the syrup may shiver but never boil."
       tr: "Şekeri vanilyayla suda eritin. Süzdüğünüz bohçaları ekleyip en kısık ateşte 90 dakika tutun; şerbet titremeli ama kaynamamalı."
       de: "Zucker mit der Vanille im Wasser lösen. Die abgetropften Bündel darin bei kleinster Hitze 90 Minuten ziehen lassen; der Sirup darf zittern, aber nie kochen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Let cool, then cover and steep in the fridge for 12 hours."
       tr: "Soğuyunca kapağını kapatın, buzdolabında 12 saat şerbetinde bekletin."
       de: "Abkühlen und zugedeckt im Kühlschrank 12 Stunden durchziehen lassen."
-    - ingredientIds: [lemon_juice]
+    - id: 5
+      ingredientIds: [lemon_juice]
       en: "Add the lemon juice and heat as gently as before, uncovered, for 60 min, until the syrup is like thin honey."
       tr: "Limon suyunu ekleyin; yine çok kısık ateşte, kapaksız, şerbet ince bal kıvamına gelene kadar 60 dakika ısıtın."
       de: "Zitronensaft zugeben und offen ebenso sanft 60 Minuten erhitzen, bis der Sirup dünnem Honig gleicht."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Steep in the fridge for another 12 hours, until amber to the core. Untie carefully, keep chilled in the syrup and eat within a week."
       tr: "İçleri de kehribar rengi olana kadar buzdolabında 12 saat daha bekletin. Dikkatle çözün; şerbetinde, soğukta saklayıp bir hafta içinde tüketin."
       de: "Nochmals 12 Stunden gekühlt ziehen lassen, bis sie durch und durch bernsteinfarben sind. Vorsichtig auspacken, im Sirup kühl lagern und binnen einer Woche essen."
@@ -165,23 +187,28 @@
     - { amount: 2, unit: tbsp, foodId: water }
     - { amount: 1, unit: tsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [neutral_oil]
+    - id: 1
+      ingredientIds: [neutral_oil]
       en: "Oil two sheets of parchment and a large knife and lay out a rolling pin; there will be no time later."
       tr: "İki pişirme kâğıdını ve büyük bir bıçağı yağlayın, merdaneyi hazır edin; sonra vaktiniz olmayacak."
       de: "Zwei Bögen Backpapier und ein großes Messer ölen und ein Nudelholz bereitlegen, später bleibt dafür keine Zeit."
-    - ingredientIds: [sesame_seed]
+    - id: 2
+      ingredientIds: [sesame_seed]
       en: "Stir the sesame in a wide skillet over medium-low heat for 8 min, until golden and starting to pop. Keep it warm."
       tr: "Susamı geniş tavada, orta-kısık ateşte kızarıp çıtlamaya başlayana kadar 8 dakika kavurun. Sıcak tutun."
       de: "Sesam in einer weiten Pfanne bei schwacher bis mittlerer Hitze 8 Minuten rühren, bis er golden ist und zu springen beginnt. Warm halten."
-    - ingredientIds: [sugar, honey, water, lemon_juice]
+    - id: 3
+      ingredientIds: [sugar, honey, water, lemon_juice]
       en: "Boil the sugar, honey, water and lemon juice over medium heat for 8 min, to 150 °C, when a drop in cold water snaps."
       tr: "Şekeri, balı, suyu ve limon suyunu orta ateşte 8 dakika, 150 °C'ye kadar kaynatın; soğuk suya damlatınca çıt diye kırılmalı."
       de: "Zucker, Honig, Wasser und Zitronensaft bei mittlerer Hitze 8 Minuten auf 150 °C kochen, bis ein Tropfen in kaltem Wasser glashart bricht."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stir in the sesame, scrape between the sheets and roll 6 mm thin. Keep your fingers off it: it is scalding."
       tr: "Susamı katıp karıştırın, iki kâğıdın arasına döküp 6 mm kalınlığında açın. Elinizle dokunmayın; çok sıcaktır."
       de: "Sesam einrühren, zwischen die Bögen geben und 6 mm dünn ausrollen. Nicht anfassen, die Masse ist glühend heiß."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cut into bars while still warm and flexible. Let harden for 30 min and store away from moisture."
       tr: "Henüz ılık ve esnekken çubuklar halinde kesin. 30 dakika sertleşmeye bırakın, nemden uzak saklayın."
       de: "Noch warm und biegsam in Riegel schneiden. 30 Minuten aushärten lassen und trocken aufbewahren."
@@ -199,19 +226,23 @@
     - { amount: 100, unit: ml, foodId: water }
     - { amount: 250, unit: g, foodId: almond, preparationIds: [whole] }
   steps:
-    - ingredientIds: [sugar, vanilla_sugar, ground_cinnamon, water]
+    - id: 1
+      ingredientIds: [sugar, vanilla_sugar, ground_cinnamon, water]
       en: "Bring both sugars, the cinnamon and the water to a boil in a 28 cm stainless steel skillet. Have a sheet of parchment ready."
       tr: "Şekeri, vanilini, tarçını ve suyu 28 cm'lik çelik tavada kaynatın. Bir pişirme kâğıdını hazırda tutun."
       de: "Zucker, Vanillezucker, Zimt und Wasser in einer Edelstahlpfanne (28 cm) aufkochen. Einen Bogen Backpapier bereitlegen."
-    - ingredientIds: [almond]
+    - id: 2
+      ingredientIds: [almond]
       en: "Add the almonds, skins on, and stir over medium-high heat for 8 min, until the water is gone and the sugar abruptly turns dry and sandy."
       tr: "Bademleri zarlarını soymadan ekleyin; orta-yüksek ateşte, su uçup şeker birden kuruyarak kumlaşana kadar 8 dakika karıştırın."
       de: "Mandeln mit Haut zugeben und bei mittlerer bis starker Hitze 8 Minuten rühren, bis das Wasser verdampft ist und der Zucker plötzlich trocken und sandig wird."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Reduce to medium-low and keep turning them for 5 min, until the sugar partly melts again and the nuts are half glossy, half crusted."
       tr: "Ateşi orta-kısığa alın; şeker yer yer yeniden eriyip bademler yarı parlak, yarı pütürlü olana kadar 5 dakika çevirmeyi sürdürün."
       de: "Auf schwache bis mittlere Hitze schalten und 5 Minuten weiterwenden, bis der Zucker teils wieder schmilzt und die Mandeln halb glänzen, halb krustig sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Tip onto the parchment and pull apart at once with two forks. Cool for 20 min before tasting, as the sugar is scalding."
       tr: "Kâğıda döküp hemen iki çatalla birbirinden ayırın. Şeker ağzı yakacağı için tatmadan önce 20 dakika soğutun."
       de: "Auf das Papier schütten und sofort mit zwei Gabeln trennen. Vor dem Probieren 20 Minuten abkühlen lassen, der Zucker ist sehr heiß."
@@ -231,23 +262,28 @@
     - { amount: 12, unit: g, foodId: cocoa_powder }
     - { amount: 100, unit: g, foodId: chocolate_sprinkle }
   steps:
-    - ingredientIds: [ladyfinger, rum]
+    - id: 1
+      ingredientIds: [ladyfinger, rum]
       en: "Grind the ladyfingers to fine crumbs, sprinkle with the rum and let them absorb it under a plate for 15 min."
       tr: "Kedidillerini incecik çekin, romu gezdirin. Üzerine tabak kapatıp 15 dakika çekmeye bırakın."
       de: "Löffelbiskuits fein mahlen, mit dem Rum beträufeln und abgedeckt 15 Minuten durchziehen lassen."
-    - ingredientIds: [dark_chocolate, butter, apricot_jam, cocoa_powder]
+    - id: 2
+      ingredientIds: [dark_chocolate, butter, apricot_jam, cocoa_powder]
       en: "Melt the chocolate and butter over hot water and stir in the jam and cocoa."
       tr: "Çikolatayla tereyağını benmaride eritin, reçeli ve kakaoyu ekleyip karıştırın."
       de: "Schokolade und Butter über heißem Wasser schmelzen, Konfitüre und Kakao einrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Work in the crumbs until no pale specks remain. Chill for 40 min, until the mixture molds like clay."
       tr: "Kırıntıları, açık renkli nokta kalmayana kadar yedirin. Kil gibi şekil alana dek 40 dakika soğutun."
       de: "Die Brösel einarbeiten, bis keine hellen Stellen bleiben. 40 Minuten kühlen, bis sich die Masse wie Ton formen lässt."
-    - ingredientIds: [chocolate_sprinkle]
+    - id: 4
+      ingredientIds: [chocolate_sprinkle]
       en: "Roll walnut-size balls and, while they are still tacky from your hands, swirl them in a bowl of the sprinkles."
       tr: "Ceviz büyüklüğünde toplar yuvarlayın; elinizin sıcaklığıyla hâlâ yapışkanken granül çikolata dolu kâsede çevirin."
       de: "Walnussgroße Kugeln rollen und, solange sie von der Handwärme kleben, in einer Schale mit den Streuseln schwenken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Refrigerate in a closed tin for 12 hours, which takes the sharp edge off the rum."
       tr: "Romun keskinliği yumuşasın diye kapalı kutuda, buzdolabında 12 saat dinlendirin."
       de: "In einer geschlossenen Dose 12 Stunden kühlen, so verliert der Rum seine Schärfe."
@@ -265,23 +301,28 @@
     - { amount: 3, unit: tbsp, foodId: lemon_juice, group: main }
     - { amount: 80, unit: g, foodId: sugar, group: coating }
   steps:
-    - ingredientIds: [quince, water]
+    - id: 1
+      ingredientIds: [quince, water]
       en: "Rub the fuzz off the quinces, core and chop them, keeping the pectin-rich skin. Simmer with the water, covered, over low heat for 40 min, until soft."
       tr: "Ayvaların tüylerini ovup çekirdeklerini çıkarın; pektini bol kabuğuyla doğrayın. Suyla, kapağı kapalı, kısık ateşte yumuşayana kadar 40 dakika pişirin."
       de: "Den Flaum abreiben, die Quitten entkernen und mit der pektinreichen Schale klein schneiden. Mit dem Wasser zugedeckt bei schwacher Hitze 40 Minuten weich kochen."
-    - ingredientIds: [sugar.main, lemon_juice]
+    - id: 2
+      ingredientIds: [sugar.main, lemon_juice]
       en: "Drain and pass through a food mill into a wide, tall pot. Stir in the sugar and lemon juice."
       tr: "Süzün, geniş ve derin bir tencereye kevgirden ezerek geçirin. Şekeri ve limon suyunu ekleyip karıştırın."
       de: "Abgießen und durch eine Passiermühle in einen weiten, hohen Topf drehen. Zucker und Zitronensaft einrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Stir over medium-low heat for 50 min, until brick red and so stiff that the spoon clears a lasting path. Wear a mitt, as it spits."
       tr: "Orta-kısık ateşte, kiremit rengini alıp kaşığın izi kapanmayana kadar 50 dakika karıştırın. Sıçrayacağı için eldiven takın."
       de: "Bei schwacher bis mittlerer Hitze 50 Minuten rühren, bis das Mus ziegelrot ist und der Löffel eine bleibende Straße zieht. Handschuh tragen, es spritzt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Spread in a lined 25 × 35 cm pan. Dry in a warm, airy place for 48 hours, turning the slab onto fresh paper halfway, until no longer sticky."
       tr: "Kâğıtlı 25 × 35 cm'lik tepsiye yayın. Ilık, havadar bir yerde yapışmayana kadar 48 saat kurutun; sürenin yarısında temiz kâğıda ters çevirin."
       de: "In eine ausgelegte Form (25 × 35 cm) streichen. Warm und luftig 48 Stunden trocknen, bis nichts mehr klebt; nach der Hälfte der Zeit auf frisches Papier wenden."
-    - ingredientIds: [sugar.coating]
+    - id: 5
+      ingredientIds: [sugar.coating]
       en: "Cut into diamonds, turn them in the sugar and layer with parchment in a tin."
       tr: "Baklava dilimi kesin, şekere bulayın ve aralarına pişirme kâğıdı koyarak kutuya dizin."
       de: "In Rauten schneiden, im Zucker wenden und mit Backpapier dazwischen in eine Dose schichten."
@@ -303,23 +344,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 90, unit: g, foodId: walnut, preparationIds: [roughly_chopped] }
   steps:
-    - ingredientIds: [butter, dark_chocolate, cocoa_powder]
+    - id: 1
+      ingredientIds: [butter, dark_chocolate, cocoa_powder]
       en: "Heat the oven to 175 °C and line a 22 cm square metal pan. Melt the butter over medium heat, take it off and stir in the chocolate and cocoa."
       tr: "Fırını 175 °C'ye ısıtın, 22 cm'lik kare metal kalıba kâğıt serin. Tereyağını orta ateşte eritin; ocaktan alıp çikolatayı ve kakaoyu ekleyin, karıştırın."
       de: "Ofen auf 175 °C vorheizen, eine quadratische Metallform (22 cm) auslegen. Butter bei mittlerer Hitze zerlassen, vom Herd nehmen, Schokolade und Kakao einrühren."
-    - ingredientIds: [egg, sugar, brown_sugar]
+    - id: 2
+      ingredientIds: [egg, sugar, brown_sugar]
       en: "Beat the eggs with both sugars for 5 min, until like a milkshake. The dissolved sugar is what forms the papery, shiny top."
       tr: "Yumurtaları toz şeker ve esmer şekerle, koyu ve köpüklü olana kadar 5 dakika çırpın. İnce, parlak kabuğu eriyen şeker oluşturur."
       de: "Eier mit beiden Zuckersorten 5 Minuten dickschaumig schlagen. Der gelöste Zucker ergibt die hauchdünne, glänzende Kruste."
-    - ingredientIds: [flour, salt, walnut]
+    - id: 3
+      ingredientIds: [flour, salt, walnut]
       en: "Fold in the warm chocolate, then the flour, salt and walnuts, stopping as the last streak disappears."
       tr: "Ilık çikolatayı, ardından unu, tuzu ve cevizi katın; son un izi kaybolunca bırakın."
       de: "Die warme Schokolade, dann Mehl, Salz und Walnüsse unterheben, nur bis die letzte Mehlspur verschwindet."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 26 min, until the middle no longer wobbles and a toothpick brings up sticky crumbs. A clean one means overbaked."
       tr: "Ortası sallanmayıp kürdana yapışkan kırıntılar gelene kadar 26 dakika pişirin. Kürdan temiz çıkıyorsa fazla pişmiştir."
       de: "26 Minuten backen, bis die Mitte nicht mehr wackelt und am Stäbchen klebrige Krümel haften. Bleibt es sauber, war es zu lang."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let the slab set in the pan for 2 hours, lift it out by the paper and cut into squares."
       tr: "Kalıpta 2 saat oturmaya bırakın; kâğıdından tutup çıkarın ve kare kare kesin."
       de: "In der Form 2 Stunden fest werden lassen, am Papier herausheben und in Quadrate schneiden."
@@ -342,23 +388,28 @@
     - { amount: 170, unit: ml, foodId: lemon_juice, group: filling }
     - { amount: 15, unit: g, foodId: powdered_sugar, group: to_finish }
   steps:
-    - ingredientIds: [flour.base, sugar.base, salt, butter]
+    - id: 1
+      ingredientIds: [flour.base, sugar.base, salt, butter]
       en: "Heat the oven to 170 °C. Stir the flour, sugar, salt and butter together and pat into a lined 22 cm square pan, with a 1 cm lip to hold the filling."
       tr: "Fırını 170 °C'ye ısıtın. Unu, şekeri, tuzu ve tereyağını karıştırın; kâğıtlı 22 cm'lik kare kalıba, dolguyu tutacak 1 cm'lik kenar yaparak bastırın."
       de: "Ofen auf 170 °C vorheizen. Mehl, Zucker, Salz und Butter verrühren und in eine ausgelegte quadratische Form (22 cm) drücken, mit 1 cm Rand für die Füllung."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Bake the shortbread for 22 min, until light brown all over."
       tr: "Tabanı her yanı açık kahve olana kadar 22 dakika pişirin."
       de: "Den Boden 22 Minuten gleichmäßig hellbraun vorbacken."
-    - ingredientIds: [sugar.filling, flour.filling, lemon_zest, egg, lemon_juice]
+    - id: 3
+      ingredientIds: [sugar.filling, flour.filling, lemon_zest, egg, lemon_juice]
       en: "Meanwhile, mix the sugar, flour and zest. Stir in the eggs and then the juice, gently, as foam bakes into a white crust."
       tr: "Bu arada şekeri, unu ve limon kabuğunu karıştırın. Yumurtaları, sonra limon suyunu yavaşça ekleyin; köpük fırında beyaz kabuk yapar."
       de: "Inzwischen Zucker, Mehl und Schale mischen. Eier, dann Saft behutsam einrühren, Schaum würde zu einer weißen Kruste backen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour onto the base while it is hot, so the two bond, and bake for 21 min, until the center is just still."
       tr: "Katların kaynaşması için taban sıcakken üzerine dökün; ortası artık oynamayana kadar 21 dakika pişirin."
       de: "Auf den heißen Boden gießen, damit sich beides verbindet, und 21 Minuten backen, bis die Mitte gerade stillsteht."
-    - ingredientIds: [powdered_sugar]
+    - id: 5
+      ingredientIds: [powdered_sugar]
       en: "Cool, then chill for 3 hours. Cut with a damp knife and dust only when serving, as the sugar soon melts in."
       tr: "Ilıyınca 3 saat buzdolabında tutun. Nemli bıçakla kesin; pudra şekeri çabuk eridiği için servis anında eleyin."
       de: "Abkühlen lassen und 3 Stunden kalt stellen. Mit feuchtem Messer schneiden und erst zum Servieren bestäuben, der Puderzucker zieht rasch ein."
@@ -378,23 +429,28 @@
     - { amount: 45, unit: g, foodId: butter }
     - { amount: 2, unit: tsp, foodId: vanilla_extract }
   steps:
-    - ingredientIds: [sugar, light_cream, dark_chocolate, corn_syrup, salt]
+    - id: 1
+      ingredientIds: [sugar, light_cream, dark_chocolate, corn_syrup, salt]
       en: "In a tall, heavy pot, stir the sugar, cream, chocolate, corn syrup and salt over medium-low heat for 8 min, until every crystal has dissolved."
       tr: "Derin, kalın tabanlı tencerede şekeri, kremayı, çikolatayı, glikozu ve tuzu orta-kısık ateşte, tek kristal kalmayana kadar 8 dakika karıştırın."
       de: "Zucker, Sahne, Schokolade, Sirup und Salz in einem hohen, schweren Topf bei schwacher bis mittlerer Hitze 8 Minuten rühren, bis jeder Kristall gelöst ist."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Wash down the sides with a wet brush. Boil over medium heat without stirring for 14 min, to exactly 114 °C, the soft-ball stage."
       tr: "Tencerenin kenarlarını ıslak fırçayla temizleyin. Orta ateşte karıştırmadan 14 dakika, tam 114 °C'ye, yani yumuşak top kıvamına kadar kaynatın."
       de: "Den Topfrand mit nassem Pinsel säubern. Bei mittlerer Hitze ohne Rühren 14 Minuten auf genau 114 °C kochen, bis zum weichen Ballen."
-    - ingredientIds: [butter, vanilla_extract]
+    - id: 3
+      ingredientIds: [butter, vanilla_extract]
       en: "Take it off, drop the butter and vanilla on top and do not touch it for 60 min, until down to 43 °C. Stirring sooner makes it gritty."
       tr: "Ocaktan alın, tereyağını ve vanilyayı üstüne bırakın. 60 dakika, 43 °C'ye inene kadar dokunmayın; erken karıştırılırsa kumlanır."
       de: "Vom Herd nehmen, Butter und Vanille obenauf geben und 60 Minuten unberührt auf 43 °C abkühlen lassen. Früheres Rühren macht es sandig."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Line an 18 cm square pan. Beat the fudge with a wooden spoon for 8 min, and the moment it loses its gloss, scrape it in."
       tr: "18 cm'lik kare kalıba kâğıt serin. Karışımı tahta kaşıkla 8 dakika dövün; parlaklığını kaybettiği an kalıba aktarın."
       de: "Eine quadratische Form (18 cm) auslegen. Die Masse 8 Minuten mit dem Holzlöffel schlagen und sofort einfüllen, wenn sie matt wird."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let it set on the counter for 3 hours and cut into 3 cm squares."
       tr: "Tezgâhta 3 saat donmaya bırakın, 3 cm'lik kareler kesin."
       de: "Bei Zimmertemperatur 3 Stunden erstarren lassen und in 3 cm große Würfel schneiden."
@@ -417,23 +473,28 @@
     - { amount: 45, unit: g, foodId: powdered_sugar, group: coating }
     - { amount: 35, unit: g, foodId: cornstarch, group: coating }
   steps:
-    - ingredientIds: [gelatin, water.main, neutral_oil]
+    - id: 1
+      ingredientIds: [gelatin, water.main, neutral_oil]
       en: "Sprinkle the gelatin over the cold water in a stand mixer bowl and let it swell for 10 min. Line a 22 cm square pan and oil the paper and a spatula."
       tr: "Jelatini mikser kâsesindeki soğuk suya serpip 10 dakika şişirin. 22 cm'lik kare kalıba kâğıt serin; kâğıdı ve bir spatulayı yağlayın."
       de: "Gelatine in der Schüssel der Küchenmaschine im kalten Wasser 10 Minuten quellen lassen. Eine quadratische Form (22 cm) auslegen, Papier und Teigschaber ölen."
-    - ingredientIds: [sugar, corn_syrup, water.syrup]
+    - id: 2
+      ingredientIds: [sugar, corn_syrup, water.syrup]
       en: "Boil the sugar, corn syrup and water over medium-high heat for 9 min, until a thermometer shows 116 °C."
       tr: "Şekeri, glikozu ve suyu orta-yüksek ateşte 9 dakika, termometre 116 °C'yi gösterene kadar kaynatın."
       de: "Zucker, Glukosesirup und Wasser bei mittlerer bis starker Hitze 9 Minuten kochen, bis das Thermometer 116 °C zeigt."
-    - ingredientIds: [vanilla_extract, salt]
+    - id: 3
+      ingredientIds: [vanilla_extract, salt]
       en: "With the mixer on low, pour the syrup down the side of the bowl. Whip on high for 10 min, until white, tripled and lukewarm. Add the vanilla and salt."
       tr: "Mikser düşük devirdeyken şurubu kâsenin kenarından akıtın. Yüksek devirde beyazlaşıp üç katına çıkana ve ılıyana kadar 10 dakika çırpın. Vanilyayı ve tuzu ekleyin."
       de: "Den Sirup bei kleiner Stufe am Schüsselrand einlaufen lassen. Auf hoher Stufe 10 Minuten weiß, lauwarm und auf dreifaches Volumen schlagen. Vanille und Salz zugeben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Scrape into the pan quickly, before it stiffens, and leave uncovered for 6 hours, until bouncy."
       tr: "Katılaşmadan hızla kalıba aktarın; esnek bir kıvam alana kadar üstü açık 6 saat bekletin."
       de: "Rasch in die Form streichen, bevor die Masse anzieht, und offen 6 Stunden stehen lassen, bis sie federt."
-    - ingredientIds: [powdered_sugar, cornstarch]
+    - id: 5
+      ingredientIds: [powdered_sugar, cornstarch]
       en: "Mix the powdered sugar and cornstarch and turn the slab onto it. Snip into cubes with dusted scissors, coat the cut sides and shake in a sieve."
       tr: "Pudra şekerini nişastayla karıştırıp kalıbı üzerine çevirin. Bu karışıma batırdığınız makasla küp küp kesin, kesik yüzleri bulayıp elekte silkeleyin."
       de: "Puderzucker und Stärke mischen und die Platte daraufstürzen. Mit bestäubter Schere würfeln, die Schnittflächen wälzen und im Sieb abschütteln."
@@ -453,31 +514,38 @@
     - { amount: 95, unit: g, foodId: sugar, group: meringue }
     - { amount: 0.25, unit: tsp, foodId: food_coloring, group: meringue }
   steps:
-    - ingredientIds: [raspberry, white_chocolate]
+    - id: 1
+      ingredientIds: [raspberry, white_chocolate]
       en: "Sieve the raspberries, bring the purée to a boil over medium heat and stir it into the white chocolate until smooth. Refrigerate."
       tr: "Ahududuları süzgeçten geçirin; püreyi orta ateşte kaynatıp beyaz çikolatayla pürüzsüz olana kadar karıştırın. Buzdolabına kaldırın."
       de: "Himbeeren passieren, das Püree bei mittlerer Hitze aufkochen und mit der weißen Schokolade glatt rühren. Kalt stellen."
-    - ingredientIds: [ground_almond, powdered_sugar]
+    - id: 2
+      ingredientIds: [ground_almond, powdered_sugar]
       en: "Pulse the almonds and powdered sugar briefly and sift them; coarse bits would make the shells bumpy."
       tr: "Bademi pudra şekeriyle kısaca çekip eleyin; iri parçalar kabukları pütürlü yapar."
       de: "Mandeln und Puderzucker kurz mixen und sieben, grobe Stückchen machen die Schalen uneben."
-    - ingredientIds: [egg_white, sugar, food_coloring]
+    - id: 3
+      ingredientIds: [egg_white, sugar, food_coloring]
       en: "Whip the whites, adding the sugar in three parts, for 8 min, until the meringue clumps in the whisk. Beat in red gel coloring."
       tr: "Akları, şekeri üç seferde ekleyerek beze çırpıcının içinde toplanana kadar 8 dakika çırpın. Kırmızı jel boyayı yedirin."
       de: "Eiweiße 8 Minuten schlagen, den Zucker in drei Portionen zugeben, bis sich der Schnee im Besen ballt. Rote Gelfarbe unterschlagen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fold in the almonds, then press the batter against the bowl until it flows in a ribbon that can draw a figure eight. Stop there."
       tr: "Bademi katın; hamuru, kopmadan sekiz çizebilen bir şerit halinde akana kadar kâsenin kenarına bastırarak çevirin. O anda durun."
       de: "Mandeln unterheben und die Masse an der Schüsselwand ausstreichen, bis sie als Band fließt, mit dem sich eine Acht zeichnen lässt. Dann aufhören."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pipe 48 rounds of 3.5 cm onto two lined sheets and bang them on the counter. Dry for 40 min, until a fingertip does not stick. Heat the oven to 150 °C."
       tr: "Kâğıtlı iki tepsiye 3,5 cm'lik 48 daire sıkıp tepsileri tezgâha vurun. Parmağa yapışmayana kadar 40 dakika kurutun. Fırını 150 °C'ye ısıtın."
       de: "48 Tupfen (3,5 cm) auf zwei ausgelegte Bleche spritzen und diese aufklopfen. 40 Minuten trocknen lassen, bis nichts am Finger klebt. Ofen auf 150 °C vorheizen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake one sheet at a time for 16 min, until the tops no longer shift on their ruffled feet. Cool completely on the paper."
       tr: "Tepsileri tek tek, kabuklar fırfırlı eteklerinin üzerinde oynamayana kadar 16 dakika pişirin. Kâğıdın üzerinde tamamen soğutun."
       de: "Die Bleche einzeln 16 Minuten backen, bis sich die Schalen auf ihren Füßchen nicht mehr verschieben lassen. Auf dem Papier ganz auskühlen lassen."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Match the shells by size and sandwich with the ganache. Refrigerate in a box for 24 hours, so the insides turn tender."
       tr: "Kabukları boylarına göre eşleyip ganajla birleştirin. İçleri yumuşasın diye kapalı kutuda, buzdolabında 24 saat dinlendirin."
       de: "Gleich große Schalen mit der Ganache zusammensetzen. In einer Dose 24 Stunden kühlen, damit sie innen zart werden."
@@ -496,23 +564,28 @@
     - { amount: 120, unit: g, foodId: dark_chocolate, preparationIds: [melted], group: coating }
     - { amount: 40, unit: g, foodId: cocoa_powder, group: coating }
   steps:
-    - ingredientIds: [heavy_cream, honey, dark_chocolate.ganache]
+    - id: 1
+      ingredientIds: [heavy_cream, honey, dark_chocolate.ganache]
       en: "Bring the cream and honey to a simmer over medium heat. Pour over the chocolate and leave untouched for 3 min."
       tr: "Kremayı balla orta ateşte kaynama noktasına getirin. Çikolatanın üzerine döküp 3 dakika dokunmadan bekleyin."
       de: "Sahne und Honig bei mittlerer Hitze zum Sieden bringen. Über die Schokolade gießen und 3 Minuten unberührt stehen lassen."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Stir in small circles from the center until a dark, elastic core forms and spreads outward, then blend in the butter."
       tr: "Ortada koyu, esnek bir öz oluşup dışa yayılana kadar küçük dairelerle karıştırın; ardından tereyağını yedirin."
       de: "Von der Mitte aus in kleinen Kreisen rühren, bis sich ein dunkler, elastischer Kern bildet und ausbreitet, dann die Butter einarbeiten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover and chill in a shallow dish for 3 hours, until scoopable."
       tr: "Yayvan bir kapta, üstü örtülü olarak kaşıkla alınacak kıvama gelene kadar 3 saat soğutun."
       de: "In einer flachen Schale abgedeckt 3 Stunden kühlen, bis sich die Masse abstechen lässt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Scoop cherry-size pieces and round them roughly with cold fingertips. Chill again for 20 min."
       tr: "Kiraz büyüklüğünde parçalar alın, soğuk parmak uçlarıyla kabaca yuvarlayın. Yeniden 20 dakika soğutun."
       de: "Kirschgroße Stücke abstechen und mit kalten Fingerspitzen grob runden. Nochmals 20 Minuten kühlen."
-    - ingredientIds: [dark_chocolate.coating, cocoa_powder]
+    - id: 5
+      ingredientIds: [dark_chocolate.coating, cocoa_powder]
       en: "Roll each in a palmful of barely warm chocolate for a thin shell, then in the cocoa. Let set there for 15 min and store in the fridge."
       tr: "İnce bir kabuk için her birini avucunuzda ılık çikolataya, sonra kakaoya bulayın. Kakaonun içinde 15 dakika donmaya bırakın, buzdolabında saklayın."
       de: "Jede Kugel für eine dünne Hülle in der Hand in lauwarmer Schokolade rollen, dann im Kakao. Darin 15 Minuten fest werden lassen und gekühlt aufbewahren."
@@ -531,23 +604,28 @@
     - { amount: 50, unit: ml, foodId: water }
     - { amount: 100, unit: g, foodId: butter, preparationIds: [cubed] }
   steps:
-    - ingredientIds: [heavy_cream, flaky_salt]
+    - id: 1
+      ingredientIds: [heavy_cream, flaky_salt]
       en: "Line an 18 cm square pan with parchment. Heat the cream with the salt and keep it hot."
       tr: "18 cm'lik kare kalıba pişirme kâğıdı serin. Kremayı tuzla ısıtıp sıcak tutun."
       de: "Eine quadratische Form (18 cm) mit Backpapier auslegen. Sahne mit dem Salz erhitzen und heiß halten."
-    - ingredientIds: [sugar, corn_syrup, water]
+    - id: 2
+      ingredientIds: [sugar, corn_syrup, water]
       en: "In a deep pot, cook the sugar, corn syrup and water over medium-high heat for 10 min, only swirling, until the color of strong tea."
       tr: "Derin tencerede şekeri, glikozu ve suyu orta-yüksek ateşte, yalnızca sallayarak demli çay rengine gelene kadar 10 dakika pişirin."
       de: "Zucker, Sirup und Wasser in einem hohen Topf bei mittlerer bis starker Hitze 10 Minuten kochen und nur schwenken, bis die Farbe starkem Tee gleicht."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Off the heat, add the cream in splashes; it will surge up. Stir in the butter until fully absorbed."
       tr: "Ocaktan alıp kremayı azar azar ekleyin; karışım hızla kabaracaktır. Tereyağını tamamen karışana kadar yedirin."
       de: "Neben dem Herd die Sahne schluckweise zugießen, es schäumt hoch auf. Die Butter einrühren, bis sie ganz aufgenommen ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stir over medium heat for 10 min, to 121 °C, when a drop in cold water makes a firm but pliable ball."
       tr: "Orta ateşte 10 dakika, 121 °C'ye kadar karıştırın; soğuk suya damlatınca sıkı ama şekil alan bir top olmalı."
       de: "Bei mittlerer Hitze 10 Minuten bis 121 °C rühren, bis ein Tropfen in kaltem Wasser eine feste, aber formbare Kugel bildet."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pour into the pan without scraping the pot and leave for 6 hours. Cut into small bars and wrap each in parchment so they keep their shape."
       tr: "Tencerenin dibini kazımadan kalıba dökün, 6 saat bekletin. Küçük çubuklar kesin; yayılmamaları için tek tek kâğıda sarın."
       de: "In die Form gießen, ohne den Topf auszukratzen, und 6 Stunden stehen lassen. In kleine Riegel schneiden und einzeln einwickeln, damit sie die Form halten."
@@ -566,19 +644,23 @@
     - { amount: 10, unit: g, foodId: butter, preparationIds: [softened], group: shaping }
     - { amount: 90, unit: g, foodId: chocolate_sprinkle, group: coating }
   steps:
-    - ingredientIds: [condensed_milk, cocoa_powder, butter.main, salt]
+    - id: 1
+      ingredientIds: [condensed_milk, cocoa_powder, butter.main, salt]
       en: "Before turning on the heat, work the cocoa into the condensed milk in a heavy saucepan. Add the butter and salt."
       tr: "Ocağı açmadan önce kakaoyu kalın tabanlı tencerede yoğunlaştırılmış süte yedirin. Tereyağını ve tuzu ekleyin."
       de: "Den Kakao in einem schweren Topf noch kalt in die Kondensmilch einarbeiten. Butter und Salz zugeben."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Scrape constantly over medium-low heat for 13 min, until the mass slides cleanly off the bottom in one piece when you tilt the pan."
       tr: "Orta-kısık ateşte dibini sürekli sıyırarak 13 dakika pişirin; tencereyi eğince karışım tek parça halinde dipten ayrılmalı."
       de: "Bei schwacher bis mittlerer Hitze 13 Minuten ständig am Boden rühren, bis die Masse beim Kippen in einem Stück vom Topfboden rutscht."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour onto a plate lined with parchment and cool for 2 hours, until it can be handled."
       tr: "Pişirme kâğıdı serili tabağa dökün, ele alınacak kıvama gelene kadar 2 saat soğutun."
       de: "Auf einen Teller mit Backpapier gießen und 2 Stunden abkühlen lassen, bis sie formbar ist."
-    - ingredientIds: [butter.shaping, chocolate_sprinkle]
+    - id: 4
+      ingredientIds: [butter.shaping, chocolate_sprinkle]
       en: "Butter your palms, roll 2.5 cm balls and bury each in the sprinkles. Serve at room temperature in small paper cups."
       tr: "Avuçlarınızı yağlayın, 2,5 cm'lik toplar yuvarlayıp granül çikolataya bulayın. Küçük kâğıt kapsüllerde, oda sıcaklığında sunun."
       de: "Mit gebutterten Händen Kugeln von 2,5 cm rollen und in den Streuseln wälzen. Zimmerwarm in Pralinenkapseln servieren."
@@ -596,23 +678,28 @@
     - { amount: 175, unit: ml, foodId: water }
     - { amount: 50, unit: g, foodId: potato_starch, preparationIds: [for_dusting] }
   steps:
-    - ingredientIds: [red_bean_paste]
+    - id: 1
+      ingredientIds: [red_bean_paste]
       en: "Roll the bean paste into eight balls and put them in the fridge; cold, they are easier to wrap."
       tr: "Fasulye ezmesinden sekiz top yapıp buzdolabına koyun; soğukken daha kolay sarılırlar."
       de: "Die Bohnenpaste zu acht Kugeln rollen und in den Kühlschrank legen, kalt lassen sie sich leichter einhüllen."
-    - ingredientIds: [glutinous_rice_flour, sugar, water]
+    - id: 2
+      ingredientIds: [glutinous_rice_flour, sugar, water]
       en: "Whisk the rice flour, sugar and water in a heatproof bowl. Steam over medium-high heat under a cloth-wrapped lid for 16 min, until no longer milky."
       tr: "Pirinç ununu, şekeri ve suyu ısıya dayanıklı kâsede çırpın. Beze sarılı kapağın altında, orta-yüksek ateşte beyazlığı gidene kadar 16 dakika buharda pişirin."
       de: "Reismehl, Zucker und Wasser in einer hitzefesten Schüssel verrühren. Unter einem mit Tuch umwickelten Deckel bei mittlerer bis starker Hitze 16 Minuten glasig dämpfen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Beat the hot dough with a wet spatula for 2 min, until shiny and very stretchy."
       tr: "Sıcak hamuru ıslak spatulayla, parlayıp iyice uzayana kadar 2 dakika dövün."
       de: "Den heißen Teig mit nassem Spatel 2 Minuten schlagen, bis er glänzt und sich weit dehnen lässt."
-    - ingredientIds: [potato_starch]
+    - id: 4
+      ingredientIds: [potato_starch]
       en: "Turn onto a thick bed of the starch, dust the top and cool for 5 min. Cut into eight and pat each piece into an 8 cm disc."
       tr: "Kalın bir nişasta tabakasının üzerine alın, üstünü de nişastalayıp 5 dakika ılıtın. Sekize bölüp her parçayı 8 cm'lik daire yapın."
       de: "Auf ein dickes Stärkebett geben, bestäuben und 5 Minuten abkühlen lassen. Achteln und jedes Stück zu einer Scheibe von 8 cm drücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Brush off the starch, draw the warm dough up around a ball of paste and pinch shut. Set seam down. Eat the same day, in small bites, as mochi is very chewy."
       tr: "Fazla nişastayı fırçayla alın, ılık hamuru ezmenin çevresine çekip büzün. Ek yerini alta getirin. Çok yapışkan olduğundan küçük lokmalarla, aynı gün yiyin."
       de: "Stärke abpinseln, den warmen Teig um eine Kugel ziehen, zukneifen und auf die Naht setzen. Am selben Tag in kleinen Bissen essen, Mochi sind sehr zäh."
@@ -631,23 +718,28 @@
     - { amount: 0.75, unit: tsp, foodId: ground_cardamom }
     - { amount: 30, unit: g, foodId: cashew, preparationIds: [toasted, finely_chopped] }
   steps:
-    - ingredientIds: [ghee, chickpea_flour]
+    - id: 1
+      ingredientIds: [ghee, chickpea_flour]
       en: "Melt the ghee in a heavy pan and add the chickpea flour. Stir over low heat for 25 min, as it goes from dry clumps to a runny, nutty, golden paste."
       tr: "Sadeyağı kalın tabanlı tavada eritip nohut ununu ekleyin. Kısık ateşte, kuru topaklardan mis kokulu, akışkan, altın rengi bir macuna dönene kadar 25 dakika kavurun."
       de: "Butterschmalz in einer schweren Pfanne zerlassen, Kichererbsenmehl zugeben. Bei schwacher Hitze 25 Minuten rühren, bis aus Klumpen eine fließende, nussige, goldene Paste wird."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Flick in the water; it froths up and leaves the prized grainy texture. Stir for 3 min, until the foam subsides."
       tr: "Suyu serpin; karışım köpürür ve aranan taneli dokuyu kazanır. Köpüğü inene kadar 3 dakika karıştırın."
       de: "Das Wasser hineinsprenkeln; es schäumt auf und sorgt für die typische Körnung. 3 Minuten rühren, bis der Schaum zusammenfällt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Scrape into a bowl and cool for 30 min, until barely warm. Any hotter and the sugar would melt and the ladoos slump."
       tr: "Bir kâseye alıp çok hafif ılık kalana kadar 30 dakika soğutun. Daha sıcak olursa şeker erir, toplar yayılır."
       de: "In einer Schüssel 30 Minuten handwarm abkühlen lassen. In heißerer Masse schmilzt der Zucker und die Kugeln zerlaufen."
-    - ingredientIds: [powdered_sugar, ground_cardamom, cashew]
+    - id: 4
+      ingredientIds: [powdered_sugar, ground_cardamom, cashew]
       en: "Knead in the powdered sugar, cardamom and cashews until the warmth of your hand makes it hold together."
       tr: "Pudra şekerini, kakuleyi ve kajuyu ekleyin; elinizin sıcaklığıyla toparlanana kadar yoğurun."
       de: "Puderzucker, Kardamom und Cashews unterkneten, bis die Masse durch die Handwärme zusammenhält."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Squeeze portions in your fist, roll them until they gleam and let them firm up for 1 hour."
       tr: "Parçaları avucunuzda sıkın, parlayana kadar yuvarlayın ve 1 saat sertleşmeye bırakın."
       de: "Portionen in der Faust pressen, rollen, bis sie glänzen, und 1 Stunde fest werden lassen."
@@ -669,27 +761,33 @@
     - { amount: 30, unit: g, foodId: ginger, preparationIds: [sliced], group: syrup }
     - { amount: 60, unit: g, foodId: brown_sugar, group: syrup }
   steps:
-    - ingredientIds: [black_sesame_seed, sugar, butter]
+    - id: 1
+      ingredientIds: [black_sesame_seed, sugar, butter]
       en: "Toast the sesame over medium-low heat for 5 min, until a seed crushes easily. Cool, grind with the sugar until damp and mix with the butter."
       tr: "Susamı orta-kısık ateşte, taneler kolayca ezilene kadar 5 dakika kavurun. Soğutun, şekerle nemlenene kadar çekip tereyağıyla karıştırın."
       de: "Sesam bei schwacher bis mittlerer Hitze 5 Minuten rösten, bis sich ein Korn leicht zerdrücken lässt. Abgekühlt mit dem Zucker feucht mahlen und mit Butter mischen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Chill the paste for 25 min, roll it into 16 marbles and freeze them for 20 min, until hard."
       tr: "Ezmeyi 25 dakika soğutun; 16 misket yuvarlayıp sertleşene kadar 20 dakika dondurun."
       de: "Die Paste 25 Minuten kühlen, zu 16 Murmeln rollen und 20 Minuten hart gefrieren."
-    - ingredientIds: [glutinous_rice_flour, water.dough, water.shaping]
+    - id: 3
+      ingredientIds: [glutinous_rice_flour, water.dough, water.shaping]
       en: "Stir the boiling water into the rice flour, then knead in the cold water by degrees, until soft and free of cracks. Keep under a damp cloth."
       tr: "Kaynar suyu pirinç ununa karıştırın; soğuk suyu azar azar ekleyerek yumuşak, çatlaksız bir hamur yoğurun. Nemli bez altında tutun."
       de: "Das kochende Wasser ins Reismehl rühren, dann das kalte nach und nach einkneten, bis der Teig weich und rissfrei ist. Unter einem feuchten Tuch aufbewahren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Hollow 16 pieces of dough into little cups, drop in the filling, ease the dough over it and roll perfectly round."
       tr: "16 hamur parçasını küçük çanaklar gibi oyun, dolguyu koyun. Hamuru üzerine kapatıp kusursuz toplar yuvarlayın."
       de: "16 Teigstücke zu Schälchen drücken, die Füllung hineinlegen, den Teig darüberschieben und ganz rund rollen."
-    - ingredientIds: [water.syrup, ginger, brown_sugar]
+    - id: 5
+      ingredientIds: [water.syrup, ginger, brown_sugar]
       en: "Simmer the water, ginger and brown sugar over low heat for 12 min, until the broth has a warm bite."
       tr: "Suyu, zencefili ve esmer şekeri kısık ateşte, zencefilin yakıcılığı suya geçene kadar 12 dakika kaynatın."
       de: "Wasser, Ingwer und braunen Zucker bei schwacher Hitze 12 Minuten köcheln, bis der Sud eine wärmende Schärfe hat."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Meanwhile, cook the balls in gently boiling water for 6 min, until they float and swell. Serve in the broth and bite with care: the center is molten."
       tr: "Bu arada topları hafif kaynayan suda, yüzeye çıkıp şişene kadar 6 dakika haşlayın. Zencefilli suda sunun; içi çok sıcak ve akışkandır, dikkatle ısırın."
       de: "Inzwischen die Bällchen in leicht kochendem Wasser 6 Minuten garen, bis sie aufsteigen und quellen. Im Sud servieren und vorsichtig anbeißen, der Kern ist flüssig und heiß."
@@ -715,23 +813,28 @@
     - { amount: 140, unit: g, foodId: dark_chocolate, group: topping }
     - { amount: 30, unit: g, foodId: butter, group: topping }
   steps:
-    - ingredientIds: [butter.base, sugar, cocoa_powder, egg]
+    - id: 1
+      ingredientIds: [butter.base, sugar, cocoa_powder, egg]
       en: "Melt the butter, sugar and cocoa in a bowl over simmering water. Whisk in the egg and stir for 3 min, until it thickens like pudding at 72 °C."
       tr: "Tereyağını, şekeri ve kakaoyu benmaride eritin. Yumurtayı çırparak ekleyin; 3 dakika, 72 °C'de puding gibi koyulaşana kadar karıştırın."
       de: "Butter, Zucker und Kakao über siedendem Wasser schmelzen. Das Ei einrühren und 3 Minuten weiterrühren, bis die Masse bei 72 °C puddingartig bindet."
-    - ingredientIds: [graham_cracker, shredded_coconut, almond]
+    - id: 2
+      ingredientIds: [graham_cracker, shredded_coconut, almond]
       en: "Mix in the crumbs, coconut and almonds. Press very firmly into a lined 20 cm square pan and chill for 30 min."
       tr: "Bisküviyi, Hindistan cevizini ve bademi ekleyip karıştırın. Kâğıtlı 20 cm'lik kare kalıba sımsıkı bastırıp 30 dakika soğutun."
       de: "Keksbrösel, Kokosraspel und Mandeln untermischen. Sehr fest in eine ausgelegte quadratische Form (20 cm) drücken und 30 Minuten kühlen."
-    - ingredientIds: [butter.filling, powdered_sugar, custard_powder, heavy_cream]
+    - id: 3
+      ingredientIds: [butter.filling, powdered_sugar, custard_powder, heavy_cream]
       en: "Beat the butter, powdered sugar, custard powder and cream until fluffy and yellow. Spread dead level and chill for 45 min."
       tr: "Tereyağını, pudra şekerini, puding tozunu ve kremayı kabarık, sarı bir krema olana kadar çırpın. Dümdüz yayıp 45 dakika soğutun."
       de: "Butter, Puderzucker, Puddingpulver und Sahne zu einer luftigen gelben Creme schlagen. Ganz eben aufstreichen und 45 Minuten kühlen."
-    - ingredientIds: [dark_chocolate, butter.topping]
+    - id: 4
+      ingredientIds: [dark_chocolate, butter.topping]
       en: "Melt the chocolate and butter and cool until tepid but still liquid. Pour on and tilt the pan to cover, without spreading."
       tr: "Çikolatayı tereyağıyla eritip akışkanlığını kaybetmeden ılıtın. Üzerine dökün, sürmeden kalıbı eğerek yayın."
       de: "Schokolade mit Butter schmelzen und lauwarm, aber noch flüssig werden lassen. Aufgießen und nur durch Schwenken der Form verteilen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Chill for 10 min and score the soft chocolate into bars, so it will not shatter. Chill for 1 hour more and cut through."
       tr: "10 dakika soğutun; sonradan çatlamaması için çikolatayı yumuşakken dilim dilim çizin. 1 saat daha soğutup kesin."
       de: "10 Minuten kühlen und die noch weiche Schokolade in Riegel vorritzen, damit sie nicht splittert. Noch 1 Stunde kühlen und durchschneiden."

@@ -12,23 +12,28 @@
     - { amount: 6, unit: piece, foodId: egg_yolk }
     - { amount: 400, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
   steps:
-    - ingredientIds: [milk, sugar, vanilla_bean, salt]
+    - id: 1
+      ingredientIds: [milk, sugar, vanilla_bean, salt]
       en: "Warm the milk, sugar, salt and the vanilla seeds and pod over medium heat until steam rises. Set aside, covered, for 30 min."
       tr: "Sütü, şekeri, tuzu, vanilyanın içini ve kabuğunu orta ateşte buharı yükselene kadar ısıtın. Kapağını kapatıp 30 dakika kenarda bekletin."
       de: "Milch, Zucker, Salz, Vanillemark und Schote bei mittlerer Hitze erwärmen, bis Dampf aufsteigt. Zugedeckt 30 Minuten beiseitestellen."
-    - ingredientIds: [egg_yolk]
+    - id: 2
+      ingredientIds: [egg_yolk]
       en: "Whisk the milk into the yolks and pour back. Stir with a spatula over medium-low heat for 8 min, to 82 °C, when it coats the blade. It must not boil."
       tr: "Sütü çırparak sarılara ekleyin, tencereye geri dökün. Orta-kısık ateşte 8 dakika, 82 °C'ye gelip spatulayı kaplayana kadar karıştırın. Kaynamamalı."
       de: "Die Milch in die Eigelbe rühren und zurückgießen. Bei schwacher bis mittlerer Hitze 8 Minuten bis 82 °C rühren, bis sie den Teigschaber überzieht. Nicht kochen."
-    - ingredientIds: [heavy_cream]
+    - id: 3
+      ingredientIds: [heavy_cream]
       en: "Strain into the cold cream, which stops the cooking. Put the pod back and let the base mature in the fridge for 6 hours."
       tr: "Pişmeyi durdurması için soğuk kremanın üzerine süzün. Vanilya kabuğunu geri koyup karışımı buzdolabında 6 saat olgunlaştırın."
       de: "In die kalte Sahne seihen, das stoppt das Garen. Die Schote wieder zugeben und die Masse im Kühlschrank 6 Stunden reifen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Remove the pod and churn in an ice cream maker for 25 min, until it looks like soft serve."
       tr: "Kabuğu çıkarın, dondurma makinesinde yumuşak dondurma kıvamına gelene kadar 25 dakika çevirin."
       de: "Die Schote entfernen und in der Eismaschine 25 Minuten gefrieren, bis die Masse Softeis gleicht."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Move quickly to a prechilled container, press parchment on the surface and harden in the freezer for 4 hours."
       tr: "Hızla önceden soğutulmuş bir kaba alın, yüzeyine pişirme kâğıdı bastırıp dondurucuda 4 saat sertleştirin."
       de: "Rasch in einen vorgekühlten Behälter füllen, Backpapier aufdrücken und im Gefrierfach 4 Stunden fest werden lassen."
@@ -47,19 +52,23 @@
     - { amount: 395, unit: g, foodId: condensed_milk }
     - { amount: 480, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
   steps:
-    - ingredientIds: [cocoa_powder, milk, salt, dark_chocolate]
+    - id: 1
+      ingredientIds: [cocoa_powder, milk, salt, dark_chocolate]
       en: "Whisk the cocoa, milk and salt over low heat for 2 min, to a hot paste, so the cocoa will not taste dusty. Off the heat, melt in the chocolate."
       tr: "Kakaoyu, çiğ tadı gitsin diye süt ve tuzla kısık ateşte 2 dakika çırpıp sıcak bir macun yapın. Ocaktan alıp çikolatayı içinde eritin."
       de: "Kakao, Milch und Salz bei schwacher Hitze 2 Minuten zu einer heißen Paste rühren, damit nichts staubig schmeckt. Neben dem Herd die Schokolade darin schmelzen."
-    - ingredientIds: [condensed_milk]
+    - id: 2
+      ingredientIds: [condensed_milk]
       en: "Stir in the condensed milk and cool for 15 min. Put a 23 cm metal loaf pan in the freezer."
       tr: "Yoğunlaştırılmış sütü ekleyip karıştırın, 15 dakika soğutun. 23 cm'lik metal baton kalıbı dondurucuya koyun."
       de: "Kondensmilch einrühren und 15 Minuten abkühlen lassen. Eine Kastenform aus Metall (23 cm) ins Gefrierfach stellen."
-    - ingredientIds: [heavy_cream]
+    - id: 3
+      ingredientIds: [heavy_cream]
       en: "Whip the cream until it holds firm peaks; this air replaces the churning. Beat a scoop into the chocolate, then fold in all the rest."
       tr: "Kremayı dik tepeler oluşana kadar çırpın; makinenin işini bu hava görür. Bir kepçesini çikolataya karıştırın, kalanını söndürmeden katın."
       de: "Sahne steif schlagen, ihre Luft ersetzt die Eismaschine. Eine Kelle unter die Schokolade rühren, dann den ganzen Rest unterheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Scrape into the cold pan, cover closely and freeze for 6 hours without stirring. Let it stand for 10 min before scooping."
       tr: "Soğuk kalıba aktarın, sıkıca örtüp karıştırmadan 6 saat dondurun. Servisten önce 10 dakika dışarıda bekletin."
       de: "In die kalte Form füllen, dicht abdecken und ohne Umrühren 6 Stunden gefrieren. Vor dem Portionieren 10 Minuten antauen lassen."
@@ -77,23 +86,28 @@
     - { amount: 70, unit: g, foodId: corn_syrup }
     - { amount: 230, unit: ml, foodId: lemon_juice, preparationIds: [freshly_squeezed] }
   steps:
-    - ingredientIds: [sugar, lemon_zest]
+    - id: 1
+      ingredientIds: [sugar, lemon_zest]
       en: "Rub the zest and sugar together in a saucepan until the sugar is damp and yellow with lemon oil."
       tr: "Limon kabuğunu şekerle tencerede, şeker limonun yağıyla nemlenip sararana kadar ovun."
       de: "Zitronenschale und Zucker im Topf verreiben, bis der Zucker vom Zitronenöl feucht und gelb ist."
-    - ingredientIds: [water, corn_syrup]
+    - id: 2
+      ingredientIds: [water, corn_syrup]
       en: "Add the water and the corn syrup, which keeps the ice crystals small. Stir over medium heat for 5 min, until clear, then chill for 3 hours."
       tr: "Suyu ve buz kristallerini küçük tutan glikozu ekleyin. Orta ateşte berraklaşana kadar 5 dakika karıştırın, sonra 3 saat soğutun."
       de: "Wasser und Glukosesirup zugeben, der die Eiskristalle klein hält. Bei mittlerer Hitze 5 Minuten klar rühren, dann 3 Stunden kühlen."
-    - ingredientIds: [lemon_juice]
+    - id: 3
+      ingredientIds: [lemon_juice]
       en: "Add the juice only to the cold syrup, as heat would dull it, and strain."
       tr: "Isı tazeliğini alacağı için limon suyunu şurup soğuduktan sonra ekleyin ve süzün."
       de: "Den Saft erst in den kalten Sirup geben, Hitze nähme ihm die Frische, und abseihen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Churn in an ice cream maker for 30 min, until snow white and thick enough to mound on a spoon."
       tr: "Dondurma makinesinde, kar gibi beyazlaşıp kaşıkta tepe yapana kadar 30 dakika çevirin."
       de: "In der Eismaschine 30 Minuten rühren, bis das Sorbet schneeweiß ist und sich auf dem Löffel häuft."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Freeze in a sealed tub for 3 hours and serve in frosted glasses, since it melts fast."
       tr: "Kapalı bir kapta 3 saat dondurun; çabuk eridiği için buzlukta soğutulmuş bardaklarda sunun."
       de: "In einer verschlossenen Dose 3 Stunden gefrieren und in geeisten Gläsern servieren, da es schnell schmilzt."
@@ -113,19 +127,23 @@
     - { amount: 150, unit: g, foodId: blueberry }
     - { amount: 2, unit: tbsp, foodId: honey }
   steps:
-    - ingredientIds: [greek_yogurt, yogurt, sugar, salt]
+    - id: 1
+      ingredientIds: [greek_yogurt, yogurt, sugar, salt]
       en: "Whisk both yogurts with the sugar and salt. Use full-fat yogurt and all the sugar, or it will freeze into a block."
       tr: "Her iki yoğurdu şeker ve tuzla çırpın. Tam yağlı yoğurt kullanın ve şekeri azaltmayın, yoksa buz kalıbı gibi donar."
       de: "Beide Joghurts mit Zucker und Salz verrühren. Vollfetten Joghurt und den ganzen Zucker nehmen, sonst friert alles zum Block."
-    - ingredientIds: [lemon_juice]
+    - id: 2
+      ingredientIds: [lemon_juice]
       en: "Refrigerate for 1 hour, until the sugar has dissolved, then whisk in the lemon juice."
       tr: "Şeker eriyene kadar buzdolabında 1 saat bekletin, sonra limon suyunu ekleyip çırpın."
       de: "1 Stunde kalt stellen, bis sich der Zucker gelöst hat, dann den Zitronensaft einrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Churn in an ice cream maker for 20 min and stop as soon as it holds soft ridges; longer makes it grainy."
       tr: "Dondurma makinesinde 20 dakika çevirin, yumuşak izler tutar tutmaz durdurun; fazlası pütürlü yapar."
       de: "In der Eismaschine 20 Minuten rühren und aufhören, sobald weiche Rillen stehen bleiben; länger wird es grießig."
-    - ingredientIds: [blueberry, honey]
+    - id: 4
+      ingredientIds: [blueberry, honey]
       en: "Firm up in the freezer for 2 hours, then serve with the blueberries and a drizzle of honey."
       tr: "Dondurucuda 2 saat kıvam aldırın; yaban mersini ve balla servis edin."
       de: "Im Gefrierfach 2 Stunden anziehen lassen und mit Heidelbeeren und Honig servieren."
@@ -143,19 +161,23 @@
     - { amount: 30, unit: g, foodId: peanut_butter }
     - { amount: 20, unit: g, foodId: dark_chocolate, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [banana]
+    - id: 1
+      ingredientIds: [banana]
       en: "Choose bananas with brown speckles. Peel, cut into 1 cm coins and freeze in a single layer on a lined tray for 4 hours."
       tr: "Kabuğu benekli muzlar seçin. Soyup 1 cm kalınlığında dilimleyin, kâğıtlı tepside tek kat halinde 4 saat dondurun."
       de: "Braun gesprenkelte Bananen wählen. Schälen, in 1 cm dicke Scheiben schneiden und nebeneinander auf Backpapier 4 Stunden gefrieren."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let them thaw for 5 min to spare the motor, then pulse in a food processor until they look like gravel."
       tr: "Motoru zorlamamak için 5 dakika bekletin, sonra mutfak robotunda çakıl gibi ufalanana kadar kısa kısa çekin."
       de: "5 Minuten antauen lassen, das schont den Motor, dann in der Küchenmaschine stoßweise krümelig hacken."
-    - ingredientIds: [coconut_milk, vanilla_extract]
+    - id: 3
+      ingredientIds: [coconut_milk, vanilla_extract]
       en: "Add the coconut milk and vanilla and process for 3 min, scraping down often, until the crumbs suddenly whip into a pale cream."
       tr: "Hindistan cevizi sütünü ve vanilyayı ekleyin. Kenarları sık sık sıyırarak, kırıntılar birden açık renkli kremaya dönene kadar 3 dakika çekin."
       de: "Kokosmilch und Vanille zugeben und 3 Minuten mixen, oft nach unten schieben, bis aus den Krümeln plötzlich eine helle Creme wird."
-    - ingredientIds: [peanut_butter, dark_chocolate]
+    - id: 4
+      ingredientIds: [peanut_butter, dark_chocolate]
       en: "Swirl in the peanut butter, top with the chocolate and eat right away from cold bowls."
       tr: "Yer fıstığı ezmesini ekleyip ebruli karıştırın, çikolatayı serpip soğuk kâselerde hemen yiyin."
       de: "Erdnussbutter in Schlieren unterziehen, mit Schokolade bestreuen und sofort aus kalten Schalen essen."
@@ -176,23 +198,28 @@
     - { amount: 650, unit: ml, foodId: milk }
     - { amount: 80, unit: ml, foodId: heavy_cream }
   steps:
-    - ingredientIds: [pistachio]
+    - id: 1
+      ingredientIds: [pistachio]
       en: "Heat the oven to 150 °C and toast the pistachios for 8 min, so they smell rich but stay green. Rub off the skins in a towel."
       tr: "Fırını 150 °C'ye ısıtın; fıstıkları, yeşilliğini kaybetmeden kokusu çıkana kadar 8 dakika kavurun. Zarlarını bezle ovarak çıkarın."
       de: "Ofen auf 150 °C vorheizen und die Pistazien 8 Minuten rösten, sodass sie duften, aber grün bleiben. Die Häutchen in einem Tuch abreiben."
-    - ingredientIds: [neutral_oil, salt]
+    - id: 2
+      ingredientIds: [neutral_oil, salt]
       en: "Grind them while warm with the oil and salt for 10 min, with pauses, until they pass from powder to a flowing paste."
       tr: "Ilıkken yağ ve tuzla, ara vererek tozdan akışkan bir ezmeye dönene kadar 10 dakika çekin."
       de: "Noch warm mit Öl und Salz 10 Minuten mit Pausen mixen, bis aus dem Pulver ein fließendes Mus wird."
-    - ingredientIds: [sugar, milk_powder, cornstarch, milk]
+    - id: 3
+      ingredientIds: [sugar, milk_powder, cornstarch, milk]
       en: "Mix the sugar, milk powder and cornstarch and whisk in the milk. Stir over medium heat for 8 min, until it simmers and thickens slightly."
       tr: "Şekeri, süt tozunu ve nişastayı karıştırıp sütü çırparak ekleyin. Orta ateşte kaynayıp hafifçe koyulaşana kadar 8 dakika karıştırın."
       de: "Zucker, Milchpulver und Stärke mischen und die Milch einrühren. Bei mittlerer Hitze 8 Minuten rühren, bis sie köchelt und leicht bindet."
-    - ingredientIds: [heavy_cream]
+    - id: 4
+      ingredientIds: [heavy_cream]
       en: "Off the heat, add the paste and cream and emulsify with an immersion blender. Chill for 6 hours."
       tr: "Ocaktan alıp ezmeyi ve kremayı ekleyin, el blenderiyle bütünleştirin. 6 saat soğutun."
       de: "Neben dem Herd Mus und Sahne zugeben und mit dem Stabmixer emulgieren. 6 Stunden kühlen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Blend once more and churn for 25 min, until dense and matte. Freeze for 3 hours and serve soft enough to spread with a paddle."
       tr: "Bir kez daha blenderden geçirip makinede yoğun ve mat olana kadar 25 dakika çevirin. 3 saat dondurun, spatulayla alınacak yumuşaklıkta sunun."
       de: "Nochmals mixen und in der Eismaschine 25 Minuten dicht und matt gefrieren. 3 Stunden tiefkühlen und spachtelweich servieren."
@@ -210,19 +237,23 @@
     - { amount: 150, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
     - { amount: 10, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [espresso, sugar, water]
+    - id: 1
+      ingredientIds: [espresso, sugar, water]
       en: "Dissolve the sugar in the freshly made espresso, add the water and let it cool for 30 min."
       tr: "Şekeri taze yapılmış espressoda eritin, suyu ekleyip 30 dakika soğumaya bırakın."
       de: "Zucker im frisch gebrühten Espresso auflösen, das Wasser zugießen und 30 Minuten abkühlen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Pour into a 20 × 20 cm metal pan and freeze for 1 hour, until ice forms around the edges."
       tr: "20 × 20 cm'lik metal kaba dökün, kenarları buz tutana kadar 1 saat dondurun."
       de: "In eine Metallform (20 × 20 cm) gießen und 1 Stunde gefrieren, bis sich am Rand Eis bildet."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Rake the ice into the middle with a fork and crush it. Freeze for 2 hours more, raking four times, until it is all fine, moist crystals."
       tr: "Buzu çatalla ortaya çekip ezin. Arada dört kez kazıyarak, tamamı ince ve nemli kristaller olana kadar 2 saat daha dondurun."
       de: "Das Eis mit einer Gabel zur Mitte kratzen und zerdrücken. Weitere 2 Stunden gefrieren und dabei viermal durchkratzen, bis alles feinkristallin und feucht ist."
-    - ingredientIds: [heavy_cream, powdered_sugar]
+    - id: 4
+      ingredientIds: [heavy_cream, powdered_sugar]
       en: "Whip the cream and powdered sugar softly. Put a spoonful in each chilled glass, fill with granita and cap with more cream."
       tr: "Kremayı pudra şekeriyle yumuşak çırpın. Soğuk bardakların dibine birer kaşık koyun, granitayı doldurup yine kremayla bitirin."
       de: "Sahne mit Puderzucker halb steif schlagen. Je einen Löffel in gekühlte Gläser geben, mit Granita auffüllen und mit Sahne abschließen."
@@ -241,23 +272,28 @@
     - { amount: 450, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
     - { amount: 60, unit: g, foodId: dark_chocolate, preparationIds: [melted] }
   steps:
-    - ingredientIds: [torrone]
+    - id: 1
+      ingredientIds: [torrone]
       en: "Line a 25 cm loaf pan with plastic wrap. Smash the nougat in a bag with a rolling pin, to a mix of dust and pea-size bits."
       tr: "25 cm'lik baton kalıbı streç filmle kaplayın. Nugayı poşette merdaneyle dövün; bir kısmı toz, bir kısmı bezelye iriliğinde olsun."
       de: "Eine Kastenform (25 cm) mit Frischhaltefolie auslegen. Torrone in einem Beutel mit dem Nudelholz teils zu Staub, teils erbsengroß zerschlagen."
-    - ingredientIds: [egg, egg_yolk, honey]
+    - id: 2
+      ingredientIds: [egg, egg_yolk, honey]
       en: "Beat the eggs, yolks and honey over simmering water for 7 min, until the foam is thick and reads 72 °C."
       tr: "Yumurtaları, sarıları ve balı benmaride 7 dakika, köpük koyulaşıp 72 °C'ye ulaşana kadar çırpın."
       de: "Eier, Eigelbe und Honig über siedendem Wasser 7 Minuten schlagen, bis der Schaum dick ist und 72 °C hat."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Move the bowl into cold water and go on beating for 6 min, until no warmth is left."
       tr: "Kâseyi soğuk suya oturtun, hiç sıcaklığı kalmayana kadar 6 dakika çırpmaya devam edin."
       de: "Die Schüssel in kaltes Wasser setzen und 6 Minuten weiterschlagen, bis keine Wärme mehr zu spüren ist."
-    - ingredientIds: [heavy_cream]
+    - id: 4
+      ingredientIds: [heavy_cream]
       en: "Whip the cream only halfway, so it stays smooth when frozen. Fold it into the foam with most of the nougat, fill the pan, cover and freeze for 8 hours."
       tr: "Donunca pürüzsüz kalması için kremayı yarı kıvamda çırpın. Nuganın çoğuyla birlikte köpüğe katın; kalıba döküp örtün ve 8 saat dondurun."
       de: "Sahne nur halb steif schlagen, so bleibt sie gefroren zart. Mit dem meisten Torrone unter den Schaum heben, einfüllen und abgedeckt 8 Stunden gefrieren."
-    - ingredientIds: [dark_chocolate]
+    - id: 5
+      ingredientIds: [dark_chocolate]
       en: "Turn out, zigzag the chocolate over the top, scatter with the last nougat and slice."
       tr: "Ters çevirin, çikolatayı üstüne zikzak gezdirin; kalan nugayı serpip dilimleyin."
       de: "Stürzen, die Schokolade im Zickzack darüberziehen, mit dem übrigen Torrone bestreuen und in Scheiben schneiden."
@@ -273,15 +309,18 @@
     - { amount: 15, unit: g, foodId: amaretti }
     - { amount: 70, unit: ml, foodId: espresso, preparationIds: [hot] }
   steps:
-    - ingredientIds: [vanilla_ice_cream]
+    - id: 1
+      ingredientIds: [vanilla_ice_cream]
       en: "Put one large, compact scoop of ice cream in each of two thick, heatproof cups and freeze for 20 min, so it melts slowly."
       tr: "Isıya dayanıklı iki kalın fincana birer iri, sıkı top dondurma koyun. Yavaş erimesi için 20 dakika dondurucuda tutun."
       de: "Je eine große, feste Kugel Eis in zwei dickwandige, hitzefeste Tassen geben und 20 Minuten gefrieren, damit sie langsam schmilzt."
-    - ingredientIds: [amaretti]
+    - id: 2
+      ingredientIds: [amaretti]
       en: "Crush the amaretti coarsely and set out the spoons before you make the coffee."
       tr: "Kahveyi yapmadan önce acıbadem kurabiyelerini iri iri kırın ve kaşıkları hazırlayın."
       de: "Amaretti grob zerbröseln und die Löffel bereitlegen, bevor der Kaffee gebrüht wird."
-    - ingredientIds: [espresso]
+    - id: 3
+      ingredientIds: [espresso]
       en: "At the table, pour the unsweetened espresso over the ice cream, add the crumbs and eat while it is both hot and cold."
       tr: "Şekersiz espressoyu sofrada dondurmanın üzerine dökün, kırıntıları serpin; sıcakla soğuk bir aradayken yiyin."
       de: "Den ungesüßten Espresso am Tisch über das Eis gießen, die Brösel aufstreuen und löffeln, solange es heiß und kalt zugleich ist."
@@ -303,23 +342,28 @@
     - { amount: 30, unit: g, foodId: cocoa_powder, group: coating }
     - { amount: 25, unit: g, foodId: sugar, group: coating }
   steps:
-    - ingredientIds: [water, sugar.filling, cocoa_powder.filling, dark_chocolate, rum]
+    - id: 1
+      ingredientIds: [water, sugar.filling, cocoa_powder.filling, dark_chocolate, rum]
       en: "Boil the water, sugar and cocoa over medium heat for 2 min. Stir in the chocolate and rum and chill; sugar and alcohol keep this center from freezing."
       tr: "Suyu, şekeri ve kakaoyu orta ateşte 2 dakika kaynatın. Çikolatayı ve romu ekleyip karıştırın, soğutun; şeker ve alkol dolgunun donmasını önler."
       de: "Wasser, Zucker und Kakao bei mittlerer Hitze 2 Minuten kochen. Schokolade und Rum einrühren und kühlen; Zucker und Alkohol halten den Kern flüssig."
-    - ingredientIds: [hazelnut_ice_cream]
+    - id: 2
+      ingredientIds: [hazelnut_ice_cream]
       en: "Line six small cups with plastic wrap, press in the hazelnut ice cream and make a deep well in each. Freeze for 1 hour."
       tr: "Altı küçük fincanı streç filmle kaplayın, fındıklı dondurmayı bastırıp ortalarına derin çukur açın. 1 saat dondurun."
       de: "Sechs kleine Tassen mit Folie auslegen, das Haselnusseis hineindrücken und je eine tiefe Mulde formen. 1 Stunde gefrieren."
-    - ingredientIds: [chocolate_ice_cream]
+    - id: 3
+      ingredientIds: [chocolate_ice_cream]
       en: "Fill the wells with the cold sauce and seal with a dome of slightly softened chocolate ice cream."
       tr: "Çukurları soğuk sosla doldurun, hafif yumuşamış çikolatalı dondurmayla kubbe şeklinde kapatın."
       de: "Die Mulden mit der kalten Sauce füllen und mit einer Kuppel aus leicht angetautem Schokoladeneis verschließen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Gather the wrap, twist each into a knobbly ball like a truffle and freeze for 4 hours."
       tr: "Streci toplayıp burun, her birine trüf mantarı gibi yamru yumru bir top şekli verin ve 4 saat dondurun."
       de: "Die Folie zusammennehmen, zu unregelmäßigen, trüffelartigen Kugeln drehen und 4 Stunden gefrieren."
-    - ingredientIds: [cocoa_powder.coating, sugar.coating]
+    - id: 5
+      ingredientIds: [cocoa_powder.coating, sugar.coating]
       en: "Unwrap, roll in the cocoa mixed with the sugar and let stand for 8 min, so the center flows when cut."
       tr: "Streci açın, şekerle karıştırdığınız kakaoya bulayın. Kesince içi aksın diye 8 dakika bekletin."
       de: "Auspacken, im mit Zucker gemischten Kakao wälzen und 8 Minuten stehen lassen, damit der Kern beim Anstechen fließt."
@@ -336,27 +380,33 @@
     - { amount: 1000, unit: ml, foodId: goat_milk }
     - { amount: 30, unit: g, foodId: pistachio, preparationIds: [finely_ground] }
   steps:
-    - ingredientIds: [salep, sugar]
+    - id: 1
+      ingredientIds: [salep, sugar]
       en: "Mix the salep very thoroughly with the sugar, or it will clump. Only pure salep gives the stretch; instant drink mix does not."
       tr: "Salebi topaklanmaması için şekerle çok iyi karıştırın. Dondurmayı yalnızca saf salep uzatır; hazır içecek tozu işe yaramaz."
       de: "Salep sehr gründlich mit dem Zucker mischen, sonst klumpt er. Nur reiner Salep macht das Eis zäh, Instant-Getränkepulver nicht."
-    - ingredientIds: [goat_milk]
+    - id: 2
+      ingredientIds: [goat_milk]
       en: "Warm the milk over medium heat and whisk in the mixture in a fine rain. Simmer over low heat for 30 min, stirring, until it falls from a ladle in ropes."
       tr: "Sütü orta ateşte ılıtın, karışımı çırparak ince ince serpin. Kısık ateşte karıştırarak, kepçeden ip gibi akana kadar 30 dakika pişirin."
       de: "Milch bei mittlerer Hitze erwärmen und die Mischung fein einrieseln lassen. Bei schwacher Hitze 30 Minuten rühren, bis sie in Strängen von der Kelle läuft."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cool in a metal bowl set in ice water for 45 min, lifting and pouring with the ladle now and then."
       tr: "Buzlu suya oturttuğunuz metal kâsede, arada kepçeyle savurarak 45 dakika soğutun."
       de: "In einer Metallschüssel im Eiswasser 45 Minuten abkühlen lassen, dabei ab und zu mit der Kelle hochziehen und zurückgießen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Freeze for 4 hours. Five times along the way, scrape down the frozen sides and beat hard with dough hooks."
       tr: "4 saat dondurun. Bu sürede beş kez donan kenarları kazıyıp mikserin hamur uçlarıyla kuvvetle çırpın."
       de: "4 Stunden gefrieren. Zwischendurch fünfmal den gefrorenen Rand abschaben und kräftig mit den Knethaken durcharbeiten."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pound and pull it with the end of a rolling pin for 8 min, until it stretches like taffy. Pack into a box and freeze for 6 hours."
       tr: "Merdanenin ucuyla, sakız gibi uzayana kadar 8 dakika dövüp çekiştirin. Bir kaba bastırıp 6 saat dondurun."
       de: "Mit dem Ende eines Nudelholzes 8 Minuten stampfen und ziehen, bis es sich wie Kaugummi dehnt. In eine Dose drücken und 6 Stunden gefrieren."
-    - ingredientIds: [pistachio]
+    - id: 6
+      ingredientIds: [pistachio]
       en: "Cut into slabs, sprinkle with pistachios and eat with a knife and fork."
       tr: "Kalın dilimler kesin, fıstık serpip çatal bıçakla yiyin."
       de: "In dicke Scheiben schneiden, mit Pistazien bestreuen und mit Messer und Gabel essen."
@@ -377,23 +427,28 @@
     - { amount: 700, unit: g, foodId: ice_cube, group: to_serve }
     - { amount: 60, unit: g, foodId: powdered_sugar, group: to_serve }
   steps:
-    - ingredientIds: [wheat_starch, water.base]
+    - id: 1
+      ingredientIds: [wheat_starch, water.base]
       en: "Dissolve the starch in the cold water and stir over medium heat for 10 min, until it turns from milky to glassy. It is left unsweetened."
       tr: "Nişastayı soğuk suda eritin; orta ateşte, süt beyazından cam gibi saydama dönene kadar 10 dakika karıştırın. Bu pelteye şeker konmaz."
       de: "Stärke im kalten Wasser lösen und bei mittlerer Hitze 10 Minuten rühren, bis die milchige Masse glasig wird. Sie bleibt ungesüßt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Pour into a wet 20 × 25 cm tray and refrigerate for 3 hours, until firm enough to cut."
       tr: "Islatılmış 20 × 25 cm'lik tepsiye dökün, kesilecek kadar katılaşana dek buzdolabında 3 saat bekletin."
       de: "In eine nasse Form (20 × 25 cm) gießen und 3 Stunden kühlen, bis sie schnittfest ist."
-    - ingredientIds: [water.syrup, sugar, rose_water, food_coloring]
+    - id: 3
+      ingredientIds: [water.syrup, sugar, rose_water, food_coloring]
       en: "Meanwhile, boil the water and sugar over medium heat for 3 min. Scent with the rose water, color it bright red and chill."
       tr: "Bu arada suyla şekeri orta ateşte 3 dakika kaynatın. Gül suyunu ekleyin, gıda boyasıyla kıpkırmızı yapıp soğutun."
       de: "Inzwischen Wasser und Zucker bei mittlerer Hitze 3 Minuten kochen. Mit Rosenwasser aromatisieren, leuchtend rot färben und kalt stellen."
-    - ingredientIds: [ice_cube]
+    - id: 4
+      ingredientIds: [ice_cube]
       en: "Cut the jelly into 1 cm dice and divide among bowls. Shave or blend the ice to snow and heap it on top."
       tr: "Pelteyi 1 cm'lik küpler halinde kesip kâselere paylaştırın. Buzu kar gibi rendeleyin ya da çekin, üzerine tepeleme yığın."
       de: "Das Gelee 1 cm groß würfeln und auf Schalen verteilen. Das Eis zu Schnee schaben oder mixen und daraufhäufen."
-    - ingredientIds: [powdered_sugar]
+    - id: 5
+      ingredientIds: [powdered_sugar]
       en: "Cover the snow with powdered sugar, drench with the red syrup and serve immediately."
       tr: "Karın üzerine pudra şekerini dökün, kırmızı şerbeti bolca gezdirip hemen servis edin."
       de: "Den Schnee mit Puderzucker bedecken, mit dem roten Sirup tränken und sofort servieren."
@@ -412,19 +467,23 @@
     - { amount: 520, unit: g, foodId: vanilla_ice_cream }
     - { amount: 35, unit: g, foodId: white_chocolate, preparationIds: [cold] }
   steps:
-    - ingredientIds: [heavy_cream]
+    - id: 1
+      ingredientIds: [heavy_cream]
       en: "Whip the cream and put a mound on each of four plates. Put the plates and a potato ricer in the freezer for 30 min; the half-frozen cream is the best part."
       tr: "Kremayı çırpıp dört tabağa birer öbek koyun. Patates presiyle birlikte 30 dakika dondurun; yarı donmuş krema tatlının en güzel yeridir."
       de: "Sahne steif schlagen und als Häufchen auf vier Teller setzen. Samt einer Kartoffelpresse 30 Minuten gefrieren; die angefrorene Sahne ist das Beste daran."
-    - ingredientIds: [strawberry, powdered_sugar, lemon_juice]
+    - id: 2
+      ingredientIds: [strawberry, powdered_sugar, lemon_juice]
       en: "Meanwhile, blend the strawberries, powdered sugar and lemon juice briefly, so the sauce stays as pulpy as tomato sauce. Keep it cold."
       tr: "Bu arada çilekleri, pudra şekerini ve limon suyunu domates sosu gibi taneli kalacak şekilde kısaca çekin. Soğukta tutun."
       de: "Inzwischen Erdbeeren, Puderzucker und Zitronensaft nur kurz pürieren, damit die Sauce stückig wie Tomatensauce bleibt. Kalt stellen."
-    - ingredientIds: [vanilla_ice_cream]
+    - id: 3
+      ingredientIds: [vanilla_ice_cream]
       en: "Soften the ice cream for 5 min. Squeeze it through the cold ricer with a circling motion, hiding the cream under the noodles."
       tr: "Dondurmayı 5 dakika yumuşatın. Soğuk presten daireler çizerek geçirin; krema, spagettilerin altında kaybolsun."
       de: "Das Eis 5 Minuten antauen lassen. Mit kreisender Bewegung durch die kalte Presse drücken, bis die Sahne unter den Nudeln verschwindet."
-    - ingredientIds: [white_chocolate]
+    - id: 4
+      ingredientIds: [white_chocolate]
       en: "Ladle the sauce onto the middle and grate the white chocolate over it like Parmesan."
       tr: "Sosu ortasına dökün, beyaz çikolatayı parmesan gibi üzerine rendeleyin."
       de: "Die Sauce auf die Mitte geben und die weiße Schokolade wie Parmesan darüberreiben."
@@ -446,23 +505,28 @@
     - { amount: 170, unit: g, foodId: strawberry, group: fruit }
     - { amount: 35, unit: g, foodId: powdered_sugar, group: fruit }
   steps:
-    - ingredientIds: [heavy_cream, powdered_sugar.cream]
+    - id: 1
+      ingredientIds: [heavy_cream, powdered_sugar.cream]
       en: "Freeze a 25 cm loaf pan lined with plastic wrap. Whip the cream and powdered sugar until nearly stiff, divide among three bowls and refrigerate."
       tr: "Streç filmle kapladığınız 25 cm'lik baton kalıbı dondurucuya koyun. Kremayı pudra şekeriyle katıya yakın çırpın, üç kâseye bölüp buzdolabına kaldırın."
       de: "Eine mit Folie ausgelegte Kastenform (25 cm) vorfrieren. Sahne mit Puderzucker fast steif schlagen, auf drei Schüsseln verteilen und kalt stellen."
-    - ingredientIds: [dark_chocolate, milk]
+    - id: 2
+      ingredientIds: [dark_chocolate, milk]
       en: "Melt the chocolate in the milk, let it cool and fold into the first bowl. Level in the pan and freeze for 40 min, until firm on top."
       tr: "Çikolatayı sütte eritin, soğuyunca ilk kâseye katın. Kalıba yayıp yüzeyi sertleşene kadar 40 dakika dondurun."
       de: "Schokolade in der Milch schmelzen, abkühlen lassen und unter die erste Portion ziehen. In der Form glätten und 40 Minuten gefrieren, bis die Oberfläche fest ist."
-    - ingredientIds: [strawberry, powdered_sugar.fruit]
+    - id: 3
+      ingredientIds: [strawberry, powdered_sugar.fruit]
       en: "Purée and sieve the strawberries with the powdered sugar and fold into the second bowl. Spread on the brown layer and freeze for another 40 min."
       tr: "Çilekleri pudra şekeriyle püre yapıp süzün, ikinci kâseye katın. Kahverengi katın üzerine yayıp 40 dakika daha dondurun."
       de: "Erdbeeren mit Puderzucker pürieren, passieren und unter die zweite Portion ziehen. Auf die braune Schicht streichen und weitere 40 Minuten gefrieren."
-    - ingredientIds: [amaretti, kirsch, vanilla_extract]
+    - id: 4
+      ingredientIds: [amaretti, kirsch, vanilla_extract]
       en: "Dampen the amaretti with the kirsch and vanilla and fold into the last bowl. Add as the third layer, cover and freeze for 6 hours."
       tr: "Kurabiye kırıntılarını kiraz brendisi ve vanilyayla nemlendirip son kâseye katın. Üçüncü kat olarak yayın, örtüp 6 saat dondurun."
       de: "Amaretti mit Kirschwasser und Vanille befeuchten und unter die letzte Portion heben. Als dritte Schicht einfüllen und abgedeckt 6 Stunden gefrieren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Unmold, wait 10 min and cut into striped slices, wiping the knife between cuts."
       tr: "Kalıptan çıkarıp 10 dakika bekleyin; bıçağı her seferinde silerek çizgili dilimler kesin."
       de: "Stürzen, 10 Minuten warten und in gestreifte Scheiben schneiden, das Messer dazwischen abwischen."
@@ -481,19 +545,23 @@
     - { amount: 150, unit: g, foodId: dark_chocolate, preparationIds: [broken], group: sauce }
     - { amount: 480, unit: g, foodId: vanilla_ice_cream, group: to_serve }
   steps:
-    - ingredientIds: [heavy_cream.topping, sliced_almond]
+    - id: 1
+      ingredientIds: [heavy_cream.topping, sliced_almond]
       en: "Chill four sundae glasses and whip the cream for the topping. Toast the almonds in a dry pan over medium heat for 3 min, until their edges color."
       tr: "Dört dondurma kupunu soğutun, üzeri için olan kremayı çırpın. Bademi yağsız tavada, orta ateşte kenarları renk alana kadar 3 dakika kavurun."
       de: "Vier Coupegläser kühl stellen und die Sahne fürs Topping steif schlagen. Mandeln ohne Fett bei mittlerer Hitze 3 Minuten rösten, bis die Ränder bräunen."
-    - ingredientIds: [heavy_cream.sauce, water, dark_chocolate]
+    - id: 2
+      ingredientIds: [heavy_cream.sauce, water, dark_chocolate]
       en: "Bring the cream and water just to a boil, remove from the heat and add the chocolate. After 2 min, stir until it flows like satin."
       tr: "Kremayla suyu kaynama noktasına getirin, ocaktan alıp çikolatayı ekleyin. 2 dakika sonra saten gibi akana kadar karıştırın."
       de: "Sahne und Wasser kurz aufkochen, vom Herd nehmen und die Schokolade zugeben. Nach 2 Minuten rühren, bis die Sauce seidig fließt."
-    - ingredientIds: [vanilla_ice_cream]
+    - id: 3
+      ingredientIds: [vanilla_ice_cream]
       en: "Scoop the ice cream into the glasses, pipe the whipped cream on top and add the almonds."
       tr: "Dondurmayı top top kuplara koyun, üzerine çırpılmış kremayı sıkıp bademi serpin."
       de: "Eiskugeln in die Gläser geben, die Schlagsahne aufspritzen und mit Mandeln bestreuen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Serve the hot sauce separately in warmed little jugs, to be poured a bit at a time so it thickens on the ice cream."
       tr: "Sıcak sosu ısıtılmış küçük sütlüklerde ayrı sunun; azar azar döküldükçe dondurmanın üzerinde koyulaşır."
       de: "Die heiße Sauce in vorgewärmten Kännchen dazu reichen und nach und nach angießen, damit sie auf dem Eis anzieht."
@@ -512,23 +580,28 @@
     - { amount: 0.5, unit: tsp, foodId: ground_cardamom }
     - { amount: 45, unit: g, foodId: pistachio, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [milk, heavy_cream]
+    - id: 1
+      ingredientIds: [milk, heavy_cream]
       en: "Bring the milk and cream to a boil in your widest heavy pan. Simmer over medium-low heat for 60 min, stirring often, until a little over a third is left."
       tr: "Sütle kremayı en geniş, kalın tabanlı tencerenizde kaynatın. Orta-kısık ateşte sık sık karıştırarak, üçte birinden biraz fazlası kalana kadar 60 dakika çektirin."
       de: "Milch und Sahne im weitesten schweren Topf aufkochen. Bei schwacher bis mittlerer Hitze 60 Minuten unter häufigem Rühren auf ein gutes Drittel einkochen."
-    - ingredientIds: [sugar, saffron]
+    - id: 2
+      ingredientIds: [sugar, saffron]
       en: "Scrape the skin from the sides back in; it gives kulfi its grain. Add the sugar and saffron and cook for 6 min, until thick again."
       tr: "Kenarlarda biriken kaymağı kazıyıp süte katın; kulfiye dokusunu bu verir. Şekeri ve safranı ekleyip yeniden koyulaşana kadar 6 dakika pişirin."
       de: "Die Haut vom Topfrand zurück in die Milch schaben, sie gibt Kulfi die Körnung. Zucker und Safran zugeben und 6 Minuten wieder dick kochen."
-    - ingredientIds: [ground_cardamom, pistachio]
+    - id: 3
+      ingredientIds: [ground_cardamom, pistachio]
       en: "Stir in the cardamom and pistachios and cool for 1 hour. Do not whisk, as kulfi should be dense."
       tr: "Kakuleyi ve fıstığı ekleyip karıştırın, 1 saat soğutun. Çırpmayın; kulfi yoğun olmalı."
       de: "Kardamom und Pistazien einrühren und 1 Stunde abkühlen lassen. Nicht aufschlagen, Kulfi soll kompakt sein."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour into eight cone molds or small cups, cover tightly and freeze for 8 hours."
       tr: "Sekiz konik kalıba ya da küçük bardağa dökün, sıkıca kapatıp 8 saat dondurun."
       de: "In acht Kegelformen oder kleine Becher füllen, dicht verschließen und 8 Stunden gefrieren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Roll each mold between your palms until the kulfi slides out, and cut into thick rounds."
       tr: "Kalıpları, kulfi kayıp çıkana kadar avuçlarınızın arasında yuvarlayın; kalın halkalar halinde kesin."
       de: "Die Formen zwischen den Handflächen rollen, bis das Kulfi herausgleitet, und in dicke Scheiben schneiden."
@@ -546,23 +619,28 @@
     - { amount: 2, unit: tbsp, foodId: lime_juice }
     - { amount: 8, unit: piece, foodId: ice_pop_stick }
   steps:
-    - ingredientIds: [strawberry, sugar]
+    - id: 1
+      ingredientIds: [strawberry, sugar]
       en: "Toss the strawberries with the sugar in a saucepan and leave for 20 min, until swimming in juice."
       tr: "Çilekleri tencerede şekerle harmanlayın, suyunu salana kadar 20 dakika bekletin."
       de: "Erdbeeren im Topf mit dem Zucker mischen und 20 Minuten stehen lassen, bis sie im Saft schwimmen."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Add the water and simmer over medium heat for 4 min, so the fruit takes up sugar and will not freeze rock hard. Cool for 40 min."
       tr: "Suyu ekleyip orta ateşte 4 dakika kaynatın; şekeri çeken meyve taş gibi donmaz. 40 dakika soğutun."
       de: "Wasser zugeben und bei mittlerer Hitze 4 Minuten köcheln, so nehmen die Früchte Zucker auf und frieren nicht steinhart. 40 Minuten abkühlen lassen."
-    - ingredientIds: [lime_juice]
+    - id: 3
+      ingredientIds: [lime_juice]
       en: "Add the lime juice and mash, leaving some chunks. Fill eight ice pop molds to 5 mm below the top, as the mixture expands."
       tr: "Misket limonu suyunu ekleyip iri parçalar kalacak şekilde ezin. Donunca genleşeceği için sekiz kalıbı ağzında 5 mm boşlukla doldurun."
       de: "Limettensaft zugeben und stückig zerdrücken. Acht Eisformen bis 5 mm unter den Rand füllen, die Masse dehnt sich aus."
-    - ingredientIds: [ice_pop_stick]
+    - id: 4
+      ingredientIds: [ice_pop_stick]
       en: "Freeze for 1 hour, until slushy enough to hold the sticks upright. Push them in and freeze for 5 hours more."
       tr: "Çubukları dik tutacak kıvama gelene kadar 1 saat dondurun. Çubukları batırıp 5 saat daha dondurun."
       de: "1 Stunde anfrieren, bis die Stiele aufrecht halten. Hineinstecken und weitere 5 Stunden gefrieren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Run lukewarm water over the molds and pull the paletas out without twisting."
       tr: "Kalıpları ılık suya tutun, dondurmaları çevirmeden çekip çıkarın."
       de: "Lauwarmes Wasser über die Formen laufen lassen und die Paletas ohne Drehen herausziehen."
@@ -586,27 +664,33 @@
     - { amount: 200, unit: g, foodId: sugar, group: meringue }
     - { amount: 0.25, unit: tsp, foodId: cream_of_tartar, group: meringue }
   steps:
-    - ingredientIds: [strawberry_ice_cream, vanilla_ice_cream]
+    - id: 1
+      ingredientIds: [strawberry_ice_cream, vanilla_ice_cream]
       en: "Line an 18 cm bowl with plastic wrap. Spread the strawberry ice cream up its sides, pack the vanilla into the middle and freeze for 4 hours."
       tr: "18 cm'lik kâseyi streç filmle kaplayın. Çilekli dondurmayı kenarlarına yayın, ortasına vanilyalıyı bastırıp 4 saat dondurun."
       de: "Eine Schüssel (18 cm) mit Folie auslegen. Das Erdbeereis an der Wand hochstreichen, Vanilleeis in die Mitte drücken und 4 Stunden gefrieren."
-    - ingredientIds: [egg, sugar.base, neutral_oil, flour, cocoa_powder, baking_powder]
+    - id: 2
+      ingredientIds: [egg, sugar.base, neutral_oil, flour, cocoa_powder, baking_powder]
       en: "Meanwhile, heat the oven to 175 °C. Beat the eggs and sugar until thick, then fold in the oil, flour, cocoa and baking powder."
       tr: "Bu arada fırını 175 °C'ye ısıtın. Yumurtayla şekeri koyulaşana kadar çırpın; yağı, unu, kakaoyu ve kabartma tozunu katın."
       de: "Inzwischen den Ofen auf 175 °C vorheizen. Eier und Zucker dick aufschlagen, dann Öl, Mehl, Kakao und Backpulver unterziehen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake in a lined 20 cm pan for 18 min, until set, and cool completely. Put on a heatproof platter, unmold the dome onto it and return to the freezer."
       tr: "Kâğıtlı 20 cm'lik kalıpta tutana kadar 18 dakika pişirip tamamen soğutun. Isıya dayanıklı tabağa alın, dondurma kubbesini üstüne çevirip dondurucuya koyun."
       de: "In einer ausgelegten Form (20 cm) 18 Minuten gar backen und ganz auskühlen lassen. Auf eine hitzefeste Platte legen, die Eiskuppel daraufstürzen und wieder einfrieren."
-    - ingredientIds: [egg_white, sugar.meringue, cream_of_tartar]
+    - id: 4
+      ingredientIds: [egg_white, sugar.meringue, cream_of_tartar]
       en: "Stir the whites, sugar and cream of tartar over simmering water until they reach 72 °C. Whip off the heat for 8 min, until stiff and cold."
       tr: "Akları, şekeri ve krem tartarı benmaride 72 °C'ye gelene kadar karıştırın. Ocaktan alıp katılaşıp soğuyana kadar 8 dakika çırpın."
       de: "Eiweiße, Zucker und Weinstein über siedendem Wasser rühren, bis 72 °C erreicht sind. Dann 8 Minuten steif und kalt schlagen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cover the dome and cake 2 cm thick, right down to the platter, since heat gets in through any gap. Pull up spikes and freeze for 3 hours."
       tr: "Isı en küçük boşluktan gireceği için kubbeyi ve keki tabağa kadar 2 cm kalınlığında kaplayın. Sivri uçlar çekip 3 saat dondurun."
       de: "Kuppel und Boden 2 cm dick bis zur Platte einhüllen, durch jede Lücke dringt Hitze. Spitzen hochziehen und 3 Stunden gefrieren."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Sweep a kitchen torch over the meringue until the spikes are toasted brown. Let stand for 10 min and cut with a hot knife."
       tr: "Pürmüzü, uçlar kızarana kadar bezenin üzerinde gezdirin. 10 dakika bekletip sıcak bıçakla kesin."
       de: "Das Baiser mit dem Brenner abflämmen, bis die Spitzen braun sind. 10 Minuten stehen lassen und mit heißem Messer schneiden."
@@ -627,23 +711,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 750, unit: g, foodId: vanilla_ice_cream }
   steps:
-    - ingredientIds: [butter, brown_sugar, golden_syrup, egg]
+    - id: 1
+      ingredientIds: [butter, brown_sugar, golden_syrup, egg]
       en: "Heat the oven to 175 °C. Whisk the butter, sugar, eggs and syrup; the syrup keeps the wafers soft enough to bite when frozen."
       tr: "Fırını 175 °C'ye ısıtın. Tereyağını, şekeri, yumurtaları ve şurubu çırpın; şurup, bisküvinin donunca da yumuşak kalmasını sağlar."
       de: "Ofen auf 175 °C vorheizen. Butter, Zucker, Eier und Sirup verrühren; durch den Sirup bleiben die Böden auch gefroren weich."
-    - ingredientIds: [flour, cocoa_powder, salt]
+    - id: 2
+      ingredientIds: [flour, cocoa_powder, salt]
       en: "Stir in the flour, cocoa and salt and spread thinly over a lined 28 × 38 cm sheet. Bake for 9 min, until the shine has gone."
       tr: "Unu, kakaoyu ve tuzu ekleyip karıştırın; kâğıtlı 28 × 38 cm'lik tepsiye incecik yayın. Parlaklığı gidene kadar 9 dakika pişirin."
       de: "Mehl, Kakao und Salz einrühren und dünn auf ein ausgelegtes Blech (28 × 38 cm) streichen. 9 Minuten backen, bis der Teig nicht mehr glänzt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Poke rows of holes with a skewer while hot. Cool for 40 min and cut the slab in half crosswise."
       tr: "Sıcakken şişle sıra sıra delikler açın. 40 dakika soğutup enlemesine ikiye kesin."
       de: "Noch heiß mit einem Spieß Lochreihen einstechen. 40 Minuten abkühlen lassen und die Platte quer halbieren."
-    - ingredientIds: [vanilla_ice_cream]
+    - id: 4
+      ingredientIds: [vanilla_ice_cream]
       en: "Work the ice cream with a spoon until spreadable but not runny. Sandwich it between the halves, holes facing out, wrap tightly and freeze for 4 hours."
       tr: "Dondurmayı kaşıkla, eritmeden sürülecek kıvama getirin. Delikli yüzler dışta kalacak şekilde iki parçanın arasına yayın; sıkıca sarıp 4 saat dondurun."
       de: "Das Eis mit einem Löffel streichfähig, aber nicht flüssig rühren. Zwischen die Hälften streichen, die Löcher nach außen, fest einwickeln und 4 Stunden gefrieren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Square off the edges with a warm knife and cut into ten bars. Wrap singly any that go back in the freezer."
       tr: "Kenarlarını ılık bıçakla düzeltip on dilime bölün. Dondurucuya dönecek olanları tek tek sarın."
       de: "Die Kanten mit warmem Messer begradigen und zehn Riegel schneiden. Was zurück ins Gefrierfach kommt, einzeln einpacken."
@@ -665,23 +754,28 @@
     - { amount: 20, unit: g, foodId: roasted_soybean_flour, group: to_serve }
     - { amount: 50, unit: g, foodId: condensed_milk, group: to_serve }
   steps:
-    - ingredientIds: [milk, condensed_milk.base]
+    - id: 1
+      ingredientIds: [milk, condensed_milk.base]
       en: "Stir the milk and condensed milk together, seal in a large freezer bag and freeze it lying flat for 5 hours."
       tr: "Sütü yoğunlaştırılmış sütle karıştırın, büyük bir kilitli poşete doldurup yatık halde 5 saat dondurun."
       de: "Milch und Kondensmilch verrühren, in einen großen Gefrierbeutel füllen und flach liegend 5 Stunden gefrieren."
-    - ingredientIds: [dried_adzuki_bean, water]
+    - id: 2
+      ingredientIds: [dried_adzuki_bean, water]
       en: "Meanwhile, boil the beans hard for 10 min and drain off the bitter liquid. Add the measured water, cover and simmer over low heat for 80 min, until soft."
       tr: "Bu arada fasulyeyi 10 dakika fokur fokur kaynatıp acı suyunu dökün. Ölçülü suyu ekleyin; kapağı kapalı, kısık ateşte yumuşayana kadar 80 dakika pişirin."
       de: "Inzwischen die Bohnen 10 Minuten sprudelnd kochen und das bittere Wasser abgießen. Mit dem abgemessenen Wasser zugedeckt bei schwacher Hitze 80 Minuten weich köcheln."
-    - ingredientIds: [sugar, salt]
+    - id: 3
+      ingredientIds: [sugar, salt]
       en: "Add the sugar and salt and stir over medium heat for 10 min, crushing some beans, until loosely jammy. Chill thoroughly."
       tr: "Şekeri ve tuzu ekleyin; bir kısmını ezerek orta ateşte, gevşek reçel kıvamına gelene kadar 10 dakika karıştırın. İyice soğutun."
       de: "Zucker und Salz zugeben und bei mittlerer Hitze 10 Minuten zu weicher Konfitüre einkochen, dabei einige Bohnen zerdrücken. Gut durchkühlen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Break up the frozen milk and shave it, or pulse it in a food processor, to a fluffy snow. Pile loosely into cold bowls."
       tr: "Donmuş sütü kırın; rendeleyerek ya da robotta kısa kısa çekerek pamuk gibi kar yapın. Soğuk kâselere bastırmadan yığın."
       de: "Die gefrorene Milch zerbrechen und zu flockigem Schnee schaben oder stoßweise mixen. Locker in kalte Schalen häufen."
-    - ingredientIds: [mini_mochi, roasted_soybean_flour, condensed_milk.to_serve]
+    - id: 5
+      ingredientIds: [mini_mochi, roasted_soybean_flour, condensed_milk.to_serve]
       en: "Dust with the soybean flour, crown with beans and mochi and drizzle with the condensed milk."
       tr: "Soya ununu serpin, tepesine fasulyeyi ve moçileri koyup yoğunlaştırılmış sütü gezdirin."
       de: "Mit Sojamehl bestäuben, mit Bohnen und Mochi krönen und mit der Kondensmilch beträufeln."

@@ -14,19 +14,23 @@
     - { amount: 300, unit: g, foodId: raspberry }
     - { amount: 200, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
   steps:
-    - ingredientIds: [sour_cherry_juice, cornstarch, sugar, vanilla_bean]
+    - id: 1
+      ingredientIds: [sour_cherry_juice, cornstarch, sugar, vanilla_bean]
       en: "Stir the cornstarch with a little of the juice. Simmer the remaining juice with the sugar and vanilla over medium heat for 3 min."
       tr: "Nişastayı biraz vişne suyuyla ezin. Kalan vişne suyunu şeker ve vanilyayla orta ateşte 3 dakika kaynatın."
       de: "Stärke mit etwas Saft anrühren. Den übrigen Saft mit Zucker und Vanille bei mittlerer Hitze 3 Minuten köcheln."
-    - ingredientIds: [sour_cherry, red_currant]
+    - id: 2
+      ingredientIds: [sour_cherry, red_currant]
       en: "Whisk in the starch. When the liquid clears, add the cherries and currants and cook for 2 min, until the first currants pop."
       tr: "Nişastayı çırparak ekleyin. Sıvı berraklaşınca vişneleri ve frenk üzümlerini katın, ilk taneler patlayana kadar 2 dakika pişirin."
       de: "Die Stärke einrühren. Sobald der Saft klar ist, Kirschen und Johannisbeeren zugeben und 2 Minuten kochen, bis die ersten Beeren platzen."
-    - ingredientIds: [raspberry]
+    - id: 3
+      ingredientIds: [raspberry]
       en: "Take off the heat, remove the vanilla and fold in the raspberries, which need only the residual warmth."
       tr: "Ocaktan alıp vanilyayı çıkarın. Ahududuları ezmeden katın; tencerenin sıcaklığı onlara yeter."
       de: "Vom Herd nehmen, die Vanille entfernen und die Himbeeren unterheben; ihnen genügt die Restwärme."
-    - ingredientIds: [heavy_cream]
+    - id: 4
+      ingredientIds: [heavy_cream]
       en: "Chill in a glass bowl for 3 hours. Serve in deep plates with the cream poured over, unwhipped."
       tr: "Cam kâsede 3 saat soğutun. Çukur tabaklarda, üzerine çırpılmamış krema dökerek sunun."
       de: "In einer Glasschüssel 3 Stunden kühlen. In tiefen Tellern mit der flüssigen Sahne übergossen servieren."
@@ -48,19 +52,23 @@
     - { amount: 150, unit: ml, foodId: apple_juice }
     - { amount: 200, unit: g, foodId: vanilla_ice_cream }
   steps:
-    - ingredientIds: [tart_apple]
+    - id: 1
+      ingredientIds: [tart_apple]
       en: "Heat the oven to 180 °C. Slice a lid off each apple and dig out the core, leaving the base closed. Score the skin around the middle so it will not burst."
       tr: "Fırını 180 °C'ye ısıtın. Elmalardan birer kapak kesin, diplerini delmeden ortalarını oyun. Patlamamaları için kabuklarını çepeçevre çizin."
       de: "Ofen auf 180 °C vorheizen. Von den Äpfeln Deckel abschneiden, Kerngehäuse ausstechen, ohne den Boden zu verletzen. Die Schale rundum einritzen, damit sie nicht platzt."
-    - ingredientIds: [marzipan, raisin, hazelnut, honey, ground_cinnamon]
+    - id: 2
+      ingredientIds: [marzipan, raisin, hazelnut, honey, ground_cinnamon]
       en: "Crumble the almond paste and knead it with the raisins, hazelnuts, honey and cinnamon. Stuff the apples firmly."
       tr: "Badem ezmesini ufalayıp kuru üzüm, fındık, bal ve tarçınla yoğurun. Elmaları sıkıca doldurun."
       de: "Marzipan zerbröckeln und mit Rosinen, Haselnüssen, Honig und Zimt verkneten. Fest in die Äpfel drücken."
-    - ingredientIds: [butter, apple_juice]
+    - id: 3
+      ingredientIds: [butter, apple_juice]
       en: "Stand them in a 22 cm dish, put a knob of butter on each, replace the lids and pour the juice around."
       tr: "22 cm'lik fırın kabına oturtun, üzerlerine birer parça tereyağı koyup kapaklarını kapatın. Elma suyunu çevresine dökün."
       de: "In eine Form (22 cm) setzen, je ein Stück Butter daraufgeben, die Deckel auflegen und den Saft angießen."
-    - ingredientIds: [vanilla_ice_cream]
+    - id: 4
+      ingredientIds: [vanilla_ice_cream]
       en: "Bake for 35 min, basting once, until wrinkled and soft to a skewer. Serve hot with the pan juices and the ice cream."
       tr: "Bir kez suyundan gezdirerek, kabukları buruşup içleri yumuşayana kadar 35 dakika pişirin. Kaptaki suyu ve dondurmayla sıcak servis edin."
       de: "35 Minuten backen und einmal beschöpfen, bis sie runzlig und weich sind. Heiß mit dem Sud und dem Eis servieren."
@@ -82,23 +90,28 @@
     - { amount: 300, unit: ml, foodId: heavy_cream, preparationIds: [cold], group: topping }
     - { amount: 50, unit: g, foodId: red_currant_jelly, group: topping }
   steps:
-    - ingredientIds: [tart_apple, sugar.compote, water]
+    - id: 1
+      ingredientIds: [tart_apple, sugar.compote, water]
       en: "Stew the apples with the sugar and water, covered, over medium-low heat for 15 min, until they collapse. Mash roughly."
       tr: "Elmaları şeker ve suyla, kapağı kapalı, orta-kısık ateşte dağılana kadar 15 dakika pişirin. Kabaca ezin."
       de: "Äpfel mit Zucker und Wasser zugedeckt bei schwacher bis mittlerer Hitze 15 Minuten dünsten, bis sie zerfallen. Grob zerstampfen."
-    - ingredientIds: [pumpernickel, butter, sugar.layers, ground_cinnamon]
+    - id: 2
+      ingredientIds: [pumpernickel, butter, sugar.layers, ground_cinnamon]
       en: "Grate the bread and fry it with the butter, sugar and cinnamon over medium heat for 8 min, stirring, until the crumbs rustle in the pan."
       tr: "Ekmeği rendeleyin; tereyağı, şeker ve tarçınla orta ateşte, kırıntılar tavada hışırdayana kadar 8 dakika karıştırarak kavurun."
       de: "Brot reiben und mit Butter, Zucker und Zimt bei mittlerer Hitze 8 Minuten unter Rühren rösten, bis die Brösel in der Pfanne rascheln."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Spread the crumbs on a plate and let them and the apples cool for 1 hour. Break up any clumps."
       tr: "Kırıntıları tabağa yayın; elmayla birlikte 1 saat soğumaya bırakın. Topakları dağıtın."
       de: "Die Brösel auf einem Teller ausbreiten und wie die Äpfel 1 Stunde abkühlen lassen. Klümpchen zerdrücken."
-    - ingredientIds: [heavy_cream]
+    - id: 4
+      ingredientIds: [heavy_cream]
       en: "Layer apples and crumbs in glasses just before serving, so the crumbs stay crisp. Whip the cream lightly and draw it over the top as the veil."
       tr: "Kırıntılar çıtır kalsın diye elmayla birlikte servisten hemen önce bardaklara kat kat koyun. Kremayı hafifçe çırpıp duvak gibi üstüne örtün."
       de: "Äpfel und Brösel erst kurz vor dem Servieren in Gläser schichten, damit sie knusprig bleiben. Sahne locker schlagen und als Schleier darüberziehen."
-    - ingredientIds: [red_currant_jelly]
+    - id: 5
+      ingredientIds: [red_currant_jelly]
       en: "Stir the jelly until it flows and dot it over the cream."
       tr: "Jöleyi akışkanlaşana kadar karıştırın, kremanın üzerine damlatın."
       de: "Das Gelee flüssig rühren und auf die Sahne tupfen."
@@ -117,23 +130,28 @@
     - { amount: 150, unit: ml, foodId: heavy_cream }
     - { amount: 8, unit: g, foodId: vanilla_sugar }
   steps:
-    - ingredientIds: [gelatin_sheet]
+    - id: 1
+      ingredientIds: [gelatin_sheet]
       en: "Cover the gelatin with cold water for 6 min, until rubbery, and wring it out."
       tr: "Jelatini soğuk suda lastik gibi olana kadar 6 dakika bekletip sıkın."
       de: "Gelatine 6 Minuten in kaltem Wasser quellen lassen und gut ausdrücken."
-    - ingredientIds: [woodruff_syrup]
+    - id: 2
+      ingredientIds: [woodruff_syrup]
       en: "Warm the syrup over low heat for 2 min, until hot but far from boiling, and dissolve the gelatin in it completely."
       tr: "Şurubu kısık ateşte, kaynatmadan 2 dakika ısıtın ve jelatini içinde tamamen eritin."
       de: "Sirup bei schwacher Hitze 2 Minuten erwärmen, keinesfalls kochen, und die Gelatine darin restlos auflösen."
-    - ingredientIds: [water, lemon_juice]
+    - id: 3
+      ingredientIds: [water, lemon_juice]
       en: "Slowly stir in the water and the lemon juice, strained so the jelly stays crystal clear. Avoid making foam."
       tr: "Suyu ve jöle berrak kalsın diye süzdüğünüz limon suyunu yavaşça ekleyip karıştırın. Köpürtmemeye özen gösterin."
       de: "Langsam das Wasser und den gesiebten Zitronensaft einrühren, damit die Speise glasklar bleibt. Schaum vermeiden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour into glass dishes and refrigerate for 6 hours, until it wobbles without sloshing."
       tr: "Cam kâselere dökün; akmadan titreyecek hale gelene kadar buzdolabında 6 saat bekletin."
       de: "In Glasschälchen gießen und 6 Stunden kalt stellen, bis sie wackelt, ohne zu schwappen."
-    - ingredientIds: [heavy_cream, vanilla_sugar]
+    - id: 5
+      ingredientIds: [heavy_cream, vanilla_sugar]
       en: "Whisk the cream and vanilla sugar until just thickened and pour a layer over each jelly."
       tr: "Kremayı vanilinle hafifçe koyulaşana kadar çırpın, her jölenin üzerine bir kat dökün."
       de: "Sahne mit Vanillezucker nur dickflüssig anschlagen und auf die Götterspeise gießen."
@@ -153,19 +171,23 @@
     - { amount: 2, unit: tbsp, foodId: lemon_juice }
     - { amount: 1, unit: tbsp, foodId: rum }
   steps:
-    - ingredientIds: [sugar]
+    - id: 1
+      ingredientIds: [sugar]
       en: "Scatter the sugar over a wide pot and melt it over medium heat for 5 min, to a light caramel."
       tr: "Şekeri geniş bir tencereye yayın, orta ateşte açık renkli karamel olana kadar 5 dakika eritin."
       de: "Zucker in einen weiten Topf streuen und bei mittlerer Hitze 5 Minuten hell karamellisieren."
-    - ingredientIds: [water, cinnamon_stick, whole_clove]
+    - id: 2
+      ingredientIds: [water, cinnamon_stick, whole_clove]
       en: "Add the water, taking care, with the cinnamon and cloves. No more liquid is needed: unlike a compote, a Röster cooks in its own juice."
       tr: "Suyu dikkatlice, tarçın ve karanfille birlikte ekleyin. Başka sıvı gerekmez; kompostodan farklı olarak erikler kendi suyunda pişer."
       de: "Vorsichtig mit dem Wasser ablöschen, Zimt und Nelken zugeben. Mehr Flüssigkeit braucht es nicht: Anders als Kompott schmort Röster im eigenen Saft."
-    - ingredientIds: [prune_plum]
+    - id: 3
+      ingredientIds: [prune_plum]
       en: "Add the plums and stew uncovered over medium-low heat for 18 min, shaking the pot, until the skins curl and the juice is thick and purple."
       tr: "Erikleri ekleyin. Kapaksız, orta-kısık ateşte tencereyi sallayarak, kabukları kıvrılıp suyu koyu mor olana kadar 18 dakika pişirin."
       de: "Zwetschken zugeben und offen bei schwacher bis mittlerer Hitze 18 Minuten schmoren, dabei den Topf rütteln, bis sich die Haut einrollt und der Saft dick und violett ist."
-    - ingredientIds: [lemon_juice, rum]
+    - id: 4
+      ingredientIds: [lemon_juice, rum]
       en: "Season with the lemon juice and rum and leave for 1 hour. Pick out the spices and serve lukewarm or cold."
       tr: "Limon suyu ve romla tatlandırıp 1 saat bekletin. Baharatları ayıklayın, ılık ya da soğuk sunun."
       de: "Mit Zitronensaft und Rum abrunden und 1 Stunde ziehen lassen. Die Gewürze entfernen und lauwarm oder kalt servieren."
@@ -188,19 +210,23 @@
     - { amount: 3, unit: tbsp, foodId: water, group: fruit }
     - { amount: 180, unit: ml, foodId: heavy_cream, group: to_serve }
   steps:
-    - ingredientIds: [flour, salt, butter, brown_sugar, rolled_oat]
+    - id: 1
+      ingredientIds: [flour, salt, butter, brown_sugar, rolled_oat]
       en: "Rub the butter into the flour and salt with your fingertips, then add the sugar and oats. Squeeze some into pebbles and freeze for 10 min."
       tr: "Tereyağını parmak uçlarınızla un ve tuza yedirin, şekeri ve yulafı ekleyin. Bir kısmını sıkarak iri topaklar yapın, 10 dakika dondurucuda tutun."
       de: "Butter mit den Fingerspitzen in Mehl und Salz reiben, Zucker und Haferflocken zugeben. Einen Teil zu groben Klümpchen drücken und alles 10 Minuten anfrieren."
-    - ingredientIds: [tart_apple, sugar, ground_cinnamon, water]
+    - id: 2
+      ingredientIds: [tart_apple, sugar, ground_cinnamon, water]
       en: "Heat the oven to 190 °C. Cut the apples into 2 cm chunks and toss in a 20 × 28 cm dish with the sugar, cinnamon and water."
       tr: "Fırını 190 °C'ye ısıtın. Elmaları 2 cm'lik parçalar halinde doğrayın, 20 × 28 cm'lik fırın kabında şeker, tarçın ve suyla harmanlayın."
       de: "Ofen auf 190 °C vorheizen. Äpfel in 2 cm große Stücke schneiden und in einer Form (20 × 28 cm) mit Zucker, Zimt und Wasser mischen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Scatter the crumble on loosely; pressed down, it would steam. Bake for 42 min, until brown, with juice welling up at the corners."
       tr: "Kırıntıları bastırmadan serpin; sıkışırsa hamurlaşır. Üstü kızarıp köşelerden suyu fokurdayana kadar 42 dakika pişirin."
       de: "Die Streusel locker aufstreuen, angedrückt würden sie teigig. 42 Minuten backen, bis sie braun sind und an den Ecken Saft hochquillt."
-    - ingredientIds: [heavy_cream]
+    - id: 4
+      ingredientIds: [heavy_cream]
       en: "Let the top crisp for 10 min and pass the cold cream in a jug."
       tr: "Üstünün gevremesi için 10 dakika bekletin, soğuk kremayı yanında verin."
       de: "10 Minuten knusprig werden lassen und die kalte Sahne im Kännchen dazu reichen."
@@ -218,23 +244,28 @@
     - { amount: 15, unit: g, foodId: powdered_sugar }
     - { amount: 400, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
   steps:
-    - ingredientIds: [egg_white, sugar]
+    - id: 1
+      ingredientIds: [egg_white, sugar]
       en: "Heat the oven to 110 °C. Whisk the whites until they stand, then whisk in the sugar by degrees until thick and shiny."
       tr: "Fırını 110 °C'ye ısıtın. Akları dik durana kadar çırpın; şekeri azar azar ekleyerek koyu ve parlak bir beze yapın."
       de: "Ofen auf 110 °C vorheizen. Eiweiße steif schlagen, dann den Zucker nach und nach unterschlagen, bis die Masse dick ist und glänzt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Drop flat spoonfuls on parchment; looks do not matter. Bake for 75 min, until they lift off cleanly, and cool for 1 hour."
       tr: "Pişirme kâğıdına kaşıkla yassı öbekler koyun; şekli önemli değil. Kâğıttan kolayca kalkana kadar 75 dakika pişirin, 1 saat soğutun."
       de: "Flache Kleckse auf Backpapier setzen, die Form ist egal. 75 Minuten backen, bis sie sich sauber abheben lassen, und 1 Stunde auskühlen lassen."
-    - ingredientIds: [strawberry, powdered_sugar]
+    - id: 3
+      ingredientIds: [strawberry, powdered_sugar]
       en: "Mash a third of the strawberries with the powdered sugar to a rough sauce. Quarter the rest."
       tr: "Çileklerin üçte birini pudra şekeriyle ezerek taneli bir sos yapın. Kalanını dörde bölün."
       de: "Ein Drittel der Erdbeeren mit dem Puderzucker zu grober Sauce zerdrücken. Den Rest vierteln."
-    - ingredientIds: [heavy_cream]
+    - id: 4
+      ingredientIds: [heavy_cream]
       en: "Whip the cream until floppy. Break in the meringues, add the quartered berries and turn over a couple of times."
       tr: "Kremayı gevşek kıvamda çırpın. Bezeleri içine kırın, doğranmış çilekleri ekleyip bir iki kez çevirin."
       de: "Sahne locker aufschlagen. Die Baisers hineinbrechen, die Erdbeerviertel zugeben und ein paarmal wenden."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Spoon into glasses with streaks of the sauce and serve at once, before the meringue dissolves."
       tr: "Aralarına sos gezdirerek bardaklara paylaştırın; bezeler erimeden hemen servis edin."
       de: "Mit Schlieren der Sauce in Gläser löffeln und sofort servieren, ehe sich das Baiser auflöst."
@@ -254,23 +285,28 @@
     - { amount: 9, unit: piece, foodId: sandwich_bread, preparationIds: [day_old, crusts_removed] }
     - { amount: 180, unit: ml, foodId: heavy_cream }
   steps:
-    - ingredientIds: [red_currant, black_currant, sugar, water, raspberry]
+    - id: 1
+      ingredientIds: [red_currant, black_currant, sugar, water, raspberry]
       en: "Heat all the currants with the sugar and water over medium heat for 4 min, until the juice runs. Add the raspberries and remove from the heat."
       tr: "Frenk üzümlerini şeker ve suyla orta ateşte, sularını salana kadar 4 dakika ısıtın. Ahududuları ekleyip ocaktan alın."
       de: "Alle Johannisbeeren mit Zucker und Wasser bei mittlerer Hitze 4 Minuten erhitzen, bis Saft austritt. Himbeeren zugeben und vom Herd nehmen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Drain the fruit over a bowl for 10 min, keeping the juice. Line a deep 16 cm pudding bowl with plastic wrap."
       tr: "Meyveleri bir kâsenin üzerinde 10 dakika süzün, suyunu saklayın. 16 cm'lik derin bir kâseyi streç filmle kaplayın."
       de: "Die Früchte 10 Minuten abtropfen lassen und den Saft auffangen. Eine hohe Schüssel (16 cm) mit Frischhaltefolie auslegen."
-    - ingredientIds: [sandwich_bread]
+    - id: 3
+      ingredientIds: [sandwich_bread]
       en: "Dip one side of the bread in the juice and line the bowl, red side out, overlapping so there are no gaps. Fill with fruit and close with more bread."
       tr: "Ekmeklerin bir yüzünü meyve suyuna batırın; kırmızı yüzü dışta, boşluk kalmayacak şekilde bindirerek kâseye döşeyin. Meyveleri doldurup ekmekle kapatın."
       de: "Das Brot einseitig in den Saft tauchen und die Schüssel lückenlos damit auskleiden, die rote Seite nach außen. Früchte einfüllen und mit Brot verschließen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Put a saucer and two heavy cans on top and refrigerate for 12 hours, along with the spare juice."
       tr: "Üstüne küçük bir tabak ve iki ağır konserve koyun; artan meyve suyuyla birlikte buzdolabında 12 saat bekletin."
       de: "Mit einer Untertasse und zwei schweren Dosen beschweren und samt übrigem Saft 12 Stunden kühlen."
-    - ingredientIds: [heavy_cream]
+    - id: 5
+      ingredientIds: [heavy_cream]
       en: "Turn out, paint any white patches with the juice and serve in wedges with the cream."
       tr: "Ters çevirin, beyaz kalan yerlere meyve suyundan sürün. Dilimleyip kremayla sunun."
       de: "Stürzen, helle Stellen mit dem Saft bepinseln und in Stücken mit der Sahne servieren."
@@ -289,19 +325,23 @@
     - { amount: 220, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
     - { amount: 120, unit: g, foodId: greek_yogurt }
   steps:
-    - ingredientIds: [rhubarb, sugar, orange_juice, ginger]
+    - id: 1
+      ingredientIds: [rhubarb, sugar, orange_juice, ginger]
       en: "Cook the rhubarb, sugar, orange juice and ginger under a lid over low heat for 10 min, until the stalks slump into threads."
       tr: "Raventi, şekeri, portakal suyunu ve zencefili kapağı kapalı, kısık ateşte saplar lif lif dağılana kadar 10 dakika pişirin."
       de: "Rhabarber, Zucker, Orangensaft und Ingwer zugedeckt bei schwacher Hitze 10 Minuten dünsten, bis die Stücke faserig zerfallen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Tip into a sieve, as wet fruit would thin the cream. Boil the juice over medium-high heat for 4 min, to a pink syrup."
       tr: "Sulu meyve kremayı cıvıtacağı için süzgece alın. Süzülen suyu orta-yüksek ateşte 4 dakika kaynatıp pembe bir şurup yapın."
       de: "In ein Sieb geben, nasse Früchte würden die Sahne verwässern. Den Saft bei mittlerer bis starker Hitze 4 Minuten zu rosa Sirup einkochen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Chill the fruit and syrup separately for 90 min."
       tr: "Meyveyi ve şurubu ayrı ayrı 90 dakika soğutun."
       de: "Früchte und Sirup getrennt 90 Minuten kalt stellen."
-    - ingredientIds: [heavy_cream, greek_yogurt]
+    - id: 4
+      ingredientIds: [heavy_cream, greek_yogurt]
       en: "Whip the cream and yogurt to very soft peaks; the acid will firm them further. Ripple in the rhubarb and serve with the syrup on top."
       tr: "Kremayı yoğurtla çok yumuşak kıvamda çırpın; meyvenin asidi onu daha da koyulaştırır. Raventi ekleyip ebruli karıştırın, şurubu gezdirerek sunun."
       de: "Sahne und Joghurt nur sehr weich aufschlagen, die Säure festigt sie noch. Den Rhabarber in Schlieren unterziehen und mit dem Sirup beträufeln."
@@ -324,23 +364,28 @@
     - { amount: 20, unit: g, foodId: sugar, group: pan }
     - { amount: 550, unit: g, foodId: cherry, preparationIds: [pitted], group: fruit }
   steps:
-    - ingredientIds: [egg, sugar.batter, flour, salt]
+    - id: 1
+      ingredientIds: [egg, sugar.batter, flour, salt]
       en: "Whisk the eggs and sugar, then the flour and salt, while the mixture is still thick enough to lose its lumps."
       tr: "Yumurtayla şekeri çırpın; topak kalmaması için unu ve tuzu karışım henüz koyuyken ekleyin."
       de: "Eier und Zucker verquirlen, Mehl und Salz einrühren, solange die Masse noch dick ist, so bleiben keine Klümpchen."
-    - ingredientIds: [milk, butter.batter, almond_extract]
+    - id: 2
+      ingredientIds: [milk, butter.batter, almond_extract]
       en: "Thin with the milk, butter and almond extract to a crêpe batter. Rest it for 20 min and heat the oven to 180 °C."
       tr: "Süt, tereyağı ve badem aromasıyla krep hamuru kıvamına getirin. 20 dakika dinlendirin, fırını 180 °C'ye ısıtın."
       de: "Mit Milch, Butter und Mandelextrakt zu einem Crêpeteig verdünnen. 20 Minuten quellen lassen und den Ofen auf 180 °C vorheizen."
-    - ingredientIds: [butter.pan, sugar.pan, cherry]
+    - id: 3
+      ingredientIds: [butter.pan, sugar.pan, cherry]
       en: "Butter and sugar a 26 cm ceramic dish. Crowd the cherries into it in one layer and pour the batter around until only their tops show."
       tr: "26 cm'lik seramik kabı yağlayıp şekerleyin. Kirazları tek kat sıkıca dizin, yalnızca tepeleri görünecek şekilde hamuru dökün."
       de: "Eine Keramikform (26 cm) buttern und zuckern. Die Kirschen dicht nebeneinander hineinlegen und den Teig angießen, bis nur ihre Kuppen herausschauen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 40 min, until the edges puff and brown and the middle no longer ripples."
       tr: "Kenarları kabarıp kızarana ve ortası dalgalanmayana kadar 40 dakika pişirin."
       de: "40 Minuten backen, bis der Rand aufgeht und bräunt und die Mitte nicht mehr schwappt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let it deflate for 20 min and serve lukewarm from the dish."
       tr: "20 dakika inmeye bırakın, ılıkken kabından servis edin."
       de: "20 Minuten zusammensinken lassen und lauwarm aus der Form servieren."
@@ -360,23 +405,28 @@
     - { amount: 0.25, unit: tsp, foodId: black_peppercorn }
     - { amount: 6, unit: piece, foodId: pear, preparationIds: [firm] }
   steps:
-    - ingredientIds: [red_wine, sugar, orange, cinnamon_stick, star_anise, black_peppercorn]
+    - id: 1
+      ingredientIds: [red_wine, sugar, orange, cinnamon_stick, star_anise, black_peppercorn]
       en: "In a 20 cm pot, boil the wine, sugar, orange peel and juice and the spices over medium heat for 5 min to mellow the wine."
       tr: "20 cm'lik tencerede şarabı, şekeri, portakalın kabuğuyla suyunu ve baharatları orta ateşte, şarabın keskinliği gidene kadar 5 dakika kaynatın."
       de: "Wein, Zucker, Orangenschale und -saft und die Gewürze in einem Topf (20 cm) bei mittlerer Hitze 5 Minuten kochen, damit der Wein milder wird."
-    - ingredientIds: [pear]
+    - id: 2
+      ingredientIds: [pear]
       en: "Peel the pears in long, even strokes, keeping the stems. Core them from below and trim the bases so they stand."
       tr: "Armutları, saplarını bırakarak uzun ve düzgün şeritlerle soyun. Çekirdeklerini alttan oyun, dik durmaları için tabanlarını kesin."
       de: "Birnen in langen, gleichmäßigen Zügen schälen, die Stiele dranlassen. Von unten entkernen und gerade schneiden, damit sie stehen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Lay them in the wine under a round of parchment. Poach over low heat for 25 min, turning twice, until a skewer slides to the center."
       tr: "Şaraba yatırıp üzerlerini pişirme kâğıdıyla örtün. Kısık ateşte iki kez çevirerek, şiş ortasına rahatça girene kadar 25 dakika pişirin."
       de: "In den Wein legen und mit Backpapier bedecken. Bei schwacher Hitze 25 Minuten pochieren und zweimal wenden, bis ein Spieß leicht bis zur Mitte gleitet."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cool and refrigerate in the liquid for 8 hours, turning occasionally, so the garnet color goes deep."
       tr: "Ilıyınca, lal rengi içine işlesin diye arada çevirerek suyunun içinde buzdolabında 8 saat bekletin."
       de: "Im Sud abkühlen und 8 Stunden im Kühlschrank ziehen lassen, gelegentlich drehen, damit das Granatrot tief eindringt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Strain the wine and reduce it over high heat for 14 min, to a light syrup. Let it cool a little and spoon over the upright pears."
       tr: "Şarabı süzün, yüksek ateşte hafif şurup kıvamına gelene kadar 14 dakika çektirin. Biraz ılıtıp dik oturttuğunuz armutlara gezdirin."
       de: "Den Wein abseihen und bei starker Hitze 14 Minuten zu leichtem Sirup einkochen. Etwas abgekühlt über die aufgestellten Birnen löffeln."
@@ -398,19 +448,23 @@
     - { amount: 320, unit: g, foodId: vanilla_ice_cream }
     - { amount: 15, unit: g, foodId: sliced_almond }
   steps:
-    - ingredientIds: [water, sugar, vanilla_bean, peach]
+    - id: 1
+      ingredientIds: [water, sugar, vanilla_bean, peach]
       en: "Bring the water, sugar and vanilla to a boil in a wide pan. Slip in the peaches and poach over low heat for 6 min, turning once, until just yielding."
       tr: "Suyu, şekeri ve vanilyayı yayvan tencerede kaynatın. Şeftalileri ekleyin; kısık ateşte bir kez çevirerek, hafifçe yumuşayana kadar 6 dakika pişirin."
       de: "Wasser, Zucker und Vanille in einem weiten Topf aufkochen. Pfirsiche darin bei schwacher Hitze 6 Minuten knapp weich pochieren, einmal wenden."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Lift them out and pinch off the skins, which leave their blush behind. Moisten with syrup and chill for 90 min, with the serving glasses."
       tr: "Çıkarıp kabuklarını sıyırın; pembelikleri meyvede kalır. Üzerlerine biraz şurup döküp servis kadehleriyle birlikte 90 dakika soğutun."
       de: "Herausheben und die Haut abzupfen, ihre Röte bleibt zurück. Mit etwas Sirup begießen und samt den Servierschalen 90 Minuten kühlen."
-    - ingredientIds: [raspberry, powdered_sugar, lemon_juice]
+    - id: 3
+      ingredientIds: [raspberry, powdered_sugar, lemon_juice]
       en: "Rub the raw raspberries through a fine sieve and stir in the powdered sugar and lemon juice."
       tr: "Ahududuları pişirmeden ince süzgeçten ezerek geçirin, pudra şekerini ve limon suyunu ekleyip karıştırın."
       de: "Die rohen Himbeeren durch ein feines Sieb streichen und mit Puderzucker und Zitronensaft verrühren."
-    - ingredientIds: [vanilla_ice_cream, sliced_almond]
+    - id: 4
+      ingredientIds: [vanilla_ice_cream, sliced_almond]
       en: "Make a bed of ice cream in each glass, lay two drained halves on it, coat with the purée and add a few almonds."
       tr: "Kadehlere dondurmayı yayın, üzerine süzülmüş ikişer yarım şeftali koyun. Püreyle kaplayıp biraz badem serpin."
       de: "In jede Schale ein Bett aus Eis geben, zwei abgetropfte Hälften darauflegen, mit dem Püree überziehen und mit Mandeln bestreuen."
@@ -433,27 +487,33 @@
     - { amount: 2, unit: tsp, foodId: orange_zest, group: sauce }
     - { amount: 50, unit: ml, foodId: orange_liqueur, group: to_finish }
   steps:
-    - ingredientIds: [flour, egg, milk, butter.batter, salt]
+    - id: 1
+      ingredientIds: [flour, egg, milk, butter.batter, salt]
       en: "Blend the flour, eggs, milk, butter and salt until as thin as cream, and rest the batter for 30 min."
       tr: "Unu, yumurtaları, sütü, tereyağını ve tuzu sıvı krema inceliğinde çırpın; hamuru 30 dakika dinlendirin."
       de: "Mehl, Eier, Milch, Butter und Salz zu einem sahnedünnen Teig mixen und 30 Minuten ruhen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "In a 22 cm nonstick pan over medium-high heat, make eight very thin crêpes, cooking each for 2 min and flipping once, until lightly freckled."
       tr: "22 cm'lik yapışmaz tavada, orta-yüksek ateşte sekiz incecik krep yapın; her birini bir kez çevirerek hafif benekli olana kadar 2 dakika pişirin."
       de: "In einer beschichteten Pfanne (22 cm) bei mittlerer bis starker Hitze acht hauchdünne Crêpes je 2 Minuten zart gesprenkelt backen, einmal wenden."
-    - ingredientIds: [sugar, butter.sauce]
+    - id: 3
+      ingredientIds: [sugar, butter.sauce]
       en: "In a large skillet, let the sugar melt over medium heat for 4 min, until blond, and swirl in the butter."
       tr: "Büyük bir tavada şekeri orta ateşte sararana kadar 4 dakika eritin, tereyağını ekleyip tavayı çevirerek karıştırın."
       de: "Zucker in einer großen Pfanne bei mittlerer Hitze 4 Minuten hellblond schmelzen und die Butter einschwenken."
-    - ingredientIds: [orange_juice, orange_zest]
+    - id: 4
+      ingredientIds: [orange_juice, orange_zest]
       en: "Add the juice and zest. The caramel will seize; simmer for 5 min, until it has melted again into a light syrup."
       tr: "Portakal suyunu ve kabuğunu ekleyin. Karamel önce donar; yeniden eriyip hafif bir şurup olana kadar 5 dakika kaynatın."
       de: "Saft und Schale zugeben. Der Karamell erstarrt zunächst; 5 Minuten köcheln, bis er sich zu leichtem Sirup gelöst hat."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Over low heat, bathe the crêpes in the sauce one at a time, fold in quarters and push to the side of the pan."
       tr: "Kısık ateşte krepleri teker teker sosa bulayın, dörde katlayıp tavanın kenarına alın."
       de: "Die Crêpes bei schwacher Hitze einzeln in der Sauce wenden, zu Vierteln falten und an den Pfannenrand schieben."
-    - ingredientIds: [orange_liqueur]
+    - id: 6
+      ingredientIds: [orange_liqueur]
       en: "Turn off the burner and the hood. Pour the liqueur on from a ladle, never the bottle, light with a long match and serve when the flames die."
       tr: "Ocağı ve davlumbazı kapatın. Likörü şişeden değil kepçeyle dökün, uzun kibritle tutuşturun; alev sönünce servis edin."
       de: "Herd und Dunstabzug ausschalten. Den Likör aus einer Kelle, nie aus der Flasche angießen, mit langem Streichholz anzünden und nach dem Erlöschen servieren."
@@ -477,23 +537,28 @@
     - { amount: 145, unit: ml, foodId: buttermilk, preparationIds: [cold], group: dough }
     - { amount: 15, unit: g, foodId: sugar, group: topping }
   steps:
-    - ingredientIds: [peach, brown_sugar, cornstarch, lemon_juice]
+    - id: 1
+      ingredientIds: [peach, brown_sugar, cornstarch, lemon_juice]
       en: "Heat the oven to 200 °C. Mix the peaches, brown sugar, cornstarch and lemon juice in a 22 × 30 cm dish."
       tr: "Fırını 200 °C'ye ısıtın. Şeftalileri, esmer şekeri, nişastayı ve limon suyunu 22 × 30 cm'lik fırın kabında karıştırın."
       de: "Ofen auf 200 °C vorheizen. Pfirsiche, braunen Zucker, Stärke und Zitronensaft in einer Form (22 × 30 cm) mischen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Bake the fruit alone for 15 min, until it starts to bubble; hot fruit cooks the biscuits from underneath."
       tr: "Meyveyi tek başına, fokurdamaya başlayana kadar 15 dakika fırınlayın; sıcak meyve hamuru alttan pişirir."
       de: "Die Früchte allein 15 Minuten backen, bis sie zu blubbern beginnen; so garen sie den Teig später von unten."
-    - ingredientIds: [flour, sugar.dough, baking_powder, salt, butter, buttermilk]
+    - id: 3
+      ingredientIds: [flour, sugar.dough, baking_powder, salt, butter, buttermilk]
       en: "Meanwhile, combine the flour, sugar, baking powder and salt and grate in the butter. Stir in the buttermilk just until shaggy."
       tr: "Bu arada unu, şekeri, kabartma tozunu ve tuzu karıştırıp tereyağını içine rendeleyin. Yayık altı suyunu ekleyin, hamur kabaca toplanana kadar karıştırın."
       de: "Inzwischen Mehl, Zucker, Backpulver und Salz mischen und die Butter hineinraspeln. Buttermilch nur unterrühren, bis ein grober Teig entsteht."
-    - ingredientIds: [sugar.topping]
+    - id: 4
+      ingredientIds: [sugar.topping]
       en: "Drop eight rough mounds on the peaches with gaps between and sprinkle with sugar. Bake for 27 min, until golden and cooked underneath."
       tr: "Şeftalilerin üzerine aralıklı sekiz öbek bırakıp şeker serpin. Üstleri kızarıp altları da pişene kadar 27 dakika fırınlayın."
       de: "Acht grobe Häufchen mit Abstand auf die Pfirsiche setzen und zuckern. 27 Minuten backen, bis sie goldbraun und auch unten gar sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wait 20 min for the juices to thicken, then scoop into bowls."
       tr: "Suyunun koyulaşması için 20 dakika bekleyin, sonra kâselere paylaştırın."
       de: "20 Minuten warten, bis der Saft andickt, dann in Schalen schöpfen."
@@ -514,23 +579,28 @@
     - { amount: 4, unit: piece, foodId: banana, preparationIds: [firm] }
     - { amount: 60, unit: ml, foodId: rum }
   steps:
-    - ingredientIds: [vanilla_ice_cream]
+    - id: 1
+      ingredientIds: [vanilla_ice_cream]
       en: "Scoop the ice cream into bowls and park them in the freezer, as the rest goes quickly."
       tr: "Gerisi çok hızlı ilerleyeceği için dondurmayı şimdiden kâselere koyup dondurucuya kaldırın."
       de: "Das Eis in Schalen portionieren und ins Gefrierfach stellen, denn der Rest geht schnell."
-    - ingredientIds: [butter, brown_sugar, water, ground_cinnamon, salt]
+    - id: 2
+      ingredientIds: [butter, brown_sugar, water, ground_cinnamon, salt]
       en: "Stir the butter, sugar, water, cinnamon and salt in a 28 cm skillet over medium heat for 3 min, until smooth and bubbling."
       tr: "Tereyağını, şekeri, suyu, tarçını ve tuzu 28 cm'lik tavada, orta ateşte pürüzsüzleşip fokurdayana kadar 3 dakika karıştırın."
       de: "Butter, Zucker, Wasser, Zimt und Salz in einer Pfanne (28 cm) bei mittlerer Hitze 3 Minuten rühren, bis die Sauce glatt ist und blubbert."
-    - ingredientIds: [banana]
+    - id: 3
+      ingredientIds: [banana]
       en: "Halve the bananas lengthwise and crosswise. Baste them in the sauce for 2 min, until the edges soften but the pieces hold."
       tr: "Muzları hem boyuna hem enine ikiye bölün. Sosu üzerlerine gezdirerek, dağılmadan kenarları yumuşayana kadar 2 dakika pişirin."
       de: "Bananen längs und quer halbieren. 2 Minuten in der Sauce beschöpfen, bis die Kanten weich werden, die Stücke aber ganz bleiben."
-    - ingredientIds: [rum]
+    - id: 4
+      ingredientIds: [rum]
       en: "With the heat and hood off and a lid at hand, add the rum from a cup. Lean back, ignite with a long match and let it burn out."
       tr: "Ocağı ve davlumbazı kapatın, yanınızda kapak bulundurun. Romu fincanla ekleyin; geri çekilip uzun kibritle tutuşturun ve sönmesini bekleyin."
       de: "Herd und Abzug ausschalten, einen Deckel bereitlegen und den Rum aus einer Tasse zugießen. Mit Abstand und langem Streichholz entzünden und ausbrennen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Lay the bananas around the ice cream and spoon the hot sauce over everything."
       tr: "Muzları dondurmanın çevresine dizin, sıcak sosu hepsinin üzerine gezdirin."
       de: "Die Bananen um das Eis legen und alles mit der heißen Sauce überziehen."
@@ -553,23 +623,28 @@
     - { amount: 240, unit: ml, foodId: heavy_cream, preparationIds: [cold], group: filling }
     - { amount: 1, unit: tsp, foodId: vanilla_extract, group: filling }
   steps:
-    - ingredientIds: [strawberry, sugar.fruit]
+    - id: 1
+      ingredientIds: [strawberry, sugar.fruit]
       en: "Crush a handful of the strawberries, mix with the others and the sugar and let them make syrup while you bake. Heat the oven to 215 °C."
       tr: "Çileklerin bir avucunu ezin, kalanlarla ve şekerle karıştırın; çörekler pişerken sulanmaya bırakın. Fırını 215 °C'ye ısıtın."
       de: "Eine Handvoll Erdbeeren zerdrücken, mit den übrigen und dem Zucker mischen und während des Backens Saft ziehen lassen. Ofen auf 215 °C vorheizen."
-    - ingredientIds: [flour, sugar.dough, baking_powder, salt, butter, heavy_cream.dough]
+    - id: 2
+      ingredientIds: [flour, sugar.dough, baking_powder, salt, butter, heavy_cream.dough]
       en: "Pinch the butter into the flour, sugar, baking powder and salt until flaky. Add the cream and stir until the dough barely coheres."
       tr: "Tereyağını un, şeker, kabartma tozu ve tuzun içinde pul pul olana kadar ezin. Kremayı ekleyip hamur ancak toplanacak kadar karıştırın."
       de: "Butter flockig in Mehl, Zucker, Backpulver und Salz zupfen. Sahne zugeben und nur rühren, bis der Teig knapp zusammenhält."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fold it over itself twice, pat into a block 3 cm thick and cut six squares with straight downward strokes."
       tr: "Hamuru iki kez kendi üzerine katlayın, 3 cm kalınlığında yayın ve bıçağı dik indirerek altı kare kesin."
       de: "Zweimal übereinanderfalten, 3 cm dick klopfen und mit geraden Schnitten in sechs Quadrate teilen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake on parchment for 16 min, until tall and golden. Cool for 20 min, so they are warm but will not melt the cream."
       tr: "Pişirme kâğıdında yükselip kızarana kadar 16 dakika pişirin. Ilık kalıp kremayı eritmeyecek hale gelmeleri için 20 dakika bekletin."
       de: "Auf Backpapier 16 Minuten hoch und goldbraun backen. 20 Minuten abkühlen lassen, sodass sie warm sind, die Sahne aber nicht schmilzt."
-    - ingredientIds: [heavy_cream.filling, vanilla_extract]
+    - id: 5
+      ingredientIds: [heavy_cream.filling, vanilla_extract]
       en: "Whip the cream with the vanilla. Pry the shortcakes open, soak the bottoms with berries and juice, add the cream and replace the tops."
       tr: "Kremayı vanilyayla çırpın. Çörekleri ikiye ayırın, altlarına suyuyla birlikte çilekleri koyun; kremayı ekleyip üstlerini kapatın."
       de: "Sahne mit Vanille aufschlagen. Die Shortcakes aufbrechen, Beeren samt Saft auf die Unterteile geben, Sahne daraufhäufen und die Deckel aufsetzen."
@@ -590,27 +665,33 @@
     - { amount: 200, unit: g, foodId: strawberry, preparationIds: [halved] }
     - { amount: 3, unit: piece, foodId: passion_fruit }
   steps:
-    - ingredientIds: [egg_white, sugar]
+    - id: 1
+      ingredientIds: [egg_white, sugar]
       en: "Heat the oven to 150 °C. Whip the whites to soft peaks, add the sugar a spoon at a time and beat for 10 min. Any grain you can still feel will weep later."
       tr: "Fırını 150 °C'ye ısıtın. Akları köpürtün, şekeri kaşık kaşık ekleyip 10 dakika çırpın. Parmak arasında tane kalmamalı, yoksa beze pişerken şurup salar."
       de: "Ofen auf 150 °C vorheizen. Eiweiße halb steif schlagen, Zucker löffelweise zugeben und 10 Minuten schlagen. Noch fühlbare Körnchen treten später als Sirup aus."
-    - ingredientIds: [cornstarch, white_wine_vinegar]
+    - id: 2
+      ingredientIds: [cornstarch, white_wine_vinegar]
       en: "Fold in the cornstarch and vinegar, which keep the inside like marshmallow."
       tr: "İçinin marşmelov gibi yumuşak kalmasını sağlayan nişastayı ve sirkeyi söndürmeden katın."
       de: "Stärke und Essig unterheben, sie halten das Innere weich wie Marshmallow."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heap onto parchment in a 20 cm round. Flatten the top and sweep a spatula up the sides to make supporting furrows."
       tr: "Pişirme kâğıdına 20 cm çapında yığın. Üstünü düzleyin, kenarlarda spatulayı yukarı çekerek bezeyi ayakta tutacak oluklar açın."
       de: "Auf Backpapier zu einem Kreis von 20 cm häufen. Oben abflachen und mit der Palette am Rand stützende Furchen hochziehen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Put it in, lower the oven to 110 °C and bake for 80 min, until the shell is dry and ivory."
       tr: "Fırına verip ısıyı 110 °C'ye düşürün; kabuğu kuruyup fildişi rengi alana kadar 80 dakika pişirin."
       de: "Einschieben, den Ofen auf 110 °C senken und 80 Minuten backen, bis die Hülle trocken und elfenbeinfarben ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Turn the oven off and leave the door closed for 3 hours. A few cracks are normal."
       tr: "Fırını kapatın ve kapağını 3 saat açmayın. Birkaç çatlak olması normaldir."
       de: "Den Ofen ausschalten und 3 Stunden geschlossen lassen. Ein paar Risse sind normal."
-    - ingredientIds: [heavy_cream, kiwi, strawberry, passion_fruit]
+    - id: 6
+      ingredientIds: [heavy_cream, kiwi, strawberry, passion_fruit]
       en: "At serving time, top with the softly whipped cream, the kiwis and strawberries, and spoon the passion fruit pulp over."
       tr: "Servis anında yumuşak çırpılmış kremayı, kivileri ve çilekleri üstüne koyun; çarkıfelek meyvelerinin içini gezdirin."
       de: "Erst zum Servieren mit der locker geschlagenen Sahne, Kiwis und Erdbeeren belegen und das Passionsfruchtmark darüberlöffeln."
@@ -632,23 +713,28 @@
     - { amount: 2, unit: piece, foodId: mango, preparationIds: [very_ripe], group: to_serve }
     - { amount: 2, unit: tsp, foodId: sesame_seed, preparationIds: [toasted], group: to_serve }
   steps:
-    - ingredientIds: [glutinous_rice]
+    - id: 1
+      ingredientIds: [glutinous_rice]
       en: "Rinse the rice in several changes of water, then soak it for 4 hours, until a grain crumbles between your fingers."
       tr: "Pirinci birkaç su yıkayın; taneler parmak arasında ufalanana kadar 4 saat suda bekletin."
       de: "Reis mehrmals waschen und 4 Stunden einweichen, bis sich ein Korn zwischen den Fingern zerreiben lässt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Drain, spread in a cloth-lined steamer and steam over high heat for 25 min, until translucent and chewy with no chalky core."
       tr: "Süzüp bez serili buhar sepetine yayın. Yüksek ateşte, saydamlaşıp ortasında sertlik kalmayana kadar 25 dakika buharda pişirin."
       de: "Abgießen, in einem Dämpfeinsatz auf einem Tuch ausbreiten und bei starker Hitze 25 Minuten dämpfen, bis er glasig ist und keinen mehligen Kern mehr hat."
-    - ingredientIds: [coconut_milk.rice, sugar, salt.rice]
+    - id: 3
+      ingredientIds: [coconut_milk.rice, sugar, salt.rice]
       en: "Heat the coconut milk, sugar and salt without boiling and stir into the piping hot rice. It looks soupy, but cover it and it absorbs everything in 30 min."
       tr: "Hindistan cevizi sütünü, şekeri ve tuzu kaynatmadan ısıtıp sıcak pirince karıştırın. Sulu görünür; kapağını kapatın, 30 dakika içinde hepsini çeker."
       de: "Kokosmilch, Zucker und Salz erhitzen, nicht kochen, und unter den heißen Reis rühren. Er wirkt suppig, saugt zugedeckt aber in 30 Minuten alles auf."
-    - ingredientIds: [coconut_milk.sauce, rice_flour, salt.sauce]
+    - id: 4
+      ingredientIds: [coconut_milk.sauce, rice_flour, salt.sauce]
       en: "Meanwhile, stir the coconut milk, rice flour and salt over medium-low heat for 3 min, to a pourable, distinctly salty sauce."
       tr: "Bu arada Hindistan cevizi sütünü, pirinç ununu ve tuzu orta-kısık ateşte 3 dakika karıştırıp akışkan, tuzu hissedilen bir sos yapın."
       de: "Inzwischen Kokosmilch, Reismehl und Salz bei schwacher bis mittlerer Hitze 3 Minuten zu einer gießfähigen, deutlich salzigen Sauce rühren."
-    - ingredientIds: [mango, sesame_seed]
+    - id: 5
+      ingredientIds: [mango, sesame_seed]
       en: "Peel the mangoes and slice their cheeks. Serve beside the barely warm rice, with sauce and sesame on top. Eat it fresh, as cold rice hardens."
       tr: "Mangoları soyup çekirdeğinden ayırarak dilimleyin. Ilık pirincin yanına koyun, sos ve susamla bitirin. Pirinç soğuyunca sertleştiği için taze tüketin."
       de: "Mangos schälen, vom Stein lösen und in Scheiben schneiden. Neben dem lauwarmen Reis anrichten, Sauce und Sesam darübergeben. Frisch essen, kalt wird der Reis hart."
@@ -667,23 +753,28 @@
     - { amount: 320, unit: ml, foodId: coconut_milk }
     - { amount: 0.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [tapioca_pearl]
+    - id: 1
+      ingredientIds: [tapioca_pearl]
       en: "Stir the dry pearls into a large pot of water at a rolling boil. Cook over medium heat for 12 min, until only a white dot remains in each."
       tr: "Kuru incileri büyük bir tencerede fokur fokur kaynayan suya karıştırarak dökün. Ortalarında yalnızca beyaz bir nokta kalana kadar orta ateşte 12 dakika haşlayın."
       de: "Die trockenen Perlen in einen großen Topf sprudelnd kochendes Wasser rühren. Bei mittlerer Hitze 12 Minuten garen, bis nur noch ein weißer Punkt bleibt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover and leave off the heat for 10 min, until fully clear. Rinse in a sieve under cold water to wash away the loose starch."
       tr: "Ocaktan alıp kapağı kapalı, tamamen saydamlaşana kadar 10 dakika bekletin. Süzgeçte soğuk suyla yıkayıp fazla nişastasını akıtın."
       de: "Zugedeckt neben dem Herd 10 Minuten ganz klar ziehen lassen. In einem Sieb kalt abspülen, um die lose Stärke zu entfernen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drain well, pack into six wet cups and chill for 3 hours, until the pearls cling together."
       tr: "İyice süzün, ıslatılmış altı fincana bastırın. İnciler birbirine tutunana kadar 3 saat soğutun."
       de: "Gut abtropfen lassen, in sechs nasse Tassen drücken und 3 Stunden kühlen, bis die Perlen zusammenhalten."
-    - ingredientIds: [palm_sugar, water, pandan_leaf]
+    - id: 4
+      ingredientIds: [palm_sugar, water, pandan_leaf]
       en: "Meanwhile, knot the pandan leaves and simmer with the palm sugar and water over low heat for 8 min, to a dark syrup. Strain and cool."
       tr: "Bu arada pandan yapraklarını düğümleyin; palmiye şekeri ve suyla kısık ateşte 8 dakika kaynatıp koyu bir şurup yapın. Süzüp soğutun."
       de: "Inzwischen die Pandanblätter verknoten und mit Palmzucker und Wasser bei schwacher Hitze 8 Minuten zu dunklem Sirup köcheln. Abseihen und abkühlen lassen."
-    - ingredientIds: [coconut_milk, salt]
+    - id: 5
+      ingredientIds: [coconut_milk, salt]
       en: "Whisk the coconut milk with the salt. Unmold each pudding into a bowl, surround it with coconut milk and pour syrup over the top."
       tr: "Hindistan cevizi sütünü tuzla çırpın. Pudingleri kâselere ters çevirin; çevresine sütü, üstüne şurubu dökün."
       de: "Kokosmilch mit dem Salz verquirlen. Jeden Pudding in eine Schale stürzen, mit Kokosmilch umgießen und den Sirup darüberlaufen lassen."
@@ -706,19 +797,23 @@
     - { amount: 200, unit: g, foodId: strawberry }
     - { amount: 5, unit: g, foodId: mint, preparationIds: [thin_strips] }
   steps:
-    - ingredientIds: [orange, lime_juice, honey]
+    - id: 1
+      ingredientIds: [orange, lime_juice, honey]
       en: "Cut the peel and pith off the oranges and free the segments. Squeeze the membranes into a large bowl and dissolve the honey there with the lime juice."
       tr: "Portakalları beyaz kısmıyla birlikte soyup dilimlerini zarından çıkarın. Zarları büyük bir kâseye sıkın; balı, misket limonu suyuyla birlikte içinde eritin."
       de: "Orangen samt weißer Haut schälen und filetieren. Die Trennhäute über einer großen Schüssel ausdrücken und darin den Honig mit dem Limettensaft auflösen."
-    - ingredientIds: [apple, melon, grape]
+    - id: 2
+      ingredientIds: [apple, melon, grape]
       en: "Dice the apple straight into the juice so it stays white. Add the melon, cut to the same size, with the grapes and orange segments."
       tr: "Elmayı kararmaması için doğrudan bu suyun içine doğrayın. Aynı irilikte doğradığınız kavunu, üzümleri ve portakal dilimlerini ekleyin."
       de: "Den Apfel direkt in den Saft würfeln, damit er hell bleibt. Die gleich groß geschnittene Melone, Trauben und Orangenfilets zugeben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Let these firm fruits steep in the fridge for 30 min."
       tr: "Bu diri meyveleri buzdolabında 30 dakika dinlendirin."
       de: "Diese festen Früchte im Kühlschrank 30 Minuten ziehen lassen."
-    - ingredientIds: [kiwi, banana, strawberry, mint]
+    - id: 4
+      ingredientIds: [kiwi, banana, strawberry, mint]
       en: "Slice the kiwis, banana and strawberries at the last moment, as they soften fast, and lift them through with the mint."
       tr: "Çabuk yumuşayan kiviyi, muzu ve çileği son anda dilimleyin; naneyle birlikte ezmeden karıştırın."
       de: "Kiwis, Banane und Erdbeeren erst zuletzt schneiden, da sie schnell weich werden, und mit der Minze locker unterheben."

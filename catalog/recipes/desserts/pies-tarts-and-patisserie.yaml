@@ -17,27 +17,33 @@
     - { amount: 22, unit: g, foodId: cornstarch, group: filling }
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten], group: brushing }
   steps:
-    - ingredientIds: [flour, salt, butter, water]
+    - id: 1
+      ingredientIds: [flour, salt, butter, water]
       en: "Toss the butter in the flour and salt and squash each cube flat. Stir in the water, press into two discs, streaks and all, and chill for 1 hour."
       tr: "Tereyağını un ve tuza bulayıp her küpü parmaklarınızla yassıltın. Suyu katın, yağ izleri kalacak şekilde iki disk yapıp 1 saat soğutun."
       de: "Butter in Mehl und Salz wenden und jeden Würfel platt drücken. Wasser untermengen, mit sichtbaren Butterstreifen zu zwei Scheiben formen und 1 Stunde kühlen."
-    - ingredientIds: [tart_apple, brown_sugar, lemon_juice, ground_cinnamon, nutmeg]
+    - id: 2
+      ingredientIds: [tart_apple, brown_sugar, lemon_juice, ground_cinnamon, nutmeg]
       en: "Meanwhile, macerate the apples with the sugar, lemon juice and spices for 45 min. They shrink now instead of leaving a gap under the crust."
       tr: "Bu arada elmaları şeker, limon suyu ve baharatlarla 45 dakika bekletin. Şimdi çökerlerse pişerken kapağın altında boşluk kalmaz."
       de: "Inzwischen die Äpfel mit Zucker, Zitronensaft und Gewürzen 45 Minuten ziehen lassen. So fallen sie jetzt zusammen und nicht erst unter dem Deckel."
-    - ingredientIds: [cornstarch]
+    - id: 3
+      ingredientIds: [cornstarch]
       en: "Boil their juice over medium-high heat for 4 min, until syrupy. Toss the apples with the cornstarch and then the syrup. Heat the oven and a sheet to 200 °C."
       tr: "Saldıkları suyu orta-yüksek ateşte koyulaşana kadar 4 dakika kaynatın. Elmaları önce nişastayla, sonra bu şurupla harmanlayın. Fırını tepsiyle 200 °C'ye ısıtın."
       de: "Den Saft bei mittlerer bis starker Hitze 4 Minuten sirupartig einkochen. Äpfel erst mit der Stärke, dann mit dem Sirup mischen. Ofen samt Blech auf 200 °C vorheizen."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Roll both discs to 31 cm. Line a 23 cm pie dish, pack in the apples and cover. Roll the edges under, crimp, brush with egg and cut five vents."
       tr: "İki diski de 31 cm çapında açın. Birini 23 cm'lik turta kalıbına serin, elmaları sıkıca doldurup diğeriyle örtün. Kenarları kıvırın, yumurta sürüp beş yarık açın."
       de: "Beide Scheiben auf 31 cm ausrollen. Eine Pieform (23 cm) auslegen, dicht mit Äpfeln füllen und bedecken. Den Rand einschlagen und wellen, mit Ei bestreichen, fünfmal einschneiden."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake on the hot sheet for 60 min, until juice bubbles through the vents. Tent with foil once the crust is well browned."
       tr: "Sıcak tepsinin üzerinde, yarıklardan suyu fokurdayana kadar 60 dakika pişirin. Üstü iyice kızarınca folyoyla gevşekçe örtün."
       de: "Auf dem heißen Blech 60 Minuten backen, bis Saft aus den Schlitzen blubbert. Sobald die Kruste gut gebräunt ist, locker mit Alufolie abdecken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Give the filling 3 hours to gel before you cut the first slice."
       tr: "İlk dilimi kesmeden önce iç harcın toparlanması için 3 saat bekleyin."
       de: "Der Füllung vor dem Anschneiden 3 Stunden Zeit zum Festwerden geben."
@@ -60,23 +66,28 @@
     - { amount: 3, unit: piece, foodId: egg }
     - { amount: 200, unit: ml, foodId: heavy_cream, preparationIds: [whipped] }
   steps:
-    - ingredientIds: [pie_dough]
+    - id: 1
+      ingredientIds: [pie_dough]
       en: "Fit the dough into a deep 23 cm pie dish with a high fluted rim. Freeze for 15 min while the oven heats to 200 °C."
       tr: "Hamuru 23 cm'lik derin turta kalıbına serip yüksek, dalgalı bir kenar yapın. Fırın 200 °C'ye ısınırken 15 dakika dondurucuda bekletin."
       de: "Eine tiefe Pieform (23 cm) mit dem Teig auslegen und einen hohen Wellenrand formen. 15 Minuten anfrieren, während der Ofen auf 200 °C vorheizt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Fill with parchment and pie weights and bake for 18 min. Remove them and bake for 6 min, until the base looks matte. Reduce the oven to 165 °C."
       tr: "Pişirme kâğıdı ve ağırlıkla 18 dakika pişirin. Bunları alıp taban matlaşana kadar 6 dakika daha fırınlayın. Fırını 165 °C'ye indirin."
       de: "Mit Backpapier und Backkugeln 18 Minuten blindbacken, dann ohne noch 6 Minuten, bis der Boden matt aussieht. Ofen auf 165 °C herunterschalten."
-    - ingredientIds: [pumpkin_puree, brown_sugar, ground_cinnamon, ground_ginger, ground_clove, salt]
+    - id: 3
+      ingredientIds: [pumpkin_puree, brown_sugar, ground_cinnamon, ground_ginger, ground_clove, salt]
       en: "Stir the pumpkin, sugar, spices and salt over medium heat for 5 min, until darker and shiny. This drives off water and the raw taste."
       tr: "Kabak püresini, şekeri, baharatları ve tuzu orta ateşte koyulaşıp parlayana kadar 5 dakika karıştırın. Fazla suyu ve çiğ tadı böyle gider."
       de: "Kürbispüree, Zucker, Gewürze und Salz bei mittlerer Hitze 5 Minuten rühren, bis die Masse dunkler wird und glänzt. So verliert sie Wasser und den rohen Geschmack."
-    - ingredientIds: [evaporated_milk, egg]
+    - id: 4
+      ingredientIds: [evaporated_milk, egg]
       en: "Off the heat, whisk in the evaporated milk and then the eggs. Pour into the warm crust and bake for 45 min, until only the middle 5 cm jiggles."
       tr: "Ocaktan alıp önce yoğunlaştırılmış sütü, sonra yumurtaları çırparak ekleyin. Ilık hamura dökün, yalnızca ortadaki 5 cm titreyene kadar 45 dakika pişirin."
       de: "Neben dem Herd erst Kondensmilch, dann Eier einrühren. In den warmen Boden gießen und 45 Minuten backen, bis nur noch die mittleren 5 cm wackeln."
-    - ingredientIds: [heavy_cream]
+    - id: 5
+      ingredientIds: [heavy_cream]
       en: "Cool on the counter for 3 hours, as a sudden chill cracks the top. Serve with the whipped cream and refrigerate what is left."
       tr: "Ani soğuk yüzeyini çatlatacağı için tezgâhta 3 saat soğutun. Çırpılmış kremayla sunun, artanı buzdolabına kaldırın."
       de: "Bei Zimmertemperatur 3 Stunden abkühlen lassen, plötzliche Kälte lässt die Füllung reißen. Mit Schlagsahne servieren, Reste kühlen."
@@ -97,23 +108,28 @@
     - { amount: 3, unit: piece, foodId: egg }
     - { amount: 2, unit: tsp, foodId: vanilla_extract }
   steps:
-    - ingredientIds: [pie_dough]
+    - id: 1
+      ingredientIds: [pie_dough]
       en: "Heat the oven to 190 °C. Line a 23 cm pie dish with the dough but do not prick it, or syrup will leak under. Bake with parchment and weights for 22 min, until set."
       tr: "Fırını 190 °C'ye ısıtın. Hamuru 23 cm'lik turta kalıbına serin; şurup altına sızacağı için delmeyin. Pişirme kâğıdı ve ağırlıkla, şeklini alana kadar 22 dakika pişirin."
       de: "Ofen auf 190 °C vorheizen. Eine Pieform (23 cm) mit Teig auslegen, aber nicht einstechen, sonst läuft Sirup darunter. 22 Minuten blindbacken, bis er fest ist."
-    - ingredientIds: [pecan]
+    - id: 2
+      ingredientIds: [pecan]
       en: "Remove the weights and turn the oven to 165 °C. Toast the pecans on a baking sheet for 8 min, until a shade darker, and chop two thirds of them."
       tr: "Ağırlığı çıkarıp fırını 165 °C'ye getirin. Pekan cevizlerini fırın tepsisinde rengi bir ton koyulaşana kadar 8 dakika kavurun, üçte ikisini doğrayın."
       de: "Die Backkugeln entfernen und den Ofen auf 165 °C stellen. Pekannüsse auf einem Blech 8 Minuten eine Spur dunkler rösten und zwei Drittel davon hacken."
-    - ingredientIds: [butter, brown_sugar, corn_syrup, salt]
+    - id: 3
+      ingredientIds: [butter, brown_sugar, corn_syrup, salt]
       en: "Cook the butter over medium heat for 4 min, until flecked with brown. Take it off and stir in the sugar, corn syrup and salt."
       tr: "Tereyağını orta ateşte kahverengi benekler oluşana kadar 4 dakika kızdırın. Ocaktan alıp şekeri, glikozu ve tuzu ekleyin, karıştırın."
       de: "Butter bei mittlerer Hitze 4 Minuten erhitzen, bis sie braune Pünktchen zeigt. Vom Herd nehmen, Zucker, Sirup und Salz einrühren."
-    - ingredientIds: [egg, vanilla_extract]
+    - id: 4
+      ingredientIds: [egg, vanilla_extract]
       en: "When it is just warm, stir in the eggs, vanilla and chopped nuts. Pour into the crust and float the whole pecans on top in rings."
       tr: "Ilıyınca yumurtaları, vanilyayı ve doğranmış cevizi ekleyip karıştırın. Hamura dökün, bütün cevizleri üstüne halka halka dizin."
       de: "In die nur noch warme Masse Eier, Vanille und gehackte Nüsse rühren. Einfüllen und die ganzen Nüsse in Kreisen darauflegen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 50 min, until puffed and the center feels like firm jelly. Let it stand for 4 hours to slice cleanly."
       tr: "Kabarıp ortası sıkı jöle kıvamına gelene kadar 50 dakika pişirin. Düzgün dilimlenmesi için 4 saat bekletin."
       de: "50 Minuten backen, bis sich die Füllung wölbt und in der Mitte wie festes Gelee anfühlt. Für saubere Stücke 4 Stunden stehen lassen."
@@ -134,23 +150,28 @@
     - { amount: 200, unit: ml, foodId: heavy_cream, preparationIds: [cold] }
     - { amount: 15, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [graham_cracker, butter]
+    - id: 1
+      ingredientIds: [graham_cracker, butter]
       en: "Heat the oven to 165 °C. Moisten the crumbs with the butter and press up the sides, then over the base, of a 23 cm pie dish. Bake for 12 min, until toasty."
       tr: "Fırını 165 °C'ye ısıtın. Bisküviyi tereyağıyla ıslatıp 23 cm'lik turta kalıbının önce kenarına, sonra tabanına bastırın. Hafif kızarana kadar 12 dakika pişirin."
       de: "Ofen auf 165 °C vorheizen. Brösel mit Butter vermengen und erst an den Rand, dann auf den Boden einer Pieform (23 cm) drücken. 12 Minuten leicht braun backen."
-    - ingredientIds: [egg_yolk, lime_zest]
+    - id: 2
+      ingredientIds: [egg_yolk, lime_zest]
       en: "Meanwhile, whisk the yolks with the zest for 3 min, until thickened and tinged green."
       tr: "Bu arada sarıları misket limonu kabuğuyla, koyulaşıp yeşile çalana kadar 3 dakika çırpın."
       de: "Inzwischen Eigelbe mit der Limettenschale 3 Minuten schlagen, bis sie dicklich und grünlich sind."
-    - ingredientIds: [condensed_milk, lime_juice]
+    - id: 3
+      ingredientIds: [condensed_milk, lime_juice]
       en: "Whisk in the condensed milk and lastly the juice. Let the acid thicken the filling for 10 min."
       tr: "Yoğunlaştırılmış sütü, en son da misket limonu suyunu çırparak ekleyin. Asidin dolguyu koyulaştırması için 10 dakika bekleyin."
       de: "Kondensmilch und zuletzt den Saft einrühren. 10 Minuten stehen lassen, die Säure dickt die Füllung an."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour into the crust and bake for 17 min, until set but quivering, with no color on top. Cool, then refrigerate for 4 hours."
       tr: "Tabana dökün; üstü renk almadan, hafif titrek kalacak şekilde 17 dakika pişirin. Ilıyınca buzdolabında 4 saat soğutun."
       de: "Auf den Boden gießen und 17 Minuten backen, bis die Füllung stockt, noch zittert und keine Farbe hat. Abkühlen lassen und 4 Stunden kalt stellen."
-    - ingredientIds: [heavy_cream, powdered_sugar]
+    - id: 5
+      ingredientIds: [heavy_cream, powdered_sugar]
       en: "Whip the cream with the powdered sugar, pipe it around the edge and serve the pie very cold."
       tr: "Kremayı pudra şekeriyle çırpıp kenarlara sıkın; turtayı çok soğuk servis edin."
       de: "Sahne mit Puderzucker steif schlagen, als Rand aufspritzen und den Pie gut gekühlt servieren."
@@ -174,27 +195,33 @@
     - { amount: 2, unit: tbsp, foodId: heavy_cream, group: brushing }
     - { amount: 15, unit: g, foodId: sugar, group: brushing }
   steps:
-    - ingredientIds: [flour, salt, butter, shortening, water]
+    - id: 1
+      ingredientIds: [flour, salt, butter, shortening, water]
       en: "Cut the butter and shortening into the flour and salt until pea-size. Fork in the water, gather into two flat rounds and refrigerate for 1 hour."
       tr: "Tereyağını ve katı yağı un ve tuzun içinde bezelye iriliğine gelene kadar kıyın. Suyu çatalla yedirin, iki yassı beze yapıp 1 saat soğutun."
       de: "Butter und Pflanzenfett erbsengroß in Mehl und Salz hacken. Wasser mit der Gabel einarbeiten, zwei flache Scheiben formen und 1 Stunde kalt stellen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Roll one round to line a 23 cm pie dish with some overhang. Roll the other 3 mm thick and cut it into ten strips. Heat the oven to 200 °C."
       tr: "Bir bezeyi açıp kenarları taşacak şekilde 23 cm'lik turta kalıbına serin. Diğerini 3 mm açıp on şerit kesin. Fırını 200 °C'ye ısıtın."
       de: "Eine Scheibe ausrollen und eine Pieform (23 cm) mit Überstand auslegen. Die andere 3 mm dick ausrollen und in zehn Streifen schneiden. Ofen auf 200 °C vorheizen."
-    - ingredientIds: [sour_cherry, sugar.filling, tapioca_starch, almond_extract]
+    - id: 3
+      ingredientIds: [sour_cherry, sugar.filling, tapioca_starch, almond_extract]
       en: "Blend the sugar with the starch, toss with the cherries and almond extract and scrape everything into the crust."
       tr: "Şekeri nişastayla karıştırın; vişne ve badem aromasıyla harmanlayıp hepsini hamurun içine sıyırın."
       de: "Zucker mit der Stärke mischen, mit Kirschen und Mandelextrakt vermengen und alles in die Form geben."
-    - ingredientIds: [heavy_cream, sugar.brushing]
+    - id: 4
+      ingredientIds: [heavy_cream, sugar.brushing]
       en: "Weave the strips over and under on top and crimp the overhang onto their ends. Brush with cream and sprinkle with sugar."
       tr: "Şeritleri bir alttan bir üstten geçirerek örün, taşan kenarı uçlarının üzerine kıvırın. Krema sürüp şeker serpin."
       de: "Die Streifen darauf zu einem Gitter flechten und den Überstand über die Enden drücken. Mit Sahne bestreichen und mit Zucker bestreuen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake on a lined sheet on the lower rack for 65 min, until the juice boils in the very center; only then will it thicken. Shield the rim if it darkens."
       tr: "Alt rafta, kâğıtlı tepsinin üzerinde tam ortası fokurdayana kadar 65 dakika pişirin; suyu ancak böyle koyulaşır. Kenarları kararırsa örtün."
       de: "Auf einem ausgelegten Blech unten im Ofen 65 Minuten backen, bis der Saft auch in der Mitte kocht; erst dann bindet er. Einen zu dunklen Rand abdecken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Cool for 4 hours, or the cherries will run out of the slices."
       tr: "4 saat soğutun; yoksa vişneler dilimlerden akar."
       de: "4 Stunden auskühlen lassen, sonst laufen die Kirschen aus den Stücken."
@@ -213,27 +240,33 @@
     - { amount: 1300, unit: g, foodId: apple, preparationIds: [firm, peeled, quartered] }
     - { amount: 150, unit: g, foodId: creme_fraiche }
   steps:
-    - ingredientIds: [puff_pastry]
+    - id: 1
+      ingredientIds: [puff_pastry]
       en: "Roll the pastry 3 mm thick, cut a 29 cm round, prick it and keep it in the fridge."
       tr: "Milföyü 3 mm kalınlığında açın, 29 cm'lik daire kesip çatalla delin ve buzdolabında bekletin."
       de: "Blätterteig 3 mm dick ausrollen, einen Kreis von 29 cm ausschneiden, einstechen und kalt legen."
-    - ingredientIds: [sugar, butter, salt]
+    - id: 2
+      ingredientIds: [sugar, butter, salt]
       en: "Melt the sugar in an ovenproof 26 cm skillet over medium heat for 6 min, until amber. Off the heat, stir in the butter and salt."
       tr: "Şekeri fırına girebilen 26 cm'lik tavada, orta ateşte kehribar rengi olana kadar 6 dakika eritin. Ocaktan alıp tereyağını ve tuzu ekleyin, karıştırın."
       de: "Zucker in einer ofenfesten Pfanne (26 cm) bei mittlerer Hitze 6 Minuten bernsteinfarben schmelzen. Neben dem Herd Butter und Salz einrühren."
-    - ingredientIds: [apple]
+    - id: 3
+      ingredientIds: [apple]
       en: "Core the apples and wedge them in upright, as tightly as possible. Cook over medium-low heat for 22 min, until their juice reduces to thick bubbles."
       tr: "Elmaların çekirdeklerini çıkarın, tavaya dik ve olabildiğince sıkı dizin. Orta-kısık ateşte, suları çekilip ağır ağır fokurdayana kadar 22 dakika pişirin."
       de: "Äpfel entkernen und hochkant so dicht wie möglich einschichten. Bei schwacher bis mittlerer Hitze 22 Minuten garen, bis der Saft dicke Blasen wirft."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Let the steam die down for 15 min and heat the oven to 200 °C. Lay the pastry on top and tuck its edge down around the fruit."
       tr: "Buharının dinmesi için 15 dakika bekleyin, fırını 200 °C'ye ısıtın. Hamuru üstüne serip kenarlarını elmaların çevresine sokun."
       de: "15 Minuten ausdampfen lassen und den Ofen auf 200 °C vorheizen. Den Teig auflegen und den Rand rund um die Äpfel nach unten stecken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 35 min, until the pastry is deep brown and crisp right to the middle."
       tr: "Hamur ortasına kadar iyice kızarıp gevreyene dek 35 dakika pişirin."
       de: "35 Minuten backen, bis der Teig bis zur Mitte tiefbraun und knusprig ist."
-    - ingredientIds: [creme_fraiche]
+    - id: 6
+      ingredientIds: [creme_fraiche]
       en: "Rest for 15 min, clamp a lipped plate over the pan and flip with oven mitts, minding the hot caramel. Serve warm with crème fraîche."
       tr: "15 dakika dinlendirin. Üzerine kenarlı bir tabak kapatıp sıcak karamele dikkat ederek eldivenle çevirin. Ilıkken krem freşle sunun."
       de: "15 Minuten ruhen lassen, einen Teller mit Rand auflegen und mit Ofenhandschuhen stürzen; Vorsicht, heißer Karamell. Warm mit Crème fraîche servieren."
@@ -257,27 +290,33 @@
     - { amount: 165, unit: ml, foodId: lemon_juice, group: cream }
     - { amount: 180, unit: g, foodId: butter, preparationIds: [cubed], group: cream }
   steps:
-    - ingredientIds: [butter.pastry, powdered_sugar, ground_almond, egg.pastry, flour, salt]
+    - id: 1
+      ingredientIds: [butter.pastry, powdered_sugar, ground_almond, egg.pastry, flour, salt]
       en: "Blend the butter, powdered sugar and almonds, add the egg and then the flour and salt. Roll 3 mm thick between parchment and chill flat for 45 min."
       tr: "Tereyağını, pudra şekerini ve bademi karıştırın; yumurtayı, sonra unu ve tuzu ekleyin. İki kâğıt arasında 3 mm açıp düz halde 45 dakika soğutun."
       de: "Butter, Puderzucker und Mandeln verrühren, das Ei, dann Mehl und Salz zugeben. Zwischen Backpapier 3 mm dick ausrollen und flach 45 Minuten kühlen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Ease it into the corners of a 24 cm tart pan, trim, prick and freeze for 20 min so the sides will not slump. Heat the oven to 170 °C."
       tr: "24 cm'lik tart kalıbının köşelerine oturtun, fazlasını kesip delin. Kenarları çökmesin diye 20 dakika dondurun. Fırını 170 °C'ye ısıtın."
       de: "In eine Tarteform (24 cm) schmiegen, begradigen, einstechen und 20 Minuten gefrieren, damit der Rand nicht absackt. Ofen auf 170 °C vorheizen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake the shell for 25 min, until golden throughout, as it will not go back in the oven."
       tr: "Tabanı, yeniden fırına girmeyeceği için her yanı kızarana kadar 25 dakika pişirin."
       de: "Den Boden 25 Minuten durchgehend goldbraun backen, er kommt nicht noch einmal in den Ofen."
-    - ingredientIds: [sugar, lemon_zest, egg.cream, lemon_juice]
+    - id: 4
+      ingredientIds: [sugar, lemon_zest, egg.cream, lemon_juice]
       en: "Rub the zest into the sugar and whisk in the eggs and juice. Whisk over medium-low heat for 8 min, until it reaches 83 °C and is as thick as yogurt."
       tr: "Limon kabuğunu şekerle ovun, yumurtaları ve limon suyunu ekleyin. Orta-kısık ateşte 8 dakika, 83 °C'ye gelip yoğurt kıvamı alana kadar çırpın."
       de: "Zitronenschale mit dem Zucker verreiben, Eier und Saft einrühren. Bei schwacher bis mittlerer Hitze 8 Minuten rühren, bis die Creme 83 °C hat und joghurtdick ist."
-    - ingredientIds: [butter.cream]
+    - id: 5
+      ingredientIds: [butter.cream]
       en: "Strain, cool for 10 min and work in the butter with an immersion blender until pale and velvety."
       tr: "Süzün, 10 dakika ılıtın. Tereyağını el blenderiyle, rengi açılıp kadife gibi olana kadar yedirin."
       de: "Passieren, 10 Minuten abkühlen lassen und die Butter mit dem Stabmixer einarbeiten, bis die Creme hell und samtig ist."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Fill the shell to the brim, jiggle it level and refrigerate for 4 hours."
       tr: "Tabanı ağzına kadar doldurun, hafifçe sallayarak düzleyin ve buzdolabında 4 saat bekletin."
       de: "Den Boden randvoll füllen, durch leichtes Rütteln glätten und 4 Stunden kühlen."
@@ -303,27 +342,33 @@
     - { amount: 120, unit: g, foodId: dark_chocolate, preparationIds: [chopped], group: glaze }
     - { amount: 100, unit: ml, foodId: heavy_cream, preparationIds: [hot], group: glaze }
   steps:
-    - ingredientIds: [milk.cream, egg_yolk, sugar, cornstarch, dark_chocolate.cream]
+    - id: 1
+      ingredientIds: [milk.cream, egg_yolk, sugar, cornstarch, dark_chocolate.cream]
       en: "Scald the milk and pour it onto the yolks beaten with the sugar and cornstarch. Boil over medium heat for 1 min, whisking. Stir in the chocolate, cover and chill."
       tr: "Sütü ısıtıp şeker ve nişastayla çırptığınız sarılara dökün. Orta ateşte çırparak 1 dakika kaynatın, çikolatayı içinde eritin; örtüp soğutun."
       de: "Milch erhitzen und auf die mit Zucker und Stärke verrührten Eigelbe gießen. Bei mittlerer Hitze unter Rühren 1 Minute kochen, Schokolade einrühren und abgedeckt kühlen."
-    - ingredientIds: [milk.dough, water, butter, salt, flour]
+    - id: 2
+      ingredientIds: [milk.dough, water, butter, salt, flour]
       en: "Heat the oven to 180 °C. Bring the milk, water, butter and salt to a boil, add the flour and dry the paste over medium heat for 2 min, stirring hard."
       tr: "Fırını 180 °C'ye ısıtın. Sütü, suyu, tereyağını ve tuzu kaynatıp unu ekleyin. Hamuru orta ateşte kuvvetle karıştırarak 2 dakika kurutun."
       de: "Ofen auf 180 °C vorheizen. Milch, Wasser, Butter und Salz aufkochen, Mehl zugeben und bei mittlerer Hitze 2 Minuten kräftig rührend abbrennen."
-    - ingredientIds: [egg]
+    - id: 3
+      ingredientIds: [egg]
       en: "Cool for 5 min, then beat in the egg gradually, until the dough hangs from the spoon in a glossy V."
       tr: "5 dakika ılıtın. Hamur kaşıktan parlak bir V şeklinde sarkana kadar yumurtayı azar azar yedirin."
       de: "5 Minuten abkühlen lassen, dann das Ei nach und nach unterschlagen, bis der Teig als glänzendes V am Löffel hängt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pipe twelve 12 cm fingers with a fine-toothed star tip; the ridges stop them from bursting. Bake for 38 min, door shut, until brown even in the grooves."
       tr: "İnce dişli yıldız uçla 12 cm'lik on iki çubuk sıkın; yivler patlamayı önler. Kapağı açmadan, yivlerin içi de kızarana kadar 38 dakika pişirin."
       de: "Mit fein gezackter Sterntülle zwölf Stangen (12 cm) spritzen; die Rillen verhindern das Aufplatzen. Bei geschlossener Tür 38 Minuten backen, bis auch die Rillen braun sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cool for 40 min. Bore three holes in each base and pipe in the whisked cream until the éclair feels heavy."
       tr: "40 dakika soğutun. Altlarına üçer delik açın; çırparak yumuşattığınız kremayı ekler ağırlaşana kadar sıkın."
       de: "40 Minuten auskühlen lassen. Je drei Löcher in den Boden bohren und die glatt gerührte Creme einspritzen, bis sich das Éclair schwer anfühlt."
-    - ingredientIds: [dark_chocolate.glaze, heavy_cream]
+    - id: 6
+      ingredientIds: [dark_chocolate.glaze, heavy_cream]
       en: "Melt the chocolate in the hot cream. Dip the tops, wipe the edges clean with a finger and chill for 1 hour."
       tr: "Çikolatayı sıcak kremada eritin. Eklerlerin üstünü batırın, kenarlarını parmağınızla düzeltip 1 saat soğutun."
       de: "Schokolade in der heißen Sahne schmelzen. Die Oberseiten eintauchen, die Ränder mit dem Finger säubern und 1 Stunde kühlen."
@@ -345,27 +390,33 @@
     - { amount: 400, unit: g, foodId: puff_pastry, preparationIds: [thawed], group: layers }
     - { amount: 40, unit: g, foodId: powdered_sugar, group: layers }
   steps:
-    - ingredientIds: [milk, vanilla_bean, egg_yolk, sugar, cornstarch]
+    - id: 1
+      ingredientIds: [milk, vanilla_bean, egg_yolk, sugar, cornstarch]
       en: "Simmer the milk with the vanilla and strain it into the yolks, sugar and cornstarch, whisking. Cook over medium heat for 3 min, until stiff and bubbling."
       tr: "Sütü vanilyayla kaynatın; sarılar, şeker ve nişastanın üzerine çırparak süzün. Orta ateşte katılaşıp fokurdayana kadar 3 dakika pişirin."
       de: "Milch mit Vanille aufkochen und unter Rühren zu Eigelben, Zucker und Stärke seihen. Bei mittlerer Hitze 3 Minuten kochen, bis die Creme steif ist und blubbert."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Beat in the butter, spread the cream in a flat dish under plastic wrap and chill for 2 hours."
       tr: "Tereyağını yedirin, kremayı yayvan bir kaba yayıp streçle örtün ve 2 saat soğutun."
       de: "Butter unterschlagen, die Creme flach in eine Schale streichen und unter Folie 2 Stunden kühlen."
-    - ingredientIds: [puff_pastry]
+    - id: 3
+      ingredientIds: [puff_pastry]
       en: "Meanwhile, heat the oven to 190 °C. Roll the pastry to 32 × 40 cm, prick and bake between parchment under a second baking sheet for 30 min, until brown."
       tr: "Bu arada fırını 190 °C'ye ısıtın. Milföyü 32 × 40 cm açıp delin. İki kâğıt arasında, üstüne ikinci bir tepsi koyarak kızarana kadar 30 dakika pişirin."
       de: "Inzwischen den Ofen auf 190 °C vorheizen. Teig auf 32 × 40 cm ausrollen, einstechen und zwischen Backpapier, mit einem zweiten Blech beschwert, 30 Minuten braun backen."
-    - ingredientIds: [powdered_sugar]
+    - id: 4
+      ingredientIds: [powdered_sugar]
       en: "Take it out and raise the oven to 230 °C. Uncover, dust with the powdered sugar and bake for 3 min, watching closely, until it melts to a lacquer."
       tr: "Çıkarıp fırını 230 °C'ye yükseltin. Üstünü açıp pudra şekerini eleyin; başından ayrılmadan, şeker cam gibi eriyene kadar 3 dakika fırınlayın."
       de: "Herausnehmen und den Ofen auf 230 °C stellen. Aufdecken, mit Puderzucker besieben und unter Aufsicht 3 Minuten backen, bis er zu einer Glasur schmilzt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cool for 20 min, then saw gently into 24 rectangles of about 4 × 10 cm."
       tr: "20 dakika soğutun, sonra tırtıklı bıçakla yaklaşık 4 × 10 cm'lik 24 dikdörtgene nazikçe kesin."
       de: "20 Minuten abkühlen lassen und vorsichtig in 24 Rechtecke von etwa 4 × 10 cm sägen."
-    - ingredientIds: [heavy_cream]
+    - id: 6
+      ingredientIds: [heavy_cream]
       en: "Whisk the pastry cream and fold in the whipped cream. Pipe rows of beads on 16 rectangles, stack in pairs, cap with the bare ones and serve soon."
       tr: "Pastacı kremasını çırpıp çırpılmış kremayı katın. 16 parçaya boncuk boncuk sıkın, ikişer ikişer üst üste koyup boş parçalarla kapatın. Bekletmeden sunun."
       de: "Die Creme glatt rühren, Schlagsahne unterheben. Tupfenreihen auf 16 Rechtecke spritzen, paarweise stapeln, mit den übrigen abdecken und bald servieren."
@@ -388,27 +439,33 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [beaten], group: filling }
     - { amount: 0.25, unit: tsp, foodId: flaky_salt, group: to_finish }
   steps:
-    - ingredientIds: [flour, cocoa_powder, powdered_sugar, butter, egg.pastry]
+    - id: 1
+      ingredientIds: [flour, cocoa_powder, powdered_sugar, butter, egg.pastry]
       en: "Rub the butter into the flour, cocoa and powdered sugar. Add the egg and smear the dough twice with the heel of your hand to make it even."
       tr: "Tereyağını un, kakao ve pudra şekeriyle ovun. Yumurtayı ekleyin, hamuru avuç ayanızla iki kez tezgâha sürerek homojen hale getirin."
       de: "Butter mit Mehl, Kakao und Puderzucker verreiben. Das Ei zugeben und den Teig zweimal mit dem Handballen ausstreichen, bis er gleichmäßig ist."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Roll out between parchment, line a 24 cm tart pan and patch any cracks. Chill for 1 hour. Heat the oven to 180 °C."
       tr: "İki kâğıt arasında açıp 24 cm'lik tart kalıbına serin, çatlakları yamayın. 1 saat soğutun. Fırını 180 °C'ye ısıtın."
       de: "Zwischen Backpapier ausrollen, eine Tarteform (24 cm) auskleiden und Risse flicken. 1 Stunde kühlen. Ofen auf 180 °C vorheizen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Blind-bake with weights for 15 min and without for 8 min. Go by touch, as the dark crust shows no color: it should feel dry. Lower the oven to 130 °C."
       tr: "Ağırlıkla 15 dakika, ağırlıksız 8 dakika pişirin. Koyu hamur renk göstermez; dokununca kuru olmalı. Fırını 130 °C'ye düşürün."
       de: "15 Minuten blindbacken und 8 Minuten ohne Gewicht. Dem dunklen Teig sieht man nichts an, er muss sich trocken anfühlen. Ofen auf 130 °C senken."
-    - ingredientIds: [heavy_cream, milk, dark_chocolate, egg.filling]
+    - id: 4
+      ingredientIds: [heavy_cream, milk, dark_chocolate, egg.filling]
       en: "Boil the cream and milk, pour over the chocolate and stir slowly with a spatula so no bubbles form. When just warm, stir in the eggs."
       tr: "Kremayla sütü kaynatıp çikolataya dökün, kabarcık oluşmaması için spatulayla yavaşça karıştırın. Ilıyınca yumurtaları ekleyin."
       de: "Sahne und Milch aufkochen, auf die Schokolade gießen und langsam mit dem Teigschaber blasenfrei rühren. In die nur noch warme Masse die Eier rühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pour into the shell and bake for 22 min, until the surface is satiny and the center moves as one when nudged."
       tr: "Tabana dökün; yüzeyi saten gibi olup dürtünce ortası bütün halinde sallanana kadar 22 dakika pişirin."
       de: "In den Boden gießen und 22 Minuten backen, bis die Oberfläche seidig ist und die Mitte beim Anstoßen als Ganzes wippt."
-    - ingredientIds: [flaky_salt]
+    - id: 6
+      ingredientIds: [flaky_salt]
       en: "Let it set at room temperature for 2 hours, which keeps the shine, and scatter with the salt flakes."
       tr: "Parlaklığını koruması için oda sıcaklığında 2 saat dinlendirin, üzerine pul tuzu serpin."
       de: "Bei Zimmertemperatur 2 Stunden fest werden lassen, so bleibt der Glanz, und mit Salzflocken bestreuen."
@@ -430,23 +487,28 @@
     - { amount: 1, unit: piece, foodId: egg_yolk }
     - { amount: 1, unit: tbsp, foodId: milk }
   steps:
-    - ingredientIds: [butter, sugar, ground_almond, cornstarch, egg, rum]
+    - id: 1
+      ingredientIds: [butter, sugar, ground_almond, cornstarch, egg, rum]
       en: "Mash the butter with the sugar, almonds and cornstarch, then stir in the eggs and rum. Do not whip it, or the filling will burst the pastry."
       tr: "Tereyağını şeker, badem ve nişastayla ezin; yumurtaları ve romu ekleyip karıştırın. Köpürtmeyin, yoksa dolgu kabarıp hamuru patlatır."
       de: "Butter mit Zucker, Mandeln und Stärke verrühren, dann Eier und Rum zugeben. Nicht aufschlagen, sonst sprengt die Füllung den Teig."
-    - ingredientIds: [puff_pastry]
+    - id: 2
+      ingredientIds: [puff_pastry]
       en: "Roll the pastry out and cut two 26 cm rounds with a sharp knife. Put one on a lined sheet and spread with the cream, leaving 3 cm bare."
       tr: "Milföyü açıp keskin bıçakla 26 cm'lik iki daire kesin. Birini kâğıtlı tepsiye alın, kenarda 3 cm bırakarak kremayı yayın."
       de: "Teig ausrollen und mit scharfem Messer zwei Kreise (26 cm) schneiden. Einen auf ein Blech mit Backpapier legen und bis auf 3 cm Rand mit der Creme bestreichen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Wet the border, lay the second round on top, smooth out the air and press to seal. Scallop the edge with the back of a knife."
       tr: "Kenarı ıslatıp ikinci daireyi kapatın; havasını çıkararak bastırın. Bıçağın sırtıyla çevresine çentikler atın."
       de: "Den Rand befeuchten, den zweiten Kreis auflegen, die Luft ausstreichen und festdrücken. Mit dem Messerrücken rundum einkerben."
-    - ingredientIds: [egg_yolk, milk]
+    - id: 4
+      ingredientIds: [egg_yolk, milk]
       en: "Mix the yolk and milk and brush the top only, since drips would glue the layers. Chill for 1 hour, then brush again. Heat the oven to 190 °C."
       tr: "Yumurta sarısını sütle karıştırıp yalnızca üste sürün; kenara akarsa katları yapıştırır. 1 saat soğutup yeniden sürün. Fırını 190 °C'ye ısıtın."
       de: "Eigelb mit Milch verrühren und nur die Oberseite bestreichen, Tropfen verkleben die Schichten. 1 Stunde kühlen, erneut bestreichen. Ofen auf 190 °C vorheizen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Score curved rays from the center and pierce a few steam holes. Bake for 42 min, until mahogany with firm sides, and serve just warm."
       tr: "Ortadan dışa kavisli çizgiler çizin, birkaç buhar deliği açın. Üstü koyu kızarıp kenarları sertleşene kadar 42 dakika pişirin; ılık sunun."
       de: "Von der Mitte aus geschwungene Strahlen einritzen und einige Dampflöcher stechen. 42 Minuten mahagonibraun backen, bis die Seiten fest sind. Lauwarm servieren."
@@ -469,23 +531,28 @@
     - { amount: 0.5, unit: tsp, foodId: instant_coffee, group: topping }
     - { amount: 20, unit: g, foodId: dark_chocolate, preparationIds: [grated], group: topping }
   steps:
-    - ingredientIds: [graham_cracker, butter.base]
+    - id: 1
+      ingredientIds: [graham_cracker, butter.base]
       en: "Bash the crackers to crumbs, stir in the butter and pack over the base and sides of a 23 cm loose-bottomed tart pan. Chill for 20 min."
       tr: "Bisküvileri döverek ufalayın, tereyağıyla karıştırıp tabanı çıkan 23 cm'lik tart kalıbının dibine ve kenarlarına bastırın. 20 dakika soğutun."
       de: "Kekse zu Bröseln klopfen, mit der Butter mischen und an Boden und Rand einer Tarteform mit Hebeboden (23 cm) drücken. 20 Minuten kühlen."
-    - ingredientIds: [butter.caramel, brown_sugar]
+    - id: 2
+      ingredientIds: [butter.caramel, brown_sugar]
       en: "Stir the butter and sugar in a nonstick pan over low heat for 3 min, until they merge and no crystals scrape."
       tr: "Tereyağıyla şekeri yapışmaz tencerede, kısık ateşte birbirine karışıp şeker eriyene kadar 3 dakika çevirin."
       de: "Butter und Zucker in einem beschichteten Topf bei schwacher Hitze 3 Minuten rühren, bis sie sich verbinden und nichts mehr knirscht."
-    - ingredientIds: [condensed_milk, salt]
+    - id: 3
+      ingredientIds: [condensed_milk, salt]
       en: "Add the condensed milk and salt. Bring to a boil over medium heat and bubble for 2 min, scraping nonstop, until it is a thick, golden toffee."
       tr: "Yoğunlaştırılmış sütü ve tuzu ekleyin. Orta ateşte kaynatın; dibini durmadan sıyırarak koyu, altın rengi bir karamel olana kadar 2 dakika fokurdatın."
       de: "Kondensmilch und Salz zugeben. Bei mittlerer Hitze aufkochen und unter ständigem Schaben 2 Minuten zu dickem, goldenem Toffee kochen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Spread the toffee in the crust and refrigerate for 2 hours, until firm."
       tr: "Karameli tabana yayın, katılaşana kadar buzdolabında 2 saat tutun."
       de: "Das Toffee auf dem Boden verstreichen und im Kühlschrank 2 Stunden fest werden lassen."
-    - ingredientIds: [banana, heavy_cream, instant_coffee, dark_chocolate]
+    - id: 5
+      ingredientIds: [banana, heavy_cream, instant_coffee, dark_chocolate]
       en: "Shortly before serving, pile on the bananas. Whip the cream softly with the coffee, cover the fruit completely and finish with the chocolate."
       tr: "Servisten az önce muzları dizin. Kremayı kahveyle yumuşak kıvamda çırpın, muzları tamamen örtüp çikolatayı serpin."
       de: "Kurz vor dem Servieren die Bananen auflegen. Sahne mit dem Kaffee cremig schlagen, die Früchte ganz bedecken und mit Schokolade bestreuen."
@@ -510,23 +577,28 @@
     - { amount: 140, unit: g, foodId: raspberry_jam, group: filling }
     - { amount: 30, unit: g, foodId: sliced_almond, group: topping }
   steps:
-    - ingredientIds: [flour.pastry, salt, butter.pastry, water]
+    - id: 1
+      ingredientIds: [flour.pastry, salt, butter.pastry, water]
       en: "Rub the flour, salt and butter to fine crumbs and bind with the water. Roll out, line a deep 23 cm fluted pan and chill for 30 min. Heat the oven to 180 °C."
       tr: "Unu, tuzu ve tereyağını ince kırıntı olana kadar ovup suyla toparlayın. Açıp 23 cm'lik derin tart kalıbına serin, 30 dakika soğutun. Fırını 180 °C'ye ısıtın."
       de: "Mehl, Salz und Butter fein verkrümeln und mit dem Wasser binden. Ausrollen, eine hohe Tarteform (23 cm) auslegen und 30 Minuten kühlen. Ofen auf 180 °C vorheizen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Bake under parchment and weights for 17 min, then uncovered for 6 min, until sandy, so the jam cannot make it soggy."
       tr: "Reçelden yumuşamaması için kâğıt ve ağırlıkla 17 dakika, ardından üstü açık, kuruyana kadar 6 dakika pişirin."
       de: "Mit Papier und Gewicht 17 Minuten, dann offen 6 Minuten trocken vorbacken, damit die Konfitüre den Boden nicht aufweicht."
-    - ingredientIds: [butter.filling, sugar, egg, ground_almond, flour.filling, almond_extract]
+    - id: 3
+      ingredientIds: [butter.filling, sugar, egg, ground_almond, flour.filling, almond_extract]
       en: "Meanwhile, for the frangipane, cream the butter and sugar, beat in the eggs and fold in the ground almonds, flour and extract."
       tr: "Bu arada badem kreması için tereyağıyla şekeri çırpın, yumurtaları yedirin; toz bademi, unu ve badem aromasını katın."
       de: "Inzwischen für die Frangipane Butter und Zucker cremig rühren, Eier unterschlagen, gemahlene Mandeln, Mehl und Mandelextrakt unterheben."
-    - ingredientIds: [raspberry_jam, sliced_almond]
+    - id: 4
+      ingredientIds: [raspberry_jam, sliced_almond]
       en: "Spread the jam in the shell. Add the frangipane from the rim inward to seal the jam in, and strew with the sliced almonds."
       tr: "Reçeli tabana sürün. Taşmaması için badem kremasını kenardan ortaya doğru yayın, üzerine file bademi serpin."
       de: "Konfitüre auf den Boden streichen. Die Frangipane vom Rand nach innen verteilen, damit nichts hochquillt, und mit Mandelblättchen bestreuen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 35 min, until risen, golden and set in the middle. Cool for 1 hour before lifting it from the pan."
       tr: "Kabarıp kızarana ve ortası tutana kadar 35 dakika pişirin. Kalıptan çıkarmadan önce 1 saat soğutun."
       de: "35 Minuten backen, bis die Füllung aufgegangen, golden und in der Mitte fest ist. Vor dem Herausheben 1 Stunde abkühlen lassen."
@@ -547,23 +619,28 @@
     - { amount: 280, unit: ml, foodId: milk }
     - { amount: 5, unit: piece, foodId: egg_yolk }
   steps:
-    - ingredientIds: [puff_pastry]
+    - id: 1
+      ingredientIds: [puff_pastry]
       en: "Roll the pastry into a tight log and cut 12 slices. Set each, spiral side up, in a 7 cm tartlet tin and push it up the sides with wet thumbs. Keep cold."
       tr: "Milföyü sıkı bir rulo yapıp 12 dilime bölün. Sarmalı üste bakacak şekilde 7 cm'lik tartölet kalıplarına koyun, ıslak başparmakla kenarlara yayın. Soğukta tutun."
       de: "Teig straff aufrollen und in 12 Scheiben schneiden. Mit der Spirale nach oben in Förmchen (7 cm) legen und mit nassen Daumen am Rand hochdrücken. Kalt stellen."
-    - ingredientIds: [sugar, water, cinnamon_stick, lemon]
+    - id: 2
+      ingredientIds: [sugar, water, cinnamon_stick, lemon]
       en: "Heat the oven to 260 °C with a baking sheet high up. Boil the sugar, water, cinnamon and lemon peel over medium heat for 3 min, to a thin syrup."
       tr: "Fırını, üst rafında tepsiyle 260 °C'ye ısıtın. Şekeri, suyu, tarçını ve limon kabuğunu orta ateşte 3 dakika kaynatıp ince bir şurup yapın."
       de: "Ofen mit einem Blech im oberen Drittel auf 260 °C vorheizen. Zucker, Wasser, Zimt und Zitronenschale bei mittlerer Hitze 3 Minuten zu dünnem Sirup kochen."
-    - ingredientIds: [flour, milk]
+    - id: 3
+      ingredientIds: [flour, milk]
       en: "Whisk the flour into the cold milk and cook over medium heat for 4 min, until it thickens. Off the heat, whisk in the syrup in a thread."
       tr: "Unu soğuk sütle çırpın, orta ateşte koyulaşana kadar 4 dakika pişirin. Ocaktan alıp şurubu ip gibi akıtarak karıştırın."
       de: "Mehl in die kalte Milch rühren und bei mittlerer Hitze 4 Minuten andicken lassen. Neben dem Herd den Sirup in feinem Strahl einrühren."
-    - ingredientIds: [egg_yolk]
+    - id: 4
+      ingredientIds: [egg_yolk]
       en: "Cool for 15 min, stir in the yolks and strain. The custard will be thin; pour it into the shells to 1 cm below the rim."
       tr: "15 dakika ılıtın, sarıları ekleyip karıştırın ve süzün. Krema sulu olacaktır; hamurlara, ağzından 1 cm aşağıya kadar doldurun."
       de: "15 Minuten abkühlen lassen, Eigelbe einrühren und abseihen. Die dünne Creme bis 1 cm unter den Rand einfüllen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake on the hot sheet for 13 min, until the pastry is brown and the custard has black blisters. Unmold after 10 min and eat warm."
       tr: "Kızgın tepside, hamur kızarıp kremada siyah benekler oluşana kadar 13 dakika pişirin. 10 dakika sonra kalıptan çıkarıp ılık yiyin."
       de: "Auf dem heißen Blech 13 Minuten backen, bis der Teig braun ist und die Creme schwarze Flecken hat. Nach 10 Minuten auslösen und warm essen."
@@ -590,27 +667,33 @@
     - { amount: 30, unit: g, foodId: pistachio, preparationIds: [chopped], group: garnish }
     - { amount: 30, unit: g, foodId: candied_orange_peel, group: garnish }
   steps:
-    - ingredientIds: [ricotta]
+    - id: 1
+      ingredientIds: [ricotta]
       en: "Drain the ricotta in a cloth-lined sieve in the fridge for 4 hours, until dry enough to hold its shape."
       tr: "Ricottayı bez serili süzgeçte, şeklini koruyacak kadar kuruyana dek buzdolabında 4 saat süzdürün."
       de: "Ricotta in einem mit Tuch ausgelegten Sieb im Kühlschrank 4 Stunden abtropfen lassen, bis er formfest ist."
-    - ingredientIds: [flour, sugar, cocoa_powder, salt, lard, marsala, white_wine_vinegar]
+    - id: 2
+      ingredientIds: [flour, sugar, cocoa_powder, salt, lard, marsala, white_wine_vinegar]
       en: "Meanwhile, knead the flour, sugar, cocoa, salt, lard, Marsala and vinegar into a dough as stiff as pasta. Wrap and rest for 1 hour."
       tr: "Bu arada unu, şekeri, kakaoyu, tuzu, domuz yağını, Marsalayı ve sirkeyi makarna hamuru sertliğinde yoğurun. Sarıp 1 saat dinlendirin."
       de: "Inzwischen Mehl, Zucker, Kakao, Salz, Schmalz, Marsala und Essig so fest wie Nudelteig kneten. Eingewickelt 1 Stunde ruhen lassen."
-    - ingredientIds: [egg_white]
+    - id: 3
+      ingredientIds: [egg_white]
       en: "Fold and reroll it several times, ending 1 mm thin. Cut 11 cm rounds, wrap loosely around cannoli tubes and glue the overlap with egg white."
       tr: "Birkaç kez katlayıp açarak 1 mm'ye inceltin. 11 cm'lik daireler kesin, cannoli borularına gevşekçe sarıp uçlarını yumurta akıyla yapıştırın."
       de: "Mehrmals falten und ausrollen, zuletzt 1 mm dünn. Kreise (11 cm) ausstechen, locker um Cannoliröhrchen legen und die Naht mit Eiweiß verkleben."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 180 °C in a deep pot and fry three at a time for 2 min, until blistered and brown. Tip the oil out of the tubes, cool briefly and twist them free."
       tr: "Yağı derin tencerede 180 °C'ye ısıtın; üçer üçer, kabarcıklanıp kızarana kadar 2 dakika pişirin. Borulardaki yağı akıtın, biraz soğuyunca çevirerek çıkarın."
       de: "Öl in einem hohen Topf auf 180 °C erhitzen und je drei Rollen 2 Minuten blasig und braun frittieren. Das Öl aus den Röhrchen kippen, kurz abkühlen lassen und diese herausdrehen."
-    - ingredientIds: [powdered_sugar, chocolate_chip]
+    - id: 5
+      ingredientIds: [powdered_sugar, chocolate_chip]
       en: "Push the ricotta through a fine sieve rather than beating it, which makes it runny. Stir in the powdered sugar and chocolate chips."
       tr: "Ricottayı sulanmaması için çırpmak yerine ince elekten geçirin. Pudra şekerini ve damla çikolatayı ekleyip karıştırın."
       de: "Ricotta durch ein feines Sieb streichen, gemixt würde er flüssig. Puderzucker und Schokotropfen unterrühren."
-    - ingredientIds: [pistachio, candied_orange_peel]
+    - id: 6
+      ingredientIds: [pistachio, candied_orange_peel]
       en: "Fill the cold shells from both ends only when ready to eat. Dip one end in pistachios and press orange peel into the other."
       tr: "Soğumuş kabukları, yenmeden hemen önce iki ucundan doldurun. Bir ucunu fıstığa batırın, diğerine portakal şekerlemesi bastırın."
       de: "Die kalten Rollen erst direkt vor dem Essen von beiden Seiten füllen. Ein Ende in Pistazien tauchen, ins andere Orangeat drücken."
@@ -636,27 +719,33 @@
     - { amount: 50, unit: g, foodId: pine_nut, group: topping }
     - { amount: 15, unit: g, foodId: powdered_sugar, group: topping }
   steps:
-    - ingredientIds: [flour, sugar.pastry, baking_powder, salt, butter, egg]
+    - id: 1
+      ingredientIds: [flour, sugar.pastry, baking_powder, salt, butter, egg]
       en: "Pulse the flour, sugar, baking powder, salt and butter until sandy, then add the eggs. Form a larger and a smaller disc and chill for 1 hour."
       tr: "Unu, şekeri, kabartma tozunu, tuzu ve tereyağını rondoda kum gibi çekip yumurtaları ekleyin. Biri büyükçe iki disk yapın, 1 saat soğutun."
       de: "Mehl, Zucker, Backpulver, Salz und Butter sandig mixen, dann die Eier zugeben. Eine größere und eine kleinere Scheibe formen und 1 Stunde kühlen."
-    - ingredientIds: [milk, lemon, egg_yolk, sugar.custard, cornstarch]
+    - id: 2
+      ingredientIds: [milk, lemon, egg_yolk, sugar.custard, cornstarch]
       en: "Meanwhile, heat the milk with the lemon peel and whisk it into the yolks, sugar and cornstarch. Stir over low heat for 6 min, until dense."
       tr: "Bu arada sütü limon kabuğuyla ısıtın; sarılar, şeker ve nişastaya çırparak katın. Kısık ateşte koyulaşana kadar 6 dakika karıştırın."
       de: "Inzwischen Milch mit der Zitronenschale erhitzen und in Eigelbe, Zucker und Stärke rühren. Bei schwacher Hitze 6 Minuten dick rühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Discard the peel and cool the covered custard for 30 min. Heat the oven to 175 °C."
       tr: "Kabukları çıkarın, kremayı üstü örtülü 30 dakika soğutun. Fırını 175 °C'ye ısıtın."
       de: "Die Schale entfernen und die Creme abgedeckt 30 Minuten abkühlen lassen. Ofen auf 175 °C vorheizen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Line a 26 cm tart pan with the larger disc and mound the custard slightly in it. Cover with the other, rolled thin, then seal and prick."
       tr: "Büyük diski açıp 26 cm'lik tart kalıbına serin, kremayı ortası hafif yüksek doldurun. İnce açtığınız diğer diskle örtün, kenarını kapatıp delin."
       de: "Eine Tarteform (26 cm) mit der größeren Scheibe auslegen und die Creme leicht gewölbt einfüllen. Mit der dünn ausgerollten zweiten bedecken, andrücken und einstechen."
-    - ingredientIds: [pine_nut]
+    - id: 5
+      ingredientIds: [pine_nut]
       en: "Rinse the pine nuts so they stick and do not burn, and press them on. Bake on the lower rack for 45 min, until light gold."
       tr: "Dolmalık fıstıkları yapışsınlar ve yanmasınlar diye ıslatıp üstüne bastırın. Alt rafta hafif kızarana kadar 45 dakika pişirin."
       de: "Pinienkerne abspülen, damit sie haften und nicht verbrennen, und aufdrücken. Auf der unteren Schiene 45 Minuten hellgolden backen."
-    - ingredientIds: [powdered_sugar]
+    - id: 6
+      ingredientIds: [powdered_sugar]
       en: "Let it cool, chill for 2 hours so the custard cuts cleanly, and veil with powdered sugar."
       tr: "Ilıyınca, kreması düzgün kesilsin diye 2 saat buzdolabında bekletin; üzerine pudra şekeri eleyin."
       de: "Abkühlen lassen, 2 Stunden kalt stellen, damit die Creme schnittfest wird, und mit Puderzucker bestäuben."
@@ -684,31 +773,38 @@
     - { amount: 15, unit: g, foodId: wheat_starch, group: sauce }
     - { amount: 100, unit: g, foodId: dark_chocolate, group: sauce }
   steps:
-    - ingredientIds: [water, butter, salt, flour]
+    - id: 1
+      ingredientIds: [water, butter, salt, flour]
       en: "Heat the oven to 190 °C. When the water, butter and salt boil, stir in all the flour and mash over low heat for 3 min, until it forms a ball."
       tr: "Fırını 190 °C'ye ısıtın. Su, tereyağı ve tuz kaynayınca unun tamamını ekleyin; kısık ateşte top olana kadar 3 dakika ezerek pişirin."
       de: "Ofen auf 190 °C vorheizen. Sobald Wasser, Butter und Salz kochen, das ganze Mehl einrühren und bei schwacher Hitze 3 Minuten zu einem Kloß abbrennen."
-    - ingredientIds: [egg]
+    - id: 2
+      ingredientIds: [egg]
       en: "Let it cool for 10 min and work in the eggs one at a time. Pipe about 32 small mounds onto a lined sheet and dab down their tips."
       tr: "10 dakika ılıtıp yumurtaları birer birer yedirin. Kâğıtlı tepsiye yaklaşık 32 küçük top sıkın, sivri uçlarını ıslak parmakla bastırın."
       de: "10 Minuten abkühlen lassen und die Eier einzeln einarbeiten. Etwa 32 kleine Tupfen auf Backpapier spritzen und die Spitzen flach tupfen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake for 30 min without opening the oven, until golden, light and hollow-sounding."
       tr: "Fırını hiç açmadan, kızarıp hafifleyene ve vurunca boş ses verene kadar 30 dakika pişirin."
       de: "30 Minuten backen, ohne den Ofen zu öffnen, bis sie goldbraun und leicht sind und hohl klingen."
-    - ingredientIds: [milk.cream, sugar.cream, wheat_starch.cream, egg_yolk, vanilla_sugar]
+    - id: 4
+      ingredientIds: [milk.cream, sugar.cream, wheat_starch.cream, egg_yolk, vanilla_sugar]
       en: "Meanwhile, cook the milk, sugar, starch, yolks and vanilla sugar over medium heat for 8 min, whisking, to a thick cream."
       tr: "Bu arada sütü, şekeri, nişastayı, sarıları ve vanilini orta ateşte çırparak 8 dakika pişirip koyu bir krema yapın."
       de: "Inzwischen Milch, Zucker, Stärke, Eigelbe und Vanillezucker bei mittlerer Hitze 8 Minuten unter Rühren zu einer dicken Creme kochen."
-    - ingredientIds: [milk.sauce, sugar.sauce, cocoa_powder, wheat_starch.sauce, dark_chocolate]
+    - id: 5
+      ingredientIds: [milk.sauce, sugar.sauce, cocoa_powder, wheat_starch.sauce, dark_chocolate]
       en: "For the sauce, whisk the milk, sugar, cocoa and starch over medium heat for 7 min, until it boils, and melt the chocolate in it."
       tr: "Sos için sütü, şekeri, kakaoyu ve nişastayı orta ateşte kaynayana kadar 7 dakika çırpın; çikolatayı içinde eritin."
       de: "Für die Sauce Milch, Zucker, Kakao und Stärke bei mittlerer Hitze in 7 Minuten unter Rühren aufkochen und die Schokolade darin schmelzen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Cool both for 1 hour, whisking now and then. Beat the cream smooth and pipe it into the puffs from below."
       tr: "İkisini de arada çırparak 1 saat soğutun. Kremayı pürüzsüz hale getirip topların içine alttan sıkın."
       de: "Beides 1 Stunde abkühlen lassen und ab und zu durchrühren. Die Creme glatt schlagen und von unten in die Bällchen spritzen."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Heap four in each bowl, drown them in sauce and chill for 2 hours; Istanbul likes them soft enough for a spoon."
       tr: "Her kâseye dört top koyup sosa boğun. Kaşıkla kesilecek kadar yumuşamaları için 2 saat soğutun."
       de: "Je vier in eine Schale häufen, in Sauce ertränken und 2 Stunden kühlen; in Istanbul isst man sie löffelweich."
@@ -733,23 +829,28 @@
     - { amount: 24, unit: g, foodId: vanilla_sugar, group: cream }
     - { amount: 10, unit: g, foodId: powdered_sugar, group: to_finish }
   steps:
-    - ingredientIds: [water, butter, salt, flour]
+    - id: 1
+      ingredientIds: [water, butter, salt, flour]
       en: "Heat the oven to 210 °C. Boil the water, butter and salt, tip in the flour and stir over medium heat for 2 min, until a white film coats the pan."
       tr: "Fırını 210 °C'ye ısıtın. Suyu, tereyağını ve tuzu kaynatın; unu bir anda döküp orta ateşte, dipte beyaz bir tabaka oluşana kadar 2 dakika karıştırın."
       de: "Ofen auf 210 °C vorheizen. Wasser, Butter und Salz aufkochen, Mehl hineinschütten und bei mittlerer Hitze 2 Minuten rühren, bis der Topfboden weiß belegt ist."
-    - ingredientIds: [egg]
+    - id: 2
+      ingredientIds: [egg]
       en: "Move to a bowl and mix in each egg fully before the next, until the dough forms long points. Pipe eight tall 7 cm rosettes far apart on parchment."
       tr: "Kâseye alın; hamur uzun uçlar verene kadar yumurtaları sırayla, her birini iyice yedirerek ekleyin. Kâğıda aralıklı, 7 cm'lik sekiz yüksek gül sıkın."
       de: "In einer Schüssel jedes Ei vollständig einrühren, bis der Teig lange Spitzen zieht. Mit viel Abstand acht hohe Rosetten (7 cm) auf Backpapier spritzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake for 30 min, until tripled and rigid; an early peek would deflate them. Snip off the lids with scissors while hot and cool for 45 min."
       tr: "Üç katına çıkıp sertleşene kadar 30 dakika pişirin; kapak erken açılırsa sönerler. Sıcakken üstlerini makasla kesin, 45 dakika soğutun."
       de: "30 Minuten backen, bis sie dreimal so groß und stabil sind; bei zu frühem Öffnen fallen sie ein. Heiß mit der Schere Deckel abschneiden und 45 Minuten auskühlen lassen."
-    - ingredientIds: [sour_cherry_juice, cornstarch, sugar, jarred_sour_cherry]
+    - id: 4
+      ingredientIds: [sour_cherry_juice, cornstarch, sugar, jarred_sour_cherry]
       en: "Meanwhile, blend the juice, cornstarch and sugar and stir over medium heat for 4 min, until it turns clear. Mix in the cherries and chill."
       tr: "Bu arada vişne suyunu, nişastayı ve şekeri karıştırın; orta ateşte berraklaşana kadar 4 dakika pişirin. Vişneleri ekleyip soğutun."
       de: "Inzwischen Saft, Stärke und Zucker verrühren und bei mittlerer Hitze 4 Minuten kochen, bis die Masse klar wird. Kirschen untermischen und kalt stellen."
-    - ingredientIds: [heavy_cream, vanilla_sugar, powdered_sugar]
+    - id: 5
+      ingredientIds: [heavy_cream, vanilla_sugar, powdered_sugar]
       en: "Whip the cream and vanilla sugar stiff. Spoon cherries into the bases, pipe the cream high, perch the lids on top and dust with powdered sugar."
       tr: "Kremayı vanilinle katı çırpın. Alt parçalara vişneyi koyun, kremayı yüksekçe sıkın; kapakları oturtup pudra şekeri eleyin."
       de: "Sahne mit Vanillezucker steif schlagen. Kirschen in die Unterteile füllen, die Sahne hoch aufspritzen, Deckel aufsetzen und mit Puderzucker bestäuben."
@@ -770,23 +871,28 @@
     - { amount: 1, unit: tsp, foodId: apple_cider_vinegar }
     - { amount: 0.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [pie_dough]
+    - id: 1
+      ingredientIds: [pie_dough]
       en: "Roll the dough 4 mm thick, stamp out twelve 10 cm rounds and settle them into a muffin pan, letting the sides ruffle. Chill for 20 min."
       tr: "Hamuru 4 mm açın, 10 cm'lik on iki daire kesip kenarları fırfırlı kalacak şekilde muffin kalıbına yerleştirin. 20 dakika soğutun."
       de: "Teig 4 mm dick ausrollen, zwölf Kreise (10 cm) ausstechen und mit welligem Rand in ein Muffinblech setzen. 20 Minuten kühlen."
-    - ingredientIds: [butter, brown_sugar, maple_syrup, egg, apple_cider_vinegar, salt]
+    - id: 2
+      ingredientIds: [butter, brown_sugar, maple_syrup, egg, apple_cider_vinegar, salt]
       en: "Heat the oven to 200 °C. Stir the butter, sugar, maple syrup, eggs, vinegar and salt with a fork. Keep it free of froth, which would boil over."
       tr: "Fırını 200 °C'ye ısıtın. Tereyağını, şekeri, akçaağaç şurubunu, yumurtaları, sirkeyi ve tuzu çatalla karıştırın. Köpürtmeyin, yoksa taşar."
       de: "Ofen auf 200 °C vorheizen. Butter, Zucker, Ahornsirup, Eier, Essig und Salz mit der Gabel verrühren. Nicht schaumig schlagen, sonst kocht es über."
-    - ingredientIds: [raisin]
+    - id: 3
+      ingredientIds: [raisin]
       en: "Drop a few raisins into each shell and pour in the filling two thirds of the way up."
       tr: "Her hamura birkaç kuru üzüm atın, dolguyu üçte ikisine kadar doldurun."
       de: "In jede Mulde einige Rosinen geben und zu zwei Dritteln mit der Füllung aufgießen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake on the bottom rack for 18 min, until the tops are domed and crusted over a still gooey center."
       tr: "En alt rafta, üstleri kubbelenip kabuk tutana kadar 18 dakika pişirin; ortaları akışkan kalmalı."
       de: "Auf der untersten Schiene 18 Minuten backen, bis sich über dem noch weichen Kern eine gewölbte Kruste bildet."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "After 5 min, give each tart a twist with a knife so spilled syrup cannot cement it in. Cool for 1 hour before lifting out."
       tr: "5 dakika sonra, taşan şurup yapıştırmasın diye tartöletleri bıçakla yerinde döndürün. Çıkarmadan önce 1 saat soğutun."
       de: "Nach 5 Minuten jedes Törtchen mit einem Messer drehen, damit übergelaufener Sirup es nicht festklebt. Vor dem Herausnehmen 1 Stunde abkühlen lassen."
@@ -808,23 +914,28 @@
     - { amount: 800, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
     - { amount: 40, unit: g, foodId: sugar, group: coating }
   steps:
-    - ingredientIds: [flour, salt, water]
+    - id: 1
+      ingredientIds: [flour, salt, water]
       en: "Pour the boiling water onto the flour and salt all at once and beat to a stiff, smooth paste. Let it rest for 10 min."
       tr: "Kaynar suyu un ve tuzun üzerine bir kerede dökün, sert ve pürüzsüz bir hamur olana kadar karıştırın. 10 dakika dinlendirin."
       de: "Das kochende Wasser auf einmal zu Mehl und Salz gießen und zu einem festen, glatten Teig schlagen. 10 Minuten ruhen lassen."
-    - ingredientIds: [milk, cornstarch, sugar.sauce, dark_chocolate]
+    - id: 2
+      ingredientIds: [milk, cornstarch, sugar.sauce, dark_chocolate]
       en: "Meanwhile, whisk the cold milk, cornstarch and sugar, add the chocolate and stir over medium-low heat for 7 min, until thick enough to cling. Keep warm."
       tr: "Bu arada soğuk sütü, nişastayı ve şekeri çırpıp çikolatayı ekleyin. Orta-kısık ateşte, banılacak kıvama gelene kadar 7 dakika karıştırın. Sıcak tutun."
       de: "Inzwischen kalte Milch, Stärke und Zucker verquirlen, Schokolade zugeben und bei schwacher bis mittlerer Hitze 7 Minuten dickflüssig rühren. Warm halten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pack the dough, free of air pockets, into a press with a deep star tip and pipe 14 cm lengths. Never use a plain tip: smooth churros can burst in the oil."
       tr: "Hamuru, içinde hava bırakmadan derin yıldız uçlu prese doldurup 14 cm'lik çubuklar sıkın. Düz uç kullanmayın; yivsiz hamur yağda patlayabilir."
       de: "Teig ohne Lufteinschlüsse in eine Presse mit tiefer Sterntülle füllen und 14 cm lange Stränge spritzen. Nie eine Lochtülle nehmen: Glatte Churros können im Öl platzen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 190 °C in a deep pot and fry four or five at a time for 4 min, turning, until the ridges are golden and hard."
       tr: "Yağı derin tencerede 190 °C'ye ısıtın. Dörder beşer, çevirerek yivleri kızarıp sertleşene kadar 4 dakika pişirin."
       de: "Öl in einem hohen Topf auf 190 °C erhitzen und je vier bis fünf Stück 4 Minuten unter Wenden frittieren, bis die Rippen golden und hart sind."
-    - ingredientIds: [sugar.coating]
+    - id: 5
+      ingredientIds: [sugar.coating]
       en: "Drain, sprinkle with sugar and serve straight away with cups of the chocolate for dunking."
       tr: "Yağını süzüp şeker serpin; banmak için fincanlarda çikolatayla hemen servis edin."
       de: "Abtropfen lassen, zuckern und sofort mit der Schokolade in Tassen zum Eintunken servieren."

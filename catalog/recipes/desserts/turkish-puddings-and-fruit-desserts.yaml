@@ -14,27 +14,33 @@
     - { amount: 1, unit: piece, foodId: egg_yolk, group: liaison }
     - { amount: 30, unit: g, foodId: hazelnut, preparationIds: [toasted, finely_chopped], group: to_serve }
   steps:
-    - ingredientIds: [short_grain_rice, water]
+    - id: 1
+      ingredientIds: [short_grain_rice, water]
       en: "Bring the rice and water to a boil. Cook over low heat for 18 min, until very soft and almost dry; it will not soften further once sugar is added."
       tr: "Pirinci suyla kaynatın. Kısık ateşte, iyice yumuşayıp suyunu çekene kadar 18 dakika haşlayın; şeker eklendikten sonra daha fazla yumuşamaz."
       de: "Reis im Wasser aufkochen und bei schwacher Hitze 18 Minuten garen, bis er sehr weich und fast trocken ist; mit Zucker wird er später nicht mehr weicher."
-    - ingredientIds: [milk.pudding, sugar]
+    - id: 2
+      ingredientIds: [milk.pudding, sugar]
       en: "Add the milk and sugar, bring to a boil and simmer over medium-low heat for 10 min, scraping the bottom often."
       tr: "Sütü ve şekeri ekleyip kaynatın. Dibini sık sık sıyırarak orta-kısık ateşte 10 dakika pişirin."
       de: "Milch und Zucker zugeben, aufkochen und bei schwacher bis mittlerer Hitze 10 Minuten köcheln, dabei oft am Boden rühren."
-    - ingredientIds: [wheat_starch, milk.liaison, egg_yolk]
+    - id: 3
+      ingredientIds: [wheat_starch, milk.liaison, egg_yolk]
       en: "Whisk the starch, cold milk and yolk with a ladle of the hot milk. Stir into the pot and cook for 4 min, until the grains stay suspended."
       tr: "Nişastayı, soğuk sütü ve yumurta sarısını bir kepçe sıcak sütle çırpın. Tencereye ekleyip pirinçler dibe çökmeyene kadar 4 dakika karıştırarak pişirin."
       de: "Stärke, kalte Milch und Eigelb mit einer Kelle heißer Milch verquirlen. In den Topf rühren und 4 Minuten kochen, bis der Reis nicht mehr absinkt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the oven to 240 °C, top heat only. Fill clay bowls almost to the brim and stand them in a roasting pan with cold water halfway up."
       tr: "Fırını yalnızca üst ayarda 240 °C'ye ısıtın. Güveç kaplarını ağzına yakın doldurup derin tepsiye dizin, tepsiye kapların yarısına kadar soğuk su koyun."
       de: "Ofen auf 240 °C Oberhitze vorheizen. Tonschalen fast randvoll füllen, in eine Fettpfanne stellen und diese bis zur halben Höhe der Schalen mit kaltem Wasser füllen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake on the top rack for 15 min, until the skin is mottled dark brown."
       tr: "En üst rafta, yüzeyi yer yer koyu kahve olana kadar 15 dakika fırınlayın."
       de: "Auf der obersten Schiene 15 Minuten überbacken, bis die Haut dunkelbraun gefleckt ist."
-    - ingredientIds: [hazelnut]
+    - id: 6
+      ingredientIds: [hazelnut]
       en: "Let the bowls cool, refrigerate for 4 hours and serve with a little heap of hazelnuts."
       tr: "Kaplar ılıyınca buzdolabında 4 saat soğutun, ortalarına fındık koyarak servis edin."
       de: "Abkühlen lassen, 4 Stunden in den Kühlschrank stellen und mit einem Häufchen Haselnüssen servieren."
@@ -54,23 +60,28 @@
     - { amount: 20, unit: g, foodId: butter, preparationIds: [softened], group: pan }
     - { amount: 35, unit: g, foodId: powdered_sugar, group: pan }
   steps:
-    - ingredientIds: [milk, sugar, rice_flour, wheat_starch, vanilla_extract]
+    - id: 1
+      ingredientIds: [milk, sugar, rice_flour, wheat_starch, vanilla_extract]
       en: "Whisk the cold milk, sugar, rice flour and starch smooth. Stir over medium heat for 15 min, until very thick and elastic, then beat in the vanilla."
       tr: "Soğuk sütü, şekeri, pirinç ununu ve nişastayı çırpın. Orta ateşte karıştırarak iyice koyulaşıp sünene kadar 15 dakika pişirin, vanilyayı yedirin."
       de: "Kalte Milch, Zucker, Reismehl und Stärke glatt rühren. Bei mittlerer Hitze 15 Minuten rühren, bis die Masse sehr dick und zäh ist, dann die Vanille unterschlagen."
-    - ingredientIds: [butter, powdered_sugar]
+    - id: 2
+      ingredientIds: [butter, powdered_sugar]
       en: "Butter a flameproof 25 × 35 cm metal pan, sift the powdered sugar evenly over it and cover with a thin layer of the pudding."
       tr: "Ocağa dayanıklı 25 × 35 cm'lik metal tepsiyi yağlayın, pudra şekerini eşitçe eleyin ve üzerine ince bir kat muhallebi yayın."
       de: "Eine herdfeste Metallform (25 × 35 cm) buttern, gleichmäßig mit Puderzucker besieben und dünn mit Pudding bedecken."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Set the pan on a burner over medium heat and move it around for 10 min, until every part of the underside is dark caramel brown."
       tr: "Tepsiyi orta ateşteki ocağa koyun; tabanın her yeri koyu karamel rengi olana kadar gezdirerek 10 dakika yakın."
       de: "Die Form bei mittlerer Hitze auf den Herd stellen und 10 Minuten hin und her schieben, bis die Unterseite überall dunkel karamellisiert ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour in the rest of the pudding and level it. Stand the pan in shallow cold water for 15 min, which loosens the burnt layer."
       tr: "Kalan muhallebiyi döküp düzleyin. Yanık tabakanın kolay ayrılması için tepsiyi 15 dakika soğuk suya oturtun."
       de: "Restlichen Pudding einfüllen und glatt streichen. Die Form 15 Minuten in flaches kaltes Wasser stellen, so löst sich die Karamellschicht."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Chill for 5 hours. Cut into rectangles and scrape each up with a wide, wet spatula, curling it over so the brown side faces out."
       tr: "Buzdolabında 5 saat bekletin. Dikdörtgen kesin; ıslak, geniş bir spatulayla kazıyıp yanık yüzü dışta kalacak şekilde kıvırın."
       de: "5 Stunden kühlen. In Rechtecke schneiden, mit einem breiten, nassen Spachtel abheben und mit der braunen Seite nach außen einrollen."
@@ -90,23 +101,28 @@
     - { amount: 150, unit: ml, foodId: water, preparationIds: [cold], group: liaison }
     - { amount: 1, unit: tsp, foodId: ground_cinnamon, group: to_serve }
   steps:
-    - ingredientIds: [chicken_breast]
+    - id: 1
+      ingredientIds: [chicken_breast]
       en: "Poach the chicken in unsalted water over low heat for 25 min, until it is past 74 °C inside and pulls apart easily."
       tr: "Tavuğu tuzsuz suda kısık ateşte, iç sıcaklığı 74 °C'yi geçip kolayca liflenene kadar 25 dakika haşlayın."
       de: "Hähnchenbrust in ungesalzenem Wasser bei schwacher Hitze 25 Minuten garen, bis sie im Kern über 74 °C hat und leicht zerfasert."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Rub it into hair-fine threads. Soak them in ice-cold water for 30 min, changing it several times until no chicken smell remains, and squeeze dry."
       tr: "Eti ovarak saç teli inceliğinde liflere ayırın. Kokusu kalmayana kadar suyunu sık sık değiştirerek buz gibi suda 30 dakika bekletin, iyice sıkın."
       de: "Das Fleisch zu haarfeinen Fasern zerreiben. 30 Minuten eiskalt wässern, das Wasser mehrmals wechseln, bis nichts mehr nach Huhn riecht, und ausdrücken."
-    - ingredientIds: [milk, rice_flour, wheat_starch, water]
+    - id: 3
+      ingredientIds: [milk, rice_flour, wheat_starch, water]
       en: "Bring the milk to a simmer over medium heat. Mix the rice flour and starch with the water, whisk in and cook for 6 min, until thick."
       tr: "Sütü orta ateşte kaynama noktasına getirin. Pirinç ununu ve nişastayı suyla ezip çırparak ekleyin, koyulaşana kadar 6 dakika pişirin."
       de: "Milch bei mittlerer Hitze zum Sieden bringen. Reismehl und Stärke mit dem Wasser anrühren, einrühren und 6 Minuten dick kochen."
-    - ingredientIds: [sugar]
+    - id: 4
+      ingredientIds: [sugar]
       en: "Add the chicken and sugar. Beat with a wooden spoon over low heat for 20 min, until the threads vanish and the pudding stretches like gum."
       tr: "Tavuğu ve şekeri ekleyin. Kısık ateşte tahta kaşıkla döve döve, lifler kaybolup muhallebi sakız gibi uzayana kadar 20 dakika pişirin."
       de: "Fleisch und Zucker zugeben. Bei schwacher Hitze 20 Minuten mit dem Holzlöffel schlagen, bis die Fasern verschwinden und der Pudding sich lang ziehen lässt."
-    - ingredientIds: [ground_cinnamon]
+    - id: 5
+      ingredientIds: [ground_cinnamon]
       en: "Spread in a wet 20 × 30 cm dish and refrigerate for 6 hours. Cut into slabs, fold each over and dust with cinnamon."
       tr: "Islatılmış 20 × 30 cm'lik kaba yayıp buzdolabında 6 saat bekletin. Dilimleyin, her dilimi katlayıp tarçın serpin."
       de: "In eine kalt ausgespülte Form (20 × 30 cm) streichen und 6 Stunden kühlen. In breite Streifen schneiden, umklappen und mit Zimt bestäuben."
@@ -127,19 +143,23 @@
     - { amount: 20, unit: g, foodId: sliced_almond, preparationIds: [toasted], group: garnish }
     - { amount: 15, unit: g, foodId: pistachio, preparationIds: [ground], group: garnish }
   steps:
-    - ingredientIds: [milk.pudding, ground_almond]
+    - id: 1
+      ingredientIds: [milk.pudding, ground_almond]
       en: "Heat the milk and ground almonds until steaming. Cover, steep off the heat for 20 min, then blend until no grit is left."
       tr: "Sütü toz bademle buharı tütene kadar ısıtın. Ocaktan alıp kapağı kapalı 20 dakika demlendirin, sonra pütürü kalmayana kadar blenderden geçirin."
       de: "Milch mit den gemahlenen Mandeln erhitzen, bis sie dampft. Zugedeckt neben dem Herd 20 Minuten ziehen lassen, dann ganz fein pürieren."
-    - ingredientIds: [rice_flour, egg_yolk, milk.liaison, sugar]
+    - id: 2
+      ingredientIds: [rice_flour, egg_yolk, milk.liaison, sugar]
       en: "Beat the rice flour and yolks with the cold milk, and whisk this into the almond milk along with the sugar."
       tr: "Pirinç ununu ve yumurta sarılarını soğuk sütle çırpın, şekerle birlikte bademli süte karıştırın."
       de: "Reismehl und Eigelbe mit der kalten Milch verquirlen und samt Zucker in die Mandelmilch rühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Stir over medium-low heat for 12 min, until it bubbles lazily and coats the spoon. Keşkül should be softer than a sliceable pudding."
       tr: "Orta-kısık ateşte karıştırarak, ağır ağır fokurdayıp kaşığı kaplayana kadar 12 dakika pişirin. Keşkül muhallebiden daha akışkan olmalı."
       de: "Bei schwacher bis mittlerer Hitze 12 Minuten rühren, bis die Creme träge blubbert und den Löffel überzieht. Keşkül soll weich bleiben, nicht schnittfest."
-    - ingredientIds: [sliced_almond, pistachio]
+    - id: 4
+      ingredientIds: [sliced_almond, pistachio]
       en: "Ladle into bowls, let cool and chill for 3 hours. Decorate with almonds and pistachios at the last moment so they stay crunchy."
       tr: "Kâselere paylaştırın, ılıyınca buzdolabında 3 saat soğutun. Çıtır kalmaları için bademi ve fıstığı servisten hemen önce serpin."
       de: "In Schälchen füllen, abkühlen lassen und 3 Stunden kalt stellen. Erst kurz vor dem Servieren mit Mandeln und Pistazien bestreuen, damit sie knackig bleiben."
@@ -159,23 +179,28 @@
     - { amount: 1000, unit: ml, foodId: milk, preparationIds: [cold] }
     - { amount: 15, unit: g, foodId: pistachio, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [mastic, sugar]
+    - id: 1
+      ingredientIds: [mastic, sugar]
       en: "Freeze the mastic for 10 min so it turns brittle. Pound it to dust with a little of the sugar, then mix with the rest."
       tr: "Damla sakızını kırılganlaşması için 10 dakika dondurucuda tutun. Biraz şekerle havanda toz haline getirip kalan şekere karıştırın."
       de: "Mastix 10 Minuten ins Gefrierfach legen, damit er spröde wird. Mit etwas Zucker zu Pulver mörsern und unter den übrigen Zucker mischen."
-    - ingredientIds: [butter, flour]
+    - id: 2
+      ingredientIds: [butter, flour]
       en: "Melt the butter over low heat and cook the flour in it for 2 min, only until it loses its raw smell; it must stay white."
       tr: "Tereyağını kısık ateşte eritin, unu yalnızca çiğ kokusu gidene kadar 2 dakika kavurun; rengi dönmemeli."
       de: "Butter bei schwacher Hitze zerlassen und das Mehl darin 2 Minuten anschwitzen, bis es nicht mehr roh riecht; es muss weiß bleiben."
-    - ingredientIds: [cornstarch, milk]
+    - id: 3
+      ingredientIds: [cornstarch, milk]
       en: "Dissolve the cornstarch in the milk and whisk it in gradually. Add the mastic sugar and stir over medium heat for 10 min, until it boils and thickens."
       tr: "Nişastayı sütte eritip azar azar, çırparak ekleyin. Sakızlı şekeri katın, orta ateşte kaynayıp koyulaşana kadar 10 dakika karıştırın."
       de: "Stärke in der Milch lösen und nach und nach einrühren. Mastixzucker zugeben und bei mittlerer Hitze 10 Minuten rühren, bis die Masse kocht und andickt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Take off the heat and beat with a mixer for 5 min, until glossy and slightly stretchy."
       tr: "Ocaktan alın; parlayıp hafifçe sünene kadar mikserle 5 dakika çırpın."
       de: "Vom Herd nehmen und mit dem Handmixer 5 Minuten schlagen, bis der Pudding glänzt und leicht zieht."
-    - ingredientIds: [pistachio]
+    - id: 5
+      ingredientIds: [pistachio]
       en: "Divide among glasses, refrigerate for 4 hours and finish with the pistachios."
       tr: "Kuplara paylaştırın, buzdolabında 4 saat bekletip fıstıkla süsleyin."
       de: "Auf Gläser verteilen, 4 Stunden kühlen und mit den Pistazien garnieren."
@@ -195,23 +220,28 @@
     - { amount: 80, unit: g, foodId: pomegranate_seed }
     - { amount: 25, unit: g, foodId: pistachio, preparationIds: [ground] }
   steps:
-    - ingredientIds: [milk, sugar, rose_water]
+    - id: 1
+      ingredientIds: [milk, sugar, rose_water]
       en: "Warm the milk and sugar over medium heat until dissolved and add the rose water. Let it drop to about 55 °C; hotter milk turns the sheets to mush."
       tr: "Sütü orta ateşte şeker eriyene kadar ısıtıp gül suyunu ekleyin. Yaklaşık 55 °C'ye ılıtın; daha sıcak süt yaprakları hamurlaştırır."
       de: "Milch bei mittlerer Hitze erwärmen, den Zucker darin lösen und Rosenwasser zugeben. Auf etwa 55 °C abkühlen lassen; heißere Milch macht die Blätter breiig."
-    - ingredientIds: [gullac_sheet]
+    - id: 2
+      ingredientIds: [gullac_sheet]
       en: "Break the sheets to fit a 25 × 35 cm dish. Lay in half of them, shiny side up, ladling milk over each until it goes limp and wrinkles."
       tr: "Yaprakları 25 × 35 cm'lik kaba göre kırın. Yarısını parlak yüzü üste gelecek şekilde dizin; her birini yumuşayıp buruşana kadar kepçeyle ıslatın."
       de: "Die Blätter passend für eine Form (25 × 35 cm) brechen. Die Hälfte mit der glänzenden Seite nach oben einlegen und jedes mit Milch begießen, bis es weich wird und Falten wirft."
-    - ingredientIds: [walnut]
+    - id: 3
+      ingredientIds: [walnut]
       en: "Scatter the walnuts over, continue with the other sheets and pour on all the milk that is left. Do not press the layers."
       tr: "Cevizi serpin, kalan yapraklarla devam edin ve artan sütün tamamını üzerine dökün. Katları bastırmayın."
       de: "Walnüsse aufstreuen, mit den übrigen Blättern fortfahren und die restliche Milch angießen. Die Schichten nicht andrücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and refrigerate for 3 hours, until the leaves are swollen and only a little milk pools at the edges."
       tr: "Üstünü kapatıp yapraklar kabarana ve kenarlarda çok az süt kalana kadar buzdolabında 3 saat bekletin."
       de: "Zugedeckt 3 Stunden kühlen, bis die Blätter aufgequollen sind und nur am Rand etwas Milch steht."
-    - ingredientIds: [pomegranate_seed, pistachio]
+    - id: 5
+      ingredientIds: [pomegranate_seed, pistachio]
       en: "Cut into squares. Add the pomegranate and pistachios only when serving, as they stain the white surface."
       tr: "Kare kare kesin. Beyaz yüzeyi boyamamaları için narı ve fıstığı servis anında ekleyin."
       de: "In Quadrate schneiden. Granatapfelkerne und Pistazien erst beim Servieren aufstreuen, da sie abfärben."
@@ -238,27 +268,33 @@
     - { amount: 120, unit: g, foodId: pomegranate_seed }
     - { amount: 2, unit: tsp, foodId: ground_cinnamon }
   steps:
-    - ingredientIds: [wheat_berry, dried_chickpea, dried_white_bean]
+    - id: 1
+      ingredientIds: [wheat_berry, dried_chickpea, dried_white_bean]
       en: "Soak the wheat, chickpeas and beans in separate bowls of cold water for 12 hours, then drain."
       tr: "Buğdayı, nohudu ve fasulyeyi ayrı kaplarda soğuk suda 12 saat ıslatıp süzün."
       de: "Weizen, Kichererbsen und Bohnen getrennt 12 Stunden in kaltem Wasser einweichen und abgießen."
-    - ingredientIds: [water, short_grain_rice, salt]
+    - id: 2
+      ingredientIds: [water, short_grain_rice, salt]
       en: "Bring the wheat, water, rice and salt to a boil in a very large pot. Simmer over low heat for 80 min, skimming, until the grains burst and the liquid is silky."
       tr: "Buğdayı çok büyük bir tencerede su, pirinç ve tuzla kaynatın. Köpüğünü alarak kısık ateşte 80 dakika pişirin; taneler patlayıp özünü salmalı."
       de: "Weizen in einem sehr großen Topf mit Wasser, Reis und Salz aufkochen. Bei schwacher Hitze 80 Minuten köcheln und abschäumen, bis die Körner platzen und der Sud sämig ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Meanwhile, boil the chickpeas and beans hard in separate pots for 10 min, then simmer for 60 min, until tender. Drain and slip off loose skins."
       tr: "Bu arada nohudu ve fasulyeyi ayrı tencerelerde 10 dakika fokur fokur kaynatın, sonra kısık ateşte yumuşayana kadar 60 dakika haşlayın. Süzüp kabuklarını ayıklayın."
       de: "Inzwischen Kichererbsen und Bohnen getrennt 10 Minuten sprudelnd kochen, dann 60 Minuten weich köcheln. Abgießen und lose Häutchen entfernen."
-    - ingredientIds: [dried_apricot, raisin, orange_zest]
+    - id: 4
+      ingredientIds: [dried_apricot, raisin, orange_zest]
       en: "Add the pulses, apricots, raisins and zest to the wheat and cook for 15 min, stirring often, until the fruit is plump."
       tr: "Bakliyatı, kayısıyı, üzümü ve portakal kabuğunu buğdaya ekleyin. Sık sık karıştırarak meyveler şişene kadar 15 dakika pişirin."
       de: "Hülsenfrüchte, Aprikosen, Rosinen und Orangenschale zum Weizen geben und 15 Minuten unter häufigem Rühren kochen, bis die Früchte prall sind."
-    - ingredientIds: [sugar]
+    - id: 5
+      ingredientIds: [sugar]
       en: "Only now stir in the sugar. Simmer for 15 min, to the consistency of a thick soup; it sets a good deal as it cools."
       tr: "Şekeri en son ekleyin. Koyu çorba kıvamına gelene kadar 15 dakika kaynatın; soğudukça epey katılaşır."
       de: "Erst jetzt den Zucker einrühren. 15 Minuten köcheln, bis die Masse einer dicken Suppe gleicht; beim Abkühlen zieht sie stark an."
-    - ingredientIds: [dried_fig, walnut, pomegranate_seed, ground_cinnamon]
+    - id: 6
+      ingredientIds: [dried_fig, walnut, pomegranate_seed, ground_cinnamon]
       en: "Cool in bowls for 2 hours. Top with the walnuts, pomegranate, cinnamon and figs, which would darken the pudding if cooked in it."
       tr: "Kâselerde 2 saat soğutun. Cevizle, narla, tarçınla ve pişerse aşureyi karartacağı için sona bırakılan incirle süsleyin."
       de: "In Schalen 2 Stunden abkühlen lassen. Mit Walnüssen, Granatapfel, Zimt und den Feigen garnieren, die mitgekocht alles dunkel färben würden."
@@ -281,23 +317,28 @@
     - { amount: 20, unit: g, foodId: dried_currant, preparationIds: [soaked], group: garnish }
     - { amount: 40, unit: g, foodId: pomegranate_seed, group: garnish }
   steps:
-    - ingredientIds: [saffron, rose_water]
+    - id: 1
+      ingredientIds: [saffron, rose_water]
       en: "Crush the saffron and steep it in the rose water for 30 min, until the liquid is deep orange."
       tr: "Safranı ezin, gül suyunda koyu turuncu rengini verene kadar 30 dakika bekletin."
       de: "Safran zerreiben und 30 Minuten im Rosenwasser ziehen lassen, bis es tieforange ist."
-    - ingredientIds: [baldo_rice, water.pudding]
+    - id: 2
+      ingredientIds: [baldo_rice, water.pudding]
       en: "Wash the rice until the water runs clear, or the zerde will be cloudy. Bring to a boil in the measured water and simmer on low for 20 min, until soft."
       tr: "Zerde bulanık olmasın diye pirinci suyu berrak akana kadar yıkayın. Ölçülü suyla kaynatın, ardından kısık ateşte yumuşayana kadar 20 dakika pişirin."
       de: "Reis waschen, bis das Wasser klar bleibt, sonst wird Zerde trüb. Im abgemessenen Wasser aufkochen und bei schwacher Hitze 20 Minuten weich köcheln."
-    - ingredientIds: [sugar]
+    - id: 3
+      ingredientIds: [sugar]
       en: "Add the sugar and the saffron infusion and cook for 5 min, until the grains are stained yellow."
       tr: "Şekeri ve safranlı gül suyunu ekleyin, taneler sararana kadar 5 dakika kaynatın."
       de: "Zucker und Safranauszug zugeben und 5 Minuten kochen, bis die Körner gelb gefärbt sind."
-    - ingredientIds: [wheat_starch, water.liaison]
+    - id: 4
+      ingredientIds: [wheat_starch, water.liaison]
       en: "Mix the starch with the cold water, trickle it in while stirring and simmer for 4 min, until translucent and lightly jellied."
       tr: "Nişastayı soğuk suda ezip karıştırarak yavaşça ekleyin. Saydamlaşıp hafif pelte kıvamı alana kadar 4 dakika pişirin."
       de: "Stärke mit dem kalten Wasser anrühren, unter Rühren einlaufen lassen und 4 Minuten köcheln, bis die Masse klar und leicht geliert ist."
-    - ingredientIds: [pine_nut, dried_currant, pomegranate_seed]
+    - id: 5
+      ingredientIds: [pine_nut, dried_currant, pomegranate_seed]
       en: "Pour into glass bowls and chill for 2 hours. Scatter with the pine nuts, currants and pomegranate."
       tr: "Cam kâselere döküp buzdolabında 2 saat soğutun. Dolmalık fıstık, kuş üzümü ve narla süsleyin."
       de: "In Glasschalen füllen und 2 Stunden kühlen. Mit Pinienkernen, Korinthen und Granatapfelkernen bestreuen."
@@ -321,23 +362,28 @@
     - { amount: 50, unit: g, foodId: ladyfinger, preparationIds: [broken] }
     - { amount: 15, unit: g, foodId: pistachio, preparationIds: [ground] }
   steps:
-    - ingredientIds: [sugar, cocoa_powder, flour, cornstarch, milk, egg_yolk]
+    - id: 1
+      ingredientIds: [sugar, cocoa_powder, flour, cornstarch, milk, egg_yolk]
       en: "Mix the sugar, cocoa, flour and cornstarch dry in a saucepan to break up lumps, then whisk in the milk and yolk."
       tr: "Şekeri, kakaoyu, unu ve nişastayı topakları dağılsın diye tencerede kuru olarak karıştırın. Sütü ve yumurta sarısını çırparak ekleyin."
       de: "Zucker, Kakao, Mehl und Stärke trocken im Topf mischen, damit nichts klumpt, dann Milch und Eigelb einrühren."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Whisk over medium heat for 12 min, until large bubbles break the surface and the floury taste is gone."
       tr: "Orta ateşte, yüzeyde iri kabarcıklar patlayıp un tadı kaybolana kadar 12 dakika çırparak pişirin."
       de: "Bei mittlerer Hitze 12 Minuten rühren, bis große Blasen aufsteigen und nichts mehr mehlig schmeckt."
-    - ingredientIds: [dark_chocolate, butter, water]
+    - id: 3
+      ingredientIds: [dark_chocolate, butter, water]
       en: "Off the heat, melt in the chocolate and butter. Beat in the ice water, which keeps the pudding shiny and stops it from cracking."
       tr: "Ocaktan alıp çikolatayı ve tereyağını içinde eritin. Buzlu suyu çırparak ekleyin; böylece parlak olur ve çatlamaz."
       de: "Vom Herd nehmen, Schokolade und Butter darin schmelzen. Das Eiswasser unterschlagen, so glänzt der Pudding und reißt nicht."
-    - ingredientIds: [ladyfinger]
+    - id: 4
+      ingredientIds: [ladyfinger]
       en: "Put a few ladyfinger pieces in each bowl, anchor them with a spoonful of pudding, then fill up."
       tr: "Kâselerin dibine birkaç parça kedidili koyun. Yüzmemeleri için önce birer kaşık supangle ekleyin, sonra kâseleri doldurun."
       de: "In jede Schale ein paar Biskuitstücke legen, mit einem Löffel Pudding beschweren und dann auffüllen."
-    - ingredientIds: [pistachio]
+    - id: 5
+      ingredientIds: [pistachio]
       en: "Refrigerate for 3 hours and serve with a pinch of pistachio in the center."
       tr: "Buzdolabında 3 saat soğutun, ortasına bir tutam fıstık koyarak servis edin."
       de: "3 Stunden kalt stellen und mit etwas Pistazie in der Mitte servieren."
@@ -355,19 +401,23 @@
     - { amount: 60, unit: g, foodId: tahini }
     - { amount: 60, unit: g, foodId: walnut, preparationIds: [roughly_chopped] }
   steps:
-    - ingredientIds: [pumpkin, sugar]
+    - id: 1
+      ingredientIds: [pumpkin, sugar]
       en: "Cut the pumpkin into slabs 3 cm thick and layer with the sugar in a wide ovenproof pot. Cover and leave for 8 hours, until it sits in its own juice."
       tr: "Kabağı 3 cm kalınlığında dilimleyip şekerle birlikte fırına girebilen yayvan tencereye dizin. Kapatıp suyunu salana kadar 8 saat bekletin."
       de: "Kürbis in 3 cm dicke Stücke schneiden und mit dem Zucker in einen weiten ofenfesten Topf schichten. Zugedeckt 8 Stunden Saft ziehen lassen."
-    - ingredientIds: [whole_clove]
+    - id: 2
+      ingredientIds: [whole_clove]
       en: "Add the cloves but no water. Bring to a boil, cover and cook over low heat for 35 min without stirring, until a knife meets no resistance."
       tr: "Su katmadan karanfilleri ekleyin. Kaynayınca kapağını kapatın; karıştırmadan, bıçak rahatça batana kadar kısık ateşte 35 dakika pişirin."
       de: "Nelken, aber kein Wasser zugeben. Aufkochen und zugedeckt bei schwacher Hitze ohne Rühren 35 Minuten garen, bis ein Messer leicht hineingleitet."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 190 °C. Bake uncovered for 25 min, basting twice, until the pieces look glassy and the edges caramelize."
       tr: "Fırını 190 °C'ye ısıtın. İki kez şerbetinden gezdirerek, dilimler cam gibi olup kenarları kızarana kadar kapaksız 25 dakika fırınlayın."
       de: "Ofen auf 190 °C vorheizen. Offen 25 Minuten backen und zweimal beschöpfen, bis die Stücke glasig sind und an den Kanten karamellisieren."
-    - ingredientIds: [tahini, walnut]
+    - id: 4
+      ingredientIds: [tahini, walnut]
       en: "Cool in the syrup for 2 hours so the pieces firm up. Lift onto plates, pour tahini over them and add the walnuts."
       tr: "Dilimlerin toparlanması için şerbetinde 2 saat soğutun. Tabaklara alın, tahin gezdirip ceviz serpin."
       de: "Im Sirup 2 Stunden abkühlen und fest werden lassen. Auf Teller heben, mit Tahin übergießen und mit Walnüssen bestreuen."
@@ -388,23 +438,28 @@
     - { amount: 1, unit: piece, foodId: cinnamon_stick }
     - { amount: 120, unit: g, foodId: kaymak }
   steps:
-    - ingredientIds: [quince, lemon_juice]
+    - id: 1
+      ingredientIds: [quince, lemon_juice]
       en: "Peel, halve and core the quinces and rub with the lemon juice. Keep the peel and seeds: they help the syrup turn red and set."
       tr: "Ayvaları soyup ikiye bölün, ortalarını oyun ve limon suyuyla ovun. Kabukları ve çekirdekleri saklayın; şerbete renk ve kıvam verirler."
       de: "Quitten schälen, halbieren, entkernen und mit Zitronensaft einreiben. Schalen und Kerne aufheben: Sie färben den Sirup und lassen ihn gelieren."
-    - ingredientIds: [apple, sugar, water, whole_clove, cinnamon_stick]
+    - id: 2
+      ingredientIds: [apple, sugar, water, whole_clove, cinnamon_stick]
       en: "Bed the halves on the peel and whole seeds in a wide pot. Fill with apple, cover with the sugar and add the water, cloves and cinnamon at the side."
       tr: "Kabukları ve kırılmamış çekirdekleri geniş tencereye yayıp ayvaları oturtun. Oyuklara elmayı doldurun, şekeri serpin; kenardan suyu, karanfili ve tarçını ekleyin."
       de: "Die Hälften in einem weiten Topf auf Schalen und ganze Kerne setzen. Mit Apfel füllen, mit Zucker bedecken und seitlich Wasser, Nelken und Zimt zugeben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bring to a boil, cover tightly and cook on the lowest heat for 2 hours, basting occasionally, until tender and rosy red."
       tr: "Kaynayınca kapağını sıkıca kapatın. Arada şerbet gezdirerek en kısık ateşte, yumuşayıp kızarana kadar 2 saat pişirin."
       de: "Aufkochen, fest zudecken und bei kleinster Hitze 2 Stunden garen, gelegentlich beschöpfen, bis die Quitten weich und rosarot sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lift the fruit into a dish. Strain the syrup, boil it over medium heat for 5 min, until a drop gels on a cold plate, and spoon it over."
       tr: "Ayvaları servis kabına alın. Şerbeti süzün, soğuk tabakta damlası donana kadar orta ateşte 5 dakika kaynatıp üzerlerine dökün."
       de: "Früchte in eine Schale heben. Sirup abseihen, bei mittlerer Hitze 5 Minuten kochen, bis ein Tropfen auf kaltem Teller geliert, und darüberlöffeln."
-    - ingredientIds: [kaymak]
+    - id: 5
+      ingredientIds: [kaymak]
       en: "Leave to cool for 2 hours and serve each half with its jelly and a curl of kaymak."
       tr: "2 saat soğumaya bırakın; her yarımı jölesi ve bir parça kaymakla servis edin."
       de: "2 Stunden erkalten lassen und jede Hälfte mit ihrem Gelee und einer Nocke Kaymak servieren."
@@ -425,23 +480,28 @@
     - { amount: 2, unit: tsp, foodId: lemon_juice }
     - { amount: 80, unit: g, foodId: kaymak }
   steps:
-    - ingredientIds: [dried_fig, water]
+    - id: 1
+      ingredientIds: [dried_fig, water]
       en: "Rinse the figs and soak them in the hot water for 30 min, until pliable. Lift them out and save the liquid."
       tr: "İncirleri yıkayıp sıcak suda yumuşayana kadar 30 dakika bekletin. Çıkarın, suyunu saklayın."
       de: "Feigen abspülen und im heißen Wasser 30 Minuten weich werden lassen. Herausnehmen, das Wasser aufheben."
-    - ingredientIds: [walnut, ground_cinnamon]
+    - id: 2
+      ingredientIds: [walnut, ground_cinnamon]
       en: "Snip off the stems and open a pocket in each fig with your thumb. Toss the walnuts with the cinnamon and pack them in until the figs are round."
       tr: "Saplarını kesin, başparmağınızla içlerini kese gibi açın. Cevizi tarçınla karıştırıp incirler tombullaşana kadar doldurun."
       de: "Stiele abschneiden und jede Feige mit dem Daumen zu einer Tasche weiten. Walnüsse mit Zimt mischen und die Früchte prall damit füllen."
-    - ingredientIds: [sugar, butter]
+    - id: 3
+      ingredientIds: [sugar, butter]
       en: "Stand them snugly in a 22 cm pan, add the soaking liquid, sugar and butter and simmer covered over low heat for 20 min, until the skins are tender."
       tr: "İncirleri 22 cm'lik tencereye sıkıca dizin; ıslatma suyunu, şekeri ve tereyağını ekleyin. Kapağı kapalı, kısık ateşte kabukları yumuşayana kadar 20 dakika pişirin."
       de: "Dicht in einen Topf (22 cm) setzen, Einweichwasser, Zucker und Butter zugeben und zugedeckt bei schwacher Hitze 20 Minuten köcheln, bis die Haut zart ist."
-    - ingredientIds: [lemon_juice]
+    - id: 4
+      ingredientIds: [lemon_juice]
       en: "Uncover, add the lemon juice and baste over medium heat for 6 min, until the syrup glazes the fruit."
       tr: "Kapağı açıp limon suyunu ekleyin. Orta ateşte, şerbet incirleri parlatana kadar kaşıkla gezdirerek 6 dakika pişirin."
       de: "Deckel abnehmen, Zitronensaft zugeben und bei mittlerer Hitze 6 Minuten beschöpfen, bis der Sirup die Früchte glasiert."
-    - ingredientIds: [kaymak]
+    - id: 5
+      ingredientIds: [kaymak]
       en: "Let stand for 1 hour and serve at room temperature with the kaymak alongside."
       tr: "1 saat dinlendirin; oda sıcaklığında, yanında kaymakla servis edin."
       de: "1 Stunde stehen lassen und zimmerwarm mit dem Kaymak servieren."
@@ -460,23 +520,28 @@
     - { amount: 160, unit: g, foodId: kaymak, preparationIds: [cold] }
     - { amount: 35, unit: g, foodId: pistachio, preparationIds: [finely_ground] }
   steps:
-    - ingredientIds: [dried_apricot, water]
+    - id: 1
+      ingredientIds: [dried_apricot, water]
       en: "Cover the apricots with the water and let them plump for 4 hours."
       tr: "Kayısıların üzerine suyu dökün, şişmeleri için 4 saat bekletin."
       de: "Aprikosen mit dem Wasser bedecken und 4 Stunden quellen lassen."
-    - ingredientIds: [sugar, lemon_juice]
+    - id: 2
+      ingredientIds: [sugar, lemon_juice]
       en: "Bring the soaking water to a boil with the sugar. Add the fruit and lemon juice and poach over low heat for 15 min, until soft but whole."
       tr: "Islatma suyunu şekerle kaynatın. Kayısıları ve limon suyunu ekleyip kısık ateşte, dağılmadan yumuşayana kadar 15 dakika pişirin."
       de: "Einweichwasser mit dem Zucker aufkochen. Früchte und Zitronensaft zugeben und bei schwacher Hitze 15 Minuten pochieren, bis sie weich, aber noch ganz sind."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Chill in the syrup for 1 hour; any warmth would melt the filling."
       tr: "Şerbetinin içinde 1 saat soğutun; ılık kalırlarsa kaymak erir."
       de: "Im Sirup 1 Stunde kalt stellen; in warmen Früchten würde die Füllung schmelzen."
-    - ingredientIds: [kaymak]
+    - id: 4
+      ingredientIds: [kaymak]
       en: "Open each apricot at the slit where the pit came out and spoon in enough kaymak to show."
       tr: "Kayısıları çekirdeğin çıkarıldığı yerden açın, dışarıdan görünecek kadar kaymak doldurun."
       de: "Jede Aprikose am Schlitz vom Entsteinen öffnen und so viel Kaymak hineingeben, dass er herausschaut."
-    - ingredientIds: [pistachio]
+    - id: 5
+      ingredientIds: [pistachio]
       en: "Dip the creamy edges in the pistachios, arrange on a platter and spoon a little syrup around."
       tr: "Kaymaklı kenarlarını fıstığa batırın, servis tabağına dizip çevresine biraz şerbet gezdirin."
       de: "Die Cremeseite in die Pistazien tupfen, auf einer Platte anrichten und mit etwas Sirup umgießen."
@@ -493,23 +558,28 @@
     - { amount: 600, unit: ml, foodId: milk }
     - { amount: 40, unit: g, foodId: walnut, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [dried_fig, water]
+    - id: 1
+      ingredientIds: [dried_fig, water]
       en: "Soften the figs in the water for 20 min. Use sun-dried ones, as heat-treated soft figs will not set milk. Drain, stem and dice finely."
       tr: "İncirleri suda 20 dakika yumuşatın. Güneşte kurutulmuş incir kullanın; ısıl işlem görmüş olanlar sütü tutmaz. Süzün, saplarını alıp ince doğrayın."
       de: "Feigen 20 Minuten im Wasser einweichen. Sonnengetrocknete nehmen, mit erhitzten Softfeigen stockt die Milch nicht. Abgießen, entstielen und fein würfeln."
-    - ingredientIds: [milk]
+    - id: 2
+      ingredientIds: [milk]
       en: "Use pasteurized milk and warm it over medium-low heat to 55 °C; boiling-hot milk would destroy the enzyme in the figs."
       tr: "Pastörize süt kullanın ve orta-kısık ateşte 55 °C'ye ısıtın; kaynar süt incirin mayasını öldürür."
       de: "Pasteurisierte Milch verwenden und bei schwacher bis mittlerer Hitze auf 55 °C erwärmen; kochend heiße Milch würde das Enzym der Feigen zerstören."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Blend the figs to a paste with a ladle of the milk, then stir in the rest and pour straight into small bowls."
       tr: "İncirleri bir kepçe sütle püre yapın, kalan sütü ekleyip karıştırın ve bekletmeden küçük kâselere dökün."
       de: "Feigen mit einer Kelle Milch zu Mus pürieren, die übrige Milch einrühren und sofort in Schälchen gießen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover with a tray, wrap in a thick towel and let them sleep undisturbed for 2 hours, until softly set like yogurt."
       tr: "Üzerlerine tepsi kapatıp kalın bir havluya sarın. Yoğurt gibi hafifçe tutana kadar kıpırdatmadan 2 saat uyutun."
       de: "Mit einem Tablett abdecken, in ein dickes Handtuch packen und 2 Stunden ungestört ruhen lassen, bis die Milch wie Joghurt stockt."
-    - ingredientIds: [walnut]
+    - id: 5
+      ingredientIds: [walnut]
       en: "Move to the fridge for 5 hours to firm up, and serve sprinkled with walnuts."
       tr: "Kıvam alması için 5 saat buzdolabında bekletin, ceviz serperek servis edin."
       de: "Im Kühlschrank 5 Stunden nachfestigen lassen und mit Walnüssen bestreut servieren."
@@ -529,23 +599,28 @@
     - { amount: 30, unit: g, foodId: pine_nut }
     - { amount: 0.5, unit: tsp, foodId: ground_cinnamon }
   steps:
-    - ingredientIds: [milk, water, sugar]
+    - id: 1
+      ingredientIds: [milk, water, sugar]
       en: "Heat the milk, water and sugar just until the sugar dissolves, and keep hot without boiling."
       tr: "Sütü, suyu ve şekeri yalnızca şeker eriyene kadar ısıtın, kaynatmadan sıcak tutun."
       de: "Milch, Wasser und Zucker nur erhitzen, bis der Zucker gelöst ist, und heiß halten, ohne zu kochen."
-    - ingredientIds: [butter, semolina, pine_nut]
+    - id: 2
+      ingredientIds: [butter, semolina, pine_nut]
       en: "Melt the butter in a wide pot. Toast the semolina and pine nuts over medium-low heat for 18 min, stirring all the time, until both are light brown."
       tr: "Tereyağını geniş tencerede eritin. İrmiği ve fıstığı orta-kısık ateşte, durmadan karıştırarak ikisi de açık kahve olana kadar 18 dakika kavurun."
       de: "Butter in einem weiten Topf zerlassen. Grieß und Pinienkerne bei schwacher bis mittlerer Hitze 18 Minuten unter ständigem Rühren hellbraun rösten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour in the sweet milk at arm's length, as it spits. Stir over low heat for 4 min, until absorbed."
       tr: "Sütlü şerbeti, sıçrayacağı için uzaktan dökün. Kısık ateşte çekene kadar 4 dakika karıştırın."
       de: "Die süße Milch mit Abstand angießen, es spritzt. Bei schwacher Hitze 4 Minuten rühren, bis sie aufgesogen ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Take off the heat, lay a paper towel under the lid and let the halva steam for 20 min."
       tr: "Ocaktan alın, kapağın altına kâğıt havlu koyup helvayı 20 dakika demlendirin."
       de: "Vom Herd nehmen, Küchenpapier unter den Deckel klemmen und die Helva 20 Minuten nachquellen lassen."
-    - ingredientIds: [ground_cinnamon]
+    - id: 5
+      ingredientIds: [ground_cinnamon]
       en: "Fluff into separate grains, mold lightly in a small bowl and turn out. Serve warm with cinnamon."
       tr: "Karıştırarak tane tane açın, küçük bir kâseye hafifçe bastırıp ters çevirin. Tarçınla ılık servis edin."
       de: "Körnig auflockern, leicht in ein Schälchen drücken und stürzen. Warm mit Zimt servieren."
@@ -565,23 +640,28 @@
     - { amount: 220, unit: g, foodId: flour, preparationIds: [sifted] }
     - { amount: 30, unit: g, foodId: walnut, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [sugar, water, milk]
+    - id: 1
+      ingredientIds: [sugar, water, milk]
       en: "Stir the sugar into the hot water until clear, add the milk and set the jug by the stove."
       tr: "Şekeri sıcak suda tamamen eritin, sütü ekleyip ocağın yanında hazır tutun."
       de: "Zucker im heißen Wasser vollständig auflösen, Milch zugießen und neben dem Herd bereitstellen."
-    - ingredientIds: [butter, neutral_oil, flour]
+    - id: 2
+      ingredientIds: [butter, neutral_oil, flour]
       en: "Melt the butter with the oil in a heavy pot. Add the flour and stir over low heat for 30 min, crushing lumps, until it loosens and is hazelnut brown."
       tr: "Tereyağını sıvı yağla kalın tabanlı tencerede eritin. Unu ekleyin; topakları ezerek kısık ateşte, gevşeyip fındık rengi alana kadar 30 dakika kavurun."
       de: "Butter mit Öl in einem schweren Topf zerlassen. Mehl darin bei schwacher Hitze 30 Minuten rühren und Klümpchen zerdrücken, bis die Masse weich und haselnussbraun ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pull the pot off the heat and whisk in the liquid in three additions, keeping clear of the burst of steam."
       tr: "Tencereyi ateşten çekin. Yükselen buhardan sakınarak şerbeti üç seferde, hızla çırparak ekleyin."
       de: "Topf vom Herd ziehen und die Flüssigkeit in drei Portionen kräftig einrühren; Vorsicht vor dem heißen Dampf."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Return to low heat and work the paste for 4 min, until it rolls off the sides in one mass. Cover and rest for 15 min."
       tr: "Yeniden kısık ateşe alın, helva kenarlardan ayrılıp toplanana kadar 4 dakika çevirin. Kapağını kapatıp 15 dakika dinlendirin."
       de: "Bei schwacher Hitze 4 Minuten weiterrühren, bis sich die Masse als Kloß vom Topf löst. Zugedeckt 15 Minuten ruhen lassen."
-    - ingredientIds: [walnut]
+    - id: 5
+      ingredientIds: [walnut]
       en: "Press spoonfuls against the side of the pot to form smooth ovals, slide them onto a plate and top with walnuts."
       tr: "Helvayı kaşıkla tencerenin kenarına bastırarak şekillendirin, tabağa kaydırıp üzerlerine ceviz serpin."
       de: "Mit einem Löffel an der Topfwand glatte Nocken formen, auf einen Teller gleiten lassen und mit Walnüssen bestreuen."
@@ -600,23 +680,28 @@
     - { amount: 90, unit: g, foodId: semolina }
     - { amount: 220, unit: g, foodId: sugar }
   steps:
-    - ingredientIds: [kunefe_cheese, butter]
+    - id: 1
+      ingredientIds: [kunefe_cheese, butter]
       en: "Stir the cheese and butter in a heavy pot over low heat for 8 min, until melted and runny. Some whey will separate; keep it in the pot."
       tr: "Peyniri tereyağıyla kalın tabanlı tencerede, kısık ateşte eriyip akışkanlaşana kadar 8 dakika karıştırın. Saldığı suyu dökmeyin."
       de: "Käse und Butter in einem schweren Topf bei schwacher Hitze 8 Minuten rühren, bis alles geschmolzen ist. Austretende Molke im Topf lassen."
-    - ingredientIds: [egg_yolk, milk]
+    - id: 2
+      ingredientIds: [egg_yolk, milk]
       en: "Beat the yolks with the milk and add in a thin stream, stirring fast so they color the cheese without scrambling."
       tr: "Yumurta sarılarını sütle çırpın. Pişip kesilmemeleri için hızla karıştırarak incecik akıtın."
       de: "Eigelbe mit der Milch verquirlen und in dünnem Strahl zügig einrühren, damit sie den Käse färben, ohne zu gerinnen."
-    - ingredientIds: [semolina]
+    - id: 3
+      ingredientIds: [semolina]
       en: "Rain in the semolina and keep stirring for 7 min, until it has swollen and taken up the liquid."
       tr: "İrmiği yağmur gibi serpin; şişip suyu çekene kadar 7 dakika karıştırmaya devam edin."
       de: "Grieß einrieseln lassen und 7 Minuten weiterrühren, bis er gequollen ist und die Flüssigkeit gebunden hat."
-    - ingredientIds: [sugar]
+    - id: 4
+      ingredientIds: [sugar]
       en: "Add the sugar, which thins the mixture again. Cook over medium-low heat for 12 min, stirring, until butterfat beads at the edges."
       tr: "Şekeri ekleyin; karışım yeniden sulanacaktır. Orta-kısık ateşte karıştırarak yağını salana kadar 12 dakika pişirin."
       de: "Zucker zugeben, die Masse wird wieder dünner. Bei schwacher bis mittlerer Hitze 12 Minuten rühren, bis am Rand Butterfett austritt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Spread in a shallow dish, let settle for 20 min and serve lukewarm."
       tr: "Yayvan bir tabağa yayın, 20 dakika dinlendirip ılık servis edin."
       de: "In eine flache Schale streichen, 20 Minuten ruhen lassen und lauwarm servieren."
@@ -634,19 +719,23 @@
     - { amount: 80, unit: g, foodId: sugar }
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [raisin, water]
+    - id: 1
+      ingredientIds: [raisin, water]
       en: "Pick any stems off the raisins, rinse well and soak them in a pot with the water for 1 hour."
       tr: "Üzümlerin çöplerini ayıklayıp iyice yıkayın. Tencerede suyla birlikte 1 saat bekletin."
       de: "Rosinen verlesen, gründlich waschen und in einem Topf mit dem Wasser 1 Stunde einweichen."
-    - ingredientIds: [whole_clove]
+    - id: 2
+      ingredientIds: [whole_clove]
       en: "Add the cloves, bring to a boil in the same water and skim. Simmer over low heat for 15 min, until the raisins are round and float."
       tr: "Karanfilleri ekleyip aynı suyla kaynatın, köpüğünü alın. Üzümler şişip yüzeye çıkana kadar kısık ateşte 15 dakika pişirin."
       de: "Nelken zugeben, im selben Wasser aufkochen und abschäumen. Bei schwacher Hitze 15 Minuten köcheln, bis die Rosinen rund sind und oben schwimmen."
-    - ingredientIds: [sugar, lemon_juice]
+    - id: 3
+      ingredientIds: [sugar, lemon_juice]
       en: "Stir in the sugar and simmer for 4 min more, stopping before the skins split. Add the lemon juice off the heat."
       tr: "Şekeri katıp üzümleri patlatmadan 4 dakika daha kaynatın. Ocaktan alınca limon suyunu ekleyin."
       de: "Zucker einrühren und noch 4 Minuten köcheln, ohne dass die Früchte platzen. Vom Herd nehmen und den Zitronensaft zugeben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cool with the lid on, remove the cloves and chill for 3 hours. Serve very cold with plenty of juice, alone or beside pilaf."
       tr: "Kapağı kapalı ılıtın, karanfilleri çıkarıp buzdolabında 3 saat soğutun. Bol suyuyla, tek başına ya da pilavın yanında sunun."
       de: "Zugedeckt abkühlen lassen, Nelken entfernen und 3 Stunden kühlen. Eiskalt mit viel Saft servieren, pur oder zu Pilaw."
@@ -665,19 +754,23 @@
     - { amount: 90, unit: g, foodId: sugar }
     - { amount: 25, unit: g, foodId: hazelnut, preparationIds: [toasted, chopped] }
   steps:
-    - ingredientIds: [concord_grape, water]
+    - id: 1
+      ingredientIds: [concord_grape, water]
       en: "Boil the grapes with the water over medium heat for 15 min, crushing them, until the skins have given up their purple."
       tr: "Üzümleri suyla orta ateşte, arada ezerek kabukları mor rengini bırakana kadar 15 dakika kaynatın."
       de: "Trauben mit dem Wasser bei mittlerer Hitze 15 Minuten kochen und dabei zerdrücken, bis die Schalen ihr Violett abgegeben haben."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Rub through a fine sieve until only skins and seeds remain. Let the juice cool for 20 min so the starch will not clump."
       tr: "Yalnızca kabuk ve çekirdek kalana kadar ince süzgeçten ezerek geçirin. Nişasta topaklanmasın diye şırayı 20 dakika ılıtın."
       de: "Durch ein feines Sieb streichen, bis nur Schalen und Kerne übrig sind. Den Saft 20 Minuten abkühlen lassen, damit die Stärke nicht klumpt."
-    - ingredientIds: [cornstarch, cornmeal, sugar]
+    - id: 3
+      ingredientIds: [cornstarch, cornmeal, sugar]
       en: "Mix the cornstarch, cornmeal and sugar and whisk into the juice. Stir over medium-low heat for 12 min, until dark, shiny and no longer gritty."
       tr: "Nişastayı, mısır ununu ve şekeri karıştırıp şıraya çırparak ekleyin. Orta-kısık ateşte, koyulaşıp parlayana ve pütürü gidene kadar 12 dakika karıştırın."
       de: "Stärke, Maismehl und Zucker mischen und in den Saft rühren. Bei schwacher bis mittlerer Hitze 12 Minuten rühren, bis die Masse dunkel glänzt und nicht mehr sandig ist."
-    - ingredientIds: [hazelnut]
+    - id: 4
+      ingredientIds: [hazelnut]
       en: "Pour into shallow bowls and chill for 3 hours, until it quivers. Serve with the hazelnuts on top."
       tr: "Yayvan kâselere döküp titrek bir kıvam alana kadar 3 saat soğutun. Üzerine fındık serperek servis edin."
       de: "In flache Schalen gießen und 3 Stunden kühlen, bis der Pudding zittrig fest ist. Mit Haselnüssen servieren."
@@ -698,19 +791,23 @@
     - { amount: 25, unit: g, foodId: shredded_coconut }
     - { amount: 1, unit: tsp, foodId: ground_cinnamon }
   steps:
-    - ingredientIds: [milk, semolina, sugar]
+    - id: 1
+      ingredientIds: [milk, semolina, sugar]
       en: "Combine the milk, semolina and sugar while cold, then stir over medium heat for 10 min, until it comes to a boil."
       tr: "Sütü, irmiği ve şekeri soğukken karıştırın; orta ateşte kaynayana kadar 10 dakika karıştırarak ısıtın."
       de: "Milch, Grieß und Zucker kalt verrühren und bei mittlerer Hitze in 10 Minuten unter Rühren zum Kochen bringen."
-    - ingredientIds: [butter, vanilla_sugar, lemon_zest]
+    - id: 2
+      ingredientIds: [butter, vanilla_sugar, lemon_zest]
       en: "Let it bubble over low heat for 4 min, until the spoon leaves a track. Off the heat, beat in the butter, vanilla sugar and zest."
       tr: "Kaşık iz bırakana kadar kısık ateşte 4 dakika fokurdatın. Ocaktan alıp tereyağını, vanilini ve limon kabuğunu yedirin."
       de: "Bei schwacher Hitze 4 Minuten blubbern lassen, bis der Löffel eine Spur zieht. Neben dem Herd Butter, Vanillezucker und Zitronenschale unterschlagen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Rinse a 20 × 25 cm glass dish and leave it wet. Pour in the pudding, let it stop steaming and refrigerate for 4 hours, until sliceable."
       tr: "20 × 25 cm'lik cam kabı sudan geçirip ıslak bırakın. Tatlıyı dökün; buharı çıkınca dilimlenecek kıvama gelene kadar buzdolabında 4 saat bekletin."
       de: "Eine Glasform (20 × 25 cm) kalt ausspülen und nicht abtrocknen. Die Masse einfüllen, ausdampfen lassen und 4 Stunden schnittfest kühlen."
-    - ingredientIds: [shredded_coconut, ground_cinnamon]
+    - id: 4
+      ingredientIds: [shredded_coconut, ground_cinnamon]
       en: "Cover with the coconut, draw stripes of cinnamon across it and cut with a wet knife."
       tr: "Üzerini Hindistan ceviziyle kaplayın, tarçınla şeritler çizin ve ıslak bıçakla dilimleyin."
       de: "Mit Kokosraspeln bedecken, Zimt in Streifen aufstreuen und mit nassem Messer schneiden."

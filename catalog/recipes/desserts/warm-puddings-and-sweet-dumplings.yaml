@@ -18,23 +18,28 @@
     - { amount: 10, unit: g, foodId: powdered_sugar, group: to_serve }
     - { amount: 300, unit: g, foodId: applesauce, group: to_serve }
   steps:
-    - ingredientIds: [raisin, rum, flour, milk, salt]
+    - id: 1
+      ingredientIds: [raisin, rum, flour, milk, salt]
       en: "Put the raisins in the rum. Whisk the flour, milk and salt until smooth, and let both stand for 15 min."
       tr: "Kuru üzümleri roma yatırın. Unu, sütü ve tuzu pürüzsüz olana kadar çırpın; ikisini de 15 dakika bekletin."
       de: "Rosinen im Rum einlegen. Mehl, Milch und Salz glatt rühren und beides 15 Minuten stehen lassen."
-    - ingredientIds: [egg, sugar.batter]
+    - id: 2
+      ingredientIds: [egg, sugar.batter]
       en: "Stir the yolks into the batter. Whip the whites with the sugar to soft peaks and fold them in loosely, leaving a few streaks."
       tr: "Sarıları hamura karıştırın. Akları şekerle yumuşak tepeler oluşana kadar çırpın; yer yer beyaz izler kalacak şekilde hamura katın."
       de: "Eigelbe in den Teig rühren. Eiweiße mit dem Zucker zu cremigem Schnee schlagen und locker unterheben, ein paar Schlieren dürfen bleiben."
-    - ingredientIds: [butter.frying]
+    - id: 3
+      ingredientIds: [butter.frying]
       en: "Foam the butter in a 28 cm skillet, pour in the batter and scatter with the raisins. Cover and cook over medium-low heat for 7 min, until golden below."
       tr: "Tereyağını 28 cm'lik tavada köpürtün, hamuru döküp üzümleri serpin. Kapağını kapatıp orta-kısık ateşte altı kızarana kadar 7 dakika pişirin."
       de: "Butter in einer Pfanne (28 cm) aufschäumen, Teig eingießen und mit den Rosinen bestreuen. Zugedeckt bei schwacher bis mittlerer Hitze 7 Minuten von unten goldbraun backen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Quarter the pancake, flip the pieces and cook for 3 min, until just set. Tear into rough chunks with two forks."
       tr: "Dörde bölüp parçaları çevirin, içi tutana kadar 3 dakika pişirin. İki çatalla iri parçalara ayırın."
       de: "Vierteln, wenden und 3 Minuten backen, bis der Teig gerade gestockt ist. Mit zwei Gabeln in grobe Stücke reißen."
-    - ingredientIds: [butter.to_finish, sugar.to_finish, powdered_sugar, applesauce]
+    - id: 5
+      ingredientIds: [butter.to_finish, sugar.to_finish, powdered_sugar, applesauce]
       en: "Add the butter and sugar and toss over medium-high heat for 2 min to caramelize. Dust with powdered sugar and serve with the applesauce."
       tr: "Tereyağını ve şekeri ekleyin, orta-yüksek ateşte 2 dakika çevirerek karamelize edin. Pudra şekeri eleyip elma püresiyle servis edin."
       de: "Butter und Zucker zugeben und bei mittlerer bis starker Hitze 2 Minuten unter Schwenken karamellisieren. Mit Puderzucker bestäuben und mit Apfelmus servieren."
@@ -63,27 +68,33 @@
     - { amount: 40, unit: g, foodId: butter, preparationIds: [melted], group: to_finish }
     - { amount: 15, unit: g, foodId: powdered_sugar, group: to_finish }
   steps:
-    - ingredientIds: [bread_flour, water, neutral_oil, apple_cider_vinegar, salt]
+    - id: 1
+      ingredientIds: [bread_flour, water, neutral_oil, apple_cider_vinegar, salt]
       en: "Knead the flour, water, oil, vinegar and salt for 10 min, until silky. Rest the ball under a warm, upturned bowl for 1 hour."
       tr: "Unu, suyu, yağı, sirkeyi ve tuzu ipek gibi olana kadar 10 dakika yoğurun. Üzerine ılık bir kâse kapatıp 1 saat dinlendirin."
       de: "Mehl, Wasser, Öl, Essig und Salz 10 Minuten seidig glatt kneten. Die Kugel unter einer angewärmten Schüssel 1 Stunde rasten lassen."
-    - ingredientIds: [butter.filling, breadcrumb]
+    - id: 2
+      ingredientIds: [butter.filling, breadcrumb]
       en: "Meanwhile, toast the breadcrumbs in the butter over medium heat for 4 min, until golden, and tip onto a plate."
       tr: "Bu arada galeta ununu tereyağında, orta ateşte altın rengi olana kadar 4 dakika kavurup tabağa alın."
       de: "Inzwischen die Brösel in der Butter bei mittlerer Hitze 4 Minuten goldgelb rösten und auf einen Teller geben."
-    - ingredientIds: [flour, butter.shaping]
+    - id: 3
+      ingredientIds: [flour, butter.shaping]
       en: "Heat the oven to 190 °C. Roll the dough on a floured cloth, then stretch it over your knuckles to 50 × 65 cm. Trim thick edges and brush with butter."
       tr: "Fırını 190 °C'ye ısıtın. Hamuru unlu bir bezde açın, sonra ellerinizin sırtında 50 × 65 cm olana kadar çekin. Kalın kenarları kesip tereyağı sürün."
       de: "Ofen auf 190 °C vorheizen. Teig auf einem bemehlten Tuch ausrollen und über die Handrücken auf 50 × 65 cm ausziehen. Dicke Ränder abschneiden, mit Butter bestreichen."
-    - ingredientIds: [tart_apple, lemon_juice, sugar, ground_cinnamon, raisin]
+    - id: 4
+      ingredientIds: [tart_apple, lemon_juice, sugar, ground_cinnamon, raisin]
       en: "Strew the crumbs over one third of the sheet. Toss the apples with the lemon juice, sugar, cinnamon and raisins and heap them on the crumbs."
       tr: "Galeta ununu hamurun üçte birine serpin. Elmaları limon suyu, şeker, tarçın ve kuru üzümle harmanlayıp üzerine yığın."
       de: "Die Brösel auf ein Drittel des Teigs streuen. Äpfel mit Zitronensaft, Zucker, Zimt und Rosinen mischen und darauf häufen."
-    - ingredientIds: [butter.to_finish]
+    - id: 5
+      ingredientIds: [butter.to_finish]
       en: "Fold in the sides, lift the cloth to roll the strudel and tip it seam down onto a lined sheet. Butter it well and bake for 40 min, until crisp and golden."
       tr: "Yanları kapatın, bezi kaldırarak sarın ve ek yeri altta kalacak şekilde kâğıtlı tepsiye alın. Bolca yağlayıp çıtır çıtır kızarana kadar 40 dakika pişirin."
       de: "Seiten einschlagen, mithilfe des Tuchs aufrollen und mit der Naht nach unten auf ein Blech mit Backpapier legen. Gut buttern und 40 Minuten knusprig goldbraun backen."
-    - ingredientIds: [powdered_sugar]
+    - id: 6
+      ingredientIds: [powdered_sugar]
       en: "Let the juices settle for 20 min, then dust with powdered sugar and slice while warm."
       tr: "Suyunu çekmesi için 20 dakika bekletin; pudra şekeri eleyip ılıkken dilimleyin."
       de: "20 Minuten ruhen lassen, damit sich der Saft setzt, dann mit Puderzucker bestäuben und warm aufschneiden."
@@ -107,23 +118,28 @@
     - { amount: 100, unit: g, foodId: breadcrumb, group: coating }
     - { amount: 30, unit: g, foodId: sugar, group: coating }
   steps:
-    - ingredientIds: [butter.dough, egg, quark, semolina, flour, salt]
+    - id: 1
+      ingredientIds: [butter.dough, egg, quark, semolina, flour, salt]
       en: "Beat the butter with the egg, then mix in the quark, semolina, flour and salt. Chill for 1 hour; the sticky dough firms as the semolina swells."
       tr: "Tereyağını yumurtayla çırpın; kuarkı, irmiği, unu ve tuzu ekleyip karıştırın. 1 saat soğutun; irmik şiştikçe yapışkan hamur toparlanır."
       de: "Butter mit dem Ei verrühren, dann Quark, Grieß, Mehl und Salz untermengen. 1 Stunde kühlen; der klebrige Teig wird fest, wenn der Grieß quillt."
-    - ingredientIds: [apricot, sugar.filling]
+    - id: 2
+      ingredientIds: [apricot, sugar.filling]
       en: "Push the pit out of each apricot with a wooden spoon handle, keeping the fruit whole, and fill the cavity with sugar."
       tr: "Kayısıların çekirdeğini, meyveyi bölmeden tahta kaşığın sapıyla itip çıkarın; yerine şeker doldurun."
       de: "Die Kerne mit einem Kochlöffelstiel aus den Aprikosen drücken, ohne die Früchte zu teilen, und Zucker hineinfüllen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "With wet hands, flatten a piece of dough for each apricot and wrap it thinly and without gaps, or water will seep in."
       tr: "Islak elle her kayısı için bir parça hamuru yassıltın. İçine su girmemesi için meyveyi ince ve boşluksuz sarın."
       de: "Mit nassen Händen je ein Teigstück flach drücken und die Früchte dünn und lückenlos einhüllen, damit kein Wasser eindringt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lower into a wide pot of barely simmering water, nudge off the bottom and poach over low heat for 13 min, until they float and turn by themselves."
       tr: "Geniş tencerede hafifçe tıkırdayan suya bırakın, dibe yapışmasınlar diye oynatın. Kısık ateşte, yüzeye çıkıp dönene kadar 13 dakika haşlayın."
       de: "In einen weiten Topf mit siedendem Wasser legen, vom Boden lösen und bei schwacher Hitze 13 Minuten ziehen lassen, bis sie aufsteigen und sich drehen."
-    - ingredientIds: [butter.coating, breadcrumb, sugar.coating]
+    - id: 5
+      ingredientIds: [butter.coating, breadcrumb, sugar.coating]
       en: "Meanwhile, brown the breadcrumbs in the butter over medium heat for 5 min and add the sugar. Roll the drained dumplings in them and serve hot."
       tr: "Bu arada galeta ununu tereyağında orta ateşte 5 dakika kızartıp şekeri ekleyin. Süzdüğünüz topları içinde yuvarlayıp sıcak servis edin."
       de: "Inzwischen die Brösel in der Butter bei mittlerer Hitze 5 Minuten bräunen und zuckern. Die abgetropften Knödel darin wälzen und heiß servieren."
@@ -148,23 +164,28 @@
     - { amount: 50, unit: g, foodId: ground_poppy_seed, group: to_serve }
     - { amount: 50, unit: g, foodId: powdered_sugar, group: to_serve }
   steps:
-    - ingredientIds: [flour, instant_yeast, sugar, salt, milk, egg_yolk, butter.dough]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, sugar, salt, milk, egg_yolk, butter.dough]
       en: "Make a dough of the flour, yeast, sugar, salt, milk, yolk and butter, kneading until it leaves the bowl clean. Let it double, covered, for 1 hour."
       tr: "Unu, mayayı, şekeri, tuzu, sütü, yumurta sarısını ve tereyağını kaptan ayrılana kadar yoğurun. Örtüp iki katına çıkması için 1 saat bekletin."
       de: "Mehl, Hefe, Zucker, Salz, Milch, Eigelb und Butter kneten, bis sich der Teig von der Schüssel löst. Zugedeckt 1 Stunde aufs Doppelte gehen lassen."
-    - ingredientIds: [plum_butter, rum]
+    - id: 2
+      ingredientIds: [plum_butter, rum]
       en: "Stir the rum into the plum butter. Pat the dough into four discs, thicker in the middle, fill them and pinch tightly shut."
       tr: "Romu erik marmeladına karıştırın. Hamuru ortası daha kalın dört daire halinde açın, doldurup sıkıca büzerek kapatın."
       de: "Pflaumenmus mit Rum verrühren. Den Teig zu vier in der Mitte dickeren Scheiben drücken, füllen und fest zusammenkneifen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Set each seam down on a square of parchment, cover and prove for 25 min, until a light poke fills back slowly."
       tr: "Her birini ek yeri altta, bir parça pişirme kâğıdına koyun. Örtüp parmak izi yavaşça kapanana kadar 25 dakika mayalandırın."
       de: "Mit der Naht nach unten auf Backpapierstücke setzen und abgedeckt 25 Minuten gehen lassen, bis eine Delle nur langsam zurückgeht."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Steam them well apart over medium heat for 17 min without lifting the lid. Prick at once with a skewer so they do not collapse."
       tr: "Aralıklı dizip orta ateşte, kapağı hiç açmadan 17 dakika buharda pişirin. Sönmemeleri için hemen şişle birkaç yerinden delin."
       de: "Mit Abstand bei mittlerer Hitze 17 Minuten dämpfen, ohne den Deckel zu heben. Sofort mit einem Spieß anstechen, damit sie nicht zusammenfallen."
-    - ingredientIds: [butter.to_serve, ground_poppy_seed, powdered_sugar]
+    - id: 5
+      ingredientIds: [butter.to_serve, ground_poppy_seed, powdered_sugar]
       en: "Serve in deep plates, doused with the hot butter and buried under the poppy seeds mixed with the powdered sugar."
       tr: "Çukur tabaklara alın, sıcak tereyağını dökün. Haşhaşı pudra şekeriyle karıştırıp üzerlerine bolca serpin."
       de: "In tiefen Tellern mit der heißen Butter übergießen. Mohn mit Puderzucker mischen und dick darüberstreuen."
@@ -186,23 +207,28 @@
     - { amount: 25, unit: g, foodId: flour }
     - { amount: 10, unit: g, foodId: powdered_sugar }
   steps:
-    - ingredientIds: [butter, heavy_cream, lingonberry_jam]
+    - id: 1
+      ingredientIds: [butter, heavy_cream, lingonberry_jam]
       en: "Heat the oven to 200 °C. Butter a 28 cm oval dish, pour in the cream and add the jam in three dollops."
       tr: "Fırını 200 °C'ye ısıtın. 28 cm'lik oval kabı yağlayın, kremayı döküp reçeli üç öbek halinde koyun."
       de: "Ofen auf 200 °C vorheizen. Eine ovale Form (28 cm) buttern, die Sahne eingießen und die Preiselbeeren in drei Klecksen hineinsetzen."
-    - ingredientIds: [egg_white, sugar]
+    - id: 2
+      ingredientIds: [egg_white, sugar]
       en: "Whip the whites on medium speed for 6 min, adding the sugar by the spoonful, until the foam is fine and firm enough to cut."
       tr: "Akları, şekeri kaşık kaşık ekleyerek orta devirde 6 dakika çırpın; köpük ince gözenekli ve bıçakla kesilecek kadar sıkı olmalı."
       de: "Eiweiße auf mittlerer Stufe 6 Minuten zu feinporigem, schnittfestem Schnee schlagen, dabei den Zucker löffelweise zugeben."
-    - ingredientIds: [egg_yolk, lemon_zest, flour]
+    - id: 3
+      ingredientIds: [egg_yolk, lemon_zest, flour]
       en: "Add the yolks and zest, sift the flour over and combine in just five or six strokes."
       tr: "Sarıları ve limon kabuğunu ekleyin, unu üzerine eleyip yalnızca beş altı hamlede karıştırın."
       de: "Eigelbe und Zitronenschale zugeben, Mehl darübersieben und mit nur fünf, sechs Zügen unterheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Use a dough scraper to set three steep mountains on the jam. Bake for 11 min, until the ridges are golden."
       tr: "Hamur kazıyıcıyla reçelin üzerine üç dik tepe oturtun. Sırtları kızarana kadar 11 dakika pişirin."
       de: "Mit einer Teigkarte drei steile Berge auf die Preiselbeeren setzen. 11 Minuten backen, bis die Grate goldbraun sind."
-    - ingredientIds: [powdered_sugar]
+    - id: 5
+      ingredientIds: [powdered_sugar]
       en: "Dust with powdered sugar and rush to the table. The creamy center contains egg that is still partly raw."
       tr: "Pudra şekerini kar gibi eleyip hemen sofraya götürün. Kremamsı ortasındaki yumurta kısmen çiğ kalır."
       de: "Mit Puderzucker beschneien und sofort auftragen. Im cremigen Kern ist das Ei noch teilweise roh."
@@ -229,23 +255,28 @@
     - { amount: 12, unit: g, foodId: cornstarch, group: sauce }
     - { amount: 1, unit: piece, foodId: vanilla_bean, preparationIds: [seeds_scraped], group: sauce }
   steps:
-    - ingredientIds: [flour, instant_yeast, sugar.dough, salt, milk.dough, egg, butter.dough]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, sugar.dough, salt, milk.dough, egg, butter.dough]
       en: "Mix the flour, yeast, sugar, salt, milk and egg, then knead in the butter until the dough blisters. Cover and give it 1 hour to rise."
       tr: "Unu, mayayı, şekeri, tuzu, sütü ve yumurtayı karıştırın. Tereyağını ekleyip hamur kabarcıklanana kadar yoğurun. Örtüp 1 saat kabartın."
       de: "Mehl, Hefe, Zucker, Salz, Milch und Ei vermengen, dann die Butter einkneten, bis der Teig Blasen wirft. Abgedeckt 1 Stunde gehen lassen."
-    - ingredientIds: [apricot_jam]
+    - id: 2
+      ingredientIds: [apricot_jam]
       en: "Roll out 1 cm thick and cut into 12 squares. Put a dab of jam on each, gather up the corners and twist closed."
       tr: "1 cm kalınlığında açıp 12 kareye bölün. Ortalarına reçel koyun, köşelerini toplayıp burarak kapatın."
       de: "1 cm dick ausrollen und in 12 Quadrate schneiden. Je einen Klecks Konfitüre daraufgeben, die Ecken hochnehmen und zudrehen."
-    - ingredientIds: [butter.coating]
+    - id: 3
+      ingredientIds: [butter.coating]
       en: "Roll each bun in melted butter so they pull apart later. Pack seam down in a 20 × 26 cm dish and prove for 30 min. Heat the oven to 180 °C."
       tr: "Pişince kolay ayrılmaları için çörekleri erimiş tereyağına bulayın. Ek yerleri altta 20 × 26 cm'lik kaba dizip 30 dakika mayalandırın. Fırını 180 °C'ye ısıtın."
       de: "Jede Buchtel in der Butter wenden, damit sie sich später trennen lassen. Mit der Naht nach unten in einer Form (20 × 26 cm) 30 Minuten gehen lassen. Ofen auf 180 °C vorheizen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 27 min, until domed and golden brown, with no doughy patch between the middle buns."
       tr: "Kubbelenip kızarana ve ortadaki çöreklerin arası hamur kalmayana kadar 27 dakika pişirin."
       de: "27 Minuten goldbraun backen, bis auch zwischen den mittleren Buchteln nichts mehr teigig ist."
-    - ingredientIds: [milk.sauce, egg_yolk, sugar.sauce, cornstarch, vanilla_bean]
+    - id: 5
+      ingredientIds: [milk.sauce, egg_yolk, sugar.sauce, cornstarch, vanilla_bean]
       en: "Meanwhile, whisk the milk, yolks, sugar, cornstarch and vanilla over medium heat for 7 min, until the first bubble. Pour around the warm buns."
       tr: "Bu arada sütü, sarıları, şekeri, nişastayı ve vanilyayı orta ateşte ilk kabarcık çıkana kadar 7 dakika çırpın. Ilık çöreklerin yanına dökün."
       de: "Inzwischen Milch, Eigelbe, Zucker, Stärke und Vanille bei mittlerer Hitze 7 Minuten bis zum ersten Aufwallen rühren. Die warmen Buchteln damit umgießen."
@@ -271,23 +302,28 @@
     - { amount: 300, unit: g, foodId: strawberry, group: sauce }
     - { amount: 30, unit: g, foodId: powdered_sugar, group: sauce }
   steps:
-    - ingredientIds: [low_fat_quark, sandwich_bread]
+    - id: 1
+      ingredientIds: [low_fat_quark, sandwich_bread]
       en: "Wring the quark in a cloth until it is crumbly; wet quark makes dumplings fall apart. Grind the bread to fluffy crumbs."
       tr: "Kuarkı bezde ufalanacak hale gelene kadar sıkın; sulu kalırsa toplar dağılır. Ekmeği rondoda ince kırıntı yapın."
       de: "Quark in einem Tuch ausdrücken, bis er bröselig ist, sonst zerfallen die Knödel. Das Toastbrot zu lockeren Bröseln mixen."
-    - ingredientIds: [butter.dumplings, powdered_sugar.dumplings, egg, semolina, lemon_zest, salt]
+    - id: 2
+      ingredientIds: [butter.dumplings, powdered_sugar.dumplings, egg, semolina, lemon_zest, salt]
       en: "Cream the butter and powdered sugar. Stir in the eggs, quark, fresh crumbs, semolina, zest and salt and refrigerate for 2 hours."
       tr: "Tereyağını pudra şekeriyle çırpın. Yumurtaları, kuarkı, ekmek kırıntısını, irmiği, limon kabuğunu ve tuzu ekleyip karıştırın; buzdolabında 2 saat bekletin."
       de: "Butter und Puderzucker cremig rühren. Eier, Quark, Toastbrösel, Grieß, Zitronenschale und Salz untermischen und 2 Stunden kalt stellen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Shape 12 smooth balls with damp hands. Poach them, half covered, in barely simmering water over low heat for 12 min, until risen and light."
       tr: "Nemli elle 12 pürüzsüz top yapın. Kısık ateşte, hafifçe kıpırdayan suda, kapağı aralık olarak kabarıp yüzene kadar 12 dakika pişirin."
       de: "Mit feuchten Händen 12 glatte Knödel formen. In leise siedendem Wasser bei schwacher Hitze halb zugedeckt 12 Minuten ziehen lassen, bis sie flaumig aufgegangen sind."
-    - ingredientIds: [butter.coating, breadcrumb, ground_cinnamon]
+    - id: 4
+      ingredientIds: [butter.coating, breadcrumb, ground_cinnamon]
       en: "Meanwhile, stir the breadcrumbs and cinnamon in the butter over medium heat for 4 min, until they smell like cookies."
       tr: "Bu arada galeta ununu ve tarçını tereyağında, orta ateşte kurabiye gibi kokana kadar 4 dakika kavurun."
       de: "Inzwischen Semmelbrösel und Zimt in der Butter bei mittlerer Hitze 4 Minuten rühren, bis sie nach Keksen duften."
-    - ingredientIds: [strawberry, powdered_sugar.sauce]
+    - id: 5
+      ingredientIds: [strawberry, powdered_sugar.sauce]
       en: "Purée the strawberries with the powdered sugar. Drain the dumplings, shake them in the pan to coat and set them on the sauce."
       tr: "Çilekleri pudra şekeriyle püre yapın. Topları süzün, tavada sallayarak kırıntıya bulayın ve sosun üzerine oturtun."
       de: "Erdbeeren mit Puderzucker pürieren. Knödel abtropfen lassen, in den Bröseln schwenken und auf die Sauce setzen."
@@ -309,23 +345,28 @@
     - { amount: 100, unit: g, foodId: ground_poppy_seed, group: coating }
     - { amount: 60, unit: g, foodId: powdered_sugar, group: coating }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes in their skins over medium heat for 25 min, until soft. Peel, rice onto the counter and let the steam escape for 20 min."
       tr: "Patatesleri kabuğuyla orta ateşte yumuşayana kadar 25 dakika haşlayın. Soyup tezgâha presleyin, buharı çıksın diye 20 dakika bekletin."
       de: "Kartoffeln mit Schale bei mittlerer Hitze 25 Minuten weich kochen. Schälen, auf die Arbeitsfläche pressen und 20 Minuten ausdampfen lassen."
-    - ingredientIds: [flour.dough, semolina, egg_yolk, salt]
+    - id: 2
+      ingredientIds: [flour.dough, semolina, egg_yolk, salt]
       en: "Add the flour, semolina, yolk and salt and knead only until it holds together. Use it right away, as it softens on standing."
       tr: "Unu, irmiği, yumurta sarısını ve tuzu ekleyip yalnızca toparlanana kadar yoğurun. Bekledikçe yumuşayacağı için hemen kullanın."
       de: "Mehl, Grieß, Eigelb und Salz zugeben und nur kneten, bis der Teig zusammenhält. Gleich verarbeiten, beim Stehen wird er weich."
-    - ingredientIds: [flour.shaping]
+    - id: 3
+      ingredientIds: [flour.shaping]
       en: "On a floured board, cut off small nuggets and roll each under your palm into a finger-length noodle with pointed ends."
       tr: "Unlu tahtada küçük parçalar kesin; her birini avucunuzun altında yuvarlayarak uçları sivri, parmak boyunda şekillendirin."
       de: "Auf bemehltem Brett kleine Stücke abstechen und mit der flachen Hand zu fingerlangen, spitz zulaufenden Nudeln rollen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Simmer in plenty of water over medium-low heat for 4 min, until they all bob on the surface."
       tr: "Bol suda, orta-kısık ateşte hepsi yüzeye çıkana kadar 4 dakika haşlayın."
       de: "In reichlich Wasser bei schwacher bis mittlerer Hitze 4 Minuten sieden, bis alle oben schwimmen."
-    - ingredientIds: [butter, ground_poppy_seed, powdered_sugar]
+    - id: 5
+      ingredientIds: [butter, ground_poppy_seed, powdered_sugar]
       en: "Warm the poppy seeds in the butter over low heat for 2 min; frying turns them bitter. Toss with the drained noodles and the powdered sugar."
       tr: "Haşhaşı tereyağında kısık ateşte 2 dakika ısıtın; kavrulursa acılaşır. Süzdüğünüz hamurları ve pudra şekerini ekleyip harmanlayın."
       de: "Mohn in der Butter bei schwacher Hitze 2 Minuten erwärmen; geröstet wird er bitter. Die abgetropften Nudeln und den Puderzucker darin schwenken."
@@ -353,27 +394,33 @@
     - { amount: 2, unit: piece, foodId: egg, group: custard }
     - { amount: 24, unit: g, foodId: vanilla_sugar, group: custard }
   steps:
-    - ingredientIds: [white_bread, milk.filling]
+    - id: 1
+      ingredientIds: [white_bread, milk.filling]
       en: "Moisten the bread with the milk and leave it for 10 min. Heat the oven to 175 °C."
       tr: "Ekmeği sütle ıslatıp 10 dakika bekletin. Fırını 175 °C'ye ısıtın."
       de: "Brotwürfel mit der Milch befeuchten und 10 Minuten ziehen lassen. Ofen auf 175 °C vorheizen."
-    - ingredientIds: [butter.filling, egg_yolk, quark, sour_cream, lemon_zest, raisin]
+    - id: 2
+      ingredientIds: [butter.filling, egg_yolk, quark, sour_cream, lemon_zest, raisin]
       en: "Beat the butter and yolks until creamy, then stir in the quark, sour cream, zest, raisins and soaked bread."
       tr: "Tereyağıyla sarıları krema gibi çırpın; kuarkı, ekşi kremayı, limon kabuğunu, kuru üzümü ve ıslanmış ekmeği ekleyip karıştırın."
       de: "Butter und Eigelbe schaumig rühren, dann Quark, saure Sahne, Zitronenschale, Rosinen und das eingeweichte Brot untermengen."
-    - ingredientIds: [egg_white, sugar]
+    - id: 3
+      ingredientIds: [egg_white, sugar]
       en: "Whisk the whites and sugar until they hold a soft point, and lighten the filling with them."
       tr: "Akları şekerle ucu kıvrılan tepeler oluşana kadar çırpın, harca söndürmeden katın."
       de: "Eiweiße und Zucker zu halbfestem Schnee schlagen und die Füllung damit auflockern."
-    - ingredientIds: [strudel_dough, butter.dough]
+    - id: 4
+      ingredientIds: [strudel_dough, butter.dough]
       en: "Butter the sheets and lay them in pairs on a cloth. Fill, roll loosely into two strudels, as the filling swells, and set in a buttered 20 × 30 cm dish."
       tr: "Hamurları yağlayıp bez üzerinde ikişerli serin. Harcı üzerlerine yayın; kabaracağı için gevşekçe iki rulo sarın, yağlanmış 20 × 30 cm'lik kaba yerleştirin."
       de: "Teigblätter buttern und paarweise auf ein Tuch legen. Füllen, locker zu zwei Strudeln rollen, da die Masse aufgeht, und in eine gebutterte Form (20 × 30 cm) setzen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 15 min, until the pastry has dried and begins to color."
       tr: "Hamur kuruyup renk almaya başlayana kadar 15 dakika pişirin."
       de: "15 Minuten backen, bis der Teig trocken ist und Farbe annimmt."
-    - ingredientIds: [milk.custard, egg, vanilla_sugar]
+    - id: 6
+      ingredientIds: [milk.custard, egg, vanilla_sugar]
       en: "Whisk the milk, eggs and vanilla sugar, pour around the strudels and bake for 35 min more, until set. Rest for 15 min and serve warm."
       tr: "Sütü, yumurtaları ve vanilini çırpıp ruloların çevresine dökün. Tutana kadar 35 dakika daha pişirin. 15 dakika dinlendirip ılık servis edin."
       de: "Milch, Eier und Vanillezucker verquirlen, angießen und weitere 35 Minuten backen, bis der Guss gestockt ist. 15 Minuten ruhen lassen und warm servieren."
@@ -396,23 +443,28 @@
     - { amount: 45, unit: g, foodId: butter, group: cooking }
     - { amount: 35, unit: g, foodId: sugar, group: cooking }
   steps:
-    - ingredientIds: [fresh_yeast, milk.dough, flour, sugar.dough, egg, butter.dough, salt]
+    - id: 1
+      ingredientIds: [fresh_yeast, milk.dough, flour, sugar.dough, egg, butter.dough, salt]
       en: "Dissolve the yeast in the milk. Add the flour, sugar, egg, butter and salt, knead until elastic and leave covered for 1 hour, until twice the size."
       tr: "Mayayı sütte eritin. Unu, şekeri, yumurtayı, tereyağını ve tuzu ekleyip esneyene kadar yoğurun. Örtün, iki katı olana kadar 1 saat bekletin."
       de: "Hefe in der Milch auflösen. Mit Mehl, Zucker, Ei, Butter und Salz elastisch kneten und zugedeckt 1 Stunde gehen lassen, bis sich der Teig verdoppelt hat."
-    - ingredientIds: [milk.cooking, butter.cooking, sugar.cooking]
+    - id: 2
+      ingredientIds: [milk.cooking, butter.cooking, sugar.cooking]
       en: "In a heavy, deep 28 cm pan with a tight lid, warm the milk, butter and sugar until the butter melts. It should be no more than lukewarm."
       tr: "Kapağı sıkı kapanan, 28 cm'lik kalın tabanlı tencerede sütü, tereyağını ve şekeri yağ eriyene kadar ısıtın. Ilıktan daha sıcak olmamalı."
       de: "In einem schweren Schmortopf (28 cm) mit dichtem Deckel Milch, Butter und Zucker erwärmen, bis die Butter schmilzt. Die Milch darf nur lauwarm sein."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Shape seven taut balls, set them in the milk off the heat and let them rise under the lid for 20 min, until they touch."
       tr: "Yedi gergin beze yapın, ocaktan aldığınız sütün içine dizin. Kapağı kapalı, birbirlerine değene kadar 20 dakika kabartın."
       de: "Sieben straffe Kugeln formen, neben dem Herd in die Milch setzen und zugedeckt 20 Minuten gehen lassen, bis sie sich berühren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bring to a simmer, then cook over low heat for 28 min without ever lifting the lid. They are done when the bubbling changes to a crackle."
       tr: "Kaynama noktasına getirin, sonra kapağı hiç açmadan kısık ateşte 28 dakika pişirin. Fokurtu çıtırtıya dönünce pişmiş demektir."
       de: "Zum Köcheln bringen und bei schwacher Hitze 28 Minuten garen, ohne je den Deckel zu heben. Sie sind fertig, wenn es nicht mehr blubbert, sondern knistert."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wait 5 min off the heat, then whisk the lid away so no drops fall on them. Lift out and serve with the caramel crust facing up."
       tr: "Ocaktan alıp 5 dakika bekleyin; kapağı, üzerlerine su damlatmadan hızla kaldırın. Karamelli tabanları üste gelecek şekilde servis edin."
       de: "5 Minuten neben dem Herd warten, dann den Deckel so rasch abheben, dass nichts darauftropft. Ausstechen und mit der Karamellkruste nach oben servieren."
@@ -434,19 +486,23 @@
     - { amount: 40, unit: g, foodId: sugar, group: topping }
     - { amount: 1, unit: tsp, foodId: ground_cinnamon, group: topping }
   steps:
-    - ingredientIds: [butter.main, short_grain_rice]
+    - id: 1
+      ingredientIds: [butter.main, short_grain_rice]
       en: "Melt the butter in a heavy pot over medium heat and turn the rice in it for 1 min. Do not rinse the rice; its starch makes the pudding creamy."
       tr: "Tereyağını kalın tabanlı tencerede orta ateşte eritin, pirinci 1 dakika çevirin. Pirinci yıkamayın; kıvamı nişastası verir."
       de: "Butter in einem schweren Topf bei mittlerer Hitze zerlassen und den Reis 1 Minute darin wenden. Nicht vorher waschen, die Stärke macht ihn cremig."
-    - ingredientIds: [milk, sugar.main, vanilla_bean, salt]
+    - id: 2
+      ingredientIds: [milk, sugar.main, vanilla_bean, salt]
       en: "Add the milk, sugar, vanilla and salt and stir until it boils. Cover and cook on the lowest heat for 30 min, stirring now and then, until tender."
       tr: "Sütü, şekeri, vanilyayı ve tuzu ekleyip kaynayana kadar karıştırın. Kapağını kapatın; en kısık ateşte, arada karıştırarak yumuşayana kadar 30 dakika pişirin."
       de: "Milch, Zucker, Vanille und Salz zugeben und unter Rühren aufkochen. Zugedeckt bei kleinster Hitze 30 Minuten weich quellen lassen, ab und zu umrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Take it off the heat while still a little loose and let it thicken under the lid for 10 min. Remove the vanilla bean."
       tr: "Hâlâ biraz suluyken ocaktan alın, kapağı kapalı 10 dakika koyulaşmaya bırakın. Vanilya çubuğunu çıkarın."
       de: "Noch etwas flüssig vom Herd nehmen und zugedeckt 10 Minuten nachdicken lassen. Vanilleschote entfernen."
-    - ingredientIds: [butter.topping, sugar.topping, ground_cinnamon]
+    - id: 4
+      ingredientIds: [butter.topping, sugar.topping, ground_cinnamon]
       en: "Brown the butter over medium heat for 3 min, until nutty. Pour it into a hollow in each portion and sprinkle with the sugar and cinnamon."
       tr: "Tereyağını orta ateşte fındık gibi kokana kadar 3 dakika kızdırın. Her porsiyonun ortasına açtığınız çukura dökün, şeker ve tarçın serpin."
       de: "Butter bei mittlerer Hitze 3 Minuten nussig bräunen. In eine Mulde in jeder Portion gießen und mit Zucker und Zimt bestreuen."
@@ -469,23 +525,28 @@
     - { amount: 30, unit: g, foodId: butter, group: topping }
     - { amount: 30, unit: g, foodId: sliced_almond, group: topping }
   steps:
-    - ingredientIds: [bread_roll, milk]
+    - id: 1
+      ingredientIds: [bread_roll, milk]
       en: "Pour the hot milk over the rolls and let them soften for 20 min, turning once. Heat the oven to 180 °C."
       tr: "Sıcak sütü ekmeklerin üzerine dökün, bir kez çevirerek 20 dakika yumuşatın. Fırını 180 °C'ye ısıtın."
       de: "Brötchen mit der heißen Milch übergießen und 20 Minuten weichen lassen, einmal wenden. Ofen auf 180 °C vorheizen."
-    - ingredientIds: [butter.main, egg_yolk, ground_cinnamon, cherry]
+    - id: 2
+      ingredientIds: [butter.main, egg_yolk, ground_cinnamon, cherry]
       en: "Beat the butter, yolks and cinnamon until pale. Mix in the bread, keeping some pieces intact, and then the cherries."
       tr: "Tereyağını, sarıları ve tarçını rengi açılana kadar çırpın. Ekmeği tamamen ezmeden harca katın, ardından kirazları ekleyin."
       de: "Butter, Eigelbe und Zimt hell aufschlagen. Die Brötchen untermengen, ohne sie ganz zu zerdrücken, dann die Kirschen."
-    - ingredientIds: [egg_white, sugar]
+    - id: 3
+      ingredientIds: [egg_white, sugar]
       en: "Beat the whites with the sugar until firm. Stir in a third to loosen the heavy mixture, then fold in the rest."
       tr: "Akları şekerle katılaşana kadar çırpın. Üçte birini karıştırarak ağır harcı gevşetin, kalanını söndürmeden ekleyin."
       de: "Eiweiße mit dem Zucker steif schlagen. Ein Drittel einrühren, um die schwere Masse zu lockern, den Rest unterheben."
-    - ingredientIds: [butter.topping, sliced_almond]
+    - id: 4
+      ingredientIds: [butter.topping, sliced_almond]
       en: "Grease a 20 × 30 cm dish with some of the butter, fill it and top with the almonds and the rest of the butter in flakes."
       tr: "20 × 30 cm'lik fırın kabını tereyağının birazıyla yağlayıp harcı dökün. Üzerine bademi ve kalan tereyağını parça parça dağıtın."
       de: "Eine Auflaufform (20 × 30 cm) mit etwas Butter fetten, die Masse einfüllen und mit Mandeln und der übrigen Butter in Flöckchen belegen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 45 min, until crusty on top and firm in the center. Spoon it from the dish while warm."
       tr: "Üstü kabuk bağlayıp ortası tutana kadar 45 dakika pişirin. Ilıkken kaşıkla servis edin."
       de: "45 Minuten backen, bis der Auflauf oben knusprig und in der Mitte fest ist. Warm aus der Form stechen."
@@ -508,23 +569,28 @@
     - { amount: 60, unit: g, foodId: sugar }
     - { amount: 1.5, unit: tsp, foodId: ground_cinnamon }
   steps:
-    - ingredientIds: [flour, beer, egg_yolk, salt]
+    - id: 1
+      ingredientIds: [flour, beer, egg_yolk, salt]
       en: "Stir the flour, beer, yolks and salt into a thick batter and let it rest for 20 min."
       tr: "Unu, birayı, sarıları ve tuzu koyu bir bulamaç olana kadar karıştırın, 20 dakika dinlendirin."
       de: "Mehl, Bier, Eigelbe und Salz zu einem dickflüssigen Teig verrühren und 20 Minuten quellen lassen."
-    - ingredientIds: [tart_apple, lemon_juice]
+    - id: 2
+      ingredientIds: [tart_apple, lemon_juice]
       en: "Meanwhile, peel the apples, core them whole and cut into rings 1 cm thick. Sprinkle with the lemon juice."
       tr: "Bu arada elmaları soyun, bütün haldeyken ortalarını çıkarıp 1 cm'lik halkalar kesin. Limon suyunu gezdirin."
       de: "Inzwischen die Äpfel schälen, die Kerngehäuse ausstechen und die Früchte in 1 cm dicke Ringe schneiden. Mit Zitronensaft beträufeln."
-    - ingredientIds: [egg_white, ghee]
+    - id: 3
+      ingredientIds: [egg_white, ghee]
       en: "Beat the whites stiff and fold them into the batter. Heat the ghee to 170 °C in a deep 24 cm skillet."
       tr: "Akları katı çırpıp bulamaca katın. Sadeyağı 24 cm'lik derin tavada 170 °C'ye ısıtın."
       de: "Eiweiße steif schlagen und unter den Teig ziehen. Butterschmalz in einer tiefen Pfanne (24 cm) auf 170 °C erhitzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pat the rings dry so the batter grips, dip them and fry a few at a time for 5 min, turning once, until puffed and golden."
       tr: "Bulamacın tutması için halkaları kurulayıp batırın. Azar azar, bir kez çevirerek kabarıp kızarana kadar 5 dakika pişirin."
       de: "Die Ringe trocken tupfen, damit der Teig haftet, eintauchen und portionsweise 5 Minuten goldgelb ausbacken, dabei einmal wenden."
-    - ingredientIds: [sugar, ground_cinnamon]
+    - id: 5
+      ingredientIds: [sugar, ground_cinnamon]
       en: "Blot on paper towels, turn in the sugar mixed with the cinnamon and eat immediately."
       tr: "Kâğıt havluda yağını alın, tarçınla karıştırdığınız şekere bulayıp hemen yiyin."
       de: "Auf Küchenpapier entfetten, in Zucker und Zimt wenden und sofort essen."
@@ -549,23 +615,28 @@
     - { amount: 25, unit: g, foodId: sugar, group: to_serve }
     - { amount: 350, unit: g, foodId: applesauce, group: to_serve }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Cook the unpeeled potatoes in water over medium heat for 25 min, until tender. Cool for 1 hour, then peel and grate finely."
       tr: "Patatesleri soymadan orta ateşte yumuşayana kadar 25 dakika haşlayın. 1 saat soğutun, sonra soyup ince rendeleyin."
       de: "Kartoffeln in der Schale bei mittlerer Hitze 25 Minuten gar kochen. 1 Stunde auskühlen lassen, pellen und fein reiben."
-    - ingredientIds: [low_fat_quark, egg, sugar.dough, flour.dough, lemon_zest, salt, raisin]
+    - id: 2
+      ingredientIds: [low_fat_quark, egg, sugar.dough, flour.dough, lemon_zest, salt, raisin]
       en: "Mix lightly with the quark, egg, sugar, flour, zest, salt and raisins. Resist adding flour; a soft dough makes tender cakes."
       tr: "Kuark, yumurta, şeker, un, limon kabuğu, tuz ve kuru üzümle hafifçe karıştırın. Fazladan un eklemeyin; hamur yumuşak kalmalı."
       de: "Locker mit Quark, Ei, Zucker, Mehl, Zitronenschale, Salz und Rosinen vermengen. Kein weiteres Mehl zugeben, nur ein weicher Teig wird zart."
-    - ingredientIds: [flour.shaping]
+    - id: 3
+      ingredientIds: [flour.shaping]
       en: "Drop egg-size scoops into the flour and pat them into ovals 1.5 cm thick."
       tr: "Yumurta büyüklüğünde parçaları unun üzerine bırakın, 1,5 cm kalınlığında oval şekil verin."
       de: "Eigroße Portionen ins Mehl setzen und zu 1,5 cm dicken Ovalen klopfen."
-    - ingredientIds: [ghee]
+    - id: 4
+      ingredientIds: [ghee]
       en: "Fry in the ghee in two batches over medium-low heat for 4 min a side, until well browned. Higher heat burns the raisins."
       tr: "İki partide, sadeyağda orta-kısık ateşte her yüzünü 4 dakika iyice kızartın. Yüksek ateşte üzümler yanar."
       de: "In zwei Portionen im Butterschmalz bei schwacher bis mittlerer Hitze je Seite 4 Minuten goldbraun braten. Bei mehr Hitze verbrennen die Rosinen."
-    - ingredientIds: [sugar.to_serve, applesauce]
+    - id: 5
+      ingredientIds: [sugar.to_serve, applesauce]
       en: "Sugar them as they leave the pan and serve with cold applesauce."
       tr: "Tavadan alır almaz şeker serpin, soğuk elma püresiyle sunun."
       de: "Frisch aus der Pfanne zuckern und mit kaltem Apfelmus servieren."
@@ -591,23 +662,28 @@
     - { amount: 250, unit: ml, foodId: heavy_cream, group: sauce }
     - { amount: 0.5, unit: tsp, foodId: salt, group: sauce }
   steps:
-    - ingredientIds: [date, baking_soda, water]
+    - id: 1
+      ingredientIds: [date, baking_soda, water]
       en: "Cover the dates and baking soda with the boiling water for 15 min, then mash with a fork. Heat the oven to 180 °C and line a 22 cm square pan."
       tr: "Hurmaları karbonatla kaynar suda 15 dakika bekletip çatalla ezin. Fırını 180 °C'ye ısıtın, 22 cm'lik kare kalıba kâğıt serin."
       de: "Datteln mit Natron im kochenden Wasser 15 Minuten einweichen und mit einer Gabel zerdrücken. Ofen auf 180 °C vorheizen, eine quadratische Form (22 cm) auslegen."
-    - ingredientIds: [butter.cake, brown_sugar.cake, egg, flour, baking_powder]
+    - id: 2
+      ingredientIds: [butter.cake, brown_sugar.cake, egg, flour, baking_powder]
       en: "Cream the butter and sugar and beat in the eggs. Fold in the flour and baking powder, then the dates with their liquid; the batter will be thin."
       tr: "Tereyağıyla şekeri çırpıp yumurtaları yedirin. Unu ve kabartma tozunu, ardından suyuyla birlikte hurmaları katın; hamur cıvık olacaktır."
       de: "Butter und Zucker cremig rühren, Eier unterschlagen. Mehl und Backpulver, dann die Datteln samt Flüssigkeit unterheben; der Teig ist dünn."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake for 32 min, until dark, risen and just firm to the touch."
       tr: "Rengi koyulaşıp kabarana ve dokununca hafif dirençli olana kadar 32 dakika pişirin."
       de: "32 Minuten backen, bis der Kuchen dunkel, aufgegangen und gerade eben fest ist."
-    - ingredientIds: [butter.sauce, brown_sugar.sauce, molasses, heavy_cream, salt]
+    - id: 4
+      ingredientIds: [butter.sauce, brown_sugar.sauce, molasses, heavy_cream, salt]
       en: "Meanwhile, melt the butter, sugar and molasses over medium heat. Add the cream and salt and bubble for 3 min, until the toffee coats a spoon."
       tr: "Bu arada tereyağını, şekeri ve melası orta ateşte eritin. Kremayı ve tuzu ekleyip sos kaşığı kaplayana kadar 3 dakika kaynatın."
       de: "Inzwischen Butter, Zucker und Melasse bei mittlerer Hitze schmelzen. Sahne und Salz zugeben und 3 Minuten kochen, bis die Sauce einen Löffel überzieht."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Poke holes in the hot sponge, pour on a third of the sauce and let it sink in for 15 min. Serve in squares with the rest poured over."
       tr: "Sıcak keki yer yer delin, sosun üçte birini döküp 15 dakika çektirin. Kare dilimleyip kalan sosla servis edin."
       de: "Den heißen Kuchen einstechen, ein Drittel der Sauce darübergießen und 15 Minuten einziehen lassen. In Quadraten mit der übrigen Sauce servieren."
@@ -630,19 +706,23 @@
     - { amount: 25, unit: g, foodId: brown_sugar, group: topping }
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: topping }
   steps:
-    - ingredientIds: [sandwich_bread, butter]
+    - id: 1
+      ingredientIds: [sandwich_bread, butter]
       en: "Butter a 20 × 26 cm dish and one side of each slice, right to the crusts. Cut the slices into triangles."
       tr: "20 × 26 cm'lik fırın kabını ve dilimlerin birer yüzünü kenarlarına kadar yağlayın. Dilimleri üçgen kesin."
       de: "Eine Form (20 × 26 cm) und jede Brotscheibe auf einer Seite bis zum Rand buttern. Die Scheiben in Dreiecke schneiden."
-    - ingredientIds: [raisin]
+    - id: 2
+      ingredientIds: [raisin]
       en: "Overlap them in rows with the points up, tucking the raisins between the slices where they cannot burn."
       tr: "Sivri uçları yukarı bakacak şekilde bindirerek dizin. Üzümleri, yanmamaları için dilimlerin arasına saklayın."
       de: "Mit den Spitzen nach oben überlappend einschichten und die Rosinen dazwischenstecken, wo sie nicht verbrennen."
-    - ingredientIds: [egg, sugar, milk, heavy_cream, lemon_zest]
+    - id: 3
+      ingredientIds: [egg, sugar, milk, heavy_cream, lemon_zest]
       en: "Whisk the eggs, sugar, milk, cream and zest and pour slowly over the bread. Let it soak for 30 min while the oven heats to 170 °C."
       tr: "Yumurtaları, şekeri, sütü, kremayı ve limon kabuğunu çırpıp ekmeklerin üzerine yavaşça dökün. Fırın 170 °C'ye ısınırken 30 dakika çektirin."
       de: "Eier, Zucker, Milch, Sahne und Zitronenschale verquirlen und langsam über das Brot gießen. 30 Minuten ziehen lassen und den Ofen auf 170 °C vorheizen."
-    - ingredientIds: [brown_sugar, nutmeg]
+    - id: 4
+      ingredientIds: [brown_sugar, nutmeg]
       en: "Sprinkle with the brown sugar and nutmeg and bake for 38 min, until the tips are crunchy and the custard barely trembles. Serve warm."
       tr: "Esmer şekeri ve muskatı serpin. Uçları gevreyip kreması hafifçe titreyene kadar 38 dakika pişirin. Ilık servis edin."
       de: "Mit braunem Zucker und Muskat bestreuen und 38 Minuten backen, bis die Spitzen kross sind und die Eiermilch kaum noch zittert. Warm servieren."
@@ -668,23 +748,28 @@
     - { amount: 100, unit: g, foodId: sugar, group: sauce }
     - { amount: 90, unit: ml, foodId: water, group: sauce }
   steps:
-    - ingredientIds: [egg, sugar.cake, apricot_jam]
+    - id: 1
+      ingredientIds: [egg, sugar.cake, apricot_jam]
       en: "Heat the oven to 175 °C. Beat the eggs, sugar and jam for 4 min, until thick and fluffy."
       tr: "Fırını 175 °C'ye ısıtın. Yumurtaları, şekeri ve reçeli koyulaşıp kabarana kadar 4 dakika çırpın."
       de: "Ofen auf 175 °C vorheizen. Eier, Zucker und Konfitüre 4 Minuten dick und luftig schlagen."
-    - ingredientIds: [butter.cake, milk, apple_cider_vinegar, flour, baking_soda, salt]
+    - id: 2
+      ingredientIds: [butter.cake, milk, apple_cider_vinegar, flour, baking_soda, salt]
       en: "Brush a deep 20 × 26 cm dish with a little butter. Whisk the rest into the eggs with the milk and vinegar, then add the flour, baking soda and salt."
       tr: "20 × 26 cm'lik derin kaba biraz tereyağı sürün. Kalanını süt ve sirkeyle yumurtalara karıştırın; unu, karbonatı ve tuzu ekleyin."
       de: "Eine tiefe Form (20 × 26 cm) mit etwas Butter auspinseln. Den Rest mit Milch und Essig unter die Eier rühren, dann Mehl, Natron und Salz zugeben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour into the dish at once and bake for 38 min, until deep brown all over and cooked in the middle."
       tr: "Bekletmeden kaba dökün; her yanı koyu kahve olup ortası pişene kadar 38 dakika fırınlayın."
       de: "Sofort in die Form gießen und 38 Minuten backen, bis der Teig überall tiefbraun und in der Mitte gar ist."
-    - ingredientIds: [heavy_cream, butter.sauce, sugar.sauce, water]
+    - id: 4
+      ingredientIds: [heavy_cream, butter.sauce, sugar.sauce, water]
       en: "Meanwhile, stir the cream, butter, sugar and water over medium heat for 4 min, until hot and dissolved but not thickened."
       tr: "Bu arada kremayı, tereyağını, şekeri ve suyu orta ateşte 4 dakika karıştırın; şeker erimeli ama sos koyulaşmamalı."
       de: "Inzwischen Sahne, Butter, Zucker und Wasser bei mittlerer Hitze 4 Minuten rühren, bis alles heiß und gelöst, aber nicht eingedickt ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pierce the pudding to the bottom and pour on all the hot sauce, however much it seems. Serve after 15 min, when it has soaked in."
       tr: "Tatlıyı dibine kadar delin; çok görünse de sıcak sosun tamamını dökün. 15 dakika sonra, sosunu çekince servis edin."
       de: "Bis zum Boden einstechen und die ganze heiße Sauce aufgießen, auch wenn es viel scheint. Nach 15 Minuten servieren, wenn sie eingezogen ist."
@@ -705,19 +790,23 @@
     - { amount: 120, unit: g, foodId: sugar }
     - { amount: 150, unit: g, foodId: kaymak }
   steps:
-    - ingredientIds: [puff_pastry]
+    - id: 1
+      ingredientIds: [puff_pastry]
       en: "Heat the oven to 210 °C. Cut the pastry into wide strips and bake on a lined sheet for 18 min, until brown and dry all the way through."
       tr: "Fırını 210 °C'ye ısıtın. Milföyü geniş şeritler halinde kesin, kâğıtlı tepside içi de kuruyup kızarana kadar 18 dakika pişirin."
       de: "Ofen auf 210 °C vorheizen. Blätterteig in breite Streifen schneiden und auf Backpapier 18 Minuten braun und durch und durch trocken backen."
-    - ingredientIds: [hazelnut, pistachio, raisin, shredded_coconut]
+    - id: 2
+      ingredientIds: [hazelnut, pistachio, raisin, shredded_coconut]
       en: "Break it into a 22 × 28 cm dish in large shards, mixing in the nuts, raisins and coconut as you go."
       tr: "22 × 28 cm'lik fırın kabına iri iri kırın; aralarına fındığı, fıstığı, kuru üzümü ve Hindistan cevizini serpiştirin."
       de: "In großen Stücken in eine Form (22 × 28 cm) brechen und dabei Nüsse, Rosinen und Kokosraspel untermischen."
-    - ingredientIds: [milk, sugar]
+    - id: 3
+      ingredientIds: [milk, sugar]
       en: "Bring the milk and sugar to a boil over medium heat, pour over the pastry and let it stand for 5 min."
       tr: "Sütü şekerle orta ateşte kaynatın, milföylerin üzerine döküp 5 dakika bekletin."
       de: "Milch mit Zucker bei mittlerer Hitze aufkochen, über das Gebäck gießen und 5 Minuten stehen lassen."
-    - ingredientIds: [kaymak]
+    - id: 4
+      ingredientIds: [kaymak]
       en: "Dot with the kaymak and bake on the top rack for 14 min, until scorched in spots but still milky underneath. Serve hot."
       tr: "Kaymağı parça parça dağıtın. Üst rafta, yüzeyi yer yer kızarıp altı sütlü kalacak şekilde 14 dakika pişirin. Sıcak servis edin."
       de: "Kaymak in Klecksen aufsetzen und auf der oberen Schiene 14 Minuten backen, bis der Auflauf braun gefleckt, darunter aber noch milchig ist. Heiß servieren."
@@ -739,23 +828,28 @@
     - { amount: 30, unit: g, foodId: flour, group: cake }
     - { amount: 0.125, unit: tsp, foodId: salt, group: cake }
   steps:
-    - ingredientIds: [butter.pan, cocoa_powder]
+    - id: 1
+      ingredientIds: [butter.pan, cocoa_powder]
       en: "Heat the oven to 210 °C. Butter four 8 cm ramekins without missing a spot, dust with cocoa and tap out the excess."
       tr: "Fırını 210 °C'ye ısıtın. 8 cm'lik dört sufle kabını boş yer bırakmadan yağlayın, kakao serpip fazlasını silkeleyin."
       de: "Ofen auf 210 °C vorheizen. Vier Förmchen (8 cm) lückenlos buttern, mit Kakao ausstäuben und ausklopfen."
-    - ingredientIds: [dark_chocolate, butter.cake]
+    - id: 2
+      ingredientIds: [dark_chocolate, butter.cake]
       en: "Melt the chocolate and butter in a bowl over barely simmering water, then set aside until only warm."
       tr: "Çikolatayla tereyağını hafifçe kaynayan suyun üzerinde benmari usulü eritin, ılınmaya bırakın."
       de: "Schokolade und Butter über einem leise siedenden Wasserbad schmelzen und lauwarm abkühlen lassen."
-    - ingredientIds: [egg, egg_yolk, sugar, flour, salt]
+    - id: 3
+      ingredientIds: [egg, egg_yolk, sugar, flour, salt]
       en: "Whisk the eggs, yolks and sugar for 3 min, until thickened. Fold in the chocolate, flour and salt and divide among the ramekins."
       tr: "Yumurtaları, sarıları ve şekeri koyulaşana kadar 3 dakika çırpın. Çikolatayı, unu ve tuzu katıp kaplara paylaştırın."
       de: "Eier, Eigelbe und Zucker 3 Minuten dicklich aufschlagen. Schokolade, Mehl und Salz unterziehen und auf die Förmchen verteilen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 11 min, until the sides are firm and a coin-size patch in the center still jiggles."
       tr: "Kenarları pişip ortasında bozuk para kadar bir yer hâlâ titreyene dek 11 dakika pişirin."
       de: "11 Minuten backen, bis der Rand fest ist und eine münzgroße Stelle in der Mitte noch wackelt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wait 1 min, loosen with a knife and invert onto plates. Serve immediately; the egg in the molten center is partly raw."
       tr: "1 dakika bekleyin, bıçakla gevşetip tabaklara ters çevirin. Hemen servis edin; akışkan ortasındaki yumurta kısmen çiğdir."
       de: "1 Minute warten, mit einem Messer lösen und auf Teller stürzen. Sofort servieren; das Ei im flüssigen Kern ist teilweise roh."
@@ -778,27 +872,33 @@
     - { amount: 4, unit: piece, foodId: egg_white, preparationIds: [room_temperature], group: meringue }
     - { amount: 40, unit: g, foodId: sugar, group: meringue }
   steps:
-    - ingredientIds: [butter, sugar.pan]
+    - id: 1
+      ingredientIds: [butter, sugar.pan]
       en: "Brush four 9 cm soufflé dishes with butter in upward strokes, coat with the sugar and keep them in the fridge."
       tr: "9 cm'lik dört sufle kabını aşağıdan yukarı fırça darbeleriyle yağlayın, şekerle kaplayıp buzdolabına koyun."
       de: "Vier Souffléformen (9 cm) von unten nach oben mit Butter auspinseln, mit Zucker ausstreuen und kalt stellen."
-    - ingredientIds: [egg_yolk, sugar.custard, flour, milk]
+    - id: 2
+      ingredientIds: [egg_yolk, sugar.custard, flour, milk]
       en: "Beat the yolks, sugar and flour, whisk in the hot milk and cook over medium heat for 3 min, whisking, to a thick pastry cream."
       tr: "Sarıları, şekeri ve unu çırpın. Sıcak sütü ekleyip orta ateşte, koyu bir pastacı kreması olana kadar 3 dakika çırparak pişirin."
       de: "Eigelbe, Zucker und Mehl verrühren, die heiße Milch zugießen und bei mittlerer Hitze 3 Minuten unter Rühren zu einer dicken Creme kochen."
-    - ingredientIds: [orange_liqueur, orange_zest]
+    - id: 3
+      ingredientIds: [orange_liqueur, orange_zest]
       en: "Cool for 15 min, then stir in the liqueur and zest. Heat the oven to 190 °C with a baking sheet on the lower rack."
       tr: "15 dakika ılıtın, likörü ve portakal kabuğunu ekleyip karıştırın. Fırını, alt rafında bir tepsiyle 190 °C'ye ısıtın."
       de: "15 Minuten abkühlen lassen, dann Likör und Orangenschale einrühren. Ofen mit einem Blech auf der unteren Schiene auf 190 °C vorheizen."
-    - ingredientIds: [egg_white, sugar.meringue]
+    - id: 4
+      ingredientIds: [egg_white, sugar.meringue]
       en: "Whip the whites with the sugar until the peak curls like a bird's beak. Whisk a spoonful into the cream and gently fold in the remainder."
       tr: "Akları şekerle, tepesi kuş gagası gibi kıvrılana kadar çırpın. Bir kaşığını kremaya karıştırın, kalanını nazikçe katın."
       de: "Eiweiße mit Zucker schlagen, bis sich die Spitze wie ein Vogelschnabel biegt. Einen Löffel in die Creme rühren, den Rest behutsam unterheben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fill the dishes to the top, scrape level and run your thumb around the inside of each rim so they rise straight."
       tr: "Kapları ağzına kadar doldurup üstlerini sıyırın. Düzgün kabarmaları için başparmağınızı kenarların içinden dolaştırın."
       de: "Die Formen randvoll füllen, glatt abziehen und mit dem Daumen innen am Rand entlangfahren, damit die Soufflés gerade aufgehen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake on the hot sheet for 14 min, until 3 cm above the rim, and serve that instant. The egg in the soft center is not fully cooked."
       tr: "Sıcak tepside, kenardan 3 cm yükselene kadar 14 dakika pişirip anında servis edin. Yumuşak ortasındaki yumurta tam pişmez."
       de: "Auf dem heißen Blech 14 Minuten backen, bis sie 3 cm über den Rand ragen, und augenblicklich servieren. Das Ei im weichen Kern ist nicht ganz durchgegart."

@@ -21,31 +21,38 @@
     - { amount: 250, unit: ml, foodId: red_wine, group: gravy }
     - { amount: 400, unit: ml, foodId: beef_stock, group: gravy }
   steps:
-    - ingredientIds: [beef_roulade, salt, black_pepper, mustard]
+    - id: 1
+      ingredientIds: [beef_roulade, salt, black_pepper, mustard]
       en: "Flatten the beef slices to 5 mm, season them with the salt and pepper and spread the mustard out to the edges."
       tr: "Biftekleri 5 mm'ye inceltin, tuz ve karabiber serpin; hardalı kenarlarına kadar sürün."
       de: "Die Rouladen 5 mm dünn plattieren, salzen, pfeffern und bis zum Rand mit Senf bestreichen."
-    - ingredientIds: [bacon, onion.filling, pickle]
+    - id: 2
+      ingredientIds: [bacon, onion.filling, pickle]
       en: "Cover with the bacon and sliced onion and put pickle at the narrow end. Turn in the sides, roll up and fasten with twine or pins."
       tr: "Üstlerine domuz pastırmasını ve dilimlenmiş soğanı yayın, dar uca turşu koyun. Kenarlarını içe katlayıp sarın; iple ya da kürdanla tutturun."
       de: "Mit Speck und Zwiebelstreifen belegen, die Gurke ans schmale Ende setzen. Die Seiten einschlagen, aufrollen und mit Garn oder Nadeln fixieren."
-    - ingredientIds: [ghee]
+    - id: 3
+      ingredientIds: [ghee]
       en: "Sear the rolls in the ghee in a braising pot over medium-high heat for 8 min, until dark on every side, and take them out."
       tr: "Sarmaları tencerede sadeyağla orta-yüksek ateşte, her yanı koyu renk alana kadar 8 dakika mühürleyip çıkarın."
       de: "Die Rouladen im Schmortopf im Butterschmalz bei mittelstarker Hitze 8 Minuten rundum dunkel anbraten und herausnehmen."
-    - ingredientIds: [onion.gravy, carrot, celeriac, tomato_paste, flour]
+    - id: 4
+      ingredientIds: [onion.gravy, carrot, celeriac, tomato_paste, flour]
       en: "Roast the diced vegetables in the pot for 7 min, until their edges brown, then stir in the tomato paste and flour."
       tr: "Aynı tencerede küp doğranmış sebzeleri kenarları kızarana kadar 7 dakika kavurun; salçayı ve unu ekleyin."
       de: "Die Gemüsewürfel im Topf 7 Minuten rösten, bis die Kanten bräunen, dann Tomatenmark und Mehl einrühren."
-    - ingredientIds: [red_wine]
+    - id: 5
+      ingredientIds: [red_wine]
       en: "Add the wine in three pours over 8 min, letting each cook away; this is what darkens the gravy."
       tr: "Şarabı 8 dakika içinde üç seferde, her defasında çektirerek ekleyin; sos koyu rengini böyle alır."
       de: "Den Wein innerhalb von 8 Minuten in drei Portionen angießen und jedes Mal einkochen lassen; so wird die Sauce dunkel."
-    - ingredientIds: [beef_stock]
+    - id: 6
+      ingredientIds: [beef_stock]
       en: "Pour in the stock, return the rolls and braise covered on low heat for 100 min, until they slip off a carving fork."
       tr: "Et suyunu dökün, sarmaları geri koyun. Kapağı kapalı, kısık ateşte 100 dakika pişirin; sarmalar batırdığınız çataldan kayıp düşmelidir."
       de: "Die Brühe zugießen, die Rouladen einlegen und zugedeckt bei schwacher Hitze 100 Minuten schmoren, bis sie von der Fleischgabel rutschen."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Rub the gravy through a sieve and boil it for 5 min, until velvety. Unfasten the rolls and serve them in it."
       tr: "Sosu ezerek süzgeçten geçirin, kıvam alana kadar 5 dakika kaynatın. Sarmaların bağlarını çözüp sosuyla servis edin."
       de: "Die Sauce passieren und 5 Minuten samtig einkochen. Garn oder Nadeln entfernen und die Rouladen darin servieren."
@@ -72,27 +79,33 @@
     - { amount: 80, unit: g, foodId: raisin }
     - { amount: 40, unit: g, foodId: sugar_beet_syrup }
   steps:
-    - ingredientIds: [red_wine, red_wine_vinegar, onion, carrot, juniper_berry, whole_clove, bay_leaf]
+    - id: 1
+      ingredientIds: [red_wine, red_wine_vinegar, onion, carrot, juniper_berry, whole_clove, bay_leaf]
       en: "Bring the wine, vinegar, vegetables and spices to a boil, then let the marinade cool completely, about 1 hour."
       tr: "Şarap, sirke, sebzeler ve baharatları bir taşım kaynatın; yaklaşık 1 saat, tamamen soğumaya bırakın."
       de: "Wein, Essig, Gemüse und Gewürze aufkochen und die Beize etwa 1 Stunde vollständig abkühlen lassen."
-    - ingredientIds: [beef_chuck]
+    - id: 2
+      ingredientIds: [beef_chuck]
       en: "Submerge the beef in it in a narrow glass or stoneware bowl. Refrigerate for 72 hours, turning the meat each morning."
       tr: "Eti dar bir cam ya da seramik kapta bu sıvıya gömün. Her sabah çevirerek buzdolabında 72 saat bekletin."
       de: "Das Fleisch in einem engen Glas- oder Steingutgefäß ganz damit bedecken. 72 Stunden kühlen und jeden Morgen wenden."
-    - ingredientIds: [salt, ghee]
+    - id: 3
+      ingredientIds: [salt, ghee]
       en: "Heat the oven to 160 °C and strain the marinade. Dry and salt the meat and brown it in the ghee over medium-high heat for 12 min, adding the vegetables last."
       tr: "Fırını 160 °C'ye ısıtın, marine suyunu süzün. Eti kurulayıp tuzlayın; sadeyağda orta-yüksek ateşte 12 dakika kızartın, sebzeleri sona doğru ekleyin."
       de: "Den Ofen auf 160 °C vorheizen, die Beize abseihen. Das Fleisch trocknen, salzen und im Butterschmalz bei mittelstarker Hitze 12 Minuten anbraten, zuletzt mit dem Gemüse."
-    - ingredientIds: [beef_stock]
+    - id: 4
+      ingredientIds: [beef_stock]
       en: "Add the stock and half the marinade. Cover and braise in the oven for 160 min, turning once, until fork-tender, about 90 °C inside."
       tr: "Et suyunu ve marine suyunun yarısını ekleyin. Kapağı kapalı, bir kez çevirerek yumuşayana (içi yaklaşık 90 °C) kadar 160 dakika fırınlayın."
       de: "Brühe und die Hälfte der Beize angießen. Zugedeckt im Ofen 160 Minuten mürbe schmoren (Kern etwa 90 °C), einmal wenden."
-    - ingredientIds: [gingerbread, raisin]
+    - id: 5
+      ingredientIds: [gingerbread, raisin]
       en: "Keep the roast warm and sieve the liquid. Simmer it with the gingerbread and raisins for 12 min, whisking, until the crumbs dissolve and thicken it."
       tr: "Eti sıcak tutun, suyunu süzün. Zencefilli çörek ve kuru üzümle, kırıntılar eriyip sosu koyulaştırana kadar çırparak 12 dakika kaynatın."
       de: "Den Braten warm halten, den Fond durchsieben. Mit Soßenlebkuchen und Rosinen 12 Minuten unter Rühren köcheln, bis die Krümel ihn binden."
-    - ingredientIds: [sugar_beet_syrup]
+    - id: 6
+      ingredientIds: [sugar_beet_syrup]
       en: "Sweeten with the beet syrup until the sourness is rounded. Carve across the grain and flood the slices with sauce."
       tr: "Ekşiliği yumuşayana kadar pancar pekmeziyle tatlandırın. Eti liflerine dik dilimleyip bol sosla servis edin."
       de: "Mit dem Rübensirup süßsauer abschmecken. Quer zur Faser aufschneiden und reichlich Sauce über die Scheiben geben."
@@ -117,23 +130,28 @@
     - { amount: 1.25, unit: tsp, foodId: salt, group: meat }
     - { amount: 25, unit: g, foodId: ghee, group: meat }
   steps:
-    - ingredientIds: [butter, onion.sauce, tomato_paste]
+    - id: 1
+      ingredientIds: [butter, onion.sauce, tomato_paste]
       en: "Cook the diced onion in the butter over medium heat for 10 min, until properly brown, and toast the tomato paste with it at the end."
       tr: "Küp doğranmış soğanı tereyağında orta ateşte iyice kızarana kadar 10 dakika kavurun; sonunda salçayı da ekleyip çevirin."
       de: "Die Zwiebelwürfel in der Butter bei mittlerer Hitze 10 Minuten kräftig bräunen und zum Schluss das Tomatenmark mitrösten."
-    - ingredientIds: [red_wine, veal_stock]
+    - id: 2
+      ingredientIds: [red_wine, veal_stock]
       en: "Add the wine and stock and boil down for 22 min, until a third is left."
       tr: "Şarabı ve et suyunu ekleyin, üçte biri kalana kadar 22 dakika çektirin."
       de: "Wein und Fond zugießen und 22 Minuten auf ein Drittel einkochen."
-    - ingredientIds: [onion.onions, flour, sweet_paprika, neutral_oil]
+    - id: 3
+      ingredientIds: [onion.onions, flour, sweet_paprika, neutral_oil]
       en: "Meanwhile, heat the oil to 160 °C in a deep pot. Shake the rings in the flour and paprika and fry in batches for 5 min each, to light gold; they crisp on paper."
       tr: "Bu arada yağı derin bir tencerede 160 °C'ye ısıtın. Soğan halkalarını un ve toz bibere bulayıp silkeleyin. Her partiyi sararana kadar 5 dakika kızartın; kâğıt havluda çıtırlaşırlar."
       de: "Inzwischen das Öl in einem hohen Topf auf 160 °C erhitzen. Die Ringe in Mehl und Paprika wenden, abschütteln und portionsweise je 5 Minuten hellgolden frittieren; auf Küchenpapier werden sie kross."
-    - ingredientIds: [sirloin_steak, salt, ghee]
+    - id: 4
+      ingredientIds: [sirloin_steak, salt, ghee]
       en: "Nick the fat edges and press the steaks to 2 cm. Salt them and fry in the ghee over high heat for 2 min per side, for a pink center."
       tr: "Etlerin yağlı kenarını çentin, elinizle 2 cm'ye bastırın. Tuzlayıp sadeyağda yüksek ateşte, ortası pembe kalacak şekilde her yüzünü 2 dakika kızartın."
       de: "Die Fettränder einschneiden, die Steaks 2 cm flach drücken. Salzen und im Butterschmalz bei starker Hitze je Seite 2 Minuten rosa braten."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Rest them for 5 min and boil the sauce up in their pan. Set the steaks on the sauce and bury them under the onions."
       tr: "Etleri 5 dakika dinlendirin, sosu aynı tavada bir taşım kaynatın. Etleri sosun üstüne koyup çıtır soğanla örtün."
       de: "5 Minuten ruhen lassen und die Sauce im Bratsatz aufkochen. Den Rostbraten auf die Sauce setzen und die Röstzwiebeln daraufhäufen."
@@ -159,23 +177,28 @@
     - { amount: 5, unit: piece, foodId: allspice_berry }
     - { amount: 25, unit: g, foodId: butter, preparationIds: [cold] }
   steps:
-    - ingredientIds: [beef_cheek, salt]
+    - id: 1
+      ingredientIds: [beef_cheek, salt]
       en: "Heat the oven to 140 °C. Trim the silver skin from the outside of the cheeks, but leave the inner seam, which melts to jelly. Salt them."
       tr: "Fırını 140 °C'ye ısıtın. Yanakların dışındaki zarı ayıklayın; pişince jöleye dönen iç sinirine dokunmayın. Tuzlayın."
       de: "Den Ofen auf 140 °C vorheizen. Die Bäckchen außen von der Silberhaut befreien; die innere Sehne bleibt, sie schmilzt zu Gallert. Salzen."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Give them a deep crust in the oil in a Dutch oven over medium-high heat, 4 min per side, and remove."
       tr: "Döküm tencerede, sıvı yağda orta-yüksek ateşte her yüzünü 4 dakika iyice mühürleyip çıkarın."
       de: "Im Bräter im Öl bei mittelstarker Hitze je Seite 4 Minuten kräftig anbraten und herausnehmen."
-    - ingredientIds: [shallot, carrot, parsley_root, tomato_paste, port_wine, red_wine]
+    - id: 3
+      ingredientIds: [shallot, carrot, parsley_root, tomato_paste, port_wine, red_wine]
       en: "Brown the vegetables with the tomato paste. Pour in the port and red wine and boil for 12 min, until reduced by half."
       tr: "Sebzeleri salçayla kavurun. Porto şarabını ve kırmızı şarabı döküp yarıya inene kadar 12 dakika kaynatın."
       de: "Das Gemüse mit dem Tomatenmark anrösten. Mit Port- und Rotwein ablöschen und 12 Minuten auf die Hälfte reduzieren."
-    - ingredientIds: [beef_stock, thyme_sprig, allspice_berry]
+    - id: 4
+      ingredientIds: [beef_stock, thyme_sprig, allspice_berry]
       en: "Add the cheeks, stock, thyme and allspice. Braise covered in the oven for 210 min, turning twice, until a spoon cuts them, at about 92 °C."
       tr: "Yanakları, et suyunu, kekiği ve yenibaharı ekleyin. Kapağı kapalı olarak, iki kez çevirip kaşıkla kesilene (yaklaşık 92 °C) kadar 210 dakika fırınlayın."
       de: "Bäckchen, Brühe, Thymian und Piment zugeben. Zugedeckt im Ofen 210 Minuten löffelweich schmoren (etwa 92 °C), zweimal wenden."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Strain and skim the liquid and boil it for 15 min, until it feels sticky on the lips. Beat in the butter and baste the cheeks in it until they shine."
       tr: "Suyunu süzüp yağını alın, dudakta yapışkanlık bırakana kadar 15 dakika kaynatın. Tereyağını yedirin; yanakları parlayana kadar bu sosla kaplayın."
       de: "Den Fond abseihen, entfetten und 15 Minuten einkochen, bis er an den Lippen klebt. Mit der Butter montieren und die Bäckchen darin glasieren."
@@ -199,23 +222,28 @@
     - { amount: 4, unit: piece, foodId: rollmop, group: to_serve }
     - { amount: 120, unit: g, foodId: pickle, group: to_serve }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes for 20 min, until they break apart. Leave the water unsalted, because the beef and brine bring plenty."
       tr: "Patatesleri dağılacak kadar yumuşayana dek 20 dakika haşlayın. Suya tuz atmayın; et ve turşu suyu yeterince tuzludur."
       de: "Die Kartoffeln 20 Minuten kochen, bis sie zerfallen. Das Wasser nicht salzen, Fleisch und Gurkensud bringen genug mit."
-    - ingredientIds: [butter.main, onion, corned_beef]
+    - id: 2
+      ingredientIds: [butter.main, onion, corned_beef]
       en: "Meanwhile, soften the onions in the butter over medium heat for 8 min, then add the corned beef and stir until it melts into fibers."
       tr: "Bu arada soğanları tereyağında orta ateşte 8 dakika yumuşatın; konserve eti ekleyip liflerine ayrılana kadar karıştırın."
       de: "Inzwischen die Zwiebeln in der Butter bei mittlerer Hitze 8 Minuten weich dünsten. Das Corned Beef zugeben und rühren, bis es zerfasert."
-    - ingredientIds: [pickled_beet, pickle_brine, ground_allspice]
+    - id: 3
+      ingredientIds: [pickled_beet, pickle_brine, ground_allspice]
       en: "Add the drained potatoes, beets, brine and allspice and mash coarsely. Stir over low heat for 4 min, until evenly pink and piping hot."
       tr: "Süzülmüş patates, pancar, turşu suyu ve yenibaharı ekleyip kabaca ezin. Her yanı pembeleşip iyice ısınana kadar kısık ateşte 4 dakika karıştırın."
       de: "Abgegossene Kartoffeln, Rote Bete, Gurkensud und Piment zugeben und grob stampfen. Bei schwacher Hitze 4 Minuten rühren, bis alles rosa und heiß ist."
-    - ingredientIds: [butter.to_serve, egg]
+    - id: 4
+      ingredientIds: [butter.to_serve, egg]
       en: "Fry the eggs in the butter over medium heat for 3 min, until the whites are set and the yolks still run."
       tr: "Yumurtaları tereyağında orta ateşte, akı pişip sarısı akışkan kalacak şekilde 3 dakika pişirin."
       de: "Die Eier in der Butter bei mittlerer Hitze 3 Minuten zu Spiegeleiern mit flüssigem Dotter braten."
-    - ingredientIds: [rollmop, pickle]
+    - id: 5
+      ingredientIds: [rollmop, pickle]
       en: "Crown each mound of labskaus with an egg and lay a rollmop and a fanned pickle beside it."
       tr: "Her porsiyonun üstüne bir yumurta, yanına bir rulo ringa ve yelpaze kesilmiş turşu koyun."
       de: "Jede Portion mit einem Spiegelei krönen, einen Rollmops und eine aufgefächerte Gurke danebenlegen."
@@ -242,23 +270,28 @@
     - { amount: 1, unit: tsp, foodId: sugar }
     - { amount: 15, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [onion, beef_bone, water]
+    - id: 1
+      ingredientIds: [onion, beef_bone, water]
       en: "Scorch the onion, cut side down, in a dry stockpot over medium-high heat for 5 min; it turns the broth golden. Add the bones and water and bring to a boil."
       tr: "Soğanı kesik yüzü altta, yağsız büyük tencerede orta-yüksek ateşte 5 dakika karartın; suya altın rengini verir. Kemikleri ve suyu ekleyip kaynatın."
       de: "Die Zwiebel im trockenen Suppentopf bei mittelstarker Hitze 5 Minuten auf der Schnittfläche dunkel rösten; das färbt die Suppe. Knochen und Wasser zugeben, aufkochen."
-    - ingredientIds: [beef_rump_cap, black_peppercorn]
+    - id: 2
+      ingredientIds: [beef_rump_cap, black_peppercorn]
       en: "Slip in the beef, fat cap on, with the peppercorns. Keep uncovered just below a boil for 150 min, skimming off the foam."
       tr: "Eti üstündeki yağıyla, tane karabiberle birlikte suya bırakın. Köpüğünü alarak, kapaksız ve fokurdatmadan 150 dakika pişirin."
       de: "Das Fleisch samt Fettdeckel mit den Pfefferkörnern einlegen. Offen 150 Minuten knapp unter dem Siedepunkt ziehen lassen und abschäumen."
-    - ingredientIds: [carrot, celeriac, leek, salt]
+    - id: 3
+      ingredientIds: [carrot, celeriac, leek, salt]
       en: "Add the vegetables and salt and go on for 40 min, until a fork slides out of the meat without lifting it, at about 90 °C."
       tr: "Sebzeleri ve tuzu ekleyin; batırılan çatal eti kaldırmadan çıkana (yaklaşık 90 °C) kadar 40 dakika daha pişirin."
       de: "Gemüse und Salz zugeben und 40 Minuten weitersieden, bis eine Gabel aus dem Fleisch gleitet, ohne es anzuheben (etwa 90 °C)."
-    - ingredientIds: [tart_apple, lemon_juice, fresh_horseradish, sugar]
+    - id: 4
+      ingredientIds: [tart_apple, lemon_juice, fresh_horseradish, sugar]
       en: "Meanwhile, grate the apples finely, straight into the lemon juice, and mix with the horseradish and sugar."
       tr: "Bu arada elmaları doğrudan limon suyunun içine ince rendeleyin; bayır turpu ve şekerle karıştırın."
       de: "Inzwischen die Äpfel fein direkt in den Zitronensaft reiben und mit Meerrettich und Zucker verrühren."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Cut finger-thick slices across the grain. Serve in a ladle of broth with the vegetables and chives, and the apple horseradish on the side."
       tr: "Eti liflerine dik, parmak kalınlığında dilimleyin. Bir kepçe suyu, sebzeleri ve Frenk soğanıyla; yanında elmalı turp sosuyla servis edin."
       de: "Quer zur Faser fingerdick aufschneiden. Mit einem Schöpfer Suppe, Gemüse und Schnittlauch anrichten, den Apfelkren dazu reichen."
@@ -279,23 +312,28 @@
     - { amount: 600, unit: g, foodId: ghee, preparationIds: [for_deep_frying] }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [quartered] }
   steps:
-    - ingredientIds: [veal_cutlet, salt]
+    - id: 1
+      ingredientIds: [veal_cutlet, salt]
       en: "Beat the veal between plastic with a flat mallet to an even 3 mm. Salt it and dampen it with wet fingers; the steam will lift the crust."
       tr: "Etleri streç arasında düz bir dövecekle her yeri 3 mm olana kadar dövün. Tuzlayıp ıslak elle nemlendirin; buhar kaplamayı kabartır."
       de: "Die Schnitzel zwischen Folie mit dem Plattiereisen gleichmäßig 3 mm dünn klopfen. Salzen und leicht befeuchten; der Dampf hebt später die Panier."
-    - ingredientIds: [egg, heavy_cream, ghee]
+    - id: 2
+      ingredientIds: [egg, heavy_cream, ghee]
       en: "Break up the eggs with the cream using a fork, leaving them streaky. Heat the ghee to 170 °C in a deep 28 cm skillet."
       tr: "Yumurtaları kremayla, tam karışmayacak şekilde çatalla hafifçe çırpın. Sadeyağı 28 cm'lik derin tavada 170 °C'ye ısıtın."
       de: "Eier und Sahne mit der Gabel nur leicht verschlagen. Das Butterschmalz in einer tiefen Pfanne (28 cm) auf 170 °C erhitzen."
-    - ingredientIds: [flour, breadcrumb]
+    - id: 3
+      ingredientIds: [flour, breadcrumb]
       en: "Just before frying, flour a cutlet, draw it through the egg and turn it in the crumbs. Shake it off and never press."
       tr: "Kızartmadan hemen önce bir dilimi unlayın, yumurtadan geçirip galeta ununda çevirin. Fazlasını silkeleyin, asla bastırmayın."
       de: "Erst unmittelbar vor dem Backen ein Schnitzel mehlieren, durchs Ei ziehen und in den Bröseln wenden. Abschütteln, keinesfalls andrücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fry one at a time for 3 min, turning once and gently rocking the pan so that fat washes over the top, until golden and billowing."
       tr: "Teker teker, bir kez çevirip tavayı yağ üstünden geçecek şekilde hafifçe sallayarak, kabarıp altın rengi olana kadar 3 dakika kızartın."
       de: "Einzeln 3 Minuten goldgelb backen, einmal wenden und die Pfanne sacht schwenken, damit das Fett darüberschwappt und die Panier Wellen wirft."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Blot both sides with paper and serve immediately with lemon and no sauce."
       tr: "İki yüzünün yağını kâğıtla alın; sossuz, yalnızca limonla hemen servis edin."
       de: "Beidseitig mit Küchenpapier abtupfen und sofort mit Zitrone und ohne Sauce servieren."
@@ -321,23 +359,28 @@
     - { amount: 1, unit: piece, foodId: carrot, preparationIds: [chunks], group: gravy }
     - { amount: 500, unit: ml, foodId: veal_stock, group: gravy }
   steps:
-    - ingredientIds: [butter.stuffing, egg, milk, bread_roll, parsley, nutmeg, salt.stuffing]
+    - id: 1
+      ingredientIds: [butter.stuffing, egg, milk, bread_roll, parsley, nutmeg, salt.stuffing]
       en: "Cream the butter, beat in the eggs and milk and fold through the bread, parsley, nutmeg and salt. Let it soak for 20 min."
       tr: "Tereyağını krema gibi çırpın, yumurtaları ve sütü yedirin; ekmek, maydanoz, muskat ve tuzu katın. 20 dakika çekmeye bırakın."
       de: "Die Butter schaumig rühren, Eier und Milch unterschlagen, Brötchen, Petersilie, Muskat und Salz unterheben. 20 Minuten ziehen lassen."
-    - ingredientIds: [veal_breast, salt.meat]
+    - id: 2
+      ingredientIds: [veal_breast, salt.meat]
       en: "Heat the oven to 160 °C. Cut a deep pocket between the veal's layers from one end, without piercing the sides, and salt it inside and out."
       tr: "Fırını 160 °C'ye ısıtın. Döşün bir ucundan, kenarlarını delmeden katmanları arasına derin bir cep açın; içini ve dışını tuzlayın."
       de: "Den Ofen auf 160 °C vorheizen. Von einer Seite eine tiefe Tasche zwischen die Fleischschichten schneiden, ohne durchzustechen. Innen und außen salzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fill the pocket only three-quarters full, as the stuffing rises, and sew it shut."
       tr: "Harç kabaracağı için cebin yalnızca dörtte üçünü doldurun ve ağzını dikin."
       de: "Die Tasche nur zu drei Vierteln füllen, da die Fülle aufgeht, und zunähen."
-    - ingredientIds: [butter.meat, onion, carrot, veal_stock]
+    - id: 4
+      ingredientIds: [butter.meat, onion, carrot, veal_stock]
       en: "Set on the vegetables in a roasting pan, pour over the butter and add the stock. Roast for 140 min, basting often, until amber and 74 °C in the center."
       tr: "Fırın kabındaki sebzelerin üstüne oturtun, tereyağını döküp et suyunu ekleyin. Sık sık suyundan gezdirerek, kızarıp ortası 74 °C olana kadar 140 dakika pişirin."
       de: "Im Bräter aufs Gemüse setzen, mit der Butter übergießen und den Fond angießen. 140 Minuten unter häufigem Begießen goldbraun braten, bis die Mitte 74 °C hat."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let the stuffing firm up for 20 min before cutting thick slices. Strain the pan juices and pour them under the meat, not over it."
       tr: "Kalın dilimlemeden önce harcın toparlanması için 20 dakika bekleyin. Suyunu süzüp etin üstüne değil, altına dökün."
       de: "Vor dem Aufschneiden 20 Minuten rasten lassen, damit die Fülle fest wird. Den Saft abseihen und die dicken Scheiben darauf anrichten, nicht übergießen."
@@ -360,23 +403,28 @@
     - { amount: 100, unit: g, foodId: ghee, preparationIds: [for_frying] }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [veal_cutlet]
+    - id: 1
+      ingredientIds: [veal_cutlet]
       en: "Open the cutlets and tap them out to 4 mm, keeping the hinge intact."
       tr: "Etleri açın, birleşme yerini koparmadan 4 mm kalınlığa gelene kadar hafifçe dövün."
       de: "Die Schnitzel aufklappen und 4 mm dünn klopfen, ohne die Verbindung einzureißen."
-    - ingredientIds: [gruyere, ham]
+    - id: 2
+      ingredientIds: [gruyere, ham]
       en: "Wrap the cheese completely in the ham, which stops it from leaking. Lay a packet on one half of each cutlet, leaving a 1 cm border."
       tr: "Akmaması için peyniri jambona tamamen sarın. Her etin bir yarısına, kenarda 1 cm boşluk bırakarak bir paket koyun."
       de: "Den Käse ganz in den Schinken einschlagen, so läuft er nicht aus. Je ein Päckchen auf eine Schnitzelhälfte legen und 1 cm Rand lassen."
-    - ingredientIds: [salt, black_pepper]
+    - id: 3
+      ingredientIds: [salt, black_pepper]
       en: "Fold the veal over, knock the edges together with the back of a knife and pin with toothpicks. Season the outside."
       tr: "Eti üstüne kapatın, kenarlarını bıçağın sırtıyla döverek birleştirip kürdanla tutturun. Dışına tuz ve karabiber serpin."
       de: "Zuklappen, die Ränder mit dem Messerrücken zusammenklopfen und mit Zahnstochern feststecken. Außen salzen und pfeffern."
-    - ingredientIds: [flour, egg, breadcrumb]
+    - id: 4
+      ingredientIds: [flour, egg, breadcrumb]
       en: "Bread with flour, egg and crumbs, giving the seam a second dip, and chill for 15 min."
       tr: "Un, yumurta ve galeta unuyla paneleyin; ek yerini ikinci kez bulayın. Buzdolabında 15 dakika bekletin."
       de: "Mit Mehl, Ei und Semmelbröseln panieren, die Naht doppelt, und 15 Minuten kühl stellen."
-    - ingredientIds: [ghee, lemon]
+    - id: 5
+      ingredientIds: [ghee, lemon]
       en: "Fry in the ghee over medium heat for 5 min per side, until deep gold and at least 63 °C in the middle. Pull the toothpicks and serve with lemon."
       tr: "Sadeyağda orta ateşte, kızarıp ortası en az 63 °C olana kadar her yüzünü 5 dakika pişirin. Kürdanları çıkarıp limonla servis edin."
       de: "Im Butterschmalz bei mittlerer Hitze je Seite 5 Minuten braten, bis sie goldbraun sind und innen mindestens 63 °C haben. Zahnstocher ziehen, mit Zitrone servieren."
@@ -399,27 +447,33 @@
     - { amount: 3, unit: tbsp, foodId: prepared_horseradish }
     - { amount: 120, unit: g, foodId: creme_fraiche }
   steps:
-    - ingredientIds: [beef_sirloin_roast, salt, mustard_powder, black_pepper]
+    - id: 1
+      ingredientIds: [beef_sirloin_roast, salt, mustard_powder, black_pepper]
       en: "Score the roast's fat in diamonds and rub with the salt, mustard powder and pepper. Leave out for 1 hour and heat the oven to 230 °C."
       tr: "Bütün kontrfilenin yağını baklava dilimi çizin; tuz, hardal tozu ve karabiberle ovun. Dışarıda 1 saat bekletin, fırını 230 °C'ye ısıtın."
       de: "Die Fettschicht des Bratenstücks rautenförmig einritzen, mit Salz, Senfpulver und Pfeffer einreiben. 1 Stunde temperieren, den Ofen auf 230 °C vorheizen."
-    - ingredientIds: [onion]
+    - id: 2
+      ingredientIds: [onion]
       en: "Stand the beef fat up on the onions in a sturdy pan and roast for 15 min, until the fat is spitting and brown."
       tr: "Eti yağlı yüzü üstte, sağlam bir tepsideki soğanların üstüne koyun; yağı cızırdayıp kızarana kadar 15 dakika pişirin."
       de: "Mit dem Fett nach oben auf die Zwiebeln in eine stabile Form setzen und 15 Minuten braten, bis das Fett brutzelt und bräunt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drop the heat to 160 °C and continue for about 35 min, until the core reads 52 °C for a rosy, medium-rare center."
       tr: "Isıyı 160 °C'ye düşürün; ortası pembe, orta-az pişmiş olması için içi 52 °C'yi gösterene kadar yaklaşık 35 dakika daha pişirin."
       de: "Auf 160 °C senken und etwa 35 Minuten weiterbraten, bis der Kern für ein zartrosa Ergebnis 52 °C hat."
-    - ingredientIds: [prepared_horseradish, creme_fraiche]
+    - id: 4
+      ingredientIds: [prepared_horseradish, creme_fraiche]
       en: "Rest the roast loosely covered for 30 min, while it climbs a few more degrees. Stir the horseradish into the crème fraîche."
       tr: "Eti gevşekçe örtüp 30 dakika dinlendirin; bu sırada ısısı biraz daha yükselir. Bayır turpunu krem freşle karıştırın."
       de: "Locker abgedeckt 30 Minuten ruhen lassen, dabei zieht das Fleisch noch nach. Den Meerrettich in die Crème fraîche rühren."
-    - ingredientIds: [flour, beef_stock, worcestershire_sauce]
+    - id: 5
+      ingredientIds: [flour, beef_stock, worcestershire_sauce]
       en: "Meanwhile, work the flour into the pan fat over medium heat. Add the stock and Worcestershire sauce, boil for 8 min, squashing the onions, and strain."
       tr: "Bu arada unu tepsideki yağda orta ateşte kavurun. Et suyunu ve Worcestershire sosunu ekleyin; soğanları ezerek 8 dakika kaynatıp süzün."
       de: "Inzwischen das Mehl bei mittlerer Hitze ins Bratfett rühren. Brühe und Worcestersauce zugeben, 8 Minuten kochen, die Zwiebeln ausdrücken und abseihen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Carve as thinly as you can onto hot plates and hand around the gravy and horseradish cream."
       tr: "Olabildiğince ince dilimleyip sıcak tabaklara alın; et sosunu ve turplu kremayı yanında sunun."
       de: "So dünn wie möglich auf heiße Teller schneiden, Bratensauce und Meerrettichcreme dazu reichen."
@@ -443,27 +497,33 @@
     - { amount: 450, unit: g, foodId: puff_pastry, preparationIds: [cold] }
     - { amount: 2, unit: piece, foodId: egg_yolk, preparationIds: [beaten] }
   steps:
-    - ingredientIds: [beef_tenderloin, salt, neutral_oil, dijon_mustard]
+    - id: 1
+      ingredientIds: [beef_tenderloin, salt, neutral_oil, dijon_mustard]
       en: "Salt the beef and sear it in the oil over the highest heat for 4 min in all, ends included. Brush with the mustard while hot, then chill."
       tr: "Bonfileyi tuzlayın; en yüksek ateşte yağda, uçları dahil toplam 4 dakika mühürleyin. Sıcakken hardal sürüp buzdolabına kaldırın."
       de: "Das Filet salzen und im Öl bei stärkster Hitze insgesamt 4 Minuten anbraten, auch die Enden. Heiß mit Senf bestreichen und kalt stellen."
-    - ingredientIds: [butter, mushroom, shallot, thyme_sprig]
+    - id: 2
+      ingredientIds: [butter, mushroom, shallot, thyme_sprig]
       en: "Cook the mushrooms, shallots and thyme in the butter over medium-high heat for 18 min, to a paste that leaves the pan dry. Spread out until cold."
       tr: "Mantar, şalot ve kekiği tereyağında orta-yüksek ateşte, tavada hiç su kalmayana kadar 18 dakika kavurun. Tabağa yayıp soğutun."
       de: "Pilze, Schalotten und Thymian in der Butter bei mittelstarker Hitze 18 Minuten zu einer völlig trockenen Masse braten. Ausgebreitet erkalten lassen."
-    - ingredientIds: [prosciutto]
+    - id: 3
+      ingredientIds: [prosciutto]
       en: "Shingle the prosciutto on plastic wrap, spread with the mushrooms and roll the beef in it. Twist into a taut cylinder and chill for 30 min."
       tr: "Prosciuttoyu streç filme bindirerek dizin, mantarı yayın ve eti içine sarın. Uçlarını burup gergin bir silindir yapın, 30 dakika soğutun."
       de: "Den Schinken überlappend auf Folie legen, mit den Pilzen bestreichen und das Filet einrollen. Straff zudrehen und 30 Minuten kühlen."
-    - ingredientIds: [puff_pastry, egg_yolk]
+    - id: 4
+      ingredientIds: [puff_pastry, egg_yolk]
       en: "Roll the pastry to 30 × 38 cm and enclose the unwrapped beef, seam down, with no air pockets. Glaze with yolk and chill for another 30 min."
       tr: "Milföyü 30 × 38 cm açın; streçten çıkardığınız eti hava bırakmadan, ek yeri altta kalacak şekilde sarın. Yumurta sarısı sürüp 30 dakika daha soğutun."
       de: "Den Teig auf 30 × 38 cm ausrollen und das ausgewickelte Filet ohne Luftblasen einschlagen, Naht nach unten. Mit Eigelb bestreichen, nochmals 30 Minuten kühlen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heat the oven and a baking sheet to 210 °C. Score the pastry lightly and bake on the hot sheet for 32 min, until bronzed and 48 °C at the core."
       tr: "Fırını tepsiyle birlikte 210 °C'ye ısıtın. Hamuru hafifçe çizin; sıcak tepside, kızarıp etin ortası 48 °C olana kadar 32 dakika pişirin."
       de: "Den Ofen samt Blech auf 210 °C vorheizen. Den Teig leicht einritzen und auf dem heißen Blech 32 Minuten goldbraun backen, bis der Kern 48 °C hat."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Leave on a rack for 15 min, during which the beef rises to medium-rare. Cut 3 cm slices with a bread knife."
       tr: "Telin üstünde 15 dakika dinlendirin; et bu sürede orta-az pişmiş hâle gelir. Ekmek bıçağıyla 3 cm'lik dilimler kesin."
       de: "15 Minuten auf einem Gitter ruhen lassen, dabei gart das Filet zartrosa nach. Mit dem Brotmesser in 3 cm dicke Scheiben schneiden."
@@ -489,23 +549,28 @@
     - { amount: 1, unit: piece, foodId: garlic_clove }
     - { amount: 2, unit: tsp, foodId: lemon_zest }
   steps:
-    - ingredientIds: [veal_shank, salt, flour]
+    - id: 1
+      ingredientIds: [veal_shank, salt, flour]
       en: "Snip the membrane around each shank in three places so that it cannot curl. Salt the slices and dust them with flour."
       tr: "Pişerken kıvrılmasınlar diye inciklerin çevresindeki zarı üç yerden kesin. Tuzlayıp hafifçe unlayın."
       de: "Die Haut jeder Beinscheibe dreimal einschneiden, damit sie sich nicht wölbt. Salzen und dünn mehlieren."
-    - ingredientIds: [butter, olive_oil]
+    - id: 2
+      ingredientIds: [butter, olive_oil]
       en: "In a pan that holds them side by side, brown them in the butter and oil over medium heat for 5 min per side. Lift out."
       tr: "Yan yana sığacakları bir tencerede, tereyağı ve zeytinyağında orta ateşte her yüzünü 5 dakika kızartıp çıkarın."
       de: "In einem Topf, in dem sie nebeneinander Platz haben, in Butter und Öl bei mittlerer Hitze je Seite 5 Minuten bräunen. Herausheben."
-    - ingredientIds: [onion, carrot, white_wine]
+    - id: 3
+      ingredientIds: [onion, carrot, white_wine]
       en: "Let the onion and carrot go soft in the same fat for 8 min, then add the wine and boil it almost away."
       tr: "Aynı yağda soğanı ve havucu 8 dakika yumuşatın; şarabı ekleyip neredeyse tamamen çektirin."
       de: "Zwiebel und Karotte im selben Fett 8 Minuten weich werden lassen, den Wein zugießen und fast ganz einkochen."
-    - ingredientIds: [tomato_paste, veal_stock]
+    - id: 4
+      ingredientIds: [tomato_paste, veal_stock]
       en: "Add the tomato paste, stock and shanks. Cover and cook on low for 100 min, turning once with a spatula to save the marrow, until the meat sags, at 90 °C."
       tr: "Salçayı, et suyunu ve incikleri ekleyin. Kapağı kapalı, kısık ateşte et iyice yumuşayana (90 °C) kadar 100 dakika pişirin; iliği dökmeden spatulayla bir kez çevirin."
       de: "Tomatenmark, Fond und Fleisch zugeben. Zugedeckt bei schwacher Hitze 100 Minuten butterweich schmoren (90 °C); einmal vorsichtig wenden, damit das Mark im Knochen bleibt."
-    - ingredientIds: [parsley, garlic_clove, lemon_zest]
+    - id: 5
+      ingredientIds: [parsley, garlic_clove, lemon_zest]
       en: "Chop the parsley, garlic and zest together for gremolata. Scatter it on, cover for 2 min to release the scent and serve with small spoons for the marrow."
       tr: "Gremolata için maydanoz, sarımsak ve limon kabuğunu birlikte kıyın. Üstüne serpip kokusu çıksın diye 2 dakika kapatın; ilik için küçük kaşıklarla servis edin."
       de: "Petersilie, Knoblauch und Zitronenschale zur Gremolata hacken. Aufstreuen, 2 Minuten zugedeckt ziehen lassen und mit kleinen Löffeln fürs Mark servieren."
@@ -532,23 +597,28 @@
     - { amount: 6, unit: tbsp, foodId: olive_oil, group: sauce }
     - { amount: 2, unit: tbsp, foodId: caper, group: garnish }
   steps:
-    - ingredientIds: [water, white_wine, onion, celery_stalk, bay_leaf, salt]
+    - id: 1
+      ingredientIds: [water, white_wine, onion, celery_stalk, bay_leaf, salt]
       en: "Boil the water, wine, onion, celery, bay and salt in a narrow pot for 15 min to make a light broth."
       tr: "Su, şarap, soğan, kereviz sapı, defne ve tuzu dar bir tencerede 15 dakika kaynatarak hafif bir haşlama suyu hazırlayın."
       de: "Wasser, Wein, Zwiebel, Sellerie, Lorbeer und Salz in einem schmalen Topf 15 Minuten zu einem leichten Sud kochen."
-    - ingredientIds: [veal_loin]
+    - id: 2
+      ingredientIds: [veal_loin]
       en: "Tie the veal into an even roll and poach it over the lowest heat, without a bubble, for about 35 min, until 60 °C inside and still blushing."
       tr: "Eti düzgün bir rulo olacak şekilde bağlayın. En kısık ateşte, hiç kaynatmadan, içi 60 °C ve hafif pembe olana kadar yaklaşık 35 dakika pişirin."
       de: "Das Kalbfleisch in Form binden und bei kleinster Hitze ohne Sieden etwa 35 Minuten pochieren, bis es innen 60 °C hat und noch rosa ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Wrap the meat and refrigerate it for 3 hours, along with a cup of the broth. Only cold veal slices thinly."
       tr: "Eti sarıp bir bardak haşlama suyuyla birlikte buzdolabında 3 saat soğutun. Et ancak soğukken ince dilimlenir."
       de: "Das Fleisch einwickeln und mit einer Tasse Sud 3 Stunden kühlen. Nur kalt lässt es sich dünn schneiden."
-    - ingredientIds: [canned_tuna, egg, anchovy_fillet, caper.sauce, lemon_juice, olive_oil]
+    - id: 4
+      ingredientIds: [canned_tuna, egg, anchovy_fillet, caper.sauce, lemon_juice, olive_oil]
       en: "Blend the tuna, eggs, anchovies, capers and lemon juice, trickling in the oil. Add broth by the spoonful until it flows like thick cream."
       tr: "Ton balığı, yumurta, ançüez, kapari ve limon suyunu, yağı ince ince akıtarak çekin. Koyu krema gibi akana kadar kaşık kaşık haşlama suyu ekleyin."
       de: "Thunfisch, Eier, Sardellen, Kapern und Zitronensaft pürieren, dabei das Öl einlaufen lassen. Löffelweise Sud zugeben, bis die Sauce dickcremig fließt."
-    - ingredientIds: [caper.garnish]
+    - id: 5
+      ingredientIds: [caper.garnish]
       en: "Slice the veal paper-thin, ruffle it over a platter, cover with the sauce and dot with capers."
       tr: "Eti kâğıt inceliğinde dilimleyip servis tabağına dalgalı dizin; sosla örtün, kapari serpin."
       de: "Das Fleisch hauchdünn aufschneiden, locker auf eine Platte legen, mit der Sauce überziehen und mit Kapern bestreuen."
@@ -574,23 +644,28 @@
     - { amount: 700, unit: g, foodId: baby_potato }
     - { amount: 1, unit: tbsp, foodId: apple_cider_vinegar }
   steps:
-    - ingredientIds: [beef_chuck, salt, black_pepper, neutral_oil]
+    - id: 1
+      ingredientIds: [beef_chuck, salt, black_pepper, neutral_oil]
       en: "Heat the oven to 150 °C. Season the chuck and brown it in the oil in a Dutch oven over medium-high heat, 6 min per side without moving it. Remove."
       tr: "Fırını 150 °C'ye ısıtın. Eti tuzlayıp biberleyin; döküm tencerede, yağda orta-yüksek ateşte kıpırdatmadan her yüzünü 6 dakika kızartıp çıkarın."
       de: "Den Ofen auf 150 °C vorheizen. Das Fleisch würzen und im Schmortopf im Öl bei mittelstarker Hitze je Seite 6 Minuten unbewegt anbraten. Herausnehmen."
-    - ingredientIds: [onion, garlic_clove, flour]
+    - id: 2
+      ingredientIds: [onion, garlic_clove, flour]
       en: "Cook the onions and garlic in the drippings for 5 min, until they have picked up the brown from the pot. Sprinkle in the flour."
       tr: "Soğanı ve sarımsağı kalan yağda, tencerenin dibindeki rengi alana kadar 5 dakika çevirin. Unu serpin."
       de: "Zwiebeln und Knoblauch im Bratfett 5 Minuten rühren, bis sie den Bratsatz aufgenommen haben. Mit dem Mehl bestäuben."
-    - ingredientIds: [beef_stock, worcestershire_sauce, thyme_sprig]
+    - id: 3
+      ingredientIds: [beef_stock, worcestershire_sauce, thyme_sprig]
       en: "Stir in the stock, Worcestershire sauce and thyme and bring to a simmer. Return the roast, cover and bake for 2 hours, until it starts to yield."
       tr: "Et suyu, Worcestershire sosu ve kekiği ekleyip kaynatın. Eti geri koyun; kapağı kapalı, yumuşamaya başlayana kadar 2 saat fırınlayın."
       de: "Brühe, Worcestersauce und Thymian einrühren und aufkochen. Den Braten einlegen und zugedeckt 2 Stunden im Ofen schmoren, bis er nachzugeben beginnt."
-    - ingredientIds: [carrot, baby_potato]
+    - id: 4
+      ingredientIds: [carrot, baby_potato]
       en: "Turn the meat and push the carrots and potatoes in around it. Bake covered for 85 min more, until the beef falls into chunks, at about 93 °C."
       tr: "Eti çevirin, havuç ve patatesleri çevresine yerleştirin. Et kendiliğinden dağılana (yaklaşık 93 °C) kadar kapağı kapalı 85 dakika daha pişirin."
       de: "Das Fleisch wenden, Karotten und Kartoffeln ringsum hineindrücken. Zugedeckt weitere 85 Minuten schmoren, bis es zerfällt (etwa 93 °C)."
-    - ingredientIds: [apple_cider_vinegar]
+    - id: 5
+      ingredientIds: [apple_cider_vinegar]
       en: "Spoon the fat off the gravy and wake it up with the vinegar. Pull the beef apart and serve it among the vegetables."
       tr: "Sosun üstündeki yağı kaşıkla alın, sirkeyle tadını açın. Eti iri parçalara ayırıp sebzelerle servis edin."
       de: "Das Fett von der Sauce löffeln und sie mit dem Essig auffrischen. Das Fleisch in Stücke teilen und mit dem Gemüse servieren."
@@ -611,27 +686,33 @@
     - { amount: 200, unit: g, foodId: pickle, preparationIds: [sliced] }
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [beef_brisket, coarse_salt, black_pepper]
+    - id: 1
+      ingredientIds: [beef_brisket, coarse_salt, black_pepper]
       en: "Trim the fat cap to 6 mm and round off thin corners. Coat the brisket evenly with salt and pepper and refrigerate it for 12 hours."
       tr: "Döşün yağ tabakasını 6 mm'ye inceltin, ince köşelerini kesip yuvarlayın. Her yanını tuz ve karabiberle kaplayıp buzdolabında 12 saat bekletin."
       de: "Den Fettdeckel auf 6 mm kürzen, dünne Ecken abrunden. Die Rinderbrust gleichmäßig mit Salz und Pfeffer bestreuen und 12 Stunden kühlen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Steady a smoker or kettle grill at 125 °C with oak chunks and a water pan. Smoke the meat away from the fire, fat up, for 3 hours, until brick red."
       tr: "Tütsü fırınını ya da kapaklı mangalı meşe odunu ve bir kap suyla 125 °C'ye ayarlayın. Eti ateşten uzakta, yağı üstte, kızıllaşana kadar 3 saat tütsüleyin."
       de: "Smoker oder Kugelgrill mit Eichenholz und Wasserschale auf 125 °C einregeln. Das Fleisch indirekt, Fett nach oben, 3 Stunden ziegelrot räuchern."
-    - ingredientIds: [apple_cider_vinegar, water]
+    - id: 3
+      ingredientIds: [apple_cider_vinegar, water]
       en: "Smoke for 3 hours more, misting dry edges with the vinegar and water, until the bark is nearly black and does not rub off."
       tr: "Kuruyan kenarlara sirkeli su püskürterek, kabuğu siyaha yakın olup elle silinmeyene kadar 3 saat daha tütsüleyin."
       de: "Weitere 3 Stunden räuchern und trockene Ränder mit Essigwasser besprühen, bis die Kruste fast schwarz ist und sich nicht abreiben lässt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Wrap tightly in butcher paper or foil. Cook at 135 °C for about 3 hours, until the core is 94 °C and a probe sinks in as into butter."
       tr: "Kasap kâğıdına ya da folyoya sıkıca sarın. 135 °C'de yaklaşık 3 saat, içi 94 °C olup termometre hiç zorlanmadan girene kadar pişirin."
       de: "Fest in Metzgerpapier oder Folie wickeln. Bei 135 °C etwa 3 Stunden garen, bis der Kern 94 °C hat und der Fühler wie in Butter gleitet."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Rest it, still wrapped, between towels in an insulated box for 2 hours, so that the juices thicken and stay in the meat."
       tr: "Suyu koyulaşıp içinde kalsın diye paketini açmadan, havlulara sarılı olarak yalıtımlı bir kutuda 2 saat dinlendirin."
       de: "Eingewickelt zwischen Handtüchern in einer Isolierbox 2 Stunden ruhen lassen, damit der Saft eindickt und im Fleisch bleibt."
-    - ingredientIds: [sandwich_bread, pickle, onion]
+    - id: 6
+      ingredientIds: [sandwich_bread, pickle, onion]
       en: "Cut pencil-thick slices against the grain, which changes direction at the thick end. Serve with bread, pickles and onion."
       tr: "Liflere dik, kalem kalınlığında dilimleyin; kalın uçta liflerin yönü değişir. Ekmek, turşu ve soğanla servis edin."
       de: "Bleistiftdick gegen die Faser schneiden, die am dicken Ende die Richtung wechselt. Mit Brot, Gurken und Zwiebel servieren."
@@ -658,23 +739,28 @@
     - { amount: 400, unit: g, foodId: tomato_passata }
     - { amount: 80, unit: g, foodId: green_olive, preparationIds: [halved] }
   steps:
-    - ingredientIds: [flank_steak, water, bay_leaf, salt]
+    - id: 1
+      ingredientIds: [flank_steak, water, bay_leaf, salt]
       en: "Cut the flank across the grain into 8 cm bands. Simmer covered in the water with the bay and salt for 2 hours, until the fibers part."
       tr: "Eti liflerine dik, 8 cm'lik parçalara kesin. Su, defne ve tuzla kapağı kapalı, kısık ateşte lifleri ayrılana kadar 2 saat haşlayın."
       de: "Das Flanksteak quer zur Faser in 8 cm breite Stücke schneiden. Im Wasser mit Lorbeer und Salz zugedeckt 2 Stunden köcheln, bis sich die Fasern lösen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cool it in the broth for 20 min, then pull it by hand into long, ragged threads. Save the broth."
       tr: "Suyunun içinde 20 dakika ılıtın, sonra elinizle uzun lifler hâlinde tiftikleyin. Suyunu dökmeyin."
       de: "20 Minuten in der Brühe abkühlen lassen, dann von Hand in lange Fäden zupfen. Die Brühe aufbewahren."
-    - ingredientIds: [olive_oil, onion, red_bell_pepper, green_bell_pepper, garlic_clove, ground_cumin, dried_oregano]
+    - id: 3
+      ingredientIds: [olive_oil, onion, red_bell_pepper, green_bell_pepper, garlic_clove, ground_cumin, dried_oregano]
       en: "Meanwhile, wilt the onions and peppers in the oil over medium heat for 12 min, adding the garlic, cumin and oregano when they start to color."
       tr: "Bu arada soğan ve biberleri zeytinyağında orta ateşte 12 dakika soteleyin; renk almaya başlayınca sarımsak, kimyon ve kekiği ekleyin."
       de: "Inzwischen Zwiebeln und Paprika im Öl bei mittlerer Hitze 12 Minuten dünsten; Knoblauch, Kreuzkümmel und Oregano zugeben, sobald sie Farbe nehmen."
-    - ingredientIds: [white_wine, tomato_passata]
+    - id: 4
+      ingredientIds: [white_wine, tomato_passata]
       en: "Add the wine, passata, beef and three ladles of broth. Cook half covered on low heat for 30 min, until every thread is stained red."
       tr: "Şarabı, domates püresini, eti ve üç kepçe et suyunu ekleyin. Kapağı aralık, kısık ateşte bütün lifler sosun rengini alana kadar 30 dakika pişirin."
       de: "Wein, passierte Tomaten, Fleisch und drei Kellen Brühe zugeben. Halb zugedeckt bei schwacher Hitze 30 Minuten schmoren, bis jede Faser rot ist."
-    - ingredientIds: [green_olive]
+    - id: 5
+      ingredientIds: [green_olive]
       en: "Mix in the olives, and a little more broth if the meat looks dry; it should be juicy enough to soak rice."
       tr: "Zeytinleri katın; et kuru görünüyorsa biraz daha et suyu ekleyin. Yanındaki pilavı ıslatacak kadar sulu olmalıdır."
       de: "Die Oliven untermischen und bei Bedarf noch etwas Brühe; das Fleisch soll saftig genug sein, um Reis zu tränken."
@@ -700,23 +786,28 @@
     - { amount: 2, unit: tbsp, foodId: honey }
     - { amount: 1, unit: tbsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [beef_short_rib, dried_shiitake]
+    - id: 1
+      ingredientIds: [beef_short_rib, dried_shiitake]
       en: "Soak the ribs in cold water and, in another bowl, the mushrooms in warm water for 30 min. Halve the mushrooms."
       tr: "Kaburgaları soğuk suda, mantarları ayrı bir kapta ılık suda 30 dakika bekletin. Mantarları ikiye bölün."
       de: "Die Rippen in kaltem, die Pilze getrennt davon in warmem Wasser 30 Minuten einweichen. Die Pilze halbieren."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Parboil the ribs for 5 min and wash off all the scum, for a clean-tasting sauce."
       tr: "Sosun tadı temiz olsun diye kaburgaları 5 dakika kaynatın, üzerlerindeki köpüğü yıkayın."
       de: "Die Rippen 5 Minuten blanchieren und allen Schaum abwaschen, damit die Sauce rein schmeckt."
-    - ingredientIds: [pear, onion, garlic_clove, soy_sauce, mirin, water]
+    - id: 3
+      ingredientIds: [pear, onion, garlic_clove, soy_sauce, mirin, water]
       en: "Purée the pear, onion and garlic with the soy sauce and mirin. Simmer the ribs in it with the water, covered, over medium-low heat for 80 min."
       tr: "Armut, soğan ve sarımsağı soya sosu ve mirinle püre yapın. Kaburgaları bu sos ve suyla, kapağı kapalı olarak orta-kısık ateşte 80 dakika pişirin."
       de: "Birne, Zwiebel und Knoblauch mit Sojasauce und Mirin pürieren. Die Rippen darin mit dem Wasser zugedeckt bei mäßiger Hitze 80 Minuten köcheln."
-    - ingredientIds: [daikon, carrot]
+    - id: 4
+      ingredientIds: [daikon, carrot]
       en: "Pare the corners off the daikon and carrots so that they do not crumble. Add with the mushrooms and cook for 30 min, until the meat is loose on the bone."
       tr: "Dağılmamaları için turp ve havuçların köşelerini yuvarlayın. Mantarlarla ekleyin; et kemiğinde gevşeyene kadar 30 dakika pişirin."
       de: "Die Kanten von Rettich und Karotten abrunden, damit sie nicht zerfallen. Mit den Pilzen 30 Minuten mitgaren, bis das Fleisch locker am Knochen sitzt."
-    - ingredientIds: [cooked_chestnut, honey, sesame_oil]
+    - id: 5
+      ingredientIds: [cooked_chestnut, honey, sesame_oil]
       en: "Skim the fat, add the chestnuts and honey and boil uncovered for 12 min, basting, until glazed. Finish with the sesame oil."
       tr: "Yağını alın, kestaneyi ve balı ekleyin. Sosu üstlerine gezdirerek, parlayana kadar kapaksız 12 dakika kaynatın. Susam yağıyla bitirin."
       de: "Entfetten, Maronen und Honig zugeben und offen 12 Minuten unter Begießen glasieren. Mit dem Sesamöl abrunden."
@@ -745,27 +836,33 @@
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [sliced] }
     - { amount: 90, unit: g, foodId: lingonberry_jam }
   steps:
-    - ingredientIds: [beef_round, slab_bacon, salt]
+    - id: 1
+      ingredientIds: [beef_round, slab_bacon, salt]
       en: "Heat the oven to 160 °C. Stab the beef along the grain with a thin knife, push a frozen stick of bacon into each slit and salt it."
       tr: "Fırını 160 °C'ye ısıtın. Eti ince bir bıçakla lifleri boyunca delin, her deliğe donmuş bir çubuk füme döş sokun ve tuzlayın."
       de: "Den Ofen auf 160 °C vorheizen. Das Fleisch längs der Faser einstechen, mit den gefrorenen Speckstiften spicken und salzen."
-    - ingredientIds: [butter, carrot, parsley_root, celeriac, onion]
+    - id: 2
+      ingredientIds: [butter, carrot, parsley_root, celeriac, onion]
       en: "Brown it in the butter over medium heat and take it out. Fry the vegetables in its place for 18 min, until golden; they color the sauce."
       tr: "Eti tereyağında orta ateşte kızartıp çıkarın. Aynı yağda sebzeleri altın rengi olana kadar 18 dakika kavurun; sosa rengini onlar verir."
       de: "In der Butter bei mittlerer Hitze anbraten und herausnehmen. Das Gemüse darin 18 Minuten goldbraun rösten; es gibt der Sauce die Farbe."
-    - ingredientIds: [sugar, white_wine_vinegar]
+    - id: 3
+      ingredientIds: [sugar, white_wine_vinegar]
       en: "Let the sugar caramelize among them for 3 min, then quench it with the vinegar."
       tr: "Şekeri ekleyip 3 dakika karamelleştirin, ardından sirkeyi dökün."
       de: "Den Zucker 3 Minuten mitkaramellisieren und mit dem Essig ablöschen."
-    - ingredientIds: [beef_stock, allspice_berry, bay_leaf]
+    - id: 4
+      ingredientIds: [beef_stock, allspice_berry, bay_leaf]
       en: "Add the stock, the beef and the spices tied in cloth. Cover and braise in the oven for 140 min, until soft but sliceable, about 88 °C."
       tr: "Et suyunu, eti ve tülbente bağladığınız baharatları ekleyin. Kapağı kapalı olarak, yumuşak ama dilimlenebilir olana (yaklaşık 88 °C) kadar 140 dakika fırınlayın."
       de: "Brühe, Fleisch und die Gewürze im Säckchen zugeben. Zugedeckt im Ofen 140 Minuten weich, aber schnittfest schmoren (etwa 88 °C)."
-    - ingredientIds: [heavy_cream]
+    - id: 5
+      ingredientIds: [heavy_cream]
       en: "Remove the meat and spices. Simmer the rest with the cream for 5 min, then blend and sieve it until perfectly smooth."
       tr: "Eti ve baharatları çıkarın. Kalanı kremayla 5 dakika kaynatın; blenderdan ve süzgeçten geçirip tamamen pürüzsüzleştirin."
       de: "Fleisch und Gewürze herausnehmen. Den Rest mit der Sahne 5 Minuten köcheln, pürieren und durch ein Sieb ganz glatt streichen."
-    - ingredientIds: [lemon, lingonberry_jam]
+    - id: 6
+      ingredientIds: [lemon, lingonberry_jam]
       en: "Serve slices of beef in a lake of sauce, each plate with a lemon slice carrying a spoonful of lingonberries."
       tr: "Et dilimlerini bol sos içinde, her tabakta üstüne bir kaşık reçel konmuş bir limon dilimiyle servis edin."
       de: "Die Bratenscheiben in viel Sauce anrichten, dazu je eine Zitronenscheibe mit einem Löffel Preiselbeeren."
@@ -783,23 +880,28 @@
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
     - { amount: 1, unit: tsp, foodId: dried_oregano }
   steps:
-    - ingredientIds: [lamb_tail_fat]
+    - id: 1
+      ingredientIds: [lamb_tail_fat]
       en: "Melt the tail fat in a wide, heavy pot over medium-low heat for 10 min, until only small golden cracklings are left."
       tr: "Kuyruk yağını geniş, kalın tabanlı tencerede orta-kısık ateşte, geriye küçük sarı kıkırdaklar kalana kadar 10 dakika eritin."
       de: "Das Schwanzfett in einem weiten, schweren Topf bei mäßiger Hitze 10 Minuten auslassen, bis nur kleine goldene Grieben bleiben."
-    - ingredientIds: [beef_chuck]
+    - id: 2
+      ingredientIds: [beef_chuck]
       en: "Turn the heat to high, add the beef and stir for 6 min, until it has lost its red and begun to release juice."
       tr: "Ateşi açın, eti ekleyin; kırmızılığı gidip suyunu salmaya başlayana kadar 6 dakika karıştırın."
       de: "Auf starke Hitze schalten, das Fleisch zugeben und 6 Minuten rühren, bis es nicht mehr rot ist und Saft zieht."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover tightly and cook on the smallest flame for 100 min, until a cube crushes between two fingers. Its own juice is all the liquid it needs."
       tr: "Kapağını sıkıca kapatın; en küçük ocakta, et iki parmak arasında ezilene kadar 100 dakika pişirin. Kendi suyu ona yeter."
       de: "Dicht verschlossen auf kleinster Flamme 100 Minuten garen, bis sich ein Würfel zwischen zwei Fingern zerdrücken lässt. Der eigene Saft genügt."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Uncover, add the salt and fry over medium heat for 10 min, until the fat runs clear and the meat has browned edges."
       tr: "Kapağı açın, tuzu ekleyin. Yağı berraklaşıp etin kenarları kızarana kadar orta ateşte 10 dakika kavurun."
       de: "Aufdecken, salzen und bei mittlerer Hitze 10 Minuten braten, bis das Fett klar ist und das Fleisch braune Kanten hat."
-    - ingredientIds: [black_pepper, dried_oregano]
+    - id: 5
+      ingredientIds: [black_pepper, dried_oregano]
       en: "Toss with the pepper and oregano and serve on very hot plates, as tail fat sets quickly."
       tr: "Karabiber ve kekikle harmanlayın. Kuyruk yağı çabuk donduğu için iyice ısıtılmış tabaklarda servis edin."
       de: "Mit Pfeffer und Oregano mischen und auf sehr heißen Tellern servieren, da das Fett schnell erstarrt."
@@ -827,23 +929,28 @@
     - { amount: 25, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 2, unit: piece, foodId: lime, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [guajillo_chili, beef_stock]
+    - id: 1
+      ingredientIds: [guajillo_chili, beef_stock]
       en: "Heat the oven to 145 °C. Turn the guajillos in a dry pan until pliable and fragrant, then steep them in the hot stock for 15 min."
       tr: "Fırını 145 °C'ye ısıtın. Guajillo biberlerini yağsız tavada yumuşayıp kokusu çıkana kadar çevirin, sıcak et suyunda 15 dakika bekletin."
       de: "Den Ofen auf 145 °C vorheizen. Die Guajillos ohne Fett rösten, bis sie biegsam sind und duften, dann 15 Minuten in der heißen Brühe ziehen lassen."
-    - ingredientIds: [chipotle_in_adobo, garlic_clove, apple_cider_vinegar, ground_cumin, dried_oregano, ground_clove, salt]
+    - id: 2
+      ingredientIds: [chipotle_in_adobo, garlic_clove, apple_cider_vinegar, ground_cumin, dried_oregano, ground_clove, salt]
       en: "Blend chilies and stock with the chipotles, garlic, vinegar, spices and salt until no flecks of skin remain."
       tr: "Biberleri suyuyla birlikte chipotle, sarımsak, sirke, baharatlar ve tuzla, kabuk parçası kalmayana kadar çekin."
       de: "Chilis und Brühe mit Chipotles, Knoblauch, Essig, Gewürzen und Salz mixen, bis keine Hautstückchen mehr zu sehen sind."
-    - ingredientIds: [beef_cheek, bay_leaf]
+    - id: 3
+      ingredientIds: [beef_cheek, bay_leaf]
       en: "Coat the cheeks with the adobo in a heavy pot and add the bay. Press parchment onto the meat and put on the lid, to trap steam as a pit would."
       tr: "Yanakları kalın bir tencerede sosa bulayın, defneyi ekleyin. Buhar kuyudaki gibi içeride kalsın diye üstüne pişirme kâğıdı bastırıp kapağı kapatın."
       de: "Die Bäckchen in einem schweren Topf im Adobo wenden, Lorbeer zugeben. Backpapier aufdrücken und den Deckel auflegen, damit der Dampf wie im Erdofen bleibt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake for 4 hours, until the meat is sticky, about 93 °C, and collapses under tongs. Shred it and moisten it with the skimmed juices."
       tr: "Et jölemsi olup (yaklaşık 93 °C) maşayla dağılana kadar 4 saat fırınlayın. Didikleyin, yağını aldığınız suyuyla ıslatın."
       de: "4 Stunden garen, bis das Fleisch klebrig ist (etwa 93 °C) und unter der Zange zerfällt. Zerzupfen und mit dem entfetteten Saft tränken."
-    - ingredientIds: [corn_tortilla, onion, cilantro, lime]
+    - id: 5
+      ingredientIds: [corn_tortilla, onion, cilantro, lime]
       en: "Fold into tortillas with raw onion, cilantro and a squeeze of lime."
       tr: "Çiğ soğan ve kişnişle tortillalara koyun, üstüne misket limonu sıkın."
       de: "Mit roher Zwiebel, Koriander und einem Spritzer Limette in Tortillas füllen."

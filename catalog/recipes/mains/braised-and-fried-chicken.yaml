@@ -19,27 +19,33 @@
     - { amount: 200, unit: g, foodId: pearl_onion, preparationIds: [peeled] }
     - { amount: 250, unit: g, foodId: mushroom, preparationIds: [quartered] }
   steps:
-    - ingredientIds: [slab_bacon]
+    - id: 1
+      ingredientIds: [slab_bacon]
       en: "Render the bacon in a Dutch oven over medium heat for 6 min, until browned, and scoop it out."
       tr: "Füme döşü döküm tencerede orta ateşte, yağını salıp kızarana kadar 6 dakika kavurun ve kevgirle alın."
       de: "Den Speck im Schmortopf bei mittlerer Hitze 6 Minuten braun auslassen und herausnehmen."
-    - ingredientIds: [chicken_leg, salt]
+    - id: 2
+      ingredientIds: [chicken_leg, salt]
       en: "Divide the legs at the joint, salt them and brown well in the bacon fat for 12 min, mostly on the skin side. Set them aside too."
       tr: "Butları eklem yerinden bölüp tuzlayın; aynı yağda, daha çok derili yüzünü olmak üzere 12 dakika iyice kızartıp kenara alın."
       de: "Die Schenkel im Gelenk teilen, salzen und im Speckfett 12 Minuten kräftig anbraten, vor allem auf der Haut. Ebenfalls herausnehmen."
-    - ingredientIds: [carrot, garlic_clove, flour, red_wine]
+    - id: 3
+      ingredientIds: [carrot, garlic_clove, flour, red_wine]
       en: "Stir the carrot, garlic and flour through the fat. Add the wine gradually and boil hard for 5 min to take off its sharp edge."
       tr: "Havuç, sarımsak ve unu yağda çevirin. Şarabı azar azar ekleyin, keskinliği gidene kadar harlı ateşte 5 dakika kaynatın."
       de: "Karotte, Knoblauch und Mehl im Fett anschwitzen. Den Wein nach und nach zugießen und 5 Minuten sprudelnd kochen, damit er seine Schärfe verliert."
-    - ingredientIds: [chicken_stock, thyme_sprig, bay_leaf]
+    - id: 4
+      ingredientIds: [chicken_stock, thyme_sprig, bay_leaf]
       en: "Return the chicken with the stock and herbs. Braise covered over low heat for 45 min, until it is loose at the bone."
       tr: "Tavukları, tavuk suyunu ve otları ekleyin. Kapağı kapalı, kısık ateşte et kemikten ayrılana kadar 45 dakika pişirin."
       de: "Das Fleisch mit Brühe und Kräutern hineingeben. Zugedeckt bei schwacher Hitze 45 Minuten schmoren, bis es sich vom Knochen löst."
-    - ingredientIds: [butter, pearl_onion, mushroom]
+    - id: 5
+      ingredientIds: [butter, pearl_onion, mushroom]
       en: "Meanwhile, roll the onions in the butter over medium heat for 18 min, adding the mushrooms halfway, until both are brown and tender."
       tr: "Bu arada arpacık soğanları tereyağında orta ateşte 18 dakika soteleyin; mantarları yarı sürede ekleyin. İkisi de kızarıp yumuşamalıdır."
       de: "Inzwischen die Perlzwiebeln in der Butter bei mittlerer Hitze 18 Minuten braun und weich braten, nach der Hälfte der Zeit die Pilze zugeben."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Lift out the chicken, discard the herbs and boil the skimmed sauce for 8 min, until glossy. Warm the chicken, bacon, onions and mushrooms in it."
       tr: "Tavukları çıkarın, otları atın. Yağını aldığınız sosu parlayana kadar 8 dakika çektirin; tavuk, füme döş, soğan ve mantarı içinde ısıtın."
       de: "Fleisch und Kräuter herausnehmen, die Sauce entfetten und 8 Minuten glänzend einkochen. Fleisch, Speck, Zwiebeln und Pilze darin erwärmen."
@@ -64,23 +70,28 @@
     - { amount: 3, unit: piece, foodId: thyme_sprig }
     - { amount: 1, unit: tsp, foodId: espelette_pepper }
   steps:
-    - ingredientIds: [chicken_thigh, salt, olive_oil]
+    - id: 1
+      ingredientIds: [chicken_thigh, salt, olive_oil]
       en: "Sear the salted thighs in the oil in a deep sauté pan over medium-high heat for 10 min, until golden on both sides. Move to a plate."
       tr: "Tuzladığınız tavukları derin bir tavada, zeytinyağında orta-yüksek ateşte iki yüzü de kızarana kadar 10 dakika mühürleyin. Tabağa alın."
       de: "Die gesalzenen Hähnchenteile in einer Schmorpfanne im Öl bei mittelstarker Hitze 10 Minuten beidseitig goldbraun braten. Auf einen Teller legen."
-    - ingredientIds: [prosciutto, onion, red_bell_pepper, green_bell_pepper, garlic_clove]
+    - id: 2
+      ingredientIds: [prosciutto, onion, red_bell_pepper, green_bell_pepper, garlic_clove]
       en: "Frizzle the ham in the same pan, add the onions, peppers and garlic and cook over medium heat for 15 min, until limp and sweet."
       tr: "Aynı tavada jambonu çevirin; soğan, biber ve sarımsağı ekleyip orta ateşte iyice yumuşayana kadar 15 dakika pişirin."
       de: "Den Schinken kurz in der Pfanne anbraten. Zwiebeln, Paprika und Knoblauch zugeben und bei mittlerer Hitze 15 Minuten weich dünsten."
-    - ingredientIds: [white_wine, tomato, thyme_sprig]
+    - id: 3
+      ingredientIds: [white_wine, tomato, thyme_sprig]
       en: "Add the wine, tomatoes and thyme and let them bubble uncovered for 10 min, until the tomatoes melt into the peppers."
       tr: "Şarap, domates ve kekiği ekleyin; domatesler eriyene kadar kapaksız 10 dakika kaynatın."
       de: "Wein, Tomaten und Thymian zufügen und offen 10 Minuten kochen, bis die Tomaten zerfallen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bed the chicken in the vegetables, skin up. Simmer over low heat with the lid ajar for 30 min, until tender and the sauce is jammy."
       tr: "Tavukları derileri üstte sebzelere gömün. Kapağı aralık, kısık ateşte et yumuşayıp sos koyulaşana kadar 30 dakika pişirin."
       de: "Das Fleisch mit der Haut nach oben ins Gemüse betten. Halb zugedeckt bei schwacher Hitze 30 Minuten schmoren, bis es zart und die Sauce dicklich ist."
-    - ingredientIds: [espelette_pepper]
+    - id: 5
+      ingredientIds: [espelette_pepper]
       en: "Stir in the Espelette pepper only now, off the heat, as long cooking dulls its fruitiness."
       tr: "Espelette biberini en son, ocaktan alınca katın; uzun pişerse meyvemsi kokusu kaybolur."
       de: "Den Piment d'Espelette erst jetzt abseits des Herds einrühren, denn langes Kochen nimmt ihm das fruchtige Aroma."
@@ -105,23 +116,28 @@
     - { amount: 70, unit: g, foodId: black_olive }
     - { amount: 1, unit: tbsp, foodId: red_wine_vinegar }
   steps:
-    - ingredientIds: [whole_chicken, salt, olive_oil]
+    - id: 1
+      ingredientIds: [whole_chicken, salt, olive_oil]
       en: "Heat the oil in your widest pan over medium-high heat. Salt the chicken pieces and fry for 12 min, turning only when they release by themselves."
       tr: "Zeytinyağını en geniş tavanızda orta-yüksek ateşte ısıtın. Tavukları tuzlayıp 12 dakika kızartın; ancak tavadan kendiliğinden ayrılınca çevirin."
       de: "Das Öl in der größten Pfanne mittelstark erhitzen. Die Hähnchenteile salzen und 12 Minuten anbraten; erst wenden, wenn sie sich von selbst lösen."
-    - ingredientIds: [onion, carrot, celery_stalk, garlic_clove, rosemary_sprig]
+    - id: 2
+      ingredientIds: [onion, carrot, celery_stalk, garlic_clove, rosemary_sprig]
       en: "Take out the breast pieces. Scatter the onion, carrot, celery, garlic and rosemary between the rest and soften over medium heat for 7 min."
       tr: "Göğüs parçalarını çıkarın. Soğan, havuç, kereviz sapı, sarımsak ve biberiyeyi kalan parçaların arasına serpip orta ateşte 7 dakika yumuşatın."
       de: "Die Bruststücke herausnehmen. Zwiebel, Karotte, Sellerie, Knoblauch und Rosmarin zwischen die übrigen Teile streuen und bei mittlerer Hitze 7 Minuten dünsten."
-    - ingredientIds: [red_wine, canned_tomato]
+    - id: 3
+      ingredientIds: [red_wine, canned_tomato]
       en: "Splash in the wine and let it cook away. Crush in the tomatoes by hand, cover and simmer over low heat for 25 min, until the legs are nearly tender."
       tr: "Şarabı döküp çektirin. Domatesleri elinizle ezerek ekleyin; kapağı kapalı, kısık ateşte butlar yumuşamaya yüz tutana kadar 25 dakika pişirin."
       de: "Mit dem Wein ablöschen und verkochen lassen. Die Tomaten hineindrücken und zugedeckt bei schwacher Hitze 25 Minuten schmoren, bis die Keulen fast weich sind."
-    - ingredientIds: [black_olive]
+    - id: 4
+      ingredientIds: [black_olive]
       en: "Put back the breasts with the olives. Cook uncovered for 15 min, until they reach 74 °C and the sauce clings."
       tr: "Göğüsleri zeytinlerle birlikte tavaya koyun. İçleri 74 °C olup sos ete tutunana kadar kapaksız 15 dakika pişirin."
       de: "Die Bruststücke mit den Oliven zugeben. Offen 15 Minuten garen, bis sie 74 °C haben und die Sauce am Fleisch haftet."
-    - ingredientIds: [red_wine_vinegar]
+    - id: 5
+      ingredientIds: [red_wine_vinegar]
       en: "Fish out the rosemary and sharpen the sauce with the vinegar."
       tr: "Biberiyeyi çıkarın, sosun tadını sirkeyle canlandırın."
       de: "Den Rosmarin entfernen und die Sauce mit dem Essig abrunden."
@@ -149,27 +165,33 @@
     - { amount: 2, unit: tbsp, foodId: lemon_juice }
     - { amount: 0.25, unit: tsp, foodId: nutmeg }
   steps:
-    - ingredientIds: [whole_chicken, water, leek, bay_leaf, salt]
+    - id: 1
+      ingredientIds: [whole_chicken, water, leek, bay_leaf, salt]
       en: "Bring the chicken to a boil in the water with the leek, bay and salt. Skim, then poach over low heat for 55 min, until the thigh reads 74 °C and pulls away easily."
       tr: "Tavuğu su, pırasa, defne ve tuzla kaynatın. Köpüğünü alın; kısık ateşte, butun iç sıcaklığı 74 °C olup but kolayca ayrılana kadar 55 dakika haşlayın."
       de: "Das Huhn im Wasser mit Lauch, Lorbeer und Salz aufkochen. Abschäumen und bei schwacher Hitze 55 Minuten sieden, bis die Keule im Kern 74 °C hat und sich leicht löst."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let the bird cool for 15 min and strain the broth. Remove skin and bones and tear the meat into generous bites."
       tr: "Tavuğu 15 dakika ılıtın, suyunu süzün. Derisini ve kemiklerini ayıklayıp etini iri lokmalar hâlinde didikleyin."
       de: "Das Huhn 15 Minuten abkühlen lassen, die Brühe abseihen. Haut und Knochen entfernen und das Fleisch in mundgerechte Stücke zupfen."
-    - ingredientIds: [butter, flour]
+    - id: 3
+      ingredientIds: [butter, flour]
       en: "Melt the butter over medium heat, stir in the flour without letting it color and whisk in about half of the broth, to a smooth pouring sauce."
       tr: "Tereyağını orta ateşte eritin, unu rengini döndürmeden kavurun. Tavuk suyunun yaklaşık yarısını çırparak ekleyip akışkan, pürüzsüz bir sos yapın."
       de: "Die Butter bei mittlerer Hitze zerlassen, das Mehl hell anschwitzen und mit etwa der Hälfte der Brühe zu einer glatten Sauce rühren."
-    - ingredientIds: [carrot, white_asparagus, mushroom]
+    - id: 4
+      ingredientIds: [carrot, white_asparagus, mushroom]
       en: "Simmer the carrots, asparagus and mushrooms in the sauce over low heat for 14 min, stirring often, until just tender."
       tr: "Havuç, kuşkonmaz ve mantarı sosun içinde, kısık ateşte sık sık karıştırarak yumuşayana kadar 14 dakika pişirin."
       de: "Karotten, Spargel und Pilze in der Sauce bei schwacher Hitze 14 Minuten knapp gar köcheln, dabei öfter umrühren."
-    - ingredientIds: [frozen_pea]
+    - id: 5
+      ingredientIds: [frozen_pea]
       en: "Add the peas and the meat and heat for 4 min, until bubbling again."
       tr: "Bezelyeyi ve tavuğu ekleyin, yeniden kaynayana kadar 4 dakika ısıtın."
       de: "Erbsen und Fleisch zugeben und 4 Minuten erhitzen, bis alles wieder köchelt."
-    - ingredientIds: [egg_yolk, heavy_cream, lemon_juice, nutmeg]
+    - id: 6
+      ingredientIds: [egg_yolk, heavy_cream, lemon_juice, nutmeg]
       en: "Beat the yolks with the cream and a ladle of sauce. Stir in off the heat, do not boil again, and season with the lemon juice and nutmeg."
       tr: "Yumurta sarılarını krema ve bir kepçe sosla çırpın. Ocaktan aldığınız tencereye karıştırarak ekleyin, artık kaynatmayın; limon suyu ve muskatla tatlandırın."
       de: "Eigelbe mit Sahne und einer Kelle Sauce verquirlen. Das Frikassee damit legieren, nicht mehr kochen lassen und mit Zitronensaft und Muskat abschmecken."
@@ -192,23 +214,28 @@
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [patted_dry] }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [whole_chicken, salt, lemon_juice]
+    - id: 1
+      ingredientIds: [whole_chicken, salt, lemon_juice]
       en: "Cut up and skin the chicken, halve the breasts and nick the leg pieces along the bone. Rub with the salt and lemon juice and leave for 30 min."
       tr: "Tavuğu parçalayıp derisini yüzün; göğüsleri ikiye bölün, butları kemik boyunca çizin. Tuz ve limon suyuyla ovup 30 dakika bekletin."
       de: "Das Hähnchen zerteilen und häuten, die Brüste halbieren, die Keulen am Knochen einschneiden. Mit Salz und Zitronensaft 30 Minuten ziehen lassen."
-    - ingredientIds: [flour, egg, breadcrumb]
+    - id: 2
+      ingredientIds: [flour, egg, breadcrumb]
       en: "Dry the pieces and pass them through the flour, eggs and breadcrumbs. Press only lightly, but leave no bare spot."
       tr: "Parçaları kurulayıp una, yumurtaya ve galeta ununa bulayın. Fazla bastırmayın ama açık yer de bırakmayın."
       de: "Die Teile abtrocknen und in Mehl, Ei und Bröseln panieren. Nur leicht andrücken, aber keine Stelle frei lassen."
-    - ingredientIds: [neutral_oil, ghee]
+    - id: 3
+      ingredientIds: [neutral_oil, ghee]
       en: "Heat the oil and ghee to 160 °C in a deep pan. Fry the thighs and drumsticks for 16 min, turning once, until hazelnut brown and 74 °C inside."
       tr: "Sıvı yağı ve sadeyağı derin tavada 160 °C'ye ısıtın. But parçalarını bir kez çevirerek, fındık rengini alıp içi 74 °C olana kadar 16 dakika kızartın."
       de: "Öl und Butterschmalz in einer tiefen Pfanne auf 160 °C erhitzen. Die Keulenteile 16 Minuten haselnussbraun backen, einmal wenden, bis sie innen 74 °C haben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Drain them on a rack and fry the breasts and wings for 10 min, to the same color and 74 °C."
       tr: "Bunları tele alıp yağını süzdürün; göğüs ve kanatları aynı rengi alıp içi 74 °C olana kadar 10 dakika kızartın."
       de: "Auf einem Gitter abtropfen lassen und Brust und Flügel 10 Minuten ebenso braun ausbacken, bis auch sie 74 °C haben."
-    - ingredientIds: [parsley, lemon]
+    - id: 5
+      ingredientIds: [parsley, lemon]
       en: "Drop the parsley sprigs into the fat, standing back, and lift out as soon as they stop crackling. Pile on the chicken and add the lemon."
       tr: "Maydanoz dallarını sıçramasına dikkat ederek yağa atın, çıtırtısı kesilince çıkarın. Tavukların üstüne koyup limonla servis edin."
       de: "Die Petersilie vorsichtig ins Fett geben und herausheben, sobald sie nicht mehr knistert. Mit den Zitronenspalten auf den Hähnchenteilen anrichten."
@@ -232,23 +259,28 @@
     - { amount: 200, unit: g, foodId: sour_cream }
     - { amount: 15, unit: g, foodId: flour }
   steps:
-    - ingredientIds: [lard, onion]
+    - id: 1
+      ingredientIds: [lard, onion]
       en: "Sweat the onions in the lard over medium-low heat for 15 min, until straw-colored and almost melting; they give the sauce its body."
       tr: "Soğanları domuz yağında orta-kısık ateşte, sararıp erimeye yüz tutana kadar 15 dakika pişirin; sosa kıvamını onlar verir."
       de: "Die Zwiebeln im Schmalz bei mäßiger Hitze 15 Minuten dünsten, bis sie hellgelb sind und fast zerfallen; sie machen die Sauce sämig."
-    - ingredientIds: [sweet_paprika, hot_paprika, water]
+    - id: 2
+      ingredientIds: [sweet_paprika, hot_paprika, water]
       en: "Pull the pot off the heat, since scorched paprika turns bitter. Stir both paprikas into the fat, then add the water."
       tr: "Toz biber yanarsa acılaşacağı için tencereyi ocaktan çekin. İki biberi de yağa karıştırın, ardından suyu ekleyin."
       de: "Den Topf vom Herd ziehen, denn verbrannter Paprika wird bitter. Beide Paprikapulver ins Fett rühren, dann das Wasser zugießen."
-    - ingredientIds: [chicken_leg, tomato, banana_pepper, salt]
+    - id: 3
+      ingredientIds: [chicken_leg, tomato, banana_pepper, salt]
       en: "Divide the legs at the joint and add with the tomato, peppers and salt. Stew covered over low heat for 45 min, turning the pieces twice, until very tender."
       tr: "Butları eklem yerinden bölüp domates, biber ve tuzla ekleyin. Kapağı kapalı, kısık ateşte parçaları iki kez çevirerek iyice yumuşayana kadar 45 dakika pişirin."
       de: "Die Schenkel im Gelenk teilen und mit Tomate, Paprikaschoten und Salz zugeben. Zugedeckt bei schwacher Hitze 45 Minuten sehr weich schmoren, dabei zweimal wenden."
-    - ingredientIds: [sour_cream, flour]
+    - id: 4
+      ingredientIds: [sour_cream, flour]
       en: "Take out the chicken. Whisk the sour cream with the flour, thin it with a ladle of the hot cooking liquid and stir it into the pot."
       tr: "Tavukları çıkarın. Ekşi kremayı unla çırpın, bir kepçe sıcak sosla ılıştırıp tencereye karıştırın."
       de: "Das Fleisch herausnehmen. Saure Sahne mit Mehl glatt rühren, mit einer Kelle heißer Sauce angleichen und in den Topf rühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Simmer gently for 4 min, until velvety and brick orange, and turn the chicken in the sauce to reheat."
       tr: "Sos kadifemsi bir kıvam ve kiremit rengi alana kadar 4 dakika hafifçe kaynatın; tavukları içinde çevirerek ısıtın."
       de: "4 Minuten sanft köcheln, bis die Sauce samtig und ziegelrot ist, und das Fleisch darin wieder erhitzen."
@@ -273,23 +305,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt, group: coating }
     - { amount: 1200, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
   steps:
-    - ingredientIds: [whole_chicken, buttermilk, hot_sauce, salt.marinade]
+    - id: 1
+      ingredientIds: [whole_chicken, buttermilk, hot_sauce, salt.marinade]
       en: "Halve the breasts crosswise. Sink all the chicken in the buttermilk, mixed with the hot sauce and salt, and refrigerate for 8 hours."
       tr: "Göğüsleri enine ikiye bölün. Yayık altı suyunu acı sos ve tuzla karıştırın, bütün parçaları içine yatırıp buzdolabında 8 saat bekletin."
       de: "Die Brüste quer halbieren. Buttermilch mit Chilisauce und Salz verrühren, alle Teile einlegen und 8 Stunden kühlen."
-    - ingredientIds: [flour, cornstarch, baking_powder, sweet_paprika, garlic_powder, black_pepper, salt.coating]
+    - id: 2
+      ingredientIds: [flour, cornstarch, baking_powder, sweet_paprika, garlic_powder, black_pepper, salt.coating]
       en: "Whisk the coating ingredients. Drizzle in a few spoonfuls of the marinade and rub to small clumps, which fry into crags."
       tr: "Kaplama malzemelerini karıştırın. Birkaç kaşık marine sosu damlatıp ovarak küçük topaklar yapın; kızarınca çıtır pürüzleri bunlar oluşturur."
       de: "Die Zutaten für die Hülle mischen. Einige Löffel Marinade hineinträufeln und zu Klümpchen reiben; sie ergeben die zerklüftete Kruste."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bury each dripping piece in the flour and squeeze it on hard. Leave on a rack for 15 min, until the coating looks pasty."
       tr: "Her parçayı ıslakken una gömün, unu avucunuzla iyice bastırın. Kaplama nemlenip yapışana kadar telde 15 dakika bekletin."
       de: "Jedes Stück tropfnass ins Mehl drücken und fest anpressen. 15 Minuten auf einem Gitter liegen lassen, bis die Hülle teigig aussieht."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep, heavy pot. Fry in two batches for 14 min each, turning once, until russet and 74 °C at the bone."
       tr: "Yağı derin, kalın tabanlı tencerede 175 °C'ye ısıtın. Tavukları iki partiye ayırın; bir kez çevirerek, kızarıp kemiğe yakın yeri 74 °C olana kadar her partiyi 14 dakika kızartın."
       de: "Das Öl in einem hohen, schweren Topf auf 175 °C erhitzen. In zwei Portionen je 14 Minuten rotbraun frittieren, einmal wenden, bis am Knochen 74 °C erreicht sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Drain on a clean rack for 8 min before eating; on paper the underside would go soft."
       tr: "Yemeden önce temiz bir telde 8 dakika süzdürün; kâğıt üstünde altı yumuşar."
       de: "Vor dem Essen 8 Minuten auf einem sauberen Gitter abtropfen lassen; auf Papier würde die Unterseite weich."
@@ -317,23 +354,28 @@
     - { amount: 15, unit: g, foodId: ginger, preparationIds: [minced], group: sauce }
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [sliced], group: sauce }
   steps:
-    - ingredientIds: [boneless_chicken_thigh, egg_white, dark_soy_sauce, shaoxing_wine]
+    - id: 1
+      ingredientIds: [boneless_chicken_thigh, egg_white, dark_soy_sauce, shaoxing_wine]
       en: "Froth the egg white with the dark soy sauce and rice wine and let the chicken sit in it for 20 min."
       tr: "Yumurta akını koyu soya sosu ve pirinç şarabıyla köpürtün, tavukları içinde 20 dakika bekletin."
       de: "Das Eiweiß mit dunkler Sojasauce und Reiswein schaumig schlagen und das Fleisch 20 Minuten darin ziehen lassen."
-    - ingredientIds: [soy_sauce, rice_vinegar, sugar, chicken_stock, cornstarch.sauce]
+    - id: 2
+      ingredientIds: [soy_sauce, rice_vinegar, sugar, chicken_stock, cornstarch.sauce]
       en: "Meanwhile, stir the soy sauce, vinegar, sugar, stock and cornstarch in a cup until no lumps remain."
       tr: "Bu arada soya sosu, sirke, şeker, tavuk suyu ve nişastayı bir kâsede topak kalmayana kadar karıştırın."
       de: "Inzwischen Sojasauce, Essig, Zucker, Brühe und Stärke in einer Tasse klümpchenfrei verrühren."
-    - ingredientIds: [cornstarch.chicken, neutral_oil]
+    - id: 3
+      ingredientIds: [cornstarch.chicken, neutral_oil]
       en: "Heat the oil to 180 °C in a wok. Press the pieces into the cornstarch one by one and fry in batches for 5 min, until hard-crusted and cooked through."
       tr: "Yağı vokta 180 °C'ye ısıtın. Parçaları tek tek nişastaya bastırın; partiler hâlinde, kabuğu sertleşip içi pişene kadar 5 dakika kızartın."
       de: "Das Öl im Wok auf 180 °C erhitzen. Die Stücke einzeln in die Stärke drücken und portionsweise 5 Minuten frittieren, bis sie kross und gar sind."
-    - ingredientIds: [dried_red_chili, garlic_clove, ginger]
+    - id: 4
+      ingredientIds: [dried_red_chili, garlic_clove, ginger]
       en: "Carefully ladle all but a film of the hot oil into a dry pot. Stir the chilies, garlic and ginger over medium heat for 1 min, until the chilies darken."
       tr: "Kızgın yağı, vokta ince bir tabaka bırakarak kepçeyle dikkatlice kuru bir tencereye alın. Kuru biber, sarımsak ve zencefili orta ateşte, biberler koyulaşana kadar 1 dakika çevirin."
       de: "Das heiße Öl bis auf einen Film vorsichtig in einen trockenen Topf schöpfen. Chilis, Knoblauch und Ingwer bei mittlerer Hitze 1 Minute rühren, bis die Chilis dunkler werden."
-    - ingredientIds: [scallion]
+    - id: 5
+      ingredientIds: [scallion]
       en: "Stir the sauce again, pour it in and boil for 2 min, until clear and sticky. Toss the chicken and scallions through it and serve right away."
       tr: "Sosu yeniden karıştırıp dökün, berraklaşıp ağdalanana kadar 2 dakika kaynatın. Tavuğu ve taze soğanı içinde çevirip bekletmeden servis edin."
       de: "Die Sauce aufrühren, zugießen und 2 Minuten kochen, bis sie klar und klebrig ist. Fleisch und Frühlingszwiebeln durchschwenken und gleich servieren."
@@ -355,23 +397,28 @@
     - { amount: 200, unit: ml, foodId: water }
     - { amount: 2, unit: tsp, foodId: brown_sugar }
   steps:
-    - ingredientIds: [neutral_oil, chicken_thigh]
+    - id: 1
+      ingredientIds: [neutral_oil, chicken_thigh]
       en: "Fry the thighs skin down in the oil in a wide pot over medium-high heat for 8 min, until the fat has rendered. Flip them."
       tr: "Tavukları geniş tencerede, sıvı yağda derileri altta, orta-yüksek ateşte yağını salana kadar 8 dakika kızartın. Ters çevirin."
       de: "Die Hähnchenteile in einem weiten Topf im Öl bei mittelstarker Hitze 8 Minuten auf der Haut braten, bis das Fett austritt. Umdrehen."
-    - ingredientIds: [garlic_clove, black_peppercorn, bay_leaf]
+    - id: 2
+      ingredientIds: [garlic_clove, black_peppercorn, bay_leaf]
       en: "Drop the garlic, peppercorns and bay into the fat between them and sizzle for 2 min, until the garlic is pale gold."
       tr: "Sarımsak, tane karabiber ve defneyi aralardaki yağa atın; sarımsak sararana kadar 2 dakika kavurun."
       de: "Knoblauch, Pfefferkörner und Lorbeer dazwischen ins Fett geben und 2 Minuten brutzeln lassen, bis der Knoblauch hellgolden ist."
-    - ingredientIds: [rice_vinegar, soy_sauce, water]
+    - id: 3
+      ingredientIds: [rice_vinegar, soy_sauce, water]
       en: "Pour in the vinegar, soy sauce and water. Boil uncovered for 4 min without stirring, until the raw smell of vinegar fades."
       tr: "Sirke, soya sosu ve suyu dökün. Sirkenin çiğ kokusu gidene kadar karıştırmadan, kapaksız 4 dakika kaynatın."
       de: "Essig, Sojasauce und Wasser angießen. Offen 4 Minuten ohne Rühren kochen, bis der stechende Essiggeruch verfliegt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and cook over low heat for 28 min, until a fork twists easily in the meat."
       tr: "Kapağını kapatın, çatal etin içinde rahatça dönene kadar kısık ateşte 28 dakika pişirin."
       de: "Zugedeckt bei schwacher Hitze 28 Minuten garen, bis sich eine Gabel leicht im Fleisch drehen lässt."
-    - ingredientIds: [brown_sugar]
+    - id: 5
+      ingredientIds: [brown_sugar]
       en: "Add the sugar and reduce over medium-high heat for 10 min, spooning the sauce over, until it is dark and lacquers the chicken."
       tr: "Şekeri ekleyin. Sosu tavukların üstüne gezdirerek, koyulaşıp parlayana kadar orta-yüksek ateşte 10 dakika çektirin."
       de: "Den Zucker zugeben und bei mittelstarker Hitze 10 Minuten einkochen, dabei das Fleisch übergießen, bis die Sauce es dunkel glasiert."
@@ -396,23 +443,28 @@
     - { amount: 2, unit: piece, foodId: bay_leaf }
     - { amount: 60, unit: g, foodId: green_olive, preparationIds: [pitted] }
   steps:
-    - ingredientIds: [chicken_leg, onion, lime_juice, dijon_mustard, garlic_clove, salt, black_pepper]
+    - id: 1
+      ingredientIds: [chicken_leg, onion, lime_juice, dijon_mustard, garlic_clove, salt, black_pepper]
       en: "Knead the chicken and onions with the lime juice, mustard, garlic, salt and pepper. Keep covered in the refrigerator for 4 hours."
       tr: "Tavuk ve soğanları misket limonu suyu, hardal, sarımsak, tuz ve karabiberle ovun. Üstü kapalı olarak buzdolabında 4 saat bekletin."
       de: "Hähnchen und Zwiebeln mit Limettensaft, Senf, Knoblauch, Salz und Pfeffer durchkneten. Abgedeckt 4 Stunden in den Kühlschrank stellen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Wipe the chicken clean and cook it under a hot broiler for 6 min per side, until well charred. Drain the onions, saving the marinade."
       tr: "Tavukları sıyırın, fırının kızgın ızgarasında her yüzünü 6 dakika iyice kızartın. Soğanları süzün, suyunu saklayın."
       de: "Das Fleisch abstreifen und unter dem heißen Backofengrill je Seite 6 Minuten kräftig rösten. Die Zwiebeln abgießen, die Marinade auffangen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Cook the onions in the oil in a heavy pot over medium heat for 25 min, stirring, until shrunken and light caramel."
       tr: "Soğanları kalın tabanlı tencerede, sıvı yağda orta ateşte karıştırarak, sönüp hafifçe karamelleşene kadar 25 dakika kavurun."
       de: "Die Zwiebeln in einem schweren Topf im Öl bei mittlerer Hitze 25 Minuten unter Rühren braten, bis sie zusammenfallen und leicht karamellisieren."
-    - ingredientIds: [chicken_stock, habanero, bay_leaf]
+    - id: 4
+      ingredientIds: [chicken_stock, habanero, bay_leaf]
       en: "Add the marinade, stock, bay and whole habanero and bring to a boil. Bury the chicken in it and simmer covered over low heat for 30 min, until tender."
       tr: "Marine suyunu, tavuk suyunu, defneyi ve bütün habaneroyu ekleyip kaynatın. Tavukları içine gömün; kapağı kapalı, kısık ateşte yumuşayana kadar 30 dakika pişirin."
       de: "Marinade, Brühe, Lorbeer und die ganze Habanero zugeben und aufkochen. Das Fleisch darin zugedeckt bei schwacher Hitze 30 Minuten weich schmoren."
-    - ingredientIds: [green_olive]
+    - id: 5
+      ingredientIds: [green_olive]
       en: "Stir in the olives. Remove the habanero, first pressing it against the pot if you want more fire."
       tr: "Zeytinleri ekleyip karıştırın. Habaneroyu çıkarın; daha acı isterseniz önce tencerenin kenarında ezin."
       de: "Die Oliven unterrühren. Die Habanero entfernen; für mehr Schärfe vorher am Topfrand ausdrücken."
@@ -437,23 +489,28 @@
     - { amount: 150, unit: ml, foodId: water }
     - { amount: 100, unit: g, foodId: green_olive, preparationIds: [rinsed] }
   steps:
-    - ingredientIds: [preserved_lemon, garlic_clove, cilantro, ground_ginger, ground_turmeric, saffron, salt]
+    - id: 1
+      ingredientIds: [preserved_lemon, garlic_clove, cilantro, ground_ginger, ground_turmeric, saffron, salt]
       en: "Cut the lemon's rind into strips and save it. Seed and chop the pulp and mash it with the garlic, cilantro, spices and salt."
       tr: "Limonun kabuğunu şeritler hâlinde kesip ayırın. İçini çekirdeklerini çıkararak kıyın; sarımsak, taze kişniş, baharatlar ve tuzla ezin."
       de: "Die Schale der Salzzitrone in Streifen schneiden und aufheben. Das Fruchtfleisch entkernen, hacken und mit Knoblauch, Koriander, Gewürzen und Salz zerdrücken."
-    - ingredientIds: [chicken_leg]
+    - id: 2
+      ingredientIds: [chicken_leg]
       en: "Smear the paste over the legs, also under the skin, and let it sink in for 2 hours in the refrigerator."
       tr: "Karışımı butlara, derinin altına da sürün; lezzeti işlesin diye buzdolabında 2 saat bekletin."
       de: "Die Schenkel auch unter der Haut mit der Paste einreiben und 2 Stunden im Kühlschrank durchziehen lassen."
-    - ingredientIds: [olive_oil, onion, water]
+    - id: 3
+      ingredientIds: [olive_oil, onion, water]
       en: "Make a bed of the onions and oil in a tagine or heavy pot. Lay the chicken on it, add the water and bring slowly to a simmer."
       tr: "Tajinin ya da kalın bir tencerenin dibine soğanı ve zeytinyağını yayın. Tavukları üstüne dizin, suyu ekleyip yavaş yavaş kaynamaya getirin."
       de: "Zwiebeln und Öl in einer Tajine oder einem schweren Topf verteilen. Das Fleisch darauflegen, das Wasser angießen und langsam zum Köcheln bringen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Keep covered over low heat for 55 min, turning the legs once, until they nearly fall from the bone. Lift them out."
       tr: "Kapağı kapalı, kısık ateşte butları bir kez çevirerek, kemikten ayrılacak hâle gelene kadar 55 dakika pişirin. Butları çıkarın."
       de: "Zugedeckt bei schwacher Hitze 55 Minuten garen, einmal wenden, bis das Fleisch fast vom Knochen fällt. Herausheben."
-    - ingredientIds: [green_olive]
+    - id: 5
+      ingredientIds: [green_olive]
       en: "Add the olives and lemon rind and cook over medium heat for 12 min, mashing the onions, until the oil separates. Spoon over the chicken."
       tr: "Zeytinleri ve limon kabuğunu ekleyin. Soğanları ezerek, yağı ayrılana kadar orta ateşte 12 dakika pişirin ve tavukların üstüne dökün."
       de: "Oliven und Zitronenschale zugeben und bei mittlerer Hitze 12 Minuten einkochen, dabei die Zwiebeln zerdrücken, bis sich das Öl absetzt. Über das Fleisch geben."
@@ -476,23 +533,28 @@
     - { amount: 20, unit: g, foodId: sugar }
     - { amount: 50, unit: g, foodId: pomegranate_seed }
   steps:
-    - ingredientIds: [walnut]
+    - id: 1
+      ingredientIds: [walnut]
       en: "Grind the walnuts until they begin to clump. Stir them in a dry, heavy pot over medium-low heat for 5 min, until they smell toasty."
       tr: "Cevizleri topaklanmaya başlayana kadar çekin. Kalın tabanlı, yağsız tencerede orta-kısık ateşte kokusu çıkana kadar 5 dakika kavurun."
       de: "Die Walnüsse mahlen, bis sie zu klumpen beginnen. In einem schweren Topf ohne Fett bei mäßiger Hitze 5 Minuten rühren, bis sie duften."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Whisk in the cold water. Simmer half covered over low heat for 70 min, scraping the base now and then, until walnut oil pools on top."
       tr: "Soğuk suyu çırparak ekleyin. Kapağı aralık, kısık ateşte ara sıra dibini sıyırarak, cevizin yağı üste çıkana kadar 70 dakika pişirin."
       de: "Das kalte Wasser einrühren. Halb zugedeckt bei schwacher Hitze 70 Minuten köcheln und ab und zu am Boden rühren, bis Nussöl obenauf schwimmt."
-    - ingredientIds: [neutral_oil, onion, chicken_thigh, ground_turmeric, salt]
+    - id: 3
+      ingredientIds: [neutral_oil, onion, chicken_thigh, ground_turmeric, salt]
       en: "Meanwhile, fry the chicken and onion in the oil with the turmeric and salt over medium-high heat for 10 min, until lightly browned."
       tr: "Bu arada tavuğu ve soğanı zerdeçal ve tuzla sıvı yağda, orta-yüksek ateşte hafifçe kızarana kadar 10 dakika soteleyin."
       de: "Inzwischen Hähnchen und Zwiebel mit Kurkuma und Salz im Öl bei mittelstarker Hitze 10 Minuten leicht bräunen."
-    - ingredientIds: [pomegranate_molasses]
+    - id: 4
+      ingredientIds: [pomegranate_molasses]
       en: "Add them to the walnuts with the pomegranate molasses. Cook very gently for 55 min, stirring often, until the sauce is thick and chocolate brown."
       tr: "Nar ekşisiyle birlikte cevizli sosa ekleyin. Sık sık karıştırarak, sos koyulaşıp çikolata rengini alana kadar çok kısık ateşte 55 dakika pişirin."
       de: "Mit dem Granatapfelsirup zu den Nüssen geben. Unter häufigem Rühren 55 Minuten ganz sanft schmoren, bis die Sauce dick und schokoladenbraun ist."
-    - ingredientIds: [sugar, pomegranate_seed]
+    - id: 5
+      ingredientIds: [sugar, pomegranate_seed]
       en: "Add the sugar little by little until sweet and sour are in balance, and strew with the pomegranate seeds."
       tr: "Tatlı ile ekşi dengelenene kadar şekeri azar azar ekleyin; nar taneleriyle süsleyin."
       de: "Den Zucker nach und nach zugeben, bis Süße und Säure ausgewogen sind, und mit Granatapfelkernen bestreuen."
@@ -524,35 +586,43 @@
     - { amount: 25, unit: g, foodId: sugar, group: sauce }
     - { amount: 1, unit: tbsp, foodId: sesame_seed, preparationIds: [toasted], group: garnish }
   steps:
-    - ingredientIds: [chicken_leg, water, salt]
+    - id: 1
+      ingredientIds: [chicken_leg, water, salt]
       en: "Poach the legs in the salted water over low heat for 35 min, until cooked to the bone. Keep both meat and broth."
       tr: "Butları tuzlu suda, kısık ateşte kemiğine kadar pişene dek 35 dakika haşlayın. Eti de suyunu da saklayın."
       de: "Die Schenkel im gesalzenen Wasser bei schwacher Hitze 35 Minuten bis zum Knochen gar ziehen lassen. Fleisch und Brühe aufheben."
-    - ingredientIds: [ancho_chili, pasilla_chili]
+    - id: 2
+      ingredientIds: [ancho_chili, pasilla_chili]
       en: "Meanwhile, press the chilies onto a hot, dry skillet just until they blister. Soak them in a few ladles of the broth for 25 min."
       tr: "Bu arada kuru biberleri kızgın, yağsız tavaya kabarana kadar kısaca bastırın. Birkaç kepçe tavuk suyunda 25 dakika ıslatın."
       de: "Inzwischen die Chilis in eine heiße, trockene Pfanne drücken, bis sie eben Blasen werfen. In einigen Kellen der Brühe 25 Minuten einweichen."
-    - ingredientIds: [tomato, onion, garlic_clove]
+    - id: 3
+      ingredientIds: [tomato, onion, garlic_clove]
       en: "Char the tomatoes, onion and garlic in that skillet over medium-high heat for 10 min, until soft and spotted black."
       tr: "Aynı tavada domates, soğan ve sarımsağı orta-yüksek ateşte, yumuşayıp yer yer kararana kadar 10 dakika közleyin."
       de: "Tomaten, Zwiebel und Knoblauch in derselben Pfanne bei mittelstarker Hitze 10 Minuten rösten, bis sie weich und schwarz gefleckt sind."
-    - ingredientIds: [lard, almond, raisin, corn_tortilla]
+    - id: 4
+      ingredientIds: [lard, almond, raisin, corn_tortilla]
       en: "In a deep pot, fry the almonds and tortilla in the lard over medium heat for 4 min. Add the raisins until they puff, then scoop it all out."
       tr: "Derin bir tencerede badem ve tortillayı domuz yağında orta ateşte 4 dakika kızartın. Kuru üzümü ekleyin, şişince hepsini kevgirle alın."
       de: "Mandeln und Tortilla in einem hohen Topf im Schmalz bei mittlerer Hitze 4 Minuten braten. Die Rosinen darin aufblähen lassen und alles herausschöpfen."
-    - ingredientIds: [sesame_seed.sauce, ground_cinnamon, anise_seed, ground_clove]
+    - id: 5
+      ingredientIds: [sesame_seed.sauce, ground_cinnamon, anise_seed, ground_clove]
       en: "Blend the chilies and their liquid with everything charred and fried, the sesame and the spices until silky. Push through a sieve."
       tr: "Biberleri suyuyla birlikte; közlenen ve kızaran malzemeler, susam ve baharatlarla pürüzsüz olana kadar çekin. Süzgeçten geçirin."
       de: "Die Chilis samt Flüssigkeit mit allem Gerösteten und Gebratenen, Sesam und Gewürzen seidig pürieren. Durch ein Sieb streichen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Fry the purée in the lard left in the pot over medium heat for 12 min, stirring constantly as it spits, until dark and thick."
       tr: "Püreyi tencerede kalan yağda, orta ateşte sürekli karıştırarak koyulaşana kadar 12 dakika kavurun; dikkat edin, sıçrar."
       de: "Das Püree im restlichen Schmalz bei mittlerer Hitze 12 Minuten unter ständigem Rühren dunkel und dick braten; Vorsicht, es spritzt."
-    - ingredientIds: [dark_chocolate, sugar]
+    - id: 7
+      ingredientIds: [dark_chocolate, sugar]
       en: "Thin with broth to the texture of cream. Melt in the chocolate and sugar and simmer over low heat for 40 min, until fat beads on top."
       tr: "Tavuk suyuyla krema kıvamına açın. Çikolatayı ve şekeri ekleyin; yağı üstte damla damla belirene kadar kısık ateşte 40 dakika pişirin."
       de: "Mit Brühe sahnig verdünnen. Schokolade und Zucker darin schmelzen und bei schwacher Hitze 40 Minuten köcheln, bis sich Fettperlen zeigen."
-    - ingredientIds: [sesame_seed.garnish]
+    - id: 8
+      ingredientIds: [sesame_seed.garnish]
       en: "Heat the chicken through in the mole for 12 min and serve it blanketed in sauce and sprinkled with sesame."
       tr: "Tavukları molenin içinde 12 dakika iyice ısıtın; bol sosla örtüp susam serperek servis edin."
       de: "Das Fleisch 12 Minuten in der Mole durcherhitzen, dick mit Sauce überziehen und mit Sesam bestreuen."
@@ -577,23 +647,28 @@
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [sliced] }
     - { amount: 80, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [chicken_breast, chicken_stock]
+    - id: 1
+      ingredientIds: [chicken_breast, chicken_stock]
       en: "Poach the breasts in the stock at a bare simmer for 18 min, to 74 °C. Shred them finely with two forks and keep the stock."
       tr: "Göğüsleri tavuk suyunda, çok hafif kaynatarak içi 74 °C olana kadar 18 dakika haşlayın. İki çatalla ince ince didikleyin, suyunu saklayın."
       de: "Die Brüste in der Brühe knapp unter dem Siedepunkt 18 Minuten auf 74 °C garen. Mit zwei Gabeln fein zerpflücken, die Brühe aufheben."
-    - ingredientIds: [neutral_oil, onion]
+    - id: 2
+      ingredientIds: [neutral_oil, onion]
       en: "Meanwhile, cook the onions in the oil in a large skillet over medium heat for 12 min, until silky and golden at the edges."
       tr: "Bu arada soğanları büyük bir tavada, sıvı yağda orta ateşte yumuşayıp kenarları pembeleşene kadar 12 dakika kavurun."
       de: "Inzwischen die Zwiebeln in einer großen Pfanne im Öl bei mittlerer Hitze 12 Minuten braten, bis sie weich und am Rand golden sind."
-    - ingredientIds: [tomato, chipotle_in_adobo, garlic_clove, dried_oregano, salt]
+    - id: 3
+      ingredientIds: [tomato, chipotle_in_adobo, garlic_clove, dried_oregano, salt]
       en: "Purée the tomatoes, chipotles, garlic, oregano and salt. Pour onto the onions and fry for 10 min, until the pink turns brick red."
       tr: "Domates, chipotle, sarımsak, kekik ve tuzu püre yapın. Soğanların üstüne dökün, rengi pembeden kiremit kırmızısına dönene kadar 10 dakika pişirin."
       de: "Tomaten, Chipotles, Knoblauch, Oregano und Salz pürieren. Zu den Zwiebeln gießen und 10 Minuten einkochen, bis aus Rosa Ziegelrot wird."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fold in the chicken and a ladle of stock. Simmer over low heat for 8 min, until the meat has drunk the sauce but is still juicy."
       tr: "Tavuğu ve bir kepçe suyunu ekleyin. Kısık ateşte, kurutmadan, et sosu çekene kadar 8 dakika pişirin."
       de: "Fleisch und eine Kelle Brühe untermischen. Bei schwacher Hitze 8 Minuten köcheln, bis es die Sauce aufgesogen hat, aber saftig bleibt."
-    - ingredientIds: [corn_tortilla, avocado, queso_fresco]
+    - id: 5
+      ingredientIds: [corn_tortilla, avocado, queso_fresco]
       en: "Heap onto the tortillas and top with avocado and cheese."
       tr: "Tortillalara paylaştırın, üstüne avokado ve peynir koyun."
       de: "Auf die Tortillas häufen und mit Avocado und Käse belegen."
@@ -616,23 +691,28 @@
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
     - { amount: 60, unit: g, foodId: mayonnaise }
   steps:
-    - ingredientIds: [boneless_chicken_thigh, soy_sauce, sake, ginger, garlic_clove]
+    - id: 1
+      ingredientIds: [boneless_chicken_thigh, soy_sauce, sake, ginger, garlic_clove]
       en: "Cut the thighs into 4 cm pieces and massage in the soy sauce, sake, ginger and garlic. Chill for 30 min, until most of the liquid is absorbed."
       tr: "Tavukları 4 cm'lik parçalara bölün; soya sosu, sake, zencefil ve sarımsakla ovun. Sosun çoğunu çekene kadar buzdolabında 30 dakika bekletin."
       de: "Das Fleisch in 4 cm große Stücke schneiden, Sojasauce, Sake, Ingwer und Knoblauch einmassieren. 30 Minuten kühlen, bis fast alles eingezogen ist."
-    - ingredientIds: [flour, potato_starch]
+    - id: 2
+      ingredientIds: [flour, potato_starch]
       en: "Mix in the flour to bind the marinade. Wrap each piece in its own skin and roll it in the potato starch."
       tr: "Sosu bağlaması için unu ekleyip karıştırın. Her parçayı kendi derisine sarıp patates nişastasına bulayın."
       de: "Das Mehl untermischen, um die Marinade zu binden. Jedes Stück in seine Haut einschlagen und in Kartoffelstärke wälzen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 160 °C in a deep pot. Fry a handful at a time for 3 min, until set and still pale."
       tr: "Yağı derin bir tencerede 160 °C'ye ısıtın. Tavukları azar azar, kabuk tutana kadar 3 dakika kızartın; renkleri açık kalmalıdır."
       de: "Das Öl in einem hohen Topf auf 160 °C erhitzen. Jeweils eine Handvoll 3 Minuten frittieren, bis die Hülle fest, aber noch hell ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Leave on a rack for 5 min, so that the heat travels to the center, and bring the oil up to 190 °C."
       tr: "Isı ortasına işlesin diye telde 5 dakika dinlendirin; bu sırada yağı 190 °C'ye çıkarın."
       de: "5 Minuten auf einem Gitter nachziehen lassen und das Öl auf 190 °C bringen."
-    - ingredientIds: [lemon, mayonnaise]
+    - id: 5
+      ingredientIds: [lemon, mayonnaise]
       en: "Fry again for 2 min, until brown with white flecks and no longer pink inside. Eat with lemon and mayonnaise."
       tr: "Beyaz benekli bir kahverengi alıp içinde pembelik kalmayana kadar 2 dakika daha kızartın. Limon ve mayonezle servis edin."
       de: "Nochmals 2 Minuten frittieren, bis die Stücke braun, weiß gesprenkelt und innen nicht mehr rosa sind. Mit Zitrone und Mayonnaise essen."
@@ -660,27 +740,33 @@
     - { amount: 4, unit: piece, foodId: garlic_clove, preparationIds: [minced], group: sauce }
     - { amount: 30, unit: g, foodId: peanut, preparationIds: [chopped], group: garnish }
   steps:
-    - ingredientIds: [chicken_wing, ginger, salt]
+    - id: 1
+      ingredientIds: [chicken_wing, ginger, salt]
       en: "Divide the wings at the joint, rub with the ginger and salt and let them season for 20 min."
       tr: "Kanatları eklem yerinden bölün, zencefil ve tuzla ovup 20 dakika bekletin."
       de: "Die Flügel im Gelenk teilen, mit Ingwer und Salz einreiben und 20 Minuten durchziehen lassen."
-    - ingredientIds: [gochujang, ketchup, corn_syrup, soy_sauce, rice_vinegar, garlic_clove]
+    - id: 2
+      ingredientIds: [gochujang, ketchup, corn_syrup, soy_sauce, rice_vinegar, garlic_clove]
       en: "Meanwhile, simmer the sauce ingredients in a wide pan over medium-low heat for 4 min, until the bubbles turn slow and shiny."
       tr: "Bu arada sos malzemelerini geniş bir tavada orta-kısık ateşte, kabarcıklar ağırlaşıp parlayana kadar 4 dakika kaynatın."
       de: "Inzwischen die Saucenzutaten in einer weiten Pfanne bei mäßiger Hitze 4 Minuten köcheln, bis die Blasen träge werden und glänzen."
-    - ingredientIds: [potato_starch, flour, baking_powder, water]
+    - id: 3
+      ingredientIds: [potato_starch, flour, baking_powder, water]
       en: "Stir the starch, flour, baking powder and ice water into a batter as thin as paint."
       tr: "Nişasta, un, kabartma tozu ve buzlu suyu karıştırarak krep hamuru kadar ince bir bulamaç yapın."
       de: "Stärke, Mehl, Backpulver und Eiswasser zu einem dünnflüssigen Teig verrühren."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 165 °C in a deep pot. Dip the wings, let the excess run off and fry in two batches for 9 min each, until cooked through. Move to a rack."
       tr: "Yağı derin bir tencerede 165 °C'ye ısıtın. Kanatları bulamaca batırıp fazlasını akıtın; iki parti hâlinde, her seferinde içi pişene kadar 9 dakika kızartın. Tele alın."
       de: "Das Öl in einem hohen Topf auf 165 °C erhitzen. Die Flügel in den Teig tauchen, abtropfen lassen und in zwei Portionen je 9 Minuten gar frittieren. Auf ein Gitter legen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Give each batch a second fry at 185 °C for 4 min, until the crust sounds hard when tapped."
       tr: "Her partiyi 185 °C'de, kabuğu vurunca tıkırdayana kadar 4 dakika ikinci kez kızartın."
       de: "Jede Portion bei 185 °C ein zweites Mal 4 Minuten frittieren, bis die Kruste beim Klopfen hart klingt."
-    - ingredientIds: [peanut]
+    - id: 6
+      ingredientIds: [peanut]
       en: "Rewarm the sauce, roll the wings in it until red all over and sprinkle with the peanuts."
       tr: "Sosu yeniden ısıtın, kanatları her yanı kıpkırmızı olana kadar içinde çevirin ve yer fıstığı serpin."
       de: "Die Sauce erwärmen, die Flügel darin wenden, bis sie rundum rot sind, und mit Erdnüssen bestreuen."
@@ -703,23 +789,28 @@
     - { amount: 180, unit: g, foodId: breadcrumb }
     - { amount: 700, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [butter, dill, parsley, garlic_clove]
+    - id: 1
+      ingredientIds: [butter, dill, parsley, garlic_clove]
       en: "Cream the butter with the herbs and garlic. Shape a finger for each breast and freeze for 30 min, until solid."
       tr: "Tereyağını otlar ve sarımsakla karıştırın. Her göğüs için parmak biçiminde bir parça hazırlayıp sertleşene kadar 30 dakika dondurun."
       de: "Die Butter mit Kräutern und Knoblauch verrühren. Für jede Brust eine fingerdicke Rolle formen und 30 Minuten hart gefrieren."
-    - ingredientIds: [chicken_breast, salt]
+    - id: 2
+      ingredientIds: [chicken_breast, salt]
       en: "Butterfly the breasts, beat them to 5 mm between plastic without making holes and salt them. Fold the sides over the butter and roll up tightly."
       tr: "Göğüsleri kitap gibi açın, streç arasında delmeden 5 mm'ye inceltip tuzlayın. Kenarlarını tereyağının üstüne katlayarak sıkıca sarın."
       de: "Die Brüste aufklappen, zwischen Folie ohne Löcher 5 mm dünn klopfen und salzen. Die Seiten über die Butter schlagen und straff aufrollen."
-    - ingredientIds: [flour, egg, breadcrumb]
+    - id: 3
+      ingredientIds: [flour, egg, breadcrumb]
       en: "Roll in flour, egg and crumbs, then in egg and crumbs again, sealing the ends with care. Firm up in the freezer for 20 min."
       tr: "Una, yumurtaya ve galeta ununa, sonra yeniden yumurtaya ve galeta ununa bulayın; uçlarını özenle kapatın. Dondurucuda 20 dakika sertleştirin."
       de: "In Mehl, Ei und Bröseln wenden, dann nochmals in Ei und Bröseln, die Enden sorgfältig schließen. 20 Minuten anfrieren."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oven to 190 °C and, in a deep pot, the oil to 175 °C. Fry the rolls in pairs for 4 min, until evenly golden."
       tr: "Fırını 190 °C'ye, yağı derin bir tencerede 175 °C'ye ısıtın. Ruloları ikişer ikişer, her yanı altın rengi olana kadar 4 dakika kızartın."
       de: "Den Ofen auf 190 °C vorheizen, das Öl in einem hohen Topf auf 175 °C erhitzen. Die Rollen paarweise 4 Minuten gleichmäßig goldgelb frittieren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Finish on a rack in the oven for 16 min, until the meat reads 74 °C. Cut in slowly at the table, as the butter spurts."
       tr: "Tel üstünde, et 74 °C olana kadar fırında 16 dakika pişirin. Sofrada yavaşça kesin; içindeki tereyağı fışkırabilir."
       de: "Auf einem Gitter im Ofen 16 Minuten fertig garen, bis das Fleisch 74 °C hat. Bei Tisch vorsichtig anschneiden, die Butter spritzt."
@@ -746,23 +837,28 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [hard_boiled, quartered] }
     - { amount: 40, unit: g, foodId: black_olive }
   steps:
-    - ingredientIds: [chicken_breast, chicken_stock, waxy_potato]
+    - id: 1
+      ingredientIds: [chicken_breast, chicken_stock, waxy_potato]
       en: "Simmer the chicken in the stock and, in another pot, boil the potatoes, both for 20 min, until the meat is 74 °C. Pull it into long shreds and keep the stock."
       tr: "Tavuğu tavuk suyunda, patatesleri ayrı bir tencerede 20 dakika haşlayın; etin içi 74 °C olmalıdır. Eti uzun lifler hâlinde didikleyin, suyunu saklayın."
       de: "Das Hähnchen in der Brühe und die Kartoffeln in einem zweiten Topf je 20 Minuten gar köcheln (Fleisch: 74 °C im Kern). Das Fleisch in lange Fasern zupfen, die Brühe aufheben."
-    - ingredientIds: [sandwich_bread, evaporated_milk, pecan]
+    - id: 2
+      ingredientIds: [sandwich_bread, evaporated_milk, pecan]
       en: "Soak the bread in the evaporated milk and a ladle of the stock, then blend it with the pecans to a smooth cream."
       tr: "Ekmeği yoğunlaştırılmış süt ve bir kepçe tavuk suyuyla ıslatın; pekan ceviziyle birlikte pürüzsüz olana kadar çekin."
       de: "Das Brot in der Kondensmilch und einer Kelle Brühe einweichen und mit den Pekannüssen cremig pürieren."
-    - ingredientIds: [neutral_oil, red_onion, garlic_clove, aji_amarillo_paste]
+    - id: 3
+      ingredientIds: [neutral_oil, red_onion, garlic_clove, aji_amarillo_paste]
       en: "Fry the onion, garlic and ají paste in the oil over medium-low heat for 12 min, until the oil runs yellow and the onion has melted."
       tr: "Soğan, sarımsak ve ají ezmesini sıvı yağda orta-kısık ateşte, yağ sararıp soğan eriyene kadar 12 dakika kavurun."
       de: "Zwiebel, Knoblauch und Ají-Paste im Öl bei mäßiger Hitze 12 Minuten schmoren, bis das Öl gelb austritt und die Zwiebel zerfällt."
-    - ingredientIds: [parmesan, salt]
+    - id: 4
+      ingredientIds: [parmesan, salt]
       en: "Add the bread cream and stir for 6 min, loosening with stock until it drops softly from the spoon. Fold in the chicken and Parmesan and add salt."
       tr: "Ekmekli karışımı ekleyin; kaşıktan ağır ağır akacak kıvama kadar tavuk suyuyla açarak 6 dakika karıştırın. Tavuğu ve parmesanı katıp tuzlayın."
       de: "Die Brotcreme zugeben und 6 Minuten rühren, dabei mit Brühe verdünnen, bis sie weich vom Löffel fällt. Fleisch und Parmesan unterheben, salzen."
-    - ingredientIds: [egg, black_olive]
+    - id: 5
+      ingredientIds: [egg, black_olive]
       en: "Slice the potatoes thickly, ladle the chicken over them and set the egg and olives on top."
       tr: "Patatesleri kalın dilimleyin, üstüne tavuğu dökün; yumurta ve zeytinle süsleyin."
       de: "Die Kartoffeln in dicke Scheiben schneiden, das Ragout darüberschöpfen und mit Ei und Oliven garnieren."
@@ -786,23 +882,28 @@
     - { amount: 1.5, unit: tbsp, foodId: honey }
     - { amount: 2, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [butter, almond]
+    - id: 1
+      ingredientIds: [butter, almond]
       en: "Melt the butter in a shallow pot over medium heat, turn the almonds in it for 3 min, until blond, and spoon them out."
       tr: "Tereyağını yayvan bir tencerede orta ateşte eritin. Bademleri pembeleşene kadar 3 dakika çevirip kenara alın."
       de: "Die Butter in einem flachen Topf bei mittlerer Hitze zerlassen, die Mandeln darin 3 Minuten hell rösten und herausnehmen."
-    - ingredientIds: [boneless_chicken_thigh, pearl_onion]
+    - id: 2
+      ingredientIds: [boneless_chicken_thigh, pearl_onion]
       en: "Sauté the chicken and the whole onions in that butter for 10 min, until both have golden patches."
       tr: "Aynı yağda tavukları ve bütün arpacık soğanları yer yer kızarana kadar 10 dakika soteleyin."
       de: "Hähnchen und ganze Perlzwiebeln in derselben Butter 10 Minuten braten, bis beides goldene Stellen hat."
-    - ingredientIds: [cinnamon_stick, salt, water]
+    - id: 3
+      ingredientIds: [cinnamon_stick, salt, water]
       en: "Add the cinnamon, salt and water, put on the lid and simmer over low heat for 20 min, until the onions yield to a knife."
       tr: "Tarçın, tuz ve suyu ekleyin. Kapağını kapatıp kısık ateşte soğanlar yumuşayana kadar 20 dakika pişirin."
       de: "Zimt, Salz und Wasser zugeben und zugedeckt bei schwacher Hitze 20 Minuten köcheln, bis die Zwiebeln weich sind."
-    - ingredientIds: [dried_apricot, raisin]
+    - id: 4
+      ingredientIds: [dried_apricot, raisin]
       en: "Push the apricots and raisins into the liquid and cook uncovered for 15 min, until they are plump and little sauce remains."
       tr: "Kayısıları ve üzümleri yemeğin suyuna bastırın; meyveler şişip suyu azalana kadar kapaksız 15 dakika pişirin."
       de: "Aprikosen und Rosinen in den Sud drücken und offen 15 Minuten garen, bis sie prall sind und nur wenig Sauce bleibt."
-    - ingredientIds: [honey, lemon_juice]
+    - id: 5
+      ingredientIds: [honey, lemon_juice]
       en: "Dissolve the honey in the lemon juice, pour it over and shake the pot to glaze. Remove the cinnamon and finish with the almonds."
       tr: "Balı limon suyunda açıp gezdirin, tencereyi sallayarak yedirin. Tarçını çıkarın, bademleri üstüne serpin."
       de: "Den Honig im Zitronensaft lösen, darübergießen und den Topf schwenken, bis alles glänzt. Den Zimt entfernen und die Mandeln aufstreuen."
@@ -823,23 +924,28 @@
     - { amount: 1, unit: tbsp, foodId: sherry_vinegar }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [chicken_thigh, salt]
+    - id: 1
+      ingredientIds: [chicken_thigh, salt]
       en: "Chop each thigh in half through the bone, pick off any splinters, then dry and salt the pieces."
       tr: "Tavukları satırla kemiğiyle birlikte ikiye bölün, kemik kıymıklarını ayıklayın; kurulayıp tuzlayın."
       de: "Die Oberschenkel samt Knochen halbieren, Splitter entfernen, die Stücke abtrocknen und salzen."
-    - ingredientIds: [olive_oil, garlic_clove]
+    - id: 2
+      ingredientIds: [olive_oil, garlic_clove]
       en: "Let the garlic perfume the oil in a large skillet over medium-low heat for 6 min. Take it out once it is soft and tan."
       tr: "Sarımsakları büyük bir tavada, orta-kısık ateşte 6 dakika çevirerek kokusunu yağa geçirin. Yumuşayıp renk alınca çıkarın."
       de: "Den Knoblauch in einer großen Pfanne bei mäßiger Hitze 6 Minuten das Öl aromatisieren lassen. Herausnehmen, sobald er weich und hellbraun ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Raise the heat to medium-high and fry the chicken in the garlic oil for 16 min, until crusty on every side."
       tr: "Ateşi orta-yükseğe getirin, tavukları sarımsaklı yağda her yanı kabuk bağlayana kadar 16 dakika kızartın."
       de: "Auf mittelstarke Hitze erhöhen und das Fleisch im Knoblauchöl 16 Minuten von allen Seiten knusprig braten."
-    - ingredientIds: [sherry, bay_leaf]
+    - id: 4
+      ingredientIds: [sherry, bay_leaf]
       en: "Off the heat, add the sherry, bay and garlic. Bubble over medium heat for 12 min, shaking the pan, until the meat is done and oil and wine form a sauce."
       tr: "Ocaktan çekip şeri, defne ve sarımsakları ekleyin. Orta ateşte tavayı sallayarak, et pişip yağ ile şarap özleşene kadar 12 dakika kaynatın."
       de: "Abseits des Herds Sherry, Lorbeer und Knoblauch zugeben. Bei mittlerer Hitze 12 Minuten kochen und schwenken, bis das Fleisch gar ist und Öl und Wein binden."
-    - ingredientIds: [sherry_vinegar, parsley]
+    - id: 5
+      ingredientIds: [sherry_vinegar, parsley]
       en: "Sprinkle with the vinegar and parsley and bring the skillet to the table."
       tr: "Sirkeyi gezdirin, maydanozu serpin ve tavasıyla sofraya getirin."
       de: "Mit Essig beträufeln, mit Petersilie bestreuen und in der Pfanne auftragen."

@@ -17,23 +17,28 @@
     - { amount: 3, unit: tsp, foodId: dried_oregano, group: dressing }
     - { amount: 200, unit: g, foodId: white_bread, preparationIds: [thickly_sliced], group: to_serve }
   steps:
-    - ingredientIds: [pork_neck, olive_oil.meat, red_wine_vinegar, garlic_clove, salt, black_pepper]
+    - id: 1
+      ingredientIds: [pork_neck, olive_oil.meat, red_wine_vinegar, garlic_clove, salt, black_pepper]
       en: "Dice the pork to 2 cm, fat and all. Mix with the oil, vinegar, garlic, salt and pepper and leave in the refrigerator for 2 hours."
       tr: "Eti yağıyla birlikte 2 cm'lik doğrayın. Zeytinyağı, sirke, sarımsak, tuz ve karabiberle karıştırıp buzdolabında 2 saat bekletin."
       de: "Das Fleisch samt Fett 2 cm groß würfeln. Mit Öl, Essig, Knoblauch, Salz und Pfeffer mischen und 2 Stunden in den Kühlschrank stellen."
-    - ingredientIds: [wooden_skewer]
+    - id: 2
+      ingredientIds: [wooden_skewer]
       en: "Thread lean and fatty cubes in turn and roll each skewer under your palm to even it out. Get the grill very hot."
       tr: "Bir yağlı bir yağsız parça olarak şişlere dizin; düzgünleşmeleri için avucunuzla tezgâhta yuvarlayın. Izgarayı iyice kızdırın."
       de: "Magere und fette Würfel im Wechsel aufstecken und jeden Spieß unter der Handfläche gleichmäßig rollen. Den Grill sehr heiß werden lassen."
-    - ingredientIds: [olive_oil.dressing, lemon_juice, dried_oregano]
+    - id: 3
+      ingredientIds: [olive_oil.dressing, lemon_juice, dried_oregano]
       en: "Beat the oil, lemon juice and oregano in a long, shallow dish until cloudy."
       tr: "Zeytinyağı, limon suyu ve kekiği uzun, yayvan bir kapta bulanıklaşana kadar çırpın."
       de: "Öl, Zitronensaft und Oregano in einer langen, flachen Schale trüb aufschlagen."
-    - ingredientIds: [white_bread]
+    - id: 4
+      ingredientIds: [white_bread]
       en: "Grill the skewers for 9 min, turning three times, until the fat is browned and the meat past 63 °C. Toast the bread next to them."
       tr: "Şişleri üç kez çevirerek, yağları kızarıp et 63 °C'yi geçene kadar 9 dakika pişirin. Ekmekleri yanlarında kızartın."
       de: "Die Spieße 9 Minuten grillen, dreimal wenden, bis das Fett braun ist und das Fleisch über 63 °C hat. Das Brot daneben rösten."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Roll them in the lemon oil the moment they leave the fire and spear a slice of bread on each tip."
       tr: "Ateşten alır almaz limonlu yağda çevirin, her şişin ucuna bir dilim ekmek takın."
       de: "Direkt vom Rost im Zitronenöl wenden und auf jede Spitze eine Scheibe Brot stecken."
@@ -61,27 +66,33 @@
     - { amount: 3, unit: piece, foodId: tomato, preparationIds: [sliced], group: to_serve }
     - { amount: 1, unit: piece, foodId: red_onion, preparationIds: [thinly_sliced], group: to_serve }
   steps:
-    - ingredientIds: [pork_neck, white_wine_vinegar, sweet_paprika, dried_oregano, dried_thyme, ground_coriander, salt.meat]
+    - id: 1
+      ingredientIds: [pork_neck, white_wine_vinegar, sweet_paprika, dried_oregano, dried_thyme, ground_coriander, salt.meat]
       en: "Hammer the pork slices to 5 mm. Sprinkle each with vinegar and the mixed spices, herbs and salt, and chill for 4 hours."
       tr: "Et dilimlerini 5 mm'ye kadar dövün. Her birine sirke ile baharat, ot ve tuz karışımını serpin; buzdolabında 4 saat bekletin."
       de: "Die Nackenscheiben 5 mm dünn klopfen. Jede mit Essig beträufeln, mit Gewürzen, Kräutern und Salz bestreuen und 4 Stunden kühlen."
-    - ingredientIds: [onion]
+    - id: 2
+      ingredientIds: [onion]
       en: "Heat the oven to 190 °C. Stand three short skewers in half the onion in an ovenproof skillet, stack the meat tightly on them and cap with the other half."
       tr: "Fırını 190 °C'ye ısıtın. Fırına dayanıklı tavada yarım soğana üç kısa şiş dikin; etleri bastırarak üst üste geçirin, diğer yarıyla kapatın."
       de: "Den Ofen auf 190 °C vorheizen. In einer ofenfesten Pfanne drei kurze Spieße in eine Zwiebelhälfte stecken, das Fleisch fest aufstapeln, die zweite Hälfte obenauf."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roast the tower on the bottom rack for 80 min, basting twice with its drippings, until dark outside and 72 °C in the middle."
       tr: "En alt rafta, akan yağını iki kez üstüne gezdirerek, dışı koyulaşıp ortası 72 °C olana kadar 80 dakika pişirin."
       de: "Den Turm auf der untersten Schiene 80 Minuten braten und zweimal mit dem Fett begießen, bis er außen dunkel ist und innen 72 °C hat."
-    - ingredientIds: [greek_yogurt, cucumber, garlic_clove, salt.yogurt_sauce]
+    - id: 4
+      ingredientIds: [greek_yogurt, cucumber, garlic_clove, salt.yogurt_sauce]
       en: "Meanwhile, make a stiff tzatziki of the yogurt, cucumber, garlic and salt."
       tr: "Bu arada yoğurt, salatalık, sarımsak ve tuzla koyu bir cacık hazırlayın."
       de: "Inzwischen aus Joghurt, Gurke, Knoblauch und Salz ein festes Tzatziki rühren."
-    - ingredientIds: [pita]
+    - id: 5
+      ingredientIds: [pita]
       en: "Carve thin shavings downward into the skillet and broil them for 4 min, until frizzled. Dab the pitas with the fat and warm them beneath."
       tr: "Eti yukarıdan aşağıya ince ince tavaya kesin, fırının ızgarasında çıtırlaşana kadar 4 dakika kızartın. Pitaları yağına değdirip alt rafta ısıtın."
       de: "Von oben nach unten dünne Späne in die Pfanne schneiden und 4 Minuten knusprig übergrillen. Die Pitas mit dem Fett betupfen und darunter erwärmen."
-    - ingredientIds: [tomato, red_onion]
+    - id: 6
+      ingredientIds: [tomato, red_onion]
       en: "Spread each pita with tzatziki, add meat, tomato and red onion and twist into a cone in paper."
       tr: "Pitalara cacık sürün; et, domates ve kırmızı soğan koyup kâğıtla külah gibi sarın."
       de: "Jede Pita mit Tzatziki bestreichen, mit Fleisch, Tomate und roter Zwiebel belegen und in Papier zur Tüte drehen."
@@ -105,23 +116,28 @@
     - { amount: 2, unit: tbsp, foodId: olive_oil }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [halved] }
   steps:
-    - ingredientIds: [stale_bread, tomato, red_onion]
+    - id: 1
+      ingredientIds: [stale_bread, tomato, red_onion]
       en: "Let the bread drink up the grated tomato and onion for 10 min, until it squashes to a paste."
       tr: "Ekmeği rendelenmiş domates ve soğanın suyunda, ezilecek kadar yumuşayana dek 10 dakika bekletin."
       de: "Das Brot 10 Minuten in geriebener Tomate und Zwiebel weichen lassen, bis es sich zu Brei drücken lässt."
-    - ingredientIds: [ground_beef, egg, mint, dried_oregano, salt]
+    - id: 2
+      ingredientIds: [ground_beef, egg, mint, dried_oregano, salt]
       en: "Knead in the beef, egg, mint, oregano and salt until fluffy. The mixture is soft, so chill it for 1 hour."
       tr: "Kıyma, yumurta, nane, kekik ve tuzu ekleyip iyice yoğurun. Harç yumuşak olacağı için buzdolabında 1 saat dinlendirin."
       de: "Hack, Ei, Minze, Oregano und Salz locker unterkneten. Die Masse ist weich, deshalb 1 Stunde kühlen."
-    - ingredientIds: [feta]
+    - id: 3
+      ingredientIds: [feta]
       en: "Pat out one large oval per person, 1 cm thick. Put feta on one half, fold over and smooth the join until it disappears."
       tr: "Kişi başı 1 cm kalınlığında büyük bir oval açın. Bir yarısına peynir koyup katlayın; ek yerini kaybolana kadar düzeltin."
       de: "Pro Person ein großes, 1 cm dickes Oval formen. Eine Hälfte mit Feta belegen, zuklappen und die Naht völlig verstreichen."
-    - ingredientIds: [olive_oil]
+    - id: 4
+      ingredientIds: [olive_oil]
       en: "Oil the patties and grill over medium heat for 7 min per side, turning only once, until firm and 72 °C."
       tr: "Köfteleri yağlayın; orta ısıdaki ızgarada yalnızca bir kez çevirerek, sıkılaşıp 72 °C olana kadar her yüzünü 7 dakika pişirin."
       de: "Die Bifteki ölen und bei mittlerer Hitze je Seite 7 Minuten grillen, nur einmal wenden, bis sie fest sind und 72 °C haben."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Char the lemon's cut sides for 2 min and squeeze the warm juice over the meat."
       tr: "Limonun kesik yüzlerini 2 dakika ızgarada kızartın, ılık suyunu köftelere sıkın."
       de: "Die Zitrone 2 Minuten auf den Schnittflächen rösten und den warmen Saft über das Fleisch pressen."
@@ -147,23 +163,28 @@
     - { amount: 4, unit: piece, foodId: pita, preparationIds: [large], group: to_serve }
     - { amount: 120, unit: g, foodId: pickle, preparationIds: [sticks], group: to_serve }
   steps:
-    - ingredientIds: [boneless_chicken_thigh, lemon_juice.chicken, olive_oil, baharat, ground_cardamom, ground_turmeric, salt.chicken]
+    - id: 1
+      ingredientIds: [boneless_chicken_thigh, lemon_juice.chicken, olive_oil, baharat, ground_cardamom, ground_turmeric, salt.chicken]
       en: "Make a slurry of the lemon juice, olive oil, spices and salt and steep the whole thighs in it for 4 hours, refrigerated."
       tr: "Limon suyu, zeytinyağı, baharatlar ve tuzu karıştırın; but etlerini bütün hâlde bu sosta, buzdolabında 4 saat dinlendirin."
       de: "Zitronensaft, Olivenöl, Gewürze und Salz verrühren und das Schenkelfleisch unzerteilt 4 Stunden gekühlt darin einlegen."
-    - ingredientIds: [garlic_clove, salt.sauce, neutral_oil, lemon_juice.sauce]
+    - id: 2
+      ingredientIds: [garlic_clove, salt.sauce, neutral_oil, lemon_juice.sauce]
       en: "For the toum, pound the garlic and salt to a cream. Beat in the oil drop by drop, alternating with lemon juice, until white and fluffy."
       tr: "Tum sosu için sarımsağı tuzla krema gibi olana kadar dövün. Yağı limon suyuyla dönüşümlü, damla damla yedirerek beyaz ve kabarık bir sos yapın."
       de: "Für das Toum Knoblauch und Salz cremig mörsern. Das Öl tropfenweise im Wechsel mit Zitronensaft einschlagen, bis es weiß und luftig ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Grill the thighs flat over medium-high heat for 6 min per side, until crusted and 74 °C."
       tr: "Etleri açarak orta-yüksek ısıdaki ızgaraya serin; kabuk bağlayıp 74 °C olana kadar her yüzünü 6 dakika pişirin."
       de: "Das Fleisch flach ausgebreitet bei mittelstarker Hitze je Seite 6 Minuten grillen, bis es knusprig ist und 74 °C hat."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pile them on each other for 5 min, as on a spit, then shave down through the stack and toss the slivers in the juices."
       tr: "Döner şişindeki gibi üst üste koyup 5 dakika dinlendirin; yukarıdan aşağıya ince ince kesip suyuyla harmanlayın."
       de: "Wie am Drehspieß aufeinanderstapeln und 5 Minuten ruhen lassen, dann den Stapel fein herunterschneiden und die Streifen im Saft wenden."
-    - ingredientIds: [pita, pickle]
+    - id: 5
+      ingredientIds: [pita, pickle]
       en: "Smear the breads with toum, roll up with chicken and pickles and press on the grill for 2 min, until striped."
       tr: "Ekmeklere tum sürün, tavuk ve turşuyla sarın; ızgara izi çıkana kadar bastırarak 2 dakika kızartın."
       de: "Die Brote mit Toum bestreichen, mit Fleisch und Gurken aufrollen und 2 Minuten auf den Rost drücken, bis sie Streifen haben."
@@ -189,23 +210,28 @@
     - { amount: 8, unit: piece, foodId: scallion, group: to_serve }
     - { amount: 8, unit: piece, foodId: flour_tortilla, preparationIds: [small], group: to_serve }
   steps:
-    - ingredientIds: [flank_steak, orange_juice, lime_juice, garlic_clove, ground_cumin, salt.meat]
+    - id: 1
+      ingredientIds: [flank_steak, orange_juice, lime_juice, garlic_clove, ground_cumin, salt.meat]
       en: "Bathe the steak in both juices with the garlic, cumin and salt. Refrigerate for 2 hours, not much more, or the acid softens the surface."
       tr: "Eti portakal ve misket limonu suyu, sarımsak, kimyon ve tuzla marine edin. Buzdolabında 2 saat bekletin; fazlasında asit etin yüzeyini yumuşatır."
       de: "Das Steak in beide Säfte mit Knoblauch, Kreuzkümmel und Salz legen. 2 Stunden kühlen, nicht viel länger, sonst weicht die Säure die Oberfläche auf."
-    - ingredientIds: [tomato, jalapeno, cilantro, salt.salsa]
+    - id: 2
+      ingredientIds: [tomato, jalapeno, cilantro, salt.salsa]
       en: "Blacken the tomatoes and jalapeños on a fierce charcoal fire for 8 min. Crush them in a mortar with the salt and add the cilantro."
       tr: "Domatesleri ve jalapeñoları harlı mangalda kararana kadar 8 dakika közleyin. Havanda tuzla ezip kişnişi katın."
       de: "Tomaten und Jalapeños über sehr heißer Glut 8 Minuten schwarz rösten. Im Mörser mit dem Salz zerstoßen und den Koriander zugeben."
-    - ingredientIds: [neutral_oil, scallion]
+    - id: 3
+      ingredientIds: [neutral_oil, scallion]
       en: "Dry the steak thoroughly and oil it and the scallions. Grill both for 4 min per side, until the meat is charred outside and 54 °C within."
       tr: "Eti iyice kurulayın, taze soğanlarla birlikte yağlayın. Etin dışı közlenip içi 54 °C olana kadar ikisinin de her yüzünü 4 dakika pişirin."
       de: "Das Steak gründlich trocknen und samt Frühlingszwiebeln ölen. Beides je Seite 4 Minuten grillen, bis das Fleisch außen dunkel ist und im Kern 54 °C hat."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "After a 6 min rest, slice it across the grain and then chop the slices small."
       tr: "6 dakika dinlendirdikten sonra liflerine dik dilimleyin, dilimleri de küçük küçük doğrayın."
       de: "Nach 6 Minuten Ruhe quer zur Faser aufschneiden und die Scheiben klein hacken."
-    - ingredientIds: [flour_tortilla]
+    - id: 5
+      ingredientIds: [flour_tortilla]
       en: "Puff the tortillas on the grill and fill them with meat and salsa. Serve the scallions on the side."
       tr: "Tortillaları ızgarada kabartın, et ve salsayla doldurun; közlenmiş soğanları yanında verin."
       de: "Die Tortillas auf dem Rost aufblähen lassen, mit Fleisch und Salsa füllen und die Frühlingszwiebeln dazu essen."
@@ -232,23 +258,28 @@
     - { amount: 25, unit: g, foodId: cilantro, preparationIds: [finely_chopped] }
     - { amount: 2, unit: piece, foodId: lime, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [guajillo_chili]
+    - id: 1
+      ingredientIds: [guajillo_chili]
       en: "Cover the guajillos with boiling water, weigh them down for 15 min, until fleshy, and drain."
       tr: "Guajillo biberlerinin üstüne kaynar su dökün, bir ağırlıkla 15 dakika bekletip yumuşayınca süzün."
       de: "Die Guajillos mit kochendem Wasser bedecken, 15 Minuten beschwert weichen lassen und abgießen."
-    - ingredientIds: [achiote_paste, garlic_clove, white_vinegar, orange_juice, dried_oregano, ground_cinnamon, salt]
+    - id: 2
+      ingredientIds: [achiote_paste, garlic_clove, white_vinegar, orange_juice, dried_oregano, ground_cinnamon, salt]
       en: "Purée them with the achiote, garlic, vinegar, juice, oregano, cinnamon and salt. Keep raw pineapple out of it, since it turns meat to mush."
       tr: "Achiote, sarımsak, sirke, portakal suyu, kekik, tarçın ve tuzla püre yapın. Çiğ ananas eti dağıtacağı için sosa katmayın."
       de: "Mit Achiote, Knoblauch, Essig, Saft, Oregano, Zimt und Salz pürieren. Rohe Ananas bleibt draußen, sie würde das Fleisch breiig machen."
-    - ingredientIds: [pork_shoulder]
+    - id: 3
+      ingredientIds: [pork_shoulder]
       en: "Slice the pork into 6 mm steaks, paint each with the red paste and stack them in a dish. Refrigerate for 4 hours."
       tr: "Eti 6 mm'lik dilimleyin, her dilime kırmızı sosu sürüp bir kapta üst üste koyun. Buzdolabında 4 saat bekletin."
       de: "Das Fleisch in 6 mm dünne Scheiben schneiden, jede mit der roten Paste bestreichen und in einer Form stapeln. 4 Stunden kühlen."
-    - ingredientIds: [pineapple]
+    - id: 4
+      ingredientIds: [pineapple]
       en: "Grill the pork and pineapple over high heat for 3 min per side, until the meat is cooked through with burnt edges and the fruit caramelized."
       tr: "Eti ve ananası kızgın ızgaraya dizin; et pişip kenarları hafifçe yanana ve meyve karamelleşene kadar her yüzünü 3 dakika pişirin."
       de: "Fleisch und Ananas bei starker Hitze je Seite 3 Minuten grillen, bis das Fleisch gar und am Rand dunkel und die Frucht karamellisiert ist."
-    - ingredientIds: [corn_tortilla, onion, cilantro, lime]
+    - id: 5
+      ingredientIds: [corn_tortilla, onion, cilantro, lime]
       en: "Cut both into fine slivers. Soften the tortillas on the grate and load with pork, pineapple, onion and cilantro. Serve with lime."
       tr: "İkisini de ince ince kıyın. Tortillaları telde yumuşatın; et, ananas, soğan ve kişnişle doldurup misket limonuyla servis edin."
       de: "Beides in feine Streifen schneiden. Die Tortillas auf dem Rost erwärmen, mit Fleisch, Ananas, Zwiebel und Koriander füllen und mit Limette servieren."
@@ -269,23 +300,28 @@
     - { amount: 1200, unit: g, foodId: beef_rump_cap }
     - { amount: 16, unit: g, foodId: coarse_salt }
   steps:
-    - ingredientIds: [tomato, onion, green_bell_pepper, white_wine_vinegar, olive_oil, salt]
+    - id: 1
+      ingredientIds: [tomato, onion, green_bell_pepper, white_wine_vinegar, olive_oil, salt]
       en: "Mix the tomatoes, onion and pepper with the vinegar, oil and fine salt for vinagrete. Bank lit coals on one side of the grill."
       tr: "Vinagrete için domates, soğan ve biberi sirke, zeytinyağı ve ince tuzla karıştırın. Yanan kömürleri mangalın bir tarafına yığın."
       de: "Für die Vinagrete Tomaten, Zwiebel und Paprika mit Essig, Öl und feinem Salz mischen. Die glühende Kohle auf eine Seite des Grills schieben."
-    - ingredientIds: [beef_rump_cap, coarse_salt]
+    - id: 2
+      ingredientIds: [beef_rump_cap, coarse_salt]
       en: "Leave the fat on and cut the beef into steaks 5 cm thick. Bend each into a C, fat outward, run a wide skewer through and rub with the coarse salt."
       tr: "Eti yağını almadan 5 cm kalınlığında dilimleyin. Her dilimi yağı dışta kalacak şekilde C gibi büküp geniş bir şişe geçirin, iri tuzla ovun."
       de: "Das Fleisch mit Fettdeckel in 5 cm dicke Steaks schneiden. Mit dem Fett nach außen zum C biegen, auf einen breiten Spieß stecken und mit dem groben Salz einreiben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Sear over the coals for 3 min per side, pulling the skewer back whenever the dripping fat flares."
       tr: "Közün üstünde her yüzünü 3 dakika mühürleyin; damlayan yağ alevlenirse şişi geri çekin."
       de: "Über der Glut je Seite 3 Minuten angrillen und den Spieß zurückziehen, wenn tropfendes Fett aufflammt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Move to the cool side, fat facing the fire, and cook for about 14 min, until the fat is golden and the center a red-pink 54 °C."
       tr: "Yağı ateşe bakacak şekilde kömürsüz tarafa alın; yağ kızarıp ortası koyu pembe ve 54 °C olana kadar yaklaşık 14 dakika pişirin."
       de: "Mit dem Fett zur Glut auf der kühleren Seite etwa 14 Minuten garen, bis es golden ist und der Kern dunkelrosa 54 °C hat."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wait 5 min, knock off any loose salt and carve thin slices, each with its rim of fat. Spoon the vinagrete alongside."
       tr: "5 dakika bekleyin, fazla tuzu silkeleyin; her birinde yağ kenarı kalacak şekilde ince dilimleyin. Vinagreteyi yanına koyun."
       de: "5 Minuten warten, loses Salz abklopfen und dünne Scheiben mit Fettrand abschneiden. Die Vinagrete dazugeben."
@@ -308,23 +344,28 @@
     - { amount: 1700, unit: g, foodId: beef_short_rib, preparationIds: [bone_in, strips] }
     - { amount: 14, unit: g, foodId: coarse_salt }
   steps:
-    - ingredientIds: []
+    - id: 1
+      ingredientIds: []
       en: "Burn hardwood or lump charcoal down to embers for 40 min. Rake a thin layer under the grate for medium-low heat and keep the rest in reserve."
       tr: "Meşe odununu ya da mangal kömürünü 40 dakika yakarak köz hâline getirin. Orta-kısık ısı için telin altına ince bir kat yayın, kalanını kenarda tutun."
       de: "Hartholz oder Holzkohle 40 Minuten zu Glut herunterbrennen. Für mäßige Hitze eine dünne Schicht unter den Rost ziehen, den Rest in Reserve halten."
-    - ingredientIds: [dried_oregano, chili_flake, salt, water, parsley, garlic_clove, red_wine_vinegar, neutral_oil]
+    - id: 2
+      ingredientIds: [dried_oregano, chili_flake, salt, water, parsley, garlic_clove, red_wine_vinegar, neutral_oil]
       en: "Meanwhile, steep the oregano, chili and fine salt in the hot water, then add the parsley, garlic, vinegar and oil to make chimichurri."
       tr: "Bu arada kekiği ve acı biberi ince tuzla sıcak suda kabartın; maydanoz, sarımsak, sirke ve yağı ekleyerek chimichurri hazırlayın."
       de: "Inzwischen Oregano und Chili mit dem feinen Salz im heißen Wasser quellen lassen und mit Petersilie, Knoblauch, Essig und Öl zum Chimichurri verrühren."
-    - ingredientIds: [beef_short_rib, coarse_salt]
+    - id: 3
+      ingredientIds: [beef_short_rib, coarse_salt]
       en: "Use ribs sawn across the bone into 4 cm strips. Rub with the coarse salt and grill bone down for 35 min, feeding in embers, until juice beads on top."
       tr: "Kemiğe dik, 4 cm'lik şeritler hâlinde kesilmiş kaburga kullanın. İri tuzla ovun; kemikli yüzü altta, köz ekleyerek, üstü terleyene kadar 35 dakika pişirin."
       de: "Quer zum Knochen in 4 cm breite Streifen gesägte Rippen mit dem groben Salz einreiben. Auf der Knochenseite 35 Minuten grillen und Glut nachlegen, bis oben Saft perlt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Add more embers, turn the strips just once and grill for 15 min, until the fat is crisp and the meat only faintly pink, about 68 °C."
       tr: "Közü artırın, şeritleri yalnızca bir kez çevirin. Yağı çıtırlaşıp et çok hafif pembe (yaklaşık 68 °C) kalana kadar 15 dakika pişirin."
       de: "Mehr Glut unterlegen, die Streifen ein einziges Mal wenden und 15 Minuten grillen, bis das Fett kross und das Fleisch kaum noch rosa ist (etwa 68 °C)."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Divide between the bones on a board and let everyone add chimichurri; it never goes on the meat over the fire."
       tr: "Tahtada kemik aralarından bölün. Chimichurriyi herkes tabağında eklesin; ateşteki ete sürülmez."
       de: "Auf einem Brett zwischen den Knochen teilen. Chimichurri nimmt sich jeder selbst; es kommt nie auf dem Grill ans Fleisch."
@@ -351,23 +392,28 @@
     - { amount: 2, unit: piece, foodId: shallot, preparationIds: [thinly_sliced], group: to_serve }
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [neutral_oil, peanut, garlic_clove, red_chili]
+    - id: 1
+      ingredientIds: [neutral_oil, peanut, garlic_clove, red_chili]
       en: "Fry the garlic and chilies in the oil over medium-low heat for 4 min, until soft. Stir in the roasted peanuts just to warm them."
       tr: "Sarımsağı ve acı biberi yağda orta-kısık ateşte, yumuşayana kadar 4 dakika kavurun. Kavrulmuş yer fıstığını ekleyip yalnızca ısınana kadar çevirin."
       de: "Knoblauch und Chilis im Öl bei mäßiger Hitze 4 Minuten weich braten. Die gerösteten Erdnüsse nur kurz darin erwärmen."
-    - ingredientIds: [palm_sugar, salt, water]
+    - id: 2
+      ingredientIds: [palm_sugar, salt, water]
       en: "Blend with the sugar, salt and water. Return to the pan and stir for 10 min, until thick, with red oil at the rim."
       tr: "Şeker, tuz ve suyla blenderdan geçirin. Tavaya geri alın; koyulaşıp kenarında kırmızı yağ belirene kadar 10 dakika karıştırın."
       de: "Mit Zucker, Salz und Wasser mixen. In der Pfanne 10 Minuten rühren, bis die Sauce dick ist und am Rand rotes Öl austritt."
-    - ingredientIds: [boneless_chicken_thigh, sweet_soy_sauce.chicken, ground_coriander]
+    - id: 3
+      ingredientIds: [boneless_chicken_thigh, sweet_soy_sauce.chicken, ground_coriander]
       en: "Cut the chicken into 1.5 cm dice. Mix with the kecap manis, coriander and a small ladle of cooled peanut sauce and chill for 30 min."
       tr: "Tavuğu 1,5 cm'lik doğrayın. Tatlı soya sosu, kişniş ve küçük bir kepçe soğumuş fıstık sosuyla karıştırıp buzdolabında 30 dakika bekletin."
       de: "Das Fleisch 1,5 cm klein würfeln. Mit Ketjap Manis, Koriander und einer kleinen Kelle abgekühlter Erdnusssauce mischen, 30 Minuten kühlen."
-    - ingredientIds: [wooden_skewer]
+    - id: 4
+      ingredientIds: [wooden_skewer]
       en: "Bunch a few pieces at the tip of each skewer. Grill close to hot coals for 6 min, turning by the handful, until caramelized and cooked through."
       tr: "Her şişin ucuna birkaç parçayı sıkıca dizin. Kızgın köze yakın, demet hâlinde çevirerek, karamelleşip pişene kadar 6 dakika ızgara yapın."
       de: "Je einige Stücke dicht an die Spitze der Spieße stecken. Nah über heißer Glut 6 Minuten grillen und bündelweise wenden, bis sie karamellisiert und gar sind."
-    - ingredientIds: [sweet_soy_sauce.to_serve, shallot, lime]
+    - id: 5
+      ingredientIds: [sweet_soy_sauce.to_serve, shallot, lime]
       en: "Pour the peanut sauce over the satay, zigzag with kecap manis and add the raw shallots and lime."
       tr: "Fıstık sosunu şişlerin üstüne dökün, tatlı soya sosu gezdirin; çiğ şalot ve misket limonuyla sunun."
       de: "Die Erdnusssauce über die Spieße gießen, mit Ketjap Manis beträufeln und rohe Schalotten und Limette dazugeben."
@@ -388,23 +434,28 @@
     - { amount: 12, unit: piece, foodId: wooden_skewer, preparationIds: [soaked] }
     - { amount: 0.5, unit: tsp, foodId: shichimi_togarashi }
   steps:
-    - ingredientIds: [scallion, soy_sauce, mirin, sake, brown_sugar]
+    - id: 1
+      ingredientIds: [scallion, soy_sauce, mirin, sake, brown_sugar]
       en: "Cut the firm part of the scallions into 3 cm batons. Simmer the green tops in the soy sauce, mirin, sake and sugar for 18 min, until reduced by half. Strain."
       tr: "Taze soğanların sert kısmını 3 cm'lik kesin. Yeşil uçlarını soya sosu, mirin, sake ve şekerle, sos yarıya inene kadar kısık ateşte 18 dakika kaynatıp süzün."
       de: "Den festen Teil der Frühlingszwiebeln 3 cm lang schneiden. Das Grün in Sojasauce, Mirin, Sake und Zucker 18 Minuten auf die Hälfte einköcheln. Abseihen."
-    - ingredientIds: [boneless_chicken_thigh, wooden_skewer]
+    - id: 2
+      ingredientIds: [boneless_chicken_thigh, wooden_skewer]
       en: "Cut the chicken as wide as the batons. Skewer the two alternately with no gaps, all the skin facing one way."
       tr: "Tavuğu soğanlarla aynı ende doğrayın. Derileri hep aynı yöne bakacak şekilde, boşluk bırakmadan sırayla şişe dizin."
       de: "Das Fleisch so breit wie die Zwiebelstücke schneiden. Beides lückenlos im Wechsel aufspießen, die Haut immer zur selben Seite."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Grill without sauce over medium-high heat for 7 min, skin first and turning often, until golden and nearly done."
       tr: "Orta-yüksek ısıda, sos sürmeden, derili yüzden başlayıp sık çevirerek kızarana ve neredeyse pişene kadar 7 dakika ızgara yapın."
       de: "Ohne Sauce bei mittelstarker Hitze 7 Minuten grillen, zuerst auf der Haut und oft wendend, bis sie golden und fast gar sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Brush with the sauce and let it caramelize, three times over 3 min, until the skewers shine and the chicken is 74 °C."
       tr: "3 dakika içinde üç kez sos sürüp karamelleştirin; şişler parlamalı, tavuk 74 °C olmalıdır."
       de: "Innerhalb von 3 Minuten dreimal mit Sauce bepinseln und karamellisieren lassen, bis die Spieße glänzen und das Fleisch 74 °C hat."
-    - ingredientIds: [shichimi_togarashi]
+    - id: 5
+      ingredientIds: [shichimi_togarashi]
       en: "Eat them off the stick at once, with a pinch of shichimi."
       tr: "Bir tutam shichimi serpip bekletmeden, doğrudan şişten yiyin."
       de: "Mit einer Prise Shichimi sofort vom Spieß essen."
@@ -430,23 +481,28 @@
     - { amount: 1, unit: tbsp, foodId: sesame_seed, preparationIds: [toasted] }
     - { amount: 250, unit: g, foodId: butter_lettuce, preparationIds: [leaves_separated] }
   steps:
-    - ingredientIds: [ribeye_steak]
+    - id: 1
+      ingredientIds: [ribeye_steak]
       en: "Stiffen the ribeye in the freezer for 1 hour and slice it 2 mm thin across the grain."
       tr: "Antrikotu dondurucuda 1 saat sertleştirin, liflerine dik 2 mm'lik dilimleyin."
       de: "Das Steak 1 Stunde anfrieren und quer zur Faser 2 mm dünn aufschneiden."
-    - ingredientIds: [pear, soy_sauce, brown_sugar, garlic_clove, black_pepper]
+    - id: 2
+      ingredientIds: [pear, soy_sauce, brown_sugar, garlic_clove, black_pepper]
       en: "Stir the pear, soy sauce, sugar, garlic and pepper together. Add the beef slice by slice and squeeze gently until the liquid is taken up."
       tr: "Armut, soya sosu, şeker, sarımsak ve karabiberi karıştırın. Etleri tek tek ekleyip sosu çekene kadar hafifçe ovun."
       de: "Birne, Sojasauce, Zucker, Knoblauch und Pfeffer verrühren. Das Fleisch scheibenweise zugeben und sanft kneten, bis die Flüssigkeit aufgenommen ist."
-    - ingredientIds: [sesame_oil, onion, scallion]
+    - id: 3
+      ingredientIds: [sesame_oil, onion, scallion]
       en: "Mix in the sesame oil, onion and scallions last and refrigerate for 1 hour."
       tr: "En son susam yağını, soğanı ve taze soğanı katın; buzdolabında 1 saat dinlendirin."
       de: "Zuletzt Sesamöl, Zwiebel und Frühlingszwiebeln untermischen und 1 Stunde kalt stellen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Spread small batches on a scorching griddle or fine grill mesh and cook for 3 min, turning once, until the sugar catches at the edges."
       tr: "Kızgın döküm plakaya ya da sık gözlü tele azar azar yayın; bir kez çevirerek, kenarları karamelleşene kadar 3 dakika pişirin."
       de: "In kleinen Portionen auf einer glühend heißen Platte oder einem feinen Gitter 3 Minuten grillen, einmal wenden, bis die Ränder karamellisieren."
-    - ingredientIds: [doenjang, gochujang, sesame_seed, butter_lettuce]
+    - id: 5
+      ingredientIds: [doenjang, gochujang, sesame_seed, butter_lettuce]
       en: "Blend the two pastes with the sesame. Wrap beef and a dab of paste in a lettuce leaf and eat it in one bite."
       tr: "İki ezmeyi susamla karıştırın. Eti biraz ezmeyle marul yaprağına sarıp tek lokmada yiyin."
       de: "Beide Pasten mit dem Sesam verrühren. Fleisch mit einem Klecks Paste in ein Salatblatt wickeln und mit einem Bissen essen."
@@ -471,23 +527,28 @@
     - { amount: 1, unit: piece, foodId: red_onion, preparationIds: [sliced] }
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [peanut]
+    - id: 1
+      ingredientIds: [peanut]
       en: "Pulse the peanuts to meal, stopping short of butter. Press it hard between paper towels to take out oil, then grind it again to a powder."
       tr: "Yer fıstığını ezmeye dönmeden un gibi çekin. Yağını almak için kâğıt havlu arasında kuvvetle bastırın, sonra yeniden çekip toz yapın."
       de: "Die Erdnüsse mahlen, ohne dass Mus entsteht. Zwischen Küchenpapier kräftig pressen, um Öl zu entziehen, und nochmals zu Pulver mahlen."
-    - ingredientIds: [ground_ginger, sweet_paprika, cayenne_pepper, garlic_powder, bouillon_cube, salt]
+    - id: 2
+      ingredientIds: [ground_ginger, sweet_paprika, cayenne_pepper, garlic_powder, bouillon_cube, salt]
       en: "Mix with the spices, bouillon and salt to make yaji. Put a quarter aside for serving, away from the raw meat."
       tr: "Baharatlar, bulyon ve tuzla karıştırarak yaji hazırlayın. Dörtte birini çiğ ete değdirmeden servis için ayırın."
       de: "Mit Gewürzen, Brühwürfel und Salz zum Yaji mischen. Ein Viertel zum Servieren beiseitestellen, getrennt vom rohen Fleisch."
-    - ingredientIds: [sirloin_steak, wooden_skewer]
+    - id: 3
+      ingredientIds: [sirloin_steak, wooden_skewer]
       en: "Cut the beef into wide 3 mm sheets and weave them flat onto the skewers. Press into the yaji until crusted and chill for 1 hour."
       tr: "Eti 3 mm'lik geniş yapraklar hâlinde kesip şişlere yassı olarak geçirin. Her yanı kaplanana kadar yajiye bastırın, 1 saat soğutun."
       de: "Das Fleisch in breite, 3 mm dünne Scheiben schneiden und flach auf die Spieße fädeln. Ins Yaji drücken, bis es bedeckt ist, und 1 Stunde kühlen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Sprinkle with the oil and grill over medium coals for 4 min per side, until the coating is toasted and the edges are dry and chewy."
       tr: "Yağı serpin; orta harlı közde, kaplaması kavrulup kenarları hafifçe kuruyana kadar her yüzünü 4 dakika pişirin."
       de: "Mit dem Öl besprenkeln und über mittlerer Glut je Seite 4 Minuten grillen, bis die Hülle geröstet ist und die Ränder leicht trocken sind."
-    - ingredientIds: [red_onion, tomato]
+    - id: 5
+      ingredientIds: [red_onion, tomato]
       en: "Slice off the sticks onto paper, dust with the saved yaji and add the raw onion and tomato."
       tr: "Etleri şişten kâğıdın üstüne doğrayın, ayırdığınız yajiyi serpin; çiğ soğan ve domatesle verin."
       de: "Vom Spieß auf Papier schneiden, mit dem übrigen Yaji bestäuben und rohe Zwiebel und Tomate dazulegen."
@@ -518,27 +579,33 @@
     - { amount: 25, unit: g, foodId: mint, group: to_serve }
     - { amount: 25, unit: g, foodId: cilantro, group: to_serve }
   steps:
-    - ingredientIds: [shallot, fish_sauce.meat, honey, black_pepper, ground_pork, pork_belly]
+    - id: 1
+      ingredientIds: [shallot, fish_sauce.meat, honey, black_pepper, ground_pork, pork_belly]
       en: "Mix the shallots, fish sauce, honey and pepper. Work half into the ground pork and half into the belly slices and chill both for 2 hours."
       tr: "Şalot, balık sosu, bal ve karabiberi karıştırın. Yarısını kıymaya, yarısını döş dilimlerine yedirin; buzdolabında 2 saat bekletin."
       de: "Schalotten, Fischsauce, Honig und Pfeffer mischen. Je zur Hälfte ins Hack und in die Bauchscheiben einarbeiten und beides 2 Stunden kühlen."
-    - ingredientIds: [kohlrabi, carrot, rice_vinegar]
+    - id: 2
+      ingredientIds: [kohlrabi, carrot, rice_vinegar]
       en: "Meanwhile, pickle the kohlrabi and carrot in the vinegar for 30 min, until bendy but still crunchy."
       tr: "Bu arada alabaşı ve havucu sirkede, bükülecek ama kıtır kalacak şekilde 30 dakika bekletin."
       de: "Inzwischen Kohlrabi und Karotte 30 Minuten im Essig einlegen, bis sie biegsam, aber noch knackig sind."
-    - ingredientIds: [rice_vermicelli, butter_lettuce, mint, cilantro]
+    - id: 3
+      ingredientIds: [rice_vermicelli, butter_lettuce, mint, cilantro]
       en: "Boil the noodles for 4 min, until soft, rinse them cold and lay them in small coils on a platter with the lettuce and herbs."
       tr: "Erişteyi yumuşayana kadar 4 dakika haşlayıp soğuk sudan geçirin; küçük yumaklar hâlinde marul ve otlarla bir tabağa dizin."
       de: "Die Nudeln 4 Minuten weich kochen, kalt abspülen und in kleinen Nestern mit Salat und Kräutern auf eine Platte legen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Shape 4 cm patties and clamp them in a grill basket with the belly. Grill over medium-hot charcoal for 9 min, flipping often, until smoky and 72 °C."
       tr: "4 cm'lik yassı köfteler yapıp döş dilimleriyle çift taraflı tele sıkıştırın. Orta-harlı mangalda sık çevirerek, is kokusunu alıp içi 72 °C olana kadar 9 dakika pişirin."
       de: "4 cm große Taler formen und mit dem Bauch in einen Wenderost klemmen. Über mittelheißer Holzkohle 9 Minuten unter häufigem Wenden grillen, bis alles rauchig duftet und 72 °C hat."
-    - ingredientIds: [water, sugar, fish_sauce.broth, garlic_clove, birds_eye_chili]
+    - id: 5
+      ingredientIds: [water, sugar, fish_sauce.broth, garlic_clove, birds_eye_chili]
       en: "Warm the water, sugar and fish sauce without boiling. Share among bowls with the garlic, chilies and the pickles with their vinegar."
       tr: "Suyu, şekeri ve balık sosunu kaynatmadan ısıtın. Sarımsak, acı biber ve sirkesiyle birlikte turşuyu ekleyerek kâselere paylaştırın."
       de: "Wasser, Zucker und Fischsauce erwärmen, nicht kochen. Mit Knoblauch, Chilis und dem Gemüse samt Essig auf Schalen verteilen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Drop the hot pork into the bowls. Dunk noodles and greens into the broth a mouthful at a time."
       tr: "Sıcak etleri kâselere bırakın. Erişteyi ve yeşillikleri lokma lokma bu suya batırarak yiyin."
       de: "Das heiße Fleisch in die Schalen geben. Nudeln und Grün bissenweise in den Sud tauchen."
@@ -565,27 +632,33 @@
     - { amount: 2, unit: tsp, foodId: chili_flake, group: dip }
     - { amount: 1, unit: piece, foodId: shallot, preparationIds: [finely_chopped], group: dip }
   steps:
-    - ingredientIds: [lemongrass, cilantro, garlic_clove, white_pepper, fish_sauce.marinade, dark_soy_sauce]
+    - id: 1
+      ingredientIds: [lemongrass, cilantro, garlic_clove, white_pepper, fish_sauce.marinade, dark_soy_sauce]
       en: "Pick and save the cilantro leaves. Pound the stems with the lemongrass, garlic and pepper, and wet the paste with the fish sauce and soy sauce."
       tr: "Kişniş yapraklarını ayırıp saklayın. Saplarını limon otu, sarımsak ve biberle dövün; balık sosu ve soya sosuyla açın."
       de: "Die Korianderblätter abzupfen und aufheben. Die Stiele mit Zitronengras, Knoblauch und Pfeffer mörsern, Fisch- und Sojasauce einrühren."
-    - ingredientIds: [whole_chicken]
+    - id: 2
+      ingredientIds: [whole_chicken]
       en: "Crack the joints so that the chicken halves lie flat. Scrub them with the paste and marinate in the refrigerator for 6 hours."
       tr: "Tavuk yarımları düz dursun diye eklemlerini kırın. Macunla iyice ovup buzdolabında 6 saat marine edin."
       de: "Die Gelenke brechen, damit die Hähnchenhälften flach liegen. Mit der Paste einreiben und 6 Stunden im Kühlschrank marinieren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Wipe off the solids. Grill bone side down over low coals, covered, for 30 min, until the skin on top is dry and taut."
       tr: "Üzerindeki parçaları sıyırın. Hafif közde, kemikli yüzü altta ve kapağı kapalı, üstteki deri kuruyup gerilene kadar 30 dakika pişirin."
       de: "Grobe Stücke abstreifen. Auf der Knochenseite über schwacher Glut zugedeckt 30 Minuten grillen, bis die Haut oben trocken und straff ist."
-    - ingredientIds: [glutinous_rice]
+    - id: 4
+      ingredientIds: [glutinous_rice]
       en: "Meanwhile, shake the raw rice in a dry pan over medium heat for 7 min, until deep gold, and pound it to coarse sand."
       tr: "Bu arada çiğ pirinci yağsız tavada orta ateşte sallayarak koyu sarı olana kadar 7 dakika kavurun; irmik iriliğinde dövün."
       de: "Inzwischen den rohen Reis ohne Fett bei mittlerer Hitze 7 Minuten tiefgolden rösten und grießfein zerstoßen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Turn the chicken onto its skin for 15 min, until thin, brown and crisp, with the thigh at 74 °C."
       tr: "Tavuğu derili yüzüne çevirin; deri incelip çıtırlaşana ve but 74 °C olana kadar 15 dakika pişirin."
       de: "Das Hähnchen 15 Minuten auf der Haut grillen, bis sie dünn, braun und kross ist und die Keule 74 °C hat."
-    - ingredientIds: [tamarind_paste, fish_sauce.dip, lime_juice, palm_sugar, chili_flake, shallot]
+    - id: 6
+      ingredientIds: [tamarind_paste, fish_sauce.dip, lime_juice, palm_sugar, chili_flake, shallot]
       en: "Stir the remaining dip ingredients together with the rice powder and cilantro leaves. Cleave the chicken into strips for dipping."
       tr: "Kalan sos malzemelerini pirinç tozu ve kişniş yapraklarıyla karıştırın. Tavuğu sosa banmalık parçalara satırla bölün."
       de: "Die übrigen Dipzutaten mit Reispulver und Korianderblättern verrühren. Das Hähnchen zum Dippen in Streifen hacken."
@@ -608,23 +681,28 @@
     - { amount: 4, unit: piece, foodId: onion, preparationIds: [rings] }
     - { amount: 6, unit: piece, foodId: bread_roll }
   steps:
-    - ingredientIds: [juniper_berry, sweet_paprika, dried_thyme, curry_powder, salt, garlic_clove, neutral_oil]
+    - id: 1
+      ingredientIds: [juniper_berry, sweet_paprika, dried_thyme, curry_powder, salt, garlic_clove, neutral_oil]
       en: "Stir the juniper, paprika, thyme, curry powder, salt and garlic into the oil."
       tr: "Ardıç, toz biber, kekik, köri, tuz ve sarımsağı yağla karıştırın."
       de: "Wacholder, Paprikapulver, Thymian, Curry, Salz und Knoblauch ins Öl rühren."
-    - ingredientIds: [pork_neck, onion]
+    - id: 2
+      ingredientIds: [pork_neck, onion]
       en: "Cut the neck into 2 cm steaks and coat them. Layer with the onions in a crock, press down firmly and refrigerate for 24 hours."
       tr: "Eti 2 cm'lik dilimleyip bu yağa bulayın. Bir kaba soğanlarla kat kat dizin, iyice bastırıp buzdolabında 24 saat bekletin."
       de: "Den Nacken in 2 cm dicke Steaks schneiden und darin wenden. Mit den Zwiebeln in einen Topf schichten, fest andrücken und 24 Stunden kühlen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Let a beechwood fire burn for 45 min, until only low flames lick the embers. Hang a swinging grate above it, or set a fixed one high."
       tr: "Kayın odununu, közün üstünde yalnızca küçük alevler kalana kadar 45 dakika yakın. Üstüne salıncak ızgara asın ya da sabit teli yükseğe yerleştirin."
       de: "Ein Buchenholzfeuer 45 Minuten brennen lassen, bis nur noch kleine Flammen züngeln. Den Schwenker darüberhängen oder einen festen Rost hoch einlegen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pick off the onions. Grill the steaks for 9 min per side, keeping the grate or the meat moving, until red-brown and about 70 °C inside."
       tr: "Soğanları ayıklayın. Izgarayı ya da etleri sürekli hareket ettirerek, kızarıp içi yaklaşık 70 °C olana kadar her yüzünü 9 dakika pişirin."
       de: "Die Zwiebeln abstreifen. Die Steaks je Seite 9 Minuten grillen und dabei Rost oder Fleisch in Bewegung halten, bis sie rotbraun sind und innen etwa 70 °C haben."
-    - ingredientIds: [bread_roll]
+    - id: 5
+      ingredientIds: [bread_roll]
       en: "Meanwhile, sizzle the onions and marinade in an iron pan on the grate for 15 min, until soft and brown. Pack into rolls with the steaks."
       tr: "Bu arada soğanları marine yağıyla ızgaranın üstündeki döküm tavada, yumuşayıp kızarana kadar 15 dakika kavurun. Etlerle ekmek arası yapın."
       de: "Inzwischen Zwiebeln und Marinade in einer Eisenpfanne auf dem Rost 15 Minuten weich und braun schmoren. Mit den Steaks in die Brötchen packen."
@@ -650,23 +728,28 @@
     - { amount: 250, unit: ml, foodId: beef_stock }
     - { amount: 3, unit: tbsp, foodId: pickle_brine }
   steps:
-    - ingredientIds: [pork_neck, slab_bacon, onion, red_bell_pepper, wooden_skewer, salt]
+    - id: 1
+      ingredientIds: [pork_neck, slab_bacon, onion, red_bell_pepper, wooden_skewer, salt]
       en: "Skewer pork, bacon, the large outer onion layers and pepper in that order, and salt lightly. Finely chop the onion hearts and leftover pepper."
       tr: "Şişlere sırayla et, füme döş, soğanların iri dış katları ve biber dizip hafifçe tuzlayın. Soğan göbeklerini ve artan biberi ince doğrayın."
       de: "Der Reihe nach Fleisch, Speck, große Zwiebelschichten und Paprika aufspießen und leicht salzen. Zwiebelherzen und Paprikareste fein hacken."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Mark the skewers on a hot grill or grill pan for 8 min, until browned on all four sides."
       tr: "Şişleri kızgın ızgarada ya da ızgara tavasında, dört yanı da kızarana kadar 8 dakika pişirin."
       de: "Die Spieße auf dem heißen Grill oder in der Grillpfanne 8 Minuten von allen vier Seiten bräunen."
-    - ingredientIds: [neutral_oil, sweet_paprika, curry_powder]
+    - id: 3
+      ingredientIds: [neutral_oil, sweet_paprika, curry_powder]
       en: "Meanwhile, soften the chopped vegetables in the oil in a roasting pan over medium heat for 6 min and dust with the paprika and curry powder."
       tr: "Bu arada doğradığınız sebzeleri geniş bir tencerede, yağda orta ateşte 6 dakika yumuşatın; toz biberi ve köriyi serpin."
       de: "Inzwischen das gehackte Gemüse in einem Bräter im Öl bei mittlerer Hitze 6 Minuten dünsten und mit Paprika- und Currypulver bestäuben."
-    - ingredientIds: [tomato_passata, ketchup, beef_stock]
+    - id: 4
+      ingredientIds: [tomato_passata, ketchup, beef_stock]
       en: "Add the passata, ketchup and stock and lay in the skewers. Simmer covered on low for 65 min, turning once, until the meat slides off the stick."
       tr: "Domates püresi, ketçap ve et suyunu ekleyip şişleri içine yatırın. Kapağı kapalı, kısık ateşte bir kez çevirerek, et şişten kayana kadar 65 dakika pişirin."
       de: "Passierte Tomaten, Ketchup und Brühe zugeben, die Spieße einlegen. Zugedeckt bei schwacher Hitze 65 Minuten schmoren, einmal wenden, bis das Fleisch vom Holz rutscht."
-    - ingredientIds: [pickle_brine]
+    - id: 5
+      ingredientIds: [pickle_brine]
       en: "Give the sauce its snack-bar tang with the pickle brine and drown the skewers in it."
       tr: "Sosa turşu suyuyla mayhoşluğunu verin, şişlerin üstüne bolca dökün."
       de: "Der Sauce mit dem Gurkensud die typische Imbisswürze geben und die Spieße reichlich damit übergießen."
@@ -691,23 +774,28 @@
     - { amount: 160, unit: g, foodId: dried_apricot }
     - { amount: 10, unit: piece, foodId: wooden_skewer, preparationIds: [soaked] }
   steps:
-    - ingredientIds: [neutral_oil, onion, curry_powder, garlic_clove]
+    - id: 1
+      ingredientIds: [neutral_oil, onion, curry_powder, garlic_clove]
       en: "Separate the onion into petals and fry in the oil over medium heat for 3 min, keeping them firm. Stir in the curry powder and garlic."
       tr: "Soğanları katlarına ayırın; yağda orta ateşte, diri kalacak şekilde 3 dakika çevirin. Köriyi ve sarımsağı ekleyin."
       de: "Die Zwiebeln in Schichten teilen und im Öl bei mittlerer Hitze 3 Minuten bissfest anbraten. Currypulver und Knoblauch einrühren."
-    - ingredientIds: [apricot_jam, white_wine_vinegar, water, bay_leaf, salt]
+    - id: 2
+      ingredientIds: [apricot_jam, white_wine_vinegar, water, bay_leaf, salt]
       en: "Add the jam, vinegar, water, bay and salt, let it boil up once and cool it for 40 min."
       tr: "Reçel, sirke, su, defne ve tuzu katıp bir taşım kaynatın; 40 dakika soğutun."
       de: "Konfitüre, Essig, Wasser, Lorbeer und Salz zugeben, einmal aufkochen und 40 Minuten abkühlen lassen."
-    - ingredientIds: [lamb_leg, dried_apricot]
+    - id: 3
+      ingredientIds: [lamb_leg, dried_apricot]
       en: "Immerse the lamb and apricots and refrigerate for 24 hours, stirring once, until the meat is yellow and the fruit plump."
       tr: "Eti ve kayısıları sosa gömün. Bir kez karıştırarak, et sararıp kayısılar şişene kadar buzdolabında 24 saat bekletin."
       de: "Lamm und Aprikosen einlegen und 24 Stunden kühlen, einmal umrühren, bis das Fleisch gelb und die Früchte prall sind."
-    - ingredientIds: [wooden_skewer]
+    - id: 4
+      ingredientIds: [wooden_skewer]
       en: "Thread lamb, apricot and onion closely. Grill for 12 min over moderate coals, as the jam burns easily, turning until glazed and just pink inside."
       tr: "Eti, kayısıyı ve soğanı sıkıca şişe dizin. Reçel çabuk yandığı için orta közde çevirerek, dışı parlayıp içi hafif pembe kalana kadar 12 dakika pişirin."
       de: "Lamm, Aprikosen und Zwiebeln dicht aufspießen. Über mäßiger Glut, da die Konfitüre leicht verbrennt, 12 Minuten wenden, bis sie glasiert und innen zartrosa sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Meanwhile, boil the marinade hard for 6 min, until it is thick as chutney, and serve it as the sauce."
       tr: "Bu arada marine sosunu harlı ateşte, marmelat gibi koyulaşana kadar 6 dakika kaynatın; şişlerin yanında verin."
       de: "Inzwischen die Marinade 6 Minuten sprudelnd kochen, bis sie dick wie Chutney ist, und als Sauce reichen."
@@ -733,23 +821,28 @@
     - { amount: 12, unit: piece, foodId: wooden_skewer, preparationIds: [soaked] }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [cumin_seed, coriander_seed, saffron, salt, garlic_clove]
+    - id: 1
+      ingredientIds: [cumin_seed, coriander_seed, saffron, salt, garlic_clove]
       en: "Using the salt as grit, grind the cumin, coriander and saffron in a mortar, then mash in the garlic."
       tr: "Kimyon, kişniş ve safranı havanda tuzun yardımıyla öğütün; sarımsağı ekleyip ezin."
       de: "Kreuzkümmel, Koriander und Safran mit dem Salz im Mörser zerreiben, dann den Knoblauch einarbeiten."
-    - ingredientIds: [smoked_paprika, ground_turmeric, dried_oregano, olive_oil, sherry]
+    - id: 2
+      ingredientIds: [smoked_paprika, ground_turmeric, dried_oregano, olive_oil, sherry]
       en: "Add the paprika, turmeric and oregano and thin with the oil and sherry to a loose, orange adobo."
       tr: "Füme biber, zerdeçal ve kekiği katın; zeytinyağı ve şeriyle açarak akışkan, turuncu bir sos yapın."
       de: "Paprikapulver, Kurkuma und Oregano zugeben und mit Öl und Sherry zu einem flüssigen, orangeroten Adobo rühren."
-    - ingredientIds: [pork_tenderloin]
+    - id: 3
+      ingredientIds: [pork_tenderloin]
       en: "Cut the pork into one-bite cubes of 2 cm and let them take up the adobo for 6 hours in the refrigerator."
       tr: "Eti 2 cm'lik tek lokmalık küpler hâlinde doğrayın; sosu çekmesi için buzdolabında 6 saat bekletin."
       de: "Das Filet in 2 cm kleine Happen schneiden und 6 Stunden im Kühlschrank im Adobo ziehen lassen."
-    - ingredientIds: [wooden_skewer]
+    - id: 4
+      ingredientIds: [wooden_skewer]
       en: "Thread on the skewers and grill over the highest heat for only 5 min, turning twice, until singed outside and 63 °C within."
       tr: "Şişlere dizin; en yüksek ısıda iki kez çevirerek, dışı közlenip içi 63 °C olana kadar yalnızca 5 dakika pişirin."
       de: "Aufspießen und bei stärkster Hitze nur 5 Minuten grillen, zweimal wenden, bis sie außen angeröstet sind und innen 63 °C haben."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Hand them around hot as a tapa, with lemon to cut through the spice."
       tr: "Baharatı dengelemesi için limonla, meze olarak sıcak sıcak ikram edin."
       de: "Heiß als Tapa herumreichen, mit Zitrone als Gegenpol zu den Gewürzen."
@@ -776,23 +869,28 @@
     - { amount: 3, unit: tbsp, foodId: rice_vinegar, group: dip }
     - { amount: 2, unit: piece, foodId: birds_eye_chili, group: dip }
   steps:
-    - ingredientIds: [chicken_leg, lemongrass, ginger, garlic_clove, rice_vinegar.marinade, lime_juice, brown_sugar, salt]
+    - id: 1
+      ingredientIds: [chicken_leg, lemongrass, ginger, garlic_clove, rice_vinegar.marinade, lime_juice, brown_sugar, salt]
       en: "Slit the legs along the bone on the underside. Combine with the rest of the marinade and chill for 3 hours, turning them halfway."
       tr: "Butların alt yüzünü kemik boyunca yarın. Diğer marine malzemeleriyle karıştırın; yarı sürede çevirerek buzdolabında 3 saat bekletin."
       de: "Die Schenkel auf der Unterseite am Knochen entlang einschneiden. Mit der übrigen Marinade mischen und 3 Stunden kühlen, zur Halbzeit wenden."
-    - ingredientIds: [neutral_oil, annatto_seed, margarine]
+    - id: 2
+      ingredientIds: [neutral_oil, annatto_seed, margarine]
       en: "Warm the annatto in the oil over low heat for 5 min, until the oil is deep orange; black seeds turn it bitter. Strain onto the margarine."
       tr: "Annatto tohumlarını yağda kısık ateşte, yağ koyu turuncu olana kadar 5 dakika ısıtın; kararırsa acılaşır. Margarinin üstüne süzün."
       de: "Die Annattosamen im Öl bei schwacher Hitze 5 Minuten erwärmen, bis es tieforange ist; verbrannte Samen machen es bitter. Auf die Margarine abseihen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Set a little of this oil aside for the table. Drain the legs and run a long skewer through each to hold it straight."
       tr: "Bu yağın birazını sofra için ayırın. Butları süzün, düz durmaları için her birine uzun bir şiş geçirin."
       de: "Etwas von diesem Öl für den Tisch abnehmen. Die Schenkel abtropfen lassen und jeden mit einem langen Spieß gerade fixieren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Grill over medium charcoal for 30 min, basting with annatto oil at every turn, until orange-gold and 74 °C at the joint."
       tr: "Orta harlı mangalda, her çevirişte annatto yağı sürerek, turuncuya dönüp eklem yeri 74 °C olana kadar 30 dakika pişirin."
       de: "Über mittlerer Glut 30 Minuten grillen und bei jedem Wenden mit Annattoöl bestreichen, bis sie orangegolden sind und am Gelenk 74 °C haben."
-    - ingredientIds: [soy_sauce, rice_vinegar.dip, birds_eye_chili]
+    - id: 5
+      ingredientIds: [soy_sauce, rice_vinegar.dip, birds_eye_chili]
       en: "Bruise the chilies in the soy sauce and vinegar for dipping, and drizzle the chicken with the reserved oil."
       tr: "Banmak için acı biberleri soya sosu ve sirkenin içinde ezin; ayırdığınız yağı tavukların üstüne gezdirin."
       de: "Die Chilis zum Dippen in Sojasauce und Essig andrücken und das Fleisch mit dem zurückbehaltenen Öl beträufeln."
@@ -812,23 +910,28 @@
     - { amount: 4, unit: tsp, foodId: chili_flake }
     - { amount: 1.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [lamb_shoulder]
+    - id: 1
+      ingredientIds: [lamb_shoulder]
       en: "Separate the lamb's fat from the lean and cut both into thumbnail-size pieces."
       tr: "Kuzunun yağını etinden ayırın; ikisini de başparmak tırnağı büyüklüğünde doğrayın."
       de: "Das Fett vom mageren Fleisch trennen und beides in daumennagelgroße Stücke schneiden."
-    - ingredientIds: [onion, egg_white, cornstarch]
+    - id: 2
+      ingredientIds: [onion, egg_white, cornstarch]
       en: "Massage the lean with the onion, egg white and cornstarch, which keep such small pieces juicy. Chill for 30 min."
       tr: "Yağsız eti soğan, yumurta akı ve nişastayla ovun; küçük parçalar böylece sulu kalır. Buzdolabında 30 dakika bekletin."
       de: "Das Magere mit Zwiebel, Eiweiß und Stärke durchkneten, so bleiben die kleinen Stücke saftig. 30 Minuten kühlen."
-    - ingredientIds: [cumin_seed, chili_flake]
+    - id: 3
+      ingredientIds: [cumin_seed, chili_flake]
       en: "Meanwhile, crush the cumin so that half is powder and half still seeds, and mix it with the chili. Light a narrow bed of hot coals."
       tr: "Bu arada kimyonu yarısı toz, yarısı tane kalacak şekilde dövüp acı biberle karıştırın. Dar bir şerit hâlinde harlı köz hazırlayın."
       de: "Inzwischen den Kreuzkümmel so zerstoßen, dass die Hälfte ganz bleibt, und mit dem Chili mischen. Ein schmales, heißes Glutbett anlegen."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Discard the onion. Put two lean, one fat and two lean pieces on each thin metal skewer. Grill for 3 min, sprinkling with the salt, until the fat drips."
       tr: "Soğanı atın. İnce şişlere iki et, bir yağ, iki et dizin. Tuzu serperek, yağı damlamaya başlayana kadar 3 dakika pişirin."
       de: "Die Zwiebel entfernen. Je zwei magere, ein fettes und zwei magere Stücke auf dünne Metallspieße stecken. Salzen und 3 Minuten grillen, bis Fett tropft."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Now shower both sides with the spices, so that they stick and toast without burning. Grill for 3 min more, until the fat is crisp."
       tr: "Yapışsın ve yanmadan kavrulsun diye baharatı şimdi iki yüzüne bolca serpin. Yağlar çıtırlaşana kadar 3 dakika daha pişirin."
       de: "Erst jetzt beidseitig dick mit den Gewürzen bestreuen, damit sie haften und nicht verbrennen. Noch 3 Minuten grillen, bis das Fett kross ist."

@@ -24,31 +24,38 @@
     - { amount: 80, unit: ml, foodId: milk, preparationIds: [hot], group: layers }
     - { amount: 45, unit: g, foodId: ghee, preparationIds: [melted], group: layers }
   steps:
-    - ingredientIds: [onion, neutral_oil]
+    - id: 1
+      ingredientIds: [onion, neutral_oil]
       en: "Fry the onions in the oil in a heavy 26 cm pot on medium for 22 min, until shriveled and brown. Lift onto paper and leave the oil in the pot."
       tr: "Soğanı 26 cm'lik kalın bir tencerede yağla, orta ateşte büzüşüp kahverengi olana kadar 22 dakika kızartın. Kâğıda alın, yağı tencerede bırakın."
       de: "Zwiebeln in einem schweren Topf (26 cm) im Öl bei mittlerer Hitze 22 Minuten schrumpelig braun braten. Auf Papier heben, das Öl bleibt im Topf."
-    - ingredientIds: [chicken_thigh, yogurt, ginger, garlic_clove, kashmiri_chili_powder, garam_masala, salt, lemon_juice]
+    - id: 2
+      ingredientIds: [chicken_thigh, yogurt, ginger, garlic_clove, kashmiri_chili_powder, garam_masala, salt, lemon_juice]
       en: "Crush half the onions into the yogurt, ginger, garlic, ground spices, salt and lemon juice. Slash the chicken, coat it and chill for 2 hours."
       tr: "Soğanın yarısını ufalayıp yoğurt, zencefil, sarımsak, toz baharatlar, tuz ve limon suyuyla karıştırın. Tavuğu çizip buna bulayın, buzdolabında 2 saat bekletin."
       de: "Die Hälfte der Zwiebeln mit Joghurt, Ingwer, Knoblauch, gemahlenen Gewürzen, Salz und Zitronensaft verreiben. Hähnchen einschneiden, einreiben und 2 Stunden kühlen."
-    - ingredientIds: [basmati_rice, water, saffron, milk]
+    - id: 3
+      ingredientIds: [basmati_rice, water, saffron, milk]
       en: "Meanwhile, soak the rice in cold water and the saffron in the hot milk, both for 30 min."
       tr: "Bu sırada pirinci soğuk suda, safranı da sıcak sütte 30 dakika bekletin."
       de: "Inzwischen den Reis in kaltem Wasser und den Safran in der heißen Milch je 30 Minuten einweichen."
-    - ingredientIds: [cardamom_pod, cinnamon_stick]
+    - id: 4
+      ingredientIds: [cardamom_pod, cinnamon_stick]
       en: "Boil the rice with the cardamom and cinnamon in well-salted water for 5 min, until a grain breaks into firm pieces when pinched."
       tr: "Pirinci kakule ve tarçınla bol tuzlu suda 5 dakika haşlayın; parmak arasında sıkınca sert parçalara ayrılmalıdır."
       de: "Den Reis mit Kardamom und Zimt in kräftig gesalzenem Wasser 5 Minuten kochen, bis ein Korn beim Drücken in feste Stücke bricht."
-    - ingredientIds: [mint, ghee]
+    - id: 5
+      ingredientIds: [mint, ghee]
       en: "Lay the raw chicken and marinade flat in the onion oil. Cover with the drained rice, layered with mint and the other onions. Streak with saffron milk and ghee."
       tr: "Çiğ tavuğu marine sosuyla soğan yağına tek kat dizin. Süzdüğünüz pirinci, aralarına nane ve kalan soğanı serperek üzerine yayın. Safranlı sütü ve sadeyağı gezdirin."
       de: "Das rohe Hähnchen samt Marinade flach ins Zwiebelöl legen. Den abgegossenen Reis mit Minze und übrigen Zwiebeln daraufschichten. Mit Safranmilch und Butterschmalz beträufeln."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Seal with foil and the lid. Heat on medium-high until steam pushes out, then set the pot on a griddle on low for 35 min, until the chicken is 74 °C."
       tr: "Folyo ve kapakla sıkıca kapatın. Orta-yüksek ateşte buhar çıkana kadar ısıtın; sonra altına sac koyup kısık ateşte, tavuk 74 °C olana dek 35 dakika pişirin."
       de: "Mit Folie und Deckel abdichten. Mittelstark erhitzen, bis Dampf austritt, dann den Topf in eine Eisenpfanne stellen und 35 Minuten sanft garen, bis das Fleisch 74 °C hat."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Rest for 10 min, then dig down the side with a saucer, so each helping has white, yellow and spiced rice."
       tr: "10 dakika dinlendirin. Her porsiyona beyaz, sarı ve baharatlı pirinç gelsin diye küçük bir tabakla kenardan dibe inerek alın."
       de: "10 Minuten ruhen lassen, dann mit einer Untertasse am Rand bis zum Boden stechen, damit jede Portion weißen, gelben und würzigen Reis bekommt."
@@ -75,23 +82,28 @@
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 90, unit: g, foodId: frozen_pea }
   steps:
-    - ingredientIds: [ghee, cashew]
+    - id: 1
+      ingredientIds: [ghee, cashew]
       en: "Turn the cashews in the ghee on medium for 2 min, until biscuit-colored, and put them aside."
       tr: "Kajuları sadeyağda orta ateşte, bisküvi rengini alana kadar 2 dakika çevirip kenara alın."
       de: "Die Cashews im Butterschmalz bei mittlerer Hitze 2 Minuten keksbraun rösten und beiseitelegen."
-    - ingredientIds: [cardamom_pod, whole_clove, cinnamon_stick, onion, ginger]
+    - id: 2
+      ingredientIds: [cardamom_pod, whole_clove, cinnamon_stick, onion, ginger]
       en: "Drop in the whole spices. When the cloves swell, add the onion and ginger and cook for 6 min, keeping them light so the rice stays white."
       tr: "Tane baharatları yağa atın. Karanfiller şişince soğanı ve zencefili ekleyin; pilav beyaz kalsın diye koyulaştırmadan 6 dakika kavurun."
       de: "Die ganzen Gewürze hineingeben. Sobald die Nelken aufquellen, Zwiebel und Ingwer 6 Minuten hell dünsten, damit der Reis weiß bleibt."
-    - ingredientIds: [carrot, cauliflower, green_bean, basmati_rice]
+    - id: 3
+      ingredientIds: [carrot, cauliflower, green_bean, basmati_rice]
       en: "Sauté the carrot, cauliflower and beans for 3 min, then fold in the rice lightly so the long grains do not snap."
       tr: "Havucu, karnabaharı ve fasulyeyi 3 dakika soteleyin. Pirinci ekleyip uzun taneleri kırmadan hafifçe karıştırın."
       de: "Karotte, Blumenkohl und Bohnen 3 Minuten anbraten, dann den Reis so locker unterheben, dass die langen Körner nicht brechen."
-    - ingredientIds: [water, salt, frozen_pea]
+    - id: 4
+      ingredientIds: [water, salt, frozen_pea]
       en: "Add the water, salt and peas and boil until level with the rice. Cover, turn to the lowest flame and cook for 11 min, until tender."
       tr: "Suyu, tuzu ve bezelyeyi ekleyip su pirinçle aynı hizaya inene kadar kaynatın. Kapatın, en kısık ateşte yumuşayana dek 11 dakika pişirin."
       de: "Wasser, Salz und Erbsen zugeben und kochen, bis das Wasser auf Reishöhe steht. Zugedeckt auf kleinster Flamme 11 Minuten weich garen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "After 8 min off the heat, pick the spices from the surface, fork up the rice and add the cashews."
       tr: "Ocaktan alıp 8 dakika bekletin. Yüzeydeki baharatları ayıklayın, pilavı çatalla kabartıp kajuları ekleyin."
       de: "Nach 8 Minuten neben dem Herd die Gewürze von der Oberfläche lesen, den Reis auflockern und die Cashews zugeben."
@@ -115,19 +127,23 @@
     - { amount: 4, unit: tbsp, foodId: lemon_juice }
     - { amount: 1.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [long_grain_rice]
+    - id: 1
+      ingredientIds: [long_grain_rice]
       en: "Cook the rice like pasta in lots of unsalted water for 11 min, until just done. Drain it and cool on a tray for 20 min so the grains separate."
       tr: "Pirinci makarna gibi, tuzsuz bol suda ancak pişene kadar 11 dakika haşlayın. Süzün, tane tane olması için tepside 20 dakika soğutun."
       de: "Den Reis wie Nudeln in viel ungesalzenem Wasser 11 Minuten knapp gar kochen. Abgießen und auf einem Blech 20 Minuten körnig auskühlen lassen."
-    - ingredientIds: [neutral_oil, peanut, chana_dal]
+    - id: 2
+      ingredientIds: [neutral_oil, peanut, chana_dal]
       en: "Fry the peanuts and dry dal in the oil on medium-low for 4 min, until reddish and crunchy to the core."
       tr: "Yer fıstığını ve kuru kırık nohudu yağda orta-kısık ateşte, kızarıp içine kadar kıtırlaşana dek 4 dakika kavurun."
       de: "Erdnüsse und das trockene Dal im Öl bei mäßiger Hitze 4 Minuten rösten, bis sie rötlich und durch und durch knusprig sind."
-    - ingredientIds: [mustard_seed, green_chili, curry_leaf, ground_turmeric, asafoetida]
+    - id: 3
+      ingredientIds: [mustard_seed, green_chili, curry_leaf, ground_turmeric, asafoetida]
       en: "Raise the heat and pop the mustard seeds. Add the chilies and curry leaves for 30 seconds, then switch off and stir in the turmeric and asafoetida."
       tr: "Ateşi yükseltip hardal tohumlarını patlatın. Biberi ve köri yapraklarını 30 saniye çevirin; ocağı kapatıp zerdeçalı ve asafoetidayı katın."
       de: "Die Hitze erhöhen und die Senfkörner springen lassen. Chilis und Curryblätter 30 Sekunden mitbraten, ausschalten und Kurkuma und Asant einrühren."
-    - ingredientIds: [lemon_juice, salt]
+    - id: 4
+      ingredientIds: [lemon_juice, salt]
       en: "Dissolve the salt in the lemon juice and fold it in with the rice until no white remains. Do not reheat, or the lemon turns bitter."
       tr: "Tuzu limon suyunda eritin. Pirinçle birlikte ekleyip beyaz tane kalmayana kadar karıştırın. Yeniden ısıtmayın, limon acılaşır."
       de: "Das Salz im Zitronensaft lösen und mit dem Reis unterheben, bis nichts mehr weiß ist. Nicht mehr erhitzen, sonst wird die Zitrone bitter."
@@ -150,19 +166,23 @@
     - { amount: 0.25, unit: tsp, foodId: asafoetida }
     - { amount: 200, unit: g, foodId: yogurt, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [moong_dal, short_grain_rice]
+    - id: 1
+      ingredientIds: [moong_dal, short_grain_rice]
       en: "Dry-roast the dal in a deep pot on medium for 4 min, until it smells like popcorn. Wash it together with the rice."
       tr: "Maşı derin bir tencerede orta ateşte, patlamış mısır gibi kokana kadar yağsız 4 dakika kavurun. Pirinçle birlikte yıkayın."
       de: "Das Dal in einem hohen Topf bei mittlerer Hitze 4 Minuten trocken rösten, bis es nach Popcorn riecht. Zusammen mit dem Reis waschen."
-    - ingredientIds: [water, ground_turmeric, salt]
+    - id: 2
+      ingredientIds: [water, ground_turmeric, salt]
       en: "Boil both in the water and skim the froth. Add the turmeric and salt and cook on low, lid tilted, for 30 min, until they lose their outlines."
       tr: "İkisini suda kaynatıp köpüğünü alın. Zerdeçalı ve tuzu ekleyin; kapağı aralık, kısık ateşte taneler dağılana kadar 30 dakika pişirin."
       de: "Beides im Wasser aufkochen und abschäumen. Kurkuma und Salz zugeben und mit schrägem Deckel 30 Minuten leise köcheln, bis die Körner ihre Form verlieren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Stir briskly to make it creamy. It should pour from the ladle, because it thickens on the plate."
       tr: "Özleşmesi için hızlıca karıştırın. Tabakta koyulaşacağından kepçeden akacak kıvamda olmalıdır."
       de: "Kräftig cremig rühren. Es soll von der Kelle fließen, denn auf dem Teller dickt es nach."
-    - ingredientIds: [ghee, cumin_seed, ginger, asafoetida, yogurt]
+    - id: 4
+      ingredientIds: [ghee, cumin_seed, ginger, asafoetida, yogurt]
       en: "Crackle the cumin, ginger and asafoetida in the hot ghee for 1 min, until brown. Swirl into the pot and serve with the yogurt."
       tr: "Kimyonu, zencefili ve asafoetidayı kızgın sadeyağda renk alana kadar 1 dakika çıtırdatın. Tencereye gezdirip yoğurtla sunun."
       de: "Kreuzkümmel, Ingwer und Asant im heißen Butterschmalz 1 Minute braun knistern lassen. In den Topf rühren und mit dem Joghurt servieren."
@@ -187,23 +207,28 @@
     - { amount: 10, unit: piece, foodId: curry_leaf }
     - { amount: 60, unit: g, foodId: pomegranate_seed }
   steps:
-    - ingredientIds: [short_grain_rice, water]
+    - id: 1
+      ingredientIds: [short_grain_rice, water]
       en: "Overcook the rice on purpose: bring it to a boil in the water, then cook covered on low for 22 min, until a grain smears between your fingers."
       tr: "Pirinci bilerek fazla pişirin: suyla kaynatıp kapağı kapalı kısık ateşte, parmak arasında ezilene kadar 22 dakika tutun."
       de: "Den Reis absichtlich verkochen: im Wasser aufkochen und zugedeckt bei schwacher Hitze 22 Minuten garen, bis sich ein Korn zwischen den Fingern verstreichen lässt."
-    - ingredientIds: [milk]
+    - id: 2
+      ingredientIds: [milk]
       en: "Mash it lightly with the milk in a wide bowl and cool for 20 min. Hot rice would split the yogurt."
       tr: "Geniş bir kapta sütle hafifçe ezin ve 20 dakika soğutun. Sıcak pirinç yoğurdu keser."
       de: "In einer weiten Schüssel mit der Milch leicht zerdrücken und 20 Minuten abkühlen lassen. Heißer Reis ließe den Joghurt gerinnen."
-    - ingredientIds: [yogurt, salt, small_cucumber]
+    - id: 3
+      ingredientIds: [yogurt, salt, small_cucumber]
       en: "Squish in the yogurt, salt and cucumber with clean fingers until there are no lumps."
       tr: "Yoğurdu, tuzu ve salatalığı ekleyin; topak kalmayana kadar temiz elinizle ezerek karıştırın."
       de: "Joghurt, Salz und Gurke mit sauberen Fingern einarbeiten, bis keine Klumpen mehr da sind."
-    - ingredientIds: [coconut_oil, mustard_seed, urad_dal, green_chili, curry_leaf]
+    - id: 4
+      ingredientIds: [coconut_oil, mustard_seed, urad_dal, green_chili, curry_leaf]
       en: "Heat the oil on medium-high with the mustard seeds and dal for 90 seconds, until one pops and the other is gold. Crisp the chili and leaves in it."
       tr: "Yağı hardal tohumu ve urad dalla orta-yüksek ateşte, tohumlar patlayıp dal sararana kadar 90 saniye ısıtın. Biberi ve yaprakları içinde çıtırlaştırın."
       de: "Das Öl mit Senfkörnern und Dal 90 Sekunden mittelstark erhitzen, bis die Körner springen und das Dal golden ist. Chili und Blätter darin knusprig braten."
-    - ingredientIds: [pomegranate_seed]
+    - id: 5
+      ingredientIds: [pomegranate_seed]
       en: "Empty the pan over the rice, add the pomegranate seeds and serve cool."
       tr: "Tavadakileri pirincin üzerine dökün, nar tanelerini serpip serin servis edin."
       de: "Den Pfanneninhalt über den Reis geben, mit Granatapfelkernen bestreuen und kühl servieren."
@@ -224,19 +249,23 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 10, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [basmati_rice, water]
+    - id: 1
+      ingredientIds: [basmati_rice, water]
       en: "Swish the rice clean, drain, and leave it in the measured water for 25 min. Soaked grains grow long instead of splitting."
       tr: "Pirinci yıkayıp süzün, ölçülü suyun içinde 25 dakika bekletin. Islanan taneler pişerken çatlamadan uzar."
       de: "Den Reis sauber schwenken, abgießen und 25 Minuten im abgemessenen Wasser lassen. Eingeweichte Körner werden beim Garen lang, statt zu platzen."
-    - ingredientIds: [ghee, cumin_seed, black_cardamom_pod, bay_leaf]
+    - id: 2
+      ingredientIds: [ghee, cumin_seed, black_cardamom_pod, bay_leaf]
       en: "Fry the cumin, cardamom and bay in the ghee on medium for 1 min, until the seeds are chocolate brown. Pale ones taste raw, black ones bitter."
       tr: "Kimyonu, kakuleyi ve defneyi sadeyağda orta ateşte, tohumlar çikolata rengini alana kadar 1 dakika kavurun. Açık kalırsa çiğ, kararırsa acı olur."
       de: "Kreuzkümmel, Kardamom und Lorbeer im Butterschmalz bei mittlerer Hitze 1 Minute schokoladenbraun rösten. Helle Samen schmecken roh, schwarze bitter."
-    - ingredientIds: [salt]
+    - id: 3
+      ingredientIds: [salt]
       en: "Carefully tip in the rice with its water and the salt. At the boil, cover and cook on low for 10 min, until the top grains point upward."
       tr: "Pirinci suyuyla birlikte dikkatle ekleyip tuzu atın. Kaynayınca kapatın; kısık ateşte üstteki taneler dikleşene kadar 10 dakika pişirin."
       de: "Reis samt Wasser und das Salz vorsichtig zugeben. Sobald es kocht, zudecken und bei schwacher Hitze 10 Minuten garen, bis die oberen Körner aufrecht stehen."
-    - ingredientIds: [cilantro]
+    - id: 4
+      ingredientIds: [cilantro]
       en: "Keep it closed for 8 min more, off the stove. The cumin will have risen, so fork it back through with the cilantro."
       tr: "Ocaktan alıp 8 dakika daha kapalı tutun. Üste çıkan kimyonu kişnişle birlikte çatalla pilava dağıtın."
       de: "Neben dem Herd noch 8 Minuten geschlossen lassen. Den aufgestiegenen Kreuzkümmel und den Koriander mit einer Gabel unterheben."
@@ -256,27 +285,33 @@
     - { amount: 55, unit: g, foodId: butter, preparationIds: [melted], group: cooking }
     - { amount: 0.5, unit: tsp, foodId: salt, group: cooking }
   steps:
-    - ingredientIds: [basmati_rice, water.soaking, saffron, water.cooking]
+    - id: 1
+      ingredientIds: [basmati_rice, water.soaking, saffron, water.cooking]
       en: "Wash the rice five times and soak it for 1 hour. Let the saffron bloom in the hot water in a glass."
       tr: "Pirinci beş kez yıkayıp 1 saat suda bekletin. Safranı bir bardakta, sıcak suda demlenmeye bırakın."
       de: "Den Reis fünfmal waschen und 1 Stunde einweichen. Den Safran in einem Glas im heißen Wasser ziehen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Parboil the rice in very salty water for 6 min, until soft outside with a firm thread inside. Drain and rinse briefly."
       tr: "Pirinci bol tuzlu suda, dışı yumuşayıp ortası diri kalana kadar 6 dakika haşlayın. Süzüp kısaca durulayın."
       de: "Den Reis in stark gesalzenem Wasser 6 Minuten vorkochen, bis er außen weich ist und innen einen festen Faden hat. Abgießen und kurz abspülen."
-    - ingredientIds: [neutral_oil, salt]
+    - id: 3
+      ingredientIds: [neutral_oil, salt]
       en: "Swirl the oil, salt and half the saffron water in a 24 cm nonstick pot. Press in a thin layer of rice, heap the rest in a cone and poke five vents."
       tr: "Yağı, tuzu ve safranlı suyun yarısını 24 cm'lik yapışmaz tencerede karıştırın. İnce bir kat pirinç bastırın, kalanını koni gibi yığıp beş delik açın."
       de: "Öl, Salz und die Hälfte des Safranwassers in einem beschichteten Topf (24 cm) schwenken. Eine dünne Lage Reis andrücken, den Rest zum Kegel häufen und fünf Löcher stechen."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Cover and heat on medium-high for 7 min, until steam billows and the edge crackles. Pour the butter over."
       tr: "Kapatıp orta-yüksek ateşte, buhar yükselip kenarlar cızırdayana kadar 7 dakika ısıtın. Tereyağını gezdirin."
       de: "Zugedeckt bei mittelstarker Hitze 7 Minuten erhitzen, bis Dampf aufsteigt und der Rand knistert. Die Butter darübergießen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Tie a towel around the lid, clear of the flame, and steam on low for 45 min, turning the pot now and then, until it smells toasty."
       tr: "Kapağa, aleve değmeyecek şekilde bez bağlayın. Tencereyi ara sıra döndürerek, kızarmış kokusu gelene kadar kısık ateşte 45 dakika demleyin."
       de: "Ein Tuch um den Deckel binden, fern der Flamme, und bei schwacher Hitze 45 Minuten dämpfen, bis es geröstet duftet. Den Topf ab und zu drehen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Spoon out the fluffy rice and tint some with the remaining saffron for the top. Dip the pot base in cold water, free the crust and break it up."
       tr: "Pilavı tabağa alın, birazını kalan safranla boyayıp üste serpin. Tencerenin altını soğuk suya değdirin, kabuğu çıkarıp parçalara ayırın."
       de: "Den lockeren Reis anrichten, etwas davon mit dem übrigen Safran färben und aufstreuen. Den Topfboden kalt abschrecken, die Kruste lösen und zerbrechen."
@@ -304,27 +339,33 @@
     - { amount: 20, unit: g, foodId: butter, group: garnish }
     - { amount: 2, unit: tsp, foodId: sugar, group: garnish }
   steps:
-    - ingredientIds: [boneless_chicken_thigh, onion, ground_turmeric, salt.chicken, water.chicken]
+    - id: 1
+      ingredientIds: [boneless_chicken_thigh, onion, ground_turmeric, salt.chicken, water.chicken]
       en: "Stew the chicken with the onion, turmeric, salt and water, covered on low, for 30 min, until over 74 °C. Boil dry and tear into strips."
       tr: "Tavuğu soğan, zerdeçal, tuz ve suyla, kapağı kapalı kısık ateşte içi 74 °C'yi geçene kadar 30 dakika pişirin. Suyunu çektirip didikleyin."
       de: "Hähnchen mit Zwiebel, Kurkuma, Salz und Wasser zugedeckt 30 Minuten sanft schmoren, bis es über 74 °C hat. Trocken einkochen und in Streifen zupfen."
-    - ingredientIds: [basmati_rice]
+    - id: 2
+      ingredientIds: [basmati_rice]
       en: "Meanwhile, boil the rice in salted water for 7 min, until half done, and cool it under the tap. Heat the oven to 200 °C."
       tr: "Bu sırada pirinci tuzlu suda yarı pişene kadar 7 dakika haşlayın, soğuk sudan geçirin. Fırını 200 °C'ye ısıtın."
       de: "Inzwischen den Reis in Salzwasser 7 Minuten halb gar kochen und kalt abbrausen. Den Ofen auf 200 °C vorheizen."
-    - ingredientIds: [saffron, water.rice, greek_yogurt, egg_yolk, neutral_oil, salt.rice]
+    - id: 3
+      ingredientIds: [saffron, water.rice, greek_yogurt, egg_yolk, neutral_oil, salt.rice]
       en: "Dissolve the saffron in the hot water. Whisk with the yogurt, yolks, salt and most of the oil, and fold in the rice. Oil a deep 24 cm glass dish with the rest."
       tr: "Safranı sıcak suda eritin. Yoğurt, sarılar, tuz ve yağın çoğuyla çırpıp pirinci katın. Kalan yağla 24 cm'lik derin cam kabı yağlayın."
       de: "Safran im heißen Wasser lösen. Mit Joghurt, Eigelben, Salz und dem Großteil des Öls verquirlen und den Reis unterheben. Mit dem Rest eine hohe Glasform (24 cm) ölen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Tamp down half the rice in the dish, add the chicken short of the edge, and press the other half on top."
       tr: "Pirincin yarısını kaba bastırın. Tavuğu kenarlara değdirmeden yayın, kalan pirinci üzerine bastırarak kapatın."
       de: "Die Hälfte vom Reis in der Form festdrücken, das Hähnchen mit Abstand zum Rand daraufgeben und die andere Hälfte daraufpressen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake under foil on the bottom rack for 80 min, until the crust looks deep amber through the glass."
       tr: "Folyoyla örtüp en alt rafta, camdan görünen kabuk koyu kehribar olana kadar 80 dakika pişirin."
       de: "Unter Alufolie auf der untersten Schiene 80 Minuten backen, bis die Kruste durch das Glas tief bernsteinfarben aussieht."
-    - ingredientIds: [dried_barberry, butter, sugar]
+    - id: 6
+      ingredientIds: [dried_barberry, butter, sugar]
       en: "Puff the barberries in the butter and sugar on low for 1 min; they scorch easily. Unmold the cake and spoon them on."
       tr: "Zereşki tereyağı ve şekerle kısık ateşte 1 dakika şişirin; çabuk yanar. Pilavı ters çevirip üzerine yayın."
       de: "Berberitzen in Butter und Zucker bei schwacher Hitze 1 Minute aufquellen lassen, sie verbrennen leicht. Den Kuchen stürzen und damit belegen."
@@ -347,27 +388,33 @@
     - { amount: 0.25, unit: tsp, foodId: saffron }
     - { amount: 70, unit: ml, foodId: water, preparationIds: [hot] }
   steps:
-    - ingredientIds: [fresh_fava_bean]
+    - id: 1
+      ingredientIds: [fresh_fava_bean]
       en: "Scald the favas for 1 min, nick the gray skins and squeeze out the green halves."
       tr: "İç baklayı kaynar suda 1 dakika tutun. Gri zarlarını çentip yeşil içlerini sıkarak çıkarın."
       de: "Die Bohnenkerne 1 Minute überbrühen, die graue Haut anritzen und die grünen Hälften herausdrücken."
-    - ingredientIds: [dill, garlic_clove, salt]
+    - id: 2
+      ingredientIds: [dill, garlic_clove, salt]
       en: "Dry the dill thoroughly before chopping it, or it will clump the rice. Toss with the beans, garlic and salt."
       tr: "Dereotunu doğramadan önce iyice kurulayın, yoksa pilavı topaklar. Bakla, sarımsak ve tuzla harmanlayın."
       de: "Den Dill vor dem Hacken gründlich trocknen, sonst verklebt er den Reis. Mit Bohnen, Knoblauch und Salz mischen."
-    - ingredientIds: [basmati_rice]
+    - id: 3
+      ingredientIds: [basmati_rice]
       en: "Let the rice dance in plenty of salty boiling water for 7 min, until lengthened but with a chalky center. Drain."
       tr: "Pirinci bol, tuzlu kaynar suda, taneler uzayıp ortası sert kalacak şekilde 7 dakika haşlayın ve süzün."
       de: "Den Reis in reichlich sprudelndem Salzwasser 7 Minuten kochen, bis er lang, im Kern aber kreidig ist. Abgießen."
-    - ingredientIds: [neutral_oil, waxy_potato]
+    - id: 4
+      ingredientIds: [neutral_oil, waxy_potato]
       en: "Pave the oiled base of a 26 cm pot with the potato slices. Sprinkle in rice and dill beans by turns, without pressing."
       tr: "26 cm'lik tencerenin yağlanmış dibini patates dilimleriyle kaplayın. Bastırmadan, sırayla bir kat pirinç, bir kat dereotlu bakla serpin."
       de: "Den geölten Boden eines Topfs (26 cm) mit den Kartoffelscheiben auslegen. Abwechselnd Reis und Dillbohnen locker einstreuen."
-    - ingredientIds: [butter, saffron, water]
+    - id: 5
+      ingredientIds: [butter, saffron, water]
       en: "Melt the butter with the saffron and water and pour it over. Cover with a cloth-wrapped lid, clear of the flame, and steam on medium-low for 45 min, until fluffy."
       tr: "Tereyağını safran ve suyla eritip üzerine gezdirin. Kapağı, aleve değmeyecek şekilde beze sarıp kapatın; orta-kısık ateşte kabarana kadar 45 dakika demleyin."
       de: "Butter mit Safran und Wasser schmelzen und darübergießen. Ein Tuch um den Deckel binden, fern der Flamme, und den Reis zugedeckt bei mäßiger Hitze 45 Minuten locker dämpfen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Shake the rice onto a platter a spatula at a time and ring it with the crisp potatoes from the bottom."
       tr: "Pilavı kevgirle silkeleyerek servis tabağına alın, dipteki kıtır patatesleri çevresine dizin."
       de: "Den Reis kellenweise auf eine Platte rieseln lassen und mit den knusprigen Kartoffeln vom Topfboden umlegen."
@@ -391,27 +438,33 @@
     - { amount: 600, unit: g, foodId: baldo_rice, preparationIds: [rinsed], group: rice }
     - { amount: 550, unit: ml, foodId: water, preparationIds: [boiling], group: rice }
   steps:
-    - ingredientIds: [neutral_oil, lamb_shoulder, onion]
+    - id: 1
+      ingredientIds: [neutral_oil, lamb_shoulder, onion]
       en: "Heat the oil until hazy in a kazan or Dutch oven. Fry the lamb and onions on high for 14 min, until very brown; they give the plov its color."
       tr: "Yağı kazanda ya da döküm tencerede iyice kızdırın. Eti ve soğanı yüksek ateşte koyu renk alana kadar 14 dakika kavurun; pilava rengini bunlar verir."
       de: "Das Öl im Kasan oder Bräter stark erhitzen. Lamm und Zwiebeln 14 Minuten scharf dunkelbraun braten, sie geben dem Plow die Farbe."
-    - ingredientIds: [carrot]
+    - id: 2
+      ingredientIds: [carrot]
       en: "Add the carrots, cut by hand and never grated, and turn them on medium for 10 min, until they bend without breaking."
       tr: "Rendelemeden, elle doğradığınız havuçları ekleyin. Orta ateşte kırılmadan bükülene kadar 10 dakika çevirin."
       de: "Die von Hand geschnittenen, nie geraspelten Karotten zugeben und bei mittlerer Hitze 10 Minuten wenden, bis sie sich biegen lassen."
-    - ingredientIds: [cumin_seed, dried_barberry, salt, garlic_head, water.meat]
+    - id: 3
+      ingredientIds: [cumin_seed, dried_barberry, salt, garlic_head, water.meat]
       en: "Rub in the cumin and add the barberries, salt, garlic heads and water. Simmer uncovered on low for 50 min, until the broth is clear and salty."
       tr: "Kimyonu avucunuzda ovarak serpin; zereşki, tuzu, bütün sarımsakları ve suyu ekleyin. Kapağı açık, kısık ateşte suyu berraklaşana kadar 50 dakika pişirin; tuzlu olmalıdır."
       de: "Kreuzkümmel hineinreiben, Berberitzen, Salz, Knoblauchknollen und Wasser zugeben. Offen 50 Minuten leise köcheln, bis der Sud klar und salzig ist."
-    - ingredientIds: [baldo_rice, water.rice]
+    - id: 4
+      ingredientIds: [baldo_rice, water.rice]
       en: "Level the rice on top and pour the boiling water over a spoon so the layers do not mix. Boil hard for 9 min, until it sinks below the surface."
       tr: "Pirinci üzerine düzgünce yayın. Katlar karışmasın diye kaynar suyu kaşık üzerinden dökün. Su yüzeyden çekilene kadar harlı ateşte 9 dakika kaynatın."
       de: "Den Reis glatt darauf verteilen und das kochende Wasser über einen Löffel zugießen, damit sich nichts mischt. 9 Minuten stark kochen, bis es unter die Oberfläche sinkt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Scrape the rice into a dome, pierce it to the bottom and cover tightly. Steam on the lowest heat for 25 min, until the grains are separate and tender."
       tr: "Pirinci kubbe gibi toplayın, dibe kadar delikler açıp sıkıca kapatın. En kısık ateşte tane tane ve yumuşak olana kadar 25 dakika demleyin."
       de: "Den Reis zur Kuppel schieben, bis zum Boden einstechen und fest zudecken. Bei kleinster Hitze 25 Minuten körnig und weich dämpfen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Serve in reverse order on one big dish: rice, carrots, meat and the soft garlic on the summit."
       tr: "Büyük bir tabağa ters sırayla alın: pirinç, havuç, et ve en tepeye yumuşamış sarımsaklar."
       de: "In umgekehrter Reihenfolge auf einer großen Platte anrichten: Reis, Karotten, Fleisch und obenauf den weichen Knoblauch."
@@ -436,27 +489,33 @@
     - { amount: 1, unit: tsp, foodId: ground_turmeric }
     - { amount: 40, unit: g, foodId: sliced_almond, preparationIds: [toasted] }
   steps:
-    - ingredientIds: [chicken_thigh, onion, baharat, salt, water]
+    - id: 1
+      ingredientIds: [chicken_thigh, onion, baharat, salt, water]
       en: "Heat the oven to 230 °C. Brown the chicken skin down in a dry pot, add the onion, baharat, salt and water, and simmer covered for 30 min, to 74 °C."
       tr: "Fırını 230 °C'ye ısıtın. Tavuğu derisi altta, yağsız tencerede kızartın. Soğanı, baharatı, tuzu ve suyu ekleyip içi 74 °C olana kadar kapalı 30 dakika haşlayın."
       de: "Ofen auf 230 °C vorheizen. Hähnchen ohne Fett auf der Haut anbraten, Zwiebel, Baharat, Salz und Wasser zugeben und zugedeckt 30 Minuten bis 74 °C köcheln."
-    - ingredientIds: [eggplant, cauliflower, olive_oil]
+    - id: 2
+      ingredientIds: [eggplant, cauliflower, olive_oil]
       en: "Meanwhile, slick the eggplant and cauliflower with the oil and roast for 28 min. Let them get really dark, since they season the rice."
       tr: "Bu sırada patlıcanı ve karnabaharı yağa bulayıp 28 dakika fırınlayın. Pilava tat verecekleri için iyice kızarmalarını bekleyin."
       de: "Inzwischen Auberginen und Blumenkohl mit dem Öl einreiben und 28 Minuten rösten. Sie sollen richtig dunkel werden, denn sie würzen den Reis."
-    - ingredientIds: [tomato]
+    - id: 3
+      ingredientIds: [tomato]
       en: "Line a straight-sided 24 cm pot with a parchment disk and the tomatoes. Lap the eggplant up the walls and wedge in the chicken and cauliflower."
       tr: "Düz kenarlı 24 cm'lik tencerenin dibine yağlı kâğıt ve domatesleri serin. Patlıcanları kenarlara doğru dizin, tavuğu ve karnabaharı sıkıca yerleştirin."
       de: "Einen geraden Topf (24 cm) mit einem Kreis Backpapier und den Tomaten auslegen. Auberginen überlappend bis an die Wand legen, Hähnchen und Blumenkohl dicht einschichten."
-    - ingredientIds: [long_grain_rice, ground_turmeric]
+    - id: 4
+      ingredientIds: [long_grain_rice, ground_turmeric]
       en: "Mix the rice with the turmeric, press it on top and add strained broth to cover by 1 cm. Boil, then cook covered on low for 28 min, until dry."
       tr: "Pirinci zerdeçalla karıştırıp üzerine bastırın, 1 cm geçecek kadar süzülmüş tavuk suyu ekleyin. Kaynayınca kapatın, kısık ateşte suyunu çekene dek 28 dakika pişirin."
       de: "Reis mit Kurkuma mischen, daraufdrücken und 1 cm hoch mit abgeseihter Brühe bedecken. Aufkochen und zugedeckt bei schwacher Hitze 28 Minuten ausquellen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let the pot stand for 15 min to knit together. Clamp a large tray over it and flip in one decisive movement."
       tr: "Toparlanması için tencereyi 15 dakika bekletin. Üzerine büyük bir tepsi kapatıp tek hamlede ters çevirin."
       de: "Den Topf 15 Minuten stehen lassen, damit sich alles verbindet. Ein großes Tablett auflegen und in einem beherzten Schwung stürzen."
-    - ingredientIds: [sliced_almond]
+    - id: 6
+      ingredientIds: [sliced_almond]
       en: "Drum on the base, raise the pot slowly, peel off the paper and throw on the almonds."
       tr: "Dibine birkaç kez vurun, tencereyi yavaşça kaldırın. Kâğıdı alıp bademleri serpin."
       de: "Auf den Boden klopfen, den Topf langsam abheben, das Papier abziehen und die Mandeln darüberstreuen."
@@ -483,27 +542,33 @@
     - { amount: 520, unit: g, foodId: basmati_rice, preparationIds: [rinsed] }
     - { amount: 2, unit: piece, foodId: carrot, preparationIds: [coarsely_grated] }
   steps:
-    - ingredientIds: [ghee, almond, raisin]
+    - id: 1
+      ingredientIds: [ghee, almond, raisin]
       en: "Fry the almonds in the ghee in a large pot on medium for 3 min, adding the raisins just until they balloon. Remove both."
       tr: "Bademi büyük bir tencerede sadeyağla orta ateşte 3 dakika kavurun. Kuru üzümü ekleyin, şişer şişmez ikisini de çıkarın."
       de: "Mandeln in einem großen Topf im Butterschmalz bei mittlerer Hitze 3 Minuten rösten, die Rosinen nur mitbraten, bis sie sich aufblähen. Beides herausnehmen."
-    - ingredientIds: [onion, whole_chicken, dried_lime, cardamom_pod, baharat]
+    - id: 2
+      ingredientIds: [onion, whole_chicken, dried_lime, cardamom_pod, baharat]
       en: "Brown the onions and chicken in the same fat on medium-high for 12 min. Pierce the dried limes and add them with the cardamom and baharat."
       tr: "Soğanı ve tavuğu aynı yağda orta-yüksek ateşte 12 dakika kızartın. Kuru limonları delin; kakule ve baharatla birlikte ekleyin."
       de: "Zwiebeln und Hähnchen im selben Fett bei mittelstarker Hitze 12 Minuten bräunen. Die getrockneten Limetten anstechen und mit Kardamom und Baharat zugeben."
-    - ingredientIds: [tomato_paste, tomato, salt, water]
+    - id: 3
+      ingredientIds: [tomato_paste, tomato, salt, water]
       en: "Follow with the tomato paste, tomatoes, salt and water. Simmer covered for 30 min, until the chicken reads 74 °C, and move it to a baking tray."
       tr: "Salçayı, domatesi, tuzu ve suyu katın. Kapağı kapalı, tavuğun içi 74 °C olana kadar kısık ateşte 30 dakika pişirin ve tavuğu fırın tepsisine alın."
       de: "Tomatenmark, Tomaten, Salz und Wasser zufügen. Zugedeckt 30 Minuten köcheln, bis das Hähnchen 74 °C hat, und es auf ein Blech legen."
-    - ingredientIds: [basmati_rice, carrot]
+    - id: 4
+      ingredientIds: [basmati_rice, carrot]
       en: "Stir the rice and carrots into the red broth. Cook with the lid on over low heat for 20 min, until every drop is taken up."
       tr: "Pirinci ve havucu kırmızı suya karıştırın. Kapağı kapalı, kısık ateşte suyunu tamamen çekene kadar 20 dakika pişirin."
       de: "Reis und Karotten in den roten Sud rühren. Mit Deckel bei schwacher Hitze 20 Minuten garen, bis jeder Tropfen aufgenommen ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Meanwhile, heat the broiler and crisp the chicken skin under it for 7 min, until blistered."
       tr: "Bu sırada fırının ızgarasını ısıtın, tavuğun derisini kabarıp kızarana kadar 7 dakika çıtırlaştırın."
       de: "Inzwischen den Backofengrill aufheizen und die Hähnchenhaut darunter 7 Minuten blasig und knusprig werden lassen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Spread the rice on a shared platter, without the limes, and top with the chicken, almonds and raisins."
       tr: "Limonları ayırıp pilavı büyük bir siniye yayın. Üzerine tavuğu, bademi ve üzümü yerleştirin."
       de: "Den Reis ohne die Limetten auf einer gemeinsamen Platte ausbreiten und mit Hähnchen, Mandeln und Rosinen belegen."
@@ -524,23 +589,28 @@
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 250, unit: g, foodId: yogurt, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [onion, olive_oil]
+    - id: 1
+      ingredientIds: [onion, olive_oil]
       en: "Fry the onions in the oil in a wide pot on medium for 30 min, going past golden to the color of dates. They are the whole flavor."
       tr: "Soğanı geniş bir tencerede zeytinyağıyla orta ateşte, hurma rengini alana kadar 30 dakika kavurun. Yemeğin bütün tadı buradan gelir."
       de: "Zwiebeln in einem weiten Topf im Öl bei mittlerer Hitze 30 Minuten braten, über Goldgelb hinaus bis Dattelbraun. Von ihnen kommt der ganze Geschmack."
-    - ingredientIds: [green_lentil]
+    - id: 2
+      ingredientIds: [green_lentil]
       en: "Meanwhile, boil the lentils in unsalted water for 15 min, until you can bite through but they are still gritty. Drain."
       tr: "Bu sırada mercimeği tuzsuz suda, ısırılabilecek ama hâlâ sert olacak şekilde 15 dakika haşlayıp süzün."
       de: "Inzwischen die Linsen in ungesalzenem Wasser 15 Minuten kochen, bis sie sich durchbeißen lassen, aber noch körnig sind. Abgießen."
-    - ingredientIds: [ground_cumin, water]
+    - id: 3
+      ingredientIds: [ground_cumin, water]
       en: "Spread half the onions on paper to crisp. Off the heat, add the cumin and, slowly, the water to the rest (it spits). Boil for 3 min, until the water is dark brown."
       tr: "Soğanın yarısını kıtırlaşması için kâğıda yayın. Tencereyi ocaktan çekip kimyonu, sonra sıçramasına dikkat ederek yavaşça suyu ekleyin. Su koyu kahverengi olana kadar 3 dakika kaynatın."
       de: "Die Hälfte der Zwiebeln auf Papier knusprig werden lassen. Neben dem Herd Kreuzkümmel und langsam das Wasser zu den übrigen geben, es spritzt. 3 Minuten kochen, bis es dunkelbraun ist."
-    - ingredientIds: [long_grain_rice, salt]
+    - id: 4
+      ingredientIds: [long_grain_rice, salt]
       en: "Add the lentils, rice and salt. Keep covered on low for 18 min, until both are tender and the pot is dry."
       tr: "Mercimeği, pirinci ve tuzu ekleyin. İkisi de yumuşayıp suyunu çekene kadar kapağı kapalı, kısık ateşte 18 dakika pişirin."
       de: "Linsen, Reis und Salz zugeben. Zugedeckt bei schwacher Hitze 18 Minuten garen, bis beides weich und der Topf trocken ist."
-    - ingredientIds: [yogurt]
+    - id: 5
+      ingredientIds: [yogurt]
       en: "Let it cool for 15 min, as it tastes fuller warm than hot. Cover with the crisp onions and serve with yogurt."
       tr: "Ilıkken daha lezzetli olduğundan 15 dakika dinlendirin. Kıtır soğanla kaplayıp yoğurtla servis edin."
       de: "15 Minuten abkühlen lassen, warm schmeckt es voller als heiß. Mit den Röstzwiebeln bedecken und mit Joghurt servieren."
@@ -572,27 +642,33 @@
     - { amount: 1, unit: tbsp, foodId: honey, group: sauce }
     - { amount: 1, unit: tbsp, foodId: rice_vinegar, group: sauce }
   steps:
-    - ingredientIds: [sushi_rice, water]
+    - id: 1
+      ingredientIds: [sushi_rice, water]
       en: "Boil the rice and water, then cover and leave on low for 15 min, until firm-tender. It stays hot in the closed pot while you work."
       tr: "Pirinci suyla kaynatın; kapatıp kısık ateşte, diri ama pişmiş olana kadar 15 dakika tutun. Siz çalışırken kapalı tencerede sıcak kalır."
       de: "Reis mit Wasser aufkochen und zugedeckt bei schwacher Hitze 15 Minuten körnig garen. Im geschlossenen Topf bleibt er bis zum Schluss heiß."
-    - ingredientIds: [bean_sprout, spinach, sesame_oil.vegetables, salt]
+    - id: 2
+      ingredientIds: [bean_sprout, spinach, sesame_oil.vegetables, salt]
       en: "Blanch the sprouts and then the spinach, 1 min each. Squeeze and rub each separately with a share of the sesame oil and salt."
       tr: "Önce filizleri, sonra ıspanağı kaynar suda 1 dakika haşlayın. Sıkıp ayrı ayrı susam yağı ve tuzla ovun."
       de: "Erst die Sprossen, dann den Spinat je 1 Minute blanchieren. Ausdrücken und getrennt mit Sesamöl und Salz einreiben."
-    - ingredientIds: [neutral_oil.vegetables, zucchini, carrot, shiitake]
+    - id: 3
+      ingredientIds: [neutral_oil.vegetables, zucchini, carrot, shiitake]
       en: "Working from pale to dark, fry the zucchini, carrots and mushrooms one after another in the oil on medium-high, 3 min each, until just wilted."
       tr: "Açık renkten koyuya doğru; kabağı, havucu ve mantarı yağda orta-yüksek ateşte, ayrı ayrı hafif yumuşayana kadar 3 dakika soteleyin."
       de: "Von hell nach dunkel Zucchini, Karotten und Pilze nacheinander im Öl bei mittelstarker Hitze je 3 Minuten knapp weich braten."
-    - ingredientIds: [ground_beef, soy_sauce, garlic_clove]
+    - id: 4
+      ingredientIds: [ground_beef, soy_sauce, garlic_clove]
       en: "Next, cook the beef with the soy sauce and garlic for 6 min, until the juices have reduced onto the meat."
       tr: "Ardından kıymayı soya sosu ve sarımsakla, suyunu tamamen çekene kadar 6 dakika kavurun."
       de: "Danach das Hack mit Sojasauce und Knoblauch 6 Minuten braten, bis der Saft am Fleisch eingekocht ist."
-    - ingredientIds: [egg, neutral_oil.eggs]
+    - id: 5
+      ingredientIds: [egg, neutral_oil.eggs]
       en: "Wipe the pan and fry the eggs in the oil on medium for 3 min. The yolks stay runny and not fully cooked, as part of the sauce."
       tr: "Tavayı silin, yumurtaları yağda orta ateşte 3 dakika pişirin. Sarıları sosun parçası olacağından akışkan, tam pişmemiş kalır."
       de: "Die Pfanne auswischen und die Eier im Öl bei mittlerer Hitze 3 Minuten braten. Die Dotter bleiben flüssig und nicht durchgegart, sie gehören zur Sauce."
-    - ingredientIds: [gochujang, sesame_oil.sauce, honey, rice_vinegar]
+    - id: 6
+      ingredientIds: [gochujang, sesame_oil.sauce, honey, rice_vinegar]
       en: "Blend the gochujang, sesame oil, honey and vinegar. Arrange the toppings on the rice like a color wheel, add egg and sauce, and stir well to eat."
       tr: "Gochujangı susam yağı, bal ve sirkeyle karıştırın. Malzemeleri pirincin üzerine renk çarkı gibi dizin, yumurtayı ve sosu ekleyin. İyice karıştırarak yiyin."
       de: "Gochujang, Sesamöl, Honig und Essig verrühren. Die Beläge wie einen Farbkreis auf dem Reis anordnen, Ei und Sauce daraufgeben und zum Essen gründlich mischen."
@@ -620,31 +696,38 @@
     - { amount: 2, unit: tbsp, foodId: soy_sauce, group: to_serve }
     - { amount: 1, unit: tbsp, foodId: sesame_oil, group: to_serve }
   steps:
-    - ingredientIds: [whole_chicken, water, ginger.chicken, salt]
+    - id: 1
+      ingredientIds: [whole_chicken, water, ginger.chicken, salt]
       en: "Pull the fat from the cavity and save it. Boil the water, ginger and salt in a snug pot and dunk the chicken three times to heat its inside."
       tr: "Tavuğun içindeki yağları koparıp saklayın. Suyu zencefil ve tuzla dar bir tencerede kaynatın; içi ısınsın diye tavuğu üç kez daldırıp çıkarın."
       de: "Das Fett aus der Bauchhöhle zupfen und aufheben. Wasser, Ingwer und Salz in einem engen Topf aufkochen und das Huhn dreimal eintauchen, damit es innen heiß wird."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Submerge it, cover and poach on the lowest heat, with no bubbles, for 45 min, until the thigh is 74 °C at the bone."
       tr: "Tavuğu suya gömün. Kapağı kapalı, fokurdatmadan en kısık ateşte, budun kemiğe yakın yeri 74 °C olana kadar 45 dakika pişirin."
       de: "Ganz einlegen und zugedeckt bei kleinster Hitze ohne Blubbern 45 Minuten pochieren, bis die Keule am Knochen 74 °C hat."
-    - ingredientIds: [ice_cube]
+    - id: 3
+      ingredientIds: [ice_cube]
       en: "Plunge the bird into ice water for 10 min, which turns the skin smooth and jellied. Drain it and keep the broth."
       tr: "Tavuğu 10 dakika buzlu suya yatırın; derisi pürüzsüz ve jöle gibi olur. Süzdürün, haşlama suyunu saklayın."
       de: "Das Huhn 10 Minuten in Eiswasser legen, so wird die Haut glatt und geliert. Abtropfen lassen und die Brühe aufheben."
-    - ingredientIds: [jasmine_rice, garlic_clove]
+    - id: 4
+      ingredientIds: [jasmine_rice, garlic_clove]
       en: "Melt the saved fat in a saucepan on medium-low for 7 min. Fry the garlic in it until blond and coat the rice."
       tr: "Ayırdığınız yağı bir tencerede orta-kısık ateşte 7 dakika eritin. Sarımsağı içinde sarartıp pirinci bu yağa bulayın."
       de: "Das Hühnerfett in einem Topf bei mäßiger Hitze 7 Minuten auslassen. Den Knoblauch darin hell anbraten und den Reis darin wenden."
-    - ingredientIds: [pandan_leaf]
+    - id: 5
+      ingredientIds: [pandan_leaf]
       en: "Add the knotted pandan and broth to 1.5 cm above the grains. Cook covered on low for 16 min, until absorbed and glistening."
       tr: "Düğümlediğiniz pandanı ve pirinci 1,5 cm geçecek kadar tavuk suyunu ekleyin. Kapağı kapalı, kısık ateşte suyunu çekip parlayana dek 16 dakika pişirin."
       de: "Verknoteten Pandan und Brühe bis 1,5 cm über den Körnern zugeben. Zugedeckt bei schwacher Hitze 16 Minuten garen, bis der Reis trocken ist und glänzt."
-    - ingredientIds: [red_chili, ginger.dip, lime_juice, sugar]
+    - id: 6
+      ingredientIds: [red_chili, ginger.dip, lime_juice, sugar]
       en: "Blitz the chilies, ginger, lime juice and sugar with a small ladle of hot broth."
       tr: "Acı biberi, zencefili, misket limonu suyunu ve şekeri küçük bir kepçe sıcak tavuk suyuyla çekin."
       de: "Chilis, Ingwer, Limettensaft und Zucker mit einer kleinen Kelle heißer Brühe mixen."
-    - ingredientIds: [small_cucumber, soy_sauce, sesame_oil]
+    - id: 7
+      ingredientIds: [small_cucumber, soy_sauce, sesame_oil]
       en: "Carve the cool chicken over the cucumber and wet it with the soy sauce and sesame oil. Serve with hot rice, chili sauce and a bowl of broth."
       tr: "Ilımış tavuğu dilimleyip salatalığın üzerine dizin, soya sosu ve susam yağı gezdirin. Sıcak pilav, acı sos ve bir kâse tavuk suyuyla sunun."
       de: "Das abgekühlte Huhn auf der Gurke aufschneiden und mit Sojasauce und Sesamöl benetzen. Mit heißem Reis, Chilisauce und einer Schale Brühe servieren."
@@ -674,27 +757,33 @@
     - { amount: 50, unit: g, foodId: dried_anchovy, group: to_serve }
     - { amount: 2, unit: piece, foodId: small_cucumber, preparationIds: [thickly_sliced], group: to_serve }
   steps:
-    - ingredientIds: [egg, dried_red_chili]
+    - id: 1
+      ingredientIds: [egg, dried_red_chili]
       en: "In separate pots, boil the eggs and the chilies for 10 min, until the first are hard and the second soft. Drain; peel and halve the eggs."
       tr: "Yumurtaları katılaşana, kuru biberleri yumuşayana kadar ayrı kaplarda 10 dakika haşlayın. Süzün; yumurtaları soyup ikiye bölün."
       de: "Eier und Chilis in getrennten Töpfen 10 Minuten kochen, bis die einen hart und die anderen weich sind. Abgießen, die Eier schälen und halbieren."
-    - ingredientIds: [neutral_oil, peanut, dried_anchovy]
+    - id: 2
+      ingredientIds: [neutral_oil, peanut, dried_anchovy]
       en: "Fry the peanuts, then the anchovies, in the oil on medium for 3 min each, until brittle. Keep the salty oil in the pan."
       tr: "Önce fıstığı, sonra kuru hamsiyi yağda orta ateşte, kıtırlaşana kadar ayrı ayrı 3 dakika kızartın. Tuzlanan yağı tavada bırakın."
       de: "Erst die Erdnüsse, dann die Sardellen im Öl bei mittlerer Hitze je 3 Minuten kross braten. Das salzige Öl in der Pfanne lassen."
-    - ingredientIds: [shallot, garlic_clove, shrimp_paste, water.sauce]
+    - id: 3
+      ingredientIds: [shallot, garlic_clove, shrimp_paste, water.sauce]
       en: "Purée the chilies, shallots, garlic, shrimp paste and water. Add carefully to that oil and stir on medium-low for 20 min, until dark and the oil breaks out."
       tr: "Biberi şalot, sarımsak, karides ezmesi ve suyla püre yapın. Dikkatle aynı yağa ekleyip orta-kısık ateşte, koyulaşıp yağını salana kadar 20 dakika kavurun."
       de: "Chilis, Schalotten, Knoblauch, Garnelenpaste und Wasser pürieren. Vorsichtig in dieses Öl geben und bei mäßiger Hitze 20 Minuten rühren, bis es dunkel ist und das Öl austritt."
-    - ingredientIds: [jasmine_rice, coconut_milk, water.rice, pandan_leaf, salt]
+    - id: 4
+      ingredientIds: [jasmine_rice, coconut_milk, water.rice, pandan_leaf, salt]
       en: "Meanwhile, stir the rice, coconut milk, water, pandan and salt to a boil. Cover and cook on the lowest heat for 16 min, until tender; keep covered."
       tr: "Bu sırada pirinci Hindistan cevizi sütü, su, pandan ve tuzla karıştırarak kaynatın. Kapatıp en kısık ateşte yumuşayana dek 16 dakika pişirin; kapalı tutun."
       de: "Inzwischen Reis, Kokosmilch, Wasser, Pandan und Salz unter Rühren aufkochen. Zugedeckt bei kleinster Hitze 16 Minuten weich garen und geschlossen lassen."
-    - ingredientIds: [tamarind_paste, palm_sugar]
+    - id: 5
+      ingredientIds: [tamarind_paste, palm_sugar]
       en: "Finish the sambal with the tamarind and palm sugar and 4 min more on the heat, until sticky."
       tr: "Sambala demirhindiyi ve palmiye şekerini ekleyin, ağdalanana kadar 4 dakika daha pişirin."
       de: "Das Sambal mit Tamarinde und Palmzucker noch 4 Minuten klebrig einkochen."
-    - ingredientIds: [small_cucumber]
+    - id: 6
+      ingredientIds: [small_cucumber]
       en: "Surround a dome of rice with separate little piles of sambal, anchovies, peanuts, egg and cucumber."
       tr: "Pilavı tabağın ortasına kubbe yapın; sambalı, hamsiyi, fıstığı, yumurtayı ve salatalığı çevresine ayrı ayrı dizin."
       de: "Eine Reiskuppel mit einzelnen Häufchen aus Sambal, Sardellen, Erdnüssen, Ei und Gurke umgeben."
@@ -718,23 +807,28 @@
     - { amount: 2, unit: tsp, foodId: sesame_oil }
     - { foodId: white_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [jasmine_rice, neutral_oil, salt, water]
+    - id: 1
+      ingredientIds: [jasmine_rice, neutral_oil, salt, water]
       en: "Mix the wet rice with the oil and salt, which help it burst. Add it to the water only at a rolling boil, so it does not settle and stick."
       tr: "Islak pirinci, kolay açılması için yağ ve tuzla karıştırın. Dibe çöküp yapışmasın diye su fokur fokur kaynarken ekleyin."
       de: "Den nassen Reis mit Öl und Salz mischen, so platzt er leichter. Erst ins sprudelnd kochende Wasser geben, damit er nicht absinkt und anhängt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Prop the lid on a chopstick and keep the grains tumbling gently on medium-low for 75 min, until they have flowered open."
       tr: "Kapağın altına bir çubuk koyarak aralayın. Orta-kısık ateşte hafifçe kaynatarak, taneler çiçek gibi açılana kadar 75 dakika pişirin."
       de: "Ein Stäbchen unter den Deckel klemmen und die Körner bei mäßiger Hitze 75 Minuten sanft wallen lassen, bis sie aufgeblüht sind."
-    - ingredientIds: [chicken_breast, oyster_sauce, cornstarch]
+    - id: 3
+      ingredientIds: [chicken_breast, oyster_sauce, cornstarch]
       en: "Meanwhile, turn the chicken in the oyster sauce and starch and keep it in the fridge."
       tr: "Bu sırada tavuğu istiridye sosu ve nişastaya bulayıp buzdolabında bekletin."
       de: "Inzwischen das Hähnchen in Austernsauce und Stärke wenden und kalt stellen."
-    - ingredientIds: [ginger]
+    - id: 4
+      ingredientIds: [ginger]
       en: "Whisk the congee until silky. Separate the chicken slices into it, add the ginger and simmer for 5 min, until they are white throughout."
       tr: "Lapayı ipeksi olana kadar çırpın. Tavuk dilimlerini tek tek ve zencefili ekleyin; etin içi tamamen beyazlaşana kadar 5 dakika pişirin."
       de: "Das Congee mit dem Schneebesen seidig schlagen. Fleischscheiben einzeln und den Ingwer zugeben und 5 Minuten köcheln, bis sie durchgehend weiß sind."
-    - ingredientIds: [scallion, sesame_oil, white_pepper]
+    - id: 5
+      ingredientIds: [scallion, sesame_oil, white_pepper]
       en: "Fill deep bowls and give each some scallion, a thread of sesame oil and a shake of white pepper."
       tr: "Derin kâselere doldurun; her birine taze soğan, biraz susam yağı ve beyaz biber ekleyin."
       de: "In tiefe Schalen füllen und jeweils Frühlingszwiebel, einen Faden Sesamöl und etwas weißen Pfeffer daraufgeben."
@@ -759,27 +853,33 @@
     - { amount: 2, unit: tsp, foodId: sugar }
     - { amount: 1, unit: piece, foodId: scallion, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [jasmine_rice, water]
+    - id: 1
+      ingredientIds: [jasmine_rice, water]
       en: "Put the rice and water in a flameproof 22 cm clay pot or cast-iron pot 1 hour ahead, so the grains cook through before the base burns."
       tr: "Pirinci ve suyu 1 saat önceden ateşe dayanıklı 22 cm'lik güvece ya da döküm tencereye koyun; böylece taneler dibi yanmadan pişer."
       de: "Reis und Wasser 1 Stunde vorher in einen flammfesten Ton- oder Gusstopf (22 cm) geben, damit die Körner gar sind, bevor der Boden anbrennt."
-    - ingredientIds: [boneless_chicken_thigh, shiitake, oyster_sauce, ginger]
+    - id: 2
+      ingredientIds: [boneless_chicken_thigh, shiitake, oyster_sauce, ginger]
       en: "Meanwhile, marinate the chicken and mushrooms with the oyster sauce and ginger in the refrigerator."
       tr: "Bu sırada tavuğu ve mantarı istiridye sosu ve zencefille buzdolabında marine edin."
       de: "Inzwischen Hähnchen und Pilze mit Austernsauce und Ingwer im Kühlschrank marinieren."
-    - ingredientIds: [chinese_sausage]
+    - id: 3
+      ingredientIds: [chinese_sausage]
       en: "Heat the pot on medium for 8 min, until craters appear in the rice. Quickly spread the chicken and sausage over it in one layer."
       tr: "Güveci orta ateşte, pirinçte delikler belirene kadar 8 dakika ısıtın. Tavuğu ve sosisi hızla, tek kat halinde üzerine yayın."
       de: "Den Topf bei mittlerer Hitze 8 Minuten erhitzen, bis sich Krater im Reis bilden. Hähnchen und Wurst rasch in einer Lage darauf verteilen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and cook on low for 15 min, until the chicken is 74 °C and the sausage fat has dripped through."
       tr: "Kapatıp kısık ateşte, tavuk 74 °C olana ve sosisin yağı pirince süzülene kadar 15 dakika pişirin."
       de: "Zugedeckt bei schwacher Hitze 15 Minuten garen, bis das Hähnchen 74 °C hat und das Wurstfett in den Reis getropft ist."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Trickle the oil down the inside wall. Over medium heat, tilt the pot onto each side in turn for 6 min in all, until it crackles everywhere."
       tr: "Yağı iç kenardan akıtın. Orta ateşte güveci sırayla her yanına eğerek, her yerinden çıtırtı gelene kadar toplam 6 dakika tutun."
       de: "Das Öl an der Innenwand hinablaufen lassen. Den Topf bei mittlerer Hitze insgesamt 6 Minuten reihum zu jeder Seite neigen, bis es überall knistert."
-    - ingredientIds: [soy_sauce, dark_soy_sauce, sugar, scallion]
+    - id: 6
+      ingredientIds: [soy_sauce, dark_soy_sauce, sugar, scallion]
       en: "Sweeten both soy sauces with the sugar and mix into the top layer with the scallion. Pry off the crust last, as the prize."
       tr: "İki soya sosunu şekerle karıştırın, taze soğanla birlikte üstteki pilava yedirin. Dipteki kıtır kabuğu en son kazıyıp paylaşın."
       de: "Beide Sojasaucen mit dem Zucker süßen und mit der Frühlingszwiebel unter die obere Schicht mischen. Die Kruste zuletzt als Krönung ablösen."
@@ -801,23 +901,28 @@
     - { amount: 0.5, unit: piece, foodId: carrot, preparationIds: [matchsticks] }
     - { amount: 80, unit: g, foodId: shiitake, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [sushi_rice, dashi]
+    - id: 1
+      ingredientIds: [sushi_rice, dashi]
       en: "Let the rice drink the dashi in a heavy pot for 30 min. Hold back the seasonings, because salt would stop it absorbing."
       tr: "Pirinci kalın bir tencerede dashinin içinde 30 dakika bekletin. Tuz su çekmesini engelleyeceği için sosları henüz eklemeyin."
       de: "Den Reis in einem schweren Topf 30 Minuten im Dashi quellen lassen. Noch nicht würzen, denn Salz würde ihn daran hindern."
-    - ingredientIds: [burdock_root, aburaage]
+    - id: 2
+      ingredientIds: [burdock_root, aburaage]
       en: "Whittle the burdock into shavings as if sharpening a pencil, and rinse them. Blot the oil from the aburaage and sliver it."
       tr: "Dulavratotu kökünü kalem açar gibi yontup durulayın. Aburaagenin yağını kâğıtla alın ve ince şeritler kesin."
       de: "Die Klettenwurzel wie beim Bleistiftspitzen in Späne schnitzen und abspülen. Das Öl vom Aburaage tupfen und es in Streifchen schneiden."
-    - ingredientIds: [soy_sauce, mirin, boneless_chicken_thigh, carrot, shiitake]
+    - id: 3
+      ingredientIds: [soy_sauce, mirin, boneless_chicken_thigh, carrot, shiitake]
       en: "Stir the soy sauce and mirin into the pot. Lay the burdock, carrot, mushrooms, tofu and chicken on top; mixed in, they make the rice cook unevenly."
       tr: "Soya sosunu ve mirini tencereye karıştırın. Kökü, havucu, mantarı, tofuyu ve tavuğu üste dizin; karıştırırsanız pirinç eşit pişmez."
       de: "Sojasauce und Mirin einrühren. Klettenwurzel, Karotte, Pilze, Tofu und Hähnchen nur auflegen, untergemischt ließen sie den Reis ungleich garen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover, bring to a boil on medium and cook on low for 14 min, until the chicken is done and you smell toasting soy."
       tr: "Kapatıp orta ateşte kaynatın. Tavuk pişip hafif kızarmış soya kokusu gelene kadar kısık ateşte 14 dakika pişirin."
       de: "Zugedeckt bei mittlerer Hitze aufkochen und bei schwacher Hitze 14 Minuten garen, bis das Hähnchen durch ist und es nach gerösteter Sojasauce duftet."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wait 10 min before opening, then cut and turn with a wet paddle, bringing up the brown bits from below."
       tr: "Açmadan önce 10 dakika bekleyin. Islak bir spatulayla keser gibi karıştırıp dipteki kızarmış taneleri üste çıkarın."
       de: "Vor dem Öffnen 10 Minuten warten, dann mit einem nassen Spatel durchheben und das Angeröstete vom Boden nach oben holen."
@@ -846,27 +951,33 @@
     - { amount: 50, unit: g, foodId: trout_roe, group: topping }
     - { amount: 1, unit: piece, foodId: nori_sheet, preparationIds: [thin_strips], group: topping }
   steps:
-    - ingredientIds: [dried_shiitake, water.mushrooms, sushi_rice, water.rice]
+    - id: 1
+      ingredientIds: [dried_shiitake, water.mushrooms, sushi_rice, water.rice]
       en: "Set the mushrooms and the rice to soak, each in its own water, for 35 min. Dice the softened caps."
       tr: "Mantarı ve pirinci kendi sularında ayrı ayrı 35 dakika ıslatın. Yumuşayan mantar şapkalarını küp doğrayın."
       de: "Pilze und Reis jeweils in ihrem Wasser 35 Minuten einweichen. Die weichen Hüte würfeln."
-    - ingredientIds: [carrot, soy_sauce, mirin]
+    - id: 2
+      ingredientIds: [carrot, soy_sauce, mirin]
       en: "Simmer the mushrooms and carrot in the mushroom water, soy sauce and mirin on medium-low for 15 min, until only a glaze is left."
       tr: "Mantarı ve havucu mantar suyu, soya sosu ve mirinle orta-kısık ateşte, suyunu çekip parlayana kadar 15 dakika pişirin."
       de: "Pilze und Karotte mit Pilzwasser, Sojasauce und Mirin bei mäßiger Hitze 15 Minuten köcheln, bis nur eine Glasur bleibt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Meanwhile, steam the rice in its covered pot on low for 13 min from the boil, until tender, and rest it for 10 min."
       tr: "Bu sırada pirinci kapalı tenceresinde, kaynadıktan sonra kısık ateşte yumuşayana kadar 13 dakika pişirip 10 dakika demlendirin."
       de: "Inzwischen den Reis im geschlossenen Topf ab dem Aufkochen bei schwacher Hitze 13 Minuten weich garen und 10 Minuten ruhen lassen."
-    - ingredientIds: [rice_vinegar, sugar, salt]
+    - id: 4
+      ingredientIds: [rice_vinegar, sugar, salt]
       en: "Turn it into a shallow dish, sprinkle with the vinegar, sugar and salt stirred together, and fold in the vegetables. Fan it cool."
       tr: "Pirinci yayvan bir kaba alın. Sirkeyi şeker ve tuzla karıştırıp gezdirin, sebzeleri katın ve yelpazeleyerek soğutun."
       de: "In eine flache Schale geben, mit dem verrührten Essig, Zucker und Salz besprengen und das Gemüse unterheben. Kühl fächeln."
-    - ingredientIds: [egg, neutral_oil]
+    - id: 5
+      ingredientIds: [egg, neutral_oil]
       en: "Film an oiled pan with egg and cook on low for 1 min per sheet, without browning. Shred the sheets and fluff them over the rice."
       tr: "Yağlı tavaya ince bir kat yumurta yayın; her yaprağı kısık ateşte kızartmadan 1 dakika pişirin. İnce kıyıp pirincin üzerine serpin."
       de: "Eine geölte Pfanne dünn mit Ei ausgießen und jedes Blatt bei schwacher Hitze 1 Minute ohne Farbe garen. Fein schneiden und locker auf den Reis streuen."
-    - ingredientIds: [salmon_fillet, snow_pea, trout_roe, nori_sheet]
+    - id: 6
+      ingredientIds: [salmon_fillet, snow_pea, trout_roe, nori_sheet]
       en: "Scatter on the salmon, snow peas, roe and nori. The fish is raw, so add it straight from the fridge and serve at once."
       tr: "Somonu, sultani bezelyeyi, havyarı ve noriyi üzerine dağıtın. Balık çiğ olduğundan buzdolabından çıkar çıkmaz ekleyip hemen servis edin."
       de: "Lachs, Zuckerschoten, Kaviar und Nori darüberstreuen. Der Fisch ist roh, daher direkt aus dem Kühlschrank auflegen und sofort servieren."

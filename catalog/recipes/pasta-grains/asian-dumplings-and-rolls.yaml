@@ -20,31 +20,38 @@
     - { amount: 3, unit: tbsp, foodId: rice_vinegar, group: dip }
     - { amount: 1, unit: tsp, foodId: chili_oil, group: dip }
   steps:
-    - ingredientIds: [white_cabbage, salt]
+    - id: 1
+      ingredientIds: [white_cabbage, salt]
       en: "Salt the cabbage, wait 15 min and squeeze it in your fists until it has shrunk by half."
       tr: "Lahanayı tuzlayıp 15 dakika bekletin. Hacmi yarıya inene kadar avuçlarınızda sıkın."
       de: "Den Kohl salzen, 15 Minuten warten und in den Fäusten ausdrücken, bis er auf die Hälfte geschrumpft ist."
-    - ingredientIds: [ground_pork, soy_sauce.filling, garlic_clove, ginger, garlic_chives]
+    - id: 2
+      ingredientIds: [ground_pork, soy_sauce.filling, garlic_clove, ginger, garlic_chives]
       en: "Knead the pork with the soy sauce, garlic and ginger until pale and sticky. Only then mix in the cabbage and chives."
       tr: "Kıymayı soya sosu, sarımsak ve zencefille, rengi açılıp yapışkan olana kadar yoğurun. Lahanayı ve Çin sarımsak otunu sonra katın."
       de: "Das Hack mit Sojasauce, Knoblauch und Ingwer kneten, bis es hell und klebrig ist. Erst dann Kohl und Schnittknoblauch untermischen."
-    - ingredientIds: [dumpling_wrapper]
+    - id: 3
+      ingredientIds: [dumpling_wrapper]
       en: "Center a little filling on each wrapper and wet the edge. Pleat only the front side onto the back, so the gyoza curves and sits flat."
       tr: "Her hamurun ortasına biraz iç koyup kenarını ıslatın. Yalnızca ön yüzü pililerle arkaya yapıştırın; gyoza kavislenir ve düz oturur."
       de: "Etwas Füllung mittig auf jedes Teigblatt setzen und den Rand befeuchten. Nur die Vorderseite in Falten an die Rückseite drücken, so steht die Tasche gebogen und flach."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Oil two nonstick skillets, set the gyoza in rows and fry on medium-high for 2 min, until the bases are light gold."
       tr: "İki yapışmaz tavayı yağlayıp gyozaları sıra sıra dizin. Orta-yüksek ateşte altları hafif kızarana kadar 2 dakika pişirin."
       de: "Zwei beschichtete Pfannen ölen, die Gyoza in Reihen hineinsetzen und bei mittelstarker Hitze 2 Minuten braten, bis die Böden hellgolden sind."
-    - ingredientIds: [water]
+    - id: 5
+      ingredientIds: [water]
       en: "Shielding yourself with the lid, divide the boiling water between the pans. Cover and steam for 5 min, until the filling is firm and 72 °C."
       tr: "Kapağı siper ederek kaynar suyu tavalara paylaştırın. Kapatıp içleri sıkılaşıp 72 °C olana kadar 5 dakika buharda tutun."
       de: "Den Deckel als Spritzschutz halten und das kochende Wasser auf die Pfannen verteilen. Zugedeckt 5 Minuten dämpfen, bis die Füllung fest ist und 72 °C hat."
-    - ingredientIds: [sesame_oil]
+    - id: 6
+      ingredientIds: [sesame_oil]
       en: "Uncover, run the sesame oil around the edge and fry for 2 min, until dry and crisp. Flip onto a plate, brown side up."
       tr: "Kapağı açın, susam yağını kenardan gezdirin. Suyu uçup altları çıtırlaşana kadar 2 dakika kızartın. Tabağa ters çevirin."
       de: "Aufdecken, das Sesamöl am Rand einlaufen lassen und 2 Minuten trocken und knusprig braten. Mit der braunen Seite nach oben auf eine Platte stürzen."
-    - ingredientIds: [soy_sauce.dip, rice_vinegar, chili_oil]
+    - id: 7
+      ingredientIds: [soy_sauce.dip, rice_vinegar, chili_oil]
       en: "Mix the soy sauce, vinegar and chili oil in saucers for dipping."
       tr: "Soya sosunu, sirkeyi ve acı biber yağını küçük tabaklarda karıştırıp yanında sunun."
       de: "Sojasauce, Essig und Chiliöl in Schälchen zum Dippen mischen."
@@ -68,27 +75,33 @@
     - { foodId: soy_sauce, preparationIds: [for_dipping] }
     - { amount: 40, unit: g, foodId: pickled_ginger }
   steps:
-    - ingredientIds: [sushi_rice, water]
+    - id: 1
+      ingredientIds: [sushi_rice, water]
       en: "Polish the rice in changes of cold water until nearly clear. Drain and soak in the measured water in a heavy pot for 30 min."
       tr: "Pirinci, suyu neredeyse berraklaşana kadar birkaç kez ovalayarak yıkayın. Süzüp kalın bir tencerede ölçülü suda 30 dakika bekletin."
       de: "Den Reis in mehrmals gewechseltem kaltem Wasser reiben, bis es fast klar bleibt. Abgießen und in einem schweren Topf im abgemessenen Wasser 30 Minuten einweichen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Bring to a boil, covered, and cook on low for 12 min, until it stops bubbling. Leave the lid on for 10 min more, off the heat."
       tr: "Kapağı kapalı kaynatın, kısık ateşte fokurtusu kesilene kadar 12 dakika pişirin. Ocaktan alıp açmadan 10 dakika demlendirin."
       de: "Zugedeckt aufkochen und bei schwacher Hitze 12 Minuten garen, bis nichts mehr blubbert. Neben dem Herd noch 10 Minuten zugedeckt lassen."
-    - ingredientIds: [rice_vinegar, sugar, salt]
+    - id: 3
+      ingredientIds: [rice_vinegar, sugar, salt]
       en: "Dissolve the sugar and salt in the vinegar. Slice it through the hot rice in a wide bowl, fanning until glossy and at body temperature."
       tr: "Şekeri ve tuzu sirkede eritin. Geniş bir kapta sıcak pirince keser gibi karıştırın; parlayıp vücut ısısına inene kadar yelpazeleyin."
       de: "Zucker und Salz im Essig lösen. In einer weiten Schüssel mit schneidenden Bewegungen unter den heißen Reis ziehen und fächeln, bis er glänzt und körperwarm ist."
-    - ingredientIds: [nori_sheet, wasabi]
+    - id: 4
+      ingredientIds: [nori_sheet, wasabi]
       en: "Lay a half sheet of nori on a bamboo mat, rough side up. With damp fingers, spread a thin layer of rice, leaving the far 1.5 cm bare; streak with wasabi."
       tr: "Yarım noriyi pürüzlü yüzü üstte olacak şekilde bambu hasıra koyun. Uzak kenarda 1,5 cm boşluk bırakarak nemli parmaklarla ince bir kat pirinç yayın, wasabi sürün."
       de: "Ein halbes Noriblatt mit der rauen Seite nach oben auf die Bambusmatte legen. Mit feuchten Fingern dünn mit Reis belegen, hinten 1,5 cm frei lassen. Wasabi aufstreichen."
-    - ingredientIds: [tuna_steak, small_cucumber]
+    - id: 5
+      ingredientIds: [tuna_steak, small_cucumber]
       en: "Add a line of tuna or cucumber, roll so rice meets rice and square off with the mat. The tuna is eaten raw, so keep it cold until now."
       tr: "Bir sıra ton balığı ya da salatalık koyun, pirinç pirince değecek şekilde sarıp hasırla köşelendirin. Balık çiğ yendiği için bu ana kadar soğukta tutun."
       de: "Eine Reihe Thunfisch oder Gurke auflegen, aufrollen, bis Reis auf Reis trifft, und eckig drücken. Der Fisch wird roh gegessen, daher bis dahin kalt halten."
-    - ingredientIds: [soy_sauce, pickled_ginger]
+    - id: 6
+      ingredientIds: [soy_sauce, pickled_ginger]
       en: "Cut each roll into six with a wet blade and eat while the nori is crisp, with soy sauce and pickled ginger."
       tr: "Her ruloyu ıslak bıçakla altıya bölün. Nori çıtırken soya sosu ve zencefil turşusuyla yiyin."
       de: "Jede Rolle mit nasser Klinge sechsteln und mit Sojasauce und eingelegtem Ingwer essen, solange das Nori knusprig ist."
@@ -108,23 +121,28 @@
     - { amount: 0.75, unit: tsp, foodId: salt, group: shaping }
     - { amount: 2, unit: piece, foodId: nori_sheet, preparationIds: [strips], group: shaping }
   steps:
-    - ingredientIds: [salmon_fillet, salt.filling, sushi_rice, water]
+    - id: 1
+      ingredientIds: [salmon_fillet, salt.filling, sushi_rice, water]
       en: "Rub the salmon with its salt and refrigerate for 30 min, until it sweats. Let the rice sit in its pot with the water for as long."
       tr: "Somonu tuzuyla ovun, terleyene kadar buzdolabında 30 dakika bekletin. Pirinci de aynı süre tenceresinde, suyunun içinde tutun."
       de: "Den Lachs mit seinem Salz einreiben und 30 Minuten kühlen, bis er Wasser zieht. Den Reis ebenso lange im Topf im Wasser stehen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover the rice, boil it up and give it 13 min on low, until the water is absorbed. Set aside, still covered. It gets no vinegar."
       tr: "Pirinci kapağı kapalı kaynatın, kısık ateşte suyunu çekene kadar 13 dakika pişirin. Açmadan kenara alın. Bu pirince sirke konmaz."
       de: "Den Reis zugedeckt aufkochen und bei schwacher Hitze 13 Minuten ausquellen lassen. Geschlossen beiseitestellen. Essig kommt nicht hinein."
-    - ingredientIds: [sesame_seed]
+    - id: 3
+      ingredientIds: [sesame_seed]
       en: "Heat the broiler. Dry the salmon and broil for 8 min, until opaque and singed. Flake it, minus skin and bones, and mix with the sesame."
       tr: "Fırının ızgarasını ısıtın. Somonu kurulayıp matlaşıp kızarana kadar 8 dakika pişirin. Derisini ve kılçığını ayıklayın, didikleyip susamla karıştırın."
       de: "Den Backofengrill vorheizen. Lachs abtupfen und 8 Minuten grillen, bis er durch und gebräunt ist. Ohne Haut und Gräten zerpflücken und mit Sesam mischen."
-    - ingredientIds: [salt.shaping]
+    - id: 4
+      ingredientIds: [salt.shaping]
       en: "Wet your palms and rub them with salt each time. Take a handful of warm rice, hollow it, tuck in some salmon and cover it over."
       tr: "Her seferinde avuçlarınızı ıslatıp tuzlayın. Bir avuç ılık pirinç alın, ortasını çukurlaştırıp somonu koyun ve üzerini kapatın."
       de: "Die Handflächen jedes Mal anfeuchten und mit Salz einreiben. Eine Handvoll warmen Reis nehmen, eindellen, Lachs hineingeben und verschließen."
-    - ingredientIds: [nori_sheet]
+    - id: 5
+      ingredientIds: [nori_sheet]
       en: "Bend one hand like a roof and turn the ball in it with a few light squeezes to form a triangle. Add a nori band just before eating."
       tr: "Bir elinizi çatı gibi bükün; topu içinde çevirip birkaç kez hafifçe sıkarak üçgen yapın. Nori şeridini yemeden hemen önce sarın."
       de: "Eine Hand wie ein Dach anwinkeln und die Kugel darin mit wenigen leichten Griffen zum Dreieck drehen. Den Noristreifen erst kurz vor dem Essen anlegen."
@@ -148,31 +166,38 @@
     - { amount: 1, unit: tbsp, foodId: sesame_seed, preparationIds: [toasted], group: rice }
     - { amount: 20, unit: g, foodId: pickled_ginger, preparationIds: [minced], group: rice }
   steps:
-    - ingredientIds: [aburaage]
+    - id: 1
+      ingredientIds: [aburaage]
       en: "Roll a chopstick over each tofu sheet to loosen the inside. Halve crosswise and ease open into pouches."
       tr: "İçi ayrılsın diye tofu yapraklarının üzerinden bir yemek çubuğu yuvarlayın. Enine ikiye kesip yırtmadan cep gibi açın."
       de: "Mit einem Essstäbchen über jede Tofuscheibe rollen, damit sich das Innere löst. Quer halbieren und vorsichtig zu Taschen öffnen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Boil the pouches for 2 min to rid them of frying oil, which would repel the seasoning. Rinse and press flat."
       tr: "Sosu çekmesine engel olan kızartma yağından arınması için cepleri 2 dakika haşlayın. Durulayıp bastırarak suyunu alın."
       de: "Die Taschen 2 Minuten kochen, um das Frittieröl zu lösen, das die Würze abweisen würde. Abspülen und flach ausdrücken."
-    - ingredientIds: [dashi, soy_sauce, mirin, sugar]
+    - id: 3
+      ingredientIds: [dashi, soy_sauce, mirin, sugar]
       en: "Simmer them on low in the dashi, soy sauce, mirin and sugar, held under with a saucer, for 15 min, until little syrup remains."
       tr: "Dashi, soya sosu, mirin ve şekerin içinde, üzerlerine küçük bir tabak bastırarak, az şurup kalana kadar kısık ateşte 15 dakika pişirin."
       de: "In Dashi, Sojasauce, Mirin und Zucker, mit einer Untertasse beschwert, 15 Minuten leise köcheln, bis nur wenig Sirup übrig ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Leave them in the pan for 1 hour; they take up the flavor as they cool."
       tr: "Tencerede 1 saat bırakın; tadı asıl soğurken içlerine çekerler."
       de: "1 Stunde im Topf lassen, denn den Geschmack nehmen sie beim Abkühlen auf."
-    - ingredientIds: [sushi_rice, water]
+    - id: 5
+      ingredientIds: [sushi_rice, water]
       en: "Meanwhile, bring the rice and water to a boil and cook tightly covered on low for 15 min, until tender. Let it finish in its own steam for 10 min."
       tr: "Bu sırada pirinci suyla kaynatın; kapağı sıkıca kapalı kısık ateşte yumuşayana kadar 15 dakika pişirin, kendi buharında 10 dakika demlendirin."
       de: "Inzwischen den Reis im Wasser aufkochen, fest zugedeckt bei schwacher Hitze 15 Minuten weich garen und 10 Minuten im eigenen Dampf nachziehen lassen."
-    - ingredientIds: [rice_vinegar, salt, sesame_seed, pickled_ginger]
+    - id: 6
+      ingredientIds: [rice_vinegar, salt, sesame_seed, pickled_ginger]
       en: "Season it with the vinegar, salt, sesame and ginger. When lukewarm, mold into loose ovals the size of a small egg."
       tr: "Pirinci sirke, tuz, susam ve zencefille tatlandırın. Ilıyınca sıkmadan küçük yumurta büyüklüğünde ovaller yapın."
       de: "Mit Essig, Salz, Sesam und Ingwer würzen. Lauwarm zu lockeren Ovalen von der Größe eines kleinen Eies formen."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Squeeze each pouch lightly, so it stays juicy, nudge an oval into the corners and fold the flaps underneath."
       tr: "Cepleri sulu kalacak şekilde hafifçe sıkın. Pirinci köşelere kadar yerleştirip ağzını alta katlayın."
       de: "Jede Tasche nur leicht ausdrücken, damit sie saftig bleibt, den Reis bis in die Ecken schieben und die Öffnung nach unten umschlagen."
@@ -197,23 +222,28 @@
     - { amount: 1, unit: tbsp, foodId: sesame_oil, group: filling }
     - { amount: 5, unit: tbsp, foodId: black_vinegar, group: dip }
   steps:
-    - ingredientIds: [flour, water.dough]
+    - id: 1
+      ingredientIds: [flour, water.dough]
       en: "Stir the cold water into the flour with chopsticks and knead the flakes smooth. Cold water gives a skin that survives boiling. Rest it for 45 min."
       tr: "Soğuk suyu çubuklarla una karıştırın, oluşan parçaları pürüzsüz yoğurun. Soğuk su hamuru haşlamaya dayanıklı yapar. 45 dakika dinlendirin."
       de: "Das kalte Wasser mit Stäbchen ins Mehl rühren und die Flocken glatt kneten. Kaltes Wasser macht die Hülle kochfest. 45 Minuten ruhen lassen."
-    - ingredientIds: [sichuan_pepper, water.filling, napa_cabbage, salt]
+    - id: 2
+      ingredientIds: [sichuan_pepper, water.filling, napa_cabbage, salt]
       en: "Meanwhile, steep the Sichuan pepper in the boiling water and toss the cabbage with the salt. After 20 min, strain the one and wring out the other."
       tr: "Bu sırada Siçuan biberini kaynar suda demleyin, lahanayı tuzla karıştırın. 20 dakika sonra biber suyunu süzün, lahanayı sıkın."
       de: "Inzwischen den Szechuanpfeffer mit dem kochenden Wasser aufgießen und den Kohl salzen. Nach 20 Minuten den Aufguss abseihen und den Kohl auswringen."
-    - ingredientIds: [ground_pork, soy_sauce, scallion, ginger, sesame_oil]
+    - id: 3
+      ingredientIds: [ground_pork, soy_sauce, scallion, ginger, sesame_oil]
       en: "Stir the pork in one direction, adding the soy sauce and cooled pepper water, until stringy. Add the scallions, ginger, oil and cabbage."
       tr: "Kıymayı hep aynı yöne karıştırarak soya sosunu ve soğumuş biber suyunu lif lif olana kadar yedirin. Taze soğanı, zencefili, yağı ve lahanayı ekleyin."
       de: "Das Hack in eine Richtung rühren und Sojasauce und abgekühltes Pfefferwasser zugeben, bis es Fäden zieht. Frühlingszwiebeln, Ingwer, Öl und Kohl untermischen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut the dough into cherry-size nuggets and roll each to 8 cm, thinner at the rim. Fill, fold and squeeze shut between thumbs and forefingers."
       tr: "Hamuru kiraz kadar parçalara bölün, her birini kenarları daha ince olacak şekilde 8 cm açın. Doldurup katlayın, baş ve işaret parmaklarınız arasında sıkarak kapatın."
       de: "Den Teig in kirschgroße Stücke teilen und jedes auf 8 cm ausrollen, am Rand dünner. Füllen, zusammenklappen und zwischen Daumen und Zeigefingern zupressen."
-    - ingredientIds: [black_vinegar]
+    - id: 5
+      ingredientIds: [black_vinegar]
       en: "Boil in batches for 7 min, lowering the heat whenever the pot foams, until puffed and cooked through. Dip in black vinegar."
       tr: "Parti parti, su köpürdükçe ateşi kısarak, şişip içi pişene kadar 7 dakika haşlayın. Siyah sirkeye batırarak yiyin."
       de: "Portionsweise 7 Minuten kochen, bis sie prall und durchgegart sind, und die Hitze drosseln, sobald es schäumt. In schwarzen Essig tunken."
@@ -238,23 +268,28 @@
     - { amount: 24, unit: piece, foodId: wonton_wrapper }
     - { amount: 0.25, unit: piece, foodId: carrot, preparationIds: [minced] }
   steps:
-    - ingredientIds: [dried_shiitake, water]
+    - id: 1
+      ingredientIds: [dried_shiitake, water]
       en: "Plump the shiitakes in hot water for 30 min. Squeeze, snip off the woody stems and dice the caps finely."
       tr: "Şitake mantarlarını sıcak suda 30 dakika şişirin. Sıkın, sert saplarını kesip şapkalarını ince doğrayın."
       de: "Die Shiitake 30 Minuten in heißem Wasser aufquellen lassen. Ausdrücken, die holzigen Stiele abschneiden und die Hüte fein würfeln."
-    - ingredientIds: [pork_neck, salt, cornstarch]
+    - id: 2
+      ingredientIds: [pork_neck, salt, cornstarch]
       en: "Mix the pork with the salt and starch, then throw it against the bowl for 4 min, until it leaves a white film. This makes it bouncy."
       tr: "Eti tuz ve nişastayla karıştırın. Kapta beyaz bir iz bırakana kadar 4 dakika boyunca kâseye çarpın; esnek dokusunu bu verir."
       de: "Das Fleisch mit Salz und Stärke mischen und 4 Minuten gegen die Schüssel werfen, bis es einen weißen Film hinterlässt. So bekommt es Biss."
-    - ingredientIds: [shrimp, oyster_sauce, sugar, sesame_oil, white_pepper]
+    - id: 3
+      ingredientIds: [shrimp, oyster_sauce, sugar, sesame_oil, white_pepper]
       en: "Work in the shrimp, mushrooms, oyster sauce, sugar, sesame oil and pepper."
       tr: "Karidesi, mantarı, istiridye sosunu, şekeri, susam yağını ve beyaz biberi yedirin."
       de: "Garnelen, Pilze, Austernsauce, Zucker, Sesamöl und Pfeffer einarbeiten."
-    - ingredientIds: [wonton_wrapper, carrot]
+    - id: 4
+      ingredientIds: [wonton_wrapper, carrot]
       en: "Trim the wrapper corners. Lay one over a ring of thumb and finger, push filling down into an open cup, flatten its base and dot with carrot."
       tr: "Hamurların köşelerini kesin. Birini baş ve işaret parmağınızla yaptığınız halkaya koyun, içi bastırarak üstü açık bir çanak yapın. Altını düzleyip havuçla süsleyin."
       de: "Die Ecken der Teigblätter kappen. Je eines auf den Ring aus Daumen und Zeigefinger legen, Füllung zu einem offenen Körbchen hineindrücken, abflachen und mit Karotte betupfen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Space them on perforated parchment in a bamboo basket and steam on high for 9 min, until firm and 72 °C inside."
       tr: "Bambu sepette delikli yağlı kâğıda aralıklı dizin. Yüksek ateşte buharda, sıkılaşıp içi 72 °C olana kadar 9 dakika pişirin."
       de: "Mit Abstand auf gelochtes Backpapier in einen Bambuskorb setzen und bei starker Hitze 9 Minuten dämpfen, bis sie fest sind und innen 72 °C haben."
@@ -278,23 +313,28 @@
     - { amount: 160, unit: ml, foodId: water, preparationIds: [boiling], group: dough }
     - { amount: 2, unit: tsp, foodId: neutral_oil, group: dough }
   steps:
-    - ingredientIds: [shrimp, bamboo_shoot, lard, salt, sugar, white_pepper, sesame_oil]
+    - id: 1
+      ingredientIds: [shrimp, bamboo_shoot, lard, salt, sugar, white_pepper, sesame_oil]
       en: "Smash half the shrimp to a paste and cut the rest in chunks. Stir with the bamboo, lard and seasonings until gluey, and chill for 30 min."
       tr: "Karidesin yarısını ezerek macun yapın, kalanını iri doğrayın. Bambu, domuz yağı ve çeşnilerle yapışkan olana kadar karıştırıp 30 dakika soğutun."
       de: "Die Hälfte der Garnelen zu Paste quetschen, den Rest grob schneiden. Mit Bambus, Schmalz und den Würzzutaten klebrig rühren und 30 Minuten kühlen."
-    - ingredientIds: [wheat_starch, tapioca_starch, water]
+    - id: 2
+      ingredientIds: [wheat_starch, tapioca_starch, water]
       en: "Pour the water onto both starches at a full rolling boil, stirring fast; cooler water makes only slurry. Cover for 5 min."
       tr: "Suyu fokur fokur kaynarken iki nişastanın üzerine döküp hızla karıştırın; su yeterince sıcak değilse hamur tutmaz. 5 dakika kapalı bekletin."
       de: "Das Wasser sprudelnd kochend auf beide Stärken gießen und rasch rühren, mit kühlerem wird es nur Brei. 5 Minuten zudecken."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Knead in the oil while hot, until white and smooth as porcelain. Cut into grape-size pieces and keep under a bowl."
       tr: "Hamur sıcakken yağı ekleyip porselen gibi beyaz ve pürüzsüz olana kadar yoğurun. İri üzüm kadar parçalara bölüp kâse altında tutun."
       de: "Das Öl unter den heißen Teig kneten, bis er weiß und glatt wie Porzellan ist. In traubengroße Stücke teilen und unter einer Schüssel aufbewahren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Smear each piece into a thin 8 cm round with the flat of a cleaver. Pleat one half into a hood, fill it and press the plain half against it."
       tr: "Her parçayı satırın yan yüzüyle ezerek 8 cm'lik ince daire yapın. Yarısını pililerle başlık gibi toplayın, doldurup düz yarıyı üzerine kapatın."
       de: "Jedes Stück mit der flachen Messerklinge zu einem dünnen Kreis von 8 cm streichen. Eine Hälfte zur Haube fälteln, füllen und die glatte Hälfte andrücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Steam on parchment over high heat for 6 min, until pink shows through. The skins turn clear as they cool slightly."
       tr: "Yağlı kâğıt üzerinde, yüksek ateşte buharda, pembesi görünene kadar 6 dakika pişirin. Hamur biraz ılıyınca şeffaflaşır."
       de: "Auf Backpapier bei starker Hitze 6 Minuten dämpfen, bis es rosa durchschimmert. Beim leichten Abkühlen wird die Hülle glasklar."
@@ -321,27 +361,33 @@
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [thinly_sliced], group: garnish }
     - { amount: 1, unit: tbsp, foodId: sesame_seed, group: garnish }
   steps:
-    - ingredientIds: [chicken_stock, gelatin]
+    - id: 1
+      ingredientIds: [chicken_stock, gelatin]
       en: "Let the gelatin swell in the stock, warm until dissolved and chill in a shallow dish for 90 min, until rubbery. It will melt into soup."
       tr: "Jelatini tavuk suyunda şişirin, eriyene kadar ısıtın. Yayvan bir kapta, iyice donana kadar 90 dakika soğutun. Pişerken eriyip çorbaya dönecektir."
       de: "Gelatine in der Brühe quellen lassen, warm auflösen und in einer flachen Schale 90 Minuten schnittfest kühlen. Sie schmilzt später zur Suppe."
-    - ingredientIds: [flour, instant_yeast, water.dough]
+    - id: 2
+      ingredientIds: [flour, instant_yeast, water.dough]
       en: "Meanwhile, knead the flour, yeast and water and let rise for only 40 min, by about half. Fluffier dough would soak up the soup."
       tr: "Bu sırada unu, mayayı ve suyu yoğurun; yalnızca 40 dakika, yarısı kadar kabarana dek bekletin. Fazla kabaran hamur suyu emer."
       de: "Inzwischen Mehl, Hefe und Wasser verkneten und nur 40 Minuten um die Hälfte aufgehen lassen. Luftigerer Teig würde die Suppe aufsaugen."
-    - ingredientIds: [ground_pork, soy_sauce, shaoxing_wine, sugar, ginger]
+    - id: 3
+      ingredientIds: [ground_pork, soy_sauce, shaoxing_wine, sugar, ginger]
       en: "Whip the pork with the soy sauce, wine, sugar and ginger. Chop the jelly small and fold it in."
       tr: "Kıymayı soya sosu, pirinç şarabı, şeker ve zencefille çırpın. Jöleyi ufak doğrayıp içine katın."
       de: "Das Hack mit Sojasauce, Reiswein, Zucker und Ingwer kräftig rühren. Das Gelee klein hacken und unterheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll walnut-size dough pieces to 10 cm. Fill, pleat in a spiral and pinch the top tight. Let them relax for 10 min."
       tr: "Ceviz kadar bezeleri 10 cm açın. Doldurun, döndürerek pilileyin ve tepesini sıkıca kapatın. 10 dakika dinlendirin."
       de: "Walnussgroße Teigstücke auf 10 cm ausrollen. Füllen, spiralförmig fälteln und oben dicht zukneifen. 10 Minuten ruhen lassen."
-    - ingredientIds: [neutral_oil, water.frying]
+    - id: 5
+      ingredientIds: [neutral_oil, water.frying]
       en: "Fry the buns in the oil in a 30 cm pan on medium until golden beneath. Carefully add the water (it spits), cover and cook for 9 min, until puffed and 72 °C inside."
       tr: "Çörekleri 30 cm'lik tavada yağla, orta ateşte altları kızarana kadar pişirin. Sıçramasına dikkat ederek suyu ekleyip kapatın; kabarıp içi 72 °C olana kadar 9 dakika pişirin."
       de: "In einer Pfanne (30 cm) im Öl bei mittlerer Hitze unten goldgelb braten. Wasser angießen (Vorsicht, es spritzt) und zugedeckt 9 Minuten garen, bis sie prall sind und innen 72 °C haben."
-    - ingredientIds: [scallion, sesame_seed]
+    - id: 6
+      ingredientIds: [scallion, sesame_seed]
       en: "Strew with scallions and sesame and crisp uncovered for 2 min. Nibble a vent before biting, as the broth is scalding."
       tr: "Taze soğan ve susam serpin, kapağı açık 2 dakika çıtırlaştırın. Suyu çok sıcak olduğundan önce küçük bir delik açarak yiyin."
       de: "Mit Frühlingszwiebeln und Sesam bestreuen und offen 2 Minuten knusprig braten. Vor dem Hineinbeißen ein Loch knabbern, die Brühe ist siedend heiß."
@@ -367,23 +413,28 @@
     - { amount: 0.5, unit: tsp, foodId: sichuan_pepper, preparationIds: [toasted, ground] }
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [ginger, water]
+    - id: 1
+      ingredientIds: [ginger, water]
       en: "Infuse the crushed ginger in the water for 10 min, then remove it, for its flavor without any fibers."
       tr: "Ezilmiş zencefili suda 10 dakika bekletip çıkarın; böylece lifleri olmadan tadını alırsınız."
       de: "Den zerdrückten Ingwer 10 Minuten im Wasser ziehen lassen und entfernen. So bleibt sein Aroma ohne die Fasern."
-    - ingredientIds: [ground_pork, egg_white, salt]
+    - id: 2
+      ingredientIds: [ground_pork, egg_white, salt]
       en: "Beat the pork with the salt, egg white and ginger water until it is a soft, fluffy paste."
       tr: "Kıymayı tuz, yumurta akı ve zencefil suyuyla yumuşak, kabarık bir macun olana kadar çırpın."
       de: "Das Hack mit Salz, Eiweiß und Ingwerwasser zu einer weichen, lockeren Farce schlagen."
-    - ingredientIds: [wonton_wrapper]
+    - id: 3
+      ingredientIds: [wonton_wrapper]
       en: "Dab filling on each wrapper and fold diagonally. Moisten the side corners and overlap them like crossed arms."
       tr: "Her hamura biraz iç koyup çapraz katlayın. Yan köşeleri ıslatın, kavuşturulmuş kollar gibi üst üste yapıştırın."
       de: "Auf jedes Teigblatt einen Klecks Farce geben und diagonal falten. Die seitlichen Ecken anfeuchten und wie verschränkte Arme übereinanderdrücken."
-    - ingredientIds: [chili_oil, soy_sauce, black_vinegar, brown_sugar, garlic_clove]
+    - id: 4
+      ingredientIds: [chili_oil, soy_sauce, black_vinegar, brown_sugar, garlic_clove]
       en: "Divide the chili oil with its sediment, the soy sauce, vinegar, sugar and garlic among the serving bowls."
       tr: "Acı biber yağını tortusuyla birlikte, soya sosunu, sirkeyi, şekeri ve sarımsağı servis kâselerine paylaştırın."
       de: "Chiliöl samt Bodensatz, Sojasauce, Essig, Zucker und Knoblauch auf die Essschalen verteilen."
-    - ingredientIds: [sichuan_pepper, scallion]
+    - id: 5
+      ingredientIds: [sichuan_pepper, scallion]
       en: "Boil the wontons on medium for 5 min, until crinkled and cooked through. Scoop into the bowls, add the Sichuan pepper and scallions, and stir."
       tr: "Wontonları orta ateşte, buruşup içi pişene kadar 5 dakika haşlayın. Kâselere alın, Siçuan biberini ve taze soğanı ekleyip karıştırın."
       de: "Die Wan Tan bei mittlerer Hitze 5 Minuten kochen, bis sie runzlig und gar sind. In die Schalen schöpfen, Szechuanpfeffer und Frühlingszwiebeln zugeben und mischen."
@@ -409,27 +460,33 @@
     - { amount: 1, unit: tbsp, foodId: shaoxing_wine }
     - { amount: 120, unit: ml, foodId: chicken_stock }
   steps:
-    - ingredientIds: [glutinous_rice, lotus_leaf, dried_shiitake, water]
+    - id: 1
+      ingredientIds: [glutinous_rice, lotus_leaf, dried_shiitake, water]
       en: "Soak the rice, lotus leaves and mushrooms separately for 4 hours, until a grain crumbles under a fingernail and the leaves fold without cracking."
       tr: "Pirinci, lotus yapraklarını ve mantarı ayrı ayrı 4 saat ıslatın; pirinç tırnakla ufalanmalı, yapraklar kırılmadan katlanmalıdır."
       de: "Reis, Lotusblätter und Pilze getrennt 4 Stunden einweichen, bis ein Korn unter dem Fingernagel zerbröselt und sich die Blätter ohne Bruch falten lassen."
-    - ingredientIds: [soy_sauce, sesame_oil]
+    - id: 2
+      ingredientIds: [soy_sauce, sesame_oil]
       en: "Steam the drained rice on a cloth over high heat for 25 min, until translucent. Toss it hot with the soy sauce and sesame oil."
       tr: "Süzdüğünüz pirinci bez üzerinde, yüksek ateşte buharda şeffaflaşana kadar 25 dakika pişirin. Sıcakken soya sosu ve susam yağıyla karıştırın."
       de: "Den abgetropften Reis auf einem Tuch bei starker Hitze 25 Minuten glasig dämpfen. Heiß mit Sojasauce und Sesamöl mischen."
-    - ingredientIds: [boneless_chicken_thigh, cornstarch, neutral_oil, chinese_sausage]
+    - id: 3
+      ingredientIds: [boneless_chicken_thigh, cornstarch, neutral_oil, chinese_sausage]
       en: "Coat the chicken in the starch. Slice the mushrooms and stir-fry both with the sausage in the oil on high for 4 min, until lightly browned."
       tr: "Tavuğu nişastaya bulayın, mantarı dilimleyin. İkisini sosisle birlikte yağda, yüksek ateşte hafif kızarana kadar 4 dakika soteleyin."
       de: "Hähnchen in der Stärke wenden, Pilze in Scheiben schneiden. Beides mit der Wurst im Öl bei starker Hitze 4 Minuten hellbraun braten."
-    - ingredientIds: [oyster_sauce, shaoxing_wine, chicken_stock]
+    - id: 4
+      ingredientIds: [oyster_sauce, shaoxing_wine, chicken_stock]
       en: "Add the wine, oyster sauce and stock and bubble for 3 min, until the gravy is thick enough to stay put."
       tr: "Pirinç şarabını, istiridye sosunu ve tavuk suyunu ekleyin. Sos akmayacak kadar koyulaşana dek 3 dakika kaynatın."
       de: "Reiswein, Austernsauce und Brühe zugeben und 3 Minuten kochen, bis die Sauce so dick ist, dass sie nicht verläuft."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "On each half leaf, sandwich some filling between two pads of rice. Fold in the sides and roll into a square parcel."
       tr: "Her yarım yaprağın üzerinde iki kat pirincin arasına harç koyun. Yanlarını katlayıp kare bir paket halinde sarın."
       de: "Auf jedem halben Blatt etwas Füllung zwischen zwei Lagen Reis betten. Die Seiten einschlagen und zu einem eckigen Päckchen rollen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Steam seam down on medium-high for 30 min, until the rice smells of tea. Unwrap at the table; the leaf is not eaten."
       tr: "Ek yeri altta kalacak şekilde orta-yüksek ateşte buharda, pirinç çay gibi kokana kadar 30 dakika pişirin. Sofrada açın; yaprak yenmez."
       de: "Mit der Naht nach unten bei mittelstarker Hitze 30 Minuten dämpfen, bis der Reis nach Tee duftet. Bei Tisch auspacken, das Blatt isst man nicht mit."
@@ -454,23 +511,28 @@
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [thinly_sliced], group: filling }
     - { foodId: neutral_oil, preparationIds: [for_greasing], group: pan }
   steps:
-    - ingredientIds: [rice_flour, wheat_starch, tapioca_starch, water.batter, salt]
+    - id: 1
+      ingredientIds: [rice_flour, wheat_starch, tapioca_starch, water.batter, salt]
       en: "Whisk the rice flour, starches, water and salt to a batter as thin as milk. Let it hydrate for 30 min."
       tr: "Pirinç ununu, nişastaları, suyu ve tuzu süt kadar akışkan olana dek çırpın. Suyu çekmesi için 30 dakika bekletin."
       de: "Reismehl, beide Stärken, Wasser und Salz zu einem milchdünnen Teig verquirlen. 30 Minuten quellen lassen."
-    - ingredientIds: [soy_sauce, sugar, water.sauce, sesame_oil]
+    - id: 2
+      ingredientIds: [soy_sauce, sugar, water.sauce, sesame_oil]
       en: "Warm the soy sauce, sugar and water on low for 2 min, until clear, and add the sesame oil."
       tr: "Soya sosunu, şekeri ve suyu kısık ateşte şeker eriyene kadar 2 dakika ısıtın, susam yağını ekleyin."
       de: "Sojasauce, Zucker und Wasser bei schwacher Hitze 2 Minuten erwärmen, bis der Zucker gelöst ist, und das Sesamöl zugeben."
-    - ingredientIds: [neutral_oil, shrimp, scallion]
+    - id: 3
+      ingredientIds: [neutral_oil, shrimp, scallion]
       en: "Heat an oiled 20 cm metal tray, dead level, in a steamer. Stir the batter, ladle in a 2 mm film and lay shrimp and scallion along one end."
       tr: "Yağlanmış 20 cm'lik metal tepsiyi buharda, tam düz duracak şekilde ısıtın. Hamuru karıştırıp 2 mm kalınlığında dökün, bir kenara karides ve taze soğan dizin."
       de: "Ein geöltes Metallblech (20 cm) genau waagerecht im Dämpfer erhitzen. Teig aufrühren, 2 mm hoch einfüllen und an einem Ende mit Garnelen und Frühlingszwiebel belegen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and steam on the highest heat for 3 min, until the sheet lifts in big blisters and the shrimp are pink."
       tr: "Kapağı kapatın; en yüksek ateşte, hamur iri kabarcıklar yapıp karides pembeleşene kadar 3 dakika pişirin."
       de: "Zugedeckt bei stärkster Hitze 3 Minuten dämpfen, bis der Teig große Blasen wirft und die Garnelen rosa sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Roll it up from the shrimp end with an oiled scraper. Make the other rolls, stirring the batter each time, and pour the sauce around them."
       tr: "Karidesli uçtan başlayarak yağlı bir kazıyıcıyla sarın. Hamuru her seferinde karıştırarak diğer ruloları yapın, sosu çevrelerine dökün."
       de: "Mit einer geölten Teigkarte vom Garnelenende her aufrollen. Die übrigen Rollen ebenso machen, den Teig jedes Mal aufrühren, und mit der Sauce umgießen."
@@ -496,23 +558,28 @@
     - { foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
     - { foodId: black_vinegar, preparationIds: [for_dipping], group: to_serve }
   steps:
-    - ingredientIds: [neutral_oil.filling, shiitake, white_cabbage, carrot, bamboo_shoot]
+    - id: 1
+      ingredientIds: [neutral_oil.filling, shiitake, white_cabbage, carrot, bamboo_shoot]
       en: "Stir-fry the mushrooms, cabbage, carrots and bamboo in the oil in a smoking wok for 4 min, until slumped but with some snap."
       tr: "Mantarı, lahanayı, havucu ve bambuyu dumanı tüten wokta yağla, hafif sönüp diri kalacak şekilde 4 dakika soteleyin."
       de: "Pilze, Kohl, Karotten und Bambus im rauchend heißen Wok im Öl 4 Minuten pfannenrühren, bis alles zusammenfällt, aber knackig bleibt."
-    - ingredientIds: [soy_sauce, sesame_oil, five_spice]
+    - id: 2
+      ingredientIds: [soy_sauce, sesame_oil, five_spice]
       en: "Season with the soy sauce, sesame oil and five-spice. Cool in a colander for 25 min; warm or wet filling bursts the wrappers."
       tr: "Soya sosu, susam yağı ve beş baharatla tatlandırın. Süzgeçte 25 dakika soğutun; ılık ya da sulu iç yufkayı patlatır."
       de: "Mit Sojasauce, Sesamöl und Fünf-Gewürze-Pulver würzen. In einem Sieb 25 Minuten abkühlen lassen, warme oder nasse Füllung sprengt den Teig."
-    - ingredientIds: [spring_roll_wrapper, flour, water]
+    - id: 3
+      ingredientIds: [spring_roll_wrapper, flour, water]
       en: "Mix the flour and water to a glue. Put filling near one corner of each wrapper, roll halfway, fold in the sides, finish rolling and glue the tip."
       tr: "Unu suyla karıştırıp yapıştırıcı yapın. İçi yufkanın bir köşesine koyun, yarıya kadar sarıp yanları katlayın. Sonuna kadar sarıp ucunu yapıştırın."
       de: "Mehl und Wasser zu Kleister rühren. Füllung nahe einer Ecke auf jedes Blatt geben, halb aufrollen, die Seiten einschlagen, fertig rollen und die Spitze ankleben."
-    - ingredientIds: [neutral_oil.frying]
+    - id: 4
+      ingredientIds: [neutral_oil.frying]
       en: "Heat 4 cm of oil to 170 °C in a deep pot and fry a few rolls at a time for 5 min, turning them, until evenly golden."
       tr: "Derin bir tencerede 4 cm yağı 170 °C'ye ısıtın. Börekleri azar azar, çevirerek her yanı eşit kızarana kadar 5 dakika pişirin."
       de: "Öl 4 cm hoch in einem tiefen Topf auf 170 °C erhitzen und jeweils wenige Rollen unter Wenden 5 Minuten gleichmäßig goldbraun frittieren."
-    - ingredientIds: [black_vinegar]
+    - id: 5
+      ingredientIds: [black_vinegar]
       en: "Stand them upright in a sieve so the oil runs out of the folds. Serve with black vinegar."
       tr: "Katlardaki yağ aksın diye süzgece dik olarak yerleştirin. Siyah sirkeyle servis edin."
       de: "Aufrecht in ein Sieb stellen, damit das Öl aus den Falten läuft. Mit schwarzem Essig servieren."
@@ -535,27 +602,33 @@
     - { amount: 1, unit: tsp, foodId: salt, group: filling }
     - { amount: 3, unit: tbsp, foodId: neutral_oil, group: frying }
   steps:
-    - ingredientIds: [flour, water]
+    - id: 1
+      ingredientIds: [flour, water]
       en: "Pour the hot water over the flour, stir until you can touch it and knead to a very soft dough. Rest it in a bag for 30 min."
       tr: "Sıcak suyu una dökün, el değecek kadar ılıyana dek karıştırıp çok yumuşak bir hamur yoğurun. Poşette 30 dakika bekletin."
       de: "Das heiße Wasser auf das Mehl gießen, rühren, bis man die Masse anfassen kann, und zu einem sehr weichen Teig kneten. 30 Minuten in einem Beutel ruhen lassen."
-    - ingredientIds: [glass_noodle]
+    - id: 2
+      ingredientIds: [glass_noodle]
       en: "Scald the glass noodles for 2 min, until limp, drain and snip short. They will catch the juice of the chives."
       tr: "Cam erişteyi kaynar suda yumuşayana kadar 2 dakika tutun, süzüp kısa kısa kesin. Otun salacağı suyu bunlar çeker."
       de: "Glasnudeln 2 Minuten überbrühen, bis sie schlaff sind, abgießen und kurz schneiden. Sie fangen später den Kräutersaft auf."
-    - ingredientIds: [egg, neutral_oil.filling]
+    - id: 3
+      ingredientIds: [egg, neutral_oil.filling]
       en: "Scramble the eggs in the oil on medium for 2 min, whisking with chopsticks into tiny curds. Let them cool."
       tr: "Yumurtaları yağda orta ateşte, çubuklarla karıştırıp ufalayarak 2 dakika pişirin ve soğutun."
       de: "Die Eier im Öl bei mittlerer Hitze 2 Minuten mit Stäbchen zu feinen Flocken rühren. Abkühlen lassen."
-    - ingredientIds: [garlic_chives, sesame_oil, dried_shrimp, salt]
+    - id: 4
+      ingredientIds: [garlic_chives, sesame_oil, dried_shrimp, salt]
       en: "Coat the chives in the sesame oil to seal the cut ends. Add the egg, noodles and shrimp, and the salt only when you are ready to fill."
       tr: "Kesik uçları sulanmasın diye otları susam yağına bulayın. Yumurtayı, erişteyi ve karidesi katın; tuzu doldurmadan hemen önce ekleyin."
       de: "Den Schnittknoblauch im Sesamöl wenden, das versiegelt die Schnittstellen. Ei, Nudeln und Garnelen zugeben, das Salz erst direkt vor dem Füllen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Roll egg-size lumps of dough into 16 cm rounds. Heap filling on one side, fold over and seal by running a plate rim along the edge."
       tr: "Yumurta kadar bezeleri 16 cm çapında açın. Bir yarısına bolca iç koyup katlayın, kenarından tabak yuvarlayarak kapatın."
       de: "Eigroße Teigstücke zu Kreisen von 16 cm ausrollen. Eine Hälfte reichlich füllen, zuklappen und zum Verschließen einen Tellerrand über die Kante rollen."
-    - ingredientIds: [neutral_oil.frying]
+    - id: 6
+      ingredientIds: [neutral_oil.frying]
       en: "Cook in batches in a film of oil in a covered skillet on medium for 3 min per side, until domed and patched with brown."
       tr: "Az yağlı tavada partiler hâlinde, kapağı kapalı orta ateşte her yüzünü, şişip yer yer kızarana kadar 3 dakika pişirin."
       de: "Portionsweise in einer Pfanne in wenig Öl zugedeckt bei mittlerer Hitze pro Seite 3 Minuten braten, bis sie sich wölben und braune Flecken haben."
@@ -584,27 +657,33 @@
     - { amount: 100, unit: g, foodId: pickled_mustard_greens, preparationIds: [rinsed, chopped], group: topping }
     - { amount: 15, unit: g, foodId: cilantro, group: topping }
   steps:
-    - ingredientIds: [pork_belly, brown_sugar]
+    - id: 1
+      ingredientIds: [pork_belly, brown_sugar]
       en: "Sear the belly slices in a dry pot on medium-high for 8 min, until golden. Add the brown sugar and let it melt into the fat."
       tr: "Döş dilimlerini yağsız tencerede orta-yüksek ateşte, renk alana kadar 8 dakika kızartın. Esmer şekeri ekleyip yağında eritin."
       de: "Die Bauchscheiben ohne Fett bei mittelstarker Hitze 8 Minuten goldbraun braten. Den braunen Zucker im ausgetretenen Fett schmelzen."
-    - ingredientIds: [soy_sauce, shaoxing_wine, star_anise, garlic_clove, water]
+    - id: 2
+      ingredientIds: [soy_sauce, shaoxing_wine, star_anise, garlic_clove, water]
       en: "Add the soy sauce, wine, star anise, garlic and water. Braise with the lid cracked on low for 100 min, until wobbly and lacquered."
       tr: "Soya sosunu, pirinç şarabını, yıldız anasonu, sarımsağı ve suyu ekleyin. Kapağı aralık, kısık ateşte lokum gibi ve parlak olana kadar 100 dakika pişirin."
       de: "Sojasauce, Reiswein, Sternanis, Knoblauch und Wasser zugeben. Mit Deckelspalt 100 Minuten sanft schmoren, bis das Fleisch zittert und glänzt."
-    - ingredientIds: [flour, instant_yeast, sugar.dough, milk]
+    - id: 3
+      ingredientIds: [flour, instant_yeast, sugar.dough, milk]
       en: "Meanwhile, knead the flour, yeast, sugar and milk until perfectly smooth, and leave covered for 1 hour, until twice the size."
       tr: "Bu sırada unu, mayayı, şekeri ve sütü tamamen pürüzsüz olana kadar yoğurun. Örtüp iki katı olana dek 1 saat bekletin."
       de: "Inzwischen Mehl, Hefe, Zucker und Milch vollkommen glatt kneten und zugedeckt 1 Stunde zur doppelten Größe gehen lassen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Knead out every bubble, divide and roll into 15 cm ovals. Oil the tops, fold in half and proof on paper squares for 20 min, until puffy."
       tr: "Hamuru yoğurarak havasını tamamen alın, bölüp 15 cm'lik ovaller açın. Üzerlerini yağlayıp ikiye katlayın, kâğıt üzerinde 20 dakika kabartın."
       de: "Alle Luft herauskneten, teilen und zu 15 cm langen Ovalen ausrollen. Ölen, zusammenklappen und auf Papierstücken 20 Minuten aufgehen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Steam on medium for 9 min, until pillowy. Turn off the heat and keep the lid on for 4 min, or they will wrinkle."
       tr: "Orta ateşte buharda, pofuduk olana kadar 9 dakika pişirin. Buruşmamaları için ocağı kapatıp kapağı 4 dakika açmayın."
       de: "Bei mittlerer Hitze 9 Minuten flaumig dämpfen. Den Herd ausschalten und den Deckel 4 Minuten geschlossen lassen, sonst schrumpeln sie."
-    - ingredientIds: [peanut, sugar.topping, pickled_mustard_greens, cilantro]
+    - id: 6
+      ingredientIds: [peanut, sugar.topping, pickled_mustard_greens, cilantro]
       en: "Grind the peanuts with the sugar. Stuff each bun with mustard greens, a dripping slice of pork, cilantro and peanut powder."
       tr: "Yer fıstığını şekerle toz haline getirin. Çöreklere hardal otu turşusu, soslu bir dilim et, kişniş ve fıstık tozu doldurun."
       de: "Erdnüsse mit dem Zucker mahlen. Jedes Brötchen mit Senfkohl, einer triefenden Scheibe Fleisch, Koriander und Erdnusspulver füllen."
@@ -629,23 +708,28 @@
     - { amount: 2, unit: tbsp, foodId: soy_sauce }
     - { amount: 2, unit: tbsp, foodId: rice_vinegar }
   steps:
-    - ingredientIds: [sweet_potato_noodle, bean_sprout]
+    - id: 1
+      ingredientIds: [sweet_potato_noodle, bean_sprout]
       en: "Boil the noodles for 6 min, until clear, throwing in the sprouts just before draining. Rinse cold and chop both small."
       tr: "Erişteyi şeffaflaşana kadar 6 dakika haşlayın, süzmeden hemen önce filizleri ekleyin. Soğuk sudan geçirip ikisini de ufak doğrayın."
       de: "Die Nudeln 6 Minuten glasig kochen und kurz vor dem Abgießen die Sprossen zugeben. Kalt abspülen und beides klein hacken."
-    - ingredientIds: [kimchi, tofu]
+    - id: 2
+      ingredientIds: [kimchi, tofu]
       en: "Twist the kimchi, tofu and sprout mixture in a cloth, one after the other, until each is crumbly and dry."
       tr: "Kimçiyi, tofuyu ve filizli karışımı sırayla bezde burarak, kuru ve ufalanır hale gelene kadar sıkın."
       de: "Kimchi, Tofu und Sprossenmischung nacheinander in einem Tuch auswringen, bis alles trocken und krümelig ist."
-    - ingredientIds: [ground_pork, scallion, gochugaru, sesame_oil, salt]
+    - id: 3
+      ingredientIds: [ground_pork, scallion, gochugaru, sesame_oil, salt]
       en: "Massage them with the pork, scallions, gochugaru, sesame oil and salt until evenly orange."
       tr: "Hepsini kıyma, taze soğan, Kore pul biberi, susam yağı ve tuzla, her yeri turuncu olana kadar yoğurun."
       de: "Mit Hack, Frühlingszwiebeln, Gochugaru, Sesamöl und Salz durchkneten, bis die Masse gleichmäßig orange ist."
-    - ingredientIds: [dumpling_wrapper]
+    - id: 4
+      ingredientIds: [dumpling_wrapper]
       en: "Fill the wrappers plumply, seal with a wet finger and bend the two ends around to meet, making round hats."
       tr: "Hamurları dolgunca doldurun, ıslak parmakla kapatın. İki ucunu kıvırıp birleştirerek yuvarlak şapkalar yapın."
       de: "Die Teigblätter prall füllen, mit nassem Finger verschließen und beide Enden zu runden Hütchen zusammenbiegen."
-    - ingredientIds: [soy_sauce, rice_vinegar]
+    - id: 5
+      ingredientIds: [soy_sauce, rice_vinegar]
       en: "Steam on a damp cloth over high heat for 10 min, until the red glows through and the center is 72 °C. Dip in the soy sauce mixed with vinegar."
       tr: "Nemli bez üzerinde, yüksek ateşte buharda, kırmızısı görünüp içi 72 °C olana kadar 10 dakika pişirin. Sirkeli soya sosuyla sunun."
       de: "Auf einem feuchten Tuch bei starker Hitze 10 Minuten dämpfen, bis es rot durchleuchtet und der Kern 72 °C hat. In Sojasauce mit Essig dippen."
@@ -672,27 +756,33 @@
     - { amount: 5, unit: piece, foodId: nori_sheet, group: shaping }
     - { amount: 2, unit: tsp, foodId: sesame_oil, group: shaping }
   steps:
-    - ingredientIds: [sushi_rice, water, sesame_oil.rice, salt]
+    - id: 1
+      ingredientIds: [sushi_rice, water, sesame_oil.rice, salt]
       en: "Bring the rice and water to a boil, then cook covered on low for 17 min, until done but dryish. Fold in the sesame oil and salt and cool under a damp towel."
       tr: "Pirinci suyla kaynatın; kapağı kapalı, kısık ateşte yumuşayıp suyunu iyice çekene kadar 17 dakika pişirin. Susam yağını ve tuzu katıp nemli bez altında ılıtın."
       de: "Den Reis im Wasser aufkochen und zugedeckt bei schwacher Hitze 17 Minuten eher trocken garen. Sesamöl und Salz unterheben und unter einem feuchten Tuch abkühlen lassen."
-    - ingredientIds: [spinach]
+    - id: 2
+      ingredientIds: [spinach]
       en: "Plunge the spinach into boiling salted water for 1 min, shock it cold and squeeze into a tight ball, then tease it apart."
       tr: "Ispanağı kaynar tuzlu suya 1 dakika daldırın. Soğuk suda şoklayıp top yaparak sıkın, sonra elinizle ayırın."
       de: "Den Spinat 1 Minute in kochendes Salzwasser tauchen, abschrecken, zu einer festen Kugel pressen und wieder auseinanderzupfen."
-    - ingredientIds: [neutral_oil, egg]
+    - id: 3
+      ingredientIds: [neutral_oil, egg]
       en: "Set the eggs in the oiled skillet as one flat omelet, 4 min on medium-low, and cut it into long ribbons."
       tr: "Yumurtaları yağlı tavada orta-kısık ateşte, düz bir omlet olarak 4 dakika pişirin ve uzun şeritler kesin."
       de: "Die Eier in der geölten Pfanne bei mäßiger Hitze 4 Minuten zu einem flachen Omelett stocken lassen und in lange Streifen schneiden."
-    - ingredientIds: [carrot, sirloin_steak, soy_sauce, sugar]
+    - id: 4
+      ingredientIds: [carrot, sirloin_steak, soy_sauce, sugar]
       en: "Toss the carrots in the pan on high until bendy and remove. Cook the beef with the soy sauce and sugar for 4 min, until sticky and dry."
       tr: "Havucu aynı tavada yüksek ateşte esneyene kadar çevirip alın. Eti soya sosu ve şekerle, suyunu çekip parlayana kadar 4 dakika kavurun."
       de: "Karotten in der Pfanne bei starker Hitze biegsam schwenken und herausnehmen. Das Fleisch mit Sojasauce und Zucker 4 Minuten klebrig und trocken braten."
-    - ingredientIds: [nori_sheet, pickled_daikon]
+    - id: 5
+      ingredientIds: [nori_sheet, pickled_daikon]
       en: "Cover three quarters of each nori sheet sparsely with rice. Bundle the radish and all the fillings across it and roll up hard with a mat."
       tr: "Her norinin dörtte üçüne ince bir kat pirinç yayın. Turp turşusunu ve bütün içleri demet halinde dizip hasırla sıkıca sarın."
       de: "Jedes Noriblatt zu drei Vierteln sparsam mit Reis bedecken. Rettich und alle Füllungen als Bündel quer auflegen und mit einer Matte stramm aufrollen."
-    - ingredientIds: [sesame_oil.shaping]
+    - id: 6
+      ingredientIds: [sesame_oil.shaping]
       en: "Rest the rolls on their seams until they stick, shine them with sesame oil and cut into 1.5 cm wheels."
       tr: "Ruloları yapışana kadar ek yerlerinin üzerinde bekletin. Susam yağıyla parlatıp 1,5 cm'lik dilimler kesin."
       de: "Die Rollen auf der Naht liegen lassen, bis sie haftet, mit Sesamöl einreiben und in 1,5 cm dicke Räder schneiden."
@@ -721,23 +811,28 @@
     - { amount: 35, unit: g, foodId: ghee, group: filling }
     - { amount: 0.25, unit: tsp, foodId: ground_turmeric, group: filling }
   steps:
-    - ingredientIds: [flour, water]
+    - id: 1
+      ingredientIds: [flour, water]
       en: "Knead the flour and water until the dough stops cracking, and set it under a wet cloth for 30 min."
       tr: "Unu ve suyu hamur çatlamaz olana kadar yoğurun, ıslak bez altında 30 dakika bekletin."
       de: "Mehl und Wasser kneten, bis der Teig nicht mehr rissig ist, und 30 Minuten unter ein nasses Tuch legen."
-    - ingredientIds: [tomato, garlic_clove, dried_red_chili, sesame_seed, sichuan_pepper, salt.dip]
+    - id: 2
+      ingredientIds: [tomato, garlic_clove, dried_red_chili, sesame_seed, sichuan_pepper, salt.dip]
       en: "Meanwhile, char the tomatoes and garlic in a dry pan on medium-high for 12 min, until soft. Blend with the chilies, sesame, Sichuan pepper and salt."
       tr: "Bu sırada domatesi ve sarımsağı yağsız tavada orta-yüksek ateşte, yumuşayana kadar 12 dakika közleyin. Acı biber, susam, Siçuan biberi ve tuzla çekin."
       de: "Inzwischen Tomaten und Knoblauch ohne Fett bei mittelstarker Hitze 12 Minuten dunkel und weich rösten. Mit Chilis, Sesam, Szechuanpfeffer und Salz pürieren."
-    - ingredientIds: [ground_chicken, red_onion, ginger, cilantro, garam_masala, salt.filling, ghee, ground_turmeric]
+    - id: 3
+      ingredientIds: [ground_chicken, red_onion, ginger, cilantro, garam_masala, salt.filling, ghee, ground_turmeric]
       en: "Put the chicken, onion, ginger, cilantro, garam masala and salt in a bowl. Sizzle the turmeric in the ghee, pour it over and mix."
       tr: "Tavuk kıymasını, soğanı, zencefili, kişnişi, garam masalayı ve tuzu bir kâseye koyun. Zerdeçalı sadeyağda kızdırıp üzerine dökün ve karıştırın."
       de: "Hack, Zwiebel, Ingwer, Koriander, Garam Masala und Salz in eine Schüssel geben. Kurkuma im Butterschmalz aufzischen lassen, darübergießen und mischen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll cherry-size pieces of dough into 9 cm disks. Add filling and pleat all the way around, turning it in your palm, then twist the top closed."
       tr: "Kiraz kadar bezeleri 9 cm açın. İçini koyun, avucunuzda döndürerek çepeçevre pilileyin ve tepesini burarak kapatın."
       de: "Kirschgroße Teigstücke zu Scheiben von 9 cm ausrollen. Füllen, in der Handfläche drehend rundum fälteln und oben zudrehen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Steam in a lined basket on high for 11 min, until the skins are shiny, not tacky, and the filling is 74 °C. Serve with the tomato achar."
       tr: "Kâğıt serili sepette yüksek ateşte buharda, hamur parlayıp yapışmaz olana ve içi 74 °C'ye gelene kadar 11 dakika pişirin. Domates sosuyla sunun."
       de: "Im ausgelegten Korb bei starker Hitze 11 Minuten dämpfen, bis der Teig glänzt, nicht mehr klebt und die Füllung 74 °C hat. Mit dem Tomaten-Achar servieren."
@@ -761,27 +856,33 @@
     - { amount: 20, unit: g, foodId: mint, preparationIds: [leaves_picked] }
     - { amount: 15, unit: g, foodId: garlic_chives }
   steps:
-    - ingredientIds: [pork_belly]
+    - id: 1
+      ingredientIds: [pork_belly]
       en: "Poach the pork in salted water on low for 30 min, until well past 63 °C and the juices run clear. Cool it and slice as thin as you can."
       tr: "Eti tuzlu suda kısık ateşte, içi 63 °C'yi geçip suyu berrak akana kadar 30 dakika haşlayın. Soğutup olabildiğince ince dilimleyin."
       de: "Das Fleisch in Salzwasser 30 Minuten leise sieden, bis es deutlich über 63 °C hat und klarer Saft austritt. Abgekühlt hauchdünn aufschneiden."
-    - ingredientIds: [shrimp]
+    - id: 2
+      ingredientIds: [shrimp]
       en: "Cook the shrimp in the same water for 2 min, until curled and orange. Peel and split them down the back."
       tr: "Karidesleri aynı suda, kıvrılıp turunculaşana kadar 2 dakika haşlayın. Soyup sırtından ikiye ayırın."
       de: "Die Garnelen im selben Wasser 2 Minuten garen, bis sie sich krümmen und orange sind. Schälen und längs halbieren."
-    - ingredientIds: [rice_vermicelli]
+    - id: 3
+      ingredientIds: [rice_vermicelli]
       en: "Boil the vermicelli in fresh water for 3 min, until soft. Rinse and leave in the sieve until dry and slightly sticky."
       tr: "Pirinç eriştesini temiz suda yumuşayana kadar 3 dakika haşlayın. Durulayıp kuruyup hafif yapışkan olana dek süzgeçte bırakın."
       de: "Die Reisnudeln in frischem Wasser 3 Minuten weich kochen. Abspülen und im Sieb lassen, bis sie trocken und leicht klebrig sind."
-    - ingredientIds: [hoisin_sauce, peanut_butter, water, sambal_oelek]
+    - id: 4
+      ingredientIds: [hoisin_sauce, peanut_butter, water, sambal_oelek]
       en: "Melt the hoisin, peanut butter and water together on low for 2 min, until smooth, and top with the sambal."
       tr: "Hoisin sosunu, fıstık ezmesini ve suyu kısık ateşte pürüzsüz olana kadar 2 dakika karıştırın, üzerine sambalı koyun."
       de: "Hoisinsauce, Erdnussbutter und Wasser bei schwacher Hitze 2 Minuten glatt rühren und das Sambal daraufgeben."
-    - ingredientIds: [rice_paper, butter_lettuce, mint]
+    - id: 5
+      ingredientIds: [rice_paper, butter_lettuce, mint]
       en: "Wet a rice paper and lay it down while still stiff. Put lettuce, mint, noodles and pork at the near edge, and shrimp, orange side down, beyond them."
       tr: "Bir pirinç yufkasını ıslatıp henüz sertken tezgâha serin. Yakın kenara marul, nane, erişte ve eti; ilerisine turuncu yüzü altta karidesleri dizin."
       de: "Ein Reispapier anfeuchten und noch steif hinlegen. Vorn Salat, Minze, Nudeln und Fleisch auflegen, dahinter Garnelen mit der orangen Seite nach unten."
-    - ingredientIds: [garlic_chives]
+    - id: 6
+      ingredientIds: [garlic_chives]
       en: "Fold in the sides and roll snugly, trapping a chive so it sticks out like a tail. Keep the rolls from touching and serve with the dip."
       tr: "Yanlarını katlayın, ucu dışarı taşan bir dal sarımsak otu koyarak sıkıca sarın. Dürümleri birbirine değdirmeden dizip sosla sunun."
       de: "Die Seiten einschlagen und straff aufrollen, dabei einen Halm Schnittknoblauch herausragen lassen. Die Rollen mit Abstand ablegen und mit dem Dip servieren."
@@ -810,27 +911,33 @@
     - { amount: 30, unit: g, foodId: fried_onion, group: garnish }
     - { amount: 15, unit: g, foodId: cilantro, group: garnish }
   steps:
-    - ingredientIds: [rice_flour, tapioca_starch, water.batter, neutral_oil.batter]
+    - id: 1
+      ingredientIds: [rice_flour, tapioca_starch, water.batter, neutral_oil.batter]
       en: "Blend the rice flour, tapioca, water and oil and leave for 1 hour, so the crepes come out supple rather than chalky."
       tr: "Pirinç ununu, tapyokayı, suyu ve yağı karıştırın. Krepler unsu değil esnek olsun diye 1 saat bekletin."
       de: "Reismehl, Tapiokastärke, Wasser und Öl verrühren und 1 Stunde stehen lassen, damit die Crêpes geschmeidig statt mehlig werden."
-    - ingredientIds: [dried_wood_ear, ground_pork, shallot, salt, black_pepper]
+    - id: 2
+      ingredientIds: [dried_wood_ear, ground_pork, shallot, salt, black_pepper]
       en: "Meanwhile, fry the pork in its own fat with the shallots, wood ears, salt and pepper on medium-high for 7 min, until fine and dry."
       tr: "Bu sırada kıymayı kendi yağında şalot, kulak mantarı, tuz ve karabiberle, orta-yüksek ateşte tane tane ve kuru olana kadar 7 dakika kavurun."
       de: "Inzwischen das Hack im eigenen Fett mit Schalotten, Pilzen, Salz und Pfeffer bei mittelstarker Hitze 7 Minuten fein und trocken braten."
-    - ingredientIds: [fish_sauce, sugar, lime_juice, water.dip]
+    - id: 3
+      ingredientIds: [fish_sauce, sugar, lime_juice, water.dip]
       en: "Stir the sugar, fish sauce and lime juice into the warm water. The sauce should be mild enough to sip."
       tr: "Şekeri, balık sosunu ve misket limonu suyunu ılık suya karıştırın. Sos içilebilecek kadar hafif olmalıdır."
       de: "Zucker, Fischsauce und Limettensaft ins warme Wasser rühren. Die Sauce soll so mild sein, dass man sie nippen kann."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Swirl a small ladle of stirred batter in a 20 cm nonstick pan on medium-low. Cover for 45 seconds, until translucent; it must not brown."
       tr: "Karıştırdığınız hamurdan küçük bir kepçeyi 20 cm'lik yapışmaz tavaya orta-kısık ateşte yayın. Şeffaflaşana kadar 45 saniye kapatın; kızarmamalıdır."
       de: "Eine kleine Kelle aufgerührten Teig bei mäßiger Hitze in einer beschichteten Pfanne (20 cm) verteilen. 45 Sekunden zudecken, bis er glasig ist, nicht bräunen."
-    - ingredientIds: [neutral_oil.shaping]
+    - id: 5
+      ingredientIds: [neutral_oil.shaping]
       en: "Upend the pan over an oiled tray. Spoon a line of pork onto the crepe and roll it while the next one cooks."
       tr: "Tavayı yağlanmış bir tepsiye ters çevirin. Sıradaki pişerken krebe bir sıra kıyma koyup sarın."
       de: "Die Pfanne über einem geölten Tablett stürzen. Einen Streifen Hack auf die Crêpe geben und aufrollen, während die nächste gart."
-    - ingredientIds: [fried_onion, cilantro]
+    - id: 6
+      ingredientIds: [fried_onion, cilantro]
       en: "Serve warm under the fried onions and cilantro, with a bowl of sauce for each person."
       tr: "Üzerine çıtır soğan ve kişniş serpin, herkese birer kâse sosla ılık servis edin."
       de: "Warm mit Röstzwiebeln und Koriander bestreuen und jedem eine Schale Sauce dazugeben."
@@ -853,23 +960,28 @@
     - { amount: 60, unit: ml, foodId: water, group: filling }
     - { foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
   steps:
-    - ingredientIds: [flour, water.dough, salt.dough]
+    - id: 1
+      ingredientIds: [flour, water.dough, salt.dough]
       en: "Dissolve the salt in the water, add the flour and knead until pliable. Turn the bowl over the dough for 20 min."
       tr: "Tuzu suda eritin, unu ekleyip kolay şekil alan bir hamur yoğurun. Kâseyi üzerine kapatıp 20 dakika bekletin."
       de: "Das Salz im Wasser lösen, das Mehl zugeben und gut formbar kneten. Die Schüssel 20 Minuten über den Teig stülpen."
-    - ingredientIds: [lamb_shoulder, onion, garlic_clove, caraway_seed, salt.filling, water.filling]
+    - id: 2
+      ingredientIds: [lamb_shoulder, onion, garlic_clove, caraway_seed, salt.filling, water.filling]
       en: "Chop the lamb by hand, fat and all, to the size of peas. Mix it wet with the onion, garlic, caraway, salt and water."
       tr: "Kuzu etini yağıyla birlikte, bıçakla bezelye iriliğinde kıyın. Soğan, sarımsak, Frenk kimyonu, tuz ve suyla sulu bir iç yapın."
       de: "Das Lamm samt Fett von Hand erbsengroß hacken. Mit Zwiebel, Knoblauch, Kümmel, Salz und Wasser zu einer feuchten Masse mischen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll golf-ball pieces of dough to 14 cm. Spread meat thinly over half, fold, pat out all the air and crimp so no juice can reach the oil."
       tr: "İri ceviz kadar bezeleri 14 cm açın. Yarısına eti ince yayıp katlayın. Havasını tamamen alın ve suyu yağa sızmayacak şekilde kenarını kıvırın."
       de: "Golfballgroße Teigstücke auf 14 cm ausrollen. Zur Hälfte dünn mit Fleisch belegen, zuklappen, alle Luft ausstreichen und so fest schließen, dass kein Saft ins Öl läuft."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat 3 cm of oil to 175 °C in a deep pot. Slide the pockets in two at a time and fry for 3 min per side, until blistered, golden and 72 °C within."
       tr: "Derin bir tencerede 3 cm yağı 175 °C'ye ısıtın, börekleri ikişer ikişer içine bırakın. Her yüzünü, kabarıp kızarana ve içi 72 °C olana kadar 3 dakika kızartın."
       de: "Öl 3 cm hoch in einem tiefen Topf auf 175 °C erhitzen und die Taschen paarweise hineingleiten lassen. Pro Seite 3 Minuten ausbacken, bis sie blasig und goldbraun sind und innen 72 °C haben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Drain on edge and eat from the hand, biting off a corner first to drink the juice."
       tr: "Dik tutarak yağını süzdürün. Önce bir köşesini ısırıp suyunu içerek elle yiyin."
       de: "Hochkant abtropfen lassen und aus der Hand essen, zuerst eine Ecke abbeißen und den Saft trinken."

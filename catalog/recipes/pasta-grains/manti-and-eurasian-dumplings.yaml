@@ -20,27 +20,33 @@
     - { amount: 2, unit: tsp, foodId: sumac, group: topping }
     - { amount: 2, unit: tsp, foodId: dried_mint, group: topping }
   steps:
-    - ingredientIds: [flour, egg, water, salt.dough]
+    - id: 1
+      ingredientIds: [flour, egg, water, salt.dough]
       en: "Knead the flour, egg, water and salt into a hard, smooth dough; a soft one would split in the pot. Divide it, cover and rest for 30 min."
       tr: "Un, yumurta, su ve tuzla sert, pürüzsüz bir hamur yoğurun; yumuşak hamur tencerede dağılır. Bezelere ayırın, örtüp 30 dakika dinlendirin."
       de: "Mehl, Ei, Wasser und Salz zu einem harten, glatten Teig kneten, ein weicher würde im Topf platzen. Teilen und zugedeckt 30 Minuten ruhen lassen."
-    - ingredientIds: [ground_beef, onion, black_pepper, salt.filling]
+    - id: 2
+      ingredientIds: [ground_beef, onion, black_pepper, salt.filling]
       en: "Rub the beef with the onion, pepper and salt until fine enough to pinch off in crumbs."
       tr: "Kıymayı soğan, karabiber ve tuzla, minik parçalar koparılabilecek kadar özleşene dek yoğurun."
       de: "Das Hack mit Zwiebel, Pfeffer und Salz so fein verkneten, dass sich winzige Stückchen abzupfen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll each piece 1.5 mm thin and cut 2 cm squares. Put a pea-size bit of meat on each and pinch the four corners up into a pouch, covering those that wait."
       tr: "Bezeleri 1,5 mm inceliğinde açıp 2 cm'lik kareler kesin. Bezelye kadar kıyma koyun, dört köşeyi bohça gibi birleştirin. Bekleyen kareleri örtülü tutun."
       de: "Jedes Stück 1,5 mm dünn ausrollen und in 2 cm große Quadrate schneiden. Erbsengroß füllen und die vier Ecken zum Säckchen kneifen. Wartende Quadrate abdecken."
-    - ingredientIds: [butter, tomato_paste]
+    - id: 4
+      ingredientIds: [butter, tomato_paste]
       en: "Fry the tomato paste in the butter over medium-low heat for 3 min, until it turns grainy and dark red."
       tr: "Salçayı tereyağında orta-kısık ateşte, tanelenip koyu kırmızı olana kadar 3 dakika kavurun."
       de: "Das Tomatenmark in der Butter bei mäßiger Hitze 3 Minuten rösten, bis es körnig und dunkelrot ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Boil the manti in salted water for 12 min, until the knots are tender. Pour off all but a few ladles of water and stir in the red butter."
       tr: "Mantıyı tuzlu suda, düğümleri yumuşayana kadar 12 dakika haşlayın. Birkaç kepçe su kalacak şekilde süzün, salçalı yağı döküp karıştırın."
       de: "Mantı in Salzwasser 12 Minuten kochen, bis die Spitzen weich sind. Das Wasser bis auf einige Kellen abgießen und die rote Butter einrühren."
-    - ingredientIds: [yogurt, garlic_clove, sumac, dried_mint]
+    - id: 6
+      ingredientIds: [yogurt, garlic_clove, sumac, dried_mint]
       en: "Ladle into deep plates with the broth. Top with the yogurt beaten with garlic, then the sumac and mint."
       tr: "Suyuyla birlikte çukur tabaklara alın. Üzerine sarımsakla çırpılmış yoğurdu dökün, sumak ve nane serpin."
       de: "Mit dem Sud in tiefe Teller schöpfen. Den mit Knoblauch verrührten Joghurt, dann Sumach und Minze daraufgeben."
@@ -68,27 +74,33 @@
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [grated], group: to_serve }
     - { foodId: sumac, preparationIds: [for_sprinkling], group: to_serve }
   steps:
-    - ingredientIds: [flour, egg, water, salt.dough]
+    - id: 1
+      ingredientIds: [flour, egg, water, salt.dough]
       en: "Gather the flour, egg, water and salt into a firm ball, working it until the bowl is clean. Let it slacken under a cloth for 25 min."
       tr: "Unu, yumurtayı, suyu ve tuzu, kap tertemiz olana kadar yoğurup sertçe bir beze yapın. Bez altında 25 dakika gevşemeye bırakın."
       de: "Mehl, Ei, Wasser und Salz zu einer festen Kugel kneten, bis die Schüssel sauber ist. Unter einem Tuch 25 Minuten entspannen lassen."
-    - ingredientIds: [ground_lamb, onion, parsley, aleppo_pepper, salt.filling]
+    - id: 2
+      ingredientIds: [ground_lamb, onion, parsley, aleppo_pepper, salt.filling]
       en: "Season the lamb with the onion, parsley, Aleppo pepper and salt. Roll the dough thin, cut 4 cm squares and put a hazelnut of meat on each."
       tr: "Kıymayı soğan, maydanoz, pul biber ve tuzla karıştırın. Hamuru ince açıp 4 cm'lik kareler kesin, her birine fındık kadar iç koyun."
       de: "Das Hack mit Zwiebel, Petersilie, Pul Biber und Salz würzen. Teig dünn ausrollen, Quadrate von 4 cm schneiden und haselnussgroß belegen."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Heat the oven to 190 °C. Pinch both ends of each square to make open boats, ring them tightly in a buttered 32 cm pan and brush with the rest of the butter."
       tr: "Fırını 190 °C'ye ısıtın. Karelerin iki ucunu sıkıp üstü açık kayıklar yapın. Yağlanmış 32 cm'lik tepsiye halka halka sıkıca dizin, kalan tereyağını sürün."
       de: "Ofen auf 190 °C vorheizen. Die Quadrate an beiden Enden zu offenen Schiffchen kneifen, dicht im Kreis in eine gebutterte Form (32 cm) setzen und mit der übrigen Butter bepinseln."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake dry for 30 min, until the tips are brown and the boats rattle when you shake the pan."
       tr: "Uçları kızarıp tepsiyi sallayınca tıkırdayana kadar susuz olarak 30 dakika fırınlayın."
       de: "Trocken 30 Minuten backen, bis die Spitzen braun sind und die Schiffchen beim Rütteln klappern."
-    - ingredientIds: [beef_stock, tomato_paste]
+    - id: 5
+      ingredientIds: [beef_stock, tomato_paste]
       en: "Whisk the tomato paste into the stock, flood the pan and bake for 10 min more, until the hulls are soft and the tips still crisp."
       tr: "Salçayı et suyunda açıp tepsiye dökün. Altları yumuşayıp uçları kıtır kalacak şekilde 10 dakika daha pişirin."
       de: "Tomatenmark in die Brühe rühren, angießen und weitere 10 Minuten backen, bis die Böden weich und die Spitzen noch knusprig sind."
-    - ingredientIds: [yogurt, garlic_clove, sumac]
+    - id: 6
+      ingredientIds: [yogurt, garlic_clove, sumac]
       en: "Carry the pan to the table with the garlic stirred into the yogurt and the sumac for sprinkling."
       tr: "Sarımsağı yoğurda karıştırın. Tepsiyi sarımsaklı yoğurt ve sumakla birlikte sofraya getirin."
       de: "Den Knoblauch in den Joghurt rühren und die Mantı in der Form auftragen. Den Joghurt und Sumach zum Bestreuen dazu reichen."
@@ -111,27 +123,33 @@
     - { amount: 80, unit: g, foodId: butter, group: to_serve }
     - { amount: 250, unit: g, foodId: yogurt, group: to_serve }
   steps:
-    - ingredientIds: [flour, water, salt.dough]
+    - id: 1
+      ingredientIds: [flour, water, salt.dough]
       en: "Add the water to the flour and salt little by little and knead to a tight dough. Seal it in a bag for 35 min."
       tr: "Una ve tuza suyu azar azar ekleyip sıkı bir hamur yoğurun. Poşete koyup 35 dakika bekletin."
       de: "Das Wasser nach und nach zu Mehl und Salz geben und einen straffen Teig kneten. 35 Minuten in einem Beutel ruhen lassen."
-    - ingredientIds: [potato]
+    - id: 2
+      ingredientIds: [potato]
       en: "Meanwhile, cook the potatoes in boiling water for 20 min, until they crumble. Drain, shake over the heat to dry, and crush."
       tr: "Bu sırada patatesi dağılana kadar 20 dakika haşlayın. Süzün, ateşte sallayarak nemini uçurun ve ezin."
       de: "Inzwischen die Kartoffeln 20 Minuten kochen, bis sie zerfallen. Abgießen, auf der Platte trocken schwenken und zerdrücken."
-    - ingredientIds: [neutral_oil, onion, aleppo_pepper, salt.filling]
+    - id: 3
+      ingredientIds: [neutral_oil, onion, aleppo_pepper, salt.filling]
       en: "Fry the onion in the oil on medium for 9 min, until golden. Add the Aleppo pepper and salt, fold into the potato and cool."
       tr: "Soğanı yağda orta ateşte, sararana kadar 9 dakika kavurun. Pul biberi ve tuzu ekleyin, patatese karıştırıp soğutun."
       de: "Die Zwiebel im Öl bei mittlerer Hitze 9 Minuten goldgelb braten. Pul Biber und Salz zugeben, unter die Kartoffeln mischen und abkühlen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll the dough 2 mm thick and cut 7 cm squares. Fill each, then start at one corner and plait the sides over each other into a leaf shape."
       tr: "Hamuru 2 mm kalınlığında açıp 7 cm'lik kareler kesin. İçini koyun; bir köşeden başlayıp kenarları saç örgüsü gibi birbirinin üzerine kapatın."
       de: "Teig 2 mm dick ausrollen und in Quadrate von 7 cm schneiden. Füllen und von einer Ecke aus die Seiten wie einen Zopf zur Blattform übereinanderlegen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Boil them in batches in salted water for 7 min, until the plait no longer tastes of flour, and spread on a warm tray."
       tr: "Parti parti tuzlu suda, örgü yerinde çiğlik kalmayana kadar 7 dakika haşlayın ve sıcak bir siniye yayın."
       de: "Portionsweise in Salzwasser 7 Minuten kochen, bis der Zopf nicht mehr mehlig schmeckt, und auf einer warmen Platte ausbreiten."
-    - ingredientIds: [butter, yogurt]
+    - id: 6
+      ingredientIds: [butter, yogurt]
       en: "Heat the butter until freckled and drench the hingel with it. Put the yogurt in the middle of the tray for dipping."
       tr: "Tereyağını beneklenene kadar kızdırıp hingellerin üzerine dökün. Yoğurdu banmak için sininin ortasına koyun."
       de: "Die Butter erhitzen, bis sie braune Pünktchen zeigt, und die Hingel damit tränken. Den Joghurt zum Dippen in die Mitte stellen."
@@ -155,23 +173,28 @@
     - { amount: 70, unit: g, foodId: butter }
     - { amount: 70, unit: g, foodId: walnut, preparationIds: [roughly_chopped] }
   steps:
-    - ingredientIds: [flour, egg, yogurt, water, salt]
+    - id: 1
+      ingredientIds: [flour, egg, yogurt, water, salt]
       en: "Mix the egg, yogurt, water and salt in a well in the flour and knead until sleek. The yogurt keeps it tender. Cover for 30 min."
       tr: "Unun ortasını açın; yumurtayı, yoğurdu, suyu ve tuzu koyup pürüzsüz yoğurun. Yoğurt hamuru yumuşak tutar. Örtüp 30 dakika bekletin."
       de: "Ei, Joghurt, Wasser und Salz in einer Mehlmulde verrühren und alles glatt kneten. Der Joghurt hält den Teig zart. 30 Minuten zudecken."
-    - ingredientIds: [tulum_cheese, lor_cheese, onion, parsley]
+    - id: 2
+      ingredientIds: [tulum_cheese, lor_cheese, onion, parsley]
       en: "Fork both cheeses together with the onion and parsley. Add no salt, as tulum has enough."
       tr: "İki peyniri soğan ve maydanozla çatal yardımıyla ezin. Tulum yeterince tuzlu olduğundan tuz eklemeyin."
       de: "Beide Käsesorten, Zwiebel und Petersilie mit einer Gabel vermengen. Nicht salzen, der Tulum bringt genug mit."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough to a sheet 1.5 mm thick and cut 5 cm squares. Fill, fold corner to corner and press twice along the edges so no cheese escapes."
       tr: "Hamuru 1,5 mm kalınlığında açıp 5 cm'lik kareler kesin. İçini koyup muska gibi katlayın; peynir akmasın diye kenarları iki kez bastırın."
       de: "Den Teig 1,5 mm dünn ausrollen und Quadrate von 5 cm schneiden. Füllen, Ecke auf Ecke falten und die Ränder zweimal andrücken, damit kein Käse austritt."
-    - ingredientIds: [butter, walnut]
+    - id: 4
+      ingredientIds: [butter, walnut]
       en: "Toast the walnuts in the butter in a large skillet on medium-low for 4 min, until both smell roasted."
       tr: "Cevizi büyük bir tavada tereyağıyla, orta-kısık ateşte kokusu çıkana kadar 4 dakika kavurun."
       de: "Die Walnüsse in einer großen Pfanne in der Butter bei mäßiger Hitze 4 Minuten rösten, bis beides duftet."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Simmer the triangles in lightly salted water for 6 min, until they wrinkle around the filling. Transfer to the skillet and swirl to coat."
       tr: "Üçgenleri az tuzlu suda, hamur iç harca yapışıp buruşana kadar 6 dakika haşlayın. Tavaya alıp cevizli yağa bulayın."
       de: "Die Dreiecke in schwach gesalzenem Wasser 6 Minuten sieden, bis sich der Teig um die Füllung kräuselt. In die Pfanne heben und durchschwenken."
@@ -192,23 +215,28 @@
     - { amount: 50, unit: g, foodId: hazelnut, preparationIds: [chopped], group: topping }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper, group: topping }
   steps:
-    - ingredientIds: [yufka, neutral_oil]
+    - id: 1
+      ingredientIds: [yufka, neutral_oil]
       en: "Heat the oven to 180 °C. Brush the yufka thinly with the oil, halve each sheet and roll it up snugly from the cut edge."
       tr: "Fırını 180 °C'ye ısıtın. Yufkalara ince bir kat yağ sürün, her birini ikiye bölüp kesik kenarından sıkıca sarın."
       de: "Den Ofen auf 180 °C vorheizen. Yufka dünn mit Öl bestreichen, jedes Blatt halbieren und von der Schnittkante her eng aufrollen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Slice the rolls 2 cm wide and stand the coils shoulder to shoulder in a 28 cm pan. Bake for 25 min, until dry and lightly browned."
       tr: "Ruloları 2 cm eninde kesin, 28 cm'lik tepsiye dik olarak yan yana dizin. Kuruyup hafifçe kızarana kadar 25 dakika fırınlayın."
       de: "Die Rollen 2 cm breit schneiden und die Schnecken dicht an dicht in eine Form (28 cm) stellen. 25 Minuten backen, bis sie trocken und leicht gebräunt sind."
-    - ingredientIds: [chicken_stock]
+    - id: 3
+      ingredientIds: [chicken_stock]
       en: "Spoon the hot stock into every coil, cover the pan and wait 5 min, until they are soft like pasta but keep their shape."
       tr: "Sıcak tavuk suyunu her rulonun içine gezdirin. Tepsiyi kapatıp, şekli bozulmadan mantı gibi yumuşayana kadar 5 dakika bekleyin."
       de: "Die heiße Brühe in jede Schnecke löffeln und zugedeckt 5 Minuten warten, bis sie weich wie Nudeln sind, aber ihre Form halten."
-    - ingredientIds: [yogurt, garlic_clove]
+    - id: 4
+      ingredientIds: [yogurt, garlic_clove]
       en: "Whip the yogurt and garlic until runny and pour it over so it seeps between the layers."
       tr: "Yoğurdu sarımsakla akışkan olana kadar çırpın, katların arasına işleyecek şekilde üzerine dökün."
       de: "Joghurt und Knoblauch flüssig rühren und so darübergießen, dass er zwischen die Lagen sickert."
-    - ingredientIds: [butter, hazelnut, aleppo_pepper]
+    - id: 5
+      ingredientIds: [butter, hazelnut, aleppo_pepper]
       en: "Brown the hazelnuts in the butter on medium for 3 min, add the Aleppo pepper and spatter it over the top."
       tr: "Fındığı tereyağında orta ateşte 3 dakika kızartın, pul biberi ekleyip sironun üzerine gezdirin."
       de: "Haselnüsse in der Butter bei mittlerer Hitze 3 Minuten bräunen, Pul Biber zugeben und alles darüber verteilen."
@@ -235,27 +263,33 @@
     - { amount: 500, unit: g, foodId: yogurt, group: to_serve }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: to_serve }
   steps:
-    - ingredientIds: [flour, instant_yeast, salt.dough, water.dough]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, salt.dough, water.dough]
       en: "Knead the flour, yeast, salt and water to a soft, slightly clingy dough. Let it double in a warm corner for 50 min."
       tr: "Un, maya, tuz ve suyla yumuşak, ele hafif yapışan bir hamur yoğurun. Ilık bir köşede iki katına çıkana kadar 50 dakika mayalandırın."
       de: "Mehl, Hefe, Salz und Wasser zu einem weichen, leicht klebenden Teig kneten. An einem warmen Ort 50 Minuten auf das Doppelte gehen lassen."
-    - ingredientIds: [butter, ground_beef, onion, turkish_green_pepper]
+    - id: 2
+      ingredientIds: [butter, ground_beef, onion, turkish_green_pepper]
       en: "Meanwhile, cook the beef, onions and peppers in the butter on medium-high for 14 min, mashing the meat fine so the stack will lie flat."
       tr: "Bu sırada kıymayı, soğanı ve biberi tereyağında orta-yüksek ateşte 14 dakika kavurun. Katlar düz dursun diye kıymayı iyice ezin."
       de: "Inzwischen Hack, Zwiebeln und Paprika in der Butter bei mittelstarker Hitze 14 Minuten braten. Das Fleisch fein zerdrücken, damit der Stapel flach liegt."
-    - ingredientIds: [tomato, red_pepper_paste, salt.sauce, water.sauce]
+    - id: 3
+      ingredientIds: [tomato, red_pepper_paste, salt.sauce, water.sauce]
       en: "Add the tomatoes, pepper paste, salt and water and simmer on low for 15 min. Keep it brothy and hot, since the bread must soak."
       tr: "Domatesi, salçayı, tuzu ve suyu ekleyip kısık ateşte 15 dakika pişirin. İnce ekmekleri (şebit) ıslatacağı için harcı sulu ve sıcak tutun."
       de: "Tomaten, Paprikamark, Salz und Wasser zugeben und 15 Minuten leise köcheln. Flüssig und heiß halten, denn die Fladen sollen sich vollsaugen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll egg-size pieces of dough to 22 cm rounds. Cook in a dry pan on medium-high for 1 min per side, until spotted, and keep soft in a towel."
       tr: "Yumurta kadar bezeleri 22 cm çapında açın. Yağsız tavada orta-yüksek ateşte her yüzünü beneklenene kadar 1 dakika pişirin, havluya sarıp yumuşak tutun."
       de: "Eigroße Teigstücke zu Fladen von 22 cm ausrollen. Ohne Fett bei mittelstarker Hitze pro Seite 1 Minute backen, bis sie Flecken haben. In einem Tuch weich halten."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Stack the breads on a platter, spreading a ladle of sauce right to the rim of each. Cut the tower into quarters."
       tr: "Şebitleri servis tabağına üst üste dizin, her birine kenarlarına kadar bir kepçe harç yayın. Dörde bölün."
       de: "Die Fladen auf einer Platte stapeln und jeden bis zum Rand mit einer Kelle Sauce bestreichen. Den Turm vierteln."
-    - ingredientIds: [yogurt, garlic_clove]
+    - id: 6
+      ingredientIds: [yogurt, garlic_clove]
       en: "Mix the yogurt and garlic. To eat, roll one layer around a fork and dunk it."
       tr: "Yoğurdu sarımsakla karıştırın. Katları tek tek çatala sarıp yoğurda batırarak yiyin."
       de: "Joghurt und Knoblauch mischen. Zum Essen jeweils eine Lage um die Gabel rollen und eintunken."
@@ -283,27 +317,33 @@
     - { amount: 350, unit: g, foodId: yogurt, preparationIds: [room_temperature], group: topping }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: topping }
   steps:
-    - ingredientIds: [flour, egg, water, salt.dough]
+    - id: 1
+      ingredientIds: [flour, egg, water, salt.dough]
       en: "Knead the flour, egg, water and salt until stiff and no dry patches remain. Rest the dough under an upturned bowl for 30 min."
       tr: "Unu, yumurtayı, suyu ve tuzu, kuru yeri kalmayan sert bir hamur olana kadar yoğurun. Üzerine kâse kapatıp 30 dakika dinlendirin."
       de: "Mehl, Ei, Wasser und Salz zu einem festen Teig ohne trockene Stellen kneten. Unter einer umgedrehten Schüssel 30 Minuten ruhen lassen."
-    - ingredientIds: [neutral_oil, onion, canned_chickpea, black_pepper, salt.filling]
+    - id: 2
+      ingredientIds: [neutral_oil, onion, canned_chickpea, black_pepper, salt.filling]
       en: "Meanwhile, soften the onion in the oil on medium for 7 min. Mash it with the chickpeas, pepper and salt until a pinch holds together, and let it cool."
       tr: "Bu sırada soğanı yağda orta ateşte 7 dakika yumuşatın. Nohut, karabiber ve tuzla, sıkınca dağılmayacak kıvama gelene kadar ezip soğutun."
       de: "Inzwischen die Zwiebel im Öl bei mittlerer Hitze 7 Minuten weich dünsten. Mit Kichererbsen, Pfeffer und Salz zerdrücken, bis die Masse zusammenhält. Abkühlen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 190 °C. Roll the dough 1.5 mm thin and cut 5 cm squares. Put a little filling on each and pinch the corners together over it."
       tr: "Fırını 190 °C'ye ısıtın. Hamuru 1,5 mm inceliğinde açıp 5 cm'lik kareler kesin. Her birine biraz harç koyun, köşelerini üstte birleştirip sıkın."
       de: "Ofen auf 190 °C vorheizen. Den Teig 1,5 mm dünn ausrollen und in Quadrate von 5 cm schneiden. Je etwas Füllung daraufgeben und die Ecken darüber zusammendrücken."
-    - ingredientIds: [butter.pan]
+    - id: 4
+      ingredientIds: [butter.pan]
       en: "Butter a 36 cm round metal pan and set the manti in it side by side. Bake for 25 min, until the peaks are golden and the dough feels dry."
       tr: "36 cm'lik yuvarlak metal tepsiyi tereyağıyla yağlayıp mantıları yan yana dizin. Tepeleri kızarıp hamuru kuruyana kadar 25 dakika fırınlayın."
       de: "Eine runde Metallform (36 cm) buttern und die Mantı nebeneinander hineinsetzen. 25 Minuten backen, bis die Spitzen goldbraun sind und der Teig trocken ist."
-    - ingredientIds: [chicken_stock]
+    - id: 5
+      ingredientIds: [chicken_stock]
       en: "Ladle the boiling stock over them, minding the steam. Cover with foil and bake for another 15 min, until tender and nearly all of it is absorbed."
       tr: "Buharına dikkat ederek kaynar tavuk suyunu kepçeyle gezdirin. Folyoyla örtün; mantılar yumuşayıp suyunu çekmeye yüz tutana kadar 15 dakika daha pişirin."
       de: "Die kochende Brühe darüberschöpfen, Vorsicht vor dem Dampf. Mit Alufolie bedeckt weitere 15 Minuten backen, bis die Mantı weich sind und fast alles aufgesogen haben."
-    - ingredientIds: [butter.topping, sweet_paprika, yogurt, garlic_clove]
+    - id: 6
+      ingredientIds: [butter.topping, sweet_paprika, yogurt, garlic_clove]
       en: "Melt the butter until it foams and stir in the paprika off the heat. Mix the garlic into the yogurt, spoon it over the manti and drizzle with the butter."
       tr: "Tereyağını köpürene kadar eritin, ocaktan alıp toz biberi ekleyin. Yoğurdu sarımsakla karıştırıp mantıların üzerine dökün, biberli yağı gezdirin."
       de: "Die Butter aufschäumen und neben dem Herd das Paprikapulver einrühren. Joghurt mit Knoblauch mischen, auf die Mantı geben und mit der Butter beträufeln."
@@ -327,23 +367,28 @@
     - { amount: 80, unit: g, foodId: butter, group: onions }
     - { amount: 200, unit: g, foodId: sour_cream, group: to_serve }
   steps:
-    - ingredientIds: [flour, water, neutral_oil, salt.dough]
+    - id: 1
+      ingredientIds: [flour, water, neutral_oil, salt.dough]
       en: "Stir the hot water and oil into the flour and salt, then knead until soft as a cheek. Heat is what makes it roll easily. Rest, covered, for 30 min."
       tr: "Sıcak suyu ve yağı una ve tuza karıştırın, yumuşacık olana kadar yoğurun. Sıcak su hamurun kolay açılmasını sağlar. Örtüp 30 dakika dinlendirin."
       de: "Heißes Wasser und Öl in Mehl und Salz rühren und samtweich kneten. Durch die Hitze lässt sich der Teig leicht ausrollen. Zugedeckt 30 Minuten ruhen lassen."
-    - ingredientIds: [onion, butter]
+    - id: 2
+      ingredientIds: [onion, butter]
       en: "Meanwhile, let the onions turn slowly golden in the butter over medium-low heat for 20 min."
       tr: "Bu sırada soğanı tereyağında orta-kısık ateşte, ağır ağır altın rengine dönene kadar 20 dakika kavurun."
       de: "Inzwischen die Zwiebeln in der Butter bei mäßiger Hitze 20 Minuten langsam goldgelb werden lassen."
-    - ingredientIds: [starchy_potato, farmer_cheese, salt.filling, black_pepper]
+    - id: 3
+      ingredientIds: [starchy_potato, farmer_cheese, salt.filling, black_pepper]
       en: "Boil the potatoes for 20 min, until soft, then mash and cool. Mix with the cheese, half the onions, the salt and pepper; it should taste peppery."
       tr: "Patatesi yumuşayana kadar 20 dakika haşlayın, ezip soğutun. Peynir, soğanın yarısı, tuz ve karabiberle karıştırın; biberi belirgin olmalıdır."
       de: "Kartoffeln 20 Minuten weich kochen, stampfen und abkühlen lassen. Mit Topfen, der Hälfte der Zwiebeln, Salz und Pfeffer mischen, es soll pfeffrig schmecken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll the dough 2 mm thick and cut rounds with an 8 cm glass. Stretch each over a heaped spoon of filling and pinch the edge into frills."
       tr: "Hamuru 2 mm açın, 8 cm'lik bardakla daireler kesin. Her birini tepeleme bir kaşık iç harcın üzerine esneterek kapatın, kenarını fırfır gibi çimdikleyin."
       de: "Teig 2 mm dick ausrollen und mit einem Glas (8 cm) ausstechen. Jeden Kreis über einen gehäuften Löffel Füllung ziehen und den Rand zu Rüschen kneifen."
-    - ingredientIds: [sour_cream]
+    - id: 5
+      ingredientIds: [sour_cream]
       en: "Boil in uncrowded batches in salted water, counting 2 min from when they float. Serve with the remaining buttery onions and the sour cream."
       tr: "Tuzlu suda azar azar haşlayın; yüzeye çıktıktan sonra 2 dakika tutun. Kalan tereyağlı soğan ve ekşi kremayla servis edin."
       de: "In kleinen Portionen in Salzwasser kochen, ab dem Aufsteigen noch 2 Minuten. Mit den übrigen Butterzwiebeln und saurer Sahne servieren."
@@ -365,23 +410,28 @@
     - { amount: 30, unit: g, foodId: sugar, group: topping }
     - { amount: 0.5, unit: tsp, foodId: ground_cinnamon, group: topping }
   steps:
-    - ingredientIds: [farmer_cheese, egg, salt, flour.dough]
+    - id: 1
+      ingredientIds: [farmer_cheese, egg, salt, flour.dough]
       en: "Push the cheese through a ricer and mix with the eggs and salt. Cut in the flour only until it disappears; kneading makes them heavy."
       tr: "Peyniri presten geçirip yumurta ve tuzla karıştırın. Unu yalnızca kaybolana kadar yedirin; yoğurursanız sertleşir."
       de: "Den Topfen durch die Presse drücken und mit Eiern und Salz mischen. Das Mehl nur knapp unterarbeiten, Kneten macht die Leniwe schwer."
-    - ingredientIds: [flour.shaping]
+    - id: 2
+      ingredientIds: [flour.shaping]
       en: "On a floured board, roll the sticky dough into ropes 3 cm thick. Flatten slightly, crosshatch with a knife and cut on the slant into diamonds."
       tr: "Yapışkan hamuru unlu tahtada 3 cm kalınlığında rulolar yapın. Hafifçe yassıltın, bıçakla kafes deseni çizip verev keserek baklava dilimleri çıkarın."
       de: "Den klebrigen Teig auf bemehltem Brett zu 3 cm dicken Rollen formen. Etwas flach drücken, ein Gitter einkerben und schräg in Rauten schneiden."
-    - ingredientIds: [breadcrumb, butter]
+    - id: 3
+      ingredientIds: [breadcrumb, butter]
       en: "Toast the crumbs dry over medium heat for 3 min, until golden, then add the butter and let it melt into a loose sauce."
       tr: "Galeta ununu orta ateşte yağsız olarak sararana kadar 3 dakika kavurun. Tereyağını ekleyip akışkan bir sos olana dek eritin."
       de: "Die Brösel ohne Fett bei mittlerer Hitze 3 Minuten goldgelb rösten, dann die Butter darin zu einer lockeren Schmelze zerlassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Drop the diamonds into lightly salted, quietly simmering water and remove them 1 min after they come up, before they fray."
       tr: "Hamurları az tuzlu, hafif kaynayan suya atın. Yüzeye çıktıktan 1 dakika sonra, dağılmadan alın."
       de: "Die Rauten in leicht gesalzenes, leise siedendes Wasser geben und 1 Minute nach dem Auftauchen herausheben, bevor sie ausfransen."
-    - ingredientIds: [sugar, ground_cinnamon]
+    - id: 5
+      ingredientIds: [sugar, ground_cinnamon]
       en: "Coat with the buttered crumbs and sprinkle with the sugar and cinnamon."
       tr: "Tereyağlı galeta ununa bulayın, üzerine şeker ve tarçın serpin."
       de: "Mit den Butterbröseln übergießen und mit Zucker und Zimt bestreuen."
@@ -406,27 +456,33 @@
     - { amount: 130, unit: ml, foodId: water, preparationIds: [warmed], group: dough }
     - { amount: 30, unit: g, foodId: butter, preparationIds: [melted], group: to_serve }
   steps:
-    - ingredientIds: [dried_porcini, water.filling]
+    - id: 1
+      ingredientIds: [dried_porcini, water.filling]
       en: "Leave the porcini in the water in a small pot for 1 hour, until supple."
       tr: "Kuru mantarları küçük bir tencerede, suda yumuşayana kadar 1 saat bekletin."
       de: "Die Steinpilze in einem kleinen Topf 1 Stunde im Wasser einweichen, bis sie geschmeidig sind."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Simmer them in the same water, uncovered, for 20 min, until only a spoonful remains. Mince them very finely."
       tr: "Aynı suda, kapağı açık olarak bir kaşık su kalana kadar kısık ateşte 20 dakika pişirin. Çok ince kıyın."
       de: "Im selben Wasser offen 20 Minuten köcheln, bis nur noch ein Löffel davon übrig ist. Sehr fein hacken."
-    - ingredientIds: [butter.filling, onion, mushroom, breadcrumb, salt, black_pepper]
+    - id: 3
+      ingredientIds: [butter.filling, onion, mushroom, breadcrumb, salt, black_pepper]
       en: "Fry the onion and both kinds of mushroom in the butter on medium for 12 min, until dark and dry. Add the crumbs, salt and pepper."
       tr: "Soğanı ve iki çeşit mantarı tereyağında orta ateşte, koyulaşıp suyunu çekene kadar 12 dakika kavurun. Galeta ununu, tuzu ve karabiberi ekleyin."
       de: "Zwiebel und beide Pilzsorten in der Butter bei mittlerer Hitze 12 Minuten dunkel und trocken braten. Brösel, Salz und Pfeffer zugeben."
-    - ingredientIds: [flour, egg_yolk, water.dough]
+    - id: 4
+      ingredientIds: [flour, egg_yolk, water.dough]
       en: "Knead the flour, yolk and warm water until elastic and let it sit covered for 20 min while the filling cools."
       tr: "Unu yumurta sarısı ve ılık suyla esnekleşene kadar yoğurun. İç soğurken üzeri örtülü 20 dakika bekletin."
       de: "Mehl, Eigelb und warmes Wasser elastisch kneten und zugedeckt 20 Minuten liegen lassen, während die Füllung abkühlt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Roll it paper-thin and cut 4 cm squares. Fill, seal as triangles and wrap two corners around a fingertip to make little ears."
       tr: "Hamuru çok ince açıp 4 cm'lik kareler kesin. Doldurup üçgen kapatın, iki köşesini parmak ucunuza dolayarak küçük kulaklar yapın."
       de: "Hauchdünn ausrollen und Quadrate von 4 cm schneiden. Füllen, zu Dreiecken schließen und zwei Ecken um die Fingerspitze zu Öhrchen verbinden."
-    - ingredientIds: [butter.to_serve]
+    - id: 6
+      ingredientIds: [butter.to_serve]
       en: "They need 3 min in boiling salted water, until the dark filling shows through. Toss in the butter, or save some to float in clear borscht."
       tr: "Kaynar tuzlu suda, koyu içi dışarıdan görünene kadar 3 dakika haşlayın. Tereyağında çevirin; dilerseniz bir kısmını berrak borş çorbasına ayırın."
       de: "In kochendem Salzwasser 3 Minuten garen, bis die dunkle Füllung durchscheint. In der Butter schwenken oder einige für klaren Borschtsch aufheben."
@@ -453,27 +509,33 @@
     - { amount: 200, unit: g, foodId: sour_cream, group: to_serve }
     - { foodId: white_vinegar, preparationIds: [to_taste], group: to_serve }
   steps:
-    - ingredientIds: [flour, egg, water.dough, salt.dough]
+    - id: 1
+      ingredientIds: [flour, egg, water.dough, salt.dough]
       en: "Lean into the flour, egg, cold water and salt until they form a dense, even dough. It softens during a 40 min rest in plastic."
       tr: "Unu, yumurtayı, soğuk suyu ve tuzu bastıra bastıra yoğurup sıkı bir hamur yapın. Streçe sarılı 40 dakika dinlenirken yumuşayacaktır."
       de: "Mehl, Ei, kaltes Wasser und Salz mit Kraft zu einem dichten, gleichmäßigen Teig kneten. Während 40 Minuten Ruhe in Folie wird er weicher."
-    - ingredientIds: [ground_beef, ground_pork, onion, salt.filling, black_pepper, water.filling]
+    - id: 2
+      ingredientIds: [ground_beef, ground_pork, onion, salt.filling, black_pepper, water.filling]
       en: "Stir both meats with the onion, salt and pepper, then beat in the ice water by spoonfuls. It becomes the juice inside."
       tr: "İki kıymayı soğan, tuz ve karabiberle karıştırın, buzlu suyu kaşık kaşık yedirin. İçini sulu yapan budur."
       de: "Beide Hacksorten mit Zwiebel, Salz und Pfeffer verrühren und das Eiswasser löffelweise unterschlagen. Daraus wird der Saft im Inneren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cut 6 cm circles from thinly rolled dough. Seal a spoonful of meat in each as a half-moon, then pull the tips together into a plump ring."
       tr: "İnce açtığınız hamurdan 6 cm'lik daireler kesin. Birer kaşık iç koyup yarım ay kapatın, uçlarını birleştirerek tombul halkalar yapın."
       de: "Aus dünn ausgerolltem Teig Kreise von 6 cm stechen. Je einen Löffel Fleisch zum Halbmond einschließen und die Spitzen zu einem prallen Ring verbinden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Freeze them on a board for 30 min, until the skins are hard. Any you are not cooking today can now be bagged."
       tr: "Bir tahta üzerinde, dışları sertleşene kadar 30 dakika dondurun. Bugün pişirmeyeceklerinizi artık poşetleyebilirsiniz."
       de: "Auf einem Brett 30 Minuten anfrieren, bis die Hülle hart ist. Was heute nicht gekocht wird, lässt sich nun in Beuteln einfrieren."
-    - ingredientIds: [bay_leaf]
+    - id: 5
+      ingredientIds: [bay_leaf]
       en: "Stir them into boiling salted water with the bay leaves. Once they float, cook for 5 min, until the meat is firm and gray throughout."
       tr: "Defneli, kaynar tuzlu suya karıştırarak atın. Yüzeye çıktıktan sonra, içindeki et tamamen pişene kadar 5 dakika haşlayın."
       de: "Mit dem Lorbeer in kochendes Salzwasser rühren. Ab dem Aufsteigen 5 Minuten kochen, bis das Fleisch fest und ganz durchgegart ist."
-    - ingredientIds: [butter, sour_cream, white_vinegar]
+    - id: 6
+      ingredientIds: [butter, sour_cream, white_vinegar]
       en: "Shake with the butter in a covered bowl. Offer sour cream and a few drops of vinegar."
       tr: "Kapaklı bir kâsede tereyağıyla sallayın. Ekşi krema ve birkaç damla sirkeyle sunun."
       de: "In einer zugedeckten Schüssel mit der Butter schütteln. Saure Sahne und ein paar Tropfen Essig dazu anbieten."
@@ -497,27 +559,33 @@
     - { amount: 240, unit: ml, foodId: water, group: filling }
     - { foodId: black_pepper, preparationIds: [coarsely_ground, for_serving], group: to_serve }
   steps:
-    - ingredientIds: [bread_flour, water.dough, salt.dough]
+    - id: 1
+      ingredientIds: [bread_flour, water.dough, salt.dough]
       en: "Knead the flour, water and salt long and hard; the dough must be strong enough to hold soup. Cover it and wait 40 min."
       tr: "Unu, suyu ve tuzu uzun uzun, kuvvetle yoğurun; hamur et suyunu taşıyacak kadar sağlam olmalıdır. Örtüp 40 dakika bekleyin."
       de: "Mehl, Wasser und Salz lange und kräftig kneten, der Teig muss Brühe halten können. Zudecken und 40 Minuten warten."
-    - ingredientIds: [mixed_ground_meat, onion, cilantro, caraway_seed, chili_flake, salt.filling, water.filling]
+    - id: 2
+      ingredientIds: [mixed_ground_meat, onion, cilantro, caraway_seed, chili_flake, salt.filling, water.filling]
       en: "Mix the meat, onion, cilantro, spices and salt. Work in the water gradually by hand until it is as slack as thick yogurt."
       tr: "Kıymayı soğan, kişniş, baharatlar ve tuzla karıştırın. Koyu yoğurt kıvamına gelene kadar suyu elinizle azar azar yedirin."
       de: "Hack, Zwiebel, Koriander, Gewürze und Salz mischen. Das Wasser nach und nach mit der Hand einarbeiten, bis die Masse weich wie dicker Joghurt ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll walnut-size pieces of dough into 13 cm rounds. Lay one in a saucer, so the filling cannot run off, and add a heaped spoonful."
       tr: "Ceviz kadar bezeleri 13 cm çapında açın. İç akmasın diye birini fincan tabağına yerleştirip tepeleme bir kaşık harç koyun."
       de: "Walnussgroße Teigstücke zu Kreisen von 13 cm ausrollen. Einen in eine Untertasse legen, damit nichts wegläuft, und einen gehäuften Löffel Füllung daraufgeben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Gather the edge in close accordion pleats, twist them into a topknot and squeeze it solid. Shape the others the same way."
       tr: "Kenarı sık pililerle toplayın, tepede burup düğüm yapın ve iyice sıkın. Diğerlerini de aynı şekilde kapatın."
       de: "Den Rand in enge Ziehharmonikafalten legen, oben zu einem Knauf drehen und fest zusammenpressen. Die übrigen ebenso formen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Swirl a big pot of boiling salted water, drop in a batch and cook on medium for 11 min, until they balloon and float belly up. The meat must reach 72 °C."
       tr: "Büyük bir tenceredeki kaynar tuzlu suda girdap yapın, bir parti hinkali atın. Şişip ters dönerek yüzene kadar orta ateşte 11 dakika pişirin. Et 72 °C'ye ulaşmalıdır."
       de: "Kochendes Salzwasser in einem großen Topf zum Strudel rühren, eine Portion einlegen und bei mittlerer Hitze 11 Minuten garen, bis sie gebläht mit dem Bauch oben treiben. Das Fleisch muss 72 °C erreichen."
-    - ingredientIds: [black_pepper]
+    - id: 6
+      ingredientIds: [black_pepper]
       en: "Lift out without piercing and pepper well. Hold by the knot, bite a small hole and sip the hot broth first."
       tr: "Delmeden çıkarıp bol karabiber serpin. Düğümünden tutun, küçük bir ısırık alın ve önce sıcak suyunu için."
       de: "Unversehrt herausheben und kräftig pfeffern. Am Knauf halten, ein kleines Loch beißen und zuerst die heiße Brühe schlürfen."
@@ -546,27 +614,33 @@
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: to_serve }
     - { amount: 2, unit: tsp, foodId: dried_mint, group: to_serve }
   steps:
-    - ingredientIds: [neutral_oil.sauce, onion, ground_beef]
+    - id: 1
+      ingredientIds: [neutral_oil.sauce, onion, ground_beef]
       en: "Take the onion to a reddish brown in the oil over medium-high heat, then fry the beef with it for 6 min, until crumbly."
       tr: "Soğanı yağda orta-yüksek ateşte kızıl kahve olana kadar kavurun. Kıymayı ekleyip tanelenene kadar 6 dakika çevirin."
       de: "Die Zwiebel im Öl bei mittelstarker Hitze rotbraun rösten, dann das Hack 6 Minuten krümelig mitbraten."
-    - ingredientIds: [chana_dal, tomato_paste, ground_coriander, salt.sauce, water]
+    - id: 2
+      ingredientIds: [chana_dal, tomato_paste, ground_coriander, salt.sauce, water]
       en: "Add the dal, tomato paste, coriander, salt and water and bring to a boil. Simmer covered on low for 60 min, until the dal is soft and oil rises."
       tr: "Kırık nohudu, salçayı, kişnişi, tuzu ve suyu ekleyip kaynatın. Kapağı kapalı, kısık ateşte nohut yumuşayıp yağı üste çıkana kadar 60 dakika pişirin."
       de: "Dal, Tomatenmark, Koriander, Salz und Wasser zugeben und aufkochen. Zugedeckt 60 Minuten leise köcheln, bis das Dal weich ist und das Öl aufsteigt."
-    - ingredientIds: [leek, salt.filling, chili_flake, neutral_oil.filling]
+    - id: 3
+      ingredientIds: [leek, salt.filling, chili_flake, neutral_oil.filling]
       en: "Meanwhile, scrunch the raw leeks with the salt until they wilt. Wring out the green juice and toss with the chili and oil."
       tr: "Bu sırada çiğ pırasayı tuzla sönene kadar ovun. Yeşil suyunu sıkıp pul biber ve yağla karıştırın."
       de: "Inzwischen den rohen Lauch mit dem Salz kneten, bis er zusammenfällt. Den grünen Saft auspressen und Chili und Öl untermischen."
-    - ingredientIds: [dumpling_wrapper]
+    - id: 4
+      ingredientIds: [dumpling_wrapper]
       en: "Wet the rim of each wrapper, pack in some leek and fold flat in half, chasing out the air so they will not burst."
       tr: "Hamurların kenarını ıslatın, pırasayı koyup ikiye katlayın. Patlamamaları için içindeki havayı çıkarın."
       de: "Den Rand jedes Teigblatts befeuchten, Lauch daraufgeben und flach zusammenklappen. Die Luft herausstreichen, damit nichts platzt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Boil in salted water for 5 min, ducking them under with a skimmer, until the wrappers are translucent and green."
       tr: "Tuzlu suda, kevgirle suya bastırarak, hamur şeffaflaşıp yeşili görünene kadar 5 dakika haşlayın."
       de: "In Salzwasser 5 Minuten kochen und mit der Schaumkelle untertauchen, bis der Teig grün durchscheint."
-    - ingredientIds: [greek_yogurt, garlic_clove, dried_mint]
+    - id: 6
+      ingredientIds: [greek_yogurt, garlic_clove, dried_mint]
       en: "Blend the yogurt and garlic and spread half on a platter. Add the dumplings, the remaining yogurt, the meat sauce and the mint."
       tr: "Yoğurdu sarımsakla karıştırıp yarısını servis tabağına yayın. Üzerine mantıları, kalan yoğurdu, kıymalı sosu ve naneyi ekleyin."
       de: "Joghurt mit Knoblauch verrühren und die Hälfte auf eine Platte streichen. Teigtaschen, übrigen Joghurt, Hacksauce und Minze daraufgeben."
@@ -594,27 +668,33 @@
     - { amount: 0.25, unit: tsp, foodId: salt, group: sauce }
     - { amount: 10, unit: g, foodId: dill, preparationIds: [chopped], group: garnish }
   steps:
-    - ingredientIds: [flour, water, neutral_oil.dough, salt.dough]
+    - id: 1
+      ingredientIds: [flour, water, neutral_oil.dough, salt.dough]
       en: "Work the flour, water, oil and salt until springy. A full 40 min under a bowl lets you stretch it without holes."
       tr: "Unu, suyu, yağı ve tuzu esnekleşene kadar yoğurun. Kâse altında tam 40 dakika dinlenirse delinmeden açılır."
       de: "Mehl, Wasser, Öl und Salz elastisch kneten. Nach vollen 40 Minuten unter einer Schüssel lässt sich der Teig ohne Löcher ausziehen."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Roll and pull it into sheets about 45 cm across, thin enough to see the table. Brush them and the steamer trays with the butter."
       tr: "Hamuru, altından masa görünecek incelikte, yaklaşık 45 cm'lik yufkalar halinde açın. Yufkalara ve buhar tepsilerine tereyağı sürün."
       de: "Zu Blättern von etwa 45 cm ausrollen und ziehen, bis der Tisch durchscheint. Blätter und Dämpfeinsätze mit der Butter bestreichen."
-    - ingredientIds: [waxy_potato, onion, cumin_seed, salt.filling]
+    - id: 3
+      ingredientIds: [waxy_potato, onion, cumin_seed, salt.filling]
       en: "Only now toss the raw potato and onions with the cumin and salt, or they weep. Scatter over the dough, roll up loosely and seal the ends."
       tr: "Sulanmaması için çiğ patatesi ve soğanı kimyon ve tuzla ancak şimdi karıştırın. Hamura yayın, gevşekçe sarıp uçlarını kapatın."
       de: "Rohe Kartoffeln und Zwiebeln erst jetzt mit Kreuzkümmel und Salz mischen, sonst wässern sie. Aufstreuen, locker aufrollen und die Enden verschließen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Curl each roll onto a tray and steam over briskly boiling water for 45 min, until a knife finds no crunch in the potato."
       tr: "Her ruloyu bir buhar tepsisine kıvırarak yerleştirin. Fokurdayan suyun üzerinde, patates bıçağa direnmeyene kadar 45 dakika pişirin."
       de: "Jede Rolle als Ring in einen Einsatz legen und über sprudelndem Wasser 45 Minuten dämpfen, bis die Kartoffeln dem Messer nachgeben."
-    - ingredientIds: [neutral_oil.sauce, red_bell_pepper, tomato, garlic_clove, salt.sauce]
+    - id: 5
+      ingredientIds: [neutral_oil.sauce, red_bell_pepper, tomato, garlic_clove, salt.sauce]
       en: "Meanwhile, fry the pepper in the oil, add the tomatoes, garlic and salt and stew on medium-low for 18 min, until thick and shiny."
       tr: "Bu sırada biberi yağda kavurun. Domatesi, sarımsağı ve tuzu ekleyip orta-kısık ateşte koyulaşıp parlayana kadar 18 dakika pişirin."
       de: "Inzwischen die Paprika im Öl anbraten, Tomaten, Knoblauch und Salz zugeben und bei mäßiger Hitze 18 Minuten dick und glänzend schmoren."
-    - ingredientIds: [dill]
+    - id: 6
+      ingredientIds: [dill]
       en: "Cut the khanum into broad slices and cover with the sauce and dill."
       tr: "Hanımı kalın dilimler halinde kesin, üzerine sosu döküp dereotu serpin."
       de: "Chanum in breite Stücke schneiden und mit Sauce und Dill bedecken."
@@ -639,27 +719,33 @@
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [diced], group: topping }
     - { amount: 180, unit: g, foodId: sour_cream, group: topping }
   steps:
-    - ingredientIds: [starchy_potato, lemon_juice]
+    - id: 1
+      ingredientIds: [starchy_potato, lemon_juice]
       en: "Boil a fifth of the potatoes for 20 min, until soft, and mash. Grate all the others to a pulp on the star side of a grater, with the lemon juice."
       tr: "Patateslerin beşte birini yumuşayana kadar 20 dakika haşlayıp ezin. Kalanını rendenin yıldızlı yüzüyle, limon suyu ekleyerek lapa gibi rendeleyin."
       de: "Ein Fünftel der Kartoffeln 20 Minuten weich kochen und stampfen. Alle übrigen auf der Sternreibe zu Mus reiben und mit dem Zitronensaft mischen."
-    - ingredientIds: [salt.dough]
+    - id: 2
+      ingredientIds: [salt.dough]
       en: "Twist the pulp dry in a cloth and let the juice stand for 10 min. Pour it off and knead the white sediment with the pulp, mash and salt."
       tr: "Rendeyi bezle burarak sıkın, suyunu 10 dakika bekletin. Suyu dökün; dibe çöken beyaz tortuyu rende, püre ve tuzla yoğurun."
       de: "Das Mus in einem Tuch trocken wringen und den Saft 10 Minuten stehen lassen. Abgießen und den weißen Bodensatz mit Mus, Stampf und Salz verkneten."
-    - ingredientIds: [ground_pork, garlic_clove, dried_marjoram, salt.filling]
+    - id: 3
+      ingredientIds: [ground_pork, garlic_clove, dried_marjoram, salt.filling]
       en: "Season the pork with the garlic, marjoram and salt. Enclose a sausage of it in each palmful of dough and pat into a pointed airship 10 cm long."
       tr: "Kıymayı sarımsak, mercanköşk ve tuzla yoğurun. Avuç dolusu hamurun içine bir parça koyup kapatın, 10 cm boyunda, uçları sivri zeplinler yapın."
       de: "Das Hack mit Knoblauch, Majoran und Salz würzen. Je ein Röllchen in eine Handvoll Teig hüllen und zu einem spitzen, 10 cm langen Zeppelin klopfen."
-    - ingredientIds: [potato_starch, water]
+    - id: 4
+      ingredientIds: [potato_starch, water]
       en: "Slake the starch in the cold water and stir it into a large pot of boiling salted water. It glazes the dumplings and keeps them whole."
       tr: "Nişastayı soğuk suda açıp büyük bir tenceredeki kaynar tuzlu suya karıştırın. Köfteleri kaplar ve dağılmalarını önler."
       de: "Die Stärke im kalten Wasser anrühren und in einen großen Topf kochendes Salzwasser gießen. Sie überzieht die Klöße und hält sie zusammen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Ease them in one by one and simmer on low for 30 min, shaking the pot instead of stirring, until the meat reads 72 °C."
       tr: "Köfteleri tek tek suya bırakın. Karıştırmak yerine tencereyi sallayarak, et 72 °C olana kadar kısık ateşte 30 dakika pişirin."
       de: "Einzeln hineingleiten lassen und 30 Minuten schwach sieden, bis das Fleisch 72 °C hat. Den Topf rütteln statt zu rühren."
-    - ingredientIds: [slab_bacon, onion, sour_cream]
+    - id: 6
+      ingredientIds: [slab_bacon, onion, sour_cream]
       en: "Meanwhile, fry the bacon and onion on medium for 10 min, until crackly. Spoon them, fat and all, over the cepelinai with the sour cream."
       tr: "Bu sırada füme döşü ve soğanı orta ateşte kıtırlaşana kadar 10 dakika kavurun. Yağıyla birlikte köftelerin üzerine dökün, ekşi kremayı ekleyin."
       de: "Inzwischen Speck und Zwiebel bei mittlerer Hitze 10 Minuten kross braten. Samt Fett mit der sauren Sahne über die Cepelinai geben."
@@ -679,23 +765,28 @@
     - { amount: 70, unit: g, foodId: sour_cream }
     - { amount: 5, unit: g, foodId: chives, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [slab_bacon]
+    - id: 1
+      ingredientIds: [slab_bacon]
       en: "Coax the fat out of the bacon over medium-low heat for 12 min, until the cubes are crunchy. Keep warm in the pan."
       tr: "Füme döşü orta-kısık ateşte, yağını salıp küpler kıtırlaşana kadar 12 dakika kızartın. Tavada sıcak tutun."
       de: "Den Speck bei mäßiger Hitze 12 Minuten langsam auslassen, bis die Würfel knusprig sind. In der Pfanne warm halten."
-    - ingredientIds: [starchy_potato, flour, salt]
+    - id: 2
+      ingredientIds: [starchy_potato, flour, salt]
       en: "Grate the potatoes finely and keep their juice. Stir in the flour and salt right away for a gluey batter that barely slides off the spoon."
       tr: "Patatesi ince rendeleyin, suyunu sıkmayın. Unu ve tuzu hemen ekleyip kaşıktan zor kayan, yapışkan bir hamur yapın."
       de: "Kartoffeln fein reiben und den Saft nicht abgießen. Sofort Mehl und Salz einrühren, bis ein klebriger Teig kaum vom Löffel rutscht."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Flick bean-size bits off a board into boiling salted water with a wet knife. Cook each batch for 3 min, until floating and chewy."
       tr: "Hamuru tahtadan ıslak bıçakla, fasulye kadar parçalar halinde kaynar tuzlu suya atın. Her partiyi yüzeye çıkıp pişene kadar 3 dakika haşlayın."
       de: "Mit nassem Messer bohnengroße Stücke vom Brett in kochendes Salzwasser schnippen. Jede Portion 3 Minuten kochen, bis die Nocken schwimmen und Biss haben."
-    - ingredientIds: [bryndza, sour_cream]
+    - id: 4
+      ingredientIds: [bryndza, sour_cream]
       en: "Mash the bryndza with the sour cream in a bowl and skim the halušky into it. Their heat alone should melt the cheese."
       tr: "Bryndzayı bir kâsede ekşi kremayla ezin, hamurları kevgirle içine alın. Peyniri yalnızca onların sıcaklığı eritmelidir."
       de: "Brimsen in einer Schüssel mit der sauren Sahne zerdrücken und die Nocken hineinschöpfen. Allein ihre Hitze soll den Käse schmelzen."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Dish up and finish with the bacon, a spoonful of its fat and the chives."
       tr: "Tabaklara paylaştırın; kıtır döş, bir kaşık yağı ve Frenk soğanıyla tamamlayın."
       de: "Anrichten und mit dem Speck, einem Löffel von seinem Fett und dem Schnittlauch krönen."
@@ -717,27 +808,33 @@
     - { amount: 60, unit: ml, foodId: pasta_water, group: sauce }
     - { amount: 50, unit: g, foodId: parmesan, preparationIds: [grated], group: sauce }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Heat the oven to 200 °C. Prick the potatoes and bake on the rack for 55 min, until soft; baked potatoes need less flour than boiled."
       tr: "Fırını 200 °C'ye ısıtın. Patatesleri delip tel üzerinde yumuşayana kadar 55 dakika pişirin; fırınlanmış patates haşlanmıştan az un ister."
       de: "Ofen auf 200 °C vorheizen. Kartoffeln einstechen und auf dem Rost 55 Minuten weich backen. So brauchen sie weniger Mehl als gekochte."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Split them at once, rice the flesh in a thin layer over the counter and let the steam escape for 10 min."
       tr: "Hemen ikiye bölün, içini presten geçirerek tezgâha ince yayın. Buharı çıksın diye 10 dakika bekleyin."
       de: "Sofort halbieren, das Innere in dünner Schicht auf die Arbeitsfläche pressen und 10 Minuten ausdampfen lassen."
-    - ingredientIds: [egg_yolk, salt, tipo_00_flour]
+    - id: 3
+      ingredientIds: [egg_yolk, salt, tipo_00_flour]
       en: "Drizzle with the yolk, sift the flour and salt over, and chop together with a scraper. Fold and press just until it holds."
       tr: "Yumurta sarısını gezdirin, unu ve tuzu üzerine eleyip kazıyıcıyla keserek karıştırın. Yalnızca toparlanana kadar katlayıp bastırın."
       de: "Eigelb darüberträufeln, Mehl und Salz daraufsieben und mit der Teigkarte durchhacken. Nur falten und drücken, bis der Teig hält."
-    - ingredientIds: [semolina_flour]
+    - id: 4
+      ingredientIds: [semolina_flour]
       en: "Roll thumb-thick ropes on semolina, cut into 2 cm pillows and roll each down the tines of a fork for ridges."
       tr: "İrmik unu üzerinde başparmak kalınlığında rulolar yapıp 2 cm'lik parçalara kesin. Her birini çatalın sırtında yuvarlayarak çizgi verin."
       de: "Auf Hartweizenmehl daumendicke Rollen formen, in 2 cm große Kissen schneiden und jedes für die Rillen über eine Gabel rollen."
-    - ingredientIds: [butter, sage_leaf]
+    - id: 5
+      ingredientIds: [butter, sage_leaf]
       en: "Steep the sage in the butter in a wide pan on low for 5 min, until the butter is scented but still yellow."
       tr: "Adaçayını geniş bir tavada tereyağıyla kısık ateşte 5 dakika ısıtın; yağ kokuyu almalı ama sarı kalmalıdır."
       de: "Den Salbei in einer weiten Pfanne bei schwacher Hitze 5 Minuten in der Butter ziehen lassen, bis sie duftet, aber noch gelb ist."
-    - ingredientIds: [pasta_water, parmesan]
+    - id: 6
+      ingredientIds: [pasta_water, parmesan]
       en: "Simmer the gnocchi in salted water for 2 min, until they pop up. Rock them in the butter with the pasta water until creamy and add the Parmesan."
       tr: "Gnocchileri hafif kaynayan tuzlu suda yüzeye çıkana kadar 2 dakika haşlayın. Makarna suyuyla birlikte tereyağında sos bağlanana dek sallayın, parmesanı ekleyin."
       de: "Gnocchi in Salzwasser 2 Minuten sieden, bis sie auftauchen. Mit dem Kochwasser in der Butter cremig schwenken und den Parmesan zugeben."
@@ -760,23 +857,28 @@
     - { amount: 60, unit: g, foodId: butter }
     - { amount: 1, unit: tsp, foodId: lemon_zest }
   steps:
-    - ingredientIds: [ricotta]
+    - id: 1
+      ingredientIds: [ricotta]
       en: "Sandwich the ricotta between thick layers of paper towel and weight it for 15 min, until it peels away in one piece."
       tr: "Ricottayı kalın kâğıt havlu katları arasına koyup üzerine ağırlık yerleştirin. Tek parça halinde ayrılana kadar 15 dakika bekletin."
       de: "Ricotta zwischen dicke Lagen Küchenpapier legen und 15 Minuten beschweren, bis er sich in einem Stück ablöst."
-    - ingredientIds: [baby_spinach]
+    - id: 2
+      ingredientIds: [baby_spinach]
       en: "Meanwhile, wilt the spinach in a dry pan on high for 2 min. Crush it in a potato ricer to get the water out, then mince."
       tr: "Bu sırada ıspanağı yağsız tavada yüksek ateşte 2 dakika söndürün. Suyunu patates presinde sıkarak çıkarın ve kıyın."
       de: "Inzwischen den Spinat in einer trockenen Pfanne bei starker Hitze 2 Minuten zusammenfallen lassen. In der Kartoffelpresse ausdrücken und fein hacken."
-    - ingredientIds: [egg_yolk, pecorino, flour, salt, nutmeg]
+    - id: 3
+      ingredientIds: [egg_yolk, pecorino, flour, salt, nutmeg]
       en: "Stir the two together with the yolks, pecorino, flour, salt and nutmeg. Resist adding more flour, though it feels too soft."
       tr: "İkisini yumurta sarısı, pecorino, un, tuz ve muskatla karıştırın. Çok yumuşak gelse de daha fazla un eklemeyin."
       de: "Beides mit Eigelben, Pecorino, Mehl, Salz und Muskat verrühren. Kein weiteres Mehl zugeben, auch wenn die Masse zu weich wirkt."
-    - ingredientIds: [semolina_flour]
+    - id: 4
+      ingredientIds: [semolina_flour]
       en: "Roll walnut-size balls in the semolina and chill them in it, uncovered, for 2 hours, turning once. It forms a thin skin that holds them."
       tr: "Ceviz kadar topları irmik ununa bulayın. Bu unun içinde, üstü açık, bir kez çevirerek buzdolabında 2 saat bekletin; ince bir kabuk oluşur."
       de: "Walnussgroße Kugeln im Hartweizenmehl wälzen und darin offen 2 Stunden kühlen, einmal wenden. Es bildet eine dünne Haut, die sie zusammenhält."
-    - ingredientIds: [butter, lemon_zest]
+    - id: 5
+      ingredientIds: [butter, lemon_zest]
       en: "Poach in barely moving salted water for 4 min, until buoyant. Melt the butter with the zest and spoon it over; they are too fragile to toss."
       tr: "Ancak kıpırdayan tuzlu suda yüzene kadar 4 dakika pişirin. Tereyağını limon kabuğuyla eritip üzerlerine gezdirin; karıştırırsanız dağılırlar."
       de: "In kaum bewegtem Salzwasser 4 Minuten pochieren, bis sie schwimmen. Butter mit Zitronenschale zerlassen und darüberlöffeln, zum Schwenken sind sie zu zart."
@@ -799,27 +901,33 @@
     - { amount: 3, unit: piece, foodId: onion, preparationIds: [rings], group: onions }
     - { amount: 1, unit: tsp, foodId: black_pepper, group: onions }
   steps:
-    - ingredientIds: [lamb_shoulder, water.broth, salt.broth, bay_leaf]
+    - id: 1
+      ingredientIds: [lamb_shoulder, water.broth, salt.broth, bay_leaf]
       en: "Heat the lamb slowly in the water, skimming well. Add the salt and bay and keep at a murmur, half covered, for 150 min, until the blade bone slips out."
       tr: "Kuzuyu suda yavaşça ısıtıp köpüğünü iyice alın. Tuzu ve defneyi ekleyin; kapağı aralık, kısık ateşte kürek kemiği ayrılana kadar 150 dakika haşlayın."
       de: "Lamm im Wasser langsam erhitzen und gut abschäumen. Salz und Lorbeer zugeben und halb zugedeckt 150 Minuten leise sieden, bis sich das Schulterblatt löst."
-    - ingredientIds: [flour, egg, water.dough, salt.dough]
+    - id: 2
+      ingredientIds: [flour, egg, water.dough, salt.dough]
       en: "Meanwhile, make a very firm dough of the flour, eggs, water and salt, and put it aside in a bag for 40 min."
       tr: "Bu sırada un, yumurta, su ve tuzla çok sert bir hamur yapın, poşet içinde 40 dakika kenarda bekletin."
       de: "Inzwischen aus Mehl, Eiern, Wasser und Salz einen sehr festen Teig kneten und in einem Beutel 40 Minuten beiseitelegen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll it 1 mm thin, cut into 10 cm squares and let them air on a cloth until the meat is ready."
       tr: "Hamuru 1 mm inceliğinde açın, 10 cm'lik kareler kesin. Et pişene kadar bez üzerinde havalandırın."
       de: "1 mm dünn ausrollen, in Quadrate von 10 cm schneiden und auf einem Tuch antrocknen lassen, bis das Fleisch gar ist."
-    - ingredientIds: [onion, black_pepper]
+    - id: 4
+      ingredientIds: [onion, black_pepper]
       en: "Ladle the fatty top of the broth over the onions and pepper in a saucepan. Poach covered on low for 7 min, until limp but not mushy."
       tr: "Et suyunun yağlı yüzünü kepçeyle küçük bir tenceredeki soğan ve karabiberin üzerine alın. Kapağı kapalı, kısık ateşte ezilmeden yumuşayana kadar 7 dakika pişirin."
       de: "Die fette Oberschicht der Brühe in einem Töpfchen über Zwiebeln und Pfeffer schöpfen. Zugedeckt 7 Minuten sanft garen, bis sie weich, aber nicht musig sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Take out the lamb and carve it. Boil the dough squares in the broth a few at a time for 4 min, until silky, and drape them over a platter."
       tr: "Eti çıkarıp doğrayın. Hamurları et suyunda azar azar, ipek gibi olana kadar 4 dakika haşlayın ve büyük bir tabağa serin."
       de: "Das Lamm herausnehmen und aufschneiden. Die Teigblätter nach und nach 4 Minuten in der Brühe seidig kochen und auf einer Platte ausbreiten."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Pile the meat in the center, pour the onions over it and hand around the strained broth in cups."
       tr: "Eti ortaya yığın, soğanı suyuyla üzerine dökün. Süzdüğünüz et suyunu kâselerde yanında verin."
       de: "Das Fleisch in die Mitte häufen, die Zwiebeln darübergießen und die abgeseihte Brühe in Schalen dazu reichen."
@@ -845,23 +953,28 @@
     - { amount: 60, unit: g, foodId: butter, group: topping }
     - { amount: 45, unit: g, foodId: breadcrumb, group: topping }
   steps:
-    - ingredientIds: [flour, egg.dough, water, neutral_oil, apple_cider_vinegar, salt.dough]
+    - id: 1
+      ingredientIds: [flour, egg.dough, water, neutral_oil, apple_cider_vinegar, salt.dough]
       en: "Knead and slap the flour, egg, water, oil, vinegar and salt into a glossy strudel dough. Keep it covered and warm for 45 min."
       tr: "Unu, yumurtayı, suyu, yağı, sirkeyi ve tuzu tezgâha çarparak parlak, esnek bir hamur yoğurun. Üzeri örtülü, ılık bir yerde 45 dakika bekletin."
       de: "Mehl, Ei, Wasser, Öl, Essig und Salz zu einem glänzenden Strudelteig kneten und schlagen. Zugedeckt 45 Minuten warm ruhen lassen."
-    - ingredientIds: [farmer_cheese, sour_cream, egg.filling, tarragon, salt.filling]
+    - id: 2
+      ingredientIds: [farmer_cheese, sour_cream, egg.filling, tarragon, salt.filling]
       en: "Cream the cheese with the sour cream, eggs, tarragon and salt, leaving a few small curds."
       tr: "Peyniri ekşi krema, yumurta, tarhun ve tuzla, içinde küçük taneler kalacak şekilde karıştırın."
       de: "Den Topfen mit saurer Sahne, Eiern, Estragon und Salz verrühren, ein paar Krümel dürfen bleiben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Stretch the dough on a cloth to 40 × 60 cm. Spread with the filling and lift the cloth to roll it up from a short side."
       tr: "Hamuru bir bez üzerinde 40 × 60 cm olana kadar açın. İçi sürün, bezi kaldırarak kısa kenarından rulo yapın."
       de: "Den Teig auf einem Tuch auf 40 × 60 cm ausziehen. Mit der Füllung bestreichen und durch Anheben des Tuchs von der Schmalseite aufrollen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Wrap the roll in a wet, detergent-free linen towel and tie both ends. Curve it into a wide pot of salted water and simmer for 30 min, until firm."
       tr: "Ruloyu deterjan kokmayan ıslak bir keten beze sarıp iki ucunu bağlayın. Geniş bir tenceredeki tuzlu suya kıvırarak koyun, sıkılaşana kadar 30 dakika hafifçe kaynatın."
       de: "Die Rolle in ein nasses, waschmittelfreies Leinentuch wickeln und abbinden. Gebogen in einem weiten Topf mit Salzwasser 30 Minuten sieden, bis sie fest ist."
-    - ingredientIds: [butter, breadcrumb]
+    - id: 5
+      ingredientIds: [butter, breadcrumb]
       en: "Fry the crumbs in the butter on medium for 4 min, until golden. Unwrap the roll before it sticks, slice thickly and spoon them over the spirals."
       tr: "Galeta ununu tereyağında orta ateşte sararana kadar 4 dakika kavurun. Ruloyu beze yapışmadan açın, kalın dilimleyip üzerine gezdirin."
       de: "Brösel in der Butter bei mittlerer Hitze 4 Minuten goldgelb rösten. Die Rolle auswickeln, bevor sie anklebt, dick aufschneiden und die Butterbrösel darübergeben."

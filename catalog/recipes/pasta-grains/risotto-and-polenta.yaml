@@ -14,27 +14,33 @@
     - { amount: 90, unit: g, foodId: parmesan, preparationIds: [finely_grated] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: []
+    - id: 1
+      ingredientIds: []
       en: "Bring the stock to a simmer in a saucepan and keep it hot on the back burner."
       tr: "Sebze suyunu küçük bir tencerede kaynatın ve ocağın arka gözünde sıcak tutun."
       de: "Die Brühe in einem Topf aufkochen und auf der hinteren Platte heiß halten."
-    - ingredientIds: [olive_oil, onion]
+    - id: 2
+      ingredientIds: [olive_oil, onion]
       en: "Warm the oil in a wide, heavy pot over medium-low heat and soften the onion for 6 min, without letting it brown."
       tr: "Zeytinyağını geniş, kalın tabanlı bir tencerede orta-kısık ateşte ısıtın, soğanı rengi dönmeden 6 dakika kavurun."
       de: "Das Öl in einem weiten, schweren Topf erhitzen und die Zwiebel bei schwacher bis mittlerer Hitze 6 Minuten farblos dünsten."
-    - ingredientIds: [arborio_rice, white_wine]
+    - id: 3
+      ingredientIds: [arborio_rice, white_wine]
       en: "Stir the rice over medium heat for 2 min, until the edges turn translucent. Pour in the wine and let it cook away."
       tr: "Pirinci ekleyip orta ateşte, kenarları şeffaflaşana kadar 2 dakika kavurun. Şarabı dökün ve çektirin."
       de: "Den Reis bei mittlerer Hitze 2 Minuten mitdünsten, bis die Ränder glasig sind. Mit dem Wein ablöschen und einkochen lassen."
-    - ingredientIds: [vegetable_stock]
+    - id: 4
+      ingredientIds: [vegetable_stock]
       en: "Add the hot stock a ladle at a time and simmer 18 min, stirring often, until the rice is creamy with a slight bite."
       tr: "Sıcak sebze suyunu kepçe kepçe ekleyin; sık sık karıştırarak, pirinç kremamsı ama hafif diri olana kadar 18 dakika pişirin."
       de: "Die heiße Brühe kellenweise zugeben und unter häufigem Rühren 18 Minuten köcheln, bis der Reis cremig ist und noch leichten Biss hat."
-    - ingredientIds: [butter, parmesan]
+    - id: 5
+      ingredientIds: [butter, parmesan]
       en: "Off the heat, beat in the cold butter and the Parmesan until glossy. Cover and rest for 2 min."
       tr: "Tencereyi ocaktan alın, soğuk tereyağını ve parmesanı hızla karıştırarak yedirin. Kapağını kapatıp 2 dakika dinlendirin."
       de: "Vom Herd ziehen, kalte Butter und Parmesan kräftig einrühren, bis alles glänzt. Zugedeckt 2 Minuten ruhen lassen."
-    - ingredientIds: [black_pepper]
+    - id: 6
+      ingredientIds: [black_pepper]
       en: "Season with pepper and spoon onto warm plates. The risotto should spread slowly, not stand in a mound."
       tr: "Karabiber ekleyip ısıtılmış tabaklara paylaştırın. Risotto tepe gibi durmamalı, yavaşça yayılmalıdır."
       de: "Mit Pfeffer würzen und auf warme Teller verteilen. Der Risotto soll langsam auseinanderfließen."
@@ -55,27 +61,33 @@
     - { amount: 60, unit: g, foodId: butter, preparationIds: [cold] }
     - { amount: 60, unit: g, foodId: parmesan, preparationIds: [grated] }
   steps:
-    - ingredientIds: [beef_stock, saffron]
+    - id: 1
+      ingredientIds: [beef_stock, saffron]
       en: "Crumble the saffron into a cup, cover with a ladle of the stock and steep for 20 min. Keep the remaining stock simmering."
       tr: "Safranı bir fincana ufalayın, üzerine bir kepçe et suyu döküp 20 dakika demleyin. Kalan et suyunu kısık ateşte sıcak tutun."
       de: "Safran in eine Tasse zerreiben, mit einer Kelle Brühe übergießen und 20 Minuten ziehen lassen. Die übrige Brühe am Sieden halten."
-    - ingredientIds: [beef_marrow, onion]
+    - id: 2
+      ingredientIds: [beef_marrow, onion]
       en: "Melt the marrow in a broad pan over low heat. Stew the onion in it for 8 min, until it almost dissolves."
       tr: "İliği yayvan bir tencerede kısık ateşte eritin. Soğanı bu yağda neredeyse eriyene kadar 8 dakika pişirin."
       de: "Das Mark in einem breiten Topf bei schwacher Hitze auslassen. Die Zwiebel darin 8 Minuten dünsten, bis sie fast zerfällt."
-    - ingredientIds: [arborio_rice, white_wine]
+    - id: 3
+      ingredientIds: [arborio_rice, white_wine]
       en: "Turn the heat to medium and toast the rice for 2 min, until the grains crackle. Splash in the wine and stir until the pan is dry."
       tr: "Pirinci ekleyip orta ateşte çıtırdayana kadar 2 dakika kavurun. Şarabı ekleyip tamamen uçana kadar karıştırın."
       de: "Auf mittlere Hitze schalten und den Reis 2 Minuten anrösten, bis er knistert. Den Wein angießen und unter Rühren verdampfen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Keep the rice just covered with plain stock and let it bubble steadily for 10 min, stirring whenever you top it up."
       tr: "Pirincin üzerini ancak örtecek kadar sade et suyu ekleyin. Azaldıkça tamamlayıp karıştırarak 10 dakika fokurdatın."
       de: "Den Reis stets knapp mit Brühe bedeckt halten und 10 Minuten gleichmäßig köcheln lassen, bei jedem Nachgießen umrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pour in the saffron infusion and cook 7 min more, adding stock as needed, until the rice is deep gold and al dente."
       tr: "Safranlı suyu dökün. Gerektikçe et suyu ekleyerek, pirinç koyu sarı ve hafif diri olana kadar 7 dakika daha pişirin."
       de: "Den Safransud zugießen und weitere 7 Minuten garen, nach Bedarf Brühe nachgießen, bis der Reis goldgelb und bissfest ist."
-    - ingredientIds: [butter, parmesan]
+    - id: 6
+      ingredientIds: [butter, parmesan]
       en: "Pull the pan aside and whip in the butter and cheese, shaking until the risotto rolls in a wave. Serve on flat plates."
       tr: "Tencereyi kenara alın; tereyağını ve peyniri ekleyip risotto dalgalanana kadar sallayarak karıştırın. Düz tabaklarda servis edin."
       de: "Den Topf beiseiteziehen, Butter und Käse unterschlagen und schwenken, bis der Risotto Wellen wirft. Auf flachen Tellern servieren."
@@ -101,23 +113,28 @@
     - { amount: 50, unit: g, foodId: parmesan, preparationIds: [grated], group: to_finish }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped], group: to_finish }
   steps:
-    - ingredientIds: [dried_porcini, water]
+    - id: 1
+      ingredientIds: [dried_porcini, water]
       en: "Soak the porcini in the hot water for 20 min. Lift them out and chop them, then strain the liquid through a paper filter to catch any grit."
       tr: "Kuru mantarları sıcak suda 20 dakika bekletin. Çıkarıp doğrayın, suyunu kumu kalmasın diye kâğıt filtreden süzün."
       de: "Steinpilze 20 Minuten im heißen Wasser einweichen. Herausheben und hacken, das Einweichwasser durch einen Kaffeefilter gießen, damit kein Sand bleibt."
-    - ingredientIds: [olive_oil, mushroom, garlic_clove, salt]
+    - id: 2
+      ingredientIds: [olive_oil, mushroom, garlic_clove, salt]
       en: "Meanwhile, sear the fresh mushrooms in the oil over high heat for 8 min, until well browned. Toss with the garlic and salt; set aside."
       tr: "Bu sırada taze mantarları zeytinyağında, yüksek ateşte iyice kızarana kadar 8 dakika soteleyin. Sarımsak ve tuzla çevirip kenara alın."
       de: "Inzwischen die frischen Pilze im Öl bei starker Hitze 8 Minuten kräftig bräunen. Mit Knoblauch und Salz durchschwenken und beiseitestellen."
-    - ingredientIds: [butter.rice, shallot, arborio_rice]
+    - id: 3
+      ingredientIds: [butter.rice, shallot, arborio_rice]
       en: "Sweat the shallots and porcini in the butter in a pot over medium heat for 4 min, then stir in the rice until every grain is hot and shiny."
       tr: "Şalotu ve ıslattığınız mantarları tencerede, tereyağında orta ateşte 4 dakika kavurun. Pirinci ekleyip taneler parlayana kadar çevirin."
       de: "Schalotten und Steinpilze in einem Topf in der Butter bei mittlerer Hitze 4 Minuten anschwitzen. Den Reis einrühren, bis jedes Korn heiß ist und glänzt."
-    - ingredientIds: [vegetable_stock]
+    - id: 4
+      ingredientIds: [vegetable_stock]
       en: "Start with the porcini liquid, then feed in the stock gradually, stirring, for 17 min, until the grains are barely tender."
       tr: "Önce mantar suyunu, ardından azar azar sebze suyunu ekleyin. Karıştırarak, taneler ancak yumuşayana kadar 17 dakika pişirin."
       de: "Zuerst das Pilzwasser, dann nach und nach die Brühe zugießen und unter Rühren 17 Minuten garen, bis die Körner gerade weich sind."
-    - ingredientIds: [butter.to_finish, parmesan, parsley]
+    - id: 5
+      ingredientIds: [butter.to_finish, parmesan, parsley]
       en: "Remove from the heat and work in the butter, Parmesan and most of the seared mushrooms. Top with the rest and the parsley."
       tr: "Ocaktan alın; tereyağını, parmesanı ve sote mantarların çoğunu ekleyip karıştırın. Kalan mantarları ve maydanozu üzerine serpin."
       de: "Vom Herd nehmen, Butter, Parmesan und den Großteil der gebratenen Pilze unterziehen. Mit den übrigen Pilzen und Petersilie anrichten."
@@ -143,27 +160,33 @@
     - { amount: 20, unit: g, foodId: butter }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [mussel, clam, white_wine]
+    - id: 1
+      ingredientIds: [mussel, clam, white_wine]
       en: "Steam the mussels and clams with the wine in a covered pot over high heat for 5 min. Discard any that stay shut and shell most of the rest."
       tr: "Midyeleri ve kum midyelerini şarapla, kapalı tencerede yüksek ateşte 5 dakika pişirin. Açılmayanları atın, kalanların çoğunu kabuğundan çıkarın."
       de: "Alle Muscheln mit dem Wein zugedeckt bei starker Hitze 5 Minuten dämpfen. Geschlossene wegwerfen, die meisten übrigen auslösen."
-    - ingredientIds: [fish_stock, water]
+    - id: 2
+      ingredientIds: [fish_stock, water]
       en: "Strain the shellfish juices into a saucepan, add the stock and water and keep hot. They are salty enough to season the whole dish."
       tr: "Midye suyunu küçük bir tencereye süzün, balık suyunu ve suyu ekleyip sıcak tutun. Bu suyun tuzu bütün yemeğe yeter."
       de: "Den Muschelsud in einen Topf seihen, Fond und Wasser zugeben und heiß halten. Sein Salz reicht für das ganze Gericht."
-    - ingredientIds: [olive_oil, garlic_clove, squid, cherry_tomato]
+    - id: 3
+      ingredientIds: [olive_oil, garlic_clove, squid, cherry_tomato]
       en: "Sizzle the garlic in the oil in a wide pan. Add the squid and tomatoes and cook over medium heat for 10 min, until their liquid is gone."
       tr: "Sarımsağı geniş bir tencerede zeytinyağında çevirin. Kalamarı ve domatesi ekleyip orta ateşte suyunu çekene kadar 10 dakika pişirin."
       de: "Knoblauch in einem weiten Topf im Öl andünsten. Tintenfisch und Tomaten zugeben und bei mittlerer Hitze 10 Minuten garen, bis der Saft verkocht ist."
-    - ingredientIds: [arborio_rice]
+    - id: 4
+      ingredientIds: [arborio_rice]
       en: "Coat the rice in the pan juices, then ladle in the broth bit by bit and stir for 15 min, until nearly done."
       tr: "Pirinci tenceredeki yağa bulayın. Sıcak balık suyunu kepçeyle azar azar ekleyip karıştırarak, pirinç yumuşamaya yüz tutana kadar 15 dakika pişirin."
       de: "Den Reis im Bratsatz wenden, dann den Sud nach und nach zuschöpfen und 15 Minuten rühren, bis der Reis fast gar ist."
-    - ingredientIds: [shrimp]
+    - id: 5
+      ingredientIds: [shrimp]
       en: "Push the shrimp into the rice with a last ladle of broth and cook for 3 min, until pink and opaque."
       tr: "Karidesleri son bir kepçe balık suyuyla birlikte pirince gömün, pembeleşip matlaşana kadar 3 dakika pişirin."
       de: "Die Garnelen mit einer letzten Kelle Sud in den Reis drücken und 3 Minuten garen, bis sie rosa und nicht mehr glasig sind."
-    - ingredientIds: [butter, parsley]
+    - id: 6
+      ingredientIds: [butter, parsley]
       en: "Turn off the heat, fold in the shelled seafood, butter and parsley, and crown each plate with the remaining shells."
       tr: "Ocağı kapatın; ayıklanmış midyeleri, tereyağını ve maydanozu ekleyip karıştırın. Tabakları kabuklu midyelerle süsleyin."
       de: "Herd ausschalten, Muschelfleisch, Butter und Petersilie unterheben und jeden Teller mit Muscheln in der Schale krönen."
@@ -186,23 +209,28 @@
     - { amount: 50, unit: g, foodId: parmesan, preparationIds: [grated], group: to_finish }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped], group: to_finish }
   steps:
-    - ingredientIds: [chicken_stock, frozen_pea.broth]
+    - id: 1
+      ingredientIds: [chicken_stock, frozen_pea.broth]
       en: "Boil the peas for the broth in the stock for 4 min, then blend to a smooth, pale green liquid and keep it hot."
       tr: "Suyu için ayırdığınız bezelyeyi tavuk suyunda 4 dakika haşlayın. Blenderdan geçirip açık yeşil, pürüzsüz bir su elde edin ve sıcak tutun."
       de: "Die Erbsen für den Sud 4 Minuten in der Brühe kochen, alles fein und hellgrün pürieren und heiß halten."
-    - ingredientIds: [butter.rice, pancetta, scallion]
+    - id: 2
+      ingredientIds: [butter.rice, pancetta, scallion]
       en: "In a deep pot, cook the pancetta and scallions in the butter over medium-low heat for 5 min, until the fat runs clear."
       tr: "Derin bir tencerede pancettayı ve taze soğanı tereyağıyla orta-kısık ateşte, yağı şeffaflaşana kadar 5 dakika kavurun."
       de: "Pancetta und Frühlingszwiebeln in einem hohen Topf in der Butter bei mäßiger Hitze 5 Minuten dünsten, bis der Speck glasig ist."
-    - ingredientIds: [arborio_rice]
+    - id: 3
+      ingredientIds: [arborio_rice]
       en: "Add the rice and all of the green broth at once. Simmer over medium heat for 11 min, scraping the bottom now and then."
       tr: "Pirinci ve yeşil suyun tamamını bir seferde ekleyin. Ara sıra dibini sıyırarak orta ateşte 11 dakika pişirin."
       de: "Reis und den ganzen grünen Sud auf einmal zugeben. Bei mittlerer Hitze 11 Minuten köcheln, dabei ab und zu vom Boden lösen."
-    - ingredientIds: [frozen_pea.rice]
+    - id: 4
+      ingredientIds: [frozen_pea.rice]
       en: "Tip in the whole peas and give it another 5 min, until the rice is tender and the mixture sits between soup and risotto."
       tr: "Tane bezelyeleri katın. Pirinç yumuşayıp kıvam çorba ile risotto arasına gelene kadar 5 dakika daha pişirin."
       de: "Die ganzen Erbsen zugeben und noch 5 Minuten garen, bis der Reis weich ist und die Konsistenz zwischen Suppe und Risotto liegt."
-    - ingredientIds: [butter.to_finish, parmesan, parsley]
+    - id: 5
+      ingredientIds: [butter.to_finish, parmesan, parsley]
       en: "Stir through the butter, Parmesan and parsley and serve in shallow bowls, with spoons."
       tr: "Tereyağını, parmesanı ve maydanozu ekleyip karıştırın; çukur tabaklarda kaşıkla servis edin."
       de: "Butter, Parmesan und Petersilie unterrühren und in tiefen Tellern mit Löffeln servieren."
@@ -225,23 +253,28 @@
     - { amount: 50, unit: g, foodId: parmesan, preparationIds: [grated] }
     - { amount: 40, unit: g, foodId: walnut, preparationIds: [toasted, broken] }
   steps:
-    - ingredientIds: [radicchio]
+    - id: 1
+      ingredientIds: [radicchio]
       en: "Quarter the radicchio, cut out the bitter white core and shred the leaves. Save a handful of the tips for the end."
       tr: "Hindibayı dörde bölün, acı beyaz göbeğini çıkarıp yapraklarını ince kıyın. Uçlarından bir avuç ayırın."
       de: "Radicchio vierteln, den bitteren weißen Strunk entfernen und die Blätter in Streifen schneiden. Eine Handvoll Spitzen zurücklegen."
-    - ingredientIds: [olive_oil, red_onion, honey]
+    - id: 2
+      ingredientIds: [olive_oil, red_onion, honey]
       en: "Cook the onion and radicchio with the oil and honey in a heavy pot over medium heat for 7 min, until collapsed and dark."
       tr: "Soğanı ve hindibayı zeytinyağı ve balla kalın tabanlı bir tencerede, orta ateşte sönüp koyulaşana kadar 7 dakika kavurun."
       de: "Zwiebel und Radicchio mit Öl und Honig in einem schweren Topf bei mittlerer Hitze 7 Minuten dünsten, bis alles dunkel zusammenfällt."
-    - ingredientIds: [arborio_rice, red_wine]
+    - id: 3
+      ingredientIds: [arborio_rice, red_wine]
       en: "Mix in the rice, add the wine in two pours and let it reduce for 4 min, until the grains are purple and the sharp smell has gone."
       tr: "Pirinci ekleyip karıştırın, şarabı iki seferde dökün. Taneler morarıp keskin koku kaybolana kadar 4 dakika çektirin."
       de: "Reis untermischen, den Wein in zwei Portionen zugießen und 4 Minuten einkochen, bis die Körner violett sind und der scharfe Geruch verflogen ist."
-    - ingredientIds: [vegetable_stock]
+    - id: 4
+      ingredientIds: [vegetable_stock]
       en: "Add stock each time a spoon leaves a dry trail, keeping a lively simmer for 15 min, until the rice is al dente."
       tr: "Kaşık dipte kuru bir iz bıraktıkça sebze suyu ekleyin. Pirinç hafif diri kalana kadar fokurdatarak 15 dakika pişirin."
       de: "Brühe nachgießen, sobald der Löffel eine trockene Spur zieht, und den Reis so 15 Minuten lebhaft köcheln, bis er bissfest ist."
-    - ingredientIds: [mascarpone, parmesan, walnut]
+    - id: 5
+      ingredientIds: [mascarpone, parmesan, walnut]
       en: "Away from the heat, beat in the mascarpone and Parmesan to round off the bitterness. Scatter with the walnuts and raw radicchio tips."
       tr: "Ocaktan alın, acılığı yumuşatmak için mascarpone ve parmesanı yedirin. Cevizi ve çiğ hindiba uçlarını üzerine serpin."
       de: "Neben dem Herd Mascarpone und Parmesan einrühren, sie mildern die Bitterkeit. Mit Walnüssen und den rohen Radicchiospitzen bestreuen."
@@ -265,23 +298,28 @@
     - { amount: 70, unit: g, foodId: parmesan, preparationIds: [grated] }
     - { foodId: nutmeg, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [olive_oil, onion, pumpkin, salt]
+    - id: 1
+      ingredientIds: [olive_oil, onion, pumpkin, salt]
       en: "Cover the onion, pumpkin, oil and salt in a wide pot and stew over medium-low heat for 15 min, until soft. Crush about half with a spoon."
       tr: "Soğanı, kabağı, zeytinyağını ve tuzu geniş bir tencerede, kapağı kapalı, orta-kısık ateşte 15 dakika yumuşatın. Yarısını kaşıkla ezin."
       de: "Zwiebel und Kürbis mit Öl und Salz in einem weiten Topf zugedeckt bei mäßiger Hitze 15 Minuten weich dünsten. Etwa die Hälfte zerdrücken."
-    - ingredientIds: [arborio_rice, white_wine]
+    - id: 2
+      ingredientIds: [arborio_rice, white_wine]
       en: "Toast the rice in a dry skillet over medium heat for 3 min, until it smells nutty. Quench with the wine and scrape it into the pumpkin."
       tr: "Pirinci yağsız tavada orta ateşte, kokusu çıkana kadar 3 dakika kavurun. Şarabı ekleyip hepsini kabağın üzerine aktarın."
       de: "Reis in einer trockenen Pfanne bei mittlerer Hitze 3 Minuten rösten, bis er nussig duftet. Mit Wein ablöschen und zum Kürbis geben."
-    - ingredientIds: [vegetable_stock]
+    - id: 3
+      ingredientIds: [vegetable_stock]
       en: "Cook over medium heat for 17 min, loosening with stock as it thickens, until just tender. Stir well, as the pumpkin likes to stick."
       tr: "Koyulaştıkça sebze suyuyla açarak orta ateşte, pirinç yumuşayana kadar 17 dakika pişirin. Kabak dibini çabuk tuttuğu için sık karıştırın."
       de: "Bei mittlerer Hitze 17 Minuten knapp weich garen und immer wieder mit Brühe verdünnen. Gut rühren, denn Kürbis setzt leicht an."
-    - ingredientIds: [butter, sage_leaf]
+    - id: 4
+      ingredientIds: [butter, sage_leaf]
       en: "Meanwhile, fry the sage in the butter over medium heat for 3 min, until the leaves are crisp and the butter is hazelnut brown."
       tr: "Bu sırada adaçayını tereyağında orta ateşte, yapraklar çıtırlaşıp yağ fındık rengini alana kadar 3 dakika kızartın."
       de: "Inzwischen den Salbei in der Butter bei mittlerer Hitze 3 Minuten braten, bis er knusprig und die Butter nussbraun ist."
-    - ingredientIds: [parmesan, nutmeg]
+    - id: 5
+      ingredientIds: [parmesan, nutmeg]
       en: "Stir the brown butter, Parmesan and a little nutmeg into the risotto and lay the sage leaves on top."
       tr: "Kızarmış tereyağını, parmesanı ve biraz muskatı risottoya karıştırın, adaçayı yapraklarını üzerine dizin."
       de: "Braune Butter, Parmesan und etwas Muskat unter den Risotto rühren und die Salbeiblätter darauflegen."
@@ -310,27 +348,33 @@
     - { amount: 160, unit: g, foodId: breadcrumb, group: breading }
     - { foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
   steps:
-    - ingredientIds: [vegetable_stock, saffron, arborio_rice]
+    - id: 1
+      ingredientIds: [vegetable_stock, saffron, arborio_rice]
       en: "Boil the stock with the saffron, add the rice and cook covered over low heat for 16 min, until it has drunk all the liquid."
       tr: "Sebze suyunu safranla kaynatın, pirinci ekleyin. Kapağı kapalı, kısık ateşte suyunu tamamen çekene kadar 16 dakika pişirin."
       de: "Brühe mit Safran aufkochen, Reis zugeben und zugedeckt bei schwacher Hitze 16 Minuten garen, bis alle Flüssigkeit aufgesogen ist."
-    - ingredientIds: [butter, pecorino]
+    - id: 2
+      ingredientIds: [butter, pecorino]
       en: "Stir in the butter and pecorino, spread thinly on a tray and refrigerate for 2 hours, until firm and sticky."
       tr: "Tereyağını ve pecorinoyu ekleyip karıştırın. Pirinci tepsiye ince yayıp buzdolabında, sıkı ve yapışkan olana kadar 2 saat soğutun."
       de: "Butter und Pecorino einrühren, den Reis dünn auf ein Blech streichen und 2 Stunden kühlen, bis er fest und klebrig ist."
-    - ingredientIds: [olive_oil, onion, ground_beef, tomato_passata, frozen_pea, salt]
+    - id: 3
+      ingredientIds: [olive_oil, onion, ground_beef, tomato_passata, frozen_pea, salt]
       en: "Meanwhile, brown the onion and beef in the olive oil. Add the passata, peas and salt, simmer on low for 25 min until very thick, and cool."
       tr: "Bu sırada soğanı ve kıymayı zeytinyağında kavurun. Domates püresi, bezelye ve tuzu ekleyip kısık ateşte iyice koyulaşana kadar 25 dakika pişirin, soğutun."
       de: "Inzwischen Zwiebel und Hack im Olivenöl anbraten. Passierte Tomaten, Erbsen und Salz zugeben, bei schwacher Hitze 25 Minuten sehr dick einkochen, abkühlen lassen."
-    - ingredientIds: [provolone]
+    - id: 4
+      ingredientIds: [provolone]
       en: "With wet hands, cup a portion of rice, fill the hollow with ragù and provolone, and press it shut into a ball the size of a small orange."
       tr: "Islak avucunuzda bir parça pirinci çukurlaştırın, içine kıymalı harç ve provolone koyun. Kapatıp küçük bir portakal kadar top yapın."
       de: "Mit nassen Händen je eine Portion Reis zur Mulde formen, mit Ragù und Provolone füllen und zu einer Kugel wie eine kleine Orange schließen."
-    - ingredientIds: [flour, water, breadcrumb]
+    - id: 5
+      ingredientIds: [flour, water, breadcrumb]
       en: "Whisk the flour and water to a thin batter. Dip each ball to seal any cracks, then roll it in the breadcrumbs."
       tr: "Unu suyla çırpıp akışkan bir bulamaç yapın. Çatlakları kapansın diye topları önce buna, sonra galeta ununa bulayın."
       de: "Mehl und Wasser zu einem dünnen Teig verrühren. Die Kugeln eintauchen, um Risse zu verschließen, dann in den Bröseln wälzen."
-    - ingredientIds: [neutral_oil]
+    - id: 6
+      ingredientIds: [neutral_oil]
       en: "In a deep pot, at most half full, heat enough oil to cover them to 175 °C. Fry a few at a time for 6 min, until deep gold and hot inside, and drain on a rack."
       tr: "Derin bir tencerede, topları örtecek ama tencerenin yarısını geçmeyecek kadar yağı 175 °C'ye ısıtın. Azar azar, dışı kızarıp içi ısınana kadar 6 dakika kızartın, tel üzerinde süzdürün."
       de: "Öl in einem hohen, höchstens halb vollen Topf auf 175 °C erhitzen. Die Kugeln portionsweise 6 Minuten schwimmend frittieren, bis sie goldbraun und innen heiß sind. Auf einem Gitter abtropfen lassen."
@@ -351,23 +395,28 @@
     - { amount: 30, unit: g, foodId: ghee, group: frying }
     - { amount: 15, unit: g, foodId: parmesan, preparationIds: [shaved], group: to_serve }
   steps:
-    - ingredientIds: [butter, shallot, arborio_rice]
+    - id: 1
+      ingredientIds: [butter, shallot, arborio_rice]
       en: "Turn the shallot and rice in the butter over medium heat for 3 min, until glassy."
       tr: "Şalotu ve pirinci tereyağında orta ateşte, şeffaflaşana kadar 3 dakika çevirin."
       de: "Schalotte und Reis in der Butter bei mittlerer Hitze 3 Minuten glasig dünsten."
-    - ingredientIds: [beef_stock, saffron, parmesan.rice]
+    - id: 2
+      ingredientIds: [beef_stock, saffron, parmesan.rice]
       en: "Add the saffron and stock and stir at a simmer for 16 min, until stiffer than a normal risotto. Mix in the grated Parmesan."
       tr: "Safranı ve et suyunu ekleyin. Karıştırarak, normal risottodan daha koyu olana kadar 16 dakika pişirin. Rende parmesanı katın."
       de: "Safran und Brühe zugeben und unter Rühren 16 Minuten köcheln, bis die Masse fester als üblicher Risotto ist. Geriebenen Parmesan untermischen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pat each serving into a compact disk 1 cm thick on its own sheet of parchment. Chill for 2 hours; warm rice would fall apart."
       tr: "Her porsiyonu ayrı bir yağlı kâğıtta 1 cm kalınlığında sıkı bir daire yapın. Buzdolabında 2 saat bekletin; ılık pirinç dağılır."
       de: "Jede Portion auf einem Stück Backpapier zu einem festen, 1 cm dicken Fladen drücken. 2 Stunden kühlen, warmer Reis würde zerfallen."
-    - ingredientIds: [ghee]
+    - id: 4
+      ingredientIds: [ghee]
       en: "Share the ghee between 20 cm nonstick pans, one per disk. Fry over medium heat for 7 min, swirling but never stirring, until crusty below."
       tr: "Sadeyağı, her daire için bir tane olmak üzere 20 cm'lik yapışmaz tavalara paylaştırın. Karıştırmadan, sallayarak orta ateşte altı kabuk tutana kadar 7 dakika kızartın."
       de: "Butterschmalz auf beschichtete Pfannen (20 cm) verteilen, eine pro Fladen. Bei mittlerer Hitze 7 Minuten braten, nur schwenken, bis sich eine Kruste bildet."
-    - ingredientIds: [parmesan.to_serve]
+    - id: 5
+      ingredientIds: [parmesan.to_serve]
       en: "Flip with the help of a flat lid and crisp the other side for 5 min. Slide onto plates and cover with Parmesan shavings."
       tr: "Düz bir kapak yardımıyla çevirip diğer yüzünü de 5 dakika kızartın. Tabaklara kaydırın, üzerine parmesan yaprakları serpin."
       de: "Mithilfe eines flachen Deckels wenden und die andere Seite 5 Minuten knusprig braten. Auf Teller gleiten lassen und mit Parmesanspänen belegen."
@@ -398,35 +447,43 @@
     - { amount: 30, unit: g, foodId: butter, preparationIds: [softened], group: pan }
     - { amount: 50, unit: g, foodId: breadcrumb, group: pan }
   steps:
-    - ingredientIds: [olive_oil.sauce, onion, italian_sausage, tomato_passata, dried_porcini]
+    - id: 1
+      ingredientIds: [olive_oil.sauce, onion, italian_sausage, tomato_passata, dried_porcini]
       en: "Brown the whole sausages and onion in the oil. Add the passata and porcini and simmer half covered on low for 45 min. Slice the sausages."
       tr: "Bütün sosisleri ve soğanı yağda kızartın. Domates püresini ve mantarı ekleyip kapağı aralık, kısık ateşte 45 dakika pişirin. Sosisleri dilimleyin."
       de: "Ganze Würste und Zwiebel im Öl anbraten. Passierte Tomaten und Steinpilze zugeben, halb zugedeckt bei schwacher Hitze 45 Minuten köcheln. Würste in Scheiben schneiden."
-    - ingredientIds: [ground_beef, stale_bread, salt, olive_oil.meatballs]
+    - id: 2
+      ingredientIds: [ground_beef, stale_bread, salt, olive_oil.meatballs]
       en: "Meanwhile, knead the beef, bread and salt, roll into hazelnut-size balls and fry in the oil over medium-high heat for 5 min, until browned."
       tr: "Bu sırada kıymayı ekmek ve tuzla yoğurun, fındık kadar köfteler yapın. Yağda, orta-yüksek ateşte kızarana kadar 5 dakika çevirin."
       de: "Inzwischen Hack, Brot und Salz verkneten, haselnussgroße Bällchen rollen und im Öl bei mittelstarker Hitze 5 Minuten braun braten."
-    - ingredientIds: [arborio_rice, beef_stock]
+    - id: 3
+      ingredientIds: [arborio_rice, beef_stock]
       en: "Cook the rice with the stock and half of the sauce over medium heat for 13 min, stirring, until thick but still chalky in the center."
       tr: "Pirinci et suyu ve sosun yarısıyla orta ateşte karıştırarak 13 dakika pişirin; koyulaşmalı ama ortası sert kalmalıdır."
       de: "Reis mit der Brühe und der Hälfte der Sauce bei mittlerer Hitze 13 Minuten rühren, bis er dick, im Kern aber noch hart ist."
-    - ingredientIds: [egg.rice, parmesan]
+    - id: 4
+      ingredientIds: [egg.rice, parmesan]
       en: "Spread the rice out to cool for 15 min, then mix in the beaten eggs and Parmesan. Heat the oven to 180 °C."
       tr: "Pirinci yayarak 15 dakika ılıtın, çırpılmış yumurtayı ve parmesanı ekleyip karıştırın. Fırını 180 °C'ye ısıtın."
       de: "Reis ausgebreitet 15 Minuten abkühlen lassen, dann verquirlte Eier und Parmesan untermischen. Den Ofen auf 180 °C vorheizen."
-    - ingredientIds: [butter, breadcrumb]
+    - id: 5
+      ingredientIds: [butter, breadcrumb]
       en: "Butter a deep 22 cm mold (3 liters) thickly and coat with the crumbs. Press three quarters of the rice over the base and up the sides."
       tr: "22 cm'lik derin bir kalıbı (3 litre) bolca yağlayıp galeta unuyla kaplayın. Pirincin dörtte üçünü tabana ve kenarlara bastırın."
       de: "Eine hohe Form (22 cm, 3 Liter) dick buttern und mit den Bröseln ausstreuen. Drei Viertel vom Reis an Boden und Rand drücken."
-    - ingredientIds: [frozen_pea, mozzarella, egg.filling]
+    - id: 6
+      ingredientIds: [frozen_pea, mozzarella, egg.filling]
       en: "Fill with the meatballs, sausage, peas, mozzarella, boiled eggs and a ladle of sauce. Close with the remaining rice."
       tr: "Ortasını köfte, sosis, bezelye, mozzarella, haşlanmış yumurta ve bir kepçe sosla doldurun. Kalan pirinçle kapatın."
       de: "Mit Bällchen, Wurst, Erbsen, Mozzarella, gekochten Eiern und einer Kelle Sauce füllen. Mit dem übrigen Reis verschließen."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Bake for 45 min, until the crust is brown and pulls away from the mold."
       tr: "Kabuğu kızarıp kalıptan ayrılana kadar 45 dakika pişirin."
       de: "45 Minuten backen, bis die Kruste braun ist und sich von der Form löst."
-    - ingredientIds: []
+    - id: 8
+      ingredientIds: []
       en: "Wait 20 min before turning it out, or it will crack. Cut into wedges and pass the rest of the sauce, reheated."
       tr: "Çatlamaması için ters çevirmeden önce 20 dakika bekleyin. Dilimleyip kalan sosu ısıtarak yanında verin."
       de: "Vor dem Stürzen 20 Minuten warten, sonst reißt die Torte. In Stücke schneiden und die restliche Sauce heiß dazu reichen."
@@ -446,23 +503,28 @@
     - { amount: 80, unit: g, foodId: butter }
     - { foodId: black_pepper, preparationIds: [coarsely_ground, to_taste] }
   steps:
-    - ingredientIds: [water, salt, polenta]
+    - id: 1
+      ingredientIds: [water, salt, polenta]
       en: "Boil the water with the salt in a heavy pot. Rain in the polenta, whisking until it stays suspended and starts to plop."
       tr: "Suyu tuzla kalın tabanlı bir tencerede kaynatın. Mısır irmiğini yağmur gibi serpin, koyulaşıp fokurdayana kadar çırpın."
       de: "Wasser mit Salz in einem schweren Topf aufkochen. Polenta einrieseln lassen und mit dem Schneebesen rühren, bis sie bindet und blubbert."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cook over low heat for 45 min, turning it often with a wooden spoon, until it is no longer gritty and comes away from the sides."
       tr: "Tahta kaşıkla sık sık çevirerek kısık ateşte 45 dakika pişirin; taneleri yumuşamalı ve tencerenin kenarından ayrılmalıdır."
       de: "Bei schwacher Hitze 45 Minuten garen und oft mit dem Holzlöffel durchrühren, bis sie nicht mehr sandig ist und sich vom Rand löst."
-    - ingredientIds: [fontina]
+    - id: 3
+      ingredientIds: [fontina]
       en: "Add the fontina by handfuls and stir for 4 min, until it melts into long strings."
       tr: "Fontinayı avuç avuç ekleyin, eriyip uzayana kadar 4 dakika karıştırın."
       de: "Fontina nach und nach zugeben und 4 Minuten rühren, bis er lange Fäden zieht."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Let the butter foam in a small pan over medium heat for 4 min, until brown specks appear."
       tr: "Tereyağını küçük bir tavada orta ateşte, kahverengi benekler belirene kadar 4 dakika köpürtün."
       de: "Butter in einem Pfännchen bei mittlerer Hitze 4 Minuten aufschäumen, bis sich braune Pünktchen zeigen."
-    - ingredientIds: [parmesan, black_pepper]
+    - id: 5
+      ingredientIds: [parmesan, black_pepper]
       en: "Ladle the polenta into hot bowls, dust with Parmesan and pepper, and pour the sizzling butter over it."
       tr: "Polentayı sıcak kâselere alın, parmesan ve karabiber serpin, cızırdayan tereyağını üzerine gezdirin."
       de: "Polenta in heiße Schalen schöpfen, mit Parmesan und Pfeffer bestreuen und mit der zischenden Butter übergießen."
@@ -487,27 +549,33 @@
     - { amount: 150, unit: g, foodId: fontina, preparationIds: [thinly_sliced] }
     - { amount: 60, unit: g, foodId: parmesan, preparationIds: [grated] }
   steps:
-    - ingredientIds: [water, salt, polenta]
+    - id: 1
+      ingredientIds: [water, salt, polenta]
       en: "Whisk the polenta into the boiling, salted water and stir regularly over low heat for 40 min, until a spoon stands up in it."
       tr: "Mısır irmiğini kaynayan tuzlu suya çırparak ekleyin. Kısık ateşte ara ara karıştırarak, içinde kaşık dik durana kadar 40 dakika pişirin."
       de: "Polenta ins kochende Salzwasser rühren und bei schwacher Hitze unter regelmäßigem Rühren 40 Minuten garen, bis ein Löffel darin steht."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Spread it 1 cm thick on a wet baking sheet and leave for 1 hour, until firm enough to cut into slabs."
       tr: "Islattığınız bir tepsiye 1 cm kalınlığında yayın. Dilimlenecek kadar sertleşmesi için 1 saat bekletin."
       de: "Auf einem nassen Blech 1 cm dick ausstreichen und 1 Stunde fest werden lassen, bis sie sich in Platten schneiden lässt."
-    - ingredientIds: [olive_oil, italian_sausage, onion, mushroom]
+    - id: 3
+      ingredientIds: [olive_oil, italian_sausage, onion, mushroom]
       en: "Meanwhile, crumble the sausage into the hot oil and fry with the onion and mushrooms over medium-high heat for 12 min, until browned."
       tr: "Bu sırada sosisi kızgın yağa ufalayın; soğan ve mantarla birlikte orta-yüksek ateşte kızarana kadar 12 dakika kavurun."
       de: "Inzwischen das Brät ins heiße Öl zupfen und mit Zwiebel und Pilzen bei mittelstarker Hitze 12 Minuten braun braten."
-    - ingredientIds: [red_wine, tomato_passata]
+    - id: 4
+      ingredientIds: [red_wine, tomato_passata]
       en: "Deglaze with the wine, add the passata and reduce gently for 25 min to a thick sauce. Heat the oven to 200 °C."
       tr: "Şarabı döküp dibini sıyırın, domates püresini ekleyin ve kısık ateşte 25 dakika koyulaştırın. Fırını 200 °C'ye ısıtın."
       de: "Mit Wein ablöschen, passierte Tomaten zugeben und 25 Minuten sanft zu einer dicken Sauce einkochen. Den Ofen auf 200 °C vorheizen."
-    - ingredientIds: [butter, fontina, parmesan]
+    - id: 5
+      ingredientIds: [butter, fontina, parmesan]
       en: "Butter a 20 × 30 cm dish and build three layers of polenta slabs, sauce and fontina. Finish with the Parmesan."
       tr: "20 × 30 cm'lik fırın kabını yağlayın. Polenta dilimleri, sos ve fontinayla üç kat yapın, en üste parmesanı serpin."
       de: "Eine Form (20 × 30 cm) buttern und Polentaplatten, Sauce und Fontina in drei Lagen einschichten. Mit Parmesan abschließen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake for 30 min, until the corners are crusty, and let the bubbling die down before cutting squares."
       tr: "Köşeleri kıtırlaşana kadar 30 dakika pişirin. Fokurdaması dinince kare kare kesin."
       de: "30 Minuten backen, bis die Ecken knusprig sind. Erst in Stücke schneiden, wenn nichts mehr blubbert."
@@ -529,23 +597,28 @@
     - { amount: 50, unit: g, foodId: butter, preparationIds: [melted], group: topping }
     - { amount: 40, unit: g, foodId: pecorino, preparationIds: [grated], group: topping }
   steps:
-    - ingredientIds: [milk, butter.dough, salt, nutmeg, semolina]
+    - id: 1
+      ingredientIds: [milk, butter.dough, salt, nutmeg, semolina]
       en: "Scald the milk with the butter, salt and nutmeg. Whisk in the semolina and beat over low heat for 8 min, until very stiff."
       tr: "Sütü tereyağı, tuz ve muskatla kaynama noktasına getirin. İrmiği çırparak ekleyin, kısık ateşte iyice katılaşana kadar 8 dakika karıştırın."
       de: "Milch mit Butter, Salz und Muskat aufkochen. Grieß einrühren und bei schwacher Hitze 8 Minuten kräftig rühren, bis der Brei sehr steif ist."
-    - ingredientIds: [egg_yolk, parmesan]
+    - id: 2
+      ingredientIds: [egg_yolk, parmesan]
       en: "Take the pot off the stove and beat in the Parmesan first, then the yolks, quickly so they do not scramble."
       tr: "Tencereyi ocaktan alın. Önce parmesanı, sonra pişmelerine fırsat vermeden yumurta sarılarını hızla yedirin."
       de: "Den Topf vom Herd nehmen, erst den Parmesan und dann zügig die Eigelbe unterschlagen, damit sie nicht stocken."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Smooth the paste 1.5 cm thick on damp parchment and chill for 45 min, until set. Near the end, heat the oven to 220 °C."
       tr: "Hamuru nemli yağlı kâğıda 1,5 cm kalınlığında yayın, donana kadar 45 dakika soğutun. Sürenin sonuna doğru fırını 220 °C'ye ısıtın."
       de: "Die Masse auf feuchtem Backpapier 1,5 cm dick glatt streichen und 45 Minuten kühlen, bis sie fest ist. Gegen Ende den Ofen auf 220 °C vorheizen."
-    - ingredientIds: [butter.topping, pecorino]
+    - id: 4
+      ingredientIds: [butter.topping, pecorino]
       en: "Cut 5 cm rounds. Brush a 20 × 30 cm dish with butter, lay in the scraps, shingle the rounds on top and cover with the remaining butter and pecorino."
       tr: "5 cm'lik daireler kesin. 20 × 30 cm'lik kabı yağlayın, kırpıntıları dibe, daireleri üste kiremit gibi dizin. Kalan tereyağını ve pecorinoyu ekleyin."
       de: "Taler von 5 cm ausstechen. Eine Form (20 × 30 cm) buttern, Reste hineinlegen, Taler dachziegelartig daraufschichten, übrige Butter und Pecorino darübergeben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake on the upper rack for 22 min, until the raised edges are crisp and spotted brown."
       tr: "Fırının üst rafında, yukarıda kalan kenarlar kıtırlaşıp benek benek kızarana kadar 22 dakika pişirin."
       de: "Im oberen Drittel 22 Minuten backen, bis die Kanten knusprig und braun gefleckt sind."
@@ -566,23 +639,28 @@
     - { amount: 4, unit: piece, foodId: egg }
     - { amount: 150, unit: g, foodId: sour_cream }
   steps:
-    - ingredientIds: [water, salt, polenta]
+    - id: 1
+      ingredientIds: [water, salt, polenta]
       en: "Salt the boiling water, stream in the polenta and work it over low heat for 30 min to make a stiff mămăligă."
       tr: "Kaynayan suya tuzu atın, mısır irmiğini yavaşça dökün. Kısık ateşte 30 dakika karıştırarak katı bir mamaliga pişirin."
       de: "Das kochende Wasser salzen, Polenta einstreuen und bei schwacher Hitze 30 Minuten zu einer steifen Mămăligă rühren."
-    - ingredientIds: [slab_bacon, bryndza]
+    - id: 2
+      ingredientIds: [slab_bacon, bryndza]
       en: "Heat the oven to 230 °C. Crisp the bacon over medium heat for 6 min, then mash the bits into the cheese, saving the fat."
       tr: "Fırını 230 °C'ye ısıtın. Füme döşü orta ateşte 6 dakika kıtırlaştırın, peynirle ezerek karıştırın. Yağını saklayın."
       de: "Den Ofen auf 230 °C vorheizen. Speck bei mittlerer Hitze 6 Minuten knusprig auslassen und unter den Käse drücken, das Fett aufheben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "As soon as you can handle the polenta, flatten fistfuls in wet hands, put cheese in the middle and close into seamless balls."
       tr: "Mamaliga el yakmayacak kadar ılıyınca ıslak elle yumruk kadar parçalar açın. Ortasına peynir koyup çatlaksız toplar yapın."
       de: "Sobald man die Polenta anfassen kann, faustgroße Stücke mit nassen Händen flach drücken, mit Käse füllen und zu glatten Kugeln schließen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll the balls in the bacon fat and roast in a cast-iron pan for 20 min, until crusty and beginning to split."
       tr: "Topları ayırdığınız yağa bulayın. Döküm tavada, kabuk tutup çatlamaya başlayana kadar 20 dakika fırınlayın."
       de: "Die Kugeln im Speckfett wälzen und in einer Gusseisenpfanne 20 Minuten backen, bis sie eine Kruste haben und aufzuplatzen beginnen."
-    - ingredientIds: [butter, egg, sour_cream]
+    - id: 5
+      ingredientIds: [butter, egg, sour_cream]
       en: "Fry the eggs in the butter over medium heat for 3 min, until the whites set. Serve on the bulz with cold sour cream."
       tr: "Yumurtaları tereyağında orta ateşte, akları pişene kadar 3 dakika pişirin. Topların üzerine koyup soğuk ekşi kremayla servis edin."
       de: "Eier in der Butter bei mittlerer Hitze 3 Minuten braten, bis das Eiweiß fest ist. Mit kalter saurer Sahne auf dem Bulz anrichten."
@@ -601,19 +679,23 @@
     - { amount: 250, unit: g, foodId: kolot_cheese, preparationIds: [coarsely_grated] }
     - { amount: 250, unit: g, foodId: white_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [butter, cornmeal]
+    - id: 1
+      ingredientIds: [butter, cornmeal]
       en: "Melt the butter in a 22 cm copper pan or skillet and toast the cornmeal over medium-low heat for 4 min, until a shade darker."
       tr: "Tereyağını 22 cm'lik bakır sahanda ya da tavada eritin. Mısır ununu orta-kısık ateşte, rengi hafif dönene kadar 4 dakika kavurun."
       de: "Butter in einer Kupfer- oder Bratpfanne (22 cm) zerlassen und das Maismehl bei mäßiger Hitze 4 Minuten rösten, bis es etwas dunkler ist."
-    - ingredientIds: [water, salt]
+    - id: 2
+      ingredientIds: [water, salt]
       en: "Add the water slowly, as it spits, then the salt. Stir for 6 min, until you have a smooth, loose porridge."
       tr: "Sıçrayacağı için suyu yavaşça ekleyin, tuzu atın. Pürüzsüz ve akışkan bir kıvam alana kadar 6 dakika karıştırın."
       de: "Das Wasser langsam zugießen, es spritzt, dann salzen. 6 Minuten rühren, bis ein glatter, lockerer Brei entsteht."
-    - ingredientIds: [kolot_cheese]
+    - id: 3
+      ingredientIds: [kolot_cheese]
       en: "Scatter in the cheese and fold just a few times, until it stretches. Too much stirring makes it rubbery."
       tr: "Peyniri serpin, uzamaya başlayana kadar yalnızca birkaç kez çevirin. Fazla karıştırırsanız lastik gibi olur."
       de: "Den Käse einstreuen und nur wenige Male unterheben, bis er Fäden zieht. Zu viel Rühren macht ihn zäh."
-    - ingredientIds: [white_bread]
+    - id: 4
+      ingredientIds: [white_bread]
       en: "Leave untouched over low heat for 5 min, until the butter pools on top. Eat straight from the pan with the bread."
       tr: "Tereyağı yüzüne çıkana kadar kısık ateşte hiç dokunmadan 5 dakika pişirin. Sahandan, ekmek banarak hemen yiyin."
       de: "Bei schwacher Hitze 5 Minuten nicht anrühren, bis die Butter obenauf steht. Sofort mit dem Brot aus der Pfanne essen."
@@ -632,23 +714,28 @@
     - { amount: 120, unit: g, foodId: slab_bacon, preparationIds: [finely_diced] }
     - { amount: 600, unit: ml, foodId: buttermilk, preparationIds: [cold, for_serving] }
   steps:
-    - ingredientIds: [water, salt, buckwheat_flour]
+    - id: 1
+      ingredientIds: [water, salt, buckwheat_flour]
       en: "Boil the water and salt in a tall pot. Drop in all the flour at once and do not stir: let it simmer on low as a single lump for 10 min."
       tr: "Suyu tuzla derin bir tencerede kaynatın. Unun tamamını bir seferde dökün ve karıştırmayın; tek topak halinde kısık ateşte 10 dakika pişsin."
       de: "Wasser mit Salz in einem hohen Topf aufkochen. Das Mehl auf einmal hineinschütten, nicht rühren und als Klumpen 10 Minuten schwach köcheln."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Turn the lump over, poke a hole through it with a spoon handle so the water wells up, and simmer for another 12 min."
       tr: "Topağı çevirin, kaşık sapıyla ortasını delin ki su içinden kaynasın. 12 dakika daha pişirin."
       de: "Den Klumpen wenden, mit dem Kochlöffelstiel ein Loch hineinstechen, sodass das Wasser durchwallt, und weitere 12 Minuten köcheln."
-    - ingredientIds: [lard, slab_bacon]
+    - id: 3
+      ingredientIds: [lard, slab_bacon]
       en: "Meanwhile, render the bacon in the lard over medium heat for 8 min, until it turns to crunchy cracklings."
       tr: "Bu sırada füme döşü domuz yağında orta ateşte, kıkırdak gibi kıtırlaşana kadar 8 dakika kızartın."
       de: "Inzwischen den Speck im Schmalz bei mittlerer Hitze 8 Minuten zu knusprigen Grammeln auslassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour the cooking water into a jug. Tear the lump apart with a fork, adding back just enough to make moist crumbs with no dry flour."
       tr: "Haşlama suyunu bir kaba süzün. Topağı çatalla dağıtın; kuru un kalmayıp nemli kırıntılar oluşana kadar bu sudan azar azar ekleyin."
       de: "Das Kochwasser abgießen und auffangen. Den Klumpen mit einer Gabel zerreißen und so viel Wasser zugeben, dass feuchte Brösel ohne Mehlnester entstehen."
-    - ingredientIds: [buttermilk]
+    - id: 5
+      ingredientIds: [buttermilk]
       en: "Pour the hot fat over, cover and let swell off the heat for 10 min. Fluff, top with the cracklings and serve with cups of buttermilk."
       tr: "Kızgın yağı gezdirin, kapağını kapatıp ocak dışında 10 dakika demlendirin. Kabartın, kıtırları serpin ve yanında yayık altı suyuyla sunun."
       de: "Mit dem heißen Fett abschmalzen und zugedeckt neben dem Herd 10 Minuten ausdünsten lassen. Auflockern, mit Grammeln bestreuen und Buttermilch dazu reichen."
@@ -669,23 +756,28 @@
     - { amount: 400, unit: g, foodId: applesauce, group: to_serve }
     - { foodId: sugar, preparationIds: [for_sprinkling], group: to_serve }
   steps:
-    - ingredientIds: [milk, water, salt, cornmeal]
+    - id: 1
+      ingredientIds: [milk, water, salt, cornmeal]
       en: "Bring the milk, water and salt to a boil, turn off the heat and stir in the cornmeal until evenly damp."
       tr: "Sütü, suyu ve tuzu kaynatın. Ocağı kapatın, mısır ununu ekleyip her yeri eşit nemlenene kadar karıştırın."
       de: "Milch, Wasser und Salz aufkochen, den Herd ausschalten und das Maismehl einrühren, bis es gleichmäßig feucht ist."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover and let it swell for 3 hours, moving it to the fridge once it stops steaming. It will set into a firm, breakable mass."
       tr: "Üzerini kapatıp 3 saat şişmeye bırakın; buharı kesilince buzdolabına alın. Sert, ufalanabilen bir kütle olacaktır."
       de: "Zugedeckt 3 Stunden quellen lassen, nach dem Ausdampfen im Kühlschrank. Die Masse wird fest und bröckelig."
-    - ingredientIds: [ghee]
+    - id: 3
+      ingredientIds: [ghee]
       en: "Heat the ghee in a large iron skillet over medium heat. Add the corn and chop and turn it with a spatula for 10 min, until broken up."
       tr: "Sadeyağı büyük bir demir tavada orta ateşte ısıtın. Mısırı ekleyin, spatulayla kesip çevirerek dağılana kadar 10 dakika kavurun."
       de: "Butterschmalz in einer großen Eisenpfanne bei mittlerer Hitze erhitzen. Den Mais darin 10 Minuten mit dem Wender zerstoßen und wenden, bis er zerfällt."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Keep turning for 15 min more, dropping in the butter cube by cube, until you have small golden crumbs."
       tr: "Tereyağını küp küp ekleyerek, küçük ve altın sarısı kırıntılar oluşana kadar 15 dakika daha çevirin."
       de: "Weitere 15 Minuten rösten und wenden, dabei die Butter würfelweise zugeben, bis kleine goldgelbe Krümel entstehen."
-    - ingredientIds: [applesauce, sugar]
+    - id: 5
+      ingredientIds: [applesauce, sugar]
       en: "Sprinkle with sugar and eat hot, taking a little applesauce on each spoonful."
       tr: "Üzerine şeker serpin; her kaşığa biraz elma püresi alarak sıcak yiyin."
       de: "Mit Zucker bestreuen und heiß essen, mit etwas Apfelmus auf jedem Löffel."
@@ -710,23 +802,28 @@
     - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [pearl_barley]
+    - id: 1
+      ingredientIds: [pearl_barley]
       en: "Rinse the barley in a sieve under hot water until it runs clear, so the dish turns out creamy rather than gluey."
       tr: "Arpayı süzgeçte, suyu berraklaşana kadar sıcak suyla yıkayın; böylece yapış yapış değil, kremamsı olur."
       de: "Graupen in einem Sieb heiß abspülen, bis das Wasser klar bleibt. So werden sie cremig statt schleimig."
-    - ingredientIds: [butter, carrot, celeriac, white_wine]
+    - id: 2
+      ingredientIds: [butter, carrot, celeriac, white_wine]
       en: "Sauté the carrots and celeriac in the butter over medium heat for 5 min. Add the barley and wine and boil until dry."
       tr: "Havucu ve kerevizi tereyağında orta ateşte 5 dakika soteleyin. Arpayı ve şarabı ekleyip suyunu çektirin."
       de: "Karotten und Sellerie in der Butter bei mittlerer Hitze 5 Minuten andünsten. Graupen und Wein zugeben und vollständig einkochen."
-    - ingredientIds: [vegetable_stock, bay_leaf]
+    - id: 3
+      ingredientIds: [vegetable_stock, bay_leaf]
       en: "Pour in all the stock, add the bay leaf and simmer uncovered on low for 22 min. Barley needs only an occasional stir."
       tr: "Sebze suyunun tamamını ve defneyi ekleyin, kapağı açık olarak kısık ateşte 22 dakika pişirin. Arpayı ara sıra karıştırmak yeterlidir."
       de: "Die ganze Brühe und den Lorbeer zugeben und offen bei schwacher Hitze 22 Minuten köcheln. Gelegentliches Umrühren genügt."
-    - ingredientIds: [leek]
+    - id: 4
+      ingredientIds: [leek]
       en: "Add the leek and stir more often for the last 7 min, until the grains are plump and pleasantly chewy."
       tr: "Pırasayı katın. Taneler dolgunlaşıp hafif dişe gelir olana kadar, daha sık karıştırarak 7 dakika daha pişirin."
       de: "Den Lauch zugeben und die letzten 7 Minuten öfter rühren, bis die Körner prall sind und angenehmen Biss haben."
-    - ingredientIds: [mountain_cheese, schmand, chives, black_pepper]
+    - id: 5
+      ingredientIds: [mountain_cheese, schmand, chives, black_pepper]
       en: "Fish out the bay leaf, melt in the cheese and sour cream, and finish with plenty of pepper and the chives."
       tr: "Defneyi çıkarın, peyniri ve ekşi kremayı ekleyip karıştırarak eritin. Bol karabiber ve Frenk soğanıyla tamamlayın."
       de: "Lorbeer entfernen, Käse und Schmand einrühren und mit reichlich Pfeffer und dem Schnittlauch vollenden."
@@ -747,23 +844,28 @@
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: vegetables }
     - { amount: 1, unit: tsp, foodId: salt, group: vegetables }
   steps:
-    - ingredientIds: [collard_greens]
+    - id: 1
+      ingredientIds: [collard_greens]
       en: "Stack the collard leaves, roll them into a tight cigar and shave into the thinnest ribbons you can."
       tr: "Karalahana yapraklarını üst üste koyup sıkıca sarın, olabildiğince ince şeritler halinde kıyın."
       de: "Die Kohlblätter stapeln, fest aufrollen und in möglichst feine Streifen schneiden."
-    - ingredientIds: [water, cornmeal]
+    - id: 2
+      ingredientIds: [water, cornmeal]
       en: "Boil the water, unsalted. Add the cornmeal by handfuls over medium heat, mashing it against the pot for 8 min, until stiff and free of lumps."
       tr: "Suyu tuzsuz kaynatın. Mısır ununu orta ateşte avuç avuç ekleyin; tencerenin kenarına bastırarak, katı ve topaksız olana kadar 8 dakika ezin."
       de: "Das Wasser ungesalzen aufkochen. Maismehl bei mittlerer Hitze nach und nach zugeben und 8 Minuten gegen die Topfwand streichen, bis der Brei steif und glatt ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pat into a mound, cover and steam on low for 10 min, turning once, until it smells of roasted corn."
       tr: "Ortada toplayın, kapağını kapatın. Bir kez çevirerek, közlenmiş mısır kokusu gelene kadar kısık ateşte 10 dakika demleyin."
       de: "Zu einem Hügel formen und zugedeckt bei schwacher Hitze 10 Minuten dämpfen, einmal wenden, bis es nach geröstetem Mais duftet."
-    - ingredientIds: [neutral_oil, red_onion, tomato, garlic_clove, salt]
+    - id: 4
+      ingredientIds: [neutral_oil, red_onion, tomato, garlic_clove, salt]
       en: "Meanwhile, brown the onion lightly in the oil, add the garlic, tomatoes and salt and cook over medium heat for 6 min, until pulpy."
       tr: "Bu sırada soğanı yağda hafifçe kızartın. Sarımsağı, domatesi ve tuzu ekleyip orta ateşte domates ezilene kadar 6 dakika pişirin."
       de: "Inzwischen die Zwiebel im Öl leicht bräunen, Knoblauch, Tomaten und Salz zugeben und bei mittlerer Hitze 6 Minuten musig schmoren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Toss in the greens for 5 min, until wilted but bright. Turn the ugali onto a plate and pinch off pieces to scoop them up."
       tr: "Karalahanayı ekleyip rengi solmadan yumuşayana kadar 5 dakika çevirin. Ugaliyi tabağa ters çevirin, lokmalar koparıp sebzeye banarak yiyin."
       de: "Den Kohl 5 Minuten mitschwenken, bis er weich, aber noch grün ist. Ugali auf einen Teller stürzen und das Gemüse mit abgezupften Stücken aufnehmen."
@@ -785,23 +887,28 @@
     - { amount: 45, unit: g, foodId: butter, group: to_finish }
     - { foodId: hot_sauce, preparationIds: [for_serving], group: to_finish }
   steps:
-    - ingredientIds: [cornmeal, water.main]
+    - id: 1
+      ingredientIds: [cornmeal, water.main]
       en: "Stir the cornmeal into the cold water in a heavy pot and leave it to soak; wet meal does not form lumps."
       tr: "Mısır ununu kalın tabanlı bir tencerede soğuk suyla karıştırıp bekletin; ıslanmış un topaklanmaz."
       de: "Maismehl in einem schweren Topf mit dem kalten Wasser verrühren und quellen lassen, so klumpt es später nicht."
-    - ingredientIds: [okra, onion, thyme_sprig, water.vegetables, salt]
+    - id: 2
+      ingredientIds: [okra, onion, thyme_sprig, water.vegetables, salt]
       en: "Boil the okra, onion and thyme in the salted water over medium heat for 10 min, until the liquid is slippery. Strain, keeping both; discard the thyme."
       tr: "Bamyayı, soğanı ve kekiği tuzlu suda orta ateşte, suyu kayganlaşana kadar 10 dakika haşlayın. Süzüp suyunu saklayın, kekiği atın."
       de: "Okra, Zwiebel und Thymian im Salzwasser bei mittlerer Hitze 10 Minuten kochen, bis der Sud sämig ist. Abseihen, Sud auffangen, Thymian entfernen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Set the cornmeal over low heat and beat with a flat wooden spoon for 15 min, adding the okra liquid gradually, until it leaves the pot cleanly."
       tr: "Mısır ununu kısık ateşe alın. Bamya suyunu azar azar ekleyip yassı tahta kaşıkla, tencereden temizce ayrılana kadar 15 dakika dövün."
       de: "Den Mais bei schwacher Hitze 15 Minuten mit einem flachen Holzlöffel schlagen und dabei den Okrasud zugießen, bis sich der Brei sauber vom Topf löst."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Grease a bowl with a little of the butter. Fold the rest into the pot with the okra, cover and steam on the lowest heat for 4 min."
       tr: "Tereyağının birazıyla bir kâseyi yağlayın. Kalanını bamyayla birlikte tencereye karıştırın, kapağı kapalı en kısık ateşte 4 dakika demleyin."
       de: "Eine Schüssel mit etwas Butter fetten. Den Rest mit der Okra unterheben und zugedeckt bei kleinster Hitze 4 Minuten dämpfen."
-    - ingredientIds: [hot_sauce]
+    - id: 5
+      ingredientIds: [hot_sauce]
       en: "Roll the cou-cou around the bowl to round it, unmold and dent the top. Serve with hot sauce, alone or beside stewed fish."
       tr: "Lapayı kâsede döndürerek yuvarlayın, ters çevirip tepesini çukurlaştırın. Acı sosla, tek başına ya da balık yahnisinin yanında sunun."
       de: "Cou-Cou in der Schüssel rund schwenken, stürzen und oben eindrücken. Mit Chilisauce servieren, pur oder zu geschmortem Fisch."

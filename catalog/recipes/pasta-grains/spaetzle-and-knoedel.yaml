@@ -16,23 +16,28 @@
     - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [flour, egg, water, salt]
+    - id: 1
+      ingredientIds: [flour, egg, water, salt]
       en: "Beat the flour, eggs, water and salt with a wooden spoon until the batter blisters and drops off in slow strands. Rest it for 20 min."
       tr: "Unu, yumurtayı, suyu ve tuzu tahta kaşıkla, hamur kabarcıklanıp kaşıktan ağır ağır kopana kadar çırpın. 20 dakika dinlendirin."
       de: "Mehl, Eier, Wasser und Salz mit dem Kochlöffel schlagen, bis der Teig Blasen wirft und zäh abreißt. 20 Minuten ruhen lassen."
-    - ingredientIds: [onion, butter]
+    - id: 2
+      ingredientIds: [onion, butter]
       en: "Meanwhile, brown the onions in the butter on medium-low for 25 min, until soft and amber. Warm a large dish in the oven at 150 °C."
       tr: "Bu sırada soğanı tereyağında orta-kısık ateşte, yumuşayıp kehribar rengini alana kadar 25 dakika kavurun. Büyük bir kabı 150 °C fırında ısıtın."
       de: "Inzwischen die Zwiebeln in der Butter bei mäßiger Hitze 25 Minuten weich und goldbraun schmelzen. Eine große Form im Ofen bei 150 °C vorwärmen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Grate a ladle of batter at a time through a spaetzle maker into boiling salted water. Cook for 2 min, until the spaetzle foam up."
       tr: "Hamuru kepçe kepçe spätzle rendesinden kaynar tuzlu suya geçirin. Köpürüp yüzeye çıkana kadar 2 dakika haşlayın."
       de: "Den Teig kellenweise in kochendes Salzwasser hobeln. 2 Minuten kochen, bis die Spätzle aufschäumen."
-    - ingredientIds: [mountain_cheese, emmental, black_pepper]
+    - id: 4
+      ingredientIds: [mountain_cheese, emmental, black_pepper]
       en: "Skim each batch into the hot dish while still wet, as the water makes the cheese creamy, and cover it with both cheeses and some pepper."
       tr: "Her partiyi kevgirle, ıslak haliyle sıcak kaba alın; bu su peyniri kremamsı yapar. Üzerine iki peynirden ve karabiberden serpin."
       de: "Jede Lage tropfnass in die heiße Form schöpfen, das Wasser macht den Käse cremig, und mit beiden Käsesorten und Pfeffer bestreuen."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Return the dish to the oven for 8 min, until the cheese pulls threads. Turn once with two spoons and top with the onions and chives."
       tr: "Kabı, peynir uzayana kadar 8 dakika fırına verin. İki kaşıkla bir kez altüst edin; kavrulmuş soğanı ve Frenk soğanını ekleyin."
       de: "Die Form 8 Minuten in den Ofen stellen, bis der Käse Fäden zieht. Mit zwei Löffeln einmal durchheben, Zwiebeln und Schnittlauch daraufgeben."
@@ -59,27 +64,33 @@
     - { amount: 50, unit: g, foodId: butter, group: to_serve }
     - { amount: 1000, unit: ml, foodId: beef_stock, preparationIds: [hot], group: to_serve }
   steps:
-    - ingredientIds: [flour, egg.dough, neutral_oil]
+    - id: 1
+      ingredientIds: [flour, egg.dough, neutral_oil]
       en: "Knead the flour, eggs and oil to a stiff noodle dough that shows tiny pores when cut. Keep it wrapped for 40 min."
       tr: "Un, yumurta ve yağla, kesince minik gözenekleri görünen sert bir hamur yoğurun. Sarıp 40 dakika bekletin."
       de: "Mehl, Eier und Öl zu einem festen Nudelteig kneten, der im Anschnitt feine Poren zeigt. Eingewickelt 40 Minuten liegen lassen."
-    - ingredientIds: [mixed_ground_meat, sausage_meat, frozen_spinach, stale_bread, parsley, egg.filling, nutmeg, salt]
+    - id: 2
+      ingredientIds: [mixed_ground_meat, sausage_meat, frozen_spinach, stale_bread, parsley, egg.filling, nutmeg, salt]
       en: "Mince the spinach, bread and parsley very finely. Work them with both meats, the eggs, nutmeg and salt into a sticky, spreadable paste."
       tr: "Ispanağı, ekmeği ve maydanozu çok ince kıyın. Kıyma, sosis harcı, yumurta, muskat ve tuzla yapışkan, sürülebilir bir iç yoğurun."
       de: "Spinat, Brot und Petersilie sehr fein hacken. Mit Hack, Brät, Eiern, Muskat und Salz zu einer klebrigen, streichfähigen Masse verarbeiten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough into sheets 1 mm thick and 20 cm wide. Spread with filling, leaving one long edge bare, and fold over twice toward that edge."
       tr: "Hamuru 1 mm kalınlığında, 20 cm eninde şeritler halinde açın. Bir uzun kenarı boş bırakarak içi sürün, o kenara doğru iki kez katlayın."
       de: "Den Teig zu 1 mm dünnen, 20 cm breiten Bahnen ausrollen. Mit Füllung bestreichen, einen Längsrand frei lassen und zweimal zu diesem hin umschlagen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Press a wooden spoon handle hard across the flat roll every 7 cm and cut through the middle of each groove."
       tr: "Yassı ruloya her 7 cm'de bir tahta kaşık sapıyla kuvvetlice bastırın ve olukların ortasından kesin."
       de: "Die flache Rolle alle 7 cm mit einem Kochlöffelstiel fest eindrücken und in der Mitte der Rillen durchschneiden."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Poach the parcels in salted water just below a boil for 14 min, until firm and 72 °C in the center."
       tr: "Mantıları kaynama noktasının hemen altındaki tuzlu suda, sıkılaşıp ortası 72 °C olana kadar 14 dakika pişirin."
       de: "Die Maultaschen in Salzwasser knapp unter dem Siedepunkt 14 Minuten ziehen lassen, bis sie fest sind und im Kern 72 °C haben."
-    - ingredientIds: [onion, butter, beef_stock]
+    - id: 6
+      ingredientIds: [onion, butter, beef_stock]
       en: "Meanwhile, cook the onions in the butter on medium for 14 min, until golden. Serve the Maultaschen in the hot stock with a spoonful on each."
       tr: "Bu sırada soğanı tereyağında orta ateşte, altın rengini alana kadar 14 dakika kavurun. Mantıları sıcak et suyunda, üzerinde birer kaşık soğanla sunun."
       de: "Inzwischen die Zwiebeln in der Butter bei mittlerer Hitze 14 Minuten goldgelb schmelzen. Die Maultaschen in der heißen Brühe anrichten und je einen Löffel Zwiebeln daraufgeben."
@@ -102,23 +113,28 @@
     - { amount: 0.5, unit: tsp, foodId: caraway_seed }
     - { amount: 35, unit: g, foodId: ghee }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Steam the unpeeled potatoes for 35 min, until soft. Peel, press through a ricer onto the counter and leave until no warmth remains."
       tr: "Patatesleri kabuğuyla buharda, yumuşayana kadar 35 dakika pişirin. Soyup presle tezgâha ezin ve tamamen soğutun."
       de: "Kartoffeln mit Schale 35 Minuten weich dämpfen. Pellen, auf die Arbeitsfläche pressen und völlig auskühlen lassen."
-    - ingredientIds: [slab_bacon, onion, sauerkraut, apple_juice, caraway_seed]
+    - id: 2
+      ingredientIds: [slab_bacon, onion, sauerkraut, apple_juice, caraway_seed]
       en: "Fry the bacon and onion until golden. Add the sauerkraut, juice and caraway and cook uncovered on medium for 20 min, until dry and tinged brown."
       tr: "Füme döşü ve soğanı sararana kadar kavurun. Lahana turşusunu, elma suyunu ve Frenk kimyonunu ekleyip orta ateşte suyunu çekip hafif kızarana dek 20 dakika pişirin."
       de: "Speck und Zwiebel goldgelb braten. Sauerkraut, Saft und Kümmel zugeben und offen bei mittlerer Hitze 20 Minuten schmoren, bis es trocken und leicht gebräunt ist."
-    - ingredientIds: [flour, egg_yolk, salt]
+    - id: 3
+      ingredientIds: [flour, egg_yolk, salt]
       en: "Briefly knead the potato with the flour, yolks and salt. Roll walnut-size pieces under a cupped palm into fingers with pointed ends."
       tr: "Patatesi un, yumurta sarısı ve tuzla kısaca yoğurun. Ceviz kadar parçaları avucunuzun altında yuvarlayıp uçları sivri parmaklar yapın."
       de: "Kartoffeln kurz mit Mehl, Eigelben und Salz verkneten. Walnussgroße Stücke unter der hohlen Hand zu Fingern mit spitzen Enden schupfen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Simmer them in salted water for 3 min, until they bob up. Chill under the tap and dry well on a towel."
       tr: "Hafif kaynayan tuzlu suda yüzeye çıkana kadar 3 dakika haşlayın. Soğuk sudan geçirip bez üzerinde iyice kurutun."
       de: "In siedendem Salzwasser 3 Minuten garen, bis sie auftauchen. Abschrecken und auf einem Tuch gut trocknen."
-    - ingredientIds: [ghee]
+    - id: 5
+      ingredientIds: [ghee]
       en: "Fry the noodles in the ghee on medium-high for 9 min, until crusty all around. Toss with the hot kraut only at the last moment."
       tr: "Erişteleri sadeyağda orta-yüksek ateşte, her yanı kabuk tutana kadar 9 dakika kızartın. Sıcak lahanayla son anda karıştırın."
       de: "Schupfnudeln im Butterschmalz bei mittelstarker Hitze 9 Minuten rundum knusprig braten. Erst ganz zuletzt mit dem heißen Kraut mischen."
@@ -140,23 +156,28 @@
     - { amount: 0.25, unit: tsp, foodId: nutmeg }
     - { foodId: breadcrumb, preparationIds: [as_needed] }
   steps:
-    - ingredientIds: [bread_roll, milk]
+    - id: 1
+      ingredientIds: [bread_roll, milk]
       en: "Drizzle the hot milk over the sliced rolls, set a plate on the bowl and let them soften in the steam for 20 min."
       tr: "Sıcak sütü dilimlenmiş ekmeklere gezdirin. Kâsenin üzerine tabak kapatıp buharında 20 dakika yumuşatın."
       de: "Die heiße Milch über die Brötchenscheiben gießen, einen Teller auf die Schüssel legen und 20 Minuten durchziehen lassen."
-    - ingredientIds: [butter, onion, parsley]
+    - id: 2
+      ingredientIds: [butter, onion, parsley]
       en: "Meanwhile, cook the onion in the butter on low for 5 min, until clear, and wilt the parsley in it at the end."
       tr: "Bu sırada soğanı tereyağında kısık ateşte şeffaflaşana kadar 5 dakika pişirin, en son maydanozu ekleyip çevirin."
       de: "Inzwischen die Zwiebel in der Butter bei schwacher Hitze 5 Minuten glasig dünsten, zuletzt die Petersilie mitschwenken."
-    - ingredientIds: [egg, salt, nutmeg, breadcrumb]
+    - id: 3
+      ingredientIds: [egg, salt, nutmeg, breadcrumb]
       en: "Mix loosely with the bread, eggs, salt and nutmeg, leaving some pieces whole. If it is too soft, add breadcrumbs, never flour."
       tr: "Ekmek, yumurta, tuz ve muskatla, bazı parçalar bütün kalacak şekilde hafifçe karıştırın. Çok yumuşaksa un değil, galeta unu ekleyin."
       de: "Locker mit Brötchen, Eiern, Salz und Muskat vermengen, es sollen Stücke erkennbar bleiben. Ist die Masse zu weich, Brösel zugeben, kein Mehl."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Shape peach-size balls with wet hands, smoothing the surface until it has no cracks for water to get in."
       tr: "Islak elle şeftali kadar toplar yapın. Su girecek çatlak kalmayana kadar yüzeylerini düzeltin."
       de: "Mit nassen Händen pfirsichgroße Knödel drehen und glätten, bis kein Riss mehr Wasser einlassen kann."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Slide into boiling salted water, turn the heat to low and poach uncovered for 18 min, until they float and roll over by themselves."
       tr: "Kaynar tuzlu suya bırakıp ateşi kısın. Yüzeye çıkıp kendiliğinden dönene kadar kapağı açık 18 dakika pişirin."
       de: "In kochendes Salzwasser legen und bei schwacher Hitze offen 18 Minuten ziehen lassen, bis sie oben schwimmen und sich von selbst drehen."
@@ -176,27 +197,33 @@
     - { amount: 700, unit: g, foodId: starchy_potato, preparationIds: [peeled, diced], group: puree }
     - { amount: 450, unit: ml, foodId: water, group: puree }
   steps:
-    - ingredientIds: [bread_roll, butter]
+    - id: 1
+      ingredientIds: [bread_roll, butter]
       en: "Fry the bread cubes in the butter over medium heat for 4 min, until hard and golden."
       tr: "Ekmek küplerini tereyağında orta ateşte, kıtırlaşıp kızarana kadar 4 dakika çevirin."
       de: "Die Brötchenwürfel in der Butter bei mittlerer Hitze 4 Minuten kross und goldgelb rösten."
-    - ingredientIds: [starchy_potato.dough, white_vinegar]
+    - id: 2
+      ingredientIds: [starchy_potato.dough, white_vinegar]
       en: "Finely grate the raw potatoes, mixing in the vinegar to keep them white. Wring in a cloth over a bowl until as dry as sawdust."
       tr: "Çiğ patatesleri ince rendeleyin, kararmaması için sirkeyi ekleyip karıştırın. Bir kâsenin üzerinde bezle, talaş gibi kuruyana kadar sıkın."
       de: "Die rohen Kartoffeln fein reiben und den Essig untermischen, damit sie hell bleiben. In einem Tuch über einer Schüssel krümelig trocken auspressen."
-    - ingredientIds: [starchy_potato.puree, water]
+    - id: 3
+      ingredientIds: [starchy_potato.puree, water]
       en: "Boil the diced potatoes in the water, covered, for 20 min, until collapsing. Mash without draining to a thin purée and keep it bubbling."
       tr: "Doğranmış patatesleri suda, kapağı kapalı olarak dağılana kadar 20 dakika haşlayın. Süzmeden ezip akışkan bir püre yapın ve kaynar halde tutun."
       de: "Die Kartoffelwürfel im Wasser zugedeckt 20 Minuten sehr weich kochen. Ohne Abgießen zu einem dünnen Brei stampfen und am Blubbern halten."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Pour the potato juice off the starch that has settled. Rub this starch and the salt into the dry gratings in a large bowl."
       tr: "Patates suyunu, dibe çöken nişastayı bırakarak dökün. Bu nişastayı ve tuzu büyük bir kâsede kuru rendeye ovalayarak yedirin."
       de: "Das Kartoffelwasser von der abgesetzten Stärke abgießen. Stärke und Salz in einer großen Schüssel unter die trockene Masse reiben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Scald the gratings with the boiling purée in two additions, beating hard until the dough turns glassy and leaves the bowl."
       tr: "Kaynar püreyi iki seferde rendenin üzerine dökün. Hamur şeffaflaşıp kâseden ayrılana kadar kuvvetle karıştırın."
       de: "Die Masse in zwei Schüben mit dem kochenden Brei überbrühen und kräftig schlagen, bis der Teig glasig wird und sich von der Schüssel löst."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Dipping your hands in cold water, close balls of dough around a few croutons. Poach in hot, never boiling, salted water for 20 min, until they rise."
       tr: "Ellerinizi soğuk suya batırarak, ortasına birkaç kıtır ekmek koyduğunuz toplar yapın. Kaynamayan sıcak tuzlu suda yüzeye çıkana kadar 20 dakika tutun."
       de: "Mit in kaltes Wasser getauchten Händen Klöße formen, je einige Röstwürfel in die Mitte. In heißem, nie kochendem Salzwasser 20 Minuten ziehen lassen, bis sie steigen."
@@ -224,27 +251,33 @@
     - { amount: 4, unit: piece, foodId: frankfurter, group: to_finish }
     - { amount: 3, unit: tbsp, foodId: red_wine_vinegar, group: to_finish }
   steps:
-    - ingredientIds: [green_lentil, water, slab_bacon, carrot, bay_leaf]
+    - id: 1
+      ingredientIds: [green_lentil, water, slab_bacon, carrot, bay_leaf]
       en: "Bring the lentils and water to a boil with the whole piece of bacon, the carrot and bay. Simmer covered on low for 35 min, until soft but intact."
       tr: "Mercimeği suda, bütün füme döş, havuç ve defneyle kaynatın. Kapağı kapalı, kısık ateşte dağılmadan yumuşayana kadar 35 dakika pişirin."
       de: "Linsen im Wasser mit dem Speck am Stück, Karotte und Lorbeer aufkochen. Zugedeckt 35 Minuten leise köcheln, bis sie weich, aber noch ganz sind."
-    - ingredientIds: [flour.batter, egg, sparkling_water, salt.batter]
+    - id: 2
+      ingredientIds: [flour.batter, egg, sparkling_water, salt.batter]
       en: "Meanwhile, slap the flour, eggs, sparkling water and salt around a bowl for 5 min, until stretchy and full of air pockets."
       tr: "Bu sırada unu, yumurtayı, maden suyunu ve tuzu bir kâsede, esneyip hava kabarcıklarıyla dolana kadar 5 dakika çırpın."
       de: "Inzwischen Mehl, Eier, Sprudel und Salz in einer Schüssel 5 Minuten schlagen, bis der Teig zäh und voller Luftblasen ist."
-    - ingredientIds: [butter, flour.sauce, onion, salt.sauce]
+    - id: 3
+      ingredientIds: [butter, flour.sauce, onion, salt.sauce]
       en: "Toast the flour in the butter on medium for 7 min, until chestnut brown. Wilt the onion in it, then whisk in a ladle of lentil broth and the salt."
       tr: "Unu tereyağında orta ateşte, kestane rengini alana kadar 7 dakika kavurun. Soğanı içinde öldürün; bir kepçe mercimek suyunu ve tuzu çırparak ekleyin."
       de: "Mehl in der Butter bei mittlerer Hitze 7 Minuten kastanienbraun rösten. Die Zwiebel darin andünsten, eine Kelle Linsensud und das Salz einrühren."
-    - ingredientIds: [frankfurter]
+    - id: 4
+      ingredientIds: [frankfurter]
       en: "Stir this roux into the lentils, lay the sausages on top and keep on the lowest heat for 12 min, until thickened and hot through."
       tr: "Bu meyaneyi mercimeğe karıştırın, sosisleri üzerine yatırın. Yemek koyulaşıp sosisler ısınana kadar en kısık ateşte 12 dakika tutun."
       de: "Die Einbrenne unter die Linsen rühren, die Würstchen darauflegen und bei kleinster Hitze 12 Minuten ziehen lassen, bis alles sämig und heiß ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Smear the batter thinly on a wet board and scrape long slivers into boiling salted water. Fish them out after 2 min, when afloat."
       tr: "Hamuru ıslak bir tahtaya ince yayın, kaynar tuzlu suya uzun şeritler halinde sıyırın. 2 dakika sonra, yüzeye çıkınca alın."
       de: "Den Teig dünn auf ein nasses Brett streichen und lange Spätzle in kochendes Salzwasser schaben. Nach 2 Minuten, wenn sie schwimmen, abschöpfen."
-    - ingredientIds: [red_wine_vinegar]
+    - id: 6
+      ingredientIds: [red_wine_vinegar]
       en: "Remove the bay, slice the bacon and sour the lentils with the vinegar. Ladle over the spaetzle and add the meats."
       tr: "Defneyi çıkarın, füme döşü dilimleyin, mercimeği sirkeyle ekşitin. Spätzlenin üzerine döküp sosis ve döşle servis edin."
       de: "Lorbeer entfernen, den Speck aufschneiden und die Linsen mit dem Essig säuern. Über die Spätzle schöpfen, Würstchen und Speck dazulegen."
@@ -268,27 +301,33 @@
     - { amount: 45, unit: g, foodId: ghee }
     - { amount: 300, unit: ml, foodId: vegetable_stock }
   steps:
-    - ingredientIds: [flour, egg, water, salt]
+    - id: 1
+      ingredientIds: [flour, egg, water, salt]
       en: "Turn the flour, eggs, water and salt into a smooth, pliable dough and park it under a warm pot for 30 min."
       tr: "Un, yumurta, su ve tuzla pürüzsüz, esnek bir hamur yapın. Üzerine ılık bir tencere kapatıp 30 dakika bekletin."
       de: "Aus Mehl, Eiern, Wasser und Salz einen glatten, geschmeidigen Teig kneten und 30 Minuten unter einen warmen Topf legen."
-    - ingredientIds: [slab_bacon, onion, sauerkraut, sugar, black_pepper]
+    - id: 2
+      ingredientIds: [slab_bacon, onion, sauerkraut, sugar, black_pepper]
       en: "Meanwhile, render the bacon with the onion, add the sauerkraut, sugar and pepper and fry on medium for 15 min, until toasty. Let it cool."
       tr: "Bu sırada füme döşü soğanla kavurun. Lahana turşusunu, şekeri ve karabiberi ekleyip orta ateşte kızarana kadar 15 dakika çevirin, soğutun."
       de: "Inzwischen Speck mit der Zwiebel auslassen, Sauerkraut, Zucker und Pfeffer zugeben und bei mittlerer Hitze 15 Minuten anrösten. Abkühlen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll the dough to a 40 × 50 cm rectangle, cover with the kraut, roll up tightly from the long side and cut into 4 cm lengths."
       tr: "Hamuru 40 × 50 cm'lik dikdörtgen açın, lahanayı yayın. Uzun kenarından sıkıca sarıp 4 cm'lik parçalara kesin."
       de: "Den Teig auf 40 × 50 cm ausrollen, mit dem Kraut belegen, von der Längsseite fest aufrollen und in 4 cm breite Stücke schneiden."
-    - ingredientIds: [ghee]
+    - id: 4
+      ingredientIds: [ghee]
       en: "Stand them snugly, spiral up, in the hot ghee in a 26 cm sauté pan and brown the bases over medium heat for 5 min."
       tr: "Ruloları 26 cm'lik derin tavadaki kızgın sadeyağa, kesik yüzleri üste gelecek şekilde sıkıca dizin. Altlarını orta ateşte 5 dakika kızartın."
       de: "Mit der Schnittfläche nach oben dicht ins heiße Butterschmalz einer Schmorpfanne (26 cm) setzen und bei mittlerer Hitze 5 Minuten anbräunen."
-    - ingredientIds: [vegetable_stock]
+    - id: 5
+      ingredientIds: [vegetable_stock]
       en: "Pour in the stock, cover and cook on low for 25 min, turning the rolls halfway, until the inner coils are tender."
       tr: "Sebze suyunu dökün, kapağı kapatın. Sürenin yarısında çevirerek, iç katları yumuşayana kadar kısık ateşte 25 dakika pişirin."
       de: "Brühe angießen und zugedeckt bei schwacher Hitze 25 Minuten garen, nach der Hälfte wenden, bis auch die inneren Teiglagen weich sind."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Remove the lid and let them fry in the remaining fat for 5 min, until you hear the crust crackle again."
       tr: "Kapağı açın; kalan yağda, altları yeniden çıtırdayana kadar 5 dakika kızartın."
       de: "Den Deckel abnehmen und die Krapfen im verbliebenen Fett 5 Minuten braten, bis die Kruste wieder knistert."
@@ -311,23 +350,28 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [beaten], group: frying }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped], group: frying }
   steps:
-    - ingredientIds: [calf_liver, egg.batter, dried_marjoram, salt, lemon_zest]
+    - id: 1
+      ingredientIds: [calf_liver, egg.batter, dried_marjoram, salt, lemon_zest]
       en: "Cut all membrane and veins from the liver, as they clog the press. Blend it smooth with the eggs, marjoram, salt and lemon zest."
       tr: "Ciğerin zarını ve damarlarını tamamen ayıklayın, yoksa presi tıkar. Yumurta, mercanköşk, tuz ve limon kabuğuyla pürüzsüz çekin."
       de: "Die Leber von Haut und Adern befreien, sie würden die Presse verstopfen. Mit Eiern, Majoran, Salz und Zitronenschale fein pürieren."
-    - ingredientIds: [flour]
+    - id: 2
+      ingredientIds: [flour]
       en: "Beat in the flour to make a thick, ropy batter and let it swell in the fridge for 20 min."
       tr: "Unu ekleyip koyu, sünen bir hamur olana kadar çırpın. Buzdolabında 20 dakika dinlendirin."
       de: "Das Mehl unterschlagen, bis ein dicker, zäher Teig entsteht, und ihn im Kühlschrank 20 Minuten quellen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Squeeze portions through a spaetzle press into simmering salted water and cook for 4 min, until no longer pink inside. Rinse and drain."
       tr: "Hamuru parti parti spätzle presinden hafif kaynayan tuzlu suya sıkın. İçinde pembelik kalmayana kadar 4 dakika haşlayın, durulayıp süzün."
       de: "Portionsweise durch die Spätzlepresse in siedendes Salzwasser drücken und 4 Minuten garen, bis sie innen nicht mehr rosa sind. Abspülen, abtropfen lassen."
-    - ingredientIds: [butter, onion]
+    - id: 4
+      ingredientIds: [butter, onion]
       en: "Get the onions golden in the butter in a large skillet, add the spaetzle and fry on medium-high for 7 min, until crisp in places."
       tr: "Soğanı büyük bir tavada tereyağıyla sarartın. Spätzleyi ekleyip orta-yüksek ateşte yer yer kıtırlaşana kadar 7 dakika kızartın."
       de: "Zwiebeln in einer großen Pfanne in der Butter goldgelb braten, die Spätzle zugeben und bei mittelstarker Hitze 7 Minuten stellenweise knusprig rösten."
-    - ingredientIds: [egg.frying, parsley]
+    - id: 5
+      ingredientIds: [egg.frying, parsley]
       en: "Pour the beaten eggs over and turn for 1 min, until set in soft flakes. Finish with the parsley."
       tr: "Çırpılmış yumurtayı gezdirin, yumuşak parçalar halinde pişene kadar 1 dakika çevirin. Maydanozla tamamlayın."
       de: "Die verquirlten Eier darübergießen und 1 Minute wenden, bis sie in weichen Flocken stocken. Mit der Petersilie bestreuen."
@@ -352,23 +396,28 @@
     - { amount: 300, unit: ml, foodId: light_cream, group: sauce }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped], group: sauce }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil half the potatoes for 22 min, until tender, and rice them. Grate the other half finely and squeeze out every drop in a cloth."
       tr: "Patateslerin yarısını yumuşayana kadar 22 dakika haşlayıp presten geçirin. Diğer yarısını ince rendeleyin, bezle son damlasına kadar sıkın."
       de: "Die Hälfte der Kartoffeln 22 Minuten weich kochen und durchpressen. Die andere Hälfte fein reiben und in einem Tuch bis zum letzten Tropfen ausdrücken."
-    - ingredientIds: [mixed_ground_meat, leek, liverwurst, dried_marjoram, salt.filling]
+    - id: 2
+      ingredientIds: [mixed_ground_meat, leek, liverwurst, dried_marjoram, salt.filling]
       en: "Meanwhile, fry the meat and leek in a dry pan on medium-high for 9 min, until cooked through. Bind with the liverwurst, marjoram and salt; cool."
       tr: "Bu sırada kıymayı ve pırasayı yağsız tavada orta-yüksek ateşte, tamamen pişene kadar 9 dakika kavurun. Ciğer sosisi, mercanköşk ve tuzla bağlayıp soğutun."
       de: "Inzwischen Hack und Lauch ohne Fett bei mittelstarker Hitze 9 Minuten durchbraten. Mit Leberwurst, Majoran und Salz binden und abkühlen lassen."
-    - ingredientIds: [potato_starch, egg, salt.dough]
+    - id: 3
+      ingredientIds: [potato_starch, egg, salt.dough]
       en: "Knead both kinds of potato with the starch, egg and salt. Wrap a 1.5 cm coat of it around egg-size balls of filling."
       tr: "Çiğ ve haşlanmış patatesi nişasta, yumurta ve tuzla yoğurun. Yumurta büyüklüğündeki iç toplarını 1,5 cm kalınlığında bu hamurla kaplayın."
       de: "Beide Kartoffelmassen mit Stärke, Ei und Salz verkneten. Eigroße Kugeln aus der Füllung 1,5 cm dick damit umhüllen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Give them 25 min in a wide pot of salted water that barely trembles, until they float and the coat is translucent."
       tr: "Geniş bir tencerede, ancak kıpırdayan tuzlu suda, yüzeye çıkıp dışları şeffaflaşana kadar 25 dakika pişirin."
       de: "In einem weiten Topf mit kaum siedendem Salzwasser 25 Minuten ziehen lassen, bis sie schwimmen und die Hülle glasig ist."
-    - ingredientIds: [slab_bacon, light_cream, chives]
+    - id: 5
+      ingredientIds: [slab_bacon, light_cream, chives]
       en: "Meanwhile, crisp the bacon, add the cream and reduce on medium for 5 min, until it coats. Pour over the drained dumplings with the chives."
       tr: "Bu sırada füme döşü kıtırlaştırın, kremayı ekleyip orta ateşte koyulaşana kadar 5 dakika çektirin. Frenk soğanıyla birlikte süzülmüş topların üzerine dökün."
       de: "Inzwischen den Speck kross braten, Sahne zugießen und bei mittlerer Hitze 5 Minuten sämig einkochen. Mit dem Schnittlauch über die abgetropften Klöße geben."
@@ -393,23 +442,28 @@
     - { amount: 3, unit: piece, foodId: egg, preparationIds: [hard_boiled, wedges] }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [fusilli, carrot, frozen_pea]
+    - id: 1
+      ingredientIds: [fusilli, carrot, frozen_pea]
       en: "Boil the fusilli and carrots in salted water for 11 min, a little past al dente, as cold pasta firms up. Add the peas just before the end."
       tr: "Burgu makarnayı ve havucu tuzlu suda 11 dakika, iyice yumuşayana kadar haşlayın; makarna soğuyunca sertleşir. Bezelyeyi sona doğru ekleyin."
       de: "Fusilli und Karotten in Salzwasser 11 Minuten etwas weicher als bissfest kochen, denn kalte Nudeln werden fester. Kurz vor Schluss die Erbsen zugeben."
-    - ingredientIds: [pickle_brine]
+    - id: 2
+      ingredientIds: [pickle_brine]
       en: "Drain, splash with the pickle brine while hot so it soaks in, and spread out until no longer warm."
       tr: "Süzün, çekmesi için sıcakken turşu suyunu gezdirin ve yayarak soğutun."
       de: "Abgießen, noch heiß mit dem Gurkenwasser beträufeln, damit es einzieht, und ausgebreitet abkühlen lassen."
-    - ingredientIds: [mayonnaise, yogurt, mustard, sweet_paprika, bologna, pickle]
+    - id: 3
+      ingredientIds: [mayonnaise, yogurt, mustard, sweet_paprika, bologna, pickle]
       en: "Stir the mayonnaise, yogurt, mustard and paprika in a big bowl. Fold in the pasta, bologna and pickles; it will seem overdressed."
       tr: "Mayonezi, yoğurdu, hardalı ve toz biberi büyük bir kâsede karıştırın. Makarnayı, salamı ve turşuyu katın; sos fazla gibi görünecektir."
       de: "Mayonnaise, Joghurt, Senf und Paprika in einer großen Schüssel verrühren. Nudeln, Fleischwurst und Gurken unterheben, es wirkt zunächst zu saftig."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and refrigerate for 2 hours, until the pasta has taken up the extra dressing."
       tr: "Üzerini kapatın, makarna fazla sosu çekene kadar buzdolabında 2 saat bekletin."
       de: "Zugedeckt 2 Stunden im Kühlschrank durchziehen lassen, bis die Nudeln das überschüssige Dressing aufgenommen haben."
-    - ingredientIds: [egg, salt]
+    - id: 5
+      ingredientIds: [egg, salt]
       en: "Stir, taste for salt now that it is cold, and arrange the egg wedges on top."
       tr: "Karıştırın, tuzunu soğukken kontrol edin ve yumurta dilimlerini üzerine dizin."
       de: "Durchmischen, erst jetzt mit Salz abschmecken und mit den Eierspalten belegen."
@@ -430,23 +484,28 @@
     - { amount: 150, unit: ml, foodId: heavy_cream }
     - { amount: 400, unit: g, foodId: applesauce, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [flour, egg, milk, salt]
+    - id: 1
+      ingredientIds: [flour, egg, milk, salt]
       en: "Stir the flour, eggs, milk and salt to a dough thick enough to hold a spoon upright, beat until shiny and let stand for 15 min."
       tr: "Unu, yumurtayı, sütü ve tuzu, içinde kaşık dik duracak koyulukta karıştırın. Parlayana kadar çırpıp 15 dakika bekletin."
       de: "Mehl, Eier, Milch und Salz zu einem Teig rühren, in dem der Löffel steht. Schlagen, bis er glänzt, und 15 Minuten stehen lassen."
-    - ingredientIds: [butter, bread_roll]
+    - id: 2
+      ingredientIds: [butter, bread_roll]
       en: "Meanwhile, toast the bread cubes in all the butter over medium heat for 6 min, until crunchy. Scoop them out, leaving the browned butter behind."
       tr: "Bu sırada ekmek küplerini tereyağının tamamında orta ateşte, kıtırlaşana kadar 6 dakika kızartın. Kızaran yağı tavada bırakarak çıkarın."
       de: "Inzwischen die Brötchenwürfel in der ganzen Butter bei mittlerer Hitze 6 Minuten zu knusprigen Kracherle rösten. Herausheben, die braune Butter bleibt in der Pfanne."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Dip a tablespoon in boiling salted water and use it to cut oval lumps of dough straight into the pot, dipping again each time."
       tr: "Bir yemek kaşığını kaynar tuzlu suya batırın, hamurdan oval parçalar koparıp doğrudan tencereye bırakın. Kaşığı her seferinde yeniden ıslatın."
       de: "Einen Esslöffel in kochendes Salzwasser tauchen und damit ovale Knepp direkt in den Topf abstechen, den Löffel jedes Mal neu eintauchen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Nudge them off the bottom and simmer on medium-low for 12 min. Halve one: it should be porous, with no wet streak."
       tr: "Dibe yapışanları kaldırın ve orta-kısık ateşte 12 dakika pişirin. Birini ikiye bölün; içi gözenekli olmalı, çiğ hamur kalmamalıdır."
       de: "Vom Topfboden lösen und bei mäßiger Hitze 12 Minuten sieden. Einen halbieren: Er soll porig sein, ohne feuchten Streifen."
-    - ingredientIds: [heavy_cream, applesauce]
+    - id: 5
+      ingredientIds: [heavy_cream, applesauce]
       en: "Boil up the cream in the buttery pan, roll the drained dumplings in it and scatter with the croutons. Serve the applesauce alongside."
       tr: "Kremayı tereyağlı tavada bir taşım kaynatın, süzdüğünüz hamurları içinde çevirip kıtır ekmekleri serpin. Yanında elma püresi verin."
       de: "Die Sahne in der Butterpfanne aufkochen, die abgetropften Knepp darin wälzen und mit den Kracherle bestreuen. Apfelmus dazu reichen."
@@ -471,23 +530,28 @@
     - { amount: 70, unit: g, foodId: butter, group: topping }
     - { amount: 40, unit: g, foodId: parmesan, preparationIds: [shaved], group: topping }
   steps:
-    - ingredientIds: [butter.dumplings, shallot, garlic_clove, spinach]
+    - id: 1
+      ingredientIds: [butter.dumplings, shallot, garlic_clove, spinach]
       en: "Soften the shallots and garlic in the butter, pile in the spinach and cook on high for 4 min, until wilted. Press it dry in a sieve and cool."
       tr: "Şalotu ve sarımsağı tereyağında yumuşatın. Ispanağı ekleyip yüksek ateşte sönene kadar 4 dakika pişirin. Süzgeçte bastırarak suyunu alın, soğutun."
       de: "Schalotten und Knoblauch in der Butter andünsten, Spinat zugeben und bei starker Hitze 4 Minuten zusammenfallen lassen. Im Sieb ausdrücken, abkühlen lassen."
-    - ingredientIds: [egg, milk, salt]
+    - id: 2
+      ingredientIds: [egg, milk, salt]
       en: "Purée the spinach with the eggs, milk and salt, so the dumplings will be green all the way through."
       tr: "Ispanağı yumurta, süt ve tuzla püre yapın; böylece knödellerin içi de yemyeşil olur."
       de: "Den Spinat mit Eiern, Milch und Salz pürieren, so werden die Knödel durch und durch grün."
-    - ingredientIds: [stale_bread, mountain_cheese, flour]
+    - id: 3
+      ingredientIds: [stale_bread, mountain_cheese, flour]
       en: "Squeeze the purée into the bread along with the cheese and flour. Wait 20 min, until no cube has a hard center."
       tr: "Püreyi peynir ve unla birlikte ekmeğe yoğurarak yedirin. Ekmeklerin ortasında sertlik kalmayana kadar 20 dakika bekleyin."
       de: "Das Püree mit Käse und Mehl unter das Knödelbrot drücken. 20 Minuten warten, bis kein Würfel mehr einen harten Kern hat."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Form firm dumplings the size of a mandarin and cook them in gently simmering salted water for 13 min, until they feel springy."
       tr: "Mandalina büyüklüğünde sıkı toplar yapın. Hafif kaynayan tuzlu suda, dokununca esneyene kadar 13 dakika pişirin."
       de: "Feste, mandarinengroße Knödel formen und in leicht siedendem Salzwasser 13 Minuten garen, bis sie sich elastisch anfühlen."
-    - ingredientIds: [butter.topping, parmesan]
+    - id: 5
+      ingredientIds: [butter.topping, parmesan]
       en: "Meanwhile, brown the butter over medium heat for 5 min, until it goes quiet. Top the dumplings with the Parmesan and spoon the butter over."
       tr: "Bu sırada tereyağını orta ateşte, cızırtısı kesilip kahverengileşene kadar 5 dakika ısıtın. Parmesan serptiğiniz knödellerin üzerine gezdirin."
       de: "Inzwischen die Butter bei mittlerer Hitze 5 Minuten bräunen, bis sie nicht mehr zischt. Die Knödel mit Parmesan bestreuen und mit der Butter übergießen."
@@ -513,23 +577,28 @@
     - { amount: 3, unit: tbsp, foodId: white_wine_vinegar, group: salad }
     - { amount: 2, unit: tbsp, foodId: neutral_oil, group: salad }
   steps:
-    - ingredientIds: [smoked_ham, butter, onion, stale_bread]
+    - id: 1
+      ingredientIds: [smoked_ham, butter, onion, stale_bread]
       en: "Sizzle the ham (speck) and onion in the butter on medium for 5 min, until fragrant but not hard. Toss with the bread so it soaks up the smoky fat."
       tr: "Füme jambonu ve soğanı tereyağında orta ateşte, sertleştirmeden kokusu çıkana kadar 5 dakika kavurun. İsli yağı çekmesi için ekmekle harmanlayın."
       de: "Speck und Zwiebel in der Butter bei mittlerer Hitze 5 Minuten anbraten, ohne dass er hart wird. Mit dem Brot mischen, damit es das rauchige Fett aufsaugt."
-    - ingredientIds: [egg, milk, chives]
+    - id: 2
+      ingredientIds: [egg, milk, chives]
       en: "Whisk the eggs, milk and chives, pour over and press down. Leave for 25 min, until evenly moist; the speck supplies the salt."
       tr: "Yumurtayı, sütü ve Frenk soğanını çırpıp üzerine dökün, bastırın. Her yeri ıslanana kadar 25 dakika bekletin; tuzunu jambon verir."
       de: "Eier, Milch und Schnittlauch verquirlen, darübergießen und andrücken. 25 Minuten gleichmäßig durchfeuchten lassen, das Salz liefert der Speck."
-    - ingredientIds: [white_cabbage, salt, caraway_seed, white_wine_vinegar, neutral_oil]
+    - id: 3
+      ingredientIds: [white_cabbage, salt, caraway_seed, white_wine_vinegar, neutral_oil]
       en: "Meanwhile, knead the cabbage with the salt and caraway until it goes limp and juicy, and dress it with the vinegar and oil."
       tr: "Bu sırada lahanayı tuz ve Frenk kimyonuyla yumuşayıp sulanana kadar ovun, sirke ve yağla karıştırın."
       de: "Inzwischen das Kraut mit Salz und Kümmel kneten, bis es weich und saftig ist, und mit Essig und Öl anmachen."
-    - ingredientIds: [flour]
+    - id: 4
+      ingredientIds: [flour]
       en: "Sprinkle the flour over the bread, mix until tacky and pack into tight balls 6 cm across, as you would snowballs."
       tr: "Unu ekmeğin üzerine serpip yapışkan olana kadar karıştırın. Kartopu yapar gibi sıkarak 6 cm'lik toplar hazırlayın."
       de: "Das Mehl über das Brot stäuben, mischen, bis die Masse klebt, und wie Schneebälle zu festen Knödeln von 6 cm pressen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Simmer half covered in salted water for 15 min, until swollen. Serve with the slaw and pull them apart with a fork, not a knife."
       tr: "Tuzlu suda, kapağı aralık olarak kabarana kadar 15 dakika hafifçe kaynatın. Lahana salatasıyla sunun; bıçakla değil çatalla bölün."
       de: "Halb zugedeckt in Salzwasser 15 Minuten sieden, bis sie aufgegangen sind. Mit dem Krautsalat servieren und mit der Gabel zerteilen, nicht schneiden."
@@ -554,23 +623,28 @@
     - { amount: 1, unit: tsp, foodId: salt, group: filling }
     - { amount: 70, unit: g, foodId: butter, preparationIds: [melted], group: to_serve }
   steps:
-    - ingredientIds: [flour, egg, water, salt.dough]
+    - id: 1
+      ingredientIds: [flour, egg, water, salt.dough]
       en: "Knead a medium-soft dough from the flour, egg, water and salt. It needs 45 min under wrap to become stretchy enough for crimping."
       tr: "Un, yumurta, su ve tuzla orta yumuşaklıkta bir hamur yoğurun. Kenarları burulacak kadar esnemesi için sarıp 45 dakika dinlendirin."
       de: "Aus Mehl, Ei, Wasser und Salz einen mittelweichen Teig kneten. Eingewickelt braucht er 45 Minuten, bis er dehnbar genug zum Krendeln ist."
-    - ingredientIds: [starchy_potato, leek, butter.filling]
+    - id: 2
+      ingredientIds: [starchy_potato, leek, butter.filling]
       en: "Meanwhile, boil the potatoes for 18 min, until soft, and stew the leek in the butter on low alongside. Mash the two together."
       tr: "Bu sırada patatesi yumuşayana kadar 18 dakika haşlayın, pırasayı da kısık ateşte tereyağında öldürün. İkisini birlikte ezin."
       de: "Inzwischen die Kartoffeln 18 Minuten weich kochen und nebenher den Lauch in der Butter sanft dünsten. Beides zusammen zerstampfen."
-    - ingredientIds: [low_fat_quark, mint, chervil, salt.filling]
+    - id: 3
+      ingredientIds: [low_fat_quark, mint, chervil, salt.filling]
       en: "Wring the quark in a cloth until crumbly. Knead with the cooled potato, herbs and salt, and roll into apricot-size balls."
       tr: "Kuarkı bezle, ufalanacak hale gelene kadar sıkın. Soğumuş patates, otlar ve tuzla yoğurup kayısı kadar toplar yapın."
       de: "Den Quark in einem Tuch bröselig auswringen. Mit den abgekühlten Kartoffeln, Kräutern und Salz verkneten und marillengroße Kugeln rollen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll the dough 2 mm thick, cut 10 cm disks and fold each over a ball. Flatten the rim and turn it over with your thumb bit by bit into a rope."
       tr: "Hamuru 2 mm açın, 10 cm'lik daireler kesip her birini bir topun üzerine katlayın. Kenarı yassıltıp başparmağınızla kıvıra kıvıra burgu yapın."
       de: "Teig 2 mm dick ausrollen, Scheiben von 10 cm ausstechen und über je eine Kugel klappen. Den Rand flach drücken und mit dem Daumen Zacke für Zacke krendeln."
-    - ingredientIds: [butter.to_serve]
+    - id: 5
+      ingredientIds: [butter.to_serve]
       en: "Keep them at a soft boil in salted water for 11 min, until the crimp is cooked through. Serve swimming in the hot butter."
       tr: "Tuzlu suda, burgu kenarları pişene kadar 11 dakika hafifçe kaynatın. Bol sıcak tereyağı içinde servis edin."
       de: "In Salzwasser 11 Minuten leicht wallend kochen, bis auch der Krendelrand gar ist. In der heißen Butter schwimmend servieren."
@@ -598,23 +672,28 @@
     - { amount: 50, unit: g, foodId: mountain_cheese, preparationIds: [finely_grated], group: topping }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped], group: topping }
   steps:
-    - ingredientIds: [rye_flour, flour, egg, water, neutral_oil, salt.dough]
+    - id: 1
+      ingredientIds: [rye_flour, flour, egg, water, neutral_oil, salt.dough]
       en: "Combine both flours with the egg, water, oil and salt. Rye is sticky at first, so keep kneading without adding flour. Rest, covered, for 30 min."
       tr: "İki unu yumurta, su, yağ ve tuzla birleştirin. Çavdar başta yapışır; un eklemeden yoğurmayı sürdürün. Örtüp 30 dakika dinlendirin."
       de: "Beide Mehle mit Ei, Wasser, Öl und Salz vermengen. Roggen klebt anfangs, also ohne weiteres Mehl weiterkneten. Zugedeckt 30 Minuten rasten lassen."
-    - ingredientIds: [butter.filling, onion, frozen_spinach]
+    - id: 2
+      ingredientIds: [butter.filling, onion, frozen_spinach]
       en: "Meanwhile, soften the onion in the butter, add the spinach and steam off its moisture over medium heat for 7 min."
       tr: "Bu sırada soğanı tereyağında şeffaflaştırın. Ispanağı ekleyip orta ateşte suyu uçana kadar 7 dakika kavurun."
       de: "Inzwischen die Zwiebel in der Butter glasig dünsten, Spinat zugeben und bei mittlerer Hitze 7 Minuten die Feuchtigkeit verdampfen lassen."
-    - ingredientIds: [quark, salt.filling, nutmeg]
+    - id: 3
+      ingredientIds: [quark, salt.filling, nutmeg]
       en: "Once it is cool, stir in the quark, salt and nutmeg. The filling should be more green than white."
       tr: "Soğuyunca kuarkı, tuzu ve muskatı ekleyip karıştırın. İç harçta yeşil, beyazdan baskın olmalıdır."
       de: "Nach dem Abkühlen Quark, Salz und Muskat einrühren. Die Füllung soll mehr grün als weiß sein."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll a quarter of the dough at a time very thin, as it dries fast. Cut 7 cm rounds, add a dab of filling and pinch into flat crescents."
       tr: "Hamur çabuk kuruduğu için her seferinde dörtte birini çok ince açın. 7 cm'lik daireler kesin, biraz iç koyup yassı yarım aylar kapatın."
       de: "Jeweils nur ein Viertel vom Teig sehr dünn ausrollen, er trocknet rasch. Kreise von 7 cm ausstechen, etwas Füllung daraufgeben und zu flachen Halbmonden drücken."
-    - ingredientIds: [butter.topping, mountain_cheese, chives]
+    - id: 5
+      ingredientIds: [butter.topping, mountain_cheese, chives]
       en: "Boil in salted water for 4 min, until the edges are tender, while the butter browns in a pan. Plate with the cheese and chives and douse with the butter."
       tr: "Tuzlu suda kenarları yumuşayana kadar 4 dakika haşlayın, bu arada tereyağını tavada kızdırın. Peynir ve Frenk soğanı serpip yağı üzerine dökün."
       de: "In Salzwasser 4 Minuten kochen, bis die Ränder weich sind, nebenher die Butter bräunen. Mit Käse und Schnittlauch anrichten und mit der Butter übergießen."
@@ -637,23 +716,28 @@
     - { amount: 1, unit: tsp, foodId: black_pepper, preparationIds: [freshly_ground] }
     - { amount: 2, unit: tsp, foodId: apple_cider_vinegar }
   steps:
-    - ingredientIds: [white_cabbage, salt]
+    - id: 1
+      ingredientIds: [white_cabbage, salt]
       en: "Cut the cabbage into squares the size of the pasta. Rub with the salt, leave for 20 min and squeeze out the brine."
       tr: "Lahanayı makarna büyüklüğünde kareler halinde doğrayın. Tuzla ovun, 20 dakika bekletip suyunu sıkın."
       de: "Das Kraut in fleckerlgroße Quadrate schneiden. Mit dem Salz einreiben, 20 Minuten stehen lassen und ausdrücken."
-    - ingredientIds: [ghee, sugar, onion]
+    - id: 2
+      ingredientIds: [ghee, sugar, onion]
       en: "Caramelize the sugar in the ghee in a wide pot on medium for 3 min, until copper-colored. Add the onions at once, standing back from the spatter."
       tr: "Şekeri geniş bir tencerede sadeyağla, orta ateşte bakır rengini alana kadar 3 dakika karamelize edin. Sıçramasına dikkat ederek soğanı hemen ekleyin."
       de: "Zucker in einem weiten Topf im Butterschmalz bei mittlerer Hitze 3 Minuten kupferbraun karamellisieren. Sofort die Zwiebeln zugeben, Vorsicht, es spritzt."
-    - ingredientIds: [caraway_seed, vegetable_stock]
+    - id: 3
+      ingredientIds: [caraway_seed, vegetable_stock]
       en: "Add the cabbage and caraway and fry uncovered on medium-low for 40 min, until deep brown. Use a dash of stock only when it sticks."
       tr: "Lahanayı ve Frenk kimyonunu katın; kapağı açık, orta-kısık ateşte koyu kahverengi olana kadar 40 dakika kavurun. Yalnızca yapıştıkça biraz sebze suyu ekleyin."
       de: "Kraut und Kümmel zugeben und offen bei mäßiger Hitze 40 Minuten tiefbraun rösten. Nur wenn es ansetzt, einen Schuss Brühe zugießen."
-    - ingredientIds: [fleckerl]
+    - id: 4
+      ingredientIds: [fleckerl]
       en: "Cook the pasta squares in salted water for 7 min, until al dente, and shake them dry."
       tr: "Kare makarnayı tuzlu suda 7 dakika diri haşlayın, suyunu iyice silkeleyin."
       de: "Die Fleckerl in Salzwasser 7 Minuten kernig kochen und gut abschütteln."
-    - ingredientIds: [black_pepper, apple_cider_vinegar]
+    - id: 5
+      ingredientIds: [black_pepper, apple_cider_vinegar]
       en: "Fry them with the cabbage for 4 min, until they take on its color. Balance the sweetness with the vinegar and all the pepper."
       tr: "Makarnayı lahanayla, onun rengini alana kadar 4 dakika kavurun. Tatlılığı sirke ve karabiberin tamamıyla dengeleyin."
       de: "4 Minuten mit dem Kraut rösten, bis sie seine Farbe annehmen. Die Süße mit dem Essig und dem ganzen Pfeffer ausgleichen."
@@ -676,23 +760,28 @@
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 120, unit: g, foodId: pickle, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Boil the potatoes whole for 22 min, until barely done. Let them steam dry and cool, then peel and cut into thick slices."
       tr: "Patatesleri bütün olarak, ancak pişene kadar 22 dakika haşlayın. Buharı çıkıp soğuyunca soyun ve kalın dilimleyin."
       de: "Die Kartoffeln im Ganzen 22 Minuten knapp gar kochen. Ausdampfen und abkühlen lassen, schälen und in dicke Scheiben schneiden."
-    - ingredientIds: [macaroni]
+    - id: 2
+      ingredientIds: [macaroni]
       en: "Meanwhile, cook the macaroni for 7 min, until al dente, and spread on a tray; damp pasta would steam instead of fry."
       tr: "Bu sırada makarnayı 7 dakika diri haşlayıp tepsiye yayın; ıslak kalırsa kızarmaz, buğulanır."
       de: "Inzwischen die Hörnchen 7 Minuten bissfest kochen und auf einem Blech ausbreiten. Feucht würden sie dünsten statt braten."
-    - ingredientIds: [lard, onion, smoked_sausage]
+    - id: 3
+      ingredientIds: [lard, onion, smoked_sausage]
       en: "Fry the potatoes in the lard in your largest skillet on medium-high for 14 min, adding the onions and sausage halfway, until all is browned."
       tr: "Patatesi en büyük tavanızda domuz yağıyla orta-yüksek ateşte 14 dakika kızartın. Sürenin yarısında soğanı ve sosisi ekleyin; hepsi kızarmalıdır."
       de: "Kartoffeln in der größten Pfanne im Schmalz bei mittelstarker Hitze 14 Minuten braten, nach der Hälfte Zwiebeln und Wurst zugeben, bis alles gebräunt ist."
-    - ingredientIds: [dried_marjoram, salt]
+    - id: 4
+      ingredientIds: [dried_marjoram, salt]
       en: "Turn in the pasta, marjoram and salt, press flat and leave for 5 min, until a crust forms underneath."
       tr: "Makarnayı, mercanköşkü ve tuzu ekleyip karıştırın. Bastırarak düzleyin, altı kabuk tutana kadar 5 dakika dokunmayın."
       de: "Nudeln, Majoran und Salz untermischen, flach drücken und 5 Minuten anbraten lassen, bis sich unten eine Kruste bildet."
-    - ingredientIds: [sweet_paprika, parsley, pickle]
+    - id: 5
+      ingredientIds: [sweet_paprika, parsley, pickle]
       en: "Toss with the paprika off the heat, where it cannot burn. Add the parsley and serve from the pan with the pickles."
       tr: "Toz biberi, yanmaması için ocaktan aldıktan sonra ekleyip karıştırın. Maydanozu serpip turşuyla birlikte tavadan servis edin."
       de: "Das Paprikapulver neben dem Herd unterschwenken, damit es nicht verbrennt. Mit Petersilie und den Gewürzgurken in der Pfanne auftragen."
@@ -718,23 +807,28 @@
     - { amount: 200, unit: ml, foodId: light_cream }
     - { amount: 60, unit: g, foodId: mountain_cheese, preparationIds: [grated] }
   steps:
-    - ingredientIds: [flour, egg, milk, salt, salami, air_dried_beef, chives, mint]
+    - id: 1
+      ingredientIds: [flour, egg, milk, salt, salami, air_dried_beef, chives, mint]
       en: "Beat the flour, eggs, milk and salt to a stiff batter. Stud it with the salami, dried beef and herbs and set aside for 30 min."
       tr: "Unu, yumurtayı, sütü ve tuzu çırparak koyu bir hamur yapın. Salamı, kuru eti ve otları katıp 30 dakika bekletin."
       de: "Mehl, Eier, Milch und Salz zu einem festen Spätzliteig klopfen. Salami, Bündnerfleisch und Kräuter untermischen und 30 Minuten quellen lassen."
-    - ingredientIds: [chard]
+    - id: 2
+      ingredientIds: [chard]
       en: "Meanwhile, cut the stalks off the chard and blanch the leaves for 1 min, until floppy. Chill, pat dry and trim to hand-size pieces."
       tr: "Bu sırada pazının saplarını kesin, yaprakları yumuşayana kadar 1 dakika haşlayın. Soğutup kurulayın, el büyüklüğünde parçalara ayırın."
       de: "Inzwischen den Mangold entstielen und die Blätter 1 Minute blanchieren, bis sie schlaff sind. Abschrecken, trocken tupfen und handgroß zuschneiden."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drop a spoonful of batter on each leaf, fold in the sides and roll up loosely, leaving room for it to swell."
       tr: "Her yaprağa bir kaşık hamur koyun, yanlarını katlayın ve kabarma payı bırakarak gevşekçe sarın."
       de: "Auf jedes Blatt einen Löffel Teig setzen, die Seiten einschlagen und locker aufrollen, damit er aufgehen kann."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Set the parcels seam down in the foaming butter in a 28 cm pan and fry on medium for 3 min to seal them."
       tr: "Sarmaları ek yeri alta gelecek şekilde 28 cm'lik tavadaki köpüren tereyağına dizin. Açılmamaları için orta ateşte 3 dakika kızartın."
       de: "Die Päckchen mit der Naht nach unten in einer Pfanne (28 cm) in die schäumende Butter legen und bei mittlerer Hitze 3 Minuten anbraten, damit sie halten."
-    - ingredientIds: [beef_stock, light_cream, mountain_cheese]
+    - id: 5
+      ingredientIds: [beef_stock, light_cream, mountain_cheese]
       en: "Add the stock and cream and simmer covered on low for 14 min, until firm to the touch. Serve in soup plates with the sauce and cheese."
       tr: "Et suyunu ve kremayı ekleyin. Kapağı kapalı, kısık ateşte dokununca sıkı olana kadar 14 dakika pişirin. Çukur tabaklarda sosu ve peynirle sunun."
       de: "Brühe und Sahne zugießen und zugedeckt 14 Minuten leise köcheln, bis sich die Päckchen fest anfühlen. In tiefen Tellern mit Sauce und Käse anrichten."
@@ -760,23 +854,28 @@
     - { amount: 60, unit: g, foodId: gruyere, preparationIds: [grated] }
     - { amount: 350, unit: g, foodId: applesauce }
   steps:
-    - ingredientIds: [ghee, ground_beef, salt]
+    - id: 1
+      ingredientIds: [ghee, ground_beef, salt]
       en: "Sear the beef in the very hot ghee in two lots, 5 min each, so it browns rather than stews. Return it all to the pan and salt it."
       tr: "Kıymayı çok kızgın sadeyağda iki seferde, her partiyi 5 dakika çevirerek kavurun; sulanmadan kızarmalıdır. Hepsini tavaya geri koyup tuzlayın."
       de: "Das Hackfleisch im sehr heißen Butterschmalz in zwei Portionen je 5 Minuten anbraten, damit es bräunt und nicht kocht. Alles zurückgeben und salzen."
-    - ingredientIds: [onion, tomato_paste, flour]
+    - id: 2
+      ingredientIds: [onion, tomato_paste, flour]
       en: "Add the onion, tomato paste and flour and stir over medium heat for 4 min, until a dark film covers the pan."
       tr: "Soğanı, salçayı ve unu ekleyin. Tavanın dibinde koyu bir tabaka oluşana kadar orta ateşte 4 dakika karıştırın."
       de: "Zwiebel, Tomatenmark und Mehl zugeben und bei mittlerer Hitze 4 Minuten rühren, bis ein dunkler Film den Pfannenboden überzieht."
-    - ingredientIds: [red_wine, beef_stock, bay_leaf]
+    - id: 3
+      ingredientIds: [red_wine, beef_stock, bay_leaf]
       en: "Lift it with the wine, add the stock and bay and cook covered on low for 25 min. You want a brown gravy, not a tomato sauce."
       tr: "Bu tabakayı şarapla çözün, et suyunu ve defneyi ekleyin. Kapağı kapalı, kısık ateşte 25 dakika pişirin. Domatesli değil, kahverengi bir sos olmalıdır."
       de: "Mit dem Wein lösen, Brühe und Lorbeer zugeben und zugedeckt 25 Minuten leise schmoren. Es soll eine braune Sauce werden, keine Tomatensauce."
-    - ingredientIds: [macaroni, butter]
+    - id: 4
+      ingredientIds: [macaroni, butter]
       en: "Meanwhile, boil the macaroni in salted water for 8 min, until tender, and gloss it with the butter."
       tr: "Bu sırada makarnayı tuzlu suda yumuşayana kadar 8 dakika haşlayın, tereyağıyla parlatın."
       de: "Inzwischen die Hörnli in Salzwasser 8 Minuten gar kochen und in der Butter schwenken."
-    - ingredientIds: [gruyere, applesauce]
+    - id: 5
+      ingredientIds: [gruyere, applesauce]
       en: "Spoon the meat, minus the bay, into a hollow in the pasta. Cheese goes on top and cold applesauce on the same plate."
       tr: "Defneyi çıkarıp kıymayı makarnanın ortasına açtığınız çukura koyun. Üzerine peynir serpin, aynı tabağa soğuk elma püresi ekleyin."
       de: "Das Ghackets ohne Lorbeer in eine Mulde in den Hörnli geben. Der Käse kommt obendrauf, das kalte Apfelmus auf denselben Teller."
@@ -798,23 +897,28 @@
     - { amount: 2, unit: piece, foodId: bread_roll, preparationIds: [day_old, diced] }
     - { amount: 15, unit: g, foodId: butter, preparationIds: [melted] }
   steps:
-    - ingredientIds: [fresh_yeast, sugar, milk]
+    - id: 1
+      ingredientIds: [fresh_yeast, sugar, milk]
       en: "Crumble the yeast into the milk with the sugar and wait 10 min, until a foam cap forms."
       tr: "Mayayı şekerle birlikte süte ufalayın, üzeri köpürene kadar 10 dakika bekleyin."
       de: "Die Hefe mit dem Zucker in die Milch bröckeln und 10 Minuten warten, bis sich eine Schaumhaube bildet."
-    - ingredientIds: [flour, semolina, egg, salt, bread_roll]
+    - id: 2
+      ingredientIds: [flour, semolina, egg, salt, bread_roll]
       en: "Knead in the flour, semolina, egg and salt until smooth, then work in the bread cubes. Let rise, covered, for 50 min, until doubled."
       tr: "Unu, irmiği, yumurtayı ve tuzu ekleyip pürüzsüz yoğurun, sonra ekmek küplerini yedirin. Örtüp iki katına çıkana kadar 50 dakika mayalandırın."
       de: "Mit Mehl, Grieß, Ei und Salz glatt kneten, dann die Brötchenwürfel einarbeiten. Zugedeckt 50 Minuten auf das Doppelte aufgehen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Shape into logs 6 cm thick and well shorter than your widest pot. Proof under a towel for 15 min, until puffy."
       tr: "6 cm kalınlığında, en geniş tencerenizden epey kısa rulolar yapın. Bez altında kabarana kadar 15 dakika bekletin."
       de: "Zu 6 cm dicken Rollen formen, deutlich kürzer als der breiteste Topf. Unter einem Tuch 15 Minuten gehen lassen, bis sie luftig sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Boil gently in salted water with the lid on for 20 min, rolling them over halfway, until a skewer comes out dry."
       tr: "Tuzlu suda, kapağı kapalı olarak 20 dakika hafifçe kaynatın; sürenin yarısında çevirin. Batırdığınız şiş kuru çıkmalıdır."
       de: "In Salzwasser zugedeckt 20 Minuten sanft kochen und nach der Hälfte umdrehen, bis ein Holzspieß trocken herauskommt."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Lift out and immediately prick all over, or trapped steam will collapse them. Brush with butter and slice with a loop of thread."
       tr: "Çıkarır çıkarmaz her yerinden delin, yoksa içindeki buhar yüzünden söner. Tereyağı sürüp iple dilimleyin."
       de: "Herausheben und sofort rundum einstechen, sonst fallen sie durch den Dampf zusammen. Mit Butter bestreichen und mit einem Faden in Scheiben teilen."

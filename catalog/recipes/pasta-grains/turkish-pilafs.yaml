@@ -14,23 +14,28 @@
     - { amount: 1.25, unit: tsp, foodId: salt, group: cooking }
     - { amount: 0.5, unit: tsp, foodId: lemon_juice, group: cooking }
   steps:
-    - ingredientIds: [baldo_rice, water.soaking]
+    - id: 1
+      ingredientIds: [baldo_rice, water.soaking]
       en: "Cover the rice with lukewarm water for 20 min, until the grains turn chalk white. Rinse gently until no cloudiness is left, and drain well."
       tr: "Pirinci ılık suda, taneler bembeyaz olana kadar 20 dakika bekletin. Suyu berraklaşana dek kırmadan yıkayıp iyice süzün."
       de: "Den Reis 20 Minuten in lauwarmem Wasser einweichen, bis er kreideweiß ist. Behutsam spülen, bis das Wasser klar bleibt, und gut abtropfen lassen."
-    - ingredientIds: [butter, neutral_oil, orzo]
+    - id: 2
+      ingredientIds: [butter, neutral_oil, orzo]
       en: "Melt the butter with the oil in a shallow 24 cm pot and stir the orzo over medium heat for 3 min, until the color of cinnamon."
       tr: "Tereyağını sıvı yağla 24 cm'lik pilav tenceresinde eritin. Şehriyeyi orta ateşte tarçın rengini alana kadar 3 dakika kavurun."
       de: "Butter mit Öl in einem flachen Topf (24 cm) zerlassen und die Nudeln bei mittlerer Hitze 3 Minuten zimtbraun rösten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Add the rice and turn it carefully for 4 min, until the grains look glassy and begin to cling together."
       tr: "Pirinci ekleyin; taneler şeffaflaşıp birbirine tutunmaya başlayana kadar 4 dakika nazikçe kavurun."
       de: "Den Reis zugeben und 4 Minuten vorsichtig wenden, bis die Körner glasig sind und aneinanderzuhaften beginnen."
-    - ingredientIds: [water.cooking, salt, lemon_juice]
+    - id: 4
+      ingredientIds: [water.cooking, salt, lemon_juice]
       en: "Add the boiling water, salt and lemon juice, stir once and cover. Cook on the lowest heat for 13 min, until steam holes dot the surface."
       tr: "Kaynar suyu, tuzu ve limon suyunu ekleyin, bir kez karıştırıp kapağı kapatın. En kısık ateşte göz göz olana kadar 13 dakika pişirin."
       de: "Kochendes Wasser, Salz und Zitronensaft zugeben, einmal umrühren und zudecken. Bei kleinster Hitze 13 Minuten garen, bis sich Dampflöcher zeigen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Off the heat, slip a paper towel under the lid and rest for 15 min. Fluff from the edge inward with a wooden spoon."
       tr: "Ocaktan alın, kapağın altına kâğıt havlu koyup 15 dakika demlendirin. Tahta kaşıkla kenardan ortaya doğru havalandırın."
       de: "Vom Herd nehmen, Küchenpapier unter den Deckel klemmen und 15 Minuten ruhen lassen. Mit einem Holzlöffel vom Rand her auflockern."
@@ -56,23 +61,28 @@
     - { amount: 650, unit: ml, foodId: chicken_stock, preparationIds: [hot] }
     - { amount: 20, unit: g, foodId: dill, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [butter, pine_nut, onion]
+    - id: 1
+      ingredientIds: [butter, pine_nut, onion]
       en: "Let the pine nuts just blush in the butter over medium heat, then add the onions and cook for 9 min, until soft and golden."
       tr: "Dolmalık fıstığı tereyağında orta ateşte hafifçe pembeleştirin. Soğanı ekleyip yumuşayıp sararana kadar 9 dakika kavurun."
       de: "Pinienkerne in der Butter bei mittlerer Hitze leicht Farbe nehmen lassen, Zwiebeln zugeben und 9 Minuten weich und goldgelb dünsten."
-    - ingredientIds: [lamb_liver]
+    - id: 2
+      ingredientIds: [lamb_liver]
       en: "Raise the heat and toss the liver in the pot for 2 min, only until it loses its red color."
       tr: "Ateşi yükseltin, ciğeri ekleyip yalnızca rengi dönene kadar 2 dakika çevirin."
       de: "Die Hitze erhöhen und die Leber 2 Minuten mitschwenken, nur bis sie nicht mehr rot ist."
-    - ingredientIds: [baldo_rice, dried_currant, ground_allspice, ground_cinnamon, black_pepper, sugar, salt]
+    - id: 3
+      ingredientIds: [baldo_rice, dried_currant, ground_allspice, ground_cinnamon, black_pepper, sugar, salt]
       en: "Fold in the rice, currants, spices, sugar and salt and fry on medium for 3 min, until the kitchen smells of allspice."
       tr: "Pirinci, kuş üzümünü, baharatları, şekeri ve tuzu katın. Orta ateşte yenibaharın kokusu yayılana kadar 3 dakika kavurun."
       de: "Reis, Korinthen, Gewürze, Zucker und Salz untermischen und bei mittlerer Hitze 3 Minuten anbraten, bis es nach Piment duftet."
-    - ingredientIds: [chicken_stock]
+    - id: 4
+      ingredientIds: [chicken_stock]
       en: "Pour on the stock, close the lid and keep on low for 15 min, until no liquid shows when you part the rice."
       tr: "Tavuk suyunu dökün, kapağı kapatın. Pirinci araladığınızda dipte su görünmeyene kadar kısık ateşte 15 dakika pişirin."
       de: "Brühe angießen und zugedeckt bei schwacher Hitze 15 Minuten garen, bis am Topfboden keine Flüssigkeit mehr zu sehen ist."
-    - ingredientIds: [dill]
+    - id: 5
+      ingredientIds: [dill]
       en: "Lay the dill on top, wrap the lid in a cloth and let the pilaf steep off the stove for 15 min before mixing it through."
       tr: "Dereotunu üzerine serpin, kapağı beze sarın. Pilavı ocak dışında 15 dakika demlendirdikten sonra karıştırın."
       de: "Den Dill auflegen, den Deckel in ein Tuch schlagen und den Pilaw neben dem Herd 15 Minuten ziehen lassen. Erst dann durchmischen."
@@ -100,31 +110,38 @@
     - { amount: 40, unit: g, foodId: butter, preparationIds: [softened], group: pan }
     - { amount: 30, unit: g, foodId: almond, preparationIds: [peeled, halved], group: pan }
   steps:
-    - ingredientIds: [chicken_leg, water, salt.chicken]
+    - id: 1
+      ingredientIds: [chicken_leg, water, salt.chicken]
       en: "Poach the chicken in the salted water, covered on low, for 40 min, until past 74 °C and loose on the bone. Shred it and keep the broth."
       tr: "Tavuğu tuzlu suda, kapağı kapalı kısık ateşte, içi 74 °C'yi geçip kemikten ayrılana kadar 40 dakika haşlayın. Didikleyin, suyunu saklayın."
       de: "Hähnchen im Salzwasser zugedeckt 40 Minuten leise köcheln, bis es über 74 °C hat und sich vom Knochen löst. Zerzupfen und die Brühe aufheben."
-    - ingredientIds: [flour, egg, yogurt, neutral_oil, salt.dough]
+    - id: 2
+      ingredientIds: [flour, egg, yogurt, neutral_oil, salt.dough]
       en: "Meanwhile, knead the flour, egg, yogurt, oil and salt until as soft as an earlobe. Cover and rest for 30 min."
       tr: "Bu sırada un, yumurta, yoğurt, yağ ve tuzla kulak memesi yumuşaklığında bir hamur yoğurun. Örtüp 30 dakika dinlendirin."
       de: "Inzwischen Mehl, Ei, Joghurt, Öl und Salz zu einem ohrläppchenweichen Teig kneten. Zugedeckt 30 Minuten ruhen lassen."
-    - ingredientIds: [butter.rice, almond.rice, baldo_rice]
+    - id: 3
+      ingredientIds: [butter.rice, almond.rice, baldo_rice]
       en: "Fry the almonds and rice in the butter until glossy. Add broth to stand 1 cm above them and cook covered on low for 11 min, until dry but firm."
       tr: "Bademi ve pirinci tereyağında parlayana kadar kavurun. Üzerini 1 cm geçecek kadar tavuk suyu ekleyin; kısık ateşte suyunu çekip diri kalana dek kapalı 11 dakika pişirin."
       de: "Mandeln und Reis in der Butter glasig braten. 1 cm hoch mit Brühe bedecken und zugedeckt bei schwacher Hitze 11 Minuten garen, bis der Reis trocken, aber fest ist."
-    - ingredientIds: [dried_currant, black_pepper]
+    - id: 4
+      ingredientIds: [dried_currant, black_pepper]
       en: "Mix in the chicken, currants and pepper and cool for 15 min, so the rice will not soften the dough. Heat the oven to 190 °C."
       tr: "Tavuğu, kuş üzümünü ve karabiberi ekleyip karıştırın. Hamuru yumuşatmaması için 15 dakika ılıtın. Fırını 190 °C'ye ısıtın."
       de: "Hähnchen, Korinthen und Pfeffer untermischen und 15 Minuten abkühlen lassen, damit der Teig nicht aufweicht. Den Ofen auf 190 °C vorheizen."
-    - ingredientIds: [butter.pan, almond.pan]
+    - id: 5
+      ingredientIds: [butter.pan, almond.pan]
       en: "Coat a deep 20 cm ovenproof pot with the soft butter and stick the almond halves into it in flower patterns."
       tr: "Fırına girebilen 20 cm'lik derin bir tencereyi yumuşak tereyağıyla kaplayın. Yarım bademleri çiçek deseniyle yağa yapıştırın."
       de: "Einen hohen ofenfesten Topf (20 cm) mit der weichen Butter ausstreichen und die Mandelhälften als Blüten hineindrücken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Roll the dough 3 mm thick and lower it in without shifting the nuts. Fill with the pilaf, fold the overhang across and pinch shut."
       tr: "Hamuru 3 mm kalınlığında açıp bademleri kaydırmadan tencereye yerleştirin. Pilavı doldurun, sarkan kenarları üzerine kapatıp birleştirin."
       de: "Den Teig 3 mm dick ausrollen und einlegen, ohne die Mandeln zu verschieben. Den Pilaw einfüllen, den Überhang darüberschlagen und zudrücken."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Bake for 45 min, until the crust is well browned down the sides. Invert onto a platter and cut it open at the table."
       tr: "Hamurun yanları da iyice kızarana kadar 45 dakika pişirin. Servis tabağına ters çevirip sofrada kesin."
       de: "45 Minuten backen, bis die Hülle auch seitlich gut gebräunt ist. Auf eine Platte stürzen und bei Tisch anschneiden."
@@ -147,23 +164,28 @@
     - { foodId: black_pepper, preparationIds: [to_taste] }
     - { amount: 60, unit: g, foodId: pickled_pepper, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [chicken_thigh, water, onion, salt]
+    - id: 1
+      ingredientIds: [chicken_thigh, water, onion, salt]
       en: "Bring the chicken, onion, water and salt to a boil and skim. Cover and simmer for 35 min, until tender and at least 74 °C; strain the broth."
       tr: "Tavuğu soğan, su ve tuzla kaynatıp köpüğünü alın. Kapağı kapalı, yumuşayıp içi en az 74 °C olana kadar 35 dakika haşlayın; suyunu süzün."
       de: "Hähnchen mit Zwiebel, Wasser und Salz aufkochen und abschäumen. Zugedeckt 35 Minuten köcheln, bis es weich ist und mindestens 74 °C hat. Brühe abseihen."
-    - ingredientIds: [baldo_rice, butter, neutral_oil]
+    - id: 2
+      ingredientIds: [baldo_rice, butter, neutral_oil]
       en: "Wash the rice in several waters and drain. Fry it in the butter and oil on medium for 6 min, until it rustles; this gives the street-cart shine."
       tr: "Pirinci birkaç su yıkayıp süzün. Tereyağı ve sıvı yağda orta ateşte hışırdayana kadar 6 dakika kavurun; sokak pilavının parlaklığı buradan gelir."
       de: "Reis mehrmals waschen und abtropfen lassen. In Butter und Öl bei mittlerer Hitze 6 Minuten braten, bis er raschelt. So glänzt er wie am Straßenstand."
-    - ingredientIds: [canned_chickpea]
+    - id: 3
+      ingredientIds: [canned_chickpea]
       en: "Scatter the chickpeas over and add hot broth to 1.5 cm above the rice, saving the rest. Cook covered on low for 14 min, until absorbed."
       tr: "Nohudu üzerine yayın. Pirinci 1,5 cm geçecek kadar sıcak tavuk suyu ekleyin, kalanını ayırın. Kapağı kapalı, kısık ateşte suyunu çekene kadar 14 dakika pişirin."
       de: "Kichererbsen daraufgeben und heiße Brühe bis 1,5 cm über den Reis gießen, den Rest aufheben. Zugedeckt bei schwacher Hitze 14 Minuten ausquellen lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Rest the pilaf unopened for 15 min. Pull the chicken into long fibers and keep them hot and juicy in the leftover broth."
       tr: "Pilavı kapağını açmadan 15 dakika demlendirin. Tavuğu lif lif didikleyin, kurumaması için kalan suyunda sıcak tutun."
       de: "Den Pilaw ungeöffnet 15 Minuten ruhen lassen. Das Fleisch in lange Fasern zupfen und in der restlichen Brühe heiß und saftig halten."
-    - ingredientIds: [black_pepper, pickled_pepper]
+    - id: 5
+      ingredientIds: [black_pepper, pickled_pepper]
       en: "Press chicken, then rice, into a small bowl and turn out onto each plate. Pepper heavily and add the pickled peppers."
       tr: "Küçük bir kâseye önce tavuğu, sonra pilavı bastırıp tabaklara ters çevirin. Bol karabiber serpin, yanına biber turşusu koyun."
       de: "Erst Fleisch, dann Reis in eine kleine Schale drücken und auf die Teller stürzen. Kräftig pfeffern und die eingelegten Peperoni dazulegen."
@@ -191,27 +213,33 @@
     - { amount: 20, unit: g, foodId: butter, group: topping }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [fresh_anchovy, salt.fish]
+    - id: 1
+      ingredientIds: [fresh_anchovy, salt.fish]
       en: "Pinch off the anchovy heads, open the bellies with your thumb and pull out guts and spines, keeping the fillets joined. Rinse, salt and drain."
       tr: "Hamsilerin başını koparın, karnını başparmağınızla açıp içini ve kılçığını çıkarın; filetolar ayrılmasın. Yıkayın, tuzlayıp süzdürün."
       de: "Den Sardellen die Köpfe abknipsen, den Bauch mit dem Daumen öffnen, Innereien und Gräte entfernen, die Filets zusammenlassen. Abspülen, salzen, abtropfen lassen."
-    - ingredientIds: [olive_oil, onion, pine_nut, baldo_rice]
+    - id: 2
+      ingredientIds: [olive_oil, onion, pine_nut, baldo_rice]
       en: "Sauté the onions and pine nuts in the oil over medium heat for 10 min, until both are golden, then stir the rice in the fat."
       tr: "Soğanı ve fıstığı zeytinyağında orta ateşte, ikisi de sararana kadar 10 dakika kavurun. Pirinci ekleyip yağda çevirin."
       de: "Zwiebeln und Pinienkerne im Öl bei mittlerer Hitze 10 Minuten goldgelb braten, dann den Reis im Fett wenden."
-    - ingredientIds: [dried_currant, dried_mint, ground_allspice, salt.rice, water, parsley]
+    - id: 3
+      ingredientIds: [dried_currant, dried_mint, ground_allspice, salt.rice, water, parsley]
       en: "Add the currants, mint, allspice, salt and water. Cover and half-cook on low for 10 min, until dry. Stir in the parsley; heat the oven to 190 °C."
       tr: "Kuş üzümü, nane, yenibahar, tuz ve suyu ekleyin. Kapağı kapalı, kısık ateşte suyunu çekene kadar 10 dakika yarı pişirin. Maydanozu katın; fırını 190 °C'ye ısıtın."
       de: "Korinthen, Minze, Piment, Salz und Wasser zugeben. Zugedeckt bei schwacher Hitze 10 Minuten halb garen, bis das Wasser aufgesogen ist. Petersilie einrühren, Ofen auf 190 °C vorheizen."
-    - ingredientIds: [butter.pan]
+    - id: 4
+      ingredientIds: [butter.pan]
       en: "Spread the butter in a round 26 cm dish. Line it with overlapping fish, skin down, like sun rays, letting them hang over the rim."
       tr: "Tereyağını 26 cm'lik yuvarlak kaba sürün. Hamsileri derisi alta gelecek ve kenardan sarkacak şekilde, üst üste bindirerek güneş gibi dizin."
       de: "Eine runde Form (26 cm) mit der Butter fetten. Strahlenförmig überlappend mit Fischen auslegen, Haut nach unten, und sie über den Rand hängen lassen."
-    - ingredientIds: [butter.topping]
+    - id: 5
+      ingredientIds: [butter.topping]
       en: "Fill with the rice, fold the fish over and close the top with the rest, skin up. Dot with the remaining butter and bake for 30 min, until bronzed."
       tr: "Pilavı doldurun, sarkan hamsileri kapatın, üstünü derisi yukarı bakan kalan hamsilerle örtün. Kalan tereyağını koyup kızarana kadar 30 dakika pişirin."
       de: "Reis einfüllen, die Fische darüberklappen und mit den übrigen abdecken, Haut nach oben. Restliche Butter daraufsetzen und 30 Minuten goldbraun backen."
-    - ingredientIds: [lemon]
+    - id: 6
+      ingredientIds: [lemon]
       en: "Let it firm up for 10 min, turn it out like a cake and serve with the lemon."
       tr: "Toparlanması için 10 dakika bekletin, pasta gibi ters çevirip limonla servis edin."
       de: "10 Minuten fest werden lassen, wie einen Kuchen stürzen und mit der Zitrone servieren."
@@ -235,19 +263,23 @@
     - { amount: 25, unit: g, foodId: butter }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [olive_oil, onion, turkish_green_pepper]
+    - id: 1
+      ingredientIds: [olive_oil, onion, turkish_green_pepper]
       en: "Fry the onion and green peppers in the oil in a shallow pot on medium for 7 min, until the peppers lose their brightness."
       tr: "Soğanı ve sivri biberi yayvan bir tencerede zeytinyağıyla, orta ateşte biberlerin rengi dönene kadar 7 dakika kavurun."
       de: "Zwiebel und Sivri-Paprika in einem flachen Topf im Öl bei mittlerer Hitze 7 Minuten braten, bis die Paprika ihr Leuchten verliert."
-    - ingredientIds: [garlic_clove, red_pepper_paste, tomato]
+    - id: 2
+      ingredientIds: [garlic_clove, red_pepper_paste, tomato]
       en: "Smear the garlic and pepper paste into the oil, add the tomatoes and cook for 5 min, until they slump."
       tr: "Sarımsağı ve biber salçasını yağda ezerek çevirin. Domatesi ekleyip yumuşayana kadar 5 dakika pişirin."
       de: "Knoblauch und Paprikamark im Öl verstreichen, die Tomaten zugeben und 5 Minuten schmoren, bis sie zusammensinken."
-    - ingredientIds: [coarse_bulgur, water, salt]
+    - id: 3
+      ingredientIds: [coarse_bulgur, water, salt]
       en: "Stir the unwashed bulgur until stained red, then add the water and salt. Simmer covered on low for 14 min, until tender and still moist."
       tr: "Bulguru yıkamadan ekleyip kızıla boyanana kadar karıştırın, suyu ve tuzu katın. Kapağı kapalı, kısık ateşte yumuşayıp hafif sulu kalana dek 14 dakika pişirin."
       de: "Den ungewaschenen Bulgur einrühren, bis er rot ist, Wasser und Salz zugeben. Zugedeckt bei schwacher Hitze 14 Minuten garen, bis er weich und noch saftig ist."
-    - ingredientIds: [butter, aleppo_pepper]
+    - id: 4
+      ingredientIds: [butter, aleppo_pepper]
       en: "Sizzle the butter with the Aleppo pepper and pour it over. Leave covered for 10 min; this pilaf should be juicier than most."
       tr: "Tereyağını pul biberle kızdırıp üzerine dökün. Kapağı kapalı 10 dakika demlendirin; bu pilav diğerlerinden daha nemli olmalıdır."
       de: "Butter mit Pul Biber aufschäumen und darübergießen. Zugedeckt 10 Minuten ziehen lassen, dieser Pilaw soll saftiger sein als andere."
@@ -271,23 +303,28 @@
     - { amount: 40, unit: g, foodId: ghee }
     - { amount: 1, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [olive_oil, stewing_lamb, onion]
+    - id: 1
+      ingredientIds: [olive_oil, stewing_lamb, onion]
       en: "Cook the lamb in the oil on medium-high for 12 min, until it gives up its juices and takes them back. Add the onion and let it wilt."
       tr: "Kuzu etini zeytinyağında orta-yüksek ateşte, suyunu salıp çekene kadar 12 dakika kavurun. Soğanı ekleyip öldürün."
       de: "Lamm im Öl bei mittelstarker Hitze 12 Minuten braten, bis der austretende Saft wieder verkocht ist. Die Zwiebel zugeben und andünsten."
-    - ingredientIds: [red_pepper_paste, water, salt]
+    - id: 2
+      ingredientIds: [red_pepper_paste, water, salt]
       en: "Stir in the pepper paste, water and salt and stew under a tight lid on low for 55 min, until the meat is nearly tender."
       tr: "Biber salçasını, suyu ve tuzu ekleyip karıştırın. Kapağı sıkıca kapatıp kısık ateşte, et yumuşamaya yüz tutana kadar 55 dakika pişirin."
       de: "Paprikamark, Wasser und Salz einrühren und fest zugedeckt bei schwacher Hitze 55 Minuten schmoren, bis das Fleisch fast weich ist."
-    - ingredientIds: [freekeh]
+    - id: 3
+      ingredientIds: [freekeh]
       en: "Pick over the freekeh on a tray for stones and burnt chaff. Rinse it only once, so the smoke stays in."
       tr: "Firiği tepsiye yayıp taşını ve yanık kabuklarını ayıklayın. İs kokusu gitmesin diye yalnızca bir kez sudan geçirin."
       de: "Freekeh auf einem Tablett nach Steinchen und verbrannten Spelzen verlesen. Nur einmal abspülen, damit das Raucharoma bleibt."
-    - ingredientIds: [coarse_bulgur, canned_chickpea]
+    - id: 4
+      ingredientIds: [coarse_bulgur, canned_chickpea]
       en: "Add the freekeh, bulgur and chickpeas to the pot. Cover and cook on low for 25 min, until the broth is gone and the green wheat is chewy-tender."
       tr: "Firiği, bulguru ve nohudu tencereye ekleyin. Kapağı kapalı, kısık ateşte suyunu çekip firik yumuşayana kadar 25 dakika pişirin."
       de: "Freekeh, Bulgur und Kichererbsen in den Topf geben. Zugedeckt 25 Minuten leise garen, bis die Brühe aufgesogen und der grüne Weizen kernig weich ist."
-    - ingredientIds: [ghee, black_pepper]
+    - id: 5
+      ingredientIds: [ghee, black_pepper]
       en: "Heat the ghee until it shimmers, drop in the pepper and tip it over the pilaf. Keep the lid on for 15 min, then turn it over gently."
       tr: "Sadeyağı iyice kızdırın, karabiberi içine atıp pilavın üzerine dökün. Kapağı kapalı 15 dakika dinlendirin, sonra nazikçe harmanlayın."
       de: "Butterschmalz stark erhitzen, den Pfeffer hineingeben und über den Pilaw gießen. 15 Minuten zugedeckt lassen, dann behutsam durchheben."
@@ -309,27 +346,33 @@
     - { amount: 2, unit: tsp, foodId: sweet_paprika, group: spiced_butter }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper, group: spiced_butter }
   steps:
-    - ingredientIds: [wheat_berry, water.soaking]
+    - id: 1
+      ingredientIds: [wheat_berry, water.soaking]
       en: "Wash the wheat and soak it in plenty of cold water for 8 hours, until plump. Drain."
       tr: "Buğdayı yıkayın, bol soğuk suda şişene kadar 8 saat bekletip süzün."
       de: "Den Weizen waschen und in reichlich kaltem Wasser 8 Stunden quellen lassen. Abgießen."
-    - ingredientIds: [lamb_neck, water.main]
+    - id: 2
+      ingredientIds: [lamb_neck, water.main]
       en: "Bring the lamb and water to a boil in a heavy pot and skim for 10 min, until the broth stays clear."
       tr: "Gerdanı suyla kalın tabanlı bir tencerede kaynatın. Suyu berrak kalana kadar 10 dakika boyunca köpüğünü alın."
       de: "Lamm mit dem Wasser in einem schweren Topf aufkochen und 10 Minuten abschäumen, bis die Brühe klar bleibt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour the wheat over the meat, cover and cook on the lowest heat for 3 hours, until the grains burst. Do not stir, or it will start to stick."
       tr: "Buğdayı etin üzerine dökün. Kapağı kapalı, en kısık ateşte taneler patlayana kadar 3 saat pişirin. Karıştırmayın, yoksa dibi tutar."
       de: "Den Weizen auf das Fleisch schütten und zugedeckt bei kleinster Hitze 3 Stunden garen, bis die Körner platzen. Nicht rühren, sonst setzt er an."
-    - ingredientIds: [salt, butter.main]
+    - id: 4
+      ingredientIds: [salt, butter.main]
       en: "Lift out the neck, pick off the meat and feel for small bones. Return the meat to the pot with the salt and butter."
       tr: "Gerdanı çıkarıp etini ayıklayın, küçük kemik kalmadığını elinizle yoklayın. Eti tuz ve tereyağıyla tencereye geri koyun."
       de: "Den Nacken herausheben, das Fleisch ablösen und nach Knöchelchen abtasten. Mit Salz und Butter zurück in den Topf geben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pound against the side of the pot with a wooden paddle on low for 20 min, until meat and wheat merge and stretch like gum."
       tr: "Kısık ateşte tahta kepçeyle tencerenin kenarına vura vura, et ve buğday özleşip sakız gibi uzayana kadar 20 dakika dövün."
       de: "Bei schwacher Hitze 20 Minuten mit einer Holzkelle gegen die Topfwand schlagen, bis Fleisch und Weizen eins sind und zähe Fäden ziehen."
-    - ingredientIds: [butter.spiced_butter, sweet_paprika, aleppo_pepper]
+    - id: 6
+      ingredientIds: [butter.spiced_butter, sweet_paprika, aleppo_pepper]
       en: "Foam the butter with the paprika and Aleppo pepper. Make dimples in each serving with a spoon and fill them with the butter."
       tr: "Tereyağını toz biber ve pul biberle köpürtün. Tabaklardaki keşkeğe kaşıkla çukurlar açıp yağı içlerine doldurun."
       de: "Die Butter mit Paprikapulver und Pul Biber aufschäumen. Mit einem Löffel Mulden in jede Portion drücken und die Butter hineingießen."
@@ -356,23 +399,28 @@
     - { amount: 15, unit: g, foodId: dill, preparationIds: [chopped], group: to_finish }
     - { amount: 8, unit: g, foodId: mint, preparationIds: [chopped], group: to_finish }
   steps:
-    - ingredientIds: [long_eggplant, salt.vegetables]
+    - id: 1
+      ingredientIds: [long_eggplant, salt.vegetables]
       en: "Peel the eggplants in stripes, cut into 2 cm dice and salt them. After 20 min, blot away the brown droplets."
       tr: "Patlıcanları alacalı soyun, 2 cm'lik küpler halinde doğrayıp tuzlayın. 20 dakika sonra çıkan acı suyu kurulayın."
       de: "Auberginen streifig schälen, 2 cm groß würfeln und salzen. Nach 20 Minuten die braunen Tröpfchen abtupfen."
-    - ingredientIds: [olive_oil.vegetables]
+    - id: 2
+      ingredientIds: [olive_oil.vegetables]
       en: "Fry the dice in the oil on medium-high for 9 min, until golden on every face but holding their shape."
       tr: "Küpleri zeytinyağında orta-yüksek ateşte, dağılmadan her yüzü kızarana kadar 9 dakika kızartın."
       de: "Die Würfel im Öl bei mittelstarker Hitze 9 Minuten braten, bis sie rundum goldbraun sind, aber ihre Form behalten."
-    - ingredientIds: [olive_oil.rice, onion, pine_nut, baldo_rice]
+    - id: 3
+      ingredientIds: [olive_oil.rice, onion, pine_nut, baldo_rice]
       en: "In a pilaf pot, cook the onion and pine nuts in the oil on medium for 7 min, until blond. Stir in the rice until translucent."
       tr: "Pilav tenceresinde soğanı ve fıstığı zeytinyağıyla orta ateşte, sararana kadar 7 dakika kavurun. Pirinci ekleyip şeffaflaştırın."
       de: "In einem flachen Topf Zwiebel und Pinienkerne im Öl bei mittlerer Hitze 7 Minuten hell anbraten. Den Reis darin glasig rühren."
-    - ingredientIds: [tomato, ground_cinnamon, sugar, salt.rice, water]
+    - id: 4
+      ingredientIds: [tomato, ground_cinnamon, sugar, salt.rice, water]
       en: "Add the tomato, cinnamon, sugar, salt and water. Lay the eggplant on top without mixing, cover and cook on low for 16 min, until dry."
       tr: "Domatesi, tarçını, şekeri, tuzu ve suyu ekleyin. Patlıcanı karıştırmadan üste dizin; kapağı kapalı, kısık ateşte suyunu çekene kadar 16 dakika pişirin."
       de: "Tomate, Zimt, Zucker, Salz und Wasser zugeben. Auberginen nur obenauf legen und zugedeckt bei schwacher Hitze 16 Minuten garen, bis alles aufgesogen ist."
-    - ingredientIds: [dill, mint]
+    - id: 5
+      ingredientIds: [dill, mint]
       en: "Leave covered for 30 min, as this pilaf is eaten barely warm. Lift the herbs and eggplant through it with a fork."
       tr: "Bu pilav ılık yendiği için kapağı kapalı 30 dakika bekletin. Otları ve patlıcanı çatalla ezmeden karıştırın."
       de: "30 Minuten zugedeckt stehen lassen, denn dieser Pilaw wird lauwarm gegessen. Kräuter und Auberginen mit einer Gabel unterheben."
@@ -396,23 +444,28 @@
     - { amount: 40, unit: g, foodId: yogurt }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [lamb_shank, neutral_oil, onion, water, salt]
+    - id: 1
+      ingredientIds: [lamb_shank, neutral_oil, onion, water, salt]
       en: "Color the shanks in the oil, add the onion, water and salt, and simmer covered for 90 min, until the meat shrinks up the bone. Strain the broth."
       tr: "İncikleri yağda kızartın; soğanı, suyu ve tuzu ekleyin. Kapağı kapalı, et kemikten çekilene kadar kısık ateşte 90 dakika haşlayın. Suyunu süzün."
       de: "Haxen im Öl anbräunen, Zwiebel, Wasser und Salz zugeben und zugedeckt 90 Minuten köcheln, bis sich das Fleisch vom Knochen zurückzieht. Brühe abseihen."
-    - ingredientIds: [butter, orzo]
+    - id: 2
+      ingredientIds: [butter, orzo]
       en: "Heat the oven to 190 °C. Brown half the orzo in the butter on medium for 4 min, then stir in the pale half for a two-tone pilaf."
       tr: "Fırını 190 °C'ye ısıtın. Şehriyenin yarısını tereyağında orta ateşte 4 dakika kavurun. Pilav iki renkli olsun diye diğer yarısını sonra ekleyin."
       de: "Ofen auf 190 °C vorheizen. Die Hälfte der Nudeln in der Butter bei mittlerer Hitze 4 Minuten bräunen, dann die helle Hälfte zugeben, so wird der Pilaw zweifarbig."
-    - ingredientIds: [turkish_green_pepper, tomato]
+    - id: 3
+      ingredientIds: [turkish_green_pepper, tomato]
       en: "Mix in the peppers and tomatoes, spread in a 30 cm round baking pan and pour in enough hot broth to cover everything by 5 mm."
       tr: "Biberi ve domatesi ekleyip karıştırın, 30 cm'lik yuvarlak tepsiye yayın. Üzerini 5 mm geçecek kadar sıcak et suyu dökün."
       de: "Paprika und Tomaten untermischen, in einer runden Form (30 cm) verteilen und 5 mm hoch mit heißer Brühe bedecken."
-    - ingredientIds: [yogurt, black_pepper]
+    - id: 4
+      ingredientIds: [yogurt, black_pepper]
       en: "Paint the shanks with the yogurt and pepper and set them on top. Bake uncovered for 25 min, until they are russet and the broth is absorbed."
       tr: "İnciklere karabiberli yoğurt sürüp üzerine yerleştirin. Etler kızarıp şehriye suyunu çekene kadar üstü açık 25 dakika pişirin."
       de: "Die Haxen mit Joghurt und Pfeffer bestreichen und daraufsetzen. Offen 25 Minuten backen, bis sie rotbraun sind und die Brühe aufgesogen ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Turn a tray over the pan and wait 15 min, so the steam softens the top layer."
       tr: "Üzerine başka bir tepsi kapatın; buhar üstteki şehriyeleri yumuşatsın diye 15 dakika bekleyin."
       de: "Ein Blech über die Form stülpen und 15 Minuten warten, damit der Dampf die oberste Schicht weich macht."
@@ -431,19 +484,23 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [neutral_oil, orzo]
+    - id: 1
+      ingredientIds: [neutral_oil, orzo]
       en: "Keep the orzo moving in the oil over medium heat for 6 min, until most grains are hazel. It goes from brown to bitter quickly, so stay with it."
       tr: "Şehriyeyi sıvı yağda orta ateşte sürekli karıştırarak, çoğu fındık rengini alana kadar 6 dakika kavurun. Çabuk yanıp acılaşır, başından ayrılmayın."
       de: "Die Nudeln im Öl bei mittlerer Hitze 6 Minuten ständig rühren, bis die meisten haselnussbraun sind. Dabeibleiben, sie werden schnell bitter."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Draw the pot off the flame and melt in the butter, which stops the browning without burning itself."
       tr: "Tencereyi ateşten çekip tereyağını içinde eritin; böylece kavrulma durur, tereyağı da yanmaz."
       de: "Den Topf vom Feuer ziehen und die Butter darin schmelzen. Sie stoppt das Rösten, ohne selbst zu verbrennen."
-    - ingredientIds: [chicken_stock, salt]
+    - id: 3
+      ingredientIds: [chicken_stock, salt]
       en: "Add the stock at arm's length, then the salt. Cover and cook on low for 12 min, until the grains stand on end and the pot is dry."
       tr: "Buharından sakınarak tavuk suyunu, ardından tuzu ekleyin. Kapağı kapalı, kısık ateşte taneler dikleşip suyunu çekene kadar 12 dakika pişirin."
       de: "Die Brühe mit Abstand zugießen und salzen. Zugedeckt bei schwacher Hitze 12 Minuten garen, bis sich die Körner aufstellen und der Topf trocken ist."
-    - ingredientIds: [black_pepper]
+    - id: 4
+      ingredientIds: [black_pepper]
       en: "Let it sit beneath a folded towel for 10 min, then rake the grains apart and pepper them."
       tr: "Katlanmış bir bezin altında 10 dakika demlendirin. Çatalla tanelerini ayırıp karabiber serpin."
       de: "Unter einem gefalteten Tuch 10 Minuten nachziehen lassen, dann mit der Gabel lockern und pfeffern."
@@ -469,23 +526,28 @@
     - { amount: 1, unit: tsp, foodId: honey, group: rice }
     - { amount: 15, unit: g, foodId: dill, preparationIds: [chopped], group: rice }
   steps:
-    - ingredientIds: [butter.meat, lamb_leg, onion]
+    - id: 1
+      ingredientIds: [butter.meat, lamb_leg, onion]
       en: "Brown the lamb and onion together in the butter in a broad pot over medium-high heat for 8 min."
       tr: "Kuzu etini ve soğanı geniş bir tencerede tereyağıyla, orta-yüksek ateşte renk alana kadar 8 dakika kavurun."
       de: "Lamm und Zwiebel zusammen in einem breiten Topf in der Butter bei mittelstarker Hitze 8 Minuten bräunen."
-    - ingredientIds: [tomato, dried_thyme]
+    - id: 2
+      ingredientIds: [tomato, dried_thyme]
       en: "Add the tomatoes and thyme, cover and let the meat soften in their juice on low for 40 min, until only fat remains around it."
       tr: "Domatesi ve kekiği ekleyin. Kapağı kapalı, kısık ateşte et yumuşayıp yağına kalana kadar 40 dakika pişirin."
       de: "Tomaten und Thymian zugeben und das Fleisch zugedeckt im Saft 40 Minuten sanft weich schmoren, bis nur noch Fett übrig ist."
-    - ingredientIds: [butter.mushrooms, mushroom, walnut]
+    - id: 3
+      ingredientIds: [butter.mushrooms, mushroom, walnut]
       en: "Meanwhile, fry the mushrooms in the butter on high for 6 min, until they squeak and brown, toasting the walnuts beside them near the end."
       tr: "Bu sırada mantarı tereyağında yüksek ateşte kızarana kadar 6 dakika soteleyin. Sona doğru cevizi de yanında kavurun."
       de: "Inzwischen die Pilze in der Butter bei starker Hitze 6 Minuten braun braten und gegen Ende die Walnüsse mitrösten."
-    - ingredientIds: [baldo_rice, water, salt, honey]
+    - id: 4
+      ingredientIds: [baldo_rice, water, salt, honey]
       en: "Layer the mushrooms and then the rice over the lamb. Dissolve the salt and honey in the water, pour it in and cook covered on low for 16 min, until dry."
       tr: "Etin üzerine önce mantarı, sonra pirinci yayın. Tuzu ve balı suda eritip dökün. Kapağı kapalı, kısık ateşte suyunu çekene kadar 16 dakika pişirin."
       de: "Erst Pilze, dann Reis auf das Lamm schichten. Salz und Honig im Wasser lösen, angießen und zugedeckt bei schwacher Hitze 16 Minuten ausquellen lassen."
-    - ingredientIds: [dill]
+    - id: 5
+      ingredientIds: [dill]
       en: "After 15 min of rest, add the dill and bring the meat up through the rice with a flat spoon."
       tr: "15 dakika demlendirdikten sonra dereotunu ekleyin, kevgirle alttan üste doğru harmanlayın."
       de: "Nach 15 Minuten Ruhezeit den Dill zugeben und das Fleisch mit einem flachen Löffel unter den Reis heben."
@@ -509,19 +571,23 @@
     - { amount: 10, unit: g, foodId: dill, preparationIds: [chopped] }
     - { amount: 60, unit: g, foodId: tulum_cheese, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [olive_oil, zucchini]
+    - id: 1
+      ingredientIds: [olive_oil, zucchini]
       en: "Flash the zucchini in the oil in a wide pot on high for 3 min, until tinged gold, and spoon it out so it will not go mushy."
       tr: "Kabağı geniş bir tencerede zeytinyağıyla yüksek ateşte, hafif kızarana kadar 3 dakika soteleyin. Ezilmemesi için tencereden alın."
       de: "Zucchini in einem weiten Topf im Öl 3 Minuten scharf anbraten, bis sie Farbe hat, und herausheben, damit sie nicht matschig wird."
-    - ingredientIds: [carrot, red_pointed_pepper, butter, pearl_couscous]
+    - id: 2
+      ingredientIds: [carrot, red_pointed_pepper, butter, pearl_couscous]
       en: "Add the butter, carrot, pepper and couscous and stir on medium for 5 min, until some pearls are toasted."
       tr: "Tereyağını, havucu, biberi ve kuskusu ekleyin. Orta ateşte tanelerin bir kısmı kızarana kadar 5 dakika kavurun."
       de: "Butter, Karotte, Paprika und Couscous zugeben und bei mittlerer Hitze 5 Minuten rühren, bis einige Perlen angeröstet sind."
-    - ingredientIds: [water, salt, frozen_pea]
+    - id: 3
+      ingredientIds: [water, salt, frozen_pea]
       en: "Add the water, salt and peas. Cook covered on low for 11 min, stirring once, until the pearls are bouncy and the liquid is gone."
       tr: "Suyu, tuzu ve bezelyeyi ekleyin. Kapağı kapalı, kısık ateşte bir kez karıştırarak, taneler yumuşayıp suyunu çekene kadar 11 dakika pişirin."
       de: "Wasser, Salz und Erbsen zugeben. Zugedeckt bei schwacher Hitze 11 Minuten garen, einmal umrühren, bis die Perlen prall sind und das Wasser weg ist."
-    - ingredientIds: [dill, tulum_cheese]
+    - id: 4
+      ingredientIds: [dill, tulum_cheese]
       en: "Put the zucchini back and let it warm under the lid for 5 min. Toss with the dill and crumble the cheese over each plate."
       tr: "Kabağı geri koyup kapağın altında 5 dakika ısınmaya bırakın. Dereotuyla karıştırın, tabaklara tulum peyniri serpin."
       de: "Zucchini zurückgeben und unter dem Deckel 5 Minuten warm werden lassen. Dill untermischen und den Käse über die Teller bröckeln."
@@ -545,23 +611,28 @@
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [finely_diced] }
     - { amount: 2, unit: tsp, foodId: tomato_paste }
   steps:
-    - ingredientIds: [einkorn_bulgur, water, salt, chard]
+    - id: 1
+      ingredientIds: [einkorn_bulgur, water, salt, chard]
       en: "Simmer the einkorn and chard in the salted water, half covered on medium-low, for 15 min, until nearly soft with a little liquid left."
       tr: "Siyez bulgurunu ve pazıyı tuzlu suda, kapağı aralık orta-kısık ateşte, yumuşamaya başlayıp az suyu kalana kadar 15 dakika pişirin."
       de: "Einkorn und Mangold im Salzwasser halb zugedeckt bei mäßiger Hitze 15 Minuten köcheln, bis beides fast weich und noch etwas Flüssigkeit übrig ist."
-    - ingredientIds: [yogurt]
+    - id: 2
+      ingredientIds: [yogurt]
       en: "Use the sourest yogurt you have. Whisk it smooth with a few spoonfuls from the pot, then stir it in until the pot bubbles again."
       tr: "Elinizdeki en ekşi yoğurdu kullanın. Tencereden birkaç kaşık suyla çırpıp ılıştırın; yeniden kaynayana kadar karıştırarak ekleyin."
       de: "Möglichst sauren Joghurt verwenden. Mit einigen Löffeln aus dem Topf glatt rühren, dann unterrühren, bis alles wieder köchelt."
-    - ingredientIds: [dill, mint, parsley]
+    - id: 3
+      ingredientIds: [dill, mint, parsley]
       en: "Add all the herbs and cook uncovered on low for 8 min, until loose and creamy, closer to porridge than to a dry pilaf."
       tr: "Bütün otları ekleyin; kapağı açık, kısık ateşte 8 dakika pişirin. Tane tane değil, sulu ve özlü bir kıvam almalıdır."
       de: "Alle Kräuter zugeben und offen bei schwacher Hitze 8 Minuten garen, bis es locker und cremig ist, eher Brei als körniger Pilaw."
-    - ingredientIds: [butter, onion, tomato_paste]
+    - id: 4
+      ingredientIds: [butter, onion, tomato_paste]
       en: "Meanwhile, fry the onion in the butter on medium for 8 min, until brown-edged, and redden it with the tomato paste."
       tr: "Bu sırada soğanı tereyağında orta ateşte, kenarları kızarana kadar 8 dakika kavurun; salçayı ekleyip çevirin."
       de: "Inzwischen die Zwiebel in der Butter bei mittlerer Hitze 8 Minuten braten, bis sie braune Ränder hat, und das Tomatenmark darin anschwitzen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Streak the onion butter through the pilaf and let it stand for 5 min before spooning into bowls."
       tr: "Soğanlı yağı pilava gezdirip hafifçe karıştırın. Kâselere almadan önce 5 dakika dinlendirin."
       de: "Die Zwiebelbutter in Schlieren unterziehen und den Pilaw 5 Minuten stehen lassen, dann in Schalen füllen."
@@ -583,23 +654,28 @@
     - { amount: 300, unit: g, foodId: yogurt }
     - { amount: 1, unit: piece, foodId: garlic_clove, preparationIds: [crushed] }
   steps:
-    - ingredientIds: [ciris_greens]
+    - id: 1
+      ingredientIds: [ciris_greens]
       en: "Use market-bought çiriş, as wild look-alikes are poisonous. Trim the bases, wash the soil from between the leaves and cut into 3 cm lengths."
       tr: "Doğada zehirli benzerleri olduğundan çirişi pazardan alın. Köklerini kesin, yaprak aralarındaki toprağı yıkayıp 3 cm boyunda doğrayın."
       de: "Nur gekauften Çiriş verwenden, wild gibt es giftige Doppelgänger. Die Ansätze abschneiden, Erde zwischen den Blättern auswaschen und 3 cm lang schneiden."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Blanch the greens in boiling water for 3 min to take off their harsh edge, then drain and press lightly."
       tr: "Acılığı gitsin diye çirişi kaynar suda 3 dakika haşlayın, süzüp hafifçe sıkın."
       de: "Die Blätter 3 Minuten in kochendem Wasser blanchieren, um ihnen die Strenge zu nehmen, abgießen und leicht ausdrücken."
-    - ingredientIds: [butter, onion, aleppo_pepper]
+    - id: 3
+      ingredientIds: [butter, onion, aleppo_pepper]
       en: "Turn the onion golden in the butter, add the greens and Aleppo pepper and sauté on medium for 5 min, until silky like leeks."
       tr: "Soğanı tereyağında sarartın. Çirişi ve pul biberi ekleyip orta ateşte, pırasa gibi yumuşayana kadar 5 dakika kavurun."
       de: "Die Zwiebel in der Butter goldgelb braten, Blätter und Pul Biber zugeben und bei mittlerer Hitze 5 Minuten dünsten, bis sie seidig wie Lauch sind."
-    - ingredientIds: [coarse_bulgur, water, salt]
+    - id: 4
+      ingredientIds: [coarse_bulgur, water, salt]
       en: "Mix in the bulgur, water and salt. Put the lid on and give it 15 min on low, until the grains have swollen and the surface is pitted."
       tr: "Bulguru, suyu ve tuzu ekleyip karıştırın. Kapağı kapatıp kısık ateşte, taneler şişip üzeri göz göz olana kadar 15 dakika pişirin."
       de: "Bulgur, Wasser und Salz untermischen. Zugedeckt bei schwacher Hitze 15 Minuten garen, bis die Körner gequollen sind und die Oberfläche Löcher zeigt."
-    - ingredientIds: [yogurt, garlic_clove]
+    - id: 5
+      ingredientIds: [yogurt, garlic_clove]
       en: "While the pilaf rests for 10 min, beat the yogurt with the garlic. Serve a cold spoonful on each hot portion."
       tr: "Pilav 10 dakika demlenirken yoğurdu sarımsakla çırpın. Sıcak pilavın üzerine birer kaşık soğuk yoğurt koyarak sunun."
       de: "Während der Pilaw 10 Minuten ruht, den Joghurt mit dem Knoblauch verrühren. Auf jede heiße Portion einen Löffel kalten Joghurt geben."
@@ -626,27 +702,33 @@
     - { amount: 1, unit: tbsp, foodId: pomegranate_molasses, group: sauce }
     - { amount: 35, unit: g, foodId: parsley, preparationIds: [chopped], group: sauce }
   steps:
-    - ingredientIds: [fine_bulgur, semolina, water]
+    - id: 1
+      ingredientIds: [fine_bulgur, semolina, water]
       en: "Moisten the bulgur and semolina with the hot water, cover and let swell for 15 min, until soft between your fingers."
       tr: "Bulguru ve irmiği sıcak suyla ıslatın. Üzerini kapatıp parmak arasında ezilene kadar 15 dakika şişmeye bırakın."
       de: "Bulgur und Grieß mit dem heißen Wasser anfeuchten und zugedeckt 15 Minuten quellen lassen, bis sie sich weich anfühlen."
-    - ingredientIds: [egg, flour, red_pepper_paste, ground_cumin, salt]
+    - id: 2
+      ingredientIds: [egg, flour, red_pepper_paste, ground_cumin, salt]
       en: "Add the egg, flour, pepper paste, cumin and salt and knead with wet hands for 8 min, until a piece flattens without cracking."
       tr: "Yumurtayı, unu, biber salçasını, kimyonu ve tuzu ekleyin. Bastırınca çatlamaz hale gelene kadar ıslak elle 8 dakika yoğurun."
       de: "Ei, Mehl, Paprikamark, Kreuzkümmel und Salz zugeben und mit nassen Händen 8 Minuten kneten, bis sich ein Stück ohne Risse flach drücken lässt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll cherry-size balls and push your little finger into each to make a dimple that will hold sauce."
       tr: "Kiraz büyüklüğünde toplar yuvarlayın. Sosu tutması için her birinin ortasına serçe parmağınızla bastırın."
       de: "Kirschgroße Kugeln rollen und mit dem kleinen Finger in jede eine Delle für die Sauce drücken."
-    - ingredientIds: [olive_oil, garlic_clove, tomato_paste, tomato]
+    - id: 4
+      ingredientIds: [olive_oil, garlic_clove, tomato_paste, tomato]
       en: "Fry the garlic and tomato paste in the oil until fragrant, add the tomatoes and cook on medium for 9 min, until the oil separates."
       tr: "Sarımsağı ve domates salçasını zeytinyağında kokusu çıkana kadar kavurun. Domatesi ekleyip orta ateşte yağı ayrılana kadar 9 dakika pişirin."
       de: "Knoblauch und Tomatenmark im Öl anbraten, bis es duftet, Tomaten zugeben und bei mittlerer Hitze 9 Minuten kochen, bis sich das Öl absetzt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Meanwhile, boil the buttons in salted water for 8 min, until they have all surfaced and taste cooked."
       tr: "Bu sırada köfteleri tuzlu suda, hepsi yüzeye çıkıp çiğ tadı gidene kadar 8 dakika haşlayın."
       de: "Inzwischen die Knöpfe in Salzwasser 8 Minuten kochen, bis alle oben schwimmen und nicht mehr roh schmecken."
-    - ingredientIds: [pomegranate_molasses, parsley]
+    - id: 6
+      ingredientIds: [pomegranate_molasses, parsley]
       en: "Skim them into the sauce and shake the pan with the pomegranate molasses and parsley. They are best just warm."
       tr: "Kevgirle sosa alın, nar ekşisini ve maydanozu ekleyip tavayı sallayarak harmanlayın. En güzeli ılık yemektir."
       de: "In die Sauce schöpfen und mit Granatapfelsirup und Petersilie durchschwenken. Lauwarm schmecken sie am besten."
@@ -665,19 +747,23 @@
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [pounded] }
     - { amount: 90, unit: g, foodId: butter }
   steps:
-    - ingredientIds: [cracked_wheat, water]
+    - id: 1
+      ingredientIds: [cracked_wheat, water]
       en: "Start the wheat in the cold water, bring to a boil and skim. Cook on low for 40 min, stirring more as it thickens, until completely soft."
       tr: "Yarmayı soğuk suyla ocağa koyun, kaynayınca köpüğünü alın. Koyulaştıkça daha sık karıştırarak, kısık ateşte tamamen yumuşayana kadar 40 dakika pişirin."
       de: "Die Grütze im kalten Wasser aufsetzen, aufkochen und abschäumen. Bei schwacher Hitze 40 Minuten ganz weich garen und umso öfter rühren, je dicker sie wird."
-    - ingredientIds: [salt]
+    - id: 2
+      ingredientIds: [salt]
       en: "Salt it and beat with the back of a wooden spoon until it holds a peak. Cover and leave off the heat for 10 min to stiffen."
       tr: "Tuzunu atın, tahta kaşığın sırtıyla özleşene kadar dövün. Kapağını kapatıp koyulaşması için ocak dışında 10 dakika bekletin."
       de: "Salzen und mit dem Rücken eines Holzlöffels schlagen, bis der Brei steht. Zugedeckt neben dem Herd 10 Minuten fester werden lassen."
-    - ingredientIds: [yogurt, garlic_clove]
+    - id: 3
+      ingredientIds: [yogurt, garlic_clove]
       en: "Mound the wheat on a deep platter and dig a well in the top. Whisk the yogurt with the garlic and pour it around like a moat."
       tr: "Haşılı derin bir tabağa tepeleme alın, ortasını havuz gibi açın. Yoğurdu sarımsakla çırpıp çevresine dökün."
       de: "Den Brei auf einer tiefen Platte aufhäufen und oben eine Mulde formen. Joghurt mit Knoblauch verrühren und rundherum gießen."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Cook the butter on medium for 4 min, until golden brown, and fill the well. Take wheat, butter and yogurt in every spoonful."
       tr: "Tereyağını orta ateşte kızarana kadar 4 dakika ısıtıp havuza doldurun. Her kaşığa hem haşıl, hem yağ, hem yoğurt alarak yiyin."
       de: "Die Butter bei mittlerer Hitze 4 Minuten goldbraun werden lassen und in die Mulde füllen. Auf jeden Löffel gehören Brei, Butter und Joghurt."
@@ -702,23 +788,28 @@
     - { amount: 0.75, unit: tsp, foodId: salt, group: topping }
     - { amount: 100, unit: ml, foodId: water, group: topping }
   steps:
-    - ingredientIds: [beef_stock, salt.rice, baldo_rice]
+    - id: 1
+      ingredientIds: [beef_stock, salt.rice, baldo_rice]
       en: "Boil the stock with the salt and drop in the rice without frying it first. Cover and cook on low for 15 min, until the stock has vanished."
       tr: "Et suyunu tuzla kaynatın, pirinci kavurmadan salın. Kapağı kapalı, kısık ateşte suyunu çekene kadar 15 dakika pişirin."
       de: "Brühe mit Salz aufkochen und den Reis ohne Anbraten hineingeben. Zugedeckt bei schwacher Hitze 15 Minuten garen, bis die Brühe verschwunden ist."
-    - ingredientIds: [ghee.rice]
+    - id: 2
+      ingredientIds: [ghee.rice]
       en: "Get the ghee very hot and pour it hissing over the rice. Close the pot again and leave off the heat for 20 min."
       tr: "Sadeyağı iyice kızdırıp cızırdatarak pilavın üzerine dökün. Kapağı yeniden kapatın, ocak dışında 20 dakika demlendirin."
       de: "Das Butterschmalz sehr heiß werden lassen und zischend über den Reis gießen. Wieder zudecken und neben dem Herd 20 Minuten ziehen lassen."
-    - ingredientIds: [ghee.topping, almond]
+    - id: 3
+      ingredientIds: [ghee.topping, almond]
       en: "Meanwhile, fry the almonds in the ghee over medium heat for 3 min, until honey-colored, and lift them out."
       tr: "Bu sırada bademleri sadeyağda orta ateşte bal rengini alana kadar 3 dakika kavurup tavadan alın."
       de: "Inzwischen die Mandeln im Butterschmalz bei mittlerer Hitze 3 Minuten honigfarben rösten und herausheben."
-    - ingredientIds: [ground_lamb, water, ground_allspice, black_pepper, ground_cinnamon, salt.topping]
+    - id: 4
+      ingredientIds: [ground_lamb, water, ground_allspice, black_pepper, ground_cinnamon, salt.topping]
       en: "Mash the lamb with the water in the same pan so it cooks in fine grains. Fry for 14 min, until dry and brown, then add the spices and salt."
       tr: "İnce taneli olması için kıymayı aynı tavada suyla ezin. Suyunu çekip kızarana kadar 14 dakika kavurun, baharatları ve tuzu ekleyin."
       de: "Das Hack in derselben Pfanne mit dem Wasser zerdrücken, so wird es feinkörnig. 14 Minuten trocken und braun braten, dann Gewürze und Salz zugeben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Shape the rice into a dome on a platter, veil it completely with the meat and stud it with the almonds."
       tr: "Pilavı servis tabağına kubbe şeklinde alın. Kıymayla duvak gibi tamamen örtün, bademlerle süsleyin."
       de: "Den Reis auf einer Platte zur Kuppel formen, wie mit einem Schleier ganz mit dem Hack bedecken und mit den Mandeln besetzen."
@@ -743,27 +834,33 @@
     - { amount: 50, unit: g, foodId: butter }
     - { amount: 2, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [fine_bulgur, water]
+    - id: 1
+      ingredientIds: [fine_bulgur, water]
       en: "Sprinkle the bulgur with the lukewarm water on a rimmed tray and leave for 20 min, until it has taken it all up."
       tr: "Bulguru kenarlı bir tepside ılık suyla ıslatın, suyun tamamını çekene kadar 20 dakika bekletin."
       de: "Den Bulgur auf einem Blech mit Rand mit dem lauwarmen Wasser besprengen und 20 Minuten stehen lassen, bis er alles aufgenommen hat."
-    - ingredientIds: [flour, egg, onion, dried_basil, salt]
+    - id: 2
+      ingredientIds: [flour, egg, onion, dried_basil, salt]
       en: "Work in the flour, egg, onion, basil and salt with the heel of your hand for 10 min, until the mass is as tacky as gum."
       tr: "Unu, yumurtayı, soğanı, kuru fesleğeni ve tuzu ekleyin. Avuç içinizle bastırarak sakız gibi olana kadar 10 dakika yoğurun."
       de: "Mehl, Ei, Zwiebel, Basilikum und Salz mit dem Handballen 10 Minuten einarbeiten, bis die Masse zäh und klebrig ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roll thin ropes, nip off pieces barely larger than a chickpea and round several at once between damp palms."
       tr: "İnce fitiller yapın, nohuttan biraz iri parçalar koparın. Nemli avuçlarınızda birkaçını birden yuvarlayın."
       de: "Dünne Stränge rollen, kaum mehr als kichererbsengroße Stücke abzwicken und mehrere zugleich zwischen feuchten Handflächen rund rollen."
-    - ingredientIds: [canned_chickpea]
+    - id: 4
+      ingredientIds: [canned_chickpea]
       en: "Cook them with the chickpeas in gently boiling salted water for 10 min, until firm right through. Drain, keeping a cup of the water."
       tr: "Köfteleri nohutla birlikte hafif kaynayan tuzlu suda, içleri pişene kadar 10 dakika haşlayın. Bir fincan suyunu ayırıp süzün."
       de: "Mit den Kichererbsen in leicht kochendem Salzwasser 10 Minuten garen, bis sie durch und durch fest sind. Abgießen und eine Tasse Wasser auffangen."
-    - ingredientIds: [greek_yogurt, garlic_clove]
+    - id: 5
+      ingredientIds: [greek_yogurt, garlic_clove]
       en: "Thin the yogurt and garlic with enough of that water to pour, and fold in the marbles once they stop steaming."
       tr: "Süzme yoğurdu ve sarımsağı bu suyla akışkan olana kadar açın. Köftelerin buharı kesilince yoğurda katın."
       de: "Joghurt und Knoblauch mit etwas Kochwasser gießfähig rühren und die Kügelchen unterheben, sobald sie nicht mehr dampfen."
-    - ingredientIds: [butter, aleppo_pepper]
+    - id: 6
+      ingredientIds: [butter, aleppo_pepper]
       en: "Let the Aleppo pepper bleed into the foaming butter for 1 min and trail it over the white surface."
       tr: "Pul biberi köpüren tereyağında rengini verene kadar 1 dakika yakın, yoğurdun üzerine gezdirin."
       de: "Pul Biber 1 Minute in der schäumenden Butter Farbe abgeben lassen und über den Joghurt träufeln."
@@ -787,23 +884,28 @@
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
     - { amount: 250, unit: g, foodId: yogurt, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [olive_oil, onion]
+    - id: 1
+      ingredientIds: [olive_oil, onion]
       en: "Give the onion 5 min in the oil over medium heat, until it turns pale gold."
       tr: "Soğanı zeytinyağında orta ateşte, hafifçe pembeleşene kadar 5 dakika kavurun."
       de: "Die Zwiebel im Öl bei mittlerer Hitze 5 Minuten dünsten, bis sie zart Farbe annimmt."
-    - ingredientIds: [zucchini, tomato, salt]
+    - id: 2
+      ingredientIds: [zucchini, tomato, salt]
       en: "Add the zucchini, tomatoes and salt. Cover and sweat for 8 min, until they sit in their own juice, which will cook the bulgur."
       tr: "Kabağı, domatesi ve tuzu ekleyin. Kapağı kapalı, suyunu salana kadar 8 dakika pişirin; bulgur bu suyla pişecektir."
       de: "Zucchini, Tomaten und Salz zugeben. Zugedeckt 8 Minuten dünsten, bis alles im eigenen Saft liegt, in dem der Bulgur garen wird."
-    - ingredientIds: [coarse_bulgur, water]
+    - id: 3
+      ingredientIds: [coarse_bulgur, water]
       en: "Sprinkle in the bulgur, add the water and push the grains under. Cook covered on low for 16 min, until soft and spoonable."
       tr: "Bulguru serpin, suyu ekleyip taneleri içine bastırın. Kapağı kapalı, kısık ateşte yumuşak ve hafif sulu olana kadar 16 dakika pişirin."
       de: "Bulgur einstreuen, Wasser zugießen und die Körner hineindrücken. Zugedeckt bei schwacher Hitze 16 Minuten weich und saftig garen."
-    - ingredientIds: [garlic_clove, dried_mint, lemon_juice]
+    - id: 4
+      ingredientIds: [garlic_clove, dried_mint, lemon_juice]
       en: "Pound the garlic with the mint and lemon juice and stir this in raw, just as you turn off the heat."
       tr: "Sarımsağı nane ve limon suyuyla havanda dövün. Ocağı kapatırken çiğ olarak yemeğe karıştırın."
       de: "Knoblauch mit Minze und Zitronensaft zerstoßen und roh einrühren, sobald der Herd aus ist."
-    - ingredientIds: [yogurt]
+    - id: 5
+      ingredientIds: [yogurt]
       en: "Trap the aroma under the lid for 10 min. Eat warm or at room temperature with the yogurt."
       tr: "Kokusu içine sinsin diye kapağı 10 dakika kapalı tutun. Ilık ya da oda sıcaklığında, yoğurtla servis edin."
       de: "Das Aroma 10 Minuten unter dem Deckel einziehen lassen. Lauwarm oder abgekühlt mit dem Joghurt essen."

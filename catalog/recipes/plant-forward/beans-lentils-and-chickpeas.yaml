@@ -22,27 +22,33 @@
     - { amount: 1.5, unit: tsp, foodId: garam_masala }
     - { amount: 25, unit: g, foodId: ginger, preparationIds: [matchsticks] }
   steps:
-    - ingredientIds: [dried_chickpea]
+    - id: 1
+      ingredientIds: [dried_chickpea]
       en: "Leave the chickpeas under plenty of cold water for 12 hours, until doubled in size, then drain."
       tr: "Nohudu bol soğuk suda, iki katına çıkana kadar 12 saat bekletip süzün."
       de: "Kichererbsen 12 Stunden in reichlich kaltem Wasser auf die doppelte Größe quellen lassen und abgießen."
-    - ingredientIds: [water, black_tea, black_cardamom_pod, baking_soda]
+    - id: 2
+      ingredientIds: [water, black_tea, black_cardamom_pod, baking_soda]
       en: "Bring to a boil in the water with the cardamom, soda and the tea in an infuser. Simmer half covered on low for 60 min, until dark and soft. Remove the tea."
       tr: "Su, siyah kakule, karbonat ve süzgeç topuna koyduğunuz çayla kaynatın. Kapağı aralık, kısık ateşte koyulaşıp yumuşayana kadar 60 dakika haşlayın. Çayı çıkarın."
       de: "Im Wasser mit Kardamom, Natron und dem Tee im Tee-Ei aufkochen. Halb zugedeckt bei schwacher Hitze 60 Minuten dunkel und weich kochen. Tee entfernen."
-    - ingredientIds: [neutral_oil, onion]
+    - id: 3
+      ingredientIds: [neutral_oil, onion]
       en: "Meanwhile, take the onions to a deep reddish brown in the oil over medium heat, about 15 min."
       tr: "Bu arada soğanı yağda orta ateşte, kızıl kahve olana kadar yaklaşık 15 dakika kavurun."
       de: "Inzwischen die Zwiebeln im Öl bei mittlerer Hitze etwa 15 Minuten tief rotbraun braten."
-    - ingredientIds: [garlic_clove, ground_coriander, ground_cumin, kashmiri_chili_powder, tomato]
+    - id: 4
+      ingredientIds: [garlic_clove, ground_coriander, ground_cumin, kashmiri_chili_powder, tomato]
       en: "Stir the garlic, coriander, cumin and chili powder into the onions. Add the tomatoes and fry for 8 min, until the oil separates."
       tr: "Soğana sarımsağı, kişnişi, kimyonu ve toz biberi katın. Domatesi ekleyip yağı ayrılana kadar 8 dakika kavurun."
       de: "Knoblauch, Koriander, Kreuzkümmel und Chilipulver unter die Zwiebeln rühren. Mit den Tomaten 8 Minuten braten, bis sich das Öl trennt."
-    - ingredientIds: [salt]
+    - id: 5
+      ingredientIds: [salt]
       en: "Add the chickpeas, their broth and the salt. Crush a ladleful against the pan and simmer uncovered for 20 min, until the sauce clings."
       tr: "Nohudu suyuyla birlikte ve tuzu ekleyin. Bir kepçe kadarını ezin; kapaksız, sos nohutlara tutunana kadar 20 dakika pişirin."
       de: "Kichererbsen samt Sud und Salz zugeben. Eine Kelle davon zerdrücken und offen 20 Minuten köcheln, bis die Sauce haftet."
-    - ingredientIds: [amchur, garam_masala, ginger]
+    - id: 6
+      ingredientIds: [amchur, garam_masala, ginger]
       en: "Finish with the amchur, garam masala and raw ginger. It should taste distinctly sour."
       tr: "Mango tozunu, garam masalayı ve çiğ zencefili ekleyin. Ekşiliği belirgin olmalı."
       de: "Mit Amchur, Garam Masala und dem rohen Ingwer vollenden. Es soll deutlich säuerlich schmecken."
@@ -69,27 +75,33 @@
     - { amount: 0.25, unit: tsp, foodId: asafoetida, group: spiced_butter }
     - { amount: 0.5, unit: tsp, foodId: kashmiri_chili_powder, group: spiced_butter }
   steps:
-    - ingredientIds: [toor_dal]
+    - id: 1
+      ingredientIds: [toor_dal]
       en: "Wash the dal until the water is no longer cloudy and soak it for 30 min."
       tr: "Toor dalı suyu bulanık akmayana kadar yıkayın ve 30 dakika suda bekletin."
       de: "Das Dal waschen, bis das Wasser nicht mehr trüb ist, und 30 Minuten einweichen."
-    - ingredientIds: [water, ground_turmeric]
+    - id: 2
+      ingredientIds: [water, ground_turmeric]
       en: "Drain, boil up with the measured water and skim. Add the turmeric and cook half covered on low for 45 min, until the grains dissolve when whisked."
       tr: "Süzün, ölçülü suyla kaynatıp köpüğünü alın. Zerdeçalı ekleyin; kapağı aralık, kısık ateşte taneler çırpınca dağılana kadar 45 dakika pişirin."
       de: "Abgießen, mit dem abgemessenen Wasser aufkochen und abschäumen. Mit Kurkuma halb zugedeckt bei schwacher Hitze 45 Minuten kochen, bis es beim Rühren zerfällt."
-    - ingredientIds: [neutral_oil, onion, ginger, tomato]
+    - id: 3
+      ingredientIds: [neutral_oil, onion, ginger, tomato]
       en: "Meanwhile, fry the onion and ginger in the oil over medium heat until golden, then cook the tomatoes with them for 6 min, until mushy."
       tr: "Bu arada soğanı ve zencefili yağda orta ateşte sarartın; domatesi ekleyip ezilene kadar 6 dakika pişirin."
       de: "Inzwischen Zwiebel und Ingwer im Öl bei mittlerer Hitze goldgelb braten und die Tomaten darin 6 Minuten musig schmoren."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Whisk the dal creamy, add the tomato mixture and salt and simmer for 5 min. It should pour easily from the ladle."
       tr: "Dalı krema gibi olana dek çırpın; domatesli karışımı ve tuzu ekleyip 5 dakika kaynatın. Kepçeden rahatça akmalı."
       de: "Das Dal cremig schlagen, Tomatenmischung und Salz zugeben und 5 Minuten köcheln. Es soll leicht von der Kelle fließen."
-    - ingredientIds: [ghee, cumin_seed, garlic_clove, dried_red_chili]
+    - id: 5
+      ingredientIds: [ghee, cumin_seed, garlic_clove, dried_red_chili]
       en: "For the tadka, heat the ghee in a tiny pan over medium heat and fry the cumin, garlic and whole chilies for 2 min, until the garlic is tan."
       tr: "Sosu için sadeyağı küçük bir tavada orta ateşte kızdırın; kimyonu, sarımsağı ve kuru biberleri sarımsak kızarana kadar 2 dakika çevirin."
       de: "Für das Tadka Butterschmalz in einem Pfännchen bei mittlerer Hitze erhitzen. Kreuzkümmel, Knoblauch und Chilis 2 Minuten hellbraun braten."
-    - ingredientIds: [asafoetida, kashmiri_chili_powder]
+    - id: 6
+      ingredientIds: [asafoetida, kashmiri_chili_powder]
       en: "Pull it off the heat, add the asafoetida and chili powder and tip it hissing onto the dal. Clap on the lid until you serve."
       tr: "Ocaktan alın, asafoetidayı ve toz biberi ekleyip cızırdarken yemeğe dökün. Servise kadar kapağını kapalı tutun."
       de: "Vom Herd ziehen, Asant und Chilipulver zugeben und zischend auf das Dal gießen. Bis zum Servieren den Deckel auflegen."
@@ -115,27 +127,33 @@
     - { amount: 2, unit: tsp, foodId: dried_fenugreek_leaf, preparationIds: [crumbled], group: to_finish }
     - { amount: 0.5, unit: tsp, foodId: garam_masala, group: to_finish }
   steps:
-    - ingredientIds: [whole_urad_bean, dried_kidney_bean]
+    - id: 1
+      ingredientIds: [whole_urad_bean, dried_kidney_bean]
       en: "Soak the urad and kidney beans for 12 hours. Scrub them between your palms in fresh water until it stops turning black."
       tr: "Urad ve Meksika fasulyesini 12 saat ıslatın. Suyu artık kararmayana kadar avuçlarınızda ovarak yıkayın."
       de: "Urd- und Kidneybohnen 12 Stunden einweichen. In frischem Wasser zwischen den Händen reiben, bis es sich nicht mehr schwarz färbt."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Put them in a heavy pot with the measured water and boil hard for 10 min, which kidney beans need to be safe."
       tr: "Ölçülü suyla kalın tabanlı tencereye alın ve 10 dakika fokur fokur kaynatın; Meksika fasulyesi ancak böyle güvenle yenir."
       de: "Mit dem abgemessenen Wasser in einem schweren Topf 10 Minuten sprudelnd kochen; erst das macht Kidneybohnen unbedenklich."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Turn to low, cover and cook for 80 min, until the urad bursts. Mash about a quarter of the pot."
       tr: "Ateşi kısın, kapağı kapatın ve urad taneleri patlayana kadar 80 dakika pişirin. Dörtte biri kadarını ezin."
       de: "Zugedeckt bei schwacher Hitze 80 Minuten garen, bis die Urdbohnen aufplatzen. Etwa ein Viertel zerstampfen."
-    - ingredientIds: [butter.sauce, garlic_clove, ginger, kashmiri_chili_powder, tomato_passata]
+    - id: 4
+      ingredientIds: [butter.sauce, garlic_clove, ginger, kashmiri_chili_powder, tomato_passata]
       en: "Meanwhile, sizzle the garlic and ginger in the butter, add the chili powder and passata and reduce over medium heat for 12 min, until maroon."
       tr: "Bu arada sarımsağı ve zencefili tereyağında çevirin; toz biberi ve domates püresini ekleyip orta ateşte bordo olana kadar 12 dakika çektirin."
       de: "Inzwischen Knoblauch und Ingwer in der Butter anbraten. Mit Chilipulver und passierten Tomaten bei mittlerer Hitze 12 Minuten dunkelrot einkochen."
-    - ingredientIds: [salt]
+    - id: 5
+      ingredientIds: [salt]
       en: "Add this and the salt to the beans. Cook half covered on the lowest heat for 75 min, scraping the bottom often, until beans and liquid are one."
       tr: "Sosu ve tuzu fasulyeye katın. Kapağı aralık, en kısık ateşte dibini sık sık sıyırarak, taneler suyuyla bütünleşene kadar 75 dakika pişirin."
       de: "Mit dem Salz zu den Bohnen geben. Halb zugedeckt bei schwächster Hitze 75 Minuten sämig kochen, dabei oft am Boden rühren."
-    - ingredientIds: [butter.to_finish, heavy_cream, dried_fenugreek_leaf, garam_masala]
+    - id: 6
+      ingredientIds: [butter.to_finish, heavy_cream, dried_fenugreek_leaf, garam_masala]
       en: "Enrich with the butter, cream, fenugreek and garam masala and stir on low for a last 10 min, until velvety."
       tr: "Tereyağını, kremayı, çemen yaprağını ve garam masalayı ekleyin; kısık ateşte kadife gibi olana kadar 10 dakika daha karıştırın."
       de: "Butter, Sahne, Bockshornklee und Garam Masala zugeben und bei schwacher Hitze letzte 10 Minuten samtig rühren."
@@ -162,31 +180,38 @@
     - { amount: 1, unit: tsp, foodId: garam_masala }
     - { amount: 280, unit: g, foodId: basmati_rice, preparationIds: [rinsed] }
   steps:
-    - ingredientIds: [dried_kidney_bean]
+    - id: 1
+      ingredientIds: [dried_kidney_bean]
       en: "Soak the beans for 12 hours, until the wrinkles have filled out, and throw away the soaking water."
       tr: "Fasulyeyi kırışıkları açılana kadar 12 saat ıslatın, ıslatma suyunu dökün."
       de: "Bohnen 12 Stunden einweichen, bis sie wieder glatt sind, und das Einweichwasser wegschütten."
-    - ingredientIds: [water, black_cardamom_pod, bay_leaf, salt]
+    - id: 2
+      ingredientIds: [water, black_cardamom_pod, bay_leaf, salt]
       en: "Add the measured water, cardamom, bay and salt and hold at a full rolling boil for 10 min."
       tr: "Ölçülü suyu, siyah kakuleyi, defneyi ve tuzu ekleyip yüksek ateşte 10 dakika fokurdatın."
       de: "Mit dem abgemessenen Wasser, Kardamom, Lorbeer und Salz 10 Minuten kräftig sprudelnd kochen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Simmer covered on low for 65 min. They must be completely soft now, because they will soften no further in the tomatoes."
       tr: "Kapağı kapalı, kısık ateşte 65 dakika pişirin. Şimdi tamamen yumuşamalılar; domatese girdikten sonra daha fazla yumuşamazlar."
       de: "Zugedeckt bei schwacher Hitze 65 Minuten köcheln. Sie müssen jetzt ganz weich werden, in den Tomaten garen sie kaum nach."
-    - ingredientIds: [ghee, red_onion, ginger, garlic_clove]
+    - id: 4
+      ingredientIds: [ghee, red_onion, ginger, garlic_clove]
       en: "Meanwhile, fry the grated onions in the ghee over medium heat for 14 min, until dry and brown, adding the ginger and garlic for the last stretch."
       tr: "Bu arada rendelenmiş soğanı sadeyağda orta ateşte suyunu çekip kızarana kadar 14 dakika kavurun; sonuna doğru zencefili ve sarımsağı ekleyin."
       de: "Inzwischen die geriebenen Zwiebeln im Butterschmalz bei mittlerer Hitze 14 Minuten trocken und braun braten, zuletzt Ingwer und Knoblauch mitbraten."
-    - ingredientIds: [tomato, ground_coriander, kashmiri_chili_powder]
+    - id: 5
+      ingredientIds: [tomato, ground_coriander, kashmiri_chili_powder]
       en: "Pour the tomatoes onto the onions, season with the coriander and chili powder and reduce for 10 min, to a shiny paste."
       tr: "Domatesi soğanın üzerine dökün, kişnişi ve toz biberi ekleyin; parlak bir ezme olana kadar 10 dakika çektirin."
       de: "Tomaten zu den Zwiebeln gießen, mit Koriander und Chilipulver würzen und 10 Minuten zu einer glänzenden Paste einkochen."
-    - ingredientIds: [garam_masala]
+    - id: 6
+      ingredientIds: [garam_masala]
       en: "Stir the paste and garam masala into the undrained beans. Simmer uncovered for 25 min, mashing a few, until the gravy is creamy."
       tr: "Ezmeyi ve garam masalayı süzmediğiniz fasulyeye katın. Birazını ezerek, kapaksız, suyu özleşene kadar 25 dakika pişirin."
       de: "Paste und Garam Masala unter die Bohnen samt Sud rühren. Offen 25 Minuten cremig köcheln, dabei einige Bohnen zerdrücken."
-    - ingredientIds: [basmati_rice]
+    - id: 7
+      ingredientIds: [basmati_rice]
       en: "Meanwhile, boil the basmati like pasta for 10 min, until tender. Drain, and ladle the rajma generously over it."
       tr: "Bu arada basmatiyi makarna gibi bol suda, yumuşayana kadar 10 dakika haşlayın. Süzüp üzerine bolca fasulye koyun."
       de: "Inzwischen den Basmati wie Nudeln 10 Minuten gar kochen. Abgießen und reichlich Rajma darüberschöpfen."
@@ -213,19 +238,23 @@
     - { amount: 1, unit: tsp, foodId: chili_flake }
     - { amount: 1, unit: tbsp, foodId: lime_juice }
   steps:
-    - ingredientIds: [red_lentil, water, garlic_clove, pandan_leaf, ground_turmeric, curry_powder]
+    - id: 1
+      ingredientIds: [red_lentil, water, garlic_clove, pandan_leaf, ground_turmeric, curry_powder]
       en: "Cook the lentils with the water, garlic, pandan, turmeric and curry powder, lid ajar, over medium heat for 12 min, until yellow and almost dry."
       tr: "Mercimeği su, sarımsak, pandan, zerdeçal ve köriyle kapağı aralık, orta ateşte sararıp suyunu çekene kadar 12 dakika pişirin."
       de: "Linsen mit Wasser, Knoblauch, Pandan, Kurkuma und Currypulver halb zugedeckt bei mittlerer Hitze 12 Minuten kochen, bis sie gelb und fast trocken sind."
-    - ingredientIds: [coconut_milk, salt]
+    - id: 2
+      ingredientIds: [coconut_milk, salt]
       en: "Add the coconut milk and salt and barely simmer on low for 7 min. The lentils should be creamy yet still recognizable."
       tr: "Hindistan cevizi sütünü ve tuzu ekleyip kısık ateşte 7 dakika tıkırdatın. Yemek kremamsı olmalı ama taneler seçilmeli."
       de: "Kokosmilch und Salz zugeben und bei schwacher Hitze 7 Minuten ziehen lassen. Die Linsen sollen cremig, aber noch erkennbar sein."
-    - ingredientIds: [coconut_oil, mustard_seed, shallot, curry_leaf]
+    - id: 3
+      ingredientIds: [coconut_oil, mustard_seed, shallot, curry_leaf]
       en: "Meanwhile, pop the mustard seeds in the oil over medium heat. Add the shallots and curry leaves and fry for 6 min, until brown and crisping."
       tr: "Bu arada hardal tohumunu yağda orta ateşte patlatın. Şalotu ve köri yaprağını ekleyip kızarıp gevreyene kadar 6 dakika kavurun."
       de: "Inzwischen die Senfkörner im Öl bei mittlerer Hitze springen lassen. Schalotten und Curryblätter darin 6 Minuten braun und knusprig braten."
-    - ingredientIds: [chili_flake, lime_juice]
+    - id: 4
+      ingredientIds: [chili_flake, lime_juice]
       en: "Add the chili flakes to the shallots. Stir half into the lentils with the lime juice, discard the pandan and pile the rest on top."
       tr: "Pul biberi şalota ekleyin. Yarısını misket limonu suyuyla mercimeğe karıştırın, pandanı çıkarın, kalanını üzerine koyun."
       de: "Chiliflocken zu den Schalotten geben. Die Hälfte mit dem Limettensaft unter die Linsen rühren, Pandan entfernen, den Rest daraufhäufen."
@@ -248,23 +277,28 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 0.25, unit: tsp, foodId: ground_cardamom }
   steps:
-    - ingredientIds: [red_onion]
+    - id: 1
+      ingredientIds: [red_onion]
       en: "Start the onions in a dry heavy pot, with no fat at all, and stir over medium heat for 10 min, until their water has cooked away."
       tr: "Soğanı kalın tabanlı tencereye hiç yağ koymadan alın; orta ateşte suyu uçana kadar 10 dakika karıştırın."
       de: "Zwiebeln ganz ohne Fett in einem schweren Topf bei mittlerer Hitze 10 Minuten rühren, bis ihr Wasser verdampft ist."
-    - ingredientIds: [neutral_oil, garlic_clove, ginger]
+    - id: 2
+      ingredientIds: [neutral_oil, garlic_clove, ginger]
       en: "Now add the oil, garlic and ginger and fry for 5 min, until the onions turn to a golden paste."
       tr: "Şimdi yağı, sarımsağı ve zencefili ekleyin; soğan altın renkli bir ezmeye dönene kadar 5 dakika kavurun."
       de: "Jetzt Öl, Knoblauch und Ingwer zugeben und 5 Minuten braten, bis eine goldene Paste entsteht."
-    - ingredientIds: [berbere, tomato]
+    - id: 3
+      ingredientIds: [berbere, tomato]
       en: "Add the berbere and tomato and cook on low for 10 min, stirring often, until the spice loses its dusty edge and turns dark red."
       tr: "Berbereyi ve domatesi ekleyin; kısık ateşte sık sık karıştırarak, baharatın çiğliği gidip rengi koyulaşana kadar 10 dakika pişirin."
       de: "Berbere und Tomate zugeben und bei schwacher Hitze 10 Minuten unter Rühren schmoren, bis das Gewürz dunkelrot ist und nicht mehr staubig schmeckt."
-    - ingredientIds: [red_lentil, water]
+    - id: 4
+      ingredientIds: [red_lentil, water]
       en: "Stir in the lentils. Feed them the water a third at a time over 30 min of gentle simmering, until soft and thick enough to mound."
       tr: "Mercimeği katıp karıştırın. Suyu üç seferde ekleyerek, yumuşayıp kaşıkta tepe yapacak kıvama gelene kadar 30 dakika ağır ağır pişirin."
       de: "Linsen einrühren und 30 Minuten sanft köcheln, dabei das Wasser in drei Portionen zugeben, bis sie weich sind und sich häufen lassen."
-    - ingredientIds: [salt, ground_cardamom]
+    - id: 5
+      ingredientIds: [salt, ground_cardamom]
       en: "Season with the salt and cardamom and cover off the heat for 5 min, until red oil rises to the surface."
       tr: "Tuzu ve kakuleyi ekleyin. Ocaktan alıp kırmızı yağı yüze çıkana kadar kapağı kapalı 5 dakika bekletin."
       de: "Mit Salz und Kardamom würzen und neben dem Herd zugedeckt 5 Minuten ruhen lassen, bis rotes Öl aufsteigt."
@@ -288,23 +322,28 @@
     - { amount: 20, unit: g, foodId: ghee }
     - { amount: 2, unit: piece, foodId: jalapeno, preparationIds: [halved_lengthwise] }
   steps:
-    - ingredientIds: [chickpea_flour]
+    - id: 1
+      ingredientIds: [chickpea_flour]
       en: "Stir the chickpea flour in a dry pot over medium-low heat for 5 min, until a shade darker and no longer grassy-smelling. Sift it into a bowl."
       tr: "Nohut ununu yağsız tencerede orta-kısık ateşte, çiğ kokusu gidip rengi hafif dönene kadar 5 dakika kavurun. Bir kâseye eleyin."
       de: "Kichererbsenmehl im trockenen Topf bei mäßiger Hitze 5 Minuten rühren, bis es etwas dunkler ist und nicht mehr grasig riecht. In eine Schüssel sieben."
-    - ingredientIds: [neutral_oil, onion]
+    - id: 2
+      ingredientIds: [neutral_oil, onion]
       en: "Cook the onion puree in the oil in the same pot over medium heat for 8 min, until it stops steaming and begins to fry."
       tr: "Aynı tencerede soğan püresini yağda orta ateşte, buharı kesilip kavrulmaya başlayana kadar 8 dakika pişirin."
       de: "Das Zwiebelpüree im selben Topf im Öl bei mittlerer Hitze 8 Minuten garen, bis es nicht mehr dampft und zu braten beginnt."
-    - ingredientIds: [tomato, berbere, ajwain]
+    - id: 3
+      ingredientIds: [tomato, berbere, ajwain]
       en: "Add the tomatoes, berbere and ajwain and let them thicken for 5 min."
       tr: "Domatesi, berbereyi ve ajvaini ekleyip koyulaşana kadar 5 dakika pişirin."
       de: "Tomaten, Berbere und Ajowan zugeben und 5 Minuten eindicken lassen."
-    - ingredientIds: [water, salt]
+    - id: 4
+      ingredientIds: [water, salt]
       en: "Add the water and salt, then whisk in the flour by spoonfuls. Simmer half covered on low for 18 min, until it heaves in slow, fat bubbles."
       tr: "Suyu ve tuzu ekleyin, unu kaşık kaşık çırparak katın. Kapağı aralık, kısık ateşte ağır ağır, iri kabarcıklarla kaynayana dek 18 dakika pişirin."
       de: "Wasser und Salz zugeben, das Mehl löffelweise einrühren. Halb zugedeckt bei schwacher Hitze 18 Minuten köcheln, bis träge, dicke Blasen aufsteigen."
-    - ingredientIds: [garlic_clove, ghee, jalapeno]
+    - id: 5
+      ingredientIds: [garlic_clove, ghee, jalapeno]
       en: "Stir in the garlic and ghee, float the jalapeños on top for 3 min and serve while it is still bubbling."
       tr: "Sarımsağı ve sadeyağı ekleyip karıştırın, biberleri üzerine bırakıp 3 dakika pişirin; fokurdarken servis edin."
       de: "Knoblauch und Butterschmalz einrühren, die Jalapeños 3 Minuten obenauf ziehen lassen und noch blubbernd servieren."
@@ -329,31 +368,38 @@
     - { amount: 25, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 120, unit: g, foodId: feta, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [dried_lima_bean]
+    - id: 1
+      ingredientIds: [dried_lima_bean]
       en: "Give the beans 12 hours in your biggest bowl of cold water; they swell enormously."
       tr: "Fasulyeyi en büyük kabınızda, soğuk suda 12 saat bekletin; çok şişer."
       de: "Die Bohnen in der größten Schüssel 12 Stunden kalt einweichen; sie quellen enorm."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Drain, cover with fresh water and boil briskly without a lid for 10 min, skimming off the foam."
       tr: "Süzün, üzerini temiz suyla örtün ve köpüğünü alarak kapaksız 10 dakika harlı kaynatın."
       de: "Abgießen, mit frischem Wasser bedecken und offen 10 Minuten sprudelnd kochen, dabei abschäumen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Simmer on low for 55 min, until tender with the skins unbroken. Scoop into a 25 x 35 cm baking dish and keep the liquid."
       tr: "Kısık ateşte, kabukları açılmadan yumuşayana kadar 55 dakika haşlayın. Kevgirle 25 x 35 cm'lik fırın kabına alın, suyunu saklayın."
       de: "Bei schwacher Hitze 55 Minuten weich köcheln, ohne dass die Haut platzt. In eine Form (25 x 35 cm) schöpfen, den Sud aufheben."
-    - ingredientIds: [olive_oil, onion, carrot, celery_stalk, garlic_clove]
+    - id: 4
+      ingredientIds: [olive_oil, onion, carrot, celery_stalk, garlic_clove]
       en: "Meanwhile, heat the oven to 180 °C. Stew the onions, carrots, celery and garlic in the oil over medium heat for 12 min, until soft."
       tr: "Bu arada fırını 180 °C'ye ısıtın. Soğanı, havucu, kereviz sapını ve sarımsağı zeytinyağında orta ateşte 12 dakika yumuşatın."
       de: "Inzwischen den Backofen auf 180 °C vorheizen. Zwiebeln, Karotten, Sellerie und Knoblauch im Öl bei mittlerer Hitze 12 Minuten weich dünsten."
-    - ingredientIds: [canned_tomato, honey, dried_oregano, salt, parsley]
+    - id: 5
+      ingredientIds: [canned_tomato, honey, dried_oregano, salt, parsley]
       en: "Boil up the tomatoes, honey, oregano, salt and parsley with the vegetables. Fold into the beans and add bean liquid to come just level."
       tr: "Domatesi, balı, kekiği, tuzu ve maydanozu sebzelerle bir taşım kaynatın. Fasulyeye karıştırın, hizasına gelecek kadar haşlama suyu ekleyin."
       de: "Tomaten, Honig, Oregano, Salz und Petersilie mit dem Gemüse aufkochen. Unter die Bohnen heben und knapp mit Bohnensud bedecken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake uncovered for 60 min without stirring, until the top beans are scorched in places and the sauce is down to its oil."
       tr: "Üstü açık, karıştırmadan 60 dakika pişirin; üstteki taneler yer yer kızarmalı, sos yağına kalmalı."
       de: "Offen ohne Rühren 60 Minuten backen, bis die oberen Bohnen stellenweise dunkel sind und die Sauce dick und ölig ist."
-    - ingredientIds: [feta]
+    - id: 7
+      ingredientIds: [feta]
       en: "Scatter on the feta and let the dish cool for 20 min; the beans are creamiest when only warm."
       tr: "Fetayı serpip 20 dakika dinlendirin; fasulye ılıkken en yumuşak hâlindedir."
       de: "Feta darüberstreuen und 20 Minuten abkühlen lassen; lauwarm sind die Bohnen am cremigsten."
@@ -379,27 +425,33 @@
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 50, unit: g, foodId: tkemali }
   steps:
-    - ingredientIds: [dried_kidney_bean]
+    - id: 1
+      ingredientIds: [dried_kidney_bean]
       en: "Pick over the beans, cover deeply with cold water and leave for 12 hours."
       tr: "Fasulyeyi ayıklayın, üzerini bolca geçecek soğuk suda 12 saat bekletin."
       de: "Bohnen verlesen, reichlich mit kaltem Wasser bedecken und 12 Stunden stehen lassen."
-    - ingredientIds: [water, bay_leaf]
+    - id: 2
+      ingredientIds: [water, bay_leaf]
       en: "Rinse them and boil hard in the measured water with the bay leaves for a full 10 min."
       tr: "Durulayın; ölçülü su ve defneyle tam 10 dakika harlı ateşte kaynatın."
       de: "Abspülen und im abgemessenen Wasser mit dem Lorbeer volle 10 Minuten sprudelnd kochen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Lower the heat, cover and cook for 80 min, until they are splitting. Discard the bay."
       tr: "Ateşi kısın, kapağı kapatın ve taneler yarılana kadar 80 dakika pişirin. Defneyi çıkarın."
       de: "Hitze verringern und zugedeckt 80 Minuten garen, bis sie aufplatzen. Lorbeer entfernen."
-    - ingredientIds: [neutral_oil, onion]
+    - id: 4
+      ingredientIds: [neutral_oil, onion]
       en: "Meanwhile, let the onions slowly turn honey-colored in the oil over medium-low heat for 18 min."
       tr: "Bu arada soğanı yağda orta-kısık ateşte, bal rengini alana kadar 18 dakika ağır ağır kavurun."
       de: "Inzwischen die Zwiebeln im Öl bei mäßiger Hitze 18 Minuten langsam honigfarben werden lassen."
-    - ingredientIds: [walnut, garlic_clove, cilantro, blue_fenugreek, dried_savory, chili_flake, salt]
+    - id: 5
+      ingredientIds: [walnut, garlic_clove, cilantro, blue_fenugreek, dried_savory, chili_flake, salt]
       en: "In a mortar, pound the walnuts, garlic, cilantro, blue fenugreek, savory, chili and salt until the nuts give up their oil."
       tr: "Cevizi, sarımsağı, taze kişnişi, mavi çemeni, sateri, pul biberi ve tuzu havanda, ceviz yağını salana kadar dövün."
       de: "Walnüsse, Knoblauch, Koriandergrün, Schabzigerklee, Bohnenkraut, Chili und Salz im Mörser stoßen, bis die Nüsse Öl abgeben."
-    - ingredientIds: [tkemali]
+    - id: 6
+      ingredientIds: [tkemali]
       en: "Mash half the beans in their broth. Add the onions, walnut paste and tkemali and simmer on low for 6 min, until thick but spoonable."
       tr: "Fasulyenin yarısını suyunda ezin. Soğanı, cevizli ezmeyi ve tkemaliyi ekleyip kısık ateşte koyu bir yahni olana kadar 6 dakika pişirin."
       de: "Die Hälfte der Bohnen im Sud zerdrücken. Zwiebeln, Nusspaste und Tkemali zugeben und bei schwacher Hitze 6 Minuten dick-sämig köcheln."
@@ -423,23 +475,28 @@
     - { amount: 3, unit: piece, foodId: plantain, preparationIds: [very_ripe] }
     - { amount: 6, unit: tbsp, foodId: neutral_oil, preparationIds: [for_frying] }
   steps:
-    - ingredientIds: [dried_black_eyed_pea, water]
+    - id: 1
+      ingredientIds: [dried_black_eyed_pea, water]
       en: "Bring the unsoaked peas to a boil in the water. Simmer half covered over medium-low heat for 55 min, until very soft with only a little liquid left."
       tr: "Börülceyi ıslatmadan suyla kaynatın. Kapağı aralık, orta-kısık ateşte iyice yumuşayıp az suyu kalana kadar 55 dakika haşlayın."
       de: "Die Bohnen uneingeweicht im Wasser aufkochen und halb zugedeckt bei mäßiger Hitze 55 Minuten sehr weich kochen, bis nur wenig Sud bleibt."
-    - ingredientIds: [red_palm_oil, onion]
+    - id: 2
+      ingredientIds: [red_palm_oil, onion]
       en: "Meanwhile, melt the palm oil over medium heat, never letting it smoke or it loses its red. Fry the onions in it for 10 min, until browning."
       tr: "Bu arada palm yağını orta ateşte eritin; tüterse kırmızılığı gider. Soğanı bu yağda kızarmaya başlayana kadar 10 dakika kavurun."
       de: "Inzwischen das Palmöl bei mittlerer Hitze schmelzen; raucht es, verliert es sein Rot. Die Zwiebeln darin 10 Minuten anbräunen."
-    - ingredientIds: [tomato, ginger, habanero, tomato_paste]
+    - id: 3
+      ingredientIds: [tomato, ginger, habanero, tomato_paste]
       en: "Blend the tomatoes, ginger, habanero and tomato paste. Fry this with the onions for 14 min, until it looks curdled in the oil."
       tr: "Domatesi, zencefili, habaneroyu ve salçayı blenderde çekin. Soğana ekleyip yağından ayrılana kadar 14 dakika kavurun."
       de: "Tomaten, Ingwer, Habanero und Tomatenmark pürieren. Mit den Zwiebeln 14 Minuten braten, bis das Püree im Öl ausflockt."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Tip in the peas with their liquid and the salt and stew on low for 15 min, until thick and stained orange."
       tr: "Börülceyi suyuyla birlikte ve tuzu ekleyin; kısık ateşte koyulaşıp turuncuya dönene kadar 15 dakika pişirin."
       de: "Bohnen samt Sud und Salz zugeben und bei schwacher Hitze 15 Minuten schmoren, bis alles dick und orangerot ist."
-    - ingredientIds: [plantain, neutral_oil]
+    - id: 5
+      ingredientIds: [plantain, neutral_oil]
       en: "Meanwhile, peel the plantains and slice thickly on a slant. Fry in the oil over medium heat for 3 min a side, until caramelized. Serve with the peas."
       tr: "Bu arada muzları soyup kalın ve verev dilimleyin. Yağda orta ateşte karamelleşene kadar her yüzünü 3 dakika kızartın. Börülceyle servis edin."
       de: "Inzwischen Kochbananen schälen, schräg in dicke Scheiben schneiden und im Öl bei mittlerer Hitze je Seite 3 Minuten karamellisieren. Zu den Bohnen servieren."
@@ -461,31 +518,38 @@
     - { amount: 3, unit: piece, foodId: egg, preparationIds: [hard_boiled, halved], group: filling }
     - { amount: 1, unit: tbsp, foodId: neutral_oil, group: pan }
   steps:
-    - ingredientIds: [dried_black_eyed_pea]
+    - id: 1
+      ingredientIds: [dried_black_eyed_pea]
       en: "Soak the peas for 15 min, then rub them hard between your hands. Flood with water, pour off the floating skins and repeat until all are white."
       tr: "Börülceyi 15 dakika ıslatın, sonra avuçlarınızda sertçe ovun. Su doldurup yüzen kabukları dökün; hepsi soyulana kadar tekrarlayın."
       de: "Bohnen 15 Minuten einweichen und kräftig zwischen den Händen reiben. Wasser auffüllen, die schwimmenden Häute abgießen und wiederholen, bis alle weiß sind."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let the skinned peas soften in warm water for 1 hour, then drain."
       tr: "Soyulmuş börülceyi ılık suda 1 saat yumuşatıp süzün."
       de: "Die geschälten Bohnen 1 Stunde in warmem Wasser weich werden lassen und abgießen."
-    - ingredientIds: [red_bell_pepper, onion, habanero, vegetable_stock]
+    - id: 3
+      ingredientIds: [red_bell_pepper, onion, habanero, vegetable_stock]
       en: "Blend them with the bell pepper, onion, habanero and stock for 4 min, until you feel no grain between your fingers."
       tr: "Kırmızı biber, soğan, habanero ve sebze suyuyla, parmak arasında pütür kalmayana kadar 4 dakika blenderde çekin."
       de: "Mit Paprika, Zwiebel, Habanero und Brühe 4 Minuten mixen, bis zwischen den Fingern kein Körnchen mehr zu spüren ist."
-    - ingredientIds: [neutral_oil.batter, salt]
+    - id: 4
+      ingredientIds: [neutral_oil.batter, salt]
       en: "Add the oil and salt and whisk for 5 min. The air beaten in now is what makes the puddings light."
       tr: "Yağı ve tuzu ekleyip 5 dakika çırpın. Keki hafif yapan, şimdi içine giren havadır."
       de: "Öl und Salz zugeben und 5 Minuten aufschlagen. Die eingeschlagene Luft macht die Küchlein locker."
-    - ingredientIds: [neutral_oil.pan, egg]
+    - id: 5
+      ingredientIds: [neutral_oil.pan, egg]
       en: "Oil one 10 cm ramekin per person and fill three-quarters full. Sink an egg half in each and crimp foil over the top."
       tr: "Kişi başına 10 cm'lik bir sufle kabını yağlayıp dörtte üçüne kadar doldurun. Her birine yarım yumurta gömün, folyoyla sıkıca kapatın."
       de: "Pro Person ein Förmchen (10 cm) ölen und zu drei Vierteln füllen. Je eine Eihälfte hineindrücken und mit Alufolie verschließen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Steam on a rack in a covered pot over medium heat for 45 min, topping up the water, until a knife comes out nearly clean."
       tr: "Kapağı kapalı tencerede, ızgara üzerinde orta ateşte, eksilen suyu tamamlayarak bıçak neredeyse temiz çıkana kadar 45 dakika buharda pişirin."
       de: "Im geschlossenen Topf auf einem Einsatz bei mittlerer Hitze 45 Minuten dämpfen, Wasser nachfüllen, bis ein Messer fast sauber herauskommt."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Let them set for 10 min before running a knife around and unmolding."
       tr: "10 dakika toparlanmalarını bekleyin, kenarlarından bıçak geçirip ters çevirin."
       de: "10 Minuten fest werden lassen, mit dem Messer vom Rand lösen und stürzen."
@@ -510,23 +574,28 @@
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [corn_cob]
+    - id: 1
+      ingredientIds: [corn_cob]
       en: "Shear the kernels off the cobs, using the most mature, starchy corn you can find. Snap one bare cob in half and keep it."
       tr: "Bulabildiğiniz en olgun, nişastalı mısırları kullanın ve tanelerini koçandan kesin. Boş koçanlardan birini ikiye kırıp ayırın."
       de: "Möglichst reifen, mehligen Mais verwenden und die Körner abschneiden. Einen leeren Kolben halbieren und aufheben."
-    - ingredientIds: [neutral_oil, red_onion]
+    - id: 2
+      ingredientIds: [neutral_oil, red_onion]
       en: "Fry the onion and kernels in the oil in a pot over medium-high heat for 7 min, until the corn smells toasted."
       tr: "Soğanı ve mısır tanelerini tencerede, yağda orta-yüksek ateşte mısırın kavruk kokusu çıkana kadar 7 dakika çevirin."
       de: "Zwiebel und Maiskörner in einem Topf im Öl bei mittlerer bis starker Hitze 7 Minuten braten, bis der Mais geröstet duftet."
-    - ingredientIds: [garlic_clove, curry_powder, tomato]
+    - id: 3
+      ingredientIds: [garlic_clove, curry_powder, tomato]
       en: "Add the garlic, curry powder and tomatoes. Cover and cook over medium heat for 5 min, until the tomatoes can be stirred to a pulp."
       tr: "Sarımsağı, köriyi ve domatesi ekleyin. Kapağı kapalı, orta ateşte domatesler karıştırınca dağılana kadar 5 dakika pişirin."
       de: "Knoblauch, Currypulver und Tomaten zugeben. Zugedeckt bei mittlerer Hitze 5 Minuten garen, bis sich die Tomaten zu Mus rühren lassen."
-    - ingredientIds: [canned_kidney_bean, potato, water, salt]
+    - id: 4
+      ingredientIds: [canned_kidney_bean, potato, water, salt]
       en: "Add the beans, potatoes, water, salt and the cob. Simmer covered on low for 25 min, until the potato corners melt into the broth."
       tr: "Fasulyeyi, patatesi, suyu, tuzu ve koçanı ekleyin. Kapağı kapalı, kısık ateşte patateslerin köşeleri eriyene kadar 25 dakika pişirin."
       de: "Bohnen, Kartoffeln, Wasser, Salz und den Kolben zugeben. Zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Kartoffeln den Sud binden."
-    - ingredientIds: [cilantro, avocado]
+    - id: 5
+      ingredientIds: [cilantro, avocado]
       en: "Remove the cob, stir in the cilantro and lay avocado over each bowl."
       tr: "Koçanı çıkarın, taze kişnişi ekleyip karıştırın ve her kâseye avokado dilimleri koyun."
       de: "Kolben entfernen, Koriandergrün einrühren und jede Schale mit Avocado belegen."
@@ -552,23 +621,28 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 4, unit: piece, foodId: chapati, preparationIds: [warmed] }
   steps:
-    - ingredientIds: [coconut_milk]
+    - id: 1
+      ingredientIds: [coconut_milk]
       en: "Open the coconut milk without shaking and spoon the thick cream into a cup. The thin milk cooks the beans; the cream goes in last."
       tr: "Hindistan cevizi sütünü çalkalamadan açın, üstteki koyu kremayı bir fincana ayırın. Fasulye ince sütle pişecek, krema en son girecek."
       de: "Kokosmilch ungeschüttelt öffnen und die dicke Creme in eine Tasse löffeln. In der dünnen Milch garen die Bohnen, die Creme kommt zuletzt."
-    - ingredientIds: [neutral_oil, onion, carrot, green_bell_pepper]
+    - id: 2
+      ingredientIds: [neutral_oil, onion, carrot, green_bell_pepper]
       en: "Sauté the onion, carrot and bell pepper in the oil over medium heat for 7 min, until the carrot has wilted into threads."
       tr: "Soğanı, havucu ve yeşil biberi yağda orta ateşte, havuç iyice sönene kadar 7 dakika soteleyin."
       de: "Zwiebel, Karotte und Paprika im Öl bei mittlerer Hitze 7 Minuten dünsten, bis die Karotte zusammengefallen ist."
-    - ingredientIds: [garlic_clove, tomato, ground_turmeric, cardamom_pod]
+    - id: 3
+      ingredientIds: [garlic_clove, tomato, ground_turmeric, cardamom_pod]
       en: "Stir in the garlic, tomatoes, turmeric and cardamom and cook for 4 min, until the raw tomato smell fades."
       tr: "Sarımsağı, domatesi, zerdeçalı ve kakuleyi katın; domatesin çiğ kokusu gidene kadar 4 dakika pişirin."
       de: "Knoblauch, Tomaten, Kurkuma und Kardamom einrühren und 4 Minuten schmoren, bis die Tomaten nicht mehr roh riechen."
-    - ingredientIds: [canned_kidney_bean, habanero, salt]
+    - id: 4
+      ingredientIds: [canned_kidney_bean, habanero, salt]
       en: "Add the beans, thin milk and salt, and the habanero uncut so it gives perfume without fire. Simmer on low for 18 min, until thickened."
       tr: "Fasulyeyi, ince sütü ve tuzu ekleyin; acısını değil kokusunu versin diye habaneroyu bütün atın. Kısık ateşte koyulaşana kadar 18 dakika pişirin."
       de: "Bohnen, dünne Milch, Salz und die unverletzte Habanero zugeben, so gibt sie Duft statt Schärfe. Bei schwacher Hitze 18 Minuten sämig köcheln."
-    - ingredientIds: [chapati]
+    - id: 5
+      ingredientIds: [chapati]
       en: "Lift out the chili, stir in the coconut cream and warm for 3 min without boiling. Eat with torn chapati."
       tr: "Biberi çıkarın, ayırdığınız kremayı katıp kaynatmadan 3 dakika ısıtın. Çapatiyle servis edin."
       de: "Chili herausheben, die Kokoscreme einrühren und 3 Minuten erwärmen, nicht kochen. Mit Chapati essen."
@@ -592,23 +666,28 @@
     - { amount: 20, unit: g, foodId: basil }
     - { amount: 1.75, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [fresh_borlotti_bean, water]
+    - id: 1
+      ingredientIds: [fresh_borlotti_bean, water]
       en: "Bring the fresh beans and water to a fast boil in a large pot and keep it there for 10 min."
       tr: "Taze barbunyayı suyla büyük bir tencerede kaynatın ve 10 dakika harlı ateşte tutun."
       de: "Die frischen Bohnen mit dem Wasser in einem großen Topf aufkochen und 10 Minuten kräftig kochen lassen."
-    - ingredientIds: [pumpkin]
+    - id: 2
+      ingredientIds: [pumpkin]
       en: "Add the pumpkin, cover and simmer on low for 30 min, until the beans are soft and the pumpkin is coming apart."
       tr: "Bal kabağını ekleyin; kapağı kapalı, kısık ateşte barbunya yumuşayıp kabak dağılmaya başlayana kadar 30 dakika pişirin."
       de: "Kürbis zugeben und zugedeckt bei schwacher Hitze 30 Minuten köcheln, bis die Bohnen weich sind und der Kürbis zerfällt."
-    - ingredientIds: [neutral_oil, onion, garlic_clove, sweet_paprika, ground_cumin]
+    - id: 3
+      ingredientIds: [neutral_oil, onion, garlic_clove, sweet_paprika, ground_cumin]
       en: "Meanwhile, soften the onion and garlic in the oil over medium-low heat for 10 min. Take off the heat and color with the paprika and cumin."
       tr: "Bu arada soğanı ve sarımsağı yağda orta-kısık ateşte 10 dakika yumuşatın. Ocaktan alın, toz biberi ve kimyonu ekleyip karıştırın."
       de: "Inzwischen Zwiebel und Knoblauch im Öl bei mäßiger Hitze 10 Minuten weich dünsten. Neben dem Herd Paprikapulver und Kreuzkümmel einrühren."
-    - ingredientIds: [corn_cob, basil]
+    - id: 4
+      ingredientIds: [corn_cob, basil]
       en: "Cut off the corn kernels and scrape the milk from the cobs. Blend both with the basil to a rough, green-flecked mush."
       tr: "Mısır tanelerini kesin, koçanların sütünü bıçakla sıyırın. İkisini fesleğenle birlikte iri bir püre olacak şekilde çekin."
       de: "Maiskörner abschneiden und die Milch von den Kolben schaben. Beides mit dem Basilikum zu einem groben Brei mixen."
-    - ingredientIds: [salt]
+    - id: 5
+      ingredientIds: [salt]
       en: "Stir the corn, onion and salt into the beans. Cook on low for 15 min, stirring often as it sticks easily, until thick and golden."
       tr: "Mısırı, soğanı ve tuzu barbunyaya katın. Kolay dip tuttuğu için sık sık karıştırarak kısık ateşte koyulaşana kadar 15 dakika pişirin."
       de: "Mais, Zwiebel und Salz unter die Bohnen rühren. Bei schwacher Hitze 15 Minuten dick einkochen und oft rühren, da es leicht ansetzt."
@@ -631,23 +710,28 @@
     - { amount: 480, unit: g, foodId: canned_chickpea, preparationIds: [drained] }
     - { amount: 250, unit: ml, foodId: water }
   steps:
-    - ingredientIds: [spinach]
+    - id: 1
+      ingredientIds: [spinach]
       en: "Wilt the wet spinach in a covered pot over high heat for 3 min. Drain it in a colander and cut through it with scissors."
       tr: "Islak ıspanağı kapağı kapalı tencerede yüksek ateşte 3 dakika söndürün. Süzgece alıp makasla doğrayın."
       de: "Den tropfnassen Spinat zugedeckt bei starker Hitze 3 Minuten zusammenfallen lassen. Im Sieb abtropfen lassen und mit der Schere zerschneiden."
-    - ingredientIds: [olive_oil, stale_bread, garlic_clove]
+    - id: 2
+      ingredientIds: [olive_oil, stale_bread, garlic_clove]
       en: "Fry the bread and garlic in the oil in a deep skillet over medium heat for 4 min, until golden all over. Move them to a mortar."
       tr: "Ekmeği ve sarımsağı derin tavada, zeytinyağında orta ateşte her yanı kızarana kadar 4 dakika çevirin. Havana alın."
       de: "Brot und Knoblauch in einer tiefen Pfanne im Öl bei mittlerer Hitze 4 Minuten rundum goldbraun braten. In einen Mörser geben."
-    - ingredientIds: [cumin_seed, sherry_vinegar, salt]
+    - id: 3
+      ingredientIds: [cumin_seed, sherry_vinegar, salt]
       en: "Pound with the cumin, salt and vinegar to a thick paste, which will both season and bind the dish."
       tr: "Kimyon, tuz ve sirkeyle koyu bir ezme olana kadar dövün; yemeğe hem tat hem kıvam verecek."
       de: "Mit Kreuzkümmel, Salz und Essig zu einer dicken Paste stoßen, die das Gericht würzt und bindet."
-    - ingredientIds: [smoked_paprika, canned_chickpea, water]
+    - id: 4
+      ingredientIds: [smoked_paprika, canned_chickpea, water]
       en: "Stir the paprika into the oil left in the pan and at once add the spinach, chickpeas, water and bread paste."
       tr: "Toz biberi tavada kalan yağa karıştırın; yanmadan hemen ıspanağı, nohudu, suyu ve ekmekli ezmeyi ekleyin."
       de: "Paprikapulver ins restliche Bratöl rühren und sofort Spinat, Kichererbsen, Wasser und Brotpaste zugeben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Simmer on low for 12 min, until juicy but not soupy and thick enough to eat with a fork."
       tr: "Kısık ateşte, kurumadan çatalla yenecek kıvama gelene kadar 12 dakika pişirin."
       de: "Bei schwacher Hitze 12 Minuten köcheln, bis alles saftig, aber dick genug für die Gabel ist."
@@ -668,27 +752,33 @@
     - { amount: 0.5, unit: tsp, foodId: black_pepper, preparationIds: [coarsely_ground] }
     - { amount: 4, unit: piece, foodId: sourdough_bread, preparationIds: [toasted_bread] }
   steps:
-    - ingredientIds: [dried_white_bean]
+    - id: 1
+      ingredientIds: [dried_white_bean]
       en: "Put the beans, cannellini if possible, to soak in cold water for 12 hours."
       tr: "Fasulyeyi (varsa cannellini ya da horoz) soğuk suda 12 saat ıslatın."
       de: "Die Bohnen, am besten Cannellini, 12 Stunden in kaltem Wasser einweichen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Change the water so it stands 4 cm above the beans, and boil vigorously for 10 min."
       tr: "Suyunu değiştirin, fasulyeyi 4 cm geçecek kadar su koyup 10 dakika harlı kaynatın."
       de: "Das Wasser wechseln, sodass es 4 cm über den Bohnen steht, und 10 Minuten kräftig kochen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Turn the heat so low that the surface only trembles and cook for 60 min, until creamy inside. Leave them in their water."
       tr: "Ateşi su yalnızca titreyecek kadar kısın, içleri yumuşayana dek 60 dakika pişirin. Suyunda bırakın."
       de: "Die Hitze so weit senken, dass das Wasser nur zittert, und 60 Minuten cremig weich garen. Im Sud lassen."
-    - ingredientIds: [olive_oil, garlic_clove, sage_leaf]
+    - id: 4
+      ingredientIds: [olive_oil, garlic_clove, sage_leaf]
       en: "Start the garlic and sage in the cold oil in a wide pan and warm over medium-low heat for 5 min, until the garlic is pale gold."
       tr: "Sarımsağı ve adaçayını geniş tavada soğuk zeytinyağına koyun; orta-kısık ateşte sarımsak hafif sararana kadar 5 dakika ısıtın."
       de: "Knoblauch und Salbei in einer weiten Pfanne im kalten Öl aufsetzen und bei mäßiger Hitze 5 Minuten hellgolden werden lassen."
-    - ingredientIds: [tomato_passata, salt]
+    - id: 5
+      ingredientIds: [tomato_passata, salt]
       en: "Spoon in the beans and let them take up the oil. Add the passata, salt and a ladle of bean water and simmer on low for 20 min, until syrupy."
       tr: "Fasulyeyi kevgirle ekleyip yağa bulayın. Domates püresini, tuzu ve bir kepçe haşlama suyunu katın; kısık ateşte koyulaşana kadar 20 dakika pişirin."
       de: "Bohnen hineinheben und im Öl schwenken. Tomaten, Salz und eine Kelle Sud zugeben und bei schwacher Hitze 20 Minuten sämig köcheln."
-    - ingredientIds: [black_pepper, sourdough_bread]
+    - id: 6
+      ingredientIds: [black_pepper, sourdough_bread]
       en: "Pepper the beans well, remove the garlic and spoon them over the toast."
       tr: "Karabiberi serpin, sarımsakları çıkarın ve fasulyeyi kızarmış ekmeğin üzerine koyun."
       de: "Kräftig pfeffern, den Knoblauch entfernen und die Bohnen auf dem Röstbrot anrichten."
@@ -719,27 +809,33 @@
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped], group: topping }
     - { amount: 3, unit: tsp, foodId: hot_sauce, group: topping }
   steps:
-    - ingredientIds: [flour, instant_yeast, baking_powder, ground_turmeric, salt.dough, water.dough]
+    - id: 1
+      ingredientIds: [flour, instant_yeast, baking_powder, ground_turmeric, salt.dough, water.dough]
       en: "Mix the flour, yeast, baking powder, turmeric, salt and water into a slack, sticky dough. Cover and let rise for 2 hours, until very stretchy."
       tr: "Unu, mayayı, kabartma tozunu, zerdeçalı, tuzu ve suyu karıştırıp cıvık, yapışkan bir hamur yapın. Örtüp iyice esneyene kadar 2 saat mayalandırın."
       de: "Mehl, Hefe, Backpulver, Kurkuma, Salz und Wasser zu einem weichen, klebrigen Teig mischen. Abgedeckt 2 Stunden gehen lassen, bis er sehr dehnbar ist."
-    - ingredientIds: [neutral_oil.filling, onion, garlic_clove, curry_powder, ground_cumin]
+    - id: 2
+      ingredientIds: [neutral_oil.filling, onion, garlic_clove, curry_powder, ground_cumin]
       en: "Meanwhile, fry the onion and garlic in the oil over medium heat for 5 min, then stir in the curry powder and cumin until they darken."
       tr: "Bu arada soğanı ve sarımsağı yağda orta ateşte 5 dakika kavurun; köriyi ve kimyonu ekleyip rengi koyulaşana kadar çevirin."
       de: "Inzwischen Zwiebel und Knoblauch im Öl bei mittlerer Hitze 5 Minuten braten. Currypulver und Kreuzkümmel mitrösten, bis sie dunkler werden."
-    - ingredientIds: [canned_chickpea, water.filling, salt.filling]
+    - id: 3
+      ingredientIds: [canned_chickpea, water.filling, salt.filling]
       en: "While the dough goes on rising, add the chickpeas, water and salt to the pan. Simmer on low for 35 min, crushing some, until sloppy."
       tr: "Hamur kabarmayı sürdürürken tavaya nohudu, suyu ve tuzu ekleyin. Birazını ezerek kısık ateşte, özleşene kadar 35 dakika pişirin."
       de: "Während der Teig weiter geht, Kichererbsen, Wasser und Salz in die Pfanne geben. Bei schwacher Hitze 35 Minuten breiig köcheln, einen Teil zerdrücken."
-    - ingredientIds: [neutral_oil.frying]
+    - id: 4
+      ingredientIds: [neutral_oil.frying]
       en: "Heat the oil to 190 °C in a deep pot. With oiled hands, pinch off walnut-size lumps of dough and pat each into a see-through 12 cm round."
       tr: "Yağı derin tencerede 190 °C'ye ısıtın. Yağlı ellerle ceviz kadar bezeler koparın, her birini 12 cm çapında, incecik açın."
       de: "Öl in einem hohen Topf auf 190 °C erhitzen. Mit geölten Händen walnussgroße Teigstücke zu hauchdünnen Fladen von 12 cm drücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fry one at a time for 15 seconds a side, until puffed but still pale. Stack them inside a towel, where they steam soft."
       tr: "Tek tek, kabarıp renk almadan her yüzünü 15 saniye kızartın. Buharıyla yumuşamaları için bezin içinde üst üste koyun."
       de: "Einzeln je Seite 15 Sekunden frittieren, bis sie aufgehen, aber hell bleiben. In einem Tuch stapeln, damit sie weich werden."
-    - ingredientIds: [small_cucumber, cilantro, hot_sauce]
+    - id: 6
+      ingredientIds: [small_cucumber, cilantro, hot_sauce]
       en: "Overlap two breads, spoon chickpeas across them and top with cucumber, cilantro and hot sauce. Fold up and eat by hand."
       tr: "İki ekmeği yarı yarıya üst üste koyun; üzerine nohut, salatalık, taze kişniş ve acı sos ekleyin. Katlayıp elle yiyin."
       de: "Je zwei Fladen überlappend auslegen, Kichererbsen, Gurke, Koriandergrün und Chilisauce daraufgeben. Zusammenklappen und aus der Hand essen."
@@ -768,27 +864,33 @@
     - { amount: 0.75, unit: tsp, foodId: salt, group: puree }
     - { amount: 100, unit: g, foodId: cheddar, preparationIds: [grated], group: puree }
   steps:
-    - ingredientIds: [olive_oil, mushroom, onion, carrot]
+    - id: 1
+      ingredientIds: [olive_oil, mushroom, onion, carrot]
       en: "Fry the mushrooms, onion and carrots in the oil in a large pot over medium-high heat for 12 min, until a brown film builds on the bottom."
       tr: "Mantarı, soğanı ve havucu büyük tencerede, yağda orta-yüksek ateşte dibinde kahverengi bir tabaka oluşana kadar 12 dakika kavurun."
       de: "Pilze, Zwiebel und Karotten in einem großen Topf im Öl bei mittlerer bis starker Hitze 12 Minuten braten, bis sich brauner Bratsatz bildet."
-    - ingredientIds: [tomato_paste, green_lentil, vegetable_stock, dried_thyme]
+    - id: 2
+      ingredientIds: [tomato_paste, green_lentil, vegetable_stock, dried_thyme]
       en: "Add the tomato paste, lentils, stock and thyme, scrape the film loose and bring to a boil. Simmer half covered on low for 35 min, until tender in a little gravy."
       tr: "Salçayı, mercimeği, sebze suyunu ve kekiği ekleyip dibini kazıyın ve kaynatın. Kapağı aralık, kısık ateşte yumuşayıp az sulu kalana kadar 35 dakika pişirin."
       de: "Tomatenmark, Linsen, Brühe und Thymian zugeben, den Satz lösen und aufkochen. Halb zugedeckt bei schwacher Hitze 35 Minuten weich köcheln; etwas Sauce soll bleiben."
-    - ingredientIds: [starchy_potato, butter, milk, salt]
+    - id: 3
+      ingredientIds: [starchy_potato, butter, milk, salt]
       en: "Meanwhile, boil the potatoes for 18 min, until soft. Drain and mash stiffly with the butter, milk and salt. Heat the oven to 200 °C."
       tr: "Bu arada patatesi yumuşayana kadar 18 dakika haşlayın. Süzüp tereyağı, süt ve tuzla koyu bir püre yapın. Fırını 200 °C'ye ısıtın."
       de: "Inzwischen Kartoffeln 18 Minuten weich kochen. Abgießen und mit Butter, Milch und Salz zu festem Püree stampfen. Backofen auf 200 °C vorheizen."
-    - ingredientIds: [soy_sauce, balsamic_vinegar, frozen_pea]
+    - id: 4
+      ingredientIds: [soy_sauce, balsamic_vinegar, frozen_pea]
       en: "Deepen the lentils with the soy sauce and vinegar, add the peas and level in a 22 x 30 cm baking dish."
       tr: "Mercimeği soya sosu ve sirkeyle tatlandırın, bezelyeyi ekleyip 22 x 30 cm'lik fırın kabına yayın."
       de: "Linsen mit Sojasauce und Essig würzen, Erbsen zugeben und in einer Auflaufform (22 x 30 cm) glatt streichen."
-    - ingredientIds: [cheddar]
+    - id: 5
+      ingredientIds: [cheddar]
       en: "Spoon on the mash from the edges inward so it does not sink. Rake with a fork, add the cheddar and bake for 28 min, until the ridges are crisp."
       tr: "Batmaması için püreyi kenarlardan ortaya doğru yayın. Çatalla çizin, çedarı serpin ve çizgiler kızarana kadar 28 dakika pişirin."
       de: "Püree vom Rand zur Mitte auftragen, damit es nicht einsinkt. Mit der Gabel furchen, Cheddar darüberstreuen und 28 Minuten knusprig backen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Let the pie stand for 10 min so that it spoons out in layers."
       tr: "Katları dağılmadan servis edilebilmesi için 10 dakika dinlendirin."
       de: "Den Auflauf 10 Minuten stehen lassen, damit die Schichten beim Austeilen halten."
@@ -816,27 +918,33 @@
     - { amount: 1, unit: piece, foodId: tomato, preparationIds: [sliced], group: to_serve }
     - { amount: 60, unit: g, foodId: iceberg_lettuce, preparationIds: [shredded], group: to_serve }
   steps:
-    - ingredientIds: [canned_black_bean]
+    - id: 1
+      ingredientIds: [canned_black_bean]
       en: "Heat the oven to 180 °C. Dry the beans on a baking sheet for 15 min, until they split open. This keeps the burgers from being mushy."
       tr: "Fırını 180 °C'ye ısıtın. Fasulyeyi tepside, taneler çatlayana kadar 15 dakika kurutun. Böylece köfteler hamur gibi olmaz."
       de: "Backofen auf 180 °C vorheizen. Bohnen auf einem Blech 15 Minuten trocknen, bis sie aufplatzen. So werden die Burger nicht matschig."
-    - ingredientIds: [neutral_oil.patties, onion, chipotle_in_adobo, ground_cumin]
+    - id: 2
+      ingredientIds: [neutral_oil.patties, onion, chipotle_in_adobo, ground_cumin]
       en: "Meanwhile, brown the onion in the oil over medium heat for 8 min and stir in the chipotle and cumin."
       tr: "Bu arada soğanı yağda orta ateşte kızarana kadar 8 dakika kavurun; chipotleyi ve kimyonu ekleyip karıştırın."
       de: "Inzwischen die Zwiebel im Öl bei mittlerer Hitze 8 Minuten bräunen, Chipotle und Kreuzkümmel einrühren."
-    - ingredientIds: [walnut, panko, egg, salt]
+    - id: 3
+      ingredientIds: [walnut, panko, egg, salt]
       en: "Mash the beans, leaving a third in pieces. When no longer hot, mix with the onion, walnuts, panko, egg and salt."
       tr: "Fasulyeyi üçte biri taneli kalacak şekilde ezin. Ilıyınca soğan, ceviz, panko, yumurta ve tuzla karıştırın."
       de: "Bohnen zerdrücken, ein Drittel stückig lassen. Lauwarm mit Zwiebel, Walnüssen, Panko, Ei und Salz mischen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Press into patties exactly as wide as the buns, since they will not shrink, and chill for 20 min."
       tr: "Pişerken küçülmeyecekleri için tam ekmek genişliğinde köfteler yapın ve buzdolabında 20 dakika bekletin."
       de: "Bratlinge genau in Brötchengröße formen, denn sie schrumpfen nicht, und 20 Minuten kühlen."
-    - ingredientIds: [neutral_oil.frying]
+    - id: 5
+      ingredientIds: [neutral_oil.frying]
       en: "Cook in the oil in a heavy skillet over medium heat for 5 min per side, until darkly crusted and hot in the center."
       tr: "Kalın tavada, yağda orta ateşte koyu bir kabuk tutup içi ısınana kadar her yüzünü 5 dakika pişirin."
       de: "In einer schweren Pfanne im Öl bei mittlerer Hitze je Seite 5 Minuten braten, bis sie eine dunkle Kruste haben und innen heiß sind."
-    - ingredientIds: [avocado, lime_juice, burger_bun, tomato, iceberg_lettuce]
+    - id: 6
+      ingredientIds: [avocado, lime_juice, burger_bun, tomato, iceberg_lettuce]
       en: "Crush the avocado with the lime juice, spread it on the buns and stack with lettuce, patty and tomato."
       tr: "Avokadoyu misket limonu suyuyla ezip ekmeklere sürün; marulu, köfteyi ve domatesi üst üste yerleştirin."
       de: "Avocado mit Limettensaft zerdrücken, auf die Brötchen streichen und mit Salat, Bratling und Tomate belegen."
@@ -860,27 +968,33 @@
     - { amount: 0.5, unit: tsp, foodId: white_pepper }
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [samp, dried_borlotti_bean]
+    - id: 1
+      ingredientIds: [samp, dried_borlotti_bean]
       en: "Rinse the samp and beans until the loose starch is gone and soak them together for 12 hours."
       tr: "Mısırı ve barbunyayı nişastası gidene kadar yıkayın, birlikte 12 saat ıslatın."
       de: "Mais und Bohnen spülen, bis die lose Stärke weg ist, und zusammen 12 Stunden einweichen."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Drain, move to a large heavy pot with the measured water and let it boil fiercely for 10 min."
       tr: "Süzün, ölçülü suyla büyük ve kalın tabanlı bir tencereye alıp 10 dakika harlı ateşte kaynatın."
       de: "Abgießen und mit dem abgemessenen Wasser in einem großen schweren Topf 10 Minuten stark kochen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover and simmer on low for 100 min, until the samp is swollen and chewy-soft. Do not stir yet, or it will stick and scorch."
       tr: "Kapağı kapalı, kısık ateşte mısır şişip yumuşayana kadar 100 dakika pişirin. Henüz karıştırmayın, yoksa dibi tutar."
       de: "Zugedeckt bei schwacher Hitze 100 Minuten köcheln, bis der Mais gequollen und fast weich ist. Noch nicht rühren, sonst brennt er an."
-    - ingredientIds: [butter, onion, green_chili, curry_powder]
+    - id: 4
+      ingredientIds: [butter, onion, green_chili, curry_powder]
       en: "Meanwhile, stew the onions, chili and curry powder in the butter over medium-low heat for 12 min, until soft and yellow."
       tr: "Bu arada soğanı, acı biberi ve köriyi tereyağında orta-kısık ateşte yumuşayana kadar 12 dakika pişirin."
       de: "Inzwischen Zwiebeln, Chili und Currypulver in der Butter bei mäßiger Hitze 12 Minuten weich schmoren."
-    - ingredientIds: [starchy_potato, salt]
+    - id: 5
+      ingredientIds: [starchy_potato, salt]
       en: "Add the buttery onions, potatoes and salt to the pot and cook covered for 30 min more, until the potatoes crumble."
       tr: "Tereyağlı soğanı, patatesi ve tuzu tencereye ekleyin; kapağı kapalı, patatesler dağılana kadar 30 dakika daha pişirin."
       de: "Butterzwiebeln, Kartoffeln und Salz in den Topf geben und zugedeckt weitere 30 Minuten garen, bis die Kartoffeln zerfallen."
-    - ingredientIds: [white_pepper, lemon_juice]
+    - id: 6
+      ingredientIds: [white_pepper, lemon_juice]
       en: "Now beat with a wooden spoon for 3 min, until as creamy as risotto, and season with the pepper and lemon juice."
       tr: "Şimdi tahta kaşıkla, keşkek gibi özleşene kadar 3 dakika dövün; beyaz biber ve limon suyuyla tatlandırın."
       de: "Jetzt mit dem Holzlöffel 3 Minuten cremig wie Risotto schlagen und mit Pfeffer und Zitronensaft würzen."

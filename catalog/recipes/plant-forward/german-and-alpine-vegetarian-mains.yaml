@@ -16,31 +16,38 @@
     - { amount: 0.5, unit: tsp, foodId: salt, group: sauce }
     - { foodId: white_pepper, preparationIds: [to_taste], group: sauce }
   steps:
-    - ingredientIds: [white_asparagus]
+    - id: 1
+      ingredientIds: [white_asparagus]
       en: "Lay each spear flat and peel it from just below the tip, more thickly toward the base. Cut off the woody ends and keep all the trimmings."
       tr: "Kuşkonmazları tezgâha yatırın, başının hemen altından başlayıp dibe doğru daha kalın soyun. Odunsu uçları kesin, kabukları atmayın."
       de: "Spargel flach auflegen und knapp unter dem Kopf beginnend schälen, nach unten hin dicker. Holzige Enden abschneiden, alle Abschnitte aufheben."
-    - ingredientIds: [baby_potato]
+    - id: 2
+      ingredientIds: [baby_potato]
       en: "Boil the baby potatoes for 20 min, until they slip off a knife. Drain and keep warm under a towel."
       tr: "Bebek patatesleri bıçaktan kayacak kadar yumuşayana dek 20 dakika haşlayın. Süzüp bez altında sıcak tutun."
       de: "Die kleinen Kartoffeln 20 Minuten kochen, bis sie vom Messer rutschen. Abgießen und unter einem Tuch warm halten."
-    - ingredientIds: [salt.vegetables, sugar]
+    - id: 3
+      ingredientIds: [salt.vegetables, sugar]
       en: "Meanwhile, simmer the trimmings in a wide pot of water with the salt and sugar for 10 min; any longer turns it bitter. Lift them out."
       tr: "Bu arada kabukları geniş bir tencere suda tuz ve şekerle 10 dakika kaynatın; fazlası suyu acılaştırır. Kabukları çıkarın."
       de: "Inzwischen die Schalen in einem weiten Topf mit Wasser, Salz und Zucker 10 Minuten auskochen; länger wird der Sud bitter. Herausheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Poach the spears in this broth over low heat for 14 min, until one lifted on a fork bows slightly."
       tr: "Kuşkonmazları bu suda kısık ateşte, çatalla kaldırınca hafifçe eğilene kadar 14 dakika pişirin."
       de: "Den Spargel im Sud bei schwacher Hitze 14 Minuten gar ziehen lassen, bis sich eine Stange auf der Gabel leicht biegt."
-    - ingredientIds: [butter, egg_yolk, water]
+    - id: 5
+      ingredientIds: [butter, egg_yolk, water]
       en: "Meanwhile, melt the butter and set it aside. Whisk the yolks and water in a bowl over barely simmering water for 4 min, until the whisk leaves tracks."
       tr: "Bu arada tereyağını eritip kenara alın. Yumurta sarılarını suyla, kaynamayan benmaride çırpıcı iz bırakana kadar 4 dakika çırpın."
       de: "Inzwischen die Butter zerlassen und beiseitestellen. Eigelbe und Wasser über dem heißen Wasserbad 4 Minuten aufschlagen, bis der Besen Spuren zieht."
-    - ingredientIds: [lemon_juice, salt.sauce, white_pepper]
+    - id: 6
+      ingredientIds: [lemon_juice, salt.sauce, white_pepper]
       en: "Off the heat, whisk in the warm butter by drops, then in a thread. Season with lemon juice, salt and pepper. The yolks stay partly raw."
       tr: "Benmariden alın, ılık tereyağını önce damla damla, sonra ip gibi akıtarak çırpın. Limon suyu, tuz ve biber ekleyin. Sarılar kısmen çiğ kalır."
       de: "Vom Wasserbad nehmen, die warme Butter erst tropfenweise, dann im dünnen Strahl unterschlagen. Mit Zitrone, Salz und Pfeffer würzen. Das Eigelb bleibt teils roh."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Drain the asparagus on a cloth so it does not thin the sauce, and serve at once with the potatoes and hollandaise."
       tr: "Sosu sulandırmaması için kuşkonmazı bez üzerinde süzdürün; patates ve sosla hemen servis edin."
       de: "Spargel auf einem Tuch abtropfen lassen, damit er die Sauce nicht verwässert, und sofort mit Kartoffeln und Hollandaise servieren."
@@ -64,23 +71,28 @@
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: batter }
     - { amount: 150, unit: ml, foodId: neutral_oil, group: frying }
   steps:
-    - ingredientIds: [tart_apple, water, sugar, cinnamon_stick]
+    - id: 1
+      ingredientIds: [tart_apple, water, sugar, cinnamon_stick]
       en: "Cook the apples, water, sugar and cinnamon covered over medium-low heat for 15 min, until collapsed. Remove the stick, mash and let cool."
       tr: "Elmaları su, şeker ve tarçınla kapağı kapalı, orta-kısık ateşte dağılana kadar 15 dakika pişirin. Tarçını çıkarın, ezip soğumaya bırakın."
       de: "Äpfel mit Wasser, Zucker und Zimt zugedeckt bei schwacher bis mittlerer Hitze 15 Minuten zerkochen. Zimt entfernen, stampfen und abkühlen lassen."
-    - ingredientIds: [starchy_potato, onion]
+    - id: 2
+      ingredientIds: [starchy_potato, onion]
       en: "Grate the onion and half the potatoes finely, the rest coarsely. Squeeze in a cloth over a bowl and let the juice settle for 5 min."
       tr: "Soğanı ve patateslerin yarısını ince, kalanını iri rendeleyin. Bir kâsenin üzerinde bezle sıkın, çıkan suyu 5 dakika çökmeye bırakın."
       de: "Zwiebel und die Hälfte der Kartoffeln fein, den Rest grob reiben. In einem Tuch über einer Schüssel ausdrücken, den Saft 5 Minuten stehen lassen."
-    - ingredientIds: [egg, flour, salt, nutmeg]
+    - id: 3
+      ingredientIds: [egg, flour, salt, nutmeg]
       en: "Pour off the juice but keep the white starch beneath. Mix it with the potatoes, eggs, flour, salt and nutmeg."
       tr: "Suyu dökün, dibe çöken nişastayı bırakın. Patatesi, yumurtaları, unu, tuzu ve muskatı bu nişastayla karıştırın."
       de: "Den Saft abgießen, die abgesetzte Stärke behalten und mit Kartoffeln, Eiern, Mehl, Salz und Muskat mischen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat a good layer of oil in a skillet over medium-high heat. Spread thin 10 cm pancakes in it and fry for 3 min a side, until the fringes are brittle."
       tr: "Tavada bolca yağı orta-yüksek ateşte kızdırın. Harcı 10 cm çapında ince yayın, kenarları çıtır olana kadar her yüzünü 3 dakika kızartın."
       de: "Reichlich Öl in einer Pfanne mittelstark bis stark erhitzen. Dünne Puffer von 10 cm hineinstreichen und je Seite 3 Minuten braten, bis der Rand kross ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Stir the batter and top up the oil between batches. Blot the pancakes and hand them out hot, with the cool applesauce."
       tr: "Her partiden önce harcı karıştırıp yağı tamamlayın. Mücverlerin yağını alın, soğumuş elma püresiyle sıcak sıcak servis edin."
       de: "Vor jeder Portion den Teig durchrühren und Öl nachgießen. Puffer abtupfen und heiß mit dem kühlen Apfelmus servieren."
@@ -102,19 +114,23 @@
     - { amount: 6, unit: tbsp, foodId: flaxseed_oil, preparationIds: [very_fresh] }
     - { amount: 20, unit: g, foodId: chives, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [waxy_potato, caraway_seed]
+    - id: 1
+      ingredientIds: [waxy_potato, caraway_seed]
       en: "Choose potatoes of one size, just cover with water and add the caraway. Simmer over medium heat for 25 min, until tender to the core."
       tr: "Aynı boyda patatesler seçin, üzerini örtecek kadar su ve Frenk kimyonunu ekleyin. Orta ateşte içleri yumuşayana kadar 25 dakika haşlayın."
       de: "Gleich große Kartoffeln knapp mit Wasser bedecken, Kümmel zugeben und bei mittlerer Hitze 25 Minuten gar kochen."
-    - ingredientIds: [low_fat_quark, milk, salt, black_pepper]
+    - id: 2
+      ingredientIds: [low_fat_quark, milk, salt, black_pepper]
       en: "Meanwhile, whisk the quark hard with the milk, salt and pepper until it changes from chalky to glossy."
       tr: "Bu arada kuarkı süt, tuz ve karabiberle, pütürü gidip parlayana kadar kuvvetlice çırpın."
       de: "Inzwischen den Quark mit Milch, Salz und Pfeffer kräftig schlagen, bis er glatt ist und glänzt."
-    - ingredientIds: [onion]
+    - id: 3
+      ingredientIds: [onion]
       en: "Rinse the onion in a sieve and fold it in only just before eating; left to stand, it makes quark bitter."
       tr: "Soğanı süzgeçte yıkayın ve yemeden hemen önce ekleyip karıştırın; beklerse kuarkı acılaştırır."
       de: "Zwiebel im Sieb abspülen und erst kurz vor dem Essen unterheben, sonst wird der Quark bitter."
-    - ingredientIds: [flaxseed_oil, chives]
+    - id: 4
+      ingredientIds: [flaxseed_oil, chives]
       en: "Mound the quark on plates, press in a hollow and fill it with the oil. Shower with chives and peel the drained potatoes at the table."
       tr: "Kuarkı tabaklara koyun, ortasını çukurlaştırıp yağla doldurun. Frenk soğanı serpin; süzdüğünüz patatesleri sofrada soyun."
       de: "Quark auf Teller häufen, eine Mulde eindrücken und mit Leinöl füllen. Mit Schnittlauch bestreuen, die abgegossenen Kartoffeln am Tisch pellen."
@@ -139,23 +155,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 4, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [butter, onion, carrot, cracked_green_spelt]
+    - id: 1
+      ingredientIds: [butter, onion, carrot, cracked_green_spelt]
       en: "Soften the onion and carrot in the butter over medium heat for 4 min. Add the green spelt and stir until its smoky smell rises."
       tr: "Soğanı ve havucu tereyağında orta ateşte 4 dakika yumuşatın. Dinkel kırmasını ekleyip isli kokusu çıkana kadar çevirin."
       de: "Zwiebel und Karotte in der Butter bei mittlerer Hitze 4 Minuten andünsten. Grünkernschrot mitrösten, bis er rauchig duftet."
-    - ingredientIds: [vegetable_stock]
+    - id: 2
+      ingredientIds: [vegetable_stock]
       en: "Pour in the stock and cook on low for 8 min, scraping the bottom often, until the spoon stands up in it."
       tr: "Sebze suyunu dökün; dibini sık sık sıyırarak kısık ateşte, kaşık içinde dik durana kadar 8 dakika pişirin."
       de: "Brühe angießen und bei schwacher Hitze unter häufigem Rühren 8 Minuten kochen, bis der Löffel darin steht."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover and leave off the heat for 30 min to finish swelling, then tip into a bowl and stir until only lukewarm."
       tr: "Ocaktan alıp kapağı kapalı 30 dakika şişmeye bırakın. Bir kaba aktarıp ılıyana kadar karıştırın."
       de: "Neben dem Herd zugedeckt 30 Minuten ausquellen lassen, dann in einer Schüssel lauwarm rühren."
-    - ingredientIds: [egg, emmental, breadcrumb, mustard, dried_marjoram, salt]
+    - id: 4
+      ingredientIds: [egg, emmental, breadcrumb, mustard, dried_marjoram, salt]
       en: "Knead in the eggs, cheese, breadcrumbs, mustard, marjoram and salt. With wet hands, pack firmly into patties 2 cm thick."
       tr: "Yumurtayı, peyniri, galeta ununu, hardalı, mercanköşkü ve tuzu ekleyip yoğurun. Islak elle 2 cm kalınlığında sıkı köfteler yapın."
       de: "Eier, Käse, Semmelbrösel, Senf, Majoran und Salz unterkneten. Mit nassen Händen feste, 2 cm dicke Küchle formen."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Fry in the oil over medium heat for 5 min a side. Turn them only when they slide freely on a brown crust."
       tr: "Yağda orta ateşte her yüzünü 5 dakika kızartın. Ancak altları kabuk tutup tavadan kolayca ayrılınca çevirin."
       de: "Im Öl bei mittlerer Hitze je Seite 5 Minuten braten. Erst wenden, wenn sie eine braune Kruste haben und sich von selbst lösen."
@@ -180,23 +201,28 @@
     - { amount: 2, unit: tsp, foodId: mustard, group: dip }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [thin_rings], group: dip }
   steps:
-    - ingredientIds: [celeriac, lemon_juice]
+    - id: 1
+      ingredientIds: [celeriac, lemon_juice]
       en: "Cut the celeriac into 1.5 cm slices, then peel each. Simmer in water with the lemon juice for 7 min, until a knife enters with slight resistance."
       tr: "Kerevizi 1,5 cm kalınlığında dilimleyip dilimleri soyun. Limonlu suda, bıçak hafif dirençle batana kadar 7 dakika haşlayın."
       de: "Sellerie in 1,5 cm dicke Scheiben schneiden und diese schälen. In Wasser mit Zitronensaft 7 Minuten bissfest köcheln."
-    - ingredientIds: [salt]
+    - id: 2
+      ingredientIds: [salt]
       en: "Lay the slices on a rack for 10 min, until dry to the touch, and season with the salt."
       tr: "Dilimleri tel üzerinde, yüzeyleri kuruyana kadar 10 dakika bekletip tuzlayın."
       de: "Die Scheiben auf einem Gitter 10 Minuten trocknen lassen und salzen."
-    - ingredientIds: [sour_cream, pickle, mustard, chives]
+    - id: 3
+      ingredientIds: [sour_cream, pickle, mustard, chives]
       en: "Meanwhile, make a dip of the sour cream, pickle, mustard and chives."
       tr: "Bu arada ekşi kremayı turşu, hardal ve Frenk soğanıyla karıştırarak sosu hazırlayın."
       de: "Inzwischen saure Sahne, Gewürzgurke, Senf und Schnittlauch zu einem Dip verrühren."
-    - ingredientIds: [flour, egg, breadcrumb, ground_hazelnut]
+    - id: 4
+      ingredientIds: [flour, egg, breadcrumb, ground_hazelnut]
       en: "Mix the crumbs with the hazelnuts. Pass the celeriac through flour, egg and nut crumbs, covering the rims as well."
       tr: "Galeta ununu fındıkla karıştırın. Kerevizi kenarları da kaplanacak şekilde sırayla una, yumurtaya ve fındıklı karışıma bulayın."
       de: "Brösel mit den Haselnüssen mischen. Sellerie in Mehl, Ei und Nussbröseln wenden, dabei auch die Ränder bedecken."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Fry in batches in the oil for 3 min a side, until golden, keeping the heat at medium because the nuts scorch easily. Serve with the dip."
       tr: "Partiler hâlinde yağda her yüzünü 3 dakika, altın rengi olana kadar kızartın; fındık çabuk yandığından orta ateşi geçmeyin. Sosla servis edin."
       de: "Portionsweise im Öl je Seite 3 Minuten goldbraun braten, nur bei mittlerer Hitze, da die Nüsse leicht verbrennen. Mit dem Dip servieren."
@@ -221,23 +247,28 @@
     - { amount: 20, unit: g, foodId: butter, group: eggs }
     - { amount: 4, unit: piece, foodId: egg, group: eggs }
   steps:
-    - ingredientIds: [potato, salt.potatoes]
+    - id: 1
+      ingredientIds: [potato, salt.potatoes]
       en: "Put the potatoes on in cold salted water and boil gently for 20 min, until their edges start to crumble. Drain and cover."
       tr: "Patatesleri soğuk tuzlu suyla ocağa koyun, kenarları dağılmaya başlayana kadar 20 dakika haşlayın. Süzüp kapağını kapatın."
       de: "Kartoffeln in kaltem Salzwasser aufsetzen und 20 Minuten sanft kochen, bis die Kanten mehlig werden. Abgießen und zudecken."
-    - ingredientIds: [spinach]
+    - id: 2
+      ingredientIds: [spinach]
       en: "Meanwhile, blanch the spinach for 1 min and shock it in cold water to fix the green. Squeeze lightly and chop."
       tr: "Bu arada ıspanağı 1 dakika haşlayın, yeşil kalması için soğuk suya alın. Hafifçe sıkıp doğrayın."
       de: "Inzwischen den Spinat 1 Minute blanchieren und kalt abschrecken, damit er grün bleibt. Leicht ausdrücken und hacken."
-    - ingredientIds: [butter.vegetables, onion, flour, milk, heavy_cream]
+    - id: 3
+      ingredientIds: [butter.vegetables, onion, flour, milk, heavy_cream]
       en: "Cook the onion in the butter until clear, dust with the flour and whisk in the milk and cream. Simmer on low for 6 min, until it coats a spoon."
       tr: "Soğanı tereyağında şeffaflaştırın, unu serpin, sütü ve kremayı çırparak ekleyin. Kısık ateşte kaşığı kaplayana kadar 6 dakika pişirin."
       de: "Zwiebel in der Butter glasig dünsten, mit Mehl bestäuben, Milch und Sahne einrühren. Bei schwacher Hitze 6 Minuten sämig köcheln."
-    - ingredientIds: [salt.vegetables, nutmeg]
+    - id: 4
+      ingredientIds: [salt.vegetables, nutmeg]
       en: "Add the spinach, salt and nutmeg and pulse with a stick blender until creamy but still flecked. Reheat without boiling."
       tr: "Ispanağı, tuzu ve muskatı ekleyin; el blenderiyle hafif pütürlü kalacak şekilde çekin. Kaynatmadan ısıtın."
       de: "Spinat, Salz und Muskat zugeben und mit dem Stabmixer nicht ganz fein pürieren. Erhitzen, aber nicht mehr kochen."
-    - ingredientIds: [butter.eggs, egg]
+    - id: 5
+      ingredientIds: [butter.eggs, egg]
       en: "Fry the eggs in the butter over medium heat for 4 min, until the whites are set and the yolks still runny. Slide onto the spinach, beside the potatoes."
       tr: "Yumurtaları tereyağında orta ateşte, akı pişip sarısı akışkan kalacak şekilde 4 dakika pişirin. Ispanağın üzerine alıp patatesle servis edin."
       de: "Eier in der Butter bei mittlerer Hitze 4 Minuten braten, bis das Weiß fest und das Gelb noch flüssig ist. Auf dem Spinat mit den Kartoffeln anrichten."
@@ -261,27 +292,33 @@
     - { amount: 120, unit: g, foodId: creme_fraiche, group: sauce }
     - { amount: 0.25, unit: tsp, foodId: nutmeg, group: sauce }
   steps:
-    - ingredientIds: [kohlrabi, vegetable_stock]
+    - id: 1
+      ingredientIds: [kohlrabi, vegetable_stock]
       en: "Peel the kohlrabi, saving the small leaves. Simmer whole in the stock, covered, over medium-low heat for 25 min, until almost tender. Keep the stock."
       tr: "Alabaşları soyun, körpe yapraklarını ayırın. Bütün hâlde sebze suyunda, kapağı kapalı, orta-kısık ateşte hafif diri kalana dek 25 dakika haşlayın. Suyunu saklayın."
       de: "Kohlrabi schälen, die Herzblätter aufheben. Im Ganzen in der Brühe zugedeckt bei schwacher bis mittlerer Hitze 25 Minuten fast gar kochen. Brühe aufheben."
-    - ingredientIds: [butter, shallot, carrot, millet, water, salt]
+    - id: 2
+      ingredientIds: [butter, shallot, carrot, millet, water, salt]
       en: "Meanwhile, turn the shallots, carrot and millet in the melted butter. Add the water and salt, bring to a boil and cook covered on low for 15 min, until fluffy."
       tr: "Bu arada şalotu, havucu ve darıyı eritilmiş tereyağında çevirin. Suyu ve tuzu ekleyip kaynatın; kapağı kapalı, kısık ateşte suyunu çekene kadar 15 dakika pişirin."
       de: "Inzwischen Schalotten, Karotte und Hirse in der Butter andünsten. Mit Wasser und Salz aufkochen und zugedeckt bei schwacher Hitze 15 Minuten ausquellen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Heat the oven to 200 °C. Cool the kohlrabi under the tap and hollow them with a melon baller, leaving walls 1 cm thick."
       tr: "Fırını 200 °C'ye ısıtın. Alabaşları soğuk suya tutun, kenarlarında 1 cm pay bırakarak içlerini oyun."
       de: "Backofen auf 200 °C vorheizen. Kohlrabi abschrecken und mit einem Kugelausstecher bis auf 1 cm Rand aushöhlen."
-    - ingredientIds: [creme_fraiche, nutmeg]
+    - id: 4
+      ingredientIds: [creme_fraiche, nutmeg]
       en: "Puree the scooped flesh with the crème fraîche, nutmeg and enough stock for a pouring sauce. Tip it into a 24 cm baking dish."
       tr: "Çıkan içleri krem freş, muskat ve akıcı bir sos olacak kadar haşlama suyuyla püre yapın. 24 cm'lik fırın kabına dökün."
       de: "Das Innere mit Crème fraîche, Muskat und so viel Brühe pürieren, dass eine Sauce entsteht. In eine Auflaufform (24 cm) gießen."
-    - ingredientIds: [mountain_cheese]
+    - id: 5
+      ingredientIds: [mountain_cheese]
       en: "Mix the millet with the chopped leaves and most of the cheese. Stuff the kohlrabi, set them in the sauce and top with the rest."
       tr: "Darıyı doğranmış yapraklar ve peynirin çoğuyla karıştırın. Alabaşları doldurup sosa oturtun, kalan peyniri serpin."
       de: "Hirse mit den gehackten Blättern und dem Großteil des Käses mischen. Kohlrabi füllen, in die Sauce setzen und mit dem Rest bestreuen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake for 25 min, until the caps are golden and the walls cut like butter."
       tr: "Üstleri kızarıp kenarları iyice yumuşayana kadar 25 dakika pişirin."
       de: "25 Minuten backen, bis die Hauben goldbraun und die Knollen butterweich sind."
@@ -305,23 +342,28 @@
     - { amount: 20, unit: g, foodId: breadcrumb }
     - { amount: 20, unit: g, foodId: sliced_almond }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Heat the oven to 200 °C. Boil the potato slices in a large pot for 4 min."
       tr: "Fırını 200 °C'ye ısıtın. Patates dilimlerini büyük bir tencerede 4 dakika haşlayın."
       de: "Backofen auf 200 °C vorheizen. Kartoffelscheiben in einem großen Topf 4 Minuten vorkochen."
-    - ingredientIds: [cauliflower]
+    - id: 2
+      ingredientIds: [cauliflower]
       en: "Add the cauliflower for 4 min more, until both are barely tender. Drain, let the steam escape and spread in a 20 x 30 cm dish."
       tr: "Karnabaharı ekleyip ikisi de hafif diri kalacak şekilde 4 dakika daha haşlayın. Süzün, buharı çıkınca 20 x 30 cm'lik kaba yayın."
       de: "Blumenkohl zugeben und beides weitere 4 Minuten knapp gar kochen. Abgießen, ausdampfen lassen und in einer Form (20 x 30 cm) verteilen."
-    - ingredientIds: [butter, flour, milk]
+    - id: 3
+      ingredientIds: [butter, flour, milk]
       en: "In the empty pot, froth the butter with the flour over medium heat. Add the milk in stages, whisking, and bubble for 6 min, until thick."
       tr: "Boş tencerede tereyağını unla orta ateşte köpürtün. Sütü çırparak azar azar ekleyin, koyulaşana kadar 6 dakika kaynatın."
       de: "Im leeren Topf Butter und Mehl bei mittlerer Hitze hell anschwitzen. Milch nach und nach einrühren und 6 Minuten dicklich kochen."
-    - ingredientIds: [gouda, egg_yolk, salt, nutmeg]
+    - id: 4
+      ingredientIds: [gouda, egg_yolk, salt, nutmeg]
       en: "Off the heat, melt in the Gouda, then beat in the yolks, salt and nutmeg. Pour over the vegetables, coating every floret."
       tr: "Ocaktan alıp goudayı içinde eritin; yumurta sarılarını, tuzu ve muskatı çırparak katın. Her çiçeği kaplayacak şekilde sebzelere dökün."
       de: "Neben dem Herd den Gouda darin schmelzen, dann Eigelbe, Salz und Muskat unterschlagen. Jedes Röschen mit der Sauce überziehen."
-    - ingredientIds: [breadcrumb, sliced_almond]
+    - id: 5
+      ingredientIds: [breadcrumb, sliced_almond]
       en: "Strew with the crumbs and almonds and bake for 28 min, until the peaks are brown and the sauce bubbles in the middle."
       tr: "Galeta ununu ve bademi serpin; tepeleri kızarıp sos ortada da fokurdayana kadar 28 dakika pişirin."
       de: "Mit Bröseln und Mandeln bestreuen und 28 Minuten backen, bis die Spitzen braun sind und die Sauce auch in der Mitte blubbert."
@@ -348,27 +390,33 @@
     - { amount: 1.5, unit: tbsp, foodId: lemon_juice }
     - { amount: 0.5, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [vegetable_stock, carrot, kohlrabi, white_asparagus]
+    - id: 1
+      ingredientIds: [vegetable_stock, carrot, kohlrabi, white_asparagus]
       en: "Simmer the carrots, kohlrabi and asparagus in the stock over medium heat for 8 min, until firm-tender. Strain, catching all the stock."
       tr: "Havucu, alabaşı ve kuşkonmazı sebze suyunda orta ateşte hafif diri kalacak şekilde 8 dakika haşlayın. Süzün, suyunu saklayın."
       de: "Karotten, Kohlrabi und Spargel in der Brühe bei mittlerer Hitze 8 Minuten bissfest garen. Abgießen und die Brühe auffangen."
-    - ingredientIds: [long_grain_rice]
+    - id: 2
+      ingredientIds: [long_grain_rice]
       en: "Boil the rice in plenty of water for 15 min, until tender, then drain it and keep it covered."
       tr: "Pirinci bol suda yumuşayana kadar 15 dakika haşlayın, süzüp üzerini kapatın."
       de: "Reis in reichlich Wasser 15 Minuten gar kochen, abgießen und zugedeckt warm halten."
-    - ingredientIds: [butter, mushroom, flour]
+    - id: 3
+      ingredientIds: [butter, mushroom, flour]
       en: "Meanwhile, cook the mushrooms in the butter over medium heat for 3 min without browning, since the sauce must stay white. Stir in the flour."
       tr: "Bu arada mantarları tereyağında orta ateşte 3 dakika çevirin; sos beyaz kalmalı, kızartmayın. Unu ekleyip karıştırın."
       de: "Inzwischen die Champignons in der Butter bei mittlerer Hitze 3 Minuten farblos dünsten, die Sauce soll hell bleiben. Mehl einrühren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Work in the stock a ladle at a time and simmer on low for 8 min, until velvety and no longer floury."
       tr: "Sebze suyunu kepçe kepçe yedirin; kısık ateşte un kokusu gidip kadife gibi olana kadar 8 dakika pişirin."
       de: "Die Brühe kellenweise einrühren und bei schwacher Hitze 8 Minuten köcheln, bis die Sauce samtig ist und nicht mehr nach Mehl schmeckt."
-    - ingredientIds: [frozen_pea, caper]
+    - id: 5
+      ingredientIds: [frozen_pea, caper]
       en: "Return the vegetables along with the peas and capers and heat for 3 min, until just bubbling."
       tr: "Sebzeleri bezelye ve kapariyle birlikte sosa ekleyin, tıkırdayana kadar 3 dakika ısıtın."
       de: "Gemüse mit Erbsen und Kapern zugeben und 3 Minuten erhitzen, bis es gerade köchelt."
-    - ingredientIds: [heavy_cream, egg_yolk, lemon_juice, salt]
+    - id: 6
+      ingredientIds: [heavy_cream, egg_yolk, lemon_juice, salt]
       en: "Beat the yolk into the cream and stir it in off the heat; boiling now would curdle it. Add the lemon juice and salt and ladle over the rice."
       tr: "Yumurta sarısını kremayla çırpıp ocaktan aldığınız sosa katın; artık kaynatırsanız kesilir. Limon suyunu ve tuzu ekleyip pirinçle servis edin."
       de: "Eigelb mit Sahne verquirlen und das Frikassee damit legieren, nicht mehr kochen. Mit Zitronensaft und Salz würzen und zum Reis servieren."
@@ -396,31 +444,38 @@
     - { amount: 150, unit: ml, foodId: heavy_cream, group: sauce }
     - { amount: 30, unit: g, foodId: lingonberry_jam, group: sauce }
   steps:
-    - ingredientIds: [savoy_cabbage]
+    - id: 1
+      ingredientIds: [savoy_cabbage]
       en: "Blanch the cabbage leaves for 3 min, until floppy. Refresh in cold water, dry them and shave the ribs flat."
       tr: "Lahana yapraklarını yumuşayana kadar 3 dakika haşlayın. Soğuk suya alıp kurulayın, kalın damarlarını inceltin."
       de: "Wirsingblätter 3 Minuten blanchieren, bis sie biegsam sind. Abschrecken, trocken tupfen und die Rippen flach schneiden."
-    - ingredientIds: [butter, onion, mushroom]
+    - id: 2
+      ingredientIds: [butter, onion, mushroom]
       en: "Fry the onion and mushrooms in the butter over medium-high heat for 8 min, until their water is gone and they brown."
       tr: "Soğanı ve mantarı tereyağında orta-yüksek ateşte, suyunu çekip kızarana kadar 8 dakika kavurun."
       de: "Zwiebel und Pilze in der Butter bei mittlerer bis starker Hitze 8 Minuten braten, bis sie trocken und gebräunt sind."
-    - ingredientIds: [stale_bread, milk, cooked_chestnut, egg, dried_thyme, salt]
+    - id: 3
+      ingredientIds: [stale_bread, milk, cooked_chestnut, egg, dried_thyme, salt]
       en: "Moisten the bread with the milk. Add the mushrooms, chestnuts, egg, thyme and salt and squeeze together into a coarse stuffing."
       tr: "Ekmeği sütle ıslatın. Mantarı, kestaneyi, yumurtayı, kekiği ve tuzu ekleyip iri taneli bir harç olacak şekilde yoğurun."
       de: "Brot mit der Milch übergießen. Mit Pilzen, Maronen, Ei, Thymian und Salz zu einer groben Füllung verkneten."
-    - ingredientIds: [kitchen_twine]
+    - id: 4
+      ingredientIds: [kitchen_twine]
       en: "Lay small leaves on large ones to make two stacks per person. Divide the stuffing among them, tuck in the sides, roll and tie."
       tr: "Küçük yaprakları büyüklerin üzerine koyarak kişi başı iki deste yapın. Harcı paylaştırın, yanları katlayıp sarın ve iple bağlayın."
       de: "Kleine Blätter auf große legen, zwei Stapel pro Person. Füllung darauf verteilen, Seiten einschlagen, aufrollen und binden."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Sear the rolls in the oil in a braising pan over medium-high heat for 6 min. Let them take dark patches, which flavor the gravy."
       tr: "Sarmaları yayvan tencerede, yağda orta-yüksek ateşte 6 dakika kızartın. Yer yer koyulaşsınlar; sosun tadı buradan gelir."
       de: "Rouladen im Bräter im Öl bei mittlerer bis starker Hitze 6 Minuten anbraten. Dunkle Stellen sind erwünscht, sie würzen die Sauce."
-    - ingredientIds: [vegetable_stock]
+    - id: 6
+      ingredientIds: [vegetable_stock]
       en: "Add the stock, cover and braise on low for 25 min, until the ribs are soft. Lift out the rolls and untie them."
       tr: "Sebze suyunu ekleyin; kapağı kapalı, kısık ateşte damarlar yumuşayana kadar 25 dakika pişirin. Sarmaları çıkarıp iplerini çözün."
       de: "Brühe angießen und zugedeckt bei schwacher Hitze 25 Minuten schmoren, bis die Rippen weich sind. Herausheben und das Garn entfernen."
-    - ingredientIds: [heavy_cream, lingonberry_jam]
+    - id: 7
+      ingredientIds: [heavy_cream, lingonberry_jam]
       en: "Boil the juices with the cream over high heat for 4 min, until they cling. Stir in the lingonberries and pour around the rolls."
       tr: "Kalan suyu kremayla yüksek ateşte koyulaşana kadar 4 dakika kaynatın. Reçeli katıp sarmaların çevresine dökün."
       de: "Den Fond mit der Sahne bei starker Hitze 4 Minuten sämig einkochen. Preiselbeeren einrühren und die Rouladen damit umgießen."
@@ -445,23 +500,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Cook the potatoes in their jackets for 22 min, until just done, then drain and leave them to cool a little."
       tr: "Patatesleri kabuklarıyla, ancak yumuşayana kadar 22 dakika haşlayın. Süzüp ılımaya bırakın."
       de: "Kartoffeln in der Schale 22 Minuten gerade gar kochen, abgießen und etwas abkühlen lassen."
-    - ingredientIds: [ghee, flour]
+    - id: 2
+      ingredientIds: [ghee, flour]
       en: "Meanwhile, stir the flour in the ghee in a heavy pot over medium heat for 10 min, until it is the brown of a hazelnut shell."
       tr: "Bu arada unu kalın tabanlı tencerede, sadeyağda orta ateşte fındık kabuğu rengini alana kadar 10 dakika kavurun."
       de: "Inzwischen das Mehl in einem schweren Topf im Butterschmalz bei mittlerer Hitze unter Rühren 10 Minuten haselnussbraun rösten."
-    - ingredientIds: [onion, vegetable_stock]
+    - id: 3
+      ingredientIds: [onion, vegetable_stock]
       en: "Throw in the onion to stop the browning and stir until it softens. Whisk in the cold stock gradually, minding the steam."
       tr: "Unun daha fazla kızarmaması için soğanı atın, yumuşayana kadar çevirin. Buhara dikkat ederek soğuk sebze suyunu azar azar çırparak ekleyin."
       de: "Zwiebel zugeben, das stoppt die Bräunung, und weich rühren. Die kalte Brühe nach und nach unterschlagen; Vorsicht, es dampft."
-    - ingredientIds: [bay_leaf, whole_clove, juniper_berry]
+    - id: 4
+      ingredientIds: [bay_leaf, whole_clove, juniper_berry]
       en: "Add the bay, cloves and juniper and simmer on low for 20 min, until smooth and glossy. Fish out the spices."
       tr: "Defneyi, karanfili ve ardıcı ekleyin; kısık ateşte sos parlayana kadar 20 dakika pişirin. Baharatları çıkarın."
       de: "Lorbeer, Nelken und Wacholder zugeben und bei schwacher Hitze 20 Minuten köcheln, bis die Sauce glänzt. Gewürze herausfischen."
-    - ingredientIds: [red_wine_vinegar, sugar, salt, parsley]
+    - id: 5
+      ingredientIds: [red_wine_vinegar, sugar, salt, parsley]
       en: "Season with the vinegar, sugar and salt. Peel the potatoes, slice them 5 mm thick and steep in the sauce on low for 10 min. Finish with parsley."
       tr: "Sirkeyi, şekeri ve tuzu ekleyin. Patatesleri soyup 5 mm'lik halkalar hâlinde sosa doğrayın, kısık ateşte 10 dakika bekletin. Maydanoz serpin."
       de: "Mit Essig, Zucker und Salz würzen. Kartoffeln pellen, in 5 mm dicke Rädle schneiden und darin bei schwacher Hitze 10 Minuten ziehen lassen. Petersilie darüberstreuen."
@@ -484,23 +544,28 @@
     - { amount: 50, unit: g, foodId: pumpernickel, preparationIds: [crumbled] }
     - { amount: 40, unit: g, foodId: walnut, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [belgian_endive]
+    - id: 1
+      ingredientIds: [belgian_endive]
       en: "Heat the oven to 200 °C. Halve the endives lengthwise and notch out most of the bitter core, leaving enough to hold the leaves."
       tr: "Fırını 200 °C'ye ısıtın. Hindibaları boyuna ikiye bölün; acı göbeğini, yapraklar dağılmayacak kadarını bırakarak çıkarın."
       de: "Backofen auf 200 °C vorheizen. Chicorée längs halbieren und den bitteren Strunk so weit herausschneiden, dass die Blätter noch zusammenhalten."
-    - ingredientIds: [butter, sugar]
+    - id: 2
+      ingredientIds: [butter, sugar]
       en: "Melt the butter with the sugar in a large skillet over medium-high heat. Lay in the endives cut side down for 4 min, until caramelized."
       tr: "Tereyağını şekerle geniş tavada orta-yüksek ateşte eritin. Hindibaları kesik yüzü alta gelecek şekilde karamelleşene kadar 4 dakika kızartın."
       de: "Butter mit Zucker in einer großen Pfanne bei mittlerer bis starker Hitze schmelzen. Chicorée auf der Schnittfläche 4 Minuten karamellisieren."
-    - ingredientIds: [apple_juice, salt]
+    - id: 3
+      ingredientIds: [apple_juice, salt]
       en: "Add the apple juice and salt, cover and steam on low for 7 min, until the bases soften. Arrange cut side up in a 30 cm gratin dish."
       tr: "Elma suyunu ve tuzu ekleyin; kapağı kapalı, kısık ateşte dipleri yumuşayana kadar 7 dakika pişirin. Kesik yüzleri üstte, 30 cm'lik fırın kabına dizin."
       de: "Apfelsaft und Salz zugeben, zugedeckt bei schwacher Hitze 7 Minuten fast weich dünsten. Mit der Schnittfläche nach oben in eine Gratinform (30 cm) legen."
-    - ingredientIds: [heavy_cream, whole_grain_mustard]
+    - id: 4
+      ingredientIds: [heavy_cream, whole_grain_mustard]
       en: "Boil the cream with the pan juices over high heat for 3 min, until quite thick, as the endives will thin it. Add the mustard and spoon over."
       tr: "Kremayı tavadaki suyla yüksek ateşte iyice koyulaşana kadar 3 dakika kaynatın; hindiba sosu inceltecektir. Hardalı katıp üzerine dökün."
       de: "Sahne mit dem Sud bei starker Hitze 3 Minuten recht dick einkochen, der Chicorée verdünnt sie noch. Senf einrühren und darübergeben."
-    - ingredientIds: [mountain_cheese, pumpernickel, walnut]
+    - id: 5
+      ingredientIds: [mountain_cheese, pumpernickel, walnut]
       en: "Toss the cheese with the pumpernickel and walnuts, pile it on the endives and bake for 18 min, until crusty."
       tr: "Peyniri ekmek kırıntısı ve cevizle karıştırıp hindibaların üzerine yığın. Kabuk bağlayana kadar 18 dakika pişirin."
       de: "Käse mit Pumpernickel und Walnüssen mischen, auf den Chicorée häufen und 18 Minuten knusprig gratinieren."
@@ -526,23 +591,28 @@
     - { amount: 40, unit: g, foodId: hazelnut, preparationIds: [toasted, chopped] }
     - { amount: 10, unit: g, foodId: chervil, preparationIds: [leaves_picked] }
   steps:
-    - ingredientIds: [black_salsify, white_vinegar]
+    - id: 1
+      ingredientIds: [black_salsify, white_vinegar]
       en: "Wearing gloves against the sticky sap, scrub and peel the salsify. Cut into 4 cm lengths and drop at once into cold water with the vinegar."
       tr: "Yapışkan sütü elinize bulaşmasın diye eldiven takın, kökleri fırçalayıp soyun. 4 cm boyunda kesip hemen sirkeli soğuk suya atın."
       de: "Schwarzwurzeln wegen des klebrigen Safts mit Handschuhen bürsten und schälen. In 4 cm lange Stücke schneiden und sofort in Essigwasser legen."
-    - ingredientIds: [butter, shallot, flour, vegetable_stock]
+    - id: 2
+      ingredientIds: [butter, shallot, flour, vegetable_stock]
       en: "Sweat the shallots in the butter over medium heat for 3 min. Blend in the flour, then the stock, and stir until it boils."
       tr: "Şalotu tereyağında orta ateşte 3 dakika yumuşatın. Önce unu, sonra sebze suyunu ekleyip kaynayana kadar karıştırın."
       de: "Schalotten in der Butter bei mittlerer Hitze 3 Minuten anschwitzen. Erst Mehl, dann Brühe einrühren und unter Rühren aufkochen."
-    - ingredientIds: [waxy_potato, salt]
+    - id: 3
+      ingredientIds: [waxy_potato, salt]
       en: "Add the drained salsify, potatoes and salt. Cover and simmer on low for 20 min, stirring now and then, until the thickest roots are tender."
       tr: "Süzdüğünüz kökleri, patatesi ve tuzu ekleyin. Kapağı kapalı, kısık ateşte ara sıra karıştırarak en kalınları yumuşayana kadar 20 dakika pişirin."
       de: "Abgetropfte Wurzeln, Kartoffeln und Salz zugeben. Zugedeckt bei schwacher Hitze 20 Minuten garen, ab und zu rühren, bis auch dicke Stücke weich sind."
-    - ingredientIds: [heavy_cream, mace]
+    - id: 4
+      ingredientIds: [heavy_cream, mace]
       en: "Pour in the cream, add the mace and reduce uncovered for 4 min, until the sauce cloaks the roots."
       tr: "Kremayı ve besbaseyi ekleyin; kapağı açık, sos sebzeleri kaplayana kadar 4 dakika çektirin."
       de: "Sahne und Macis zugeben und offen 4 Minuten einkochen, bis die Sauce die Wurzeln umhüllt."
-    - ingredientIds: [lemon_juice, hazelnut, chervil]
+    - id: 5
+      ingredientIds: [lemon_juice, hazelnut, chervil]
       en: "Brighten with the lemon juice and serve in deep plates under the hazelnuts and chervil."
       tr: "Limon suyuyla tatlandırın; çukur tabaklarda, fındık ve Frenk maydanozu serperek servis edin."
       de: "Mit Zitronensaft abschmecken und in tiefen Tellern mit Haselnüssen und Kerbel anrichten."
@@ -568,23 +638,28 @@
     - { amount: 10, unit: g, foodId: flour }
     - { amount: 25, unit: g, foodId: dill, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [field_cucumber]
+    - id: 1
+      ingredientIds: [field_cucumber]
       en: "Peel the cucumbers and taste each stem end, discarding any bitter cucumber. Halve, scrape out the seeds and cut into 2 cm crescents."
       tr: "Salatalıkları soyun, sap tarafından tadıp acı olanları atın. Boyuna bölün, çekirdeklerini kazıyın ve 2 cm kalınlığında doğrayın."
       de: "Gurken schälen, am Stielende probieren und bittere aussortieren. Halbieren, entkernen und in 2 cm breite Stücke schneiden."
-    - ingredientIds: [potato]
+    - id: 2
+      ingredientIds: [potato]
       en: "Boil the potatoes for 20 min, until soft enough to crush into the sauce on the plate."
       tr: "Patatesleri, tabakta sosla ezilecek kadar yumuşayana dek 20 dakika haşlayın."
       de: "Kartoffeln 20 Minuten so weich kochen, dass sie sich auf dem Teller in der Sauce zerdrücken lassen."
-    - ingredientIds: [butter, onion, sugar]
+    - id: 3
+      ingredientIds: [butter, onion, sugar]
       en: "Meanwhile, fry the onions and cucumbers with the sugar in the butter in a wide pan over medium-high heat for 7 min, until tinged with gold."
       tr: "Bu arada soğanı ve salatalığı şekerle birlikte geniş tavada, tereyağında orta-yüksek ateşte hafifçe renk alana kadar 7 dakika kavurun."
       de: "Inzwischen Zwiebeln und Gurken mit dem Zucker in einer weiten Pfanne in der Butter bei mittlerer bis starker Hitze 7 Minuten leicht anbräunen."
-    - ingredientIds: [tomato, vegetable_stock, white_wine_vinegar, salt]
+    - id: 4
+      ingredientIds: [tomato, vegetable_stock, white_wine_vinegar, salt]
       en: "Add the tomatoes, stock, vinegar and salt. Braise covered on low for 10 min, until the cucumbers are glassy with a little bite left."
       tr: "Domatesi, sebze suyunu, sirkeyi ve tuzu ekleyin. Kapağı kapalı, kısık ateşte salatalıklar şeffaflaşıp hafif diri kalana dek 10 dakika pişirin."
       de: "Tomaten, Brühe, Essig und Salz zugeben. Zugedeckt bei schwacher Hitze 10 Minuten schmoren, bis die Gurken glasig sind, aber noch Biss haben."
-    - ingredientIds: [schmand, mustard, flour, dill]
+    - id: 5
+      ingredientIds: [schmand, mustard, flour, dill]
       en: "Stir the sour cream smooth with the mustard and flour and simmer it in for 3 min, until bound. Add the dill and serve with the drained potatoes."
       tr: "Ekşi kremayı hardal ve unla çırpıp ekleyin, sos bağlanana kadar 3 dakika pişirin. Dereotunu katın, süzdüğünüz patateslerle servis edin."
       de: "Schmand mit Senf und Mehl glatt rühren und 3 Minuten mitköcheln, bis die Sauce bindet. Dill zugeben und mit den abgegossenen Kartoffeln servieren."
@@ -612,27 +687,33 @@
     - { amount: 200, unit: g, foodId: sour_cream, group: sauce }
     - { amount: 15, unit: g, foodId: chives, preparationIds: [thin_rings], group: sauce }
   steps:
-    - ingredientIds: [neutral_oil, carrot, leek, broccoli]
+    - id: 1
+      ingredientIds: [neutral_oil, carrot, leek, broccoli]
       en: "Sauté the carrots, leek and broccoli in the oil over medium heat for 8 min with no lid, until half tender and quite dry."
       tr: "Havucu, pırasayı ve brokoliyi yağda orta ateşte, kapaksız, yarı yumuşayıp suyunu çekene kadar 8 dakika soteleyin."
       de: "Karotten, Lauch und Brokkoli im Öl bei mittlerer Hitze ohne Deckel 8 Minuten dünsten, bis sie halb gar und trocken sind."
-    - ingredientIds: [frozen_pea]
+    - id: 2
+      ingredientIds: [frozen_pea]
       en: "Tip into a bowl with the frozen peas and let cool for 10 min. Heat the oven to 190 °C."
       tr: "Donuk bezelyeyle birlikte bir kaba alıp 10 dakika soğutun. Fırını 190 °C'ye ısıtın."
       de: "Mit den gefrorenen Erbsen in einer Schüssel 10 Minuten abkühlen lassen. Backofen auf 190 °C vorheizen."
-    - ingredientIds: [quark, egg, mountain_cheese, salt, nutmeg]
+    - id: 3
+      ingredientIds: [quark, egg, mountain_cheese, salt, nutmeg]
       en: "Bind the vegetables with the quark, eggs, cheese, salt and nutmeg."
       tr: "Sebzelere kuarkı, yumurtaları, peyniri, tuzu ve muskatı karıştırın."
       de: "Das Gemüse mit Quark, Eiern, Käse, Salz und Muskat vermengen."
-    - ingredientIds: [strudel_dough, butter, breadcrumb]
+    - id: 4
+      ingredientIds: [strudel_dough, butter, breadcrumb]
       en: "Stack the dough sheets on a towel, buttering each and saving some butter. Cover the near third with the crumbs, then the filling."
       tr: "Hamur yapraklarını bir bezin üzerinde, aralarına tereyağı sürerek üst üste koyun; yağın birazını ayırın. Size yakın üçte birine galeta ununu, sonra harcı yayın."
       de: "Teigblätter auf einem Tuch stapeln, jedes buttern, etwas Butter aufheben. Das vordere Drittel mit Bröseln bestreuen und die Füllung daraufgeben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fold in the sides and lift the towel to roll it onto a lined sheet, seam down. Butter the top and bake for 35 min, until golden and crackly."
       tr: "Yanları katlayın, bezi kaldırarak sarın ve ek yeri altta kalacak şekilde kâğıtlı tepsiye alın. Üstünü yağlayıp kızarana kadar 35 dakika pişirin."
       de: "Seiten einschlagen, mit dem Tuch aufrollen und mit der Naht nach unten auf ein Blech mit Backpapier setzen. Buttern und 35 Minuten goldbraun backen."
-    - ingredientIds: [sour_cream, chives]
+    - id: 6
+      ingredientIds: [sour_cream, chives]
       en: "Let the filling settle for 10 min, then saw into thick slices. Serve with the sour cream stirred with the chives."
       tr: "İçi otursun diye 10 dakika bekletin, tırtıklı bıçakla kalın dilimleyin. Frenk soğanıyla karıştırdığınız ekşi kremayla sunun."
       de: "10 Minuten ruhen lassen und mit dem Sägemesser in dicke Stücke schneiden. Die saure Sahne mit Schnittlauch verrührt dazu reichen."
@@ -657,23 +738,28 @@
     - { amount: 750, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: mushrooms }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges], group: mushrooms }
   steps:
-    - ingredientIds: [mayonnaise, sour_cream, pickle, caper, parsley]
+    - id: 1
+      ingredientIds: [mayonnaise, sour_cream, pickle, caper, parsley]
       en: "For the tartar sauce, lighten the mayonnaise with the sour cream and add the pickle, capers and parsley. Keep it cold."
       tr: "Tartar sos için mayonezi ekşi kremayla açın; turşuyu, kapariyi ve maydanozu ekleyin. Buzdolabında bekletin."
       de: "Für die Sauce tartare Mayonnaise mit saurer Sahne, Gurke, Kapern und Petersilie verrühren und kalt stellen."
-    - ingredientIds: [mushroom, flour]
+    - id: 2
+      ingredientIds: [mushroom, flour]
       en: "Trim the stems level with the caps. Wipe the mushrooms with a wet cloth and shake them in a bag with the flour while still damp."
       tr: "Sapları şapka hizasında kesin. Mantarları ıslak bezle silin, nemliyken unla birlikte bir poşette sallayın."
       de: "Stiele bündig abschneiden. Champignons nass abwischen und noch feucht mit dem Mehl in einem Beutel schütteln."
-    - ingredientIds: [egg, salt, breadcrumb]
+    - id: 3
+      ingredientIds: [egg, salt, breadcrumb]
       en: "Beat the eggs with the salt. Spear each mushroom on a fork, twirl it in the egg and roll it in the crumbs, leaving no bare spot."
       tr: "Yumurtaları tuzla çırpın. Mantarları çatala takıp yumurtada çevirin, açık yer kalmayacak şekilde galeta ununa bulayın."
       de: "Eier mit dem Salz verquirlen. Jeden Pilz auf einer Gabel durchs Ei ziehen und lückenlos in den Bröseln wälzen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 170 °C in a deep pot and let the mushrooms swim in batches for 4 min, until evenly golden."
       tr: "Yağı derin tencerede 170 °C'ye ısıtın; mantarları partiler hâlinde, her yanı altın rengi olana kadar 4 dakika kızartın."
       de: "Öl in einem hohen Topf auf 170 °C erhitzen und die Pilze portionsweise schwimmend 4 Minuten goldgelb backen."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Drain for 3 min, as the juice inside is scalding, and serve with the lemon and tartar sauce."
       tr: "İçlerindeki su çok sıcak olacağından 3 dakika süzdürerek bekletin; limon ve tartar sosla servis edin."
       de: "3 Minuten abtropfen lassen, denn der Saft im Inneren ist brühheiß. Mit Zitrone und Sauce tartare servieren."
@@ -697,27 +783,33 @@
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 120, unit: g, foodId: sour_cream, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Boil the potatoes whole for 20 min, stopping while they are still slightly firm."
       tr: "Patatesleri bütün hâlde, hafif diri kalacak şekilde 20 dakika haşlayın."
       de: "Kartoffeln im Ganzen 20 Minuten kochen; sie sollen noch etwas fest sein."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Peel them and leave uncovered for 1 hour, until cold, then slice thickly. Warm slices would break up in the pan."
       tr: "Soyup üstü açık 1 saat soğutun, sonra kalın dilimleyin. Ilık dilimler tavada dağılır."
       de: "Pellen, offen 1 Stunde auskühlen lassen und in dicke Scheiben schneiden. Warm würden sie in der Pfanne zerfallen."
-    - ingredientIds: [chanterelle]
+    - id: 3
+      ingredientIds: [chanterelle]
       en: "Meanwhile, brush the chanterelles clean without soaking them, and tear the big ones lengthwise."
       tr: "Bu arada mantarları suya sokmadan fırçayla temizleyin, irilerini elinizle boyuna bölün."
       de: "Inzwischen die Pfifferlinge trocken abpinseln und große Pilze längs zerzupfen."
-    - ingredientIds: [ghee, caraway_seed]
+    - id: 4
+      ingredientIds: [ghee, caraway_seed]
       en: "Fry the potatoes with the caraway in the ghee in a 30 cm iron pan over medium-high heat for 12 min, turning seldom, until crusted. Take them out."
       tr: "Patatesleri Frenk kimyonuyla 30 cm'lik döküm tavada, sadeyağda orta-yüksek ateşte az çevirerek kabuk tutana kadar 12 dakika kızartın. Tavadan alın."
       de: "Kartoffeln mit Kümmel in einer Eisenpfanne (30 cm) im Butterschmalz bei mittlerer bis starker Hitze 12 Minuten knusprig rösten, selten wenden. Herausnehmen."
-    - ingredientIds: [butter, onion, garlic_clove]
+    - id: 5
+      ingredientIds: [butter, onion, garlic_clove]
       en: "Add the butter, onion and chanterelles and fry on high for 7 min, until the liquid is gone and the mushrooms squeak. Stir in the garlic."
       tr: "Tereyağını, soğanı ve mantarları tavaya koyun; yüksek ateşte suyunu çekip cızırdayana kadar 7 dakika kavurun. Sarımsağı katın."
       de: "Zwiebel und Pfifferlinge in der Butter bei starker Hitze 7 Minuten braten, bis die Flüssigkeit verdampft ist. Knoblauch einrühren."
-    - ingredientIds: [dried_marjoram, salt, parsley, sour_cream]
+    - id: 6
+      ingredientIds: [dried_marjoram, salt, parsley, sour_cream]
       en: "Toss the potatoes back in with the marjoram, salt and parsley. Bring the pan to the table with the sour cream alongside."
       tr: "Patatesleri mercanköşk, tuz ve maydanozla birlikte geri ekleyip harmanlayın. Tavasıyla, yanında ekşi kremayla sofraya getirin."
       de: "Kartoffeln mit Majoran, Salz und Petersilie unterschwenken. In der Pfanne auftragen und die saure Sahne dazustellen."
@@ -742,23 +834,28 @@
     - { amount: 20, unit: g, foodId: dill, preparationIds: [chopped] }
     - { amount: 4, unit: piece, foodId: rye_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [pumpkin, salt]
+    - id: 1
+      ingredientIds: [pumpkin, salt]
       en: "Shred the pumpkin into long, noodle-thick strands. Mix with the salt, leave for 20 min and press out the water so the strands keep their shape."
       tr: "Bal kabağını erişte kalınlığında uzun şeritler hâlinde rendeleyin. Tuzlayıp 20 dakika bekletin; pişerken dağılmaması için suyunu sıkın."
       de: "Kürbis in lange, nudeldicke Streifen hobeln. Salzen, 20 Minuten ziehen lassen und ausdrücken, damit die Streifen ihre Form behalten."
-    - ingredientIds: [butter, onion]
+    - id: 2
+      ingredientIds: [butter, onion]
       en: "Let the onion turn light gold in the butter in a wide pot over medium heat, about 6 min."
       tr: "Soğanı geniş tencerede, tereyağında orta ateşte hafifçe sararana kadar yaklaşık 6 dakika kavurun."
       de: "Zwiebel in einem weiten Topf in der Butter bei mittlerer Hitze etwa 6 Minuten hell anrösten."
-    - ingredientIds: [sweet_paprika, caraway_seed, apple_cider_vinegar, vegetable_stock]
+    - id: 3
+      ingredientIds: [sweet_paprika, caraway_seed, apple_cider_vinegar, vegetable_stock]
       en: "Stir in the paprika and caraway and quench right away with the vinegar and stock, before the paprika turns bitter."
       tr: "Toz biberi ve Frenk kimyonunu ekleyip karıştırın; biber yanıp acılaşmadan hemen sirkeyi ve sebze suyunu dökün."
       de: "Paprikapulver und Kümmel einrühren und sofort mit Essig und Brühe ablöschen, bevor der Paprika bitter wird."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Add the pumpkin and stew covered over medium-low heat for 8 min, until the strands bend but do not break."
       tr: "Kabağı ekleyin; kapağı kapalı, orta-kısık ateşte şeritler dağılmadan yumuşayana kadar 8 dakika pişirin."
       de: "Kürbis zugeben und zugedeckt bei schwacher bis mittlerer Hitze 8 Minuten dünsten, bis die Streifen weich sind, aber nicht brechen."
-    - ingredientIds: [sour_cream, flour, dill, rye_bread]
+    - id: 5
+      ingredientIds: [sour_cream, flour, dill, rye_bread]
       en: "Whisk the flour into the sour cream, fold it in and simmer for 4 min, until creamy. Add the dill off the heat and serve with the bread."
       tr: "Unu ekşi kremayla çırpıp yavaşça katın, koyulaşana kadar 4 dakika pişirin. Ocaktan alıp dereotunu ekleyin, ekmekle servis edin."
       de: "Saure Sahne mit Mehl verquirlen, unterziehen und 4 Minuten cremig köcheln. Neben dem Herd den Dill zugeben und mit Brot servieren."
@@ -782,31 +879,38 @@
     - { amount: 300, unit: g, foodId: raclette_cheese, preparationIds: [sliced] }
     - { amount: 1, unit: piece, foodId: egg, preparationIds: [beaten] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Parboil the potato slices for 7 min, until they bend without snapping, and drain well."
       tr: "Patates dilimlerini kırılmadan bükülene kadar 7 dakika haşlayıp iyice süzün."
       de: "Kartoffelscheiben 7 Minuten vorkochen, bis sie sich biegen lassen, und gut abtropfen lassen."
-    - ingredientIds: [butter, leek, onion, salt, black_pepper, nutmeg]
+    - id: 2
+      ingredientIds: [butter, leek, onion, salt, black_pepper, nutmeg]
       en: "Meanwhile, cook the leeks and onion in the butter over medium heat for 10 min, until slumped and dry. Add the salt, pepper and nutmeg."
       tr: "Bu arada pırasayı ve soğanı tereyağında orta ateşte, sönüp suyunu çekene kadar 10 dakika pişirin. Tuzu, karabiberi ve muskatı ekleyin."
       de: "Inzwischen Lauch und Zwiebel in der Butter bei mittlerer Hitze 10 Minuten weich und trocken dünsten. Mit Salz, Pfeffer und Muskat würzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Spread both out to cool for 20 min, so they will not melt the pastry. Heat the oven to 200 °C."
       tr: "Hamuru eritmemeleri için ikisini de yayarak 20 dakika soğutun. Fırını 200 °C'ye ısıtın."
       de: "Beides ausgebreitet 20 Minuten abkühlen lassen, damit der Teig nicht weich wird. Backofen auf 200 °C vorheizen."
-    - ingredientIds: [pie_dough]
+    - id: 4
+      ingredientIds: [pie_dough]
       en: "Use an all-butter dough. Roll out two thirds to line a 26 cm springform pan with some overhang, and the rest into a lid."
       tr: "Tereyağlı hamur kullanın. Üçte ikisini açıp 26 cm'lik kelepçeli kalıba kenarları taşacak şekilde yerleştirin, kalanını kapak olarak açın."
       de: "Einen Butterteig verwenden. Mit zwei Dritteln eine Springform (26 cm) mit etwas Überstand auslegen, den Rest als Deckel ausrollen."
-    - ingredientIds: [tart_apple, raclette_cheese, egg]
+    - id: 5
+      ingredientIds: [tart_apple, raclette_cheese, egg]
       en: "Layer in potatoes, leeks, apples and cheese twice over. Lay on the lid, fold the overhang onto it, brush with egg and prick all over."
       tr: "Patatesi, pırasayı, elmayı ve peyniri ikişer kat dizin. Kapağı örtün, taşan hamuru üzerine katlayın, yumurta sürüp çatalla delin."
       de: "Kartoffeln, Lauch, Äpfel und Käse in je zwei Lagen einschichten. Deckel auflegen, den Rand darüberklappen, mit Ei bestreichen und einstechen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake on the lowest rack for 45 min, until richly browned and shrinking from the pan."
       tr: "En alt rafta, iyice kızarıp kalıbın kenarından ayrılana kadar 45 dakika pişirin."
       de: "Auf der untersten Schiene 45 Minuten backen, bis der Kuchen kräftig gebräunt ist und sich vom Rand löst."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Hold off cutting for 15 min, or the cheese will run out."
       tr: "Kesmeden önce 15 dakika bekleyin, yoksa peynir akar."
       de: "Erst nach 15 Minuten anschneiden, sonst läuft der Käse aus."
@@ -829,23 +933,28 @@
     - { foodId: black_pepper, preparationIds: [freshly_ground] }
     - { amount: 120, unit: g, foodId: pickle, preparationIds: [small] }
   steps:
-    - ingredientIds: [baby_potato]
+    - id: 1
+      ingredientIds: [baby_potato]
       en: "Heat the oven to 230 °C. Simmer the little potatoes for 16 min, until a skewer passes through, and drain."
       tr: "Fırını 230 °C'ye ısıtın. Küçük patatesleri şiş kolayca geçene kadar 16 dakika haşlayıp süzün."
       de: "Backofen auf 230 °C vorheizen. Die kleinen Kartoffeln 16 Minuten kochen, bis ein Spieß leicht durchgeht, und abgießen."
-    - ingredientIds: [mushroom, red_onion, pear, neutral_oil, salt]
+    - id: 2
+      ingredientIds: [mushroom, red_onion, pear, neutral_oil, salt]
       en: "Crack them open with the base of a glass on a rimmed baking sheet. Fill the gaps with mushrooms, onion and pear, then oil and salt it all."
       tr: "Patatesleri tepside bardak altıyla bastırıp çatlatın. Aralarına mantarı, soğanı ve armudu yerleştirin; yağlayıp tuzlayın."
       de: "Auf einem Blech mit einem Glasboden andrücken, bis sie aufplatzen. Pilze, Zwiebel und Birne dazwischenlegen, alles ölen und salzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Roast for 18 min, until the torn edges are crisp, then push everything into one heap per person."
       tr: "Çatlak kenarlar çıtırlaşana kadar 18 dakika fırınlayın, sonra her kişi için bir öbek yapın."
       de: "18 Minuten rösten, bis die Bruchkanten knusprig sind, dann pro Person ein Häufchen zusammenschieben."
-    - ingredientIds: [raclette_cheese]
+    - id: 4
+      ingredientIds: [raclette_cheese]
       en: "Drape with the cheese and switch to the broiler for 4 min, until it blisters and flows. Any longer and the fat separates."
       tr: "Peynir dilimleriyle örtün, fırının ızgarasında kabarıp akana kadar 4 dakika tutun. Daha uzun kalırsa yağını salar."
       de: "Mit dem Käse belegen und 4 Minuten übergrillen, bis er Blasen wirft und zerläuft. Nicht länger, sonst tritt das Fett aus."
-    - ingredientIds: [sweet_paprika, black_pepper, pickle]
+    - id: 5
+      ingredientIds: [sweet_paprika, black_pepper, pickle]
       en: "Scrape onto hot plates, dust with paprika and pepper and eat immediately with the pickles."
       tr: "Isıtılmış tabaklara sıyırın, toz biber ve karabiber serpin; turşuyla hemen yiyin."
       de: "Auf heiße Teller schieben, mit Paprikapulver und Pfeffer bestreuen und sofort mit den Gürkchen essen."

@@ -17,27 +17,33 @@
     - { amount: 4, unit: piece, foodId: egg, preparationIds: [separated] }
     - { amount: 500, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [poblano]
+    - id: 1
+      ingredientIds: [poblano]
       en: "Blister the poblanos over a high flame or right under the broiler for 7 min, turning, until black outside but still firm."
       tr: "Poblanoları harlı alevde ya da ızgaranın hemen altında çevirerek, dışı kararıp eti diri kalacak şekilde 7 dakika közleyin."
       de: "Poblanos über starker Flamme oder direkt unter dem Grill 7 Minuten rundum rösten, bis sie außen schwarz, aber noch fest sind."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Wrap in a towel for 10 min and rub off the skins. Make one short slit in each and ease out the seeds, leaving the stem on."
       tr: "Beze sarıp 10 dakika bekletin, kabuklarını ovarak soyun. Her birine kısa bir yarık açın, sapını koparmadan çekirdeklerini çıkarın."
       de: "10 Minuten in ein Tuch wickeln und die Haut abreiben. Jede Schote kurz aufschlitzen und entkernen, den Stiel dranlassen."
-    - ingredientIds: [tomato, onion, garlic_clove, vegetable_stock, dried_oregano, salt]
+    - id: 3
+      ingredientIds: [tomato, onion, garlic_clove, vegetable_stock, dried_oregano, salt]
       en: "Blend the tomatoes, onion, garlic and stock. Strain into a pot, add the oregano and salt and simmer over medium heat for 18 min, to a deep red broth."
       tr: "Domatesi, soğanı, sarımsağı ve sebze suyunu çekin. Tencereye süzün; kekik ve tuzla orta ateşte, koyu kırmızı ve akıcı olana kadar 18 dakika pişirin."
       de: "Tomaten, Zwiebel, Knoblauch und Brühe pürieren. In einen Topf passieren und mit Oregano und Salz bei mittlerer Hitze 18 Minuten zu tiefrotem Sud kochen."
-    - ingredientIds: [monterey_jack, flour]
+    - id: 4
+      ingredientIds: [monterey_jack, flour]
       en: "Meanwhile, stuff the chiles with the cheese, lap the slits shut and roll in the flour so the batter will grip."
       tr: "Bu arada biberleri peynirle doldurun, yarıkları üst üste getirerek kapatın; yumurta tutunsun diye una bulayın."
       de: "Inzwischen die Schoten mit Käse füllen, die Schlitze überlappend schließen und in Mehl wälzen, damit der Teig haftet."
-    - ingredientIds: [egg, neutral_oil]
+    - id: 5
+      ingredientIds: [egg, neutral_oil]
       en: "Heat the oil to 180 °C in a deep skillet. Whip the egg whites stiff, then briefly beat in the yolks to make a billowy foam."
       tr: "Yağı derin tavada 180 °C'ye ısıtın. Yumurta aklarını kar gibi çırpın, sarıları ekleyip köpüğü söndürmeden kısaca karıştırın."
       de: "Öl in einer tiefen Pfanne auf 180 °C erhitzen. Eiweiße steif schlagen und die Eigelbe kurz unterrühren, sodass ein luftiger Schaum entsteht."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Swathe each chile in foam and fry singly for 2 min a side, spooning oil over the flanks, until golden. Drain and serve in the tomato broth."
       tr: "Biberleri köpüğe bulayın; tek tek, yanlarına kaşıkla yağ dökerek altın rengi olana kadar her yüzünü 2 dakika kızartın. Süzdürüp domates sosunun içinde sunun."
       de: "Schoten in Schaum hüllen und einzeln je Seite 2 Minuten goldgelb ausbacken, die Flanken mit Öl beschöpfen. Abgetropft im Tomatensud servieren."
@@ -60,23 +66,28 @@
     - { amount: 100, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
     - { amount: 12, unit: piece, foodId: corn_tortilla, preparationIds: [warmed] }
   steps:
-    - ingredientIds: [poblano]
+    - id: 1
+      ingredientIds: [poblano]
       en: "Broil the poblanos on the top rack for 12 min, rotating them, until the skin lifts in charred bubbles."
       tr: "Poblanoları fırının ızgarasında en üst rafta çevirerek, kabukları yanıp kabarana kadar 12 dakika közleyin."
       de: "Poblanos auf der obersten Schiene unter Wenden 12 Minuten grillen, bis die Haut schwarze Blasen wirft."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Shut them in a lidded pot for 10 min. Skin them, pull out the seeds and hot veins and cut into ribbons 1 cm wide."
       tr: "Kapaklı bir tencerede 10 dakika terletin. Soyun, çekirdeklerini ve acı damarlarını çıkarıp 1 cm eninde şeritler kesin."
       de: "10 Minuten in einem geschlossenen Topf schwitzen lassen. Häuten, Kerne und scharfe Trennwände entfernen und in 1 cm breite Streifen schneiden."
-    - ingredientIds: [butter, onion, frozen_corn, garlic_clove]
+    - id: 3
+      ingredientIds: [butter, onion, frozen_corn, garlic_clove]
       en: "Meanwhile, fry the onion and corn in the butter over medium heat for 8 min, until lightly toasted, and add the garlic."
       tr: "Bu arada soğanı ve mısırı tereyağında orta ateşte hafifçe kızarana kadar 8 dakika kavurun, sarımsağı ekleyin."
       de: "Inzwischen Zwiebel und Mais in der Butter bei mittlerer Hitze 8 Minuten leicht anrösten und den Knoblauch zugeben."
-    - ingredientIds: [creme_fraiche, milk, salt]
+    - id: 4
+      ingredientIds: [creme_fraiche, milk, salt]
       en: "Add the ribbons, crème fraîche, milk and salt. Keep on low for 5 min, until the cream takes on a green tinge and clings."
       tr: "Biberleri, krem freşi, sütü ve tuzu ekleyin. Kısık ateşte krema hafif yeşile dönüp koyulaşana kadar 5 dakika pişirin."
       de: "Streifen, Crème fraîche, Milch und Salz zugeben. Bei schwacher Hitze 5 Minuten ziehen lassen, bis die Creme grünlich wird und haftet."
-    - ingredientIds: [queso_fresco, corn_tortilla]
+    - id: 5
+      ingredientIds: [queso_fresco, corn_tortilla]
       en: "Strew with the cheese and let everyone fold the rajas into tortillas from the pan."
       tr: "Peyniri serpin; herkes tavadan alıp tortillasına sarsın."
       de: "Mit dem Käse bestreuen und direkt aus der Pfanne in die Tortillas füllen."
@@ -100,23 +111,28 @@
     - { amount: 10, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 8, unit: piece, foodId: corn_tortilla, preparationIds: [warmed] }
   steps:
-    - ingredientIds: [corn_cob, neutral_oil, onion, jalapeno]
+    - id: 1
+      ingredientIds: [corn_cob, neutral_oil, onion, jalapeno]
       en: "Slice the kernels from the cobs. Sauté them in the oil with the onion and jalapeño in a deep skillet over medium-high heat for 5 min, until bright."
       tr: "Mısırları koçanından kesin. Derin tavada soğan ve jalapenoyla, yağda orta-yüksek ateşte renkleri canlanana kadar 5 dakika soteleyin."
       de: "Körner von den Kolben schneiden. Mit Zwiebel und Jalapeño in einer tiefen Pfanne im Öl bei mittlerer bis starker Hitze 5 Minuten braten, bis sie leuchten."
-    - ingredientIds: [garlic_clove, tomato]
+    - id: 2
+      ingredientIds: [garlic_clove, tomato]
       en: "Stir in the garlic and tomatoes and give them 4 min, until their skins curl and the juice runs."
       tr: "Sarımsağı ve domatesi katın; kabukları kıvrılıp suyunu salana kadar 4 dakika pişirin."
       de: "Knoblauch und Tomaten einrühren und 4 Minuten garen, bis sich die Haut kräuselt und Saft austritt."
-    - ingredientIds: [zucchini, salt]
+    - id: 3
+      ingredientIds: [zucchini, salt]
       en: "Add the zucchini and salt, cover and cook on medium-low for 9 min. The cubes should be tender with their skins still vivid green."
       tr: "Kabağı ve tuzu ekleyin; kapağı kapalı, orta-kısık ateşte 9 dakika pişirin. Küpler yumuşamalı ama kabukları canlı yeşil kalmalı."
       de: "Zucchini und Salz zugeben und zugedeckt bei mäßiger Hitze 9 Minuten dünsten. Die Würfel sollen zart, die Schalen noch kräftig grün sein."
-    - ingredientIds: [queso_fresco]
+    - id: 4
+      ingredientIds: [queso_fresco]
       en: "Turn off the heat, dot with the cheese and replace the lid for 3 min, until it is soft but not melted."
       tr: "Ocağı kapatın, peyniri serpiştirin; erimeden yumuşayana kadar kapağı kapalı 3 dakika bekletin."
       de: "Herd ausschalten, den Käse darauf verteilen und 3 Minuten zudecken, bis er weich, aber nicht geschmolzen ist."
-    - ingredientIds: [cilantro, corn_tortilla]
+    - id: 5
+      ingredientIds: [cilantro, corn_tortilla]
       en: "Spoon into bowls with the juices, add the cilantro and pass the tortillas."
       tr: "Suyuyla birlikte kâselere alın, taze kişniş serpip tortillayla sunun."
       de: "Mit dem Saft in Schalen füllen, mit Koriandergrün bestreuen und die Tortillas dazu reichen."
@@ -140,23 +156,28 @@
     - { amount: 80, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
     - { amount: 2, unit: piece, foodId: lime, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [guajillo_chili, neutral_oil, garlic_clove]
+    - id: 1
+      ingredientIds: [guajillo_chili, neutral_oil, garlic_clove]
       en: "Snip the guajillos into thin rings, shaking out the seeds. Warm with the garlic in the oil on medium-low for 3 min, until crisp, and skim both out."
       tr: "Guajilloları makasla ince halkalar hâlinde kesip çekirdeklerini silkeleyin. Sarımsakla yağda orta-kısık ateşte gevreyene kadar 3 dakika çevirip çıkarın."
       de: "Guajillos in dünne Ringe schneiden, Kerne ausschütteln. Mit dem Knoblauch im Öl bei mäßiger Hitze 3 Minuten knusprig ziehen und herausschöpfen."
-    - ingredientIds: [oyster_mushroom]
+    - id: 2
+      ingredientIds: [oyster_mushroom]
       en: "Raise the heat to high. Sear the mushrooms in the red oil in two batches, 6 min each, stirring little, until their frills are brown."
       tr: "Ateşi yükseltin. Mantarları iki partiye ayırın; her partiyi kırmızı yağda, az karıştırarak uçları kızarana kadar 6 dakika mühürleyin."
       de: "Auf starke Hitze schalten. Pilze im roten Öl in zwei Portionen je 6 Minuten scharf braten und wenig rühren, bis die Ränder braun sind."
-    - ingredientIds: [onion, epazote, salt]
+    - id: 3
+      ingredientIds: [onion, epazote, salt]
       en: "Return them all with the onion and salt and toss for 3 min, until it wilts. Mix in the epazote, garlic and chile rings."
       tr: "Hepsini soğan ve tuzla birlikte tavaya alın, soğan sönene kadar 3 dakika çevirin. Epazoteyi, sarımsağı ve biber halkalarını katın."
       de: "Alle Pilze mit Zwiebel und Salz 3 Minuten schwenken, bis diese zusammenfällt. Epazote, Knoblauch und Chiliringe untermischen."
-    - ingredientIds: [corn_tortilla]
+    - id: 4
+      ingredientIds: [corn_tortilla]
       en: "Flick the tortillas with water and heat on a dry, hot griddle for 20 seconds a side, until supple. Keep them wrapped."
       tr: "Tortillalara su serpin; yağsız kızgın tavada yumuşayana kadar her yüzünü 20 saniye ısıtın. Beze sarılı tutun."
       de: "Tortillas mit Wasser besprenkeln und in einer heißen trockenen Pfanne je Seite 20 Sekunden geschmeidig werden lassen. Eingewickelt warm halten."
-    - ingredientIds: [avocado, queso_fresco, lime]
+    - id: 5
+      ingredientIds: [avocado, queso_fresco, lime]
       en: "Fill each with mushrooms, a slice of avocado and some cheese, and squeeze lime over."
       tr: "Her birine mantar, bir dilim avokado ve biraz peynir koyup misket limonu sıkın."
       de: "Jede mit Pilzen, einer Avocadospalte und etwas Käse füllen und mit Limette beträufeln."
@@ -180,27 +201,33 @@
     - { amount: 12, unit: piece, foodId: corn_tortilla, preparationIds: [warmed], group: main }
     - { amount: 7, unit: piece, foodId: egg, preparationIds: [hard_boiled, chopped], group: main }
   steps:
-    - ingredientIds: [tomato, onion, habanero, neutral_oil, salt.tomato_sauce]
+    - id: 1
+      ingredientIds: [tomato, onion, habanero, neutral_oil, salt.tomato_sauce]
       en: "Puree the tomatoes and onion. Fry in the oil with the salt and the whole habanero over medium heat for 15 min, until thick. Remove the chile."
       tr: "Domatesi ve soğanı püre yapın. Tuz ve bütün habaneroyla yağda orta ateşte koyulaşana kadar 15 dakika pişirin. Biberi çıkarın."
       de: "Tomaten und Zwiebel pürieren. Mit Salz und der ganzen Habanero im Öl bei mittlerer Hitze 15 Minuten dick einkochen. Die Chili entfernen."
-    - ingredientIds: [water, epazote, salt.sauce]
+    - id: 2
+      ingredientIds: [water, epazote, salt.sauce]
       en: "Meanwhile, simmer the epazote in the salted water for 5 min to make a pungent tea."
       tr: "Bu arada epazoteyi tuzlu suda, keskin kokulu bir çay olana kadar 5 dakika kaynatın."
       de: "Inzwischen das Epazote im gesalzenen Wasser 5 Minuten zu einem kräftigen Sud köcheln."
-    - ingredientIds: [pumpkin_seed]
+    - id: 3
+      ingredientIds: [pumpkin_seed]
       en: "Toast the pumpkin seeds in a dry pan on medium-low for 5 min, until they swell but are still green. Cool briefly and grind to a fine powder."
       tr: "Kabak çekirdeğini yağsız tavada orta-kısık ateşte, yeşil rengini kaybetmeden şişene kadar 5 dakika kavurun. Biraz soğutup un gibi öğütün."
       de: "Kürbiskerne ohne Fett bei mäßiger Hitze 5 Minuten rösten, bis sie sich blähen, aber grün bleiben. Kurz abkühlen lassen und pulverfein mahlen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Blend the powder with the strained tea until like heavy cream. Keep it warm in a wide pan but never let it boil, or it curdles."
       tr: "Tozu süzdüğünüz çayla krema kıvamına gelene kadar çekin. Geniş bir tavada ılık tutun; sakın kaynatmayın, kesilir."
       de: "Das Pulver mit dem abgeseihten Sud sahnig mixen. In einer weiten Pfanne warm halten, aber nie kochen, sonst gerinnt die Sauce."
-    - ingredientIds: [corn_tortilla, egg]
+    - id: 5
+      ingredientIds: [corn_tortilla, egg]
       en: "Dip each tortilla in the green sauce, roll it around a spoonful of egg and lay three on each hot plate, saving a little egg."
       tr: "Tortillaları yeşil sosa batırın, içine birer kaşık yumurta koyup sarın; sıcak tabaklara üçer tane dizin. Biraz yumurta ayırın."
       de: "Jede Tortilla durch die grüne Sauce ziehen, mit einem Löffel Ei aufrollen und je drei auf heiße Teller legen. Etwas Ei aufheben."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Blanket with the remaining green sauce, then add a stripe of tomato sauce and the last of the egg."
       tr: "Kalan yeşil sosla kaplayın; üzerine bir şerit domates sosu çekip ayırdığınız yumurtayı serpin."
       de: "Mit der übrigen grünen Sauce überziehen, einen Streifen Tomatensauce und das restliche Ei daraufgeben."
@@ -223,23 +250,28 @@
     - { amount: 120, unit: g, foodId: sour_cream }
     - { amount: 90, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [starchy_potato, garlic_clove, ground_cumin, salt]
+    - id: 1
+      ingredientIds: [starchy_potato, garlic_clove, ground_cumin, salt]
       en: "Boil the potatoes with the garlic for 16 min, until soft. Drain and mash with the cumin and salt, adding no liquid, which would spit in the oil."
       tr: "Patatesi sarımsakla yumuşayana kadar 16 dakika haşlayın. Süzüp kimyon ve tuzla ezin; yağda sıçratacağı için sıvı eklemeyin."
       de: "Kartoffeln mit dem Knoblauch 16 Minuten weich kochen. Abgießen und mit Kreuzkümmel und Salz stampfen, ohne Flüssigkeit, sie würde im Öl spritzen."
-    - ingredientIds: [corn_tortilla]
+    - id: 2
+      ingredientIds: [corn_tortilla]
       en: "Warm the tortillas in a dry pan until floppy; cold ones crack when folded."
       tr: "Tortillaları yağsız tavada yumuşayana kadar ısıtın; soğukken katlanırsa kırılır."
       de: "Tortillas in einer trockenen Pfanne biegsam wärmen; kalt brechen sie beim Falten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Spread potato over half of each, stopping 1 cm short of the edge. Fold and press; the mash glues them shut."
       tr: "Her birinin yarısına, kenarda 1 cm boşluk bırakarak patates sürün. Katlayıp bastırın; püre onları yapıştırır."
       de: "Jeweils eine Hälfte bis 1 cm vor den Rand mit Kartoffel bestreichen. Zuklappen und andrücken; der Stampf klebt sie zusammen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 180 °C in a deep skillet. Fry three at a time for 2 min a side, until rigid and golden. Drain open edge down."
       tr: "Yağı derin tavada 180 °C'ye ısıtın. Tortillaları üçer üçer, sertleşip kızarana kadar her yüzünü 2 dakika pişirin. Açık kenarı altta kalacak şekilde süzdürün."
       de: "Öl in einer tiefen Pfanne auf 180 °C erhitzen. Je drei Tacos pro Seite 2 Minuten knusprig und goldgelb braten. Mit der offenen Kante nach unten abtropfen lassen."
-    - ingredientIds: [white_cabbage, tomato_salsa, sour_cream, queso_fresco]
+    - id: 5
+      ingredientIds: [white_cabbage, tomato_salsa, sour_cream, queso_fresco]
       en: "Bury under cabbage, salsa, sour cream and cheese only as they go to the table."
       tr: "Lahanayı, salsayı, ekşi kremayı ve peyniri tam sofraya götürürken üzerlerine yığın."
       de: "Erst beim Auftragen mit Kohl, Salsa, saurer Sahne und Käse überhäufen."
@@ -265,27 +297,33 @@
     - { amount: 0.5, unit: tsp, foodId: salt, group: dough }
     - { amount: 1, unit: tbsp, foodId: neutral_oil, group: shaping }
   steps:
-    - ingredientIds: [white_cabbage, carrot, apple_cider_vinegar, dried_oregano, salt.pickle]
+    - id: 1
+      ingredientIds: [white_cabbage, carrot, apple_cider_vinegar, dried_oregano, salt.pickle]
       en: "For the curtido, scald the cabbage with a kettle of boiling water and drain. Mix with the carrot, vinegar, oregano and salt and set aside."
       tr: "Turşusu için lahananın üzerinden kaynar su geçirip süzün. Havuç, sirke, kekik ve tuzla karıştırıp kenarda bekletin."
       de: "Für das Curtido den Kohl überbrühen und abtropfen lassen. Mit Karotte, Essig, Oregano und Salz mischen und ziehen lassen."
-    - ingredientIds: [neutral_oil.filling, onion, canned_kidney_bean]
+    - id: 2
+      ingredientIds: [neutral_oil.filling, onion, canned_kidney_bean]
       en: "Fry the onion in the oil over medium heat until very dark. Add the beans and stir for 7 min, until they hold a shape, then let cool."
       tr: "Soğanı yağda orta ateşte iyice koyulaşana kadar kavurun. Fasulyeyi ekleyip toparlanana dek 7 dakika karıştırın, soğumaya bırakın."
       de: "Zwiebel im Öl bei mittlerer Hitze sehr dunkel braten. Bohnen zugeben, 7 Minuten zu einer formbaren Paste rühren und abkühlen lassen."
-    - ingredientIds: [masa_harina, water, salt.dough]
+    - id: 3
+      ingredientIds: [masa_harina, water, salt.dough]
       en: "Knead the masa harina, water and salt and rest covered for 15 min. A flattened ball should not crack at the edge; wet it more if it does."
       tr: "Masa harinayı su ve tuzla yoğurun, örtüp 15 dakika dinlendirin. Bastırılan bezenin kenarı çatlamamalı; çatlarsa biraz daha ıslatın."
       de: "Masa Harina, Wasser und Salz verkneten und abgedeckt 15 Minuten ruhen lassen. Reißt eine flach gedrückte Kugel am Rand, den Teig weiter anfeuchten."
-    - ingredientIds: [shredded_mozzarella, neutral_oil.shaping]
+    - id: 4
+      ingredientIds: [shredded_mozzarella, neutral_oil.shaping]
       en: "Mash the cheese into the beans. With oiled palms, hollow a lemon-size ball of dough into a cup, fill it and draw the dough closed."
       tr: "Peyniri fasulyeye yedirin. Yağlı avuçlarla limon kadar bir bezeyi çanak gibi oyun, doldurup ağzını büzerek kapatın."
       de: "Käse unter die Bohnen kneten. Mit geölten Händen eine zitronengroße Teigkugel zur Schale formen, füllen und verschließen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pat it from hand to hand into a 12 cm disk, patching any holes, and shape the rest the same way."
       tr: "Avuçtan avuca vurarak 12 cm çapında yassıltın, delinen yerleri yamayın. Kalanları da aynı şekilde hazırlayın."
       de: "Von Hand zu Hand zu einem Fladen von 12 cm klopfen, Löcher flicken und die übrigen ebenso formen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Cook on a dry griddle over medium-high heat for 4 min a side, until spotted and puffing, with cheese escaping. Top with the curtido."
       tr: "Yağsız sacda orta-yüksek ateşte, benek benek olup kabarana ve peyniri sızana kadar her yüzünü 4 dakika pişirin. Lahana turşusuyla sunun."
       de: "Ohne Fett bei mittlerer bis starker Hitze je Seite 4 Minuten backen, bis sie fleckig aufgehen und Käse austritt. Mit Curtido belegen."
@@ -311,27 +349,33 @@
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [wedges], group: to_serve }
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [sliced], group: to_serve }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Cook the potatoes in boiling water for 20 min, until they break easily. Drain and dry them out in the hot pot."
       tr: "Patatesleri kolayca bölünene kadar 20 dakika haşlayın. Süzüp sıcak tencerede nemini uçurun."
       de: "Kartoffeln 20 Minuten kochen, bis sie leicht zerbrechen. Abgießen und im heißen Topf trocken dämpfen."
-    - ingredientIds: [neutral_oil.patties, onion, ground_annatto]
+    - id: 2
+      ingredientIds: [neutral_oil.patties, onion, ground_annatto]
       en: "Meanwhile, cook the onion with the annatto in the oil on medium-low for 7 min, until soft and vivid orange."
       tr: "Bu arada soğanı annattoyla yağda orta-kısık ateşte, yumuşayıp turuncuya dönene kadar 7 dakika pişirin."
       de: "Inzwischen die Zwiebel mit Annatto im Öl bei mäßiger Hitze 7 Minuten weich und leuchtend orange dünsten."
-    - ingredientIds: [salt]
+    - id: 3
+      ingredientIds: [salt]
       en: "Mash the potatoes smooth with the onion and salt. Cover and leave for 1 hour; with no egg or flour, only this rest holds them together."
       tr: "Patatesi soğan ve tuzla pürüzsüz ezin. Örtüp 1 saat bekletin; yumurta ve un olmadığından köfteleri yalnızca bu dinlenme tutar."
       de: "Kartoffeln mit Zwiebel und Salz glatt stampfen. Abgedeckt 1 Stunde ruhen lassen; ohne Ei und Mehl gibt nur das der Masse Halt."
-    - ingredientIds: [peanut_butter, milk, scallion, ground_cumin]
+    - id: 4
+      ingredientIds: [peanut_butter, milk, scallion, ground_cumin]
       en: "Whisk unsweetened peanut butter with the milk, scallions and cumin over low heat for 8 min, until smooth and pourable."
       tr: "Şekersiz yer fıstığı ezmesini süt, taze soğan ve kimyonla kısık ateşte, pürüzsüz ve akıcı olana kadar 8 dakika çırpın."
       de: "Ungesüßte Erdnussbutter mit Milch, Frühlingszwiebeln und Kreuzkümmel bei schwacher Hitze 8 Minuten zu einer glatten Sauce rühren."
-    - ingredientIds: [shredded_mozzarella]
+    - id: 5
+      ingredientIds: [shredded_mozzarella]
       en: "Roll the potato into balls the size of an egg, push cheese into the middle of each, seal and flatten to 2 cm."
       tr: "Patatesten yumurta kadar toplar yapın; ortalarına peynir gömüp kapatın ve 2 cm kalınlığında yassıltın."
       de: "Eigroße Kugeln rollen, in jede etwas Käse drücken, verschließen und auf 2 cm abflachen."
-    - ingredientIds: [neutral_oil.frying, avocado, tomato]
+    - id: 6
+      ingredientIds: [neutral_oil.frying, avocado, tomato]
       en: "Brown in a barely oiled nonstick pan over medium-high heat for 4 min a side; in more oil they dissolve. Serve with the sauce, avocado and tomatoes."
       tr: "Çok az yağlı yapışmaz tavada orta-yüksek ateşte her yüzünü 4 dakika kızartın; bol yağda dağılırlar. Sos, avokado ve domatesle sunun."
       de: "In einer kaum geölten beschichteten Pfanne recht heiß je Seite 4 Minuten bräunen; in mehr Öl zerfallen sie. Mit Sauce, Avocado und Tomaten servieren."
@@ -353,27 +397,33 @@
     - { foodId: kitchen_twine }
     - { amount: 3, unit: piece, foodId: tomato, preparationIds: [sliced, for_serving] }
   steps:
-    - ingredientIds: [corn_cob]
+    - id: 1
+      ingredientIds: [corn_cob]
       en: "Cut through the base of each ear and unwrap the husks whole. Soften the widest in boiling water for 2 min. Cut the kernels off the cobs."
       tr: "Mısırların dibini kesip yapraklarını yırtmadan açın. En geniş olanları kaynar suda 2 dakika yumuşatın. Taneleri koçandan kesin."
       de: "Den Ansatz der Kolben abschneiden und die Hüllblätter heil ablösen. Die breitesten 2 Minuten blanchieren. Die Körner von den Kolben schneiden."
-    - ingredientIds: [butter, onion, sweet_paprika]
+    - id: 2
+      ingredientIds: [butter, onion, sweet_paprika]
       en: "Cook the onions in the butter in a wide pot on medium-low for 12 min, until they have no bite, and redden them with the paprika."
       tr: "Soğanı geniş tencerede, tereyağında orta-kısık ateşte diriliği kalmayana kadar 12 dakika pişirin; toz biberi katın."
       de: "Zwiebeln in einem weiten Topf in der Butter bei mäßiger Hitze 12 Minuten ganz weich dünsten und das Paprikapulver einrühren."
-    - ingredientIds: [basil, cornmeal, salt]
+    - id: 3
+      ingredientIds: [basil, cornmeal, salt]
       en: "Grind the kernels with the basil. Add to the pot with the cornmeal and salt and stir for 6 min, until the mush stays put on a spoon."
       tr: "Taneleri fesleğenle çekin. Mısır unu ve tuzla tencereye ekleyin; kaşıktan akmayacak kıvama gelene kadar 6 dakika karıştırın."
       de: "Körner mit dem Basilikum pürieren. Mit Maismehl und Salz in den Topf geben und 6 Minuten rühren, bis der Brei auf dem Löffel stehen bleibt."
-    - ingredientIds: [kitchen_twine]
+    - id: 4
+      ingredientIds: [kitchen_twine]
       en: "Overlap the wide ends of two husks and heap filling on the join. Fold in the sides, then the points, and tie each parcel at the waist."
       tr: "İki yaprağın geniş uçlarını üst üste getirip ortasına harç koyun. Önce yanları, sonra sivri uçları katlayın; her paketi belinden bağlayın."
       de: "Je zwei Blätter mit den breiten Enden überlappen und Füllung daraufhäufen. Erst die Seiten, dann die Spitzen einschlagen und mittig schnüren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Lower into a large pot of boiling water lined with spare husks. Simmer covered over medium heat for 40 min, until the parcels feel firm."
       tr: "Dibine artan yaprakları serdiğiniz büyük bir tencere kaynar suya indirin. Kapağı kapalı, orta ateşte paketler sıkılaşana kadar 40 dakika pişirin."
       de: "In einen großen, mit übrigen Blättern ausgelegten Topf mit kochendem Wasser legen. Zugedeckt bei mittlerer Hitze 40 Minuten garen, bis sie fest sind."
-    - ingredientIds: [tomato]
+    - id: 6
+      ingredientIds: [tomato]
       en: "Drain for 10 min to set. Untie on the plate and eat from the husk, with the tomatoes."
       tr: "Toparlanmaları için 10 dakika süzdürün. Tabakta ipini çözüp yaprağının içinden, domatesle birlikte yiyin."
       de: "10 Minuten abtropfen und anziehen lassen. Auf dem Teller öffnen und mit den Tomaten aus dem Blatt essen."
@@ -395,23 +445,28 @@
     - { amount: 250, unit: g, foodId: mozzarella, preparationIds: [drained, thickly_sliced] }
     - { amount: 30, unit: g, foodId: butter }
   steps:
-    - ingredientIds: [frozen_corn, egg, milk, arepa_flour, sugar, salt]
+    - id: 1
+      ingredientIds: [frozen_corn, egg, milk, arepa_flour, sugar, salt]
       en: "Pulse the corn, egg, milk, cornmeal, sugar and salt in a blender, stopping while bits of kernel are still visible."
       tr: "Mısırı, yumurtayı, sütü, mısır ununu, şekeri ve tuzu blenderde kısa aralıklarla çekin; tane parçaları hâlâ seçilmeli."
       de: "Mais, Ei, Milch, Maismehl, Zucker und Salz stoßweise mixen; es sollen noch Maisstückchen zu sehen sein."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let the batter thicken for 15 min, until it has to be spread, not poured."
       tr: "Hamuru, dökülmeyip sürülecek kadar koyulaşana dek 15 dakika bekletin."
       de: "Den Teig 15 Minuten quellen lassen, bis er sich eher streichen als gießen lässt."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Film a nonstick pan with oil over medium-low heat and spread a 16 cm round, 1 cm thick. Cook for 5 min, until the top is dry."
       tr: "Yapışmaz tavayı hafifçe yağlayın; orta-kısık ateşte 16 cm çapında, 1 cm kalınlığında hamur yayın. Üstü kuruyana kadar 5 dakika pişirin."
       de: "Eine beschichtete Pfanne dünn ölen und bei mäßiger Hitze einen 1 cm dicken Fladen (16 cm) hineinstreichen. 5 Minuten backen, bis er oben trocken ist."
-    - ingredientIds: [mozzarella]
+    - id: 4
+      ingredientIds: [mozzarella]
       en: "It is fragile, so turn it with the help of a plate. Lay cheese on one half and cook for 4 min, until mottled brown beneath."
       tr: "Kolay kırıldığı için bir tabak yardımıyla çevirin. Yarısına peynir dizin, altı benek benek kızarana kadar 4 dakika pişirin."
       de: "Mithilfe eines Tellers wenden, er bricht leicht. Eine Hälfte mit Käse belegen und 4 Minuten backen, bis die Unterseite braun gefleckt ist."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Fold over, let a pat of butter melt on top and serve each one as you start the next."
       tr: "İkiye katlayın, üzerinde bir parça tereyağı eritin; sıradakine başlarken pişeni servis edin."
       de: "Zusammenklappen, ein Stück Butter darauf schmelzen lassen und servieren, während der nächste backt."
@@ -437,23 +492,28 @@
     - { amount: 4, unit: piece, foodId: egg, preparationIds: [hard_boiled, halved] }
     - { amount: 40, unit: g, foodId: black_olive }
   steps:
-    - ingredientIds: [potato]
+    - id: 1
+      ingredientIds: [potato]
       en: "Simmer yellow-fleshed potatoes in their skins over medium heat for 25 min, until tender but not splitting."
       tr: "Sarı patatesleri kabuklarıyla orta ateşte, çatlamadan yumuşayana kadar 25 dakika haşlayın."
       de: "Gelbfleischige Kartoffeln in der Schale bei mittlerer Hitze 25 Minuten garen, ohne dass sie aufplatzen."
-    - ingredientIds: [neutral_oil, red_onion, garlic_clove, aji_amarillo_paste]
+    - id: 2
+      ingredientIds: [neutral_oil, red_onion, garlic_clove, aji_amarillo_paste]
       en: "Meanwhile, fry the onion, garlic and ají paste in the oil over medium heat for 6 min, until the onion is soft and the chile smells fruity."
       tr: "Bu arada soğanı, sarımsağı ve biber ezmesini yağda orta ateşte, soğan yumuşayıp biberin meyvemsi kokusu çıkana kadar 6 dakika kavurun."
       de: "Inzwischen Zwiebel, Knoblauch und Ají-Paste im Öl bei mittlerer Hitze 6 Minuten braten, bis die Zwiebel weich ist und es fruchtig duftet."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drain and peel the potatoes. Let them and the chile mixture cool for 25 min, as the dish is eaten cold."
       tr: "Patatesleri süzüp soyun. Bu yemek soğuk yendiğinden patatesi de biberli karışımı da 25 dakika soğutun."
       de: "Kartoffeln abgießen und pellen. Wie die Chilimischung 25 Minuten abkühlen lassen, denn das Gericht wird kalt gegessen."
-    - ingredientIds: [queso_fresco, evaporated_milk, cracker, lime_juice, salt]
+    - id: 4
+      ingredientIds: [queso_fresco, evaporated_milk, cracker, lime_juice, salt]
       en: "Blend the chile mixture with the cheese and milk, adding crackers one by one until the sauce falls in a thick ribbon. Season with lime and salt."
       tr: "Biberli karışımı peynir ve sütle çekin; sos kalın bir şerit hâlinde akana kadar krakerleri tek tek ekleyin. Misket limonu ve tuzla tatlandırın."
       de: "Chilimischung mit Käse und Milch mixen und einzeln Cracker zugeben, bis die Sauce als dickes Band fließt. Mit Limette und Salz abschmecken."
-    - ingredientIds: [butter_lettuce, egg, black_olive]
+    - id: 5
+      ingredientIds: [butter_lettuce, egg, black_olive]
       en: "Lay thick potato slices on the lettuce, mask them completely with sauce and garnish with the eggs and olives."
       tr: "Patatesi kalın dilimleyip marulun üzerine dizin, sosla tamamen kaplayın; yumurta ve zeytinle süsleyin."
       de: "Dicke Kartoffelscheiben auf den Salat legen, ganz mit Sauce überziehen und mit Eiern und Oliven garnieren."
@@ -477,27 +537,33 @@
     - { amount: 4, unit: piece, foodId: burger_bun, preparationIds: [toasted_bread] }
     - { amount: 60, unit: g, foodId: pickle, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [young_jackfruit]
+    - id: 1
+      ingredientIds: [young_jackfruit]
       en: "Heat the oven to 210 °C. Boil the jackfruit for 8 min to rid it of the tang of the brine, then rinse cold and wring it in a towel."
       tr: "Fırını 210 °C'ye ısıtın. Salamura tadı gitsin diye jak meyvesini 8 dakika haşlayın; soğuk sudan geçirip bezde sıkın."
       de: "Backofen auf 210 °C vorheizen. Jackfrucht 8 Minuten kochen, damit der Lakegeschmack verschwindet, kalt abspülen und in einem Tuch auswringen."
-    - ingredientIds: [onion, neutral_oil, smoked_paprika, garlic_powder]
+    - id: 2
+      ingredientIds: [onion, neutral_oil, smoked_paprika, garlic_powder]
       en: "Pull it into shreds, crushing the firm cores and seeds with a fork. Rub with the onion, oil, paprika and garlic powder."
       tr: "Didikleyin; sert kısımlarını ve çekirdeklerini çatalla ezin. Soğan, yağ, füme biber ve sarımsak tozuyla ovun."
       de: "In Fasern zupfen, feste Spitzen und Kerne mit der Gabel zerdrücken. Mit Zwiebel, Öl, Paprika- und Knoblauchpulver verkneten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Spread thinly on a baking sheet and roast for 20 min, until the strands are dry and chewy."
       tr: "Tepsiye ince bir kat hâlinde yayın; lifler kuruyup sıkılaşana kadar 20 dakika fırınlayın."
       de: "Dünn auf einem Blech verteilen und 20 Minuten rösten, bis die Fasern trocken und bissfest sind."
-    - ingredientIds: [red_cabbage, mayonnaise, apple_cider_vinegar]
+    - id: 4
+      ingredientIds: [red_cabbage, mayonnaise, apple_cider_vinegar]
       en: "Meanwhile, make a sharp slaw of the cabbage, mayonnaise and vinegar."
       tr: "Bu arada lahanayı mayonez ve sirkeyle karıştırıp ekşice bir salata yapın."
       de: "Inzwischen aus Kohl, Mayonnaise und Essig einen säuerlichen Krautsalat mischen."
-    - ingredientIds: [barbecue_sauce]
+    - id: 5
+      ingredientIds: [barbecue_sauce]
       en: "Stir an anchovy-free barbecue sauce through the jackfruit and roast for 10 min more, until sticky with a few burnt ends."
       tr: "Ançüez içermeyen barbekü sosunu jak meyvesine karıştırın; ağdalanıp uçları hafif yanana kadar 10 dakika daha fırınlayın."
       de: "Sardellenfreie Barbecuesauce unter die Jackfrucht mischen und weitere 10 Minuten rösten, bis sie klebrig ist und dunkle Spitzen hat."
-    - ingredientIds: [burger_bun, pickle]
+    - id: 6
+      ingredientIds: [burger_bun, pickle]
       en: "Pile high on the buns over a layer of pickles and cap with slaw."
       tr: "Ekmeklere önce turşuyu dizin, jak meyvesini bolca yığın ve lahana salatasıyla kapatın."
       de: "Die Brötchen mit Gurken belegen, die Jackfrucht daraufhäufen und mit Krautsalat abschließen."
@@ -522,23 +588,28 @@
     - { amount: 6, unit: tbsp, foodId: hot_sauce }
     - { amount: 4, unit: piece, foodId: celery_stalk, preparationIds: [sticks] }
   steps:
-    - ingredientIds: [flour, cornstarch, garlic_powder, salt, buttermilk]
+    - id: 1
+      ingredientIds: [flour, cornstarch, garlic_powder, salt, buttermilk]
       en: "Heat the oven to 230 °C. In a big bowl, whisk the flour, cornstarch, garlic powder, salt and buttermilk into a clinging batter."
       tr: "Fırını 230 °C'ye ısıtın. Büyük bir kapta unu, nişastayı, sarımsak tozunu, tuzu ve yayık altı suyunu koyuca bir bulamaç olana kadar çırpın."
       de: "Backofen auf 230 °C vorheizen. In einer großen Schüssel Mehl, Stärke, Knoblauchpulver, Salz und Buttermilch zu einem haftenden Teig rühren."
-    - ingredientIds: [cauliflower, panko]
+    - id: 2
+      ingredientIds: [cauliflower, panko]
       en: "Turn the florets in it and tap off the excess, which would puddle and stay soft. Touch each into the panko and space on a lined sheet."
       tr: "Karnabaharları bulayın; altta birikip yumuşak kalacağı için fazlasını silkeleyin. Pankoya değdirip kâğıtlı tepsiye aralıklı dizin."
       de: "Röschen darin wenden und gut abklopfen, überschüssiger Teig bliebe weich. In Panko tupfen und mit Abstand auf ein Blech mit Backpapier setzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake for 22 min, flipping once, until the coating is hard and browning."
       tr: "Bir kez çevirerek, kaplaması sertleşip kızarmaya başlayana kadar 22 dakika pişirin."
       de: "22 Minuten backen und einmal wenden, bis die Hülle hart ist und bräunt."
-    - ingredientIds: [sour_cream, blue_cheese, butter, hot_sauce]
+    - id: 4
+      ingredientIds: [sour_cream, blue_cheese, butter, hot_sauce]
       en: "Meanwhile, mash the blue cheese into the sour cream. Separately, melt the butter on low and whisk in the hot sauce."
       tr: "Bu arada rokforu ekşi kremanın içinde ezin. Ayrı bir yerde tereyağını kısık ateşte eritip acı sosla çırpın."
       de: "Inzwischen den Blauschimmelkäse in der sauren Sahne zerdrücken. Butter bei schwacher Hitze schmelzen und mit der Chilisauce verquirlen."
-    - ingredientIds: [celery_stalk]
+    - id: 5
+      ingredientIds: [celery_stalk]
       en: "Brush the florets all over with the hot butter and bake for 12 min, until crisp again. Serve with the dip and celery."
       tr: "Karnabaharların her yanına acılı tereyağını sürün; yeniden çıtırlaşana kadar 12 dakika pişirin. Peynirli sos ve kereviz sapıyla sunun."
       de: "Röschen rundum mit der scharfen Butter bepinseln und 12 Minuten wieder knusprig backen. Mit Dip und Sellerie servieren."
@@ -562,23 +633,28 @@
     - { amount: 45, unit: g, foodId: tahini }
     - { amount: 80, unit: g, foodId: baby_spinach, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [sweet_potato]
+    - id: 1
+      ingredientIds: [sweet_potato]
       en: "Heat the oven to 210 °C. Stab the sweet potatoes a few times and start them at one end of a lined sheet for 25 min."
       tr: "Fırını 210 °C'ye ısıtın. Tatlı patatesleri birkaç yerinden delin, kâğıtlı tepsinin bir ucunda 25 dakika pişirin."
       de: "Backofen auf 210 °C vorheizen. Süßkartoffeln mehrmals einstechen und auf einer Seite eines mit Backpapier belegten Blechs 25 Minuten vorbacken."
-    - ingredientIds: [canned_chickpea, olive_oil]
+    - id: 2
+      ingredientIds: [canned_chickpea, olive_oil]
       en: "Towel the chickpeas dry, oil them and spread at the other end. Roast for 30 min, until they rattle and the potatoes ooze syrup."
       tr: "Nohudu bezle kurulayıp yağlayın, tepsinin öbür ucuna yayın. Nohutlar tıkırdayıp patateslerin şerbeti sızana kadar 30 dakika pişirin."
       de: "Kichererbsen trocken reiben, ölen und danebenstreuen. 30 Minuten rösten, bis sie klappern und aus den Kartoffeln Sirup tritt."
-    - ingredientIds: [red_onion, lemon_juice, salt]
+    - id: 3
+      ingredientIds: [red_onion, lemon_juice, salt]
       en: "Meanwhile, scrunch the onion with the lemon juice and salt and leave for 20 min, until hot pink."
       tr: "Bu arada soğanı limon suyu ve tuzla ovun, pespembe olana kadar 20 dakika bekletin."
       de: "Inzwischen die Zwiebel mit Zitronensaft und Salz kneten und 20 Minuten ziehen lassen, bis sie pink ist."
-    - ingredientIds: [yogurt, tahini, smoked_paprika, ground_cumin]
+    - id: 4
+      ingredientIds: [yogurt, tahini, smoked_paprika, ground_cumin]
       en: "Drain the onion's juice into the yogurt and tahini and stir. Toss the hot chickpeas in the paprika and cumin, which would have burned in the oven."
       tr: "Soğanın suyunu yoğurt ve tahine süzüp karıştırın. Fırında yanacakları için füme biberi ve kimyonu sıcak nohuda şimdi katın."
       de: "Den Zwiebelsud mit Joghurt und Tahin verrühren. Die heißen Kichererbsen erst jetzt in Paprika und Kreuzkümmel wenden, im Ofen wären diese verbrannt."
-    - ingredientIds: [baby_spinach]
+    - id: 5
+      ingredientIds: [baby_spinach]
       en: "Slit the potatoes, pinch them open and fork the spinach into the steaming flesh. Fill with sauce, chickpeas and onion."
       tr: "Patatesleri yarıp uçlarından bastırarak açın, ıspanağı sıcak içine çatalla karıştırın. Sos, nohut ve soğanla doldurun."
       de: "Kartoffeln einschneiden, aufdrücken und den Spinat ins dampfende Innere mengen. Mit Sauce, Kichererbsen und Zwiebel füllen."
@@ -600,27 +676,33 @@
     - { amount: 4, unit: piece, foodId: egg }
     - { amount: 4, unit: piece, foodId: lavash, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [long_eggplant, tomato]
+    - id: 1
+      ingredientIds: [long_eggplant, tomato]
       en: "Prick the eggplants and burn them over coals or a high flame for 15 min, until ashy and deflated. Char the tomatoes alongside until they split."
       tr: "Patlıcanları delin; közde ya da harlı alevde kabukları kül gibi olup sönene kadar 15 dakika közleyin. Domatesleri de yanında çatlayana dek közleyin."
       de: "Auberginen einstechen und über Glut oder starker Flamme 15 Minuten rösten, bis sie verkohlt zusammenfallen. Die Tomaten mitrösten, bis sie platzen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "After 10 min of cooling, skin both and chop each to a pulp, keeping them apart."
       tr: "10 dakika soğuttuktan sonra ikisini de soyun ve ayrı ayrı ezme gibi kıyın."
       de: "Nach 10 Minuten Abkühlen beides häuten und getrennt zu Mus hacken."
-    - ingredientIds: [olive_oil, garlic_clove, ground_turmeric]
+    - id: 3
+      ingredientIds: [olive_oil, garlic_clove, ground_turmeric]
       en: "Let the garlic and turmeric turn golden in the oil over medium heat, then fry the eggplant in it for 6 min, until yellow throughout."
       tr: "Sarımsağı ve zerdeçalı zeytinyağında orta ateşte sarartın; patlıcanı ekleyip her yanı renk alana kadar 6 dakika kavurun."
       de: "Knoblauch und Kurkuma im Öl bei mittlerer Hitze golden anbraten und die Auberginen darin 6 Minuten braten, bis sie durchgehend gelb sind."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Add the tomatoes and salt and cook for 12 min, until a spoon drawn through leaves a dry path."
       tr: "Domatesi ve tuzu ekleyin; kaşığın açtığı yol kuru kalana kadar 12 dakika pişirin."
       de: "Tomaten und Salz zugeben und 12 Minuten schmoren, bis der Löffel eine trockene Bahn hinterlässt."
-    - ingredientIds: [butter, egg]
+    - id: 5
+      ingredientIds: [butter, egg]
       en: "Push it aside, melt the butter in the gap and scramble the eggs there for 3 min. Mix only once they have set, so that white flecks show."
       tr: "Karışımı kenara itin; boşlukta tereyağını eritip yumurtaları 3 dakika karıştırarak pişirin. Beyaz parçalar seçilsin diye ancak tutunca birleştirin."
       de: "Beiseiteschieben, in der Lücke die Butter schmelzen und die Eier 3 Minuten stocken lassen. Erst dann untermischen, damit weiße Flocken sichtbar bleiben."
-    - ingredientIds: [lavash]
+    - id: 6
+      ingredientIds: [lavash]
       en: "Spread on a plate, ridge with the back of a spoon and serve warm with the lavash."
       tr: "Tabağa yayın, kaşığın sırtıyla desen verin ve lavaşla ılık servis edin."
       de: "Auf einem Teller verstreichen, mit dem Löffelrücken Rillen ziehen und warm mit Lavash servieren."
@@ -646,23 +728,28 @@
     - { amount: 5, unit: tbsp, foodId: neutral_oil }
     - { amount: 250, unit: g, foodId: yogurt, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [parsley, cilantro, dill, scallion]
+    - id: 1
+      ingredientIds: [parsley, cilantro, dill, scallion]
       en: "Spin the washed herbs and scallions completely dry and chop them finely with a sharp knife; a machine bruises them to slush."
       tr: "Yıkadığınız otları ve taze soğanı tamamen kurutun, keskin bıçakla ince kıyın; robot ezip sulandırır."
       de: "Gewaschene Kräuter und Frühlingszwiebeln ganz trocken schleudern und mit scharfem Messer fein hacken; die Maschine macht Brei daraus."
-    - ingredientIds: [egg, flour, baking_powder, ground_turmeric, salt, walnut, dried_barberry]
+    - id: 2
+      ingredientIds: [egg, flour, baking_powder, ground_turmeric, salt, walnut, dried_barberry]
       en: "Lightly beat the eggs with the flour, baking powder, turmeric and salt. Add herbs, walnuts and barberries; the egg should barely bind them."
       tr: "Yumurtaları un, kabartma tozu, zerdeçal ve tuzla hafifçe çırpın. Otları, cevizi ve zereşki ekleyin; yumurta otları ancak bağlamalı."
       de: "Eier mit Mehl, Backpulver, Kurkuma und Salz leicht verquirlen. Kräuter, Walnüsse und Berberitzen zugeben; das Ei soll sie gerade eben binden."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat the oil in a 26 cm nonstick skillet until a drop sizzles. Pat in the mixture, cover and cook on medium-low for 12 min, until the top is set."
       tr: "Yağı 26 cm'lik yapışmaz tavada, bir damla harç cızırdayana kadar ısıtın. Harcı yayın; kapağı kapalı, orta-kısık ateşte üstü tutana dek 12 dakika pişirin."
       de: "Öl in einer beschichteten Pfanne (26 cm) erhitzen, bis ein Tropfen zischt. Masse einstreichen und zugedeckt bei mäßiger Hitze 12 Minuten stocken lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut into quarters and turn them one by one. Fry uncovered for 7 min, until very dark outside and emerald inside."
       tr: "Dörde bölüp parçaları tek tek çevirin. Kapaksız, dışı iyice koyulaşıp içi zümrüt yeşili kalacak şekilde 7 dakika kızartın."
       de: "Vierteln und die Stücke einzeln wenden. Offen 7 Minuten braten, bis sie außen sehr dunkel und innen smaragdgrün sind."
-    - ingredientIds: [yogurt]
+    - id: 5
+      ingredientIds: [yogurt]
       en: "Rest on paper towels for 10 min, then cut smaller wedges and serve with the yogurt."
       tr: "Kâğıt havlu üzerinde 10 dakika dinlendirin; daha küçük dilimleyip yoğurtla sunun."
       de: "10 Minuten auf Küchenpapier ruhen lassen, in kleinere Ecken schneiden und mit Joghurt servieren."
@@ -688,23 +775,28 @@
     - { amount: 2, unit: tsp, foodId: dried_mint }
     - { amount: 2, unit: piece, foodId: naan, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [eggplant, neutral_oil]
+    - id: 1
+      ingredientIds: [eggplant, neutral_oil]
       en: "Cut the eggplants into 1.5 cm rounds and nick the centers. Brown in batches in the oil over medium-high heat for 3 min a side, then pour off the oil."
       tr: "Patlıcanları 1,5 cm'lik halkalar hâlinde kesip ortalarını çentin. Partiler hâlinde yağda orta-yüksek ateşte her yüzünü 3 dakika kızartın, yağı boşaltın."
       de: "Auberginen in 1,5 cm dicke Scheiben schneiden, mittig einritzen. Portionsweise im Öl bei mittlerer bis starker Hitze je Seite 3 Minuten bräunen. Öl abgießen."
-    - ingredientIds: [tomato, green_chili]
+    - id: 2
+      ingredientIds: [tomato, green_chili]
       en: "Return them to the pan in layers with the tomato slices and tuck in the chilies."
       tr: "Patlıcanları domates dilimleriyle kat kat tavaya geri dizin, aralarına acı biberleri sıkıştırın."
       de: "Abwechselnd mit den Tomatenscheiben zurück in die Pfanne schichten und die Chilis dazwischenstecken."
-    - ingredientIds: [tomato_paste, ground_turmeric, ground_coriander, salt, water]
+    - id: 3
+      ingredientIds: [tomato_paste, ground_turmeric, ground_coriander, salt, water]
       en: "Dilute the paste, turmeric, coriander and salt with the water and pour on. Cover and cook on low for 22 min, until soft in a scant, oily sauce."
       tr: "Salçayı, zerdeçalı, kişnişi ve tuzu suyla açıp dökün. Kapağı kapalı, kısık ateşte yumuşayıp yağına kalana kadar 22 dakika pişirin."
       de: "Tomatenmark, Kurkuma, Koriander und Salz im Wasser lösen und angießen. Zugedeckt bei schwacher Hitze 22 Minuten schmoren, bis wenig ölige Sauce bleibt."
-    - ingredientIds: [greek_yogurt, garlic_clove]
+    - id: 4
+      ingredientIds: [greek_yogurt, garlic_clove]
       en: "Meanwhile, beat the yogurt and garlic until loose and smear two thirds over a platter."
       tr: "Bu arada yoğurdu sarımsakla akışkan olana dek çırpın, üçte ikisini servis tabağına yayın."
       de: "Inzwischen Joghurt und Knoblauch geschmeidig schlagen und zwei Drittel auf einer Platte verstreichen."
-    - ingredientIds: [dried_mint, naan]
+    - id: 5
+      ingredientIds: [dried_mint, naan]
       en: "Lift the stacks onto it and streak with the other yogurt and the pan juices. Rub the mint over the top and serve with naan."
       tr: "Patlıcanları dağıtmadan üzerine alın; kalan yoğurdu ve tavadaki sosu gezdirin. Naneyi ovalayarak serpip naan ekmeğiyle sunun."
       de: "Die Stapel daraufheben, mit übrigem Joghurt und Schmorsaft beträufeln. Minze darüberreiben und mit Naan servieren."
@@ -728,19 +820,23 @@
     - { amount: 25, unit: g, foodId: ginger, preparationIds: [grated] }
     - { amount: 2, unit: piece, foodId: jalapeno, preparationIds: [seeded, strips] }
   steps:
-    - ingredientIds: [neutral_oil, onion, carrot, ground_turmeric]
+    - id: 1
+      ingredientIds: [neutral_oil, onion, carrot, ground_turmeric]
       en: "Cook the onions and carrots in the oil in a large pot over medium heat for 7 min, until the onions slacken, then stir in the turmeric."
       tr: "Soğanı ve havucu büyük tencerede, yağda orta ateşte soğanlar yumuşayana kadar 7 dakika çevirin; zerdeçalı ekleyip karıştırın."
       de: "Zwiebeln und Karotten in einem großen Topf im Öl bei mittlerer Hitze 7 Minuten dünsten, bis die Zwiebeln schlaff sind. Kurkuma einrühren."
-    - ingredientIds: [waxy_potato, water]
+    - id: 2
+      ingredientIds: [waxy_potato, water]
       en: "Turn the potatoes in the yellow oil, add the water and cover for 8 min, until their outsides look glassy."
       tr: "Patatesleri sarı yağa bulayın, suyu ekleyin; kapağı kapalı, dışları şeffaflaşana kadar 8 dakika pişirin."
       de: "Kartoffeln im gelben Öl wenden, das Wasser zugeben und zugedeckt 8 Minuten garen, bis sie außen glasig sind."
-    - ingredientIds: [white_cabbage, salt]
+    - id: 3
+      ingredientIds: [white_cabbage, salt]
       en: "Heap on the cabbage and salt. Cover and steam on medium-low for 16 min, folding twice, until sweet and soft. Nothing should brown."
       tr: "Lahanayı ve tuzu üzerine yığın. Kapağı kapalı, orta-kısık ateşte iki kez alt üst ederek yumuşayana kadar 16 dakika pişirin. Hiçbiri kızarmamalı."
       de: "Kohl und Salz daraufhäufen. Zugedeckt bei mäßiger Hitze 16 Minuten weich dünsten und zweimal wenden. Nichts soll bräunen."
-    - ingredientIds: [garlic_clove, ginger, jalapeno]
+    - id: 4
+      ingredientIds: [garlic_clove, ginger, jalapeno]
       en: "Add the garlic, ginger and jalapeños this late so they stay fragrant. Cook uncovered for 5 min, until the pot is dry."
       tr: "Kokuları canlı kalsın diye sarımsağı, zencefili ve biberi ancak şimdi ekleyin. Kapaksız, suyunu çekene kadar 5 dakika pişirin."
       de: "Knoblauch, Ingwer und Jalapeños erst jetzt zugeben, damit sie ihr Aroma behalten. Offen 5 Minuten garen, bis der Topf trocken ist."
@@ -762,23 +858,28 @@
     - { amount: 4, unit: piece, foodId: egg, preparationIds: [beaten] }
     - { amount: 240, unit: g, foodId: white_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [tomato, banana_pepper]
+    - id: 1
+      ingredientIds: [tomato, banana_pepper]
       en: "Scald, skin and quarter the tomatoes. Core the peppers, thin-walled pale yellow ones for preference, and cut into finger-wide rings."
       tr: "Domatesleri kaynar suya batırıp soyun, dörde bölün. Tercihen ince etli, açık sarı biberleri temizleyip parmak eninde halkalar kesin."
       de: "Tomaten überbrühen, häuten und vierteln. Die Paprika, am besten dünnwandige hellgelbe, entkernen und in fingerbreite Ringe schneiden."
-    - ingredientIds: [neutral_oil, onion, sweet_paprika, smoked_paprika]
+    - id: 2
+      ingredientIds: [neutral_oil, onion, sweet_paprika, smoked_paprika]
       en: "Wilt the onions in the oil in a wide pot on medium-low for 10 min. Draw it off the heat and dissolve both paprikas in the fat."
       tr: "Soğanı geniş tencerede, yağda orta-kısık ateşte 10 dakika öldürün. Ocaktan çekip iki toz biberi de yağda eritin."
       de: "Zwiebeln in einem weiten Topf im Öl bei mäßiger Hitze 10 Minuten glasig dünsten. Vom Herd ziehen und beide Paprikapulver im Fett lösen."
-    - ingredientIds: [salt]
+    - id: 3
+      ingredientIds: [salt]
       en: "Add the peppers and salt, cover and stew over medium heat for 10 min, until they bend. Tomatoes added too soon would keep their skins tough."
       tr: "Biberi ve tuzu ekleyin; kapağı kapalı, orta ateşte bükülene kadar 10 dakika pişirin. Domates erken girerse biberlerin kabuğu sert kalır."
       de: "Paprika und Salz zugeben und zugedeckt bei mittlerer Hitze 10 Minuten biegsam dünsten. Kämen die Tomaten früher dazu, bliebe die Haut zäh."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Now add the tomatoes and simmer with the lid off for 18 min, until they have dissolved into a thick sauce."
       tr: "Şimdi domatesi ekleyin; kapaksız, eriyip koyu bir sosa dönene kadar 18 dakika pişirin."
       de: "Nun die Tomaten zugeben und ohne Deckel 18 Minuten köcheln, bis sie zu einer dicken Sauce zerfallen sind."
-    - ingredientIds: [egg, white_bread]
+    - id: 5
+      ingredientIds: [egg, white_bread]
       en: "Stream in the eggs and stir on low for 2 min, until they set in creamy curds. Eat with thick slices of bread."
       tr: "Yumurtaları ince ince akıtın; kısık ateşte yumuşak bir kıvamda tutana kadar 2 dakika karıştırın. Kalın ekmek dilimleriyle yiyin."
       de: "Eier einlaufen lassen und bei schwacher Hitze 2 Minuten rühren, bis sie cremig stocken. Mit dicken Brotscheiben essen."
@@ -801,23 +902,28 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 120, unit: g, foodId: spinach, preparationIds: [shredded] }
   steps:
-    - ingredientIds: [african_yam]
+    - id: 1
+      ingredientIds: [african_yam]
       en: "Cut the yam into rounds, pare off the bark and chop into 4 cm chunks, wearing gloves because raw yam can itch. Rinse well."
       tr: "Çiğ yam kaşındırabileceğinden eldiven takın. Halkalar hâlinde kesip sert kabuğunu soyun, 4 cm'lik parçalara bölün ve iyice yıkayın."
       de: "Handschuhe tragen, denn rohe Yams kann die Haut reizen. Die Wurzel in Scheiben schneiden, schälen und 4 cm groß würfeln. Gut abspülen."
-    - ingredientIds: [red_bell_pepper, tomato, habanero]
+    - id: 2
+      ingredientIds: [red_bell_pepper, tomato, habanero]
       en: "Blend the bell peppers, tomatoes and habanero to a slightly coarse puree."
       tr: "Kırmızı biberi, domatesi ve habaneroyu hafif pütürlü bir püre olacak şekilde çekin."
       de: "Paprika, Tomaten und Habanero zu einem etwas groben Püree mixen."
-    - ingredientIds: [red_palm_oil, onion]
+    - id: 3
+      ingredientIds: [red_palm_oil, onion]
       en: "Soften the onions in the palm oil in a large pot, add the puree and fry over medium heat for 10 min, until its froth subsides."
       tr: "Soğanı büyük tencerede palm yağında yumuşatın; püreyi ekleyip orta ateşte köpüğü sönene kadar 10 dakika kavurun."
       de: "Zwiebeln in einem großen Topf im Palmöl andünsten. Das Püree zugeben und bei mittlerer Hitze 10 Minuten braten, bis es nicht mehr schäumt."
-    - ingredientIds: [vegetable_stock, smoked_paprika, salt]
+    - id: 4
+      ingredientIds: [vegetable_stock, smoked_paprika, salt]
       en: "Add the yam, stock, smoked paprika and salt. Cover and cook on medium-low for 25 min, until the chunks are floury to the center."
       tr: "Yamı, sebze suyunu, füme biberi ve tuzu ekleyin. Kapağı kapalı, orta-kısık ateşte parçalar ortasına kadar yumuşayana dek 25 dakika pişirin."
       de: "Yams, Brühe, Räucherpaprika und Salz zugeben. Zugedeckt bei mäßiger Hitze 25 Minuten garen, bis die Stücke bis innen mehlig sind."
-    - ingredientIds: [spinach]
+    - id: 5
+      ingredientIds: [spinach]
       en: "Crush a third of the yam to thicken the sauce. Fold in the spinach and leave on low for 3 min; keep it loose, as it stiffens on the plate."
       tr: "Sosu koyulaştırmak için yamın üçte birini ezin. Ispanağı katıp kısık ateşte 3 dakika tutun; tabakta katılaşacağından biraz sulu bırakın."
       de: "Ein Drittel der Yams zum Binden zerdrücken. Spinat unterheben und bei schwacher Hitze 3 Minuten ziehen lassen; eher weich halten, es dickt nach."

@@ -19,27 +19,33 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 60, unit: ml, foodId: heavy_cream }
   steps:
-    - ingredientIds: [paneer]
+    - id: 1
+      ingredientIds: [paneer]
       en: "Sit the paneer in a bowl of hot water while you make the sauce; it turns from rubbery to soft."
       tr: "Sosu hazırlarken paneeri sıcak suda bekletin; lastiksi dokusu gider, yumuşar."
       de: "Den Paneer in heißes Wasser legen, solange die Sauce entsteht; so wird er weich statt gummiartig."
-    - ingredientIds: [spinach, green_chili, water]
+    - id: 2
+      ingredientIds: [spinach, green_chili, water]
       en: "Dunk the spinach in boiling water for 2 min, then in very cold water. Drain and blend smooth with the chilies and the measured water."
       tr: "Ispanağı kaynar suda 2 dakika tutup çok soğuk suya alın. Süzün; acı biber ve ölçülü suyla blenderde pürüzsüz çekin."
       de: "Spinat 2 Minuten in kochendes, dann in eiskaltes Wasser tauchen. Abgießen und mit Chilis und dem abgemessenen Wasser fein pürieren."
-    - ingredientIds: [ghee, cumin_seed, onion]
+    - id: 3
+      ingredientIds: [ghee, cumin_seed, onion]
       en: "Crackle the cumin in the ghee in a deep pan over medium heat. Add the onion and fry for 7 min, until blond."
       tr: "Kimyonu derin tavada, sadeyağda orta ateşte çıtırdatın. Soğanı ekleyip sararana kadar 7 dakika kavurun."
       de: "Kreuzkümmel in einer tiefen Pfanne im Butterschmalz bei mittlerer Hitze knistern lassen. Die Zwiebel darin 7 Minuten hell bräunen."
-    - ingredientIds: [garlic_clove, ginger, tomato]
+    - id: 4
+      ingredientIds: [garlic_clove, ginger, tomato]
       en: "Add the garlic, ginger and tomato and cook for 5 min, mashing, until the ghee seeps back out."
       tr: "Sarımsağı, zencefili ve domatesi ekleyin; ezerek, yağ yeniden yüze çıkana kadar 5 dakika pişirin."
       de: "Knoblauch, Ingwer und Tomate zugeben und unter Zerdrücken 5 Minuten braten, bis das Fett wieder austritt."
-    - ingredientIds: [garam_masala, salt]
+    - id: 5
+      ingredientIds: [garam_masala, salt]
       en: "Pour in the puree with the garam masala and salt. Let it bubble for just 3 min, uncovered; a lid or a long simmer dulls the green."
       tr: "Püreyi, garam masalayı ve tuzu ekleyin. Kapaksız yalnızca 3 dakika kaynatın; kapak ya da uzun pişirme rengini soldurur."
       de: "Püree, Garam Masala und Salz zugeben und offen nur 3 Minuten köcheln; ein Deckel oder langes Kochen macht das Grün stumpf."
-    - ingredientIds: [heavy_cream]
+    - id: 6
+      ingredientIds: [heavy_cream]
       en: "Drain the paneer, warm it in the spinach on low for 2 min and marble the cream through."
       tr: "Paneeri süzün, ıspanağın içinde kısık ateşte 2 dakika ısıtın ve kremayı gezdirerek karıştırın."
       de: "Paneer abgießen, bei schwacher Hitze 2 Minuten im Spinat erwärmen und die Sahne in Schlieren unterziehen."
@@ -67,23 +73,28 @@
     - { amount: 0.5, unit: tsp, foodId: garam_masala }
     - { amount: 80, unit: ml, foodId: heavy_cream }
   steps:
-    - ingredientIds: [tomato, onion, cashew, garlic_clove, ginger, cardamom_pod, water]
+    - id: 1
+      ingredientIds: [tomato, onion, cashew, garlic_clove, ginger, cardamom_pod, water]
       en: "Put the tomatoes, onion, cashews, garlic, ginger, cardamom and water in a pot. Cook covered over medium heat for 20 min, until pulpy."
       tr: "Domatesi, soğanı, kajuyu, sarımsağı, zencefili, kakuleyi ve suyu tencereye koyun. Kapağı kapalı, orta ateşte eriyene kadar 20 dakika pişirin."
       de: "Tomaten, Zwiebel, Cashews, Knoblauch, Ingwer, Kardamom und Wasser zugedeckt bei mittlerer Hitze 20 Minuten musig kochen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Blend very thoroughly and rub through a fine sieve. The straining is what makes the sauce satiny."
       tr: "Blenderle iyice çekip ince süzgeçten geçirin. Sosu ipeksi yapan bu süzmedir."
       de: "Sehr gründlich pürieren und durch ein feines Sieb streichen. Erst das Passieren macht die Sauce seidig."
-    - ingredientIds: [butter, kashmiri_chili_powder, salt, sugar]
+    - id: 3
+      ingredientIds: [butter, kashmiri_chili_powder, salt, sugar]
       en: "Melt the butter on low and stain it with the chili powder. Add the puree, salt and sugar and simmer half covered for 10 min, until deep orange."
       tr: "Tereyağını kısık ateşte eritip toz biberle renklendirin. Püreyi, tuzu ve şekeri ekleyin; kapağı aralık, koyu turuncu olana kadar 10 dakika pişirin."
       de: "Butter bei schwacher Hitze mit dem Chilipulver schmelzen. Püree, Salz und Zucker zugeben und halb zugedeckt 10 Minuten köcheln, bis es tieforange ist."
-    - ingredientIds: [paneer]
+    - id: 4
+      ingredientIds: [paneer]
       en: "Slide in the paneer and heat it for 3 min, only until soft; longer cooking toughens it."
       tr: "Paneeri sosa bırakın, yalnızca yumuşayana kadar 3 dakika ısıtın; fazla pişerse sertleşir."
       de: "Paneer hineingleiten lassen und 3 Minuten erhitzen, bis er weich ist; länger gegart wird er zäh."
-    - ingredientIds: [dried_fenugreek_leaf, garam_masala, heavy_cream]
+    - id: 5
+      ingredientIds: [dried_fenugreek_leaf, garam_masala, heavy_cream]
       en: "Powder the fenugreek leaves between your palms and stir them in off the heat with the garam masala and cream."
       tr: "Ocaktan alın; çemen yaprağını avuçlarınızda ufalayıp garam masala ve kremayla birlikte sosa katın."
       de: "Bockshornkleeblätter zwischen den Händen zerreiben und neben dem Herd mit Garam Masala und Sahne einrühren."
@@ -110,23 +121,28 @@
     - { amount: 0.75, unit: tsp, foodId: garam_masala }
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [neutral_oil, waxy_potato, cauliflower]
+    - id: 1
+      ingredientIds: [neutral_oil, waxy_potato, cauliflower]
       en: "Dry the potatoes and cauliflower and fry in the oil in a wok over medium-high heat for 9 min, until freckled brown. Lift out, leaving the oil."
       tr: "Patatesi ve karnabaharı kurulayın; vokta, yağda orta-yüksek ateşte benek benek olana kadar 9 dakika kızartın. Yağını bırakarak çıkarın."
       de: "Kartoffeln und Blumenkohl abtrocknen und im Wok im Öl bei mittlerer bis starker Hitze 9 Minuten anbräunen. Herausheben, das Öl bleibt im Wok."
-    - ingredientIds: [cumin_seed, onion, ginger, green_chili]
+    - id: 2
+      ingredientIds: [cumin_seed, onion, ginger, green_chili]
       en: "Lower the heat to medium. Drop in the cumin, then the onion, ginger and chili, and stir for 5 min, until the onion is limp."
       tr: "Orta ateşe alın. Önce kimyonu, ardından soğanı, zencefili ve acı biberi atın; soğan yumuşayana kadar 5 dakika kavurun."
       de: "Auf mittlere Hitze schalten. Erst Kreuzkümmel, dann Zwiebel, Ingwer und Chili zugeben und 5 Minuten weich braten."
-    - ingredientIds: [tomato, ground_turmeric, ground_coriander, salt]
+    - id: 3
+      ingredientIds: [tomato, ground_turmeric, ground_coriander, salt]
       en: "Cook the tomatoes, turmeric, coriander and salt down with them for 4 min, to a thick paste."
       tr: "Domatesi, zerdeçalı, toz kişnişi ve tuzu ekleyip koyu bir ezme olana kadar 4 dakika pişirin."
       de: "Tomaten, Kurkuma, gemahlenen Koriander und Salz zugeben und 4 Minuten zu einer dicken Paste einkochen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Turn the vegetables in the paste, cover and cook on low for 14 min, until tender. Add no water: they should steam in their own moisture."
       tr: "Sebzeleri bu karışıma bulayın; kapağı kapalı, kısık ateşte yumuşayana kadar 14 dakika pişirin. Su eklemeyin, kendi buharıyla pişmeli."
       de: "Gemüse in der Paste wenden und zugedeckt bei schwacher Hitze 14 Minuten weich garen. Kein Wasser zugeben, der eigene Dampf genügt."
-    - ingredientIds: [amchur, garam_masala, cilantro]
+    - id: 5
+      ingredientIds: [amchur, garam_masala, cilantro]
       en: "Sprinkle on the amchur, garam masala and cilantro and toss carefully to keep the florets intact."
       tr: "Mango tozunu, garam masalayı ve taze kişnişi serpin; çiçekleri dağıtmadan harmanlayın."
       de: "Amchur, Garam Masala und Koriandergrün darüberstreuen und vorsichtig schwenken, damit die Röschen ganz bleiben."
@@ -150,23 +166,28 @@
     - { amount: 20, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 8, unit: piece, foodId: chapati, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [eggplant, garlic_clove]
+    - id: 1
+      ingredientIds: [eggplant, garlic_clove]
       en: "Cut deep slits in the eggplants and hide the garlic in them. Char over gas flames or a hot grill for 18 min, turning, until black and sagging."
       tr: "Patlıcanlarda derin yarıklar açıp sarımsakları içine gömün. Ocak alevinde ya da kızgın ızgarada çevirerek, kararıp çökene kadar 18 dakika közleyin."
       de: "Auberginen tief einschneiden und mit dem Knoblauch spicken. Über Gasflammen oder dem heißen Grill 18 Minuten rundum schwarz und weich rösten."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cover with a bowl for 10 min, then pick off the skin without rinsing, which would wash away the smoke. Chop flesh and garlic together."
       tr: "Üzerlerine bir kâse kapatıp 10 dakika bekletin. İs kokusu gitmesin diye yıkamadan soyun, sarımsaklarla birlikte kıyın."
       de: "10 Minuten unter einer Schüssel schwitzen lassen. Häuten, aber nicht abspülen, sonst geht das Raucharoma verloren. Samt Knoblauch hacken."
-    - ingredientIds: [mustard_oil, red_onion, ginger, green_chili]
+    - id: 3
+      ingredientIds: [mustard_oil, red_onion, ginger, green_chili]
       en: "Meanwhile, heat the oil until it just smokes, then let it cool a little. Fry the onions, ginger and chilies on medium for 5 min, until clear but not brown."
       tr: "Bu arada yağı hafifçe tütene kadar kızdırıp biraz soğutun. Soğanı, zencefili ve acı biberi orta ateşte, rengi dönmeden 5 dakika kavurun."
       de: "Inzwischen das Öl bis zum ersten Rauch erhitzen und etwas abkühlen lassen. Zwiebeln, Ingwer und Chilis darin bei mittlerer Hitze 5 Minuten glasig braten."
-    - ingredientIds: [tomato, kashmiri_chili_powder, salt]
+    - id: 4
+      ingredientIds: [tomato, kashmiri_chili_powder, salt]
       en: "Add the tomatoes, chili powder and salt and let them break down for 7 min, until jammy."
       tr: "Domatesi, toz biberi ve tuzu ekleyin; eriyip koyulaşana kadar 7 dakika pişirin."
       de: "Tomaten, Chilipulver und Salz zugeben und 7 Minuten dicklich zerkochen."
-    - ingredientIds: [cilantro, chapati]
+    - id: 5
+      ingredientIds: [cilantro, chapati]
       en: "Stir in the eggplant and fry for 7 min, scraping, until it moves as one glistening mass. Add the cilantro and serve with chapatis."
       tr: "Patlıcanı katın; dibini sıyırarak, toparlanıp parlayana kadar 7 dakika kavurun. Taze kişnişi ekleyip çapatiyle servis edin."
       de: "Auberginen einrühren und 7 Minuten braten, bis sich die Masse glänzend vom Boden löst. Koriandergrün zugeben und mit Chapatis servieren."
@@ -196,31 +217,38 @@
     - { amount: 0.25, unit: tsp, foodId: ground_cardamom, group: sauce }
     - { amount: 1, unit: tsp, foodId: salt, group: sauce }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes unpeeled for 25 min, until just tender; waterlogged ones make koftas burst. Peel and set aside until cold."
       tr: "Patatesleri kabuklu olarak ancak yumuşayana kadar 25 dakika haşlayın; su çekerlerse köfteler patlar. Soyup soğumaya bırakın."
       de: "Kartoffeln ungeschält 25 Minuten gerade weich kochen; wässrige lassen die Koftas platzen. Pellen und erkalten lassen."
-    - ingredientIds: [ghee, onion, ginger, tomato, cashew, kashmiri_chili_powder, water]
+    - id: 2
+      ingredientIds: [ghee, onion, ginger, tomato, cashew, kashmiri_chili_powder, water]
       en: "Wilt the onions and ginger in the ghee. Add the tomatoes, cashews, chili powder and water and simmer covered on medium-low for 20 min, until the nuts are soft."
       tr: "Soğanı ve zencefili sadeyağda öldürün. Domatesi, kajuyu, toz biberi ve suyu ekleyin; kapağı kapalı, orta-kısık ateşte kaju yumuşayana kadar 20 dakika pişirin."
       de: "Zwiebeln und Ingwer im Butterschmalz andünsten. Mit Tomaten, Cashews, Chilipulver und Wasser zugedeckt bei mäßiger Hitze 20 Minuten weich köcheln."
-    - ingredientIds: [heavy_cream, garam_masala, ground_cardamom, salt.sauce]
+    - id: 3
+      ingredientIds: [heavy_cream, garam_masala, ground_cardamom, salt.sauce]
       en: "Puree until no grit remains. Add the cream, garam masala, cardamom and salt and heat on low for 5 min, until it naps a spoon."
       tr: "Pütürü kalmayana kadar çekin. Kremayı, garam masalayı, kakuleyi ve tuzu ekleyip kısık ateşte kıvam alana kadar 5 dakika ısıtın."
       de: "Ganz fein pürieren. Sahne, Garam Masala, Kardamom und Salz zugeben und bei schwacher Hitze 5 Minuten sämig werden lassen."
-    - ingredientIds: [paneer, cornstarch, salt.dumplings]
+    - id: 4
+      ingredientIds: [paneer, cornstarch, salt.dumplings]
       en: "Grate the potatoes and work them with the paneer, cornstarch and salt, using the heel of your hand, into a smooth dough."
       tr: "Patatesi rendeleyin; paneer, nişasta ve tuzla avuç içinizle ezerek pürüzsüz bir hamur yapın."
       de: "Kartoffeln reiben und mit Paneer, Stärke und Salz mit dem Handballen zu einem glatten Teig verarbeiten."
-    - ingredientIds: [raisin]
+    - id: 5
+      ingredientIds: [raisin]
       en: "Roll walnut-size balls with a pinch of raisins at the center. Smooth over every crack, or oil will get in."
       tr: "Ortalarına bir tutam kuru üzüm koyarak ceviz iriliğinde toplar yapın. Yağ girmemesi için bütün çatlakları kapatın."
       de: "Walnussgroße Kugeln mit ein paar Rosinen in der Mitte formen. Jeden Riss verstreichen, sonst dringt Öl ein."
-    - ingredientIds: [neutral_oil]
+    - id: 6
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 180 °C in a small deep pot. Fry four at a time for 3 min, nudging them only once a skin has formed, until golden."
       tr: "Yağı küçük, derin bir tencerede 180 °C'ye ısıtın. Köfteleri dörder dörder, altın rengi olana kadar 3 dakika kızartın; kabuk tutana dek oynatmayın."
       de: "Öl in einem kleinen hohen Topf auf 180 °C erhitzen. Je vier Koftas 3 Minuten goldbraun frittieren und erst anstoßen, wenn sie eine Haut haben."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Pour the hot sauce into a dish and set the koftas in it at the table, since they soon soften and fall apart."
       tr: "Sıcak sosu servis tabağına dökün. Çabuk yumuşayıp dağıldıkları için köfteleri sosa sofrada koyun."
       de: "Die heiße Sauce in eine Schale gießen und die Koftas erst bei Tisch hineinsetzen, da sie rasch aufweichen."
@@ -245,23 +273,28 @@
     - { amount: 1, unit: tsp, foodId: amchur, group: sauce }
     - { amount: 1, unit: tsp, foodId: salt, group: sauce }
   steps:
-    - ingredientIds: [okra]
+    - id: 1
+      ingredientIds: [okra]
       en: "Wipe each washed okra pod bone dry, and the knife and board too, since moisture brings out the slime. Trim and cut into 3 cm pieces."
       tr: "Yıkadığınız bamyaları tek tek, bıçağı ve tahtayı da iyice kurulayın; nem salyalandırır. Başlarını alıp 3 cm boyunda kesin."
       de: "Gewaschene Okras, Messer und Brett völlig trocken reiben, denn Feuchtigkeit macht die Schoten schleimig. Putzen und in 3 cm lange Stücke schneiden."
-    - ingredientIds: [neutral_oil.vegetables]
+    - id: 2
+      ingredientIds: [neutral_oil.vegetables]
       en: "Spread the okra in the oil in your widest skillet and fry unsalted over medium-high heat for 10 min, until the sticky threads vanish. Remove."
       tr: "Bamyayı en geniş tavanızda yağa yayın; tuz atmadan orta-yüksek ateşte yapışkanlığı kaybolana kadar 10 dakika kızartın. Tavadan alın."
       de: "Okras in der größten Pfanne im Öl ungesalzen bei mittlerer bis starker Hitze 10 Minuten braten, bis sie keine Fäden mehr ziehen. Herausnehmen."
-    - ingredientIds: [neutral_oil.sauce, ajwain, red_onion, garlic_clove]
+    - id: 3
+      ingredientIds: [neutral_oil.sauce, ajwain, red_onion, garlic_clove]
       en: "Wipe the pan and fry the ajwain, onions and garlic in fresh oil over medium heat for 6 min, until the onions brown at the tips."
       tr: "Tavayı silin; ajvaini, soğanı ve sarımsağı temiz yağda orta ateşte soğanların uçları kızarana kadar 6 dakika kavurun."
       de: "Pfanne auswischen und Ajowan, Zwiebeln und Knoblauch in frischem Öl bei mittlerer Hitze 6 Minuten braten, bis die Spitzen bräunen."
-    - ingredientIds: [tomato, ground_coriander, ground_turmeric, kashmiri_chili_powder]
+    - id: 4
+      ingredientIds: [tomato, ground_coriander, ground_turmeric, kashmiri_chili_powder]
       en: "Follow with the tomatoes and the coriander, turmeric and chili powder. Fry for 6 min, until nothing watery is left."
       tr: "Domatesi, kişnişi, zerdeçalı ve toz biberi ekleyin. Hiç suyu kalmayana kadar 6 dakika kavurun."
       de: "Tomaten, Koriander, Kurkuma und Chilipulver zugeben und 6 Minuten braten, bis nichts Wässriges mehr übrig ist."
-    - ingredientIds: [amchur, salt]
+    - id: 5
+      ingredientIds: [amchur, salt]
       en: "Return the okra with the amchur and salt. Cook uncovered on low for 5 min, until tender and coated."
       tr: "Bamyayı mango tozu ve tuzla birlikte geri ekleyin. Kapaksız, kısık ateşte yumuşayıp sosa bulanana kadar 5 dakika pişirin."
       de: "Okras mit Amchur und Salz untermischen und offen bei schwacher Hitze 5 Minuten weich garen."
@@ -295,27 +328,33 @@
     - { amount: 100, unit: g, foodId: canned_pineapple, preparationIds: [diced], group: garnish }
     - { amount: 40, unit: g, foodId: pomegranate_seed, group: garnish }
   steps:
-    - ingredientIds: [onion, cashew, ginger, green_chili, yogurt]
+    - id: 1
+      ingredientIds: [onion, cashew, ginger, green_chili, yogurt]
       en: "Boil the onions and cashews for 12 min, until soft; boiling instead of frying keeps the korma ivory. Drain and blend with ginger, chili and yogurt."
       tr: "Soğanı ve kajuyu yumuşayana kadar 12 dakika haşlayın; kavurmayınca sos açık renk kalır. Süzüp zencefil, acı biber ve yoğurtla çekin."
       de: "Zwiebeln und Cashews 12 Minuten weich kochen; ungebraten bleibt das Korma hell. Abgießen und mit Ingwer, Chili und Joghurt pürieren."
-    - ingredientIds: [carrot, waxy_potato, cauliflower, green_bean]
+    - id: 2
+      ingredientIds: [carrot, waxy_potato, cauliflower, green_bean]
       en: "Meanwhile, steam the carrots, potato, cauliflower and beans for 10 min, until tender but still bright."
       tr: "Bu arada havucu, patatesi, karnabaharı ve fasulyeyi renkleri solmadan yumuşayana kadar 10 dakika buharda pişirin."
       de: "Inzwischen Karotten, Kartoffel, Blumenkohl und Bohnen 10 Minuten dämpfen, bis sie gar sind, aber noch leuchten."
-    - ingredientIds: [ghee, almond, raisin]
+    - id: 3
+      ingredientIds: [ghee, almond, raisin]
       en: "Fry the almonds and raisins in the ghee in a wide pan over medium heat for 2 min, until the raisins balloon. Spoon them out."
       tr: "Bademi ve kuru üzümü geniş tavada, sadeyağda orta ateşte üzümler şişene kadar 2 dakika kavurun. Kaşıkla çıkarın."
       de: "Mandeln und Rosinen in einer weiten Pfanne im Butterschmalz bei mittlerer Hitze 2 Minuten braten, bis sich die Rosinen aufblähen. Herausnehmen."
-    - ingredientIds: [cardamom_pod, cinnamon_stick]
+    - id: 4
+      ingredientIds: [cardamom_pod, cinnamon_stick]
       en: "Perfume the same ghee with the cardamom and cinnamon. Add the paste and stir on medium-low for 8 min, until shiny, without letting it catch."
       tr: "Aynı yağda kakuleyi ve tarçını çevirin. Ezmeyi ekleyip orta-kısık ateşte, dibini tutturmadan parlayana kadar 8 dakika karıştırın."
       de: "Kardamom und Zimt im selben Fett duften lassen. Paste zugeben und bei mäßiger Hitze 8 Minuten rühren, bis sie glänzt; nicht ansetzen lassen."
-    - ingredientIds: [water, salt, frozen_pea]
+    - id: 5
+      ingredientIds: [water, salt, frozen_pea]
       en: "Thin with the water, add the salt, peas and steamed vegetables and simmer for 6 min, until well coated."
       tr: "Suyla açın; tuzu, bezelyeyi ve pişmiş sebzeleri ekleyip sos sebzeleri sarana kadar 6 dakika pişirin."
       de: "Mit dem Wasser verdünnen, Salz, Erbsen und Gemüse zugeben und 6 Minuten köcheln, bis die Sauce alles überzieht."
-    - ingredientIds: [heavy_cream, garam_masala, canned_pineapple, pomegranate_seed]
+    - id: 6
+      ingredientIds: [heavy_cream, garam_masala, canned_pineapple, pomegranate_seed]
       en: "Fold in the cream, garam masala and pineapple. Decorate with the almonds, raisins and pomegranate seeds."
       tr: "Kremayı, garam masalayı ve ananası ekleyip karıştırın. Badem, kuru üzüm ve nar taneleriyle süsleyin."
       de: "Sahne, Garam Masala und Ananas unterheben. Mit Mandeln, Rosinen und Granatapfelkernen garnieren."
@@ -342,23 +381,28 @@
     - { amount: 15, unit: piece, foodId: curry_leaf }
     - { amount: 2, unit: tbsp, foodId: coconut_oil }
   steps:
-    - ingredientIds: [carrot, plantain, green_bean, pumpkin, small_cucumber]
+    - id: 1
+      ingredientIds: [carrot, plantain, green_bean, pumpkin, small_cucumber]
       en: "Peel the carrots, plantain and pumpkin. Cut them, the beans and the cucumbers into matching batons, 5 cm by 1 cm."
       tr: "Havucu, muzu ve bal kabağını soyun. Fasulye ve salatalıkla birlikte hepsini 5 cm boyunda, 1 cm kalınlığında çubuklar hâlinde kesin."
       de: "Karotten, Kochbanane und Kürbis schälen. Wie Bohnen und Gurken in gleiche Stifte von 5 cm Länge und 1 cm Dicke schneiden."
-    - ingredientIds: [water, ground_turmeric, salt]
+    - id: 2
+      ingredientIds: [water, ground_turmeric, salt]
       en: "Layer in a pot, beans and carrots lowest and cucumber on top. Add the water, turmeric and salt and cook covered over medium heat for 12 min, until just tender."
       tr: "En alta fasulye ve havuç, en üste salatalık gelecek şekilde tencereye dizin. Suyu, zerdeçalı ve tuzu ekleyip kapağı kapalı, orta ateşte 12 dakika yumuşatın."
       de: "In einen Topf schichten, Bohnen und Karotten unten, Gurke oben. Mit Wasser, Kurkuma und Salz zugedeckt bei mittlerer Hitze 12 Minuten knapp gar dünsten."
-    - ingredientIds: [fresh_coconut, green_chili, cumin_seed]
+    - id: 3
+      ingredientIds: [fresh_coconut, green_chili, cumin_seed]
       en: "Meanwhile, crush the coconut, chilies and cumin in a blender in short bursts. It should be damp and coarse, not a paste."
       tr: "Bu arada Hindistan cevizini, acı biberi ve kimyonu blenderde kısa aralıklarla çekin. Macun değil, nemli ve iri taneli olmalı."
       de: "Inzwischen Kokos, Chilis und Kreuzkümmel im Mixer in kurzen Stößen zerkleinern. Die Masse soll feucht und grob bleiben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heap the coconut on the vegetables, cover and steam on low for 4 min, until the pot is nearly dry. Fold together with a flat spatula."
       tr: "Karışımı sebzelerin üzerine yığın; kapağı kapalı, kısık ateşte suyunu çekene kadar 4 dakika buharda bırakın. Spatulayla alt üst edin."
       de: "Kokosmasse auf das Gemüse häufen und zugedeckt bei schwacher Hitze 4 Minuten dämpfen, bis der Topf fast trocken ist. Behutsam unterheben."
-    - ingredientIds: [yogurt, curry_leaf, coconut_oil]
+    - id: 5
+      ingredientIds: [yogurt, curry_leaf, coconut_oil]
       en: "Off the heat, mix in the yogurt. Bruise the curry leaves in the unheated coconut oil, spoon over and cover for 10 min to trap the scent."
       tr: "Ocaktan alıp yoğurdu katın. Köri yapraklarını çiğ Hindistan cevizi yağında ezip üzerine dökün; kokusu sinsin diye kapağı kapalı 10 dakika bekletin."
       de: "Neben dem Herd den Joghurt einrühren. Curryblätter im nicht erhitzten Kokosöl zerdrücken, darübergeben und zugedeckt 10 Minuten durchziehen lassen."
@@ -382,23 +426,28 @@
     - { amount: 300, unit: ml, foodId: water }
     - { amount: 1.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [baby_potato]
+    - id: 1
+      ingredientIds: [baby_potato]
       en: "Boil the potatoes for 10 min, until half done. Peel them and pierce each right through several times with a toothpick so the sauce can get in."
       tr: "Patatesleri yarı pişene kadar 10 dakika haşlayın. Soyun; sos içlerine işlesin diye her birini kürdanla birkaç yerinden boydan boya delin."
       de: "Kartoffeln 10 Minuten halb gar kochen. Pellen und jede mehrmals mit einem Zahnstocher ganz durchstechen, damit die Sauce eindringen kann."
-    - ingredientIds: [mustard_oil]
+    - id: 2
+      ingredientIds: [mustard_oil]
       en: "Heat the oil in a heavy pot. Dry the potatoes well and fry over medium heat for 12 min, until they have a blistered golden crust. Lift them out."
       tr: "Yağı kalın tabanlı tencerede kızdırın. Patatesleri iyice kurulayın; orta ateşte kabarcıklı, altın bir kabuk tutana kadar 12 dakika kızartıp çıkarın."
       de: "Öl in einem schweren Topf erhitzen. Kartoffeln gut abtrocknen und bei mittlerer Hitze 12 Minuten braten, bis sie eine blasige goldene Haut haben. Herausheben."
-    - ingredientIds: [yogurt, kashmiri_chili_powder, fennel_seed, ground_ginger]
+    - id: 3
+      ingredientIds: [yogurt, kashmiri_chili_powder, fennel_seed, ground_ginger]
       en: "Whisk the yogurt with the chili powder, fennel and ginger until perfectly smooth."
       tr: "Yoğurdu toz biber, rezene ve zencefille hiç pütürü kalmayana kadar çırpın."
       de: "Joghurt mit Chilipulver, Fenchel und Ingwer vollkommen glatt rühren."
-    - ingredientIds: [black_cardamom_pod, whole_clove, asafoetida]
+    - id: 4
+      ingredientIds: [black_cardamom_pod, whole_clove, asafoetida]
       en: "Let the oil cool a little and sizzle the cardamom, cloves and asafoetida on low. Add the yogurt and stir nonstop for 5 min, until it boils, so it cannot split."
       tr: "Yağı biraz soğutun; siyah kakuleyi, karanfili ve asafoetidayı kısık ateşte cızırdatın. Yoğurdu ekleyin; kesilmemesi için kaynayana kadar 5 dakika durmadan karıştırın."
       de: "Öl etwas abkühlen lassen. Kardamom, Nelken und Asant darin bei schwacher Hitze anbraten. Joghurt zugeben und 5 Minuten ständig rühren, bis er kocht, damit er nicht gerinnt."
-    - ingredientIds: [water, salt]
+    - id: 5
+      ingredientIds: [water, salt]
       en: "Add the water, salt and potatoes. Seal with foil and the lid and cook on very low heat for 25 min, until red oil floats on a thick sauce."
       tr: "Suyu, tuzu ve patatesleri ekleyin. Folyo ve kapakla sıkıca kapatın; çok kısık ateşte sos koyulaşıp kırmızı yağı yüze çıkana kadar 25 dakika pişirin."
       de: "Wasser, Salz und Kartoffeln zugeben. Mit Alufolie und Deckel verschließen und bei schwächster Hitze 25 Minuten garen, bis rotes Öl obenauf schwimmt."
@@ -428,27 +477,33 @@
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped], group: to_serve }
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [starchy_potato, cauliflower, frozen_pea, water]
+    - id: 1
+      ingredientIds: [starchy_potato, cauliflower, frozen_pea, water]
       en: "Deliberately overcook the potatoes, cauliflower and peas in the water: 22 min, covered, over medium heat. Do not drain."
       tr: "Patatesi, karnabaharı ve bezelyeyi suyla, kapağı kapalı, orta ateşte dağılacak kadar yumuşayana dek 22 dakika haşlayın. Süzmeyin."
       de: "Kartoffeln, Blumenkohl und Erbsen im Wasser zugedeckt bei mittlerer Hitze 22 Minuten bewusst zu weich kochen. Nicht abgießen."
-    - ingredientIds: [butter.sauce, onion, green_bell_pepper, garlic_clove]
+    - id: 2
+      ingredientIds: [butter.sauce, onion, green_bell_pepper, garlic_clove]
       en: "Meanwhile, soften the onion, bell pepper and garlic in the butter in a large steel skillet over medium heat for 8 min."
       tr: "Bu arada soğanı, yeşil biberi ve sarımsağı büyük çelik tavada, tereyağında orta ateşte 8 dakika yumuşatın."
       de: "Inzwischen Zwiebel, Paprika und Knoblauch in einer großen Stahlpfanne in der Butter bei mittlerer Hitze 8 Minuten weich dünsten."
-    - ingredientIds: [tomato, pav_bhaji_masala, kashmiri_chili_powder, salt]
+    - id: 3
+      ingredientIds: [tomato, pav_bhaji_masala, kashmiri_chili_powder, salt]
       en: "Mix in the tomatoes, masala, chili powder and salt and fry for 8 min, until red butter pools at the rim."
       tr: "Domatesi, baharatı, toz biberi ve tuzu katın; kenarlarda kırmızı yağ birikene kadar 8 dakika kavurun."
       de: "Tomaten, Masala, Chilipulver und Salz untermischen und 8 Minuten braten, bis sich am Rand rote Butter sammelt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Add the vegetables and their water. Pound with a potato masher as it bubbles for 12 min, until nearly smooth and slowly flowing."
       tr: "Sebzeleri suyuyla ekleyin. Kaynarken patates eziciyle ezerek, neredeyse pürüzsüz ve ağır akışkan olana kadar 12 dakika pişirin."
       de: "Gemüse samt Kochwasser zugeben. 12 Minuten köcheln und dabei stampfen, bis ein fast glatter, träge fließender Brei entsteht."
-    - ingredientIds: [butter.to_serve, burger_bun]
+    - id: 5
+      ingredientIds: [butter.to_serve, burger_bun]
       en: "Foam the butter in another pan with a smear of the bhaji and toast the cut sides of the buns in it over medium heat for 2 min, until golden."
       tr: "Başka bir tavada tereyağını biraz ezmeyle köpürtün; ekmeklerin kesik yüzünü orta ateşte kızarana kadar 2 dakika bastırın."
       de: "Butter mit einem Klecks Bhaji in einer zweiten Pfanne aufschäumen und die Schnittflächen der Brötchen bei mittlerer Hitze 2 Minuten goldbraun rösten."
-    - ingredientIds: [red_onion, cilantro, lime]
+    - id: 6
+      ingredientIds: [red_onion, cilantro, lime]
       en: "Top the bhaji with raw onion, cilantro and a squeeze of lime, and mop it up with the buns."
       tr: "Ezmenin üzerine çiğ soğan ve taze kişniş serpip misket limonu sıkın; ekmekleri banarak yiyin."
       de: "Das Bhaji mit roher Zwiebel, Koriandergrün und Limettensaft anrichten und mit den Brötchen auftunken."
@@ -479,27 +534,33 @@
     - { amount: 3, unit: piece, foodId: dried_red_chili, group: spiced_butter }
     - { amount: 10, unit: piece, foodId: curry_leaf, group: spiced_butter }
   steps:
-    - ingredientIds: [yogurt, chickpea_flour.sauce, ground_turmeric, ground_fenugreek, ginger, water.sauce]
+    - id: 1
+      ingredientIds: [yogurt, chickpea_flour.sauce, ground_turmeric, ground_fenugreek, ginger, water.sauce]
       en: "In a large pot, whisk the yogurt, the sourer the better, with the chickpea flour, turmeric, fenugreek and ginger. Whisk in the water."
       tr: "Büyük bir tencerede yoğurdu (ekşisi makbuldür) nohut unu, zerdeçal, çemen ve zencefille çırpın. Suyu ekleyerek açın."
       de: "Möglichst sauren Joghurt in einem großen Topf mit Kichererbsenmehl, Kurkuma, Bockshornklee und Ingwer verquirlen. Das Wasser einrühren."
-    - ingredientIds: [salt.sauce]
+    - id: 2
+      ingredientIds: [salt.sauce]
       en: "Stir over medium heat until it boils, and only then add the salt. Simmer on low for 40 min, stirring at times, until like thin custard."
       tr: "Orta ateşte kaynayana kadar karıştırın, tuzu ancak o zaman atın. Kısık ateşte ara sıra karıştırarak, boza kıvamına gelene dek 40 dakika pişirin."
       de: "Bei mittlerer Hitze unter Rühren aufkochen, erst dann salzen. Bei schwacher Hitze 40 Minuten cremig köcheln, gelegentlich umrühren."
-    - ingredientIds: [onion, chickpea_flour.dumplings, ajwain, baking_soda, salt.dumplings, water.dumplings]
+    - id: 3
+      ingredientIds: [onion, chickpea_flour.dumplings, ajwain, baking_soda, salt.dumplings, water.dumplings]
       en: "Meanwhile, beat the chickpea flour, ajwain, soda, salt and water for 3 min, until pale and airy. Fold in the onions."
       tr: "Bu arada nohut ununu, ajvaini, karbonatı, tuzu ve suyu rengi açılıp kabarana kadar 3 dakika çırpın. Soğanı katın."
       de: "Inzwischen Kichererbsenmehl, Ajowan, Natron, Salz und Wasser 3 Minuten hell und luftig schlagen. Die Zwiebeln unterheben."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 170 °C in a wok. Drop in small ragged spoonfuls and fry for 5 min a batch, until golden and cooked through."
       tr: "Yağı vokta 170 °C'ye ısıtın. Hamuru küçük kaşıklarla bırakın; her partiyi kızarıp içi pişene kadar 5 dakika kızartın."
       de: "Öl im Wok auf 170 °C erhitzen. Kleine Teighäufchen hineingeben und portionsweise 5 Minuten goldbraun durchbacken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Float the pakoras in the kadhi off the heat for 10 min, until they are spongy."
       tr: "Pakoraları ocaktan aldığınız sosun içinde, sünger gibi olana kadar 10 dakika bekletin."
       de: "Die Pakoras neben dem Herd 10 Minuten im Kadhi ziehen lassen, bis sie sich vollgesogen haben."
-    - ingredientIds: [ghee, cumin_seed, dried_red_chili, curry_leaf]
+    - id: 6
+      ingredientIds: [ghee, cumin_seed, dried_red_chili, curry_leaf]
       en: "Heat the ghee in a small pan, let the cumin, chilies and curry leaves spit in it until the chilies darken, and pour it over."
       tr: "Sadeyağı küçük tavada kızdırın; kimyonu, kuru biberi ve köri yaprağını biberler koyulaşana kadar cızırdatıp üzerine dökün."
       de: "Butterschmalz in einem Pfännchen erhitzen, Kreuzkümmel, Chilis und Curryblätter darin braten, bis die Chilis dunkeln, und darübergießen."
@@ -527,27 +588,33 @@
     - { amount: 1, unit: tsp, foodId: chaat_masala }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [mustard_oil, chickpea_flour, kashmiri_chili_powder, ajwain]
+    - id: 1
+      ingredientIds: [mustard_oil, chickpea_flour, kashmiri_chili_powder, ajwain]
       en: "Toast the chickpea flour in the oil over medium heat for 2 min, until nutty. Off the heat, stir in the chili powder and ajwain."
       tr: "Nohut ununu yağda orta ateşte kokusu çıkana kadar 2 dakika kavurun. Ocaktan alın, toz biberi ve ajvaini ekleyip karıştırın."
       de: "Kichererbsenmehl im Öl bei mittlerer Hitze 2 Minuten nussig rösten. Neben dem Herd Chilipulver und Ajowan einrühren."
-    - ingredientIds: [greek_yogurt, garlic_clove, ginger, garam_masala, salt]
+    - id: 2
+      ingredientIds: [greek_yogurt, garlic_clove, ginger, garam_masala, salt]
       en: "Beat this into the yogurt with the garlic, ginger, garam masala and salt. The marinade must be too thick to drip."
       tr: "Bu karışımı sarımsak, zencefil, garam masala ve tuzla birlikte yoğurda yedirin. Marinat akmayacak kadar koyu olmalı."
       de: "Mit Knoblauch, Ingwer, Garam Masala und Salz unter den Joghurt schlagen. Die Marinade muss so dick sein, dass sie nicht tropft."
-    - ingredientIds: [paneer, green_bell_pepper, red_onion]
+    - id: 3
+      ingredientIds: [paneer, green_bell_pepper, red_onion]
       en: "Cut the paneer into 3 cm cubes and the pepper and onions into squares to match. Coat gently by hand and chill for 1 hour."
       tr: "Paneeri 3 cm'lik küpler, biberi ve soğanı aynı boyda kareler hâlinde kesin. Elinizle nazikçe marinata bulayıp buzdolabında 1 saat bekletin."
       de: "Paneer in 3 cm große Würfel, Paprika und Zwiebeln in passende Stücke schneiden. Behutsam in der Marinade wenden und 1 Stunde kühlen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heat the broiler to high. Thread everything alternately on metal skewers and rest them across a roasting pan so they hang free."
       tr: "Fırının ızgarasını en yüksek ayarda ısıtın. Malzemeleri sırayla metal şişlere dizin, şişleri havada kalacak şekilde derin tepsinin kenarlarına oturtun."
       de: "Backofengrill auf höchster Stufe vorheizen. Alles abwechselnd auf Metallspieße stecken und diese frei hängend über eine Form legen."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Broil close to the heat for 10 min, turning and buttering halfway, until the corners char. Slow cooking would make the paneer chewy."
       tr: "Izgaraya yakın rafta, yarısında çevirip tereyağı sürerek köşeleri yanana kadar 10 dakika pişirin. Yavaş pişen paneer sertleşir."
       de: "Dicht unter dem Grill 10 Minuten rösten, bis die Ecken dunkel sind, zur Halbzeit wenden und buttern. Langsam gegart wird Paneer zäh."
-    - ingredientIds: [chaat_masala, lemon]
+    - id: 6
+      ingredientIds: [chaat_masala, lemon]
       en: "Push off the skewers onto a platter, dust with chaat masala and squeeze the lemon over."
       tr: "Şişlerden tabağa sıyırın, chaat masala serpip limon sıkın."
       de: "Von den Spießen auf eine Platte streifen, mit Chaat Masala bestäuben und mit Zitrone beträufeln."
@@ -572,23 +639,28 @@
     - { amount: 30, unit: g, foodId: ginger, preparationIds: [minced] }
     - { amount: 30, unit: g, foodId: butter, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [mustard_greens, spinach]
+    - id: 1
+      ingredientIds: [mustard_greens, spinach]
       en: "Peel the stringy skin from the thick mustard stalks; their pith is the sweetest part. Chop the stalks, leaves and spinach finely."
       tr: "Hardal otunun kalın saplarındaki lifli kabuğu soyun; en tatlı yeri içidir. Sapları, yaprakları ve ıspanağı ince kıyın."
       de: "Von den dicken Senfstielen die faserige Haut abziehen, ihr Mark ist das Süßeste. Stiele, Blätter und Spinat fein hacken."
-    - ingredientIds: [daikon, green_chili, water, salt]
+    - id: 2
+      ingredientIds: [daikon, green_chili, water, salt]
       en: "Bring all the greens to a boil with the radish, chilies, water and salt. Cook covered on low for 45 min, until olive-colored and mellow."
       tr: "Bütün yeşillikleri turp, acı biber, su ve tuzla kaynatın. Kapağı kapalı, kısık ateşte rengi dönüp acılığı gidene kadar 45 dakika pişirin."
       de: "Alles Grün mit Rettich, Chilis, Wasser und Salz aufkochen und zugedeckt bei schwacher Hitze 45 Minuten garen, bis es olivgrün und mild ist."
-    - ingredientIds: [cornmeal]
+    - id: 3
+      ingredientIds: [cornmeal]
       en: "Mash to a coarse puree and rain in the cornmeal. Keep it plopping on low for 20 min, stirring often, until no water separates."
       tr: "İri bir püre olacak şekilde ezin, mısır ununu serperek katın. Kısık ateşte sık sık karıştırarak, suyu ayrılmayana kadar 20 dakika pişirin."
       de: "Grob zerstampfen und das Maismehl einrieseln lassen. Bei schwacher Hitze unter häufigem Rühren 20 Minuten köcheln, bis sich kein Wasser mehr absetzt."
-    - ingredientIds: [ghee, onion, garlic_clove, ginger]
+    - id: 4
+      ingredientIds: [ghee, onion, garlic_clove, ginger]
       en: "Meanwhile, brown the onion, garlic and ginger in the ghee over medium heat for 10 min, until amber."
       tr: "Bu arada soğanı, sarımsağı ve zencefili sadeyağda orta ateşte kehribar rengi alana kadar 10 dakika kavurun."
       de: "Inzwischen Zwiebel, Knoblauch und Ingwer im Butterschmalz bei mittlerer Hitze 10 Minuten bernsteinfarben braten."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Stir this into the greens and simmer together for 5 min. Serve with a lump of butter melting in each bowl."
       tr: "Soğanlı karışımı otlara katıp birlikte 5 dakika pişirin. Her kâseye bir parça tereyağı koyarak servis edin."
       de: "Unter das Grün rühren und 5 Minuten mitköcheln. In jeder Schale ein Stück Butter darauf schmelzen lassen."
@@ -624,31 +696,38 @@
     - { amount: 1, unit: tsp, foodId: ajwain, group: cooking }
     - { amount: 300, unit: ml, foodId: water, group: cooking }
   steps:
-    - ingredientIds: [fresh_fenugreek_leaf, salt.dumplings, chickpea_flour, whole_wheat_flour, ground_turmeric, yogurt]
+    - id: 1
+      ingredientIds: [fresh_fenugreek_leaf, salt.dumplings, chickpea_flour, whole_wheat_flour, ground_turmeric, yogurt]
       en: "Rub the fenugreek with the salt until wet. Add both flours, the turmeric and yogurt, press into a stiff dough and roll date-size dumplings."
       tr: "Çemen yaprağını tuzla sulanana kadar ovun. Unları, zerdeçalı ve yoğurdu ekleyip sert bir hamur yapın; hurma iriliğinde köfteler yuvarlayın."
       de: "Bockshornklee mit dem Salz feucht kneten. Mit beiden Mehlen, Kurkuma und Joghurt zu einem festen Teig drücken und dattelgroße Klößchen rollen."
-    - ingredientIds: [fresh_coconut, peanut, cilantro, garlic_clove, green_chili, ground_coriander, sugar, lemon_juice, salt.spice_paste]
+    - id: 2
+      ingredientIds: [fresh_coconut, peanut, cilantro, garlic_clove, green_chili, ground_coriander, sugar, lemon_juice, salt.spice_paste]
       en: "Chop the coconut, peanuts, cilantro, garlic and chilies in a processor with the coriander, sugar, lemon juice and salt to a rough green paste."
       tr: "Hindistan cevizini, yer fıstığını, taze kişnişi, sarımsağı ve acı biberi toz kişniş, şeker, limon suyu ve tuzla robotta çekip iri bir ezme yapın."
       de: "Kokos, Erdnüsse, Koriandergrün, Knoblauch und Chilis mit Koriander, Zucker, Zitronensaft und Salz zu einer groben grünen Paste hacken."
-    - ingredientIds: [baby_potato, long_eggplant, sweet_potato, plantain]
+    - id: 3
+      ingredientIds: [baby_potato, long_eggplant, sweet_potato, plantain]
       en: "Cut a deep cross in each potato and eggplant chunk and pack with paste. Toss the sweet potato and plantain with what remains."
       tr: "Patateslere ve patlıcan parçalarına artı biçiminde derin kesikler atıp ezmeyle doldurun. Kalanını tatlı patates ve muzla karıştırın."
       de: "Kartoffeln und Auberginenstücke tief kreuzweise einschneiden und mit Paste füllen. Süßkartoffel und Kochbanane mit dem Rest mischen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Brown the dumplings in the oil in a large heavy pot over medium heat for 6 min, until crusty all round, and take them out."
       tr: "Köfteleri büyük, kalın tabanlı tencerede, yağda orta ateşte her yanı kabuk tutana kadar 6 dakika kızartıp çıkarın."
       de: "Klößchen in einem großen schweren Topf im Öl bei mittlerer Hitze 6 Minuten rundum knusprig braten und herausnehmen."
-    - ingredientIds: [ajwain, romano_bean, water]
+    - id: 5
+      ingredientIds: [ajwain, romano_bean, water]
       en: "Let the oil cool a little. Stir in the ajwain and beans, then add the water and bring to a boil."
       tr: "Yağı biraz soğutun. Ajvaini ve fasulyeyi katıp çevirin, ardından suyu ekleyip kaynatın."
       de: "Öl etwas abkühlen lassen. Ajowan und Bohnen einrühren, dann das Wasser zugeben und aufkochen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Stack on the potatoes, sweet potato, plantain and eggplant. Cover tightly and cook on low for 30 min, unstirred."
       tr: "Üzerine sırayla patatesi, tatlı patatesi, muzu ve patlıcanı dizin. Kapağı sıkıca kapatıp kısık ateşte karıştırmadan 30 dakika pişirin."
       de: "Kartoffeln, Süßkartoffel, Kochbanane und Aubergine daraufschichten. Zugedeckt bei schwacher Hitze 30 Minuten garen, nicht rühren."
-    - ingredientIds: []
+    - id: 7
+      ingredientIds: []
       en: "Perch the dumplings on top and steam for 15 min, until the potatoes are soft. Turn out so that the beans and juices land on top."
       tr: "Köfteleri en üste koyun, patatesler yumuşayana kadar 15 dakika daha pişirin. Fasulye ve suyu üste gelecek şekilde tabağa boşaltın."
       de: "Klößchen obenauf setzen und 15 Minuten mitdämpfen, bis die Kartoffeln weich sind. So anrichten, dass Bohnen und Sud oben liegen."
@@ -677,23 +756,28 @@
     - { amount: 10, unit: g, foodId: palm_sugar }
     - { amount: 1.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [peanut, coriander_seed, sesame_seed, shredded_coconut]
+    - id: 1
+      ingredientIds: [peanut, coriander_seed, sesame_seed, shredded_coconut]
       en: "Dry-roast the peanuts and coriander over medium heat for 5 min, adding the sesame and coconut near the end, until tan. Cool and grind finely."
       tr: "Yer fıstığını ve kişnişi yağsız tavada orta ateşte 5 dakika kavurun; sonuna doğru susamı ve Hindistan cevizini ekleyip sarartın. Soğutup ince öğütün."
       de: "Erdnüsse und Koriander ohne Fett bei mittlerer Hitze 5 Minuten rösten, gegen Ende Sesam und Kokos hell mitbräunen. Abkühlen lassen und fein mahlen."
-    - ingredientIds: [eggplant, neutral_oil]
+    - id: 2
+      ingredientIds: [eggplant, neutral_oil]
       en: "Quarter egg-size eggplants from the base, leaving them joined at the stem. Fry in the oil over medium-high heat for 8 min, until wrinkled. Remove."
       tr: "Yumurta iriliğindeki patlıcanları sapından ayırmadan alttan dörde yarın. Yağda orta-yüksek ateşte buruşana kadar 8 dakika kızartıp çıkarın."
       de: "Eigroße Auberginen von unten vierteln, am Stiel zusammenlassen. Im Öl bei mittlerer bis starker Hitze 8 Minuten runzlig braten und herausnehmen."
-    - ingredientIds: [nigella_seed, curry_leaf, onion, garlic_clove, ginger]
+    - id: 3
+      ingredientIds: [nigella_seed, curry_leaf, onion, garlic_clove, ginger]
       en: "In the same oil, crackle the nigella and curry leaves, then fry the onion, garlic and ginger over medium heat for 7 min, until browned."
       tr: "Aynı yağda çörek otunu ve köri yaprağını çıtırdatın; soğanı, sarımsağı ve zencefili orta ateşte kızarana kadar 7 dakika kavurun."
       de: "Im selben Öl Schwarzkümmel und Curryblätter knistern lassen, dann Zwiebel, Knoblauch und Ingwer bei mittlerer Hitze 7 Minuten bräunen."
-    - ingredientIds: [kashmiri_chili_powder, water, tamarind_paste, palm_sugar, salt]
+    - id: 4
+      ingredientIds: [kashmiri_chili_powder, water, tamarind_paste, palm_sugar, salt]
       en: "Stir in the ground nuts and chili powder, then gradually the water. Add the tamarind, sugar and salt and bring to a boil."
       tr: "Öğüttüğünüz karışımı ve toz biberi, ardından azar azar suyu katın. Demirhindiyi, şekeri ve tuzu ekleyip kaynatın."
       de: "Nussmischung und Chilipulver, dann nach und nach das Wasser einrühren. Tamarinde, Zucker und Salz zugeben und aufkochen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Settle the eggplants in the sauce, cover and cook on low for 22 min, turning once, until they are meltingly soft and oil rings the pan."
       tr: "Patlıcanları sosa yerleştirin; kapağı kapalı, kısık ateşte bir kez çevirerek iyice yumuşayıp yağı yüze çıkana kadar 22 dakika pişirin."
       de: "Auberginen einlegen und zugedeckt bei schwacher Hitze 22 Minuten schmoren, einmal wenden, bis sie schmelzend weich sind und sich Öl absetzt."
@@ -721,23 +805,28 @@
     - { amount: 1, unit: tsp, foodId: garam_masala }
     - { amount: 10, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [egg]
+    - id: 1
+      ingredientIds: [egg]
       en: "Boil the eggs for 9 min, cool and peel. Dry them and score each with shallow slashes so they do not burst in the oil."
       tr: "Yumurtaları 9 dakika haşlayın, soğutup soyun. Kurulayın; yağda patlamamaları için üzerlerine sığ çizikler atın."
       de: "Eier 9 Minuten kochen, abschrecken und pellen. Abtrocknen und mehrmals flach einritzen, damit sie im Öl nicht platzen."
-    - ingredientIds: [neutral_oil, ground_turmeric]
+    - id: 2
+      ingredientIds: [neutral_oil, ground_turmeric]
       en: "Roll them in the oil and turmeric in a deep pan over medium heat for 3 min, until golden and blistered. Set aside."
       tr: "Derin bir tavada, yağ ve zerdeçalla orta ateşte yuvarlayarak, yüzeyleri kabarıp kızarana kadar 3 dakika çevirin. Kenara alın."
       de: "In einer tiefen Pfanne in Öl und Kurkuma bei mittlerer Hitze 3 Minuten rollen, bis sie goldene Blasen haben. Beiseitelegen."
-    - ingredientIds: [cinnamon_stick, bay_leaf, onion]
+    - id: 3
+      ingredientIds: [cinnamon_stick, bay_leaf, onion]
       en: "Fry the cinnamon, bay and onions in the yellow oil for 12 min, until properly brown; pale onions give a thin, sweet gravy."
       tr: "Aynı yağda tarçını, defneyi ve soğanı iyice kızarana kadar 12 dakika kavurun; az kavrulan soğan sosu sulu ve tatlı yapar."
       de: "Zimt, Lorbeer und Zwiebeln im gelben Öl 12 Minuten kräftig bräunen; blasse Zwiebeln ergeben eine dünne, süßliche Sauce."
-    - ingredientIds: [garlic_clove, ginger, tomato, ground_coriander, kashmiri_chili_powder]
+    - id: 4
+      ingredientIds: [garlic_clove, ginger, tomato, ground_coriander, kashmiri_chili_powder]
       en: "Add the garlic, ginger, coriander and chili powder, then the tomatoes. Stir for 8 min, until the masala draws away from the pan."
       tr: "Sarımsağı, zencefili, toz kişnişi ve toz biberi, ardından domatesi ekleyin. Karışım tavadan ayrılana kadar 8 dakika kavurun."
       de: "Knoblauch, Ingwer, Koriander und Chilipulver, dann die Tomaten zugeben. 8 Minuten rühren, bis sich das Masala vom Boden löst."
-    - ingredientIds: [water, salt, garam_masala, cilantro]
+    - id: 5
+      ingredientIds: [water, salt, garam_masala, cilantro]
       en: "Add the water, salt and eggs and simmer on low for 8 min, until the gravy thickens. Finish with garam masala and cilantro."
       tr: "Suyu, tuzu ve yumurtaları ekleyin; kısık ateşte sos koyulaşana kadar 8 dakika pişirin. Garam masala ve taze kişnişle tamamlayın."
       de: "Wasser, Salz und Eier zugeben und bei schwacher Hitze 8 Minuten köcheln, bis die Sauce bindet. Mit Garam Masala und Koriandergrün vollenden."
@@ -765,23 +854,28 @@
     - { amount: 0.5, unit: tsp, foodId: ground_turmeric, group: sauce }
     - { amount: 0.75, unit: tsp, foodId: salt, group: sauce }
   steps:
-    - ingredientIds: [chickpea_flour, ajwain, fennel_seed, salt.dumplings, neutral_oil, yogurt.dumplings]
+    - id: 1
+      ingredientIds: [chickpea_flour, ajwain, fennel_seed, salt.dumplings, neutral_oil, yogurt.dumplings]
       en: "Rub the oil into the chickpea flour, ajwain, fennel and salt. Knead in the yogurt to make a firm dough and roll it into ropes 2 cm thick."
       tr: "Yağı nohut unu, ajvain, rezene ve tuza yedirin. Yoğurtla sertçe bir hamur yoğurup 2 cm kalınlığında fitiller yapın."
       de: "Öl mit Kichererbsenmehl, Ajowan, Fenchel und Salz verreiben. Mit dem Joghurt zu einem festen Teig kneten und 2 cm dicke Rollen formen."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Bring the water to a rolling boil and cook the ropes for 13 min, until they float and are covered in pale blisters. Save the water."
       tr: "Suyu fokur fokur kaynatın; fitilleri yüzeye çıkıp üzerleri kabarcıklanana kadar 13 dakika haşlayın. Suyunu dökmeyin."
       de: "Das Wasser sprudelnd aufkochen und die Rollen 13 Minuten garen, bis sie schwimmen und helle Bläschen zeigen. Kochwasser aufheben."
-    - ingredientIds: [ghee, cumin_seed, asafoetida]
+    - id: 3
+      ingredientIds: [ghee, cumin_seed, asafoetida]
       en: "Slice into 1.5 cm coins. Fry them in the ghee with the cumin and asafoetida over medium heat for 4 min, until lightly crusted."
       tr: "1,5 cm'lik dilimler hâlinde kesin. Sadeyağda kimyon ve asafoetidayla orta ateşte hafif kabuk tutana kadar 4 dakika kızartın."
       de: "In 1,5 cm dicke Taler schneiden. Im Butterschmalz mit Kreuzkümmel und Asant bei mittlerer Hitze 4 Minuten leicht knusprig braten."
-    - ingredientIds: [yogurt.sauce, ground_coriander, kashmiri_chili_powder, ground_turmeric]
+    - id: 4
+      ingredientIds: [yogurt.sauce, ground_coriander, kashmiri_chili_powder, ground_turmeric]
       en: "Whisk the yogurt with the ground spices and half the saved water. Pour in on low heat and keep stirring for 5 min, until it simmers."
       tr: "Yoğurdu toz baharatlar ve haşlama suyunun yarısıyla çırpın. Kısık ateşte tavaya dökün, kaynayana kadar 5 dakika sürekli karıştırın."
       de: "Joghurt mit den gemahlenen Gewürzen und dem halben Kochwasser verquirlen. Bei schwacher Hitze angießen und 5 Minuten rühren, bis es köchelt."
-    - ingredientIds: [salt.sauce]
+    - id: 5
+      ingredientIds: [salt.sauce]
       en: "Salt it and cook for 10 min, until the dumplings swell. They keep drinking, so leave the sauce runny, adding more of the water if needed."
       tr: "Tuzu ekleyip köfteler şişene kadar 10 dakika pişirin. Su çekmeyi sürdüreceklerinden sosu sulu bırakın, gerekirse haşlama suyu ekleyin."
       de: "Salzen und 10 Minuten köcheln, bis die Taler aufquellen. Sie saugen weiter, daher die Sauce flüssig halten und bei Bedarf Kochwasser nachgießen."
@@ -806,19 +900,23 @@
     - { amount: 300, unit: ml, foodId: coconut_milk }
     - { amount: 150, unit: g, foodId: frozen_pea }
   steps:
-    - ingredientIds: [cashew]
+    - id: 1
+      ingredientIds: [cashew]
       en: "Pour boiling water over the cashews, which must be unroasted, and soak for 4 hours, until white and swollen. Drain."
       tr: "Kavrulmamış kajuların üzerine kaynar su dökün, beyazlayıp şişene kadar 4 saat bekletin. Süzün."
       de: "Ungeröstete Cashews mit kochendem Wasser übergießen und 4 Stunden einweichen, bis sie weiß und prall sind. Abgießen."
-    - ingredientIds: [coconut_oil, onion, garlic_clove, green_chili, pandan_leaf, cinnamon_stick]
+    - id: 2
+      ingredientIds: [coconut_oil, onion, garlic_clove, green_chili, pandan_leaf, cinnamon_stick]
       en: "Knot the pandan and cook it in the oil with the onion, garlic, chilies and cinnamon over medium heat for 5 min, until fragrant but uncolored."
       tr: "Pandan yaprağını düğümleyin; soğan, sarımsak, acı biber ve tarçınla yağda orta ateşte, rengi dönmeden kokusu çıkana kadar 5 dakika çevirin."
       de: "Pandanblatt verknoten und mit Zwiebel, Knoblauch, Chilis und Zimt im Öl bei mittlerer Hitze 5 Minuten farblos dünsten, bis es duftet."
-    - ingredientIds: [curry_powder, salt, water]
+    - id: 3
+      ingredientIds: [curry_powder, salt, water]
       en: "Add the cashews, curry powder, salt and water and bring to a boil. Simmer covered on low for 25 min, until a nut squashes like a cooked bean."
       tr: "Kajuyu, köriyi, tuzu ve suyu ekleyip kaynatın. Kapağı kapalı, kısık ateşte kajular pişmiş fasulye gibi ezilene kadar 25 dakika pişirin."
       de: "Cashews, Currypulver, Salz und Wasser zugeben und aufkochen. Zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Kerne weich wie gekochte Bohnen sind."
-    - ingredientIds: [coconut_milk, frozen_pea]
+    - id: 4
+      ingredientIds: [coconut_milk, frozen_pea]
       en: "Add the coconut milk and peas and cook uncovered for 8 min, crushing a few nuts to thicken the sauce. Remove the pandan and cinnamon."
       tr: "Hindistan cevizi sütünü ve bezelyeyi ekleyin; sos koyulaşsın diye birkaç kajuyu ezerek kapaksız 8 dakika pişirin. Pandanı ve tarçını çıkarın."
       de: "Kokosmilch und Erbsen zugeben und offen 8 Minuten köcheln, dabei zum Binden ein paar Kerne zerdrücken. Pandan und Zimt entfernen."
@@ -846,23 +944,28 @@
     - { amount: 400, unit: ml, foodId: coconut_milk }
     - { amount: 250, unit: ml, foodId: water }
   steps:
-    - ingredientIds: [coriander_seed, cumin_seed, fennel_seed, black_peppercorn]
+    - id: 1
+      ingredientIds: [coriander_seed, cumin_seed, fennel_seed, black_peppercorn]
       en: "Shake the coriander, cumin, fennel and peppercorns in a dry pan over medium-low heat for 6 min, until coffee brown. Grind to a powder."
       tr: "Kişnişi, kimyonu, rezeneyi ve tane karabiberi yağsız tavada orta-kısık ateşte kahve rengini alana kadar 6 dakika kavurun. Toz hâline getirin."
       de: "Koriander, Kreuzkümmel, Fenchel und Pfeffer ohne Fett bei mäßiger Hitze 6 Minuten kaffeebraun rösten und zu Pulver mahlen."
-    - ingredientIds: [young_jackfruit, kashmiri_chili_powder, salt]
+    - id: 2
+      ingredientIds: [young_jackfruit, kashmiri_chili_powder, salt]
       en: "Press the brine out of the jackfruit without breaking the chunks, then roll them in the roasted spices, chili powder and salt."
       tr: "Jak meyvesinin suyunu parçaları dağıtmadan sıkın; kavrulmuş baharata, toz bibere ve tuza bulayın."
       de: "Die Lake aus der Jackfrucht drücken, ohne die Stücke zu zerteilen. In Röstgewürz, Chilipulver und Salz wälzen."
-    - ingredientIds: [coconut_oil, red_onion, garlic_clove, curry_leaf, cinnamon_stick]
+    - id: 3
+      ingredientIds: [coconut_oil, red_onion, garlic_clove, curry_leaf, cinnamon_stick]
       en: "Fry the onion, garlic, curry leaves and cinnamon in the oil in a heavy pot over medium heat for 7 min, until bronzed. Stir in the jackfruit."
       tr: "Soğanı, sarımsağı, köri yaprağını ve tarçını kalın tencerede, yağda orta ateşte kızarana kadar 7 dakika kavurun. Jak meyvesini katın."
       de: "Zwiebel, Knoblauch, Curryblätter und Zimt in einem schweren Topf im Öl bei mittlerer Hitze 7 Minuten bräunen. Jackfrucht untermischen."
-    - ingredientIds: [goraka, coconut_milk, water]
+    - id: 4
+      ingredientIds: [goraka, coconut_milk, water]
       en: "Add the goraka, coconut milk and water and bring to a boil. Cover and leave on the lowest heat for 50 min, until the cores are soft and stained through."
       tr: "Gorakayı, Hindistan cevizi sütünü ve suyu ekleyip kaynatın. Kapağı kapalı, en kısık ateşte parçaların özü yumuşayıp renk alana kadar 50 dakika pişirin."
       de: "Goraka, Kokosmilch und Wasser zugeben und aufkochen. Zugedeckt bei schwächster Hitze 50 Minuten schmoren, bis die Stücke durch und durch weich und dunkel sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Uncover and reduce for 15 min, until the gravy is dark, scant and oily. Pick out the goraka, which is too sour to eat."
       tr: "Kapağı açın; sos azalıp koyulaşana ve yağını salana kadar 15 dakika çektirin. Yenmeyecek kadar ekşi olan gorakayı çıkarın."
       de: "Offen 15 Minuten einkochen, bis wenig dunkle, ölige Sauce bleibt. Die Goraka entfernen, sie ist zum Essen zu sauer."
@@ -888,23 +991,28 @@
     - { amount: 1.25, unit: tsp, foodId: salt }
     - { amount: 300, unit: ml, foodId: water }
   steps:
-    - ingredientIds: [long_grain_rice, shredded_coconut]
+    - id: 1
+      ingredientIds: [long_grain_rice, shredded_coconut]
       en: "Toast the raw rice in a dry pan over medium-low heat until opaque. Add the coconut and stir for 4 min, until both are chestnut brown."
       tr: "Çiğ pirinci yağsız tavada orta-kısık ateşte matlaşana kadar kavurun. Hindistan cevizini ekleyip ikisi de kestane rengi olana dek 4 dakika karıştırın."
       de: "Rohen Reis ohne Fett bei mäßiger Hitze rösten, bis er weiß wird. Kokosraspel zugeben und 4 Minuten rühren, bis beides kastanienbraun ist."
-    - ingredientIds: [mustard_seed, garlic_clove, coconut_milk]
+    - id: 2
+      ingredientIds: [mustard_seed, garlic_clove, coconut_milk]
       en: "Grind to a fine meal with the mustard seeds, pound in the garlic and stir it all into the coconut milk."
       tr: "Hardal tohumuyla birlikte un gibi öğütün, sarımsağı ekleyip dövün ve hepsini Hindistan cevizi sütüne karıştırın."
       de: "Mit den Senfkörnern fein mahlen, den Knoblauch mitstoßen und alles in die Kokosmilch rühren."
-    - ingredientIds: [coconut_oil, red_onion, green_chili, curry_leaf]
+    - id: 3
+      ingredientIds: [coconut_oil, red_onion, green_chili, curry_leaf]
       en: "Heat the oil in a pot over medium heat and frizzle the onion, chilies and curry leaves for 4 min, until the leaves curl."
       tr: "Yağı tencerede orta ateşte ısıtın; soğanı, acı biberi ve köri yaprağını yapraklar kıvrılana kadar 4 dakika kavurun."
       de: "Öl in einem Topf bei mittlerer Hitze erhitzen und Zwiebel, Chilis und Curryblätter 4 Minuten braten, bis sich die Blätter wellen."
-    - ingredientIds: [hokkaido_squash, curry_powder, salt, water]
+    - id: 4
+      ingredientIds: [hokkaido_squash, curry_powder, salt, water]
       en: "Add the squash, curry powder, salt and water. Cover and cook for 10 min, until almost tender; the skin keeps the chunks whole."
       tr: "Kabağı, köriyi, tuzu ve suyu ekleyin. Kapağı kapalı, hafif diri kalana dek 10 dakika pişirin; kabuğu parçaları bir arada tutar."
       de: "Kürbis, Currypulver, Salz und Wasser zugeben und zugedeckt 10 Minuten fast weich garen; die Schale hält die Stücke zusammen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pour in the coconut mixture and simmer on low for 7 min, swirling the pot, until the rice has thickened it to a tawny gravy."
       tr: "Sütlü karışımı dökün; tencereyi sallayarak kısık ateşte, pirinç sosu koyulaştırana kadar 7 dakika pişirin."
       de: "Kokosmischung angießen und bei schwacher Hitze 7 Minuten köcheln, den Topf dabei schwenken, bis der Reis die Sauce bindet."

@@ -18,23 +18,28 @@
     - { amount: 8, unit: tbsp, foodId: neutral_oil, preparationIds: [for_frying] }
     - { amount: 250, unit: g, foodId: yogurt, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [zucchini, salt]
+    - id: 1
+      ingredientIds: [zucchini, salt]
       en: "Salt the zucchini in a colander and leave for 15 min. Wring in a towel until no more drips come; wet zucchini makes greasy fritters."
       tr: "Kabağı süzgeçte tuzlayıp 15 dakika bekletin. Bir bezde suyu bitene kadar sıkın; sulu kalırsa mücver yağ çeker."
       de: "Zucchini in einem Sieb salzen und 15 Minuten stehen lassen. In einem Tuch kräftig auswringen, sonst saugen die Puffer Fett auf."
-    - ingredientIds: [egg, scallion, dill, mint, white_cheese, black_pepper]
+    - id: 2
+      ingredientIds: [egg, scallion, dill, mint, white_cheese, black_pepper]
       en: "Beat the eggs and mix in the scallions, dill, mint, cheese and pepper."
       tr: "Yumurtaları çırpın; taze soğanı, dereotunu, naneyi, peyniri ve karabiberi ekleyip karıştırın."
       de: "Eier verquirlen und mit Frühlingszwiebeln, Dill, Minze, Käse und Pfeffer mischen."
-    - ingredientIds: [flour, baking_powder]
+    - id: 3
+      ingredientIds: [flour, baking_powder]
       en: "Just before frying, fold in the zucchini, flour and baking powder to make a batter that drops thickly from the spoon."
       tr: "Kızartmadan hemen önce kabağı, unu ve kabartma tozunu katın; harç kaşıktan ağır ağır düşmeli."
       de: "Erst kurz vor dem Braten Zucchini, Mehl und Backpulver unterheben; der Teig soll schwer vom Löffel fallen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil in a skillet over medium heat. Fry spoonfuls in batches, flattened to 1 cm, for 3 min per side, until the edges are lacy and brown."
       tr: "Yağı tavada orta ateşte kızdırın. Harcı kaşık kaşık döküp 1 cm kalınlığında yayın, kenarları çıtırlaşana kadar her yüzünü 3 dakika kızartın."
       de: "Öl in einer Pfanne bei mittlerer Hitze erhitzen. Teig löffelweise 1 cm dick hineinstreichen und portionsweise je Seite 3 Minuten knusprig braten."
-    - ingredientIds: [yogurt]
+    - id: 5
+      ingredientIds: [yogurt]
       en: "Drain on a rack without stacking and serve with the cold yogurt."
       tr: "Üst üste koymadan tel ızgarada yağını süzdürün, soğuk yoğurtla servis edin."
       de: "Nebeneinander auf einem Gitter abtropfen lassen und mit dem kalten Joghurt servieren."
@@ -61,23 +66,28 @@
     - { amount: 3, unit: tbsp, foodId: lemon_juice }
     - { amount: 300, unit: g, foodId: romaine, preparationIds: [leaves_separated] }
   steps:
-    - ingredientIds: [red_lentil, water]
+    - id: 1
+      ingredientIds: [red_lentil, water]
       en: "Bring the lentils to a boil in the water. Cook, lid ajar, over medium-low heat for 18 min, until they are a loose porridge with some liquid left."
       tr: "Mercimeği suyla kaynatın. Kapağı aralık, orta-kısık ateşte 18 dakika pişirin. Taneler dağılmalı ama biraz sulu kalmalı."
       de: "Linsen im Wasser aufkochen und halb zugedeckt bei schwacher bis mittlerer Hitze 18 Minuten zu einem noch recht flüssigen Brei kochen."
-    - ingredientIds: [fine_bulgur, salt]
+    - id: 2
+      ingredientIds: [fine_bulgur, salt]
       en: "Turn off the heat, stir in the bulgur and salt and cover for 25 min, until the bulgur has swollen and lost its grit."
       tr: "Ocağı kapatın, bulguru ve tuzu ekleyip karıştırın. Kapağını örtüp bulgur şişene kadar 25 dakika bekletin."
       de: "Herd ausschalten, Bulgur und Salz einrühren und zugedeckt 25 Minuten weich quellen lassen."
-    - ingredientIds: [olive_oil, onion, tomato_paste, red_pepper_paste, ground_cumin, aleppo_pepper]
+    - id: 3
+      ingredientIds: [olive_oil, onion, tomato_paste, red_pepper_paste, ground_cumin, aleppo_pepper]
       en: "Meanwhile, fry the onion in the oil over medium heat for 8 min, until golden. Add both pastes and the spices and stir until they smell toasty."
       tr: "Bu arada soğanı zeytinyağında orta ateşte pembeleşene kadar 8 dakika kavurun. Salçaları ve baharatları ekleyip kokusu çıkana kadar çevirin."
       de: "Inzwischen die Zwiebel im Öl bei mittlerer Hitze 8 Minuten goldgelb braten. Tomatenmark, Paprikamark und Gewürze mitrösten, bis sie duften."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Scrape both into a wide bowl. Once cool enough to touch, knead for 4 min, until evenly orange and holding together."
       tr: "İkisini geniş bir kaba alın. El yakmayacak kadar ılıyınca rengi eşitlenip toparlanana dek 4 dakika yoğurun."
       de: "Beides in eine weite Schüssel geben und handwarm 4 Minuten kneten, bis die Masse gleichmäßig orange ist und bindet."
-    - ingredientIds: [scallion, parsley, lemon_juice, romaine]
+    - id: 5
+      ingredientIds: [scallion, parsley, lemon_juice, romaine]
       en: "Mix in the scallions, parsley and lemon juice. Squeeze egg-size lumps in a wet fist, leaving the finger marks, and serve on the lettuce."
       tr: "Taze soğanı, maydanozu ve limon suyunu katın. Islak elle parçalar koparıp parmak izi kalacak şekilde sıkın, marulların üzerine dizin."
       de: "Frühlingszwiebeln, Petersilie und Zitronensaft untermischen. Mit nasser Faust längliche Köfte mit Fingerabdrücken formen und auf dem Salat anrichten."
@@ -106,23 +116,28 @@
     - { amount: 300, unit: g, foodId: iceberg_lettuce, preparationIds: [leaves_separated] }
     - { amount: 2, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [fine_bulgur, tomato, onion, urfa_pepper]
+    - id: 1
+      ingredientIds: [fine_bulgur, tomato, onion, urfa_pepper]
       en: "On a rimmed tray, mix the bulgur with the tomatoes, onion and Urfa pepper. Cover for 20 min to soften; hot water would make it pasty."
       tr: "Bulguru kenarlı bir tepside domates, soğan ve isotla karıştırın. Üzerini örtüp 20 dakika bekletin; sıcak su bulguru hamurlaştırır."
       de: "Bulgur auf einem tiefen Blech mit Tomaten, Zwiebel und Isot mischen. Abgedeckt 20 Minuten quellen lassen; heißes Wasser würde ihn pappig machen."
-    - ingredientIds: [red_pepper_paste, tomato_paste, garlic_clove, ground_cumin, salt]
+    - id: 2
+      ingredientIds: [red_pepper_paste, tomato_paste, garlic_clove, ground_cumin, salt]
       en: "Add the pastes, garlic, cumin and salt and rub them through until no pale grains remain."
       tr: "Salçaları, sarımsağı, kimyonu ve tuzu ekleyin, açık renkli tane kalmayana kadar yedirin."
       de: "Paprika- und Tomatenmark, Knoblauch, Kreuzkümmel und Salz einarbeiten, bis kein helles Körnchen mehr zu sehen ist."
-    - ingredientIds: [water]
+    - id: 3
+      ingredientIds: [water]
       en: "Knead for 25 min, smearing the mixture across the tray with the heel of your hand and adding the water in splashes, until it no longer crunches."
       tr: "Suyu azar azar ekleyip avuç içinizle tepsiye sürte sürte, bulgur dişe gelmeyene kadar 25 dakika yoğurun."
       de: "25 Minuten kneten, dabei die Masse mit dem Handballen über das Blech reiben und das Wasser schluckweise zugeben, bis nichts mehr knirscht."
-    - ingredientIds: [walnut, olive_oil, pomegranate_molasses]
+    - id: 4
+      ingredientIds: [walnut, olive_oil, pomegranate_molasses]
       en: "Work in the walnuts, oil and pomegranate molasses for 5 min, until the paste is dark, shiny and as supple as clay."
       tr: "Cevizi, zeytinyağını ve nar ekşisini ekleyin; koyu, parlak bir macun olana kadar 5 dakika daha yoğurun."
       de: "Walnüsse, Öl und Granatapfelsirup 5 Minuten unterkneten, bis die Masse dunkel glänzt und geschmeidig ist."
-    - ingredientIds: [parsley, iceberg_lettuce, lemon]
+    - id: 5
+      ingredientIds: [parsley, iceberg_lettuce, lemon]
       en: "Fold in the parsley and clench small pieces into ridged shapes. Eat each wrapped in lettuce with a good squeeze of lemon."
       tr: "Maydanozu ekleyip ezmeden karıştırın, küçük parçaları avucunuzda sıkarak şekillendirin. Marula sarıp bol limonla yiyin."
       de: "Petersilie unterheben und kleine Stücke in der Faust zu gerillten Happen drücken. In Salat gewickelt mit viel Zitrone essen."
@@ -149,23 +164,28 @@
     - { amount: 25, unit: g, foodId: butter }
     - { amount: 2, unit: tsp, foodId: dried_mint }
   steps:
-    - ingredientIds: [green_lentil]
+    - id: 1
+      ingredientIds: [green_lentil]
       en: "Parboil the lentils for 10 min and pour away the dark water, so the stew comes out red instead of brown."
       tr: "Mercimeği 10 dakika haşlayıp kara suyunu dökün; böylece yemeğin rengi bulanık olmaz."
       de: "Linsen 10 Minuten vorkochen und das dunkle Wasser abgießen, damit der Eintopf rot statt braun wird."
-    - ingredientIds: [olive_oil, onion, turkish_green_pepper, carrot]
+    - id: 2
+      ingredientIds: [olive_oil, onion, turkish_green_pepper, carrot]
       en: "Meanwhile, cook the onion, peppers and carrot in the oil in a second pot over medium heat for 7 min, until the onion starts to color."
       tr: "Bu arada başka bir tencerede soğanı, biberi ve havucu zeytinyağında orta ateşte soğan pembeleşene kadar 7 dakika kavurun."
       de: "Inzwischen Zwiebel, Paprika und Karotte in einem zweiten Topf im Öl bei mittlerer Hitze 7 Minuten leicht anbräunen."
-    - ingredientIds: [garlic_clove, tomato_paste, red_pepper_paste, ground_cumin]
+    - id: 3
+      ingredientIds: [garlic_clove, tomato_paste, red_pepper_paste, ground_cumin]
       en: "Clear a space and fry the garlic, both pastes and the cumin in it for 2 min, until the raw smell is gone."
       tr: "Tencerenin ortasını açın; sarımsağı, salçaları ve kimyonu çiğ kokusu gidene kadar 2 dakika kavurun."
       de: "In der Topfmitte Knoblauch, Tomatenmark, Paprikamark und Kreuzkümmel 2 Minuten rösten, bis nichts mehr roh riecht."
-    - ingredientIds: [potato, water, salt]
+    - id: 4
+      ingredientIds: [potato, water, salt]
       en: "Add the lentils, potato, water and salt. Cook covered on low for 28 min, until the lentils are soft but whole and the broth has body."
       tr: "Mercimeği, patatesi, suyu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte taneler dağılmadan yumuşayıp suyu özleşene kadar 28 dakika pişirin."
       de: "Linsen, Kartoffel, Wasser und Salz zugeben. Zugedeckt bei schwacher Hitze 28 Minuten garen, bis die Linsen weich sind und der Sud sämig ist."
-    - ingredientIds: [butter, dried_mint]
+    - id: 5
+      ingredientIds: [butter, dried_mint]
       en: "Foam the butter in a small pan, throw in the mint and stir it, still sizzling, through the lentils."
       tr: "Tereyağını küçük bir tavada köpürtün, naneyi atın ve cızırdarken yemeğe karıştırın."
       de: "Butter in einem Pfännchen aufschäumen, die Minze hineingeben und noch zischend unter die Linsen rühren."
@@ -190,23 +210,28 @@
     - { amount: 300, unit: g, foodId: greek_yogurt }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed] }
   steps:
-    - ingredientIds: [pumpkin, flour]
+    - id: 1
+      ingredientIds: [pumpkin, flour]
       en: "Heat the oven to 190 °C. Slice the pumpkin 1 cm thick, dust with the flour and overlap the slices in a 32 cm round baking pan."
       tr: "Fırını 190 °C'ye ısıtın. Bal kabağını 1 cm kalınlığında dilimleyip unlayın, 32 cm'lik yuvarlak tepsiye balık sırtı dizin."
       de: "Backofen auf 190 °C vorheizen. Kürbis in 1 cm dicke Scheiben schneiden, mehlieren und dachziegelartig in eine runde Form (32 cm) legen."
-    - ingredientIds: [onion, salt, dried_mint, aleppo_pepper]
+    - id: 2
+      ingredientIds: [onion, salt, dried_mint, aleppo_pepper]
       en: "Rub the onions with the salt, mint and Aleppo pepper until they weep. Push half between the slices and strew the rest on top."
       tr: "Soğanı tuz, nane ve pul biberle sulanana kadar ovun. Yarısını dilimlerin arasına, kalanını üzerine yayın."
       de: "Zwiebeln mit Salz, Minze und Pul Biber kneten, bis sie Saft ziehen. Die Hälfte zwischen die Scheiben stecken, den Rest darüberstreuen."
-    - ingredientIds: [olive_oil, tomato_paste, red_wine_vinegar, water]
+    - id: 3
+      ingredientIds: [olive_oil, tomato_paste, red_wine_vinegar, water]
       en: "Whisk the oil, tomato paste, vinegar and water and spoon over everything. Bake under foil for 30 min, until the pumpkin is nearly soft."
       tr: "Zeytinyağını, salçayı, sirkeyi ve suyu çırpıp her yerine gezdirin. Folyoyla örtün, kabak yumuşamaya başlayana kadar 30 dakika pişirin."
       de: "Öl, Tomatenmark, Essig und Wasser verquirlen und darüber verteilen. Unter Alufolie 30 Minuten backen, bis der Kürbis fast weich ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Take off the foil and roast for 30 min, until the pan is dry apart from the oil and the onion tips are dark."
       tr: "Folyoyu alın; suyunu çekip yağına kalana ve soğanların uçları kızarana kadar 30 dakika daha pişirin."
       de: "Ohne Folie 30 Minuten weiterbacken, bis nur noch Öl in der Form ist und die Zwiebelspitzen dunkel sind."
-    - ingredientIds: [greek_yogurt, garlic_clove]
+    - id: 5
+      ingredientIds: [greek_yogurt, garlic_clove]
       en: "Stir the garlic into the yogurt and serve it cold against the warm, sweet pumpkin."
       tr: "Sarımsağı yoğurda karıştırın, ılık kabağın yanında soğuk olarak sunun."
       de: "Knoblauch in den Joghurt rühren und kalt zum warmen, süßen Kürbis reichen."
@@ -233,23 +258,28 @@
     - { amount: 50, unit: g, foodId: black_olive, preparationIds: [pitted, sliced], group: topping }
     - { amount: 2, unit: tbsp, foodId: ketchup, group: topping }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Heat the oven to 220 °C. Take one huge potato per person, prick well and bake on the rack for 80 min, until the skin is stiff and the inside yields."
       tr: "Fırını 220 °C'ye ısıtın. Kişi başına bir iri patatesi çatalla delin; kabuğu sertleşip içi yumuşayana kadar tel üzerinde 80 dakika pişirin."
       de: "Backofen auf 220 °C vorheizen. Pro Person eine sehr große Kartoffel einstechen und auf dem Rost 80 Minuten backen, bis sie außen fest und innen weich ist."
-    - ingredientIds: [red_cabbage, lemon_juice, salt.topping]
+    - id: 2
+      ingredientIds: [red_cabbage, lemon_juice, salt.topping]
       en: "Meanwhile, squeeze the cabbage with the lemon juice and salt until it turns magenta and soft."
       tr: "Bu arada kırmızı lahanayı limon suyu ve tuzla, rengi açılıp yumuşayana kadar ovun."
       de: "Inzwischen den Rotkohl mit Zitronensaft und Salz kneten, bis er weich und leuchtend rot ist."
-    - ingredientIds: [carrot, frozen_pea, frozen_corn, mayonnaise]
+    - id: 3
+      ingredientIds: [carrot, frozen_pea, frozen_corn, mayonnaise]
       en: "Boil the carrot, peas and corn together for 5 min, until tender. Rinse cold, shake dry and bind with the mayonnaise."
       tr: "Havucu, bezelyeyi ve mısırı yumuşayana kadar 5 dakika haşlayın. Soğuk sudan geçirip süzün, mayonezle karıştırın."
       de: "Karotte, Erbsen und Mais 5 Minuten weich kochen. Abschrecken, gut abtropfen lassen und mit der Mayonnaise mischen."
-    - ingredientIds: [butter, kasar, salt.potatoes]
+    - id: 4
+      ingredientIds: [butter, kasar, salt.potatoes]
       en: "Split the potatoes straight from the oven. Beat the butter, cheese and salt into the flesh, inside the skin, until it pulls in strings."
       tr: "Patatesleri fırından çıkar çıkmaz yarın. Tereyağını, kaşarı ve tuzu ekleyip kabuğun içinde, sünene kadar ezerek karıştırın."
       de: "Kartoffeln ofenheiß aufschneiden. Butter, Käse und Salz in der Schale unter das Innere schlagen, bis es Fäden zieht."
-    - ingredientIds: [pickle, black_olive, ketchup]
+    - id: 5
+      ingredientIds: [pickle, black_olive, ketchup]
       en: "Load each with separate mounds of vegetable salad, cabbage, pickles and olives, and zigzag the ketchup across."
       tr: "Üzerlerine mayonezli salatayı, lahanayı, turşuyu ve zeytini öbek öbek koyun, ketçap gezdirin."
       de: "Gemüsesalat, Rotkohl, Gurken und Oliven in Häufchen daraufsetzen und mit Ketchup überziehen."
@@ -270,23 +300,28 @@
     - { amount: 50, unit: g, foodId: butter }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [baldo_rice]
+    - id: 1
+      ingredientIds: [baldo_rice]
       en: "Cover the rice with hot water for 15 min, until chalky white, then rinse. It will cook mostly in steam."
       tr: "Pirinci sıcak suda, taneler beyazlaşana kadar 15 dakika bekletip yıkayın; daha çok buharla pişecek."
       de: "Reis 15 Minuten in heißem Wasser einweichen, bis er kreideweiß ist, dann abspülen. Er gart später vor allem im Dampf."
-    - ingredientIds: [collard_greens]
+    - id: 2
+      ingredientIds: [collard_greens]
       en: "Meanwhile, roll up the collards and shred them finely. Blanch for 5 min to take off the bitterness, then drain."
       tr: "Bu arada karalahanayı rulo yapıp ince ince kıyın. Acısı çıksın diye 5 dakika haşlayıp süzün."
       de: "Inzwischen die Kohlblätter aufrollen und fein schneiden. 5 Minuten blanchieren, um die Bitterstoffe zu mildern, und abgießen."
-    - ingredientIds: [neutral_oil, onion, salt]
+    - id: 3
+      ingredientIds: [neutral_oil, onion, salt]
       en: "Brown the onions lightly in the oil in a heavy pot over medium heat for 8 min. Toss with the greens and salt."
       tr: "Soğanı kalın tabanlı tencerede, sıvı yağda orta ateşte pembeleşene kadar 8 dakika kavurun. Lahanayı ve tuzu ekleyip karıştırın."
       de: "Zwiebeln in einem schweren Topf im Öl bei mittlerer Hitze 8 Minuten leicht bräunen. Kohl und Salz untermischen."
-    - ingredientIds: [water]
+    - id: 4
+      ingredientIds: [water]
       en: "Make a nest in the greens, add the rice and water and draw the greens over. Bring to a boil, cover and cook on very low heat for 25 min, until tender."
       tr: "Lahananın ortasını havuz gibi açın, pirinci koyup suyu dökün ve üzerini lahanayla örtün. Kaynayınca kapağı kapatın, çok kısık ateşte yumuşayana kadar 25 dakika pişirin."
       de: "Eine Mulde in den Kohl drücken, Reis und Wasser hineingeben und mit Kohl bedecken. Aufkochen und zugedeckt bei schwächster Hitze 25 Minuten weich garen."
-    - ingredientIds: [butter, aleppo_pepper]
+    - id: 5
+      ingredientIds: [butter, aleppo_pepper]
       en: "Sizzle the butter with the Aleppo pepper and pour it in. Rest covered for 10 min, and only then fork rice and greens together."
       tr: "Tereyağını pul biberle kızdırıp üzerine dökün. Kapağı kapalı 10 dakika demlendirin, ancak ondan sonra çatalla harmanlayın."
       de: "Butter mit Pul Biber aufschäumen und darübergießen. Zugedeckt 10 Minuten ruhen lassen, erst dann Reis und Kohl mit der Gabel mischen."
@@ -308,19 +343,23 @@
     - { amount: 4, unit: piece, foodId: egg }
     - { amount: 250, unit: g, foodId: yogurt, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [chard]
+    - id: 1
+      ingredientIds: [chard]
       en: "Dice the chard stalks and set aside. Plunge the leaves into boiling water for 2 min, cool, press into a dry ball and chop."
       tr: "Pazının saplarını küçük doğrayıp ayırın. Yaprakları kaynar suda 2 dakika haşlayın; soğutup iyice sıkın ve doğrayın."
       de: "Mangoldstiele würfeln und beiseitestellen. Die Blätter 2 Minuten blanchieren, abschrecken, fest ausdrücken und hacken."
-    - ingredientIds: [butter, olive_oil, onion]
+    - id: 2
+      ingredientIds: [butter, olive_oil, onion]
       en: "Fry the onions and stalks in the butter and oil in a 28 cm skillet over medium heat for 14 min, until browned and sweet."
       tr: "Soğanı ve sapları 28 cm'lik tavada, tereyağı ve zeytinyağında orta ateşte kızarıp tatlanana kadar 14 dakika kavurun."
       de: "Zwiebeln und Stiele in einer Pfanne (28 cm) in Butter und Öl bei mittlerer Hitze 14 Minuten goldbraun braten."
-    - ingredientIds: [garlic_clove, aleppo_pepper, salt]
+    - id: 3
+      ingredientIds: [garlic_clove, aleppo_pepper, salt]
       en: "Add the leaves, garlic, Aleppo pepper and salt. Stir over medium-high heat for 4 min, until you hear frying instead of bubbling."
       tr: "Yaprakları, sarımsağı, pul biberi ve tuzu ekleyin. Orta-yüksek ateşte suyunu çekip cızırdayana kadar 4 dakika kavurun."
       de: "Blätter, Knoblauch, Pul Biber und Salz zugeben. Bei mittlerer bis starker Hitze 4 Minuten rühren, bis es brutzelt statt blubbert."
-    - ingredientIds: [egg, yogurt]
+    - id: 4
+      ingredientIds: [egg, yogurt]
       en: "Crack in the eggs and drag a spoon through just to streak them. Cover and set on low for 3 min, then serve with the yogurt."
       tr: "Yumurtaları kırın, kaşıkla şöyle bir dağıtın. Kapağı kapalı, kısık ateşte yumurtalar katılaşana kadar 3 dakika pişirip yoğurtla servis edin."
       de: "Eier hineinschlagen und nur grob durchziehen. Zugedeckt bei schwacher Hitze 3 Minuten stocken lassen und mit Joghurt servieren."
@@ -343,23 +382,28 @@
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed] }
     - { amount: 1, unit: tsp, foodId: sumac }
   steps:
-    - ingredientIds: [cauliflower]
+    - id: 1
+      ingredientIds: [cauliflower]
       en: "Boil the florets for 4 min; the stalks should still resist a fork."
       tr: "Karnabaharı 4 dakika haşlayın; sapları hâlâ biraz diri olmalı."
       de: "Die Röschen 4 Minuten kochen; die Stiele sollen noch Biss haben."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Stand them heads down on a towel for 10 min to steam dry, or the batter will slide off."
       tr: "Çiçekleri aşağı bakacak şekilde bezin üzerinde 10 dakika kurutun, yoksa bulamaç tutmaz."
       de: "Kopfüber auf einem Tuch 10 Minuten ausdampfen lassen, sonst haftet der Teig nicht."
-    - ingredientIds: [egg, flour, salt, ground_cumin, sparkling_water]
+    - id: 3
+      ingredientIds: [egg, flour, salt, ground_cumin, sparkling_water]
       en: "Whisk the eggs, flour, salt and cumin to a paste, then loosen it with the sparkling water to the thickness of pancake batter."
       tr: "Yumurtayı, unu, tuzu ve kimyonu pürüzsüz olana kadar çırpın; maden suyuyla boza kıvamına getirin."
       de: "Eier, Mehl, Salz und Kreuzkümmel glatt rühren und mit dem Mineralwasser zu einem dickflüssigen Teig verdünnen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep pot. Dip the florets by the stalk and fry a few at a time for 4 min, until puffed and golden. Drain on paper."
       tr: "Yağı derin tencerede 175 °C'ye ısıtın. Karnabaharları sapından tutup bulamaca batırın; partiler hâlinde, kabarıp kızarana kadar 4 dakika pişirin. Kâğıt havluya alın."
       de: "Öl in einem hohen Topf auf 175 °C erhitzen. Röschen am Stiel durch den Teig ziehen, portionsweise 4 Minuten goldgelb ausbacken und abtropfen lassen."
-    - ingredientIds: [yogurt, garlic_clove, sumac]
+    - id: 5
+      ingredientIds: [yogurt, garlic_clove, sumac]
       en: "Mix the yogurt and garlic, dust with the sumac and serve on the side so the crust stays crisp."
       tr: "Yoğurdu sarımsakla karıştırıp sumak serpin. Kızartma yumuşamasın diye yanında servis edin."
       de: "Joghurt mit Knoblauch verrühren, mit Sumach bestäuben und getrennt reichen, damit die Hülle knusprig bleibt."
@@ -384,23 +428,28 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [beaten], group: frying }
     - { amount: 150, unit: ml, foodId: neutral_oil, group: frying }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes in their skins for 30 min, until soft at the center. Peel, mash with a fork and spread out until they stop steaming."
       tr: "Patatesleri kabuklarıyla, içleri yumuşayana kadar 30 dakika haşlayın. Soyup çatalla ezin, buharı çıkana kadar yayarak bekletin."
       de: "Kartoffeln in der Schale 30 Minuten weich kochen. Pellen, mit der Gabel zerdrücken und ausgebreitet ausdampfen lassen."
-    - ingredientIds: [aged_kasar, egg.patties, breadcrumb, scallion, parsley, aleppo_pepper, ground_cumin, salt]
+    - id: 2
+      ingredientIds: [aged_kasar, egg.patties, breadcrumb, scallion, parsley, aleppo_pepper, ground_cumin, salt]
       en: "Add the cheese, egg, breadcrumbs, scallions, parsley, spices and salt. Mix briefly by hand; long kneading turns potato gluey."
       tr: "Kaşarı, yumurtayı, galeta ununu, taze soğanı, maydanozu, baharatları ve tuzu ekleyin. Kısaca karıştırın; çok yoğrulan patates sakızlaşır."
       de: "Käse, Ei, Semmelbrösel, Frühlingszwiebeln, Petersilie, Gewürze und Salz nur kurz untermengen; langes Kneten macht die Masse kleistrig."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Shape into flat ovals 7 cm long and refrigerate on a tray for 30 min, until firm."
       tr: "7 cm boyunda yassı, oval köfteler yapın. Tepsiye dizip sertleşmeleri için buzdolabında 30 dakika bekletin."
       de: "Flache, 7 cm lange Ovale formen und auf einem Brett 30 Minuten im Kühlschrank fest werden lassen."
-    - ingredientIds: [flour, egg.frying, neutral_oil]
+    - id: 4
+      ingredientIds: [flour, egg.frying, neutral_oil]
       en: "Heat the oil in a skillet over medium-high heat. Roll each köfte in flour, then in egg, and lower it straight into the pan."
       tr: "Yağı tavada orta-yüksek ateşte kızdırın. Köfteleri önce una, sonra yumurtaya bulayıp bekletmeden yağa bırakın."
       de: "Öl in einer Pfanne bei mittlerer bis starker Hitze erhitzen. Köfte erst in Mehl, dann in Ei wenden und sofort hineinlegen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fry in batches for 2 min a side, turning only once, until the egg coat is golden. Blot and serve while the cheese is soft."
       tr: "Partiler hâlinde, yalnızca bir kez çevirerek her yüzünü 2 dakika, altın rengi olana kadar kızartın. Yağını alıp sıcak servis edin."
       de: "Portionsweise je Seite 2 Minuten goldgelb braten, nur einmal wenden. Abtupfen und servieren, solange der Käse weich ist."
@@ -423,19 +472,23 @@
     - { amount: 180, unit: g, foodId: kasar, preparationIds: [grated] }
     - { amount: 0.5, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [mushroom]
+    - id: 1
+      ingredientIds: [mushroom]
       en: "Heat the oven to 210 °C. Wipe the mushrooms, twist out the stems and chop the stems small."
       tr: "Fırını 210 °C'ye ısıtın. Mantarları silin, saplarını çevirerek çıkarıp ince doğrayın."
       de: "Backofen auf 210 °C vorheizen. Champignons abreiben, die Stiele herausdrehen und klein hacken."
-    - ingredientIds: [olive_oil]
+    - id: 2
+      ingredientIds: [olive_oil]
       en: "Rub the caps with the oil and roast hollow side down in a baking dish for 10 min, until they shed their water. Pour it off."
       tr: "Şapkaları zeytinyağıyla ovun, fırın kabına oyukları alta gelecek şekilde dizip suyunu salana kadar 10 dakika pişirin. Biriken suyu dökün."
       de: "Die Hüte mit Öl einreiben und mit der Öffnung nach unten in einer Form 10 Minuten backen, bis Wasser austritt. Dieses abgießen."
-    - ingredientIds: [butter, red_pointed_pepper, turkish_green_pepper, garlic_clove, dried_oregano, salt]
+    - id: 3
+      ingredientIds: [butter, red_pointed_pepper, turkish_green_pepper, garlic_clove, dried_oregano, salt]
       en: "Meanwhile, fry the stems, peppers and garlic in the butter over medium-high heat for 7 min, until dry. Season with the oregano and salt."
       tr: "Bu arada sapları, biberleri ve sarımsağı tereyağında orta-yüksek ateşte suyunu çekene kadar 7 dakika soteleyin. Kekiği ve tuzu ekleyin."
       de: "Inzwischen Stiele, Paprika und Knoblauch in der Butter bei mittlerer bis starker Hitze 7 Minuten trocken braten. Mit Oregano und Salz würzen."
-    - ingredientIds: [kasar, aleppo_pepper]
+    - id: 4
+      ingredientIds: [kasar, aleppo_pepper]
       en: "Flip the caps, fill them and press a dome of cheese on each. Bake for 10 min, until brown-spotted, and sprinkle with Aleppo pepper."
       tr: "Şapkaları çevirip doldurun, üzerlerine kaşarı tepeleme bastırın. Benek benek kızarana kadar 10 dakika pişirip pul biber serpin."
       de: "Hüte umdrehen, füllen und den Käse daraufhäufen. 10 Minuten überbacken, bis er braune Flecken hat, und mit Pul Biber bestreuen."
@@ -458,23 +511,28 @@
     - { amount: 50, unit: g, foodId: walnut, preparationIds: [chopped] }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [greek_yogurt, garlic_clove]
+    - id: 1
+      ingredientIds: [greek_yogurt, garlic_clove]
       en: "Whip the yogurt with the garlic and leave it on the counter to lose its chill."
       tr: "Yoğurdu sarımsakla çırpın, soğuğu kırılsın diye tezgâhta bırakın."
       de: "Joghurt mit dem Knoblauch cremig schlagen und Zimmertemperatur annehmen lassen."
-    - ingredientIds: [olive_oil, onion, spinach]
+    - id: 2
+      ingredientIds: [olive_oil, onion, spinach]
       en: "Cook the onions in the oil in a large pot over medium heat for 8 min, until golden, then press in the spinach as fast as it wilts."
       tr: "Soğanı büyük tencerede, zeytinyağında orta ateşte sararana kadar 8 dakika kavurun. Ispanağı söndükçe parça parça ekleyin."
       de: "Zwiebeln in einem großen Topf im Öl bei mittlerer Hitze 8 Minuten goldgelb dünsten. Den Spinat nach und nach darin zusammenfallen lassen."
-    - ingredientIds: [baldo_rice, salt]
+    - id: 3
+      ingredientIds: [baldo_rice, salt]
       en: "Push the rice and salt down into the spinach juices and bring to a simmer. Cover and cook on low for 18 min, until the grains are soft."
       tr: "Pirinci ve tuzu ıspanağın saldığı suya gömün. Kaynayınca kapağı kapatın, kısık ateşte pirinç yumuşayana kadar 18 dakika pişirin."
       de: "Reis und Salz in den Spinatsaft drücken und aufkochen. Zugedeckt bei schwacher Hitze 18 Minuten garen, bis die Körner weich sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Boil off any liquid and spread on a platter. Let it cool for 5 min so the yogurt will not run, then cover with the yogurt."
       tr: "Kalan suyu çektirip servis tabağına yayın. Yoğurt sulanmasın diye 5 dakika ılıtın, sonra yoğurtla kaplayın."
       de: "Restliche Flüssigkeit einkochen und den Spinat auf einer Platte 5 Minuten abkühlen lassen, damit der Joghurt nicht verläuft. Dann damit bestreichen."
-    - ingredientIds: [butter, walnut, aleppo_pepper]
+    - id: 5
+      ingredientIds: [butter, walnut, aleppo_pepper]
       en: "Toast the walnuts in the butter over medium heat for 2 min, until it smells nutty. Add the Aleppo pepper and spoon over the top."
       tr: "Cevizi tereyağında orta ateşte kokusu çıkana kadar 2 dakika kavurun. Pul biberi ekleyip boraninin üzerine gezdirin."
       de: "Walnüsse in der Butter bei mittlerer Hitze 2 Minuten rösten, bis sie duften. Pul Biber zugeben und alles über den Joghurt löffeln."
@@ -499,27 +557,33 @@
     - { amount: 400, unit: g, foodId: yogurt, group: yogurt_sauce }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: yogurt_sauce }
   steps:
-    - ingredientIds: [long_eggplant, zucchini, salt.vegetables]
+    - id: 1
+      ingredientIds: [long_eggplant, zucchini, salt.vegetables]
       en: "Stripe-peel the eggplants and cut them and the zucchini into 1 cm slanted slices. Salt, leave for 20 min and press very dry."
       tr: "Patlıcanları alacalı soyun, kabaklarla birlikte 1 cm kalınlığında verev dilimleyin. Tuzlayıp 20 dakika bekletin, iyice kurulayın."
       de: "Auberginen streifig schälen und wie die Zucchini schräg in 1 cm dicke Scheiben schneiden. Salzen, 20 Minuten ziehen lassen und gut trocken drücken."
-    - ingredientIds: [tomato, olive_oil, red_wine_vinegar, salt.tomato_sauce]
+    - id: 2
+      ingredientIds: [tomato, olive_oil, red_wine_vinegar, salt.tomato_sauce]
       en: "Meanwhile, reduce the tomatoes with the olive oil, vinegar and salt over medium heat for 12 min, until a spoon leaves a trail."
       tr: "Bu arada domatesi zeytinyağı, sirke ve tuzla orta ateşte, kaşık iz bırakana kadar 12 dakika pişirin."
       de: "Inzwischen Tomaten mit Olivenöl, Essig und Salz bei mittlerer Hitze 12 Minuten einkochen, bis der Löffel eine Spur zieht."
-    - ingredientIds: [neutral_oil, potato]
+    - id: 3
+      ingredientIds: [neutral_oil, potato]
       en: "Heat the frying oil to 175 °C in a deep pan. Start with the potatoes, well dried, while the oil is clean: 7 min, until golden."
       tr: "Kızartma yağını derin tavada 175 °C'ye ısıtın. Yağ temizken önce kuruladığınız patatesleri altın rengi olana kadar 7 dakika kızartın."
       de: "Frittieröl in einer tiefen Pfanne auf 175 °C erhitzen. Im noch sauberen Öl zuerst die abgetrockneten Kartoffeln 7 Minuten goldgelb frittieren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Follow with the zucchini and then the eggplant, 4 min a batch, until well browned. Drain everything on paper towels."
       tr: "Ardından önce kabakları, sonra patlıcanları her partide 4 dakika, iyice renk alana kadar kızartın. Hepsini kâğıt havluya çıkarın."
       de: "Dann Zucchini und danach Auberginen portionsweise je 4 Minuten kräftig bräunen. Alles auf Küchenpapier abtropfen lassen."
-    - ingredientIds: [turkish_green_pepper]
+    - id: 5
+      ingredientIds: [turkish_green_pepper]
       en: "Dry the peppers and slit them so they do not burst. Fry them last, under a splatter screen, for 2 min, until blistered."
       tr: "Biberleri kurulayın, patlamamaları için çizin. En son, sıçrama teliyle örterek kabukları kabarana kadar 2 dakika kızartın."
       de: "Paprika abtrocknen und einritzen, damit sie nicht platzen. Zuletzt unter einem Spritzschutz 2 Minuten frittieren, bis sie Blasen werfen."
-    - ingredientIds: [yogurt, garlic_clove]
+    - id: 6
+      ingredientIds: [yogurt, garlic_clove]
       en: "Heap the vegetables on a platter. Cover with the yogurt, mixed with the garlic, and run the tomato sauce down the middle."
       tr: "Sebzeleri servis tabağına alın. Sarımsakla çırptığınız yoğurdu yayın, ortasına domates sosunu dökün."
       de: "Gemüse auf eine Platte häufen. Den mit Knoblauch verrührten Joghurt darübergeben und die Tomatensauce in die Mitte gießen."
@@ -542,23 +606,28 @@
     - { amount: 7, unit: tbsp, foodId: neutral_oil, preparationIds: [for_frying] }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [leek, starchy_potato]
+    - id: 1
+      ingredientIds: [leek, starchy_potato]
       en: "Boil the leeks and potato in one pot for 20 min, until both are very soft. Drain, pick out the potato and mash it in a bowl."
       tr: "Pırasayı ve patatesi aynı tencerede iyice yumuşayana kadar 20 dakika haşlayın. Süzün, patatesi ayırıp bir kapta ezin."
       de: "Lauch und Kartoffel zusammen 20 Minuten sehr weich kochen. Abgießen, die Kartoffel herausnehmen und in einer Schüssel zerstampfen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Rinse the leeks cold and wring them in a towel twice over, until they are a small, tight lump. Chop almost to a paste."
       tr: "Pırasayı soğuk sudan geçirin, bezin içinde küçük ve sıkı bir top kalana kadar iki kez sıkın. Macun gibi olana dek kıyın."
       de: "Lauch kalt abspülen und in einem Tuch zweimal auswringen, bis ein kleiner, fester Klumpen bleibt. Fast musig hacken."
-    - ingredientIds: [egg, white_cheese, breadcrumb, salt, black_pepper]
+    - id: 3
+      ingredientIds: [egg, white_cheese, breadcrumb, salt, black_pepper]
       en: "Blend the leeks into the potato with the eggs, cheese, breadcrumbs, salt and pepper. Wait 15 min for the crumbs to firm up the mixture."
       tr: "Pırasayı yumurta, peynir, galeta unu, tuz ve karabiberle birlikte patatese katın. Harç toparlansın diye 15 dakika bekletin."
       de: "Lauch mit Eiern, Käse, Semmelbröseln, Salz und Pfeffer unter die Kartoffel mischen. 15 Minuten quellen lassen, bis die Masse formbar ist."
-    - ingredientIds: [cornmeal]
+    - id: 4
+      ingredientIds: [cornmeal]
       en: "With damp hands, pat into 6 cm rounds and press both faces into the cornmeal."
       tr: "Islak elle 6 cm çapında yassı köfteler yapın, iki yüzünü de mısır ununa bastırın."
       de: "Mit feuchten Händen Taler von 6 cm formen und beidseitig ins Maismehl drücken."
-    - ingredientIds: [neutral_oil, lemon]
+    - id: 5
+      ingredientIds: [neutral_oil, lemon]
       en: "Pan-fry in the oil over medium heat, in batches, for 3 min a side, until crusty. Serve with lemon to offset the sweet leeks."
       tr: "Partiler hâlinde, yağda orta ateşte kabuk tutana kadar her yüzünü 3 dakika kızartın. Pırasanın tatlılığını dengelemek için limonla sunun."
       de: "Portionsweise im Öl bei mittlerer Hitze je Seite 3 Minuten knusprig braten. Zitrone dazu reichen, sie gleicht die Süße des Lauchs aus."
@@ -585,27 +654,33 @@
     - { amount: 80, unit: ml, foodId: water, preparationIds: [cold], group: sauce }
     - { amount: 0.25, unit: tsp, foodId: salt, group: sauce }
   steps:
-    - ingredientIds: [dried_chickpea]
+    - id: 1
+      ingredientIds: [dried_chickpea]
       en: "Soak the chickpeas in plenty of water in the fridge for 18 hours, then drain and dry well. Do not cook them: boiled or canned ones dissolve in the oil."
       tr: "Nohudu bol suyla buzdolabında 18 saat ıslatın, süzüp iyice kurulayın. Haşlamayın; haşlanmış ya da konserve nohut yağda dağılır."
       de: "Kichererbsen in reichlich Wasser im Kühlschrank 18 Stunden einweichen, abgießen und gut trocknen. Nicht kochen: Gegarte Kichererbsen zerfallen im Öl."
-    - ingredientIds: [onion, garlic_clove, parsley, cilantro, ground_cumin, ground_coriander, salt.patties]
+    - id: 2
+      ingredientIds: [onion, garlic_clove, parsley, cilantro, ground_cumin, ground_coriander, salt.patties]
       en: "Pulse them in a food processor with the onion, garlic, herbs, spices and salt until as fine as couscous and a squeezed handful holds."
       tr: "Soğan, sarımsak, yeşillikler, baharatlar ve tuzla robotta ince bulgur iriliğinde çekin; avuçta sıkınca dağılmamalı."
       de: "Mit Zwiebel, Knoblauch, Kräutern, Gewürzen und Salz im Blitzhacker couscousfein mahlen, bis die Masse beim Drücken zusammenhält."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Refrigerate the mixture for 1 hour so the starch seeps out and binds it."
       tr: "Nişastası çıkıp harcı bağlasın diye buzdolabında 1 saat dinlendirin."
       de: "Die Masse 1 Stunde kalt stellen, damit die austretende Stärke sie bindet."
-    - ingredientIds: [tahini, lemon_juice, water, salt.sauce]
+    - id: 4
+      ingredientIds: [tahini, lemon_juice, water, salt.sauce]
       en: "Stir the lemon juice and salt into the tahini. It will seize; whisk in the water until it turns pale and pourable."
       tr: "Tahine limon suyunu ve tuzu karıştırın. Önce katılaşır; suyu ekleyip rengi açılana ve akışkan olana kadar çırpın."
       de: "Zitronensaft und Salz ins Tahin rühren. Es wird zunächst fest; das Wasser unterschlagen, bis die Sauce hell und flüssig ist."
-    - ingredientIds: [baking_powder, neutral_oil]
+    - id: 5
+      ingredientIds: [baking_powder, neutral_oil]
       en: "Heat the oil to 175 °C in a deep pot. Mix the baking powder into the chickpeas and press lightly into slightly flattened 4 cm balls."
       tr: "Yağı derin tencerede 175 °C'ye ısıtın. Kabartma tozunu harca karıştırın, fazla sıkmadan 4 cm'lik hafif yassı toplar yapın."
       de: "Öl in einem hohen Topf auf 175 °C erhitzen. Backpulver unter die Masse mischen und locker leicht abgeflachte Bällchen von 4 cm formen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Fry in small batches for 4 min, untouched until a crust forms, until walnut brown outside and fluffy green inside. Serve with the sauce."
       tr: "Küçük partiler hâlinde, kabuk tutana dek dokunmadan 4 dakika kızartın; dışı koyu kahve, içi yeşil ve kabarık olmalı. Tahin sosuyla servis edin."
       de: "In kleinen Portionen 4 Minuten nussbraun frittieren, erst bewegen, wenn sich eine Kruste gebildet hat. Mit der Sauce servieren."
@@ -630,23 +705,28 @@
     - { amount: 2, unit: tsp, foodId: dried_mint, group: stew }
     - { amount: 4, unit: piece, foodId: pita, group: to_serve }
   steps:
-    - ingredientIds: [eggplant, olive_oil.vegetables]
+    - id: 1
+      ingredientIds: [eggplant, olive_oil.vegetables]
       en: "Heat the oven to 220 °C. Peel off half the eggplant skin, cut into 4 cm chunks, coat with the oil and roast for 30 min, until deep brown."
       tr: "Fırını 220 °C'ye ısıtın. Patlıcanları alacalı soyup 4 cm'lik parçalara kesin, yağlayın ve iyice kızarana kadar 30 dakika fırınlayın."
       de: "Backofen auf 220 °C vorheizen. Auberginen streifig schälen, 4 cm groß würfeln, mit Öl mischen und 30 Minuten tiefbraun rösten."
-    - ingredientIds: [olive_oil.stew, onion, garlic_clove]
+    - id: 2
+      ingredientIds: [olive_oil.stew, onion, garlic_clove]
       en: "Meanwhile, cook the onions and garlic in the oil in a wide pot over medium heat for 10 min, until the garlic is blond and soft."
       tr: "Bu arada soğanı ve sarımsağı geniş tencerede, zeytinyağında orta ateşte sarımsaklar sararıp yumuşayana kadar 10 dakika kavurun."
       de: "Inzwischen Zwiebeln und Knoblauch in einem weiten Topf im Öl bei mittlerer Hitze 10 Minuten weich und hellgelb dünsten."
-    - ingredientIds: [tomato, tomato_paste, canned_chickpea, water, salt]
+    - id: 3
+      ingredientIds: [tomato, tomato_paste, canned_chickpea, water, salt]
       en: "Add the tomatoes, paste, chickpeas, water and salt and simmer for 12 min, until the tomatoes have become a sauce."
       tr: "Domatesi, salçayı, nohudu, suyu ve tuzu ekleyin; domatesler sosa dönene kadar 12 dakika kaynatın."
       de: "Tomaten, Tomatenmark, Kichererbsen, Wasser und Salz zugeben und 12 Minuten köcheln, bis eine Sauce entsteht."
-    - ingredientIds: [dried_mint]
+    - id: 4
+      ingredientIds: [dried_mint]
       en: "Submerge the eggplant in the sauce and crumble in the mint. Cook half covered on low for 15 min without stirring, until thick."
       tr: "Patlıcanları sosa gömün, naneyi ovalayarak serpin. Kapağı aralık, kısık ateşte karıştırmadan koyulaşana kadar 15 dakika pişirin."
       de: "Auberginen in die Sauce drücken und die Minze darüberreiben. Halb zugedeckt bei schwacher Hitze ohne Rühren 15 Minuten eindicken lassen."
-    - ingredientIds: [pita]
+    - id: 5
+      ingredientIds: [pita]
       en: "Let it cool for 35 min, since maghmour is eaten barely warm, and scoop it up with the pita."
       tr: "Bu yemek ılık yenir; 35 dakika dinlendirip pita ekmeğiyle servis edin."
       de: "35 Minuten abkühlen lassen, denn Maghmour isst man lauwarm, und mit Pitabrot aufnehmen."
@@ -672,23 +752,28 @@
     - { amount: 40, unit: g, foodId: pine_nut }
     - { amount: 0.5, unit: tsp, foodId: sweet_paprika }
   steps:
-    - ingredientIds: [pita, olive_oil]
+    - id: 1
+      ingredientIds: [pita, olive_oil]
       en: "Heat the oven to 190 °C. Split the pitas into thin layers, snip into squares, toss with the oil and bake for 9 min, until they snap."
       tr: "Fırını 190 °C'ye ısıtın. Pitaları katlarına ayırıp kare kare kesin, yağlayın ve çıtır olana kadar 9 dakika fırınlayın."
       de: "Backofen auf 190 °C vorheizen. Pitas in dünne Lagen teilen, in Quadrate schneiden, mit Öl mischen und 9 Minuten kross backen."
-    - ingredientIds: [canned_chickpea, water, ground_cumin]
+    - id: 2
+      ingredientIds: [canned_chickpea, water, ground_cumin]
       en: "Meanwhile, simmer the chickpeas in the water with the cumin over medium heat for 15 min, until much softer than from the can."
       tr: "Bu arada nohudu su ve kimyonla orta ateşte, ağızda dağılacak kadar yumuşayana dek 15 dakika kaynatın."
       de: "Inzwischen die Kichererbsen mit Wasser und Kreuzkümmel bei mittlerer Hitze 15 Minuten köcheln, bis sie butterweich sind."
-    - ingredientIds: [yogurt, tahini, garlic_clove, lemon_juice, salt]
+    - id: 3
+      ingredientIds: [yogurt, tahini, garlic_clove, lemon_juice, salt]
       en: "Whisk the yogurt, tahini, garlic, lemon juice and salt, and warm it with a spoonful of the chickpea broth."
       tr: "Yoğurdu, tahini, sarımsağı, limon suyunu ve tuzu çırpın; biraz nohut suyuyla ılıtın."
       de: "Joghurt, Tahin, Knoblauch, Zitronensaft und Salz verquirlen und mit etwas Kichererbsensud anwärmen."
-    - ingredientIds: [ghee, pine_nut]
+    - id: 4
+      ingredientIds: [ghee, pine_nut]
       en: "Fry the pine nuts in the ghee over medium heat for 2 min, pulling the pan away as soon as they turn gold."
       tr: "Dolmalık fıstığı sadeyağda orta ateşte 2 dakika kavurun, rengi döner dönmez ocaktan alın."
       de: "Pinienkerne im Butterschmalz bei mittlerer Hitze 2 Minuten rösten und vom Herd ziehen, sobald sie golden sind."
-    - ingredientIds: [sweet_paprika]
+    - id: 5
+      ingredientIds: [sweet_paprika]
       en: "Layer the bread, the chickpeas with a small ladle of broth, and the yogurt. Top with paprika, nuts and hot ghee and eat before the crunch goes."
       tr: "Tabağa sırayla ekmeği, küçük bir kepçe suyuyla nohudu ve yoğurdu koyun. Toz biberi, fıstığı ve kızgın yağı ekleyip ekmek yumuşamadan yiyin."
       de: "Brot, Kichererbsen mit einer kleinen Kelle Sud und Joghurt schichten. Paprikapulver, Kerne und heißes Butterschmalz darübergeben und sofort essen."
@@ -713,23 +798,28 @@
     - { amount: 5, unit: tbsp, foodId: olive_oil }
     - { amount: 4, unit: piece, foodId: pita, preparationIds: [warmed] }
   steps:
-    - ingredientIds: [canned_fava_bean, water]
+    - id: 1
+      ingredientIds: [canned_fava_bean, water]
       en: "Stew the beans in the water, covered, over medium-low heat for 18 min, until their thick skins split."
       tr: "Baklayı suyla, kapağı kapalı, orta-kısık ateşte kalın kabukları çatlayana kadar 18 dakika pişirin."
       de: "Bohnen im Wasser zugedeckt bei schwacher bis mittlerer Hitze 18 Minuten köcheln, bis die dicken Schalen aufplatzen."
-    - ingredientIds: [egg]
+    - id: 2
+      ingredientIds: [egg]
       en: "Meanwhile, boil the eggs for 9 min, chill them under the tap, then shell and quarter them."
       tr: "Bu arada yumurtaları 9 dakika haşlayın; soğuk suya tutup soyun ve dörde bölün."
       de: "Inzwischen die Eier 9 Minuten kochen, abschrecken, pellen und vierteln."
-    - ingredientIds: [garlic_clove, green_chili, cumin_seed, salt, lemon_juice]
+    - id: 3
+      ingredientIds: [garlic_clove, green_chili, cumin_seed, salt, lemon_juice]
       en: "Grind the cumin and salt in a mortar, pound in the garlic and chili, and wet the paste with the lemon juice."
       tr: "Kimyonu tuzla havanda öğütün, sarımsağı ve acı biberi ekleyip dövün, limon suyuyla açın."
       de: "Kreuzkümmel und Salz im Mörser zerreiben, Knoblauch und Chili mitstoßen und den Zitronensaft einrühren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Off the heat, crush about half the beans into their liquid and stir in the paste. The ful should be loose enough to dip into."
       tr: "Ocaktan alıp baklanın yarısını suyunun içinde ezin, havandaki karışımı ekleyin. Ekmek banılacak kıvamda olmalı."
       de: "Neben dem Herd etwa die Hälfte der Bohnen im Sud zerdrücken und die Paste einrühren. Das Ful soll weich genug zum Tunken sein."
-    - ingredientIds: [tomato, parsley, olive_oil, pita]
+    - id: 5
+      ingredientIds: [tomato, parsley, olive_oil, pita]
       en: "Spoon into shallow bowls, top with the tomatoes and parsley and flood with the oil. Serve with the eggs and pita."
       tr: "Çukur tabaklara paylaştırın; domatesi ve maydanozu serpip bolca zeytinyağı gezdirin. Yumurta ve pitayla servis edin."
       de: "In flache Schalen füllen, mit Tomaten und Petersilie bestreuen und das Öl darübergießen. Mit Eiern und Pita servieren."
@@ -756,23 +846,28 @@
     - { amount: 1, unit: piece, foodId: green_chili, preparationIds: [finely_chopped] }
     - { amount: 80, unit: g, foodId: pomegranate_seed }
   steps:
-    - ingredientIds: [green_lentil, water]
+    - id: 1
+      ingredientIds: [green_lentil, water]
       en: "Start the lentils in the water over medium heat and simmer for 15 min, until half tender."
       tr: "Mercimeği suyla orta ateşe koyun, yarı yarıya yumuşayana kadar 15 dakika kaynatın."
       de: "Linsen mit dem Wasser aufsetzen und bei mittlerer Hitze 15 Minuten halb gar köcheln."
-    - ingredientIds: [eggplant, ground_cumin, fennel_seed, salt]
+    - id: 2
+      ingredientIds: [eggplant, ground_cumin, fennel_seed, salt]
       en: "Add the eggplant, cumin, fennel and salt. Cover and cook on low for 25 min, until the eggplant melts when pressed against the pot."
       tr: "Patlıcanı, kimyonu, rezeneyi ve tuzu ekleyin. Kapağı kapalı, kısık ateşte patlıcan bastırınca eriyene kadar 25 dakika pişirin."
       de: "Auberginen, Kreuzkümmel, Fenchel und Salz zugeben. Zugedeckt bei schwacher Hitze 25 Minuten garen, bis die Auberginen auf Druck zerfallen."
-    - ingredientIds: [pomegranate_juice, flour, pomegranate_molasses, tahini]
+    - id: 3
+      ingredientIds: [pomegranate_juice, flour, pomegranate_molasses, tahini]
       en: "Whisk the flour into the cold juice, add the molasses and tahini and pour in. Stir for 8 min, until thick as porridge."
       tr: "Unu soğuk nar suyunda açın, nar ekşisini ve tahini katıp tencereye dökün. Lapa kıvamına gelene kadar 8 dakika karıştırın."
       de: "Mehl im kalten Saft glatt rühren, Sirup und Tahin zufügen und angießen. 8 Minuten rühren, bis ein dicker Brei entsteht."
-    - ingredientIds: [olive_oil, garlic_clove, green_chili]
+    - id: 4
+      ingredientIds: [olive_oil, garlic_clove, green_chili]
       en: "Fry the garlic and chili in the oil over medium heat for 2 min, until just golden, and beat it all into the lentils."
       tr: "Sarımsağı ve acı biberi zeytinyağında orta ateşte hafifçe sararana kadar 2 dakika kızartın, yağıyla birlikte mercimeğe yedirin."
       de: "Knoblauch und Chili im Öl bei mittlerer Hitze 2 Minuten hellgolden braten und samt Öl unter die Linsen schlagen."
-    - ingredientIds: [pomegranate_seed]
+    - id: 5
+      ingredientIds: [pomegranate_seed]
       en: "Ladle into plates and let set for 20 min. Scatter with the pomegranate seeds and eat lukewarm."
       tr: "Tabaklara paylaştırıp kıvam alması için 20 dakika bekletin. Nar tanelerini serpip ılık yiyin."
       de: "In Teller füllen und 20 Minuten anziehen lassen. Mit Granatapfelkernen bestreuen und lauwarm essen."
@@ -798,23 +893,28 @@
     - { amount: 4, unit: piece, foodId: pita, preparationIds: [warmed], group: to_serve }
     - { amount: 3, unit: tbsp, foodId: amba, group: to_serve }
   steps:
-    - ingredientIds: [eggplant, salt]
+    - id: 1
+      ingredientIds: [eggplant, salt]
       en: "Cut the eggplants into 1 cm rounds, salt both sides and leave on a towel for 25 min, until beaded with moisture."
       tr: "Patlıcanları 1 cm'lik halkalar hâlinde kesin, iki yüzünü tuzlayın ve bez üzerinde terleyene kadar 25 dakika bekletin."
       de: "Auberginen in 1 cm dicke Scheiben schneiden, beidseitig salzen und auf einem Tuch 25 Minuten schwitzen lassen."
-    - ingredientIds: [egg]
+    - id: 2
+      ingredientIds: [egg]
       en: "Meanwhile, hard-boil the eggs for 10 min. Peel and slice them while still a little warm."
       tr: "Bu arada yumurtaları 10 dakika katı haşlayın. Ilıkken soyup dilimleyin."
       de: "Inzwischen die Eier 10 Minuten hart kochen. Noch lauwarm pellen und in Scheiben schneiden."
-    - ingredientIds: [tomato, small_cucumber, pickle, parsley, tahini, lemon_juice, water]
+    - id: 3
+      ingredientIds: [tomato, small_cucumber, pickle, parsley, tahini, lemon_juice, water]
       en: "Toss the tomatoes, cucumbers, pickle and parsley in one bowl. In another, beat the tahini with the lemon juice and water until creamy."
       tr: "Bir kâsede domatesi, salatalığı, turşuyu ve maydanozu karıştırın. Başka bir kâsede tahini limon suyu ve suyla krema gibi çırpın."
       de: "Tomaten, Gurken, Gewürzgurke und Petersilie mischen. In einer zweiten Schüssel Tahin mit Zitronensaft und Wasser cremig rühren."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Blot the eggplant and fry in batches in the oil over medium-high heat for 3 min a side, until mahogany and custardy. Drain well."
       tr: "Patlıcanları kurulayın; partiler hâlinde, yağda orta-yüksek ateşte dışı koyulaşıp içi yumuşayana kadar her yüzünü 3 dakika kızartın. Yağını süzdürün."
       de: "Auberginen abtupfen und portionsweise im Öl bei mittlerer bis starker Hitze je Seite 3 Minuten dunkelbraun und cremig braten. Gut abtropfen lassen."
-    - ingredientIds: [pita, amba]
+    - id: 5
+      ingredientIds: [pita, amba]
       en: "Open the pitas at the top. Fill in two rounds of tahini, eggplant, egg, salad and amba, so that the last bite has everything too."
       tr: "Pitaları üstten cep gibi açın. Son lokmada da hepsi olsun diye tahini, patlıcanı, yumurtayı, salatayı ve ambayı iki kat hâlinde doldurun."
       de: "Pitas oben öffnen. Tahin, Aubergine, Ei, Salat und Amba in zwei Lagen einfüllen, damit auch der letzte Bissen von allem etwas hat."

@@ -17,19 +17,23 @@
     - { amount: 1.5, unit: tsp, foodId: dried_oregano }
     - { amount: 2, unit: piece, foodId: sourdough_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [tomato, salt, red_wine_vinegar]
+    - id: 1
+      ingredientIds: [tomato, salt, red_wine_vinegar]
       en: "Cut the tomatoes into uneven chunks directly over a shallow bowl to catch every drop. Add the salt and vinegar and wait 10 min for the juice to run."
       tr: "Suyu ziyan olmasın diye domatesleri doğrudan yayvan bir kâsenin üzerinde iri iri doğrayın. Tuzu ve sirkeyi ekleyip sulanması için 10 dakika bekleyin."
       de: "Tomaten direkt über einer flachen Schüssel in grobe Stücke schneiden, damit kein Tropfen verloren geht. Mit Salz und Essig 10 Minuten Saft ziehen lassen."
-    - ingredientIds: [small_cucumber, green_bell_pepper, red_onion]
+    - id: 2
+      ingredientIds: [small_cucumber, green_bell_pepper, red_onion]
       en: "Meanwhile, half peel the cucumbers and slice them thickly. Cut the pepper and onion into thin rings."
       tr: "Bu arada salatalıkları alacalı soyup kalın dilimleyin. Biberi ve soğanı ince halkalar hâlinde kesin."
       de: "Inzwischen die Gurken streifig schälen und in dicke Scheiben, Paprika und Zwiebel in dünne Ringe schneiden."
-    - ingredientIds: [black_olive, feta]
+    - id: 3
+      ingredientIds: [black_olive, feta]
       en: "Tumble them over the tomatoes with the olives, turn once and lay the feta on top in a single slab."
       tr: "Zeytinlerle birlikte domatesin üzerine ekleyip bir kez çevirin; fetayı tek parça hâlinde en üste koyun."
       de: "Mit den Oliven zu den Tomaten geben, einmal wenden und den Feta am Stück darauflegen."
-    - ingredientIds: [olive_oil, dried_oregano, sourdough_bread]
+    - id: 4
+      ingredientIds: [olive_oil, dried_oregano, sourdough_bread]
       en: "Pour on the oil and crush the oregano over the cheese. Break the feta with your forks as you eat, and dunk the bread in the juices."
       tr: "Zeytinyağını dökün, kekiği peynirin üzerine ufalayın. Fetayı yerken çatalla bölün, ekmeği suyuna banın."
       de: "Öl darübergießen und den Oregano über dem Käse zerreiben. Den Feta beim Essen mit der Gabel teilen und das Brot in den Saft tunken."
@@ -51,19 +55,23 @@
     - { amount: 1, unit: tsp, foodId: dried_oregano, group: topping }
     - { amount: 1, unit: tbsp, foodId: olive_oil, group: topping }
   steps:
-    - ingredientIds: [tomato, salt]
+    - id: 1
+      ingredientIds: [tomato, salt]
       en: "Halve the tomatoes and grate them down to the skin into a sieve set over a bowl. Salt the pulp."
       tr: "Domatesleri ikiye bölün, kâseye oturttuğunuz süzgece kabukları kalana kadar rendeleyin. Posasını tuzlayın."
       de: "Tomaten halbieren und bis auf die Haut in ein Sieb über einer Schüssel reiben. Das Fruchtfleisch salzen."
-    - ingredientIds: [barley_rusk, olive_oil.bread]
+    - id: 2
+      ingredientIds: [barley_rusk, olive_oil.bread]
       en: "Spoon the tomato water over the rough side of the rusks, followed by the oil. They should be moistened, never soaked."
       tr: "Süzülen domates suyunu, ardından zeytinyağını peksimetlerin pürüzlü yüzüne gezdirin. Nemlenmeli ama suya doymamalılar."
       de: "Erst das Tomatenwasser, dann das Öl auf die raue Seite der Zwiebacke löffeln. Sie sollen feucht, aber nicht durchnässt sein."
-    - ingredientIds: [lor_cheese, feta]
+    - id: 3
+      ingredientIds: [lor_cheese, feta]
       en: "Mound on the pulp. Crumble the two cheeses together, which comes close to sour Cretan mizithra, and pile them on top."
       tr: "Domatesi üzerlerine yığın. İki peyniri birlikte ufalayıp en üste koyun; bu karışım Girit'in ekşi mizitra peynirine yakındır."
       de: "Fruchtfleisch daraufhäufen. Beide Käse zusammen zerbröseln, das kommt der säuerlichen kretischen Mizithra nahe, und daraufgeben."
-    - ingredientIds: [caper, dried_oregano, olive_oil.topping]
+    - id: 4
+      ingredientIds: [caper, dried_oregano, olive_oil.topping]
       en: "Add the capers, oregano and last of the oil. Let stand for 5 min, until a fork can break the rusk but the rim still crunches."
       tr: "Kapariyi, kekiği ve kalan yağı ekleyin. Peksimet çatalla bölünüp kenarı çıtır kalacak hâle gelene kadar 5 dakika bekletin."
       de: "Kapern, Oregano und übriges Öl darübergeben. 5 Minuten ziehen lassen, bis der Zwieback der Gabel nachgibt, am Rand aber noch kracht."
@@ -85,23 +93,28 @@
     - { amount: 7, unit: tbsp, foodId: olive_oil }
     - { amount: 25, unit: g, foodId: basil, preparationIds: [torn] }
   steps:
-    - ingredientIds: [red_onion, red_wine_vinegar]
+    - id: 1
+      ingredientIds: [red_onion, red_wine_vinegar]
       en: "Steep the onion in the vinegar in a big salad bowl for 15 min, until it droops."
       tr: "Soğanı büyük bir salata kâsesinde, sirkenin içinde yumuşayana kadar 15 dakika bekletin."
       de: "Zwiebel in einer großen Salatschüssel 15 Minuten im Essig ziehen lassen, bis sie schlaff ist."
-    - ingredientIds: [stale_bread, water]
+    - id: 2
+      ingredientIds: [stale_bread, water]
       en: "Meanwhile, wet the bread with the water and leave for 10 min. It must be a hard country loaf; soft bread turns to paste."
       tr: "Bu arada ekmeği suyla ıslatıp 10 dakika bekletin. İyice kurumuş köy ekmeği olmalı; yumuşak ekmek hamura döner."
       de: "Inzwischen das Brot mit dem Wasser tränken und 10 Minuten liegen lassen. Es muss hartes Landbrot sein; weiches wird zu Brei."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Squeeze it out firmly, a fistful at a time, and rub it into the bowl in light, fluffy crumbs."
       tr: "Ekmeği avuç avuç iyice sıkın; hafif, kabarık parçalar hâlinde kâseye ufalayın."
       de: "Portionsweise fest ausdrücken und in lockeren Flocken in die Schüssel krümeln."
-    - ingredientIds: [tomato, salt, small_cucumber]
+    - id: 4
+      ingredientIds: [tomato, salt, small_cucumber]
       en: "Crush the tomatoes slightly with the salt and mix them in with the cucumbers. Keep cool for 1 hour, until the bread is pink."
       tr: "Domatesleri tuzla hafifçe ezin, salatalıkla birlikte katın. Ekmek pembeleşene kadar serin yerde 1 saat bekletin."
       de: "Tomaten mit dem Salz leicht andrücken und mit den Gurken untermischen. 1 Stunde kühl stellen, bis das Brot rosa ist."
-    - ingredientIds: [olive_oil, basil]
+    - id: 5
+      ingredientIds: [olive_oil, basil]
       en: "Toss with the oil and basil using your hands, lifting so the bread does not pack down."
       tr: "Zeytinyağını ve fesleğeni ekleyin; ekmek sıkışmasın diye elinizle havalandırarak karıştırın."
       de: "Öl und Basilikum mit den Händen locker unterheben, damit das Brot nicht zusammenklebt."
@@ -120,19 +133,23 @@
     - { amount: 3, unit: tbsp, foodId: olive_oil }
     - { foodId: black_pepper, preparationIds: [freshly_ground] }
   steps:
-    - ingredientIds: [mozzarella]
+    - id: 1
+      ingredientIds: [mozzarella]
       en: "Float the unopened mozzarella in lukewarm water for 20 min. Fridge-cold it tastes of nothing; warmed, it turns soft and milky."
       tr: "Mozzarellayı paketini açmadan ılık suda 20 dakika bekletin. Dolaptan çıktığında tatsızdır; ılıyınca yumuşar, süt tadı ortaya çıkar."
       de: "Den Mozzarella ungeöffnet 20 Minuten in lauwarmes Wasser legen. Kühlschrankkalt schmeckt er nach nichts, temperiert wird er weich und milchig."
-    - ingredientIds: [tomato, flaky_salt]
+    - id: 2
+      ingredientIds: [tomato, flaky_salt]
       en: "Meanwhile, core the tomatoes and slice them crosswise 1 cm thick. Salt them, and not the cheese, and leave for 10 min, until glistening."
       tr: "Bu arada domateslerin sap yerini çıkarıp enine 1 cm kalınlığında dilimleyin. Peyniri değil, yalnızca domatesi tuzlayın; parlayana kadar 10 dakika bekletin."
       de: "Inzwischen die Tomaten ohne Stielansatz quer in 1 cm dicke Scheiben schneiden. Nur sie salzen, nicht den Käse, und 10 Minuten ziehen lassen, bis sie glänzen."
-    - ingredientIds: [basil]
+    - id: 3
+      ingredientIds: [basil]
       en: "Drain the mozzarella and slice it to match. Alternate with the tomatoes on a plate, slipping a whole basil leaf into each gap."
       tr: "Mozzarellayı süzüp aynı kalınlıkta dilimleyin. Domatesle sırayla tabağa dizin, her araya bütün bir fesleğen yaprağı koyun."
       de: "Mozzarella abtropfen lassen und ebenso dick schneiden. Abwechselnd mit den Tomaten auflegen und je ein ganzes Basilikumblatt dazwischenstecken."
-    - ingredientIds: [olive_oil, black_pepper]
+    - id: 4
+      ingredientIds: [olive_oil, black_pepper]
       en: "Tip the tomato juices from the board over it, then your best oil and a little pepper. It needs no vinegar."
       tr: "Tahtada biriken domates suyunu, en iyi zeytinyağınızı ve biraz karabiberi üzerine gezdirin. Sirke gerekmez."
       de: "Den Tomatensaft vom Brett, das beste Öl und etwas Pfeffer darübergeben. Essig braucht es nicht."
@@ -160,19 +177,23 @@
     - { amount: 100, unit: g, foodId: purslane, preparationIds: [leaves_picked], group: salad }
     - { amount: 20, unit: g, foodId: mint, preparationIds: [leaves_picked], group: salad }
   steps:
-    - ingredientIds: [sumac, lemon_juice, garlic_clove, salt]
+    - id: 1
+      ingredientIds: [sumac, lemon_juice, garlic_clove, salt]
       en: "Let the sumac bloom in the lemon juice with the garlic and salt for 15 min, until the juice is wine red."
       tr: "Sumağı sarımsak ve tuzla birlikte limon suyunda, su bordoya dönene kadar 15 dakika bekletin."
       de: "Sumach mit Knoblauch und Salz 15 Minuten im Zitronensaft quellen lassen, bis dieser weinrot ist."
-    - ingredientIds: [pita, olive_oil.croutons]
+    - id: 2
+      ingredientIds: [pita, olive_oil.croutons]
       en: "Meanwhile, peel the pitas apart and tear into shards. Fry in the oil over medium heat for 4 min, until brittle; the oil keeps them from going soggy."
       tr: "Bu arada pitaların katlarını ayırıp parçalayın. Zeytinyağında orta ateşte gevreyene kadar 4 dakika kızartın; yağ çabuk yumuşamalarını önler."
       de: "Inzwischen die Pitas aufspalten und zerreißen. Im Öl bei mittlerer Hitze 4 Minuten splitternd kross braten; das Öl schützt sie vor dem Durchweichen."
-    - ingredientIds: [romaine, tomato, small_cucumber, radish, scallion, purslane, mint]
+    - id: 3
+      ingredientIds: [romaine, tomato, small_cucumber, radish, scallion, purslane, mint]
       en: "Cut the lettuce, tomatoes and cucumbers into generous pieces and slice the radishes and scallions. Add the purslane and mint leaves whole."
       tr: "Marulu, domatesi ve salatalığı iri doğrayın; turpu ve taze soğanı dilimleyin. Semizotu ve nane yapraklarını bütün ekleyin."
       de: "Salat, Tomaten und Gurken in große Stücke, Radieschen und Frühlingszwiebeln in Scheiben schneiden. Portulak und Minze als ganze Blätter zugeben."
-    - ingredientIds: [pomegranate_molasses, olive_oil.dressing]
+    - id: 4
+      ingredientIds: [pomegranate_molasses, olive_oil.dressing]
       en: "Beat the molasses and oil into the sumac and toss with the vegetables and half the bread. Strew the rest on top and serve directly."
       tr: "Nar ekşisini ve yağı sumaklı sosa çırparak katın; sebzeler ve ekmeğin yarısıyla harmanlayın. Kalan ekmeği serpip bekletmeden sunun."
       de: "Sirup und Öl unter den Sumach schlagen und mit Gemüse und der Hälfte des Brots mischen. Den Rest aufstreuen und gleich servieren."
@@ -202,27 +223,33 @@
     - { amount: 1, unit: tsp, foodId: salt, group: sauce }
     - { amount: 250, unit: ml, foodId: water, preparationIds: [hot], group: sauce }
   steps:
-    - ingredientIds: [waxy_potato, green_bean]
+    - id: 1
+      ingredientIds: [waxy_potato, green_bean]
       en: "Boil the potatoes for 15 min, adding the beans after the first third, until both are tender. Scoop them out and keep the water boiling."
       tr: "Patatesi 15 dakika haşlayın; sürenin üçte biri geçince fasulyeyi ekleyin. İkisi de yumuşayınca kevgirle alın, suyu kaynar bırakın."
       de: "Kartoffeln 15 Minuten kochen, nach einem Drittel der Zeit die Bohnen zugeben. Beides gar herausschöpfen, das Wasser weiterkochen lassen."
-    - ingredientIds: [white_cabbage, bean_sprout]
+    - id: 2
+      ingredientIds: [white_cabbage, bean_sprout]
       en: "Dip the cabbage and sprouts in it for 2 min. Let all the vegetables drip and cool on a towel so they do not water down the sauce."
       tr: "Lahanayı ve filizleri bu suda 2 dakika tutun. Sosu sulandırmamaları için bütün sebzeleri bez üzerinde süzdürüp soğutun."
       de: "Kohl und Sprossen darin 2 Minuten blanchieren. Alles Gemüse auf einem Tuch abtropfen und abkühlen lassen, damit es die Sauce nicht verwässert."
-    - ingredientIds: [tempeh, neutral_oil]
+    - id: 3
+      ingredientIds: [tempeh, neutral_oil]
       en: "Crisp the tempeh in the oil over medium-high heat for 3 min a side and take it out."
       tr: "Tempehin her yüzünü yağda orta-yüksek ateşte, çıtırlaşana kadar 3 dakika kızartıp çıkarın."
       de: "Tempeh im Öl bei mittlerer bis starker Hitze je Seite 3 Minuten knusprig braten und herausnehmen."
-    - ingredientIds: [peanut, garlic_clove, red_chili]
+    - id: 4
+      ingredientIds: [peanut, garlic_clove, red_chili]
       en: "Turn down to medium-low and roast the peanuts, garlic and chilies in the same pan for 3 min, until the garlic is golden."
       tr: "Orta-kısık ateşe alın; yer fıstığını, sarımsağı ve acı biberi aynı tavada sarımsak sararana kadar 3 dakika kavurun."
       de: "Bei mäßiger Hitze Erdnüsse, Knoblauch und Chilis in derselben Pfanne 3 Minuten rösten, bis der Knoblauch goldgelb ist."
-    - ingredientIds: [palm_sugar, tamarind_paste, sweet_soy_sauce, salt, water]
+    - id: 5
+      ingredientIds: [palm_sugar, tamarind_paste, sweet_soy_sauce, salt, water]
       en: "Grind them with the sugar and salt to a nubbly paste. Work in the tamarind, sweet soy and water until it pours thickly."
       tr: "Şeker ve tuzla pütürlü bir ezme olana kadar çekin. Demirhindi, tatlı soya sosu ve suyla ağır akan bir kıvama getirin."
       de: "Mit Zucker und Salz zu einer stückigen Paste mahlen. Tamarinde, Ketjap Manis und Wasser einarbeiten, bis sie dick fließt."
-    - ingredientIds: [small_cucumber, egg, fried_onion]
+    - id: 6
+      ingredientIds: [small_cucumber, egg, fried_onion]
       en: "Group the vegetables, cucumbers, tempeh and eggs on plates, ladle on plenty of sauce and finish with the fried onions."
       tr: "Sebzeleri, salatalığı, tempehi ve yumurtaları tabaklara öbek öbek dizin; bolca sos döküp çıtır soğanla tamamlayın."
       de: "Gemüse, Gurken, Tempeh und Eier in Gruppen auf Tellern anrichten, reichlich Sauce und zuletzt die Röstzwiebeln darübergeben."
@@ -247,23 +274,28 @@
     - { amount: 180, unit: g, foodId: bean_sprout }
     - { amount: 1.5, unit: tbsp, foodId: lime_juice }
   steps:
-    - ingredientIds: [red_chili, garlic_clove, makrut_lime_leaf, ground_kencur, palm_sugar, salt]
+    - id: 1
+      ingredientIds: [red_chili, garlic_clove, makrut_lime_leaf, ground_kencur, palm_sugar, salt]
       en: "Strip the ribs from the lime leaves and cut them hair-thin. Pound with the chilies, garlic, kencur, sugar and salt until smooth."
       tr: "Misket limonu yapraklarının damarını çıkarıp kıl inceliğinde kıyın. Acı biber, sarımsak, kencur, şeker ve tuzla pürüzsüz olana kadar dövün."
       de: "Limettenblätter entrippen und haarfein schneiden. Mit Chilis, Knoblauch, Kencur, Zucker und Salz zu einer glatten Paste stoßen."
-    - ingredientIds: [fresh_coconut]
+    - id: 2
+      ingredientIds: [fresh_coconut]
       en: "Rub the paste through the coconut until it is evenly coral. Steam in a bowl over medium heat for 15 min, until the garlic no longer smells raw."
       tr: "Ezmeyi, rengi eşitlenene kadar Hindistan cevizine yedirin. Bir kâsede, orta ateşte sarımsağın çiğ kokusu gidene dek 15 dakika buharda pişirin."
       de: "Paste ins Kokosfleisch reiben, bis es gleichmäßig korallenrot ist. In einer Schale bei mittlerer Hitze 15 Minuten dämpfen, bis der Knoblauch mild riecht."
-    - ingredientIds: [green_bean]
+    - id: 3
+      ingredientIds: [green_bean]
       en: "Meanwhile, boil the beans in a large pot for 8 min, until they yield to the tooth."
       tr: "Bu arada fasulyeyi büyük bir tencerede, diriliği gidene kadar 8 dakika haşlayın."
       de: "Inzwischen die Bohnen in einem großen Topf 8 Minuten kochen, bis sie gar sind."
-    - ingredientIds: [carrot, spinach, bean_sprout]
+    - id: 4
+      ingredientIds: [carrot, spinach, bean_sprout]
       en: "Push in the carrots, spinach and sprouts for 2 min. Refresh it all under cold water and press gently dry, teasing the spinach apart."
       tr: "Havucu, ıspanağı ve filizleri ekleyip 2 dakika haşlayın. Hepsini soğuk sudan geçirin, hafifçe sıkın; ıspanağı elinizle ayırın."
       de: "Karotten, Spinat und Sprossen 2 Minuten mitkochen. Alles abschrecken, sanft ausdrücken und den Spinat auseinanderzupfen."
-    - ingredientIds: [lime_juice]
+    - id: 5
+      ingredientIds: [lime_juice]
       en: "Once the coconut is lukewarm, mix it through the vegetables by hand with the lime juice. Eat the same day, as coconut sours quickly."
       tr: "Hindistan cevizi ılıyınca misket limonu suyuyla birlikte sebzelere elinizle karıştırın. Çabuk ekşidiği için aynı gün tüketin."
       de: "Die lauwarme Kokosmasse und den Limettensaft von Hand unter das Gemüse mischen. Am selben Tag essen, Kokos wird rasch sauer."
@@ -286,23 +318,28 @@
     - { amount: 2, unit: piece, foodId: thyme_sprig, preparationIds: [leaves_picked] }
     - { amount: 35, unit: g, foodId: walnut, preparationIds: [toasted] }
   steps:
-    - ingredientIds: [dijon_mustard, sherry_vinegar, olive_oil, salt, mixed_greens]
+    - id: 1
+      ingredientIds: [dijon_mustard, sherry_vinegar, olive_oil, salt, mixed_greens]
       en: "Light the broiler. Emulsify the mustard, vinegar, salt and oil in the bottom of a bowl and rest the leaves on top without tossing."
       tr: "Fırının ızgarasını açın. Hardalı, sirkeyi, tuzu ve yağı bir kâsenin dibinde çırpın; yeşillikleri karıştırmadan üzerine koyun."
       de: "Den Backofengrill vorheizen. Senf, Essig, Salz und Öl in einer Schüssel cremig rühren und den Salat darauflegen, noch nicht mischen."
-    - ingredientIds: [baguette]
+    - id: 2
+      ingredientIds: [baguette]
       en: "Cut three slices of baguette per person and broil on one side only for 1 min, until golden."
       tr: "Bagetten kişi başı üç dilim kesin; ızgarada yalnızca bir yüzünü kızarana kadar 1 dakika tutun."
       de: "Pro Person drei Baguettescheiben schneiden und nur von einer Seite 1 Minute goldgelb rösten."
-    - ingredientIds: [goat_cheese_log, honey, thyme_sprig]
+    - id: 3
+      ingredientIds: [goat_cheese_log, honey, thyme_sprig]
       en: "Turn them over and top each with a thick round of cheese, rind on to hold it in. Add a drop of honey and some thyme."
       tr: "Dilimleri çevirin; her birine, akmasın diye kabuğuyla birlikte kalın bir peynir halkası koyun. Biraz bal ve kekik ekleyin."
       de: "Umdrehen und mit je einer dicken Käsescheibe belegen; die Rinde hält sie in Form. Etwas Honig und Thymian daraufgeben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Broil for 4 min, until the cheese bulges and is browned in patches."
       tr: "Peynir şişip yer yer kızarana kadar ızgarada 4 dakika pişirin."
       de: "4 Minuten grillen, bis sich der Käse wölbt und stellenweise bräunt."
-    - ingredientIds: [walnut]
+    - id: 5
+      ingredientIds: [walnut]
       en: "Now toss the leaves with the walnuts, divide between plates and prop the hot toasts around the edge."
       tr: "Şimdi yeşillikleri cevizle harmanlayıp tabaklara paylaştırın, sıcak ekmekleri kenarlarına yaslayın."
       de: "Jetzt den Salat mit den Walnüssen mischen, auf Teller verteilen und die heißen Toasts an den Rand lehnen."
@@ -324,23 +361,28 @@
     - { amount: 4, unit: tbsp, foodId: walnut_oil, group: dressing }
     - { foodId: black_pepper, preparationIds: [to_taste], group: dressing }
   steps:
-    - ingredientIds: [walnut]
+    - id: 1
+      ingredientIds: [walnut]
       en: "Toast the walnuts in a dry skillet over medium heat for 4 min, then rub them in a towel to shed their bitter skins."
       tr: "Cevizi yağsız tavada orta ateşte 4 dakika kavurun; acı zarları dökülsün diye bir bezin içinde ovun."
       de: "Walnüsse ohne Fett bei mittlerer Hitze 4 Minuten rösten und in einem Tuch die bitteren Häutchen abreiben."
-    - ingredientIds: [blue_cheese.dressing, apple_cider_vinegar, walnut_oil, black_pepper]
+    - id: 2
+      ingredientIds: [blue_cheese.dressing, apple_cider_vinegar, walnut_oil, black_pepper]
       en: "Cream the softened cheese with the vinegar in a salad bowl, then stir in the oil and pepper. The cheese supplies the salt."
       tr: "Yumuşamış peyniri salata kâsesinde sirkeyle ezin, yağı ve karabiberi ekleyip karıştırın. Tuzu peynirden gelir."
       de: "Den weichen Käse in einer Salatschüssel mit dem Essig cremig drücken, Öl und Pfeffer einrühren. Das Salz liefert der Käse."
-    - ingredientIds: [pear]
+    - id: 3
+      ingredientIds: [pear]
       en: "Quarter and core the pears and slice them straight into the dressing, so they have no chance to brown."
       tr: "Armutları dörde bölüp çekirdeklerini çıkarın; kararmaya fırsat bulmadan doğrudan sosun içine dilimleyin."
       de: "Birnen vierteln, entkernen und direkt ins Dressing schneiden, damit sie gar nicht erst braun werden."
-    - ingredientIds: [belgian_endive]
+    - id: 4
+      ingredientIds: [belgian_endive]
       en: "Fan the large outer endive leaves on plates. Cut the hearts into wide slanting strips and turn them with the pears."
       tr: "Hindibaların büyük dış yapraklarını tabaklara yelpaze gibi dizin. Göbeklerini enli, verev doğrayıp armutla karıştırın."
       de: "Die großen Chicoréeblätter auf Tellern auffächern. Die Herzen schräg in breite Streifen schneiden und mit den Birnen wenden."
-    - ingredientIds: [blue_cheese.salad, chives]
+    - id: 5
+      ingredientIds: [blue_cheese.salad, chives]
       en: "Spoon into the leaves and break the cold cheese and the walnuts over it. Finish with the chives."
       tr: "Salatayı yaprakların içine paylaştırın; soğuk peyniri ve cevizi üzerine kırın, Frenk soğanı serpin."
       de: "In die Blätter füllen, kalten Käse und Walnüsse darüberbrechen und mit Schnittlauch bestreuen."
@@ -361,19 +403,23 @@
     - { amount: 3, unit: tbsp, foodId: olive_oil }
     - { amount: 0.5, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [watermelon]
+    - id: 1
+      ingredientIds: [watermelon]
       en: "Cut the melon into 3 cm chunks and flick out the seeds. Chill in a colander over a bowl for 20 min, so loose juice does not flood the salad."
       tr: "Karpuzu 3 cm'lik parçalara kesip çekirdeklerini ayıklayın. Salatayı sulandırmaması için kâseye oturtulmuş süzgeçte, buzdolabında 20 dakika bekletin."
       de: "Melone 3 cm groß würfeln und entkernen. In einem Sieb über einer Schüssel 20 Minuten kühlen, damit der Saft den Salat nicht überschwemmt."
-    - ingredientIds: [red_onion, lime_juice]
+    - id: 2
+      ingredientIds: [red_onion, lime_juice]
       en: "Meanwhile, press the onion down into the lime juice until it turns translucent and rosy."
       tr: "Bu arada soğanı misket limonu suyuna bastırın, şeffaflaşıp pembeleşene kadar bekletin."
       de: "Inzwischen die Zwiebel in den Limettensaft drücken und ziehen lassen, bis sie glasig und rosig ist."
-    - ingredientIds: [feta, black_olive, mint]
+    - id: 3
+      ingredientIds: [feta, black_olive, mint]
       en: "Spread the melon on a cold platter. Break the feta over it in large pieces and add the olives and mint. Do not toss, or the cheese smears."
       tr: "Karpuzu soğuk bir tabağa yayın. Fetayı iri parçalar hâlinde üzerine kırın, zeytini ve naneyi ekleyin. Karıştırmayın, peynir bulaşır."
       de: "Melone auf einer kalten Platte ausbreiten. Feta in großen Stücken, Oliven und Minze darauf verteilen. Nicht mischen, sonst schmiert der Käse."
-    - ingredientIds: [olive_oil, aleppo_pepper]
+    - id: 4
+      ingredientIds: [olive_oil, aleppo_pepper]
       en: "Drape with the onion, then spoon on its lime juice, the oil and the Aleppo pepper."
       tr: "Soğanları üzerine serin; suyunu, zeytinyağını ve pul biberi gezdirin."
       de: "Die Zwiebel darüberlegen und alles mit ihrem Limettensaft, dem Öl und Pul Biber würzen."
@@ -395,23 +441,28 @@
     - { amount: 4, unit: tbsp, foodId: olive_oil, group: dressing }
     - { amount: 1.5, unit: tbsp, foodId: balsamic_vinegar, group: dressing }
   steps:
-    - ingredientIds: [burrata]
+    - id: 1
+      ingredientIds: [burrata]
       en: "Take the burrata out of its liquid and leave it on the counter for 20 min, so the center flows when opened."
       tr: "Burratayı suyundan çıkarın; açınca içi aksın diye tezgâhta 20 dakika bekletin."
       de: "Burrata aus der Lake nehmen und 20 Minuten temperieren, damit der Kern beim Öffnen fließt."
-    - ingredientIds: [basil, flaky_salt, olive_oil.dressing]
+    - id: 2
+      ingredientIds: [basil, flaky_salt, olive_oil.dressing]
       en: "Meanwhile, bruise the basil with the salt in a mortar and stir in the oil. Get a ridged pan very hot over high heat."
       tr: "Bu arada fesleğeni havanda tuzla ezin, zeytinyağını ekleyip karıştırın. Izgara tavasını yüksek ateşte iyice kızdırın."
       de: "Inzwischen Basilikum mit dem Salz im Mörser anstoßen und das Öl einrühren. Eine Grillpfanne bei starker Hitze sehr heiß werden lassen."
-    - ingredientIds: [peach, ciabatta, olive_oil.salad]
+    - id: 3
+      ingredientIds: [peach, ciabatta, olive_oil.salad]
       en: "Quarter and pit the peaches, dry the cut faces and brush them and the bread with oil. Grill both, unmoved, for 2 min a side, until striped."
       tr: "Şeftalileri dörde bölüp çekirdeğini çıkarın, kurulayın; ekmekle birlikte yağlayın. İkisini de oynatmadan, iz çıkana kadar her yüzünü 2 dakika pişirin."
       de: "Pfirsiche vierteln, entsteinen, abtupfen und wie das Brot mit Öl bepinseln. Beides unbewegt je Seite 2 Minuten grillen, bis Streifen entstehen."
-    - ingredientIds: [balsamic_vinegar, arugula]
+    - id: 4
+      ingredientIds: [balsamic_vinegar, arugula]
       en: "Splash the hot peaches with the vinegar, and when they stop steaming nest them in the arugula."
       tr: "Sıcak şeftalilere sirkeyi serpin; buharı geçince rokanın arasına yerleştirin."
       de: "Die heißen Pfirsiche mit dem Essig beträufeln und, sobald sie nicht mehr dampfen, in den Rucola betten."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Set the burrata in the middle, tear it open and spoon the basil oil into and around it. Serve with the grilled bread."
       tr: "Burratayı ortaya koyup elinizle açın; fesleğenli yağı içine ve çevresine gezdirin. Izgara ekmekle sunun."
       de: "Burrata in die Mitte setzen, aufreißen und das Basilikumöl darüber und ringsum verteilen. Mit dem Grillbrot servieren."
@@ -435,23 +486,28 @@
     - { amount: 200, unit: g, foodId: ricotta }
     - { amount: 2, unit: tbsp, foodId: pumpkin_seed_oil }
   steps:
-    - ingredientIds: [hokkaido_squash, red_onion, olive_oil, chili_flake, salt]
+    - id: 1
+      ingredientIds: [hokkaido_squash, red_onion, olive_oil, chili_flake, salt]
       en: "Heat the oven to 220 °C. Cut the squash, skin and all, into 2 cm crescents. Lay flat on a sheet with the onions, oil, chili and salt."
       tr: "Fırını 220 °C'ye ısıtın. Kabağı kabuğuyla 2 cm'lik hilaller hâlinde kesin. Soğan, zeytinyağı, pul biber ve tuzla tepsiye yatırın."
       de: "Backofen auf 220 °C vorheizen. Kürbis samt Schale in 2 cm dicke Spalten schneiden und mit Zwiebeln, Öl, Chili und Salz flach aufs Blech legen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Roast on the bottom rack for 28 min without turning, so that one side caramelizes deeply."
       tr: "Bir yüzü iyice karamelleşsin diye alt rafta, çevirmeden 28 dakika fırınlayın."
       de: "Auf der untersten Schiene 28 Minuten ohne Wenden rösten, damit eine Seite kräftig karamellisiert."
-    - ingredientIds: [pumpkin_seed, maple_syrup]
+    - id: 3
+      ingredientIds: [pumpkin_seed, maple_syrup]
       en: "Meanwhile, heat the seeds in a dry pan on medium until they pop. Add the syrup, stir for 1 min, until sticky, and let harden on parchment."
       tr: "Bu arada çekirdekleri yağsız tavada orta ateşte çıtlayana kadar ısıtın. Şurubu ekleyip ağdalanana dek 1 dakika karıştırın, yağlı kâğıtta sertleştirin."
       de: "Inzwischen die Kerne ohne Fett bei mittlerer Hitze knacken lassen. Mit dem Sirup 1 Minute klebrig rühren und auf Backpapier erstarren lassen."
-    - ingredientIds: [sherry_vinegar]
+    - id: 4
+      ingredientIds: [sherry_vinegar]
       en: "Sprinkle the vinegar over the hot sheet to loosen the browned bits, then cool for 10 min so the leaves will not collapse."
       tr: "Kızarmış kısımlar çözülsün diye sirkeyi sıcak tepsiye serpin; rokayı söndürmemesi için 10 dakika ılıtın."
       de: "Den Essig aufs heiße Blech träufeln, um den Röstsatz zu lösen, und 10 Minuten abkühlen lassen, damit der Salat nicht zusammenfällt."
-    - ingredientIds: [arugula, ricotta, pumpkin_seed_oil]
+    - id: 5
+      ingredientIds: [arugula, ricotta, pumpkin_seed_oil]
       en: "Layer the squash, onions and pan juices with the arugula. Add spoonfuls of ricotta, the pumpkin seed oil and the brittle, broken up."
       tr: "Kabağı, soğanı ve tepsideki suyu rokayla kat kat dizin. Kaşık kaşık ricotta, kabak çekirdeği yağı ve kırdığınız krokanı ekleyin."
       de: "Kürbis, Zwiebeln und Röstsaft mit dem Rucola schichten. Ricottanocken, Kernöl und den zerbrochenen Krokant darübergeben."
@@ -473,23 +529,28 @@
     - { amount: 70, unit: g, foodId: watercress }
     - { amount: 40, unit: g, foodId: pistachio, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [beet]
+    - id: 1
+      ingredientIds: [beet]
       en: "Heat the oven to 200 °C. Seal the beets, still wet, in a foil parcel and roast for 65 min, until a knife reaches the center easily."
       tr: "Fırını 200 °C'ye ısıtın. Pancarları ıslakken folyoya sıkıca sarın; bıçak ortasına kolayca ulaşana kadar 65 dakika fırınlayın."
       de: "Backofen auf 200 °C vorheizen. Die noch nassen Knollen in Alufolie einschlagen und 65 Minuten backen, bis ein Messer leicht zur Mitte gleitet."
-    - ingredientIds: [orange]
+    - id: 2
+      ingredientIds: [orange]
       en: "Meanwhile, pare the oranges down to the flesh and cut out the segments. Wring the membranes into a small saucepan."
       tr: "Bu arada portakalları beyaz kısmı kalmayacak şekilde soyup dilimlerini zarından çıkarın. Kalan zarların suyunu küçük bir tencereye sıkın."
       de: "Inzwischen die Orangen bis ins Fruchtfleisch schälen und filetieren. Die Trennhäute über einem Töpfchen ausdrücken."
-    - ingredientIds: [red_wine_vinegar, salt]
+    - id: 3
+      ingredientIds: [red_wine_vinegar, salt]
       en: "Slip off the beet skins with paper towels. Cut into wedges, season while hot with the vinegar and salt and cool for 20 min."
       tr: "Pancarların kabuğunu kâğıt havluyla sıyırın. Elma dilimi kesin; sıcakken sirke ve tuzla karıştırıp 20 dakika soğutun."
       de: "Die Schale der Bete mit Küchenpapier abstreifen. In Spalten schneiden, heiß mit Essig und Salz würzen und 20 Minuten abkühlen lassen."
-    - ingredientIds: [coriander_seed, olive_oil]
+    - id: 4
+      ingredientIds: [coriander_seed, olive_oil]
       en: "Boil the orange juice with the coriander over medium heat for 3 min, until halved, and whisk in the oil."
       tr: "Portakal suyunu kişnişle orta ateşte yarıya inene kadar 3 dakika kaynatın, zeytinyağını çırparak ekleyin."
       de: "Orangensaft mit Koriander bei mittlerer Hitze 3 Minuten auf die Hälfte einkochen und das Öl unterschlagen."
-    - ingredientIds: [labneh, watercress, pistachio]
+    - id: 5
+      ingredientIds: [labneh, watercress, pistachio]
       en: "Swipe labneh over the plates. Place the beets, oranges and watercress on it without mixing, or all turns purple. Add the dressing and pistachios."
       tr: "Labneyi tabaklara sürün. Her şey morarmasın diye pancarı, portakalı ve su teresini karıştırmadan dizin. Sosu gezdirip Antep fıstığını serpin."
       de: "Labneh auf die Teller streichen. Bete, Orangen und Kresse ungemischt auflegen, sonst färbt sich alles violett. Dressing und Pistazien darübergeben."
@@ -513,19 +574,23 @@
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [sliced] }
     - { amount: 100, unit: g, foodId: goat_cheese, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [sliced_almond, sugar]
+    - id: 1
+      ingredientIds: [sliced_almond, sugar]
       en: "Keep the almonds and sugar moving in a skillet over medium heat for 5 min, until the sugar melts and coats them. Scatter on parchment to cool."
       tr: "Bademi ve şekeri tavada orta ateşte, şeker eriyip bademleri kaplayana kadar 5 dakika karıştırın. Yağlı kâğıda dağıtıp soğutun."
       de: "Mandeln und Zucker in einer Pfanne bei mittlerer Hitze 5 Minuten rühren, bis der Zucker sie überzieht. Auf Backpapier verteilt abkühlen lassen."
-    - ingredientIds: [strawberry]
+    - id: 2
+      ingredientIds: [strawberry]
       en: "Hull the strawberries. Crush the softest few to a pulp in a large bowl and slice the others thickly."
       tr: "Çilekleri ayıklayın. En yumuşak birkaç tanesini büyük bir kâsede ezin, kalanını kalın dilimleyin."
       de: "Erdbeeren putzen. Die weichsten in einer großen Schüssel zu Mus drücken, die übrigen in dicke Scheiben schneiden."
-    - ingredientIds: [white_wine_vinegar, dijon_mustard, salt, neutral_oil, poppy_seed]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, dijon_mustard, salt, neutral_oil, poppy_seed]
       en: "Whisk the vinegar, mustard and salt into the pulp, then the oil and poppy seeds, to make a thick pink dressing."
       tr: "Ezdiğiniz çileğe sirkeyi, hardalı ve tuzu, ardından yağı ve haşhaşı çırparak katın; koyu, pembe bir sos olmalı."
       de: "Essig, Senf und Salz, dann Öl und Mohn unter das Mus schlagen, bis ein dickes rosa Dressing entsteht."
-    - ingredientIds: [baby_spinach, avocado, goat_cheese]
+    - id: 4
+      ingredientIds: [baby_spinach, avocado, goat_cheese]
       en: "Turn the well-dried spinach in it until each leaf is speckled. Lay on the berries, avocado, cheese and almonds, which would sink if tossed."
       tr: "İyice kuruttuğunuz ıspanağı her yaprağı soslanana kadar çevirin. Karıştırınca dibe çökecekleri için çileği, avokadoyu, peyniri ve bademi üstüne koyun."
       de: "Den gut getrockneten Spinat darin wenden. Beeren, Avocado, Käse und Mandeln nur auflegen, beim Mischen würden sie nach unten sinken."
@@ -547,19 +612,23 @@
     - { amount: 90, unit: g, foodId: walnut, preparationIds: [toasted, broken] }
     - { amount: 120, unit: g, foodId: butter_lettuce, preparationIds: [leaves_separated] }
   steps:
-    - ingredientIds: [celery_stalk]
+    - id: 1
+      ingredientIds: [celery_stalk]
       en: "Run a peeler down the celery to remove the strings, then slice it thinly. Save the pale inner leaves."
       tr: "Kereviz saplarının liflerini soyacakla alın ve ince dilimleyin. Açık renkli iç yapraklarını ayırın."
       de: "Die Fäden mit dem Sparschäler vom Sellerie ziehen und die Stangen dünn schneiden. Die hellen Herzblätter aufheben."
-    - ingredientIds: [apple, lemon_juice]
+    - id: 2
+      ingredientIds: [apple, lemon_juice]
       en: "Core the apples, crisp red ones look best, and cut into 1.5 cm dice, moistening them with the lemon juice as you work."
       tr: "Elmaların (sert, kırmızı olanlar en güzelidir) çekirdeğini çıkarın; 1,5 cm'lik küpler hâlinde doğrarken limon suyuna bulayın."
       de: "Äpfel, am schönsten sind knackige rote, entkernen, 1,5 cm groß würfeln und gleich mit dem Zitronensaft benetzen."
-    - ingredientIds: [mayonnaise, greek_yogurt, salt, grape]
+    - id: 3
+      ingredientIds: [mayonnaise, greek_yogurt, salt, grape]
       en: "Blend the mayonnaise, yogurt and salt and fold in the apples, celery and grapes until thinly veiled. Chill for 30 min."
       tr: "Mayonezi, yoğurdu ve tuzu karıştırın; elmayı, kereviz sapını ve üzümü ekleyip ince bir katla kaplanana kadar çevirin. 30 dakika soğutun."
       de: "Mayonnaise, Joghurt und Salz verrühren, Äpfel, Sellerie und Trauben dünn damit überziehen und 30 Minuten kühlen."
-    - ingredientIds: [walnut, butter_lettuce]
+    - id: 4
+      ingredientIds: [walnut, butter_lettuce]
       en: "Add the walnuts only now, as they stain the dressing. Spoon into lettuce cups and garnish with the celery leaves."
       tr: "Sosu kararttığı için cevizi ancak şimdi ekleyin. Marul yapraklarının içine paylaştırıp kereviz yapraklarıyla süsleyin."
       de: "Die Walnüsse erst jetzt zugeben, sie verfärben das Dressing. In Salatblätter füllen und mit dem Selleriegrün garnieren."
@@ -584,23 +653,28 @@
     - { amount: 1, unit: piece, foodId: tart_apple, preparationIds: [matchsticks], group: topping }
     - { amount: 90, unit: g, foodId: cheddar, preparationIds: [shaved], group: topping }
   steps:
-    - ingredientIds: [kale]
+    - id: 1
+      ingredientIds: [kale]
       en: "Pull each kale stem through your fist to strip off the leaf. Wash, dry and cut the leaves into fine ribbons."
       tr: "Lahana saplarını avucunuzdan çekerek yapraklarını sıyırın. Yıkayıp kurutun, ince şeritler hâlinde kesin."
       de: "Die Grünkohlstiele durch die Faust ziehen und so die Blätter abstreifen. Waschen, trocknen und in feine Streifen schneiden."
-    - ingredientIds: [olive_oil.salad, salt]
+    - id: 2
+      ingredientIds: [olive_oil.salad, salt]
       en: "Add the oil and salt and squeeze the kale by the handful for 3 min, until dark, silky and half its volume."
       tr: "Zeytinyağını ve tuzu ekleyin; koyulaşıp yumuşayana ve hacmi yarıya inene kadar 3 dakika avuç avuç ovun."
       de: "Öl und Salz zugeben und den Kohl 3 Minuten mit den Händen kneten, bis er dunkel, seidig und auf die Hälfte geschrumpft ist."
-    - ingredientIds: [lemon_juice, honey, dried_cranberry]
+    - id: 3
+      ingredientIds: [lemon_juice, honey, dried_cranberry]
       en: "Mix in the lemon juice, honey and cranberries and set aside for 15 min. Unlike lettuce, kale improves as it sits."
       tr: "Limon suyunu, balı ve turna yemişini ekleyip karıştırın, 15 dakika bekletin. Marulun aksine bu lahana bekledikçe güzelleşir."
       de: "Zitronensaft, Honig und Cranberrys untermischen und 15 Minuten ziehen lassen. Anders als Blattsalat wird Grünkohl dabei besser."
-    - ingredientIds: [olive_oil.topping, panko, sunflower_seed, garlic_clove]
+    - id: 4
+      ingredientIds: [olive_oil.topping, panko, sunflower_seed, garlic_clove]
       en: "Meanwhile, fry the panko and sunflower seeds in the oil over medium heat for 4 min, until golden. Stir in the garlic off the heat."
       tr: "Bu arada pankoyu ve ay çekirdeğini yağda orta ateşte kızarana kadar 4 dakika kavurun. Ocaktan alın, sarımsağı ekleyip karıştırın."
       de: "Inzwischen Panko und Sonnenblumenkerne im Öl bei mittlerer Hitze 4 Minuten goldbraun rösten. Neben dem Herd den Knoblauch einrühren."
-    - ingredientIds: [tart_apple, cheddar]
+    - id: 5
+      ingredientIds: [tart_apple, cheddar]
       en: "Tangle the apple and cheddar through the kale and cover with the crunchy crumbs."
       tr: "Elmayı ve çedarı lahanaya karıştırın, üzerini çıtır kırıntılarla kaplayın."
       de: "Apfel und Cheddar unter den Kohl ziehen und mit den Knusperbröseln bedecken."
@@ -624,23 +698,28 @@
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [halved] }
     - { amount: 2, unit: piece, foodId: pita }
   steps:
-    - ingredientIds: [halloumi]
+    - id: 1
+      ingredientIds: [halloumi]
       en: "Slice the halloumi 1 cm thick and soak in warm water for 15 min, which makes it softer and less salty. Pat dry."
       tr: "Hellimi 1 cm kalınlığında dilimleyin, ılık suda 15 dakika bekletin; hem yumuşar hem tuzu azalır. Kurulayın."
       de: "Halloumi in 1 cm dicke Scheiben schneiden und 15 Minuten in warmes Wasser legen, so wird er weicher und milder. Trocken tupfen."
-    - ingredientIds: [coriander_seed, dried_mint, olive_oil, romaine, tomato, small_cucumber, cilantro, green_olive]
+    - id: 2
+      ingredientIds: [coriander_seed, dried_mint, olive_oil, romaine, tomato, small_cucumber, cilantro, green_olive]
       en: "Meanwhile, crack the coriander seeds and stir them into the oil with the mint. Put the lettuce, tomatoes, cucumbers, cilantro and olives in a bowl."
       tr: "Bu arada kişniş tohumunu kırıp naneyle birlikte zeytinyağına karıştırın. Marulu, domatesi, salatalığı, taze kişnişi ve zeytini bir kâseye alın."
       de: "Inzwischen Koriandersamen grob zerstoßen und mit der Minze ins Öl rühren. Salat, Tomaten, Gurken, Koriandergrün und Oliven in eine Schüssel geben."
-    - ingredientIds: [lemon, pita]
+    - id: 3
+      ingredientIds: [lemon, pita]
       en: "On a ridged pan over medium-high heat, char the lemon cut side down and the pitas on both sides, 3 min in all. Squeeze the lemon into the oil."
       tr: "Izgara tavasında orta-yüksek ateşte limonun kesik yüzünü ve pitaların iki yüzünü toplam 3 dakika kızartın. Limonu yağa sıkın."
       de: "In einer Grillpfanne bei mittlerer bis starker Hitze die Zitrone auf der Schnittfläche und die Pitas beidseitig 3 Minuten rösten. Zitrone ins Öl pressen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Dress the salad, then grill the halloumi without oil for 2 min a side, until barred with brown and soft when pressed."
       tr: "Salatayı soslayın; ardından hellimin her yüzünü yağsız tavada, ızgara izi çıkıp yumuşayana kadar 2 dakika pişirin."
       de: "Den Salat anmachen, dann den Halloumi ohne Öl je Seite 2 Minuten grillen, bis er braune Streifen hat und auf Druck nachgibt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Lay it on the salad with strips of pita and eat immediately, before it cools and turns squeaky."
       tr: "Pita şeritleriyle birlikte salatanın üzerine koyun; soğuyup sertleşmeden hemen yiyin."
       de: "Mit Pitastreifen auf den Salat legen und sofort essen, bevor er abkühlt und quietscht."
@@ -663,23 +742,28 @@
     - { amount: 6, unit: piece, foodId: radish, preparationIds: [finely_diced] }
     - { amount: 15, unit: g, foodId: chives, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [white_asparagus, water, sugar, salt]
+    - id: 1
+      ingredientIds: [white_asparagus, water, sugar, salt]
       en: "Cut the asparagus on a slant into 4 cm pieces. Cook covered in the water with the sugar and salt over medium heat for 9 min, until just tender. Lift out."
       tr: "Kuşkonmazı 4 cm boyunda verev kesin. Su, şeker ve tuzla kapağı kapalı, orta ateşte ancak yumuşayana kadar 9 dakika pişirip çıkarın."
       de: "Spargel schräg in 4 cm lange Stücke schneiden. Im Wasser mit Zucker und Salz zugedeckt bei mittlerer Hitze 9 Minuten bissfest garen. Herausheben."
-    - ingredientIds: [white_wine_vinegar, mustard, neutral_oil]
+    - id: 2
+      ingredientIds: [white_wine_vinegar, mustard, neutral_oil]
       en: "Boil the cooking liquid on high for 4 min, until only a third is left. Off the heat, whisk in the vinegar, mustard and oil."
       tr: "Haşlama suyunu yüksek ateşte üçte biri kalana kadar 4 dakika kaynatın. Ocaktan alıp sirkeyi, hardalı ve yağı çırparak ekleyin."
       de: "Den Sud bei starker Hitze 4 Minuten auf ein Drittel einkochen. Neben dem Herd Essig, Senf und Öl unterschlagen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Pour it over the warm asparagus in a flat dish and marinate for 1 hour, basting occasionally."
       tr: "Yayvan bir kapta ılık kuşkonmazın üzerine dökün; ara sıra sosundan gezdirerek 1 saat marine edin."
       de: "In einer flachen Schale über den warmen Spargel gießen und 1 Stunde marinieren, gelegentlich beschöpfen."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Meanwhile, give the eggs 10 min in boiling water. Cool and shell them, then chop the whites and crumble the yolks."
       tr: "Bu arada yumurtaları kaynar suda 10 dakika haşlayın. Soğutup soyun; aklarını doğrayın, sarılarını ufalayın."
       de: "Inzwischen die Eier 10 Minuten kochen. Abschrecken und pellen, das Eiweiß hacken und das Eigelb zerkrümeln."
-    - ingredientIds: [radish, chives]
+    - id: 5
+      ingredientIds: [radish, chives]
       en: "Fold in the whites, radishes and chives just before serving, since the radishes bleed, and dust with the yolks."
       tr: "Turp rengini saldığı için akları, turpu ve Frenk soğanını servisten hemen önce katın; sarıları üzerine serpin."
       de: "Eiweiß, Radieschen und Schnittlauch erst vor dem Servieren unterheben, da Radieschen abfärben, und mit dem Eigelb bestreuen."
@@ -701,23 +785,28 @@
     - { amount: 4, unit: piece, foodId: rye_bread }
     - { amount: 40, unit: g, foodId: butter }
   steps:
-    - ingredientIds: [onion, apple_cider_vinegar, hard_cider, neutral_oil, black_pepper]
+    - id: 1
+      ingredientIds: [onion, apple_cider_vinegar, hard_cider, neutral_oil, black_pepper]
       en: "For the marinade that Hessians call the music, stir the onions with the vinegar, dry cider, oil and pepper. The cheese is salty enough."
       tr: "Hessenlilerin müzik dediği marinat için soğanı sirke, sek elma şarabı, yağ ve karabiberle karıştırın. Peynirin tuzu yeterlidir."
       de: "Für die Musik Zwiebeln mit Essig, herbem Apfelwein, Öl und Pfeffer verrühren. Salz bringt der Käse genug mit."
-    - ingredientIds: [handkase]
+    - id: 2
+      ingredientIds: [handkase]
       en: "Choose cheeses that are amber and translucent, with little white core. Fit them in one layer in a lidded dish and cover with the marinade."
       tr: "Kehribar renkli, yarı saydam, ortasında çok az beyazı kalmış peynirler seçin. Kapaklı bir kaba tek kat dizip marinatla örtün."
       de: "Bernsteinfarbene, glasige Käse mit wenig weißem Kern wählen. Nebeneinander in eine Dose legen und mit der Marinade bedecken."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Close tightly and refrigerate for 4 hours, turning the cheeses once, until their surface is milky."
       tr: "Sıkıca kapatın; peynirleri bir kez çevirerek, yüzeyleri süt gibi beyazlaşana kadar buzdolabında 4 saat bekletin."
       de: "Gut verschlossen 4 Stunden im Kühlschrank ziehen lassen und einmal wenden, bis die Oberfläche milchig ist."
-    - ingredientIds: [caraway_seed]
+    - id: 4
+      ingredientIds: [caraway_seed]
       en: "Let them soften at room temperature for 30 min. Plate with plenty of onions and marinade and sprinkle with the caraway."
       tr: "Oda sıcaklığında 30 dakika yumuşatın. Bol soğan ve marinatla tabağa alıp Frenk kimyonu serpin."
       de: "30 Minuten bei Zimmertemperatur geschmeidig werden lassen. Mit reichlich Musik anrichten und mit Kümmel bestreuen."
-    - ingredientIds: [rye_bread, butter]
+    - id: 5
+      ingredientIds: [rye_bread, butter]
       en: "Butter the bread thickly. By custom there is no fork: cut off a piece of cheese and lift it onto the bread with the knife."
       tr: "Ekmeğe bolca tereyağı sürün. Âdete göre çatal kullanılmaz; peynirden bir parça kesip bıçakla ekmeğin üzerine alın."
       de: "Das Brot dick buttern. Eine Gabel gibt es traditionell nicht: ein Stück Käse abschneiden und mit dem Messer aufs Brot heben."
@@ -739,19 +828,23 @@
     - { amount: 70, unit: g, foodId: pomegranate_seed }
     - { amount: 2, unit: tbsp, foodId: pomegranate_molasses }
   steps:
-    - ingredientIds: [arugula]
+    - id: 1
+      ingredientIds: [arugula]
       en: "Twist the coarse stalks off the arugula and revive the leaves in very cold water for 10 min. Spin dry and tear large ones; a knife blackens them."
       tr: "Rokanın kalın saplarını koparın, yaprakları çok soğuk suda 10 dakika diriltin. Kurutup irilerini elinizle bölün; bıçak karartır."
       de: "Grobe Stiele vom Rucola abdrehen und die Blätter 10 Minuten in eiskaltem Wasser auffrischen. Trocken schleudern und große zerzupfen, nicht schneiden."
-    - ingredientIds: [dried_fig, lemon_juice]
+    - id: 2
+      ingredientIds: [dried_fig, lemon_juice]
       en: "Meanwhile, let the fig slices soften in the lemon juice."
       tr: "Bu arada kuru incir dilimlerini limon suyunda yumuşatın."
       de: "Inzwischen die Feigenscheiben im Zitronensaft weich werden lassen."
-    - ingredientIds: [olive_oil, cherry_tomato]
+    - id: 3
+      ingredientIds: [olive_oil, cherry_tomato]
       en: "Coat the leaves with the oil first, which shields them from the acid, then add the figs, their juice and the tomatoes. Spread on a flat dish."
       tr: "Yaprakları önce zeytinyağına bulayın ki ekşiden sönmesinler; sonra inciri suyuyla ve domatesi ekleyin. Düz bir tabağa yayın."
       de: "Die Blätter zuerst im Öl wenden, es schützt sie vor der Säure. Dann Feigen samt Saft und Tomaten zugeben und flach anrichten."
-    - ingredientIds: [tulum_cheese, walnut, pomegranate_seed, pomegranate_molasses]
+    - id: 4
+      ingredientIds: [tulum_cheese, walnut, pomegranate_seed, pomegranate_molasses]
       en: "Crumble on the tulum, which salts the salad, and the walnuts. Finish with the pomegranate seeds and a thin stream of molasses."
       tr: "Salatanın tuzunu verecek tulum peynirini ve cevizi üzerine ufalayın. Nar tanelerini serpip nar ekşisini ince ince gezdirin."
       de: "Tulum, der den Salat salzt, und Walnüsse darüberbröckeln. Mit Granatapfelkernen und einem dünnen Faden Sirup vollenden."

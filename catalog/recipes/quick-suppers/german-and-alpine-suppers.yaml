@@ -18,19 +18,23 @@
     - { amount: 1, unit: tsp, foodId: curry_powder, group: to_serve }
     - { amount: 4, unit: piece, foodId: bread_roll, group: to_serve }
   steps:
-    - ingredientIds: [neutral_oil.sauce, onion, curry_powder.sauce, hot_paprika]
+    - id: 1
+      ingredientIds: [neutral_oil.sauce, onion, curry_powder.sauce, hot_paprika]
       en: "Cook the onion in the oil in a saucepan over medium heat for 3 min, until it loses its sting, then stir in the curry powder and paprika."
       tr: "Soğanı küçük bir tencerede, orta ateşte yağda keskin kokusu gidene kadar 3 dakika kavurun. Köriyi ve acı toz biberi ekleyip karıştırın."
       de: "Die Zwiebel in einem Topf im Öl bei mittlerer Hitze 3 Minuten dünsten, bis sie mild riecht, dann Curry- und Paprikapulver einrühren."
-    - ingredientIds: [apple_juice, tomato_passata, ketchup, worcestershire_sauce]
+    - id: 2
+      ingredientIds: [apple_juice, tomato_passata, ketchup, worcestershire_sauce]
       en: "Add the apple juice, passata, ketchup and Worcestershire sauce. Let it simmer over low heat for 12 min, until dark and shiny."
       tr: "Elma suyunu, domates püresini, ketçabı ve Worcestershire sosunu ekleyin. Kısık ateşte koyulaşıp parlayana kadar 12 dakika pişirin."
       de: "Apfelsaft, passierte Tomaten, Ketchup und Worcestersauce zugeben. Bei schwacher Hitze 12 Minuten köcheln, bis die Soße dunkel glänzt."
-    - ingredientIds: [bratwurst, neutral_oil.meat]
+    - id: 3
+      ingredientIds: [bratwurst, neutral_oil.meat]
       en: "Meanwhile, score the sausages lightly and fry them in the oil over medium heat for 10 min, turning often, until taut, brown and 72 °C inside."
       tr: "Bu sırada sosisleri hafifçe çizin. Orta ateşte yağda sık sık çevirerek, kızarıp içi 72 °C olana kadar 10 dakika pişirin."
       de: "Inzwischen die Würste leicht einritzen und im Öl bei mittlerer Hitze 10 Minuten unter Wenden braten, bis sie prall und braun sind und innen 72 °C haben."
-    - ingredientIds: [curry_powder.to_serve, bread_roll]
+    - id: 4
+      ingredientIds: [curry_powder.to_serve, bread_roll]
       en: "Chop the sausages into thick coins, drown them in sauce and sift the last of the curry powder on top. Serve with the rolls."
       tr: "Sosisleri kalın halkalar halinde kesin, üzerine bolca sos döküp kalan köriyi serpin. Ekmekle servis edin."
       de: "Die Würste in dicke Scheiben schneiden, mit reichlich Soße übergießen und mit dem restlichen Curry bestäuben. Die Brötchen dazu reichen."
@@ -51,19 +55,23 @@
     - { amount: 5, unit: g, foodId: chives, preparationIds: [chopped], group: garnish }
     - { amount: 80, unit: g, foodId: pickle, group: garnish }
   steps:
-    - ingredientIds: [rye_bread, butter.bread]
+    - id: 1
+      ingredientIds: [rye_bread, butter.bread]
       en: "Butter the bread and fry it buttered side down over medium heat for 2 min, until that side is crisp enough to stand up to the yolk."
       tr: "Ekmeklere tereyağı sürün. Yağlı yüzü altta, orta ateşte yumurta sarısıyla yumuşamayacak kadar kızarana dek 2 dakika pişirin."
       de: "Das Brot buttern und auf der Butterseite bei mittlerer Hitze 2 Minuten rösten, damit es später nicht durchweicht."
-    - ingredientIds: [smoked_ham]
+    - id: 2
+      ingredientIds: [smoked_ham]
       en: "Put the slices on plates, crisp side up, and drape the ham over them in loose folds."
       tr: "Dilimleri kızarmış yüzü üstte tabaklara alın, jambonu üzerlerine gevşekçe katlayarak yerleştirin."
       de: "Die Scheiben mit der Röstseite nach oben auf Teller legen und locker mit dem Schinken belegen."
-    - ingredientIds: [butter.eggs, egg]
+    - id: 3
+      ingredientIds: [butter.eggs, egg]
       en: "Foam the rest of the butter in the pan and fry the eggs sunny side up for 4 min, until lacy at the rim with liquid yolks."
       tr: "Kalan tereyağını tavada köpürtün. Yumurtaları çevirmeden, kenarları kızarıp sarıları akışkan kalacak şekilde 4 dakika pişirin."
       de: "Die übrige Butter aufschäumen und die Eier darin 4 Minuten zu Spiegeleiern mit krossem Rand und flüssigem Dotter braten."
-    - ingredientIds: [black_pepper, chives, pickle]
+    - id: 4
+      ingredientIds: [black_pepper, chives, pickle]
       en: "Slide the eggs onto the ham and add pepper and chives. Cut the pickles into fans and set them alongside."
       tr: "Yumurtaları jambonun üzerine kaydırın, karabiber ve Frenk soğanı serpin. Turşuları yelpaze gibi kesip yanına koyun."
       de: "Die Eier auf den Schinken gleiten lassen, mit Pfeffer und Schnittlauch bestreuen. Die Gurken zu Fächern schneiden und dazulegen."
@@ -83,19 +91,23 @@
     - { amount: 4, unit: piece, foodId: maraschino_cherry }
     - { amount: 0.25, unit: tsp, foodId: sweet_paprika }
   steps:
-    - ingredientIds: [canned_pineapple]
+    - id: 1
+      ingredientIds: [canned_pineapple]
       en: "Switch the broiler to medium. Press the pineapple rings between paper towels; wet fruit makes soggy toast."
       tr: "Fırının ızgarasını orta ayarda açın. Ananas halkalarını kâğıt havlu arasında kurulayın; ıslak meyve ekmeği hamurlaştırır."
       de: "Den Backofengrill auf mittlere Stufe stellen. Die Ananasringe zwischen Küchenpapier trocken drücken, sonst weicht der Toast durch."
-    - ingredientIds: [sandwich_bread, butter]
+    - id: 2
+      ingredientIds: [sandwich_bread, butter]
       en: "Toast the bread until barely colored, butter it to the corners and line it up on a baking sheet."
       tr: "Ekmekleri çok hafif kızartın, köşelerine kadar yağlayıp tepsiye dizin."
       de: "Das Brot ganz hell toasten, bis in die Ecken buttern und auf ein Blech legen."
-    - ingredientIds: [ham, american_cheese]
+    - id: 3
+      ingredientIds: [ham, american_cheese]
       en: "Stack ham, pineapple and cheese on each slice. Broil on the middle rack for 5 min, until the cheese sinks into the ring and blisters."
       tr: "Her dilime sırayla jambon, ananas ve peynir koyun. Orta rafta, peynir halkanın içine çöküp kabarana kadar 5 dakika kızartın."
       de: "Jede Scheibe mit Schinken, Ananas und Käse belegen. Auf mittlerer Schiene 5 Minuten überbacken, bis der Käse in den Ring sinkt und Blasen wirft."
-    - ingredientIds: [maraschino_cherry, sweet_paprika]
+    - id: 4
+      ingredientIds: [maraschino_cherry, sweet_paprika]
       en: "Drop a cherry into each dimple and dust with the paprika."
       tr: "Ortadaki çukurlara birer kiraz yerleştirin, toz biber serpin."
       de: "In jede Mulde eine Kirsche setzen und mit Paprikapulver bestäuben."
@@ -117,23 +129,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [butter, onion]
+    - id: 1
+      ingredientIds: [butter, onion]
       en: "Brown the onion rings slowly in the butter in a large skillet over medium heat for 9 min, lifting and turning them often."
       tr: "Soğan halkalarını büyük bir tavada tereyağıyla, orta ateşte sık sık alt üst ederek 9 dakika ağır ağır kızartın."
       de: "Die Zwiebelringe in einer großen Pfanne in der Butter bei mittlerer Hitze 9 Minuten langsam bräunen, dabei oft wenden."
-    - ingredientIds: [tart_apple, dried_marjoram]
+    - id: 2
+      ingredientIds: [tart_apple, dried_marjoram]
       en: "Core the apple and cut 1 cm rings. Fry them beside the onions with the marjoram for 4 min, until tender but whole, then keep both warm."
       tr: "Elmanın ortasını oyup 1 cm'lik halkalar kesin. Soğanların yanında mercanköşkle, dağıtmadan yumuşayana kadar 4 dakika pişirin. İkisini de alıp sıcak tutun."
       de: "Den Apfel ausstechen und in 1 cm dicke Ringe schneiden. Mit dem Majoran neben den Zwiebeln 4 Minuten braten, ohne dass sie zerfallen. Beides warm stellen."
-    - ingredientIds: [calf_liver, flour]
+    - id: 3
+      ingredientIds: [calf_liver, flour]
       en: "Meanwhile, cut the liver into 1 cm slices, dry them and pass them through the flour."
       tr: "Bu sırada ciğeri 1 cm'lik dilimler halinde kesin, kurulayıp una bulayın."
       de: "Inzwischen die Leber in 1 cm dicke Scheiben schneiden, abtupfen und im Mehl wenden."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Add the oil to the skillet and fry the liver over medium heat for 5 min, turning when beads of juice appear, until it is just firm."
       tr: "Tavaya sıvı yağı ekleyin. Ciğeri orta ateşte, üzerinde damlacıklar belirince çevirerek, kurutmadan 5 dakika pişirin."
       de: "Das Öl in die Pfanne geben und die Leber bei mittlerer Hitze 5 Minuten gerade eben gar braten; wenden, sobald oben Safttropfen austreten."
-    - ingredientIds: [salt, black_pepper]
+    - id: 5
+      ingredientIds: [salt, black_pepper]
       en: "Season with the salt and pepper on the plate, then cover with the apple rings and a tangle of onions."
       tr: "Tuzu ve karabiberi tabakta serpin. Üzerine elma halkalarını ve soğanları koyun."
       de: "Erst auf dem Teller salzen und pfeffern, dann mit Apfelringen und Zwiebeln belegen."
@@ -155,19 +172,23 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil }
     - { amount: 2, unit: tbsp, foodId: prepared_horseradish, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [lard, onion]
+    - id: 1
+      ingredientIds: [lard, onion]
       en: "Melt the lard in a pot and give the onion 3 min in it over medium heat, until see-through."
       tr: "Domuz yağını tencerede eritin, soğanı orta ateşte şeffaflaşana kadar 3 dakika çevirin."
       de: "Das Schmalz in einem Topf zerlassen und die Zwiebel darin bei mittlerer Hitze 3 Minuten glasig werden lassen."
-    - ingredientIds: [sauerkraut, apple_juice, juniper_berry, caraway_seed]
+    - id: 2
+      ingredientIds: [sauerkraut, apple_juice, juniper_berry, caraway_seed]
       en: "Tease the sauerkraut apart into the pot. Add the apple juice, juniper and caraway, cover and braise for 16 min, until mellow."
       tr: "Lahana turşusunu didikleyerek ekleyin. Elma suyunu, ardıcı ve Frenk kimyonunu katıp kapağı kapalı, ekşiliği yumuşayana kadar 16 dakika pişirin."
       de: "Das Sauerkraut locker hineinzupfen. Apfelsaft, Wacholder und Kümmel zugeben und zugedeckt 16 Minuten mild schmoren."
-    - ingredientIds: [nuremberg_sausage, neutral_oil]
+    - id: 3
+      ingredientIds: [nuremberg_sausage, neutral_oil]
       en: "Meanwhile, brush the sausages with the oil and grill them in a ridged pan over medium heat for 9 min, until browned and cooked through; fierce heat bursts them."
       tr: "Bu sırada sosisleri yağlayın, ızgara tavasında orta ateşte çevirerek iyice kızarıp içi pişene kadar 9 dakika pişirin; yüksek ateşte patlarlar."
       de: "Inzwischen die Würste mit Öl bepinseln und in der Grillpfanne bei mittlerer Hitze 9 Minuten rundum kräftig bräunen und durchgaren; bei zu viel Hitze platzen sie."
-    - ingredientIds: [prepared_horseradish]
+    - id: 4
+      ingredientIds: [prepared_horseradish]
       en: "Mound the kraut on plates, line the sausages up across it and add a spoonful of horseradish, as they do in Franconia."
       tr: "Lahanayı tabaklara paylaştırın, sosisleri üzerine yan yana dizin. Frankonya usulü, yanına bayır turpu sosu koyun."
       de: "Das Kraut auf Teller häufen, die Würste nebeneinander darauflegen und wie in Franken Meerrettich dazugeben."
@@ -188,23 +209,28 @@
     - { amount: 120, unit: ml, foodId: beef_stock }
     - { amount: 200, unit: ml, foodId: heavy_cream }
   steps:
-    - ingredientIds: [pork_tenderloin, salt]
+    - id: 1
+      ingredientIds: [pork_tenderloin, salt]
       en: "Cut the tenderloin into 4 cm pieces, stand them on end and squash to 3 cm with the heel of your hand. Sprinkle with the salt."
       tr: "Bonfileyi 4 cm'lik parçalara bölün, dik koyup avuç içiyle 3 cm olana kadar bastırın. Tuzlayın."
       de: "Das Filet in 4 cm dicke Stücke schneiden, aufstellen und mit dem Handballen auf 3 cm flach drücken. Salzen."
-    - ingredientIds: [ghee]
+    - id: 2
+      ingredientIds: [ghee]
       en: "Give the medallions 3 min on each face in the ghee over medium-high heat, until chestnut brown, and park them on a plate."
       tr: "Madalyonların her yüzünü orta-yüksek ateşte sadeyağda, kestane rengi alana kadar 3 dakika kızartıp tabağa çıkarın."
       de: "Die Medaillons im Butterschmalz bei mittelstarker Hitze je Seite 3 Minuten kastanienbraun braten und herausnehmen."
-    - ingredientIds: [shallot, green_peppercorn]
+    - id: 3
+      ingredientIds: [shallot, green_peppercorn]
       en: "Stir the shallots and peppercorns in the pan over medium heat for 2 min, squashing about half the peppercorns with a fork."
       tr: "Şalotu ve tane biberleri orta ateşte 2 dakika çevirin, biberlerin yarısını çatalla ezin."
       de: "Schalotten und Pfefferkörner bei mittlerer Hitze 2 Minuten anschwitzen, dabei etwa die Hälfte der Körner mit einer Gabel zerdrücken."
-    - ingredientIds: [sherry, beef_stock, heavy_cream]
+    - id: 4
+      ingredientIds: [sherry, beef_stock, heavy_cream]
       en: "Deglaze the pan with the sherry, add the stock and cream and reduce at a rolling boil for 4 min, until creamy."
       tr: "Tavanın dibini şeriyle çözdürün, et suyunu ve kremayı ekleyip kıvam alana kadar 4 dakika fokurdatın."
       de: "Mit Sherry ablöschen, Brühe und Sahne zugießen und 4 Minuten sprudelnd cremig einkochen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Set the pork back in the sauce and baste it over low heat for 3 min, until the centers reach 63 °C."
       tr: "Etleri sosa geri koyun. Kısık ateşte üzerlerine sos gezdirerek, ortaları 63 °C olana kadar 3 dakika pişirin."
       de: "Das Fleisch in die Sauce setzen und bei schwacher Hitze 3 Minuten übergießen, bis es im Kern 63 °C hat."
@@ -228,23 +254,28 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 10, unit: g, foodId: garden_cress }
   steps:
-    - ingredientIds: [baby_potato]
+    - id: 1
+      ingredientIds: [baby_potato]
       en: "Cover the potatoes with boiling water from the kettle, salt it and cook for 16 min, until a knife slips in."
       tr: "Patateslerin üzerini ısıtıcıda kaynattığınız suyla örtüp tuzlayın. Bıçak rahatça batana kadar 16 dakika haşlayın."
       de: "Die Kartoffeln mit kochendem Wasser aus dem Wasserkocher bedecken, salzen und 16 Minuten kochen, bis ein Messer leicht hineingleitet."
-    - ingredientIds: [egg]
+    - id: 2
+      ingredientIds: [egg]
       en: "Meanwhile, lower the eggs into a second pot of boiling water for 8 min, for fudgy yolks. Rinse them cold and peel."
       tr: "Bu sırada yumurtaları ayrı bir tencerede kaynar suda, kayısı kıvamında olacak şekilde 8 dakika haşlayın. Soğuk sudan geçirip soyun."
       de: "Inzwischen die Eier in einem zweiten Topf 8 Minuten wachsweich kochen, abschrecken und pellen."
-    - ingredientIds: [butter, flour, vegetable_stock, milk]
+    - id: 3
+      ingredientIds: [butter, flour, vegetable_stock, milk]
       en: "Meanwhile, cook the butter and flour to a pale paste. Whisk in the stock and milk and simmer over low heat for 6 min, until it no longer tastes floury."
       tr: "Yumurtalar haşlanırken unu tereyağında rengi dönmeden kavurun. Sebze suyunu ve sütü çırparak ekleyin, un tadı gidene kadar kısık ateşte 6 dakika pişirin."
       de: "Währenddessen das Mehl in der Butter hell anschwitzen. Brühe und Milch einrühren und bei schwacher Hitze 6 Minuten köcheln, bis der Mehlgeschmack weg ist."
-    - ingredientIds: [mustard, sugar, pickle_brine, salt]
+    - id: 4
+      ingredientIds: [mustard, sugar, pickle_brine, salt]
       en: "Take the sauce off the heat, since boiled mustard turns bitter, and whisk in the mustard, sugar, pickle brine and salt."
       tr: "Hardal kaynayınca acılaştığı için sosu ocaktan alın. Hardalı, şekeri, turşu suyunu ve tuzu çırparak katın."
       de: "Die Soße vom Herd ziehen, denn gekochter Senf wird bitter. Senf, Zucker und Gurkenwasser einrühren und mit Salz abschmecken."
-    - ingredientIds: [garden_cress]
+    - id: 5
+      ingredientIds: [garden_cress]
       en: "Halve the eggs onto pools of sauce, add the drained potatoes and snip the cress over."
       tr: "Sosu tabaklara paylaştırın, yumurtaları ikiye bölüp içine yerleştirin. Süzdüğünüz patatesleri ekleyip tere serpin."
       de: "Die Eier halbieren, in die Soße setzen, die abgegossenen Kartoffeln dazugeben und die Kresse darüberschneiden."
@@ -268,19 +299,23 @@
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped] }
     - { amount: 4, unit: piece, foodId: rye_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [white_wine_vinegar, pickle_brine, water, sugar, red_onion]
+    - id: 1
+      ingredientIds: [white_wine_vinegar, pickle_brine, water, sugar, red_onion]
       en: "Combine the vinegar, brine, hot water and sugar in a wide bowl and push the onion rings under; the warmth takes off their edge."
       tr: "Sirkeyi, turşu suyunu, sıcak suyu ve şekeri geniş bir kâsede karıştırın. Soğan halkalarını içine bastırın; sıcaklık acısını alır."
       de: "Essig, Gurkenwasser, heißes Wasser und Zucker in einer weiten Schüssel verrühren und die Zwiebelringe einlegen; die Wärme nimmt ihnen die Schärfe."
-    - ingredientIds: [bologna, pickle]
+    - id: 2
+      ingredientIds: [bologna, pickle]
       en: "Pull the skin off the sausage. Slice it and the pickles into rounds as thin as you can manage."
       tr: "Salamın kılıfını soyun. Salamı ve turşuları olabildiğince ince, yuvarlak dilimleyin."
       de: "Die Wurst häuten und wie die Gurken in möglichst dünne Scheiben schneiden."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Separate the slices as you drop them into the marinade, and let them soak for 15 min, turning once."
       tr: "Dilimleri birbirinden ayırarak sosa atın. Arada bir kez karıştırarak 15 dakika bekletin."
       de: "Die Scheiben einzeln in die Marinade geben und 15 Minuten durchziehen lassen, einmal wenden."
-    - ingredientIds: [neutral_oil, black_pepper, chives, rye_bread]
+    - id: 4
+      ingredientIds: [neutral_oil, black_pepper, chives, rye_bread]
       en: "Mix in the oil last. Serve in deep plates with plenty of the marinade, the pepper and chives on top and the bread on the side."
       tr: "Yağı en son ekleyip karıştırın. Bol sosuyla çukur tabaklara alın, karabiber ve Frenk soğanı serpip ekmekle servis edin."
       de: "Das Öl zuletzt untermischen. Mit reichlich Marinade in tiefen Tellern anrichten, mit Pfeffer und Schnittlauch bestreuen und das Brot dazu reichen."
@@ -303,23 +338,28 @@
     - { amount: 3, unit: tsp, foodId: whole_grain_mustard }
     - { foodId: nutmeg, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [neutral_oil, mixed_ground_meat]
+    - id: 1
+      ingredientIds: [neutral_oil, mixed_ground_meat]
       en: "Flatten the meat into the oil in a big, deep pan over high heat. Let it form a crust before breaking it up, 6 min in all."
       tr: "Kıymayı büyük, derin bir tavada yağın üzerine yayın. Yüksek ateşte önce altını kızartıp sonra dağıtarak toplam 6 dakika kavurun."
       de: "Das Hack in einer großen, hohen Pfanne flach ins Öl drücken. Bei starker Hitze insgesamt 6 Minuten braten und erst zerteilen, wenn es eine Kruste hat."
-    - ingredientIds: [pointed_cabbage, onion]
+    - id: 2
+      ingredientIds: [pointed_cabbage, onion]
       en: "Meanwhile, quarter the cabbage, cut out the core and slice it into 1 cm ribbons. Dice the onion."
       tr: "Bu sırada lahanayı dörde bölün, koçanını çıkarıp 1 cm'lik şeritler halinde kesin. Soğanı küp doğrayın."
       de: "Inzwischen den Kohl vierteln, vom Strunk befreien und in 1 cm breite Streifen schneiden. Die Zwiebel würfeln."
-    - ingredientIds: [caraway_seed, salt]
+    - id: 3
+      ingredientIds: [caraway_seed, salt]
       en: "Pile both onto the meat with the caraway and salt. Turn with tongs for 6 min, until shrunk by half and toasted in places."
       tr: "İkisini de Frenk kimyonu ve tuzla kıymaya ekleyin. Hacmi yarıya inip yer yer kızarana kadar maşayla 6 dakika çevirin."
       de: "Beides mit Kümmel und Salz zum Hack geben und 6 Minuten wenden, bis der Kohl auf die Hälfte zusammengefallen und stellenweise geröstet ist."
-    - ingredientIds: [vegetable_stock]
+    - id: 4
+      ingredientIds: [vegetable_stock]
       en: "Add the stock, cover and steam over medium heat for 4 min, until the ribs are just tender."
       tr: "Sebze suyunu ekleyin. Kapağı kapalı, orta ateşte lahananın damarları yumuşayana kadar 4 dakika pişirin."
       de: "Die Brühe angießen und zugedeckt bei mittlerer Hitze 4 Minuten dünsten, bis die Blattrippen gerade weich sind."
-    - ingredientIds: [creme_fraiche, whole_grain_mustard, nutmeg]
+    - id: 5
+      ingredientIds: [creme_fraiche, whole_grain_mustard, nutmeg]
       en: "Bind with the crème fraîche and mustard and grate in some nutmeg."
       tr: "Krem freş ve hardalla bağlayın, biraz muskat rendeleyin."
       de: "Mit Crème fraîche und Senf binden und mit Muskat abschmecken."
@@ -343,23 +383,28 @@
     - { amount: 5, unit: tbsp, foodId: neutral_oil }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [butter, flour, tomato_paste]
+    - id: 1
+      ingredientIds: [butter, flour, tomato_paste]
       en: "Put the pasta water on. In a saucepan, stir the butter, flour and tomato paste over medium heat for 2 min, to a rust-colored roux."
       tr: "Makarna suyunu ocağa koyun. Küçük bir tencerede tereyağını, unu ve salçayı orta ateşte kiremit rengi alana kadar 2 dakika kavurun."
       de: "Nudelwasser aufsetzen. Butter, Mehl und Tomatenmark in einem Topf bei mittlerer Hitze 2 Minuten rostrot anschwitzen."
-    - ingredientIds: [water, ketchup]
+    - id: 2
+      ingredientIds: [water, ketchup]
       en: "Whisk in the water a little at a time, add the ketchup and leave the sauce simmering on the lowest heat."
       tr: "Suyu azar azar çırparak ekleyin, ketçabı katın ve sosu en kısık ateşte tıkırdamaya bırakın."
       de: "Nach und nach das Wasser einrühren, den Ketchup zugeben und die Soße auf kleinster Stufe köcheln lassen."
-    - ingredientIds: [jagdwurst, egg, breadcrumb]
+    - id: 3
+      ingredientIds: [jagdwurst, egg, breadcrumb]
       en: "Peel the sausage and cut it into 1 cm slabs. Dip them in the egg, then pat the breadcrumbs on, rims included."
       tr: "Salamı soyup 1 cm'lik dilimler kesin. Önce yumurtaya, sonra kenarları dahil galeta ununa bulayın."
       de: "Die Wurst pellen und in 1 cm dicke Scheiben schneiden. Durch das Ei ziehen und samt Rand in den Bröseln panieren."
-    - ingredientIds: [fusilli]
+    - id: 4
+      ingredientIds: [fusilli]
       en: "Salt the boiling water and cook the fusilli for 10 min, until tender, then drain."
       tr: "Kaynayan suyu tuzlayın, burgu makarnayı yumuşayana kadar 10 dakika haşlayıp süzün."
       de: "Das kochende Wasser salzen, die Fusilli darin 10 Minuten gar kochen und abgießen."
-    - ingredientIds: [neutral_oil, salt]
+    - id: 5
+      ingredientIds: [neutral_oil, salt]
       en: "Meanwhile, fry the slabs in the oil over medium heat for 3 min per side, until crunchy. Salt the sauce, pour it over the pasta and set them on top."
       tr: "Bu sırada dilimlerin her yüzünü orta ateşte yağda çıtırlaşana kadar 3 dakika kızartın. Sosu tuzlayıp makarnaya dökün, salamları üzerine koyun."
       de: "Inzwischen die Scheiben im Öl bei mittlerer Hitze je Seite 3 Minuten knusprig braten. Die Soße salzen, über die Nudeln geben und die Schnitzel darauflegen."
@@ -384,23 +429,28 @@
     - { amount: 2, unit: tsp, foodId: lemon_juice }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [chanterelle, mushroom]
+    - id: 1
+      ingredientIds: [chanterelle, mushroom]
       en: "Put a pot of water on for the dumplings. Brush the chanterelles clean, tearing any large ones, and slice the other mushrooms thickly."
       tr: "Knödeller için bir tencere su koyun. Sarıkız mantarlarını fırçalayıp irilerini elle bölün, diğer mantarları kalın dilimleyin."
       de: "Wasser für die Knödel aufsetzen. Die Pfifferlinge abbürsten und große zerteilen, die Champignons in dicke Scheiben schneiden."
-    - ingredientIds: [butter, onion]
+    - id: 2
+      ingredientIds: [butter, onion]
       en: "Sauté the onion and all the mushrooms in the butter in a wide pan over high heat for 6 min, until the hissing turns to a crackle."
       tr: "Soğanı ve bütün mantarları geniş bir tavada tereyağıyla, yüksek ateşte suyunu çekip cızırdamaya başlayana kadar 6 dakika soteleyin."
       de: "Zwiebel und alle Pilze in einer weiten Pfanne in der Butter bei starker Hitze 6 Minuten braten, bis keine Flüssigkeit mehr austritt."
-    - ingredientIds: [flour, vegetable_stock, heavy_cream, caraway_seed]
+    - id: 3
+      ingredientIds: [flour, vegetable_stock, heavy_cream, caraway_seed]
       en: "Sprinkle on the flour, then stir in the stock, cream and caraway. Cook gently for 8 min, until the sauce hangs on the spoon."
       tr: "Unu serpin; sebze suyunu, kremayı ve Frenk kimyonunu ekleyip karıştırın. Sos kaşığa tutunana kadar kısık ateşte 8 dakika pişirin."
       de: "Mit dem Mehl bestäuben, Brühe, Sahne und Kümmel einrühren. 8 Minuten sanft köcheln, bis die Soße am Löffel haftet."
-    - ingredientIds: [bread_dumpling]
+    - id: 4
+      ingredientIds: [bread_dumpling]
       en: "Meanwhile, reheat the dumplings in barely trembling water for 8 min, until hot in the middle."
       tr: "Bu sırada knödelleri kaynama noktasının hemen altındaki suda, ortaları ısınana kadar 8 dakika bekletin."
       de: "Inzwischen die Knödel in leise siedendem Wasser 8 Minuten ziehen lassen, bis sie innen heiß sind."
-    - ingredientIds: [salt, lemon_juice, parsley]
+    - id: 5
+      ingredientIds: [salt, lemon_juice, parsley]
       en: "Season the mushrooms with the salt, lemon juice and parsley and ladle them around the dumplings in soup plates."
       tr: "Mantarları tuz, limon suyu ve maydanozla tatlandırın. Çukur tabaklarda knödellerin çevresine paylaştırın."
       de: "Die Schwammerl mit Salz, Zitronensaft und Petersilie abschmecken und in tiefen Tellern um die Knödel schöpfen."
@@ -420,19 +470,23 @@
     - { amount: 3, unit: tbsp, foodId: sweet_mustard }
     - { amount: 2, unit: piece, foodId: soft_pretzel }
   steps:
-    - ingredientIds: [daikon, salt]
+    - id: 1
+      ingredientIds: [daikon, salt]
       en: "Bring a large pot of water to a boil. Shave the radish into translucent slices, salt them and leave them to weep."
       tr: "Büyük bir tencerede su kaynatın. Turpu ışık geçirecek kadar ince dilimleyin, tuzlayıp suyunu salmaya bırakın."
       de: "In einem großen Topf Wasser aufkochen. Den Rettich hauchdünn hobeln, salzen und Wasser ziehen lassen."
-    - ingredientIds: [weisswurst, parsley]
+    - id: 2
+      ingredientIds: [weisswurst, parsley]
       en: "Take the pot off the heat, as boiling splits the skins. Slip in the sausages and parsley, cover and steep for 12 min, until plump and hot through."
       tr: "Kaynar su sosisleri patlatacağı için tencereyi ocaktan alın. Sosisleri ve maydanozu koyun, kapağı kapalı içleri ısınana kadar 12 dakika bekletin."
       de: "Den Topf vom Herd nehmen, denn beim Kochen platzt die Haut. Würste und Petersilie einlegen und zugedeckt 12 Minuten ziehen lassen, bis sie prall und heiß sind."
-    - ingredientIds: [chives]
+    - id: 3
+      ingredientIds: [chives]
       en: "Pour the liquid off the radish, which will now be supple and mild, and strew it with the chives."
       tr: "Yumuşayıp acısı giden turpun suyunu süzün, üzerine Frenk soğanı serpin."
       de: "Vom nun weichen, milden Rettich das Wasser abgießen und den Schnittlauch darüberstreuen."
-    - ingredientIds: [sweet_mustard, soft_pretzel]
+    - id: 4
+      ingredientIds: [sweet_mustard, soft_pretzel]
       en: "Serve the sausages in their water. Slit each lengthwise, roll it out of the skin and eat with the sweet mustard, pretzels and radish."
       tr: "Sosisleri suyunun içinde sofraya getirin. Boydan yarıp zarından çıkarın; tatlı hardal, pretzel ve turpla yiyin."
       de: "Die Würste im Sud auftragen. Längs einschneiden, aus der Haut drehen und mit süßem Senf, Brezen und Rettich essen."
@@ -456,23 +510,28 @@
     - { amount: 100, unit: g, foodId: pickle, preparationIds: [diced] }
     - { amount: 60, unit: ml, foodId: heavy_cream }
   steps:
-    - ingredientIds: [neutral_oil, bologna]
+    - id: 1
+      ingredientIds: [neutral_oil, bologna]
       en: "Start the water for the pasta. Fry the sausage cubes in the oil in a wide pot over high heat for 4 min, until the corners are crisp."
       tr: "Makarna için su koyun. Salam küplerini geniş bir tencerede, yüksek ateşte yağda köşeleri kızarana kadar 4 dakika çevirin."
       de: "Wasser für die Nudeln aufsetzen. Die Wurstwürfel in einem weiten Topf im Öl bei starker Hitze 4 Minuten braten, bis die Kanten kross sind."
-    - ingredientIds: [onion, red_bell_pepper]
+    - id: 2
+      ingredientIds: [onion, red_bell_pepper]
       en: "Drop to medium heat and cook the onion and bell pepper with them for 3 min, until they begin to soften."
       tr: "Ateşi ortaya indirin, soğanı ve biberi ekleyip yumuşamaya başlayana kadar 3 dakika kavurun."
       de: "Bei mittlerer Hitze Zwiebel und Paprikaschote 3 Minuten mitdünsten, bis sie weich zu werden beginnen."
-    - ingredientIds: [sweet_paprika, tomato_passata, pickle_brine, sugar]
+    - id: 3
+      ingredientIds: [sweet_paprika, tomato_passata, pickle_brine, sugar]
       en: "Add the paprika, passata, brine and sugar. Simmer covered for 9 min, until the sauce tastes rounded and sweet-sour."
       tr: "Toz biberi, domates püresini, turşu suyunu ve şekeri katın. Kapağı kapalı, tatlı-ekşi tadı oturana kadar 9 dakika pişirin."
       de: "Paprikapulver, passierte Tomaten, Gurkenwasser und Zucker zugeben. Zugedeckt 9 Minuten köcheln, bis die Soße rund und süßsauer schmeckt."
-    - ingredientIds: [macaroni]
+    - id: 4
+      ingredientIds: [macaroni]
       en: "Meanwhile, boil the macaroni in salted water for 8 min, until just done, and drain it."
       tr: "Bu sırada makarnayı tuzlu suda, yumuşayana kadar 8 dakika haşlayıp süzün."
       de: "Inzwischen die Hörnchennudeln in Salzwasser 8 Minuten gerade gar kochen und abgießen."
-    - ingredientIds: [pickle, heavy_cream]
+    - id: 5
+      ingredientIds: [pickle, heavy_cream]
       en: "Stir the pickles and cream into the goulash and spoon it over the pasta."
       tr: "Turşuyu ve kremayı gulaşa karıştırıp makarnanın üzerine paylaştırın."
       de: "Gurken und Sahne ins Gulasch rühren und es über die Nudeln geben."
@@ -495,19 +554,23 @@
     - { amount: 10, unit: g, foodId: butter, group: eggs }
     - { foodId: white_pepper, preparationIds: [to_taste], group: eggs }
   steps:
-    - ingredientIds: [brown_shrimp, lemon_juice, dill]
+    - id: 1
+      ingredientIds: [brown_shrimp, lemon_juice, dill]
       en: "Dress the shrimp with the lemon juice and dill. They stay out of the pan, where they would turn rubbery."
       tr: "Karidesleri limon suyu ve dereotuyla karıştırın. Tavaya koymayın; ısınınca lastik gibi olurlar."
       de: "Die Krabben mit Zitronensaft und Dill mischen. In die Pfanne kommen sie nicht, dort würden sie zäh."
-    - ingredientIds: [whole_grain_bread, butter.bread]
+    - id: 2
+      ingredientIds: [whole_grain_bread, butter.bread]
       en: "Spread the bread thickly with butter and have it waiting on the plates."
       tr: "Ekmeklere kalınca tereyağı sürüp tabaklarda hazır bekletin."
       de: "Das Brot dick buttern und auf den Tellern bereitlegen."
-    - ingredientIds: [egg, heavy_cream, salt, butter.eggs]
+    - id: 3
+      ingredientIds: [egg, heavy_cream, salt, butter.eggs]
       en: "Fork the eggs, cream and salt together. Pour into the melted butter over low heat and push into large, glossy folds for 3 min."
       tr: "Yumurtayı, kremayı ve tuzu çatalla çırpın. Kısık ateşte eriyen tereyağına döküp iri, parlak parçalar oluşana kadar 3 dakika spatulayla toplayın."
       de: "Eier, Sahne und Salz verquirlen. Bei schwacher Hitze in die zerlassene Butter gießen und 3 Minuten zu großen, glänzenden Flocken zusammenschieben."
-    - ingredientIds: [white_pepper]
+    - id: 4
+      ingredientIds: [white_pepper]
       en: "Divide the eggs over the bread, bury them under the shrimp and add a little white pepper."
       tr: "Yumurtayı ekmeklere paylaştırın, karidesleri üzerine yığıp biraz beyaz biber serpin."
       de: "Das Rührei auf die Brote verteilen, die Krabben daraufhäufen und leicht pfeffern."
@@ -531,23 +594,28 @@
     - { amount: 0.5, unit: tsp, foodId: lemon_zest }
     - { amount: 8, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [veal_cutlet, flour]
+    - id: 1
+      ingredientIds: [veal_cutlet, flour]
       en: "Cut the veal across the grain into thin slivers the size of a postage stamp and toss them with the flour."
       tr: "Eti liflerine dik, posta pulu büyüklüğünde ince yapraklar halinde kesip unla harmanlayın."
       de: "Das Kalbfleisch quer zur Faser in briefmarkengroße, dünne Scheibchen schnetzeln und mit dem Mehl mischen."
-    - ingredientIds: [ghee]
+    - id: 2
+      ingredientIds: [ghee]
       en: "Sear half at a time in the ghee over very high heat for 1 min, just until it loses its raw color. Collect it in a warm bowl."
       tr: "Eti iki seferde, çok yüksek ateşte sadeyağda yalnızca rengi dönene kadar 1 dakika çevirin. Ilık bir kâsede toplayın."
       de: "Jeweils die Hälfte im Butterschmalz bei sehr starker Hitze 1 Minute anbraten, bis es nicht mehr roh aussieht. In einer warmen Schüssel sammeln."
-    - ingredientIds: [shallot, mushroom]
+    - id: 3
+      ingredientIds: [shallot, mushroom]
       en: "Sweat the shallots and mushrooms in the pan over medium heat for 3 min, keeping them pale for a light sauce."
       tr: "Şalotu ve mantarı aynı tavada orta ateşte 3 dakika yumuşatın; sos açık renk kalsın diye kızartmayın."
       de: "Schalotten und Champignons in der Pfanne bei mittlerer Hitze 3 Minuten ohne Farbe dünsten, damit die Sauce hell bleibt."
-    - ingredientIds: [white_wine, veal_stock, heavy_cream]
+    - id: 4
+      ingredientIds: [white_wine, veal_stock, heavy_cream]
       en: "Add the wine and boil it down hard, then follow with the stock and cream. Reduce for 6 min in all, until it coats the mushrooms."
       tr: "Şarabı ekleyip harlı ateşte çektirin, ardından et suyunu ve kremayı katın. Sos mantarları kaplayana kadar toplam 6 dakika kaynatın."
       de: "Mit Wein ablöschen und stark reduzieren, dann Fond und Sahne zugießen. Insgesamt 6 Minuten einkochen, bis die Sauce die Pilze überzieht."
-    - ingredientIds: [salt, lemon_zest, parsley]
+    - id: 5
+      ingredientIds: [salt, lemon_zest, parsley]
       en: "Add the veal, its juices, the salt and zest. Hold just below a simmer for 2 min, until hot through, and top with the parsley."
       tr: "Eti suyuyla birlikte, tuzu ve limon kabuğunu ekleyin. Kaynatmadan, iyice ısınana kadar 2 dakika tutun ve maydanoz serpin."
       de: "Fleisch samt Saft, Salz und Zitronenschale zugeben. Knapp unter dem Siedepunkt 2 Minuten heiß werden lassen und mit Petersilie bestreuen."
@@ -569,19 +637,23 @@
     - { foodId: black_pepper, preparationIds: [to_taste], group: topping }
     - { amount: 50, unit: g, foodId: pickle, preparationIds: [small], group: topping }
   steps:
-    - ingredientIds: [sourdough_bread, butter.bread]
+    - id: 1
+      ingredientIds: [sourdough_bread, butter.bread]
       en: "Turn on the broiler. Fry the bread in the butter over medium heat for 4 min, until crusty on both sides."
       tr: "Fırının ızgarasını açın. Ekmekleri tereyağında, orta ateşte iki yüzü de kıtırlaşana kadar 4 dakika kızartın."
       de: "Den Backofengrill einschalten. Das Brot in der Butter bei mittlerer Hitze 4 Minuten beidseitig knusprig rösten."
-    - ingredientIds: [white_wine, ham, raclette_cheese]
+    - id: 2
+      ingredientIds: [white_wine, ham, raclette_cheese]
       en: "Fit it into small gratin dishes and sprinkle with the wine. Cover with the ham and then the cheese, leaving no crust exposed."
       tr: "Ekmekleri küçük fırın kaplarına yerleştirip şarapla ıslatın. Önce jambonla, sonra açıkta kenar kalmayacak şekilde peynirle örtün."
       de: "In kleine Gratinformen legen und mit dem Wein beträufeln. Mit Schinken und dann mit Käse belegen, sodass keine Rinde frei bleibt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Broil in the middle of the oven for 7 min, until the cheese runs into the dish and freckles brown."
       tr: "Fırının orta rafında, peynir kaba akıp üzeri benek benek kızarana kadar 7 dakika pişirin."
       de: "In der Ofenmitte 7 Minuten überbacken, bis der Käse in die Form läuft und braune Tupfen bekommt."
-    - ingredientIds: [butter.topping, egg, black_pepper, pickle]
+    - id: 4
+      ingredientIds: [butter.topping, egg, black_pepper, pickle]
       en: "Meanwhile, cook the eggs in the remaining butter for 3 min, leaving the yolks runny. Lay them on the cheese and serve with pepper and the pickles."
       tr: "Bu sırada yumurtaları kalan tereyağında, sarıları akışkan kalacak şekilde 3 dakika pişirin. Peynirin üzerine koyup karabiber ve turşuyla servis edin."
       de: "Inzwischen die Eier in der übrigen Butter 3 Minuten braten, das Eigelb bleibt flüssig. Auf den Käse setzen und mit Pfeffer und Gewürzgurken servieren."
@@ -604,23 +676,28 @@
     - { foodId: nutmeg, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [white_bread, garlic_clove]
+    - id: 1
+      ingredientIds: [white_bread, garlic_clove]
       en: "Cube the bread so every piece has some crust to hold the fork. Rub the inside of a fondue pot with the garlic and leave it in."
       tr: "Ekmeği, her parçada çatalı tutacak kadar kabuk kalacak şekilde küp kesin. Fondü tenceresinin içini sarımsakla ovun ve sarımsağı içinde bırakın."
       de: "Das Brot so würfeln, dass jedes Stück Rinde für die Gabel hat. Das Caquelon mit dem Knoblauch ausreiben und ihn darin lassen."
-    - ingredientIds: [white_wine, lemon_juice]
+    - id: 2
+      ingredientIds: [white_wine, lemon_juice]
       en: "Warm the wine and lemon juice in the pot over medium heat for 3 min, until tiny bubbles rise."
       tr: "Şarabı ve limon suyunu tencerede, orta ateşte minik kabarcıklar çıkana kadar 3 dakika ısıtın."
       de: "Wein und Zitronensaft darin bei mittlerer Hitze 3 Minuten erwärmen, bis Bläschen aufsteigen."
-    - ingredientIds: [gruyere, emmental]
+    - id: 3
+      ingredientIds: [gruyere, emmental]
       en: "Add both cheeses a handful at a time over medium-low heat, stirring in a figure eight for 7 min, until all has melted."
       tr: "Peynirleri orta-kısık ateşte avuç avuç ekleyin. Hepsi eriyene kadar sekiz çizerek 7 dakika karıştırın."
       de: "Beide Käsesorten bei mäßiger Hitze handvollweise zugeben und 7 Minuten in Achterbewegungen rühren, bis alles geschmolzen ist."
-    - ingredientIds: [cornstarch, kirsch, nutmeg, black_pepper]
+    - id: 4
+      ingredientIds: [cornstarch, kirsch, nutmeg, black_pepper]
       en: "Dissolve the cornstarch in the kirsch, stir it in and let the fondue bubble for 1 min, until smooth and united. Season with nutmeg and pepper."
       tr: "Nişastayı kiraz brendisinde açıp peynire katın. Fondü pürüzsüzleşip bağlanana kadar 1 dakika fokurdatın, muskat ve karabiber ekleyin."
       de: "Die Stärke im Kirschwasser auflösen, einrühren und 1 Minute aufwallen lassen, bis das Fondue glatt bindet. Mit Muskat und Pfeffer würzen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Move the pot to a table burner on a low flame. Sweep the bottom with each piece of bread, so the cheese does not catch."
       tr: "Tencereyi sofrada kısık alevli fondü ocağına alın. Dibi tutmasın diye her ekmek parçasıyla tabanı karıştırın."
       de: "Das Caquelon bei kleiner Flamme auf das Rechaud stellen. Mit jedem Brotwürfel über den Boden rühren, damit nichts ansetzt."
@@ -639,19 +716,23 @@
     - { amount: 6, unit: tsp, foodId: mustard, preparationIds: [for_serving] }
     - { amount: 20, unit: g, foodId: fresh_horseradish, preparationIds: [grated] }
   steps:
-    - ingredientIds: [frankfurter, emmental]
+    - id: 1
+      ingredientIds: [frankfurter, emmental]
       en: "Cut a deep pocket along each sausage, stopping short of the ends. Cut the cheese into thin batons and press them in."
       tr: "Her sosise, uçlarına varmadan boydan derin bir cep açın. Peyniri ince çubuklar halinde kesip içine yerleştirin."
       de: "Jedes Würstel der Länge nach tief einschneiden, die Enden geschlossen lassen. Den Käse in dünne Stifte schneiden und hineindrücken."
-    - ingredientIds: [bacon]
+    - id: 2
+      ingredientIds: [bacon]
       en: "Stretch the bacon with the back of a knife and wind it around in overlapping spirals, so the cheese is sealed in."
       tr: "Domuz pastırmasını bıçak sırtıyla uzatın. Peynir tamamen kapanacak şekilde, üst üste bindirerek sosislere sarın."
       de: "Den Speck mit dem Messerrücken ausstreichen und überlappend um die Würstel wickeln, sodass der Käse eingeschlossen ist."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Fry in the oil over medium heat for 8 min, loose bacon ends down first and the cheese side last, until crisp all over."
       tr: "Orta ateşte yağda, önce pastırmanın açık uçlarını, en son peynirli yüzü alta getirerek her yanı çıtırlaşana kadar 8 dakika kızartın."
       de: "Im Öl bei mittlerer Hitze 8 Minuten rundum knusprig braten, zuerst auf den Speckenden, zuletzt auf der Käseseite."
-    - ingredientIds: [mustard, fresh_horseradish]
+    - id: 4
+      ingredientIds: [mustard, fresh_horseradish]
       en: "Serve while the filling is molten, with the mustard and a pinch of horseradish for each bite."
       tr: "Peyniri akışkanken hardal ve rendelenmiş bayır turpuyla servis edin."
       de: "Mit Senf und frisch geriebenem Meerrettich servieren, solange der Käse flüssig ist."
@@ -671,19 +752,23 @@
     - { amount: 0.25, unit: tsp, foodId: dried_marjoram }
     - { amount: 8, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [bread_dumpling]
+    - id: 1
+      ingredientIds: [bread_dumpling]
       en: "Halve the dumplings and cut them into 8 mm slices. Straight from the fridge, they cut cleanly without crumbling."
       tr: "Knödelleri ikiye bölüp 8 mm'lik dilimler kesin. Buzdolabından yeni çıkmışken dağılmadan kesilirler."
       de: "Die Knödel halbieren und in 8 mm dicke Scheiben schneiden. Kühlschrankkalt lassen sie sich sauber schneiden."
-    - ingredientIds: [ghee]
+    - id: 2
+      ingredientIds: [ghee]
       en: "Lay them flat in the ghee in a large pan over medium-high heat. Fry for 7 min, flipping only once, until both sides have a brown crust."
       tr: "Büyük bir tavada, orta-yüksek ateşte sadeyağa dizin. Yalnızca bir kez çevirerek iki yüzü de kabuk bağlayana kadar 7 dakika kızartın."
       de: "In einer großen Pfanne flach ins Butterschmalz legen und bei mittelstarker Hitze 7 Minuten rösten, nur einmal wenden, bis beide Seiten eine Kruste haben."
-    - ingredientIds: [onion]
+    - id: 3
+      ingredientIds: [onion]
       en: "Shake the onion into the gaps and let it color for 3 min."
       tr: "Soğanı aradaki boşluklara serpin, renk alana kadar 3 dakika kavurun."
       de: "Die Zwiebel in die Lücken streuen und 3 Minuten Farbe nehmen lassen."
-    - ingredientIds: [egg, salt, dried_marjoram, parsley]
+    - id: 4
+      ingredientIds: [egg, salt, dried_marjoram, parsley]
       en: "Beat the eggs with the salt and marjoram and pour them in. Turn gently over low heat for 2 min, until set on the slices, and add the parsley."
       tr: "Yumurtaları tuz ve mercanköşkle çırpıp dökün. Kısık ateşte, dilimleri sarıp pişene kadar 2 dakika nazikçe çevirin. Maydanozu ekleyin."
       de: "Die Eier mit Salz und Majoran verquirlen und darübergießen. Bei schwacher Hitze 2 Minuten vorsichtig wenden, bis sie stocken. Mit Petersilie bestreuen."
@@ -705,19 +790,23 @@
     - { foodId: black_pepper, preparationIds: [to_taste], group: to_finish }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped], group: to_finish }
   steps:
-    - ingredientIds: [flour, egg.dough, milk, salt, nutmeg]
+    - id: 1
+      ingredientIds: [flour, egg.dough, milk, salt, nutmeg]
       en: "Set a wide pot of salted water to boil. Stir the flour, eggs, milk, salt and nutmeg just to a sticky dough; beating makes it tough."
       tr: "Geniş bir tencerede tuzlu su kaynatın. Unu, yumurtayı, sütü, tuzu ve muskatı yalnızca yapışkan bir hamur olana kadar karıştırın; çırparsanız sertleşir."
       de: "In einem weiten Topf Salzwasser aufsetzen. Mehl, Eier, Milch, Salz und Muskat nur kurz zu einem zähen Teig verrühren; langes Schlagen macht ihn hart."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Push the dough through a coarse spaetzle sieve into the water. Boil for 3 min, until all the dumplings float, then drain and rinse briefly."
       tr: "Hamuru iri delikli bir süzgeçten suya bastırın. Hepsi yüzeye çıkana kadar 3 dakika haşlayın, süzüp sudan geçirin."
       de: "Den Teig durch ein Nockerlsieb ins Wasser streichen. 3 Minuten kochen, bis alle Nockerl schwimmen, abseihen und kurz abschrecken."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Toss them in the butter in a large skillet over medium heat for 3 min, until dry and hot but not browned."
       tr: "Büyük bir tavada tereyağıyla, orta ateşte kızartmadan, suyu uçup ısınana kadar 3 dakika çevirin."
       de: "In einer großen Pfanne in der Butter bei mittlerer Hitze 3 Minuten schwenken, bis sie trocken und heiß, aber nicht gebräunt sind."
-    - ingredientIds: [egg.to_finish, black_pepper, chives]
+    - id: 4
+      ingredientIds: [egg.to_finish, black_pepper, chives]
       en: "Pour the beaten eggs over and stir for 90 seconds, stopping while they still shine. Finish with pepper and lots of chives."
       tr: "Çırpılmış yumurtaları döküp 90 saniye karıştırın, hâlâ parlakken ocaktan alın. Karabiber ve bolca Frenk soğanı serpin."
       de: "Die verquirlten Eier darübergießen und 90 Sekunden rühren; sie sollen noch glänzen. Pfeffern und mit viel Schnittlauch bestreuen."

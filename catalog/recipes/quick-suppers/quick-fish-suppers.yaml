@@ -16,23 +16,28 @@
     - { amount: 12, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 0.5, unit: piece, foodId: baguette, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [shrimp, salt]
+    - id: 1
+      ingredientIds: [shrimp, salt]
       en: "Salt the shrimp before you chop anything; even a short wait makes them snappier. Blot them just before cooking."
       tr: "Doğramaya başlamadan önce karidesleri tuzlayın; kısa bir bekleme bile etini sıkılaştırır. Pişirmeden hemen önce kurulayın."
       de: "Die Garnelen noch vor dem Schnippeln salzen; schon kurzes Warten macht sie knackiger. Direkt vor dem Braten trocken tupfen."
-    - ingredientIds: [olive_oil]
+    - id: 2
+      ingredientIds: [olive_oil]
       en: "Lay them in the oil in a wide skillet over high heat for 1 min per side. Take them out while the centers are still glassy."
       tr: "Geniş bir tavada, yüksek ateşte yağda her yüzünü 1 dakika pişirin. Ortaları hâlâ saydamken çıkarın."
       de: "In einer weiten Pfanne im Öl bei starker Hitze je Seite 1 Minute braten. Herausnehmen, solange die Mitte noch glasig ist."
-    - ingredientIds: [garlic_clove, chili_flake, white_wine]
+    - id: 3
+      ingredientIds: [garlic_clove, chili_flake, white_wine]
       en: "Over medium heat, stir the garlic and chili until fragrant but still white. Add the wine and reduce it by half, about 3 min."
       tr: "Orta ateşte sarımsağı ve pul biberi, kızartmadan kokusu çıkana kadar çevirin. Şarabı ekleyip yaklaşık 3 dakika, yarıya inene kadar kaynatın."
       de: "Knoblauch und Chili bei mittlerer Hitze farblos anschwitzen, bis es duftet. Den Wein angießen und in etwa 3 Minuten auf die Hälfte reduzieren."
-    - ingredientIds: [butter, lemon_juice]
+    - id: 4
+      ingredientIds: [butter, lemon_juice]
       en: "Shake the pan as you feed in the butter, until the sauce is opaque and creamy, then add the lemon juice."
       tr: "Tavayı sallayarak tereyağını parça parça ekleyin. Sos bulanık ve kremamsı olunca limon suyunu katın."
       de: "Unter Rütteln der Pfanne die Butter einarbeiten, bis die Sauce hell und cremig ist, dann den Zitronensaft zugeben."
-    - ingredientIds: [parsley, baguette]
+    - id: 5
+      ingredientIds: [parsley, baguette]
       en: "Roll the shrimp and parsley in it for 1 min, until just opaque, and serve with the bread for the sauce."
       tr: "Karidesleri ve maydanozu sosta, karidesler matlaşana kadar 1 dakika çevirin. Sosu için ekmekle servis edin."
       de: "Garnelen und Petersilie 1 Minute darin wenden, bis sie gerade gar sind, und mit dem Brot für die Sauce servieren."
@@ -55,19 +60,23 @@
     - { amount: 380, unit: g, foodId: catfish_fillet, preparationIds: [patted_dry] }
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: []
+    - id: 1
+      ingredientIds: []
       en: "Heat an empty cast-iron skillet, never a nonstick one, over high heat for 5 min. Open the windows, because there will be smoke."
       tr: "Boş döküm tavayı yüksek ateşte 5 dakika ısıtın; yapışmaz tava kullanmayın. Duman çıkacağı için pencereleri açın."
       de: "Eine leere Gusspfanne, keinesfalls eine beschichtete, 5 Minuten stark erhitzen. Die Fenster öffnen, es wird rauchen."
-    - ingredientIds: [sweet_paprika, onion_powder, cayenne_pepper, white_pepper, dried_thyme, dried_oregano, salt]
+    - id: 2
+      ingredientIds: [sweet_paprika, onion_powder, cayenne_pepper, white_pepper, dried_thyme, dried_oregano, salt]
       en: "Meanwhile, combine the paprika, onion powder, cayenne, white pepper, herbs and salt in a saucer."
       tr: "Bu sırada toz biberi, soğan tozunu, kayen biberini, beyaz biberi, kekikleri ve tuzu küçük bir tabakta karıştırın."
       de: "Inzwischen Paprika- und Zwiebelpulver, Cayennepfeffer, weißen Pfeffer, Kräuter und Salz in einem Schälchen mischen."
-    - ingredientIds: [butter, catfish_fillet]
+    - id: 3
+      ingredientIds: [butter, catfish_fillet]
       en: "Use fillets no thicker than 1.5 cm. Draw them through the butter, then sprinkle and pat the spices on until no flesh shows."
       tr: "Filetolar 1,5 cm'den kalın olmasın. Önce tereyağına batırın, sonra eti görünmeyene kadar baharat serpip bastırın."
       de: "Höchstens 1,5 cm dicke Filets durch die Butter ziehen, dann die Gewürze aufstreuen und andrücken, bis kein Fleisch mehr zu sehen ist."
-    - ingredientIds: [lemon]
+    - id: 4
+      ingredientIds: [lemon]
       en: "Lay them in the dry pan for 2 min per side, until the crust is nearly black and the flesh flakes at 63 °C. Serve with the lemon."
       tr: "Yağsız tavada her yüzünü 2 dakika pişirin; kabuğu neredeyse siyah, içi 63 °C ve lif lif ayrılır olmalı. Limonla servis edin."
       de: "In der trockenen Pfanne je Seite 2 Minuten braten, bis die Kruste fast schwarz ist und das Fleisch bei 63 °C blättert. Mit Zitrone servieren."
@@ -90,23 +99,28 @@
     - { amount: 80, unit: g, foodId: shiitake, preparationIds: [sliced] }
     - { amount: 20, unit: g, foodId: butter }
   steps:
-    - ingredientIds: [white_miso, sake, mirin, sugar]
+    - id: 1
+      ingredientIds: [white_miso, sake, mirin, sugar]
       en: "Slacken the miso with the sake, mirin and sugar until it pours."
       tr: "Misoyu sake, mirin ve şekerle akışkan olana kadar açın."
       de: "Das Miso mit Sake, Mirin und Zucker gießfähig rühren."
-    - ingredientIds: [salmon_fillet, neutral_oil]
+    - id: 2
+      ingredientIds: [salmon_fillet, neutral_oil]
       en: "Brown the salmon in portions in the oil in a large skillet over medium-high heat for 3 min, turning once. Lift it out, raw in the middle."
       tr: "Somonu porsiyonlar halinde büyük bir tavada, orta-yüksek ateşte yağda bir kez çevirerek 3 dakika kızartın. Ortası çiğken çıkarın."
       de: "Den Lachs in Portionsstücken in einer großen Pfanne im Öl bei mittelstarker Hitze 3 Minuten anbraten, einmal wenden. Innen noch roh herausheben."
-    - ingredientIds: [pointed_cabbage, onion, shiitake]
+    - id: 3
+      ingredientIds: [pointed_cabbage, onion, shiitake]
       en: "Turn the cabbage, onion and mushrooms in the salmon oil for 2 min, until they shine, and level them into a bed."
       tr: "Lahanayı, soğanı ve mantarı somonun yağında parlayana kadar 2 dakika çevirip tavaya düzgünce yayın."
       de: "Kohl, Zwiebel und Pilze 2 Minuten im Lachsfett wenden, bis sie glänzen, und zu einem Bett ausbreiten."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Set the fish on top, pour the miso all over and cover. Steam over medium heat for 5 min, until the salmon is at 63 °C."
       tr: "Balığı üzerine koyun, misoyu her yerine gezdirip kapağı kapatın. Orta ateşte somonun içi 63 °C olana kadar 5 dakika pişirin."
       de: "Den Fisch daraufsetzen, alles mit dem Miso begießen und zugedeckt bei mittlerer Hitze 5 Minuten dämpfen, bis der Lachs 63 °C hat."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Melt the butter over it. At the table, break the salmon into big flakes and jumble it with the vegetables, as Hokkaido fishermen do."
       tr: "Tereyağını üzerinde eritin. Hokkaido balıkçıları gibi somonu sofrada iri parçalara ayırıp sebzelerle karıştırın."
       de: "Die Butter darauf schmelzen lassen. Den Lachs wie die Fischer auf Hokkaido bei Tisch grob zerteilen und mit dem Gemüse mischen."
@@ -131,23 +145,28 @@
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [finely_chopped] }
     - { amount: 1, unit: tsp, foodId: rice_vinegar }
   steps:
-    - ingredientIds: [shrimp, sake, potato_starch]
+    - id: 1
+      ingredientIds: [shrimp, sake, potato_starch]
       en: "Rub the shrimp with the sake, then with the starch, which keeps them plump and later thickens the sauce."
       tr: "Karidesleri önce sakeyle, sonra nişastayla ovun; nişasta hem onları dolgun tutar hem de sosu koyulaştırır."
       de: "Die Garnelen erst mit Sake, dann mit der Stärke einreiben; sie hält sie prall und bindet später die Sauce."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Fry them, not touching, in the oil over medium-high heat for 2 min, until both sides blush. Move them to a dish."
       tr: "Birbirine değdirmeden, orta-yüksek ateşte yağda iki yüzü de pembeleşene kadar 2 dakika kızartıp tabağa alın."
       de: "Mit Abstand im Öl bei mittelstarker Hitze 2 Minuten braten, bis beide Seiten rosa sind. Herausnehmen."
-    - ingredientIds: [ginger, garlic_clove, doubanjiang, ketchup]
+    - id: 3
+      ingredientIds: [ginger, garlic_clove, doubanjiang, ketchup]
       en: "On medium-low heat, fry the ginger, garlic, doubanjiang and ketchup for 2 min, until the mixture splits and looks oily."
       tr: "Orta-kısık ateşte zencefili, sarımsağı, doubanjiangı ve ketçabı yağı ayrılana kadar 2 dakika kavurun."
       de: "Ingwer, Knoblauch, Doubanjiang und Ketchup bei mäßiger Hitze 2 Minuten braten, bis sich das Öl absetzt."
-    - ingredientIds: [chicken_stock, sugar]
+    - id: 4
+      ingredientIds: [chicken_stock, sugar]
       en: "Bring to a boil with the stock and sugar, return the shrimp and stir for 90 seconds, until cooked and thickly glazed."
       tr: "Tavuk suyu ve şekerle kaynatın. Karidesleri geri ekleyip pişene ve koyu sosla kaplanana kadar 90 saniye karıştırın."
       de: "Mit Brühe und Zucker aufkochen, die Garnelen zugeben und 90 Sekunden rühren, bis sie gar und dick überzogen sind."
-    - ingredientIds: [scallion, rice_vinegar]
+    - id: 5
+      ingredientIds: [scallion, rice_vinegar]
       en: "Wake the sauce up with the scallions and vinegar as it leaves the heat."
       tr: "Ocaktan alırken taze soğan ve sirkeyle sosun tadını canlandırın."
       de: "Vom Herd nehmen und die Sauce mit Frühlingszwiebeln und Essig auffrischen."
@@ -167,23 +186,28 @@
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
     - { amount: 4, unit: g, foodId: tarragon, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [salmon_fillet, green_asparagus, salt]
+    - id: 1
+      ingredientIds: [salmon_fillet, green_asparagus, salt]
       en: "Portion the salmon and squeegee the skin dry with the back of a knife. Snap the woody ends off the asparagus. Salt both."
       tr: "Somonu porsiyonlayın, derisinin nemini bıçak sırtıyla sıyırın. Kuşkonmazların odunsu uçlarını kırın. İkisini de tuzlayın."
       de: "Den Lachs portionieren und die Haut mit dem Messerrücken trocken schaben. Die holzigen Spargelenden abbrechen. Beides salzen."
-    - ingredientIds: [olive_oil]
+    - id: 2
+      ingredientIds: [olive_oil]
       en: "Heat the oil in a 30 cm pan over medium-high heat. Lay the fish in skin down and hold it flat for 20 seconds, until it stops arching."
       tr: "Yağı 30 cm'lik tavada orta-yüksek ateşte ısıtın. Balığı derisi altta koyun, kıvrılması durana kadar 20 saniye bastırın."
       de: "Das Öl in einer Pfanne (30 cm) mittelstark erhitzen. Den Fisch auf die Haut legen und 20 Sekunden flach drücken, bis er sich nicht mehr wölbt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Surround it with the asparagus and cook over medium heat for 7 min, rolling the spears, until the fish is opaque most of the way up."
       tr: "Kuşkonmazları çevresine dizin. Onları ara ara yuvarlayarak orta ateşte, balığın büyük kısmı matlaşana kadar 7 dakika pişirin."
       de: "Den Spargel ringsum einlegen und bei mittlerer Hitze 7 Minuten braten, die Stangen rollen, bis der Fisch fast bis oben hell ist."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Add the butter, turn the salmon and give it 2 min more, to 63 °C. Plate it skin up, so it stays crisp."
       tr: "Tereyağını ekleyin, somonu çevirip içi 63 °C olana kadar 2 dakika daha pişirin. Çıtır kalması için derisi üstte tabağa alın."
       de: "Die Butter zugeben, den Lachs wenden und noch 2 Minuten auf 63 °C garen. Mit der Haut nach oben anrichten, damit sie kross bleibt."
-    - ingredientIds: [lemon_juice, tarragon]
+    - id: 5
+      ingredientIds: [lemon_juice, tarragon]
       en: "Toss the asparagus in the browned butter with the lemon juice and tarragon and spoon it next to the fish."
       tr: "Kuşkonmazı kızaran tereyağında limon suyu ve tarhunla çevirip balığın yanına koyun."
       de: "Den Spargel mit Zitronensaft und Estragon in der gebräunten Butter schwenken und zum Fisch geben."
@@ -206,19 +230,23 @@
     - { amount: 15, unit: g, foodId: black_sesame_seed }
     - { amount: 2, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [soy_sauce, lime_juice, honey, ginger, cucumber]
+    - id: 1
+      ingredientIds: [soy_sauce, lime_juice, honey, ginger, cucumber]
       en: "Stir the soy sauce, lime juice, honey and ginger into a dressing. Peel the cucumber into long ribbons and curl them onto plates."
       tr: "Soya sosunu, misket limonu suyunu, balı ve zencefili karıştırın. Salatalığı soyacakla uzun şeritler halinde kesip tabaklara kıvırın."
       de: "Sojasauce, Limettensaft, Honig und Ingwer verrühren. Die Gurke mit dem Sparschäler in lange Bänder schneiden und auf Teller drehen."
-    - ingredientIds: [tuna_steak, wasabi, sesame_seed, black_sesame_seed]
+    - id: 2
+      ingredientIds: [tuna_steak, wasabi, sesame_seed, black_sesame_seed]
       en: "Use steaks 3 cm thick. Rub them with a film of wasabi and press into the mixed sesame seeds, edges too."
       tr: "3 cm kalınlığında dilimler kullanın. İncecik wasabi sürün, karıştırdığınız susamlara kenarlarıyla birlikte bastırın."
       de: "3 cm dicke Steaks hauchdünn mit Wasabi einreiben und samt Rändern in den gemischten Sesam drücken."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Sear in the oil over medium-high heat for 45 seconds per side, until the white seeds are golden. The center is meant to stay raw."
       tr: "Orta-yüksek ateşte yağda her yüzünü, beyaz susamlar sararana kadar 45 saniye mühürleyin. Balığın ortası çiğ kalır."
       de: "Im Öl bei mittelstarker Hitze je Seite 45 Sekunden anbraten, bis der helle Sesam golden ist. Der Kern soll roh bleiben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut into 1 cm slices at once, before the heat creeps inward. Lay them on the cucumber and spoon the dressing around."
       tr: "Isı içine işlemeden hemen 1 cm'lik dilimler halinde kesin. Salatalığın üzerine dizip sosu çevresine gezdirin."
       de: "Sofort in 1 cm dicke Scheiben schneiden, bevor die Hitze nach innen zieht. Auf die Gurke legen und mit dem Dressing umgießen."
@@ -241,23 +269,28 @@
     - { amount: 2, unit: tsp, foodId: sherry_vinegar }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [cod_fillet, salt]
+    - id: 1
+      ingredientIds: [cod_fillet, salt]
       en: "Cut the cod into portions and salt it now, which firms the flakes so they hold together."
       tr: "Morinayı porsiyonlara bölüp şimdiden tuzlayın; eti sıkılaşır ve pişerken dağılmaz."
       de: "Den Kabeljau portionieren und schon jetzt salzen; das festigt das Fleisch, sodass es nicht zerfällt."
-    - ingredientIds: [chorizo, olive_oil]
+    - id: 2
+      ingredientIds: [chorizo, olive_oil]
       en: "Fry the chorizo in the oil in a lidded sauté pan over medium heat for 3 min, until it bleeds red. Spoon some of the oil into a cup."
       tr: "Chorizoyu kapaklı derin bir tavada, orta ateşte yağda rengini salana kadar 3 dakika kızartın. Yağından birazını fincana ayırın."
       de: "Die Chorizo in einer Schmorpfanne im Öl bei mittlerer Hitze 3 Minuten braten, bis sie es rot färbt. Etwas Öl in eine Tasse löffeln."
-    - ingredientIds: [garlic_clove, canned_white_bean, roasted_red_pepper, chicken_stock]
+    - id: 3
+      ingredientIds: [garlic_clove, canned_white_bean, roasted_red_pepper, chicken_stock]
       en: "Add the garlic, beans, peppers and stock and boil for 4 min, stirring roughly so the beans cloud the broth."
       tr: "Sarımsağı, fasulyeyi, közlenmiş biberi ve tavuk suyunu ekleyin. Fasulyeler sosu koyulaştırsın diye sertçe karıştırarak 4 dakika kaynatın."
       de: "Knoblauch, Bohnen, Paprika und Brühe zugeben und 4 Minuten kochen, dabei kräftig rühren, damit die Bohnen den Sud binden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Sink the cod halfway into the beans, cover and cook over low heat for 6 min, until pearly and 63 °C in the thickest part."
       tr: "Balıkları yarısına kadar fasulyeye gömün. Kapağı kapalı, kısık ateşte en kalın yeri 63 °C olup sedef rengi alana kadar 6 dakika pişirin."
       de: "Den Fisch halb in die Bohnen drücken und zugedeckt bei schwacher Hitze 6 Minuten garen, bis er perlweiß ist und an der dicksten Stelle 63 °C hat."
-    - ingredientIds: [sherry_vinegar, parsley]
+    - id: 5
+      ingredientIds: [sherry_vinegar, parsley]
       en: "Mix the vinegar and parsley into the saved oil and drip it over the fish."
       tr: "Sirkeyi ve maydanozu ayırdığınız yağa karıştırıp balıkların üzerine gezdirin."
       de: "Essig und Petersilie ins aufgehobene Öl rühren und über den Fisch träufeln."
@@ -280,23 +313,28 @@
     - { amount: 4, unit: g, foodId: mint, preparationIds: [leaves_picked], group: puree }
     - { amount: 0.25, unit: tsp, foodId: salt, group: puree }
   steps:
-    - ingredientIds: [scallop]
+    - id: 1
+      ingredientIds: [scallop]
       en: "Pinch the small, tough muscle off each scallop. Leave them between paper towels, as a damp scallop steams instead of searing."
       tr: "Tarakların yanındaki küçük, sert kası koparın. Nemli tarak kızarmayıp haşlanacağı için kâğıt havlu arasında bekletin."
       de: "Den kleinen, zähen Seitenmuskel abzupfen. Die Muscheln zwischen Küchenpapier legen, denn feucht dämpfen sie, statt zu bräunen."
-    - ingredientIds: [frozen_pea, vegetable_stock]
+    - id: 2
+      ingredientIds: [frozen_pea, vegetable_stock]
       en: "Cook the peas in the stock in a covered pan over high heat for 5 min, until tender and still brilliant green."
       tr: "Bezelyeyi sebze suyuyla kapaklı tencerede, yüksek ateşte rengi solmadan yumuşayana kadar 5 dakika pişirin."
       de: "Die Erbsen in der Brühe zugedeckt bei starker Hitze 5 Minuten garen, bis sie weich und noch leuchtend grün sind."
-    - ingredientIds: [creme_fraiche, mint, salt.puree]
+    - id: 3
+      ingredientIds: [creme_fraiche, mint, salt.puree]
       en: "Purée them with their liquid, the crème fraîche, mint and salt until smooth, and cover to keep warm."
       tr: "Suyuyla birlikte krem freş, nane ve tuz ekleyerek pürüzsüz olana kadar çekin. Sıcak kalması için kapağını kapatın."
       de: "Samt Sud mit Crème fraîche, Minze und Salz glatt pürieren und zugedeckt warm halten."
-    - ingredientIds: [salt.seafood, neutral_oil]
+    - id: 4
+      ingredientIds: [salt.seafood, neutral_oil]
       en: "Salt the scallops and set them clockwise in the oil in a very hot pan. Do not touch them for 2 min, until they have a mahogany crust."
       tr: "Tarakları tuzlayıp çok kızgın tavadaki yağa saat yönünde dizin. Koyu bir kabuk oluşana kadar 2 dakika dokunmayın."
       de: "Die Muscheln salzen und im Uhrzeigersinn ins Öl einer sehr heißen Pfanne setzen. 2 Minuten nicht berühren, bis die Kruste tiefbraun ist."
-    - ingredientIds: [butter, lemon_juice]
+    - id: 5
+      ingredientIds: [butter, lemon_juice]
       en: "Turn them in the same order and baste with the butter for 1 min, until just opaque. Serve on the purée with the butter and lemon juice on top."
       tr: "Aynı sırayla çevirin, tereyağını üzerlerine gezdirerek matlaşana kadar 1 dakika pişirin. Pürenin üzerine dizip tereyağını ve limon suyunu dökün."
       de: "In derselben Reihenfolge wenden und 1 Minute mit der Butter übergießen, bis sie gerade gar sind. Auf dem Püree mit Butter und Zitronensaft anrichten."
@@ -319,23 +357,28 @@
     - { amount: 200, unit: g, foodId: smoked_mackerel }
     - { amount: 70, unit: g, foodId: lambs_lettuce }
   steps:
-    - ingredientIds: [cooked_beet, tart_apple, apple_cider_vinegar]
+    - id: 1
+      ingredientIds: [cooked_beet, tart_apple, apple_cider_vinegar]
       en: "Sprinkle the beets and the apple with the vinegar in separate bowls, so the apple stays white."
       tr: "Elma beyaz kalsın diye pancarı ve elmayı ayrı kâselerde sirkeyle karıştırın."
       de: "Rote Bete und Apfel in getrennten Schalen mit dem Essig beträufeln, damit der Apfel hell bleibt."
-    - ingredientIds: [pumpernickel, olive_oil]
+    - id: 2
+      ingredientIds: [pumpernickel, olive_oil]
       en: "Rub the pumpernickel into coarse rubble and fry it in the oil over medium heat for 4 min, until it rattles in the pan."
       tr: "Pumpernickel ekmeğini iri iri ufalayın, orta ateşte yağda tavada tıkırdayacak kadar kuruyana dek 4 dakika kavurun."
       de: "Den Pumpernickel grob zerbröseln und im Öl bei mittlerer Hitze 4 Minuten rösten, bis er in der Pfanne raschelt."
-    - ingredientIds: [sour_cream, prepared_horseradish, dill]
+    - id: 3
+      ingredientIds: [sour_cream, prepared_horseradish, dill]
       en: "Meanwhile, sharpen the sour cream with the horseradish and stir in the dill."
       tr: "Bu sırada ekşi kremaya bayır turpunu ve dereotunu katıp karıştırın."
       de: "Inzwischen die saure Sahne mit Meerrettich schärfen und den Dill einrühren."
-    - ingredientIds: [smoked_mackerel]
+    - id: 4
+      ingredientIds: [smoked_mackerel]
       en: "Peel the skin off the mackerel and pull the flesh into thumb-size pieces, feeling for bones along the dark center line."
       tr: "Uskumrunun derisini soyun. Ortadaki koyu çizgi boyunca kılçıkları yoklayarak etini iri parçalara ayırın."
       de: "Die Makrele häuten und in daumengroße Stücke teilen, dabei entlang der dunklen Mittellinie nach Gräten tasten."
-    - ingredientIds: [lambs_lettuce]
+    - id: 5
+      ingredientIds: [lambs_lettuce]
       en: "Layer the mâche, beets, apple and fish on plates without tossing. Dot with the cream and scatter with the warm crumbs."
       tr: "Kuzu marulunu, pancarı, elmayı ve balığı karıştırmadan tabaklara kat kat yerleştirin. Kremayı gezdirip ılık kırıntıları serpin."
       de: "Feldsalat, Rote Bete, Apfel und Fisch auf Teller schichten, nicht mischen. Mit der Creme betupfen und mit den warmen Bröseln bestreuen."
@@ -356,23 +399,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 2, unit: tsp, foodId: balsamic_vinegar }
   steps:
-    - ingredientIds: [cherry_tomato, olive_oil]
+    - id: 1
+      ingredientIds: [cherry_tomato, olive_oil]
       en: "Roll the tomatoes in the oil on a metal tray and put it in the cold oven. Set to 220 °C and let them start roasting for 10 min as it heats."
       tr: "Domatesleri metal bir tepside yağa bulayıp soğuk fırına koyun. 220 °C'ye ayarlayın; fırın ısınırken 10 dakika pişmeye başlasınlar."
       de: "Die Tomaten auf einem Blech im Öl wälzen und in den kalten Ofen schieben. Auf 220 °C stellen und beim Aufheizen 10 Minuten vorgaren."
-    - ingredientIds: [panko, basil_pesto, lemon_zest]
+    - id: 2
+      ingredientIds: [panko, basil_pesto, lemon_zest]
       en: "Meanwhile, fork the panko, pesto and zest together until the mixture resembles damp green sand."
       tr: "Bu sırada pankoyu, pestoyu ve limon kabuğunu ıslak kum kıvamına gelene kadar çatalla karıştırın."
       de: "Inzwischen Panko, Pesto und Zitronenschale mit einer Gabel mischen, bis die Masse feuchtem Sand gleicht."
-    - ingredientIds: [cod_fillet, salt]
+    - id: 3
+      ingredientIds: [cod_fillet, salt]
       en: "Meanwhile, portion and salt the cod, folding thin tail ends under to an even 2.5 cm. Pat the crumbs on top."
       tr: "Yine bu arada morinayı porsiyonlayıp tuzlayın, ince uçlarını alta katlayarak 2,5 cm'ye eşitleyin. Harcı üzerine bastırın."
       de: "Währenddessen den Kabeljau portionieren und salzen, dünne Enden unterschlagen, sodass alles 2,5 cm dick ist. Die Brösel daraufdrücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Set the fish among the tomatoes and roast in the upper third for 11 min, until the crust is toasted and the core reads 63 °C."
       tr: "Balıkları domateslerin arasına yerleştirin. Üst rafta, kabuğu kızarıp içi 63 °C olana kadar 11 dakika pişirin."
       de: "Den Fisch zwischen die Tomaten setzen und im oberen Drittel 11 Minuten backen, bis die Kruste gebräunt ist und der Kern 63 °C hat."
-    - ingredientIds: [balsamic_vinegar]
+    - id: 5
+      ingredientIds: [balsamic_vinegar]
       en: "Pop the tomatoes with a fork and stir the vinegar into their juices for an instant sauce."
       tr: "Domatesleri çatalla patlatın, sirkeyi çıkan suya karıştırıp sos olarak kullanın."
       de: "Die Tomaten mit einer Gabel aufdrücken und den Essig in den Saft rühren; das ergibt die Sauce."
@@ -392,19 +440,23 @@
     - { amount: 1.5, unit: tbsp, foodId: lemon_juice, group: to_finish }
     - { amount: 50, unit: g, foodId: butter, group: to_finish }
   steps:
-    - ingredientIds: [sole_fillet, salt, flour]
+    - id: 1
+      ingredientIds: [sole_fillet, salt, flour]
       en: "Warm the plates. Salt the fillets, flour them only when the pan is ready and slap off all that is loose."
       tr: "Tabakları ısıtın. Filetoları tuzlayın, ancak tava hazır olduğunda unlayın ve fazlasını iyice silkeleyin."
       de: "Die Teller vorwärmen. Die Filets salzen, erst mehlieren, wenn die Pfanne bereit ist, und alles lose Mehl abklopfen."
-    - ingredientIds: [ghee]
+    - id: 2
+      ingredientIds: [ghee]
       en: "Fry them in the ghee in a large pan over medium-high heat for 2 min, until pale gold on the underside."
       tr: "Büyük bir tavada, orta-yüksek ateşte sadeyağda altı hafifçe kızarana kadar 2 dakika pişirin."
       de: "In einer großen Pfanne im Butterschmalz bei mittelstarker Hitze 2 Minuten braten, bis die Unterseite hellgolden ist."
-    - ingredientIds: [parsley, lemon_juice]
+    - id: 3
+      ingredientIds: [parsley, lemon_juice]
       en: "Turn with a wide spatula and cook for 1 min, until the flesh is white through. Plate them and sprinkle with the parsley and lemon juice."
       tr: "Geniş bir spatulayla çevirip eti tamamen beyazlaşana kadar 1 dakika pişirin. Tabaklara alın, maydanoz ve limon suyu serpin."
       de: "Mit einem breiten Wender umdrehen und 1 Minute garen, bis das Fleisch ganz weiß ist. Anrichten, Petersilie und Zitronensaft daraufgeben."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Wipe the pan and cook the butter for 2 min, until it goes quiet and hazelnut brown. Pour it over at once, so the parsley fizzes."
       tr: "Tavayı silin, tereyağını sesi kesilip fındık rengi alana kadar 2 dakika kızdırın. Maydanozu cızırdatacak şekilde hemen balığa dökün."
       de: "Die Pfanne auswischen und die Butter 2 Minuten erhitzen, bis sie still und nussbraun wird. Sofort über den Fisch gießen, sodass die Petersilie zischt."
@@ -427,23 +479,28 @@
     - { amount: 140, unit: g, foodId: feta }
     - { amount: 3, unit: piece, foodId: sourdough_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [olive_oil, scallion, garlic_clove, chili_flake]
+    - id: 1
+      ingredientIds: [olive_oil, scallion, garlic_clove, chili_flake]
       en: "Soften the scallions, garlic and chili in the oil in a pan you can serve from, over medium heat for 3 min."
       tr: "Taze soğanı, sarımsağı ve pul biberi sofraya çıkarabileceğiniz bir sahanda, orta ateşte yağda 3 dakika yumuşatın."
       de: "Frühlingszwiebeln, Knoblauch und Chili in einer Servierpfanne im Öl bei mittlerer Hitze 3 Minuten weich dünsten."
-    - ingredientIds: [ouzo]
+    - id: 2
+      ingredientIds: [ouzo]
       en: "Lift the pan clear of the burner, pour in the ouzo and wait for the hissing to die down."
       tr: "Sahanı ocaktan uzaklaştırın, uzoyu döküp cızırtısının dinmesini bekleyin."
       de: "Die Pfanne von der Kochstelle nehmen, den Ouzo angießen und warten, bis das Zischen nachlässt."
-    - ingredientIds: [canned_tomato, dried_oregano]
+    - id: 3
+      ingredientIds: [canned_tomato, dried_oregano]
       en: "Add the tomatoes and oregano and cook briskly for 8 min, until thicker than you want, as the shrimp will thin it."
       tr: "Domatesi ve kekiği ekleyin. Karidesler su salacağı için sos istediğinizden koyu olana kadar harlı ateşte 8 dakika pişirin."
       de: "Tomaten und Oregano zugeben und 8 Minuten kräftig einkochen, dicker als gewünscht, denn die Garnelen geben Saft ab."
-    - ingredientIds: [shrimp, feta]
+    - id: 4
+      ingredientIds: [shrimp, feta]
       en: "Press in the shrimp and break the feta over them in chunks. Cover and simmer for 5 min, until the shrimp are pink and the cheese is creamy."
       tr: "Karidesleri sosa gömün, fetayı iri parçalar halinde üzerine dağıtın. Kapağı kapalı, karidesler pembeleşip peynir yumuşayana kadar 5 dakika pişirin."
       de: "Die Garnelen hineindrücken und den Feta grob darüberbrechen. Zugedeckt 5 Minuten köcheln, bis die Garnelen rosa sind und der Käse cremig ist."
-    - ingredientIds: [sourdough_bread]
+    - id: 5
+      ingredientIds: [sourdough_bread]
       en: "Give the pan one shake, so some feta bleeds into the sauce, and bring it to the table with the bread."
       tr: "Peynirin birazı sosa karışsın diye sahanı bir kez sallayın, ekmekle birlikte sofraya getirin."
       de: "Die Pfanne einmal rütteln, damit etwas Feta in die Sauce schmilzt, und mit dem Brot auftragen."
@@ -466,19 +523,23 @@
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 2, unit: piece, foodId: sourdough_bread, preparationIds: [toasted_bread] }
   steps:
-    - ingredientIds: [olive_oil, garlic_clove, dried_red_chili]
+    - id: 1
+      ingredientIds: [olive_oil, garlic_clove, dried_red_chili]
       en: "In a pan that fits the fillets in one layer, heat the oil, garlic and chili over medium heat for 2 min, until the slices are blond."
       tr: "Filetoların tek kat sığacağı bir tavada yağı, sarımsağı ve acı biberi orta ateşte, sarımsak sararana kadar 2 dakika ısıtın."
       de: "In einer Pfanne, in die die Filets nebeneinander passen, Öl, Knoblauch und Chili bei mittlerer Hitze 2 Minuten hellgelb werden lassen."
-    - ingredientIds: [cherry_tomato, white_wine, water, salt]
+    - id: 2
+      ingredientIds: [cherry_tomato, white_wine, water, salt]
       en: "Add the tomatoes, wine, water and salt. Boil for 7 min, until you have a thin, rosy broth rather than a sauce."
       tr: "Domatesi, şarabı, suyu ve tuzu ekleyin. Koyu bir sos değil, duru ve pembemsi bir su olana kadar 7 dakika kaynatın."
       de: "Tomaten, Wein, Wasser und Salz zugeben. 7 Minuten kochen, bis ein dünner, rötlicher Sud entsteht, keine Sauce."
-    - ingredientIds: [sea_bass_fillet]
+    - id: 3
+      ingredientIds: [sea_bass_fillet]
       en: "Slide in the fish skin up, cover and poach over low heat for 4 min, until a knife tip meets no resistance."
       tr: "Balığı derisi üstte yerleştirin. Kapağı kapalı, kısık ateşte bıçak ucu direnç görmeden batana kadar 4 dakika pişirin."
       de: "Den Fisch mit der Haut nach oben einlegen und zugedeckt bei schwacher Hitze 4 Minuten pochieren, bis eine Messerspitze ohne Widerstand eindringt."
-    - ingredientIds: [parsley, sourdough_bread]
+    - id: 4
+      ingredientIds: [parsley, sourdough_bread]
       en: "Lift the fillets onto the toast in soup plates. Boil the broth hard with the parsley for 1 min, so the oil blends in, and pour it over."
       tr: "Filetoları çukur tabaklarda kızarmış ekmeklerin üzerine alın. Suyunu maydanozla, yağla özleşene kadar 1 dakika fokurdatıp üzerine dökün."
       de: "Die Filets in tiefen Tellern auf das Röstbrot legen. Den Sud mit der Petersilie 1 Minute sprudelnd kochen, bis das Öl bindet, und darübergießen."
@@ -500,19 +561,23 @@
     - { amount: 240, unit: g, foodId: canned_tuna, preparationIds: [drained] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [red_onion, red_wine_vinegar, salt]
+    - id: 1
+      ingredientIds: [red_onion, red_wine_vinegar, salt]
       en: "Macerate the onion with the vinegar and salt in the serving bowl for 10 min, until bright pink and mild."
       tr: "Soğanı servis kâsesinde sirke ve tuzla, pembeleşip acısı gidene kadar 10 dakika bekletin."
       de: "Die Zwiebel in der Servierschüssel 10 Minuten mit Essig und Salz ziehen lassen, bis sie leuchtend rosa und mild ist."
-    - ingredientIds: [canned_white_bean]
+    - id: 2
+      ingredientIds: [canned_white_bean]
       en: "Meanwhile, rinse the beans in a sieve and pour a kettle of boiling water through them. Warm beans take up dressing far better."
       tr: "Bu sırada fasulyeyi süzgeçte yıkayıp üzerinden kaynar su geçirin. Ilık fasulye sosu çok daha iyi çeker."
       de: "Inzwischen die Bohnen im Sieb abspülen und mit kochendem Wasser übergießen. Warm nehmen sie das Dressing viel besser auf."
-    - ingredientIds: [olive_oil, celery_stalk, parsley]
+    - id: 3
+      ingredientIds: [olive_oil, celery_stalk, parsley]
       en: "Add them to the onion with the oil, celery and parsley and stir until the dressing turns a little milky."
       tr: "Fasulyeyi yağ, kereviz sapı ve maydanozla birlikte soğana ekleyin. Sos hafifçe beyazlaşana kadar karıştırın."
       de: "Mit Öl, Sellerie und Petersilie zur Zwiebel geben und rühren, bis das Dressing leicht milchig wird."
-    - ingredientIds: [canned_tuna, black_pepper]
+    - id: 4
+      ingredientIds: [canned_tuna, black_pepper]
       en: "Break the tuna over the top in big chunks, turn just once and grind on plenty of pepper."
       tr: "Ton balığını iri parçalar halinde üzerine dağıtın, yalnızca bir kez çevirip bolca karabiber çekin."
       de: "Den Thunfisch in großen Stücken daraufgeben, nur einmal wenden und reichlich Pfeffer darübermahlen."
@@ -533,23 +598,28 @@
     - { amount: 240, unit: g, foodId: white_bread }
     - { amount: 0.5, unit: piece, foodId: lemon }
   steps:
-    - ingredientIds: [onion, sumac, romaine]
+    - id: 1
+      ingredientIds: [onion, sumac, romaine]
       en: "Rub the onion with the sumac between your fingers until it softens, then mix it with the lettuce."
       tr: "Soğanı sumakla yumuşayana kadar ovun, ardından marulla karıştırın."
       de: "Die Zwiebel mit dem Sumach zwischen den Fingern weich reiben und mit dem Salat mischen."
-    - ingredientIds: [mackerel_fillet, olive_oil, salt]
+    - id: 2
+      ingredientIds: [mackerel_fillet, olive_oil, salt]
       en: "Cut a narrow V down the middle of each fillet and pull out the strip of pin bones. Oil and salt the fish."
       tr: "Her filetonun ortasına boydan dar bir V kesiği atıp kılçıklı şeridi çıkarın. Balığı yağlayıp tuzlayın."
       de: "Aus jedem Filet den Grätenstreifen in der Mitte mit einem schmalen V-Schnitt herauslösen. Den Fisch ölen und salzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Griddle skin down over medium-high heat for 4 min, until the skin is blistered, then turn briefly, until the flesh is opaque."
       tr: "Derisi altta, orta-yüksek ateşte sacda deri kabarıp kızarana kadar 4 dakika pişirin. Çevirip eti matlaşana kadar kısaca tutun."
       de: "Auf der Haut bei mittelstarker Hitze 4 Minuten braten, bis sie Blasen wirft, dann kurz wenden, bis das Fleisch nicht mehr glasig ist."
-    - ingredientIds: [white_bread]
+    - id: 4
+      ingredientIds: [white_bread]
       en: "Take the fish off. Halve the loaf, split each piece and lay it open in the fish oil for 1 min, until warm."
       tr: "Balığı alın. Ekmeği ikiye bölüp yarın, iç yüzünü balığın yağına kapatarak 1 dakika ısıtın."
       de: "Den Fisch herausnehmen. Das Brot halbieren, aufschneiden und aufgeklappt 1 Minute im Fischfett erwärmen."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Fill with the mackerel and onion salad and drench with lemon, as on the quay at Eminönü."
       tr: "Arasına uskumruyu ve soğanlı salatayı koyun. Eminönü'ndeki gibi bolca limon sıkın."
       de: "Mit Makrele und Zwiebelsalat füllen und wie am Kai von Eminönü mit reichlich Zitrone beträufeln."
@@ -573,23 +643,28 @@
     - { amount: 30, unit: g, foodId: butter }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [monkfish]
+    - id: 1
+      ingredientIds: [monkfish]
       en: "Trim every trace of gray membrane from the monkfish, as it shrinks and toughens. Cut the flesh into 3 cm cubes and dry them."
       tr: "Fener balığının gri zarını tamamen temizleyin; pişerken büzülüp sertleşir. Eti 3 cm'lik küpler halinde kesip kurulayın."
       de: "Den Seeteufel restlos von der grauen Haut befreien, sie zieht sich zäh zusammen. 3 cm groß würfeln und trocken tupfen."
-    - ingredientIds: [olive_oil]
+    - id: 2
+      ingredientIds: [olive_oil]
       en: "Seal the cubes in the oil in a wide pan over high heat for 2 min, until lightly golden, and take them out."
       tr: "Balıkları geniş bir tavada, yüksek ateşte yağda hafif renk alana kadar 2 dakika mühürleyip çıkarın."
       de: "Die Würfel in einer weiten Pfanne im Öl bei starker Hitze 2 Minuten hellgolden anbraten und herausnehmen."
-    - ingredientIds: [onion, turkish_green_pepper, mushroom]
+    - id: 3
+      ingredientIds: [onion, turkish_green_pepper, mushroom]
       en: "Keep the heat high and toss the onion, peppers and mushrooms for 4 min, until they pick up color."
       tr: "Ateşi kısmadan soğanı, biberi ve mantarı renk alana kadar 4 dakika soteleyin."
       de: "Bei weiterhin starker Hitze Zwiebel, Paprika und Pilze 4 Minuten schwenken, bis sie Farbe annehmen."
-    - ingredientIds: [tomato, garlic_clove, bay_leaf, salt]
+    - id: 4
+      ingredientIds: [tomato, garlic_clove, bay_leaf, salt]
       en: "Add the tomatoes, garlic, bay, salt and any liquid from the fish. Cook for 4 min, until the pan is nearly dry."
       tr: "Domatesi, sarımsağı, defneyi, tuzu ve balığın saldığı suyu ekleyin. Suyunu çekmeye yakın olana kadar 4 dakika pişirin."
       de: "Tomaten, Knoblauch, Lorbeer, Salz und ausgetretenen Fischsaft zugeben. 4 Minuten kochen, bis die Pfanne fast trocken ist."
-    - ingredientIds: [butter, aleppo_pepper]
+    - id: 5
+      ingredientIds: [butter, aleppo_pepper]
       en: "Return the fish with the butter and Aleppo pepper and shake rather than stir for 3 min, until it is 63 °C inside. Serve sizzling."
       tr: "Balığı tereyağı ve pul biberle geri ekleyin. Karıştırmadan, tavayı sallayarak içi 63 °C olana kadar 3 dakika pişirin. Cızırdarken servis edin."
       de: "Den Fisch mit Butter und Pul Biber zurückgeben und 3 Minuten rütteln statt rühren, bis er innen 63 °C hat. Brutzelnd servieren."
@@ -611,23 +686,28 @@
     - { amount: 6, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [slab_bacon, onion]
+    - id: 1
+      ingredientIds: [slab_bacon, onion]
       en: "Render the bacon in your largest pan over medium heat for 7 min, adding the onion after the fat appears, until both are golden."
       tr: "Füme döşü en büyük tavanızda, orta ateşte 7 dakika kavurun; yağı çıkınca soğanı ekleyin ve ikisini de pembeleştirin."
       de: "Den Speck in der größten Pfanne bei mittlerer Hitze 7 Minuten auslassen; die Zwiebel zugeben, sobald Fett austritt, und goldgelb mitbraten."
-    - ingredientIds: [brown_shrimp]
+    - id: 2
+      ingredientIds: [brown_shrimp]
       en: "Strain them into a warm bowl, leaving the fat in the pan, and stir in the shrimp to take the chill off."
       tr: "Yağı tavada bırakarak ılık bir kâseye alın. Soğukluğu gitsin diye karidesleri de kâseye ekleyip karıştırın."
       de: "Beides in eine warme Schale heben, das Fett bleibt in der Pfanne. Die Krabben untermischen, damit sie lauwarm werden."
-    - ingredientIds: [plaice_fillet, salt, flour]
+    - id: 3
+      ingredientIds: [plaice_fillet, salt, flour]
       en: "Dry the plaice, salt it sparingly in view of the bacon and give it a thin coat of flour."
       tr: "Balığı kurulayın, döş tuzlu olduğu için az tuzlayın ve ince bir kat unlayın."
       de: "Die Scholle trocken tupfen, wegen des Specks nur sparsam salzen und dünn mehlieren."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Add the butter to the bacon fat. Fry over medium-high heat for 4 min, mostly on the skin side, until the edges are crisp and the flesh is white."
       tr: "Tereyağını tavadaki yağa ekleyin. Orta-yüksek ateşte, daha çok derili yüzünde, kenarları kızarıp eti beyazlaşana kadar 4 dakika pişirin."
       de: "Die Butter zum Speckfett geben. Den Fisch bei mittelstarker Hitze 4 Minuten braten, überwiegend auf der Haut, bis die Ränder kross sind und das Fleisch weiß ist."
-    - ingredientIds: [parsley, lemon]
+    - id: 5
+      ingredientIds: [parsley, lemon]
       en: "Spoon the bacon and shrimp down the length of each fillet and add the parsley and lemon."
       tr: "Karidesli karışımı filetoların üzerine boydan boya yayın, maydanoz ve limonla servis edin."
       de: "Speck und Krabben der Länge nach auf den Filets verteilen, Petersilie und Zitrone dazugeben."
@@ -650,19 +730,23 @@
     - { amount: 5, unit: piece, foodId: makrut_lime_leaf, preparationIds: [thin_strips] }
     - { amount: 1, unit: piece, foodId: red_chili, preparationIds: [thin_strips] }
   steps:
-    - ingredientIds: [white_fish_fillet, rice_flour, neutral_oil]
+    - id: 1
+      ingredientIds: [white_fish_fillet, rice_flour, neutral_oil]
       en: "Powder the fish with the rice flour. Fry in the oil over medium-high heat for 3 min per side, until crisp and flaking, and put it on a platter."
       tr: "Balığı pirinç ununa bulayın. Orta-yüksek ateşte yağda her yüzünü 3 dakika, dışı çıtırlaşıp içi pişene kadar kızartın ve servis tabağına alın."
       de: "Den Fisch mit Reismehl pudern. Im Öl bei mittelstarker Hitze je Seite 3 Minuten knusprig und gar braten und auf eine Platte legen."
-    - ingredientIds: [coconut_cream, red_curry_paste]
+    - id: 2
+      ingredientIds: [coconut_cream, red_curry_paste]
       en: "Discard the oil. Boil the coconut cream with the curry paste over medium heat for 3 min, until it cracks into red oil."
       tr: "Yağı dökün. Hindistan cevizi kremasını köri ezmesiyle, orta ateşte kırmızı yağı ayrılana kadar 3 dakika kaynatın."
       de: "Das Öl abgießen. Kokoscreme und Currypaste bei mittlerer Hitze 3 Minuten kochen, bis sich rotes Öl abscheidet."
-    - ingredientIds: [coconut_milk, palm_sugar, fish_sauce]
+    - id: 3
+      ingredientIds: [coconut_milk, palm_sugar, fish_sauce]
       en: "Add the coconut milk, sugar and fish sauce and reduce for 3 min, until thick enough to sit on the fish. The sizzle gives the dish its name."
       tr: "Hindistan cevizi sütünü, şekeri ve balık sosunu ekleyin. Balığın üzerinde duracak kadar koyulaşana dek 3 dakika çektirin. Yemek adını bu cızırtıdan alır."
       de: "Kokosmilch, Zucker und Fischsauce zugeben und 3 Minuten einkochen, bis die Sauce auf dem Fisch liegen bleibt. Ihr Zischen gibt dem Gericht den Namen."
-    - ingredientIds: [makrut_lime_leaf, red_chili]
+    - id: 4
+      ingredientIds: [makrut_lime_leaf, red_chili]
       en: "Pour it in a band across the fillets, leaving the ends crisp, and top with the lime leaf threads and chili."
       tr: "Sosu, uçları çıtır kalacak şekilde filetoların ortasına dökün. İnce kıyılmış yaprakları ve acı biberi serpin."
       de: "Als breiten Streifen über die Filets gießen, sodass die Enden kross bleiben, und mit Limettenblattfäden und Chili bestreuen."
@@ -686,19 +770,23 @@
     - { amount: 1, unit: piece, foodId: carrot, preparationIds: [thinly_sliced] }
     - { amount: 2, unit: tsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [squid]
+    - id: 1
+      ingredientIds: [squid]
       en: "Slit the squid tubes open and score the inside in fine diamonds. Cut into 2 × 5 cm strips, divide any tentacles and dry it all."
       tr: "Kalamar gövdelerini yarıp açın, iç yüzünü ince baklava deseniyle çizin. 2 × 5 cm'lik şeritler kesin, varsa bacakları ayırın ve hepsini kurulayın."
       de: "Die Tuben aufschneiden und innen fein rautenförmig einritzen. In Streifen von 2 × 5 cm schneiden, etwaige Fangarme teilen und alles trocknen."
-    - ingredientIds: [gochugaru, gochujang, soy_sauce, sugar, garlic_clove]
+    - id: 2
+      ingredientIds: [gochugaru, gochujang, soy_sauce, sugar, garlic_clove]
       en: "Mix the gochugaru, gochujang, soy sauce, sugar and garlic. Keep it stiff; the squid brings its own liquid."
       tr: "Kore pul biberini, gochujangı, soya sosunu, şekeri ve sarımsağı karıştırın. Koyu kalsın; kalamar kendi suyunu salar."
       de: "Gochugaru, Gochujang, Sojasauce, Zucker und Knoblauch mischen. Die Paste bleibt fest, Flüssigkeit bringt der Tintenfisch mit."
-    - ingredientIds: [neutral_oil, scallion, onion, carrot]
+    - id: 3
+      ingredientIds: [neutral_oil, scallion, onion, carrot]
       en: "Scorch the scallions, onion and carrot in the oil in a wok over the fiercest heat for 3 min, until almost tender."
       tr: "Taze soğanı, soğanı ve havucu vokta, en harlı ateşte yağda yumuşamaya yakın olana kadar 3 dakika soteleyin."
       de: "Frühlingszwiebeln, Zwiebel und Karotte im Wok im Öl bei größter Hitze 3 Minuten scharf anbraten, bis sie fast gar sind."
-    - ingredientIds: [sesame_oil]
+    - id: 4
+      ingredientIds: [sesame_oil]
       en: "Add the squid and paste and toss for 2 min, only until the strips roll up like pinecones. Stir in the sesame oil and serve."
       tr: "Kalamarı ve sosu ekleyin, yalnızca şeritler kozalak gibi kıvrılana kadar 2 dakika çevirin. Susam yağını katıp servis edin."
       de: "Tintenfisch und Paste zugeben und 2 Minuten schwenken, nur bis sich die Streifen wie Zapfen einrollen. Das Sesamöl einrühren und servieren."
@@ -721,23 +809,28 @@
     - { amount: 60, unit: g, foodId: frozen_pea }
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [clam, white_fish_fillet, salt]
+    - id: 1
+      ingredientIds: [clam, white_fish_fillet, salt]
       en: "Buy ready-purged clams; rinse them and discard any that stay open when tapped. Cut the fish, ideally hake, into portions and salt it."
       tr: "Kumu arındırılmış kum midyesi alın; yıkayıp dokununca kapanmayanları atın. Balığı, tercihen berlamı, porsiyonlayıp tuzlayın."
       de: "Bereits entsandete Muscheln abspülen und alle wegwerfen, die sich beim Anklopfen nicht schließen. Den Fisch, am besten Seehecht, portionieren und salzen."
-    - ingredientIds: [olive_oil, garlic_clove, flour]
+    - id: 2
+      ingredientIds: [olive_oil, garlic_clove, flour]
       en: "Warm the oil and garlic in a shallow casserole over medium-low heat for 2 min, until the garlic dances but has no color. Stir in the flour."
       tr: "Yağı ve sarımsağı yayvan bir tencerede, orta-kısık ateşte sarımsak renk almadan kıpırdayana kadar 2 dakika ısıtın. Unu ekleyip karıştırın."
       de: "Öl und Knoblauch in einem flachen Schmortopf bei mäßiger Hitze 2 Minuten erwärmen, bis er tanzt, aber nicht bräunt. Das Mehl einrühren."
-    - ingredientIds: [white_wine, fish_stock, frozen_pea]
+    - id: 3
+      ingredientIds: [white_wine, fish_stock, frozen_pea]
       en: "Blend in the wine and stock, add the peas and simmer for 2 min, until smooth."
       tr: "Şarabı ve balık suyunu yedirin, bezelyeyi ekleyip sos pürüzsüzleşene kadar 2 dakika kaynatın."
       de: "Wein und Fond einrühren, die Erbsen zugeben und 2 Minuten glatt köcheln."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Add the fish and clams, cover and cook for 6 min, turning the fish once, until it is at 63 °C. Throw out any clams that stay shut."
       tr: "Balığı ve midyeleri ekleyin. Kapağı kapalı, balığı bir kez çevirerek içi 63 °C olana kadar 6 dakika pişirin. Açılmayan midyeleri atın."
       de: "Fisch und Muscheln einlegen und zugedeckt 6 Minuten garen, den Fisch einmal wenden, bis er 63 °C hat. Geschlossene Muscheln wegwerfen."
-    - ingredientIds: [parsley]
+    - id: 5
+      ingredientIds: [parsley]
       en: "Add the parsley and move the casserole in circles off the heat for 1 min, until the gelatin from the skin binds the sauce."
       tr: "Maydanozu ekleyin. Tencereyi ocaktan alıp derideki jelatin sosu bağlayana kadar 1 dakika daireler çizerek sallayın."
       de: "Die Petersilie zugeben und den Topf neben dem Herd 1 Minute kreisen lassen, bis die Gelatine der Haut die Sauce bindet."

@@ -13,23 +13,28 @@
     - { amount: 160, unit: g, foodId: guanciale, preparationIds: [strips] }
     - { amount: 120, unit: ml, foodId: pasta_water }
   steps:
-    - ingredientIds: [egg_yolk, egg, pecorino, black_pepper]
+    - id: 1
+      ingredientIds: [egg_yolk, egg, pecorino, black_pepper]
       en: "While the water heats, beat the yolks, whole egg, pecorino and pepper to a thick paste. The egg stays partly raw in this dish."
       tr: "Su ısınırken yumurta sarılarını, bütün yumurtayı, pecorinoyu ve karabiberi koyu kıvamlı olana dek çırpın. Bu yemekte yumurta kısmen çiğ kalır."
       de: "Während das Wasser heiß wird, Eigelbe, Ei, Pecorino und Pfeffer zu einer dicken Paste schlagen. Das Ei bleibt in diesem Gericht teilweise roh."
-    - ingredientIds: [spaghetti]
+    - id: 2
+      ingredientIds: [spaghetti]
       en: "Salt the water only lightly, as the pork and cheese are salty, and boil the spaghetti for 9 min, until al dente."
       tr: "Et ve peynir tuzlu olduğundan suyu az tuzlayın. Spagettiyi hafif diri kalacak şekilde 9 dakika haşlayın."
       de: "Das Wasser nur leicht salzen, Speck und Käse sind salzig. Die Spaghetti darin 9 Minuten al dente kochen."
-    - ingredientIds: [guanciale]
+    - id: 3
+      ingredientIds: [guanciale]
       en: "Meanwhile, start the guanciale in a large cold skillet and render it over medium heat for 8 min, until amber and crisp. Take it off the heat."
       tr: "Bu sırada guancialeyi büyük, soğuk bir tavaya koyun. Orta ateşte yağını salıp çıtırlaşana kadar 8 dakika pişirin ve ocaktan alın."
       de: "Inzwischen den Guanciale in einer großen, kalten Pfanne aufsetzen und bei mittlerer Hitze 8 Minuten knusprig auslassen. Vom Herd nehmen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Drag the spaghetti into the skillet and turn it in the fat until all sizzling has stopped."
       tr: "Spagettiyi maşayla tavaya alın, cızırtı tamamen kesilene kadar yağda çevirin."
       de: "Die Spaghetti in die Pfanne heben und im Fett wenden, bis nichts mehr brutzelt."
-    - ingredientIds: [pasta_water]
+    - id: 5
+      ingredientIds: [pasta_water]
       en: "Thin the egg paste with the pasta water, pour it over and toss nonstop for 1 min, until it thickens to a cream from the heat of the pasta alone."
       tr: "Yumurtalı karışımı makarna suyuyla açıp dökün. Yalnızca makarnanın sıcağıyla krema kıvamı alana kadar durmadan 1 dakika karıştırın."
       de: "Die Eipaste mit dem Nudelwasser verrühren, darübergießen und 1 Minute ständig schwenken, bis sie allein durch die Nudelhitze cremig bindet."
@@ -49,19 +54,23 @@
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [spaghetti]
+    - id: 1
+      ingredientIds: [spaghetti]
       en: "Boil the spaghetti for 7 min in just enough well-salted water to cover, so the water turns starchy. It should still be stiff at the core."
       tr: "Suyu nişastalı olsun diye spagettiyi, üzerini ancak örten ve iyice tuzlanmış suda 7 dakika haşlayın. Ortası hâlâ sert kalmalı."
       de: "Die Spaghetti 7 Minuten in knapp bemessenem, gut gesalzenem Wasser kochen, damit es stärkereich wird. Der Kern soll noch fest sein."
-    - ingredientIds: [olive_oil, garlic_clove, dried_red_chili]
+    - id: 2
+      ingredientIds: [olive_oil, garlic_clove, dried_red_chili]
       en: "Meanwhile, put the oil, garlic and chilies in a wide, cold pan and coax over low heat for 6 min, until the garlic is the palest gold."
       tr: "Bu sırada yağı, sarımsağı ve acı biberi geniş, soğuk bir tavaya koyun. Kısık ateşte sarımsak çok hafif sararana kadar 6 dakika pişirin."
       de: "Inzwischen Öl, Knoblauch und Chilis in eine weite, kalte Pfanne geben und bei schwacher Hitze 6 Minuten ziehen lassen, bis der Knoblauch blassgolden ist."
-    - ingredientIds: [pasta_water]
+    - id: 3
+      ingredientIds: [pasta_water]
       en: "Stop the browning with the pasta water, standing clear of the splutter. Add the spaghetti and toss over high heat for 2 min, until the oil turns creamy."
       tr: "Sıçramasına dikkat ederek makarna suyunu dökün; sarımsağın kızarması durur. Spagettiyi ekleyip yağ kremamsı olana kadar yüksek ateşte 2 dakika çevirin."
       de: "Mit dem Nudelwasser ablöschen, Vorsicht, es spritzt. Die Spaghetti zugeben und bei starker Hitze 2 Minuten schwenken, bis das Öl cremig emulgiert."
-    - ingredientIds: [parsley, salt]
+    - id: 4
+      ingredientIds: [parsley, salt]
       en: "Toss the parsley through, check the salt and serve without cheese."
       tr: "Maydanozu ekleyip karıştırın, tuzuna bakın ve peynirsiz servis edin."
       de: "Die Petersilie unterschwenken, mit Salz abschmecken und ohne Käse servieren."
@@ -79,23 +88,28 @@
     - { amount: 100, unit: g, foodId: pecorino, preparationIds: [finely_grated], group: sauce }
     - { amount: 70, unit: ml, foodId: pasta_water, group: sauce }
   steps:
-    - ingredientIds: [spaghetti]
+    - id: 1
+      ingredientIds: [spaghetti]
       en: "Cook the spaghetti in a shallow pan of barely salted water for 6 min, until it bends but is far from done."
       tr: "Spagettiyi yayvan bir tencerede, az miktarda ve çok hafif tuzlu suda, bükülene ama pişmemiş kalana dek 6 dakika haşlayın."
       de: "Die Spaghetti in einem flachen Topf in wenig, kaum gesalzenem Wasser 6 Minuten kochen, bis sie biegsam, aber längst nicht gar sind."
-    - ingredientIds: [black_peppercorn]
+    - id: 2
+      ingredientIds: [black_peppercorn]
       en: "Meanwhile, toast the pepper in a dry skillet over medium heat for 1 min, until it prickles your nose."
       tr: "Bu sırada karabiberi yağsız tavada, orta ateşte kokusu burnunuza gelene kadar 1 dakika kavurun."
       de: "Inzwischen den Pfeffer in einer trockenen Pfanne bei mittlerer Hitze 1 Minute rösten, bis er in der Nase kitzelt."
-    - ingredientIds: [pasta_water.pasta]
+    - id: 3
+      ingredientIds: [pasta_water.pasta]
       en: "Add the spaghetti and the larger measure of pasta water to the pepper. Stir for 3 min, until al dente in a little starchy liquid."
       tr: "Spagettiyi ve makarna suyunun büyük kısmını karabibere ekleyin. Az ve nişastalı bir su kalıp makarna diri pişene kadar 3 dakika karıştırın."
       de: "Spaghetti und die größere Menge Nudelwasser zum Pfeffer geben. 3 Minuten rühren, bis sie al dente sind und wenig sämige Flüssigkeit bleibt."
-    - ingredientIds: [pecorino, pasta_water.sauce]
+    - id: 4
+      ingredientIds: [pecorino, pasta_water.sauce]
       en: "Meanwhile, let the rest of the pasta water cool until you can touch it, and mash it into the pecorino to make a smooth paste."
       tr: "Bu sırada kalan makarna suyunu el yakmayacak kadar ılıtın, pecorinoyla ezerek pürüzsüz bir macun yapın."
       de: "Inzwischen das übrige Nudelwasser handwarm abkühlen lassen und mit dem Pecorino zu einer glatten Paste verrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Rest the skillet off the heat for 1 min, since too much heat clumps the cheese. Beat in the paste until every strand is creamy."
       tr: "Fazla sıcak peyniri topaklandıracağı için tavayı ocaktan alıp 1 dakika bekletin. Macunu ekleyip her tel kaplanana kadar hızla karıştırın."
       de: "Die Pfanne 1 Minute neben dem Herd stehen lassen, bei zu viel Hitze klumpt der Käse. Die Paste kräftig einrühren, bis alles cremig ist."
@@ -116,19 +130,23 @@
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 40, unit: g, foodId: pecorino, preparationIds: [grated] }
   steps:
-    - ingredientIds: [olive_oil, garlic_clove, chili_flake]
+    - id: 1
+      ingredientIds: [olive_oil, garlic_clove, chili_flake]
       en: "Put a pot of water on. Infuse the oil with the garlic and chili flakes in a large skillet over medium heat for 2 min, until tinted orange."
       tr: "Bir tencere suyu ocağa koyun. Yağı büyük bir tavada sarımsak ve pul biberle, orta ateşte turuncuya dönene kadar 2 dakika ısıtın."
       de: "Einen Topf Wasser aufsetzen. Öl mit Knoblauch und Chiliflocken in einer großen Pfanne bei mittlerer Hitze 2 Minuten erwärmen, bis es sich orange färbt."
-    - ingredientIds: [canned_tomato, salt]
+    - id: 2
+      ingredientIds: [canned_tomato, salt]
       en: "Add the tomatoes and salt, flatten them with a fork and let them sputter for 15 min, until a spoon drawn through leaves a clean path."
       tr: "Domatesi ve tuzu ekleyip çatalla ezin. Kaşık gezdirince tavanın dibi görünene kadar 15 dakika fokurdatın."
       de: "Tomaten und Salz zugeben, mit einer Gabel zerdrücken und 15 Minuten blubbern lassen, bis ein Löffel eine saubere Spur hinterlässt."
-    - ingredientIds: [penne]
+    - id: 3
+      ingredientIds: [penne]
       en: "Meanwhile, salt the boiling water and give the penne 10 min, until a white dot remains when you bite one."
       tr: "Bu sırada kaynayan suyu tuzlayın. Penneyi, ısırınca ortasında ince bir beyazlık kalacak şekilde 10 dakika haşlayın."
       de: "Inzwischen das kochende Wasser salzen und die Penne 10 Minuten garen, bis beim Anbeißen noch ein weißer Punkt zu sehen ist."
-    - ingredientIds: [parsley, pecorino]
+    - id: 4
+      ingredientIds: [parsley, pecorino]
       en: "Remove the garlic and stir the dripping penne in the sauce for 1 min, until it fills the ridges. Add the parsley and pass the pecorino."
       tr: "Sarımsağı çıkarın. Penneyi fazla süzmeden sosa alıp oluklarına işleyene kadar 1 dakika karıştırın. Maydanozu katın, pecorinoyla servis edin."
       de: "Den Knoblauch entfernen und die tropfnassen Penne 1 Minute in der Sauce rühren, bis sie in den Rillen sitzt. Petersilie zugeben, Pecorino dazu reichen."
@@ -151,19 +169,23 @@
     - { amount: 80, unit: ml, foodId: pasta_water }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [olive_oil, anchovy_fillet, garlic_clove, chili_flake]
+    - id: 1
+      ingredientIds: [olive_oil, anchovy_fillet, garlic_clove, chili_flake]
       en: "With the pasta pot heating, prod the anchovies, garlic and chili in the oil in a wide pan over medium-low heat for 3 min, until the fillets dissolve."
       tr: "Makarna suyu ısınırken ançüezi, sarımsağı ve pul biberi geniş bir tavada, orta-kısık ateşte yağda ançüezler eriyene kadar 3 dakika ezin."
       de: "Während das Nudelwasser heiß wird, Sardellen, Knoblauch und Chili in einer weiten Pfanne im Öl bei mäßiger Hitze 3 Minuten rühren, bis die Filets zergehen."
-    - ingredientIds: [black_olive, caper, canned_tomato]
+    - id: 2
+      ingredientIds: [black_olive, caper, canned_tomato]
       en: "Stir the olives and capers through the oil, then add the tomatoes. Cook over medium heat for 11 min, until dark and concentrated."
       tr: "Zeytini ve kapariyi yağda çevirip domatesi ekleyin. Orta ateşte rengi koyulaşıp özleşene kadar 11 dakika pişirin."
       de: "Oliven und Kapern im Öl wenden, dann die Tomaten zugeben. Bei mittlerer Hitze 11 Minuten dunkel und kräftig einkochen."
-    - ingredientIds: [spaghetti]
+    - id: 3
+      ingredientIds: [spaghetti]
       en: "Meanwhile, boil the spaghetti for 8 min, until nearly al dente, using half your usual salt because the sauce is briny."
       tr: "Bu sırada spagettiyi diri kalacak şekilde 8 dakika haşlayın. Sos tuzlu olduğundan suya her zamankinin yarısı kadar tuz atın."
       de: "Inzwischen die Spaghetti 8 Minuten knapp al dente kochen; nur halb so viel Salz wie sonst nehmen, die Sauce ist würzig genug."
-    - ingredientIds: [pasta_water, parsley]
+    - id: 4
+      ingredientIds: [pasta_water, parsley]
       en: "Finish the spaghetti in the sauce with the pasta water for 2 min. Add the parsley, and spoon the olives left in the pan over each plate."
       tr: "Spagettiyi makarna suyuyla birlikte sosta 2 dakika daha pişirin. Maydanozu ekleyin, tavada kalan zeytinleri tabaklara paylaştırın."
       de: "Die Spaghetti mit dem Nudelwasser 2 Minuten in der Sauce fertig garen. Petersilie zugeben und die Oliven vom Pfannenboden auf die Teller verteilen."
@@ -183,19 +205,23 @@
     - { amount: 50, unit: g, foodId: parmesan, preparationIds: [finely_grated] }
     - { foodId: white_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [lemon]
+    - id: 1
+      ingredientIds: [lemon]
       en: "Bring salted water to a boil. Grate the yellow zest off the lemon, avoiding the bitter pith, and squeeze out the juice."
       tr: "Tuzlu su kaynatın. Limonun kabuğunu acı beyaz kısmına inmeden rendeleyin, suyunu sıkın."
       de: "Salzwasser aufkochen. Die gelbe Zitronenschale ohne das bittere Weiße abreiben und den Saft auspressen."
-    - ingredientIds: [butter, heavy_cream]
+    - id: 2
+      ingredientIds: [butter, heavy_cream]
       en: "Steep the zest in the butter in a wide pan over low heat for 2 min, without frying it, then add the cream and let it warm."
       tr: "Kabuk rendesini geniş bir tavada, kısık ateşte tereyağında kızartmadan 2 dakika demleyin. Kremayı ekleyip ısıtın."
       de: "Die Schale in einer weiten Pfanne bei schwacher Hitze 2 Minuten in der Butter ziehen lassen, nicht braten. Die Sahne zugeben und erwärmen."
-    - ingredientIds: [tagliolini, pasta_water]
+    - id: 3
+      ingredientIds: [tagliolini, pasta_water]
       en: "Boil the tagliolini for 3 min, until just supple, and lift them into the pan along with the pasta water."
       tr: "Taglioliniyi hafifçe yumuşayana kadar 3 dakika haşlayın, makarna suyuyla birlikte tavaya aktarın."
       de: "Die Tagliolini 3 Minuten kochen, bis sie gerade geschmeidig sind, und mit dem Nudelwasser in die Pfanne heben."
-    - ingredientIds: [parmesan, white_pepper]
+    - id: 4
+      ingredientIds: [parmesan, white_pepper]
       en: "Off the heat, toss with the Parmesan, then add lemon juice and white pepper to taste. Serve it loose, as these thin noodles keep drinking."
       tr: "Ocaktan alıp parmesanla harmanlayın, damak tadınıza göre limon suyu ve beyaz biber ekleyin. İnce makarna sosu çekeceği için sulu servis edin."
       de: "Abseits vom Herd mit dem Parmesan schwenken, mit Zitronensaft und weißem Pfeffer abschmecken. Saftig servieren, die feinen Nudeln ziehen nach."
@@ -217,19 +243,23 @@
     - { amount: 1, unit: tsp, foodId: lemon_zest }
     - { amount: 10, unit: g, foodId: basil, preparationIds: [torn] }
   steps:
-    - ingredientIds: [olive_oil, red_onion]
+    - id: 1
+      ingredientIds: [olive_oil, red_onion]
       en: "Get the pasta water going. Wilt the onion in the oil in a sauté pan over medium heat for 5 min, until sweet and floppy."
       tr: "Makarna suyunu kaynamaya bırakın. Soğanı derin bir tavada, orta ateşte yağda yumuşayıp tatlanana kadar 5 dakika soteleyin."
       de: "Das Nudelwasser aufsetzen. Die Zwiebel in einer Schmorpfanne im Öl bei mittlerer Hitze 5 Minuten weich und süß dünsten."
-    - ingredientIds: [tomato_passata, dried_oregano, salt]
+    - id: 2
+      ingredientIds: [tomato_passata, dried_oregano, salt]
       en: "Pour in the passata, season with the oregano and salt and simmer for 10 min, until it loses its raw tang."
       tr: "Domates püresini dökün, kekik ve tuz ekleyip çiğ ekşiliği gidene kadar 10 dakika pişirin."
       de: "Die passierten Tomaten angießen, mit Oregano und Salz würzen und 10 Minuten köcheln, bis die rohe Säure verschwunden ist."
-    - ingredientIds: [fusilli]
+    - id: 3
+      ingredientIds: [fusilli]
       en: "Meanwhile, cook the fusilli in the salted water for 10 min, until springy, and drain them loosely."
       tr: "Bu sırada burgu makarnayı tuzlu suda hafif diri kalana kadar 10 dakika haşlayın, biraz sulu süzün."
       de: "Inzwischen die Fusilli im gesalzenen Wasser 10 Minuten bissfest kochen und nur kurz abtropfen lassen."
-    - ingredientIds: [canned_tuna, lemon_zest, basil]
+    - id: 4
+      ingredientIds: [canned_tuna, lemon_zest, basil]
       en: "Mix the pasta with the sauce and turn off the heat. Only then fold in the tuna in large flakes, so it stays moist, with the zest and basil."
       tr: "Makarnayı sosla karıştırıp ocağı kapatın. Kurumaması için ton balığını en son, iri parçalar halinde, limon kabuğu ve fesleğenle ekleyin."
       de: "Die Nudeln mit der Sauce mischen und den Herd ausschalten. Erst dann den Thunfisch in groben Stücken mit Zitronenschale und Basilikum unterheben, so bleibt er saftig."
@@ -249,19 +279,23 @@
     - { foodId: nutmeg, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [walnut]
+    - id: 1
+      ingredientIds: [walnut]
       en: "As a pot of lightly salted water heats, toast the walnuts in a large pan over medium heat for 3 min, until fragrant. Set them aside and wipe the pan."
       tr: "Hafif tuzlu su ısınırken cevizleri büyük bir tavada, orta ateşte kokusu çıkana kadar 3 dakika kavurun. Kenara alıp tavayı silin."
       de: "Während leicht gesalzenes Wasser heiß wird, die Walnüsse in einer großen Pfanne bei mittlerer Hitze 3 Minuten duftend rösten. Herausnehmen, die Pfanne auswischen."
-    - ingredientIds: [gorgonzola, heavy_cream, milk]
+    - id: 2
+      ingredientIds: [gorgonzola, heavy_cream, milk]
       en: "Melt the Gorgonzola with the cream and milk over the lowest heat for 4 min, until only blue flecks remain. Boiling would make it oily."
       tr: "Gorgonzolayı krema ve sütle en kısık ateşte, yalnızca mavi benekleri kalana kadar 4 dakika eritin. Kaynarsa yağı ayrılır."
       de: "Den Gorgonzola mit Sahne und Milch auf kleinster Stufe 4 Minuten schmelzen, bis nur blaue Sprenkel bleiben. Beim Kochen würde er ölig."
-    - ingredientIds: [gnocchi]
+    - id: 3
+      ingredientIds: [gnocchi]
       en: "Drop the gnocchi into the simmering water for 2 min and skim them into the sauce as they bob up."
       tr: "Gnocchileri hafif kaynayan suda 2 dakika haşlayın, yüzeye çıktıkça kevgirle sosa aktarın."
       de: "Die Gnocchi 2 Minuten ins siedende Wasser geben und in die Sauce schöpfen, sobald sie auftauchen."
-    - ingredientIds: [nutmeg, black_pepper]
+    - id: 4
+      ingredientIds: [nutmeg, black_pepper]
       en: "Rock the pan for 1 min, until the sauce tightens around them. Finish with nutmeg, pepper and the walnuts."
       tr: "Sos koyulaşıp gnocchileri sarana kadar tavayı 1 dakika sallayın. Muskat, karabiber ve cevizle tamamlayın."
       de: "Die Pfanne 1 Minute schwenken, bis die Sauce anzieht. Mit Muskat, Pfeffer und den Walnüssen vollenden."
@@ -281,19 +315,23 @@
     - { amount: 50, unit: g, foodId: parmesan, preparationIds: [grated] }
     - { amount: 60, unit: ml, foodId: pasta_water }
   steps:
-    - ingredientIds: [butter, ham]
+    - id: 1
+      ingredientIds: [butter, ham]
       en: "Set water on to boil. Warm the ham in the butter in a roomy pan over medium heat for 2 min; it should stay pink and soft."
       tr: "Suyu kaynamaya koyun. Jambonu geniş bir tavada, orta ateşte tereyağında 2 dakika çevirin; pembe ve yumuşak kalmalı."
       de: "Wasser aufsetzen. Den Schinken in einer großen Pfanne in der Butter bei mittlerer Hitze 2 Minuten erwärmen; er soll rosa und zart bleiben."
-    - ingredientIds: [heavy_cream, nutmeg]
+    - id: 2
+      ingredientIds: [heavy_cream, nutmeg]
       en: "Add the cream and nutmeg and keep it at a lazy bubble for 3 min, until slightly thickened."
       tr: "Kremayı ve muskatı ekleyin, hafifçe koyulaşana kadar 3 dakika ağır ağır kaynatın."
       de: "Sahne und Muskat zugeben und 3 Minuten leise köcheln lassen, bis sie leicht eindickt."
-    - ingredientIds: [tortellini]
+    - id: 3
+      ingredientIds: [tortellini]
       en: "Simmer fresh tortellini gently in the salted water for 3 min, until tender at the knot. A hard boil would burst them."
       tr: "Taze tortelliniyi tuzlu suda, düğüm yerleri yumuşayana kadar 3 dakika hafif ateşte haşlayın. Fokur fokur kaynarsa patlarlar."
       de: "Frische Tortellini im gesalzenen Wasser 3 Minuten sanft sieden, bis auch die Nahtstelle weich ist. Sprudelndes Kochen lässt sie platzen."
-    - ingredientIds: [parmesan, pasta_water]
+    - id: 4
+      ingredientIds: [parmesan, pasta_water]
       en: "Spoon them into the cream with the Parmesan and pasta water and fold over low heat for 1 min, until each one is cloaked."
       tr: "Kevgirle kremaya aktarın, parmesanı ve makarna suyunu ekleyin. Hepsi sosla kaplanana kadar kısık ateşte 1 dakika çevirin."
       de: "Mit Parmesan und Nudelwasser in die Sahne geben und bei schwacher Hitze 1 Minute wenden, bis alle überzogen sind."
@@ -316,23 +354,28 @@
     - { amount: 50, unit: g, foodId: parmesan, preparationIds: [finely_grated] }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [butter, shallot, chili_flake]
+    - id: 1
+      ingredientIds: [butter, shallot, chili_flake]
       en: "While salted water comes to a boil, soften the shallots and chili flakes in the butter in a deep pan over medium heat for 4 min."
       tr: "Tuzlu su kaynarken şalotu ve pul biberi derin bir tavada, orta ateşte tereyağında 4 dakika yumuşatın."
       de: "Während Salzwasser aufkocht, Schalotten und Chiliflocken in einer hohen Pfanne in der Butter bei mittlerer Hitze 4 Minuten weich dünsten."
-    - ingredientIds: [penne]
+    - id: 2
+      ingredientIds: [penne]
       en: "Tip the penne into the water and cook for 10 min, leaving them a shade firm."
       tr: "Penneyi suya atın, biraz diri bırakarak 10 dakika haşlayın."
       de: "Die Penne ins Wasser geben und 10 Minuten kochen, sodass sie noch etwas fest sind."
-    - ingredientIds: [tomato_paste]
+    - id: 3
+      ingredientIds: [tomato_paste]
       en: "Meanwhile, fry the tomato paste with the shallots for 4 min, until it goes from bright red to rust and starts to stick."
       tr: "Bu sırada salçayı şalotlarla birlikte, rengi koyulaşıp tavaya tutunmaya başlayana kadar 4 dakika kavurun."
       de: "Inzwischen das Tomatenmark 4 Minuten mit den Schalotten rösten, bis es rostbraun wird und anzusetzen beginnt."
-    - ingredientIds: [vodka, heavy_cream]
+    - id: 4
+      ingredientIds: [vodka, heavy_cream]
       en: "Add the vodka with the pan off the flame and scrape the base clean. Stir in the cream and simmer for 2 min, until evenly coral."
       tr: "Tavayı ateşten çekip votkayı ekleyin, dibini sıyırın. Kremayı katıp sos mercan rengi alana kadar 2 dakika pişirin."
       de: "Den Wodka fern der Flamme angießen und den Boden freischaben. Die Sahne einrühren und 2 Minuten köcheln, bis die Sauce korallenrot ist."
-    - ingredientIds: [pasta_water, parmesan, salt]
+    - id: 5
+      ingredientIds: [pasta_water, parmesan, salt]
       en: "Add the penne, pasta water and Parmesan and stir hard for 1 min, until satiny. Taste for salt."
       tr: "Penneyi, makarna suyunu ve parmesanı ekleyin. Sos ipek gibi olana kadar 1 dakika kuvvetle karıştırıp tuzunu ayarlayın."
       de: "Penne, Nudelwasser und Parmesan zugeben und 1 Minute kräftig seidig rühren. Mit Salz abschmecken."
@@ -355,19 +398,23 @@
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [farfalle]
+    - id: 1
+      ingredientIds: [farfalle]
       en: "Boil the farfalle in moderately salted water for 11 min. Test the pinched middle, which is the last part to soften. Save some of the water."
       tr: "Makarnayı orta tuzlu suda 11 dakika haşlayın. En geç yumuşayan büzgülü ortasından kontrol edin. Suyundan biraz ayırın."
       de: "Die Farfalle in mäßig gesalzenem Wasser 11 Minuten kochen. An der gerafften Mitte prüfen, sie wird zuletzt weich. Etwas Nudelwasser aufheben."
-    - ingredientIds: [butter, shallot, white_wine]
+    - id: 2
+      ingredientIds: [butter, shallot, white_wine]
       en: "Meanwhile, stew the shallot in the butter and wine in a large pan over medium heat for 5 min, until the wine has all but gone."
       tr: "Bu sırada şalotu büyük bir tavada tereyağı ve şarapla, orta ateşte şarap neredeyse bitene kadar 5 dakika pişirin."
       de: "Inzwischen die Schalotte in einer großen Pfanne mit Butter und Wein bei mittlerer Hitze 5 Minuten dünsten, bis der Wein fast verkocht ist."
-    - ingredientIds: [heavy_cream, tomato_paste, pasta_water]
+    - id: 3
+      ingredientIds: [heavy_cream, tomato_paste, pasta_water]
       en: "Whisk in the cream and tomato paste for a blush of pink. Add the drained farfalle and pasta water and bubble for 2 min, until coated."
       tr: "Kremayı ve pembe renk vermesi için salçayı çırparak ekleyin. Süzülmüş makarnayı ve makarna suyunu katıp sosla kaplanana kadar 2 dakika kaynatın."
       de: "Sahne und für den rosa Ton das Tomatenmark einrühren. Abgegossene Farfalle und Nudelwasser zugeben und 2 Minuten köcheln, bis alles überzogen ist."
-    - ingredientIds: [smoked_salmon, chives, black_pepper]
+    - id: 4
+      ingredientIds: [smoked_salmon, chives, black_pepper]
       en: "Remove from the stove before folding in the salmon, which turns dry and salty if it cooks. Add the chives and pepper."
       tr: "Somon pişerse kurur ve fazla tuzlu gelir; bu yüzden tavayı ocaktan aldıktan sonra ekleyin. Frenk soğanı ve karabiber serpin."
       de: "Den Lachs erst abseits vom Herd unterheben, gekocht wird er trocken und salzig. Schnittlauch und Pfeffer zugeben."
@@ -388,23 +435,28 @@
     - { amount: 100, unit: ml, foodId: pasta_water }
     - { amount: 40, unit: g, foodId: parmesan, preparationIds: [grated] }
   steps:
-    - ingredientIds: [olive_oil, garlic_clove, basil]
+    - id: 1
+      ingredientIds: [olive_oil, garlic_clove, basil]
       en: "Start a pot of water. Pick the basil leaves and save them; fry the stalks and garlic in the oil in a wide pan over medium heat for 2 min."
       tr: "Bir tencere su koyun. Fesleğenin yapraklarını ayırıp saklayın; saplarını ve sarımsağı geniş bir tavada, orta ateşte yağda 2 dakika çevirin."
       de: "Wasser aufsetzen. Die Basilikumblätter abzupfen und aufheben; Stiele und Knoblauch in einer weiten Pfanne im Öl bei mittlerer Hitze 2 Minuten anbraten."
-    - ingredientIds: [cherry_tomato, salt]
+    - id: 2
+      ingredientIds: [cherry_tomato, salt]
       en: "Add the tomatoes and salt. Cook over medium-high heat for 12 min, squashing them as they soften, until pulpy and orange with oil."
       tr: "Domatesi ve tuzu ekleyin. Yumuşadıkça ezerek orta-yüksek ateşte, yağla özleşip turuncuya dönene kadar 12 dakika pişirin."
       de: "Tomaten und Salz zugeben. Bei mittelstarker Hitze 12 Minuten kochen und dabei zerdrücken, bis sie sich mit dem Öl zu einer orangeroten Sauce verbinden."
-    - ingredientIds: [spaghetti]
+    - id: 3
+      ingredientIds: [spaghetti]
       en: "Meanwhile, salt the water well and boil the spaghetti for 8 min, so it is still chalky in the center."
       tr: "Bu sırada suyu iyice tuzlayın, spagettiyi ortası hâlâ sert kalacak şekilde 8 dakika haşlayın."
       de: "Inzwischen das Wasser kräftig salzen und die Spaghetti 8 Minuten kochen, sodass sie noch einen festen Kern haben."
-    - ingredientIds: [pasta_water]
+    - id: 4
+      ingredientIds: [pasta_water]
       en: "Pick out the stalks and garlic. Let the spaghetti drink up the sauce and pasta water for 2 min, tossing, until stained red and al dente."
       tr: "Sapları ve sarımsağı çıkarın. Spagettiyi makarna suyuyla sosa alın, sosu çekip kıvamını bulana kadar 2 dakika çevirin."
       de: "Stiele und Knoblauch herausnehmen. Die Spaghetti mit dem Nudelwasser 2 Minuten in der Sauce schwenken, bis sie rot gefärbt und al dente sind."
-    - ingredientIds: [parmesan]
+    - id: 5
+      ingredientIds: [parmesan]
       en: "Tear in the basil leaves, twirl onto plates and dust with the Parmesan."
       tr: "Fesleğen yapraklarını elinizle kopararak ekleyin, tabaklara paylaştırıp parmesan serpin."
       de: "Die Basilikumblätter hineinzupfen, auf Teller drehen und mit Parmesan bestreuen."
@@ -426,19 +478,23 @@
     - { amount: 150, unit: ml, foodId: pasta_water, group: pasta }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped], group: pasta }
   steps:
-    - ingredientIds: [stale_bread, olive_oil.topping]
+    - id: 1
+      ingredientIds: [stale_bread, olive_oil.topping]
       en: "While the water heats, stir the crumbs in their oil in a large skillet over medium heat for 4 min, until hazelnut brown. Tip onto a plate at once."
       tr: "Su ısınırken ekmek kırıntılarını büyük bir tavada yağla, orta ateşte fındık rengi alana kadar 4 dakika kavurun. Hemen tabağa alın."
       de: "Während das Wasser heiß wird, die Brösel in einer großen Pfanne im Öl bei mittlerer Hitze 4 Minuten haselnussbraun rösten. Sofort auf einen Teller geben."
-    - ingredientIds: [bucatini]
+    - id: 2
+      ingredientIds: [bucatini]
       en: "Cook the bucatini with very little salt for 8 min, until they have lost their stiffness but not their chew."
       tr: "Bucatiniyi çok az tuzlu suda, sertliği gidip diriliği kalana kadar 8 dakika haşlayın."
       de: "Die Bucatini mit sehr wenig Salz 8 Minuten kochen, bis sie biegsam sind, aber noch Biss haben."
-    - ingredientIds: [olive_oil.pasta, anchovy_fillet, garlic_clove, red_chili]
+    - id: 3
+      ingredientIds: [olive_oil.pasta, anchovy_fillet, garlic_clove, red_chili]
       en: "Meanwhile, melt the anchovies with the garlic and chili in the remaining oil over low heat for 4 min, to a brown cream. Frying makes them bitter."
       tr: "Bu sırada ançüezleri sarımsak ve acı biberle kalan yağda, kısık ateşte krema gibi olana kadar 4 dakika eritin. Kızarırlarsa acılaşırlar."
       de: "Inzwischen die Sardellen mit Knoblauch und Chili im übrigen Öl bei schwacher Hitze 4 Minuten zu einer Creme schmelzen. Gebraten werden sie bitter."
-    - ingredientIds: [pasta_water, parsley]
+    - id: 4
+      ingredientIds: [pasta_water, parsley]
       en: "Swirl the pasta, pasta water and parsley in the skillet for 1 min, until slick. Shower each plate with crumbs as you would with cheese."
       tr: "Makarnayı, makarna suyunu ve maydanozu tavada, sosla kaplanana kadar 1 dakika çevirin. Kırıntıları tabaklara peynir gibi bolca serpin."
       de: "Nudeln, Nudelwasser und Petersilie 1 Minute in der Pfanne schwenken, bis alles glänzt. Die Brösel wie Käse über jeden Teller streuen."
@@ -460,19 +516,23 @@
     - { amount: 60, unit: g, foodId: parmesan, preparationIds: [grated] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [olive_oil, pancetta, onion]
+    - id: 1
+      ingredientIds: [olive_oil, pancetta, onion]
       en: "Sizzle the pancetta and onion in the oil in a heavy pot over medium heat for 4 min, until the fat is translucent."
       tr: "Pancettayı ve soğanı kalın tabanlı tencerede, orta ateşte yağda pancettanın yağı şeffaflaşana kadar 4 dakika kavurun."
       de: "Pancetta und Zwiebel in einem schweren Topf im Öl bei mittlerer Hitze 4 Minuten anschwitzen, bis das Fett glasig ist."
-    - ingredientIds: [frozen_pea, water, salt]
+    - id: 2
+      ingredientIds: [frozen_pea, water, salt]
       en: "Add the frozen peas, boiling water and salt, cover and bring back to a boil over high heat, about 3 min."
       tr: "Donuk bezelyeyi, kaynar suyu ve tuzu ekleyin. Kapağı kapalı, yüksek ateşte yaklaşık 3 dakika içinde yeniden kaynatın."
       de: "Gefrorene Erbsen, kochendes Wasser und Salz zugeben und zugedeckt bei starker Hitze in etwa 3 Minuten wieder aufkochen."
-    - ingredientIds: [ditalini]
+    - id: 3
+      ingredientIds: [ditalini]
       en: "Cook the ditalini right in the pot over medium heat for 11 min, stirring often and crushing some peas, until tender and as loose as risotto."
       tr: "Makarnayı aynı tencerede, orta ateşte sık sık karıştırıp bezelyelerin birazını ezerek, yumuşayıp risotto kıvamı alana kadar 11 dakika pişirin."
       de: "Die Ditalini direkt darin bei mittlerer Hitze 11 Minuten garen, oft rühren und einige Erbsen zerdrücken, bis alles cremig wie Risotto ist."
-    - ingredientIds: [parmesan, black_pepper]
+    - id: 4
+      ingredientIds: [parmesan, black_pepper]
       en: "Beat in the Parmesan and plenty of pepper away from the heat. Serve in bowls, with spoons."
       tr: "Ocaktan alıp parmesanı ve bolca karabiberi yedirin. Kâselerde, kaşıkla servis edin."
       de: "Abseits vom Herd Parmesan und reichlich Pfeffer unterschlagen. In tiefen Tellern mit Löffeln servieren."
@@ -492,19 +552,23 @@
     - { amount: 120, unit: g, foodId: parmesan, preparationIds: [finely_grated] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [fettuccine]
+    - id: 1
+      ingredientIds: [fettuccine]
       en: "Boil the fettuccine in salted water for 9 min, until al dente, stirring early on so the flat ribbons do not stick together."
       tr: "Fettuccineyi tuzlu suda hafif diri kalana kadar 9 dakika haşlayın. Yassı şeritler yapışmasın diye başta sık karıştırın."
       de: "Die Fettuccine in Salzwasser 9 Minuten al dente kochen, anfangs öfter rühren, damit die Bänder nicht verkleben."
-    - ingredientIds: [butter, garlic_clove, heavy_cream]
+    - id: 2
+      ingredientIds: [butter, garlic_clove, heavy_cream]
       en: "Meanwhile, melt the butter with the garlic in a large pan, add the cream and simmer over low heat for 5 min, until it films a spoon."
       tr: "Bu sırada tereyağını büyük bir tavada sarımsakla eritin. Kremayı ekleyip kaşığı ince bir kat kaplayana kadar kısık ateşte 5 dakika pişirin."
       de: "Inzwischen die Butter mit dem Knoblauch in einer großen Pfanne schmelzen, die Sahne zugeben und bei schwacher Hitze 5 Minuten köcheln, bis sie den Löffel überzieht."
-    - ingredientIds: [pasta_water, parmesan]
+    - id: 3
+      ingredientIds: [pasta_water, parmesan]
       en: "Add the noodles and pasta water and shut off the burner. Rain in the Parmesan in three lots, tossing until each has melted."
       tr: "Makarnayı ve makarna suyunu ekleyip ocağı kapatın. Parmesanı üç seferde serpin, her seferinde eriyene kadar karıştırın."
       de: "Nudeln und Nudelwasser zugeben und den Herd ausschalten. Den Parmesan in drei Portionen einstreuen und jeweils schwenken, bis er geschmolzen ist."
-    - ingredientIds: [black_pepper]
+    - id: 4
+      ingredientIds: [black_pepper]
       en: "Grind pepper over it and serve in warmed bowls, because the sauce stiffens quickly as it cools."
       tr: "Üzerine karabiber çekin. Sos soğudukça hızla katılaştığı için ısıtılmış tabaklarda servis edin."
       de: "Pfeffer darübermahlen und in vorgewärmten Tellern servieren, denn die Sauce wird beim Abkühlen rasch fest."
@@ -530,23 +594,28 @@
     - { amount: 60, unit: g, foodId: parmesan, preparationIds: [grated] }
     - { amount: 15, unit: g, foodId: basil, preparationIds: [torn] }
   steps:
-    - ingredientIds: [green_asparagus, broccoli, zucchini]
+    - id: 1
+      ingredientIds: [green_asparagus, broccoli, zucchini]
       en: "While a big pot of salted water heats, cut the asparagus into short lengths, the broccoli into tiny florets and the zucchini into half-moons."
       tr: "Büyük bir tencerede tuzlu su ısınırken kuşkonmazı kısa parçalara, brokoliyi minik çiçeklere ayırın; kabağı yarım ay doğrayın."
       de: "Während reichlich Salzwasser heiß wird, den Spargel in kurze Stücke, den Brokkoli in winzige Röschen und die Zucchini in Halbmonde schneiden."
-    - ingredientIds: [linguine]
+    - id: 2
+      ingredientIds: [linguine]
       en: "Give the linguine a head start of 6 min in the boiling water."
       tr: "Önce linguineyi kaynar suya atıp 6 dakika haşlayın."
       de: "Die Linguine im kochenden Wasser 6 Minuten vorgaren."
-    - ingredientIds: [olive_oil, garlic_clove, cherry_tomato, salt]
+    - id: 3
+      ingredientIds: [olive_oil, garlic_clove, cherry_tomato, salt]
       en: "Meanwhile, sauté the zucchini, garlic and tomatoes with the salt in the oil over medium-high heat for 5 min, until the tomato skins split."
       tr: "Bu sırada kabağı, sarımsağı ve domatesi tuzla birlikte yağda, orta-yüksek ateşte domateslerin kabuğu çatlayana kadar 5 dakika soteleyin."
       de: "Inzwischen Zucchini, Knoblauch und Tomaten mit dem Salz im Öl bei mittelstarker Hitze 5 Minuten braten, bis die Tomatenhaut aufplatzt."
-    - ingredientIds: [frozen_pea]
+    - id: 4
+      ingredientIds: [frozen_pea]
       en: "Add the asparagus, broccoli and peas to the pasta pot for 3 min, until crisp-tender, and drain it all together, saving some water."
       tr: "Kuşkonmazı, brokoliyi ve bezelyeyi makarnaya ekleyip diri kalacak şekilde 3 dakika haşlayın. Suyundan biraz ayırıp hepsini süzün."
       de: "Spargel, Brokkoli und Erbsen 3 Minuten mit den Nudeln bissfest kochen. Alles zusammen abgießen und etwas Wasser auffangen."
-    - ingredientIds: [heavy_cream, pasta_water, parmesan, basil]
+    - id: 5
+      ingredientIds: [heavy_cream, pasta_water, parmesan, basil]
       en: "Combine everything in the pot with the cream, pasta water and Parmesan. Toss over low heat for 1 min, until lightly sauced, and add the basil."
       tr: "Hepsini tencerede krema, makarna suyu ve parmesanla birleştirin. Kısık ateşte hafifçe soslanana kadar 1 dakika çevirip fesleğeni ekleyin."
       de: "Alles im Topf mit Sahne, Nudelwasser und Parmesan mischen. Bei schwacher Hitze 1 Minute schwenken, bis es leicht gebunden ist, und das Basilikum zugeben."
@@ -568,19 +637,23 @@
     - { amount: 0.25, unit: tsp, foodId: nutmeg }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [egg_noodle]
+    - id: 1
+      ingredientIds: [egg_noodle]
       en: "Boil the noodles in salted water for 7 min, until barely tender. Shake them dry in a colander, as wet noodles will not brown."
       tr: "Erişteyi tuzlu suda hafif diri kalacak şekilde 7 dakika haşlayın. Islak erişte kızarmayacağı için süzgeçte iyice silkeleyin."
       de: "Die Nudeln in Salzwasser 7 Minuten knapp gar kochen. Im Sieb trocken schütteln, nasse Nudeln bräunen nicht."
-    - ingredientIds: [butter, onion, ham]
+    - id: 2
+      ingredientIds: [butter, onion, ham]
       en: "Meanwhile, fry the onion and ham in the butter in your largest skillet over medium heat for 6 min, until both are tinged with gold."
       tr: "Bu sırada soğanı ve jambonu en büyük tavanızda tereyağıyla, orta ateşte hafifçe kızarana kadar 6 dakika kavurun."
       de: "Inzwischen Zwiebel und Schinken in der größten Pfanne in der Butter bei mittlerer Hitze 6 Minuten goldgelb braten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Add the noodles and fry over medium-high heat for 4 min, turning them seldom, until some have crisp patches."
       tr: "Erişteyi ekleyin. Orta-yüksek ateşte, seyrek çevirerek yer yer kıtırlaşana kadar 4 dakika kızartın."
       de: "Die Nudeln zugeben und bei mittelstarker Hitze 4 Minuten braten, nur selten wenden, bis einige knusprige Stellen haben."
-    - ingredientIds: [egg, milk, salt, nutmeg, chives]
+    - id: 4
+      ingredientIds: [egg, milk, salt, nutmeg, chives]
       en: "Whisk the eggs, milk, salt and nutmeg, pour over and turn on low heat for 2 min, until soft curds cling to the noodles. Top with the chives."
       tr: "Yumurtayı, sütü, tuzu ve muskatı çırpıp dökün. Kısık ateşte, yumurta pişip erişteye tutunana kadar 2 dakika çevirin. Frenk soğanı serpin."
       de: "Eier, Milch, Salz und Muskat verquirlen, darübergießen und bei schwacher Hitze 2 Minuten wenden, bis das Ei an den Nudeln stockt. Mit Schnittlauch bestreuen."
@@ -600,23 +673,28 @@
     - { amount: 100, unit: g, foodId: walnut, preparationIds: [roughly_chopped] }
     - { amount: 120, unit: g, foodId: tulum_cheese, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [olive_oil, egg_noodle]
+    - id: 1
+      ingredientIds: [olive_oil, egg_noodle]
       en: "Stir the dry noodles in the oil in a wide pot over medium heat for 2 min, until a few turn golden."
       tr: "Erişteyi yayvan bir tencerede, orta ateşte yağla yer yer pembeleşene kadar 2 dakika kavurun."
       de: "Die trockenen Nudeln in einem weiten Topf im Öl bei mittlerer Hitze 2 Minuten rühren, bis einige goldgelb werden."
-    - ingredientIds: [water, salt]
+    - id: 2
+      ingredientIds: [water, salt]
       en: "Add the boiling water and salt, cover and cook like a pilaf over low heat for 10 min, until all the water is absorbed."
       tr: "Kaynar suyu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte pilav gibi suyunu çekene kadar 10 dakika pişirin."
       de: "Kochendes Wasser und Salz zugeben und zugedeckt bei schwacher Hitze 10 Minuten wie Pilaw garen, bis das Wasser aufgesogen ist."
-    - ingredientIds: [butter, walnut]
+    - id: 3
+      ingredientIds: [butter, walnut]
       en: "Meanwhile, toast the walnuts in the butter in a small pan over medium heat for 4 min, until the foam shows brown specks."
       tr: "Bu sırada cevizi küçük bir tavada tereyağıyla, orta ateşte köpükte kahverengi benekler belirene kadar 4 dakika kavurun."
       de: "Inzwischen die Walnüsse in einem Pfännchen in der Butter bei mittlerer Hitze 4 Minuten rösten, bis der Schaum braune Pünktchen zeigt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour the walnut butter over the noodles, fluff with a fork and let stand, covered, for 3 min."
       tr: "Cevizli tereyağını eriştenin üzerine dökün, çatalla havalandırıp kapağı kapalı 3 dakika demlendirin."
       de: "Die Butter samt Nüssen über die Nudeln gießen, mit einer Gabel lockern und zugedeckt 3 Minuten ruhen lassen."
-    - ingredientIds: [tulum_cheese]
+    - id: 5
+      ingredientIds: [tulum_cheese]
       en: "Layer onto a platter with the cheese, which should soften without melting."
       tr: "Aralarına peynir serperek servis tabağına alın; peynir erimeden yumuşamalı."
       de: "Abwechselnd mit dem Käse auf eine Platte schichten; er soll weich werden, aber nicht schmelzen."
@@ -635,19 +713,23 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [fleckerl]
+    - id: 1
+      ingredientIds: [fleckerl]
       en: "Heat the broiler. Boil the pasta squares in salted water for 8 min, until slippery and tender, and drain."
       tr: "Fırının ızgarasını ısıtın. Kare makarnayı tuzlu suda yumuşayıp kayganlaşana kadar 8 dakika haşlayın ve süzün."
       de: "Den Backofengrill vorheizen. Die Fleckerl in Salzwasser 8 Minuten weich kochen und abgießen."
-    - ingredientIds: [slab_bacon]
+    - id: 2
+      ingredientIds: [slab_bacon]
       en: "Meanwhile, fry the bacon in an ovenproof skillet over medium heat for 8 min, until it turns to cracklings. Spoon them out and keep the fat."
       tr: "Bu sırada füme döşü fırına girebilen bir tavada, orta ateşte iyice çıtırlaşana kadar 8 dakika kavurun. Parçaları alın, yağı tavada kalsın."
       de: "Inzwischen den Speck in einer ofenfesten Pfanne bei mittlerer Hitze 8 Minuten zu Grieben auslassen. Herausschöpfen, das Fett bleibt in der Pfanne."
-    - ingredientIds: [schmand, quark, salt]
+    - id: 3
+      ingredientIds: [schmand, quark, salt]
       en: "Turn the pasta in the hot fat. Salt the quark and drop it over in rough clumps, then spoon on the sour cream without stirring."
       tr: "Makarnayı kızgın yağda çevirin. Kuarkı tuzlayıp iri parçalar halinde dağıtın, ekşi kremayı karıştırmadan üzerine koyun."
       de: "Die Nudeln im heißen Fett wenden. Den Quark salzen und in groben Flocken darauf verteilen, den Schmand darüberlöffeln, nicht umrühren."
-    - ingredientIds: [black_pepper]
+    - id: 4
+      ingredientIds: [black_pepper]
       en: "Broil for 4 min, until the topping is hot and the pasta corners crisp. Scatter with the cracklings and pepper."
       tr: "Üzeri ısınıp makarnanın köşeleri kızarana kadar 4 dakika ızgarada tutun. Kıtır parçaları ve karabiberi serpin."
       de: "4 Minuten übergrillen, bis der Belag heiß ist und die Nudelecken knusprig sind. Mit Grieben und Pfeffer bestreuen."
@@ -671,19 +753,23 @@
     - { amount: 15, unit: g, foodId: butter }
     - { amount: 15, unit: g, foodId: parmesan, preparationIds: [finely_grated] }
   steps:
-    - ingredientIds: [spaghetti]
+    - id: 1
+      ingredientIds: [spaghetti]
       en: "Boil the spaghetti in salted water for 12 min. It is meant to be soft and plump here, as in a Japanese coffee shop."
       tr: "Spagettiyi tuzlu suda 12 dakika haşlayın. Japon kafelerindeki gibi yumuşak ve dolgun olmalı."
       de: "Die Spaghetti in Salzwasser 12 Minuten kochen. Sie sollen weich und prall sein wie im japanischen Kaffeehaus."
-    - ingredientIds: [neutral_oil, frankfurter, onion, green_bell_pepper, mushroom]
+    - id: 2
+      ingredientIds: [neutral_oil, frankfurter, onion, green_bell_pepper, mushroom]
       en: "Meanwhile, fry the sausages, onion, bell pepper and mushrooms in the oil over medium-high heat for 5 min, until lightly seared."
       tr: "Bu sırada sosisi, soğanı, biberi ve mantarı orta-yüksek ateşte yağda, hafifçe kızarana kadar 5 dakika soteleyin."
       de: "Inzwischen Würstchen, Zwiebel, Paprika und Pilze im Öl bei mittelstarker Hitze 5 Minuten leicht anrösten."
-    - ingredientIds: [ketchup, worcestershire_sauce]
+    - id: 3
+      ingredientIds: [ketchup, worcestershire_sauce]
       en: "Sweep them aside and cook the ketchup and Worcestershire sauce on the bare pan for 2 min, until darker and no longer vinegary."
       tr: "Hepsini kenara itin. Ketçabı ve Worcestershire sosunu tavanın boş yerinde, koyulaşıp sirke kokusu gidene kadar 2 dakika pişirin."
       de: "Alles zur Seite schieben. Ketchup und Worcestersauce auf dem freien Pfannenboden 2 Minuten einkochen, bis sie dunkler sind und nicht mehr nach Essig riechen."
-    - ingredientIds: [milk, butter, parmesan]
+    - id: 4
+      ingredientIds: [milk, butter, parmesan]
       en: "Add the drained spaghetti, milk and butter and fry for 2 min, until orange all through and catching slightly. Serve with the Parmesan."
       tr: "Süzülmüş spagettiyi, sütü ve tereyağını ekleyin. Her yanı turuncu olup hafifçe kızarana kadar 2 dakika çevirin. Parmesanla servis edin."
       de: "Abgegossene Spaghetti, Milch und Butter zugeben und 2 Minuten braten, bis alles orange ist und leicht ansetzt. Mit Parmesan servieren."

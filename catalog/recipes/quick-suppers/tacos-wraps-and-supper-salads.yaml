@@ -13,19 +13,23 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil }
     - { amount: 100, unit: g, foodId: tomato_salsa, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [jalapeno, scallion]
+    - id: 1
+      ingredientIds: [jalapeno, scallion]
       en: "Char the whole jalapeño and scallions in a large dry skillet over high heat for 4 min, until blotched with black. Chop them."
       tr: "Jalapeño biberini ve taze soğanları bütün halde, büyük ve yağsız bir tavada yüksek ateşte yer yer kararana kadar 4 dakika közleyip doğrayın."
       de: "Jalapeño und Frühlingszwiebeln im Ganzen in einer großen, trockenen Pfanne bei starker Hitze 4 Minuten schwarzfleckig rösten und hacken."
-    - ingredientIds: [monterey_jack, cilantro, flour_tortilla]
+    - id: 2
+      ingredientIds: [monterey_jack, cilantro, flour_tortilla]
       en: "Mix them into the cheese with the cilantro, so the filling holds together. Cover half of each tortilla and fold it shut."
       tr: "İç harç dağılmasın diye hepsini kişnişle birlikte peynire karıştırın. Her tortillanın yarısına yayıp ikiye katlayın."
       de: "Mit dem Koriander unter den Käse mischen, so hält die Füllung zusammen. Jede Tortilla zur Hälfte belegen und zuklappen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Brush with the oil and toast two at a time over medium heat for 2 min per side, until blistered, with cheese creeping out."
       tr: "Dışlarını yağlayın. İkişer ikişer, orta ateşte her yüzünü 2 dakika, kabarıp peyniri taşana kadar kızartın."
       de: "Mit Öl bepinseln und je zwei bei mittlerer Hitze pro Seite 2 Minuten rösten, bis sie Blasen werfen und Käse hervorquillt."
-    - ingredientIds: [tomato_salsa]
+    - id: 4
+      ingredientIds: [tomato_salsa]
       en: "Wait 1 min for the cheese to firm a little, then cut into wedges and serve with the salsa."
       tr: "Peynirin biraz toparlanması için 1 dakika bekleyin, üçgen dilimleyip salsayla servis edin."
       de: "1 Minute warten, bis der Käse etwas anzieht, dann in Ecken schneiden und mit der Salsa servieren."
@@ -49,19 +53,23 @@
     - { amount: 3, unit: piece, foodId: garlic_clove, preparationIds: [minced] }
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [red_cabbage, lime_juice, sour_cream, chipotle_in_adobo]
+    - id: 1
+      ingredientIds: [red_cabbage, lime_juice, sour_cream, chipotle_in_adobo]
       en: "Knead the cabbage with the lime juice until it turns magenta. In another bowl, stir the chipotle into the sour cream."
       tr: "Lahanayı misket limonu suyuyla rengi açılana kadar ovun. Ayrı bir kâsede chipotleyi ekşi kremaya karıştırın."
       de: "Den Rotkohl mit dem Limettensaft kneten, bis er pink wird. In einer zweiten Schale die Chipotle unter die saure Sahne rühren."
-    - ingredientIds: [corn_tortilla]
+    - id: 2
+      ingredientIds: [corn_tortilla]
       en: "Flick the tortillas with water and heat them, a few at once, in a hot dry pan for 30 seconds a side. Keep them soft in a towel."
       tr: "Tortillalara su serpin, birkaçını birlikte kızgın ve yağsız tavada her yüzü 30 saniye olacak şekilde ısıtın. Beze sarıp yumuşak tutun."
       de: "Die Tortillas mit Wasser besprengen und zu mehreren in einer heißen, trockenen Pfanne je Seite 30 Sekunden erhitzen. In einem Tuch weich halten."
-    - ingredientIds: [shrimp, salt, dried_oregano, butter, garlic_clove]
+    - id: 3
+      ingredientIds: [shrimp, salt, dried_oregano, butter, garlic_clove]
       en: "Season the shrimp with the salt and oregano. Sauté in the butter over medium-high heat for 4 min, adding the garlic as you turn them, until opaque."
       tr: "Karidesleri tuz ve kekikle çeşnilendirin. Tereyağında, orta-yüksek ateşte matlaşana kadar 4 dakika soteleyin; çevirirken sarımsağı ekleyin."
       de: "Die Garnelen mit Salz und Oregano würzen. In der Butter bei mittelstarker Hitze 4 Minuten gar braten, beim Wenden den Knoblauch zugeben."
-    - ingredientIds: [avocado]
+    - id: 4
+      ingredientIds: [avocado]
       en: "Fill the tortillas with avocado, shrimp and their garlic butter, then add a pinch of cabbage and the chipotle cream."
       tr: "Tortillalara avokadoyu ve sarımsaklı yağıyla karidesleri koyun, üzerine lahana ve chipotleli krema ekleyin."
       de: "Die Tortillas mit Avocado, Garnelen und Knoblauchbutter füllen, etwas Kohl und die Chipotle-Creme daraufgeben."
@@ -81,23 +89,28 @@
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Dice the potatoes to 1 cm, skins on, while a little water comes to a boil. Cook them for 6 min, until barely tender, and drain."
       tr: "Az miktarda su kaynarken patatesleri kabuğuyla 1 cm'lik küpler halinde doğrayın. Hafifçe yumuşayana kadar 6 dakika haşlayıp süzün."
       de: "Während wenig Wasser aufkocht, die Kartoffeln mit Schale 1 cm groß würfeln. 6 Minuten knapp gar kochen und abgießen."
-    - ingredientIds: [mexican_chorizo]
+    - id: 2
+      ingredientIds: [mexican_chorizo]
       en: "Meanwhile, crumble the chorizo into a skillet over medium heat and cook for 6 min, until it sits in a pool of red fat."
       tr: "Bu sırada chorizoyu tavaya ufalayın, orta ateşte kırmızı yağını salana kadar 6 dakika kavurun."
       de: "Inzwischen die Chorizo in eine Pfanne krümeln und bei mittlerer Hitze 6 Minuten braten, bis sie in rotem Fett liegt."
-    - ingredientIds: [salt]
+    - id: 3
+      ingredientIds: [salt]
       en: "Add the potatoes and salt. Fry over medium-high heat for 6 min, crushing a few cubes, until stained red with crusty corners."
       tr: "Patatesi ve tuzu ekleyin. Birkaç küpü ezerek orta-yüksek ateşte, yağı çekip köşeleri kızarana kadar 6 dakika pişirin."
       de: "Kartoffeln und Salz zugeben. Bei mittelstarker Hitze 6 Minuten braten und einige Würfel zerdrücken, bis alles rot und an den Ecken kross ist."
-    - ingredientIds: [corn_tortilla]
+    - id: 4
+      ingredientIds: [corn_tortilla]
       en: "Meanwhile, pass the tortillas over a hot griddle until they puff slightly and bend without cracking."
       tr: "Bu sırada tortillaları kızgın sacda, hafifçe kabarıp kırılmadan bükülene kadar ısıtın."
       de: "Inzwischen die Tortillas in einer heißen Pfanne wenden, bis sie sich leicht blähen und biegen lassen, ohne zu brechen."
-    - ingredientIds: [onion, cilantro, lime]
+    - id: 5
+      ingredientIds: [onion, cilantro, lime]
       en: "Spoon in the hash and cut its richness with the raw onion, cilantro and a hard squeeze of lime."
       tr: "Harcı tortillalara paylaştırın. Çiğ soğan, kişniş ve bolca misket limonuyla ferahlatın."
       de: "Die Füllung hineinlöffeln und mit roher Zwiebel, Koriander und kräftig Limettensaft auffrischen."
@@ -120,19 +133,23 @@
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [thinly_sliced] }
     - { amount: 0.5, unit: piece, foodId: lime }
   steps:
-    - ingredientIds: [leek, neutral_oil]
+    - id: 1
+      ingredientIds: [leek, neutral_oil]
       en: "Cut the pale part of the leek into fine shreds and dry them. Fry in the oil over medium heat for 6 min, until straw-colored, and cool on paper."
       tr: "Pırasanın beyaz kısmını tel tel doğrayıp kurulayın. Orta ateşte yağda saman sarısı olana kadar 6 dakika kızartın, kâğıt havluda soğutun."
       de: "Das Helle vom Lauch in feine Fäden schneiden und trocknen. Im Öl bei mittlerer Hitze 6 Minuten strohgelb frittieren und auf Küchenpapier abkühlen lassen."
-    - ingredientIds: [mayonnaise, chipotle_in_adobo]
+    - id: 2
+      ingredientIds: [mayonnaise, chipotle_in_adobo]
       en: "Meanwhile, chop the chipotle to a pulp and blend it into the mayonnaise."
       tr: "Bu sırada chipotleyi püre gibi olana kadar kıyıp mayoneze yedirin."
       de: "Inzwischen die Chipotle zu Mus hacken und unter die Mayonnaise rühren."
-    - ingredientIds: [tuna_steak, soy_sauce, orange_juice]
+    - id: 3
+      ingredientIds: [tuna_steak, soy_sauce, orange_juice]
       en: "Slice the tuna 5 mm thick and bathe it in the soy sauce and orange juice for 2 min only. It is served raw."
       tr: "Ton balığını 5 mm kalınlığında dilimleyip soya sosu ve portakal suyunda yalnızca 2 dakika bekletin. Balık çiğ servis edilir."
       de: "Den Thunfisch 5 mm dünn schneiden und nur 2 Minuten in Sojasauce und Orangensaft legen. Er wird roh serviert."
-    - ingredientIds: [tostada_shell, avocado, lime]
+    - id: 4
+      ingredientIds: [tostada_shell, avocado, lime]
       en: "Coat the tostadas with the mayonnaise and lay on the drained tuna, avocado and a nest of leek. Add a few drops of lime and eat immediately."
       tr: "Tostadalara mayonezi sürün; süzdüğünüz balığı, avokadoyu ve çıtır pırasayı koyun. Birkaç damla misket limonu sıkıp hemen yiyin."
       de: "Die Tostadas mit Mayonnaise bestreichen, abgetropften Thunfisch, Avocado und ein Lauchnest daraufsetzen. Mit Limette beträufeln und sofort essen."
@@ -155,23 +172,28 @@
     - { amount: 120, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
     - { amount: 0.5, unit: piece, foodId: red_onion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [canned_black_bean, vegetable_stock, chipotle_in_adobo, garlic_clove, anise_seed]
+    - id: 1
+      ingredientIds: [canned_black_bean, vegetable_stock, chipotle_in_adobo, garlic_clove, anise_seed]
       en: "Run the beans, stock, chipotle, garlic and anise in a blender for 1 min, until no flecks of skin remain."
       tr: "Fasulyeyi, sebze suyunu, chipotleyi, sarımsağı ve anasonu blenderda, kabuk parçası kalmayana kadar 1 dakika çekin."
       de: "Bohnen, Brühe, Chipotle, Knoblauch und Anis 1 Minute im Mixer pürieren, bis keine Schalenstückchen mehr zu sehen sind."
-    - ingredientIds: [neutral_oil, corn_tortilla]
+    - id: 2
+      ingredientIds: [neutral_oil, corn_tortilla]
       en: "Heat the oil in a skillet over medium-high heat. Pass each tortilla through it for 15 seconds, so it turns limp and will not tear in the sauce."
       tr: "Yağı tavada orta-yüksek ateşte ısıtın. Sosta yırtılmamaları için her tortillayı yumuşayana kadar 15 saniye yağdan geçirin."
       de: "Das Öl in einer Pfanne mittelstark erhitzen. Jede Tortilla 15 Sekunden durchziehen, damit sie geschmeidig wird und in der Sauce nicht reißt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Off the heat, carefully pour the purée into the oily pan. Stir over medium heat for 5 min, until it is like pouring cream; add water if it gets thicker."
       tr: "Tavayı ocaktan alıp püreyi kalan yağa dikkatle dökün. Orta ateşte akışkan krema kıvamına gelene kadar 5 dakika karıştırın; fazla koyulaşırsa su ekleyin."
       de: "Das Püree neben dem Herd vorsichtig in die ölige Pfanne gießen. Bei mittlerer Hitze 5 Minuten rühren, bis es dickflüssig ist; bei Bedarf mit Wasser verdünnen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Submerge the tortillas one by one, fold into quarters with tongs and overlap on plates. Pour the rest of the beans on top."
       tr: "Tortillaları tek tek sosa daldırın, maşayla dörde katlayıp tabaklara dizin. Kalan sosu üzerlerine dökün."
       de: "Die Tortillas einzeln eintauchen, mit der Zange zu Vierteln falten und überlappend anrichten. Die restliche Sauce darübergießen."
-    - ingredientIds: [sour_cream, queso_fresco, red_onion]
+    - id: 5
+      ingredientIds: [sour_cream, queso_fresco, red_onion]
       en: "Streak with the sour cream and strew with the cheese and onion rings."
       tr: "Ekşi kremayı gezdirin, peyniri ve soğan halkalarını serpin."
       de: "Mit saurer Sahne beträufeln und mit Käse und Zwiebelringen bestreuen."
@@ -194,19 +216,23 @@
     - { amount: 240, unit: g, foodId: refried_bean }
     - { amount: 110, unit: g, foodId: gouda, preparationIds: [grated] }
   steps:
-    - ingredientIds: [tomato, onion, green_chili, cilantro, lime_juice, salt]
+    - id: 1
+      ingredientIds: [tomato, onion, green_chili, cilantro, lime_juice, salt]
       en: "Get the broiler hot. Toss the tomatoes, onion, chili, cilantro, lime juice and salt into a salsa and let it stand."
       tr: "Fırının ızgarasını kızdırın. Domatesi, soğanı, acı biberi, kişnişi, misket limonu suyunu ve tuzu karıştırıp dinlenmeye bırakın."
       de: "Den Backofengrill aufheizen. Tomaten, Zwiebel, Chili, Koriander, Limettensaft und Salz zu einer Salsa mischen und ziehen lassen."
-    - ingredientIds: [bread_roll, butter]
+    - id: 2
+      ingredientIds: [bread_roll, butter]
       en: "Halve the rolls and pinch out some crumb to make shallow boats. Butter them and broil for 2 min, until toasted inside."
       tr: "Ekmekleri ikiye kesin, içlerinden biraz alıp kayık şekli verin. Yağlayıp içleri kızarana kadar 2 dakika ızgarada tutun."
       de: "Die Brötchen halbieren und etwas Krume herauszupfen, sodass flache Schiffchen entstehen. Buttern und 2 Minuten unter dem Grill rösten."
-    - ingredientIds: [refried_bean]
+    - id: 3
+      ingredientIds: [refried_bean]
       en: "Meanwhile, stir the beans in a small pan over medium heat for 2 min, until hot and spreadable."
       tr: "Bu sırada fasulye ezmesini küçük bir tavada, orta ateşte ısınıp sürülecek hale gelene kadar 2 dakika karıştırın."
       de: "Inzwischen das Bohnenmus in einem Töpfchen bei mittlerer Hitze 2 Minuten heiß und streichfähig rühren."
-    - ingredientIds: [gouda]
+    - id: 4
+      ingredientIds: [gouda]
       en: "Fill the boats with beans, thatch with the cheese and broil for 3 min, until it spots brown. Add the salsa with a slotted spoon."
       tr: "Ekmekleri fasulyeyle doldurup peynirle kaplayın, benek benek kızarana kadar 3 dakika pişirin. Salsayı suyunu süzerek üzerine koyun."
       de: "Die Schiffchen mit Bohnen füllen, mit Käse bedecken und 3 Minuten braunfleckig gratinieren. Die Salsa abgetropft daraufgeben."
@@ -232,23 +258,28 @@
     - { amount: 8, unit: piece, foodId: flour_tortilla, preparationIds: [small, warmed], group: to_serve }
     - { amount: 120, unit: g, foodId: sour_cream, group: to_serve }
   steps:
-    - ingredientIds: [chicken_breast, neutral_oil.chicken, chili_powder, ground_cumin, salt.chicken]
+    - id: 1
+      ingredientIds: [chicken_breast, neutral_oil.chicken, chili_powder, ground_cumin, salt.chicken]
       en: "Halve the breasts through their thickness and smear with the oil, chili powder, cumin and salt. Cooked whole, they stay juicier than strips."
       tr: "Göğüsleri enlemesine ikiye ayırın; yağ, baharat karışımı, kimyon ve tuzla sıvayın. Bütün pişince şeritlerden daha sulu kalırlar."
       de: "Die Brüste flach halbieren und mit Öl, Chiligewürz, Kreuzkümmel und Salz einstreichen. Am Stück gebraten bleiben sie saftiger als Streifen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Char them in a cast-iron skillet over medium-high heat for 4 min per side, to 74 °C, and move to a board."
       tr: "Döküm tavada, orta-yüksek ateşte her yüzünü 4 dakika, içi 74 °C olana kadar kızartıp tahtaya alın."
       de: "In einer Gusspfanne bei mittelstarker Hitze je Seite 4 Minuten kräftig auf 74 °C braten und auf ein Brett legen."
-    - ingredientIds: [red_bell_pepper, green_bell_pepper, onion]
+    - id: 3
+      ingredientIds: [red_bell_pepper, green_bell_pepper, onion]
       en: "Meanwhile, slice the peppers into long strips and the onion from root to tip, so it keeps its shape."
       tr: "Bu sırada biberleri uzun şeritler halinde, soğanı ise dağılmaması için kökünden ucuna doğru dilimleyin."
       de: "Inzwischen die Paprika in lange Streifen und die Zwiebel von der Wurzel zur Spitze schneiden, so behält sie ihre Form."
-    - ingredientIds: [neutral_oil.vegetables, salt.vegetables]
+    - id: 4
+      ingredientIds: [neutral_oil.vegetables, salt.vegetables]
       en: "Fry the vegetables with the oil and salt in the same pan over high heat for 5 min, scraping as you stir, until blackened at the edges yet crisp."
       tr: "Sebzeleri yağ ve tuzla aynı tavaya atın. Yüksek ateşte dibini sıyırarak, kenarları kararana kadar 5 dakika soteleyin; diri kalmalılar."
       de: "Das Gemüse mit Öl und Salz im Bratsatz bei starker Hitze 5 Minuten unter Rühren braten, bis es dunkle Ränder hat, aber knackig ist."
-    - ingredientIds: [lime_juice, flour_tortilla, sour_cream]
+    - id: 5
+      ingredientIds: [lime_juice, flour_tortilla, sour_cream]
       en: "Slice the chicken, lay it on top and douse with the lime juice. Carry it out hissing, with the tortillas and sour cream."
       tr: "Tavuğu dilimleyip sebzelerin üzerine koyun, misket limonu suyunu dökün. Cızırdarken tortilla ve ekşi kremayla sofraya getirin."
       de: "Das Fleisch aufschneiden, darauflegen und mit Limettensaft begießen. Zischend mit Tortillas und saurer Sahne auftragen."
@@ -273,23 +304,28 @@
     - { amount: 120, unit: g, foodId: iceberg_lettuce, preparationIds: [shredded] }
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [diced] }
   steps:
-    - ingredientIds: [ground_beef]
+    - id: 1
+      ingredientIds: [ground_beef]
       en: "Heat the oven to 200 °C. Brown the beef in its own fat in a skillet over medium-high heat for 6 min, breaking it into small bits."
       tr: "Fırını 200 °C'ye ısıtın. Kıymayı tavada kendi yağıyla, orta-yüksek ateşte ufalayarak kızarana kadar 6 dakika kavurun."
       de: "Den Ofen auf 200 °C vorheizen. Das Hack im eigenen Fett bei mittelstarker Hitze 6 Minuten braun und feinkrümelig braten."
-    - ingredientIds: [chili_powder, ground_cumin, garlic_powder, salt, tomato_paste]
+    - id: 2
+      ingredientIds: [chili_powder, ground_cumin, garlic_powder, salt, tomato_paste]
       en: "Toast the chili powder, cumin, garlic powder, salt and tomato paste with the meat for 1 min, until you can smell the cumin."
       tr: "Baharat karışımını, kimyonu, sarımsak tozunu, tuzu ve salçayı ekleyip kimyonun kokusu çıkana kadar 1 dakika kavurun."
       de: "Chiligewürz, Kreuzkümmel, Knoblauchpulver, Salz und Tomatenmark 1 Minute mitrösten, bis der Kreuzkümmel duftet."
-    - ingredientIds: [water]
+    - id: 3
+      ingredientIds: [water]
       en: "Add the water and cook on low for 10 min, until the meat is saucy but nothing runs when you tilt the pan."
       tr: "Suyu ekleyin. Kıyma soslu kalıp tavayı eğince akmayana kadar kısık ateşte 10 dakika pişirin."
       de: "Das Wasser angießen und bei schwacher Hitze 10 Minuten köcheln, bis das Hack saftig ist, beim Kippen der Pfanne aber nichts läuft."
-    - ingredientIds: [corn_tortilla, neutral_oil]
+    - id: 4
+      ingredientIds: [corn_tortilla, neutral_oil]
       en: "Meanwhile, oil the tortillas and use tongs to hang each over two bars of the oven rack. Bake for 8 min, until they are rigid shells."
       tr: "Bu sırada tortillaları yağlayın, her birini maşayla fırın telinin iki çubuğu üzerine asın. Sert kabuklara dönüşene kadar 8 dakika pişirin."
       de: "Inzwischen die Tortillas ölen und mit der Zange über je zwei Stäbe des Ofenrosts hängen. 8 Minuten zu festen Schalen backen."
-    - ingredientIds: [cheddar, iceberg_lettuce, tomato]
+    - id: 5
+      ingredientIds: [cheddar, iceberg_lettuce, tomato]
       en: "Put cheese in the shells first, where it melts and guards against cracks, then beef, lettuce and tomato."
       tr: "Kabuklara önce peyniri koyun; eriyip dibin çatlamasını önler. Ardından kıymayı, marulu ve domatesi ekleyin."
       de: "Zuerst Käse in die Schalen geben, er schmilzt und schützt vor dem Durchbrechen. Dann Hack, Salat und Tomate einfüllen."
@@ -311,23 +347,28 @@
     - { amount: 4, unit: piece, foodId: flour_tortilla, preparationIds: [large] }
     - { amount: 180, unit: g, foodId: monterey_jack, preparationIds: [grated] }
   steps:
-    - ingredientIds: [neutral_oil, onion, ground_cumin]
+    - id: 1
+      ingredientIds: [neutral_oil, onion, ground_cumin]
       en: "Fry the onion in the oil in a saucepan over medium-high heat for 4 min, until properly brown, and stir in the cumin."
       tr: "Soğanı tencerede, orta-yüksek ateşte yağda iyice kızarana kadar 4 dakika kavurup kimyonu katın."
       de: "Die Zwiebel in einem Topf im Öl bei mittelstarker Hitze 4 Minuten richtig braun braten und den Kreuzkümmel einrühren."
-    - ingredientIds: [canned_pinto_bean, water, pickled_jalapeno, salt]
+    - id: 2
+      ingredientIds: [canned_pinto_bean, water, pickled_jalapeno, salt]
       en: "Add the beans and water and mash as they bubble for 6 min, until creamy and pulling from the sides. Mix in the jalapeños and salt."
       tr: "Fasulyeyi ve suyu ekleyin. Kaynarken ezerek, krema gibi olup kenarlardan ayrılana kadar 6 dakika pişirin. Biber turşusunu ve tuzu ekleyip karıştırın."
       de: "Bohnen und Wasser zugeben und 6 Minuten köchelnd stampfen, bis das Mus cremig ist und sich vom Rand löst. Jalapeños und Salz untermischen."
-    - ingredientIds: [flour_tortilla]
+    - id: 3
+      ingredientIds: [flour_tortilla]
       en: "Meanwhile, soften each tortilla in a large dry skillet for 20 seconds, so it stretches instead of splitting."
       tr: "Bu sırada sararken yırtılmamaları için her tortillayı büyük, yağsız bir tavada 20 saniye yumuşatın."
       de: "Inzwischen jede Tortilla 20 Sekunden in einer großen, trockenen Pfanne erwärmen, damit sie sich dehnt, statt zu reißen."
-    - ingredientIds: [monterey_jack]
+    - id: 4
+      ingredientIds: [monterey_jack]
       en: "Lay a log of beans and cheese just below the center. Fold in the sides, pull the bottom flap over and roll away from you."
       tr: "Fasulyeyi ve peyniri ortanın biraz altına uzunlamasına koyun. Yanları içe katlayın, alt ucu üzerine çekip ileri doğru sarın."
       de: "Bohnen und Käse als Strang knapp unter die Mitte setzen. Die Seiten einschlagen, das untere Ende darüberziehen und aufrollen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Crisp the burritos in the skillet over medium heat for 3 min, starting on the seam, until the cheese inside has melted."
       tr: "Burritoları ek yerinden başlayarak tavada, orta ateşte içindeki peynir eriyene kadar 3 dakika kızartın."
       de: "Die Burritos in der Pfanne bei mittlerer Hitze 3 Minuten knusprig braten, zuerst auf der Naht, bis der Käse geschmolzen ist."
@@ -350,23 +391,28 @@
     - { amount: 150, unit: g, foodId: tomato_salsa }
     - { amount: 120, unit: g, foodId: sour_cream }
   steps:
-    - ingredientIds: [canned_black_bean, smoked_paprika]
+    - id: 1
+      ingredientIds: [canned_black_bean, smoked_paprika]
       en: "Heat the oven to 210 °C. Roll the beans dry on a towel and season them with the smoked paprika."
       tr: "Fırını 210 °C'ye ısıtın. Fasulyeleri bir bezin üzerinde kurulayıp füme toz biberle karıştırın."
       de: "Den Ofen auf 210 °C vorheizen. Die Bohnen auf einem Tuch trocken rollen und mit dem Räucherpaprika würzen."
-    - ingredientIds: [tortilla_chip, cheddar, pickled_jalapeno]
+    - id: 2
+      ingredientIds: [tortilla_chip, cheddar, pickled_jalapeno]
       en: "On a lined sheet pan, build two wide, low layers of chips, cheese, beans and jalapeños, so no chip is left bare."
       tr: "Kâğıt serili tepsiye cipsi, peyniri, fasulyeyi ve jalapeñoyu, boş cips kalmayacak şekilde geniş ve ince iki kat halinde dizin."
       de: "Auf einem Blech mit Backpapier zwei breite, flache Schichten aus Chips, Käse, Bohnen und Jalapeños bauen, sodass kein Chip leer ausgeht."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Bake for 7 min, until the cheese has melted in the center and the outer chips are starting to tan."
       tr: "Ortadaki peynir eriyip kenardaki cipsler renk almaya başlayana kadar 7 dakika fırınlayın."
       de: "7 Minuten backen, bis der Käse auch in der Mitte geschmolzen ist und die äußeren Chips Farbe annehmen."
-    - ingredientIds: [avocado, radish, lime_juice]
+    - id: 4
+      ingredientIds: [avocado, radish, lime_juice]
       en: "Meanwhile, cube the avocado, shave the radishes and wet both with the lime juice."
       tr: "Bu sırada avokadoyu küp doğrayın, turpları ince dilimleyin ve misket limonu suyuyla karıştırın."
       de: "Inzwischen die Avocado würfeln, die Radieschen hobeln und beides mit Limettensaft mischen."
-    - ingredientIds: [tomato_salsa, sour_cream]
+    - id: 5
+      ingredientIds: [tomato_salsa, sour_cream]
       en: "Scatter them over the nachos and add the salsa and sour cream in small blobs. Anything wet goes on after baking, to keep the crunch."
       tr: "Nachosun üzerine dağıtın, salsayı ve ekşi kremayı küçük öbekler halinde ekleyin. Cipsler yumuşamasın diye sulu malzemeler fırından sonra konur."
       de: "Über die Nachos streuen, Salsa und saure Sahne in Klecksen daraufsetzen. Alles Feuchte kommt erst nach dem Backen dazu, so bleiben die Chips kross."
@@ -392,23 +438,28 @@
     - { amount: 300, unit: g, foodId: romaine, preparationIds: [torn], group: salad }
     - { amount: 35, unit: g, foodId: parmesan, preparationIds: [grated], group: salad }
   steps:
-    - ingredientIds: [ciabatta, olive_oil.croutons]
+    - id: 1
+      ingredientIds: [ciabatta, olive_oil.croutons]
       en: "Toss the bread in the olive oil in a skillet over medium heat for 4 min, until crunchy outside and chewy within. Tip it out."
       tr: "Ekmekleri tavada zeytinyağıyla, orta ateşte dışı kıtır, içi yumuşak kalacak şekilde 4 dakika çevirip çıkarın."
       de: "Das Brot in einer Pfanne im Olivenöl bei mittlerer Hitze 4 Minuten schwenken, bis es außen kross und innen noch weich ist. Herausnehmen."
-    - ingredientIds: [chicken_breast, olive_oil.chicken, salt]
+    - id: 2
+      ingredientIds: [chicken_breast, olive_oil.chicken, salt]
       en: "Oil and salt the chicken and give it 4 min a side in the same pan over medium-high heat, until it reaches 74 °C. Let it rest."
       tr: "Tavuğu yağlayıp tuzlayın. Aynı tavada, orta-yüksek ateşte her yüzünü 4 dakika, içi 74 °C olana kadar pişirin ve dinlendirin."
       de: "Das Hähnchen ölen, salzen und in derselben Pfanne bei mittelstarker Hitze je Seite 4 Minuten auf 74 °C braten. Ruhen lassen."
-    - ingredientIds: [anchovy_fillet, garlic_clove, egg_yolk, lemon_juice, worcestershire_sauce]
+    - id: 3
+      ingredientIds: [anchovy_fillet, garlic_clove, egg_yolk, lemon_juice, worcestershire_sauce]
       en: "Meanwhile, mash the anchovies and garlic in a salad bowl. Whisk in the yolk, which stays raw, the lemon juice and Worcestershire sauce."
       tr: "Bu sırada ançüezi ve sarımsağı salata kâsesinde ezin. Çiğ kalacak olan yumurta sarısını, limon suyunu ve Worcestershire sosunu çırparak ekleyin."
       de: "Inzwischen Sardellen und Knoblauch in der Salatschüssel zerdrücken. Das Eigelb, das roh bleibt, Zitronensaft und Worcestersauce unterschlagen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Whisk in the neutral oil, drop by drop at first and then in a thread, until the dressing is thick and pale."
       tr: "Sıvı yağı önce damla damla, sonra ip gibi akıtarak ekleyin; sos koyulaşıp rengi açılana kadar çırpın."
       de: "Das neutrale Öl erst tropfenweise, dann in dünnem Strahl einschlagen, bis das Dressing dick und hell ist."
-    - ingredientIds: [romaine, parmesan]
+    - id: 5
+      ingredientIds: [romaine, parmesan]
       en: "Turn the dry romaine, croutons and Parmesan through it with your hands. Slice the warm chicken over the top."
       tr: "Kuruladığınız marulu, krutonları ve parmesanı elinizle sosa bulayın. Ilık tavuğu dilimleyip üzerine koyun."
       de: "Trockenen Römersalat, Croûtons und Parmesan mit den Händen darin wenden. Das warme Hähnchen aufschneiden und darauflegen."
@@ -433,23 +484,28 @@
     - { amount: 70, unit: g, foodId: blue_cheese, preparationIds: [crumbled] }
     - { amount: 8, unit: g, foodId: chives, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [egg]
+    - id: 1
+      ingredientIds: [egg]
       en: "Steam the eggs in 2 cm of boiling water in a covered pan for 10 min, until hard. Crack the shells and cool them under the tap."
       tr: "Yumurtaları 2 cm derinliğinde kaynar suda, kapağı kapalı katılaşana kadar 10 dakika pişirin. Kabuklarını çatlatıp akan suda soğutun."
       de: "Die Eier in 2 cm hohem, kochendem Wasser zugedeckt 10 Minuten hart dämpfen. Die Schalen anschlagen und unter fließendem Wasser abkühlen."
-    - ingredientIds: [bacon]
+    - id: 2
+      ingredientIds: [bacon]
       en: "Meanwhile, let the bacon go brittle in a skillet over medium heat for 7 min, and drain it."
       tr: "Bu sırada domuz pastırmasını tavada, orta ateşte kırılacak kadar gevrekleşene dek 7 dakika kızartıp yağını süzün."
       de: "Inzwischen den Speck in einer Pfanne bei mittlerer Hitze 7 Minuten brüchig-kross braten und abtropfen lassen."
-    - ingredientIds: [red_wine_vinegar, dijon_mustard, olive_oil, romaine, watercress]
+    - id: 3
+      ingredientIds: [red_wine_vinegar, dijon_mustard, olive_oil, romaine, watercress]
       en: "Meanwhile, shake the vinegar, mustard and oil in a jar. Moisten the romaine and watercress with half of it and spread them on a platter."
       tr: "Onlar pişerken sirkeyi, hardalı ve yağı kavanozda çalkalayın. Yarısıyla marulu ve su teresini harmanlayıp servis tabağına yayın."
       de: "Währenddessen Essig, Senf und Öl im Schraubglas schütteln. Römersalat und Brunnenkresse mit der Hälfte anmachen und auf einer Platte ausbreiten."
-    - ingredientIds: [cooked_chicken, tomato, avocado]
+    - id: 4
+      ingredientIds: [cooked_chicken, tomato, avocado]
       en: "Cut the chicken, tomatoes, avocado, bacon and peeled eggs into even 1 cm dice, keeping each in its own pile."
       tr: "Tavuğu, domatesi, avokadoyu, pastırmayı ve soyduğunuz yumurtaları birbirine karıştırmadan 1 cm'lik eşit küpler halinde doğrayın."
       de: "Hähnchen, Tomaten, Avocado, Speck und gepellte Eier getrennt in gleichmäßige, 1 cm große Würfel schneiden."
-    - ingredientIds: [blue_cheese, chives]
+    - id: 5
+      ingredientIds: [blue_cheese, chives]
       en: "Lay them and the blue cheese across the greens in neat stripes. Finish with the chives and remaining dressing."
       tr: "Hepsini rokfor peyniriyle birlikte yeşilliklerin üzerine düzgün şeritler halinde dizin. Frenk soğanını ve kalan sosu ekleyin."
       de: "Alles mit dem Blauschimmelkäse in ordentlichen Streifen auf den Salat legen. Schnittlauch und übriges Dressing darübergeben."
@@ -474,23 +530,28 @@
     - { amount: 3, unit: piece, foodId: mandarin }
     - { amount: 40, unit: g, foodId: sliced_almond }
   steps:
-    - ingredientIds: [wonton_wrapper, neutral_oil]
+    - id: 1
+      ingredientIds: [wonton_wrapper, neutral_oil]
       en: "Cut the wrappers into ribbons. Heat the oil in a small, deep pan over medium-high heat and fry them by the handful for 40 seconds, until bubbled and golden."
       tr: "Wonton hamurlarını şerit şerit kesin. Yağı küçük bir tencerede orta-yüksek ateşte kızdırın; şeritleri avuç avuç, kabarıp sararana kadar 40 saniye kızartın."
       de: "Die Teigblätter in Bänder schneiden. Das Öl in einem kleinen Topf mittelstark erhitzen und sie darin portionsweise 40 Sekunden blasig und golden frittieren."
-    - ingredientIds: [rice_vinegar, soy_sauce, sesame_oil, honey, mustard_powder]
+    - id: 2
+      ingredientIds: [rice_vinegar, soy_sauce, sesame_oil, honey, mustard_powder]
       en: "In your biggest bowl, whisk the vinegar, soy sauce, sesame oil, honey and mustard powder until free of lumps."
       tr: "En büyük kâsenizde sirkeyi, soya sosunu, susam yağını, balı ve toz hardalı topak kalmayana kadar çırpın."
       de: "In der größten Schüssel Essig, Sojasauce, Sesamöl, Honig und Senfpulver klümpchenfrei verrühren."
-    - ingredientIds: [cooked_chicken]
+    - id: 3
+      ingredientIds: [cooked_chicken]
       en: "Pull the chicken into thin shreds straight into the dressing; torn meat soaks up more than cut."
       tr: "Tavuğu doğrudan sosun içine ince ince didikleyin; didiklenmiş et sosu doğranmıştan daha iyi çeker."
       de: "Das Hähnchen in feinen Fasern direkt ins Dressing zupfen; gezupft saugt es mehr auf als geschnitten."
-    - ingredientIds: [napa_cabbage, scallion, mandarin]
+    - id: 4
+      ingredientIds: [napa_cabbage, scallion, mandarin]
       en: "Slice the cabbage and scallions finely, peel and segment the mandarins and toss it all with the chicken."
       tr: "Çin lahanasını ve taze soğanı ince kıyın, mandalinaları soyup dilimlerine ayırın. Hepsini tavukla harmanlayın."
       de: "Chinakohl und Frühlingszwiebeln fein schneiden, die Mandarinen schälen und teilen und alles mit dem Hähnchen mischen."
-    - ingredientIds: [sliced_almond]
+    - id: 5
+      ingredientIds: [sliced_almond]
       en: "Add the almonds and wonton ribbons in the final toss and pile the salad high."
       tr: "Bademi ve çıtır şeritleri son karıştırmada ekleyin, salatayı tabaklara tepeleme koyun."
       de: "Mandeln und Wan-Tan-Streifen zuletzt unterheben und den Salat hoch auftürmen."
@@ -513,23 +574,28 @@
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [sliced] }
     - { amount: 2, unit: tbsp, foodId: hoisin_sauce }
   steps:
-    - ingredientIds: [iceberg_lettuce]
+    - id: 1
+      ingredientIds: [iceberg_lettuce]
       en: "Cut out the lettuce core and run cold water into the hole, so the leaves come away whole. Trim them into cups and dry upside down."
       tr: "Marulun koçanını oyun, yapraklar bütün ayrılsın diye oyuğa soğuk su tutun. Çanak şeklinde kırpıp ters çevirerek süzdürün."
       de: "Den Strunk herausschneiden und kaltes Wasser in die Öffnung laufen lassen, so lösen sich die Blätter ganz. Zu Schalen stutzen und umgedreht abtropfen lassen."
-    - ingredientIds: [neutral_oil, ground_pork]
+    - id: 2
+      ingredientIds: [neutral_oil, ground_pork]
       en: "Stir the pork in the oil in a wok over high heat for 5 min, until the juices have evaporated and it begins to brown."
       tr: "Kıymayı vokta, yüksek ateşte yağda suyu uçup kızarmaya başlayana kadar 5 dakika karıştırın."
       de: "Das Hack im Wok im Öl bei starker Hitze 5 Minuten rühren, bis der Saft verdampft ist und es zu bräunen beginnt."
-    - ingredientIds: [shiitake, ginger]
+    - id: 3
+      ingredientIds: [shiitake, ginger]
       en: "Let the shiitakes and ginger fry in the pork fat for 2 min, until the mushrooms soften."
       tr: "Şitaki mantarını ve zencefili kıymanın yağında, mantarlar yumuşayana kadar 2 dakika kavurun."
       de: "Shiitake und Ingwer 2 Minuten im Bratfett mitbraten, bis die Pilze weich sind."
-    - ingredientIds: [water_chestnut, oyster_sauce, shaoxing_wine, scallion]
+    - id: 4
+      ingredientIds: [water_chestnut, oyster_sauce, shaoxing_wine, scallion]
       en: "Add the water chestnuts, oyster sauce, wine and scallions and toss for 1 min. The filling must be dry, or it will run down your wrist."
       tr: "Su kestanesini, istiridye sosunu, pirinç şarabını ve taze soğanı ekleyip 1 dakika çevirin. Yerken akmaması için harç susuz olmalı."
       de: "Wasserkastanien, Austernsauce, Reiswein und Frühlingszwiebeln 1 Minute mitschwenken. Die Füllung muss trocken sein, sonst tropft sie beim Essen."
-    - ingredientIds: [hoisin_sauce]
+    - id: 5
+      ingredientIds: [hoisin_sauce]
       en: "At the table, dab hoisin into a cold leaf, add a spoonful of hot pork and fold it up."
       tr: "Sofrada soğuk bir yaprağa biraz hoisin sosu sürün, sıcak harçtan koyup katlayın."
       de: "Bei Tisch etwas Hoisinsauce in ein kaltes Blatt tupfen, heißes Hack hineinlöffeln und zusammenfalten."
@@ -552,19 +618,23 @@
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [roughly_chopped] }
     - { amount: 250, unit: g, foodId: pointed_cabbage, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [glutinous_rice]
+    - id: 1
+      ingredientIds: [glutinous_rice]
       en: "Toast the raw rice in a dry pan over medium heat for 7 min, shaking, until it is deep tan and smells of popcorn. Pound it to a gritty powder."
       tr: "Çiğ pirinci yağsız tavada, orta ateşte sallayarak esmerleşip patlamış mısır gibi kokana kadar 7 dakika kavurun. Havanda irmik iriliğinde dövün."
       de: "Den rohen Reis ohne Fett bei mittlerer Hitze 7 Minuten rütteln, bis er goldbraun ist und nach Popcorn riecht. Im Mörser grießfein zerstoßen."
-    - ingredientIds: [ground_chicken, water]
+    - id: 2
+      ingredientIds: [ground_chicken, water]
       en: "Cook the chicken with the water and no oil over medium-high heat for 6 min, stirring it apart, until cooked through but not browned."
       tr: "Tavuk kıymasını yağsız, yalnızca suyla orta-yüksek ateşte dağıtarak, kızartmadan tamamen pişene kadar 6 dakika karıştırın."
       de: "Das Hähnchenhack ohne Öl mit dem Wasser bei mittelstarker Hitze 6 Minuten krümelig rühren, bis es durchgegart, aber nicht gebräunt ist."
-    - ingredientIds: [shallot, fish_sauce, lime_juice, chili_flake]
+    - id: 3
+      ingredientIds: [shallot, fish_sauce, lime_juice, chili_flake]
       en: "Off the stove, mix in the shallots, fish sauce, lime juice and chili. Sour should lead, with salty close behind."
       tr: "Ocaktan alıp şalotu, balık sosunu, misket limonu suyunu ve pul biberi ekleyin, karıştırın. Önce ekşi, hemen ardından tuz hissedilmeli."
       de: "Abseits vom Herd Schalotten, Fischsauce, Limettensaft und Chili untermischen. Die Säure soll vorangehen, das Salz dicht folgen."
-    - ingredientIds: [mint, cilantro, pointed_cabbage]
+    - id: 4
+      ingredientIds: [mint, cilantro, pointed_cabbage]
       en: "When it stops steaming, add the herbs and rice powder. Serve warm, using the raw cabbage leaves as scoops."
       tr: "Buharı dinince otları ve pirinç tozunu ekleyin. Çiğ lahana yapraklarını kaşık gibi kullanarak ılık yiyin."
       de: "Sobald es nicht mehr dampft, Kräuter und Reispulver zugeben. Warm servieren und mit den rohen Kohlblättern löffeln."
@@ -589,23 +659,28 @@
     - { amount: 1, unit: piece, foodId: celery_stalk, preparationIds: [thinly_sliced] }
     - { amount: 12, unit: g, foodId: mint, preparationIds: [leaves_picked] }
   steps:
-    - ingredientIds: [sirloin_steak, neutral_oil]
+    - id: 1
+      ingredientIds: [sirloin_steak, neutral_oil]
       en: "Oil the steak and brand it on a ridged pan over high heat for 6 min, turning once, until smoky outside and 54 °C inside."
       tr: "Eti yağlayın. Izgara tavasında, yüksek ateşte bir kez çevirerek dışı iz alıp içi 54 °C olana kadar 6 dakika pişirin."
       de: "Das Steak ölen und in der Grillpfanne bei starker Hitze 6 Minuten braten, einmal wenden, bis es außen rauchig ist und innen 54 °C hat."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Leave it on a plate for 6 min, until just warm, so it will not wilt the herbs."
       tr: "Otları soldurmaması için ılıyana kadar bir tabakta 6 dakika bekletin."
       de: "Auf einem Teller 6 Minuten lauwarm werden lassen, damit die Kräuter später nicht welken."
-    - ingredientIds: [birds_eye_chili, garlic_clove, palm_sugar, lime_juice, fish_sauce]
+    - id: 3
+      ingredientIds: [birds_eye_chili, garlic_clove, palm_sugar, lime_juice, fish_sauce]
       en: "Meanwhile, grind the chilies, garlic and sugar in a mortar, then stir in the lime juice and fish sauce until the sugar dissolves."
       tr: "Bu sırada acı biberi, sarımsağı ve şekeri havanda ezin. Misket limonu suyunu ve balık sosunu ekleyip şeker eriyene kadar karıştırın."
       de: "Inzwischen Chilis, Knoblauch und Zucker im Mörser zerreiben, Limettensaft und Fischsauce einrühren, bis sich der Zucker löst."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Slice the beef thinly and let it and its juices meet the dressing first, in a large bowl."
       tr: "Eti ince dilimleyin. Büyük bir kâsede önce yalnızca eti, saldığı suyla birlikte sosa bulayın."
       de: "Das Fleisch dünn aufschneiden und samt Saft in einer großen Schüssel als Erstes im Dressing wenden."
-    - ingredientIds: [small_cucumber, cherry_tomato, red_onion, celery_stalk, mint]
+    - id: 5
+      ingredientIds: [small_cucumber, cherry_tomato, red_onion, celery_stalk, mint]
       en: "Lift the cucumbers, tomatoes, onion, celery and mint through it lightly and serve before they weep."
       tr: "Salatalığı, domatesi, soğanı, kereviz sapını ve naneyi ekleyip hafifçe harmanlayın, sulanmadan servis edin."
       de: "Gurken, Tomaten, Zwiebel, Sellerie und Minze locker unterheben und servieren, bevor sie Wasser ziehen."
@@ -624,19 +699,23 @@
     - { amount: 120, unit: g, foodId: stracchino }
     - { amount: 80, unit: g, foodId: prosciutto, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [arugula, olive_oil, black_pepper]
+    - id: 1
+      ingredientIds: [arugula, olive_oil, black_pepper]
       en: "Preheat a flat, heavy pan over medium-high heat. Nip any tough stalks off the arugula and gloss it with the oil and pepper."
       tr: "Düz, kalın tabanlı bir tavayı orta-yüksek ateşte ısıtın. Rokanın sert saplarını koparıp yağ ve karabiberle harmanlayın."
       de: "Eine flache, schwere Pfanne mittelstark vorheizen. Harte Stiele vom Rucola abknipsen und ihn mit Öl und Pfeffer mischen."
-    - ingredientIds: [piadina]
+    - id: 2
+      ingredientIds: [piadina]
       en: "Heat one piadina at a time without fat for 1 min, rotating it and pricking any bubbles, until it has brown freckles."
       tr: "Piadinaları tek tek yağsız tavada, döndürüp kabarcıklarını delerek kahverengi benekler oluşana kadar 1 dakika ısıtın."
       de: "Jeweils eine Piadina ohne Fett 1 Minute erhitzen, dabei drehen und Blasen einstechen, bis sie braune Sprenkel hat."
-    - ingredientIds: [stracchino]
+    - id: 3
+      ingredientIds: [stracchino]
       en: "Turn it over and smear half with stracchino. Leave for 45 seconds, so the cheese softens while the bread can still bend."
       tr: "Çevirip yarısına stracchino sürün. Ekmek bükülebilir kalırken peynir yumuşasın diye 45 saniye bekletin."
       de: "Wenden und eine Hälfte mit Stracchino bestreichen. 45 Sekunden liegen lassen, sodass der Käse weich wird und der Fladen biegsam bleibt."
-    - ingredientIds: [prosciutto]
+    - id: 4
+      ingredientIds: [prosciutto]
       en: "Slide onto a board before adding the prosciutto and arugula, which should not cook. Fold over and halve."
       tr: "Prosciutto ve roka pişmemeli; onları ekmeği tahtaya aldıktan sonra ekleyin. Katlayıp ikiye kesin."
       de: "Erst auf dem Brett mit Schinken und Rucola belegen, beide sollen nicht garen. Zuklappen und halbieren."
@@ -658,23 +737,28 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [very_fresh] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [frisee]
+    - id: 1
+      ingredientIds: [frisee]
       en: "Put a saucepan of water on for the eggs. Tear the pale heart of the frisée into a bowl and make sure it is quite dry."
       tr: "Yumurtalar için küçük bir tencere su ısıtın. Hindibanın açık renkli göbeğini iyice kurulayıp bir kâseye koparın."
       de: "Einen Topf Wasser für die Eier aufsetzen. Das helle Herz des Frisées gut trocknen und in eine Schüssel zupfen."
-    - ingredientIds: [slab_bacon, stale_bread]
+    - id: 2
+      ingredientIds: [slab_bacon, stale_bread]
       en: "Cook the lardons over medium heat for 8 min, adding the bread once the fat runs, until both are golden. Spoon them onto the leaves."
       tr: "Füme döşü orta ateşte 8 dakika kızartın; yağını salınca ekmekleri ekleyin. İkisi de renk alınca salatanın üzerine alın."
       de: "Die Speckstreifen bei mittlerer Hitze 8 Minuten braten; das Brot zugeben, sobald Fett austritt. Beides goldbraun auf den Salat geben."
-    - ingredientIds: [shallot, red_wine_vinegar, dijon_mustard, walnut_oil]
+    - id: 3
+      ingredientIds: [shallot, red_wine_vinegar, dijon_mustard, walnut_oil]
       en: "With the heat off, stir the shallot and vinegar into the hot pan, then whisk in the mustard and oil for a warm dressing."
       tr: "Ocağı kapatın, şalotu ve sirkeyi sıcak tavaya ekleyip karıştırın. Hardalı ve yağı da katıp çırparak ılık bir sos yapın."
       de: "Bei ausgeschaltetem Herd Schalotte und Essig in die heiße Pfanne rühren, dann Senf und Öl zu einem warmen Dressing unterschlagen."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Crack each egg into a fine sieve to shed the watery white. Poach in water that barely shivers for 3 min, leaving the yolk liquid."
       tr: "Sulu akı süzülsün diye her yumurtayı ince bir süzgece kırın. Kaynamak üzere olan suda, sarısı akışkan kalacak şekilde 3 dakika poşe edin."
       de: "Jedes Ei in ein feines Sieb schlagen, damit wässriges Eiweiß abläuft. In kaum siedendem Wasser 3 Minuten pochieren, das Eigelb bleibt flüssig."
-    - ingredientIds: [black_pepper]
+    - id: 5
+      ingredientIds: [black_pepper]
       en: "Toss the salad with the dressing, nest the blotted eggs on top and pepper them. The broken yolk completes the sauce."
       tr: "Salatayı sosla harmanlayın, kuruladığınız yumurtaları üzerine oturtup karabiber serpin. Akan yumurta sarısı sosu tamamlar."
       de: "Den Salat mit dem Dressing mischen, die abgetupften Eier daraufsetzen und pfeffern. Das auslaufende Eigelb vollendet die Sauce."
@@ -699,23 +783,28 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 100, unit: g, foodId: watercress }
   steps:
-    - ingredientIds: [sliced_almond]
+    - id: 1
+      ingredientIds: [sliced_almond]
       en: "Color the almonds in a small dry pan over medium heat for 2 min and save them for the top."
       tr: "Bademleri küçük, yağsız bir tavada orta ateşte 2 dakika pembeleştirip süslemek için ayırın."
       de: "Die Mandeln in einem trockenen Pfännchen bei mittlerer Hitze 2 Minuten bräunen und zum Bestreuen aufheben."
-    - ingredientIds: [neutral_oil, shallot, curry_powder]
+    - id: 2
+      ingredientIds: [neutral_oil, shallot, curry_powder]
       en: "Sweat the shallot and curry powder in the oil over low heat for 4 min, until soft. Uncooked curry powder would taste dusty."
       tr: "Şalotu ve köriyi yağda, kısık ateşte yumuşayana kadar 4 dakika kavurun. Kavrulmamış köri ağızda toz tadı bırakır."
       de: "Schalotte und Currypulver im Öl bei schwacher Hitze 4 Minuten weich dünsten. Rohes Currypulver würde staubig schmecken."
-    - ingredientIds: [mango_chutney, lemon_juice]
+    - id: 3
+      ingredientIds: [mango_chutney, lemon_juice]
       en: "Stir in the chutney and lemon juice, spread the paste around a large cold bowl and let it cool for 5 min."
       tr: "Mango chutneyi ve limon suyunu katın. Karışımı büyük, soğuk bir kâseye yayıp 5 dakika soğutun."
       de: "Chutney und Zitronensaft einrühren, die Paste in einer großen, kalten Schüssel ausstreichen und 5 Minuten abkühlen lassen."
-    - ingredientIds: [cooked_chicken, dried_apricot]
+    - id: 4
+      ingredientIds: [cooked_chicken, dried_apricot]
       en: "Meanwhile, tear the chicken into generous chunks and snip the apricots into slivers."
       tr: "Bu sırada tavuğu iri parçalara ayırın, kayısıları ince şeritler halinde kesin."
       de: "Inzwischen das Hähnchen in großzügige Stücke zupfen und die Aprikosen in Streifchen schneiden."
-    - ingredientIds: [mayonnaise, greek_yogurt, salt, watercress]
+    - id: 5
+      ingredientIds: [mayonnaise, greek_yogurt, salt, watercress]
       en: "Blend the mayonnaise and yogurt into the paste, salt it and fold in the chicken and apricots. Serve on the watercress under the almonds."
       tr: "Mayonezi ve yoğurdu körili karışıma yedirip tuzlayın, tavuğu ve kayısıyı ekleyin. Su teresinin üzerinde, badem serperek servis edin."
       de: "Mayonnaise und Joghurt mit der Paste verrühren, salzen, Hähnchen und Aprikosen unterheben. Auf der Brunnenkresse anrichten und mit Mandeln bestreuen."
@@ -736,19 +825,23 @@
     - { amount: 2, unit: piece, foodId: chapati, preparationIds: [large] }
     - { amount: 1, unit: piece, foodId: tomato, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [egg, white_cabbage, red_onion, green_chili, salt]
+    - id: 1
+      ingredientIds: [egg, white_cabbage, red_onion, green_chili, salt]
       en: "Beat the eggs in a jug with the cabbage, onion, chili and salt. It should look like more vegetable than egg."
       tr: "Yumurtaları bir kapta lahana, soğan, acı biber ve tuzla çırpın. Sebzesi yumurtasından fazla görünmeli."
       de: "Die Eier in einem Krug mit Kohl, Zwiebel, Chili und Salz verquirlen. Es soll nach mehr Gemüse als Ei aussehen."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "For each roll, oil a skillet over medium-high heat and spread a share of the mixture as wide as a chapati. Cook for 2 min, until browned below."
       tr: "Her dürüm için tavayı orta-yüksek ateşte yağlayın, karışımdan bir payı çapati genişliğinde yayın. Altı kızarana kadar 2 dakika pişirin."
       de: "Pro Rolle eine Pfanne bei mittelstarker Hitze ölen und einen Teil der Masse chapatigroß verstreichen. 2 Minuten braten, bis die Unterseite braun ist."
-    - ingredientIds: [chapati]
+    - id: 3
+      ingredientIds: [chapati]
       en: "Stick a chapati onto the still-moist top, flip the two together and press for 1 min, until the bread is hot and the egg set."
       tr: "Üstü henüz ıslakken bir çapati yapıştırın. İkisini birlikte çevirip ekmek ısınana, yumurta pişene kadar 1 dakika bastırın."
       de: "Ein Chapati auf die noch feuchte Oberfläche legen, beides zusammen wenden und 1 Minute andrücken, bis das Brot heiß und das Ei gestockt ist."
-    - ingredientIds: [tomato]
+    - id: 4
+      ingredientIds: [tomato]
       en: "Slide it out egg side up, add a row of raw tomato and roll tightly while it is warm and pliable."
       tr: "Yumurtalı yüzü üstte olacak şekilde çıkarın, bir sıra çiğ domates dizip sıcakken sıkıca sarın."
       de: "Mit der Eiseite nach oben herausgleiten lassen, eine Reihe rohe Tomate auflegen und noch warm fest aufrollen."

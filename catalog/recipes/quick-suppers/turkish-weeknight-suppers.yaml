@@ -17,23 +17,28 @@
     - { amount: 4, unit: piece, foodId: lavash }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [sirloin_steak]
+    - id: 1
+      ingredientIds: [sirloin_steak]
       en: "Cut the beef into chickpea-size dice. Cook it in a wide, dry pan over medium-high heat for 8 min, until it has given up its juices and taken them back."
       tr: "Eti nohut büyüklüğünde doğrayın. Geniş, yağsız bir tavada orta-yüksek ateşte suyunu salıp çekene kadar 8 dakika pişirin."
       de: "Das Fleisch kichererbsengroß würfeln. In einer weiten Pfanne ohne Fett bei mittelstarker Hitze 8 Minuten garen, bis der austretende Saft verkocht ist."
-    - ingredientIds: [onion, sumac, parsley, tomato]
+    - id: 2
+      ingredientIds: [onion, sumac, parsley, tomato]
       en: "Meanwhile, slice the onion paper-thin and scrunch it with the sumac. Chop the parsley and tomatoes and mix them in."
       tr: "Bu sırada soğanı incecik piyazlık doğrayıp sumakla ovun. Maydanozu ve domatesi doğrayıp ekleyin."
       de: "Inzwischen die Zwiebel hauchdünn schneiden und mit dem Sumach verkneten. Petersilie und Tomaten hacken und untermischen."
-    - ingredientIds: [neutral_oil, sweet_paprika, salt, water]
+    - id: 3
+      ingredientIds: [neutral_oil, sweet_paprika, salt, water]
       en: "Add the oil, paprika and salt to the meat. Fry for 4 min, feeding it the water splash by splash, so it stays juicy in a red, spitting sauce."
       tr: "Ete yağı, toz biberi ve tuzu ekleyin. Suyu azar azar serperek 4 dakika kavurun; et kırmızı yağın içinde sulu kalmalı."
       de: "Öl, Paprikapulver und Salz zum Fleisch geben. 4 Minuten braten und das Wasser schluckweise zugießen, damit es im roten Sud saftig bleibt."
-    - ingredientIds: [lavash]
+    - id: 4
+      ingredientIds: [lavash]
       en: "Press each lavash briefly onto the meat, so it softens in the steam and picks up the red oil."
       tr: "Lavaşları tek tek etin üzerine bastırın; buharda yumuşayıp kırmızı yağı çeksinler."
       de: "Jeden Lavash kurz auf das Fleisch drücken, damit er im Dampf weich wird und das rote Öl aufnimmt."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Fill with a line of meat and onion salad, roll up tightly and fold in half. Squeeze lemon over each bite."
       tr: "Ortasına et ve soğan salatası koyun, sıkıca sarıp ikiye katlayın. Limon sıkarak yiyin."
       de: "Mit einem Streifen Fleisch und Zwiebelsalat füllen, fest aufrollen und einmal knicken. Beim Essen mit Zitrone beträufeln."
@@ -56,23 +61,28 @@
     - { amount: 1, unit: tsp, foodId: dried_oregano }
     - { amount: 4, unit: piece, foodId: lavash, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [lamb_tail_fat]
+    - id: 1
+      ingredientIds: [lamb_tail_fat]
       en: "Melt the tail fat on a sac or in a wok over medium-high heat for 2 min, until the bits shrink and glisten."
       tr: "Kuyruk yağını sacda ya da vokta, orta-yüksek ateşte parçalar küçülüp yağını salana kadar 2 dakika eritin."
       de: "Das Schwanzfett auf einem Sac oder im Wok bei mittelstarker Hitze 2 Minuten auslassen, bis die Würfel schrumpfen."
-    - ingredientIds: [lamb_loin]
+    - id: 2
+      ingredientIds: [lamb_loin]
       en: "Add the lamb and fry over the highest heat for 6 min, stirring occasionally, until it stops steaming and starts to brown."
       tr: "Eti ekleyin. En yüksek ateşte ara sıra karıştırarak, suyunu çekip kızarmaya başlayana kadar 6 dakika kavurun."
       de: "Das Lamm zugeben und bei stärkster Hitze 6 Minuten braten, gelegentlich rühren, bis es nicht mehr dampft und zu bräunen beginnt."
-    - ingredientIds: [onion, turkish_green_pepper, garlic_clove, tomato]
+    - id: 3
+      ingredientIds: [onion, turkish_green_pepper, garlic_clove, tomato]
       en: "Meanwhile, chop the onion, peppers, garlic and tomatoes as small as the meat."
       tr: "Bu sırada soğanı, biberi, sarımsağı ve domatesi etler kadar küçük doğrayın."
       de: "Inzwischen Zwiebel, Paprika, Knoblauch und Tomaten so klein wie das Fleisch schneiden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Draw the meat up the sides. Fry the onion, peppers and garlic in the pool of fat in the center for 4 min, until soft."
       tr: "Eti kenarlara çekin. Soğanı, biberi ve sarımsağı ortada biriken yağda yumuşayana kadar 4 dakika kavurun."
       de: "Das Fleisch an den Rand ziehen. Zwiebel, Paprika und Knoblauch im Fett in der Mitte 4 Minuten weich braten."
-    - ingredientIds: [salt, aleppo_pepper, dried_oregano, lavash]
+    - id: 5
+      ingredientIds: [salt, aleppo_pepper, dried_oregano, lavash]
       en: "Mix in the tomatoes, salt, Aleppo pepper and oregano and cook everything for 4 min, until the tomatoes collapse. Scoop from the pan with lavash."
       tr: "Domatesi, tuzu, pul biberi ve kekiği ekleyip hepsini karıştırın, domatesler eriyene kadar 4 dakika pişirin. Sacın içinde, lavaşla servis edin."
       de: "Tomaten, Salz, Pul Biber und Oregano untermischen und alles 4 Minuten garen, bis die Tomaten zerfallen. Mit Lavash direkt aus der Pfanne essen."
@@ -93,23 +103,28 @@
     - { amount: 0.75, unit: tsp, foodId: flaky_salt }
     - { amount: 1, unit: tsp, foodId: dried_oregano }
   steps:
-    - ingredientIds: [onion, olive_oil, black_pepper]
+    - id: 1
+      ingredientIds: [onion, olive_oil, black_pepper]
       en: "Grate the onion and squeeze its juice into a dish, discarding the pulp, which would burn. Add the oil and pepper."
       tr: "Soğanı rendeleyip suyunu bir kaba sıkın; posası yanacağı için kullanmayın. Yağı ve karabiberi ekleyin."
       de: "Die Zwiebel reiben und nur den Saft in eine Schale pressen, die Fasern würden verbrennen. Öl und Pfeffer zugeben."
-    - ingredientIds: [lamb_chop]
+    - id: 2
+      ingredientIds: [lamb_chop]
       en: "Tap the meat of the chops out to 1.5 cm, coat them in the onion juice and let stand for 10 min."
       tr: "Pirzolaların etini hafifçe döverek 1,5 cm'ye inceltin. Soğan suyuna bulayıp 10 dakika bekletin."
       de: "Das Fleisch der Koteletts sanft auf 1,5 cm klopfen, im Zwiebelsaft wenden und 10 Minuten ziehen lassen."
-    - ingredientIds: [turkish_green_pepper, tomato]
+    - id: 3
+      ingredientIds: [turkish_green_pepper, tomato]
       en: "Meanwhile, blister the peppers and tomato on a cast-iron griddle over high heat for 6 min and move them to the plates."
       tr: "Bu sırada biberleri ve domatesi döküm tavada, yüksek ateşte 6 dakika közleyip tabaklara alın."
       de: "Inzwischen Paprika und Tomate in einer Gusspfanne bei starker Hitze 6 Minuten rösten und auf die Teller legen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Dab the chops dry and stand them on their fat edge until it crisps, then sear for 2 min per side, until browned and rosy within."
       tr: "Pirzolaları kurulayın, önce yağlı kenarları üzerinde dik tutarak kızartın. Sonra her yüzünü, dışı kızarıp içi pembe kalacak şekilde 2 dakika pişirin."
       de: "Die Koteletts abtupfen und auf den Fettrand stellen, bis er kross ist. Dann je Seite 2 Minuten braten, sodass sie außen braun und innen rosa sind."
-    - ingredientIds: [flaky_salt, dried_oregano]
+    - id: 5
+      ingredientIds: [flaky_salt, dried_oregano]
       en: "Shower with the salt and oregano as they leave the pan and let them settle for 2 min."
       tr: "Tavadan alır almaz tuzu ve kekiği serpin, 2 dakika dinlendirin."
       de: "Direkt aus der Pfanne mit Salz und Oregano bestreuen und 2 Minuten ruhen lassen."
@@ -129,23 +144,28 @@
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [half_moons] }
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [calf_liver]
+    - id: 1
+      ingredientIds: [calf_liver]
       en: "Peel the membrane off the liver and cut out the tubes. With a very sharp knife, shave it into leaves about 3 mm thick."
       tr: "Ciğerin zarını soyup damarlarını ayıklayın. Çok keskin bir bıçakla yaklaşık 3 mm'lik yapraklar halinde kesin."
       de: "Die Leber häuten und die Adern herausschneiden. Mit einem sehr scharfen Messer in etwa 3 mm dünne Blättchen schneiden."
-    - ingredientIds: [salt, neutral_oil]
+    - id: 2
+      ingredientIds: [salt, neutral_oil]
       en: "Start heating the oil to 190 °C in a deep pan. Rinse the liver until the water runs clear, dry it very well and salt it."
       tr: "Yağı derin bir tavada 190 °C'ye ısıtmaya başlayın. Ciğeri suyu berraklaşana kadar yıkayın, çok iyi kurulayıp tuzlayın."
       de: "Das Öl in einer hohen Pfanne auf 190 °C erhitzen. Die Leber spülen, bis das Wasser klar bleibt, sehr gut trocknen und salzen."
-    - ingredientIds: [flour]
+    - id: 3
+      ingredientIds: [flour]
       en: "Work in three batches: flour the leaves at the last moment, shake them and fry for 90 seconds, until curled, crisp and cooked through. Drain well."
       tr: "Üç partide çalışın: Ciğerleri son anda unlayıp silkeleyin; kıvrılıp çıtırlaşana ve içi pişene kadar 90 saniye kızartın. Yağını süzdürün."
       de: "In drei Portionen arbeiten: Die Blättchen erst im letzten Moment mehlieren, abschütteln und 90 Sekunden frittieren, bis sie gewellt, kross und gar sind. Abtropfen lassen."
-    - ingredientIds: [dried_red_chili]
+    - id: 4
+      ingredientIds: [dried_red_chili]
       en: "Turn off the heat and dip the dried chilies in the oil for 5 seconds, just until they puff; they crisp as they cool."
       tr: "Ocağı kapatın, kuru biberleri yalnızca kabarana kadar 5 saniye yağa daldırın; soğudukça çıtırlaşırlar."
       de: "Den Herd ausschalten und die getrockneten Chilis 5 Sekunden ins Öl tauchen, bis sie sich blähen; beim Abkühlen werden sie knusprig."
-    - ingredientIds: [onion, tomato]
+    - id: 5
+      ingredientIds: [onion, tomato]
       en: "Serve the liver piping hot with the chilies, raw onion and tomatoes."
       tr: "Ciğeri kızarmış biber, soğan ve domatesle sıcak sıcak servis edin."
       de: "Die Leber sehr heiß mit Chilis, roher Zwiebel und Tomaten servieren."
@@ -165,19 +185,23 @@
     - { amount: 20, unit: g, foodId: arugula }
     - { amount: 0.5, unit: tsp, foodId: dried_oregano }
   steps:
-    - ingredientIds: [turkish_green_pepper]
+    - id: 1
+      ingredientIds: [turkish_green_pepper]
       en: "Lay the peppers on a dry grill pan over medium-high heat for 4 min, until limp and marked, and push them to one side."
       tr: "Biberleri yağsız ızgara tavasında, orta-yüksek ateşte yumuşayıp iz alana kadar 4 dakika pişirin ve kenara çekin."
       de: "Die Paprika in einer Grillpfanne ohne Fett bei mittelstarker Hitze 4 Minuten weich rösten und zur Seite schieben."
-    - ingredientIds: [sucuk]
+    - id: 2
+      ingredientIds: [sucuk]
       en: "Skin the sucuk and slice it lengthwise, 7 mm thick. Grill for 3 min, turning once, until the fat runs; any longer dries it out."
       tr: "Sucuğun zarını soyup uzunlamasına 7 mm'lik dilimler kesin. Bir kez çevirerek yağını salana kadar 3 dakika pişirin; fazlası kurutur."
       de: "Die Sucuk häuten und längs in 7 mm dicke Scheiben schneiden. 3 Minuten grillen und einmal wenden, bis das Fett austritt; länger wird sie trocken."
-    - ingredientIds: [white_bread]
+    - id: 3
+      ingredientIds: [white_bread]
       en: "Cut the loaf into portions, open them like books and press them onto the sucuk for 1 min, until warm and stained orange."
       tr: "Ekmeği porsiyonlara bölüp ortadan açın. Isınıp yağı çekene kadar 1 dakika sucukların üzerine bastırın."
       de: "Das Brot in Portionen teilen, aufklappen und 1 Minute auf die Sucuk drücken, bis es warm und orange gefärbt ist."
-    - ingredientIds: [tomato, red_onion, arugula, dried_oregano]
+    - id: 4
+      ingredientIds: [tomato, red_onion, arugula, dried_oregano]
       en: "Stuff with the sucuk, peppers, tomato, onion and arugula, sprinkle with the oregano and squeeze shut."
       tr: "Arasına sucuğu, biberi, domatesi, soğanı ve rokayı doldurun. Kekiği serpip bastırarak kapatın."
       de: "Mit Sucuk, Paprika, Tomate, Zwiebel und Rucola füllen, mit Oregano bestreuen und fest zusammendrücken."
@@ -198,19 +222,23 @@
     - { amount: 1, unit: piece, foodId: tomato, preparationIds: [sliced] }
     - { amount: 40, unit: g, foodId: pickle, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [bread_roll, butter]
+    - id: 1
+      ingredientIds: [bread_roll, butter]
       en: "Choose soft, tapered sesame rolls if you can. Butter the insides and toast them in a nonstick pan over medium heat for 2 min, until golden."
       tr: "Bulabilirseniz susamlı kumru ekmeği kullanın. İçlerini yağlayıp yapışmaz tavada, orta ateşte 2 dakika kızartın."
       de: "Möglichst weiche, längliche Sesambrötchen nehmen. Innen buttern und in einer beschichteten Pfanne bei mittlerer Hitze 2 Minuten goldgelb rösten."
-    - ingredientIds: [sucuk, beef_frankfurter, beef_salami]
+    - id: 2
+      ingredientIds: [sucuk, beef_frankfurter, beef_salami]
       en: "Cut the sucuk, frankfurters and salami into long, thin strips. Sizzle them together for 4 min, until the edges frizzle, and heap them in the rolls."
       tr: "Sucuğu, sosisi ve salamı uzun, ince şeritler halinde kesin. Kenarları kıvrılana kadar birlikte 4 dakika kızartıp ekmeklere paylaştırın."
       de: "Sucuk, Würstchen und Salami in lange, dünne Streifen schneiden. Zusammen 4 Minuten braten, bis sich die Ränder kräuseln, und in die Brötchen häufen."
-    - ingredientIds: [kasar]
+    - id: 3
+      ingredientIds: [kasar]
       en: "Lay the cheese straight on the hot pan for 40 seconds, until molten underneath, and scrape it onto the meats with a spatula."
       tr: "Kaşarı doğrudan sıcak tavaya koyun. Altı eriyene kadar 40 saniye tutup spatulayla etlerin üzerine alın."
       de: "Den Käse 40 Sekunden direkt in die heiße Pfanne legen, bis er unten schmilzt, und mit dem Wender auf die Wurst schieben."
-    - ingredientIds: [tomato, pickle]
+    - id: 4
+      ingredientIds: [tomato, pickle]
       en: "Tuck in the tomato and pickle and wrap the lower half in paper to catch the drips."
       tr: "Domatesi ve turşuyu yerleştirin, yağı damlamasın diye alt yarısını kâğıda sarın."
       de: "Tomate und Gurke hineinstecken und die untere Hälfte in Papier wickeln, damit nichts tropft."
@@ -232,19 +260,23 @@
     - { amount: 1, unit: tbsp, foodId: ketchup }
     - { amount: 30, unit: g, foodId: mayonnaise }
   steps:
-    - ingredientIds: [beef_frankfurter, sucuk]
+    - id: 1
+      ingredientIds: [beef_frankfurter, sucuk]
       en: "Heat a sandwich press to medium-high. Grill the frankfurters and sucuk in it for 3 min, until browned, and leave their fat on the plates."
       tr: "Tost makinesini orta-yüksek ayarda ısıtın. Sosisi ve sucuğu makinede 3 dakika kızartın; çıkan yağı silmeyin."
       de: "Einen Kontaktgrill mittelstark vorheizen. Würstchen und Sucuk darin 3 Minuten bräunen, das Fett auf den Platten lassen."
-    - ingredientIds: [white_bread, kasar]
+    - id: 2
+      ingredientIds: [white_bread, kasar]
       en: "Cut the bread into broad slices 1.5 cm thick and sandwich the cheese and hot sausages between them, cheese at the bottom."
       tr: "Ekmekten 1,5 cm kalınlığında geniş dilimler kesin. Aralarına önce kaşarı, üzerine sıcak sosis ve sucuğu dizin."
       de: "Das Brot in breite, 1,5 cm dicke Scheiben schneiden und erst den Käse, dann die heiße Wurst dazwischenlegen."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Butter the outsides and press for 4 min, leaning on the lid only lightly, until ridged, crunchy and oozing."
       tr: "Dış yüzlerini yağlayın. Kapağa fazla yüklenmeden, ekmek çıtırlaşıp kaşar akana kadar 4 dakika bastırın."
       de: "Außen buttern und mit nur leichtem Druck 4 Minuten grillen, bis das Brot knusprig ist und der Käse läuft."
-    - ingredientIds: [tomato, pickle, ketchup, mayonnaise]
+    - id: 4
+      ingredientIds: [tomato, pickle, ketchup, mayonnaise]
       en: "Pry off the top slices and add the tomato, pickle, ketchup and mayonnaise now, so they stay cool. Close and cut in half."
       tr: "Üst dilimi kaldırın; domatesi, turşuyu, ketçabı ve mayonezi soğuk kalmaları için şimdi ekleyin. Kapatıp ikiye kesin."
       de: "Die oberen Scheiben abheben und Tomate, Gurke, Ketchup und Mayonnaise erst jetzt einfüllen, damit sie kühl bleiben. Zuklappen und halbieren."
@@ -270,23 +302,28 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil, group: patties }
     - { amount: 4, unit: piece, foodId: burger_bun, preparationIds: [small, split], group: bread }
   steps:
-    - ingredientIds: [butter, garlic_clove, tomato_paste, ketchup, dried_oregano, water]
+    - id: 1
+      ingredientIds: [butter, garlic_clove, tomato_paste, ketchup, dried_oregano, water]
       en: "Sizzle the garlic and tomato paste in the butter, then add the ketchup, oregano and water. Simmer over low heat for 6 min, to a thin sauce."
       tr: "Sarımsağı ve salçayı tereyağında çevirin; ketçabı, kekiği ve suyu ekleyin. Kısık ateşte akışkan bir sos olana kadar 6 dakika kaynatın."
       de: "Knoblauch und Tomatenmark in der Butter anschwitzen, Ketchup, Oregano und Wasser zugeben. Bei schwacher Hitze 6 Minuten zu einer dünnen Sauce köcheln."
-    - ingredientIds: [ground_beef, breadcrumb, ground_cumin, ground_allspice, salt]
+    - id: 2
+      ingredientIds: [ground_beef, breadcrumb, ground_cumin, ground_allspice, salt]
       en: "Meanwhile, put a steamer on to boil. Knead the beef with the breadcrumbs, spices and salt and flatten into thin patties, wider than the buns."
       tr: "Bu sırada buhar sepetli bir tencere suyu ocağa koyun. Kıymayı galeta unu, baharat ve tuzla yoğurup ekmeklerden geniş, ince köfteler yapın."
       de: "Inzwischen einen Dämpftopf aufsetzen. Hack mit Bröseln, Gewürzen und Salz verkneten und zu dünnen Pattys drücken, etwas größer als die Brötchen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Fry the patties in the oil over medium-high heat for 5 min, flipping once, until no longer pink, and drop them into the sauce."
       tr: "Köfteleri orta-yüksek ateşte yağda bir kez çevirerek, içinde pembelik kalmayana kadar 5 dakika kızartın ve sosa atın."
       de: "Die Pattys im Öl bei mittelstarker Hitze 5 Minuten durchbraten, einmal wenden und in die Sauce legen."
-    - ingredientIds: [burger_bun]
+    - id: 4
+      ingredientIds: [burger_bun]
       en: "Dip the cut sides of the buns in the sauce, fill with the patties and paint the tops with what is left."
       tr: "Ekmeklerin iç yüzünü sosa batırın, köfteleri yerleştirin ve kalan sosu üstlerine sürün."
       de: "Die Schnittflächen der Brötchen in die Sauce tauchen, die Pattys einlegen und die Deckel mit dem Rest bestreichen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Set them on parchment in the steamer, cover and steam over low heat for 6 min, until soft and damp right through."
       tr: "Pişirme kâğıdı üzerinde buhar sepetine dizin. Kapağı kapalı, kısık ateşte iyice yumuşayıp nemlenene kadar 6 dakika bekletin."
       de: "Auf Backpapier in den Dämpfeinsatz setzen und zugedeckt bei schwacher Hitze 6 Minuten dämpfen, bis sie durch und durch weich sind."
@@ -310,19 +347,23 @@
     - { amount: 250, unit: g, foodId: yogurt }
     - { amount: 1, unit: piece, foodId: garlic_clove }
   steps:
-    - ingredientIds: [olive_oil, ground_beef, onion, tomato_paste]
+    - id: 1
+      ingredientIds: [olive_oil, ground_beef, onion, tomato_paste]
       en: "In a large pot, fry the beef and onion in the oil over medium-high heat for 7 min, until crumbly, stirring in the tomato paste toward the end."
       tr: "Büyük bir tencerede kıymayı ve soğanı yağla, orta-yüksek ateşte tane tane olana kadar 7 dakika kavurun. Sonuna doğru salçayı ekleyin."
       de: "Hack und Zwiebel in einem großen Topf im Öl bei mittelstarker Hitze 7 Minuten krümelig braten, gegen Ende das Tomatenmark mitrösten."
-    - ingredientIds: [baby_spinach]
+    - id: 2
+      ingredientIds: [baby_spinach]
       en: "Add the spinach in several loads, turning each under the meat, for 3 min, until it all fits."
       tr: "Ispanağı birkaç seferde ekleyin. Hepsi sönüp tencereye sığana kadar alt üst ederek 3 dakika çevirin."
       de: "Den Spinat nach und nach zugeben und 3 Minuten unter das Hack wenden, bis alles in den Topf passt."
-    - ingredientIds: [fine_bulgur, water, salt, black_pepper]
+    - id: 3
+      ingredientIds: [fine_bulgur, water, salt, black_pepper]
       en: "Stir in the bulgur, water, salt and pepper. Cover and cook over low heat for 8 min, until the grains have swollen in the juices."
       tr: "Bulguru, suyu, tuzu ve karabiberi ekleyip karıştırın. Kapağı kapalı, kısık ateşte bulgur şişene kadar 8 dakika pişirin."
       de: "Bulgur, Wasser, Salz und Pfeffer einrühren. Zugedeckt bei schwacher Hitze 8 Minuten garen, bis die Körner im Sud gequollen sind."
-    - ingredientIds: [yogurt, garlic_clove]
+    - id: 4
+      ingredientIds: [yogurt, garlic_clove]
       en: "Meanwhile, crush the garlic into the yogurt and beat it smooth. Spoon it cold over the hot spinach."
       tr: "Bu sırada sarımsağı ezip yoğurtla çırpın. Sıcak ıspanağın üzerine soğuk soğuk koyarak servis edin."
       de: "Inzwischen den Knoblauch in den Joghurt pressen und glatt rühren. Kalt auf den heißen Spinat geben."
@@ -344,23 +385,28 @@
     - { amount: 0.5, unit: tsp, foodId: aleppo_pepper }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [ground_beef]
+    - id: 1
+      ingredientIds: [ground_beef]
       en: "Break up the beef in a dry 24 cm pan over medium-high heat and cook for 4 min, until its water has gone."
       tr: "Kıymayı 24 cm'lik yağsız sahanda, orta-yüksek ateşte ezerek suyunu çekene kadar 4 dakika kavurun."
       de: "Das Hack in einer Pfanne (24 cm) ohne Fett bei mittelstarker Hitze zerteilen und 4 Minuten braten, bis die Flüssigkeit verdampft ist."
-    - ingredientIds: [butter, onion, turkish_green_pepper]
+    - id: 2
+      ingredientIds: [butter, onion, turkish_green_pepper]
       en: "Add the butter, onion and green peppers and fry for 4 min more, until the onion turns golden."
       tr: "Tereyağını, soğanı ve biberi ekleyin, soğan pembeleşene kadar 4 dakika daha kavurun."
       de: "Butter, Zwiebel und Paprika zugeben und weitere 4 Minuten braten, bis die Zwiebel goldgelb ist."
-    - ingredientIds: [tomato, salt]
+    - id: 3
+      ingredientIds: [tomato, salt]
       en: "Stir in the tomato and salt and let it cook down for 2 min; the mixture should stay moist enough to steam the eggs."
       tr: "Domatesi ve tuzu katıp 2 dakika pişirin; harç, yumurtaları buharıyla pişirecek kadar sulu kalmalı."
       de: "Tomate und Salz einrühren und 2 Minuten einkochen; die Masse soll so saftig bleiben, dass die Eier im Dampf garen."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Make a hollow for each egg and crack it in. Cover and cook over low heat for 4 min, until the whites set around soft yolks."
       tr: "Her yumurta için bir yuva açıp içine kırın. Kapağı kapalı, kısık ateşte akları pişip sarıları yumuşak kalana kadar 4 dakika pişirin."
       de: "Für jedes Ei eine Mulde drücken und es hineinschlagen. Zugedeckt bei schwacher Hitze 4 Minuten garen, bis das Eiweiß stockt und das Eigelb weich ist."
-    - ingredientIds: [aleppo_pepper, black_pepper]
+    - id: 5
+      ingredientIds: [aleppo_pepper, black_pepper]
       en: "Speckle the yolks with both peppers and eat straight from the pan."
       tr: "Sarıların üzerine pul biber ve karabiber serpin, sahanıyla sofraya getirin."
       de: "Die Eigelbe mit Pul Biber und Pfeffer bestreuen und in der Pfanne auftragen."
@@ -385,23 +431,28 @@
     - { amount: 50, unit: g, foodId: butter }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [ground_lamb, salt, black_pepper]
+    - id: 1
+      ingredientIds: [ground_lamb, salt, black_pepper]
       en: "Fry the lamb with the salt and black pepper in a dry skillet over medium-high heat for 9 min, leaving it in nuggets, until well browned."
       tr: "Kıymayı tuz ve karabiberle yağsız tavada, orta-yüksek ateşte iri taneli bırakarak iyice kızarana kadar 9 dakika kavurun."
       de: "Das Lammhack mit Salz und Pfeffer ohne Fett bei mittelstarker Hitze 9 Minuten in groben Bröckchen kräftig braun braten."
-    - ingredientIds: [pide_bread, red_onion, sumac, parsley]
+    - id: 2
+      ingredientIds: [pide_bread, red_onion, sumac, parsley]
       en: "Meanwhile, cut the bread into 2 cm cubes and spread them in a serving dish. Slice the onion finely and toss it with the sumac and parsley."
       tr: "Bu sırada pideyi 2 cm'lik küpler halinde kesip servis tabağına yayın. Soğanı ince doğrayıp sumak ve maydanozla harmanlayın."
       de: "Inzwischen das Brot 2 cm groß würfeln und in einer Servierform verteilen. Die Zwiebel fein schneiden und mit Sumach und Petersilie mischen."
-    - ingredientIds: [beef_stock]
+    - id: 3
+      ingredientIds: [beef_stock]
       en: "Bring the stock to a boil in a small pan and ladle it evenly over the bread, which should be moist but not swimming."
       tr: "Et suyunu küçük bir tencerede kaynatıp pidelerin üzerine eşit gezdirin; pideler ıslanmalı ama yüzmemeli."
       de: "Die Brühe in einem kleinen Topf aufkochen und gleichmäßig über das Brot schöpfen; es soll saftig sein, aber nicht schwimmen."
-    - ingredientIds: [yogurt, garlic_clove]
+    - id: 4
+      ingredientIds: [yogurt, garlic_clove]
       en: "Whisk the yogurt with the garlic and spread it over the bread. Layer on the onion salad, then the lamb."
       tr: "Yoğurdu sarımsakla çırpıp pidelerin üzerine yayın. Önce sumaklı soğanı, sonra kıymayı koyun."
       de: "Joghurt mit Knoblauch verrühren und auf dem Brot verstreichen. Erst den Zwiebelsalat, dann das Lamm daraufschichten."
-    - ingredientIds: [butter, aleppo_pepper]
+    - id: 5
+      ingredientIds: [butter, aleppo_pepper]
       en: "Heat the butter in the emptied pan for 2 min, until it smells nutty, add the Aleppo pepper and pour it sizzling over the top."
       tr: "Tereyağını boşalan tencerede fındık gibi kokana kadar 2 dakika kızdırın. Pul biberi ekleyip cızırdarken üzerine dökün."
       de: "Die Butter im leeren Topf 2 Minuten erhitzen, bis sie nussig duftet, Pul Biber zugeben und zischend darübergießen."
@@ -423,19 +474,23 @@
     - { amount: 1, unit: tsp, foodId: dried_oregano }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [potato, neutral_oil]
+    - id: 1
+      ingredientIds: [potato, neutral_oil]
       en: "Cut the potatoes into 1 cm cubes and dry them. Fry in the oil in a nonstick pan over medium-high heat for 8 min, until golden and nearly tender."
       tr: "Patatesleri 1 cm'lik küpler halinde doğrayıp kurulayın. Yapışmaz tavada, orta-yüksek ateşte yağda kızarıp yumuşamaya başlayana kadar 8 dakika pişirin."
       de: "Die Kartoffeln 1 cm groß würfeln und trocknen. In einer beschichteten Pfanne im Öl bei mittelstarker Hitze 8 Minuten goldgelb und fast gar braten."
-    - ingredientIds: [beef_frankfurter]
+    - id: 2
+      ingredientIds: [beef_frankfurter]
       en: "Slice the frankfurters thickly on the slant and fry them with the potatoes for 2 min, until they swell."
       tr: "Sosisleri verevine kalın dilimleyin, patateslerle birlikte kabarana kadar 2 dakika çevirin."
       de: "Die Würstchen schräg in dicke Scheiben schneiden und 2 Minuten mitbraten, bis sie sich wölben."
-    - ingredientIds: [butter, tomato_paste]
+    - id: 3
+      ingredientIds: [butter, tomato_paste]
       en: "Make room for the butter and fry the tomato paste in it for 1 min, until brick red."
       tr: "Tavada yer açıp tereyağını eritin, salçayı bu yağda kokusu çıkana kadar 1 dakika kavurun."
       de: "Platz für die Butter schaffen und das Tomatenmark darin 1 Minute ziegelrot anrösten."
-    - ingredientIds: [water, sugar, dried_oregano, salt]
+    - id: 4
+      ingredientIds: [water, sugar, dried_oregano, salt]
       en: "Thin with the water, add the sugar and oregano and bubble over medium heat for 5 min, until the sauce is thick enough for dunking bread. Salt to taste."
       tr: "Suyla açın, şekeri ve kekiği ekleyin. Sos ekmek banılacak kıvama gelene kadar orta ateşte 5 dakika kaynatın. Tuzunu ayarlayın."
       de: "Wasser, Zucker und Oregano zugeben und bei mittlerer Hitze 5 Minuten köcheln, bis die Sauce dick genug zum Tunken ist. Mit Salz abschmecken."
@@ -459,23 +514,28 @@
     - { amount: 15, unit: g, foodId: butter }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [mushroom]
+    - id: 1
+      ingredientIds: [mushroom]
       en: "Wipe and quarter the mushrooms. Cook them in a large, very hot pan with no fat or salt for 7 min, until their water is gone and they squeak."
       tr: "Mantarları silip dörde bölün. Büyük ve çok kızgın bir tavada, yağsız ve tuzsuz, suyunu salıp çekene kadar 7 dakika pişirin."
       de: "Die Pilze abreiben und vierteln. In einer großen, sehr heißen Pfanne ohne Fett und Salz 7 Minuten braten, bis ihr Wasser verdampft ist."
-    - ingredientIds: [onion, red_pointed_pepper, turkish_green_pepper, tomato, garlic_clove]
+    - id: 2
+      ingredientIds: [onion, red_pointed_pepper, turkish_green_pepper, tomato, garlic_clove]
       en: "Meanwhile, cut the onion and peppers into short strips and grate the tomatoes and garlic into a bowl."
       tr: "Bu sırada soğanı ve biberleri kısa şeritler halinde doğrayın, domatesi ve sarımsağı bir kâseye rendeleyin."
       de: "Inzwischen Zwiebel und Paprika in kurze Streifen schneiden, Tomaten und Knoblauch in eine Schale reiben."
-    - ingredientIds: [olive_oil]
+    - id: 3
+      ingredientIds: [olive_oil]
       en: "Now add the oil, onion and peppers and sauté over high heat for 5 min, until the mushrooms are nut brown."
       tr: "Şimdi yağı, soğanı ve biberleri ekleyin. Mantarlar iyice kızarana kadar yüksek ateşte 5 dakika soteleyin."
       de: "Jetzt Öl, Zwiebel und Paprika zugeben und bei starker Hitze 5 Minuten braten, bis die Pilze nussbraun sind."
-    - ingredientIds: [salt, aleppo_pepper]
+    - id: 4
+      ingredientIds: [salt, aleppo_pepper]
       en: "Pour in the tomato mixture with the salt and Aleppo pepper. Cook uncovered for 4 min, until it just coats the vegetables."
       tr: "Domatesli karışımı tuz ve pul biberle ekleyin. Kapaksız, sos sebzeleri ancak saracak kadar kalana dek 4 dakika pişirin."
       de: "Die Tomatenmischung mit Salz und Pul Biber zugeben. Offen 4 Minuten einkochen, bis sie das Gemüse gerade umhüllt."
-    - ingredientIds: [butter, parsley]
+    - id: 5
+      ingredientIds: [butter, parsley]
       en: "Gloss with the butter off the heat and scatter the parsley over."
       tr: "Ocaktan alın, parlaması için tereyağını yedirin ve maydanozu serpin."
       de: "Vom Herd nehmen, die Butter für den Glanz unterrühren und die Petersilie darüberstreuen."
@@ -496,23 +556,28 @@
     - { amount: 15, unit: g, foodId: dill, preparationIds: [chopped] }
     - { amount: 50, unit: g, foodId: white_cheese, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [olive_oil, onion]
+    - id: 1
+      ingredientIds: [olive_oil, onion]
       en: "Let the onion turn sweet and pale gold in the oil in a wide pan over medium heat for 5 min."
       tr: "Soğanı geniş bir tavada, orta ateşte yağda hafifçe pembeleşene kadar 5 dakika kavurun."
       de: "Die Zwiebel in einer weiten Pfanne im Öl bei mittlerer Hitze 5 Minuten hellgelb dünsten."
-    - ingredientIds: [zucchini]
+    - id: 2
+      ingredientIds: [zucchini]
       en: "Meanwhile, grate the zucchini on the coarse side and wring it out a fistful at a time."
       tr: "Bu sırada kabakları rendenin iri tarafıyla rendeleyin, avuç avuç sıkarak suyunu çıkarın."
       de: "Inzwischen die Zucchini grob raspeln und portionsweise mit den Händen ausdrücken."
-    - ingredientIds: [salt, dried_mint]
+    - id: 3
+      ingredientIds: [salt, dried_mint]
       en: "Add it to the pan and fry over high heat for 6 min, until dry and starting to stick. Only now add the salt and mint."
       tr: "Kabağı tavaya ekleyin, yüksek ateşte suyunu tamamen çekene kadar 6 dakika kavurun. Tuzu ve naneyi en son katın."
       de: "In die Pfanne geben und bei starker Hitze 6 Minuten braten, bis die Raspel trocken sind und leicht ansetzen. Erst jetzt Salz und Minze zugeben."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Break the eggs over it and wait until the whites cloud, then fold over low heat for 2 min, until set in white and yellow streaks."
       tr: "Yumurtaları üzerine kırın, akları beyazlaşınca kısık ateşte alt üst ederek, sarılı beyazlı pişene kadar 2 dakika karıştırın."
       de: "Die Eier darüberschlagen, das Eiweiß anziehen lassen und bei schwacher Hitze 2 Minuten unterheben, bis sie weiß-gelb marmoriert gestockt sind."
-    - ingredientIds: [dill, white_cheese]
+    - id: 5
+      ingredientIds: [dill, white_cheese]
       en: "Turn the dill through and top with the cheese."
       tr: "Dereotunu ekleyip karıştırın, üzerine peyniri serpin."
       de: "Den Dill unterziehen und den Käse darüberstreuen."
@@ -537,23 +602,28 @@
     - { amount: 1, unit: tsp, foodId: sumac }
     - { amount: 450, unit: g, foodId: white_bread }
   steps:
-    - ingredientIds: [onion, ground_beef, breadcrumb, ground_cumin, aleppo_pepper, salt]
+    - id: 1
+      ingredientIds: [onion, ground_beef, breadcrumb, ground_cumin, aleppo_pepper, salt]
       en: "Grate the small onion and squeeze it dry. Knead hard with the beef, breadcrumbs, cumin, Aleppo pepper and salt for 3 min, until tacky."
       tr: "Küçük soğanı rendeleyip suyunu sıkın. Kıyma, galeta unu, kimyon, pul biber ve tuzla, sakız gibi olana kadar 3 dakika kuvvetle yoğurun."
       de: "Die kleine Zwiebel reiben und ausdrücken. Mit Hack, Bröseln, Kreuzkümmel, Pul Biber und Salz 3 Minuten kräftig kneten, bis die Masse klebt."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Oil a grill pan and set it over medium-high heat. With wet hands, flatten walnut-size pieces of meat into ovals 1 cm thick."
       tr: "Izgara tavasını yağlayıp orta-yüksek ateşe koyun. Harçtan ceviz kadar parçalar koparıp ıslak elle 1 cm kalınlığında yassı köfteler yapın."
       de: "Eine Grillpfanne ölen und mittelstark erhitzen. Walnussgroße Portionen mit nassen Händen zu 1 cm dicken Ovalen drücken."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Grill the köfte for 7 min, turning them twice, until springy, well marked and cooked to the center."
       tr: "Köfteleri iki kez çevirerek, ızgara izi çıkıp içleri tamamen pişene kadar 7 dakika pişirin."
       de: "Die Köfte 7 Minuten grillen und zweimal wenden, bis sie federn, Streifen haben und durchgegart sind."
-    - ingredientIds: [red_onion, tomato, parsley, sumac]
+    - id: 4
+      ingredientIds: [red_onion, tomato, parsley, sumac]
       en: "Meanwhile, slice the red onion and tomatoes, tear the parsley and dust it all with the sumac."
       tr: "Bu sırada kırmızı soğanı ve domatesi dilimleyin, maydanozu koparın, üzerlerine sumak serpin."
       de: "Inzwischen rote Zwiebel und Tomaten in Scheiben schneiden, die Petersilie zupfen und alles mit Sumach bestäuben."
-    - ingredientIds: [white_bread]
+    - id: 5
+      ingredientIds: [white_bread]
       en: "Cut the bread into sandwich lengths, split them and wipe the pan with the crumb side. Pack with the köfte and salad."
       tr: "Ekmeği porsiyonluk kesip yarın, iç yüzünü tavadaki yağa sürün. Köfteleri ve salatayı arasına doldurun."
       de: "Das Brot in Portionsstücke teilen, aufschneiden und mit der Krume die Pfanne auswischen. Mit Köfte und Salat füllen."
@@ -579,23 +649,28 @@
     - { amount: 80, unit: ml, foodId: water }
     - { amount: 4, unit: piece, foodId: lavash }
   steps:
-    - ingredientIds: [boneless_chicken_thigh, olive_oil, ground_cumin, salt]
+    - id: 1
+      ingredientIds: [boneless_chicken_thigh, olive_oil, ground_cumin, salt]
       en: "Coat the chicken with the oil, cumin and salt. Spread it in a large pan over high heat and fry for 8 min, until cooked with crisp, döner-like edges."
       tr: "Tavuğu yağ, kimyon ve tuzla harmanlayın. Büyük bir tavaya yayıp yüksek ateşte, içi pişip kenarları döner gibi kızarana kadar 8 dakika pişirin."
       de: "Das Hähnchen mit Öl, Kreuzkümmel und Salz mischen. In einer großen Pfanne bei starker Hitze 8 Minuten braten, bis es gar und am Rand kross wie Döner ist."
-    - ingredientIds: [greek_yogurt, mayonnaise, garlic_clove, romaine, pickle]
+    - id: 2
+      ingredientIds: [greek_yogurt, mayonnaise, garlic_clove, romaine, pickle]
       en: "Meanwhile, grate the garlic into the yogurt and mayonnaise and mix. Shred the lettuce and cut the pickles into sticks."
       tr: "Bu sırada sarımsağı yoğurt ve mayonezin içine rendeleyip karıştırın. Marulu kıyın, turşuyu çubuk çubuk kesin."
       de: "Inzwischen den Knoblauch zu Joghurt und Mayonnaise reiben und verrühren. Den Salat in Streifen, die Gurken in Stifte schneiden."
-    - ingredientIds: [butter, red_pepper_paste, water]
+    - id: 3
+      ingredientIds: [butter, red_pepper_paste, water]
       en: "Tip the chicken out. Boil the butter, pepper paste and water in the pan for 1 min, stirring, to make a smooth red sauce."
       tr: "Tavuğu tavadan alın. Tereyağını, salçayı ve suyu aynı tavada karıştırarak, pürüzsüz bir sos olana kadar 1 dakika kaynatın."
       de: "Das Fleisch herausnehmen. Butter, Paprikamark und Wasser in der Pfanne 1 Minute unter Rühren zu einer glatten roten Sauce kochen."
-    - ingredientIds: [lavash]
+    - id: 4
+      ingredientIds: [lavash]
       en: "Smear each lavash with red sauce, add chicken, garlic sauce, lettuce and pickles, fold in one end and roll up firmly."
       tr: "Lavaşlara salçalı sosu sürün; tavuğu, sarımsaklı sosu, marulu ve turşuyu koyun. Bir ucunu katlayıp sıkıca sarın."
       de: "Jeden Lavash mit roter Sauce bestreichen, mit Fleisch, Knoblauchsauce, Salat und Gurken belegen, ein Ende einschlagen und fest aufrollen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wipe the pan and toast the wraps over medium heat for 2 min, seam down first, until sealed and spotted."
       tr: "Tavayı silin. Dürümleri önce ek yeri altta olacak şekilde, orta ateşte benek benek kızarana kadar 2 dakika çevirin."
       de: "Die Pfanne auswischen und die Rollen bei mittlerer Hitze 2 Minuten anrösten, zuerst auf der Naht, bis sie braune Flecken haben."
@@ -615,19 +690,23 @@
     - { amount: 30, unit: g, foodId: butter }
     - { amount: 0.5, unit: piece, foodId: pide_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [tomato, turkish_green_pepper, lemon]
+    - id: 1
+      ingredientIds: [tomato, turkish_green_pepper, lemon]
       en: "Heat the oven to 220 °C. Slice the tomato and peppers very thinly. Cut the peel and pith off the lemon, as they turn bitter, and slice it too."
       tr: "Fırını 220 °C'ye ısıtın. Domatesi ve biberi çok ince dilimleyin. Acılık vermemesi için limonun kabuğunu beyazıyla soyup onu da dilimleyin."
       de: "Den Ofen auf 220 °C vorheizen. Tomate und Paprika sehr dünn schneiden. Die Zitrone samt weißer Haut schälen, sonst wird es bitter, und in Scheiben schneiden."
-    - ingredientIds: [parchment_paper, pastirma, butter]
+    - id: 2
+      ingredientIds: [parchment_paper, pastirma, butter]
       en: "Overlap the pastırma in the middle of each sheet of parchment. Cover with tomato, peppers and lemon and dot with the butter; add no salt."
       tr: "Pastırmaları her kâğıdın ortasına üst üste bindirerek dizin. Domates, biber ve limonla örtüp tereyağını parça parça koyun; tuz eklemeyin."
       de: "Die Pastırma überlappend in die Mitte jedes Bogens legen. Mit Tomate, Paprika und Zitrone bedecken und Butterflöckchen daraufsetzen; nicht salzen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fold the paper into tight packets, tuck the ends under and bake on a tray for 10 min, until puffed and audibly sizzling."
       tr: "Kâğıtları sıkıca paket yapıp uçlarını alta kıvırın. Tepside, paketler kabarıp cızırdayana kadar 10 dakika pişirin."
       de: "Das Papier zu dichten Päckchen falten, die Enden unterschlagen und auf einem Blech 10 Minuten backen, bis sie sich blähen und es darin brutzelt."
-    - ingredientIds: [pide_bread]
+    - id: 4
+      ingredientIds: [pide_bread]
       en: "Slit the packets at the table, minding the steam, and dip the flatbread in the spiced butter."
       tr: "Paketleri sofrada, buharına dikkat ederek açın. Pideyi çemenli yağa banarak yiyin."
       de: "Die Päckchen bei Tisch aufschneiden, Vorsicht vor dem Dampf, und das Fladenbrot in die würzige Butter tunken."
@@ -653,23 +732,28 @@
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed] }
     - { amount: 1, unit: tsp, foodId: sumac }
   steps:
-    - ingredientIds: [pasta_shell]
+    - id: 1
+      ingredientIds: [pasta_shell]
       en: "Boil the shells in salted water for 11 min, a little past al dente, so they are as tender as dumpling dough."
       tr: "Makarnayı tuzlu suda, mantı hamuru gibi yumuşayana kadar 11 dakika haşlayın."
       de: "Die Muschelnudeln in Salzwasser 11 Minuten etwas weicher als bissfest kochen, so zart wie Mantı-Teig."
-    - ingredientIds: [ground_beef, onion, salt, black_pepper]
+    - id: 2
+      ingredientIds: [ground_beef, onion, salt, black_pepper]
       en: "Meanwhile, cook the beef, onion, salt and black pepper in a large pan over medium-high heat for 9 min, mashing it to fine brown crumbs."
       tr: "Bu sırada kıymayı soğan, tuz ve karabiberle büyük bir tavada, orta-yüksek ateşte ezerek incecik dağılıp kızarana kadar 9 dakika kavurun."
       de: "Inzwischen Hack, Zwiebel, Salz und Pfeffer in einer großen Pfanne bei mittelstarker Hitze 9 Minuten zu feinen braunen Krümeln braten."
-    - ingredientIds: [pasta_water]
+    - id: 3
+      ingredientIds: [pasta_water]
       en: "Scoop the shells into the meat with the pasta water and stir until the crumbs have lodged inside them."
       tr: "Makarnayı kevgirle kıymaya aktarıp ölçülü makarna suyunu ekleyin; kıyma makarnaların içine dolana kadar karıştırın."
       de: "Die Nudeln mit dem Nudelwasser zum Hack geben und rühren, bis sich die Krümel in den Muscheln sammeln."
-    - ingredientIds: [butter, tomato_paste, dried_mint, aleppo_pepper]
+    - id: 4
+      ingredientIds: [butter, tomato_paste, dried_mint, aleppo_pepper]
       en: "Froth the butter in a small pan over medium heat with the tomato paste, mint and Aleppo pepper for 2 min, until deep red."
       tr: "Tereyağını küçük bir tavada, orta ateşte salça, nane ve pul biberle rengi kızarana kadar 2 dakika köpürtün."
       de: "Die Butter in einem Pfännchen bei mittlerer Hitze mit Tomatenmark, Minze und Pul Biber 2 Minuten tiefrot aufschäumen."
-    - ingredientIds: [yogurt, garlic_clove, sumac]
+    - id: 5
+      ingredientIds: [yogurt, garlic_clove, sumac]
       en: "Beat the yogurt and garlic until pourable and cover each plateful with it. Finish with the red butter and sumac."
       tr: "Yoğurdu sarımsakla akışkan olana kadar çırpıp tabaklara bolca dökün. Üzerine salçalı yağı gezdirip sumak serpin."
       de: "Joghurt und Knoblauch gießfähig rühren und jede Portion damit bedecken. Rote Butter und Sumach darübergeben."
@@ -689,19 +773,23 @@
     - { amount: 3, unit: piece, foodId: egg }
     - { amount: 150, unit: g, foodId: yogurt, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [romano_bean]
+    - id: 1
+      ingredientIds: [romano_bean]
       en: "While a pot of water comes to a boil, cut the beans into 1 cm pieces. Boil them for 8 min, until fully soft, and drain well."
       tr: "Su kaynarken fasulyeleri 1 cm'lik parçalar halinde doğrayın. İyice yumuşayana kadar 8 dakika haşlayıp güzelce süzün."
       de: "Während das Wasser aufkocht, die Bohnen in 1 cm große Stücke schneiden. 8 Minuten ganz weich kochen und gut abtropfen lassen."
-    - ingredientIds: [butter, onion]
+    - id: 2
+      ingredientIds: [butter, onion]
       en: "Meanwhile, chop the onion and fry it in the butter in a skillet over medium heat for 6 min, until it is the color of honey."
       tr: "Bu sırada soğanı yemeklik doğrayın, tavada tereyağıyla orta ateşte bal rengi alana kadar 6 dakika kavurun."
       de: "Inzwischen die Zwiebel würfeln und in einer Pfanne in der Butter bei mittlerer Hitze 6 Minuten honiggelb braten."
-    - ingredientIds: [salt, aleppo_pepper]
+    - id: 3
+      ingredientIds: [salt, aleppo_pepper]
       en: "Add the beans, salt and Aleppo pepper. Fry over medium-high heat for 4 min, bruising them with the spoon so they drink up the butter."
       tr: "Fasulyeyi, tuzu ve pul biberi ekleyin. Yağı çekmeleri için kaşıkla hafifçe ezerek orta-yüksek ateşte 4 dakika kavurun."
       de: "Bohnen, Salz und Pul Biber zugeben. Bei mittelstarker Hitze 4 Minuten braten und leicht andrücken, damit sie die Butter aufnehmen."
-    - ingredientIds: [egg, yogurt]
+    - id: 4
+      ingredientIds: [egg, yogurt]
       en: "Beat the eggs loosely, pour them over and nudge around over low heat for 2 min, until just set. Serve with the yogurt."
       tr: "Yumurtaları hafifçe çırpıp üzerine dökün. Kısık ateşte, kurutmadan pişene kadar 2 dakika karıştırın. Yoğurtla servis edin."
       de: "Die Eier grob verquirlen, darübergießen und bei schwacher Hitze 2 Minuten schieben, bis sie gerade stocken. Mit dem Joghurt servieren."
@@ -723,23 +811,28 @@
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
     - { amount: 1, unit: piece, foodId: pide_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [ground_lamb, olive_oil]
+    - id: 1
+      ingredientIds: [ground_lamb, olive_oil]
       en: "Press the lamb into the oil in a 30 cm pan over high heat and brown it for 6 min, breaking it up coarsely, until the fat runs clear."
       tr: "Kıymayı 30 cm'lik tavada yağın üzerine yayın. Yüksek ateşte iri parçalara ayırarak, yağı berraklaşana kadar 6 dakika kavurun."
       de: "Das Lammhack in einer Pfanne (30 cm) ins Öl drücken und bei starker Hitze 6 Minuten grob zerteilt bräunen, bis das Fett klar ist."
-    - ingredientIds: [tomato, turkish_green_pepper, garlic_clove]
+    - id: 2
+      ingredientIds: [tomato, turkish_green_pepper, garlic_clove]
       en: "Meanwhile, cut the tomatoes into chunks, the peppers into thumb lengths and the garlic into thick slices."
       tr: "Bu sırada domatesleri iri iri, biberleri parmak boğumu uzunluğunda, sarımsakları kalın dilimler halinde doğrayın."
       de: "Inzwischen die Tomaten grob würfeln, die Paprika in daumenlange Stücke und den Knoblauch in dicke Scheiben schneiden."
-    - ingredientIds: [red_pepper_paste]
+    - id: 3
+      ingredientIds: [red_pepper_paste]
       en: "Fry the peppers, garlic and pepper paste with the meat for 2 min, until the skins start to blister."
       tr: "Biberleri, sarımsağı ve salçayı kıymayla birlikte, biberlerin kabuğu kabarana kadar 2 dakika kavurun."
       de: "Paprika, Knoblauch und Paprikamark 2 Minuten mitbraten, bis die Haut der Schoten Blasen wirft."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Cover with the tomatoes and salt; add no water. Cook over medium-high heat for 12 min, lid on for the first half, until jammy."
       tr: "Domatesleri üzerine yayıp tuzlayın; su eklemeyin. Orta-yüksek ateşte, sürenin ilk yarısında kapağı kapalı, özleşene kadar 12 dakika pişirin."
       de: "Mit den Tomaten bedecken und salzen, kein Wasser zugeben. Bei mittelstarker Hitze 12 Minuten sämig schmoren, die erste Hälfte der Zeit zugedeckt."
-    - ingredientIds: [black_pepper, pide_bread]
+    - id: 5
+      ingredientIds: [black_pepper, pide_bread]
       en: "Stir in the black pepper and set the pan in the middle of the table with the flatbread."
       tr: "Karabiberi ekleyip karıştırın, tavayı pideyle birlikte sofranın ortasına koyun."
       de: "Den Pfeffer einrühren und die Pfanne mit dem Fladenbrot mitten auf den Tisch stellen."

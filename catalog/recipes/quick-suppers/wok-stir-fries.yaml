@@ -22,23 +22,28 @@
     - { amount: 5, unit: piece, foodId: scallion, preparationIds: [thickly_sliced], group: frying }
     - { amount: 70, unit: g, foodId: peanut, group: frying }
   steps:
-    - ingredientIds: [boneless_chicken_thigh, shaoxing_wine, salt, cornstarch.chicken]
+    - id: 1
+      ingredientIds: [boneless_chicken_thigh, shaoxing_wine, salt, cornstarch.chicken]
       en: "Cut the chicken into 1.5 cm cubes and work in the wine, salt and cornstarch with your fingers."
       tr: "Tavuğu 1,5 cm'lik küpler halinde doğrayın. Pirinç şarabını, tuzu ve nişastayı elinizle yedirin."
       de: "Das Hähnchen 1,5 cm groß würfeln und Reiswein, Salz und Stärke mit den Fingern einarbeiten."
-    - ingredientIds: [soy_sauce, black_vinegar, sugar, cornstarch.sauce, water]
+    - id: 2
+      ingredientIds: [soy_sauce, black_vinegar, sugar, cornstarch.sauce, water]
       en: "Stir the soy sauce, vinegar, sugar, cornstarch and water in a cup, and line everything up beside the stove."
       tr: "Soya sosunu, sirkeyi, şekeri, nişastayı ve suyu bir fincanda karıştırın. Bütün malzemeyi ocağın yanına dizin."
       de: "Sojasauce, Essig, Zucker, Stärke und Wasser in einer Tasse verrühren und alle Zutaten neben dem Herd bereitstellen."
-    - ingredientIds: [neutral_oil, dried_red_chili, sichuan_pepper]
+    - id: 3
+      ingredientIds: [neutral_oil, dried_red_chili, sichuan_pepper]
       en: "Toast the chilies and Sichuan pepper in the oil in a wok over medium heat for 30 seconds, until mahogany but not black."
       tr: "Kuru biberleri ve Siçuan biberini vokta, orta ateşte yağda koyulaşana kadar 30 saniye çevirin; karartmayın."
       de: "Chilis und Szechuanpfeffer im Wok im Öl bei mittlerer Hitze 30 Sekunden rösten, bis sie dunkelrot, aber nicht schwarz sind."
-    - ingredientIds: [garlic_clove, ginger, scallion]
+    - id: 4
+      ingredientIds: [garlic_clove, ginger, scallion]
       en: "Turn the heat to full and stir-fry the chicken for 5 min, until cooked through, adding the garlic, ginger and scallions once the cubes separate."
       tr: "Ateşi sonuna kadar açın, tavuğu içi pişene kadar 5 dakika soteleyin. Parçalar birbirinden ayrılınca sarımsağı, zencefili ve taze soğanı ekleyin."
       de: "Bei stärkster Hitze das Fleisch 5 Minuten gar pfannenrühren; Knoblauch, Ingwer und Frühlingszwiebeln zugeben, sobald sich die Würfel voneinander lösen."
-    - ingredientIds: [peanut]
+    - id: 5
+      ingredientIds: [peanut]
       en: "Stir the sauce again, pour it in and toss for 30 seconds, until it shines. Add the peanuts last, so they stay crunchy."
       tr: "Sosu yeniden karıştırıp dökün, parlayana kadar 30 saniye çevirin. Çıtır kalmaları için yer fıstıklarını en son ekleyin."
       de: "Die Sauce aufrühren, angießen und 30 Sekunden schwenken, bis sie glänzt. Die Erdnüsse zuletzt zugeben, damit sie knackig bleiben."
@@ -63,19 +68,23 @@
     - { amount: 1, unit: tsp, foodId: sugar }
     - { amount: 1, unit: tsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [flank_steak, baking_soda, soy_sauce, cornstarch]
+    - id: 1
+      ingredientIds: [flank_steak, baking_soda, soy_sauce, cornstarch]
       en: "Slice the beef 4 mm thick against the grain. Massage in the baking soda, soy sauce and cornstarch and leave for 10 min to tenderize."
       tr: "Eti liflerine dik, 4 mm kalınlığında dilimleyin. Karbonat, soya sosu ve nişastayla ovup yumuşaması için 10 dakika bekletin."
       de: "Das Fleisch quer zur Faser 4 mm dünn schneiden. Natron, Sojasauce und Stärke einmassieren und 10 Minuten mürbe werden lassen."
-    - ingredientIds: [broccoli]
+    - id: 2
+      ingredientIds: [broccoli]
       en: "Meanwhile, blanch the broccoli in boiling water for 90 seconds, until vivid green, and let it steam dry in a colander."
       tr: "Bu sırada brokoliyi kaynar suda, rengi canlanana kadar 90 saniye haşlayın. Süzgeçte buharının çıkmasını bekleyin."
       de: "Inzwischen den Brokkoli 90 Sekunden leuchtend grün blanchieren und im Sieb ausdampfen lassen."
-    - ingredientIds: [neutral_oil, garlic_clove, ginger]
+    - id: 3
+      ingredientIds: [neutral_oil, garlic_clove, ginger]
       en: "Swirl the oil into a smoking wok and spread the beef up the sides. Sear for 2 min, until browned, then toss with the garlic and ginger."
       tr: "Yağı dumanı tüten voka gezdirin, eti kenarlara doğru yayın. Kızarana kadar 2 dakika mühürleyip sarımsak ve zencefille çevirin."
       de: "Das Öl im rauchend heißen Wok schwenken und das Fleisch bis an die Wände verteilen. 2 Minuten bräunen, dann mit Knoblauch und Ingwer durchschwenken."
-    - ingredientIds: [oyster_sauce, chicken_stock, sugar, sesame_oil]
+    - id: 4
+      ingredientIds: [oyster_sauce, chicken_stock, sugar, sesame_oil]
       en: "Add the broccoli, oyster sauce, stock and sugar. Stir over high heat for 2 min, until the gravy settles into the florets, and drip in the sesame oil."
       tr: "Brokoliyi, istiridye sosunu, tavuk suyunu ve şekeri ekleyin. Sos koyulaşıp brokoliye işleyene kadar yüksek ateşte 2 dakika karıştırın, susam yağını damlatın."
       de: "Brokkoli, Austernsauce, Brühe und Zucker zugeben. Bei starker Hitze 2 Minuten rühren, bis die Sauce an den Röschen haftet, und das Sesamöl darüberträufeln."
@@ -100,27 +109,33 @@
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [sliced] }
     - { amount: 1, unit: tsp, foodId: sichuan_pepper, preparationIds: [freshly_ground] }
   steps:
-    - ingredientIds: [silken_tofu]
+    - id: 1
+      ingredientIds: [silken_tofu]
       en: "Cut the tofu into 2 cm cubes and cover with just-boiled, lightly salted water, which firms it while you make the sauce."
       tr: "Tofuyu 2 cm'lik küpler halinde kesip üzerini hafif tuzlu kaynar suyla örtün; siz sosu yaparken sıkılaşır."
       de: "Den Tofu 2 cm groß würfeln und mit kochend heißem, leicht gesalzenem Wasser bedecken; so wird er fester, während die Sauce entsteht."
-    - ingredientIds: [neutral_oil, ground_beef]
+    - id: 2
+      ingredientIds: [neutral_oil, ground_beef]
       en: "Fry the beef in the oil in a wok over high heat for 4 min, until it is in crisp little grains."
       tr: "Kıymayı vokta, yüksek ateşte yağda minik ve çıtır taneler haline gelene kadar 4 dakika kavurun."
       de: "Das Hack im Wok im Öl bei starker Hitze 4 Minuten zu kleinen, knusprigen Krümeln braten."
-    - ingredientIds: [doubanjiang, fermented_black_bean, chili_flake, garlic_clove]
+    - id: 3
+      ingredientIds: [doubanjiang, fermented_black_bean, chili_flake, garlic_clove]
       en: "Over medium heat, stir in the doubanjiang, black beans, chili flakes and garlic for 2 min, until the oil is clear and deep red."
       tr: "Orta ateşte doubanjiangı, fermente fasulyeyi, pul biberi ve sarımsağı ekleyin. Yağ berrak ve kıpkırmızı olana kadar 2 dakika kavurun."
       de: "Bei mittlerer Hitze Doubanjiang, schwarze Bohnen, Chiliflocken und Knoblauch 2 Minuten mitbraten, bis das Öl klar und tiefrot ist."
-    - ingredientIds: [chicken_stock]
+    - id: 4
+      ingredientIds: [chicken_stock]
       en: "Add the stock and the drained tofu. Simmer for 5 min, nudging with the back of a ladle rather than stirring."
       tr: "Tavuk suyunu ve süzdüğünüz tofuyu ekleyin. Karıştırmadan, kepçenin sırtıyla hafifçe iterek 5 dakika pişirin."
       de: "Brühe und abgetropften Tofu zugeben. 5 Minuten köcheln, dabei nicht rühren, sondern nur mit dem Kellenrücken schieben."
-    - ingredientIds: [potato_starch, water]
+    - id: 5
+      ingredientIds: [potato_starch, water]
       en: "Mix the starch with the cold water and trickle it in over 1 min, in three additions, until the sauce grips the cubes."
       tr: "Nişastayı soğuk suda açın. Sos küplere tutunana kadar, 1 dakika içinde üç seferde ekleyin."
       de: "Die Stärke mit dem kalten Wasser anrühren und innerhalb von 1 Minute in drei Portionen einträufeln, bis die Sauce an den Würfeln haftet."
-    - ingredientIds: [scallion, sichuan_pepper]
+    - id: 6
+      ingredientIds: [scallion, sichuan_pepper]
       en: "Slide into a bowl and cover with the scallions and Sichuan pepper."
       tr: "Kâseye kaydırın, üzerine taze soğanı ve Siçuan biberini serpin."
       de: "In eine Schale gleiten lassen und mit Frühlingszwiebeln und Szechuanpfeffer bestreuen."
@@ -142,19 +157,23 @@
     - { amount: 2, unit: tsp, foodId: soy_sauce, group: sauce }
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [sliced], group: sauce }
   steps:
-    - ingredientIds: [egg, salt, sesame_oil]
+    - id: 1
+      ingredientIds: [egg, salt, sesame_oil]
       en: "Beat the eggs with the salt and sesame oil until frothy, with no strands of white."
       tr: "Yumurtaları tuz ve susam yağıyla, akı tamamen karışıp köpürene kadar çırpın."
       de: "Die Eier mit Salz und Sesamöl schaumig verquirlen, bis keine Eiweißfäden mehr zu sehen sind."
-    - ingredientIds: [neutral_oil.eggs]
+    - id: 2
+      ingredientIds: [neutral_oil.eggs]
       en: "Pour them into shimmering oil in a wok over high heat. Let them billow, fold for 40 seconds and tip out while still wet."
       tr: "Vokta, yüksek ateşte iyice kızan yağa dökün. Kabarınca 40 saniye katlayarak çevirin ve hâlâ ıslakken çıkarın."
       de: "Bei starker Hitze ins flirrend heiße Öl im Wok gießen. Aufgehen lassen, 40 Sekunden falten und noch feucht herausnehmen."
-    - ingredientIds: [neutral_oil.sauce, tomato, sugar, soy_sauce]
+    - id: 3
+      ingredientIds: [neutral_oil.sauce, tomato, sugar, soy_sauce]
       en: "Add the remaining oil, the tomatoes, sugar and soy sauce. Press and stir for 4 min, until half the wedges have melted into juice."
       tr: "Kalan yağı, domatesi, şekeri ve soya sosunu ekleyin. Dilimlerin yarısı eriyip sulanana kadar bastırarak 4 dakika pişirin."
       de: "Übriges Öl, Tomaten, Zucker und Sojasauce hineingeben. 4 Minuten rühren und andrücken, bis die Hälfte der Spalten zu Saft zerfallen ist."
-    - ingredientIds: [scallion]
+    - id: 4
+      ingredientIds: [scallion]
       en: "Return the eggs in big pieces with the scallions and turn for 30 seconds, until they are set and soaked in the juice."
       tr: "Yumurtayı iri parçalar halinde, taze soğanla birlikte geri ekleyin. Pişip domates suyunu çekene kadar 30 saniye çevirin."
       de: "Das Ei in großen Stücken mit den Frühlingszwiebeln zugeben und 30 Sekunden wenden, bis es gestockt und mit Saft getränkt ist."
@@ -178,23 +197,28 @@
     - { amount: 1, unit: tbsp, foodId: hoisin_sauce }
     - { amount: 1, unit: tsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [dried_wood_ear]
+    - id: 1
+      ingredientIds: [dried_wood_ear]
       en: "Soak the wood ears in boiling water under a plate for 12 min, until unfurled. Pinch off the hard bases and tear them up."
       tr: "Kulak mantarlarını kaynar suda, üzeri kapalı, açılana kadar 12 dakika bekletin. Sert diplerini koparıp parçalayın."
       de: "Die Mu-Err-Pilze mit kochendem Wasser übergießen und zugedeckt 12 Minuten quellen lassen. Harte Ansätze entfernen und die Pilze zerzupfen."
-    - ingredientIds: [pork_tenderloin, shaoxing_wine, cornstarch, small_cucumber, scallion]
+    - id: 2
+      ingredientIds: [pork_tenderloin, shaoxing_wine, cornstarch, small_cucumber, scallion]
       en: "Meanwhile, slice the pork thinly and slick it with the wine and cornstarch. Cut the cucumbers and scallions into thin diagonal slices."
       tr: "Bu sırada eti ince dilimleyip pirinç şarabı ve nişastayla karıştırın. Salatalığı ve taze soğanı verevine ince doğrayın."
       de: "Inzwischen das Fleisch dünn schneiden und mit Reiswein und Stärke mischen. Gurken und Frühlingszwiebeln schräg in dünne Scheiben schneiden."
-    - ingredientIds: [neutral_oil, egg]
+    - id: 3
+      ingredientIds: [neutral_oil, egg]
       en: "Scramble the eggs in the hot oil in a wok for 1 min, into small golden puffs. Lift them out with a slotted spoon, leaving the oil."
       tr: "Yumurtaları vokta kızgın yağda, küçük ve kabarık parçalar olana kadar 1 dakika karıştırın. Yağı vokta bırakarak kevgirle alın."
       de: "Die Eier im heißen Öl im Wok 1 Minute zu kleinen goldenen Flocken rühren. Mit der Schaumkelle herausheben, das Öl bleibt im Wok."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stir-fry the pork, scallions and well-dried wood ears over high heat for 3 min, until the meat is white throughout. The mushrooms may pop."
       tr: "Eti, taze soğanı ve iyice kuruladığınız mantarları yüksek ateşte, et tamamen beyazlaşana kadar 3 dakika soteleyin. Mantarlar sıçrayabilir."
       de: "Fleisch, Frühlingszwiebeln und gut abgetupfte Pilze bei starker Hitze 3 Minuten pfannenrühren, bis das Fleisch gar ist. Die Pilze können spritzen."
-    - ingredientIds: [soy_sauce, hoisin_sauce, sesame_oil]
+    - id: 5
+      ingredientIds: [soy_sauce, hoisin_sauce, sesame_oil]
       en: "Add the cucumbers, eggs, soy sauce, hoisin and sesame oil and toss for 1 min, so the cucumber heats but keeps its snap."
       tr: "Salatalığı, yumurtayı, soya sosunu, hoisin sosunu ve susam yağını ekleyin. Salatalık ısınıp diri kalacak şekilde 1 dakika çevirin."
       de: "Gurken, Ei, Sojasauce, Hoisinsauce und Sesamöl zugeben und 1 Minute schwenken, sodass die Gurke heiß wird, aber knackig bleibt."
@@ -221,23 +245,28 @@
     - { amount: 2, unit: piece, foodId: celery_stalk, preparationIds: [matchsticks] }
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [pork_loin, shaoxing_wine, potato_starch]
+    - id: 1
+      ingredientIds: [pork_loin, shaoxing_wine, potato_starch]
       en: "Cut the pork into thin sheets, stack them and cut into 3 mm slivers. Stir with the wine and starch until slippery."
       tr: "Eti ince yapraklar halinde kesin, üst üste koyup 3 mm'lik şeritlere ayırın. Pirinç şarabı ve nişastayla kayganlaşana kadar karıştırın."
       de: "Das Fleisch in dünne Scheiben schneiden, stapeln und in 3 mm feine Streifen teilen. Mit Reiswein und Stärke geschmeidig rühren."
-    - ingredientIds: [black_vinegar, sugar, soy_sauce, water]
+    - id: 2
+      ingredientIds: [black_vinegar, sugar, soy_sauce, water]
       en: "Dissolve the sugar in the vinegar, soy sauce and water. It should taste equally sweet and sour."
       tr: "Şekeri sirke, soya sosu ve suda eritin. Tatlısı ve ekşisi dengede olmalı."
       de: "Den Zucker in Essig, Sojasauce und Wasser auflösen. Süße und Säure sollen sich die Waage halten."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat the oil in a wok over high heat and tease the slivers apart in it with chopsticks for 90 seconds, until pale."
       tr: "Yağı vokta yüksek ateşte kızdırın. Et şeritlerini çubuklarla ayırarak rengi açılana kadar 90 saniye çevirin."
       de: "Das Öl im Wok stark erhitzen und die Streifen darin 90 Sekunden mit Stäbchen auseinanderziehen, bis sie hell sind."
-    - ingredientIds: [doubanjiang, garlic_clove, ginger]
+    - id: 4
+      ingredientIds: [doubanjiang, garlic_clove, ginger]
       en: "Bank the pork on one side and tilt the wok. Fry the doubanjiang, garlic and ginger in the pooled oil for 1 min, until it runs red."
       tr: "Eti bir kenara toplayıp voku eğin. Doubanjiangı, sarımsağı ve zencefili biriken yağda, yağ kırmızıya dönene kadar 1 dakika kavurun."
       de: "Das Fleisch zur Seite schieben und den Wok neigen. Doubanjiang, Knoblauch und Ingwer im gesammelten Öl 1 Minute braten, bis es rot ist."
-    - ingredientIds: [bamboo_shoot, celery_stalk, scallion]
+    - id: 5
+      ingredientIds: [bamboo_shoot, celery_stalk, scallion]
       en: "Toss in the bamboo and celery, then the sauce, and cook for 2 min, until the pork is done and glossy. Mix in the scallions."
       tr: "Bambu filizini ve kereviz sapını, ardından sosu ekleyin. Et pişip parlayana kadar 2 dakika çevirin, taze soğanı katın."
       de: "Bambus und Sellerie, dann die Sauce zugeben und 2 Minuten schwenken, bis das Fleisch gar ist und glänzt. Die Frühlingszwiebeln untermischen."
@@ -261,23 +290,28 @@
     - { amount: 2, unit: tbsp, foodId: shaoxing_wine }
     - { amount: 50, unit: ml, foodId: water }
   steps:
-    - ingredientIds: [ribeye_steak, dark_soy_sauce, cornstarch]
+    - id: 1
+      ingredientIds: [ribeye_steak, dark_soy_sauce, cornstarch]
       en: "Cut the steak into strips as thick as a pencil and stain them evenly with the dark soy sauce and cornstarch."
       tr: "Eti kalem kalınlığında şeritler halinde kesin, koyu soya sosu ve nişastayla her yanı renk alana kadar karıştırın."
       de: "Das Steak in bleistiftdicke Streifen schneiden und gleichmäßig mit dunkler Sojasauce und Stärke überziehen."
-    - ingredientIds: [black_peppercorn]
+    - id: 2
+      ingredientIds: [black_peppercorn]
       en: "Roll the peppercorns around a dry wok over medium heat for 1 min, until aromatic, and crush them coarsely in a mortar."
       tr: "Tane karabiberi yağsız vokta, orta ateşte kokusu çıkana kadar 1 dakika kavurun ve havanda iri dövün."
       de: "Die Pfefferkörner im trockenen Wok bei mittlerer Hitze 1 Minute duftend rösten und im Mörser grob zerstoßen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Bring the wok to top heat with the oil. Brown the beef for 2 min, keeping it pink inside, and scoop it out."
       tr: "Voku yağla birlikte iyice kızdırın. Eti içi pembe kalacak şekilde 2 dakika kızartıp çıkarın."
       de: "Den Wok mit dem Öl sehr heiß werden lassen. Das Fleisch 2 Minuten bräunen, sodass es innen rosa bleibt, und herausheben."
-    - ingredientIds: [onion, green_bell_pepper]
+    - id: 4
+      ingredientIds: [onion, green_bell_pepper]
       en: "Blister the onion and bell pepper in the beef fat for 2 min, until the onion falls into petals."
       tr: "Soğanı ve biberi etin yağında, soğan yapraklarına ayrılana kadar 2 dakika soteleyin."
       de: "Zwiebel und Paprika im Bratfett 2 Minuten anrösten, bis die Zwiebel in ihre Schichten zerfällt."
-    - ingredientIds: [butter, oyster_sauce, shaoxing_wine, water]
+    - id: 5
+      ingredientIds: [butter, oyster_sauce, shaoxing_wine, water]
       en: "Add the butter and crushed pepper, then the beef, oyster sauce, wine and water. Toss for 1 min, until everything is dark and slick."
       tr: "Tereyağını ve dövülmüş karabiberi, ardından eti, istiridye sosunu, pirinç şarabını ve suyu ekleyin. Sos her şeyi sarana kadar 1 dakika çevirin."
       de: "Butter und zerstoßenen Pfeffer, dann Fleisch, Austernsauce, Reiswein und Wasser zugeben. 1 Minute schwenken, bis alles dunkel glänzt."
@@ -300,23 +334,28 @@
     - { amount: 2, unit: tsp, foodId: black_vinegar }
     - { amount: 1, unit: tsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [lamb_leg, shaoxing_wine, white_pepper]
+    - id: 1
+      ingredientIds: [lamb_leg, shaoxing_wine, white_pepper]
       en: "Shave the lamb as thinly as possible while it is still fridge-cold, and mix it with the wine and white pepper."
       tr: "Kuzu etini henüz soğukken olabildiğince ince dilimleyin, pirinç şarabı ve beyaz biberle karıştırın."
       de: "Das Lamm kühlschrankkalt so dünn wie möglich aufschneiden und mit Reiswein und weißem Pfeffer mischen."
-    - ingredientIds: [scallion]
+    - id: 2
+      ingredientIds: [scallion]
       en: "Cut the scallions on a steep diagonal into 4 cm pieces, keeping whites and greens apart."
       tr: "Taze soğanları verevine 4 cm'lik parçalar halinde kesin, beyaz ve yeşil kısımları ayrı tutun."
       de: "Die Frühlingszwiebeln sehr schräg in 4 cm lange Stücke schneiden, Weiß und Grün getrennt halten."
-    - ingredientIds: [neutral_oil, garlic_clove]
+    - id: 3
+      ingredientIds: [neutral_oil, garlic_clove]
       en: "Heat the wok until it smokes, or the lamb will stew. Add the oil, lamb, garlic and scallion whites and flip constantly for 2 min, until barely pink."
       tr: "Et sulanmasın diye voku dumanı çıkana kadar ısıtın. Yağı, eti, sarımsağı ve soğanın beyazını ekleyip pembeliği azalana kadar durmadan 2 dakika çevirin."
       de: "Den Wok erhitzen, bis er raucht, sonst zieht das Lamm Wasser. Öl, Fleisch, Knoblauch und Zwiebelweiß 2 Minuten ständig wenden, bis kaum noch Rosa zu sehen ist."
-    - ingredientIds: [soy_sauce, sugar]
+    - id: 4
+      ingredientIds: [soy_sauce, sugar]
       en: "Add the soy sauce, sugar and scallion greens and toss for 45 seconds, until the greens droop and the wok is nearly dry."
       tr: "Soya sosunu, şekeri ve soğanın yeşilini ekleyin. Yeşiller sönüp vokta su kalmayana kadar 45 saniye çevirin."
       de: "Sojasauce, Zucker und Zwiebelgrün zugeben und 45 Sekunden schwenken, bis das Grün nachgibt und der Wok fast trocken ist."
-    - ingredientIds: [black_vinegar, sesame_oil]
+    - id: 5
+      ingredientIds: [black_vinegar, sesame_oil]
       en: "Run the vinegar around the rim so it flashes to steam, add the sesame oil and serve."
       tr: "Sirkeyi anında buharlaşacak şekilde vokun kenarından gezdirin, susam yağını ekleyip servis edin."
       de: "Den Essig am Rand angießen, sodass er sofort verdampft, das Sesamöl zugeben und servieren."
@@ -338,23 +377,28 @@
     - { amount: 1.5, unit: tbsp, foodId: soy_sauce }
     - { amount: 1, unit: tsp, foodId: dark_soy_sauce }
   steps:
-    - ingredientIds: [turkish_green_pepper, green_chili, pork_belly]
+    - id: 1
+      ingredientIds: [turkish_green_pepper, green_chili, pork_belly]
       en: "Cut the peppers and chilies into long diagonal pieces, seeds and all. Slice the pork belly as thin as bacon and into bite-size lengths."
       tr: "Sivri ve acı biberleri çekirdekleriyle birlikte verevine, uzun doğrayın. Eti lokmalık, incecik dilimler halinde kesin."
       de: "Paprika und Chilis samt Kernen schräg in lange Stücke schneiden. Den Schweinebauch in speckdünne, mundgerechte Scheiben schneiden."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Press the peppers and chilies against a dry wok over medium-high heat for 4 min, until the skins wrinkle and spot. Remove them."
       tr: "Biberleri yağsız vokta, orta-yüksek ateşte bastırarak kabukları buruşup beneklenene kadar 4 dakika pişirin ve çıkarın."
       de: "Paprika und Chilis im trockenen Wok bei mittelstarker Hitze 4 Minuten andrücken, bis die Haut runzlig und fleckig wird. Herausnehmen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Add the oil and pork and fry for 4 min, until the slices curl, give up their fat and gild at the edges."
       tr: "Yağı ve eti ekleyin. Dilimler kıvrılıp yağını salana ve kenarları kızarana kadar 4 dakika kavurun."
       de: "Öl und Fleisch hineingeben und 4 Minuten braten, bis sich die Scheiben wellen, Fett abgeben und am Rand golden werden."
-    - ingredientIds: [garlic_clove, fermented_black_bean, shaoxing_wine]
+    - id: 4
+      ingredientIds: [garlic_clove, fermented_black_bean, shaoxing_wine]
       en: "Sizzle the garlic and black beans in that fat for 30 seconds, then splash in the wine."
       tr: "Sarımsağı ve fermente fasulyeyi bu yağda 30 saniye cızırdatın, pirinç şarabını ekleyin."
       de: "Knoblauch und schwarze Bohnen 30 Sekunden in diesem Fett brutzeln lassen, dann mit Reiswein ablöschen."
-    - ingredientIds: [soy_sauce, dark_soy_sauce]
+    - id: 5
+      ingredientIds: [soy_sauce, dark_soy_sauce]
       en: "Bring back the peppers with both soy sauces and toss over high heat for 1 min, until they gleam with pork fat."
       tr: "Biberleri her iki soya sosuyla birlikte geri ekleyin, yağla parlayana kadar yüksek ateşte 1 dakika çevirin."
       de: "Die Schoten mit beiden Sojasaucen zurückgeben und bei starker Hitze 1 Minute schwenken, bis sie vom Fett glänzen."
@@ -380,19 +424,23 @@
     - { amount: 6, unit: g, foodId: cornstarch, group: sauce }
     - { amount: 0.25, unit: tsp, foodId: white_pepper, group: sauce }
   steps:
-    - ingredientIds: [chicken_breast, egg_white, cornstarch.chicken, salt]
+    - id: 1
+      ingredientIds: [chicken_breast, egg_white, cornstarch.chicken, salt]
       en: "Coat the chicken in the egg white, cornstarch and salt. Let it sit while a pot of water comes to a simmer and you cut the vegetables."
       tr: "Tavuğu yumurta akı, nişasta ve tuza bulayın. Bir tencere su ısınırken ve siz sebzeleri doğrarken bekletin."
       de: "Das Hähnchen mit Eiweiß, Stärke und Salz überziehen. Ruhen lassen, bis ein Topf Wasser siedet und das Gemüse geschnitten ist."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Slip the slices into the water, swish them apart and poach for 1 min, until white and velvety outside. Drain."
       tr: "Dilimleri suya bırakıp birbirinden ayırın. Dışları beyazlaşıp kadife gibi olana kadar 1 dakika haşlayın ve süzün."
       de: "Die Scheiben ins Wasser gleiten lassen, trennen und 1 Minute pochieren, bis sie außen weiß und samtig sind. Abgießen."
-    - ingredientIds: [neutral_oil, mushroom, ginger, bok_choy, water_chestnut]
+    - id: 3
+      ingredientIds: [neutral_oil, mushroom, ginger, bok_choy, water_chestnut]
       en: "Stir-fry the mushrooms and ginger in the oil over high heat for 3 min, until lightly golden, then toss in the bok choy and water chestnuts."
       tr: "Mantarı ve zencefili yüksek ateşte yağda, hafif renk alana kadar 3 dakika soteleyin. Pak choi ve su kestanesini katın."
       de: "Pilze und Ingwer im Öl bei starker Hitze 3 Minuten hellgolden pfannenrühren, dann Pak Choi und Wasserkastanien untermischen."
-    - ingredientIds: [chicken_stock, oyster_sauce, cornstarch.sauce, white_pepper]
+    - id: 4
+      ingredientIds: [chicken_stock, oyster_sauce, cornstarch.sauce, white_pepper]
       en: "Blend the stock, oyster sauce, cornstarch and pepper and add with the chicken. Boil for 2 min, until the sauce clears and the meat is cooked."
       tr: "Tavuk suyunu, istiridye sosunu, nişastayı ve biberi karıştırıp tavukla birlikte ekleyin. Sos berraklaşıp et pişene kadar 2 dakika kaynatın."
       de: "Brühe, Austernsauce, Stärke und Pfeffer verrühren und mit dem Fleisch zugeben. 2 Minuten kochen, bis die Sauce klar und das Fleisch gar ist."
@@ -416,19 +464,23 @@
     - { amount: 1, unit: piece, foodId: green_bell_pepper, preparationIds: [bite_size] }
     - { amount: 120, unit: ml, foodId: water }
   steps:
-    - ingredientIds: [fermented_black_bean, garlic_clove, shaoxing_wine, sugar]
+    - id: 1
+      ingredientIds: [fermented_black_bean, garlic_clove, shaoxing_wine, sugar]
       en: "Rinse the black beans and half-mash them with the garlic, wine and sugar, using the back of a spoon."
       tr: "Fermente fasulyeyi sudan geçirin. Sarımsak, pirinç şarabı ve şekerle birlikte kaşığın sırtıyla kabaca ezin."
       de: "Die schwarzen Bohnen abspülen und mit Knoblauch, Reiswein und Zucker mit dem Löffelrücken grob zerdrücken."
-    - ingredientIds: [boneless_chicken_thigh, soy_sauce, cornstarch, neutral_oil]
+    - id: 2
+      ingredientIds: [boneless_chicken_thigh, soy_sauce, cornstarch, neutral_oil]
       en: "Mix the chicken with the soy sauce and cornstarch. Lay it in the oil in a very hot wok and brown for 4 min, moving it only once it releases."
       tr: "Tavuğu soya sosu ve nişastayla karıştırın. Çok kızgın vokta yağa yayın; ancak kendiliğinden ayrılınca çevirerek 4 dakika kızartın."
       de: "Das Hähnchen mit Sojasauce und Stärke mischen. Im sehr heißen Wok im Öl 4 Minuten bräunen und erst bewegen, wenn es sich von selbst löst."
-    - ingredientIds: [shallot, green_bell_pepper]
+    - id: 3
+      ingredientIds: [shallot, green_bell_pepper]
       en: "Add the shallots, bell pepper and bean mixture and stir for 2 min, until the beans smell pungent and toasty."
       tr: "Şalotu, biberi ve fasulye ezmesini ekleyin. Fasulyenin keskin, kavruk kokusu çıkana kadar 2 dakika karıştırın."
       de: "Schalotten, Paprika und Bohnenpaste zugeben und 2 Minuten rühren, bis die Bohnen kräftig und röstig duften."
-    - ingredientIds: [water]
+    - id: 4
+      ingredientIds: [water]
       en: "Pour in the water, clap on a lid and cook over medium heat for 3 min, until the chicken is cooked through in a thick, speckled sauce."
       tr: "Suyu döküp kapağı kapatın. Tavuğun içi pişip sos koyulaşana kadar orta ateşte 3 dakika pişirin."
       de: "Das Wasser angießen und zugedeckt bei mittlerer Hitze 3 Minuten schmoren, bis das Fleisch gar und die Sauce dick ist."
@@ -451,19 +503,23 @@
     - { amount: 90, unit: ml, foodId: chicken_stock }
     - { amount: 1, unit: tsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [shrimp, salt, cornstarch, snow_pea]
+    - id: 1
+      ingredientIds: [shrimp, salt, cornstarch, snow_pea]
       en: "Deepen the cut along each shrimp so it opens as it cooks, dry well and toss with the salt and cornstarch. Pull the strings off the snow peas."
       tr: "Pişerken açılmaları için karideslerin sırtını derince çizin, kurulayıp tuz ve nişastayla karıştırın. Bezelyelerin kılçığını alın."
       de: "Die Garnelen am Rücken tief einschneiden, damit sie aufblühen, trocknen und mit Salz und Stärke mischen. Die Zuckerschoten entfädeln."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Stir-fry the shrimp in the oil over high heat for 90 seconds, until they curl into a loose C, and take them out."
       tr: "Karidesleri yüksek ateşte yağda, hafifçe kıvrılana kadar 90 saniye soteleyip çıkarın."
       de: "Die Garnelen im Öl bei starker Hitze 90 Sekunden pfannenrühren, bis sie sich zu einem offenen C krümmen, und herausnehmen."
-    - ingredientIds: [ginger, garlic_clove]
+    - id: 3
+      ingredientIds: [ginger, garlic_clove]
       en: "Keep the snow peas, ginger and garlic moving in the wok for 2 min, until the pods turn jade green."
       tr: "Bezelyeyi, zencefili ve sarımsağı vokta, bezelyeler parlak yeşil olana kadar 2 dakika çevirin."
       de: "Zuckerschoten, Ingwer und Knoblauch 2 Minuten im Wok bewegen, bis die Schoten jadegrün sind."
-    - ingredientIds: [shaoxing_wine, chicken_stock, sesame_oil]
+    - id: 4
+      ingredientIds: [shaoxing_wine, chicken_stock, sesame_oil]
       en: "Add the wine, stock and shrimp. Toss for 1 min, until the shrimp are opaque under a thin, clear glaze, and scent with the sesame oil."
       tr: "Pirinç şarabını, tavuk suyunu ve karidesleri ekleyin. Karidesler matlaşıp ince bir sosla kaplanana kadar 1 dakika çevirin, susam yağını gezdirin."
       de: "Reiswein, Brühe und Garnelen zugeben. 1 Minute schwenken, bis die Garnelen gar und dünn glasiert sind, und mit Sesamöl aromatisieren."
@@ -488,23 +544,28 @@
     - { amount: 30, unit: g, foodId: holy_basil, preparationIds: [leaves_picked] }
     - { amount: 400, unit: g, foodId: cooked_rice, preparationIds: [hot] }
   steps:
-    - ingredientIds: [garlic_clove, birds_eye_chili]
+    - id: 1
+      ingredientIds: [garlic_clove, birds_eye_chili]
       en: "Bash the garlic and chilies in a mortar until ragged; bruising releases more aroma than chopping."
       tr: "Sarımsağı ve acı biberleri havanda kabaca dövün; ezilince doğranmış halinden daha çok koku verirler."
       de: "Knoblauch und Chilis im Mörser grob zerstoßen; gequetscht geben sie mehr Aroma ab als gehackt."
-    - ingredientIds: [neutral_oil, egg]
+    - id: 2
+      ingredientIds: [neutral_oil, egg]
       en: "Get the oil very hot in a wok and fry the eggs singly for 1 min each, until puffed and brown-edged with runny yolks. Remove, and pour off half the oil."
       tr: "Yağı vokta iyice kızdırın. Yumurtaları tek tek, kabarıp kenarları kızarana ama sarısı akışkan kalana dek 1 dakika kızartın. Çıkarıp yağın yarısını dökün."
       de: "Das Öl im Wok stark erhitzen und die Eier einzeln je 1 Minute braten, bis der Rand braun und das Eigelb noch flüssig ist. Herausnehmen, die Hälfte des Öls abgießen."
-    - ingredientIds: [ground_pork]
+    - id: 3
+      ingredientIds: [ground_pork]
       en: "Fry the pounded mixture until it makes you cough, then add the pork. Stir over high heat for 4 min, until loose and cooked through."
       tr: "Dövdüğünüz karışımı kokusu genzinizi yakana kadar kavurup kıymayı ekleyin. Yüksek ateşte dağılıp tamamen pişene kadar 4 dakika karıştırın."
       de: "Die Würzpaste braten, bis sie in der Nase sticht, dann das Hack zugeben. Bei starker Hitze 4 Minuten krümelig durchbraten."
-    - ingredientIds: [oyster_sauce, fish_sauce, dark_soy_sauce, sugar, water]
+    - id: 4
+      ingredientIds: [oyster_sauce, fish_sauce, dark_soy_sauce, sugar, water]
       en: "Season with the oyster, fish and soy sauces, sugar and water, and let the meat absorb them for 1 min."
       tr: "İstiridye, balık ve soya sosunu, şekeri ve suyu ekleyin. Kıyma sosu çekene kadar 1 dakika pişirin."
       de: "Austern-, Fisch- und Sojasauce, Zucker und Wasser zugeben und 1 Minute ins Fleisch einziehen lassen."
-    - ingredientIds: [holy_basil, cooked_rice]
+    - id: 5
+      ingredientIds: [holy_basil, cooked_rice]
       en: "Cut the heat and fold in the basil just until it wilts. Spoon over the rice and top with the eggs."
       tr: "Ocağı kapatın, fesleğeni ekleyip yalnızca sönene kadar karıştırın. Pilavın üzerine paylaştırıp yumurtaları yerleştirin."
       de: "Den Herd ausschalten und das Basilikum nur unterheben, bis es zusammenfällt. Auf den Reis geben und mit den Eiern krönen."
@@ -530,23 +591,28 @@
     - { amount: 50, unit: ml, foodId: water }
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [pieces] }
   steps:
-    - ingredientIds: [neutral_oil, cashew, dried_red_chili]
+    - id: 1
+      ingredientIds: [neutral_oil, cashew, dried_red_chili]
       en: "Stir the cashews in the oil in a wok over medium heat for 2 min, adding the chilies as the nuts turn gold. Skim both out."
       tr: "Kajuları vokta, orta ateşte yağda 2 dakika çevirin; sararmaya başlayınca kuru biberleri ekleyin. İkisini de kevgirle alın."
       de: "Die Cashews im Wok im Öl bei mittlerer Hitze 2 Minuten rühren, die Chilis zugeben, sobald die Kerne golden werden. Beides herausschöpfen."
-    - ingredientIds: [chicken_breast, flour]
+    - id: 2
+      ingredientIds: [chicken_breast, flour]
       en: "Roll the chicken in the flour and shallow-fry it in the same oil over high heat for 5 min, until crusty and cooked. Remove, and drain off most of the oil."
       tr: "Tavuğu unlayın, aynı yağda yüksek ateşte kabuk bağlayıp pişene kadar 5 dakika kızartın. Çıkarın ve yağın çoğunu boşaltın."
       de: "Das Hähnchen mehlieren und im selben Öl bei starker Hitze 5 Minuten knusprig und gar braten. Herausnehmen und das meiste Öl abgießen."
-    - ingredientIds: [onion, red_bell_pepper]
+    - id: 3
+      ingredientIds: [onion, red_bell_pepper]
       en: "Give the onion and bell pepper 2 min in the wok, until glossy and barely softened."
       tr: "Soğanı ve biberi vokta, parlayıp çok az yumuşayana kadar 2 dakika soteleyin."
       de: "Zwiebel und Paprika 2 Minuten im Wok schwenken, bis sie glänzen und kaum weich sind."
-    - ingredientIds: [oyster_sauce, soy_sauce, tamarind_paste, palm_sugar, water]
+    - id: 4
+      ingredientIds: [oyster_sauce, soy_sauce, tamarind_paste, palm_sugar, water]
       en: "Add the oyster sauce, soy sauce, tamarind, sugar and water and boil for 1 min, until the sugar melts to a syrup."
       tr: "İstiridye sosunu, soya sosunu, demirhindiyi, şekeri ve suyu ekleyin. Şeker eriyip şuruplaşana kadar 1 dakika kaynatın."
       de: "Austernsauce, Sojasauce, Tamarinde, Zucker und Wasser zugeben und 1 Minute sirupartig kochen."
-    - ingredientIds: [scallion]
+    - id: 5
+      ingredientIds: [scallion]
       en: "Tumble the chicken, cashews, chilies and scallions through the syrup and serve before the crust softens."
       tr: "Tavuğu, kajuyu, kuru biberi ve taze soğanı sosta çevirin. Tavuğun kabuğu yumuşamadan servis edin."
       de: "Hähnchen, Cashews, Chilis und Frühlingszwiebeln durch die Sauce schwenken und servieren, bevor die Kruste weich wird."
@@ -571,19 +637,23 @@
     - { amount: 1, unit: piece, foodId: red_chili, preparationIds: [diagonally_sliced] }
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [pieces] }
   steps:
-    - ingredientIds: [ginger]
+    - id: 1
+      ingredientIds: [ginger]
       en: "Cut the ginger into the finest threads, as it is the vegetable here. Rinse and squeeze them to tame the heat."
       tr: "Zencefil bu yemeğin sebzesidir; iplik gibi incecik doğrayın. Acısını hafifletmek için yıkayıp sıkın."
       de: "Den Ingwer in feinste Fäden schneiden, er ist hier das Gemüse. Abspülen und ausdrücken, das mildert die Schärfe."
-    - ingredientIds: [neutral_oil, garlic_clove, boneless_chicken_thigh]
+    - id: 2
+      ingredientIds: [neutral_oil, garlic_clove, boneless_chicken_thigh]
       en: "Let the garlic start to color in the oil in a wok over high heat, add the chicken and stir for 4 min, until firm and no longer pink."
       tr: "Sarımsağı vokta, yüksek ateşte yağda hafifçe sarartın. Tavuğu ekleyip pembeliği gidene kadar 4 dakika soteleyin."
       de: "Den Knoblauch im Wok im Öl bei starker Hitze leicht Farbe nehmen lassen, das Hähnchen zugeben und 4 Minuten rühren, bis es nicht mehr rosa ist."
-    - ingredientIds: [oyster_mushroom, onion]
+    - id: 3
+      ingredientIds: [oyster_mushroom, onion]
       en: "Follow with the ginger, mushrooms and onion and fry for 2 min, until the threads go limp."
       tr: "Zencefili, mantarı ve soğanı ekleyin, zencefil yumuşayana kadar 2 dakika çevirin."
       de: "Ingwer, Pilze und Zwiebel zugeben und 2 Minuten braten, bis die Fäden weich werden."
-    - ingredientIds: [oyster_sauce, fish_sauce, sugar, water, red_chili, scallion]
+    - id: 4
+      ingredientIds: [oyster_sauce, fish_sauce, sugar, water, red_chili, scallion]
       en: "Add both sauces, the sugar, water, chili and scallions. Let it boil for 1 min; the juices should stay thin enough to spoon over rice."
       tr: "Her iki sosu, şekeri, suyu, acı biberi ve taze soğanı ekleyin. 1 dakika kaynatın; suyu pilava gezdirilecek kadar akışkan kalmalı."
       de: "Beide Saucen, Zucker, Wasser, Chili und Frühlingszwiebeln zugeben. 1 Minute aufkochen; der Sud soll dünn genug bleiben, um Reis zu tränken."
@@ -604,23 +674,28 @@
     - { amount: 18, unit: g, foodId: palm_sugar }
     - { amount: 2, unit: tsp, foodId: fish_sauce }
   steps:
-    - ingredientIds: [green_bean]
+    - id: 1
+      ingredientIds: [green_bean]
       en: "Snap the beans into 4 cm lengths and parboil them for 5 min, until cooked but still squeaky. Drain."
       tr: "Fasulyeleri 4 cm'lik parçalara kırın, pişip diri kalacak şekilde 5 dakika haşlayın ve süzün."
       de: "Die Bohnen in 4 cm lange Stücke brechen, 5 Minuten bissfest vorkochen und abgießen."
-    - ingredientIds: [makrut_lime_leaf]
+    - id: 2
+      ingredientIds: [makrut_lime_leaf]
       en: "Meanwhile, strip the ribs from the lime leaves, roll the leaves up and cut them as fine as thread."
       tr: "Bu sırada misket limonu yapraklarının orta damarını çıkarın, rulo yapıp iplik inceliğinde kıyın."
       de: "Inzwischen die Mittelrippen der Limettenblätter entfernen, die Blätter aufrollen und fadenfein schneiden."
-    - ingredientIds: [neutral_oil, red_curry_paste]
+    - id: 3
+      ingredientIds: [neutral_oil, red_curry_paste]
       en: "Mash the curry paste into the oil in a wok over medium heat for 2 min, until it darkens and the oil seeps back out."
       tr: "Köri ezmesini vokta, orta ateşte yağla ezerek rengi koyulaşıp yağını geri salana kadar 2 dakika kavurun."
       de: "Die Currypaste im Wok bei mittlerer Hitze 2 Minuten im Öl zerdrücken, bis sie dunkler wird und das Öl wieder austritt."
-    - ingredientIds: [pork_neck, water]
+    - id: 4
+      ingredientIds: [pork_neck, water]
       en: "Add the pork and stir over medium-high heat for 4 min, until cooked through, sprinkling in the water whenever the paste sticks."
       tr: "Eti ekleyin, orta-yüksek ateşte içi pişene kadar 4 dakika karıştırın. Ezme yapıştıkça sudan serpin."
       de: "Das Fleisch zugeben und bei mittelstarker Hitze 4 Minuten gar rühren; immer etwas Wasser zugeben, wenn die Paste ansetzt."
-    - ingredientIds: [palm_sugar, fish_sauce]
+    - id: 5
+      ingredientIds: [palm_sugar, fish_sauce]
       en: "Melt in the sugar with the fish sauce, then toss with the beans and lime leaves for 1 min, until the curry is dry and clinging."
       tr: "Şekeri balık sosuyla birlikte eritin. Fasulyeyi ve yaprakları ekleyip sos suyunu çekerek yapışana kadar 1 dakika çevirin."
       de: "Den Zucker mit der Fischsauce darin schmelzen, Bohnen und Limettenblätter 1 Minute mitschwenken, bis das Curry trocken an allem haftet."
@@ -647,23 +722,28 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [beef_tenderloin, oyster_sauce, fish_sauce, sugar]
+    - id: 1
+      ingredientIds: [beef_tenderloin, oyster_sauce, fish_sauce, sugar]
       en: "Cut the beef into 2.5 cm dice and marinate it in the oyster sauce, fish sauce and sugar for 10 min."
       tr: "Eti 2,5 cm'lik küpler halinde kesin. İstiridye sosu, balık sosu ve şekerle 10 dakika marine edin."
       de: "Das Filet 2,5 cm groß würfeln und 10 Minuten in Austernsauce, Fischsauce und Zucker marinieren."
-    - ingredientIds: [red_onion, rice_vinegar, watercress, tomato]
+    - id: 2
+      ingredientIds: [red_onion, rice_vinegar, watercress, tomato]
       en: "Meanwhile, steep the onion in the vinegar. Make a bed of the watercress and tomatoes and strew the onion and vinegar over it."
       tr: "Bu sırada soğanı sirkede bekletin. Su teresini ve domatesi tabağa yayın, soğanı sirkesiyle birlikte üzerine dağıtın."
       de: "Inzwischen die Zwiebel im Essig ziehen lassen. Brunnenkresse und Tomaten auf einer Platte auslegen und die Zwiebel samt Essig darübergeben."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Drain the beef and leave it untouched in the oil in a blazing wok for 90 seconds, until the underside caramelizes."
       tr: "Eti süzün. Çok kızgın vokta yağın içinde, altı karamelize olana kadar dokunmadan 90 saniye bırakın."
       de: "Das Fleisch abtropfen lassen und im glühend heißen Wok im Öl 90 Sekunden nicht bewegen, bis die Unterseite karamellisiert."
-    - ingredientIds: [butter, garlic_clove]
+    - id: 4
+      ingredientIds: [butter, garlic_clove]
       en: "Add the butter and garlic and shake the wok for 2 min, until the cubes are seared all over and pink within. Tip them onto the salad."
       tr: "Tereyağını ve sarımsağı ekleyin. Etlerin her yanı kızarıp içi pembe kalana kadar voku 2 dakika sallayın. Salatanın üzerine boşaltın."
       de: "Butter und Knoblauch zugeben und den Wok 2 Minuten rütteln, bis die Würfel rundum braun und innen rosa sind. Auf den Salat geben."
-    - ingredientIds: [lime_juice, salt, black_pepper]
+    - id: 5
+      ingredientIds: [lime_juice, salt, black_pepper]
       en: "Muddle the lime juice with the salt and pepper in a saucer, for dipping each cube."
       tr: "Misket limonu suyunu küçük bir tabakta tuz ve karabiberle karıştırın; etleri buna banarak yiyin."
       de: "Limettensaft, Salz und Pfeffer in einem Schälchen verrühren und jeden Würfel hineintunken."
@@ -687,23 +767,28 @@
     - { amount: 80, unit: ml, foodId: water }
     - { amount: 8, unit: g, foodId: cilantro }
   steps:
-    - ingredientIds: [boneless_chicken_thigh, fish_sauce, ground_turmeric]
+    - id: 1
+      ingredientIds: [boneless_chicken_thigh, fish_sauce, ground_turmeric]
       en: "Turn the chicken in the fish sauce and turmeric until evenly yellow."
       tr: "Tavuğu balık sosu ve zerdeçalla, her yanı sararana kadar karıştırın."
       de: "Das Hähnchen in Fischsauce und Kurkuma wenden, bis es gleichmäßig gelb ist."
-    - ingredientIds: [lemongrass, shallot, garlic_clove, red_chili]
+    - id: 2
+      ingredientIds: [lemongrass, shallot, garlic_clove, red_chili]
       en: "Peel the lemongrass down to its tender core and mince it very finely, or it will be woody. Chop the shallots, garlic and chilies."
       tr: "Limon otunu yumuşak göbeğine kadar soyup ağza gelmeyecek kadar ince kıyın. Şalotu, sarımsağı ve acı biberi doğrayın."
       de: "Das Zitronengras bis zum zarten Kern schälen und sehr fein hacken, sonst bleibt es holzig. Schalotten, Knoblauch und Chilis klein schneiden."
-    - ingredientIds: [neutral_oil, sugar]
+    - id: 3
+      ingredientIds: [neutral_oil, sugar]
       en: "Melt the sugar in the oil in a wok over medium heat for 2 min, until amber, then stir in the chopped aromatics. They will spit."
       tr: "Şekeri vokta, orta ateşte yağın içinde kehribar rengi alana kadar 2 dakika eritin. Doğradıklarınızı ekleyin; dikkat, sıçrar."
       de: "Den Zucker im Wok im Öl bei mittlerer Hitze 2 Minuten bernsteinfarben schmelzen und die gehackten Würzzutaten einrühren. Vorsicht, es spritzt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Add the chicken and stir-fry over high heat for 4 min, until the caramel has bronzed every piece."
       tr: "Tavuğu ekleyin, karamel her parçaya renk verene kadar yüksek ateşte 4 dakika soteleyin."
       de: "Das Fleisch zugeben und bei starker Hitze 4 Minuten pfannenrühren, bis der Karamell jedes Stück gebräunt hat."
-    - ingredientIds: [water, cilantro]
+    - id: 5
+      ingredientIds: [water, cilantro]
       en: "Add the water and cook it away over medium heat for 5 min, until the chicken is done and crusted with lemongrass. Top with the cilantro."
       tr: "Suyu ekleyin. Tavuk pişip limon otu üzerine yapışana kadar orta ateşte 5 dakika çektirin. Kişnişle süsleyin."
       de: "Das Wasser angießen und bei mittlerer Hitze 5 Minuten verkochen lassen, bis das Fleisch gar ist und das Zitronengras daran klebt. Mit Koriander bestreuen."
@@ -728,19 +813,23 @@
     - { amount: 1, unit: tbsp, foodId: sesame_oil }
     - { amount: 150, unit: g, foodId: butter_lettuce, preparationIds: [leaves_separated] }
   steps:
-    - ingredientIds: [gochujang, gochugaru, soy_sauce, mirin, garlic_clove]
+    - id: 1
+      ingredientIds: [gochujang, gochugaru, soy_sauce, mirin, garlic_clove]
       en: "Work the gochujang, gochugaru, soy sauce, mirin and garlic into a thick red paste."
       tr: "Gochujangı, Kore pul biberini, soya sosunu, mirini ve sarımsağı koyu kırmızı bir ezme olana kadar karıştırın."
       de: "Gochujang, Gochugaru, Sojasauce, Mirin und Knoblauch zu einer dicken roten Paste verrühren."
-    - ingredientIds: [neutral_oil, pork_shoulder, sugar]
+    - id: 2
+      ingredientIds: [neutral_oil, pork_shoulder, sugar]
       en: "Fry the pork in the oil in a wok over high heat for 6 min, sprinkling on the sugar once it turns pale, until caramelized at the edges."
       tr: "Eti vokta, yüksek ateşte yağda kenarları karamelize olana kadar 6 dakika kavurun; rengi dönünce şekeri serpin."
       de: "Das Fleisch im Wok im Öl bei starker Hitze 6 Minuten braten, bis die Ränder karamellisieren; den Zucker darüberstreuen, sobald es hell wird."
-    - ingredientIds: [onion]
+    - id: 3
+      ingredientIds: [onion]
       en: "Ease the heat to medium, as the paste scorches easily. Add it with the onion and stir for 4 min, until the pork is cooked and sticky."
       tr: "Ezme çabuk yandığı için ateşi ortaya alın. Ezmeyi soğanla birlikte ekleyin, et pişip sos yapışana kadar 4 dakika karıştırın."
       de: "Auf mittlere Hitze gehen, die Paste brennt leicht an. Sie mit der Zwiebel zugeben und 4 Minuten rühren, bis das Fleisch gar und klebrig ist."
-    - ingredientIds: [scallion, sesame_oil, butter_lettuce]
+    - id: 4
+      ingredientIds: [scallion, sesame_oil, butter_lettuce]
       en: "Wilt in the scallions with the sesame oil. Eat the pork wrapped in the lettuce leaves, a mouthful at a time."
       tr: "Taze soğanı susam yağıyla ekleyip söndürün. Eti marul yapraklarına lokma lokma sararak yiyin."
       de: "Die Frühlingszwiebeln mit dem Sesamöl kurz unterheben. Das Fleisch happenweise in die Salatblätter wickeln."
@@ -762,19 +851,23 @@
     - { amount: 90, unit: ml, foodId: water }
     - { amount: 6, unit: piece, foodId: scallion, preparationIds: [pieces] }
   steps:
-    - ingredientIds: [flank_steak, cornstarch]
+    - id: 1
+      ingredientIds: [flank_steak, cornstarch]
       en: "Tilt the knife to cut the steak into wide 5 mm slices across the grain. Dredge them in the cornstarch until they feel dry."
       tr: "Bıçağı yatık tutarak eti liflerine dik, 5 mm'lik geniş dilimler halinde kesin. Ele kuru gelene kadar nişastaya bulayın."
       de: "Das Steak mit schräg gehaltenem Messer quer zur Faser in breite, 5 mm dünne Scheiben schneiden. In der Stärke wenden, bis sie sich trocken anfühlen."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Heat the oil in a wok until a slice fizzes on contact. Fry the beef in three batches for 2 min each, until crisp at the edges, and drain."
       tr: "Yağı vokta, et değer değmez cızırdayacak kadar kızdırın. Eti üç partide, her partiyi kenarları çıtırlaşana kadar 2 dakika kızartıp süzdürün."
       de: "Das Öl im Wok erhitzen, bis eine Scheibe sofort zischt. Das Fleisch in drei Portionen je 2 Minuten braten, bis die Ränder kross sind. Abtropfen lassen."
-    - ingredientIds: [ginger, garlic_clove, soy_sauce, brown_sugar, water]
+    - id: 3
+      ingredientIds: [ginger, garlic_clove, soy_sauce, brown_sugar, water]
       en: "Leave just a film of oil and briefly sizzle the ginger and garlic. Add the soy sauce, sugar and water and boil for 2 min, until foamy."
       tr: "Vokta çok az yağ bırakıp zencefili ve sarımsağı kısaca çevirin. Soya sosunu, şekeri ve suyu ekleyin, köpürene kadar 2 dakika kaynatın."
       de: "Nur einen Ölfilm im Wok lassen, Ingwer und Knoblauch kurz anbraten. Sojasauce, Zucker und Wasser zugeben und 2 Minuten schäumend kochen."
-    - ingredientIds: [scallion]
+    - id: 4
+      ingredientIds: [scallion]
       en: "Throw in the beef and scallions and turn them over high heat for 1 min, until no sauce pools at the bottom."
       tr: "Eti ve taze soğanı ekleyin, dipte sos kalmayana kadar yüksek ateşte 1 dakika çevirin."
       de: "Fleisch und Frühlingszwiebeln hineingeben und bei starker Hitze 1 Minute wenden, bis keine Sauce mehr am Boden steht."

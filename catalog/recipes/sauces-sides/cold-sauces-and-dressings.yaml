@@ -13,19 +13,23 @@
     - { amount: 1, unit: tsp, foodId: lemon_juice }
     - { amount: 1, unit: tbsp, foodId: water, preparationIds: [lukewarm] }
   steps:
-    - ingredientIds: [egg_yolk, dijon_mustard, salt]
+    - id: 1
+      ingredientIds: [egg_yolk, dijon_mustard, salt]
       en: "Steady a bowl on a damp towel. Whisk the yolks, mustard and salt in it until slightly sticky."
       tr: "Kaymaması için kâseyi nemli bir bezin üzerine koyun. Yumurta sarısı, hardal ve tuzu hafifçe koyulaşana kadar çırpın."
       de: "Eine Schüssel rutschfest auf ein feuchtes Tuch stellen. Eigelbe, Senf und Salz darin leicht dicklich rühren."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Whisk in the oil drop by drop until the mixture turns opaque, then in a fine thread. Allow 7 min, and pause whenever oil pools."
       tr: "Yağı karışım matlaşana kadar damla damla, sonra ip gibi akıtarak çırpın. Bu iş 7 dakika sürer; yüzeyde yağ birikirse eklemeye ara verin."
       de: "Öl tropfenweise unterschlagen, bis die Masse bindet, dann in feinem Faden. Dafür 7 Minuten einplanen und innehalten, sobald Öl obenauf steht."
-    - ingredientIds: [white_wine_vinegar, lemon_juice, water]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, lemon_juice, water]
       en: "Beat in the vinegar, lemon juice and water. The stiff yellow mass will turn pale and creamy."
       tr: "Sirke, limon suyu ve suyu çırparak ekleyin. Sert, sarı karışımın rengi açılacak ve kremalaşacaktır."
       de: "Essig, Zitronensaft und Wasser unterschlagen. Die feste gelbe Masse wird dabei hell und cremig."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and refrigerate until needed. It contains raw egg, so eat it the same day or use pasteurized yolks."
       tr: "Kullanana kadar üzeri kapalı, buzdolabında tutun. Çiğ yumurta içerir; aynı gün tüketin ya da pastörize yumurta sarısı kullanın."
       de: "Bis zum Gebrauch zugedeckt kalt stellen. Sie enthält rohes Ei, daher am selben Tag essen oder pasteurisiertes Eigelb verwenden."
@@ -45,15 +49,18 @@
     - { amount: 2, unit: tbsp, foodId: neutral_oil }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [shallot, red_wine_vinegar, salt]
+    - id: 1
+      ingredientIds: [shallot, red_wine_vinegar, salt]
       en: "Steep the shallot in the vinegar with the salt for 10 min, until it turns pink and loses its raw edge."
       tr: "Şalot soğanını sirke ve tuzla, pembeleşip keskinliği gidene kadar 10 dakika bekletin."
       de: "Schalotte mit Essig und Salz 10 Minuten ziehen lassen, bis sie rosa wird und ihre Schärfe verliert."
-    - ingredientIds: [dijon_mustard, olive_oil, neutral_oil]
+    - id: 2
+      ingredientIds: [dijon_mustard, olive_oil, neutral_oil]
       en: "Stir in the mustard, then trickle in both oils, whisking hard, until the dressing is cloudy and holds together."
       tr: "Hardalı ekleyip karıştırın. İki yağı da ince ince akıtarak, sos bulanıklaşıp bağlanana kadar hızlıca çırpın."
       de: "Senf einrühren, dann beide Öle unter kräftigem Schlagen einlaufen lassen, bis die Sauce trüb ist und bindet."
-    - ingredientIds: [black_pepper]
+    - id: 3
+      ingredientIds: [black_pepper]
       en: "Grind in pepper. Whisk again just before using, and dress only well-dried leaves, or it will slide off."
       tr: "Taze çekilmiş karabiber ekleyin. Kullanmadan hemen önce yeniden çırpın; sos ıslak yaprağa tutunmadığı için yeşillikleri iyice kurulayın."
       de: "Pfeffer hineinmahlen. Kurz vor Gebrauch nochmals aufschlagen und nur gut getrocknete Blätter anmachen, sonst perlt sie ab."
@@ -75,19 +82,23 @@
     - { amount: 0.5, unit: tsp, foodId: sweet_paprika }
     - { amount: 150, unit: ml, foodId: olive_oil }
   steps:
-    - ingredientIds: [saffron, fish_stock, white_bread]
+    - id: 1
+      ingredientIds: [saffron, fish_stock, white_bread]
       en: "Crumble the saffron into the hot stock, tear in the bread and leave for 10 min, until cool and stained deep yellow."
       tr: "Safranı sıcak balık suyuna ufalayın, ekmeği içine koparın. Soğuyup koyu sarıya boyanana kadar 10 dakika bekletin."
       de: "Safran in den heißen Fond reiben, das Brot hineinzupfen und 10 Minuten stehen lassen, bis es abgekühlt und tiefgelb ist."
-    - ingredientIds: [garlic_clove, red_chili, salt]
+    - id: 2
+      ingredientIds: [garlic_clove, red_chili, salt]
       en: "Meanwhile, pound the garlic, chili and salt in a large mortar until no bits of chili skin can be felt."
       tr: "Bu sırada sarımsak, acı biber ve tuzu büyük bir havanda, biber kabuğu ele gelmeyene kadar dövün."
       de: "Inzwischen Knoblauch, Chili und Salz in einem großen Mörser zerstoßen, bis keine Chilihaut mehr zu spüren ist."
-    - ingredientIds: [egg_yolk, sweet_paprika]
+    - id: 3
+      ingredientIds: [egg_yolk, sweet_paprika]
       en: "Grind in the soaked bread with its liquid, followed by the yolk and paprika."
       tr: "Islanan ekmeği suyuyla birlikte ekleyip ezin, ardından yumurta sarısını ve toz biberi yedirin."
       de: "Das eingeweichte Brot samt Flüssigkeit einarbeiten, danach Eigelb und Paprikapulver."
-    - ingredientIds: [olive_oil]
+    - id: 4
+      ingredientIds: [olive_oil]
       en: "Stir in the oil by the small spoonful until the sauce is rust-colored and spreadable. It contains raw egg; serve it the same day."
       tr: "Zeytinyağını azar azar ekleyerek sos pas rengi ve sürülebilir olana kadar karıştırın. Çiğ yumurta içerir; aynı gün servis edin."
       de: "Öl löffelchenweise einrühren, bis die Sauce rostrot und streichfähig ist. Sie enthält rohes Ei; am selben Tag servieren."
@@ -104,19 +115,23 @@
     - { amount: 150, unit: ml, foodId: olive_oil }
     - { amount: 1, unit: tsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [garlic_clove]
+    - id: 1
+      ingredientIds: [garlic_clove]
       en: "Halve the garlic, lift out the shoots and slice it. Use plump, juicy cloves, since they alone bind this eggless sauce."
       tr: "Sarımsakları ikiye bölün, filizlerini çıkarıp dilimleyin. Bu yumurtasız sosu yalnızca sarımsak bağladığı için dolgun, sulu dişler seçin."
       de: "Knoblauch halbieren, vom Keim befreien und in Scheiben schneiden. Pralle, saftige Zehen nehmen, denn nur sie binden diese Sauce ohne Ei."
-    - ingredientIds: [coarse_salt]
+    - id: 2
+      ingredientIds: [coarse_salt]
       en: "Pound with the salt in a mortar for 5 min, until you have a sticky cream without a single lump."
       tr: "Havanda tuzla, tek bir parça kalmayıp yapışkan bir krema olana kadar 5 dakika dövün."
       de: "Mit dem Salz im Mörser 5 Minuten zu einer klebrigen Creme ohne jedes Stückchen zerstoßen."
-    - ingredientIds: [olive_oil]
+    - id: 3
+      ingredientIds: [olive_oil]
       en: "Drip the oil down the side while circling the pestle for 18 min. Let each few drops vanish before you add more."
       tr: "Havan elini daireler çizerek çevirirken yağı kenardan 18 dakika boyunca damlatın. Eklediğiniz damlalar kaybolmadan yenisini eklemeyin."
       de: "Öl am Rand hineintropfen lassen und dabei 18 Minuten mit dem Stößel kreisen. Erst nachgießen, wenn die vorigen Tropfen aufgenommen sind."
-    - ingredientIds: [lemon_juice]
+    - id: 4
+      ingredientIds: [lemon_juice]
       en: "When the pestle stands up in the sauce, work in the lemon juice. Serve from the mortar, without chilling."
       tr: "Havan eli sosun içinde dik durunca limon suyunu yedirin. Soğutmadan, havanıyla servis edin."
       de: "Sobald der Stößel in der Sauce stehen bleibt, den Zitronensaft einarbeiten. Ungekühlt im Mörser servieren."
@@ -139,23 +154,28 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 120, unit: ml, foodId: olive_oil }
   steps:
-    - ingredientIds: [tomato, garlic_head]
+    - id: 1
+      ingredientIds: [tomato, garlic_head]
       en: "Heat the oven to 200 °C. Roast the whole tomatoes and garlic head for 35 min, until the skins blacken in spots and the garlic gives."
       tr: "Fırını 200 °C'ye ısıtın. Bütün domatesleri ve sarımsağı, kabuklar yer yer kararıp sarımsak yumuşayana kadar 35 dakika fırınlayın."
       de: "Backofen auf 200 °C vorheizen. Ganze Tomaten und Knoblauchknolle 35 Minuten rösten, bis die Haut schwarze Flecken hat und der Knoblauch nachgibt."
-    - ingredientIds: [nora_pepper, water]
+    - id: 2
+      ingredientIds: [nora_pepper, water]
       en: "Meanwhile, soak the ñoras in the hot water for 30 min. Drain, then scrape the softened flesh off the skins with a knife."
       tr: "Bu sırada ñora biberlerini sıcak suda 30 dakika bekletin. Süzün, yumuşayan etini bıçakla kabuğundan sıyırın."
       de: "Inzwischen die Ñoras 30 Minuten im heißen Wasser einweichen. Abgießen und das weiche Fruchtfleisch mit einem Messer von der Haut schaben."
-    - ingredientIds: [almond, hazelnut, stale_bread]
+    - id: 3
+      ingredientIds: [almond, hazelnut, stale_bread]
       en: "Toast the almonds, hazelnuts and bread in a dry skillet over medium heat for 6 min, until golden, and grind to coarse sand."
       tr: "Badem, fındık ve ekmeği yağsız tavada orta ateşte altın rengi olana kadar 6 dakika kavurun, robotta irmik iriliğinde çekin."
       de: "Mandeln, Haselnüsse und Brot ohne Fett bei mittlerer Hitze 6 Minuten goldgelb rösten und im Mixer grob mahlen."
-    - ingredientIds: [sherry_vinegar, salt]
+    - id: 4
+      ingredientIds: [sherry_vinegar, salt]
       en: "Peel the tomatoes and squeeze out the garlic. Blend both into the nuts with the ñora flesh, vinegar and salt."
       tr: "Domatesleri soyun, sarımsakları kabuğundan sıkarak çıkarın. Biber eti, sirke ve tuzla birlikte robota ekleyip çekin."
       de: "Tomaten häuten, Knoblauch aus der Schale drücken. Beides mit Ñora-Mark, Essig und Salz unter die Nüsse mixen."
-    - ingredientIds: [olive_oil]
+    - id: 5
+      ingredientIds: [olive_oil]
       en: "Pour in the oil with the motor running, keeping a little crunch. Serve at room temperature."
       tr: "Robot çalışırken zeytinyağını ekleyin; sos hafifçe dişe gelsin. Oda sıcaklığında servis edin."
       de: "Öl bei laufendem Motor zugießen; etwas Biss soll bleiben. Zimmerwarm servieren."
@@ -177,19 +197,23 @@
     - { amount: 2, unit: tbsp, foodId: red_wine_vinegar }
     - { amount: 120, unit: ml, foodId: olive_oil }
   steps:
-    - ingredientIds: [choricero_pepper, dried_red_chili, water]
+    - id: 1
+      ingredientIds: [choricero_pepper, dried_red_chili, water]
       en: "Cover the dried peppers and chilies with the boiling water, weigh them down with a saucer and leave for 25 min, until plump."
       tr: "Kuru tatlı ve acı biberlerin üzerine kaynar suyu dökün, bir çay tabağıyla bastırıp şişene kadar 25 dakika bekletin."
       de: "Getrocknete Paprika und Chilis mit dem kochenden Wasser übergießen, mit einer Untertasse beschweren und 25 Minuten quellen lassen."
-    - ingredientIds: [cumin_seed, coarse_salt, garlic_clove]
+    - id: 2
+      ingredientIds: [cumin_seed, coarse_salt, garlic_clove]
       en: "Toast the cumin over medium heat for 1 min, until fragrant. Crush it in a mortar with the salt, then pound in the garlic."
       tr: "Kimyonu orta ateşte kokusu çıkana kadar 1 dakika kavurun. Havanda tuzla ezin, sarımsağı ekleyip dövün."
       de: "Kreuzkümmel bei mittlerer Hitze 1 Minute rösten, bis er duftet. Mit dem Salz mörsern, dann den Knoblauch mit zerstoßen."
-    - ingredientIds: [sweet_paprika]
+    - id: 3
+      ingredientIds: [sweet_paprika]
       en: "Scrape the pepper flesh from its skin and chop the chilies. Add both with the paprika and pound to a paste."
       tr: "Tatlı biberlerin etini kabuğundan sıyırın, acı biberleri kıyın. Toz biberle birlikte havana ekleyip macun olana kadar dövün."
       de: "Paprikafleisch von der Haut schaben, Chilis hacken. Beides mit dem Paprikapulver zugeben und zu einer Paste stoßen."
-    - ingredientIds: [red_wine_vinegar, olive_oil]
+    - id: 4
+      ingredientIds: [red_wine_vinegar, olive_oil]
       en: "Stir in the vinegar, then gradually the oil. Thin with a splash of the soaking water until the mojo just drips from a spoon."
       tr: "Önce sirkeyi, sonra azar azar zeytinyağını ekleyip karıştırın. Kaşıktan ancak damlayacak kıvama gelene kadar biraz ıslatma suyuyla açın."
       de: "Erst den Essig, dann nach und nach das Öl einrühren. Mit etwas Einweichwasser verdünnen, bis die Mojo gerade vom Löffel tropft."
@@ -209,19 +233,23 @@
     - { amount: 25, unit: g, foodId: pecorino, preparationIds: [finely_grated] }
     - { amount: 100, unit: ml, foodId: olive_oil }
   steps:
-    - ingredientIds: [basil]
+    - id: 1
+      ingredientIds: [basil]
       en: "Swish the basil in cold water and dry it between towels without rubbing. Creased leaves turn black and bitter."
       tr: "Fesleğeni soğuk suda çalkalayın, iki bez arasında ovmadan kurulayın. Ezilen yapraklar kararır ve acılaşır."
       de: "Basilikum in kaltem Wasser schwenken und zwischen Tüchern trocknen, ohne zu reiben. Geknickte Blätter werden schwarz und bitter."
-    - ingredientIds: [garlic_clove, pine_nut]
+    - id: 2
+      ingredientIds: [garlic_clove, pine_nut]
       en: "Crush the garlic and the untoasted pine nuts to a cream in a large mortar."
       tr: "Sarımsağı ve kavrulmamış dolmalık fıstığı büyük bir havanda krema haline gelene kadar ezin."
       de: "Knoblauch und die ungerösteten Pinienkerne in einem großen Mörser cremig zerreiben."
-    - ingredientIds: [coarse_salt]
+    - id: 3
+      ingredientIds: [coarse_salt]
       en: "Add the basil by the handful with the salt, grinding it against the sides for 8 min, until it runs with bright green juice."
       tr: "Fesleğeni tuzla birlikte avuç avuç ekleyin; parlak yeşil suyunu salana kadar havanın kenarlarına sürterek 8 dakika ezin."
       de: "Basilikum handvollweise mit dem Salz zugeben und 8 Minuten kreisend an der Mörserwand zerreiben, bis leuchtend grüner Saft austritt."
-    - ingredientIds: [parmesan, pecorino, olive_oil]
+    - id: 4
+      ingredientIds: [parmesan, pecorino, olive_oil]
       en: "Work in both cheeses and last of all the oil, until creamy. Use soon, and never heat the pesto in a pan."
       tr: "İki peyniri, en son da zeytinyağını yedirerek kremamsı bir sos yapın. Bekletmeden kullanın; pestoyu asla tavada ısıtmayın."
       de: "Beide Käsesorten und zuletzt das Öl cremig einarbeiten. Bald verwenden und das Pesto nie in der Pfanne erhitzen."
@@ -242,19 +270,23 @@
     - { amount: 120, unit: ml, foodId: olive_oil }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [stale_bread, red_wine_vinegar]
+    - id: 1
+      ingredientIds: [stale_bread, red_wine_vinegar]
       en: "Crumble the bread into a bowl, wet it with the vinegar and leave for 5 min, then mash with a fork."
       tr: "Ekmeği bir kâseye ufalayın, sirkeyle ıslatıp 5 dakika bekletin ve çatalla ezin."
       de: "Brot in eine Schüssel bröseln, mit dem Essig tränken, 5 Minuten stehen lassen und mit einer Gabel zerdrücken."
-    - ingredientIds: [parsley, anchovy_fillet, caper, garlic_clove]
+    - id: 2
+      ingredientIds: [parsley, anchovy_fillet, caper, garlic_clove]
       en: "Heap the parsley, anchovies, capers and garlic on a board and chop them together very finely. A blender would make the sauce frothy."
       tr: "Maydanoz, ançüez, kapari ve sarımsağı tahtada bir araya toplayıp birlikte incecik kıyın. Blender sosu köpürtür."
       de: "Petersilie, Sardellen, Kapern und Knoblauch zusammen auf einem Brett sehr fein hacken. Im Mixer würde die Sauce schaumig."
-    - ingredientIds: [olive_oil]
+    - id: 3
+      ingredientIds: [olive_oil]
       en: "Scrape into the bread and beat in the oil with the fork to make a loose, spoonable sauce."
       tr: "Ekmeğin üzerine alın, zeytinyağını çatalla çırparak ekleyin; kaşıkla alınacak gevşek bir sos olmalı."
       de: "Zum Brot geben und das Öl mit der Gabel unterschlagen, bis eine lockere Sauce entsteht."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Rest at room temperature for 30 min. The anchovies season it as it stands, so add salt only at the end."
       tr: "Oda sıcaklığında 30 dakika dinlendirin. Ançüez bekledikçe tuzunu verdiği için tuzu en son ayarlayın."
       de: "Bei Zimmertemperatur 30 Minuten ruhen lassen. Die Sardellen würzen dabei nach, deshalb erst zum Schluss salzen."
@@ -281,23 +313,28 @@
     - { amount: 250, unit: g, foodId: schmand }
     - { amount: 1, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [egg]
+    - id: 1
+      ingredientIds: [egg]
       en: "Hard-boil the eggs for 10 min, chill them in cold water, peel them and separate the yolks from the whites."
       tr: "Yumurtaları 10 dakika katı haşlayın. Soğuk suda soğutup soyun, sarılarını beyazlarından ayırın."
       de: "Eier 10 Minuten hart kochen, abschrecken, pellen und die Eigelbe herauslösen."
-    - ingredientIds: [mustard, neutral_oil, white_wine_vinegar]
+    - id: 2
+      ingredientIds: [mustard, neutral_oil, white_wine_vinegar]
       en: "Mash the yolks to a smooth paste with the mustard, oil and vinegar. Dice the whites finely."
       tr: "Sarıları hardal, yağ ve sirkeyle pürüzsüz olana kadar ezin. Beyazları küçük küçük doğrayın."
       de: "Eigelbe mit Senf, Öl und Essig zu einer glatten Paste zerdrücken. Das Eiweiß fein würfeln."
-    - ingredientIds: [parsley, sorrel, borage, chervil, garden_cress, salad_burnet, sour_cream]
+    - id: 3
+      ingredientIds: [parsley, sorrel, borage, chervil, garden_cress, salad_burnet, sour_cream]
       en: "Spin dry and chop the parsley, sorrel, borage, chervil, cress and burnet. Blend with the sour cream only briefly, or they turn bitter."
       tr: "Maydanoz, kuzukulağı, hodan, Frenk maydanozu, tere ve çayır düğmesini kurulayıp kıyın. Ekşi kremayla kısaca çekin; uzun çekilirse otlar acılaşır."
       de: "Petersilie, Sauerampfer, Borretsch, Kerbel, Kresse und Pimpinelle trocken schleudern und hacken. Mit der sauren Sahne nur kurz mixen, sonst werden sie bitter."
-    - ingredientIds: [chives, schmand, salt]
+    - id: 4
+      ingredientIds: [chives, schmand, salt]
       en: "Slice the chives finely by hand. Fold them in with the full-fat sour cream, yolk paste, egg whites and salt."
       tr: "Frenk soğanını bıçakla incecik doğrayın. Tam yağlı ekşi krema, sarı ezmesi, yumurta beyazı ve tuzla birlikte sosa katın."
       de: "Schnittlauch in feine Röllchen schneiden. Mit Schmand, Eigelbpaste, Eiweiß und Salz unterheben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Refrigerate for 1 hour, until the sauce has firmed up again and is evenly green. Serve cold."
       tr: "Sos yeniden toparlanıp her yeri yeşile dönene kadar buzdolabında 1 saat bekletin. Soğuk servis edin."
       de: "1 Stunde kalt stellen, bis die Soße wieder angezogen hat und gleichmäßig grün ist. Kalt servieren."
@@ -321,19 +358,23 @@
     - { amount: 4, unit: g, foodId: tarragon, preparationIds: [finely_chopped] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [egg, shallot]
+    - id: 1
+      ingredientIds: [egg, shallot]
       en: "Boil the egg for 10 min, until hard. Scald the shallot in a sieve with boiling water so it stays mild, and cool both under the tap."
       tr: "Yumurtayı katılaşana kadar 10 dakika haşlayın. Acısı gitsin diye şalot soğanını süzgeçte kaynar sudan geçirin; ikisini de muslukta soğutun."
       de: "Ei in 10 Minuten hart kochen. Schalotte in einem Sieb überbrühen, damit sie mild bleibt, und beides kalt abschrecken."
-    - ingredientIds: [pickle, caper, anchovy_fillet]
+    - id: 2
+      ingredientIds: [pickle, caper, anchovy_fillet]
       en: "Chop the peeled egg, pickles, capers and anchovies as fine as rice. Blot the pickles and shallot on paper towels."
       tr: "Soyduğunuz yumurtayı, turşuyu, kapariyi ve ançüezi pirinç tanesi kadar ince kıyın. Turşu ve soğanın suyunu kâğıt havluyla alın."
       de: "Gepelltes Ei, Gewürzgurken, Kapern und Sardellen reiskornfein hacken. Gurken und Schalotte auf Küchenpapier trocken tupfen."
-    - ingredientIds: [mayonnaise, yogurt, mustard, parsley, tarragon, black_pepper]
+    - id: 3
+      ingredientIds: [mayonnaise, yogurt, mustard, parsley, tarragon, black_pepper]
       en: "Stir the mayonnaise smooth with the yogurt and mustard, then fold in everything you chopped, the shallot, parsley, tarragon and pepper."
       tr: "Mayonezi yoğurt ve hardalla pürüzsüzce karıştırın; kıydığınız malzemeleri, şalot soğanını, maydanozu, tarhunu ve karabiberi ekleyin."
       de: "Mayonnaise mit Joghurt und Senf glatt rühren, dann alles Gehackte, Schalotte, Petersilie, Estragon und Pfeffer unterheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Give it 30 min in the fridge for the tarragon to come through, and stir once more before serving."
       tr: "Tarhunun aroması çıksın diye buzdolabında 30 dakika dinlendirin, servisten önce bir kez daha karıştırın."
       de: "30 Minuten im Kühlschrank durchziehen lassen, damit der Estragon zur Geltung kommt, und vor dem Servieren umrühren."
@@ -354,19 +395,23 @@
     - { amount: 0.5, unit: tsp, foodId: lemon_zest }
     - { amount: 1, unit: tsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [parsley, chives, dill]
+    - id: 1
+      ingredientIds: [parsley, chives, dill]
       en: "Dry the washed parsley, chives and dill completely, as butter repels water, and cut them finely with a sharp knife."
       tr: "Tereyağı suyla karışmadığı için yıkadığınız maydanoz, Frenk soğanı ve dereotunu tamamen kurulayın; keskin bıçakla ince kıyın."
       de: "Petersilie, Schnittlauch und Dill nach dem Waschen völlig trocknen, da Butter Wasser abstößt, und mit scharfem Messer fein schneiden."
-    - ingredientIds: [garlic_clove, salt]
+    - id: 2
+      ingredientIds: [garlic_clove, salt]
       en: "Chop the garlic, sprinkle it with the salt and smear it to a paste with the flat of the blade."
       tr: "Sarımsağı doğrayın, üzerine tuzu serpip bıçağın yan yüzüyle macun olana kadar ezin."
       de: "Knoblauch hacken, mit dem Salz bestreuen und mit der flachen Klinge zu einer Paste zerreiben."
-    - ingredientIds: [butter, lemon_zest, lemon_juice]
+    - id: 3
+      ingredientIds: [butter, lemon_zest, lemon_juice]
       en: "Whip the butter with a mixer for 3 min, until almost white. Beat in the garlic, zest and juice, then fold in the herbs."
       tr: "Tereyağını mikserle beyazlaşana kadar 3 dakika çırpın. Sarımsağı, limon kabuğunu ve suyunu yedirin, otları ekleyip spatulayla karıştırın."
       de: "Butter mit dem Handrührgerät 3 Minuten weißcremig schlagen. Knoblauch, Zitronenschale und -saft unterrühren, dann die Kräuter unterziehen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll in parchment into a log 4 cm thick and twist the ends tight. Chill for 2 hours, until firm, and slice with a warm knife."
       tr: "Yağlı kâğıtta 4 cm kalınlığında rulo yapıp uçlarını sıkıca bükün. Sertleşene kadar 2 saat soğutun, ılık bıçakla dilimleyin."
       de: "In Backpapier zu einer 4 cm dicken Rolle formen und die Enden fest zudrehen. 2 Stunden kühlen, bis sie fest ist, und mit warmem Messer in Scheiben schneiden."
@@ -388,19 +433,23 @@
     - { amount: 90, unit: ml, foodId: neutral_oil }
     - { amount: 50, unit: g, foodId: sour_cream }
   steps:
-    - ingredientIds: [onion, vegetable_stock, white_wine_vinegar, sugar, salt]
+    - id: 1
+      ingredientIds: [onion, vegetable_stock, white_wine_vinegar, sugar, salt]
       en: "Bring the onion to a boil with the stock, vinegar, sugar and salt. Pour into a tall jug and cool for 20 min, until the onion tastes sweet."
       tr: "Soğanı sebze suyu, sirke, şeker ve tuzla bir taşım kaynatın. Derin bir kaba alıp soğanın tadı yumuşayana kadar 20 dakika soğutun."
       de: "Zwiebel mit Brühe, Essig, Zucker und Salz einmal aufkochen. In einem hohen Becher 20 Minuten abkühlen lassen, bis die Zwiebel mild schmeckt."
-    - ingredientIds: [mustard, mayonnaise]
+    - id: 2
+      ingredientIds: [mustard, mayonnaise]
       en: "Spoon out half the onion and keep it. Puree the rest with the mustard and mayonnaise, using an immersion blender."
       tr: "Soğanın yarısını kaşıkla alıp ayırın. Kalanını hardal ve mayonezle el blenderından geçirin."
       de: "Die Hälfte der Zwiebelwürfel herausnehmen und aufheben. Den Rest mit Senf und Mayonnaise mit dem Stabmixer pürieren."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Keep blending as you add the oil in a slow stream, until the dressing is milky white and pours like cream."
       tr: "Blenderı durdurmadan yağı yavaşça akıtın; sos süt beyazı olup krema gibi akmalı."
       de: "Weitermixen und das Öl langsam einlaufen lassen, bis die Soße milchweiß ist und wie Sahne fließt."
-    - ingredientIds: [sour_cream]
+    - id: 4
+      ingredientIds: [sour_cream]
       en: "Stir in the sour cream and reserved onion. Chill in a bottle for 20 min and shake before pouring."
       tr: "Ekşi kremayı ve ayırdığınız soğanı ekleyip karıştırın. Bir şişede 20 dakika soğutun, dökmeden önce çalkalayın."
       de: "Saure Sahne und übrige Zwiebel einrühren. In einer Flasche 20 Minuten kühlen und vor Gebrauch schütteln."
@@ -422,27 +471,33 @@
     - { amount: 100, unit: g, foodId: cracked_mustard_seed }
     - { amount: 6, unit: tsp, foodId: mustard_powder }
   steps:
-    - ingredientIds: [water, white_wine_vinegar, whole_clove, juniper_berry, salt]
+    - id: 1
+      ingredientIds: [water, white_wine_vinegar, whole_clove, juniper_berry, salt]
       en: "Simmer the water, vinegar, cloves, juniper and salt under a lid over low heat for 10 min, then strain out the spices."
       tr: "Su, sirke, karanfil, ardıç ve tuzu kapağı kapalı, kısık ateşte 10 dakika kaynatın; baharatları süzerek ayırın."
       de: "Wasser, Essig, Nelken, Wacholder und Salz zugedeckt bei schwacher Hitze 10 Minuten köcheln, dann die Gewürze abseihen."
-    - ingredientIds: [sugar]
+    - id: 2
+      ingredientIds: [sugar]
       en: "Melt the white sugar in a deep pan over medium heat for 5 min, without stirring, until dark amber."
       tr: "Beyaz şekeri derin bir tencerede orta ateşte, karıştırmadan koyu kehribar rengi olana kadar 5 dakika eritin."
       de: "Weißen Zucker in einem hohen Topf bei mittlerer Hitze ohne Rühren 5 Minuten dunkel bernsteinfarben karamellisieren."
-    - ingredientIds: [brown_sugar]
+    - id: 3
+      ingredientIds: [brown_sugar]
       en: "Stand back and pour in the hot liquid; it will spit. Add the brown sugar and stir over low heat until the caramel dissolves."
       tr: "Sıçrayacağı için geride durarak sıcak sirkeli suyu dökün. Esmer şekeri ekleyip karamel eriyene kadar kısık ateşte karıştırın."
       de: "Mit dem heißen Sud ablöschen (Vorsicht, es spritzt). Braunen Zucker zugeben und bei schwacher Hitze rühren, bis sich der Karamell löst."
-    - ingredientIds: [cracked_mustard_seed, mustard_powder]
+    - id: 4
+      ingredientIds: [cracked_mustard_seed, mustard_powder]
       en: "Pour it hot over the cracked seeds and mustard powder, which tames their bite. Stir for 5 min, until it starts to thicken."
       tr: "Sıcakken kırık hardal tohumunun ve toz hardalın üzerine dökün; ısı keskinliği azaltır. Koyulaşmaya başlayana kadar 5 dakika karıştırın."
       de: "Heiß über Senfschrot und Senfpulver gießen, das mildert die Schärfe. 5 Minuten rühren, bis die Masse anzieht."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Leave uncovered for 2 hours, until swollen and cold, then spoon into scalded jars."
       tr: "Şişip soğuyana kadar üzeri açık 2 saat bekletin, kaynar sudan geçirilmiş kavanozlara doldurun."
       de: "Offen 2 Stunden quellen und erkalten lassen, dann in heiß ausgespülte Gläser füllen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Let it mature in the fridge for 7 days. It tastes bitter at first, then round and malty. Keep it refrigerated."
       tr: "Buzdolabında 7 gün olgunlaştırın. İlk başta acımsıdır, sonra tadı oturur ve karamelsi olur. Buzdolabında saklayın."
       de: "Im Kühlschrank 7 Tage reifen lassen. Anfangs schmeckt er bitter, dann rund und malzig. Gekühlt aufbewahren."
@@ -462,19 +517,23 @@
     - { amount: 1, unit: tbsp, foodId: neutral_oil }
     - { amount: 0.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [tart_apple, lemon_juice, water, sugar]
+    - id: 1
+      ingredientIds: [tart_apple, lemon_juice, water, sugar]
       en: "Slice the apples thinly into a pan with the lemon juice, water and sugar. Steam under a lid over medium-low heat for 8 min, until tender."
       tr: "Elmaları ince dilimleyip limon suyu, su ve şekerle tencereye alın. Kapağı kapalı, orta-kısık ateşte yumuşayana kadar 8 dakika pişirin."
       de: "Äpfel blättrig schneiden und mit Zitronensaft, Wasser und Zucker zugedeckt bei schwacher bis mittlerer Hitze 8 Minuten weich dünsten."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Crush them roughly, spread on a plate and cool for 25 min. Warm apple would drive off the pungency of the horseradish."
       tr: "Kabaca ezin, bir tabağa yayıp 25 dakika soğutun. Elma sıcak olursa bayır turpunun keskinliği uçar."
       de: "Grob zerdrücken, auf einem Teller verstreichen und 25 Minuten auskühlen lassen. In warmem Mus verfliegt die Schärfe des Meerrettichs."
-    - ingredientIds: [fresh_horseradish]
+    - id: 3
+      ingredientIds: [fresh_horseradish]
       en: "Grate the horseradish finely straight onto the apple, holding the root upright so it does not come away in long fibers."
       tr: "Bayır turpunu doğrudan elmanın üzerine ince rendeleyin; uzun lifler çıkmaması için kökü dik tutun."
       de: "Meerrettich fein direkt auf die Äpfel reiben und die Wurzel dabei senkrecht halten, damit keine langen Fasern entstehen."
-    - ingredientIds: [neutral_oil, salt]
+    - id: 4
+      ingredientIds: [neutral_oil, salt]
       en: "Mix with the oil and salt and keep tightly covered until it goes to the table."
       tr: "Yağ ve tuzla karıştırın, sofraya getirene kadar üzerini sıkıca kapalı tutun."
       de: "Mit Öl und Salz verrühren und bis zum Servieren dicht abdecken."
@@ -496,23 +555,28 @@
     - { amount: 1.5, unit: tbsp, foodId: white_wine_vinegar }
     - { amount: 25, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [egg]
+    - id: 1
+      ingredientIds: [egg]
       en: "Cook the eggs in boiling water for 10 min, until the yolks are firm. Cool in cold water and peel."
       tr: "Yumurtaları kaynar suda sarıları katılaşana kadar 10 dakika haşlayın. Soğuk suya alıp soyun."
       de: "Eier 10 Minuten kochen, bis die Dotter fest sind. Kalt abschrecken und schälen."
-    - ingredientIds: [white_bread, milk]
+    - id: 2
+      ingredientIds: [white_bread, milk]
       en: "Meanwhile, let the bread drink up the milk in a blender jug for 10 min, until it falls apart."
       tr: "Bu sırada ekmeği blender kabında sütle, dağılacak hale gelene kadar 10 dakika ıslatın."
       de: "Inzwischen das Brot im Mixbecher 10 Minuten in der Milch einweichen, bis es zerfällt."
-    - ingredientIds: [mustard, sugar, salt, neutral_oil]
+    - id: 3
+      ingredientIds: [mustard, sugar, salt, neutral_oil]
       en: "Add the cooked yolks, mustard, sugar and salt and blend smooth, then feed in the oil slowly until it is like a light mayonnaise."
       tr: "Haşlanmış sarıları, hardalı, şekeri ve tuzu ekleyip pürüzsüzce çekin. Yağı yavaşça akıtarak hafif bir mayonez kıvamına getirin."
       de: "Gekochte Dotter, Senf, Zucker und Salz zugeben und glatt mixen, dann das Öl langsam einlaufen lassen, bis die Sauce einer leichten Mayonnaise gleicht."
-    - ingredientIds: [white_wine_vinegar]
+    - id: 4
+      ingredientIds: [white_wine_vinegar]
       en: "Stir in the vinegar and chill for 20 min, while the bread thickens the sauce further."
       tr: "Sirkeyi katıp buzdolabında 20 dakika bekletin; ekmek sosu biraz daha koyulaştırır."
       de: "Essig einrühren und 20 Minuten kalt stellen; das Brot bindet dabei noch nach."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Fold in the chives only when you serve, so the sauce stays white. Scatter the finely chopped egg whites on top."
       tr: "Sos beyaz kalsın diye Frenk soğanını servis anında ekleyin. Üzerine ince kıyılmış yumurta beyazlarını serpin."
       de: "Schnittlauch erst beim Anrichten unterziehen, damit die Sauce weiß bleibt. Mit dem fein gehackten Eiweiß bestreuen."
@@ -533,19 +597,23 @@
     - { amount: 3, unit: tbsp, foodId: red_wine_vinegar }
     - { amount: 120, unit: ml, foodId: olive_oil }
   steps:
-    - ingredientIds: [dried_oregano, chili_flake, salt, water]
+    - id: 1
+      ingredientIds: [dried_oregano, chili_flake, salt, water]
       en: "Put the oregano, pepper flakes and salt in a jar, pour on the hot water and let them swell for 10 min."
       tr: "Kekik, acı pul biber ve tuzu bir kavanoza koyun, sıcak suyu döküp 10 dakika şişmeye bırakın."
       de: "Oregano, Chiliflocken und Salz in einem Schraubglas mit dem heißen Wasser übergießen und 10 Minuten quellen lassen."
-    - ingredientIds: [parsley, garlic_clove]
+    - id: 2
+      ingredientIds: [parsley, garlic_clove]
       en: "Meanwhile, mince the parsley and garlic with a knife. You want distinct flecks, not a puree."
       tr: "Bu sırada maydanozu ve sarımsağı bıçakla incecik kıyın. Püre olmamalı, parçalar seçilmeli."
       de: "Inzwischen Petersilie und Knoblauch mit dem Messer fein hacken. Es sollen Stückchen bleiben, kein Püree."
-    - ingredientIds: [red_wine_vinegar, olive_oil]
+    - id: 3
+      ingredientIds: [red_wine_vinegar, olive_oil]
       en: "Stir them into the jar with the vinegar. Add the oil last, or it coats the herbs and keeps the vinegar out."
       tr: "Sirkeyle birlikte kavanoza ekleyip karıştırın. Yağı en son koyun; yoksa otları kaplar ve sirke içlerine işlemez."
       de: "Mit dem Essig ins Glas rühren. Das Öl zuletzt zugeben, sonst umhüllt es die Kräuter und der Essig zieht nicht ein."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Close, shake and let stand for 1 hour, until the garlic has mellowed. Refrigerate any that is left."
       tr: "Kapatıp çalkalayın, sarımsağın keskinliği azalana kadar 1 saat bekletin. Artanı buzdolabına kaldırın."
       de: "Verschließen, schütteln und 1 Stunde ziehen lassen, bis der Knoblauch milder ist. Reste im Kühlschrank aufbewahren."
@@ -568,15 +636,18 @@
     - { amount: 2, unit: tsp, foodId: lemon_juice }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [buttermilk, onion_powder, garlic_powder, salt]
+    - id: 1
+      ingredientIds: [buttermilk, onion_powder, garlic_powder, salt]
       en: "Stir the onion powder, garlic powder and salt into the buttermilk and wait 5 min, until the powders are no longer gritty."
       tr: "Soğan tozu, sarımsak tozu ve tuzu yayık altı suyuna karıştırın; tozlar yumuşayana kadar 5 dakika bekleyin."
       de: "Zwiebelpulver, Knoblauchpulver und Salz in die Buttermilch rühren und 5 Minuten quellen lassen, bis nichts mehr sandig ist."
-    - ingredientIds: [mayonnaise, sour_cream]
+    - id: 2
+      ingredientIds: [mayonnaise, sour_cream]
       en: "Whisk the mayonnaise with the sour cream, then thin it gradually with the seasoned buttermilk so no lumps form."
       tr: "Mayonezi ekşi kremayla çırpın; topaklanmaması için baharatlı karışımı azar azar ekleyerek açın."
       de: "Mayonnaise und saure Sahne verrühren und nach und nach mit der gewürzten Buttermilch verdünnen, damit keine Klümpchen entstehen."
-    - ingredientIds: [chives, dill, lemon_juice, black_pepper]
+    - id: 3
+      ingredientIds: [chives, dill, lemon_juice, black_pepper]
       en: "Add the chives, dill, lemon juice and pepper. Chill for 30 min, until the dressing is thick enough to cling to a leaf."
       tr: "Frenk soğanı, dereotu, limon suyu ve karabiberi ekleyin. Yaprağa tutunacak kadar koyulaşması için 30 dakika soğutun."
       de: "Schnittlauch, Dill, Zitronensaft und Pfeffer zugeben. 30 Minuten kühlen, bis das Dressing an einem Salatblatt haftet."
@@ -599,23 +670,28 @@
     - { amount: 80, unit: g, foodId: brown_sugar }
     - { amount: 1.5, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [tomato, onion, celery_stalk, garlic_clove, allspice_berry, whole_clove, cinnamon_stick]
+    - id: 1
+      ingredientIds: [tomato, onion, celery_stalk, garlic_clove, allspice_berry, whole_clove, cinnamon_stick]
       en: "Cook the tomatoes, onion, celery, garlic and whole spices in a wide pot over medium heat for 30 min, until everything is pulpy."
       tr: "Domates, soğan, kereviz sapı, sarımsak ve tane baharatları geniş bir tencerede orta ateşte, hepsi dağılana kadar 30 dakika pişirin."
       de: "Tomaten, Zwiebel, Sellerie, Knoblauch und die ganzen Gewürze in einem weiten Topf bei mittlerer Hitze 30 Minuten musig kochen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Remove the cinnamon and work the pulp through a food mill or sieve until only dry skins, seeds and spices are left."
       tr: "Tarçını çıkarın. Geriye yalnızca kuru kabuk, çekirdek ve baharat kalana kadar ezerek süzgeçten geçirin."
       de: "Zimt entfernen und das Mus durch eine Passiermühle oder ein Sieb streichen, bis nur trockene Schalen, Kerne und Gewürze übrig sind."
-    - ingredientIds: [apple_cider_vinegar, brown_sugar, salt]
+    - id: 3
+      ingredientIds: [apple_cider_vinegar, brown_sugar, salt]
       en: "Return to the pot with the vinegar, sugar and salt. Reduce over medium-low heat for 50 min, stirring more often as it thickens."
       tr: "Sirke, şeker ve tuzla tencereye geri alın. Koyulaştıkça daha sık karıştırarak orta-kısık ateşte 50 dakika çektirin."
       de: "Mit Essig, Zucker und Salz zurück in den Topf geben. Bei schwacher bis mittlerer Hitze 50 Minuten einkochen und gegen Ende immer öfter rühren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Drop a little on a cold plate. If a watery ring seeps out around it, cook it down further."
       tr: "Soğuk bir tabağa biraz damlatın. Çevresinde sulu bir halka oluşuyorsa kaynatmayı sürdürün."
       de: "Einen Klecks auf einen kalten Teller geben. Bildet sich ein wässriger Rand, noch weiter einkochen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Funnel into a scalded bottle, cool for 1 hour and store in the fridge; this ketchup is not shelf-stable."
       tr: "Kaynar sudan geçirilmiş bir şişeye doldurun, 1 saat soğutup buzdolabına kaldırın; bu ketçap dışarıda saklanmaz."
       de: "In eine heiß ausgespülte Flasche füllen, 1 Stunde abkühlen lassen und in den Kühlschrank stellen; ungekühlt ist der Ketchup nicht haltbar."
@@ -633,15 +709,18 @@
     - { amount: 4, unit: tbsp, foodId: white_wine_vinegar }
     - { amount: 0.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [mint, sugar]
+    - id: 1
+      ingredientIds: [mint, sugar]
       en: "Sprinkle the sugar over the mint on the board and chop finely. The grains catch the oils that would be lost to the wood."
       tr: "Şekeri tahtadaki nanenin üzerine serpip ince kıyın. Şeker, nanenin tahtada kalacak aromalı yağını emer."
       de: "Zucker auf dem Brett über die Minze streuen und alles fein hacken. Der Zucker fängt die ätherischen Öle auf."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Scrape into a small jug, add the boiling water and cover. Infuse for 15 min, until cool."
       tr: "Küçük bir sosluğa alın, kaynar suyu ekleyip üzerini kapatın. Soğuyana kadar 15 dakika demlendirin."
       de: "In ein Kännchen geben, mit dem kochenden Wasser überbrühen und zugedeckt 15 Minuten ziehen lassen, bis es abgekühlt ist."
-    - ingredientIds: [white_wine_vinegar, salt]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, salt]
       en: "Add the vinegar and salt and leave for another 15 min. The sauce is meant to be thin and sharp; stir it up as you serve."
       tr: "Sirke ve tuzu ekleyip 15 dakika daha bekletin. Sosun sulu ve keskin olması gerekir; servis ederken dipten karıştırın."
       de: "Essig und Salz zugeben und weitere 15 Minuten stehen lassen. Die Sauce soll dünn und säuerlich sein; beim Servieren aufrühren."
@@ -663,19 +742,23 @@
     - { amount: 0.5, unit: tsp, foodId: sweet_paprika }
     - { amount: 0.5, unit: tsp, foodId: hot_sauce }
   steps:
-    - ingredientIds: [pickle, onion, apple_cider_vinegar, sugar]
+    - id: 1
+      ingredientIds: [pickle, onion, apple_cider_vinegar, sugar]
       en: "Make a quick sweet relish: toss the pickles and onion with the vinegar and sugar and leave for 10 min, until the onion looks glassy."
       tr: "Turşu ve soğanı sirke ve şekerle karıştırın; soğan şeffaflaşıp tatlanana kadar 10 dakika bekletin."
       de: "Für ein schnelles Relish Gewürzgurken und Zwiebel mit Essig und Zucker mischen und 10 Minuten stehen lassen, bis die Zwiebel glasig wirkt."
-    - ingredientIds: [roasted_red_pepper]
+    - id: 2
+      ingredientIds: [roasted_red_pepper]
       en: "Press the roasted pepper dry between paper towels and cut it into tiny dice."
       tr: "Közlenmiş biberin suyunu kâğıt havlu arasında bastırarak alın ve minicik küpler halinde doğrayın."
       de: "Geröstete Paprika zwischen Küchenpapier trocken drücken und winzig würfeln."
-    - ingredientIds: [mayonnaise, ketchup, sweet_paprika, hot_sauce]
+    - id: 3
+      ingredientIds: [mayonnaise, ketchup, sweet_paprika, hot_sauce]
       en: "Whisk the mayonnaise, ketchup, paprika and hot sauce to an even salmon pink, then fold in the relish and diced pepper."
       tr: "Mayonez, ketçap, toz biber ve acı sosu somon rengi olana kadar çırpın; turşulu karışımı ve köz biberi ekleyin."
       de: "Mayonnaise, Ketchup, Paprikapulver und Chilisauce gleichmäßig lachsrosa verrühren, dann Relish und Paprikawürfel unterheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and refrigerate for 1 hour, until the onion has flavored the whole dressing."
       tr: "Üzerini kapatın, soğanın tadı sosa geçene kadar buzdolabında 1 saat dinlendirin."
       de: "Zugedeckt 1 Stunde kalt stellen, bis die Zwiebel das ganze Dressing gewürzt hat."

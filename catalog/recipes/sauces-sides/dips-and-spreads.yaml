@@ -16,23 +16,28 @@
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: topping }
     - { amount: 0.5, unit: tsp, foodId: sweet_paprika, group: topping }
   steps:
-    - ingredientIds: [dried_chickpea, water.legumes]
+    - id: 1
+      ingredientIds: [dried_chickpea, water.legumes]
       en: "Leave the chickpeas in the soaking water for 12 hours, until doubled in size, then drain."
       tr: "Nohudu iki katına çıkana kadar 12 saat suda bekletin ve süzün."
       de: "Kichererbsen 12 Stunden im Wasser einweichen, bis sie doppelt so groß sind, dann abgießen."
-    - ingredientIds: [baking_soda]
+    - id: 2
+      ingredientIds: [baking_soda]
       en: "Boil them with the baking soda in plenty of fresh water over medium-low heat for 55 min, skimming off loose skins, until almost mushy."
       tr: "Karbonatla birlikte bol suda orta-kısık ateşte, yüzeye çıkan kabukları alarak dağılacak kadar yumuşayana dek 55 dakika haşlayın."
       de: "Mit dem Natron in reichlich frischem Wasser bei schwacher bis mittlerer Hitze 55 Minuten fast musig kochen, dabei lose Häutchen abschöpfen."
-    - ingredientIds: [garlic_clove, lemon_juice, salt]
+    - id: 3
+      ingredientIds: [garlic_clove, lemon_juice, salt]
       en: "Drain and save a spoonful. Process the rest, still warm, with the garlic, lemon juice and salt to a stiff paste."
       tr: "Süzüp bir kaşığını ayırın. Kalanını sıcakken sarımsak, limon suyu ve tuzla robotta koyu bir ezme halinde çekin."
       de: "Abgießen und einen Löffel voll aufheben. Den Rest noch warm mit Knoblauch, Zitronensaft und Salz zu einer festen Paste mixen."
-    - ingredientIds: [tahini, water.dip]
+    - id: 4
+      ingredientIds: [tahini, water.dip]
       en: "Add the tahini, then trickle in the ice water and let the machine run for a full 4 min, until pale and whipped."
       tr: "Tahini ekleyin, buzlu suyu yavaşça akıtın ve rengi açılıp kabarana kadar robotu tam 4 dakika çalıştırın."
       de: "Tahin zugeben, das Eiswasser einlaufen lassen und volle 4 Minuten weitermixen, bis die Creme hell und luftig ist."
-    - ingredientIds: [olive_oil, sweet_paprika]
+    - id: 5
+      ingredientIds: [olive_oil, sweet_paprika]
       en: "Rest, covered, for 30 min. Swirl into a bowl and fill the hollow with the oil, paprika and saved chickpeas."
       tr: "Üzeri kapalı 30 dakika dinlendirin. Kâseye yayıp ortasını çukurlaştırın; zeytinyağı, toz biber ve ayırdığınız nohutla süsleyin."
       de: "Zugedeckt 30 Minuten ruhen lassen. In eine Schale streichen und Öl, Paprikapulver und die übrigen Kichererbsen in die Mulde geben."
@@ -53,19 +58,23 @@
     - { amount: 30, unit: g, foodId: pomegranate_seed }
     - { amount: 5, unit: g, foodId: mint, preparationIds: [torn] }
   steps:
-    - ingredientIds: [eggplant]
+    - id: 1
+      ingredientIds: [eggplant]
       en: "Turn the broiler to high. Prick the eggplants and broil on foil for 45 min, turning now and then, until the skins are brittle and they cave in."
       tr: "Fırının ızgarasını en yükseğe getirin. Patlıcanları delip folyo üzerinde, arada çevirerek kabukları gevreyip içleri çökene kadar 45 dakika közleyin."
       de: "Backofengrill auf höchste Stufe stellen. Auberginen einstechen und auf Alufolie 45 Minuten grillen, ab und zu wenden, bis die Haut brüchig ist und sie einfallen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Slit them open and scoop the flesh into a sieve, including the smoky brown layer under the skin. Let it drip for 25 min."
       tr: "Yarıp içlerini, kabuğun altındaki isli kahverengi katmanla birlikte süzgece alın. 25 dakika süzülmeye bırakın."
       de: "Aufschneiden und das Fleisch samt der rauchigen braunen Schicht unter der Haut in ein Sieb schaben. 25 Minuten abtropfen lassen."
-    - ingredientIds: [garlic_clove, lemon_juice, salt, tahini]
+    - id: 3
+      ingredientIds: [garlic_clove, lemon_juice, salt, tahini]
       en: "Beat with a fork along with the garlic, lemon juice and salt until the strands break up, then beat in the tahini until pale."
       tr: "Sarımsak, limon suyu ve tuzla lifleri dağılana kadar çatalla çırpın; tahini ekleyip rengi açılana kadar çırpmayı sürdürün."
       de: "Mit Knoblauch, Zitronensaft und Salz mit der Gabel schlagen, bis die Fasern zerfallen, dann das Tahin unterschlagen, bis die Creme hell ist."
-    - ingredientIds: [olive_oil, pomegranate_seed, mint]
+    - id: 4
+      ingredientIds: [olive_oil, pomegranate_seed, mint]
       en: "Serve at room temperature under the olive oil, pomegranate seeds and mint."
       tr: "Üzerine zeytinyağı, nar taneleri ve nane ekleyip oda sıcaklığında servis edin."
       de: "Mit Olivenöl, Granatapfelkernen und Minze zimmerwarm servieren."
@@ -83,19 +92,23 @@
     - { amount: 3, unit: tbsp, foodId: olive_oil }
     - { amount: 1, unit: tbsp, foodId: zaatar }
   steps:
-    - ingredientIds: [yogurt, salt]
+    - id: 1
+      ingredientIds: [yogurt, salt]
       en: "Stir the salt into the yogurt. Use a whole-milk one without thickeners, or the whey will not run out."
       tr: "Tuzu yoğurda karıştırın. Tam yağlı ve kıvam artırıcısız yoğurt kullanın; yoksa suyu süzülmez."
       de: "Salz in den Joghurt rühren. Vollmilchjoghurt ohne Verdickungsmittel nehmen, sonst läuft die Molke nicht ab."
-    - ingredientIds: [cheesecloth]
+    - id: 2
+      ingredientIds: [cheesecloth]
       en: "Line a sieve with the scalded, doubled cloth. Pour in the yogurt, tie the corners and set it over a bowl deep enough to keep it clear."
       tr: "Kaynar sudan geçirdiğiniz tülbendi iki kat halinde süzgece serin. Yoğurdu döküp uçlarını bağlayın, suyuna değmeyeceği derin bir kaba oturtun."
       de: "Ein Sieb mit dem überbrühten, doppelt gelegten Tuch auslegen. Joghurt einfüllen, zubinden und so über eine tiefe Schüssel hängen, dass er frei abtropft."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drain in the fridge for 24 hours, emptying the bowl once, until the labneh peels cleanly away from the cloth."
       tr: "Biriken suyu bir kez dökerek, labne bezden temizce ayrılana kadar buzdolabında 24 saat süzdürün."
       de: "Im Kühlschrank 24 Stunden abtropfen lassen und die Molke einmal abgießen, bis sich der Labneh sauber vom Tuch löst."
-    - ingredientIds: [olive_oil, zaatar]
+    - id: 4
+      ingredientIds: [olive_oil, zaatar]
       en: "Beat the firm outside into the softer center. Spread on a plate, flood with the oil and sprinkle with the za'atar."
       tr: "Sert dış kısmını yumuşak ortasıyla karıştırın. Tabağa yayın, zeytinyağını döküp zahteri serpin."
       de: "Den festen Rand mit der weicheren Mitte glatt rühren. Auf einen Teller streichen, mit dem Öl übergießen und mit Zatar bestreuen."
@@ -115,15 +128,18 @@
     - { amount: 1.5, unit: tbsp, foodId: lime_juice }
     - { amount: 1, unit: piece, foodId: tomato, preparationIds: [small, seeded, diced] }
   steps:
-    - ingredientIds: [cilantro, onion, jalapeno, salt]
+    - id: 1
+      ingredientIds: [cilantro, onion, jalapeno, salt]
       en: "Chop the cilantro leaves and set them aside. Grind the stems with the onion, jalapeño and salt in a mortar to a juicy paste."
       tr: "Kişniş yapraklarını kıyıp ayırın. Saplarını soğan, jalapeño ve tuzla havanda sulu bir ezme olana kadar dövün."
       de: "Korianderblätter hacken und beiseitelegen. Die Stiele mit Zwiebel, Jalapeño und Salz im Mörser zu einer saftigen Paste zerreiben."
-    - ingredientIds: [avocado]
+    - id: 2
+      ingredientIds: [avocado]
       en: "Scoop in the avocados, scraping out the dark green layer by the skin, and crush them so that plenty of chunks remain."
       tr: "Avokadoları kabuğa yakın koyu yeşil kısmıyla birlikte kaşıkla çıkarıp ekleyin; bolca iri parça kalacak şekilde ezin."
       de: "Avocados samt der dunkelgrünen Schicht an der Schale hineinlöffeln und so zerdrücken, dass reichlich Stücke bleiben."
-    - ingredientIds: [lime_juice, tomato]
+    - id: 3
+      ingredientIds: [lime_juice, tomato]
       en: "Fold in the lime juice, tomato and cilantro leaves. Eat at once, or press plastic wrap onto the surface to keep it green."
       tr: "Misket limonu suyunu, domatesi ve kişniş yapraklarını katın. Hemen tüketin ya da kararmaması için yüzeyine streç film yapıştırın."
       de: "Limettensaft, Tomate und Korianderblätter unterheben. Sofort essen oder Frischhaltefolie direkt auflegen, damit sie grün bleibt."
@@ -144,23 +160,28 @@
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [finely_chopped] }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [pumpkin_seed]
+    - id: 1
+      ingredientIds: [pumpkin_seed]
       en: "Keep the pumpkin seeds moving in a dry cast-iron pan over medium heat for 5 min, until they swell and pop. Tip onto a plate."
       tr: "Kabak çekirdeklerini yağsız döküm tavada orta ateşte, şişip çıtlayana kadar sürekli karıştırarak 5 dakika kavurun. Tabağa alın."
       de: "Kürbiskerne in einer trockenen Gusseisenpfanne bei mittlerer Hitze 5 Minuten rühren, bis sie sich blähen und knacken. Auf einen Teller geben."
-    - ingredientIds: [tomato, habanero]
+    - id: 2
+      ingredientIds: [tomato, habanero]
       en: "Roast the whole tomatoes in the pan for 15 min, turning, until scorched and soft. Blister the habanero beside them and remove it early."
       tr: "Bütün domatesleri aynı tavada çevirerek kararıp yumuşayana kadar 15 dakika közleyin. Habaneroyu yanlarına koyun, kabuğu kabarınca alın."
       de: "Ganze Tomaten in der Pfanne 15 Minuten rundum dunkel und weich rösten. Die Habanero dazulegen und herausnehmen, sobald sie Blasen wirft."
-    - ingredientIds: [salt]
+    - id: 3
+      ingredientIds: [salt]
       en: "Grind the cooled seeds with the salt to a fine meal, stopping before it turns to butter."
       tr: "Soğuyan çekirdekleri tuzla un gibi çekin; yağını salıp ezmeye dönmeden durun."
       de: "Abgekühlte Kerne mit dem Salz fein mahlen und aufhören, bevor Mus daraus wird."
-    - ingredientIds: [orange_juice, lime_juice]
+    - id: 4
+      ingredientIds: [orange_juice, lime_juice]
       en: "Seed the habanero with gloves on and mash it with the peeled tomatoes and both juices. Stir in the seed meal."
       tr: "Habaneronun çekirdeklerini eldivenle çıkarın; soyulmuş domates, portakal ve misket limonu suyuyla ezin. Çekirdek ununu ekleyip karıştırın."
       de: "Habanero mit Handschuhen entkernen und mit den gehäuteten Tomaten und beiden Säften zerdrücken. Das Kernmehl einrühren."
-    - ingredientIds: [cilantro, chives]
+    - id: 5
+      ingredientIds: [cilantro, chives]
       en: "Add the cilantro and chives and let the dip thicken for 10 min, until it holds on a chip."
       tr: "Kişnişi ve Frenk soğanını ekleyin, cipsin üzerinde duracak kadar koyulaşması için 10 dakika bekletin."
       de: "Koriander und Schnittlauch zugeben und den Dip 10 Minuten quellen lassen, bis er auf einem Chip hält."
@@ -181,23 +202,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 50, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [canned_pinto_bean, water, dried_oregano]
+    - id: 1
+      ingredientIds: [canned_pinto_bean, water, dried_oregano]
       en: "Simmer the beans with the water and oregano over medium heat for 12 min, until their skins split and the liquid is cloudy."
       tr: "Fasulyeyi su ve kekikle orta ateşte, kabukları çatlayıp suyu bulanana kadar 12 dakika kaynatın."
       de: "Bohnen mit Wasser und Oregano bei mittlerer Hitze 12 Minuten köcheln, bis die Schalen platzen und der Sud trüb ist."
-    - ingredientIds: [lard, onion, garlic_clove]
+    - id: 2
+      ingredientIds: [lard, onion, garlic_clove]
       en: "Meanwhile, fry the onion in the lard in a large skillet over medium heat for 9 min, until well browned, adding the garlic near the end."
       tr: "Bu sırada soğanı büyük bir tavada domuz yağıyla orta ateşte iyice kızarana kadar 9 dakika kavurun; sarımsağı sona doğru ekleyin."
       de: "Inzwischen die Zwiebel in einer großen Pfanne im Schmalz bei mittlerer Hitze 9 Minuten kräftig bräunen, gegen Ende den Knoblauch zugeben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Move the beans to the skillet a slotted spoonful at a time, mashing each into the hot fat."
       tr: "Fasulyeyi kevgirle parti parti tavaya alın, her seferinde kızgın yağın içinde ezin."
       de: "Bohnen mit dem Schaumlöffel portionsweise in die Pfanne heben und jeweils im heißen Fett zerstampfen."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Add the salt and most of the bean liquid and stir for 5 min, until creamy. Stop while a little loose, as they set on the plate."
       tr: "Tuzu ve haşlama suyunun çoğunu ekleyip kremalaşana kadar 5 dakika karıştırın. Tabakta koyulaşacağı için biraz gevşekken ocaktan alın."
       de: "Salz und den Großteil des Suds zugeben und 5 Minuten cremig rühren. Etwas weicher lassen, da das Mus auf dem Teller anzieht."
-    - ingredientIds: [queso_fresco]
+    - id: 5
+      ingredientIds: [queso_fresco]
       en: "Serve hot, with the cheese scattered over the beans."
       tr: "Üzerine peyniri serpip sıcak servis edin."
       de: "Mit dem Käse bestreuen und heiß servieren."
@@ -217,23 +243,28 @@
     - { amount: 2.5, unit: tbsp, foodId: white_wine_vinegar }
     - { amount: 3, unit: tbsp, foodId: water, preparationIds: [lukewarm] }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes whole over medium heat for 30 min, until soft right through. Their skins keep the water out."
       tr: "Patatesleri su çekmemeleri için kabuklu ve bütün olarak orta ateşte, içi tamamen yumuşayana kadar 30 dakika haşlayın."
       de: "Kartoffeln im Ganzen bei mittlerer Hitze 30 Minuten durch und durch weich kochen. Die Schale hält das Wasser ab."
-    - ingredientIds: [garlic_clove, salt, almond]
+    - id: 2
+      ingredientIds: [garlic_clove, salt, almond]
       en: "Meanwhile, pound the garlic with the salt until it liquefies, then add the almonds and pound them to a paste."
       tr: "Bu sırada sarımsağı tuzla sulanana kadar dövün, bademleri ekleyip macun haline getirin."
       de: "Inzwischen den Knoblauch mit dem Salz zerstoßen, bis er flüssig wird, dann die Mandeln zugeben und zu einer Paste mörsern."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Peel the hot potatoes and press them through a ricer onto the garlic paste. A blender would turn them to glue."
       tr: "Patatesleri sıcakken soyup presten sarımsaklı ezmenin üzerine geçirin. Blender patatesi sakızlaştırır."
       de: "Kartoffeln heiß pellen und durch die Presse auf die Knoblauchpaste drücken. Im Mixer würden sie zu Kleister."
-    - ingredientIds: [olive_oil, white_wine_vinegar, water]
+    - id: 4
+      ingredientIds: [olive_oil, white_wine_vinegar, water]
       en: "With a wooden spoon, beat in the oil and vinegar by turns, a little at a time, and finally the water, until soft and satiny."
       tr: "Zeytinyağını ve sirkeyi sırayla, azar azar tahta kaşıkla yedirin; en son suyu ekleyip yumuşak ve parlak olana kadar çırpın."
       de: "Öl und Essig abwechselnd in kleinen Mengen mit dem Holzlöffel unterschlagen, zuletzt das Wasser, bis die Creme weich und seidig ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cover and let it come to room temperature for 30 min; the garlic grows stronger as it sits."
       tr: "Üzerini kapatıp oda sıcaklığına gelmesi için 30 dakika bekletin; sarımsağın tadı bekledikçe güçlenir."
       de: "Zugedeckt 30 Minuten auf Zimmertemperatur abkühlen lassen; der Knoblauch wird dabei kräftiger."
@@ -253,19 +284,23 @@
     - { amount: 100, unit: g, foodId: greek_yogurt }
     - { amount: 0.5, unit: tsp, foodId: dried_oregano }
   steps:
-    - ingredientIds: [red_pointed_pepper, green_chili]
+    - id: 1
+      ingredientIds: [red_pointed_pepper, green_chili]
       en: "Put the pepper and chilies under a hot broiler for 12 min, turning often and removing each as its skin blackens."
       tr: "Kapya biberi ve acı biberleri kızgın fırın ızgarasında sık sık çevirerek 12 dakika közleyin; kabuğu kararanı alın."
       de: "Paprika und Chilis unter dem heißen Backofengrill 12 Minuten rösten, oft wenden und jeweils herausnehmen, sobald die Haut schwarz wird."
-    - ingredientIds: [olive_oil, red_wine_vinegar]
+    - id: 2
+      ingredientIds: [olive_oil, red_wine_vinegar]
       en: "Let them steam in a covered bowl for 10 min. Skin and seed them, then puree with the oil and vinegar."
       tr: "Üzeri örtülü bir kâsede 10 dakika buharında bekletin. Kabuklarını ve çekirdeklerini ayıklayıp zeytinyağı ve sirkeyle püre yapın."
       de: "In einer abgedeckten Schüssel 10 Minuten nachdämpfen lassen. Häuten, entkernen und mit Öl und Essig pürieren."
-    - ingredientIds: [feta, greek_yogurt]
+    - id: 3
+      ingredientIds: [feta, greek_yogurt]
       en: "Pulse in the feta and yogurt just until creamy with small curds left; overworked feta goes runny."
       tr: "Feta peynirini ve yoğurdu ekleyip küçük taneler kalacak şekilde kısaca çekin; peynir fazla çekilirse sulanır."
       de: "Feta und Joghurt nur kurz untermixen, sodass kleine Stückchen bleiben; zu lange gemixter Feta wird flüssig."
-    - ingredientIds: [dried_oregano]
+    - id: 4
+      ingredientIds: [dried_oregano]
       en: "Refrigerate for 30 min, until it holds a peak, and crumble the oregano over it."
       tr: "Şeklini koruyacak kadar toparlanması için 30 dakika soğutun, üzerine kekiği ufalayın."
       de: "30 Minuten kalt stellen, bis die Creme standfest ist, und den Oregano darüberreiben."
@@ -286,19 +321,23 @@
     - { amount: 2, unit: tsp, foodId: lemon_juice }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [black_olive]
+    - id: 1
+      ingredientIds: [black_olive]
       en: "Choose naturally ripened olives. Squash them under the base of a glass and pull out the pits, feeling for splinters."
       tr: "Doğal olgunlaşmış zeytin seçin. Bardağın tabanıyla bastırıp çekirdeklerini çıkarın; kırık parça kalmadığını elinizle yoklayın."
       de: "Natürlich gereifte Oliven wählen. Mit dem Boden eines Glases andrücken, die Steine herauslösen und auf Splitter achten."
-    - ingredientIds: [caper, anchovy_fillet, garlic_clove, thyme_sprig]
+    - id: 2
+      ingredientIds: [caper, anchovy_fillet, garlic_clove, thyme_sprig]
       en: "Grind the capers, anchovies, garlic and thyme smooth first, so no one bites into a piece of them."
       tr: "Ağza parça gelmemesi için önce kapari, ançüez, sarımsak ve kekiği pürüzsüz olana kadar çekin."
       de: "Zuerst Kapern, Sardellen, Knoblauch und Thymian glatt mixen, damit später niemand auf ein Stück beißt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Add the olives and pulse to the texture of coarse caviar."
       tr: "Zeytinleri ekleyin, iri havyar görünümünü alana kadar kısa aralıklarla çekin."
       de: "Oliven zugeben und in kurzen Stößen so grob wie Kaviar zerkleinern."
-    - ingredientIds: [olive_oil, lemon_juice, black_pepper]
+    - id: 4
+      ingredientIds: [olive_oil, lemon_juice, black_pepper]
       en: "Work in the oil with a spoon until the paste shines, then lift it with the lemon juice and pepper. Add no salt."
       tr: "Ezme parlayana kadar zeytinyağını kaşıkla yedirin, limon suyu ve karabiberle tatlandırın. Tuz eklemeyin."
       de: "Öl mit einem Löffel einarbeiten, bis die Paste glänzt, und mit Zitronensaft und Pfeffer abschmecken. Nicht salzen."
@@ -321,27 +360,33 @@
     - { amount: 120, unit: g, foodId: butter, preparationIds: [softened], group: puree }
     - { amount: 60, unit: g, foodId: butter, preparationIds: [melted], group: topping }
   steps:
-    - ingredientIds: [chicken_liver]
+    - id: 1
+      ingredientIds: [chicken_liver]
       en: "Separate the lobes of the livers, cut away sinews and any green spots, which are bitter, and pat dry."
       tr: "Ciğerleri loblarına ayırın; sinirlerini ve acı tat veren yeşil lekeleri kesip atın, kurulayın."
       de: "Lebern in ihre Lappen teilen, Sehnen und bittere grüne Stellen wegschneiden und trocken tupfen."
-    - ingredientIds: [butter.main, shallot, thyme_sprig]
+    - id: 2
+      ingredientIds: [butter.main, shallot, thyme_sprig]
       en: "Let the shallots and thyme soften in the butter in a skillet over medium heat for 4 min."
       tr: "Şalot soğanını ve kekiği tavada tereyağıyla orta ateşte 4 dakika yumuşatın."
       de: "Schalotten und Thymian in einer Pfanne in der Butter bei mittlerer Hitze 4 Minuten weich dünsten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Add the livers and cook for 7 min, turning, until they reach 74 °C inside. Avoid a hard crust, which makes the pâté grainy."
       tr: "Ciğerleri ekleyip çevirerek iç sıcaklığı 74 °C olana kadar 7 dakika pişirin. Sert kabuk tutmasın, yoksa pate pütürlü olur."
       de: "Lebern zugeben und unter Wenden 7 Minuten garen, bis sie innen 74 °C haben. Keine harte Kruste braten, sonst wird die Pastete grießig."
-    - ingredientIds: [brandy]
+    - id: 4
+      ingredientIds: [brandy]
       en: "Pour in the brandy away from the flame, then return to the heat for 1 min, until nearly gone."
       tr: "Tavayı ateşten çekip konyağı ekleyin; yeniden ocağa alıp neredeyse tamamen uçana kadar 1 dakika kaynatın."
       de: "Weinbrand abseits der Flamme angießen und auf dem Herd 1 Minute fast ganz einkochen lassen."
-    - ingredientIds: [heavy_cream, salt, ground_allspice, butter.puree]
+    - id: 5
+      ingredientIds: [heavy_cream, salt, ground_allspice, butter.puree]
       en: "Cool for 5 min. Blend with the cream, salt and allspice, dropping in the soft butter piece by piece, and rub through a fine sieve."
       tr: "5 dakika ılıtın. Krema, tuz ve yenibaharla, yumuşak tereyağını parça parça ekleyerek çekin ve ince süzgeçten geçirin."
       de: "5 Minuten abkühlen lassen. Mit Sahne, Salz und Piment pürieren, die weiche Butter stückweise untermixen und alles durch ein feines Sieb streichen."
-    - ingredientIds: [butter.topping]
+    - id: 6
+      ingredientIds: [butter.topping]
       en: "Level in ramekins, seal with the clear part of the melted butter and chill for 4 hours, until set."
       tr: "Küçük kaplara doldurup düzleyin, üzerini eritilmiş tereyağının berrak kısmıyla kapatın ve donana kadar 4 saat soğutun."
       de: "In Förmchen glatt streichen, mit dem klaren Teil der flüssigen Butter versiegeln und 4 Stunden kühlen, bis die Pastete fest ist."
@@ -363,19 +408,23 @@
     - { amount: 0.5, unit: piece, foodId: red_onion, preparationIds: [thin_rings] }
     - { amount: 8, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [camembert, butter]
+    - id: 1
+      ingredientIds: [camembert, butter]
       en: "Cut up the Camembert, rind and all, and the butter. Leave both in a bowl for 30 min, until soft enough to squash."
       tr: "Kamamberi kabuğuyla birlikte, tereyağını da küçük parçalara kesin. Ezilecek kadar yumuşamaları için kâsede 30 dakika bekletin."
       de: "Camembert samt Rinde und die Butter klein schneiden. In einer Schüssel 30 Minuten weich werden lassen."
-    - ingredientIds: [cream_cheese, sweet_paprika, caraway_seed]
+    - id: 2
+      ingredientIds: [cream_cheese, sweet_paprika, caraway_seed]
       en: "Mash with a fork along with the cream cheese, paprika and caraway, until orange throughout but still lumpy."
       tr: "Krem peynir, toz biber ve Frenk kimyonuyla, her yeri turuncu olana ama pütürlü kalana kadar çatalla ezin."
       de: "Mit Frischkäse, Paprikapulver und Kümmel mit der Gabel zerdrücken, bis alles orange, aber noch stückig ist."
-    - ingredientIds: [beer, salt]
+    - id: 3
+      ingredientIds: [beer, salt]
       en: "Stir in the beer a splash at a time until it spreads easily, and salt lightly."
       tr: "Kolayca sürülecek kıvama gelene kadar birayı azar azar ekleyip karıştırın, hafifçe tuzlayın."
       de: "Bier schluckweise einrühren, bis die Masse gut streichfähig ist, und leicht salzen."
-    - ingredientIds: [red_onion, chives]
+    - id: 4
+      ingredientIds: [red_onion, chives]
       en: "Heap on a board and top with the onion and chives. Keep the onion on top: mixed in, it turns the cheese bitter as it stands."
       tr: "Servis tahtasına yığın, üzerine soğanı ve Frenk soğanını koyun. Soğanı içine karıştırmayın; bekledikçe peyniri acılaştırır."
       de: "Auf einem Brett anrichten, Zwiebel und Schnittlauch daraufgeben. Die Zwiebel nicht untermischen, sonst wird der Käse beim Stehen bitter."
@@ -397,23 +446,28 @@
     - { amount: 50, unit: g, foodId: pickle, preparationIds: [finely_diced] }
     - { amount: 10, unit: g, foodId: garden_cress }
   steps:
-    - ingredientIds: [egg]
+    - id: 1
+      ingredientIds: [egg]
       en: "Lower the eggs into gently boiling water and cook for 9 min, so the yolks are set but still deep yellow."
       tr: "Yumurtaları hafif kaynayan suya bırakın; sarıları katılaşıp rengini koruyacak şekilde 9 dakika haşlayın."
       de: "Eier in leicht kochendes Wasser legen und 9 Minuten kochen, sodass die Dotter fest, aber noch sattgelb sind."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Crack the shells all over and leave in cold water for 10 min, then peel."
       tr: "Kabuklarını her yerinden çatlatıp soğuk suda 10 dakika bekletin ve soyun."
       de: "Die Schalen rundum anknacken, die Eier 10 Minuten in kaltes Wasser legen und pellen."
-    - ingredientIds: [mayonnaise, sour_cream, mustard, white_wine_vinegar, curry_powder, salt]
+    - id: 3
+      ingredientIds: [mayonnaise, sour_cream, mustard, white_wine_vinegar, curry_powder, salt]
       en: "Mash a third of the yolks with the mayonnaise, sour cream, mustard, vinegar, curry powder and salt for a thick dressing."
       tr: "Sarıların üçte birini mayonez, ekşi krema, hardal, sirke, köri ve tuzla ezerek koyu bir sos yapın."
       de: "Ein Drittel der Dotter mit Mayonnaise, saurer Sahne, Senf, Essig, Currypulver und Salz zu einer dicken Creme zerdrücken."
-    - ingredientIds: [pickle]
+    - id: 4
+      ingredientIds: [pickle]
       en: "Put the remaining eggs and whites through an egg slicer, lengthwise and across. Fold in with the pickles and chill for 30 min."
       tr: "Kalan yumurtaları ve beyazları dilimleyiciden enine ve boyuna geçirin. Turşuyla birlikte sosa katıp 30 dakika soğutun."
       de: "Übrige Eier und Eiweiß längs und quer durch den Eierschneider drücken. Mit den Gurken unterheben und 30 Minuten kühlen."
-    - ingredientIds: [garden_cress]
+    - id: 5
+      ingredientIds: [garden_cress]
       en: "Snip the cress over the salad as it goes to the table."
       tr: "Sofraya getirirken tereyi makasla kesip üzerine serpin."
       de: "Die Kresse erst beim Servieren über den Salat schneiden."
@@ -434,19 +488,23 @@
     - { amount: 0.5, unit: tsp, foodId: sugar }
     - { foodId: white_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [bologna]
+    - id: 1
+      ingredientIds: [bologna]
       en: "Slice the sausage 3 mm thick, stack the slices and cut them into narrow strips about 3 cm long, short enough to sit on a roll."
       tr: "Salamı 3 mm kalınlığında dilimleyin. Dilimleri üst üste koyup ekmeğin üzerinde duracak, yaklaşık 3 cm'lik ince şeritler kesin."
       de: "Fleischwurst in 3 mm dicke Scheiben schneiden, stapeln und in schmale, etwa 3 cm lange Streifen schneiden, die gut auf dem Brötchen liegen."
-    - ingredientIds: [pickle]
+    - id: 2
+      ingredientIds: [pickle]
       en: "Cut the pickles into matching strips, leaving out watery seed cores, and blot them."
       tr: "Turşuları sulu çekirdekli kısımlarını ayırarak aynı boyda şeritler halinde kesin ve kurulayın."
       de: "Gewürzgurken ohne das wässrige Innere in ebenso feine Streifen schneiden und abtupfen."
-    - ingredientIds: [mayonnaise, yogurt, pickle_brine, mustard, sugar, white_pepper]
+    - id: 3
+      ingredientIds: [mayonnaise, yogurt, pickle_brine, mustard, sugar, white_pepper]
       en: "Whisk the mayonnaise, yogurt, brine, mustard, sugar and pepper, and turn the strips in it without breaking them."
       tr: "Mayonez, yoğurt, turşu suyu, hardal, şeker ve beyaz biberi çırpın; şeritleri kırmadan sosa bulayın."
       de: "Mayonnaise, Joghurt, Gurkenwasser, Senf, Zucker und Pfeffer verrühren und die Streifen darin wenden, ohne sie zu zerbrechen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and chill for 2 hours, in which time the sausage salts the dressing. Stir before serving."
       tr: "Üzerini kapatıp 2 saat soğutun; bu sürede salamın tuzu sosa geçer. Servisten önce karıştırın."
       de: "Zugedeckt 2 Stunden im Kühlschrank durchziehen lassen; die Wurst salzt dabei das Dressing. Vor dem Servieren umrühren."
@@ -465,27 +523,33 @@
     - { amount: 2, unit: tsp, foodId: dried_marjoram }
     - { amount: 1, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [pork_fatback, water]
+    - id: 1
+      ingredientIds: [pork_fatback, water]
       en: "Cut the fat, without its rind, into 5 mm dice. Put it in a deep, heavy pot with the water, which keeps it from scorching at first."
       tr: "Yağı derisinden ayırıp 5 mm'lik küpler halinde doğrayın. Başta dibi tutmasın diye suyla birlikte derin, kalın tabanlı bir tencereye koyun."
       de: "Speck ohne Schwarte 5 mm groß würfeln. Mit dem Wasser in einen hohen, schweren Topf geben; so setzt er anfangs nicht an."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Render uncovered over medium-low heat for 40 min, stirring occasionally, until pale gold cracklings float in clear fat."
       tr: "Kapağı açık, orta-kısık ateşte arada karıştırarak, berrak yağda açık sarı kıkırdaklar yüzene kadar 40 dakika eritin."
       de: "Offen bei schwacher bis mittlerer Hitze 40 Minuten auslassen und gelegentlich rühren, bis hellgoldene Grieben im klaren Fett schwimmen."
-    - ingredientIds: [onion]
+    - id: 3
+      ingredientIds: [onion]
       en: "Add the onion by the spoonful, because the fat foams up, and fry for 6 min, until yellow."
       tr: "Yağ köpüreceği için soğanı kaşık kaşık ekleyin, sararana kadar 6 dakika kızartın."
       de: "Zwiebel löffelweise zugeben, da das Fett aufschäumt, und 6 Minuten goldgelb braten."
-    - ingredientIds: [tart_apple]
+    - id: 4
+      ingredientIds: [tart_apple]
       en: "Add the apple just as carefully and cook for 8 min, until the bubbling dies down, a sign that the moisture is gone."
       tr: "Elmayı da aynı dikkatle ekleyin. Suyu uçup kabarcıklar azalana kadar 8 dakika pişirin."
       de: "Apfel ebenso vorsichtig zufügen und 8 Minuten garen, bis das Sprudeln nachlässt und die Feuchtigkeit verdampft ist."
-    - ingredientIds: [dried_marjoram, salt]
+    - id: 5
+      ingredientIds: [dried_marjoram, salt]
       en: "Off the heat, add the marjoram and salt. Cool for 90 min, stirring now and then, until milky and the cracklings no longer sink."
       tr: "Ocaktan alıp mercanköşk ve tuzu ekleyin. Arada karıştırarak, yağ matlaşıp kıkırdaklar dibe çökmeyene kadar 90 dakika soğutun."
       de: "Neben dem Herd Majoran und Salz zugeben. 90 Minuten abkühlen lassen und ab und zu rühren, bis das Fett milchig ist und die Grieben nicht mehr absinken."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Scrape into a crock and refrigerate for 2 hours, until white and spreadable. Store it cold."
       tr: "Bir çömleğe aktarın, beyazlaşıp sürülecek kıvama gelene kadar buzdolabında 2 saat bekletin. Soğukta saklayın."
       de: "In einen Steinguttopf füllen und 2 Stunden kalt stellen, bis das Schmalz weiß und streichfest ist. Kühl aufbewahren."
@@ -509,19 +573,23 @@
     - { amount: 1, unit: tsp, foodId: mustard }
     - { amount: 8, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [butter, sweet_paprika]
+    - id: 1
+      ingredientIds: [butter, sweet_paprika]
       en: "Cream the butter with the paprika for 3 min, until fluffy. The fat draws out the color of the spice."
       tr: "Tereyağını toz biberle kabarana kadar 3 dakika çırpın. Biber rengini en iyi yağa verir."
       de: "Butter mit dem Paprikapulver 3 Minuten flaumig rühren. Das Fett löst die Farbe aus dem Gewürz."
-    - ingredientIds: [bryndza, quark]
+    - id: 2
+      ingredientIds: [bryndza, quark]
       en: "Press the bryndza and quark through a sieve and beat them in gradually. If they are cold, the butter will clump."
       tr: "Bryndza ve kuark peynirini süzgeçten geçirip azar azar yedirin. Peynirler soğuk olursa tereyağı topaklanır."
       de: "Brimsen und Quark durch ein Sieb streichen und nach und nach unterrühren. Sind sie zu kalt, flockt die Butter."
-    - ingredientIds: [caper, anchovy_fillet, caraway_seed, pickle, onion, mustard]
+    - id: 3
+      ingredientIds: [caper, anchovy_fillet, caraway_seed, pickle, onion, mustard]
       en: "Chop the capers and anchovies together with the caraway, so the seeds cannot jump. Stir in with the pickle, onion and mustard."
       tr: "Taneler sıçramasın diye Frenk kimyonunu kapari ve ançüezle birlikte kıyın. Turşu, soğan ve hardalla birlikte peynire katıp karıştırın."
       de: "Kapern und Sardellen zusammen mit dem Kümmel hacken, so springt er nicht weg. Mit Gurke, Zwiebel und Senf einrühren."
-    - ingredientIds: [chives]
+    - id: 4
+      ingredientIds: [chives]
       en: "Let the flavors merge in the fridge for 1 hour, then mound in a dish and cover with the chives."
       tr: "Tatlar kaynaşsın diye buzdolabında 1 saat bekletin; kâseye tepeleme doldurup Frenk soğanıyla kaplayın."
       de: "1 Stunde im Kühlschrank durchziehen lassen, in eine Schale häufen und dicht mit Schnittlauch bestreuen."
@@ -542,23 +610,28 @@
     - { foodId: black_pepper, preparationIds: [to_taste] }
     - { amount: 12, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Steam the potatoes in their skins over medium heat for 30 min, until the skins begin to burst."
       tr: "Patatesleri kabuklarıyla orta ateşte buharda, kabukları çatlamaya başlayana kadar 30 dakika pişirin."
       de: "Kartoffeln in der Schale bei mittlerer Hitze 30 Minuten dämpfen, bis die Schale aufzuspringen beginnt."
-    - ingredientIds: [butter]
+    - id: 2
+      ingredientIds: [butter]
       en: "Peel and rice them, dot with the butter and leave uncovered for 20 min, until dry and barely warm."
       tr: "Soyup presten geçirin, üzerine parça parça tereyağını koyun. Buharı çıkıp ılıyana kadar açıkta 20 dakika bekletin."
       de: "Schälen, durchpressen, die Butter in Flöckchen daraufgeben und offen 20 Minuten ausdampfen lassen, bis sie kaum noch warm sind."
-    - ingredientIds: [onion, salt]
+    - id: 3
+      ingredientIds: [onion, salt]
       en: "Meanwhile, rub the onion with the salt and let it wilt, which takes away its harshness."
       tr: "Bu sırada soğanı tuzla ovun ve acısı gitsin diye yumuşamaya bırakın."
       de: "Inzwischen die Zwiebel mit dem Salz verreiben und ziehen lassen; das nimmt ihr die Schärfe."
-    - ingredientIds: [sour_cream, caraway_seed, black_pepper]
+    - id: 4
+      ingredientIds: [sour_cream, caraway_seed, black_pepper]
       en: "Fold the onion, sour cream, caraway and pepper into the potatoes with a fork, only until it resembles a soft curd cheese."
       tr: "Soğan, ekşi krema, Frenk kimyonu ve karabiberi çatalla patatese katın; yumuşak lor kıvamına gelince karıştırmayı bırakın."
       de: "Zwiebel, saure Sahne, Kümmel und Pfeffer mit der Gabel nur so lange unterheben, bis die Masse an weichen Quark erinnert."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Chill for 30 min and serve under a thick layer of chives."
       tr: "30 dakika soğutun, üzerine bolca Frenk soğanı serpip servis edin."
       de: "30 Minuten kühlen und dick mit Schnittlauch bestreut servieren."
@@ -578,19 +651,23 @@
     - { amount: 3, unit: tbsp, foodId: pumpkin_seed_oil }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [pumpkin_seed, salt]
+    - id: 1
+      ingredientIds: [pumpkin_seed, salt]
       en: "Toast the seeds with the salt in a dry skillet over medium heat for 4 min, until rounded and crackling."
       tr: "Çekirdekleri tuzla yağsız tavada orta ateşte, şişip çıtırdayana kadar 4 dakika kavurun."
       de: "Kürbiskerne mit dem Salz ohne Fett bei mittlerer Hitze 4 Minuten rösten, bis sie sich wölben und knistern."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let them crisp on a board for 10 min. Chop two thirds very finely and the rest only roughly."
       tr: "Gevremeleri için tahtada 10 dakika soğutun. Üçte ikisini çok ince, kalanını iri kıyın."
       de: "Auf einem Brett 10 Minuten knusprig werden lassen. Zwei Drittel sehr fein, den Rest nur grob hacken."
-    - ingredientIds: [quark, sour_cream, garlic_clove, pumpkin_seed_oil, black_pepper]
+    - id: 3
+      ingredientIds: [quark, sour_cream, garlic_clove, pumpkin_seed_oil, black_pepper]
       en: "Stir the quark with the sour cream, garlic and pepper, then add the oil slowly, until the spread is an even pistachio green."
       tr: "Kuark peynirini ekşi krema, sarımsak ve karabiberle karıştırın. Yağı yavaşça ekleyip her yeri fıstık yeşili olana kadar yedirin."
       de: "Quark mit saurer Sahne, Knoblauch und Pfeffer verrühren, dann das Kernöl langsam zugeben, bis der Aufstrich gleichmäßig pistaziengrün ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Mix in the fine seeds with any loose salt. Save the coarse ones for the top, where they stay crunchy."
       tr: "İnce kıyılmış çekirdekleri dökülen tuzuyla birlikte ekleyip karıştırın. İri olanları çıtır kalmaları için üzerine serpin."
       de: "Die feinen Kerne samt losem Salz untermischen. Die groben obenauf streuen, wo sie knackig bleiben."
@@ -613,23 +690,28 @@
     - { amount: 120, unit: g, foodId: shredded_mozzarella }
     - { amount: 1, unit: piece, foodId: baguette, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [frozen_spinach]
+    - id: 1
+      ingredientIds: [frozen_spinach]
       en: "Heat the oven to 190 °C. Twist the spinach in a towel until not another drop comes out, then chop it."
       tr: "Fırını 190 °C'ye ısıtın. Ispanağı bir bezin içinde tek damla su kalmayana kadar sıkın ve doğrayın."
       de: "Backofen auf 190 °C vorheizen. Spinat in einem Tuch auswringen, bis kein Tropfen mehr kommt, und hacken."
-    - ingredientIds: [butter, artichoke_heart, garlic_clove]
+    - id: 2
+      ingredientIds: [butter, artichoke_heart, garlic_clove]
       en: "Sauté the artichokes in the butter in a 22 cm ovenproof skillet over medium heat for 5 min, until dry, then stir in the garlic."
       tr: "Enginarı fırına girebilen 22 cm'lik tavada tereyağıyla orta ateşte suyunu çekene kadar 5 dakika soteleyin, sarımsağı ekleyin."
       de: "Artischocken in einer ofenfesten Pfanne (22 cm) in der Butter bei mittlerer Hitze 5 Minuten trocken braten, dann den Knoblauch einrühren."
-    - ingredientIds: [cream_cheese, sour_cream, parmesan, hot_sauce]
+    - id: 3
+      ingredientIds: [cream_cheese, sour_cream, parmesan, hot_sauce]
       en: "Turn off the heat and let the cream cheese melt in the pan. Mix in the spinach, sour cream, Parmesan and hot sauce."
       tr: "Ocağı kapatın, krem peyniri tavanın sıcaklığında eritin. Ispanak, ekşi krema, parmesan ve acı sosu ekleyip karıştırın."
       de: "Herd ausschalten und den Frischkäse in der Pfanne schmelzen lassen. Spinat, saure Sahne, Parmesan und Chilisauce untermischen."
-    - ingredientIds: [shredded_mozzarella]
+    - id: 4
+      ingredientIds: [shredded_mozzarella]
       en: "Cover with the mozzarella and bake for 20 min, until bubbling at the edges and freckled brown."
       tr: "Üzerini mozzarellayla kaplayın; kenarları fokurdayıp üstü benek benek kızarana kadar 20 dakika pişirin."
       de: "Mit dem Mozzarella bedecken und 20 Minuten backen, bis der Rand blubbert und der Käse braune Flecken hat."
-    - ingredientIds: [baguette]
+    - id: 5
+      ingredientIds: [baguette]
       en: "Give it 5 min to settle and serve from the skillet with the baguette."
       tr: "5 dakika dinlendirin, baget dilimleriyle tavasında servis edin."
       de: "5 Minuten ruhen lassen und mit dem Baguette in der Pfanne servieren."
@@ -652,19 +734,23 @@
     - { amount: 0.5, unit: tsp, foodId: onion_powder }
     - { amount: 200, unit: g, foodId: potato_chip, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [neutral_oil, onion, salt]
+    - id: 1
+      ingredientIds: [neutral_oil, onion, salt]
       en: "Cook the onions with the oil and salt in a wide steel pan over medium-high heat for 10 min, until their water has boiled away."
       tr: "Soğanları yağ ve tuzla geniş bir çelik tavada orta-yüksek ateşte suyunu çekene kadar 10 dakika pişirin."
       de: "Zwiebeln mit Öl und Salz in einer weiten Edelstahlpfanne bei mittlerer bis starker Hitze 10 Minuten dünsten, bis ihr Wasser verdampft ist."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Go on over medium-low heat for 35 min, until mahogany. Whenever a brown film forms, dissolve it with a splash of the water."
       tr: "Orta-kısık ateşte koyu kahverengi olana kadar 35 dakika daha kavurun. Tavanın dibi tuttukça biraz su ekleyip sıyırın."
       de: "Bei schwacher bis mittlerer Hitze 35 Minuten mahagonibraun schmoren. Sobald sich Bratsatz bildet, ihn mit einem Schuss Wasser lösen."
-    - ingredientIds: [worcestershire_sauce, sherry_vinegar]
+    - id: 3
+      ingredientIds: [worcestershire_sauce, sherry_vinegar]
       en: "Scrape the pan clean with the Worcestershire sauce and vinegar, then cool the onions on a plate for 15 min."
       tr: "Worcestershire sosu ve sirkeyle tavanın dibini son kez sıyırın, soğanları bir tabakta 15 dakika soğutun."
       de: "Den letzten Bratsatz mit Worcestersauce und Essig lösen und die Zwiebeln auf einem Teller 15 Minuten abkühlen lassen."
-    - ingredientIds: [sour_cream, mayonnaise, onion_powder, potato_chip]
+    - id: 4
+      ingredientIds: [sour_cream, mayonnaise, onion_powder, potato_chip]
       en: "Mix with the sour cream, mayonnaise and onion powder. Chill for 1 hour, until the dip has turned tan, and serve with the chips."
       tr: "Ekşi krema, mayonez ve soğan tozuyla karıştırın. Rengi beje dönene kadar 1 saat soğutup cipsle servis edin."
       de: "Mit saurer Sahne, Mayonnaise und Zwiebelpulver mischen. 1 Stunde kühlen, bis der Dip beige ist, und mit den Chips servieren."
@@ -688,19 +774,23 @@
     - { amount: 1.5, unit: tbsp, foodId: white_wine_vinegar }
     - { amount: 40, unit: g, foodId: pomegranate_seed }
   steps:
-    - ingredientIds: [spinach]
+    - id: 1
+      ingredientIds: [spinach]
       en: "Plunge the spinach into boiling water for 2 min, then into cold. Squeeze it into tight, dry balls and chop them finely."
       tr: "Ispanağı kaynar suda 2 dakika haşlayıp soğuk suya alın. Avucunuzda top yaparak suyunu iyice sıkın ve ince kıyın."
       de: "Spinat 2 Minuten in kochendes, dann in kaltes Wasser geben. Zu festen, trockenen Ballen ausdrücken und fein hacken."
-    - ingredientIds: [walnut, garlic_clove, ground_coriander, blue_fenugreek, cayenne_pepper, salt]
+    - id: 2
+      ingredientIds: [walnut, garlic_clove, ground_coriander, blue_fenugreek, cayenne_pepper, salt]
       en: "Grind the raw walnuts with the garlic, coriander, blue fenugreek, cayenne and salt until a pinch leaves oil on your fingers."
       tr: "Çiğ cevizi sarımsak, toz kişniş, mavi çemen, kayen biberi ve tuzla, sıkınca parmağınızda yağ bırakana kadar çekin."
       de: "Ungeröstete Walnüsse mit Knoblauch, gemahlenem Koriander, Schabzigerklee, Cayennepfeffer und Salz mahlen, bis die Masse zwischen den Fingern ölt."
-    - ingredientIds: [cilantro, scallion, white_wine_vinegar]
+    - id: 3
+      ingredientIds: [cilantro, scallion, white_wine_vinegar]
       en: "Knead the paste into the spinach by hand with the cilantro, scallions and vinegar. Chill for 1 hour, until it holds together."
       tr: "Ezmeyi taze kişniş, taze soğan ve sirkeyle birlikte ıspanağa katıp elle yoğurun. Toparlanana kadar 1 saat soğutun."
       de: "Die Paste mit Koriandergrün, Frühlingszwiebeln und Essig von Hand unter den Spinat kneten. 1 Stunde kühlen, bis die Masse zusammenhält."
-    - ingredientIds: [pomegranate_seed]
+    - id: 4
+      ingredientIds: [pomegranate_seed]
       en: "Roll into balls 4 cm across, dimple each with your thumb and fill the hollow with pomegranate seeds."
       tr: "4 cm çapında toplar yapın, ortalarını başparmağınızla çukurlaştırıp nar taneleriyle doldurun."
       de: "Zu 4 cm großen Kugeln rollen, mit dem Daumen eindellen und die Mulden mit Granatapfelkernen füllen."

@@ -16,19 +16,23 @@
     - { amount: 6, unit: tbsp, foodId: olive_oil }
     - { amount: 150, unit: g, foodId: romaine, preparationIds: [leaves_separated] }
   steps:
-    - ingredientIds: [fine_bulgur, tomato, lemon_juice]
+    - id: 1
+      ingredientIds: [fine_bulgur, tomato, lemon_juice]
       en: "Bury the bulgur under the tomatoes and lemon juice for 25 min. It softens in their juice alone and keeps a slight bite."
       tr: "Bulgurun üzerine domatesi ve limon suyunu koyup 25 dakika bekletin. Bulgur yalnızca bu suyla yumuşar ve hafif diri kalır."
       de: "Bulgur mit Tomaten und Zitronensaft bedecken und 25 Minuten quellen lassen. Er wird allein im Saft weich und behält etwas Biss."
-    - ingredientIds: [parsley, mint]
+    - id: 2
+      ingredientIds: [parsley, mint]
       en: "Meanwhile, gather the well-dried parsley and mint into tight bundles, cut off the stalks and slice hair-fine in one pass, without chopping."
       tr: "Bu sırada iyice kuruladığınız maydanoz ve naneyi sıkı demetler yapın, saplarını kesin. Ezmeden, tek geçişte kıl gibi ince doğrayın."
       de: "Inzwischen gut getrocknete Petersilie und Minze fest bündeln, die Stiele abschneiden und die Blätter in einem Durchgang haarfein schneiden, nicht hacken."
-    - ingredientIds: [scallion, ground_allspice, salt]
+    - id: 3
+      ingredientIds: [scallion, ground_allspice, salt]
       en: "Rub the scallions with the allspice and salt until they feel soft."
       tr: "Taze soğanı yenibahar ve tuzla yumuşayana kadar ovun."
       de: "Frühlingszwiebeln mit Piment und Salz verreiben, bis sie sich weich anfühlen."
-    - ingredientIds: [olive_oil, romaine]
+    - id: 4
+      ingredientIds: [olive_oil, romaine]
       en: "Toss it all with the oil; it should be a green salad flecked with grain. Serve at once, with romaine leaves as scoops."
       tr: "Hepsini zeytinyağıyla harmanlayın; bulgur yeşilliğin arasında tek tük görünmeli. Marul yapraklarıyla hemen servis edin."
       de: "Alles mit dem Öl mischen; es soll ein grüner Salat mit wenigen Körnchen sein. Sofort mit Salatblättern zum Löffeln servieren."
@@ -51,19 +55,23 @@
     - { amount: 0.25, unit: piece, foodId: onion, preparationIds: [finely_grated] }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [white_cabbage, carrot, salt]
+    - id: 1
+      ingredientIds: [white_cabbage, carrot, salt]
       en: "Core the cabbage and cut it into short, fine shreds. Toss with the carrots and salt in a colander and leave for 30 min, until wet and wilted."
       tr: "Lahananın koçanını çıkarıp kısa ve ince şeritler halinde doğrayın. Süzgeçte havuç ve tuzla harmanlayıp suyunu salana kadar 30 dakika bekletin."
       de: "Kohl ohne Strunk in kurze, feine Streifen schneiden. In einem Sieb mit Karotten und Salz mischen und 30 Minuten stehen lassen, bis er nass und weicher ist."
-    - ingredientIds: [mayonnaise, buttermilk, apple_cider_vinegar, sugar, dijon_mustard, onion, black_pepper]
+    - id: 2
+      ingredientIds: [mayonnaise, buttermilk, apple_cider_vinegar, sugar, dijon_mustard, onion, black_pepper]
       en: "Meanwhile, whisk the mayonnaise, buttermilk, vinegar, sugar, mustard and pepper with the grated onion and its juice."
       tr: "Bu sırada mayonez, yayık altı suyu, sirke, şeker, hardal ve karabiberi rendelenmiş soğan ve suyuyla çırpın."
       de: "Inzwischen Mayonnaise, Buttermilch, Essig, Zucker, Senf und Pfeffer mit der geriebenen Zwiebel samt Saft verrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Whirl the vegetables in a salad spinner. Every drop removed now is one that will not thin the dressing later."
       tr: "Sebzeleri salata kurutucusunda çevirin; şimdi attığınız su sonradan sosu sulandırmaz."
       de: "Das Gemüse in der Salatschleuder trocknen. Was jetzt an Wasser abgeht, kann später das Dressing nicht verdünnen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Coat with the dressing and refrigerate for 30 min, until cold and creamy. Toss from the bottom before serving."
       tr: "Sosla karıştırıp iyice soğuyana kadar buzdolabında 30 dakika bekletin. Servisten önce alttan üste harmanlayın."
       de: "Mit dem Dressing mischen und 30 Minuten kalt stellen, bis der Salat kühl und cremig ist. Vor dem Servieren von unten durchheben."
@@ -86,23 +94,28 @@
     - { amount: 45, unit: g, foodId: sunflower_seed }
     - { amount: 80, unit: g, foodId: cheddar, preparationIds: [finely_diced] }
   steps:
-    - ingredientIds: [broccoli]
+    - id: 1
+      ingredientIds: [broccoli]
       en: "Because it stays raw, divide the broccoli into florets no bigger than a grape. Peel the stalks and dice them small."
       tr: "Brokoli çiğ kalacağı için üzüm tanesinden büyük olmayan çiçeklere ayırın. Saplarını soyup küçük doğrayın."
       de: "Da er roh bleibt, den Brokkoli in höchstens traubengroße Röschen teilen. Die Stiele schälen und klein würfeln."
-    - ingredientIds: [mayonnaise, apple_cider_vinegar, honey, salt, red_onion, dried_cranberry]
+    - id: 2
+      ingredientIds: [mayonnaise, apple_cider_vinegar, honey, salt, red_onion, dried_cranberry]
       en: "Mix the mayonnaise, vinegar, honey and salt and work it into the florets with the onion and cranberries. Chill for 1 hour to tenderize."
       tr: "Mayonez, sirke, bal ve tuzu karıştırın; soğan ve turna yemişiyle birlikte brokoliye iyice yedirin. Yumuşaması için 1 saat soğutun."
       de: "Mayonnaise, Essig, Honig und Salz verrühren und mit Zwiebel und Cranberrys gründlich unter die Röschen mischen. 1 Stunde kühlen, damit sie zarter werden."
-    - ingredientIds: [bacon]
+    - id: 3
+      ingredientIds: [bacon]
       en: "Meanwhile, fry the bacon over medium heat for 8 min, until it will shatter when cool. Drain it on paper."
       tr: "Bu sırada domuz pastırmasını orta ateşte, soğuyunca kırılacak kadar gevreyene dek 8 dakika kızartın. Kâğıt havluya alın."
       de: "Inzwischen den Speck bei mittlerer Hitze 8 Minuten so kross braten, dass er abgekühlt bricht. Auf Küchenpapier abtropfen lassen."
-    - ingredientIds: [sunflower_seed]
+    - id: 4
+      ingredientIds: [sunflower_seed]
       en: "Pour off the fat and toast the sunflower seeds in the film that remains for 2 min, until golden."
       tr: "Tavadaki yağı boşaltın; ay çekirdeğini kalan ince yağda sararana kadar 2 dakika kavurun."
       de: "Das Fett abgießen und die Sonnenblumenkerne im verbliebenen Film 2 Minuten goldgelb rösten."
-    - ingredientIds: [cheddar]
+    - id: 5
+      ingredientIds: [cheddar]
       en: "At serving time, crumble in the bacon and toss with the seeds and cheddar."
       tr: "Servis anında pastırmayı ufalayarak ekleyin, çekirdek ve çedarla harmanlayın."
       de: "Erst zum Servieren den Speck darüberbröseln und mit Kernen und Cheddar untermischen."
@@ -126,19 +139,23 @@
     - { amount: 2, unit: tsp, foodId: red_wine_vinegar, group: dressing }
     - { amount: 0.5, unit: tsp, foodId: black_pepper, group: dressing }
   steps:
-    - ingredientIds: [iceberg_lettuce]
+    - id: 1
+      ingredientIds: [iceberg_lettuce]
       en: "Remove loose outer leaves and quarter the lettuce through the core, which holds each wedge together. Chill with the plates for 20 min."
       tr: "Gevşek dış yaprakları alın. Dilimler dağılmasın diye marulu kökünden geçecek şekilde dörde bölün. Tabaklarla birlikte 20 dakika soğutun."
       de: "Lose Außenblätter entfernen und den Salat durch den Strunk vierteln, der die Spalten zusammenhält. Mit den Tellern 20 Minuten kühlen."
-    - ingredientIds: [bacon]
+    - id: 2
+      ingredientIds: [bacon]
       en: "Meanwhile, sizzle the bacon over medium heat for 7 min, until the bits are dark red and crisp, and blot them."
       tr: "Bu sırada domuz pastırmasını orta ateşte koyu kırmızı ve çıtır olana kadar 7 dakika kızartın, yağını kâğıtla alın."
       de: "Inzwischen die Speckwürfel bei mittlerer Hitze 7 Minuten dunkelrot und knusprig braten und abtupfen."
-    - ingredientIds: [blue_cheese.dressing, buttermilk, sour_cream, mayonnaise, red_wine_vinegar, black_pepper]
+    - id: 3
+      ingredientIds: [blue_cheese.dressing, buttermilk, sour_cream, mayonnaise, red_wine_vinegar, black_pepper]
       en: "Mash the cheese for the dressing into the buttermilk until it looks like cottage cheese. Stir in the sour cream, mayonnaise, vinegar and pepper."
       tr: "Sos için ayrılan peyniri yayık altı suyuyla lor gibi olana kadar ezin. Ekşi krema, mayonez, sirke ve karabiberi ekleyip karıştırın."
       de: "Den Käse fürs Dressing in der Buttermilch zerdrücken, bis er wie Hüttenkäse aussieht. Saure Sahne, Mayonnaise, Essig und Pfeffer einrühren."
-    - ingredientIds: [cherry_tomato, blue_cheese.salad, chives]
+    - id: 4
+      ingredientIds: [cherry_tomato, blue_cheese.salad, chives]
       en: "Stand the wedges cut edge up and spoon the dressing between the layers. Press on the tomatoes, bacon, crumbled cheese and chives."
       tr: "Dilimleri kesik yüzü yukarı bakacak şekilde koyun, sosu yaprak aralarına akıtın. Domates, pastırma, ufalanmış peynir ve Frenk soğanını ekleyin."
       de: "Spalten mit der Schnittkante nach oben anrichten und das Dressing zwischen die Blätter löffeln. Tomaten, Speck, Käsebrösel und Schnittlauch daraufgeben."
@@ -161,23 +178,28 @@
     - { amount: 0.75, unit: tsp, foodId: black_pepper }
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [white_bread]
+    - id: 1
+      ingredientIds: [white_bread]
       en: "Heat the oven to 130 °C. Dry the bread on two sheets for 40 min, until hard but pale; it will absorb more stock than stale bread."
       tr: "Fırını 130 °C'ye ısıtın. Ekmeği iki tepside, kızarmadan sertleşene kadar 40 dakika kurutun; böylece tavuk suyunu bayat ekmekten daha iyi çeker."
       de: "Backofen auf 130 °C vorheizen. Brot auf zwei Blechen 40 Minuten hart, aber hell trocknen; so saugt es mehr Brühe auf als altbackenes."
-    - ingredientIds: [butter, onion, celery_stalk, sage_leaf]
+    - id: 2
+      ingredientIds: [butter, onion, celery_stalk, sage_leaf]
       en: "Meanwhile, melt the butter and brush a 23 × 33 cm dish with a little. Soften the onions, celery and sage in the rest over medium heat for 12 min."
       tr: "Bu sırada tereyağını eritin, birazıyla 23 × 33 cm'lik fırın kabını yağlayın. Kalanında soğan, kereviz sapı ve adaçayını orta ateşte 12 dakika yumuşatın."
       de: "Inzwischen die Butter zerlassen und eine Form (23 × 33 cm) mit etwas davon ausstreichen. Im Rest Zwiebeln, Sellerie und Salbei bei mittlerer Hitze 12 Minuten weich dünsten."
-    - ingredientIds: [egg, chicken_stock, salt, black_pepper, parsley]
+    - id: 3
+      ingredientIds: [egg, chicken_stock, salt, black_pepper, parsley]
       en: "Beat the eggs with the stock, salt, pepper and parsley. Fold in the bread and vegetables and wait 10 min, until no liquid pools."
       tr: "Yumurtaları tavuk suyu, tuz, karabiber ve maydanozla çırpın. Ekmeği ve sebzeleri katın, dipte su kalmayana kadar 10 dakika bekleyin."
       de: "Eier mit Brühe, Salz, Pfeffer und Petersilie verquirlen. Brot und Gemüse unterheben und 10 Minuten warten, bis keine Flüssigkeit mehr steht."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Raise the oven to 190 °C. Pile the mixture loosely into the dish, cover with foil and bake for 30 min, to 74 °C in the center."
       tr: "Fırını 190 °C'ye yükseltin. Karışımı bastırmadan kaba doldurun, folyoyla örtüp ortası 74 °C olana kadar 30 dakika pişirin."
       de: "Ofen auf 190 °C stellen. Die Masse locker in die Form häufen und mit Alufolie bedeckt 30 Minuten backen, bis die Mitte 74 °C hat."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Take off the foil and bake for 18 min more, until the peaks are brown and crunchy."
       tr: "Folyoyu alın, üstteki parçalar kızarıp çıtırlaşana kadar 18 dakika daha pişirin."
       de: "Folie abnehmen und weitere 18 Minuten backen, bis die Spitzen braun und knusprig sind."
@@ -201,23 +223,28 @@
     - { amount: 0.5, unit: piece, foodId: onion, preparationIds: [grated] }
     - { amount: 1000, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [cornmeal, flour, sugar, baking_powder, baking_soda, salt, cayenne_pepper]
+    - id: 1
+      ingredientIds: [cornmeal, flour, sugar, baking_powder, baking_soda, salt, cayenne_pepper]
       en: "Whisk the cornmeal with the flour, sugar, both leaveners, salt and cayenne until the red specks are evenly spread."
       tr: "Mısır ununu un, şeker, kabartma tozu, karbonat, tuz ve kayen biberiyle, biber eşit dağılana kadar karıştırın."
       de: "Maismehl mit Mehl, Zucker, Backpulver, Natron, Salz und Cayennepfeffer mischen, bis die roten Pünktchen gleichmäßig verteilt sind."
-    - ingredientIds: [egg, buttermilk, onion]
+    - id: 2
+      ingredientIds: [egg, buttermilk, onion]
       en: "Stir in the egg, buttermilk and onion with a few strokes. Rest for 15 min, until the batter is spongy and holds its shape on a spoon."
       tr: "Yumurta, yayık altı suyu ve soğanı ekleyip birkaç hamlede karıştırın. Hamur gözeneklenip kaşıkta şeklini koruyana kadar 15 dakika dinlendirin."
       de: "Ei, Buttermilch und Zwiebel mit wenigen Zügen einrühren. 15 Minuten quellen lassen, bis der Teig locker ist und auf dem Löffel die Form hält."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Meanwhile, bring the oil to 180 °C in a heavy pot that it fills no more than halfway."
       tr: "Bu sırada yağı, en fazla yarısına kadar dolacak kalın bir tencerede 180 °C'ye ısıtın."
       de: "Inzwischen das Öl in einem schweren, höchstens halb gefüllten Topf auf 180 °C erhitzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Using two oiled spoons, slip in walnut-size lumps, eight at a time. Fry each batch for 4 min, rolling them over, until deep golden."
       tr: "Yağlanmış iki kaşıkla ceviz büyüklüğünde parçaları sekizer sekizer yağa bırakın. Her partiyi çevirerek koyu altın rengi olana kadar 4 dakika kızartın."
       de: "Mit zwei geölten Löffeln je acht walnussgroße Nocken hineingleiten lassen. Jede Portion unter Wenden 4 Minuten goldbraun ausbacken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Break one open to check that the middle is fluffy, not wet. Drain on a rack and eat hot."
       tr: "Birini bölüp içinin ıslak değil, kabarık olduğunu kontrol edin. Tel üzerinde yağını süzdürüp sıcak servis edin."
       de: "Eines aufbrechen und prüfen, ob es innen locker statt feucht ist. Auf einem Gitter abtropfen lassen und heiß essen."
@@ -236,23 +263,28 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 1, unit: piece, foodId: baguette }
   steps:
-    - ingredientIds: [garlic_clove, olive_oil]
+    - id: 1
+      ingredientIds: [garlic_clove, olive_oil]
       en: "Heat the oven to 200 °C. Let the garlic fizz in the oil over low heat for 2 min without coloring; inside the loaf it would stay raw."
       tr: "Fırını 200 °C'ye ısıtın. Ekmeğin içinde çiğ kalmaması için sarımsağı zeytinyağında kısık ateşte, rengini döndürmeden 2 dakika pişirin."
       de: "Backofen auf 200 °C vorheizen. Knoblauch im Öl bei schwacher Hitze 2 Minuten farblos dünsten; im Brot bliebe er sonst roh."
-    - ingredientIds: [butter, parsley, salt]
+    - id: 2
+      ingredientIds: [butter, parsley, salt]
       en: "Cool for 5 min, then mash it, oil included, into the butter with the parsley and salt."
       tr: "5 dakika ılıtın; yağıyla birlikte tereyağına ekleyip maydanoz ve tuzla ezin."
       de: "5 Minuten abkühlen lassen und samt Öl mit Petersilie und Salz unter die Butter drücken."
-    - ingredientIds: [baguette]
+    - id: 3
+      ingredientIds: [baguette]
       en: "Slash the baguette on a slant every 2 cm, stopping short of the bottom crust. Butter deep into each cut and smear the last bit on top."
       tr: "Bageti 2 cm arayla, alt kabuğunu ayırmadan verev kesin. Yağı kesiklerin dibine kadar sürün, kalanını üstüne yayın."
       de: "Baguette alle 2 cm schräg ein-, aber nicht durchschneiden. Die Butter tief in jeden Schnitt streichen, den letzten Rest obenauf."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Wrap in foil and bake for 10 min, so the butter soaks into the crumb."
       tr: "Folyoya sarın, yağ ekmeğin içine işleyene kadar 10 dakika fırınlayın."
       de: "In Alufolie wickeln und 10 Minuten backen, damit die Butter in die Krume zieht."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fold the foil back and give it 5 min more, until the ridges crackle. Pull apart at the table."
       tr: "Folyoyu açın, kenarları çıtırlaşana kadar 5 dakika daha pişirin. Sofrada elle koparın."
       de: "Folie aufschlagen und noch 5 Minuten backen, bis die Kanten krachen. Bei Tisch auseinanderziehen."
@@ -270,23 +302,28 @@
     - { amount: 200, unit: ml, foodId: milk }
     - { amount: 4, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [flour, salt, egg, milk]
+    - id: 1
+      ingredientIds: [flour, salt, egg, milk]
       en: "Beat the eggs into the flour and salt to a smooth paste, then let it down with the milk until as thin as cream. Pour into a jug."
       tr: "Yumurtaları un ve tuzla pürüzsüz olana kadar çırpın, sütle açarak sıvı krema kıvamına getirin. Bir sürahiye alın."
       de: "Eier mit Mehl und Salz zu einem glatten Brei schlagen und mit der Milch verdünnen, bis er wie Sahne fließt. In einen Krug füllen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Rest the batter on the counter for 1 hour, which gives a taller rise. Toward the end, heat the oven to 225 °C."
       tr: "Daha iyi kabarması için hamuru tezgâhta 1 saat dinlendirin. Sürenin sonuna doğru fırını 225 °C'ye ısıtın."
       de: "Teig bei Zimmertemperatur 1 Stunde ruhen lassen, dann geht er höher auf. Gegen Ende den Backofen auf 225 °C vorheizen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Divide the oil among the 7 cm cups of a metal muffin pan and put it in the oven for 10 min, until shimmering."
       tr: "Yağı metal muffin kalıbının 7 cm'lik gözlerine paylaştırın ve iyice kızana kadar 10 dakika fırında tutun."
       de: "Öl auf die Mulden (7 cm) eines Muffinblechs aus Metall verteilen und 10 Minuten im Ofen erhitzen, bis es flimmert."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Working fast and minding the hot fat, fill each cup halfway. The batter must hiss as it lands."
       tr: "Kızgın yağa dikkat ederek gözleri hızlıca yarısına kadar doldurun. Hamur değdiği anda cızırdamalı."
       de: "Die Mulden zügig halb füllen, dabei auf das heiße Fett achten. Der Teig muss beim Eingießen zischen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 22 min without opening the door, until towering, hollow and well browned. Pale ones sink. Serve immediately."
       tr: "Fırının kapağını hiç açmadan, iyice kabarıp içi boşalana ve kızarana kadar 22 dakika pişirin. Açık renkli kalırsa söner. Hemen servis edin."
       de: "22 Minuten backen, ohne die Tür zu öffnen, bis sie hoch, hohl und kräftig braun sind. Zu helle fallen ein. Sofort servieren."
@@ -306,19 +343,23 @@
     - { amount: 1, unit: piece, foodId: garlic_clove, preparationIds: [halved], group: bread }
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: bread }
   steps:
-    - ingredientIds: [tomato, salt, olive_oil.topping, basil]
+    - id: 1
+      ingredientIds: [tomato, salt, olive_oil.topping, basil]
       en: "Halve the tomatoes, thumb out the seeds and dice the flesh. Let it sit with the salt, oil and basil for 15 min at room temperature."
       tr: "Domatesleri ikiye bölüp çekirdeklerini parmağınızla çıkarın ve küp doğrayın. Tuz, zeytinyağı ve fesleğenle oda sıcaklığında 15 dakika bekletin."
       de: "Tomaten halbieren, die Kerne herausdrücken und das Fleisch würfeln. Mit Salz, Öl und Basilikum 15 Minuten bei Zimmertemperatur ziehen lassen."
-    - ingredientIds: [sourdough_bread]
+    - id: 2
+      ingredientIds: [sourdough_bread]
       en: "Toast the dry bread on a ridged pan over high heat for 2 min per side, until striped with char but soft within."
       tr: "Ekmekleri yağlamadan ızgara tavada yüksek ateşte, içi yumuşak kalıp üzerinde izler oluşana kadar her yüzünü 2 dakika kızartın."
       de: "Brot ohne Fett in der Grillpfanne bei starker Hitze 2 Minuten pro Seite rösten, bis es dunkle Streifen hat, innen aber weich ist."
-    - ingredientIds: [garlic_clove, olive_oil.bread]
+    - id: 3
+      ingredientIds: [garlic_clove, olive_oil.bread]
       en: "Rasp the cut garlic over the hot, rough surface and soak each slice with the remaining oil."
       tr: "Sarımsağın kesik yüzünü sıcak, pütürlü ekmeğe sürtün ve kalan zeytinyağını dilimlere gezdirin."
       de: "Die heiße, raue Oberfläche mit der Schnittseite des Knoblauchs abreiben und mit dem übrigen Öl tränken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut the slices in half, pile on the tomatoes with a slotted spoon and eat before the crust softens."
       tr: "Dilimleri ikiye bölün, domatesi suyunu süzerek üzerine yığın ve ekmek yumuşamadan servis edin."
       de: "Scheiben halbieren, die Tomaten mit dem Schaumlöffel daraufhäufen und essen, bevor die Kruste durchweicht."
@@ -339,19 +380,23 @@
     - { amount: 50, unit: g, foodId: black_olive, preparationIds: [pitted] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [fennel, red_onion, water]
+    - id: 1
+      ingredientIds: [fennel, red_onion, water]
       en: "Save the fennel fronds. Shave the bulbs crosswise and the onion paper-thin and leave in the ice water for 10 min, until they curl."
       tr: "Rezenenin yeşil yapraklarını ayırın. Gövdesini enine, soğanı da kâğıt inceliğinde dilimleyin; kıvrılana kadar buzlu suda 10 dakika bekletin."
       de: "Fenchelgrün aufheben. Die Knollen quer und die Zwiebel hauchdünn hobeln und 10 Minuten ins Eiswasser legen, bis sie sich kräuseln."
-    - ingredientIds: [orange]
+    - id: 2
+      ingredientIds: [orange]
       en: "Meanwhile, carve the peel and white pith off the oranges and slice them into wheels. Squeeze the trimmings into a cup."
       tr: "Bu sırada portakalların kabuğunu beyaz kısmıyla birlikte bıçakla alın, halka halka dilimleyin. Kabuklarda kalan suyu bir fincana sıkın."
       de: "Inzwischen die Orangen samt weißer Haut schälen und in Scheiben schneiden. Die Abschnitte über einer Tasse ausdrücken."
-    - ingredientIds: [olive_oil, salt]
+    - id: 3
+      ingredientIds: [olive_oil, salt]
       en: "Beat that juice with the oil and salt. Dry the fennel and onion thoroughly and toss them in it."
       tr: "Bu suyu zeytinyağı ve tuzla çırpın. Rezeneyi ve soğanı iyice kurulayıp sosla harmanlayın."
       de: "Diesen Saft mit Öl und Salz verschlagen. Fenchel und Zwiebel gründlich trocknen und darin wenden."
-    - ingredientIds: [black_olive, black_pepper]
+    - id: 4
+      ingredientIds: [black_olive, black_pepper]
       en: "Layer with the orange wheels on a platter and finish with the olives, fronds and coarse pepper."
       tr: "Portakal halkalarıyla kat kat servis tabağına dizin; zeytin, rezene yaprakları ve iri çekilmiş karabiber ekleyin."
       de: "Mit den Orangenscheiben auf eine Platte schichten und mit Oliven, Fenchelgrün und grobem Pfeffer bestreuen."
@@ -374,23 +419,28 @@
     - { amount: 120, unit: g, foodId: cherry_tomato, preparationIds: [halved] }
     - { amount: 40, unit: g, foodId: peanut }
   steps:
-    - ingredientIds: [green_bean]
+    - id: 1
+      ingredientIds: [green_bean]
       en: "Boil the beans for 10 min and cool them in cold water. Unlike Thai long beans, common green beans must not be eaten raw."
       tr: "Fasulyeyi 10 dakika haşlayıp soğuk suya alın. Tayland'da kullanılan uzun börülcenin aksine taze fasulye çiğ yenmez."
       de: "Bohnen 10 Minuten kochen und kalt abschrecken. Anders als thailändische Schlangenbohnen darf man Gartenbohnen nicht roh essen."
-    - ingredientIds: [green_papaya]
+    - id: 2
+      ingredientIds: [green_papaya]
       en: "Meanwhile, score the papaya lengthwise with many close cuts and shave off the scored layer, repeating to get uneven, crunchy strands."
       tr: "Bu sırada papayaya boyuna sık çentikler atın ve çentikli katmanı yontun. Düzensiz, diri şeritler elde edene kadar tekrarlayın."
       de: "Inzwischen die Papaya längs dicht an dicht einkerben und die Schicht abschneiden. So fortfahren, bis lauter ungleiche, knackige Streifen daliegen."
-    - ingredientIds: [garlic_clove, birds_eye_chili, dried_shrimp, palm_sugar]
+    - id: 3
+      ingredientIds: [garlic_clove, birds_eye_chili, dried_shrimp, palm_sugar]
       en: "In a large mortar, smash the garlic and chilies, then pound in the dried shrimp and the palm sugar until it turns syrupy."
       tr: "Büyük bir havanda sarımsağı ve biberleri ezin; kuru karidesi ve palmiye şekerini ekleyip şeker eriyene kadar dövün."
       de: "Knoblauch und Chilis in einem großen Mörser zerstoßen, dann getrocknete Garnelen und Palmzucker einarbeiten, bis er sirupartig wird."
-    - ingredientIds: [fish_sauce, lime_juice, cherry_tomato]
+    - id: 4
+      ingredientIds: [fish_sauce, lime_juice, cherry_tomato]
       en: "Add the fish sauce, lime juice, beans and tomatoes and bruise them just enough to release their juice."
       tr: "Balık sosu, misket limonu suyu, fasulye ve domatesi ekleyin; yalnızca suları çıkacak kadar ezin."
       de: "Fischsauce, Limettensaft, Bohnen und Tomaten zugeben und nur so weit andrücken, dass Saft austritt."
-    - ingredientIds: [peanut]
+    - id: 5
+      ingredientIds: [peanut]
       en: "Add the papaya and pound lightly for 1 min, turning with a spoon, until it is seasoned but not limp. Toss in the peanuts and serve."
       tr: "Papayayı ekleyin; kaşıkla çevirerek, pörsütmeden sosu çekene kadar 1 dakika hafifçe dövün. Yer fıstığını katıp servis edin."
       de: "Papaya zugeben und 1 Minute leicht stoßen, dabei mit einem Löffel wenden, bis sie gewürzt, aber nicht schlaff ist. Erdnüsse untermischen und servieren."
@@ -411,19 +461,23 @@
     - { amount: 2, unit: tsp, foodId: sesame_oil }
     - { amount: 1, unit: tbsp, foodId: chili_oil }
   steps:
-    - ingredientIds: [small_cucumber]
+    - id: 1
+      ingredientIds: [small_cucumber]
       en: "Whack each cucumber with the flat of a cleaver or a rolling pin until it splits lengthwise, then cut on a slant into bite-size chunks."
       tr: "Salatalıklara satırın yanıyla ya da merdaneyle, boydan boya yarılana kadar vurun; verev olarak lokmalık doğrayın."
       de: "Jede Gurke mit der flachen Klinge oder dem Nudelholz klopfen, bis sie längs aufplatzt, dann schräg in mundgerechte Stücke schneiden."
-    - ingredientIds: [salt]
+    - id: 2
+      ingredientIds: [salt]
       en: "Salt the pieces and put them in the fridge for 20 min. Tip away the water that collects."
       tr: "Parçaları tuzlayıp 20 dakika buzdolabında bekletin. Biriken suyu dökün."
       de: "Die Stücke salzen und 20 Minuten in den Kühlschrank stellen. Das ausgetretene Wasser weggießen."
-    - ingredientIds: [garlic_clove, black_vinegar, soy_sauce, sugar, sesame_oil]
+    - id: 3
+      ingredientIds: [garlic_clove, black_vinegar, soy_sauce, sugar, sesame_oil]
       en: "Stir the garlic, vinegar, soy sauce and sugar until the sugar melts, add the sesame oil and toss so it runs into every crack."
       tr: "Sarımsak, sirke, soya sosu ve şekeri, şeker eriyene kadar karıştırın. Susam yağını ekleyip her çatlağa girecek şekilde salatalıkla harmanlayın."
       de: "Knoblauch, Essig, Sojasauce und Zucker verrühren, bis er sich löst. Sesamöl zugeben und die Gurken darin wenden, sodass es in jeden Riss läuft."
-    - ingredientIds: [chili_oil]
+    - id: 4
+      ingredientIds: [chili_oil]
       en: "Spoon the chili oil on top and serve while cold and snappy."
       tr: "Üzerine acı biber yağını gezdirin, soğuk ve kütür kütürken servis edin."
       de: "Chiliöl darüberlöffeln und servieren, solange der Salat kalt und knackig ist."
@@ -444,19 +498,23 @@
     - { amount: 1, unit: tsp, foodId: soy_sauce }
     - { amount: 8, unit: g, foodId: ginger, preparationIds: [thin_strips] }
   steps:
-    - ingredientIds: [small_cucumber, salt]
+    - id: 1
+      ingredientIds: [small_cucumber, salt]
       en: "Slice the cucumbers into 1 mm coins, sprinkle with the salt and leave for 10 min, until a slice folds without snapping."
       tr: "Salatalıkları 1 mm'lik halkalar halinde dilimleyip tuzlayın. Dilimler kırılmadan katlanana kadar 10 dakika bekletin."
       de: "Gurken in 1 mm dünne Scheiben schneiden, salzen und 10 Minuten stehen lassen, bis sich eine Scheibe falten lässt, ohne zu brechen."
-    - ingredientIds: [wakame, water]
+    - id: 2
+      ingredientIds: [wakame, water]
       en: "Meanwhile, let the wakame unfurl in the water for 5 min, no longer, or it goes slimy. Squeeze and cut up any large pieces."
       tr: "Bu sırada wakameyi suda açılana kadar 5 dakika bekletin; fazla kalırsa kayganlaşır. Sıkın, iri parçaları kesin."
       de: "Inzwischen Wakame 5 Minuten im Wasser aufgehen lassen, nicht länger, sonst wird er glitschig. Ausdrücken und große Stücke zerschneiden."
-    - ingredientIds: [rice_vinegar, sugar, soy_sauce]
+    - id: 3
+      ingredientIds: [rice_vinegar, sugar, soy_sauce]
       en: "Warm the vinegar, sugar and soy sauce over low heat for 1 min to soften the acidity, then cool the pan in cold water."
       tr: "Sirke, şeker ve soya sosunu, keskinliği azalsın diye kısık ateşte 1 dakika ısıtın; kabı soğuk suya oturtup soğutun."
       de: "Essig, Zucker und Sojasauce bei schwacher Hitze 1 Minute erwärmen, um die Säure zu mildern, und den Topf in kaltem Wasser abkühlen."
-    - ingredientIds: [ginger]
+    - id: 4
+      ingredientIds: [ginger]
       en: "Wring the cucumbers out firmly and dress them with the wakame. Build a little peak in each bowl and top with ginger threads."
       tr: "Salatalığı kuvvetlice sıkın, wakameyle birlikte sosa bulayın. Kâselere küçük tepeler halinde koyup üzerine zencefili yerleştirin."
       de: "Gurken fest ausdrücken und mit dem Wakame anmachen. In Schälchen zu kleinen Bergen häufen und mit Ingwerfäden krönen."
@@ -473,23 +531,28 @@
     - { amount: 1.5, unit: tbsp, foodId: soy_sauce }
     - { amount: 400, unit: g, foodId: spinach, preparationIds: [whole, washed] }
   steps:
-    - ingredientIds: [sesame_seed]
+    - id: 1
+      ingredientIds: [sesame_seed]
       en: "Swirl the sesame in a dry pan over low heat for 4 min, until the first seeds jump."
       tr: "Susamı yağsız tavada kısık ateşte, ilk taneler sıçramaya başlayana kadar sallayarak 4 dakika kavurun."
       de: "Sesam ohne Fett bei schwacher Hitze 4 Minuten schwenken, bis die ersten Körner springen."
-    - ingredientIds: [sugar, soy_sauce]
+    - id: 2
+      ingredientIds: [sugar, soy_sauce]
       en: "Grind it hot in a mortar, leaving some seeds whole. Mix in the sugar and soy sauce to make something like wet sand."
       tr: "Sıcakken havanda, bir kısmı bütün kalacak şekilde ezin. Şeker ve soya sosunu ekleyip ıslak kum kıvamına getirin."
       de: "Heiß im Mörser zerreiben, einige Körner ganz lassen. Zucker und Sojasauce einrühren, bis die Masse nassem Sand gleicht."
-    - ingredientIds: [spinach]
+    - id: 3
+      ingredientIds: [spinach]
       en: "Hold the spinach in a bunch, dip the stems into boiling water first, then sink the leaves. After 1 min in all, shock in cold water."
       tr: "Ispanağı demet halinde tutup kaynar suya önce saplarını, sonra yapraklarını batırın. Toplam 1 dakika sonra soğuk suya alın."
       de: "Spinat als Bund halten, erst die Stiele, dann die Blätter in kochendes Wasser tauchen. Nach insgesamt 1 Minute kalt abschrecken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Line up the stems, squeeze along the bundle from top to bottom and cut it into 4 cm lengths. Squeeze those again."
       tr: "Sapları hizalayın, demeti yukarıdan aşağıya doğru sıkın ve 4 cm'lik parçalara kesin. Parçaları bir kez daha sıkın."
       de: "Stiele bündig legen, den Bund von oben nach unten ausdrücken und in 4 cm lange Stücke schneiden. Diese nochmals ausdrücken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Tease the spinach apart into the mortar and turn with chopsticks until every leaf is coated. Serve at room temperature."
       tr: "Ispanağı ayırarak havana koyun, her yaprak sosa bulanana kadar çubuklarla çevirin. Oda sıcaklığında servis edin."
       de: "Spinat locker in den Mörser zupfen und mit Stäbchen wenden, bis jedes Blatt überzogen ist. Zimmerwarm servieren."
@@ -511,19 +574,23 @@
     - { amount: 1, unit: tbsp, foodId: sesame_oil }
     - { amount: 2, unit: tsp, foodId: sesame_seed, preparationIds: [toasted] }
   steps:
-    - ingredientIds: [soybean_sprout]
+    - id: 1
+      ingredientIds: [soybean_sprout]
       en: "Rinse the sprouts in a deep bowl, skimming off loose hulls and picking out any with brown heads."
       tr: "Filizleri derin bir kapta yıkayın; yüzen kabukları alın, başı kararmış olanları ayıklayın."
       de: "Keimlinge in einer tiefen Schüssel waschen, lose Hülsen abschöpfen und solche mit braunen Köpfen auslesen."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Boil the water, add the sprouts and cook over medium-high heat for 6 min under a tight lid. Lifting it early leaves a raw bean smell."
       tr: "Suyu kaynatıp filizleri ekleyin; kapağı sıkıca kapalı, orta-yüksek ateşte 6 dakika pişirin. Kapağı erken açarsanız çiğ fasulye kokusu kalır."
       de: "Wasser aufkochen und die Keimlinge fest zugedeckt bei mittlerer bis starker Hitze 6 Minuten garen. Wird der Deckel zu früh gehoben, riechen sie nach roher Bohne."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drain and fan them out on a tray for 10 min, so they cool fast and stay crunchy."
       tr: "Süzün; çabuk soğuyup diri kalmaları için bir tepsiye yayarak 10 dakika bekletin."
       de: "Abgießen und 10 Minuten auf einem Blech ausbreiten, damit sie schnell abkühlen und knackig bleiben."
-    - ingredientIds: [garlic_clove, scallion, gochugaru, soy_sauce, salt, sesame_oil, sesame_seed]
+    - id: 4
+      ingredientIds: [garlic_clove, scallion, gochugaru, soy_sauce, salt, sesame_oil, sesame_seed]
       en: "Season by hand with the garlic, scallion, gochugaru, soy sauce and salt. Add the sesame oil and seeds at the very end."
       tr: "Sarımsak, taze soğan, Kore pul biberi, soya sosu ve tuzla elde harmanlayın. Susam yağını ve susamı en son ekleyin."
       de: "Von Hand mit Knoblauch, Frühlingszwiebel, Gochugaru, Sojasauce und Salz mischen. Sesamöl und Sesam ganz zum Schluss zugeben."
@@ -545,23 +612,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 8, unit: g, foodId: dill, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [waxy_potato, carrot]
+    - id: 1
+      ingredientIds: [waxy_potato, carrot]
       en: "Simmer the potatoes and carrots whole and unpeeled over medium heat for 25 min, taking each out when a skewer passes through."
       tr: "Patatesleri ve havuçları bütün ve kabuklu olarak orta ateşte 25 dakika haşlayın; şiş rahatça geçeni sudan alın."
       de: "Kartoffeln und Karotten ganz und ungeschält bei mittlerer Hitze 25 Minuten kochen und jeweils herausnehmen, sobald ein Spieß hindurchgleitet."
-    - ingredientIds: [egg, frozen_pea]
+    - id: 2
+      ingredientIds: [egg, frozen_pea]
       en: "Meanwhile, hard-boil the eggs for 10 min. Bring the peas to a boil in a separate pan, and put both into cold water."
       tr: "Bu sırada yumurtaları 10 dakika katı haşlayın. Bezelyeyi ayrı bir kapta bir taşım kaynatın; ikisini de soğuk suya alın."
       de: "Inzwischen die Eier 10 Minuten hart kochen. Die Erbsen in einem zweiten Topf einmal aufkochen und beides kalt abschrecken."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Let the root vegetables go completely cold, about 45 min, so they cut cleanly. Peel them and the eggs."
       tr: "Düzgün kesilmeleri için patates ve havucu yaklaşık 45 dakika tamamen soğutun. Sebzeleri ve yumurtaları soyun."
       de: "Kartoffeln und Karotten etwa 45 Minuten ganz auskühlen lassen, damit sie sich sauber schneiden lassen. Gemüse und Eier pellen."
-    - ingredientIds: [bologna, pickle]
+    - id: 4
+      ingredientIds: [bologna, pickle]
       en: "Cut the potatoes, carrots, eggs, sausage and pickles into cubes the size of the peas. Squeeze the brine out of the pickles."
       tr: "Patates, havuç, yumurta, salam ve turşuyu bezelye büyüklüğünde küpler halinde doğrayın. Turşunun suyunu sıkın."
       de: "Kartoffeln, Karotten, Eier, Wurst und Gurken erbsengroß würfeln. Die Gurkenwürfel ausdrücken."
-    - ingredientIds: [mayonnaise, salt, dill]
+    - id: 5
+      ingredientIds: [mayonnaise, salt, dill]
       en: "Bind with the drained peas, mayonnaise and salt. Chill for 1 hour, shape into a dome and sprinkle with the dill."
       tr: "Süzülmüş bezelye, mayonez ve tuzla karıştırın. 1 saat soğutun, kubbe şekli verip dereotu serpin."
       de: "Mit abgetropften Erbsen, Mayonnaise und Salz vermengen. 1 Stunde kühlen, kuppelförmig anrichten und mit Dill bestreuen."
@@ -583,19 +655,23 @@
     - { amount: 20, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 1.5, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [eggplant, garlic_clove]
+    - id: 1
+      ingredientIds: [eggplant, garlic_clove]
       en: "Pare off half the eggplant skin and cut the flesh into chunks. Steam with the garlic over boiling water for 20 min, until very soft."
       tr: "Patlıcanları alacalı soyup iri doğrayın. Sarımsakla birlikte kaynar suyun buharında iyice yumuşayana kadar 20 dakika pişirin."
       de: "Auberginen zur Hälfte schälen und in Stücke schneiden. Mit dem Knoblauch über kochendem Wasser 20 Minuten sehr weich dämpfen."
-    - ingredientIds: [tomato, olive_oil, sweet_paprika, ground_cumin, salt]
+    - id: 2
+      ingredientIds: [tomato, olive_oil, sweet_paprika, ground_cumin, salt]
       en: "Meanwhile, stew the tomatoes with the oil, paprika, cumin and salt in a skillet over medium heat for 15 min, until jammy."
       tr: "Bu sırada domatesi zeytinyağı, toz biber, kimyon ve tuzla tavada orta ateşte koyulaşana kadar 15 dakika pişirin."
       de: "Inzwischen die Tomaten mit Öl, Paprikapulver, Kreuzkümmel und Salz in einer Pfanne bei mittlerer Hitze 15 Minuten musig schmoren."
-    - ingredientIds: [cilantro]
+    - id: 3
+      ingredientIds: [cilantro]
       en: "Add the eggplant, garlic and cilantro. Crush and turn with a wooden spoon for 12 min, until the mixture fries rather than simmers."
       tr: "Patlıcanı, sarımsağı ve kişnişi ekleyin. Tahta kaşıkla ezip çevirerek, suyunu çekip yağında kavrulmaya başlayana kadar 12 dakika pişirin."
       de: "Auberginen, Knoblauch und Koriander zugeben. 12 Minuten mit dem Holzlöffel zerdrücken und wenden, bis die Masse eher brät als köchelt."
-    - ingredientIds: [lemon_juice]
+    - id: 4
+      ingredientIds: [lemon_juice]
       en: "Brighten with the lemon juice, flatten into a shallow dish and let it cool for 20 min before serving."
       tr: "Limon suyunu ekleyin, yayvan bir tabağa yayın ve servisten önce 20 dakika ılımaya bırakın."
       de: "Mit dem Zitronensaft abschmecken, in eine flache Schale streichen und vor dem Servieren 20 Minuten abkühlen lassen."
@@ -617,19 +693,23 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [carrot, garlic_clove]
+    - id: 1
+      ingredientIds: [carrot, garlic_clove]
       en: "Cut the carrots into 1 cm rounds and boil them with the garlic for 8 min, until tender with a trace of firmness. Drain."
       tr: "Havuçları 1 cm'lik halkalar halinde kesin. Sarımsakla birlikte, hafif diri kalacak şekilde 8 dakika haşlayıp süzün."
       de: "Karotten in 1 cm dicke Scheiben schneiden und mit dem Knoblauch 8 Minuten kochen, bis sie gar sind, aber leichten Biss haben. Abgießen."
-    - ingredientIds: [olive_oil, ground_cumin, sweet_paprika, ground_cinnamon]
+    - id: 2
+      ingredientIds: [olive_oil, ground_cumin, sweet_paprika, ground_cinnamon]
       en: "Pop the garlic from its skin and mash it in the empty pot with the oil and spices. Warm over low heat for 1 min, until fragrant."
       tr: "Sarımsakları kabuğundan çıkarıp boş tencerede zeytinyağı ve baharatlarla ezin. Kısık ateşte kokusu çıkana kadar 1 dakika ısıtın."
       de: "Knoblauch aus der Schale drücken und im leeren Topf mit Öl und Gewürzen zerdrücken. Bei schwacher Hitze 1 Minute erwärmen, bis es duftet."
-    - ingredientIds: [lemon_juice, salt]
+    - id: 3
+      ingredientIds: [lemon_juice, salt]
       en: "Off the heat, roll the hot carrots in the spiced oil with the lemon juice and salt. Set aside for 1 hour to soak it up."
       tr: "Ocaktan alın; sıcak havuçları limon suyu ve tuzla birlikte baharatlı yağa bulayın. Sosu çekmesi için 1 saat bekletin."
       de: "Neben dem Herd die heißen Karotten mit Zitronensaft und Salz im Gewürzöl wenden. 1 Stunde durchziehen lassen."
-    - ingredientIds: [cilantro]
+    - id: 4
+      ingredientIds: [cilantro]
       en: "Add the cilantro and turn once more to bring up the dressing from the bottom."
       tr: "Kişnişi ekleyin, dipte biriken sos karışsın diye bir kez daha çevirin."
       de: "Koriander zugeben und nochmals wenden, um die Marinade vom Boden heraufzuholen."
@@ -652,19 +732,23 @@
     - { amount: 0.25, unit: tsp, foodId: kashmiri_chili_powder, group: topping }
     - { amount: 5, unit: g, foodId: mint, preparationIds: [finely_chopped], group: topping }
   steps:
-    - ingredientIds: [cumin_seed]
+    - id: 1
+      ingredientIds: [cumin_seed]
       en: "Roast the cumin without oil over medium heat for 2 min, until coffee-brown and smoky, and crush it under a rolling pin."
       tr: "Kimyonu yağsız olarak orta ateşte kahve rengini alana kadar 2 dakika kavurun ve merdaneyle ezin."
       de: "Kreuzkümmel ohne Öl bei mittlerer Hitze 2 Minuten kaffeebraun und rauchig rösten und mit dem Nudelholz zerstoßen."
-    - ingredientIds: [boondi.main, water]
+    - id: 2
+      ingredientIds: [boondi.main, water]
       en: "Soak the larger portion of boondi in the water for 3 min. Press gently between your palms to shed the frying oil without flattening them."
       tr: "Boondinin büyük kısmını suda 3 dakika ıslatın. Kızartma yağını bırakması için taneleri ezmeden avuçlarınızda hafifçe sıkın."
       de: "Die größere Portion Boondi 3 Minuten im Wasser einweichen. Sanft zwischen den Händen ausdrücken, damit das Frittieröl abgeht, die Perlen aber rund bleiben."
-    - ingredientIds: [yogurt, milk, black_salt, sugar]
+    - id: 3
+      ingredientIds: [yogurt, milk, black_salt, sugar]
       en: "Whisk the yogurt with the milk, black salt, sugar and cumin until pourable. Add the soaked boondi and chill for 15 min, until plump."
       tr: "Yoğurdu süt, kara tuz, şeker ve kimyonla akışkan olana kadar çırpın. Islanmış boondiyi ekleyip şişmesi için 15 dakika soğutun."
       de: "Joghurt mit Milch, Kala Namak, Zucker und Kreuzkümmel dickflüssig rühren. Eingeweichte Boondi zugeben und 15 Minuten kühlen, bis sie prall sind."
-    - ingredientIds: [boondi.topping, kashmiri_chili_powder, mint]
+    - id: 4
+      ingredientIds: [boondi.topping, kashmiri_chili_powder, mint]
       en: "Top with the dry boondi for crunch, a stripe of chili powder and the mint."
       tr: "Üzerine çıtırlık için kuru boondiyi, bir şerit toz biberi ve naneyi serpin."
       de: "Mit den trockenen, knusprigen Boondi, einem Streifen Chilipulver und der Minze bestreuen."
@@ -685,23 +769,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [bacon]
+    - id: 1
+      ingredientIds: [bacon]
       en: "Brown the bacon in your widest skillet over medium heat for 5 min, leaving all the fat for the flour to drink."
       tr: "Domuz pastırmasını en geniş tavanızda orta ateşte 5 dakika kızartın; yağını un çekeceği için dökmeyin."
       de: "Speck in der größten Pfanne bei mittlerer Hitze 5 Minuten bräunen und das ganze Fett für das Mehl darin lassen."
-    - ingredientIds: [butter, onion, garlic_clove]
+    - id: 2
+      ingredientIds: [butter, onion, garlic_clove]
       en: "Add the butter, onion and garlic and cook for 6 min, until golden and no longer steaming. Moisture would make lumps."
       tr: "Tereyağı, soğan ve sarımsağı ekleyin; sararıp buharı kesilene kadar 6 dakika kavurun. Nem kalırsa un topaklanır."
       de: "Butter, Zwiebel und Knoblauch zugeben und 6 Minuten braten, bis alles goldgelb ist und nicht mehr dampft. Feuchtigkeit gäbe Klumpen."
-    - ingredientIds: [egg]
+    - id: 3
+      ingredientIds: [egg]
       en: "Clear a space and scramble the eggs in it for 2 min, until set in small, firm curds."
       tr: "Ortada yer açın, yumurtaları küçük ve katı parçalar olana kadar karıştırarak 2 dakika pişirin."
       de: "In der Mitte Platz schaffen und die Eier dort 2 Minuten zu kleinen, festen Flocken rühren."
-    - ingredientIds: [coarse_cassava_flour, salt]
+    - id: 4
+      ingredientIds: [coarse_cassava_flour, salt]
       en: "Rain in the cassava flour and salt. Stir nonstop over medium-low heat for 7 min, until sandy, tan and crunchy between the teeth."
       tr: "Manyok ununu ve tuzu serperek ekleyin. Orta-kısık ateşte, kum gibi dağılıp renk alana ve çıtırlaşana kadar 7 dakika durmadan karıştırın."
       de: "Maniokmehl und Salz einrieseln lassen. Bei schwacher bis mittlerer Hitze 7 Minuten ständig rühren, bis es sandig, hellbraun und knusprig ist."
-    - ingredientIds: [scallion]
+    - id: 5
+      ingredientIds: [scallion]
       en: "Tip into a bowl at once so it cannot burn, and fork in the scallions."
       tr: "Yanmaması için hemen bir kâseye aktarın, taze soğanı ekleyip çatalla karıştırın."
       de: "Sofort in eine Schüssel geben, damit nichts verbrennt, und die Frühlingszwiebeln unterheben."

@@ -11,23 +11,28 @@
     - { amount: 90, unit: g, foodId: butter, preparationIds: [cubed] }
     - { foodId: nutmeg, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Cut the potatoes into even 4 cm chunks and rinse. Start them in cold water and simmer over medium heat for 20 min, until they crumble."
       tr: "Patatesleri 4 cm'lik eşit parçalara kesip durulayın. Soğuk suyla ocağa koyun, kaynayınca orta ateşte dağılacak hale gelene kadar 20 dakika haşlayın."
       de: "Kartoffeln in gleich große Stücke von 4 cm schneiden und abspülen. Kalt aufsetzen und bei mittlerer Hitze 20 Minuten köcheln, bis sie zerfallen."
-    - ingredientIds: [milk, salt]
+    - id: 2
+      ingredientIds: [milk, salt]
       en: "Meanwhile, heat the milk with the salt until it steams; cold milk would make the mash heavy."
       tr: "Bu sırada sütü tuzla buharı çıkana kadar ısıtın; soğuk süt püreyi ağırlaştırır."
       de: "Inzwischen die Milch mit dem Salz erhitzen, bis sie dampft; kalte Milch macht das Püree schwer."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drain, then shake the potatoes in the pot over low heat for 2 min, until their edges look chalky."
       tr: "Süzün, patatesleri tencerede kısık ateşte sallayarak kenarları unlu görünene kadar 2 dakika kurutun."
       de: "Abgießen und die Kartoffeln im Topf bei schwacher Hitze 2 Minuten rütteln, bis die Kanten mehlig weiß sind."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Put them through a ricer and stir in the butter before any liquid. It coats the starch and keeps the mash from turning gluey."
       tr: "Presten geçirin, sütten önce tereyağını ekleyip karıştırın. Yağ nişastayı kaplar ve pürenin sakızlaşmasını önler."
       de: "Durch die Presse drücken und noch vor der Milch die Butter einrühren. Sie umhüllt die Stärke, sodass nichts kleistrig wird."
-    - ingredientIds: [nutmeg]
+    - id: 5
+      ingredientIds: [nutmeg]
       en: "Fold in the hot milk in three parts, stopping as soon as the mash is soft and billowy. Grate in a little nutmeg."
       tr: "Sıcak sütü üç seferde yedirin; püre yumuşayıp kabarınca karıştırmayı bırakın. Biraz muskat rendeleyin."
       de: "Heiße Milch in drei Portionen unterziehen und aufhören, sobald das Püree weich und locker ist. Etwas Muskat hineinreiben."
@@ -46,23 +51,28 @@
     - { amount: 120, unit: g, foodId: sour_cream }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [starchy_potato, salt]
+    - id: 1
+      ingredientIds: [starchy_potato, salt]
       en: "Heat the oven to 220 °C. Stab each potato several times with a fork and rub the salt over the skins while they are still wet."
       tr: "Fırını 220 °C'ye ısıtın. Patatesleri çatalla birkaç yerinden delin, kabukları henüz ıslakken tuzla ovun."
       de: "Backofen auf 220 °C vorheizen. Jede Kartoffel mehrmals mit der Gabel einstechen und die noch nasse Schale mit dem Salz einreiben."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Bake directly on the rack, with no foil, for 55 min, until they yield to a squeeze and read 96 °C in the middle."
       tr: "Folyoya sarmadan doğrudan fırın telinde, sıkınca yumuşak gelene ve ortası 96 °C olana kadar 55 dakika pişirin."
       de: "Ohne Folie direkt auf dem Rost 55 Minuten backen, bis sie auf Druck nachgeben und in der Mitte 96 °C haben."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Brush with the oil and bake for another 10 min. Oiling only now, when the skins are dry, makes them crisp instead of leathery."
       tr: "Fırçayla yağlayıp 10 dakika daha pişirin. Kabuk kuruduktan sonra yağlanırsa kayış gibi değil, çıtır olur."
       de: "Mit dem Öl bepinseln und weitere 10 Minuten backen. Wird die Schale erst jetzt geölt, gerät sie knusprig statt ledrig."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut a cross in each straight away and push the ends together with a towel, so the steam bursts out."
       tr: "Hemen üstlerini artı şeklinde kesin; buharı çıksın diye bir bezle iki ucundan bastırarak açın."
       de: "Sofort kreuzweise einschneiden und die Enden mit einem Tuch zusammendrücken, damit der Dampf entweicht."
-    - ingredientIds: [butter, sour_cream, chives]
+    - id: 5
+      ingredientIds: [butter, sour_cream, chives]
       en: "Fluff the insides with the butter and top with the sour cream and chives."
       tr: "Tereyağını ekleyip içlerini çatalla kabartın, üzerine ekşi krema ve Frenk soğanı koyun."
       de: "Das Innere mit der Butter auflockern, saure Sahne und Schnittlauch daraufgeben."
@@ -82,19 +92,23 @@
     - { amount: 1, unit: tsp, foodId: dried_oregano }
     - { amount: 1, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [potato]
+    - id: 1
+      ingredientIds: [potato]
       en: "Heat the oven to 220 °C. Cut each unpeeled potato lengthwise into eighths, rinse off the starch in hot water and towel dry."
       tr: "Fırını 220 °C'ye ısıtın. Patatesleri kabuklarıyla boyuna sekize bölün, nişastasını sıcak suyla yıkayıp bezle kurulayın."
       de: "Backofen auf 220 °C vorheizen. Ungeschälte Kartoffeln längs achteln, die Stärke heiß abspülen und die Spalten trocken reiben."
-    - ingredientIds: [olive_oil, semolina, sweet_paprika, garlic_powder, dried_oregano, salt]
+    - id: 2
+      ingredientIds: [olive_oil, semolina, sweet_paprika, garlic_powder, dried_oregano, salt]
       en: "Coat with the oil first. Mix the semolina, paprika, garlic powder, oregano and salt and toss the wedges in it so it sticks evenly."
       tr: "Önce zeytinyağına bulayın. İrmik, toz biber, sarımsak tozu, kekik ve tuzu karıştırıp dilimlere eşit yapışacak şekilde harmanlayın."
       de: "Zuerst im Öl wenden. Grieß, Paprikapulver, Knoblauchpulver, Oregano und Salz mischen und die Spalten gleichmäßig damit überziehen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Lay them on a cut side on a lined sheet, not touching. Bake on the lower rack for 22 min, until the undersides are golden."
       tr: "Kâğıt serili tepsiye kesik yüzleri üzerine, birbirine değmeden dizin. Alt rafta altları kızarana kadar 22 dakika pişirin."
       de: "Mit Abstand auf einer Schnittfläche auf ein Blech mit Backpapier legen. Auf der unteren Schiene 22 Minuten backen, bis die Unterseite goldbraun ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Tip each onto its other cut side and bake for 15 min, until blistered with crisp tips."
       tr: "Her dilimi diğer kesik yüzüne çevirin; kabarıp uçları çıtırlaşana kadar 15 dakika daha pişirin."
       de: "Jede Spalte auf die andere Schnittfläche kippen und 15 Minuten backen, bis sie Blasen wirft und die Spitzen kross sind."
@@ -112,23 +126,28 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 0.75, unit: tsp, foodId: smoked_paprika }
   steps:
-    - ingredientIds: [sweet_potato]
+    - id: 1
+      ingredientIds: [sweet_potato]
       en: "Heat the oven to 200 °C with the fan on. Cut the sweet potatoes into sticks just 7 mm thick; fatter ones stay soft."
       tr: "Fırını fanlı ayarda 200 °C'ye ısıtın. Tatlı patatesleri 7 mm kalınlığında çubuklar halinde kesin; daha kalını yumuşak kalır."
       de: "Backofen auf 200 °C Umluft vorheizen. Süßkartoffeln in nur 7 mm dicke Stifte schneiden; dickere bleiben weich."
-    - ingredientIds: [cornstarch, neutral_oil]
+    - id: 2
+      ingredientIds: [cornstarch, neutral_oil]
       en: "Shake them with the cornstarch in a closed container, knock off the excess, then rub with the oil until no white shows."
       tr: "Kapalı bir kapta nişastayla çalkalayın, fazlasını silkeleyin; beyazlık kalmayana kadar yağla ovun."
       de: "In einer verschlossenen Dose mit der Stärke schütteln, den Überschuss abklopfen und mit dem Öl einreiben, bis nichts Weißes mehr zu sehen ist."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Space them a finger apart over two lined sheets. Bake for 28 min, flipping halfway, until matte, puffed and browning at the ends."
       tr: "Kâğıt serili iki tepsiye birer parmak arayla dizin. Yarı sürede çevirerek, matlaşıp kabarana ve uçları kızarana kadar 28 dakika pişirin."
       de: "Fingerbreit auseinander auf zwei Bleche mit Backpapier legen. 28 Minuten backen und nach der Hälfte wenden, bis sie matt, gebläht und an den Enden braun sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Switch off the oven and leave them inside with the door ajar for 5 min to firm up."
       tr: "Fırını kapatın; gevremeleri için kapağı aralık bırakarak 5 dakika içeride bekletin."
       de: "Ofen ausschalten und die Pommes bei leicht geöffneter Tür 5 Minuten nachtrocknen lassen."
-    - ingredientIds: [salt, smoked_paprika]
+    - id: 5
+      ingredientIds: [salt, smoked_paprika]
       en: "Dust with the salt and paprika only now, since salt draws out water during baking."
       tr: "Tuz pişerken su çıkardığı için tuzu ve füme biberi ancak şimdi serpin."
       de: "Erst jetzt mit Salz und Paprikapulver bestreuen, da Salz beim Backen Wasser zieht."
@@ -145,23 +164,28 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 100, unit: g, foodId: mayonnaise, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Cut the potatoes into batons 12 mm square. Rinse them briefly and dry every side in a towel, as wet fries make the oil boil over."
       tr: "Patatesleri 12 mm kalınlığında parmak doğrayın. Kısaca durulayıp her yanını bezle kurulayın; ıslak patates yağı taşırır."
       de: "Kartoffeln in 12 mm dicke Stäbe schneiden. Kurz abspülen und rundum abtrocknen, denn nasse Pommes lassen das Öl überschäumen."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 150 °C in a tall pot, at most half full. Cook in three batches for 6 min each, until soft enough to pinch but uncolored."
       tr: "Yağı en çok yarısına kadar dolu derin bir tencerede 150 °C'ye ısıtın. Üç partide, her birini renk almadan yumuşayana kadar 6 dakika pişirin."
       de: "Öl in einem hohen, höchstens halb vollen Topf auf 150 °C erhitzen. In drei Portionen je 6 Minuten vorgaren, bis die Stäbe weich, aber noch blass sind."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Take the pot off the heat and spread the fries on a rack for 30 min, until cold with a dry skin."
       tr: "Tencereyi ocaktan alın. Patatesleri tel ızgaraya yayıp soğuyana ve yüzeyi kuruyana kadar 30 dakika bekletin."
       de: "Topf vom Herd nehmen und die Pommes 30 Minuten auf einem Gitter ausbreiten, bis sie kalt sind und eine trockene Haut haben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Reheat the oil to 180 °C. Fry each batch again for 3 min, until golden and rustling, letting the oil recover in between."
       tr: "Yağı 180 °C'ye kızdırın. Her partiyi altın rengi olup hışırdayana kadar 3 dakika daha kızartın; aralarda yağın yeniden ısınmasını bekleyin."
       de: "Öl auf 180 °C erhitzen. Jede Portion nochmals 3 Minuten frittieren, bis sie goldgelb ist und raschelt; das Öl dazwischen wieder heiß werden lassen."
-    - ingredientIds: [salt, mayonnaise]
+    - id: 5
+      ingredientIds: [salt, mayonnaise]
       en: "Toss with the salt in a paper-lined bowl and hand around with the mayonnaise."
       tr: "Kâğıt serili bir kâsede tuzla silkeleyin ve mayonezle servis edin."
       de: "In einer mit Küchenpapier ausgelegten Schüssel mit dem Salz schwenken und mit der Mayonnaise reichen."
@@ -179,23 +203,28 @@
     - { amount: 6, unit: piece, foodId: garlic_clove, preparationIds: [unpeeled, lightly_crushed] }
     - { amount: 2, unit: piece, foodId: rosemary_sprig }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Heat the oven to 210 °C. Cut the potatoes into egg-size pieces with sharp corners and parboil for 10 min, until the outsides are soft."
       tr: "Fırını 210 °C'ye ısıtın. Patatesleri yumurta büyüklüğünde, köşeli parçalara kesin; dışı yumuşayana kadar 10 dakika haşlayın."
       de: "Backofen auf 210 °C vorheizen. Kartoffeln in eigroße, kantige Stücke schneiden und 10 Minuten vorkochen, bis sie außen weich sind."
-    - ingredientIds: [duck_fat]
+    - id: 2
+      ingredientIds: [duck_fat]
       en: "Meanwhile, put the duck fat in a large metal roasting pan and let it get very hot in the oven."
       tr: "Bu sırada ördek yağını büyük bir metal fırın tepsisine koyup fırında iyice kızdırın."
       de: "Inzwischen das Entenschmalz in einem großen Metallbräter im Ofen sehr heiß werden lassen."
-    - ingredientIds: [salt]
+    - id: 3
+      ingredientIds: [salt]
       en: "Drain and steam dry for 5 min. Add the salt and rattle them in the lidded pot until the surfaces are fuzzy; that fuzz becomes the crust."
       tr: "Süzüp buharı çıksın diye 5 dakika bekletin. Tuzu ekleyin, kapağı kapalı tencerede yüzeyleri pürüzlenene kadar sallayın; kabuğu bu pürüzler oluşturur."
       de: "Abgießen und 5 Minuten ausdampfen lassen. Salzen und im geschlossenen Topf schütteln, bis die Oberfläche aufgeraut ist; daraus wird die Kruste."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lower them carefully into the fat, baste each one and roast undisturbed for 30 min, until they release from the pan."
       tr: "Dikkatlice kızgın yağa bırakın, her birini yağa bulayın. Tepsiden kendiliğinden ayrılana kadar dokunmadan 30 dakika pişirin."
       de: "Vorsichtig ins Fett legen, jedes Stück damit übergießen und 30 Minuten ungestört rösten, bis sie sich vom Boden lösen."
-    - ingredientIds: [garlic_clove, rosemary_sprig]
+    - id: 5
+      ingredientIds: [garlic_clove, rosemary_sprig]
       en: "Turn them, tuck in the garlic and rosemary and roast for 25 min more, until deep gold all over. Serve uncovered."
       tr: "Çevirin, aralarına sarımsak ve biberiyeyi koyun. Her yanı koyu altın rengi olana kadar 25 dakika daha pişirin. Üzerini örtmeden servis edin."
       de: "Wenden, Knoblauch und Rosmarin dazwischenstecken und weitere 25 Minuten rundum tiefgolden rösten. Nicht abgedeckt servieren."
@@ -215,27 +244,33 @@
     - { amount: 0.5, unit: tsp, foodId: dried_marjoram }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Boil the potatoes unpeeled over medium heat for 20 min, until a knife still meets slight resistance."
       tr: "Patatesleri kabuklarıyla orta ateşte, bıçak hafif bir dirençle girene kadar 20 dakika haşlayın."
       de: "Kartoffeln mit Schale bei mittlerer Hitze 20 Minuten kochen, bis ein Messer noch auf leichten Widerstand stößt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Peel them and chill uncovered for at least 3 hours, so the starch sets. Cut into 5 mm slices."
       tr: "Soyun; nişastası otursun diye üzeri açık en az 3 saat buzdolabında bekletin. 5 mm kalınlığında dilimleyin."
       de: "Pellen und offen mindestens 3 Stunden kühlen, damit die Stärke fest wird. In 5 mm dicke Scheiben schneiden."
-    - ingredientIds: [slab_bacon, onion]
+    - id: 3
+      ingredientIds: [slab_bacon, onion]
       en: "In a 32 cm iron skillet, fry the bacon and onion over medium heat for 6 min, until golden. Remove them, or they would burn."
       tr: "Füme döşü ve soğanı 32 cm'lik demir tavada orta ateşte kızarana kadar 6 dakika kavurun. Yanmamaları için tavadan alın."
       de: "Speck und Zwiebel in einer Eisenpfanne (32 cm) bei mittlerer Hitze 6 Minuten goldgelb braten. Herausnehmen, sonst verbrennen sie."
-    - ingredientIds: [ghee]
+    - id: 4
+      ingredientIds: [ghee]
       en: "Melt the ghee over medium-high heat and spread the slices out as flat as you can. Leave them alone for 7 min, until a crust forms."
       tr: "Sadeyağı orta-yüksek ateşte eritin, dilimleri olabildiğince üst üste gelmeden yayın. Kabuk tutana kadar 7 dakika hiç dokunmayın."
       de: "Butterschmalz bei mittlerer bis starker Hitze zerlassen und die Scheiben möglichst flach verteilen. 7 Minuten nicht bewegen, bis sich eine Kruste bildet."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fry for 12 min more, turning only three times and never covering, until most slices are brown on both sides."
       tr: "Kapak kapatmadan ve yalnızca üç kez çevirerek, dilimlerin çoğunun iki yüzü kızarana kadar 12 dakika daha pişirin."
       de: "Weitere 12 Minuten ohne Deckel braten und nur dreimal wenden, bis die meisten Scheiben beidseitig braun sind."
-    - ingredientIds: [salt, dried_marjoram, black_pepper]
+    - id: 6
+      ingredientIds: [salt, dried_marjoram, black_pepper]
       en: "Return the bacon and onion, add the salt, marjoram and pepper and toss until hot through."
       tr: "Döşü ve soğanı geri koyun; tuz, mercanköşk ve karabiberi ekleyip hepsi ısınana kadar sallayın."
       de: "Speck und Zwiebel zurückgeben, mit Salz, Majoran und Pfeffer würzen und heiß durchschwenken."
@@ -258,27 +293,33 @@
     - { amount: 120, unit: g, foodId: breadcrumb, group: breading }
     - { amount: 1000, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Cook the potatoes in simmering water for 20 min, until soft, and drain them well."
       tr: "Patatesleri hafif kaynayan suda yumuşayana kadar 20 dakika haşlayın ve iyice süzün."
       de: "Kartoffeln in siedendem Wasser 20 Minuten weich garen und gut abgießen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Rice them onto a tray and let the steam off for 10 min. Trapped moisture is what makes croquettes burst."
       tr: "Presten bir tepsiye geçirin, buharı çıksın diye 10 dakika bekletin. Kroketi patlatan, içinde kalan nemdir."
       de: "Auf ein Blech pressen und 10 Minuten ausdampfen lassen. Eingeschlossene Feuchtigkeit lässt Kroketten platzen."
-    - ingredientIds: [butter, egg_yolk, potato_starch, salt, nutmeg]
+    - id: 3
+      ingredientIds: [butter, egg_yolk, potato_starch, salt, nutmeg]
       en: "Work in the butter, yolks, starch, salt and nutmeg quickly, just until the dough is smooth."
       tr: "Tereyağı, yumurta sarısı, nişasta, tuz ve muskatı fazla yoğurmadan, hamur toparlanana kadar yedirin."
       de: "Butter, Eigelbe, Stärke, Salz und Muskat rasch einarbeiten, nur bis der Teig glatt ist."
-    - ingredientIds: [flour]
+    - id: 4
+      ingredientIds: [flour]
       en: "On the flour, roll it into ropes 2.5 cm thick. Cut into 5 cm logs and dip the ends in the flour too."
       tr: "Unun üzerinde 2,5 cm kalınlığında rulolar yapın. 5 cm'lik parçalara kesip uçlarını da una batırın."
       de: "Auf dem Mehl zu 2,5 cm dicken Rollen formen. In 5 cm lange Stücke schneiden und auch die Enden ins Mehl tupfen."
-    - ingredientIds: [egg_white, breadcrumb]
+    - id: 5
+      ingredientIds: [egg_white, breadcrumb]
       en: "Coat in egg white, then breadcrumbs, leaving no bare spot. Refrigerate for 30 min, until the coating feels dry."
       tr: "Hiç açık yer bırakmadan önce yumurta akına, sonra galeta ununa bulayın. Kaplama kuruyana kadar buzdolabında 30 dakika bekletin."
       de: "Lückenlos erst in Eiweiß, dann in Semmelbröseln wenden. 30 Minuten kalt stellen, bis sich die Panade trocken anfühlt."
-    - ingredientIds: [neutral_oil]
+    - id: 6
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep pot. Fry a few at a time for 3 min, until evenly golden. Lift out promptly onto paper towels."
       tr: "Yağı derin tencerede 175 °C'ye ısıtın. Kroketleri azar azar, her yanı altın rengi olana kadar 3 dakika kızartın. Bekletmeden kâğıt havluya alın."
       de: "Das Öl in einem hohen Topf auf 175 °C erhitzen. Die Kroketten portionsweise 3 Minuten gleichmäßig goldbraun frittieren. Sofort auf Küchenpapier heben."
@@ -301,23 +342,28 @@
     - { foodId: nutmeg, preparationIds: [to_taste] }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Give the potatoes 20 min in gently boiling water, skins on, until barely tender. Run cold water over them."
       tr: "Patatesleri kabuklarıyla hafif kaynayan suda, hafif diri kalacak şekilde 20 dakika haşlayın. Soğuk sudan geçirin."
       de: "Kartoffeln in der Schale 20 Minuten sanft kochen, bis sie knapp gar sind. Kalt abschrecken."
-    - ingredientIds: [butter, onion, smoked_ham, flour]
+    - id: 2
+      ingredientIds: [butter, onion, smoked_ham, flour]
       en: "Meanwhile, sweat the onion and ham in the butter in a wide pot over medium-low heat for 5 min, then blend in the flour."
       tr: "Bu sırada soğanı ve jambonu geniş bir tencerede tereyağıyla orta-kısık ateşte 5 dakika soteleyin, unu ekleyip karıştırın."
       de: "Inzwischen Zwiebel und Schinken in einem weiten Topf in der Butter bei schwacher bis mittlerer Hitze 5 Minuten andünsten, dann das Mehl einrühren."
-    - ingredientIds: [vegetable_stock, milk, salt, nutmeg]
+    - id: 3
+      ingredientIds: [vegetable_stock, milk, salt, nutmeg]
       en: "Stir in the stock and milk, season with the salt and nutmeg and simmer for 8 min. Keep it thin; the potatoes will thicken it."
       tr: "Sebze suyunu ve sütü karıştırarak ekleyin, tuz ve muskat katıp 8 dakika pişirin. Sos akışkan kalsın; patates onu koyulaştırır."
       de: "Brühe und Milch einrühren, mit Salz und Muskat würzen und 8 Minuten köcheln. Die Soße dünn halten; die Kartoffeln binden nach."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Peel the potatoes, slice them thickly into the sauce and steep over very low heat for 7 min, shaking the pot instead of stirring."
       tr: "Patatesleri soyup kalın dilimler halinde sosa doğrayın. Karıştırmak yerine tencereyi sallayarak çok kısık ateşte 7 dakika demlendirin."
       de: "Kartoffeln pellen, in dicken Scheiben in die Soße schneiden und bei kleinster Hitze 7 Minuten ziehen lassen. Den Topf rütteln statt rühren."
-    - ingredientIds: [parsley]
+    - id: 5
+      ingredientIds: [parsley]
       en: "When the sauce clings to the slices, slide them into a warm dish and add the parsley."
       tr: "Sos dilimlere tutununca ılık bir servis kabına kaydırın ve maydanozu serpin."
       de: "Sobald die Soße an den Scheiben haftet, in eine warme Schüssel gleiten lassen und mit Petersilie bestreuen."
@@ -335,19 +381,23 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 25, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [baby_potato, caraway_seed]
+    - id: 1
+      ingredientIds: [baby_potato, caraway_seed]
       en: "Choose potatoes of one size and simmer them with the caraway in water to cover over medium heat for 18 min, until tender."
       tr: "Aynı boyda patatesler seçin. Üzerini örtecek kadar suda Frenk kimyonuyla orta ateşte yumuşayana kadar 18 dakika haşlayın."
       de: "Gleich große Kartoffeln wählen und mit dem Kümmel knapp mit Wasser bedeckt bei mittlerer Hitze 18 Minuten weich kochen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Drain, spear each on a fork and pull off the thin skin while hot, leaving the potatoes whole."
       tr: "Süzün. Her birini çatala takıp ince kabuğunu sıcakken soyun; patatesleri bütün bırakın."
       de: "Abseihen, einzeln auf eine Gabel spießen und die dünne Schale heiß abziehen. Die Kartoffeln ganz lassen."
-    - ingredientIds: [butter, salt]
+    - id: 3
+      ingredientIds: [butter, salt]
       en: "Roll them in the foaming butter with the salt over medium-low heat for 4 min, until glazed. They should not brown."
       tr: "Köpüren tereyağında tuzla birlikte orta-kısık ateşte, parlayana kadar 4 dakika yuvarlayın. Kızarmamaları gerekir."
       de: "Mit dem Salz in der schäumenden Butter bei schwacher bis mittlerer Hitze 4 Minuten schwenken, bis sie glänzen. Sie sollen nicht bräunen."
-    - ingredientIds: [parsley]
+    - id: 4
+      ingredientIds: [parsley]
       en: "Pull the pan aside, add the parsley and swirl until every potato wears a green coat."
       tr: "Tavayı ocaktan çekin, maydanozu ekleyip her patates yeşile bulanana kadar sallayın."
       de: "Pfanne vom Herd ziehen, Petersilie zugeben und schwenken, bis jede Kartoffel rundum grün ist."
@@ -364,23 +414,28 @@
     - { amount: 35, unit: g, foodId: ghee, group: frying }
     - { amount: 25, unit: g, foodId: butter, group: frying }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Parboil the potatoes in their skins for 12 min; the centers must still be firm."
       tr: "Patatesleri kabuklarıyla yalnızca 12 dakika haşlayın; ortaları hâlâ sert olmalı."
       de: "Kartoffeln in der Schale 12 Minuten vorkochen; im Kern müssen sie noch fest sein."
-    - ingredientIds: [salt]
+    - id: 2
+      ingredientIds: [salt]
       en: "Refrigerate them for 4 hours. Peel, grate into long, coarse strands and mix in the salt with two forks."
       tr: "Buzdolabında 4 saat bekletin. Soyup uzun, iri şeritler halinde rendeleyin ve tuzu ekleyip iki çatalla karıştırın."
       de: "4 Stunden kalt stellen. Schälen, an der Röstiraffel in lange Streifen reiben und das Salz mit zwei Gabeln untermischen."
-    - ingredientIds: [ghee]
+    - id: 3
+      ingredientIds: [ghee]
       en: "Heat the ghee in a 26 cm nonstick skillet over medium heat. Turn the strands in it for 3 min, until all are glossy."
       tr: "Sadeyağı 26 cm'lik yapışmaz tavada orta ateşte ısıtın. Patatesi her yanı yağlanana kadar 3 dakika çevirin."
       de: "Butterschmalz in einer beschichteten Pfanne (26 cm) bei mittlerer Hitze erhitzen. Die Streifen darin 3 Minuten wenden, bis alle glänzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Nudge them into a cake with a rounded edge, without pressing hard. Fry untouched for 12 min, until it slides as one piece."
       tr: "Fazla bastırmadan kenarları yuvarlak bir pide şekli verin. Tavada tek parça halinde kayana kadar dokunmadan 12 dakika kızartın."
       de: "Zu einem Kuchen mit rundem Rand zusammenschieben, nicht fest andrücken. 12 Minuten ohne Rühren braten, bis er als Ganzes rutscht."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Invert onto a plate, melt the butter in the pan and slide the rösti back. Fry for 10 min, until the second side is as golden as the first."
       tr: "Bir tabağa ters çevirin, tavada tereyağını eritip röstiyi geri kaydırın. Diğer yüzü de altın rengi olana kadar 10 dakika kızartın."
       de: "Auf einen Teller stürzen, die Butter in der Pfanne schmelzen und die Rösti zurückgleiten lassen. 10 Minuten braten, bis auch die zweite Seite goldbraun ist."
@@ -400,27 +455,33 @@
     - { amount: 400, unit: g, foodId: applesauce, group: to_serve }
     - { amount: 120, unit: g, foodId: mountain_cheese, preparationIds: [sliced], group: to_serve }
   steps:
-    - ingredientIds: [potato]
+    - id: 1
+      ingredientIds: [potato]
       en: "Cook the whole potatoes in boiling water over medium heat for 25 min, until done, and drain."
       tr: "Patatesleri bütün halde kaynar suda orta ateşte pişene kadar 25 dakika haşlayıp süzün."
       de: "Ganze Kartoffeln bei mittlerer Hitze 25 Minuten gar kochen und abgießen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Leave them unpeeled in the fridge for 12 hours. Freshly cooked ones would form a dough instead of crumbs."
       tr: "Kabuklarıyla buzdolabında 12 saat bekletin. Yeni haşlanmış patates kırıntı değil, hamur olur."
       de: "Ungeschält 12 Stunden in den Kühlschrank legen. Frisch gekochte ergäben einen Teig statt Krümel."
-    - ingredientIds: [flour, salt]
+    - id: 3
+      ingredientIds: [flour, salt]
       en: "Peel and grate them, then rub lightly with the flour and salt between your hands until loose and evenly dusted."
       tr: "Soyup rendeleyin. Un ve tuzla avuçlarınızın arasında hafifçe ovarak tane tane ayrılmasını sağlayın."
       de: "Schälen, raffeln und mit Mehl und Salz locker zwischen den Händen verreiben, bis alles gleichmäßig bemehlt ist."
-    - ingredientIds: [ghee]
+    - id: 4
+      ingredientIds: [ghee]
       en: "Melt the ghee in a 32 cm skillet over medium-low heat. Add the mixture and keep chopping and turning with a spatula for 15 min."
       tr: "Sadeyağı 32 cm'lik tavada orta-kısık ateşte eritin. Karışımı ekleyin, spatulayla sürekli bölüp çevirerek 15 dakika kavurun."
       de: "Butterschmalz in einer Pfanne (32 cm) bei schwacher bis mittlerer Hitze zerlassen. Die Masse darin 15 Minuten ständig mit dem Wender zerstoßen und wenden."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Carry on for 20 min, adding the butter a cube at a time, until the sticky mass falls into small, light brown pebbles."
       tr: "Tereyağını küp küp ekleyerek, yapışkan kütle küçük, açık kahverengi tanelere ayrılana kadar 20 dakika daha kavurun."
       de: "20 Minuten weiterrösten und die Butter würfelweise zugeben, bis die klebrige Masse in kleine, hellbraune Kügelchen zerfällt."
-    - ingredientIds: [applesauce, mountain_cheese]
+    - id: 6
+      ingredientIds: [applesauce, mountain_cheese]
       en: "Serve hot, with the applesauce and cheese alongside."
       tr: "Yanında elma püresi ve peynirle sıcak servis edin."
       de: "Heiß mit Apfelmus und Bergkäse servieren."
@@ -440,23 +501,28 @@
     - { amount: 1.75, unit: tsp, foodId: salt }
     - { amount: 0.25, unit: tsp, foodId: nutmeg }
   steps:
-    - ingredientIds: [garlic_clove, butter]
+    - id: 1
+      ingredientIds: [garlic_clove, butter]
       en: "Heat the oven to 160 °C. Rub a 20 × 30 cm baking dish with the halved garlic, then with the butter. Mince what is left of the garlic."
       tr: "Fırını 160 °C'ye ısıtın. 20 × 30 cm'lik fırın kabını önce ikiye kestiğiniz sarımsakla, sonra tereyağıyla ovun. Kalan sarımsağı ince kıyın."
       de: "Backofen auf 160 °C vorheizen. Eine Form (20 × 30 cm) mit dem halbierten Knoblauch, dann mit der Butter ausreiben. Den Knoblauchrest fein hacken."
-    - ingredientIds: [potato]
+    - id: 2
+      ingredientIds: [potato]
       en: "Slice the potatoes 3 mm thick and do not rinse them. Their starch sets the gratin, which needs neither egg nor cheese."
       tr: "Patatesleri 3 mm kalınlığında dilimleyin ve yıkamayın. Grateni nişastası bağlar; yumurta ya da peynir gerekmez."
       de: "Kartoffeln 3 mm dick hobeln und nicht abspülen. Ihre Stärke bindet das Gratin, das weder Ei noch Käse braucht."
-    - ingredientIds: [milk, heavy_cream, salt, nutmeg]
+    - id: 3
+      ingredientIds: [milk, heavy_cream, salt, nutmeg]
       en: "Simmer them in the milk and cream with the garlic, salt and nutmeg over medium-low heat for 10 min, stirring gently, until it thickens."
       tr: "Süt ve kremada sarımsak, tuz ve muskatla orta-kısık ateşte, nazikçe karıştırarak sos koyulaşana kadar 10 dakika pişirin."
       de: "In Milch und Sahne mit Knoblauch, Salz und Muskat bei schwacher bis mittlerer Hitze 10 Minuten köcheln und behutsam rühren, bis die Flüssigkeit bindet."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour into the dish and coax the slices flat. Bake for 1 hour, until mottled brown and a knife sinks in under its own weight."
       tr: "Kaba döküp dilimleri düzleyin. Üzeri benek benek kızarana ve bıçak kendi ağırlığıyla batana kadar 1 saat pişirin."
       de: "In die Form gießen und die Scheiben flach ordnen. 1 Stunde backen, bis das Gratin braun gefleckt ist und ein Messer von selbst einsinkt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let it stand for 15 min, so the potatoes take up the last of the cream."
       tr: "Patatesler kalan kremayı da çeksin diye 15 dakika dinlendirin."
       de: "15 Minuten stehen lassen, damit die Kartoffeln die restliche Sahne aufnehmen."
@@ -476,23 +542,28 @@
     - { amount: 1, unit: piece, foodId: egg_yolk, group: brushing }
     - { amount: 1, unit: tbsp, foodId: milk, group: brushing }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Simmer the potatoes over medium heat for 20 min, until soft. Drain and rub through a sieve, since one lump can block the piping tip."
       tr: "Patatesleri orta ateşte yumuşayana kadar 20 dakika haşlayın. Süzüp elekten geçirin; tek bir topak bile sıkma ucunu tıkar."
       de: "Kartoffeln bei mittlerer Hitze 20 Minuten weich kochen. Abgießen und durch ein Sieb streichen, denn schon ein Klümpchen verstopft die Tülle."
-    - ingredientIds: [butter, salt, nutmeg]
+    - id: 2
+      ingredientIds: [butter, salt, nutmeg]
       en: "Stir the puree in the pot over low heat for 3 min, until it films the bottom. Off the heat, beat in the butter, salt and nutmeg."
       tr: "Püreyi tencerede kısık ateşte, dipte ince bir tabaka bırakana kadar 3 dakika karıştırın. Ocaktan alıp tereyağı, tuz ve muskatı yedirin."
       de: "Püree im Topf bei schwacher Hitze 3 Minuten rühren, bis sich am Boden ein Film bildet. Neben dem Herd Butter, Salz und Muskat unterschlagen."
-    - ingredientIds: [egg_yolk.puree]
+    - id: 3
+      ingredientIds: [egg_yolk.puree]
       en: "Beat in the yolks one by one. While warm, pipe 5 cm rosettes onto a lined sheet through a large star tip."
       tr: "Yumurta sarılarını teker teker yedirin. Püre ılıkken büyük yıldız uçla kâğıt serili tepsiye 5 cm'lik güller sıkın."
       de: "Eigelbe einzeln unterrühren. Noch warm mit großer Sterntülle 5 cm große Rosetten auf ein Blech mit Backpapier spritzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Chill for 20 min to fix the ridges, and heat the oven to 210 °C."
       tr: "Çizgileri bozulmasın diye 20 dakika soğutun; fırını 210 °C'ye ısıtın."
       de: "20 Minuten kühlen, damit die Rillen fest werden, und den Backofen auf 210 °C vorheizen."
-    - ingredientIds: [egg_yolk.brushing, milk]
+    - id: 5
+      ingredientIds: [egg_yolk.brushing, milk]
       en: "Dab with the last yolk mixed with the milk. Bake for 16 min, until the ridges are brown and the grooves still yellow."
       tr: "Kalan yumurta sarısını sütle karıştırıp fırçayla hafifçe üzerlerine sürün. Çıkıntılar kızarıp aralar sarı kalacak şekilde 16 dakika pişirin."
       de: "Das letzte Eigelb mit der Milch verrühren und auftupfen. 16 Minuten backen, bis die Kanten braun und die Rillen noch gelb sind."
@@ -510,19 +581,23 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 20, unit: g, foodId: breadcrumb }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Heat the oven to 220 °C. Cradle each potato in a wooden spoon and cut down every 3 mm; the rim stops the knife going through."
       tr: "Fırını 220 °C'ye ısıtın. Her patatesi tahta kaşığa oturtup 3 mm arayla kesin; kaşığın kenarı bıçağın dibe inmesini önler."
       de: "Backofen auf 220 °C vorheizen. Jede Kartoffel in einen Holzlöffel legen und alle 3 mm einschneiden; der Löffelrand stoppt das Messer."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Flex them gently under running water to wash out the starch that would glue the slices together. Dry well."
       tr: "Dilimleri birbirine yapıştıracak nişasta gitsin diye akan suyun altında hafifçe esneterek yıkayın. İyice kurulayın."
       de: "Unter fließendem Wasser vorsichtig aufbiegen, um die Stärke auszuspülen, die die Scheiben verkleben würde. Gut abtrocknen."
-    - ingredientIds: [butter, neutral_oil, salt]
+    - id: 3
+      ingredientIds: [butter, neutral_oil, salt]
       en: "Set them in a 20 × 30 cm dish, pour over the butter and oil and sprinkle with the salt. Bake for 30 min, until they begin to fan open."
       tr: "20 × 30 cm'lik fırın kabına dizin, tereyağı ve sıvı yağı üzerlerine döküp tuzlayın. Yelpaze gibi açılmaya başlayana kadar 30 dakika pişirin."
       de: "In eine Form (20 × 30 cm) setzen, mit Butter und Öl begießen und salzen. 30 Minuten backen, bis sie sich aufzufächern beginnen."
-    - ingredientIds: [breadcrumb]
+    - id: 4
+      ingredientIds: [breadcrumb]
       en: "Spoon the fat from the dish into the gaps and sprinkle with the breadcrumbs. Bake for 25 min, until crisp on top and creamy below."
       tr: "Kaptaki yağı kaşıkla aralıklara akıtın, galeta ununu serpin. Üstü çıtır, altı yumuşacık olana kadar 25 dakika pişirin."
       de: "Das Fett aus der Form in die Spalten löffeln und die Semmelbrösel aufstreuen. 25 Minuten backen, bis sie oben kross und unten cremig sind."
@@ -546,23 +621,28 @@
     - { amount: 750, unit: ml, foodId: olive_oil, preparationIds: [for_deep_frying], group: potatoes }
     - { amount: 0.75, unit: tsp, foodId: salt, group: potatoes }
   steps:
-    - ingredientIds: [olive_oil.sauce, onion, garlic_clove]
+    - id: 1
+      ingredientIds: [olive_oil.sauce, onion, garlic_clove]
       en: "For the sauce, cook the onion and garlic in the oil over medium-low heat for 8 min, until sweet and golden."
       tr: "Sos için soğanı ve sarımsağı zeytinyağında orta-kısık ateşte tatlanıp sararana kadar 8 dakika pişirin."
       de: "Für die Sauce Zwiebel und Knoblauch im Öl bei schwacher bis mittlerer Hitze 8 Minuten süß und goldgelb dünsten."
-    - ingredientIds: [smoked_paprika, hot_paprika, flour, chicken_stock, sherry_vinegar]
+    - id: 2
+      ingredientIds: [smoked_paprika, hot_paprika, flour, chicken_stock, sherry_vinegar]
       en: "Off the heat, stir in both paprikas and the flour. Add the stock, simmer for 8 min, until it coats a spoon, and blend with the vinegar."
       tr: "Ocaktan alıp iki toz biberi ve unu ekleyip karıştırın. Tavuk suyunu ekleyin, kaşığı kaplayana kadar 8 dakika pişirin ve sirkeyle blenderdan geçirin."
       de: "Neben dem Herd beide Paprikapulver und das Mehl einrühren. Brühe zugeben, 8 Minuten sämig köcheln und mit dem Essig pürieren."
-    - ingredientIds: [potato]
+    - id: 3
+      ingredientIds: [potato]
       en: "Cut partway into the potatoes and twist the knife to crack off ragged 3 cm chunks. Dry them thoroughly."
       tr: "Bıçağı patatese yarıya kadar batırıp bükerek 3 cm'lik düzensiz parçalar koparın. İyice kurulayın."
       de: "Kartoffeln anschneiden und mit einer Drehung des Messers unregelmäßige Stücke von 3 cm abbrechen. Gründlich abtrocknen."
-    - ingredientIds: [olive_oil.potatoes]
+    - id: 4
+      ingredientIds: [olive_oil.potatoes]
       en: "Heat the frying oil to 140 °C in a deep pot. Poach the potatoes in it for 12 min, until tender right through, and lift out."
       tr: "Kızartma yağını derin bir tencerede 140 °C'ye ısıtın. Patatesleri içi tamamen yumuşayana kadar 12 dakika pişirip çıkarın."
       de: "Das Frittieröl in einem hohen Topf auf 140 °C erhitzen. Die Kartoffeln darin 12 Minuten garen, bis sie durch und durch weich sind, und herausheben."
-    - ingredientIds: [salt]
+    - id: 5
+      ingredientIds: [salt]
       en: "Raise the oil to 190 °C and fry in two batches for 3 min each, until crusty. Drain, salt and spoon the warm sauce over the middle."
       tr: "Yağı 190 °C'ye yükseltin; iki partide, her birini kabuk tutana kadar 3 dakika kızartın. Süzüp tuzlayın, ılık sosu ortasına dökün."
       de: "Öl auf 190 °C erhitzen und die Kartoffeln in zwei Portionen je 3 Minuten kross frittieren. Abtropfen lassen, salzen und die warme Sauce in die Mitte geben."
@@ -583,23 +663,28 @@
     - { amount: 1.25, unit: tsp, foodId: salt }
     - { amount: 3, unit: tsp, foodId: dried_oregano }
   steps:
-    - ingredientIds: [potato]
+    - id: 1
+      ingredientIds: [potato]
       en: "Heat the oven to 200 °C. Quarter the potatoes lengthwise and fit them snugly in one layer in a 25 × 35 cm metal pan."
       tr: "Fırını 200 °C'ye ısıtın. Patatesleri boyuna dörde bölün, 25 × 35 cm'lik metal tepsiye tek kat halinde sıkıca dizin."
       de: "Backofen auf 200 °C vorheizen. Kartoffeln längs vierteln und dicht in einer Lage in eine Metallform (25 × 35 cm) legen."
-    - ingredientIds: [vegetable_stock, olive_oil, lemon_juice, garlic_clove, mustard, salt]
+    - id: 2
+      ingredientIds: [vegetable_stock, olive_oil, lemon_juice, garlic_clove, mustard, salt]
       en: "Shake the stock, oil, lemon juice, garlic, mustard and salt in a jar and pour it in. It should come halfway up the potatoes."
       tr: "Sebze suyu, zeytinyağı, limon suyu, sarımsak, hardal ve tuzu kavanozda çalkalayıp dökün. Sıvı patateslerin yarısına gelmeli."
       de: "Brühe, Öl, Zitronensaft, Knoblauch, Senf und Salz in einem Glas schütteln und angießen. Die Kartoffeln sollen halb bedeckt sein."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cover with foil and braise for 35 min, until nearly tender and yellow with lemon."
       tr: "Folyoyla örtün; neredeyse yumuşayıp limonlu suyu içine çekene kadar 35 dakika pişirin."
       de: "Mit Alufolie bedeckt 35 Minuten schmoren, bis sie fast weich und zitronengelb sind."
-    - ingredientIds: [dried_oregano]
+    - id: 4
+      ingredientIds: [dried_oregano]
       en: "Uncover, turn them and add the oregano. Roast for 35 min, until only oil is left in the pan and the edges are sticky and brown."
       tr: "Folyoyu alın, patatesleri çevirip kekiği serpin. Tepside yalnızca yağ kalana ve kenarlar kızarana kadar 35 dakika pişirin."
       de: "Aufdecken, wenden und den Oregano zugeben. 35 Minuten rösten, bis nur noch Öl in der Form ist und die Kanten klebrig braun sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Wait 10 min, so they lift without breaking, and scrape the lemony residue over them."
       tr: "Dağılmadan alınabilmeleri için 10 dakika bekleyin; tepsinin dibindeki limonlu sosu sıyırıp üzerlerine gezdirin."
       de: "10 Minuten warten, damit sie sich heil herausheben lassen, und den zitronigen Bratsatz darübergeben."
@@ -621,23 +706,28 @@
     - { amount: 60, unit: ml, foodId: water, group: vegetables }
     - { amount: 50, unit: g, foodId: butter, group: to_serve }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes in their jackets over medium heat for 28 min, until the skins crack. Drain and cover with a towel to dry."
       tr: "Patatesleri kabuklarıyla orta ateşte, kabukları çatlayana kadar 28 dakika haşlayın. Süzün, nemini alması için üzerine bez örtün."
       de: "Kartoffeln mit Schale bei mittlerer Hitze 28 Minuten kochen, bis sie aufplatzen. Abgießen und unter einem Tuch trocknen lassen."
-    - ingredientIds: [kale, butter.vegetables, water]
+    - id: 2
+      ingredientIds: [kale, butter.vegetables, water]
       en: "Meanwhile, cook the kale with the butter and water in a covered pan over medium heat for 8 min, until tender. Boil off any liquid."
       tr: "Bu sırada lahanayı tereyağı ve suyla kapağı kapalı, orta ateşte yumuşayana kadar 8 dakika pişirin. Kalan suyunu uçurun."
       de: "Inzwischen den Grünkohl mit Butter und Wasser zugedeckt bei mittlerer Hitze 8 Minuten weich dünsten. Restflüssigkeit verkochen lassen."
-    - ingredientIds: [milk, scallion, salt]
+    - id: 3
+      ingredientIds: [milk, scallion, salt]
       en: "Poach the scallions in the milk with the salt over low heat for 4 min, until they have lost their bite."
       tr: "Taze soğanı sütte tuzla kısık ateşte, keskinliği gidene kadar 4 dakika pişirin."
       de: "Frühlingszwiebeln mit dem Salz in der Milch bei schwacher Hitze 4 Minuten ziehen lassen, bis sie mild sind."
-    - ingredientIds: [black_pepper]
+    - id: 4
+      ingredientIds: [black_pepper]
       en: "Skin and mash the hot potatoes. Beat in the scallion milk, then the buttery kale and pepper, until flecked green throughout."
       tr: "Sıcak patatesleri soyup ezin. Önce soğanlı sütü, sonra tereyağlı lahanayı ve karabiberi ekleyip her yeri yeşil benekli olana kadar karıştırın."
       de: "Heiße Kartoffeln pellen und stampfen. Zwiebelmilch, dann den buttrigen Kohl und Pfeffer unterschlagen, bis alles grün gesprenkelt ist."
-    - ingredientIds: [butter.to_serve]
+    - id: 5
+      ingredientIds: [butter.to_serve]
       en: "Make a well in each helping and let a piece of butter melt in it, for dipping every forkful."
       tr: "Her porsiyonun ortasına bir çukur açıp içinde bir parça tereyağı eritin; her lokma bu yağa batırılır."
       de: "In jede Portion eine Mulde drücken und ein Stück Butter darin schmelzen lassen, in die jeder Bissen getunkt wird."
@@ -659,23 +749,28 @@
     - { amount: 2, unit: tsp, foodId: aleppo_pepper, group: spiced_oil }
     - { amount: 2, unit: tbsp, foodId: lemon_juice, group: spiced_oil }
   steps:
-    - ingredientIds: [potato, neutral_oil, salt]
+    - id: 1
+      ingredientIds: [potato, neutral_oil, salt]
       en: "Heat the oven to 230 °C with a baking sheet inside. Cut the potatoes into 2 cm cubes, pat dry and slick with the neutral oil and salt."
       tr: "Fırını içinde tepsiyle 230 °C'ye ısıtın. Patatesleri 2 cm'lik küpler halinde doğrayıp kurulayın, sıvı yağ ve tuzla harmanlayın."
       de: "Backofen samt Blech auf 230 °C vorheizen. Kartoffeln 2 cm groß würfeln, trocken tupfen und mit neutralem Öl und Salz mischen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Scatter over the hot sheet and roast for 32 min, turning once, until crunchy enough to stand up to a dressing."
       tr: "Kızgın tepsiye yayın; bir kez çevirerek, sosta yumuşamayacak kadar çıtırlaşana dek 32 dakika pişirin."
       de: "Auf dem heißen Blech verteilen und 32 Minuten rösten, einmal wenden, bis sie so kross sind, dass das Würzöl sie nicht aufweicht."
-    - ingredientIds: [olive_oil, garlic_clove, red_chili]
+    - id: 3
+      ingredientIds: [olive_oil, garlic_clove, red_chili]
       en: "In a large skillet, stir the garlic and chili in the olive oil over medium heat for 1 min, until pungent but still white."
       tr: "Büyük bir tavada sarımsağı ve acı biberi zeytinyağıyla orta ateşte, rengi dönmeden kokusu çıkana kadar 1 dakika çevirin."
       de: "Knoblauch und Chili in einer großen Pfanne im Olivenöl bei mittlerer Hitze 1 Minute rühren, bis sie duften, aber nicht bräunen."
-    - ingredientIds: [cilantro, aleppo_pepper]
+    - id: 4
+      ingredientIds: [cilantro, aleppo_pepper]
       en: "Add the cilantro and Aleppo pepper and fry for 1 min, until the herb darkens. Frying it is what gives the dish its taste."
       tr: "Kişnişi ve pul biberi ekleyip kişnişin rengi koyulaşana kadar 1 dakika kavurun. Yemeğe asıl tadını kavrulmuş kişniş verir."
       de: "Koriander und Pul Biber 1 Minute mitbraten, bis das Kraut dunkler wird. Erst das Anbraten gibt dem Gericht seinen Geschmack."
-    - ingredientIds: [lemon_juice]
+    - id: 5
+      ingredientIds: [lemon_juice]
       en: "Tumble in the potatoes, toss until green all over, splash with the lemon juice and serve."
       tr: "Patatesleri ekleyip her yanı yeşile bulanana kadar çevirin, limon suyunu gezdirip servis edin."
       de: "Kartoffeln hineingeben, schwenken, bis sie rundum grün sind, mit dem Zitronensaft beträufeln und servieren."
@@ -699,23 +794,28 @@
     - { amount: 1, unit: tsp, foodId: amchur }
     - { amount: 12, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Boil the potatoes whole for 20 min, until cooked but not splitting."
       tr: "Patatesleri bütün halde, çatlamadan pişene kadar 20 dakika haşlayın."
       de: "Kartoffeln im Ganzen 20 Minuten kochen, bis sie gar sind, aber nicht platzen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cool for 20 min so they hold their edges, then peel and cut into 2.5 cm cubes."
       tr: "Dağılmamaları için 20 dakika soğutun; soyup 2,5 cm'lik küpler halinde doğrayın."
       de: "20 Minuten abkühlen lassen, damit sie die Form halten, dann pellen und 2,5 cm groß würfeln."
-    - ingredientIds: [ghee, cumin_seed, green_chili, ginger, asafoetida]
+    - id: 3
+      ingredientIds: [ghee, cumin_seed, green_chili, ginger, asafoetida]
       en: "Heat the ghee in a wok over medium heat. Let the cumin sputter for 1 min, until red-brown, then add the chilies, ginger and asafoetida."
       tr: "Sadeyağı vokta orta ateşte kızdırın. Kimyonu kızıl kahve olana kadar 1 dakika çıtırdatın; acı biber, zencefil ve asafoetidayı ekleyin."
       de: "Butterschmalz im Wok bei mittlerer Hitze erhitzen. Kreuzkümmel 1 Minute rotbraun knistern lassen, dann Chilis, Ingwer und Asant zugeben."
-    - ingredientIds: [ground_turmeric, ground_coriander, salt]
+    - id: 4
+      ingredientIds: [ground_turmeric, ground_coriander, salt]
       en: "Add the potatoes and sprinkle the turmeric, coriander and salt onto them. Fry for 8 min, turning seldom, until lightly crusted."
       tr: "Patatesleri ekleyin; zerdeçal, toz kişniş ve tuzu üzerlerine serpin. Seyrek çevirerek hafif kabuk tutana kadar 8 dakika kızartın."
       de: "Kartoffeln zugeben und Kurkuma, gemahlenen Koriander und Salz daraufstreuen. 8 Minuten braten und selten wenden, bis sie eine leichte Kruste haben."
-    - ingredientIds: [amchur, cilantro]
+    - id: 5
+      ingredientIds: [amchur, cilantro]
       en: "Toss with the amchur and cilantro off the heat, scraping up the cumin from the bottom."
       tr: "Ocaktan alın; dipteki kimyonu da sıyırarak mango tozu ve taze kişnişle harmanlayın."
       de: "Neben dem Herd mit Amchur und Koriandergrün mischen und dabei den Kreuzkümmel vom Boden lösen."

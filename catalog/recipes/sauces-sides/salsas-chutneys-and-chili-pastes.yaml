@@ -12,15 +12,18 @@
     - { amount: 2, unit: tbsp, foodId: lime_juice }
     - { amount: 20, unit: g, foodId: cilantro }
   steps:
-    - ingredientIds: [tomato, salt]
+    - id: 1
+      ingredientIds: [tomato, salt]
       en: "Cut the tomatoes into 5 mm dice, toss with the salt and drain in a sieve for 20 min, so the salsa does not turn soupy."
       tr: "Domatesleri 5 mm'lik küpler halinde doğrayıp tuzlayın. Salsa sulanmasın diye süzgeçte 20 dakika bekletin."
       de: "Tomaten 5 mm groß würfeln, mit dem Salz mischen und 20 Minuten in einem Sieb abtropfen lassen, damit die Salsa nicht wässrig wird."
-    - ingredientIds: [onion, jalapeno, lime_juice]
+    - id: 2
+      ingredientIds: [onion, jalapeno, lime_juice]
       en: "Meanwhile, rinse the diced onion in cold water, shake it dry and mix it with the jalapeños and lime juice."
       tr: "Bu sırada doğranmış soğanı soğuk sudan geçirip süzün, jalapeño ve misket limonu suyuyla karıştırın."
       de: "Inzwischen die Zwiebelwürfel kalt abspülen, trocken schütteln und mit Jalapeños und Limettensaft mischen."
-    - ingredientIds: [cilantro]
+    - id: 3
+      ingredientIds: [cilantro]
       en: "Slice the cilantro, tender stems included, and fold it into the onion with the drained tomatoes. Serve fresh and unchilled."
       tr: "Kişnişi körpe saplarıyla doğrayın, süzülen domatesle birlikte soğana katın. Buzdolabına koymadan taze servis edin."
       de: "Koriander samt zarten Stielen schneiden und mit den Tomaten unter die Zwiebel heben. Frisch und ungekühlt servieren."
@@ -41,19 +44,23 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 1, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [guajillo_chili, dried_red_chili, water]
+    - id: 1
+      ingredientIds: [guajillo_chili, dried_red_chili, water]
       en: "Turn all the chilies in a dry cast-iron pan over medium heat for 1 min, until pliable and toasty, and drop them into the hot water."
       tr: "Kuru biberlerin hepsini yağsız döküm tavada orta ateşte, esneyip kokusu çıkana kadar 1 dakika çevirin ve sıcak suya atın."
       de: "Alle Chilis in einer trockenen Gusseisenpfanne bei mittlerer Hitze 1 Minute wenden, bis sie biegsam sind und duften, dann ins heiße Wasser legen."
-    - ingredientIds: [tomato, onion, garlic_clove]
+    - id: 2
+      ingredientIds: [tomato, onion, garlic_clove]
       en: "Char the tomatoes, onion and garlic in the pan over medium-high heat for 15 min, turning. Take the garlic out as soon as it is soft."
       tr: "Domates, soğan ve sarımsağı aynı tavada orta-yüksek ateşte çevirerek 15 dakika közleyin. Sarımsağı yumuşar yumuşamaz alın."
       de: "Tomaten, Zwiebel und Knoblauch in der Pfanne bei mittlerer bis starker Hitze 15 Minuten rundum dunkel rösten. Den Knoblauch herausnehmen, sobald er weich ist."
-    - ingredientIds: [salt]
+    - id: 3
+      ingredientIds: [salt]
       en: "Blend the drained chilies, peeled garlic and salt with some of the tomato until smooth. Pulse in the remaining tomatoes and the onion."
       tr: "Süzdüğünüz biberleri soyulmuş sarımsak, tuz ve domatesin birazıyla pürüzsüzce çekin. Kalan domatesi ve soğanı ekleyip blenderı kısaca çalıştırın."
       de: "Abgetropfte Chilis, geschälten Knoblauch und Salz mit etwas Tomate glatt pürieren. Übrige Tomaten und Zwiebel nur kurz untermixen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil in a deep pan over medium heat, pour in the salsa and let it sputter for 8 min, until a shade darker. Serve warm or cool."
       tr: "Yağı derin bir tavada orta ateşte kızdırın, salsayı döküp rengi koyulaşana kadar 8 dakika fokurdatın. Ilık ya da soğuk servis edin."
       de: "Öl in einem hohen Topf bei mittlerer Hitze erhitzen und die Salsa darin 8 Minuten brodeln lassen, bis sie dunkler wird. Warm oder kalt servieren."
@@ -73,19 +80,23 @@
     - { amount: 50, unit: ml, foodId: water }
     - { amount: 0.5, unit: piece, foodId: onion, preparationIds: [finely_diced, rinsed] }
   steps:
-    - ingredientIds: [tomatillo]
+    - id: 1
+      ingredientIds: [tomatillo]
       en: "Heat the broiler on high. Pull the husks off the tomatillos and wash away their sticky, bitter film in warm water."
       tr: "Fırının ızgarasını en yüksek ayarda ısıtın. Tomatilloların kâğıtsı kabuklarını soyun, yapışkan ve acı tabakayı ılık suyla yıkayın."
       de: "Backofengrill auf höchster Stufe vorheizen. Tomatillos aus den Hüllen lösen und den klebrigen, bitteren Film warm abwaschen."
-    - ingredientIds: [jalapeno, garlic_clove]
+    - id: 2
+      ingredientIds: [jalapeno, garlic_clove]
       en: "Broil them with the jalapeños and garlic on a rimmed sheet for 12 min, turning halfway, until blotched black and olive green."
       tr: "Jalapeño ve sarımsakla birlikte kenarlı tepside, bir kez çevirerek yer yer kararıp zeytin yeşiline dönene kadar 12 dakika közleyin."
       de: "Mit Jalapeños und Knoblauch auf einem tiefen Blech 12 Minuten grillen und einmal wenden, bis sie olivgrün und schwarz gefleckt sind."
-    - ingredientIds: [cilantro, salt]
+    - id: 3
+      ingredientIds: [cilantro, salt]
       en: "Cool for 10 min and peel the garlic. Pulse everything, with the tray juices, cilantro and salt, to a coarse puree."
       tr: "10 dakika soğutup sarımsağı soyun. Hepsini tepsideki su, kişniş ve tuzla birlikte iri bir püre halinde çekin."
       de: "10 Minuten abkühlen lassen und den Knoblauch schälen. Alles samt Saft vom Blech mit Koriander und Salz grob pürieren."
-    - ingredientIds: [water, onion]
+    - id: 4
+      ingredientIds: [water, onion]
       en: "Stir in the onion and the water. It should seem a little thin, because tomatillos gel as they stand."
       tr: "Soğanı ve suyu ekleyip karıştırın. Tomatillo bekledikçe jöleleştiği için salsa biraz sulu görünmeli."
       de: "Zwiebel und Wasser einrühren. Die Salsa darf etwas dünn wirken, denn Tomatillos gelieren beim Stehen."
@@ -108,23 +119,28 @@
     - { amount: 2, unit: tsp, foodId: brown_sugar }
     - { amount: 1, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [ancho_chili, guajillo_chili, dried_red_chili]
+    - id: 1
+      ingredientIds: [ancho_chili, guajillo_chili, dried_red_chili]
       en: "Wipe all the chilies, pull off the stems, shake out the seeds and snip the flesh into stamp-size pieces."
       tr: "Bütün kuru biberleri silin, saplarını koparıp çekirdeklerini silkeleyin ve makasla küçük parçalar halinde kesin."
       de: "Alle Chilis abwischen, entstielen, die Kerne herausschütteln und die Schoten mit der Schere briefmarkengroß schneiden."
-    - ingredientIds: [neutral_oil, peanut, garlic_clove]
+    - id: 2
+      ingredientIds: [neutral_oil, peanut, garlic_clove]
       en: "Put the oil, peanuts and garlic in a cold saucepan and fry over medium-low heat for 8 min, until the garlic is pale gold."
       tr: "Yağ, yer fıstığı ve sarımsağı soğuk tencereye koyun; orta-kısık ateşte sarımsak açık altın rengi olana kadar 8 dakika kızartın."
       de: "Öl, Erdnüsse und Knoblauch kalt aufsetzen und bei schwacher bis mittlerer Hitze 8 Minuten braten, bis der Knoblauch hellgolden ist."
-    - ingredientIds: [sesame_seed]
+    - id: 3
+      ingredientIds: [sesame_seed]
       en: "Add the sesame and fry for 1 min. Pull the pan off the heat before you stir in the chilies, as they burn in moments."
       tr: "Susamı ekleyip 1 dakika kızartın. Tencereyi ocaktan alın; anında yandıkları için biberleri ancak şimdi ekleyin."
       de: "Sesam 1 Minute mitbraten. Den Topf vom Herd ziehen und erst dann die Chilis einrühren, da sie im Nu verbrennen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Leave for 15 min, while the chilies crisp in the cooling oil."
       tr: "Biberler soğuyan yağda çıtırlaşana kadar 15 dakika bekletin."
       de: "15 Minuten stehen lassen; die Chilis werden im abkühlenden Öl knusprig."
-    - ingredientIds: [apple_cider_vinegar, brown_sugar, salt]
+    - id: 5
+      ingredientIds: [apple_cider_vinegar, brown_sugar, salt]
       en: "Pulse with the vinegar, sugar and salt to a gravelly texture. Store in the fridge and stir up from the bottom to serve."
       tr: "Sirke, şeker ve tuzla birlikte iri taneli kalacak şekilde çekin. Buzdolabında saklayın, kullanırken dipten karıştırın."
       de: "Mit Essig, Zucker und Salz in kurzen Stößen körnig mixen. Im Kühlschrank aufbewahren und vor dem Servieren vom Boden her aufrühren."
@@ -148,23 +164,28 @@
     - { amount: 1, unit: tsp, foodId: kashmiri_chili_powder }
     - { amount: 160, unit: ml, foodId: white_vinegar }
   steps:
-    - ingredientIds: [mango, sugar, salt]
+    - id: 1
+      ingredientIds: [mango, sugar, salt]
       en: "Toss the mangoes with the sugar and salt and leave for 30 min, until sitting in syrup. This helps the pieces keep their shape."
       tr: "Mangoyu şeker ve tuzla harmanlayın, şerbetini salana kadar 30 dakika bekletin. Böylece parçalar pişerken dağılmaz."
       de: "Mangos mit Zucker und Salz mischen und 30 Minuten Saft ziehen lassen. So behalten die Stücke beim Kochen ihre Form."
-    - ingredientIds: [neutral_oil, nigella_seed, cumin_seed, cardamom_pod, ginger, garlic_clove]
+    - id: 2
+      ingredientIds: [neutral_oil, nigella_seed, cumin_seed, cardamom_pod, ginger, garlic_clove]
       en: "Heat the oil in a wide pot over medium heat. Let the nigella, cumin and cardamom crackle, then fry the ginger and garlic for 1 min."
       tr: "Yağı geniş bir tencerede orta ateşte ısıtın. Çörek otu, kimyon ve kakuleyi çıtırdatın; zencefil ve sarımsağı ekleyip 1 dakika kavurun."
       de: "Öl in einem weiten Topf bei mittlerer Hitze erhitzen. Schwarzkümmel, Kreuzkümmel und Kardamom knistern lassen, dann Ingwer und Knoblauch 1 Minute mitbraten."
-    - ingredientIds: [kashmiri_chili_powder, white_vinegar]
+    - id: 3
+      ingredientIds: [kashmiri_chili_powder, white_vinegar]
       en: "Add the mangoes with their syrup, the chili powder and vinegar. Simmer over medium-low heat for 45 min, until the fruit is translucent."
       tr: "Mangoyu şerbetiyle ekleyin, toz biberi ve sirkeyi katın. Orta-kısık ateşte meyve şeffaflaşana kadar 45 dakika pişirin."
       de: "Mangos samt Saft, Chilipulver und Essig zugeben. Bei schwacher bis mittlerer Hitze 45 Minuten köcheln, bis die Früchte glasig sind."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Crush about a third of the fruit. It is ready when a spoon drawn across the bottom leaves a channel that does not fill with liquid."
       tr: "Meyvenin yaklaşık üçte birini ezin. Kaşığın dipte açtığı iz suyla dolmuyorsa kıvamı tamamdır."
       de: "Etwa ein Drittel der Früchte zerdrücken. Das Chutney ist fertig, wenn eine Löffelspur am Topfboden nicht mehr zuläuft."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pick out the cardamom, fill scalded jars and cool for 1 hour. Keep refrigerated; the vinegar softens with time."
       tr: "Kakuleleri çıkarın; chutney'yi kaynar sudan geçirilmiş kavanozlara doldurup 1 saat soğutun. Buzdolabında saklayın; sirke tadı zamanla yumuşar."
       de: "Kardamom herauslesen, das Chutney in heiß ausgespülte Gläser füllen und 1 Stunde abkühlen lassen. Gekühlt lagern; die Säure wird mit der Zeit milder."
@@ -188,19 +209,23 @@
     - { amount: 0.5, unit: tsp, foodId: sugar }
     - { amount: 0.5, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [cilantro, mint]
+    - id: 1
+      ingredientIds: [cilantro, mint]
       en: "Chop the cilantro roughly, stems and all. Use only the leaves of the mint, whose stems are bitter."
       tr: "Kişnişi saplarıyla birlikte iri doğrayın. Nanenin sapları acı olduğundan yalnızca yapraklarını kullanın."
       de: "Koriander samt Stielen grob hacken. Von der Minze nur die Blätter nehmen, ihre Stiele sind bitter."
-    - ingredientIds: [peanut, green_chili, ginger, lemon_juice, water]
+    - id: 2
+      ingredientIds: [peanut, green_chili, ginger, lemon_juice, water]
       en: "Grind the peanuts, chilies and ginger with the lemon juice and water in a small blender until creamy."
       tr: "Yer fıstığı, acı biber ve zencefili limon suyu ve suyla küçük bir blenderda krema gibi olana kadar çekin."
       de: "Erdnüsse, Chilis und Ingwer mit Zitronensaft und Wasser in einem kleinen Mixer cremig pürieren."
-    - ingredientIds: [ice_cube]
+    - id: 3
+      ingredientIds: [ice_cube]
       en: "Add the herbs and ice and blend in bursts for 1 min, until smooth. The ice stops the blades from heating and dulling the green."
       tr: "Otları ve buzu ekleyip aralıklarla, pürüzsüz olana kadar 1 dakika çekin. Buz, otların ısınıp kararmasını önler."
       de: "Kräuter und Eis zugeben und stoßweise 1 Minute glatt mixen. Das Eis verhindert, dass die Kräuter warm und grau werden."
-    - ingredientIds: [chaat_masala, sugar, salt]
+    - id: 4
+      ingredientIds: [chaat_masala, sugar, salt]
       en: "Stir in the chaat masala, sugar and salt. It should taste hot, sour and salty in equal measure."
       tr: "Chaat masala, şeker ve tuzu ekleyip karıştırın. Acısı, ekşisi ve tuzu birbirini dengelemeli."
       de: "Chaat Masala, Zucker und Salz einrühren. Schärfe, Säure und Salz sollen sich die Waage halten."
@@ -222,19 +247,23 @@
     - { amount: 0.5, unit: tsp, foodId: kashmiri_chili_powder }
     - { amount: 0.75, unit: tsp, foodId: black_salt }
   steps:
-    - ingredientIds: [cumin_seed, fennel_seed]
+    - id: 1
+      ingredientIds: [cumin_seed, fennel_seed]
       en: "Dry-roast the cumin and fennel seeds in a saucepan over medium heat for 2 min, until noticeably darker, and grind them to a powder."
       tr: "Kimyon ve rezene tohumunu yağsız tencerede orta ateşte rengi belirgin biçimde koyulaşana kadar 2 dakika kavurun, toz haline getirin."
       de: "Kreuzkümmel und Fenchelsamen in einem Topf ohne Fett bei mittlerer Hitze 2 Minuten deutlich dunkler rösten und fein mahlen."
-    - ingredientIds: [date, tamarind_paste, water]
+    - id: 2
+      ingredientIds: [date, tamarind_paste, water]
       en: "In the same pan, simmer the dates with the tamarind and water for 12 min, until they mash easily. Push through a sieve."
       tr: "Aynı tencerede hurmayı demirhindi ve suyla kolayca ezilene kadar 12 dakika kaynatın. Ezerek süzgeçten geçirin."
       de: "Datteln im selben Topf mit Tamarinde und Wasser 12 Minuten köcheln, bis sie sich leicht zerdrücken lassen. Durch ein Sieb streichen."
-    - ingredientIds: [jaggery, ground_ginger, kashmiri_chili_powder, black_salt]
+    - id: 3
+      ingredientIds: [jaggery, ground_ginger, kashmiri_chili_powder, black_salt]
       en: "Add the jaggery, ginger, chili powder, black salt and ground seeds. Cook over medium-low heat for 10 min, until like a light syrup."
       tr: "Kamış şekeri, zencefil, toz biber, kara tuz ve öğüttüğünüz tohumları ekleyin. Orta-kısık ateşte ince bir şurup olana kadar 10 dakika pişirin."
       de: "Jaggery, Ingwer, Chilipulver, Kala Namak und die gemahlenen Samen zugeben. Bei schwacher bis mittlerer Hitze 10 Minuten zu einem leichten Sirup kochen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cool for 25 min, by which time it should drizzle in a slow ribbon. Bottle any extra for the fridge."
       tr: "Kaşıktan ağır bir şerit halinde akana kadar 25 dakika soğutun. Fazlasını şişeleyip buzdolabına koyun."
       de: "25 Minuten abkühlen lassen, bis das Chutney als träges Band vom Löffel läuft. Den Rest in einer Flasche kalt stellen."
@@ -258,23 +287,28 @@
     - { amount: 1, unit: piece, foodId: dried_red_chili, preparationIds: [broken] }
     - { amount: 10, unit: piece, foodId: curry_leaf }
   steps:
-    - ingredientIds: [chana_dal]
+    - id: 1
+      ingredientIds: [chana_dal]
       en: "Roast the chana dal in a small dry pan over medium-low heat for 5 min, until golden and nutty."
       tr: "Kırık nohudu küçük, yağsız bir tavada orta-kısık ateşte leblebi gibi kokana kadar 5 dakika kavurun."
       de: "Chana Dal in einer kleinen Pfanne ohne Fett bei schwacher bis mittlerer Hitze 5 Minuten goldgelb und nussig rösten."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Tip it into a blender with the hot water and let it soften for 15 min."
       tr: "Sıcak suyla birlikte blendera alın ve yumuşaması için 15 dakika bekletin."
       de: "Mit dem heißen Wasser in den Mixer geben und 15 Minuten weich werden lassen."
-    - ingredientIds: [fresh_coconut, green_chili, ginger, salt]
+    - id: 3
+      ingredientIds: [fresh_coconut, green_chili, ginger, salt]
       en: "Add the coconut, green chilies, ginger and salt and grind to a thick, faintly grainy cream. Scrape into a bowl."
       tr: "Hindistan cevizi, yeşil acı biber, zencefil ve tuzu ekleyin; koyu, hafif taneli bir krema olana kadar çekip kâseye alın."
       de: "Kokos, grüne Chilis, Ingwer und Salz zugeben und zu einer dicken, leicht körnigen Creme mixen. In eine Schale füllen."
-    - ingredientIds: [coconut_oil, mustard_seed, urad_dal]
+    - id: 4
+      ingredientIds: [coconut_oil, mustard_seed, urad_dal]
       en: "Heat the coconut oil over medium heat. Add the mustard seeds and, once they pop, fry the urad dal for 1 min, until golden."
       tr: "Hindistan cevizi yağını orta ateşte kızdırın. Hardal tohumunu atın; patlamaya başlayınca urad dalı ekleyip sararana kadar 1 dakika kavurun."
       de: "Kokosöl bei mittlerer Hitze erhitzen. Senfkörner zugeben und, sobald sie springen, das Urad Dal 1 Minute goldgelb mitbraten."
-    - ingredientIds: [dried_red_chili, curry_leaf]
+    - id: 5
+      ingredientIds: [dried_red_chili, curry_leaf]
       en: "Throw in the dried chili and curry leaves and, when the leaves stop crackling, pour it all over the chutney."
       tr: "Kuru biberi ve köri yapraklarını ekleyin; çıtırtı kesilince hepsini chutney'nin üzerine dökün."
       de: "Getrocknete Chili und Curryblätter hineingeben. Wenn die Blätter nicht mehr knistern, alles über das Chutney gießen."
@@ -297,23 +331,28 @@
     - { amount: 3, unit: tbsp, foodId: olive_oil, group: spice_paste }
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: to_finish }
   steps:
-    - ingredientIds: [guajillo_chili, dried_red_chili, water]
+    - id: 1
+      ingredientIds: [guajillo_chili, dried_red_chili, water]
       en: "Wearing gloves, stem and seed both kinds of chili. Submerge them in the boiling water for 30 min, until fleshy again."
       tr: "Eldiven takıp iki çeşit biberin saplarını ve çekirdeklerini ayıklayın. Kaynar suya bastırıp yeniden etlenene kadar 30 dakika bekletin."
       de: "Beide Chilisorten mit Handschuhen entstielen und entkernen. 30 Minuten im kochend heißen Wasser einweichen, bis sie wieder fleischig sind."
-    - ingredientIds: [caraway_seed, coriander_seed]
+    - id: 2
+      ingredientIds: [caraway_seed, coriander_seed]
       en: "Meanwhile, shake the caraway and coriander in a dry pan over medium heat for 2 min, until aromatic, and grind finely."
       tr: "Bu sırada Frenk kimyonunu ve kişniş tohumunu yağsız tavada orta ateşte kokusu çıkana kadar 2 dakika kavurup ince öğütün."
       de: "Inzwischen Kümmel und Koriander ohne Fett bei mittlerer Hitze 2 Minuten schwenken, bis sie duften, und fein mahlen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drain the chilies and wring them out well. Water left in them makes the paste thin and quick to spoil."
       tr: "Biberleri süzüp iyice sıkın. İçlerinde kalan su ezmeyi hem sulandırır hem de çabuk bozar."
       de: "Chilis abgießen und kräftig ausdrücken. Restwasser macht die Paste dünn und leicht verderblich."
-    - ingredientIds: [garlic_clove, salt, lemon_juice, olive_oil.spice_paste]
+    - id: 4
+      ingredientIds: [garlic_clove, salt, lemon_juice, olive_oil.spice_paste]
       en: "Process with the spices, garlic, salt, lemon juice and oil for 3 min, scraping down often, until dense and nearly smooth."
       tr: "Baharatlar, sarımsak, tuz, limon suyu ve zeytinyağıyla, kenarları sık sık sıyırarak salça kıvamına gelene kadar 3 dakika çekin."
       de: "Mit Gewürzen, Knoblauch, Salz, Zitronensaft und Öl 3 Minuten zu einer dichten, fast glatten Paste mixen, dabei öfter vom Rand schaben."
-    - ingredientIds: [olive_oil.to_finish]
+    - id: 5
+      ingredientIds: [olive_oil.to_finish]
       en: "Press into a clean jar and cover with the remaining oil. Refrigerate, and freeze whatever you will not use this week."
       tr: "Temiz bir kavanoza bastırıp üzerini kalan yağla örtün. Buzdolabında saklayın, aynı hafta kullanmayacağınız kısmı dondurun."
       de: "In ein sauberes Glas drücken und mit dem übrigen Öl bedecken. Kalt stellen und einfrieren, was in dieser Woche nicht verbraucht wird."
@@ -335,19 +374,23 @@
     - { amount: 5, unit: tbsp, foodId: olive_oil }
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [cardamom_pod, cumin_seed, black_peppercorn]
+    - id: 1
+      ingredientIds: [cardamom_pod, cumin_seed, black_peppercorn]
       en: "Crack the cardamom pods and discard the husks. Grind the black seeds with the cumin and peppercorns."
       tr: "Kakuleleri kırıp kabuklarını atın. Siyah tohumlarını kimyon ve tane karabiberle birlikte öğütün."
       de: "Kardamomkapseln aufbrechen und die Hülsen wegwerfen. Die schwarzen Samen mit Kreuzkümmel und Pfefferkörnern mörsern."
-    - ingredientIds: [green_chili, garlic_clove, salt]
+    - id: 2
+      ingredientIds: [green_chili, garlic_clove, salt]
       en: "Chop the chilies, seeds included, with the garlic, salt and spices in a food processor until fine and wet."
       tr: "Acı biberleri çekirdekleriyle birlikte sarımsak, tuz ve baharatlarla robotta incelip sulanana kadar çekin."
       de: "Chilis samt Kernen mit Knoblauch, Salz und Gewürzen im Blitzhacker fein und saftig zerkleinern."
-    - ingredientIds: [cilantro]
+    - id: 3
+      ingredientIds: [cilantro]
       en: "Add the cilantro in two batches, pulsing only until it forms a rough relish with visible bits of leaf."
       tr: "Kişnişi iki seferde ekleyin; yaprak parçaları görünen iri bir ezme olana kadar kısa aralıklarla çekin."
       de: "Koriander in zwei Portionen zugeben und nur so lange hacken, dass eine grobe Paste mit sichtbaren Blattstückchen entsteht."
-    - ingredientIds: [olive_oil, lemon_juice]
+    - id: 4
+      ingredientIds: [olive_oil, lemon_juice]
       en: "Stir in the oil by hand and rest for 15 min for the spices to bloom. Add the lemon juice at the table, as it dulls the color."
       tr: "Zeytinyağını ekleyip kaşıkla karıştırın, baharatların tadı çıksın diye 15 dakika dinlendirin. Rengi soldurduğu için limon suyunu servis ederken ekleyin."
       de: "Öl von Hand einrühren und 15 Minuten ziehen lassen, damit sich die Gewürze entfalten. Zitronensaft erst bei Tisch zugeben, er trübt die Farbe."
@@ -370,23 +413,28 @@
     - { amount: 8, unit: piece, foodId: garlic_clove, preparationIds: [thinly_sliced] }
     - { amount: 40, unit: g, foodId: peanut, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [chili_flake, sichuan_pepper, fermented_black_bean, sugar, salt]
+    - id: 1
+      ingredientIds: [chili_flake, sichuan_pepper, fermented_black_bean, sugar, salt]
       en: "Mix the pepper flakes, Sichuan pepper, black beans, sugar and salt in a dry metal bowl with plenty of room for foaming."
       tr: "Acı pul biber, Siçuan biberi, fermente fasulye, şeker ve tuzu, köpürünce taşmayacak büyüklükte kuru bir metal kâsede karıştırın."
       de: "Chiliflocken, Szechuanpfeffer, schwarze Bohnen, Zucker und Salz in einer trockenen Metallschüssel mischen, die viel Platz zum Aufschäumen bietet."
-    - ingredientIds: [neutral_oil, shallot, star_anise]
+    - id: 2
+      ingredientIds: [neutral_oil, shallot, star_anise]
       en: "Start the shallots and star anise in the cold oil and stir over medium heat for 14 min, until light brown. Lift onto paper towels."
       tr: "Şalot soğanını ve yıldız anasonu soğuk yağa koyun, orta ateşte karıştırarak açık kahverengi olana kadar 14 dakika kızartın. Kâğıt havluya alın."
       de: "Schalotten und Sternanis im kalten Öl aufsetzen und bei mittlerer Hitze unter Rühren 14 Minuten hellbraun frittieren. Auf Küchenpapier heben."
-    - ingredientIds: [garlic_clove]
+    - id: 3
+      ingredientIds: [garlic_clove]
       en: "Fry the garlic over medium-low heat for 3 min, until straw-colored and barely bubbling, and lift it out too. Discard the star anise."
       tr: "Sarımsağı orta-kısık ateşte, saman sarısı olup kabarcıkları azalana kadar 3 dakika kızartıp çıkarın. Yıldız anasonu atın."
       de: "Knoblauch bei schwacher bis mittlerer Hitze 3 Minuten frittieren, bis er strohgelb ist und kaum noch sprudelt, und ebenfalls herausheben. Sternanis wegwerfen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bring the oil to 170 °C and ladle it carefully over the spices in three additions, stirring after each, until deep red."
       tr: "Yağı 170 °C'ye ısıtın. Kepçeyle üç seferde, her defasında karıştırarak dikkatlice baharatların üzerine dökün; rengi koyu kırmızı olmalı."
       de: "Öl auf 170 °C erhitzen und in drei Portionen vorsichtig über die Gewürze schöpfen, jedes Mal umrühren, bis es tiefrot ist."
-    - ingredientIds: [peanut]
+    - id: 5
+      ingredientIds: [peanut]
       en: "Cool for 40 min before adding the shallots, garlic and peanuts, so they stay crisp. Keep in a jar in the fridge."
       tr: "Yağı 40 dakika soğutun; çıtır kalmaları için şalotu, sarımsağı ve yer fıstığını sonra ekleyin. Kavanozda, buzdolabında saklayın."
       de: "40 Minuten abkühlen lassen und erst dann Schalotten, Knoblauch und Erdnüsse zugeben, damit sie knusprig bleiben. Im Glas gekühlt aufbewahren."
@@ -404,19 +452,23 @@
     - { amount: 0.25, unit: tsp, foodId: white_pepper }
     - { amount: 110, unit: ml, foodId: neutral_oil }
   steps:
-    - ingredientIds: [ginger]
+    - id: 1
+      ingredientIds: [ginger]
       en: "Slice the ginger across the grain, smash the slices with a cleaver and mince them. Grating would make it too wet."
       tr: "Zencefili liflerine dik dilimleyin, satırın yanıyla ezip ince kıyın. Rendelerseniz fazla sulanır."
       de: "Ingwer quer zur Faser in Scheiben schneiden, mit der Klinge flach klopfen und fein hacken. Gerieben wäre er zu nass."
-    - ingredientIds: [scallion, salt, white_pepper]
+    - id: 2
+      ingredientIds: [scallion, salt, white_pepper]
       en: "Quarter the scallions lengthwise and chop them just as finely. Combine with the ginger, salt and pepper in a deep heatproof bowl."
       tr: "Taze soğanları boyuna dörde bölüp aynı incelikte doğrayın. Isıya dayanıklı derin bir kâsede zencefil, tuz ve beyaz biberle karıştırın."
       de: "Frühlingszwiebeln längs vierteln und ebenso fein schneiden. In einer tiefen, hitzefesten Schüssel mit Ingwer, Salz und Pfeffer mischen."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat the oil over medium-high heat for 3 min, until a scrap of scallion sizzles instantly. Pour it into the bowl at arm's length."
       tr: "Yağı orta-yüksek ateşte, attığınız soğan parçası hemen cızırdayana kadar 3 dakika kızdırın. Uzak durarak kâseye dökün."
       de: "Öl bei mittlerer bis starker Hitze 3 Minuten erhitzen, bis ein Zwiebelstückchen sofort zischt. Mit ausgestrecktem Arm in die Schüssel gießen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stir and let it settle for 10 min, until the scallions have wilted. On its own it should taste a little too salty."
       tr: "Karıştırın, soğanlar yumuşayana kadar 10 dakika dinlendirin. Tek başına tadıldığında biraz tuzlu gelmeli."
       de: "Umrühren und 10 Minuten ruhen lassen, bis die Zwiebeln zusammengefallen sind. Pur darf die Sauce etwas zu salzig schmecken."
@@ -439,19 +491,23 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 1, unit: tbsp, foodId: lime_juice }
   steps:
-    - ingredientIds: [shrimp_paste]
+    - id: 1
+      ingredientIds: [shrimp_paste]
       en: "Flatten the shrimp paste inside a fold of foil. Toast in a dry wok over medium heat for 4 min, turning once, until crumbly."
       tr: "Karides ezmesini folyoya sarıp yassılaştırın. Yağsız vokta orta ateşte, bir kez çevirerek ufalanacak hale gelene kadar 4 dakika kavurun."
       de: "Garnelenpaste in einem Stück Alufolie flach drücken. Im trockenen Wok bei mittlerer Hitze 4 Minuten rösten und einmal wenden, bis sie krümelt."
-    - ingredientIds: [neutral_oil, red_chili, birds_eye_chili, shallot, garlic_clove, tomato]
+    - id: 2
+      ingredientIds: [neutral_oil, red_chili, birds_eye_chili, shallot, garlic_clove, tomato]
       en: "Take it out and add the oil, all the chilies, shallots, garlic and tomato. Fry for 8 min, until blistered and limp."
       tr: "Folyoyu alın; voka yağı, bütün acı biberleri, şalot soğanını, sarımsağı ve domatesi koyun. Kabukları kabarıp yumuşayana kadar 8 dakika kızartın."
       de: "Herausnehmen, dann Öl, alle Chilis, Schalotten, Knoblauch und Tomate hineingeben. 8 Minuten braten, bis alles Blasen wirft und weich ist."
-    - ingredientIds: [palm_sugar, salt]
+    - id: 3
+      ingredientIds: [palm_sugar, salt]
       en: "Leaving the oil behind, move them to a mortar and grind coarsely with the shrimp paste, palm sugar and salt."
       tr: "Yağı vokta bırakarak sebzeleri havana alın; karides ezmesi, palmiye şekeri ve tuzla iri iri ezin."
       de: "Ohne das Öl in einen Mörser geben und mit Garnelenpaste, Palmzucker und Salz grob zerreiben."
-    - ingredientIds: [lime_juice]
+    - id: 4
+      ingredientIds: [lime_juice]
       en: "Fry the paste in the oil over low heat for 6 min, until dark and shiny. Add the lime juice once it is off the stove."
       tr: "Ezmeyi kalan yağda kısık ateşte koyulaşıp parlayana kadar 6 dakika kavurun. Misket limonu suyunu ocaktan aldıktan sonra ekleyin."
       de: "Die Paste im Öl bei schwacher Hitze 6 Minuten braten, bis sie dunkel glänzt. Den Limettensaft erst neben dem Herd zugeben."
@@ -470,15 +526,18 @@
     - { amount: 2, unit: piece, foodId: garlic_clove }
     - { amount: 2, unit: piece, foodId: birds_eye_chili }
   steps:
-    - ingredientIds: [sugar, water, lime_juice]
+    - id: 1
+      ingredientIds: [sugar, water, lime_juice]
       en: "Dissolve the sugar completely in the water and add the lime juice. At this point it should taste like good limeade."
       tr: "Şekeri suda tamamen eritin, misket limonu suyunu ekleyin. Bu aşamada tadı iyi bir limonata gibi olmalı."
       de: "Zucker vollständig im Wasser auflösen und den Limettensaft zugeben. Die Mischung soll jetzt wie eine gute Limonade schmecken."
-    - ingredientIds: [fish_sauce]
+    - id: 2
+      ingredientIds: [fish_sauce]
       en: "Add the fish sauce a little at a time, tasting as you go, until the dip is the color of pale honey."
       tr: "Balık sosunu tadına bakarak azar azar ekleyin; sos açık bal rengini almalı."
       de: "Fischsauce nach und nach zugeben und zwischendurch probieren, bis der Dip die Farbe von hellem Honig hat."
-    - ingredientIds: [garlic_clove, birds_eye_chili]
+    - id: 3
+      ingredientIds: [garlic_clove, birds_eye_chili]
       en: "Mince the garlic and chilies on a dry board and scatter them in last, so they float. Let them infuse for 10 min."
       tr: "Sarımsağı ve biberleri kuru bir tahtada incecik kıyın, yüzeyde kalmaları için en son serpin. Tadını vermesi için 10 dakika bekletin."
       de: "Knoblauch und Chilis auf einem trockenen Brett fein hacken und zuletzt einstreuen, damit sie oben schwimmen. 10 Minuten ziehen lassen."
@@ -498,19 +557,23 @@
     - { amount: 5, unit: g, foodId: kombu }
     - { amount: 6, unit: g, foodId: bonito_flake }
   steps:
-    - ingredientIds: [mirin]
+    - id: 1
+      ingredientIds: [mirin]
       en: "Bubble the mirin in a tiny pan over medium heat for 1 min, until it no longer smells of alcohol."
       tr: "Mirini cezvede orta ateşte alkol kokusu gidene kadar 1 dakika kaynatın."
       de: "Mirin in einem Töpfchen bei mittlerer Hitze 1 Minute kochen, bis er nicht mehr nach Alkohol riecht."
-    - ingredientIds: [soy_sauce, yuzu_juice, lemon_juice, rice_vinegar]
+    - id: 2
+      ingredientIds: [soy_sauce, yuzu_juice, lemon_juice, rice_vinegar]
       en: "Pour it into a jar and cool it with the soy sauce before adding both juices and the vinegar; heat would kill their scent."
       tr: "Kavanoza alın, önce soya sosuyla soğutun; yuzu suyunu, limon suyunu ve sirkeyi sonra ekleyin. Isı narenciyenin kokusunu uçurur."
       de: "In ein Glas gießen und mit der Sojasauce abkühlen, erst dann beide Säfte und den Essig zugeben; Hitze würde ihren Duft zerstören."
-    - ingredientIds: [kombu, bonito_flake]
+    - id: 3
+      ingredientIds: [kombu, bonito_flake]
       en: "Push in the unwashed kombu and the bonito flakes. Close and refrigerate for 24 hours, until the sharpness has rounded off."
       tr: "Kombuyu yıkamadan, katsuobushi ile birlikte içine bastırın. Kapatıp keskinliği yumuşayana kadar buzdolabında 24 saat bekletin."
       de: "Ungewaschenen Kombu und Bonitoflocken hineindrücken. Verschlossen 24 Stunden im Kühlschrank ziehen lassen, bis die Säure rund schmeckt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Let it drip through a fine sieve without squeezing, which would make it fishy. Keep the bottle chilled."
       tr: "İnce süzgeçten kendi halinde süzülmeye bırakın; sıkarsanız balık tadı ağır basar. Şişeyi soğukta saklayın."
       de: "Durch ein feines Sieb tropfen lassen und nicht ausdrücken, sonst schmeckt die Sauce fischig. Die Flasche gekühlt lagern."
@@ -531,19 +594,23 @@
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [minced] }
     - { amount: 1, unit: tbsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [sesame_seed]
+    - id: 1
+      ingredientIds: [sesame_seed]
       en: "Toast the sesame over medium heat for 3 min, until a seed crushes easily between your fingers, then bruise it in a mortar."
       tr: "Susamı orta ateşte, parmak arasında kolayca ezilene kadar 3 dakika kavurun ve havanda hafifçe dövün."
       de: "Sesam bei mittlerer Hitze 3 Minuten rösten, bis sich ein Korn leicht zwischen den Fingern zerreiben lässt, und im Mörser anstoßen."
-    - ingredientIds: [doenjang, gochujang, honey]
+    - id: 2
+      ingredientIds: [doenjang, gochujang, honey]
       en: "Mash the doenjang with the gochujang and honey, flattening any whole soybeans with the back of the spoon."
       tr: "Doenjangı gochujang ve balla karıştırın; bütün kalmış soya tanelerini kaşığın sırtıyla ezin."
       de: "Doenjang mit Gochujang und Honig verrühren und ganze Sojabohnen mit dem Löffelrücken zerdrücken."
-    - ingredientIds: [onion, scallion, garlic_clove]
+    - id: 3
+      ingredientIds: [onion, scallion, garlic_clove]
       en: "Mix in the onion, scallion and garlic and wait 10 min, until their juice has loosened the paste."
       tr: "Soğan, taze soğan ve sarımsağı ekleyin; saldıkları su ezmeyi yumuşatana kadar 10 dakika bekleyin."
       de: "Zwiebel, Frühlingszwiebel und Knoblauch untermischen und 10 Minuten warten, bis ihr Saft die Paste gelockert hat."
-    - ingredientIds: [sesame_oil]
+    - id: 4
+      ingredientIds: [sesame_oil]
       en: "Finish with the sesame oil and seeds. It is strong, so a small dab is enough for each lettuce wrap."
       tr: "Susam yağını ve susamı ekleyin. Tadı yoğundur; her marul dürümüne fındık kadar koymak yeter."
       de: "Sesamöl und Sesam einrühren. Die Paste ist kräftig; pro Salatpäckchen genügt ein kleiner Tupfer."
@@ -566,15 +633,18 @@
     - { amount: 120, unit: g, foodId: mayonnaise }
     - { amount: 0.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [jalapeno, garlic_clove, neutral_oil]
+    - id: 1
+      ingredientIds: [jalapeno, garlic_clove, neutral_oil]
       en: "Seed and slice the jalapeños. Sauté them with the garlic in the oil over medium heat for 3 min, just to lose their grassy taste."
       tr: "Jalapeñoların çekirdeklerini çıkarıp dilimleyin. Sarımsakla birlikte yağda orta ateşte, çiğ tadı gidene kadar 3 dakika soteleyin."
       de: "Jalapeños entkernen und in Streifen schneiden. Mit dem Knoblauch im Öl bei mittlerer Hitze 3 Minuten dünsten, bis sie nicht mehr grasig schmecken."
-    - ingredientIds: [queso_fresco, lime_juice, huacatay_paste, aji_amarillo_paste, cilantro]
+    - id: 2
+      ingredientIds: [queso_fresco, lime_juice, huacatay_paste, aji_amarillo_paste, cilantro]
       en: "Scrape into a blender with the oil. Add the cheese, lime juice, both pastes and the cilantro and run it until only tiny specks remain."
       tr: "Yağıyla birlikte blendera alın. Peynir, misket limonu suyu, iki ezme ve kişnişi ekleyip yalnızca minik benekler kalana kadar çekin."
       de: "Samt Öl in den Mixer geben. Käse, Limettensaft, beide Pasten und Koriander zufügen und mixen, bis nur noch winzige Pünktchen zu sehen sind."
-    - ingredientIds: [mayonnaise, salt]
+    - id: 3
+      ingredientIds: [mayonnaise, salt]
       en: "Blend in the mayonnaise and salt briefly. The sauce comes out runny; chill it for 20 min, until it is thick enough for dipping."
       tr: "Mayonezi ve tuzu ekleyip kısaca çekin. Sos önce akışkan olur; banılacak kıvama gelmesi için 20 dakika soğutun."
       de: "Mayonnaise und Salz kurz untermixen. Die Sauce ist zunächst flüssig; 20 Minuten kühlen, bis sie dick genug zum Dippen ist."
@@ -593,27 +663,33 @@
     - { amount: 1.5, unit: tbsp, foodId: white_wine_vinegar }
     - { amount: 2, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [red_pointed_pepper, eggplant]
+    - id: 1
+      ingredientIds: [red_pointed_pepper, eggplant]
       en: "Heat the oven to 240 °C. Roast the peppers and the pricked eggplant on two sheets for 35 min, turning and swapping once, until charred."
       tr: "Fırını 240 °C'ye ısıtın. Biberleri ve deldiğiniz patlıcanı iki tepside, bir kez çevirip tepsilerin yerini değiştirerek 35 dakika közleyin."
       de: "Backofen auf 240 °C vorheizen. Paprika und eingestochene Aubergine auf zwei Blechen 35 Minuten schwarzfleckig rösten, einmal wenden und die Bleche tauschen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let them sweat in a lidded pot for 20 min. Strip off all skin, stems and pepper seeds without rinsing."
       tr: "Kapaklı bir tencerede 20 dakika terletin. Kabukları, sapları ve biber çekirdeklerini suya tutmadan ayıklayın."
       de: "In einem Topf mit Deckel 20 Minuten schwitzen lassen. Haut, Stiele und Paprikakerne restlos entfernen, dabei nicht abspülen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Drain the flesh in a colander for 2 hours, until it stops dripping. Put it through a meat grinder or chop it finely."
       tr: "Süzgeçte damlaması kesilene kadar 2 saat süzdürün. Kıyma makinesinden geçirin ya da bıçakla ince kıyın."
       de: "Fruchtfleisch in einem Sieb 2 Stunden abtropfen lassen, bis kein Saft mehr austritt. Durch den Fleischwolf drehen oder fein hacken."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Cook in a wide pot over low heat for 70 min, stirring very often and feeding in the oil bit by bit, until a spoon leaves a dry path."
       tr: "Geniş bir tencerede kısık ateşte, yağı azar azar ekleyip çok sık karıştırarak kaşık dipte kuru bir iz bırakana kadar 70 dakika kavurun."
       de: "In einem weiten Topf bei schwacher Hitze 70 Minuten schmoren, sehr oft rühren und das Öl nach und nach zugeben, bis der Löffel eine trockene Spur zieht."
-    - ingredientIds: [garlic_clove, white_wine_vinegar, salt]
+    - id: 5
+      ingredientIds: [garlic_clove, white_wine_vinegar, salt]
       en: "Stir in the garlic, vinegar and salt and give it a final 5 min, until the garlic smells sweet."
       tr: "Sarımsak, sirke ve tuzu ekleyin; sarımsağın çiğ kokusu gidene kadar 5 dakika daha pişirin."
       de: "Knoblauch, Essig und Salz einrühren und noch 5 Minuten garen, bis der Knoblauch süßlich duftet."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Pack into scalded jars without air pockets, cool for 40 min and refrigerate. Freeze whatever you will not eat this week."
       tr: "Kaynar sudan geçirilmiş kavanozlara boşluk bırakmadan doldurun, 40 dakika soğutup buzdolabına kaldırın. Aynı hafta yemeyeceğiniz kısmı dondurun."
       de: "Ohne Luftblasen in heiß ausgespülte Gläser füllen, 40 Minuten abkühlen lassen und kalt stellen. Einfrieren, was in dieser Woche nicht gegessen wird."
@@ -631,19 +707,23 @@
     - { amount: 3, unit: tbsp, foodId: water, preparationIds: [ice_cold] }
     - { amount: 360, unit: ml, foodId: neutral_oil }
   steps:
-    - ingredientIds: [garlic_clove, salt]
+    - id: 1
+      ingredientIds: [garlic_clove, salt]
       en: "Split the garlic and remove the bitter cores. Grind with the salt in a small food processor for 2 min, scraping down, until pasty."
       tr: "Sarımsakları yarıp acı özlerini çıkarın. Küçük bir robotta tuzla, kenarları sıyırarak macunlaşana kadar 2 dakika çekin."
       de: "Knoblauch spalten und die bitteren Keime entfernen. Mit dem Salz in einer kleinen Küchenmaschine 2 Minuten zu Brei mixen, dabei vom Rand schaben."
-    - ingredientIds: [lemon_juice, water]
+    - id: 2
+      ingredientIds: [lemon_juice, water]
       en: "Mix the lemon juice with the ice water. Blend a spoonful of it into the garlic, until smooth and slightly fluffy."
       tr: "Limon suyunu buzlu suyla karıştırın. Bundan bir kaşığını sarımsağa ekleyip pürüzsüz ve hafif kabarık olana kadar çekin."
       de: "Zitronensaft und Eiswasser mischen. Einen Löffel davon unter den Knoblauch mixen, bis er glatt und leicht schaumig ist."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "With the motor on, add the oil in a hair-thin stream over 10 min. Each time the mixture stiffens, ease it with some lemon water."
       tr: "Robot çalışırken yağı 10 dakika boyunca kıl inceliğinde akıtın. Karışım her sertleştiğinde biraz limonlu suyla açın."
       de: "Bei laufendem Motor das Öl im Lauf von 10 Minuten haarfein einlaufen lassen. Immer wenn die Masse steif wird, mit etwas Zitronenwasser lockern."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "When it looks like meringue, chill it for 2 hours under a paper towel before putting a lid on; condensation would split it."
       tr: "Beze gibi olunca üzerine kâğıt havlu örtüp 2 saat soğutun, kapağını sonra kapatın; damlayan buğu sosu keser."
       de: "Sieht die Creme aus wie Eischnee, unter Küchenpapier 2 Stunden kühlen und erst dann verschließen; Kondenswasser ließe sie gerinnen."
@@ -666,19 +746,23 @@
     - { amount: 0.5, unit: tsp, foodId: ground_allspice }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [ground_fenugreek, water]
+    - id: 1
+      ingredientIds: [ground_fenugreek, water]
       en: "Whisk the fenugreek into the water and leave for 30 min, until it has swollen to a jelly and lost some of its bitterness."
       tr: "Toz çemeni suyla çırpın; şişip pelteleşene ve acılığı azalana kadar 30 dakika bekletin."
       de: "Bockshornklee ins Wasser rühren und 30 Minuten stehen lassen, bis er geleeartig gequollen und weniger bitter ist."
-    - ingredientIds: [olive_oil, tomato_paste, red_pepper_paste]
+    - id: 2
+      ingredientIds: [olive_oil, tomato_paste, red_pepper_paste]
       en: "Meanwhile, stir both pastes in the oil over low heat for 4 min, until they no longer smell raw, and let them cool."
       tr: "Bu sırada iki salçayı zeytinyağında kısık ateşte çiğ kokusu gidene kadar 4 dakika kavurun ve soğumaya bırakın."
       de: "Inzwischen Tomaten- und Paprikamark im Öl bei schwacher Hitze 4 Minuten rühren, bis sie nicht mehr roh riechen, und abkühlen lassen."
-    - ingredientIds: [garlic_clove, sweet_paprika, ground_cumin, ground_allspice, black_pepper]
+    - id: 3
+      ingredientIds: [garlic_clove, sweet_paprika, ground_cumin, ground_allspice, black_pepper]
       en: "Beat the pastes into the fenugreek with the garlic, paprika, cumin, allspice and pepper until the oil disappears. No salt is needed."
       tr: "Salçayı sarımsak, toz biber, kimyon, yenibahar ve karabiberle birlikte çemene katın; yağı kaybolana kadar karıştırın. Tuza gerek yoktur."
       de: "Mit Knoblauch, Paprikapulver, Kreuzkümmel, Piment und Pfeffer unter den Bockshornklee schlagen, bis das Öl gebunden ist. Salz ist nicht nötig."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Rest in a closed glass jar in the fridge for 2 hours, until firm enough to spread. Plastic would hold the smell."
       tr: "Kapalı bir cam kavanozda, sürülecek kıvama gelene kadar buzdolabında 2 saat dinlendirin. Plastik kaba kokusu siner."
       de: "In einem verschlossenen Glas 2 Stunden kühlen, bis die Paste streichfest ist. Kunststoff würde den Geruch annehmen."

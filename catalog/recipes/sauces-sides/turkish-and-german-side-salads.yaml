@@ -14,19 +14,23 @@
     - { amount: 4, unit: tbsp, foodId: olive_oil }
     - { amount: 0.75, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [onion, lemon_juice]
+    - id: 1
+      ingredientIds: [onion, lemon_juice]
       en: "Put the onion in the salad bowl with the lemon juice, where it can mellow while you cut the rest."
       tr: "Soğanı limon suyuyla salata kâsesine koyun; siz diğerlerini doğrarken acısı gitsin."
       de: "Zwiebel mit dem Zitronensaft in die Salatschüssel geben; dort wird sie milder, während der Rest geschnitten wird."
-    - ingredientIds: [small_cucumber, turkish_green_pepper]
+    - id: 2
+      ingredientIds: [small_cucumber, turkish_green_pepper]
       en: "Cut the cucumbers into 1 cm cubes. Split and seed the peppers and slice them into thin half rings."
       tr: "Salatalıkları 1 cm'lik küpler halinde doğrayın. Biberleri boyuna yarıp çekirdeklerini çıkarın ve ince ince kesin."
       de: "Gurken 1 cm groß würfeln. Paprika längs halbieren, entkernen und in feine Halbringe schneiden."
-    - ingredientIds: [tomato]
+    - id: 3
+      ingredientIds: [tomato]
       en: "Dice the tomatoes to the same size and sweep them into the bowl with all their juice, which is half the dressing."
       tr: "Domatesleri aynı büyüklükte doğrayın ve suyuyla birlikte kâseye alın; salatanın lezzeti bu sudadır."
       de: "Tomaten ebenso groß würfeln und mit dem ganzen Saft in die Schüssel geben; er ist das halbe Dressing."
-    - ingredientIds: [parsley, olive_oil, salt]
+    - id: 4
+      ingredientIds: [parsley, olive_oil, salt]
       en: "Toss everything with the parsley, oil and salt only when you sit down to eat, so the cucumbers stay crisp."
       tr: "Salatalıklar diri kalsın diye maydanozu, zeytinyağını ve tuzu sofraya otururken ekleyip hepsini harmanlayın."
       de: "Alles erst unmittelbar vor dem Essen mit Petersilie, Öl und Salz mischen, damit die Gurken knackig bleiben."
@@ -49,19 +53,23 @@
     - { amount: 1, unit: tsp, foodId: aleppo_pepper }
     - { amount: 80, unit: g, foodId: walnut, preparationIds: [roughly_chopped] }
   steps:
-    - ingredientIds: [tomato, turkish_green_pepper]
+    - id: 1
+      ingredientIds: [tomato, turkish_green_pepper]
       en: "With a very sharp knife, peel the tomatoes and cut them and the peppers into 5 mm dice without crushing them."
       tr: "Domatesleri çok keskin bir bıçakla soyun; biberlerle birlikte, ezmeden 5 mm'lik küpler halinde doğrayın."
       de: "Tomaten mit einem sehr scharfen Messer schälen und wie die Paprika 5 mm klein würfeln, ohne sie zu quetschen."
-    - ingredientIds: [red_onion, sumac, salt, parsley]
+    - id: 2
+      ingredientIds: [red_onion, sumac, salt, parsley]
       en: "Work the sumac and salt into the onion with your fingertips, then combine with the diced vegetables and parsley."
       tr: "Soğanı sumak ve tuzla parmak uçlarınızla ovun, doğradığınız sebzeler ve maydanozla karıştırın."
       de: "Sumach und Salz mit den Fingerspitzen in die Zwiebel reiben, dann mit den Gemüsewürfeln und der Petersilie mischen."
-    - ingredientIds: [pomegranate_molasses, olive_oil, aleppo_pepper]
+    - id: 3
+      ingredientIds: [pomegranate_molasses, olive_oil, aleppo_pepper]
       en: "Beat the pomegranate molasses with the oil and Aleppo pepper and pour it over the salad in a deep plate."
       tr: "Nar ekşisini zeytinyağı ve pul biberle çırpın, çukur bir tabağa aldığınız salatanın üzerine dökün."
       de: "Granatapfelsirup mit Öl und Pul Biber verschlagen und in einem tiefen Teller über den Salat gießen."
-    - ingredientIds: [walnut]
+    - id: 4
+      ingredientIds: [walnut]
       en: "Cover with the walnuts and serve with spoons; the salad should be swimming in sour juice."
       tr: "Üzerini cevizle kaplayıp kaşıkla servis edin; salata ekşi suyunun içinde yüzmeli."
       de: "Mit den Walnüssen bedecken und mit Löffeln servieren; der Salat soll in säuerlichem Saft schwimmen."
@@ -80,19 +88,23 @@
     - { amount: 30, unit: g, foodId: parsley, preparationIds: [roughly_chopped] }
     - { amount: 1, unit: tbsp, foodId: olive_oil }
   steps:
-    - ingredientIds: [red_onion]
+    - id: 1
+      ingredientIds: [red_onion]
       en: "Halve the onions and slice them from root to tip as thinly as you can, then separate the layers."
       tr: "Soğanları ikiye bölüp olabildiğince ince, piyazlık doğrayın ve katlarını ayırın."
       de: "Zwiebeln halbieren, von der Wurzel zur Spitze so dünn wie möglich schneiden und die Schichten trennen."
-    - ingredientIds: [salt]
+    - id: 2
+      ingredientIds: [salt]
       en: "Massage with the salt for 1 min, until bendy but not broken. Rinse off the sharp juice quickly and squeeze gently."
       tr: "Tuzla, ezmeden yumuşayana kadar 1 dakika ovun. Acı suyunu hızlıca durulayıp hafifçe sıkın."
       de: "Mit dem Salz 1 Minute kneten, bis sie biegsam sind, aber nicht brechen. Den scharfen Saft kurz abspülen und sanft ausdrücken."
-    - ingredientIds: [sumac, lemon_juice]
+    - id: 3
+      ingredientIds: [sumac, lemon_juice]
       en: "Rub in the sumac and lemon juice and leave for 10 min, until the slices are stained crimson."
       tr: "Sumak ve limon suyuyla harmanlayın, soğanlar bordo rengini alana kadar 10 dakika bekletin."
       de: "Sumach und Zitronensaft einreiben und 10 Minuten stehen lassen, bis die Streifen purpurrot sind."
-    - ingredientIds: [parsley, olive_oil]
+    - id: 4
+      ingredientIds: [parsley, olive_oil]
       en: "Lift and mix with the parsley and oil so the salad lies loose and airy."
       tr: "Maydanoz ve zeytinyağını ekleyip havalandırarak karıştırın."
       de: "Petersilie und Öl so unterheben, dass der Salat locker und luftig bleibt."
@@ -115,19 +127,23 @@
     - { amount: 10, unit: g, foodId: dill, preparationIds: [chopped] }
     - { amount: 2, unit: tsp, foodId: sumac }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Cover the unpeeled potatoes with cold water, bring to a boil and cook over medium heat for 25 min, until a fork goes in easily."
       tr: "Patatesleri kabuklarıyla soğuk suya koyup kaynatın; orta ateşte çatal rahatça batana kadar 25 dakika haşlayın."
       de: "Kartoffeln mit Schale kalt aufsetzen, aufkochen und bei mittlerer Hitze 25 Minuten garen, bis eine Gabel leicht hineingleitet."
-    - ingredientIds: [olive_oil, lemon_juice, salt, aleppo_pepper, ground_cumin]
+    - id: 2
+      ingredientIds: [olive_oil, lemon_juice, salt, aleppo_pepper, ground_cumin]
       en: "Meanwhile, whisk the oil, lemon juice, salt, Aleppo pepper and cumin in a roomy bowl."
       tr: "Bu sırada zeytinyağı, limon suyu, tuz, pul biber ve kimyonu geniş bir kâsede çırpın."
       de: "Inzwischen Öl, Zitronensaft, Salz, Pul Biber und Kreuzkümmel in einer großen Schüssel verrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Peel the potatoes as soon as you can hold them and cube them straight into the dressing. Leave for 20 min to absorb it and cool."
       tr: "Patatesleri el yakmayacak hale gelir gelmez soyun, küp küp doğrayıp sosa bulayın. Sosu çekip soğuması için 20 dakika bekletin."
       de: "Kartoffeln pellen, sobald man sie anfassen kann, und direkt ins Dressing würfeln. 20 Minuten durchziehen und abkühlen lassen."
-    - ingredientIds: [scallion, parsley, dill, sumac]
+    - id: 4
+      ingredientIds: [scallion, parsley, dill, sumac]
       en: "Now that they will not wilt, fold in the scallions, parsley and dill, and dust with the sumac."
       tr: "Taze soğanı, maydanozu ve dereotunu, pörsümemeleri için patates soğuduktan sonra katın; sumağı serpin."
       de: "Erst jetzt, damit sie nicht welken, Frühlingszwiebeln, Petersilie und Dill unterheben und den Sumach darüberstreuen."
@@ -149,19 +165,23 @@
     - { amount: 50, unit: g, foodId: walnut, preparationIds: [broken] }
     - { amount: 70, unit: g, foodId: pomegranate_seed }
   steps:
-    - ingredientIds: [green_olive]
+    - id: 1
+      ingredientIds: [green_olive]
       en: "Crack the olives with a pestle and tear the flesh off the pits. Ragged pieces hold more dressing than neat slices."
       tr: "Zeytinleri havan eliyle kırın, etini çekirdeğinden kopararak ayırın. Düzensiz parçalar sosu dilimlerden daha iyi tutar."
       de: "Oliven mit einem Stößel aufschlagen und das Fleisch vom Stein zupfen. Unregelmäßige Stücke nehmen mehr Dressing auf als Scheiben."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Draw out excess brine by leaving them in the water for 15 min, then drain and dry."
       tr: "Fazla tuzunu atması için suda 15 dakika bekletin, süzüp kurulayın."
       de: "15 Minuten ins Wasser legen, um überschüssiges Salz herauszuziehen, dann abgießen und trocknen."
-    - ingredientIds: [pomegranate_molasses, olive_oil, aleppo_pepper]
+    - id: 3
+      ingredientIds: [pomegranate_molasses, olive_oil, aleppo_pepper]
       en: "Turn the olives in the pomegranate molasses, oil and Aleppo pepper until each piece is coated."
       tr: "Zeytinleri nar ekşisi, zeytinyağı ve pul biberle her parça sosa bulanana kadar karıştırın."
       de: "Oliven in Granatapfelsirup, Öl und Pul Biber wenden, bis jedes Stück überzogen ist."
-    - ingredientIds: [scallion, parsley, walnut, pomegranate_seed]
+    - id: 4
+      ingredientIds: [scallion, parsley, walnut, pomegranate_seed]
       en: "Toss with the scallions, parsley and walnuts and strew the pomegranate seeds on top."
       tr: "Taze soğan, maydanoz ve cevizle harmanlayın, üzerine nar tanelerini serpin."
       de: "Frühlingszwiebeln, Petersilie und Walnüsse untermischen und die Granatapfelkerne darüberstreuen."
@@ -180,19 +200,23 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 8, unit: g, foodId: dill, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [red_pointed_pepper]
+    - id: 1
+      ingredientIds: [red_pointed_pepper]
       en: "Char the whole peppers on a hot grill or close under the broiler for 15 min, turning, until the skin is black and lifting all over."
       tr: "Biberleri bütün halde kızgın mangalda ya da fırın ızgarasının hemen altında, çevirerek kabukları kararıp kabarana kadar 15 dakika közleyin."
       de: "Ganze Paprika auf dem heißen Grill oder dicht unter dem Backofengrill 15 Minuten wenden, bis die Haut rundum schwarz ist und sich abhebt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Shut them in a lidded container for 15 min, so their own steam loosens the skins."
       tr: "Kendi buharıyla kabukları gevşesin diye kapaklı bir kapta 15 dakika bekletin."
       de: "15 Minuten in ein verschlossenes Gefäß legen, damit der eigene Dampf die Haut löst."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Peel and seed them over a sieve set on a bowl to catch the sweet juice. Tear the flesh into long ribbons."
       tr: "Tatlı suyunu biriktirmek için bir kâseye oturttuğunuz süzgecin üzerinde soyup ayıklayın. Elinizle uzun şeritlere ayırın."
       de: "Über einem Sieb häuten und entkernen und den süßen Saft in einer Schüssel auffangen. Das Fruchtfleisch in lange Streifen reißen."
-    - ingredientIds: [garlic_clove, white_wine_vinegar, olive_oil, salt, dill]
+    - id: 4
+      ingredientIds: [garlic_clove, white_wine_vinegar, olive_oil, salt, dill]
       en: "Whisk the juice with the garlic, vinegar, oil and salt. Marinate the ribbons in it for 30 min and finish with the dill."
       tr: "Biber suyunu sarımsak, sirke, zeytinyağı ve tuzla çırpın. Biberleri bu sosta 30 dakika dinlendirip dereotu serpin."
       de: "Den Saft mit Knoblauch, Essig, Öl und Salz verrühren. Die Streifen darin 30 Minuten marinieren und mit Dill bestreuen."
@@ -211,19 +235,23 @@
     - { amount: 3, unit: tbsp, foodId: lemon_juice }
     - { amount: 3, unit: tbsp, foodId: olive_oil }
   steps:
-    - ingredientIds: [red_cabbage]
+    - id: 1
+      ingredientIds: [red_cabbage]
       en: "Cut out the core and thick white ribs and shave the cabbage into fine threads."
       tr: "Lahananın koçanını ve kalın beyaz damarlarını çıkarın, kıl gibi ince doğrayın."
       de: "Strunk und dicke weiße Rippen herausschneiden und den Kohl in feine Fäden hobeln."
-    - ingredientIds: [salt, sugar]
+    - id: 2
+      ingredientIds: [salt, sugar]
       en: "Wearing gloves, scrunch it hard with the salt and sugar for 4 min, until it has shrunk by half and drips purple."
       tr: "Eldiven takın; tuz ve şekerle, hacmi yarıya inip mor suyunu salana kadar 4 dakika kuvvetlice ovun."
       de: "Mit Handschuhen 4 Minuten kräftig mit Salz und Zucker kneten, bis er auf die Hälfte zusammenfällt und violett tropft."
-    - ingredientIds: [white_wine_vinegar, lemon_juice]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, lemon_juice]
       en: "Add the vinegar and lemon juice, press into a jar and refrigerate for 2 hours, until the color is a vivid fuchsia."
       tr: "Sirke ve limon suyunu ekleyip bir kavanoza bastırın. Rengi parlak fuşyaya dönene kadar buzdolabında 2 saat bekletin."
       de: "Essig und Zitronensaft zugeben, in ein Glas drücken und 2 Stunden kalt stellen, bis der Kohl leuchtend pink ist."
-    - ingredientIds: [olive_oil]
+    - id: 4
+      ingredientIds: [olive_oil]
       en: "Lift the cabbage out of its liquid and gloss it with the oil to serve."
       tr: "Servis ederken lahanayı suyundan çıkarın ve zeytinyağıyla harmanlayın."
       de: "Zum Servieren den Kohl aus dem Saft heben und mit dem Öl mischen."
@@ -243,19 +271,23 @@
     - { amount: 2, unit: tbsp, foodId: olive_oil }
     - { amount: 0.5, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [purslane]
+    - id: 1
+      ingredientIds: [purslane]
       en: "Pinch the leaf clusters and tender tips off the purslane. Do not chop it, as cut leaves turn slippery."
       tr: "Semizotunun yapraklarını ve körpe uçlarını elinizle koparın. Kesilen yapraklar kayganlaştığı için bıçak kullanmayın."
       de: "Blattrosetten und zarte Spitzen vom Portulak abknipsen. Nicht hacken, denn angeschnittene Blätter werden schleimig."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Float them in a basin of cold water for 10 min while the soil sinks. Lift out, rinse and spin completely dry."
       tr: "Toprağı dibe çöksün diye bol soğuk suda 10 dakika bekletin. Sudan alıp durulayın ve tamamen kurutun."
       de: "10 Minuten in kaltem Wasser schwimmen lassen, bis die Erde absinkt. Herausheben, abspülen und ganz trocken schleudern."
-    - ingredientIds: [greek_yogurt, yogurt, garlic_clove, salt]
+    - id: 3
+      ingredientIds: [greek_yogurt, yogurt, garlic_clove, salt]
       en: "Blend both yogurts with the garlic and salt using a spoon, and turn the leaves in it just before eating."
       tr: "İki yoğurdu sarımsak ve tuzla karıştırın; yaprakları yemeden hemen önce yoğurda bulayın."
       de: "Beide Joghurtsorten mit Knoblauch und Salz verrühren und die Blätter erst kurz vor dem Essen darin wenden."
-    - ingredientIds: [olive_oil, aleppo_pepper]
+    - id: 4
+      ingredientIds: [olive_oil, aleppo_pepper]
       en: "Stir the Aleppo pepper into the oil and drizzle it in circles over the salad."
       tr: "Pul biberi zeytinyağına karıştırıp salatanın üzerine gezdirin."
       de: "Pul Biber ins Öl rühren und in Kreisen über den Salat träufeln."
@@ -273,19 +305,23 @@
     - { amount: 3, unit: tbsp, foodId: lemon_juice }
     - { amount: 5, unit: tbsp, foodId: olive_oil }
   steps:
-    - ingredientIds: [wild_radish_greens]
+    - id: 1
+      ingredientIds: [wild_radish_greens]
       en: "Sort the greens, discarding yellow leaves and any stalk your thumbnail cannot pierce. Wash them until the water stays clean."
       tr: "Otun sararmış yapraklarını ve tırnağınızın batmadığı kart saplarını ayıklayın. Suyu berrak kalana kadar yıkayın."
       de: "Das Grün verlesen; gelbe Blätter und Stiele, in die der Daumennagel nicht eindringt, entfernen. Waschen, bis das Wasser klar bleibt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Push them, stalks first, into a large pot of boiling water. Boil for 8 min with no lid, to keep them green, until the stalks are tender."
       tr: "Önce sapları girecek şekilde bol kaynar suya bastırın. Yeşil kalması için kapağı açık, saplar yumuşayana kadar 8 dakika haşlayın."
       de: "Mit den Stielen voran in reichlich kochendes Wasser drücken. Ohne Deckel, damit es grün bleibt, 8 Minuten kochen, bis die Stiele zart sind."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Move to a platter with tongs, without squeezing, and cut across a few times. Let the steam escape for 10 min."
       tr: "Maşayla, sıkmadan servis tabağına alın ve birkaç yerinden kesin. Buharı çıksın diye 10 dakika bekletin."
       de: "Mit einer Zange auf eine Platte heben, nicht ausdrücken, und einige Male durchschneiden. 10 Minuten ausdampfen lassen."
-    - ingredientIds: [garlic_clove, salt, lemon_juice, olive_oil]
+    - id: 4
+      ingredientIds: [garlic_clove, salt, lemon_juice, olive_oil]
       en: "Crush the garlic in the salt, beat with the lemon juice and oil and pour over the greens. Eat them lukewarm."
       tr: "Sarımsağı tuzla ezin, limon suyu ve zeytinyağıyla çırpıp otun üzerine dökün. Ilık servis edin."
       de: "Knoblauch im Salz zerdrücken, mit Zitronensaft und Öl verschlagen und darübergießen. Lauwarm essen."
@@ -306,19 +342,23 @@
     - { amount: 40, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 1, unit: piece, foodId: tomato, preparationIds: [finely_diced] }
   steps:
-    - ingredientIds: [fresh_zaatar]
+    - id: 1
+      ingredientIds: [fresh_zaatar]
       en: "Strip the leaves and soft tips from the za'atar shoots, discard anything woody and chop once or twice."
       tr: "Zahterin yapraklarını ve körpe uçlarını sıyırın, odunsu kısımlarını atıp bir iki kez bıçaktan geçirin."
       de: "Blättchen und weiche Spitzen vom Zahter streifen, alles Holzige wegwerfen und ein- bis zweimal durchhacken."
-    - ingredientIds: [salt]
+    - id: 2
+      ingredientIds: [salt]
       en: "Rub with the salt for 2 min, until dark and damp, then rinse briefly and squeeze. This tames the burning bitterness."
       tr: "Tuzla, rengi koyulaşıp nemlenene kadar 2 dakika ovun; hafifçe durulayıp sıkın. Böylece yakıcı acılığı gider."
       de: "Mit dem Salz 2 Minuten reiben, bis das Kraut dunkel und feucht ist, kurz abspülen und ausdrücken. Das mildert die brennende Bitterkeit."
-    - ingredientIds: [olive_oil, pomegranate_molasses, aleppo_pepper]
+    - id: 3
+      ingredientIds: [olive_oil, pomegranate_molasses, aleppo_pepper]
       en: "Let the leaves soften in the oil, pomegranate molasses and Aleppo pepper for 15 min."
       tr: "Yaprakları zeytinyağı, nar ekşisi ve pul biberle karıştırıp yumuşaması için 15 dakika bekletin."
       de: "Die Blättchen in Öl, Granatapfelsirup und Pul Biber 15 Minuten mürbe werden lassen."
-    - ingredientIds: [scallion, parsley, tomato]
+    - id: 4
+      ingredientIds: [scallion, parsley, tomato]
       en: "Mix in the scallions and parsley and crown with the tomato. Serve in small portions, as it is intense."
       tr: "Taze soğanı ve maydanozu ekleyip karıştırın, üzerine domatesi koyun. Tadı keskin olduğundan küçük porsiyonlarla sunun."
       de: "Frühlingszwiebeln und Petersilie untermischen und die Tomate daraufgeben. In kleinen Portionen servieren, der Salat ist sehr würzig."
@@ -339,23 +379,28 @@
     - { foodId: white_pepper, preparationIds: [to_taste] }
     - { amount: 5, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Simmer the potatoes in their jackets over medium heat for 25 min, until they slip off a knife. Drain and peel while hot."
       tr: "Patatesleri kabuklarıyla orta ateşte, batırdığınız bıçaktan kayana kadar 25 dakika haşlayın. Süzüp sıcakken soyun."
       de: "Kartoffeln in der Schale bei mittlerer Hitze 25 Minuten kochen, bis sie vom Messer rutschen. Abgießen und heiß pellen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Wait 10 min, until they are firm enough to cut but still warm, and slice them 2 mm thin into a wide bowl."
       tr: "Dağılmadan kesilecek kadar ılımaları için 10 dakika bekleyin, geniş bir kâseye 2 mm inceliğinde dilimleyin."
       de: "10 Minuten warten, bis sie schnittfest, aber noch warm sind, und 2 mm dünn in eine weite Schüssel rädeln."
-    - ingredientIds: [beef_stock, onion, white_wine_vinegar, mustard, salt, white_pepper]
+    - id: 3
+      ingredientIds: [beef_stock, onion, white_wine_vinegar, mustard, salt, white_pepper]
       en: "Boil the onion in the stock for 2 min. Whisk in the vinegar, mustard, salt and pepper and pour it hot over the slices."
       tr: "Soğanı et suyunda 2 dakika kaynatın. Sirke, hardal, tuz ve beyaz biberi katıp sıcakken patateslerin üzerine dökün."
       de: "Zwiebel in der Brühe 2 Minuten kochen. Essig, Senf, Salz und Pfeffer einrühren und heiß über die Scheiben gießen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Leave at room temperature for 45 min, turning gently twice, until nearly all the broth has been absorbed."
       tr: "Arada iki kez nazikçe çevirerek, et suyunun neredeyse tamamını çekene kadar oda sıcaklığında 45 dakika bekletin."
       de: "Bei Zimmertemperatur 45 Minuten ziehen lassen und zweimal vorsichtig wenden, bis die Brühe fast ganz aufgesogen ist."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Only now fold in the oil, which would have sealed the slices. The salad is right when it glistens and squelches as you stir."
       tr: "Yağı ancak şimdi ekleyin; önce konursa patates et suyunu çekmez. Salata parlıyor ve karıştırırken ıslak bir ses çıkarıyorsa hazırdır."
       de: "Erst jetzt das Öl unterheben, es hätte die Scheiben sonst versiegelt. Der Salat ist richtig, wenn er glänzt und beim Rühren schmatzt."
@@ -379,23 +424,28 @@
     - { amount: 1, unit: piece, foodId: tart_apple, preparationIds: [peeled, finely_diced] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Cook the potatoes, skins on, at a gentle boil for 22 min, until just done; overcooked ones crumble in the dressing."
       tr: "Patatesleri kabuklu olarak hafif kaynayan suda tam kıvamında pişene kadar 22 dakika haşlayın; fazla pişerse sosta dağılır."
       de: "Kartoffeln ungeschält 22 Minuten sanft kochen, bis sie gerade gar sind; zu weiche zerfallen im Dressing."
-    - ingredientIds: [egg]
+    - id: 2
+      ingredientIds: [egg]
       en: "Meanwhile, give the eggs 10 min in boiling water, cool them under the tap, shell them and cut into eighths."
       tr: "Bu sırada yumurtaları kaynar suda 10 dakika haşlayın; muslukta soğutup soyun ve sekize bölün."
       de: "Inzwischen die Eier 10 Minuten kochen, abschrecken, pellen und achteln."
-    - ingredientIds: [onion, pickle_brine, salt]
+    - id: 3
+      ingredientIds: [onion, pickle_brine, salt]
       en: "Peel the potatoes and slice them 5 mm thick. Bring the onion, pickle brine and salt to a boil, pour over and cool for 40 min."
       tr: "Patatesleri soyup 5 mm kalınlığında dilimleyin. Soğanı turşu suyu ve tuzla bir taşım kaynatıp üzerine dökün, 40 dakika soğutun."
       de: "Kartoffeln pellen und in 5 mm dicke Scheiben schneiden. Zwiebel mit Gurkenwasser und Salz aufkochen, darübergießen und 40 Minuten auskühlen lassen."
-    - ingredientIds: [mayonnaise, yogurt, mustard, pickle, tart_apple, black_pepper]
+    - id: 4
+      ingredientIds: [mayonnaise, yogurt, mustard, pickle, tart_apple, black_pepper]
       en: "Combine the mayonnaise, yogurt, mustard, pickles, apple and pepper. Fold into the cold potatoes, adding the eggs last."
       tr: "Mayonez, yoğurt, hardal, turşu, elma ve karabiberi karıştırın. Soğuyan patatese katın, yumurtaları en son ekleyin."
       de: "Mayonnaise, Joghurt, Senf, Gurken, Apfel und Pfeffer verrühren. Unter die kalten Kartoffeln heben, die Eier zuletzt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Keep covered in the fridge for at least 2 hours, until the dressing has soaked into the slices."
       tr: "Sos dilimlere işleyene kadar üzeri kapalı olarak buzdolabında en az 2 saat dinlendirin."
       de: "Zugedeckt mindestens 2 Stunden im Kühlschrank ruhen lassen, bis das Dressing in die Scheiben gezogen ist."
@@ -416,19 +466,23 @@
     - { amount: 15, unit: g, foodId: dill, preparationIds: [finely_chopped] }
     - { foodId: white_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [cucumber, salt]
+    - id: 1
+      ingredientIds: [cucumber, salt]
       en: "Peel the cucumbers and shave them into see-through rounds on a mandoline. Salt them in a colander and let them weep for 20 min."
       tr: "Salatalıkları soyup mandolinle zar gibi ince dilimleyin. Süzgeçte tuzlayın, suyunu salması için 20 dakika bekletin."
       de: "Gurken schälen und in durchscheinende Scheiben hobeln. In einem Sieb salzen und 20 Minuten Wasser ziehen lassen."
-    - ingredientIds: [white_wine_vinegar, sugar, sour_cream, shallot, white_pepper]
+    - id: 2
+      ingredientIds: [white_wine_vinegar, sugar, sour_cream, shallot, white_pepper]
       en: "Meanwhile, dissolve the sugar in the vinegar and stir in the sour cream, shallot and pepper."
       tr: "Bu sırada şekeri sirkede eritin; ekşi krema, şalot soğanı ve beyaz biberi ekleyip karıştırın."
       de: "Inzwischen den Zucker im Essig auflösen, saure Sahne, Schalotte und Pfeffer einrühren."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Press the slices lightly between your palms. Do not rinse them; the salt that is left seasons the salad."
       tr: "Dilimleri avuçlarınızın arasında hafifçe sıkın. Durulamayın; kalan tuz salataya yeter."
       de: "Die Scheiben zwischen den Handflächen leicht ausdrücken. Nicht abspülen; das restliche Salz würzt den Salat."
-    - ingredientIds: [dill]
+    - id: 4
+      ingredientIds: [dill]
       en: "Pull them apart into the dressing, toss with the dill and serve cool, before they can water it down."
       tr: "Birbirinden ayırarak sosa ekleyin, dereotuyla harmanlayın ve sulanmadan serin servis edin."
       de: "Locker ins Dressing zupfen, mit dem Dill mischen und kühl servieren, bevor der Salat wässrig wird."
@@ -450,23 +504,28 @@
     - { amount: 120, unit: ml, foodId: vegetable_stock }
     - { amount: 2, unit: tsp, foodId: sugar }
   steps:
-    - ingredientIds: [white_cabbage, salt]
+    - id: 1
+      ingredientIds: [white_cabbage, salt]
       en: "Core the cabbage and shred it finely into a sturdy bowl. Add the salt and pound with a potato masher for 4 min, until glassy."
       tr: "Lahanayı, koçanını çıkarıp sağlam bir kaba ince ince kıyın. Tuzu ekleyip şeffaflaşana kadar patates eziciyle 4 dakika dövün."
       de: "Weißkohl ohne Strunk fein in eine stabile Schüssel hobeln. Salzen und mit dem Kartoffelstampfer 4 Minuten stampfen, bis es glasig ist."
-    - ingredientIds: [slab_bacon, neutral_oil]
+    - id: 2
+      ingredientIds: [slab_bacon, neutral_oil]
       en: "Crisp the bacon in the oil over medium heat for 6 min and spoon it onto a plate."
       tr: "Füme döşü yağda orta ateşte çıtırlaşana kadar 6 dakika kızartıp bir tabağa alın."
       de: "Speck im Öl bei mittlerer Hitze 6 Minuten kross braten und auf einen Teller heben."
-    - ingredientIds: [onion, caraway_seed, white_wine_vinegar, vegetable_stock, sugar]
+    - id: 3
+      ingredientIds: [onion, caraway_seed, white_wine_vinegar, vegetable_stock, sugar]
       en: "Sweat the onion and caraway in the drippings for 3 min. Add the vinegar, stock and sugar and bring to a rolling boil."
       tr: "Kalan yağda soğanı ve Frenk kimyonunu 3 dakika soteleyin. Sirke, sebze suyu ve şekeri ekleyip fokur fokur kaynatın."
       de: "Zwiebel und Kümmel im Bratfett 3 Minuten andünsten. Essig, Brühe und Zucker zugeben und sprudelnd aufkochen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Scald the cabbage with it, mix and weigh down with a plate for 1 hour, until supple but still crunchy."
       tr: "Kaynar halde lahananın üzerine döküp karıştırın. Bir tabakla bastırarak, diriliğini yitirmeden yumuşayana kadar 1 saat bekletin."
       de: "Das Kraut damit überbrühen, mischen und mit einem Teller beschwert 1 Stunde ziehen lassen, bis es geschmeidig, aber noch knackig ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Toss again, pour off excess marinade and serve at room temperature with the bacon on top."
       tr: "Yeniden harmanlayın, fazla suyunu süzün ve üzerine çıtır döşü serperek oda sıcaklığında servis edin."
       de: "Nochmals durchmischen, überschüssige Marinade abgießen und zimmerwarm mit dem Speck bestreut servieren."
@@ -489,23 +548,28 @@
     - { amount: 3, unit: tbsp, foodId: walnut_oil }
     - { amount: 0.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [lambs_lettuce]
+    - id: 1
+      ingredientIds: [lambs_lettuce]
       en: "Nip off the rootlets but keep the rosettes whole. Wash three times, as sand hides at their base, and spin dry."
       tr: "Kuzu marulunun ince köklerini, demetçikleri dağıtmadan koparın. Diplerinde kum kaldığı için üç su yıkayıp kurutun."
       de: "Würzelchen abknipsen, die Rosetten aber ganz lassen. Dreimal waschen, da am Ansatz Sand sitzt, und trocken schleudern."
-    - ingredientIds: [slab_bacon]
+    - id: 2
+      ingredientIds: [slab_bacon]
       en: "Fry the bacon in a dry skillet over medium heat for 4 min, until its fat runs freely."
       tr: "Füme döşü yağsız tavada orta ateşte yağını iyice salana kadar 4 dakika kızartın."
       de: "Speck in einer Pfanne ohne Fett bei mittlerer Hitze 4 Minuten auslassen."
-    - ingredientIds: [white_bread]
+    - id: 3
+      ingredientIds: [white_bread]
       en: "Add the bread and toss for 4 min, until both are golden and crunchy. Tip out of the pan."
       tr: "Ekmeği ekleyin, ikisi de kızarıp çıtırlaşana kadar 4 dakika çevirin. Tavadan alın."
       de: "Brot zugeben und 4 Minuten schwenken, bis beides goldbraun und knusprig ist. Aus der Pfanne nehmen."
-    - ingredientIds: [shallot, apple_cider_vinegar, water, mustard, honey, walnut_oil, salt]
+    - id: 4
+      ingredientIds: [shallot, apple_cider_vinegar, water, mustard, honey, walnut_oil, salt]
       en: "With the heat off, swirl the shallot, vinegar and water in the hot pan, then whisk in the mustard, honey, salt and oil."
       tr: "Ocağı kapatın; şalot soğanını, sirkeyi ve suyu sıcak tavada çevirin. Hardal, bal, tuz ve yağı çırparak ekleyin."
       de: "Herd ausschalten, Schalotte, Essig und Wasser in der heißen Pfanne schwenken, dann Senf, Honig, Salz und Öl einrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Dress the leaves when the vinaigrette is only lukewarm, add the bacon and croutons and serve before the mâche collapses."
       tr: "Sos ılıyınca yapraklarla harmanlayın, döşü ve krutonları serpin; yapraklar sönmeden servis edin."
       de: "Den Salat mit der nur noch lauwarmen Vinaigrette anmachen, Speck und Croûtons darübergeben und servieren, bevor er zusammenfällt."
@@ -526,19 +590,23 @@
     - { amount: 3, unit: tbsp, foodId: neutral_oil }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [green_bean, dried_savory]
+    - id: 1
+      ingredientIds: [green_bean, dried_savory]
       en: "Snap the beans into 4 cm lengths and boil them with the savory for 12 min, until fully tender and no longer squeaky."
       tr: "Fasulyeleri 4 cm'lik parçalara kırın. Sater otuyla birlikte, dişte gıcırdamayacak kadar yumuşayana dek 12 dakika haşlayın."
       de: "Bohnen in 4 cm lange Stücke brechen und mit dem Bohnenkraut 12 Minuten kochen, bis sie ganz gar sind und nicht mehr quietschen."
-    - ingredientIds: [onion]
+    - id: 2
+      ingredientIds: [onion]
       en: "Put the onion in a bowl and soften it with a small ladleful of the boiling bean water before you drain the pot."
       tr: "Soğanı bir kâseye koyun; fasulyeyi süzmeden önce kaynar suyundan küçük bir kepçe alıp soğanın üzerine dökün."
       de: "Zwiebel in eine Schüssel geben und mit einer kleinen Kelle kochendem Bohnenwasser überbrühen, dann die Bohnen abgießen."
-    - ingredientIds: [white_wine_vinegar, sugar, salt, neutral_oil, black_pepper]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, sugar, salt, neutral_oil, black_pepper]
       en: "Add the vinegar, sugar, salt, oil and pepper to the onion and mix in the beans steaming hot, when they take up the most flavor."
       tr: "Soğana sirke, şeker, tuz, yağ ve karabiberi ekleyin. Sosu en iyi sıcakken çektiği için fasulyeyi dumanı üstündeyken katın."
       de: "Essig, Zucker, Salz, Öl und Pfeffer zur Zwiebel geben und die Bohnen dampfend heiß untermischen; so nehmen sie am meisten Würze auf."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Marinate for 1 hour, basting now and then. The beans will fade to olive green, which is normal."
       tr: "Arada karıştırarak 1 saat marine edin. Fasulyenin rengi zeytin yeşiline döner; bu normaldir."
       de: "1 Stunde durchziehen lassen und ab und zu wenden. Dass die Bohnen dabei olivgrün werden, ist normal."
@@ -559,19 +627,23 @@
     - { amount: 5, unit: piece, foodId: carrot, preparationIds: [peeled] }
     - { amount: 30, unit: g, foodId: hazelnut, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [lemon_juice, orange_juice, honey, neutral_oil, salt]
+    - id: 1
+      ingredientIds: [lemon_juice, orange_juice, honey, neutral_oil, salt]
       en: "Stir both juices, the honey, oil and salt in a salad bowl until the honey has dissolved."
       tr: "Limon ve portakal suyunu bal, yağ ve tuzla salata kâsesinde, bal eriyene kadar karıştırın."
       de: "Beide Säfte mit Honig, Öl und Salz in einer Salatschüssel verrühren, bis sich der Honig gelöst hat."
-    - ingredientIds: [tart_apple]
+    - id: 2
+      ingredientIds: [tart_apple]
       en: "Grate the apples on the large holes, down to the core, directly into the juice, and toss so they stay pale."
       tr: "Elmaları rendenin iri tarafıyla, koçanına kadar doğrudan sosun içine rendeleyin; kararmaması için hemen karıştırın."
       de: "Äpfel bis zum Kerngehäuse grob direkt in den Saft raspeln und wenden, damit sie hell bleiben."
-    - ingredientIds: [carrot]
+    - id: 3
+      ingredientIds: [carrot]
       en: "Use the fine holes for the carrots, which makes them juicy and sweet. Mix in and leave for 10 min."
       tr: "Havuçları ince tarafla rendeleyin; böyle daha sulu ve tatlı olur. Elmaya katıp 10 dakika bekletin."
       de: "Karotten fein reiben, so werden sie saftig und süß. Untermischen und 10 Minuten ziehen lassen."
-    - ingredientIds: [hazelnut]
+    - id: 4
+      ingredientIds: [hazelnut]
       en: "Meanwhile, brown the hazelnuts lightly in a dry pan over medium heat for 3 min. Scatter them over each portion."
       tr: "Bu sırada fındığı yağsız tavada orta ateşte hafifçe renk alana kadar 3 dakika kavurun. Porsiyonların üzerine serpin."
       de: "Inzwischen die Haselnüsse ohne Fett bei mittlerer Hitze 3 Minuten leicht bräunen. Über die Portionen streuen."
@@ -591,15 +663,18 @@
     - { amount: 40, unit: ml, foodId: milk }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [butter_lettuce]
+    - id: 1
+      ingredientIds: [butter_lettuce]
       en: "Separate the leaves and freshen them in very cold water for 5 min. Spin dry, tear up the big ones and quarter the heart."
       tr: "Marulu yapraklarına ayırıp çok soğuk suda 5 dakika diriltin. Kurutun, büyük yaprakları koparın, göbeğini dörde bölün."
       de: "Blätter ablösen und 5 Minuten in sehr kaltem Wasser auffrischen. Trocken schleudern, große Blätter zerpflücken, das Herz vierteln."
-    - ingredientIds: [lemon_juice, sugar, salt, schmand, milk]
+    - id: 2
+      ingredientIds: [lemon_juice, sugar, salt, schmand, milk]
       en: "Stir the sugar and salt into the lemon juice until they stop crunching. Whisk in the sour cream, then the milk; it should be clearly sweet."
       tr: "Şekeri ve tuzu limon suyunda tamamen eritin. Önce ekşi kremayı, sonra sütü çırparak ekleyin; sos belirgin biçimde tatlı olmalı."
       de: "Zucker und Salz im Zitronensaft rühren, bis nichts mehr knirscht. Erst Schmand, dann Milch unterschlagen; die Soße soll deutlich süß sein."
-    - ingredientIds: [chives]
+    - id: 3
+      ingredientIds: [chives]
       en: "Lay the lettuce and chives on the dressing and toss only at the table, since the soft leaves wilt under the cream."
       tr: "Marulu ve Frenk soğanını sosun üzerine koyun. Narin yapraklar kremayla hemen söndüğü için sofrada karıştırın."
       de: "Salat und Schnittlauch auf die Soße legen und erst bei Tisch mischen, denn die zarten Blätter fallen schnell zusammen."
@@ -620,15 +695,18 @@
     - { amount: 15, unit: g, foodId: chives, preparationIds: [finely_chopped] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [daikon, salt]
+    - id: 1
+      ingredientIds: [daikon, salt]
       en: "Plane the daikon into wafer-thin slices, layering them with the salt. Wait 15 min, until they are limp and much of the heat is gone."
       tr: "Beyaz turpu kâğıt inceliğinde dilimleyin, aralarına tuz serperek üst üste koyun. Yumuşayıp acısı azalana kadar 15 dakika bekleyin."
       de: "Rettich hauchdünn hobeln und lagenweise salzen. 15 Minuten Wasser ziehen lassen, bis er weich ist und viel Schärfe verloren hat."
-    - ingredientIds: [apple_cider_vinegar, sugar, neutral_oil]
+    - id: 2
+      ingredientIds: [apple_cider_vinegar, sugar, neutral_oil]
       en: "Pour off the liquid, keeping a spoonful. Shake that with the vinegar, sugar and oil for a dressing that tastes of radish."
       tr: "Saldığı suyu süzün, bir kaşığını ayırın. Bunu sirke, şeker ve yağla çalkalayarak turp aromalı bir sos yapın."
       de: "Den Saft bis auf einen Löffel abgießen. Diesen mit Essig, Zucker und Öl zu einer Marinade mit Rettichwürze schütteln."
-    - ingredientIds: [radish, chives, black_pepper]
+    - id: 3
+      ingredientIds: [radish, chives, black_pepper]
       en: "Dress the daikon, then tuck in the unsalted red radishes for crunch. Finish with the chives and a good grinding of pepper."
       tr: "Beyaz turpu sosla karıştırın, çıtırlık için tuzlanmamış kırmızı turpları ekleyin. Frenk soğanı ve bol karabiber serpin."
       de: "Rettich damit anmachen und die ungesalzenen Radieschen für den Biss unterheben. Mit Schnittlauch und reichlich Pfeffer bestreuen."
@@ -649,23 +727,28 @@
     - { amount: 30, unit: g, foodId: fresh_horseradish, preparationIds: [finely_grated] }
     - { amount: 2, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [beet]
+    - id: 1
+      ingredientIds: [beet]
       en: "Leave the tails and stem stubs on the beets so they do not bleed. Boil, covered, over medium-low heat for 50 min, until tender."
       tr: "Rengi akmasın diye pancarların kökünü ve sap dibini kesmeyin. Kapağı kapalı, orta-kısık ateşte yumuşayana kadar 50 dakika haşlayın."
       de: "Wurzel und Blattansatz an der Roten Bete lassen, damit sie nicht ausblutet. Zugedeckt bei schwacher bis mittlerer Hitze 50 Minuten weich kochen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Slip off the skins under cold running water and cut the beets into 3 mm slices, with a crinkle cutter if you have one."
       tr: "Kabuklarını akan soğuk suyun altında sıyırın. Varsa tırtıklı bıçakla 3 mm kalınlığında dilimleyin."
       de: "Die Schale unter kaltem Wasser abstreifen und die Knollen in 3 mm dicke Scheiben schneiden, am besten mit dem Buntmesser."
-    - ingredientIds: [water, apple_cider_vinegar, sugar, caraway_seed, salt]
+    - id: 3
+      ingredientIds: [water, apple_cider_vinegar, sugar, caraway_seed, salt]
       en: "Boil the water, vinegar, sugar, caraway and salt for 2 min, until it smells of caraway, and pour over the slices."
       tr: "Su, sirke, şeker, Frenk kimyonu ve tuzu kimyonun kokusu çıkana kadar 2 dakika kaynatıp dilimlerin üzerine dökün."
       de: "Wasser, Essig, Zucker, Kümmel und Salz 2 Minuten kochen, bis es nach Kümmel duftet, und über die Scheiben gießen."
-    - ingredientIds: [fresh_horseradish]
+    - id: 4
+      ingredientIds: [fresh_horseradish]
       en: "When it has stopped steaming, mix in the horseradish. Cover tightly and chill for 4 hours, until the marinade is deep ruby."
       tr: "Buharı kesilince bayır turpunu ekleyip karıştırın. Sıkıca kapatıp suyu koyu yakut rengini alana kadar 4 saat soğutun."
       de: "Sobald nichts mehr dampft, den Meerrettich untermischen. Dicht verschlossen 4 Stunden kühlen, bis die Marinade tief rubinrot ist."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Serve in small bowls with some of the marinade and a thread of oil."
       tr: "Biraz suyuyla küçük kâselere alın, üzerine yağı gezdirin."
       de: "Mit etwas Marinade in Schälchen anrichten und mit dem Öl beträufeln."

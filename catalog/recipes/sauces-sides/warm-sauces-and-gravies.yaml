@@ -14,23 +14,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { foodId: nutmeg, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [bay_leaf, onion, whole_clove, milk]
+    - id: 1
+      ingredientIds: [bay_leaf, onion, whole_clove, milk]
       en: "Pin the bay leaf to the onion with the cloves. Heat in the milk over medium heat until steaming, then cover and steep off the heat for 15 min."
       tr: "Defne yaprağını karanfillerle soğana tutturun. Sütün içinde orta ateşte buharı çıkana kadar ısıtın, ocaktan alıp kapağı kapalı 15 dakika demlendirin."
       de: "Lorbeerblatt mit den Nelken an der Zwiebel feststecken. In der Milch bei mittlerer Hitze erwärmen, bis sie dampft, dann neben dem Herd zugedeckt 15 Minuten ziehen lassen."
-    - ingredientIds: [butter, flour]
+    - id: 2
+      ingredientIds: [butter, flour]
       en: "Melt the butter in a heavy saucepan over medium-low heat. Stir in the flour and cook for 2 min, until frothy but still pale."
       tr: "Tereyağını kalın tabanlı bir tencerede orta-kısık ateşte eritin. Unu ekleyip köpürene kadar, rengini döndürmeden 2 dakika kavurun."
       de: "Butter in einem schweren Topf bei schwacher bis mittlerer Hitze zerlassen. Mehl einrühren und 2 Minuten anschwitzen, bis es schäumt, aber hell bleibt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Strain the milk and add it a ladle at a time, whisking each addition completely smooth before the next."
       tr: "Sütü süzüp kepçe kepçe ekleyin; her kepçeden sonra hiç topak kalmayana kadar çırpın."
       de: "Milch abseihen und kellenweise zugießen, dabei jede Portion mit dem Schneebesen völlig glatt rühren."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Simmer over low heat for 10 min, scraping the corners of the pan often, until the sauce coats a spoon and no longer tastes of flour."
       tr: "Tencerenin kenarlarını sık sık sıyırarak kısık ateşte, sos kaşığı kaplayıp un tadı gidene kadar 10 dakika pişirin."
       de: "Bei schwacher Hitze 10 Minuten köcheln und oft bis in die Topfkanten rühren, bis die Sauce den Löffel überzieht und nicht mehr mehlig schmeckt."
-    - ingredientIds: [salt, nutmeg]
+    - id: 5
+      ingredientIds: [salt, nutmeg]
       en: "Season with the salt and nutmeg. If the sauce has to wait, keep it tightly covered so that no skin forms."
       tr: "Tuz ve muskatla tatlandırın. Hemen kullanmayacaksanız kabuk bağlamaması için kapağını sıkıca kapatın."
       de: "Mit Salz und Muskat würzen. Muss die Sauce warten, dicht abdecken, damit sich keine Haut bildet."
@@ -54,23 +59,28 @@
     - { amount: 4, unit: g, foodId: chervil, preparationIds: [finely_chopped], group: to_finish }
     - { amount: 0.5, unit: tsp, foodId: salt, group: to_finish }
   steps:
-    - ingredientIds: [butter]
+    - id: 1
+      ingredientIds: [butter]
       en: "Melt the butter over low heat, skim off the foam and keep it just warm."
       tr: "Tereyağını kısık ateşte eritin, köpüğünü alın ve ılık tutun."
       de: "Butter bei schwacher Hitze zerlassen, abschäumen und lauwarm halten."
-    - ingredientIds: [shallot, white_wine, white_wine_vinegar, black_peppercorn, tarragon.cooking_liquid]
+    - id: 2
+      ingredientIds: [shallot, white_wine, white_wine_vinegar, black_peppercorn, tarragon.cooking_liquid]
       en: "Simmer the shallots, wine, vinegar, peppercorns and tarragon sprigs over medium heat for 5 min, until a third of the liquid is left."
       tr: "Şalot soğanı, şarap, sirke, tane karabiber ve tarhun dallarını orta ateşte, sıvının üçte biri kalana kadar 5 dakika kaynatın."
       de: "Schalotten, Wein, Essig, Pfefferkörner und Estragonzweige bei mittlerer Hitze 5 Minuten auf ein Drittel einkochen."
-    - ingredientIds: [water, egg_yolk]
+    - id: 3
+      ingredientIds: [water, egg_yolk]
       en: "Strain into a metal bowl and add the water, then the yolks. Whisk over barely simmering water for 4 min, until the whisk leaves trails."
       tr: "Metal bir kaba süzün; önce suyu, sonra yumurta sarılarını ekleyin. Kaynamayan sıcak suyun üzerinde, tel iz bırakana kadar 4 dakika çırpın."
       de: "In eine Metallschüssel abseihen, erst das Wasser, dann die Eigelbe zugeben. Über kaum siedendem Wasser 4 Minuten aufschlagen, bis der Schneebesen Spuren zieht."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Off the heat, whisk in the butter, first in drops, then in a thin stream. Leave the milky sediment behind in the pan."
       tr: "Kabı buhardan alın. Tereyağını önce damla damla, sonra ip gibi akıtarak çırpın; dipteki sütlü tortuyu eklemeyin."
       de: "Vom Wasserbad nehmen und die Butter erst tropfenweise, dann in dünnem Strahl unterschlagen. Die Molke im Topf zurücklassen."
-    - ingredientIds: [tarragon.to_finish, chervil, salt]
+    - id: 5
+      ingredientIds: [tarragon.to_finish, chervil, salt]
       en: "Fold in the chopped tarragon, chervil and salt. Serve warm and do not reheat. The yolks are only partly cooked."
       tr: "Kıyılmış tarhunu, Frenk maydanozunu ve tuzu ekleyip karıştırın. Ilık servis edin, yeniden ısıtmayın. Yumurta sarıları tam pişmez."
       de: "Gehackten Estragon, Kerbel und Salz unterziehen. Warm servieren und nicht wieder erhitzen. Die Eigelbe sind nicht durchgegart."
@@ -90,19 +100,23 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { foodId: white_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [shallot, white_wine, white_wine_vinegar]
+    - id: 1
+      ingredientIds: [shallot, white_wine, white_wine_vinegar]
       en: "In a small steel saucepan, boil the shallots, wine and vinegar over medium heat for 8 min, until the shallots are soft and only just wet."
       tr: "Şalot soğanını şarap ve sirkeyle küçük bir çelik tencerede orta ateşte, yumuşayıp suyunu neredeyse çekene kadar 8 dakika kaynatın."
       de: "Schalotten mit Wein und Essig in einem kleinen Edelstahltopf bei mittlerer Hitze 8 Minuten kochen, bis sie weich und nur noch eben feucht sind."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Turn the heat as low as it goes and add the cold water to cool the pan."
       tr: "Ateşi en kısığa alın ve tencerenin ısısını düşürmek için soğuk suyu ekleyin."
       de: "Auf die kleinste Stufe schalten und das kalte Wasser zugeben, damit der Topf etwas abkühlt."
-    - ingredientIds: [butter]
+    - id: 3
+      ingredientIds: [butter]
       en: "Whisk in the butter a few cubes at a time over 5 min, adding more just before the last melt. It must turn creamy and never bubble."
       tr: "Tereyağı küplerini azar azar, öncekiler erimek üzereyken ekleyerek 5 dakika boyunca çırpın. Sos kremalaşmalı, asla kaynamamalı."
       de: "Butter im Lauf von 5 Minuten würfelweise einschlagen, stets kurz bevor die vorigen Würfel geschmolzen sind. Die Sauce soll cremig werden und darf nie kochen."
-    - ingredientIds: [salt, white_pepper]
+    - id: 4
+      ingredientIds: [salt, white_pepper]
       en: "Season with the salt and white pepper, strain into a warm jug if you like it smooth, and serve at once."
       tr: "Tuz ve beyaz biberle tatlandırın. Pürüzsüz isterseniz ılık bir sosluğa süzün ve bekletmeden servis edin."
       de: "Mit Salz und weißem Pfeffer würzen, nach Belieben in eine vorgewärmte Sauciere passieren und sofort servieren."
@@ -125,23 +139,28 @@
     - { amount: 30, unit: g, foodId: butter, preparationIds: [cold, cubed], group: to_finish }
     - { foodId: salt, preparationIds: [to_taste], group: to_finish }
   steps:
-    - ingredientIds: [butter.sauce, shallot]
+    - id: 1
+      ingredientIds: [butter.sauce, shallot]
       en: "Sweat the shallots in the butter in a wide saucepan over medium-low heat for 5 min, until translucent."
       tr: "Şalot soğanını geniş bir tencerede tereyağıyla orta-kısık ateşte şeffaflaşana kadar 5 dakika soteleyin."
       de: "Schalotten in einem weiten Topf in der Butter bei schwacher bis mittlerer Hitze 5 Minuten glasig dünsten."
-    - ingredientIds: [red_wine, thyme_sprig, bay_leaf, black_peppercorn]
+    - id: 2
+      ingredientIds: [red_wine, thyme_sprig, bay_leaf, black_peppercorn]
       en: "Add the wine, thyme, bay leaf and peppercorns. Boil over medium-high heat for 12 min, until syrupy and no longer smelling of alcohol."
       tr: "Şarap, kekik, defne ve tane karabiberi ekleyin. Orta-yüksek ateşte, şurup kıvamına gelip alkol kokusu gidene kadar 12 dakika kaynatın."
       de: "Wein, Thymian, Lorbeer und Pfefferkörner zugeben. Bei mittlerer bis starker Hitze 12 Minuten sirupartig einkochen, bis der Alkoholgeruch verflogen ist."
-    - ingredientIds: [veal_stock]
+    - id: 3
+      ingredientIds: [veal_stock]
       en: "Pour in the stock and reduce over medium heat for 30 min, skimming, until it glazes a spoon. Strain into a small pan."
       tr: "Kemik suyunu ekleyin, köpüğünü alarak orta ateşte kaşığı kaplayana kadar 30 dakika çektirin. Küçük bir tencereye süzün."
       de: "Fond angießen und bei mittlerer Hitze 30 Minuten reduzieren, dabei abschäumen, bis er den Löffel glänzend überzieht. In einen kleinen Topf passieren."
-    - ingredientIds: [beef_marrow]
+    - id: 4
+      ingredientIds: [beef_marrow]
       en: "Poach the marrow in barely simmering water for 2 min, until no longer pink, and lift it out before it melts."
       tr: "İliği kaynama noktasının hemen altındaki suda pembeliği gidene kadar 2 dakika pişirin, erimeden kevgirle alın."
       de: "Mark in kaum siedendem Wasser 2 Minuten pochieren, bis es nicht mehr rosa ist, und herausheben, bevor es schmilzt."
-    - ingredientIds: [butter.to_finish, salt]
+    - id: 5
+      ingredientIds: [butter.to_finish, salt]
       en: "Swirl the cold butter into the hot sauce off the heat, then add the marrow. Salt only now, as the stock has concentrated."
       tr: "Soğuk tereyağını ocaktan aldığınız sıcak sosa tencereyi sallayarak yedirin, iliği ekleyin. Kemik suyu yoğunlaştığı için tuzunu ancak şimdi ayarlayın."
       de: "Kalte Butter neben dem Herd in die heiße Sauce schwenken und das Mark zugeben. Erst jetzt salzen, da der Fond stark konzentriert ist."
@@ -161,19 +180,23 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { foodId: white_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [butter, flour]
+    - id: 1
+      ingredientIds: [butter, flour]
       en: "Stir the butter and flour in a saucepan over medium-low heat for 4 min, until the roux is straw-colored and smells of shortbread."
       tr: "Tereyağı ve unu bir tencerede orta-kısık ateşte, saman sarısı olup kurabiye gibi kokana kadar 4 dakika kavurun."
       de: "Butter und Mehl in einem Topf bei schwacher bis mittlerer Hitze 4 Minuten rühren, bis die Schwitze strohgelb ist und nach Mürbeteig duftet."
-    - ingredientIds: [chicken_stock]
+    - id: 2
+      ingredientIds: [chicken_stock]
       en: "Cool the roux off the heat for 3 min, then whisk in the hot stock and bring to a boil, whisking all the time."
       tr: "Meyaneyi ocaktan alıp 3 dakika soğutun. Sıcak tavuk suyunu ekleyin ve sürekli çırparak kaynatın."
       de: "Schwitze neben dem Herd 3 Minuten abkühlen lassen, dann die heiße Brühe einrühren und unter ständigem Schlagen aufkochen."
-    - ingredientIds: [mushroom]
+    - id: 3
+      ingredientIds: [mushroom]
       en: "Add the mushrooms. Simmer over low heat for 25 min with the pan off center, skimming the cooler side, until as thick as pouring cream."
       tr: "Mantarı ekleyin. Tencereyi ateşin biraz kenarına çekin; serin tarafta biriken köpüğü alarak kısık ateşte krema kıvamına gelene kadar 25 dakika pişirin."
       de: "Pilze zugeben. Topf etwas von der Platte rücken und bei schwacher Hitze 25 Minuten sahnig einköcheln, dabei den Schaum an der kühleren Seite abnehmen."
-    - ingredientIds: [lemon_juice, salt, white_pepper]
+    - id: 4
+      ingredientIds: [lemon_juice, salt, white_pepper]
       en: "Pass through a fine sieve without pressing, so the sauce stays ivory. Sharpen with the lemon juice, salt and white pepper."
       tr: "Fildişi rengini koruması için ince süzgeçten bastırmadan geçirin. Limon suyu, tuz ve beyaz biberle tatlandırın."
       de: "Ohne Druck durch ein feines Sieb gießen, damit die Sauce elfenbeinfarben bleibt. Mit Zitronensaft, Salz und weißem Pfeffer abschmecken."
@@ -193,23 +216,28 @@
     - { amount: 80, unit: ml, foodId: heavy_cream }
     - { foodId: white_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [onion]
+    - id: 1
+      ingredientIds: [onion]
       en: "Blanch the onions in boiling water for 3 min to take away their bite, then drain thoroughly."
       tr: "Soğanları acısı gitsin diye kaynar suda 3 dakika haşlayın ve iyice süzün."
       de: "Zwiebeln 3 Minuten in kochendem Wasser blanchieren, um ihnen die Schärfe zu nehmen, und gründlich abtropfen lassen."
-    - ingredientIds: [butter, salt]
+    - id: 2
+      ingredientIds: [butter, salt]
       en: "Stew them with the butter and salt in a covered pan over low heat for 25 min, stirring now and then, until melting but still white."
       tr: "Tereyağı ve tuzla kapağı kapalı tencerede, arada karıştırarak kısık ateşte 25 dakika pişirin; eriyecek kadar yumuşasın ama beyaz kalsın."
       de: "Mit Butter und Salz zugedeckt bei schwacher Hitze 25 Minuten dünsten und ab und zu umrühren, bis sie schmelzend weich, aber noch weiß sind."
-    - ingredientIds: [flour, milk]
+    - id: 3
+      ingredientIds: [flour, milk]
       en: "Dust with the flour, stir in the milk and simmer uncovered for 10 min, stirring often, until thick."
       tr: "Unu serpip karıştırın, sütü ekleyin. Kapağı açık, sık sık karıştırarak koyulaşana kadar 10 dakika pişirin."
       de: "Mit dem Mehl bestäuben, die Milch einrühren und offen unter häufigem Rühren 10 Minuten dicklich köcheln."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Blend until silky and rub through a sieve back into the pan."
       tr: "Blenderda ipeksi bir kıvam alana kadar çekin, süzgeçten geçirerek tencereye geri alın."
       de: "Seidig fein pürieren und durch ein Sieb zurück in den Topf streichen."
-    - ingredientIds: [heavy_cream, white_pepper]
+    - id: 5
+      ingredientIds: [heavy_cream, white_pepper]
       en: "Loosen with the cream, season with white pepper and warm gently. The sauce should fall slowly from a spoon."
       tr: "Kremayla açın, beyaz biber ekleyip hafifçe ısıtın. Sos kaşıktan ağır ağır akmalı."
       de: "Sahne einrühren, mit weißem Pfeffer würzen und sanft erwärmen. Die Sauce soll träge vom Löffel fließen."
@@ -230,19 +258,23 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 10, unit: g, foodId: basil }
   steps:
-    - ingredientIds: [canned_tomato, water]
+    - id: 1
+      ingredientIds: [canned_tomato, water]
       en: "Crush the tomatoes by hand in a bowl, picking out any hard cores. Rinse the cans with the water and add that too."
       tr: "Domatesleri bir kâsede elinizle ezin, sert sap kısımlarını ayıklayın. Kutuları suyla çalkalayıp bu suyu da ekleyin."
       de: "Tomaten in einer Schüssel von Hand zerdrücken und harte Stielansätze entfernen. Die Dosen mit dem Wasser ausschwenken und es dazugießen."
-    - ingredientIds: [olive_oil, garlic_clove]
+    - id: 2
+      ingredientIds: [olive_oil, garlic_clove]
       en: "Warm the oil and garlic together in a 30 cm skillet over medium heat for 3 min, until the slices sizzle and are barely golden."
       tr: "Zeytinyağı ve sarımsağı 30 cm'lik tavada orta ateşte, dilimler cızırdayıp hafifçe sararana kadar 3 dakika ısıtın."
       de: "Öl und Knoblauch zusammen in einer Pfanne (30 cm) bei mittlerer Hitze 3 Minuten erwärmen, bis die Scheiben brutzeln und eben Farbe annehmen."
-    - ingredientIds: [chili_flake, dried_oregano, salt, basil]
+    - id: 3
+      ingredientIds: [chili_flake, dried_oregano, salt, basil]
       en: "Stir in the chili flakes and oregano, then at once the tomatoes and salt. Push the basil sprigs under the surface."
       tr: "Acı pul biberi ve kekiği, hemen ardından domatesi ve tuzu ekleyin. Fesleğeni dallarıyla sosa gömün."
       de: "Chiliflocken und Oregano einrühren, sofort Tomaten und Salz zugeben. Die Basilikumzweige in die Sauce drücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Simmer briskly, uncovered, for 20 min, until thick with orange oil pooling on top. Remove the basil."
       tr: "Kapağını kapatmadan, koyulaşıp üzerinde turuncu yağ birikene kadar 20 dakika fokurdatın. Fesleğeni çıkarın."
       de: "Offen 20 Minuten lebhaft köcheln, bis die Sauce dick ist und sich orangefarbenes Öl absetzt. Basilikum entfernen."
@@ -263,19 +295,23 @@
     - { amount: 2, unit: piece, foodId: belgian_endive }
     - { amount: 40, unit: g, foodId: butter }
   steps:
-    - ingredientIds: [garlic_clove, milk]
+    - id: 1
+      ingredientIds: [garlic_clove, milk]
       en: "Remove any green shoots from the garlic. Simmer it in the milk over low heat for 20 min, until soft, then drain and mash."
       tr: "Sarımsakların yeşil filizlerini çıkarın. Sütte kısık ateşte yumuşayana kadar 20 dakika pişirin, süzüp ezin."
       de: "Grüne Keime aus dem Knoblauch lösen. Die Zehen in der Milch bei schwacher Hitze 20 Minuten weich köcheln, abgießen und zerdrücken."
-    - ingredientIds: [olive_oil, anchovy_fillet]
+    - id: 2
+      ingredientIds: [olive_oil, anchovy_fillet]
       en: "Cook the garlic, oil and anchovies in a small pot over the lowest heat for 15 min, stirring often, until dissolved. Never let it fry."
       tr: "Sarımsak, zeytinyağı ve ançüezi küçük bir tencerede en kısık ateşte, sık sık karıştırarak eriyene kadar 15 dakika pişirin. Kızarmasına izin vermeyin."
       de: "Knoblauch, Öl und Sardellen in einem kleinen Topf bei kleinster Hitze unter häufigem Rühren 15 Minuten zerfallen lassen. Nichts darf dabei braten."
-    - ingredientIds: [red_bell_pepper, fennel, belgian_endive]
+    - id: 3
+      ingredientIds: [red_bell_pepper, fennel, belgian_endive]
       en: "Meanwhile, cut the peppers into wide strips and the fennel into thin wedges, and separate the endive leaves."
       tr: "Bu sırada biberleri geniş şeritler, rezeneyi ince dilimler halinde kesin; hindibayı yapraklarına ayırın."
       de: "Inzwischen Paprika in breite Streifen und Fenchel in dünne Spalten schneiden, den Chicorée in Blätter teilen."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Beat in the butter and set the pot over a table warmer. Dip the vegetables right to the bottom, where the anchovy settles."
       tr: "Tereyağını çırparak yedirin ve tencereyi sofrada mumlu ısıtıcıya oturtun. Ançüez dibe çöktüğü için sebzeleri dibine kadar batırın."
       de: "Butter unterschlagen und den Topf auf ein Stövchen stellen. Das Gemüse bis zum Boden eintauchen, wo sich die Sardellen absetzen."
@@ -301,27 +337,33 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [beef_bone]
+    - id: 1
+      ingredientIds: [beef_bone]
       en: "Heat the oven to 220 °C. Roast the bones in a roasting pan for 40 min, turning once, until deep brown but nowhere black."
       tr: "Fırını 220 °C'ye ısıtın. Kemikleri tepside bir kez çevirerek, yakmadan koyu kahverengi olana kadar 40 dakika kızartın."
       de: "Backofen auf 220 °C vorheizen. Knochen in der Fettpfanne 40 Minuten rösten und einmal wenden, bis sie tiefbraun, aber nirgends schwarz sind."
-    - ingredientIds: [neutral_oil, onion, carrot, celeriac]
+    - id: 2
+      ingredientIds: [neutral_oil, onion, carrot, celeriac]
       en: "Meanwhile, brown the onions, carrots and celeriac in the oil in a large pot over medium-high heat for 12 min."
       tr: "Bu sırada soğan, havuç ve kerevizi büyük bir tencerede yağla orta-yüksek ateşte iyice renk alana kadar 12 dakika kavurun."
       de: "Inzwischen Zwiebeln, Karotten und Sellerie in einem großen Topf im Öl bei mittlerer bis starker Hitze 12 Minuten braun anrösten."
-    - ingredientIds: [tomato_paste, red_wine]
+    - id: 3
+      ingredientIds: [tomato_paste, red_wine]
       en: "Fry the tomato paste with them until rust-brown. Add the wine in three rounds, boiling the pot dry each time; this builds the color."
       tr: "Salçayı ekleyip rengi koyulaşana kadar kavurun. Şarabı üç seferde ekleyin, her seferinde tamamen çektirin; sos rengini buradan alır."
       de: "Tomatenmark rostbraun mitrösten. Mit dem Wein in drei Durchgängen ablöschen und jedes Mal ganz einkochen lassen; so entsteht die Farbe."
-    - ingredientIds: [water, bay_leaf, juniper_berry]
+    - id: 4
+      ingredientIds: [water, bay_leaf, juniper_berry]
       en: "Add the bones without their fat, the water, bay leaves and juniper. Simmer uncovered over low heat for 3 hours, skimming now and then."
       tr: "Kemikleri yağını tepside bırakarak ekleyin; su, defne ve ardıcı katın. Arada köpüğünü alarak kapağı açık, kısık ateşte 3 saat pişirin."
       de: "Knochen ohne das Bratfett, Wasser, Lorbeer und Wacholder zugeben. Offen bei schwacher Hitze 3 Stunden köcheln und gelegentlich abschäumen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Strain, spoon off the fat and set a ladleful aside to cool. Boil the rest over high heat for 20 min, until reduced by half."
       tr: "Süzün, üstteki yağı alın ve bir kepçesini soğuması için ayırın. Kalanını yüksek ateşte yarıya inene kadar 20 dakika kaynatın."
       de: "Abseihen, entfetten und eine Kelle zum Abkühlen beiseitestellen. Den Rest bei starker Hitze 20 Minuten auf die Hälfte einkochen."
-    - ingredientIds: [cornstarch, salt, black_pepper]
+    - id: 6
+      ingredientIds: [cornstarch, salt, black_pepper]
       en: "Mix the cornstarch into the cooled stock, whisk it in and simmer for 2 min, until glossy. Season with the salt and pepper."
       tr: "Nişastayı soğuyan et suyunda açın, çırparak sosa ekleyin ve parlayana kadar 2 dakika kaynatın. Tuz ve karabiberle tatlandırın."
       de: "Stärke mit dem abgekühlten Fond anrühren, einrühren und 2 Minuten köcheln, bis die Soße glänzt. Mit Salz und Pfeffer würzen."
@@ -342,19 +384,23 @@
     - { amount: 1, unit: tsp, foodId: sugar }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [fresh_horseradish, lemon_juice]
+    - id: 1
+      ingredientIds: [fresh_horseradish, lemon_juice]
       en: "Grate the horseradish finely by an open window and toss it straight away with the lemon juice so it does not turn gray."
       tr: "Bayır turpunu açık bir pencerenin önünde ince rendeleyin, kararmaması için hemen limon suyuyla karıştırın."
       de: "Meerrettich am offenen Fenster fein reiben und sofort mit dem Zitronensaft mischen, damit er nicht grau wird."
-    - ingredientIds: [butter, flour]
+    - id: 2
+      ingredientIds: [butter, flour]
       en: "Let the butter foam over medium heat, sprinkle in the flour and stir for 1 min without browning."
       tr: "Tereyağını orta ateşte köpürtün, unu serpip karartmadan 1 dakika karıştırın."
       de: "Butter bei mittlerer Hitze aufschäumen, das Mehl einstreuen und 1 Minute hell anschwitzen."
-    - ingredientIds: [beef_stock, heavy_cream]
+    - id: 3
+      ingredientIds: [beef_stock, heavy_cream]
       en: "Whisk in the stock, then the cream. Let it bubble gently over low heat for 10 min, until smooth and thick."
       tr: "Önce et suyunu, sonra kremayı çırparak ekleyin. Kısık ateşte pürüzsüz ve koyu olana kadar 10 dakika tıkırdatın."
       de: "Erst die Brühe, dann die Sahne einrühren. Bei schwacher Hitze 10 Minuten glatt und sämig köcheln."
-    - ingredientIds: [sugar, salt]
+    - id: 4
+      ingredientIds: [sugar, salt]
       en: "Off the heat, stir in the horseradish, sugar and salt and cover for 3 min. Do not boil again, or the sauce loses its heat and turns bitter."
       tr: "Ocaktan alıp bayır turpu, şeker ve tuzu ekleyin, kapağını kapatıp 3 dakika bekletin. Tekrar kaynatmayın; keskinliği gider, tadı acılaşır."
       de: "Neben dem Herd Meerrettich, Zucker und Salz einrühren und zugedeckt 3 Minuten ziehen lassen. Nicht mehr kochen, sonst verliert die Soße Schärfe und wird bitter."
@@ -375,23 +421,28 @@
     - { amount: 2, unit: tsp, foodId: sugar }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [slab_bacon]
+    - id: 1
+      ingredientIds: [slab_bacon]
       en: "Start the bacon in a cold skillet and render it over medium heat for 8 min, until crisp. Lift out half and keep all the fat in the pan."
       tr: "Füme döşü soğuk tavaya koyun, orta ateşte yağını salıp çıtırlaşana kadar 8 dakika kızartın. Yarısını ayırın, yağın tamamını tavada bırakın."
       de: "Speck in die kalte Pfanne geben und bei mittlerer Hitze 8 Minuten knusprig auslassen. Die Hälfte herausnehmen, das ganze Fett in der Pfanne lassen."
-    - ingredientIds: [onion]
+    - id: 2
+      ingredientIds: [onion]
       en: "Fry the onions in the bacon fat for 6 min, until golden at the edges."
       tr: "Soğanları bu yağda kenarları kızarana kadar 6 dakika kavurun."
       de: "Zwiebeln im Speckfett 6 Minuten braten, bis die Ränder goldgelb sind."
-    - ingredientIds: [flour]
+    - id: 3
+      ingredientIds: [flour]
       en: "Scatter over the flour and keep stirring for 3 min, until it is hazelnut brown."
       tr: "Unu serpin ve fındık kabuğu rengini alana kadar 3 dakika durmadan karıştırın."
       de: "Mehl darüberstäuben und unter Rühren 3 Minuten haselnussbraun rösten."
-    - ingredientIds: [beef_stock, bay_leaf]
+    - id: 4
+      ingredientIds: [beef_stock, bay_leaf]
       en: "Work in the stock little by little, add the bay leaf and cook over low heat for 10 min, until thick enough to cling to a potato."
       tr: "Et suyunu azar azar yedirin, defneyi ekleyin. Kısık ateşte, patatesin üzerinde duracak kıvama gelene kadar 10 dakika pişirin."
       de: "Brühe nach und nach einrühren, Lorbeer zugeben und bei schwacher Hitze 10 Minuten köcheln, bis die Soße an einer Kartoffel haften würde."
-    - ingredientIds: [white_wine_vinegar, sugar, black_pepper]
+    - id: 5
+      ingredientIds: [white_wine_vinegar, sugar, black_pepper]
       en: "Discard the bay leaf and balance sweet against sour with the vinegar, sugar and pepper. Top with the reserved bacon."
       tr: "Defneyi çıkarın; sirke, şeker ve karabiberle tatlı ekşi dengesini kurun. Ayırdığınız çıtır parçaları üzerine serpin."
       de: "Lorbeer entfernen und mit Essig, Zucker und Pfeffer süßsauer abschmecken. Den übrigen Speck darüberstreuen."
@@ -413,19 +464,23 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { foodId: nutmeg, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [parsley, vegetable_stock]
+    - id: 1
+      ingredientIds: [parsley, vegetable_stock]
       en: "Pick and finely chop the parsley leaves. Simmer the stems in the stock, covered, over low heat for 8 min, then strain."
       tr: "Maydanozun yapraklarını ayıklayıp ince kıyın. Saplarını sebze suyunda kapağı kapalı, kısık ateşte 8 dakika kaynatıp süzün."
       de: "Petersilienblätter abzupfen und fein hacken. Die Stiele in der Brühe zugedeckt bei schwacher Hitze 8 Minuten auskochen und abseihen."
-    - ingredientIds: [butter, shallot, flour]
+    - id: 2
+      ingredientIds: [butter, shallot, flour]
       en: "Soften the shallot in the butter over medium heat for 3 min, then stir in the flour until no dry specks remain."
       tr: "Şalot soğanını tereyağında orta ateşte 3 dakika yumuşatın, unu ekleyip kuru yer kalmayana kadar karıştırın."
       de: "Schalotte in der Butter bei mittlerer Hitze 3 Minuten weich dünsten, dann das Mehl einrühren, bis nichts Trockenes mehr zu sehen ist."
-    - ingredientIds: [milk]
+    - id: 3
+      ingredientIds: [milk]
       en: "Whisk in the parsley stock and the milk. Cook gently over low heat for 8 min, until lightly thickened."
       tr: "Süzdüğünüz sebze suyunu ve sütü çırparak ekleyin. Kısık ateşte hafifçe koyulaşana kadar 8 dakika pişirin."
       de: "Petersilienbrühe und Milch mit dem Schneebesen einrühren. Bei schwacher Hitze 8 Minuten leicht sämig köcheln."
-    - ingredientIds: [lemon_juice, salt, nutmeg]
+    - id: 4
+      ingredientIds: [lemon_juice, salt, nutmeg]
       en: "Off the heat, blend in half the leaves and stir in the rest. Add the lemon juice, salt and nutmeg and serve while bright green."
       tr: "Ocaktan alın; yaprakların yarısını ekleyip blenderdan geçirin, kalanını kaşıkla katın. Limon suyu, tuz ve muskatı ekleyip rengi canlıyken servis edin."
       de: "Neben dem Herd die Hälfte der Blätter untermixen, den Rest einrühren. Mit Zitronensaft, Salz und Muskat würzen und servieren, solange die Soße leuchtend grün ist."
@@ -448,23 +503,28 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [butter, onion]
+    - id: 1
+      ingredientIds: [butter, onion]
       en: "Melt the butter in a wide, heavy pan. Add the onions, cover and cook over medium-low heat for 10 min, until collapsed."
       tr: "Tereyağını geniş, kalın tabanlı bir tavada eritin. Soğanları ekleyip kapağı kapalı, orta-kısık ateşte sönene kadar 10 dakika pişirin."
       de: "Butter in einer weiten, schweren Pfanne zerlassen. Zwiebeln darin zugedeckt bei schwacher bis mittlerer Hitze 10 Minuten zusammenfallen lassen."
-    - ingredientIds: [brown_sugar]
+    - id: 2
+      ingredientIds: [brown_sugar]
       en: "Uncover, add the sugar and cook over medium heat for 20 min, scraping the bottom often, until sticky and the color of toffee."
       tr: "Kapağı açıp şekeri ekleyin. Dibini sık sık sıyırarak orta ateşte, yapışkan ve karamel renkli olana kadar 20 dakika kavurun."
       de: "Deckel abnehmen, Zucker zugeben und bei mittlerer Hitze 20 Minuten klebrig und karamellbraun schmoren, dabei den Bratsatz oft lösen."
-    - ingredientIds: [flour, mustard_powder]
+    - id: 3
+      ingredientIds: [flour, mustard_powder]
       en: "Stir the flour and mustard powder through the onions for 1 min, until they have soaked up the butter."
       tr: "Unu ve toz hardalı ekleyip yağı çekene kadar 1 dakika soğanlarla çevirin."
       de: "Mehl und Senfpulver 1 Minute unter die Zwiebeln rühren, bis sie die Butter aufgesogen haben."
-    - ingredientIds: [beef_stock, thyme_sprig]
+    - id: 4
+      ingredientIds: [beef_stock, thyme_sprig]
       en: "Add the stock in splashes, then the thyme. Simmer over medium-low heat for 12 min, until a spoon leaves a brief trail."
       tr: "Et suyunu azar azar ekleyin, kekiği katın. Orta-kısık ateşte, kaşık tavada kısa bir iz bırakana kadar 12 dakika pişirin."
       de: "Brühe schluckweise angießen und den Thymian zugeben. Bei schwacher bis mittlerer Hitze 12 Minuten köcheln, bis der Löffel kurz eine Spur hinterlässt."
-    - ingredientIds: [worcestershire_sauce, salt, black_pepper]
+    - id: 5
+      ingredientIds: [worcestershire_sauce, salt, black_pepper]
       en: "Fish out the thyme and season with the Worcestershire sauce, salt and plenty of pepper. Serve unstrained."
       tr: "Kekik dallarını çıkarın; Worcestershire sosu, tuz ve bol karabiberle tatlandırın. Süzmeden servis edin."
       de: "Thymian herausnehmen, mit Worcestersauce, Salz und reichlich Pfeffer würzen. Mitsamt den Zwiebeln servieren."
@@ -487,19 +547,23 @@
     - { amount: 0.25, unit: tsp, foodId: mace }
     - { amount: 0.5, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [onion, whole_clove, milk, bay_leaf, black_peppercorn]
+    - id: 1
+      ingredientIds: [onion, whole_clove, milk, bay_leaf, black_peppercorn]
       en: "Stud the onion with the cloves. Bring it just to a boil with the milk, bay leaf and peppercorns, then set aside, covered, for 45 min."
       tr: "Karanfilleri soğana batırın. Süt, defne ve tane karabiberle bir taşım kaynatın; ocaktan alıp kapağı kapalı 45 dakika bekletin."
       de: "Zwiebel mit den Nelken spicken. Mit Milch, Lorbeer und Pfefferkörnern einmal aufwallen lassen, dann zugedeckt 45 Minuten beiseitestellen."
-    - ingredientIds: [white_bread]
+    - id: 2
+      ingredientIds: [white_bread]
       en: "Meanwhile, grate or pulse the bread into soft, coarse crumbs. Fine dried crumbs would make the sauce pasty."
       tr: "Bu sırada ekmeği rendeleyerek ya da robotta çekerek iri, yumuşak kırıntı yapın. Galeta unu sosu hamurlaştırır."
       de: "Inzwischen das Brot zu weichen, groben Bröseln reiben oder mixen. Feine Semmelbrösel würden die Sauce kleistrig machen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Strain the milk, return it to the pan with the crumbs and stir over low heat for 12 min, until swollen to a loose porridge."
       tr: "Sütü süzüp ekmek kırıntılarıyla tencereye alın. Kısık ateşte karıştırarak, ekmek şişip gevşek bir lapa olana kadar 12 dakika pişirin."
       de: "Milch abseihen, mit den Bröseln zurück in den Topf geben und bei schwacher Hitze unter Rühren 12 Minuten zu einem lockeren Brei quellen lassen."
-    - ingredientIds: [butter, heavy_cream, mace, salt]
+    - id: 4
+      ingredientIds: [butter, heavy_cream, mace, salt]
       en: "Beat in the butter, cream, mace and salt just before serving, as the sauce stiffens when it stands."
       tr: "Sos bekledikçe koyulaştığı için tereyağı, krema, besbase ve tuzu servisten hemen önce çırparak ekleyin."
       de: "Butter, Sahne, Macis und Salz erst kurz vor dem Servieren unterschlagen, denn die Sauce dickt beim Stehen nach."
@@ -525,19 +589,23 @@
     - { amount: 4, unit: tsp, foodId: worcestershire_sauce }
     - { amount: 3, unit: tsp, foodId: mustard }
   steps:
-    - ingredientIds: [neutral_oil, onion]
+    - id: 1
+      ingredientIds: [neutral_oil, onion]
       en: "Cook the grated onion in the oil in a deep saucepan over medium heat for 5 min, until its juice is gone and it starts to color."
       tr: "Rendelenmiş soğanı derin bir tencerede yağla orta ateşte, suyunu çekip renk almaya başlayana kadar 5 dakika kavurun."
       de: "Geriebene Zwiebel in einem hohen Topf im Öl bei mittlerer Hitze 5 Minuten dünsten, bis der Saft verdampft ist und sie Farbe annimmt."
-    - ingredientIds: [garlic_clove, smoked_paprika, cayenne_pepper, black_pepper]
+    - id: 2
+      ingredientIds: [garlic_clove, smoked_paprika, cayenne_pepper, black_pepper]
       en: "Add the garlic, smoked paprika, cayenne and black pepper and stir for 1 min, until the oil is brick red."
       tr: "Sarımsak, füme toz biber, kayen biberi ve karabiberi ekleyip yağ kiremit rengini alana kadar 1 dakika karıştırın."
       de: "Knoblauch, Räucherpaprika, Cayennepfeffer und Pfeffer zugeben und 1 Minute rühren, bis das Öl ziegelrot ist."
-    - ingredientIds: [ketchup, molasses, brown_sugar, apple_cider_vinegar, water]
+    - id: 3
+      ingredientIds: [ketchup, molasses, brown_sugar, apple_cider_vinegar, water]
       en: "Whisk in the ketchup, molasses, sugar, vinegar and water. Simmer half covered over low heat for 25 min, until it clings to a brush."
       tr: "Ketçap, melas, şeker, sirke ve suyu çırparak ekleyin. Kapağı aralık, kısık ateşte fırçaya tutunacak kıvama gelene kadar 25 dakika pişirin."
       de: "Ketchup, Melasse, Zucker, Essig und Wasser einrühren. Halb zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Sauce am Pinsel haftet."
-    - ingredientIds: [worcestershire_sauce, mustard]
+    - id: 4
+      ingredientIds: [worcestershire_sauce, mustard]
       en: "Stir in the Worcestershire sauce and mustard. Serve warm or brush on at the end of grilling, as it scorches easily. Refrigerate the rest."
       tr: "Worcestershire sosunu ve hardalı ekleyip karıştırın. Ilık servis edin ya da çabuk yandığı için ızgaranın sonunda sürün. Artanı buzdolabında saklayın."
       de: "Worcestersauce und Senf einrühren. Warm servieren oder erst am Ende der Grillzeit aufstreichen, da sie leicht verbrennt. Reste kalt stellen."
@@ -557,19 +625,23 @@
     - { amount: 1, unit: tsp, foodId: orange_zest }
     - { amount: 0.25, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [sugar, orange_juice, water, cinnamon_stick]
+    - id: 1
+      ingredientIds: [sugar, orange_juice, water, cinnamon_stick]
       en: "Bring the sugar, orange juice, water and cinnamon to a boil in a saucepan, stirring until the syrup is no longer gritty."
       tr: "Şeker, portakal suyu, su ve tarçını bir tencerede şeker tamamen eriyene kadar karıştırarak kaynatın."
       de: "Zucker, Orangensaft, Wasser und Zimt in einem Topf aufkochen und rühren, bis sich der Zucker gelöst hat."
-    - ingredientIds: [cranberry]
+    - id: 2
+      ingredientIds: [cranberry]
       en: "Set a handful of the cranberries aside. Cook the rest in the syrup over medium heat for 10 min, until burst and jammy."
       tr: "Turna yemişinin bir avucunu ayırın. Kalanını şerbette orta ateşte, taneler patlayıp reçelleşene kadar 10 dakika pişirin."
       de: "Eine Handvoll Cranberrys beiseitelegen. Den Rest im Sirup bei mittlerer Hitze 10 Minuten kochen, bis die Beeren platzen und musig werden."
-    - ingredientIds: [orange_zest, salt]
+    - id: 3
+      ingredientIds: [orange_zest, salt]
       en: "Add the reserved berries, zest and salt and cook for 2 min, just until their skins split."
       tr: "Ayırdığınız taneleri, portakal kabuğunu ve tuzu ekleyin; kabukları çatlayana kadar 2 dakika pişirin."
       de: "Übrige Beeren, Orangenschale und Salz zugeben und 2 Minuten kochen, bis ihre Haut eben aufspringt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Remove the cinnamon and cool for 30 min. The sauce looks thin when hot but sets softly as it cools."
       tr: "Tarçını çıkarıp 30 dakika soğumaya bırakın. Sos sıcakken sulu görünür, ılıdıkça hafifçe jöleleşir."
       de: "Zimt entfernen und 30 Minuten abkühlen lassen. Heiß wirkt die Sauce dünn, beim Abkühlen geliert sie leicht."
@@ -592,23 +664,28 @@
     - { amount: 8, unit: piece, foodId: american_cheese, preparationIds: [torn] }
     - { amount: 250, unit: g, foodId: tortilla_chip, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [monterey_jack, cornstarch]
+    - id: 1
+      ingredientIds: [monterey_jack, cornstarch]
       en: "Toss the grated cheese with the cornstarch; the coating keeps it from turning oily as it melts."
       tr: "Rendelenmiş peyniri nişastayla harmanlayın; böylece erirken yağını salmaz."
       de: "Geriebenen Käse mit der Stärke mischen; so setzt sich beim Schmelzen kein Fett ab."
-    - ingredientIds: [butter, onion, jalapeno]
+    - id: 2
+      ingredientIds: [butter, onion, jalapeno]
       en: "Cook the onion and jalapeños in the butter in a saucepan over medium heat for 5 min, until tender."
       tr: "Soğanı ve jalapeño biberlerini tereyağıyla bir tencerede orta ateşte yumuşayana kadar 5 dakika soteleyin."
       de: "Zwiebel und Jalapeños in einem Topf in der Butter bei mittlerer Hitze 5 Minuten weich dünsten."
-    - ingredientIds: [tomato, ground_cumin, evaporated_milk]
+    - id: 3
+      ingredientIds: [tomato, ground_cumin, evaporated_milk]
       en: "Add the tomato and cumin and cook for 2 min, until dry. Pour in the evaporated milk and heat until bubbles form at the rim."
       tr: "Domates ve kimyonu ekleyip suyunu çekene kadar 2 dakika pişirin. Yoğunlaştırılmış sütü ekleyin, kenarlarda kabarcıklar oluşana kadar ısıtın."
       de: "Tomate und Kreuzkümmel zugeben und 2 Minuten trocken dünsten. Kondensmilch angießen und erhitzen, bis am Rand Bläschen aufsteigen."
-    - ingredientIds: [american_cheese]
+    - id: 4
+      ingredientIds: [american_cheese]
       en: "Over low heat, melt in the American cheese, then the grated cheese by the handful. Stir for 4 min, until glossy and thick."
       tr: "Kısık ateşte önce dilim peynirleri, sonra avuç avuç rende peyniri eritin. Parlak ve koyu olana kadar 4 dakika karıştırın."
       de: "Bei schwacher Hitze erst den Schmelzkäse, dann handvollweise den geriebenen Käse darin schmelzen. 4 Minuten rühren, bis die Sauce glänzt und dick ist."
-    - ingredientIds: [tortilla_chip]
+    - id: 5
+      ingredientIds: [tortilla_chip]
       en: "Pour into a heated bowl and serve straight away, with the chips for scooping."
       tr: "Isıtılmış bir kâseye aktarın ve banmak için cipslerle hemen sofraya getirin."
       de: "In eine vorgewärmte Schale füllen und gleich mit den Chips zum Dippen servieren."
@@ -629,23 +706,28 @@
     - { amount: 1, unit: tsp, foodId: black_pepper, preparationIds: [coarsely_ground] }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [butter, sausage_meat]
+    - id: 1
+      ingredientIds: [butter, sausage_meat]
       en: "Melt the butter in a cast-iron skillet over medium-high heat. Press in the sausage meat and leave it for 4 min to form a brown crust."
       tr: "Tereyağını döküm tavada orta-yüksek ateşte eritin. Sosis harcını bastırarak yayın, altı kabuk tutana kadar 4 dakika dokunmayın."
       de: "Butter in einer Gusseisenpfanne bei mittlerer bis starker Hitze zerlassen. Brät flach hineindrücken und 4 Minuten ohne Rühren braun anbraten."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Break it into small crumbles and fry for 4 min more, until no pink remains. Do not drain the fat."
       tr: "Küçük parçalara ayırıp pembeliği kalmayana kadar 4 dakika daha kavurun. Yağını süzmeyin."
       de: "Fein zerteilen und weitere 4 Minuten krümelig braten, bis nichts mehr rosa ist. Das Fett nicht abgießen."
-    - ingredientIds: [flour, dried_sage, chili_flake]
+    - id: 3
+      ingredientIds: [flour, dried_sage, chili_flake]
       en: "Lower the heat to medium. Sprinkle the flour, sage and chili flakes over the meat and stir for 2 min, until every crumb is coated."
       tr: "Ateşi ortaya alın. Un, adaçayı ve acı pul biberi etin üzerine serpin; her parça una bulanana kadar 2 dakika karıştırın."
       de: "Auf mittlere Hitze schalten. Mehl, Salbei und Chiliflocken darüberstreuen und 2 Minuten rühren, bis jeder Krümel überzogen ist."
-    - ingredientIds: [milk]
+    - id: 4
+      ingredientIds: [milk]
       en: "Pour in the milk slowly, scraping up the crust. Stir at a simmer for 6 min, until the gravy mounds slightly on the spoon."
       tr: "Tavanın dibini sıyırarak sütü yavaşça ekleyin. Sos kaşıkta hafifçe tepe yapana kadar karıştırarak 6 dakika pişirin."
       de: "Milch langsam zugießen und den Bratsatz lösen. Unter Rühren 6 Minuten köcheln, bis die Sauce dick auf dem Löffel liegt."
-    - ingredientIds: [black_pepper, salt]
+    - id: 5
+      ingredientIds: [black_pepper, salt]
       en: "Add the pepper and taste before salting, since sausage varies. Serve very hot."
       tr: "Karabiberi ekleyin; harcın tuzu değişebildiği için tuzlamadan önce tadın. Çok sıcak servis edin."
       de: "Pfeffer zugeben und vor dem Salzen probieren, da Brät unterschiedlich gewürzt ist. Sehr heiß servieren."
@@ -669,23 +751,28 @@
     - { amount: 1, unit: tbsp, foodId: tamarind_paste }
     - { amount: 2, unit: tbsp, foodId: sweet_soy_sauce }
   steps:
-    - ingredientIds: [neutral_oil, peanut]
+    - id: 1
+      ingredientIds: [neutral_oil, peanut]
       en: "Fry the peanuts in the oil in a wok over medium-low heat for 3 min, stirring constantly, until a shade darker. Scoop them out."
       tr: "Yer fıstığını vokta yağla orta-kısık ateşte, sürekli karıştırarak rengi biraz koyulaşana kadar 3 dakika kavurun. Kevgirle alın."
       de: "Erdnüsse im Wok im Öl bei schwacher bis mittlerer Hitze unter ständigem Rühren 3 Minuten etwas dunkler rösten. Herausheben."
-    - ingredientIds: [shallot, garlic_clove, red_chili]
+    - id: 2
+      ingredientIds: [shallot, garlic_clove, red_chili]
       en: "In the same oil, fry the shallots, garlic and chilies over medium heat for 4 min, until soft and spotted brown."
       tr: "Aynı yağda şalot soğanı, sarımsak ve acı biberleri orta ateşte yumuşayıp yer yer kızarana kadar 4 dakika kavurun."
       de: "Schalotten, Knoblauch und Chilis im selben Öl bei mittlerer Hitze 4 Minuten braten, bis sie weich und stellenweise braun sind."
-    - ingredientIds: [water]
+    - id: 3
+      ingredientIds: [water]
       en: "Blend them with the peanuts and water, stopping while the sauce still has a fine grain."
       tr: "Fıstık ve suyla birlikte blenderdan geçirin; sos hafif taneli kalsın."
       de: "Mit Erdnüssen und Wasser mixen, aber nur so lange, dass die Sauce noch feinkörnig bleibt."
-    - ingredientIds: [palm_sugar, makrut_lime_leaf, salt]
+    - id: 4
+      ingredientIds: [palm_sugar, makrut_lime_leaf, salt]
       en: "Return to the wok with the palm sugar, lime leaves and salt. Stir over low heat for 12 min, until beads of red oil rise."
       tr: "Palmiye şekeri, misket limonu yaprakları ve tuzla voka geri alın. Kısık ateşte, üzerine kırmızı yağ damlaları çıkana kadar 12 dakika karıştırın."
       de: "Mit Palmzucker, Limettenblättern und Salz zurück in den Wok geben. Bei schwacher Hitze 12 Minuten rühren, bis rote Öltröpfchen aufsteigen."
-    - ingredientIds: [tamarind_paste, sweet_soy_sauce]
+    - id: 5
+      ingredientIds: [tamarind_paste, sweet_soy_sauce]
       en: "Remove the leaves, stir in the tamarind and sweet soy sauce and serve warm."
       tr: "Yaprakları çıkarın, demirhindi ve tatlı soya sosunu katıp ılık servis edin."
       de: "Blätter entfernen, Tamarinde und süße Sojasauce einrühren und warm servieren."
@@ -707,19 +794,23 @@
     - { amount: 8, unit: g, foodId: tapioca_starch, group: to_finish }
     - { amount: 2, unit: tbsp, foodId: water, preparationIds: [cold], group: to_finish }
   steps:
-    - ingredientIds: [red_chili, birds_eye_chili, garlic_clove, rice_vinegar]
+    - id: 1
+      ingredientIds: [red_chili, birds_eye_chili, garlic_clove, rice_vinegar]
       en: "Pulse both kinds of chili with the garlic and vinegar to small flecks. The seeds should stay whole."
       tr: "İki çeşit acı biberi sarımsak ve sirkeyle robotta kısa aralıklarla küçük parçalar halinde çekin. Çekirdekler bütün kalmalı."
       de: "Beide Chilisorten mit Knoblauch und Essig in kurzen Stößen fein zerkleinern. Die Kerne sollen ganz bleiben."
-    - ingredientIds: [sugar, water.sauce, salt]
+    - id: 2
+      ingredientIds: [sugar, water.sauce, salt]
       en: "Simmer with the sugar, water and salt in a small pan over medium heat for 8 min, until the garlic is translucent and mellow."
       tr: "Şeker, su ve tuzla küçük bir tencerede orta ateşte, sarımsak şeffaflaşıp çiğ tadı gidene kadar 8 dakika kaynatın."
       de: "Mit Zucker, Wasser und Salz in einem kleinen Topf bei mittlerer Hitze 8 Minuten köcheln, bis der Knoblauch glasig und mild ist."
-    - ingredientIds: [tapioca_starch, water.to_finish]
+    - id: 3
+      ingredientIds: [tapioca_starch, water.to_finish]
       en: "Mix the starch with the cold water, stir it in and boil for 1 min, until the sauce clears and the flecks hang suspended."
       tr: "Nişastayı soğuk suyla açıp ekleyin. Sos berraklaşıp biber parçaları içinde asılı kalana kadar 1 dakika kaynatın."
       de: "Stärke mit dem kalten Wasser anrühren, zugeben und 1 Minute kochen, bis die Sauce klar wird und die Chilistückchen darin schweben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Let it cool for 20 min, until as thick as runny honey. Keep what you do not serve in a clean jar in the fridge."
       tr: "Süzme bal kıvamına gelene kadar 20 dakika soğutun. Artanını temiz bir kavanozda buzdolabında saklayın."
       de: "20 Minuten abkühlen lassen, bis sie wie flüssiger Honig fließt. Was übrig bleibt, in einem sauberen Glas im Kühlschrank aufbewahren."

@@ -13,23 +13,28 @@
     - { amount: 4, unit: piece, foodId: egg_white, preparationIds: [for_crust] }
     - { amount: 4, unit: tbsp, foodId: olive_oil }
   steps:
-    - ingredientIds: [sea_bass, lemon, rosemary_sprig, parsley]
+    - id: 1
+      ingredientIds: [sea_bass, lemon, rosemary_sprig, parsley]
       en: "Heat the oven to 210 °C. Gut one big bass but leave its scales on, as they keep the salt out. Fill the belly with the lemon and herbs and press it shut."
       tr: "Fırını 210 °C'ye ısıtın. Tek bir iri levreğin içini temizleyin ama pullarını almayın; pullar tuzu geçirmez. Karnını limon ve otlarla doldurup kapatın."
       de: "Den Ofen auf 210 °C vorheizen. Einen großen Fisch ausnehmen, aber nicht schuppen; die Schuppen halten das Salz ab. Mit Zitrone und Kräutern füllen und zudrücken."
-    - ingredientIds: [coarse_salt, egg_white]
+    - id: 2
+      ingredientIds: [coarse_salt, egg_white]
       en: "Whisk the egg whites to a loose froth and mix with the salt until a handful holds its shape."
       tr: "Yumurta aklarını hafifçe köpürtün ve tuzla, avuçta sıkınca dağılmayacak kıvama gelene kadar karıştırın."
       de: "Das Eiweiß leicht anschlagen und mit dem Salz mischen, bis eine Handvoll davon die Form hält."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Spread a bed of salt on a lined sheet pan, lay the bass on it and pack the rest over the body, 1 cm thick and without cracks."
       tr: "Kâğıt serili tepsiye tuzdan yatak yapıp levreği yatırın. Kalan tuzla gövdesini 1 cm kalınlığında, çatlak bırakmadan kaplayın."
       de: "Auf einem Blech mit Backpapier ein Salzbett formen, den Fisch darauflegen und mit dem Rest 1 cm dick und lückenlos umhüllen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Push a probe into the thick shoulder while the crust is still soft. Bake for 30 min, until it shows 63 °C."
       tr: "Kabuk henüz yumuşakken termometreyi sırtın kalın yerine saplayın. 63 °C gösterene kadar 30 dakika pişirin."
       de: "Ein Thermometer durch die noch weiche Kruste in den Rücken stecken. 30 Minuten backen, bis es 63 °C anzeigt."
-    - ingredientIds: [olive_oil]
+    - id: 5
+      ingredientIds: [olive_oil]
       en: "Wait 5 min, crack the crust along the side and lift it off. Brush away loose salt, skin the fish and serve the fillets with only the oil."
       tr: "5 dakika bekleyin, kabuğu yandan kırıp kaldırın. Tuz kırıntılarını süpürün, deriyi soyun ve filetoları yalnızca zeytinyağıyla sunun."
       de: "Nach 5 Minuten die Kruste seitlich aufklopfen und abheben. Loses Salz wegpinseln, den Fisch häuten und die Filets nur mit dem Öl servieren."
@@ -54,27 +59,33 @@
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: topping }
     - { amount: 1, unit: tsp, foodId: sugar, group: topping }
   steps:
-    - ingredientIds: [fresh_sardine, salt]
+    - id: 1
+      ingredientIds: [fresh_sardine, salt]
       en: "Scale the sardines and remove heads and guts. Flatten them belly down, turn over and peel out the spines, keeping the tails. Salt lightly."
       tr: "Sardalyaların pulunu, başını ve içini temizleyin. Karın üstü bastırıp açın, çevirip kuyruğunu bırakarak omurgasını çekin. Hafifçe tuzlayın."
       de: "Die Sardinen schuppen, köpfen und ausnehmen. Bäuchlings flach drücken, umdrehen und die Gräte abziehen, die Schwänze dranlassen. Leicht salzen."
-    - ingredientIds: [olive_oil.stuffing, anchovy_fillet, breadcrumb]
+    - id: 2
+      ingredientIds: [olive_oil.stuffing, anchovy_fillet, breadcrumb]
       en: "Heat the oven to 190 °C. Melt the anchovies in the oil over medium heat, add the breadcrumbs and stir for 4 min, until tan."
       tr: "Fırını 190 °C'ye ısıtın. Ançüezleri yağda orta ateşte eritin, galeta ununu ekleyip esmerleşene kadar 4 dakika kavurun."
       de: "Den Ofen auf 190 °C vorheizen. Die Sardellen im Öl bei mittlerer Hitze zergehen lassen und die Brösel darin 4 Minuten hellbraun rösten."
-    - ingredientIds: [dried_currant, pine_nut, parsley]
+    - id: 3
+      ingredientIds: [dried_currant, pine_nut, parsley]
       en: "Mix in the currants, pine nuts and parsley. Press a spoonful onto the flesh of each sardine and roll it toward the tail."
       tr: "Kuş üzümünü, fıstığı ve maydanozu katın. Her sardalyanın etli yüzüne bir kaşık harç bastırın ve kuyruğa doğru sarın."
       de: "Korinthen, Pinienkerne und Petersilie untermischen. Je einen Löffel auf die Fleischseite drücken und die Sardinen zum Schwanz hin aufrollen."
-    - ingredientIds: [bay_leaf]
+    - id: 4
+      ingredientIds: [bay_leaf]
       en: "Wedge the rolls in rows in a 20 cm square dish, tails cocked up like little birds, with bay leaves between. Strew on any spare stuffing."
       tr: "Sarmaları 20 cm'lik kare kaba, kuyrukları kuş gibi havada kalacak şekilde sıkıca dizin; aralarına defne koyup artan harcı serpin."
       de: "Die Röllchen mit aufragenden Schwänzen dicht in eine eckige Form (20 cm) reihen, Lorbeer dazwischenstecken und übrige Füllung aufstreuen."
-    - ingredientIds: [orange_juice, olive_oil.topping, sugar]
+    - id: 5
+      ingredientIds: [orange_juice, olive_oil.topping, sugar]
       en: "Shake the orange juice, oil and sugar together and drizzle over. Bake for 15 min, until the tails are crisp."
       tr: "Portakal suyunu yağ ve şekerle çalkalayıp gezdirin. Kuyruklar çıtırlaşana kadar 15 dakika pişirin."
       de: "Orangensaft, Öl und Zucker verquirlen und darüberträufeln. 15 Minuten backen, bis die Schwänze knusprig sind."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Give them 15 min to drink up the juices, and eat them warm."
       tr: "Suyunu çekmesi için 15 dakika bekletin ve ılık servis edin."
       de: "15 Minuten den Saft aufsaugen lassen und lauwarm essen."
@@ -99,23 +110,28 @@
     - { amount: 2, unit: tbsp, foodId: lemon_juice, group: sauce }
     - { amount: 1, unit: tsp, foodId: dried_oregano, group: sauce }
   steps:
-    - ingredientIds: [swordfish, salt]
+    - id: 1
+      ingredientIds: [swordfish, salt]
       en: "Heat the oven to 220 °C. Tap the swordfish out to 3 mm between sheets of paper, trim into palm-size pieces and salt. Mince the offcuts."
       tr: "Fırını 220 °C'ye ısıtın. Balığı iki kâğıt arasında hafifçe döverek 3 mm'ye inceltin, avuç kadar parçalara kesip tuzlayın. Artıklarını kıyın."
       de: "Den Ofen auf 220 °C vorheizen. Den Fisch zwischen Papier 3 mm dünn klopfen, handtellergroß zuschneiden und salzen. Die Abschnitte hacken."
-    - ingredientIds: [stale_bread, pecorino, caper, garlic_clove, parsley, olive_oil.stuffing]
+    - id: 2
+      ingredientIds: [stale_bread, pecorino, caper, garlic_clove, parsley, olive_oil.stuffing]
       en: "Rub the crumbs, pecorino, capers, garlic, parsley and oil together. Set a third aside and mix the minced fish into the remainder."
       tr: "Ekmek kırıntısını peynir, kapari, sarımsak, maydanoz ve yağla ovun. Üçte birini ayırın, kalanına kıyılmış balığı katın."
       de: "Brösel, Pecorino, Kapern, Knoblauch, Petersilie und Öl verreiben. Ein Drittel abnehmen und den gehackten Fisch unter den Rest mischen."
-    - ingredientIds: [wooden_skewer]
+    - id: 3
+      ingredientIds: [wooden_skewer]
       en: "Wrap each slice around a nugget of stuffing, tucking in the sides. Skewer the rolls side by side and press on the saved crumbs."
       tr: "Her dilime biraz harç koyup yanlarını içe alarak sarın. Sarmaları yan yana şişe dizin ve ayırdığınız kırıntıya bulayın."
       de: "Jede Scheibe um etwas Füllung wickeln und die Seiten einschlagen. Dicht an dicht aufspießen und die übrigen Brösel andrücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bake on a lined pan for 9 min, turning halfway, until the crumbs are toasted and the rolls feel firm."
       tr: "Kâğıt serili tepside, yarısında çevirerek, kırıntılar kızarıp sarmalar sıkılaşana kadar 9 dakika pişirin."
       de: "Auf einem Blech mit Backpapier 9 Minuten backen und zwischendurch wenden, bis die Brösel gebräunt und die Röllchen fest sind."
-    - ingredientIds: [olive_oil.sauce, lemon_juice, dried_oregano]
+    - id: 5
+      ingredientIds: [olive_oil.sauce, lemon_juice, dried_oregano]
       en: "Beat the oil, lemon juice and oregano into a salmoriglio and spoon it over the hot skewers."
       tr: "Zeytinyağını, limon suyunu ve kekiği çırparak salmoriglio sosunu hazırlayın ve sıcak şişlere gezdirin."
       de: "Öl, Zitronensaft und Oregano zu einem Salmoriglio aufschlagen und über die heißen Spieße geben."
@@ -137,23 +153,28 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 500, unit: ml, foodId: milk }
   steps:
-    - ingredientIds: [stockfish]
+    - id: 1
+      ingredientIds: [stockfish]
       en: "Soak the stockfish in cold water in the refrigerator for 72 hours, changing the water morning and night, until it is plump and pliable."
       tr: "Kuru morinayı buzdolabında, suyunu sabah akşam değiştirerek, şişip yumuşayana kadar 72 saat soğuk suda bekletin."
       de: "Den Stockfisch 72 Stunden im Kühlschrank wässern, bis er prall und biegsam ist; das Wasser morgens und abends wechseln."
-    - ingredientIds: [olive_oil, onion, anchovy_fillet, parsley]
+    - id: 2
+      ingredientIds: [olive_oil, onion, anchovy_fillet, parsley]
       en: "Poach the onions in the oil over low heat for 15 min, without browning. Off the heat, mash in the anchovies and add the parsley."
       tr: "Soğanı zeytinyağında, kısık ateşte kızartmadan 15 dakika pişirin. Ocaktan alın, ançüezleri içinde ezip maydanozu ekleyin."
       de: "Die Zwiebeln im Öl bei schwacher Hitze 15 Minuten ohne Farbe garen. Neben dem Herd die Sardellen darin zerdrücken und die Petersilie zugeben."
-    - ingredientIds: [flour, parmesan, salt]
+    - id: 3
+      ingredientIds: [flour, parmesan, salt]
       en: "Bone the fish but keep its skin, which thickens the sauce. Cut into 5 cm squares and roll in the flour mixed with the Parmesan and salt."
       tr: "Balığın kılçıklarını ayıklayın; sosu koyulaştıran derisini bırakın. 5 cm'lik karelere kesip un, parmesan ve tuz karışımına bulayın."
       de: "Den Fisch entgräten, aber nicht häuten, denn die Haut bindet die Sauce. In 5 cm große Stücke schneiden und in Mehl, Parmesan und Salz wenden."
-    - ingredientIds: [milk]
+    - id: 4
+      ingredientIds: [milk]
       en: "Spoon some onions into a heavy 24 cm pot, pack in the fish and cover with the remaining onions, all their oil and the milk."
       tr: "24 cm'lik kalın tabanlı tencereye biraz soğan yayın, balığı sıkıca dizin; kalan soğanı, bütün yağını ve sütü üzerine dökün."
       de: "Etwas Zwiebel in einen schweren Topf (24 cm) geben, den Fisch dicht einschichten und mit den übrigen Zwiebeln samt Öl und der Milch bedecken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cook with the lid ajar on the lowest heat for 4 hours, until creamy. Twist the pot now and then to stop sticking, but never stir."
       tr: "Kapağı aralık, en kısık ateşte kremamsı olana kadar 4 saat pişirin. Dibi tutmasın diye tencereyi ara ara döndürün, ama hiç karıştırmayın."
       de: "Halb zugedeckt bei kleinster Hitze 4 Stunden cremig schmoren. Den Topf ab und zu drehen, damit nichts ansetzt, aber nie rühren."
@@ -174,23 +195,28 @@
     - { amount: 500, unit: g, foodId: canned_tomato, preparationIds: [crushed] }
     - { amount: 4, unit: piece, foodId: sourdough_bread, preparationIds: [toasted_bread] }
   steps:
-    - ingredientIds: [red_mullet, salt]
+    - id: 1
+      ingredientIds: [red_mullet, salt]
       en: "Run your fingers over the mullet for missed scales, which would end up in the sauce. Dry the fish gently and salt them."
       tr: "Barbunlarda pul kalmadığını parmaklarınızla yoklayın; kalanlar sosa karışır. Balıkları hırpalamadan kurulayıp tuzlayın."
       de: "Die Rotbarben auf übersehene Schuppen abtasten, die sonst in der Sauce landen. Vorsichtig trocknen und salzen."
-    - ingredientIds: [olive_oil, garlic_clove, parsley, chili_flake]
+    - id: 2
+      ingredientIds: [olive_oil, garlic_clove, parsley, chili_flake]
       en: "Mince the garlic and parsley together. Warm them with the chili in the oil in a 32 cm pan over medium-low heat for 2 min, until fragrant."
       tr: "Sarımsakla maydanozu birlikte kıyın. 32 cm'lik tavada acı biberle birlikte yağda, orta-kısık ateşte kokusu çıkana kadar 2 dakika çevirin."
       de: "Knoblauch und Petersilie zusammen hacken. Mit dem Chili in einer Pfanne (32 cm) im Öl bei schwacher bis mittlerer Hitze 2 Minuten anschwitzen."
-    - ingredientIds: [canned_tomato]
+    - id: 3
+      ingredientIds: [canned_tomato]
       en: "Add the tomatoes and simmer for 12 min, until the oil pools at the edges."
       tr: "Domatesi ekleyin ve yağı kenarlarda toplanana kadar 12 dakika pişirin."
       de: "Die Tomaten zugeben und 12 Minuten köcheln, bis sich am Rand das Öl absetzt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lay in the mullet, spoon sauce over them and cook covered on low for 9 min, until the eyes are white. Do not turn them; they break."
       tr: "Barbunları dizin, üzerlerine sos gezdirin; kapağı kapalı, kısık ateşte gözleri beyazlaşana kadar 9 dakika pişirin. Çevirmeyin, dağılırlar."
       de: "Die Fische einlegen, mit Sauce bedecken und zugedeckt bei schwacher Hitze 9 Minuten garen, bis die Augen weiß sind. Nicht wenden, sie zerfallen."
-    - ingredientIds: [sourdough_bread]
+    - id: 5
+      ingredientIds: [sourdough_bread]
       en: "Carry the pan to the table and serve with the toast for mopping up."
       tr: "Tavasıyla sofraya getirin ve sosuna banmak için kızarmış ekmekle servis edin."
       de: "In der Pfanne auftragen und das geröstete Brot zum Auftunken dazu reichen."
@@ -207,27 +233,33 @@
     - { amount: 6, unit: piece, foodId: garlic_clove, preparationIds: [thinly_sliced] }
     - { amount: 1, unit: piece, foodId: dried_red_chili, preparationIds: [rings] }
   steps:
-    - ingredientIds: [salt_cod]
+    - id: 1
+      ingredientIds: [salt_cod]
       en: "Cut the cod into portions and soak, refrigerated, for 48 hours in six changes of water. Dry well. Keep the skin: its gelatin makes the sauce."
       tr: "Morinayı porsiyonlayın ve suyunu altı kez değiştirerek buzdolabında 48 saat bekletin. İyice kurulayın. Derisi kalsın; sosu onun jelatini bağlar."
       de: "Den Klippfisch portionieren und gekühlt 48 Stunden wässern, das Wasser sechsmal wechseln. Gut trocknen. Die Haut dranlassen, ihre Gelatine bindet die Sauce."
-    - ingredientIds: [olive_oil, garlic_clove, dried_red_chili]
+    - id: 2
+      ingredientIds: [olive_oil, garlic_clove, dried_red_chili]
       en: "In a 24 cm casserole, heat the oil, garlic and chili over medium-low heat for 6 min, until the slices are blond. Skim them out."
       tr: "24 cm'lik yayvan tencerede yağı, sarımsağı ve acı biberi orta-kısık ateşte, dilimler sararana kadar 6 dakika ısıtın. Kevgirle çıkarın."
       de: "In einem flachen Topf (24 cm) Öl, Knoblauch und Chili bei schwacher bis mittlerer Hitze 6 Minuten erhitzen, bis die Scheiben blond sind. Herausheben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Let the oil drop to 80 °C. Add the cod skin up and hold it on the lowest heat for 10 min, until white beads rise and the flakes loosen."
       tr: "Yağın 80 °C'ye inmesini bekleyin. Morinayı derisi üstte koyun; en kısık ateşte, beyaz damlacıklar salıp katları gevşeyene kadar 10 dakika tutun."
       de: "Das Öl auf 80 °C abkühlen lassen. Den Fisch mit der Haut nach oben bei kleinster Hitze 10 Minuten darin ziehen lassen, bis weiße Perlen austreten."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Move the fish to a plate. Pour the clear oil into a jug, leaving the milky juices behind, and cool both for 10 min, to lukewarm."
       tr: "Balığı tabağa alın. Berrak yağı sürahiye aktarın, sütümsü suyu tencerede bırakın; ikisini de ılıyana kadar 10 dakika bekletin."
       de: "Den Fisch auf einen Teller legen. Das klare Öl in einen Krug abgießen, den milchigen Saft im Topf lassen und beides 10 Minuten abkühlen lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Add the juices from the plate. Stir in circles with the base of a tea strainer for 6 min, dribbling the oil back in, until thick and pale yellow."
       tr: "Tabakta biriken suyu ekleyin. Yağı damla damla geri katarken çay süzgecinin tabanıyla daireler çizerek, koyu ve açık sarı olana kadar 6 dakika karıştırın."
       de: "Den Saft vom Teller zugeben. Mit dem Boden eines Teesiebs 6 Minuten kreisend rühren und das Öl einträufeln, bis die Sauce dick und hellgelb ist."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Return the cod and rock the pot over low heat just until warm; a simmer would split the sauce. Top with the garlic and chili."
       tr: "Morinayı geri koyun, tencereyi kısık ateşte sallayarak yalnızca ısıtın; kaynarsa sos kesilir. Sarımsak ve biberle süsleyin."
       de: "Den Fisch zurückgeben und bei schwacher Hitze unter Schwenken nur erwärmen, sonst gerinnt die Sauce. Mit Knoblauch und Chili belegen."
@@ -248,23 +280,28 @@
     - { amount: 400, unit: ml, foodId: water }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [salt_cod]
+    - id: 1
+      ingredientIds: [salt_cod]
       en: "Desalt the cod in plenty of cold water in the refrigerator for 36 hours, renewing it four times, until a sliver tastes only mildly salty."
       tr: "Morinayı buzdolabında bol soğuk suda, suyunu dört kez yenileyerek, tuzu iyice hafifleyene kadar 36 saat bekletin."
       de: "Den Klippfisch in reichlich kaltem Wasser 36 Stunden im Kühlschrank entsalzen, bis er nur noch mild salzig ist; das Wasser viermal erneuern."
-    - ingredientIds: [olive_oil, red_onion, garlic_clove]
+    - id: 2
+      ingredientIds: [olive_oil, red_onion, garlic_clove]
       en: "Melt the onions and garlic in the oil over low heat for 45 min, until they are dark, sweet and a fraction of their volume."
       tr: "Soğanı ve sarımsağı yağda, kısık ateşte koyulaşıp tatlanana ve iyice küçülene kadar 45 dakika pişirin."
       de: "Zwiebeln und Knoblauch im Öl bei schwacher Hitze 45 Minuten schmelzen lassen, bis sie dunkel, süß und stark zusammengefallen sind."
-    - ingredientIds: [choricero_pepper]
+    - id: 3
+      ingredientIds: [choricero_pepper]
       en: "Meanwhile, steep the peppers in hot water for 40 min. Slit them and scrape off the softened pulp, discarding the bitter skins."
       tr: "Bu arada kuru biberleri sıcak suda 40 dakika bekletin. Yarıp yumuşayan etini sıyırın, acımsı kabuklarını atın."
       de: "Inzwischen die Schoten 40 Minuten heiß einweichen. Aufschlitzen, das weiche Mark abschaben und die bittere Haut wegwerfen."
-    - ingredientIds: [stale_bread, water]
+    - id: 4
+      ingredientIds: [stale_bread, water]
       en: "Add the pulp, bread and water to the onions and simmer for 15 min. Pass through a food mill, which keeps the sauce deep red, and return it to the pan."
       tr: "Biber etini, ekmeği ve suyu soğana ekleyip 15 dakika kaynatın. Koyu kırmızı kalması için sosu elekten geçirin ve tencereye geri alın."
       de: "Mark, Brot und Wasser zu den Zwiebeln geben und 15 Minuten köcheln. Durch die Passiermühle zurück in den Topf drehen, so bleibt die Sauce tiefrot."
-    - ingredientIds: [salt]
+    - id: 5
+      ingredientIds: [salt]
       en: "Pat the cod dry, settle it in the sauce, skin up, and cook on low for 8 min, rocking the pan, until the flakes slide apart. Only now taste for salt."
       tr: "Kuruladığınız morinayı derisi üstte sosa yerleştirin; kısık ateşte, tencereyi sallayarak katları ayrılana kadar 8 dakika pişirin. Tuzuna en son bakın."
       de: "Den abgetupften Fisch mit der Haut nach oben einlegen und bei schwacher Hitze unter Schwenken 8 Minuten garen, bis er aufblättert. Erst jetzt mit Salz abschmecken."
@@ -285,23 +322,28 @@
     - { amount: 1.5, unit: tbsp, foodId: apple_cider_vinegar, group: to_finish }
     - { amount: 5, unit: g, foodId: parsley, preparationIds: [finely_chopped], group: to_finish }
   steps:
-    - ingredientIds: [sea_bream]
+    - id: 1
+      ingredientIds: [sea_bream]
       en: "Heat the oven to 220 °C. Cut each bream from the belly along one side of the spine, sparing the back skin, and open it like a book."
       tr: "Fırını 220 °C'ye ısıtın. Çipuraları karnından başlayıp omurganın bir yanından, sırt derisini kesmeden yarın ve kitap gibi açın."
       de: "Den Ofen auf 220 °C vorheizen. Die Doraden vom Bauch her an der Mittelgräte entlang aufschneiden, ohne die Rückenhaut zu verletzen, und aufklappen."
-    - ingredientIds: [olive_oil.fish, salt]
+    - id: 2
+      ingredientIds: [olive_oil.fish, salt]
       en: "Oil and salt the fish and roast them on their backs for 10 min, until the spine lifts off cleanly. Remove it."
       tr: "Balıkları yağlayıp tuzlayın; sırtüstü, omurgası kolayca kalkana kadar 10 dakika fırınlayın. Omurgayı çıkarın."
       de: "Ölen, salzen und auf der Haut liegend 10 Minuten backen, bis sich die Mittelgräte sauber abheben lässt. Die Gräte entfernen."
-    - ingredientIds: [olive_oil.spiced_oil, garlic_clove, dried_red_chili]
+    - id: 3
+      ingredientIds: [olive_oil.spiced_oil, garlic_clove, dried_red_chili]
       en: "Start the garlic and chili in cold oil over medium heat and fry for 3 min, until golden. Tip it all over the fish while it hisses."
       tr: "Sarımsağı ve acı biberi soğuk yağa koyup orta ateşte altın rengi olana kadar 3 dakika kızartın. Cızırdarken balıkların üzerine dökün."
       de: "Knoblauch und Chili im kalten Öl aufsetzen und bei mittlerer Hitze 3 Minuten goldgelb braten. Zischend heiß über die Fische gießen."
-    - ingredientIds: [apple_cider_vinegar]
+    - id: 4
+      ingredientIds: [apple_cider_vinegar]
       en: "Sprinkle on the vinegar, then drain all the liquid back into the garlic pan. Boil for 1 min, swirling, until it turns creamy."
       tr: "Sirkeyi serpin, sonra tepsideki bütün suyu sarımsak tavasına süzün. Tavayı sallayarak, sos bağlanana kadar 1 dakika kaynatın."
       de: "Mit dem Essig beträufeln und alle Flüssigkeit zurück ins Pfännchen gießen. Unter Schwenken 1 Minute kochen, bis sie cremig wird."
-    - ingredientIds: [parsley]
+    - id: 5
+      ingredientIds: [parsley]
       en: "Add the parsley and pour the sauce over the bream a second time."
       tr: "Maydanozu ekleyin ve sosu çipuraların üzerine yeniden gezdirin."
       de: "Die Petersilie zugeben und die Sauce erneut über die Doraden gießen."
@@ -325,23 +367,28 @@
     - { amount: 120, unit: ml, foodId: sherry_vinegar }
     - { amount: 180, unit: ml, foodId: white_wine }
   steps:
-    - ingredientIds: [mackerel_fillet, salt, olive_oil]
+    - id: 1
+      ingredientIds: [mackerel_fillet, salt, olive_oil]
       en: "Salt the mackerel. Fry it skin side only in the oil over medium-high heat for 1 min, until the skin tightens, and lift it out still raw on top."
       tr: "Uskumruyu tuzlayın. Yağda, orta-yüksek ateşte yalnızca derili yüzünü gerilene kadar 1 dakika kızartın; üstü çiğken çıkarın."
       de: "Die Makrele salzen. Im Öl bei mittlerer bis starker Hitze 1 Minute nur auf der Haut anbraten und oben noch roh herausheben."
-    - ingredientIds: [onion, carrot, garlic_clove]
+    - id: 2
+      ingredientIds: [onion, carrot, garlic_clove]
       en: "Turn the heat to low and cook the onion, carrots and garlic in that oil for 10 min, until the carrots bend."
       tr: "Ateşi kısın; soğanı, havucu ve sarımsağı aynı yağda havuçlar esneyene kadar 10 dakika pişirin."
       de: "Zwiebel, Karotten und Knoblauch im selben Öl bei schwacher Hitze 10 Minuten garen, bis die Karotten biegsam sind."
-    - ingredientIds: [smoked_paprika, bay_leaf, black_peppercorn, sherry_vinegar, white_wine]
+    - id: 3
+      ingredientIds: [smoked_paprika, bay_leaf, black_peppercorn, sherry_vinegar, white_wine]
       en: "Let the oil cool a little off the heat. Add the paprika, bay and peppercorns, then the vinegar and wine, which will spit. Simmer on low for 10 min, until less sharp."
       tr: "Ocaktan alıp yağı biraz ılıtın. Toz biberi, defneyi ve karabiberi, ardından sıçramasına dikkat ederek sirkeyi ve şarabı ekleyin. Kısık ateşte, keskinliği azalana kadar 10 dakika kaynatın."
       de: "Das Öl neben dem Herd etwas abkühlen lassen. Paprikapulver, Lorbeer und Pfeffer, dann vorsichtig Essig und Wein zugeben. Bei schwacher Hitze 10 Minuten köcheln, bis die Säure milder ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Return the fish and simmer for 2 min, until opaque. Transfer everything to a glass dish in which the liquid covers it."
       tr: "Balığı geri koyup matlaşana kadar 2 dakika pişirin. Hepsini, sosun balığı örteceği cam bir kaba aktarın."
       de: "Den Fisch zurückgeben und 2 Minuten gar ziehen lassen. Alles in eine Glasform umfüllen, in der er vom Sud bedeckt ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Once it stops steaming, refrigerate for 24 hours. Let the oil turn liquid again at room temperature before serving."
       tr: "Buharı dinince buzdolabında 24 saat dinlendirin. Servisten önce donan yağın oda sıcaklığında çözülmesini bekleyin."
       de: "Ausdampfen lassen und 24 Stunden kalt stellen. Vor dem Servieren das Öl bei Zimmertemperatur wieder flüssig werden lassen."
@@ -364,27 +411,33 @@
     - { amount: 50, unit: g, foodId: black_olive }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [salt_cod]
+    - id: 1
+      ingredientIds: [salt_cod]
       en: "Soak thin cuts of cod for 24 hours in the refrigerator, with three changes of water. Pull the flesh into fine shreds, discarding skin and bones."
       tr: "İnce morina parçalarını, suyunu üç kez değiştirerek buzdolabında 24 saat bekletin. Derisini ve kılçığını atıp etini ince ince didikleyin."
       de: "Dünne Klippfischstücke 24 Stunden gekühlt wässern, das Wasser dreimal wechseln. Ohne Haut und Gräten fein zerzupfen."
-    - ingredientIds: [starchy_potato, neutral_oil]
+    - id: 2
+      ingredientIds: [starchy_potato, neutral_oil]
       en: "Cut the potatoes into 2 mm straws, rinse off the starch and dry well. Heat the oil to 180 °C in a deep pot and fry by the handful for 3 min, until pale gold."
       tr: "Patatesleri 2 mm'lik çöpler halinde kesin, nişastasını yıkayıp iyice kurulayın. Yağı derin tencerede 180 °C'ye ısıtın; patatesleri avuç avuç, sararana kadar 3 dakika kızartın."
       de: "Die Kartoffeln in 2 mm feine Stifte schneiden, abspülen und gut trocknen. Das Öl in einem hohen Topf auf 180 °C erhitzen und die Stifte portionsweise 3 Minuten hellgelb frittieren."
-    - ingredientIds: [olive_oil, onion, garlic_clove]
+    - id: 3
+      ingredientIds: [olive_oil, onion, garlic_clove]
       en: "In a large pan, cook the onions and garlic in the olive oil over medium-low heat for 10 min, until silky."
       tr: "Büyük bir tavada soğanı ve sarımsağı zeytinyağında, orta-kısık ateşte iyice yumuşayana kadar 10 dakika pişirin."
       de: "In einer großen Pfanne Zwiebeln und Knoblauch im Olivenöl bei schwacher bis mittlerer Hitze 10 Minuten seidig dünsten."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stir in the cod for 3 min, until it whitens and takes up the oil, then toss in the potato straws."
       tr: "Morinayı ekleyip beyazlaşarak yağı çekene kadar 3 dakika çevirin, ardından patatesleri katın."
       de: "Den Fisch 3 Minuten mitdünsten, bis er weiß ist und das Öl aufnimmt, dann das Kartoffelstroh unterheben."
-    - ingredientIds: [egg, black_pepper]
+    - id: 5
+      ingredientIds: [egg, black_pepper]
       en: "Pour in the eggs with the pepper and fold over low heat for 2 min. Stop while they are thickened but still glossy."
       tr: "Yumurtayı karabiberle birlikte dökün ve kısık ateşte 2 dakika alt üst edin. Koyulaşmış ama hâlâ parlakken ocaktan alın."
       de: "Eier und Pfeffer zugeben und bei schwacher Hitze 2 Minuten unterziehen. Aufhören, wenn sie gebunden sind, aber noch glänzen."
-    - ingredientIds: [black_olive, parsley]
+    - id: 6
+      ingredientIds: [black_olive, parsley]
       en: "Mound on a platter right away, before the pan dries the eggs, and finish with the olives and parsley."
       tr: "Tavanın ısısı yumurtayı kurutmadan hemen tabağa alın; zeytin ve maydanozla süsleyin."
       de: "Sofort auf eine Platte häufen, bevor die Eier in der Pfanne trocken werden, und mit Oliven und Petersilie bestreuen."
@@ -410,27 +463,33 @@
     - { foodId: salt, preparationIds: [to_taste], group: sauce }
     - { amount: 40, unit: g, foodId: parmesan, preparationIds: [grated], group: topping }
   steps:
-    - ingredientIds: [salt_cod]
+    - id: 1
+      ingredientIds: [salt_cod]
       en: "Rinse the crust of salt off the cod and keep it under cold water in the refrigerator for 24 hours, refreshing the water often."
       tr: "Morinanın üzerindeki tuzu yıkayın ve suyunu sık sık tazeleyerek buzdolabında 24 saat soğuk suda tutun."
       de: "Die Salzkruste vom Klippfisch spülen und ihn 24 Stunden im Kühlschrank in kaltes Wasser legen; das Wasser öfter erneuern."
-    - ingredientIds: [potato, olive_oil]
+    - id: 2
+      ingredientIds: [potato, olive_oil]
       en: "Heat the oven to 210 °C. Coat the potato dice in the oil and roast for 25 min, until cooked through and faintly golden."
       tr: "Fırını 210 °C'ye ısıtın. Küp patatesleri yağa bulayın ve içi pişip hafif sararana kadar 25 dakika fırınlayın."
       de: "Den Ofen auf 210 °C vorheizen. Die Kartoffelwürfel im Öl wenden und 25 Minuten rösten, bis sie gar und leicht golden sind."
-    - ingredientIds: [milk, bay_leaf]
+    - id: 3
+      ingredientIds: [milk, bay_leaf]
       en: "Meanwhile, poach the cod in the milk with the bay leaf on low for 8 min. Strain and save the milk; flake the fish off its skin and bones."
       tr: "Bu arada morinayı defneyle birlikte sütte, kısık ateşte 8 dakika pişirin. Sütü süzüp saklayın; balığı derisinden ve kılçığından ayırın."
       de: "Inzwischen den Fisch mit Lorbeer in der Milch bei schwacher Hitze 8 Minuten pochieren. Die Milch abseihen und aufheben, den Fisch von Haut und Gräten zupfen."
-    - ingredientIds: [butter, onion, garlic_clove, flour]
+    - id: 4
+      ingredientIds: [butter, onion, garlic_clove, flour]
       en: "Soften the onions and garlic in the butter over medium heat for 8 min. Stir in the flour, then the milk by degrees, and boil until thick."
       tr: "Soğanı ve sarımsağı tereyağında, orta ateşte 8 dakika yumuşatın. Unu, ardından azar azar sütü ekleyip koyulaşana kadar kaynatın."
       de: "Zwiebeln und Knoblauch in der Butter bei mittlerer Hitze 8 Minuten dünsten. Das Mehl, dann nach und nach die Milch einrühren und dicklich kochen."
-    - ingredientIds: [heavy_cream, nutmeg, salt]
+    - id: 5
+      ingredientIds: [heavy_cream, nutmeg, salt]
       en: "Enrich with the cream and nutmeg, fold in the cod and potatoes and check whether it needs salt."
       tr: "Kremayı ve muskatı ekleyin, morinayla patatesi katın ve tuza ihtiyacı olup olmadığına bakın."
       de: "Mit Sahne und Muskat verfeinern, Fisch und Kartoffeln unterheben und prüfen, ob Salz fehlt."
-    - ingredientIds: [parmesan]
+    - id: 6
+      ingredientIds: [parmesan]
       en: "Level in a 22 × 30 cm dish, top with the cheese and bake for 18 min, until dappled brown."
       tr: "22 × 30 cm'lik kaba yayın, peyniri serpin ve üzeri yer yer kızarana kadar 18 dakika pişirin."
       de: "In eine Form (22 × 30 cm) streichen, mit Käse bestreuen und 18 Minuten goldbraun überbacken."
@@ -451,23 +510,28 @@
     - { amount: 1.5, unit: tbsp, foodId: red_wine_vinegar }
     - { amount: 4, unit: piece, foodId: sourdough_bread }
   steps:
-    - ingredientIds: [fresh_sardine, coarse_salt]
+    - id: 1
+      ingredientIds: [fresh_sardine, coarse_salt]
       en: "Leave the sardines whole and unscaled so their fat stays in. Strew with the salt and chill for 30 min while you light a charcoal fire."
       tr: "Yağı içinde kalsın diye sardalyaları pullarıyla, bütün bırakın. İri tuzu serpin ve mangalı yakarken 30 dakika buzdolabında bekletin."
       de: "Die Sardinen ganz und ungeschuppt lassen, so bleibt das Fett im Fisch. Mit dem Salz bestreuen und 30 Minuten kühlen, derweil die Holzkohle anzünden."
-    - ingredientIds: [green_bell_pepper]
+    - id: 2
+      ingredientIds: [green_bell_pepper]
       en: "Blacken the peppers all over on the fierce early heat for 12 min. Cover until cool enough to peel, then tear into strips."
       tr: "Biberleri ilk harlı ateşte her yanı kararana kadar 12 dakika közleyin. Üzerini örtüp ılıtın, soyup şeritlere ayırın."
       de: "Die Paprika über der ersten starken Glut 12 Minuten rundum schwarz rösten. Abgedeckt etwas abkühlen lassen, häuten und in Streifen zupfen."
-    - ingredientIds: [tomato, onion, olive_oil, red_wine_vinegar]
+    - id: 3
+      ingredientIds: [tomato, onion, olive_oil, red_wine_vinegar]
       en: "Dress the peppers, tomatoes and onion with the oil and vinegar."
       tr: "Köz biberi, domatesi ve soğanı zeytinyağı ve sirkeyle harmanlayın."
       de: "Paprika, Tomaten und Zwiebel mit Öl und Essig anmachen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "When the coals are ashed over, brush the salt from the fish and grill in a hinged rack for 3 min per side, until the skin chars and drips."
       tr: "Kömürler küllenince balıkların tuzunu silkeleyin; kapaklı telde, derisi kızarıp yağı damlayana kadar her yüzünü 3 dakika pişirin."
       de: "Wenn die Kohle weiß ist, das Salz abstreifen und die Fische im Wendegitter 3 Minuten pro Seite grillen, bis die Haut bräunt und tropft."
-    - ingredientIds: [sourdough_bread]
+    - id: 5
+      ingredientIds: [sourdough_bread]
       en: "Serve on the bread, with the salad. Pick the flesh from the bones, leave the innards, and eat the juice-soaked bread last."
       tr: "Ekmek dilimlerinin üzerinde, salatayla sunun. Eti kılçığından ayırın, içini bırakın; yağını çekmiş ekmeği en son yiyin."
       de: "Auf dem Brot mit dem Salat servieren. Das Fleisch von den Gräten lösen, die Innereien liegen lassen und das getränkte Brot zuletzt essen."
@@ -489,27 +553,33 @@
     - { amount: 0.25, unit: tsp, foodId: white_pepper }
     - { amount: 1, unit: piece, foodId: baguette, preparationIds: [sliced, toasted_bread] }
   steps:
-    - ingredientIds: [salt_cod]
+    - id: 1
+      ingredientIds: [salt_cod]
       en: "Suspend the cod in a colander in a bowl of cold water, so the salt sinks away. Refrigerate for 24 hours, replacing the water four times."
       tr: "Tuzu dibe çöksün diye morinayı süzgeç içinde soğuk su dolu kaba oturtun. Suyunu dört kez değiştirerek 24 saat buzdolabında bekletin."
       de: "Den Klippfisch in einem Sieb in kaltes Wasser hängen, damit das Salz absinkt. 24 Stunden kühlen und das Wasser viermal austauschen."
-    - ingredientIds: [starchy_potato]
+    - id: 2
+      ingredientIds: [starchy_potato]
       en: "Cook the potatoes in unsalted water over medium heat for 18 min, until they crumble. Drain and put through a ricer."
       tr: "Patatesleri tuzsuz suda, orta ateşte dağılacak kadar yumuşayana dek 18 dakika haşlayın. Süzüp ezin."
       de: "Die Kartoffeln in ungesalzenem Wasser bei mittlerer Hitze 18 Minuten sehr weich kochen. Abgießen und durchpressen."
-    - ingredientIds: [milk, garlic_clove, thyme_sprig]
+    - id: 3
+      ingredientIds: [milk, garlic_clove, thyme_sprig]
       en: "Meanwhile, keep the cod, milk, garlic and thyme just under a simmer, covered, for 12 min. Skin and bone the fish; save the milk and garlic."
       tr: "Bu arada morinayı süt, sarımsak ve kekikle kapağı kapalı, kaynatmadan 12 dakika pişirin. Derisini ve kılçığını ayıklayın; sütü ve sarımsağı saklayın."
       de: "Inzwischen den Fisch mit Milch, Knoblauch und Thymian zugedeckt 12 Minuten ziehen lassen. Häuten und entgräten, Milch und Knoblauch aufheben."
-    - ingredientIds: [olive_oil]
+    - id: 4
+      ingredientIds: [olive_oil]
       en: "Heat the oven to 230 °C. Beat the hot fish and garlic over low heat for 6 min, adding oil and splashes of the milk in turn, until fluffy."
       tr: "Fırını 230 °C'ye ısıtın. Sıcak balığı ve sarımsağı kısık ateşte, sırayla yağ ve azar azar süt ekleyerek kabarana kadar 6 dakika dövün."
       de: "Den Ofen auf 230 °C vorheizen. Fisch und Knoblauch bei schwacher Hitze 6 Minuten luftig schlagen, dabei abwechselnd Öl und schluckweise Milch zugeben."
-    - ingredientIds: [lemon_juice, white_pepper]
+    - id: 5
+      ingredientIds: [lemon_juice, white_pepper]
       en: "Fold in the potato, lemon juice and pepper, with more milk if it does not drop softly from the spoon."
       tr: "Patatesi, limon suyunu ve biberi katın; kaşıktan yumuşakça düşmüyorsa biraz daha süt ekleyin."
       de: "Kartoffeln, Zitronensaft und Pfeffer unterziehen und noch Milch zugeben, falls die Masse nicht weich vom Löffel fällt."
-    - ingredientIds: [baguette]
+    - id: 6
+      ingredientIds: [baguette]
       en: "Spread in a 24 cm gratin dish, ridge with a fork and bake for 12 min, until the ridges brown. Scoop up with the toasts."
       tr: "24 cm'lik graten kabına yayın, çatalla çizin ve çizgiler kızarana kadar 12 dakika fırınlayın. Kızarmış ekmekle sunun."
       de: "In eine Gratinform (24 cm) füllen, mit der Gabel Rillen ziehen und 12 Minuten backen, bis diese bräunen. Mit dem Baguette servieren."
@@ -535,27 +605,33 @@
     - { amount: 0.25, unit: tsp, foodId: cayenne_pepper }
     - { amount: 5, unit: g, foodId: tarragon, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [monkfish, salt, flour]
+    - id: 1
+      ingredientIds: [monkfish, salt, flour]
       en: "Strip all the gray membrane from the monkfish, or it will shrink and toughen. Cut into 4 cm medallions, salt and flour them."
       tr: "Fener balığının gri zarını tamamen soyun; kalırsa büzülüp eti sertleştirir. 4 cm'lik madalyonlar kesin, tuzlayıp unlayın."
       de: "Die graue Haut restlos vom Seeteufel abziehen, sie würde schrumpfen und zäh werden. In 4 cm dicke Medaillons schneiden, salzen und mehlieren."
-    - ingredientIds: [olive_oil]
+    - id: 2
+      ingredientIds: [olive_oil]
       en: "Color the medallions in the oil in a sauté pan over high heat for 2 min per side."
       tr: "Madalyonları derin tavada, yağda yüksek ateşte her yüzü renk alana kadar 2 dakika kızartın."
       de: "Die Medaillons in einer Schmorpfanne im Öl bei starker Hitze 2 Minuten pro Seite Farbe nehmen lassen."
-    - ingredientIds: [brandy]
+    - id: 3
+      ingredientIds: [brandy]
       en: "With burner and hood off, add the brandy and light it with a long match. When the flames die, tip fish and juices into a bowl."
       tr: "Ocağı ve davlumbazı kapatın, konyağı döküp uzun kibritle tutuşturun. Alev sönünce balığı suyuyla birlikte kâseye alın."
       de: "Herd und Dunstabzug ausschalten, den Weinbrand angießen und mit einem langen Streichholz anzünden. Nach dem Erlöschen Fisch und Saft herausnehmen."
-    - ingredientIds: [butter, shallot, garlic_clove]
+    - id: 4
+      ingredientIds: [butter, shallot, garlic_clove]
       en: "Melt the butter in the pan and stir the shallots and garlic over medium heat for 4 min, until translucent."
       tr: "Tavada tereyağını eritin; şalotu ve sarımsağı orta ateşte saydamlaşana kadar 4 dakika kavurun."
       de: "Die Butter in der Pfanne zerlassen, Schalotten und Knoblauch bei mittlerer Hitze 4 Minuten glasig dünsten."
-    - ingredientIds: [canned_tomato, white_wine, fish_stock, cayenne_pepper]
+    - id: 5
+      ingredientIds: [canned_tomato, white_wine, fish_stock, cayenne_pepper]
       en: "Add the tomatoes, wine, stock and cayenne and reduce for 20 min, until rather too thick; the fish will loosen it."
       tr: "Domatesi, şarabı, balık suyunu ve acı biberi ekleyip fazlaca koyulaşana kadar 20 dakika çektirin; balık su salınca açılacaktır."
       de: "Tomaten, Wein, Fond und Cayennepfeffer zugeben und 20 Minuten eher zu dick einkochen; der Fisch gibt noch Saft ab."
-    - ingredientIds: [tarragon]
+    - id: 6
+      ingredientIds: [tarragon]
       en: "Slide the monkfish and its juices back in and simmer on low for 6 min, to 63 °C at the center. Shower with the tarragon."
       tr: "Balığı suyuyla sosa geri koyun ve kısık ateşte ortası 63 °C olana kadar 6 dakika pişirin. Tarhunu serpin."
       de: "Den Seeteufel samt Saft einlegen und bei schwacher Hitze 6 Minuten auf 63 °C Kerntemperatur ziehen lassen. Mit Estragon bestreuen."
@@ -581,31 +657,38 @@
     - { amount: 400, unit: g, foodId: green_bean, preparationIds: [trimmed], group: vegetables }
     - { amount: 6, unit: piece, foodId: egg, preparationIds: [hard_boiled, halved], group: to_serve }
   steps:
-    - ingredientIds: [cod_fillet, coarse_salt]
+    - id: 1
+      ingredientIds: [cod_fillet, coarse_salt]
       en: "Pack the cod in the coarse salt and refrigerate for 40 min, until it firms like a mild salt cod. Rinse very thoroughly."
       tr: "Morinayı iri tuza yatırın ve hafif tuzlanmış balık gibi sıkılaşana kadar buzdolabında 40 dakika bekletin. Çok iyi yıkayın."
       de: "Den Kabeljau ins grobe Salz packen und 40 Minuten kühlen, bis er fest wie milder Klippfisch ist. Sehr gründlich abspülen."
-    - ingredientIds: [garlic_clove, salt, egg_yolk]
+    - id: 2
+      ingredientIds: [garlic_clove, salt, egg_yolk]
       en: "Meanwhile, remove any green germ from the garlic and pound the cloves with the salt to a cream. Stir in the yolks, which are served raw."
       tr: "Bu arada yeşil filizini çıkardığınız sarımsağı tuzla krema gibi olana kadar dövün. Yumurta sarılarını ekleyip karıştırın; sarılar çiğ yenir."
       de: "Inzwischen den Knoblauch vom grünen Keim befreien und mit dem Salz cremig mörsern. Das Eigelb einrühren; es wird roh gegessen."
-    - ingredientIds: [olive_oil, lemon_juice]
+    - id: 3
+      ingredientIds: [olive_oil, lemon_juice]
       en: "Work in the oil by drops, then in a thread, loosening with the lemon juice, until the pestle stands up in the aïoli. Refrigerate until serving."
       tr: "Yağı önce damla damla, sonra ip gibi akıtarak yedirin; arada limon suyuyla açın. Havan eli içinde dik durunca buzdolabına kaldırın."
       de: "Das Öl erst tropfenweise, dann im Faden einarbeiten und mit Zitronensaft lockern, bis der Stößel in der Aïoli steht. In den Kühlschrank stellen."
-    - ingredientIds: [baby_potato, carrot]
+    - id: 4
+      ingredientIds: [baby_potato, carrot]
       en: "Steam the potatoes and carrots in a big covered pot over medium-high heat for 12 min."
       tr: "Patatesi ve havucu büyük, kapaklı bir tencerede orta-yüksek ateşte 12 dakika buharda pişirin."
       de: "Kartoffeln und Karotten in einem großen Topf zugedeckt bei mittlerer bis starker Hitze 12 Minuten dämpfen."
-    - ingredientIds: [cauliflower, green_bean]
+    - id: 5
+      ingredientIds: [cauliflower, green_bean]
       en: "Pile the cauliflower and beans on top and steam for 10 min more, until everything is tender."
       tr: "Karnabaharı ve fasulyeyi üzerine ekleyin; hepsi yumuşayana kadar 10 dakika daha buharda tutun."
       de: "Blumenkohl und Bohnen darauflegen und weitere 10 Minuten dämpfen, bis alles gar ist."
-    - ingredientIds: [bay_leaf]
+    - id: 6
+      ingredientIds: [bay_leaf]
       en: "Meanwhile, cover the cod and bay leaves with cold water and heat until it quivers. Leave off the heat, lid on, for 8 min, to 63 °C."
       tr: "Bu arada morinayı defneyle soğuk suya koyup su titreyene kadar ısıtın. Ocaktan alın; kapağı kapalı, içi 63 °C olana kadar 8 dakika bekletin."
       de: "Inzwischen Kabeljau und Lorbeer kalt aufsetzen und bis knapp unter den Siedepunkt erhitzen. Neben dem Herd zugedeckt 8 Minuten auf 63 °C ziehen lassen."
-    - ingredientIds: [egg]
+    - id: 7
+      ingredientIds: [egg]
       en: "Group the drained fish, vegetables and eggs around the mortar on your largest platter, and serve just warm."
       tr: "Süzdüğünüz balığı, sebzeleri ve yumurtaları en büyük tabağınızda havanın çevresine dizin; ılık servis edin."
       de: "Abgetropften Fisch, Gemüse und Eier auf einer großen Platte um den Mörser anordnen und lauwarm servieren."
@@ -633,27 +716,33 @@
     - { amount: 200, unit: g, foodId: shrimp, preparationIds: [shelled], group: filling }
     - { amount: 3, unit: piece, foodId: egg, preparationIds: [hard_boiled, quartered], group: filling }
   steps:
-    - ingredientIds: [starchy_potato, butter.topping, milk.topping, salt]
+    - id: 1
+      ingredientIds: [starchy_potato, butter.topping, milk.topping, salt]
       en: "Boil the potatoes for 20 min, until soft. Let them steam dry, then mash with the butter, milk and salt to a fairly stiff purée."
       tr: "Patatesleri yumuşayana kadar 20 dakika haşlayın. Buharını uçurun; tereyağı, süt ve tuzla koyuca bir püre yapın."
       de: "Die Kartoffeln 20 Minuten weich kochen. Ausdampfen lassen und mit Butter, Milch und Salz zu einem eher festen Püree stampfen."
-    - ingredientIds: [smoked_haddock, milk.filling]
+    - id: 2
+      ingredientIds: [smoked_haddock, milk.filling]
       en: "Meanwhile, heat the haddock in the milk over medium-low heat for 6 min, until the skin peels off. Break it into big flakes and keep the smoky milk."
       tr: "Bu arada füme mezgiti sütte, orta-kısık ateşte derisi soyulana kadar 6 dakika ısıtın. İri parçalara ayırın, is kokulu sütü saklayın."
       de: "Inzwischen den Schellfisch in der Milch bei schwacher bis mittlerer Hitze 6 Minuten erwärmen, bis sich die Haut löst. Grob zerteilen, die Milch aufheben."
-    - ingredientIds: [butter.filling, leek, flour, mustard_powder]
+    - id: 3
+      ingredientIds: [butter.filling, leek, flour, mustard_powder]
       en: "Wilt the leek in the butter over medium heat, add the flour and mustard and beat in the milk. Simmer for 5 min, until very thick."
       tr: "Pırasayı tereyağında orta ateşte yumuşatın, unu ve hardal tozunu ekleyip sütü çırparak katın. İyice koyulaşana kadar 5 dakika pişirin."
       de: "Den Lauch in der Butter bei mittlerer Hitze andünsten, Mehl und Senfpulver zugeben und die Milch einrühren. 5 Minuten sehr dick einkochen."
-    - ingredientIds: [parsley, cod_fillet, shrimp, egg]
+    - id: 4
+      ingredientIds: [parsley, cod_fillet, shrimp, egg]
       en: "Cool the sauce for 15 min, so it can carry the mash. Fold in the parsley, haddock, raw cod and shrimp; spread in a 22 × 32 cm dish with the eggs."
       tr: "Püreyi taşıyabilmesi için sosu 15 dakika soğutun. Maydanozu, mezgiti, çiğ morinayı ve karidesi katın; yumurtalarla 22 × 32 cm'lik kaba yayın."
       de: "Die Sauce 15 Minuten abkühlen lassen, damit sie das Püree trägt. Petersilie, beide Fische und Garnelen unterheben und mit den Eiern in eine Form (22 × 32 cm) füllen."
-    - ingredientIds: [cheddar]
+    - id: 5
+      ingredientIds: [cheddar]
       en: "Heat the oven to 190 °C. Spoon on the mash, sealing the edges first, rough it up with a fork and scatter with the cheddar."
       tr: "Fırını 190 °C'ye ısıtın. Püreyi önce kenarları kapatarak yayın, çatalla kabartın ve çedarı serpin."
       de: "Den Ofen auf 190 °C vorheizen. Das Püree vom Rand her aufsetzen, mit der Gabel aufrauen und mit Cheddar bestreuen."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Bake for 35 min, until the peaks are browned and sauce bubbles up at the corners."
       tr: "Tepeleri kızarıp sos köşelerden fokurdayana kadar 35 dakika pişirin."
       de: "35 Minuten backen, bis die Spitzen gebräunt sind und an den Ecken Sauce hochblubbert."
@@ -679,23 +768,28 @@
     - { amount: 40, unit: g, foodId: pickled_jalapeno }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [leaves_picked] }
   steps:
-    - ingredientIds: [red_snapper, lime_juice, salt]
+    - id: 1
+      ingredientIds: [red_snapper, lime_juice, salt]
       en: "Rub the lime juice and salt into the slashes of the snapper. Chill in a 25 × 38 cm baking dish while you make the sauce."
       tr: "Misket limonu suyunu ve tuzu mercanların çiziklerine yedirin. Sosu yaparken 25 × 38 cm'lik fırın kabında soğukta bekletin."
       de: "Limettensaft und Salz in die Einschnitte der Fische reiben. In einer Form (25 × 38 cm) kalt stellen, solange die Sauce kocht."
-    - ingredientIds: [olive_oil, onion, garlic_clove]
+    - id: 2
+      ingredientIds: [olive_oil, onion, garlic_clove]
       en: "Heat the oven to 190 °C. Fry the onion in the oil over medium heat for 6 min, adding the garlic as it begins to gild."
       tr: "Fırını 190 °C'ye ısıtın. Soğanı yağda, orta ateşte 6 dakika kavurun; sararmaya başlayınca sarımsağı ekleyin."
       de: "Den Ofen auf 190 °C vorheizen. Die Zwiebel im Öl bei mittlerer Hitze 6 Minuten braten; sobald sie Farbe nimmt, den Knoblauch zugeben."
-    - ingredientIds: [tomato, bay_leaf, dried_oregano, green_olive, caper, pickled_jalapeno]
+    - id: 3
+      ingredientIds: [tomato, bay_leaf, dried_oregano, green_olive, caper, pickled_jalapeno]
       en: "Add the tomatoes, bay, oregano, olives, capers and jalapeños. Cook briskly for 12 min, until chunky and no longer watery."
       tr: "Domatesi, defneyi, kekiği, zeytini, kapariyi ve jalapenoyu ekleyin. Suyunu çekip taneli bir sos olana kadar 12 dakika fokurdatın."
       de: "Tomaten, Lorbeer, Oregano, Oliven, Kapern und Jalapeños zugeben. 12 Minuten lebhaft kochen, bis die Sauce stückig und nicht mehr wässrig ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Heap the hot sauce over the fish and bake for 25 min, basting twice, until the flesh behind the head reads 63 °C."
       tr: "Sıcak sosu balıkların üzerine yayın; iki kez sosundan gezdirerek, başın arkasındaki et 63 °C olana kadar 25 dakika pişirin."
       de: "Die heiße Sauce auf die Fische häufen und 25 Minuten backen, bis das Fleisch hinter dem Kopf 63 °C hat; zweimal begießen."
-    - ingredientIds: [parsley]
+    - id: 5
+      ingredientIds: [parsley]
       en: "Stir the fish juices into the sauce, add the parsley and lift the fillets off the bone at the table."
       tr: "Balığın saldığı suyu sosa karıştırın, maydanozu ekleyin ve filetoları sofrada kılçıktan ayırın."
       de: "Den Fischsaft unter die Sauce rühren, die Petersilie aufstreuen und die Filets bei Tisch von der Gräte heben."
@@ -723,23 +817,28 @@
     - { amount: 40, unit: g, foodId: walnut, preparationIds: [chopped], group: topping }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper, group: topping }
   steps:
-    - ingredientIds: [white_fish_fillet, ground_cumin, salt.fish]
+    - id: 1
+      ingredientIds: [white_fish_fillet, ground_cumin, salt.fish]
       en: "Heat the oven to 200 °C. Rub the fish with the cumin and salt and bake in a 20 × 30 cm dish for 8 min, until it gives up some juice."
       tr: "Fırını 200 °C'ye ısıtın. Balığı kimyon ve tuzla ovun; 20 × 30 cm'lik kapta suyunu salana kadar 8 dakika fırınlayın."
       de: "Den Ofen auf 200 °C vorheizen. Den Fisch mit Kreuzkümmel und Salz einreiben und in einer Form (20 × 30 cm) 8 Minuten vorgaren, bis Saft austritt."
-    - ingredientIds: [tahini, lemon_juice, water, salt.sauce]
+    - id: 2
+      ingredientIds: [tahini, lemon_juice, water, salt.sauce]
       en: "Whisk the tahini with the lemon juice and salt. It will seize; add the water gradually until it runs like thin cream."
       tr: "Tahini limon suyu ve tuzla çırpın. Önce katılaşır; suyu azar azar ekleyerek sıvı krema kıvamına getirin."
       de: "Tahin mit Zitronensaft und Salz verrühren. Es wird zunächst fest; das Wasser nach und nach zugeben, bis es wie Sahne fließt."
-    - ingredientIds: [olive_oil, onion, garlic_clove, red_chili, cilantro]
+    - id: 3
+      ingredientIds: [olive_oil, onion, garlic_clove, red_chili, cilantro]
       en: "Fry the onion in the oil over medium heat for 7 min, until golden. Add the garlic, chilies and cilantro and stir until the leaves darken."
       tr: "Soğanı yağda, orta ateşte pembeleşene kadar 7 dakika kavurun. Sarımsağı, biberi ve kişnişi ekleyip yapraklar koyulaşana kadar çevirin."
       de: "Die Zwiebel im Öl bei mittlerer Hitze 7 Minuten goldgelb braten. Knoblauch, Chilis und Koriander mitbraten, bis die Blätter dunkel werden."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pour in the tahini sauce and the juice from the fish. Stir over medium-low heat for 5 min, until beads of oil appear."
       tr: "Tahin sosunu ve balığın saldığı suyu dökün. Orta-kısık ateşte, yüzeyde yağ damlacıkları belirene kadar 5 dakika karıştırın."
       de: "Tahinsauce und Fischsaft angießen. Bei schwacher bis mittlerer Hitze 5 Minuten rühren, bis sich Öltröpfchen zeigen."
-    - ingredientIds: [pine_nut, walnut, aleppo_pepper]
+    - id: 5
+      ingredientIds: [pine_nut, walnut, aleppo_pepper]
       en: "Smother the fish with the sauce and bake for 8 min, until it flakes. Cover with the nuts and Aleppo pepper and serve warm."
       tr: "Balığı sosla örtün ve kolayca ayrılana kadar 8 dakika daha pişirin. Fıstığı, cevizi ve pul biberi serpip ılık sunun."
       de: "Den Fisch mit der Sauce bedecken und 8 Minuten fertig backen. Mit Pinienkernen, Walnüssen und Pul Biber bestreuen und warm servieren."
@@ -767,23 +866,28 @@
     - { amount: 0.5, unit: piece, foodId: preserved_lemon, preparationIds: [strips], group: main }
     - { amount: 60, unit: g, foodId: green_olive, group: main }
   steps:
-    - ingredientIds: [cilantro, garlic_clove, sweet_paprika, ground_cumin, salt, lemon_juice, olive_oil]
+    - id: 1
+      ingredientIds: [cilantro, garlic_clove, sweet_paprika, ground_cumin, salt, lemon_juice, olive_oil]
       en: "For the chermoula, pound the cilantro, garlic, spices and salt to a rough paste and loosen it with the lemon juice and oil."
       tr: "Şermula için kişnişi, sarımsağı, baharatları ve tuzu iri bir ezme olana kadar dövün; limon suyu ve yağla açın."
       de: "Für die Chermoula Koriander, Knoblauch, Gewürze und Salz zu einer groben Paste stoßen und mit Zitronensaft und Öl verrühren."
-    - ingredientIds: [white_fish_fillet]
+    - id: 2
+      ingredientIds: [white_fish_fillet]
       en: "Massage half of it into the fish and refrigerate until the vegetables are ready."
       tr: "Yarısını balığa iyice yedirin ve sebzeler hazır olana kadar buzdolabına kaldırın."
       de: "Die Hälfte in den Fisch einmassieren und ihn kalt stellen, bis das Gemüse so weit ist."
-    - ingredientIds: [carrot, waxy_potato, tomato, green_bell_pepper, water]
+    - id: 3
+      ingredientIds: [carrot, waxy_potato, tomato, green_bell_pepper, water]
       en: "Floor a 30 cm tagine with the carrots, which stop sticking. Add potatoes, tomatoes and pepper, then the remaining chermoula thinned with the water."
       tr: "30 cm'lik tajinin dibine, yapışmayı önleyen havuçları dizin. Patatesi, domatesi ve biberi ekleyin; kalan şermulayı suyla açıp dökün."
       de: "Eine Tajine (30 cm) mit den Karotten auslegen, so setzt nichts an. Kartoffeln, Tomaten und Paprika einschichten, die übrige Chermoula mit dem Wasser darübergießen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover, bring slowly to a simmer and cook over medium-low heat for 40 min, until the potatoes give no resistance."
       tr: "Kapağını kapatın, yavaşça kaynamaya getirin ve orta-kısık ateşte patatesler tamamen yumuşayana kadar 40 dakika pişirin."
       de: "Zugedeckt langsam erhitzen und bei schwacher bis mittlerer Hitze 40 Minuten schmoren, bis die Kartoffeln ganz weich sind."
-    - ingredientIds: [preserved_lemon, green_olive]
+    - id: 5
+      ingredientIds: [preserved_lemon, green_olive]
       en: "Arrange the fish, preserved lemon and olives on top. Cover for 12 min, until the fish is opaque, and serve straight from the tagine."
       tr: "Balığı, salamura limonu ve zeytini üstüne yerleştirin. Kapağı kapalı, balık matlaşana kadar 12 dakika pişirip tajinde servis edin."
       de: "Fisch, Salzzitrone und Oliven darauflegen. Zugedeckt 12 Minuten garen, bis der Fisch nicht mehr glasig ist, und in der Tajine auftragen."
@@ -811,23 +915,28 @@
     - { amount: 50, unit: g, foodId: flour, group: fish }
     - { amount: 4, unit: tbsp, foodId: neutral_oil, group: fish }
   steps:
-    - ingredientIds: [neutral_oil.vegetables, onion, carrot, parsley_root, celeriac]
+    - id: 1
+      ingredientIds: [neutral_oil.vegetables, onion, carrot, parsley_root, celeriac]
       en: "Turn the onions and grated roots in the oil in a deep pan over medium heat for 10 min, until they shrink by a third."
       tr: "Soğanı ve rendelenmiş kök sebzeleri derin tavada, yağda orta ateşte hacmi üçte bir azalana kadar 10 dakika kavurun."
       de: "Zwiebeln und geraspeltes Wurzelgemüse in einer tiefen Pfanne im Öl bei mittlerer Hitze 10 Minuten dünsten, bis alles um ein Drittel zusammenfällt."
-    - ingredientIds: [water, allspice_berry, salt.vegetables]
+    - id: 2
+      ingredientIds: [water, allspice_berry, salt.vegetables]
       en: "Add the water, allspice and salt and braise covered on low for 20 min. The roots must be soft before the tomato goes in."
       tr: "Suyu, yenibaharı ve tuzu ekleyin; kapağı kapalı, kısık ateşte 20 dakika pişirin. Salça girmeden önce sebzeler yumuşamış olmalı."
       de: "Wasser, Piment und Salz zugeben und zugedeckt bei schwacher Hitze 20 Minuten schmoren. Das Gemüse muss weich sein, bevor die Tomate dazukommt."
-    - ingredientIds: [pollock_fillet, salt.fish, flour, neutral_oil.fish]
+    - id: 3
+      ingredientIds: [pollock_fillet, salt.fish, flour, neutral_oil.fish]
       en: "Meanwhile, salt the pollock, coat it in the flour and fry in the oil over medium-high heat for 3 min per side, until golden and cooked through."
       tr: "Bu arada balığı tuzlayıp una bulayın; yağda, orta-yüksek ateşte kızarıp içi pişene kadar her yüzünü 3 dakika kızartın."
       de: "Inzwischen den Seelachs salzen, im Mehl wenden und im Öl bei mittlerer bis starker Hitze 3 Minuten pro Seite goldbraun durchbraten."
-    - ingredientIds: [tomato_paste, apple_cider_vinegar, sugar]
+    - id: 4
+      ingredientIds: [tomato_paste, apple_cider_vinegar, sugar]
       en: "Stir the tomato paste, vinegar and sugar into the vegetables and cook uncovered for 5 min, until sweet-sour and moist but not runny."
       tr: "Salçayı, sirkeyi ve şekeri sebzelere katın; kapağı açık, mayhoş ve suyunu çekmiş bir kıvam alana kadar 5 dakika pişirin."
       de: "Tomatenmark, Essig und Zucker unters Gemüse rühren und offen 5 Minuten kochen, bis es süßsauer und saftig, aber nicht flüssig ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Sandwich the fish between two layers of hot vegetables in a dish. Cool, refrigerate for 12 hours and serve cold, as on Christmas Eve."
       tr: "Balığı bir kapta iki kat sıcak sebzenin arasına yerleştirin. Soğuyunca buzdolabında 12 saat bekletin; Noel arifesindeki gibi soğuk sunun."
       de: "Den Fisch in einer Form zwischen zwei Lagen heißes Gemüse betten. Abgekühlt 12 Stunden in den Kühlschrank stellen und wie an Heiligabend kalt servieren."

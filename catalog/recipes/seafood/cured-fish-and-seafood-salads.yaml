@@ -17,27 +17,33 @@
     - { amount: 0.5, unit: piece, foodId: habanero, preparationIds: [seeded, minced] }
     - { amount: 8, unit: g, foodId: cilantro, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [sweet_potato, corn_cob]
+    - id: 1
+      ingredientIds: [sweet_potato, corn_cob]
       en: "Boil the sweet potato and corn over medium heat for 15 min, until tender. Cool completely and cut the kernels from the cob."
       tr: "Tatlı patatesi ve mısırı orta ateşte yumuşayana kadar 15 dakika haşlayın. Tamamen soğutup mısırı taneleyin."
       de: "Süßkartoffel und Mais bei mittlerer Hitze 15 Minuten weich kochen. Ganz abkühlen lassen und die Körner vom Kolben schneiden."
-    - ingredientIds: [red_onion]
+    - id: 2
+      ingredientIds: [red_onion]
       en: "Slice the onion from root to tip into feathers and crisp them in very cold water for 10 min."
       tr: "Soğanı kökünden ucuna doğru incecik piyazlık doğrayın ve çok soğuk suda 10 dakika diriltin."
       de: "Die Zwiebel längs in feine Streifen schneiden und 10 Minuten in sehr kaltem Wasser knackig werden lassen."
-    - ingredientIds: [sea_bass_fillet]
+    - id: 3
+      ingredientIds: [sea_bass_fillet]
       en: "Cut the bass into 2 cm cubes, saving the ragged ends. Lime does not make raw fish safe, so use fish that was frozen for eating raw."
       tr: "Levreği 2 cm'lik küplere kesin, düzensiz uçlarını ayırın. Limon çiğ balığı güvenli kılmaz; çiğ tüketim için dondurulmuş balık kullanın."
       de: "Den Fisch 2 cm groß würfeln, die Abschnitte aufheben. Limette macht rohen Fisch nicht keimfrei, daher für den Rohverzehr gefrorene Ware nehmen."
-    - ingredientIds: [lime_juice, celery_stalk, ginger, ice_cube]
+    - id: 4
+      ingredientIds: [lime_juice, celery_stalk, ginger, ice_cube]
       en: "For the tiger's milk, blend those ends with the lime juice, celery, ginger and ice until milky, and strain."
       tr: "Kaplan sütü denen sos için bu uçları misket limonu suyu, kereviz sapı, zencefil ve buzla süt rengi olana kadar çekip süzün."
       de: "Für die Tigermilch die Abschnitte mit Limettensaft, Sellerie, Ingwer und Eis milchig mixen und durchsieben."
-    - ingredientIds: [salt, habanero, cilantro]
+    - id: 5
+      ingredientIds: [salt, habanero, cilantro]
       en: "In a cold bowl, stir the cubes with the salt, chili and cilantro first. Add the tiger's milk and turn for 2 min, until only the surface whitens."
       tr: "Soğuk bir kâsede küpleri önce tuz, biber ve kişnişle karıştırın. Sosu ekleyip yalnızca yüzeyi beyazlaşana kadar 2 dakika çevirin."
       de: "Die Würfel in einer kalten Schüssel zuerst mit Salz, Chili und Koriander mischen. In der Tigermilch 2 Minuten wenden, bis sie nur außen weiß sind."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Top with the drained onion and serve that instant, with the sweet potato, the corn and spoons for the juice."
       tr: "Süzdüğünüz soğanı üstüne koyun; tatlı patates, mısır ve suyu için kaşıkla hemen servis edin."
       de: "Mit der abgetropften Zwiebel belegen und sofort mit Süßkartoffel, Mais und Löffeln für den Saft servieren."
@@ -59,19 +65,23 @@
     - { amount: 0.5, unit: piece, foodId: red_chili, preparationIds: [finely_diced] }
     - { amount: 5, unit: g, foodId: cilantro, preparationIds: [leaves_picked] }
   steps:
-    - ingredientIds: [sole_fillet]
+    - id: 1
+      ingredientIds: [sole_fillet]
       en: "Put the fish and the serving plates in the freezer for 15 min. The fish is served raw, so it must be of sushi quality."
       tr: "Balığı ve servis tabaklarını 15 dakika dondurucuya koyun. Balık çiğ sunulduğu için suşi kalitesinde olmalıdır."
       de: "Fisch und Teller 15 Minuten ins Gefrierfach stellen. Der Fisch wird roh serviert und muss daher Sushi-Qualität haben."
-    - ingredientIds: [aji_amarillo_paste, lime_juice, ginger, garlic_clove, neutral_oil]
+    - id: 2
+      ingredientIds: [aji_amarillo_paste, lime_juice, ginger, garlic_clove, neutral_oil]
       en: "Meanwhile, blend the chili paste, lime juice, ginger and garlic, adding the oil slowly, into a sunny yellow cream. Sieve it."
       tr: "Bu arada biber ezmesini, misket limonu suyunu, zencefili ve sarımsağı, yağı yavaşça ekleyerek sapsarı bir krema olana kadar çekin. Süzün."
       de: "Inzwischen Chilipaste, Limettensaft, Ingwer und Knoblauch mixen und das Öl einlaufen lassen, bis eine sonnengelbe Creme entsteht. Passieren."
-    - ingredientIds: [flaky_salt]
+    - id: 3
+      ingredientIds: [flaky_salt]
       en: "Draw a long knife through the fish on the bias to make 3 mm slices. Lay them out on the plates without overlapping and salt each one."
       tr: "Uzun bir bıçağı tek çekişte kullanarak balığı 3 mm'lik verev dilimlere kesin. Tabaklara üst üste bindirmeden dizip her birini tuzlayın."
       de: "Den Fisch mit einem langen Messer in einem Zug schräg in 3 mm dünne Scheiben schneiden. Nebeneinander auf die Teller legen und einzeln salzen."
-    - ingredientIds: [red_chili, cilantro]
+    - id: 4
+      ingredientIds: [red_chili, cilantro]
       en: "Spoon the sauce over only as you serve, so the fish stays silky, and dot each slice with chili and a cilantro leaf."
       tr: "Balık ipeksi kalsın diye sosu tam servis anında gezdirin; her dilime biraz biber ve bir kişniş yaprağı koyun."
       de: "Die Sauce erst beim Servieren darüberlöffeln, damit der Fisch seidig bleibt, und jede Scheibe mit Chili und einem Korianderblatt belegen."
@@ -95,23 +105,28 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [hard_boiled, wedges], group: garnish }
     - { amount: 40, unit: g, foodId: black_olive, preparationIds: [pitted], group: garnish }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Simmer the unpeeled potatoes for 28 min, until their skins crack. Peel and rice them twice while hot, then spread out until cold."
       tr: "Patatesleri kabukları çatlayana kadar 28 dakika haşlayın. Sıcakken soyup iki kez ezecekten geçirin ve yayarak soğutun."
       de: "Die ungeschälten Kartoffeln 28 Minuten kochen, bis die Schale platzt. Heiß pellen, zweimal durchpressen und ausgebreitet erkalten lassen."
-    - ingredientIds: [aji_amarillo_paste, neutral_oil, lime_juice, salt]
+    - id: 2
+      ingredientIds: [aji_amarillo_paste, neutral_oil, lime_juice, salt]
       en: "Knead in the chili paste, oil, lime juice and salt until the mash is evenly yellow and rolls into a ball without cracking."
       tr: "Biber ezmesini, yağı, misket limonu suyunu ve tuzu ekleyin; püre eşit sararıp çatlamadan top olana kadar yoğurun."
       de: "Chilipaste, Öl, Limettensaft und Salz einkneten, bis die Masse gleichmäßig gelb ist und sich ohne Risse rollen lässt."
-    - ingredientIds: [canned_tuna, mayonnaise, red_onion]
+    - id: 3
+      ingredientIds: [canned_tuna, mayonnaise, red_onion]
       en: "Break up the tuna and bind it with the mayonnaise and onion."
       tr: "Ton balığını didikleyin, mayonez ve soğanla karıştırın."
       de: "Den Thunfisch zerpflücken und mit Mayonnaise und Zwiebel mischen."
-    - ingredientIds: [avocado]
+    - id: 4
+      ingredientIds: [avocado]
       en: "In a 20 cm springform ring on a plate, layer half the potato, the avocado, the tuna and the other half. Smooth, cover and chill for 1 hour."
       tr: "Tabağa oturttuğunuz 20 cm'lik çembere patatesin yarısını, avokadoyu, ton balığını ve kalan patatesi yayın. Düzleyip örtün, 1 saat soğutun."
       de: "In einen Tortenring (20 cm) die halbe Kartoffelmasse, Avocado, Thunfisch und den Rest schichten. Glatt streichen und abgedeckt 1 Stunde kühlen."
-    - ingredientIds: [egg, black_olive]
+    - id: 5
+      ingredientIds: [egg, black_olive]
       en: "Run a knife around and lift off the ring. Decorate with the eggs and olives and cut like a cake."
       tr: "Kenarından bıçak geçirip çemberi çıkarın. Yumurta ve zeytinle süsleyin, pasta gibi dilimleyin."
       de: "Mit einem Messer lösen und den Ring abheben. Mit Eiern und Oliven garnieren und wie eine Torte aufschneiden."
@@ -132,23 +147,28 @@
     - { amount: 0.5, unit: tsp, foodId: salt }
     - { amount: 10, unit: g, foodId: cilantro, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [frozen_corn]
+    - id: 1
+      ingredientIds: [frozen_corn]
       en: "Boil the corn in a shallow depth of water for 3 min and skim it out to cool, leaving the pot on the heat."
       tr: "Mısırı az suda 3 dakika haşlayın, kevgirle alıp soğutun; tencere ocakta kalsın."
       de: "Den Mais in wenig Wasser 3 Minuten kochen und zum Abkühlen herausschöpfen; der Topf bleibt auf dem Herd."
-    - ingredientIds: [mussel]
+    - id: 2
+      ingredientIds: [mussel]
       en: "Add the mussels, all firmly shut, and cook covered on high for 4 min, until wide open. Throw away any that are not."
       tr: "Hepsi sıkıca kapalı olan midyeleri ekleyin; kapağı kapalı, yüksek ateşte iyice açılana kadar 4 dakika pişirin. Açılmayanları atın."
       de: "Die fest geschlossenen Muscheln hineingeben und zugedeckt bei starker Hitze 4 Minuten garen, bis sie weit offen sind. Ungeöffnete wegwerfen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Detach each mussel and put it back on a half shell. Cover and refrigerate for 30 min; save a few spoonfuls of broth."
       tr: "Her midyeyi kabuğundan ayırıp yarım kabuğa geri koyun. Örtüp 30 dakika buzdolabında soğutun; suyundan birkaç kaşık ayırın."
       de: "Jede Muschel lösen und in eine Schalenhälfte zurücklegen. Abgedeckt 30 Minuten kühlen; einige Löffel Sud aufheben."
-    - ingredientIds: [red_onion, tomato, red_chili, lime_juice, salt, cilantro]
+    - id: 4
+      ingredientIds: [red_onion, tomato, red_chili, lime_juice, salt, cilantro]
       en: "Meanwhile, rinse the onion and macerate it with the tomato, chili, corn, lime juice, salt, cilantro and cooled broth for 10 min, until pink."
       tr: "Bu arada soğanı sudan geçirin; domates, biber, mısır, misket limonu suyu, tuz, kişniş ve soğumuş midye suyuyla pembeleşene kadar 10 dakika bekletin."
       de: "Inzwischen die Zwiebel abspülen und mit Tomate, Chili, Mais, Limettensaft, Salz, Koriander und kaltem Sud 10 Minuten ziehen lassen, bis sie rosa ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Heap salsa and juice into every shell, to be tipped into the mouth in one go."
       tr: "Her kabuğa suyuyla birlikte tepeleme salsa koyun; tek lokmada, kabuğundan yenir."
       de: "Salsa samt Saft in jede Schale häufen und mit einem Happs herausschlürfen."
@@ -171,23 +191,28 @@
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [sliced] }
     - { amount: 120, unit: g, foodId: tortilla_chip }
   steps:
-    - ingredientIds: [shrimp, salt]
+    - id: 1
+      ingredientIds: [shrimp, salt]
       en: "The shrimp are eaten raw, so buy ones sold for that. Halve them lengthwise, devein, spread on a platter, salt and chill for 20 min to firm."
       tr: "Karidesler çiğ yeneceği için buna uygun satılanları alın. Boyuna ikiye kesip damarını çıkarın; tabağa yayın, tuzlayıp 20 dakika soğutun."
       de: "Die Garnelen werden roh gegessen, daher nur dafür geeignete kaufen. Längs halbieren, entdarmen, auf einer Platte salzen und 20 Minuten kühlen."
-    - ingredientIds: [cucumber]
+    - id: 2
+      ingredientIds: [cucumber]
       en: "Halve the cucumber, scrape its watery seeds into a blender and slice the flesh into thin crescents."
       tr: "Salatalığı boyuna ikiye bölün, sulu çekirdeklerini blendera sıyırın ve etini ince hilaller halinde dilimleyin."
       de: "Die Gurke längs halbieren, die wässrigen Kerne in den Mixer schaben und das Fruchtfleisch in dünne Sicheln schneiden."
-    - ingredientIds: [green_chili, cilantro, lime_juice, water]
+    - id: 3
+      ingredientIds: [green_chili, cilantro, lime_juice, water]
       en: "Blend the seeds with the chilies, cilantro, lime juice and water into a thin, fiercely hot green liquid."
       tr: "Çekirdekleri biber, kişniş, misket limonu suyu ve suyla; sulu, çok acı, yeşil bir sos olana kadar çekin."
       de: "Die Kerne mit Chilis, Koriander, Limettensaft und Wasser zu einer dünnen, feurig scharfen grünen Flüssigkeit mixen."
-    - ingredientIds: [red_onion]
+    - id: 4
+      ingredientIds: [red_onion]
       en: "Pour it over the shrimp, add the onion and wait just 5 min, until the edges blush while the centers stay translucent."
       tr: "Karideslerin üzerine dökün, soğanı ekleyin; kenarları pembeleşip ortası saydam kalacak şekilde yalnızca 5 dakika bekleyin."
       de: "Über die Garnelen gießen, die Zwiebel zugeben und nur 5 Minuten warten, bis die Ränder rosa werden, die Mitte aber glasig bleibt."
-    - ingredientIds: [avocado, tortilla_chip]
+    - id: 5
+      ingredientIds: [avocado, tortilla_chip]
       en: "Border the platter with the cucumber and avocado and scoop everything up with the chips."
       tr: "Tabağın çevresine salatalığı ve avokadoyu dizin, mısır cipsiyle alarak yiyin."
       de: "Die Platte mit Gurke und Avocado umranden und alles mit den Chips aufnehmen."
@@ -210,23 +235,28 @@
     - { amount: 130, unit: ml, foodId: neutral_oil, group: sauce }
     - { amount: 15, unit: g, foodId: dill, preparationIds: [finely_chopped], group: sauce }
   steps:
-    - ingredientIds: [salmon_fillet]
+    - id: 1
+      ingredientIds: [salmon_fillet]
       en: "Gravlax is cured, not cooked: use salmon that has been deep-frozen for raw eating. Pull the pin bones and cut it into two matching pieces."
       tr: "Gravlaks pişmez, tuzla olgunlaşır; çiğ tüketim için dondurulmuş somon kullanın. İnce kılçıklarını çekip iki eş parçaya kesin."
       de: "Graved Lachs wird nur gebeizt: für den Rohverzehr tiefgefrorenen Fisch verwenden. Die Gräten ziehen und das Filet in zwei gleiche Stücke teilen."
-    - ingredientIds: [salt, sugar.fish, white_pepper, dill.fish]
+    - id: 2
+      ingredientIds: [salt, sugar.fish, white_pepper, dill.fish]
       en: "Rub the salt, sugar and pepper into the flesh, most where it is thickest. Sandwich the dill between the pieces, skin out, thick end on thin."
       tr: "Tuzu, şekeri ve biberi, en çok kalın yerlere gelecek şekilde ete yedirin. Dereotunu araya koyup parçaları derisi dışta, kalın ucu inceye denk gelecek şekilde üst üste kapatın."
       de: "Salz, Zucker und Pfeffer ins Fleisch reiben, an dicken Stellen mehr. Mit dem Dill dazwischen gegengleich aufeinanderlegen, die Haut nach außen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Seal in a bag, set a light weight on top and refrigerate for 48 hours, turning morning and evening, until firm and deep orange."
       tr: "Poşete koyup kapatın, üzerine hafif bir ağırlık yerleştirin. Sabah akşam çevirerek, sıkılaşıp koyu turuncu olana kadar 48 saat buzdolabında tutun."
       de: "In einem Beutel leicht beschwert 48 Stunden kühlen und morgens und abends wenden, bis der Lachs fest und tieforange ist."
-    - ingredientIds: [mustard, sugar.sauce, white_wine_vinegar, neutral_oil, dill.sauce]
+    - id: 4
+      ingredientIds: [mustard, sugar.sauce, white_wine_vinegar, neutral_oil, dill.sauce]
       en: "Stir the mustard, sugar and vinegar, beat in the oil in a thin stream until thick and shiny, and add the dill."
       tr: "Hardalı şeker ve sirkeyle karıştırın; yağı incecik akıtarak koyu ve parlak olana kadar çırpın, dereotunu ekleyin."
       de: "Senf, Zucker und Essig verrühren, das Öl in dünnem Strahl dick und glänzend unterschlagen und den Dill zugeben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Scrape off the cure and dry the salmon. Carve thin, slanting slices away from the skin and serve with the sauce."
       tr: "Üzerindeki karışımı sıyırıp somonu kurulayın. Derisinden ayırarak ince, verev dilimler kesin ve sosla sunun."
       de: "Die Beize abschaben und den Lachs trocknen. In dünnen, schrägen Scheiben von der Haut schneiden und mit der Sauce servieren."
@@ -248,19 +278,23 @@
     - { amount: 50, unit: g, foodId: trout_roe }
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [brown_shrimp]
+    - id: 1
+      ingredientIds: [brown_shrimp]
       en: "Press the shrimp between paper towels, or the dressing will run. Chop a third of them so the mixture holds together."
       tr: "Sos sulanmasın diye karidesleri kâğıt havlu arasında bastırın. Karışımın tutması için üçte birini doğrayın."
       de: "Die Krabben zwischen Küchenpapier ausdrücken, sonst verwässert die Creme. Ein Drittel hacken, damit die Mischung zusammenhält."
-    - ingredientIds: [mayonnaise, creme_fraiche, fresh_horseradish, dill]
+    - id: 2
+      ingredientIds: [mayonnaise, creme_fraiche, fresh_horseradish, dill]
       en: "Fold all the shrimp into the mayonnaise, crème fraîche, horseradish and dill, and let it stiffen in the refrigerator for 20 min."
       tr: "Karideslerin tamamını mayonez, krem freş, bayır turpu ve dereotuyla karıştırın; toparlanması için 20 dakika buzdolabında bekletin."
       de: "Alle Krabben mit Mayonnaise, Crème fraîche, Meerrettich und Dill vermengen und 20 Minuten im Kühlschrank anziehen lassen."
-    - ingredientIds: [sandwich_bread, butter]
+    - id: 3
+      ingredientIds: [sandwich_bread, butter]
       en: "Fry the bread in the butter over medium heat for 2 min per side, until golden outside and soft within; a toaster would dry it."
       tr: "Ekmekleri tereyağında, orta ateşte dışı kızarıp içi yumuşak kalacak şekilde her yüzünü 2 dakika kızartın; makine ekmeği kurutur."
       de: "Das Brot in der Butter bei mittlerer Hitze 2 Minuten pro Seite braten, bis es außen golden und innen weich ist; im Toaster würde es trocken."
-    - ingredientIds: [trout_roe, lemon]
+    - id: 4
+      ingredientIds: [trout_roe, lemon]
       en: "Pile the shrimp high on the warm bread, finish with a spoonful of roe and put a lemon wedge on each plate."
       tr: "Karidesi ılık ekmeklerin üzerine tepeleme koyun, birer kaşık havyar ekleyin ve her tabağa bir dilim limon yerleştirin."
       de: "Die Krabben hoch auf das warme Brot türmen, mit einem Löffel Kaviar abschließen und je eine Zitronenspalte dazulegen."
@@ -283,19 +317,23 @@
     - { amount: 1, unit: piece, foodId: small_cucumber, preparationIds: [seeded, diced] }
     - { amount: 0.25, unit: tsp, foodId: cayenne_pepper }
   steps:
-    - ingredientIds: [shrimp]
+    - id: 1
+      ingredientIds: [shrimp]
       en: "Poach the shrimp in their shells, which keeps them sweet, in water just below a simmer for 3 min, until pink and opaque."
       tr: "Lezzeti içinde kalsın diye karidesleri kabuklarıyla, kaynama noktasının hemen altındaki suda pembeleşip matlaşana kadar 3 dakika pişirin."
       de: "Die Garnelen in der Schale, so bleiben sie aromatisch, in knapp siedendem Wasser 3 Minuten rosa und gar ziehen lassen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Spread on a tray and chill for 20 min. Peel and devein, leaving the tail on one handsome shrimp per glass."
       tr: "Tepsiye yayıp 20 dakika soğutun. Soyup damarını alın; her kadeh için güzel bir karidesin kuyruğunu bırakın."
       de: "Ausgebreitet 20 Minuten kühlen. Schälen und entdarmen; pro Glas bei einer schönen Garnele den Schwanz dranlassen."
-    - ingredientIds: [mayonnaise, ketchup, worcestershire_sauce, brandy, lemon_juice, salt]
+    - id: 3
+      ingredientIds: [mayonnaise, ketchup, worcestershire_sauce, brandy, lemon_juice, salt]
       en: "For the Marie Rose sauce, stir the mayonnaise, ketchup, Worcestershire, brandy and lemon juice to an even pink, and salt to taste."
       tr: "Kokteyl sosu için mayonezi ketçap, Worcestershire sosu, konyak ve limon suyuyla pembeleşene kadar karıştırıp tuzunu ayarlayın."
       de: "Für die Cocktailsauce Mayonnaise, Ketchup, Worcestersauce, Weinbrand und Zitronensaft gleichmäßig rosa rühren und mit Salz abschmecken."
-    - ingredientIds: [iceberg_lettuce, small_cucumber, cayenne_pepper]
+    - id: 4
+      ingredientIds: [iceberg_lettuce, small_cucumber, cayenne_pepper]
       en: "Fill stemmed glasses with lettuce and cucumber, then shrimp and sauce. Dust with cayenne and hook the saved shrimp over the rims."
       tr: "Ayaklı kadehlere marulu ve salatalığı, üzerine karidesi ve sosu koyun. Acı biber serpip ayırdığınız karidesleri kenara takın."
       de: "Salat und Gurke, dann Garnelen und Sauce in Stielgläser füllen. Mit Cayenne bestäuben und die übrigen Garnelen an den Rand hängen."
@@ -319,23 +357,28 @@
     - { amount: 1, unit: piece, foodId: carrot, preparationIds: [matchsticks] }
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [mussel, white_wine]
+    - id: 1
+      ingredientIds: [mussel, white_wine]
       en: "Cook the mussels in the wine under a lid on high for 4 min. Shell the ones that open, discard the others and filter a small ladle of their juice."
       tr: "Midyeleri şarapta, kapağı kapalı, yüksek ateşte 4 dakika pişirin. Açılanların içini çıkarın, diğerlerini atın; suyundan küçük bir kepçe süzün."
       de: "Die Muscheln im Wein zugedeckt bei starker Hitze 4 Minuten garen. Geöffnete auslösen, die anderen wegwerfen und eine kleine Kelle Sud filtern."
-    - ingredientIds: [squid]
+    - id: 2
+      ingredientIds: [squid]
       en: "Drop the squid into gently simmering water for 1 min, only until the rings turn white and stand open. Skim them out."
       tr: "Kalamarı hafif kaynayan suda, halkalar beyazlaşıp dikleşene kadar yalnızca 1 dakika haşlayın. Kevgirle alın."
       de: "Den Tintenfisch nur 1 Minute in leise siedendes Wasser geben, bis die Ringe weiß werden und sich runden. Herausschöpfen."
-    - ingredientIds: [shrimp]
+    - id: 3
+      ingredientIds: [shrimp]
       en: "Give the shrimp 2 min in the same water, until opaque, and drain well."
       tr: "Karidesleri aynı suda matlaşana kadar 2 dakika haşlayıp iyice süzün."
       de: "Die Garnelen im selben Wasser 2 Minuten gar ziehen und gut abtropfen lassen."
-    - ingredientIds: [olive_oil, lemon_juice, salt, garlic_clove]
+    - id: 4
+      ingredientIds: [olive_oil, lemon_juice, salt, garlic_clove]
       en: "Whisk the oil, lemon juice, salt and mussel juice. Dress the seafood while it is warm, add the garlic and refrigerate for 2 hours."
       tr: "Zeytinyağını limon suyu, tuz ve midye suyuyla çırpın. Deniz ürünlerini ılıkken soslayın, sarımsağı ekleyip 2 saat buzdolabında bekletin."
       de: "Öl, Zitronensaft, Salz und Muschelsud verschlagen. Die noch warmen Meeresfrüchte damit anmachen, den Knoblauch zugeben und 2 Stunden kühlen."
-    - ingredientIds: [celery_stalk, carrot, parsley]
+    - id: 5
+      ingredientIds: [celery_stalk, carrot, parsley]
       en: "Fish out the garlic and toss in the celery, carrot and parsley just before serving, so they stay crisp."
       tr: "Sarımsağı çıkarın; kereviz sapını, havucu ve maydanozu diri kalmaları için servisten hemen önce katın."
       de: "Den Knoblauch entfernen und Sellerie, Karotte und Petersilie erst kurz vor dem Servieren unterheben, damit sie knackig bleiben."
@@ -358,23 +401,28 @@
     - { amount: 50, unit: g, foodId: raisin }
     - { amount: 35, unit: g, foodId: pine_nut }
   steps:
-    - ingredientIds: [fresh_sardine, flour, neutral_oil, salt]
+    - id: 1
+      ingredientIds: [fresh_sardine, flour, neutral_oil, salt]
       en: "Heat the oil to 175 °C in a deep pan. Take the heads off the sardines, flour them and fry in batches for 2 min per side, until lightly golden. Drain and salt."
       tr: "Yağı derin tavada 175 °C'ye ısıtın. Başını ayırdığınız sardalyaları unlayın ve azar azar, her yüzünü hafif kızarana kadar 2 dakika pişirin. Süzdürüp tuzlayın."
       de: "Das Öl in einer tiefen Pfanne auf 175 °C erhitzen. Die Sardinen köpfen, mehlieren und portionsweise 2 Minuten pro Seite hellgolden ausbacken. Abtropfen lassen und salzen."
-    - ingredientIds: [olive_oil, onion]
+    - id: 2
+      ingredientIds: [olive_oil, onion]
       en: "In a clean pan, sweat the onions in the olive oil, covered, on low for 25 min. They should be meltingly soft and still white."
       tr: "Temiz bir tavada soğanı zeytinyağında, kapağı kapalı, kısık ateşte 25 dakika pişirin. İyice yumuşamalı ama beyaz kalmalı."
       de: "Die Zwiebeln in einer sauberen Pfanne im Olivenöl zugedeckt bei schwacher Hitze 25 Minuten dünsten. Sie sollen sehr weich und noch weiß sein."
-    - ingredientIds: [white_wine_vinegar, sugar, raisin]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, sugar, raisin]
       en: "Add the vinegar, sugar and raisins and boil uncovered over medium heat for 5 min, until half the liquid is left."
       tr: "Sirkeyi, şekeri ve kuru üzümü ekleyin; kapağı açık, orta ateşte suyun yarısı kalana kadar 5 dakika kaynatın."
       de: "Essig, Zucker und Rosinen zugeben und offen bei mittlerer Hitze 5 Minuten kochen, bis die halbe Flüssigkeit übrig ist."
-    - ingredientIds: [pine_nut]
+    - id: 4
+      ingredientIds: [pine_nut]
       en: "Build layers of sardines, hot onions and pine nuts in a ceramic dish, onions last. Cool, cover and refrigerate for 24 hours."
       tr: "Seramik kaba sardalyayı, sıcak soğanı ve fıstığı, en üstte soğan olacak şekilde kat kat dizin. Soğuyunca örtüp 24 saat buzdolabında bekletin."
       de: "Sardinen, heiße Zwiebeln und Pinienkerne in eine Keramikform schichten, zuoberst Zwiebeln. Abgekühlt und abgedeckt 24 Stunden kalt stellen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Set the dish out 30 min ahead; straight from the cold it tastes only of vinegar."
       tr: "Servisten 30 dakika önce dolaptan çıkarın; çok soğukken yalnızca sirke tadı gelir."
       de: "30 Minuten vor dem Essen herausstellen; kühlschrankkalt schmeckt man nur den Essig."
@@ -397,19 +445,23 @@
     - { amount: 60, unit: g, foodId: creme_fraiche }
     - { amount: 0.5, unit: piece, foodId: baguette, preparationIds: [thinly_sliced, toasted_bread] }
   steps:
-    - ingredientIds: [salmon_fillet]
+    - id: 1
+      ingredientIds: [salmon_fillet]
       en: "Tartare is raw, so keep the sushi-grade salmon very cold. Trim off the brown fat and cut 6 mm dice by hand; a machine would mash it."
       tr: "Tartar çiğ yenir; suşi kalitesindeki somonu çok soğuk tutun. Kahverengi yağını ayırıp bıçakla 6 mm'lik küpler kesin; robot balığı ezer."
       de: "Tatar ist roh, daher den Lachs in Sushi-Qualität sehr kalt halten. Das braune Fett entfernen und von Hand 6 mm klein würfeln; ein Mixer macht Brei daraus."
-    - ingredientIds: [olive_oil, shallot, caper, chives, dijon_mustard]
+    - id: 2
+      ingredientIds: [olive_oil, shallot, caper, chives, dijon_mustard]
       en: "Gloss the dice with the oil, then mix in the shallot, capers, chives and mustard. Cover and chill for 15 min."
       tr: "Küpleri önce zeytinyağına bulayın; şalotu, kapariyi, frenk soğanını ve hardalı katın. Örtüp 15 dakika soğutun."
       de: "Die Würfel im Öl wenden, dann Schalotte, Kapern, Schnittlauch und Senf untermischen. Abgedeckt 15 Minuten kühlen."
-    - ingredientIds: [lemon_juice, flaky_salt]
+    - id: 3
+      ingredientIds: [lemon_juice, flaky_salt]
       en: "Add the lemon juice and salt at the very end, before the acid can turn the fish pale."
       tr: "Asit balığın rengini soldurmasın diye limon suyunu ve tuzu en son ekleyin."
       de: "Zitronensaft und Salz ganz zum Schluss zugeben, damit die Säure den Fisch nicht blass werden lässt."
-    - ingredientIds: [creme_fraiche, baguette]
+    - id: 4
+      ingredientIds: [creme_fraiche, baguette]
       en: "Shape lightly in an 8 cm ring on cold plates. Top with a little crème fraîche and serve at once with the toasts."
       tr: "Soğuk tabaklarda 8 cm'lik çemberle, bastırmadan şekil verin. Üzerine biraz krem freş koyup kızarmış ekmekle hemen sunun."
       de: "Auf kalten Tellern locker in einem Ring (8 cm) formen. Etwas Crème fraîche daraufsetzen und sofort mit dem Baguette servieren."
@@ -430,23 +482,28 @@
     - { amount: 40, unit: g, foodId: butter }
     - { amount: 0.25, unit: tsp, foodId: flaky_salt }
   steps:
-    - ingredientIds: [shallot, red_wine_vinegar, black_peppercorn]
+    - id: 1
+      ingredientIds: [shallot, red_wine_vinegar, black_peppercorn]
       en: "Cut the shallots into the tiniest dice you can and steep them with the pepper in the vinegar for 30 min, until mild."
       tr: "Şalotu olabildiğince küçük doğrayın; karabiberle birlikte sirkede, keskinliği gidene kadar 30 dakika bekletin."
       de: "Die Schalotten so fein wie möglich würfeln und mit dem Pfeffer 30 Minuten im Essig ziehen lassen, bis sie mild sind."
-    - ingredientIds: [oyster]
+    - id: 2
+      ingredientIds: [oyster]
       en: "Scrub the oysters and reject any that are open. They are eaten raw, which is not advised in pregnancy or with weak immunity."
       tr: "İstiridyeleri fırçalayın, açık olanları atın. Çiğ yenirler; hamilelere ve bağışıklığı zayıf olanlara önerilmez."
       de: "Die Austern abbürsten und offene aussortieren. Sie werden roh gegessen, wovon in der Schwangerschaft und bei Immunschwäche abgeraten wird."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Wrap one in a thick cloth, cup down. Wiggle an oyster knife into the hinge until it gives, then sweep it under the lid to cut the muscle."
       tr: "İstiridyeyi çukur yüzü altta kalın beze sarın. Bıçağı menteşeye, gevşeyene kadar oynatarak sokun; kapağın altından geçirip kası kesin."
       de: "Mit der Wölbung nach unten in ein dickes Tuch legen. Das Austernmesser ins Scharnier drehen, bis es nachgibt, und unter dem Deckel den Muskel durchtrennen."
-    - ingredientIds: [ice_cube]
+    - id: 4
+      ingredientIds: [ice_cube]
       en: "Tip out the first water with any splinters; each should smell only of the sea. Bed them in the crushed ice, where they will refill."
       tr: "İlk suyunu kabuk kırıntılarıyla birlikte dökün; yalnızca deniz kokmalıdır. Kırılmış buza oturtun; yeniden su salarlar."
       de: "Das erste Wasser samt Splittern abgießen; jede soll nur nach Meer riechen. Auf das zerstoßene Eis setzen, wo sie neues Wasser bilden."
-    - ingredientIds: [rye_bread, butter, flaky_salt]
+    - id: 5
+      ingredientIds: [rye_bread, butter, flaky_salt]
       en: "Butter the rye bread and sprinkle it with the salt. Serve the oysters right away with the bread and a few drops of mignonette each."
       tr: "Çavdar ekmeğine tereyağını sürüp tuzu serpin. İstiridyeleri ekmekle ve birkaç damla sosla hemen servis edin."
       de: "Das Roggenbrot buttern und mit dem Salz bestreuen. Die Austern sofort mit dem Brot und je einigen Tropfen Schalottenessig servieren."
@@ -466,23 +523,28 @@
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 150, unit: ml, foodId: olive_oil }
   steps:
-    - ingredientIds: [fresh_anchovy]
+    - id: 1
+      ingredientIds: [fresh_anchovy]
       en: "The anchovies stay raw and only freezing kills their parasites, so start from commercially deep-frozen fish. Head, gut and split into fillets."
       tr: "Hamsiler çiğ kalır ve parazitlerini yalnızca dondurmak öldürür; şoklanmış balık kullanın. Başını ve içini ayıklayıp filetolara ayırın."
       de: "Die Sardellen bleiben roh, und nur Frost tötet Parasiten, daher Tiefkühlware verwenden. Köpfen, ausnehmen und in Filets teilen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Bleed the fillets in ice water for 30 min, changing it when it turns pink; this is what makes them white. Pat dry."
       tr: "Filetoları, pembeleştikçe değiştirdiğiniz buzlu suda 30 dakika bekletin; beyazlığını bu sağlar. Kurulayın."
       de: "Die Filets 30 Minuten in Eiswasser ausbluten lassen und es wechseln, wenn es rosa wird; so werden sie weiß. Trocken tupfen."
-    - ingredientIds: [white_wine_vinegar, water, salt]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, water, salt]
       en: "Lay them skin down in a glass dish and cover with the vinegar, water and salt. Refrigerate for 6 hours, until a cut fillet shows no pink."
       tr: "Derisi altta cam kaba dizin; sirke, su ve tuz karışımıyla örtün. Kesince içinde pembelik kalmayana kadar 6 saat buzdolabında tutun."
       de: "Mit der Haut nach unten in eine Glasform legen und mit Essig, Wasser und Salz bedecken. 6 Stunden kühlen, bis sie innen nicht mehr rosa sind."
-    - ingredientIds: [garlic_clove, parsley, olive_oil]
+    - id: 4
+      ingredientIds: [garlic_clove, parsley, olive_oil]
       en: "Drain and blot, then arrange in neat rows with the garlic and parsley and submerge in the oil."
       tr: "Süzüp kurulayın; sarımsak ve maydanozla düzgün sıralar halinde dizin ve zeytinyağıyla örtün."
       de: "Abgießen, abtupfen, mit Knoblauch und Petersilie in Reihen einschichten und mit dem Öl bedecken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Chill for 2 hours more, while the oil softens the vinegar's bite, and serve cool as a tapa."
       tr: "Yağ sirkenin keskinliğini yumuşatana kadar 2 saat daha soğutun ve meze olarak serin sunun."
       de: "Weitere 2 Stunden kalt stellen, bis das Öl die Säure gemildert hat, und kühl als Tapa servieren."
@@ -504,19 +566,23 @@
     - { amount: 50, unit: g, foodId: black_olive }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [salt_cod]
+    - id: 1
+      ingredientIds: [salt_cod]
       en: "Tear the cod along its grain into ribbons with your fingers, never a knife, removing skin and bones. It is salt-cured and is served raw."
       tr: "Morinayı bıçakla değil elle, lifleri yönünde şeritlere ayırın; derisini ve kılçığını atın. Balık tuzla olgunlaşmıştır ve çiğ sunulur."
       de: "Den Klippfisch ohne Messer mit den Fingern längs der Faser zerzupfen, Haut und Gräten entfernen. Er ist salzgereift und wird roh serviert."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Soak the ribbons in the refrigerator for 12 hours in three changes of cold water, until pleasantly salty. Squeeze dry by the fistful."
       tr: "Şeritleri, suyunu üç kez değiştirerek tuzu kararına gelene kadar buzdolabında 12 saat soğuk suda bekletin. Avuç avuç sıkın."
       de: "Die Streifen gekühlt 12 Stunden wässern, bis sie angenehm salzig sind; das Wasser dreimal wechseln. Portionsweise fest ausdrücken."
-    - ingredientIds: [onion, green_bell_pepper, red_bell_pepper, olive_oil, sherry_vinegar]
+    - id: 3
+      ingredientIds: [onion, green_bell_pepper, red_bell_pepper, olive_oil, sherry_vinegar]
       en: "Toss with the onion, peppers, oil and vinegar and chill for 30 min, until the cod has drunk in some of the oil."
       tr: "Soğan, biberler, zeytinyağı ve sirkeyle harmanlayın; morina yağın bir kısmını çekene kadar 30 dakika soğutun."
       de: "Mit Zwiebel, Paprika, Öl und Essig mischen und 30 Minuten kühlen, bis der Fisch etwas Öl aufgesogen hat."
-    - ingredientIds: [tomato, black_olive, black_pepper]
+    - id: 4
+      ingredientIds: [tomato, black_olive, black_pepper]
       en: "Grate half the tomatoes onto the plates and dice the rest into the salad. Mound it on the pulp and add the olives and pepper."
       tr: "Domateslerin yarısını tabaklara rendeleyin, kalanını salataya doğrayın. Salatayı rendenin üzerine yığıp zeytini ve karabiberi ekleyin."
       de: "Die Hälfte der Tomaten auf die Teller reiben, den Rest in den Salat würfeln. Auf dem Mark anhäufen und mit Oliven und Pfeffer bestreuen."
@@ -537,27 +603,33 @@
     - { amount: 3, unit: piece, foodId: egg, preparationIds: [hard_boiled] }
     - { amount: 5, unit: g, foodId: dill }
   steps:
-    - ingredientIds: [beet]
+    - id: 1
+      ingredientIds: [beet]
       en: "Boil the beets in a pot of their own over medium heat for 50 min, until a knife reaches the center easily."
       tr: "Pancarları ayrı bir tencerede, orta ateşte bıçak ortasına kolayca ulaşana kadar 50 dakika haşlayın."
       de: "Die Rote Bete in einem eigenen Topf bei mittlerer Hitze 50 Minuten kochen, bis ein Messer leicht zur Mitte dringt."
-    - ingredientIds: [waxy_potato, carrot]
+    - id: 2
+      ingredientIds: [waxy_potato, carrot]
       en: "Meanwhile, boil the potatoes and carrots whole for 25 min, until cooked but not splitting."
       tr: "Bu arada patatesleri ve havuçları bütün halde, dağılmadan pişene kadar 25 dakika haşlayın."
       de: "Inzwischen Kartoffeln und Karotten im Ganzen 25 Minuten gar kochen, ohne dass sie platzen."
-    - ingredientIds: [matjes, onion]
+    - id: 3
+      ingredientIds: [matjes, onion]
       en: "Cool the vegetables for 40 min, then peel and grate each kind coarsely, beets last. Dice the herring, which is cured raw, and mix with the onion."
       tr: "Sebzeleri 40 dakika soğutun; soyup pancar en son olmak üzere ayrı ayrı iri rendeleyin. Çiğ salamura ringayı küçük doğrayıp soğanla karıştırın."
       de: "Das Gemüse 40 Minuten abkühlen lassen, schälen und getrennt grob raspeln, die Bete zuletzt. Den roh gereiften Hering würfeln und mit der Zwiebel mischen."
-    - ingredientIds: [mayonnaise]
+    - id: 4
+      ingredientIds: [mayonnaise]
       en: "In a 22 cm ring, layer potato, herring, carrot and beet without pressing. Spread a thin coat of mayonnaise over each vegetable layer."
       tr: "22 cm'lik çembere patatesi, ringayı, havucu ve pancarı bastırmadan kat kat yayın. Her sebze katına ince bir tabaka mayonez sürün."
       de: "Kartoffeln, Hering, Karotten und Bete locker in einen Ring (22 cm) schichten. Jede Gemüseschicht dünn mit Mayonnaise bestreichen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Refrigerate under a cover for 6 hours, until the top has turned magenta and the layers hold together."
       tr: "Üzerini örtün; yüzeyi fuşya rengine dönüp katlar birbirini tutana kadar 6 saat buzdolabında bekletin."
       de: "Abgedeckt 6 Stunden kalt stellen, bis die Oberfläche purpurn ist und die Schichten zusammenhalten."
-    - ingredientIds: [egg, dill]
+    - id: 6
+      ingredientIds: [egg, dill]
       en: "Unmold, grate the eggs finely over the top like snow and add tufts of dill."
       tr: "Çemberi çıkarın, yumurtaları kar gibi incecik üzerine rendeleyin ve dereotuyla süsleyin."
       de: "Den Ring abnehmen, die Eier fein wie Schnee darüberreiben und mit Dillspitzen garnieren."
@@ -579,23 +651,28 @@
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [thinly_sliced] }
     - { amount: 60, unit: g, foodId: butter_lettuce, preparationIds: [leaves_separated] }
   steps:
-    - ingredientIds: [yellowtail_fillet]
+    - id: 1
+      ingredientIds: [yellowtail_fillet]
       en: "Cut away the dark bloodline and dice the fish to 1 cm. No heat touches it, so it has to be fit for eating raw."
       tr: "Balığın koyu renkli şeridini kesip atın ve 1 cm'lik küpler doğrayın. Hiç ısı görmeyeceği için çiğ yemeye uygun olmalıdır."
       de: "Den dunklen Streifen wegschneiden und den Fisch 1 cm groß würfeln. Er wird nicht erhitzt und muss sich für den Rohverzehr eignen."
-    - ingredientIds: [lime_juice]
+    - id: 2
+      ingredientIds: [lime_juice]
       en: "Steep it in the lime juice in the refrigerator for 2 hours, stirring once, until the cubes are chalk white and firm."
       tr: "Misket limonu suyunda, bir kez karıştırarak küpler bembeyaz olup sıkılaşana kadar buzdolabında 2 saat bekletin."
       de: "Im Limettensaft 2 Stunden im Kühlschrank beizen und einmal umrühren, bis die Würfel kreideweiß und fest sind."
-    - ingredientIds: [coconut_cream, salt, birds_eye_chili]
+    - id: 3
+      ingredientIds: [coconut_cream, salt, birds_eye_chili]
       en: "Pour off nearly all the juice. Whisk the coconut cream smooth with the salt and chili and stir it through the fish."
       tr: "Suyunun neredeyse tamamını süzün. Hindistan cevizi kremasını tuz ve acı biberle pürüzsüzce çırpıp balığa karıştırın."
       de: "Den Saft fast ganz abgießen. Die Kokoscreme mit Salz und Chili glatt rühren und unter den Fisch mischen."
-    - ingredientIds: [tomato, green_bell_pepper, scallion]
+    - id: 4
+      ingredientIds: [tomato, green_bell_pepper, scallion]
       en: "Add the tomatoes, pepper and scallions and chill for 20 min only; any longer and the coconut sets grainy."
       tr: "Domatesi, biberi ve taze soğanı ekleyip yalnızca 20 dakika soğutun; daha uzun kalırsa krema donup pütürlenir."
       de: "Tomaten, Paprika und Frühlingszwiebeln zugeben und nur 20 Minuten kühlen, sonst wird die Kokoscreme grießig."
-    - ingredientIds: [butter_lettuce]
+    - id: 5
+      ingredientIds: [butter_lettuce]
       en: "Line small bowls with the lettuce and spoon in the kokoda with plenty of its cream."
       tr: "Küçük kâselere marul yapraklarını yerleştirin ve kokodayı bol sosuyla paylaştırın."
       de: "Schälchen mit dem Salat auslegen und das Kokoda mit reichlich Creme hineinlöffeln."
@@ -620,23 +697,28 @@
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [minced], group: dressing }
     - { amount: 50, unit: ml, foodId: heavy_cream, preparationIds: [whipped], group: dressing }
   steps:
-    - ingredientIds: [egg]
+    - id: 1
+      ingredientIds: [egg]
       en: "Lower the eggs into boiling water for 10 min, then move them to ice water, keeping the pot boiling."
       tr: "Yumurtaları kaynar suda 10 dakika haşlayıp buzlu suya alın; tencere kaynamaya devam etsin."
       de: "Die Eier 10 Minuten hart kochen und in Eiswasser legen; das Kochwasser weiter sprudeln lassen."
-    - ingredientIds: [green_asparagus]
+    - id: 2
+      ingredientIds: [green_asparagus]
       en: "Blanch the asparagus in it for 3 min, until bright and barely bending. Ice it too, and dry."
       tr: "Kuşkonmazı aynı suda, rengi canlanıp hafifçe esneyene kadar 3 dakika haşlayın. Onu da buzlu suda soğutup kurulayın."
       de: "Den Spargel darin 3 Minuten blanchieren, bis er leuchtet und sich kaum biegt. Ebenfalls abschrecken und trocknen."
-    - ingredientIds: [mayonnaise, ketchup, hot_sauce, lemon_juice, green_olive, scallion, heavy_cream]
+    - id: 3
+      ingredientIds: [mayonnaise, ketchup, hot_sauce, lemon_juice, green_olive, scallion, heavy_cream]
       en: "Combine the mayonnaise, ketchup, hot sauce, lemon juice, olives and scallions, and lighten the dressing with the whipped cream."
       tr: "Mayonezi ketçap, acı sos, limon suyu, zeytin ve taze soğanla karıştırın; çırpılmış kremayı katarak sosu hafifletin."
       de: "Mayonnaise, Ketchup, Chilisauce, Zitronensaft, Oliven und Frühlingszwiebeln verrühren und mit der Schlagsahne auflockern."
-    - ingredientIds: [iceberg_lettuce, crab_meat]
+    - id: 4
+      ingredientIds: [iceberg_lettuce, crab_meat]
       en: "Use the outer lettuce leaves as cups and fill them with the shredded heart. Pick over the crab and mound it on top, best pieces uppermost."
       tr: "Marulun dış yapraklarını çanak gibi kullanın, içine kıyılmış göbeğini koyun. Ayıkladığınız yengeci, iri parçaları üstte olacak şekilde yığın."
       de: "Die äußeren Salatblätter als Schalen nehmen und mit dem geschnittenen Herz füllen. Das verlesene Krebsfleisch aufhäufen, die schönsten Stücke obenauf."
-    - ingredientIds: [tomato]
+    - id: 5
+      ingredientIds: [tomato]
       en: "Surround with the asparagus, tomatoes and peeled, quartered eggs. Spoon on some dressing and pass the rest."
       tr: "Çevresine kuşkonmazı, domatesi ve soyup dörde böldüğünüz yumurtaları dizin. Biraz sos gezdirin, kalanını yanında verin."
       de: "Mit Spargel, Tomaten und den gepellten, geviertelten Eiern umlegen. Etwas Dressing daraufgeben, den Rest dazu reichen."
@@ -659,19 +741,23 @@
     - { amount: 60, unit: g, foodId: pickle, preparationIds: [finely_diced] }
     - { amount: 100, unit: g, foodId: romaine, preparationIds: [leaves_separated] }
   steps:
-    - ingredientIds: [red_onion, lemon_juice]
+    - id: 1
+      ingredientIds: [red_onion, lemon_juice]
       en: "Let the onion sit in the lemon juice for 5 min, until it turns bright pink and loses its sting."
       tr: "Soğanı limon suyunda, canlı pembeye dönüp acısı gidene kadar 5 dakika bekletin."
       de: "Die Zwiebel 5 Minuten im Zitronensaft liegen lassen, bis sie pink wird und ihre Schärfe verliert."
-    - ingredientIds: [canned_tuna, pickle_brine]
+    - id: 2
+      ingredientIds: [canned_tuna, pickle_brine]
       en: "Press the tuna in a sieve until no more liquid comes. Rub it into fine flakes and sprinkle with the pickle brine."
       tr: "Ton balığını süzgeçte, hiç suyu kalmayana kadar bastırın. İnce ince ufalayıp turşu suyunu serpin."
       de: "Den Thunfisch in einem Sieb ausdrücken, bis nichts mehr tropft. Fein zerreiben und mit dem Gurkenwasser beträufeln."
-    - ingredientIds: [mayonnaise, dijon_mustard, black_pepper]
+    - id: 3
+      ingredientIds: [mayonnaise, dijon_mustard, black_pepper]
       en: "Beat in the mayonnaise, mustard and pepper with a fork until almost fluffy; that is the deli texture."
       tr: "Mayonezi, hardalı ve karabiberi çatalla, karışım hafif kabarana kadar çırparak yedirin; şarküteri kıvamı böyle olur."
       de: "Mayonnaise, Senf und Pfeffer mit der Gabel unterschlagen, bis die Masse fast luftig ist wie aus dem Feinkostladen."
-    - ingredientIds: [celery_stalk, pickle, romaine]
+    - id: 4
+      ingredientIds: [celery_stalk, pickle, romaine]
       en: "Fold in the onion with its juice, the celery and pickles. Chill for 30 min and serve in scoops on the romaine."
       tr: "Soğanı suyuyla birlikte, kereviz sapını ve turşuyu katın. 30 dakika soğutup marul yapraklarının üzerinde toplar halinde sunun."
       de: "Die Zwiebel samt Saft, Sellerie und Gurken unterheben. 30 Minuten kühlen und in Kugeln auf den Salatblättern servieren."
@@ -695,23 +781,28 @@
     - { amount: 280, unit: g, foodId: canned_tuna, preparationIds: [drained], group: salad }
     - { amount: 140, unit: g, foodId: fresh_coconut, preparationIds: [finely_grated], group: salad }
   steps:
-    - ingredientIds: [flour, salt.bread, neutral_oil, water]
+    - id: 1
+      ingredientIds: [flour, salt.bread, neutral_oil, water]
       en: "For the roshi, stir the flour, salt, oil and hot water with a spoon, then knead until soft and smooth. Rest covered for 15 min."
       tr: "Roshi ekmeği için unu, tuzu, yağı ve sıcak suyu kaşıkla karıştırın, sonra yumuşayıp pürüzsüzleşene kadar yoğurun. Örtüp 15 dakika dinlendirin."
       de: "Für die Roshi Mehl, Salz, Öl und heißes Wasser mit einem Löffel verrühren, dann weich und glatt kneten. Zugedeckt 15 Minuten ruhen lassen."
-    - ingredientIds: [red_onion, habanero, curry_leaf, lime_juice, salt.salad]
+    - id: 2
+      ingredientIds: [red_onion, habanero, curry_leaf, lime_juice, salt.salad]
       en: "Meanwhile, crush the onion, chili, curry leaves, lime juice and salt with a pestle or a gloved hand until the onion runs with juice."
       tr: "Bu arada soğanı, biberi, köri yaprağını, misket limonu suyunu ve tuzu havan eliyle ya da eldivenli elinizle, soğan suyunu salana kadar ezin."
       de: "Inzwischen Zwiebel, Chili, Curryblätter, Limettensaft und Salz mit dem Stößel oder der behandschuhten Hand quetschen, bis die Zwiebel Saft lässt."
-    - ingredientIds: [canned_tuna, fresh_coconut]
+    - id: 3
+      ingredientIds: [canned_tuna, fresh_coconut]
       en: "Work in the tuna until no chunks remain, then mix the coconut through lightly, so it stays moist and crumbly."
       tr: "Ton balığını iri parça kalmayana kadar yedirin; Hindistan cevizini, karışım nemli ve tane tane kalacak şekilde hafifçe katın."
       de: "Den Thunfisch einarbeiten, bis keine Stücke bleiben, und das Kokosfleisch locker untermischen, sodass alles saftig und krümelig ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll egg-size pieces of dough paper thin. Cook on a dry pan over medium-high heat for 1 min per side, until they bubble and freckle."
       tr: "Hamurdan yumurta kadar bezeleri kâğıt gibi açın. Yağsız tavada, orta-yüksek ateşte kabarıp beneklenene kadar her yüzünü 1 dakika pişirin."
       de: "Eigroße Teigstücke papierdünn ausrollen. Ohne Fett bei mittlerer bis starker Hitze 1 Minute pro Seite backen, bis sie Blasen und Tupfen haben."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Tear the warm roshi and pinch up the mas huni with it, as Maldivians do at breakfast."
       tr: "Maldivlilerin kahvaltıda yaptığı gibi, sıcak roshiden parçalar koparıp salatayı onunla alın."
       de: "Die warmen Roshi zerreißen und das Mas Huni damit aufnehmen, wie auf den Malediven zum Frühstück."
@@ -736,23 +827,28 @@
     - { amount: 15, unit: g, foodId: dill, preparationIds: [chopped] }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [octopus, bay_leaf, black_peppercorn]
+    - id: 1
+      ingredientIds: [octopus, bay_leaf, black_peppercorn]
       en: "Barely cover the octopus with unsalted water, add the bay and peppercorns and simmer on low for 55 min, until an arm pulls away easily."
       tr: "Ahtapotu üzerini ancak örten tuzsuz suya koyun; defne ve tane karabiberle kısık ateşte, kolu kolayca kopana kadar 55 dakika haşlayın."
       de: "Den Oktopus knapp mit ungesalzenem Wasser bedecken und mit Lorbeer und Pfeffer bei schwacher Hitze 55 Minuten köcheln, bis sich ein Arm leicht löst."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Let it cool in its water for 45 min; lifted out hot, it dries and tightens."
       tr: "Kendi suyunda 45 dakika ılıtın; sıcakken çıkarılırsa kurur ve sertleşir."
       de: "45 Minuten im Sud abkühlen lassen; heiß herausgenommen wird er trocken und fest."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Slide off the loose, gelatinous skin with your hand, sparing the suckers, and cut the arms into slanting 1 cm slices."
       tr: "Gevşek, jölemsi derisini vantuzları koparmadan elinizle sıyırın ve kolları 1 cm'lik verev dilimlere kesin."
       de: "Die lose, gallertige Haut mit der Hand abstreifen, die Saugnäpfe dranlassen, und die Arme schräg in 1 cm dicke Scheiben schneiden."
-    - ingredientIds: [olive_oil, lemon_juice, garlic_clove]
+    - id: 4
+      ingredientIds: [olive_oil, lemon_juice, garlic_clove]
       en: "Bathe the slices in the oil, lemon juice and garlic and marinate in the refrigerator for 1 hour."
       tr: "Dilimleri zeytinyağı, limon suyu ve sarımsağa yatırın; buzdolabında 1 saat marine edin."
       de: "Die Scheiben in Öl, Zitronensaft und Knoblauch legen und 1 Stunde im Kühlschrank marinieren."
-    - ingredientIds: [red_pointed_pepper, pickle, green_olive, red_onion, dill, salt]
+    - id: 5
+      ingredientIds: [red_pointed_pepper, pickle, green_olive, red_onion, dill, salt]
       en: "Mix in the pepper, pickles, olives, onion and dill. Taste before salting, since octopus and olives bring their own."
       tr: "Kapya biberi, turşuyu, zeytini, soğanı ve dereotunu ekleyip karıştırın. Ahtapot ve zeytin tuzlu olduğundan tuz eklemeden önce tadın."
       de: "Paprika, Gurken, Oliven, Zwiebel und Dill untermischen. Vor dem Salzen probieren, denn Oktopus und Oliven bringen Salz mit."

@@ -16,27 +16,33 @@
     - { amount: 1, unit: tsp, foodId: flaky_salt, group: to_serve }
     - { amount: 2, unit: tbsp, foodId: malt_vinegar, group: to_serve }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Cut the potatoes into chips 1.5 cm thick, wash until the water is no longer cloudy and dry them in a towel."
       tr: "Patatesleri 1,5 cm kalınlığında parmak doğrayın, suyu berraklaşana kadar yıkayıp bezle kurulayın."
       de: "Die Kartoffeln in 1,5 cm dicke Stäbe schneiden, waschen, bis das Wasser klar bleibt, und in einem Tuch trocknen."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 140 °C in a tall pot. Fry the chips in two lots for 9 min each, until soft but colorless, and spread them out to cool."
       tr: "Yağı derin tencerede 140 °C'ye ısıtın. Patatesleri iki seferde, renk almadan yumuşayana kadar 9 dakika pişirin; yayarak soğutun."
       de: "Das Öl in einem hohen Topf auf 140 °C erhitzen. Die Kartoffeln in zwei Portionen je 9 Minuten weich, aber blass garen und ausgebreitet abkühlen lassen."
-    - ingredientIds: [flour, baking_powder, salt, beer]
+    - id: 3
+      ingredientIds: [flour, baking_powder, salt, beer]
       en: "Raise the oil to 185 °C and heat the oven to 110 °C. Only now whisk the flour, baking powder, salt and beer briefly; small lumps are fine."
       tr: "Yağı 185 °C'ye çıkarın, fırını 110 °C'ye ısıtın. Unu, kabartma tozunu, tuzu ve birayı ancak şimdi kısaca çırpın; küçük topaklar kalabilir."
       de: "Das Öl auf 185 °C bringen, den Ofen auf 110 °C vorheizen. Erst jetzt Mehl, Backpulver, Salz und Bier kurz verrühren; Klümpchen stören nicht."
-    - ingredientIds: [cod_fillet, rice_flour]
+    - id: 4
+      ingredientIds: [cod_fillet, rice_flour]
       en: "Dust long portions of cod with the rice flour and dip in the batter. Wave each in the oil before letting go, so it does not stick to the bottom."
       tr: "Uzun morina parçalarını pirinç ununa, sonra hamura bulayın. Dibe yapışmaması için bırakmadan önce yağın içinde biraz gezdirin."
       de: "Längliche Kabeljaustücke im Reismehl wenden und in den Teig tauchen. Vor dem Loslassen kurz im Öl schwenken, damit sie nicht am Boden haften."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fry two at a time for 6 min, turning once, until the shell is amber and sounds hard when tapped. Hold on a rack in the oven."
       tr: "İkişer ikişer, bir kez çevirerek kabuğu kehribar rengi ve sert olana kadar 6 dakika kızartın. Fırında tel üzerinde bekletin."
       de: "Je zwei Stücke 6 Minuten frittieren und einmal wenden, bis die Hülle bernsteinfarben und hart ist. Auf einem Gitter im Ofen warm halten."
-    - ingredientIds: [flaky_salt, malt_vinegar]
+    - id: 6
+      ingredientIds: [flaky_salt, malt_vinegar]
       en: "Fry the chips again in two lots for 4 min, until golden. Pile them next to the fish and shake on the salt and vinegar."
       tr: "Patatesleri iki seferde, altın rengi olana kadar 4 dakika daha kızartın. Balığın yanına yığın, tuzu ve sirkeyi serpin."
       de: "Die Kartoffeln in zwei Portionen nochmals 4 Minuten goldbraun frittieren. Neben den Fisch häufen und mit Salz und Essig würzen."
@@ -60,23 +66,28 @@
     - { amount: 100, unit: g, foodId: breadcrumb }
     - { amount: 6, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes for 18 min, until tender. Drain and shake them over low heat until floury; damp potato makes cakes that collapse."
       tr: "Patatesleri yumuşayana kadar 18 dakika haşlayın. Süzüp kısık ateşte sallayarak kurutun; nemli patates köfteyi dağıtır."
       de: "Die Kartoffeln 18 Minuten weich kochen. Abgießen und bei schwacher Hitze trocken dämpfen, sonst fallen die Küchlein auseinander."
-    - ingredientIds: [smoked_haddock, milk]
+    - id: 2
+      ingredientIds: [smoked_haddock, milk]
       en: "Meanwhile, bring the haddock to a simmer in the milk, cover and leave off the heat for 7 min. Drain, skin and pull into thumb-size flakes."
       tr: "Bu arada mezgiti sütte kaynama noktasına getirin, kapağını kapatıp ocaktan alın ve 7 dakika bekletin. Süzün, derisini alıp iri parçalara ayırın."
       de: "Inzwischen den Schellfisch in der Milch aufwallen und neben dem Herd zugedeckt 7 Minuten ziehen lassen. Abgießen, häuten und grob zerpflücken."
-    - ingredientIds: [butter, scallion, whole_grain_mustard, black_pepper]
+    - id: 3
+      ingredientIds: [butter, scallion, whole_grain_mustard, black_pepper]
       en: "Crush the potatoes with the butter, scallions, mustard and pepper, then turn the fish through without mashing it."
       tr: "Patatesleri tereyağı, taze soğan, hardal ve karabiberle ezin; balığı ezmeden içine karıştırın."
       de: "Die Kartoffeln mit Butter, Frühlingszwiebeln, Senf und Pfeffer zerdrücken und den Fisch unterheben, ohne ihn zu zermusen."
-    - ingredientIds: [flour, egg, breadcrumb]
+    - id: 4
+      ingredientIds: [flour, egg, breadcrumb]
       en: "Form pucks 3 cm high and take them through the flour, egg and breadcrumbs. Refrigerate for 30 min to firm up."
       tr: "3 cm kalınlığında köfteler yapıp sırayla una, yumurtaya ve galeta ununa bulayın. Sertleşmesi için 30 dakika buzdolabına koyun."
       de: "3 cm hohe Taler formen und mit Mehl, Ei und Bröseln panieren. 30 Minuten im Kühlschrank fest werden lassen."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Shallow-fry over medium heat for 5 min per side, until crunchy and a knife tip comes out of the middle hot."
       tr: "Yağda, orta ateşte her yüzünü 5 dakika kızartın; dışı çıtır olmalı, ortasına batırılan bıçak sıcak çıkmalı."
       de: "Im Öl bei mittlerer Hitze 5 Minuten pro Seite knusprig braten, bis eine Messerspitze heiß aus der Mitte kommt."
@@ -97,23 +108,28 @@
     - { amount: 30, unit: g, foodId: butter }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [steel_cut_oat, salt]
+    - id: 1
+      ingredientIds: [steel_cut_oat, salt]
       en: "Pulse the oats with the salt to the texture of coarse sand and spread them on a plate."
       tr: "Yulafı tuzla birlikte iri kum kıvamına gelene kadar çekin ve bir tabağa yayın."
       de: "Die Hafergrütze mit dem Salz zu grobem Schrot mixen und auf einem Teller verteilen."
-    - ingredientIds: [fresh_herring_fillet, mustard, milk]
+    - id: 2
+      ingredientIds: [fresh_herring_fillet, mustard, milk]
       en: "Thin the mustard with the milk and paint it on both sides of the herring. Press the fillets hard into the oatmeal."
       tr: "Hardalı sütle açıp ringaların iki yüzüne sürün. Filetoları yulafa iyice bastırarak kaplayın."
       de: "Den Senf mit der Milch verdünnen und die Heringe beidseitig damit bepinseln. Die Filets fest in den Hafer drücken."
-    - ingredientIds: [bacon]
+    - id: 3
+      ingredientIds: [bacon]
       en: "Crisp the bacon in a large skillet over medium heat for 6 min. Take it out and leave its fat behind."
       tr: "Domuz pastırmasını büyük tavada, orta ateşte çıtırlaşana kadar 6 dakika kızartın. Çıkarın, yağını tavada bırakın."
       de: "Den Speck in einer großen Pfanne bei mittlerer Hitze 6 Minuten kross braten. Herausnehmen, das Fett in der Pfanne lassen."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Add the butter and fry the herring in two rounds, flesh side first, for 2 min per side, until the oats are brown and smell nutty."
       tr: "Tereyağını ekleyin; ringaları iki seferde, etli yüzünden başlayarak, yulaf kızarıp kokusu çıkana kadar her yüzünü 2 dakika pişirin."
       de: "Die Butter zugeben und die Heringe in zwei Durchgängen, Fleischseite zuerst, 2 Minuten pro Seite braten, bis der Hafer braun ist und nussig duftet."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Serve with the bacon, the lemon and any toasted oats left in the pan."
       tr: "Domuz pastırması, limon ve tavada kalan kavrulmuş yulafla birlikte servis edin."
       de: "Mit Speck, Zitrone und dem gerösteten Hafer aus der Pfanne servieren."
@@ -140,23 +156,28 @@
     - { amount: 12, unit: piece, foodId: corn_tortilla, group: to_serve }
     - { amount: 150, unit: g, foodId: tomato_salsa, group: to_serve }
   steps:
-    - ingredientIds: [mayonnaise, sour_cream, chipotle_in_adobo, white_cabbage, lime_juice]
+    - id: 1
+      ingredientIds: [mayonnaise, sour_cream, chipotle_in_adobo, white_cabbage, lime_juice]
       en: "Blend the mayonnaise, sour cream and chipotle into a drizzling sauce. In another bowl, toss the cabbage with the lime juice."
       tr: "Mayonezi, ekşi kremayı ve chipotle biberini akışkan bir sos olana kadar karıştırın. Ayrı bir kâsede lahanayı misket limonu suyuyla harmanlayın."
       de: "Mayonnaise, saure Sahne und Chipotle zu einer glatten Sauce rühren. In einer zweiten Schüssel den Kohl mit dem Limettensaft mischen."
-    - ingredientIds: [flour, dried_oregano, salt, mustard, beer]
+    - id: 2
+      ingredientIds: [flour, dried_oregano, salt, mustard, beer]
       en: "Stir the flour, oregano, salt, mustard and beer to the thickness of pancake batter."
       tr: "Unu, kekiği, tuzu, hardalı ve birayı pankek hamuru kıvamına gelene kadar karıştırın."
       de: "Mehl, Oregano, Salz, Senf und Bier zu einem Teig rühren, der so dick wie Pfannkuchenteig ist."
-    - ingredientIds: [white_fish_fillet, neutral_oil]
+    - id: 3
+      ingredientIds: [white_fish_fillet, neutral_oil]
       en: "Heat the oil to 185 °C in a deep pot. Cut the fish into one finger per tortilla, dry, batter and fry a few at a time for 4 min, until deep gold."
       tr: "Yağı derin tencerede 185 °C'ye ısıtın. Balığı her tortillaya bir parmak düşecek şekilde kesin; kurulayıp hamura batırın ve azar azar, kızarana kadar 4 dakika pişirin."
       de: "Das Öl in einem hohen Topf auf 185 °C erhitzen. Pro Tortilla einen Fischstreifen schneiden, abtupfen, durch den Teig ziehen und portionsweise 4 Minuten goldbraun frittieren."
-    - ingredientIds: [corn_tortilla]
+    - id: 4
+      ingredientIds: [corn_tortilla]
       en: "Heat each tortilla on a dry griddle over high heat for 1 min, flipping once, until spotted and pliable. Stack them in a towel."
       tr: "Her tortillayı yağsız sacda, yüksek ateşte bir kez çevirerek beneklenip yumuşayana kadar 1 dakika ısıtın. Bez içinde üst üste koyun."
       de: "Jede Tortilla ohne Fett bei starker Hitze 1 Minute erwärmen und einmal wenden, bis sie fleckig und biegsam ist. In einem Tuch stapeln."
-    - ingredientIds: [tomato_salsa]
+    - id: 5
+      ingredientIds: [tomato_salsa]
       en: "Fill with fish, then cabbage, which shields the crust, and last the salsa and sauce."
       tr: "Önce balığı, sonra kabuğunu ıslanmaktan koruyan lahanayı, en üste de salsayı ve sosu koyun."
       de: "Erst mit Fisch, dann mit Kohl füllen, der die Kruste schützt, und zuletzt Salsa und Sauce daraufgeben."
@@ -179,23 +200,28 @@
     - { amount: 20, unit: g, foodId: butter }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [crab_meat]
+    - id: 1
+      ingredientIds: [crab_meat]
       en: "Spread the crabmeat on a tray and feel through it for bits of shell, keeping the lumps whole."
       tr: "Yengeç etini tepsiye yayın; iri parçaları dağıtmadan kabuk kırıntılarını ayıklayın."
       de: "Das Krebsfleisch ausbreiten und nach Schalensplittern abtasten, die großen Stücke dabei ganz lassen."
-    - ingredientIds: [egg, mayonnaise, dijon_mustard, worcestershire_sauce, seafood_seasoning, cracker]
+    - id: 2
+      ingredientIds: [egg, mayonnaise, dijon_mustard, worcestershire_sauce, seafood_seasoning, cracker]
       en: "Whisk the egg, mayonnaise, mustard, Worcestershire and seasoning. Lift the crab and fine cracker crumbs through it with your fingers."
       tr: "Yumurtayı mayonez, hardal, Worcestershire sosu ve baharatla çırpın. Yengeci ve ince ufalanmış krakeri parmaklarınızla nazikçe katın."
       de: "Ei, Mayonnaise, Senf, Worcestersauce und Gewürz verquirlen. Krebsfleisch und feine Crackerbrösel mit den Fingern locker unterheben."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Cup into mounds 3 cm high; they will barely hold. Chill for 1 hour, while the crackers swell and bind them."
       tr: "Avucunuzda 3 cm yüksekliğinde köfteler yapın; zor tutacaklardır. Kraker şişip harcı bağlayana kadar 1 saat soğutun."
       de: "Zu 3 cm hohen Küchlein formen; sie halten nur knapp. 1 Stunde kühlen, bis die Cracker gequollen sind und binden."
-    - ingredientIds: [neutral_oil, butter]
+    - id: 4
+      ingredientIds: [neutral_oil, butter]
       en: "Heat the oil and butter in a nonstick skillet over medium heat. Cook for 4 min per side, turning with two spatulas, until browned and hot through."
       tr: "Yağı ve tereyağını yapışmaz tavada orta ateşte ısıtın. İki spatulayla çevirerek, kızarıp içi ısınana kadar her yüzünü 4 dakika pişirin."
       de: "Öl und Butter in einer beschichteten Pfanne erhitzen. Bei mittlerer Hitze 4 Minuten pro Seite braun und durchgehend heiß braten, mit zwei Wendern drehen."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Serve with nothing but the lemon, so the sweet crab comes through."
       tr: "Yengecin tatlı lezzeti öne çıksın diye yalnızca limonla servis edin."
       de: "Nur mit Zitrone servieren, damit die Süße des Krebsfleischs zur Geltung kommt."
@@ -218,23 +244,28 @@
     - { amount: 1, unit: tbsp, foodId: lime_juice }
     - { amount: 600, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [shrimp, salt]
+    - id: 1
+      ingredientIds: [shrimp, salt]
       en: "Peel the shrimp, leaving the tails as handles. Slit deeply down the back, remove the vein, spread them open and salt."
       tr: "Karidesleri, tutmak için kuyruğunu bırakarak soyun. Sırtını derince yarıp damarını çıkarın, açın ve tuzlayın."
       de: "Die Garnelen bis auf die Schwanzflosse schälen. Am Rücken tief einschneiden, entdarmen, aufklappen und salzen."
-    - ingredientIds: [cornstarch, egg_white, shredded_coconut, panko]
+    - id: 2
+      ingredientIds: [cornstarch, egg_white, shredded_coconut, panko]
       en: "Beat the egg whites to a foam and mix the coconut with the panko. Dip the shrimp in cornstarch, then foam, and pack on the coconut."
       tr: "Yumurta aklarını köpürtün, Hindistan cevizini pankoyla karıştırın. Karidesleri nişastaya, sonra köpüğe batırıp karışıma bastırarak bulayın."
       de: "Das Eiweiß schaumig schlagen, Kokosraspel und Panko mischen. Die Garnelen in Stärke, dann im Eischaum wenden und die Kokosmischung andrücken."
-    - ingredientIds: [orange_marmalade, prepared_horseradish, lime_juice]
+    - id: 3
+      ingredientIds: [orange_marmalade, prepared_horseradish, lime_juice]
       en: "Chill them for 20 min so the coating sticks. For the dip, stir the marmalade with the horseradish and lime juice."
       tr: "Kaplaması tutsun diye 20 dakika buzdolabında bekletin. Sos için portakal reçelini bayır turpu sosu ve misket limonu suyuyla karıştırın."
       de: "20 Minuten kühlen, damit die Panade haftet. Für den Dip die Marmelade mit Meerrettich und Limettensaft verrühren."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil in a deep pot to 170 °C, no hotter, as coconut scorches quickly. Fry in batches for 2 min, until golden with pink tails."
       tr: "Yağı derin tencerede 170 °C'ye ısıtın; Hindistan cevizi çabuk yandığı için daha fazla kızdırmayın. Azar azar, kızarıp kuyrukları pembeleşene kadar 2 dakika pişirin."
       de: "Das Öl in einem hohen Topf auf höchstens 170 °C erhitzen, denn Kokos verbrennt schnell. Portionsweise 2 Minuten frittieren, bis die Hülle golden und die Flosse rosa ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Skim loose flakes from the oil between batches. Drain the shrimp on a rack and serve around the dip."
       tr: "Her seferden sonra yağdaki kırıntıları toplayın. Karidesleri telde süzdürüp sosun çevresine dizin."
       de: "Zwischen den Portionen lose Raspel aus dem Öl fischen. Die Garnelen auf einem Gitter abtropfen lassen und um den Dip anrichten."
@@ -257,23 +288,28 @@
     - { amount: 750, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
     - { amount: 6, unit: tbsp, foodId: sweet_chili_sauce }
   steps:
-    - ingredientIds: [cream_cheese, scallion, worcestershire_sauce, garlic_powder, sugar, crab_meat]
+    - id: 1
+      ingredientIds: [cream_cheese, scallion, worcestershire_sauce, garlic_powder, sugar, crab_meat]
       en: "Mash the cream cheese with the scallions, Worcestershire, garlic powder and sugar, and shred the crab into it."
       tr: "Krem peyniri taze soğan, Worcestershire sosu, sarımsak tozu ve şekerle ezin; yengeç etini içine didikleyin."
       de: "Den Frischkäse mit Frühlingszwiebeln, Worcestersauce, Knoblauchpulver und Zucker verrühren und das Krebsfleisch hineinzupfen."
-    - ingredientIds: [wonton_wrapper, egg_white]
+    - id: 2
+      ingredientIds: [wonton_wrapper, egg_white]
       en: "Lay out a few wrappers at a time, keeping the rest covered. Put a cherry-size dab of filling on each and wet the edges with egg white."
       tr: "Hamurları birkaçar birkaçar tezgâha dizin, kalanını örtülü tutun. Her birine kiraz kadar harç koyun ve kenarlarına yumurta akı sürün."
       de: "Immer nur einige Teigblätter auslegen, den Rest abdecken. Je einen kirschgroßen Klecks Füllung daraufsetzen und die Ränder mit Eiweiß befeuchten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Push the middles of all four sides to the center to make a star. Pinch the seams shut from the inside out, so no air is trapped."
       tr: "Dört kenarın ortasını merkezde birleştirerek yıldız yapın. İçinde hava kalmaması için ek yerlerini içten dışa doğru sıkın."
       de: "Die Mitten aller vier Seiten zu einem Stern zusammenschieben. Die Nähte von innen nach außen zudrücken, damit keine Luft eingeschlossen wird."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep pot. Fry six at a time for 2 min, dunking them under, until blistered and light brown."
       tr: "Yağı derin tencerede 175 °C'ye ısıtın. Wontonları altışar altışar, yağa batırarak kabarcıklanıp hafif kızarana kadar 2 dakika pişirin."
       de: "Das Öl in einem hohen Topf auf 175 °C erhitzen. Je sechs Stück 2 Minuten frittieren und dabei untertauchen, bis sie blasig und hellbraun sind."
-    - ingredientIds: [sweet_chili_sauce]
+    - id: 5
+      ingredientIds: [sweet_chili_sauce]
       en: "Wait 4 min, because the filling is scalding, then serve with the chili sauce."
       tr: "İçi çok sıcak olduğundan 4 dakika bekleyin, sonra tatlı acı sosla servis edin."
       de: "4 Minuten warten, denn die Füllung ist glühend heiß, dann mit der Chilisauce servieren."
@@ -296,27 +332,33 @@
     - { amount: 200, unit: ml, foodId: water, preparationIds: [ice_cold], group: batter }
     - { amount: 120, unit: g, foodId: flour, preparationIds: [sifted, cold], group: batter }
   steps:
-    - ingredientIds: [dashi, soy_sauce, mirin]
+    - id: 1
+      ingredientIds: [dashi, soy_sauce, mirin]
       en: "Bring the dashi, soy sauce and mirin to a boil once and share among small dipping bowls."
       tr: "Dashiyi, soya sosunu ve mirini bir taşım kaynatıp küçük sos kâselerine paylaştırın."
       de: "Dashi, Sojasauce und Mirin einmal aufkochen und auf Dipschälchen verteilen."
-    - ingredientIds: [shrimp]
+    - id: 2
+      ingredientIds: [shrimp]
       en: "Shell and devein the shrimp, keeping the tails. Trim the tail tips and scrape out the water in them, which would spit in the oil."
       tr: "Karidesleri kuyruğunu bırakarak soyun, damarını alın. Kuyruk uçlarını kesip içindeki suyu sıyırın; yoksa yağda sıçrar."
       de: "Die Garnelen bis auf den Schwanz schälen und entdarmen. Die Schwanzspitzen kappen und das Wasser herausstreichen, es würde im Öl spritzen."
-    - ingredientIds: [potato_starch]
+    - id: 3
+      ingredientIds: [potato_starch]
       en: "Nick each belly four times and press the back until the sinews pop and the shrimp lies straight. Dust with the starch."
       tr: "Karın tarafına dört çentik atın; lifleri kopup karides dümdüz olana kadar sırtına bastırın. Nişastaya bulayın."
       de: "Die Bauchseite viermal einritzen und auf den Rücken drücken, bis die Fasern reißen und die Garnele gerade liegt. Mit Stärke bestäuben."
-    - ingredientIds: [neutral_oil, egg_yolk, water, flour]
+    - id: 4
+      ingredientIds: [neutral_oil, egg_yolk, water, flour]
       en: "Heat the oil to 180 °C in a deep pot. Mix the yolk with the ice water, add the flour and stab at it with chopsticks a dozen times. Leave it lumpy."
       tr: "Yağı derin tencerede 180 °C'ye ısıtın. Yumurta sarısını buzlu suyla karıştırın, unu ekleyip çubuklarla yalnızca on on iki kez şöyle bir karıştırın. Topaklı kalsın."
       de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Eigelb und Eiswasser verrühren, das Mehl zugeben und mit Stäbchen nur ein Dutzend Mal durchstechen. Klumpig lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Batter and fry four at a time for 2 min, flicking extra batter onto them for lace. They are done when still pale and the bubbles shrink."
       tr: "Hamura batırıp dörder dörder 2 dakika kızartın; dantel gibi olması için üzerlerine hamur serpin. Rengi açıkken, kabarcıklar küçülünce çıkarın."
       de: "Je vier Garnelen eintauchen und 2 Minuten frittieren, dabei etwas Teig daraufspritzen. Sie sind fertig, wenn sie noch hell sind und die Blasen kleiner werden."
-    - ingredientIds: [daikon]
+    - id: 6
+      ingredientIds: [daikon]
       en: "Serve each batch at once, with daikon to stir into the warm dip."
       tr: "Kızaranları bekletmeden, ılık sosa karıştırılacak rende turpla birlikte servis edin."
       de: "Jede Portion sofort servieren, dazu den Rettich zum Einrühren in den warmen Dip."
@@ -338,23 +380,28 @@
     - { amount: 700, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
     - { amount: 4, unit: tbsp, foodId: tonkatsu_sauce }
   steps:
-    - ingredientIds: [horse_mackerel]
+    - id: 1
+      ingredientIds: [horse_mackerel]
       en: "Shave the hard ridge of scales from each flank and cut off the heads. Butterfly the fish and remove spine, ribs and fins, but not the tail."
       tr: "İstavritlerin yanlarındaki sert pul şeridini sıyırın, başlarını kesin. Kelebek açıp omurgayı, kaburgayı ve yüzgeçleri çıkarın; kuyruğu kalsın."
       de: "Die harte Schuppenleiste an den Flanken und die Köpfe abschneiden. Die Fische aufklappen, Gräten und Flossen entfernen, den Schwanz dranlassen."
-    - ingredientIds: [salt, pointed_cabbage]
+    - id: 2
+      ingredientIds: [salt, pointed_cabbage]
       en: "Salt the flesh and rest it for 10 min, then blot away the fishy moisture. Crisp the cabbage in ice water and spin dry."
       tr: "Etini tuzlayıp 10 dakika bekletin, saldığı kokulu suyu kurulayın. Lahanayı buzlu suda diriltip iyice süzün."
       de: "Das Fleisch salzen, 10 Minuten ruhen lassen und die austretende Feuchtigkeit abtupfen. Den Kohl in Eiswasser auffrischen und trocken schleudern."
-    - ingredientIds: [egg, flour, water, panko]
+    - id: 3
+      ingredientIds: [egg, flour, water, panko]
       en: "Whisk the egg, flour and water smooth. Dip each fish by the tail, then bury it in panko, pressing lightly so the flakes stay spiky."
       tr: "Yumurtayı, unu ve suyu pürüzsüzce çırpın. Balığı kuyruğundan tutup batırın, sonra pankoya gömün; taneler ezilmesin diye hafif bastırın."
       de: "Ei, Mehl und Wasser glatt rühren. Die Fische am Schwanz eintauchen und im Panko wenden; nur leicht andrücken, damit die Flocken abstehen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep pot and lower in two fish at a time, skin side down. Fry for 3 min, flipping once, until fox brown."
       tr: "Yağı derin tencerede 175 °C'ye ısıtın; balıkları ikişer ikişer, derisi altta bırakın. Bir kez çevirerek kızıl kahve olana kadar 3 dakika kızartın."
       de: "Das Öl in einem hohen Topf auf 175 °C erhitzen und je zwei Fische mit der Haut nach unten einlegen. 3 Minuten fuchsbraun ausbacken, einmal wenden."
-    - ingredientIds: [tonkatsu_sauce]
+    - id: 5
+      ingredientIds: [tonkatsu_sauce]
       en: "Drain upright, lean against a mound of the cabbage and zigzag with the sauce."
       tr: "Dik koyarak yağını süzdürün, lahana öbeğine yaslayın ve sosu üzerinde gezdirin."
       de: "Aufrecht abtropfen lassen, an einen Berg Kohl lehnen und mit der Sauce beträufeln."
@@ -380,27 +427,33 @@
     - { amount: 2, unit: tsp, foodId: aonori, group: topping }
     - { amount: 8, unit: g, foodId: bonito_flake, group: topping }
   steps:
-    - ingredientIds: [egg, dashi, soy_sauce, salt, flour]
+    - id: 1
+      ingredientIds: [egg, dashi, soy_sauce, salt, flour]
       en: "Whisk the eggs, dashi, soy sauce and salt into the flour and pour into a jug. The batter is meant to be watery."
       tr: "Yumurtayı, dashiyi, soya sosunu ve tuzu una ekleyerek çırpın, sürahiye aktarın. Hamur su gibi akışkan olmalıdır."
       de: "Eier, Dashi, Sojasauce und Salz mit dem Mehl verquirlen und in einen Krug füllen. Der Teig soll wässrig dünn sein."
-    - ingredientIds: [neutral_oil, octopus]
+    - id: 2
+      ingredientIds: [neutral_oil, octopus]
       en: "Oil a takoyaki pan with 4 cm wells generously and heat over medium-high. Fill the wells to overflowing with batter and drop octopus into each."
       tr: "4 cm gözlü takoyaki tavasını bolca yağlayıp orta-yüksek ateşte kızdırın. Gözleri taşana kadar hamurla doldurun, her birine ahtapot atın."
       de: "Eine Takoyaki-Pfanne (Mulden von 4 cm) großzügig ölen und auf mittlere bis starke Hitze bringen. Bis zum Überlaufen mit Teig füllen und in jede Mulde Oktopus geben."
-    - ingredientIds: [scallion, pickled_ginger]
+    - id: 3
+      ingredientIds: [scallion, pickled_ginger]
       en: "Scatter with scallion and ginger, saving a share for later batches, and cook for 3 min, until a shell forms underneath."
       tr: "Sonraki seferlere de pay ayırarak taze soğan ve zencefil serpin; altı kabuk tutana kadar 3 dakika pişirin."
       de: "Mit Frühlingszwiebel und Ingwer bestreuen, einen Teil für die nächste Runde aufheben, und 3 Minuten backen, bis sich unten eine Schale bildet."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cut between the wells with a pick and give each ball a quarter turn, stuffing the ragged edges inside as the raw batter flows down."
       tr: "Gözlerin arasını çöp şişle ayırın; her topu çeyrek tur çevirin ve çiğ hamur alta akarken taşan kenarları içine tıkın."
       de: "Den Teig zwischen den Mulden mit einem Spieß trennen und jede Kugel um ein Viertel drehen; die Ränder hineinstopfen, während der rohe Teig nachfließt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Keep rotating over medium heat for 5 min, until round, browned and creamy within."
       tr: "Orta ateşte sürekli döndürerek, yuvarlak, dışı kızarmış ve içi kremamsı olana kadar 5 dakika pişirin."
       de: "Bei mittlerer Hitze 5 Minuten weiterdrehen, bis die Kugeln rund, gebräunt und innen cremig sind."
-    - ingredientIds: [tonkatsu_sauce, mayonnaise, aonori, bonito_flake]
+    - id: 6
+      ingredientIds: [tonkatsu_sauce, mayonnaise, aonori, bonito_flake]
       en: "Brush with the sauce, stripe with mayonnaise and top with aonori and bonito flakes. Bite carefully; the centers are molten."
       tr: "Sosu sürün, mayonezi çizgi çizgi sıkın, aonori ve katsuobushi serpin. Dikkatli ısırın; içi çok sıcaktır."
       de: "Mit Sauce bepinseln und mit Mayonnaise, Aonori und Bonitoflocken garnieren. Vorsichtig abbeißen, der Kern ist sehr heiß."
@@ -425,23 +478,28 @@
     - { amount: 1, unit: piece, foodId: small_cucumber, preparationIds: [finely_diced], group: dip }
     - { amount: 25, unit: g, foodId: peanut, preparationIds: [chopped], group: dip }
   steps:
-    - ingredientIds: [white_fish_fillet, red_curry_paste, fish_sauce, sugar, egg]
+    - id: 1
+      ingredientIds: [white_fish_fillet, red_curry_paste, fish_sauce, sugar, egg]
       en: "Process the fish, curry paste, fish sauce, sugar and egg for 2 min, to a shiny paste that clings to an upturned spoon."
       tr: "Balığı köri ezmesi, balık sosu, şeker ve yumurtayla, ters çevrilen kaşıktan düşmeyen parlak bir macun olana kadar 2 dakika çekin."
       de: "Fisch, Currypaste, Fischsauce, Zucker und Ei 2 Minuten zu einer glänzenden Paste mixen, die am umgedrehten Löffel haftet."
-    - ingredientIds: [green_bean, makrut_lime_leaf]
+    - id: 2
+      ingredientIds: [green_bean, makrut_lime_leaf]
       en: "Slap the paste against the side of a bowl for 3 min, until stiff; this gives the cakes their bounce. Mix in the beans and lime leaves."
       tr: "Harcı sertleşene kadar 3 dakika kâsenin kenarına çarpın; köfteye esnekliğini bu verir. Fasulyeyi ve misket limonu yaprağını katın."
       de: "Die Paste 3 Minuten gegen die Schüsselwand schlagen, bis sie fest wird; das macht die Küchlein elastisch. Bohnen und Limettenblätter untermischen."
-    - ingredientIds: [sweet_chili_sauce, rice_vinegar, small_cucumber, peanut]
+    - id: 3
+      ingredientIds: [sweet_chili_sauce, rice_vinegar, small_cucumber, peanut]
       en: "Sharpen the chili sauce with the vinegar and top it with the cucumber and peanuts."
       tr: "Tatlı acı sosu sirkeyle açın, üzerine salatalığı ve yer fıstığını ekleyin."
       de: "Die Chilisauce mit dem Essig verrühren und Gurke und Erdnüsse daraufgeben."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil in a wok to 175 °C. With wet fingers, flatten walnut-size lumps to 1 cm and slip them straight in."
       tr: "Yağı vokta 175 °C'ye ısıtın. Islak parmaklarla ceviz kadar parçaları 1 cm'ye yassıltıp doğrudan yağa bırakın."
       de: "Das Öl im Wok auf 175 °C erhitzen. Walnussgroße Portionen mit nassen Fingern 1 cm flach drücken und direkt hineingleiten lassen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Fry for 2 min per side, until puffed and russet. They wrinkle as they drain, which is right. Serve with the relish."
       tr: "Kabarıp kızıl kahve olana kadar her yüzünü 2 dakika kızartın. Süzülürken buruşmaları normaldir. Sosla servis edin."
       de: "2 Minuten pro Seite ausbacken, bis sie aufgehen und rotbraun sind. Dass sie danach schrumpeln, ist richtig. Mit dem Dip servieren."
@@ -462,23 +520,28 @@
     - { amount: 3, unit: piece, foodId: egg, preparationIds: [small] }
     - { amount: 800, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [salt_cod]
+    - id: 1
+      ingredientIds: [salt_cod]
       en: "Freshen the cod in a covered bowl of water in the refrigerator for 24 hours, pouring off and refilling it three times."
       tr: "Morinayı kapaklı bir kapta, suyunu üç kez döküp yenileyerek buzdolabında 24 saat tuzdan arındırın."
       de: "Den Klippfisch in einer abgedeckten Schüssel 24 Stunden im Kühlschrank wässern, dabei dreimal abgießen und neu auffüllen."
-    - ingredientIds: [starchy_potato]
+    - id: 2
+      ingredientIds: [starchy_potato]
       en: "Boil the potatoes in their jackets, so they stay dry inside, for 30 min, until soft. Peel and rice them."
       tr: "Patatesleri, su çekmesinler diye kabuklarıyla yumuşayana kadar 30 dakika haşlayın. Soyup ezin."
       de: "Die Kartoffeln in der Schale 30 Minuten weich kochen, so bleiben sie innen trocken. Pellen und durchpressen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Meanwhile, simmer the cod on low for 8 min and remove skin and bones. Rub it hard inside a dish towel until it falls into dry threads."
       tr: "Bu arada morinayı kısık ateşte 8 dakika haşlayın, derisini ve kılçığını ayıklayın. Temiz bez içinde tel tel olana kadar kuvvetle ovun."
       de: "Inzwischen den Fisch bei schwacher Hitze 8 Minuten sieden, häuten und entgräten. In einem Küchentuch kräftig reiben, bis er in trockene Fasern zerfällt."
-    - ingredientIds: [onion, parsley, nutmeg, salt, egg]
+    - id: 4
+      ingredientIds: [onion, parsley, nutmeg, salt, egg]
       en: "Mix cod, potato, onion, parsley and nutmeg and taste for salt. Beat in the eggs one by one, stopping while the mixture still stands in peaks."
       tr: "Morinayı patates, soğan, maydanoz ve muskatla karıştırıp tuzuna bakın. Yumurtaları teker teker yedirin; harç şeklini koruyacak koyulukta kalmalı."
       de: "Fisch, Kartoffeln, Zwiebel, Petersilie und Muskat mischen, mit Salz abschmecken. Die Eier einzeln einarbeiten, nur so viel, dass die Masse standfest bleibt."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 180 °C in a deep pot. Mold three-sided ovals between two soup spoons. Fry five at a time for 3 min, until golden; in cooler oil they burst."
       tr: "Yağı derin tencerede 180 °C'ye ısıtın. İki yemek kaşığı arasında üç yüzlü ovaller yapın. Beşer beşer, kızarana kadar 3 dakika pişirin; yağ soğursa patlarlar."
       de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Mit zwei Esslöffeln dreikantige Nocken formen. Je fünf Stück 3 Minuten goldbraun frittieren; in kühlerem Öl platzen sie."
@@ -498,23 +561,28 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [whole_squid, shrimp, fresh_anchovy]
+    - id: 1
+      ingredientIds: [whole_squid, shrimp, fresh_anchovy]
       en: "Cut the squid into 1 cm rings and leave the tentacles in tufts. Chill all the seafood on paper towels for 20 min; cold and dry fries crispest."
       tr: "Kalamarı 1 cm'lik halkalara kesin, bacaklarını bütün bırakın. Tüm deniz ürünlerini kâğıt havlu üzerinde 20 dakika soğutun; soğuk ve kuru olan çıtır kızarır."
       de: "Den Tintenfisch in 1 cm breite Ringe schneiden, die Arme ganz lassen. Alles auf Küchenpapier 20 Minuten kühlen; kalt und trocken wird es am knusprigsten."
-    - ingredientIds: [neutral_oil, semolina_flour]
+    - id: 2
+      ingredientIds: [neutral_oil, semolina_flour]
       en: "Heat the oil to 185 °C in a deep pot. Toss one kind of seafood at a time in the semolina flour and rattle it in a sieve until only a veil is left."
       tr: "Yağı derin tencerede 185 °C'ye ısıtın. Her çeşidi ayrı ayrı irmik ununa bulayın ve incecik bir kat kalana kadar elekte silkeleyin."
       de: "Das Öl in einem hohen Topf auf 185 °C erhitzen. Jede Sorte für sich im Hartweizenmehl wenden und im Sieb rütteln, bis nur ein Schleier bleibt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fry the shrimp, then the squid, in small handfuls for 2 min, until straw yellow. Let the oil recover its heat in between."
       tr: "Önce karidesi, sonra kalamarı küçük avuçlar halinde, saman sarısı olana kadar 2 dakika kızartın. Aralarda yağın yeniden ısınmasını bekleyin."
       de: "Erst die Garnelen, dann den Tintenfisch in kleinen Portionen 2 Minuten strohgelb frittieren. Das Öl dazwischen wieder heiß werden lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fry the anchovies last, as they flavor the oil, for 3 min, until rigid."
       tr: "Hamsiler yağa koku verdiği için onları en son, kaskatı olana kadar 3 dakika kızartın."
       de: "Die Sardellen zuletzt 3 Minuten steif und kross frittieren, denn sie geben Geschmack ans Öl ab."
-    - ingredientIds: [salt, lemon]
+    - id: 5
+      ingredientIds: [salt, lemon]
       en: "Tumble everything onto paper and salt it only now, as salt softens the crust. Serve with the lemon."
       tr: "Hepsini kâğıt üzerine alın; tuz kabuğu yumuşattığı için ancak şimdi tuzlayın. Limonla sunun."
       de: "Alles auf Papier häufen und erst jetzt salzen, da Salz die Kruste aufweicht. Mit Zitrone servieren."
@@ -535,23 +603,28 @@
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 400, unit: ml, foodId: olive_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [chickpea_flour, flour, salt, water]
+    - id: 1
+      ingredientIds: [chickpea_flour, flour, salt, water]
       en: "Whisk both flours with the salt and water into a batter hardly thicker than milk. Refrigerate for 30 min."
       tr: "İki unu tuz ve suyla, sütten biraz koyu bir hamur olana kadar çırpın. Buzdolabında 30 dakika dinlendirin."
       de: "Beide Mehle mit Salz und Wasser zu einem Teig rühren, der kaum dicker als Milch ist. 30 Minuten kalt stellen."
-    - ingredientIds: [brown_shrimp, scallion, parsley]
+    - id: 2
+      ingredientIds: [brown_shrimp, scallion, parsley]
       en: "Add the shrimp, scallions and parsley. They sink, so stir from the bottom before every spoonful."
       tr: "Karidesi, taze soğanı ve maydanozu ekleyin. Dibe çöktükleri için her kaşıktan önce karıştırın."
       de: "Krabben, Frühlingszwiebeln und Petersilie zugeben. Sie sinken ab, daher vor jedem Löffel vom Boden her umrühren."
-    - ingredientIds: [olive_oil]
+    - id: 3
+      ingredientIds: [olive_oil]
       en: "Heat the oil to 185 °C in a 26 cm skillet. Pour in a serving spoon of batter from just above the surface, spreading it so it opens into lace."
       tr: "Yağı 26 cm'lik tavada 185 °C'ye ısıtın. Bir servis kaşığı hamuru yağın hemen üstünden, dantel gibi açılacak şekilde yayarak dökün."
       de: "Das Öl in einer Pfanne (26 cm) auf 185 °C erhitzen. Einen Servierlöffel Teig dicht über dem Öl breit eingießen, sodass er löchrig auseinanderläuft."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fry two or three together for 3 min, turning when the rim browns, until brittle right to the center."
       tr: "İkişer üçer, kenarları kızarınca çevirerek ortası da gevreyene kadar 3 dakika kızartın."
       de: "Zwei bis drei Fladen zugleich 3 Minuten backen, bis auch die Mitte kross ist; wenden, sobald der Rand bräunt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Prop them on edge in a rack so the oil runs out of the holes, and eat while they still shatter."
       tr: "Yağı deliklerinden aksın diye tele dik yerleştirin ve çıtır çıtırken yiyin."
       de: "Hochkant in ein Gitter stellen, damit das Öl aus den Löchern läuft, und essen, solange sie splittern."
@@ -575,19 +648,23 @@
     - { amount: 150, unit: g, foodId: semolina_flour }
     - { amount: 600, unit: ml, foodId: olive_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [garlic_clove, cumin_seed, dried_oregano, salt, sweet_paprika, sherry_vinegar, water]
+    - id: 1
+      ingredientIds: [garlic_clove, cumin_seed, dried_oregano, salt, sweet_paprika, sherry_vinegar, water]
       en: "Crush the garlic, cumin, oregano and salt in a mortar, then stir in the paprika, vinegar and water to make the adobo."
       tr: "Sarımsağı, kimyonu, kekiği ve tuzu havanda ezin; toz biberi, sirkeyi ve suyu katarak marinadı hazırlayın."
       de: "Knoblauch, Kreuzkümmel, Oregano und Salz im Mörser zerstoßen und mit Paprikapulver, Essig und Wasser zum Adobo verrühren."
-    - ingredientIds: [monkfish, bay_leaf]
+    - id: 2
+      ingredientIds: [monkfish, bay_leaf]
       en: "Cut the fish into 3 cm cubes and steep them in it with the bay leaves for 4 hours in the refrigerator, until the outsides are white."
       tr: "Balığı 3 cm'lik küplere kesin; defneyle birlikte marinatta, dışı beyazlaşana kadar buzdolabında 4 saat bekletin."
       de: "Den Fisch 3 cm groß würfeln und mit dem Lorbeer 4 Stunden im Kühlschrank darin beizen, bis er außen weiß ist."
-    - ingredientIds: [semolina_flour]
+    - id: 3
+      ingredientIds: [semolina_flour]
       en: "Drain for 15 min without rinsing. Roll the cubes in the semolina flour, squeezing each gently so it takes an even coat."
       tr: "Yıkamadan 15 dakika süzdürün. Küpleri irmik ununa bulayın; eşit kaplanması için avucunuzda hafifçe sıkın."
       de: "15 Minuten abtropfen lassen, nicht abspülen. Die Würfel im Hartweizenmehl wälzen und leicht drücken, damit es gleichmäßig haftet."
-    - ingredientIds: [olive_oil]
+    - id: 4
+      ingredientIds: [olive_oil]
       en: "Heat the oil to 180 °C in a deep pot. Fry in uncrowded batches for 3 min, until sandy gold outside and juicy inside. Serve in paper cones."
       tr: "Yağı derin tencerede 180 °C'ye ısıtın. Balıkları azar azar, dışı altın rengi ve içi sulu olana kadar 3 dakika kızartın. Kâğıt külahlarda sunun."
       de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Die Würfel in kleinen Portionen 3 Minuten frittieren, bis sie außen golden und innen saftig sind. In Papiertüten servieren."
@@ -611,23 +688,28 @@
     - { amount: 70, unit: g, foodId: sesame_seed }
     - { amount: 400, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying] }
   steps:
-    - ingredientIds: [shrimp]
+    - id: 1
+      ingredientIds: [shrimp]
       en: "Smear the shrimp flat with the side of a cleaver, then chop to a paste that still has small pieces in it."
       tr: "Karidesleri satırın yanıyla ezin, sonra içinde küçük parçalar kalan bir macun olana kadar kıyın."
       de: "Die Garnelen mit der flachen Klinge zerdrücken und zu einer Paste hacken, in der noch kleine Stücke sind."
-    - ingredientIds: [egg_white, ginger, cornstarch, sesame_oil, salt, water_chestnut, scallion]
+    - id: 2
+      ingredientIds: [egg_white, ginger, cornstarch, sesame_oil, salt, water_chestnut, scallion]
       en: "Add the egg white, ginger, cornstarch, sesame oil and salt and stir one way for 2 min, until gluey. Mix in the water chestnuts and scallions."
       tr: "Yumurta akını, zencefili, nişastayı, susam yağını ve tuzu ekleyip yapışkan olana kadar tek yöne 2 dakika karıştırın. Su kestanesini ve taze soğanı katın."
       de: "Eiweiß, Ingwer, Stärke, Sesamöl und Salz zugeben und 2 Minuten in eine Richtung rühren, bis es klebt. Wasserkastanien und Frühlingszwiebeln untermischen."
-    - ingredientIds: [sandwich_bread, sesame_seed]
+    - id: 3
+      ingredientIds: [sandwich_bread, sesame_seed]
       en: "Spread thickly on the bread, right to the crusts. Press face down into the sesame seeds and cut each slice into four triangles."
       tr: "Ekmeklere kenarlarına kadar kalınca sürün. Harçlı yüzü susama bastırın ve her dilimi dört üçgene kesin."
       de: "Dick bis zum Rand auf das Brot streichen. Mit dem Belag in den Sesam drücken und jede Scheibe in vier Dreiecke schneiden."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a wok and fry in batches, shrimp side down, for 2 min, until the seeds are golden and the paste is pink and firm."
       tr: "Yağı vokta 175 °C'ye ısıtın; azar azar, karidesli yüzü altta, susam kızarıp harç pembeleşerek sıkılaşana kadar 2 dakika kızartın."
       de: "Das Öl im Wok auf 175 °C erhitzen und die Toasts portionsweise auf der Garnelenseite 2 Minuten ausbacken, bis der Sesam golden und die Masse rosa und fest ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Flip for 1 min to crisp the bread, then drain bread side down on plenty of paper."
       tr: "Çevirip ekmeği çıtırlaşana kadar 1 dakika daha kızartın; ekmekli yüzü altta, bol kâğıt üzerinde süzdürün."
       de: "Wenden und das Brot 1 Minute knusprig backen, dann auf der Brotseite auf reichlich Küchenpapier entfetten."
@@ -653,23 +735,28 @@
     - { amount: 1, unit: piece, foodId: red_chili, preparationIds: [diagonally_sliced], group: main }
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [beaten], group: main }
   steps:
-    - ingredientIds: [flour, potato_starch, salt, water, scallion]
+    - id: 1
+      ingredientIds: [flour, potato_starch, salt, water, scallion]
       en: "Barely mix the flour, starch, salt and ice water. Trim the scallions to fit a 28 cm pan and split any thick white ends."
       tr: "Unu, nişastayı, tuzu ve buzlu suyu şöyle bir karıştırın. Taze soğanları 28 cm'lik tavaya sığacak boyda kesin, kalın beyaz kısımlarını yarın."
       de: "Mehl, Stärke, Salz und Eiswasser nur kurz verrühren. Die Frühlingszwiebeln passend für eine Pfanne (28 cm) kürzen und dicke weiße Enden spalten."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Make two pancakes, dividing everything evenly. Film the pan well with oil over medium-high heat, lay in a raft of scallions and pour batter over."
       tr: "Malzemeyi eşit bölerek iki krep yapın. Tavayı orta-yüksek ateşte bolca yağlayın, soğanları yan yana dizip üzerine hamuru dökün."
       de: "Alles auf zwei Pfannkuchen aufteilen. Reichlich Öl bei mittlerer bis starker Hitze erhitzen, Frühlingszwiebeln nebeneinander einlegen und mit Teig übergießen."
-    - ingredientIds: [squid, shrimp, red_chili, egg]
+    - id: 3
+      ingredientIds: [squid, shrimp, red_chili, egg]
       en: "Blot the squid and shrimp, press them in with the chili and drizzle with egg to glue them down. Cook for 4 min, until the edges are brown and frilly."
       tr: "Kuruladığınız kalamarı, karidesi ve biberi hamura bastırın; tutmaları için yumurta gezdirin. Kenarları kızarana kadar 4 dakika pişirin."
       de: "Abgetupften Tintenfisch, Garnelen und Chili hineindrücken und mit Ei beträufeln, damit alles hält. 4 Minuten braten, bis der Rand braun und kraus ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Flip boldly, run more oil around the rim and cook over medium heat for 3 min, until the seafood is opaque and the egg browned."
       tr: "Tek hamlede çevirin, kenarından biraz daha yağ akıtın; orta ateşte deniz ürünleri matlaşıp yumurta kızarana kadar 3 dakika pişirin."
       de: "Beherzt wenden, am Rand noch Öl zugießen und bei mittlerer Hitze 3 Minuten braten, bis die Meeresfrüchte gar sind und das Ei gebräunt ist."
-    - ingredientIds: [soy_sauce, rice_vinegar, gochugaru]
+    - id: 5
+      ingredientIds: [soy_sauce, rice_vinegar, gochugaru]
       en: "Turn out seafood side up and snip into squares. Mix the soy sauce, vinegar and gochugaru for dipping."
       tr: "Deniz ürünlü yüzü üstte tabağa alıp makasla karelere kesin. Banmak için soya sosunu, sirkeyi ve gochugaruyu karıştırın."
       de: "Mit dem Belag nach oben anrichten und in Quadrate schneiden. Sojasauce, Essig und Gochugaru zum Dippen verrühren."
@@ -695,23 +782,28 @@
     - { amount: 1, unit: tsp, foodId: chaat_masala }
     - { amount: 1, unit: piece, foodId: red_onion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [catfish_fillet, lemon_juice, ginger, garlic_clove, salt]
+    - id: 1
+      ingredientIds: [catfish_fillet, lemon_juice, ginger, garlic_clove, salt]
       en: "Toss the fish with the lemon juice, ginger, garlic and salt and let the flavors sink in for 20 min."
       tr: "Balığı limon suyu, zencefil, sarımsak ve tuzla harmanlayın; lezzeti içine işlesin diye 20 dakika bekletin."
       de: "Den Fisch mit Zitronensaft, Ingwer, Knoblauch und Salz mischen und 20 Minuten durchziehen lassen."
-    - ingredientIds: [ajwain, chickpea_flour, rice_flour, kashmiri_chili_powder, water]
+    - id: 2
+      ingredientIds: [ajwain, chickpea_flour, rice_flour, kashmiri_chili_powder, water]
       en: "Rub the ajwain between your palms over the bowl. Add both flours and the chili, then just enough water for a thin paste that grips the fish."
       tr: "Ajvaini avuçlarınızda ovarak kâseye dökün. İki unu ve toz biberi, ardından balığı saran ince bir bulamaç olacak kadar suyu ekleyin."
       de: "Den Ajowan zwischen den Händen darüberreiben. Beide Mehle und Chili zugeben, dann gerade so viel Wasser, dass eine dünne Paste am Fisch haftet."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 165 °C in a deep pot and fry the strips in batches for 3 min, until cooked but barely colored. Rest them on a rack."
       tr: "Yağı derin tencerede 165 °C'ye ısıtın; balıkları azar azar, pişmiş ama pek renk almamış olacak şekilde 3 dakika kızartın. Telde dinlendirin."
       de: "Das Öl in einem hohen Topf auf 165 °C erhitzen und die Streifen portionsweise 3 Minuten frittieren, bis sie gar, aber kaum gebräunt sind. Auf ein Gitter legen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bring the oil up to 190 °C and give them a second fry of 1 min, until rust red and crackling."
       tr: "Yağı 190 °C'ye çıkarın ve balıkları pas kırmızısı ve çıtır olana kadar 1 dakika yeniden kızartın."
       de: "Das Öl auf 190 °C bringen und den Fisch ein zweites Mal 1 Minute frittieren, bis er rostrot und kross ist."
-    - ingredientIds: [chaat_masala, red_onion]
+    - id: 5
+      ingredientIds: [chaat_masala, red_onion]
       en: "Dust with the chaat masala while the surface still glistens, and serve over the onion rings."
       tr: "Yüzeyi hâlâ parlarken chaat masalayı serpin ve soğan halkalarının üzerinde servis edin."
       de: "Mit Chaat Masala bestäuben, solange die Oberfläche noch glänzt, und auf den Zwiebelringen servieren."
@@ -736,19 +828,23 @@
     - { amount: 2, unit: tsp, foodId: black_pepper, group: fish }
     - { amount: 400, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: fish }
   steps:
-    - ingredientIds: [white_vinegar, sugar, allspice_berry, thyme_sprig, carrot, onion, red_bell_pepper, habanero]
+    - id: 1
+      ingredientIds: [white_vinegar, sugar, allspice_berry, thyme_sprig, carrot, onion, red_bell_pepper, habanero]
       en: "Boil the vinegar with the sugar, allspice and thyme. Add the vegetables and habanero and simmer for 2 min, so they keep their snap. Set aside."
       tr: "Sirkeyi şeker, yenibahar ve kekikle kaynatın. Sebzeleri ve habaneroyu ekleyip diri kalacak şekilde 2 dakika pişirin. Kenara alın."
       de: "Den Essig mit Zucker, Piment und Thymian aufkochen. Gemüse und Habanero darin 2 Minuten köcheln, sodass sie Biss behalten. Beiseitestellen."
-    - ingredientIds: [red_snapper, salt, black_pepper]
+    - id: 2
+      ingredientIds: [red_snapper, salt, black_pepper]
       en: "Dry the snapper completely, even inside the heads. Cut two gashes in each side and rub the salt and pepper into them; use no flour."
       tr: "Mercanları başlarının içine kadar tamamen kurulayın. İki yüzüne ikişer derin çizik atıp tuzu ve karabiberi yedirin; unlamayın."
       de: "Die Fische restlos trocknen, auch im Kopf. Jede Seite zweimal tief einschneiden und Salz und Pfeffer hineinreiben; kein Mehl verwenden."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 185 °C in a deep, heavy skillet. Fry in pairs for 6 min per side, untouched, until the skin is hard and brown and the flesh is past 63 °C."
       tr: "Yağı derin, kalın tabanlı tavada 185 °C'ye ısıtın. İkişer ikişer, oynatmadan, derisi sertleşip kızarana ve içi 63 °C'yi geçene kadar her yüzünü 6 dakika kızartın."
       de: "Das Öl in einer tiefen, schweren Pfanne auf 185 °C erhitzen. Paarweise 6 Minuten pro Seite ungestört braten, bis die Haut hart und braun ist und der Kern über 63 °C hat."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lay the fish in a deep platter, pile the pickle on top and spoon vinegar into the gashes. Let it soak in for 20 min before eating."
       tr: "Balıkları çukur servis tabağına alın, turşuyu üstüne yığın ve sirkesini çiziklere gezdirin. Yemeden önce sirkeyi çekmesi için 20 dakika bekletin."
       de: "Die Fische auf eine tiefe Platte legen, das Gemüse daraufhäufen und Sud in die Einschnitte löffeln. Vor dem Essen 20 Minuten einziehen lassen."
@@ -774,27 +870,33 @@
     - { amount: 1000, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: frying }
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [patted_dry], group: frying }
   steps:
-    - ingredientIds: [gelatin_sheet, butter, flour]
+    - id: 1
+      ingredientIds: [gelatin_sheet, butter, flour]
       en: "Put the gelatin to soak in cold water. Cook the butter and flour together over medium-low heat for 3 min, until sandy but still pale."
       tr: "Jelatini soğuk suya koyun. Tereyağıyla unu orta-kısık ateşte, rengi dönmeden kum gibi olana kadar 3 dakika kavurun."
       de: "Die Gelatine kalt einweichen. Butter und Mehl bei schwacher bis mittlerer Hitze 3 Minuten hell anschwitzen."
-    - ingredientIds: [fish_stock, milk]
+    - id: 2
+      ingredientIds: [fish_stock, milk]
       en: "Beat in the stock and milk little by little and stir for 6 min, until the sauce is thick enough to pull from the pan."
       tr: "Balık suyunu ve sütü azar azar çırparak ekleyin; sos tencereden ayrılacak kadar koyulaşana dek 6 dakika karıştırın."
       de: "Fond und Milch nach und nach einschlagen und 6 Minuten rühren, bis sich die dicke Masse vom Topf löst."
-    - ingredientIds: [egg_yolk, lemon_juice, cayenne_pepper, brown_shrimp]
+    - id: 3
+      ingredientIds: [egg_yolk, lemon_juice, cayenne_pepper, brown_shrimp]
       en: "Off the heat, add the squeezed gelatin, yolk, lemon juice, cayenne and shrimp. Spread 3 cm deep, cover the surface and chill for 4 hours, until sliceable."
       tr: "Ocaktan alıp sıkılmış jelatini, yumurta sarısını, limon suyunu, acı biberi ve karidesi katın. 3 cm kalınlığında yayın, örtüp kesilecek kıvama gelene kadar 4 saat soğutun."
       de: "Neben dem Herd ausgedrückte Gelatine, Eigelb, Zitronensaft, Cayenne und Krabben einrühren. 3 cm hoch ausstreichen, abdecken und 4 Stunden schnittfest kühlen."
-    - ingredientIds: [breadcrumb, egg]
+    - id: 4
+      ingredientIds: [breadcrumb, egg]
       en: "Roll into 8 cm logs and coat in crumbs, egg and crumbs again, checking the ends for gaps. Chill for 30 min."
       tr: "8 cm'lik silindirler yapın; galeta ununa, yumurtaya ve yeniden galeta ununa bulayın, uçlarda açık yer kalmasın. 30 dakika soğutun."
       de: "8 cm lange Rollen formen und in Bröseln, Ei und nochmals Bröseln wenden; an den Enden darf keine Lücke bleiben. 30 Minuten kühlen."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 180 °C in a deep pot. Fry three at a time for 3 min, until golden. Lift one out at once if it starts to hiss, as it is about to leak."
       tr: "Yağı derin tencerede 180 °C'ye ısıtın. Kroketleri üçer üçer, kızarana kadar 3 dakika pişirin. Tıslamaya başlayanı hemen çıkarın; akmak üzeredir."
       de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Je drei Kroketten 3 Minuten goldbraun frittieren. Beginnt eine zu zischen, sofort herausheben, sonst läuft sie aus."
-    - ingredientIds: [parsley]
+    - id: 6
+      ingredientIds: [parsley]
       en: "Standing back, drop the parsley sprigs into the oil, scoop them out as soon as they go quiet and serve on the croquettes."
       tr: "Geri durarak maydanoz dallarını yağa atın; cızırtısı kesilir kesilmez çıkarıp kroketlerin üzerinde sunun."
       de: "Mit Abstand die Petersilienzweige ins Öl geben, herausheben, sobald es still wird, und auf den Kroketten servieren."

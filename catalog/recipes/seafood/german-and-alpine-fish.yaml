@@ -14,23 +14,28 @@
     - { amount: 1, unit: tbsp, foodId: lemon_juice, group: to_finish }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [finely_chopped], group: to_finish }
   steps:
-    - ingredientIds: [trout, salt]
+    - id: 1
+      ingredientIds: [trout, salt]
       en: "Snip off the fins, scrape the dark line from along the backbone and rinse the trout. Dry them and salt inside and out."
       tr: "Alabalıkların yüzgeçlerini kesin, omurga boyundaki koyu çizgiyi kazıyıp yıkayın. Kurulayın, içini ve dışını tuzlayın."
       de: "Die Flossen abschneiden, den dunklen Streifen an der Mittelgräte auskratzen und die Forellen abspülen. Trocknen und innen wie außen salzen."
-    - ingredientIds: [milk, flour]
+    - id: 2
+      ingredientIds: [milk, flour]
       en: "Moisten the skin with the milk, which helps it brown, then roll in the flour and pat until only a film remains."
       tr: "Güzel kızarması için derisini sütle ıslatın, una bulayın ve incecik bir kat kalana kadar silkeleyin."
       de: "Die Haut mit Milch befeuchten, so bräunt sie besser. Im Mehl wenden und abklopfen, bis nur ein Hauch haftet."
-    - ingredientIds: [ghee]
+    - id: 3
+      ingredientIds: [ghee]
       en: "Fry in the ghee in a large skillet over medium heat for 6 min per side, basting the thick back, until crisp and 63 °C inside."
       tr: "Büyük bir tavada, sadeyağda orta ateşte her yüzünü 6 dakika kızartın; derisi çıtır, içi 63 °C olana kadar sırtına yağ gezdirin."
       de: "In einer großen Pfanne im Butterschmalz bei mittlerer Hitze 6 Minuten pro Seite knusprig braten. Den Rücken begießen, bis er innen 63 °C hat."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Move the fish to warm plates. Wipe out the skillet and cook the butter in it for 2 min, until it smells of hazelnuts."
       tr: "Balıkları ısıtılmış tabaklara alın. Tavayı silin ve tereyağını fındık gibi kokana kadar 2 dakika kızdırın."
       de: "Die Fische auf warme Teller legen. Die Pfanne auswischen und die Butter darin 2 Minuten bräunen, bis sie nussig duftet."
-    - ingredientIds: [lemon_juice, parsley]
+    - id: 5
+      ingredientIds: [lemon_juice, parsley]
       en: "Sprinkle the trout with the lemon juice and parsley and pour the foaming butter over."
       tr: "Alabalıklara limon suyunu ve maydanozu serpin, köpüren tereyağını üzerlerine dökün."
       de: "Zitronensaft und Petersilie auf die Forellen geben und mit der schäumenden Butter übergießen."
@@ -53,23 +58,28 @@
     - { amount: 80, unit: g, foodId: butter, preparationIds: [melted], group: to_serve }
     - { amount: 20, unit: g, foodId: fresh_horseradish, preparationIds: [grated], group: to_serve }
   steps:
-    - ingredientIds: [water, salt, onion, carrot, bay_leaf, juniper_berry]
+    - id: 1
+      ingredientIds: [water, salt, onion, carrot, bay_leaf, juniper_berry]
       en: "In a pot long enough for the fish, simmer the water, salt, onion, carrot, bay leaves and juniper over medium heat for 15 min."
       tr: "Balıkların sığacağı bir tencerede suyu tuz, soğan, havuç, defne ve ardıçla orta ateşte 15 dakika kaynatın."
       de: "In einem Topf, in den die Fische passen, Wasser mit Salz, Zwiebel, Karotte, Lorbeer und Wacholder bei mittlerer Hitze 15 Minuten köcheln."
-    - ingredientIds: [trout]
+    - id: 2
+      ingredientIds: [trout]
       en: "With wet hands, rinse only the inside of the trout and lay them on a wet platter. Do not scale or rub the skin: its slime is what turns blue."
       tr: "Islak ellerle alabalıkların yalnızca içini yıkayın ve ıslak bir tabağa dizin. Pullarını kazımayın, derisini ovmayın; maviye dönen, üzerindeki kaygan tabakadır."
       de: "Die Forellen mit nassen Händen nur innen ausspülen und auf eine nasse Platte legen. Die Haut weder schuppen noch reiben, denn nur die Schleimschicht wird blau."
-    - ingredientIds: [white_wine_vinegar]
+    - id: 3
+      ingredientIds: [white_wine_vinegar]
       en: "Heat the vinegar, ladle it over both sides of the fish and wait 3 min while the color develops."
       tr: "Sirkeyi ısıtın, balıkların iki yüzüne gezdirin ve rengi dönene kadar 3 dakika bekleyin."
       de: "Den Essig erhitzen, die Fische beidseitig damit übergießen und 3 Minuten warten, bis sie sich färben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Slide fish and vinegar into the pot. Keep below a simmer on low heat for 12 min, until the back fin pulls out easily and the flesh is 63 °C."
       tr: "Balıkları sirkesiyle tencereye kaydırın. Kısık ateşte, kaynatmadan, sırt yüzgeci kolayca kopup içi 63 °C olana kadar 12 dakika pişirin."
       de: "Die Fische samt Essig in den Sud gleiten lassen. Bei schwacher Hitze 12 Minuten ziehen lassen, bis sich die Rückenflosse löst und sie 63 °C haben."
-    - ingredientIds: [butter, fresh_horseradish]
+    - id: 5
+      ingredientIds: [butter, fresh_horseradish]
       en: "Lift out with two skimmers and serve with the melted butter and horseradish. The skin is peeled off on the plate."
       tr: "İki kevgirle çıkarın, eritilmiş tereyağı ve bayır turpuyla servis edin. Derisi tabakta soyulur."
       de: "Mit zwei Schaumkellen herausheben und mit zerlassener Butter und Meerrettich servieren. Die Haut erst auf dem Teller abziehen."
@@ -93,23 +103,28 @@
     - { amount: 800, unit: g, foodId: waxy_potato, preparationIds: [scrubbed] }
     - { amount: 10, unit: g, foodId: dill, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [onion]
+    - id: 1
+      ingredientIds: [onion]
       en: "Scald the onion rings in a sieve with boiling water to tame them, then rinse cold and drain."
       tr: "Soğan halkalarını acısı gitsin diye süzgeçte kaynar suyla haşlayın, soğuk sudan geçirip süzün."
       de: "Die Zwiebelringe in einem Sieb mit kochendem Wasser überbrühen, damit sie mild werden. Abschrecken und abtropfen lassen."
-    - ingredientIds: [schmand, yogurt, pickle_brine, sugar, black_pepper, tart_apple, pickle]
+    - id: 2
+      ingredientIds: [schmand, yogurt, pickle_brine, sugar, black_pepper, tart_apple, pickle]
       en: "Stir the sour cream, yogurt, brine, sugar and pepper together and fold in the apples, pickles and onions. The herring supplies the salt."
       tr: "Ekşi kremayı yoğurt, turşu suyu, şeker ve karabiberle karıştırın; elmayı, turşuyu ve soğanı katın. Tuzunu ringa verecektir."
       de: "Schmand, Joghurt, Gurkenwasser, Zucker und Pfeffer verrühren, Äpfel, Gurken und Zwiebeln unterheben. Das Salz bringt der Matjes mit."
-    - ingredientIds: [matjes]
+    - id: 3
+      ingredientIds: [matjes]
       en: "Rinse and dry the matjes, which is salt-cured raw herring. Halve the fillets, bury them in the sauce and chill for 3 hours."
       tr: "Tuzda olgunlaşmış çiğ balık olan ringayı yıkayıp kurulayın. Filetoları ikiye bölün, sosa gömün ve buzdolabında 3 saat bekletin."
       de: "Den Matjes, in Salz gereiften rohen Hering, abspülen und abtupfen. Halbieren, in die Sauce legen und 3 Stunden gekühlt durchziehen lassen."
-    - ingredientIds: [waxy_potato]
+    - id: 4
+      ingredientIds: [waxy_potato]
       en: "Boil the potatoes in their skins over medium heat for 22 min, until they slide off a knife. Peel while hot."
       tr: "Patatesleri kabuğuyla, orta ateşte bıçaktan kayacak kadar yumuşayana dek 22 dakika haşlayın. Sıcakken soyun."
       de: "Die Kartoffeln in der Schale bei mittlerer Hitze 22 Minuten kochen, bis sie vom Messer rutschen. Heiß pellen."
-    - ingredientIds: [dill]
+    - id: 5
+      ingredientIds: [dill]
       en: "Stir the dill through the cold herring and serve next to the steaming potatoes."
       tr: "Dereotunu soğuk ringaya karıştırın ve dumanı tüten patateslerin yanında servis edin."
       de: "Den Dill unter den kalten Matjes ziehen und zu den dampfenden Pellkartoffeln reichen."
@@ -135,23 +150,28 @@
     - { amount: 3, unit: tbsp, foodId: neutral_oil, group: fish }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [chopped], group: garnish }
   steps:
-    - ingredientIds: [waxy_potato, ghee]
+    - id: 1
+      ingredientIds: [waxy_potato, ghee]
       en: "Peel and slice the cold potatoes. Fry in the ghee over medium-high heat for 12 min, turning rarely, until crusty."
       tr: "Soğuk patatesleri soyup dilimleyin. Sadeyağda, orta-yüksek ateşte seyrek çevirerek kabuk bağlayana kadar 12 dakika kızartın."
       de: "Die kalten Kartoffeln pellen und in Scheiben schneiden. Im Butterschmalz bei mittlerer bis starker Hitze 12 Minuten kross braten, selten wenden."
-    - ingredientIds: [fish_stock, heavy_cream, whole_grain_mustard, mustard]
+    - id: 2
+      ingredientIds: [fish_stock, heavy_cream, whole_grain_mustard, mustard]
       en: "Meanwhile, boil the stock and cream for 10 min, until they coat a spoon. Add both mustards off the heat, as boiling dulls them."
       tr: "Bu arada balık suyuyla kremayı kaşığı kaplayana kadar 10 dakika kaynatın. İki hardalı da ocaktan alınca ekleyin; kaynarsa keskinliği gider."
       de: "Inzwischen Fond und Sahne 10 Minuten sämig einkochen. Beide Senfsorten erst neben dem Herd einrühren, da Kochen ihnen die Schärfe nimmt."
-    - ingredientIds: [slab_bacon, onion]
+    - id: 3
+      ingredientIds: [slab_bacon, onion]
       en: "Toss the bacon and onion with the potatoes and fry for 6 min, until the onion browns at the edges. Keep warm uncovered."
       tr: "Füme domuz döşünü ve soğanı patateslere katın, soğanın kenarları kızarana kadar 6 dakika çevirin. Üstü açık, sıcak tutun."
       de: "Speck und Zwiebel unter die Kartoffeln schwenken und 6 Minuten mitbraten, bis die Zwiebel bräunt. Offen warm halten."
-    - ingredientIds: [cod_fillet, salt, flour, neutral_oil]
+    - id: 4
+      ingredientIds: [cod_fillet, salt, flour, neutral_oil]
       en: "Salt and flour the cod. Brown it in the oil in a second pan over medium-high heat for 3 min per side, until the flakes begin to part."
       tr: "Morinayı tuzlayıp unlayın. Ayrı bir tavada, yağda orta-yüksek ateşte katları ayrılmaya başlayana kadar her yüzünü 3 dakika kızartın."
       de: "Den Kabeljau salzen und mehlieren. In einer zweiten Pfanne im Öl bei mittlerer bis starker Hitze 3 Minuten pro Seite braten, bis er aufblättert."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Set the fish on the potatoes, spoon the sauce around so the crust stays crisp, and add the chives."
       tr: "Balığı patateslerin üzerine koyun; kabuğu yumuşamasın diye sosu çevresine gezdirin ve frenk soğanı serpin."
       de: "Den Fisch auf die Bratkartoffeln setzen, die Sauce rundherum verteilen, damit die Kruste kross bleibt, und mit Schnittlauch bestreuen."
@@ -175,23 +195,28 @@
     - { amount: 70, unit: g, foodId: rye_flour, group: fish }
     - { amount: 6, unit: tbsp, foodId: neutral_oil, group: fish }
   steps:
-    - ingredientIds: [water, white_vinegar, sugar, mustard_seed, allspice_berry, bay_leaf, onion]
+    - id: 1
+      ingredientIds: [water, white_vinegar, sugar, mustard_seed, allspice_berry, bay_leaf, onion]
       en: "Simmer the water, vinegar, sugar, spices and onions over medium heat for 5 min, until the rings turn glassy. Set aside."
       tr: "Suyu, sirkeyi, şekeri, baharatları ve soğanı orta ateşte, halkalar saydamlaşana kadar 5 dakika kaynatın. Kenara alın."
       de: "Wasser, Essig, Zucker, Gewürze und Zwiebeln bei mittlerer Hitze 5 Minuten köcheln, bis die Ringe glasig sind. Beiseitestellen."
-    - ingredientIds: [fresh_herring, salt, rye_flour]
+    - id: 2
+      ingredientIds: [fresh_herring, salt, rye_flour]
       en: "Cut the heads off the herring and wipe the black lining out of the bellies. Salt all over and roll in the rye flour."
       tr: "Ringaların başını kesin, karnındaki siyah zarı silerek temizleyin. Her yerini tuzlayıp çavdar ununa bulayın."
       de: "Den Heringen die Köpfe abschneiden und die schwarze Bauchhaut auswischen. Rundum salzen und im Roggenmehl wenden."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Fry in batches in the oil over medium-high heat for 4 min per side. Take them darker than usual, because the vinegar pales the crust."
       tr: "Yağda, orta-yüksek ateşte azar azar her yüzünü 4 dakika kızartın. Sirke rengini açacağı için her zamankinden koyu olsunlar."
       de: "Portionsweise im Öl bei mittlerer bis starker Hitze 4 Minuten pro Seite braten, ruhig dunkler als sonst, denn der Essig hellt die Kruste auf."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pack head to tail in a glass dish and cool for 20 min. Pour on the lukewarm pickle and onions to cover completely."
       tr: "Cam bir kaba başlı kuyruklu dizin ve 20 dakika soğutun. Ilık sirkeli suyu soğanlarıyla birlikte, üzerlerini örtecek şekilde dökün."
       de: "Gegengleich in eine Glasform schichten und 20 Minuten abkühlen lassen. Mit dem lauwarmen Sud samt Zwiebeln ganz bedecken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Refrigerate covered for 48 hours, until the fine bones have softened. Serve cold with the onions."
       tr: "İnce kılçıklar yumuşayana kadar, üzeri kapalı olarak buzdolabında 48 saat bekletin. Soğanlarıyla soğuk servis edin."
       de: "Abgedeckt 48 Stunden im Kühlschrank ziehen lassen, bis die feinen Gräten weich sind. Kalt mit den Zwiebeln servieren."
@@ -216,27 +241,33 @@
     - { amount: 15, unit: g, foodId: flour, group: fish }
     - { amount: 30, unit: g, foodId: ghee, group: fish }
   steps:
-    - ingredientIds: [butter, shallot, sugar]
+    - id: 1
+      ingredientIds: [butter, shallot, sugar]
       en: "Cook the shallots with the butter and sugar in a saucepan over medium heat for 3 min, until glossy."
       tr: "Şalotu tereyağı ve şekerle tencerede, orta ateşte parlayana kadar 3 dakika çevirin."
       de: "Die Schalotten mit Butter und Zucker in einem Topf bei mittlerer Hitze 3 Minuten glasig dünsten."
-    - ingredientIds: [sauerkraut, white_wine, apple_juice, juniper_berry]
+    - id: 2
+      ingredientIds: [sauerkraut, white_wine, apple_juice, juniper_berry]
       en: "Pull the sauerkraut apart into the pan, add the wine, apple juice and juniper and braise covered on low for 20 min, until mellow."
       tr: "Lahana turşusunu tel tel ayırarak ekleyin; şarabı, elma suyunu ve ardıcı katın. Kapağı kapalı, kısık ateşte yumuşayana kadar 20 dakika pişirin."
       de: "Das Sauerkraut hineinzupfen, Wein, Apfelsaft und Wacholder zugeben und zugedeckt bei schwacher Hitze 20 Minuten mild schmoren."
-    - ingredientIds: [heavy_cream]
+    - id: 3
+      ingredientIds: [heavy_cream]
       en: "Pour in the cream and let it bubble uncovered for 5 min, until it clings to the strands."
       tr: "Kremayı dökün ve kapağı açık, lahanaya tutunana kadar 5 dakika fokurdatın."
       de: "Die Sahne angießen und offen 5 Minuten einkochen, bis sie das Kraut umhüllt."
-    - ingredientIds: [pike_perch_fillet, salt, flour]
+    - id: 4
+      ingredientIds: [pike_perch_fillet, salt, flour]
       en: "Cut the pike-perch into portions, score the skin finely and salt. Flour the skin side only."
       tr: "Sudağı porsiyonlara bölün, derisine ince çizikler atıp tuzlayın. Yalnızca derili yüzünü unlayın."
       de: "Den Zander portionieren, die Haut fein einritzen und salzen. Nur die Hautseite mehlieren."
-    - ingredientIds: [ghee]
+    - id: 5
+      ingredientIds: [ghee]
       en: "Fry skin side down in the ghee over medium-high heat for 4 min, pressing at first against curling, until only the top is still glassy."
       tr: "Sadeyağda, orta-yüksek ateşte derili yüzünü 4 dakika kızartın; kıvrılmasın diye başta bastırın. Yalnızca üstü saydam kalmalı."
       de: "Im Butterschmalz bei mittlerer bis starker Hitze 4 Minuten auf der Haut braten, anfangs andrücken. Nur die Oberseite soll noch glasig sein."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Turn, take the pan off the heat and leave for 1 min to finish. Serve skin side up on the sauerkraut."
       tr: "Çevirin, tavayı ocaktan alıp kendi ısısıyla 1 dakika pişirin. Derisi üste gelecek şekilde lahananın üzerinde servis edin."
       de: "Wenden und neben dem Herd 1 Minute gar ziehen lassen. Mit der Haut nach oben auf dem Kraut anrichten."
@@ -260,23 +291,28 @@
     - { amount: 60, unit: g, foodId: breadcrumb }
     - { amount: 4, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [pollock_fillet, bread_roll, milk]
+    - id: 1
+      ingredientIds: [pollock_fillet, bread_roll, milk]
       en: "Soak the roll in the milk. Put the pollock in the freezer for 15 min, so that it chops cleanly instead of smearing."
       tr: "Ekmeği sütle ıslatın. Balığı, çekerken ezilmesin diye 15 dakika dondurucuda bekletin."
       de: "Das Brötchen in der Milch einweichen. Den Seelachs 15 Minuten anfrieren, damit er sich sauber hacken lässt und nicht schmiert."
-    - ingredientIds: [butter, onion]
+    - id: 2
+      ingredientIds: [butter, onion]
       en: "Meanwhile, soften the onion in the butter over medium-low heat for 5 min and spread it on a plate to cool."
       tr: "Bu arada soğanı tereyağında, orta-kısık ateşte 5 dakika yumuşatın ve soğuması için tabağa yayın."
       de: "Inzwischen die Zwiebel in der Butter bei schwacher bis mittlerer Hitze 5 Minuten weich dünsten und auf einem Teller abkühlen lassen."
-    - ingredientIds: [salt, egg, mustard, parsley]
+    - id: 3
+      ingredientIds: [salt, egg, mustard, parsley]
       en: "Pulse the fish with the salt to a coarse mince. Knead in the squeezed roll, onion, egg, mustard and parsley until tacky."
       tr: "Balığı tuzla birlikte robotta iri kıyma halinde çekin. Sıktığınız ekmek, soğan, yumurta, hardal ve maydanozla özleşene kadar yoğurun."
       de: "Den Fisch mit dem Salz im Blitzhacker grob zerkleinern. Mit ausgedrücktem Brötchen, Zwiebel, Ei, Senf und Petersilie kneten, bis die Masse bindet."
-    - ingredientIds: [breadcrumb]
+    - id: 4
+      ingredientIds: [breadcrumb]
       en: "With wet hands, form patties 2 cm thick and press both faces into the breadcrumbs."
       tr: "Islak ellerle 2 cm kalınlığında köfteler yapın ve iki yüzünü galeta ununa bastırın."
       de: "Mit nassen Händen 2 cm dicke Frikadellen formen und beidseitig in die Brösel drücken."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Fry in the oil over medium heat for 5 min per side, until brown and springy. They are good hot, or cold in a roll."
       tr: "Yağda, orta ateşte kızarıp sıkılaşana kadar her yüzünü 5 dakika pişirin. Sıcak servis edin ya da soğuyunca ekmek arası yapın."
       de: "Im Öl bei mittlerer Hitze 5 Minuten pro Seite braten, bis sie braun sind und federn. Heiß servieren oder kalt im Brötchen."
@@ -301,19 +337,23 @@
     - { amount: 1, unit: tbsp, foodId: lemon_juice, group: fish }
     - { amount: 3, unit: tsp, foodId: mustard, group: fish }
   steps:
-    - ingredientIds: [butter, shallot, garlic_clove]
+    - id: 1
+      ingredientIds: [butter, shallot, garlic_clove]
       en: "Heat the oven to 200 °C. Let the shallots and garlic bubble gently in the butter over low heat for 5 min, until sweet."
       tr: "Fırını 200 °C'ye ısıtın. Şalotu ve sarımsağı tereyağında, kısık ateşte tatlanana kadar 5 dakika pişirin."
       de: "Den Ofen auf 200 °C vorheizen. Schalotten und Knoblauch in der Butter bei schwacher Hitze 5 Minuten weich schmoren."
-    - ingredientIds: [breadcrumb, parsley, dried_thyme, sweet_paprika, vegetable_stock]
+    - id: 2
+      ingredientIds: [breadcrumb, parsley, dried_thyme, sweet_paprika, vegetable_stock]
       en: "Off the heat, stir in the breadcrumbs, parsley, thyme, paprika and stock until the mixture feels like damp sand."
       tr: "Ocaktan alın; galeta ununu, maydanozu, kekiği, toz biberi ve sebze suyunu ekleyip ıslak kum kıvamı alana kadar karıştırın."
       de: "Neben dem Herd Brösel, Petersilie, Thymian, Paprikapulver und Brühe einrühren, bis sich die Masse wie feuchter Sand anfühlt."
-    - ingredientIds: [pollock_fillet, salt, lemon_juice, mustard]
+    - id: 3
+      ingredientIds: [pollock_fillet, salt, lemon_juice, mustard]
       en: "Fit the fish into a 20 × 28 cm dish, tucking thin ends under to make an even slab. Season with salt and lemon juice and brush with the mustard."
       tr: "Balığı, ince uçlarını altına kıvırarak 20 × 28 cm'lik kaba eşit kalınlıkta yerleştirin. Tuzunu ve limon suyunu verip hardalı sürün."
       de: "Den Fisch in eine Form (20 × 28 cm) legen und dünne Enden unterschlagen, damit er gleich dick ist. Salzen, säuern und mit Senf bestreichen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Pat the crumbs on right to the edges. Bake for 22 min, until the crust is golden on top but soft beneath and the fish reads 63 °C."
       tr: "Harcı kenarlara kadar yayıp hafifçe bastırın. Üstü kızarıp altı yumuşak kalana ve balık 63 °C olana kadar 22 dakika pişirin."
       de: "Die Bröselmasse bis zum Rand andrücken. 22 Minuten backen, bis die Kruste oben golden und unten saftig ist und der Fisch 63 °C hat."
@@ -337,23 +377,28 @@
     - { amount: 40, unit: g, foodId: walnut, preparationIds: [roughly_chopped] }
     - { amount: 3, unit: piece, foodId: egg, preparationIds: [hard_boiled, quartered] }
   steps:
-    - ingredientIds: [matjes]
+    - id: 1
+      ingredientIds: [matjes]
       en: "Blot the oil or brine from the matjes, a cured fish that is eaten raw, and cut it into 1.5 cm pieces."
       tr: "Çiğ yenen salamura ringanın yağını ya da suyunu kâğıtla alın ve 1,5 cm'lik parçalara kesin."
       de: "Öl oder Lake vom Matjes tupfen und ihn in 1,5 cm große Stücke schneiden. Er ist salzgereift und wird roh gegessen."
-    - ingredientIds: [cooked_beet, tart_apple, pickle]
+    - id: 2
+      ingredientIds: [cooked_beet, tart_apple, pickle]
       en: "Dice the beets, apple and pickles half that size, catching the beet juice as you go."
       tr: "Pancarı, elmayı ve turşuyu bunun yarısı büyüklükte doğrayın; pancarın akan suyunu ayırın."
       de: "Rote Bete, Apfel und Gurken halb so groß würfeln und den Saft der Bete auffangen."
-    - ingredientIds: [sour_cream, mayonnaise, lingonberry_jam, red_wine_vinegar, red_onion]
+    - id: 3
+      ingredientIds: [sour_cream, mayonnaise, lingonberry_jam, red_wine_vinegar, red_onion]
       en: "Whisk that juice with the sour cream, mayonnaise, jam and vinegar. Fold in the onion and everything you have cut."
       tr: "Pancar suyunu ekşi krema, mayonez, reçel ve sirkeyle çırpın. Soğanı ve doğradığınız her şeyi katın."
       de: "Den Saft mit saurer Sahne, Mayonnaise, Preiselbeeren und Essig verrühren. Die Zwiebel und alles Geschnittene unterheben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and refrigerate for 12 hours, until even the apple is crimson to the core."
       tr: "Üzerini kapatın ve elmalar bile içine kadar kıpkırmızı olana dek buzdolabında 12 saat bekletin."
       de: "Abgedeckt 12 Stunden im Kühlschrank ziehen lassen, bis selbst der Apfel durch und durch rot ist."
-    - ingredientIds: [walnut, egg]
+    - id: 5
+      ingredientIds: [walnut, egg]
       en: "Stir in the walnuts at the last moment, so they keep their crunch, and ring the bowl with the eggs."
       tr: "Cevizi, kıtırlığı gitmesin diye son anda katın ve kâsenin çevresine yumurtaları dizin."
       de: "Die Walnüsse erst zuletzt untermischen, damit sie knackig bleiben, und den Salat mit den Eiern umlegen."
@@ -374,23 +419,28 @@
     - { amount: 40, unit: g, foodId: semolina }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [whole_carp, salt, white_pepper]
+    - id: 1
+      ingredientIds: [whole_carp, salt, white_pepper]
       en: "Have the carp split through head and spine, fins on and gills out. Wash away all blood, rub with the salt and pepper and leave for 20 min."
       tr: "Sazanı baştan kuyruğa ikiye böldürün; yüzgeçleri kalsın, solungaçları çıksın. Kanını yıkayın, tuz ve biberle ovup 20 dakika bekletin."
       de: "Den Karpfen samt Kopf und Flossen längs spalten lassen, die Kiemen entfernen. Alles Blut abwaschen, salzen, pfeffern und 20 Minuten ruhen lassen."
-    - ingredientIds: [ghee]
+    - id: 2
+      ingredientIds: [ghee]
       en: "Heat the oven to 100 °C. Melt the ghee in a deep, wide pot, no more than half full, and bring it to 170 °C."
       tr: "Fırını 100 °C'ye ısıtın. Sadeyağı, yarısını geçmeyecek kadar derin ve geniş bir tencerede eritip 170 °C'ye getirin."
       de: "Den Ofen auf 100 °C vorheizen. Das Butterschmalz in einem weiten, hohen Topf, höchstens halb voll, auf 170 °C erhitzen."
-    - ingredientIds: [beer, flour, semolina]
+    - id: 3
+      ingredientIds: [beer, flour, semolina]
       en: "Wet the halves with the beer and press them into the mixed flour and semolina, spreading the fins so they are coated too."
       tr: "Balık yarılarını birayla ıslatın, un ve irmik karışımına bastırın; yüzgeçleri de açarak bulayın."
       de: "Die Hälften mit Bier benetzen und in der Mischung aus Mehl und Grieß wenden, dabei auch die Flossen auffächern."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fry each half on its own for 10 min, turning once, until it curls, turns golden and reads 63 °C. Keep the first warm in the oven."
       tr: "Her yarıyı ayrı ayrı, bir kez çevirerek, kıvrılıp kızarana ve içi 63 °C olana kadar 10 dakika kızartın. İlkini fırında sıcak tutun."
       de: "Jede Hälfte einzeln 10 Minuten ausbacken und einmal wenden, bis sie sich krümmt, goldbraun ist und 63 °C hat. Die erste im Ofen warm halten."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Drain well and serve with the lemon. Nibble the crisp fins first, and watch for the forked bones in the back."
       tr: "Yağını süzdürüp limonla servis edin. Önce çıtır yüzgeçleri yiyin, sırttaki çatal kılçıklara dikkat edin."
       de: "Gut abtropfen lassen und mit Zitrone servieren. Zuerst die knusprigen Flossen knabbern und auf die Y-Gräten im Rücken achten."
@@ -414,27 +464,33 @@
     - { amount: 40, unit: g, foodId: butter, preparationIds: [cold], group: sauce }
     - { amount: 5, unit: g, foodId: chervil, preparationIds: [leaves_picked], group: sauce }
   steps:
-    - ingredientIds: [pike_fillet, heavy_cream]
+    - id: 1
+      ingredientIds: [pike_fillet, heavy_cream]
       en: "Chill the pike and the cream separately in the freezer for 20 min. The mixture splits if it gets warm."
       tr: "Turna balığını ve kremayı ayrı kaplarda 20 dakika dondurucuda soğutun. Harç ısınırsa kesilir."
       de: "Hecht und Sahne getrennt 20 Minuten ins Gefrierfach stellen. Wird die Farce warm, gerinnt sie."
-    - ingredientIds: [salt, egg_white, nutmeg]
+    - id: 2
+      ingredientIds: [salt, egg_white, nutmeg]
       en: "Purée the fish with the salt until sticky. Blend in the egg whites and nutmeg, then the cream in short bursts, until glossy."
       tr: "Balığı tuzla yapışkan olana kadar çekin. Yumurta akını ve muskatı, ardından kremayı azar azar ekleyip parlak bir harç elde edin."
       de: "Den Fisch mit dem Salz pürieren, bis er bindet. Eiweiß und Muskat, dann nach und nach die Sahne untermixen, bis die Farce glänzt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Scrape it through a fine sieve to catch the pike's many small bones, and refrigerate for 30 min."
       tr: "İnce kılçıkları ayırmak için harcı sık telli elekten geçirin ve buzdolabında 30 dakika bekletin."
       de: "Durch ein feines Sieb streichen, um die vielen kleinen Gräten zu entfernen, und 30 Minuten kalt stellen."
-    - ingredientIds: [shallot, white_wine, fish_stock, creme_fraiche]
+    - id: 4
+      ingredientIds: [shallot, white_wine, fish_stock, creme_fraiche]
       en: "Meanwhile, boil the shallot, wine and stock over high heat for 12 min, down to a third. Strain and whisk in the crème fraîche."
       tr: "Bu arada şalotu, şarabı ve balık suyunu yüksek ateşte üçte bire inene kadar 12 dakika kaynatın. Süzün ve krem freşi çırparak ekleyin."
       de: "Inzwischen Schalotte, Wein und Fond bei starker Hitze 12 Minuten auf ein Drittel einkochen. Abseihen und die Crème fraîche einrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Shape ovals between two wet spoons and poach in barely trembling water for 8 min, rolling them over once, until springy."
       tr: "İki ıslak kaşıkla oval toplar yapın. Kaynamayan, hafifçe titreyen suda bir kez çevirerek, sıkılaşana kadar 8 dakika pişirin."
       de: "Mit zwei nassen Löffeln Nocken abstechen und in leise siedendem Wasser 8 Minuten ziehen lassen, bis sie federn; einmal wenden."
-    - ingredientIds: [butter, chervil]
+    - id: 6
+      ingredientIds: [butter, chervil]
       en: "Reheat the sauce and froth it with the butter using a stick blender. Pour over the drained dumplings and top with the chervil."
       tr: "Sosu ısıtın, tereyağını ekleyip el blenderiyle köpürtün. Süzdüğünüz topların üzerine dökün ve frenk maydanozu serpin."
       de: "Die Sauce erhitzen und mit der Butter schaumig mixen. Über die abgetropften Klößchen geben und mit Kerbel bestreuen."
@@ -458,23 +514,28 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [hard_boiled, chopped] }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [waxy_potato]
+    - id: 1
+      ingredientIds: [waxy_potato]
       en: "Boil the potatoes over medium heat for 20 min, until tender. Drain and keep them warm under a cloth."
       tr: "Patatesleri orta ateşte yumuşayana kadar 20 dakika haşlayın. Süzün ve bez altında sıcak tutun."
       de: "Die Kartoffeln bei mittlerer Hitze 20 Minuten weich kochen. Abgießen und unter einem Tuch warm halten."
-    - ingredientIds: [water, salt, onion, allspice_berry, white_wine_vinegar]
+    - id: 2
+      ingredientIds: [water, salt, onion, allspice_berry, white_wine_vinegar]
       en: "Meanwhile, simmer the water with the salt, onion, allspice and vinegar in a wide pot for 10 min. It should taste distinctly salty."
       tr: "Bu arada suyu tuz, soğan, yenibahar ve sirkeyle geniş bir tencerede 10 dakika kaynatın. Tadı belirgin biçimde tuzlu olmalı."
       de: "Inzwischen das Wasser mit Salz, Zwiebel, Piment und Essig in einem weiten Topf 10 Minuten köcheln. Der Sud soll deutlich salzig sein."
-    - ingredientIds: [cod_fillet]
+    - id: 3
+      ingredientIds: [cod_fillet]
       en: "Lower in the cod, cover and turn the heat to its lowest. Steep for 8 min, until the flakes are pearly and read 63 °C."
       tr: "Morinayı suya bırakın, kapağı kapatıp ateşi iyice kısın. Eti sedef rengini alıp 63 °C olana kadar 8 dakika bekletin."
       de: "Den Kabeljau einlegen und zugedeckt bei kleinster Hitze 8 Minuten ziehen lassen, bis er perlmuttweiß ist und 63 °C hat."
-    - ingredientIds: [mustard, butter]
+    - id: 4
+      ingredientIds: [mustard, butter]
       en: "Warm the mustard with a small ladle of the poaching liquid over low heat and whisk in the butter cube by cube, until creamy. Do not boil."
       tr: "Hardalı küçük bir kepçe haşlama suyuyla kısık ateşte ısıtın; tereyağını küp küp ekleyerek koyulaşana kadar çırpın. Kaynatmayın."
       de: "Den Senf mit einer kleinen Kelle Sud bei schwacher Hitze erwärmen und die Butter würfelweise cremig einschlagen. Nicht kochen."
-    - ingredientIds: [egg, parsley]
+    - id: 5
+      ingredientIds: [egg, parsley]
       en: "Drain the fish well, plate it with the potatoes and cover with the mustard butter, egg and parsley."
       tr: "Balığı iyice süzüp patateslerle tabağa alın; üzerine hardallı tereyağını, yumurtayı ve maydanozu ekleyin."
       de: "Den Fisch gut abtropfen lassen, mit den Kartoffeln anrichten und Senfbutter, Ei und Petersilie darübergeben."
@@ -500,23 +561,28 @@
     - { amount: 2, unit: piece, foodId: onion, preparationIds: [thinly_sliced], group: filling }
     - { amount: 24, unit: piece, foodId: toothpick, group: filling }
   steps:
-    - ingredientIds: [fresh_herring_fillet]
+    - id: 1
+      ingredientIds: [fresh_herring_fillet]
       en: "The herring is never cooked and vinegar does not kill parasites, so buy fillets deep-frozen for raw eating. Scrape off any scales."
       tr: "Ringa çiğ kalır ve sirke parazitleri öldürmez; bu yüzden çiğ tüketim için dondurulmuş fileto alın. Kalan pulları kazıyın."
       de: "Der Hering bleibt roh, und Essig tötet keine Parasiten, daher für den Rohverzehr tiefgefrorene Filets kaufen. Restliche Schuppen abschaben."
-    - ingredientIds: [salt, water.brine]
+    - id: 2
+      ingredientIds: [salt, water.brine]
       en: "Stir the salt into the cold water and brine the fillets in the refrigerator for 3 hours, until they feel firm."
       tr: "Tuzu soğuk suda eritin ve filetoları sıkılaşana kadar bu salamurada, buzdolabında 3 saat bekletin."
       de: "Das Salz im kalten Wasser lösen und die Filets darin 3 Stunden kalt stellen, bis sie sich fest anfühlen."
-    - ingredientIds: [white_wine_vinegar, water.pickle, sugar, mustard_seed, juniper_berry, bay_leaf]
+    - id: 3
+      ingredientIds: [white_wine_vinegar, water.pickle, sugar, mustard_seed, juniper_berry, bay_leaf]
       en: "Meanwhile, boil the vinegar, water, sugar and spices for 2 min, then chill. Warm liquid would make the fish mushy."
       tr: "Bu arada sirkeyi, suyu, şekeri ve baharatları 2 dakika kaynatıp tamamen soğutun. Ilık olursa balığı dağıtır."
       de: "Inzwischen Essig, Wasser, Zucker und Gewürze 2 Minuten kochen und ganz auskühlen lassen. Warmer Sud würde den Fisch aufweichen."
-    - ingredientIds: [mustard, pickle, onion, toothpick]
+    - id: 4
+      ingredientIds: [mustard, pickle, onion, toothpick]
       en: "Rinse and dry the fillets. Spread the flesh with mustard, roll each around a pickle stick and some onion, skin out, and pin shut."
       tr: "Filetoları yıkayıp kurulayın. Etli yüzüne hardal sürün, içine turşu ve biraz soğan koyup derisi dışta kalacak şekilde sarın ve kürdanlayın."
       de: "Die Filets abspülen und trocknen. Innen mit Senf bestreichen, mit der Haut nach außen um Gurke und etwas Zwiebel rollen und feststecken."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Pack into a scalded jar with any spare onion and submerge in the cold vinegar. Refrigerate for 96 hours, until white throughout, and keep chilled."
       tr: "Artan soğanla birlikte kaynar sudan geçirilmiş kavanoza dizin, soğuk sirkeyle örtün. İçi beyazlaşana kadar buzdolabında 96 saat bekletin ve soğukta saklayın."
       de: "Mit übriger Zwiebel in ein ausgekochtes Glas schichten und mit kaltem Sud bedecken. 96 Stunden kühlen, bis sie durchgehend weiß sind, und kalt aufbewahren."
@@ -539,23 +605,28 @@
     - { amount: 4, unit: piece, foodId: soft_pretzel }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [quartered] }
   steps:
-    - ingredientIds: [neutral_oil, garlic_clove, sweet_paprika, dried_marjoram, ground_coriander, salt, mackerel]
+    - id: 1
+      ingredientIds: [neutral_oil, garlic_clove, sweet_paprika, dried_marjoram, ground_coriander, salt, mackerel]
       en: "Mix the oil, garlic, spices and salt. Save a little for basting, rub the rest over and into the mackerel and chill for 1 hour."
       tr: "Yağı sarımsak, baharatlar ve tuzla karıştırın. Birazını sürmek için ayırın, kalanıyla uskumruların içini dışını ovup buzdolabında 1 saat bekletin."
       de: "Öl, Knoblauch, Gewürze und Salz verrühren. Etwas zum Bestreichen abnehmen, die Makrelen innen und außen mit dem Rest einreiben und 1 Stunde kühlen."
-    - ingredientIds: [wooden_skewer]
+    - id: 2
+      ingredientIds: [wooden_skewer]
       en: "Meanwhile, soak flat 50 cm sticks in water for 45 min. Burn charcoal to a medium glow and set a brick at each side of the embers."
       tr: "Bu arada 50 cm'lik yassı çubukları 45 dakika suda bekletin. Kömürü orta ısıda kor olana kadar yakın ve korun iki yanına birer tuğla koyun."
       de: "Inzwischen flache Holzstäbe (50 cm) 45 Minuten wässern. Holzkohle zu mittlerer Glut abbrennen und links und rechts je einen Ziegel aufstellen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Push a stick through each mouth and along the backbone into the tail flesh, so the fish cannot spin."
       tr: "Çubuğu balığın ağzından sokup omurga boyunca kuyruk etine kadar itin; balık çubukta dönmemeli."
       de: "Je einen Stab durchs Maul und an der Mittelgräte entlang bis ins Schwanzfleisch schieben, damit sich der Fisch nicht dreht."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Rest the sticks on the bricks, 20 cm above the coals. Grill for 20 min, turning and basting, until bronze and 63 °C inside."
       tr: "Çubukları korun 20 cm üstünde kalacak şekilde tuğlalara yaslayın. Çevirip yağ sürerek, bronzlaşıp içi 63 °C olana kadar 20 dakika pişirin."
       de: "Die Stäbe 20 cm über der Glut auf die Ziegel legen. 20 Minuten grillen, dabei wenden und bestreichen, bis die Haut bronzen ist und der Kern 63 °C hat."
-    - ingredientIds: [soft_pretzel, lemon]
+    - id: 5
+      ingredientIds: [soft_pretzel, lemon]
       en: "Twist out the sticks and serve each fish on paper with a pretzel and lemon, to be eaten with the fingers."
       tr: "Çubukları döndürerek çıkarın. Balıkları kâğıt üzerinde, elle yenmek üzere pretzel ve limonla servis edin."
       de: "Die Stäbe herausdrehen und die Fische auf Papier mit Brezel und Zitrone servieren; gegessen wird mit den Fingern."
@@ -577,23 +648,28 @@
     - { amount: 6, unit: tbsp, foodId: neutral_oil }
     - { amount: 20, unit: g, foodId: butter }
   steps:
-    - ingredientIds: [pollock_fillet, salt]
+    - id: 1
+      ingredientIds: [pollock_fillet, salt]
       en: "Feel the fillets for bones, then freeze for 20 min to make them easy to cut. Slice into bars of 2.5 × 9 cm, dry and salt them."
       tr: "Filetolarda kılçık kalmadığını elinizle yoklayın, kolay kesilsin diye 20 dakika dondurun. 2,5 × 9 cm'lik çubuklar kesin, kurulayıp tuzlayın."
       de: "Die Filets auf Gräten abtasten und 20 Minuten anfrieren, so lassen sie sich gut schneiden. In Stäbchen von 2,5 × 9 cm teilen, abtupfen und salzen."
-    - ingredientIds: [cornflake, breadcrumb, sweet_paprika]
+    - id: 2
+      ingredientIds: [cornflake, breadcrumb, sweet_paprika]
       en: "Crush the cornflakes finely in a bag and mix with the breadcrumbs and paprika for the familiar orange coat."
       tr: "Mısır gevreğini poşette iyice ezin; o bildik turuncu kaplama için galeta unu ve toz biberle karıştırın."
       de: "Die Cornflakes in einem Beutel fein zerdrücken und für die typisch orange Panade mit Bröseln und Paprikapulver mischen."
-    - ingredientIds: [flour, egg]
+    - id: 3
+      ingredientIds: [flour, egg]
       en: "Pass the bars through flour, egg and crumbs, keeping one hand dry. Press each side on the board to square it, and cover the ends too."
       tr: "Çubukları, bir elinizi kuru tutarak una, yumurtaya ve kaplamaya bulayın. Köşeli olsun diye her yüzünü tahtaya bastırın, uçlarını da kaplayın."
       de: "Die Stäbchen durch Mehl, Ei und Panade ziehen, eine Hand dabei trocken halten. Auf dem Brett kantig drücken und auch die Enden panieren."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Fry well apart in the oil over medium heat for 6 min, giving a quarter turn whenever a side is golden."
       tr: "Yağda, orta ateşte aralıklı olarak 6 dakika kızartın; bir yüzü kızardıkça yandaki yüze çevirin."
       de: "Mit Abstand im Öl bei mittlerer Hitze 6 Minuten braten und um ein Viertel drehen, sobald eine Seite goldbraun ist."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Add the butter, roll the sticks in its foam for 1 min and lift them onto a rack so they stay crunchy."
       tr: "Tereyağını ekleyin, çubukları köpüğünde 1 dakika çevirin ve çıtır kalmaları için tel üzerine alın."
       de: "Die Butter zugeben, die Stäbchen 1 Minute im Schaum wenden und auf ein Gitter heben, damit sie knusprig bleiben."
@@ -619,23 +695,28 @@
     - { amount: 15, unit: g, foodId: dill, preparationIds: [chopped], group: sauce }
     - { amount: 50, unit: g, foodId: butter, group: to_finish }
   steps:
-    - ingredientIds: [water, beer, onion, parsley_root, celeriac, allspice_berry, salt]
+    - id: 1
+      ingredientIds: [water, beer, onion, parsley_root, celeriac, allspice_berry, salt]
       en: "Simmer the water, beer, vegetables, allspice and salt half covered over medium heat for 20 min, until the roots are soft."
       tr: "Suyu, birayı, sebzeleri, yenibaharı ve tuzu kapağı aralık, orta ateşte kökler yumuşayana kadar 20 dakika kaynatın."
       de: "Wasser, Bier, Gemüse, Piment und Salz halb zugedeckt bei mittlerer Hitze 20 Minuten köcheln, bis das Wurzelwerk weich ist."
-    - ingredientIds: [pike_fillet]
+    - id: 2
+      ingredientIds: [pike_fillet]
       en: "Rest the pike on the vegetables and poach covered over low heat for 8 min, until firm. Lift it onto a warm dish and cover."
       tr: "Balığı sebzelerin üzerine koyun; kapağı kapalı, kısık ateşte sıkılaşana kadar 8 dakika pişirin. Sıcak bir tabağa alıp üzerini örtün."
       de: "Den Hecht aufs Gemüse legen und zugedeckt bei schwacher Hitze 8 Minuten ziehen lassen, bis er fest ist. Abgedeckt warm stellen."
-    - ingredientIds: [flour, heavy_cream]
+    - id: 3
+      ingredientIds: [flour, heavy_cream]
       en: "Strain the broth into a saucepan. Shake the flour smooth with the cream, whisk it in and boil gently for 8 min, until lightly thickened."
       tr: "Suyunu küçük tencereye süzün. Unu kremayla pürüzsüzce açıp çırparak ekleyin ve hafif koyulaşana kadar 8 dakika kaynatın."
       de: "Den Sud in einen Topf seihen. Das Mehl mit der Sahne glatt rühren, einquirlen und 8 Minuten köcheln, bis die Soße leicht bindet."
-    - ingredientIds: [sour_cream, dill]
+    - id: 4
+      ingredientIds: [sour_cream, dill]
       en: "Take off the heat, add the sour cream and beat hard until the sauce is frothy. Stir in the dill."
       tr: "Ocaktan alın, ekşi kremayı ekleyip sos köpürene kadar hızla çırpın. Dereotunu katın."
       de: "Vom Herd nehmen, die saure Sahne zugeben und die Soße kräftig schaumig schlagen. Den Dill einrühren."
-    - ingredientIds: [butter]
+    - id: 5
+      ingredientIds: [butter]
       en: "Brown the butter over medium heat for 3 min. Flood the pike with sauce and trickle the butter on top without mixing it in."
       tr: "Tereyağını orta ateşte esmerleşene kadar 3 dakika kızdırın. Balığı bolca soslayın, tereyağını karıştırmadan üzerine gezdirin."
       de: "Die Butter bei mittlerer Hitze 3 Minuten bräunen. Den Hecht mit reichlich Soße übergießen und die Butter darüberträufeln."
@@ -661,23 +742,28 @@
     - { amount: 40, unit: g, foodId: butter, preparationIds: [melted] }
     - { amount: 30, unit: g, foodId: fresh_horseradish, preparationIds: [peeled] }
   steps:
-    - ingredientIds: [carrot, celeriac, leek]
+    - id: 1
+      ingredientIds: [carrot, celeriac, leek]
       en: "Cut the carrots, celeriac and leek into fine, finger-long matchsticks and keep the clean trimmings."
       tr: "Havucu, kerevizi ve pırasayı parmak boyunda, kibrit çöpü inceliğinde doğrayın; temiz artıklarını atmayın."
       de: "Karotten, Sellerie und Lauch in feine, fingerlange Streifen schneiden und die sauberen Abschnitte aufheben."
-    - ingredientIds: [fish_stock, white_wine, apple_cider_vinegar, sugar, juniper_berry, bay_leaf]
+    - id: 2
+      ingredientIds: [fish_stock, white_wine, apple_cider_vinegar, sugar, juniper_berry, bay_leaf]
       en: "Simmer the trimmings with the stock, wine, vinegar, sugar, juniper and bay over medium heat for 12 min. Strain into a wide pan."
       tr: "Artıkları balık suyu, şarap, sirke, şeker, ardıç ve defneyle orta ateşte 12 dakika kaynatın. Yayvan bir tencereye süzün."
       de: "Die Abschnitte mit Fond, Wein, Essig, Zucker, Wacholder und Lorbeer bei mittlerer Hitze 12 Minuten köcheln. In einen weiten Topf seihen."
-    - ingredientIds: [catfish_fillet, salt]
+    - id: 3
+      ingredientIds: [catfish_fillet, salt]
       en: "Pare the gray fat off the catfish, as it can taste muddy. Cut into portions and salt."
       tr: "Yayın balığının gri yağ tabakasını, çamur tadı verebileceği için kesip atın. Porsiyonlara bölüp tuzlayın."
       de: "Die graue Fettschicht vom Wels abschneiden, sie kann modrig schmecken. Den Fisch portionieren und salzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bring the matchsticks to a boil in the broth, lay the fish on them and poach covered on low for 9 min, until it reads 63 °C."
       tr: "Sebze çubuklarını süzdüğünüz balık suyunda bir taşım kaynatın, balığı üzerine koyun. Kapağı kapalı, kısık ateşte içi 63 °C olana kadar 9 dakika pişirin."
       de: "Die Gemüsestreifen im Sud aufkochen, den Fisch darauflegen und zugedeckt bei schwacher Hitze 9 Minuten ziehen lassen, bis er 63 °C hat."
-    - ingredientIds: [butter, fresh_horseradish]
+    - id: 5
+      ingredientIds: [butter, fresh_horseradish]
       en: "Serve in soup plates under a heap of vegetables, with a ladle of broth and the butter. Grate the horseradish over at the table."
       tr: "Çukur tabaklara alın; üzerine sebzeleri, bir kepçe suyunu ve tereyağını ekleyin. Bayır turpunu sofrada rendeleyin."
       de: "In tiefen Tellern mit dem Gemüse, einer Kelle Sud und der Butter anrichten. Den Meerrettich erst bei Tisch darüberreiben."
@@ -699,23 +785,28 @@
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [sliced_almond]
+    - id: 1
+      ingredientIds: [sliced_almond]
       en: "Warm a platter in the oven at 80 °C. Toast the almonds in a dry skillet over medium heat for 3 min, until barely blond, and tip them out."
       tr: "Servis tabağını 80 °C fırında ısıtın. Bademleri yağsız tavada, orta ateşte hafif sararana kadar 3 dakika kavurup kenara alın."
       de: "Eine Platte im Ofen bei 80 °C vorwärmen. Die Mandeln ohne Fett bei mittlerer Hitze 3 Minuten ganz hell rösten und herausnehmen."
-    - ingredientIds: [perch_fillet, salt, white_pepper, flour]
+    - id: 2
+      ingredientIds: [perch_fillet, salt, white_pepper, flour]
       en: "Season the little fillets, toss them in the flour and bounce them in a sieve to shed the excess."
       tr: "Küçük filetoları tuzlayıp biberleyin, una bulayın ve fazlası dökülsün diye elekte sallayın."
       de: "Die kleinen Filets salzen, pfeffern, im Mehl wenden und in einem Sieb gut abschütteln."
-    - ingredientIds: [ghee]
+    - id: 3
+      ingredientIds: [ghee]
       en: "Fry in small batches in the ghee over medium-high heat for 1 min per side, until the edges are golden. Fan out on the warm platter."
       tr: "Sadeyağda, orta-yüksek ateşte azar azar, kenarları kızarana kadar her yüzünü 1 dakika pişirin. Sıcak tabağa yelpaze gibi dizin."
       de: "In kleinen Portionen im Butterschmalz bei mittlerer bis starker Hitze 1 Minute pro Seite goldgelb braten. Auf der warmen Platte auffächern."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "Discard the frying fat. Foam the butter in the skillet over medium heat and swirl the almonds in it for 1 min, until amber."
       tr: "Kızartma yağını boşaltın. Tereyağını tavada orta ateşte köpürtün ve bademleri içinde kehribar rengi olana kadar 1 dakika çevirin."
       de: "Das Bratfett abgießen. Die Butter bei mittlerer Hitze aufschäumen und die Mandeln darin 1 Minute bernsteinbraun schwenken."
-    - ingredientIds: [parsley, lemon]
+    - id: 5
+      ingredientIds: [parsley, lemon]
       en: "Spoon the almond butter along the perch, add the parsley and hand the lemon around separately."
       tr: "Bademli tereyağını balıkların üzerine gezdirin, maydanozu serpin ve limonu yanında verin."
       de: "Die Mandelbutter über die Eglifilets löffeln, mit Petersilie bestreuen und die Zitronenschnitze dazu reichen."
@@ -740,23 +831,28 @@
     - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped] }
     - { amount: 4, unit: g, foodId: tarragon, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [butter, shallot, sage_leaf, thyme_sprig]
+    - id: 1
+      ingredientIds: [butter, shallot, sage_leaf, thyme_sprig]
       en: "Sweat the shallots, sage and thyme in the butter in a wide sauté pan over low heat for 4 min, keeping them pale."
       tr: "Şalotu, adaçayını ve kekiği geniş tavada, tereyağında kısık ateşte renk aldırmadan 4 dakika öldürün."
       de: "Schalotten, Salbei und Thymian in einer weiten Pfanne in der Butter bei schwacher Hitze 4 Minuten farblos andünsten."
-    - ingredientIds: [lake_whitefish_fillet, salt, white_wine]
+    - id: 2
+      ingredientIds: [lake_whitefish_fillet, salt, white_wine]
       en: "Salt the fillets, fold each in half and set them in the pan. Add the wine, bring to a tremble and poach covered for 5 min, until opaque."
       tr: "Filetoları tuzlayıp ikiye katlayın ve tavaya dizin. Şarabı ekleyin, kaynama noktasına gelince kapağı kapatıp matlaşana kadar 5 dakika pişirin."
       de: "Die Filets salzen, zusammenklappen und hineinlegen. Den Wein angießen und knapp unter dem Siedepunkt zugedeckt 5 Minuten gar ziehen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Move the fish to a warm dish and boil the wine over high heat for 4 min, until half is left."
       tr: "Balığı sıcak bir tabağa alın, şarabı yüksek ateşte yarısı kalana kadar 4 dakika kaynatın."
       de: "Den Fisch warm stellen und den Wein bei starker Hitze 4 Minuten auf die Hälfte reduzieren."
-    - ingredientIds: [heavy_cream, egg_yolk]
+    - id: 4
+      ingredientIds: [heavy_cream, egg_yolk]
       en: "Beat the cream with the yolk, stir it in over low heat and keep stirring for 3 min, until velvety. A boil would curdle it."
       tr: "Kremayı yumurta sarısıyla çırpıp kısık ateşte sosa katın; kadife gibi olana kadar 3 dakika karıştırın. Kaynarsa kesilir."
       de: "Sahne und Eigelb verquirlen, zugeben und bei schwacher Hitze 3 Minuten rühren, bis die Sauce samtig ist. Nicht kochen, sonst gerinnt sie."
-    - ingredientIds: [parsley, chives, tarragon]
+    - id: 5
+      ingredientIds: [parsley, chives, tarragon]
       en: "Turn the sauce green with the parsley, chives and tarragon and coat the fillets with it."
       tr: "Maydanozu, frenk soğanını ve tarhunu ekleyip karıştırın; yeşillenen sosu filetoların üzerine dökün."
       de: "Petersilie, Schnittlauch und Estragon einrühren und die Filets mit der grünen Sauce überziehen."
@@ -780,23 +876,28 @@
     - { amount: 6, unit: piece, foodId: garlic_clove, preparationIds: [finely_chopped] }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [carp_fillet]
+    - id: 1
+      ingredientIds: [carp_fillet]
       en: "Cut across the flesh every 3 mm, almost down to the skin. You will hear the fine bones snap; cut this small, they vanish in frying."
       tr: "Etine 3 mm arayla, neredeyse deriye kadar enine kesikler atın. İnce kılçıkların kırıldığını duyarsınız; kızarınca hissedilmezler."
       de: "Die Filets schröpfen: das Fleisch alle 3 mm quer bis fast zur Haut einschneiden. Die feinen Gräten knacken hörbar und stören gebraten nicht mehr."
-    - ingredientIds: [salt, lemon_juice]
+    - id: 2
+      ingredientIds: [salt, lemon_juice]
       en: "Divide into portions, work the salt and lemon juice into the cuts and leave for 15 min."
       tr: "Porsiyonlara ayırın, tuzu ve limon suyunu kesiklere yedirip 15 dakika bekletin."
       de: "In Portionen teilen, Salz und Zitronensaft in die Schnitte reiben und 15 Minuten ziehen lassen."
-    - ingredientIds: [flour, sweet_paprika, hot_paprika]
+    - id: 3
+      ingredientIds: [flour, sweet_paprika, hot_paprika]
       en: "Blend the flour with both paprikas and dredge the blotted fish until it is brick red all over."
       tr: "Unu tatlı ve acı toz biberle karıştırın; kuruladığınız balığı her yanı kiremit rengi olana kadar bulayın."
       de: "Das Mehl mit beiden Paprikasorten mischen und den abgetupften Fisch darin wenden, bis er rundum ziegelrot ist."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Fry in the oil for 4 min per side, until crisp, over no more than medium heat, as scorched paprika is bitter. Keep warm."
       tr: "Yağda her yüzünü çıtırlaşana kadar 4 dakika kızartın. Toz biber yanınca acılaşır, ateş ortayı geçmesin. Sıcak tutun."
       de: "Im Öl 4 Minuten pro Seite knusprig braten, höchstens bei mittlerer Hitze, denn verbrannter Paprika wird bitter. Warm halten."
-    - ingredientIds: [red_pointed_pepper, butter, garlic_clove, parsley]
+    - id: 5
+      ingredientIds: [red_pointed_pepper, butter, garlic_clove, parsley]
       en: "Pour off the oil. Cook the pepper rings and garlic in the butter for 3 min, until the garlic is straw-colored; add the parsley and heap on the carp."
       tr: "Tavadaki yağı boşaltın. Biber halkalarını ve sarımsağı tereyağında, sarımsak sararana kadar 3 dakika çevirin; maydanozu katıp sazanın üzerine yayın."
       de: "Das Öl abgießen. Paprikaringe und Knoblauch in der Butter 3 Minuten hellgelb anschwitzen, die Petersilie zugeben und auf den Karpfen häufen."

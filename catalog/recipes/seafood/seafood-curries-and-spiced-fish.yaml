@@ -21,23 +21,28 @@
     - { amount: 2, unit: piece, foodId: green_chili, preparationIds: [split], group: sauce }
     - { amount: 0.75, unit: tsp, foodId: salt, group: sauce }
   steps:
-    - ingredientIds: [fresh_coconut, kashmiri_chili_powder, coriander_seed, cumin_seed, ground_turmeric, garlic_clove, water.spice_paste]
+    - id: 1
+      ingredientIds: [fresh_coconut, kashmiri_chili_powder, coriander_seed, cumin_seed, ground_turmeric, garlic_clove, water.spice_paste]
       en: "Blend the coconut, spices and garlic with the warm water for 4 min, until no grit can be felt between your fingers."
       tr: "Hindistan cevizini, baharatları ve sarımsağı ılık suyla, parmak arasında pütür kalmayana kadar 4 dakika çekin."
       de: "Kokosfleisch, Gewürze und Knoblauch mit dem warmen Wasser 4 Minuten mixen, bis zwischen den Fingern nichts Körniges mehr zu spüren ist."
-    - ingredientIds: [coconut_oil, onion]
+    - id: 2
+      ingredientIds: [coconut_oil, onion]
       en: "Let the onion go limp in the coconut oil in a wide pot over medium heat, about 5 min."
       tr: "Soğanı yayvan tencerede, Hindistan cevizi yağında orta ateşte yaklaşık 5 dakika yumuşatın."
       de: "Die Zwiebel in einem weiten Topf im Kokosöl bei mittlerer Hitze etwa 5 Minuten weich werden lassen."
-    - ingredientIds: [water.sauce, tamarind_paste, green_chili, salt.sauce]
+    - id: 3
+      ingredientIds: [water.sauce, tamarind_paste, green_chili, salt.sauce]
       en: "Add the paste, water, tamarind, chilies and salt. Simmer for 12 min, until bright orange, tart and as thick as pouring cream."
       tr: "Ezmeyi, suyu, demirhindiyi, biberleri ve tuzu ekleyin. Parlak turuncu, mayhoş ve krema kıvamında olana kadar 12 dakika kaynatın."
       de: "Paste, Wasser, Tamarinde, Chilis und Salz zugeben. 12 Minuten köcheln, bis die Sauce leuchtend orange, säuerlich und sahnig ist."
-    - ingredientIds: [mackerel_fillet, salt.fish]
+    - id: 4
+      ingredientIds: [mackerel_fillet, salt.fish]
       en: "Salt the mackerel, sink it in the curry and cook on low for 5 min, swirling the pot instead of stirring, until opaque."
       tr: "Uskumruyu tuzlayıp sosa gömün; kısık ateşte, karıştırmak yerine tencereyi döndürerek matlaşana kadar 5 dakika pişirin."
       de: "Die Makrele salzen, ins Curry legen und bei schwacher Hitze 5 Minuten gar ziehen lassen; den Topf schwenken statt rühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cover and leave off the heat for 20 min, so the sourness works into the fish, before serving."
       tr: "Ekşilik balığa işlesin diye servisten önce ocaktan alıp kapağı kapalı 20 dakika dinlendirin."
       de: "Vor dem Servieren zugedeckt 20 Minuten neben dem Herd stehen lassen, damit die Säure in den Fisch zieht."
@@ -65,23 +70,28 @@
     - { amount: 120, unit: ml, foodId: coconut_cream }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [halibut_fillet, ground_turmeric, salt, lime_juice]
+    - id: 1
+      ingredientIds: [halibut_fillet, ground_turmeric, salt, lime_juice]
       en: "Smear the halibut with the turmeric, salt and lime juice and give it 15 min to take the color."
       tr: "Balığa zerdeçalı, tuzu ve misket limonu suyunu sürün; rengini alması için 15 dakika bekletin."
       de: "Den Heilbutt mit Kurkuma, Salz und Limettensaft einreiben und 15 Minuten Farbe annehmen lassen."
-    - ingredientIds: [coconut_oil]
+    - id: 2
+      ingredientIds: [coconut_oil]
       en: "Seal the pieces in the oil over medium heat for 1 min per side, just to firm them, and take them out."
       tr: "Parçaları yağda, orta ateşte yalnızca toparlanacak kadar, her yüzünü 1 dakika çevirip çıkarın."
       de: "Die Stücke im Öl bei mittlerer Hitze 1 Minute pro Seite nur ansteifen und herausnehmen."
-    - ingredientIds: [cardamom_pod, curry_leaf, onion, ginger, green_chili]
+    - id: 3
+      ingredientIds: [cardamom_pod, curry_leaf, onion, ginger, green_chili]
       en: "Add the cardamom, curry leaves, onion, ginger and chilies and cook for 6 min. Keep them from browning, as a moilee should stay pale."
       tr: "Kakuleyi, köri yaprağını, soğanı, zencefili ve biberi ekleyip 6 dakika çevirin. Kızartmayın; bu yemeğin rengi açık kalmalı."
       de: "Kardamom, Curryblätter, Zwiebel, Ingwer und Chilis 6 Minuten darin dünsten. Nicht bräunen, ein Moilee soll hell bleiben."
-    - ingredientIds: [coconut_milk, water]
+    - id: 4
+      ingredientIds: [coconut_milk, water]
       en: "Pour in the coconut milk and water, return the fish with its marinade and simmer gently for 6 min, until just cooked."
       tr: "Hindistan cevizi sütünü ve suyu dökün, balığı marinadıyla geri koyun ve içi pişene kadar yalnızca 6 dakika hafifçe kaynatın."
       de: "Kokosmilch und Wasser angießen, den Fisch samt Marinade zurückgeben und 6 Minuten sanft köcheln, bis er eben gar ist."
-    - ingredientIds: [tomato, coconut_cream, black_pepper]
+    - id: 5
+      ingredientIds: [tomato, coconut_cream, black_pepper]
       en: "Float the tomato on top, add the coconut cream and pepper and warm on low for 3 min, stopping before it boils and separates."
       tr: "Domatesi üstüne dizin, Hindistan cevizi kremasını ve karabiberi ekleyin. Kısık ateşte 3 dakika ısıtın; kaynarsa kesilir."
       de: "Die Tomate auflegen, Kokoscreme und Pfeffer zugeben und bei schwacher Hitze 3 Minuten erwärmen. Nicht kochen, sonst trennt sich die Sauce."
@@ -108,23 +118,28 @@
     - { amount: 10, unit: g, foodId: ghee }
     - { amount: 0.25, unit: tsp, foodId: garam_masala }
   steps:
-    - ingredientIds: [shrimp, ground_turmeric]
+    - id: 1
+      ingredientIds: [shrimp, ground_turmeric]
       en: "Peel and devein the shrimp bodies but leave the heads on; their fat enriches the sauce. Rub with the turmeric."
       tr: "Karideslerin gövdesini soyup damarını alın, başlarını bırakın; baştaki yağ sosu zenginleştirir. Zerdeçalla ovun."
       de: "Die Garnelen schälen und entdarmen, die Köpfe aber dranlassen, ihr Fett macht die Sauce gehaltvoll. Mit Kurkuma einreiben."
-    - ingredientIds: [mustard_oil]
+    - id: 2
+      ingredientIds: [mustard_oil]
       en: "Turn them in the very hot oil for 1 min, until they blush and tint it orange. Remove."
       tr: "İyice kızgın yağda, pembeleşip yağı turuncuya boyayana kadar 1 dakika çevirin. Tavadan alın."
       de: "Im sehr heißen Öl 1 Minute wenden, bis sie rosa werden und das Öl orange färben. Herausnehmen."
-    - ingredientIds: [cinnamon_stick, cardamom_pod, whole_clove, onion, sugar]
+    - id: 3
+      ingredientIds: [cinnamon_stick, cardamom_pod, whole_clove, onion, sugar]
       en: "Crackle the whole spices in that oil, add the onion purée and sugar and fry over medium heat for 12 min, until light brown."
       tr: "Tane baharatları aynı yağda çıtlatın; soğan püresini ve şekeri ekleyip orta ateşte açık kahverengi olana kadar 12 dakika kavurun."
       de: "Die ganzen Gewürze im Öl knistern lassen, Zwiebelpüree und Zucker zugeben und bei mittlerer Hitze 12 Minuten hellbraun braten."
-    - ingredientIds: [ginger, kashmiri_chili_powder, coconut_milk, salt]
+    - id: 4
+      ingredientIds: [ginger, kashmiri_chili_powder, coconut_milk, salt]
       en: "Fry the ginger and chili with it until fragrant. Add the coconut milk and salt and simmer for 6 min, until red oil freckles the top."
       tr: "Zencefili ve toz biberi kokusu çıkana kadar çevirin. Hindistan cevizi sütünü ve tuzu ekleyip üstünde kırmızı yağ belirene kadar 6 dakika pişirin."
       de: "Ingwer und Chili kurz mitbraten. Kokosmilch und Salz zugeben und 6 Minuten köcheln, bis rote Fettaugen erscheinen."
-    - ingredientIds: [ghee, garam_masala]
+    - id: 5
+      ingredientIds: [ghee, garam_masala]
       en: "Return the shrimp and cook covered on low for 4 min, until loosely curled. Perfume with the ghee and garam masala."
       tr: "Karidesleri geri koyun; kapağı kapalı, kısık ateşte hafifçe kıvrılana kadar 4 dakika pişirin. Sadeyağı ve garam masalayı ekleyin."
       de: "Die Garnelen zugedeckt bei schwacher Hitze 4 Minuten darin garen, bis sie sich leicht krümmen. Mit Butterschmalz und Garam Masala abrunden."
@@ -152,23 +167,28 @@
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [finely_chopped] }
     - { amount: 20, unit: g, foodId: palm_sugar }
   steps:
-    - ingredientIds: [dried_red_chili, cumin_seed, black_peppercorn, whole_clove, malt_vinegar, garlic_clove, ginger, kashmiri_chili_powder]
+    - id: 1
+      ingredientIds: [dried_red_chili, cumin_seed, black_peppercorn, whole_clove, malt_vinegar, garlic_clove, ginger, kashmiri_chili_powder]
       en: "Soak the chilies and whole spices in the vinegar for 15 min, then grind with the garlic, ginger and chili powder. No water goes into this dish."
       tr: "Kuru biberi ve tane baharatları sirkede 15 dakika bekletin; sarımsak, zencefil ve toz biberle çekin. Bu yemeğe hiç su girmez."
       de: "Chilis und ganze Gewürze 15 Minuten im Essig einweichen, dann mit Knoblauch, Ingwer und Chilipulver mahlen. An dieses Gericht kommt kein Wasser."
-    - ingredientIds: [shrimp, salt, neutral_oil]
+    - id: 2
+      ingredientIds: [shrimp, salt, neutral_oil]
       en: "Salt the shrimp and fry them in the oil over high heat for 2 min, until their moisture has gone. Spoon them out."
       tr: "Karidesleri tuzlayın ve yağda, yüksek ateşte suyu uçana kadar 2 dakika kızartın. Kevgirle alın."
       de: "Die Garnelen salzen und im Öl bei starker Hitze 2 Minuten braten, bis ihre Feuchtigkeit verdampft ist. Herausheben."
-    - ingredientIds: [onion, curry_leaf]
+    - id: 3
+      ingredientIds: [onion, curry_leaf]
       en: "Brown the onions with the curry leaves in the same pan over medium heat for 14 min."
       tr: "Aynı tavada soğanı köri yapraklarıyla orta ateşte, kahverengileşene kadar 14 dakika kavurun."
       de: "Zwiebeln und Curryblätter in derselben Pfanne bei mittlerer Hitze 14 Minuten bräunen."
-    - ingredientIds: [tomato, palm_sugar]
+    - id: 4
+      ingredientIds: [tomato, palm_sugar]
       en: "Add the tomatoes, paste and sugar and fry for 12 min, scraping often, until it is as thick as chutney and weeps oil."
       tr: "Domatesi, ezmeyi ve şekeri ekleyin; dibini sık sık sıyırarak, reçel gibi koyulaşıp yağını salana kadar 12 dakika kavurun."
       de: "Tomaten, Paste und Zucker zugeben und unter häufigem Schaben 12 Minuten braten, bis alles dick wie Chutney ist und Öl austritt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Coat the shrimp in it over low heat for 3 min. It should taste hot, sour and sweet like a pickle, so serve small helpings."
       tr: "Karidesleri kısık ateşte 3 dakika sosa bulayın. Turşu gibi acı, ekşi ve tatlı olmalı; bu yüzden küçük porsiyonlar verin."
       de: "Die Garnelen bei schwacher Hitze 3 Minuten darin wenden. Es soll scharf, sauer und süß wie ein Pickle schmecken, daher klein portionieren."
@@ -195,23 +215,28 @@
     - { amount: 1, unit: tsp, foodId: salt, group: broth }
     - { amount: 10, unit: g, foodId: cilantro, preparationIds: [chopped], group: broth }
   steps:
-    - ingredientIds: [carp_fillet, ground_turmeric, salt.fish, mustard_oil]
+    - id: 1
+      ingredientIds: [carp_fillet, ground_turmeric, salt.fish, mustard_oil]
       en: "Rub the carp with turmeric and salt. Heat the oil until it smokes and pales, fry the fish over medium-high heat for 2 min per side and remove."
       tr: "Sazanı zerdeçal ve tuzla ovun. Yağı dumanı çıkıp rengi açılana kadar kızdırın; balığın her yüzünü orta-yüksek ateşte 2 dakika kızartıp alın."
       de: "Den Karpfen mit Kurkuma und Salz einreiben. Das Öl bis zum Rauchen erhitzen, den Fisch bei mittlerer bis starker Hitze 2 Minuten pro Seite braten und herausnehmen."
-    - ingredientIds: [potato, cauliflower]
+    - id: 2
+      ingredientIds: [potato, cauliflower]
       en: "Fry the potatoes and cauliflower in the yellow oil for 5 min, until speckled brown, and push them to the side."
       tr: "Patatesi ve karnabaharı sararan yağda benek benek kızarana kadar 5 dakika çevirin, kenara itin."
       de: "Kartoffeln und Blumenkohl im gelben Öl 5 Minuten braten, bis sie braun gesprenkelt sind, und an den Rand schieben."
-    - ingredientIds: [nigella_seed, green_chili, tomato, ginger, ground_cumin]
+    - id: 3
+      ingredientIds: [nigella_seed, green_chili, tomato, ginger, ground_cumin]
       en: "Sputter the nigella and chilies in the middle, add the tomato, ginger and cumin and mash over medium heat for 4 min, until pulpy."
       tr: "Ortada çörek otunu ve biberleri çıtlatın; domatesi, zencefili ve kimyonu ekleyip orta ateşte ezerek 4 dakika pişirin."
       de: "Schwarzkümmel und Chilis in der Mitte anrösten, Tomate, Ingwer und Kreuzkümmel zugeben und bei mittlerer Hitze 4 Minuten musig braten."
-    - ingredientIds: [water, salt.broth]
+    - id: 4
+      ingredientIds: [water, salt.broth]
       en: "Pour in the hot water, add the salt and boil covered for 10 min, until the potatoes are done."
       tr: "Sıcak suyu dökün, tuzu ekleyin ve kapağı kapalı, patatesler pişene kadar 10 dakika kaynatın."
       de: "Das heiße Wasser angießen, salzen und zugedeckt 10 Minuten kochen, bis die Kartoffeln gar sind."
-    - ingredientIds: [cilantro]
+    - id: 5
+      ingredientIds: [cilantro]
       en: "Simmer the fish in the broth for 5 min and add the cilantro. A jhol is meant to be thin; watch for fine bones as you eat."
       tr: "Balığı bu suda 5 dakika pişirip kişnişi ekleyin. Yemek bol sulu olmalıdır; yerken ince kılçıklara dikkat edin."
       de: "Den Fisch 5 Minuten in der Brühe köcheln und den Koriander zugeben. Ein Jhol soll dünn sein; beim Essen auf feine Gräten achten."
@@ -237,23 +262,28 @@
     - { amount: 4, unit: piece, foodId: green_chili, preparationIds: [split], group: to_finish }
     - { amount: 1, unit: tbsp, foodId: mustard_oil, group: to_finish }
   steps:
-    - ingredientIds: [mustard_seed, water.spice_paste, green_chili.spice_paste, salt.spice_paste]
+    - id: 1
+      ingredientIds: [mustard_seed, water.spice_paste, green_chili.spice_paste, salt.spice_paste]
       en: "Soak the mustard seeds in the water for 20 min. Grind with the chilies and salt in short bursts, as long grinding makes mustard bitter."
       tr: "Hardal tohumunu suda 20 dakika bekletin. Biber ve tuzla kısa aralıklarla çekin; uzun çekilen hardal acılaşır."
       de: "Die Senfkörner 20 Minuten im Wasser einweichen. Mit Chilis und Salz in kurzen Stößen mahlen, langes Mixen macht Senf bitter."
-    - ingredientIds: [fresh_herring, ground_turmeric, salt.fish]
+    - id: 2
+      ingredientIds: [fresh_herring, ground_turmeric, salt.fish]
       en: "Remove the heads from the herring, a cousin of the traditional hilsa. Halve the fish crosswise and rub with the turmeric and salt."
       tr: "Geleneksel hilsa balığının akrabası olan ringaların başını kesin. Enine ikiye bölüp zerdeçal ve tuzla ovun."
       de: "Die Heringe, Verwandte des traditionellen Hilsa, köpfen. Quer halbieren und mit Kurkuma und Salz einreiben."
-    - ingredientIds: [mustard_oil.sauce, nigella_seed, onion]
+    - id: 3
+      ingredientIds: [mustard_oil.sauce, nigella_seed, onion]
       en: "Heat the oil over medium heat, drop in the nigella and cook the onion for 5 min, until it no longer smells raw."
       tr: "Yağı orta ateşte kızdırın, çörek otunu atın ve soğanı çiğ kokusu gidene kadar 5 dakika kavurun."
       de: "Das Öl bei mittlerer Hitze erhitzen, den Schwarzkümmel hineingeben und die Zwiebel 5 Minuten dünsten, bis sie nicht mehr roh riecht."
-    - ingredientIds: [water.sauce]
+    - id: 4
+      ingredientIds: [water.sauce]
       en: "Thin the paste with the water and strain it in, leaving the husks. Add the raw fish and cook covered on low for 10 min, turning once, until firm."
       tr: "Ezmeyi suyla açın, kabuklarını süzerek tencereye dökün. Çiğ balığı ekleyin; kapağı kapalı, kısık ateşte bir kez çevirerek sıkılaşana kadar 10 dakika pişirin."
       de: "Die Paste mit dem Wasser verdünnen und durch ein Sieb zugießen. Den rohen Fisch darin zugedeckt bei schwacher Hitze 10 Minuten garen, bis er fest ist; einmal wenden."
-    - ingredientIds: [green_chili.to_finish, mustard_oil.to_finish]
+    - id: 5
+      ingredientIds: [green_chili.to_finish, mustard_oil.to_finish]
       en: "Add the split chilies and the raw oil, clamp on the lid and leave off the heat for 5 min to trap the pungency."
       tr: "Yarılmış biberleri ve çiğ yağı ekleyin; keskin kokusu kaçmasın diye kapağı kapatıp ocaktan alın ve 5 dakika bekletin."
       de: "Die geschlitzten Chilis und das rohe Öl zugeben und fest zugedeckt 5 Minuten neben dem Herd ziehen lassen, damit die Schärfe im Topf bleibt."
@@ -282,23 +312,28 @@
     - { amount: 4, unit: piece, foodId: makrut_lime_leaf, preparationIds: [thin_strips], group: topping }
     - { amount: 1, unit: piece, foodId: red_chili, preparationIds: [thin_strips], group: topping }
   steps:
-    - ingredientIds: [lemongrass, galangal, dried_red_chili, shallot, garlic_clove, ground_turmeric, shrimp_paste]
+    - id: 1
+      ingredientIds: [lemongrass, galangal, dried_red_chili, shallot, garlic_clove, ground_turmeric, shrimp_paste]
       en: "For the kroeung, pound the lemongrass, galangal and dried chilies until no fibers show, then the shallots, garlic, turmeric and shrimp paste."
       tr: "Kroeung ezmesi için limon otunu, havlıcanı ve kuru biberi lif kalmayana kadar dövün; şalotu, sarımsağı, zerdeçalı ve karides ezmesini ekleyip dövmeyi sürdürün."
       de: "Für das Kroeung Zitronengras, Galgant und getrocknete Chilis faserfrei stoßen, dann Schalotten, Knoblauch, Kurkuma und Garnelenpaste einarbeiten."
-    - ingredientIds: [coconut_milk, egg, fish_sauce, palm_sugar, catfish_fillet]
+    - id: 2
+      ingredientIds: [coconut_milk, egg, fish_sauce, palm_sugar, catfish_fillet]
       en: "Mix it with the coconut milk, eggs, fish sauce and sugar. Add the fish and stir for 3 min, until the mixture thickens around it."
       tr: "Hindistan cevizi sütü, yumurta, balık sosu ve şekerle karıştırın. Balığı ekleyip karışım koyulaşana kadar 3 dakika çevirin."
       de: "Mit Kokosmilch, Eiern, Fischsauce und Zucker mischen. Den Fisch zugeben und 3 Minuten rühren, bis die Masse andickt."
-    - ingredientIds: [chard]
+    - id: 3
+      ingredientIds: [chard]
       en: "Cushion the bottoms of 10 cm heatproof bowls with the chard and ladle in the curry."
       tr: "Isıya dayanıklı 10 cm'lik kâselerin dibine pazıyı döşeyin ve karışımı paylaştırın."
       de: "Hitzefeste Schalen (10 cm) mit dem Mangold auslegen und das Curry hineinschöpfen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Steam over medium heat, with a towel tied under the lid to catch drips, for 22 min, until set like a soft custard."
       tr: "Su damlamasın diye kapağa bez bağlayın; orta ateşte, yumuşak bir muhallebi gibi tutana kadar 22 dakika buharda pişirin."
       de: "Ein Tuch gegen Tropfen unter den Deckel binden und bei mittlerer Hitze 22 Minuten dämpfen, bis die Masse wie zarter Eierstich gestockt ist."
-    - ingredientIds: [coconut_cream, makrut_lime_leaf, red_chili]
+    - id: 5
+      ingredientIds: [coconut_cream, makrut_lime_leaf, red_chili]
       en: "Top each with coconut cream, lime leaf and chili and steam for 2 min more, to release the leaves' scent."
       tr: "Üzerlerine Hindistan cevizi kreması, misket limonu yaprağı ve biber koyun; yaprağın kokusu çıksın diye 2 dakika daha buharda tutun."
       de: "Mit Kokoscreme, Limettenblatt und Chili garnieren und noch 2 Minuten dämpfen, bis die Blätter duften."
@@ -327,23 +362,28 @@
     - { amount: 180, unit: g, foodId: okra, preparationIds: [trimmed] }
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [quartered] }
   steps:
-    - ingredientIds: [dried_red_chili, shallot, garlic_clove, ginger, shrimp_paste, ground_turmeric]
+    - id: 1
+      ingredientIds: [dried_red_chili, shallot, garlic_clove, ginger, shrimp_paste, ground_turmeric]
       en: "Boil the chilies for 8 min, until plump. Drain and blend very smooth with the shallots, garlic, ginger, shrimp paste and turmeric."
       tr: "Kuru biberleri şişene kadar 8 dakika haşlayın. Süzüp şalot, sarımsak, zencefil, karides ezmesi ve zerdeçalla pürüzsüzce çekin."
       de: "Die Chilis 8 Minuten prall kochen. Abgießen und mit Schalotten, Knoblauch, Ingwer, Garnelenpaste und Kurkuma sehr fein mixen."
-    - ingredientIds: [neutral_oil, lemongrass]
+    - id: 2
+      ingredientIds: [neutral_oil, lemongrass]
       en: "Fry the paste and lemongrass in the oil over medium-low heat for 12 min, until red oil breaks out. Undercooked, the chili tastes harsh."
       tr: "Ezmeyi limon otuyla yağda, orta-kısık ateşte kırmızı yağı ayrılana kadar 12 dakika kavurun. Az kavrulursa biber boğazı yakar."
       de: "Paste und Zitronengras im Öl bei schwacher bis mittlerer Hitze 12 Minuten braten, bis rotes Öl austritt. Zu kurz gebraten kratzt die Schärfe."
-    - ingredientIds: [tamarind_paste, water, makrut_lime_leaf, salt, sugar]
+    - id: 3
+      ingredientIds: [tamarind_paste, water, makrut_lime_leaf, salt, sugar]
       en: "Add the tamarind, water, lime leaves, salt and sugar and boil over medium heat for 8 min, into a thin, sharp gravy."
       tr: "Demirhindiyi, suyu, misket limonu yaprağını, tuzu ve şekeri ekleyin; orta ateşte sulu, ekşi bir sos olana kadar 8 dakika kaynatın."
       de: "Tamarinde, Wasser, Limettenblätter, Salz und Zucker zugeben und bei mittlerer Hitze 8 Minuten zu einer dünnen, sauren Sauce kochen."
-    - ingredientIds: [mackerel, okra]
+    - id: 4
+      ingredientIds: [mackerel, okra]
       en: "Put in the mackerel and whole okra and simmer for 8 min, until the pods are tender but not bursting."
       tr: "Uskumruyu ve bütün bamyaları koyun; bamyalar patlamadan yumuşayana kadar 8 dakika pişirin."
       de: "Makrele und ganze Okraschoten einlegen und 8 Minuten köcheln, bis die Schoten weich sind, aber nicht platzen."
-    - ingredientIds: [tomato]
+    - id: 5
+      ingredientIds: [tomato]
       en: "Give the tomatoes a final 3 min, until their skins wrinkle and the fish is cooked at the bone."
       tr: "Domatesleri ekleyip kabukları buruşana ve balık kılçığına kadar pişene dek 3 dakika daha kaynatın."
       de: "Die Tomaten zuletzt 3 Minuten mitgaren, bis ihre Haut runzelt und der Fisch an der Gräte gar ist."
@@ -368,23 +408,28 @@
     - { amount: 80, unit: ml, foodId: water }
     - { amount: 600, unit: g, foodId: shrimp, preparationIds: [shelled, deveined] }
   steps:
-    - ingredientIds: [dried_red_chili]
+    - id: 1
+      ingredientIds: [dried_red_chili]
       en: "Snip the dried chilies into a bowl, cover with boiling water and leave for 15 min, until soft."
       tr: "Kuru biberleri makasla kâseye doğrayın, üzerine kaynar su döküp yumuşayana kadar 15 dakika bekletin."
       de: "Die getrockneten Chilis in eine Schale schneiden, mit kochendem Wasser bedecken und 15 Minuten weich werden lassen."
-    - ingredientIds: [shrimp_paste, red_chili, shallot, garlic_clove]
+    - id: 2
+      ingredientIds: [shrimp_paste, red_chili, shallot, garlic_clove]
       en: "Toast the shrimp paste in a dry wok on low for 2 min, until crumbly. Blend it with both kinds of chili, the shallots and garlic."
       tr: "Karides ezmesini yağsız vokta, kısık ateşte ufalanana kadar 2 dakika kavurun. İki çeşit biber, şalot ve sarımsakla çekin."
       de: "Die Garnelenpaste im trockenen Wok bei schwacher Hitze 2 Minuten krümelig rösten. Mit beiden Chilisorten, Schalotten und Knoblauch pürieren."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Stir the sambal in the oil over medium-low heat for 15 min, until it deepens from scarlet to brick and looks curdled."
       tr: "Sambalı yağda, orta-kısık ateşte rengi kiremide dönüp yağından ayrılana kadar 15 dakika karıştırarak kavurun."
       de: "Das Sambal im Öl bei schwacher bis mittlerer Hitze 15 Minuten rühren, bis es ziegelrot ist und geronnen aussieht."
-    - ingredientIds: [red_onion, tamarind_paste, palm_sugar, salt, water]
+    - id: 4
+      ingredientIds: [red_onion, tamarind_paste, palm_sugar, salt, water]
       en: "Add the onion, tamarind, sugar, salt and water and cook for 3 min, until the rings begin to sag."
       tr: "Soğanı, demirhindiyi, şekeri, tuzu ve suyu ekleyin; halkalar yumuşamaya başlayana kadar 3 dakika pişirin."
       de: "Zwiebel, Tamarinde, Zucker, Salz und Wasser zugeben und 3 Minuten kochen, bis die Ringe nachgeben."
-    - ingredientIds: [shrimp]
+    - id: 5
+      ingredientIds: [shrimp]
       en: "Toss in the shrimp over high heat for 3 min, until they curl and wear the sambal like a coat."
       tr: "Karidesleri ekleyin; yüksek ateşte kıvrılıp sosla kaplanana kadar 3 dakika çevirin."
       de: "Die Garnelen bei starker Hitze 3 Minuten darin schwenken, bis sie sich krümmen und dick überzogen sind."
@@ -412,23 +457,28 @@
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [pieces] }
     - { amount: 1, unit: piece, foodId: red_chili, preparationIds: [strips] }
   steps:
-    - ingredientIds: [egg, evaporated_milk, oyster_sauce, fish_sauce, chili_oil, sugar]
+    - id: 1
+      ingredientIds: [egg, evaporated_milk, oyster_sauce, fish_sauce, chili_oil, sugar]
       en: "Beat the eggs with the evaporated milk, both sauces, the chili oil and sugar, and keep the bowl by the stove."
       tr: "Yumurtaları yoğunlaştırılmış süt, iki sos, acı yağ ve şekerle çırpın; kâseyi ocağın yanında hazır tutun."
       de: "Die Eier mit Kondensmilch, beiden Saucen, Chiliöl und Zucker verquirlen und neben dem Herd bereitstellen."
-    - ingredientIds: [neutral_oil, onion, garlic_clove, curry_powder]
+    - id: 2
+      ingredientIds: [neutral_oil, onion, garlic_clove, curry_powder]
       en: "Stir-fry the onion and garlic in the oil in a wok over medium-high heat for 2 min, then let the curry powder bloom briefly in the fat."
       tr: "Soğanı ve sarımsağı vokta, yağda, orta-yüksek ateşte 2 dakika soteleyin; köriyi ekleyip kokusu çıkana kadar kısaca çevirin."
       de: "Zwiebel und Knoblauch im Wok im Öl bei mittlerer bis starker Hitze 2 Minuten pfannenrühren, dann das Currypulver kurz mitrösten."
-    - ingredientIds: [crab_meat, water]
+    - id: 3
+      ingredientIds: [crab_meat, water]
       en: "Add the crab and water and heat through for 1 min, nudging gently to keep the lumps."
       tr: "Yengeci ve suyu ekleyin; parçaları dağıtmadan hafifçe iterek 1 dakika ısıtın."
       de: "Krebsfleisch und Wasser zugeben und 1 Minute erhitzen; nur sacht schieben, damit die Stücke ganz bleiben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Lower to medium, pour in the eggs and let the edge set. Push slowly for 2 min, until they form soft, saucy curds."
       tr: "Ateşi ortaya alın, yumurtayı döküp kenarlarının tutmasını bekleyin. Yumuşak, soslu parçalar oluşana kadar 2 dakika yavaşça karıştırın."
       de: "Auf mittlere Hitze schalten, die Eier zugießen und am Rand stocken lassen. 2 Minuten langsam zusammenschieben, bis weiche, saftige Flocken entstehen."
-    - ingredientIds: [celery_stalk, scallion, red_chili]
+    - id: 5
+      ingredientIds: [celery_stalk, scallion, red_chili]
       en: "Fold in the celery, scallions and chili and slide it out of the wok before the egg firms."
       tr: "Kereviz sapını, taze soğanı ve biberi katın; yumurta katılaşmadan tabağa kaydırın."
       de: "Sellerie, Frühlingszwiebeln und Chili unterheben und aus dem Wok gleiten lassen, bevor das Ei fest wird."
@@ -455,27 +505,33 @@
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [beaten] }
     - { amount: 15, unit: g, foodId: cilantro }
   steps:
-    - ingredientIds: [whole_crab]
+    - id: 1
+      ingredientIds: [whole_crab]
       en: "Have the crabs killed just before you cook. Pry off and keep the top shells, discard gills and stomach, quarter the bodies and crack the claws."
       tr: "Yengeçleri pişirmeden hemen önce balıkçıya kestirin. Üst kabuğu ayırıp saklayın, solungaçları ve mideyi atın; gövdeyi dörde bölüp kıskaçları çatlatın."
       de: "Die Krebse kurz vorher fachgerecht töten lassen. Die Panzer abheben und aufbewahren, Kiemen und Magen entfernen, die Körper vierteln, die Scheren anknacken."
-    - ingredientIds: [red_chili, shallot, garlic_clove, ginger, shrimp_paste, neutral_oil]
+    - id: 2
+      ingredientIds: [red_chili, shallot, garlic_clove, ginger, shrimp_paste, neutral_oil]
       en: "Blitz the chilies, shallots, garlic, ginger and shrimp paste. Fry in the oil in a large wok over medium heat for 6 min, until glossy."
       tr: "Biberi, şalotu, sarımsağı, zencefili ve karides ezmesini çekin. Büyük vokta, yağda orta ateşte parlayana kadar 6 dakika kavurun."
       de: "Chilis, Schalotten, Knoblauch, Ingwer und Garnelenpaste mixen. In einem großen Wok im Öl bei mittlerer Hitze 6 Minuten glänzend braten."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Turn the heat to high, add the claws, then the bodies and top shells, and toss for 3 min, until the shells start to redden."
       tr: "Ateşi yükseltin; önce kıskaçları, sonra gövdeleri ve üst kabukları ekleyip kabuklar kızarmaya başlayana kadar 3 dakika çevirin."
       de: "Auf starke Hitze schalten, zuerst die Scheren, dann Körper und Panzer zugeben und 3 Minuten wenden, bis sich die Schalen röten."
-    - ingredientIds: [fish_stock, ketchup, sweet_chili_sauce]
+    - id: 4
+      ingredientIds: [fish_stock, ketchup, sweet_chili_sauce]
       en: "Add the stock, ketchup and chili sauce, cover and cook over medium heat for 9 min, until the claw meat is opaque. Pile the crab on a platter."
       tr: "Balık suyunu, ketçabı ve tatlı acı sosu ekleyin; kapağı kapalı, orta ateşte kıskaç eti matlaşana kadar 9 dakika pişirin. Yengeci tabağa yığın."
       de: "Fond, Ketchup und Chilisauce zugeben und zugedeckt bei mittlerer Hitze 9 Minuten garen, bis das Scherenfleisch weiß ist. Die Krebse auf eine Platte häufen."
-    - ingredientIds: [cornstarch, rice_vinegar, egg]
+    - id: 5
+      ingredientIds: [cornstarch, rice_vinegar, egg]
       en: "Thicken the sauce with the cornstarch stirred into the vinegar. Trickle in the eggs and draw a spoon through for 1 min, until they set in ribbons."
       tr: "Sirkede ezdiğiniz nişastayla sosu koyulaştırın. Yumurtayı ince ince akıtın ve şerit şerit pişene kadar 1 dakika kaşığı içinde gezdirin."
       de: "Die Sauce mit der im Essig angerührten Stärke binden. Die Eier einlaufen lassen und 1 Minute langsam durchziehen, bis sie in Fäden stocken."
-    - ingredientIds: [cilantro]
+    - id: 6
+      ingredientIds: [cilantro]
       en: "Pour over the crab, crown with the top shells and cilantro, and set out finger bowls."
       tr: "Sosu yengecin üzerine dökün, üst kabuklar ve kişnişle süsleyin; sofraya el yıkama kâseleri koyun."
       de: "Über die Krebse gießen, mit Panzern und Koriander krönen und Fingerschalen bereitstellen."
@@ -500,23 +556,28 @@
     - { amount: 700, unit: g, foodId: yellowtail_fillet, preparationIds: [thickly_sliced] }
     - { amount: 240, unit: g, foodId: white_bread, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [caraway_seed, garlic_clove, salt, sweet_paprika, cayenne_pepper, ground_cumin]
+    - id: 1
+      ingredientIds: [caraway_seed, garlic_clove, salt, sweet_paprika, cayenne_pepper, ground_cumin]
       en: "Toast the caraway over medium heat for 1 min and grind it. Pound with the garlic, salt, paprika, cayenne and cumin to a red paste."
       tr: "Frenk kimyonunu orta ateşte 1 dakika kavurup öğütün. Sarımsak, tuz, tatlı ve acı toz biber ve kimyonla kırmızı bir macun olana kadar dövün."
       de: "Den Kümmel bei mittlerer Hitze 1 Minute rösten und mahlen. Mit Knoblauch, Salz, Paprika, Cayenne und Kreuzkümmel zu einer roten Paste stoßen."
-    - ingredientIds: [neutral_oil, tomato_paste]
+    - id: 2
+      ingredientIds: [neutral_oil, tomato_paste]
       en: "Stir this and the tomato paste in the oil in a wide pan over medium-low heat for 3 min, until grainy, without letting the paprika catch."
       tr: "Macunu ve salçayı geniş tavada, yağda orta-kısık ateşte, toz biberi yakmadan tanelenene kadar 3 dakika kavurun."
       de: "Mit dem Tomatenmark in einer weiten Pfanne im Öl bei schwacher bis mittlerer Hitze 3 Minuten krümelig rösten; der Paprika darf nicht anbrennen."
-    - ingredientIds: [water, lemon_juice]
+    - id: 3
+      ingredientIds: [water, lemon_juice]
       en: "Loosen with the water and simmer for 12 min, until a ring of red oil forms. Add the lemon juice."
       tr: "Suyla açın ve kenarda kırmızı bir yağ halkası oluşana kadar 12 dakika pişirin. Limon suyunu ekleyin."
       de: "Mit dem Wasser ablöschen und 12 Minuten köcheln, bis sich ein roter Ölrand bildet. Den Zitronensaft zugeben."
-    - ingredientIds: [yellowtail_fillet]
+    - id: 4
+      ingredientIds: [yellowtail_fillet]
       en: "Roll the fish in the sauce, which should reach halfway up. Cover and cook on low for 10 min, until the center flakes."
       tr: "Balığı sosta çevirin; sos yarısına kadar gelmeli. Kapağı kapalı, kısık ateşte ortası ayrılana kadar 10 dakika pişirin."
       de: "Den Fisch in der Sauce wenden, sie soll bis zur Hälfte reichen. Zugedeckt bei schwacher Hitze 10 Minuten garen, bis die Mitte aufblättert."
-    - ingredientIds: [white_bread]
+    - id: 5
+      ingredientIds: [white_bread]
       en: "Let it cool for 10 min, as it is eaten warm rather than hot, and tear the bread to drag through the sauce."
       tr: "Sıcak değil ılık yendiği için 10 dakika bekletin; sosuna banmak üzere ekmekle sunun."
       de: "10 Minuten abkühlen lassen, denn man isst es eher warm als heiß, und das Brot durch die Sauce ziehen."
@@ -540,23 +601,28 @@
     - { amount: 1.5, unit: tbsp, foodId: tamarind_paste }
     - { amount: 2, unit: tbsp, foodId: neutral_oil }
   steps:
-    - ingredientIds: [garlic_clove, ginger, green_chili, salt, lime_juice, red_snapper]
+    - id: 1
+      ingredientIds: [garlic_clove, ginger, green_chili, salt, lime_juice, red_snapper]
       en: "Crush the garlic, ginger, chilies and salt. Keep a spoonful for the sauce; rub the rest into the snapper with the lime juice and chill for 30 min."
       tr: "Sarımsağı, zencefili, biberi ve tuzu ezin. Bir kaşığını sosa ayırın; kalanını misket limonu suyuyla balıklara yedirip 30 dakika soğukta bekletin."
       de: "Knoblauch, Ingwer, Chilis und Salz zerstoßen. Einen Löffel für die Sauce abnehmen, die Fische mit dem Rest und Limettensaft einreiben und 30 Minuten kühlen."
-    - ingredientIds: [coconut_milk, tomato_paste, ground_turmeric, tamarind_paste]
+    - id: 2
+      ingredientIds: [coconut_milk, tomato_paste, ground_turmeric, tamarind_paste]
       en: "Meanwhile, stir the coconut milk, saved paste, tomato paste and turmeric over medium heat for 12 min, until spreadable. Add the tamarind last."
       tr: "Bu arada Hindistan cevizi sütünü ayırdığınız ezme, salça ve zerdeçalla orta ateşte, sürülecek kıvama gelene kadar 12 dakika karıştırın. Demirhindiyi en son katın."
       de: "Inzwischen Kokosmilch, übrige Paste, Tomatenmark und Kurkuma bei mittlerer Hitze 12 Minuten streichfähig einkochen. Zuletzt die Tamarinde einrühren."
-    - ingredientIds: [neutral_oil]
+    - id: 3
+      ingredientIds: [neutral_oil]
       en: "Oil the fish and grill in a basket over medium coals for 8 min per side, until the skin is charred and dry enough to hold the sauce."
       tr: "Balıkları yağlayın; kapaklı telde, orta korda derisi kızarıp sosu tutacak kadar kuruyana dek her yüzünü 8 dakika pişirin."
       de: "Die Fische einölen und im Grillkorb über mittlerer Glut 8 Minuten pro Seite grillen, bis die Haut geröstet und trocken genug für die Sauce ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Paint with half the sauce and grill for 2 min per side, until it bubbles and smells smoky and the fish reads 63 °C."
       tr: "Sosun yarısını sürün; sos kabarıp is kokana ve balık 63 °C olana kadar her yüzünü 2 dakika daha pişirin."
       de: "Mit der halben Sauce bestreichen und 2 Minuten pro Seite grillen, bis sie Blasen wirft, rauchig duftet und der Fisch 63 °C hat."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Reheat the remaining sauce and blanket the fish with it on a platter."
       tr: "Kalan sosu ısıtın ve servis tabağındaki balıkların üzerini kaplayın."
       de: "Die restliche Sauce erhitzen und die Fische auf einer Platte damit überziehen."
@@ -583,23 +649,28 @@
     - { amount: 4, unit: piece, foodId: onion, preparationIds: [rings] }
     - { amount: 40, unit: g, foodId: apricot_jam }
   steps:
-    - ingredientIds: [yellowtail_fillet, salt, flour]
+    - id: 1
+      ingredientIds: [yellowtail_fillet, salt, flour]
       en: "Salt the yellowtail and let it tighten for 15 min. Wipe it dry and give it a light coat of flour."
       tr: "Sarıkuyruğu tuzlayın ve eti sıkılaşsın diye 15 dakika bekletin. Kurulayıp hafifçe unlayın."
       de: "Den Fisch salzen und 15 Minuten fester werden lassen. Trocken wischen und leicht mehlieren."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Fry in the oil over medium-high heat for 4 min per side. It must be fully cooked now, as it is not heated again."
       tr: "Yağda, orta-yüksek ateşte her yüzünü 4 dakika kızartın. Bir daha ısıtılmayacağı için içi tamamen pişmeli."
       de: "Im Öl bei mittlerer bis starker Hitze 4 Minuten pro Seite braten. Er muss jetzt ganz gar sein, denn er wird nicht mehr erhitzt."
-    - ingredientIds: [malt_vinegar, water, brown_sugar, curry_powder, ground_turmeric, coriander_seed, allspice_berry, bay_leaf]
+    - id: 3
+      ingredientIds: [malt_vinegar, water, brown_sugar, curry_powder, ground_turmeric, coriander_seed, allspice_berry, bay_leaf]
       en: "In a steel pot, boil the vinegar, water, sugar, spices and bay leaves for 4 min, until the curry powder loses its dustiness."
       tr: "Çelik tencerede sirkeyi, suyu, şekeri, baharatları ve defneyi, körinin çiğliği gidene kadar 4 dakika kaynatın."
       de: "In einem Edelstahltopf Essig, Wasser, Zucker, Gewürze und Lorbeer 4 Minuten kochen, bis das Currypulver nicht mehr mehlig schmeckt."
-    - ingredientIds: [onion, apricot_jam]
+    - id: 4
+      ingredientIds: [onion, apricot_jam]
       en: "Add the onions and jam and simmer over medium heat for 7 min, until the rings are yellow but still have a bite."
       tr: "Soğanı ve reçeli ekleyin; orta ateşte halkalar sararıp hâlâ diri kalacak şekilde 7 dakika pişirin."
       de: "Zwiebeln und Konfitüre zugeben und bei mittlerer Hitze 7 Minuten köcheln, bis die Ringe gelb, aber noch bissfest sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Layer fish and onions in a glass dish and drown them in the hot sauce. Cool, then refrigerate for 24 hours and eat cold."
       tr: "Balığı ve soğanı cam kaba kat kat dizip sıcak sosla örtün. Soğuyunca buzdolabında 24 saat bekletin ve soğuk yiyin."
       de: "Fisch und Zwiebeln in eine Glasform schichten und mit der heißen Sauce bedecken. Abgekühlt 24 Stunden in den Kühlschrank stellen und kalt essen."
@@ -623,27 +694,33 @@
     - { amount: 1, unit: tbsp, foodId: pomegranate_molasses, group: topping }
     - { amount: 4, unit: piece, foodId: lavash, group: to_serve }
   steps:
-    - ingredientIds: [whole_carp, coarse_salt]
+    - id: 1
+      ingredientIds: [whole_carp, coarse_salt]
       en: "Split the carp down the back, not the belly, and open it into a round. Gut and rinse it, rub the flesh with the salt and leave for 20 min."
       tr: "Sazanı karnından değil sırtından yarıp daire gibi açın. İçini temizleyip yıkayın, etini tuzla ovup 20 dakika bekletin."
       de: "Den Karpfen am Rücken statt am Bauch spalten und rund aufklappen. Ausnehmen, abspülen, das Fleisch salzen und 20 Minuten ruhen lassen."
-    - ingredientIds: [tamarind_paste, olive_oil.fish, ground_turmeric]
+    - id: 2
+      ingredientIds: [tamarind_paste, olive_oil.fish, ground_turmeric]
       en: "Build a fruitwood or charcoal fire on one side of a lidded grill. Brush the flesh with the tamarind, oil and turmeric and clamp it in a basket."
       tr: "Kapaklı mangalın bir yanında meyve odunu ya da kömür yakın. Ete demirhindi, yağ ve zerdeçal karışımını sürüp balığı kapaklı tele sıkıştırın."
       de: "Auf einer Seite eines Kugelgrills Obstholz oder Kohle entzünden. Das Fleisch mit Tamarinde, Öl und Kurkuma bestreichen und in einen Grillkorb klemmen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Prop it beside the fire, flesh facing the heat. Roast covered at about 170 °C for 45 min, until golden and past 63 °C, with its fat dripping away."
       tr: "Eti ateşe bakacak şekilde ateşin yanına yaslayın. Kapağı kapalı, yaklaşık 170 °C'de yağı süzülüp kızarana ve 63 °C'yi geçene kadar 45 dakika pişirin."
       de: "Mit der Fleischseite zur Glut schräg daneben aufstellen. Geschlossen bei etwa 170 °C 45 Minuten garen, bis das Fett abtropft und der Fisch golden und über 63 °C heiß ist."
-    - ingredientIds: [olive_oil.topping, onion, tomato, curry_powder, pomegranate_molasses]
+    - id: 4
+      ingredientIds: [olive_oil.topping, onion, tomato, curry_powder, pomegranate_molasses]
       en: "Meanwhile, cook the onions, tomatoes and curry powder in the oil over medium heat for 15 min, to a thick relish. Stir in the molasses."
       tr: "Bu arada soğanı, domatesi ve köriyi yağda, orta ateşte koyu bir sos olana kadar 15 dakika pişirin. Nar ekşisini katın."
       de: "Inzwischen Zwiebeln, Tomaten und Currypulver im Öl bei mittlerer Hitze 15 Minuten dick einschmoren. Den Granatapfelsirup einrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Rake the embers flat and lay the fish skin down right over them for 6 min, until the underside is charred."
       tr: "Korları yayın; balığı derisi altta doğrudan üzerlerine yatırıp altı kızarana kadar 6 dakika tutun."
       de: "Die Glut flach ziehen und den Fisch mit der Haut nach unten 6 Minuten direkt darüberlegen, bis die Unterseite verkrustet."
-    - ingredientIds: [lavash]
+    - id: 6
+      ingredientIds: [lavash]
       en: "Spread the relish on top and pinch off the flesh with pieces of bread, feeling for bones."
       tr: "Sosu üzerine yayın; kılçıklara dikkat ederek etini lavaş parçalarıyla koparıp yiyin."
       de: "Das Gemüse darauf verteilen und das Fleisch mit Brotstücken abzupfen; dabei auf Gräten achten."
@@ -668,23 +745,28 @@
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 700, unit: g, foodId: white_fish_fillet, preparationIds: [firm, chunks] }
   steps:
-    - ingredientIds: [neutral_oil, onion, garlic_clove, ground_turmeric, chili_flake]
+    - id: 1
+      ingredientIds: [neutral_oil, onion, garlic_clove, ground_turmeric, chili_flake]
       en: "Gild the onions in the oil over medium heat for 10 min, then stir in the garlic, turmeric and chili until you can smell them."
       tr: "Soğanı yağda, orta ateşte 10 dakika sarartın; sarımsağı, zerdeçalı ve acı biberi ekleyip kokusu çıkana kadar çevirin."
       de: "Die Zwiebeln im Öl bei mittlerer Hitze 10 Minuten goldgelb braten, dann Knoblauch, Kurkuma und Chili mitrösten, bis es duftet."
-    - ingredientIds: [cilantro]
+    - id: 2
+      ingredientIds: [cilantro]
       en: "Add the cilantro and fry for 12 min, stirring, until it is dark green and shrunken. This frying gives the stew its depth."
       tr: "Kişnişi ekleyin; karıştırarak koyu yeşile dönüp küçülene kadar 12 dakika kavurun. Yemeğe derinliğini bu kavurma verir."
       de: "Den Koriander zugeben und unter Rühren 12 Minuten braten, bis er dunkelgrün und zusammengefallen ist. Das gibt dem Gericht Tiefe."
-    - ingredientIds: [dried_fenugreek_leaf, flour]
+    - id: 3
+      ingredientIds: [dried_fenugreek_leaf, flour]
       en: "Sprinkle in the fenugreek and flour for 1 min only, since fenugreek turns bitter if it fries longer."
       tr: "Çemen yaprağını ve unu serpip yalnızca 1 dakika çevirin; çemen fazla kavrulursa acılaşır."
       de: "Bockshornklee und Mehl nur 1 Minute mitrösten, da Bockshornklee sonst bitter wird."
-    - ingredientIds: [tamarind_paste, water, salt]
+    - id: 4
+      ingredientIds: [tamarind_paste, water, salt]
       en: "Stir in the tamarind, water and salt and simmer half covered on low for 30 min, until thick, with green oil on the surface."
       tr: "Demirhindiyi, suyu ve tuzu katın; kapağı aralık, kısık ateşte koyulaşıp yüzüne yeşil yağ çıkana kadar 30 dakika pişirin."
       de: "Tamarinde, Wasser und Salz einrühren und halb zugedeckt bei schwacher Hitze 30 Minuten köcheln, bis grünes Öl auf der dicken Sauce steht."
-    - ingredientIds: [white_fish_fillet]
+    - id: 5
+      ingredientIds: [white_fish_fillet]
       en: "Push the fish under the sauce and leave it undisturbed, uncovered, for 12 min, until the chunks are cooked yet whole."
       tr: "Balığı sosun içine bastırın; kapağı açık, hiç karıştırmadan, parçalar dağılmadan pişene kadar 12 dakika tutun."
       de: "Den Fisch in die Sauce drücken und offen 12 Minuten ungestört ziehen lassen, bis die Stücke gar, aber noch ganz sind."
@@ -711,27 +793,33 @@
     - { amount: 2, unit: tbsp, foodId: lime_juice }
     - { amount: 25, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [cassava]
+    - id: 1
+      ingredientIds: [cassava]
       en: "Boil the cassava uncovered in plenty of water for 30 min, until it splits; it is unsafe undercooked. Discard the water and the woody cores."
       tr: "Manyoku bol suda, kapağı açık, yarılana kadar 30 dakika haşlayın; az pişmişi zararlıdır. Suyunu ve ortasındaki odunsu lifi atın."
       de: "Den Maniok offen in reichlich Wasser 30 Minuten kochen, bis er aufplatzt; halbgar ist er giftig. Kochwasser und holzige Mittelfasern wegwerfen."
-    - ingredientIds: [shrimp, water]
+    - id: 2
+      ingredientIds: [shrimp, water]
       en: "Meanwhile, peel and devein the shrimp. Simmer the shells in the measured water for 15 min and strain the stock."
       tr: "Bu arada karidesleri soyup damarını alın. Kabukları tarifteki suda 15 dakika kaynatın ve suyunu süzün."
       de: "Inzwischen die Garnelen schälen und entdarmen. Die Schalen im abgemessenen Wasser 15 Minuten auskochen und den Fond abseihen."
-    - ingredientIds: [coconut_milk]
+    - id: 3
+      ingredientIds: [coconut_milk]
       en: "Mash the hot cassava, then pulse it with the coconut milk and stock only until creamy; overworked, it turns to glue."
       tr: "Sıcak manyoku ezin; Hindistan cevizi sütü ve karides suyuyla yalnızca kremamsı olana kadar çekin. Fazlası sakız gibi yapar."
       de: "Den heißen Maniok stampfen und mit Kokosmilch und Fond nur kurz cremig mixen, sonst wird er kleistrig."
-    - ingredientIds: [olive_oil, onion, red_bell_pepper, garlic_clove, red_chili, tomato]
+    - id: 4
+      ingredientIds: [olive_oil, onion, red_bell_pepper, garlic_clove, red_chili, tomato]
       en: "Cook the onions, pepper, garlic, chili and tomatoes in the olive oil over medium heat for 12 min, until they melt together."
       tr: "Soğanı, kırmızı biberi, sarımsağı, acı biberi ve domatesi zeytinyağında, orta ateşte birbirine karışana kadar 12 dakika pişirin."
       de: "Zwiebeln, Paprika, Knoblauch, Chili und Tomaten im Olivenöl bei mittlerer Hitze 12 Minuten schmoren, bis alles zerfällt."
-    - ingredientIds: [salt]
+    - id: 5
+      ingredientIds: [salt]
       en: "Add the cassava cream and salt and bring to a slow bubble. Stir in the shrimp and cook for 5 min, scraping the bottom, until pink."
       tr: "Manyok kremasını ve tuzu ekleyip yavaşça kaynatın. Karidesleri katın; dibini sıyırarak pembeleşene kadar 5 dakika pişirin."
       de: "Maniokcreme und Salz zugeben und sacht aufkochen. Die Garnelen darin 5 Minuten rosa garen und dabei am Topfboden rühren."
-    - ingredientIds: [red_palm_oil, lime_juice, cilantro]
+    - id: 6
+      ingredientIds: [red_palm_oil, lime_juice, cilantro]
       en: "Off the heat, stir in the palm oil, which turns it golden, followed by the lime juice and cilantro."
       tr: "Ocaktan alın; yemeğe altın rengini veren palm yağını, ardından misket limonu suyunu ve kişnişi ekleyip karıştırın."
       de: "Neben dem Herd das Palmöl einrühren, das alles goldgelb färbt, danach Limettensaft und Koriander."
@@ -756,23 +844,28 @@
     - { amount: 12, unit: piece, foodId: corn_tortilla, preparationIds: [warmed] }
     - { amount: 1, unit: piece, foodId: red_onion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [red_snapper, lime_juice, salt]
+    - id: 1
+      ingredientIds: [red_snapper, lime_juice, salt]
       en: "Gut the snapper but keep its scales as a shield against the coals. Score the open flesh lightly, season with lime juice and salt and chill for 20 min."
       tr: "Mercanın içini temizleyin ama pullarını bırakın; eti kordan korur. Açık etini hafifçe çizin, misket limonu suyu ve tuzla 20 dakika soğukta bekletin."
       de: "Den Fisch ausnehmen, die Schuppen aber als Hitzeschild dranlassen. Das Fleisch leicht einritzen, mit Limettensaft und Salz würzen und 20 Minuten kühlen."
-    - ingredientIds: [guajillo_chili]
+    - id: 2
+      ingredientIds: [guajillo_chili]
       en: "Meanwhile, light the grill. Press the guajillos on a hot pan until fragrant, then soak them in hot water for 15 min."
       tr: "Bu arada mangalı yakın. Guajillo biberlerini kokusu çıkana kadar kızgın tavaya bastırın, sonra 15 dakika sıcak suda bekletin."
       de: "Inzwischen den Grill anheizen. Die Guajillos in eine heiße Pfanne drücken, bis sie duften, und 15 Minuten heiß einweichen."
-    - ingredientIds: [garlic_clove, achiote_paste, soy_sauce, orange_juice, mayonnaise]
+    - id: 3
+      ingredientIds: [garlic_clove, achiote_paste, soy_sauce, orange_juice, mayonnaise]
       en: "Purée the drained chilies with the garlic, achiote, soy sauce and orange juice. Stir in the mayonnaise and spread over the blotted flesh."
       tr: "Süzdüğünüz biberleri sarımsak, achiote, soya sosu ve portakal suyuyla püre yapın. Mayonezi katıp kuruladığınız ete sürün."
       de: "Die abgetropften Chilis mit Knoblauch, Achiote, Sojasauce und Orangensaft pürieren. Die Mayonnaise einrühren und aufs abgetupfte Fleisch streichen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Close the fish in an oiled grill basket and cook scales down over medium coals for 14 min, until the juices simmer in the cuts."
       tr: "Balığı yağlanmış kapaklı tele koyun; pulları altta, orta korda çiziklerde suyu kaynayana kadar 14 dakika pişirin."
       de: "Den Fisch im geölten Grillkorb mit den Schuppen nach unten über mittlerer Glut 14 Minuten grillen, bis der Saft in den Schnitten köchelt."
-    - ingredientIds: [corn_tortilla, red_onion]
+    - id: 5
+      ingredientIds: [corn_tortilla, red_onion]
       en: "Flip for 4 min, until the paste is charred in spots and the flesh is 63 °C. Strew with onion and scoop it from the skin into tortillas."
       tr: "Çevirin; sos yer yer kızarıp et 63 °C olana kadar 4 dakika pişirin. Soğanı serpin ve eti derisinden alarak tortillalara sarın."
       de: "Wenden und 4 Minuten grillen, bis die Paste Röstflecken hat und das Fleisch 63 °C erreicht. Mit Zwiebel bestreuen und aus der Haut in Tortillas füllen."
@@ -798,23 +891,28 @@
     - { amount: 7, unit: tbsp, foodId: neutral_oil }
     - { amount: 2, unit: piece, foodId: plantain, preparationIds: [ripe, peeled] }
   steps:
-    - ingredientIds: [njangsa, anise_seed]
+    - id: 1
+      ingredientIds: [njangsa, anise_seed]
       en: "Toast the njangsa and anise in a dry pan over medium heat for 3 min, until the kernels shine with oil, and grind them."
       tr: "Njangsayı ve anasonu yağsız tavada, orta ateşte taneler yağlanıp parlayana kadar 3 dakika kavurun ve öğütün."
       de: "Njangsa und Anis ohne Fett bei mittlerer Hitze 3 Minuten rösten, bis die Kerne ölig glänzen, und mahlen."
-    - ingredientIds: [white_pepper, onion, garlic_clove, ginger, celery_stalk, basil, habanero, salt]
+    - id: 2
+      ingredientIds: [white_pepper, onion, garlic_clove, ginger, celery_stalk, basil, habanero, salt]
       en: "Blend with the white pepper, onion, garlic, ginger, celery, basil, habanero and salt into a thick green marinade."
       tr: "Beyaz biber, soğan, sarımsak, zencefil, kereviz sapı, fesleğen, habanero ve tuzla koyu, yeşil bir marinat olana kadar çekin."
       de: "Mit weißem Pfeffer, Zwiebel, Knoblauch, Ingwer, Sellerie, Basilikum, Habanero und Salz zu einer dicken grünen Marinade mixen."
-    - ingredientIds: [mackerel]
+    - id: 3
+      ingredientIds: [mackerel]
       en: "Slash the mackerel every 2 cm. Stuff half the marinade into the cuts, gills and bellies and refrigerate for 1 hour."
       tr: "Uskumrulara 2 cm arayla çizik atın. Marinadın yarısını kesiklere, solungaçlara ve karna doldurup 1 saat buzdolabında bekletin."
       de: "Die Makrelen alle 2 cm einschneiden. Die halbe Marinade in Schnitte, Kiemen und Bauch streichen und 1 Stunde kalt stellen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Fry the other half in the oil over medium-low heat for 8 min, until mellow. Divide it between a basting bowl and a dipping bowl."
       tr: "Diğer yarısını yağda, orta-kısık ateşte çiğliği gidene kadar 8 dakika kavurun. Sürmek ve banmak için iki kâseye bölün."
       de: "Die andere Hälfte im Öl bei schwacher bis mittlerer Hitze 8 Minuten mild braten. Auf zwei Schalen zum Bestreichen und zum Dippen verteilen."
-    - ingredientIds: [plantain]
+    - id: 5
+      ingredientIds: [plantain]
       en: "Grill fish and plantains over medium coals for 18 min, basting at every turn, until crusted and the fish is 63 °C. Serve with the dip."
       tr: "Balıkları ve plantainleri orta korda, her çevirişte sos sürerek kabuk bağlayıp balık 63 °C olana kadar 18 dakika pişirin. Sosla sunun."
       de: "Fische und Kochbananen über mittlerer Glut 18 Minuten grillen und bei jedem Wenden bestreichen, bis der Fisch eine Kruste und 63 °C hat. Mit dem Dip servieren."
@@ -839,27 +937,33 @@
     - { amount: 2, unit: tbsp, foodId: lemon_juice, group: to_finish }
     - { amount: 40, unit: g, foodId: pine_nut, preparationIds: [toasted], group: to_finish }
   steps:
-    - ingredientIds: [neutral_oil, onion]
+    - id: 1
+      ingredientIds: [neutral_oil, onion]
       en: "Fry the onions in the oil over medium heat for 28 min, until coffee brown, for they alone color the rice. Lift a third onto paper to crisp."
       tr: "Soğanı yağda, orta ateşte koyu kahverengi olana kadar 28 dakika kavurun; pilava rengini o verir. Üçte birini gevremesi için kâğıda alın."
       de: "Die Zwiebeln im Öl bei mittlerer Hitze 28 Minuten kaffeebraun braten, denn nur sie färben den Reis. Ein Drittel auf Küchenpapier kross werden lassen."
-    - ingredientIds: [fish_stock, baharat]
+    - id: 2
+      ingredientIds: [fish_stock, baharat]
       en: "Simmer the rest with the stock and baharat for 8 min and blend smooth. Set a quarter of this dark broth aside for the sauce."
       tr: "Kalanını balık suyu ve baharat karışımıyla 8 dakika kaynatıp blenderdan geçirin. Bu koyu suyun dörtte birini sos için ayırın."
       de: "Den Rest mit Fond und Baharat 8 Minuten köcheln und glatt pürieren. Ein Viertel der dunklen Brühe für die Sauce abnehmen."
-    - ingredientIds: [long_grain_rice, salt.rice]
+    - id: 3
+      ingredientIds: [long_grain_rice, salt.rice]
       en: "Stir the rice and salt into the pot, bring to a boil, cover and cook on low for 18 min, until holes dot the surface. Let it rest, lid on."
       tr: "Pirinci ve tuzu tencereye katıp kaynatın; kapağı kapalı, kısık ateşte göz göz olana kadar 18 dakika pişirin. Demlenmeye bırakın."
       de: "Reis und Salz in den Topf rühren, aufkochen und zugedeckt bei schwacher Hitze 18 Minuten garen, bis sich Löcher zeigen. Geschlossen ruhen lassen."
-    - ingredientIds: [sea_bass_fillet, ground_cumin, salt.fish, olive_oil]
+    - id: 4
+      ingredientIds: [sea_bass_fillet, ground_cumin, salt.fish, olive_oil]
       en: "Rub the bass with the cumin and salt and pan-fry in the olive oil over medium-high heat for 5 min, mostly on the skin, until it flakes. Remove."
       tr: "Levreği kimyon ve tuzla ovun; zeytinyağında, orta-yüksek ateşte çoğunlukla derili yüzünden, pişene kadar 5 dakika kızartıp alın."
       de: "Den Fisch mit Kreuzkümmel und Salz einreiben und im Olivenöl bei mittlerer bis starker Hitze 5 Minuten vor allem auf der Haut gar braten. Herausnehmen."
-    - ingredientIds: [lemon_juice]
+    - id: 5
+      ingredientIds: [lemon_juice]
       en: "Boil the saved broth and lemon juice in the fish pan for 3 min, until it is a light gravy."
       tr: "Ayırdığınız suyu limon suyuyla balık tavasında, hafif koyulaşana kadar 3 dakika kaynatın."
       de: "Die übrige Brühe mit dem Zitronensaft in der Fischpfanne 3 Minuten leicht sämig kochen."
-    - ingredientIds: [pine_nut]
+    - id: 6
+      ingredientIds: [pine_nut]
       en: "Mound the rice, cover with large pieces of fish, the crisp onions and pine nuts, and pass the gravy."
       tr: "Pilavı tabağa yığın; üzerine iri balık parçalarını, çıtır soğanı ve fıstığı koyun. Sosu yanında verin."
       de: "Den Reis aufhäufen, mit großen Fischstücken, Röstzwiebeln und Pinienkernen belegen und die Sauce dazu reichen."

@@ -16,19 +16,23 @@
     - { amount: 500, unit: g, foodId: shrimp, preparationIds: [shelled, patted_dry] }
     - { amount: 120, unit: g, foodId: kasar, preparationIds: [grated] }
   steps:
-    - ingredientIds: [olive_oil, mushroom, turkish_green_pepper]
+    - id: 1
+      ingredientIds: [olive_oil, mushroom, turkish_green_pepper]
       en: "Put 14 cm clay dishes in the cold oven and heat it to 230 °C. Sauté the mushrooms and peppers in the oil on high for 5 min, until browned."
       tr: "14 cm'lik güveç kaplarını soğuk fırına koyup 230 °C'ye ısıtın. Mantarı ve biberi yağda, yüksek ateşte kızarana kadar 5 dakika soteleyin."
       de: "Tonschalen (14 cm) in den kalten Ofen stellen und auf 230 °C aufheizen. Pilze und Paprika im Öl bei starker Hitze 5 Minuten braun braten."
-    - ingredientIds: [butter, garlic_clove, tomato, aleppo_pepper, salt]
+    - id: 2
+      ingredientIds: [butter, garlic_clove, tomato, aleppo_pepper, salt]
       en: "Add the butter, garlic, tomatoes, Aleppo pepper and salt. Cook over medium heat for 8 min, until quite dry, because the shrimp will add juice."
       tr: "Tereyağını, sarımsağı, domatesi, pul biberi ve tuzu ekleyin. Karides de su salacağı için orta ateşte suyunu iyice çekene kadar 8 dakika pişirin."
       de: "Butter, Knoblauch, Tomaten, Pul Biber und Salz zugeben. Bei mittlerer Hitze 8 Minuten fast trocken schmoren, die Garnelen ziehen noch Saft."
-    - ingredientIds: [shrimp]
+    - id: 3
+      ingredientIds: [shrimp]
       en: "Turn the shrimp in the sauce for 1 min, leaving them mostly raw, and divide among the hot dishes."
       tr: "Karidesleri sosta, büyük ölçüde çiğ kalacak şekilde 1 dakika çevirin ve sıcak güveçlere paylaştırın."
       de: "Die Garnelen 1 Minute in der Sauce wenden, sodass sie fast roh bleiben, und auf die heißen Schalen verteilen."
-    - ingredientIds: [kasar]
+    - id: 4
+      ingredientIds: [kasar]
       en: "Cover with the cheese and bake near the top of the oven for 8 min, until the rims sputter and the cheese is spotted. Serve on saucers."
       tr: "Kaşarla örtün; fırının üst rafında, kenarları fokurdayıp peynir beneklenene kadar 8 dakika pişirin. Altlıkla servis edin."
       de: "Mit Käse bedecken und oben im Ofen 8 Minuten backen, bis es am Rand brodelt und der Käse Flecken bekommt. Auf Untertellern servieren."
@@ -51,23 +55,28 @@
     - { amount: 2, unit: tsp, foodId: pomegranate_molasses, group: dip }
     - { amount: 120, unit: g, foodId: greek_yogurt, group: dip }
   steps:
-    - ingredientIds: [roasted_red_pepper, garlic_clove, pomegranate_molasses, greek_yogurt]
+    - id: 1
+      ingredientIds: [roasted_red_pepper, garlic_clove, pomegranate_molasses, greek_yogurt]
       en: "Purée the roasted pepper with the garlic and molasses, and ripple it into the yogurt."
       tr: "Köz biberi sarımsak ve nar ekşisiyle püre yapıp süzme yoğurda karıştırın."
       de: "Die geröstete Paprika mit Knoblauch und Granatapfelsirup pürieren und unter den Joghurt ziehen."
-    - ingredientIds: [shrimp, lemon_zest, salt]
+    - id: 2
+      ingredientIds: [shrimp, lemon_zest, salt]
       en: "Shell the shrimp down to the tail fan and devein. Score the undersides so they stay straight, dry them and season with the zest and salt."
       tr: "Karidesleri kuyruk ucuna kadar soyup damarını alın. Düz kalmaları için karınlarını çizin; kurulayıp limon kabuğu ve tuzla ovun."
       de: "Die Garnelen bis zum Schwanzfächer schälen und entdarmen. Unten einritzen, damit sie gerade bleiben, abtupfen und mit Zitronenschale und Salz würzen."
-    - ingredientIds: [kadayif]
+    - id: 3
+      ingredientIds: [kadayif]
       en: "Tease the kadayıf into thin skeins 20 cm long and keep them under a damp cloth; dry strands snap."
       tr: "Kadayıfı 20 cm'lik ince tutamlara ayırın ve nemli bez altında tutun; kuruyan teller kırılır."
       de: "Die Kadayıf-Fäden zu dünnen, 20 cm langen Strängen zupfen und unter ein feuchtes Tuch legen; trockene Fäden brechen."
-    - ingredientIds: [egg_white]
+    - id: 4
+      ingredientIds: [egg_white]
       en: "Dip each shrimp in egg white and wind a skein tightly around it from neck to tail. Stick down the loose end with more white."
       tr: "Her karidesi yumurta akına batırın ve bir tutam kadayıfı baştan kuyruğa sıkıca dolayın. Ucunu yine akla yapıştırın."
       de: "Jede Garnele in Eiweiß tauchen und von vorn bis zum Schwanz straff mit einem Strang umwickeln. Das Ende mit Eiweiß ankleben."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 170 °C in a deep pot. Lower them in seam first, a few at a time, and fry for 3 min, until honey brown. Drain well and serve with the dip."
       tr: "Yağı derin tencerede 170 °C'ye ısıtın. Karidesleri azar azar, ek yeri altta bırakın ve bal rengi olana kadar 3 dakika kızartın. İyice süzdürüp sosla sunun."
       de: "Das Öl in einem hohen Topf auf 170 °C erhitzen. Die Garnelen portionsweise mit der Naht voran einlegen und 3 Minuten honigbraun ausbacken. Gut abtropfen lassen und mit dem Dip reichen."
@@ -87,23 +96,28 @@
     - { amount: 5, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 1, unit: piece, foodId: baguette }
   steps:
-    - ingredientIds: [shrimp, salt]
+    - id: 1
+      ingredientIds: [shrimp, salt]
       en: "Peel the shrimp and keep the shells. Dry both very well, since any water makes the oil spit, and salt the shrimp."
       tr: "Karidesleri soyun, kabuklarını atmayın. Su yağı sıçratacağı için ikisini de iyice kurulayın ve karidesleri tuzlayın."
       de: "Die Garnelen schälen, die Schalen aufheben. Beides sehr gut trocknen, da Wasser das Öl spritzen lässt, und die Garnelen salzen."
-    - ingredientIds: [olive_oil]
+    - id: 2
+      ingredientIds: [olive_oil]
       en: "Let the shells fizz in the oil over medium-low heat for 8 min, until coral red. Strain the oil into a 24 cm skillet."
       tr: "Kabukları zeytinyağında, orta-kısık ateşte mercan rengi olana kadar 8 dakika cızırdatın. Yağı 24 cm'lik tavaya süzün."
       de: "Die Schalen im Öl bei schwacher bis mittlerer Hitze 8 Minuten korallenrot ziehen lassen. Das Öl in eine Pfanne (24 cm) seihen."
-    - ingredientIds: [garlic_clove, dried_red_chili]
+    - id: 3
+      ingredientIds: [garlic_clove, dried_red_chili]
       en: "Add the garlic and chilies and cook over medium heat for 2 min, until the slices dance and their edges barely color."
       tr: "Sarımsağı ve biberleri ekleyin; orta ateşte dilimlerin kenarı hafifçe renk alana kadar 2 dakika pişirin."
       de: "Knoblauch und Chilis zugeben und bei mittlerer Hitze 2 Minuten braten, bis die Scheiben tanzen und am Rand kaum Farbe haben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Turn the heat to high, add the shrimp and cook for 2 min, flipping once. Pull them off a shade early, as the oil keeps cooking."
       tr: "Ateşi yükseltin, karidesleri ekleyip bir kez çevirerek 2 dakika pişirin. Yağ pişirmeyi sürdüreceği için biraz erken alın."
       de: "Auf starke Hitze schalten und die Garnelen 2 Minuten braten, einmal wenden. Etwas früher vom Herd ziehen, sie garen im Öl nach."
-    - ingredientIds: [parsley, baguette]
+    - id: 5
+      ingredientIds: [parsley, baguette]
       en: "Add the parsley and rush the skillet to the table still bubbling, with bread for the oil."
       tr: "Maydanozu serpin; tavayı hâlâ fokurdarken, yağına banılacak ekmekle sofraya getirin."
       de: "Die Petersilie aufstreuen und die Pfanne noch brodelnd auftragen, dazu Brot für das Öl."
@@ -128,23 +142,28 @@
     - { amount: 5, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 25, unit: g, foodId: butter }
   steps:
-    - ingredientIds: [olive_oil, onion, leek, carrot]
+    - id: 1
+      ingredientIds: [olive_oil, onion, leek, carrot]
       en: "Cook the onion, leek and carrot in the oil on low for 22 min, until they can be crushed to nothing with a spoon."
       tr: "Soğanı, pırasayı ve havucu yağda, kısık ateşte kaşıkla ezilecek kadar yumuşayana dek 22 dakika pişirin."
       de: "Zwiebel, Lauch und Karotte im Öl bei schwacher Hitze 22 Minuten dünsten, bis sie sich mit dem Löffel zerdrücken lassen."
-    - ingredientIds: [brandy, tomato_passata, fish_stock, cayenne_pepper]
+    - id: 2
+      ingredientIds: [brandy, tomato_passata, fish_stock, cayenne_pepper]
       en: "Add the brandy away from the flame, then the passata, stock and cayenne. Reduce over medium heat for 10 min, until a spoon leaves a path."
       tr: "Konyağı ateşten uzakta ekleyin; domates püresini, balık suyunu ve acı biberi katın. Orta ateşte kaşık iz bırakana kadar 10 dakika çektirin."
       de: "Abseits der Flamme den Weinbrand, dann passierte Tomaten, Fond und Cayenne zugeben. Bei mittlerer Hitze 10 Minuten einkochen, bis der Löffel eine Spur zieht."
-    - ingredientIds: [crab_meat]
+    - id: 3
+      ingredientIds: [crab_meat]
       en: "Heat the oven to 220 °C. Stir the crab, with any brown meat, into the sauce and warm for 2 min, so it stays juicy."
       tr: "Fırını 220 °C'ye ısıtın. Yengeç etini, varsa koyu renkli kısmıyla birlikte sosa katın; sulu kalması için yalnızca 2 dakika ısıtın."
       de: "Den Ofen auf 220 °C vorheizen. Das Krebsfleisch, auch das braune, in die Sauce rühren und nur 2 Minuten erwärmen, damit es saftig bleibt."
-    - ingredientIds: [breadcrumb, parsley, butter]
+    - id: 4
+      ingredientIds: [breadcrumb, parsley, butter]
       en: "Spoon into scrubbed crab shells or 12 cm dishes. Veil with the breadcrumbs and parsley and dot with the butter."
       tr: "Temizlenmiş yengeç kabuklarına ya da 12 cm'lik kaplara doldurun. Galeta ununu ve maydanozu incecik serpip tereyağı parçaları koyun."
       de: "In gesäuberte Krebspanzer oder Förmchen (12 cm) füllen. Dünn mit Bröseln und Petersilie bestreuen und mit Butterflöckchen belegen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Bake for 8 min, until a thin brown crust forms, and eat with small spoons."
       tr: "İnce, kızarmış bir kabuk oluşana kadar 8 dakika pişirin ve küçük kaşıklarla servis edin."
       de: "8 Minuten überbacken, bis sich eine dünne braune Kruste bildet, und mit kleinen Löffeln essen."
@@ -172,23 +191,28 @@
     - { amount: 1, unit: tsp, foodId: hot_sauce, group: seafood }
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [sliced], group: seafood }
   steps:
-    - ingredientIds: [water, milk, salt, polenta]
+    - id: 1
+      ingredientIds: [water, milk, salt, polenta]
       en: "Boil the water, milk and salt and rain in the polenta, whisking. Cook covered on low for 35 min, stirring often, until no longer gritty."
       tr: "Suyu, sütü ve tuzu kaynatın; mısır irmiğini çırparak yavaşça dökün. Kapağı kapalı, kısık ateşte sık karıştırarak taneler yumuşayana kadar 35 dakika pişirin."
       de: "Wasser, Milch und Salz aufkochen und die Polenta einrieseln lassen. Zugedeckt bei schwacher Hitze 35 Minuten weich quellen lassen, oft umrühren."
-    - ingredientIds: [bacon, mushroom]
+    - id: 2
+      ingredientIds: [bacon, mushroom]
       en: "Meanwhile, render the bacon over medium heat for 7 min and set the crisp bits aside. Brown the mushrooms in the drippings."
       tr: "Bu arada domuz pastırmasını orta ateşte 7 dakika kızartıp çıtır parçaları ayırın. Kalan yağda mantarları kızartın."
       de: "Inzwischen den Speck bei mittlerer Hitze 7 Minuten auslassen und herausnehmen. Die Pilze im Fett bräunen."
-    - ingredientIds: [shrimp, flour, garlic_clove]
+    - id: 3
+      ingredientIds: [shrimp, flour, garlic_clove]
       en: "Toss the shrimp in the flour and add with the garlic. Sauté over medium-high heat for 2 min, until pink on the outside."
       tr: "Karidesleri una bulayıp sarımsakla birlikte ekleyin. Orta-yüksek ateşte dışı pembeleşene kadar 2 dakika soteleyin."
       de: "Die Garnelen im Mehl wenden und mit dem Knoblauch zugeben. Bei mittlerer bis starker Hitze 2 Minuten braten, bis sie außen rosa sind."
-    - ingredientIds: [chicken_stock, lemon_juice, hot_sauce]
+    - id: 4
+      ingredientIds: [chicken_stock, lemon_juice, hot_sauce]
       en: "Deglaze with the stock, lemon juice and hot sauce and bubble for 2 min, into a light gravy."
       tr: "Tavuk suyunu, limon suyunu ve acı sosu döküp dibini sıyırın; hafif koyulaşana kadar 2 dakika kaynatın."
       de: "Mit Brühe, Zitronensaft und Chilisauce ablöschen und 2 Minuten zu einer leichten Sauce kochen."
-    - ingredientIds: [cheddar, butter, scallion]
+    - id: 5
+      ingredientIds: [cheddar, butter, scallion]
       en: "Melt the cheddar and butter into the grits. Ladle into bowls and top with the shrimp, gravy, bacon and scallions."
       tr: "Çedarı ve tereyağını lapanın içinde eritin. Kâselere paylaştırıp üzerine soslu karidesi, pastırmayı ve taze soğanı koyun."
       de: "Cheddar und Butter in der Grütze schmelzen. In Schalen schöpfen und Garnelen, Sauce, Speck und Frühlingszwiebeln daraufgeben."
@@ -214,27 +238,33 @@
     - { amount: 250, unit: g, foodId: long_grain_rice }
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [shrimp, water]
+    - id: 1
+      ingredientIds: [shrimp, water]
       en: "Shell and devein the shrimp and refrigerate them. Make a stock by simmering the shells in the water for 20 min; strain."
       tr: "Karidesleri soyup damarını alın ve buzdolabına kaldırın. Kabukları suda 20 dakika kaynatıp süzün."
       de: "Die Garnelen schälen, entdarmen und kalt stellen. Die Schalen im Wasser 20 Minuten zu einem Fond köcheln und abseihen."
-    - ingredientIds: [butter, flour]
+    - id: 2
+      ingredientIds: [butter, flour]
       en: "Meanwhile, stir the butter and flour in a heavy pot over medium heat for 10 min without pause, until the roux is the color of peanut butter."
       tr: "Bu arada tereyağıyla unu kalın tencerede, orta ateşte hiç durmadan karıştırarak fıstık ezmesi rengini alana kadar 10 dakika kavurun."
       de: "Inzwischen Butter und Mehl in einem schweren Topf bei mittlerer Hitze 10 Minuten ständig rühren, bis die Schwitze erdnussbraun ist."
-    - ingredientIds: [onion, celery_stalk, green_bell_pepper, garlic_clove]
+    - id: 3
+      ingredientIds: [onion, celery_stalk, green_bell_pepper, garlic_clove]
       en: "Tip in the onion, celery, bell pepper and garlic, which halts the browning, and cook for 8 min, until wilted."
       tr: "Soğanı, kereviz sapını, biberi ve sarımsağı ekleyin; böylece un daha fazla kararmaz. Yumuşayana kadar 8 dakika pişirin."
       de: "Zwiebel, Sellerie, Paprika und Knoblauch zugeben, das stoppt die Bräunung, und 8 Minuten weich dünsten."
-    - ingredientIds: [cajun_seasoning, worcestershire_sauce, salt]
+    - id: 4
+      ingredientIds: [cajun_seasoning, worcestershire_sauce, salt]
       en: "Work in the stock a ladle at a time. Add the seasoning, Worcestershire and salt and simmer on low for 20 min, to a thick gravy."
       tr: "Karides suyunu kepçe kepçe yedirin. Baharatı, Worcestershire sosunu ve tuzu ekleyip kısık ateşte koyulaşana kadar 20 dakika pişirin."
       de: "Den Fond kellenweise einrühren. Mit Cajun-Gewürz, Worcestersauce und Salz bei schwacher Hitze 20 Minuten dick einköcheln."
-    - ingredientIds: [long_grain_rice]
+    - id: 5
+      ingredientIds: [long_grain_rice]
       en: "Meanwhile, boil the rice in lots of water for 12 min, until tender, and drain it."
       tr: "Bu arada pirinci bol suda yumuşayana kadar 12 dakika haşlayıp süzün."
       de: "Inzwischen den Reis in reichlich Wasser 12 Minuten gar kochen und abgießen."
-    - ingredientIds: [scallion]
+    - id: 6
+      ingredientIds: [scallion]
       en: "Smother the shrimp in the gravy, covered, for 5 min, until opaque. Add the scallions and ladle around an island of rice."
       tr: "Karidesleri sosa gömün; kapağı kapalı, matlaşana kadar 5 dakika pişirin. Taze soğanı katıp pilavın çevresine dökün."
       de: "Die Garnelen zugedeckt 5 Minuten in der Sauce gar ziehen lassen. Die Frühlingszwiebeln zugeben und um eine Insel aus Reis anrichten."
@@ -257,23 +287,28 @@
     - { amount: 100, unit: g, foodId: butter, preparationIds: [melted], group: to_serve }
     - { amount: 1, unit: tsp, foodId: seafood_seasoning, group: to_serve }
   steps:
-    - ingredientIds: [water, seafood_seasoning.cooking_liquid, lemon, garlic_head]
+    - id: 1
+      ingredientIds: [water, seafood_seasoning.cooking_liquid, lemon, garlic_head]
       en: "Fill your biggest pot with the water, seasoning and garlic. Squeeze in the lemons, add the spent halves and bring to a rolling boil."
       tr: "En büyük tencerenize suyu, baharatı ve sarımsağı koyun. Limonları içine sıkın, kabuklarını da ekleyin ve fokur fokur kaynatın."
       de: "Wasser, Gewürz und Knoblauch in den größten Topf geben. Die Zitronen hineinpressen, die Hälften dazuwerfen und sprudelnd aufkochen."
-    - ingredientIds: [baby_potato]
+    - id: 2
+      ingredientIds: [baby_potato]
       en: "Start with the potatoes: 12 min over high heat, until a knife meets only a small hard center."
       tr: "Patateslerle başlayın: yüksek ateşte, yalnızca ortaları biraz sert kalana kadar 12 dakika haşlayın."
       de: "Mit den Kartoffeln beginnen: 12 Minuten bei starker Hitze kochen, bis nur der Kern noch fest ist."
-    - ingredientIds: [smoked_sausage, corn_cob]
+    - id: 3
+      ingredientIds: [smoked_sausage, corn_cob]
       en: "Follow with the sausage and corn and boil for 7 min, until the kernels are bright and plump."
       tr: "Ardından sosisi ve mısırı ekleyin; taneler parlayıp dolgunlaşana kadar 7 dakika kaynatın."
       de: "Wurst und Mais zugeben und 7 Minuten mitkochen, bis die Körner leuchten und prall sind."
-    - ingredientIds: [shrimp]
+    - id: 4
+      ingredientIds: [shrimp]
       en: "Push the shrimp under, turn off the heat and cover for 3 min, until a gap shows between shell and meat."
       tr: "Karidesleri suya bastırın, ocağı söndürüp kapağı kapatın; et kabuktan ayrılmaya başlayana kadar 3 dakika bekletin."
       de: "Die Garnelen untertauchen, den Herd ausschalten und zugedeckt 3 Minuten ziehen lassen, bis sich das Fleisch von der Schale löst."
-    - ingredientIds: [butter, seafood_seasoning.to_serve]
+    - id: 5
+      ingredientIds: [butter, seafood_seasoning.to_serve]
       en: "Drain at once and dump onto a paper-covered table. Dust with the seasoning and set out the butter for dunking."
       tr: "Hemen süzüp kâğıt serili masaya boşaltın. Baharatı serpin ve banmak için tereyağını yanına koyun."
       de: "Sofort abgießen und auf einen mit Papier belegten Tisch schütten. Mit dem Gewürz bestäuben und die Butter zum Tunken dazustellen."
@@ -297,23 +332,28 @@
     - { amount: 170, unit: g, foodId: butter, preparationIds: [cold, cubed] }
     - { amount: 1, unit: piece, foodId: baguette, preparationIds: [warmed] }
   steps:
-    - ingredientIds: [shrimp, black_pepper, cajun_seasoning]
+    - id: 1
+      ingredientIds: [shrimp, black_pepper, cajun_seasoning]
       en: "Scissor the shells open along the back and pull out the veins, but do not peel. Toss with the pepper and seasoning."
       tr: "Kabukları sırttan makasla açıp damarı çıkarın, ama soymayın. Karabiber ve baharatla harmanlayın."
       de: "Die Schalen am Rücken aufschneiden und den Darm ziehen, aber nicht schälen. Mit Pfeffer und Cajun-Gewürz mischen."
-    - ingredientIds: [olive_oil, garlic_clove, rosemary_sprig]
+    - id: 2
+      ingredientIds: [olive_oil, garlic_clove, rosemary_sprig]
       en: "Sear them in the oil in a wide skillet on high for 2 min, adding the garlic and rosemary as you turn them."
       tr: "Karidesleri geniş tavada, yağda yüksek ateşte 2 dakika mühürleyin; çevirirken sarımsağı ve biberiyeyi ekleyin."
       de: "In einer weiten Pfanne im Öl bei starker Hitze 2 Minuten anbraten und beim Wenden Knoblauch und Rosmarin zugeben."
-    - ingredientIds: [worcestershire_sauce, beer, lemon_juice]
+    - id: 3
+      ingredientIds: [worcestershire_sauce, beer, lemon_juice]
       en: "Pour in the Worcestershire, beer and lemon juice and boil for 3 min, until the shrimp are just cooked and the liquid is halved."
       tr: "Worcestershire sosunu, birayı ve limon suyunu dökün; karidesler pişip sıvı yarıya inene kadar 3 dakika kaynatın."
       de: "Worcestersauce, Bier und Zitronensaft angießen und 3 Minuten kochen, bis die Garnelen eben gar sind und der Sud halb verkocht ist."
-    - ingredientIds: [butter]
+    - id: 4
+      ingredientIds: [butter]
       en: "On the lowest heat, add the butter a few cubes at a time, shaking the skillet until the sauce is brown and creamy, not oily."
       tr: "En kısık ateşte tereyağı küplerini azar azar ekleyin; sos yağlı değil, kahverengi ve kremamsı olana kadar tavayı sallayın."
       de: "Bei kleinster Hitze die Butter nach und nach zugeben und die Pfanne rütteln, bis die Sauce braun und cremig, nicht ölig ist."
-    - ingredientIds: [baguette]
+    - id: 5
+      ingredientIds: [baguette]
       en: "Serve in bowls to be peeled by hand, with the bread and a stack of napkins."
       tr: "Elle soyulmak üzere kâselerde, ekmek ve bol peçeteyle servis edin."
       de: "In Schalen zum Selberpulen servieren, mit dem Brot und einem Stapel Servietten."
@@ -334,23 +374,28 @@
     - { amount: 40, unit: g, foodId: butter, preparationIds: [softened] }
     - { amount: 5, unit: g, foodId: chives, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [lobster_tail]
+    - id: 1
+      ingredientIds: [lobster_tail]
       en: "Steam the tails over high heat for 7 min, until the shells are red and the meat is white. Plunge into ice water."
       tr: "Kuyrukları yüksek ateşte, kabuğu kızarıp eti beyazlaşana kadar 7 dakika buharda pişirin. Buzlu suya daldırın."
       de: "Die Hummerschwänze bei starker Hitze 7 Minuten dämpfen, bis die Schale rot und das Fleisch weiß ist. In Eiswasser abschrecken."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Cut through the thin undershell, pull out the meat and remove the vein. Chop into generous 2 cm chunks and dry them."
       tr: "İnce alt kabuğu kesin, eti çıkarıp damarını alın. 2 cm'lik iri parçalara doğrayıp kurulayın."
       de: "Die dünne Bauchschale aufschneiden, das Fleisch auslösen und entdarmen. In 2 cm große Stücke schneiden und trocken tupfen."
-    - ingredientIds: [mayonnaise, celery_stalk, lemon_juice, salt]
+    - id: 3
+      ingredientIds: [mayonnaise, celery_stalk, lemon_juice, salt]
       en: "Turn the lobster with the mayonnaise, celery, lemon juice and salt, so it is filmed rather than drowned. Chill for 20 min."
       tr: "Istakozu mayonez, kereviz sapı, limon suyu ve tuzla, sosa boğmadan incecik kaplayacak şekilde karıştırın. 20 dakika soğutun."
       de: "Den Hummer mit Mayonnaise, Sellerie, Zitronensaft und Salz mischen, sodass er nur dünn überzogen ist. 20 Minuten kühlen."
-    - ingredientIds: [hot_dog_bun, butter]
+    - id: 4
+      ingredientIds: [hot_dog_bun, butter]
       en: "Shave the crust off the long sides of the buns and butter the bare crumb. Griddle over medium heat for 2 min per side, until golden."
       tr: "Ekmeklerin uzun yanlarındaki kabuğu incecik kesip açılan yüzleri yağlayın. Orta ateşte her yanını 2 dakika kızartın."
       de: "Die Kruste an den Längsseiten der Brötchen dünn abschneiden und die Flächen buttern. Bei mittlerer Hitze 2 Minuten pro Seite goldbraun rösten."
-    - ingredientIds: [chives]
+    - id: 5
+      ingredientIds: [chives]
       en: "Slit the warm buns from the top, overfill with the cold lobster and sprinkle with chives."
       tr: "Sıcak ekmekleri üstten yarın, soğuk ıstakozla tepeleme doldurup frenk soğanı serpin."
       de: "Die warmen Brötchen von oben einschneiden, üppig mit dem kalten Hummer füllen und mit Schnittlauch bestreuen."
@@ -369,19 +414,23 @@
     - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [lobster_tail]
+    - id: 1
+      ingredientIds: [lobster_tail]
       en: "Heat the broiler with a rack 15 cm below it. With shears, cut down the top of each shell, stopping at the tail fan."
       tr: "Fırın ızgarasını ısıtın, rafı 15 cm altına yerleştirin. Kabukların sırtını makasla kuyruk yelpazesine kadar kesin."
       de: "Den Backofengrill vorheizen, den Rost 15 cm darunter einschieben. Die Schalen oben mit der Schere bis zum Schwanzfächer aufschneiden."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Ease the meat up through the slit, leaving it attached at the fan. Devein it, close the shell beneath and rest the meat on top."
       tr: "Eti, kuyruk ucundan koparmadan yarıktan yukarı çıkarın. Damarını alın, kabuğu altında kapatıp eti üstüne oturtun."
       de: "Das Fleisch durch den Schlitz heben, am Fächer aber nicht lösen. Entdarmen, die Schale darunter schließen und das Fleisch obenauf legen."
-    - ingredientIds: [butter, garlic_clove, sweet_paprika, salt]
+    - id: 3
+      ingredientIds: [butter, garlic_clove, sweet_paprika, salt]
       en: "Melt the butter with the garlic, paprika and salt on low for 2 min. Pour half into dipping cups and brush the lobster with the rest."
       tr: "Tereyağını sarımsak, toz biber ve tuzla kısık ateşte 2 dakika eritin. Yarısını sos kaplarına ayırın, kalanını ıstakozlara sürün."
       de: "Die Butter mit Knoblauch, Paprikapulver und Salz bei schwacher Hitze 2 Minuten schmelzen. Die Hälfte in Schälchen füllen, den Hummer mit dem Rest bepinseln."
-    - ingredientIds: [lemon]
+    - id: 4
+      ingredientIds: [lemon]
       en: "Broil for 8 min, until opaque where meat meets shell and 63 °C; beyond that it turns rubbery. Serve with the butter and lemon."
       tr: "Etin kabuğa değen yeri matlaşıp 63 °C olana kadar 8 dakika pişirin; fazlası lastik gibi yapar. Tereyağı ve limonla sunun."
       de: "8 Minuten grillen, bis das Fleisch auch an der Schale weiß ist und 63 °C hat; danach wird es zäh. Mit Butter und Zitrone servieren."
@@ -404,23 +453,28 @@
     - { amount: 0.5, unit: tsp, foodId: sweet_paprika }
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [shrimp]
+    - id: 1
+      ingredientIds: [shrimp]
       en: "Heat the oven to 200 °C. Peel the shrimp except for the tails, devein, and split them along the inner curve until they lie open."
       tr: "Fırını 200 °C'ye ısıtın. Karidesleri kuyrukları hariç soyup damarını alın; iç kıvrımından, düz açılacak kadar yarın."
       de: "Den Ofen auf 200 °C vorheizen. Die Garnelen bis auf die Schwänze schälen, entdarmen und an der Innenseite so tief einschneiden, dass sie aufklappen."
-    - ingredientIds: [butter, shallot, celery_stalk, sherry]
+    - id: 2
+      ingredientIds: [butter, shallot, celery_stalk, sherry]
       en: "Melt the butter and brush a sheet pan with a little. Cook the shallot and celery in the rest over medium heat for 4 min, then add the sherry."
       tr: "Tereyağını eritip birazıyla tepsiyi yağlayın. Kalanında şalotu ve kereviz sapını orta ateşte 4 dakika çevirin, şeriyi ekleyin."
       de: "Die Butter zerlassen und ein Blech mit etwas davon fetten. Schalotte und Sellerie im Rest bei mittlerer Hitze 4 Minuten dünsten, den Sherry zugeben."
-    - ingredientIds: [cracker, crab_meat, parsley]
+    - id: 3
+      ingredientIds: [cracker, crab_meat, parsley]
       en: "Off the heat, toss in the crackers, crab and parsley with a fork, keeping the stuffing loose and rubbly."
       tr: "Ocaktan alın; krakeri, yengeci ve maydanozu ekleyip çatalla, harç tane tane kalacak şekilde karıştırın."
       de: "Neben dem Herd Cracker, Krebsfleisch und Petersilie mit einer Gabel untermischen; die Füllung soll locker und krümelig bleiben."
-    - ingredientIds: [sweet_paprika]
+    - id: 4
+      ingredientIds: [sweet_paprika]
       en: "Lay the shrimp open side up on the pan, mound with stuffing, curl each tail over its mound and dust with paprika."
       tr: "Karidesleri açık yüzü üstte tepsiye dizin, harcı tepeleme koyun; kuyrukları üzerine kıvırıp toz biber serpin."
       de: "Die Garnelen aufgeklappt aufs Blech legen, die Füllung daraufhäufen, die Schwänze darüberbiegen und mit Paprika bestäuben."
-    - ingredientIds: [lemon_juice]
+    - id: 5
+      ingredientIds: [lemon_juice]
       en: "Bake for 12 min, until the stuffing is toasted and the shrimp beneath is white. Drizzle with the lemon juice."
       tr: "Harç kızarıp altındaki karides beyazlaşana kadar 12 dakika pişirin. Limon suyunu damlatın."
       de: "12 Minuten backen, bis die Füllung gebräunt und die Garnele darunter weiß ist. Mit Zitronensaft beträufeln."
@@ -445,27 +499,33 @@
     - { amount: 5, unit: g, foodId: tarragon, preparationIds: [chopped] }
     - { amount: 50, unit: g, foodId: gruyere, preparationIds: [finely_grated] }
   steps:
-    - ingredientIds: [whole_lobster]
+    - id: 1
+      ingredientIds: [whole_lobster]
       en: "Twist off the claws and halve the lobsters lengthwise. Discard the gritty sac behind the eyes and the dark vein."
       tr: "Kıskaçları bükerek ayırın, ıstakozları boylamasına ikiye kesin. Gözlerin arkasındaki kumlu keseyi ve koyu damarı atın."
       de: "Die Scheren abdrehen und die Hummer längs halbieren. Den Magensack hinter den Augen und den Darm entfernen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Pick out the tail and claw meat and cut it into thick pieces. Wipe the half shells dry and steady them in a baking dish."
       tr: "Kuyruk ve kıskaç etini çıkarıp iri doğrayın. Yarım kabukları kurulayın ve devrilmeyecek şekilde fırın kabına yerleştirin."
       de: "Schwanz- und Scherenfleisch auslösen und in dicke Stücke schneiden. Die Panzerhälften auswischen und kippsicher in eine Form setzen."
-    - ingredientIds: [butter, shallot, flour]
+    - id: 3
+      ingredientIds: [butter, shallot, flour]
       en: "Sweat the shallots in the butter over medium-low heat for 4 min, until clear, and dust in the flour."
       tr: "Şalotu tereyağında, orta-kısık ateşte saydamlaşana kadar 4 dakika çevirin ve unu serpin."
       de: "Die Schalotten in der Butter bei schwacher bis mittlerer Hitze 4 Minuten glasig dünsten und mit dem Mehl bestäuben."
-    - ingredientIds: [white_wine, brandy, fish_stock, heavy_cream]
+    - id: 4
+      ingredientIds: [white_wine, brandy, fish_stock, heavy_cream]
       en: "Whisk in the wine, stock, brandy and cream. Boil over medium heat for 12 min, until reduced by half and heavy on the whisk."
       tr: "Şarabı, balık suyunu, konyağı ve kremayı çırparak ekleyin. Orta ateşte yarıya inip iyice koyulaşana kadar 12 dakika kaynatın."
       de: "Wein, Fond, Weinbrand und Sahne einrühren. Bei mittlerer Hitze 12 Minuten auf die Hälfte einkochen, bis die Sauce schwer vom Besen läuft."
-    - ingredientIds: [egg_yolk, dijon_mustard, tarragon]
+    - id: 5
+      ingredientIds: [egg_yolk, dijon_mustard, tarragon]
       en: "Heat the broiler. Off the heat, beat the yolks, mustard and tarragon into the sauce, then let the lobster warm in it for 2 min."
       tr: "Fırın ızgarasını ısıtın. Ocaktan aldığınız sosa yumurta sarısını, hardalı ve tarhunu çırparak katın; ıstakoz etini içinde 2 dakika ısıtın."
       de: "Den Backofengrill vorheizen. Neben dem Herd Eigelb, Senf und Estragon in die Sauce schlagen und das Hummerfleisch 2 Minuten darin erwärmen."
-    - ingredientIds: [gruyere]
+    - id: 6
+      ingredientIds: [gruyere]
       en: "Refill the shells, top with the Gruyère and broil for 4 min, until puffed and glazed brown."
       tr: "Kabukları doldurun, gravyeri serpin ve kabarıp kızarana kadar 4 dakika ızgarada tutun."
       de: "In die Panzer füllen, mit Gruyère bestreuen und 4 Minuten gratinieren, bis die Sauce aufgeht und braun glänzt."
@@ -487,23 +547,28 @@
     - { amount: 0.5, unit: tsp, foodId: espelette_pepper }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [shrimp, olive_oil, fennel_seed, salt]
+    - id: 1
+      ingredientIds: [shrimp, olive_oil, fennel_seed, salt]
       en: "Peel only the middles of the shrimp, leaving heads and tails, and devein. Marinate in the oil, fennel seed and salt for 15 min."
       tr: "Karideslerin başını ve kuyruğunu bırakıp yalnızca ortasını soyun, damarını alın. Yağ, rezene tohumu ve tuzla 15 dakika marine edin."
       de: "Die Gambas nur in der Mitte schälen, Kopf und Schwanz dranlassen, und entdarmen. Mit Öl, Fenchelsamen und Salz 15 Minuten marinieren."
-    - ingredientIds: [garlic_clove]
+    - id: 2
+      ingredientIds: [garlic_clove]
       en: "Sear in a large steel pan over high heat for 2 min per side, until scarlet, and scatter in the garlic at the end."
       tr: "Büyük çelik tavada, yüksek ateşte her yüzünü kıpkırmızı olana kadar 2 dakika pişirin; sarımsağı en son serpin."
       de: "In einer großen Stahlpfanne bei starker Hitze 2 Minuten pro Seite leuchtend rot braten und zuletzt den Knoblauch einstreuen."
-    - ingredientIds: [pastis]
+    - id: 3
+      ingredientIds: [pastis]
       en: "Switch off the burner and the hood and have a lid ready. Pour the pastis from a glass, light it at arm's length and shake until the flames die."
       tr: "Ocağı ve davlumbazı kapatın, yanınızda kapak bulundurun. Pastisi bardaktan dökün, uzaktan tutuşturun ve alev sönene kadar tavayı sallayın."
       de: "Herd und Abzug ausschalten, einen Deckel bereitlegen. Den Pastis aus einem Glas angießen, mit Abstand anzünden und rütteln, bis die Flamme erlischt."
-    - ingredientIds: [creme_fraiche, espelette_pepper]
+    - id: 4
+      ingredientIds: [creme_fraiche, espelette_pepper]
       en: "Press the heads to release their juices and lift the shrimp out. Boil the crème fraîche and Espelette in the pan for 2 min, until coral pink."
       tr: "Suyunu bıraksın diye başlarına bastırıp karidesleri alın. Krem freşi ve Espelette biberini tavada, pembeleşene kadar 2 dakika kaynatın."
       de: "Auf die Köpfe drücken, damit Saft austritt, und die Gambas herausheben. Crème fraîche und Piment d'Espelette im Bratsatz 2 Minuten korallenrosa kochen."
-    - ingredientIds: [parsley]
+    - id: 5
+      ingredientIds: [parsley]
       en: "Run the anise-scented sauce over the shrimp and finish with the parsley."
       tr: "Anason kokulu sosu karideslerin üzerine gezdirin ve maydanozu serpin."
       de: "Die nach Anis duftende Sauce über die Gambas geben und mit Petersilie bestreuen."
@@ -526,23 +591,28 @@
     - { amount: 650, unit: g, foodId: shrimp, preparationIds: [shelled, deveined] }
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [guajillo_chili, dried_red_chili, tomato]
+    - id: 1
+      ingredientIds: [guajillo_chili, dried_red_chili, tomato]
       en: "Simmer both dried chilies and the whole tomatoes in water to cover for 10 min, until the chilies are floppy. Drain."
       tr: "İki çeşit kuru biberi ve bütün domatesleri üzerini örtecek suda, biberler yumuşayana kadar 10 dakika haşlayın. Süzün."
       de: "Beide Chilisorten und die ganzen Tomaten knapp mit Wasser bedeckt 10 Minuten köcheln, bis die Schoten schlaff sind. Abgießen."
-    - ingredientIds: [chipotle_in_adobo, garlic_clove, orange_juice, salt]
+    - id: 2
+      ingredientIds: [chipotle_in_adobo, garlic_clove, orange_juice, salt]
       en: "Liquefy them with the chipotle, garlic, orange juice and salt, and push through a sieve to hold back the tough guajillo skins."
       tr: "Chipotle, sarımsak, portakal suyu ve tuzla blenderdan geçirin; sert biber kabuklarını ayırmak için süzgeçten süzün."
       de: "Mit Chipotle, Knoblauch, Orangensaft und Salz fein mixen und durch ein Sieb streichen, das die zähen Häute zurückhält."
-    - ingredientIds: [butter, shrimp]
+    - id: 3
+      ingredientIds: [butter, shrimp]
       en: "Toss the shrimp in the foaming butter over medium-high heat for 2 min, until half cooked, and set them aside."
       tr: "Karidesleri köpüren tereyağında, orta-yüksek ateşte yarı pişene kadar 2 dakika çevirip kenara alın."
       de: "Die Garnelen in der schäumenden Butter bei mittlerer bis starker Hitze 2 Minuten halb gar schwenken und herausnehmen."
-    - ingredientIds: [onion]
+    - id: 4
+      ingredientIds: [onion]
       en: "Soften the onion in the same butter, pour in the purée and let it spatter over medium heat for 8 min, until blood red and thick."
       tr: "Soğanı aynı yağda yumuşatın, püreyi dökün ve orta ateşte koyulaşıp kan kırmızısı olana kadar 8 dakika fokurdatın."
       de: "Die Zwiebel in derselben Butter andünsten, das Püree zugießen und bei mittlerer Hitze 8 Minuten dick und blutrot einkochen."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Finish the shrimp in the sauce for 2 min, until they have curled into a loose C."
       tr: "Karidesleri sosta, gevşek bir C biçiminde kıvrılana kadar 2 dakika daha pişirin."
       de: "Die Garnelen 2 Minuten in der Sauce fertig garen, bis sie sich zu einem offenen C krümmen."
@@ -567,27 +637,33 @@
     - { amount: 90, unit: g, foodId: cornstarch, group: seafood }
     - { amount: 600, unit: ml, foodId: neutral_oil, preparationIds: [for_deep_frying], group: seafood }
   steps:
-    - ingredientIds: [walnut]
+    - id: 1
+      ingredientIds: [walnut]
       en: "Blanch the walnuts for 2 min to draw the bitterness from their skins, and drain."
       tr: "Cevizleri, zarındaki acılık çıksın diye 2 dakika haşlayıp süzün."
       de: "Die Walnüsse 2 Minuten blanchieren, um der Haut die Bitterkeit zu nehmen, und abgießen."
-    - ingredientIds: [sugar, water]
+    - id: 2
+      ingredientIds: [sugar, water]
       en: "Cook them with the sugar and water over medium heat for 7 min, until the syrup is amber and clings. Separate on parchment to harden."
       tr: "Şeker ve suyla orta ateşte, şurup kehribar rengi alıp cevizleri sarana kadar 7 dakika pişirin. Pişirme kâğıdına tek tek dizip sertleşmeye bırakın."
       de: "Mit Zucker und Wasser bei mittlerer Hitze 7 Minuten kochen, bis der Sirup bernsteinfarben haftet. Einzeln auf Backpapier hart werden lassen."
-    - ingredientIds: [mayonnaise, honey, condensed_milk, lemon_juice]
+    - id: 3
+      ingredientIds: [mayonnaise, honey, condensed_milk, lemon_juice]
       en: "In a bowl big enough for the shrimp, smooth together the mayonnaise, honey, condensed milk and lemon juice."
       tr: "Karideslerin de sığacağı bir kâsede mayonezi, balı, yoğunlaştırılmış sütü ve limon suyunu karıştırın."
       de: "In einer Schüssel, die auch die Garnelen fasst, Mayonnaise, Honig, gezuckerte Kondensmilch und Zitronensaft glatt rühren."
-    - ingredientIds: [shrimp, egg_white, salt, cornstarch]
+    - id: 4
+      ingredientIds: [shrimp, egg_white, salt, cornstarch]
       en: "Work the egg white and salt into the shrimp until frothy, then dredge them one by one in the cornstarch."
       tr: "Karidesleri yumurta akı ve tuzla köpürene kadar ovun, sonra teker teker nişastaya bulayın."
       de: "Die Garnelen mit Eiweiß und Salz schaumig vermengen und einzeln in der Stärke wälzen."
-    - ingredientIds: [neutral_oil]
+    - id: 5
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 180 °C in a wok. Fry the shrimp in three batches for 3 min each, until they ball up and rustle against the strainer."
       tr: "Yağı vokta 180 °C'ye ısıtın. Karidesleri üç seferde, top gibi kıvrılıp kevgirde hışırdayana kadar 3 dakika kızartın."
       de: "Das Öl im Wok auf 180 °C erhitzen. Die Garnelen in drei Portionen je 3 Minuten frittieren, bis sie sich einrollen und in der Kelle rascheln."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Let the steam escape briefly so the sauce will not split, tumble the shrimp in it and top with the walnuts."
       tr: "Sos kesilmesin diye buharının çıkmasını kısaca bekleyin; karidesleri sosa bulayıp cevizleri üzerine serpin."
       de: "Kurz ausdampfen lassen, damit die Sauce nicht gerinnt, die Garnelen darin schwenken und mit den Walnüssen bestreuen."
@@ -609,23 +685,28 @@
     - { amount: 4, unit: tbsp, foodId: water }
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [glass_noodle]
+    - id: 1
+      ingredientIds: [glass_noodle]
       en: "Soak the noodles in warm water for 15 min, until limp. Snip them shorter and spread over a 26 cm rimmed plate."
       tr: "Erişteyi ılık suda yumuşayana kadar 15 dakika bekletin. Makasla kısaltıp 26 cm'lik kenarlı tabağa yayın."
       de: "Die Nudeln 15 Minuten in warmem Wasser einweichen. Mit der Schere kürzen und auf einem tiefen Teller (26 cm) ausbreiten."
-    - ingredientIds: [shrimp]
+    - id: 2
+      ingredientIds: [shrimp]
       en: "Split the shrimp through the back shell almost in two, devein and press flat. Fan them over the noodles, flesh up."
       tr: "Karidesleri sırt kabuğundan neredeyse ikiye yarın, damarını alıp bastırarak açın. Eti üstte, eriştenin üzerine yelpaze gibi dizin."
       de: "Die Garnelen durch die Rückenschale fast ganz spalten, entdarmen und flach drücken. Mit dem Fleisch nach oben auf die Nudeln fächern."
-    - ingredientIds: [garlic_clove, neutral_oil]
+    - id: 3
+      ingredientIds: [garlic_clove, neutral_oil]
       en: "Fry half the garlic in the oil on low for 4 min, until golden. Pour it onto the raw half, for sweetness and bite together."
       tr: "Sarımsağın yarısını yağda, kısık ateşte sararana kadar 4 dakika kavurun. Hem tatlı hem keskin olması için çiğ yarısının üzerine dökün."
       de: "Den halben Knoblauch im Öl bei schwacher Hitze 4 Minuten goldgelb braten. Über die rohe Hälfte gießen, so verbinden sich Süße und Schärfe."
-    - ingredientIds: [soy_sauce, shaoxing_wine, sugar, water]
+    - id: 4
+      ingredientIds: [soy_sauce, shaoxing_wine, sugar, water]
       en: "Stir in the soy sauce, wine, sugar and water. Spoon the garlic along each shrimp and the liquid over the noodles."
       tr: "Soya sosunu, şarabı, şekeri ve suyu katın. Sarımsağı karideslerin üzerine, sıvısını erişteye paylaştırın."
       de: "Sojasauce, Wein, Zucker und Wasser einrühren. Den Knoblauch auf die Garnelen löffeln, die Flüssigkeit über die Nudeln."
-    - ingredientIds: [scallion]
+    - id: 5
+      ingredientIds: [scallion]
       en: "Steam covered over fiercely boiling water for 5 min, until the tails lift and the flesh is white. Sprinkle with the scallions."
       tr: "Harlı kaynayan suyun üzerinde, kapağı kapalı, kuyruklar kalkıp et beyazlaşana kadar 5 dakika pişirin. Taze soğanı serpin."
       de: "Zugedeckt über stark kochendem Wasser 5 Minuten dämpfen, bis sich die Schwänze heben und das Fleisch weiß ist. Mit Frühlingszwiebeln bestreuen."
@@ -648,23 +729,28 @@
     - { amount: 2, unit: piece, foodId: bay_leaf }
     - { amount: 4, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [birds_eye_chili, garlic_clove, sweet_paprika, lemon_zest, salt, olive_oil]
+    - id: 1
+      ingredientIds: [birds_eye_chili, garlic_clove, sweet_paprika, lemon_zest, salt, olive_oil]
       en: "Grind the chilies, garlic, paprika, zest, salt and oil into a peri-peri paste and divide it in two."
       tr: "Biberi, sarımsağı, toz biberi, limon kabuğunu, tuzu ve yağı çekerek peri-peri ezmesini yapın ve ikiye bölün."
       de: "Chilis, Knoblauch, Paprikapulver, Zitronenschale, Salz und Öl zu einer Paste mixen und diese halbieren."
-    - ingredientIds: [shrimp]
+    - id: 2
+      ingredientIds: [shrimp]
       en: "Slit the shrimp deeply down the back and devein. Rub one half of the paste under the shells and chill for 1 hour."
       tr: "Karideslerin sırtını derince yarıp damarını alın. Ezmenin bir yarısını kabukların altına sürün ve 1 saat soğukta bekletin."
       de: "Die Garnelen am Rücken tief aufschlitzen und entdarmen. Eine Hälfte der Paste unter die Schalen reiben und 1 Stunde kühlen."
-    - ingredientIds: [butter, bay_leaf, lemon_juice]
+    - id: 3
+      ingredientIds: [butter, bay_leaf, lemon_juice]
       en: "Simmer the other half in the butter with the bay leaves on low for 5 min, until the garlic is mild. Add the lemon juice and keep warm."
       tr: "Diğer yarısını defneyle tereyağında, kısık ateşte sarımsağın keskinliği gidene kadar 5 dakika pişirin. Limon suyunu katıp sıcak tutun."
       de: "Die andere Hälfte mit Lorbeer in der Butter bei schwacher Hitze 5 Minuten köcheln, bis der Knoblauch mild ist. Zitronensaft zugeben und warm halten."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Grill the shrimp over very hot coals for 3 min per side, until the shells are scorched and the flesh bulges white from the slit."
       tr: "Karidesleri harlı korda, kabukları kavrulup et yarıktan bembeyaz kabarana kadar her yüzünü 3 dakika pişirin."
       de: "Die Garnelen über sehr heißer Glut 3 Minuten pro Seite grillen, bis die Schalen angesengt sind und das Fleisch weiß hervorquillt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Drop them straight from the grate into the lemon butter and roll them around before serving."
       tr: "Izgaradan doğruca limonlu tereyağına atın ve servisten önce içinde çevirin."
       de: "Direkt vom Rost in die Zitronenbutter geben und vor dem Servieren darin wälzen."
@@ -684,23 +770,28 @@
     - { amount: 2, unit: tsp, foodId: lemon_juice }
     - { amount: 4, unit: piece, foodId: whole_grain_bread }
   steps:
-    - ingredientIds: [butter]
+    - id: 1
+      ingredientIds: [butter]
       en: "Melt the butter on low for 8 min, until the solids sink. Skim, and pour off the clear fat, leaving the milky residue."
       tr: "Tereyağını kısık ateşte, tortusu dibe çökene kadar 8 dakika eritin. Köpüğünü alın, berrak yağı tortudan ayırın."
       de: "Die Butter bei schwacher Hitze 8 Minuten klären, bis sich die Molke absetzt. Abschäumen und das klare Fett abgießen."
-    - ingredientIds: [mace, cayenne_pepper, anchovy_fillet]
+    - id: 2
+      ingredientIds: [mace, cayenne_pepper, anchovy_fillet]
       en: "Infuse two thirds of it with the mace, cayenne and anchovy over low heat for 3 min."
       tr: "Üçte ikisini besbase, acı biber ve ançüezle kısık ateşte 3 dakika demleyin."
       de: "Zwei Drittel davon mit Macis, Cayennepfeffer und Sardelle bei schwacher Hitze 3 Minuten ziehen lassen."
-    - ingredientIds: [brown_shrimp, lemon_juice]
+    - id: 3
+      ingredientIds: [brown_shrimp, lemon_juice]
       en: "Stir in the shrimp and lemon juice off the heat, as boiling toughens them. Press into 7 cm ramekins and chill for 30 min, until set."
       tr: "Kaynarsa sertleşeceği için karidesi limon suyuyla ocaktan alınca katın. 7 cm'lik kaplara bastırıp donana kadar 30 dakika soğutun."
       de: "Krabben und Zitronensaft neben dem Herd einrühren, Kochen macht sie zäh. In Förmchen (7 cm) drücken und 30 Minuten kalt fest werden lassen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Remelt the plain butter and pour it on as a seal, covering every shrimp. Refrigerate for 2 hours."
       tr: "Ayırdığınız yağı yeniden eritin ve hiçbir karides açıkta kalmayacak şekilde üzerlerine dökün. 2 saat buzdolabında bekletin."
       de: "Die übrige Butter wieder schmelzen und als Deckel aufgießen, sodass keine Krabbe herausschaut. 2 Stunden kühlen."
-    - ingredientIds: [whole_grain_bread]
+    - id: 5
+      ingredientIds: [whole_grain_bread]
       en: "Soften at room temperature for 20 min. Toast the bread and serve it hot enough to melt the spiced butter."
       tr: "Oda sıcaklığında 20 dakika yumuşatın. Ekmeği kızartıp baharatlı yağı eritecek kadar sıcakken servis edin."
       de: "20 Minuten Zimmertemperatur annehmen lassen. Das Brot toasten und so heiß servieren, dass die Gewürzbutter darauf schmilzt."
@@ -724,23 +815,28 @@
     - { amount: 2, unit: tsp, foodId: sugar, group: to_finish }
     - { amount: 0.75, unit: tsp, foodId: salt, group: to_finish }
   steps:
-    - ingredientIds: [shrimp, cornstarch, neutral_oil]
+    - id: 1
+      ingredientIds: [shrimp, cornstarch, neutral_oil]
       en: "Heat the oil to 185 °C in a wok. Trim the legs off the shrimp, dry and dust with the cornstarch. Fry in batches for 2 min, until the shells are crisp enough to eat."
       tr: "Yağı vokta 185 °C'ye ısıtın. Karideslerin bacaklarını kesin, kurulayıp nişastaya bulayın. Azar azar, kabukları yenecek kadar çıtırlaşana dek 2 dakika kızartın."
       de: "Das Öl im Wok auf 185 °C erhitzen. Die Garnelen von den Beinen befreien, trocknen und mit Stärke bestäuben. Portionsweise 2 Minuten frittieren, bis die Schalen zum Mitessen kross sind."
-    - ingredientIds: [butter, egg_yolk]
+    - id: 2
+      ingredientIds: [butter, egg_yolk]
       en: "Keep a ladle of oil in the wok, cool it a little and foam the butter in it over medium heat. Stir up a whirlpool and pour in the yolks from high, thread thin."
       tr: "Vokta bir kepçe yağ bırakıp biraz ılıtın, tereyağını içinde orta ateşte köpürtün. Hızla girdap yaparken yumurta sarısını yüksekten ip gibi akıtın."
       de: "Das Öl bis auf eine Kelle abgießen, etwas abkühlen lassen und die Butter darin bei mittlerer Hitze aufschäumen. Einen Strudel rühren und das Eigelb von hoch oben fadendünn einlaufen lassen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Keep stirring for 4 min, until the foam subsides around golden strands. Strain them and press out the fat; they crisp as they cool."
       tr: "Köpük sönüp altın rengi teller ortaya çıkana kadar 4 dakika karıştırın. Süzüp yağını bastırarak alın; soğudukça gevrerler."
       de: "4 Minuten weiterrühren, bis der Schaum sinkt und goldene Fäden bleiben. Abseihen und das Fett ausdrücken; beim Abkühlen werden sie knusprig."
-    - ingredientIds: [curry_leaf, birds_eye_chili, garlic_clove]
+    - id: 4
+      ingredientIds: [curry_leaf, birds_eye_chili, garlic_clove]
       en: "In a spoonful of the strained butter, fry the curry leaves, chilies and garlic for 1 min, until the leaves pop."
       tr: "Süzdüğünüz yağdan bir kaşıkta köri yaprağını, biberi ve sarımsağı, yapraklar çıtırdayana kadar 1 dakika kavurun."
       de: "Curryblätter, Chilis und Knoblauch in einem Löffel der abgeseihten Butter 1 Minute braten, bis die Blätter knacken."
-    - ingredientIds: [evaporated_milk, sugar, salt]
+    - id: 5
+      ingredientIds: [evaporated_milk, sugar, salt]
       en: "Add the milk, sugar, salt and shrimp and toss on high for 1 min, until dry. Bury under the egg floss."
       tr: "Sütü, şekeri, tuzu ve karidesleri ekleyip yüksek ateşte suyu kalmayana kadar 1 dakika çevirin. Yumurta telleriyle örtün."
       de: "Kondensmilch, Zucker, Salz und Garnelen zugeben und bei starker Hitze 1 Minute trocken schwenken. Mit den Eifäden bedecken."
@@ -765,27 +861,33 @@
     - { amount: 20, unit: g, foodId: mint }
     - { amount: 5, unit: tbsp, foodId: sweet_chili_sauce }
   steps:
-    - ingredientIds: [shrimp, lard, garlic_clove, fish_sauce, sugar, white_pepper, tapioca_starch]
+    - id: 1
+      ingredientIds: [shrimp, lard, garlic_clove, fish_sauce, sugar, white_pepper, tapioca_starch]
       en: "Wring the shrimp dry in a towel. Process with the lard, garlic, fish sauce, sugar, pepper and starch until the paste gathers in a ball."
       tr: "Karidesleri bezde sıkarak kurulayın. Domuz yağı, sarımsak, balık sosu, şeker, biber ve nişastayla harç top olana kadar çekin."
       de: "Die Garnelen in einem Tuch trocken drücken. Mit Schmalz, Knoblauch, Fischsauce, Zucker, Pfeffer und Stärke mixen, bis sich die Masse ballt."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Refrigerate it for 30 min, which makes it springy and easier to mold."
       tr: "Esneklik kazanıp kolay şekil alması için buzdolabında 30 dakika dinlendirin."
       de: "30 Minuten kalt stellen, so wird sie elastisch und lässt sich besser formen."
-    - ingredientIds: [sugarcane_stick, neutral_oil]
+    - id: 3
+      ingredientIds: [sugarcane_stick, neutral_oil]
       en: "With well-oiled palms, flatten a portion of paste and close it around the middle of each 10 cm cane, leaving the ends bare."
       tr: "İyice yağladığınız avucunuzda bir parça harcı yassıltın ve uçları açık kalacak şekilde 10 cm'lik kamışların ortasına sarın."
       de: "Mit gut geölten Händen je eine Portion flach drücken und um die Mitte der 10 cm langen Stäbe schließen; die Enden bleiben frei."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Steam them, not touching, over high heat for 4 min, until pink and gripping the cane."
       tr: "Birbirine değdirmeden, yüksek ateşte pembeleşip kamışı kavrayana kadar 4 dakika buharda pişirin."
       de: "Mit Abstand bei starker Hitze 4 Minuten dämpfen, bis die Masse rosa ist und fest am Rohr sitzt."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Move to a medium-hot grill and roll them about for 5 min, until blistered and striped."
       tr: "Orta-yüksek ısıdaki ızgaraya alın; çevire çevire, kabarıp iz alana kadar 5 dakika pişirin."
       de: "Auf dem mittelheißen Grill 5 Minuten rundum rösten, bis sie Blasen und Streifen haben."
-    - ingredientIds: [butter_lettuce, mint, sweet_chili_sauce]
+    - id: 6
+      ingredientIds: [butter_lettuce, mint, sweet_chili_sauce]
       en: "Pull the shrimp off, wrap it in lettuce with mint and dip in the sauce. Chew the cane for its juice, but do not swallow the fiber."
       tr: "Köfteyi kamıştan sıyırın, naneyle marula sarıp sosa batırın. Kamışı suyu için çiğneyin, posasını yutmayın."
       de: "Die Masse abziehen, mit Minze in Salat wickeln und in die Sauce tunken. Das Rohr auskauen, die Fasern aber nicht schlucken."

@@ -23,31 +23,38 @@
     - { amount: 30, unit: g, foodId: thai_basil, group: to_serve }
     - { amount: 2, unit: piece, foodId: lime, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [beef_bone, beef_brisket]
+    - id: 1
+      ingredientIds: [beef_bone, beef_brisket]
       en: "Parboil the bones and brisket over high heat for 5 min. Dump the water and scrub the meat, bones and pot; this is what makes the broth clear."
       tr: "Kemikleri ve döşü harlı ateşte 5 dakika kaynatın. Suyu döküp eti, kemikleri ve tencereyi iyice yıkayın; berrak suyun sırrı budur."
       de: "Knochen und Rinderbrust bei starker Hitze 5 Minuten blanchieren. Wasser weggießen, Fleisch, Knochen und Topf gründlich waschen, nur so wird die Brühe klar."
-    - ingredientIds: [onion, ginger]
+    - id: 2
+      ingredientIds: [onion, ginger]
       en: "Char the onions and ginger over a flame or in a dry pan over high heat for 10 min, until blackened and sweet-smelling. Rub off the soot."
       tr: "Soğanı ve zencefili alevde ya da yağsız tavada harlı ateşte kararıp tatlı kokana kadar 10 dakika közleyin. Yanık kabuklarını sıyırın."
       de: "Zwiebeln und Ingwer über der Flamme oder ohne Fett bei starker Hitze 10 Minuten schwarz rösten, bis sie süßlich riechen. Verkohltes abreiben."
-    - ingredientIds: [water, salt]
+    - id: 3
+      ingredientIds: [water, salt]
       en: "Simmer it all in the measured water with the salt, uncovered, on low for 2 hours. Take out the tender brisket and refrigerate it."
       tr: "Hepsini ölçülü su ve tuzla, kapağı açık, kısık ateşte 2 saat tıkırdatın. Yumuşayan döşü çıkarıp buzdolabına kaldırın."
       de: "Alles im abgemessenen Wasser mit dem Salz offen 2 Stunden schwach sieden. Die weiche Rinderbrust herausnehmen und kalt stellen."
-    - ingredientIds: [star_anise, cinnamon_stick, black_cardamom_pod]
+    - id: 4
+      ingredientIds: [star_anise, cinnamon_stick, black_cardamom_pod]
       en: "Simmer the bones for 3 hours more. Toast the star anise, cinnamon and cardamom until fragrant and add them for the last 45 min."
       tr: "Kemikleri 3 saat daha kaynatın. Yıldız anasonu, tarçını ve kakuleyi kokusu çıkana kadar kavurup son 45 dakika tencereye ekleyin."
       de: "Die Knochen weitere 3 Stunden sieden. Sternanis, Zimt und Kardamom rösten, bis sie duften, und die letzten 45 Minuten mitziehen lassen."
-    - ingredientIds: [fish_sauce, sugar]
+    - id: 5
+      ingredientIds: [fish_sauce, sugar]
       en: "Strain, skim off most of the fat and season with the fish sauce and sugar. Bring to a rolling boil."
       tr: "Süzün, yağının çoğunu alıp balık sosu ve şekerle tatlandırın. Fokurdayana kadar kaynatın."
       de: "Abseihen, das meiste Fett abnehmen und mit Fischsauce und Zucker würzen. Sprudelnd aufkochen."
-    - ingredientIds: [rice_noodle, sirloin_steak, scallion]
+    - id: 6
+      ingredientIds: [rice_noodle, sirloin_steak, scallion]
       en: "Boil the noodles for 5 min, until supple, and divide among hot bowls. Spread sliced brisket, raw steak and scallions over them."
       tr: "Erişteyi yumuşayana kadar 5 dakika haşlayıp sıcak kâselere paylaştırın. Üzerine dilimlenmiş döşü, çiğ eti ve taze soğanı yayın."
       de: "Nudeln 5 Minuten geschmeidig kochen und auf heiße Schalen verteilen. Rinderbrustscheiben, rohes Steak und Frühlingszwiebeln darauf ausbreiten."
-    - ingredientIds: [bean_sprout, thai_basil, lime]
+    - id: 7
+      ingredientIds: [bean_sprout, thai_basil, lime]
       en: "Pour the boiling broth over the steak, which stays partly raw. Serve with the sprouts, basil and lime."
       tr: "Kaynar et suyunu etin üzerine dökün; et kısmen çiğ kalır. Filiz, fesleğen ve misket limonuyla servis edin."
       de: "Die kochende Brühe über das Steak gießen, es bleibt teilweise roh. Sprossen, Basilikum und Limette dazu reichen."
@@ -76,27 +83,33 @@
     - { amount: 25, unit: g, foodId: mint, group: to_serve }
     - { amount: 2, unit: piece, foodId: lime, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [beef_shank, pork_knuckle]
+    - id: 1
+      ingredientIds: [beef_shank, pork_knuckle]
       en: "Drop the shank and knuckle into boiling water for 6 min to shed their scum, then rinse them clean."
       tr: "Dana ve domuz inciğini kirli köpüğünü atması için kaynar suda 6 dakika tutun, sonra iyice durulayın."
       de: "Rinderwade und Haxe 6 Minuten in kochendes Wasser geben, bis die Trübstoffe austreten, dann sauber abspülen."
-    - ingredientIds: [water, lemongrass.broth, salt]
+    - id: 2
+      ingredientIds: [water, lemongrass.broth, salt]
       en: "Simmer them on low in the measured water with the crushed lemongrass and salt. Remove the pork after 90 min and the beef, when tender, 60 min later."
       tr: "Ölçülü su, ezilmiş limon otu ve tuzla kısık ateşte pişirin. Domuz etini 90 dakika sonra, dana etini bundan 60 dakika sonra, yumuşayınca çıkarın."
       de: "Im abgemessenen Wasser mit angedrücktem Zitronengras und Salz schwach köcheln. Die Haxe nach 90 Minuten herausnehmen, das weiche Rind 60 Minuten später."
-    - ingredientIds: [neutral_oil, lemongrass.spiced_oil, shallot, chili_flake]
+    - id: 3
+      ingredientIds: [neutral_oil, lemongrass.spiced_oil, shallot, chili_flake]
       en: "Meanwhile, fry the minced lemongrass and shallots in the oil over medium-low heat for 6 min, until golden. Add the chili off the heat."
       tr: "Bu sırada kıyılmış limon otunu ve şalotu yağda orta-kısık ateşte sararana kadar 6 dakika kavurun. Ocaktan alıp acı biberi katın."
       de: "Inzwischen gehacktes Zitronengras und Schalotten im Öl bei mäßiger Hitze 6 Minuten goldgelb braten. Chili neben dem Herd einrühren."
-    - ingredientIds: [shrimp_paste, fish_sauce, sugar]
+    - id: 4
+      ingredientIds: [shrimp_paste, fish_sauce, sugar]
       en: "Strain the broth. Dissolve the shrimp paste in a cupful and pour it in, leaving the grit. Add the fish sauce, sugar and chili oil; simmer for 10 min."
       tr: "Et suyunu süzün. Karides ezmesini bir fincan et suyunda eritip tortusunu bırakarak ekleyin. Balık sosu, şeker ve acılı yağla 10 dakika kaynatın."
       de: "Brühe abseihen. Garnelenpaste in einer Tasse davon lösen und ohne Bodensatz zugießen. Mit Fischsauce, Zucker und Chiliöl 10 Minuten köcheln."
-    - ingredientIds: [rice_noodle]
+    - id: 5
+      ingredientIds: [rice_noodle]
       en: "Boil the noodles for about 6 min, until soft to the core; the traditional thick round kind takes twice as long. Rinse and portion them."
       tr: "Erişteyi içi yumuşayana kadar yaklaşık 6 dakika haşlayın; geleneksel kalın, yuvarlak eriştede süre iki katına çıkar. Durulayıp kâselere paylaştırın."
       de: "Nudeln etwa 6 Minuten bis zum Kern weich kochen, die traditionellen dicken runden brauchen doppelt so lange. Abspülen und portionieren."
-    - ingredientIds: [red_cabbage, mint, lime]
+    - id: 6
+      ingredientIds: [red_cabbage, mint, lime]
       en: "Top with thin slices of shank and a piece of knuckle, flood with the red broth and serve with cabbage, mint and lime."
       tr: "Üzerine ince dana dilimleri ve bir parça domuz inciği koyun, kırmızı suyu dökün. Lahana, nane ve misket limonuyla servis edin."
       de: "Dünne Rindfleischscheiben und ein Stück Haxe auflegen, mit der roten Brühe auffüllen und mit Kohl, Minze und Limette servieren."
@@ -124,27 +137,33 @@
     - { amount: 20, unit: g, foodId: thai_basil }
     - { amount: 2, unit: piece, foodId: baguette, preparationIds: [for_serving] }
   steps:
-    - ingredientIds: [beef_chuck, fish_sauce, five_spice, ginger, brown_sugar]
+    - id: 1
+      ingredientIds: [beef_chuck, fish_sauce, five_spice, ginger, brown_sugar]
       en: "Massage the beef with the fish sauce, five-spice, ginger and sugar and marinate it in the refrigerator for 60 min."
       tr: "Eti balık sosu, beş baharat, zencefil ve şekerle ovun; buzdolabında 60 dakika marine edin."
       de: "Fleisch mit Fischsauce, Fünf-Gewürze-Pulver, Ingwer und Zucker einreiben und 60 Minuten im Kühlschrank marinieren."
-    - ingredientIds: [neutral_oil]
+    - id: 2
+      ingredientIds: [neutral_oil]
       en: "Sear it in batches in the oil over medium-high heat, 4 min each, watching that the sugar browns but does not burn. Set aside."
       tr: "Yağda orta-yüksek ateşte, şekerini yakmadan her partiyi 4 dakika mühürleyin. Kenara alın."
       de: "Portionsweise im Öl bei mittelstarker Hitze je 4 Minuten anbraten, der Zucker soll bräunen, aber nicht verbrennen. Herausnehmen."
-    - ingredientIds: [shallot, lemongrass, star_anise, tomato_paste]
+    - id: 3
+      ingredientIds: [shallot, lemongrass, star_anise, tomato_paste]
       en: "Over medium heat, fry the shallots, lemongrass, star anise and tomato paste for 4 min, until the oil is orange."
       tr: "Orta ateşte şalotu, limon otunu, yıldız anasonu ve salçayı yağ turuncu olana kadar 4 dakika kavurun."
       de: "Schalotten, Zitronengras, Sternanis und Tomatenmark bei mittlerer Hitze 4 Minuten braten, bis das Öl orange ist."
-    - ingredientIds: [coconut_water, water]
+    - id: 4
+      ingredientIds: [coconut_water, water]
       en: "Return the beef with the coconut water and water. Cover and simmer on low for 80 min, until just short of tender."
       tr: "Eti hindistan cevizi suyu ve suyla tencereye geri koyun. Kapağı kapalı, kısık ateşte yumuşamaya yaklaşana kadar 80 dakika pişirin."
       de: "Fleisch mit Kokoswasser und Wasser zurückgeben. Zugedeckt 80 Minuten schwach köcheln, bis es beinahe weich ist."
-    - ingredientIds: [carrot]
+    - id: 5
+      ingredientIds: [carrot]
       en: "Add the carrots and cook uncovered for 35 min, until they and the beef cut with a spoon. The sauce stays soupy."
       tr: "Havuçları ekleyin; kapağı açık, et ve havuç kaşıkla bölünene kadar 35 dakika pişirin. Yemek sulu kalmalı."
       de: "Karotten zugeben und offen 35 Minuten garen, bis sie sich wie das Fleisch mit dem Löffel teilen lassen. Die Sauce bleibt suppig."
-    - ingredientIds: [thai_basil, baguette]
+    - id: 6
+      ingredientIds: [thai_basil, baguette]
       en: "Pick out the lemongrass and anise, tear the basil over and serve with baguette for dunking."
       tr: "Limon otunu ve anasonu çıkarın, fesleğeni kopararak serpin; suyuna banmak için bagetle servis edin."
       de: "Zitronengras und Sternanis entfernen, Basilikum darüberzupfen und Baguette zum Eintunken reichen."
@@ -171,31 +190,38 @@
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [thin_rings], group: to_serve }
     - { amount: 1, unit: piece, foodId: nori_sheet, preparationIds: [quartered], group: to_serve }
   steps:
-    - ingredientIds: [chicken_wing, pork_belly, water, ginger]
+    - id: 1
+      ingredientIds: [chicken_wing, pork_belly, water, ginger]
       en: "Heat the wings, pork and ginger in the water and skim well. Hold at the faintest simmer, uncovered, for 2 hours, until the pork is soft."
       tr: "Kanatları, domuz etini ve zencefili suyla ısıtıp köpüğünü iyice alın. Kapağı açık, çok kısık ateşte et yumuşayana kadar 2 saat pişirin."
       de: "Flügel, Schweinebauch und Ingwer im Wasser erhitzen und gut abschäumen. Offen 2 Stunden ganz leise sieden, bis der Bauch weich ist."
-    - ingredientIds: [soy_sauce, mirin, sake]
+    - id: 2
+      ingredientIds: [soy_sauce, mirin, sake]
       en: "Meanwhile, make the tare: boil the mirin and sake for 2 min to drive off the alcohol, add the soy sauce and let it cool."
       tr: "Bu sırada tare sosunu hazırlayın: mirini ve sakeyi alkolü uçana kadar 2 dakika kaynatın, soya sosunu ekleyip soğutun."
       de: "Inzwischen für die Tare Mirin und Sake 2 Minuten kochen, bis der Alkohol verfliegt. Sojasauce zugeben und abkühlen lassen."
-    - ingredientIds: [egg]
+    - id: 3
+      ingredientIds: [egg]
       en: "Boil the eggs for 7 min, leaving the yolks jammy. Shock them in cold water and peel."
       tr: "Yumurtaları sarıları kayısı kıvamında kalacak şekilde 7 dakika haşlayın. Soğuk suya alıp soyun."
       de: "Eier 7 Minuten wachsweich kochen, kalt abschrecken und schälen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Seal the pork and eggs in a bag with the tare and chill for 90 min, until stained brown. Keep the broth simmering all the while."
       tr: "Eti ve yumurtaları tareyle kilitli poşete koyup renk alana kadar buzdolabında 90 dakika bekletin. Bu sürede tencere tıkırdamaya devam etsin."
       de: "Bauch und Eier mit der Tare in einem Beutel 90 Minuten kühlen, bis sie braun gefärbt sind. Die Brühe so lange weitersieden lassen."
-    - ingredientIds: [kombu, bonito_flake]
+    - id: 5
+      ingredientIds: [kombu, bonito_flake]
       en: "Turn off the heat and steep the kombu and bonito in the broth for 10 min. Strain without pressing and reheat."
       tr: "Ocağı kapatın, kombuyu ve katsuobushiyi tavuk suyunda 10 dakika demleyin. Bastırmadan süzüp yeniden ısıtın."
       de: "Herd ausschalten, Kombu und Bonito 10 Minuten in der Brühe ziehen lassen. Ohne Drücken abseihen und wieder erhitzen."
-    - ingredientIds: [ramen_noodle]
+    - id: 6
+      ingredientIds: [ramen_noodle]
       en: "Share the tare among hot bowls and add the boiling broth. Cook the noodles separately for 3 min, keeping them firm, shake dry and lay them in the soup."
       tr: "Tareyi sıcak kâselere paylaştırıp kaynar tavuk suyunu ekleyin. Erişteyi ayrı yerde diri kalacak şekilde 3 dakika haşlayın, iyice süzüp kâselere yerleştirin."
       de: "Tare auf heiße Schalen verteilen und die kochende Brühe aufgießen. Nudeln separat 3 Minuten bissfest kochen, trocken schütteln und einlegen."
-    - ingredientIds: [bamboo_shoot, scallion, nori_sheet]
+    - id: 7
+      ingredientIds: [bamboo_shoot, scallion, nori_sheet]
       en: "Arrange thin slices of pork, half an egg, bamboo, scallions and nori on each bowl and eat immediately."
       tr: "Her kâseye ince et dilimleri, yarım yumurta, bambu, taze soğan ve nori dizip hemen servis edin."
       de: "Jede Schale mit dünnen Bauchscheiben, einem halben Ei, Bambus, Frühlingszwiebeln und Nori belegen und sofort essen."
@@ -222,23 +248,28 @@
     - { amount: 150, unit: g, foodId: bok_choy, preparationIds: [quartered] }
     - { amount: 1.5, unit: tbsp, foodId: chili_oil }
   steps:
-    - ingredientIds: [sesame_oil, ground_pork]
+    - id: 1
+      ingredientIds: [sesame_oil, ground_pork]
       en: "Stir-fry the pork in the sesame oil over high heat for 5 min, until the fat runs clear and the crumbs crackle."
       tr: "Kıymayı susam yağında harlı ateşte, yağı berraklaşıp taneleri çıtırdayana kadar 5 dakika kavurun."
       de: "Hackfleisch im Sesamöl bei starker Hitze 5 Minuten braten, bis das Fett klar ist und die Krümel knistern."
-    - ingredientIds: [ginger, garlic_clove, doubanjiang, mirin]
+    - id: 2
+      ingredientIds: [ginger, garlic_clove, doubanjiang, mirin]
       en: "Add the ginger, garlic, doubanjiang and mirin and toss over medium heat for 2 min, until red and sticky."
       tr: "Zencefili, sarımsağı, doubanjiangı ve mirini ekleyin; orta ateşte kızarıp yapışkanlaşana kadar 2 dakika çevirin."
       de: "Ingwer, Knoblauch, Doubanjiang und Mirin zugeben und bei mittlerer Hitze 2 Minuten schwenken, bis alles rot und klebrig ist."
-    - ingredientIds: [chicken_stock, soy_milk]
+    - id: 3
+      ingredientIds: [chicken_stock, soy_milk]
       en: "Warm the stock and soy milk in a saucepan over medium heat for 5 min, until steaming. Soy milk curdles if it boils."
       tr: "Tavuk suyunu ve soya sütünü küçük bir tencerede orta ateşte buharı çıkana kadar 5 dakika ısıtın. Soya sütü kaynarsa kesilir."
       de: "Brühe und Sojadrink in einem Topf bei mittlerer Hitze 5 Minuten erwärmen, bis es dampft. Beim Kochen flockt der Sojadrink aus."
-    - ingredientIds: [tahini, soy_sauce, rice_vinegar]
+    - id: 4
+      ingredientIds: [tahini, soy_sauce, rice_vinegar]
       en: "Stir the tahini, soy sauce and vinegar together in the serving bowls and whisk in the hot broth until creamy."
       tr: "Tahini, soya sosunu ve sirkeyi servis kâselerinde karıştırın; sütlü sıcak tavuk suyunu ekleyip kremamsı olana kadar çırpın."
       de: "Tahin, Sojasauce und Essig in den Servierschalen verrühren und mit der heißen Brühe cremig aufschlagen."
-    - ingredientIds: [ramen_noodle, bok_choy, chili_oil]
+    - id: 5
+      ingredientIds: [ramen_noodle, bok_choy, chili_oil]
       en: "Boil the noodles and bok choy together for 3 min and drain well. Lower them into the soup, mound on the pork and ring with chili oil."
       tr: "Erişteyi ve pak choiyi birlikte 3 dakika haşlayıp iyice süzün. Çorbaya koyun, ortasına kıymayı yığıp çevresine acı biber yağı gezdirin."
       de: "Nudeln und Pak Choi zusammen 3 Minuten kochen und gut abtropfen lassen. In die Suppe geben, das Hack daraufhäufen und mit Chiliöl umgießen."
@@ -262,23 +293,28 @@
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [diagonally_sliced], group: soup }
     - { foodId: shichimi_togarashi, preparationIds: [to_taste], group: soup }
   steps:
-    - ingredientIds: [aburaage]
+    - id: 1
+      ingredientIds: [aburaage]
       en: "Blanch the fried tofu for 1 min to remove its surface oil, then press it flat so it can absorb the seasoning."
       tr: "Kızarmış tofuyu yağı gitsin diye 1 dakika haşlayın; sosu çekebilmesi için bastırarak suyunu çıkarın."
       de: "Den frittierten Tofu 1 Minute blanchieren, um ihn zu entfetten, und flach ausdrücken, damit er die Würze aufnimmt."
-    - ingredientIds: [dashi.tofu, soy_sauce.tofu, sugar]
+    - id: 2
+      ingredientIds: [dashi.tofu, soy_sauce.tofu, sugar]
       en: "Simmer it in a small pan with the dashi, soy sauce and sugar on low for 15 min, held under by a saucer, until little liquid is left."
       tr: "Küçük bir tencerede dashi, soya sosu ve şekerle, üzerine küçük bir tabak kapatarak kısık ateşte suyunu çekene kadar 15 dakika pişirin."
       de: "In einem Töpfchen mit Dashi, Sojasauce und Zucker, mit einer Untertasse beschwert, 15 Minuten schwach köcheln, bis kaum Sud übrig ist."
-    - ingredientIds: [dashi.soup, soy_sauce.soup, mirin, salt]
+    - id: 3
+      ingredientIds: [dashi.soup, soy_sauce.soup, mirin, salt]
       en: "Meanwhile, bring the dashi for the soup just to a boil with the soy sauce, mirin and salt. It should be pale and delicate."
       tr: "Bu sırada çorbalık dashiyi soya sosu, mirin ve tuzla bir taşım kaynatın. Rengi açık, tadı hafif olmalı."
       de: "Inzwischen das Dashi für die Suppe mit Sojasauce, Mirin und Salz kurz aufkochen. Es soll hell und fein bleiben."
-    - ingredientIds: [udon_noodle]
+    - id: 4
+      ingredientIds: [udon_noodle]
       en: "Loosen the precooked udon in boiling water for 2 min, until bouncy. Drain into bowls and cover with the broth."
       tr: "Ön pişirilmiş udonu kaynar suda telleri ayrılana kadar 2 dakika haşlayın. Süzüp kâselere alın, üzerine çorba suyunu dökün."
       de: "Die vorgegarten Udon 2 Minuten in kochendem Wasser lockern. Abgetropft in Schalen geben und mit der Brühe bedecken."
-    - ingredientIds: [scallion, shichimi_togarashi]
+    - id: 5
+      ingredientIds: [scallion, shichimi_togarashi]
       en: "Drape the sweet tofu over the noodles and add scallions and a shake of shichimi."
       tr: "Tatlı tofuyu eriştenin üzerine yatırın, taze soğan ve biraz shichimi serpin."
       de: "Den süßen Tofu auf die Nudeln legen, Frühlingszwiebeln und etwas Shichimi darüberstreuen."
@@ -299,19 +335,23 @@
     - { amount: 1, unit: tbsp, foodId: red_miso }
     - { amount: 1, unit: piece, foodId: scallion, preparationIds: [thin_rings] }
   steps:
-    - ingredientIds: [water, kombu]
+    - id: 1
+      ingredientIds: [water, kombu]
       en: "Warm the kombu in the water over medium-low heat for 12 min. Remove it when small bubbles line the pot, before it turns slimy."
       tr: "Kombuyu suyla orta-kısık ateşte 12 dakika ısıtın. Kenarlarda küçük kabarcıklar belirince, kayganlaşmadan çıkarın."
       de: "Kombu im Wasser bei mäßiger Hitze 12 Minuten erwärmen. Herausnehmen, sobald am Rand Bläschen aufsteigen, sonst wird er schleimig."
-    - ingredientIds: [bonito_flake]
+    - id: 2
+      ingredientIds: [bonito_flake]
       en: "Bring to a boil, add the bonito and switch off. When the flakes have sunk, after about 4 min, strain the dashi."
       tr: "Suyu kaynatın, katsuobushiyi ekleyip ocağı kapatın. Yaklaşık 4 dakika sonra, pullar dibe çökünce süzün."
       de: "Aufkochen, Bonito einstreuen und ausschalten. Wenn die Flocken nach etwa 4 Minuten abgesunken sind, das Dashi abseihen."
-    - ingredientIds: [wakame, silken_tofu]
+    - id: 3
+      ingredientIds: [wakame, silken_tofu]
       en: "Add the wakame and tofu and heat gently for 3 min, until the seaweed has unfurled."
       tr: "Wakameyi ve tofuyu ekleyin, yosunlar açılana kadar kısık ateşte 3 dakika ısıtın."
       de: "Wakame und Tofu zugeben und 3 Minuten sanft erhitzen, bis sich die Algen entfaltet haben."
-    - ingredientIds: [white_miso, red_miso, scallion]
+    - id: 4
+      ingredientIds: [white_miso, red_miso, scallion]
       en: "Off the heat, dissolve both misos in a ladle of dashi and ease them in; boiling would dull their aroma. Sprinkle with scallion."
       tr: "Ocaktan alın; iki misoyu bir kepçe dashide eritip çorbaya katın. Kaynarsa aroması kaybolur. Taze soğan serpin."
       de: "Neben dem Herd beide Misopasten in einer Kelle Dashi auflösen und einrühren, Kochen nähme ihnen das Aroma. Mit Frühlingszwiebel bestreuen."
@@ -337,27 +377,33 @@
     - { amount: 500, unit: g, foodId: ribeye_steak, preparationIds: [shaved], group: main }
     - { amount: 4, unit: piece, foodId: egg, preparationIds: [very_fresh, optional], group: dip }
   steps:
-    - ingredientIds: [sake, mirin, soy_sauce, sugar, dashi]
+    - id: 1
+      ingredientIds: [sake, mirin, soy_sauce, sugar, dashi]
       en: "Bring the sake and mirin to a boil, stir in the soy sauce, sugar and dashi and pour the sauce into a pitcher."
       tr: "Sakeyi ve mirini kaynatın; soya sosunu, şekeri ve dashiyi katıp sosu bir sürahiye alın."
       de: "Sake und Mirin aufkochen, Sojasauce, Zucker und Dashi einrühren und den Sud in ein Kännchen füllen."
-    - ingredientIds: [shirataki_noodle]
+    - id: 2
+      ingredientIds: [shirataki_noodle]
       en: "Parboil the shirataki for 2 min to get rid of their odor, drain and snip into shorter lengths."
       tr: "Shiratakiyi kokusu gitsin diye 2 dakika haşlayın, süzüp makasla kısaltın."
       de: "Shirataki 2 Minuten abkochen, damit ihr Geruch verschwindet, abgießen und kürzer schneiden."
-    - ingredientIds: [neutral_oil, leek, tofu]
+    - id: 3
+      ingredientIds: [neutral_oil, leek, tofu]
       en: "On a tabletop burner, sear the leek and tofu in the oil in a 28 cm cast-iron pan over medium-high heat for 5 min, until browned."
       tr: "Sofra ocağında, 28 cm'lik döküm tavada pırasayı ve tofuyu yağla orta-yüksek ateşte kızarana kadar 5 dakika pişirin."
       de: "Auf einem Tischkocher Lauch und Tofu in einer Gusspfanne von 28 cm im Öl bei mittelstarker Hitze 5 Minuten bräunen."
-    - ingredientIds: [napa_cabbage, shiitake]
+    - id: 4
+      ingredientIds: [napa_cabbage, shiitake]
       en: "Add the sauce and pack in the cabbage, shiitake and noodles, each in its own section. Simmer over medium heat for 6 min, until the cabbage sinks."
       tr: "Sosu dökün; lahanayı, mantarı ve erişteyi ayrı öbekler hâlinde yerleştirin. Orta ateşte lahana çökene kadar 6 dakika kaynatın."
       de: "Sud angießen, Kohl, Shiitake und Nudeln getrennt nebeneinander einlegen. Bei mittlerer Hitze 6 Minuten köcheln, bis der Kohl zusammensinkt."
-    - ingredientIds: [ribeye_steak]
+    - id: 5
+      ingredientIds: [ribeye_steak]
       en: "Lay in a few slices of beef at a time for 40 seconds, just until they lose their redness, and eat as you cook."
       tr: "Et dilimlerini birkaçar tane koyup kırmızılığı gidene kadar 40 saniye pişirin; piştikçe yiyin."
       de: "Jeweils wenige Fleischscheiben 40 Sekunden einlegen, bis sie gerade nicht mehr rot sind, und nach und nach essen."
-    - ingredientIds: [egg]
+    - id: 6
+      ingredientIds: [egg]
       en: "Each guest may beat a raw egg in a small bowl as a dip. Use pasteurized eggs, or leave them out for anyone who should avoid raw egg."
       tr: "Dileyen küçük bir kâsede çiğ yumurta çırpıp lokmalarını batırır. Pastörize yumurta kullanın; çiğ yumurta yememesi gerekenlere vermeyin."
       de: "Wer mag, verquirlt ein rohes Ei als Dip. Pasteurisierte Eier verwenden oder sie für alle weglassen, die rohes Ei meiden sollen."
@@ -380,23 +426,28 @@
     - { amount: 4, unit: tbsp, foodId: soy_sauce }
     - { amount: 60, unit: g, foodId: snow_pea, preparationIds: [halved] }
   steps:
-    - ingredientIds: [neutral_oil, ribeye_steak]
+    - id: 1
+      ingredientIds: [neutral_oil, ribeye_steak]
       en: "Toss the beef in the oil over medium-high heat for 1 min, until barely colored, and remove it."
       tr: "Eti yağda orta-yüksek ateşte rengi yeni dönene kadar 1 dakika çevirip çıkarın."
       de: "Fleisch im Öl bei mittelstarker Hitze 1 Minute wenden, bis es eben Farbe annimmt, und herausnehmen."
-    - ingredientIds: [waxy_potato, carrot, onion]
+    - id: 2
+      ingredientIds: [waxy_potato, carrot, onion]
       en: "Stir the potatoes, carrots and onions in the same pot for 4 min, until the potato edges look translucent."
       tr: "Aynı tencerede patatesi, havucu ve soğanı patateslerin kenarları şeffaflaşana kadar 4 dakika çevirin."
       de: "Kartoffeln, Karotten und Zwiebeln im selben Topf 4 Minuten anbraten, bis die Kartoffelkanten glasig aussehen."
-    - ingredientIds: [dashi, mirin, sugar]
+    - id: 3
+      ingredientIds: [dashi, mirin, sugar]
       en: "Add the dashi, mirin and sugar and simmer over medium-low heat for 7 min, so the sweetness soaks in before the salt."
       tr: "Dashiyi, mirini ve şekeri ekleyin; tatlılık tuzdan önce işlesin diye orta-kısık ateşte 7 dakika kaynatın."
       de: "Dashi, Mirin und Zucker zugeben und bei mäßiger Hitze 7 Minuten köcheln, damit die Süße vor dem Salz einzieht."
-    - ingredientIds: [soy_sauce]
+    - id: 4
+      ingredientIds: [soy_sauce]
       en: "Add the soy sauce and beef and rest a small lid directly on the food. Cook without stirring for 12 min, until a skewer goes through the potatoes."
       tr: "Soya sosunu ve eti ekleyin, küçük bir kapağı doğrudan yemeğin üzerine oturtun. Karıştırmadan, patatesler yumuşayana kadar 12 dakika pişirin."
       de: "Sojasauce und Fleisch zugeben und einen kleinen Deckel direkt auflegen. Ohne Rühren 12 Minuten garen, bis die Kartoffeln weich sind."
-    - ingredientIds: [snow_pea]
+    - id: 5
+      ingredientIds: [snow_pea]
       en: "Leave off the heat for 25 min to absorb the broth. Add the snow peas and reheat for 3 min, until they are bright."
       tr: "Ocaktan alıp suyunu çekmesi için 25 dakika bekletin. Bezelyeleri ekleyin, renkleri canlanana kadar 3 dakika yeniden ısıtın."
       de: "Neben dem Herd 25 Minuten durchziehen lassen. Zuckerschoten zugeben und 3 Minuten erhitzen, bis sie leuchten."
@@ -418,23 +469,28 @@
     - { amount: 100, unit: g, foodId: tofu_puff }
     - { amount: 3, unit: tsp, foodId: mustard_powder }
   steps:
-    - ingredientIds: [daikon]
+    - id: 1
+      ingredientIds: [daikon]
       en: "Cut the daikon into 3 cm rounds, peel thickly and bevel the edges. Parboil over medium heat for 20 min, until a skewer just goes in."
       tr: "Turpu 3 cm kalınlığında dilimleyin, kalınca soyup kenarlarını yuvarlatın. Orta ateşte şiş batana kadar 20 dakika ön haşlama yapın."
       de: "Rettich in 3 cm dicke Scheiben schneiden, dick schälen und die Kanten abrunden. Bei mittlerer Hitze 20 Minuten vorkochen, bis ein Spieß eindringt."
-    - ingredientIds: [konjac_block]
+    - id: 2
+      ingredientIds: [konjac_block]
       en: "Score the konjac in a fine crosshatch, cut it into triangles and add to the daikon water for 3 min. Drain both."
       tr: "Konjakın yüzeyini kafes şeklinde çizip üçgenler kesin, turpun suyunda 3 dakika haşlayın. İkisini de süzün."
       de: "Konjak fein rautenförmig einritzen, in Dreiecke schneiden und 3 Minuten zum Rettich geben. Beides abgießen."
-    - ingredientIds: [dashi, soy_sauce, mirin, egg]
+    - id: 3
+      ingredientIds: [dashi, soy_sauce, mirin, egg]
       en: "Season the dashi with the soy sauce and mirin. Steep the daikon, konjac and eggs in it over very low heat for 55 min, until amber."
       tr: "Dashiyi soya sosu ve mirinle tatlandırın. Turpu, konjakı ve yumurtaları içinde çok kısık ateşte kehribar rengini alana kadar 55 dakika pişirin."
       de: "Dashi mit Sojasauce und Mirin würzen. Rettich, Konjak und Eier darin bei kleinster Hitze 55 Minuten bernsteinfarben ziehen lassen."
-    - ingredientIds: [asian_fish_cake, tofu_puff]
+    - id: 4
+      ingredientIds: [asian_fish_cake, tofu_puff]
       en: "Scald the fish cakes and tofu puffs to rinse off their oil. Give them only 15 min in the pot, or they will lose their flavor to the broth."
       tr: "Balık köftelerini ve tofuyu yağı gitsin diye kaynar sudan geçirin. Lezzetlerini suya bırakmamaları için yalnızca 15 dakika pişirin."
       de: "Fischküchlein und Tofu zum Entfetten überbrühen. Nur 15 Minuten mitziehen lassen, sonst laugen sie aus."
-    - ingredientIds: [mustard_powder]
+    - id: 5
+      ingredientIds: [mustard_powder]
       en: "Stir the mustard to a stiff paste with a little cooled broth. Serve from the pot, with a dab of it on the rim of each bowl."
       tr: "Toz hardalı, soğuttuğunuz az miktarda yemek suyuyla koyu bir macun hâline getirin. Tencereden servis edin, her kâsenin kenarına bir parça hardal sürün."
       de: "Senfpulver mit etwas abgekühlter Brühe zu einer festen Paste rühren. Aus dem Topf servieren, mit einem Tupfer Senf am Schalenrand."
@@ -465,27 +521,33 @@
     - { amount: 10, unit: g, foodId: mint, preparationIds: [leaves_picked], group: to_serve }
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [dried_red_chili, dried_shrimp]
+    - id: 1
+      ingredientIds: [dried_red_chili, dried_shrimp]
       en: "Soften the chilies and dried shrimp in hot water for 20 min and drain."
       tr: "Kuru biberleri ve kuru karidesi sıcak suda 20 dakika yumuşatıp süzün."
       de: "Chilis und getrocknete Garnelen 20 Minuten in heißem Wasser einweichen und abgießen."
-    - ingredientIds: [shallot, lemongrass, galangal, shrimp_paste, curry_powder, neutral_oil]
+    - id: 2
+      ingredientIds: [shallot, lemongrass, galangal, shrimp_paste, curry_powder, neutral_oil]
       en: "Blend them with the shallots, lemongrass, galangal, shrimp paste, curry powder and oil until no fibers can be felt."
       tr: "Şalot, limon otu, havlıcan, karides ezmesi, köri ve yağla birlikte lif kalmayana kadar blenderden geçirin."
       de: "Mit Schalotten, Zitronengras, Galgant, Garnelenpaste, Curry und Öl mixen, bis keine Fasern mehr zu spüren sind."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Fry the paste in a pot over medium-low heat for 12 min, stirring, until it darkens and red oil breaks out of it."
       tr: "Ezmeyi tencerede orta-kısık ateşte karıştırarak, rengi koyulaşıp kırmızı yağını salana kadar 12 dakika kavurun."
       de: "Die Paste in einem Topf bei mäßiger Hitze 12 Minuten unter Rühren braten, bis sie dunkler wird und rotes Öl austritt."
-    - ingredientIds: [chicken_stock, boneless_chicken_thigh]
+    - id: 4
+      ingredientIds: [chicken_stock, boneless_chicken_thigh]
       en: "Stir in the stock, add the chicken and simmer for 15 min, until no pink remains."
       tr: "Tavuk suyunu karıştırarak dökün, tavuğu ekleyip pembeliği kalmayana kadar 15 dakika pişirin."
       de: "Brühe einrühren, Huhn zugeben und 15 Minuten köcheln, bis nichts mehr rosa ist."
-    - ingredientIds: [coconut_milk, palm_sugar, tofu_puff, shrimp]
+    - id: 5
+      ingredientIds: [coconut_milk, palm_sugar, tofu_puff, shrimp]
       en: "Add the coconut milk, sugar and tofu puffs and return to a simmer. Drop in the shrimp for 3 min, until curled."
       tr: "Hindistan cevizi sütünü, şekeri ve tofuyu ekleyip yeniden kaynatın. Karidesleri atın, kıvrılana kadar 3 dakika pişirin."
       de: "Kokosmilch, Zucker und Tofu zugeben und wieder zum Köcheln bringen. Garnelen 3 Minuten mitgaren, bis sie sich krümmen."
-    - ingredientIds: [rice_vermicelli, bean_sprout, mint, lime]
+    - id: 6
+      ingredientIds: [rice_vermicelli, bean_sprout, mint, lime]
       en: "Scald the vermicelli for 3 min, adding the sprouts at the end. Drain into bowls, ladle on the laksa and finish with mint and lime."
       tr: "Pirinç eriştesini 3 dakika haşlayın, filizleri en son ekleyin. Süzüp kâselere alın, üzerine çorbayı dökün; nane ve misket limonuyla tamamlayın."
       de: "Reisnudeln 3 Minuten brühen, zum Schluss die Sprossen zugeben. Abgetropft in Schalen füllen, Laksa darüberschöpfen, Minze und Limette dazugeben."
@@ -511,23 +573,28 @@
     - { amount: 2, unit: tbsp, foodId: soy_sauce, group: dip }
     - { amount: 3, unit: piece, foodId: birds_eye_chili, preparationIds: [thin_rings], group: dip }
   steps:
-    - ingredientIds: [dried_shiitake, dried_angelica_root, star_anise, cinnamon_stick, garlic_head, water]
+    - id: 1
+      ingredientIds: [dried_shiitake, dried_angelica_root, star_anise, cinnamon_stick, garlic_head, water]
       en: "Brew the shiitake, angelica, star anise, cinnamon and garlic heads in the water over medium-low heat for 30 min, until the color of tea."
       tr: "Mantarı, melek otu kökünü, yıldız anasonu, tarçını ve bütün sarımsakları suda orta-kısık ateşte çay rengini alana kadar 30 dakika kaynatın."
       de: "Shiitake, Engelwurz, Sternanis, Zimt und Knoblauchknollen im Wasser bei mäßiger Hitze 30 Minuten köcheln, bis der Sud teefarben ist."
-    - ingredientIds: [pork_rib]
+    - id: 2
+      ingredientIds: [pork_rib]
       en: "Meanwhile, blanch the ribs in another pot for 5 min and wash off the scum and bone dust."
       tr: "Bu sırada kaburgaları başka bir tencerede 5 dakika haşlayın; köpüğünü ve kemik kırıntılarını yıkayın."
       de: "Inzwischen die Rippchen in einem anderen Topf 5 Minuten blanchieren, Schaum und Knochensplitter abwaschen."
-    - ingredientIds: [dark_soy_sauce, salt]
+    - id: 3
+      ingredientIds: [dark_soy_sauce, salt]
       en: "Add the ribs, dark soy sauce and salt to the herb broth. Cover and cook on low for 90 min, until the meat is soft but still on the bone."
       tr: "Kaburgaları, koyu soya sosunu ve tuzu baharatlı suya ekleyin. Kapağı kapalı, kısık ateşte et kemikten düşmeden yumuşayana kadar 90 dakika pişirin."
       de: "Rippchen, dunkle Sojasauce und Salz in den Sud geben. Zugedeckt 90 Minuten schwach köcheln, bis das Fleisch weich ist, aber noch am Knochen hält."
-    - ingredientIds: [white_pepper, tofu_puff]
+    - id: 4
+      ingredientIds: [white_pepper, tofu_puff]
       en: "Remove the angelica and whole spices. Add the pepper and tofu puffs and simmer for 10 min, until the puffs are heavy with broth."
       tr: "Kökü ve tane baharatları çıkarın. Beyaz biberi ve tofuyu ekleyip tofular suyu çekene kadar 10 dakika kaynatın."
       de: "Engelwurz und ganze Gewürze entfernen. Pfeffer und Tofu zugeben und 10 Minuten köcheln, bis er sich vollgesogen hat."
-    - ingredientIds: [soy_sauce, birds_eye_chili]
+    - id: 5
+      ingredientIds: [soy_sauce, birds_eye_chili]
       en: "Put the chilies and soy sauce in saucers for dipping the ribs, and share out the soft garlic with the soup."
       tr: "Kaburgaları banmak için biberle soya sosunu küçük tabaklara koyun; yumuşayan sarımsakları çorbayla birlikte paylaştırın."
       de: "Chilis und Sojasauce als Dip für die Rippchen in Schälchen geben und den weichen Knoblauch mit der Suppe verteilen."
@@ -555,23 +622,28 @@
     - { amount: 80, unit: g, foodId: pickled_mustard_greens, preparationIds: [chopped], group: to_serve }
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges], group: to_serve }
   steps:
-    - ingredientIds: [coconut_cream, red_curry_paste, ginger, curry_powder, black_cardamom_pod]
+    - id: 1
+      ingredientIds: [coconut_cream, red_curry_paste, ginger, curry_powder, black_cardamom_pod]
       en: "Boil down the coconut cream over medium heat until oily. Fry the curry paste, ginger, curry powder and cardamom in it for 3 min."
       tr: "Hindistan cevizi kremasını orta ateşte yağı çıkana kadar kaynatın. Köri ezmesini, zencefili, toz köriyi ve kakuleyi içinde 3 dakika kavurun."
       de: "Kokoscreme bei mittlerer Hitze einkochen, bis Öl austritt. Currypaste, Ingwer, Currypulver und Kardamom darin 3 Minuten braten."
-    - ingredientIds: [chicken_drumstick, coconut_milk, water, fish_sauce, palm_sugar]
+    - id: 2
+      ingredientIds: [chicken_drumstick, coconut_milk, water, fish_sauce, palm_sugar]
       en: "Roll the drumsticks in the paste. Add the coconut milk, water, fish sauce and sugar and simmer on low for 45 min, until chopsticks can part the meat."
       tr: "Bagetleri ezmeye bulayın. Hindistan cevizi sütünü, suyu, balık sosunu ve şekeri ekleyip kısık ateşte et çubukla ayrılana kadar 45 dakika pişirin."
       de: "Keulen in der Paste wenden. Kokosmilch, Wasser, Fischsauce und Zucker zugeben und 45 Minuten schwach köcheln, bis sich das Fleisch mit Stäbchen lösen lässt."
-    - ingredientIds: [chinese_egg_noodle]
+    - id: 3
+      ingredientIds: [chinese_egg_noodle]
       en: "Meanwhile, boil the noodles for 3 min, until chewy, and rinse. Pat a fifth of them completely dry in a towel."
       tr: "Bu sırada erişteyi diri kalacak şekilde 3 dakika haşlayıp durulayın. Beşte birini bir bezle tamamen kurulayın."
       de: "Inzwischen die Nudeln 3 Minuten bissfest kochen und abspülen. Ein Fünftel davon in einem Tuch völlig trocken tupfen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Heat the oil to 175 °C in a deep saucepan and fry the dried noodles in small tangles for 2 min, until golden and stiff."
       tr: "Yağı derin bir tencerede 175 °C'ye ısıtın; kuruladığınız erişteyi küçük yumaklar hâlinde sararıp sertleşene kadar 2 dakika kızartın."
       de: "Öl in einem hohen Topf auf 175 °C erhitzen und die trockenen Nudeln in kleinen Knäueln 2 Minuten goldgelb und kross frittieren."
-    - ingredientIds: [shallot, pickled_mustard_greens, lime]
+    - id: 5
+      ingredientIds: [shallot, pickled_mustard_greens, lime]
       en: "Ladle the curry and chicken over the soft noodles and balance the crisp ones on top. Serve with shallots, pickled greens and lime."
       tr: "Yumuşak eriştenin üzerine çorbayı ve tavuğu, en üste çıtır erişteyi koyun. Şalot, hardal otu turşusu ve misket limonuyla servis edin."
       de: "Curry und Keulen über die weichen Nudeln schöpfen, die krossen obenauf setzen. Schalotten, Senfkohl und Limette dazu reichen."
@@ -599,27 +671,33 @@
     - { amount: 350, unit: g, foodId: bok_choy, preparationIds: [halved] }
     - { amount: 100, unit: g, foodId: pickled_mustard_greens, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [beef_shank]
+    - id: 1
+      ingredientIds: [beef_shank]
       en: "Boil the shank whole for 8 min to set its shape. Rinse it and cut into slabs 2 cm thick, keeping all the sinew."
       tr: "İnciği şekli otursun diye bütün hâlde 8 dakika haşlayın. Durulayıp sinirlerini ayırmadan 2 cm kalınlığında dilimleyin."
       de: "Das Fleisch am Stück 8 Minuten kochen, damit es in Form bleibt. Abspülen und samt Sehnen in 2 cm dicke Scheiben schneiden."
-    - ingredientIds: [neutral_oil, ginger, garlic_clove, doubanjiang, sugar]
+    - id: 2
+      ingredientIds: [neutral_oil, ginger, garlic_clove, doubanjiang, sugar]
       en: "Fry the ginger, garlic, doubanjiang and sugar in the oil over medium heat for 3 min, until the sugar melts and the oil is crimson."
       tr: "Zencefili, sarımsağı, doubanjiangı ve şekeri yağda orta ateşte, şeker eriyip yağ kızıllaşana kadar 3 dakika kavurun."
       de: "Ingwer, Knoblauch, Doubanjiang und Zucker im Öl bei mittlerer Hitze 3 Minuten braten, bis der Zucker schmilzt und das Öl tiefrot ist."
-    - ingredientIds: [soy_sauce, shaoxing_wine]
+    - id: 3
+      ingredientIds: [soy_sauce, shaoxing_wine]
       en: "Add the beef, soy sauce and wine and turn over high heat for 4 min, until the meat is lacquered."
       tr: "Eti, soya sosunu ve şarabı ekleyin; harlı ateşte etler parlak bir renk alana kadar 4 dakika çevirin."
       de: "Fleisch, Sojasauce und Reiswein zugeben und bei starker Hitze 4 Minuten wenden, bis es wie lackiert glänzt."
-    - ingredientIds: [tomato, star_anise, sichuan_pepper, water]
+    - id: 4
+      ingredientIds: [tomato, star_anise, sichuan_pepper, water]
       en: "Add the tomatoes, star anise, Sichuan pepper and water. Simmer covered on low for 150 min, until the sinew has turned to jelly."
       tr: "Domatesi, yıldız anasonu, Siçuan biberini ve suyu ekleyin. Kapağı kapalı, kısık ateşte sinirler jöleleşene kadar 150 dakika pişirin."
       de: "Tomaten, Sternanis, Szechuanpfeffer und Wasser zugeben. Zugedeckt 150 Minuten schwach köcheln, bis die Sehnen gallertweich sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Let the beef steep off the heat for 30 min. Lift it out, strain the broth and bring both back to a boil."
       tr: "Ocağı kapatıp eti suyunda 30 dakika dinlendirin. Eti çıkarın, suyunu süzün ve ikisini birlikte yeniden kaynatın."
       de: "Das Fleisch neben dem Herd 30 Minuten nachziehen lassen. Herausheben, die Brühe abseihen und beides wieder aufkochen."
-    - ingredientIds: [chinese_wheat_noodle, bok_choy, pickled_mustard_greens]
+    - id: 6
+      ingredientIds: [chinese_wheat_noodle, bok_choy, pickled_mustard_greens]
       en: "Boil the noodles in a separate pot for 5 min, until tender, dunking the bok choy in at the end. Serve with beef and broth and a spoonful of pickled greens."
       tr: "Erişteyi ayrı bir tencerede yumuşayana kadar 5 dakika haşlayın, pak choiyi son anda suya daldırın. Et ve suyuyla, üzerinde bir kaşık hardal otu turşusuyla servis edin."
       de: "Nudeln in einem zweiten Topf 5 Minuten gar kochen, den Pak Choi zuletzt kurz eintauchen. Mit Fleisch, Brühe und einem Löffel Senfkohl anrichten."
@@ -645,23 +723,28 @@
     - { amount: 2, unit: tsp, foodId: sesame_oil, group: broth }
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [thin_rings], group: broth }
   steps:
-    - ingredientIds: [ground_pork, soy_sauce, shaoxing_wine, cornstarch, salt, white_pepper, shrimp]
+    - id: 1
+      ingredientIds: [ground_pork, soy_sauce, shaoxing_wine, cornstarch, salt, white_pepper, shrimp]
       en: "Stir the pork, soy sauce, wine, cornstarch, salt and pepper in one direction for 3 min, until stringy. Fold in the chopped shrimp."
       tr: "Kıymayı soya sosu, şarap, nişasta, tuz ve biberle hep aynı yönde, lif lif olana kadar 3 dakika karıştırın. Doğranmış karidesi katın."
       de: "Hack, Sojasauce, Reiswein, Stärke, Salz und Pfeffer 3 Minuten in eine Richtung rühren, bis die Masse Fäden zieht. Gehackte Garnelen unterheben."
-    - ingredientIds: [chicken_stock, ginger, dried_shrimp]
+    - id: 2
+      ingredientIds: [chicken_stock, ginger, dried_shrimp]
       en: "Let the stock simmer covered with the ginger and dried shrimp over low heat for 25 min, until it tastes faintly of the sea."
       tr: "Tavuk suyunu zencefil ve kuru karidesle, kapağı kapalı, kısık ateşte hafif bir deniz tadı alana kadar 25 dakika kaynatın."
       de: "Brühe mit Ingwer und getrockneten Garnelen zugedeckt 25 Minuten schwach köcheln, bis sie leicht nach Meer schmeckt."
-    - ingredientIds: [wonton_wrapper]
+    - id: 3
+      ingredientIds: [wonton_wrapper]
       en: "Meanwhile, put a small spoonful of filling on each wrapper. Wet the edges, fold into a triangle, press out the air and join the two tips."
       tr: "Bu sırada her hamura küçük bir kaşık harç koyun. Kenarlarını ıslatıp üçgen katlayın, havasını çıkarın ve iki ucunu birleştirin."
       de: "Inzwischen auf jedes Teigblatt einen kleinen Löffel Füllung geben. Ränder befeuchten, ohne Luft zum Dreieck falten und die beiden Spitzen zusammendrücken."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cook the wontons in a separate pot of gently boiling water for 5 min, until they float, the wrappers cling and the filling is firm."
       tr: "Wontonları ayrı bir tencerede hafif kaynayan suda, yüzeye çıkıp hamuru büzüşene ve içi sertleşene kadar 5 dakika haşlayın."
       de: "Wan Tan separat in leicht kochendem Wasser 5 Minuten garen, bis sie oben schwimmen, der Teig anliegt und die Füllung fest ist."
-    - ingredientIds: [sesame_oil, scallion]
+    - id: 5
+      ingredientIds: [sesame_oil, scallion]
       en: "Divide the sesame oil, scallions and wontons among bowls and strain the hot broth over them."
       tr: "Susam yağını, taze soğanı ve wontonları kâselere paylaştırın; sıcak tavuk suyunu üzerlerine süzün."
       de: "Sesamöl, Frühlingszwiebeln und Wan Tan auf Schalen verteilen und die heiße Brühe durch ein Sieb darübergießen."
@@ -684,19 +767,23 @@
     - { amount: 300, unit: g, foodId: tofu, preparationIds: [sliced] }
     - { amount: 3, unit: piece, foodId: scallion, preparationIds: [diagonally_sliced] }
   steps:
-    - ingredientIds: [pork_belly]
+    - id: 1
+      ingredientIds: [pork_belly]
       en: "Render the pork belly in a shallow pot over medium heat for 6 min, until the bottom is coated with fat."
       tr: "Domuz döşünü yayvan bir tencerede orta ateşte, dibi yağla kaplanana kadar 6 dakika kavurun."
       de: "Schweinebauch in einem flachen Topf bei mittlerer Hitze 6 Minuten auslassen, bis Fett den Boden bedeckt."
-    - ingredientIds: [kimchi, onion, sugar]
+    - id: 2
+      ingredientIds: [kimchi, onion, sugar]
       en: "Squeeze the kimchi, keeping its juice, and chop it. Fry with the onion and sugar in the pork fat for 7 min, until translucent."
       tr: "Kimçiyi sıkıp suyunu ayırın, doğrayın. Soğan ve şekerle birlikte etin yağında şeffaflaşana kadar 7 dakika kavurun."
       de: "Kimchi ausdrücken und den Saft aufheben. Den Kohl klein schneiden und mit Zwiebel und Zucker im Fett 7 Minuten glasig braten."
-    - ingredientIds: [gochugaru, gochujang, garlic_clove, water]
+    - id: 3
+      ingredientIds: [gochugaru, gochujang, garlic_clove, water]
       en: "Add the gochugaru, gochujang, garlic, kimchi juice and water. Cover and cook for 22 min, until the thick ribs of the cabbage are soft."
       tr: "Kore pul biberini, gochujangı, sarımsağı, kimçi suyunu ve suyu ekleyin. Kapağı kapalı, lahananın kalın damarları yumuşayana kadar 22 dakika pişirin."
       de: "Gochugaru, Gochujang, Knoblauch, Kimchisaft und Wasser zugeben. Zugedeckt 22 Minuten kochen, bis die dicken Blattrippen weich sind."
-    - ingredientIds: [tofu, scallion]
+    - id: 4
+      ingredientIds: [tofu, scallion]
       en: "Shingle the tofu on top and baste it with broth for 6 min, until hot and stained. Add the scallions and carry the pot to the table."
       tr: "Tofuyu üzerine dizin, suyundan gezdirerek ısınıp renk alana kadar 6 dakika pişirin. Taze soğanı serpip tencereyle sofraya getirin."
       de: "Tofu fächerartig auflegen und 6 Minuten mit Brühe beschöpfen, bis er heiß und gefärbt ist. Frühlingszwiebeln aufstreuen und im Topf auftragen."
@@ -719,19 +806,23 @@
     - { amount: 250, unit: g, foodId: clam, preparationIds: [scrubbed] }
     - { amount: 2, unit: piece, foodId: egg, preparationIds: [very_fresh] }
   steps:
-    - ingredientIds: [sesame_oil, scallion, garlic_clove, gochugaru]
+    - id: 1
+      ingredientIds: [sesame_oil, scallion, garlic_clove, gochugaru]
       en: "In a small, heavy pot, stir the scallions, garlic and gochugaru in the oil over low heat for 3 min, until you have a red chili oil."
       tr: "Küçük, kalın tabanlı bir tencerede taze soğanı, sarımsağı ve pul biberi yağda kısık ateşte, yağ kıpkırmızı olana kadar 3 dakika çevirin."
       de: "Frühlingszwiebeln, Knoblauch und Gochugaru in einem kleinen schweren Topf im Öl bei schwacher Hitze 3 Minuten rühren, bis ein rotes Chiliöl entsteht."
-    - ingredientIds: [soy_sauce, dashi, zucchini]
+    - id: 2
+      ingredientIds: [soy_sauce, dashi, zucchini]
       en: "Let the soy sauce hiss in the oil, then add the dashi and zucchini. Boil over medium-high heat for 4 min, until the zucchini bends."
       tr: "Soya sosunu yağda cızırdatın, dashiyi ve kabağı ekleyin. Orta-yüksek ateşte kabak yumuşamaya başlayana kadar 4 dakika kaynatın."
       de: "Sojasauce im Öl aufzischen lassen, dann Dashi und Zucchini zugeben. Bei mittelstarker Hitze 4 Minuten kochen, bis die Zucchini biegsam ist."
-    - ingredientIds: [silken_tofu, clam]
+    - id: 3
+      ingredientIds: [silken_tofu, clam]
       en: "Add the tofu in big spoonfuls and the clams. Boil for 5 min without stirring, until they open; discard any that stay shut."
       tr: "Tofuyu iri kaşık parçaları hâlinde, ardından midyeleri ekleyin. Karıştırmadan, midyeler açılana kadar 5 dakika kaynatın; açılmayanları atın."
       de: "Tofu in großen Nocken und die Muscheln zugeben. Ohne Rühren 5 Minuten kochen, bis sie sich öffnen, geschlossene wegwerfen."
-    - ingredientIds: [egg]
+    - id: 4
+      ingredientIds: [egg]
       en: "Crack the eggs into the seething stew and serve after 1 min. They will be partly raw; stir them in to cook further."
       tr: "Yumurtaları fokurdayan yemeğe kırın, 1 dakika sonra servis edin. Yarı çiğ kalırlar; daha çok pişmeleri için karıştırın."
       de: "Eier in den brodelnden Eintopf schlagen und nach 1 Minute servieren. Sie sind noch teilweise roh und garen beim Unterrühren nach."
@@ -755,23 +846,28 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 80, unit: g, foodId: sweet_potato_noodle }
   steps:
-    - ingredientIds: [beef_brisket, dried_shiitake, water]
+    - id: 1
+      ingredientIds: [beef_brisket, dried_shiitake, water]
       en: "Cook the brisket and shiitake in the water, skimmed and covered, over medium-low heat for 100 min, until the beef splits along the grain."
       tr: "Döşü ve mantarları suda, köpüğünü aldıktan sonra kapağı kapalı, orta-kısık ateşte et liflerine ayrılana kadar 100 dakika haşlayın."
       de: "Rinderbrust und Shiitake im Wasser aufkochen, abschäumen und zugedeckt bei mäßiger Hitze 100 Minuten garen, bis das Fleisch entlang der Faser zerfällt."
-    - ingredientIds: [scallion, bean_sprout]
+    - id: 2
+      ingredientIds: [scallion, bean_sprout]
       en: "Tear the beef into finger-length shreds and slice the mushrooms. Blanch the scallions and sprouts in boiling water for 1 min and squeeze lightly."
       tr: "Eti parmak boyunda didikleyin, mantarları dilimleyin. Taze soğanı ve filizleri kaynar suda 1 dakika haşlayıp hafifçe sıkın."
       de: "Fleisch in fingerlange Fasern zupfen, Pilze in Scheiben schneiden. Frühlingszwiebeln und Sprossen 1 Minute blanchieren und leicht ausdrücken."
-    - ingredientIds: [sesame_oil, gochugaru, garlic_clove, soy_sauce]
+    - id: 3
+      ingredientIds: [sesame_oil, gochugaru, garlic_clove, soy_sauce]
       en: "Warm the gochugaru in the oil on low for 1 min, until it smells sweet. Mix with the garlic and soy sauce and toss with the beef and vegetables."
       tr: "Pul biberi yağda kısık ateşte kokusu çıkana kadar 1 dakika ısıtın. Sarımsak ve soya sosuyla karıştırıp ete ve sebzelere yedirin."
       de: "Gochugaru im Öl 1 Minute schwach erwärmen, bis es süßlich duftet. Mit Knoblauch und Sojasauce verrühren und unter Fleisch und Gemüse mengen."
-    - ingredientIds: [salt]
+    - id: 4
+      ingredientIds: [salt]
       en: "Return it all to the broth with the salt and simmer over medium heat for 25 min, until the scallions are slippery and sweet."
       tr: "Hepsini tuzla birlikte et suyuna ekleyin; orta ateşte soğanlar iyice yumuşayıp tatlanana kadar 25 dakika kaynatın."
       de: "Alles mit dem Salz in die Brühe geben und bei mittlerer Hitze 25 Minuten köcheln, bis die Frühlingszwiebeln weich und süß sind."
-    - ingredientIds: [sweet_potato_noodle]
+    - id: 5
+      ingredientIds: [sweet_potato_noodle]
       en: "Add the noodles and cook for 7 min, until clear and elastic."
       tr: "Erişteyi ekleyip şeffaf ve esnek olana kadar 7 dakika pişirin."
       de: "Nudeln zugeben und 7 Minuten garen, bis sie glasig und elastisch sind."
@@ -802,27 +898,33 @@
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges], group: to_serve }
     - { amount: 4, unit: tsp, foodId: sambal_oelek, group: to_serve }
   steps:
-    - ingredientIds: [shallot, garlic_clove, ginger, ground_turmeric, ground_coriander, neutral_oil.spice_paste]
+    - id: 1
+      ingredientIds: [shallot, garlic_clove, ginger, ground_turmeric, ground_coriander, neutral_oil.spice_paste]
       en: "Purée the shallots, garlic, ginger, turmeric and coriander with the oil to a smooth yellow paste."
       tr: "Şalotu, sarımsağı, zencefili, zerdeçalı ve kişnişi yağla birlikte pürüzsüz, sarı bir ezme hâline getirin."
       de: "Schalotten, Knoblauch, Ingwer, Kurkuma und Koriander mit dem Öl zu einer glatten gelben Paste pürieren."
-    - ingredientIds: [lemongrass, makrut_lime_leaf]
+    - id: 2
+      ingredientIds: [lemongrass, makrut_lime_leaf]
       en: "Cook it with the lemongrass and lime leaves over medium heat for 7 min, until it pulls from the pot and the turmeric no longer smells earthy."
       tr: "Limon otu ve misket limonu yapraklarıyla orta ateşte, tencereden ayrılıp zerdeçalın çiğ kokusu gidene kadar 7 dakika kavurun."
       de: "Mit Zitronengras und Limettenblättern bei mittlerer Hitze 7 Minuten braten, bis sie sich vom Topf löst und nicht mehr erdig riecht."
-    - ingredientIds: [chicken_leg, water, salt]
+    - id: 3
+      ingredientIds: [chicken_leg, water, salt]
       en: "Add the chicken, water and salt and simmer on low for 40 min, until the legs are cooked and dyed yellow. Lift them out and pat dry."
       tr: "Tavuğu, suyu ve tuzu ekleyin; kısık ateşte butlar pişip sararana kadar 40 dakika kaynatın. Butları çıkarıp kurulayın."
       de: "Huhn, Wasser und Salz zugeben und 40 Minuten schwach köcheln, bis die Schenkel gar und gelb gefärbt sind. Herausheben und trocken tupfen."
-    - ingredientIds: [neutral_oil.frying]
+    - id: 4
+      ingredientIds: [neutral_oil.frying]
       en: "Brown the legs in the oil over medium-high heat for 3 min per side, then shred the meat along with the crisp skin."
       tr: "Butların her yüzünü yağda orta-yüksek ateşte 3 dakika kızartın, çıtır derisiyle birlikte didikleyin."
       de: "Schenkel im Öl bei mittelstarker Hitze je Seite 3 Minuten bräunen und das Fleisch samt knuspriger Haut zerzupfen."
-    - ingredientIds: [glass_noodle, white_cabbage]
+    - id: 5
+      ingredientIds: [glass_noodle, white_cabbage]
       en: "Cover the noodles and cabbage with boiling water for 5 min, until limp. Drain and heap in bowls with the chicken."
       tr: "Erişteyi ve lahanayı kaynar suda yumuşayana kadar 5 dakika bekletin. Süzüp tavukla birlikte kâselere paylaştırın."
       de: "Glasnudeln und Kohl mit kochendem Wasser übergießen und 5 Minuten weich werden lassen. Abgießen und mit dem Fleisch in Schalen häufen."
-    - ingredientIds: [egg, fried_onion, lime, sambal_oelek]
+    - id: 6
+      ingredientIds: [egg, fried_onion, lime, sambal_oelek]
       en: "Strain the golden broth over the top. Add egg and fried onions, with lime and sambal on the side."
       tr: "Altın renkli tavuk suyunu üzerine süzün. Yumurtayı ve kızarmış soğanı ekleyin; misket limonunu ve sambalı yanında verin."
       de: "Die goldene Brühe darüberseihen. Ei und Röstzwiebeln daraufgeben, Limette und Sambal dazustellen."
@@ -852,23 +954,28 @@
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { foodId: salt, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [ginger, garlic_clove, green_chili, cumin_seed, sichuan_pepper]
+    - id: 1
+      ingredientIds: [ginger, garlic_clove, green_chili, cumin_seed, sichuan_pepper]
       en: "Pound the cumin and Sichuan pepper, then the ginger, garlic and chilies, into a rough paste."
       tr: "Önce kimyonu ve Siçuan biberini, sonra zencefili, sarımsağı ve biberleri havanda iri bir ezme olana kadar dövün."
       de: "Erst Kreuzkümmel und Szechuanpfeffer, dann Ingwer, Knoblauch und Chilis im Mörser zu einer groben Paste stoßen."
-    - ingredientIds: [neutral_oil, red_onion, boneless_chicken_thigh]
+    - id: 2
+      ingredientIds: [neutral_oil, red_onion, boneless_chicken_thigh]
       en: "Fry the onion and chicken in the oil over high heat for 5 min, until the strips pick up some brown."
       tr: "Soğanı ve tavuğu yağda harlı ateşte, etler hafifçe kızarana kadar 5 dakika soteleyin."
       de: "Zwiebel und Huhn im Öl bei starker Hitze 5 Minuten braten, bis die Streifen etwas Farbe haben."
-    - ingredientIds: [tomato, ground_turmeric]
+    - id: 3
+      ingredientIds: [tomato, ground_turmeric]
       en: "Add the paste, tomatoes and turmeric and stir over medium heat for 5 min, until the tomatoes cling to the meat."
       tr: "Ezmeyi, domatesi ve zerdeçalı ekleyin; orta ateşte domatesler eriyip eti sarana kadar 5 dakika karıştırın."
       de: "Paste, Tomaten und Kurkuma zugeben und bei mittlerer Hitze 5 Minuten rühren, bis die Tomaten das Fleisch umhüllen."
-    - ingredientIds: [chicken_stock]
+    - id: 4
+      ingredientIds: [chicken_stock]
       en: "Add the stock and let it bubble for 10 min, until the broth is rust-colored and tingles on the tongue."
       tr: "Tavuk suyunu ekleyip rengi kızarana ve baharatın tadını alana kadar 10 dakika kaynatın."
       de: "Brühe zugießen und 10 Minuten köcheln, bis sie rostrot ist und auf der Zunge prickelt."
-    - ingredientIds: [chinese_wheat_noodle, carrot, white_cabbage, lemon_juice, cilantro, salt]
+    - id: 5
+      ingredientIds: [chinese_wheat_noodle, carrot, white_cabbage, lemon_juice, cilantro, salt]
       en: "Cook the noodles, carrot and cabbage in the soup for 5 min, until the noodles are tender. Stir in the lemon juice and cilantro, then taste for salt."
       tr: "Erişteyi, havucu ve lahanayı çorbada erişte yumuşayana kadar 5 dakika pişirin. Limon suyunu ve kişnişi katın, tuzunu ayarlayın."
       de: "Nudeln, Karotte und Kohl 5 Minuten in der Suppe garen, bis die Nudeln weich sind. Zitronensaft und Koriandergrün einrühren und mit Salz abschmecken."

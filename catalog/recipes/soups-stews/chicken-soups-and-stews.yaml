@@ -16,23 +16,28 @@
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [whole_chicken, water, onion, thyme_sprig, salt]
+    - id: 1
+      ingredientIds: [whole_chicken, water, onion, thyme_sprig, salt]
       en: "Bring the chicken, water, onion, thyme and salt to a simmer and skim. Poach over low heat for 45 min, until breast and thigh reach 74 °C."
       tr: "Tavuğu su, soğan, kekik ve tuzla kaynama noktasına getirip köpüğünü alın. Kısık ateşte göğüs ve but 74 °C olana kadar 45 dakika haşlayın."
       de: "Huhn mit Wasser, Zwiebel, Thymian und Salz zum Sieden bringen und abschäumen. Bei schwacher Hitze 45 Minuten garen, bis Brust und Keule 74 °C haben."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Lift the bird out, carve off the meat and refrigerate it. Return skin and bones to the pot for 60 min, until the broth is deep yellow."
       tr: "Tavuğu çıkarın, etlerini ayırıp buzdolabına koyun. Deriyi ve kemikleri tencereye geri atıp suyu koyu sarı olana kadar 60 dakika kaynatın."
       de: "Huhn herausheben, das Fleisch ablösen und kalt stellen. Haut und Knochen weitere 60 Minuten auskochen, bis die Brühe sattgelb ist."
-    - ingredientIds: [carrot, celery_stalk]
+    - id: 3
+      ingredientIds: [carrot, celery_stalk]
       en: "Strain, leaving some golden fat on top. Cook the carrots and celery in the broth over medium heat for 6 min, until they start to give."
       tr: "Üzerinde biraz yağ bırakarak süzün. Havucu ve kereviz sapını bu suda orta ateşte yumuşamaya başlayana kadar 6 dakika pişirin."
       de: "Abseihen und einige Fettaugen belassen. Karotten und Sellerie in der Brühe bei mittlerer Hitze 6 Minuten kochen, bis sie weich zu werden beginnen."
-    - ingredientIds: [egg_noodle]
+    - id: 4
+      ingredientIds: [egg_noodle]
       en: "Add the noodles and boil for 6 min, stopping while they are still a little firm."
       tr: "Erişteyi ekleyip hafif diri kalacak şekilde 6 dakika kaynatın."
       de: "Nudeln zugeben und 6 Minuten kochen, sie sollen noch etwas fest sein."
-    - ingredientIds: [parsley, black_pepper]
+    - id: 5
+      ingredientIds: [parsley, black_pepper]
       en: "Tear the chicken into the soup and let it heat through for 3 min. Add the parsley and pepper."
       tr: "Tavuk etini didikleyerek çorbaya katın, 3 dakika ısıtın. Maydanozu ve karabiberi ekleyin."
       de: "Das Fleisch in die Suppe zupfen und 3 Minuten heiß werden lassen. Petersilie und Pfeffer zugeben."
@@ -59,27 +64,33 @@
     - { amount: 200, unit: ml, foodId: buttermilk, preparationIds: [cold], group: dumplings }
     - { amount: 50, unit: g, foodId: butter, preparationIds: [melted], group: dumplings }
   steps:
-    - ingredientIds: [chicken_thigh]
+    - id: 1
+      ingredientIds: [chicken_thigh]
       en: "Lay the thighs skin down in a dry 28 cm Dutch oven and cook over medium heat for 12 min, until golden and the fat has run. Remove them."
       tr: "Butları derisi alta gelecek şekilde 28 cm'lik döküm tencereye yağsız dizin. Orta ateşte kızarıp yağını salana kadar 12 dakika pişirip çıkarın."
       de: "Oberkeulen auf der Hautseite in einem trockenen Bräter von 28 cm bei mittlerer Hitze 12 Minuten goldbraun braten, bis das Fett austritt. Herausnehmen."
-    - ingredientIds: [onion, carrot, celery_stalk, flour.stew]
+    - id: 2
+      ingredientIds: [onion, carrot, celery_stalk, flour.stew]
       en: "Cook the onion, carrots and celery in the chicken fat for 6 min, until softening, then stir in the flour to soak up the fat."
       tr: "Soğanı, havucu ve kereviz sapını tavuk yağında yumuşamaya başlayana kadar 6 dakika kavurun; unu ekleyip yağı çektirin."
       de: "Zwiebel, Karotten und Sellerie 6 Minuten im Hühnerfett andünsten, dann das Mehl einrühren, bis es das Fett aufgenommen hat."
-    - ingredientIds: [chicken_stock, dried_sage]
+    - id: 3
+      ingredientIds: [chicken_stock, dried_sage]
       en: "Stir in the stock and sage and put the chicken back. Cover and simmer on low for 35 min, until it comes easily off the bone."
       tr: "Tavuk suyunu ve adaçayını karıştırarak ekleyin, butları geri koyun. Kapağı kapalı, kısık ateşte et kemikten kolayca ayrılana kadar 35 dakika pişirin."
       de: "Brühe und Salbei einrühren, das Fleisch zurückgeben. Zugedeckt 35 Minuten schwach köcheln, bis es sich leicht vom Knochen löst."
-    - ingredientIds: [heavy_cream, black_pepper]
+    - id: 4
+      ingredientIds: [heavy_cream, black_pepper]
       en: "Pull the meat into big pieces, discarding skin and bones, and stir it back in with the cream and pepper."
       tr: "Deriyi ve kemikleri ayırın, eti iri parçalara bölüp krema ve karabiberle tencereye katın."
       de: "Fleisch ohne Haut und Knochen in große Stücke zupfen und mit Sahne und Pfeffer wieder einrühren."
-    - ingredientIds: [flour.dumplings, baking_powder, salt, buttermilk, butter]
+    - id: 5
+      ingredientIds: [flour.dumplings, baking_powder, salt, buttermilk, butter]
       en: "Mix the flour, baking powder and salt. Fold in the buttermilk and butter just until shaggy; overmixing makes heavy dumplings."
       tr: "Unu, kabartma tozunu ve tuzu karıştırın. Yayık altı suyunu ve tereyağını ekleyip kabaca toparlayın; çok karıştırırsanız hamur sertleşir."
       de: "Mehl, Backpulver und Salz mischen. Buttermilch und Butter nur grob unterheben, zu langes Rühren macht die Klöße schwer."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Drop spoonfuls onto the simmering stew, cover and cook on low for 15 min without peeking, until doubled and dry in the middle."
       tr: "Hamuru kaşık kaşık hafifçe kaynayan yahninin üzerine bırakın. Kapağı hiç açmadan kısık ateşte, kabarıp içleri pişene kadar 15 dakika pişirin."
       de: "Teig löffelweise auf den köchelnden Eintopf setzen. Zugedeckt bei schwacher Hitze 15 Minuten garen, ohne den Deckel zu heben, bis die Klöße doppelt so groß und innen trocken sind."
@@ -106,27 +117,33 @@
     - { amount: 400, unit: g, foodId: long_grain_rice }
     - { amount: 4, unit: piece, foodId: scallion, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [neutral_oil, flour]
+    - id: 1
+      ingredientIds: [neutral_oil, flour]
       en: "With the vegetables cut and at hand, stir the oil and flour in a heavy pot over medium heat for 30 min, without stopping, until chocolate brown."
       tr: "Sebzeleri doğrayıp hazır edin. Yağı ve unu kalın tabanlı tencerede orta ateşte, hiç durmadan karıştırarak çikolata rengini alana kadar 30 dakika kavurun."
       de: "Gemüse geschnitten bereitstellen. Öl und Mehl in einem schweren Topf bei mittlerer Hitze 30 Minuten ohne Pause rühren, bis die Einbrenne schokoladenbraun ist."
-    - ingredientIds: [onion, green_bell_pepper, celery_stalk]
+    - id: 2
+      ingredientIds: [onion, green_bell_pepper, celery_stalk]
       en: "Stop the roux by tipping in the onions, peppers and celery; stand back from the steam. Stir for 7 min, until soft."
       tr: "Meyanenin yanmasını önlemek için soğanı, biberi ve kereviz sapını hemen ekleyin; buharına dikkat edin. Yumuşayana kadar 7 dakika karıştırın."
       de: "Zwiebeln, Paprika und Sellerie zugeben, das stoppt die Bräunung. Vorsicht, es dampft stark. 7 Minuten rühren, bis sie weich sind."
-    - ingredientIds: [garlic_clove, cajun_seasoning, chicken_stock, bay_leaf]
+    - id: 3
+      ingredientIds: [garlic_clove, cajun_seasoning, chicken_stock, bay_leaf]
       en: "Add the garlic and seasoning, then the stock a ladle at a time. Add the bay and simmer on low for 40 min, until the roux tastes mellow."
       tr: "Sarımsağı ve baharatı, ardından kepçe kepçe tavuk suyunu ekleyin. Defneyi atıp kısık ateşte meyanenin tadı yumuşayana kadar 40 dakika pişirin."
       de: "Knoblauch und Gewürz zugeben, dann kellenweise die Brühe. Mit dem Lorbeer 40 Minuten schwach köcheln, bis die Einbrenne mild schmeckt."
-    - ingredientIds: [smoked_sausage, boneless_chicken_thigh]
+    - id: 4
+      ingredientIds: [smoked_sausage, boneless_chicken_thigh]
       en: "Meanwhile, brown the sausage in a skillet over medium-high heat, then the chicken in its drippings, about 12 min altogether."
       tr: "Bu sırada tavada orta-yüksek ateşte önce sosisi, sonra onun yağında tavuğu toplam 12 dakika kadar kızartın."
       de: "Inzwischen in einer Pfanne bei mittelstarker Hitze erst die Wurst, dann in deren Fett das Huhn bräunen, zusammen etwa 12 Minuten."
-    - ingredientIds: [okra]
+    - id: 5
+      ingredientIds: [okra]
       en: "Add both to the pot with the okra. Simmer for 45 min, until the chicken frays, and spoon off the oil that rises."
       tr: "İkisini bamyayla birlikte tencereye ekleyin. Tavuk liflenene kadar 45 dakika pişirin, yüzeye çıkan yağı alın."
       de: "Beides mit den Okras in den Topf geben. 45 Minuten köcheln, bis das Huhn zerfasert, und aufsteigendes Öl abschöpfen."
-    - ingredientIds: [long_grain_rice, scallion]
+    - id: 6
+      ingredientIds: [long_grain_rice, scallion]
       en: "Meanwhile, boil the rice for 15 min, until tender, and drain. Serve a scoop in each bowl of gumbo, topped with scallions."
       tr: "Bu sırada pirinci yumuşayana kadar 15 dakika haşlayıp süzün. Her kâse gumboya bir kepçe pirinç koyup taze soğan serpin."
       de: "Inzwischen den Reis 15 Minuten gar kochen und abgießen. In jede Schale Gumbo eine Kelle Reis setzen und mit Frühlingszwiebeln bestreuen."
@@ -153,23 +170,28 @@
     - { amount: 2, unit: tbsp, foodId: lime_juice }
     - { amount: 80, unit: g, foodId: monterey_jack, preparationIds: [grated] }
   steps:
-    - ingredientIds: [poblano, jalapeno, onion, garlic_clove]
+    - id: 1
+      ingredientIds: [poblano, jalapeno, onion, garlic_clove]
       en: "Pulse the poblanos, jalapeños, onion and garlic in a food processor to the texture of chunky salsa."
       tr: "İki çeşit biberi, soğanı ve sarımsağı mutfak robotunda iri taneli bir ezme olana kadar çekin."
       de: "Poblanos, Jalapeños, Zwiebel und Knoblauch im Blitzhacker zu einer stückigen Masse zerkleinern."
-    - ingredientIds: [neutral_oil, ground_cumin, dried_oregano]
+    - id: 2
+      ingredientIds: [neutral_oil, ground_cumin, dried_oregano]
       en: "Fry the mixture in the oil with the cumin and oregano over medium heat for 10 min, until it dries and turns olive green."
       tr: "Karışımı yağda kimyon ve kekikle orta ateşte, suyunu çekip zeytin yeşiline dönene kadar 10 dakika kavurun."
       de: "Mit Kreuzkümmel und Oregano im Öl bei mittlerer Hitze 10 Minuten braten, bis die Masse trocken und olivgrün ist."
-    - ingredientIds: [chicken_stock, chicken_breast]
+    - id: 3
+      ingredientIds: [chicken_stock, chicken_breast]
       en: "Add the stock and whole breasts. Poach covered on low for 16 min, to 74 °C, and take them out before they dry."
       tr: "Tavuk suyunu ve bütün göğüsleri ekleyin. Kapağı kapalı, kısık ateşte içi 74 °C olana kadar 16 dakika pişirin; kurumadan çıkarın."
       de: "Brühe und die ganzen Brustfilets zugeben. Zugedeckt bei schwacher Hitze 16 Minuten bis 74 °C garen und herausnehmen, bevor sie trocken werden."
-    - ingredientIds: [canned_white_bean, frozen_corn]
+    - id: 4
+      ingredientIds: [canned_white_bean, frozen_corn]
       en: "Crush a third of the beans with a fork. Add all the beans and the corn and simmer uncovered for 12 min, until thick."
       tr: "Fasulyenin üçte birini çatalla ezin. Hepsini mısırla birlikte ekleyip kapağı açık, koyulaşana kadar 12 dakika kaynatın."
       de: "Ein Drittel der Bohnen mit der Gabel zerdrücken. Alle Bohnen und den Mais zugeben und offen 12 Minuten dick einköcheln."
-    - ingredientIds: [sour_cream, lime_juice, monterey_jack]
+    - id: 5
+      ingredientIds: [sour_cream, lime_juice, monterey_jack]
       en: "Off the heat, stir in the shredded chicken, sour cream and lime juice. Let the cheese melt over each bowl."
       tr: "Ocaktan alın; didiklediğiniz tavuğu, ekşi kremayı ve misket limonu suyunu katın. Peyniri kâselerin üzerine serpin."
       de: "Neben dem Herd das zerzupfte Fleisch, saure Sahne und Limettensaft einrühren. Den Käse auf den Portionen schmelzen lassen."
@@ -194,23 +216,28 @@
     - { amount: 3, unit: tsp, foodId: worcestershire_sauce }
     - { amount: 0.5, unit: tsp, foodId: cayenne_pepper }
   steps:
-    - ingredientIds: [dried_lima_bean]
+    - id: 1
+      ingredientIds: [dried_lima_bean]
       en: "Soak the lima beans for 8 hours. Drain, boil them hard in fresh water, uncovered, for 10 min and drain again."
       tr: "Fasulyeyi 8 saat ıslatın. Süzüp temiz suda, kapağı açık 10 dakika fokur fokur kaynatın ve yeniden süzün."
       de: "Riesenbohnen 8 Stunden einweichen. Abgießen, in frischem Wasser offen 10 Minuten sprudelnd kochen und wieder abgießen."
-    - ingredientIds: [bacon, onion]
+    - id: 2
+      ingredientIds: [bacon, onion]
       en: "Cook the bacon with the onions in a heavy pot over medium heat for 10 min, until the onions are brown at the edges."
       tr: "Domuz pastırmasını soğanla birlikte kalın tabanlı tencerede orta ateşte, soğanların kenarları kızarana kadar 10 dakika kavurun."
       de: "Speck und Zwiebeln in einem schweren Topf bei mittlerer Hitze 10 Minuten braten, bis die Zwiebeln an den Rändern bräunen."
-    - ingredientIds: [chicken_thigh, water]
+    - id: 3
+      ingredientIds: [chicken_thigh, water]
       en: "Add the chicken, beans and water. Cover and simmer on low for 55 min, until the beans are tender, then bone and shred the chicken."
       tr: "Tavuğu, fasulyeyi ve suyu ekleyin. Kapağı kapalı, kısık ateşte fasulye yumuşayana kadar 55 dakika pişirin; tavuğu kemiğinden ayırıp didikleyin."
       de: "Huhn, Bohnen und Wasser zugeben. Zugedeckt 55 Minuten schwach köcheln, bis die Bohnen weich sind, dann das Fleisch auslösen und zerzupfen."
-    - ingredientIds: [starchy_potato, canned_tomato, salt]
+    - id: 4
+      ingredientIds: [starchy_potato, canned_tomato, salt]
       en: "Return the meat with the potatoes, tomatoes and salt. Cook uncovered for 40 min, scraping the bottom often, until the potatoes break down."
       tr: "Eti patates, domates ve tuzla tencereye katın. Kapağı açık, dibini sık sık sıyırarak patatesler dağılana kadar 40 dakika pişirin."
       de: "Fleisch mit Kartoffeln, Tomaten und Salz zurückgeben. Offen 40 Minuten kochen und oft am Boden rühren, bis die Kartoffeln zerfallen."
-    - ingredientIds: [frozen_corn, barbecue_sauce, worcestershire_sauce, cayenne_pepper]
+    - id: 5
+      ingredientIds: [frozen_corn, barbecue_sauce, worcestershire_sauce, cayenne_pepper]
       en: "Stir in the corn, both sauces and the cayenne. Give it 15 min more, until the spoon can stand up in the middle."
       tr: "Mısırı, iki sosu ve kayen biberini katın. Kaşık ortasında dik duracak kıvama gelene kadar 15 dakika daha pişirin."
       de: "Mais, beide Saucen und Cayennepfeffer einrühren. Weitere 15 Minuten köcheln, bis der Kochlöffel darin stehen bleibt."
@@ -235,23 +262,28 @@
     - { amount: 3, unit: piece, foodId: carrot, preparationIds: [diagonally_sliced], group: to_finish }
     - { amount: 15, unit: g, foodId: dill, preparationIds: [chopped], group: to_finish }
   steps:
-    - ingredientIds: [chicken_wing, water, onion, parsnip, celery_stalk, salt.broth]
+    - id: 1
+      ingredientIds: [chicken_wing, water, onion, parsnip, celery_stalk, salt.broth]
       en: "Simmer the wings, onion, parsnip, celery and salt in the water over low heat for 2 hours, until the wings fall apart. Strain."
       tr: "Kanatları, soğanı, yaban havucunu, kereviz sapını ve tuzu suda kısık ateşte, kanatlar dağılana kadar 2 saat kaynatın. Süzün."
       de: "Flügel, Zwiebel, Pastinake, Sellerie und Salz im Wasser bei schwacher Hitze 2 Stunden köcheln, bis die Flügel zerfallen. Abseihen."
-    - ingredientIds: [egg, sparkling_water, salt.dumplings]
+    - id: 2
+      ingredientIds: [egg, sparkling_water, salt.dumplings]
       en: "Spoon the layer of fat off the broth into a bowl; this is your schmaltz. Once lukewarm, beat it with the eggs, sparkling water and salt."
       tr: "Tavuk suyunun üzerindeki yağ tabakasını kaşıkla bir kâseye alın. Ilıyınca yumurta, maden suyu ve tuzla çırpın."
       de: "Die Fettschicht von der Brühe in eine Schüssel schöpfen. Dieses Hühnerschmalz lauwarm mit Eiern, Mineralwasser und Salz verschlagen."
-    - ingredientIds: [matzo_meal]
+    - id: 3
+      ingredientIds: [matzo_meal]
       en: "Stir in the matzo meal. The batter will look too wet, but it firms up after 60 min in the refrigerator."
       tr: "Matsa ununu ekleyip karıştırın. Harç fazla cıvık görünür, ama buzdolabında 60 dakika bekleyince toparlanır."
       de: "Matzemehl einrühren. Die Masse wirkt zu weich, wird aber nach 60 Minuten im Kühlschrank fest."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Roll walnut-size balls lightly with wet hands. Simmer them in a covered pot of water for 35 min, until puffed and one color throughout."
       tr: "Islak elle, sıkmadan ceviz büyüklüğünde toplar yapın. Kapaklı bir tencerede hafif kaynayan suda kabarıp içi tek renk olana kadar 35 dakika haşlayın."
       de: "Mit nassen Händen locker walnussgroße Knödel rollen. Zugedeckt in siedendem Wasser 35 Minuten garen, bis sie aufgegangen und innen gleichmäßig hell sind."
-    - ingredientIds: [carrot, dill]
+    - id: 5
+      ingredientIds: [carrot, dill]
       en: "Meanwhile, cook the carrots in the broth for 10 min, until tender. Transfer the matzo balls to bowls and add the broth and dill."
       tr: "Bu sırada havuçları tavuk suyunda yumuşayana kadar 10 dakika pişirin. Matsa toplarını kâselere alın, üzerine çorbayı ve dereotunu ekleyin."
       de: "Inzwischen die Karotten 10 Minuten in der Brühe weich kochen. Knödel in Teller heben, Brühe und Dill darübergeben."
@@ -273,23 +305,28 @@
     - { amount: 6, unit: tbsp, foodId: lemon_juice }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [chicken_thigh, water, onion, celery_stalk, salt]
+    - id: 1
+      ingredientIds: [chicken_thigh, water, onion, celery_stalk, salt]
       en: "Cook the chicken with the water, whole onion, celery and salt at a low simmer for 45 min, skimming, until tender at the bone."
       tr: "Tavuğu su, bütün soğan, kereviz sapı ve tuzla, köpüğünü alarak kısık ateşte kemiğine kadar yumuşayana dek 45 dakika haşlayın."
       de: "Huhn mit Wasser, ganzer Zwiebel, Sellerie und Salz 45 Minuten schwach köcheln und abschäumen, bis es am Knochen weich ist."
-    - ingredientIds: [short_grain_rice]
+    - id: 2
+      ingredientIds: [short_grain_rice]
       en: "Strain the broth and simmer the rice in it for 16 min, until plump, while you shred the chicken. Take the pot off the heat."
       tr: "Suyunu süzün, pirinci bu suda şişene kadar 16 dakika pişirin; bu arada tavuğu didikleyin. Tencereyi ocaktan alın."
       de: "Brühe abseihen und den Reis darin 16 Minuten ausquellen lassen, derweil das Fleisch zerpflücken. Topf vom Herd nehmen."
-    - ingredientIds: [egg, lemon_juice]
+    - id: 3
+      ingredientIds: [egg, lemon_juice]
       en: "Whip the egg whites to soft peaks in a large bowl. Beat in the yolks one by one, then the lemon juice."
       tr: "Yumurta aklarını büyük bir kâsede yumuşak köpük olana kadar çırpın. Sarıları birer birer, ardından limon suyunu ekleyin."
       de: "Eiweiße in einer großen Schüssel halb steif schlagen. Die Eigelbe einzeln unterschlagen, dann den Zitronensaft."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Still beating, dribble in about half of the hot broth, so the eggs warm up without scrambling. Pour it all into the pot."
       tr: "Çırpmayı bırakmadan sıcak tavuk suyunun yaklaşık yarısını azar azar ekleyin; yumurtalar kesilmeden ısınsın. Hepsini tencereye dökün."
       de: "Weiterschlagen und etwa die Hälfte der heißen Brühe langsam zugießen, damit die Eier nicht stocken. Alles in den Topf geben."
-    - ingredientIds: [black_pepper]
+    - id: 5
+      ingredientIds: [black_pepper]
       en: "Add the chicken and swirl over low heat for 4 min, to 72 °C, until creamy beneath a cap of foam. Grind pepper on top."
       tr: "Tavuğu ekleyin; kısık ateşte tencereyi sallayarak 72 °C olup köpüğünün altında kıvam alana kadar 4 dakika ısıtın. Karabiber serpin."
       de: "Fleisch zugeben und bei schwacher Hitze 4 Minuten unter Schwenken auf 72 °C erwärmen, bis die Suppe unter dem Schaum cremig ist. Pfeffern."
@@ -313,23 +350,28 @@
     - { amount: 100, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [tomato, onion, garlic_clove]
+    - id: 1
+      ingredientIds: [tomato, onion, garlic_clove]
       en: "Roast the tomatoes, onion and garlic in a dry cast-iron pan over medium-high heat for 10 min, turning, until blotched with black."
       tr: "Domatesi, soğanı ve sarımsağı yağsız döküm tavada orta-yüksek ateşte çevirerek, yer yer kararana kadar 10 dakika közleyin."
       de: "Tomaten, Zwiebel und Knoblauch in einer trockenen Gusspfanne bei mittelstarker Hitze 10 Minuten rundum rösten, bis sie schwarz gefleckt sind."
-    - ingredientIds: [neutral_oil, corn_tortilla, ancho_chili]
+    - id: 2
+      ingredientIds: [neutral_oil, corn_tortilla, ancho_chili]
       en: "In a pot, fry the tortilla strips in the oil over medium-high heat for 2 min a batch, until crisp. Dip the chilies in just until they puff."
       tr: "Tortilla şeritlerini tencerede yağda, orta-yüksek ateşte parti parti çıtırlaşana kadar 2 dakika kızartın. Biberleri kabarana kadar yağa batırıp çıkarın."
       de: "Tortillastreifen im Topf im Öl bei mittelstarker Hitze portionsweise 2 Minuten knusprig backen. Die Chilis nur eintauchen, bis sie sich blähen."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Blend the vegetables, chilies and a handful of strips. Pour off all but a film of oil and fry the purée for 7 min, until dark and pasty."
       tr: "Sebzeleri, biberleri ve bir avuç tortillayı püre yapın. Tencerede ince bir kat yağ bırakıp püreyi koyulaşana kadar 7 dakika kavurun."
       de: "Gemüse, Chilis und eine Handvoll Streifen pürieren. Das Öl bis auf einen Film abgießen und das Püree 7 Minuten dunkel und dick einbraten."
-    - ingredientIds: [chicken_stock, chicken_breast]
+    - id: 4
+      ingredientIds: [chicken_stock, chicken_breast]
       en: "Thin with the stock, add the chicken and simmer on low for 18 min, until it reads 74 °C. Remove and shred it."
       tr: "Tavuk suyuyla açın, tavuğu ekleyip kısık ateşte içi 74 °C olana kadar 18 dakika pişirin. Çıkarıp didikleyin."
       de: "Mit der Brühe aufgießen und das Hähnchen darin 18 Minuten schwach köcheln, bis es 74 °C hat. Herausnehmen und zerzupfen."
-    - ingredientIds: [avocado, queso_fresco, lime]
+    - id: 5
+      ingredientIds: [avocado, queso_fresco, lime]
       en: "Build each bowl from chicken, avocado, cheese and tortilla strips. Pour the broth on at the table and squeeze in lime."
       tr: "Kâselere tavuğu, avokadoyu, peyniri ve tortilla şeritlerini yerleştirin. Çorbayı sofrada üzerine döküp misket limonu sıkın."
       de: "Fleisch, Avocado, Käse und Tortillastreifen in Schalen schichten. Die Brühe bei Tisch angießen und Limette darüber ausdrücken."
@@ -355,27 +397,33 @@
     - { amount: 2, unit: piece, foodId: tomato, preparationIds: [diced] }
     - { amount: 3, unit: piece, foodId: lime }
   steps:
-    - ingredientIds: [garlic_clove, allspice_berry, cinnamon_stick]
+    - id: 1
+      ingredientIds: [garlic_clove, allspice_berry, cinnamon_stick]
       en: "Toast the garlic in its skin with the allspice and cinnamon in a dry pot over medium heat for 4 min, until the skins scorch."
       tr: "Kabuklu sarımsağı yenibahar ve tarçınla yağsız tencerede orta ateşte, kabukları kararana kadar 4 dakika kavurun."
       de: "Knoblauch in der Schale mit Piment und Zimt im trockenen Topf bei mittlerer Hitze 4 Minuten rösten, bis die Schalen ansengen."
-    - ingredientIds: [chicken_leg, water, dried_oregano, salt]
+    - id: 2
+      ingredientIds: [chicken_leg, water, dried_oregano, salt]
       en: "Add the chicken, water, oregano and salt. Simmer gently for 45 min, until the drumsticks loosen, then strain the broth and shred the meat."
       tr: "Tavuğu, suyu, kekiği ve tuzu ekleyin. Kısık ateşte bagetler gevşeyene kadar 45 dakika haşlayın; suyunu süzüp eti didikleyin."
       de: "Huhn, Wasser, Oregano und Salz zugeben. 45 Minuten sanft köcheln, bis sich die Knochen lockern, dann abseihen und das Fleisch zerzupfen."
-    - ingredientIds: [neutral_oil, corn_tortilla]
+    - id: 3
+      ingredientIds: [neutral_oil, corn_tortilla]
       en: "Meanwhile, turn the tortilla strips in the oil in a second pot over medium-high heat for 4 min, until golden, and lift them out."
       tr: "Bu sırada tortilla şeritlerini başka bir tencerede yağla orta-yüksek ateşte sararana kadar 4 dakika kızartıp çıkarın."
       de: "Inzwischen die Tortillastreifen in einem zweiten Topf im Öl bei mittelstarker Hitze 4 Minuten goldgelb braten und herausheben."
-    - ingredientIds: [red_onion, banana_pepper, tomato]
+    - id: 4
+      ingredientIds: [red_onion, banana_pepper, tomato]
       en: "Fry the onion, pepper and tomatoes in the leftover oil for 6 min, until soft. Add the broth and chicken and simmer for 10 min."
       tr: "Kalan yağda soğanı, biberi ve domatesi yumuşayana kadar 6 dakika kavurun. Tavuk suyunu ve eti ekleyip 10 dakika kaynatın."
       de: "Zwiebel, Paprika und Tomaten im restlichen Öl 6 Minuten weich braten. Brühe und Fleisch zugeben und 10 Minuten köcheln."
-    - ingredientIds: [lime]
+    - id: 5
+      ingredientIds: [lime]
       en: "Cut a few lime slices and juice the rest. Steep juice and slices in the soup off the heat for 2 min; remove the slices before they turn it bitter."
       tr: "Misket limonundan birkaç dilim kesin, kalanını sıkın. Suyunu ve dilimleri ocaktan aldığınız çorbada 2 dakika bekletin; acılaşmadan dilimleri çıkarın."
       de: "Einige Limettenscheiben abschneiden, den Rest auspressen. Beides zugeben und neben dem Herd 2 Minuten ziehen lassen. Die Scheiben entfernen, bevor die Suppe bitter wird."
-    - ingredientIds: []
+    - id: 6
+      ingredientIds: []
       en: "Serve with a nest of the crisp strips on each portion."
       tr: "Her porsiyonun üzerine bir öbek çıtır tortilla koyarak servis edin."
       de: "Jede Portion mit einem Nest knuspriger Streifen servieren."
@@ -400,19 +448,23 @@
     - { amount: 4, unit: tbsp, foodId: lime_juice }
     - { amount: 10, unit: g, foodId: cilantro, preparationIds: [roughly_chopped] }
   steps:
-    - ingredientIds: [lemongrass, galangal, makrut_lime_leaf, chicken_stock]
+    - id: 1
+      ingredientIds: [lemongrass, galangal, makrut_lime_leaf, chicken_stock]
       en: "Smash the lemongrass and cut it into lengths. Simmer it in the stock with the galangal and lime leaves over medium heat for 6 min, until perfumed."
       tr: "Limon otunu ezip parçalara kesin. Havlıcan ve misket limonu yapraklarıyla tavuk suyunda orta ateşte, kokusu çıkana kadar 6 dakika kaynatın."
       de: "Zitronengras flach klopfen und in Stücke schneiden. Mit Galgant und Limettenblättern in der Brühe bei mittlerer Hitze 6 Minuten köcheln, bis sie duftet."
-    - ingredientIds: [boneless_chicken_thigh, fish_sauce]
+    - id: 2
+      ingredientIds: [boneless_chicken_thigh, fish_sauce]
       en: "Add the chicken and fish sauce and poach over low heat for 10 min, until the pieces are cooked through."
       tr: "Tavuğu ve balık sosunu ekleyip kısık ateşte parçaların içi pişene kadar 10 dakika haşlayın."
       de: "Huhn und Fischsauce zugeben und bei schwacher Hitze 10 Minuten ziehen lassen, bis die Stücke durchgegart sind."
-    - ingredientIds: [coconut_milk, oyster_mushroom, palm_sugar]
+    - id: 3
+      ingredientIds: [coconut_milk, oyster_mushroom, palm_sugar]
       en: "Add the coconut milk, mushrooms and sugar. Heat for 5 min, until the mushrooms soften, keeping it below a boil so the milk stays smooth."
       tr: "Hindistan cevizi sütünü, mantarı ve şekeri ekleyin. Sütün yağı ayrılmasın diye kaynatmadan, mantarlar yumuşayana kadar 5 dakika ısıtın."
       de: "Kokosmilch, Pilze und Zucker zugeben. 5 Minuten erhitzen, bis die Pilze weich sind, aber nicht kochen, damit sich die Milch nicht trennt."
-    - ingredientIds: [birds_eye_chili, lime_juice, cilantro]
+    - id: 4
+      ingredientIds: [birds_eye_chili, lime_juice, cilantro]
       en: "Away from the heat, add the chilies, lime juice and cilantro. The galangal, lemongrass and leaves stay in the bowl but are not eaten."
       tr: "Ocaktan alıp biberleri, misket limonu suyunu ve kişnişi ekleyin. Havlıcan, limon otu ve yapraklar kâsede kalır, ancak yenmez."
       de: "Neben dem Herd Chilis, Limettensaft und Koriander zugeben. Galgant, Zitronengras und Blätter bleiben in der Schale, werden aber nicht mitgegessen."
@@ -434,23 +486,28 @@
     - { amount: 1, unit: tsp, foodId: salt }
     - { amount: 0.25, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [glutinous_rice]
+    - id: 1
+      ingredientIds: [glutinous_rice]
       en: "Soak the sticky rice for 60 min, until chalk white, or it will stay hard inside the birds."
       tr: "Yapışkan pirinci tebeşir gibi beyazlaşana kadar 60 dakika ıslatın; yoksa piliçlerin içinde sert kalır."
       de: "Klebreis 60 Minuten einweichen, bis er kreideweiß ist, sonst bleibt er in den Vögeln hart."
-    - ingredientIds: [cornish_hen, garlic_clove]
+    - id: 2
+      ingredientIds: [cornish_hen, garlic_clove]
       en: "Trim the tails from the hens and fill them loosely with rice and garlic. Cut a slit in the skin by one leg and tuck the other leg through."
       tr: "Piliçlerin kuyruğunu kesin, içlerini pirinç ve sarımsakla gevşekçe doldurun. Bir budun yanındaki deriye yarık açıp diğer budu içinden geçirin."
       de: "Bürzel abschneiden und die Stubenküken locker mit Reis und Knoblauch füllen. Die Haut neben einer Keule einschneiden und die andere durchstecken."
-    - ingredientIds: [ginseng_root, dried_jujube, water]
+    - id: 3
+      ingredientIds: [ginseng_root, dried_jujube, water]
       en: "Fit them snugly in a pot with the ginseng, jujubes and water. Boil over medium-high heat for 15 min, skimming off the foam."
       tr: "Ginseng, hünnap ve suyla birlikte dar bir tencereye yerleştirin. Orta-yüksek ateşte köpüğünü alarak 15 dakika kaynatın."
       de: "Mit Ginseng, Jujuben und Wasser eng in einen Topf setzen. Bei mittelstarker Hitze 15 Minuten kochen und abschäumen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Cover and cook over medium-low heat for 50 min, until the broth is milky and the rice stuffing has passed 74 °C."
       tr: "Kapağını kapatın; orta-kısık ateşte suyu beyazlaşıp iç pilavı 74 °C'yi geçene kadar 50 dakika pişirin."
       de: "Zugedeckt bei mäßiger Hitze 50 Minuten garen, bis die Brühe milchig ist und die Reisfüllung mindestens 74 °C hat."
-    - ingredientIds: [scallion, salt, black_pepper]
+    - id: 5
+      ingredientIds: [scallion, salt, black_pepper]
       en: "Serve each hen whole in its broth with scallions. Mix the salt and pepper in saucers, for dipping the meat and seasoning the soup."
       tr: "Piliçleri bütün olarak suyuyla ve taze soğanla servis edin. Eti banmak ve çorbayı tatlandırmak için tuzla karabiberi küçük tabaklarda karıştırın."
       de: "Je ein Stubenküken in der Brühe mit Frühlingszwiebeln servieren. Salz und Pfeffer in Schälchen mischen, zum Stippen und zum Würzen der Suppe."
@@ -476,23 +533,28 @@
     - { amount: 3, unit: tbsp, foodId: caper }
     - { amount: 2, unit: piece, foodId: avocado, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [chicken_breast, water, scallion, garlic_clove, salt]
+    - id: 1
+      ingredientIds: [chicken_breast, water, scallion, garlic_clove, salt]
       en: "Poach the chicken in the water with the scallions, garlic and salt over low heat for 20 min, to 74 °C. Set it aside and discard the scallions."
       tr: "Tavuğu taze soğan, sarımsak ve tuzla suda, kısık ateşte içi 74 °C olana kadar 20 dakika haşlayın. Tavuğu kenara alın, soğanları atın."
       de: "Hähnchen im Wasser mit Frühlingszwiebeln, Knoblauch und Salz bei schwacher Hitze 20 Minuten bis 74 °C garen. Herausnehmen, die Zwiebeln entfernen."
-    - ingredientIds: [starchy_potato, corn_cob]
+    - id: 2
+      ingredientIds: [starchy_potato, corn_cob]
       en: "Boil the starchy potatoes and corn in the broth over medium heat for 30 min, stirring roughly, until the slices disintegrate."
       tr: "Nişastalı patatesleri ve mısırı bu suda orta ateşte, sertçe karıştırarak dilimler eriyene kadar 30 dakika kaynatın."
       de: "Mehlige Kartoffeln und Mais in der Brühe bei mittlerer Hitze 30 Minuten kochen und kräftig rühren, bis die Scheiben zerfallen."
-    - ingredientIds: [waxy_potato, baby_potato]
+    - id: 3
+      ingredientIds: [waxy_potato, baby_potato]
       en: "Add the waxy and baby potatoes and simmer for 22 min, until they are tender and the soup around them is thick."
       tr: "Diğer iki çeşit patatesi ekleyin; bunlar yumuşayıp çorba koyulaşana kadar 22 dakika pişirin."
       de: "Festkochende und kleine Kartoffeln zugeben und 22 Minuten köcheln, bis sie gar sind und die Suppe dick ist."
-    - ingredientIds: [dried_guascas]
+    - id: 4
+      ingredientIds: [dried_guascas]
       en: "Crumble in the guascas and add the chicken, torn into strips. Cook for 5 min only, as the herb turns bitter with longer cooking."
       tr: "Guascas otunu ufalayın, didiklediğiniz tavuğu ekleyin. Ot uzun pişince acılaştığı için yalnızca 5 dakika kaynatın."
       de: "Guascas hineinreiben und das in Streifen gezupfte Fleisch zugeben. Nur 5 Minuten kochen, sonst wird das Kraut bitter."
-    - ingredientIds: [heavy_cream, caper, avocado]
+    - id: 5
+      ingredientIds: [heavy_cream, caper, avocado]
       en: "Give everyone a piece of corn, and set out the cream, capers and avocado to add at will."
       tr: "Her kâseye bir parça mısır koyun; kremayı, kapariyi ve avokadoyu yanında sunun."
       de: "In jede Schale ein Stück Mais geben, Sahne, Kapern und Avocado zum Selbstnehmen dazustellen."
@@ -513,23 +575,28 @@
     - { amount: 100, unit: g, foodId: prune, preparationIds: [strips] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [leek]
+    - id: 1
+      ingredientIds: [leek]
       en: "Cut the dark tops off the leeks for the stock. Slice the pale parts into 1 cm rounds and keep them for later."
       tr: "Pırasaların koyu yeşil kısımlarını tavuk suyu için ayırın. Açık renkli kısımlarını 1 cm halkalar hâlinde doğrayıp bekletin."
       de: "Das dunkle Lauchgrün für die Brühe abschneiden. Die hellen Teile in 1 cm breite Ringe schneiden und beiseitestellen."
-    - ingredientIds: [chicken_leg, water, bay_leaf, salt]
+    - id: 2
+      ingredientIds: [chicken_leg, water, bay_leaf, salt]
       en: "Simmer the chicken and leek tops with the water, bay and salt over low heat for 60 min, until the meat is very tender. Strain."
       tr: "Tavuğu ve pırasa yapraklarını su, defne ve tuzla kısık ateşte, et iyice yumuşayana kadar 60 dakika kaynatın. Süzün."
       de: "Huhn und Lauchgrün mit Wasser, Lorbeer und Salz bei schwacher Hitze 60 Minuten köcheln, bis das Fleisch sehr zart ist. Abseihen."
-    - ingredientIds: [pearl_barley]
+    - id: 3
+      ingredientIds: [pearl_barley]
       en: "Cook the barley in the broth over medium-low heat for 22 min, until swollen. In that time, pull the chicken into chunks."
       tr: "Arpayı tavuk suyunda orta-kısık ateşte şişene kadar 22 dakika pişirin. Bu arada tavuğu iri parçalara ayırın."
       de: "Graupen in der Brühe bei mäßiger Hitze 22 Minuten quellen lassen. In der Zeit das Fleisch in Stücke zupfen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Add the leek rounds and simmer for 12 min, until silky. The pot should look crowded with them."
       tr: "Pırasa halkalarını ekleyip yumuşacık olana kadar 12 dakika pişirin. Çorba bol pırasalı olmalı."
       de: "Lauchringe zugeben und 12 Minuten seidig weich köcheln. Der Topf soll voll davon sein."
-    - ingredientIds: [prune, black_pepper]
+    - id: 5
+      ingredientIds: [prune, black_pepper]
       en: "Add the chicken and prunes for the last 4 min, so the fruit plumps without darkening the broth. Pepper it well."
       tr: "Tavuğu ve kuru eriği son 4 dakika ekleyin; erikler suyu karartmadan şişsin. Bolca karabiber serpin."
       de: "Fleisch und Pflaumen die letzten 4 Minuten zugeben, so quellen die Früchte, ohne die Brühe zu färben. Gut pfeffern."
@@ -554,23 +621,28 @@
     - { amount: 200, unit: ml, foodId: heavy_cream }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
   steps:
-    - ingredientIds: [chicken_thigh, chicken_stock, thyme_sprig]
+    - id: 1
+      ingredientIds: [chicken_thigh, chicken_stock, thyme_sprig]
       en: "Slip the chicken and thyme into the simmering stock, cover and poach on low for 30 min, until at least 74 °C by the bone."
       tr: "Tavuğu ve kekiği hafifçe kaynayan tavuk suyuna bırakın. Kapağı kapalı, kısık ateşte kemik çevresi en az 74 °C olana kadar 30 dakika haşlayın."
       de: "Huhn und Thymian in die siedende Brühe legen und zugedeckt bei schwacher Hitze 30 Minuten pochieren, bis es am Knochen mindestens 74 °C hat."
-    - ingredientIds: [butter, leek, carrot, celery_stalk]
+    - id: 2
+      ingredientIds: [butter, leek, carrot, celery_stalk]
       en: "Meanwhile, let the leeks, carrots and celery go limp in the butter in a wide pot over low heat for 8 min."
       tr: "Bu sırada pırasayı, havucu ve kereviz sapını geniş bir tencerede tereyağıyla kısık ateşte, yumuşayana kadar 8 dakika çevirin."
       de: "Inzwischen Lauch, Karotten und Sellerie in einem weiten Topf in der Butter bei schwacher Hitze 8 Minuten zusammenfallen lassen."
-    - ingredientIds: [waxy_potato, salt]
+    - id: 3
+      ingredientIds: [waxy_potato, salt]
       en: "Strain the stock over the vegetables, add the potatoes and salt and simmer for 15 min, until tender. Bone the chicken in large pieces."
       tr: "Tavuk suyunu sebzelerin üzerine süzün, patatesi ve tuzu ekleyip yumuşayana kadar 15 dakika pişirin. Tavuğu iri parçalar hâlinde kemiğinden ayırın."
       de: "Brühe über das Gemüse seihen, Kartoffeln und Salz zugeben und 15 Minuten gar köcheln. Das Fleisch in großen Stücken auslösen."
-    - ingredientIds: [egg_yolk, heavy_cream]
+    - id: 4
+      ingredientIds: [egg_yolk, heavy_cream]
       en: "Whisk the yolks and cream with a ladle of broth, pour back and stir on the lowest heat for 3 min, until like thin custard. It must not bubble."
       tr: "Yumurta sarılarını ve kremayı bir kepçe yemek suyuyla çırpıp tencereye dökün. En kısık ateşte, kaynatmadan hafifçe koyulaşana kadar 3 dakika karıştırın."
       de: "Eigelbe und Sahne mit einer Kelle Brühe verquirlen, zugießen und bei kleinster Hitze 3 Minuten leicht cremig rühren. Es darf nicht kochen."
-    - ingredientIds: [parsley]
+    - id: 5
+      ingredientIds: [parsley]
       en: "Warm the chicken in the sauce and serve in soup plates, green with parsley."
       tr: "Tavuğu sosun içinde ısıtın, çukur tabaklarda bol maydanozla servis edin."
       de: "Das Fleisch in der Sauce erwärmen und mit viel Petersilie in Suppentellern anrichten."
@@ -593,23 +665,28 @@
     - { amount: 100, unit: g, foodId: baby_spinach }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [neutral_oil, ginger, onion, garlic_clove]
+    - id: 1
+      ingredientIds: [neutral_oil, ginger, onion, garlic_clove]
       en: "Fry the ginger in the oil over medium heat until fragrant, add the onion and garlic and cook for 3 min, until wilted."
       tr: "Zencefili yağda orta ateşte kokusu çıkana kadar çevirin; soğanı ve sarımsağı ekleyip sönene kadar 3 dakika kavurun."
       de: "Ingwer im Öl bei mittlerer Hitze anbraten, bis er duftet. Zwiebel und Knoblauch zugeben und 3 Minuten weich dünsten."
-    - ingredientIds: [chicken_drumstick, fish_sauce]
+    - id: 2
+      ingredientIds: [chicken_drumstick, fish_sauce]
       en: "Add the drumsticks and fish sauce and turn them for 8 min, until the sauce has cooked into the skin and the pot is nearly dry."
       tr: "Bagetleri ve balık sosunu ekleyin; sos ete işleyip tencerenin suyu neredeyse bitene kadar 8 dakika çevirin."
       de: "Unterkeulen und Fischsauce zugeben und 8 Minuten wenden, bis die Sauce eingezogen und der Topf fast trocken ist."
-    - ingredientIds: [water]
+    - id: 3
+      ingredientIds: [water]
       en: "Pour in the water, skim once it boils and simmer covered on low for 28 min, until the meat draws back from the bone ends."
       tr: "Suyu dökün, kaynayınca köpüğünü alın. Kapağı kapalı, kısık ateşte et kemiğin ucundan çekilene kadar 28 dakika pişirin."
       de: "Wasser angießen, nach dem Aufkochen abschäumen und zugedeckt 28 Minuten schwach köcheln, bis sich das Fleisch vom Knochenende zurückzieht."
-    - ingredientIds: [green_papaya]
+    - id: 4
+      ingredientIds: [green_papaya]
       en: "Add the papaya and cook for 10 min, until translucent at the edges yet firm enough to hold its shape."
       tr: "Papayayı ekleyin; şekli bozulmadan kenarları şeffaflaşana kadar 10 dakika pişirin."
       de: "Papaya zugeben und 10 Minuten garen, bis sie am Rand glasig ist, aber noch ihre Form hält."
-    - ingredientIds: [baby_spinach, black_pepper]
+    - id: 5
+      ingredientIds: [baby_spinach, black_pepper]
       en: "Turn off the heat, press the spinach under the broth and season with pepper."
       tr: "Ocağı kapatın, ıspanak yapraklarını suya bastırıp karabiber serpin."
       de: "Herd ausschalten, den Spinat in die Brühe drücken und mit Pfeffer würzen."
@@ -632,23 +709,28 @@
     - { amount: 180, unit: g, foodId: peanut_butter }
     - { amount: 1, unit: tbsp, foodId: tomato_paste }
   steps:
-    - ingredientIds: [chicken_thigh, ginger, garlic_clove, salt]
+    - id: 1
+      ingredientIds: [chicken_thigh, ginger, garlic_clove, salt]
       en: "Rub the chicken with the ginger, garlic and salt. Steam it in its own juices in a covered pot over medium-low heat for 12 min, until firm."
       tr: "Tavuğu zencefil, sarımsak ve tuzla ovun. Kapaklı tencerede orta-kısık ateşte kendi suyuyla, eti toparlanana kadar 12 dakika pişirin."
       de: "Huhn mit Ingwer, Knoblauch und Salz einreiben. Zugedeckt bei mäßiger Hitze 12 Minuten im eigenen Saft dünsten, bis es fest wird."
-    - ingredientIds: [water, tomato, onion, habanero]
+    - id: 2
+      ingredientIds: [water, tomato, onion, habanero]
       en: "Add the water, tomatoes, onions and whole habanero and boil over medium heat for 15 min, until the tomato skins split."
       tr: "Suyu, domatesleri, soğanları ve bütün habaneroyu ekleyin; orta ateşte domateslerin kabuğu çatlayana kadar 15 dakika kaynatın."
       de: "Wasser, Tomaten, Zwiebeln und die ganze Habanero zugeben und bei mittlerer Hitze 15 Minuten kochen, bis die Tomatenhaut platzt."
-    - ingredientIds: [peanut_butter, tomato_paste]
+    - id: 3
+      ingredientIds: [peanut_butter, tomato_paste]
       en: "Meanwhile, stir the peanut butter and tomato paste with a few ladles of broth in a saucepan over medium-low heat for 12 min, until oil seeps out."
       tr: "Bu sırada fıstık ezmesini ve salçayı birkaç kepçe tavuk suyuyla küçük bir tencerede, orta-kısık ateşte yağını salana kadar 12 dakika karıştırın."
       de: "Inzwischen Erdnussbutter und Tomatenmark mit einigen Kellen Brühe in einem kleinen Topf bei mäßiger Hitze 12 Minuten rühren, bis Öl austritt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Fish out the tomatoes, onions and as much habanero as you dare, blend them and sieve back into the pot. Stir in the peanut paste."
       tr: "Domatesleri, soğanları ve dilediğiniz kadar habaneroyu çıkarıp püre yapın, süzerek tencereye dökün. Fıstıklı karışımı katın."
       de: "Tomaten, Zwiebeln und so viel Habanero wie gewünscht herausfischen, pürieren und durch ein Sieb zurückgießen. Die Erdnusspaste einrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Simmer uncovered on low for 35 min. The soup is ready when red oil pools on the surface."
       tr: "Kapağı açık, kısık ateşte 35 dakika pişirin. Yüzeyinde kırmızı yağ biriktiğinde çorba hazırdır."
       de: "Offen 35 Minuten schwach köcheln. Die Suppe ist fertig, wenn sich rotes Öl an der Oberfläche sammelt."
@@ -671,23 +753,28 @@
     - { amount: 4, unit: tsp, foodId: ground_coriander }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [chicken_leg, water, onion, cardamom_pod, salt]
+    - id: 1
+      ingredientIds: [chicken_leg, water, onion, cardamom_pod, salt]
       en: "Bring the chicken, water, onion, cardamom and salt to a boil in a snug pot. Simmer covered on low for 45 min, until tender, then lift it out to dry."
       tr: "Tavuğu su, soğan, kakule ve tuzla dar bir tencereye koyun. Kaynayınca kapağını kapatın, kısık ateşte yumuşayana kadar 45 dakika haşlayıp çıkarın, kurumaya bırakın."
       de: "Huhn mit Wasser, Zwiebel, Kardamom und Salz in einem engen Topf aufkochen. Zugedeckt 45 Minuten schwach köcheln, bis es weich ist, herausheben und abtrocknen lassen."
-    - ingredientIds: [frozen_molokhia]
+    - id: 2
+      ingredientIds: [frozen_molokhia]
       en: "Strain the broth and melt the molokhia in it over medium-low heat for 12 min, whisking. Do not cover or boil it, or the leaves will sink."
       tr: "Suyunu süzün, molehiyayı içinde orta-kısık ateşte çırparak 12 dakika çözdürün. Kapağını kapatmayın ve fokurdatmayın; yapraklar dibe çöker."
       de: "Brühe abseihen und die Molokhia darin bei mäßiger Hitze 12 Minuten unter Rühren auftauen. Nicht zudecken oder kochen, sonst setzen sich die Blätter ab."
-    - ingredientIds: [ghee]
+    - id: 3
+      ingredientIds: [ghee]
       en: "Meanwhile, fry the chicken in the ghee, skin down, over medium-high heat for 6 min, until crisp. Move it to a platter."
       tr: "Bu sırada tavuğu derisi alta gelecek şekilde sadeyağda orta-yüksek ateşte çıtırlaşana kadar 6 dakika kızartın. Servis tabağına alın."
       de: "Inzwischen das Huhn im Butterschmalz auf der Hautseite bei mittelstarker Hitze 6 Minuten knusprig braten. Auf eine Platte legen."
-    - ingredientIds: [garlic_clove, ground_coriander]
+    - id: 4
+      ingredientIds: [garlic_clove, ground_coriander]
       en: "In the same fat, fry the garlic and coriander over medium heat for 2 min, until golden brown, and tip them sizzling into the soup."
       tr: "Aynı yağda sarımsağı ve kişnişi orta ateşte kızarana kadar 2 dakika kavurun, cızırdarken çorbaya dökün."
       de: "Im selben Fett Knoblauch und Koriander bei mittlerer Hitze 2 Minuten goldbraun rösten und zischend in die Suppe geben."
-    - ingredientIds: [lemon]
+    - id: 5
+      ingredientIds: [lemon]
       en: "Let it come to a single bubble, then serve the green soup in bowls with the chicken and lemon on the side."
       tr: "Bir taşım kaynayınca ocaktan alın; çorbayı kâselerde, tavuğu ve limonu yanında servis edin."
       de: "Einmal kurz aufwallen lassen und die grüne Suppe in Schalen servieren, Huhn und Zitrone dazu reichen."
@@ -708,19 +795,23 @@
     - { amount: 3, unit: piece, foodId: egg }
     - { amount: 1, unit: tsp, foodId: sesame_oil }
   steps:
-    - ingredientIds: [chicken_stock, ginger, scallion]
+    - id: 1
+      ingredientIds: [chicken_stock, ginger, scallion]
       en: "Scent the stock with the ginger and scallion whites over medium heat for 8 min, then scoop them out. Slice the scallion greens finely."
       tr: "Tavuk suyunu zencefil ve taze soğanların beyaz kısmıyla orta ateşte 8 dakika kaynatıp bunları çıkarın. Yeşil kısımları incecik doğrayın."
       de: "Brühe mit Ingwer und dem Weißen der Frühlingszwiebeln bei mittlerer Hitze 8 Minuten aromatisieren, beides herausfischen. Das Grün fein schneiden."
-    - ingredientIds: [cornstarch, water, white_pepper]
+    - id: 2
+      ingredientIds: [cornstarch, water, white_pepper]
       en: "Stir the cornstarch, water and pepper together and add to the stock. Simmer for 2 min, until clear; the thickened broth holds the egg aloft."
       tr: "Nişastayı su ve beyaz biberle açıp tencereye ekleyin. Berraklaşana kadar 2 dakika kaynatın; bu kıvam yumurtanın çökmesini önler."
       de: "Stärke mit Wasser und Pfeffer anrühren und zugeben. 2 Minuten köcheln, bis die Brühe klar wird, die Bindung hält das Ei in der Schwebe."
-    - ingredientIds: [egg]
+    - id: 3
+      ingredientIds: [egg]
       en: "Beat the eggs until runny. Turn the heat to low, set the soup turning slowly and pour them from a height in a fine stream."
       tr: "Yumurtaları su gibi olana kadar çırpın. Ateşi kısın, çorbayı yavaşça döndürüp yumurtayı yüksekten ip gibi akıtın."
       de: "Eier dünnflüssig verquirlen. Hitze klein stellen, die Suppe langsam in Drehung versetzen und die Eier von oben in feinem Strahl eingießen."
-    - ingredientIds: [sesame_oil]
+    - id: 4
+      ingredientIds: [sesame_oil]
       en: "Wait 20 seconds for the egg to bloom, then part it gently. Add the sesame oil and scallion greens."
       tr: "Yumurtanın çiçek gibi açılması için 20 saniye bekleyip nazikçe dağıtın. Susam yağını ve soğan yeşillerini ekleyin."
       de: "20 Sekunden warten, bis das Ei aufblüht, dann sacht zerteilen. Sesamöl und Zwiebelgrün zugeben."
@@ -742,19 +833,23 @@
     - { amount: 12, unit: g, foodId: mint }
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [chicken_leg, water, onion, whole_clove, salt]
+    - id: 1
+      ingredientIds: [chicken_leg, water, onion, whole_clove, salt]
       en: "Stud the onion with the cloves and put it in the water with the chicken and salt. Simmer on low for 50 min, removing the foam but not the fat."
       tr: "Karanfilleri soğana saplayın; tavuk ve tuzla birlikte suya koyun. Köpüğünü alıp yağını bırakarak kısık ateşte 50 dakika haşlayın."
       de: "Zwiebel mit den Nelken spicken und mit Huhn und Salz ins Wasser geben. 50 Minuten schwach köcheln, den Schaum abnehmen, das Fett aber nicht."
-    - ingredientIds: [short_grain_rice]
+    - id: 2
+      ingredientIds: [short_grain_rice]
       en: "Take out the chicken and onion. Add the rice unwashed and cook over medium-low heat for 15 min, until its starch turns the broth silky."
       tr: "Tavuğu ve soğanı çıkarın. Pirinci yıkamadan ekleyin, orta-kısık ateşte nişastasını suya salana kadar 15 dakika pişirin."
       de: "Huhn und Zwiebel herausnehmen. Den Reis ungewaschen zugeben und bei mäßiger Hitze 15 Minuten kochen, bis seine Stärke die Brühe seidig macht."
-    - ingredientIds: [chicken_liver]
+    - id: 3
+      ingredientIds: [chicken_liver]
       en: "Shred the meat and add it with the livers. Simmer for 6 min, until the liver is no longer pink inside."
       tr: "Eti didikleyip ciğerlerle birlikte ekleyin. Ciğerlerin içinde pembelik kalmayana kadar 6 dakika pişirin."
       de: "Fleisch zerzupfen und mit der Leber zugeben. 6 Minuten köcheln, bis die Leber innen nicht mehr rosa ist."
-    - ingredientIds: [mint, lemon]
+    - id: 4
+      ingredientIds: [mint, lemon]
       en: "Place a sprig of mint in each bowl and ladle the scalding soup over it to release the scent. Add a few drops of lemon."
       tr: "Her kâseye bir dal nane koyun, kokusu çıksın diye kaynar çorbayı üzerine dökün. Birkaç damla limon sıkın."
       de: "In jeden Teller einen Minzzweig legen und mit der kochend heißen Suppe übergießen, damit er duftet. Einige Tropfen Zitrone zugeben."
@@ -777,23 +872,28 @@
     - { amount: 30, unit: g, foodId: cilantro, preparationIds: [chopped] }
     - { amount: 15, unit: g, foodId: basil, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [chicken_thigh]
+    - id: 1
+      ingredientIds: [chicken_thigh]
       en: "Brown the chicken in a heavy pot with no fat at all, skin side first, over medium heat for 14 min, until it releases easily and is well colored."
       tr: "Tavuğu kalın tabanlı tencerede hiç yağ koymadan, önce derili yüzü olmak üzere orta ateşte iyice renk alana kadar 14 dakika kızartın."
       de: "Huhn in einem schweren Topf ganz ohne Fett, zuerst auf der Haut, bei mittlerer Hitze 14 Minuten braten, bis es sich leicht löst und gut gebräunt ist."
-    - ingredientIds: [butter, onion]
+    - id: 2
+      ingredientIds: [butter, onion]
       en: "Tuck the butter and onions between the pieces and cook for 10 min, until the onions have lifted the brown crust from the pot."
       tr: "Tereyağını ve soğanı parçaların arasına ekleyin; soğanlar dipteki kızarmış özü çözene kadar 10 dakika kavurun."
       de: "Butter und Zwiebeln zwischen die Stücke geben und 10 Minuten schmoren, bis die Zwiebeln den Bratsatz gelöst haben."
-    - ingredientIds: [tomato, red_chili, salt]
+    - id: 3
+      ingredientIds: [tomato, red_chili, salt]
       en: "Add the tomatoes, chili and salt but no water. Stew half covered on low for 30 min, until the sauce is thick and the chicken is past 74 °C."
       tr: "Domatesi, biberi ve tuzu ekleyin; su koymayın. Kapağı aralık, kısık ateşte sos koyulaşıp tavuğun içi 74 °C'yi geçene kadar 30 dakika pişirin."
       de: "Tomaten, Chili und Salz zugeben, aber kein Wasser. Halb zugedeckt 30 Minuten schwach schmoren, bis die Sauce dick ist und das Huhn über 74 °C hat."
-    - ingredientIds: [garlic_clove, khmeli_suneli]
+    - id: 4
+      ingredientIds: [garlic_clove, khmeli_suneli]
       en: "Stir in the garlic and khmeli suneli late, for just 3 min, so they stay pungent."
       tr: "Sarımsağı ve hmeli suneliyi keskinliklerini korumaları için en sonda ekleyip yalnızca 3 dakika pişirin."
       de: "Knoblauch und Chmeli Suneli erst spät einrühren und nur 3 Minuten mitgaren, damit sie kräftig bleiben."
-    - ingredientIds: [cilantro, basil]
+    - id: 5
+      ingredientIds: [cilantro, basil]
       en: "Blanket with the cilantro and basil, cover and leave off the heat for 8 min before stirring them in."
       tr: "Üzerini kişniş ve fesleğenle örtün; ocaktan alıp kapağı kapalı 8 dakika beklettikten sonra karıştırın."
       de: "Mit Koriandergrün und Basilikum bedecken, zugedeckt neben dem Herd 8 Minuten ziehen lassen, dann unterrühren."

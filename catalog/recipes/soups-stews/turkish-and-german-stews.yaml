@@ -15,23 +15,28 @@
     - { amount: 2, unit: piece, foodId: dried_red_chili }
     - { amount: 2, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [dried_white_bean]
+    - id: 1
+      ingredientIds: [dried_white_bean]
       en: "Let the beans sit in ample cold water for 12 hours. Change the water, boil them hard for 10 min and drain."
       tr: "Fasulyeyi bol soğuk suda 12 saat bekletin. Suyunu değiştirip 10 dakika harlı ateşte kaynatın ve süzün."
       de: "Bohnen 12 Stunden in viel kaltem Wasser einweichen. Das Wasser wechseln, 10 Minuten sprudelnd kochen und abgießen."
-    - ingredientIds: [stewing_beef]
+    - id: 2
+      ingredientIds: [stewing_beef]
       en: "Put the beef in a hot, dry pot over medium heat and cook for 12 min, until it has released its juices and taken them back."
       tr: "Eti kızgın, yağsız tencereye koyun; orta ateşte suyunu salıp çekene kadar 12 dakika pişirin."
       de: "Fleisch in einen heißen, trockenen Topf geben und bei mittlerer Hitze 12 Minuten garen, bis der ausgetretene Saft wieder eingekocht ist."
-    - ingredientIds: [butter, onion, tomato_paste, red_pepper_paste]
+    - id: 3
+      ingredientIds: [butter, onion, tomato_paste, red_pepper_paste]
       en: "Add the butter and onions and fry for 8 min, until golden. Stir in both pastes until the butter is stained red."
       tr: "Tereyağını ve soğanı ekleyip pembeleşene kadar 8 dakika kavurun. İki salçayı katın, yağa rengini verene kadar çevirin."
       de: "Butter und Zwiebeln zugeben und 8 Minuten goldgelb braten. Tomaten- und Paprikamark mitrösten, bis die Butter rot ist."
-    - ingredientIds: [water, dried_red_chili, salt]
+    - id: 4
+      ingredientIds: [water, dried_red_chili, salt]
       en: "Add the beans, hot water, chilies and salt. Cover and cook at the slowest bubble for 90 min, until the beans are creamy inside unbroken skins."
       tr: "Fasulyeyi, sıcak suyu, kuru biberi ve tuzu ekleyin. Kapağı kapalı, en kısık ateşte taneler dağılmadan helmelenene kadar 90 dakika pişirin."
       de: "Bohnen, heißes Wasser, Chilis und Salz zugeben. Zugedeckt bei kleinster Hitze 90 Minuten garen, bis die Bohnen innen cremig, aber noch ganz sind."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Rest the pot for 20 min before serving; the sauce thickens as it stands."
       tr: "Servisten önce 20 dakika dinlendirin; suyu bekledikçe koyulaşır."
       de: "Vor dem Servieren 20 Minuten ruhen lassen, dabei wird die Sauce sämig."
@@ -54,23 +59,28 @@
     - { amount: 1, unit: tsp, foodId: ground_cumin }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [dried_chickpea]
+    - id: 1
+      ingredientIds: [dried_chickpea]
       en: "Soak the chickpeas for 12 hours, until one split open shows no chalky center. Rinse them."
       tr: "Nohudu, ikiye ayırınca ortasında sert beyazlık kalmayana kadar 12 saat ıslatın. Durulayın."
       de: "Kichererbsen 12 Stunden einweichen, bis eine halbierte keinen kreidigen Kern mehr zeigt. Abspülen."
-    - ingredientIds: [olive_oil, lamb_neck]
+    - id: 2
+      ingredientIds: [olive_oil, lamb_neck]
       en: "Color the lamb well in the oil over medium-high heat for 8 min. Its bones will give the sauce its body."
       tr: "Gerdanı zeytinyağında orta-yüksek ateşte 8 dakika iyice kızartın. Yemeğin suyuna kıvamını kemikler verecek."
       de: "Lamm im Öl bei mittelstarker Hitze 8 Minuten kräftig anbraten. Die Knochen geben der Sauce später Gehalt."
-    - ingredientIds: [onion, red_pointed_pepper, tomato_paste]
+    - id: 3
+      ingredientIds: [onion, red_pointed_pepper, tomato_paste]
       en: "Lower the heat to medium, add the onions and pepper and cook for 7 min, until soft. Smear the tomato paste through."
       tr: "Ateşi ortaya alın, soğanı ve biberi ekleyip yumuşayana kadar 7 dakika kavurun. Salçayı yedirin."
       de: "Bei mittlerer Hitze Zwiebeln und Paprika 7 Minuten weich mitschmoren. Das Tomatenmark untermischen."
-    - ingredientIds: [water, salt]
+    - id: 4
+      ingredientIds: [water, salt]
       en: "Add the chickpeas, boiling water and salt. Simmer under a lid on low for 100 min, until a chickpea squashes between tongue and palate."
       tr: "Nohudu, kaynar suyu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte nohutlar ağızda dağılana kadar 100 dakika pişirin."
       de: "Kichererbsen, kochendes Wasser und Salz zugeben. Mit Deckel 100 Minuten schwach köcheln, bis sie am Gaumen zergehen."
-    - ingredientIds: [ground_cumin, aleppo_pepper]
+    - id: 5
+      ingredientIds: [ground_cumin, aleppo_pepper]
       en: "Mash a ladleful of chickpeas, stir it back with the cumin and Aleppo pepper and cook uncovered for 5 min, until the sauce clings."
       tr: "Bir kepçe nohudu ezip kimyon ve pul biberle tencereye katın. Kapağı açık, suyu özleşene kadar 5 dakika kaynatın."
       de: "Eine Kelle Kichererbsen zerdrücken, mit Kreuzkümmel und Pul Biber einrühren und offen 5 Minuten kochen, bis die Sauce bindet."
@@ -97,23 +107,28 @@
     - { amount: 4, unit: piece, foodId: tomato, preparationIds: [peeled, diced] }
     - { amount: 2, unit: tsp, foodId: salt }
   steps:
-    - ingredientIds: [butter, stewing_lamb, onion]
+    - id: 1
+      ingredientIds: [butter, stewing_lamb, onion]
       en: "Fry the lamb and onions in the butter in a deep, heavy pot over medium-high heat for 10 min, until the meat sizzles again."
       tr: "Eti ve soğanı derin, kalın tabanlı tencerede tereyağıyla orta-yüksek ateşte, suyunu çekip cızırdayana kadar 10 dakika kavurun."
       de: "Lamm und Zwiebeln in einem hohen schweren Topf in der Butter bei mittelstarker Hitze 10 Minuten braten, bis das Fleisch wieder brutzelt."
-    - ingredientIds: [red_pepper_paste, water]
+    - id: 2
+      ingredientIds: [red_pepper_paste, water]
       en: "Stir in the pepper paste and water, cover and give the meat a start of 35 min on low."
       tr: "Biber salçasını ve suyu ekleyip karıştırın; kapağını kapatıp eti kısık ateşte 35 dakika önden pişirin."
       de: "Paprikamark und Wasser einrühren und das Fleisch zugedeckt bei schwacher Hitze 35 Minuten vorgaren."
-    - ingredientIds: [olive_oil, long_eggplant]
+    - id: 3
+      ingredientIds: [olive_oil, long_eggplant]
       en: "Meanwhile, peel the eggplants in stripes, cut them into chunks and sear in the oil over high heat for 5 min, so they will hold together."
       tr: "Bu sırada patlıcanları alacalı soyup iri doğrayın; dağılmamaları için zeytinyağında harlı ateşte 5 dakika kızartın."
       de: "Inzwischen die Auberginen streifig schälen, grob würfeln und im Öl bei starker Hitze 5 Minuten anbraten, damit sie nicht zerfallen."
-    - ingredientIds: [romano_bean, potato, zucchini, turkish_green_pepper, garlic_clove, tomato, salt]
+    - id: 4
+      ingredientIds: [romano_bean, potato, zucchini, turkish_green_pepper, garlic_clove, tomato, salt]
       en: "Layer onto the meat from firmest to softest: beans, potatoes, eggplant, zucchini, peppers, garlic and tomatoes, salting as you go."
       tr: "Sebzeleri etin üzerine sertten yumuşağa doğru, aralarını tuzlayarak dizin: fasulye, patates, patlıcan, kabak, biber, sarımsak ve domates."
       de: "Von fest nach weich auf das Fleisch schichten und dabei salzen: Bohnen, Kartoffeln, Auberginen, Zucchini, Paprika, Knoblauch und Tomaten."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Close tightly and cook on low for 55 min without stirring, until the vegetables are soft in their own juice."
       tr: "Kapağını sıkıca kapatın; karıştırmadan, kısık ateşte sebzeler kendi suyunda yumuşayana kadar 55 dakika pişirin."
       de: "Fest verschließen und ohne Rühren 55 Minuten schwach schmoren, bis das Gemüse im eigenen Saft weich ist."
@@ -140,23 +155,28 @@
     - { amount: 5, unit: tbsp, foodId: lemon_juice, group: to_finish }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [finely_chopped], group: to_finish }
   steps:
-    - ingredientIds: [ground_beef, baldo_rice, onion, salt.meatballs, black_pepper]
+    - id: 1
+      ingredientIds: [ground_beef, baldo_rice, onion, salt.meatballs, black_pepper]
       en: "Work the beef, uncooked rice, onion, salt and pepper together for 4 min, until the mixture holds without egg."
       tr: "Kıymayı çiğ pirinç, soğan, tuz ve karabiberle, yumurtasız da tutacak kıvama gelene kadar 4 dakika yoğurun."
       de: "Hack, rohen Reis, Zwiebel, Salz und Pfeffer 4 Minuten verkneten, bis die Masse auch ohne Ei hält."
-    - ingredientIds: [flour]
+    - id: 2
+      ingredientIds: [flour]
       en: "Spread the flour on a tray. Drop cherry-size balls onto it and shake the tray until they are coated and perfectly round."
       tr: "Unu bir tepsiye yayın. Kiraz büyüklüğünde köfteler yapıp tepsiye atın; sallayarak hepsini una bulayın."
       de: "Mehl auf ein Tablett streuen. Kirschgroße Bällchen daraufsetzen und das Tablett rütteln, bis sie bemehlt und schön rund sind."
-    - ingredientIds: [butter, carrot, water, salt.stew]
+    - id: 3
+      ingredientIds: [butter, carrot, water, salt.stew]
       en: "Glaze the carrots in the butter over medium heat for 3 min, add the water and salt and bring to a boil."
       tr: "Havucu tereyağında orta ateşte 3 dakika çevirin, suyu ve tuzu ekleyip kaynatın."
       de: "Karotten in der Butter bei mittlerer Hitze 3 Minuten andünsten, Wasser und Salz zugeben und aufkochen."
-    - ingredientIds: [potato]
+    - id: 4
+      ingredientIds: [potato]
       en: "Add the meatballs a few at a time, then the potatoes. Simmer half covered on low for 22 min, until soft rice grains bristle from the meat."
       tr: "Köfteleri azar azar, ardından patatesi ekleyin. Kapağı aralık, kısık ateşte pirinçler yumuşayıp köftelerden dışarı çıkana kadar 22 dakika pişirin."
       de: "Bällchen nach und nach einlegen, dann die Kartoffeln. Halb zugedeckt 22 Minuten schwach köcheln, bis weiche Reiskörner aus dem Fleisch ragen."
-    - ingredientIds: [egg_yolk, lemon_juice, parsley]
+    - id: 5
+      ingredientIds: [egg_yolk, lemon_juice, parsley]
       en: "Froth the yolks with the lemon juice, warm them with broth and pour in. Rock the pot for 2 min, until pale yellow and silky. Add the parsley."
       tr: "Yumurta sarılarını limon suyuyla çırpın, yemeğin suyuyla ılıştırıp ekleyin. Tencereyi sallayarak suyu bağlanana kadar 2 dakika pişirin. Maydanoz serpin."
       de: "Eigelbe mit Zitronensaft schaumig rühren, mit Brühe anwärmen und zugießen. Den Topf 2 Minuten schwenken, bis die Brühe hellgelb bindet. Petersilie zugeben."
@@ -179,19 +199,23 @@
     - { amount: 40, unit: g, foodId: coarse_bulgur }
     - { amount: 450, unit: ml, foodId: water, preparationIds: [hot] }
   steps:
-    - ingredientIds: [white_cabbage, salt]
+    - id: 1
+      ingredientIds: [white_cabbage, salt]
       en: "Chop the cabbage into 3 cm squares, paring down the thick ribs. Rub it with the salt until it squeaks and softens."
       tr: "Lahananın kalın damarlarını inceltip 3 cm kareler hâlinde doğrayın. Tuzla hafifçe yumuşayana kadar ovun."
       de: "Kohl in 3 cm große Quadrate schneiden, dicke Rippen flach schneiden. Mit dem Salz kneten, bis er knirscht und weicher wird."
-    - ingredientIds: [olive_oil, ground_beef, onion]
+    - id: 2
+      ingredientIds: [olive_oil, ground_beef, onion]
       en: "Brown the beef in the oil in a roomy pot over medium-high heat, adding the onions halfway, for 10 min in all."
       tr: "Kıymayı geniş bir tencerede zeytinyağıyla orta-yüksek ateşte, yarısında soğanı da ekleyerek toplam 10 dakika kavurun."
       de: "Hack in einem geräumigen Topf im Öl bei mittelstarker Hitze insgesamt 10 Minuten bräunen, nach der Hälfte der Zeit die Zwiebeln zugeben."
-    - ingredientIds: [red_pepper_paste, tomato_paste, aleppo_pepper]
+    - id: 3
+      ingredientIds: [red_pepper_paste, tomato_paste, aleppo_pepper]
       en: "Stir in the pastes and Aleppo pepper, then pile in the cabbage. Turn it over medium heat for 8 min, until shrunk by half and red all over."
       tr: "Salçaları ve pul biberi katıp lahanayı ekleyin. Orta ateşte yarıya inip her yanı salçalanana kadar 8 dakika çevirin."
       de: "Paprikamark, Tomatenmark und Pul Biber einrühren, dann den Kohl zugeben. Bei mittlerer Hitze 8 Minuten wenden, bis er rot und auf die Hälfte geschrumpft ist."
-    - ingredientIds: [coarse_bulgur, water]
+    - id: 4
+      ingredientIds: [coarse_bulgur, water]
       en: "Sprinkle in the bulgur, add the water and cover. Cook on low for 35 min, until the cabbage is sweet and only a little sauce remains."
       tr: "Bulguru serpin, suyu ekleyip kapağını kapatın. Kısık ateşte lahana tatlanıp az suyu kalana kadar 35 dakika pişirin."
       de: "Bulgur einstreuen, Wasser angießen und zugedeckt 35 Minuten schwach schmoren, bis der Kohl süßlich ist und nur wenig Sauce bleibt."
@@ -214,23 +238,28 @@
     - { amount: 500, unit: g, foodId: frozen_pea }
     - { amount: 15, unit: g, foodId: dill, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [olive_oil, stewing_beef]
+    - id: 1
+      ingredientIds: [olive_oil, stewing_beef]
       en: "Seal the beef, cut in 1.5 cm dice to match the vegetables, in the oil over high heat for 6 min, until the pot is dry."
       tr: "Sebzelerle aynı boyda, 1,5 cm doğradığınız eti zeytinyağında harlı ateşte suyunu çekene kadar 6 dakika kavurun."
       de: "Das wie das Gemüse 1,5 cm groß gewürfelte Fleisch im Öl bei starker Hitze 6 Minuten anbraten, bis kein Saft mehr im Topf steht."
-    - ingredientIds: [onion, tomato_paste]
+    - id: 2
+      ingredientIds: [onion, tomato_paste]
       en: "Follow with the onion and tomato paste and stir over medium heat for 5 min, until the onion has wilted."
       tr: "Soğanı ve salçayı ekleyip orta ateşte soğan yumuşayana kadar 5 dakika karıştırın."
       de: "Zwiebel und Tomatenmark zufügen und bei mittlerer Hitze 5 Minuten rühren, bis die Zwiebel weich ist."
-    - ingredientIds: [water]
+    - id: 3
+      ingredientIds: [water]
       en: "Cover with the water and simmer, lid on, over low heat for 50 min. The beef must be tender before any vegetable goes in."
       tr: "Suyu ekleyin; kapağı kapalı, kısık ateşte 50 dakika pişirin. Sebzeler girmeden önce et yumuşamış olmalı."
       de: "Mit dem Wasser bedecken und mit Deckel 50 Minuten schwach köcheln. Das Fleisch muss weich sein, bevor das Gemüse hineinkommt."
-    - ingredientIds: [carrot, potato, salt]
+    - id: 4
+      ingredientIds: [carrot, potato, salt]
       en: "Add the carrots, potato and salt and cook for 12 min, until almost soft."
       tr: "Havucu, patatesi ve tuzu katıp yumuşamaya yaklaşana kadar 12 dakika pişirin."
       de: "Karotten, Kartoffeln und Salz zugeben und 12 Minuten fast weich garen."
-    - ingredientIds: [frozen_pea, dill]
+    - id: 5
+      ingredientIds: [frozen_pea, dill]
       en: "Tip in the peas, still frozen, and simmer for 12 min, until they have absorbed some sauce. Dill goes on at the very end."
       tr: "Bezelyeyi çözdürmeden ekleyin, yemeğin suyunu çekene kadar 12 dakika pişirin. Dereotunu en son serpin."
       de: "Erbsen gefroren zugeben und 12 Minuten köcheln, bis sie etwas Sauce aufgenommen haben. Ganz zum Schluss mit Dill bestreuen."
@@ -253,23 +282,28 @@
     - { amount: 1.5, unit: tsp, foodId: salt }
     - { amount: 300, unit: ml, foodId: water, preparationIds: [hot] }
   steps:
-    - ingredientIds: [pearl_onion]
+    - id: 1
+      ingredientIds: [pearl_onion]
       en: "Leave the onions in warm water for 10 min so the skins slip off. Trim the roots only lightly, to keep them whole."
       tr: "Arpacık soğanları kolay soyulmaları için ılık suda 10 dakika bekletin. Dağılmasınlar diye köklerini çok az keserek soyun."
       de: "Perlzwiebeln 10 Minuten in warmes Wasser legen, dann löst sich die Schale. Die Wurzeln nur knapp kappen, damit sie ganz bleiben."
-    - ingredientIds: [butter, lamb_shoulder]
+    - id: 2
+      ingredientIds: [butter, lamb_shoulder]
       en: "Brown the lamb in the butter over medium-high heat for 10 min, until its fat is crisp at the edges."
       tr: "Kuzu etini tereyağında orta-yüksek ateşte, yağlı kenarları kızarana kadar 10 dakika çevirin."
       de: "Lamm in der Butter bei mittelstarker Hitze 10 Minuten anbraten, bis die Fettränder knusprig sind."
-    - ingredientIds: [garlic_clove]
+    - id: 3
+      ingredientIds: [garlic_clove]
       en: "Roll the onions and whole garlic cloves among the meat for 5 min, until freckled."
       tr: "Soğanları ve bütün sarımsakları etle birlikte beneklenene kadar 5 dakika kavurun."
       de: "Zwiebeln und ganze Knoblauchzehen 5 Minuten mitschwenken, bis sie braune Tupfen haben."
-    - ingredientIds: [red_wine_vinegar, ground_cinnamon, ground_allspice, ground_cumin, salt, water]
+    - id: 4
+      ingredientIds: [red_wine_vinegar, ground_cinnamon, ground_allspice, ground_cumin, salt, water]
       en: "Add the vinegar, spices, salt and water. Weight the lid so no steam escapes and cook on the lowest heat for 85 min, until spoon-tender."
       tr: "Sirkeyi, baharatları, tuzu ve suyu ekleyin. Buharı kaçmasın diye kapağa ağırlık koyup en kısık ateşte et lokum gibi olana kadar 85 dakika pişirin."
       de: "Essig, Gewürze, Salz und Wasser zugeben. Den Deckel beschweren, damit kein Dampf entweicht, und bei kleinster Hitze 85 Minuten butterweich schmoren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Press the soft garlic into the juices to thicken them and serve with the onions intact."
       tr: "Yumuşayan sarımsakları ezerek yemeğin suyunu koyulaştırın, soğanları dağıtmadan servis edin."
       de: "Den weichen Knoblauch zum Binden im Schmorsaft zerdrücken und mit den ganzen Zwiebeln anrichten."
@@ -293,23 +327,28 @@
     - { amount: 3, unit: tsp, foodId: dried_mint }
     - { amount: 0.5, unit: tsp, foodId: black_pepper }
   steps:
-    - ingredientIds: [dried_chickpea]
+    - id: 1
+      ingredientIds: [dried_chickpea]
       en: "Start a day ahead by soaking the chickpeas for 12 hours."
       tr: "Nohudu bir gün önceden suya koyup 12 saat ıslatın."
       de: "Am Vortag beginnen und die Kichererbsen 12 Stunden einweichen."
-    - ingredientIds: [stewing_lamb, water, salt]
+    - id: 2
+      ingredientIds: [stewing_lamb, water, salt]
       en: "Boil the lamb and drained chickpeas in the water, skim and add the salt. Cover and cook on low for 80 min, until both are tender."
       tr: "Eti ve süzdüğünüz nohudu suyla kaynatın, köpüğünü alıp tuzu ekleyin. Kapağı kapalı, kısık ateşte ikisi de yumuşayana kadar 80 dakika pişirin."
       de: "Lamm und abgetropfte Kichererbsen im Wasser aufkochen, abschäumen und salzen. Zugedeckt 80 Minuten schwach köcheln, bis beides weich ist."
-    - ingredientIds: [green_garlic, scallion]
+    - id: 3
+      ingredientIds: [green_garlic, scallion]
       en: "Cut the white and pale parts of the garlic and scallions into 3 cm lengths. Simmer them with the meat for 12 min, until soft but not unraveling."
       tr: "Taze sarımsağın ve soğanın beyaz, körpe kısımlarını 3 cm boyunda doğrayın. Ete katıp dağılmadan yumuşayana kadar 12 dakika pişirin."
       de: "Das Weiße und Hellgrüne von Knoblauch und Frühlingszwiebeln in 3 cm lange Stücke schneiden. 12 Minuten mitköcheln, bis sie weich sind, aber nicht zerfallen."
-    - ingredientIds: [greek_yogurt, egg]
+    - id: 4
+      ingredientIds: [greek_yogurt, egg]
       en: "Meanwhile, beat the yogurt and egg in a saucepan. Stir one way over low heat for 10 min, feeding it ladles of broth, until it starts to bubble."
       tr: "Bu sırada yoğurdu yumurtayla ayrı bir tencerede çırpın. Kepçeyle et suyu ekleyerek kısık ateşte, kaynamaya başlayana kadar 10 dakika aynı yönde karıştırın."
       de: "Inzwischen Joghurt und Ei in einem Topf verschlagen. Bei schwacher Hitze 10 Minuten in eine Richtung rühren und kellenweise Brühe zugeben, bis es blubbert."
-    - ingredientIds: [butter, dried_mint, black_pepper]
+    - id: 5
+      ingredientIds: [butter, dried_mint, black_pepper]
       en: "Fold the hot yogurt into the stew and turn off the heat. Sizzle the mint and pepper in the butter and lace it over the top."
       tr: "Sıcak yoğurdu yemeğe yavaşça katıp ocağı kapatın. Naneyi ve karabiberi kızgın tereyağında çevirip üzerine gezdirin."
       de: "Den heißen Joghurt unter den Eintopf ziehen und den Herd ausschalten. Minze und Pfeffer in der Butter aufschäumen und darüberträufeln."
@@ -331,23 +370,28 @@
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
     - { amount: 1, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
-    - ingredientIds: [lamb_shoulder]
+    - id: 1
+      ingredientIds: [lamb_shoulder]
       en: "Rest the lamb in a bowl of cold water for 20 min to draw out the blood, which would muddy the broth. Drain."
       tr: "Eti, suyunu bulandıracak kanı çıksın diye soğuk suda 20 dakika bekletip süzün."
       de: "Lamm 20 Minuten in kaltes Wasser legen, damit Blutreste austreten, die die Brühe trüben würden. Abgießen."
-    - ingredientIds: [water]
+    - id: 2
+      ingredientIds: [water]
       en: "Heat it in the measured water over medium heat for 15 min, skimming patiently until the foam comes up white."
       tr: "Ölçülü suyla orta ateşte 15 dakika ısıtın; köpüğü beyaz gelene kadar sabırla alın."
       de: "Im abgemessenen Wasser bei mittlerer Hitze 15 Minuten erhitzen und geduldig abschäumen, bis der Schaum weiß bleibt."
-    - ingredientIds: [onion, black_peppercorn]
+    - id: 3
+      ingredientIds: [onion, black_peppercorn]
       en: "Add the onions and peppercorns, cover and keep barely moving on low for 80 min, until a fork twists easily in the meat."
       tr: "Soğanları ve tane karabiberi ekleyin; kapağı kapalı, kısık ateşte çatal etin içinde rahatça dönene kadar 80 dakika tıkırdatın."
       de: "Zwiebeln und Pfefferkörner zugeben und zugedeckt 80 Minuten leise sieden, bis sich eine Gabel im Fleisch leicht drehen lässt."
-    - ingredientIds: [carrot, waxy_potato, salt]
+    - id: 4
+      ingredientIds: [carrot, waxy_potato, salt]
       en: "Put in the carrots, potatoes and salt and continue for 30 min, until the big pieces are soft right through."
       tr: "Havucu, patatesi ve tuzu koyun; iri parçalar içine kadar yumuşayana dek 30 dakika daha pişirin."
       de: "Karotten, Kartoffeln und Salz hineingeben und 30 Minuten weitergaren, bis die großen Stücke durch und durch weich sind."
-    - ingredientIds: [parsley, lemon]
+    - id: 5
+      ingredientIds: [parsley, lemon]
       en: "Serve the meat on the bone with vegetables and plenty of clear broth, adding parsley and lemon at the table."
       tr: "Eti kemiğiyle, sebzeleri ve bol berrak suyuyla tabaklara alın; maydanoz ve limonla servis edin."
       de: "Das Fleisch am Knochen mit Gemüse und reichlich klarer Brühe anrichten, Petersilie und Zitrone bei Tisch zugeben."
@@ -371,23 +415,28 @@
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [finely_chopped] }
     - { amount: 2, unit: tsp, foodId: aleppo_pepper }
   steps:
-    - ingredientIds: [wheat_berry, dried_chickpea]
+    - id: 1
+      ingredientIds: [wheat_berry, dried_chickpea]
       en: "Let the chickpeas and wheat plump in cold water for 12 hours and strain them."
       tr: "Nohudu ve buğdayı soğuk suda 12 saat şişmeye bırakıp süzün."
       de: "Kichererbsen und Weizen 12 Stunden in kaltem Wasser aufquellen lassen und abseihen."
-    - ingredientIds: [lamb_shoulder, water]
+    - id: 2
+      ingredientIds: [lamb_shoulder, water]
       en: "Bring them to a boil with the lamb and measured water. Skim, cover and cook on low for 90 min, until the meat shreds. Take the meat out."
       tr: "Et ve ölçülü suyla kaynatın. Köpüğünü aldıktan sonra kapağı kapalı, kısık ateşte et didiklenecek hâle gelene kadar 90 dakika pişirin. Eti çıkarın."
       de: "Mit Lamm und dem abgemessenen Wasser aufkochen, abschäumen und zugedeckt 90 Minuten schwach köcheln, bis das Fleisch zerfasert. Fleisch herausnehmen."
-    - ingredientIds: [green_lentil, chard, salt]
+    - id: 3
+      ingredientIds: [green_lentil, chard, salt]
       en: "Add the lentils, salt and chard, which stands in for Van's wild white beet. Simmer uncovered for 35 min, until thick and very soft."
       tr: "Mercimeği, tuzu ve Van'ın ak pancarının yerini tutan pazıyı ekleyin. Kapağı açık, koyulaşıp iyice yumuşayana kadar 35 dakika pişirin."
       de: "Linsen, Salz und den Mangold zugeben, der das Wildgemüse aus Van ersetzt. Offen 35 Minuten köcheln, bis alles dick und sehr weich ist."
-    - ingredientIds: [kashk]
+    - id: 4
+      ingredientIds: [kashk]
       en: "Beat in the kashk with a wooden spoon for 6 min, crushing some of the grains, until it resembles a loose porridge."
       tr: "Keşki ekleyin; tanelerin bir kısmını ezerek tahta kaşıkla, gevşek bir lapa kıvamına gelene kadar 6 dakika dövün."
       de: "Kaschk 6 Minuten mit dem Holzlöffel unterschlagen und dabei einen Teil der Körner zerdrücken, bis ein lockerer Brei entsteht."
-    - ingredientIds: [butter, onion, aleppo_pepper]
+    - id: 5
+      ingredientIds: [butter, onion, aleppo_pepper]
       en: "Fry the onion and pulled lamb in the butter over medium heat for 8 min, until crisp-edged. Add the Aleppo pepper and pour into a hollow in each portion."
       tr: "Soğanı ve didiklenmiş eti tereyağında orta ateşte kenarları kızarana kadar 8 dakika kavurun. Pul biberi katıp tabakların ortasında açtığınız çukura dökün."
       de: "Zwiebel und zerzupftes Lamm in der Butter bei mittlerer Hitze 8 Minuten knusprig braten. Pul Biber zugeben und in eine Mulde jeder Portion füllen."
@@ -414,23 +463,28 @@
     - { amount: 1, unit: tsp, foodId: caraway_seed }
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [ghee, beef_chuck, pork_neck, stewing_lamb]
+    - id: 1
+      ingredientIds: [ghee, beef_chuck, pork_neck, stewing_lamb]
       en: "Brown the beef, pork and lamb one after the other in the ghee over high heat, 4 min each, in a tall pot with a tight lid."
       tr: "Kapağı sıkı kapanan derin bir tencerede dana, domuz ve kuzu etini sadeyağda harlı ateşte sırayla, her birini 4 dakika kızartın."
       de: "Rind, Schwein und Lamm in einem hohen, gut schließenden Topf nacheinander im Butterschmalz bei starker Hitze je 4 Minuten anbraten."
-    - ingredientIds: [onion, beef_stock]
+    - id: 2
+      ingredientIds: [onion, beef_stock]
       en: "Return all the meat with the onions and stock and stew covered on low for 40 min, until half tender."
       tr: "Bütün etleri soğan ve et suyuyla tencereye koyun; kapağı kapalı, kısık ateşte yarı yarıya yumuşayana kadar 40 dakika pişirin."
       de: "Alles Fleisch mit Zwiebeln und Brühe zugedeckt bei schwacher Hitze 40 Minuten halb gar schmoren."
-    - ingredientIds: [carrot, celeriac, waxy_potato, leek, white_cabbage, salt, caraway_seed]
+    - id: 3
+      ingredientIds: [carrot, celeriac, waxy_potato, leek, white_cabbage, salt, caraway_seed]
       en: "Stack the carrots, celeriac, potatoes, leek and lastly the cabbage on top, seasoning every layer with salt and caraway."
       tr: "Üzerine havucu, kerevizi, patatesi, pırasayı ve en son lahanayı dizin; her kata tuz ve Frenk kimyonu serpin."
       de: "Karotten, Sellerie, Kartoffeln, Lauch und zuletzt den Kohl daraufschichten, jede Lage mit Salz und Kümmel würzen."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Replace the lid and let the layers steam on low for 50 min, undisturbed, until a knife glides to the bottom."
       tr: "Kapağı yeniden kapatın; hiç dokunmadan, kısık ateşte bıçak dibe kadar rahatça inene dek 50 dakika buharında pişirin."
       de: "Deckel wieder auflegen und ohne Umrühren 50 Minuten schwach dünsten, bis ein Messer bis zum Boden gleitet."
-    - ingredientIds: [parsley]
+    - id: 5
+      ingredientIds: [parsley]
       en: "Only now turn the stew over once, and serve under a thick scattering of parsley."
       tr: "Yemeği ancak şimdi bir kez alt üst edin, bol maydanoz serperek servis edin."
       de: "Erst jetzt einmal vorsichtig durchheben und dick mit Petersilie bestreut auftragen."
@@ -457,27 +511,33 @@
     - { amount: 2, unit: piece, foodId: onion, preparationIds: [thin_rings], group: topping }
     - { amount: 10, unit: g, foodId: chives, preparationIds: [finely_chopped], group: topping }
   steps:
-    - ingredientIds: [beef_chuck, beef_bone, water.broth, leek, celeriac, salt.broth]
+    - id: 1
+      ingredientIds: [beef_chuck, beef_bone, water.broth, leek, celeriac, salt.broth]
       en: "Bring the bones to a boil in the water and skim. Add the beef in one piece, the leek, celeriac and salt; simmer on low for 2 hours, until tender."
       tr: "Kemikleri suyla kaynatıp köpüğünü alın. Tek parça eti, pırasayı, kerevizi ve tuzu ekleyin; kısık ateşte et yumuşayana kadar 2 saat pişirin."
       de: "Knochen im Wasser aufkochen und abschäumen. Fleisch am Stück, Lauch, Sellerie und Salz zugeben und 2 Stunden schwach sieden, bis es weich ist."
-    - ingredientIds: [flour, egg, water.noodles, salt.noodles]
+    - id: 2
+      ingredientIds: [flour, egg, water.noodles, salt.noodles]
       en: "Meanwhile, beat the flour, eggs, water and salt with a wooden spoon for 5 min, until the batter blisters and drops in slow ribbons."
       tr: "Bu sırada unu, yumurtaları, suyu ve tuzu tahta kaşıkla, hamur kabarcıklanıp ağır ağır akana kadar 5 dakika çırpın."
       de: "Inzwischen Mehl, Eier, Wasser und Salz mit dem Holzlöffel 5 Minuten schlagen, bis der Teig Blasen wirft und zäh vom Löffel reißt."
-    - ingredientIds: []
+    - id: 3
+      ingredientIds: []
       en: "Scrape or press it in batches into boiling water. Skim out the spätzle when they surface, after about 2 min."
       tr: "Hamuru parti parti kaynar suya ince ince kazıyın ya da presten geçirin. Yaklaşık 2 dakika sonra yüzeye çıkanları kevgirle alın."
       de: "Portionsweise in kochendes Wasser schaben oder pressen. Die Spätzle abschöpfen, wenn sie nach etwa 2 Minuten aufsteigen."
-    - ingredientIds: [waxy_potato]
+    - id: 4
+      ingredientIds: [waxy_potato]
       en: "Cube the beef and strain the broth. Boil the potato wedges in it over medium heat for 16 min, until done."
       tr: "Eti küp doğrayın, suyunu süzün. Patates dilimlerini bu suda orta ateşte yumuşayana kadar 16 dakika haşlayın."
       de: "Fleisch würfeln und die Brühe abseihen. Die Kartoffelschnitze darin bei mittlerer Hitze 16 Minuten gar kochen."
-    - ingredientIds: [butter, onion]
+    - id: 5
+      ingredientIds: [butter, onion]
       en: "Meanwhile, melt the onions in the butter over medium heat for 15 min, until limp and nut brown."
       tr: "Bu sırada soğanları tereyağında orta ateşte yumuşayıp kahverengileşene kadar 15 dakika kavurun."
       de: "Inzwischen die Zwiebeln in der Butter bei mittlerer Hitze 15 Minuten weich und nussbraun schmälzen."
-    - ingredientIds: [chives]
+    - id: 6
+      ingredientIds: [chives]
       en: "Reheat the beef and spätzle with the potatoes and top each plate with buttery onions and chives."
       tr: "Eti ve spätzleyi patateslerle birlikte ısıtın; tabakların üzerine tereyağlı soğanı ve Frenk soğanını ekleyin."
       de: "Fleisch und Spätzle bei den Kartoffeln erhitzen und mit Schmälzzwiebeln und Schnittlauch anrichten."
@@ -500,23 +560,28 @@
     - { amount: 15, unit: g, foodId: flour }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [slab_bacon, onion, water]
+    - id: 1
+      ingredientIds: [slab_bacon, onion, water]
       en: "Simmer the slab of bacon and the onion in the water, covered, on low for 30 min, until the rind softens and the water tastes of smoke."
       tr: "Bütün füme döşü soğanla birlikte suda, kapağı kapalı, kısık ateşte derisi yumuşayıp is tadını suya verene kadar 30 dakika haşlayın."
       de: "Speck am Stück mit der Zwiebel im Wasser zugedeckt 30 Minuten schwach köcheln, bis die Schwarte weich wird und der Sud nach Rauch schmeckt."
-    - ingredientIds: [green_bean, baby_potato, dried_savory]
+    - id: 2
+      ingredientIds: [green_bean, baby_potato, dried_savory]
       en: "Pack the beans and potatoes around it, sprinkle with the savory and bring back to a simmer."
       tr: "Fasulyeyi ve patatesleri çevresine yerleştirin, sater otunu serpip yeniden kaynatın."
       de: "Bohnen und Kartoffeln rundherum verteilen, mit Bohnenkraut bestreuen und wieder zum Köcheln bringen."
-    - ingredientIds: [pear]
+    - id: 3
+      ingredientIds: [pear]
       en: "Cut out only the blossom ends of the pears and lay them on top with skin and stem. Cover and cook for 25 min, until they can be pierced."
       tr: "Armutların yalnızca çiçek ucunu oyun, kabuğu ve sapıyla en üste dizin. Kapağı kapalı, bıçak batana kadar 25 dakika pişirin."
       de: "Von den Birnen nur die Blüte entfernen und sie mit Schale und Stiel obenauf legen. Zugedeckt 25 Minuten garen, bis sie sich einstechen lassen."
-    - ingredientIds: [butter, flour, black_pepper]
+    - id: 4
+      ingredientIds: [butter, flour, black_pepper]
       en: "Lift out the pears and bacon. Mash the butter with the flour, swirl it into the pot and boil for 3 min, until just thickened. Add pepper."
       tr: "Armutları ve eti çıkarın. Tereyağını unla ezip tencereye katın, hafifçe koyulaşana kadar 3 dakika kaynatın. Karabiber ekleyin."
       de: "Birnen und Speck herausheben. Butter mit Mehl verkneten, in den Sud schwenken und 3 Minuten leicht sämig kochen. Pfeffern."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Give each plate beans, potatoes, a whole pear and a thick slice of bacon."
       tr: "Her tabağa fasulye, patates, bütün bir armut ve kalın bir dilim et koyun."
       de: "Auf jeden Teller Bohnen, Kartoffeln, eine ganze Birne und eine dicke Scheibe Speck geben."
@@ -540,23 +605,28 @@
     - { amount: 3, unit: tsp, foodId: mustard }
     - { amount: 15, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [pork_belly, onion]
+    - id: 1
+      ingredientIds: [pork_belly, onion]
       en: "Fry the pork belly in its own fat over medium heat for 10 min, until golden, stirring in the onions toward the end."
       tr: "Domuz döşünü kendi yağında orta ateşte kızarana kadar 10 dakika kavurun, sonuna doğru soğanı ekleyin."
       de: "Schweinebauch im eigenen Fett bei mittlerer Hitze 10 Minuten goldbraun braten, gegen Ende die Zwiebeln zugeben."
-    - ingredientIds: [sugar, rutabaga]
+    - id: 2
+      ingredientIds: [sugar, rutabaga]
       en: "Let the sugar caramelize in the fat, then toss the rutabaga in it for 5 min. The caramel takes the edge off its bitterness."
       tr: "Şekeri yağda karamelize edin, şalgamı içinde 5 dakika çevirin. Karamel, şalgamın acılığını yumuşatır."
       de: "Zucker im Fett karamellisieren lassen und die Steckrübe 5 Minuten darin wenden. Das Karamell nimmt ihr die Strenge."
-    - ingredientIds: [water, salt]
+    - id: 3
+      ingredientIds: [water, salt]
       en: "Add the water and salt, cover and cook on low for 25 min, until the rutabaga deepens to orange."
       tr: "Suyu ve tuzu ekleyin; kapağı kapalı, kısık ateşte şalgamın rengi turuncuya dönene kadar 25 dakika pişirin."
       de: "Wasser und Salz zugeben und zugedeckt 25 Minuten schwach köcheln, bis die Rübe orangegelb wird."
-    - ingredientIds: [starchy_potato, carrot, smoked_sausage]
+    - id: 4
+      ingredientIds: [starchy_potato, carrot, smoked_sausage]
       en: "Add the potatoes and carrots, lay the pricked sausages on top and cook for 25 min more, until all is soft."
       tr: "Patatesi ve havucu katın, çatalla deldiğiniz sosisleri üzerine koyup hepsi yumuşayana kadar 25 dakika daha pişirin."
       de: "Kartoffeln und Karotten zufügen, die angestochenen Mettenden darauflegen und weitere 25 Minuten garen, bis alles weich ist."
-    - ingredientIds: [mustard, parsley]
+    - id: 5
+      ingredientIds: [mustard, parsley]
       en: "Slice the sausages. Press a masher through the stew a few times, then mix in the sausage, mustard and parsley."
       tr: "Sosisleri dilimleyin. Yemeği patates eziciyle birkaç kez bastırın; sosisi, hardalı ve maydanozu katın."
       de: "Würste in Scheiben schneiden. Den Eintopf einige Male anstampfen, dann Wurst, Senf und Petersilie untermischen."
@@ -580,23 +650,28 @@
     - { amount: 1, unit: tbsp, foodId: caper }
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [zested, juiced] }
   steps:
-    - ingredientIds: [lard, beef_chuck]
+    - id: 1
+      ingredientIds: [lard, beef_chuck]
       en: "Turn the beef in the lard over medium heat for 6 min, only until gray. Unlike goulash, this stew stays pale."
       tr: "Eti domuz yağında orta ateşte yalnızca rengi dönene kadar 6 dakika çevirin. Gulaşın aksine bu yahni açık renkli kalır."
       de: "Fleisch im Schmalz bei mittlerer Hitze 6 Minuten nur grau werden lassen. Anders als Gulasch bleibt Potthast hell."
-    - ingredientIds: [onion]
+    - id: 2
+      ingredientIds: [onion]
       en: "Mix in the mountain of onions and cook for 10 min, until they have slumped."
       tr: "Soğanların tamamını katıp iyice sönene kadar 10 dakika kavurun."
       de: "Den Berg Zwiebeln untermischen und 10 Minuten dünsten, bis sie zusammengefallen sind."
-    - ingredientIds: [beef_stock, bay_leaf, whole_clove, salt]
+    - id: 3
+      ingredientIds: [beef_stock, bay_leaf, whole_clove, salt]
       en: "Add the stock, bay, cloves and salt. Stew covered on low for 2 hours, until the beef is on the verge of falling apart."
       tr: "Et suyunu, defneyi, karanfili ve tuzu ekleyin. Kapağı kapalı, kısık ateşte et dağılmaya yüz tutana kadar 2 saat pişirin."
       de: "Brühe, Lorbeer, Nelken und Salz zugeben. Zugedeckt 2 Stunden schwach schmoren, bis das Fleisch fast zerfällt."
-    - ingredientIds: [breadcrumb, black_peppercorn]
+    - id: 4
+      ingredientIds: [breadcrumb, black_peppercorn]
       en: "Pick out the bay and cloves. Stir in the breadcrumbs and pepper and let them swell for 5 min, until the sauce is creamy."
       tr: "Defneyi ve karanfilleri çıkarın. Galeta ununu ve karabiberi katıp sos koyulaşana kadar 5 dakika pişirin."
       de: "Lorbeer und Nelken entfernen. Semmelbrösel und Pfeffer einrühren und 5 Minuten quellen lassen, bis die Sauce sämig ist."
-    - ingredientIds: [caper, lemon]
+    - id: 5
+      ingredientIds: [caper, lemon]
       en: "Finish with the capers, lemon zest and juice. The pepper should leave a definite glow."
       tr: "Kapariyi, limon kabuğunu ve suyunu ekleyin. Karabiberin yakıcılığı belirgin olmalı."
       de: "Mit Kapern, Zitronenschale und Zitronensaft abschmecken. Die Schärfe des Pfeffers soll deutlich zu spüren sein."
@@ -618,23 +693,28 @@
     - { amount: 2, unit: tsp, foodId: whole_grain_mustard }
     - { foodId: nutmeg, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [savoy_cabbage]
+    - id: 1
+      ingredientIds: [savoy_cabbage]
       en: "Strip the ribs from the dark outer cabbage leaves and shred these finely. Cut the pale heart into large squares."
       tr: "Lahananın koyu dış yapraklarının damarlarını çıkarıp ince ince kıyın. Açık renkli göbeğini iri kareler hâlinde doğrayın."
       de: "Die dunklen Außenblätter entrippen und in feine Streifen schneiden. Das helle Wirsingherz grob würfeln."
-    - ingredientIds: [neutral_oil, bratwurst]
+    - id: 2
+      ingredientIds: [neutral_oil, bratwurst]
       en: "Squeeze little balls of raw sausage from the casings straight into the hot oil. Brown over medium-high heat for 5 min and remove."
       tr: "Çiğ sosislerin içini küçük toplar hâlinde doğrudan kızgın yağa sıkın. Orta-yüksek ateşte 5 dakika kızartıp çıkarın."
       de: "Das rohe Brät in Klößchen aus der Haut direkt ins heiße Öl drücken. Bei mittelstarker Hitze 5 Minuten bräunen und herausnehmen."
-    - ingredientIds: [onion]
+    - id: 3
+      ingredientIds: [onion]
       en: "Fry the onion and pale cabbage in the sausage fat for 6 min, letting some edges catch."
       tr: "Soğanı ve açık renkli lahanayı sosisin yağında, kenarları yer yer kızarana kadar 6 dakika kavurun."
       de: "Zwiebel und hellen Wirsing im Bratfett 6 Minuten anbraten, einige Ränder dürfen bräunen."
-    - ingredientIds: [potato, vegetable_stock]
+    - id: 4
+      ingredientIds: [potato, vegetable_stock]
       en: "Add the potatoes and stock and simmer covered for 14 min. Add the sausage and dark leaves for 6 min more, until the meat is cooked through."
       tr: "Patatesi ve sebze suyunu ekleyip kapağı kapalı 14 dakika kaynatın. Köfteleri ve koyu yaprakları katın, içleri pişene kadar 6 dakika daha tutun."
       de: "Kartoffeln und Brühe zugeben und zugedeckt 14 Minuten köcheln. Klößchen und dunkle Streifen weitere 6 Minuten mitkochen, bis das Brät durchgegart ist."
-    - ingredientIds: [schmand, whole_grain_mustard, nutmeg]
+    - id: 5
+      ingredientIds: [schmand, whole_grain_mustard, nutmeg]
       en: "Turn the broth creamy with the sour cream and mustard and grate nutmeg over it."
       tr: "Ekşi krema ve hardalı suyuna karıştırın, üzerine muskat rendeleyin."
       de: "Schmand und Senf in die Brühe rühren und Muskat darüberreiben."
@@ -658,19 +738,23 @@
     - { amount: 30, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
     - { amount: 140, unit: g, foodId: smoked_ham, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [baby_potato]
+    - id: 1
+      ingredientIds: [baby_potato]
       en: "Boil the new potatoes in their skins for 18 min, until tender. Peel them while hot and slice thickly."
       tr: "Taze patatesleri kabuğuyla yumuşayana kadar 18 dakika haşlayın. Sıcakken soyup kalınca dilimleyin."
       de: "Die Kartoffeln in der Schale 18 Minuten gar kochen. Heiß pellen und in dicke Scheiben schneiden."
-    - ingredientIds: [water, salt, green_bean, carrot, kohlrabi]
+    - id: 2
+      ingredientIds: [water, salt, green_bean, carrot, kohlrabi]
       en: "Meanwhile, cook the beans, carrots and kohlrabi in the salted water under a lid over medium heat for 14 min, until tender and almost dry."
       tr: "Bu sırada fasulyeyi, havucu ve alabaşı tuzlu suda, kapağı kapalı, orta ateşte yumuşayıp suyu azalana kadar 14 dakika pişirin."
       de: "Inzwischen Bohnen, Karotten und Kohlrabi im gesalzenen Wasser zugedeckt bei mittlerer Hitze 14 Minuten garen, bis sie weich sind und kaum Sud bleibt."
-    - ingredientIds: [frozen_pea, milk]
+    - id: 3
+      ingredientIds: [frozen_pea, milk]
       en: "Add the peas, potatoes and milk. Simmer uncovered on low for 7 min, until the potatoes have thickened the milk a little."
       tr: "Bezelyeyi, patatesi ve sütü ekleyin. Kapağı açık, kısık ateşte patatesler sütü hafifçe koyulaştırana kadar 7 dakika pişirin."
       de: "Erbsen, Kartoffeln und Milch zugeben. Offen 7 Minuten schwach köcheln, bis die Kartoffeln die Milch etwas binden."
-    - ingredientIds: [butter, parsley, smoked_ham]
+    - id: 4
+      ingredientIds: [butter, parsley, smoked_ham]
       en: "Shake in the cold butter and all the parsley. Serve the ham cold on the side, as a salty contrast."
       tr: "Soğuk tereyağını ve maydanozun tamamını tencereyi sallayarak yedirin. Jambonu tuzlu bir eşlikçi olarak yanında soğuk servis edin."
       de: "Kalte Butter und die ganze Petersilie einschwenken. Den Schinken als salzigen Kontrast kalt dazu reichen."
@@ -695,23 +779,28 @@
     - { amount: 2, unit: tsp, foodId: dried_marjoram }
     - { amount: 1, unit: tsp, foodId: lemon_zest }
   steps:
-    - ingredientIds: [lard, onion]
+    - id: 1
+      ingredientIds: [lard, onion]
       en: "Fry the onions in the lard over medium heat for 35 min, stirring often, until evenly golden brown. They alone make the gravy."
       tr: "Soğanları domuz yağında orta ateşte, sık sık karıştırarak her yanı kızarana kadar 35 dakika kavurun. Sosu yalnızca bu soğanlar oluşturur."
       de: "Zwiebeln im Schmalz bei mittlerer Hitze 35 Minuten unter häufigem Rühren gleichmäßig goldbraun rösten. Sie allein ergeben den Saft."
-    - ingredientIds: [sweet_paprika, tomato_paste, apple_cider_vinegar, water]
+    - id: 2
+      ingredientIds: [sweet_paprika, tomato_paste, apple_cider_vinegar, water]
       en: "Stir in the tomato paste and paprika and, within 20 seconds, douse with the vinegar and water, before the paprika can turn bitter."
       tr: "Salçayı ve toz biberi ekleyip karıştırın; biber acılaşmadan, 20 saniye içinde sirkeyi ve suyu dökün."
       de: "Tomatenmark und Paprikapulver einrühren und binnen 20 Sekunden mit Essig und Wasser ablöschen, bevor der Paprika bitter wird."
-    - ingredientIds: [beef_shank, salt]
+    - id: 3
+      ingredientIds: [beef_shank, salt]
       en: "Add the beef raw, with no browning, and the salt. Stew with the lid ajar on low for 150 min, until the onions have melted away."
       tr: "Eti kızartmadan, çiğ olarak tuzla birlikte ekleyin. Kapağı aralık, kısık ateşte soğanlar tamamen eriyene kadar 150 dakika pişirin."
       de: "Das Fleisch roh, ohne Anbraten, mit dem Salz zugeben. Halb zugedeckt 150 Minuten schwach dünsten, bis die Zwiebeln ganz zerkocht sind."
-    - ingredientIds: [garlic_clove, caraway_seed, dried_marjoram, lemon_zest]
+    - id: 4
+      ingredientIds: [garlic_clove, caraway_seed, dried_marjoram, lemon_zest]
       en: "Chop the garlic, caraway, marjoram and zest together until very fine and stir them in."
       tr: "Sarımsağı, Frenk kimyonunu, mercanköşkü ve limon kabuğunu birlikte incecik kıyıp yemeğe katın."
       de: "Knoblauch, Kümmel, Majoran und Zitronenschale zusammen sehr fein hacken und einrühren."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cook uncovered for 20 min more, until the meat is soft and a mirror of red fat lies on the dark gravy."
       tr: "Kapağı açık, et yumuşayıp koyu sosun üzerinde kırmızı bir yağ tabakası oluşana kadar 20 dakika daha pişirin."
       de: "Offen weitere 20 Minuten köcheln, bis das Fleisch weich ist und ein roter Spiegel auf dem dunklen Saft steht."
@@ -735,19 +824,23 @@
     - { amount: 0.75, unit: tsp, foodId: salt }
     - { amount: 80, unit: g, foodId: pickle, preparationIds: [sliced] }
   steps:
-    - ingredientIds: [neutral_oil, smoked_sausage]
+    - id: 1
+      ingredientIds: [neutral_oil, smoked_sausage]
       en: "Sear the sausage in the oil over medium heat for 4 min, until it has flavored the fat, and set it aside."
       tr: "Sosisi yağda orta ateşte, lezzetini yağa verene kadar 4 dakika kızartıp kenara alın."
       de: "Wurst im Öl bei mittlerer Hitze 4 Minuten anrösten, bis sie das Fett würzt, und beiseitestellen."
-    - ingredientIds: [onion, sweet_paprika, hot_paprika, pickle_brine]
+    - id: 2
+      ingredientIds: [onion, sweet_paprika, hot_paprika, pickle_brine]
       en: "Cook the onions in the same fat for 10 min, until deep yellow. Dust with both paprikas and splash in the pickle brine right away."
       tr: "Soğanı aynı yağda koyu sarı olana kadar 10 dakika kavurun. İki toz biberi serpip hemen turşu suyunu dökün."
       de: "Zwiebeln im selben Fett 10 Minuten dunkelgelb rösten. Beide Paprikapulver einstreuen und sofort mit dem Gurkenwasser ablöschen."
-    - ingredientIds: [starchy_potato, water, dried_marjoram, salt]
+    - id: 3
+      ingredientIds: [starchy_potato, water, dried_marjoram, salt]
       en: "Add the potatoes, water, marjoram and salt. Simmer half covered on low for 25 min, until the chunks are fuzzy at the edges."
       tr: "Patatesi, suyu, mercanköşkü ve tuzu ekleyin. Kapağı aralık, kısık ateşte patateslerin kenarları dağılmaya başlayana kadar 25 dakika pişirin."
       de: "Kartoffeln, Wasser, Majoran und Salz zugeben. Halb zugedeckt 25 Minuten schwach köcheln, bis die Stücke außen mürbe werden."
-    - ingredientIds: [pickle]
+    - id: 4
+      ingredientIds: [pickle]
       en: "Return the sausage and stir vigorously for 3 min, so the potato starch binds the sauce. Garnish with the pickles."
       tr: "Sosisi geri ekleyin; patatesin nişastası sosu bağlasın diye 3 dakika kuvvetlice karıştırın. Turşu dilimleriyle süsleyin."
       de: "Wurst zurückgeben und 3 Minuten kräftig rühren, damit die Kartoffelstärke den Saft bindet. Mit den Gurken garnieren."
@@ -771,19 +864,23 @@
     - { amount: 180, unit: g, foodId: sour_cream }
     - { amount: 10, unit: g, foodId: flour }
   steps:
-    - ingredientIds: [lard, onion, pork_shoulder]
+    - id: 1
+      ingredientIds: [lard, onion, pork_shoulder]
       en: "Fry the onions in the lard over medium heat for 10 min, until blond. Add the pork and stir until it has whitened on all sides."
       tr: "Soğanı domuz yağında orta ateşte sararana kadar 10 dakika kavurun. Eti ekleyip her yanının rengi dönene kadar çevirin."
       de: "Zwiebeln im Schmalz bei mittlerer Hitze 10 Minuten hell rösten. Fleisch zugeben und rühren, bis es rundum nicht mehr roh ist."
-    - ingredientIds: [sweet_paprika, garlic_clove, caraway_seed, salt, water]
+    - id: 2
+      ingredientIds: [sweet_paprika, garlic_clove, caraway_seed, salt, water]
       en: "Mix in the paprika, garlic, caraway and salt, followed quickly by the water. Cover and stew on low for 45 min, until the pork is half done."
       tr: "Toz biberi, sarımsağı, Frenk kimyonunu ve tuzu katıp hemen suyu ekleyin. Kapağı kapalı, kısık ateşte et yarı pişene kadar 45 dakika tutun."
       de: "Paprikapulver, Knoblauch, Kümmel und Salz einrühren und rasch mit dem Wasser aufgießen. Zugedeckt bei schwacher Hitze 45 Minuten dünsten, bis das Fleisch halb gar ist."
-    - ingredientIds: [sauerkraut]
+    - id: 3
+      ingredientIds: [sauerkraut]
       en: "Taste the sauerkraut and rinse it if very sharp. Fork it through the meat and cook for 45 min, until the pork is soft and the kraut keeps a little bite."
       tr: "Lahana turşusunu tadın, çok ekşiyse sudan geçirin. Çatalla ete karıştırıp et yumuşayana kadar 45 dakika pişirin; lahana hafif diri kalmalı."
       de: "Sauerkraut kosten und abspülen, falls es sehr sauer ist. Locker untermischen und 45 Minuten garen, bis das Fleisch weich ist und das Kraut noch Biss hat."
-    - ingredientIds: [sour_cream, flour]
+    - id: 4
+      ingredientIds: [sour_cream, flour]
       en: "Whisk the flour into the sour cream so it cannot curdle, stir it in and simmer for 5 min, until the sauce is a creamy orange."
       tr: "Kesilmemesi için ekşi kremayı unla çırpıp yemeğe katın; sos turuncu ve kıvamlı olana kadar 5 dakika kaynatın."
       de: "Saure Sahne mit dem Mehl glatt rühren, damit sie nicht ausflockt. Einrühren und 5 Minuten köcheln, bis der Saft cremig orange ist."

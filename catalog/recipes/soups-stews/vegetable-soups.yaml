@@ -16,23 +16,28 @@
     - { amount: 80, unit: ml, foodId: heavy_cream }
     - { foodId: sugar, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [tomato, onion, garlic_clove, olive_oil, salt]
+    - id: 1
+      ingredientIds: [tomato, onion, garlic_clove, olive_oil, salt]
       en: "Heat the oven to 220 °C. Toss the tomatoes, onion and garlic with the oil and salt on a rimmed baking sheet and turn the tomatoes cut side up."
       tr: "Fırını 220 °C'ye ısıtın. Domatesi, soğanı ve sarımsağı tepside zeytinyağı ve tuzla harmanlayın; domateslerin kesik yüzünü üste çevirin."
       de: "Ofen auf 220 °C vorheizen. Tomaten, Zwiebel und Knoblauch auf einem tiefen Blech mit Öl und Salz mischen, die Schnittflächen nach oben drehen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Roast for 35 min, until the tomatoes are wrinkled and their edges caramelized."
       tr: "Domatesler buruşup kenarları karamelize olana kadar 35 dakika fırınlayın."
       de: "35 Minuten rösten, bis die Tomaten runzlig und an den Rändern karamellisiert sind."
-    - ingredientIds: [vegetable_stock, tomato_paste]
+    - id: 3
+      ingredientIds: [vegetable_stock, tomato_paste]
       en: "Slide the vegetables into a pot, squeezing the garlic from its skins. Rinse the sticky juices off the sheet with the stock and add them with the paste."
       tr: "Sebzeleri tencereye alın, sarımsakları kabuğundan sıkarak ekleyin. Tepsiye yapışan özü sebze suyuyla çözüp salçayla birlikte katın."
       de: "Gemüse in einen Topf geben, den Knoblauch aus der Schale drücken. Den Röstsatz mit der Brühe vom Blech lösen und mit dem Tomatenmark zufügen."
-    - ingredientIds: [basil]
+    - id: 4
+      ingredientIds: [basil]
       en: "Drop in the basil stems, saving the leaves, and simmer over low heat for 10 min, until the onion is soft. Remove the stems."
       tr: "Fesleğenin yapraklarını ayırıp saplarını tencereye atın. Kısık ateşte soğan yumuşayana kadar 10 dakika pişirin, sapları çıkarın."
       de: "Basilikumblätter abzupfen, die Stiele bei schwacher Hitze 10 Minuten mitköcheln, bis die Zwiebel weich ist. Stiele entfernen."
-    - ingredientIds: [heavy_cream, sugar]
+    - id: 5
+      ingredientIds: [heavy_cream, sugar]
       en: "Blend and sieve out the seeds and skins. Stir in the cream, add a pinch of sugar if it tastes sharp, and top with basil leaves."
       tr: "Blenderden geçirip çekirdek ve kabuklarını süzün. Kremayı katın, ekşiyse bir tutam şeker ekleyin; fesleğen yapraklarıyla servis edin."
       de: "Pürieren und durch ein Sieb streichen. Sahne einrühren, zu viel Säure mit einer Prise Zucker ausgleichen und mit Basilikumblättern anrichten."
@@ -56,23 +61,28 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [dried_porcini, vegetable_stock]
+    - id: 1
+      ingredientIds: [dried_porcini, vegetable_stock]
       en: "Steep the porcini in the hot stock for 15 min, until supple."
       tr: "Kuru porçiniyi sıcak sebze suyunda yumuşayana kadar 15 dakika bekletin."
       de: "Steinpilze in der heißen Brühe 15 Minuten weich werden lassen."
-    - ingredientIds: [butter, mushroom]
+    - id: 2
+      ingredientIds: [butter, mushroom]
       en: "Meanwhile, cook the mushrooms in the butter in a wide pot over high heat for 12 min, until their liquid is gone and they brown. Reserve a quarter."
       tr: "Bu sırada mantarları geniş bir tencerede tereyağıyla harlı ateşte, suyunu çekip kızarana kadar 12 dakika soteleyin. Dörtte birini ayırın."
       de: "Inzwischen die Champignons in einem weiten Topf in der Butter bei starker Hitze 12 Minuten braten, bis sie trocken und braun sind. Ein Viertel abnehmen."
-    - ingredientIds: [shallot, thyme_sprig, flour]
+    - id: 3
+      ingredientIds: [shallot, thyme_sprig, flour]
       en: "Add the shallots and thyme and cook over medium heat for 3 min, until soft. Coat everything with the flour."
       tr: "Şalotu ve kekiği ekleyip orta ateşte yumuşayana kadar 3 dakika kavurun. Unu serpip karıştırın."
       de: "Schalotten und Thymian bei mittlerer Hitze 3 Minuten weich mitdünsten. Alles mit dem Mehl bestäuben."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Stir in the porcini and their stock, holding back the sandy last drops. Simmer on low for 15 min, until thickened."
       tr: "Porçiniyi suyuyla birlikte, dibindeki kumu bırakarak ekleyin. Kısık ateşte koyulaşana kadar 15 dakika pişirin."
       de: "Steinpilze samt Brühe einrühren, den sandigen Bodensatz zurückhalten. 15 Minuten schwach köcheln, bis die Suppe bindet."
-    - ingredientIds: [heavy_cream, lemon_juice, salt, black_pepper]
+    - id: 5
+      ingredientIds: [heavy_cream, lemon_juice, salt, black_pepper]
       en: "Purée with the cream, return the reserved mushrooms and heat through. Lift the flavor with lemon juice, salt and pepper."
       tr: "Kremayla birlikte blenderden geçirin, ayırdığınız mantarları ekleyip ısıtın. Limon suyu, tuz ve karabiberle tatlandırın."
       de: "Mit der Sahne pürieren und die übrigen Pilze darin erhitzen. Mit Zitronensaft, Salz und Pfeffer abschmecken."
@@ -95,19 +105,23 @@
     - { amount: 8, unit: g, foodId: ginger, preparationIds: [finely_grated], group: to_finish }
     - { amount: 80, unit: g, foodId: yogurt, group: to_finish }
   steps:
-    - ingredientIds: [butter, carrot, onion, ginger.soup, salt]
+    - id: 1
+      ingredientIds: [butter, carrot, onion, ginger.soup, salt]
       en: "Stew the carrots, onion and chopped ginger with the butter and salt under a lid over medium-low heat for 12 min, until the butter turns orange."
       tr: "Havucu, soğanı ve doğranmış zencefili tereyağı ve tuzla, kapağı kapalı, orta-kısık ateşte yağ turuncuya dönene kadar 12 dakika pişirin."
       de: "Karotten, Zwiebel und gehackten Ingwer mit Butter und Salz zugedeckt bei mäßiger Hitze 12 Minuten dünsten, bis sich die Butter orange färbt."
-    - ingredientIds: [ground_coriander, vegetable_stock]
+    - id: 2
+      ingredientIds: [ground_coriander, vegetable_stock]
       en: "Sprinkle in the coriander, add the stock and simmer for 15 min, until a carrot slice offers no resistance."
       tr: "Kişnişi serpin, sebze suyunu ekleyip havuçlar tamamen yumuşayana kadar 15 dakika kaynatın."
       de: "Koriander einstreuen, Brühe zugießen und 15 Minuten köcheln, bis die Karotten ganz weich sind."
-    - ingredientIds: [orange_juice, ginger.to_finish]
+    - id: 3
+      ingredientIds: [orange_juice, ginger.to_finish]
       en: "Blend with the orange juice and the raw grated ginger until glossy. Warm it again, but keep it from boiling so both stay fresh."
       tr: "Portakal suyu ve çiğ rendelenmiş zencefille pürüzsüz olana kadar çekin. Ferah tatları kaybolmasın diye kaynatmadan ısıtın."
       de: "Mit Orangensaft und dem rohen geriebenen Ingwer fein pürieren. Wieder erwärmen, aber nicht kochen, damit beides frisch schmeckt."
-    - ingredientIds: [yogurt]
+    - id: 4
+      ingredientIds: [yogurt]
       en: "Stir the yogurt until runny and draw a spiral of it on each serving."
       tr: "Yoğurdu akışkan olana kadar karıştırıp her kâseye sarmal çizerek gezdirin."
       de: "Joghurt glatt rühren und als Spirale auf jede Portion ziehen."
@@ -130,23 +144,28 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 70, unit: g, foodId: goat_cheese, preparationIds: [crumbled] }
   steps:
-    - ingredientIds: [red_bell_pepper]
+    - id: 1
+      ingredientIds: [red_bell_pepper]
       en: "Heat the broiler. Flatten the pepper halves skin side up on a baking sheet and broil close to the heat for 14 min, until blistered black."
       tr: "Fırının ızgarasını ısıtın. Biberleri kabuklu yüzü üstte olacak şekilde tepsiye bastırın, üst rafta kabarıp kararana kadar 14 dakika közleyin."
       de: "Ofengrill vorheizen. Paprikahälften mit der Haut nach oben auf einem Blech flach drücken und ganz oben 14 Minuten grillen, bis sie schwarze Blasen werfen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Stack them in a bowl under a plate for 15 min, then slip off the skins. Save the juice that collects."
       tr: "Bir kâseye alıp üzerine tabak kapatın, 15 dakika sonra kabuklarını soyun. Kâsede biriken suyunu saklayın."
       de: "In einer Schüssel unter einem Teller 15 Minuten ruhen lassen, dann häuten. Den ausgetretenen Saft aufheben."
-    - ingredientIds: [olive_oil, red_onion, garlic_clove, smoked_paprika]
+    - id: 3
+      ingredientIds: [olive_oil, red_onion, garlic_clove, smoked_paprika]
       en: "Meanwhile, cook the onion and garlic in the oil over medium heat for 7 min, until sweet and soft, and stir in the smoked paprika."
       tr: "Bu sırada soğanı ve sarımsağı zeytinyağında orta ateşte yumuşayana kadar 7 dakika kavurun, füme toz biberi katın."
       de: "Inzwischen Zwiebel und Knoblauch im Öl bei mittlerer Hitze 7 Minuten weich dünsten und das Räucherpaprikapulver einrühren."
-    - ingredientIds: [potato, vegetable_stock]
+    - id: 4
+      ingredientIds: [potato, vegetable_stock]
       en: "Add the peppers, their juice, the potato and the stock. Simmer covered for 15 min, until the potato is done."
       tr: "Biberleri suyuyla birlikte, patatesi ve sebze suyunu ekleyin. Kapağı kapalı, patates pişene kadar 15 dakika kaynatın."
       de: "Paprika samt Saft, Kartoffel und Brühe zugeben. Zugedeckt 15 Minuten köcheln, bis die Kartoffel gar ist."
-    - ingredientIds: [sherry_vinegar, salt, goat_cheese]
+    - id: 5
+      ingredientIds: [sherry_vinegar, salt, goat_cheese]
       en: "Purée finely, offset the sweetness with vinegar and salt and dot with goat cheese."
       tr: "İyice püre yapın, tatlılığını sirke ve tuzla dengeleyin; keçi peyniri serperek servis edin."
       de: "Fein pürieren, die Süße mit Essig und Salz ausbalancieren und mit Ziegenkäse bestreuen."
@@ -169,23 +188,28 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 2, unit: tbsp, foodId: pumpkin_seed_oil }
   steps:
-    - ingredientIds: [hokkaido_squash]
+    - id: 1
+      ingredientIds: [hokkaido_squash]
       en: "Halve the squash, scrape out the seeds and cut it into 3 cm chunks. Leave the skin on: it cooks soft and deepens the color."
       tr: "Kabağı ikiye bölüp çekirdeklerini çıkarın, 3 cm parçalara doğrayın. Kabuğunu soymayın; pişince yumuşar ve renk verir."
       de: "Kürbis halbieren, entkernen und in 3 cm große Stücke schneiden. Die Schale bleibt dran, sie wird weich und gibt Farbe."
-    - ingredientIds: [butter, onion, tart_apple]
+    - id: 2
+      ingredientIds: [butter, onion, tart_apple]
       en: "Fry the squash, onion and apple in the butter over medium-high heat for 7 min, until a golden film forms on the pot bottom."
       tr: "Kabağı, soğanı ve elmayı tereyağında orta-yüksek ateşte, tencerenin dibi hafifçe kızarana kadar 7 dakika kavurun."
       de: "Kürbis, Zwiebel und Apfel in der Butter bei mittelstarker Hitze 7 Minuten anbraten, bis sich ein goldener Bratsatz bildet."
-    - ingredientIds: [vegetable_stock]
+    - id: 3
+      ingredientIds: [vegetable_stock]
       en: "Deglaze with the stock, cover and cook on low for 18 min, until even the skin is easy to pierce."
       tr: "Sebze suyunu döküp dibini sıyırın. Kapağı kapalı, kısık ateşte kabuklarına da çatal batana kadar 18 dakika pişirin."
       de: "Mit der Brühe ablöschen und zugedeckt 18 Minuten schwach köcheln, bis sich auch die Schale leicht einstechen lässt."
-    - ingredientIds: [pumpkin_seed]
+    - id: 4
+      ingredientIds: [pumpkin_seed]
       en: "Meanwhile, toast the pumpkin seeds in a dry skillet over medium heat for 3 min, until they puff and crackle."
       tr: "Bu sırada kabak çekirdeklerini yağsız tavada orta ateşte şişip çıtırdayana kadar 3 dakika kavurun."
       de: "Inzwischen die Kürbiskerne ohne Fett bei mittlerer Hitze 3 Minuten rösten, bis sie sich blähen und knacken."
-    - ingredientIds: [heavy_cream, nutmeg, salt, pumpkin_seed_oil]
+    - id: 5
+      ingredientIds: [heavy_cream, nutmeg, salt, pumpkin_seed_oil]
       en: "Blend the soup with the cream, nutmeg and salt. Finish each plate with dark drops of seed oil and the toasted seeds."
       tr: "Çorbayı krema, muskat ve tuzla blenderden geçirin. Tabaklara kabak çekirdeği yağı damlatıp kavrulmuş çekirdekleri serpin."
       de: "Suppe mit Sahne, Muskat und Salz pürieren. Jeden Teller mit Kernöl beträufeln und mit den Kernen bestreuen."
@@ -208,23 +232,28 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 10, unit: g, foodId: garden_cress }
   steps:
-    - ingredientIds: [kohlrabi]
+    - id: 1
+      ingredientIds: [kohlrabi]
       en: "Peel the kohlrabi, cutting away the woody base, and dice it. Set aside a handful of dice and any tender leaves, finely shredded."
       tr: "Alabaşları soyun, odunsu diplerini kesip küp küp doğrayın. Bir avuç küpü ve varsa ince kıyılmış körpe yapraklarını ayırın."
       de: "Kohlrabi schälen, von holzigen Stellen befreien und würfeln. Eine Handvoll Würfel und die fein geschnittenen Herzblätter beiseitelegen."
-    - ingredientIds: [butter, scallion, starchy_potato]
+    - id: 2
+      ingredientIds: [butter, scallion, starchy_potato]
       en: "Turn the rest in the butter with the scallions and potato over medium heat for 4 min, until glistening but not browned."
       tr: "Kalanını taze soğan ve patatesle tereyağında orta ateşte, kızartmadan 4 dakika çevirin."
       de: "Den Rest mit Frühlingszwiebeln und Kartoffel in der Butter bei mittlerer Hitze 4 Minuten ohne Farbe andünsten."
-    - ingredientIds: [vegetable_stock]
+    - id: 3
+      ingredientIds: [vegetable_stock]
       en: "Add the stock and simmer for 18 min, just until soft. Longer cooking makes kohlrabi taste of cabbage."
       tr: "Sebze suyunu ekleyip yumuşayana kadar 18 dakika pişirin. Daha uzun pişerse alabaş lahana gibi kokar."
       de: "Brühe zugießen und 18 Minuten gerade eben weich köcheln. Bei längerem Kochen schmeckt Kohlrabi kohlig."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Meanwhile, sauté the reserved dice in the oil over medium heat for 6 min, until golden, tossing in the leaves at the end."
       tr: "Bu sırada ayırdığınız küpleri yağda orta ateşte kızarana kadar 6 dakika soteleyin, yaprakları en son ekleyin."
       de: "Inzwischen die übrigen Würfel im Öl bei mittlerer Hitze 6 Minuten goldgelb braten, zum Schluss die Blätter mitschwenken."
-    - ingredientIds: [cream_cheese, lemon_zest, salt, garden_cress]
+    - id: 5
+      ingredientIds: [cream_cheese, lemon_zest, salt, garden_cress]
       en: "Blend the soup with the cream cheese and zest and add salt. Spoon the fried kohlrabi into the center and snip the cress over it."
       tr: "Çorbayı krem peynir ve limon kabuğuyla blenderden geçirip tuzlayın. Ortasına sotelenmiş alabaşı koyun, tere serpin."
       de: "Suppe mit Frischkäse und Zitronenschale pürieren und salzen. Den gebratenen Kohlrabi in die Mitte geben und die Kresse darüberschneiden."
@@ -247,19 +276,23 @@
     - { amount: 30, unit: g, foodId: hazelnut, preparationIds: [roughly_chopped], group: topping }
     - { amount: 1, unit: piece, foodId: tart_apple, preparationIds: [finely_diced], group: topping }
   steps:
-    - ingredientIds: [celeriac, butter.soup, onion]
+    - id: 1
+      ingredientIds: [celeriac, butter.soup, onion]
       en: "Pare the celeriac down to clean white flesh and cube it. Cook it at once with the onion in the butter over low heat for 8 min, without color."
       tr: "Kerevizi beyaz kısmı kalana kadar kalınca soyup küp doğrayın. Bekletmeden soğanla birlikte tereyağında kısık ateşte, renk aldırmadan 8 dakika çevirin."
       de: "Sellerie bis aufs weiße Fleisch schälen und würfeln. Sofort mit der Zwiebel in der Butter bei schwacher Hitze 8 Minuten farblos dünsten."
-    - ingredientIds: [vegetable_stock, milk]
+    - id: 2
+      ingredientIds: [vegetable_stock, milk]
       en: "Add the stock and the milk, which keeps it ivory. Simmer uncovered for 22 min, until the cubes are soft to the middle."
       tr: "Sebze suyunu ve rengini beyaz tutacak sütü ekleyin. Kapağı açık, kerevizler içine kadar yumuşayana dek 22 dakika pişirin."
       de: "Brühe und Milch zugießen, die Milch hält den Sellerie hell. Offen 22 Minuten köcheln, bis die Würfel durch und durch weich sind."
-    - ingredientIds: [butter.topping, hazelnut, tart_apple]
+    - id: 3
+      ingredientIds: [butter.topping, hazelnut, tart_apple]
       en: "Meanwhile, brown the hazelnuts in the butter over medium heat for 3 min. Toss in the apple off the heat so it stays crisp."
       tr: "Bu sırada fındığı tereyağında orta ateşte 3 dakika kavurun. Diri kalması için elmayı ocaktan aldıktan sonra katın."
       de: "Inzwischen die Haselnüsse in der Butter bei mittlerer Hitze 3 Minuten bräunen. Den Apfel neben dem Herd untermischen, damit er knackig bleibt."
-    - ingredientIds: [heavy_cream, salt]
+    - id: 4
+      ingredientIds: [heavy_cream, salt]
       en: "Whiz the soup with the cream and salt until velvety, then spoon on the apple, nuts and brown butter."
       tr: "Çorbayı krema ve tuzla kadife gibi olana kadar çekin; üzerine elmalı fındığı yağıyla birlikte gezdirin."
       de: "Suppe mit Sahne und Salz samtig mixen, dann Apfel und Nüsse samt brauner Butter darauflöffeln."
@@ -283,23 +316,28 @@
     - { amount: 20, unit: ml, foodId: brandy }
     - { amount: 160, unit: g, foodId: gruyere, preparationIds: [grated] }
   steps:
-    - ingredientIds: [butter, onion, salt]
+    - id: 1
+      ingredientIds: [butter, onion, salt]
       en: "Wilt the onions with the butter and salt in a covered heavy pot over medium heat for 12 min, until they swim in their juice."
       tr: "Soğanları tereyağı ve tuzla kalın tabanlı tencerede, kapağı kapalı, orta ateşte suyunu salana kadar 12 dakika pişirin."
       de: "Zwiebeln mit Butter und Salz in einem schweren Topf zugedeckt bei mittlerer Hitze 12 Minuten dünsten, bis sie im eigenen Saft liegen."
-    - ingredientIds: []
+    - id: 2
+      ingredientIds: []
       en: "Uncover and cook over medium-low heat for 45 min, scraping up the brown film whenever it forms, until they are the color of dark caramel."
       tr: "Kapağı açın; dibinde oluşan kahverengi tabakayı sık sık kazıyarak orta-kısık ateşte koyu karamel rengini alana kadar 45 dakika kavurun."
       de: "Offen bei mäßiger Hitze 45 Minuten dunkel karamellisieren und den Bratsatz dabei immer wieder vom Boden lösen."
-    - ingredientIds: [flour, white_wine, beef_stock, thyme_sprig]
+    - id: 3
+      ingredientIds: [flour, white_wine, beef_stock, thyme_sprig]
       en: "Stir in the flour, then the wine, and let it boil up. Add the stock and thyme and simmer for 25 min, until rich and rounded."
       tr: "Önce unu, sonra şarabı katıp bir taşım kaynatın. Et suyunu ve kekiği ekleyin, tadı oturana kadar 25 dakika pişirin."
       de: "Erst das Mehl, dann den Wein einrühren und aufkochen. Brühe und Thymian zugeben und 25 Minuten köcheln, bis die Suppe kräftig schmeckt."
-    - ingredientIds: [baguette, garlic_clove]
+    - id: 4
+      ingredientIds: [baguette, garlic_clove]
       en: "Meanwhile, heat the broiler and toast the baguette for 2 min per side, until dry enough to float. Rub it with the garlic."
       tr: "Bu sırada fırının ızgarasını ısıtın; baget dilimlerinin her yüzünü iyice kuruyana kadar 2 dakika kızartıp sarımsakla ovun."
       de: "Inzwischen den Ofengrill vorheizen und das Baguette je Seite 2 Minuten trocken rösten. Mit dem Knoblauch einreiben."
-    - ingredientIds: [brandy, gruyere]
+    - id: 5
+      ingredientIds: [brandy, gruyere]
       en: "Remove the thyme, add the brandy and fill ovenproof bowls. Cover with toast and cheese and broil for 4 min, until bubbling and browned."
       tr: "Kekiği çıkarıp konyağı ekleyin, çorbayı fırına dayanıklı kâselere doldurun. Ekmek ve peynirle kaplayıp ızgarada kızarana kadar 4 dakika tutun."
       de: "Thymian entfernen, Weinbrand zugeben und in ofenfeste Tassen füllen. Mit Brot und Käse bedecken und 4 Minuten goldbraun überbacken."
@@ -326,23 +364,28 @@
     - { amount: 60, unit: g, foodId: parmesan, preparationIds: [grated], group: pesto }
     - { amount: 100, unit: ml, foodId: olive_oil, group: pesto }
   steps:
-    - ingredientIds: [fresh_borlotti_bean, water]
+    - id: 1
+      ingredientIds: [fresh_borlotti_bean, water]
       en: "Put the shelled beans in the cold water, bring to a boil and cook briskly over medium heat for 15 min, until their speckles fade."
       tr: "Ayıklanmış barbunyayı soğuk suyla ocağa koyun; kaynayınca orta ateşte benekleri kaybolana kadar 15 dakika fokurdatın."
       de: "Die Bohnenkerne im kalten Wasser aufsetzen und bei mittlerer Hitze 15 Minuten lebhaft kochen, bis ihre Sprenkel verblassen."
-    - ingredientIds: [romano_bean, zucchini, potato, onion, salt.soup]
+    - id: 2
+      ingredientIds: [romano_bean, zucchini, potato, onion, salt.soup]
       en: "Add the flat beans, zucchini, potatoes, onion and salt. Simmer on low for 35 min, until the zucchini melts into the broth."
       tr: "Taze fasulyeyi, kabağı, patatesi, soğanı ve tuzu ekleyin. Kısık ateşte kabaklar suyunda eriyene kadar 35 dakika pişirin."
       de: "Breite Bohnen, Zucchini, Kartoffeln, Zwiebel und Salz zugeben. 35 Minuten schwach köcheln, bis die Zucchini in der Brühe zerfallen."
-    - ingredientIds: [garlic_clove, salt.pesto, basil]
+    - id: 3
+      ingredientIds: [garlic_clove, salt.pesto, basil]
       en: "Meanwhile, crush the garlic with the salt in a mortar, then grind in the basil, a few leaves at a time, to a dark paste."
       tr: "Bu sırada sarımsağı tuzla havanda dövün; fesleğeni azar azar ekleyerek koyu bir ezme yapın."
       de: "Inzwischen Knoblauch und Salz im Mörser zerstoßen und das Basilikum nach und nach zu einer dunklen Paste einarbeiten."
-    - ingredientIds: [tomato, parmesan, olive_oil]
+    - id: 4
+      ingredientIds: [tomato, parmesan, olive_oil]
       en: "Work the tomato and cheese into the paste and stir in the oil in a slow trickle."
       tr: "Ezmeye domatesi ve peyniri yedirin, zeytinyağını ince ince akıtarak karıştırın."
       de: "Tomate und Käse unter die Paste mischen und das Öl langsam einrühren."
-    - ingredientIds: [macaroni]
+    - id: 5
+      ingredientIds: [macaroni]
       en: "Cook the macaroni in the soup for 9 min, until tender. Stir in the pistou only once the pot is off the stove; it must never boil."
       tr: "Makarnayı çorbada yumuşayana kadar 9 dakika pişirin. Fesleğen sosunu tencereyi ocaktan aldıktan sonra katın; sos kaynamamalı."
       de: "Nudeln 9 Minuten in der Suppe gar kochen. Das Pistou erst neben dem Herd einrühren, es darf nicht kochen."
@@ -364,27 +407,33 @@
     - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 5, unit: g, foodId: chervil, preparationIds: [leaves_picked] }
   steps:
-    - ingredientIds: [cauliflower]
+    - id: 1
+      ingredientIds: [cauliflower]
       en: "Snip a handful of tiny florets off the cauliflower for the garnish. Slice the remainder, stalk included."
       tr: "Karnabahardan süslemek için bir avuç minik çiçek ayırın. Kalanını sapıyla birlikte dilimleyin."
       de: "Vom Blumenkohl eine Handvoll winziger Röschen für die Einlage abschneiden. Den Rest samt Strunk in Scheiben schneiden."
-    - ingredientIds: [butter, leek, flour]
+    - id: 2
+      ingredientIds: [butter, leek, flour]
       en: "Melt the white of the leek in the butter over low heat for 6 min, then blend in the flour. Nothing may brown in this soup."
       tr: "Pırasanın beyaz kısmını tereyağında kısık ateşte 6 dakika yumuşatın, unu ekleyip karıştırın. Bu çorbada hiçbir şey kızarmamalı."
       de: "Das Weiße vom Lauch in der Butter bei schwacher Hitze 6 Minuten weich dünsten, dann das Mehl einrühren. Nichts darf bräunen."
-    - ingredientIds: [chicken_stock]
+    - id: 3
+      ingredientIds: [chicken_stock]
       en: "Stir in the stock, add the sliced cauliflower and simmer without a lid for 20 min, until the stalk pieces break apart."
       tr: "Tavuk suyunu karıştırarak dökün, dilimlenmiş karnabaharı ekleyin. Kapağı açık, sapları dağılana kadar 20 dakika pişirin."
       de: "Brühe einrühren, Blumenkohlscheiben zugeben und ohne Deckel 20 Minuten köcheln, bis auch der Strunk zerfällt."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Meanwhile, blanch the tiny florets in boiling water for 3 min, leaving a little bite, and drain."
       tr: "Bu sırada minik çiçekleri kaynar suda hafif diri kalacak şekilde 3 dakika haşlayıp süzün."
       de: "Inzwischen die Röschen 3 Minuten in kochendem Wasser bissfest blanchieren und abgießen."
-    - ingredientIds: [egg_yolk, creme_fraiche, salt]
+    - id: 5
+      ingredientIds: [egg_yolk, creme_fraiche, salt]
       en: "Purée the soup. Mix the yolks with the crème fraîche, whisk in and stir on low for 3 min, short of a boil, until it naps the ladle. Add salt."
       tr: "Çorbayı püre yapın. Yumurta sarılarını krem freşle karıştırıp ekleyin; kısık ateşte kaynatmadan, kepçeyi kaplayana kadar 3 dakika karıştırın. Tuzlayın."
       de: "Suppe pürieren. Eigelbe mit Crème fraîche verquirlen, zugeben und bei schwacher Hitze 3 Minuten rühren, ohne zu kochen, bis sie die Kelle überzieht. Salzen."
-    - ingredientIds: [chervil]
+    - id: 6
+      ingredientIds: [chervil]
       en: "Garnish each plate with the florets and a few chervil leaves."
       tr: "Tabakları karnabahar çiçekleri ve birkaç yaprak Frenk maydanozuyla süsleyin."
       de: "Jeden Teller mit den Röschen und ein paar Kerbelblättchen garnieren."
@@ -412,23 +461,28 @@
     - { amount: 120, unit: g, foodId: frozen_pea }
     - { amount: 15, unit: g, foodId: basil, preparationIds: [torn] }
   steps:
-    - ingredientIds: [olive_oil, onion, carrot, celery_stalk]
+    - id: 1
+      ingredientIds: [olive_oil, onion, carrot, celery_stalk]
       en: "Begin with the oil, onion, carrots and celery in a big pot over medium heat, and give them 10 min to turn lightly golden."
       tr: "Büyük bir tencerede soğanı, havucu ve kereviz sapını zeytinyağıyla orta ateşte hafifçe sararana kadar 10 dakika kavurun."
       de: "Zwiebel, Karotten und Sellerie in einem großen Topf im Öl bei mittlerer Hitze 10 Minuten leicht goldgelb anschwitzen."
-    - ingredientIds: [potato, zucchini, savoy_cabbage]
+    - id: 2
+      ingredientIds: [potato, zucchini, savoy_cabbage]
       en: "Add the potatoes, zucchini and cabbage one after another, coating each in the oil before the next, about 8 min in all."
       tr: "Patatesi, kabağı ve lahanayı sırayla, her birini yağda çevirdikten sonra ekleyin; toplam 8 dakika kadar kavurun."
       de: "Kartoffeln, Zucchini und Wirsing nacheinander zugeben und jeweils im Öl wenden, insgesamt etwa 8 Minuten."
-    - ingredientIds: [canned_tomato, water, salt, parmesan]
+    - id: 3
+      ingredientIds: [canned_tomato, water, salt, parmesan]
       en: "Add the tomatoes, water, salt and the rind of the Parmesan; grate the rest for later. Simmer covered on low for 40 min, until the flavors merge."
       tr: "Domatesi, suyu, tuzu ve parmesanın kabuğunu ekleyin; peynirin kalanını rendeleyip ayırın. Kapağı kapalı, kısık ateşte özleşene kadar 40 dakika pişirin."
       de: "Tomaten, Wasser, Salz und die Parmesanrinde zugeben, den übrigen Käse reiben. Zugedeckt 40 Minuten schwach köcheln, bis sich die Aromen verbinden."
-    - ingredientIds: [arborio_rice, canned_white_bean]
+    - id: 4
+      ingredientIds: [arborio_rice, canned_white_bean]
       en: "Stir in the rice and beans and cook uncovered over medium heat for 13 min, until the rice is almost done."
       tr: "Pirinci ve fasulyeyi katın; kapağı açık, orta ateşte pirinç pişmeye yaklaşana kadar 13 dakika kaynatın."
       de: "Reis und Bohnen einrühren und offen bei mittlerer Hitze 13 Minuten kochen, bis der Reis fast gar ist."
-    - ingredientIds: [frozen_pea, basil]
+    - id: 5
+      ingredientIds: [frozen_pea, basil]
       en: "Add the peas for the last 3 min. Take out the rind and stir in the basil and grated cheese."
       tr: "Bezelyeyi ekleyip 3 dakika daha pişirin. Peynir kabuğunu çıkarın, fesleğeni ve rendelenmiş peyniri katın."
       de: "Erbsen die letzten 3 Minuten mitgaren. Rinde herausnehmen, Basilikum und geriebenen Käse unterrühren."
@@ -450,19 +504,23 @@
     - { amount: 25, unit: g, foodId: basil, preparationIds: [torn], group: to_finish }
     - { amount: 3, unit: tbsp, foodId: olive_oil, group: to_finish }
   steps:
-    - ingredientIds: [tomato]
+    - id: 1
+      ingredientIds: [tomato]
       en: "Nick the tomatoes and scald them for 30 seconds. Peel them and crush them by hand over a bowl."
       tr: "Domateslere çizik atıp kaynar suda 30 saniye tutun. Kabuklarını soyun, bir kâsenin içinde elinizle ezin."
       de: "Tomaten einritzen und 30 Sekunden überbrühen. Häuten und über einer Schüssel mit der Hand zerdrücken."
-    - ingredientIds: [olive_oil.soup, garlic_clove, chili_flake, salt]
+    - id: 2
+      ingredientIds: [olive_oil.soup, garlic_clove, chili_flake, salt]
       en: "Let the garlic and chili turn straw-colored in the oil over medium heat. Add the tomatoes and salt and cook for 15 min, until saucy."
       tr: "Sarımsağı ve acı biberi zeytinyağında orta ateşte hafifçe sarartın. Domatesi ve tuzu ekleyip sos kıvamına gelene kadar 15 dakika pişirin."
       de: "Knoblauch und Chili im Öl bei mittlerer Hitze strohgelb werden lassen. Tomaten und Salz zugeben und 15 Minuten zu einer Sauce einkochen."
-    - ingredientIds: [stale_bread, vegetable_stock]
+    - id: 3
+      ingredientIds: [stale_bread, vegetable_stock]
       en: "Add the bread and stock. Cook over low heat for 15 min, beating with a whisk now and then, until it collapses into a thick porridge."
       tr: "Ekmeği ve sebze suyunu ekleyin. Arada çırpma teliyle ezerek kısık ateşte koyu bir lapa olana kadar 15 dakika pişirin."
       de: "Brot und Brühe zugeben. Bei schwacher Hitze 15 Minuten köcheln und ab und zu mit dem Schneebesen schlagen, bis ein dicker Brei entsteht."
-    - ingredientIds: [basil, olive_oil.to_finish]
+    - id: 4
+      ingredientIds: [basil, olive_oil.to_finish]
       en: "Fold in the basil, cover and rest off the heat for 25 min. Eat it warm, never hot, with the remaining oil poured on."
       tr: "Fesleğeni katın, kapağını kapatıp ocaktan alın ve 25 dakika dinlendirin. Kalan zeytinyağını gezdirip ılık servis edin."
       de: "Basilikum unterheben und zugedeckt neben dem Herd 25 Minuten ruhen lassen. Lauwarm mit dem restlichen Öl begossen servieren."
@@ -485,23 +543,28 @@
     - { amount: 220, unit: g, foodId: cheddar, preparationIds: [grated] }
     - { amount: 1, unit: tsp, foodId: hot_sauce }
   steps:
-    - ingredientIds: [broccoli]
+    - id: 1
+      ingredientIds: [broccoli]
       en: "Cut the broccoli tops into thumbnail-size florets. Peel the stems and chop them finely."
       tr: "Brokolinin başlarını tırnak büyüklüğünde çiçeklere ayırın. Saplarını soyup ince ince doğrayın."
       de: "Brokkoli in daumennagelgroße Röschen teilen. Die Stiele schälen und fein hacken."
-    - ingredientIds: [butter, onion, flour, mustard_powder]
+    - id: 2
+      ingredientIds: [butter, onion, flour, mustard_powder]
       en: "Soften the stems and onion in the butter over medium heat for 6 min. Stir in the flour and mustard powder until no dry spots show."
       tr: "Sapları ve soğanı tereyağında orta ateşte 6 dakika yumuşatın. Unu ve toz hardalı ekleyip kuru yer kalmayana kadar karıştırın."
       de: "Stiele und Zwiebel in der Butter bei mittlerer Hitze 6 Minuten dünsten. Mehl und Senfpulver einrühren, bis nichts Trockenes mehr zu sehen ist."
-    - ingredientIds: [vegetable_stock, milk]
+    - id: 3
+      ingredientIds: [vegetable_stock, milk]
       en: "Gradually add the stock and milk and simmer for 8 min, stirring, until it is as thick as cream."
       tr: "Sebze suyunu ve sütü yavaş yavaş ekleyin, karıştırarak krema kıvamına gelene kadar 8 dakika pişirin."
       de: "Brühe und Milch nach und nach zugießen und unter Rühren 8 Minuten sahnig einköcheln."
-    - ingredientIds: [carrot]
+    - id: 4
+      ingredientIds: [carrot]
       en: "Add the florets and carrot and cook on low for 8 min, until tender and still green. Mash lightly to break some up."
       tr: "Brokoli çiçeklerini ve havucu ekleyin; kısık ateşte yeşilliğini yitirmeden yumuşayana kadar 8 dakika pişirin. Bir kısmını hafifçe ezin."
       de: "Röschen und Karotte zugeben und 8 Minuten schwach köcheln, bis der Brokkoli weich, aber noch grün ist. Leicht anstampfen."
-    - ingredientIds: [cheddar, hot_sauce]
+    - id: 5
+      ingredientIds: [cheddar, hot_sauce]
       en: "Take the pot off the heat and melt in the cheddar by handfuls; boiling would make it grainy. Finish with the hot sauce."
       tr: "Tencereyi ocaktan alın, çedarı avuç avuç ekleyerek eritin; kaynarsa pütürlenir. En son acı sosu katın."
       de: "Topf vom Herd nehmen und den Cheddar portionsweise darin schmelzen, beim Kochen würde er flocken. Mit der Chilisauce abschmecken."
@@ -524,23 +587,28 @@
     - { amount: 200, unit: ml, foodId: heavy_cream }
     - { amount: 2, unit: piece, foodId: scallion, preparationIds: [thinly_sliced] }
   steps:
-    - ingredientIds: [corn_cob, water]
+    - id: 1
+      ingredientIds: [corn_cob, water]
       en: "Cut the kernels from the cobs and scrape out their milk with the back of the knife. Simmer the bare cobs in the water, covered, for 20 min."
       tr: "Mısır tanelerini koçandan kesin, sütünü bıçağın sırtıyla sıyırın. Boş koçanları suda, kapağı kapalı 20 dakika kaynatın."
       de: "Körner von den Kolben schneiden und die Maismilch mit dem Messerrücken ausschaben. Die leeren Kolben im Wasser zugedeckt 20 Minuten auskochen."
-    - ingredientIds: [bacon]
+    - id: 2
+      ingredientIds: [bacon]
       en: "Meanwhile, fry the bacon in a second pot over medium heat for 7 min, until brittle, and lift it from its drippings."
       tr: "Bu sırada domuz pastırmasını başka bir tencerede orta ateşte çıtırlaşana kadar 7 dakika kızartıp yağından alın."
       de: "Inzwischen den Speck in einem zweiten Topf bei mittlerer Hitze 7 Minuten kross braten und aus dem Fett heben."
-    - ingredientIds: [onion, red_bell_pepper]
+    - id: 3
+      ingredientIds: [onion, red_bell_pepper]
       en: "Cook the onion, bell pepper and corn with its milk in the drippings for 6 min, until the kernels turn deep yellow."
       tr: "Soğanı, biberi ve sütüyle birlikte mısırı bu yağda, taneler koyu sarı olana kadar 6 dakika kavurun."
       de: "Zwiebel, Paprika und Mais samt Maismilch im Speckfett 6 Minuten dünsten, bis die Körner sattgelb sind."
-    - ingredientIds: [waxy_potato, dried_thyme, salt]
+    - id: 4
+      ingredientIds: [waxy_potato, dried_thyme, salt]
       en: "Strain in the cob broth and add the potatoes, thyme and salt. Simmer over medium-low heat for 14 min, until the potatoes yield."
       tr: "Koçan suyunu üzerine süzün; patatesi, kekiği ve tuzu ekleyin. Orta-kısık ateşte patatesler yumuşayana kadar 14 dakika pişirin."
       de: "Den Kolbensud dazuseihen, Kartoffeln, Thymian und Salz zugeben. Bei mäßiger Hitze 14 Minuten köcheln, bis die Kartoffeln weich sind."
-    - ingredientIds: [heavy_cream, scallion]
+    - id: 5
+      ingredientIds: [heavy_cream, scallion]
       en: "Blend a third of the chowder with the cream, stir it back in and heat through. Scatter the bacon and scallions over the top."
       tr: "Çorbanın üçte birini kremayla blenderden geçirip tencereye katın ve ısıtın. Üzerine domuz pastırmasını ve taze soğanı serpin."
       de: "Ein Drittel der Suppe mit der Sahne pürieren, zurückgießen und erhitzen. Mit Speck und Frühlingszwiebeln bestreuen."
@@ -562,19 +630,23 @@
     - { amount: 80, unit: g, foodId: creme_fraiche }
     - { amount: 0.5, unit: tsp, foodId: lemon_zest }
   steps:
-    - ingredientIds: [butter, scallion, butter_lettuce]
+    - id: 1
+      ingredientIds: [butter, scallion, butter_lettuce]
       en: "Soften the scallions in the butter over medium heat for 4 min, then stir the lettuce through until it wilts."
       tr: "Taze soğanı tereyağında orta ateşte 4 dakika yumuşatın, marulu ekleyip sönene kadar çevirin."
       de: "Frühlingszwiebeln in der Butter bei mittlerer Hitze 4 Minuten dünsten, dann den Salat darin zusammenfallen lassen."
-    - ingredientIds: [vegetable_stock, frozen_pea]
+    - id: 2
+      ingredientIds: [vegetable_stock, frozen_pea]
       en: "Add the boiling stock and the peas. Return to a boil over high heat and cook uncovered for just 3 min, so they stay vivid green."
       tr: "Kaynar sebze suyunu ve bezelyeyi ekleyin. Harlı ateşte yeniden kaynayınca, rengi canlı kalsın diye kapağı açık yalnızca 3 dakika pişirin."
       de: "Kochende Brühe und Erbsen zugeben. Bei starker Hitze aufkochen und offen nur 3 Minuten garen, damit sie leuchtend grün bleiben."
-    - ingredientIds: [mint, salt]
+    - id: 3
+      ingredientIds: [mint, salt]
       en: "Scoop out a ladle of peas. Add the mint and salt to the pot and blend immediately, until no flecks of skin remain."
       tr: "Bir kepçe bezelyeyi ayırın. Naneyi ve tuzu tencereye ekleyip hemen, kabuk parçası kalmayana kadar blenderden geçirin."
       de: "Eine Kelle Erbsen herausnehmen. Minze und Salz in den Topf geben und sofort pürieren, bis keine Schalenstückchen mehr bleiben."
-    - ingredientIds: [creme_fraiche, lemon_zest]
+    - id: 4
+      ingredientIds: [creme_fraiche, lemon_zest]
       en: "Mix the crème fraîche with the zest and put a spoonful in each bowl along with the whole peas."
       tr: "Krem freşi limon kabuğuyla karıştırın; her kâseye ayırdığınız bezelyelerle birlikte birer kaşık koyun."
       de: "Crème fraîche mit der Zitronenschale verrühren und mit den ganzen Erbsen auf die Schalen verteilen."
@@ -596,23 +668,28 @@
     - { amount: 120, unit: ml, foodId: light_cream }
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
   steps:
-    - ingredientIds: [parsnip]
+    - id: 1
+      ingredientIds: [parsnip]
       en: "Shave a handful of ribbons from the parsnips with a peeler. Chop the rest, leaving out any woody cores."
       tr: "Yaban havuçlarından soyacakla bir avuç şerit çıkarın. Kalanını, odunsu göbeklerini ayırarak doğrayın."
       de: "Von den Pastinaken mit dem Sparschäler eine Handvoll Streifen abziehen. Den Rest klein schneiden, holzige Kerne entfernen."
-    - ingredientIds: [butter, onion, garlic_clove, curry_powder]
+    - id: 2
+      ingredientIds: [butter, onion, garlic_clove, curry_powder]
       en: "Cook the chopped parsnip, onion, garlic and curry powder in the butter, covered, over low heat for 10 min, until it has soaked up the spiced butter."
       tr: "Doğranmış yaban havucunu, soğanı, sarımsağı ve köriyi tereyağında, kapağı kapalı, kısık ateşte baharatlı yağı çekene kadar 10 dakika pişirin."
       de: "Pastinakenstücke, Zwiebel, Knoblauch und Curry zugedeckt in der Butter bei schwacher Hitze 10 Minuten dünsten, bis die Würzbutter aufgesogen ist."
-    - ingredientIds: [vegetable_stock]
+    - id: 3
+      ingredientIds: [vegetable_stock]
       en: "Pour on the stock and simmer for 18 min, until the parsnip can be mashed with a fork."
       tr: "Sebze suyunu döküp yaban havuçları çatalla ezilene kadar 18 dakika kaynatın."
       de: "Mit der Brühe aufgießen und 18 Minuten köcheln, bis sich die Pastinaken mit der Gabel zerdrücken lassen."
-    - ingredientIds: [neutral_oil]
+    - id: 4
+      ingredientIds: [neutral_oil]
       en: "Meanwhile, fry the ribbons in the oil over medium heat for 2 min, until golden. They crisp up as they drain."
       tr: "Bu sırada şeritleri yağda orta ateşte altın rengini alana kadar 2 dakika kızartın. Yağı süzülürken çıtırlaşırlar."
       de: "Inzwischen die Streifen im Öl bei mittlerer Hitze 2 Minuten goldgelb ausbacken. Beim Abtropfen werden sie knusprig."
-    - ingredientIds: [light_cream, lemon_juice]
+    - id: 5
+      ingredientIds: [light_cream, lemon_juice]
       en: "Blend the soup, stir in the cream and then the lemon juice, and pile the parsnip chips on top."
       tr: "Çorbayı blenderden geçirin; önce kremayı, sonra limon suyunu katın. Üzerine çıtır şeritleri yığın."
       de: "Suppe pürieren, erst die Sahne, dann den Zitronensaft einrühren und die Pastinakenchips daraufhäufen."
@@ -633,23 +710,28 @@
     - { amount: 250, unit: g, foodId: collard_greens, preparationIds: [stemmed] }
     - { amount: 5, unit: tbsp, foodId: olive_oil }
   steps:
-    - ingredientIds: [starchy_potato, onion, garlic_clove, chorizo, water, salt]
+    - id: 1
+      ingredientIds: [starchy_potato, onion, garlic_clove, chorizo, water, salt]
       en: "Boil the potatoes, onion, garlic and the whole chorizo in the salted water over medium heat for 25 min, until the potatoes fall apart."
       tr: "Patatesi, soğanı, sarımsağı ve bütün hâldeki chorizoyu tuzlu suda orta ateşte, patatesler dağılana kadar 25 dakika haşlayın."
       de: "Kartoffeln, Zwiebel, Knoblauch und die ganze Chorizo im gesalzenen Wasser bei mittlerer Hitze 25 Minuten kochen, bis die Kartoffeln zerfallen."
-    - ingredientIds: [collard_greens]
+    - id: 2
+      ingredientIds: [collard_greens]
       en: "Meanwhile, stack the collard leaves, roll them into a tight cigar and shave it into threads as fine as grass."
       tr: "Bu sırada karalahana yapraklarını üst üste koyup sıkıca sarın, çimen inceliğinde kıyın."
       de: "Inzwischen die Kohlblätter stapeln, fest aufrollen und in grashalmfeine Fäden schneiden."
-    - ingredientIds: [olive_oil]
+    - id: 3
+      ingredientIds: [olive_oil]
       en: "Take out the chorizo. Blend the soup while pouring in the oil, until pale and creamy."
       tr: "Chorizoyu çıkarın. Zeytinyağını akıtarak çorbayı açık renkli ve kremamsı olana kadar blenderden geçirin."
       de: "Chorizo herausnehmen. Die Suppe pürieren und dabei das Öl einlaufen lassen, bis sie hell und cremig ist."
-    - ingredientIds: []
+    - id: 4
+      ingredientIds: []
       en: "Bring it back to a boil, add the greens and cook uncovered for 5 min, until tender and bright."
       tr: "Yeniden kaynatın, karalahanayı ekleyip kapağı açık, rengi solmadan yumuşayana kadar 5 dakika pişirin."
       de: "Wieder aufkochen, den Kohl zugeben und offen 5 Minuten garen, bis er zart und leuchtend grün ist."
-    - ingredientIds: []
+    - id: 5
+      ingredientIds: []
       en: "Cut the chorizo into thin coins and float a few in every bowl."
       tr: "Chorizoyu ince halkalar hâlinde kesip her kâseye birkaç dilim koyun."
       de: "Die Chorizo in dünne Scheiben schneiden und in jede Schale einige davon legen."
@@ -674,23 +756,28 @@
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [sliced] }
     - { amount: 10, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [starchy_potato]
+    - id: 1
+      ingredientIds: [starchy_potato]
       en: "Slice half the potatoes thinly, so they dissolve and thicken the soup, and cut the others into large chunks."
       tr: "Patateslerin yarısını eriyip çorbayı koyulaştırması için ince dilimleyin, kalanını iri parçalara bölün."
       de: "Die Hälfte der Kartoffeln in dünne Scheiben schneiden, sie zerfallen und binden die Suppe. Den Rest grob würfeln."
-    - ingredientIds: [neutral_oil, achiote_paste, onion, garlic_clove, ground_cumin]
+    - id: 2
+      ingredientIds: [neutral_oil, achiote_paste, onion, garlic_clove, ground_cumin]
       en: "Mash the achiote into the oil over medium heat. Add the onion, garlic and cumin and fry for 6 min, until soft and orange."
       tr: "Achiote ezmesini orta ateşte yağda ezin. Soğanı, sarımsağı ve kimyonu ekleyip yumuşayıp turuncu olana kadar 6 dakika kavurun."
       de: "Achiote bei mittlerer Hitze im Öl zerdrücken. Zwiebel, Knoblauch und Kreuzkümmel darin 6 Minuten dünsten, bis alles weich und orange ist."
-    - ingredientIds: [water, salt]
+    - id: 3
+      ingredientIds: [water, salt]
       en: "Coat all the potatoes in the mixture, add the water and salt and simmer for 30 min, stirring often, until the slices have vanished."
       tr: "Bütün patatesleri bu karışıma bulayın, suyu ve tuzu ekleyin. Sık sık karıştırarak ince dilimler eriyene kadar 30 dakika pişirin."
       de: "Alle Kartoffeln darin wenden, Wasser und Salz zugeben und unter häufigem Rühren 30 Minuten köcheln, bis die Scheiben zerfallen sind."
-    - ingredientIds: [milk, queso_fresco]
+    - id: 4
+      ingredientIds: [milk, queso_fresco]
       en: "Add the milk and cheese and warm over low heat for 5 min, until the cheese softens but still shows."
       tr: "Sütü ve peyniri ekleyin; kısık ateşte peynir tamamen erimeden yumuşayana kadar 5 dakika ısıtın."
       de: "Milch und Käse zugeben und bei schwacher Hitze 5 Minuten erwärmen, bis der Käse weich, aber noch zu sehen ist."
-    - ingredientIds: [avocado, cilantro]
+    - id: 5
+      ingredientIds: [avocado, cilantro]
       en: "Fan cool avocado slices over the hot soup and sprinkle with cilantro."
       tr: "Sıcak çorbanın üzerine avokado dilimlerini dizip kişniş serpin."
       de: "Avocadospalten auf der heißen Suppe auffächern und mit Koriandergrün bestreuen."
@@ -717,23 +804,28 @@
     - { amount: 850, unit: ml, foodId: water }
     - { amount: 15, unit: g, foodId: cilantro, preparationIds: [chopped] }
   steps:
-    - ingredientIds: [black_peppercorn, cumin_seed, garlic_clove]
+    - id: 1
+      ingredientIds: [black_peppercorn, cumin_seed, garlic_clove]
       en: "Crack the peppercorns and cumin coarsely in a mortar, then bruise the garlic into them."
       tr: "Tane karabiberi ve kimyonu havanda irice dövün, sarımsağı da ekleyip kabaca ezin."
       de: "Pfefferkörner und Kreuzkümmel im Mörser grob zerstoßen, dann den Knoblauch darin andrücken."
-    - ingredientIds: [ghee, mustard_seed, dried_red_chili, curry_leaf, asafoetida]
+    - id: 2
+      ingredientIds: [ghee, mustard_seed, dried_red_chili, curry_leaf, asafoetida]
       en: "Splutter the mustard seeds in the ghee over medium heat. Add the chilies, curry leaves, asafoetida and pounded spices for 30 seconds."
       tr: "Hardal tohumlarını sadeyağda orta ateşte çıtırdatın. Biberleri, köri yapraklarını, asafoetidayı ve dövülmüş baharatı ekleyip 30 saniye çevirin."
       de: "Senfkörner im Butterschmalz bei mittlerer Hitze knistern lassen. Chilis, Curryblätter, Asant und die zerstoßenen Gewürze 30 Sekunden mitbraten."
-    - ingredientIds: [tomato, ground_turmeric, salt]
+    - id: 3
+      ingredientIds: [tomato, ground_turmeric, salt]
       en: "Add the tomatoes, turmeric and salt and cook for 8 min, squashing them with the spoon, until pulpy."
       tr: "Domatesi, zerdeçalı ve tuzu ekleyin; kaşıkla ezerek püre gibi olana kadar 8 dakika pişirin."
       de: "Tomaten, Kurkuma und Salz zugeben und 8 Minuten musig kochen, dabei mit dem Löffel zerdrücken."
-    - ingredientIds: [tamarind_paste, water]
+    - id: 4
+      ingredientIds: [tamarind_paste, water]
       en: "Stir in the tamarind and water. Heat on medium-low for 7 min, until froth covers the surface, and stop before it boils."
       tr: "Demirhindiyi ve suyu ekleyip karıştırın. Orta-kısık ateşte yüzeyi köpükle kaplanana kadar 7 dakika ısıtın; kaynamadan ocağı kapatın."
       de: "Tamarinde und Wasser einrühren. Bei mäßiger Hitze 7 Minuten erhitzen, bis Schaum die Oberfläche bedeckt, und vor dem Aufkochen ausschalten."
-    - ingredientIds: [cilantro]
+    - id: 5
+      ingredientIds: [cilantro]
       en: "Add the cilantro and keep covered for 5 min to trap the aroma. Sip it from cups."
       tr: "Kişnişi ekleyin, kokusu kaçmasın diye kapağı kapalı 5 dakika bekletin. Fincanlarda servis edin."
       de: "Koriandergrün zugeben und zugedeckt 5 Minuten ziehen lassen, damit das Aroma bleibt. Aus Tassen trinken."
@@ -756,23 +848,28 @@
     - { amount: 10, unit: g, foodId: dill, preparationIds: [finely_chopped] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
-    - ingredientIds: [spinach]
+    - id: 1
+      ingredientIds: [spinach]
       en: "Wash the spinach in several changes of water until no sand settles. Chop the stems finely and shred the leaves."
       tr: "Ispanağı dibinde kum kalmayana kadar birkaç su yıkayın. Saplarını ince ince doğrayın, yapraklarını kıyın."
       de: "Spinat mehrmals waschen, bis sich kein Sand mehr absetzt. Die Stiele fein hacken, die Blätter in Streifen schneiden."
-    - ingredientIds: [butter, onion, carrot, flour]
+    - id: 2
+      ingredientIds: [butter, onion, carrot, flour]
       en: "Cook the onion, carrot and spinach stems in the butter over medium heat for 6 min, until limp, and stir the flour into them."
       tr: "Soğanı, havucu ve ıspanak saplarını tereyağında orta ateşte yumuşayana kadar 6 dakika kavurun, unu ekleyip karıştırın."
       de: "Zwiebel, Karotte und Spinatstiele in der Butter bei mittlerer Hitze 6 Minuten weich dünsten und das Mehl unterrühren."
-    - ingredientIds: [chicken_stock]
+    - id: 3
+      ingredientIds: [chicken_stock]
       en: "Stir in the stock and simmer for 10 min, until slightly thickened. Add the leaves and cook for 3 min, until just wilted."
       tr: "Tavuk suyunu karıştırarak ekleyip hafifçe koyulaşana kadar 10 dakika kaynatın. Yaprakları katın, sönene kadar 3 dakika pişirin."
       de: "Brühe einrühren und 10 Minuten köcheln, bis sie leicht bindet. Die Blätter zugeben und in 3 Minuten zusammenfallen lassen."
-    - ingredientIds: [egg_yolk, lemon_juice]
+    - id: 4
+      ingredientIds: [egg_yolk, lemon_juice]
       en: "Whisk the yolks and lemon juice, temper them with hot soup and trickle back in. Stir over the lowest heat for 2 min, until creamy."
       tr: "Yumurta sarılarını limon suyuyla çırpın, sıcak çorbayla ılıştırıp tencereye akıtın. En kısık ateşte bağlanana kadar 2 dakika karıştırın."
       de: "Eigelbe und Zitronensaft verquirlen, mit heißer Suppe angleichen und einlaufen lassen. Bei kleinster Hitze 2 Minuten cremig rühren."
-    - ingredientIds: [dill, black_pepper]
+    - id: 5
+      ingredientIds: [dill, black_pepper]
       en: "Add the dill and pepper and serve promptly, before the lemon dulls the green."
       tr: "Dereotunu ve karabiberi ekleyin; limon rengini soldurmadan hemen servis edin."
       de: "Dill und Pfeffer zugeben und gleich servieren, bevor die Zitrone das Grün verblassen lässt."
