@@ -37,6 +37,7 @@ const runtimeRules = {
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message: HERMES_MESSAGE },
+    { property: 'matchAll', message: 'Hermes omits named groups from its results. Use findMatches.' },
     { property: 'formatToParts', message: HERMES_MESSAGE },
     { object: 'RegExp', property: 'escape', message: HERMES_MESSAGE },
     ...['PluralRules', 'Segmenter', 'ListFormat', 'RelativeTimeFormat', 'DisplayNames', 'Locale'].map(property => ({

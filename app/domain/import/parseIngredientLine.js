@@ -1,3 +1,4 @@
+import { findMatches } from '../text/findMatches'
 import { splitFoldedWords } from '../food/foodWords'
 import { isSingular } from '../food/getIngredientName'
 import { formatQuantityParts } from '../quantity/formatQuantity'
@@ -82,7 +83,7 @@ function readIntroducedAmount({ head, lastWord, tail }, language) {
 }
 
 function findLaterAmount(line, language) {
-  for (const match of [...line.slice(0, MAX_HEAD_LENGTH).matchAll(WORD_START)].slice(0, MAX_HEAD_WORDS)) {
+  for (const match of findMatches(line.slice(0, MAX_HEAD_LENGTH), WORD_START).slice(0, MAX_HEAD_WORDS)) {
     const head = line.slice(0, match.index + match[0].length)
     const lastWord = splitFoldedWords(head).at(-1)
     if (!lastWord || includesWord(INGREDIENT_VOCABULARY[language].identifierWords, lastWord)) continue

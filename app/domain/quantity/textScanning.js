@@ -1,3 +1,4 @@
+import { findMatches } from '../text/findMatches'
 import { foldText } from '../text/foldText'
 
 const NON_ASCII_CHARACTERS = /[^\0-\x7f]/gu
@@ -23,7 +24,7 @@ export function getPhraseKey(phrase) {
 function mapFoldedOffsets(text) {
   const sourceOffsets = []
   let sourceOffset = 0
-  for (const { 0: character, index } of text.matchAll(NON_ASCII_CHARACTERS)) {
+  for (const { 0: character, index } of findMatches(text, NON_ASCII_CHARACTERS)) {
     while (sourceOffset < index) sourceOffsets.push(sourceOffset++)
     for (let count = foldText(character).length; count > 0; count--) sourceOffsets.push(index)
     sourceOffset += character.length
@@ -38,17 +39,6 @@ function createOffsetMapper(text, maxOffset) {
 
   const sourceOffsets = mapFoldedOffsets(text)
   return offset => sourceOffsets[offset]
-}
-
-// matchAll copies `pattern` at each call, which costs more than the search in a short text.
-function findMatches(text, pattern) {
-  const matches = []
-  pattern.lastIndex = 0
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    matches.push(match)
-    if (match[0] === '') pattern.lastIndex++
-  }
-  return matches
 }
 
 /**

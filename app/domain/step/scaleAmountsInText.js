@@ -1,3 +1,4 @@
+import { findMatches } from '../text/findMatches'
 import { splitFoldedWords } from '../food/foodWords'
 import { getIngredientName } from '../food/getIngredientName'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
@@ -16,7 +17,7 @@ const LEADING_WORD = /^ [a-z]/
 
 function inflectFoodName(text, { end, quantity }, { ingredient, noun }, options) {
   const { language } = options
-  const words = [...text.slice(end, end + CONTEXT_LENGTH).matchAll(WORDS)]
+  const words = findMatches(text.slice(end, end + CONTEXT_LENGTH), WORDS)
   const nounIndex = words.findIndex(([word]) => foldText(word) === noun)
   const firstWord = words[nounIndex + 1 - splitFoldedWords(ingredient.name[language]).length]
   if (nounIndex < 0 || !firstWord) return []

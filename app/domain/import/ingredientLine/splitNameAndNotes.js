@@ -1,3 +1,4 @@
+import { findMatches } from '../../text/findMatches'
 import { isDescriptor, splitFoldedWords } from '../../food/foodWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, findFoldedMatches } from '../../quantity/textScanning'
@@ -33,7 +34,7 @@ function startsNote(text, index, { language, hasAmount }) {
 }
 
 function findNoteIndex(text, options) {
-  const separator = [...text.matchAll(CLAUSE_SEPARATOR)]
+  const separator = findMatches(text, CLAUSE_SEPARATOR)
     .slice(0, MAX_SEPARATOR_COUNT)
     .find(({ index }) => startsNote(text, index, options))
   const [remark] = findFoldedMatches(text, REMARK_PATTERNS[options.language])
@@ -42,7 +43,7 @@ function findNoteIndex(text, options) {
 
 /** Splits the text beside an amount into { name, notes }. `options` is { language, hasAmount }. */
 export function splitNameAndNotes(text, options) {
-  const parentheses = [...text.matchAll(PARENTHESIS)].map(([, content]) => content.replace(NESTED_PARENTHESIS, '$1'))
+  const parentheses = findMatches(text, PARENTHESIS).map(([, content]) => content.replace(NESTED_PARENTHESIS, '$1'))
   const plainText = trimPunctuation(text.replace(PARENTHESIS, '').replace(/ +(?=[ ,])/g, ''))
   const noteIndex = findNoteIndex(plainText, options)
   return {

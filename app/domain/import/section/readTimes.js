@@ -1,3 +1,4 @@
+import { findMatches } from '../../text/findMatches'
 import { findDurationTerms } from '../../duration/findDurationTerms'
 import { TIME_UNIT } from '../line/factPatterns'
 import { buildVocabularySource, PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
@@ -42,7 +43,7 @@ function hasLeadingValues(line, labels) {
 /** Returns the minutes by kind of time, for the labels in the first line of the folded `text`. */
 export function findTimes(text) {
   const [firstLine] = text.split('\n', 1)
-  const labels = [...firstLine.matchAll(TIME_LABEL)].slice(0, MAX_LABEL_COUNT)
+  const labels = findMatches(firstLine, TIME_LABEL).slice(0, MAX_LABEL_COUNT)
   const minutesByKind = {}
   for (const { 0: label, groups, index } of labels) {
     const value = hasLeadingValues(firstLine, labels)
