@@ -12,7 +12,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PORT}`,
-    launchOptions: chromiumLaunchOptions,
+    // Two clicks on one point within 300 ms would be a double tap.
+    launchOptions: { ...chromiumLaunchOptions, slowMo: 300 },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react'
 
-const AppContext = createContext(null)
+export const AppContext = createContext(null)
 
 export function AppStoresProvider({ stores, children }) {
   return <AppContext value={stores}>{children}</AppContext>

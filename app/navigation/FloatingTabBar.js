@@ -3,12 +3,13 @@ import { LinearGradient } from 'expo-linear-gradient'
 import { observer } from 'mobx-react-lite'
 import { use, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import AppText from '../components/core/AppText'
 import Icon from '../components/core/Icon'
 import IconButton from '../components/core/IconButton'
+import Scrim from '../components/core/Scrim'
 import Touchable from '../components/core/Touchable'
 import TimerStrip from '../components/timer/TimerStrip'
 import { useAppStores } from '../context/AppContext'
@@ -89,7 +90,7 @@ function FloatingTabBar({ state, navigation, insets }) {
         locations={[0, BACKDROP_FADE_HEIGHT / backdropHeight]}
         style={[styles.backdrop, { height: backdropHeight }]}
       />
-      {isMenuOpen && <Pressable aria-hidden onPress={closeMenu} style={[StyleSheet.absoluteFill, styles.scrim]} />}
+      {isMenuOpen && <Scrim aria-hidden color={SCRIM_COLOR} onPress={closeMenu} />}
       <View
         onLayout={handleLayout}
         style={[
@@ -125,7 +126,6 @@ function FloatingTabBar({ state, navigation, insets }) {
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
-  scrim: { backgroundColor: SCRIM_COLOR },
   frame: { position: 'absolute', bottom: 0, gap: 2, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   centered: { alignSelf: 'center', width: '100%', maxWidth: MAX_BAR_WIDTH },
   // Android delivers no touches outside a parent's bounds, so the frame includes the center button's overhang.

@@ -38,7 +38,7 @@ function CookControls({ recipe, session, onFinish }) {
   const forwardProps =
     stepIndex === recipe.steps.length - 1
       ? { icon: 'check', label: t('cook.finish'), onPress: onFinish }
-      : { icon: 'chevron-right', label: t('cook.next'), onPress: () => session.moveStep(recipe, 1) }
+      : { icon: 'chevron-right', label: t('cook.next'), isRepeatable: true, onPress: () => session.moveStep(recipe, 1) }
 
   function handleTimerPress() {
     const chip = timers.findUnusedChip(getStepChips(recipe, stepIndex, i18n.language))
@@ -55,12 +55,13 @@ function CookControls({ recipe, session, onFinish }) {
   return (
     <View testID='cook-controls' style={styles.row}>
       <CookButton
+        isRepeatable
         icon='chevron-left'
         label={t('cook.previous')}
         disabled={stepIndex === 0}
         onPress={() => session.moveStep(recipe, -1)}
       />
-      <CookButton ignoresDoubleTap icon='timer-outline' label={t('cook.timer')} onPress={handleTimerPress} />
+      <CookButton icon='timer-outline' label={t('cook.timer')} onPress={handleTimerPress} />
       <CookButton
         {...VOICE_APPEARANCES[voice.status]}
         role='switch'

@@ -30,9 +30,7 @@ export default function AppButton({
       fill={fill}
       aria-label={label}
       aria-busy={isBusy}
-      onPress={() => {
-        if (!isBusy) onPress()
-      }}
+      onPress={() => !isBusy && onPress()}
       style={[styles.button, !isLink && styles.large, style]}
       {...touchableProps}
     >

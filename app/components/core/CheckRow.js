@@ -10,7 +10,7 @@ export default function CheckRow({ label, isChecked, onToggle, style, children, 
 
   function handlePress() {
     device.playTick()
-    onToggle()
+    return onToggle()
   }
 
   return (

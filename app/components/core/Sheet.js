@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Portal } from 'react-native-paper'
@@ -14,6 +14,7 @@ import { usePalette } from '../../context/PaletteContext'
 import { useHardwareBack } from '../../hooks/useHardwareBack'
 import { FADE_DURATION_MS, GUTTER, MAX_BAR_WIDTH, SCRIM_COLOR, SPRING_CONFIG } from '../../style/tokens'
 import AppText from './AppText'
+import Scrim from './Scrim'
 
 const DISMISS_DISTANCE = 50
 const ENTRY_OFFSET = 120
@@ -48,12 +49,7 @@ const SheetContent = observer(function SheetContent({ title, onDismiss, children
   const frameStyle = { paddingTop: insets.top + GUTTER, paddingLeft: layout.rightPageOffset }
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]} onAccessibilityEscape={dismissSheet}>
-      <Pressable
-        role='button'
-        aria-label={t('common.close')}
-        onPress={dismissSheet}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
+      <Scrim role='button' aria-label={t('common.close')} onPress={dismissSheet} color={SCRIM_COLOR} />
       <KeyboardAvoidingView behavior='padding' pointerEvents='box-none' style={[styles.frame, frameStyle]}>
         <Animated.View
           role='dialog'
@@ -100,7 +96,6 @@ export default function Sheet(props) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: SCRIM_COLOR },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_BAR_WIDTH, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
   header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 8 },

@@ -1,33 +1,25 @@
-import { useRef } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 
 import { usePalette } from '../../context/PaletteContext'
+import { usePressHandler } from '../../hooks/usePressHandler'
 import { DISABLED_OPACITY, MIN_TARGET_SIZE } from '../../style/tokens'
-
-const DOUBLE_TAP_INTERVAL_MS = 350
 
 /**
  * The base of every control: a minimum target size and press feedback. `fill` is a palette role.
- * `ignoresDoubleTap` is for an action that can be repeated, but never deliberately that fast.
+ * A double tap acts once, unless the control `isRepeatable`, as a stepper is.
  */
 export default function Touchable({
   role = 'button',
   fill,
   disabled,
-  ignoresDoubleTap,
+  isRepeatable = false,
   onPress,
   style,
   ...pressableProps
 }) {
   const palette = usePalette()
-  const lastPressMsRef = useRef(-Infinity)
-
-  function handlePress() {
-    const nowMs = performance.now()
-    if (ignoresDoubleTap && nowMs - lastPressMsRef.current < DOUBLE_TAP_INTERVAL_MS) return
-    lastPressMsRef.current = nowMs
-    onPress()
-  }
+  const repeatLabel = isRepeatable ? [pressableProps['aria-label'], pressableProps.accessibilityHint].join() : null
+  const handlePress = usePressHandler(onPress, repeatLabel)
 
   return (
     <Pressable

@@ -19,7 +19,7 @@ function YieldStepper({ recipe, session }) {
 
   function getButtonProps(direction) {
     const nextRatio = stepYieldRatio(recipe.baseYield, session.ratio, direction)
-    return { disabled: nextRatio === null, onPress: () => session.setRatio(nextRatio) }
+    return { isRepeatable: true, disabled: nextRatio === null, onPress: () => session.setRatio(nextRatio) }
   }
 
   return (

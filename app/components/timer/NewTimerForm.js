@@ -17,7 +17,6 @@ export function TimerPresets({ onSelect }) {
       {PRESET_MINUTES.map(minutes => (
         <AppButton
           key={minutes}
-          ignoresDoubleTap
           variant='tonal'
           label={formatDuration(minutes * 60, t)}
           onPress={() => onSelect(minutes * 60)}

@@ -18,7 +18,12 @@ export default function TimerControls({ timer, canCancel = true }) {
   return (
     <ButtonRow>
       <AppButton {...buttonProps} variant={timer.state === 'running' ? 'tonal' : 'filled'} {...mainAction} />
-      <AppButton {...buttonProps} label={t('timers.addMinute')} onPress={() => timers.extendTimer(timer.id)} />
+      <AppButton
+        {...buttonProps}
+        isRepeatable
+        label={t('timers.addMinute')}
+        onPress={() => timers.extendTimer(timer.id)}
+      />
       {canCancel && timer.state !== 'done' && (
         <AppButton {...buttonProps} label={t('common.cancel')} onPress={() => timers.cancelTimer(timer.id)} />
       )}
