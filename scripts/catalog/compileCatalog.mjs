@@ -47,7 +47,10 @@ function compileFood(food) {
     names: mapLanguages(language => food[language]),
     listName: food.listName,
     synonyms: mapLanguages(language => food.synonyms[language] ?? []),
+    varieties: mapLanguages(language => food.varieties[language] ?? []),
+    source: food.source,
     flags: food.flags,
+    families: food.families,
   }
 }
 

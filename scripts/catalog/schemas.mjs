@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { FOOD_FAMILIES } from '../../app/domain/food/foodFamilies'
 import { COURSES, DISH_KINDS, LANGUAGES, YIELD_UNITS } from '../../app/domain/recipe/enums'
 import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
 
@@ -26,12 +27,15 @@ export const foodSchema = z
     en: nameForms,
     tr: z.array(text).length(1),
     de: nameForms,
-    units: z.array(unit).min(1),
+    units: z.array(unit).default([]),
     pieceGrams: z.number().positive().optional(),
     saltPercent: z.number().min(0).max(100).default(0),
     listName: z.partialRecord(language, text).default({}),
+    source: z.strictObject({ foodId: text, amount: z.number().positive(), unit }).optional(),
     synonyms: z.partialRecord(language, z.array(text)).default({}),
-    flags: z.array(z.enum(['meat', 'pork', 'fish', 'alcohol', 'notPurchased'])).default([]),
+    varieties: z.partialRecord(language, z.array(text)).default({}),
+    flags: z.array(z.enum(['meat', 'pork', 'fish', 'notPurchased', 'staple'])).default([]),
+    families: z.array(z.enum(FOOD_FAMILIES)).refine(hasUniqueValues, 'contains a duplicate family').default([]),
   })
   .refine(
     food => food.units.includes('piece') === (food.pieceGrams !== undefined),

@@ -17,6 +17,7 @@ export function findDuplicateFoodProblems({ foods }) {
   return findDuplicateIdsAndNames(foods, 'name or synonym', (food, language) => [
     ...food[language],
     ...(food.synonyms[language] ?? []),
+    ...(food.varieties[language] ?? []),
   ])
 }
 

@@ -1,5 +1,6 @@
 import { checkPlantForwardFoods, checkQuickSupperTime } from './chapterRules.mjs'
 import { checkAliases, checkDescription, checkGoesWithIds, findDescriptionProblems } from './descriptionRules.mjs'
+import { findFoodProblems } from './foodRules.mjs'
 import {
   checkDictionaryReferences,
   checkGroupOrder,
@@ -94,6 +95,7 @@ const FOOD_DATA_RULES = [
 // A catalog rule takes the catalog and returns problems.
 const CATALOG_RULES = [
   findDuplicateFoodProblems,
+  findFoodProblems,
   findRecipeProblems,
   findDuplicateRecipeProblems,
   findDescriptionProblems,

@@ -90,7 +90,12 @@ test('a collection keeps its source fields and sets the chefCollectionId of its 
 })
 
 test('a food takes its aisle from the file name', () => {
-  const rum = buildFood('rum', { synonyms: { tr: ['rom'] }, listName: { de: 'Rum (braun)' }, flags: ['alcohol'] })
+  const rum = buildFood('rum', {
+    synonyms: { tr: ['rom'] },
+    listName: { de: 'Rum (braun)' },
+    varieties: { en: ['dark rum'] },
+    families: ['alcohol'],
+  })
 
   expect(compileFile('foods.json', { 'catalog/foods/drinks.yaml': { rum } })).toContainEqual({
     id: 'rum',
@@ -98,7 +103,9 @@ test('a food takes its aisle from the file name', () => {
     names: { en: ['rum'], tr: ['rum'], de: ['rum'] },
     listName: { de: 'Rum (braun)' },
     synonyms: { en: [], tr: ['rom'], de: [] },
-    flags: ['alcohol'],
+    varieties: { en: ['dark rum'], tr: [], de: [] },
+    flags: [],
+    families: ['alcohol'],
   })
 })
 

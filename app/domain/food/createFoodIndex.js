@@ -5,9 +5,14 @@ import { splitFoldedWords, stemWord } from './foodWords'
 const getExactKey = words => words.join(' ')
 const getStemKey = (words, language) => words.map(word => stemWord(word, language)).join(' ')
 
-/** Returns every name and synonym of `food` in `language`. */
-export function listFoodNames(food, language) {
+/** Returns the names in `language` that mean the same thing to buy as `food`. */
+export function listEquivalentNames(food, language) {
   return [...food.names[language], food.listName?.[language], ...food.synonyms[language]].filter(Boolean)
+}
+
+/** Returns every name, synonym and variety of `food` in `language`. */
+export function listFoodNames(food, language) {
+  return [...listEquivalentNames(food, language), ...food.varieties[language]]
 }
 
 // Each language's table is built at its first use, because the index is created at launch.

@@ -28,8 +28,8 @@ function createFoodPostings(summaries, foodKeysById) {
 /** Maps the id of each food to its search key and the distinct characters of that key. */
 export function createFoodKeys(foods, language) {
   return new Map(
-    foods.map(({ id, names, synonyms }) => {
-      const key = createSearchKey([...names[language], ...synonyms[language]].join(' '))
+    foods.map(({ id, names, synonyms, varieties }) => {
+      const key = createSearchKey([...names[language], ...synonyms[language], ...varieties[language]].join(' '))
       return [id, { key, characters: [...new Set(key)].join('') }]
     }),
   )

@@ -1,5 +1,15 @@
 function buildFood(id, aisle, names, synonyms = {}) {
-  return { id, aisle, names, listName: {}, synonyms: { en: [], tr: [], de: [], ...synonyms }, flags: [] }
+  const noNames = { en: [], tr: [], de: [] }
+  return {
+    id,
+    aisle,
+    names,
+    listName: {},
+    synonyms: { ...noNames, ...synonyms },
+    varieties: noNames,
+    flags: [],
+    families: [],
+  }
 }
 
 export const SAMPLE_FOODS = [
