@@ -1,52 +1,90 @@
 import { connectDatabase } from '../database/connectDatabase'
 import { createFoodIndex } from '../domain/food/createFoodIndex'
-import { AlarmStore } from './timer/AlarmStore'
-import { AnnotationStore } from './recipe/AnnotationStore'
-import { CatalogStore } from './recipe/CatalogStore'
-import { CountdownStore } from './timer/CountdownStore'
 import { CoverStore } from './cook/CoverStore'
+import { SessionStore } from './cook/SessionStore'
 import { DeviceStore } from './core/DeviceStore'
+import { LayoutStore } from './core/LayoutStore'
+import { MessageStore } from './core/MessageStore'
 import { EditorStore } from './import/EditorStore'
 import { ImportStore } from './import/ImportStore'
-import { LayoutStore } from './core/LayoutStore'
 import { LibraryStore } from './library/LibraryStore'
-import { LiveActivityPublisher } from './timer/LiveActivityPublisher'
-import { MessageStore } from './core/MessageStore'
-import { NotificationScheduler } from './timer/NotificationScheduler'
-import { NotificationStore } from './timer/NotificationStore'
-import { PurchaseStore } from './settings/PurchaseStore'
+import { AnnotationStore } from './recipe/AnnotationStore'
+import { CatalogStore } from './recipe/CatalogStore'
 import { RecipeStore } from './recipe/RecipeStore'
-import { SessionStore } from './cook/SessionStore'
+import { PurchaseStore } from './settings/PurchaseStore'
 import { SettingsStore } from './settings/SettingsStore'
 import { ShoppingStore } from './shopping/ShoppingStore'
+import { AlarmStore } from './timer/AlarmStore'
+import { CountdownStore } from './timer/CountdownStore'
+import { LiveActivityPublisher } from './timer/LiveActivityPublisher'
+import { NotificationScheduler } from './timer/NotificationScheduler'
+import { NotificationStore } from './timer/NotificationStore'
 import { TimerStore } from './timer/TimerStore'
 import { TransferStore } from './transfer/TransferStore'
 import { VoiceStore } from './voice/VoiceStore'
 
-// A store receives only the stores listed before it, which rules out cycles. Effects start in this order too.
-const STORE_CLASSES = {
-  messages: MessageStore,
-  settings: SettingsStore,
-  device: DeviceStore,
-  purchase: PurchaseStore,
-  layout: LayoutStore,
-  annotations: AnnotationStore,
-  sessions: SessionStore,
-  shopping: ShoppingStore,
-  timers: TimerStore,
-  recipes: RecipeStore,
-  catalog: CatalogStore,
-  library: LibraryStore,
-  editor: EditorStore,
-  importer: ImportStore,
-  transfer: TransferStore,
-  notifications: NotificationStore,
-  alarm: AlarmStore,
-  countdown: CountdownStore,
-  notificationScheduler: NotificationScheduler,
-  liveActivityPublisher: LiveActivityPublisher,
-  cover: CoverStore,
-  voice: VoiceStore,
+// A store receives only stores constructed before it, which rules out cycles. Effects start in the returned order.
+function constructStores({ services, database, i18n, foodIndex }) {
+  const messages = new MessageStore({ services, i18n })
+  const settings = new SettingsStore({ services, database, i18n, messages })
+  const device = new DeviceStore({ services, messages, settings })
+  const purchase = new PurchaseStore({ services, database, messages })
+  const layout = new LayoutStore({ services })
+
+  const annotations = new AnnotationStore({ database, messages })
+  const sessions = new SessionStore({ database, messages, settings })
+  const shopping = new ShoppingStore({ services, database, i18n, foodIndex, messages, settings, device })
+  const timers = new TimerStore({ services, database, messages })
+
+  const recipes = new RecipeStore({ database, messages, annotations, sessions, shopping, timers })
+  const catalog = new CatalogStore({ services, database, recipes })
+  const library = new LibraryStore({ services, messages, settings, recipes, annotations })
+  const editor = new EditorStore({ services, database, i18n, foodIndex, messages, settings, recipes })
+  const importer = new ImportStore({ services, editor })
+  const transfer = new TransferStore({
+    services,
+    database,
+    i18n,
+    foodIndex,
+    messages,
+    settings,
+    recipes,
+    annotations,
+    shopping,
+  })
+
+  const notifications = new NotificationStore({ services, database, messages, device, timers })
+  const alarm = new AlarmStore({ services, i18n, settings, device, timers, notifications })
+  const countdown = new CountdownStore({ device, timers })
+  const notificationScheduler = new NotificationScheduler({ services, i18n, settings, device, timers, notifications })
+  const liveActivityPublisher = new LiveActivityPublisher({ services, i18n, settings, device, timers })
+  const cover = new CoverStore({ layout, timers, alarm })
+  const voice = new VoiceStore({ services, i18n, messages, settings, device, sessions, timers, alarm, cover })
+
+  return {
+    messages,
+    settings,
+    device,
+    purchase,
+    layout,
+    annotations,
+    sessions,
+    shopping,
+    timers,
+    recipes,
+    catalog,
+    library,
+    editor,
+    importer,
+    transfer,
+    notifications,
+    alarm,
+    countdown,
+    notificationScheduler,
+    liveActivityPublisher,
+    cover,
+    voice,
+  }
 }
 
 /**
@@ -55,12 +93,10 @@ const STORE_CLASSES = {
  */
 export async function createStores(services, i18n) {
   const database = await connectDatabase(services.openDatabase)
-  const stores = { services, foodIndex: createFoodIndex(services.foods) }
-  for (const [name, StoreClass] of Object.entries(STORE_CLASSES)) {
-    stores[name] = new StoreClass({ ...stores, database, i18n })
-  }
+  const foodIndex = createFoodIndex(services.foods)
+  const stores = constructStores({ services, database, i18n, foodIndex })
 
-  const instances = Object.keys(STORE_CLASSES).map(name => stores[name])
+  const instances = Object.values(stores)
   try {
     await Promise.all(instances.map(store => store.loadState?.()))
   } catch (error) {
@@ -73,5 +109,5 @@ export async function createStores(services, i18n) {
     disposers.forEach(dispose => dispose())
     return database.close()
   }
-  return { ...stores, disposeStores }
+  return { ...stores, services, foodIndex, disposeStores }
 }

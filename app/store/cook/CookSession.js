@@ -13,7 +13,7 @@ export class CookSession {
   #records
   #settings
 
-  constructor(recipeId, records, settings) {
+  constructor({ recipeId, records, settings }) {
     this.#recipeId = recipeId
     this.#records = records
     this.#settings = settings

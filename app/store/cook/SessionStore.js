@@ -12,15 +12,18 @@ export class SessionStore {
   #messages
   #sessionsByRecipeId = new Map()
 
-  constructor(dependencies) {
-    this.#records = new PersistedValue(dependencies, {
-      readValue: connection => cookSessionTable.selectRecords(connection),
-      writeValue: writeSessions,
-      // On a full disk the user must still be able to advance through the steps.
-      revertsOnFailure: false,
-    })
-    this.#settings = dependencies.settings
-    this.#messages = dependencies.messages
+  constructor({ database, messages, settings }) {
+    this.#records = new PersistedValue(
+      { database, messages },
+      {
+        readValue: connection => cookSessionTable.selectRecords(connection),
+        writeValue: writeSessions,
+        // On a full disk the user must still be able to advance through the steps.
+        revertsOnFailure: false,
+      },
+    )
+    this.#settings = settings
+    this.#messages = messages
     makeStoreObservable(this, { cookingRecipeIds: computedStruct })
   }
 
@@ -53,7 +56,10 @@ export class SessionStore {
 
   getSession(recipeId) {
     if (!this.#sessionsByRecipeId.has(recipeId)) {
-      this.#sessionsByRecipeId.set(recipeId, new CookSession(recipeId, this.#records, this.#settings))
+      this.#sessionsByRecipeId.set(
+        recipeId,
+        new CookSession({ recipeId, records: this.#records, settings: this.#settings }),
+      )
     }
     return this.#sessionsByRecipeId.get(recipeId)
   }

@@ -16,9 +16,9 @@ export class EditorStore {
   #draft
   #dependencies
 
-  constructor(dependencies) {
-    this.#dependencies = dependencies
-    this.#draft = persistProperty(dependencies, 'editorDraft', { revertsOnFailure: false })
+  constructor({ services, database, i18n, foodIndex, messages, settings, recipes }) {
+    this.#dependencies = { services, i18n, foodIndex, messages, settings, recipes }
+    this.#draft = persistProperty({ database, messages }, 'editorDraft', { revertsOnFailure: false })
     makeStoreObservable(this, { errors: computedStruct })
   }
 

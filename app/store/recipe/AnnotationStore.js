@@ -9,9 +9,9 @@ export class AnnotationStore {
   #favorites
   #notes
 
-  constructor(dependencies) {
-    this.#favorites = persistTable(dependencies, favoriteTable)
-    this.#notes = persistTable(dependencies, noteTable)
+  constructor({ database, messages }) {
+    this.#favorites = persistTable({ database, messages }, favoriteTable)
+    this.#notes = persistTable({ database, messages }, noteTable)
     makeStoreObservable(this)
   }
 

@@ -13,9 +13,9 @@ export class PurchaseStore {
   #isUnlocked
   #purchases
 
-  constructor(dependencies) {
-    this.#purchases = dependencies.services.purchases
-    this.#isUnlocked = persistProperty(dependencies, 'isUnlocked', { revertsOnFailure: false })
+  constructor({ services, database, messages }) {
+    this.#purchases = services.purchases
+    this.#isUnlocked = persistProperty({ database, messages }, 'isUnlocked', { revertsOnFailure: false })
     makeStoreObservable(this)
   }
 

@@ -12,9 +12,9 @@ export class SettingsStore {
   #records
   #defaultValues
 
-  constructor(dependencies) {
-    this.#dependencies = dependencies
-    this.#records = persistTable(dependencies, settingsTable)
+  constructor({ services, database, i18n, messages }) {
+    this.#dependencies = { services, i18n }
+    this.#records = persistTable({ database, messages }, settingsTable)
     makeStoreObservable(this)
   }
 

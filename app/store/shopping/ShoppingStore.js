@@ -12,9 +12,12 @@ export class ShoppingStore {
   #list
   #dependencies
 
-  constructor(dependencies) {
-    this.#dependencies = dependencies
-    this.#list = new PersistedValue(dependencies, { readValue: readShoppingList, writeValue: writeShoppingList })
+  constructor({ services, database, i18n, foodIndex, messages, settings, device }) {
+    this.#dependencies = { services, i18n, foodIndex, messages, settings, device }
+    this.#list = new PersistedValue(
+      { database, messages },
+      { readValue: readShoppingList, writeValue: writeShoppingList },
+    )
     makeStoreObservable(this)
   }
 

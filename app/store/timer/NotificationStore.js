@@ -10,9 +10,9 @@ export class NotificationStore {
   #hasExplainedPermission
   #dependencies
 
-  constructor(dependencies) {
-    this.#dependencies = dependencies
-    this.#hasExplainedPermission = persistProperty(dependencies, 'hasExplainedNotifications', {
+  constructor({ services, database, messages, device, timers }) {
+    this.#dependencies = { services, device, timers }
+    this.#hasExplainedPermission = persistProperty({ database, messages }, 'hasExplainedNotifications', {
       revertsOnFailure: false,
     })
     makeStoreObservable(this, { permissions: observableStruct })

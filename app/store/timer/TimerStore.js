@@ -11,10 +11,10 @@ export class TimerStore {
   #records
   #dependencies
 
-  constructor(dependencies) {
-    this.#dependencies = dependencies
+  constructor({ services, database, messages }) {
+    this.#dependencies = { services, messages }
     // A timer that cannot be saved must still ring.
-    this.#records = persistTable(dependencies, timerTable, { revertsOnFailure: false })
+    this.#records = persistTable({ database, messages }, timerTable, { revertsOnFailure: false })
     makeStoreObservable(this)
   }
 

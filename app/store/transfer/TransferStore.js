@@ -18,8 +18,8 @@ export class TransferStore {
   outcome = null
   #dependencies
 
-  constructor(dependencies) {
-    this.#dependencies = dependencies
+  constructor({ services, database, i18n, foodIndex, messages, settings, recipes, annotations, shopping }) {
+    this.#dependencies = { services, database, i18n, foodIndex, messages, settings, recipes, annotations, shopping }
     makeStoreObservable(this, { progress: observableRef, outcome: observableRef })
   }
 

@@ -14,10 +14,10 @@ export class VoiceStore {
   #listener
   #dependencies
 
-  constructor(dependencies) {
-    this.#dependencies = dependencies
+  constructor({ services, i18n, messages, settings, device, sessions, timers, alarm, cover }) {
+    this.#dependencies = { services, i18n, messages, settings, device, sessions, timers, alarm, cover }
     makeStoreObservable(this, { recipe: observableRef })
-    this.#listener = new SpeechListener(dependencies.services.speechRecognizer, {
+    this.#listener = new SpeechListener(services.speechRecognizer, {
       onListeningChange: this.setListening,
       onCommand: this.handleCommand,
       onFatalError: this.handleFatalError,
