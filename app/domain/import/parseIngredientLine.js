@@ -1,11 +1,14 @@
 import { findMatches } from '../text/findMatches'
 import { splitFoldedWords } from '../food/foodWords'
 import { isSingular } from '../food/getIngredientName'
-import { formatQuantityParts } from '../quantity/formatQuantity'
+import { formatQuantity, inflectUnitName } from '../quantity/formatQuantity'
 import { NO_QUANTITY } from '../quantity/quantityFields'
+import { getOwnUnitSystem } from '../quantity/units'
 import { foldText } from '../text/foldText'
+import { HYPHENATED_SIZE_PREFIX } from './ingredientLine/quantityPatterns'
 import { readQuantity } from './ingredientLine/readQuantity'
 import { splitNameAndNotes, trimPunctuation } from './ingredientLine/splitNameAndNotes'
+import { takePrefix } from './ingredientLine/takePrefix'
 import { hasDigit } from './line/lineShapes'
 import { normalizeLine, removeBullets } from './line/normalizeText'
 import { INGREDIENT_VOCABULARY } from './vocabulary/ingredientVocabulary'
@@ -22,6 +25,17 @@ const OPEN_REMARK = /\([^()]+$/
 const LEADING_NUMBER = /^[^\p{L}(]+|^\p{L}+ /u
 const MISSING_NAME = /^(?:$|[,;])/
 const END_OF_AMOUNT = /^(?:$|[,;)(])/
+const EMPHASIS = /(\*{1,2}|_{1,2})(\S(?:[^*_]*\S)?)\1/g
+const SPACED_DECIMAL = /^(\d,) (?=(?:5|25|75) )/
+const PRICE_SOURCE = String.raw`(?:[$€£₺] ?\d+(?:[.,]\d+)?|\d+(?:[.,]\d+)? ?[€₺])\**`
+const PRICE = new RegExp(String.raw` ?\(${PRICE_SOURCE}\)|,? ${PRICE_SOURCE}(?=$|[,)])`, 'g')
+
+/** Removes emphasis marks and prices, joins "1, 5", and gives "8-ounce package" its implied count. */
+function repairLine(line) {
+  const plainLine = line.replace(PRICE, '').replace(EMPHASIS, '$2').replace(SPACED_DECIMAL, '$1')
+  const size = takePrefix(plainLine, HYPHENATED_SIZE_PREFIX)
+  return size ? `1 (${trimPunctuation(size.prefix)}) ${size.rest}` : plainLine
+}
 
 function includesWord(phrases, word) {
   return phrases.some(phrase => foldText(phrase) === word)
@@ -36,11 +50,13 @@ function removeLeadingConnectors(text, { connectors }) {
 // Shared text has milliliters that the app added: "2 su bardağı (≈ 400 ml)", or "1 çay kaşığı (5 ml)" for a tsp.
 function removeDisplayedVolume(reading, language) {
   const { quantity, notes } = reading
-  if (!quantity.unitLabel || notes.length === 0) return reading
+  if (notes.length === 0) return reading
 
-  const typedUnit = `${quantity.unitLabel} (${notes.at(-1).toLowerCase()})`
+  const options = { ratio: 1, unitSystem: getOwnUnitSystem(quantity.unit), language }
   const displayedQuantity = [quantity, { ...quantity, unit: 'tsp', unitLabel: null }].find(
-    candidate => formatQuantityParts(candidate, { ratio: 1, unitSystem: 'metric', language }).unitText === typedUnit,
+    candidate =>
+      inflectUnitName(candidate, language) === inflectUnitName(quantity, language) &&
+      formatQuantity(candidate, options).endsWith(`(${notes.at(-1).toLowerCase()})`),
   )
   return displayedQuantity ? { ...reading, quantity: displayedQuantity, notes: notes.slice(0, -1) } : reading
 }
@@ -110,8 +126,9 @@ export function parseIngredientLine(line, textLanguage) {
   const unparsedIngredient = { ...NO_QUANTITY, name: sourceLine, note: null, sourceLine }
   if (sourceLine.length > MAX_LINE_LENGTH) return unparsedIngredient
 
-  const reading = readLeadingAmount(sourceLine, language) ?? findLaterAmount(sourceLine, language)
-  const { quantity, notes, description } = reading ?? { quantity: NO_QUANTITY, notes: [], description: sourceLine }
+  const repairedLine = repairLine(sourceLine)
+  const reading = readLeadingAmount(repairedLine, language) ?? findLaterAmount(repairedLine, language)
+  const { quantity, notes, description } = reading ?? { quantity: NO_QUANTITY, notes: [], description: repairedLine }
   const parts = splitNameAndNotes(resolveOptionalPlurals(description, quantity), {
     language,
     hasAmount: reading !== null,

@@ -1,4 +1,4 @@
-import { formatAmount } from './formatAmount'
+import { formatAmount, splitCups } from './formatAmount'
 import { formatNumber } from './formatNumber'
 import { getDisplayQuantity } from './getDisplayQuantity'
 import { PINCH_TEASPOONS } from './roundAmount'
@@ -51,6 +51,10 @@ export function formatQuantityParts(quantity, options) {
     return { amountText: PINCH_NAMES[language], unitText: '' }
 
   const volumeSuffix = hasVolumeSuffix ? formatVolumeSuffix(displayQuantity, language) : ''
+  const cupsAndSpoons = splitCups(displayQuantity)?.map(
+    part => `${formatAmount(part.amount, part.unit, language)} ${inflectUnitName(part, language)}`,
+  )
+  if (cupsAndSpoons) return { amountText: cupsAndSpoons[0], unitText: `+ ${cupsAndSpoons[1]}${volumeSuffix}` }
   return {
     amountText: formatRange(displayQuantity, bound => formatAmount(bound, unit, language)),
     unitText: inflectUnitName(displayQuantity, language) + volumeSuffix,

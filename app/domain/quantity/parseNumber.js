@@ -18,12 +18,15 @@ export const NUMBER_SOURCE = String.raw`(?<!\d[.,]?)(?:${MIXED_NUMBER}|${FRACTIO
 const NUMBER_PATTERN = new RegExp(`^${NUMBER_SOURCE}$`, 'i')
 const FRACTION_GLYPH_PATTERN = new RegExp(FRACTION_GLYPH)
 const SLASH_PATTERN = new RegExp(SLASH)
+// Scanning and copying turn "1½" into "11/2".
+const UNSPACED_MIXED_NUMBER = new RegExp(`^([1-9])(?=(?:1${SLASH}[2348]|2${SLASH}3|3${SLASH}4)$)`)
 const DIGIT_RUNS = /\d+/g
 const SEPARATORS = /[.,]/g
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/
 
 function parseFraction(text) {
-  const [denominator, numerator, whole = 0] = text.match(DIGIT_RUNS).map(Number).reverse()
+  const digitRuns = text.replace(UNSPACED_MIXED_NUMBER, '$1 ').match(DIGIT_RUNS)
+  const [denominator, numerator, whole = 0] = digitRuns.map(Number).reverse()
   return whole + numerator / denominator
 }
 

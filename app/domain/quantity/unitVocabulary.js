@@ -14,13 +14,13 @@ export const UNIT_NAMES = {
     piece: ['piece'],
   },
   de: { tsp: ['TL'], tbsp: ['EL'], cup: ['Cup', 'Cups'], piece: ['Stück'] },
-  tr: { tsp: ['çay kaşığı'], tbsp: ['yemek kaşığı'], piece: ['adet'] },
+  tr: { tsp: ['çay kaşığı'], tbsp: ['yemek kaşığı'], cup: ['ölçü kabı'], piece: ['adet'] },
 }
 
 export const PINCH_NAMES = { en: 'a pinch', de: 'eine Prise', tr: 'bir tutam' }
 
 /** Units whose name has no fixed size in a language, so that they are shown with their milliliters. */
-export const AMBIGUOUS_UNITS = { en: [], de: [], tr: ['tsp'] }
+export const AMBIGUOUS_UNITS = { en: [], de: [], tr: ['tsp', 'cup'] }
 
 // `factor` converts a unit outside the enum to `unit`.
 export const UNIT_SPELLINGS = [
@@ -33,7 +33,7 @@ export const UNIT_SPELLINGS = [
   { unit: 'l', en: ['l', 'ltr', 'liter', 'liters', 'litre', 'litres'], tr: ['lt'] },
   {
     unit: 'tsp',
-    en: ['t', 'tsp', 'tsps', 'teaspoon', 'teaspoons', 'teaspoonful'],
+    en: ['t', 'ts', 'tsp', 'tsps', 'teaspoon', 'teaspoons', 'teaspoonful'],
     de: ['TL', 'Teel', 'Teelöffel', 'Teelöffeln', 'Kaffeelöffel'],
   },
   {
@@ -42,7 +42,7 @@ export const UNIT_SPELLINGS = [
     de: ['EL', 'Essl', 'Esslöffel', 'Esslöffeln'],
     tr: ['yk', 'y.k', 'yemek k', 'yemek kaşığı', 'yemek kaşık', 'y. kaşığı', 'çorba kaşığı'],
   },
-  { unit: 'cup', en: ['c', 'cup', 'cups'] },
+  { unit: 'cup', en: ['c', 'cup', 'cups'], tr: ['ölçü kabı'] },
   { unit: 'cup', factor: 2, en: ['pt', 'pint', 'pints'] },
   { unit: 'cup', factor: 4, en: ['qt', 'qts', 'quart', 'quarts'] },
   { unit: 'cup', factor: 16, en: ['gal', 'gallon', 'gallons'] },

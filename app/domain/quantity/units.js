@@ -13,6 +13,17 @@ export const UNIT_DEFINITIONS = {
   piece: { dimension: 'count', size: 1, system: null },
 }
 
+/** Returns the unit system in which `unit` is not converted. Spoons stay spoons in Metric. */
+export function getOwnUnitSystem(unit) {
+  return UNIT_DEFINITIONS[unit].system ?? 'metric'
+}
+
+/** Returns whether two quantities can be added. */
+export function isConvertible(first, second) {
+  const isSameDimension = UNIT_DEFINITIONS[first.unit]?.dimension === UNIT_DEFINITIONS[second.unit]?.dimension
+  return isSameDimension && (first.unitLabel ?? null) === (second.unitLabel ?? null)
+}
+
 /** `sourceUnit` and `targetUnit` must have the same dimension. */
 export function convertAmount(amount, sourceUnit, targetUnit) {
   if (sourceUnit === targetUnit) return amount

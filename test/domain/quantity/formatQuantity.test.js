@@ -47,9 +47,11 @@ test.each([
 
 test.each([
   [200, 'g', 1, '7.1 oz'],
-  [500, 'g', 1, '1.1 lb'],
-  [1.5, 'kg', 1, '3.31 lb'],
-  [7, 'g', 1, '0.2 oz'],
+  [540, 'g', 1, '19 oz'],
+  [680, 'g', 1, '1½ lb'],
+  [1.5, 'kg', 1, '3¼ lb'],
+  [7, 'g', 1, '7 g'],
+  [1, 'oz', 0.5, '0.5 oz'],
   [2.5, 'g', 1, '2.5 g'],
   [10, 'g', 0.5, '5 g'],
   [24, 'oz', 1, '24 oz'],
@@ -57,7 +59,9 @@ test.each([
   [1, 'lb', 0.5, '8 oz'],
   [3, 'fl_oz', 0.85, '2.6 fl oz'],
   [250, 'ml', 1, '1 cup'],
-  [150, 'ml', 1, '10 tbsp'],
+  [90, 'ml', 1, '6 tbsp'],
+  [200, 'ml', 1, '6.8 fl oz'],
+  [450, 'ml', 1, '15.2 fl oz'],
   [10, 'ml', 1, '2 tsp'],
   [[240, 360], 'ml', 1, '1–1½ cups'],
   [2 / 3, 'cup', 0.5, '⅓ cup'],
@@ -65,7 +69,11 @@ test.each([
   [0.5, 'cup', 2, '1 cup'],
   [2.5, 'cup', 2, '5 cups'],
   [0.625, 'cup', 2, '1¼ cups'],
-  [0.5625, 'cup', 1, '9 tbsp'],
+  [9, 'tbsp', 1, '½ cup + 1 tbsp'],
+  [0.625, 'cup', 1, '½ cup + 2 tbsp'],
+  [17 / 48, 'cup', 1, '⅓ cup + 1 tsp'],
+  [0.75, 'cup', 1.5, '1 cup + 2 tbsp'],
+  [[3, 5], 'tbsp', 2, '3–5.1 fl oz'],
   [4, 'tbsp', 1, '4 tbsp'],
   [2, 'tbsp', 2, '¼ cup'],
   [1, 'tsp', 0.75, '¾ tsp'],
@@ -98,6 +106,10 @@ test.each([
   [1.6667, 'piece', '1½'],
 ])('isComputed rounds %d %s at ratio 1', (amount, unit, expected) => {
   expect(formatWith(amount, unit, { isComputed: true })).toBe(expected)
+})
+
+test('a cup has a Turkish name and its milliliters', () => {
+  expect(formatWith(480, 'ml', { unitSystem: 'imperial', language: 'tr' })).toBe('2 ölçü kabı (480 ml)')
 })
 
 test('formatQuantityParts separates the amount from the unit', () => {

@@ -23,6 +23,7 @@ export const UNIT_PREFIX = compilePrefix(UNIT)
 export const RANGE_SEPARATOR_PREFIX = compilePrefix(RANGE_SEPARATOR_SOURCE)
 export const MULTIPLIER_PREFIX = compilePrefix(String.raw`[x×](?=[ \d(]|$)`)
 export const PARENTHESIS_PREFIX = compilePrefix(PARENTHESIS)
+export const HYPHENATED_SIZE_PREFIX = compilePrefix(String.raw`${NUMBER_SOURCE}-(?:${UNIT_SOURCE}|inch)\.?[ -]`)
 export const SIZE_PREFIX = compilePrefix(MEASUREMENTS)
 export const SECOND_AMOUNT_PREFIX = compilePrefix(`(?:[/|=–-] ?|or )?${MEASUREMENTS}`)
 
@@ -37,8 +38,17 @@ function compileVocabulary(language) {
     unitModifiers: compilePrefix(`(?:${buildPhraseSource(vocabulary.unitModifiers)} ){1,2}`),
     literalLabel: compilePrefix(`${buildPhraseSource(vocabulary.literalLabels)} `),
     qualifier: compilePrefix(`,? ?${buildPhraseSource(vocabulary.qualifiers)},? `),
-    additionWord: compilePrefix(String.raw`\+|${buildPhraseSource(vocabulary.additionWords)} `),
+    portionCut: new RegExp(String.raw`${buildPhraseSource(vocabulary.portionCuts)}[ns]?\b`),
+    totalWord: new RegExp(String.raw`\b${buildPhraseSource(vocabulary.totalWords)}\b`),
+    additionWord: compilePrefix(String.raw`,? ?(?:\+|${buildPhraseSource(vocabulary.additionWords)} )`),
   }
 }
+
+/** Per language, a source for the words that introduce a further amount on a line: "plus", "or about". */
+export const FURTHER_AMOUNT_SOURCES = mapLanguages(language => {
+  const { additionWords, alternativeWords, companionWords, approximations } = INGREDIENT_VOCABULARY[language]
+  const introduction = buildPhraseSource([...additionWords, ...alternativeWords, ...companionWords])
+  return String.raw`(?:\+ ?|(?<![a-z])${introduction}:? )(?:${buildPhraseSource(approximations)} )?`
+})
 
 export const QUANTITY_PATTERNS = mapLanguages(compileVocabulary)

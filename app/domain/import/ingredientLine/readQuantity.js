@@ -1,7 +1,8 @@
 import { parseNumberPhrase } from '../../quantity/numberWords'
 import { MIN_AMOUNT } from '../../quantity/roundAmount'
-import { convertAmount, UNIT_DEFINITIONS } from '../../quantity/units'
+import { convertAmount, isConvertible } from '../../quantity/units'
 import { findUnit, UNIT_SOURCE } from '../../quantity/unitLookup'
+import { foldText } from '../../text/foldText'
 import { hasDigit } from '../line/lineShapes'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import {
@@ -17,6 +18,7 @@ import { takePrefix } from './takePrefix'
 
 const PLAIN_PIECE = { unit: 'piece', factor: 1, unitLabel: null }
 const MAX_AMOUNT = 100_000
+const MAX_PORTION_GRAMS = 280
 // What makes a number part of a name: "3,5% Milch", "7up", "5-spice", "10:30".
 const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|\p{L}{1,2}(?!\p{L})|['’"”]|-\p{L}|[:/]\d)/u
 // "6 oz" or "about 6 to 8 oz", but not "6 oz each" or "2 lb total".
@@ -62,6 +64,14 @@ function readMeasurementNote(text, measurementPattern) {
   return match ? { notes: [match.prefix.replace(NOTE_DELIMITERS, '')], rest: match.rest } : { notes: [], rest: text }
 }
 
+// American recipes put the size of one piece in parentheses, "4 (6 oz) fillets", and others the total, "4 (600 g) potatoes".
+function isParenthesizedSizePerPiece(sizeText, name, language) {
+  const size = readQuantity(sizeText, language)?.quantity
+  if (size?.unit === 'oz') return true
+  const isPortionSize = size?.unit === 'lb' || (size?.unit === 'g' && size.amount <= MAX_PORTION_GRAMS)
+  return isPortionSize && QUANTITY_PATTERNS[language].portionCut.test(foldText(name))
+}
+
 // One number with its unit. `hasUnit` is false for a plain count.
 function readTerm(text, language) {
   const number = readNumber(text, language)
@@ -73,11 +83,13 @@ function readTerm(text, language) {
   if (!unit && !multiplier && NON_AMOUNT_SUFFIX.test(number.suffix)) return null
 
   // The size in "2 (6 oz) fillets" must not scale with the count; that of a package never does.
-  const isSizePerPiece = number.value > 1 && (unit?.unit ?? 'piece') === 'piece' && !unit?.measure?.isPackage
+  const countsPieces = number.value > 1 && (unit?.unit ?? 'piece') === 'piece' && !unit?.measure?.isPackage
+  const isSizePerPiece = note =>
+    countsPieces &&
+    UNQUALIFIED_SIZE.test(note) &&
+    (!OPENING_BRACKET.test(number.rest) || isParenthesizedSizePerPiece(note, size.rest, language))
   const { formatSizePerPiece } = INGREDIENT_VOCABULARY[language]
-  const sizeNotes = size.notes.map(note =>
-    isSizePerPiece && UNQUALIFIED_SIZE.test(note) ? formatSizePerPiece(note) : note,
-  )
+  const sizeNotes = size.notes.map(note => (isSizePerPiece(note) ? formatSizePerPiece(note) : note))
   const term = unit ?? { ...PLAIN_PIECE, notes: [], rest: size.rest }
   return { ...term, value: number.value, hasUnit: unit !== null, notes: [...sizeNotes, ...term.notes] }
 }
@@ -85,9 +97,7 @@ function readTerm(text, language) {
 // Returns the value of `term` in the unit of `target`, or null when the two do not convert.
 function convertTerm(term, target) {
   if (!term.hasUnit) return term.value * target.factor
-  const isSameDimension = UNIT_DEFINITIONS[term.unit].dimension === UNIT_DEFINITIONS[target.unit].dimension
-  if (!isSameDimension || term.unitLabel !== target.unitLabel) return null
-  return convertAmount(term.value * term.factor, term.unit, target.unit)
+  return isConvertible(term, target) ? convertAmount(term.value * term.factor, term.unit, target.unit) : null
 }
 
 // Joins `first` with a second term, as a range ("3–4 tomatoes") or a sum ("½ cup plus 2 tbsp", "1 lb 4 oz").

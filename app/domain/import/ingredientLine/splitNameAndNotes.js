@@ -5,6 +5,7 @@ import { buildPhraseSource, findFoldedMatches } from '../../quantity/textScannin
 import { UNIT_SOURCE } from '../../quantity/unitLookup'
 import { mapLanguages } from '../../recipe/mapLanguages'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
+import { FURTHER_AMOUNT_SOURCES } from './quantityPatterns'
 
 const PARENTHESIS = /\(((?:[^()]|\([^()]*\))*)\)/g
 const NESTED_PARENTHESIS = /^\(([^()]*)\)$/
@@ -17,7 +18,8 @@ const SECOND_AMOUNT = `${NUMBER_SOURCE} ?${UNIT_SOURCE}$`
 
 function compileRemarks(language) {
   const remark = buildPhraseSource(INGREDIENT_VOCABULARY[language].remarks)
-  return new RegExp(` (?:${remark}(?![a-z])|${SECOND_AMOUNT})`, 'g')
+  const furtherAmount = `${FURTHER_AMOUNT_SOURCES[language]}${NUMBER_SOURCE}(?! ?%|[.,]\\d|-[a-z])`
+  return new RegExp(` (?:(?<furtherAmount>${furtherAmount})|${remark}(?![a-z])|${SECOND_AMOUNT})`, 'g')
 }
 
 const REMARK_PATTERNS = mapLanguages(compileRemarks)
@@ -26,28 +28,32 @@ export function trimPunctuation(text) {
   return text.replace(EDGE_PUNCTUATION, '')
 }
 
-// The comma of "boneless, skinless chicken" follows no noun, and that of "salt, pepper" starts another food.
-function startsNote(text, index, { language, hasAmount }) {
-  const isDescription = part =>
-    part.length <= MAX_DESCRIPTION_LENGTH && splitFoldedWords(part).every(word => isDescriptor(word, language))
-  return isDescription(text.slice(index)) || (hasAmount && !isDescription(text.slice(0, index)))
+function isDescription(text, language) {
+  return text.length <= MAX_DESCRIPTION_LENGTH && splitFoldedWords(text).every(word => isDescriptor(word, language))
 }
 
-function findNoteIndex(text, options) {
+// The comma of "boneless, skinless chicken" follows no noun, and that of "salt, pepper" starts another food.
+function startsNote(text, index, { language, hasAmount }) {
+  return isDescription(text.slice(index), language) || (hasAmount && !isDescription(text.slice(0, index), language))
+}
+
+function splitAtNote(text, options) {
   const separator = findMatches(text, CLAUSE_SEPARATOR)
     .slice(0, MAX_SEPARATOR_COUNT)
     .find(({ index }) => startsNote(text, index, options))
   const [remark] = findFoldedMatches(text, REMARK_PATTERNS[options.language])
-  return Math.min(separator?.index ?? text.length, remark?.start ?? text.length)
+  const noteIndex = Math.min(separator?.index ?? text.length, remark?.start ?? text.length)
+  const [name, note] = [trimPunctuation(text.slice(0, noteIndex)), text.slice(noteIndex)]
+
+  // The two amounts of "1 large or 2 small onions" share the noun.
+  const lacksNoun = remark?.start === noteIndex && remark.groups.furtherAmount && isDescription(name, options.language)
+  return { name: lacksNoun ? `${name} ${note.split(CLAUSE_SEPARATOR)[0].split(' ').at(-1)}` : name, note }
 }
 
 /** Splits the text beside an amount into { name, notes }. `options` is { language, hasAmount }. */
 export function splitNameAndNotes(text, options) {
   const parentheses = findMatches(text, PARENTHESIS).map(([, content]) => content.replace(NESTED_PARENTHESIS, '$1'))
   const plainText = trimPunctuation(text.replace(PARENTHESIS, '').replace(/ +(?=[ ,])/g, ''))
-  const noteIndex = findNoteIndex(plainText, options)
-  return {
-    name: trimPunctuation(plainText.slice(0, noteIndex)),
-    notes: [...parentheses, plainText.slice(noteIndex)],
-  }
+  const { name, note } = splitAtNote(plainText, options)
+  return { name, notes: [...parentheses, note] }
 }
