@@ -21,6 +21,7 @@ module.exports = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
@@ -28,6 +29,19 @@ module.exports = {
     // to any of them would remove the microphone permission from the whole app.
     infoPlist: { ...permissionTexts },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        // The app group that the live activity shares, and the clock that keeps timers right.
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+          NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,
@@ -53,11 +67,12 @@ module.exports = {
         enableRemoteNotifications: false,
         icon: './assets/images/notification-icon.png',
         color: ACCENT_COLOR,
-        sounds: ['./assets/sounds/timer_chime.wav', './assets/sounds/timer_silent.wav'],
+        sounds: ['./assets/sounds/timer_alarm.wav', './assets/sounds/timer_silent.wav'],
       },
     ],
     'expo-speech-recognition',
     ['expo-splash-screen', { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: LINEN_COLOR }],
+    './plugins/withWidgetPrivacyManifest',
     ['expo-widgets', { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}` }],
     './plugins/withBundledTextRecognition',
     './plugins/withOfflineRelease',

@@ -98,8 +98,8 @@ test('the Android activity is not restarted by folding or rotating', () => {
 
 test('the notification icon and sounds are native resources', () => {
   assert.ok(findByName(application['meta-data'], 'expo.modules.notifications.default_notification_icon'))
-  assert.ok(existsSync(resolveOutput('android/app/src/main/res/raw/timer_chime.wav')))
-  assert.match(readText('ios/Simmerfold.xcodeproj/project.pbxproj'), /timer_chime\.wav in Resources/)
+  assert.ok(existsSync(resolveOutput('android/app/src/main/res/raw/timer_alarm.wav')))
+  assert.match(readText('ios/Simmerfold.xcodeproj/project.pbxproj'), /timer_alarm\.wav in Resources/)
   assert.match(readText('ios/Simmerfold.xcodeproj/project.pbxproj'), /timer_silent\.wav in Resources/)
 })
 
@@ -135,18 +135,51 @@ for (const key of USAGE_DESCRIPTION_KEYS) {
   })
 }
 
-test('Android links its local modules, builds expo-camera from source and excludes the iOS-only packages', () => {
+test('Android links its local modules, builds two packages from source and excludes the iOS-only packages', () => {
   const { moduleNames, configuration } = resolveAutolinking('android')
-  const candidates = ['countdown-notification', 'folding-feature', '@expo/ui', 'expo-updates', 'expo-widgets']
+  const candidates = [
+    'countdown-notification',
+    'folding-feature',
+    'uptime-clock',
+    '@expo/ui',
+    'expo-updates',
+    'expo-widgets',
+  ]
   assert.deepEqual(
     candidates.filter(name => moduleNames.includes(name)),
-    ['countdown-notification', 'folding-feature'],
+    ['countdown-notification', 'folding-feature', 'uptime-clock'],
   )
-  assert.deepEqual(configuration.buildFromSource, ['expo-camera'])
+  assert.deepEqual(configuration.buildFromSource, ['expo-audio', 'expo-camera'])
 })
 
-test('iOS links the StoreKit module', () => {
-  assert.ok(resolveAutolinking('apple').moduleNames.includes('store-kit-bridge'))
+test('iOS links its local modules', () => {
+  const { moduleNames } = resolveAutolinking('apple')
+  for (const name of ['store-kit-bridge', 'uptime-clock'])
+    assert.ok(moduleNames.includes(name), `${name} is not linked`)
+})
+
+test('the app and the widget extension declare their use of the app group', () => {
+  for (const target of ['Simmerfold', 'ExpoWidgetsTarget']) {
+    const [apiType] = readPlist(`ios/${target}/PrivacyInfo.xcprivacy`).NSPrivacyAccessedAPITypes
+    assert.deepEqual(apiType.NSPrivacyAccessedAPITypeReasons, ['1C8F.1'])
+  }
+})
+
+test('the privacy manifest is a resource of the widget extension', () => {
+  const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj(outputDirectory)
+  const { files } = project.pbxResourcesBuildPhaseObj(project.findTargetKey('ExpoWidgetsTarget'))
+  const getPath = ({ value }) => project.pbxFileReferenceSection()[project.pbxBuildFileSection()[value].fileRef].path
+  assert.deepEqual(files.map(getPath), ['"ExpoWidgetsTarget/PrivacyInfo.xcprivacy"'])
+})
+
+test('the Android audio and speech patches are applied', () => {
+  const readSource = (name, file) => readText(`node_modules/${name}/android/src/main/java/expo/modules/${file}`)
+  assert.match(readSource('expo-audio', 'audio/AudioPlayer.kt'), /C\.USAGE_ALARM/)
+  assert.match(readSource('expo-audio', 'audio/AudioModule.kt'), /shouldRouteThroughEarpiece\?\.let/)
+  assert.doesNotMatch(
+    readSource('expo-speech-recognition', 'speechrecognition/ExpoSpeechService.kt'),
+    /Log\.d\(.*message/,
+  )
 })
 
 test('the iOS speech and text recognition patches are applied', () => {

@@ -1,11 +1,13 @@
-// Writes the notification sounds to assets/sounds/. Usage: node scripts/generateSounds.mjs
+// Writes the timer sounds to assets/sounds/. Usage: node scripts/generateSounds.mjs
 import { writeFileSync } from 'node:fs'
 
 const OUTPUT_DIRECTORY = new URL('../assets/sounds/', import.meta.url)
-const SAMPLE_RATE_HZ = 44_100
+const SAMPLE_RATE_HZ = 22_050
 const BYTES_PER_SAMPLE = 2
 const WAV_HEADER_SIZE = 44
 const CHIME_DURATION_SEC = 2
+// iOS replaces a notification sound of 30 seconds or more with its default.
+const ALARM_CHIME_COUNT = 11
 const SILENCE_DURATION_SEC = 0.5
 const ATTACK_SEC = 0.004
 const FADE_OUT_SEC = 0.3
@@ -75,5 +77,8 @@ function encodeWav(samples) {
 }
 
 const silence = new Array(SILENCE_DURATION_SEC * SAMPLE_RATE_HZ).fill(0)
-writeFileSync(new URL('timer_chime.wav', OUTPUT_DIRECTORY), encodeWav(synthesizeChime()))
+const chime = synthesizeChime()
+const alarm = new Array(ALARM_CHIME_COUNT).fill([...chime, ...silence]).flat()
+writeFileSync(new URL('timer_chime.wav', OUTPUT_DIRECTORY), encodeWav(chime))
+writeFileSync(new URL('timer_alarm.wav', OUTPUT_DIRECTORY), encodeWav(alarm))
 writeFileSync(new URL('timer_silent.wav', OUTPUT_DIRECTORY), encodeWav(silence))

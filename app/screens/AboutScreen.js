@@ -12,6 +12,7 @@ import FormScrollView from '../components/layout/FormScrollView'
 import ScreenFooter from '../components/layout/ScreenFooter'
 import ScreenFrame from '../components/layout/ScreenFrame'
 import ScreenHeader from '../components/layout/ScreenHeader'
+import PrivacyPolicyLink from '../components/settings/PrivacyPolicyLink'
 import { useAppStores } from '../context/AppContext'
 
 export default function AboutScreen({ navigation }) {
@@ -24,12 +25,13 @@ export default function AboutScreen({ navigation }) {
       <ScreenHeader title={t('about.title')} onBack={navigation.goBack} />
       <FormScrollView>
         <Wordmark caption={t('about.version', { version: appVersion })} />
-        {['privacy', 'recipes'].map(topic => (
+        {['recipes', 'privacy'].map(topic => (
           <View key={topic}>
             <SectionHeading title={t(`about.${topic}.title`)} />
             <AppText>{t(`about.${topic}.text`)}</AppText>
           </View>
         ))}
+        <PrivacyPolicyLink />
         <SectionHeading title={t('about.fontLicenses')} />
         {fontLicenses.map(license => (
           <ListRow

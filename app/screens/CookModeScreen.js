@@ -12,10 +12,10 @@ import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation'
 import { useRecipe } from '../hooks/useRecipe'
 
 // Mounted only while Cook Mode is the focused screen.
-function HandsFreeEffects({ recipe }) {
+function HandsFreeEffects({ recipe, selectRecipe }) {
   const { voice } = useAppStores()
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  useEffect(() => voice.setRecipe(recipe), [voice, recipe])
+  useEffect(() => voice.setRecipe(recipe, selectRecipe), [voice, recipe, selectRecipe])
   useEffect(() => () => voice.setRecipe(null), [voice])
   return null
 }
@@ -43,7 +43,7 @@ function CookModeScreen({ navigation, route }) {
 
   return (
     <>
-      {isFocused && <HandsFreeEffects recipe={recipe} />}
+      {isFocused && <HandsFreeEffects recipe={recipe} selectRecipe={selectRecipe} />}
       {recipe ? (
         <CookPanes recipe={recipe} onSelectDish={selectRecipe} onExit={navigation.goBack} onFinish={finishDish} />
       ) : (

@@ -9,6 +9,7 @@ import Material from '../components/core/Material'
 import Notice from '../components/core/Notice'
 import Wordmark from '../components/core/Wordmark'
 import StandaloneFrame from '../components/layout/StandaloneFrame'
+import PrivacyPolicyLink from '../components/settings/PrivacyPolicyLink'
 import { useAppStores } from '../context/AppContext'
 import { RADIUS } from '../style/tokens'
 
@@ -48,6 +49,7 @@ function PurchaseScreen() {
         disabled={activeRequest === 'purchase'}
         onPress={restorePurchase}
       />
+      <PrivacyPolicyLink />
     </StandaloneFrame>
   )
 }

@@ -1,16 +1,18 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { Platform } from 'react-native'
 import chimeAsset from '../../assets/sounds/timer_chime.wav'
 
-// iOS resets every omitted field, so the mode is always passed whole.
+// iOS resets every omitted field. On Android, any shouldRouteThroughEarpiece would switch the speakerphone.
 const AUDIO_MODE = {
   playsInSilentMode: true,
-  interruptionMode: 'duckOthers',
+  // Ducking needs audio focus, for which Android would wait until a phone call has ended.
+  interruptionMode: Platform.OS === 'android' ? 'mixWithOthers' : 'duckOthers',
   allowsRecording: false,
   allowsBackgroundRecording: false,
   shouldPlayInBackground: false,
-  shouldRouteThroughEarpiece: false,
 }
 
+/** On Android, the expo-audio patch plays the chime at the alarm volume. */
 export function createChimePlayer() {
   // Created on first use: the native constructor blocks on Android's main thread, and an exception would end the launch.
   let player = null

@@ -4,6 +4,8 @@ import { randomUUID } from 'expo-crypto'
 import { getLocales } from 'expo-localization'
 import { AccessibilityInfo, Linking, Share } from 'react-native'
 import { isInForeground, subscribeToForeground } from './foregroundState'
+import { subscribeToUncaughtErrors } from './uncaughtErrors'
+import { getUptimeMs } from './uptimeClock'
 
 /** `measurementSystem` is 'metric', 'us', 'uk' or null. */
 function getLocale() {
@@ -21,6 +23,8 @@ export const device = {
   openSystemSettings: () => Linking.openSettings(),
   isInForeground,
   subscribeToForeground,
+  subscribeToUncaughtErrors,
+  getUptimeMs,
   announce: text => AccessibilityInfo.announceForAccessibility(text),
   readClipboardText: () => getStringAsync(),
   shareText: text => Share.share({ message: text }),

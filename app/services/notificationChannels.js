@@ -3,28 +3,31 @@ import {
   AndroidAudioUsage,
   AndroidImportance,
   AndroidNotificationVisibility,
+  deleteNotificationChannelAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications'
 import { Platform } from 'react-native'
 
-const CHIME_SOUND = 'timer_chime.wav'
+const ALARM_SOUND = 'timer_alarm.wav'
 const SILENT_SOUND = 'timer_silent.wav'
-const VIBRATION_PATTERN_MS = [0, 500, 250, 500, 250, 500]
+// As long as the sound: 22 times a vibration and a pause.
+const VIBRATION_PATTERN_MS = [0, ...new Array(22).fill([800, 450]).flat()]
 
 // Android fixes a channel's sound and vibration at creation. Changing either needs a new version in the id.
 const CHANNELS = [
-  { id: 'timer-chime-vibration-v1', nameKey: 'chimeAndVibration', chime: true, haptics: true },
-  { id: 'timer-chime-v1', nameKey: 'chime', chime: true, haptics: false },
-  { id: 'timer-vibration-v1', nameKey: 'vibration', chime: false, haptics: true },
+  { id: 'timer-chime-vibration-v2', nameKey: 'chimeAndVibration', chime: true, haptics: true },
+  { id: 'timer-chime-v2', nameKey: 'chime', chime: true, haptics: false },
+  { id: 'timer-vibration-v2', nameKey: 'vibration', chime: false, haptics: true },
   { id: 'timer-silent-v1', nameKey: 'silent', chime: false, haptics: false },
 ]
+const RETIRED_CHANNEL_IDS = ['timer-chime-vibration-v1', 'timer-chime-v1', 'timer-vibration-v1']
 
 function createChannel({ id, chime, haptics }, name) {
   return setNotificationChannelAsync(id, {
     name,
     importance: AndroidImportance.HIGH,
     lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
-    sound: chime ? CHIME_SOUND : null,
+    sound: chime ? ALARM_SOUND : null,
     audioAttributes: { usage: AndroidAudioUsage.ALARM, contentType: AndroidAudioContentType.SONIFICATION },
     enableVibrate: haptics,
     ...(haptics && { vibrationPattern: VIBRATION_PATTERN_MS }),
@@ -34,6 +37,7 @@ function createChannel({ id, chime, haptics }, name) {
 export async function createChannels(channelNames) {
   if (Platform.OS !== 'android') return
   await Promise.all(CHANNELS.map(channel => createChannel(channel, channelNames[channel.nameKey])))
+  await Promise.all(RETIRED_CHANNEL_IDS.map(id => deleteNotificationChannelAsync(id)))
 }
 
 export function getChannelId({ chime, haptics }) {
@@ -41,7 +45,7 @@ export function getChannelId({ chime, haptics }) {
 }
 
 function getSound({ chime, haptics }) {
-  if (chime) return CHIME_SOUND
+  if (chime) return ALARM_SOUND
   // iOS vibrates only for a notification that has a sound.
   return haptics && Platform.OS === 'ios' ? SILENT_SOUND : false
 }

@@ -1,6 +1,6 @@
 import { ExpoSpeechRecognitionModule as recognitionModule } from 'expo-speech-recognition'
 import { Platform } from 'react-native'
-import { findOfflineSpeechLocale } from './findOfflineSpeechLocale'
+import { downloadModel, findModelRemedy, findOfflineSpeechLocale } from './speechModels'
 import { toPermissionState } from './toPermissionState'
 
 const RECOGNITION_OPTIONS = {
@@ -22,6 +22,26 @@ const ERROR_CODES = {
   'service-not-allowed': Platform.select({ ios: 'language', android: 'permission' }),
 }
 
+// iOS reports a momentarily busy recognizer with the same code as a missing model.
+const BUSY_ERROR_MESSAGE = 'Recognizer is unavailable'
+const STOP_TIMEOUT_MS = 500
+
+function classifyError({ error, message }) {
+  return message === BUSY_ERROR_MESSAGE ? 'transient' : (ERROR_CODES[error] ?? 'transient')
+}
+
+function waitForEndEvent() {
+  return new Promise(resolve => {
+    const subscription = recognitionModule.addListener('end', finishWaiting)
+    const timeoutId = setTimeout(finishWaiting, STOP_TIMEOUT_MS)
+    function finishWaiting() {
+      subscription.remove()
+      clearTimeout(timeoutId)
+      resolve()
+    }
+  })
+}
+
 function addNativeListeners(listener) {
   return [
     recognitionModule.addListener('start', () => listener({ type: 'start' })),
@@ -31,8 +51,8 @@ function addNativeListeners(listener) {
     }),
     // A segment that closes without text emits 'nomatch' in place of its final result.
     recognitionModule.addListener('nomatch', () => listener({ type: 'result', transcript: '', isFinal: true })),
-    recognitionModule.addListener('error', ({ error }) => {
-      if (error !== 'aborted') listener({ type: 'error', code: ERROR_CODES[error] ?? 'transient' })
+    recognitionModule.addListener('error', event => {
+      if (event.error !== 'aborted') listener({ type: 'error', code: classifyError(event) })
     }),
   ]
 }
@@ -42,6 +62,7 @@ export function createSpeechRecognizer() {
   // Each lookup creates native recognizers, and listening restarts after every chime.
   const localeByLanguage = new Map()
   let latestRequestId = 0
+  let stopPromise = Promise.resolve()
 
   async function refreshLocale(language) {
     const locale = await findOfflineSpeechLocale(language)
@@ -68,6 +89,7 @@ export function createSpeechRecognizer() {
   // The library's stop() would still deliver a final result; abort() discards it.
   function stopListening() {
     latestRequestId++
+    stopPromise = waitForEndEvent()
     recognitionModule.abort()
   }
 
@@ -84,8 +106,11 @@ export function createSpeechRecognizer() {
     getPermission: async () => toPermissionState(await recognitionModule.getMicrophonePermissionsAsync()),
     requestPermission: async () => toPermissionState(await recognitionModule.requestMicrophonePermissionsAsync()),
     isAvailableOffline: async language => (await refreshLocale(language)) !== null,
+    findModelRemedy,
+    downloadModel,
     startListening,
     stopListening,
+    waitUntilStopped: () => stopPromise,
     subscribeToEvents,
   }
 }

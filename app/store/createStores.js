@@ -59,7 +59,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const notificationScheduler = new NotificationScheduler({ services, i18n, settings, device, timers, notifications })
   const liveActivityPublisher = new LiveActivityPublisher({ services, i18n, settings, device, timers })
   const cover = new CoverStore({ layout, timers, alarm })
-  const voice = new VoiceStore({ services, i18n, messages, settings, device, sessions, timers, alarm, cover })
+  const voice = new VoiceStore({ services, i18n, messages, settings, device, sessions, recipes, timers, alarm, cover })
 
   return {
     messages,

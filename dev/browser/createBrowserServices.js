@@ -23,6 +23,14 @@ async function readCatalogSeed() {
   return parseCatalogSeed(await response.text())
 }
 
+function subscribeToUncaughtErrors(listener) {
+  const controller = new AbortController()
+  const options = { signal: controller.signal }
+  window.addEventListener('error', ({ error }) => error && listener(error), options)
+  window.addEventListener('unhandledrejection', ({ reason }) => listener(reason), options)
+  return () => controller.abort()
+}
+
 /** The real database, audio, clipboard and locale, with stand-ins for what a browser lacks. */
 export function createBrowserServices() {
   reportFontScale(globalThis.emulatedFontScale ?? 1)
@@ -31,9 +39,15 @@ export function createBrowserServices() {
     foods,
     catalogHash: catalogVersion.hash,
     readCatalogSeed,
-    device: { ...device, shareText: text => setStringAsync(text), openSystemSettings: doNothing },
+    device: {
+      ...device,
+      shareText: text => setStringAsync(text),
+      openSystemSettings: doNothing,
+      subscribeToUncaughtErrors,
+      getUptimeMs: () => performance.now(),
+    },
     chimePlayer: createChimePlayer(),
-    haptics: { playAlarm: doNothing, playTick: doNothing },
+    haptics: { playAlarm: doNothing, stopAlarm: doNothing, playTick: doNothing },
     liveActivity: { start: doNothing, update: doNothing, end: doNothing },
     notifications: createFakeNotifications(),
     posture: createFakePosture(),

@@ -25,11 +25,14 @@ export function createFakeSpeechRecognizer() {
     getPermission: async () => permission,
     requestPermission: async () => (permission = permission === 'denied' ? 'denied' : 'granted'),
     isAvailableOffline: async () => true,
+    findModelRemedy: async () => null,
+    downloadModel: async () => {},
     async startListening({ language }) {
       activeLanguage = language
       emitter.emit({ type: 'start' })
     },
     stopListening: endSession,
+    waitUntilStopped: async () => {},
     subscribeToEvents: emitter.subscribe,
 
     emitEvent: emitter.emit,

@@ -1,14 +1,13 @@
 import { act, screen, within, fireEvent } from '@testing-library/react-native'
 
 import { renderApp } from '../support/renderApp'
-import { pressButton, pressControl, selectTab, startCooking } from '../support/userActions'
+import { pressControl, selectTab, startCooking } from '../support/userActions'
 
 test('acceptance check 10: saying "Weiter" with German voice moves from step 2 to step 3', async () => {
   const services = await renderApp()
   await selectTab('Settings')
   await fireEvent.press(within(screen.getByLabelText('Voice language')).getByRole('radio', { name: 'Deutsch' }))
   await pressControl('switch', 'Voice commands')
-  await pressButton('Continue')
   await selectTab('Library')
   await startCooking('Parmesan Risotto', { stepNumber: 2 })
 

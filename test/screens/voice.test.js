@@ -14,10 +14,9 @@ beforeEach(async () => {
 })
 
 test('a denied microphone greys out the button and points to the system settings', async () => {
-  await pressVoiceButton()
   recognizer.setPermission('denied')
 
-  await pressButton('Continue')
+  await pressVoiceButton()
 
   expect(screen.getByText('Enable microphone in system settings.')).toBeOnTheScreen()
   expect(getVoiceButton()).toHaveStyle({ opacity: 0.33 })
@@ -35,7 +34,6 @@ test('a language without on-device recognition leaves voice off', async () => {
 describe('with voice on', () => {
   beforeEach(async () => {
     await pressVoiceButton()
-    await pressButton('Continue')
   })
 
   test('a command shows what was heard and what it did', async () => {

@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { Platform } from 'react-native'
 import { createChimePlayer } from '../../app/services/chimePlayer'
 import chimeAsset from '../../assets/sounds/timer_chime.wav'
 
@@ -15,17 +16,16 @@ function setUpPlayer() {
   return { calls, chimePlayer: createChimePlayer() }
 }
 
-test('the chime plays in silent mode and ducks other audio', async () => {
+test('the chime plays in silent mode, without changing the route or waiting for audio focus on Android', async () => {
   await setUpPlayer().chimePlayer.playChime()
 
   expect(createAudioPlayer).toHaveBeenLastCalledWith(chimeAsset)
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({
     allowsBackgroundRecording: false,
     allowsRecording: false,
-    interruptionMode: 'duckOthers',
+    interruptionMode: Platform.select({ ios: 'duckOthers', android: 'mixWithOthers' }),
     playsInSilentMode: true,
     shouldPlayInBackground: false,
-    shouldRouteThroughEarpiece: false,
   })
 })
 

@@ -1,12 +1,15 @@
-import { notificationAsync, selectionAsync } from 'expo-haptics'
+import { selectionAsync } from 'expo-haptics'
+import { Platform, Vibration } from 'react-native'
 import { haptics } from '../../app/services/haptics'
 
 jest.mock('expo-haptics')
 
-test('playAlarm plays the longest notification pattern', () => {
+test('playAlarm runs the vibration motor three times', () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockReturnValue()
+
   haptics.playAlarm()
 
-  expect(notificationAsync.mock.calls).toEqual([['error']])
+  expect(vibrate.mock.calls).toEqual([[Platform.select({ android: [0, 600, 200, 600, 200, 600], ios: [0, 800, 800] })]])
 })
 
 test('playTick plays the selection pattern', () => {

@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs'
 import * as Notifications from 'expo-notifications'
 import { AppState, Platform } from 'react-native'
 import { createNotifications } from '../../app/services/notifications'
 
 jest.mock('expo-notifications', () => ({
+  deleteNotificationChannelAsync: jest.fn(),
   AndroidAudioContentType: { SONIFICATION: 4 },
   AndroidAudioUsage: { ALARM: 4 },
   AndroidImportance: { HIGH: 6 },
@@ -23,7 +25,7 @@ jest.mock('expo-notifications', () => ({
 }))
 
 const NOW_MS = 1_000_000
-const VIBRATION = [0, 500, 250, 500, 250, 500]
+const VIBRATION = [0, ...new Array(22).fill([800, 450]).flat()]
 const TIMER = { id: 't1', endsAt: 1_060_000, title: 'Risotto', body: 'Step 2', chime: true, haptics: true }
 const LABELS = {
   channelNames: { chimeAndVibration: 'Both', chime: 'Chime', vibration: 'Vibration', silent: 'Silent' },
@@ -52,16 +54,16 @@ test('scheduleNotification requests a time-sensitive alarm-clock notification un
       categoryIdentifier: 'timer',
       interruptionLevel: 'timeSensitive',
       priority: 'max',
-      sound: 'timer_chime.wav',
+      sound: 'timer_alarm.wav',
       vibrate: VIBRATION,
     },
-    trigger: { type: 'date', date: 1_060_000, channelId: 'timer-chime-vibration-v1', delivery: 'alarmClock' },
+    trigger: { type: 'date', date: 1_060_000, channelId: 'timer-chime-vibration-v2', delivery: 'alarmClock' },
   })
 })
 
 test.each([
-  [true, false, 'timer-chime-v1', 'timer_chime.wav', undefined],
-  [false, true, 'timer-vibration-v1', Platform.select({ ios: 'timer_silent.wav', android: false }), VIBRATION],
+  [true, false, 'timer-chime-v2', 'timer_alarm.wav', undefined],
+  [false, true, 'timer-vibration-v2', Platform.select({ ios: 'timer_silent.wav', android: false }), VIBRATION],
   [false, false, 'timer-silent-v1', false, undefined],
 ])('scheduleNotification with chime %s and haptics %s uses %s', async (chime, haptics, channelId, sound, vibrate) => {
   const { content, trigger } = await scheduleTimer({ chime, haptics })
@@ -87,9 +89,9 @@ test('configureNotifications creates four alarm channels on Android and none on 
   }
   const vibration = { enableVibrate: true, vibrationPattern: VIBRATION }
   const androidCalls = [
-    ['timer-chime-vibration-v1', { ...alarm, name: 'Both', sound: 'timer_chime.wav', ...vibration }],
-    ['timer-chime-v1', { ...alarm, name: 'Chime', sound: 'timer_chime.wav', enableVibrate: false }],
-    ['timer-vibration-v1', { ...alarm, name: 'Vibration', sound: null, ...vibration }],
+    ['timer-chime-vibration-v2', { ...alarm, name: 'Both', sound: 'timer_alarm.wav', ...vibration }],
+    ['timer-chime-v2', { ...alarm, name: 'Chime', sound: 'timer_alarm.wav', enableVibrate: false }],
+    ['timer-vibration-v2', { ...alarm, name: 'Vibration', sound: null, ...vibration }],
     ['timer-silent-v1', { ...alarm, name: 'Silent', sound: null, enableVibrate: false }],
   ]
 
@@ -161,4 +163,12 @@ test('a refused exact alarm permission can be requested again', async () => {
   Notifications.requestExactAlarmPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true })
 
   expect(await notifications.requestExactAlarmPermission()).toBe('undetermined')
+})
+
+test('the notification sound lasts 20 to 29 seconds', () => {
+  const wavFile = readFileSync('assets/sounds/timer_alarm.wav')
+  const [bytesPerSecond, dataSize] = [28, 40].map(offset => wavFile.readUInt32LE(offset))
+
+  expect(dataSize / bytesPerSecond).toBeGreaterThanOrEqual(20)
+  expect(dataSize / bytesPerSecond).toBeLessThanOrEqual(29)
 })

@@ -127,3 +127,18 @@ test('no event is delivered after unsubscribing', async () => {
 
   expect(events).toEqual([])
 })
+
+test('a momentarily unavailable recognizer is a transient error', () => {
+  nativeModule.emit('error', { error: 'service-not-allowed', message: 'Recognizer is unavailable' })
+
+  expect(events).toEqual([{ type: 'error', code: 'transient' }])
+})
+
+test('waitUntilStopped resolves after the native session has ended', async () => {
+  nativeModule.abort.mockImplementation(() => setTimeout(() => nativeModule.emit('end'), 10))
+  recognizer.stopListening()
+
+  await recognizer.waitUntilStopped()
+
+  expect(events).toEqual([{ type: 'end' }])
+})

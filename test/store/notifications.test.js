@@ -192,3 +192,36 @@ describe('permissions', () => {
     expect(service.scheduleNotification).toHaveBeenCalledTimes(1)
   })
 })
+
+describe('when the system refuses to schedule a notification', () => {
+  async function launchWithFailedTimer() {
+    suppressWarnings()
+    const stores = await launchSampleStores()
+    jest.spyOn(stores.services.notifications, 'scheduleNotification').mockRejectedValueOnce(new Error('Alarm limit'))
+    startTimer(stores, 60)
+    await advanceTime()
+    return stores
+  }
+
+  test('the user is warned', async () => {
+    const { notifications, messages } = await launchWithFailedTimer()
+
+    expect([notifications.shouldWarn, messages.message.text]).toEqual([true, "Timers can't ring in the background"])
+  })
+
+  test('a successful retry clears the warning', async () => {
+    const stores = await launchWithFailedTimer()
+
+    await suspendApp(stores, 1000)
+
+    expect(stores.notifications.shouldWarn).toBe(false)
+  })
+
+  test('a timer that ended in the background rings on return', async () => {
+    const stores = await launchWithFailedTimer()
+
+    await suspendApp(stores, 70_000)
+
+    expect(stores.alarm.isRinging).toBe(true)
+  })
+})

@@ -112,3 +112,61 @@ test('"stop the alarm" dismisses a done timer that no longer rings', async () =>
 
   expect(getTimerStates()).toEqual(['running'])
 })
+
+test('"one more minute" after "stop the alarm" restarts the timer that rang', async () => {
+  startTimer(stores, 1)
+  startTimer(stores, 600, { recipeId: 'soup' })
+  await advanceTime(4000)
+
+  emitUtterance('stop the alarm')
+  emitUtterance('one more minute')
+
+  expect(stores.timers.runningTimers.map(timer => timer.durationSec)).toEqual([60, 600])
+})
+
+test.each([
+  ['en', 'stop timer'],
+  ['en', 'stop the timer'],
+  ['de', 'Timer stoppen'],
+  ['de', 'Timer aus'],
+  ['tr', 'durdur'],
+])('in %s, %j stops the alarm and leaves other timers running', async (language, utterance) => {
+  await stores.voice.setVoiceLanguage(language)
+  startTimer(stores, 1)
+  startTimer(stores, 600)
+  await advanceTime(4000)
+
+  emitUtterance(utterance)
+
+  expect([stores.alarm.isRinging, getTimerStates()]).toEqual([false, ['done', 'running']])
+})
+
+test.each([
+  ['en', 'timer five minutes', 300],
+  ['en', 'Set a timer for an hour and a half, please', 5400],
+  ['de', 'Timer fünf Minuten', 300],
+  ['de', 'Stell den Wecker auf 25 Minuten', 1500],
+  ['tr', 'beş dakika sayaç', 300],
+  ['tr', 'sayacı 7 dakikaya kur', 420],
+])('in %s, %j starts a timer of %i s for the dish', async (language, utterance, durationSec) => {
+  await stores.voice.setVoiceLanguage(language)
+
+  emitUtterance(utterance)
+
+  expect(stores.timers.visibleTimers).toMatchObject([{ durationSec, recipeId: 'soup' }])
+})
+
+test.each([
+  ['next dish', [['omelet']]],
+  ['previous dish', [['omelet']]],
+  ['switch to the omelet', [['omelet']]],
+  ['switch to the news', []],
+])('with the soup and the omelet cooking, %j selects %j', (utterance, expected) => {
+  const selectRecipe = jest.fn()
+  for (const recipeId of ['soup', 'omelet']) stores.sessions.getSession(recipeId).startCooking()
+  stores.voice.setRecipe(SOUP, selectRecipe)
+
+  emitUtterance(utterance)
+
+  expect(selectRecipe.mock.calls).toEqual(expected)
+})

@@ -20,10 +20,10 @@ describe('turning voice on', () => {
     recognizer = stores.services.speechRecognizer
   })
 
-  test('explains the permission before asking for it', async () => {
+  test('asks the system for the microphone at once', async () => {
     await stores.voice.toggleVoice()
 
-    expect(stores.voice).toMatchObject({ isExplainingPermission: true, permission: 'undetermined' })
+    expect(stores.voice).toMatchObject({ isEnabled: true, permission: 'granted' })
   })
 
   test('reports a refused permission', async () => {
@@ -40,6 +40,17 @@ describe('turning voice on', () => {
     await stores.voice.toggleVoice()
 
     expect([stores.voice.status, getMessageText(stores)]).toEqual(['off', UNAVAILABLE_MESSAGE])
+  })
+
+  test('offers to download a missing offline model', async () => {
+    recognizer.isAvailableOffline = async () => false
+    recognizer.findModelRemedy = async () => 'download'
+    recognizer.downloadModel = jest.fn()
+    await stores.voice.toggleVoice()
+
+    await stores.voice.applyModelRemedy()
+
+    expect(recognizer.downloadModel).toHaveBeenCalledWith('en')
   })
 })
 
@@ -75,11 +86,15 @@ describe('with voice on in Cook Mode', () => {
     expect(getAnnouncements()).toEqual(['Step 3 of 3'])
   })
 
-  test('an interim command word that continues as conversation does nothing', async () => {
-    emitResult('next')
-    await advanceTime(400)
-    emitResult('next week')
-    await advanceTime(2000)
+  test.each([
+    ['next', 'week'],
+    ['put the lid', 'back'],
+    ['okay next', 'we need plates'],
+  ])('%j and, 0.9 s later, %j do nothing', async (firstPart, secondPart) => {
+    emitResult(firstPart)
+    await advanceTime(900)
+    emitResult(`${firstPart} ${secondPart}`)
+    await advanceTime(5000)
 
     expect(getAnnouncements()).toEqual([])
   })
@@ -110,6 +125,18 @@ describe('with voice on in Cook Mode', () => {
     await advanceTime(4000)
 
     expect([...statuses, stores.voice.status]).toEqual(['waiting', 'listening'])
+  })
+
+  test('a chime waits until the recognizer has released the microphone', async () => {
+    recognizer.waitUntilStopped = () => new Promise(resolve => setTimeout(resolve, 200))
+    const { calls } = stores.services.chimePlayer.playChime.mock
+    startTimer(stores, 1)
+
+    await advanceTime(1100)
+    const earlyCallCount = calls.length
+    await advanceTime(200)
+
+    expect([earlyCallCount, calls.length]).toEqual([0, 1])
   })
 
   test('listening resumes after an interruption', async () => {

@@ -4,31 +4,31 @@ import { useTranslation } from 'react-i18next'
 import { useAppStores } from '../../context/AppContext'
 import ConfirmSheet from '../core/ConfirmSheet'
 
-/** Explains a permission before the system asks for it. */
+/** Explains what timers and voice need from the system. */
 function PermissionSheets() {
   const { t } = useTranslation()
   const { notifications, voice } = useAppStores()
-  const buttonLabels = { confirmLabel: t('common.continue'), cancelLabel: t('common.notNow') }
   const needsExactAlarms = notifications.permissions.exactAlarms !== 'granted'
 
   return (
     <>
       {notifications.shouldExplainPermission && (
         <ConfirmSheet
-          {...buttonLabels}
+          confirmLabel={t('common.continue')}
+          cancelLabel={t('common.notNow')}
           title={t('notifications.permissionTitle')}
           message={t(needsExactAlarms ? 'notifications.exactAlarmReason' : 'notifications.permissionReason')}
           onConfirm={notifications.requestPermissions}
           onDismiss={notifications.dismissExplanation}
         />
       )}
-      {voice.isExplainingPermission && (
+      {voice.modelRemedy && (
         <ConfirmSheet
-          {...buttonLabels}
-          title={t('voice.permissionTitle')}
-          message={t('voice.permissionReason')}
-          onConfirm={voice.requestPermission}
-          onDismiss={voice.dismissExplanation}
+          title={t('voice.unavailable')}
+          message={t(`voice.remedies.${voice.modelRemedy}`)}
+          confirmLabel={t(voice.modelRemedy === 'download' ? 'voice.download' : 'common.openSettings')}
+          onConfirm={voice.applyModelRemedy}
+          onDismiss={() => voice.setModelRemedy(null)}
         />
       )}
     </>

@@ -3,11 +3,13 @@ import { makeStoreObservable } from './makeStoreObservable'
 
 export class DeviceStore {
   isInForeground = true
-  foregroundSinceMs = Date.now()
+  // On the uptime clock, which the user cannot set.
+  foregroundSinceMs
   #dependencies
 
   constructor({ services, messages, settings }) {
     this.#dependencies = { services, messages, settings }
+    this.foregroundSinceMs = services.device.getUptimeMs()
     makeStoreObservable(this)
   }
 
@@ -19,8 +21,13 @@ export class DeviceStore {
   }
 
   setForeground(isInForeground) {
-    if (isInForeground && !this.isInForeground) this.foregroundSinceMs = Date.now()
+    if (isInForeground && !this.isInForeground)
+      this.foregroundSinceMs = this.#dependencies.services.device.getUptimeMs()
     this.isInForeground = isInForeground
+  }
+
+  getForegroundDurationMs() {
+    return this.#dependencies.services.device.getUptimeMs() - this.foregroundSinceMs
   }
 
   playTick() {

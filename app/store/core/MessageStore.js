@@ -1,7 +1,7 @@
 import { observableRef } from 'mobx'
 
 import { classifyDatabaseError } from '../../database/databaseErrors'
-import { callOptionalService } from './callOptionalService'
+import { callOptionalService, subscribeToOptionalService } from './callOptionalService'
 import { makeStoreObservable } from './makeStoreObservable'
 
 export class MessageStore {
@@ -11,6 +11,12 @@ export class MessageStore {
   constructor({ services, i18n }) {
     this.#dependencies = { services, i18n }
     makeStoreObservable(this, { message: observableRef })
+  }
+
+  startEffects() {
+    const { device } = this.#dependencies.services
+    const reportError = error => this.#showFailure('errors.unexpected', error)
+    return [subscribeToOptionalService(() => device.subscribeToUncaughtErrors(reportError))]
   }
 
   showMessage(translationKey, { values, icon = 'check-circle-outline', caption, onUndo } = {}) {
@@ -34,13 +40,17 @@ export class MessageStore {
     try {
       return await task()
     } catch (error) {
-      console.warn(`Task failed with message ${translationKey}:`, error)
-      this.showError(translationKey)
+      this.#showFailure(translationKey, error)
       return null
     }
   }
 
   dismissMessage() {
     this.message = null
+  }
+
+  #showFailure(translationKey, error) {
+    console.warn(`Task failed with message ${translationKey}:`, error)
+    this.showError(translationKey)
   }
 }

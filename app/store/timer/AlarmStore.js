@@ -26,15 +26,19 @@ export class AlarmStore {
   }
 
   startEffects() {
-    const { device, timers } = this.#dependencies
+    const { timers } = this.#dependencies
     return [
       reaction(
-        () => this.ringingTimers.length > 0 && device.isInForeground,
+        () => this.isRinging,
         isRinging => (isRinging ? this.startChime() : this.stopChiming()),
       ),
       reaction(() => timers.doneTimers, this.updateRingingTimers),
       () => clearTimeout(this.#timeoutId),
     ]
+  }
+
+  get isRinging() {
+    return this.ringingTimers.length > 0 && this.#dependencies.device.isInForeground
   }
 
   updateRingingTimers(doneTimers, previousDoneTimers) {
@@ -54,7 +58,7 @@ export class AlarmStore {
   }
 
   startChime() {
-    const { services, settings } = this.#dependencies
+    const { settings } = this.#dependencies
     this.ringingTimers = this.ringingTimers.filter(timer => Date.now() - timer.endsAt < RING_DURATION_MS)
     if (this.ringingTimers.length === 0) return
 
@@ -62,11 +66,8 @@ export class AlarmStore {
     clearTimeout(this.#timeoutId)
     this.isChiming = chime || haptics
     this.#timeoutId = setTimeout(this.endChime, CHIME_DURATION_MS)
-    // The recognizer stops in a reaction to isChiming, and must do so first: iOS mutes haptics while recording.
-    Promise.resolve().then(() => {
-      if (chime) callOptionalService(() => services.chimePlayer.playChime())
-      if (haptics) callOptionalService(() => services.haptics.playAlarm())
-    })
+    // The recognizer is told to stop in a reaction to isChiming, which runs after this action.
+    Promise.resolve().then(() => this.#playAlarm({ chime, haptics }))
   }
 
   endChime() {
@@ -77,13 +78,25 @@ export class AlarmStore {
   stopChiming() {
     clearTimeout(this.#timeoutId)
     if (!this.isChiming) return
-    callOptionalService(() => this.#dependencies.services.chimePlayer.stopChime())
+    const { chimePlayer, haptics } = this.#dependencies.services
+    callOptionalService(() => chimePlayer.stopChime())
+    callOptionalService(() => haptics.stopAlarm())
     this.#timeoutId = setTimeout(() => runInAction(() => (this.isChiming = false)), AUDIO_RELEASE_DELAY_MS)
+  }
+
+  async #playAlarm({ chime, haptics }) {
+    const { services } = this.#dependencies
+    // iOS has one audio session, and mutes vibration while it records.
+    await services.speechRecognizer.waitUntilStopped()
+    if (!this.isRinging) return
+    if (chime) callOptionalService(() => services.chimePlayer.playChime())
+    if (haptics) callOptionalService(() => services.haptics.playAlarm())
   }
 
   #shouldRing(timer) {
     const { device, notifications } = this.#dependencies
-    const hasEndedInBackground = timer.endsAt + NOTIFICATION_LATENCY_MS < device.foregroundSinceMs
-    return !(hasEndedInBackground && notifications.canRingInBackground) && Date.now() - timer.endsAt < RING_DURATION_MS
+    const overdueMs = Date.now() - timer.endsAt
+    const hasEndedInBackground = overdueMs > device.getForegroundDurationMs() + NOTIFICATION_LATENCY_MS
+    return !(hasEndedInBackground && notifications.canRingInBackground) && overdueMs < RING_DURATION_MS
   }
 }

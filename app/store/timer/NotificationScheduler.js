@@ -71,7 +71,7 @@ export class NotificationScheduler {
   }
 
   async #reconcileNotifications({ reschedulesAll = false } = {}) {
-    const { service } = this.#dependencies
+    const { service, notifications } = this.#dependencies
     const scheduledIds = (await callOptionalService(() => service.getScheduledIds())) ?? [...this.#requestsById.keys()]
     const requests = this.#createRequests()
     const previousRequestsById = this.#requestsById
@@ -81,7 +81,8 @@ export class NotificationScheduler {
       if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancelNotification(id))
     }
     // In the background an overdue timer is still running, and scheduling it again would alert a second time.
-    for (const request of requests.filter(({ endsAt }) => endsAt > Date.now())) {
+    const pendingRequests = requests.filter(({ endsAt }) => endsAt > Date.now())
+    for (const request of pendingRequests) {
       const isCurrent =
         scheduledIds.includes(request.id) && compareStructural(previousRequestsById.get(request.id), request)
       await callOptionalService(async () => {
@@ -89,5 +90,6 @@ export class NotificationScheduler {
         this.#requestsById.set(request.id, request)
       })
     }
+    notifications.setSchedulingFailed(this.#requestsById.size < pendingRequests.length)
   }
 }

@@ -7,11 +7,12 @@ import { persistProperty } from '../core/PersistedValue'
 /** Notification permissions and the user's taps on notifications. NotificationScheduler schedules them. */
 export class NotificationStore {
   permissions = { notifications: 'denied', exactAlarms: 'denied' }
+  hasSchedulingFailed = false
   #hasExplainedPermission
   #dependencies
 
   constructor({ services, database, messages, device, timers }) {
-    this.#dependencies = { services, device, timers }
+    this.#dependencies = { services, messages, device, timers }
     this.#hasExplainedPermission = persistProperty({ database, messages }, 'hasExplainedNotifications', {
       revertsOnFailure: false,
     })
@@ -30,8 +31,12 @@ export class NotificationStore {
     ]
   }
 
-  get canRingInBackground() {
+  get hasPermissions() {
     return this.permissions.notifications === 'granted' && this.permissions.exactAlarms === 'granted'
+  }
+
+  get canRingInBackground() {
+    return this.hasPermissions && !this.hasSchedulingFailed
   }
 
   get shouldWarn() {
@@ -39,12 +44,19 @@ export class NotificationStore {
   }
 
   get shouldExplainPermission() {
-    return this.shouldWarn && this.permissions.notifications !== 'denied' && !this.#hasExplainedPermission.value
+    const canRequest = !this.hasPermissions && this.permissions.notifications !== 'denied'
+    return this.shouldWarn && canRequest && !this.#hasExplainedPermission.value
   }
 
   async refreshPermissions() {
     const permissions = await callOptionalService(() => this.#dependencies.services.notifications.getPermissions())
     if (permissions) runInAction(() => (this.permissions = permissions))
+  }
+
+  setSchedulingFailed(hasFailed) {
+    const isNewFailure = hasFailed && !this.hasSchedulingFailed
+    if (isNewFailure && this.hasPermissions) this.#dependencies.messages.showError('notifications.warningLabel')
+    this.hasSchedulingFailed = hasFailed
   }
 
   dismissExplanation() {

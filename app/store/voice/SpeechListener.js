@@ -2,8 +2,9 @@ import { consumeTranscript, EMPTY_SEGMENT } from '../../domain/voice/consumeTran
 import { VOICE_PHRASES } from '../../domain/voice/voiceVocabulary'
 import { callOptionalService, subscribeToOptionalService } from '../core/callOptionalService'
 
-// An interim result counts as a whole utterance after this much silence: "next" may yet become "next week".
-const SILENCE_TIMEOUT_MS = 700
+// An interim result counts as a whole utterance after this much silence: "next" may yet become "next week", and
+// "put the lid" may be followed by "back". People pause for up to a second within a sentence.
+const SILENCE_TIMEOUTS_MS = { command: 1200, conversation: 2000 }
 const MIN_RESTART_DELAY_MS = 250
 const MAX_RESTART_DELAY_MS = 8000
 const MIN_HEALTHY_SESSION_MS = 2000
@@ -83,8 +84,11 @@ export class SpeechListener {
     if (!result.isFinal && result.transcript === this.#lastTranscript) return
     this.#lastTranscript = result.isFinal ? null : result.transcript
     clearTimeout(this.#silenceTimeoutId)
-    if (result.isFinal) this.#consumeResult(result)
-    else this.#silenceTimeoutId = setTimeout(() => this.#consumeResult(result), SILENCE_TIMEOUT_MS)
+    if (result.isFinal) return this.#consumeResult(result)
+
+    const { command } = consumeTranscript(this.#segment, result, this.#language)
+    const timeoutMs = command ? SILENCE_TIMEOUTS_MS.command : SILENCE_TIMEOUTS_MS.conversation
+    this.#silenceTimeoutId = setTimeout(() => this.#consumeResult(result), timeoutMs)
   }
 
   #consumeResult(result) {

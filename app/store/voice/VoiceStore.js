@@ -8,14 +8,16 @@ import { SpeechListener } from './SpeechListener'
 export class VoiceStore {
   permission = 'undetermined'
   isListening = false
-  isExplainingPermission = false
+  // How the user can get a missing speech model, while that is being explained.
+  modelRemedy = null
   // The recipe that Cook Mode shows while it is focused, else null.
   recipe = null
+  #selectRecipe = null
   #listener
   #dependencies
 
-  constructor({ services, i18n, messages, settings, device, sessions, timers, alarm, cover }) {
-    this.#dependencies = { services, i18n, messages, settings, device, sessions, timers, alarm, cover }
+  constructor({ services, i18n, messages, settings, device, sessions, recipes, timers, alarm, cover }) {
+    this.#dependencies = { services, i18n, messages, settings, device, sessions, recipes, timers, alarm, cover }
     makeStoreObservable(this, { recipe: observableRef })
     this.#listener = new SpeechListener(services.speechRecognizer, {
       onListeningChange: this.setListening,
@@ -53,8 +55,10 @@ export class VoiceStore {
     return shouldListen ? settings.values.voiceLanguage : null
   }
 
-  setRecipe(recipe) {
+  /** `selectRecipe(recipeId)` makes Cook Mode show another dish. */
+  setRecipe(recipe, selectRecipe = null) {
     this.recipe = recipe
+    this.#selectRecipe = selectRecipe
   }
 
   setListening(isListening) {
@@ -73,24 +77,34 @@ export class VoiceStore {
     const language = settings.values.voiceLanguage
     const isAvailable = await callOptionalService(() => services.speechRecognizer.isAvailableOffline(language))
     if (!isAvailable) return this.handleFatalError('language')
-    if (this.permission === 'granted') return settings.updateSettings({ voiceEnabled: true })
-    runInAction(() => (this.isExplainingPermission = true))
+    return this.requestPermission()
   }
 
   async setVoiceLanguage(voiceLanguage) {
     const { services, settings } = this.#dependencies
     settings.updateSettings({ voiceLanguage })
     const isAvailable = await callOptionalService(() => services.speechRecognizer.isAvailableOffline(voiceLanguage))
-    if (!isAvailable && settings.values.voiceLanguage === voiceLanguage) this.handleFatalError('language')
+    if (!isAvailable && settings.values.voiceLanguage === voiceLanguage) await this.handleFatalError('language')
   }
 
-  dismissExplanation() {
-    this.isExplainingPermission = false
+  setModelRemedy(modelRemedy) {
+    this.modelRemedy = modelRemedy
+  }
+
+  applyModelRemedy() {
+    const { services, settings, messages, device } = this.#dependencies
+    const isDownload = this.modelRemedy === 'download'
+    this.setModelRemedy(null)
+    if (!isDownload) return device.openSystemSettings()
+
+    messages.showMessage('voice.downloadStarted')
+    return messages.reportFailure('voice.downloadFailed', () =>
+      services.speechRecognizer.downloadModel(settings.values.voiceLanguage),
+    )
   }
 
   async requestPermission() {
     const { settings, messages } = this.#dependencies
-    this.dismissExplanation()
     await this.#updatePermission(recognizer => recognizer.requestPermission())
     if (this.permission === 'granted') settings.updateSettings({ voiceEnabled: true })
     else messages.showError('voice.microphoneDenied')
@@ -98,7 +112,12 @@ export class VoiceStore {
 
   handleCommand({ command, utterance }) {
     const { i18n, messages } = this.#dependencies
-    const outcome = executeVoiceCommand(command, { ...this.#dependencies, recipe: this.recipe })
+    const outcome = executeVoiceCommand(command, {
+      ...this.#dependencies,
+      recipe: this.recipe,
+      selectRecipe: this.#selectRecipe,
+      utterance,
+    })
     messages.showMessage(outcome.translationKey, {
       icon: 'microphone',
       caption: i18n.t('voice.heard', { utterance }),
@@ -106,11 +125,15 @@ export class VoiceStore {
     })
   }
 
-  handleFatalError(errorCode) {
-    const { settings, messages } = this.#dependencies
+  async handleFatalError(errorCode) {
+    const { services, settings, messages } = this.#dependencies
     if (settings.values.voiceEnabled) settings.updateSettings({ voiceEnabled: false })
-    messages.showError(errorCode === 'permission' ? 'voice.microphoneDenied' : 'voice.unavailable')
     this.refreshPermission()
+    if (errorCode === 'permission') return messages.showError('voice.microphoneDenied')
+
+    const { voiceLanguage } = settings.values
+    this.setModelRemedy(await callOptionalService(() => services.speechRecognizer.findModelRemedy(voiceLanguage)))
+    if (this.modelRemedy === null) messages.showError('voice.unavailable')
   }
 
   async #updatePermission(readPermission) {

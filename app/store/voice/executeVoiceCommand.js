@@ -1,6 +1,7 @@
-import { getStepChips } from '../../domain/timer/getStepChips'
-import { selectTargetTimer } from '../../domain/voice/selectTargetTimer'
-import { formatTimerLabel } from '../../i18n/formatters'
+import { getStepChips, getStepTimerFields } from '../../domain/timer/getStepChips'
+import { findNamedTitleIndex, readSpokenSeconds } from '../../domain/voice/matchVoiceCommand'
+import { findRecentlyDoneTimer, selectTargetTimer } from '../../domain/voice/selectTargetTimer'
+import { formatDuration, formatTimerLabel } from '../../i18n/formatters'
 
 function moveStep({ recipe, sessions }, offset, boundaryKey) {
   const session = sessions.getSession(recipe.id)
@@ -23,6 +24,13 @@ function startTimer(context) {
   const chip = timers.findUnusedChip(chips)
   if (!chip) return { translationKey: 'voice.alreadyStarted' }
   return changeTimer(context, chip, () => timers.startTimer(chip), 'voice.timerStarted')
+}
+
+function startSpokenTimer({ recipe, utterance, i18n, sessions, settings, timers }) {
+  const durationSec = readSpokenSeconds(utterance, settings.values.voiceLanguage)
+  const fields = getStepTimerFields(recipe, sessions.getSession(recipe.id).getStepIndex(recipe), settings.language)
+  if (!timers.startTimer({ ...fields, durationSec })) return { translationKey: 'timers.limitReached' }
+  return { translationKey: 'voice.timerStarted', values: { label: formatDuration(durationSec, i18n.t) } }
 }
 
 function dismissDoneTimers(timers) {
@@ -51,10 +59,32 @@ function resumeTimer(context) {
 }
 
 function addMinute(context) {
-  const { recipe, alarm, timers } = context
+  const { recipe, timers } = context
   const timer =
-    alarm.ringingTimers.at(-1) ?? selectTargetTimer(timers.visibleTimers, ['running', 'paused', 'done'], recipe.id)
+    findRecentlyDoneTimer(timers.doneTimers, Date.now()) ??
+    selectTargetTimer(timers.visibleTimers, ['running', 'paused', 'done'], recipe.id)
   return changeTimer(context, timer, timers.extendTimer, 'voice.minuteAdded')
+}
+
+function showDish({ recipes, settings, selectRecipe }, recipeId) {
+  selectRecipe(recipeId)
+  const [{ title }] = recipes.getSummaries([recipeId])
+  return { translationKey: 'voice.dishSelected', values: { title: title[settings.language] } }
+}
+
+function moveDish(context, offset) {
+  const recipeIds = context.sessions.cookingRecipeIds
+  if (recipeIds.length < 2) return { translationKey: 'voice.noOtherDish' }
+  return showDish(context, recipeIds.at((recipeIds.indexOf(context.recipe.id) + offset) % recipeIds.length))
+}
+
+function selectNamedDish(context) {
+  const { utterance, recipes, sessions, settings } = context
+  const { voiceLanguage } = settings.values
+  const summaries = recipes.getSummaries(sessions.cookingRecipeIds)
+  const titles = summaries.map(({ title }) => `${title[voiceLanguage]} ${title[settings.language]}`)
+  const summary = summaries[findNamedTitleIndex(utterance, titles, voiceLanguage)]
+  return summary ? showDish(context, summary.id) : { translationKey: 'voice.unknownDish' }
 }
 
 const HANDLERS_BY_COMMAND = {
@@ -65,9 +95,17 @@ const HANDLERS_BY_COMMAND = {
   resumeTimer,
   addMinute,
   stopAlarm,
+  stopTimer: context => (context.timers.doneTimers.length > 0 ? stopAlarm(context) : pauseTimer(context)),
+  startSpokenTimer,
+  nextDish: context => moveDish(context, 1),
+  previousDish: context => moveDish(context, -1),
+  selectNamedDish,
 }
 
-/** `context` holds the stores and the `recipe` being cooked. Returns the `{ translationKey, values }` of the outcome. */
+/**
+ * `context` holds the stores, the `utterance`, the `recipe` being cooked and `selectRecipe`. Returns the
+ * `{ translationKey, values }` of the outcome.
+ */
 export function executeVoiceCommand(command, context) {
   return HANDLERS_BY_COMMAND[command](context)
 }

@@ -1,4 +1,4 @@
-import { matchVoiceCommand } from '../../../app/domain/voice/matchVoiceCommand'
+import { findNamedTitleIndex, matchVoiceCommand } from '../../../app/domain/voice/matchVoiceCommand'
 import { VOICE_PHRASES } from '../../../app/domain/voice/voiceVocabulary'
 
 const PHRASE_CASES = Object.entries(VOICE_PHRASES).flatMap(([language, phrasesByCommand]) =>
@@ -19,6 +19,9 @@ test.each([
 test.each([
   ['en', 'next week'],
   ['en', "don't stop"],
+  ['en', 'five minutes'],
+  ['en', 'the timer has five minutes left'],
+  ['de', 'in fünf Minuten'],
   ['en', 'please'],
   ['en', ''],
   ['en', 'weiter'],
@@ -30,4 +33,13 @@ test.each([
 
 test.each(['tr', 'de'])('%s has the same commands as English', language => {
   expect(Object.keys(VOICE_PHRASES[language])).toEqual(Object.keys(VOICE_PHRASES.en))
+})
+
+test.each([
+  ['en', 'switch to the lentil soup', ['Onion Soup', 'Red Lentil Soup']],
+  ['de', 'wechsle zur Suppe', ['Käsespätzle', 'Rote Linsensuppe']],
+  ['tr', 'çorbaya geç', ['Su Böreği', 'Mercimek Çorbası']],
+  ['tr', 'böreğe geç', ['Mercimek Çorbası', 'Ispanaklı Börek']],
+])('in %s, %j names the second of %j', (language, utterance, titles) => {
+  expect(findNamedTitleIndex(utterance, titles, language)).toBe(1)
 })

@@ -15,3 +15,16 @@ export async function findOfflineSpeechLocale(language) {
   const preferredLocales = [...getLocales().map(locale => locale.languageTag), DEFAULT_LOCALES[language]]
   return preferredLocales.find(locale => candidates.includes(locale)) ?? candidates[0] ?? null
 }
+
+/** Resolves to how the user can get a missing model: 'download', 'dictation', or null if there is no way. */
+export async function findModelRemedy(language) {
+  if (Platform.OS === 'ios') return 'dictation'
+  if (Platform.Version < MIN_ANDROID_API_LEVEL) return null
+  const { locales } = await ExpoSpeechRecognitionModule.getSupportedLocales({})
+  return locales.includes(DEFAULT_LOCALES[language]) ? 'download' : null
+}
+
+/** Asks Android to download the model. The system makes the network call, not the app. */
+export function downloadModel(language) {
+  return ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale: DEFAULT_LOCALES[language] })
+}
