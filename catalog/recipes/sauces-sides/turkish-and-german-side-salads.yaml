@@ -752,7 +752,7 @@
       ingredientIds: [slab_bacon]
       timing: { handsOnMinutes: 6 }
       en: "Fry the bacon in a dry skillet over medium heat for 4 min, until its fat runs freely."
-      tr: "Füme döşü yağsız tavada orta ateşte yağını iyice salana kadar 4 dakika kızartın."
+      tr: "Füme domuz döşünü yağsız tavada orta ateşte yağını iyice salana kadar 4 dakika kızartın."
       de: "Speck in einer Pfanne ohne Fett bei mittlerer Hitze 4 Minuten auslassen."
     - id: 3
       ingredientIds: [white_bread]
@@ -770,7 +770,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 2 }
       en: "Dress the leaves when the vinaigrette is only lukewarm, add the bacon and croutons and serve before the mâche collapses."
-      tr: "Sos ılıyınca yapraklarla harmanlayın, döşü ve krutonları serpin; yapraklar sönmeden servis edin."
+      tr: "Sos ılıyınca yapraklarla harmanlayın, domuz döşünü ve krutonları serpin; yapraklar sönmeden servis edin."
       de: "Den Salat mit der nur noch lauwarmen Vinaigrette anmachen, Speck und Croûtons darübergeben und servieren, bevor er zusammenfällt."
 
 - id: gruener-bohnensalat
