@@ -74,10 +74,10 @@
     en: "Two dark, moist cocoa layers under swoops of sour cream frosting, from a batter that needs only a whisk."
     tr: "El çırpıcısıyla hazırlanan iki kat nemli kakaolu kek ve bol çikolata kreması; doğum günleri için birebir."
     de: "Zwei dunkle, saftige Kakaoböden, schnell mit dem Schneebesen gerührt, unter einer dicken Schicht Schokobuttercreme."
-  aliases: { en: ["chocolate cake", "devil's food cake", "chocolate fudge cake", "birthday cake"], tr: ["çikolatalı pasta", "yaş pasta", "doğum günü pastası"], de: ["Schokoladentorte", "Schokotorte", "Schokoladenkuchen", "Geburtstagstorte"] }
+  aliases: { en: ["chocolate cake", "devil's food cake", "chocolate fudge cake", "birthday cake"], tr: ["çikolatalı pasta", "yaş pasta", "doğum günü pastası"], de: ["Schokoladentorte", "Schokotorte", "Geburtstagstorte"] }
   cuisine: us
   kinds: [dessert, cake]
-  everydayIn: [en, tr]
+  everydayIn: [en]
   goesWithIds: [vanilla-ice-cream]
   baseYield: 14
   yieldUnit: slice
@@ -228,7 +228,7 @@
   aliases: { en: ["carrot cake"], tr: ["havuçlu pasta", "havuçlu tarçınlı kek", "havuçlu kek"], de: ["Karottenkuchen", "Möhrenkuchen", "Carrot Cake"] }
   cuisine: us
   kinds: [dessert, cake]
-  everydayIn: [en]
+  everydayIn: [en, tr]
   baseYield: 14
   yieldUnit: slice
   totalMinutes: 270
@@ -1071,7 +1071,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 40, ovenCelsius: 170 }
       en: "Stir the chocolate and almonds into the yolks and fold in the whites. Bake in the pan for 40 min, until crackled on top and still damp inside."
-      tr: "Çikolatayı ve bademi sarılara ekleyin, akları söndürmeden katın. Kalıba döküp üstü çatlayıp içi nemli kalacak şekilde 40 dakika pişirin."
+      tr: "Çikolatayı ve bademi sarılara ekleyin, akları söndürmeden katın. Kalıba dökün; üstü çatlayıp içi nemli kalacak şekilde 40 dakika pişirin."
       de: "Schokolade und Mandeln unter die Eigelbe rühren, Eischnee unterheben. In der Form 40 Minuten backen, bis die Kruste reißt und das Innere noch feucht ist."
     - id: 5
       ingredientIds: [powdered_sugar]
@@ -1204,7 +1204,7 @@
       ingredientIds: [raspberry_jam, heavy_cream]
       timing: { handsOnMinutes: 12 }
       en: "Spread jam on the first layer, add the second and spread it with the custard. Whip the cream very stiff and dome it on top, keeping a little for the outside."
-      tr: "İlk kata reçeli sürün; ikinci katı üstüne koyup pastacı kremasını yayın. Sıvı kremayı iyice katılaşana kadar çırpın; sıvamak için birazını ayırıp kalanını düzgün bir kubbe halinde yığın."
+      tr: "İlk kata reçeli sürün; ikinci katı üstüne koyup pastacı kremasını yayın. Sıvı kremayı iyice katılaşana kadar çırpın; sıvamak için birazını ayırıp kalanını üstüne düzgün bir kubbe halinde yığın."
       de: "Den ersten Boden mit Konfitüre bestreichen, den zweiten auflegen und die Vanillecreme darauf verteilen. Sahne sehr steif schlagen und als Kuppel daraufsetzen, etwas zum Einstreichen aufheben."
     - id: 5
       ingredientIds: []
@@ -1284,7 +1284,6 @@
   aliases: { en: ["chocolate coconut squares"], tr: ["lokum kek", "Hindistan cevizli kek"], de: ["Kokoswürfel", "Schoko-Kokos-Würfel"] }
   cuisine: au
   kinds: [dessert, snack, cake]
-  goesWithIds: [anzac-biscuits]
   baseYield: 16
   yieldUnit: piece
   totalMinutes: 235

@@ -859,7 +859,7 @@
       timing: { handsOnMinutes: 6 }
       en: "Add the lime juice and mash, leaving some chunks. Fill {8} ice pop molds to 5 mm below the top, as the mixture expands."
       tr: "Misket limonu suyunu ekleyip iri parçalar kalacak şekilde ezin. Donunca genleşeceği için {8} kalıbı ağzında 5 mm boşlukla doldurun."
-      de: "Limettensaft zugeben und stückig zerdrücken. Damit {8} Eisformen bis 5 mm unter den Rand füllen, die Masse dehnt sich aus."
+      de: "Limettensaft zugeben und stückig zerdrücken. In {8} Eisformen füllen und oben 5 mm frei lassen, die Masse dehnt sich aus."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 60 }

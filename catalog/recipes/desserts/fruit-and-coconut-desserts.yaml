@@ -972,7 +972,7 @@
       ingredientIds: [coconut_milk.rice, sugar, salt.rice]
       timing: { handsOnMinutes: 4, unattendedMinutes: 30 }
       en: "Heat the coconut milk, sugar and salt without boiling and stir into the piping hot rice. It looks soupy, but cover it and it absorbs everything in 30 min."
-      tr: "Hindistan cevizi sütünü, şekeri ve tuzu kaynatmadan ısıtıp sıcak pirince katın. Sulu görünür; kapağını kapatın, 30 dakika içinde hepsini çeker."
+      tr: "Hindistan cevizi sütünü, şekeri ve tuzu kaynatmadan ısıtıp sıcak pirince katın, karıştırın. Sulu görünür; kapağını kapatın, 30 dakika içinde hepsini çeker."
       de: "Kokosmilch, Zucker und Salz erhitzen, nicht kochen, und unter den heißen Reis rühren. Er wirkt suppig, saugt zugedeckt aber in 30 Minuten alles auf."
     - id: 4
       ingredientIds: [coconut_milk.sauce, rice_flour, salt.sauce]

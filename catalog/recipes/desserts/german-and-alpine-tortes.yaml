@@ -574,7 +574,7 @@
       ingredientIds: [egg, sugar.sponge, neutral_oil, flour.sponge, baking_powder]
       timing: { handsOnMinutes: 10, unattendedMinutes: 15, ovenCelsius: 180 }
       en: "Beat the eggs and sugar until thick and pale, drizzle in the oil and fold in the flour and baking powder. Bake in the pan for 15 min, until golden."
-      tr: "Yumurtayla şekeri koyulaşıp beyazlaşana kadar çırpın. Yağı akıtın, unu ve kabartma tozunu katın. Kalıba döküp kızarana kadar 15 dakika pişirin."
+      tr: "Yumurtayla şekeri koyulaşıp beyazlaşana kadar çırpın. Yağı akıtın, unu ve kabartma tozunu katın. Kalıba dökün, kızarana kadar 15 dakika pişirin."
       de: "Eier und Zucker hell und dick aufschlagen, Öl einlaufen lassen, Mehl und Backpulver unterheben. In der Form 15 Minuten goldgelb backen."
     - id: 3
       ingredientIds: []

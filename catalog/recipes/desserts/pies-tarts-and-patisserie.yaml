@@ -50,7 +50,7 @@
       timing: { handsOnMinutes: 16 }
       en: "Roll both discs 3 mm thick. Line a 23 cm pie dish with one, pack in the apples and cover with the other. Tuck and crimp the edge, brush with egg and cut five vents."
       tr: "İki diski de 3 mm kalınlığında açın. Birini 23 cm'lik turta kalıbına serin, elmaları sıkıca doldurup diğeriyle örtün. Kenarları kıvırın, yumurta sürüp beş yarık açın."
-      de: "Beide Scheiben 3 mm dick ausrollen. Mit einer eine Pieform (23 cm) auslegen, dicht mit Äpfeln füllen und mit der anderen bedecken. Den Rand einschlagen und wellen, mit Ei bestreichen, fünfmal einschneiden."
+      de: "Beide Scheiben 3 mm dick ausrollen. Die erste in eine Pieform (23 cm) legen, dicht mit Äpfeln füllen und mit der zweiten bedecken. Den Rand einschlagen und wellen, mit Ei bestreichen, fünfmal einschneiden."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 60, ovenCelsius: 200 }

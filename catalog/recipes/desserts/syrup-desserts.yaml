@@ -468,7 +468,7 @@
       timing: { handsOnMinutes: 35 }
       en: "Pour over the rusk and simmer on the stove over low heat for 35 min, turning the pan and basting the middle, until the syrup is as thick as honey."
       tr: "Şerbeti kadayıfa dökün. Kısık ateşte, tepsiyi çevirip kenardaki şerbeti ortaya gezdirerek bal kıvamına gelene kadar 35 dakika pişirin."
-      de: "Über den Boden gießen und auf dem Herd bei schwacher Hitze 35 Minuten köcheln. Dabei die Form drehen und Sirup über die Mitte schöpfen, bis der Sirup honigdick ist."
+      de: "Über den Boden gießen und auf dem Herd bei schwacher Hitze 35 Minuten köcheln. Dabei die Form drehen und Sirup über die Mitte schöpfen, bis er honigdick ist."
     - id: 5
       ingredientIds: [kaymak]
       timing: { handsOnMinutes: 4, unattendedMinutes: 120, isExtensible: true }
@@ -1057,9 +1057,9 @@
     - id: 1
       ingredientIds: [sugar, water, cardamom_pod, lemon_juice, rose_water]
       timing: { handsOnMinutes: 3, unattendedMinutes: 11 }
-      en: "Simmer the sugar, water and cardamom over medium heat for 6 min, until barely sticky. Add the lemon juice and rose water and keep warm."
-      tr: "Şekeri, suyu ve kakuleyi orta ateşte hafifçe yapışkanlaşana kadar 6 dakika kaynatın. Limon suyunu ve gül suyunu ekleyip sıcak tutun."
-      de: "Zucker, Wasser und Kardamom bei mittlerer Hitze 6 Minuten köcheln, bis der Sirup gerade eben klebt. Zitronensaft und Rosenwasser zugeben und warm halten."
+      en: "Bring the sugar, water and cardamom to a boil and simmer over medium heat for 6 min, until barely sticky. Add the lemon juice and rose water and keep warm."
+      tr: "Şekeri, suyu ve kakuleyi kaynatın; orta ateşte hafifçe yapışkanlaşana kadar 6 dakika pişirin. Limon suyunu ve gül suyunu ekleyip sıcak tutun."
+      de: "Zucker, Wasser und Kardamom aufkochen und bei mittlerer Hitze 6 Minuten köcheln, bis der Sirup gerade eben klebt. Zitronensaft und Rosenwasser zugeben und warm halten."
     - id: 2
       ingredientIds: [milk_powder, flour, baking_powder, ghee, milk]
       timing: { handsOnMinutes: 5, isConcurrent: true }

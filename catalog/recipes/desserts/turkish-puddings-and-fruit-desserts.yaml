@@ -45,7 +45,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 8 }
       en: "Heat the oven to 240 °C, top heat only. Fill {6} clay bowls or ramekins almost to the brim and stand them in a roasting pan with cold water halfway up."
-      tr: "Fırını yalnızca üst ayarda 240 °C'ye ısıtın. Sütlacı {6} güveç kabına ağzına yakın doldurup derin tepsiye dizin, tepsiye kapların yarısına kadar soğuk su koyun."
+      tr: "Fırını yalnızca üst ayarda 240 °C'ye ısıtın. Sütlaçla ağzına yakın doldurduğunuz {6} güveç kabını derin tepsiye dizin, tepsiye kapların yarısına kadar soğuk su koyun."
       de: "Ofen auf 240 °C Oberhitze vorheizen. Dann {6} Tonschalen fast randvoll füllen, in eine Fettpfanne stellen und diese bis zur halben Höhe der Schalen mit kaltem Wasser füllen."
     - id: 5
       ingredientIds: []
