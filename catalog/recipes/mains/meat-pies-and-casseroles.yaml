@@ -146,7 +146,7 @@
       de: "Auf dem heißen Blech 45 Minuten backen, bis die Kruste tiefgolden ist und Sauce aus dem Schlitz quillt."
 
 - id: toad-in-the-hole
-  title: { en: "Toad in the Hole", tr: "Fırın Hamurunda Sosis (Toad in the Hole)", de: "Toad in the Hole (Würstchen im Teig)" }
+  title: { en: "Toad in the Hole", tr: "Hamurda Domuz Sosisi (Toad in the Hole)", de: "Toad in the Hole (Würstchen im Teig)" }
   description:
     en: "Sausages baked in a Yorkshire pudding that rises tall and crisp around them, with onion gravy to pour over."
     tr: "Domuz sosislerinin çevresine dökülen yumurtalı hamur fırında kabarıp çıtırlaşır; soğanlı et sosuyla yenir."
