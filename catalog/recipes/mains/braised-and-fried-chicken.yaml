@@ -1168,9 +1168,9 @@
 - id: pollo-al-ajillo
   title: { en: "Spanish Garlic Chicken", tr: "İspanyol Usulü Sarımsaklı Tavuk", de: "Pollo al Ajillo" }
   description:
-    en: "Bone-in pieces fried crusty in olive oil with a whole head's worth of garlic, then bubbled with sherry."
+    en: "Bone-in pieces fried crusty in olive oil with plenty of garlic in its skin, then simmered with sherry."
     tr: "Kemikli tavuk parçaları bol sarımsaklı zeytinyağında kızarır; şeriyle özleşen sosu ekmek banmak içindir."
-    de: "Spanische Hähnchenstücke, in Olivenöl mit viel Knoblauch knusprig gebraten und mit Sherry zu einer Sauce geschwenkt."
+    de: "Spanische Hähnchenstücke, mit viel Knoblauch knusprig gebraten; Olivenöl und Sherry verbinden sich zur Sauce."
   aliases: { en: ["pollo al ajillo", "chicken with garlic and sherry"], tr: ["pollo al ajillo", "tavada sarımsaklı tavuk"], de: ["spanisches Knoblauchhähnchen", "Knoblauchhuhn"] }
   cuisine: es
   kinds: [main_dish]

@@ -479,7 +479,7 @@
       ingredientIds: [pear, white_wine, sugar]
       timing: { handsOnMinutes: 9, unattendedMinutes: 12, isConcurrent: true }
       en: "Meanwhile, bring the white wine and sugar to a boil and poach the pears in it, covered, over low heat for 12 min, until translucent but firm."
-      tr: "Bu arada beyaz şarabı şekerle kaynatın; armutları içinde kapağı kapalı, kısık ateşte şeffaflaşana kadar 12 dakika haşlayın; diri kalmalıdırlar."
+      tr: "Bu arada beyaz şarabı şekerle kaynatın. Armutları içinde kapağı kapalı, kısık ateşte şeffaflaşana kadar 12 dakika haşlayın; diri kalmalıdırlar."
       de: "Inzwischen Weißwein und Zucker aufkochen und die Birnen darin zugedeckt bei schwacher Hitze 12 Minuten glasig, aber bissfest pochieren."
     - id: 4
       ingredientIds: [red_wine, veal_stock, creme_fraiche]

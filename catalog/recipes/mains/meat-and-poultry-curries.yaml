@@ -506,7 +506,7 @@
     - id: 3
       ingredientIds: [garlic_clove, ginger, curry_powder, kashmiri_chili_powder, tomato_passata, water]
       timing: { handsOnMinutes: 8, unattendedMinutes: 18 }
-      en: "Fry the garlic, ginger, curry powder and chili powder in them briefly. Add the passata and water, bring to a boil and simmer for 18 min, until oil shows."
+      en: "Fry the garlic, ginger, curry powder and chili powder in them briefly. Add the passata and water, bring to a boil and simmer for 18 min, until oil dots the top."
       tr: "Sarımsak, zencefil, köri ve toz biberi ekleyip kısaca kavurun. Domates püresini ve suyu katıp kaynatın; yağı yüzeye çıkana kadar 18 dakika pişirin."
       de: "Knoblauch, Ingwer, Curry- und Chilipulver kurz mitbraten. Passierte Tomaten und Wasser zugeben, aufkochen und 18 Minuten köcheln, bis sich Öltupfen zeigen."
     - id: 4
@@ -704,7 +704,7 @@
     - id: 4
       ingredientIds: [long_eggplant, bamboo_shoot]
       timing: { handsOnMinutes: 5, unattendedMinutes: 6 }
-      en: "Add the eggplant and bamboo and cook for 7 min, until tender and the chicken is cooked through, holding the eggplant under so that it does not blacken."
+      en: "Add the eggplant and bamboo and cook for 7 min, until they are tender and the chicken is cooked through. Hold the eggplant under so that it does not blacken."
       tr: "Patlıcanı ve bambuyu ekleyin; patlıcan yumuşayıp tavuk tamamen pişene kadar 7 dakika kaynatın. Kararmaması için patlıcanı sosa batırın."
       de: "Aubergine und Bambus 7 Minuten darin weich garen, bis auch das Fleisch durch ist; die Aubergine untertauchen, damit sie nicht schwarz wird."
     - id: 5

@@ -439,10 +439,16 @@
   steps:
     - id: 1
       ingredientIds: [eggplant, potato, olive_oil, salt.vegetables]
-      timing: { handsOnMinutes: 18, unattendedMinutes: 30, ovenCelsius: 220 }
-      en: "Heat the oven to 220 °C. Slice the eggplants 1 cm thick and the potatoes half that. Oil and salt them and roast on trays for 30 min, until golden."
-      tr: "Fırını 220 °C'ye ısıtın. Patlıcanları 1 cm, patatesleri bunun yarısı kalınlıkta dilimleyin. Yağlayıp tuzlayın; tepsilerde kızarana kadar 30 dakika pişirin."
-      de: "Den Ofen auf 220 °C vorheizen. Auberginen 1 cm, Kartoffeln halb so dick schneiden. Ölen, salzen und auf Blechen 30 Minuten goldbraun rösten."
+      timing: { handsOnMinutes: 17 }
+      en: "Heat the oven to 220 °C. Slice the eggplants 1 cm thick and the potatoes half that. Oil and salt them and spread them on lined trays."
+      tr: "Fırını 220 °C'ye ısıtın. Patlıcanları 1 cm, patatesleri bunun yarısı kalınlıkta dilimleyin. Yağlayıp tuzlayın, kâğıt serili tepsilere yayın."
+      de: "Den Ofen auf 220 °C vorheizen. Auberginen 1 cm, Kartoffeln halb so dick schneiden. Ölen, salzen und auf Blechen mit Backpapier verteilen."
+    - id: 7
+      ingredientIds: []
+      timing: { handsOnMinutes: 1, unattendedMinutes: 30, ovenCelsius: 220 }
+      en: "Roast for 30 min, swapping the trays halfway, until the slices are soft and golden."
+      tr: "Yarı sürede tepsilerin yerini değiştirerek, dilimler yumuşayıp kızarana kadar 30 dakika pişirin."
+      de: "30 Minuten rösten und die Bleche zur Halbzeit tauschen, bis die Scheiben weich und goldbraun sind."
     - id: 2
       ingredientIds: [ground_lamb, onion, garlic_clove]
       timing: { handsOnMinutes: 16, isConcurrent: true }

@@ -89,10 +89,16 @@
   steps:
     - id: 1
       ingredientIds: [pork_shoulder, chicken_stock]
-      timing: { handsOnMinutes: 4, unattendedMinutes: 68, ovenCelsius: 150 }
-      en: "Heat the oven to 150 °C. Lay the pork rind down in the stock in a roasting pan and cook for 1 hour, until the rind is soft."
-      tr: "Fırını 150 °C'ye ısıtın. Eti derisi altta kalacak şekilde fırın kabındaki tavuk suyuna yatırın; deri yumuşayana kadar 1 saat pişirin."
-      de: "Den Ofen auf 150 °C vorheizen. Das Fleisch mit der Schwarte nach unten im Bräter in die Brühe legen und 1 Stunde garen, bis die Schwarte weich ist."
+      timing: { handsOnMinutes: 4, unattendedMinutes: 6 }
+      en: "Heat the oven to 150 °C. Lay the pork rind down in the stock in a flameproof roasting pan."
+      tr: "Fırını 150 °C'ye ısıtın. Eti derisi altta kalacak şekilde ocağa da konabilen bir fırın kabındaki tavuk suyuna yatırın."
+      de: "Den Ofen auf 150 °C vorheizen. Das Fleisch mit der Schwarte nach unten im Bräter in die Brühe legen."
+    - id: 7
+      ingredientIds: []
+      timing: { handsOnMinutes: 1, unattendedMinutes: 60, ovenCelsius: 150 }
+      en: "Cook it in the oven, uncovered, for 1 hour, until the rind is soft enough to cut easily."
+      tr: "Derisi kolayca kesilecek kadar yumuşayana dek fırında, üstü açık 1 saat pişirin."
+      de: "Offen im Ofen 1 Stunde garen, bis die Schwarte weich ist und sich leicht schneiden lässt."
     - id: 2
       ingredientIds: [salt]
       timing: { handsOnMinutes: 7 }
@@ -517,7 +523,7 @@
     - id: 2
       ingredientIds: [tart_apple, sugar, water]
       timing: { handsOnMinutes: 6, unattendedMinutes: 10, isConcurrent: true }
-      en: "Meanwhile, stew the apples with the sugar and water, in a covered saucepan over medium-low heat for 10 min, until half sauce and half chunks."
+      en: "Meanwhile, stew the apples with the sugar and water in a covered saucepan over medium-low heat for 10 min, until half sauce and half chunks."
       tr: "Bu arada elmaları şeker ve suyla küçük bir tencerede, kapağı kapalı olarak orta-kısık ateşte yarısı dağılana kadar 10 dakika pişirin."
       de: "Inzwischen die Äpfel mit Zucker und Wasser in einem Topf zugedeckt bei mäßiger Hitze 10 Minuten zu stückigem Kompott dünsten."
     - id: 3
@@ -536,7 +542,7 @@
       ingredientIds: [blood_sausage, flour]
       timing: { handsOnMinutes: 7 }
       en: "Flour 2 cm slices of sausage, so that they hold, and crisp them over medium-high heat for 2 min per side. Set on the mash with the onions."
-      tr: "Sosisi 2 cm dilimleyip dağılmasın diye unlayın; orta-yüksek ateşte her yüzünü 2 dakika kızartın. Soğanlarla pürenin üstüne koyun."
+      tr: "Domuz kan sosisini 2 cm dilimleyip dağılmasın diye unlayın; orta-yüksek ateşte her yüzünü 2 dakika kızartın. Soğanlarla pürenin üstüne koyun."
       de: "2 cm dicke Blutwurstscheiben mehlieren, damit sie halten, und bei mittelstarker Hitze je Seite 2 Minuten kross braten. Mit den Zwiebeln auf den Stampf setzen."
 
 - id: pulled-pork
