@@ -1,31 +1,47 @@
 import { diffRecords, splitIntoBatches } from '../domain/records/recordLists'
 
 const SQLITE_MAX_VARIABLE_NUMBER = 32766
+const WRAPPER_TYPES = ['default', 'nullable', 'optional']
+const SCALAR_TYPES = ['string', 'number', 'enum']
 
+const BOOLEAN_CODEC = { encode: value => (value ? 1 : 0), decode: value => value === 1 }
 // SQL NULL is cheaper to bind and store than the text 'null', and JSON.parse returns null for both.
-const serializeJson = value => (value === null ? null : JSON.stringify(value))
+const JSON_CODEC = { encode: value => (value === null ? null : JSON.stringify(value)), decode: JSON.parse }
+
+function findCodec(fieldSchema) {
+  if (WRAPPER_TYPES.includes(fieldSchema.type)) return findCodec(fieldSchema.unwrap())
+  if (SCALAR_TYPES.includes(fieldSchema.type)) return null
+  return fieldSchema.type === 'boolean' ? BOOLEAN_CODEC : JSON_CODEC
+}
 
 /**
- * Maps plain records to the rows of one table. `columns` hold strings and numbers as they are.
- * Names and clauses come from the repositories; every value is bound as a parameter.
+ * Maps plain records to the rows of one table. Each field of the zod object `schema` is a column: a string or number
+ * as it is, a boolean as 0 or 1, anything else as JSON. Names and clauses come from code; every value is bound.
  */
 export class Table {
-  constructor({ name, keyColumn = 'id', columns, jsonColumns = [], booleanColumns = [] }) {
+  constructor({ name, keyColumn = 'id', schema }) {
     this.name = name
     this.keyColumn = keyColumn
-    this.columns = columns
-    this.jsonColumns = jsonColumns
-    this.booleanColumns = booleanColumns
-    this.quotedColumns = [...columns, ...jsonColumns, ...booleanColumns].map(column => `"${column}"`)
+    this.schema = schema
+    this.columns = Object.entries(schema.shape).map(([field, fieldSchema]) => ({
+      field,
+      codec: findCodec(fieldSchema),
+      defaultValue: fieldSchema.safeParse(undefined).data ?? null,
+    }))
+    this.quotedColumns = this.columns.map(({ field }) => `"${field}"`)
+    this.keyCondition = `${keyColumn} IN (SELECT value FROM json_each(?))`
   }
 
   async selectRecords(connection, clause = 'ORDER BY rowid', parameters = []) {
     const rows = await connection.getAllAsync(`SELECT ${this.quotedColumns} FROM ${this.name} ${clause}`, parameters)
-    for (const row of rows) {
-      for (const column of this.jsonColumns) row[column] = JSON.parse(row[column])
-      for (const column of this.booleanColumns) row[column] = row[column] === 1
+    for (const { field, codec } of this.columns) {
+      if (codec) for (const row of rows) row[field] = codec.decode(row[field])
     }
     return rows
+  }
+
+  selectByKeys(connection, keys, orderColumn = 'rowid') {
+    return this.selectRecords(connection, `WHERE ${this.keyCondition} ORDER BY ${orderColumn}`, [JSON.stringify(keys)])
   }
 
   async insertRecords(connection, records, conflictClause = '') {
@@ -47,23 +63,37 @@ export class Table {
 
   async deleteByKeys(connection, keys) {
     if (keys.length === 0) return
-    const sql = `DELETE FROM ${this.name} WHERE ${this.keyColumn} IN (SELECT value FROM json_each(?))`
-    await connection.runAsync(sql, [JSON.stringify(keys)])
+    await connection.runAsync(`DELETE FROM ${this.name} WHERE ${this.keyCondition}`, [JSON.stringify(keys)])
   }
 
-  /** Writes the difference between two arrays of immutable records: a changed record is a different object. */
+  /** Writes and returns the difference between two arrays of immutable records. */
   async writeChanges(connection, records, savedRecords) {
-    const { changedRecords, removedKeys } = diffRecords(records, savedRecords, this.keyColumn)
-    await this.deleteByKeys(connection, removedKeys)
-    await this.upsertRecords(connection, changedRecords)
+    const difference = diffRecords(records, savedRecords, this.keyColumn)
+    await this.deleteByKeys(connection, difference.removedKeys)
+    await this.upsertRecords(connection, difference.changedRecords)
+    return difference
+  }
+
+  /**
+   * Changes the table from outside the store that mirrors it; the store follows when `transaction` commits.
+   * `transformRecords(records)` is pure. The optional `keys` are those of all the records that it needs.
+   * Resolves to the previous versions of the changed and removed records.
+   */
+  async updateRecords(transaction, transformRecords, keys) {
+    const storedRecords = await (keys ? this.selectByKeys(transaction, keys) : this.selectRecords(transaction))
+    const records = transformRecords(storedRecords)
+    const difference = await this.writeChanges(transaction, records, storedRecords)
+    transaction.tableUpdates.push({ table: this, difference, transformRecords })
+    return diffRecords(storedRecords, records, this.keyColumn).changedRecords
   }
 
   serializeRecords(records) {
     const values = []
     for (const record of records) {
-      for (const column of this.columns) values.push(record[column] ?? null)
-      for (const column of this.jsonColumns) values.push(serializeJson(record[column] ?? null))
-      for (const column of this.booleanColumns) values.push(record[column] ? 1 : 0)
+      for (const { field, codec, defaultValue } of this.columns) {
+        const value = record[field] ?? defaultValue
+        values.push(codec ? codec.encode(value) : value)
+      }
     }
     return values
   }

@@ -1,80 +1,95 @@
-import { createStringInterner } from '../domain/records/createStringInterner'
-import { relinkSession } from '../domain/editor/relinkToRecipe'
-import { summarizeRecipe } from '../domain/recipe/summarizeRecipe'
-import { removeRecipeContributions } from '../domain/shopping/contributions'
-import {
-  cookSessionTable,
-  favoriteTable,
-  ingredientTable,
-  noteTable,
-  recipeTable,
-  shoppingItemTable,
-  stepTable,
-} from './tables'
+import { analyzeRecipe, summarizeRecipe } from '../domain/recipe/derivedFields'
+import { ENTITIES } from './entities/index'
+import { deleteProperty, DRAFT_PROPERTY } from './propertyRepository'
+import { ingredientTable, recipeTable, stepTable } from './tables'
 
 const CHILD_TABLES = Object.entries({ ingredients: ingredientTable, steps: stepTable })
 
-async function readRecipesWhere(connection, condition, parameters) {
-  const summaries = await recipeTable.selectRecords(connection, `WHERE ${condition} ORDER BY rowid`, parameters)
+export async function readSummaries(connection) {
+  const summaries = await recipeTable.selectRecords(connection)
+  // Summaries stay in memory, and each row arrives with its own copies of the same few hundred food ids.
+  const internedIds = new Map()
+  const internId = foodId => internedIds.get(foodId) ?? internedIds.set(foodId, foodId).get(foodId)
+  for (const summary of summaries) summary.foodIds = summary.foodIds.map(internId)
+  return summaries
+}
+
+/** Omits the `recipeIds` that do not exist. */
+export async function readRecipes(connection, recipeIds) {
+  const summaries = await recipeTable.selectByKeys(connection, recipeIds)
   const recipesById = new Map(
     summaries.map(({ foodIds, ingredientNames, ...fields }) => [fields.id, { ...fields, ingredients: [], steps: [] }]),
   )
-
-  const childClause = `WHERE recipeId IN (SELECT id FROM recipe WHERE ${condition}) ORDER BY recipeId, "order"`
   for (const [field, table] of CHILD_TABLES) {
-    for (const { recipeId, order, ...child } of await table.selectRecords(connection, childClause, parameters)) {
+    for (const { recipeId, order, ...child } of await table.selectByKeys(connection, recipeIds, '"order"')) {
       recipesById.get(recipeId)[field].push(child)
     }
   }
   return [...recipesById.values()]
 }
 
-export async function readSummaries(connection) {
-  const summaries = await recipeTable.selectRecords(connection)
-  // Summaries stay in memory, and each row arrives with its own copies of the same few hundred food ids.
-  const internString = createStringInterner()
-  for (const summary of summaries) summary.foodIds = summary.foodIds.map(internString)
-  return summaries
-}
-
+/** A recipe that was stored in an earlier format gets its analysis here, which keeps migrations quick. */
 export async function readRecipe(connection, recipeId) {
-  const [recipe] = await readRecipesWhere(connection, 'id = ?', [recipeId])
-  return recipe ?? null
+  const [recipe] = await readRecipes(connection, [recipeId])
+  return recipe ? analyzeRecipe(recipe) : null
 }
 
-export function readUserRecipes(connection) {
-  return readRecipesWhere(connection, 'source != ?', ['builtin'])
+/** Resolves to the Set of recipe ids that any of the user's data needs. */
+export async function readLinkedRecipeIds(connection, entities = ENTITIES) {
+  const idLists = []
+  for (const entity of entities) idLists.push(await entity.selectRecipeIds(connection))
+  return new Set(idLists.flat().filter(Boolean))
 }
 
-export async function writeRecipes(connection, recipes) {
+async function writeRows(transaction, recipes) {
   const recipeIds = recipes.map(recipe => recipe.id)
-  await recipeTable.upsertRecords(connection, recipes.map(summarizeRecipe))
+  await recipeTable.upsertRecords(transaction, recipes.map(summarizeRecipe))
   for (const [field, table] of CHILD_TABLES) {
     const records = recipes.flatMap(recipe =>
       recipe[field].map((child, order) => ({ recipeId: recipe.id, order, ...child })),
     )
-    await table.deleteByKeys(connection, recipeIds)
-    await table.insertRecords(connection, records)
+    await table.deleteByKeys(transaction, recipeIds)
+    await table.insertRecords(transaction, records)
   }
 }
 
-/** Writes `recipe` and adapts its cook session. Resolves to the version that it replaced, or null. */
-export async function saveRecipe(connection, recipe) {
-  const previousRecipe = await readRecipe(connection, recipe.id)
-  const sessions = await cookSessionTable.selectRecords(connection, 'WHERE recipeId = ?', [recipe.id])
-  const relinkedSessions = sessions.map(session => relinkSession(session, previousRecipe, recipe))
-  await writeRecipes(connection, [recipe])
-  await cookSessionTable.upsertRecords(connection, relinkedSessions)
-  return previousRecipe
+/** The only writer of recipes. It adds or replaces `recipes`, and adapts the user's data that refers to them. */
+export async function replaceRecipes(transaction, recipes) {
+  const entities = ENTITIES.filter(entity => entity.recipeLink.replaceRecipe)
+  const linkedIds = await readLinkedRecipeIds(transaction, entities)
+  const previousRecipes = []
+  for (const { id } of recipes) {
+    if (linkedIds.has(id)) previousRecipes.push(await readRecipe(transaction, id))
+  }
+
+  await writeRows(transaction, recipes.map(analyzeRecipe))
+
+  for (const previousRecipe of previousRecipes.filter(Boolean)) {
+    const recipe = await readRecipe(transaction, previousRecipe.id)
+    for (const entity of entities) {
+      const relatedData = await entity.recipeLink.readRelatedData?.(transaction)
+      const change = { ...transaction.context, ...relatedData, previousRecipe, recipe }
+      await entity.updateRecords(transaction, records => entity.recipeLink.replaceRecipe(records, change))
+    }
+  }
 }
 
-/** Resolves to false, without a change, unless `recipeId` is a stored user recipe. */
-export async function deleteRecipe(connection, recipeId) {
-  const [summary] = await recipeTable.selectRecords(connection, 'WHERE id = ?', [recipeId])
-  if (!summary || summary.source === 'builtin') return false
+/** Saves the recipe of the editor's draft and discards the draft. */
+export async function commitDraft(transaction, recipe) {
+  await replaceRecipes(transaction, [recipe])
+  await deleteProperty(transaction, DRAFT_PROPERTY)
+}
 
-  const shoppingItems = await shoppingItemTable.selectRecords(connection)
-  await shoppingItemTable.writeChanges(connection, removeRecipeContributions(shoppingItems, recipeId), shoppingItems)
-  for (const table of [recipeTable, favoriteTable, noteTable]) await table.deleteByKeys(connection, [recipeId])
-  return true
+/** Resolves to the deleted user data, as `mergeUserData` takes it, or to null unless `recipeId` is a user recipe. */
+export async function deleteRecipe(transaction, recipeId) {
+  const recipe = await readRecipe(transaction, recipeId)
+  if (recipe === null || recipe.source === 'builtin') return null
+
+  const deletedData = { recipe: [recipe] }
+  for (const entity of ENTITIES.filter(({ recipeLink }) => recipeLink.removeRecipe)) {
+    const removeRecipe = records => entity.recipeLink.removeRecipe(records, recipeId)
+    deletedData[entity.name] = await entity.updateRecords(transaction, removeRecipe)
+  }
+  await recipeTable.deleteByKeys(transaction, [recipeId])
+  return deletedData
 }

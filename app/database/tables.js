@@ -1,111 +1,44 @@
+// The tables of recipes, the catalog and device-local state. All other tables are declared in entities/.
+import * as z from 'zod'
+
+import { ingredientSchema, recipeSchema, stepSchema } from '../domain/recipe/recipeSchema'
+import { idSchema, localizedTextSchema } from '../domain/records/fieldSchemas'
 import { Table } from './Table'
+
+const childShape = { recipeId: idSchema, order: z.int() }
 
 export const recipeTable = new Table({
   name: 'recipe',
-  columns: [
-    'id',
-    'source',
-    'chapter',
-    'chefCollectionId',
-    'baseYield',
-    'yieldUnit',
-    'totalMinutes',
-    'textLanguage',
-    'ingredientNames',
-    'createdAt',
-    'updatedAt',
-  ],
-  jsonColumns: ['title', 'foodIds'],
+  schema: recipeSchema
+    .omit({ ingredients: true, steps: true })
+    .extend({ foodIds: z.array(idSchema.nullable()), ingredientNames: z.string().nullable() }),
 })
 
 export const ingredientTable = new Table({
   name: 'ingredient',
   keyColumn: 'recipeId',
-  columns: ['recipeId', 'order', 'id', 'amount', 'maxAmount', 'unit', 'unitLabel', 'foodId', 'aisle', 'sourceLine'],
-  jsonColumns: ['name', 'note', 'group'],
+  schema: z.object({ ...childShape, ...ingredientSchema.shape }),
 })
 
 export const stepTable = new Table({
   name: 'step',
   keyColumn: 'recipeId',
-  columns: ['recipeId', 'order', 'id'],
-  jsonColumns: ['text', 'durations', 'ingredientIds'],
+  schema: z.object({ ...childShape, ...stepSchema.shape, durations: z.json() }),
 })
 
 export const chefCollectionTable = new Table({
   name: 'chefCollection',
-  columns: ['id', 'emblem'],
-  jsonColumns: ['name', 'description', 'recipeIds'],
-})
-
-export const favoriteTable = new Table({
-  name: 'favorite',
-  keyColumn: 'recipeId',
-  columns: ['recipeId', 'updatedAt'],
-  booleanColumns: ['isFavorite'],
-})
-
-export const noteTable = new Table({ name: 'note', keyColumn: 'recipeId', columns: ['recipeId', 'text', 'updatedAt'] })
-
-export const cookSessionTable = new Table({
-  name: 'cookSession',
-  keyColumn: 'recipeId',
-  columns: ['recipeId', 'ratio', 'onHandIngredientId', 'units', 'currentStep', 'startedAt'],
-  jsonColumns: ['checkedIngredientIds'],
-})
-
-export const timerTable = new Table({
-  name: 'timer',
-  columns: [
-    'id',
-    'label',
-    'color',
-    'durationSec',
-    'endsAt',
-    'remainingSec',
-    'state',
-    'recipeId',
-    'stepId',
-    'stepNumber',
-    'chipKey',
-    'createdAt',
-  ],
-})
-
-export const shoppingItemTable = new Table({
-  name: 'shoppingItem',
-  columns: [
-    'id',
-    'name',
-    'nameKey',
-    'foodId',
-    'amount',
-    'maxAmount',
-    'unit',
-    'unitLabel',
-    'aisle',
-    'order',
-    'recipeId',
-  ],
-  jsonColumns: ['contributions'],
-  booleanColumns: ['isTyped', 'checked'],
-})
-
-export const aislePreferenceTable = new Table({
-  name: 'aislePreference',
-  keyColumn: 'nameKey',
-  columns: ['nameKey', 'aisle', 'updatedAt'],
-})
-
-export const settingsTable = new Table({
-  name: 'settings',
-  columns: ['id', 'language', 'voiceLanguage', 'defaultUnits', 'updatedAt'],
-  booleanColumns: ['voiceEnabled', 'chime', 'haptics'],
+  schema: z.object({
+    id: idSchema,
+    name: localizedTextSchema,
+    description: localizedTextSchema,
+    emblem: z.string(),
+    recipeIds: z.array(idSchema),
+  }),
 })
 
 export const propertyTable = new Table({
   name: 'property',
   keyColumn: 'name',
-  columns: ['name'],
-  jsonColumns: ['value'],
+  schema: z.object({ name: idSchema, value: z.json() }),
 })

@@ -7,6 +7,7 @@ import { fileSystem } from './fileSystem'
 import { haptics } from './haptics'
 import { createLiveActivityService } from './liveActivity'
 import { createNotifications } from './notifications'
+import { photoFiles } from './photoFiles'
 import { photos } from './photos'
 import { createPosture } from './posture'
 import { createPurchases } from './purchases'
@@ -28,6 +29,7 @@ export function createDeviceServices() {
     posture: createPosture(),
     speechRecognizer: createSpeechRecognizer(),
     photos,
+    photoFiles,
     textRecognizer,
     fileSystem,
     purchases: createPurchases(),

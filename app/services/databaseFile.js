@@ -2,6 +2,8 @@ import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite'
 
+import { getPhotoDirectory } from './photoFiles'
+
 const DATABASE_NAME = 'simmerfold.db'
 // The main file moves last, so that an interrupted move never leaves an old write-ahead log beside a new database.
 const FILE_SUFFIXES = ['-wal', '-shm', '']
@@ -16,10 +18,13 @@ export function openDatabase() {
 
 /** The caller closes the connection first: expo-sqlite caches open connections by path and would reuse it. */
 export async function renameCorruptDatabase() {
-  const archiveName = `simmerfold-damaged-${Date.now()}.db`
+  const archiveName = `simmerfold-damaged-${Date.now()}`
+  // The new database has no photo records, so it would delete the files.
+  const photoDirectory = getPhotoDirectory()
+  if (photoDirectory.exists) photoDirectory.rename(`${archiveName}-photos`)
   for (const suffix of FILE_SUFFIXES) {
     const file = getDatabaseFile(suffix)
-    if (file.exists) file.rename(archiveName + suffix)
+    if (file.exists) file.rename(`${archiveName}.db${suffix}`)
   }
 }
 

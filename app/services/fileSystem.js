@@ -1,14 +1,38 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, FileMode, Paths } from 'expo-file-system'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { renameCorruptDatabase, shareDatabaseFile } from './databaseFile'
 
-// The file stays in the cache directory, because the receiving app can read it after shareAsync resolves.
-async function shareFile({ fileName, text, mimeType }) {
-  const file = new File(Paths.cache, fileName)
-  file.create({ overwrite: true })
-  await file.write(text)
+const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']
+
+// `writeContent(writeBytes)` streams the content. An incomplete file is deleted.
+async function writeFile(file, writeContent) {
+  try {
+    const handle = file.open(FileMode.WriteOnly)
+    await writeContent(bytes => handle.writeBytes(bytes)).finally(() => handle.close())
+  } catch (error) {
+    file.delete()
+    throw error
+  }
+}
+
+// The file stays in the cache until the next one, because the receiving app can read it after shareAsync resolves.
+async function shareFile({ fileName, mimeType, writeContent }) {
+  const directory = new Directory(Paths.cache, 'shared')
+  if (directory.exists) directory.delete()
+  directory.create()
+  const file = directory.createFile(fileName, mimeType)
+  await writeFile(file, writeContent)
   await shareAsync(file.uri, { mimeType })
+}
+
+/** Resolves to false if the user picks no directory. Android's share sheet cannot save a file on the device. */
+async function saveFile({ fileName, mimeType, writeContent }) {
+  const directory = await Directory.pickDirectoryAsync().catch(error => {
+    if (!PICKER_CANCELLED_CODES.includes(error.code)) throw error
+  })
+  if (directory) await writeFile(directory.createFile(fileName, mimeType), writeContent)
+  return directory !== undefined
 }
 
 // A handle has a single offset, so concurrent reads cannot share one.
@@ -37,4 +61,4 @@ async function pickFile() {
   }
 }
 
-export const fileSystem = { shareFile, pickFile, renameCorruptDatabase, shareDatabaseFile }
+export const fileSystem = { shareFile, saveFile, pickFile, renameCorruptDatabase, shareDatabaseFile }

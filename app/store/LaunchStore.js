@@ -2,7 +2,7 @@ import { observableRef, runInAction } from 'mobx'
 
 import { classifyDatabaseError } from '../database/databaseErrors'
 import { createTaskQueue } from '../domain/records/createTaskQueue'
-import { createDefaultSettings } from '../domain/settings/createDefaultSettings'
+import { createDefaultSettings } from '../domain/settings/settingsSchema'
 import { createI18n } from '../i18n/createI18n'
 import { callOptionalService } from './core/callOptionalService'
 import { createStores } from './createStores'

@@ -10,7 +10,10 @@ import { ImportStore } from './import/ImportStore'
 import { LibraryStore } from './library/LibraryStore'
 import { AnnotationStore } from './recipe/AnnotationStore'
 import { CatalogStore } from './recipe/CatalogStore'
+import { HistoryStore } from './recipe/HistoryStore'
+import { PhotoStore } from './recipe/PhotoStore'
 import { RecipeStore } from './recipe/RecipeStore'
+import { TagStore } from './recipe/TagStore'
 import { PurchaseStore } from './settings/PurchaseStore'
 import { SettingsStore } from './settings/SettingsStore'
 import { ShoppingStore } from './shopping/ShoppingStore'
@@ -32,26 +35,19 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const layout = new LayoutStore({ services })
 
   const annotations = new AnnotationStore({ database, messages })
+  const tags = new TagStore({ database, messages })
+  const history = new HistoryStore({ database, messages, settings })
+  const photos = new PhotoStore({ services, database, messages })
   const sessions = new SessionStore({ database, messages, settings })
   const shopping = new ShoppingStore({ services, database, i18n, foodIndex, messages, settings, device })
   const timers = new TimerStore({ services, database, messages })
 
-  const recipes = new RecipeStore({ database, messages, annotations, sessions, shopping, timers })
+  const recipes = new RecipeStore({ database, messages, photos })
   const catalog = new CatalogStore({ services, database, recipes })
   const library = new LibraryStore({ services, messages, settings, recipes, annotations })
   const editor = new EditorStore({ services, database, i18n, foodIndex, messages, settings, recipes })
   const importer = new ImportStore({ services, editor })
-  const transfer = new TransferStore({
-    services,
-    database,
-    i18n,
-    foodIndex,
-    messages,
-    settings,
-    recipes,
-    annotations,
-    shopping,
-  })
+  const transfer = new TransferStore({ services, database, i18n, foodIndex, messages, settings, photos, recipes })
 
   const notifications = new NotificationStore({ services, database, messages, device, timers })
   const alarm = new AlarmStore({ services, i18n, settings, device, timers, notifications })
@@ -68,6 +64,9 @@ function constructStores({ services, database, i18n, foodIndex }) {
     purchase,
     layout,
     annotations,
+    tags,
+    history,
+    photos,
     sessions,
     shopping,
     timers,
@@ -92,8 +91,8 @@ function constructStores({ services, database, i18n, foodIndex }) {
  * persists, and `startEffects()`, which starts its reactions and returns their disposers.
  */
 export async function createStores(services, i18n) {
-  const database = await connectDatabase(services.openDatabase)
   const foodIndex = createFoodIndex(services.foods)
+  const database = await connectDatabase(services.openDatabase, { foodIndex, createId: services.device.createId })
   const stores = constructStores({ services, database, i18n, foodIndex })
 
   const instances = Object.values(stores)

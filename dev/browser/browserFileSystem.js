@@ -1,10 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker'
 
+async function downloadFile({ fileName, mimeType, writeContent }) {
+  const chunks = []
+  await writeContent(async bytes => chunks.push(bytes))
+  const href = URL.createObjectURL(new Blob(chunks, { type: mimeType }))
+  Object.assign(document.createElement('a'), { href, download: fileName }).click()
+  return true
+}
+
 export const browserFileSystem = {
-  async shareFile({ fileName, text, mimeType }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
-    Object.assign(document.createElement('a'), { href, download: fileName }).click()
-  },
+  shareFile: downloadFile,
+  saveFile: downloadFile,
 
   async pickFile() {
     const { canceled, assets } = await getDocumentAsync({ base64: false })

@@ -1,7 +1,6 @@
 import { Asset } from 'expo-asset'
 import { setStringAsync } from 'expo-clipboard'
 
-import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { createChimePlayer } from '../../app/services/chimePlayer'
 import { openDatabase } from '../../app/services/databaseFile'
 import { device } from '../../app/services/device'
@@ -14,13 +13,14 @@ import { createFakePurchases } from '../fakes/createFakePurchases'
 import { createFakeSpeechRecognizer } from '../fakes/createFakeSpeechRecognizer'
 import { createFakePhotos, fakeTextRecognizer } from '../fakes/fakeScanning'
 import { browserFileSystem } from './browserFileSystem'
+import { browserPhotoFiles } from './browserPhotoFiles'
 import { reportFontScale } from './reportFontScale'
 
 const doNothing = async () => {}
 
 async function readCatalogSeed() {
   const response = await fetch(Asset.fromModule(catalogSeedAsset).uri)
-  return parseCatalogSeed(await response.text())
+  return response.text()
 }
 
 function subscribeToUncaughtErrors(listener) {
@@ -54,6 +54,7 @@ export function createBrowserServices() {
     purchases: createFakePurchases(new URLSearchParams(location.search).get('store') ?? undefined),
     speechRecognizer: createFakeSpeechRecognizer(),
     photos: createFakePhotos(),
+    photoFiles: browserPhotoFiles,
     textRecognizer: fakeTextRecognizer,
     fileSystem: browserFileSystem,
   }

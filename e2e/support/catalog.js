@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs'
 
-const { recipes } = JSON.parse(readFileSync('assets/generated/catalog.seed', 'utf8'))
+import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
+
+const { recipes } = parseCatalogSeed(readFileSync('assets/generated/catalog.seed', 'utf8'))
 
 function findLongest(candidates, getText) {
   return candidates.reduce((longest, candidate) =>

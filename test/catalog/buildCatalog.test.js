@@ -3,6 +3,7 @@ import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writ
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { pathToFileURL } from 'node:url'
+import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { buildFood, buildRecipe, buildRow, buildSourceFiles, buildLocalizedText, SOUP_FILE } from './catalogBuilders'
 
 const SCRIPT_PATH = join(__dirname, '../../scripts/buildCatalog.mjs')
@@ -36,7 +37,7 @@ test('the real catalog validates and compiles to exactly 1,800 recipes', () => {
 
   expect(runScript()).toMatchObject({ status: 0, stderr: '' })
   expect(readdirSync(outputDirectory)).toEqual(['catalog.seed', 'catalogVersion.json', 'foods.json'])
-  expect(JSON.parse(readFileSync(join(outputDirectory, 'catalog.seed'), 'utf8')).recipes.length).toBe(1800)
+  expect(parseCatalogSeed(readFileSync(join(outputDirectory, 'catalog.seed'), 'utf8')).recipes.length).toBe(1800)
 })
 
 test('the full build rejects an incomplete catalog', () => {

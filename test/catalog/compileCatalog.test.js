@@ -1,9 +1,11 @@
+import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { compileCatalog } from '../../scripts/catalog/compileCatalog.mjs'
 import { parseCatalog } from '../../scripts/catalog/parseCatalog.mjs'
 import { buildCollection, buildFood, buildRecipe, buildRow, buildSourceFiles, SOUP_FILE } from './catalogBuilders'
 
 function compileFile(fileName, contentByFile) {
-  return JSON.parse(compileCatalog(parseCatalog(buildSourceFiles(contentByFile)).catalog)[fileName])
+  const parseText = fileName === 'catalog.seed' ? parseCatalogSeed : JSON.parse
+  return parseText(compileCatalog(parseCatalog(buildSourceFiles(contentByFile)).catalog)[fileName])
 }
 
 function compileRecipe(overrides) {

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
 
+import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { advanceTime, NAMED_RECIPES, renderApp, restartApp } from '../support/renderApp'
 import { suppressWarnings } from '../support/suppressWarnings'
 import {
@@ -33,17 +34,21 @@ const SEED = {
   ],
 }
 
-const renderLibrary = () => renderApp({ readCatalogSeed: async () => SEED })
+const renderLibrary = () => renderApp({ seed: SEED })
 const getResultTitles = () => getLabels(screen.queryAllByTestId('recipe-row')).sort()
 
 describe('seeding', () => {
   function renderWithFailedSeed() {
     suppressWarnings()
-    return renderApp({ readCatalogSeed: jest.fn(async () => SEED).mockRejectedValueOnce(new Error('Read failed')) })
+    return renderApp({
+      readCatalogSeed: jest.fn(async () => formatCatalogSeed(SEED)).mockRejectedValueOnce(new Error('Read failed')),
+    })
   }
 
   test('progress shows above a usable Library until the catalog is stored', async () => {
-    await renderApp({ readCatalogSeed: () => new Promise(resolve => setTimeout(resolve, 500, SEED)) })
+    await renderApp({
+      readCatalogSeed: () => new Promise(resolve => setTimeout(resolve, 500, formatCatalogSeed(SEED))),
+    })
     expect(screen.getByRole('progressbar', { name: 'Setting up your cookbook…' })).toBeOnTheScreen()
     expect(queryButton('Add a recipe')).toBeEnabled()
 

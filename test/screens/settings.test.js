@@ -69,11 +69,11 @@ describe('backup', () => {
     await savePorridge()
     await pressButton('Back')
     await pressButton('Save a backup')
-    const [{ fileName, text }] = services.fileSystem.shareFile.mock.lastCall
+    const [{ fileName, bytes }] = services.fileSystem.writtenFiles
     await screen.unmount()
     await renderSettings()
 
-    await pickFile('Restore a backup', createPickedFile(fileName, text))
+    await pickFile('Restore a backup', createPickedFile(fileName, bytes))
 
     expect(screen.getByText('1 recipe added or updated.')).toBeOnTheScreen()
     await pressButton('OK')
@@ -85,9 +85,9 @@ describe('backup', () => {
     suppressWarnings()
     services.fileSystem.shareFile.mockRejectedValue(new Error('Sharing failed'))
 
-    await pressButton('Save a backup')
+    await pressButton('Send a backup')
 
-    expect(queryHeading("The backup wasn't saved")).toBeOnTheScreen()
+    expect(queryHeading("The backup wasn't sent")).toBeOnTheScreen()
   })
 
   test('cancelling the file picker shows no outcome', async () => {

@@ -43,12 +43,10 @@ test('openDatabase opens simmerfold.db', async () => {
   expect(openDatabaseAsync).toHaveBeenCalledWith('simmerfold.db')
 })
 
-test('readCatalogSeed parses the local copy of the bundled asset', async () => {
+test('readCatalogSeed reads the local copy of the bundled asset', async () => {
   const loadAsync = jest.spyOn(Asset, 'loadAsync').mockResolvedValue([{ localUri: 'file:///cache/catalog.seed' }])
-  contentByUri.set('file:///cache/catalog.seed', '{"collections":[],"recipes":[\n{"id":"soup"}\n]}')
+  contentByUri.set('file:///cache/catalog.seed', 'seed text')
 
-  const { collections, recipes } = await createDeviceServices().readCatalogSeed()
-
-  expect([collections, recipes.slice()]).toEqual([[], [{ id: 'soup' }]])
+  expect(await createDeviceServices().readCatalogSeed()).toBe('seed text')
   expect(loadAsync).toHaveBeenCalledWith(7)
 })

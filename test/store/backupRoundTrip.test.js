@@ -67,9 +67,9 @@ async function enterItem({ shopping }, { line, isChecked, aisle }) {
   await shopping.editItem(id, { aisle })
 }
 
-function dumpUserData({ services }) {
+function dumpUserData({ services, settings }) {
   const { property, ...tables } = dumpDatabase(services.testDatabase)
-  return tables
+  return { ...tables, setting: settings.records }
 }
 
 test('backup then restore gives back the same data', async () => {
@@ -82,7 +82,10 @@ test('backup then restore gives back the same data', async () => {
 
     const outcome = await restoreBackup(target, await saveBackup(source))
 
-    expect(outcome).toEqual({ task: 'restore', result: { recipeCount: recipeInputs.length } })
+    expect(outcome).toEqual({
+      task: 'restore',
+      result: { recipeCount: recipeInputs.length, invalidTitles: [], otherInvalidCount: 0 },
+    })
     expect(dumpUserData(target)).toEqual(dumpUserData(source))
   })
 

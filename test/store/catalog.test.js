@@ -1,3 +1,4 @@
+import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { blockStatement, dumpDatabase, failStatements } from '../support/databaseFaults'
 import { advanceTime, launchStores, relaunchStores } from '../support/launchStores'
 import { buildRecipe, OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
@@ -8,7 +9,7 @@ const copyRecipe = (recipe, length) => Array.from({ length }, (_, index) => ({ .
 
 function updateCatalog(stores, recipes, collections = []) {
   stores.services.catalogHash = 'updated-hash'
-  stores.services.readCatalogSeed.mockResolvedValue({ recipes, collections })
+  stores.services.readCatalogSeed.mockResolvedValue(formatCatalogSeed({ recipes, collections }))
   return relaunchStores(stores)
 }
 

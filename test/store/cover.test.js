@@ -53,7 +53,11 @@ test('changing posture keeps the step, the checks and an open draft', () => {
 
   Object.keys(POSTURE_PRESETS).forEach(changePosture)
 
-  expect([session.currentStep, session.checkedIngredientIds, stores.editor.draft.title]).toEqual([1, ['soup-1'], 'Pie'])
+  expect([session.getStepIndex(SOUP), session.checkedIngredientIds, stores.editor.draft.title]).toEqual([
+    1,
+    ['soup-1'],
+    'Pie',
+  ])
 })
 
 describe('folded with two running timers', () => {

@@ -106,7 +106,8 @@ test('a double call of Replace lists the amounts once', async () => {
 test.each([
   ['purchase', 'purchaseApp', 'purchases', 'purchase'],
   ['purchase', 'restorePurchase', 'purchases', 'restore'],
-  ['transfer', 'saveBackup', 'fileSystem', 'shareFile'],
+  ['transfer', 'saveBackup', 'fileSystem', 'saveFile'],
+  ['transfer', 'shareBackup', 'fileSystem', 'shareFile'],
   ['transfer', 'restoreBackup', 'fileSystem', 'pickFile'],
   ['transfer', 'importArchive', 'fileSystem', 'pickFile'],
 ])('a double call of %s.%s calls %s.%s once', async (storeName, actionName, serviceName, methodName) => {

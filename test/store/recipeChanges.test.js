@@ -10,7 +10,7 @@ let stores
 beforeEach(async () => {
   stores = await launchSampleStores()
   await stores.recipes.saveRecipe(USER_STEW)
-  const progress = { currentStep: 1, checkedIngredientIds: ['stew-1', 'stew-2'], startedAt: Date.now() }
+  const progress = { currentStepId: TIMED_STEP_ID, checkedIngredientIds: ['stew-1', 'stew-2'], startedAt: Date.now() }
   stores.sessions.getSession('stew').setProgress(progress)
   stores.timers.pressChip(getStepChips(USER_STEW, 1, 'en')[0])
   await advanceTime()
@@ -39,7 +39,7 @@ describe('editing a recipe that is cooking at its timed second step', () => {
   ])('removing the steps %j moves the session to index %i', async (stepIds, expected) => {
     await saveWithoutRows('stepRows', stepIds)
 
-    expect(stores.sessions.getSession('stew').currentStep).toBe(expected)
+    expect(stores.sessions.getSession('stew').getStepIndex(await stores.recipes.loadRecipe('stew'))).toBe(expected)
   })
 
   test('removing an ingredient removes its check', async () => {

@@ -81,7 +81,7 @@ describe('a version 1 database also', () => {
   test('has its cook session', () => {
     const { record } = stores.sessions.getSession('soup')
 
-    expect(record).toMatchObject({ ratio: 1.5, currentStep: 1, checkedIngredientIds: ['soup-1'] })
+    expect(record).toMatchObject({ ratio: 1.5, currentStepId: 'soup-6', checkedIngredientIds: ['soup-1'] })
   })
 
   test('has a draft that can be saved', async () => {

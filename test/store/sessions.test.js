@@ -26,13 +26,13 @@ test('the unrounded ratio, units, step and checks survive a restart', async () =
     ratio: 2 / 3,
     onHandIngredientId: 'soup-1',
     units: 'imperial',
-    currentStep: 2,
+    currentStepId: SOUP.steps[2].id,
     checkedIngredientIds: ['soup-2'],
   })
 })
 
 test('another recipe has its own session', () => {
-  expect(stores.sessions.getSession('omelet').record).toMatchObject({ ratio: 1, units: null, currentStep: 0 })
+  expect(stores.sessions.getSession('omelet').record).toMatchObject({ ratio: 1, units: null, currentStepId: null })
 })
 
 test('dishes are listed in the order in which they were first started', async () => {
@@ -45,7 +45,7 @@ test('dishes are listed in the order in which they were first started', async ()
 })
 
 test.each([1, -3])('moveStep refuses the offset %i from the last of three steps', offset => {
-  expect([session.moveStep(SOUP, offset), session.currentStep]).toEqual([false, 2])
+  expect([session.moveStep(SOUP, offset), session.getStepIndex(SOUP)]).toEqual([false, 2])
 })
 
 test('a second tap unchecks an ingredient', () => {
@@ -57,7 +57,7 @@ test('a second tap unchecks an ingredient', () => {
 test('Finish clears the progress and keeps the scale', async () => {
   await stores.sessions.finishCooking(SOUP)
 
-  expect(session.record).toMatchObject({ ratio: 2 / 3, currentStep: 0, checkedIngredientIds: [], startedAt: null })
+  expect(session.record).toMatchObject({ ratio: 2 / 3, currentStepId: null, checkedIngredientIds: [], startedAt: null })
 })
 
 test('Finish leaves timers running', async () => {
@@ -85,7 +85,7 @@ test('a title with placeholder syntax stays text in the Finish message', async (
 
 test('a dial step does not notify the observers of the progress', () => {
   const onChange = jest.fn()
-  reaction(() => [session.currentStep, session.checkedIngredientIds, stores.sessions.cookingRecipeIds], onChange)
+  reaction(() => [session.getStepIndex(SOUP), session.checkedIngredientIds, stores.sessions.cookingRecipeIds], onChange)
 
   session.setRatio(2)
 
@@ -109,7 +109,10 @@ describe('a step change whose write fails', () => {
   })
 
   test('is kept and reported', () => {
-    expect([session.currentStep, getMessageText(stores)]).toEqual([1, "Couldn't save that change. Please try again."])
+    expect([session.getStepIndex(SOUP), getMessageText(stores)]).toEqual([
+      1,
+      "Couldn't save that change. Please try again.",
+    ])
   })
 
   test('is part of the next write', async () => {
@@ -117,6 +120,6 @@ describe('a step change whose write fails', () => {
 
     await stores.sessions.getSession('omelet').setRatio(2)
 
-    expect((await relaunchStores(stores)).sessions.getSession('soup').currentStep).toBe(1)
+    expect((await relaunchStores(stores)).sessions.getSession('soup').getStepIndex(SOUP)).toBe(1)
   })
 })

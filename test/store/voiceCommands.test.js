@@ -26,7 +26,7 @@ test.each([
   emitUtterance(utterance)
   await advanceTime(2000)
 
-  expect(stores.sessions.getSession('soup').currentStep).toBe(expected)
+  expect(stores.sessions.getSession('soup').getStepIndex(SOUP)).toBe(expected)
 })
 
 test('the message shows what was heard and what it did', () => {

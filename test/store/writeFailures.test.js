@@ -149,8 +149,8 @@ describe('with populated stores', () => {
     expect(dumpDatabase(testDatabase).cookSession).toMatchObject([{ ratio: 1.2 }])
   })
 
-  test('a change made while a store reloads is kept together with the reloaded data', async () => {
-    const releaseStatement = blockStatement(testDatabase, /FROM aislePreference/)
+  test('a change made while another store changes the same table is kept together with that change', async () => {
+    const releaseStatement = blockStatement(testDatabase, /COMMIT/)
     stores.recipes.deleteRecipe('stew')
     await advanceTime()
 

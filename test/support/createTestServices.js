@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import foods from '../../assets/generated/foods.json'
 import { createEmitter } from '../../dev/fakes/createEmitter'
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications'
+import { createFakePhotoFiles } from '../../dev/fakes/createFakePhotoFiles'
 import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
 import { createFakeSpeechRecognizer } from '../../dev/fakes/createFakeSpeechRecognizer'
 import { createTestDatabase } from './createTestDatabase'
@@ -30,11 +32,31 @@ function createFakeDevice(locale) {
   }
 }
 
-/** The services that the stores use. `testDatabase` is the database behind `openDatabase`. */
+function createFakeFileSystem() {
+  const writtenFiles = []
+  async function writeFile({ fileName, writeContent }) {
+    const chunks = []
+    await writeContent(async bytes => chunks.push(bytes))
+    writtenFiles.push({ fileName, bytes: Buffer.concat(chunks) })
+    return true
+  }
+  return {
+    saveFile: jest.fn(writeFile),
+    shareFile: jest.fn(writeFile),
+    pickFile: createAsyncMock(null),
+    renameCorruptDatabase: createAsyncMock(),
+    shareDatabaseFile: createAsyncMock(),
+
+    writtenFiles,
+  }
+}
+
+/** The services that the stores use. `testDatabase` is the database behind `openDatabase`, and `seed` the catalog. */
 export function createTestServices({
   language = 'en',
   measurementSystem = 'metric',
   testDatabase = createTestDatabase(),
+  seed = TEST_SEED,
   ...overrides
 } = {}) {
   const postureEmitter = createEmitter()
@@ -43,7 +65,7 @@ export function createTestServices({
     openDatabase: async () => testDatabase.connection,
     foods,
     catalogHash: 'test-hash',
-    readCatalogSeed: createAsyncMock(TEST_SEED),
+    readCatalogSeed: jest.fn(async () => formatCatalogSeed(seed)),
     device: createFakeDevice({ languageCodes: [language], measurementSystem }),
     chimePlayer: { playChime: createAsyncMock(), stopChime: jest.fn() },
     haptics: { playAlarm: createAsyncMock(), stopAlarm: jest.fn(), playTick: createAsyncMock() },
@@ -52,12 +74,8 @@ export function createTestServices({
     posture: { subscribeToPosture: postureEmitter.subscribe, overridePosture: postureEmitter.emit },
     purchases: createFakePurchases(),
     speechRecognizer: createFakeSpeechRecognizer(),
-    fileSystem: {
-      shareFile: createAsyncMock(),
-      pickFile: createAsyncMock(null),
-      renameCorruptDatabase: createAsyncMock(),
-      shareDatabaseFile: createAsyncMock(),
-    },
+    fileSystem: createFakeFileSystem(),
+    photoFiles: createFakePhotoFiles(),
     ...overrides,
   }
 }

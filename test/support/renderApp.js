@@ -46,7 +46,7 @@ async function mountApp(services) {
 /** Renders the real App on real SQLite, at a phone's size, and returns its services. */
 export async function renderApp(serviceOverrides) {
   const services = createTestServices({
-    readCatalogSeed: async () => SEED,
+    seed: SEED,
     posture: createFakePosture(),
     photos: createFakePhotos(),
     textRecognizer: fakeTextRecognizer,

@@ -4,7 +4,7 @@ import { OMELET, SOUP } from './recipeBuilders'
 
 /** Test services whose catalog holds only `recipes`. */
 export function createSampleServices({ recipes = [SOUP, OMELET], collections = [], ...overrides } = {}) {
-  return createTestServices({ readCatalogSeed: jest.fn(async () => ({ recipes, collections })), ...overrides })
+  return createTestServices({ seed: { recipes, collections }, ...overrides })
 }
 
 export function launchSampleStores(options) {
@@ -37,16 +37,16 @@ export function getShoppingLines({ shopping }) {
   return shopping.sections.flatMap(section => section.items).map(item => shopping.describeItem(item).text)
 }
 
-/** Resolves to the text of the shared backup file. */
+/** Resolves to the bytes of the saved backup file. */
 export async function saveBackup({ transfer, services }) {
   await advanceTime()
   await transfer.saveBackup()
-  return services.fileSystem.shareFile.mock.lastCall[0].text
+  return services.fileSystem.writtenFiles.at(-1).bytes
 }
 
 /** Resolves to the outcome that the user is shown. */
-export async function restoreBackup({ transfer, services }, text) {
-  services.fileSystem.pickFile.mockResolvedValueOnce(createPickedFile('backup.json', text))
+export async function restoreBackup({ transfer, services }, content) {
+  services.fileSystem.pickFile.mockResolvedValueOnce(createPickedFile('backup', content))
   await transfer.restoreBackup()
   return transfer.outcome
 }

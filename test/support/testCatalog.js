@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 
+import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { CHAPTERS } from '../../app/domain/recipe/enums'
 
 export const NAMED_RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'scottish-shortbread']
@@ -12,7 +13,9 @@ function selectTestRecipes(recipes) {
   return recipes.filter(recipe => NAMED_RECIPE_IDS.includes(recipe.id) || chapterSamples.includes(recipe))
 }
 
-const { collections, recipes } = JSON.parse(readFileSync('assets/generated/catalog.seed', 'utf8'))
+const { collections, recipes } = parseCatalogSeed(readFileSync('assets/generated/catalog.seed', 'utf8'))
+
+export const CATALOG_RECIPES = recipes
 
 /** A small part of the real catalog, which keeps launches fast. */
-export const TEST_SEED = { collections, recipes: selectTestRecipes(recipes) }
+export const TEST_SEED = { collections, recipes: selectTestRecipes(CATALOG_RECIPES) }

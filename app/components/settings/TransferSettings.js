@@ -1,39 +1,61 @@
+import { useKeepAwake } from 'expo-keep-awake'
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import ListRow from '../core/ListRow'
 import ProgressIndicator from '../core/ProgressIndicator'
 import SectionHeading from '../core/SectionHeading'
 import TransferOutcomeSheet from './TransferOutcomeSheet'
 
+function TransferProgress({ task, progress }) {
+  const { t } = useTranslation()
+  // A locked screen would suspend the app.
+  useKeepAwake()
+  return (
+    <View style={styles.progress}>
+      <ProgressIndicator
+        label={progress ? t(`transfer.${task}.progress`, progress) : t(`transfer.${task}.label`)}
+        progress={progress ? progress.completedCount / progress.totalCount : 0}
+      />
+    </View>
+  )
+}
+
+// The progress takes the place of the pressed row, so that it is always on screen.
+const TransferRow = observer(function TransferRow({ task, ...rowProps }) {
+  const { t } = useTranslation()
+  const { transfer } = useAppStores()
+  if (transfer.activeTask === task) return <TransferProgress task={task} progress={transfer.progress} />
+  return (
+    <ListRow
+      label={t(`transfer.${task}.label`)}
+      description={t(`transfer.${task}.hint`)}
+      disabled={transfer.activeTask !== null}
+      {...rowProps}
+    />
+  )
+})
+
 function TransferSettings() {
   const { t } = useTranslation()
   const { transfer } = useAppStores()
-  const { activeTask, progress, outcome } = transfer
-
-  const getRowProps = task => ({
-    label: t(`transfer.${task}.label`),
-    description: t(`transfer.${task}.hint`),
-    disabled: activeTask !== null,
-    'aria-busy': activeTask === task,
-  })
-
   return (
     <>
       <SectionHeading title={t('transfer.title')} />
-      <ListRow icon='tray-arrow-up' {...getRowProps('backup')} onPress={transfer.saveBackup} />
-      <ListRow icon='backup-restore' {...getRowProps('restore')} onPress={transfer.restoreBackup} />
-      <ListRow icon='import' {...getRowProps('archive')} onPress={transfer.importArchive} />
-      {progress && (
-        <ProgressIndicator
-          label={t('transfer.progress', progress)}
-          progress={progress.completedCount / progress.totalCount}
-        />
-      )}
-      {outcome && <TransferOutcomeSheet {...outcome} onDismiss={transfer.dismissOutcome} />}
+      <TransferRow task='backup' icon='tray-arrow-down' onPress={transfer.saveBackup} />
+      <TransferRow task='share' icon='tray-arrow-up' onPress={transfer.shareBackup} />
+      <TransferRow task='restore' icon='backup-restore' onPress={transfer.restoreBackup} />
+      <TransferRow task='archive' icon='import' onPress={transfer.importArchive} />
+      {transfer.outcome && <TransferOutcomeSheet {...transfer.outcome} onDismiss={transfer.dismissOutcome} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  progress: { justifyContent: 'center', minHeight: LARGE_TARGET_SIZE, paddingHorizontal: 14, paddingVertical: 12 },
+})
 
 export default observer(TransferSettings)

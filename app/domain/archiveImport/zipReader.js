@@ -10,6 +10,7 @@ const DIRECTORY_RECORD = {
   signature: 0x02014b50,
   size: 46,
   method: 10,
+  checksum: 16,
   compressedSize: 20,
   uncompressedSize: 24,
   nameLength: 28,
@@ -62,6 +63,7 @@ function parseDirectoryRecord(bytes) {
   const entry = {
     path: new TextDecoder().decode(bytes.subarray(DIRECTORY_RECORD.size, nameEnd)),
     method: readInteger(bytes, DIRECTORY_RECORD.method, 2),
+    checksum: readInteger(bytes, DIRECTORY_RECORD.checksum, 4),
   }
 
   // Streaming writers use ZIP64 fields even for small entries.

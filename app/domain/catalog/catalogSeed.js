@@ -1,22 +1,27 @@
-// The seed is one JSON document, `{ collections, recipes }`, with each recipe on a line of its own. Parsing all of it
-// in one call would block the interface.
+// The seed is JSON Lines: a header, then one recipe a line. Parsing all of it at once would block the interface.
 
-const omitNull = (key, value) => value ?? undefined
-const serializeValue = value => JSON.stringify(value, omitNull)
-const parseRecipeLine = line => JSON.parse(line.endsWith(',') ? line.slice(0, -1) : line)
+const formatLine = value => JSON.stringify(value, (key, fieldValue) => fieldValue ?? undefined)
 
 export function formatCatalogSeed({ collections, recipes }) {
-  const recipeLines = recipes.map(recipe => `\n${serializeValue(recipe)}`)
-  return `{"collections":${serializeValue(collections)},"recipes":[${recipeLines.join(',')}\n]}`
+  return [{ recipeCount: recipes.length, collections }, ...recipes].map(formatLine).join('\n')
 }
 
-/** Returns `{ collections, recipes }`. `recipes` has an array's `length` and `slice`, which parses only its range. */
-export function parseCatalogSeed(text) {
-  const lines = text.split('\n')
-  const { collections } = JSON.parse(lines[0] + lines.at(-1))
-  const recipeLines = lines.slice(1, -1)
-  return {
-    collections,
-    recipes: { length: recipeLines.length, slice: (start, end) => recipeLines.slice(start, end).map(parseRecipeLine) },
+/** Returns the `collections` and the unparsed `recipeLines`. */
+export function splitCatalogSeed(text) {
+  const [headerLine, ...recipeLines] = text.split('\n')
+  const { recipeCount, collections } = JSON.parse(headerLine)
+  if (recipeLines.length !== recipeCount) {
+    throw new Error(`The seed has ${recipeLines.length} recipe lines, but recipeCount is ${recipeCount}`)
   }
+  return { collections, recipeLines }
+}
+
+/** Parses everything at once, for tools that have no interface to block. */
+export function parseCatalogSeed(text) {
+  const { collections, recipeLines } = splitCatalogSeed(text)
+  return { collections, recipes: parseRecipeLines(recipeLines) }
+}
+
+export function parseRecipeLines(recipeLines) {
+  return recipeLines.map(line => JSON.parse(line))
 }

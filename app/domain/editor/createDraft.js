@@ -1,5 +1,6 @@
 import { formatNumber } from '../quantity/formatNumber'
 import { formatQuantityFields, NO_QUANTITY } from '../quantity/quantityFields'
+import { recipeSchema } from '../recipe/recipeSchema'
 
 export const EMPTY_RECIPE = {
   title: null,
@@ -28,8 +29,8 @@ export function createGroupRow({ id, name }) {
   return { id, kind: 'group', name }
 }
 
-export function createStepRow({ id, text, ingredientIds = null }) {
-  return { id, text, initial: { text, ingredientIds } }
+export function createStepRow({ id, text, ingredientIds = null, ...fields }) {
+  return { id, text, initial: { ...fields, text, ingredientIds } }
 }
 
 function createIngredientRows({ ingredients, language }, createId) {
@@ -44,36 +45,41 @@ function createIngredientRows({ ingredients, language }, createId) {
 
 /** Returns the editor's form state for a parsed recipe. `fields` holds `mode`, `recipeId`, `source` and `chapter`. */
 export function createDraft(parsedRecipe, { createId, ...fields }) {
-  const { language, title, baseYield, yieldUnit, totalMinutes, steps, removedLines } = parsedRecipe
+  const { language, title, baseYield, yieldUnit, totalMinutes, ingredients, steps, removedLines, ...initial } =
+    parsedRecipe
   return {
     ...fields,
+    // The fields that the form lacks, which are saved unchanged.
+    initial,
     language,
     hasChanges: false,
     title: title ?? '',
     yieldText: baseYield === null ? '' : formatNumber(baseYield, language, 3),
     yieldUnit: yieldUnit ?? 'serving',
     minutesText: String(totalMinutes ?? ''),
-    ingredientRows: createIngredientRows(parsedRecipe, createId),
+    ingredientRows: createIngredientRows({ ingredients, language }, createId),
     stepRows: (steps.length > 0 ? steps : [{ text: '' }]).map(step => createStepRow({ id: createId(), ...step })),
     removedLines: removedLines.map(text => ({ id: createId(), text })),
   }
 }
 
-/** Returns a stored recipe in the parser's shape, with the text of one language. */
-export function flattenRecipe(recipe, preferredLanguage) {
+/** Returns a stored recipe in the parser's shape, with the text of one language and no derived fields. */
+export function flattenRecipe(storedRecipe, preferredLanguage) {
+  const recipe = recipeSchema.parse(storedRecipe)
   const language = recipe.textLanguage ?? preferredLanguage
   const getText = localizedText => localizedText?.[language] ?? null
   return {
     ...recipe,
     language,
     title: getText(recipe.title),
+    description: getText(recipe.description),
     ingredients: recipe.ingredients.map(ingredient => ({
       ...ingredient,
       name: getText(ingredient.name),
       note: getText(ingredient.note),
       group: getText(ingredient.group),
     })),
-    steps: recipe.steps.map(({ id, text, ingredientIds }) => ({ id, text: getText(text), ingredientIds })),
+    steps: recipe.steps.map(step => ({ ...step, text: getText(step.text) })),
     removedLines: [],
   }
 }

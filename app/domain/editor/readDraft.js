@@ -54,7 +54,7 @@ function readIngredients({ ingredientRows, language }) {
   })
 }
 
-// A step keeps its links to ingredients unless its text changed or an ingredient was added or renamed.
+// A step keeps its other fields while its text is unchanged; its links, only if no ingredient was added or renamed.
 function readSteps({ ingredientRows, stepRows }) {
   const filledRows = ingredientRows.filter(isFilledIngredientRow)
   const hasNewName = filledRows.some(isRenamed)
@@ -63,13 +63,14 @@ function readSteps({ ingredientRows, stepRows }) {
     .map(({ id, text, initial }) => {
       const linkedIds = hasNewName || text !== initial.text ? null : initial.ingredientIds
       const ingredientIds = linkedIds && linkedIds.filter(linkedId => filledRows.some(row => row.id === linkedId))
-      return { id, text: text.trim(), ingredientIds }
+      return { ...(text === initial.text && initial), id, text: text.trim(), ingredientIds }
     })
 }
 
 /** Returns a valid draft in the parser's shape. Blank rows are dropped. */
 export function readDraft(draft) {
   return {
+    ...draft.initial,
     language: draft.language,
     title: draft.title.trim(),
     baseYield: parseYield(draft),

@@ -1,6 +1,7 @@
-import { findDurations } from '../duration/findDurations'
 import { linkIngredientsToFoods } from '../import/linkIngredientsToFoods'
+import { analyzeRecipe } from './derivedFields'
 import { mapLanguages } from './mapLanguages'
+import { recipeSchema } from './recipeSchema'
 
 function fillLanguages(value) {
   return value === null ? null : mapLanguages(() => value)
@@ -8,7 +9,8 @@ function fillLanguages(value) {
 
 /**
  * Turns a parsed or edited recipe into a storable one. Ingredients and steps that have an `id` keep it, and a step's
- * own `ingredientIds` take precedence over the ones inferred from its text.
+ * own `ingredientIds` take precedence over the ones inferred from its text. The result has passed the schema that
+ * a restore applies, so nothing is saved that cannot be restored.
  */
 export function buildUserRecipe(parsedRecipe, { foodIndex, createId, ...fields }) {
   const linkedRecipe = linkIngredientsToFoods(parsedRecipe, foodIndex)
@@ -20,22 +22,22 @@ export function buildUserRecipe(parsedRecipe, { foodIndex, createId, ...fields }
     group: fillLanguages(ingredient.group),
   }))
   const steps = linkedRecipe.steps.map(step => ({
+    ...step,
     id: step.id ?? createId(),
     text: fillLanguages(step.text),
-    durations: fillLanguages(findDurations(step.text)),
     ingredientIds: step.ingredientIds ?? step.ingredientIndexes.map(index => ingredients[index].id),
   }))
 
-  return {
-    chapter: null,
-    chefCollectionId: null,
+  const recipe = recipeSchema.parse({
+    ...parsedRecipe,
     ...fields,
     title: fillLanguages(parsedRecipe.title),
+    description: fillLanguages(parsedRecipe.description || null),
     baseYield: parsedRecipe.baseYield ?? 1,
     yieldUnit: parsedRecipe.baseYield === null ? 'batch' : (parsedRecipe.yieldUnit ?? 'serving'),
-    totalMinutes: parsedRecipe.totalMinutes,
     textLanguage: parsedRecipe.language,
     ingredients,
     steps,
-  }
+  })
+  return analyzeRecipe(recipe)
 }

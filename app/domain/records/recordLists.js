@@ -15,6 +15,18 @@ export function diffRecords(records, previousRecords, keyField) {
   }
 }
 
+export function indexRecords(records, keyField = 'id') {
+  return new Map(records.map(record => [record[keyField], record]))
+}
+
+/** Returns `records` with a result of diffRecords applied; the same array if that is empty. */
+export function applyDifference(records, { changedRecords, removedKeys }, keyField) {
+  if (changedRecords.length + removedKeys.length === 0) return records
+  const recordsByKey = indexRecords([...records, ...changedRecords], keyField)
+  for (const key of removedKeys) recordsByKey.delete(key)
+  return [...recordsByKey.values()]
+}
+
 /** Returns the `records` whose id is not among those of `excludedRecords`. */
 export function excludeRecords(records, excludedRecords) {
   const excludedIds = new Set(excludedRecords.map(record => record.id))

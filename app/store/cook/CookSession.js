@@ -1,8 +1,10 @@
+import { getProgress, getStepIndex, NO_PROGRESS } from '../../domain/recipe/cookSessions'
 import { upsertRecord } from '../../domain/records/recordLists'
+import { getUpdateTime, UNEDITED_TIME } from '../../domain/records/versioning'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 
-export const NO_PROGRESS = { currentStep: 0, checkedIngredientIds: [], startedAt: null }
-const DEFAULT_RECORD = { ratio: 1, onHandIngredientId: null, units: null, ...NO_PROGRESS }
+const DEFAULT_SCALE = { ratio: 1, onHandIngredientId: null, pan: null, units: null, updatedAt: UNEDITED_TIME }
+const DEFAULT_RECORD = { ...DEFAULT_SCALE, ...NO_PROGRESS }
 
 /**
  * One recipe's scale, units and cooking progress. The scale and units outlive the cooking.
@@ -48,41 +50,39 @@ export class CookSession {
     return this.record.startedAt !== null
   }
 
-  get currentStep() {
-    return this.record.currentStep
+  get currentStepId() {
+    return this.record.currentStepId
   }
 
   get checkedIngredientIds() {
     return this.record.checkedIngredientIds
   }
 
-  // An edit can remove the step that was current.
   getStepIndex(recipe) {
-    return Math.min(this.currentStep, recipe.steps.length - 1)
+    return getStepIndex(recipe, this.currentStepId)
   }
 
   setRatio(ratio, onHandIngredientId = null) {
-    return this.#updateRecord({ ratio, onHandIngredientId })
+    return this.#updateScale({ ratio, onHandIngredientId })
   }
 
   setUnitSystem(unitSystem) {
-    return this.#updateRecord({ units: unitSystem === this.#settings.defaultUnits ? null : unitSystem })
+    return this.#updateScale({ units: unitSystem === this.#settings.defaultUnits ? null : unitSystem })
   }
 
   startCooking() {
     if (!this.isCooking) this.#updateRecord({ startedAt: Date.now() })
   }
 
-  setProgress({ currentStep, checkedIngredientIds, startedAt }) {
-    return this.#updateRecord({ currentStep, checkedIngredientIds, startedAt })
+  setProgress(progress) {
+    return this.#updateRecord(getProgress(progress))
   }
 
   /** Returns false if `recipe` has no step at that offset. */
   moveStep(recipe, offset) {
-    const currentStep = this.getStepIndex(recipe) + offset
-    const hasStep = currentStep in recipe.steps
-    if (hasStep) this.#updateRecord({ currentStep })
-    return hasStep
+    const step = recipe.steps[this.getStepIndex(recipe) + offset]
+    if (step) this.#updateRecord({ currentStepId: step.id })
+    return step !== undefined
   }
 
   toggleIngredient(ingredientId) {
@@ -91,6 +91,10 @@ export class CookSession {
     return this.#updateRecord({
       checkedIngredientIds: isChecked ? checkedIds.filter(id => id !== ingredientId) : [...checkedIds, ingredientId],
     })
+  }
+
+  #updateScale(changes) {
+    return this.#updateRecord({ ...changes, updatedAt: getUpdateTime(this.record, Date.now()) })
   }
 
   #updateRecord(changes) {

@@ -1,10 +1,10 @@
 import { computedStruct } from 'mobx'
 
-import { writeSessions } from '../../database/sessionRepository'
-import { cookSessionTable } from '../../database/tables'
-import { CookSession, NO_PROGRESS } from './CookSession'
+import { cookSessionEntity } from '../../database/entities/cookSession'
+import { NO_PROGRESS } from '../../domain/recipe/cookSessions'
 import { makeStoreObservable } from '../core/makeStoreObservable'
-import { PersistedValue } from '../core/PersistedValue'
+import { persistTable } from '../core/PersistedValue'
+import { CookSession } from './CookSession'
 
 export class SessionStore {
   #records
@@ -13,15 +13,8 @@ export class SessionStore {
   #sessionsByRecipeId = new Map()
 
   constructor({ database, messages, settings }) {
-    this.#records = new PersistedValue(
-      { database, messages },
-      {
-        readValue: connection => cookSessionTable.selectRecords(connection),
-        writeValue: writeSessions,
-        // On a full disk the user must still be able to advance through the steps.
-        revertsOnFailure: false,
-      },
-    )
+    // On a full disk the user must still be able to advance through the steps.
+    this.#records = persistTable({ database, messages }, cookSessionEntity, { revertsOnFailure: false })
     this.#settings = settings
     this.#messages = messages
     makeStoreObservable(this, { cookingRecipeIds: computedStruct })

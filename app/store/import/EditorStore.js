@@ -1,6 +1,7 @@
 import { compareStructural, computedStruct, runInAction } from 'mobx'
 
-import { getUpdateTime } from '../../domain/backup/getUpdateTime'
+import { DRAFT_PROPERTY } from '../../database/propertyRepository'
+import { getUpdateTime } from '../../domain/records/versioning'
 import { moveElement } from '../../domain/records/recordLists'
 import * as drafts from '../../domain/editor/createDraft'
 import { findDraftErrors, readDraft } from '../../domain/editor/readDraft'
@@ -18,7 +19,7 @@ export class EditorStore {
 
   constructor({ services, database, i18n, foodIndex, messages, settings, recipes }) {
     this.#dependencies = { services, i18n, foodIndex, messages, settings, recipes }
-    this.#draft = persistProperty({ database, messages }, 'editorDraft', { revertsOnFailure: false })
+    this.#draft = persistProperty({ database, messages }, DRAFT_PROPERTY, { revertsOnFailure: false })
     makeStoreObservable(this, { errors: computedStruct })
   }
 
@@ -57,7 +58,9 @@ export class EditorStore {
     const title = i18n.t('editor.copyTitle', { title: flatRecipe.title })
     // Timers refer to step ids, so the copy gets its own.
     const steps = flatRecipe.steps.map(({ id, ...step }) => step)
-    this.#openDraft({ ...flatRecipe, title, steps }, { mode: 'create', chapter: recipe.chapter })
+    // These place the original in the catalog.
+    const catalogFields = { chefCollectionId: null, aliases: {}, everydayIn: [] }
+    this.#openDraft({ ...flatRecipe, ...catalogFields, title, steps }, { mode: 'create', chapter: recipe.chapter })
   }
 
   updateDraft(changes) {
@@ -128,7 +131,7 @@ export class EditorStore {
 
     const recipe = this.#buildRecipe()
     this.isSaving = true
-    const isSaved = await this.#draft.commitValue(null, clearDraft => recipes.saveRecipe(recipe, clearDraft))
+    const isSaved = await recipes.saveRecipe(recipe)
     runInAction(() => (this.isSaving = false))
     return isSaved ? recipeId : null
   }

@@ -1,4 +1,4 @@
-import { compareShallow, computed } from 'mobx'
+import { compareShallow, computed, computedStruct } from 'mobx'
 
 import { buildSearchIndex } from '../../domain/search/buildSearchIndex'
 import { buildSearchSegment, createFoodKeys } from '../../domain/search/buildSearchSegment'
@@ -7,14 +7,13 @@ import { searchRecipes } from '../../domain/search/searchRecipes'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 
 export class LibraryStore {
-  // These apply to every list and to Surprise Me.
-  filters = { isQuick: false, isVegetarian: false, isPorkFree: false }
   #lastPickId = null
   #dependencies
 
   constructor({ services, messages, settings, recipes, annotations }) {
     this.#dependencies = { services, messages, settings, recipes, annotations }
     makeStoreObservable(this, {
+      filters: computedStruct,
       builtinSummaries: computed({ equals: compareShallow }),
       searchIndex: computed({ keepAlive: true }),
     })
@@ -34,6 +33,12 @@ export class LibraryStore {
     const { services, settings } = this.#dependencies
     const userSegment = buildSearchSegment(this.userSummaries, this.foodKeysById, settings.language)
     return buildSearchIndex([this.builtinSegment, userSegment], services.foods)
+  }
+
+  /** These apply to every list and to Surprise Me. */
+  get filters() {
+    const { isQuick, isVegetarian, isPorkFree } = this.#dependencies.settings.values
+    return { isQuick, isVegetarian, isPorkFree }
   }
 
   get hasActiveFilter() {
@@ -57,7 +62,7 @@ export class LibraryStore {
   }
 
   toggleFilter(filterName) {
-    this.filters[filterName] = !this.filters[filterName]
+    return this.#dependencies.settings.updateSettings({ [filterName]: !this.filters[filterName] })
   }
 
   /** `criteria` may have `query`, `chapter`, `collectionId`, `isFavorite` and `isUserRecipe`. */

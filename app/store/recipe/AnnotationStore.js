@@ -1,22 +1,28 @@
-import { favoriteTable, noteTable } from '../../database/tables'
-import { getUpdateTime } from '../../domain/backup/getUpdateTime'
-import { upsertRecord } from '../../domain/records/recordLists'
+import { computed } from 'mobx'
+
+import { favoriteEntity, noteEntity, ratingEntity } from '../../database/entities/annotations'
+import { upsertVersions } from '../../domain/records/versioning'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistTable } from '../core/PersistedValue'
 
-/** Favorites and personal notes. A removed one keeps its record, so that an older backup does not bring it back. */
+/** Favorites, personal notes and ratings. Each change resolves to whether it was saved. */
 export class AnnotationStore {
   #favorites
   #notes
+  #ratings
 
   constructor({ database, messages }) {
-    this.#favorites = persistTable({ database, messages }, favoriteTable)
-    this.#notes = persistTable({ database, messages }, noteTable)
-    makeStoreObservable(this)
+    this.#favorites = persistTable({ database, messages }, favoriteEntity)
+    this.#notes = persistTable({ database, messages }, noteEntity)
+    this.#ratings = persistTable({ database, messages }, ratingEntity)
+    makeStoreObservable(this, {
+      notesByRecipeId: computed({ keepAlive: true }),
+      ratingsByRecipeId: computed({ keepAlive: true }),
+    })
   }
 
   loadState() {
-    return Promise.all([this.#favorites.loadValue(), this.#notes.loadValue()])
+    return Promise.all([this.#favorites, this.#notes, this.#ratings].map(records => records.loadValue()))
   }
 
   /** Most recent first. */
@@ -27,21 +33,36 @@ export class AnnotationStore {
     )
   }
 
+  get notesByRecipeId() {
+    return new Map(this.#notes.value.map(note => [note.recipeId, note.text]))
+  }
+
+  get ratingsByRecipeId() {
+    return new Map(this.#ratings.value.map(rating => [rating.recipeId, rating.starCount]))
+  }
+
   toggleFavorite(recipeId) {
     return this.#writeRecord(this.#favorites, { recipeId, isFavorite: !this.favoriteIds.has(recipeId) })
   }
 
   getNote(recipeId) {
-    return this.#notes.value.find(note => note.recipeId === recipeId)?.text ?? ''
+    return this.notesByRecipeId.get(recipeId) ?? ''
   }
 
   async saveNote(recipeId, text) {
     return text.trim() === this.getNote(recipeId) || this.#writeRecord(this.#notes, { recipeId, text: text.trim() })
   }
 
-  #writeRecord(persistedRecords, fields) {
-    const previousRecord = persistedRecords.value.find(({ recipeId }) => recipeId === fields.recipeId)
-    const record = { ...fields, updatedAt: getUpdateTime(previousRecord, Date.now()) }
-    return persistedRecords.setValue(upsertRecord(persistedRecords.value, record, 'recipeId'))
+  getRating(recipeId) {
+    return this.ratingsByRecipeId.get(recipeId) ?? null
+  }
+
+  /** `starCount` is an integer from 1 to MAX_RATING, or null for no rating. */
+  setRating(recipeId, starCount) {
+    return this.#writeRecord(this.#ratings, { recipeId, starCount })
+  }
+
+  #writeRecord(records, record) {
+    return records.setValue(upsertVersions(records.value, [record], { keyField: 'recipeId', nowMs: Date.now() }))
   }
 }

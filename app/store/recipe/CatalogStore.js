@@ -1,7 +1,9 @@
 import { observableRef, runInAction } from 'mobx'
 
 import { completeCatalog, readCatalogHash, readCollections } from '../../database/catalogRepository'
-import { writeRecipes } from '../../database/recipeRepository'
+import { replaceRecipes } from '../../database/recipeRepository'
+import { parseRecipeLines, splitCatalogSeed } from '../../domain/catalog/catalogSeed'
+import { splitIntoBatches } from '../../domain/records/recordLists'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 
 // Each batch is its own transaction, so that the user's writes run between batches.
@@ -43,7 +45,7 @@ export class CatalogStore {
     this.hasSeedFailed = false
     this.seedProgress = 0
     try {
-      await this.#writeSeed(await services.readCatalogSeed())
+      await this.#writeSeed(splitCatalogSeed(await services.readCatalogSeed()))
       await recipes.loadState()
       await this.loadState()
     } catch (error) {
@@ -53,16 +55,15 @@ export class CatalogStore {
     runInAction(() => (this.seedProgress = null))
   }
 
-  async #writeSeed({ collections, recipes }) {
+  async #writeSeed({ collections, recipeLines }) {
     const { services, database } = this.#dependencies
     const timestamps = { createdAt: Date.now(), updatedAt: Date.now() }
     const recipeIds = []
-    for (let start = 0; start < recipes.length; start += SEED_BATCH_SIZE) {
-      // slice parses its range, so only one batch is in memory at a time.
-      const batch = recipes.slice(start, start + SEED_BATCH_SIZE).map(recipe => ({ ...recipe, ...timestamps }))
-      await database.runTransaction(connection => writeRecipes(connection, batch))
+    for (const lines of splitIntoBatches(recipeLines, SEED_BATCH_SIZE)) {
+      const batch = parseRecipeLines(lines).map(recipe => ({ ...recipe, ...timestamps }))
+      await database.runTransaction(transaction => replaceRecipes(transaction, batch))
       recipeIds.push(...batch.map(recipe => recipe.id))
-      runInAction(() => (this.seedProgress = recipeIds.length / recipes.length))
+      runInAction(() => (this.seedProgress = recipeIds.length / recipeLines.length))
     }
     await database.runTransaction(connection =>
       completeCatalog(connection, { collections, recipeIds }, services.catalogHash),

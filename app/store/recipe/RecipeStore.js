@@ -1,9 +1,10 @@
 import { observableRef, observableShallow, runInAction } from 'mobx'
 
-import { deleteRecipe, readRecipe, readSummaries, saveRecipe } from '../../database/recipeRepository'
-import { summarizeRecipe } from '../../domain/recipe/summarizeRecipe'
+import { commitDraft, deleteRecipe, readRecipe, readSummaries } from '../../database/recipeRepository'
+import { mergeUserData } from '../../database/userDataRepository'
+import { summarizeRecipe } from '../../domain/recipe/derivedFields'
+import { indexRecords } from '../../domain/records/recordLists'
 import { makeStoreObservable } from '../core/makeStoreObservable'
-import { reloadStores } from '../core/reloadStores'
 
 export class RecipeStore {
   summariesById = new Map()
@@ -11,15 +12,16 @@ export class RecipeStore {
   recipesById = new Map()
   #dependencies
 
-  constructor({ database, messages, annotations, sessions, shopping, timers }) {
-    this.#dependencies = { database, messages, annotations, sessions, shopping, timers }
+  constructor({ database, messages, photos }) {
+    this.#dependencies = { database, messages, photos }
     makeStoreObservable(this, { summariesById: observableRef, recipesById: observableShallow })
   }
 
   async loadState() {
-    const summaries = await this.#dependencies.database.runQuery(readSummaries)
-    runInAction(() => (this.summariesById = new Map(summaries.map(summary => [summary.id, summary]))))
+    // The open recipes come first, because their cook sessions already refer to the stored steps.
     await Promise.all([...this.recipesById.keys()].map(this.loadRecipe))
+    const summaries = await this.#dependencies.database.runQuery(readSummaries)
+    runInAction(() => (this.summariesById = indexRecords(summaries)))
   }
 
   async loadRecipe(recipeId) {
@@ -32,43 +34,40 @@ export class RecipeStore {
     return recipeIds.map(recipeId => this.summariesById.get(recipeId)).filter(Boolean)
   }
 
-  /** Resolves to whether `recipe` was saved. The optional `writeRelatedData(connection)` shares its transaction. */
-  async saveRecipe(recipe, writeRelatedData) {
-    const { messages, sessions, timers } = this.#dependencies
-    const result = await this.#runTransaction(async connection => {
-      await writeRelatedData?.(connection)
-      return { previousRecipe: await saveRecipe(connection, recipe) }
-    })
-    if (result === null) return false
+  /** Saves `recipe` and discards the editor's draft in one transaction. Resolves to whether that committed. */
+  async saveRecipe(recipe) {
+    const isSaved = (await this.#runTransaction(transaction => commitDraft(transaction, recipe))) !== null
+    if (isSaved) this.#cacheRecipe(recipe.id, recipe)
+    return isSaved
+  }
 
-    runInAction(() => {
-      this.summariesById = new Map(this.summariesById).set(recipe.id, summarizeRecipe(recipe))
-      this.recipesById.set(recipe.id, recipe)
-    })
-    if (result.previousRecipe) {
-      timers.relinkTimers(result.previousRecipe, recipe)
-      await reloadStores([sessions], messages)
+  /** Deletes a user recipe with the data that belongs to it. Resolves to whether this call deleted it. */
+  async deleteRecipe(recipeId) {
+    const { messages, photos } = this.#dependencies
+    const { result: deletedData, runUndoTask } = await photos.runRemovalTask(recipeId, () =>
+      this.#runTransaction(transaction => deleteRecipe(transaction, recipeId)),
+    )
+    if (deletedData === null) return false
+
+    const [recipe] = deletedData.recipe
+    const restoreRecipe = async () => {
+      const recipeCount = await this.#runTransaction(transaction => mergeUserData(transaction, deletedData))
+      if (recipeCount > 0) this.#cacheRecipe(recipeId, recipe)
     }
+    this.#cacheRecipe(recipeId, null)
+    const values = { title: recipe.title[recipe.textLanguage] }
+    messages.showMessage('recipe.deleted', { values, onUndo: () => runUndoTask(restoreRecipe) })
     return true
   }
 
-  /**
-   * Deletes a user recipe with its favorite, note, session and shopping contributions. Its timers keep running.
-   * Resolves to whether this call deleted it.
-   */
-  async deleteRecipe(recipeId) {
-    const { messages, annotations, sessions, shopping } = this.#dependencies
-    const isDeleted = await this.#runTransaction(connection => deleteRecipe(connection, recipeId))
-    if (!isDeleted) return false
-
+  #cacheRecipe(recipeId, recipe) {
+    const summariesById = new Map(this.summariesById)
+    if (recipe) summariesById.set(recipeId, summarizeRecipe(recipe))
+    else summariesById.delete(recipeId)
     runInAction(() => {
-      this.summariesById = new Map(this.summariesById)
-      this.summariesById.delete(recipeId)
-      this.recipesById.set(recipeId, null)
+      this.summariesById = summariesById
+      this.recipesById.set(recipeId, recipe)
     })
-    messages.showMessage('recipe.deleted')
-    await reloadStores([annotations, sessions, shopping], messages)
-    return true
   }
 
   /** Resolves to the result of `task`, or reports a failure and resolves to null. */

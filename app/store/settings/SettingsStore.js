@@ -1,35 +1,44 @@
-import { autorun } from 'mobx'
+import { autorun, computed } from 'mobx'
 
-import { settingsTable } from '../../database/tables'
-import { getUpdateTime } from '../../domain/backup/getUpdateTime'
-import { createDefaultSettings } from '../../domain/settings/createDefaultSettings'
+import { settingEntity } from '../../database/entities/setting'
+import { indexRecords } from '../../domain/records/recordLists'
+import { UNEDITED_TIME, upsertVersions } from '../../domain/records/versioning'
+import { createDefaultSettings } from '../../domain/settings/settingsSchema'
 import { callOptionalService } from '../core/callOptionalService'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistTable } from '../core/PersistedValue'
 
+const createRecords = values =>
+  Object.entries(values).map(([name, value]) => ({ name, value, updatedAt: UNEDITED_TIME }))
+
 export class SettingsStore {
   #dependencies
-  #records
-  #defaultValues
+  #storedRecords
+  #defaultRecords
 
   constructor({ services, database, i18n, messages }) {
     this.#dependencies = { services, i18n }
-    this.#records = persistTable({ database, messages }, settingsTable)
-    makeStoreObservable(this)
+    this.#storedRecords = persistTable({ database, messages }, settingEntity)
+    makeStoreObservable(this, { values: computed({ keepAlive: true }) })
   }
 
   async loadState() {
     const locale = await callOptionalService(() => this.#dependencies.services.device.getLocale())
-    this.#defaultValues = createDefaultSettings(locale)
-    await this.#records.loadValue()
+    this.#defaultRecords = createRecords(createDefaultSettings(locale))
+    await this.#storedRecords.loadValue()
   }
 
   startEffects() {
     return [autorun(() => this.#dependencies.i18n.changeLanguage(this.language))]
   }
 
+  /** A record for every setting. Only those that the user has changed are stored; the others follow the device. */
+  get records() {
+    return [...indexRecords([...this.#defaultRecords, ...this.#storedRecords.value], 'name').values()]
+  }
+
   get values() {
-    return this.#records.value[0] ?? this.#defaultValues
+    return Object.fromEntries(this.records.map(({ name, value }) => [name, value]))
   }
 
   get language() {
@@ -41,7 +50,8 @@ export class SettingsStore {
   }
 
   updateSettings(changes) {
-    return this.#records.setValue([{ ...this.values, ...changes, updatedAt: getUpdateTime(this.values, Date.now()) }])
+    const options = { keyField: 'name', nowMs: Date.now() }
+    return this.#storedRecords.setValue(upsertVersions(this.#storedRecords.value, createRecords(changes), options))
   }
 
   setLanguage(language) {

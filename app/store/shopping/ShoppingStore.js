@@ -1,12 +1,12 @@
-import { readShoppingList, writeShoppingList } from '../../database/shoppingRepository'
-import { getUpdateTime } from '../../domain/backup/getUpdateTime'
+import { aislePreferenceEntity, shoppingItemEntity } from '../../database/entities/shopping'
+import { getUpdateTime } from '../../domain/records/versioning'
 import { excludeRecords, moveElement, upsertRecord } from '../../domain/records/recordLists'
 import { getContributingRecipeIds, removeRecipeContributions } from '../../domain/shopping/contributions'
 import { describeShoppingItem } from '../../domain/shopping/describeShoppingItem'
 import { createRecipeEntries, createTypedEntry, resolveTypedName } from '../../domain/shopping/shoppingEntries'
 import * as shoppingItems from '../../domain/shopping/shoppingItems'
 import { makeStoreObservable } from '../core/makeStoreObservable'
-import { PersistedValue } from '../core/PersistedValue'
+import { persistTables } from '../core/PersistedValue'
 
 export class ShoppingStore {
   #list
@@ -14,9 +14,9 @@ export class ShoppingStore {
 
   constructor({ services, database, i18n, foodIndex, messages, settings, device }) {
     this.#dependencies = { services, i18n, foodIndex, messages, settings, device }
-    this.#list = new PersistedValue(
+    this.#list = persistTables(
       { database, messages },
-      { readValue: readShoppingList, writeValue: writeShoppingList },
+      { items: shoppingItemEntity, aislePreferences: aislePreferenceEntity },
     )
     makeStoreObservable(this)
   }

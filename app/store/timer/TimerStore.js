@@ -1,6 +1,5 @@
-import { timerTable } from '../../database/tables'
+import { timerEntity } from '../../database/entities/timer'
 import { upsertRecord } from '../../domain/records/recordLists'
-import { relinkTimer } from '../../domain/editor/relinkToRecipe'
 import { sortByUrgency } from '../../domain/timer/timerDisplay'
 import * as timerState from '../../domain/timer/timerState'
 import { makeStoreObservable } from '../core/makeStoreObservable'
@@ -14,7 +13,7 @@ export class TimerStore {
   constructor({ services, database, messages }) {
     this.#dependencies = { services, messages }
     // A timer that cannot be saved must still ring.
-    this.#records = persistTable({ database, messages }, timerTable, { revertsOnFailure: false })
+    this.#records = persistTable({ database, messages }, timerEntity, { revertsOnFailure: false })
     makeStoreObservable(this)
   }
 
@@ -103,10 +102,6 @@ export class TimerStore {
       const shiftedTimer = clockOffsetMs === 0 ? timer : timerState.shiftTimer(timer, clockOffsetMs)
       return timerState.advanceTimer(shiftedTimer, Date.now())
     })
-  }
-
-  relinkTimers(previousRecipe, recipe) {
-    this.#updateTimers(timer => (timer.recipeId === recipe.id ? relinkTimer(timer, previousRecipe, recipe) : timer))
   }
 
   #updateTimers(updateTimer) {

@@ -1,45 +1,54 @@
 import { observableRef, runInAction } from 'mobx'
 
-import { mergeUserData, readUserData } from '../../database/backupRepository'
 import { classifyDatabaseError } from '../../database/databaseErrors'
-import { createBackupFile, readBackupFile } from '../../domain/backup/backupFile'
+import { describeBackupFile } from '../../domain/backup/createBackupWriter'
 import { callOptionalService } from '../core/callOptionalService'
-import { importRecipeArchive } from './importRecipeArchive'
 import { makeStoreObservable } from '../core/makeStoreObservable'
-import { reloadStores } from '../core/reloadStores'
+import { importRecipeArchive } from './importRecipeArchive'
+import { restoreBackup } from './restoreBackup'
+import { writeBackup } from './writeBackup'
+
+const FILE_SYSTEM_FULL = /ENOSPC|No space left/
 
 /** Backup, restore and imports from other apps. One runs at a time. */
 export class TransferStore {
-  // 'backup', 'restore' or 'archive' while one runs, else null.
+  // 'backup', 'share', 'restore' or 'archive' while one runs, else null.
   activeTask = null
-  // { completedCount, totalCount } during an archive import.
+  // { completedCount, totalCount } once the size of the task is known.
   progress = null
   // { task, result } or { task, error } until the user dismisses it.
   outcome = null
   #dependencies
 
-  constructor({ services, database, i18n, foodIndex, messages, settings, recipes, annotations, shopping }) {
-    this.#dependencies = { services, database, i18n, foodIndex, messages, settings, recipes, annotations, shopping }
+  constructor({ services, database, i18n, foodIndex, messages, settings, photos, recipes }) {
+    this.#dependencies = { services, database, i18n, foodIndex, messages, settings, photos, recipes }
     makeStoreObservable(this, { progress: observableRef, outcome: observableRef })
   }
 
+  /** Writes a backup into a directory that the user picks. */
   saveBackup() {
-    const { services, database } = this.#dependencies
     return this.#runTask('backup', async () => {
-      await services.fileSystem.shareFile(createBackupFile(await database.runQuery(readUserData), Date.now()))
+      const file = this.#createBackupFile()
+      const isSaved = await this.#dependencies.services.fileSystem.saveFile(file)
+      return isSaved ? { fileName: file.fileName } : null
+    })
+  }
+
+  shareBackup() {
+    return this.#runTask('share', async () => {
+      await this.#dependencies.services.fileSystem.shareFile(this.#createBackupFile())
     })
   }
 
   restoreBackup() {
-    const { database } = this.#dependencies
-    return this.#runFileTask('restore', async file => {
-      const userData = await readBackupFile(file)
-      return { recipeCount: await database.runTransaction(connection => mergeUserData(connection, userData)) }
-    })
+    return this.#processPickedFile('restore', file => restoreBackup(file, this.#getBackupOptions()))
   }
 
   importArchive() {
-    return this.#runFileTask('archive', file => importRecipeArchive(file, this.#dependencies, this.setProgress))
+    const { database, i18n, foodIndex, settings, recipes } = this.#dependencies
+    return this.#processPickedFile('archive', file =>
+      importRecipeArchive(file, { database, i18n, foodIndex, settings, recipes }, this.setProgress),
+    )
   }
 
   setProgress(progress) {
@@ -50,16 +59,28 @@ export class TransferStore {
     this.outcome = null
   }
 
-  #runFileTask(task, processFile) {
-    const { services, messages, settings, recipes, annotations, shopping } = this.#dependencies
+  #getBackupOptions() {
+    const { services, database } = this.#dependencies
+    return { database, photoFiles: services.photoFiles, reportProgress: this.setProgress }
+  }
+
+  #createBackupFile() {
+    const { settings, photos } = this.#dependencies
+    const options = { ...this.#getBackupOptions(), settingRecords: settings.records }
+    const writeContent = writeBytes => photos.runFileTask(() => writeBackup(writeBytes, options))
+    return { ...describeBackupFile(Date.now()), writeContent }
+  }
+
+  #processPickedFile(task, processFile) {
+    const { services, messages, photos, recipes } = this.#dependencies
     return this.#runTask(task, async () => {
       const file = await services.fileSystem.pickFile()
       if (file === null) return null
       try {
-        return await processFile(file)
+        return await photos.runFileTask(() => processFile(file))
       } finally {
         await callOptionalService(() => file.close())
-        await reloadStores([settings, recipes, annotations, shopping], messages)
+        await messages.reportFailure('errors.read', recipes.loadState)
       }
     })
   }
@@ -82,6 +103,7 @@ export class TransferStore {
   #describeError(task, error) {
     if (this.#dependencies.i18n.exists(`transfer.errors.${error.code}`)) return error
     console.warn(`Transfer task ${task} failed:`, error)
-    return { code: classifyDatabaseError(error) === 'diskFull' ? 'diskFull' : 'unknown' }
+    const isDiskFull = classifyDatabaseError(error) === 'diskFull' || FILE_SYSTEM_FULL.test(error.message)
+    return { code: isDiskFull ? 'diskFull' : 'unknown' }
   }
 }

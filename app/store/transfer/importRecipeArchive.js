@@ -1,11 +1,11 @@
-import { writeRecipes } from '../../database/recipeRepository'
-import { favoriteTable, noteTable } from '../../database/tables'
+import { mergeUserData } from '../../database/userDataRepository'
 import { openRecipeArchive } from '../../domain/archiveImport/openRecipeArchive'
 import { buildUserRecipe } from '../../domain/recipe/buildUserRecipe'
+import { UNEDITED_TIME } from '../../domain/records/versioning'
 
 const WRITE_BATCH_SIZE = 50
 
-function convertEntry({ externalId, recipe, note, isFavorite }, { services, i18n, settings, foodIndex }) {
+function convertEntry({ externalId, recipe, note, isFavorite }, { i18n, settings, foodIndex }) {
   const nowMs = Date.now()
   const parsedRecipe = {
     ...recipe,
@@ -14,20 +14,20 @@ function convertEntry({ externalId, recipe, note, isFavorite }, { services, i18n
   }
   // externalId becomes the recipe id, so that a second import recognizes the recipe.
   const fields = { id: externalId, source: 'pasted', createdAt: nowMs, updatedAt: nowMs }
+  // Every device gives its ingredients and steps the same ids, so that a restored edit keeps a cook's place.
+  let idCount = 0
+  const createId = () => `${externalId}:${++idCount}`
   return {
-    recipe: buildUserRecipe(parsedRecipe, { ...fields, foodIndex, createId: services.device.createId }),
-    note: note && { recipeId: externalId, text: note, updatedAt: nowMs },
-    favorite: isFavorite && { recipeId: externalId, isFavorite, updatedAt: nowMs },
+    recipe: buildUserRecipe(parsedRecipe, { ...fields, foodIndex, createId }),
+    note: note && { recipeId: externalId, text: note, updatedAt: UNEDITED_TIME },
+    favorite: isFavorite && { recipeId: externalId, isFavorite, updatedAt: UNEDITED_TIME },
   }
 }
 
 function writeBatch(database, batch) {
   const getRecords = field => batch.map(entry => entry[field]).filter(Boolean)
-  return database.runTransaction(async connection => {
-    await writeRecipes(connection, getRecords('recipe'))
-    await noteTable.upsertRecords(connection, getRecords('note'))
-    await favoriteTable.upsertRecords(connection, getRecords('favorite'))
-  })
+  const userData = { recipe: getRecords('recipe'), note: getRecords('note'), favorite: getRecords('favorite') }
+  return database.runTransaction(transaction => mergeUserData(transaction, userData))
 }
 
 /** Imports a Paprika or Mela export, one entry at a time, and resolves to a summary. */

@@ -1,4 +1,4 @@
-import { formatCatalogSeed, parseCatalogSeed } from '../../../app/domain/catalog/catalogSeed'
+import { formatCatalogSeed, parseCatalogSeed, splitCatalogSeed } from '../../../app/domain/catalog/catalogSeed'
 
 const SEED = {
   collections: [{ id: 'hearth' }],
@@ -6,24 +6,24 @@ const SEED = {
 }
 const SEED_TEXT = formatCatalogSeed(SEED)
 
-test('the seed text is one JSON document', () => {
-  expect(JSON.parse(SEED_TEXT)).toEqual(SEED)
+test('each recipe is one line of JSON', () => {
+  expect(
+    SEED_TEXT.split('\n')
+      .slice(1)
+      .map(line => JSON.parse(line)),
+  ).toEqual(SEED.recipes)
 })
 
 test.each([0, 1, 3])('parseCatalogSeed reads a seed of %i recipes', recipeCount => {
-  const expectedRecipes = SEED.recipes.slice(0, recipeCount)
+  const seed = { ...SEED, recipes: SEED.recipes.slice(0, recipeCount) }
 
-  const { collections, recipes } = parseCatalogSeed(formatCatalogSeed({ ...SEED, recipes: expectedRecipes }))
-
-  expect([collections, recipes.length, recipes.slice()]).toEqual([[{ id: 'hearth' }], recipeCount, expectedRecipes])
+  expect(parseCatalogSeed(formatCatalogSeed(seed))).toEqual(seed)
 })
 
-test('slice parses no recipe outside its range', () => {
-  const { recipes } = parseCatalogSeed(SEED_TEXT.replace('"soup"', 'invalid'))
-
-  expect(recipes.slice(2, 100)).toEqual([{ id: 'pie' }])
+test('splitCatalogSeed parses no recipe', () => {
+  expect(splitCatalogSeed(SEED_TEXT.replace('"soup"', 'invalid')).recipeLines).toHaveLength(3)
 })
 
-test.each([1, 2, 3, 8])('parseCatalogSeed rejects a text without its last %i characters', characterCount => {
-  expect(() => parseCatalogSeed(SEED_TEXT.slice(0, -characterCount))).toThrow(/JSON/)
+test('splitCatalogSeed rejects a seed without its last line', () => {
+  expect(() => splitCatalogSeed(SEED_TEXT.slice(0, SEED_TEXT.lastIndexOf('\n')))).toThrow('recipeCount is 3')
 })

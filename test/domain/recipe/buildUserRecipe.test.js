@@ -1,7 +1,10 @@
 import { buildUserRecipe } from '../../../app/domain/recipe/buildUserRecipe'
 import { buildParsedRecipe, createIdGenerator, foodIndex } from '../../support/recipeBuilders'
 
-const convertRecipe = fields => buildUserRecipe(buildParsedRecipe(fields), { foodIndex, createId: createIdGenerator() })
+const RECIPE_FIELDS = { id: 'dish', source: 'manual', createdAt: 1, updatedAt: 1 }
+
+const convertRecipe = fields =>
+  buildUserRecipe(buildParsedRecipe(fields), { ...RECIPE_FIELDS, foodIndex, createId: createIdGenerator() })
 
 test('the text fills all three language slots', () => {
   expect(convertRecipe({ title: 'Suppe', language: 'de' })).toMatchObject({

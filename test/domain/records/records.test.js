@@ -1,4 +1,3 @@
-import { createStringInterner } from '../../../app/domain/records/createStringInterner'
 import { createTaskQueue } from '../../../app/domain/records/createTaskQueue'
 import { diffRecords, moveElement, splitIntoBatches, upsertRecord } from '../../../app/domain/records/recordLists'
 
@@ -61,8 +60,4 @@ describe('diffRecords', () => {
   ])('compares %s records', (_, records, changedRecords, removedKeys) => {
     expect(diffRecords(records, [FIRST, SECOND], 'id')).toEqual({ changedRecords, removedKeys })
   })
-})
-
-test('interning preserves each value, including a null food id', () => {
-  expect(['egg', null, 'leek', 'egg', null].map(createStringInterner())).toEqual(['egg', null, 'leek', 'egg', null])
 })

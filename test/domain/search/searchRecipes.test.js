@@ -1,5 +1,5 @@
 import foods from '../../../assets/generated/foods.json'
-import { summarizeRecipe } from '../../../app/domain/recipe/summarizeRecipe'
+import { summarizeRecipe } from '../../../app/domain/recipe/derivedFields'
 import { buildSearchIndex } from '../../../app/domain/search/buildSearchIndex'
 import { buildSearchSegment, createFoodKeys } from '../../../app/domain/search/buildSearchSegment'
 import { searchRecipes } from '../../../app/domain/search/searchRecipes'

@@ -1,4 +1,4 @@
-import { createDefaultSettings } from '../../../app/domain/settings/createDefaultSettings'
+import { createDefaultSettings } from '../../../app/domain/settings/settingsSchema'
 
 test.each([
   [['de'], 'de'],

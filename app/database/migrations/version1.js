@@ -1,6 +1,4 @@
-// Entry N migrates the schema from user_version N to N + 1. Append entries; never edit a released one.
-export const MIGRATIONS = [
-  `
+const CREATE_TABLES = `
   CREATE TABLE recipe (
     id TEXT PRIMARY KEY,
     source TEXT NOT NULL,
@@ -103,6 +101,8 @@ export const MIGRATIONS = [
     haptics INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL
   );
-  CREATE TABLE property (name TEXT PRIMARY KEY, value TEXT);
-  `,
-]
+  CREATE TABLE property (name TEXT PRIMARY KEY, value TEXT);`
+
+export function migrateDatabase(transaction) {
+  return transaction.execAsync(CREATE_TABLES)
+}

@@ -1,0 +1,20 @@
+import { cookedDateEntity, favoriteEntity, noteEntity, photoEntity, ratingEntity, tagEntity } from './annotations'
+import { cookSessionEntity } from './cookSession'
+import { settingEntity } from './setting'
+import { aislePreferenceEntity, shoppingItemEntity } from './shopping'
+import { timerEntity } from './timer'
+
+/** Backup, restore, and the replacement, deletion and retention of recipes all iterate over this list. */
+export const ENTITIES = [
+  settingEntity,
+  favoriteEntity,
+  noteEntity,
+  ratingEntity,
+  photoEntity,
+  tagEntity,
+  cookedDateEntity,
+  cookSessionEntity,
+  timerEntity,
+  shoppingItemEntity,
+  aislePreferenceEntity,
+]

@@ -1,0 +1,41 @@
+import { selectNewerRecord } from '../records/versioning'
+
+/** A `currentStepId` of null is the first step. */
+export const NO_PROGRESS = { currentStepId: null, checkedIngredientIds: [], startedAt: null }
+
+export function getProgress({ currentStepId, checkedIngredientIds, startedAt }) {
+  return { currentStepId, checkedIngredientIds, startedAt }
+}
+
+const findStepIndex = (recipe, stepId) => recipe.steps.findIndex(step => step.id === stepId)
+
+export function getStepIndex(recipe, currentStepId) {
+  return Math.max(0, findStepIndex(recipe, currentStepId))
+}
+
+/** A restore brings back the scale and units. The progress belongs to the device on which the dish is cooking. */
+export function mergeSession(session, storedSession) {
+  return selectNewerRecord({ ...session, ...getProgress(storedSession ?? NO_PROGRESS) }, storedSession)
+}
+
+// A removed step gives way to the one after the last completed step that remains, so that none is skipped.
+function findSuccessorStepId(stepId, previousRecipe, recipe) {
+  const completedSteps = previousRecipe.steps.slice(0, getStepIndex(previousRecipe, stepId))
+  const lastCompletedIndex = Math.max(-1, ...completedSteps.map(step => findStepIndex(recipe, step.id)))
+  const hasCommonStep = previousRecipe.steps.some(step => findStepIndex(recipe, step.id) !== -1)
+  const stepIndex = hasCommonStep ? lastCompletedIndex + 1 : completedSteps.length
+  return (recipe.steps[stepIndex] ?? recipe.steps.at(-1))?.id ?? null
+}
+
+/** Returns `session` at the same step of the changed `recipe`, without the checks of removed ingredients. */
+export function relinkSession(session, { previousRecipe, recipe }) {
+  if (session.recipeId !== recipe.id) return session
+  const { currentStepId } = session
+  const hasStep = currentStepId === null || findStepIndex(recipe, currentStepId) !== -1
+  const ingredientIds = new Set(recipe.ingredients.map(ingredient => ingredient.id))
+  return {
+    ...session,
+    currentStepId: hasStep ? currentStepId : findSuccessorStepId(currentStepId, previousRecipe, recipe),
+    checkedIngredientIds: session.checkedIngredientIds.filter(id => ingredientIds.has(id)),
+  }
+}

@@ -1,0 +1,24 @@
+import * as z from 'zod'
+
+import { LANGUAGES, UNIT_SYSTEMS } from '../recipe/enums'
+import { languageSchema } from '../records/fieldSchemas'
+
+/** Each setting is a row of its own, so a new one needs no migration. */
+export const settingsSchema = z.object({
+  language: languageSchema,
+  voiceEnabled: z.boolean().default(false),
+  voiceLanguage: languageSchema,
+  defaultUnits: z.enum(UNIT_SYSTEMS),
+  chime: z.boolean().default(true),
+  haptics: z.boolean().default(true),
+  isQuick: z.boolean().default(false),
+  isVegetarian: z.boolean().default(false),
+  isPorkFree: z.boolean().default(false),
+})
+
+export function createDefaultSettings(locale) {
+  const language = locale?.languageCodes.find(languageCode => LANGUAGES.includes(languageCode)) ?? 'en'
+  // The "uk" system is imperial for roads, but British kitchens weigh in grams.
+  const defaultUnits = locale?.measurementSystem === 'us' ? 'imperial' : 'metric'
+  return settingsSchema.parse({ language, voiceLanguage: language, defaultUnits })
+}

@@ -1,0 +1,111 @@
+import { photoEntity } from '../../database/entities/annotations'
+import { createTaskQueue } from '../../domain/records/createTaskQueue'
+import { upsertVersions } from '../../domain/records/versioning'
+import { callOptionalService } from '../core/callOptionalService'
+import { makeStoreObservable } from '../core/makeStoreObservable'
+import { persistTable } from '../core/PersistedValue'
+
+/** The user's photo of each recipe. A file is never modified: a new photo gets a new file name. */
+export class PhotoStore {
+  #records
+  #enqueueTask = createTaskQueue()
+  #dependencies
+
+  constructor({ services, database, messages }) {
+    this.#dependencies = { services, database, messages }
+    this.#records = persistTable({ database, messages }, photoEntity)
+    makeStoreObservable(this)
+  }
+
+  loadState() {
+    return this.#records.loadValue()
+  }
+
+  // The app can be terminated between writing a file and its record.
+  startEffects() {
+    this.#enqueueTask(() => this.#deleteOrphanFiles())
+    return []
+  }
+
+  get fileNamesByRecipeId() {
+    return new Map(this.#records.value.filter(photo => photo.fileName).map(photo => [photo.recipeId, photo.fileName]))
+  }
+
+  /** Returns null without a photo. The file can be missing, so an image needs a fallback for its load error. */
+  getPhotoUri(recipeId) {
+    const fileName = this.fileNamesByRecipeId.get(recipeId)
+    return fileName ? this.#dependencies.services.photoFiles.getUri(fileName) : null
+  }
+
+  /** `source` is the URI or the bytes of an image. Resolves to whether it was saved. */
+  setPhoto(recipeId, source) {
+    return this.runFileTask(async () => {
+      const { messages } = this.#dependencies
+      const fileName = await messages.reportFailure('annotations.photoFailed', () => this.createFile(source))
+      return fileName !== null && this.#writeRecord(recipeId, fileName)
+    })
+  }
+
+  async removePhoto(recipeId) {
+    const fileName = this.fileNamesByRecipeId.get(recipeId)
+    const { result: isRemoved, runUndoTask } = await this.runRemovalTask(
+      recipeId,
+      () => this.fileNamesByRecipeId.has(recipeId) && this.#writeRecord(recipeId, null),
+    )
+    const onUndo = () => runUndoTask(() => this.#writeRecord(recipeId, fileName))
+    if (isRemoved) this.#dependencies.messages.showMessage('annotations.photoRemoved', { onUndo })
+  }
+
+  /** Stores a resized copy of `source` and resolves to its file name. Call it inside `runFileTask`. */
+  async createFile(source) {
+    const { device, photoFiles } = this.#dependencies.services
+    const fileName = `${device.createId()}.jpg`
+    await photoFiles.saveImage(fileName, source)
+    return fileName
+  }
+
+  /** Runs `task`, which may write photo files and records, exclusively. Then deletes the files that have no record. */
+  runFileTask(task) {
+    return this.#enqueueTask(async () => {
+      try {
+        return await task()
+      } finally {
+        await this.#deleteOrphanFiles()
+      }
+    })
+  }
+
+  /**
+   * Like `runFileTask`, for a `task` that removes the photo record of `recipeId`. Resolves to its `result` and to
+   * `runUndoTask(undoTask)`, which writes the file again from memory before `undoTask` restores the record.
+   */
+  runRemovalTask(recipeId, task) {
+    const { photoFiles } = this.#dependencies.services
+    return this.runFileTask(async () => {
+      const fileName = this.fileNamesByRecipeId.get(recipeId)
+      const bytes = fileName && (await callOptionalService(() => photoFiles.readBytes(fileName)))
+      const restoreFile = () => bytes && photoFiles.writeBytes(fileName, bytes)
+      const runUndoTask = undoTask =>
+        this.runFileTask(() =>
+          this.#dependencies.messages.reportFailure('annotations.photoFailed', restoreFile).then(undoTask),
+        )
+      return { result: await task(), runUndoTask }
+    })
+  }
+
+  #writeRecord(recipeId, fileName) {
+    const options = { keyField: 'recipeId', nowMs: Date.now() }
+    return this.#records.setValue(upsertVersions(this.#records.value, [{ recipeId, fileName }], options))
+  }
+
+  #deleteOrphanFiles() {
+    const { services, database } = this.#dependencies
+    return callOptionalService(async () => {
+      const orphanNames = new Set(await services.photoFiles.listFileNames())
+      if (orphanNames.size === 0) return
+      const records = await database.runQuery(connection => photoEntity.selectRecords(connection))
+      for (const { fileName } of records) orphanNames.delete(fileName)
+      for (const fileName of orphanNames) await services.photoFiles.deleteFile(fileName)
+    })
+  }
+}
