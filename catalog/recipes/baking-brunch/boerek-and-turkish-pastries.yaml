@@ -304,7 +304,7 @@
       ingredientIds: [egg_yolk]
       en: "Set folded side down on a lined sheet, brush with yolk and scratch with a fork. Bake for 28 min, until the layers flake like wood shavings."
       tr: "Kat yerleri alta gelecek şekilde kâğıtlı tepsiye dizin, yumurta sarısı sürüp çatalla çizin. Katları talaş gibi ayrılana kadar 28 dakika pişirin."
-      de: "Mit der Faltseite nach unten auf ein belegtes Blech setzen, mit Eigelb bestreichen und mit einer Gabel ritzen. 28 Minuten backen, bis der Teig wie Späne blättert."
+      de: "Mit der Faltseite nach unten auf ein Blech mit Backpapier setzen, mit Eigelb bestreichen und mit einer Gabel ritzen. 28 Minuten backen, bis der Teig wie Späne blättert."
 
 - id: patatesli-gul-boregi
   title: { en: "Potato Rose Börek", tr: "Patatesli Gül Böreği", de: "Rosenbörek mit Kartoffeln" }
@@ -350,7 +350,7 @@
       ingredientIds: [egg_yolk, sesame_seed]
       en: "Space on a lined sheet, gloss with yolk and top with sesame. Bake for 30 min, until the coils are crisp and brown."
       tr: "Kâğıt serili tepsiye aralıklı dizin, yumurta sarısı sürüp susam serpin. Kıvrımları çıtır çıtır kızarana kadar 30 dakika pişirin."
-      de: "Mit Abstand auf ein belegtes Blech setzen, mit Eigelb bepinseln und mit Sesam bestreuen. 30 Minuten backen, bis die Windungen knusprig braun sind."
+      de: "Mit Abstand auf ein Blech mit Backpapier setzen, mit Eigelb bepinseln und mit Sesam bestreuen. 30 Minuten backen, bis die Windungen knusprig braun sind."
 
 - id: peynirli-pogaca
   title: { en: "Cheese Poğaça", tr: "Peynirli Poğaça", de: "Poğaça mit Käse" }
@@ -391,7 +391,7 @@
       ingredientIds: []
       en: "Arrange seam down on a lined sheet and let them rise there for 30 min, until puffy. Heat the oven to 185 °C."
       tr: "Ek yerleri altta kalacak şekilde kâğıtlı tepsiye dizin, kabarana kadar 30 dakika tepsi mayasına bırakın. Fırını 185 °C'ye ısıtın."
-      de: "Mit der Naht nach unten auf einem belegten Blech 30 Minuten locker aufgehen lassen. Den Ofen auf 185 °C vorheizen."
+      de: "Mit der Naht nach unten auf einem Blech mit Backpapier 30 Minuten locker aufgehen lassen. Den Ofen auf 185 °C vorheizen."
     - id: 5
       ingredientIds: [egg_yolk, nigella_seed]
       en: "Coat with yolk, add a pinch of nigella to each and bake for 20 min, until shiny and golden. Cover with a cloth as they cool."
@@ -435,7 +435,7 @@
       ingredientIds: []
       en: "Twist the ends in opposite directions and join into rings. Proof on lined sheets for 40 min, until swollen, away from any heat."
       tr: "Uçlarını ters yönlere burup halka şeklinde birleştirin. Kâğıtlı tepsilerde, sıcaktan uzak bir yerde kabarana kadar 40 dakika bekletin."
-      de: "Die Enden gegeneinander verdrehen und zu Ringen schließen. Auf belegten Blechen nicht zu warm 40 Minuten gehen lassen, bis sie prall sind."
+      de: "Die Enden gegeneinander verdrehen und zu Ringen schließen. Auf Blechen mit Backpapier nicht zu warm 40 Minuten gehen lassen, bis sie prall sind."
     - id: 5
       ingredientIds: [egg_yolk, nigella_seed]
       en: "Heat the oven to 195 °C. Brush on the yolks with a feather-light touch, dot with nigella and bake each sheet for 16 min, until amber."
@@ -481,7 +481,7 @@
       ingredientIds: []
       en: "Widen the rings to 14 cm and leave on lined sheets for 15 min as the oven heats to 240 °C."
       tr: "Halkaları 14 cm çapına genişletin; fırın 240 °C'ye ısınırken kâğıtlı tepsilerde 15 dakika bekletin."
-      de: "Die Ringe auf 14 cm weiten und auf belegten Blechen 15 Minuten liegen lassen, während der Ofen auf 240 °C vorheizt."
+      de: "Die Ringe auf 14 cm weiten und auf Blechen mit Backpapier 15 Minuten liegen lassen, während der Ofen auf 240 °C vorheizt."
     - id: 6
       ingredientIds: []
       en: "Give each sheet 16 min, until the simit are reddish brown and crackle when squeezed. Eat them fresh."
@@ -618,7 +618,7 @@
       ingredientIds: [egg]
       en: "Rest on a lined sheet for 20 min and heat the oven to 190 °C. Wash with egg and comb a pattern on top with a fork."
       tr: "Kâğıtlı tepside 20 dakika dinlendirin, fırını 190 °C'ye ısıtın. Yumurta sürüp üzerlerine çatalla desen çizin."
-      de: "Auf einem belegten Blech 20 Minuten ruhen lassen, den Ofen auf 190 °C vorheizen. Mit Ei bestreichen und mit einer Gabel ein Muster ziehen."
+      de: "Auf einem Blech mit Backpapier 20 Minuten ruhen lassen, den Ofen auf 190 °C vorheizen. Mit Ei bestreichen und mit einer Gabel ein Muster ziehen."
     - id: 6
       ingredientIds: []
       en: "Bake for 28 min, until the tops are a rich brown and the sides feel crisp."
@@ -663,7 +663,7 @@
       ingredientIds: [egg, grape_molasses, sesame_seed]
       en: "Heat the oven to 180 °C. Flatten to 14 cm on lined sheets; some oozing is fine. Brush with egg beaten with molasses and scatter with sesame."
       tr: "Fırını 180 °C'ye ısıtın. Çörekleri kâğıtlı tepsilerde 14 cm'ye yassıltın; biraz tahin taşabilir. Pekmezle çırpılmış yumurtayı sürüp susam serpin."
-      de: "Den Ofen auf 180 °C vorheizen. Auf belegten Blechen auf 14 cm flach drücken; etwas Tahin darf austreten. Ei mit Traubensirup verquirlen, aufstreichen, mit Sesam bestreuen."
+      de: "Den Ofen auf 180 °C vorheizen. Auf Blechen mit Backpapier auf 14 cm flach drücken; etwas Tahin darf austreten. Ei mit Traubensirup verquirlen, aufstreichen, mit Sesam bestreuen."
     - id: 5
       ingredientIds: []
       en: "Bake for 24 min, swapping the sheets midway, until dark gold with caramelized seams."
@@ -706,7 +706,7 @@
       ingredientIds: []
       en: "Cut crosswise into 3 cm strips. Stretch and twist each, loop it around your fingers into a knot and proof on a lined sheet for 25 min."
       tr: "Enine 3 cm'lik şeritler kesin. Her birini uzatarak burun, parmaklarınıza dolayıp düğüm yapın; kâğıtlı tepside 25 dakika bekletin."
-      de: "Quer in 3 cm breite Streifen schneiden. Dehnen, verdrehen, um die Finger zu Knoten schlingen und auf einem belegten Blech 25 Minuten gehen lassen."
+      de: "Quer in 3 cm breite Streifen schneiden. Dehnen, verdrehen, um die Finger zu Knoten schlingen und auf einem Blech mit Backpapier 25 Minuten gehen lassen."
     - id: 5
       ingredientIds: [egg_yolk, yogurt]
       en: "Heat the oven to 190 °C. Blend the yolk and yogurt, dab it on and bake for 24 min, until the pale stripes turn golden."
@@ -752,7 +752,7 @@
       ingredientIds: [egg_white, sesame_seed]
       en: "Dip the face of each ring in egg white, then in sesame, and set seeded side up on a lined baking sheet."
       tr: "Halkaların üst yüzünü önce yumurta akına, sonra susama batırın; susamlı yüzü üstte kalacak şekilde kâğıtlı tepsiye dizin."
-      de: "Die Oberseiten erst in Eiweiß, dann in Sesam tauchen und mit der Sesamseite nach oben auf ein belegtes Blech legen."
+      de: "Die Oberseiten erst in Eiweiß, dann in Sesam tauchen und mit der Sesamseite nach oben auf ein Blech mit Backpapier legen."
     - id: 5
       ingredientIds: []
       en: "Bake for 27 min, until golden and dry all the way through. Cool for 25 min before boxing them."
@@ -802,7 +802,7 @@
       ingredientIds: []
       en: "Bend into horseshoes, seam down, on a lined sheet. Let stand for 15 min while the oven reaches 180 °C."
       tr: "Kâğıtlı tepside, ek yerleri altta kalacak şekilde at nalı gibi kıvırın. Fırın 180 °C'ye gelene kadar 15 dakika bekletin."
-      de: "Mit der Naht nach unten auf einem belegten Blech zu Hufeisen biegen. 15 Minuten stehen lassen, während der Ofen auf 180 °C vorheizt."
+      de: "Mit der Naht nach unten auf einem Blech mit Backpapier zu Hufeisen biegen. 15 Minuten stehen lassen, während der Ofen auf 180 °C vorheizt."
     - id: 5
       ingredientIds: [egg_yolk, sliced_almond]
       en: "Brush with yolk, stick on the almonds and bake for 25 min, until browned and starting to crack over the dark filling."
@@ -847,7 +847,7 @@
       ingredientIds: []
       en: "Roll 175 g pieces into 35 cm ropes and plait them loosely in threes. Proof, covered, on a lined sheet for 60 min, until jiggly."
       tr: "175 g'lık parçaları 35 cm'lik fitil yapıp üçerli, gevşek saç örgüsü örün. Kâğıtlı tepside üstü örtülü, iyice kabarana kadar 60 dakika bekletin."
-      de: "Stücke von 175 g zu 35 cm langen Strängen rollen und lockere Dreierzöpfe flechten. Auf einem belegten Blech abgedeckt 60 Minuten luftig aufgehen lassen."
+      de: "Stücke von 175 g zu 35 cm langen Strängen rollen und lockere Dreierzöpfe flechten. Auf einem Blech mit Backpapier abgedeckt 60 Minuten luftig aufgehen lassen."
     - id: 5
       ingredientIds: [egg_yolk, hazelnut]
       en: "Heat the oven to 170 °C. Lacquer with yolk, strew with hazelnuts and bake for 28 min, until chestnut colored. Cool under a towel."
@@ -892,7 +892,7 @@
       ingredientIds: []
       en: "Dent the rolls every 4 cm with the side of your hand and cut there, which seals in the sugar. Leave on a lined sheet for 15 min."
       tr: "Rulolara 4 cm arayla elinizin yanıyla bastırıp oradan kesin; böylece şeker akmaz. Kâğıtlı tepside 15 dakika bekletin."
-      de: "Die Rollen alle 4 cm mit der Handkante eindrücken und dort durchschneiden, so läuft kein Zucker aus. Auf einem belegten Blech 15 Minuten ruhen lassen."
+      de: "Die Rollen alle 4 cm mit der Handkante eindrücken und dort durchschneiden, so läuft kein Zucker aus. Auf einem Blech mit Backpapier 15 Minuten ruhen lassen."
     - id: 5
       ingredientIds: [egg_yolk]
       en: "Heat the oven to 180 °C. Touch the tops with yolk and bake for 28 min, until crusty outside and golden underneath."

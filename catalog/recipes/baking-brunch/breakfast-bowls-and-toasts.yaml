@@ -61,7 +61,7 @@
       ingredientIds: [rolled_oat, almond, pecan, pumpkin_seed]
       en: "Turn the oats, almonds, pecans and pumpkin seeds in it until every flake is damp, and spread over a lined sheet pan."
       tr: "Yulafı, bademi, pekan cevizini ve kabak çekirdeğini her tane ıslanana kadar karıştırıp kâğıtlı tepsiye yayın."
-      de: "Haferflocken, Mandeln, Pekannüsse und Kürbiskerne darin wenden, bis jede Flocke benetzt ist, und auf einem belegten Blech verteilen."
+      de: "Haferflocken, Mandeln, Pekannüsse und Kürbiskerne darin wenden, bis jede Flocke benetzt ist, und auf einem Blech mit Backpapier verteilen."
     - id: 3
       ingredientIds: []
       en: "Bake for 20 min and stir. For clusters, now tamp it down hard with a spatula and bake for another 20 min, until evenly toasted."
@@ -774,7 +774,7 @@
       ingredientIds: [stale_bread, olive_oil]
       en: "Heat the oven to 190 °C. Oil one side of each slice and lay them oiled side down on a lined sheet, so the bases fry as they bake."
       tr: "Fırını 190 °C'ye ısıtın. Dilimlerin birer yüzünü yağlayın; altları kızarsın diye yağlı yüzleri alta gelecek şekilde kâğıtlı tepsiye dizin."
-      de: "Den Ofen auf 190 °C vorheizen. Die Scheiben einseitig ölen und mit dieser Seite nach unten auf ein belegtes Blech legen, damit sie unten rösten."
+      de: "Den Ofen auf 190 °C vorheizen. Die Scheiben einseitig ölen und mit dieser Seite nach unten auf ein Blech mit Backpapier legen, damit sie unten rösten."
     - id: 2
       ingredientIds: [white_cheese, egg, dried_oregano, tomato, turkish_green_pepper, black_olive]
       en: "Mash the white cheese into the eggs with the oregano, then add the tomato, peppers and olives. The cheese supplies all the salt needed."

@@ -797,7 +797,7 @@
       ingredientIds: []
       en: "Heat the oven to 170 °C. Roll out on parchment to 6 mm, cut 5 cm circles and lift them onto lined sheets with a spatula."
       tr: "Fırını 170 °C'ye ısıtın. Hamuru pişirme kâğıdında 6 mm açın, 5 cm'lik daireler kesip spatulayla kâğıt serili tepsilere alın."
-      de: "Den Ofen auf 170 °C vorheizen. Teig auf Backpapier 6 mm dick ausrollen, Kreise (5 cm) ausstechen und mit einer Palette auf belegte Bleche heben."
+      de: "Den Ofen auf 170 °C vorheizen. Teig auf Backpapier 6 mm dick ausrollen, Kreise (5 cm) ausstechen und mit einer Palette auf Bleche mit Backpapier heben."
     - id: 4
       ingredientIds: []
       en: "Bake each sheet for 10 min, until the tops are dry but have no color at all. Cool for 25 min before handling."

@@ -309,7 +309,7 @@
       ingredientIds: []
       en: "Put 60 g pieces of dough on lined sheets, top with the paste and use it to push each out to a 15 cm round with your fingers."
       tr: "60 g'lık hamur parçalarını kâğıt serili tepsilere koyun, üzerlerine harç paylaştırıp parmaklarınızla harçla birlikte 15 cm çapında açın."
-      de: "Teigstücke von 60 g auf belegte Bleche setzen, die Paste daraufgeben und beides zusammen mit den Fingern zu Fladen von 15 cm drücken."
+      de: "Teigstücke von 60 g auf Bleche mit Backpapier setzen, die Paste daraufgeben und beides zusammen mit den Fingern zu Fladen von 15 cm drücken."
     - id: 5
       ingredientIds: []
       en: "Bake each sheet for 10 min, until the undersides color; the topping must not blacken. Stack face to face to keep them soft."
@@ -780,7 +780,7 @@
       ingredientIds: []
       en: "Stretch 160 g pieces into 26 cm ovals. Roll the long sides inward, twist the ends together and pull open into boats on a lined sheet."
       tr: "160 g'lık parçaları 26 cm'lik oval açın. Uzun kenarları içe doğru sarın, uçları burarak birleştirin ve kâğıtlı tepside kayık gibi genişletin."
-      de: "Stücke von 160 g zu 26 cm langen Ovalen ziehen. Die Längsseiten einrollen, die Enden verdrehen und auf einem belegten Blech zu Booten öffnen."
+      de: "Stücke von 160 g zu 26 cm langen Ovalen ziehen. Die Längsseiten einrollen, die Enden verdrehen und auf einem Blech mit Backpapier zu Booten öffnen."
     - id: 4
       ingredientIds: [egg]
       en: "Fill with the cheese, paint the dough with beaten egg and bake for 13 min, until golden and bubbling."

@@ -356,7 +356,7 @@
       ingredientIds: [rye_flour]
       en: "Shape an oval on the rye flour and rest it on a lined sheet under a towel for 40 min. Heat the oven to 240 °C with a metal pan of water on its floor."
       tr: "Çavdar unu üzerinde oval şekil verin, kâğıt serili tepside bez altında 40 dakika bekletin. Tabanına su dolu metal bir kap koyduğunuz fırını 240 °C'ye ısıtın."
-      de: "Auf dem Roggenmehl oval formen und auf einem belegten Blech unter einem Tuch 40 Minuten gehen lassen. Den Ofen mit einer Metallschale Wasser am Boden auf 240 °C vorheizen."
+      de: "Auf dem Roggenmehl oval formen und auf einem Blech mit Backpapier unter einem Tuch 40 Minuten gehen lassen. Den Ofen mit einer Metallschale Wasser am Boden auf 240 °C vorheizen."
     - id: 5
       ingredientIds: []
       en: "Cut a diamond pattern in the top. Bake for 50 min, dropping to 200 °C and removing the pan once the crust colors. Cool for 75 min."
@@ -447,7 +447,7 @@
       ingredientIds: [egg]
       en: "Rest on a lined sheet for 30 min and heat the oven to 200 °C. Paint with egg, let it dry briefly and paint again for a deep shine."
       tr: "Kâğıt serili tepside 30 dakika dinlendirin, fırını 200 °C'ye ısıtın. Yumurta sürün, biraz kuruyunca parlaması için bir kat daha sürün."
-      de: "Auf einem belegten Blech 30 Minuten ruhen lassen, den Ofen auf 200 °C vorheizen. Mit Ei bestreichen, kurz antrocknen lassen und nochmals bestreichen."
+      de: "Auf einem Blech mit Backpapier 30 Minuten ruhen lassen, den Ofen auf 200 °C vorheizen. Mit Ei bestreichen, kurz antrocknen lassen und nochmals bestreichen."
     - id: 6
       ingredientIds: []
       en: "Bake in the lower half of the oven for 38 min, until golden brown and hollow-sounding underneath. Cool on a rack."
@@ -487,7 +487,7 @@
       ingredientIds: [rye_flour]
       en: "Slide the dough onto the rye flour without deflating it. Halve lengthwise, coat in flour and twist each piece like a wrung towel on a lined sheet."
       tr: "Hamuru söndürmeden çavdar ununun üzerine kaydırın. Boyuna ikiye kesip una bulayın, kâğıt serili tepside çamaşır sıkar gibi burun."
-      de: "Den Teig auf das Roggenmehl gleiten lassen, nicht kneten. Längs halbieren, im Mehl wenden und auf einem belegten Blech mehrmals in sich verdrehen."
+      de: "Den Teig auf das Roggenmehl gleiten lassen, nicht kneten. Längs halbieren, im Mehl wenden und auf einem Blech mit Backpapier mehrmals in sich verdrehen."
     - id: 5
       ingredientIds: []
       en: "Bake at once for 10 min. Take out the water, set 220 °C and give the loaves 18 min more, until the ridges are dark and hard. Let cool."
@@ -789,7 +789,7 @@
       ingredientIds: []
       en: "Weave the right-hand strand over, under and over its neighbors; repeat to the end. Proof covered on a lined sheet for 70 min, until a dent lingers."
       tr: "En sağdaki fitili diğerlerinin bir üstünden, bir altından geçirin; sonuna kadar tekrarlayın. Kâğıtlı tepside örtülü, parmak izi kalana dek 70 dakika bekletin."
-      de: "Stets den rechten Strang über, unter und über die anderen führen. Auf einem belegten Blech abgedeckt 70 Minuten gehen lassen, bis eine Druckstelle bleibt."
+      de: "Stets den rechten Strang über, unter und über die anderen führen. Auf einem Blech mit Backpapier abgedeckt 70 Minuten gehen lassen, bis eine Druckstelle bleibt."
     - id: 5
       ingredientIds: [egg.topping, sesame_seed]
       en: "Heat the oven to 180 °C. Brush egg into every crease, sprinkle with sesame and bake for 32 min, until even the seams are colored."
@@ -829,7 +829,7 @@
       ingredientIds: []
       en: "Flatten each ball and roll it into a plump 28 cm loaf with pointed ends. Let rise under a cloth on a lined sheet for 45 min, until very light."
       tr: "Her bezeyi yassıltıp ortası tombul, uçları sivri 28 cm'lik somun biçiminde sarın. Kâğıtlı tepside bez altında iyice kabarana kadar 45 dakika bekletin."
-      de: "Jede Kugel flach drücken und zu einem bauchigen, 28 cm langen Laib mit Spitzen rollen. Auf belegtem Blech unter einem Tuch 45 Minuten gut aufgehen lassen."
+      de: "Jede Kugel flach drücken und zu einem bauchigen, 28 cm langen Laib mit Spitzen rollen. Auf einem Blech mit Backpapier unter einem Tuch 45 Minuten gut aufgehen lassen."
     - id: 4
       ingredientIds: [neutral_oil]
       en: "Heat the oven to 240 °C with a metal bowl of water in it. Slit each loaf end to end with a slanted blade and run the oil along the cut so it opens."

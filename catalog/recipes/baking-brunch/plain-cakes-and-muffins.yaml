@@ -77,7 +77,7 @@
       ingredientIds: []
       en: "Push the dough into the corners of a lined 30 × 40 cm sheet pan and let it recover for 20 min. Heat the oven to 210 °C."
       tr: "Hamuru kâğıtlı 30 × 40 cm'lik tepsinin köşelerine kadar yayın, 20 dakika yeniden kabartın. Fırını 210 °C'ye ısıtın."
-      de: "Den Teig auf einem belegten Blech (30 × 40 cm) bis in die Ecken drücken und nochmals 20 Minuten gehen lassen. Den Ofen auf 210 °C vorheizen."
+      de: "Den Teig auf einem Blech mit Backpapier (30 × 40 cm) bis in die Ecken drücken und nochmals 20 Minuten gehen lassen. Den Ofen auf 210 °C vorheizen."
     - id: 4
       ingredientIds: [butter.topping, sliced_almond, sugar.topping]
       en: "Poke deep wells every 3 cm and drop a nugget of cold butter into each. Shower with the almonds, then the sugar."
@@ -123,7 +123,7 @@
       ingredientIds: [schmand]
       en: "Roll the dough thinly over a lined 30 × 40 cm pan and prick it. Spread with the sour cream, which anchors the topping."
       tr: "Hamuru kâğıtlı 30 × 40 cm'lik tepside ince açıp çatalla delin. Kırıntıların tutunması için ekşi kremayı sürün."
-      de: "Den Teig dünn auf einem belegten Blech (30 × 40 cm) ausrollen und einstechen. Mit Schmand bestreichen, damit die Streusel haften."
+      de: "Den Teig dünn auf einem Blech mit Backpapier (30 × 40 cm) ausrollen und einstechen. Mit Schmand bestreichen, damit die Streusel haften."
     - id: 4
       ingredientIds: []
       en: "Break the streusel over it in hazelnut-size lumps, leaving no gaps. Let stand for 20 min and bring the oven to 185 °C."
@@ -213,7 +213,7 @@
       ingredientIds: [breadcrumb]
       en: "Heat the oven to 190 °C. Stretch the dough over a lined, deep 30 × 40 cm pan, pinching up a small rim, and sprinkle with breadcrumbs to catch the juice."
       tr: "Fırını 190 °C'ye ısıtın. Hamuru kâğıtlı, derin 30 × 40 cm'lik tepsiye kenarlarını yükselterek yayın; meyve suyunu çeksin diye galeta unu serpin."
-      de: "Den Ofen auf 190 °C vorheizen. Den Teig mit kleinem Rand auf ein tiefes, belegtes Blech (30 × 40 cm) ziehen und mit den Bröseln bestreuen, die den Saft aufsaugen."
+      de: "Den Ofen auf 190 °C vorheizen. Den Teig mit kleinem Rand auf ein tiefes Blech mit Backpapier (30 × 40 cm) ziehen und mit den Bröseln bestreuen, die den Saft aufsaugen."
     - id: 4
       ingredientIds: []
       en: "Shingle the plums almost upright in tight rows, flesh up. Bake for 35 min, until their tips darken and the underside is browned."
@@ -348,7 +348,7 @@
       ingredientIds: []
       en: "Pipe 6 cm domes with lots of room on a large lined sheet. Bake for 15 min, until only the rims color, and cool upside down for 20 min."
       tr: "Kâğıtlı büyük tepsiye geniş aralıklarla 6 cm'lik kubbeler sıkın. Yalnızca kenarları renk alana kadar 15 dakika pişirin, ters çevirip 20 dakika soğutun."
-      de: "Kuppeln von 6 cm mit viel Abstand auf ein großes belegtes Blech spritzen. 15 Minuten backen, bis nur der Rand bräunt, und umgedreht 20 Minuten abkühlen lassen."
+      de: "Kuppeln von 6 cm mit viel Abstand auf ein großes Blech mit Backpapier spritzen. 15 Minuten backen, bis nur der Rand bräunt, und umgedreht 20 Minuten abkühlen lassen."
     - id: 4
       ingredientIds: [powdered_sugar, lemon_juice, dark_chocolate]
       en: "Make a thick icing of powdered sugar and lemon juice. Cover half of each flat side with it and half with chocolate; let dry for 30 min."

@@ -29,7 +29,7 @@
       ingredientIds: []
       en: "Proof under a cloth on lined sheets for 25 min, then refrigerate uncovered for 60 min, until stiff with a dry skin."
       tr: "Kâğıtlı tepsilerde bez altında 25 dakika kabartın; sonra üstü açık, sertleşip yüzeyi kuruyana kadar 60 dakika buzdolabında tutun."
-      de: "Auf belegten Blechen unter einem Tuch 25 Minuten gehen lassen, dann offen 60 Minuten kühlen, bis sie steif sind und eine Haut haben."
+      de: "Auf Blechen mit Backpapier unter einem Tuch 25 Minuten gehen lassen, dann offen 60 Minuten kühlen, bis sie steif sind und eine Haut haben."
     - id: 4
       ingredientIds: [water.cooking_liquid, baking_soda]
       en: "Heat the oven to 220 °C. Simmer the water in a steel pot over medium heat and add the soda slowly, as it foams. Bathe each pretzel for 30 seconds."
@@ -75,7 +75,7 @@
       ingredientIds: []
       en: "Heat the oven to 230 °C with a tray of water. Turn the rolls over onto a lined sheet, cut each 1 cm deep along its length and mist well."
       tr: "Fırını su dolu bir tepsiyle 230 °C'ye ısıtın. Ekmekleri kâğıtlı tepsiye çevirin, boydan 1 cm derinliğinde çizip üzerlerini iyice nemlendirin."
-      de: "Den Ofen mit einer Schale Wasser auf 230 °C vorheizen. Die Teiglinge auf ein belegtes Blech wenden, längs 1 cm tief einschneiden und gut besprühen."
+      de: "Den Ofen mit einer Schale Wasser auf 230 °C vorheizen. Die Teiglinge auf ein Blech mit Backpapier wenden, längs 1 cm tief einschneiden und gut besprühen."
     - id: 5
       ingredientIds: []
       en: "Bake for 20 min, until golden and crisp. Once the cuts have opened, take out the tray and let the steam escape."
@@ -197,7 +197,7 @@
       ingredientIds: []
       en: "Slice into 1.5 cm strips, twist into corkscrews and press the ends onto a lined sheet so they cannot unwind. Chill for 15 min."
       tr: "1,5 cm'lik şeritler kesip burun; açılmamaları için uçlarını kâğıtlı tepsiye bastırın. 15 dakika soğutun."
-      de: "In 1,5 cm breite Streifen schneiden, zu Spiralen drehen und die Enden auf ein belegtes Blech drücken, damit sie sich nicht aufdrehen. 15 Minuten kühlen."
+      de: "In 1,5 cm breite Streifen schneiden, zu Spiralen drehen und die Enden auf ein Blech mit Backpapier drücken, damit sie sich nicht aufdrehen. 15 Minuten kühlen."
     - id: 4
       ingredientIds: []
       en: "Heat the oven to 200 °C and bake for 15 min, until the cheese is golden; darker, it tastes bitter. Let them crisp on a rack."
@@ -243,7 +243,7 @@
       ingredientIds: []
       en: "Heat the oven to 190 °C. Saw into 2 cm slices, lay them flat on a lined sheet and bake for 20 min, until the spirals are risen and browned."
       tr: "Fırını 190 °C'ye ısıtın. 2 cm'lik dilimler kesip kâğıtlı tepsiye yatırın; kabarıp kızarana kadar 20 dakika pişirin."
-      de: "Den Ofen auf 190 °C vorheizen. In 2 cm dicke Scheiben schneiden, auf ein belegtes Blech legen und 20 Minuten backen, bis sie aufgegangen und gebräunt sind."
+      de: "Den Ofen auf 190 °C vorheizen. In 2 cm dicke Scheiben schneiden, auf ein Blech mit Backpapier legen und 20 Minuten backen, bis sie aufgegangen und gebräunt sind."
 
 - id: salzstangerl
   title: { en: "Austrian Salt Sticks", tr: "Tuzlu Viyana Baton Ekmeği", de: "Salzstangerl" }
@@ -281,7 +281,7 @@
       ingredientIds: []
       en: "Place tip down on a lined sheet and proof, covered, for 30 min, until rounded. Heat the oven to 220 °C with a cup of water in a pan."
       tr: "Uçları altta kalacak şekilde kâğıtlı tepsiye dizin, örtüp dolgunlaşana kadar 30 dakika bekletin. Fırını bir kap suyla 220 °C'ye ısıtın."
-      de: "Mit dem Zipfel nach unten auf einem belegten Blech abgedeckt 30 Minuten aufgehen lassen. Den Ofen mit einem Gefäß Wasser auf 220 °C vorheizen."
+      de: "Mit dem Zipfel nach unten auf einem Blech mit Backpapier abgedeckt 30 Minuten aufgehen lassen. Den Ofen mit einem Gefäß Wasser auf 220 °C vorheizen."
     - id: 5
       ingredientIds: [coarse_salt, caraway_seed]
       en: "Wet the sticks so the salt and caraway adhere, sprinkle them on and bake for 17 min, until light brown and crisp at the points."
@@ -327,7 +327,7 @@
       ingredientIds: [rye_flour.shaping]
       en: "Drop 120 g scoops into the rye flour and pat them 2 cm thick. Set in touching pairs on a lined sheet for 30 min, until the tops craze."
       tr: "120 g'lık parçaları çavdar ununa bırakıp 2 cm kalınlığında yassıltın. Kâğıtlı tepsiye ikişerli bitişik dizin, üstleri çatlayana kadar 30 dakika bekletin."
-      de: "Portionen von 120 g ins Roggenmehl setzen und 2 cm flach klopfen. Paarweise auf einem belegten Blech 30 Minuten gehen lassen, bis die Oberfläche reißt."
+      de: "Portionen von 120 g ins Roggenmehl setzen und 2 cm flach klopfen. Paarweise auf einem Blech mit Backpapier 30 Minuten gehen lassen, bis die Oberfläche reißt."
     - id: 5
       ingredientIds: []
       en: "Heat the oven to 230 °C and bake for 24 min, until the cracks are dark brown. Cool for 30 min before splitting."
@@ -416,7 +416,7 @@
       ingredientIds: [egg]
       en: "Roll up, pinch the ends and curve them inward. Brush with egg and refrigerate on a lined sheet for 15 min. Heat the oven to 200 °C."
       tr: "Sarın, uçlarını kapatıp içe doğru kıvırın. Yumurta sürüp kâğıtlı tepside 15 dakika buzdolabında tutun. Fırını 200 °C'ye ısıtın."
-      de: "Aufrollen, die Enden zudrücken und nach innen biegen. Mit Ei bestreichen und auf einem belegten Blech 15 Minuten kühlen. Den Ofen auf 200 °C vorheizen."
+      de: "Aufrollen, die Enden zudrücken und nach innen biegen. Mit Ei bestreichen und auf einem Blech mit Backpapier 15 Minuten kühlen. Den Ofen auf 200 °C vorheizen."
     - id: 5
       ingredientIds: []
       en: "Bake for 22 min, until golden even on the inside of the curve. Serve warm."
@@ -463,7 +463,7 @@
       ingredientIds: [sesame_seed]
       en: "Press the wet tops into the sesame and bake on a lined sheet for 18 min, until burnished. Let them cool for 25 min before slicing."
       tr: "Islak yüzlerini susama bastırın, kâğıtlı tepside parlak kahverengi olana kadar 18 dakika pişirin. Kesmeden önce 25 dakika soğutun."
-      de: "Die nassen Oberseiten in den Sesam drücken und auf einem belegten Blech 18 Minuten glänzend braun backen. Vor dem Aufschneiden 25 Minuten abkühlen lassen."
+      de: "Die nassen Oberseiten in den Sesam drücken und auf einem Blech mit Backpapier 18 Minuten glänzend braun backen. Vor dem Aufschneiden 25 Minuten abkühlen lassen."
 
 - id: buttermilk-biscuits
   title: { en: "Buttermilk Biscuits", tr: "Kat Kat Amerikan Çöreği", de: "Amerikanische Buttermilch-Biscuits" }
@@ -499,7 +499,7 @@
       ingredientIds: []
       en: "Cut 6 cm squares straight down; sawing seals the edges and stunts the rise. Freeze close together on a lined sheet for 10 min."
       tr: "Bıçağı dik bastırarak 6 cm'lik kareler kesin; sürterseniz katlar yapışır ve kabarmaz. Kâğıtlı tepsiye yakın dizip 10 dakika dondurucuda tutun."
-      de: "Senkrecht in Quadrate von 6 cm schneiden; Sägen verklebt die Schichten. Dicht nebeneinander auf einem belegten Blech 10 Minuten anfrieren."
+      de: "Senkrecht in Quadrate von 6 cm schneiden; Sägen verklebt die Schichten. Dicht nebeneinander auf einem Blech mit Backpapier 10 Minuten anfrieren."
     - id: 5
       ingredientIds: [butter.brushing]
       en: "Bake for 16 min, until tall and golden, and brush with melted butter the moment they come out."
@@ -544,7 +544,7 @@
       ingredientIds: []
       en: "Press them to 9 cm wide on a lined sheet so they bake broad rather than round. Cover loosely for 55 min, until very puffy."
       tr: "Top gibi değil yayvan pişmeleri için kâğıtlı tepside 9 cm çapına bastırın. Gevşekçe örtüp iyice kabarana kadar 55 dakika bekletin."
-      de: "Auf einem belegten Blech 9 cm breit drücken, damit sie nicht kugelig werden. Locker abgedeckt 55 Minuten sehr luftig aufgehen lassen."
+      de: "Auf einem Blech mit Backpapier 9 cm breit drücken, damit sie nicht kugelig werden. Locker abgedeckt 55 Minuten sehr luftig aufgehen lassen."
     - id: 5
       ingredientIds: [egg.topping, sesame_seed]
       en: "Heat the oven to 190 °C. Egg-wash down to the base, seed with sesame and bake for 16 min, until evenly bronzed. Cool under a cloth."
@@ -637,7 +637,7 @@
       ingredientIds: []
       en: "Spoon walnut-size mounds 3 cm apart on a large lined sheet. Bake for 26 min without opening the door, until round, brown and firm."
       tr: "Kâğıtlı büyük bir tepsiye 3 cm arayla ceviz kadar tepecikler koyun. Fırının kapağını açmadan, kabarıp kızarana ve sertleşene kadar 26 dakika pişirin."
-      de: "Walnussgroße Häufchen mit 3 cm Abstand auf ein großes belegtes Blech setzen. 26 Minuten rund, braun und fest backen, ohne die Tür zu öffnen."
+      de: "Walnussgroße Häufchen mit 3 cm Abstand auf ein großes Blech mit Backpapier setzen. 26 Minuten rund, braun und fest backen, ohne die Tür zu öffnen."
     - id: 5
       ingredientIds: []
       en: "Switch off the oven and leave it ajar for 5 min so the puffs do not collapse. Serve warm."
@@ -681,7 +681,7 @@
       ingredientIds: []
       en: "Heat the oven to 200 °C. Cut into 6 cm lengths, slash the tops and spread out on a lined sheet."
       tr: "Fırını 200 °C'ye ısıtın. 6 cm'lik parçalar kesin, üstlerini çizip kâğıtlı tepsiye aralıklı dizin."
-      de: "Den Ofen auf 200 °C vorheizen. In 6 cm lange Stücke schneiden, oben einritzen und auf einem belegten Blech verteilen."
+      de: "Den Ofen auf 200 °C vorheizen. In 6 cm lange Stücke schneiden, oben einritzen und auf einem Blech mit Backpapier verteilen."
     - id: 5
       ingredientIds: []
       en: "Bake for 30 min, until deeply golden and the meat is at least 72 °C. Lift them out of their fat and cool on a rack for 10 min."
@@ -775,7 +775,7 @@
       ingredientIds: [egg.brushing]
       en: "Glaze with beaten egg and bake on a lined sheet for 18 min, until blistered and browned and at least 72 °C inside."
       tr: "Çırpılmış yumurta sürün; kâğıtlı tepside kabarıp kızarana ve içi en az 72 °C olana kadar 18 dakika pişirin."
-      de: "Mit verquirltem Ei bestreichen und auf einem belegten Blech 18 Minuten backen, bis sie blasig braun sind und innen mindestens 72 °C haben."
+      de: "Mit verquirltem Ei bestreichen und auf einem Blech mit Backpapier 18 Minuten backen, bis sie blasig braun sind und innen mindestens 72 °C haben."
 
 - id: samosas
   title: { en: "Potato and Pea Samosas", tr: "Patatesli Samosa", de: "Samosas mit Kartoffeln und Erbsen" }
@@ -865,4 +865,4 @@
       ingredientIds: []
       en: "Roll 4 cm balls with wet hands and space them on a lined sheet. Bake for 24 min, until cracked and freckled orange. Eat while stretchy and hot."
       tr: "Islak elle 4 cm'lik toplar yapıp kâğıtlı tepsiye aralıklı dizin. Çatlayıp turuncu benekler oluşana kadar 24 dakika pişirin. Sıcakken yiyin."
-      de: "Mit nassen Händen Kugeln von 4 cm formen und auf ein belegtes Blech setzen. 24 Minuten backen, bis sie rissig und orange gesprenkelt sind. Heiß essen."
+      de: "Mit nassen Händen Kugeln von 4 cm formen und auf ein Blech mit Backpapier setzen. 24 Minuten backen, bis sie rissig und orange gesprenkelt sind. Heiß essen."

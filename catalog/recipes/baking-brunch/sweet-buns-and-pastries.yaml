@@ -39,7 +39,7 @@
       ingredientIds: []
       en: "Press a spoon handle down the middle of each, parallel to the cuts, so the spirals fan out. Proof on lined sheets for 40 min."
       tr: "Her parçanın ortasına, kesiklere paralel olarak kaşık sapıyla bastırın; katlar yanlara açılsın. Kâğıtlı tepsilerde 40 dakika kabartın."
-      de: "Jedes Stück parallel zu den Schnittflächen mit einem Löffelstiel tief eindrücken, sodass es auffächert. Auf belegten Blechen 40 Minuten gehen lassen."
+      de: "Jedes Stück parallel zu den Schnittflächen mit einem Löffelstiel tief eindrücken, sodass es auffächert. Auf Blechen mit Backpapier 40 Minuten gehen lassen."
     - id: 6
       ingredientIds: []
       en: "Heat the oven to 200 °C. Flatten them slightly and bake each sheet for 18 min, until they sit in a rim of caramel."
@@ -115,7 +115,7 @@
       ingredientIds: [flour, baking_powder, sugar.base, salt, butter.base, egg]
       en: "Work the flour, baking powder, sugar, salt, butter and eggs into a short dough. Roll it out in a lined 30 × 40 cm pan and chill for 30 min."
       tr: "Un, kabartma tozu, şeker, tuz, tereyağı ve yumurtalarla bir tart hamuru yapın. Kâğıtlı 30 × 40 cm'lik tepside açıp 30 dakika soğutun."
-      de: "Mehl, Backpulver, Zucker, Salz, Butter und Eier zu einem Mürbeteig verkneten. Auf einem belegten Blech (30 × 40 cm) ausrollen und 30 Minuten kühlen."
+      de: "Mehl, Backpulver, Zucker, Salz, Butter und Eier zu einem Mürbeteig verkneten. Auf einem Blech mit Backpapier (30 × 40 cm) ausrollen und 30 Minuten kühlen."
     - id: 2
       ingredientIds: [butter.topping, sugar.topping, water, ground_hazelnut, hazelnut]
       en: "Meanwhile, boil the butter, sugar and water over medium heat for 2 min, until the sugar dissolves. Stir in all the hazelnuts and let cool a bit."
@@ -178,7 +178,7 @@
       ingredientIds: []
       en: "Lay them well apart on lined sheets, tails tucked under, and cover for 25 min, until plump. Heat the oven to 185 °C."
       tr: "Uçlarını alta sıkıştırarak kâğıtlı tepsilere aralıklı dizin, örtüp kabarana kadar 25 dakika bekletin. Fırını 185 °C'ye ısıtın."
-      de: "Mit untergeschlagenen Enden weit auseinander auf belegte Bleche legen und zugedeckt 25 Minuten aufgehen lassen. Den Ofen auf 185 °C vorheizen."
+      de: "Mit untergeschlagenen Enden weit auseinander auf Bleche mit Backpapier legen und zugedeckt 25 Minuten aufgehen lassen. Den Ofen auf 185 °C vorheizen."
     - id: 5
       ingredientIds: [powdered_sugar, lemon_juice]
       en: "Bake each sheet for 17 min, until light gold. Stir the powdered sugar into the lemon juice and paint it over the hot swirls."
@@ -274,7 +274,7 @@
       ingredientIds: []
       en: "Work in the fruit. Form a 32 cm log, roll a trough along it and fold the smaller side over. Leave on a lined sheet for 30 min."
       tr: "Meyveleri hamura yedirin. 32 cm'lik bir rulo yapın, oklavayla boydan bir oluk açıp dar tarafı üstüne katlayın. Kâğıtlı tepside 30 dakika bekletin."
-      de: "Die Früchte kurz einarbeiten. Eine 32 cm lange Rolle formen, längs eine Mulde einrollen und die schmale Seite überschlagen. Auf belegtem Blech 30 Minuten ruhen lassen."
+      de: "Die Früchte kurz einarbeiten. Eine 32 cm lange Rolle formen, längs eine Mulde einrollen und die schmale Seite überschlagen. Auf einem Blech mit Backpapier 30 Minuten ruhen lassen."
     - id: 5
       ingredientIds: []
       en: "Heat the oven to 175 °C. Fence the loaf with folded foil so it cannot spread, and bake for 55 min, until 93 °C at the core."
@@ -316,7 +316,7 @@
       ingredientIds: []
       en: "Heat the oven to 200 °C. Cut 1 cm slices, dab them in the sugar left on the counter and lay 5 cm apart on a large lined sheet."
       tr: "Fırını 200 °C'ye ısıtın. 1 cm'lik dilimler kesin, tezgâhta kalan şekere bulayıp kâğıtlı büyük tepsiye 5 cm arayla yatırın."
-      de: "Den Ofen auf 200 °C vorheizen. 1 cm dicke Scheiben abschneiden, in den übrigen Zucker drücken und mit 5 cm Abstand auf ein großes belegtes Blech legen."
+      de: "Den Ofen auf 200 °C vorheizen. 1 cm dicke Scheiben abschneiden, in den übrigen Zucker drücken und mit 5 cm Abstand auf ein großes Blech mit Backpapier legen."
     - id: 4
       ingredientIds: []
       en: "Bake for 11 min, until caramelized underneath. Flip with a spatula and bake for 5 min, watching closely, until glassy amber."
@@ -368,7 +368,7 @@
       ingredientIds: []
       en: "Wind the halves around each other, stripes facing up, and let rise on a lined sheet for 30 min. Heat the oven to 180 °C."
       tr: "Parçaları kesik yüzleri yukarı bakacak şekilde birbirine dolayın, kâğıtlı tepside 30 dakika kabartın. Fırını 180 °C'ye ısıtın."
-      de: "Die Hälften mit den Schnittflächen nach oben umeinanderschlingen und auf einem belegten Blech 30 Minuten gehen lassen. Den Ofen auf 180 °C vorheizen."
+      de: "Die Hälften mit den Schnittflächen nach oben umeinanderschlingen und auf einem Blech mit Backpapier 30 Minuten gehen lassen. Den Ofen auf 180 °C vorheizen."
     - id: 5
       ingredientIds: [apricot_jam]
       en: "Bake for 35 min, until the crossings are firm and brown. Seal the hot loaf with the jam to keep it moist, and cool for 40 min."
@@ -417,7 +417,7 @@
       ingredientIds: [powdered_sugar.to_finish]
       en: "Bake on a lined sheet for 24 min, until high and golden brown. After 15 min of cooling, dust with powdered sugar."
       tr: "Kâğıtlı tepside kabarıp kızarana kadar 24 dakika pişirin. 15 dakika ılıttıktan sonra pudra şekeri eleyin."
-      de: "Auf einem belegten Blech 24 Minuten backen, bis sie hoch und goldbraun sind. 15 Minuten überkühlen lassen und anzuckern."
+      de: "Auf einem Blech mit Backpapier 24 Minuten backen, bis sie hoch und goldbraun sind. 15 Minuten überkühlen lassen und anzuckern."
 
 - id: croissants
   title: { en: "Butter Croissants", tr: "Tereyağlı Kruvasan", de: "Buttercroissants" }
@@ -465,7 +465,7 @@
       ingredientIds: []
       en: "Proof tip down on lined sheets, covered and no warmer than 25 °C, for 150 min, until they wobble and the layers part."
       tr: "Uçları altta, kâğıtlı tepsilerde, üstü örtülü ve en çok 25 °C'de, sallayınca titreyip katları ayrılana kadar 150 dakika mayalandırın."
-      de: "Mit der Spitze nach unten auf belegten Blechen abgedeckt bei höchstens 25 °C 150 Minuten gehen lassen, bis sie wackeln und sich die Schichten öffnen."
+      de: "Mit der Spitze nach unten auf Blechen mit Backpapier abgedeckt bei höchstens 25 °C 150 Minuten gehen lassen, bis sie wackeln und sich die Schichten öffnen."
     - id: 7
       ingredientIds: [egg]
       en: "Heat the oven to 200 °C. Egg-wash the tops, avoiding the cut edges, and bake each sheet for 19 min, until a deep, even brown."
@@ -502,7 +502,7 @@
       ingredientIds: [egg_yolk]
       en: "Fill with compote, moisten the rims and fold shut. Turn them over onto a lined sheet, brush with yolk and refrigerate for 25 min."
       tr: "Elmalı harcı koyun, kenarları ıslatıp kapatın. Ters çevirerek kâğıtlı tepsiye dizin, yumurta sarısı sürüp 25 dakika buzdolabında tutun."
-      de: "Mit Kompott füllen, die Ränder befeuchten und zuklappen. Umgedreht auf ein belegtes Blech legen, mit Eigelb bestreichen und 25 Minuten kühlen."
+      de: "Mit Kompott füllen, die Ränder befeuchten und zuklappen. Umgedreht auf ein Blech mit Backpapier legen, mit Eigelb bestreichen und 25 Minuten kühlen."
     - id: 4
       ingredientIds: []
       en: "Heat the oven to 190 °C. Etch leaf veins with the back of a knife, prick a vent and bake for 32 min, until the sides are browned too."
@@ -656,7 +656,7 @@
       ingredientIds: []
       en: "Stretch each ribbon, wind it twice around your fingers, cross the end over and tuck it under. Proof on lined sheets for 75 min, until airy."
       tr: "Her şeridi uzatıp parmaklarınıza iki kez dolayın, ucunu üstten geçirip alta sıkıştırın. Kâğıtlı tepsilerde kabarana kadar 75 dakika bekletin."
-      de: "Jedes Band dehnen, zweimal um die Finger wickeln, das Ende darüberführen und unterstecken. Auf belegten Blechen 75 Minuten luftig aufgehen lassen."
+      de: "Jedes Band dehnen, zweimal um die Finger wickeln, das Ende darüberführen und unterstecken. Auf Blechen mit Backpapier 75 Minuten luftig aufgehen lassen."
     - id: 5
       ingredientIds: [golden_syrup, sugar.to_finish]
       en: "Heat the oven to 220 °C and bake each sheet for 10 min, until browned on the ridges. Brush with syrup and sprinkle with sugar at once."
@@ -692,7 +692,7 @@
       ingredientIds: []
       en: "Roll perfectly round 70 g buns and let them rise under a cloth on a lined sheet for 60 min, until doubled."
       tr: "70 g'lık yusyuvarlak bezeler yapın; kâğıtlı tepside bez altında iki katı olana kadar 60 dakika kabartın."
-      de: "Kugelrunde Brötchen von 70 g formen und auf einem belegten Blech unter einem Tuch 60 Minuten aufs Doppelte gehen lassen."
+      de: "Kugelrunde Brötchen von 70 g formen und auf einem Blech mit Backpapier unter einem Tuch 60 Minuten aufs Doppelte gehen lassen."
     - id: 3
       ingredientIds: [egg]
       en: "Heat the oven to 210 °C. Glaze with egg and bake for 10 min, until nut brown on top. They need 40 min to cool completely."
@@ -788,7 +788,7 @@
       ingredientIds: []
       en: "Line up 95 g balls in rows, 2 cm apart, on a lined sheet. Cover for 55 min, until shoulder to shoulder. Heat the oven to 200 °C."
       tr: "95 g'lık bezeleri kâğıtlı tepsiye 2 cm arayla sıra sıra dizin. Örtüp birbirine değene kadar 55 dakika bekletin. Fırını 200 °C'ye ısıtın."
-      de: "Kugeln von 95 g mit 2 cm Abstand in Reihen auf ein belegtes Blech setzen. Abgedeckt 55 Minuten zusammenwachsen lassen. Den Ofen auf 200 °C vorheizen."
+      de: "Kugeln von 95 g mit 2 cm Abstand in Reihen auf ein Blech mit Backpapier setzen. Abgedeckt 55 Minuten zusammenwachsen lassen. Den Ofen auf 200 °C vorheizen."
     - id: 4
       ingredientIds: [flour, water]
       en: "Beat the all-purpose flour and water to a paste. Pipe thin lines along every row, then across, letting them hug the curves."
@@ -891,7 +891,7 @@
       ingredientIds: []
       en: "Space 84 g balls of dough on a large lined sheet. Flatten 30 g lumps of paste between your palms and drape one over each bun."
       tr: "84 g'lık bezeleri kâğıtlı büyük tepsiye aralıklı dizin. Şekerli hamurdan 30 g'lık parçaları avucunuzda inceltip her bezenin üzerine örtün."
-      de: "Teigkugeln von 84 g mit Abstand auf ein großes belegtes Blech setzen. Portionen von 30 g der Masse flach drücken und über die Kugeln legen."
+      de: "Teigkugeln von 84 g mit Abstand auf ein großes Blech mit Backpapier setzen. Portionen von 30 g der Masse flach drücken und über die Kugeln legen."
     - id: 5
       ingredientIds: []
       en: "Score seashell ribs through the paste only. Proof for 65 min, until the pattern has spread open."
@@ -958,7 +958,7 @@
       ingredientIds: [egg.topping, sliced_almond]
       en: "Proof on lined sheets for 50 min, until puffy. Press the centers down, fill with custard, and finish the rims with egg and almonds."
       tr: "Kâğıtlı tepsilerde kabarana kadar 50 dakika bekletin. Ortalarını çukurlaştırıp kremayla doldurun; kenarlara yumurta sürüp badem serpin."
-      de: "Auf belegten Blechen 50 Minuten aufgehen lassen. Die Mitte eindrücken, mit Creme füllen, die Ränder mit Ei bestreichen und mit Mandeln bestreuen."
+      de: "Auf Blechen mit Backpapier 50 Minuten aufgehen lassen. Die Mitte eindrücken, mit Creme füllen, die Ränder mit Ei bestreichen und mit Mandeln bestreuen."
     - id: 7
       ingredientIds: [powdered_sugar, water]
       en: "Heat the oven to 210 °C and bake each sheet for 15 min, until flaky and brown. Once cool, ring with the powdered sugar mixed with water."
