@@ -1083,7 +1083,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Add the grated tomatoes and cook for 5 min, stirring now and then, until they darken into a thick sauce."
       tr: "Rendelenmiş domatesi ekleyin; ara sıra karıştırarak rengi koyulaşıp suyunu çekene kadar 5 dakika pişirin."
-      de: "Die geriebenen Tomaten zugeben und unter gelegentlichem Rühren 5 Minuten zu einer dunklen, dicken Soße einkochen."
+      de: "Die geriebenen Tomaten zugeben und unter gelegentlichem Rühren 5 Minuten zu einer dunklen, dicken Sauce einkochen."
     - id: 3
       ingredientIds: [water, salt]
       timing: { handsOnMinutes: 1, unattendedMinutes: 3 }
