@@ -147,7 +147,7 @@ test.each([
   ['ingredientRows', { ingredients: [{ amount: 2, name: { en: 'eggs' } }] }],
   ['stepRows', { steps: [{}, { text: { en: '2 eggs' } }] }],
 ])('Import Review restores a removed line into %s', async (listName, expected) => {
-  editor.openReview(buildParsedRecipe({ removedLines: ['2 eggs'] }), 'pasted')
+  editor.openReview(buildParsedRecipe({ removedLines: [{ text: '2 eggs', position: null }] }), 'pasted')
 
   editor.restoreLine(listName, editor.draft.removedLines[0])
 

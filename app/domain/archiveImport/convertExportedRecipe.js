@@ -1,11 +1,7 @@
 import { normalizeLine, normalizeText } from '../import/line/normalizeText'
-import { classifyLines, splitLines } from '../import/line/splitLines'
-import { detectLanguage } from '../import/section/detectLanguage'
-import { isMarkedLabel } from '../import/section/groupLabels'
-import { buildIngredients } from '../import/section/readIngredients'
-import { buildSteps } from '../import/section/readSteps'
-import { getTotalMinutes, parseMinutes } from '../import/section/readTimes'
-import { parseYield } from '../import/section/readYield'
+import { getTotalMinutes, parseMinutes } from '../import/metadata/parseTimes'
+import { parseYield } from '../import/metadata/parseYield'
+import { parseRecipeLists } from '../import/parseRecipeLists'
 import { MAX_IMPORT_LENGTH } from '../import/validateImportText'
 import { PAGE_VOCABULARY } from '../import/vocabulary/pageVocabulary'
 
@@ -37,15 +33,13 @@ function buildNote({ notes, sources, timeTexts, yieldText }, { language, baseYie
     [timeLabels.cooking[0], timeTexts.cooking],
     [timeLabels.total[0], totalMinutes === null && timeTexts.total],
   ]
-  const factLines = labeledValues.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`)
-  const paragraphs = [...notes, factLines.join('\n'), sources.filter(Boolean).join('\n')]
+  const metadataLines = labeledValues.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`)
+  const paragraphs = [...notes, metadataLines.join('\n'), sources.filter(Boolean).join('\n')]
   return normalizeText(paragraphs.filter(Boolean).join('\n\n')) || null
 }
 
 function buildRecipe({ title, ingredientText, stepText, yieldText, timeTexts }) {
-  const ingredientLines = classifyLines(splitLines(ingredientText))
-  const stepLines = classifyLines(splitLines(stepText))
-  const language = detectLanguage([...ingredientLines, ...stepLines])
+  const { language, ingredients, steps } = parseRecipeLists({ ingredientText, stepText })
   const recipeYield = parseYield(normalizeLine(yieldText).replace(TEXT_BEFORE_NUMBER, ''), language)
   return {
     title,
@@ -53,9 +47,8 @@ function buildRecipe({ title, ingredientText, stepText, yieldText, timeTexts }) 
     yieldUnit: recipeYield?.yieldUnit ?? null,
     totalMinutes: readTotalMinutes(timeTexts),
     language,
-    // The export already separates its ingredient lines, so only explicit markup identifies a group label.
-    ingredients: buildIngredients(ingredientLines, new Set(ingredientLines.filter(isMarkedLabel)), language),
-    steps: buildSteps(stepLines),
+    ingredients,
+    steps,
     removedLines: [],
   }
 }

@@ -45,8 +45,10 @@ function createIngredientRows({ ingredients, language }, createId) {
 
 /** Returns the editor's form state for a parsed recipe. `fields` holds `mode`, `recipeId`, `source` and `chapter`. */
 export function createDraft(parsedRecipe, { createId, ...fields }) {
-  const { language, title, baseYield, yieldUnit, totalMinutes, ingredients, steps, removedLines, ...initial } =
+  const { language, title, baseYield, yieldUnit, totalMinutes, ingredients, steps, note, removedLines, ...initial } =
     parsedRecipe
+  // The form has no field for the note, so its lines are offered with the removed ones.
+  const noteLines = (note?.split('\n') ?? []).map(text => ({ text, position: null }))
   return {
     ...fields,
     // The fields that the form lacks, which are saved unchanged.
@@ -59,7 +61,7 @@ export function createDraft(parsedRecipe, { createId, ...fields }) {
     minutesText: String(totalMinutes ?? ''),
     ingredientRows: createIngredientRows({ ingredients, language }, createId),
     stepRows: (steps.length > 0 ? steps : [{ text: '' }]).map(step => createStepRow({ id: createId(), ...step })),
-    removedLines: removedLines.map(text => ({ id: createId(), text })),
+    removedLines: [...noteLines, ...removedLines].map(line => ({ id: createId(), ...line })),
   }
 }
 

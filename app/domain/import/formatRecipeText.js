@@ -4,9 +4,9 @@ import { formatQuantity } from '../quantity/formatQuantity'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
 import { scaleYield } from '../quantity/ratio'
 import { scaleAmountsInText, scaleIngredientNote } from '../step/scaleAmountsInText'
-import { PAGE_VOCABULARY } from './vocabulary/pageVocabulary'
+import { getHeading, PAGE_VOCABULARY } from './vocabulary/pageVocabulary'
 
-function formatFacts({ baseYield, yieldUnit, totalMinutes }, { ratio, language }) {
+function formatMetadata({ baseYield, yieldUnit, totalMinutes }, { ratio, language }) {
   const { yieldLabels, yieldUnits, timeLabels, minuteUnit } = PAGE_VOCABULARY[language]
   const lines = []
   if (baseYield) {
@@ -25,18 +25,17 @@ function formatIngredient(ingredient, options) {
 }
 
 function formatIngredients(ingredients, options) {
-  const [heading] = PAGE_VOCABULARY[options.language].ingredientHeadings
-  const [ungroupedHeading] = PAGE_VOCABULARY[options.language].ungroupedHeadings
+  const ungroupedHeading = getHeading('ungroupedHeadings', options.language)
   const getGroup = ingredient => ingredient?.group?.[options.language] ?? ungroupedHeading
   const lines = ingredients.flatMap((ingredient, index) => {
     const startsGroup = getGroup(ingredient) !== getGroup(ingredients[index - 1])
     return [...(startsGroup ? [`${getGroup(ingredient)}:`] : []), formatIngredient(ingredient, options)]
   })
-  return [heading, ...lines]
+  return [getHeading('ingredientHeadings', options.language), ...lines]
 }
 
 function formatSteps({ steps, ingredients }, options) {
-  const [heading] = PAGE_VOCABULARY[options.language].stepHeadings
+  const heading = getHeading('stepHeadings', options.language)
   const texts = steps.map(step => scaleAmountsInText(step.text[options.language], { ...options, ingredients }))
   return [heading, ...texts.map((text, index) => `${index + 1}. ${text.replace(/\n+/g, ' ')}`)]
 }
@@ -46,7 +45,7 @@ export function formatRecipeText(recipe, { ratio, unitSystem, language, foodInde
   // Numbers and headings follow the language of the text, because "1.000 g" is read back by that language's rules.
   const options = { ratio, unitSystem, language: recipe.textLanguage ?? language, foodIndex }
   const sections = [
-    [recipe.title[options.language], ...formatFacts(recipe, options)],
+    [recipe.title[options.language], ...formatMetadata(recipe, options)],
     formatIngredients(recipe.ingredients, options),
     formatSteps(recipe, options),
   ]

@@ -1,51 +1,55 @@
-import { joinSplitIngredients } from './layout/joinSplitIngredients'
-import { removeBareStepNumbers } from './layout/removeBareStepNumbers'
+import { joinTableCells } from './layout/joinTableCells'
+import { markBareStepNumbers } from './layout/markBareStepNumbers'
 import { repairScannedLines } from './layout/repairScannedLines'
 import { splitInlineLists } from './layout/splitInlineLists'
-import { classifyLines, splitLines } from './line/splitLines'
-import { detectLanguage } from './section/detectLanguage'
-import { findIngredientBlock } from './section/findIngredientBlock'
-import { findStepBlock } from './section/findStepBlock'
-import { findTitleLine } from './section/findTitleLine'
-import { readFacts } from './section/readFacts'
-import { readIngredients } from './section/readIngredients'
-import { readSteps } from './section/readSteps'
-import { readTitle } from './section/readTitle'
+import { readLines } from './line/readLines'
+import { detectLanguage } from './metadata/detectLanguage'
+import { findNoteTitleLine, findPageTitleLine, formatTitle } from './metadata/findTitle'
+import { readMetadata } from './metadata/readMetadata'
+import { assignRoles } from './structure/assignRoles'
+import { buildContent } from './structure/buildContent'
+import { findRecipeCard, isWebPage } from './structure/findRecipeCard'
 
-// More than the line count of a long web page. Further lines go to `removedLines`, which bounds the parse time.
-const MAX_LINE_COUNT = 2500
-const LAYOUT_STAGES = [splitInlineLists, repairScannedLines, joinSplitIngredients, removeBareStepNumbers]
+// On a web page the recipe is one card among menus, stories and comments.
+function locatePageRecipe(pageLines) {
+  const lines = markBareStepNumbers(joinTableCells(pageLines))
+  const recipeLines = findRecipeCard(lines)
+  return { lines, recipeLines, titleLine: findPageTitleLine(lines, recipeLines), unusedMetadataRole: 'removed' }
+}
 
-// Gives each heading, ingredient and step exactly one classified line.
-function readLines(rawLines) {
-  return LAYOUT_STAGES.reduce((lines, applyStage) => applyStage(lines), classifyLines(rawLines))
+// All of a note, a message or a scanned page is the recipe.
+function locateNoteRecipe(noteLines) {
+  const lines = markBareStepNumbers(joinTableCells(repairScannedLines(splitInlineLists(noteLines))))
+  const titleLine = findNoteTitleLine(lines)
+  return { lines, recipeLines: lines.filter(line => line !== titleLine), titleLine, unusedMetadataRole: 'note' }
 }
 
 /**
- * Extracts the recipe from a pasted page, a note or recognized text, in any of the three languages. Returns
- * { title, baseYield, yieldUnit, totalMinutes, language, ingredients, steps, removedLines } for any string.
+ * Extracts the recipe from any `text` in any of the three languages. Returns
+ * { title, baseYield, yieldUnit, totalMinutes, language, ingredients, steps, note, removedLines }.
+ * A removed line is { text, position }. `position` is null outside the recipe. Inside it is { list, index }: the line
+ * stood before the element `index` of the list 'ingredients' or 'steps'.
  */
 export function parseRecipeText(text) {
-  const rawLines = splitLines(text)
-  const lines = readLines(rawLines.slice(0, MAX_LINE_COUNT))
-  const ingredientBlock = findIngredientBlock(lines)
-  const stepBlock = findStepBlock(lines, ingredientBlock)
-  const ingredientLines = lines.slice(ingredientBlock.start, ingredientBlock.end)
-  const stepLines = lines.slice(stepBlock.start, stepBlock.end)
-  const recipeLines = [...ingredientLines, ...stepLines]
-  const recipeStart = Math.min(...[ingredientBlock, stepBlock].filter(({ end }) => end > 0).map(({ start }) => start))
-
+  const { lines: inputLines, excessTexts } = readLines(text)
+  const locateRecipe = isWebPage(inputLines) ? locatePageRecipe : locateNoteRecipe
+  const { lines, recipeLines, titleLine, unusedMetadataRole } = locateRecipe(inputLines)
   const language = detectLanguage(recipeLines)
-  const { ingredients, usedLines: usedIngredientLines } = readIngredients(ingredientLines, language)
-  const { steps, usedLines: usedStepLines } = readSteps(stepLines)
-  const { usedLines: factLines, ...facts } = readFacts(lines, ingredientBlock, language)
-  const titleLine = findTitleLine(lines.slice(0, recipeStart), recipeLines)
+  const rolesByLine = assignRoles(recipeLines)
+  const { yieldLine, timeLine, ...metadata } = readMetadata(lines, rolesByLine, language)
 
-  const usedLines = new Set([titleLine, ...factLines, ...usedIngredientLines, ...usedStepLines])
-  const removedLines = lines
-    .filter(line => !usedLines.has(line) && line.kind !== 'stepHeading')
-    .map(line => line.text)
-    .concat(rawLines.slice(MAX_LINE_COUNT))
-  const title = titleLine && readTitle(titleLine, factLines)
-  return { title, ...facts, language, ingredients, steps, removedLines }
+  function getFinalRole(line) {
+    const role = rolesByLine.get(line) ?? 'outside'
+    if (role !== 'heading' && [titleLine, yieldLine, timeLine].includes(line)) return 'used'
+    // A page can repeat its title above each section.
+    if (role === 'ingredient' && line.text === titleLine?.text && line.kind === 'phrase' && !line.marker)
+      return 'removed'
+    return role === 'metadata' ? unusedMetadataRole : role
+  }
+
+  const content = buildContent(new Map(lines.map(line => [line, getFinalRole(line)])), language)
+  content.removedLines = content.removedLines.concat(
+    excessTexts.map(excessText => ({ text: excessText, position: null })),
+  )
+  return { title: titleLine && formatTitle(titleLine, yieldLine), ...metadata, language, ...content }
 }

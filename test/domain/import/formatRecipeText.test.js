@@ -88,8 +88,8 @@ describe.each(LANGUAGES)('in %s', language => {
   })
 
   test('an unknown yield and time stay unknown', () => {
-    const unknownFacts = { baseYield: null, yieldUnit: null, totalMinutes: null }
+    const unknownMetadata = { baseYield: null, yieldUnit: null, totalMinutes: null }
 
-    expect(parseRecipeText(formatDoubled({ ...RECIPE, ...unknownFacts }, language))).toMatchObject(unknownFacts)
+    expect(parseRecipeText(formatDoubled({ ...RECIPE, ...unknownMetadata }, language))).toMatchObject(unknownMetadata)
   })
 })

@@ -1,8 +1,7 @@
 import { classifyLine } from '../line/classifyLine'
-import { isInstruction } from '../line/isInstruction'
-import { endsMidPhrase } from '../line/joinLines'
 import { startsWithUnit } from '../line/lineShapes'
 import { buildVocabularySource } from '../vocabulary/pageVocabulary'
+import { endsMidPhrase } from './joinLines'
 import { joinWrappedLines, MIN_COLUMN_WIDTH } from './joinWrappedLines'
 
 const MAX_COLUMN_WIDTH = 130
@@ -21,16 +20,18 @@ const MISREAD_AMOUNTS = [
 const MISREAD_LITER = /^(\d(?:[.,/]\d)?) ?[1|I] /
 const LIQUID = new RegExp(`${buildVocabularySource(({ liquids }) => liquids)}$`)
 
+const isUnfinishedText = line => ['phrase', 'instruction'].includes(line?.kind) && !line.endsSentence && !line.marker
+
 function interruptsSentence(line, index, lines) {
   const previousLine = lines[index - 1]
-  if (line.kind !== 'ingredient' || line.endsSentence || previousLine?.kind !== 'phrase') return false
+  if (line.kind !== 'ingredient' || line.endsSentence || !isUnfinishedText(previousLine)) return false
   if (previousLine.text.length < MIN_COLUMN_WIDTH || !lines[index + 1]?.endsSentence) return false
   return line.text.length < SHORT_LINE_RATIO * previousLine.text.length
 }
 
 function breaksSentence(line, index, lines) {
   const nextLine = lines[index + 1]
-  if (line.text.length < MIN_COLUMN_WIDTH || line.endsSentence || !nextLine) return false
+  if (line.text.length < MIN_COLUMN_WIDTH || line.endsSentence || !nextLine || nextLine.marker) return false
   if (endsMidPhrase(line)) return true
   if (line.kind === 'ingredient') return false
   return (nextLine.endsSentence && nextLine.text.length < line.text.length) || INNER_SENTENCE_END.test(line.foldedText)
@@ -59,20 +60,20 @@ function isOutsideList(lines, index) {
 }
 
 function isPageNumber(lines, index) {
-  if (!PAGE_NUMBER.test(lines[index].text) || lines[index - 1]?.kind === 'fact') return false
-  return lines[index + 1]?.kind === 'sentence' || isOutsideList(lines, index)
+  if (!PAGE_NUMBER.test(lines[index].text) || lines[index - 1]?.kind === 'metadata') return false
+  return lines[index + 1]?.endsSentence || isOutsideList(lines, index)
 }
 
 function isPageHeader(lines, index) {
-  const { text, kind, endsSentence } = lines[index]
-  if (kind === 'fact' || endsSentence || !PAGE_HEADER.test(text)) return false
-  return (index === 0 || lines[index - 1].endsSentence) && isOutsideList(lines, index) && !isInstruction(lines[index])
+  const { text, kind, marker, endsSentence } = lines[index]
+  if (marker || kind === 'metadata' || kind === 'instruction' || endsSentence || !PAGE_HEADER.test(text)) return false
+  return (index === 0 || lines[index - 1].endsSentence) && isOutsideList(lines, index)
 }
 
-// A header stays as a control line, so that the cook can restore a title that only looks like one.
+// A header stays as boilerplate, so that the cook can restore a title that only looks like one.
 function removePageMargins(lines) {
   return lines
-    .map((line, index) => (isPageHeader(lines, index) ? { ...line, kind: 'control' } : line))
+    .map((line, index) => (isPageHeader(lines, index) ? { ...line, kind: 'boilerplate' } : line))
     .filter((line, index) => !isPageNumber(lines, index))
 }
 

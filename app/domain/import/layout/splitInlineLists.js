@@ -1,52 +1,78 @@
+import { isDescriptor } from '../../food/foodWords'
+import { LANGUAGES } from '../../recipe/enums'
 import { classifyLine } from '../line/classifyLine'
+import { isUnitOnly } from '../line/lineShapes'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
-const MAX_LIST_LENGTH = 1000
-const MAX_MESSAGE_LINES = 12
-const MAX_ITEM_WORDS = 7
-const LABELED_TEXT = /^([^:.]{1,40}): (.+)$/
-// "you need 2 eggs, …" has a label without a colon.
-const INTRODUCED_LIST = /^([^\d,:.]{1,40}) (\d.+)$/
-const LIST_END = /(?<=\p{L}{3}|\))[.!] (?!\d)|\.$/u
-const CONJUNCTION = buildVocabularySource(({ conjunctions }) => conjunctions.slice(0, 1))
-const ITEM_SEPARATOR = new RegExp(String.raw`(?:[,;] (?:${CONJUNCTION} )?| ${CONJUNCTION} (?=\d))(?![^()]*\))`, 'i')
+const MAX_LIST_LENGTH = 600
+const MAX_ITEM_WORDS = 8
+// "Crêpes: 2 eggs, …" and "you need 2 eggs, …"
+const INTRODUCTIONS = [/^([^:\d]{1,80}:|[^:]{1,40}:) (.+)$/, /^([^\d,:.]{1,60}) (\d.+)$/]
+// The dot of "1 Pck. Backpulver" ends no sentence.
+const SENTENCE_BOUNDARY = /(?<=(?:\p{L}{4}|\b\p{Ll}{3}|\))[.!])(?<!gestr\.|evtl\.|tbsp\.|tsp\.|min\.) /u
+const AND = buildVocabularySource(({ conjunctions }) => conjunctions.slice(0, 1))
+// ", ", ", and " and " and ", outside parentheses
+const ITEM_SEPARATOR = new RegExp(String.raw`([,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
 
-const countIngredients = lines => lines.filter(line => line.kind === 'ingredient').length
+const isModifier = word => LANGUAGES.some(language => isDescriptor(word, language)) || isUnitOnly(word)
 
-// Returns the items of the list that starts `text`, followed by the remaining text, or null when there is no list.
+// "finely chopped", "1 sliced" and "about 200 g" describe the item before them.
+function isRemark({ kind, words }) {
+  return (
+    kind === 'instruction' ||
+    (kind !== 'ingredient' && PHRASES.purposeWords.hasWord(words[0])) ||
+    words.every(word => isModifier(word) || PHRASES.connectives.hasWord(word))
+  )
+}
+
+function splitItems(text) {
+  const parts = text.split(ITEM_SEPARATOR)
+  const items = []
+  for (let index = 0; index < parts.length; index += 2) {
+    const item = classifyLine({ text: parts[index], marker: 'bullet' })
+    if (index === 0 || !isRemark(item)) items.push(item)
+    else items.push(classifyLine({ text: items.pop().text + parts[index - 1] + item.text, marker: 'bullet' }))
+  }
+  return items
+}
+
+// Returns the items of the list in the first sentence of `text`, followed by the other sentences, or null.
 function splitList(text, minAmountCount) {
-  const listEnd = LIST_END.exec(text)?.index ?? text.length
-  const items = text
-    .slice(0, listEnd)
-    .split(ITEM_SEPARATOR)
-    .filter(Boolean)
-    .map(item => classifyLine({ text: item, hasBullet: true }))
-  if (countIngredients(items) < minAmountCount || items.some(item => item.words.length > MAX_ITEM_WORDS)) return null
+  const [firstSentence, ...sentences] = text.split(SENTENCE_BOUNDARY)
+  if (firstSentence.length > MAX_LIST_LENGTH) return null
+  if (minAmountCount > 0 && !/[,;] /.test(firstSentence)) return null
 
-  const remainder = text.slice(listEnd + 1).trim()
-  return remainder ? [...items, classifyLine({ text: remainder })] : items
+  const items = splitItems(firstSentence.replace(/[.!]$/, ''))
+  const isList =
+    items.filter(item => item.kind === 'ingredient').length >= minAmountCount &&
+    items.every(item => item.words.length <= MAX_ITEM_WORDS && item.kind !== 'instruction' && item.kind !== 'metadata')
+  return isList ? [...items, ...sentences.map(sentence => classifyLine({ text: sentence }))] : null
 }
 
-function splitLine(line, isMessage) {
-  if (line.text.length > MAX_LIST_LENGTH || line.isNumbered) return [line]
+function splitIntroducedText(line, pattern) {
+  const [, introduction, text] = pattern.exec(line.text) ?? []
+  if (!text) return null
 
-  const isIntroduced = line.text.includes(', ') && PHRASES.ingredientHeadings.matchesPart(line.words)
-  const [, labelText, content] = LABELED_TEXT.exec(line.text) || (isIntroduced && INTRODUCED_LIST.exec(line.text)) || []
-  if (!labelText) return (isMessage && splitList(line.text, 2)) || [line]
+  const label = classifyLine({ ...line, text: introduction, marker: null })
+  if (PHRASES.stepHeadings.matchesWhole(label.words)) return [label, classifyLine({ text })]
+  if (label.kind !== 'ingredientHeading' && !introduction.endsWith(':')) return null
 
-  const label = classifyLine({ text: labelText })
-  if (PHRASES.stepHeadings.matchesWhole(label.words) && line.kind !== 'fact')
-    return [label, classifyLine({ text: content })]
-
-  const isListHeading = PHRASES.ingredientHeadings.matchesWhole(label.words)
-  const items = (isListHeading || isMessage) && splitList(content, isListHeading ? 0 : 2)
-  return items ? [label, ...items] : [line]
+  // "Lentil soup: you need 1 onion, …" has two introductions.
+  const lines =
+    label.kind === 'ingredientHeading'
+      ? splitList(text, introduction.endsWith(':') ? 0 : 1)
+      : (splitIntroducedText({ text }, INTRODUCTIONS[1]) ?? splitList(text, 2))
+  return lines && [label, ...lines]
 }
 
-/** Gives each part of "Ingredients: 2 eggs, 100 g flour" or "Method: Whisk and fry." a line of its own. */
+function splitLine(line) {
+  if (line.marker === 'number' || ['metadata', 'tip', 'boilerplate'].includes(line.kind) || !/[,;:] /.test(line.text))
+    return line
+  const introducedLines = splitIntroducedText(line, INTRODUCTIONS[0]) ?? splitIntroducedText(line, INTRODUCTIONS[1])
+  return introducedLines ?? (line.kind !== 'instruction' ? splitList(line.text, 2) : null) ?? line
+}
+
+/** Gives each part of "400 g Mehl, 4 Eier", "Ingredients: 2 eggs, salt" or "Method: Whisk." a line of its own. */
 export function splitInlineLists(lines) {
-  const isMessage = lines.length <= MAX_MESSAGE_LINES && countIngredients(lines) <= 1
-  const hasInlineHeading = ({ text, words }) =>
-    text.includes(': ') && (PHRASES.ingredientHeadings.matchesStart(words) || PHRASES.stepHeadings.matchesStart(words))
-  return lines.flatMap(line => (isMessage || hasInlineHeading(line) ? splitLine(line, isMessage) : line))
+  return lines.flatMap(splitLine)
 }

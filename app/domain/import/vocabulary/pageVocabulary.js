@@ -1,21 +1,23 @@
 import { buildPhraseSource } from '../../quantity/textScanning'
 import { foldText } from '../../text/foldText'
-import { DE_VOCABULARY } from './de'
-import { EN_VOCABULARY } from './en'
-import { TR_VOCABULARY } from './tr'
+import { DE_RECIPE_TEXT } from './de/recipeText'
+import { EN_RECIPE_TEXT } from './en/recipeText'
+import { TR_RECIPE_TEXT } from './tr/recipeText'
 
 /** docs/importer.md describes each list. */
-export const PAGE_VOCABULARY = { en: EN_VOCABULARY, de: DE_VOCABULARY, tr: TR_VOCABULARY }
+export const PAGE_VOCABULARY = { en: EN_RECIPE_TEXT, de: DE_RECIPE_TEXT, tr: TR_RECIPE_TEXT }
 
+// Stands for any words before or after a phrase.
+const WILDCARD = '…'
 const APOSTROPHES = /['’]/g
-const WORD = /[a-z©]+/g
+const WORD = /[a-z]+/g
 
 /** Returns the words of `foldedText`, without numbers and punctuation. */
 export function splitWords(foldedText) {
   return foldedText.replace(APOSTROPHES, '').match(WORD) ?? []
 }
 
-// A page can mix languages, so each list is used with the phrases of all of them.
+// A text can mix languages, so each list is used with the phrases of all of them.
 function collectPhrases(selectList) {
   return Object.values(PAGE_VOCABULARY).flatMap(selectList)
 }
@@ -25,45 +27,58 @@ export function buildVocabularySource(selectList) {
   return buildPhraseSource(collectPhrases(selectList))
 }
 
-function groupPhrases(phrases, wordIndex) {
-  const phrasesByWord = new Map()
-  for (const phrase of phrases) {
-    const word = phrase.at(wordIndex)
-    phrasesByWord.set(word, [...(phrasesByWord.get(word) ?? []), phrase])
-  }
-  return phrasesByWord
+/** Returns the first phrase of a list, which is the one that shared text prints. */
+export function getHeading(listName, language) {
+  return PAGE_VOCABULARY[language][listName][0].replaceAll(WILDCARD, '').trim()
 }
 
-function hasPhraseAt(words, index, phrase) {
-  return phrase.every((word, offset) => words[index + offset] === word)
-}
+const FILLERS = new Set(collectPhrases(({ fillers }) => fillers).flatMap(filler => splitWords(foldText(filler))))
 
 // A map lookup per word is several times faster than a long alternation in an interpreted regular expression.
 function createPhraseMatcher(listName) {
-  const phrases = collectPhrases(vocabulary => vocabulary[listName]).map(phrase => splitWords(foldText(phrase)))
-  const phrasesByFirstWord = groupPhrases(phrases, 0)
-  const phrasesByLastWord = groupPhrases(phrases, -1)
-
-  function matchesAt(words, index) {
-    return phrasesByFirstWord.get(words[index])?.some(phrase => hasPhraseAt(words, index, phrase)) ?? false
+  const phrasesByFirstWord = new Map()
+  for (const text of collectPhrases(vocabulary => vocabulary[listName])) {
+    const words = splitWords(foldText(text))
+    const phrase = { words, hasOpenStart: text.startsWith(WILDCARD), hasOpenEnd: text.endsWith(WILDCARD) }
+    phrasesByFirstWord.set(words[0], [...(phrasesByFirstWord.get(words[0]) ?? []), phrase])
   }
 
-  function matchesEnd(words, minLength = 0) {
-    const endsWithPhrase = phrase =>
-      phrase.length >= minLength && hasPhraseAt(words, words.length - phrase.length, phrase)
-    return phrasesByLastWord.get(words[words.length - 1])?.some(endsWithPhrase) ?? false
+  const hasWord = word => phrasesByFirstWord.has(word)
+
+  function findPhrasesAt(words, index) {
+    const phrases = phrasesByFirstWord.get(words[index]) ?? []
+    return phrases.filter(phrase => phrase.words.every((word, offset) => words[index + offset] === word))
+  }
+
+  function matchesLine(words, allowsWildcards = true) {
+    if (!words.some(hasWord)) return false
+    let matchedCount = 0
+    let hasPhrase = false
+    words.forEach((word, index) => {
+      for (const { words: phraseWords, hasOpenStart, hasOpenEnd } of findPhrasesAt(words, index)) {
+        if (index > matchedCount && !(allowsWildcards && hasOpenStart)) continue
+        matchedCount = Math.max(matchedCount, allowsWildcards && hasOpenEnd ? words.length : index + phraseWords.length)
+        hasPhrase = true
+      }
+      if (matchedCount === index && FILLERS.has(word)) matchedCount++
+    })
+    return hasPhrase && matchedCount === words.length
   }
 
   return {
-    hasWord: word => phrasesByFirstWord.has(word),
-    matchesStart: words => matchesAt(words, 0),
-    matchesPart: words => words.some((word, index) => matchesAt(words, index)),
-    matchesWhole: words => matchesEnd(words, words.length),
-    matchesEnd,
+    hasWord,
+    matchesStart: words => hasWord(words[0]) && findPhrasesAt(words, 0).length > 0,
+    matchesPart: words => words.some(hasWord) && words.some((word, index) => findPhrasesAt(words, index).length > 0),
+    matchesLine,
+    matchesWhole: words => matchesLine(words, false),
   }
 }
 
-const LIST_NAMES = Object.keys(EN_VOCABULARY).filter(name => Array.isArray(EN_VOCABULARY[name]))
+const LIST_NAMES = Object.keys(EN_RECIPE_TEXT).filter(name => Array.isArray(EN_RECIPE_TEXT[name]))
 
-/** For each list, tests whether a line's `words` start with, contain, equal or end with one of its phrases. */
+/**
+ * For each list, tests a line's `words`. `matchesLine` requires that every word belongs to a phrase, to its wildcard
+ * or to the fillers: the buttons match "Print this recipe", but not "Pin bone the salmon". `matchesWhole` ignores
+ * wildcards.
+ */
 export const PHRASES = Object.fromEntries(LIST_NAMES.map(listName => [listName, createPhraseMatcher(listName)]))

@@ -1,27 +1,33 @@
-import { findMatches } from '../../text/findMatches'
 import { findDurationTerms } from '../../duration/findDurationTerms'
-import { TIME_UNIT } from '../line/factPatterns'
+import { findMatches } from '../../text/findMatches'
 import { buildVocabularySource, PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
+import { TIME_UNIT } from './metadataPatterns'
 
 const TIME_KINDS = Object.keys(PAGE_VOCABULARY.en.timeLabels)
 const LABELS = TIME_KINDS.map(kind => `(?<${kind}>${buildVocabularySource(({ timeLabels }) => timeLabels[kind])})`)
+// "prep time", captured in the group `preparation`
 const TIME_LABEL = new RegExp(`(?:${LABELS.join('|')})(?![a-z])`, 'g')
 const CONJUNCTION = buildVocabularySource(({ conjunctions }) => conjunctions)
+// ": about "
 const VALUE_PREFIX = /^[\s:=|~]*(?:[a-z.]{2,13} )?$/
 // Recipe cards repeat each unit for screen readers: "1 hour hr 30 minutes mins".
 const TERM_SEPARATOR = new RegExp(String.raw`^(?:[\s.,&]|${TIME_UNIT}\b|${CONJUNCTION}){0,8}$`)
-const ATTACHED_LABEL = /(?<=minutes|mins|hours)(?=[a-z])/g
+// Each entry is a pattern and its replacement, for "1:10", "pt1h10m", "10m" and "10 minscook time".
+const SPELLINGS = [
+  [/(?<![\d:.])(\d{1,2}):([0-5]\d)(?: ?(?:h|std)\b|(?! ?[a-z\d]))/, '$1 h $2 min'],
+  [/\bpt(?=\d)/, ''],
+  [/(?<=\d ?)m\b/, 'min'],
+  [/(?<=minutes|mins|hours)(?=[a-z])/g, ' '],
+]
+// "1 saat 15 dk"
 const TRAILING_DURATION = new RegExp(String.raw`(?:\d[\d.,]{0,3} ?${TIME_UNIT}\.? ?){1,2}$`)
 const MAX_LABEL_COUNT = 6
 const MAX_VALUE_LENGTH = 60
 
 /** Returns the minutes of the duration that starts `text`, or null. Unlike a timer it can exceed 24 hours. */
 export function parseMinutes(text) {
-  const value = text
-    .slice(0, MAX_VALUE_LENGTH)
-    .toLowerCase()
-    .replace(ATTACHED_LABEL, ' ')
-    .replace(/(?<=\d ?)m\b/, 'min')
+  const rawValue = text.slice(0, MAX_VALUE_LENGTH).toLowerCase()
+  const value = SPELLINGS.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), rawValue)
   const [first, second] = findDurationTerms(value)
   if (!first || !VALUE_PREFIX.test(value.slice(0, first.start))) return null
 

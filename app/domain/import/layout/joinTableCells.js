@@ -11,21 +11,22 @@ function countLeadingLines(lines, start, kind) {
   return end - start
 }
 
-// A bare integer is an amount only among other separated amounts. Elsewhere it numbers a step or a page.
+// A table has several separated amounts, unlike "3 cloves" in a list. Bare integers alone number steps or pages.
 function isInAmountTable(lines, index) {
   const nearbyLines = lines.slice(Math.max(0, index - TABLE_WINDOW), index + TABLE_WINDOW)
-  return nearbyLines.some(line => line.kind === 'amount' && !BARE_INTEGER.test(line.text))
+  const amountLines = nearbyLines.filter(line => line.kind === 'amount')
+  return amountLines.length > 1 && amountLines.some(line => !BARE_INTEGER.test(line.text))
 }
 
 // Returns how many of the `amountCount` amounts before `index` have their names from `index` on.
 function countNamedAmounts(lines, index, amountCount) {
   const nameCount = countLeadingLines(lines, index, 'phrase')
-  if (nameCount === 0 || !isInAmountTable(lines, index)) return 0
+  if (nameCount === 0 || lines[index].marker || !isInAmountTable(lines, index)) return 0
   return nameCount >= amountCount ? amountCount : 1
 }
 
 function joinCells(amountLine, nextLine) {
-  return classifyLine({ text: `${amountLine.text} ${nextLine.text}`, hasBullet: amountLine.hasBullet })
+  return classifyLine({ text: `${amountLine.text} ${nextLine.text}`, marker: amountLine.marker })
 }
 
 // A table can have one cell each for the number, the unit and the name.
@@ -80,6 +81,6 @@ function joinAmountsBeforeNames(lines) {
  * Joins each amount that stands on a line of its own with its name. A table gives the two in turn, in either order;
  * text recognition can give the whole column of amounts first.
  */
-export function joinSplitIngredients(lines) {
+export function joinTableCells(lines) {
   return joinAmountsBeforeNames(joinNamesBeforeAmounts(joinNumbersAndUnits(lines)))
 }

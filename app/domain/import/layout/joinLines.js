@@ -1,5 +1,5 @@
+import { classifyLine } from '../line/classifyLine'
 import { PHRASES } from '../vocabulary/pageVocabulary'
-import { classifyLine } from './classifyLine'
 
 const HYPHENATED_END = /\p{L}[-‐¬]$/u
 const LETTER_END = /\p{L}$/u
@@ -10,7 +10,7 @@ const isHyphenated = text => HYPHENATED_END.test(text.slice(-2))
 
 /** Returns whether `line` stops where no sentence or list item can: at a hyphen, or at a word such as "and". */
 export function endsMidPhrase({ text, words }) {
-  return isHyphenated(text) || (PHRASES.connectives.matchesEnd(words) && LETTER_END.test(text.slice(-1)))
+  return isHyphenated(text) || (PHRASES.connectives.hasWord(words.at(-1)) && LETTER_END.test(text.slice(-1)))
 }
 
 function getTextBefore({ text }, nextLine) {

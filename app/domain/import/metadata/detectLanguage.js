@@ -2,8 +2,8 @@ import { foldText } from '../../text/foldText'
 import { PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
 
 const LANGUAGES_BY_WORD = new Map(
-  Object.entries(PAGE_VOCABULARY).flatMap(([language, { commonWords, ingredientHeadings, stepHeadings }]) =>
-    [...commonWords, ingredientHeadings[0], stepHeadings[0]].map(word => [foldText(word), language]),
+  Object.entries(PAGE_VOCABULARY).flatMap(([language, { commonWords }]) =>
+    commonWords.map(word => [foldText(word), language]),
   ),
 )
 

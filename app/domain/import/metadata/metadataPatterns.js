@@ -1,0 +1,39 @@
+// Every pattern in this file applies to folded text.
+import { DURATION_VOCABULARIES } from '../../duration/durationVocabulary'
+import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
+import { buildVocabularySource } from '../vocabulary/pageVocabulary'
+
+const TIME_UNIT_SOURCES = Object.values(DURATION_VOCABULARIES).flatMap(vocabulary => [
+  buildPhraseSource(Object.keys(vocabulary.unitStems)) + vocabulary.unitSuffixSource,
+  buildPhraseSource(Object.keys(vocabulary.unitAbbreviations)),
+])
+export const TIME_UNIT = `(?:${TIME_UNIT_SOURCES.join('|')})`
+export const YIELD_LABEL = buildVocabularySource(({ yieldLabels }) => yieldLabels)
+export const SERVING_UNIT = buildVocabularySource(({ yieldUnits }) => yieldUnits.serving)
+export const VALUE_PREFIX = `(?:${buildVocabularySource(({ valuePrefixes }) => valuePrefixes)} )`
+
+const NUTRIENT = buildVocabularySource(({ nutrients }) => nutrients)
+const LABEL = buildVocabularySource(({ yieldLabels, timeLabels, nutrients, metadataLabels }) =>
+  [yieldLabels, ...Object.values(timeLabels), nutrients, metadataLabels].flat(),
+)
+// "about 4-6"
+const VALUE = String.raw`${VALUE_PREFIX}{0,2}\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?`
+const METADATA_SOURCES = [
+  // "Prep time: …", "Serves 4", "Energy (kcal) 310", "Servings"
+  String.raw`${LABEL}(?: ?\([^()]{1,12}\))?(?: ?[:|=]|$| ?${VALUE_PREFIX}?\d)`,
+  // "4 servings", "310 kcal"
+  String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${NUTRIENT}$)`,
+  // "Serves four", "für drei Personen"
+  String.raw`${YIELD_LABEL}(?: [a-z]+){1,3}\.?$|${VALUE_PREFIX}[a-z]+ ${SERVING_UNIT}\W*$`,
+  // "für etwa 8 Pfannkuchen"
+  String.raw`${buildVocabularySource(({ purposeWords }) => purposeWords)} ${VALUE}[a-z]+:?$`,
+  // "1 h 20 min", "40 min Gesamtzeit"
+  String.raw`(?:(?:${VALUE})?${TIME_UNIT}\.? ?){1,4}(?:$|${LABEL}\b)`,
+]
+const METADATA = new RegExp(String.raw`^\(?(?:${METADATA_SOURCES.join('|')})`)
+// "9-inch pan", "Springform"
+const PAN = new RegExp(String.raw`${buildVocabularySource(({ panWords }) => panWords)}\b`)
+
+/** Returns whether `text` starts with a yield, a time, a nutrient or a credit, or is the label of one. */
+export const startsWithMetadata = text => METADATA.test(text)
+export const mentionsPan = text => PAN.test(text)

@@ -1,0 +1,109 @@
+import { splitPhrases } from '../../../text/splitText'
+
+export const EN_RECIPE_TEXT = {
+  ingredientHeadings: splitPhrases(`
+    Ingredients …, … ingredients, ingredient list, what you need, what you'll need, … you'll need, … you will need, … you need`),
+  stepHeadings: splitPhrases(`
+    … Instructions …, … directions …, … method, preparation, prep, steps, procedure, process, step by step, how to …,
+    let's make it, what to do`),
+  noteHeadings: splitPhrases(`
+    notes, note, tips, tip, tips for …, hint, hints, storage, variations, variation, option, make ahead, leftovers,
+    substitutions, serving suggestions, before you begin, how to store …, source, sources, references, PS, NB`),
+  equipmentHeadings: splitPhrases('equipment …, special equipment, tools …, utensils …'),
+  asideHeadings: splitPhrases(`
+    nutrition …, nutritional, nutritional analysis …, nutritional facts …, … video, videos, tags …, tagged …, keyword …, keywords …,
+    allergens …, categories …, … products`),
+  endHeadings: splitPhrases(`
+    comments, reviews, ratings, discussion, questions, faq, faqs, frequently asked …, related …, recommended,
+    filed under …, posted …, about the author, you may also …, you might also …, more recipes …, similar recipes …,
+    other recipes …, more from …, previous …, next recipe …, next post …, leave a reply …, leave a review …, no ratings …, did you …, have you tried …,
+    tried this …, made this …, if you make this …, if you try this …, if you enjoyed …, if you liked …, if you loved …,
+    love this recipe …, like this recipe …, rate this …, copyright …`),
+  sources: splitPhrases(`
+    … adapted from …, recipe by …, recipe from …, recipe found …, recipe created …, recipe courtesy …, inspired by …,
+    … originally published …, … originally appeared …, reprinted …, excerpted …`),
+  greetings: splitPhrases(`
+    hi …, hey …, hello …, dear …, sure, ok, thanks …, thank you …, love, love you …, lots of love …, … xx, … xxx,
+    … xoxo, cheers, … regards, good luck …, let me know …, hope you …, happy cooking, happy baking, bon appétit,
+    here you go, here it is`),
+  buttons: splitPhrases(`
+    print, pin, save, saved, share, tweet, email, rate, review, comment, reply, close, edit, copy, menu, home, search,
+    recipes, log in, log out, sign up, twitter, whatsapp, scale, units …, us, usa, about, contact, metric, us customary, us standard, imperial, cups, U.S.,
+    stars, star, votes, vote, shares, likes, loading, select all, deselect all, amount, quantity, ingredient,
+    media omitted, latest videos, jump to …, skip to …, cook mode …, cooking mode …, add to favorites, add to favourites,
+    add to list, add to meal …, add to bag, add to basket, shop ingredients …, shop recipe …, shop this …, get started, start cooking, … buy now, get ingredients, get recipe, view …,
+    show …, hide …, convert …, original recipe …, photo …, image …`),
+  adLabels: splitPhrases('ad, advertisement …, sponsored …'),
+  promotions: splitPhrases(`
+    subscribe, newsletter, affiliate, your email, your inbox, email this, save this, share this, a comment,
+    the comments, comment below, a rating, a review, follow me, follow us, tag me, tag us, instagram, facebook,
+    pinterest, amazon, rights reserved, privacy policy, shopping list, grocery list, to cart, click here, photo credit,
+    your screen, screen awake, discount, coupon, promo code, with code, use code`),
+  teasers: splitPhrases('read more …, see also …, also try …, try next …, watch how …'),
+  fillers: splitPhrases(`
+    recipe, the, this, my, our, your, it, all, and, to, on, from, per, more, top, pro, chef's, cook's, expert, extra,
+    additional, kitchen, info, information, facts, needed, reader, unit, measure, notes, you, you'll, need, required`),
+  ungroupedHeadings: ['Other ingredients'],
+  groupLabels: splitPhrases('for …, to serve …, to make …, to finish, to garnish, to decorate, to assemble, optional'),
+  partNames: splitPhrases(`
+    sauce, dough, batter, pastry, filling, topping, toppings, crust, base, frosting, icing, glaze, dressing, marinade,
+    garnish, garnishes, rub, brine, streusel, crumble, ganache, buttercream, cake, salad, slaw, vinaigrette, coating,
+    assembly, layer, mixture, add-ins, mix-ins, seasonings, other, main, stuffing, sponge, egg wash`),
+  staples: splitPhrases(`
+    salt, pepper, oil, spray, water, ice, sugar, flour, soy, hot, worcestershire, fish, taste, favorite, choice, desired,
+    juice, zest, cheese, butter, parsley, cilantro, herbs, seeds`),
+  vagueAmounts: splitPhrases('pinch, a pinch, dash, handful, splash, knob, few, some, bunch, sprig'),
+  metadataLabels: splitPhrases(`
+    author, course, cuisine, category, diet, difficulty, cost, serving, serving size, per serving, updated,
+    published, by`),
+  nutrients: splitPhrases(`
+    calories, kcal, cal, energy, fat, total fat, saturated fat, saturates, carbs, carbohydrates, carbohydrate,
+    protein, fiber, fibre, sodium, cholesterol, sugars`),
+  yieldLabels: splitPhrases('Yield, yields, serves, servings, makes, portions, feeds, number of servings, portion'),
+  valuePrefixes: splitPhrases('for, about, around, approx., approximately'),
+  perWords: ['per'],
+  dozenWords: ['dozen'],
+  degreeWords: ['degrees'],
+  ovenWords: splitPhrases('oven, temperature, gas mark'),
+  panWords: splitPhrases('pan, tin, dish, tray'),
+  yieldUnits: {
+    serving: splitPhrases('servings, serving, portions, portion, people, persons, person'),
+    piece: splitPhrases('pieces, piece'),
+    slice: splitPhrases('slices, slice'),
+    loaf: splitPhrases('loaves, loaf'),
+    jar: splitPhrases('jars, jar'),
+    batch: splitPhrases('batches, batch'),
+  },
+  timeLabels: {
+    total: splitPhrases('Total time, total, ready in, ready, prep & cook time, takes'),
+    unspecified: splitPhrases('time, duration'),
+    preparation: splitPhrases('Prep time, preparation time, prep, active time, active, hands-on time'),
+    cooking: splitPhrases('Cook time, cooking time, bake time, baking time, cook'),
+    resting: splitPhrases(`
+      rest time, resting time, chill time, chilling time, rise time, additional time, inactive time`),
+  },
+  minuteUnit: 'min',
+  stepWords: ['step'],
+  conjunctions: splitPhrases('and, or'),
+  purposeWords: splitPhrases('to, for'),
+  titlePrefixes: splitPhrases('title:, recipe:, recipe for'),
+  creditLabels: splitPhrases('photo, photos, image'),
+  canWords: splitPhrases('can, cans, tin, tins, canned, tinned'),
+  liquids: splitPhrases('water, milk, stock, broth, oil'),
+  connectives: splitPhrases(`
+    and, or, of, the, a, an, to, into, in, with, for, plus, about, until, finely, roughly, thinly`),
+  commonWords: splitPhrases(`
+    the, and, with, until, of, to, cup, cups, tbsp, tsp, salt, flour, eggs, sugar, oil, milk, minutes, ingredients`),
+  methodWords: splitPhrases('until, till, then, meanwhile, everything in, together, oven, fridge, into a, into the'),
+  adverbs: splitPhrases(`
+    then, now, first, next, just, also`),
+  verbs: splitPhrases(`
+    add, adjust, allow, arrange, assemble, bake, baste, beat, blanch, blend, blitz, boil, bring, broil, brush, check,
+    chill, chop, coat, combine, continue, cook, cool, cover, crack, crush, cut, decorate, deglaze, dice, dip, discard,
+    dissolve, divide, drain, drizzle, drop, dump, dust, eat, enjoy, fill, finish, flip, fold, form, freeze, fry, garnish,
+    grate, grease, grill, grind, heat, keep, knead, ladle, lay, layer, leave, let, line, make, marinate, mash, melt,
+    microwave, mix, pat, peel, place, poach, pop, pour, preheat, prepare, press, process, pulse, puree, put, reduce,
+    refrigerate, remove, repeat, rest, return, rinse, roast, roll, rub, saute, scatter, scoop, scrape, sear, season,
+    serve, set, shake, shape, shred, sift, simmer, slice, soak, soften, spoon, spread, sprinkle, squeeze, steam, stir,
+    store, strain, stuff, take, throw, toast, top, toss, transfer, trim, turn, wait, wash, whip, whisk, wrap`),
+}

@@ -1,0 +1,83 @@
+import { splitPhrases } from '../../../text/splitText'
+
+export const TR_RECIPE_TEXT = {
+  ingredientHeadings: splitPhrases(`
+    … Malzemeler …, … malzemeleri, … malzeme listesi, … malzemesi, malzeme, içindekiler, … gerekenler,
+    … malzemeleri nelerdir`),
+  stepHeadings: splitPhrases(`
+    … Hazırlanışı, hazırlanış, hazırlık, … yapılışı, yapılış, … yapımı, … nasıl yapılır …, … nasıl hazırlanır,
+    talimatlar, adımlar, … adımları, … yapım aşamaları, yöntem`),
+  noteHeadings: splitPhrases(`
+    not, notlar, … püf noktası, … püf noktaları …, ipucu, ipuçları, … önerisi, … önerileri, kaynak`),
+  equipmentHeadings: splitPhrases('ekipman, ekipmanlar, … gereçler'),
+  asideHeadings: splitPhrases('… besin değerleri …, … besin değeri, … videosu, etiketler …, kategoriler …'),
+  endHeadings: splitPhrases(`
+    yorumlar, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
+    … tarifi denediniz …`),
+  sources: [],
+  greetings: splitPhrases(`
+    merhaba …, selam …, canım, tabii, teşekkürler …, teşekkür ederim …, sağ ol …, öptüm …, öpüyorum …, sevgiler …,
+    kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …`),
+  buttons: splitPhrases(`
+    ara, menü, yanıtla, devamı, yazdır, kaydet, paylaş, beğen, beğeni, yorum, oy, yorum yap, giriş yap, tarife git,
+    deftere ekle, ana sayfa, anasayfa, tarifler, medya dahil edilmedi, fotoğraf …, … göster`),
+  adLabels: splitPhrases('reklam, sponsorlu …'),
+  promotions: splitPhrases(`
+    abone, tıklayın, tıklayınız, alışveriş listesi, alışveriş listesine, hakları saklıdır, yorumlarda, takip etmeyi,
+    indirim, kupon`),
+  teasers: splitPhrases('… ilginizi çekebilir …, bunu da deneyin …'),
+  fillers: splitPhrases('tarif, tarifi, tarifin, bu, ve, için'),
+  ungroupedHeadings: ['Diğer malzemeler'],
+  groupLabels: splitPhrases('… için, üzerine, üzeri, arasına, içine'),
+  partNames: splitPhrases('harcı, harç, hamur, hamuru, şerbeti, şerbet, sos, sosu, kreması, terbiyesi'),
+  staples: splitPhrases(`
+    tuz, karabiber, yağ, zeytinyağı, tereyağı, su, şeker, un, biber, susam, maydanoz, nane, kekik, kimyon, soya`),
+  vagueAmounts: splitPhrases('biraz, bir tutam, tutam, aldığı kadar, yeteri kadar'),
+  metadataLabels: splitPhrases('yazar, şef, kategori, zorluk, güncelleme'),
+  nutrients: splitPhrases('kalori, karbonhidrat, enerji'),
+  yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon, servis'),
+  valuePrefixes: ['yaklaşık'],
+  perWords: [],
+  dozenWords: ['düzine'],
+  degreeWords: splitPhrases('derece, derecede, derecelik'),
+  ovenWords: splitPhrases('fırın, fırında, sıcaklık'),
+  panWords: splitPhrases('kalıp, kalıbı, tepsi, tepsisi, borcam'),
+  yieldUnits: {
+    serving: splitPhrases('porsiyon, porsiyon, kişilik, kişi, porsiyonluk'),
+    piece: splitPhrases('adet, adet, tane'),
+    slice: splitPhrases('dilim, dilim'),
+    loaf: splitPhrases('somun, somun'),
+    jar: splitPhrases('kavanoz, kavanoz'),
+    batch: splitPhrases('ölçü, ölçü'),
+  },
+  timeLabels: {
+    total: splitPhrases('Toplam süre, toplam'),
+    unspecified: splitPhrases('süre'),
+    preparation: splitPhrases('Hazırlık süresi, hazırlama süresi, hazırlanma süresi, hazırlık, hazırlama'),
+    cooking: splitPhrases('Pişirme süresi, pişme süresi, pişirme'),
+    resting: splitPhrases('bekleme süresi, dinlenme süresi, dinlendirme süresi'),
+  },
+  minuteUnit: 'dk',
+  stepWords: ['adım'],
+  conjunctions: splitPhrases('ve, veya'),
+  purposeWords: [],
+  titlePrefixes: splitPhrases('başlık:, tarif:'),
+  creditLabels: ['fotoğraf'],
+  canWords: splitPhrases('konserve, kutu'),
+  liquids: splitPhrases('su, suyu, süt, yağ'),
+  connectives: splitPhrases('ve, veya, ile, bir, ince'),
+  commonWords: splitPhrases(`
+    ve, ile, bir, için, adet, kaşığı, kaşık, bardağı, bardak, su, tuz, un, yumurta, şeker, süt, dakika, soğan,
+    malzemeler`),
+  methodWords: splitPhrases('sonra, hepsini, ateşte, fırında, fırına, tencereye, tepsiye, dolapta'),
+  adverbs: [],
+  verbs: splitPhrases(`
+    aç, al, aktar, at, bekle, beklet, bırak, böl, çek, çevir, çıkar, çırp, demle, dilimle, dinlendir, diz, doğra,
+    doldur, dök, ed, ekle, erit, ez, geçir, gezdir, haşla, hazırla, ısıt, ıslat, kapat, karıştır, kat, kavur, kayna,
+    kaynat, kes, kır, kızart, koy, piş, pişir, rendele, sar, serp, serpiştir, sık, soğut, sotele, soy, sür, süsle, süz,
+    ver, yağla, yap, yay, yerleştir, yıka, yoğur`),
+  // "ekle", "eklenir" and "eklersin" have a listed stem. "ufalayın" and "eziyoruz" are verbs by their form. The bare
+  // stems "at" and "soy" are also English words.
+  buildFinalVerbSource: stem =>
+    `${stem}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!^at|^soy))|[a-z]{2,}(?:y[iu]n|[iu]n[iu]z|[ae]lim|yor(?:u[zm]|sun))`,
+}

@@ -1,0 +1,95 @@
+export const DE_NOTES = `
+=== steps that start with an amount
+T Rührkuchen
+- Zutaten
+I 250 g Butter
+I 4 Eier
+I 300 g Mehl
+- Zubereitung
+S Butter schaumig rühren
+S 4 Eier einzeln unterrühren
+S 300 g Mehl unterheben
+S 50 Minuten backen
+=== the same steps without headings
+T Omas Sandkuchen
+I 250 g Butter
+I 4 Eier
+I 300 g Mehl
+I 12 Zimt-Sterne
+I Fett für die Form
+S 4 Eier trennen
+S 250 g Butter schaumig schlagen
+S 300 g Mehl dazu
+S Backzeit: 45 Minuten bei 170°C
+=== a preparation section and equipment
+T # Linseneintopf
+- ## Utensilien
+- - 5L Topf
+- - 1 Sieb
+- ## Zutaten
+I - 500 g Linsen
+I - *200 g* Speck
+I - Essig
+- ## Vorbereitung
+S - Linsen über Nacht einweichen
+- ## Zubereitung
+S - Speck auslassen
+S - Linsen dazu, 40 Min. köcheln
+- ## Tipp
+- Schmeckt aufgewärmt noch besser.
+=== a chat
+- [04.02.26, 17:31] Mama: Hallo Schatz!
+T [04.02.26, 17:31] Mama: Grießbrei
+I [04.02.26, 17:32] Mama: 500 ml milch
+I 50 g grieß
+I bisschen zucker
+S [04.02.26, 17:33] Mama: milch heiß machen
+S grieß rein und immer rühren
+S dann 5 min stehen lassen
+- [04.02.26, 17:33] Mama: LG Mama
+=== parts with their own steps
+T Käsekuchen
+- Für eine 26er Springform
+
+- Boden:
+I 200 g Mehl
+I 100 g Butter
+S Verkneten und in die Form drücken.
+
+- Füllung:
+I 750 g Quark
+I 3 Eier
+I 1 Pck. Puddingpulver
+S Glatt rühren, auf den Boden gießen.
+S Umluft 160 Grad, 1 Stunde
+=== an ad between the steps
+T Brezeln
+- Zutaten
+I 500 g Mehl
+I 1 Würfel Hefe
+- Zubereitung
+S Den Teig kneten.
+- Werbung
+- Jetzt 20 % auf alle Backformen sichern mit dem Code BACK20!
+S Brezeln formen.
+- Auch lecker: Laugenstangen mit Käse
+S 15 Minuten backen.
+=== names before amounts
+T Kräuterquark
+I Quark 500 g
+I Milch: 4 EL
+I Schnittlauch
+I Salz, Pfeffer
+S Schnittlauch in Röllchen schneiden
+S Mit dem Rest vermengen und abschmecken
+- Für drei Personen
+=== prose in the passive
+T Bratäpfel
+- Man nehme:
+I 4 Äpfel
+I eine Handvoll Rosinen
+I Marzipan
+S Die Äpfel werden ausgehöhlt und mit dem Marzipan gefüllt.
+S Dann kommen sie eine halbe Stunde ins Rohr.
+- Guten Appetit!
+`

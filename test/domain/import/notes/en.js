@@ -1,0 +1,154 @@
+export const EN_NOTES = `
+=== a card with an oven setting
+T Nan's rice pudding
+I 100g pudding rice
+I 50g sugar
+I 700ml milk
+I nutmeg
+S Oven 150
+S All in a buttered dish
+S 2 hours, stir once
+=== a pie in two parts
+T # Plum pie
+
+- ## Crust
+- ### Ingredients
+I - 250 g flour
+I - 125 g butter
+- ### Method
+S 1. Rub the butter into the flour.
+S 2. Chill for 30 minutes.
+
+- ## Filling
+- ### Ingredients
+I - 800 g plums
+I - 4 cloves
+I - 2 anise stars
+- ### Method
+S 1. Stone the plums and pile them in with the spices.
+S 2. Bake for 45 minutes at 190°C.
+=== steps between lists
+T Soft eggs
+S Melt for 1 minute:
+I - 1 tbsp butter
+S Stir in and cook 3 minutes:
+I - 3 eggs
+I - chives
+S Eat on toast.
+=== a letter
+- Hi Jo,
+
+T Marmalade chicken
+I 6 chicken thighs
+I 3 cloves
+I honey
+I 2 spoons marmalade
+
+S Smear it all over the chicken and roast 40 mins at 200.
+S It catches easily so keep an eye on it.
+
+- Love,
+- Mum
+=== instructions that resemble buttons
+T Whole fish
+- Ingredients
+I 1 sea bream
+I 1 salmon side
+- Method
+S Scale and gut the fish
+S Pin bone the salmon
+- Tip: ask the fishmonger to do it.
+S Boil the bones for stock and save this for later.
+S Grill for 12 minutes.
+=== a paragraph after the numbered steps
+T Oat bars
+I 200 g oats
+I 100 g butter
+I 3 tbsp syrup
+S 1. Melt the butter.
+S 2. Add the syrup.
+S 3. Stir in the oats.
+S 4. Press into a tin.
+
+S They need 25 minutes in the oven at 170°C.
+=== a baking section
+T Cheese scones
+- Ingredients
+I - 225 g flour
+I - 100 g cheddar
+- Method
+S - Mix and cut into rounds
+- Baking
+S Temperature: 200°C
+S Time: 20 minutes
+=== groups in capitals and in bold
+T Crunchy slaw
+I 1 cabbage
+I 2 carrots
+- DRESSING
+I 3 tbsp yogurt
+I 1 tsp mustard
+- **Topping**
+I toasted seeds
+S Shred, dress and leave for an hour.
+=== front matter and a table
+- ---
+- layout: post
+T title: "Pea soup"
+- tags:
+-   - quick
+-   - green
+- ---
+- | Ingredient | Amount |
+- | --- | --- |
+I | peas | 500 g |
+I | stock | 1 l |
+I | mint | |
+
+S Simmer *gently* for 5 minutes and blend.
+=== an org file with equipment
+T #+TITLE: Flatbread
+- #+AUTHOR: me
+- * Equipment
+- - 1 heavy pan
+- - rolling pin
+- * Ingredients
+I - 300 g flour
+I - 200 g yogurt
+- * Directions
+S Knead, rest 20 minutes, roll thin.
+S Dry pan, very hot, a minute a side.
+=== two parts without markup
+T lemon squares
+- base
+I 150g flour
+I 100g butter
+S rub together, press in tin
+S bake 15 min
+
+- top
+I 3 eggs
+I 200g sugar
+I juice of 2 lemons
+S whisk and pour over
+S another 20 min at 170
+=== one bulleted list for everything
+T Tuna pasta
+I • 300g penne
+I • tin of tuna
+I • sweetcorn
+I • 2 tbsp mayo
+S • Boil the pasta
+S • Cool it under the tap
+S • Stir in the rest
+=== notes above the list
+T Gravy
+- Notes
+- Grandad never measured, so these amounts are a guess.
+
+I 2 tbsp dripping
+I 2 tbsp flour
+I 500 ml stock
+
+S Brown the flour in the dripping, then whisk in the stock.
+`
