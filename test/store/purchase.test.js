@@ -9,7 +9,7 @@ const launchInState = state => launchSampleStores({ purchases: createFakePurchas
 beforeEach(suppressWarnings)
 
 test.each([
-  ['unlocked', true, null],
+  ['unlocked', true, '$9.99'],
   ['locked', false, '$9.99'],
   ['refusing', false, null],
 ])('the store state %s launches with isUnlocked %s and the price %s', async (state, isUnlocked, priceText) => {
@@ -77,4 +77,48 @@ test('a purchase unlocks even if it cannot be stored', async () => {
   await advanceTime()
 
   expect(purchase.isUnlocked).toBe(true)
+})
+
+test('the price is requested again after a failure', async () => {
+  const { purchase, services } = await launchInState('refusing')
+
+  services.purchases.setState('locked')
+  await advanceTime(5000)
+
+  expect(purchase.priceText).toBe('$9.99')
+})
+
+describe('a purchase without a response for 30 seconds', () => {
+  let purchase
+  let resolvePurchase
+
+  beforeEach(async () => {
+    const purchases = {
+      ...createFakePurchases('slow'),
+      purchase: () => new Promise(resolve => (resolvePurchase = resolve)),
+    }
+    purchase = (await launchSampleStores({ purchases })).purchase
+    purchase.purchaseApp()
+    await advanceTime(30_000)
+  })
+
+  test('enables the buttons and says why', () => {
+    expect([purchase.activeRequest, purchase.notice]).toEqual([null, 'timeout'])
+  })
+
+  test('still unlocks when the response arrives', async () => {
+    resolvePurchase('unlocked')
+    await advanceTime()
+
+    expect(purchase.isUnlocked).toBe(true)
+  })
+
+  test('does not end a later request with its response', async () => {
+    purchase.restorePurchase()
+
+    resolvePurchase('cancelled')
+    await advanceTime()
+
+    expect(purchase.activeRequest).toBe('restore')
+  })
 })

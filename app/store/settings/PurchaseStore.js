@@ -4,14 +4,18 @@ import { callOptionalService, subscribeToOptionalService } from '../core/callOpt
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistProperty } from '../core/PersistedValue'
 
+const RESPONSE_TIMEOUT_MS = 30_000
+const PRICE_RETRY_INTERVAL_MS = 5000
+
 export class PurchaseStore {
   priceText = null
   // 'purchase' or 'restore' while the app store is working, else null.
   activeRequest = null
-  // 'failed', 'pending' or 'nothingToRestore' after a request that did not unlock, else null.
+  // 'failed', 'pending', 'timeout' or 'nothingToRestore' after a request that did not unlock, else null.
   notice = null
   #isUnlocked
   #purchases
+  #requestCount = 0
 
   constructor({ services, database, messages }) {
     this.#purchases = services.purchases
@@ -26,8 +30,13 @@ export class PurchaseStore {
   // Once the unlock is stored, the app store is never asked again, so no store error can lock a buyer out.
   startEffects() {
     if (this.isUnlocked) return []
-    this.#queryAppStore()
-    return [subscribeToOptionalService(() => this.#purchases.subscribeToUnlock(this.unlockApp))]
+    this.#queryUnlock()
+    this.#queryMissingPrice()
+    const intervalId = setInterval(() => this.#queryMissingPrice(), PRICE_RETRY_INTERVAL_MS)
+    return [
+      () => clearInterval(intervalId),
+      subscribeToOptionalService(() => this.#purchases.subscribeToUnlock(this.unlockApp)),
+    ]
   }
 
   get isUnlocked() {
@@ -48,22 +57,32 @@ export class PurchaseStore {
     )
   }
 
-  async #queryAppStore() {
-    if (await callOptionalService(() => this.#purchases.isUnlocked())) return this.unlockApp()
-    const priceText = await callOptionalService(() => this.#purchases.getPriceText())
-    runInAction(() => (this.priceText = priceText))
+  async #queryUnlock() {
+    if (await callOptionalService(() => this.#purchases.isUnlocked())) this.unlockApp()
   }
 
+  async #queryMissingPrice() {
+    if (this.isUnlocked || this.priceText !== null) return
+    const priceText = await callOptionalService(() => this.#purchases.getPriceText())
+    if (priceText) runInAction(() => (this.priceText = priceText))
+  }
+
+  // A request cannot be cancelled. After the timeout the buttons work again, and a late response still unlocks.
   async #runRequest(requestName, sendRequest) {
     if (this.activeRequest !== null) return
-    this.activeRequest = requestName
-    this.notice = null
+    const requestNumber = ++this.#requestCount
+    this.#setStatus(requestName, null)
 
+    const timeoutId = setTimeout(() => this.#setStatus(null, 'timeout'), RESPONSE_TIMEOUT_MS)
     const outcome = (await callOptionalService(sendRequest)) ?? 'failed'
-    runInAction(() => {
-      this.activeRequest = null
-      if (outcome === 'unlocked') this.unlockApp()
-      else if (outcome !== 'cancelled') this.notice = outcome
-    })
+    clearTimeout(timeoutId)
+
+    if (outcome === 'unlocked') this.unlockApp()
+    const notice = ['unlocked', 'cancelled'].includes(outcome) ? null : outcome
+    if (requestNumber === this.#requestCount) this.#setStatus(null, notice)
+  }
+
+  #setStatus(activeRequest, notice) {
+    runInAction(() => Object.assign(this, { activeRequest, notice }))
   }
 }
