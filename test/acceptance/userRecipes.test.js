@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native'
 import { createFakePhotos } from '../../dev/fakes/fakeScanning'
 import { SAMPLE_BLOG_TEXT } from '../../dev/samples/sampleTexts'
 import { renderApp, restartApp } from '../support/renderApp'
-import { parseRecipe, pressButton, selectTab } from '../support/userActions'
+import { parseRecipe, pressButton, pressControl, selectTab } from '../support/userActions'
 
 test('acceptance check 6: a pasted blog post is saved under My Recipes without its story', async () => {
   await renderApp()
@@ -33,6 +33,11 @@ test('acceptance check 12: deleting a user recipe removes it and its shopping it
   await parseRecipe(SAMPLE_BLOG_TEXT)
   await pressButton('Save')
   await pressButton('Add to shopping list')
+  await pressButton('Back')
+  await selectTab('Shopping')
+  expect(screen.getByRole('checkbox', { name: /pearl barley/ })).toBeOnTheScreen()
+  await selectTab('Library')
+  await pressControl('button', 'Lemon Barley Soup', within(screen.getByLabelText('My Recipes')))
 
   await pressButton('More actions')
   await pressButton('Delete')
@@ -43,4 +48,6 @@ test('acceptance check 12: deleting a user recipe removes it and its shopping it
   expect(screen.getByText('Your list is empty.')).toBeOnTheScreen()
   await restartApp(services)
   expect(screen.getByText('Tap + to paste, scan or write a recipe of your own.')).toBeOnTheScreen()
+  await selectTab('Shopping')
+  expect(screen.getByText('Your list is empty.')).toBeOnTheScreen()
 })

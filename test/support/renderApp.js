@@ -2,10 +2,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 
 import App from '../../App'
+import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications'
 import { createFakePosture } from '../../dev/fakes/createFakePosture'
 import { createFakePhotos, fakeTextRecognizer } from '../../dev/fakes/fakeScanning'
 import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
+import { createTestDatabase } from './createTestDatabase'
 import { createTestServices } from './createTestServices'
+import { createTemporaryDatabasePath } from './databaseFaults'
 import { START_TIME_MS } from './startTime'
 import { NAMED_RECIPE_IDS, TEST_SEED } from './testCatalog'
 
@@ -61,4 +64,17 @@ export async function restartApp(services, downtimeMs = 0) {
   await screen.unmount()
   await advanceTime(downtimeMs)
   await mountApp(services)
+}
+
+/**
+ * Resolves to overrides for `renderApp` with copies of the database and the scheduled notifications. They are taken
+ * before the app unmounts, so nothing that it does while shutting down reaches them.
+ */
+export async function forceQuitApp(services) {
+  const databasePath = createTemporaryDatabasePath()
+  services.testDatabase.engine.run('VACUUM INTO ?', [databasePath])
+  const notifications = createFakeNotifications()
+  services.notifications.getScheduledRequests().forEach(notifications.scheduleNotification)
+  await screen.unmount()
+  return { testDatabase: createTestDatabase(databasePath), notifications }
 }
