@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react'
-import { BackHandler, Platform } from 'react-native'
+import { BackHandler } from 'react-native'
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of navigating. */
 export function useHardwareBack(isEnabled, onBack) {
@@ -7,7 +7,7 @@ export function useHardwareBack(isEnabled, onBack) {
   const handleBack = useEffectEvent(onBack)
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return
+    if (!isEnabled) return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack()
       return true

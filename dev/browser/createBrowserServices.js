@@ -14,6 +14,7 @@ import { createFakeSpeechRecognizer } from '../fakes/createFakeSpeechRecognizer'
 import { createFakePhotos, fakeTextRecognizer } from '../fakes/fakeScanning'
 import { browserFileSystem } from './browserFileSystem'
 import { browserPhotoFiles } from './browserPhotoFiles'
+import { matchPhoneBehavior } from './matchPhoneBehavior'
 import { reportFontScale } from './reportFontScale'
 
 const doNothing = async () => {}
@@ -33,6 +34,7 @@ function subscribeToUncaughtErrors(listener) {
 
 /** The real database, audio, clipboard and locale, with stand-ins for what a browser lacks. */
 export function createBrowserServices() {
+  matchPhoneBehavior()
   reportFontScale(globalThis.emulatedFontScale ?? 1)
   const services = {
     openDatabase,

@@ -41,7 +41,5 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     fontFamily: fontFamilies.sans,
     fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 })
