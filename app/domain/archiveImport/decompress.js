@@ -16,12 +16,12 @@ function concatenateChunks(chunks, byteCount) {
 }
 
 // It counts the output, because the size that a file declares can be false.
-function decompressBytes(Decompressor, bytes) {
+function decompressBytes(Decompressor, bytes, maxBytes = MAX_ENTRY_BYTES) {
   const chunks = []
   let byteCount = 0
   const decompressor = new Decompressor(chunk => {
     byteCount += chunk.length
-    if (byteCount > MAX_ENTRY_BYTES) throw new Error(`The decompressed size exceeds ${MAX_ENTRY_BYTES} bytes`)
+    if (byteCount > maxBytes) throw new Error(`The decompressed size exceeds ${maxBytes} bytes`)
     chunks.push(chunk)
   })
   for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
@@ -31,6 +31,6 @@ function decompressBytes(Decompressor, bytes) {
   return concatenateChunks(chunks, byteCount)
 }
 
-export const inflateBytes = bytes => decompressBytes(Inflate, bytes)
+export const inflateBytes = (bytes, maxBytes) => decompressBytes(Inflate, bytes, maxBytes)
 
 export const gunzipBytes = bytes => decompressBytes(Gunzip, bytes)

@@ -94,9 +94,10 @@ export async function listZipEntries(file) {
 }
 
 /** Resolves to the decompressed data of one entry from listZipEntries. */
-export async function readZipEntry(file, { method, compressedSize, uncompressedSize, headerOffset }) {
+export async function readZipEntry(file, entry, maxBytes = MAX_ENTRY_BYTES) {
+  const { method, compressedSize, uncompressedSize, headerOffset } = entry
   const size = Math.max(compressedSize, uncompressedSize)
-  if (size > MAX_ENTRY_BYTES) throw new Error(`The entry has ${size} bytes; the limit is ${MAX_ENTRY_BYTES}`)
+  if (size > maxBytes) throw new Error(`The entry has ${size} bytes; the limit is ${maxBytes}`)
   if (!Object.values(METHODS).includes(method)) throw new Error(`ZIP compression method ${method} is not supported`)
   if (headerOffset + LOCAL_HEADER.size > file.size)
     throw new Error(`headerOffset ${headerOffset} is beyond the file's end`)
@@ -112,5 +113,5 @@ export async function readZipEntry(file, { method, compressedSize, uncompressedS
   if (dataOffset + compressedSize > file.size) throw new Error(`The entry at offset ${dataOffset} is truncated`)
 
   const bytes = await file.readBytes(dataOffset, compressedSize)
-  return method === METHODS.stored ? bytes : inflateBytes(bytes)
+  return method === METHODS.stored ? bytes : inflateBytes(bytes, maxBytes)
 }

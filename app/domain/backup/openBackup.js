@@ -4,7 +4,7 @@ import { listZipEntries, readZipEntry } from '../archiveImport/zipReader'
 import { BACKUP_FORMAT, BackupError, computeChecksum, getPartPath, getPhotoPath, MANIFEST_PATH } from './backupFormat'
 
 const SIGNATURE_BYTES = 256
-// The longest string that Hermes can create, and so more than any version 1 backup that a phone has saved.
+// The longest string that Hermes can create, and so more than any JSON that a phone has saved.
 const MAX_JSON_BYTES = 256 * 1024 * 1024
 
 const manifestSchema = z.object({
@@ -35,7 +35,7 @@ async function openZipFile(file) {
   async function readEntry(path) {
     const entry = findEntry(path)
     if (!entry) throw new Error(`${file.name} has no ${path}`)
-    const bytes = await readZipEntry(file, entry)
+    const bytes = await readZipEntry(file, entry, MAX_JSON_BYTES)
     if (computeChecksum(bytes) !== entry.checksum) throw new Error(`${path} does not match its checksum`)
     return bytes
   }

@@ -29,9 +29,9 @@ function findSuccessorStepId(stepId, previousRecipe, recipe) {
 
 /** Returns `session` at the same step of the changed `recipe`, without the checks of removed ingredients. */
 export function relinkSession(session, { previousRecipe, recipe }) {
-  if (session.recipeId !== recipe.id) return session
-  const { currentStepId } = session
-  const hasStep = currentStepId === null || findStepIndex(recipe, currentStepId) !== -1
+  if (session.recipeId !== recipe.id || session.startedAt === null) return session
+  const currentStepId = session.currentStepId ?? previousRecipe.steps[0]?.id
+  const hasStep = findStepIndex(recipe, currentStepId) !== -1
   const ingredientIds = new Set(recipe.ingredients.map(ingredient => ingredient.id))
   return {
     ...session,

@@ -56,13 +56,15 @@ export class CatalogStore {
   }
 
   async #writeSeed({ collections, recipeLines }) {
-    const { services, database } = this.#dependencies
+    const { services, database, recipes } = this.#dependencies
     const timestamps = { createdAt: Date.now(), updatedAt: Date.now() }
     const recipeIds = []
     for (const lines of splitIntoBatches(recipeLines, SEED_BATCH_SIZE)) {
       const batch = parseRecipeLines(lines).map(recipe => ({ ...recipe, ...timestamps }))
       await database.runTransaction(transaction => replaceRecipes(transaction, batch))
-      recipeIds.push(...batch.map(recipe => recipe.id))
+      const batchIds = batch.map(recipe => recipe.id)
+      await recipes.reloadOpenRecipes(batchIds)
+      recipeIds.push(...batchIds)
       runInAction(() => (this.seedProgress = recipeIds.length / recipeLines.length))
     }
     await database.runTransaction(connection =>

@@ -18,8 +18,7 @@ export class RecipeStore {
   }
 
   async loadState() {
-    // The open recipes come first, because their cook sessions already refer to the stored steps.
-    await Promise.all([...this.recipesById.keys()].map(this.loadRecipe))
+    await this.reloadOpenRecipes([...this.recipesById.keys()])
     const summaries = await this.#dependencies.database.runQuery(readSummaries)
     runInAction(() => (this.summariesById = indexRecords(summaries)))
   }
@@ -28,6 +27,11 @@ export class RecipeStore {
     const recipe = await this.#dependencies.database.runQuery(connection => readRecipe(connection, recipeId))
     runInAction(() => this.recipesById.set(recipeId, recipe))
     return recipe
+  }
+
+  /** Must follow a replacement at once, because cook sessions then refer to the new steps. */
+  reloadOpenRecipes(recipeIds) {
+    return Promise.all(recipeIds.filter(recipeId => this.recipesById.has(recipeId)).map(this.loadRecipe))
   }
 
   getSummaries(recipeIds) {
