@@ -670,7 +670,7 @@
       de: "Mit Walnüssen bestreuen und 38 Minuten backen, bis auf Druck in der Mitte keine Milch mehr austritt. Nach 10 Minuten in Stücke schneiden."
 
 - id: breakfast-strata
-  title: { en: "Sausage and Spinach Strata", tr: "Sosisli Ispanaklı Ekmek Grateni", de: "Herzhafter Brotauflauf mit Spinat" }
+  title: { en: "Sausage and Spinach Strata", tr: "Domuz Sosisli Ispanaklı Ekmek Grateni", de: "Herzhafter Brotauflauf mit Spinat" }
   description:
     en: "A savory bread pudding with cheddar that soaks overnight, so that in the morning you only bake it until puffed and brown."
     tr: "Bayat ekmek, domuz sosisi, ıspanak ve çedar geceden yumurtalı sütü çeker; sabah kalabalık için yalnızca fırına vermek kalır."

@@ -593,7 +593,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 16, ovenCelsius: 250 }
       en: "Bake on the bottom rack for 16 min, until the salami curls and the base is fried golden. Loosen the edge and slide onto a board."
-      tr: "En alt rafta, salamlar kıvrılıp taban kızarana kadar 16 dakika pişirin. Kenarlarını ayırıp tahtaya kaydırın."
+      tr: "En alt rafta, domuz salamı dilimleri kıvrılıp taban kızarana kadar 16 dakika pişirin. Kenarlarını ayırıp tahtaya kaydırın."
       de: "Auf unterster Schiene 16 Minuten backen, bis sich die Salami wölbt und der Boden goldbraun ist. Den Rand lösen und die Pizza auf ein Brett schieben."
 
 - id: flammkuchen

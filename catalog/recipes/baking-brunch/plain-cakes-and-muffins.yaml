@@ -629,6 +629,73 @@
       tr: "Kırıntıları tutması için reçeli sürün. Pudra şekerini limon suyuyla karıştırıp ortasına dökün, keki eğerek yayın. 30 dakika donmaya bırakın."
       de: "Mit Konfitüre bestreichen, um die Krümel zu binden. Puderzucker mit Zitronensaft verrühren, aufgießen und durch Neigen verteilen. 30 Minuten trocknen lassen."
 
+- id: sade-kek
+  title: { en: "Plain Turkish Tea Cake", tr: "Sade Kek", de: "Einfacher türkischer Rührkuchen" }
+  description:
+    en: "Well-whipped eggs, milk, yogurt and oil make the tall, soft vanilla ring that Turkish mothers bake for tea."
+    tr: "Yumurtası şekerle iyice çırpıldığı için kabardıkça kabaran, vanilya kokulu, sünger gibi anne keki; her malzemesi evde var."
+    de: "Eier, Öl, Milch und Joghurt hat man meist im Haus, und daraus wird ein hoher, lockerer Vanillekranz zum Tee."
+  aliases: { en: ["sade kek", "plain cake", "yogurt cake", "oil cake"], tr: ["anne keki", "kek", "vanilyalı kek", "yoğurtlu kek", "kolay kek"], de: ["Sade Kek", "Joghurtkuchen", "Ölkuchen", "Rührkuchen mit Öl"] }
+  cuisine: tr
+  kinds: [snack, dessert, cake]
+  everydayIn: [tr]
+  goesWithIds: [peynirli-pogaca, kisir]
+  baseYield: 12
+  yieldUnit: slice
+  totalMinutes: 85
+  holdMinutes: 1440
+  pan: { shape: round, diameterCm: 24 }
+  ingredients:
+    - { amount: 10, unit: g, foodId: butter, preparationIds: [softened], group: pan }
+    - { amount: 10, unit: g, foodId: flour, group: pan }
+    - { amount: 3, unit: piece, foodId: egg, preparationIds: [room_temperature], group: batter }
+    - { amount: 200, unit: g, foodId: sugar, group: batter }
+    - { amount: 8, unit: g, foodId: vanilla_sugar, group: batter }
+    - { amount: 130, unit: ml, foodId: milk, preparationIds: [room_temperature], group: batter }
+    - { amount: 100, unit: g, foodId: yogurt, preparationIds: [room_temperature], group: batter }
+    - { amount: 150, unit: ml, foodId: neutral_oil, group: batter }
+    - { amount: 1, unit: tsp, foodId: lemon_zest, group: batter }
+    - { amount: 300, unit: g, foodId: flour, group: batter }
+    - { amount: 2.5, unit: tsp, foodId: baking_powder, group: batter }
+    - { amount: 0.25, unit: tsp, foodId: salt, group: batter }
+  steps:
+    - id: 1
+      ingredientIds: [butter, flour.pan]
+      timing: { handsOnMinutes: 4 }
+      en: "Heat the oven to 175 °C. Butter a 24 cm ring pan, not forgetting the tube, dust it with flour and knock out the excess."
+      tr: "Fırını 175 °C'ye ısıtın. 24 cm'lik ortası delik kalıbı, göbeğini de unutmadan yağlayın; un serpip fazlasını silkeleyin."
+      de: "Den Ofen auf 175 °C vorheizen. Eine Kranzform (24 cm) samt Kamin buttern, mit Mehl ausstäuben und den Überschuss ausklopfen."
+    - id: 2
+      ingredientIds: [egg, sugar, vanilla_sugar]
+      timing: { handsOnMinutes: 7 }
+      en: "Beat the eggs with both sugars at top speed for 5 min, until nearly white and a trail from the beaters lingers. The cake's height comes from this."
+      tr: "Yumurtaları şeker ve şekerli vanilinle en yüksek devirde, beyazlaşıp çırpıcının izi kalana kadar 5 dakika çırpın. Kekin kabarması buna bağlıdır."
+      de: "Eier, Zucker und Vanillezucker auf höchster Stufe 5 Minuten schlagen, bis die Masse fast weiß ist und Spuren sichtbar bleiben. Nur so wird der Kuchen hoch."
+    - id: 3
+      ingredientIds: [milk, yogurt, neutral_oil, lemon_zest]
+      timing: { handsOnMinutes: 3 }
+      en: "Stir the milk, yogurt, oil and zest together in a jug. Add to the eggs on the lowest speed, then put the mixer away."
+      tr: "Sütü, yoğurdu, sıvı yağı ve limon kabuğunu ayrı bir kapta karıştırın. En düşük devirde yumurtalara ekleyin; mikserin işi burada biter."
+      de: "Milch, Joghurt, Öl und Zitronenschale in einem Becher verrühren. Auf kleinster Stufe zu den Eiern geben; danach wird der Mixer nicht mehr gebraucht."
+    - id: 4
+      ingredientIds: [flour.batter, baking_powder, salt]
+      timing: { handsOnMinutes: 5 }
+      en: "Sift in the flour, baking powder and salt and turn them through with a spatula until smooth. Fill the pan and tap it twice to release big bubbles."
+      tr: "Unu, kabartma tozunu ve tuzu eleyip spatulayla, topak kalmayana kadar alttan üste karıştırın. Kalıba dökün, iri kabarcıklar çıksın diye tezgâha iki kez vurun."
+      de: "Mehl, Backpulver und Salz dazusieben und mit dem Teigschaber glatt unterziehen. Einfüllen und die Form zweimal aufstoßen, damit große Blasen entweichen."
+    - id: 5
+      ingredientIds: []
+      timing: { handsOnMinutes: 1, unattendedMinutes: 42, ovenCelsius: 175 }
+      en: "Bake for 42 min, until golden with a split around the top. Open the door only near the end, or it will sink; a toothpick should come out clean."
+      tr: "Kızarıp üstü çepeçevre yarılana kadar 42 dakika pişirin. Sönmemesi için kapağı ancak sürenin sonuna doğru açın; kürdan temiz çıkmalı."
+      de: "42 Minuten backen, bis er goldbraun und rundum aufgerissen ist. Die Tür erst gegen Ende öffnen, sonst fällt er zusammen; ein Stäbchen soll sauber bleiben."
+    - id: 6
+      ingredientIds: []
+      timing: { handsOnMinutes: 2, unattendedMinutes: 20, isExtensible: true }
+      en: "Rest the cake in its pan for 20 min, loosen it around the tube with a thin knife and turn it out."
+      tr: "Keki kalıbında 20 dakika dinlendirin; göbeğin çevresini ince bir bıçakla ayırıp ters çevirin."
+      de: "Den Kuchen 20 Minuten in der Form ruhen lassen, am Kamin mit einem schmalen Messer lösen und stürzen."
+
 - id: islak-kek
   title: { en: "Turkish Soaked Chocolate Cake", tr: "Islak Kek", de: "Getränkter türkischer Kakaokuchen" }
   description:
