@@ -999,7 +999,7 @@
     - id: 4
       ingredientIds: [tofu, scallion]
       timing: { handsOnMinutes: 9 }
-      en: "Overlap the tofu slices on top and baste it with broth for 6 min, until hot and stained. Add the scallions and carry the pot to the table."
+      en: "Overlap the tofu slices on top and baste them with broth for 6 min, until hot and stained. Add the scallions and carry the pot to the table."
       tr: "Tofuyu üzerine dizin, suyundan gezdirerek ısınıp renk alana kadar 6 dakika pişirin. Taze soğanı serpip tencereyle sofraya getirin."
       de: "Tofu fächerartig auflegen und 6 Minuten mit Brühe beschöpfen, bis er heiß und gefärbt ist. Frühlingszwiebeln aufstreuen und im Topf auftragen."
 

@@ -354,7 +354,7 @@
       ingredientIds: [egg, sparkling_water, salt.dumplings]
       timing: { handsOnMinutes: 5, unattendedMinutes: 5 }
       en: "Spoon about {4 tbsp} of fat off the broth into a bowl; this is your schmaltz. Once lukewarm, beat it with the eggs, sparkling water and salt."
-      tr: "Tavuk suyunun üzerindeki yağdan {4 yemek kaşığı} kadar bir kâseye alın. Ilıyınca yumurta, maden suyu ve tuzla çırpın."
+      tr: "Tavuk suyunun yüzeyinden bir kâseye yaklaşık {4 yemek kaşığı} yağ alın. Ilıyınca yumurta, maden suyu ve tuzla çırpın."
       de: "Etwa {4 EL} Fett von der Brühe in eine Schüssel schöpfen. Dieses Hühnerschmalz lauwarm mit Eiern, Mineralwasser und Salz verschlagen."
     - id: 3
       ingredientIds: [matzo_meal]

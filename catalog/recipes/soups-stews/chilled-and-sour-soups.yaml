@@ -259,7 +259,7 @@
       ingredientIds: [baby_potato, egg]
       timing: { handsOnMinutes: 4, unattendedMinutes: 27 }
       en: "Shortly before serving, boil the potatoes for 20 min, until tender, with the eggs in the same pot for the first 10 min."
-      tr: "Servise yakın patatesleri yumuşayana kadar 20 dakika haşlayın; yumurtaları da ilk 10 dakika aynı tencerede pişirin."
+      tr: "Servisten hemen önce patatesleri yumuşayana kadar 20 dakika haşlayın; yumurtaları da ilk 10 dakika aynı tencerede pişirin."
       de: "Kurz vor dem Essen die Kartoffeln 20 Minuten weich kochen, die Eier die ersten 10 Minuten mitkochen."
     - id: 4
       ingredientIds: []

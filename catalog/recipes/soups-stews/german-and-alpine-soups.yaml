@@ -93,7 +93,7 @@
       timing: { handsOnMinutes: 10, unattendedMinutes: 103 }
       en: "Bring the chicken, carrots, leek, celeriac and salt to a boil in the water and skim. Barely simmer, uncovered, for 90 min, until the meat leaves the bone."
       tr: "Tavuğu, havucu, pırasayı, kerevizi ve tuzu suyla kaynatıp köpüğünü alın. Berrak kalması için kapağı açık, fokurdatmadan et kemikten ayrılana kadar 90 dakika pişirin."
-      de: "Hähnchen, Karotten, Lauch, Sellerie und Salz im Wasser aufkochen und abschäumen. Offen 90 Minuten nur leise sieden, damit die Brühe klar bleibt, bis sich das Fleisch vom Knochen löst."
+      de: "Hähnchen, Karotten, Lauch, Sellerie und Salz im Wasser aufkochen und abschäumen. Offen 90 Minuten nur leise sieden, bis sich das Fleisch vom Knochen löst. So bleibt die Brühe klar."
     - id: 2
       ingredientIds: [egg, milk, nutmeg, salt.eggs, butter]
       timing: { handsOnMinutes: 5, isConcurrent: true }

@@ -133,7 +133,7 @@
     en: "Short ribs, shank and marrow bones barely simmer with leeks and roots, giving a clear broth to start and a platter to follow."
     tr: "Tek tencereden iki tabak: önce berrak et suyu, ardından hardal ve turşuyla kaburga, incik, ilik ve kış sebzeleri."
     de: "Frankreichs Sonntagstopf ergibt zwei Gänge: erst klare Brühe, dann Siedfleisch, Mark und Wintergemüse mit Senf und Gürkchen."
-  aliases: { en: ["French boiled beef", "boiled beef and vegetables"], tr: ["dana haşlama", "potofö"], de: ["französischer Rindfleischeintopf", "Siedfleisch mit Gemüse", "Suppentopf"] }
+  aliases: { en: ["French boiled beef", "boiled beef and vegetables"], tr: ["ilikli dana haşlama", "potofö"], de: ["französischer Rindfleischeintopf", "Siedfleisch mit Gemüse", "Suppentopf"] }
   cuisine: fr
   kinds: [main_dish, stew]
   goesWithIds: [baguette, italian-salsa-verde]
@@ -785,7 +785,7 @@
       ingredientIds: [chorizo, onion, water.cooking]
       timing: { handsOnMinutes: 5, unattendedMinutes: 98 }
       en: "Add the whole bacon, chorizo and onion. Cook uncovered on low for 100 min, “scaring” the beans three times with cold water to keep their skins on."
-      tr: "Domuz döşünü, chorizoyu ve soğanı bütün olarak ekleyin. Kapağı açık, kısık ateşte 100 dakika pişirin; kabukları atmasın diye arada üç kez soğuk su katın."
+      tr: "Domuz döşünü, chorizo domuz sucuğunu ve soğanı bütün olarak ekleyin. Kapağı açık, kısık ateşte 100 dakika pişirin; kabukları atmasın diye arada üç kez soğuk su katın."
       de: "Speck, Chorizo und Zwiebel im Ganzen zugeben. Offen 100 Minuten schwach köcheln und dreimal mit kaltem Wasser abschrecken, damit die Haut nicht platzt."
     - id: 4
       ingredientIds: [blood_sausage, saffron]
@@ -847,7 +847,7 @@
       ingredientIds: [chicken_leg, carrot, waxy_potato, salt]
       timing: { handsOnMinutes: 9, unattendedMinutes: 54 }
       en: "Add the chicken, carrots, whole potatoes and salt and simmer for 50 min, until all is tender and the chicken pulls from the bone."
-      tr: "Tavuğu, havucu, bütün patatesleri ve tuzu ekleyip hepsi yumuşayıp tavuk kemikten ayrılana kadar 50 dakika daha pişirin."
+      tr: "Tavuğu, havucu, bütün patatesleri ve tuzu ekleyin; hepsi yumuşayıp tavuk kemikten ayrılana kadar 50 dakika daha pişirin."
       de: "Huhn, Karotten, ganze Kartoffeln und Salz zugeben und 50 Minuten weitergaren, bis alles weich ist und sich das Huhn vom Knochen löst."
     - id: 4
       ingredientIds: [white_cabbage, chorizo, blood_sausage]

@@ -518,7 +518,7 @@
       ingredientIds: [garlic_clove, water]
       timing: { handsOnMinutes: 5, unattendedMinutes: 13 }
       en: "Bring them to a boil with the garlic and fresh water. Boil uncovered over high heat for 10 min, skimming until the thick foam stops rising."
-      tr: "Sarımsak ve taze suyla ocağa koyun. Kaynayınca kapağı açık, harlı ateşte 10 dakika fokurdatın; köpüğünü kesilene kadar sık sık alın."
+      tr: "Sarımsak ve taze suyla ocağa koyun. Kaynayınca kapağı açık, harlı ateşte 10 dakika fokurdatın; yüzeye çıkan köpüğü sık sık alın."
       de: "Mit Knoblauch und dem frischen Wasser aufkochen. Offen bei starker Hitze 10 Minuten kochen und abschäumen, bis kein Schaum mehr aufsteigt."
     - id: 3
       ingredientIds: []

@@ -474,7 +474,7 @@
     en: "Shoulder on the bone, big pieces of carrot and potato and a clear broth with lemon make a plain, restoring one-pot meal."
     tr: "Kemikli kuzu eti iri havuç ve patateslerle ağır ağır haşlanır; berrak suyu limon sıkılıp çorba gibi içilir."
     de: "Lammschulter am Knochen, große Karotten- und Kartoffelstücke und viel klare Brühe mit Zitrone: schlicht und stärkend."
-  aliases: { en: ["haslama", "khashlama"], tr: ["et haşlama", "haşlama et", "sebzeli et haşlama"], de: ["Kuzu Haşlama", "türkischer Lammeintopf"] }
+  aliases: { en: ["haslama", "khashlama"], tr: ["et haşlama", "haşlama et", "sebzeli et haşlama"], de: ["Kuzu Haşlama", "Lammfleisch in Brühe"] }
   cuisine: tr
   kinds: [main_dish, stew]
   everydayIn: [tr]

@@ -932,7 +932,7 @@
       ingredientIds: [starchy_potato, onion, garlic_clove, chorizo, water, salt]
       timing: { handsOnMinutes: 8, unattendedMinutes: 33 }
       en: "Bring the potatoes, onion, garlic and whole chorizo to a boil in the salted water. Cook over medium heat for 25 min, until the potatoes fall apart."
-      tr: "Patatesi, soğanı, sarımsağı ve bütün hâldeki chorizoyu tuzlu suda kaynatın; orta ateşte patatesler dağılana kadar 25 dakika haşlayın."
+      tr: "Patatesi, soğanı, sarımsağı ve bütün hâldeki chorizo domuz sucuğunu tuzlu suda kaynatın; orta ateşte patatesler dağılana kadar 25 dakika haşlayın."
       de: "Kartoffeln, Zwiebel, Knoblauch und die ganze Chorizo im gesalzenen Wasser aufkochen und bei mittlerer Hitze 25 Minuten garen, bis die Kartoffeln zerfallen."
     - id: 2
       ingredientIds: [collard_greens]
