@@ -92,7 +92,7 @@ describe('pieces', () => {
   })
 
   test('scattered pieces avoid the positions of earlier pieces', () => {
-    const layer = { part: 'meatball', count: 5 }
+    const layer = { part: 'meatball', count: 5, arrangement: 'scatter' }
     const earlierPieces = createLayerPieces(layer)
     const distances = createLayerPieces(layer, earlierPieces).flatMap(piece =>
       earlierPieces.map(other => getDistance(piece, other)),

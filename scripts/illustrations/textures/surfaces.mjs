@@ -2,7 +2,7 @@ import { darkenColor, lightenColor, mixColors } from '../colors.mjs'
 import { createList, getPolarPoint, getRegionArea, insetRegion, scatterPoints } from '../geometry.mjs'
 import { drawPatches, drawSpecks, drawSpots, formatBlob } from '../marks.mjs'
 import { createStroke, drawStroke, formatCurve, formatElement, formatPoint } from '../svg.mjs'
-import { clipToRegion, drawBase, drawRaisedStroke, drawSolidPath, formatSpiral } from './primitives.mjs'
+import { clipToRegion, drawBase, drawSolidPath, formatSpiral } from './primitives.mjs'
 
 const GOLD = '#eda01e'
 const WHITE = '#fffdf4'
@@ -99,11 +99,14 @@ function drawMash(context) {
   const { region, random, color } = context
   const radius = Math.min(context.size, region.height / 3.4)
   const centers = scatterPoints(
-    insetRegion(region, radius * 0.85),
+    insetRegion(region, radius * 0.7),
     getRegionArea(region) / (radius * radius * 1.7),
     random,
   )
-  const marks = centers.map(center => ({ center, angle: random(-30, 130) }))
+  const marks = centers.map(center => ({
+    center,
+    angle: (Math.atan2(center[1], center[0]) * 180) / Math.PI + random(10, 50),
+  }))
   const drawCrescents = (innerRatio, outerRatio, fill, opacity) => {
     const formatCrescent = ({ center, angle }) => {
       const formatOffset = (turn, ratio) => formatPoint(getPolarPoint(angle + turn, radius * ratio, center))
@@ -117,7 +120,7 @@ function drawMash(context) {
     drawTint(context, lightenColor(color, 0.6), { radius, opacity: 0.4 }),
     drawCrescents(0.75, 1.45, darkenColor(color, 0.45), 0.2),
     drawCrescents(0.75, 1.1, darkenColor(color, 0.45), 0.36),
-    drawCrescents(0.35, 0.75, lightenColor(color, 0.7), 0.55),
+    drawCrescents(0.35, 0.75, lightenColor(color, 0.5), 0.4),
   ].join('')
 }
 
@@ -168,7 +171,7 @@ export const SURFACE_TEXTURES = {
   gravy: { draw: drawGravy, colors: ['gravy'], isLiquid: true },
   glaze: { draw: drawGlaze, colors: ['chocolate'], isLiquid: true },
   dip: { draw: drawDip, colors: ['hummus'], isLiquid: true },
-  mash: { draw: drawMash, colors: ['potato'], size: 12, isLiquid: true },
+  mash: { draw: drawMash, colors: ['potato'], size: 15, isLiquid: true },
   crust: { draw: drawCrust, colors: ['golden'] },
   melted_cheese: { draw: drawMeltedCheese, colors: ['cheese', 'crust'], size: 3.6 },
   browning: { draw: drawBrowning, colors: ['crust'], size: 4 },
