@@ -4,6 +4,7 @@ import { compileCatalog } from './catalog/compileCatalog.mjs'
 import { findCountProblems } from './catalog/countRules.mjs'
 import { formatProblem, selectProblems } from './catalog/problems.mjs'
 import { validateCatalog } from './catalog/validateCatalog.mjs'
+import { formatImageModule, listImageIds } from './illustrations/imageFiles.mjs'
 
 const SOURCE_DIRECTORY = 'catalog'
 const OUTPUT_DIRECTORY = 'assets/generated'
@@ -18,7 +19,9 @@ function buildCatalog(sourceFiles) {
   const allProblems = [...problems, ...findCountProblems(catalog)]
   if (allProblems.length > 0) return reportErrors(allProblems.map(formatProblem))
 
-  writeOutputFiles(OUTPUT_DIRECTORY, compileCatalog(catalog))
+  const recipeIds = catalog.recipes.map(({ id }) => id)
+  const imageModule = formatImageModule(recipeIds, listImageIds())
+  writeOutputFiles(OUTPUT_DIRECTORY, { ...compileCatalog(catalog), 'illustrations.js': imageModule })
   console.log(`Wrote ${catalog.recipes.length} recipes and ${catalog.foods.length} foods to ${OUTPUT_DIRECTORY}`)
 }
 

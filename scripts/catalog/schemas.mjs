@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { FOOD_FAMILIES } from '../../app/domain/food/foodFamilies'
 import { COURSES, DISH_KINDS, LANGUAGES, YIELD_UNITS } from '../../app/domain/recipe/enums'
 import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
+import { illustrationSchema } from '../illustrations/illustrationSchema.mjs'
 
 const REGION_NAMES = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' })
 
@@ -93,6 +94,7 @@ export const recipeSchema = z.strictObject({
   totalMinutes: z.int().positive(),
   holdMinutes: z.int().min(0).max(1440).optional(),
   pan: pan.optional(),
+  illustration: illustrationSchema.optional(),
   ingredients: z.array(ingredientRow).min(1),
   steps: z.array(step).refine(steps => hasUniqueValues(steps.map(({ id }) => id)), 'contains a duplicate id'),
 })

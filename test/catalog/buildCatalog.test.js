@@ -36,7 +36,12 @@ test('the real catalog validates and compiles to exactly 1,800 recipes', () => {
   cpSync(join(__dirname, '../../catalog'), join(projectDirectory, 'catalog'), { recursive: true })
 
   expect(runScript()).toMatchObject({ status: 0, stderr: '' })
-  expect(readdirSync(outputDirectory)).toEqual(['catalog.seed', 'catalogVersion.json', 'foods.json'])
+  expect(readdirSync(outputDirectory)).toEqual([
+    'catalog.seed',
+    'catalogVersion.json',
+    'foods.json',
+    'illustrations.js',
+  ])
   expect(parseCatalogSeed(readFileSync(join(outputDirectory, 'catalog.seed'), 'utf8')).recipes.length).toBe(1800)
 })
 
