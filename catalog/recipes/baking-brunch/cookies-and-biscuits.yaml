@@ -35,7 +35,7 @@
       de: "Beide Mehlsorten und das Salz mit den Fingerspitzen nur so lange einarbeiten, bis die Krümel beim Drücken zusammenhalten."
     - id: 3
       ingredientIds: []
-      timing: { handsOnMinutes: 6, unattendedMinutes: 30, isExtensible: true }
+      timing: { handsOnMinutes: 6, unattendedMinutes: 30 }
       en: "Press into a lined 20 × 20 cm pan. Score into fingers, prick deeply with a fork and chill for 30 min, until firm. Heat the oven to 160 °C."
       tr: "Hamuru pişirme kâğıdı serili 20 × 20 cm'lik kalıba bastırın. Parmak dilimler halinde çizin, çatalla derince delin ve buzdolabında 30 dakika sertleştirin. Fırını 160 °C'ye ısıtın."
       de: "In eine mit Backpapier ausgelegte Form (20 × 20 cm) drücken. Streifen einritzen, mit einer Gabel tief einstechen und 30 Minuten kalt stellen. Den Ofen auf 160 °C vorheizen."

@@ -348,7 +348,7 @@
       de: "Eier mit Milch und Salz verquirlen. Nach und nach zum Mehl gießen und dabei von der Mitte aus rühren, damit keine Klümpchen entstehen."
     - id: 2
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 20, isExtensible: true }
+      timing: { handsOnMinutes: 1, unattendedMinutes: 20 }
       en: "Leave the batter for 20 min to thicken. Put a large plate in the oven and set it to 80 °C."
       tr: "Hamuru koyulaşması için 20 dakika dinlendirin. Fırına büyük bir tabak koyup fırını 80 °C'ye ayarlayın."
       de: "Den Teig 20 Minuten quellen lassen. Einen großen Teller in den Ofen stellen und auf 80 °C schalten."

@@ -4,7 +4,7 @@
     en: "Vanilla and cocoa batters swirl through a buttery Bundt that sour cream keeps moist, and no two slices look alike."
     tr: "Vanilyalı ve kakaolu iki hamur çatalla birbirine dolanır; tereyağlı, yumuşak kekin her diliminde başka bir desen çıkar."
     de: "Heller Vanille- und dunkler Kakaoteig im Gugelhupf, mit saurer Sahne so saftig, dass er auch nach dem Geburtstag noch schmeckt."
-  aliases: { en: ["marble Bundt cake", "Marmorkuchen", "chocolate swirl cake"], tr: ["mermer kek", "iki renkli kek", "mozaik kek"], de: ["Marmorgugelhupf", "Marmorcake", "Rührkuchen"] }
+  aliases: { en: ["marble Bundt cake", "Marmorkuchen", "chocolate swirl cake"], tr: ["mermer kek", "iki renkli kek"], de: ["Marmorgugelhupf", "Marmorcake", "Rührkuchen"] }
   cuisine: de
   kinds: [snack, dessert, cake]
   everydayIn: [de, tr]
@@ -425,7 +425,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 55, ovenCelsius: 170 }
       en: "Loosen with a third of the meringue and fold in the remainder. Bake in the loaf pan for 55 min, until it springs back."
-      tr: "Bezenin üçte biriyle hamuru gevşetin, kalanını söndürmeden katın. Kalıba aktarıp bastırınca geri kabarana kadar 55 dakika pişirin."
+      tr: "Bezenin üçte biriyle hamuru gevşetin, kalanını söndürmeden katın. Kalıba aktarın; bastırınca geri kabarana kadar 55 dakika pişirin."
       de: "Mit einem Drittel des Eischnees lockern, den Rest unterheben. In der Kastenform 55 Minuten backen, bis der Kuchen zurückfedert."
     - id: 7
       ingredientIds: []

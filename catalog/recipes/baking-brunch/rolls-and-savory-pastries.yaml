@@ -787,7 +787,7 @@
       de: "Butter mit Mehl und Salz verreiben, mit Eigelb und Wasser binden und den Teig einmal mit dem Handballen über die Arbeitsfläche schieben."
     - id: 2
       ingredientIds: []
-      timing: { handsOnMinutes: 8, unattendedMinutes: 60, isExtensible: true }
+      timing: { handsOnMinutes: 8, unattendedMinutes: 60 }
       en: "Roll 3 mm thick between parchment and ease into a 25 cm tart pan without stretching. Chill for 60 min, until hard. Heat the oven to 190 °C."
       tr: "Pişirme kâğıtları arasında 3 mm açın, germeden 25 cm'lik tart kalıbına yerleştirin. Sertleşene kadar 60 dakika soğutun. Fırını 190 °C'ye ısıtın."
       de: "Zwischen Backpapier 3 mm dick ausrollen und ohne Zug in eine Tarteform (25 cm) legen. 60 Minuten durchkühlen. Den Ofen auf 190 °C vorheizen."
