@@ -1,3 +1,4 @@
+import { joinContinuedLines } from './layout/joinLines'
 import { joinTableCells } from './layout/joinTableCells'
 import { markBareStepNumbers } from './layout/markBareStepNumbers'
 import { repairScannedLines } from './layout/repairScannedLines'
@@ -10,16 +11,21 @@ import { assignRoles } from './structure/assignRoles'
 import { buildContent } from './structure/buildContent'
 import { findRecipeCard, isWebPage } from './structure/findRecipeCard'
 
+const PAGE_LAYOUT_STAGES = [joinTableCells, markBareStepNumbers]
+const NOTE_LAYOUT_STAGES = [splitInlineLists, repairScannedLines, joinContinuedLines, ...PAGE_LAYOUT_STAGES]
+
+const applyStages = (stages, lines) => stages.reduce((result, applyStage) => applyStage(result), lines)
+
 // On a web page the recipe is one card among menus, stories and comments.
 function locatePageRecipe(pageLines) {
-  const lines = markBareStepNumbers(joinTableCells(pageLines))
+  const lines = applyStages(PAGE_LAYOUT_STAGES, pageLines)
   const recipeLines = findRecipeCard(lines)
   return { lines, recipeLines, titleLine: findPageTitleLine(lines, recipeLines), unusedMetadataRole: 'removed' }
 }
 
 // All of a note, a message or a scanned page is the recipe.
 function locateNoteRecipe(noteLines) {
-  const lines = markBareStepNumbers(joinTableCells(repairScannedLines(splitInlineLists(noteLines))))
+  const lines = applyStages(NOTE_LAYOUT_STAGES, noteLines)
   const titleLine = findNoteTitleLine(lines)
   return { lines, recipeLines: lines.filter(line => line !== titleLine), titleLine, unusedMetadataRole: 'note' }
 }
@@ -38,16 +44,18 @@ export function parseRecipeText(text) {
   const rolesByLine = assignRoles(recipeLines)
   const { yieldLine, timeLine, ...metadata } = readMetadata(lines, rolesByLine, language)
 
-  function getFinalRole(line) {
+  function getFinalRole(line, nextLine) {
     const role = rolesByLine.get(line) ?? 'outside'
     if (role !== 'heading' && [titleLine, yieldLine, timeLine].includes(line)) return 'used'
     // A page can repeat its title above each section.
-    if (role === 'ingredient' && line.text === titleLine?.text && line.kind === 'phrase' && !line.marker)
-      return 'removed'
+    if (line.text === titleLine?.text && line.kind === 'phrase' && nextLine?.kind === 'stepHeading') return 'removed'
     return role === 'metadata' ? unusedMetadataRole : role
   }
 
-  const content = buildContent(new Map(lines.map(line => [line, getFinalRole(line)])), language)
+  const content = buildContent(
+    new Map(lines.map((line, index) => [line, getFinalRole(line, lines[index + 1])])),
+    language,
+  )
   content.removedLines = content.removedLines.concat(
     excessTexts.map(excessText => ({ text: excessText, position: null })),
   )

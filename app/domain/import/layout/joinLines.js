@@ -25,3 +25,21 @@ export function joinLines(lines) {
   if (lines.length === 1) return lines[0]
   return classifyLine({ ...lines[0], text: lines.map((line, index) => getTextBefore(line, lines[index + 1])).join('') })
 }
+
+// The indented second line of a list item, or the line after "and".
+function continuesLine(previousLine, line) {
+  if (line.marker || line.followsBlankLine || previousLine.marker === 'heading') return false
+  if (previousLine.marker) return line.isIndented && !previousLine.isIndented && line.kind !== 'ingredient'
+  return line.kind === 'instruction' && PHRASES.conjunctions.hasWord(previousLine.words.at(-1))
+}
+
+/** Joins each line that evidently continues the one above it. */
+export function joinContinuedLines(lines) {
+  const groups = []
+  for (const line of lines) {
+    const group = groups.at(-1)
+    if (group && continuesLine(group[0].marker ? group[0] : group.at(-1), line)) group.push(line)
+    else groups.push([line])
+  }
+  return groups.map(joinLines)
+}

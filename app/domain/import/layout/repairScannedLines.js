@@ -1,6 +1,6 @@
 import { classifyLine } from '../line/classifyLine'
 import { startsWithUnit } from '../line/lineShapes'
-import { buildVocabularySource } from '../vocabulary/pageVocabulary'
+import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 import { endsMidPhrase } from './joinLines'
 import { joinWrappedLines, MIN_COLUMN_WIDTH } from './joinWrappedLines'
 
@@ -77,6 +77,16 @@ function removePageMargins(lines) {
     .filter((line, index) => !isPageNumber(lines, index))
 }
 
+// "Chapter three" and "Soups and stews" above the title
+function markChapterHeaders(lines) {
+  const titleIndex = lines.findIndex(({ words, marker }) => marker || !PHRASES.chapterNames.matchesLine(words))
+  const hasTitle =
+    ['phrase', 'instruction'].includes(lines[titleIndex]?.kind) &&
+    !lines[titleIndex].marker &&
+    (lines[0].text === lines[0].text.toUpperCase() || !['ingredient', 'phrase'].includes(lines[titleIndex + 1]?.kind))
+  return lines.map((line, index) => (hasTitle && index < titleIndex ? { ...line, kind: 'boilerplate' } : line))
+}
+
 // A recognizer that orders lines from top to bottom alternates between the ingredient column and the method column.
 function separateColumns(lines) {
   const interruptions = lines.filter(interruptsSentence)
@@ -90,8 +100,9 @@ function separateColumns(lines) {
   return [...lines.slice(0, start), ...columnLines.filter(isListLine), ...columnLines.filter(line => !isListLine(line))]
 }
 
-/** Undoes the page layout and common misreadings in recognized text. Text that is not hard-wrapped stays as it is. */
-export function repairScannedLines(lines) {
+/** Undoes the page layout and common misreadings in recognized text. */
+export function repairScannedLines(pageLines) {
+  const lines = markChapterHeaders(pageLines)
   if (!isHardWrapped(lines)) return lines
   return joinWrappedLines(separateColumns(removePageMargins(lines.map(repairAmount))))
 }

@@ -1,78 +1,118 @@
-import { isDescriptor } from '../../food/foodWords'
+import { FOOD_VOCABULARY } from '../../food/foodVocabulary'
+import { isDescriptor, stemWord } from '../../food/foodWords'
 import { LANGUAGES } from '../../recipe/enums'
+import { foldText } from '../../text/foldText'
 import { classifyLine } from '../line/classifyLine'
-import { isUnitOnly } from '../line/lineShapes'
+import { endsWithAbbreviation, isUnitOnly } from '../line/lineShapes'
+import { readLine } from '../line/readLines'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
-const MAX_LIST_LENGTH = 600
+const MAX_LINE_LENGTH = 2000
+// Splitting classifies each item, so this limit bounds the parse time.
+const MAX_TOTAL_LENGTH = 5000
 const MAX_ITEM_WORDS = 8
-// "Crêpes: 2 eggs, …" and "you need 2 eggs, …"
-const INTRODUCTIONS = [/^([^:\d]{1,80}:|[^:]{1,40}:) (.+)$/, /^([^\d,:.]{1,60}) (\d.+)$/]
-// The dot of "1 Pck. Backpulver" ends no sentence.
-const SENTENCE_BOUNDARY = /(?<=(?:\p{L}{4}|\b\p{Ll}{3}|\))[.!])(?<!gestr\.|evtl\.|tbsp\.|tsp\.|min\.) /u
+// "Crêpes: 2 eggs, …"
+const LABELED_TEXT = /^([^:]{1,80}:) (.+)$/
+// "you need 2 eggs, …"
+const INTRODUCED_LIST = /^([^\d,:]{1,60}) (\d.+)$/
+// After a sentence, or before the number of "2. Boil"
+const SENTENCE_BOUNDARY = /(?<=\D[.!?]) | (?=\d\. \p{Lu})/u
 const AND = buildVocabularySource(({ conjunctions }) => conjunctions.slice(0, 1))
 // ", ", ", and " and " and ", outside parentheses
-const ITEM_SEPARATOR = new RegExp(String.raw`([,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
+const ITEM_SEPARATOR = new RegExp(String.raw`((?<!\d)[,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
 
-const isModifier = word => LANGUAGES.some(language => isDescriptor(word, language)) || isUnitOnly(word)
-
-// "finely chopped", "1 sliced" and "about 200 g" describe the item before them.
-function isRemark({ kind, words }) {
-  return (
-    kind === 'instruction' ||
-    (kind !== 'ingredient' && PHRASES.purposeWords.hasWord(words[0])) ||
-    words.every(word => isModifier(word) || PHRASES.connectives.hasWord(word))
-  )
+function isModifier(word) {
+  const describesFood = language =>
+    isDescriptor(word, language) || FOOD_VOCABULARY[language].attributes.includes(stemWord(word, language))
+  return PHRASES.connectives.hasWord(word) || isUnitOnly(word) || LANGUAGES.some(describesFood)
 }
 
-function splitItems(text) {
-  const parts = text.split(ITEM_SEPARATOR)
+// "finely chopped", "1 red", "for frying" and "about 200 g" describe the item before them.
+function isRemark({ kind, words }) {
+  if (PHRASES.purposeWords.hasWord(words[0]) || PHRASES.valuePrefixes.hasWord(words[0])) return true
+  return kind === 'instruction' || words.every(isModifier)
+}
+
+// Returns the items of the list `text`, or null when it is none or has fewer than `minAmountCount` amounts.
+function splitItems(text, minAmountCount) {
+  if (minAmountCount > 1 && !/[,;] /.test(text)) return null
+
+  const parts = text.replace(/[.!]$/, '').split(ITEM_SEPARATOR)
   const items = []
   for (let index = 0; index < parts.length; index += 2) {
-    const item = classifyLine({ text: parts[index], marker: 'bullet' })
+    const item = classifyLine({ text: parts[index] })
     if (index === 0 || !isRemark(item)) items.push(item)
-    else items.push(classifyLine({ text: items.pop().text + parts[index - 1] + item.text, marker: 'bullet' }))
+    else items.push(classifyLine({ text: items.pop().text + parts[index - 1] + item.text }))
   }
-  return items
+  const isItem = ({ kind, words }) =>
+    words.length <= MAX_ITEM_WORDS &&
+    !['instruction', 'metadata'].includes(kind) &&
+    !PHRASES.methodWords.matchesPart(words)
+  return items.every(isItem) && items.filter(({ kind }) => kind === 'ingredient').length >= minAmountCount
+    ? items
+    : null
 }
 
-// Returns the items of the list in the first sentence of `text`, followed by the other sentences, or null.
-function splitList(text, minAmountCount) {
-  const [firstSentence, ...sentences] = text.split(SENTENCE_BOUNDARY)
-  if (firstSentence.length > MAX_LIST_LENGTH) return null
-  if (minAmountCount > 0 && !/[,;] /.test(firstSentence)) return null
+// Only in a message can any words introduce a list. Elsewhere such a sentence is a step.
+function splitIntroducedList(text, isMessage) {
+  const [, introduction, list] = INTRODUCED_LIST.exec(text) ?? []
+  if (!list) return null
 
-  const items = splitItems(firstSentence.replace(/[.!]$/, ''))
-  const isList =
-    items.filter(item => item.kind === 'ingredient').length >= minAmountCount &&
-    items.every(item => item.words.length <= MAX_ITEM_WORDS && item.kind !== 'instruction' && item.kind !== 'metadata')
-  return isList ? [...items, ...sentences.map(sentence => classifyLine({ text: sentence }))] : null
+  const label = classifyLine({ text: `${introduction}:` })
+  const isHeading = label.kind === 'ingredientHeading'
+  const items = isHeading || (isMessage && label.words.length > 1) ? splitItems(list, 2) : null
+  return items && [label, ...items]
 }
 
-function splitIntroducedText(line, pattern) {
-  const [, introduction, text] = pattern.exec(line.text) ?? []
-  if (!text) return null
+function splitSentence(text, isMessage) {
+  const [, labelText, content] = LABELED_TEXT.exec(text) ?? []
+  if (!content) return splitIntroducedList(text, isMessage) ?? splitItems(text, 2)
 
-  const label = classifyLine({ ...line, text: introduction, marker: null })
-  if (PHRASES.stepHeadings.matchesWhole(label.words)) return [label, classifyLine({ text })]
-  if (label.kind !== 'ingredientHeading' && !introduction.endsWith(':')) return null
-
-  // "Lentil soup: you need 1 onion, …" has two introductions.
-  const lines =
-    label.kind === 'ingredientHeading'
-      ? splitList(text, introduction.endsWith(':') ? 0 : 1)
-      : (splitIntroducedText({ text }, INTRODUCTIONS[1]) ?? splitList(text, 2))
+  const label = classifyLine({ text: labelText })
+  if (PHRASES.stepHeadings.matchesWhole(label.words)) return [label, readLine(content)]
+  const lines = label.kind === 'ingredientHeading' ? splitItems(content, 0) : splitSentence(content, isMessage)
   return lines && [label, ...lines]
 }
 
-function splitLine(line) {
-  if (line.marker === 'number' || ['metadata', 'tip', 'boilerplate'].includes(line.kind) || !/[,;:] /.test(line.text))
-    return line
-  const introducedLines = splitIntroducedText(line, INTRODUCTIONS[0]) ?? splitIntroducedText(line, INTRODUCTIONS[1])
-  return introducedLines ?? (line.kind !== 'instruction' ? splitList(line.text, 2) : null) ?? line
+function splitSentences(text) {
+  const sentences = []
+  for (const part of text.split(SENTENCE_BOUNDARY)) {
+    const isContinuation =
+      sentences.length > 0 && (endsWithAbbreviation(foldText(sentences.at(-1))) || sentences.at(-1).endsWith(':'))
+    sentences.push(isContinuation ? `${sentences.pop()} ${part}` : part)
+  }
+  return sentences
+}
+
+function splitLine(line, isMessage) {
+  const sentences = splitSentences(line.text)
+  const parts = sentences.map(sentence => splitSentence(sentence, isMessage))
+  if (!parts.some(Boolean)) return line
+
+  const { marker, isIndented, followsBlankLine } = line
+  return parts
+    .flatMap((lines, index) => lines ?? readLine(sentences[index]))
+    .map((part, index) => ({
+      ...part,
+      marker: part.marker ?? marker,
+      isIndented,
+      followsBlankLine: followsBlankLine && index === 0,
+    }))
 }
 
 /** Gives each part of "400 g Mehl, 4 Eier", "Ingredients: 2 eggs, salt" or "Method: Whisk." a line of its own. */
 export function splitInlineLists(lines) {
-  return lines.flatMap(splitLine)
+  const isMessage = lines.every(({ kind }) => kind !== 'ingredient')
+  let totalLength = 0
+  let isInMethod = false
+  return lines.flatMap(line => {
+    const { kind, marker, text } = line
+    const isStep = marker === 'number' || (isInMethod && kind !== 'ingredientHeading')
+    if (kind.endsWith('Heading')) isInMethod = kind === 'stepHeading'
+    const canHoldList =
+      !['metadata', 'tip', 'frontMatter'].includes(kind) && text.length <= MAX_LINE_LENGTH && /[,;:] /.test(text)
+    if (isStep || !canHoldList) return line
+    totalLength += text.length
+    return totalLength <= MAX_TOTAL_LENGTH ? splitLine(line, isMessage) : line
+  })
 }

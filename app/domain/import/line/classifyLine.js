@@ -12,6 +12,8 @@ const WIDGET =
   /(?:^|\d[x×] ?)[\d½./]{1,3} ?[x×]$|metric$|^[$£€] ?\d|^[\d.,]+ ?[€₺]|^(?:https?:\S+|[@#]\w.*|\w{3,}\.[a-z]{2,}\S*)$/
 // "Plum cake – Photo: …"
 const PHOTO_CREDIT = new RegExp(`[-–—|(] ?${buildVocabularySource(({ creditLabels }) => creditLabels)}: `)
+// "1 kg Braten" and "1 Dose Ananasscheiben (400 g)" only end like a verb.
+const FINAL_NOUN = /^[^,(]* \p{Lu}\p{Ll}+(?: \(.*|, [^ ]+)?$/u
 const LABEL = /^([^:]{1,30}): ?\S/
 
 const isListed = ({ marker }) => marker === 'bullet' || marker === 'number'
@@ -26,18 +28,20 @@ function findKindAfterAmount(line) {
   if (startsWithMetadata(foldedText)) return 'metadata'
   if (PHRASES.endHeadings.matchesWhole(words)) return 'endHeading'
   if (WIDGET.test(foldedText) || PHRASES.buttons.matchesWhole(words)) return 'boilerplate'
-  if (hasFinalVerb(line)) return 'instruction'
+  if (words.length > 1 && hasFinalVerb(line) && !FINAL_NOUN.test(line.text)) return 'instruction'
   return endsSentence && words.length > MAX_WORD_COUNTS.ingredient ? 'sentence' : 'ingredient'
 }
 
 // "Zutaten verrühren" and the list item "dry ingredients" only resemble a heading.
 function findHeadingKind(line, isCommand) {
   const { text, words } = line
-  if (words.length > MAX_WORD_COUNTS.heading || (text.endsWith('.') && words.length > 2)) return undefined
+  if (words.length > MAX_WORD_COUNTS.heading) return undefined
+
+  const isSentence = isCommand || (text.endsWith('.') && words.length > 2)
   return HEADING_KINDS.find(kind => {
     const headings = PHRASES[`${kind}s`]
     if (!headings.matchesLine(words)) return false
-    const isOtherText = isCommand || isListed(line) || isButton(line) || (hasCookingVerb(line) && text.includes(','))
+    const isOtherText = isSentence || isListed(line) || isButton(line) || (hasCookingVerb(line) && text.includes(','))
     return !isOtherText || headings.matchesWhole(words)
   })
 }
@@ -53,6 +57,9 @@ function findLabeledKind({ foldedText, words, marker }) {
 
 function findBoilerplateKind(line) {
   const { foldedText, words } = line
+  // Users type bullets, which a copied page lacks.
+  if (line.marker === 'bullet' && !line.endsSentence && words.length > 2) return undefined
+
   const isPromotion = PHRASES.promotions.matchesPart(words) || PHOTO_CREDIT.test(foldedText)
   if (PHRASES.endHeadings.matchesLine(words) || foldedText.includes('©')) return 'endHeading'
   if (PHRASES.sources.matchesLine(words)) return 'source'

@@ -41,14 +41,14 @@ function endsWithVerb(words) {
 /** Returns whether `line` ends a clause with a cooking verb. In "2 Eier, trennen" the verb belongs to a remark. */
 export function hasFinalVerb(line) {
   return splitClauses(line).some(
-    (words, index) => (index === 0 ? words.length > 1 : words.length >= MIN_FULL_CLAUSE_WORDS) && endsWithVerb(words),
+    (words, index) => (index === 0 || words.length >= MIN_FULL_CLAUSE_WORDS) && endsWithVerb(words),
   )
 }
 
 /** Returns whether a clause of `line` has a cooking verb where its language puts a command: first or last. */
 export function hasCommand(line) {
   if (line.text.endsWith('?')) return false
-  if (line.endsSentence || line.words.length >= MIN_SENTENCE_WORDS)
+  if (line.endsSentence || line.words.length >= (line.text.endsWith(':') ? MIN_FULL_CLAUSE_WORDS : MIN_SENTENCE_WORDS))
     return splitClauses(line).some(words => startsWithVerb(words) || endsWithVerb(words))
   // "Garnish" is a label, and "leeks, cut into rings" is an ingredient with a remark.
   if (line.words.length === 1) return !line.text.endsWith(':') && endsWithVerb(line.words)

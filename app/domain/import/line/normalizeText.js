@@ -5,7 +5,7 @@ const INVISIBLE = /[\0-\x08\x0e-\x1f\u00ad\u200b\u200c\u200e\u200f\u2060-\u2064\
 const STRAY_JOINERS = /(?<![\u2190-\u2bff\udc00-\udfff\ufe0f])(?:\u200d|\ufe0f)+/g
 const IRREGULAR_SPACE = /[^\S\n]{2,}|[^\S\n ]/g
 const GLYPH = String.raw`[•‣⁃·∙»«\u2190-\u21ff\u25a0-\u27bf\u2b00-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]|\u200d|\ufe0f`
-const BULLETS = new RegExp(String.raw`^(?:(?:${GLYPH}|[-–—]|[*+>](?= )|\[[ xX]?\]) ?){1,16}`)
+const BULLETS = new RegExp(String.raw`^(?:(?:${GLYPH}|[-=]>|[-–—]|[*+](?= |[^*]+$)|\[[ xX]?\]) ?){1,16}`)
 
 /** Gives every way to type the same text one form: composed accents, "\n" line breaks and single plain spaces. */
 export function normalizeText(text) {

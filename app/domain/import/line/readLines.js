@@ -1,12 +1,13 @@
 import { findUnit } from '../../quantity/unitLookup'
 import { foldText } from '../../text/foldText'
+import { startsWithMetadata } from '../metadata/metadataPatterns'
 import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 import { classifyLine } from './classifyLine'
 import { normalizeText, removeBullets } from './normalizeText'
 import { removeMarkup } from './removeMarkup'
 
 // More than the line count of a long web page. The limit bounds the parse time.
-const MAX_LINE_COUNT = 2500
+const MAX_LINE_COUNT = 2000
 // A browser copies adjacent inline elements with no space between them: "500 gMehl".
 const ATTACHED_UNIT = /^[\d¼-¾][\d.,/]{0,5} ?([A-Za-z]{1,5}?)(?=[A-ZÄÖÜ][a-zäöü])/gm
 // "#soup" is a hashtag, but "##Soup" is a heading.
@@ -33,6 +34,14 @@ function splitMarker(rawLine) {
   return { text, marker: item === rawLine ? null : 'bullet' }
 }
 
+/** Classifies one line of `text` that can start with a heading mark, a bullet or a step number. */
+export function readLine(text) {
+  return classifyLine(splitMarker(text))
+}
+
+const isTimeValue = ([line, nextLine]) =>
+  (line?.kind === 'metadata' && /^\d/.test(line.text)) || (line?.kind === 'amount' && nextLine?.kind === 'metadata')
+
 function classifyLines(rawLines) {
   const lines = []
   let followsBlankLine = false
@@ -50,6 +59,16 @@ function classifyLines(rawLines) {
       pendingMarker = null
     }
   }
+  // "Vorbereitung" above "10 Min." labels a time.
+  lines.forEach((line, index) => {
+    if (
+      line.kind === 'stepHeading' &&
+      !line.marker &&
+      startsWithMetadata(line.foldedText) &&
+      isTimeValue(lines.slice(index + 1, index + 3))
+    )
+      line.kind = 'metadata'
+  })
   // Spacing that every line has tells nothing about the structure.
   for (const property of ['followsBlankLine', 'isIndented']) {
     if (lines.slice(1).every(line => line[property])) lines.forEach(line => (line[property] = false))

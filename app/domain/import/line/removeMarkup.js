@@ -11,7 +11,8 @@ const REPLACEMENTS = [
   [/^ ?\[?\d[\d.:/]{3,9},? [\d.:/]{4,10}(?: [ap]m)?(?:\]| -) [^:\n]{1,40}: /gim, ''],
   // "#+title: Soup" in org, and 'title: "Soup"' in front matter
   [/^ ?(?:#\+)?tit(?:le|el) ?[:=] ?(["']?)(.{1,200})\1$/gim, '# $2'],
-  [/^#\+.*/gm, ''],
+  // Other org settings, and the mark of a quotation
+  [/^#\+.*|^ ?> ?/gm, ''],
   // An underlined heading
   [/^(\p{L}.{0,80}[^.\n])\n(?:={3,}|-{4,})$/gmu, '## $1'],
   // "![Soup](soup.jpg)", "[[file:soup.jpg]]", "[photo:1]" and the footnote mark "[^1]"
@@ -21,8 +22,8 @@ const REPLACEMENTS = [
   // "[text](target)" and "[recipe:text]"
   [/\[([^[\]\n]*)\]\([^()\n]*\)|\[recipe:([^[\]\n]*)\]/gi, '$1$2'],
   [/<\/?[a-z][a-z\d]{0,9}(?: [^<>\n]*|\/)?>|<!--[^<>]*-->|`|\\(?=[*_.#()[\]-]|$)/gim, ''],
-  // A line in bold
-  [/^ ?(?:\*\*|__)([^*_\d\n]{1,60})(?:\*\*|__)(:?)$/gm, '###### $1$2'],
+  // A line or table row in bold
+  [/^[ |]{0,4}(?:\*\*|__)([^*_\d\n]{1,60})(?:\*\*|__)(:?)[ |]*$/gm, '###### $1$2'],
   [/\*\*|__/g, ''],
   // "*gently*" and "_gently_", but not the footnote marks of "salt* and pepper*"
   [/(^|[ (])([*_])(?! )([^*_\n]{1,200})(?<! )\2(?![\p{L}\d])/gmu, '$1$3'],
@@ -45,7 +46,7 @@ function flattenTables(text) {
   const flattenRow = (line, index, lines) => {
     if (!line.trimStart().startsWith('|') && !(hasRule && line.includes('|'))) return line
     const isHeader = TABLE_RULE.test(lines[index + 1] || (lines[index + 2] ?? '')) && !/\d/.test(line)
-    return isHeader || TABLE_RULE.test(line) ? '' : `- ${formatTableRow(line)}`
+    return isHeader || TABLE_RULE.test(line) ? '' : line.replace(/\S.*/, row => `- ${formatTableRow(row)}`)
   }
   return text.split('\n').map(flattenRow).join('\n')
 }

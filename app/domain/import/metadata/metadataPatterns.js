@@ -12,6 +12,7 @@ export const YIELD_LABEL = buildVocabularySource(({ yieldLabels }) => yieldLabel
 export const SERVING_UNIT = buildVocabularySource(({ yieldUnits }) => yieldUnits.serving)
 export const VALUE_PREFIX = `(?:${buildVocabularySource(({ valuePrefixes }) => valuePrefixes)} )`
 
+const PAN_WORD = buildVocabularySource(({ panWords }) => panWords)
 const NUTRIENT = buildVocabularySource(({ nutrients }) => nutrients)
 const LABEL = buildVocabularySource(({ yieldLabels, timeLabels, nutrients, metadataLabels }) =>
   [yieldLabels, ...Object.values(timeLabels), nutrients, metadataLabels].flat(),
@@ -26,13 +27,13 @@ const METADATA_SOURCES = [
   // "Serves four", "für drei Personen"
   String.raw`${YIELD_LABEL}(?: [a-z]+){1,3}\.?$|${VALUE_PREFIX}[a-z]+ ${SERVING_UNIT}\W*$`,
   // "für etwa 8 Pfannkuchen"
-  String.raw`${buildVocabularySource(({ purposeWords }) => purposeWords)} ${VALUE}[a-z]+:?$`,
+  String.raw`${buildVocabularySource(({ purposeWords }) => purposeWords)} ${VALUE}[a-z]+(?<!${PAN_WORD}):?$`,
   // "1 h 20 min", "40 min Gesamtzeit"
   String.raw`(?:(?:${VALUE})?${TIME_UNIT}\.? ?){1,4}(?:$|${LABEL}\b)`,
 ]
 const METADATA = new RegExp(String.raw`^\(?(?:${METADATA_SOURCES.join('|')})`)
 // "9-inch pan", "Springform"
-const PAN = new RegExp(String.raw`${buildVocabularySource(({ panWords }) => panWords)}\b`)
+const PAN = new RegExp(String.raw`${PAN_WORD}\b`)
 
 /** Returns whether `text` starts with a yield, a time, a nutrient or a credit, or is the label of one. */
 export const startsWithMetadata = text => METADATA.test(text)

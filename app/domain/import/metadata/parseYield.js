@@ -10,7 +10,7 @@ const DOZEN = 12
 // "Serves", "Portion(en)", but not "per portion"
 const LABEL = String.raw`(?<!${buildVocabularySource(({ perWords }) => perWords)} )${YIELD_LABEL}(?:\(\w+\))?(?![a-z])`
 // "Serves 4", "Servings:⏎4"
-const LABELED_VALUE = new RegExp(String.raw`^.*?(?:(?<!\d )${LABEL}[ :=|\n]{0,3}|${LABEL} ?:[ \n]?)(.{1,40})`)
+const LABELED_VALUE = new RegExp(String.raw`^.*?(?:(?<!\d )${LABEL}[ :=|\n]{0,3}|${LABEL} ?: ?)(.{1,40})`)
 // "für 4-6 Personen", "for three people"
 const SERVING_COUNT = new RegExp(
   String.raw`^.*?((?:(?<![\d/.,])\d{1,3}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?|(?<=${VALUE_PREFIX})[a-z]+ )${SERVING_UNIT})\b`,

@@ -7,7 +7,8 @@ import { parseIngredientLine } from '../parseIngredientLine'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 
 // Parsing an ingredient is the slowest step, so this limit bounds the parse time.
-const MAX_INGREDIENT_COUNT = 250
+const MAX_INGREDIENT_COUNT = 200
+const MAX_JOINED_LINES = 4
 
 // "(optional)", ", cubed", "or margarine" and "finely chopped" on a line of their own
 function continuesIngredient(previousLine, { kind, marker, text, words }, language) {
@@ -22,17 +23,16 @@ function continuesIngredient(previousLine, { kind, marker, text, words }, langua
   )
 }
 
+// Returns [{ line, role }], with one line for each ingredient.
 function joinContinuations(rolesByLine, language) {
   const entries = []
   for (const [line, role] of rolesByLine) {
-    const previous = entries.at(-1)
-    if (role === 'ingredient' && previous?.role === role && continuesIngredient(previous.line, line, language)) {
-      previous.line = joinLines([previous.line, line])
-    } else {
-      entries.push({ line, role })
-    }
+    const { lines, role: previousRole } = entries.at(-1) ?? {}
+    const canContinue = role === 'ingredient' && previousRole === role && lines.length < MAX_JOINED_LINES
+    if (canContinue && continuesIngredient(lines.at(-1), line, language)) lines.push(line)
+    else entries.push({ lines: [line], role })
   }
-  return entries
+  return entries.map(({ lines, role }) => ({ line: joinLines(lines), role }))
 }
 
 const isPlainHeading = ({ kind, words }) => PHRASES[`${kind}s`].matchesWhole(words)
@@ -69,6 +69,7 @@ export function buildContent(rolesByLine, language) {
       else labels.push(trimPunctuation(text))
     } else if (role === 'heading') {
       list = kind === 'ingredientHeading' ? 'ingredients' : 'steps'
+      if (!isPlainHeading(line)) removedLines.push({ text, position: null })
     } else if (role === 'note') {
       noteTexts.push(text)
     } else if (role !== 'used') {

@@ -1,7 +1,6 @@
 import { hasDigit, hasTimeOrTemperature } from '../line/lineShapes'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 
-const LABEL_END = /[:;-]$/
 const INNER_PUNCTUATION = /[:,;] /
 // "Olive Oil Glaze", but not "Grated Parmesan"
 const TITLE_CASE = /^[A-Z][a-z]+(?:(?<!ed)| \w+) .*\b[A-Z][a-z]+\)?$/
@@ -13,7 +12,12 @@ const isUpperCase = ({ text }) => text === text.toUpperCase()
 /** Returns whether `line` is marked as a label: "# Sauce", "Sos için:". "Whisk in:" is a step. */
 export function isMarkedLabel({ text, foldedText, words, kind, marker, endsSentence }) {
   if (marker === 'heading') return kind !== 'ingredient' && !hasTimeOrTemperature(foldedText)
-  return kind === 'phrase' && !endsSentence && words.length <= MAX_WORD_COUNTS.label && LABEL_END.test(text.slice(-1))
+  return (
+    kind === 'phrase' &&
+    !endsSentence &&
+    words.length <= MAX_WORD_COUNTS.label &&
+    (marker ? ':' : ':;-').includes(text.at(-1))
+  )
 }
 
 function isBarePhrase({ kind, marker, text, words }, maxWordCount) {
@@ -49,6 +53,12 @@ function hasLabelFormat(line, previousLine, nextLine) {
   return isTitleCase || (line.followsBlankLine && !nextLine.followsBlankLine && !resemblesItem(line))
 }
 
+// "- Dough" above a nested list, or "- For the dough" above an amount
+function isParentItem({ kind, text, words, isIndented }, nextLine) {
+  if (kind !== 'phrase' || nextLine.kind !== 'ingredient' || words.length > MAX_WORD_COUNTS.bareLabel) return false
+  return (nextLine.isIndented && !isIndented) || (PHRASES.groupLabels.matchesLine(words) && !text.includes(': '))
+}
+
 // A few words between full sentences, such as "Make the glaze", title the next step.
 function isSubheading(line, previousLine, nextLine) {
   const { kind, marker, words, endsSentence, foldedText } = line
@@ -73,7 +83,10 @@ function findBareLabels(lines) {
     isBarePhrase(line, MAX_WORD_COUNTS.bareLabel) && lines[index + 1]?.kind === 'ingredient' && !resemblesItem(line)
   const candidates = lines.filter(isCandidate).slice(0, MAX_BARE_LABEL_COUNT)
   const opensList = candidates[0] === lines[lines.findIndex(({ kind }) => kind === 'ingredient') - 1]
-  const hasBareLabels = candidates.length > 1 && (opensList || candidates.some(hasLabelWording))
+  const hasBareLabels =
+    candidates.length > 1 &&
+    (opensList || candidates.some(hasLabelWording)) &&
+    candidates.some(line => lines[lines.indexOf(line) + 2]?.kind === 'ingredient')
   return hasBareLabels ? candidates : candidates.filter(line => isNamedAsPart(line, lines))
 }
 
@@ -83,9 +96,16 @@ export function findLabels(lines) {
     const nextLine = lines[index + 1]
     if (isMarkedLabel(line)) return true
     if (!nextLine) return false
+    if (line.marker === 'bullet') return isParentItem(line, nextLine)
     if (isSubheading(line, lines[index - 1], nextLine)) return true
     const precedesContent =
       nextLine.marker !== 'heading' &&
+      !(
+        nextLine.followsBlankLine &&
+        !line.followsBlankLine &&
+        lines[index - 1]?.kind === 'ingredient' &&
+        nextLine.kind !== 'ingredient'
+      ) &&
       ['ingredient', 'phrase', 'instruction', 'ingredientHeading'].includes(nextLine.kind)
     return (
       precedesContent &&

@@ -1,21 +1,18 @@
 import { hasCookingVerb } from '../line/hasCommand'
 import { PHRASES } from '../vocabulary/pageVocabulary'
-import { createRepetitionTest } from './createRepetitionTest'
+import { createRepetitionTest, findListCopy, removeSplitParagraphs } from './repetitions'
 
 const MIN_PAGE_SIGN_COUNT = 3
 const MIN_PAGE_LINE_COUNT = 25
-const MIN_AMOUNT_COUNT = 3
-const MIN_COPY_RATIO = 0.8
-const MAX_COMPARED_ITEMS = 150
-const MAX_GAP_LINES = { list: 8, heading: 14, method: 100, steps: 4, notes: 15 }
+const MAX_PART_COUNT = 6
+const MAX_GAP_LINES = { list: 8, heading: 14, metadata: 25, method: 100, steps: 4, notes: 15 }
 const METHOD_END_KINDS = ['noteHeading', 'equipmentHeading', 'asideHeading', 'endHeading', 'source', 'greeting']
 
-const isStep = line =>
-  line.kind === 'instruction' ||
-  (line.marker === 'number'
-    ? line.kind !== 'ingredient' || line.endsSentence
-    : line.kind === 'sentence' && hasCookingVerb(line))
-const isProse = line => line.endsSentence && (line.kind === 'sentence' || isStep(line))
+const isStep = ({ kind, marker, endsSentence }) =>
+  kind === 'instruction' || (marker === 'number' && (kind !== 'ingredient' || endsSentence))
+const isStatement = ({ kind, text, endsSentence }) =>
+  (kind === 'sentence' || (kind === 'ingredient' && endsSentence)) && !text.endsWith('?')
+const isCookingSentence = line => isStatement(line) && hasCookingVerb(line)
 
 function findIndexWithin(lines, start, lineCount, predicate) {
   const offset = lines.slice(start, start + lineCount).findIndex(predicate)
@@ -59,28 +56,39 @@ function findHeadingIndex(lines, { start }) {
   return undefined
 }
 
+// In order of preference: a plain heading, step 1, any other heading or instruction, and a heading above the list.
 function findMethodStart(lines, { start, end }) {
   const isHeading = ({ kind }) => kind === 'stepHeading'
-  const findIndex = predicate => findIndexWithin(lines, end, MAX_GAP_LINES.method, predicate)
-  const plainHeadingIndex = findIndex(line => isHeading(line) && PHRASES.stepHeadings.matchesWhole(line.words))
-  const indexBelow =
-    plainHeadingIndex ??
-    findIndex(line => isHeading(line) || (line.kind === 'instruction' && line.endsSentence) || line.number === 1)
-  const indexAbove = lines.slice(0, start).findLastIndex(isHeading)
-  return indexBelow ?? (indexAbove === -1 ? end : indexAbove)
+  const isInstruction = ({ kind, endsSentence }) => kind === 'instruction' && endsSentence
+  const linesBelow = lines.slice(end, end + MAX_GAP_LINES.method)
+  const firstLine = linesBelow.find(line => isHeading(line) || isInstruction(line))
+  const footerIndex = linesBelow.findIndex(
+    (line, index) => line.kind === 'endHeading' && index > linesBelow.indexOf(firstLine),
+  )
+  const bodyLines = footerIndex === -1 ? linesBelow : linesBelow.slice(0, footerIndex)
+  const startLine =
+    bodyLines.find(line => isHeading(line) && PHRASES.stepHeadings.matchesWhole(line.words)) ??
+    bodyLines.find(line => isHeading(line) || line.number === 1) ??
+    firstLine ??
+    lines.slice(0, start).findLast(isHeading)
+  return startLine ? lines.indexOf(startLine) : end
 }
 
-// A blog discusses its ingredients above the recipe card. Each entry is true of the card's list.
+// A blog discusses its ingredients above the recipe card, and a sidebar has other lists with numbers.
 function countCardSigns(lines, list) {
-  const followingLines = lines.slice(list.end, list.end + MAX_GAP_LINES.notes)
-  return [
-    list.amountCount > 1,
-    list.amountCount >= MIN_AMOUNT_COUNT,
-    findHeadingIndex(lines, list) !== undefined,
-    lines.slice(Math.max(0, list.start - 25), list.start).some(({ kind }) => kind === 'metadata'),
-    followingLines.some(({ kind }) => kind === 'stepHeading'),
-    followingLines.some(isProse),
-  ].filter(Boolean).length
+  const linesAbove = lines.slice(Math.max(0, list.start - MAX_GAP_LINES.metadata), list.start)
+  const linesBelow = lines.slice(list.end, list.end + MAX_GAP_LINES.heading)
+  const stepHeading = linesBelow.find(({ kind }) => kind === 'stepHeading')
+  const signs = {
+    hasTwoAmounts: list.amountCount > 1,
+    hasThreeAmounts: list.amountCount > 2,
+    hasHeading: findHeadingIndex(lines, list) !== undefined,
+    followsMetadata: linesAbove.some(({ kind }) => kind === 'metadata'),
+    precedesSentences: linesBelow.some(({ endsSentence }) => endsSentence),
+    precedesStepHeading: stepHeading !== undefined,
+    precedesPlainStepHeading: PHRASES.stepHeadings.matchesWhole(stepHeading?.words ?? []),
+  }
+  return Object.values(signs).filter(Boolean).length
 }
 
 // Without a heading, a list can open with a group label or with items that have no amount.
@@ -96,92 +104,70 @@ function findListStart(lines, list) {
   return findHeadingIndex(lines, list) ?? start
 }
 
-// The method ends at the heading of another section, or where the steps stop.
+// The heading of another section, a second copy of the list, or a story below numbered steps.
+function closesMethod(line, { lastStep, followsNumberedSteps, nextLines, isRepeated }) {
+  if (nextLines.some(({ number }) => number === lastStep.number + 1)) return false
+  if (line.kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(line.words)) {
+    return nextLines.filter(({ kind }) => kind === 'ingredient').every(isRepeated)
+  }
+  const isStory = followsNumberedSteps && line.marker === null && ['phrase', 'sentence'].includes(line.kind)
+  const opensPart = line.text.endsWith(':') || nextLines.some(({ number }) => number === 1)
+  return METHOD_END_KINDS.includes(line.kind) || (isStory && !opensPart)
+}
+
+// Where nothing closes the method, it ends with the last step before a gap.
 function findMethodEnd(lines, methodStart, isRepeated) {
-  let end = methodStart + 1
-  let gapLineCount = 0
-  let lastStep = isStep(lines[methodStart] ?? {}) ? lines[methodStart] : null
-  for (let index = end; index < lines.length; index++) {
+  let [end, gapLineCount, lastStep] = [methodStart, 0, null]
+  for (let index = methodStart; index < lines.length; index++) {
     const line = lines[index]
-    const nextLines = lines.slice(index + 1, index + 1 + MAX_GAP_LINES.steps)
-    const startsCopy =
-      line.kind === 'ingredientHeading' &&
-      PHRASES.ingredientHeadings.matchesStart(line.words) &&
-      nextLines.filter(({ kind }) => kind === 'ingredient').every(isRepeated)
-    const isInterruption = !lastStep || nextLines.some(({ number }) => number === lastStep.number + 1)
-    if ((METHOD_END_KINDS.includes(line.kind) || startsCopy) && !isInterruption) break
-    // Where the steps have numbers, or after a gap, only an evident instruction goes on with the method.
     const isAdjacent = index === end
-    const endsNumberedList =
-      lastStep?.number >= MIN_AMOUNT_COUNT && lines[end - 2].marker === 'number' && !isInterruption
-    const isEvident = line.kind === 'instruction' || (line.marker === 'number' && isStep(line))
-    if (endsNumberedList && !isEvident && line.kind !== 'tip' && !nextLines.some(({ number }) => number === 1)) break
-    if (isEvident || (isStep(line) && (isAdjacent || !lastStep))) [end, gapLineCount, lastStep] = [index + 1, 0, line]
-    else if (isAdjacent && (line.kind === 'tip' || (line.kind === 'sentence' && lines[index - 1] === lastStep))) end++
-    else if (
-      line.kind !== 'ingredient' &&
-      !isStep(line) &&
-      ++gapLineCount > (lastStep ? MAX_GAP_LINES.steps : MAX_GAP_LINES.heading)
-    )
-      break
+    const nextLines = lines.slice(index + 1, index + 1 + MAX_GAP_LINES.steps)
+    const followsNumberedSteps = lastStep?.number > 2 && lines[end - 2]?.marker === 'number'
+    if (lastStep && closesMethod(line, { lastStep, followsNumberedSteps, nextLines, isRepeated })) break
+
+    if (isStep(line) || (isAdjacent && isCookingSentence(line))) [end, gapLineCount, lastStep] = [index + 1, 0, line]
+    else if (isAdjacent && (line.kind === 'tip' || (isStatement(line) && lines[index - 1] === lastStep))) end++
+    else if (line.kind !== 'ingredient' && !isCookingSentence(line)) gapLineCount++
+    if (gapLineCount > (lastStep ? MAX_GAP_LINES.steps : MAX_GAP_LINES.heading)) break
   }
   return end
-}
-
-// A page can print its list once per unit system or yield. Returns the index of the second copy, or `end`.
-function findListCopy(lines, start, end) {
-  const items = lines
-    .slice(start, end)
-    .filter(({ kind }) => kind === 'ingredient')
-    .slice(0, MAX_COMPARED_ITEMS)
-  const names = items.map(({ words }) => words.at(-1))
-  const isMostlyTrue = values => values.filter(Boolean).length > MIN_COPY_RATIO * values.length
-  const isPeriod = length =>
-    length > MIN_AMOUNT_COUNT &&
-    isMostlyTrue(names.slice(0, length).map((name, index) => name === names[length + index])) &&
-    isMostlyTrue(names.slice(length).map(name => names.indexOf(name) < length))
-  const firstCopiedItem = items.find((item, length) => isPeriod(length))
-  if (!firstCopiedItem) return end
-
-  const headerTexts = lines.slice(start, lines.indexOf(items[0])).map(({ text }) => text)
-  let index = lines.indexOf(firstCopiedItem)
-  while (headerTexts.includes(lines[index - 1].text)) index--
-  return index
-}
-
-// A page with a layout for each screen size prints a paragraph, and then the same text as separate steps.
-function removeSplitParagraphs(lines) {
-  const isSplitAt = ({ text }, index) =>
-    text.startsWith(lines[index].text) && text.startsWith(`${lines[index].text} ${lines[index + 1]?.text}`)
-  return lines.filter(
-    (line, index) =>
-      !lines.slice(index + 1, index + MAX_GAP_LINES.list).some((part, offset) => isSplitAt(line, index + 1 + offset)),
-  )
 }
 
 function findNoteLines(lines, methodEnd) {
   const index = findIndexWithin(lines, methodEnd, MAX_GAP_LINES.notes, ({ kind }) => kind === 'noteHeading')
   if (index === undefined) return []
 
-  const isNoteText = line => isProse(line) || ['tip', 'sentence', 'instruction'].includes(line.kind)
+  const isNoteText = line => line.kind === 'tip' || isStep(line) || isStatement(line)
   const end = findIndexWithin(lines, index + 1, MAX_GAP_LINES.notes, line => !isNoteText(line))
   return lines.slice(index, end ?? index + MAX_GAP_LINES.notes)
 }
 
-/** Returns the lines of a web page from its ingredient list to its last step, followed by the recipe's notes. */
-export function findRecipeCard(lines) {
-  const [list] = findLists(lines)
-    .map(candidate => ({ ...candidate, signCount: countCardSigns(lines, candidate) }))
-    .sort((first, second) => second.signCount - first.signCount || second.amountCount - first.amountCount)
-  if (!list) return lines
-
-  const isRepeated = createRepetitionTest(lines.slice(list.start, list.end))
-  const start = findListStart(lines, list)
+function measureCard(lines, list) {
   const methodStart = findMethodStart(lines, list)
-  const end = findMethodEnd(lines, methodStart, isRepeated)
-  const listEnd = methodStart < start ? list.end : findListCopy(lines, start, methodStart)
+  const end = findMethodEnd(lines, methodStart, createRepetitionTest(lines.slice(list.start, list.end)))
+  return { list, start: findListStart(lines, list), methodStart, end }
+}
+
+/** Returns the lines of a web page from its first ingredient list to its last step, and the recipe's notes. */
+export function findRecipeCard(lines) {
+  const lists = findLists(lines).map(list => ({ ...list, signCount: countCardSigns(lines, list) }))
+  const [bestList] = [...lists].sort(
+    (first, second) =>
+      second.signCount - first.signCount || second.amountCount - first.amountCount || second.start - first.start,
+  )
+  if (!bestList) return lines
+
+  // The best list can be a later part of the recipe. Then the method of the part above it runs on to it.
+  let card = measureCard(lines, bestList)
+  for (const list of lists.slice(0, lists.indexOf(bestList)).reverse().slice(0, MAX_PART_COUNT)) {
+    if (list.signCount < bestList.signCount - 1) continue
+    const part = measureCard(lines, list)
+    if (part.methodStart < card.start && part.end > card.start) card = part
+  }
+
+  const { list, start, methodStart, end } = card
   const cardLines = new Set([
-    ...lines.slice(start, listEnd),
+    ...lines.slice(start, methodStart < start ? list.end : findListCopy(lines, start, methodStart)),
     ...removeSplitParagraphs(lines.slice(methodStart, end)),
     ...findNoteLines(lines, end),
   ])

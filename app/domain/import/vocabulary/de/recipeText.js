@@ -6,21 +6,24 @@ const VERB_PREFIX =
 export const DE_RECIPE_TEXT = {
   ingredientHeadings: splitPhrases(`
     Zutaten …, … Zutaten, Zutatenliste, Einkauf, Einkaufsliste, man nehme, … du brauchst, … brauchst du, Sie brauchen,
-    … brauchen Sie, … braucht man, … man braucht, ihr braucht, das braucht's, das braucht es, … benötigt`),
+    … brauchen Sie, … braucht man, … man braucht, ihr braucht, das braucht's, das braucht es, … benötigt, … du benötigst`),
   stepHeadings: splitPhrases(`
     Zubereitung …, … Zubereitung, Vorbereitung, … Anleitung …, Anleitungen, Anweisungen, Zubereitungsschritte,
+    Zubereitungsart, Zubereitungsweise, Kochanleitung, Backanleitung, Herstellung, Arbeitsablauf,
     Arbeitsschritte, Schritte, Vorgehen, Vorgehensweise, Ablauf, Durchführung, zubereiten, … geht's, … so geht es,
-    … wird's gemacht, … wird es gemacht, Schritt für Schritt …`),
+    … wird's gemacht, … wird es gemacht, … man macht, Schritt für Schritt …`),
   noteHeadings: splitPhrases(`
     Notizen, Notiz, Hinweis, Hinweise, Anmerkung, Anmerkungen, Bemerkung, Bemerkungen, Tipp, Tipps …, Aufbewahrung,
-    Variante, Varianten, Variationen, gut zu wissen, Quelle, Quellen`),
+    Variante, Varianten, Variationen, gut zu wissen, Quelle, Quellen, siehe auch, dazu passt, Serviervorschlag,
+    Alternativen, Fazit`),
   equipmentHeadings: splitPhrases(`
-    … Utensilien, Kochutensilien, Küchenutensilien, … Zubehör, Geräte, Gerätschaften, Küchengeräte, Werkzeug,
+    … Utensilien, Kochutensilien, Küchenutensilien, … Zubehör, … Geräte, Gerätschaften, Küchengeräte, Werkzeug,
     Werkzeuge, Hilfsmittel …`),
   asideHeadings: splitPhrases(`
     Nährwerte …, Nährwert …, Nährwertangaben …, Schlagwörter …, Stichworte …, Kategorien …, Allergene …`),
   endHeadings: splitPhrases(`
-    Kommentare, Bewertungen, ähnliche …, weitere Rezepte …, mehr Rezepte …, noch mehr Rezepte …, passende Rezepte …,
+    Kommentare, Kommentar schreiben,
+    Bewertungen, ähnliche …, weitere Rezepte …, mehr Rezepte …, noch mehr Rezepte …, passende Rezepte …,
     das könnte …, häufige Fragen …, vorheriges …, nächstes Rezept …, schreibe einen …, hast du das …, hast du dieses …,
     hast du mein …, du hast das Rezept …, haben Sie das Rezept …, wie hat …, hat es dir …, hat's geschmeckt …`),
   sources: splitPhrases('Rezept von …, Rezept nach …, Rezept aus …, nach einem Rezept …'),
@@ -77,6 +80,9 @@ export const DE_RECIPE_TEXT = {
   stepWords: ['Schritt'],
   conjunctions: splitPhrases('und, oder'),
   purposeWords: splitPhrases('zum, zur, für, fürs, nach'),
+  chapterNames: splitPhrases(`
+    Kapitel …, Vorspeisen, Suppen, Eintöpfe, Salate, Hauptgerichte, Beilagen, Fleisch, Geflügel, Fisch, Gemüse,
+    Desserts, Nachspeisen, Süßspeisen, Kuchen und Torten, Gebäck, Soßen, Getränke`),
   titlePrefixes: splitPhrases('Titel:, Rezept:, Rezept für'),
   creditLabels: splitPhrases('Foto, Fotos, Bild'),
   canWords: splitPhrases('Dose, Dosen'),

@@ -4,11 +4,11 @@ export const EN_RECIPE_TEXT = {
   ingredientHeadings: splitPhrases(`
     Ingredients …, … ingredients, ingredient list, what you need, what you'll need, … you'll need, … you will need, … you need`),
   stepHeadings: splitPhrases(`
-    … Instructions …, … directions …, … method, preparation, prep, steps, procedure, process, step by step, how to …,
+    … Instructions …, … directions …, … method, preparation, prep, steps, … procedure, process, step by step, how to …,
     let's make it, what to do`),
   noteHeadings: splitPhrases(`
     notes, note, tips, tip, tips for …, hint, hints, storage, variations, variation, option, make ahead, leftovers,
-    substitutions, serving suggestions, before you begin, how to store …, source, sources, references, PS, NB`),
+    substitutions, serving suggestions, before you begin, how to store …, source, sources, references, links, see also, serve with, PS, NB`),
   equipmentHeadings: splitPhrases('equipment …, special equipment, tools …, utensils …'),
   asideHeadings: splitPhrases(`
     nutrition …, nutritional, nutritional analysis …, nutritional facts …, … video, videos, tags …, tagged …, keyword …, keywords …,
@@ -16,7 +16,7 @@ export const EN_RECIPE_TEXT = {
   endHeadings: splitPhrases(`
     comments, reviews, ratings, discussion, questions, faq, faqs, frequently asked …, related …, recommended,
     filed under …, posted …, about the author, you may also …, you might also …, more recipes …, similar recipes …,
-    other recipes …, more from …, previous …, next recipe …, next post …, leave a reply …, leave a review …, no ratings …, did you …, have you tried …,
+    other recipes …, more from …, previous …, next recipe …, next post …, leave a reply …, leave a comment …, leave a review …, no ratings …, did you …, have you tried …,
     tried this …, made this …, if you make this …, if you try this …, if you enjoyed …, if you liked …, if you loved …,
     love this recipe …, like this recipe …, rate this …, copyright …`),
   sources: splitPhrases(`
@@ -35,11 +35,11 @@ export const EN_RECIPE_TEXT = {
     show …, hide …, convert …, original recipe …, photo …, image …`),
   adLabels: splitPhrases('ad, advertisement …, sponsored …'),
   promotions: splitPhrases(`
-    subscribe, newsletter, affiliate, your email, your inbox, email this, save this, share this, a comment,
+    subscribe, newsletter, affiliate, sponsored, your email, your inbox, email this, save this, share this, a comment,
     the comments, comment below, a rating, a review, follow me, follow us, tag me, tag us, instagram, facebook,
     pinterest, amazon, rights reserved, privacy policy, shopping list, grocery list, to cart, click here, photo credit,
     your screen, screen awake, discount, coupon, promo code, with code, use code`),
-  teasers: splitPhrases('read more …, see also …, also try …, try next …, watch how …'),
+  teasers: splitPhrases('read more …, also try …, try next …, watch how …'),
   fillers: splitPhrases(`
     recipe, the, this, my, our, your, it, all, and, to, on, from, per, more, top, pro, chef's, cook's, expert, extra,
     additional, kitchen, info, information, facts, needed, reader, unit, measure, notes, you, you'll, need, required`),
@@ -86,6 +86,9 @@ export const EN_RECIPE_TEXT = {
   stepWords: ['step'],
   conjunctions: splitPhrases('and, or'),
   purposeWords: splitPhrases('to, for'),
+  chapterNames: splitPhrases(`
+    chapter …, starters, appetizers, soups, stews, salads, mains, main courses, main dishes, sides, side dishes, meat,
+    poultry, fish, seafood, vegetables, desserts, puddings, cakes, baking, breads, breakfast, sauces, drinks`),
   titlePrefixes: splitPhrases('title:, recipe:, recipe for'),
   creditLabels: splitPhrases('photo, photos, image'),
   canWords: splitPhrases('can, cans, tin, tins, canned, tinned'),

@@ -12,7 +12,7 @@ export const TR_RECIPE_TEXT = {
   equipmentHeadings: splitPhrases('ekipman, ekipmanlar, … gereçler'),
   asideHeadings: splitPhrases('… besin değerleri …, … besin değeri, … videosu, etiketler …, kategoriler …'),
   endHeadings: splitPhrases(`
-    yorumlar, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
+    yorumlar, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
     … tarifi denediniz …`),
   sources: [],
   greetings: splitPhrases(`
@@ -60,7 +60,9 @@ export const TR_RECIPE_TEXT = {
   minuteUnit: 'dk',
   stepWords: ['adım'],
   conjunctions: splitPhrases('ve, veya'),
-  purposeWords: [],
+  purposeWords: ['nasıl'],
+  chapterNames: splitPhrases(`
+    bölüm …, çorbalar, salatalar, mezeler, zeytinyağlılar, … yemekleri, ana yemekler, pilavlar, hamur işleri, tatlılar`),
   titlePrefixes: splitPhrases('başlık:, tarif:'),
   creditLabels: ['fotoğraf'],
   canWords: splitPhrases('konserve, kutu'),
