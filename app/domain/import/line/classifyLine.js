@@ -51,6 +51,7 @@ function findLabeledKind({ foldedText, words, marker }) {
   if (marker === 'number') return undefined
   if (PHRASES.teasers.matchesLine(words) || PHRASES.adLabels.matchesLine(words)) return 'boilerplate'
   const labelWords = splitWords(LABEL.exec(foldedText)?.[1] ?? '')
+  if (PHRASES.mailHeaders.matchesLine(labelWords)) return 'boilerplate'
   if (PHRASES.noteHeadings.matchesLine(labelWords)) return 'tip'
   return PHRASES.asideHeadings.matchesLine(labelWords) ? 'asideHeading' : undefined
 }

@@ -27,10 +27,13 @@ function splitClauses({ foldedText, words }) {
   return text.split(CLAUSE_SEPARATOR, MAX_CLAUSE_COUNT).map(splitWords)
 }
 
-// "gently fold in the flour", but not "slice of lemon"
+// "slice the lemon", but not "slice of lemon"
+const isLeadingVerb = (words, index) => LEADING_VERBS.has(words[index]) && words[index + 1] !== 'of'
+
+// "gently fold in the flour"
 function startsWithVerb(words) {
   const index = PHRASES.adverbs.hasWord(words[0]) || words[0]?.endsWith('ly') ? 1 : 0
-  return LEADING_VERBS.has(words[index]) && words[index + 1] !== 'of'
+  return isLeadingVerb(words, index)
 }
 
 // "4 Eier unterrühren", but not "Öl zum Braten"
@@ -57,5 +60,5 @@ export function hasCommand(line) {
 
 /** Returns whether any word of `line` is a cooking verb. */
 export function hasCookingVerb({ words }) {
-  return words.slice(0, MAX_SEARCHED_WORDS).some(word => LEADING_VERBS.has(word) || FINAL_VERB.test(word))
+  return words.slice(0, MAX_SEARCHED_WORDS).some((word, index) => isLeadingVerb(words, index) || FINAL_VERB.test(word))
 }

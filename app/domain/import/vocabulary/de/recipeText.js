@@ -29,7 +29,9 @@ export const DE_RECIPE_TEXT = {
   sources: splitPhrases('Rezept von …, Rezept nach …, Rezept aus …, nach einem Rezept …'),
   greetings: splitPhrases(`
     hallo …, huhu …, klar, gerne, danke …, vielen Dank …, LG …, VG …, Gruß …, … Grüße …, Bussi …,
-    Kuss …, guten Appetit …, en Guete, gutes Gelingen …, viel Spaß …, lass es dir schmecken …, lasst es euch …`),
+    Kuss …, guten Appetit …, en Guete, gutes Gelingen …, viel Spaß …, lass es dir schmecken …, lasst es euch …,
+    hier ist …, hier das Rezept …, … gesendet`),
+  mailHeaders: splitPhrases('Betreff, Gesendet, Datum'),
   buttons: splitPhrases(`
     teilen, drucken, ausdrucken, speichern, merken, pinnen, bewerten, kommentieren, anmelden, antworten, bearbeiten,
     Menü, Startseite, Suche, Rezepte, mehr, Menge, Zutat, Stimmen, Sterne, Medien ausgeschlossen, zum Rezept …,

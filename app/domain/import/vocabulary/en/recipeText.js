@@ -23,9 +23,10 @@ export const EN_RECIPE_TEXT = {
     … adapted from …, recipe by …, recipe from …, recipe found …, recipe created …, recipe courtesy …, inspired by …,
     … originally published …, … originally appeared …, reprinted …, excerpted …`),
   greetings: splitPhrases(`
-    hi …, hey …, hello …, dear …, sure, ok, thanks …, thank you …, love, love you …, lots of love …, … xx, … xxx,
-    … xoxo, cheers, … regards, good luck …, let me know …, hope you …, happy cooking, happy baking, bon appétit,
-    here you go, here it is`),
+    hi …, hey …, hello …, dear …, sure, ok …, okay …, thanks …, thank you …, love, love you …, lots of love …, … xx, … xxx,
+    x, … xoxo, cheers, … regards, good luck …, let me know …, hope …, happy cooking, happy baking, bon appétit,
+    here you go …, here it is …, here's …, here is …, sent from my …`),
+  mailHeaders: splitPhrases('from, subject, sent, date'),
   buttons: splitPhrases(`
     print, pin, save, saved, share, tweet, email, rate, review, comment, reply, close, edit, copy, menu, home, search,
     recipes, log in, log out, sign up, twitter, whatsapp, scale, units …, us, usa, about, contact, metric, us customary, us standard, imperial, cups, U.S.,

@@ -17,7 +17,8 @@ export const TR_RECIPE_TEXT = {
   sources: [],
   greetings: splitPhrases(`
     merhaba …, selam …, canım, tabii, teşekkürler …, teşekkür ederim …, sağ ol …, öptüm …, öpüyorum …, sevgiler …,
-    kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …`),
+    kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …, … tarif şöyle, işte tarif …`),
+  mailHeaders: splitPhrases('kimden, konu, tarih'),
   buttons: splitPhrases(`
     ara, menü, yanıtla, devamı, yazdır, kaydet, paylaş, beğen, beğeni, yorum, oy, yorum yap, giriş yap, tarife git,
     deftere ekle, ana sayfa, anasayfa, tarifler, medya dahil edilmedi, fotoğraf …, … göster`),
