@@ -17,13 +17,13 @@ export const recipeTable = new Table({
 export const ingredientTable = new Table({
   name: 'ingredient',
   keyColumn: 'recipeId',
-  schema: z.object({ ...childShape, ...ingredientSchema.shape }),
+  schema: z.object({ ...childShape, ...ingredientSchema.shape, noteSpans: z.json() }),
 })
 
 export const stepTable = new Table({
   name: 'step',
   keyColumn: 'recipeId',
-  schema: z.object({ ...childShape, ...stepSchema.shape, durations: z.json() }),
+  schema: z.object({ ...childShape, ...stepSchema.shape, durations: z.json(), amountSpans: z.json() }),
 })
 
 export const chefCollectionTable = new Table({

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { isSingular } from '../../app/domain/food/getIngredientName'
 import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
+import { compileAmountSpans } from './compileAmountSpans.mjs'
 
 function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
   const { amount, unit, food } = row
@@ -19,24 +20,26 @@ function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
   }
 }
 
-function compileStep(step, recipeId) {
+function compileStep(step, { id: recipeId, ...recipe }) {
   return {
     id: `${recipeId}:step-${step.id}`,
     text: mapLanguages(language => step[language]),
     durations: step.durations,
+    amountSpans: compileAmountSpans(step, recipe),
     timing: step.timing,
     ingredientIds: step.ingredientIds.map(rowId => `${recipeId}:${rowId}`),
   }
 }
 
-function compileRecipe({ id, file, ingredients, steps, ...fields }, catalog) {
+function compileRecipe({ id, file, ingredients: rows, steps, ...fields }, catalog) {
+  const ingredients = rows.map(row => compileIngredient(row, id, catalog))
   return {
     id,
     source: 'builtin',
     chefCollectionId: catalog.collections.find(collection => collection.recipeIds.includes(id))?.id,
     ...fields,
-    ingredients: ingredients.map(row => compileIngredient(row, id, catalog)),
-    steps: steps.map(step => compileStep(step, id)),
+    ingredients,
+    steps: steps.map(step => compileStep(step, { id, ingredients, pan: fields.pan })),
   }
 }
 

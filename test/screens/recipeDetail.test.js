@@ -53,7 +53,7 @@ describe('scaling', () => {
       IngredientRow: 2,
       StepText: 1,
       RatioDial: 1,
-      RatioSummary: 1,
+      DialRow: 1,
       ScaledTimesNote: 1,
       YieldStepper: 1,
     })
@@ -73,7 +73,7 @@ describe('scaling', () => {
     await pressButton('Reset')
 
     expect(queryButton('300 g arborio rice')).toBeOnTheScreen()
-    expect(queryButton('Reset')).toBeNull()
+    expect(queryButton('Reset')).toBeDisabled()
   })
 
   test.each([

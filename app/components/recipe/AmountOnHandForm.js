@@ -3,17 +3,23 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useAppStores } from '../../context/AppContext'
-import { computeOnHandRatio, formatOnHandUnit, getOnHandBasis } from '../../domain/quantity/amountOnHand'
+import { computeOnHandRatio, formatOnHandUnit, getOnHandBasis } from '../../domain/recipe/amountOnHand'
 import { useIngredientDisplay } from '../../hooks/useIngredientDisplay'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import ButtonRow from '../core/ButtonRow'
 import NumberField from '../core/NumberField'
 
+function getSummaryKey({ rowCount, hasEggParts }) {
+  if (hasEggParts) return 'scale.currentEggTotal'
+  return rowCount > 1 ? 'scale.currentTotal' : 'scale.currentAmount'
+}
+
 function AmountOnHandForm({ recipe, ingredient, onClose }) {
   const { t } = useTranslation()
-  const session = useAppStores().sessions.getSession(recipe.id)
-  const { quantity, rowCount } = getOnHandBasis(recipe.ingredients, ingredient)
+  const { sessions, foodIndex } = useAppStores()
+  const session = sessions.getSession(recipe.id)
+  const { quantity, ...basis } = getOnHandBasis(recipe, ingredient, foodIndex)
   const display = useIngredientDisplay(recipe, { ...ingredient, ...quantity })
   const [text, setText] = useState('')
   const [errorCode, setErrorCode] = useState(null)
@@ -28,7 +34,7 @@ function AmountOnHandForm({ recipe, ingredient, onClose }) {
   return (
     <>
       <AppText>
-        {t(rowCount > 1 ? 'scale.currentTotal' : 'scale.currentAmount', {
+        {t(getSummaryKey(basis), {
           amount: display.quantityText,
           name: display.name,
         })}

@@ -99,6 +99,7 @@ function RatioDial({ session }) {
         accessible
         accessibilityRole='adjustable'
         aria-label={t('scale.dial')}
+        accessibilityHint={t('scale.dialHint')}
         aria-valuetext={`×${formatRatio(session.ratio, i18n.language)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
@@ -114,7 +115,7 @@ function RatioDial({ session }) {
 }
 
 const styles = StyleSheet.create({
-  dial: { height: LARGE_TARGET_SIZE, overflow: 'hidden' },
+  dial: { flex: 1, height: LARGE_TARGET_SIZE, overflow: 'hidden' },
   scale: { position: 'absolute', left: '50%' },
   pointer: { alignSelf: 'center', width: 4, height: 36, marginTop: 2, borderRadius: 2 },
 })

@@ -3,41 +3,29 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { getOnHandBasis } from '../../domain/quantity/amountOnHand'
 import { formatRatio } from '../../domain/quantity/ratio'
 import { UNIT_SYSTEMS } from '../../domain/recipe/enums'
-import { useIngredientDisplay } from '../../hooks/useIngredientDisplay'
 import { MIN_TARGET_SIZE, RADIUS } from '../../style/tokens'
-import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
+import IconButton from '../core/IconButton'
 import Material from '../core/Material'
 import SegmentedControl from '../core/SegmentedControl'
 import RatioDial from './RatioDial'
 import YieldStepper from './YieldStepper'
 
-const OnHandCaption = observer(function OnHandCaption({ recipe, ingredient }) {
-  const { t } = useTranslation()
-  const { quantity } = getOnHandBasis(recipe.ingredients, ingredient)
-  const { quantityText, name } = useIngredientDisplay(recipe, { ...ingredient, ...quantity })
-  return t('scale.onHandCaption', { amount: quantityText, name })
-})
-
-const RatioSummary = observer(function RatioSummary({ recipe, session }) {
+const DialRow = observer(function DialRow({ session }) {
   const { t, i18n } = useTranslation()
-  const onHandIngredient = recipe.ingredients.find(
-    ({ id, amount }) => id === session.onHandIngredientId && amount !== null,
-  )
   return (
-    <View style={styles.summary}>
-      <AppText variant='digits'>{`×${formatRatio(session.ratio, i18n.language)}`}</AppText>
-      <AppText variant='caption' tone='secondaryText' style={styles.caption}>
-        {onHandIngredient ? <OnHandCaption recipe={recipe} ingredient={onHandIngredient} /> : t('scale.dialHint')}
-      </AppText>
-      {/* Reset always takes its space, or its appearing could wrap the line and move the dial during a drag. */}
-      <View aria-hidden={!session.isScaled} style={!session.isScaled && styles.invisible}>
-        <AppButton variant='link' label={t('scale.reset')} onPress={() => session.setRatio(1)} />
-      </View>
-    </View>
+    <>
+      <AppText variant='digits' style={styles.ratio}>{`×${formatRatio(session.ratio, i18n.language)}`}</AppText>
+      <RatioDial session={session} />
+      <IconButton
+        icon='restore'
+        label={t('scale.reset')}
+        disabled={!session.isScaled}
+        onPress={() => session.setRatio(1)}
+      />
+    </>
   )
 })
 
@@ -58,30 +46,19 @@ function ScalePanel({ recipe }) {
         />
       </View>
       <Material kind='iron' style={styles.dialCard}>
-        <RatioSummary recipe={recipe} session={session} />
-        <RatioDial session={session} />
+        <DialRow session={session} />
       </Material>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 10 },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  panel: { gap: 8, marginBottom: -10 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   // Without a height, Yoga measures the growing segments at full width and reserves a second line for them.
   unitControl: { flexGrow: 1, height: MIN_TARGET_SIZE },
-  dialCard: { paddingTop: 4, paddingBottom: 8, borderRadius: RADIUS },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    columnGap: 10,
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 14,
-  },
-  invisible: { opacity: 0, pointerEvents: 'none' },
-  caption: { flexGrow: 1, flexBasis: 90 },
+  dialCard: { flexDirection: 'row', alignItems: 'center', paddingRight: 2, borderRadius: RADIUS },
+  ratio: { paddingLeft: 14, paddingRight: 10 },
 })
 
 export default observer(ScalePanel)

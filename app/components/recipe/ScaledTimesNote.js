@@ -12,7 +12,7 @@ function ScaledTimesNote({ recipeId }) {
 
   return (
     <AppText variant='caption' tone='accent'>
-      {t('scale.timesNote', { ratio: formatRatio(session.ratio, i18n.language) })}
+      {t(session.pan ? 'scale.panNote' : 'scale.timesNote', { ratio: formatRatio(session.ratio, i18n.language) })}
     </AppText>
   )
 }

@@ -1,10 +1,23 @@
+import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { useAppStores } from '../../context/AppContext'
+import { hasOvenTemperature } from '../../domain/recipe/hasOvenTemperature'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
 import ScaledTimesNote from './ScaledTimesNote'
 import StepText from './StepText'
+
+const OvenNote = observer(function OvenNote({ recipeId }) {
+  const { t } = useTranslation()
+  const { unitSystem } = useAppStores().sessions.getSession(recipeId)
+  return (
+    <AppText variant='caption' tone='secondaryText' style={styles.ovenNote}>
+      {t(`scale.ovenNote.${unitSystem}`)}
+    </AppText>
+  )
+})
 
 export default function StepList({ recipe }) {
   const { t } = useTranslation()
@@ -23,6 +36,7 @@ export default function StepList({ recipe }) {
           </View>
         </View>
       ))}
+      {recipe.source === 'builtin' && hasOvenTemperature(recipe) && <OvenNote recipeId={recipe.id} />}
     </View>
   )
 }
@@ -31,4 +45,5 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: 8, paddingVertical: 9 },
   number: { minWidth: 20, marginTop: 3 },
   text: { flex: 1 },
+  ovenNote: { marginTop: 6 },
 })

@@ -4,8 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { STEP_LINE_HEIGHT_RATIO } from '../../domain/layout/getStepFontSize'
-import { buildStepSegments } from '../../domain/step/buildStepSegments'
-import { splitStepWords } from '../../domain/step/splitStepWords'
+import { buildStepSegments, joinSegments, splitStepWords } from '../../domain/step/textSegments'
 import { getStepChips } from '../../domain/timer/getStepChips'
 import { useComputed } from '../../hooks/useComputed'
 import { fontFamilies, LARGE_TARGET_SIZE } from '../../style/tokens'
@@ -23,23 +22,31 @@ function StepText({ recipe, stepIndex, fontSize }) {
   const { fontScale } = useWindowDimensions()
   const step = recipe.steps[stepIndex]
   const segments = useComputed(() =>
-    buildStepSegments(step.text[language], step.durations[language], {
+    buildStepSegments(step, {
       ...sessions.getSession(recipe.id).displayOptions,
       language: recipe.textLanguage ?? language,
-      ingredients: recipe.ingredients,
       foodIndex,
     }),
   )
   const chips = useMemo(() => getStepChips(recipe, stepIndex, language), [recipe, stepIndex, language])
-  const sentence = segments.map(segment => segment.text).join('')
+  const sentence = joinSegments(segments)
   const textProps = {
     maxFontSizeMultiplier: Math.min(2, MAX_SCALED_FONT_SIZE / fontSize),
     style: [styles.text, { fontSize, lineHeight: Math.round(fontSize * STEP_LINE_HEIGHT_RATIO) }],
   }
+  const scaledTextProps = { ...textProps, tone: 'accent', style: [textProps.style, styles.scaledText] }
   if (chips.length === 0)
     return (
       <AppText testID='step-text' aria-label={sentence} {...textProps}>
-        {sentence}
+        {segments.map(({ type, text }, index) =>
+          type === 'scaled' ? (
+            <AppText key={index} {...scaledTextProps}>
+              {text}
+            </AppText>
+          ) : (
+            text
+          ),
+        )}
       </AppText>
     )
 
@@ -58,7 +65,7 @@ function StepText({ recipe, stepIndex, fontSize }) {
         fontSize={Math.max(15, Math.round(fontSize * 0.66))}
       />
     ) : (
-      <AppText key={index} aria-hidden {...textProps}>
+      <AppText key={index} aria-hidden {...(type === 'scaled' ? scaledTextProps : textProps)}>
         {text}
       </AppText>
     )
@@ -83,6 +90,7 @@ function StepText({ recipe, stepIndex, fontSize }) {
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, fontFamily: fontFamilies.serif },
+  scaledText: { fontFamily: fontFamilies.serifMedium, textDecorationLine: 'underline' },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 })

@@ -10,7 +10,7 @@ import AppText from '../core/AppText'
 import IconButton from '../core/IconButton'
 
 // The width does not follow the text, or the row could wrap and move the dial during a drag.
-const BASE_WIDTH = 176
+const BASE_WIDTH = 124
 
 function YieldStepper({ recipe, session }) {
   const { t, i18n } = useTranslation()
@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: LARGE_TARGET_SIZE / 2,
   },
-  label: { flex: 1, textAlign: 'center' },
+  // On a narrow phone the label needs the empty margins of the buttons.
+  label: { flex: 1, marginHorizontal: -12, textAlign: 'center', pointerEvents: 'none' },
 })
 
 export default observer(YieldStepper)

@@ -10,6 +10,12 @@ const ADD_RECIPE_FIELDS = `
   ALTER TABLE recipe ADD COLUMN pan TEXT;
   ALTER TABLE step ADD COLUMN timing TEXT;`
 
+// A recipe whose steps have no durations is analyzed when it is read, which also finds its spans.
+const ADD_AMOUNT_SPANS = `
+  ALTER TABLE ingredient ADD COLUMN noteSpans TEXT;
+  ALTER TABLE step ADD COLUMN amountSpans TEXT;
+  UPDATE step SET durations = 'null';`
+
 // These have no foreign key, because a backup can be restored before the catalog has loaded.
 const CREATE_ANNOTATION_TABLES = `
   CREATE TABLE rating (recipeId TEXT PRIMARY KEY, starCount INTEGER, updatedAt INTEGER NOT NULL);
@@ -87,6 +93,7 @@ function resetImportTimes(records, recipes) {
 
 export async function migrateDatabase(transaction) {
   await transaction.execAsync(ADD_RECIPE_FIELDS)
+  await transaction.execAsync(ADD_AMOUNT_SPANS)
   await transaction.execAsync(CREATE_ANNOTATION_TABLES)
   await transaction.execAsync(REBUILD_COOK_SESSIONS)
   await transaction.execAsync(getResetImportTimesSql('favorite') + getResetImportTimesSql('note'))

@@ -1,9 +1,8 @@
-import { getIngredientName } from '../food/getIngredientName'
 import { formatNumber } from '../quantity/formatNumber'
 import { formatQuantity } from '../quantity/formatQuantity'
-import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
 import { scaleYield } from '../quantity/ratio'
-import { scaleAmountsInText, scaleIngredientNote } from '../step/scaleAmountsInText'
+import { describeIngredient } from '../recipe/describeIngredient'
+import { buildStepSegments, joinSegments } from '../step/textSegments'
 import { getHeading, PAGE_VOCABULARY } from './vocabulary/pageVocabulary'
 
 function formatMetadata({ baseYield, yieldUnit, totalMinutes }, { ratio, language }) {
@@ -19,8 +18,7 @@ function formatMetadata({ baseYield, yieldUnit, totalMinutes }, { ratio, languag
 }
 
 function formatIngredient(ingredient, options) {
-  const name = getIngredientName(ingredient, getDisplayQuantity(ingredient, options), options)
-  const note = scaleIngredientNote(ingredient.note?.[options.language], ingredient, options)
+  const { name, note } = describeIngredient(ingredient, options)
   return ['-', formatQuantity(ingredient, options), name, note && `(${note})`].filter(Boolean).join(' ')
 }
 
@@ -34,16 +32,16 @@ function formatIngredients(ingredients, options) {
   return [getHeading('ingredientHeadings', options.language), ...lines]
 }
 
-function formatSteps({ steps, ingredients }, options) {
+function formatSteps({ steps }, options) {
   const heading = getHeading('stepHeadings', options.language)
-  const texts = steps.map(step => scaleAmountsInText(step.text[options.language], { ...options, ingredients }))
+  const texts = steps.map(step => joinSegments(buildStepSegments(step, options)))
   return [heading, ...texts.map((text, index) => `${index + 1}. ${text.replace(/\n+/g, ' ')}`)]
 }
 
 /** Returns `recipe` as plain text at `ratio` and in `unitSystem`, in a form that parseRecipeText reads back. */
-export function formatRecipeText(recipe, { ratio, unitSystem, language, foodIndex }) {
+export function formatRecipeText(recipe, { ratio, unitSystem, pan, language, foodIndex }) {
   // Numbers and headings follow the language of the text, because "1.000 g" is read back by that language's rules.
-  const options = { ratio, unitSystem, language: recipe.textLanguage ?? language, foodIndex }
+  const options = { ratio, unitSystem, pan, language: recipe.textLanguage ?? language, foodIndex }
   const sections = [
     [recipe.title[options.language], ...formatMetadata(recipe, options)],
     formatIngredients(recipe.ingredients, options),

@@ -27,12 +27,18 @@ const MISSING_NAME = /^(?:$|[,;])/
 const END_OF_AMOUNT = /^(?:$|[,;)(])/
 const EMPHASIS = /(\*{1,2}|_{1,2})(\S(?:[^*_]*\S)?)\1/g
 const SPACED_DECIMAL = /^(\d,) (?=(?:5|25|75) )/
+// "2-15 oz cans" is no range.
+const DASH_BEFORE_PACKAGE_SIZE = /^(\d) ?[-–] ?(?=\d[\d.]*[ -]?(?:oz|ounces?)\.? (?:can|jar|box|bag|pack|pkg))/i
 const PRICE_SOURCE = String.raw`(?:[$€£₺] ?\d+(?:[.,]\d+)?|\d+(?:[.,]\d+)? ?[€₺])\**`
 const PRICE = new RegExp(String.raw` ?\(${PRICE_SOURCE}\)|,? ${PRICE_SOURCE}(?=$|[,)])`, 'g')
 
 /** Removes emphasis marks and prices, joins "1, 5", and gives "8-ounce package" its implied count. */
 function repairLine(line) {
-  const plainLine = line.replace(PRICE, '').replace(EMPHASIS, '$2').replace(SPACED_DECIMAL, '$1')
+  const plainLine = line
+    .replace(PRICE, '')
+    .replace(EMPHASIS, '$2')
+    .replace(SPACED_DECIMAL, '$1')
+    .replace(DASH_BEFORE_PACKAGE_SIZE, '$1 ')
   const size = takePrefix(plainLine, HYPHENATED_SIZE_PREFIX)
   return size ? `1 (${trimPunctuation(size.prefix)}) ${size.rest}` : plainLine
 }

@@ -3,6 +3,9 @@ import { foldText } from '../text/foldText'
 
 const NON_ASCII_CHARACTERS = /[^\0-\x7f]/gu
 const NO_MATCH_SOURCE = '(?!)'
+const WHITESPACE_RUNS = /\s+/g
+// A fixed length keeps the total time linear in the length of the text.
+const CONTEXT_LENGTH = 60
 const WORD_SEPARATORS = /[\s.-]/g
 
 /** Matches what stands between the two ends of a range in folded text, spaces included. */
@@ -52,4 +55,17 @@ export function findFoldedMatches(text, pattern) {
   const getEnd = match => match.index + match[0].length
   const mapOffset = createOffsetMapper(text, getEnd(matches.at(-1)))
   return matches.map(match => ({ start: mapOffset(match.index), end: mapOffset(getEnd(match)), groups: match.groups }))
+}
+
+function foldSlice(text, start, end) {
+  return foldText(text.slice(Math.max(0, start), end)).replace(WHITESPACE_RUNS, ' ')
+}
+
+/** Returns `length` characters of folded, single-spaced text on both sides of the span from `start` to `end`. */
+export function getMatchContext(text, { start, end }, length = CONTEXT_LENGTH) {
+  return { textBefore: foldSlice(text, start - length, start), textAfter: foldSlice(text, end, end + length) }
+}
+
+export function sortSpans(spans) {
+  return [...spans].sort((first, second) => first.start - second.start)
 }

@@ -17,6 +17,9 @@ export const UNIT_NAMES = {
   tr: { tsp: ['çay kaşığı'], tbsp: ['yemek kaşığı'], cup: ['ölçü kabı'], piece: ['adet'] },
 }
 
+/** The names of the units of sizes, where they differ from the symbol. */
+export const SIZE_UNIT_NAMES = { en: { qt: 'quart' }, de: { in: 'Zoll', qt: 'Quart' }, tr: { in: 'inç' } }
+
 export const PINCH_NAMES = { en: 'a pinch', de: 'eine Prise', tr: 'bir tutam' }
 
 /** Units whose name has no fixed size in a language, so that they are shown with their milliliters. */

@@ -1,16 +1,18 @@
 import { getIngredientName } from '../food/getIngredientName'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
-import { scaleIngredientNote } from '../step/scaleAmountsInText'
+import { buildTextSegments, joinSegments } from '../step/textSegments'
+
+function formatNote({ note, noteSpans }, options) {
+  const { language } = options
+  return note ? joinSegments(buildTextSegments({ text: note[language], spans: noteSpans?.[language] }, options)) : null
+}
 
 /** Returns the `{ name, note }` that go with an ingredient's displayed amount. */
 export function describeIngredient(ingredient, { textLanguage, foodIndex, ...displayOptions }) {
-  const { ratio, language } = displayOptions
+  const { language } = displayOptions
   return {
     name: getIngredientName(ingredient, getDisplayQuantity(ingredient, displayOptions), { language, foodIndex }),
-    note: scaleIngredientNote(ingredient.note?.[language] ?? null, ingredient, {
-      ratio,
-      language: textLanguage ?? language,
-    }),
+    note: formatNote(ingredient, { ...displayOptions, language: textLanguage ?? language, foodIndex }),
   }
 }
 

@@ -1,5 +1,10 @@
 import { splitPhrases } from '../text/splitText'
 
+/** Splits a list of nouns that are written as "singular/plural/further forms". */
+function splitNouns(text) {
+  return splitPhrases(text).map(noun => noun.split('/'))
+}
+
 /**
  * The words around an amount that tell whether it follows the ratio.
  * - containers: an amount next to one is its size ("a 2 quart dish"); containerModifiers can stand in between.
@@ -9,10 +14,17 @@ import { splitPhrases } from '../text/splitText'
  * - placements: a spoonful in the same clause fills one piece ("put 1 tbsp in the center").
  * - nonCounts: number words that count nothing without a unit ("an egg wash", "half the eggs").
  * - nonCountSuffixes: after the noun, they turn a number word into "both" ("iki biberi de").
- * - shapes: the unit labels that also name what a step produces.
+ * - shapes, parts, servings: what a step divides a dish into. Any count of shapes scales, a large count of parts, and a
+ *   count of servings that equals the yield. After shapingVerbs any noun is a part. A count of nonPieces never scales.
+ * - cuttingVerbs: with a listed ingredient as the object, the count is per piece of that ingredient.
+ * - mixtures: a small amount of one, at most maxMixtureDistance words on, is a portion, unless partVerbs take it aside.
+ * - eggs: are counted ingredients, however the list names them.
+ * - partitives: after a count, they refer to the noun before it ("yumurtaların 2 tanesini").
  * - distributiveNumbers: number words that are per piece in themselves ("birer" is "one each").
  * - distributives: an amount in the same clause is per piece, unless a distributiveException follows ("each side").
- * - countPrefixes: a count after one is no ingredient amount ("into 8 slices").
+ * - repetitions: an amount before one is used many times ("1 tbsp at a time").
+ * - identifierPrefixes: a number after one counts nothing ("step 2"). resultPrefixes: start a result ("into 8 slices").
+ * - dativePrefixes: put the counted noun into the dative.
  * - sourcePrefixes: in a note, a count after one is an equivalent amount ("from 2 lemons").
  * - fillers: can stand between a count and its noun. nounSuffixes: endings of a noun that stemWord keeps.
  */
@@ -34,14 +46,35 @@ export const AMOUNT_VOCABULARIES = {
     nonCounts: splitPhrases(`
       a, an, half, a half, one half, quarter, a quarter, one quarter, three quarters, one third, two thirds`),
     nonCountSuffixes: [],
-    shapes: splitPhrases('slice, strip, cube, sheet, block'),
+    shapes: splitNouns(`
+      ball/balls, patty/patties, loaf/loaves, bun/buns, roll/rolls, meatball/meatballs, burger/burgers, mound/mounds,
+      dumpling/dumplings, cookie/cookies, pancake/pancakes, fritter/fritters, skewer/skewers`),
+    parts: splitNouns(`
+      piece/pieces, portion/portions, part/parts, slice/slices, strip/strips, cube/cubes, sheet/sheets, block/blocks,
+      square/squares, rectangle/rectangles, triangle/triangles, wedge/wedges, round/rounds, circle/circles, disc/discs,
+      disk/disks, bar/bars, ramekin/ramekins, mold/molds, mould/moulds, hollow/hollows, well/wells, liner/liners,
+      case/cases, muffin cup/muffin cups`),
+    servings: splitNouns('bowl/bowls, plate/plates, dish/dishes, jar/jars, glass/glasses, cup/cups, serving/servings'),
+    nonPieces: splitPhrases(`
+      layers, strands, ropes, times, turns, folds, batches, additions, rows, sides, corners, halves, count, percent, day,
+      days, weeks, months, years, degrees, ends, scoop, pans, cookie sheets, baking sheets`),
+    shapingVerbs: splitPhrases('divide, shape, form, pipe, portion, stamp, cut out, you should have, you should get'),
+    cuttingVerbs: splitPhrases('cut, slice, chop'),
+    mixtures: splitPhrases('batter, dough, pastry, filling, mixture, stuffing'),
+    maxMixtureDistance: 2,
+    partVerbs: splitPhrases('reserv, keep, aside, remove, save, stir, mix in, whisk, fold, add'),
+    eggs: splitNouns('egg/eggs, yolk/yolks, white/whites'),
+    partitives: [],
     distributiveNumbers: [],
-    distributives: splitPhrases('each, every, apiece, per, at a time'),
-    distributiveExceptions: splitPhrases('side, addition, other, few, now, so'),
+    distributives: splitPhrases('each, every, apiece, per'),
+    repetitions: splitPhrases('at a time, per, on each, onto each, in each'),
+    distributiveExceptions: splitPhrases('side, addition, other, few, now, so, part, surface, bit, inch, corner'),
     conjunctions: ['and'],
     clauseWords: splitPhrases('then, until, after, so, one, a little, a ladle, a ladleful, a spoonful, a handful'),
-    countPrefixes: splitPhrases('into, step, speed, mark'),
-    sourcePrefixes: splitPhrases('from, from about'),
+    identifierPrefixes: splitPhrases('step, speed, mark, note, setting'),
+    resultPrefixes: splitPhrases('into, cut in, sliced in, broken in'),
+    dativePrefixes: [],
+    sourcePrefixes: splitPhrases('from, juice of, zest of'),
     fillers: splitPhrases('remaining, other'),
     nounSuffixes: [],
   },
@@ -56,14 +89,36 @@ export const AMOUNT_VOCABULARIES = {
     placements: splitPhrases('in die Mitte, auf die Mitte, mittig'),
     nonCounts: splitPhrases('ein, eine, einen, einem, einer, eines, halbe, halben, viertel, ein viertel, drei viertel'),
     nonCountSuffixes: [],
-    shapes: splitPhrases('Scheibe, Würfel, Kugel, Rolle, Stange'),
+    shapes: splitNouns(`
+      Kugel/Kugeln, Bällchen, Laib/Laibe/Laiben, Brötchen, Frikadelle/Frikadellen, Bratling/Bratlinge/Bratlingen, Fladen,
+      Kloß/Klöße/Klößen, Knödel/Knödel/Knödeln, Taler/Taler/Talern, Häufchen, Teigling/Teiglinge/Teiglingen, Pfannkuchen,
+      Puffer, Spieß/Spieße/Spießen`),
+    parts: splitNouns(`
+      Stück/Stücke/Stücken, Portion/Portionen, Teil/Teile/Teilen, Scheibe/Scheiben, Streifen, Würfel, Rolle/Rollen,
+      Stange/Stangen, Quadrat/Quadrate, Rechteck/Rechtecke, Dreieck/Dreiecke, Kreis/Kreise, Riegel, Förmchen, Mulde/Mulden`),
+    servings: splitNouns(
+      'Schale/Schalen, Schälchen, Schüssel/Schüsseln, Teller/Teller/Tellern, Glas/Gläser/Gläsern, Tasse/Tassen',
+    ),
+    nonPieces: splitPhrases(`
+      Böden, Lagen, Schichten, Stränge, Strängen, Mal, Touren, Reihen, Seiten, Ecken, Hälften, Prozent, Tag, Tage, Wochen,
+      Monate, Jahre, zugeben, unterheben, unterrühren, einrühren`),
+    shapingVerbs: splitPhrases('teilen, aufteilen, formen, spritzen, portionieren, ausstechen, abstechen, ergibt'),
+    cuttingVerbs: splitPhrases('schneiden, zerteilen'),
+    mixtures: splitPhrases('Teig, Teigs, Teiges, Masse, Füllung, Mischung'),
+    maxMixtureDistance: 1,
+    partVerbs: splitPhrases('beiseite, zurück, abnehmen, aufheben, verrühren, einrühren, unter'),
+    eggs: splitNouns('Ei/Eier/Eiern, Eigelb/Eigelb/Eigelbe/Eigelben, Eiweiß/Eiweiß/Eiweiße, Dotter, Eidotter, Eiklar'),
+    partitives: [],
     distributiveNumbers: [],
-    distributives: splitPhrases('je, jeweils, jede, jeden, jedes, jedem, jeder, pro, à, nach dem anderen'),
-    distributiveExceptions: splitPhrases('Seite, nach'),
+    distributives: splitPhrases('je, jeweils, jede, jeden, jedes, jedem, jeder, pro, à'),
+    repetitions: splitPhrases('nach dem anderen, auf einmal, pro, auf jedes, auf jeden'),
+    distributiveExceptions: splitPhrases('Seite, nach, Stelle, Zugabe'),
     conjunctions: ['und'],
     clauseWords: splitPhrases('dann, bis, sowie'),
-    countPrefixes: splitPhrases('in, zu, Schritt, Stufe'),
-    sourcePrefixes: splitPhrases('von, von ca., von etwa'),
+    identifierPrefixes: splitPhrases('Schritt, Stufe, Schiene'),
+    resultPrefixes: splitPhrases('in, zu'),
+    dativePrefixes: splitPhrases('mit, aus, von, zu'),
+    sourcePrefixes: splitPhrases('von, entspricht'),
     fillers: splitPhrases('der, weitere, übrigen, restlichen, ganze, verquirlte, verquirlten'),
     nounSuffixes: ['er', 'ern'],
   },
@@ -76,13 +131,28 @@ export const AMOUNT_VOCABULARIES = {
     placements: splitPhrases('ortasına, ortalarına'),
     nonCounts: ['bir'],
     nonCountSuffixes: ['de', 'da'],
-    shapes: ['dilim', 'parça'],
+    shapes: splitNouns('beze, top, köfte, şiş, somun'),
+    parts: splitNouns('parça, porsiyon, dilim, şerit/şerit/şerid, kare, üçgen, daire, küp, çukur, öbek'),
+    servings: splitNouns('kase, tabak/tabak/tabağ, bardak/bardak/bardağ, kup, fincan, kalıp/kalıp/kalıb'),
+    nonPieces: splitPhrases(
+      'kat, kata, kez, kere, defa, sefer, seferde, parti, partide, sıra, gün, günlük, aylık, kaşıkla',
+    ),
+    shapingVerbs: splitPhrases('böl, şekillendir, şekil ver, elde'),
+    cuttingVerbs: splitPhrases('kes, doğra, böl'),
+    mixtures: splitPhrases('hamur, harç, harc, karışım'),
+    maxMixtureDistance: 1,
+    partVerbs: splitPhrases('ayır, sakla, karıştır, ekle'),
+    eggs: splitNouns('yumurta'),
+    partitives: splitPhrases('tanesi, adedi'),
     distributiveNumbers: splitPhrases('birer, ikişer, üçer, dörder, beşer, onar, yarımşar'),
     distributives: splitPhrases('her, tanesi, adedi, başı, başına'),
-    distributiveExceptions: splitPhrases('iki, şeyi'),
+    repetitions: [],
+    distributiveExceptions: splitPhrases('iki, şeyi, yerine, yanına, tarafına'),
     conjunctions: ['ve'],
     clauseWords: splitPhrases('sonra, ardından'),
-    countPrefixes: splitPhrases('adım, kademe'),
+    identifierPrefixes: splitPhrases('adım, kademe'),
+    resultPrefixes: [],
+    dativePrefixes: [],
     sourcePrefixes: [],
     fillers: splitPhrases('bütün, tam'),
     nounSuffixes: splitPhrases('i, u, yi, yu, ni, nu, in, un, nin, nun, la, le, yla, yle'),

@@ -1,7 +1,7 @@
 import { NUMBER_WORDS, parseNumberPhrase } from '../quantity/numberWords'
 import { NUMBER_SOURCE } from '../quantity/parseNumber'
 import { MIN_AMOUNT } from '../quantity/roundAmount'
-import { findFoldedMatches, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
+import { findFoldedMatches, getMatchContext, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { findUnit, UNIT_SOURCE } from '../quantity/unitLookup'
 import { mapLanguages } from '../recipe/mapLanguages'
 import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
@@ -12,6 +12,9 @@ const POSSESSIVE_ENDING = String.raw`(?<=[a-z]{4})(?=(?:s?i)?ni\b)`
 const SIZE_ENDING = String.raw`\.?['’ ]?l[iu]k\b`
 const BARE_COUNT = { unit: 'piece', factor: 1, unitLabel: null, measure: null }
 const LEADING_LETTER = /^[a-z]/
+const ABBREVIATION_DOT = /^\.\s?[\p{Ll}()]/u
+// What stands between an amount and the words that it measures: an ending, or the same amount in another unit.
+const UNIT_TAIL = new RegExp(String.raw`^(?:${SIZE_ENDING})?(?: ?\([^)]*\)| ?/ ?[\d.,]+ ?[a-z]+)?`)
 const MAX_AMOUNT = 1_000_000
 
 function compileNumberPattern(language) {
@@ -26,7 +29,7 @@ function compileNumberPattern(language) {
 
 const NUMBER_PATTERNS = mapLanguages(compileNumberPattern)
 const UNIT_PATTERN = new RegExp(
-  String.raw`^(?:(?<hyphen>-)|\s{0,2})(?<unit>${UNIT_SOURCE})(?:(?<sizeEnding>${SIZE_ENDING})|(?![a-z])|${POSSESSIVE_ENDING})`,
+  String.raw`^(?:(?<hyphen>-)|\s{0,2})(?<unit>${UNIT_SOURCE})(?:(?=(?<sizeEnding>${SIZE_ENDING}))|(?![a-z])|${POSSESSIVE_ENDING})`,
   'g',
 )
 const MAX_UNIT_LENGTH = 40
@@ -35,9 +38,9 @@ function readUnit(text, language) {
   const [match] = findFoldedMatches(text, UNIT_PATTERN)
   if (!match) return null
 
-  const { unit, hyphen, sizeEnding } = match.groups
+  const { hyphen, sizeEnding } = match.groups
   // The unfolded spelling tells "T" from "t".
-  const entry = findUnit(sizeEnding ? unit : text.slice(0, match.end).trim(), language)
+  const entry = findUnit(text.slice(0, match.end).trim(), language)
   return entry && { ...entry, length: match.end, hyphen, sizeEnding }
 }
 
@@ -52,12 +55,19 @@ function parseAmount(text, { start, end: numberEnd, groups }, language) {
   if (amount < MIN_AMOUNT || (maxAmount ?? amount) > MAX_AMOUNT) return null
   if (maxAmount !== null && maxAmount <= amount) return null
 
+  const end = numberEnd + (unitEntry?.length ?? 0)
+  const hasAbbreviationDot = unitEntry && ABBREVIATION_DOT.test(text.slice(end, end + 3))
+  const { textBefore, textAfter } = getMatchContext(text, { start, end: hasAbbreviationDot ? end + 1 : end })
   return {
     start,
-    end: numberEnd + (unitEntry?.length ?? 0),
+    end,
     numberEnd,
     quantity: { amount, maxAmount, unit, unitLabel },
     measure,
+    textBefore,
+    textAfter: textAfter.replace(UNIT_TAIL, ''),
+    textAfterNumber: getMatchContext(text, { start, end: numberEnd }).textAfter,
+    isCount: unit === 'piece' && measure?.roundingClass !== 'spoon',
     isInWords: LEADING_LETTER.test(groups.number),
     isSingleUnit: amount === factor,
     isHyphenated: Boolean(unitEntry?.hyphen),
@@ -66,11 +76,14 @@ function parseAmount(text, { start, end: numberEnd, groups }, language) {
 }
 
 /**
- * Returns each number or range in `text`, with its unit, as { start, end, numberEnd, quantity, measure, isInWords,
- * isSingleUnit, isHyphenated, hasSizeEnding }. A number without a unit has the unit 'piece'.
+ * Returns each number or range in `text` outside `excludedSpans`, with its unit and its folded context. A number
+ * without a unit has the unit 'piece'. `isCount` marks a number of things, as opposed to a weight or volume.
  */
-export function findAmounts(text, language) {
+export function findAmounts(text, language, excludedSpans) {
+  const exclusionMask = new Uint8Array(text.length)
+  for (const { start, end } of excludedSpans) exclusionMask.fill(1, start, end)
   return findFoldedMatches(text, NUMBER_PATTERNS[language])
+    .filter(({ start, end }) => !exclusionMask[start] && !exclusionMask[end - 1])
     .map(match => parseAmount(text, match, language))
     .filter(Boolean)
 }

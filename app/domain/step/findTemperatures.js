@@ -1,6 +1,5 @@
 import { NUMBER_SOURCE, parseNumber } from '../quantity/parseNumber'
-import { findFoldedMatches, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
-import { getMatchContext } from './getMatchContext'
+import { findFoldedMatches, getMatchContext, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 
 // Below this value a bare "C" means cups: "2 C flour".
 const MIN_BARE_LETTER_DEGREES = 30

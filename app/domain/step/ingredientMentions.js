@@ -1,5 +1,6 @@
 import { isDescriptor, splitFoldedWords, stemWord } from '../food/foodWords'
 import { foldText } from '../text/foldText'
+import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 
 const LEADING_WORDS = /^(?: [a-z-]+){1,5}/
@@ -31,13 +32,21 @@ function findCountedNoun(words, { name, unitLabel }, language) {
   return null
 }
 
-/** Returns { ingredient, noun } when the folded `textAfter` a number names an ingredient counted in pieces, or null. */
-export function findCountedIngredient(textAfter, { ingredients, language }) {
+/** Returns { rows, noun } when a bare count is one of ingredients that are listed in pieces, or of eggs; else null. */
+export function findCountedIngredients({ textBefore, textAfter, textAfterNumber }, { ingredients, language }) {
+  const { partitive, eggAfter } = AMOUNT_CONTEXT_PATTERNS[language]
+  const countedRows = ingredients.filter(ingredient => ingredient.unit === 'piece')
+  if (partitive.test(textAfterNumber)) {
+    const previousWord = splitFoldedWords(textBefore).at(-1) ?? ''
+    const isNamed = word => previousWord.startsWith(stemWord(word, language))
+    const rows = countedRows.filter(row => splitFoldedWords(row.name[language]).some(isNamed))
+    if (rows.length > 0) return { rows }
+  }
+
   const words = splitLeadingWords(textAfter)
-  const mentions = ingredients
-    .filter(ingredient => ingredient.unit === 'piece')
-    .map(ingredient => ({ ingredient, noun: findCountedNoun(words, ingredient, language) }))
-  return mentions.find(mention => mention.noun !== null) ?? null
+  const rows = countedRows.filter(row => findCountedNoun(words, row, language))
+  const noun = rows.length > 0 ? findCountedNoun(words, rows[0], language) : eggAfter.exec(textAfter)?.[1]
+  return noun ? { rows, noun } : null
 }
 
 /** Returns the ingredients that the folded `textAfter` a unit names, directly or after modifiers: " of warm milk". */

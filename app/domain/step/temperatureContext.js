@@ -1,6 +1,5 @@
-import { buildPhraseSource } from '../quantity/textScanning'
+import { buildPhraseSource, getMatchContext } from '../quantity/textScanning'
 import { splitPhrases } from '../text/splitText'
-import { getMatchContext } from './getMatchContext'
 
 export const MIN_OVEN_CELSIUS = 79
 export const BOILING_CELSIUS = 100

@@ -31,7 +31,12 @@ export class CookSession {
   }
 
   get isScaled() {
-    return this.ratio !== 1
+    return this.ratio !== 1 || this.pan !== null
+  }
+
+  /** The cook's pan, while it is what set the ratio. */
+  get pan() {
+    return this.record.pan
   }
 
   get onHandIngredientId() {
@@ -43,7 +48,7 @@ export class CookSession {
   }
 
   get displayOptions() {
-    return { ratio: this.ratio, unitSystem: this.unitSystem, language: this.#settings.language }
+    return { ratio: this.ratio, pan: this.pan, unitSystem: this.unitSystem, language: this.#settings.language }
   }
 
   get isCooking() {
@@ -63,7 +68,11 @@ export class CookSession {
   }
 
   setRatio(ratio, onHandIngredientId = null) {
-    return this.#updateScale({ ratio, onHandIngredientId })
+    return this.#updateScale({ ratio, onHandIngredientId, pan: null })
+  }
+
+  setPan(pan, ratio) {
+    return this.#updateScale({ ratio, onHandIngredientId: null, pan })
   }
 
   setUnitSystem(unitSystem) {

@@ -2,6 +2,8 @@ import { createFoodIndex } from '../../../app/domain/food/createFoodIndex'
 import { formatRecipeText } from '../../../app/domain/import/formatRecipeText'
 import { parseRecipeText } from '../../../app/domain/import/parseRecipeText'
 import { LANGUAGES, YIELD_UNITS } from '../../../app/domain/recipe/enums'
+import { mapLanguages } from '../../../app/domain/recipe/mapLanguages'
+import { findStepSpans } from '../../../app/domain/step/findSpans'
 import { SAMPLE_FOODS } from '../food/sampleFoods'
 
 const foodIndex = createFoodIndex(SAMPLE_FOODS)
@@ -10,6 +12,10 @@ function buildIngredient(foodId, amount, unit, fields) {
   const { en, tr, de } = foodIndex.getFood(foodId).names
   const name = { en: en[0], tr: tr[0], de: de[0] }
   return { foodId, name, amount, maxAmount: null, unit, unitLabel: null, note: null, group: null, ...fields }
+}
+
+function buildStep(text) {
+  return { text, amountSpans: mapLanguages(language => findStepSpans(text[language], { language, ingredients: [] })) }
 }
 
 const group = { en: 'Broth', tr: 'Suyu', de: 'Brühe' }
@@ -26,10 +32,12 @@ const RECIPE = {
     buildIngredient('parsley', null, null),
   ],
   steps: [
-    {
-      text: { en: 'Boil 400 ml stock for 5 min.', tr: '400 ml suyu 5 dk kaynatın.', de: '400 ml Brühe 5 Min. kochen.' },
-    },
-    { text: { en: 'Enjoy!', tr: 'Afiyet olsun!', de: 'Guten Appetit!' } },
+    buildStep({
+      en: 'Boil 400 ml stock for 5 min.',
+      tr: '400 ml suyu 5 dk kaynatın.',
+      de: '400 ml Brühe 5 Min. kochen.',
+    }),
+    buildStep({ en: 'Enjoy!', tr: 'Afiyet olsun!', de: 'Guten Appetit!' }),
   ],
 }
 

@@ -57,6 +57,7 @@ const LINES_BY_LANGUAGE = {
     ['4 (600g) potatoes', { amount: 4, unit: 'piece', name: 'potatoes', note: '600g' }],
     ['2 (150 g) cod fillets', { amount: 2, unit: 'piece', name: 'cod fillets', note: '150 g each' }],
     ['8-ounce package tofu', { amount: 1, unit: 'piece', unitLabel: 'package', name: 'tofu', note: '8-ounce' }],
+    ['2-15 oz cans corn', { amount: 2, unit: 'piece', unitLabel: 'can', name: 'corn', note: '15 oz' }],
     ['2 ts milk', { amount: 2, unit: 'tsp', name: 'milk' }],
     ['11/2 tbsp honey', { amount: 1.5, unit: 'tbsp', name: 'honey' }],
     ['2 leeks ($1.10)', { amount: 2, unit: 'piece', name: 'leeks' }],

@@ -6,7 +6,3 @@ export function buildQuantity(amounts, unitName) {
   const isLabel = unitName !== null && !UNITS.includes(unitName)
   return { amount, maxAmount, unit: isLabel ? 'piece' : unitName, unitLabel: isLabel ? unitName : null }
 }
-
-export function buildNamedQuantity(amounts, unitName, name, foodId = null) {
-  return { ...buildQuantity(amounts, unitName), name: { en: name, tr: name, de: name }, foodId }
-}

@@ -1,28 +1,24 @@
 import * as fc from 'fast-check'
-import { createFoodIndex } from '../../../app/domain/food/createFoodIndex'
-import { scaleAmountsInText } from '../../../app/domain/step/scaleAmountsInText'
-import { buildNamedQuantity } from '../quantity/buildQuantity'
 
-const EGG = { id: 'egg', names: { en: ['egg', 'eggs'], tr: ['yumurta'], de: ['Ei', 'Eier'] } }
-const INGREDIENTS = [
-  { ...buildNamedQuantity(3, 'piece', 'eggs', 'egg'), name: { en: 'eggs', tr: 'yumurta', de: 'Eier' } },
-  buildNamedQuantity(2, 'piece', 'large red onions'),
-  buildNamedQuantity(2, 'can', 'beans'),
-  buildNamedQuantity(500, 'g', 'potatoes'),
-  buildNamedQuantity(1, 'piece', 'lemon'),
-  buildNamedQuantity(2, 'l', 'water'),
-  buildNamedQuantity(2, 'su bardağı', 'süt'),
-  ...['salt', 'pepper', 'Salz', 'Pfeffer'].map(name => buildNamedQuantity(1, 'tsp', name)),
-]
+import { formatStepText } from './formatStepText'
 
-function scaleText(text, options) {
-  return scaleAmountsInText(text, {
-    ratio: 1,
-    unitSystem: 'metric',
-    language: 'en',
-    ingredients: INGREDIENTS,
-    ...options,
-  })
+const INGREDIENT_LINES = {
+  en: [
+    '3 eggs',
+    '2 large red onions',
+    '2 cans beans',
+    '500 g potatoes',
+    '1 lemon',
+    '2 l water',
+    '1 tsp salt',
+    'pepper',
+  ],
+  de: ['3 Eier', '1 TL Salz', '1 TL Pfeffer', '1 Pck. Backpulver'],
+  tr: ['3 yumurta', '2 su bardağı süt'],
+}
+
+function scaleText(text, options = {}) {
+  return formatStepText(text, { baseYield: 6, ingredientLines: INGREDIENT_LINES[options.language ?? 'en'], ...options })
 }
 
 test('an amount scales and a time does not', () => {
@@ -41,7 +37,7 @@ test.each([
   ['en', 'Drain 2 (14 oz.) cans beans.', 'Drain 4 (14 oz.) cans beans.'],
   ['en', 'Fry in 1 tbsp oil on each side.', 'Fry in 2 tbsp oil on each side.'],
   ['en', 'Add 1 tsp each salt and pepper.', 'Add 2 tsp each salt and pepper.'],
-  ['en', 'Cut 600 g dough into 20 pieces of 30 g each.', 'Cut 1,200 g dough into 20 pieces of 30 g each.'],
+  ['en', 'Cut 600 g dough into 20 pieces of 30 g each.', 'Cut 1,200 g dough into 40 pieces of 30 g each.'],
   ['de', '1.000 g Grieß und 250 ml 3,5% Milch mischen.', '2.000 g Grieß und 500 ml 3,5% Milch mischen.'],
   [
     'de',
@@ -60,6 +56,11 @@ test.each([
   ['de', 'Die 2 übrigen Eier und 5 dag Mehl zugeben.', 'Die 4 übrigen Eier und 100 g Mehl zugeben.'],
   ['tr', 'İki yumurtayı yarım su bardağı sütle çırpın.', '4 yumurtayı 1 su bardağı sütle çırpın.'],
   ['tr', '1 buçuk su bardağı un ekleyin.', '3 su bardağı un ekleyin.'],
+  ['en', 'Add the eggs one at a time with 100 g flour.', 'Add the eggs one at a time with 200 g flour.'],
+  ['en', 'Rub 2 tbsp oil over every part.', 'Rub 4 tbsp oil over every part.'],
+  ['en', 'Whisk the 2 yolks.', 'Whisk the 4 yolks.'],
+  ['en', 'Set aside 3 tbsp of the batter.', 'Set aside 6 tbsp of the batter.'],
+  ['tr', 'Yumurtaların 2 tanesini ayırın.', 'Yumurtaların 4 tanesini ayırın.'],
   ['tr', 'Unun 100 gramını ayırın.', "Unun 200 g'ını ayırın."],
 ])('%s × 2: %s', (language, text, expected) => {
   expect(scaleText(text, { ratio: 2, language })).toBe(expected)
@@ -75,7 +76,15 @@ test.each([
   ['en', 'Crack 1 egg into each well.'],
   ['en', 'Grease a 12-cup muffin tin.'],
   ['en', 'Use a 2 quart (1.9 l) baking dish.'],
-  ['en', 'Cut into 8 slices.'],
+  ['en', 'Cut each apple into 8 wedges.'],
+  ['en', 'Cut the potatoes into 8 pieces.'],
+  ['en', 'Split the cake into 3 layers.'],
+  ['en', 'Divide into 4 strands and braid.'],
+  ['en', 'Divide the batter into 2 parts.'],
+  ['en', 'Set 6 dough balls on each tray.'],
+  ['en', 'Fry 4 patties at a time.'],
+  ['de', 'Jede Rolle in 8 Stücke schneiden.'],
+  ['tr', 'Her elmayı 8 dilime bölün.'],
   ['en', 'Set out 2 large bowls.'],
   ['en', 'Grate 2 potatoes.'],
   ['en', 'Cook 3 minutes until eggs set.'],
@@ -88,11 +97,9 @@ test.each([
   ['en', 'Add half the eggs, then quarter the onions.'],
   ['en', 'Top with half an egg.'],
   ['en', 'Drain, keeping a cup of the water.'],
-  ['en', 'Roll into a log and cut 12 slices.'],
   ['en', 'Choose a bird of about 5 kg.'],
   ['en', 'Add 0.0000001 tsp salt and 9999999999999999999999999 g pepper.'],
   ['de', 'Teigstücke von 55 g flach drücken.'],
-  ['de', '4 Kugeln formen.'],
   ['de', '1 TL Füllung in die Mitte setzen.'],
   ['de', 'Mit einem Esslöffel Nocken abstechen.'],
   ['de', 'Mit zwei Teelöffeln Häufchen auf das Blech setzen.'],
@@ -106,7 +113,7 @@ test.each([
   ['de', 'In einen Topf mit 3 l Inhalt geben.'],
   ['de', 'Den Teig in Stücke von 80 g teilen.'],
   ['tr', "Hamuru 80 g'lık bezelere ayırın."],
-  ['de', 'In 4 Scheiben schneiden.'],
+  ['de', 'Die Eier in 4 Scheiben schneiden.'],
   ['tr', 'Her birine 1 yemek kaşığı harç koyun.'],
   ['tr', "400 g'lık konserveyi 2 litrelik tencereye boşaltın."],
 ])('%s × 2 stays: %s', (language, text) => {
@@ -128,9 +135,46 @@ test.each([
   ['en', 'Beat 1 large egg.', 3, 'Beat 3 large eggs.'],
   ['de', '1 Ei trennen.', 3, '3 Eier trennen.'],
   ['de', '2 Eier trennen.', 0.5, '1 Ei trennen.'],
+  ['de', 'Mit 2 Eiern verrühren.', 0.5, 'Mit 1 Ei verrühren.'],
+  ['de', 'Mit 1 Ei verrühren.', 2, 'Mit 2 Eiern verrühren.'],
   ['tr', '1 yumurta kırın.', 3, '3 yumurta kırın.'],
 ])('a counted food follows its number in %s: %s', (language, text, ratio, expected) => {
-  expect(scaleText(text, { ratio, language, foodIndex: createFoodIndex([EGG]) })).toBe(expected)
+  expect(scaleText(text, { ratio, language })).toBe(expected)
+})
+
+test.each([
+  ['en', 'Roll into 8 balls.', 2, 'Roll into 16 balls.'],
+  ['en', 'Roll into eight balls.', 2, 'Roll into 16 balls.'],
+  ['en', 'Roll into eight balls.', 1, 'Roll into eight balls.'],
+  ['en', 'Divide into 6 pieces and flatten each.', 0.75, 'Divide into 5 pieces and flatten each.'],
+  ['en', 'Pipe twelve fingers.', 0.5, 'Pipe 6 fingers.'],
+  ['en', 'Roll into a log and cut 12 slices.', 2, 'Roll into a log and cut 24 slices.'],
+  ['en', 'Shape 2 loaves.', 0.25, 'Shape 1 loaf.'],
+  ['en', 'Ladle into 6 warm bowls.', 0.5, 'Ladle into 3 warm bowls.'],
+  ['de', '10–12 Kugeln formen.', 2, '20–24 Kugeln formen.'],
+  ['de', 'Den Teig in 6 gleich große Stücke teilen.', 2, 'Den Teig in 12 gleich große Stücke teilen.'],
+  ['tr', 'Hamuru on bezeye ayırın.', 2, 'Hamuru 20 bezeye ayırın.'],
+  ['tr', 'Hamuru 6 eşit parçaya bölüp her birini açın.', 2, 'Hamuru 12 eşit parçaya bölüp her birini açın.'],
+])('a count of pieces scales in whole numbers in %s: %s × %d', (language, text, ratio, expected) => {
+  expect(scaleText(text, { ratio, language })).toBe(expected)
+})
+
+test.each([
+  ['2 tbsp oil', 'Brush each fillet with 2 tbsp oil.', 'Brush each fillet with 4 tbsp oil.'],
+  ['8 tbsp oil', 'Brush each fillet with 2 tbsp oil.', 'Brush each fillet with 2 tbsp oil.'],
+  ['3 kg turkey', 'Dry a bird of about 3 kg.', 'Dry a bird of about 6 kg.'],
+])('with %s in the list, %j × 2 is %j', (line, text, expected) => {
+  expect(scaleText(text, { ratio: 2, ingredientLines: [line] })).toBe(expected)
+})
+
+test('the batter for one crepe does not scale', () => {
+  const text = 'For crepes, use 1/4 cup batter.'
+
+  expect(scaleText(text, { ratio: 2, unitSystem: 'imperial' })).toBe(text)
+})
+
+test('an abbreviated measure at the end of a sentence has one period', () => {
+  expect(scaleText('Backpulver zugeben, 1 Pck.', { ratio: 0.5, language: 'de' })).toBe('Backpulver zugeben, ½ Pck.')
 })
 
 test('a Turkish portion weight converts with its ending', () => {
@@ -140,9 +184,9 @@ test('a Turkish portion weight converts with its ending', () => {
 })
 
 test('the number of a temperature is never also a count', () => {
-  const ingredients = [buildNamedQuantity(1, 'piece', 'egg at 70 degrees')]
+  const ingredientLines = ['1 egg at 70 degrees']
 
-  expect(scaleText('Heat to 350 degrees F.', { ratio: 2, ingredients })).toBe('Heat to 180 °C.')
+  expect(scaleText('Heat to 350 degrees F.', { ratio: 2, ingredientLines })).toBe('Heat to 180 °C.')
 })
 
 test('metric text at ratio 1 is untouched', () => {

@@ -1,8 +1,7 @@
-import { convertTemperatures } from '../../../app/domain/step/convertTemperatures'
-import { applyReplacements } from '../../../app/domain/step/replacements'
+import { formatStepText } from './formatStepText'
 
-function convertText(text, unitSystem, language = 'en') {
-  return applyReplacements(text, convertTemperatures(text, { unitSystem, language }))
+function convertText(text, unitSystem, language) {
+  return formatStepText(text, { unitSystem, language })
 }
 
 test.each([

@@ -2,7 +2,7 @@ import { roundToStep } from '../quantity/roundAmount'
 import { findTemperatures } from './findTemperatures'
 import { BOILING_CELSIUS, isCoreTemperature, isDialSetting, MIN_OVEN_CELSIUS } from './temperatureContext'
 
-const SCALES_BY_UNIT_SYSTEM = { metric: 'C', imperial: 'F' }
+const UNIT_SYSTEMS_BY_SCALE = { C: 'metric', F: 'imperial' }
 const OVEN_DIAL_STEPS = { C: 10, F: 25 }
 const FAHRENHEIT_PER_CELSIUS = 1.8
 const FREEZING_FAHRENHEIT = 32
@@ -49,18 +49,23 @@ function groupAdjacentTemperatures(temperatures) {
   return groups
 }
 
-/** Returns the replacements, [{ start, end, text }], that put the temperatures of `text` into `unitSystem`. */
-export function convertTemperatures(text, { unitSystem, language }) {
-  const scale = SCALES_BY_UNIT_SYSTEM[unitSystem]
+/**
+ * Returns the 'temperature' spans of `text`, except where it gives both scales. Each adds the written `degrees` and
+ * `unitSystem`, and the `convertedText` for the other unit system.
+ */
+export function findTemperatureSpans(text, language) {
   const temperatures = findTemperatures(text)
     .map(temperature => resolveScale(text, temperature, language))
     .filter(Boolean)
   return groupAdjacentTemperatures(temperatures)
-    .filter(group => group.every(temperature => temperature.scale !== scale))
+    .filter(group => group.every(({ scale }) => scale === group[0].scale))
     .flat()
     .map(temperature => ({
+      type: 'temperature',
       start: temperature.start,
       end: temperature.end,
-      text: formatInScale(text, temperature, scale),
+      degrees: temperature.degrees,
+      unitSystem: UNIT_SYSTEMS_BY_SCALE[temperature.scale],
+      convertedText: formatInScale(text, temperature, temperature.scale === 'C' ? 'F' : 'C'),
     }))
 }

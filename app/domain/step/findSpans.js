@@ -1,0 +1,95 @@
+import { findDurations } from '../duration/findDurations'
+import { sortSpans } from '../quantity/textScanning'
+import { findMeasure } from '../quantity/unitLookup'
+import { findMatches } from '../text/findMatches'
+import { foldText } from '../text/foldText'
+import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
+import { classifyNoteAmount, classifyStepAmount } from './amountRoles'
+import { findAmounts } from './findAmounts'
+import { findSizeSpans } from './findSizeSpans'
+import { findTemperatures } from './findTemperatures'
+import { findTemperatureSpans } from './findTemperatureSpans'
+
+/*
+ * A span is { type, start, end } for a part of a text that follows the ratio, the unit system or the pan.
+ * - 'amount' adds { quantity, isScaled, keepsUnitSystem, noun } and is rounded like the ingredient list.
+ * - 'pieces' adds { quantity, noun } and scales in whole numbers. `noun` is the word that follows the number's plural.
+ * - 'size', 'panShape' and 'temperature' are described where they are found.
+ */
+
+const WORDS = /[\p{L}\p{M}]+/gu
+const MAX_NOUN_DISTANCE = 60
+
+function locateNoun(text, { end, noun, textBefore }, language) {
+  const words = findMatches(text.slice(end, end + MAX_NOUN_DISTANCE), WORDS)
+  const word = words.find(([candidate]) => foldText(candidate) === noun)
+  if (!word) return null
+
+  const start = end + word.index
+  return {
+    start,
+    end: start + word[0].length,
+    isDative: AMOUNT_CONTEXT_PATTERNS[language].dativePrefix.test(textBefore),
+  }
+}
+
+/** Returns the span for a result of `findAmounts` that has been classified with a role other than 'fixed'. */
+export function createAmountSpan(text, amount, language) {
+  const { start, numberEnd, quantity, role, keepsUnitSystem = false } = amount
+  const end = role === 'pieces' || (quantity.unit === 'piece' && !quantity.unitLabel) ? numberEnd : amount.end
+  const noun = amount.noun ? locateNoun(text, { ...amount, end }, language) : null
+  if (role === 'pieces') return { type: 'pieces', start, end, quantity: { ...quantity, unitLabel: null }, noun }
+  return { type: 'amount', start, end, quantity, isScaled: role === 'total', keepsUnitSystem, noun }
+}
+
+/** Returns `previous` and `current` with what the `text` between them says about both. */
+function linkAmounts(text, previous, current, language) {
+  const separator = foldText(text.slice(previous.end, current.start))
+  const { equivalentSeparator, listSeparator } = AMOUNT_CONTEXT_PATTERNS[language]
+  if (
+    previous.role !== 'pieces' &&
+    previous.quantity.unit !== current.quantity.unit &&
+    equivalentSeparator.test(separator)
+  ) {
+    if (previous.measure?.isPackage) return [previous, { ...current, role: 'fixed' }]
+    // "Cut each into 3 pieces (50 g)"
+    if (previous.isCount && previous.role === 'fixed' && current.role !== 'fixed')
+      return [previous, { ...current, role: 'perPiece' }]
+    const keepsUnitSystem = !previous.isCount && !current.isCount
+    const role = previous.role === 'total' || current.hasSizeEnding ? current.role : previous.role
+    return [
+      { ...previous, keepsUnitSystem: previous.keepsUnitSystem || keepsUnitSystem },
+      { ...current, role, keepsUnitSystem: current.keepsUnitSystem || keepsUnitSystem },
+    ]
+  }
+
+  // "Top each with 20 g cheese and 1 tsp oil"
+  const isAlsoPerPiece = previous.role === 'perPiece' && current.role === 'total' && listSeparator.test(separator)
+  return [previous, isAlsoPerPiece ? { ...current, role: 'perPiece' } : current]
+}
+
+function findSpans(text, context, classifyAmount) {
+  const { language } = context
+  const sizeSpans = findSizeSpans(text, context)
+  const amounts = []
+  for (const amount of findAmounts(text, language, [...sizeSpans, ...findTemperatures(text), ...findDurations(text)])) {
+    const current = { ...amount, ...classifyAmount(amount, context) }
+    const previous = amounts.pop()
+    amounts.push(...(previous ? linkAmounts(text, previous, current, language) : [current]))
+  }
+  const amountSpans = amounts
+    .filter(({ role }) => role !== 'fixed')
+    .map(amount => createAmountSpan(text, amount, language))
+  return sortSpans([...amountSpans, ...sizeSpans, ...findTemperatureSpans(text, language)])
+}
+
+/** Returns the ordered spans of a step's `text`. `context` is the recipe's { language, ingredients, baseYield, pan }. */
+export function findStepSpans(text, context) {
+  return findSpans(text, context, classifyStepAmount)
+}
+
+/** Returns the ordered spans of the note of `ingredient`. */
+export function findNoteSpans({ note, unitLabel }, context) {
+  const isPackage = Boolean(findMeasure(unitLabel)?.isPackage)
+  return note ? findSpans(note[context.language], { ...context, isPackage }, classifyNoteAmount) : []
+}

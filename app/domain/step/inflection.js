@@ -1,0 +1,59 @@
+import { mapLanguages } from '../recipe/mapLanguages'
+import { foldText } from '../text/foldText'
+import { AMOUNT_VOCABULARIES } from './amountVocabulary'
+
+const NOUN_FORMS_BY_WORD = mapLanguages(language => {
+  const { shapes, parts, servings, eggs } = AMOUNT_VOCABULARIES[language]
+  return new Map(
+    [...shapes, ...parts, ...servings, ...eggs].flatMap(forms => forms.map(form => [foldText(form), forms])),
+  )
+})
+// A German plural with another ending takes "n" in the dative: "mit 2 Eiern".
+const INVARIABLE_PLURAL = /[nsaiou]$|eigelb$|eiweiss$/
+
+/** Returns the singular or plural of the noun `word`, or `word` if its forms are unknown. */
+export function inflectNoun(word, { isSingular, isDative, language, foodIndex }) {
+  const foldedWord = foldText(word)
+  const forms =
+    NOUN_FORMS_BY_WORD[language].get(foldedWord) ?? foodIndex.findFoodByExactName(word, language)?.names[language]
+  if (!forms?.some(form => foldText(form) === foldedWord)) return word
+
+  const [singular, plural = singular] = forms
+  if (isSingular) return singular
+  return isDative && !INVARIABLE_PLURAL.test(foldText(plural)) ? `${plural}n` : plural
+}
+
+const ENGLISH_ARTICLE = /(?:^|[\s(])a(n?) $/i
+const NUMBER_WITH_VOWEL_SOUND = /^(?:8|1[18](?!\d))/
+
+/** Returns the replacement that makes an English article before `offset` fit `numberText`, or null: "an 8 in pan". */
+export function inflectEnglishArticle(text, offset, numberText) {
+  const match = ENGLISH_ARTICLE.exec(text.slice(Math.max(0, offset - ' an '.length), offset))
+  if (!match) return null
+  const end = offset - 1
+  return { start: end - match[1].length, end, text: NUMBER_WITH_VOWEL_SOUND.test(numberText) ? 'n' : '' }
+}
+
+// A Turkish ending follows the sound of the spoken unit: "gramlık", "onsluk", "inçlik".
+// The columns are size, dative, locative, ablative, accusative, possessive accusative and instrumental.
+const TURKISH_ENDING_ROWS = [
+  ['g kg qt', "'lık 'a 'da 'dan 'ı 'ını 'la"],
+  ['ml l lb cm mm degree', "'lik 'ye 'de 'den 'yi 'sini 'yle"],
+  ['oz fl_oz', "'luk 'a 'ta 'tan 'u 'unu 'la"],
+  ['in', 'lik e te ten i ini le'],
+  ['tsp tbsp cup', 'lık na nda ndan nı nı yla'],
+].map(([units, endings]) => ({ units: units.split(' '), endings: endings.split(' ') }))
+const TURKISH_ENDING = /^['’]?(\p{L}+)/u
+const MAX_ENDING_LENGTH = 12
+
+/** Returns { length, text }: the length of the Turkish ending at `offset`, and its form after `unit`. Null if none. */
+export function inflectTurkishEnding(text, offset, unit) {
+  const [writtenEnding, letters] = TURKISH_ENDING.exec(text.slice(offset, offset + MAX_ENDING_LENGTH)) ?? []
+  const targetRow = TURKISH_ENDING_ROWS.find(({ units }) => units.includes(unit))
+  if (!writtenEnding || !targetRow) return null
+
+  const columnIndexes = TURKISH_ENDING_ROWS.map(({ endings }) =>
+    endings.findIndex(ending => ending.replace("'", '') === letters),
+  )
+  return { length: writtenEnding.length, text: targetRow.endings[Math.max(...columnIndexes)] ?? `'${letters}` }
+}
