@@ -31,7 +31,7 @@ function compileStep(step, { id: recipeId, ...recipe }) {
   }
 }
 
-function compileRecipe({ id, file, ingredients: rows, steps, ...fields }, catalog) {
+function compileRecipe({ id, file, illustration, ingredients: rows, steps, ...fields }, catalog) {
   const ingredients = rows.map(row => compileIngredient(row, id, catalog))
   return {
     id,

@@ -119,3 +119,7 @@ test('the hash changes exactly when the seed changes', () => {
   expect(repeatedHash).toBe(firstHash)
   expect(changedHash).not.toBe(firstHash)
 })
+
+test('a seed recipe omits its illustration', () => {
+  expect(compileRecipe({ illustration: { vessel: 'bowl', layers: [{ part: 'soup' }] } })).toEqual(compileRecipe({}))
+})
