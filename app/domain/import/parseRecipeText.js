@@ -11,6 +11,9 @@ import { assignRoles } from './structure/assignRoles'
 import { buildContent } from './structure/buildContent'
 import { findRecipeCard, isWebPage } from './structure/findRecipeCard'
 
+// The limits bound the parse time. A long web page has about 1,300 lines.
+const MAX_LINE_COUNT = 2000
+const MAX_INGREDIENT_COUNT = 200
 const PAGE_LAYOUT_STAGES = [joinTableCells, markBareStepNumbers]
 const NOTE_LAYOUT_STAGES = [splitInlineLists, repairScannedLines, joinContinuedLines, ...PAGE_LAYOUT_STAGES]
 
@@ -37,7 +40,7 @@ function locateNoteRecipe(noteLines) {
  * stood before the element `index` of the list 'ingredients' or 'steps'.
  */
 export function parseRecipeText(text) {
-  const { lines: inputLines, excessTexts } = readLines(text)
+  const { lines: inputLines, excessTexts } = readLines(text, MAX_LINE_COUNT)
   const locateRecipe = isWebPage(inputLines) ? locatePageRecipe : locateNoteRecipe
   const { lines, recipeLines, titleLine, unusedMetadataRole } = locateRecipe(inputLines)
   const language = detectLanguage(recipeLines)
@@ -52,12 +55,8 @@ export function parseRecipeText(text) {
     return role === 'metadata' ? unusedMetadataRole : role
   }
 
-  const content = buildContent(
-    new Map(lines.map((line, index) => [line, getFinalRole(line, lines[index + 1])])),
-    language,
-  )
-  content.removedLines = content.removedLines.concat(
-    excessTexts.map(excessText => ({ text: excessText, position: null })),
-  )
+  const finalRoles = new Map(lines.map((line, index) => [line, getFinalRole(line, lines[index + 1])]))
+  const content = buildContent(finalRoles, language, MAX_INGREDIENT_COUNT)
+  for (const excessText of excessTexts) content.removedLines.push({ text: excessText, position: null })
   return { title: titleLine && formatTitle(titleLine, yieldLine), ...metadata, language, ...content }
 }

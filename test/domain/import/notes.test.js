@@ -1,8 +1,11 @@
+import * as fc from 'fast-check'
+
 import { parseRecipeText } from '../../../app/domain/import/parseRecipeText'
 import { splitUnicodeWords } from '../../../app/domain/text/splitText'
 import { DE_NOTES } from './notes/de'
 import { EN_NOTES } from './notes/en'
 import { TR_NOTES } from './notes/tr'
+import { PROPERTY_OPTIONS } from './parserProperties'
 
 // A chat prefix, a title key or a step number.
 const LINE_PREFIX = /^(?:\[.*?\] \w+:|(?:#\+)?title:|\s*\d[.)-](?!\d))/i
@@ -32,4 +35,21 @@ describe.each(Object.entries({ en: EN_NOTES, de: DE_NOTES, tr: TR_NOTES }))('in 
       // A step can also hold the words of its subheading.
     }).toEqual({ ...expected, steps: expected.steps.map(words => expect.arrayContaining(words.split(' '))) })
   })
+})
+
+test('an ingredient or step is somewhere in the result, whatever lines surround it', () => {
+  const fixtureLines = [EN_NOTES, DE_NOTES, TR_NOTES].join('').split('\n')
+  const plainLines = fixtureLines.filter(line => !/^===|\||#\+|---/.test(line))
+  const property = fc.property(fc.array(fc.constantFrom(...plainLines), { maxLength: 40, size: 'max' }), lines => {
+    const resultWords = splitUnicodeWords(
+      JSON.stringify(parseRecipeText(lines.map(line => line.slice(2)).join('\n'))).replaceAll('\\n', ' '),
+    )
+    const recipeWords = lines
+      .filter(line => /^[IS]/.test(line))
+      .flatMap(line => splitUnicodeWords(line.slice(2).replace(LINE_PREFIX, '')))
+
+    expect(recipeWords.filter(word => !resultWords.includes(word))).toEqual([])
+  })
+
+  fc.assert(property, PROPERTY_OPTIONS)
 })

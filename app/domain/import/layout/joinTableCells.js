@@ -1,86 +1,66 @@
+import { findMatches } from '../../text/findMatches'
 import { classifyLine } from '../line/classifyLine'
 import { isUnitOnly } from '../line/lineShapes'
 
-const BARE_INTEGER = /^\d+$/
-const TABLE_KINDS = ['amount', 'phrase']
 const TABLE_WINDOW = 6
+// Each pattern reads the cell codes of getCellCode. Only its end shows that a table has the names first: the last
+// amount has no name after it.
+const NAME_FIRST_TABLE = /(?<![na])(?:p[na]){2,}(?![nap])/g
+// One amount and its name, or a whole column of amounts and then their names, as text recognition gives them.
+const AMOUNTS_BEFORE_NAMES = /(?<![na])([na]+)(p+)/g
 
-function countLeadingLines(lines, start, kind) {
-  let end = start
-  while (lines[end]?.kind === kind) end++
-  return end - start
+// "n" is a bare integer, "a" another amount, "p" a phrase that can be a name, and "-" any other line.
+function getCellCode({ kind, text, marker }) {
+  if (kind === 'amount') return /^\d+$/.test(text) ? 'n' : 'a'
+  return kind === 'phrase' && !marker ? 'p' : '-'
 }
 
 // A table has several separated amounts, unlike "3 cloves" in a list. Bare integers alone number steps or pages.
-function isInAmountTable(lines, index) {
-  const nearbyLines = lines.slice(Math.max(0, index - TABLE_WINDOW), index + TABLE_WINDOW)
-  const amountLines = nearbyLines.filter(line => line.kind === 'amount')
-  return amountLines.length > 1 && amountLines.some(line => !BARE_INTEGER.test(line.text))
+function isInTable(codes, index) {
+  return /a.*[na]|n.*a/.test(codes.slice(Math.max(0, index - TABLE_WINDOW), index + TABLE_WINDOW))
 }
 
-// Returns how many of the `amountCount` amounts before `index` have their names from `index` on.
-function countNamedAmounts(lines, index, amountCount) {
-  const nameCount = countLeadingLines(lines, index, 'phrase')
-  if (nameCount === 0 || lines[index].marker || !isInAmountTable(lines, index)) return 0
-  return nameCount >= amountCount ? amountCount : 1
-}
-
-function joinCells(amountLine, nextLine) {
-  return classifyLine({ text: `${amountLine.text} ${nextLine.text}`, marker: amountLine.marker })
-}
-
-// A table can have one cell each for the number, the unit and the name.
-function joinNumbersAndUnits(lines) {
-  const isUnitCell = index =>
-    lines[index - 1]?.kind === 'amount' &&
-    lines[index - 1].words.length === 0 &&
-    lines[index + 1]?.kind === 'phrase' &&
-    isUnitOnly(lines[index].foldedText)
-  return lines
-    .map((line, index) => (isUnitCell(index + 1) ? joinCells(line, lines[index + 1]) : line))
-    .filter((line, index) => !isUnitCell(index))
-}
-
-// Only the end of a table shows that its names come first: the last amount has no name after it.
-function joinNamesBeforeAmounts(lines) {
-  const isRowEnd = index => lines[index]?.kind === 'amount' && lines[index - 1]?.kind === 'phrase'
+// Each of the `pairs` is the index of an amount and the index of the cell to append to it.
+function joinPairs(lines, pairs) {
   const joinedLines = [...lines]
-  for (let end = 0; end < lines.length; end++) {
-    const isTableEnd = isRowEnd(end) && isRowEnd(end - 2) && !TABLE_KINDS.includes(lines[end + 1]?.kind)
-    if (!isTableEnd || !isInAmountTable(lines, end)) continue
-
-    let start = end
-    while (isRowEnd(start - 2)) start -= 2
-    if (lines[start - 2]?.kind === 'amount') continue
-
-    for (let index = start; index <= end; index += 2) {
-      joinedLines[index] = joinCells(lines[index], lines[index - 1])
-      joinedLines[index - 1] = null
-    }
+  for (const [amountIndex, cellIndex] of pairs) {
+    const amountLine = lines[amountIndex]
+    joinedLines[amountIndex] = classifyLine({ ...amountLine, text: `${amountLine.text} ${lines[cellIndex].text}` })
+    joinedLines[cellIndex] = null
   }
   return joinedLines.filter(Boolean)
 }
 
-function joinAmountsBeforeNames(lines) {
-  const joinedLines = [...lines]
-  for (let start = 0; start < lines.length; start++) {
-    const amountCount = countLeadingLines(lines, start, 'amount')
-    if (amountCount === 0) continue
-
-    start += amountCount
-    const rowCount = countNamedAmounts(lines, start, amountCount)
-    for (let nameIndex = start; nameIndex < start + rowCount; nameIndex++) {
-      joinedLines[nameIndex - rowCount] = joinCells(lines[nameIndex - rowCount], lines[nameIndex])
-      joinedLines[nameIndex] = null
-    }
-  }
-  return joinedLines.filter(Boolean)
+function findUnitPairs(lines) {
+  const precedesUnit = ({ kind, words }, index) =>
+    kind === 'amount' &&
+    words.length === 0 &&
+    lines[index + 2]?.kind === 'phrase' &&
+    isUnitOnly(lines[index + 1].foldedText)
+  return lines.flatMap((line, index) => (precedesUnit(line, index) ? [[index, index + 1]] : []))
 }
 
-/**
- * Joins each amount that stands on a line of its own with its name. A table gives the two in turn, in either order;
- * text recognition can give the whole column of amounts first.
- */
+function findNameFirstPairs(lines) {
+  const codes = lines.map(getCellCode).join('')
+  return findMatches(codes, NAME_FIRST_TABLE)
+    .filter(({ 0: table, index }) => isInTable(codes, index + table.length - 1))
+    .flatMap(({ 0: table, index }) =>
+      Array.from({ length: table.length / 2 }, (_, row) => [index + 2 * row + 1, index + 2 * row]),
+    )
+}
+
+function findAmountFirstPairs(lines) {
+  const codes = lines.map(getCellCode).join('')
+  return findMatches(codes, AMOUNTS_BEFORE_NAMES).flatMap(({ 1: amounts, 2: names, index }) => {
+    const nameIndex = index + amounts.length
+    if (!isInTable(codes, nameIndex)) return []
+    const length = names.length >= amounts.length ? amounts.length : 1
+    return Array.from({ length }, (_, row) => [nameIndex - length + row, nameIndex + row])
+  })
+}
+
+/** Joins each amount that stands on a line of its own with its unit and its name. */
 export function joinTableCells(lines) {
-  return joinAmountsBeforeNames(joinNamesBeforeAmounts(joinNumbersAndUnits(lines)))
+  const pairFinders = [findUnitPairs, findNameFirstPairs, findAmountFirstPairs]
+  return pairFinders.reduce((result, findPairs) => joinPairs(result, findPairs(result)), lines)
 }

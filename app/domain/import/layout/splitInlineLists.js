@@ -3,7 +3,7 @@ import { isDescriptor, stemWord } from '../../food/foodWords'
 import { LANGUAGES } from '../../recipe/enums'
 import { foldText } from '../../text/foldText'
 import { classifyLine } from '../line/classifyLine'
-import { endsWithAbbreviation, isUnitOnly } from '../line/lineShapes'
+import { endsWithAbbreviation, hasCapitalizedWord, isUnitOnly } from '../line/lineShapes'
 import { readLine } from '../line/readLines'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
@@ -28,9 +28,9 @@ function isModifier(word) {
 }
 
 // "finely chopped", "1 red", "for frying" and "about 200 g" describe the item before them.
-function isRemark({ kind, words }) {
+function isRemark({ kind, text, words }) {
   if (PHRASES.purposeWords.hasWord(words[0]) || PHRASES.valuePrefixes.hasWord(words[0])) return true
-  return kind === 'instruction' || words.every(isModifier)
+  return kind === 'instruction' || (words.every(isModifier) && !hasCapitalizedWord(text))
 }
 
 // Returns the items of the list `text`, or null when it is none or has fewer than `minAmountCount` amounts.

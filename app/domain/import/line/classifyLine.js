@@ -51,7 +51,7 @@ function findLabeledKind({ foldedText, words, marker }) {
   if (marker === 'number') return undefined
   if (PHRASES.teasers.matchesLine(words) || PHRASES.adLabels.matchesLine(words)) return 'boilerplate'
   const labelWords = splitWords(LABEL.exec(foldedText)?.[1] ?? '')
-  if (PHRASES.mailHeaders.matchesLine(labelWords)) return 'boilerplate'
+  if (PHRASES.mailHeaders.matchesLine(labelWords)) return 'frontMatter'
   if (PHRASES.noteHeadings.matchesLine(labelWords)) return 'tip'
   return PHRASES.asideHeadings.matchesLine(labelWords) ? 'asideHeading' : undefined
 }
@@ -114,20 +114,8 @@ function findKind(line) {
  */
 export function classifyLine({ text, marker = null, level, number, isIndented = false, followsBlankLine = false }) {
   const foldedText = foldText(text)
-  const words = splitWords(foldedText)
-  const endsSentence = shapes.hasSentenceEnd(foldedText)
-  const line = {
-    text,
-    marker,
-    level,
-    number,
-    isIndented,
-    followsBlankLine,
-    foldedText,
-    words,
-    endsSentence,
-    kind: null,
-  }
+  const line = { text, marker, level, number, isIndented, followsBlankLine, foldedText, words: splitWords(foldedText) }
+  line.endsSentence = shapes.hasSentenceEnd(foldedText)
   line.kind = findKind(line)
   return line
 }

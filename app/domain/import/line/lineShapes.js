@@ -1,4 +1,4 @@
-// Every predicate in this file takes folded text.
+// The predicates take folded text, apart from hasCapitalizedWord.
 import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
@@ -45,6 +45,8 @@ const SENTENCE_END = /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u
 // Patterns that are anchored at the end of the line search only this many characters.
 const ENDING_LENGTH = 20
 
+// A German noun such as "Gewürzgurken" can have the form of a participle.
+export const hasCapitalizedWord = text => /\p{Lu}\p{Ll}{3}/u.test(text)
 export const hasDigit = text => DIGIT.test(text)
 export const hasTemperature = text => TEMPERATURE.test(text)
 export const hasTimeOrTemperature = text => hasDigit(text) && (DURATION.test(text) || hasTemperature(text))

@@ -6,8 +6,6 @@ import { classifyLine } from './classifyLine'
 import { normalizeText, removeBullets } from './normalizeText'
 import { removeMarkup } from './removeMarkup'
 
-// More than the line count of a long web page. The limit bounds the parse time.
-const MAX_LINE_COUNT = 2000
 // A browser copies adjacent inline elements with no space between them: "500 gMehl".
 const ATTACHED_UNIT = /^[\d¼-¾][\d.,/]{0,5} ?([A-Za-z]{1,5}?)(?=[A-ZÄÖÜ][a-zäöü])/gm
 // "#soup" is a hashtag, but "##Soup" is a heading.
@@ -39,8 +37,12 @@ export function readLine(text) {
   return classifyLine(splitMarker(text))
 }
 
-const isTimeValue = ([line, nextLine]) =>
-  (line?.kind === 'metadata' && /^\d/.test(line.text)) || (line?.kind === 'amount' && nextLine?.kind === 'metadata')
+// "Vorbereitung" above "10 Min.", or above "10" and "Minuten"
+function isTimeLabel({ kind, marker, foldedText }, index, lines) {
+  if (kind !== 'stepHeading' || marker || !startsWithMetadata(foldedText)) return false
+  const valueLine = lines[index + (lines[index + 1]?.kind === 'amount' ? 2 : 1)]
+  return valueLine?.kind === 'metadata' && /^\d/.test(lines[index + 1].text)
+}
 
 function classifyLines(rawLines) {
   const lines = []
@@ -59,16 +61,7 @@ function classifyLines(rawLines) {
       pendingMarker = null
     }
   }
-  // "Vorbereitung" above "10 Min." labels a time.
-  lines.forEach((line, index) => {
-    if (
-      line.kind === 'stepHeading' &&
-      !line.marker &&
-      startsWithMetadata(line.foldedText) &&
-      isTimeValue(lines.slice(index + 1, index + 3))
-    )
-      line.kind = 'metadata'
-  })
+  for (const line of lines.filter(isTimeLabel)) line.kind = 'metadata'
   // Spacing that every line has tells nothing about the structure.
   for (const property of ['followsBlankLine', 'isIndented']) {
     if (lines.slice(1).every(line => line[property])) lines.forEach(line => (line[property] = false))
@@ -84,15 +77,15 @@ function readFrontMatterField(field) {
   return isRecipeField ? lines : lines.map(line => ({ ...line, kind: 'frontMatter' }))
 }
 
-/** Returns { lines, excessTexts }: the classified lines of `text`, and the text of those beyond MAX_LINE_COUNT. */
-export function readLines(text) {
+/** Returns { lines, excessTexts }: the classified lines of `text`, and the text of those beyond `maxLineCount`. */
+export function readLines(text, maxLineCount = Infinity) {
   const normalizedText = normalizeText(text)
   const [frontMatter = '', , fields = ''] = FRONT_MATTER.exec(normalizedText) ?? []
   const rawLines = removeMarkup(normalizedText.slice(frontMatter.length))
     .replace(ATTACHED_UNIT, (amount, unit) => (findUnit(unit, 'de') ? `${amount} ` : amount))
     .split('\n')
   let lineCount = 0
-  const excessIndex = rawLines.findIndex(rawLine => rawLine !== '' && ++lineCount > MAX_LINE_COUNT)
+  const excessIndex = rawLines.findIndex(rawLine => rawLine !== '' && ++lineCount > maxLineCount)
   const excessTexts = excessIndex === -1 ? [] : rawLines.splice(excessIndex).filter(Boolean)
   return {
     lines: [...fields.split(FIELD_START).flatMap(readFrontMatterField), ...classifyLines(rawLines)],

@@ -67,7 +67,6 @@ function countTitleSigns(index, { lines, keys, recipeStems, storyStems }) {
     sharesWordsWithRecipe: countItems(stems, stem => recipeStems.has(stem)) > 1,
     opensCard: metadataCount > 0 || nextLines.slice(0, 3).some(({ kind }) => kind === 'ingredientHeading'),
     precedesMetadataList: metadataCount > 1,
-    isOutsideMetadata: lines.slice(Math.max(0, index - 3), index).every(({ kind }) => kind !== 'metadata'),
     isOutsideMenu: nextLines.slice(0, 2).some(({ kind }) => kind !== 'phrase'),
   }
   return countItems(Object.values(signs), Boolean)

@@ -1,26 +1,21 @@
+import { isDescriptor } from '../../food/foodWords'
 import { trimPunctuation } from '../ingredientLine/splitNameAndNotes'
 import { endsMidPhrase, joinLines } from '../layout/joinLines'
-import { isDescriptor } from '../../food/foodWords'
-import { hasDigit } from '../line/lineShapes'
+import { hasCapitalizedWord, hasDigit } from '../line/lineShapes'
 import { mentionsPan } from '../metadata/metadataPatterns'
 import { parseIngredientLine } from '../parseIngredientLine'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 
-// Parsing an ingredient is the slowest step, so this limit bounds the parse time.
-const MAX_INGREDIENT_COUNT = 200
 const MAX_JOINED_LINES = 4
 
 // "(optional)", ", cubed", "or margarine" and "finely chopped" on a line of their own
 function continuesIngredient(previousLine, { kind, marker, text, words }, language) {
-  if (marker || kind === 'ingredient' || kind === 'amount') return false
+  if (marker || kind === 'ingredient' || kind === 'amount' || words.length === 0) return false
   if (text.startsWith('(')) return text.endsWith(')')
   if (text.startsWith(',') || endsMidPhrase(previousLine) || PHRASES.conjunctions.matchesStart(words)) return true
   if (previousLine.text.lastIndexOf('(') > previousLine.text.lastIndexOf(')')) return text.includes(')')
-  return (
-    words.length > 0 &&
-    words.every(word => isDescriptor(word, language ?? 'en') || PHRASES.connectives.hasWord(word)) &&
-    !PHRASES.staples.hasWord(words.at(-1))
-  )
+  const isModifier = word => isDescriptor(word, language ?? 'en') || PHRASES.connectives.hasWord(word)
+  return words.every(isModifier) && !hasCapitalizedWord(text) && !PHRASES.staples.hasWord(words.at(-1))
 }
 
 // Returns [{ line, role }], with one line for each ingredient.
@@ -45,36 +40,60 @@ function namesPart(line, entries) {
   return line.kind !== 'noteHeading' && !hasDigit(line.text) && !isPlainHeading(line) && entries.some(isSibling)
 }
 
+class ContentBuilder {
+  ingredients = []
+  steps = []
+  noteLines = []
+  removedLines = []
+  // The labels that wait for the next row.
+  labels = []
+  #listName = 'ingredients'
+  #group = null
+
+  addIngredient(ingredient) {
+    if (this.labels.length > 0 || this.#listName === 'steps') this.#group = this.labels.splice(0).join(': ') || null
+    this.ingredients.push({ ...ingredient, group: this.#group })
+    this.#listName = 'ingredients'
+  }
+
+  addStep({ text }) {
+    this.steps.push({ text: [...this.labels.splice(0), text].join(': ') })
+    this.#listName = 'steps'
+  }
+
+  addLabel({ text, words }) {
+    if (PHRASES.ungroupedHeadings.matchesWhole(words) || PHRASES.fillers.matchesWhole(words)) this.#group = null
+    else this.labels.push(trimPunctuation(text))
+  }
+
+  addHeading(line) {
+    this.#listName = line.kind === 'ingredientHeading' ? 'ingredients' : 'steps'
+    if (!isPlainHeading(line)) this.removeLine(line, { isInside: false })
+  }
+
+  removeLine({ text }, { isInside }) {
+    const position = isInside ? { list: this.#listName, index: this[this.#listName].length } : null
+    this.removedLines.push({ text, position })
+  }
+}
+
 /**
  * Returns { ingredients, steps, note, removedLines } for a Map from line to role. A label becomes the group of the
- * ingredients below it, or opens the step below it: "Sauce: Melt the butter."
+ * ingredients below it, or opens the step below it: "Sauce: Melt the butter." Besides the roles of assignRoles, a line
+ * can be 'outside' the recipe, or 'used' for its title, yield or time.
  */
-export function buildContent(rolesByLine, language) {
+export function buildContent(rolesByLine, language, maxIngredientCount = Infinity) {
   const entries = joinContinuations(rolesByLine, language)
-  const content = { ingredients: [], steps: [] }
-  const [noteTexts, removedLines] = [[], []]
-  let [labels, group, list] = [[], null, 'ingredients']
-
+  const builder = new ContentBuilder()
+  const { ingredients, steps, noteLines, labels, removedLines } = builder
   for (const { line, role } of entries) {
-    const { text, kind, words } = line
-    if (role === 'ingredient' && content.ingredients.length < MAX_INGREDIENT_COUNT) {
-      if (labels.length > 0 || list === 'steps') group = labels.join(': ') || null
-      content.ingredients.push({ ...parseIngredientLine(text, language), group })
-      ;[labels, list] = [[], 'ingredients']
-    } else if (role === 'step') {
-      content.steps.push({ text: [...labels, text].join(': ') })
-      ;[labels, list] = [[], 'steps']
-    } else if (role === 'label' || (role === 'heading' && namesPart(line, entries))) {
-      if (PHRASES.ungroupedHeadings.matchesWhole(words) || PHRASES.fillers.matchesWhole(words)) group = null
-      else labels.push(trimPunctuation(text))
-    } else if (role === 'heading') {
-      list = kind === 'ingredientHeading' ? 'ingredients' : 'steps'
-      if (!isPlainHeading(line)) removedLines.push({ text, position: null })
-    } else if (role === 'note') {
-      noteTexts.push(text)
-    } else if (role !== 'used') {
-      removedLines.push({ text, position: role === 'outside' ? null : { list, index: content[list].length } })
-    }
+    const isIngredient = role === 'ingredient' && ingredients.length < maxIngredientCount
+    if (isIngredient) builder.addIngredient(parseIngredientLine(line.text, language))
+    else if (role === 'step') builder.addStep(line)
+    else if (role === 'label' || (role === 'heading' && namesPart(line, entries))) builder.addLabel(line)
+    else if (role === 'heading') builder.addHeading(line)
+    else if (role === 'note') noteLines.push(line.text)
+    else if (role !== 'used') builder.removeLine(line, { isInside: role !== 'outside' })
   }
-  return { ...content, note: [...noteTexts, ...labels].join('\n') || null, removedLines }
+  return { ingredients, steps, note: [...noteLines, ...labels].join('\n') || null, removedLines }
 }

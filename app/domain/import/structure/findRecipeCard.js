@@ -1,6 +1,6 @@
 import { hasCookingVerb } from '../line/hasCommand'
 import { PHRASES } from '../vocabulary/pageVocabulary'
-import { createRepetitionTest, findListCopy, removeSplitParagraphs } from './repetitions'
+import { createRepetitionTest, findListCopy } from './repetitions'
 
 const MIN_PAGE_SIGN_COUNT = 3
 const MIN_PAGE_LINE_COUNT = 25
@@ -26,23 +26,22 @@ export function isWebPage(lines) {
   return lines.length >= MIN_PAGE_LINE_COUNT && signs.length >= MIN_PAGE_SIGN_COUNT + markedHeadings.length
 }
 
+function closesList({ kind, marker, words, endsSentence }) {
+  if (kind === 'instruction') return endsSentence && marker !== 'bullet'
+  return kind === 'stepHeading' || METHOD_END_KINDS.includes(kind) || PHRASES.ingredientHeadings.matchesWhole(words)
+}
+
 // Returns each run of lines with amounts as { start, end, amountCount }.
 function findLists(lines) {
   const lists = []
   let list = null
   lines.forEach((line, index) => {
-    if (line.kind === 'ingredient') {
-      if (!list || index - list.end > MAX_GAP_LINES.list) lists.push((list = { start: index, amountCount: 0 }))
-      list.end = index + 1
-      list.amountCount++
-    } else if (
-      line.kind === 'stepHeading' ||
-      METHOD_END_KINDS.includes(line.kind) ||
-      (line.kind === 'instruction' && line.endsSentence && line.marker !== 'bullet') ||
-      PHRASES.ingredientHeadings.matchesWhole(line.words)
-    ) {
-      list = null
-    }
+    if (list && (closesList(line) || index - list.end > MAX_GAP_LINES.list)) list = null
+    if (line.kind !== 'ingredient') return
+    if (!list) lists.push({ start: index, amountCount: 0 })
+    list = lists.at(-1)
+    list.end = index + 1
+    list.amountCount++
   })
   return lists
 }
@@ -168,7 +167,7 @@ export function findRecipeCard(lines) {
   const { list, start, methodStart, end } = card
   const cardLines = new Set([
     ...lines.slice(start, methodStart < start ? list.end : findListCopy(lines, start, methodStart)),
-    ...removeSplitParagraphs(lines.slice(methodStart, end)),
+    ...lines.slice(methodStart, end),
     ...findNoteLines(lines, end),
   ])
   return lines.filter(line => cardLines.has(line))

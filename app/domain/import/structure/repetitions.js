@@ -2,7 +2,6 @@ const MIN_KNOWN_WORD_RATIO = 0.75
 const MIN_COPY_RATIO = 0.8
 const MIN_COPY_LENGTH = 4
 const MAX_COMPARED_ITEMS = 150
-const MAX_REPETITION_DISTANCE = 8
 
 /** Returns a function that tells whether a line only repeats the words of `ingredientLines`, in any amounts. */
 export function createRepetitionTest(ingredientLines) {
@@ -29,16 +28,4 @@ export function findListCopy(lines, start, end) {
   let index = lines.indexOf(firstCopiedItem)
   while (headerTexts.includes(lines[index - 1].text)) index--
   return index
-}
-
-/** A page with a layout for each screen size prints a paragraph, and then the same text as separate steps. */
-export function removeSplitParagraphs(lines) {
-  const isSplitAt = ({ text }, index) =>
-    text.startsWith(lines[index].text) && text.startsWith(`${lines[index].text} ${lines[index + 1]?.text}`)
-  return lines.filter(
-    (line, index) =>
-      !lines
-        .slice(index + 1, index + MAX_REPETITION_DISTANCE)
-        .some((part, offset) => isSplitAt(line, index + 1 + offset)),
-  )
 }

@@ -3,7 +3,6 @@ import { findTimes } from '../metadata/parseTimes'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 import { findLabels } from './findLabels'
 
-const NUTRIENT_ROW = /^[a-z :]{3,25}[\d.,]+ ?(?:m?g|kcal)\b/
 const CONTENT_KINDS = ['ingredient', 'instruction', 'sentence', 'phrase']
 
 // "Backzeit: 45 Minuten" is metadata above the ingredients, and an instruction among the steps.
@@ -13,16 +12,6 @@ function isCookingTime({ foldedText }, previousBlock) {
   if (previousBlock.type === 'metadata') return false
   const { total, preparation, cooking } = findTimes(foldedText)
   return !total && !preparation && (previousBlock.type !== 'stepHeading' || cooking > 0)
-}
-
-// "Sugar 3 g" below "Fat 9 g"
-function continuesNutritionTable({ kind, foldedText }, previousBlock) {
-  return (
-    previousBlock?.type === 'metadata' &&
-    kind !== 'instruction' &&
-    NUTRIENT_ROW.test(foldedText) &&
-    NUTRIENT_ROW.test(previousBlock.lines[0].foldedText)
-  )
 }
 
 // The sentence after "Advertisement" is the ad when it exclaims and gives no instruction.
@@ -57,7 +46,6 @@ export function splitBlocks(lines) {
 
   function getType(line, index) {
     if (isAdText(line, lines[index - 1])) return 'boilerplate'
-    if (index > listStart && continuesNutritionTable(line, blocks.at(-1))) return 'metadata'
     if (CONTENT_KINDS.includes(line.kind)) return labels.has(line) ? 'label' : 'content'
     if (line.kind === 'amount' && line.words.length > 0) return 'content'
     const isInstruction =
@@ -67,8 +55,10 @@ export function splitBlocks(lines) {
 
   lines.forEach((line, index) => {
     const type = getType(line, index)
-    if (type === 'content' && blocks.at(-1)?.type === type && !startsBlock(line, lines[index + 1], blocks.at(-1).lines))
-      blocks.at(-1).lines.push(line)
+    const block = blocks.at(-1)
+    const continuesBlock =
+      type === 'content' && block?.type === type && !startsBlock(line, lines[index + 1], block.lines)
+    if (continuesBlock) block.lines.push(line)
     else blocks.push({ type, lines: [line] })
   })
   return blocks

@@ -92,4 +92,40 @@ I Marzipan
 S Die Äpfel werden ausgehöhlt und mit dem Marzipan gefüllt.
 S Dann kommen sie eine halbe Stunde ins Rohr.
 - Guten Appetit!
+=== nested lists and a remark
+T # Flammkuchen
+- Tags: schnell, Ofen
+- ## Zutaten
+- * Teig
+I   * 250 g Mehl
+I   * 125 ml Wasser
+- * Belag
+I   * 1 Becher Schmand
+I   * Speck
+
+- Die Mengen sind geschätzt
+- ## Zubereitung
+S Dünn ausrollen und belegen
+=== items without amounts that resemble labels, participles and verbs
+T Toast
+- Zutaten
+I Toastbrot
+I 4 Scheiben Käse
+I Gewürzgurken
+I 4 Scheiben Schinken
+I Preiselbeeren
+I 1 Dose Ananasscheiben
+S Stapeln und überbacken
+=== steps behind arrows
+T Muffins
+
+I 250g Mehl
+I 2 TL Backpulver
+S -> mischen
+
+I 2 Eier
+I 100 ml Öl
+S -> verquirlen, unterheben
+
+S 25 Min / 180 °C
 `

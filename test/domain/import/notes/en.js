@@ -151,4 +151,49 @@ I 2 tbsp flour
 I 500 ml stock
 
 S Brown the flour in the dripping, then whisk in the stock.
+=== an e-mail
+- From: Dad
+- Subject: Re: stew
+
+T Beef stew
+I 500g shin
+I a big spoon of mustard
+S Leave on a low heat for at least 2 hours.
+- Hope that helps
+- Sent from my phone
+=== a scanned page below a chapter header
+- CHAPTER THREE
+- Soups and Stews
+T Leek and Potato Soup
+- Serves 4
+I 2 leeks
+I 500 g potatoes
+S Simmer both for 20 minutes.
+=== a web page whose second part has the longer list
+- Home
+- Recipes
+- Search
+- Log in
+T Rhubarb custard tart
+- Print this recipe
+- Prep time: 30 min
+- Cook time: 40 min
+- We make this rhubarb tart every April.
+- Ingredients for the pastry
+I 200 g flour
+I 100 g butter
+I 1 yolk
+- Method
+S Rub together and chill.
+S Bake blind for 15 minutes.
+- Ingredients for the custard
+I 400 g rhubarb
+I 300 ml cream
+I 80 g sugar
+I 3 eggs
+- Method
+S Whisk, pour over the rhubarb and bake for 25 minutes.
+- 2 Comments
+- I would add 1 tsp ginger and bake it longer.
+- Reply
 `
