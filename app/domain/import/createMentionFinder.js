@@ -1,18 +1,12 @@
 import { listFoodNames } from '../food/createFoodIndex'
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
-import { isDescriptor, splitFoldedWords, stemWord } from '../food/foodWords'
+import { isDescriptor, isWordForm, splitFoldedWords, stemWord } from '../food/foodWords'
 import { PHRASES } from './vocabulary/pageVocabulary'
 
 const MIN_KEYWORD_LENGTH = 3
 const MIN_COMPOUND_PART_LENGTH = 4
 // A whole name ranks by its word count, so "chicken stock" in a step is not also a mention of "chicken".
 const RANKS = { keyword: 0.5, compoundPart: 0.25 }
-
-function isWordForm(word, nameWord, language) {
-  const stem = stemWord(nameWord, language)
-  if (!word.startsWith(stem)) return false
-  return stemWord(word, language) === stem || FOOD_VOCABULARY[language].nounEnding.test(word.slice(stem.length))
-}
 
 // "Brühe" mentions "Gemüsebrühe", and "Zwiebelwürfel" mentions "Zwiebeln".
 function isCompoundPart(word, nameWord, language) {

@@ -26,7 +26,7 @@ function splitNouns(text) {
  * - identifierPrefixes: a number after one counts nothing ("step 2"). resultPrefixes: start a result ("into 8 slices").
  * - dativePrefixes: put the counted noun into the dative.
  * - sourcePrefixes: in a note, a count after one is an equivalent amount ("from 2 lemons").
- * - fillers: can stand between a count and its noun. nounSuffixes: endings of a noun that stemWord keeps.
+ * - fillers: can stand between a count and its noun.
  */
 export const AMOUNT_VOCABULARIES = {
   en: {
@@ -76,7 +76,6 @@ export const AMOUNT_VOCABULARIES = {
     dativePrefixes: [],
     sourcePrefixes: splitPhrases('from, juice of, zest of'),
     fillers: splitPhrases('remaining, other'),
-    nounSuffixes: [],
   },
   de: {
     containers: splitPhrases(`
@@ -120,7 +119,6 @@ export const AMOUNT_VOCABULARIES = {
     dativePrefixes: splitPhrases('mit, aus, von, zu'),
     sourcePrefixes: splitPhrases('von, entspricht'),
     fillers: splitPhrases('der, weitere, übrigen, restlichen, ganze, verquirlte, verquirlten'),
-    nounSuffixes: ['er', 'ern'],
   },
   tr: {
     containers: splitPhrases('tencere, kalıp, kalıb, kavanoz, şişe, paket, kutu, konserve, hacimli, kapasiteli'),
@@ -155,6 +153,5 @@ export const AMOUNT_VOCABULARIES = {
     dativePrefixes: [],
     sourcePrefixes: [],
     fillers: splitPhrases('bütün, tam'),
-    nounSuffixes: splitPhrases('i, u, yi, yu, ni, nu, in, un, nin, nun, la, le, yla, yle'),
   },
 }

@@ -1,4 +1,4 @@
-import { isDescriptor, splitFoldedWords, stemWord } from '../food/foodWords'
+import { isDescriptor, isWordForm, splitFoldedWords, stemWord } from '../food/foodWords'
 import { foldText } from '../text/foldText'
 import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
@@ -9,13 +9,8 @@ function splitLeadingWords(textAfter) {
   return splitFoldedWords(LEADING_WORDS.exec(textAfter)?.[0] ?? '')
 }
 
-function listWordForms(word, language) {
-  return [word, stemWord(word, language), ...AMOUNT_VOCABULARIES[language].nounSuffixes.map(suffix => word + suffix)]
-}
-
-function includesWordForm(words, word, language) {
-  const forms = listWordForms(word, language)
-  return words.some(candidate => listWordForms(candidate, language).some(form => forms.includes(form)))
+function includesWordForm(nameWords, word, language) {
+  return nameWords.some(nameWord => isWordForm(word, nameWord, language))
 }
 
 function isModifier(word, language) {

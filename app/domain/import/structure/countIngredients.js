@@ -51,7 +51,7 @@ function findEnclosedListEnd(lines) {
 
 // Unmarked text without amounts: a subtitle above the list, a remark below its bullets, or a link among its buttons.
 function isDetachedText(lines, { section, previousLine, previousRole, expectsList, ingredientLines }) {
-  if (lines[0].marker || lines.some(hasAmount) || previousRole === 'label') return false
+  if (lines[0].marker || lines.some(hasAmount) || previousRole === 'label' || lines[0].text.endsWith(':')) return false
   if (ingredientLines.length === 0)
     return expectsList && (section === null || lines[0].endsSentence) && !lines.some(resemblesItem)
   if (previousRole === 'ingredient') return previousLine.marker !== null
