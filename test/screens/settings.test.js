@@ -81,6 +81,19 @@ describe('backup', () => {
     expect(queryButton('Plain Porridge')).toBeOnTheScreen()
   })
 
+  test('the progress of a backup replaces the pressed row, and the outcome names the file', async () => {
+    services.fileSystem.saveFile.mockImplementation(async ({ writeContent }) => {
+      await writeContent(() => new Promise(resolve => setTimeout(resolve, 1000)))
+      return true
+    })
+
+    await userEvent.press(queryButton('Save a backup'))
+    expect([screen.queryAllByRole('progressbar').length, queryButton('Save a backup')]).toEqual([1, null])
+
+    await advanceTime(20_000)
+    expect(screen.getByText(/simmerfold-backup-.*\.zip/)).toBeOnTheScreen()
+  })
+
   test('a backup that cannot be shared is reported', async () => {
     suppressWarnings()
     services.fileSystem.shareFile.mockRejectedValue(new Error('Sharing failed'))

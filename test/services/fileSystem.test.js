@@ -1,7 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { shareAsync } from 'expo-sharing'
 import { fileSystem } from '../../app/services/fileSystem'
-import { contentByUri, openHandles } from './support/fakeExpoFileSystem'
+import { photoFiles } from '../../app/services/photoFiles'
+import { USER_STEW } from '../support/recipeBuilders'
+import { launchSampleStores } from '../support/sampleStores'
+import { clearFileSystem, contentByUri, Directory, openHandles } from './support/fakeExpoFileSystem'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-file-system', () => require('./support/fakeExpoFileSystem'))
@@ -17,18 +20,70 @@ function pickExportFile() {
   return fileSystem.pickFile()
 }
 
-beforeEach(() => contentByUri.clear())
+function describeFile(fileName, texts) {
+  async function writeContent(writeBytes) {
+    for (const text of texts) await writeBytes(Buffer.from(text))
+  }
+  return { fileName, mimeType: 'application/zip', writeContent }
+}
+
+beforeEach(() => {
+  clearFileSystem()
+  const pickedDirectory = new Directory('content://documents')
+  pickedDirectory.create()
+  Directory.pickDirectoryAsync.mockResolvedValue(pickedDirectory)
+})
 
 afterEach(() => jest.useRealTimers())
 
-test('shareFile replaces an earlier file and finishes writing before it shares', async () => {
-  contentByUri.set('file:///cache/backup.json', 'earlier backup')
-  shareAsync.mockImplementation(uri => contentByUri.get(uri))
+test('shareFile finishes writing before it shares', async () => {
+  shareAsync.mockImplementation(uri => [contentByUri.get(uri), openHandles.size])
 
-  await fileSystem.shareFile({ fileName: 'backup.json', text: '{}', mimeType: 'application/json' })
+  await fileSystem.shareFile(describeFile('backup.zip', ['ab', 'cd']))
 
-  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/backup.json', { mimeType: 'application/json' })
-  expect(shareAsync).toHaveLastReturnedWith('{}')
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/shared/backup.zip', { mimeType: 'application/zip' })
+  expect(shareAsync).toHaveLastReturnedWith(['abcd', 0])
+})
+
+test('shareFile deletes the previously shared file', async () => {
+  await fileSystem.shareFile(describeFile('first.zip', ['a']))
+
+  await fileSystem.shareFile(describeFile('second.zip', ['b']))
+
+  expect([...contentByUri.keys()]).toEqual(['file:///cache/shared/second.zip'])
+})
+
+test('a backup saved into a picked directory is restored from there', async () => {
+  const source = await launchSampleStores({ fileSystem })
+  await source.recipes.saveRecipe(USER_STEW)
+  await source.transfer.saveBackup()
+  const name = source.transfer.outcome.result.fileName
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name, uri: `content://documents/${name}` }] })
+  const target = await launchSampleStores({ fileSystem })
+
+  await target.transfer.restoreBackup()
+
+  expect(await target.recipes.loadRecipe('stew')).toEqual(USER_STEW)
+})
+
+test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])('saveFile resolves to false on %s', async code => {
+  Directory.pickDirectoryAsync.mockRejectedValue({ code })
+
+  expect(await fileSystem.saveFile(describeFile('backup.zip', ['a']))).toBe(false)
+})
+
+test('saveFile rejects on any other picker error', async () => {
+  Directory.pickDirectoryAsync.mockRejectedValue(new Error('No activity'))
+
+  await expect(fileSystem.saveFile(describeFile('backup.zip', ['a']))).rejects.toThrow('No activity')
+})
+
+test('saveFile deletes an incomplete file', async () => {
+  const writeContent = () => Promise.reject(new Error('ENOSPC'))
+
+  await expect(fileSystem.saveFile({ fileName: 'backup.zip', writeContent })).rejects.toThrow('ENOSPC')
+
+  expect([contentByUri.size, openHandles.size]).toEqual([0, 0])
 })
 
 test('pickFile accepts any type and returns the name and size', async () => {
@@ -78,4 +133,13 @@ test('shareDatabaseFile shares the database by its file URI', async () => {
   await fileSystem.shareDatabaseFile()
 
   expect(shareAsync).toHaveBeenLastCalledWith('file:///files/SQLite/simmerfold.db')
+})
+
+test('renameCorruptDatabase keeps the photos under another directory name', async () => {
+  jest.useFakeTimers({ now: 1234 })
+  await photoFiles.writeBytes('a.jpg', Buffer.from('pixels'))
+
+  await fileSystem.renameCorruptDatabase()
+
+  expect([...contentByUri.keys()]).toEqual(['file:///documents/simmerfold-damaged-1234-photos/a.jpg'])
 })

@@ -111,3 +111,15 @@ test('an import that fails between batches is completed by the next one', async 
   expect((await importArchive(largeArchive)).error).toEqual({ code: 'unknown' })
   expect((await importArchive(largeArchive)).result).toMatchObject({ importedCount: 10, duplicateCount: 50 })
 })
+
+test.each([
+  { yield: '0' },
+  { yield: '0 servings', totalTime: '30 sec' },
+  { ingredients: `0 g salt\n1/0 cup milk\n${'9'.repeat(400)} g flour` },
+])('a recipe with the odd values of case %# is imported, backed up and restored', async fields => {
+  await importArchive(zipSync({ 'Tea.melarecipe': encodeMelaRecipe({ title: 'Tea', ...fields }) }))
+
+  const { result } = await restoreBackup(await launchSampleStores(), await saveBackup(stores))
+
+  expect(result.recipeCount).toBe(1)
+})

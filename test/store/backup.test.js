@@ -1,8 +1,8 @@
 import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
 import { readBackupRecords, replaceInBackup } from '../support/backupFiles'
-import { dumpDatabase } from '../support/databaseFaults'
-import { advanceTime } from '../support/launchStores'
-import { OMELET, USER_STEW } from '../support/recipeBuilders'
+import { blockStatement, dumpDatabase } from '../support/databaseFaults'
+import { advanceTime, relaunchStores } from '../support/launchStores'
+import { OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
 import { getShoppingLines, launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
 
 const FIRST_VERSION = { title: 'First', note: 'First', isFavorite: true, aisle: 'pantry', chime: false }
@@ -125,4 +125,70 @@ test('cancelling the file picker shows no outcome', async () => {
   await target.transfer.restoreBackup()
 
   expect(target.transfer).toMatchObject({ activeTask: null, outcome: null })
+})
+
+test('a setting chosen on the new device overrides only that setting', async () => {
+  await advanceTime(1000)
+  await target.settings.setLanguage('de')
+
+  await restoreBackup(target, backupBytes)
+
+  expect(target.settings.values).toMatchObject({ language: 'de', chime: false })
+})
+
+test('the untouched defaults of the old device are restored', async () => {
+  const oldDevice = await launchSampleStores({ language: 'tr', measurementSystem: 'us' })
+
+  await restoreBackup(target, await saveBackup(oldDevice))
+
+  expect(target.settings.values).toMatchObject({ language: 'tr', defaultUnits: 'imperial' })
+})
+
+test("a remembered scale is restored, and the new device's progress is kept", async () => {
+  const [oldSession, newSession] = [source, target].map(({ sessions }) => sessions.getSession('soup'))
+  oldSession.setRatio(2)
+  oldSession.moveStep(SOUP, 2)
+  await advanceTime(1000)
+  newSession.moveStep(SOUP, 1)
+
+  await restoreBackup(target, await saveBackup(source))
+
+  expect([newSession.ratio, newSession.getStepIndex(SOUP)]).toEqual([2, 1])
+})
+
+test('restoring an edited recipe keeps the cook at the same step', async () => {
+  await restoreBackup(target, backupBytes)
+  const session = target.sessions.getSession('stew')
+  session.startCooking()
+  session.moveStep(USER_STEW, 1)
+  source.editor.openExistingRecipe(USER_STEW)
+  source.editor.removeRow('stepRows', USER_STEW.steps[0].id)
+  await source.editor.saveDraft()
+
+  await restoreBackup(target, await saveBackup(source))
+
+  const recipe = await target.recipes.loadRecipe('stew')
+  expect([recipe.steps.length, recipe.steps[session.getStepIndex(recipe)]]).toEqual([2, USER_STEW.steps[1]])
+})
+
+test('a built-in recipe with a note is restored into a catalog that has retired it', async () => {
+  const laterRelease = await launchSampleStores({ recipes: [OMELET] })
+
+  await restoreBackup(laterRelease, backupBytes)
+
+  expect(await laterRelease.recipes.loadRecipe('soup')).toMatchObject({ source: 'builtin', steps: SOUP.steps })
+})
+
+test('an item typed during a restore is added to the restored line', async () => {
+  await target.shopping.addRecipe(OMELET, 1)
+  const releaseStatement = blockStatement(target.services.testDatabase, /COMMIT/)
+  restoreBackup(target, backupBytes)
+  await advanceTime()
+
+  target.shopping.addTypedItem('4 onions')
+  releaseStatement()
+  await advanceTime()
+
+  expect(getShoppingLines(target)).toContain('onion 7')
+  expect(getShoppingLines(await relaunchStores(target))).toContain('onion 7')
 })

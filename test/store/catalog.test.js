@@ -98,6 +98,10 @@ describe('a catalog update', () => {
   const REFERENCES = [
     ['a favorite', ({ annotations }) => annotations.toggleFavorite('soup')],
     ['a note', ({ annotations }) => annotations.saveNote('soup', 'Good')],
+    ['a rating', ({ annotations }) => annotations.setRating('soup', 5)],
+    ['a tag', ({ tags }) => tags.addTag('soup', 'Winter')],
+    ['a photo', ({ photos }) => photos.setPhoto('soup', 'file:///soup.jpg')],
+    ['a cooked date', ({ history }) => history.setCooked('soup', true)],
     ['a cooking session', ({ sessions }) => sessions.getSession('soup').startCooking()],
     ['shopping items', ({ shopping }) => shopping.addRecipe(SOUP, 1)],
   ]
@@ -117,6 +121,8 @@ describe('a catalog update', () => {
 
   test('keeps favorites, notes, sessions and shopping items', async () => {
     for (const [, addReference] of REFERENCES) await addReference(stores)
+    stores.sessions.getSession('soup').moveStep(SOUP, 0)
+    await advanceTime()
     const { favorite, note, cookSession, shoppingItem } = dumpDatabase(stores.services.testDatabase)
 
     await updateCatalog(stores, [SHORTER_SOUP])
@@ -136,11 +142,28 @@ describe('a catalog update', () => {
     expect((await updateCatalog(stores, [OMELET])).recipes.summariesById.has('soup')).toBe(true)
   })
 
-  test('that removes the current step shows the last remaining one', async () => {
-    stores.sessions.getSession('soup').moveStep(SOUP, 2)
+  test('deletes a withdrawn recipe whose note was cleared', async () => {
+    await stores.annotations.saveNote('soup', 'Good')
+    await stores.annotations.saveNote('soup', '')
 
-    const { sessions } = await updateCatalog(stores, [SHORTER_SOUP])
+    expect((await updateCatalog(stores, [OMELET])).recipes.summariesById.has('soup')).toBe(false)
+  })
 
-    expect(sessions.getSession('soup').getStepIndex(SHORTER_SOUP)).toBe(0)
+  // A number is the index of a previous step, and a letter is a new step.
+  test.each([
+    [1, ['a', 0, 1, 2], 2],
+    [0, ['a', 0, 1, 2], 1],
+    [1, ['a', 0, 'b', 'c', 2], 2],
+    [1, [2], 0],
+    [2, [0, 1], 1],
+    [1, ['a', 'b', 'c'], 1],
+  ])('while cooking at index %i, to the steps %j, shows index %i', async (stepIndex, stepKeys, expectedIndex) => {
+    const recipe = { ...SOUP, steps: stepKeys.map(key => SOUP.steps[key] ?? { ...SOUP.steps[0], id: key }) }
+    stores.sessions.getSession('soup').startCooking()
+    if (stepIndex > 0) stores.sessions.getSession('soup').moveStep(SOUP, stepIndex)
+
+    const { sessions } = await updateCatalog(stores, [recipe])
+
+    expect(sessions.getSession('soup').getStepIndex(recipe)).toBe(expectedIndex)
   })
 })

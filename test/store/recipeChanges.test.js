@@ -78,6 +78,10 @@ describe('deleting', () => {
   beforeEach(async () => {
     await stores.annotations.toggleFavorite('stew')
     await stores.annotations.saveNote('stew', 'Good')
+    await stores.annotations.setRating('stew', 5)
+    await stores.tags.addTag('stew', 'Winter')
+    await stores.history.setCooked('stew', true)
+    await stores.photos.setPhoto('stew', 'file:///photo.jpg')
     await stores.shopping.addRecipe(USER_STEW, 1)
     await stores.shopping.addRecipe(OMELET, 1)
   })
@@ -97,6 +101,28 @@ describe('deleting', () => {
     expect([...stores.sessions.cookingRecipeIds, ...stores.annotations.favoriteIds]).toEqual([])
   })
 
+  test('a user recipe can be undone, with all that belonged to it', async () => {
+    const initialTables = dumpDatabase(stores.services.testDatabase)
+    await stores.recipes.deleteRecipe('stew')
+
+    await stores.messages.message.onUndo()
+
+    const { recipe, ingredient, step, favorite, note, rating, tag, cookedDate, photo } = initialTables
+    expect(dumpDatabase(stores.services.testDatabase)).toMatchObject({
+      recipe,
+      ingredient,
+      step,
+      favorite,
+      note,
+      rating,
+      tag,
+      cookedDate,
+      photo,
+    })
+    expect(stores.library.userSummaries).toMatchObject([{ id: 'stew' }])
+    expect(getShoppingLines(stores)).toContain('carrots 300 g')
+  })
+
   test('succeeds only once for a double tap, so that the screen goes back once', async () => {
     expect(await Promise.all(['stew', 'stew'].map(stores.recipes.deleteRecipe))).toEqual([true, false])
   })
@@ -106,5 +132,36 @@ describe('deleting', () => {
 
     expect(await stores.recipes.deleteRecipe('omelet')).toBe(false)
     expect(dumpDatabase(stores.services.testDatabase)).toEqual(initialDump)
+  })
+})
+
+describe('a field that the form lacks', () => {
+  const FIELDS = {
+    description: { en: 'Thick.', tr: 'Thick.', de: 'Thick.' },
+    attribution: 'The blue notebook',
+    cuisine: 'ie',
+    kinds: ['main_dish', 'stew'],
+    holdMinutes: 60,
+  }
+  const TIMING = { handsOnMinutes: 5, unattendedMinutes: 30 }
+  const RECIPE = { ...USER_STEW, ...FIELDS, steps: USER_STEW.steps.map(step => ({ ...step, timing: TIMING })) }
+
+  test.each(['openExistingRecipe', 'openDuplicate'])('survives %s, a restart and saving', async methodName => {
+    stores.editor[methodName](RECIPE)
+    stores.editor.updateDraft({ title: 'Ragout' })
+    const { editor, recipes } = await relaunchStores(stores)
+
+    const recipe = await recipes.loadRecipe(await editor.saveDraft())
+
+    expect(recipe).toMatchObject({ ...FIELDS, steps: Array(3).fill({ timing: TIMING }) })
+  })
+
+  test('is dropped from a step whose text changed, and the step keeps its id', async () => {
+    stores.editor.openExistingRecipe(RECIPE)
+    stores.editor.updateRow('stepRows', TIMED_STEP_ID, { text: 'Stew for 2 hours.' })
+
+    const recipe = await stores.recipes.loadRecipe(await stores.editor.saveDraft())
+
+    expect(recipe.steps[1]).toMatchObject({ id: TIMED_STEP_ID, timing: null })
   })
 })

@@ -48,3 +48,11 @@ test('the default units apply to recipes and to the shopping list', async () => 
   expect(stores.sessions.getSession('soup').unitSystem).toBe('imperial')
   expect(getShoppingLines(stores)).toContain('butter 7.1 oz')
 })
+
+test.each(['isPorkFree', 'isVegetarian', 'isQuick'])('the filter %s stays on after a restart', async filterName => {
+  const stores = await launchSampleStores()
+
+  stores.library.toggleFilter(filterName)
+
+  expect((await relaunchStores(stores)).library.filters[filterName]).toBe(true)
+})

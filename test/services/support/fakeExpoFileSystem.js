@@ -1,12 +1,68 @@
-/** An in-memory replacement for the part of expo-file-system that the adapters call. */
+/** An in-memory replacement for the part of expo-file-system that the adapters call. Content has one byte a character. */
 export const contentByUri = new Map()
 export const openHandles = new Set()
-export const Paths = { cache: 'file:///cache' }
-export const FileMode = { ReadOnly: 'r' }
+export const Paths = { cache: 'file:///cache', document: 'file:///documents' }
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' }
+
+const directoryUris = new Set()
+const joinSegments = segments => segments.map(segment => segment.uri ?? segment).join('/')
+const decodeBytes = bytes => Buffer.from(bytes).toString('latin1')
+
+export function clearFileSystem() {
+  contentByUri.clear()
+  directoryUris.clear()
+  directoryUris.add(Paths.cache)
+}
+
+export class Directory {
+  static pickDirectoryAsync = jest.fn()
+
+  constructor(...segments) {
+    this.uri = joinSegments(segments)
+  }
+
+  get exists() {
+    return directoryUris.has(this.uri)
+  }
+
+  create({ idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`)
+    directoryUris.add(this.uri)
+  }
+
+  createFile(name) {
+    const file = new File(this, name)
+    if (file.exists) throw new Error(`${file.uri} already exists`)
+    file.setContent('')
+    return file
+  }
+
+  list() {
+    return [...contentByUri.keys()].filter(uri => uri.startsWith(`${this.uri}/`)).map(uri => new File(uri))
+  }
+
+  rename(name) {
+    const renameUri = uri => uri.replace(this.uri, this.uri.replace(/[^/]+$/, name))
+    for (const uri of [...directoryUris]) {
+      directoryUris.delete(uri)
+      directoryUris.add(renameUri(uri))
+    }
+    for (const file of this.list()) file.move(new File(renameUri(file.uri)))
+  }
+
+  delete() {
+    this.list().forEach(file => file.delete())
+    directoryUris.delete(this.uri)
+  }
+}
 
 export class File {
   constructor(...segments) {
-    this.uri = segments.join('/')
+    this.uri = joinSegments(segments)
+  }
+
+  get name() {
+    return this.uri.split('/').at(-1)
   }
 
   get exists() {
@@ -14,7 +70,7 @@ export class File {
   }
 
   get size() {
-    return Buffer.byteLength(this.textSync())
+    return this.textSync().length
   }
 
   textSync() {
@@ -26,14 +82,23 @@ export class File {
     return this.textSync()
   }
 
-  create({ overwrite = false } = {}) {
-    if (this.exists && !overwrite) throw new Error(`${this.uri} already exists`)
-    contentByUri.set(this.uri, '')
+  async bytes() {
+    return Uint8Array.from(Buffer.from(this.textSync(), 'latin1'))
   }
 
-  async write(text) {
+  setContent(content) {
+    if (!directoryUris.has(this.uri.replace(/\/[^/]+$/, ''))) throw new Error(`${this.uri} has no parent directory`)
+    contentByUri.set(this.uri, content)
+  }
+
+  async write(bytes) {
     await Promise.resolve()
-    contentByUri.set(this.uri, text)
+    this.setContent(decodeBytes(bytes))
+  }
+
+  async move(destination) {
+    destination.setContent(this.textSync())
+    this.delete()
   }
 
   rename(name) {
@@ -45,11 +110,15 @@ export class File {
     if (!contentByUri.delete(this.uri)) throw new Error(`${this.uri} does not exist`)
   }
 
-  open() {
-    const bytes = Uint8Array.from(Buffer.from(this.textSync()))
+  open(mode) {
     const handle = {
       offset: 0,
-      readBytes: length => Promise.resolve().then(() => bytes.slice(handle.offset, handle.offset + length)),
+      readBytes: async length => (await this.bytes()).slice(handle.offset, handle.offset + length),
+      writeBytes: async bytes => {
+        await Promise.resolve()
+        if (mode !== FileMode.WriteOnly || !openHandles.has(handle)) throw new Error(`${this.uri} is not writable`)
+        this.setContent(this.textSync() + decodeBytes(bytes))
+      },
       close: () => openHandles.delete(handle),
     }
     openHandles.add(handle)
