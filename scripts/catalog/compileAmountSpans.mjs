@@ -1,12 +1,13 @@
 import { sortSpans } from '../../app/domain/quantity/textScanning'
 import { LANGUAGES } from '../../app/domain/recipe/enums'
 import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
-import { findPieceNoun, isContainerSize } from '../../app/domain/step/amountRoles'
+import { isContainerSize } from '../../app/domain/step/amountContext'
 import { findAmounts } from '../../app/domain/step/findAmounts'
 import { findSizeSpans } from '../../app/domain/step/findSizeSpans'
 import { createAmountSpan } from '../../app/domain/step/findSpans'
 import { findTemperatureSpans } from '../../app/domain/step/findTemperatureSpans'
 import { findCountedIngredients } from '../../app/domain/step/ingredientMentions'
+import { findPieceNoun } from '../../app/domain/step/pieceCounts'
 
 const NUMERALS = /\p{N}/gu
 
@@ -59,10 +60,9 @@ function classifyMarkedAmount(amount, englishAmounts, { ingredients, language })
   if (quantity.unit !== 'piece') return { quantity, role: 'total' }
 
   const countsIngredient = findCountedIngredients(englishAmount, { ingredients, language: 'en' }) !== null
-  const { shape, part, serving } = findPieceNoun(amount, language)
   return {
     role: countsIngredient || !Number.isInteger(quantity.amount) ? 'total' : 'pieces',
-    noun: findCountedIngredients(amount, { ingredients, language })?.noun ?? shape ?? part ?? serving,
+    noun: findCountedIngredients(amount, { ingredients, language })?.noun ?? findPieceNoun(amount, language),
   }
 }
 

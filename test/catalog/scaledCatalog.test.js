@@ -72,3 +72,19 @@ test.each(LANGUAGES)('every recipe with a pan has a step in %s that can name ano
 
   expect(recipes.filter(recipe => recipe.pan && !namesPan(recipe)).map(recipe => recipe.id)).toEqual([])
 })
+
+test.each([
+  ['daifuku-mochi', 'en', 2, /into 16 balls/],
+  ['chocolate-eclairs', 'en', 0.5, /[Pp]ipe 6 /],
+  ['su-boregi', 'tr', 2, /20 bezeye/],
+  ['roast-turkey', 'en', 0.5, /2.5 kg/],
+  ['sartu-di-riso', 'de', 2, /\b3[ -][lL]/],
+])('the steps of %s in %s at ratio %d match %p', (recipeId, language, ratio, expectedPattern) => {
+  const recipe = recipes.find(({ id }) => id === recipeId)
+
+  const segments = recipe.steps.flatMap(step =>
+    buildStepSegments(step, { ratio, language, unitSystem: 'metric', foodIndex }),
+  )
+
+  expect(joinSegments(segments)).toMatch(expectedPattern)
+})

@@ -1,4 +1,5 @@
 import { copyFileSync, readFileSync } from 'node:fs'
+import sqlite from 'node-sqlite3-wasm'
 
 import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
 import { createTestDatabase } from '../support/createTestDatabase'
@@ -7,9 +8,12 @@ import { getShoppingLines, launchSampleStores, restoreBackup } from '../support/
 
 // The fixtures stand for files on users' phones. Never regenerate one; add a file for each new format version.
 
-function launchFromDatabase() {
+function launchFromDatabase(setupSql = '') {
   const filePath = createTemporaryDatabasePath()
   copyFileSync('test/fixtures/database-v1.db', filePath)
+  const database = new sqlite.Database(filePath)
+  database.exec(setupSql)
+  database.close()
   return launchSampleStores({ testDatabase: createTestDatabase(filePath), purchases: createFakePurchases('refusing') })
 }
 
@@ -59,6 +63,28 @@ describe.each([
 
   test('has its settings', () => {
     expect(stores.settings.values).toMatchObject({ language: 'tr', voiceLanguage: 'de', chime: false, haptics: true })
+  })
+})
+
+describe('the amounts in a version 1 step get their spans', () => {
+  const expectedSpans = [{ type: 'amount', isScaled: true, quantity: { amount: 100, unit: 'ml' } }]
+  const loadSpans = async stores => (await stores.recipes.loadRecipe('porridge')).steps[0].amountSpans.de
+
+  test('from a database', async () => {
+    const stores = await launchFromDatabase(`UPDATE step SET text = replace(text, 'Die Milch', '100 ml Milch')`)
+
+    expect(await loadSpans(stores)).toMatchObject(expectedSpans)
+  })
+
+  test('from a backup', async () => {
+    const stores = await launchSampleStores()
+
+    await restoreBackup(
+      stores,
+      readFileSync('test/fixtures/backup-v1.json', 'utf8').replaceAll('Die Milch', '100 ml Milch'),
+    )
+
+    expect(await loadSpans(stores)).toMatchObject(expectedSpans)
   })
 })
 

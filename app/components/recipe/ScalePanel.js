@@ -53,7 +53,7 @@ function ScalePanel({ recipe }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 8, marginBottom: -10 },
+  panel: { gap: 8, marginBottom: -6 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   // Without a height, Yoga measures the growing segments at full width and reserves a second line for them.
   unitControl: { flexGrow: 1, height: MIN_TARGET_SIZE },

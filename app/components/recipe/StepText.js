@@ -13,6 +13,8 @@ import DurationChip from './DurationChip'
 
 const MAX_SCALED_FONT_SIZE = 56
 const SPACE_WIDTH_RATIO = 0.24
+// A scaled amount is set like those of the ingredient list, in a typeface that runs larger than the step's.
+const SANS_SIZE_RATIO = 0.85
 const CHIP_LINE_HEIGHT_RATIO = 1.6
 
 /** A nested Text cannot have padding or a radius on a phone, so a step with chips is a wrapping row of words. */
@@ -34,7 +36,11 @@ function StepText({ recipe, stepIndex, fontSize }) {
     maxFontSizeMultiplier: Math.min(2, MAX_SCALED_FONT_SIZE / fontSize),
     style: [styles.text, { fontSize, lineHeight: Math.round(fontSize * STEP_LINE_HEIGHT_RATIO) }],
   }
-  const scaledTextProps = { ...textProps, tone: 'accent', style: [textProps.style, styles.scaledText] }
+  const scaledTextProps = {
+    ...textProps,
+    tone: 'accent',
+    style: [textProps.style, styles.scaledText, { fontSize: Math.round(fontSize * SANS_SIZE_RATIO) }],
+  }
   if (chips.length === 0)
     return (
       <AppText testID='step-text' aria-label={sentence} {...textProps}>
@@ -90,7 +96,7 @@ function StepText({ recipe, stepIndex, fontSize }) {
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, fontFamily: fontFamilies.serif },
-  scaledText: { fontFamily: fontFamilies.serifMedium, textDecorationLine: 'underline' },
+  scaledText: { fontFamily: fontFamilies.sansBold },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 })

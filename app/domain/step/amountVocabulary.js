@@ -17,7 +17,7 @@ function splitNouns(text) {
  * - shapes, parts, servings: what a step divides a dish into. Any count of shapes scales, a large count of parts, and a
  *   count of servings that equals the yield. After shapingVerbs any noun is a part. A count of nonPieces never scales.
  * - cuttingVerbs: with a listed ingredient as the object, the count is per piece of that ingredient.
- * - mixtures: a small amount of one, at most maxMixtureDistance words on, is a portion, unless partVerbs take it aside.
+ * - mixtures: a small amount of one is a portion, unless partVerbs take it aside.
  * - eggs: are counted ingredients, however the list names them.
  * - partitives: after a count, they refer to the noun before it ("yumurtaların 2 tanesini").
  * - distributiveNumbers: number words that are per piece in themselves ("birer" is "one each").
@@ -61,7 +61,6 @@ export const AMOUNT_VOCABULARIES = {
     shapingVerbs: splitPhrases('divide, shape, form, pipe, portion, stamp, cut out, you should have, you should get'),
     cuttingVerbs: splitPhrases('cut, slice, chop'),
     mixtures: splitPhrases('batter, dough, pastry, filling, mixture, stuffing'),
-    maxMixtureDistance: 2,
     partVerbs: splitPhrases('reserv, keep, aside, remove, save, stir, mix in, whisk, fold, add'),
     eggs: splitNouns('egg/eggs, yolk/yolks, white/whites'),
     partitives: [],
@@ -104,7 +103,6 @@ export const AMOUNT_VOCABULARIES = {
     shapingVerbs: splitPhrases('teilen, aufteilen, formen, spritzen, portionieren, ausstechen, abstechen, ergibt'),
     cuttingVerbs: splitPhrases('schneiden, zerteilen'),
     mixtures: splitPhrases('Teig, Teigs, Teiges, Masse, Füllung, Mischung'),
-    maxMixtureDistance: 1,
     partVerbs: splitPhrases('beiseite, zurück, abnehmen, aufheben, verrühren, einrühren, unter'),
     eggs: splitNouns('Ei/Eier/Eiern, Eigelb/Eigelb/Eigelbe/Eigelben, Eiweiß/Eiweiß/Eiweiße, Dotter, Eidotter, Eiklar'),
     partitives: [],
@@ -138,7 +136,6 @@ export const AMOUNT_VOCABULARIES = {
     shapingVerbs: splitPhrases('böl, şekillendir, şekil ver, elde'),
     cuttingVerbs: splitPhrases('kes, doğra, böl'),
     mixtures: splitPhrases('hamur, harç, harc, karışım'),
-    maxMixtureDistance: 1,
     partVerbs: splitPhrases('ayır, sakla, karıştır, ekle'),
     eggs: splitNouns('yumurta'),
     partitives: splitPhrases('tanesi, adedi'),

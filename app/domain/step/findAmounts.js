@@ -4,7 +4,7 @@ import { MIN_AMOUNT } from '../quantity/roundAmount'
 import { findFoldedMatches, getMatchContext, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { findUnit, UNIT_SOURCE } from '../quantity/unitLookup'
 import { mapLanguages } from '../recipe/mapLanguages'
-import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
+import { compilePatterns } from './amountContext'
 
 // A Turkish possessive ending on a unit's full name: "100 gramını".
 const POSSESSIVE_ENDING = String.raw`(?<=[a-z]{4})(?=(?:s?i)?ni\b)`
@@ -33,6 +33,10 @@ const UNIT_PATTERN = new RegExp(
   'g',
 )
 const MAX_UNIT_LENGTH = 40
+const PATTERNS = compilePatterns(({ phrases }) => ({
+  nonCount: `^${phrases.nonCounts}$`,
+  distributiveNumber: `^${phrases.distributiveNumbers}$`,
+}))
 
 function readUnit(text, language) {
   const [match] = findFoldedMatches(text, UNIT_PATTERN)
@@ -46,7 +50,7 @@ function readUnit(text, language) {
 
 function parseAmount(text, { start, end: numberEnd, groups }, language) {
   const unitEntry = readUnit(text.slice(numberEnd, numberEnd + MAX_UNIT_LENGTH), language)
-  const { nonCount, distributiveNumber } = AMOUNT_CONTEXT_PATTERNS[language]
+  const { nonCount, distributiveNumber } = PATTERNS[language]
   if (distributiveNumber.test(groups.number) || (!unitEntry && nonCount.test(groups.number))) return null
 
   const { unit, factor, unitLabel, measure } = unitEntry ?? BARE_COUNT

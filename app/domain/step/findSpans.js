@@ -3,8 +3,9 @@ import { sortSpans } from '../quantity/textScanning'
 import { findMeasure } from '../quantity/unitLookup'
 import { findMatches } from '../text/findMatches'
 import { foldText } from '../text/foldText'
-import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
-import { classifyNoteAmount, classifyStepAmount } from './amountRoles'
+import { APPROXIMATION, compilePatterns } from './amountContext'
+import { classifyNoteAmount } from './classifyNoteAmount'
+import { classifyStepAmount } from './classifyStepAmount'
 import { findAmounts } from './findAmounts'
 import { findSizeSpans } from './findSizeSpans'
 import { findTemperatures } from './findTemperatures'
@@ -15,10 +16,19 @@ import { findTemperatureSpans } from './findTemperatureSpans'
  * - 'amount' adds { quantity, isScaled, keepsUnitSystem, noun } and is rounded like the ingredient list.
  * - 'pieces' adds { quantity, noun } and scales in whole numbers. `noun` is the word that follows the number's plural.
  * - 'size', 'panShape' and 'temperature' are described where they are found.
+ *
+ * The role of an amount says what it follows: 'total' the ratio and the unit system, 'pieces' the ratio, 'perPiece' the
+ * unit system, and 'fixed' nothing.
  */
 
 const WORDS = /[\p{L}\p{M}]+/gu
 const MAX_NOUN_DISTANCE = 60
+const PATTERNS = compilePatterns(({ words }) => ({
+  dativePrefix: `${words.dativePrefixes} $`,
+  // What separates an amount from the same amount in another unit: "1 cup milk (240 ml)", "30 g / 1 oz".
+  equivalentSeparator: String.raw`^\.?(?:(?:\s[a-z-]+){0,3}\s?\(|\s?[/=;]\s?|\s(?:or|oder|veya)\s)${APPROXIMATION}$`,
+  listSeparator: String.raw`^(?:\s(?!${words.distributives})[a-z-]+){1,2}(?:,|,?\s${words.conjunctions})\s$`,
+}))
 
 function locateNoun(text, { end, noun, textBefore }, language) {
   const words = findMatches(text.slice(end, end + MAX_NOUN_DISTANCE), WORDS)
@@ -29,7 +39,7 @@ function locateNoun(text, { end, noun, textBefore }, language) {
   return {
     start,
     end: start + word[0].length,
-    isDative: AMOUNT_CONTEXT_PATTERNS[language].dativePrefix.test(textBefore),
+    isDative: PATTERNS[language].dativePrefix.test(textBefore),
   }
 }
 
@@ -45,7 +55,7 @@ export function createAmountSpan(text, amount, language) {
 /** Returns `previous` and `current` with what the `text` between them says about both. */
 function linkAmounts(text, previous, current, language) {
   const separator = foldText(text.slice(previous.end, current.start))
-  const { equivalentSeparator, listSeparator } = AMOUNT_CONTEXT_PATTERNS[language]
+  const { equivalentSeparator, listSeparator } = PATTERNS[language]
   if (
     previous.role !== 'pieces' &&
     previous.quantity.unit !== current.quantity.unit &&

@@ -1,9 +1,13 @@
 import { isDescriptor, isWordForm, splitFoldedWords, stemWord } from '../food/foodWords'
 import { foldText } from '../text/foldText'
-import { AMOUNT_CONTEXT_PATTERNS } from './amountContextPatterns'
+import { compilePatterns } from './amountContext'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 
 const LEADING_WORDS = /^(?: [a-z-]+){1,5}/
+const PATTERNS = compilePatterns(({ phrases, words, nextWord }) => ({
+  partitive: `^ ${phrases.partitives}`,
+  eggAfter: `^${nextWord}? (${words.eggs})`,
+}))
 
 function splitLeadingWords(textAfter) {
   return splitFoldedWords(LEADING_WORDS.exec(textAfter)?.[0] ?? '')
@@ -29,7 +33,7 @@ function findCountedNoun(words, { name, unitLabel }, language) {
 
 /** Returns { rows, noun } when a bare count is one of ingredients that are listed in pieces, or of eggs; else null. */
 export function findCountedIngredients({ textBefore, textAfter, textAfterNumber }, { ingredients, language }) {
-  const { partitive, eggAfter } = AMOUNT_CONTEXT_PATTERNS[language]
+  const { partitive, eggAfter } = PATTERNS[language]
   const countedRows = ingredients.filter(ingredient => ingredient.unit === 'piece')
   if (partitive.test(textAfterNumber)) {
     const previousWord = splitFoldedWords(textBefore).at(-1) ?? ''

@@ -33,7 +33,11 @@ export function buildTextSegments({ text, spans = [], durations = [] }, options)
 
 export function buildStepSegments(step, options) {
   const { language } = options
-  const source = { text: step.text[language], spans: step.amountSpans?.[language], durations: step.durations?.[language] }
+  const source = {
+    text: step.text[language],
+    spans: step.amountSpans?.[language],
+    durations: step.durations?.[language],
+  }
   return buildTextSegments(source, options)
 }
 
@@ -43,18 +47,18 @@ export function joinSegments(segments) {
 
 /**
  * Splits step segments into the words between which a line may break. A word is an array of segments, so that a
- * duration chip stays on one line with the punctuation around it.
+ * duration chip or a scaled amount stays on one line with the punctuation around it.
  */
 export function splitStepWords(segments) {
   const words = [[]]
   for (const segment of segments) {
-    if (segment.type === 'duration') {
+    if (segment.type !== 'text') {
       words.at(-1).push(segment)
       continue
     }
     for (const [index, text] of segment.text.split(WORD_SEPARATOR).entries()) {
       if (index > 0) words.push([])
-      if (text !== '') words.at(-1).push({ type: segment.type, text })
+      if (text !== '') words.at(-1).push({ type: 'text', text })
     }
   }
   return words.filter(word => word.length > 0)
