@@ -1010,7 +1010,7 @@
 - id: congee
   title: { en: "Ginger Chicken Congee", tr: "Tavuklu Congee (Çin Pirinç Lapası)", de: "Congee mit Hähnchen und Ingwer" }
   description:
-    en: "A little rice simmered in a lot of water until silky, with tender slices of breast: soothing at breakfast or with a cold."
+    en: "Rice simmered to a silky Chinese porridge with tender slices of chicken, soothing at breakfast or when you have a cold."
     tr: "Az pirinç bol suda ipek gibi olana dek kaynar; zencefili ve yumuşacık tavuk dilimleriyle kahvaltıda da hastayken de iyi gelir."
     de: "Chinesischer Reisbrei, lange und seidig gekocht, mit zarten Fleischscheiben und Sesamöl; wärmt zum Frühstück wie bei Erkältung."
   aliases: { en: ["jook", "juk", "chicken rice porridge"], tr: ["pirinç lapası", "tavuklu lapa"], de: ["Jook", "chinesische Reissuppe", "Reisporridge"] }

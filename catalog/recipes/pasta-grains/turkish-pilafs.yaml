@@ -493,9 +493,9 @@
 - id: patlicanli-pilav
   title: { en: "Olive Oil Eggplant Pilaf", tr: "Zeytinyağlı Patlıcanlı Pilav", de: "Auberginenpilaw mit Olivenöl" }
   description:
-    en: "Golden fried cubes folded through cinnamon-scented rice with pine nuts, dill and mint, eaten barely warm in summer."
+    en: "Cinnamon-scented rice folded with fried eggplant, pine nuts, dill and mint, eaten barely warm in a Turkish summer."
     tr: "Kızarmış patlıcan küpleri tarçınlı, fıstıklı pirince karışır; dereotu ve naneyle ılık yenen bir yaz yemeği."
-    de: "Goldbraun gebratene Würfel in Zimtreis mit Pinienkernen, Dill und Minze, ein türkisches Sommeressen, das lauwarm am besten ist."
+    de: "Gebratene Auberginenwürfel in Zimtreis mit Pinienkernen, Dill und Minze, ein türkisches Sommeressen, das lauwarm am besten ist."
   aliases: { en: ["aubergine pilaf", "eggplant rice"], tr: ["patlıcanlı pilav", "patlıcan pilavı"], de: ["Auberginenreis", "Patlıcanlı Pilav"] }
   cuisine: tr
   kinds: [side_dish, main_dish, rice]
@@ -942,9 +942,9 @@
 - id: hasil
   title: { en: "Haşıl (Cracked Wheat with Yogurt)", tr: "Haşıl", de: "Haşıl (Weizengrütze mit Joghurt)" }
   description:
-    en: "A thick, soft porridge from eastern Turkey, mounded with a well of brown butter and a garlicky white moat."
+    en: "A thick, soft porridge from eastern Turkey, with brown butter in a well on top and garlic yogurt poured around it."
     tr: "Kars ve Erzurum sofralarından: özleşene dek pişen yarmanın ortasına kızgın tereyağı, çevresine sarımsaklı yoğurt dökülür."
-    de: "Dicker, weicher Brei aus Ostanatolien mit einem See aus brauner Butter in der Mitte und reichlich Knoblauch am Rand."
+    de: "Dicker, weicher Brei aus Ostanatolien, in der Mitte eine Mulde voll brauner Butter und rundherum Knoblauchjoghurt."
   aliases: { en: ["hashil", "cracked wheat porridge"], tr: ["Kars haşılı", "yarma haşılı"], de: ["Haschil", "Weizenbrei"] }
   cuisine: tr
   kinds: [main_dish]
