@@ -1,6 +1,7 @@
 import { findDurations } from '../../app/domain/duration/findDurations'
 import { LANGUAGES } from '../../app/domain/recipe/enums'
 import { findTemperatures } from '../../app/domain/step/findTemperatures'
+import { compileAmountSpans } from './compileAmountSpans.mjs'
 
 const CONCURRENT_STEP = /^(Meanwhile|While)\b/
 const BOIL_CLAUSE = /\bboil.*?(?=simmer|$)/gi
@@ -31,6 +32,20 @@ export function checkDurationsAgree({ steps }) {
 
 export function checkTemperaturesAgree({ steps }) {
   return checkLanguagesAgree(steps, 'temperatures', (step, language) => findDegrees(step[language]))
+}
+
+export function* checkMarkersScale({ steps }) {
+  for (const [index, step] of steps.entries()) {
+    if (step.markedSpans.en.length === 0) continue
+    const spans = compileAmountSpans(step, { ingredients: [] })
+    for (const language of LANGUAGES) {
+      const amountSpans = spans?.[language].filter(span => span.quantity) ?? []
+      for (const { start, end } of step.markedSpans[language]) {
+        if (amountSpans.some(span => span.start >= start && span.start < end)) continue
+        yield `step ${index + 1}: ${language} {${step[language].slice(start, end)}} is no count, weight or volume in digits`
+      }
+    }
+  }
 }
 
 export function checkMarkersAgree({ steps }) {

@@ -23,6 +23,7 @@ import {
   checkDurationsAgree,
   checkKidneyBeanBoil,
   checkMarkersAgree,
+  checkMarkersScale,
   checkTemperaturesAgree,
   checkTotalMinutes,
 } from './stepValueRules.mjs'
@@ -65,6 +66,7 @@ const RECIPE_RULES = [
   checkTemperatureNotation,
   checkAmountsInText,
   checkMarkersAgree,
+  checkMarkersScale,
   checkTotalMinutes,
   checkTimingTotal,
   checkTimingCoversDurations,

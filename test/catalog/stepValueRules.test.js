@@ -64,3 +64,11 @@ test.each([
 
   expect(getRecipeMessages(buildRecipe({ ingredients, step: buildLocalizedText(text) }))).toEqual(expectedMessages)
 })
+
+test('a marker that cannot scale is rejected', () => {
+  const step = { en: 'Roll out to {30 cm}.', tr: 'Hamuru {30 cm} açın.', de: 'Auf {30 cm} ausrollen.' }
+
+  expect(getRecipeMessages(buildRecipe({ step }))).toContain(
+    'step 1: de {30 cm} is no count, weight or volume in digits',
+  )
+})

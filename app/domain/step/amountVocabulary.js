@@ -53,8 +53,11 @@ export const AMOUNT_VOCABULARIES = {
       piece/pieces, portion/portions, part/parts, slice/slices, strip/strips, cube/cubes, sheet/sheets, block/blocks,
       square/squares, rectangle/rectangles, triangle/triangles, wedge/wedges, round/rounds, circle/circles, disc/discs,
       disk/disks, bar/bars, ramekin/ramekins, mold/molds, mould/moulds, hollow/hollows, well/wells, liner/liners,
-      case/cases, muffin cup/muffin cups`),
-    servings: splitNouns('bowl/bowls, plate/plates, dish/dishes, jar/jars, glass/glasses, cup/cups, serving/servings'),
+      case/cases, muffin cup/muffin cups, slab/slabs, log/logs, length/lengths, heap/heaps, dollop/dollops,
+      stack/stacks, parcel/parcels`),
+    servings: splitNouns(
+      'bowl/bowls, plate/plates, dish/dishes, jar/jars, glass/glasses, cup/cups, tumbler/tumblers, servings',
+    ),
     nonPieces: splitPhrases(`
       layers, strands, ropes, times, turns, folds, batches, additions, rows, sides, corners, halves, count, percent, day,
       days, weeks, months, years, degrees, ends, scoop, pans, cookie sheets, baking sheets`),
