@@ -27,10 +27,9 @@ test('dragging a shopping item by its handle reorders the aisle', async ({ app }
   await app.returnToLibrary()
   await app.selectTab('Shopping')
   const dairyAisle = app.findControl('list', 'Dairy')
-  // react-native-sortables accepts a drag once it has measured its rows and positioned them absolutely.
-  await dairyAisle.locator('[style*="position: absolute"]').getByRole('checkbox').first().waitFor()
 
   await app.dragControl(dairyAisle.getByTestId('drag-handle').first(), { y: 70 })
 
   await expect(dairyAisle.getByRole('checkbox')).toHaveText([/Parmesan 90\sg/, /butter 50\sg/])
+  await expect(app.page.getByRole('dialog')).toBeHidden()
 })

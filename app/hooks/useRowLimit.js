@@ -1,21 +1,20 @@
 import { useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { LARGE_TARGET_SIZE } from '../style/tokens'
 
-const PAGE_ROW_COUNT = 30
-
 /**
- * For a list that cannot be virtualized because its rows are draggable. Returns `[rowLimit, onScroll]`; `rowLimit` grows
- * a page at a time, to at least one viewport of rows past the visible ones.
+ * For a list that cannot be virtualized because its rows are draggable. Returns `[rowLimit, onScroll]`. `rowLimit` fills
+ * the window at first, and grows on scrolling to at least half a window of rows past the visible ones.
  */
 export function useRowLimit() {
+  const { height } = useWindowDimensions()
   const [pageCount, setPageCount] = useState(1)
 
-  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    const requiredRowCount = (contentOffset.y + 2 * layoutMeasurement.height) / LARGE_TARGET_SIZE
-    const requiredPageCount = Math.ceil(requiredRowCount / PAGE_ROW_COUNT)
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    const requiredPageCount = Math.round(contentOffset.y / height) + 2
     if (requiredPageCount > pageCount) setPageCount(requiredPageCount)
   }
 
-  return [pageCount * PAGE_ROW_COUNT, handleScroll]
+  return [pageCount * Math.ceil(height / LARGE_TARGET_SIZE), handleScroll]
 }

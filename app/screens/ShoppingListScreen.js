@@ -1,65 +1,60 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useAnimatedRef } from 'react-native-reanimated'
 
-import AppButton from '../components/core/AppButton'
 import EmptyState from '../components/core/EmptyState'
-import IconButton from '../components/core/IconButton'
-import SectionHeading from '../components/core/SectionHeading'
 import Sheet from '../components/core/Sheet'
 import TabScrollView from '../components/layout/TabScrollView'
 import AddItemField from '../components/shopping/AddItemField'
 import AisleSection from '../components/shopping/AisleSection'
+import { BasketSection, HomeSection } from '../components/shopping/CollapsedSections'
 import ItemForm from '../components/shopping/ItemForm'
-import ListedRecipes from '../components/shopping/ListedRecipes'
+import ShoppingHeader from '../components/shopping/ShoppingHeader'
 import { useAppStores } from '../context/AppContext'
+import { BASKET_SECTION, HOME_SECTION } from '../domain/shopping/shoppingSections'
+import { useComputed } from '../hooks/useComputed'
+import { useEdgeScroll } from '../hooks/useEdgeScroll'
 import { useRowLimit } from '../hooks/useRowLimit'
 
-/** Returns the sections that begin within `totalRowLimit` rows, each with the `rowLimit` that remains for it. */
+const COLLAPSED_SECTIONS = { [HOME_SECTION]: HomeSection, [BASKET_SECTION]: BasketSection }
+
+/** Returns the sections to mount, each with its `rowLimit` out of `totalRowLimit`. A heading counts as a row. */
 function limitSections(sections, totalRowLimit) {
-  const limitedSections = []
-  let rowLimit = totalRowLimit
-  for (const section of sections) {
-    if (rowLimit > 0) limitedSections.push({ ...section, rowLimit })
-    rowLimit -= section.items.length
-  }
-  return limitedSections
+  let remainingCount = totalRowLimit
+  return sections.flatMap(({ aisle, items }) => {
+    const rowLimit = Math.max(0, Math.min(remainingCount, items.length))
+    if (aisle in COLLAPSED_SECTIONS) return [{ aisle, rowLimit }]
+    remainingCount -= items.length + 1
+    return rowLimit > 0 ? [{ aisle, rowLimit }] : []
+  })
 }
 
 function ShoppingListScreen() {
   const { t } = useTranslation()
   const { shopping } = useAppStores()
-  const scrollRef = useAnimatedRef()
-  const [rowLimit, handleScroll] = useRowLimit()
+  const [totalRowLimit, updateRowLimit] = useRowLimit()
+  const { scrollRef, trackScroll, scroller } = useEdgeScroll()
   const [editedItemId, setEditedItemId] = useState(null)
-  const editedItem = shopping.getItem(editedItemId)
+  const sections = useComputed(() => limitSections(shopping.sections, totalRowLimit))
+  const editedItem = editedItemId && shopping.getItem(editedItemId)
   const closeSheet = () => setEditedItemId(null)
-  const isEmpty = shopping.items.length === 0
+
+  function handleScroll(event) {
+    trackScroll(event)
+    updateRowLimit(event)
+  }
 
   return (
     <TabScrollView ref={scrollRef} testID='shopping-scroll' onScroll={handleScroll}>
-      <SectionHeading variant='display' title={t('tabs.Shopping')}>
-        {!isEmpty && (
-          <>
-            <AppButton
-              variant='link'
-              label={t('shopping.clearChecked')}
-              disabled={!shopping.items.some(item => item.checked)}
-              onPress={shopping.clearCheckedItems}
-            />
-            <IconButton icon='share-variant-outline' label={t('shopping.share')} onPress={shopping.shareList} />
-          </>
-        )}
-      </SectionHeading>
+      <ShoppingHeader />
       <AddItemField />
-      {isEmpty && (
+      {sections.length === 0 && (
         <EmptyState icon='basket-outline' title={t('shopping.emptyTitle')} message={t('shopping.emptyMessage')} />
       )}
-      {limitSections(shopping.sections, rowLimit).map(section => (
-        <AisleSection key={section.aisle} {...section} scrollRef={scrollRef} onEditItem={setEditedItemId} />
-      ))}
-      <ListedRecipes />
+      {sections.map(section => {
+        const Section = COLLAPSED_SECTIONS[section.aisle] ?? AisleSection
+        return <Section key={section.aisle} {...section} scroller={scroller} onEditItem={setEditedItemId} />
+      })}
       {editedItem && (
         <Sheet title={t('shopping.editTitle')} onDismiss={closeSheet}>
           <ItemForm item={editedItem} onClose={closeSheet} />

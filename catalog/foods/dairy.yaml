@@ -1,11 +1,11 @@
 # Milk and cream
-milk: { en: ["milk"], tr: ["süt"], de: ["Milch"], units: [ml, tbsp], varieties: { en: ["whole milk", "skim milk", "skimmed milk", "semi-skimmed milk", "low-fat milk", "lactose-free milk", "chocolate milk"], tr: ["tam yağlı süt", "yarım yağlı süt", "günlük süt", "laktozsuz süt"], de: ["Vollmilch", "H-Milch", "fettarme Milch", "Frischmilch", "laktosefreie Milch"] }, families: [dairy] }
+milk: { en: ["milk"], tr: ["süt"], de: ["Milch"], units: [ml, tbsp], varieties: { en: ["whole milk", "skim milk", "skimmed milk", "semi-skimmed milk", "low-fat milk", "lactose-free milk"], tr: ["tam yağlı süt", "yarım yağlı süt", "günlük süt", "laktozsuz süt"], de: ["Vollmilch", "H-Milch", "fettarme Milch", "Frischmilch", "laktosefreie Milch"] }, families: [dairy] }
 goat_milk: { en: ["goat milk"], tr: ["keçi sütü"], de: ["Ziegenmilch"], units: [ml], families: [dairy] }
 soy_milk: { en: ["unsweetened soy milk"], tr: ["şekersiz soya sütü"], de: ["ungesüßter Sojadrink"], units: [ml], varieties: { en: ["soy milk"], tr: ["soya sütü"], de: ["Sojamilch", "Sojadrink"] } }
 buttermilk: { en: ["buttermilk"], tr: ["tuzsuz ayran"], de: ["Buttermilch"], units: [ml], synonyms: { tr: ["yayık altı suyu"] }, families: [dairy] }
 kefir: { en: ["kefir"], tr: ["kefir"], de: ["Kefir"], units: [ml], families: [dairy] }
 heavy_cream: { en: ["heavy cream"], tr: ["krema"], de: ["Sahne"], units: [ml, tbsp], synonyms: { en: ["cream", "double cream", "whipping cream"], tr: ["sıvı krema"], de: ["Schlagsahne", "Schlagobers", "Obers", "Rahm", "Vollrahm"] }, varieties: { tr: ["çiğ krema"] }, families: [dairy] }
-light_cream: { en: ["light cream"], tr: ["yemeklik krema"], de: ["Kochsahne"], units: [ml], synonyms: { en: ["single cream"], de: ["Halbrahm"] }, varieties: { en: ["half-and-half", "coffee creamer", "creamer"], tr: ["kahve kreması"], de: ["Kaffeesahne"] }, families: [dairy] }
+light_cream: { en: ["light cream"], tr: ["yemeklik krema"], de: ["Kochsahne"], units: [ml], synonyms: { en: ["single cream"], de: ["Halbrahm"] }, varieties: { en: ["half-and-half", "creamer"] }, families: [dairy] }
 sour_cream: { en: ["sour cream"], tr: ["ekşi krema"], de: ["saure Sahne"], units: [g], synonyms: { en: ["soured cream"], de: ["Sauerrahm"] }, families: [dairy] }
 schmand: { en: ["full-fat sour cream"], tr: ["tam yağlı ekşi krema"], de: ["Schmand"], units: [g], synonyms: { en: ["schmand"] }, families: [dairy] }
 creme_fraiche: { en: ["crème fraîche"], tr: ["krem freş"], de: ["Crème fraîche"], units: [g], synonyms: { tr: ["crème fraîche"] }, families: [dairy] }
@@ -18,7 +18,7 @@ kashk: { en: ["liquid kashk"], tr: ["sıvı keşk"], de: ["flüssiger Kaschk"], 
 jameed: { en: ["jameed"], tr: ["cemid"], de: ["Jameed"], units: [g], saltPercent: 7, families: [dairy] }
 quark: { en: ["quark"], tr: ["kuark peyniri"], de: ["Quark"], units: [g], synonyms: { tr: ["quark"], de: ["Topfen", "Speisequark"] }, families: [dairy] }
 low_fat_quark: { en: ["low-fat quark"], tr: ["yağsız kuark peyniri"], de: ["Magerquark"], units: [g], synonyms: { de: ["Magertopfen"] }, families: [dairy] }
-butter: { en: ["butter"], tr: ["tereyağı"], de: ["Butter"], units: [g], synonyms: { tr: ["tereyağ"] }, varieties: { en: ["unsalted butter", "salted butter"], tr: ["tuzlu tereyağı", "tuzsuz tereyağı"], de: ["Süßrahmbutter", "gesalzene Butter", "Kräuterbutter"] }, families: [dairy] }
+butter: { en: ["butter"], tr: ["tereyağı"], de: ["Butter"], units: [g], synonyms: { tr: ["tereyağ"] }, varieties: { en: ["unsalted butter", "salted butter"], tr: ["tuzlu tereyağı", "tuzsuz tereyağı"], de: ["Süßrahmbutter", "gesalzene Butter"] }, families: [dairy] }
 margarine: { en: ["margarine"], tr: ["margarin"], de: ["Margarine"], units: [g], saltPercent: 0.6, families: [dairy] }
 
 # Fresh and brined cheeses
@@ -79,7 +79,7 @@ processed_cheese: { en: ["processed cheese spread"], tr: ["eritme peyniri"], de:
 
 # Eggs
 egg: { en: ["egg", "eggs"], tr: ["yumurta"], de: ["Ei", "Eier"], units: [piece], pieceGrams: 55, synonyms: { en: ["large egg", "large eggs"], de: ["Hühnerei"] }, families: [egg] }
-egg_yolk: { en: ["egg yolk", "egg yolks"], tr: ["yumurta sarısı"], de: ["Eigelb"], units: [piece], pieceGrams: 18, source: { foodId: egg, amount: 1, unit: piece }, synonyms: { en: ["yolk"], de: ["Dotter", "Eidotter"] }, families: [egg] }
+egg_yolk: { en: ["egg yolk", "egg yolks"], tr: ["yumurta sarısı"], de: ["Eigelb"], units: [piece], pieceGrams: 18, source: { foodId: egg, amount: 1, unit: piece }, synonyms: { en: ["yolk", "yolks"], de: ["Dotter", "Eidotter"] }, families: [egg] }
 egg_white: { en: ["egg white", "egg whites"], tr: ["yumurta akı"], de: ["Eiweiß"], units: [piece], pieceGrams: 35, source: { foodId: egg, amount: 1, unit: piece }, synonyms: { tr: ["yumurta beyazı"], de: ["Eiklar"] }, families: [egg] }
 
 # Other chilled foods

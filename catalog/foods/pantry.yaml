@@ -1,5 +1,5 @@
 # Flours and starches
-flour: { en: ["all-purpose flour"], tr: ["un"], de: ["Weizenmehl"], units: [g], synonyms: { en: ["flour", "plain flour", "wheat flour", "white flour"], tr: ["buğday unu", "beyaz un"], de: ["Mehl", "Weizenmehl Type 405", "Weissmehl", "glattes Mehl"] }, varieties: { en: ["self-raising flour", "self-rising flour", "cake flour", "pastry flour"], tr: ["böreklik un"], de: ["griffiges Mehl"] }, families: [gluten] }
+flour: { en: ["all-purpose flour"], tr: ["un"], de: ["Weizenmehl"], units: [g], synonyms: { en: ["flour", "plain flour", "wheat flour", "white flour"], tr: ["buğday unu", "beyaz un"], de: ["Mehl", "Weizenmehl Type 405", "Weissmehl", "glattes Mehl"] }, varieties: { en: ["self-raising flour", "self-rising flour"], de: ["griffiges Mehl"] }, families: [gluten] }
 bread_flour: { en: ["bread flour"], tr: ["ekmeklik un"], de: ["Weizenmehl Type 550"], units: [g], synonyms: { en: ["strong flour", "strong white flour"] }, varieties: { de: ["Brotmehl"] }, families: [gluten] }
 whole_wheat_flour: { en: ["whole wheat flour"], tr: ["tam buğday unu"], de: ["Weizenvollkornmehl"], units: [g], synonyms: { en: ["wholemeal flour"] }, varieties: { en: ["atta"], tr: ["kepekli un"], de: ["Vollkornmehl"] }, families: [gluten] }
 tipo_00_flour: { en: ["tipo 00 flour"], tr: ["tip 00 un"], de: ["Weizenmehl Tipo 00"], units: [g], synonyms: { en: ["00 flour", "pizza flour"], tr: ["pizza unu"], de: ["Pizzamehl"] }, families: [gluten] }
@@ -231,7 +231,7 @@ baked_bean: { en: ["canned baked beans"], tr: ["domates soslu konserve fasulye"]
 refried_bean: { en: ["vegetarian refried beans"], tr: ["vejetaryen Meksika fasulye ezmesi"], de: ["vegetarisches mexikanisches Bohnenmus"], units: [g], saltPercent: 0.9, synonyms: { de: ["Bohnenmus"] }, varieties: { en: ["refried beans"] } }
 
 # Cans and jars
-canned_tomato: { en: ["canned tomatoes"], tr: ["konserve domates"], de: ["Dosentomaten"], units: [g], synonyms: { en: ["tinned tomatoes"], tr: ["domates konservesi"] }, varieties: { en: ["crushed tomatoes", "canned diced tomatoes", "canned whole tomatoes", "canned chopped tomatoes"], de: ["gehackte Tomaten", "stückige Tomaten", "Pelati", "geschälte Tomaten", "Pizzatomaten"] } }
+canned_tomato: { en: ["canned tomatoes"], tr: ["konserve domates"], de: ["Dosentomaten"], units: [g], synonyms: { en: ["tinned tomatoes"], tr: ["domates konservesi"] }, varieties: { en: ["crushed tomatoes", "canned diced tomatoes", "diced tomatoes", "chopped tomatoes", "canned whole tomatoes", "canned chopped tomatoes"], de: ["gehackte Tomaten", "stückige Tomaten", "Pelati", "geschälte Tomaten"] } }
 tomato_passata: { en: ["tomato passata"], tr: ["domates püresi"], de: ["passierte Tomaten"], units: [g], synonyms: { en: ["passata"], de: ["Passata"] }, varieties: { en: ["tomato puree", "tomato sauce"] } }
 tomato_paste: { en: ["tomato paste"], tr: ["domates salçası"], de: ["Tomatenmark"], units: [tbsp, tsp], saltPercent: 1, synonyms: { tr: ["salça"], de: ["Paradeismark"] } }
 red_pepper_paste: { en: ["Turkish red pepper paste"], tr: ["biber salçası"], de: ["Paprikamark"], units: [tbsp, tsp], saltPercent: 4, synonyms: { en: ["red pepper paste"] }, varieties: { tr: ["tatlı biber salçası", "acı biber salçası"] } }
@@ -280,7 +280,7 @@ prepared_horseradish: { en: ["prepared horseradish"], tr: ["bayır turpu sosu"],
 
 # Oils and fats
 olive_oil: { en: ["olive oil"], tr: ["zeytinyağı"], de: ["Olivenöl"], units: [tbsp, ml, tsp], synonyms: { tr: ["zeytin yağı"] }, varieties: { en: ["extra-virgin olive oil"], tr: ["sızma zeytinyağı"] }, flags: [staple] }
-neutral_oil: { en: ["neutral oil"], tr: ["sıvı yağ"], de: ["neutrales Öl"], units: [tbsp, ml, tsp], synonyms: { en: ["oil", "vegetable oil"], tr: ["sıvıyağ"], de: ["Öl", "Pflanzenöl"] }, varieties: { en: ["sunflower oil", "canola oil", "rapeseed oil", "corn oil", "grapeseed oil", "avocado oil", "cooking spray"], tr: ["yağ", "ayçiçek yağı", "mısırözü yağı", "kanola yağı", "kızartma yağı"], de: ["Sonnenblumenöl", "Rapsöl", "Bratöl", "Keimöl", "Speiseöl"] }, flags: [staple] }
+neutral_oil: { en: ["neutral oil"], tr: ["sıvı yağ"], de: ["neutrales Öl"], units: [tbsp, ml, tsp], synonyms: { en: ["oil", "vegetable oil"], tr: ["sıvıyağ"], de: ["Öl", "Pflanzenöl"] }, varieties: { en: ["sunflower oil", "canola oil", "rapeseed oil", "cooking spray"], tr: ["yağ", "ayçiçek yağı", "kanola yağı"], de: ["Sonnenblumenöl", "Rapsöl", "Bratöl", "Keimöl", "Speiseöl"] }, flags: [staple] }
 sesame_oil: { en: ["toasted sesame oil"], tr: ["susam yağı"], de: ["geröstetes Sesamöl"], units: [tbsp, ml, tsp], synonyms: { en: ["sesame oil"], de: ["Sesamöl"] } }
 coconut_oil: { en: ["coconut oil"], tr: ["Hindistan cevizi yağı"], de: ["Kokosöl"], units: [tbsp, g], varieties: { de: ["Kokosfett"] } }
 pumpkin_seed_oil: { en: ["pumpkin seed oil"], tr: ["kabak çekirdeği yağı"], de: ["Kürbiskernöl"], units: [tbsp, ml, tsp], synonyms: { de: ["Kernöl"] } }
@@ -368,7 +368,7 @@ mango_chutney: { en: ["mango chutney"], tr: ["mango chutney"], de: ["Mango-Chutn
 mostarda: { en: ["mostarda"], tr: ["hardallı meyve şekerlemesi"], de: ["Senffrüchte"], units: [g], synonyms: { en: ["mustard fruits"], de: ["Mostarda"] } }
 
 # Sauces and condiments
-mayonnaise: { en: ["mayonnaise"], tr: ["mayonez"], de: ["Mayonnaise"], units: [g, tbsp], saltPercent: 1.3, synonyms: { en: ["mayo"], de: ["Mayo"] }, varieties: { en: ["aioli", "tartar sauce"], de: ["Remoulade", "Aioli"] }, families: [egg] }
+mayonnaise: { en: ["mayonnaise"], tr: ["mayonez"], de: ["Mayonnaise"], units: [g, tbsp], saltPercent: 1.3, synonyms: { en: ["mayo"], de: ["Mayo"] }, varieties: { en: ["aioli"], de: ["Remoulade", "Aioli"] }, families: [egg] }
 ketchup: { en: ["ketchup"], tr: ["ketçap"], de: ["Ketchup"], units: [tbsp, g], saltPercent: 2 }
 dijon_mustard: { en: ["Dijon mustard"], tr: ["Dijon hardalı"], de: ["Dijon-Senf"], units: [tsp, tbsp], saltPercent: 6 }
 mustard: { en: ["mustard"], tr: ["hardal"], de: ["mittelscharfer Senf"], units: [tsp, tbsp], saltPercent: 3, synonyms: { de: ["Senf"] }, varieties: { en: ["yellow mustard", "German mustard"] } }

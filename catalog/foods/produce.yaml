@@ -141,28 +141,28 @@ shiitake: { en: ["shiitake mushrooms"], tr: ["şitaki mantarı"], de: ["Shiitake
 chanterelle: { en: ["chanterelles"], tr: ["sarıkız mantarı"], de: ["Pfifferlinge"], units: [g], synonyms: { en: ["girolles"], de: ["Eierschwammerl"] }, families: [mushrooms] }
 
 # Fresh herbs
-parsley: { en: ["parsley"], tr: ["maydanoz"], de: ["Petersilie"], units: [g], synonyms: { en: ["flat-leaf parsley", "fresh parsley"], de: ["glatte Petersilie", "Peterli"] } }
-cilantro: { en: ["cilantro"], tr: ["taze kişniş"], de: ["Koriandergrün"], units: [g], synonyms: { en: ["fresh coriander", "coriander leaves"], tr: ["kişniş"], de: ["frischer Koriander", "Koriander"] } }
-dill: { en: ["dill"], tr: ["dereotu"], de: ["Dill"], units: [g], synonyms: { en: ["fresh dill"], tr: ["dere otu"], de: ["Dille"] } }
-mint: { en: ["fresh mint"], tr: ["taze nane"], de: ["Minze"], units: [g], synonyms: { en: ["mint", "mint leaves"], tr: ["nane"], de: ["frische Minze"] } }
-basil: { en: ["basil"], tr: ["taze fesleğen"], de: ["Basilikum"], units: [g], synonyms: { en: ["fresh basil", "basil leaves"], tr: ["fesleğen"] } }
-thai_basil: { en: ["Thai basil"], tr: ["Tayland fesleğeni"], de: ["Thai-Basilikum"], units: [g] }
-holy_basil: { en: ["holy basil"], tr: ["kutsal fesleğen"], de: ["Krapao-Basilikum"], units: [g] }
-chives: { en: ["chives"], tr: ["Frenk soğanı"], de: ["Schnittlauch"], units: [g] }
-garlic_chives: { en: ["garlic chives"], tr: ["Çin sarımsak otu"], de: ["Schnittknoblauch"], units: [g], synonyms: { en: ["Chinese chives", "nira"] } }
-tarragon: { en: ["fresh tarragon"], tr: ["taze tarhun"], de: ["Estragon"], units: [g], synonyms: { en: ["tarragon"] } }
-chervil: { en: ["chervil"], tr: ["Frenk maydanozu"], de: ["Kerbel"], units: [g] }
-lovage: { en: ["lovage"], tr: ["selam otu"], de: ["Liebstöckel"], units: [g], synonyms: { de: ["Maggikraut"] } }
-borage: { en: ["borage"], tr: ["hodan"], de: ["Borretsch"], units: [g] }
-salad_burnet: { en: ["salad burnet"], tr: ["çayır düğmesi"], de: ["Pimpinelle"], units: [g], synonyms: { de: ["Kleiner Wiesenknopf"] } }
-wild_garlic: { en: ["wild garlic"], tr: ["ayı sarımsağı"], de: ["Bärlauch"], units: [g], synonyms: { en: ["ramsons"], tr: ["yabani sarımsak"] }, varieties: { en: ["ramps"] } }
-fresh_oregano: { en: ["fresh oregano"], tr: ["taze İzmir kekiği"], de: ["frischer Oregano"], units: [g] }
-fresh_zaatar: { en: ["fresh za'atar shoots"], tr: ["taze zahter"], de: ["frisches Zahter-Kraut"], units: [g], synonyms: { en: ["spiked thyme"], tr: ["karabaş kekik"] } }
-fresh_fenugreek_leaf: { en: ["fresh fenugreek leaves"], tr: ["taze çemen yaprağı"], de: ["frische Bockshornkleeblätter"], units: [g], synonyms: { en: ["methi"] } }
-epazote: { en: ["epazote"], tr: ["epazote otu"], de: ["Epazote"], units: [g] }
-thyme_sprig: { en: ["thyme sprig", "thyme sprigs"], tr: ["dal taze kekik"], de: ["Thymianzweig", "Thymianzweige"], units: [piece], pieceGrams: 1, listName: { tr: "taze kekik (dal)" }, synonyms: { en: ["thyme", "fresh thyme"], tr: ["taze kekik"], de: ["Thymian"] } }
-rosemary_sprig: { en: ["rosemary sprig", "rosemary sprigs"], tr: ["dal biberiye"], de: ["Rosmarinzweig", "Rosmarinzweige"], units: [piece], pieceGrams: 3, listName: { tr: "biberiye (dal)" }, synonyms: { en: ["rosemary", "fresh rosemary"], tr: ["biberiye", "taze biberiye"], de: ["Rosmarin"] } }
-sage_leaf: { en: ["sage leaf", "sage leaves"], tr: ["taze adaçayı yaprağı"], de: ["Salbeiblatt", "Salbeiblätter"], units: [piece], pieceGrams: 0.5, synonyms: { en: ["sage", "fresh sage"], tr: ["taze adaçayı"], de: ["Salbei"] } }
+parsley: { en: ["parsley"], tr: ["maydanoz"], de: ["Petersilie"], units: [g], synonyms: { en: ["flat-leaf parsley", "fresh parsley"], de: ["glatte Petersilie", "Peterli"] }, flags: [herb] }
+cilantro: { en: ["cilantro"], tr: ["taze kişniş"], de: ["Koriandergrün"], units: [g], synonyms: { en: ["fresh coriander", "coriander leaves"], tr: ["kişniş"], de: ["frischer Koriander", "Koriander"] }, flags: [herb] }
+dill: { en: ["dill"], tr: ["dereotu"], de: ["Dill"], units: [g], synonyms: { en: ["fresh dill"], tr: ["dere otu"], de: ["Dille"] }, flags: [herb] }
+mint: { en: ["fresh mint"], tr: ["taze nane"], de: ["Minze"], units: [g], synonyms: { en: ["mint", "mint leaves"], tr: ["nane"], de: ["frische Minze"] }, flags: [herb] }
+basil: { en: ["basil"], tr: ["taze fesleğen"], de: ["Basilikum"], units: [g], synonyms: { en: ["fresh basil", "basil leaves"], tr: ["fesleğen"] }, flags: [herb] }
+thai_basil: { en: ["Thai basil"], tr: ["Tayland fesleğeni"], de: ["Thai-Basilikum"], units: [g], flags: [herb] }
+holy_basil: { en: ["holy basil"], tr: ["kutsal fesleğen"], de: ["Krapao-Basilikum"], units: [g], flags: [herb] }
+chives: { en: ["chives"], tr: ["Frenk soğanı"], de: ["Schnittlauch"], units: [g], flags: [herb] }
+garlic_chives: { en: ["garlic chives"], tr: ["Çin sarımsak otu"], de: ["Schnittknoblauch"], units: [g], synonyms: { en: ["Chinese chives", "nira"] }, flags: [herb] }
+tarragon: { en: ["fresh tarragon"], tr: ["taze tarhun"], de: ["Estragon"], units: [g], synonyms: { en: ["tarragon"] }, flags: [herb] }
+chervil: { en: ["chervil"], tr: ["Frenk maydanozu"], de: ["Kerbel"], units: [g], flags: [herb] }
+lovage: { en: ["lovage"], tr: ["selam otu"], de: ["Liebstöckel"], units: [g], synonyms: { de: ["Maggikraut"] }, flags: [herb] }
+borage: { en: ["borage"], tr: ["hodan"], de: ["Borretsch"], units: [g], flags: [herb] }
+salad_burnet: { en: ["salad burnet"], tr: ["çayır düğmesi"], de: ["Pimpinelle"], units: [g], synonyms: { de: ["Kleiner Wiesenknopf"] }, flags: [herb] }
+wild_garlic: { en: ["wild garlic"], tr: ["ayı sarımsağı"], de: ["Bärlauch"], units: [g], synonyms: { en: ["ramsons"], tr: ["yabani sarımsak"] }, varieties: { en: ["ramps"] }, flags: [herb] }
+fresh_oregano: { en: ["fresh oregano"], tr: ["taze İzmir kekiği"], de: ["frischer Oregano"], units: [g], flags: [herb] }
+fresh_zaatar: { en: ["fresh za'atar shoots"], tr: ["taze zahter"], de: ["frisches Zahter-Kraut"], units: [g], synonyms: { en: ["spiked thyme"], tr: ["karabaş kekik"] }, flags: [herb] }
+fresh_fenugreek_leaf: { en: ["fresh fenugreek leaves"], tr: ["taze çemen yaprağı"], de: ["frische Bockshornkleeblätter"], units: [g], synonyms: { en: ["methi"] }, flags: [herb] }
+epazote: { en: ["epazote"], tr: ["epazote otu"], de: ["Epazote"], units: [g], flags: [herb] }
+thyme_sprig: { en: ["thyme sprig", "thyme sprigs"], tr: ["dal taze kekik"], de: ["Thymianzweig", "Thymianzweige"], units: [piece], pieceGrams: 1, listName: { tr: "taze kekik (dal)" }, synonyms: { en: ["thyme", "fresh thyme"], tr: ["taze kekik"], de: ["Thymian"] }, flags: [herb] }
+rosemary_sprig: { en: ["rosemary sprig", "rosemary sprigs"], tr: ["dal biberiye"], de: ["Rosmarinzweig", "Rosmarinzweige"], units: [piece], pieceGrams: 3, listName: { tr: "biberiye (dal)" }, synonyms: { en: ["rosemary", "fresh rosemary"], tr: ["biberiye", "taze biberiye"], de: ["Rosmarin"] }, flags: [herb] }
+sage_leaf: { en: ["sage leaf", "sage leaves"], tr: ["taze adaçayı yaprağı"], de: ["Salbeiblatt", "Salbeiblätter"], units: [piece], pieceGrams: 0.5, synonyms: { en: ["sage", "fresh sage"], tr: ["taze adaçayı"], de: ["Salbei"] }, flags: [herb] }
 
 # Aromatic and wrapping leaves
 curry_leaf: { en: ["curry leaf", "curry leaves"], tr: ["köri yaprağı"], de: ["Curryblatt", "Curryblätter"], units: [piece], pieceGrams: 0.2 }

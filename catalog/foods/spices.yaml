@@ -96,7 +96,7 @@ curry_powder: { en: ["curry powder"], tr: ["köri"], de: ["Currypulver"], units:
 garam_masala: { en: ["garam masala"], tr: ["garam masala"], de: ["Garam Masala"], units: [tsp, tbsp] }
 chaat_masala: { en: ["chaat masala"], tr: ["chaat masala"], de: ["Chaat Masala"], units: [tsp], saltPercent: 30 }
 pav_bhaji_masala: { en: ["pav bhaji masala"], tr: ["pav bhaji baharatı"], de: ["Pav-Bhaji-Masala"], units: [tsp, tbsp] }
-five_spice: { en: ["five-spice powder"], tr: ["Çin beş baharatı"], de: ["Fünf-Gewürze-Pulver"], units: [tsp], synonyms: { en: ["Chinese five spice"] } }
+five_spice: { en: ["five-spice powder"], tr: ["Çin beş baharatı"], de: ["Fünf-Gewürze-Pulver"], units: [tsp], synonyms: { en: ["Chinese five spice", "5 spice", "5 spice powder"] } }
 ras_el_hanout: { en: ["ras el hanout"], tr: ["ras el hanout"], de: ["Ras el-Hanout"], units: [tsp, tbsp] }
 baharat: { en: ["baharat"], tr: ["yedi türlü baharat"], de: ["Baharat"], units: [tsp, tbsp], synonyms: { en: ["seven spice"] } }
 zaatar: { en: ["za'atar"], tr: ["zahter"], de: ["Zatar"], units: [tbsp, tsp], saltPercent: 5, synonyms: { en: ["zaatar"] } }

@@ -52,7 +52,24 @@ describe.each([
 
   test('has its shopping list', () => {
     expect(getShoppingLines(stores)).toEqual(['soğan 4', 'tereyağı 300 g', 'tuz', 'Kerzen'])
-    expect(stores.shopping.uncheckedItems).toHaveLength(3)
+    expect(stores.shopping.uncheckedItems).toHaveLength(2)
+  })
+
+  test('has a shopping list that its own backup adds nothing to', async () => {
+    await restoreBackup(stores, readFileSync('test/fixtures/backup-v1.json', 'utf8'))
+
+    expect(getShoppingLines(stores)).toEqual(['soğan 4', 'tereyağı 300 g', 'tuz', 'Kerzen'])
+  })
+
+  test('has a shopping list that follows a changed recipe at the listed scale', async () => {
+    const soup = await stores.recipes.loadRecipe('soup')
+
+    await stores.recipes.saveRecipe({
+      ...soup,
+      ingredients: soup.ingredients.with(0, { ...soup.ingredients[0], amount: 4 }),
+    })
+
+    expect(getShoppingLines(stores)).toEqual(['soğan 7', 'tereyağı 300 g', 'tuz', 'Kerzen'])
   })
 
   test('has its remembered aisle', async () => {

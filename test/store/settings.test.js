@@ -36,7 +36,7 @@ test('the language translates aisles and foods', async () => {
   settings.setLanguage('de')
   await shopping.shareList()
 
-  expect(services.device.shareText).toHaveBeenCalledWith(expect.stringContaining('Gewürze\n☐ Salz'))
+  expect(services.device.shareText).toHaveBeenCalledWith(expect.stringContaining('Obst & Gemüse\n☐ Zwiebel'))
 })
 
 test('the default units apply to recipes and to the shopping list', async () => {

@@ -128,10 +128,10 @@ describe('with populated stores', () => {
     expect((await relaunchStores(stores)).timers.runningTimers).toHaveLength(3)
   })
 
-  test('every change that shares a failed write resolves to false', async () => {
+  test('every change that shares a failed write reports the failure', async () => {
     failWrites(testDatabase)
 
-    expect(await Promise.all(['soap', 'foil'].map(stores.shopping.addTypedItem))).toEqual([false, false])
+    expect(await Promise.all(['soap', 'foil'].map(stores.shopping.addTypedItem))).toEqual([null, null])
   })
 
   test('changes during a slow write are coalesced into one more transaction', async () => {

@@ -1,3 +1,4 @@
+import { compareItems } from '../../app/domain/shopping/shoppingSections'
 import { createPickedFile, createTestServices } from './createTestServices'
 import { advanceTime, launchStores } from './launchStores'
 import { OMELET, SOUP } from './recipeBuilders'
@@ -34,7 +35,7 @@ export function getMessageText({ messages }) {
 }
 
 export function getShoppingLines({ shopping }) {
-  return shopping.sections.flatMap(section => section.items).map(item => shopping.describeItem(item).text)
+  return [...shopping.items].sort(compareItems).map(item => shopping.describeItem(item).text)
 }
 
 /** Resolves to the bytes of the saved backup file. */

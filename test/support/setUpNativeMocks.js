@@ -20,17 +20,6 @@ configure({ isolateGlobalState: true })
 // The preset wraps Date.now in a jest.fn, which would retain each of React's millions of calls.
 performance.now = Date.now
 
-// react-native-sortables causes both. The second appears only where a scroll view has no native instance.
-const KNOWN_WARNING_PREFIXES = [
-  '[Reanimated] Dependencies should only be used on the web',
-  '[Reanimated] animatedRef is not initialized in useScrollOffset',
-]
-
-const printWarning = console.warn
-console.warn = (...parameters) => {
-  if (!KNOWN_WARNING_PREFIXES.some(prefix => String(parameters[0]).startsWith(prefix))) printWarning(...parameters)
-}
-
 // Throwing from console.error would not fail the test, because React and MobX call it inside try blocks.
 const errorMessages = []
 console.error = (...parameters) => errorMessages.push(format(...parameters))

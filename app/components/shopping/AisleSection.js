@@ -1,71 +1,73 @@
 import { observer } from 'mobx-react-lite'
-import { useCallback } from 'react'
+import { memo, useCallback, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import Sortable from 'react-native-sortables'
+import { usePanGesture } from 'react-native-gesture-handler'
 
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
-import { getContributingRecipeIds } from '../../domain/shopping/contributions'
-import { LARGE_TARGET_SIZE, MIN_TARGET_SIZE, RADIUS } from '../../style/tokens'
-import Icon from '../core/Icon'
-import IconButton from '../core/IconButton'
+import { useComputed } from '../../hooks/useComputed'
+import { useRowDrag } from '../../hooks/useRowDrag'
+import { FLOATING_SHADOW, RADIUS } from '../../style/tokens'
 import SectionHeading from '../core/SectionHeading'
-import ShoppingCheckRow from './ShoppingCheckRow'
+import ShoppingRow from './ShoppingRow'
 
-const ShoppingRow = observer(function ShoppingRow({ item, onEdit }) {
-  const { t, i18n } = useTranslation()
-  const { recipes, shopping } = useAppStores()
+// Less than the scroll view's own threshold, so that a drag on the handle does not scroll.
+const DRAG_THRESHOLD = 6
+
+const DraggableRow = memo(function DraggableRow({ itemId, offset, isDragged, dragHandlers, onEdit }) {
   const palette = usePalette()
-  const recipeTitles = recipes
-    .getSummaries(getContributingRecipeIds([item]))
-    .map(summary => summary.title[i18n.language])
+  const dragGesture = usePanGesture({
+    testID: `drag-${itemId}`,
+    disableReanimated: true,
+    activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onActivate: event => dragHandlers.startDrag(itemId, event),
+    onUpdate: event => dragHandlers.updateDrag(itemId, event),
+    onFinalize: event => dragHandlers.endDrag(itemId, event),
+  })
+
+  useEffect(() => () => dragHandlers.endDrag(itemId, { canceled: true }), [dragHandlers, itemId])
 
   return (
-    <View style={[styles.row, { backgroundColor: palette.surface }]}>
-      <ShoppingCheckRow item={item} caption={recipeTitles.join(', ')} style={styles.checkRow} />
-      <IconButton
-        icon='pencil-outline'
-        tone='secondaryText'
-        label={t('shopping.editItem', { name: shopping.describeItem(item).name })}
-        onPress={() => onEdit(item.id)}
-      />
-      <Sortable.Handle>
-        <View testID='drag-handle' style={styles.handle}>
-          <Icon name='drag-horizontal-variant' size={24} />
-        </View>
-      </Sortable.Handle>
-    </View>
+    <ShoppingRow
+      itemId={itemId}
+      dragGesture={dragGesture}
+      onEdit={onEdit}
+      onLayout={event => dragHandlers.setRowHeight(itemId, event.nativeEvent.layout.height)}
+      style={[
+        { transform: [{ translateY: offset }] },
+        isDragged && [styles.dragged, { backgroundColor: palette.surface }],
+      ]}
+    />
   )
 })
 
-export default function AisleSection({ aisle, items, rowLimit, scrollRef, onEditItem }) {
+function AisleSection({ aisle, rowLimit, scroller, onEditItem }) {
   const { t } = useTranslation()
   const { shopping } = useAppStores()
-  const renderItem = useCallback(({ item }) => <ShoppingRow item={item} onEdit={onEditItem} />, [onEditItem])
+  const getRowIds = useCallback(() => shopping.getSectionItems(aisle).map(item => item.id), [shopping, aisle])
+  const itemIds = useComputed(() => getRowIds().slice(0, rowLimit))
+  const { drag, handlers } = useRowDrag({ getRowIds, scroller, onMove: shopping.moveItem })
 
   return (
     <View role='list' aria-label={t(`aisles.${aisle}`)}>
       <SectionHeading title={t(`aisles.${aisle}`)} />
-      <Sortable.Grid
-        customHandle
-        data={items.slice(0, rowLimit)}
-        renderItem={renderItem}
-        rowGap={8}
-        activeItemScale={1.02}
-        dragActivationDelay={0}
-        overDrag='vertical'
-        itemEntering={null}
-        itemExiting={null}
-        scrollableRef={scrollRef}
-        onDragEnd={({ data }) => shopping.reorderAisle([...data, ...items.slice(rowLimit)].map(item => item.id))}
-      />
+      {itemIds.map((itemId, index) => (
+        <DraggableRow
+          key={itemId}
+          itemId={itemId}
+          offset={drag?.offsets[index] ?? 0}
+          isDragged={drag?.rowId === itemId}
+          dragHandlers={handlers}
+          onEdit={onEditItem}
+        />
+      ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4, borderRadius: RADIUS },
-  checkRow: { flex: 1, paddingLeft: 12 },
-  handle: { alignItems: 'center', justifyContent: 'center', width: MIN_TARGET_SIZE, height: LARGE_TARGET_SIZE },
+  dragged: { zIndex: 1, borderRadius: RADIUS, boxShadow: FLOATING_SHADOW },
 })
+
+export default observer(AisleSection)

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { useAppStores } from '../../context/AppContext'
 import { formatQuantityFields, parseQuantityFields } from '../../domain/quantity/quantityFields'
 import { AISLES } from '../../domain/recipe/enums'
+import { getItemDisplayQuantity } from '../../domain/shopping/describeShoppingItem'
 import AppButton from '../core/AppButton'
+import AppText from '../core/AppText'
 import ButtonRow from '../core/ButtonRow'
+import CheckRow from '../core/CheckRow'
 import ChoiceChips from '../core/ChoiceChips'
 import QuantityFields from '../core/QuantityFields'
 import TextField from '../core/TextField'
@@ -13,8 +16,14 @@ import TextField from '../core/TextField'
 export default function ItemForm({ item, onClose }) {
   const { t, i18n } = useTranslation()
   const { shopping } = useAppStores()
-  const { name, quantity } = shopping.describeItem(item)
-  const initialFields = { name, aisle: item.aisle, ...formatQuantityFields(quantity, i18n.language) }
+  const quantity = getItemDisplayQuantity(item, shopping.displayOptions)
+  const isInAisle = shopping.getSectionItems(item.aisle).includes(item)
+  const initialFields = {
+    name: shopping.describeItem(item).name,
+    aisle: item.aisle,
+    isStaple: shopping.isStaple(item),
+    ...formatQuantityFields(quantity, i18n.language),
+  }
   const [fields, setFields] = useState(initialFields)
   const [hasAttemptedSave, setAttemptedSave] = useState(false)
   const updateFields = changes => setFields({ ...fields, ...changes })
@@ -29,6 +38,7 @@ export default function ItemForm({ item, onClose }) {
       name: isChanged('name') ? fields.name.trim() : null,
       quantity: isChanged('amountText') || isChanged('unitText') ? parsedQuantity : null,
       aisle: isChanged('aisle') ? fields.aisle : null,
+      isStaple: isChanged('isStaple') ? fields.isStaple : null,
     })
     if (isSaved) onClose()
   }
@@ -54,19 +64,34 @@ export default function ItemForm({ item, onClose }) {
         getOptionLabel={aisle => t(`aisles.${aisle}`)}
         onChange={aisle => updateFields({ aisle })}
       />
+      <CheckRow
+        label={t('shopping.staple')}
+        accessibilityHint={t('shopping.stapleHint')}
+        isChecked={fields.isStaple}
+        onToggle={() => updateFields({ isStaple: !fields.isStaple })}
+      >
+        <AppText>{t('shopping.staple')}</AppText>
+        <AppText variant='caption' tone='secondaryText'>
+          {t('shopping.stapleHint')}
+        </AppText>
+      </CheckRow>
       <ButtonRow>
-        <AppButton
-          variant='link'
-          icon='arrow-up'
-          label={t('common.moveUp')}
-          onPress={() => shopping.moveItem(item.id, -1)}
-        />
-        <AppButton
-          variant='link'
-          icon='arrow-down'
-          label={t('common.moveDown')}
-          onPress={() => shopping.moveItem(item.id, 1)}
-        />
+        {isInAisle && (
+          <>
+            <AppButton
+              variant='link'
+              icon='arrow-up'
+              label={t('common.moveUp')}
+              onPress={() => shopping.moveItem(item.id, -1)}
+            />
+            <AppButton
+              variant='link'
+              icon='arrow-down'
+              label={t('common.moveDown')}
+              onPress={() => shopping.moveItem(item.id, 1)}
+            />
+          </>
+        )}
         <AppButton variant='link' icon='trash-can-outline' label={t('common.delete')} onPress={deleteItem} />
       </ButtonRow>
       <ButtonRow>

@@ -3,38 +3,45 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Emblem from '../core/Emblem'
 import IconButton from '../core/IconButton'
-import SectionHeading from '../core/SectionHeading'
+import Touchable from '../core/Touchable'
 
-function ListedRecipes() {
+/** `onOpen` and `onRemove` receive the summary of a recipe. */
+function ListedRecipes({ recipeIds, onOpen, onRemove }) {
   const { t, i18n } = useTranslation()
-  const { recipes, shopping } = useAppStores()
-  const summaries = recipes.getSummaries(shopping.recipeIds)
-  if (summaries.length === 0) return null
+  const { recipes } = useAppStores()
 
   return (
     <View>
-      <SectionHeading title={t('shopping.recipes')} />
-      {summaries.map(({ id, chapter, title }) => (
-        <View key={id} style={styles.row}>
-          <Emblem chapter={chapter} size={34} />
-          <AppText style={styles.title}>{title[i18n.language]}</AppText>
-          <IconButton
-            icon='basket-remove-outline'
-            tone='secondaryText'
-            label={t('shopping.removeRecipe', { title: title[i18n.language] })}
-            onPress={() => shopping.removeRecipe(id)}
-          />
-        </View>
-      ))}
+      {recipes.getSummaries(recipeIds).map(summary => {
+        const title = summary.title[i18n.language]
+        return (
+          <View key={summary.id} style={styles.row}>
+            <Touchable aria-label={title} onPress={() => onOpen(summary)} style={[styles.row, styles.title]}>
+              <Emblem chapter={summary.chapter} size={40} />
+              <AppText variant='subtitle' style={styles.title}>
+                {title}
+              </AppText>
+            </Touchable>
+            <IconButton
+              isLarge
+              icon='basket-remove-outline'
+              tone='secondaryText'
+              label={t('shopping.removeRecipe', { title })}
+              onPress={() => onRemove(summary)}
+            />
+          </View>
+        )
+      })}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: LARGE_TARGET_SIZE },
   title: { flex: 1 },
 })
 

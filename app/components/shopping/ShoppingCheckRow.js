@@ -25,7 +25,7 @@ function ShoppingCheckRow({ item, caption, ...checkRowProps }) {
         )}
       </AppText>
       {caption ? (
-        <AppText variant='caption' tone='secondaryText' numberOfLines={2}>
+        <AppText variant='caption' tone='secondaryText' numberOfLines={1}>
           {caption}
         </AppText>
       ) : null}

@@ -1,7 +1,7 @@
 import { cookedDateEntity, favoriteEntity, noteEntity, photoEntity, ratingEntity, tagEntity } from './annotations'
 import { cookSessionEntity } from './cookSession'
 import { settingEntity } from './setting'
-import { aislePreferenceEntity, shoppingItemEntity } from './shopping'
+import { SHOPPING_ENTITIES } from './shopping'
 import { timerEntity } from './timer'
 
 /** Backup, restore, and the replacement, deletion and retention of recipes all iterate over this list. */
@@ -15,6 +15,5 @@ export const ENTITIES = [
   cookedDateEntity,
   cookSessionEntity,
   timerEntity,
-  shoppingItemEntity,
-  aislePreferenceEntity,
+  ...Object.values(SHOPPING_ENTITIES),
 ]

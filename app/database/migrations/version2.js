@@ -1,3 +1,5 @@
+import { migrateShoppingRecords, migrateShoppingTables } from './version2Shopping'
+
 const ADD_RECIPE_FIELDS = `
   ALTER TABLE recipe ADD COLUMN description TEXT;
   ALTER TABLE recipe ADD COLUMN attribution TEXT;
@@ -98,15 +100,15 @@ export async function migrateDatabase(transaction) {
   await transaction.execAsync(REBUILD_COOK_SESSIONS)
   await transaction.execAsync(getResetImportTimesSql('favorite') + getResetImportTimesSql('note'))
   await migrateSettings(transaction)
+  await migrateShoppingTables(transaction)
 }
 
-export function migrateBackupPart({ recipes, favorites, notes, shoppingItems, aislePreferences, settings }) {
+export function migrateBackupPart({ recipes, favorites, notes, shoppingItems, aislePreferences, settings }, context) {
   return {
     recipe: recipes,
     favorite: resetImportTimes(favorites, recipes),
     note: resetImportTimes(notes, recipes),
-    shoppingItem: shoppingItems,
-    aislePreference: aislePreferences,
+    ...migrateShoppingRecords({ shoppingItems, aislePreferences }, context),
     setting: settings.flatMap(splitSettings),
   }
 }

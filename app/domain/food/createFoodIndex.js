@@ -37,10 +37,11 @@ function createLookup(foods, getKey) {
   }
 }
 
-function searchLanguages(preferredLanguage, findInLanguage) {
+/** Returns the first result of `findInLanguage(language)`, starting with `preferredLanguage`, or null. */
+export function searchLanguages(preferredLanguage, findInLanguage) {
   for (const language of new Set([preferredLanguage ?? LANGUAGES[0], ...LANGUAGES])) {
-    const food = findInLanguage(language)
-    if (food) return food
+    const result = findInLanguage(language)
+    if (result) return result
   }
   return null
 }
@@ -49,6 +50,7 @@ function searchLanguages(preferredLanguage, findInLanguage) {
 export function createFoodIndex(foods) {
   const findByExactWords = createLookup(foods, getExactKey)
   const findByStems = createLookup(foods, getStemKey)
+  const findByWords = (words, language) => findByExactWords(words, language) ?? findByStems(words, language)
   let foodsById = null
 
   function getFood(id) {
@@ -63,10 +65,10 @@ export function createFoodIndex(foods) {
 
   function findFood(name, preferredLanguage) {
     return searchLanguages(preferredLanguage, language => {
-      const findFoodByWords = words => findByExactWords(words, language) ?? findByStems(words, language)
+      const findFoodByWords = words => findByWords(words, language)
       return findMentionedFood(name, { language, isLanguageKnown: language === preferredLanguage, findFoodByWords })
     })
   }
 
-  return { getFood, findFoodByExactName, findFood }
+  return { getFood, findFoodByExactName, findFoodByWords: findByWords, findFood }
 }

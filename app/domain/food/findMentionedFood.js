@@ -5,7 +5,10 @@ const PARENTHESIS = /\([^()]*\)/g
 // A longer text is a sentence, and the search over its word ranges is quadratic.
 const MAX_WORD_COUNT = 12
 
-function removeClause(words, { clauseWords, isClauseFirst }) {
+/** Returns the folded words of `name` without its remarks: "oil (neutral) for frying" gives ["oil"]. */
+export function splitNameWords(name, language) {
+  const { clauseWords, isClauseFirst } = FOOD_VOCABULARY[language]
+  const words = splitFoldedWords(name.replace(PARENTHESIS, ' '))
   const clauseIndex = words.findIndex(word => clauseWords.includes(word))
   if (clauseIndex === -1) return words
   return isClauseFirst ? words.slice(clauseIndex + 1) : words.slice(0, clauseIndex)
@@ -52,7 +55,7 @@ export function findMentionedFood(name, { language, isLanguageKnown, findFoodByW
   // "Shea butter" must not pass as German "Butter" with an adjective.
   const hasClosedCompounds = isLanguageKnown && FOOD_VOCABULARY[language].hasClosedCompounds
   const vocabulary = { ...FOOD_VOCABULARY[language], language, hasClosedCompounds }
-  const words = removeClause(splitFoldedWords(name.replace(PARENTHESIS, ' ')), vocabulary)
+  const words = splitNameWords(name, language)
   if (words.length > MAX_WORD_COUNT) return null
 
   const foods = listAlternatives(words, vocabulary).map(alternative =>

@@ -1,4 +1,4 @@
-const splitWords = text => text.trim().split(/\s+/)
+export const splitWords = text => text.trim().split(/\s+/)
 
 /**
  * The words that surround a food's name, in folded form.
@@ -58,3 +58,20 @@ export const FOOD_VOCABULARY = {
     attributes: splitWords('kirmiz yesil sar beyaz siyah kur toz tatl aci'),
   },
 }
+
+/** Folded words and German stems, in any language, that do not change what is bought: a size, or work done at home. */
+export const NEUTRAL_WORDS = new Set(
+  splitWords(`
+    large small medium big size sized ripe cold warm lukewarm softened melted beaten sifted peeled chopped diced minced
+    finely roughly coarsely freshly squeezed
+    gross klein mittelgross reif kalt lauwarm weich zimmerwarm zerlassen geschmolzen fein gehackt gewurfelt
+    buyuk kucuk orta boy boyda olgun soguk ilik oda sicakliginda eritilmis dogranmis kiyilmis`),
+)
+
+/** Folded words that change what is bought even as a note ("butter, unsalted"), and the words that join them. */
+export const QUALIFIER_WORDS = new Set(
+  splitWords(`
+    salted unsalted smoked unsweetened sweetened organic vegan boneless skinless from a
+    gesalzen ungesalzen gerauchert ungesusst bio laktosefrei glutenfrei fettarm aus der dem
+    tuzlu tuzsuz fume sekersiz organik laktozsuz glutensiz yagsiz`),
+)

@@ -1,4 +1,5 @@
 import { selectNewerRecord } from '../records/versioning'
+import { foldText } from '../text/foldText'
 
 /** A `currentStepId` of null is the first step. */
 export const NO_PROGRESS = { currentStepId: null, checkedIngredientIds: [], startedAt: null }
@@ -27,12 +28,16 @@ function findSuccessorStepId(stepId, previousRecipe, recipe) {
   return (recipe.steps[stepIndex] ?? recipe.steps.at(-1))?.id ?? null
 }
 
-/** Returns `session` at the same step of the changed `recipe`, without the checks of removed ingredients. */
+const getFoodKey = ({ foodId, name }) => foodId ?? foldText(name.en)
+const isSameRow = (first, second) => first.id === second.id && getFoodKey(first) === getFoodKey(second)
+
+/** Returns `session` at the same step of the changed `recipe`, without the checks of removed or replaced foods. */
 export function relinkSession(session, { previousRecipe, recipe }) {
   if (session.recipeId !== recipe.id || session.startedAt === null) return session
   const currentStepId = session.currentStepId ?? previousRecipe.steps[0]?.id
   const hasStep = findStepIndex(recipe, currentStepId) !== -1
-  const ingredientIds = new Set(recipe.ingredients.map(ingredient => ingredient.id))
+  const isUnchanged = ingredient => previousRecipe.ingredients.some(previous => isSameRow(previous, ingredient))
+  const ingredientIds = new Set(recipe.ingredients.filter(isUnchanged).map(ingredient => ingredient.id))
   return {
     ...session,
     currentStepId: hasStep ? currentStepId : findSuccessorStepId(currentStepId, previousRecipe, recipe),

@@ -1,14 +1,12 @@
-import { AISLES } from '../recipe/enums'
-import { applyContributions } from './contributions'
+import { moveElement } from '../records/recordLists'
+import { combineItems, pickQuantity } from './contributions'
+import { getEntryKey } from './shoppingEntries'
 
-export function getAisleItems(items, aisle) {
+// Removing these makes the singular and plural of a name outside the dictionary equal.
+const NUMBER_ENDING = /(?<=[a-z]{3})(?:ies|y|(?<=o|ch|sh)es|(?<!s)s|(?<=e|el)n)$/
+
+function getAisleItems(items, aisle) {
   return items.filter(item => item.aisle === aisle).sort((first, second) => first.order - second.order)
-}
-
-export function groupByAisle(items) {
-  return AISLES.map(aisle => ({ aisle, items: getAisleItems(items, aisle) })).filter(
-    section => section.items.length > 0,
-  )
 }
 
 /** Adds `newItem` after the last line with the same name in its aisle, or else at the end of the aisle. */
@@ -23,25 +21,55 @@ function insertItem(items, newItem) {
   return (sameNameItems.length > 0 ? items.map(shiftItem) : items).concat({ ...newItem, order })
 }
 
-export function canMerge(item, entry) {
-  return (
-    item.nameKey === entry.nameKey && item.unit === entry.unit && item.unitLabel === entry.unitLabel && !item.checked
-  )
+function getProductKey({ nameKey, packageSize }) {
+  const singularKey = nameKey.startsWith('text:') ? nameKey.replace(NUMBER_ENDING, '') : nameKey
+  return packageSize ? `${singularKey}|${packageSize.amount}|${packageSize.unit}` : singularKey
 }
 
-function addEntry(items, { recipeId, amount, maxAmount, ...entry }, { aislePreferences, createId }) {
-  const contribution = { recipeId, amount, maxAmount }
-  const index = items.findIndex(item => canMerge(item, entry))
-  if (index !== -1) {
-    return items.toSpliced(index, 1, applyContributions(items[index], [...items[index].contributions, contribution]))
-  }
+export function canMerge(first, second) {
+  const hasSameUnit = first.unit === second.unit && first.unitLabel === second.unitLabel
+  return hasSameUnit && !first.checked && !second.checked && getProductKey(first) === getProductKey(second)
+}
+
+export function createContribution(entry, source) {
+  return { sourceId: source.id, recipeId: source.recipeId, entryKey: getEntryKey(entry), ...pickQuantity(entry) }
+}
+
+/** Adds `contribution` to the unchecked line of the same product and unit as `entry`, or else to a new line. */
+export function addEntry(items, entry, { contribution, aislePreferences, createId }) {
+  const { recipeId } = contribution
+  const newItem = { ...entry, checked: false, isNeeded: false, recipeId, contributions: [contribution] }
+  const index = items.findIndex(item => canMerge(item, newItem))
+  if (index !== -1) return items.toSpliced(index, 1, combineItems(items[index], newItem))
 
   const aisle = aislePreferences.find(preference => preference.nameKey === entry.nameKey)?.aisle ?? entry.aisle
-  return insertItem(items, applyContributions({ ...entry, id: createId(), aisle, checked: false }, [contribution]))
+  return insertItem(items, { ...newItem, id: createId(), aisle })
 }
 
-export function addEntries(items, entries, options) {
-  return entries.reduce((mergedItems, entry) => addEntry(mergedItems, entry, options), items)
+/**
+ * Merges the unchecked lines of one product that would show the same unit, as 30 ml and 2 tbsp do in Imperial.
+ * Returns `items` itself if there are none.
+ */
+export function mergeDuplicateItems(items, getDisplayUnit) {
+  const itemsByProductKey = new Map()
+  for (const item of items) {
+    if (item.checked) continue
+    const productKey = getProductKey(item)
+    const productItems = itemsByProductKey.get(productKey) ?? []
+    const match = productItems.find(
+      other =>
+        canMerge(other, item) || (other.unitLabel === item.unitLabel && getDisplayUnit(other) === getDisplayUnit(item)),
+    )
+    if (match) {
+      const mergedItems = items
+        .filter(other => other !== item)
+        .map(other => (other === match ? combineItems(match, item) : other))
+      // The sum can show in the unit of a third line.
+      return mergeDuplicateItems(mergedItems, getDisplayUnit)
+    }
+    itemsByProductKey.set(productKey, [...productItems, item])
+  }
+  return items
 }
 
 /** Moves every line named `nameKey`, so that its different units stay adjacent. */
@@ -51,16 +79,14 @@ export function moveToAisle(items, nameKey, aisle) {
   return movedItems.reduce((allItems, item) => insertItem(allItems, { ...item, aisle }), otherItems)
 }
 
-/** Gives the items in `orderedIds`, which is one whole aisle, that order. */
-export function reorderItems(items, orderedIds) {
-  const ordersById = new Map(orderedIds.map((id, order) => [id, order]))
-  return items.map(item => {
-    const order = ordersById.get(item.id) ?? item.order
-    return order === item.order ? item : { ...item, order }
+/** Moves `item` to the position of `targetItem`, which is in the same aisle. */
+export function moveItem(items, item, targetItem) {
+  const aisleItems = getAisleItems(items, item.aisle)
+  const getIndex = ({ id }) => aisleItems.findIndex(other => other.id === id)
+  const orderedItems = moveElement(aisleItems, getIndex(item), getIndex(targetItem))
+  const ordersById = new Map(orderedItems.map(({ id }, order) => [id, order]))
+  return items.map(other => {
+    const order = ordersById.get(other.id) ?? other.order
+    return order === other.order ? other : { ...other, order }
   })
-}
-
-/** An amount that the user typed replaces every contribution, so that removing a recipe leaves it unchanged. */
-export function replaceQuantity(item, { amount, maxAmount, unit, unitLabel }) {
-  return applyContributions({ ...item, unit, unitLabel }, [{ recipeId: null, amount, maxAmount }])
 }

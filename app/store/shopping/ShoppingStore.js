@@ -1,40 +1,66 @@
-import { aislePreferenceEntity, shoppingItemEntity } from '../../database/entities/shopping'
-import { getUpdateTime } from '../../domain/records/versioning'
-import { excludeRecords, moveElement, upsertRecord } from '../../domain/records/recordLists'
-import { getContributingRecipeIds, removeRecipeContributions } from '../../domain/shopping/contributions'
-import { describeShoppingItem } from '../../domain/shopping/describeShoppingItem'
-import { createRecipeEntries, createTypedEntry, resolveTypedName } from '../../domain/shopping/shoppingEntries'
+import debounce from 'lodash.debounce'
+import { observableRef, runInAction } from 'mobx'
+
+import { SHOPPING_ENTITIES } from '../../database/entities/shopping'
+import { excludeRecords } from '../../domain/records/recordLists'
+import { getContributingRecipeIds } from '../../domain/shopping/contributions'
+import { describeShoppingItem, getItemDisplayQuantity } from '../../domain/shopping/describeShoppingItem'
+import { addTypedItems, editItem } from '../../domain/shopping/editShoppingList'
+import { undoRemoval } from '../../domain/shopping/mergeShoppingItems'
+import { createRecipeEntries } from '../../domain/shopping/shoppingEntries'
 import * as shoppingItems from '../../domain/shopping/shoppingItems'
+import { groupIntoSections, isAtHome, isStaple } from '../../domain/shopping/shoppingSections'
+import * as shoppingSources from '../../domain/shopping/shoppingSources'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistTables } from '../core/PersistedValue'
 
+const BASKET_DELAY_MS = 2000
+const MAX_TYPED_LENGTH = 1000
+
 export class ShoppingStore {
-  #list
+  /** Checked lines stay in their section until the user pauses, so that no row moves under a finger. */
+  recentlyCheckedIds = []
+  #storedList
   #dependencies
+  #scheduleBasketUpdate = debounce(() => runInAction(() => (this.recentlyCheckedIds = [])), BASKET_DELAY_MS)
 
   constructor({ services, database, i18n, foodIndex, messages, settings, device }) {
-    this.#dependencies = { services, i18n, foodIndex, messages, settings, device }
-    this.#list = persistTables(
-      { database, messages },
-      { items: shoppingItemEntity, aislePreferences: aislePreferenceEntity },
-    )
-    makeStoreObservable(this)
+    this.#dependencies = { createId: () => services.device.createId(), i18n, foodIndex, messages, settings, device }
+    this.#storedList = persistTables({ database, messages }, SHOPPING_ENTITIES)
+    makeStoreObservable(this, { recentlyCheckedIds: observableRef })
   }
 
   loadState() {
-    return this.#list.loadValue()
+    return this.#storedList.loadValue()
+  }
+
+  startEffects() {
+    return [this.#scheduleBasketUpdate.cancel]
+  }
+
+  /** Which lines show the same unit depends on the unit system, so they merge here and are saved with the next change. */
+  get list() {
+    const { value } = this.#storedList
+    const getDisplayUnit = item => getItemDisplayQuantity(item, this.displayOptions).unit
+    return { ...value, items: shoppingItems.mergeDuplicateItems(value.items, getDisplayUnit) }
   }
 
   get items() {
-    return this.#list.value.items
+    return this.list.items
+  }
+
+  get itemsById() {
+    return new Map(this.items.map(item => [item.id, item]))
   }
 
   get sections() {
-    return shoppingItems.groupByAisle(this.items)
+    return groupIntoSections(this.items, { ...this.#getStapleOptions(), recentlyCheckedIds: this.recentlyCheckedIds })
   }
 
+  /** What is left to buy, in aisle order. */
   get uncheckedItems() {
-    return this.sections.flatMap(section => section.items).filter(item => !item.checked)
+    const options = this.#getStapleOptions()
+    return this.sections.flatMap(section => section.items).filter(item => !item.checked && !isAtHome(item, options))
   }
 
   get recipeIds() {
@@ -47,59 +73,103 @@ export class ShoppingStore {
   }
 
   getItem(itemId) {
-    return this.items.find(item => item.id === itemId) ?? null
+    return this.itemsById.get(itemId) ?? null
+  }
+
+  getSectionItems(aisle) {
+    return this.sections.find(section => section.aisle === aisle)?.items ?? []
   }
 
   describeItem(item) {
     return describeShoppingItem(item, this.displayOptions)
   }
 
-  async addRecipe(recipe, ratio, { replacesExisting = false } = {}) {
-    const { messages } = this.#dependencies
-    const items = replacesExisting ? removeRecipeContributions(this.items, recipe.id) : this.items
-    const entries = createRecipeEntries(recipe, { ...this.displayOptions, ratio })
-    if (entries.length === 0) messages.showError('shopping.nothingToAdd')
-    else if (await this.#addEntries(items, entries)) messages.showMessage('shopping.recipeAdded')
+  isStaple(item) {
+    return isStaple(item, this.#getStapleOptions())
   }
 
-  addTypedItem(text) {
-    return this.#addEntries(this.items, [createTypedEntry(text, this.displayOptions)])
+  async addRecipe(recipe, ratio, { replacesExisting = false } = {}) {
+    const { messages, foodIndex, createId } = this.#dependencies
+    const options = { ratio, foodIndex, createId }
+    const changeList = replacesExisting ? shoppingSources.replaceRecipe : shoppingSources.addRecipe
+    if (createRecipeEntries(recipe, options).length === 0) messages.showError('shopping.nothingToAdd')
+    else if (await this.#setList(changeList(this.list, recipe, options))) messages.showMessage('shopping.recipeAdded')
+  }
+
+  /** A source stays listed after its lines are bought and cleared. */
+  hasSource(sourceId) {
+    return this.list.sources.some(source => source.id === sourceId)
+  }
+
+  /** Adds each `{ id, recipe, ratio }` of `sources`, or changes the unchecked share of one that is listed. */
+  setSources(sources) {
+    const { foodIndex, createId } = this.#dependencies
+    const setSource = (list, source) => shoppingSources.setSource(list, source, { foodIndex, createId })
+    return this.#setList(sources.reduce(setSource, this.list))
+  }
+
+  /** Removes the unchecked share of a source. Returns a function that undoes the removal. */
+  removeSource(sourceId) {
+    return this.#applyRemoval(shoppingSources.removeSource(this.list, sourceId)).onUndo
+  }
+
+  /** Resolves to the lines that received the items in `text`, or to null if nothing was saved. */
+  async addTypedItem(text) {
+    const { messages, createId } = this.#dependencies
+    if (text.length > MAX_TYPED_LENGTH) {
+      messages.showError('shopping.textTooLong', { count: MAX_TYPED_LENGTH })
+      return null
+    }
+    const previousContributions = new Set(this.items.flatMap(item => item.contributions))
+    const pendingWrite = this.#setList(addTypedItems(this.list, text, { ...this.displayOptions, createId }))
+    const addedItems = this.items.filter(item => item.contributions.some(each => !previousContributions.has(each)))
+    return (await pendingWrite) ? addedItems : null
   }
 
   toggleItem(itemId) {
-    return this.#setItems(this.items.map(item => (item.id === itemId ? { ...item, checked: !item.checked } : item)))
+    this.recentlyCheckedIds = [...this.recentlyCheckedIds, itemId]
+    this.#scheduleBasketUpdate()
+    return this.#changeItems(item => item.id === itemId && { checked: !item.checked })
   }
 
-  /** Each of `name`, `quantity` and `aisle` is null if the user left it unchanged. */
-  async editItem(itemId, { name, quantity, aisle }) {
-    let item = this.getItem(itemId)
+  /** Moves a staple, in all of its units, to its aisle for this trip. */
+  markNeeded({ nameKey }) {
+    return this.#changeItems(item => item.nameKey === nameKey && { isNeeded: true })
+  }
+
+  /** `changes` has those of `name`, `quantity`, `aisle` and `isStaple` that the user changed. */
+  async editItem(itemId, changes) {
+    const item = this.getItem(itemId)
     if (item === null) return false
-    if (name) item = { ...item, ...resolveTypedName(name, this.displayOptions), aisle: item.aisle }
-    if (quantity) item = shoppingItems.replaceQuantity(item, quantity)
-    const items = upsertRecord(this.items, item)
-    return aisle ? this.#moveToAisle(items, item.nameKey, aisle) : this.#setItems(items)
+    return this.#setList(editItem(this.list, item, changes, { ...this.displayOptions, nowMs: Date.now() }))
   }
 
-  reorderAisle(orderedIds) {
-    return this.#setItems(shoppingItems.reorderItems(this.items, orderedIds))
-  }
-
-  moveItem(itemId, offset) {
-    const aisleIds = shoppingItems.getAisleItems(this.items, this.getItem(itemId)?.aisle).map(item => item.id)
-    const index = aisleIds.indexOf(itemId)
-    return this.reorderAisle(moveElement(aisleIds, index, index + offset))
+  /** Moves a line by `offset` rows within its aisle. */
+  async moveItem(itemId, offset) {
+    const item = this.getItem(itemId)
+    const sectionItems = this.getSectionItems(item?.aisle)
+    const targetItem = sectionItems.includes(item) && sectionItems[sectionItems.indexOf(item) + offset]
+    if (targetItem) await this.#setList({ ...this.list, items: shoppingItems.moveItem(this.items, item, targetItem) })
   }
 
   deleteItem(itemId) {
-    return this.#removeWithUndo(item => item.id === itemId)
+    return this.deleteItems(this.items.filter(item => item.id === itemId))
   }
 
   clearCheckedItems() {
-    return this.#removeWithUndo(item => item.checked)
+    return this.deleteItems(this.items.filter(item => item.checked))
   }
 
-  removeRecipe(recipeId) {
-    return this.#setItems(removeRecipeContributions(this.items, recipeId))
+  async deleteItems(removedItems) {
+    if (removedItems.length === 0) return
+    const values = { count: removedItems.length, name: this.describeItem(removedItems[0]).name }
+    const items = excludeRecords(this.items, removedItems)
+    await this.#removeWithUndo({ ...this.list, items }, 'shopping.linesRemoved', values)
+  }
+
+  removeRecipe({ id, title }) {
+    const values = { title: title[this.displayOptions.language] }
+    return this.#removeWithUndo(shoppingSources.removeRecipe(this.list, id), 'shopping.recipeRemoved', values)
   }
 
   shareList() {
@@ -109,31 +179,28 @@ export class ShoppingStore {
     return device.shareText(this.sections.map(formatSection).join('\n\n'))
   }
 
-  #setItems(items) {
-    return this.#list.setValue({ ...this.#list.value, items })
+  #getStapleOptions() {
+    return { staplePreferences: this.list.staplePreferences, foodIndex: this.#dependencies.foodIndex }
   }
 
-  #moveToAisle(items, nameKey, aisle) {
-    const { aislePreferences } = this.#list.value
-    const previousPreference = aislePreferences.find(preference => preference.nameKey === nameKey)
-    const preference = { nameKey, aisle, updatedAt: getUpdateTime(previousPreference, Date.now()) }
-    return this.#list.setValue({
-      items: shoppingItems.moveToAisle(items, nameKey, aisle),
-      aislePreferences: upsertRecord(aislePreferences, preference, 'nameKey'),
-    })
+  #setList(list) {
+    return this.#storedList.setValue(list)
   }
 
-  #addEntries(items, entries) {
-    const { createId } = this.#dependencies.services.device
-    const { aislePreferences } = this.#list.value
-    return this.#setItems(shoppingItems.addEntries(items, entries, { aislePreferences, createId }))
+  /** `getChanges(item)` returns the fields to change, or false. */
+  #changeItems(getChanges) {
+    const changeItem = (item, changes) => (changes ? { ...item, ...changes } : item)
+    return this.#setList({ ...this.list, items: this.items.map(item => changeItem(item, getChanges(item))) })
   }
 
-  async #removeWithUndo(shouldRemove) {
-    const removedItems = this.items.filter(shouldRemove)
-    if (removedItems.length === 0 || !(await this.#setItems(this.items.filter(item => !shouldRemove(item))))) return
+  #applyRemoval(listAfter) {
+    const listBefore = this.list
+    const onUndo = () => this.#setList(undoRemoval(this.list, { listBefore, listAfter }))
+    return { pendingWrite: this.#setList(listAfter), onUndo }
+  }
 
-    const onUndo = () => this.#setItems([...this.items, ...excludeRecords(removedItems, this.items)])
-    this.#dependencies.messages.showMessage('shopping.itemsRemoved', { values: { count: removedItems.length }, onUndo })
+  async #removeWithUndo(listAfter, translationKey, values) {
+    const { pendingWrite, onUndo } = this.#applyRemoval(listAfter)
+    if (await pendingWrite) this.#dependencies.messages.showMessage(translationKey, { values, onUndo })
   }
 }
