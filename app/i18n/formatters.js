@@ -32,6 +32,22 @@ export function formatRecipeCaption({ chapter, totalMinutes }, t) {
   return parts.filter(Boolean).join(' · ')
 }
 
-export function formatTimerLabel({ label, stepNumber }, t) {
-  return stepNumber === null ? label : `${label} · ${t('timers.step', { number: stepNumber })}`
+function formatTimerDetail({ label, recipeTitle, activity, stepNumber }, t) {
+  if (label && recipeTitle) return label
+  if (activity) return t(`timers.activities.${activity}`)
+  return stepNumber ? t('timers.step', { number: stepNumber }) : ''
+}
+
+/** Returns the `title` of a timer, usually its dish, and a `detail` such as "Bake", which may be empty. */
+export function formatTimerLabelParts(timer, { t, language }) {
+  const { label, recipeTitle, initialSec, ordinal } = timer
+  return {
+    title: recipeTitle?.[language] || label || t('timers.defaultName', { time: formatDuration(initialSec, t) }),
+    detail: [formatTimerDetail(timer, t), ordinal > 1 && `(${ordinal})`].filter(Boolean).join(' '),
+  }
+}
+
+export function formatTimerLabel(timer, translator) {
+  const { title, detail } = formatTimerLabelParts(timer, translator)
+  return detail ? `${title} · ${detail}` : title
 }

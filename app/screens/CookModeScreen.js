@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import CookPanes from '../components/cook/CookPanes'
+import DishSheet from '../components/cook/DishSheet'
 import ConfirmSheet from '../components/core/ConfirmSheet'
 import RecipePlaceholder from '../components/recipe/RecipePlaceholder'
 import { useAppStores } from '../context/AppContext'
@@ -25,6 +26,7 @@ function CookModeScreen({ navigation, route }) {
   const { sessions, timers } = useAppStores()
   const { recipe, ...loadState } = useRecipe(route.params.recipeId)
   const isFocused = useIsFocused()
+  const [isDishSheetOpen, setDishSheetOpen] = useState(false)
   const [isFinished, setFinished] = useState(false)
   const { isConfirming, confirmLeave, cancelLeave } = useLeaveConfirmation(
     !isFinished && timers.runningTimers.length > 0,
@@ -35,19 +37,35 @@ function CookModeScreen({ navigation, route }) {
     if (isFinished) navigation.goBack()
   }, [isFinished, navigation])
 
-  function finishDish() {
-    sessions.finishCooking(recipe)
-    if (sessions.cookingRecipeIds.length > 0) selectRecipe(sessions.cookingRecipeIds[0])
-    else setFinished(true)
+  function addRecipe(recipeId) {
+    setDishSheetOpen(false)
+    sessions.getSession(recipeId).startCooking()
+    selectRecipe(recipeId)
+  }
+
+  function finishRecipe(finishedRecipe) {
+    setDishSheetOpen(false)
+    sessions.finishCooking(finishedRecipe)
+    if (sessions.cookingRecipeIds.length === 0) setFinished(true)
+    else if (finishedRecipe.id === recipe.id) selectRecipe(sessions.cookingRecipeIds[0])
   }
 
   return (
     <>
       {isFocused && <HandsFreeEffects recipe={recipe} selectRecipe={selectRecipe} />}
       {recipe ? (
-        <CookPanes recipe={recipe} onSelectDish={selectRecipe} onExit={navigation.goBack} onFinish={finishDish} />
+        <CookPanes
+          recipe={recipe}
+          onSelectRecipe={selectRecipe}
+          onOpenDishes={() => setDishSheetOpen(true)}
+          onExit={navigation.goBack}
+          onFinish={() => finishRecipe(recipe)}
+        />
       ) : (
         <RecipePlaceholder {...loadState} onBack={navigation.goBack} />
+      )}
+      {isDishSheetOpen && (
+        <DishSheet onAdd={addRecipe} onEnd={finishRecipe} onDismiss={() => setDishSheetOpen(false)} />
       )}
       {isConfirming && (
         <ConfirmSheet

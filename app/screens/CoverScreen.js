@@ -17,7 +17,7 @@ function CoverScreen() {
   const { cover } = useAppStores()
   const insets = useSafeAreaInsets()
   const insetStyle = {
-    paddingTop: insets.top + 8,
+    paddingTop: insets.top + 4,
     paddingBottom: insets.bottom,
     paddingLeft: insets.left + 12,
     paddingRight: insets.right + 12,

@@ -40,7 +40,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const photos = new PhotoStore({ services, database, messages })
   const sessions = new SessionStore({ database, messages, settings })
   const shopping = new ShoppingStore({ services, database, i18n, foodIndex, messages, settings, device })
-  const timers = new TimerStore({ services, database, messages })
+  const timers = new TimerStore({ services, database, i18n, messages })
 
   const recipes = new RecipeStore({ database, messages, photos })
   const catalog = new CatalogStore({ services, database, recipes })
@@ -54,7 +54,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const countdown = new CountdownStore({ device, timers })
   const notificationScheduler = new NotificationScheduler({ services, i18n, settings, device, timers, notifications })
   const liveActivityPublisher = new LiveActivityPublisher({ services, i18n, settings, device, timers })
-  const cover = new CoverStore({ layout, timers, alarm })
+  const cover = new CoverStore({ layout, timers })
   const voice = new VoiceStore({ services, i18n, messages, settings, device, sessions, recipes, timers, alarm, cover })
 
   return {

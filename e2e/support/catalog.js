@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 
-const { recipes } = parseCatalogSeed(readFileSync('assets/generated/catalog.seed', 'utf8'))
+export const { collections, recipes } = parseCatalogSeed(readFileSync('assets/generated/catalog.seed', 'utf8'))
 
 function findLongest(candidates, getText) {
   return candidates.reduce((longest, candidate) =>

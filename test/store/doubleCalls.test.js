@@ -16,7 +16,7 @@ async function getUndoCall({ messages }, action) {
 
 // Each case returns the action, followed by its arguments.
 const IDEMPOTENT_CALLS = {
-  pressChip: stores => [stores.timers.pressChip, getStepChips(SOUP, 1, 'en')[0]],
+  pressChip: stores => [stores.timers.pressChip, getStepChips(SOUP, 1)[0]],
   pauseTimer: stores => [stores.timers.pauseTimer, getTimerId(stores)],
   resumeTimer(stores) {
     stores.timers.pauseTimer(getTimerId(stores))

@@ -12,7 +12,7 @@ beforeEach(async () => {
   await stores.recipes.saveRecipe(USER_STEW)
   const progress = { currentStepId: TIMED_STEP_ID, checkedIngredientIds: ['stew-1', 'stew-2'], startedAt: Date.now() }
   stores.sessions.getSession('stew').setProgress(progress)
-  stores.timers.pressChip(getStepChips(USER_STEW, 1, 'en')[0])
+  stores.timers.pressChip(getStepChips(USER_STEW, 1)[0])
   await advanceTime()
 })
 
@@ -49,8 +49,8 @@ describe('editing a recipe that is cooking at its timed second step', () => {
   })
 
   test.each([
-    [FIRST_STEP_ID, 'My Stew · step 1'],
-    [TIMED_STEP_ID, 'My Stew'],
+    [FIRST_STEP_ID, 'My Stew · Braise'],
+    [TIMED_STEP_ID, 'My Stew · Braise'],
   ])('removing the step %s leaves the timer running as %j', async (stepId, expected) => {
     await saveWithoutRows('stepRows', [stepId])
 
@@ -62,7 +62,15 @@ describe('editing a recipe that is cooking at its timed second step', () => {
 
     await saveWithoutRows('stepRows', [])
 
-    expect(getNotificationTitles()).toEqual(['$5 Ragout $& · step 2'])
+    expect(getNotificationTitles()).toEqual(['$5 Ragout $& · Braise'])
+  })
+
+  test.each(['Fry for 5 min', 'Fry for 30 min'])('a chip keeps its timer when %j is put before it', async addedText => {
+    stores.editor.updateRow('stepRows', TIMED_STEP_ID, { text: `${addedText}, then stew for 30 min.` })
+
+    const recipe = await stores.recipes.loadRecipe(await stores.editor.saveDraft())
+
+    expect(getStepChips(recipe, 1).map(stores.timers.findChipTimer)).toMatchObject([null, { state: 'running' }])
   })
 
   test('a chip whose time was edited does not adopt the old timer', async () => {
@@ -70,7 +78,7 @@ describe('editing a recipe that is cooking at its timed second step', () => {
 
     const recipe = await stores.recipes.loadRecipe(await stores.editor.saveDraft())
 
-    expect(stores.timers.findChipTimer(getStepChips(recipe, 1, 'en')[0])).toBeNull()
+    expect(stores.timers.findChipTimer(getStepChips(recipe, 1)[0])).toBeNull()
   })
 })
 
@@ -90,7 +98,7 @@ describe('deleting', () => {
     await stores.recipes.deleteRecipe('stew')
 
     const { timer, ...otherTables } = dumpDatabase(stores.services.testDatabase)
-    expect(timer).toMatchObject([{ state: 'running', label: 'My Stew' }])
+    expect(timer).toMatchObject([{ state: 'running', recipeId: 'stew' }])
     expect(JSON.stringify(otherTables)).not.toContain('stew')
   })
 

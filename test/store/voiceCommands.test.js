@@ -39,7 +39,7 @@ test.each([
   [['next', 'next'], 'This is the last step.'],
   [['back', 'back'], 'This is the first step.'],
   [['next', 'start timer'], 'No time in this step.'],
-  [['start timer'], 'Started: Onion Soup · step 2'],
+  [['start timer'], 'Started: Onion Soup · Fry'],
   [['start timer', 'start timer', 'start timer'], "This step's timer has already been started."],
   [['pause timer'], 'There is no timer for that.'],
   [['start timer', 'resume'], 'There is no timer for that.'],
@@ -52,7 +52,7 @@ test.each([
 })
 
 test.each([
-  [[], getStepChips(SOUP, 1, 'en')[0]],
+  [[], getStepChips(SOUP, 1)[0]],
   [['pause timer'], { state: 'paused' }],
   [['pause timer', 'resume'], { state: 'running' }],
   [['one more minute'], { remainingSec: 360 }],

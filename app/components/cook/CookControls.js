@@ -31,7 +31,7 @@ function CookButton({ icon, label, fill = 'control', tone = 'text', style, ...to
 }
 
 function CookControls({ recipe, session, onFinish }) {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const { timers, voice } = useAppStores()
   const [isTimerFormOpen, setTimerFormOpen] = useState(false)
   const stepIndex = session.getStepIndex(recipe)
@@ -41,15 +41,13 @@ function CookControls({ recipe, session, onFinish }) {
       : { icon: 'chevron-right', label: t('cook.next'), isRepeatable: true, onPress: () => session.moveStep(recipe, 1) }
 
   function handleTimerPress() {
-    const chip = timers.findUnusedChip(getStepChips(recipe, stepIndex, i18n.language))
+    const chip = timers.findUnusedChip(getStepChips(recipe, stepIndex))
     if (chip) timers.startTimer(chip)
     else setTimerFormOpen(true)
   }
 
-  function startCustomTimer({ durationSec, name }) {
-    const fields = getStepTimerFields(recipe, stepIndex, i18n.language)
-    timers.startTimer({ ...fields, durationSec, label: name ? `${name} · ${fields.label}` : fields.label })
-    setTimerFormOpen(false)
+  function startCustomTimer(fields) {
+    if (timers.startTimer({ ...getStepTimerFields(recipe, stepIndex), ...fields })) setTimerFormOpen(false)
   }
 
   return (

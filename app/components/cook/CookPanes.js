@@ -12,7 +12,7 @@ import PrepChecklist from './PrepChecklist'
 import StepPane from './StepPane'
 
 /** Every posture is these two panes with other styles, so folding remounts nothing. */
-function CookPanes({ recipe, onSelectDish, onExit, onFinish }) {
+function CookPanes({ recipe, onSelectRecipe, onOpenDishes, onExit, onFinish }) {
   const { layout, sessions } = useAppStores()
   const insets = useSafeAreaInsets()
   const [isChecklistExpanded, setChecklistExpanded] = useState(false)
@@ -27,7 +27,8 @@ function CookPanes({ recipe, onSelectDish, onExit, onFinish }) {
         recipe={recipe}
         session={session}
         style={paneStyles.stepPane}
-        onSelectDish={onSelectDish}
+        onSelectRecipe={onSelectRecipe}
+        onOpenDishes={onOpenDishes}
         onExit={onExit}
       />
       <Material kind='iron' testID='control-pane' style={paneStyles.controlPane}>

@@ -1,21 +1,26 @@
 import { observer } from 'mobx-react-lite'
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
+import { abbreviateTitle } from '../../domain/text/abbreviateTitle'
 import { useMeasuredSize } from '../../hooks/useMeasuredSize'
 import { useRecipe } from '../../hooks/useRecipe'
-import { GUTTER, LARGE_TARGET_SIZE } from '../../style/tokens'
+import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
+import IconButton from '../core/IconButton'
 import Touchable from '../core/Touchable'
 
 const TAB_GAP = 6
 const MIN_TAB_WIDTH = 76
 const MIN_SINGLE_LINE_TAB_WIDTH = 150
+const LABEL_CHARACTER_WIDTH = 9
+// The padding, the ellipsis and, on a single line, the step number.
+const RESERVED_WIDTHS = { stacked: 30, singleLine: 75 }
 
-const DishTab = observer(function DishTab({ recipeId, isSelected, maxWidth, onSelect, onLayout }) {
+const DishTab = observer(function DishTab({ recipeId, titles, isSelected, maxWidth, onSelect }) {
   const { t, i18n } = useTranslation()
   const palette = usePalette()
   const session = useAppStores().sessions.getSession(recipeId)
@@ -25,6 +30,7 @@ const DishTab = observer(function DishTab({ recipeId, isSelected, maxWidth, onSe
   const title = recipe.title[i18n.language]
   const position = { number: session.getStepIndex(recipe) + 1, total: recipe.steps.length }
   const isStacked = maxWidth < MIN_SINGLE_LINE_TAB_WIDTH
+  const titleWidth = maxWidth - RESERVED_WIDTHS[isStacked ? 'stacked' : 'singleLine']
   const textProps = {
     variant: 'label',
     tone: isSelected ? 'onSelected' : 'text',
@@ -37,7 +43,6 @@ const DishTab = observer(function DishTab({ recipeId, isSelected, maxWidth, onSe
       aria-selected={isSelected}
       aria-label={`${title}, ${t('cook.stepPosition', position)}`}
       onPress={() => onSelect(recipeId)}
-      onLayout={onLayout}
       style={styles.target}
     >
       <View
@@ -48,7 +53,7 @@ const DishTab = observer(function DishTab({ recipeId, isSelected, maxWidth, onSe
         ]}
       >
         <AppText {...textProps} style={styles.title}>
-          {title}
+          {abbreviateTitle(title, titles, Math.floor(titleWidth / LABEL_CHARACTER_WIDTH))}
         </AppText>
         <View>
           <AppText {...textProps}>{`${isStacked ? '' : '· '}${position.number}/${position.total}`}</AppText>
@@ -58,13 +63,19 @@ const DishTab = observer(function DishTab({ recipeId, isSelected, maxWidth, onSe
   )
 })
 
-function DishSwitcher({ selectedId, onSelect }) {
-  const { layout, sessions } = useAppStores()
+function DishSwitcher({ selectedId, onSelect, onOpenDishes }) {
+  const { t, i18n } = useTranslation()
+  const { layout, recipes, sessions } = useAppStores()
   const { cookingRecipeIds } = sessions
   const [{ width }, handleLayout] = useMeasuredSize(layout.windowSize)
+  const titles = recipes.getSummaries(cookingRecipeIds).map(({ title }) => title[i18n.language])
   const scrollRef = useRef(null)
-  const revealTab = ({ nativeEvent }) =>
-    scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LARGE_TARGET_SIZE), animated: false })
+  const maxTabWidth = Math.max(MIN_TAB_WIDTH, (width - LARGE_TARGET_SIZE) / cookingRecipeIds.length - TAB_GAP)
+  const selectedTabEnd = (cookingRecipeIds.indexOf(selectedId) + 1) * (maxTabWidth + TAB_GAP)
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedTabEnd - width), animated: false })
+  }, [selectedTabEnd, width])
 
   return (
     <ScrollView
@@ -80,17 +91,25 @@ function DishSwitcher({ selectedId, onSelect }) {
           key={recipeId}
           recipeId={recipeId}
           isSelected={recipeId === selectedId}
-          maxWidth={Math.max(MIN_TAB_WIDTH, (width - GUTTER + TAB_GAP) / cookingRecipeIds.length - TAB_GAP)}
-          onSelect={onSelect}
-          onLayout={recipeId === selectedId ? revealTab : undefined}
+          maxWidth={maxTabWidth}
+          titles={titles}
+          onSelect={recipeId === selectedId ? onOpenDishes : onSelect}
         />
       ))}
+      <IconButton
+        isLarge
+        icon='playlist-edit'
+        label={t('cook.dishes')}
+        onPress={onOpenDishes}
+        style={styles.menuButton}
+      />
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  tabs: { gap: TAB_GAP, paddingRight: GUTTER },
+  tabs: { flexGrow: 1, gap: TAB_GAP },
+  menuButton: { marginLeft: 'auto' },
   target: { justifyContent: 'center', minHeight: LARGE_TARGET_SIZE },
   pill: { alignItems: 'center', justifyContent: 'center', minHeight: 42, borderRadius: 21 },
   singleLine: { flexDirection: 'row', gap: 4, paddingHorizontal: 12 },

@@ -1,52 +1,14 @@
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { useIngredientDisplay } from '../../hooks/useIngredientDisplay'
+import { useAppStores } from '../../context/AppContext'
 import { GUTTER, LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
-import CheckRow from '../core/CheckRow'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
-import Grid from '../layout/Grid'
-import QuantityText from '../recipe/QuantityText'
-
-// With less room than this, times the font scale, a name goes below its amount instead of breaking inside a word.
-const MIN_NAME_WIDTH = 110
-
-const PrepRow = observer(function PrepRow({ recipe, session, ingredient }) {
-  const { i18n } = useTranslation()
-  const { fontScale } = useWindowDimensions()
-  const display = useIngredientDisplay(recipe, ingredient)
-  const isChecked = session.checkedIngredientIds.includes(ingredient.id)
-  const tone = isChecked ? 'secondaryText' : 'text'
-  const detail = [display.note, ingredient.group?.[i18n.language]].filter(Boolean).join(' · ')
-
-  return (
-    <CheckRow
-      label={`${display.quantityText} ${display.name}`.trim()}
-      accessibilityHint={detail}
-      isChecked={isChecked}
-      onToggle={() => session.toggleIngredient(ingredient.id)}
-    >
-      <View style={styles.rowContent}>
-        <View style={styles.amount}>
-          <QuantityText display={display} variant='largeBold' tone={tone} />
-        </View>
-        <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-          <AppText variant='large' tone={tone}>
-            {display.name}
-          </AppText>
-          {detail !== '' && (
-            <AppText variant='caption' tone='secondaryText'>
-              {detail}
-            </AppText>
-          )}
-        </View>
-      </View>
-    </CheckRow>
-  )
-})
+import FittedScrollView from '../layout/FittedScrollView'
+import PrepRow from './PrepRow'
 
 function ChecklistLabel(textProps) {
   return (
@@ -57,6 +19,7 @@ function ChecklistLabel(textProps) {
 /** The current step's ingredients, then the others. With `onToggleExpanded`, the others show only if `isExpanded`. */
 function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpanded }) {
   const { t } = useTranslation()
+  const { windowSize, panes } = useAppStores().layout
   const step = recipe.steps[session.getStepIndex(recipe)]
   const stepIngredients = recipe.ingredients.filter(({ id }) => step.ingredientIds.includes(id))
   const otherIngredients = recipe.ingredients.filter(ingredient => !stepIngredients.includes(ingredient))
@@ -67,29 +30,49 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
     </ChecklistLabel>
   )
 
-  const renderRows = ingredients => (
-    <Grid columnCount={columnCount} gap={0}>
+  const regularLayout = { columnCount, isCompact: false }
+  const compactLayout = { columnCount: 2 * columnCount, isCompact: true }
+
+  const renderRows = (ingredients, rowLayout) => (
+    <View style={styles.rows}>
       {ingredients.map(ingredient => (
-        <PrepRow key={ingredient.id} recipe={recipe} session={session} ingredient={ingredient} />
+        <PrepRow key={ingredient.id} recipe={recipe} session={session} ingredient={ingredient} {...rowLayout} />
       ))}
-    </Grid>
+    </View>
+  )
+
+  const renderStepRows = rowLayout => (
+    <>
+      {stepIngredients.length > 0 && !rowLayout.isCompact && (
+        <ChecklistLabel role='heading' tone='accent'>
+          {t('cook.thisStep')}
+        </ChecklistLabel>
+      )}
+      {renderRows(stepIngredients, rowLayout)}
+    </>
+  )
+
+  const otherRows = (
+    <>
+      {!onToggleExpanded && progressText}
+      {onToggleExpanded && otherIngredients.length > 0 && (
+        <ChecklistLabel role='heading'>{t('cook.otherSteps')}</ChecklistLabel>
+      )}
+      {renderRows(otherIngredients, regularLayout)}
+    </>
   )
 
   return (
     <>
-      <ScrollView key={step.id} testID='checklist-scroll' persistentScrollbar contentContainerStyle={styles.list}>
-        {stepIngredients.length > 0 && (
-          <ChecklistLabel role='heading' tone='accent'>
-            {t('cook.thisStep')}
-          </ChecklistLabel>
-        )}
-        {renderRows(stepIngredients)}
-        {!onToggleExpanded && progressText}
-        {onToggleExpanded && isExpanded && otherIngredients.length > 0 && (
-          <ChecklistLabel role='heading'>{t('cook.otherSteps')}</ChecklistLabel>
-        )}
-        {isExpanded && renderRows(otherIngredients)}
-      </ScrollView>
+      <FittedScrollView
+        key={step.id}
+        testID='checklist-scroll'
+        variants={[regularLayout, compactLayout]}
+        fitKey={[panes.mode, windowSize.width, windowSize.height].join()}
+        renderContent={renderStepRows}
+        footer={isExpanded && otherRows}
+        style={styles.list}
+      />
       {onToggleExpanded && (
         <Touchable aria-expanded={isExpanded} onPress={onToggleExpanded} style={styles.toggle}>
           {progressText}
@@ -101,11 +84,9 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: GUTTER },
+  list: { flexGrow: 1, flexShrink: 1 },
   heading: { flexShrink: 1, paddingVertical: 4 },
-  rowContent: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, paddingRight: 8 },
-  amount: { minWidth: 76, maxWidth: '100%' },
-  name: { flexGrow: 1, flexShrink: 1 },
+  rows: { flexDirection: 'row', flexWrap: 'wrap' },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

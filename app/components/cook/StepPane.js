@@ -1,37 +1,51 @@
-import { LinearGradient } from 'expo-linear-gradient'
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { useLinenPalette } from '../../context/PaletteContext'
-import { getStepFontSize } from '../../domain/layout/getStepFontSize'
+import { listStepFontSizes } from '../../domain/layout/getStepFontSize'
 import { useMeasuredSize } from '../../hooks/useMeasuredSize'
 import { GUTTER } from '../../style/tokens'
+import AppText from '../core/AppText'
 import IconButton from '../core/IconButton'
 import Material from '../core/Material'
+import FittedScrollView from '../layout/FittedScrollView'
 import ScaledTimesNote from '../recipe/ScaledTimesNote'
 import StepText from '../recipe/StepText'
+import HeatBarGrid from '../timer/HeatBarGrid'
 import DishSwitcher from './DishSwitcher'
-import HeatBarStack from './HeatBarStack'
 
-// The rest is for the switcher and the heat bars, so that starting a timer does not resize the text.
-const TEXT_HEIGHT_SHARE = 0.58
+// For the switcher and one row of heat bars, so that starting a timer seldom resizes the text.
+const RESERVED_HEIGHT = 150
+const HEAT_BAR_HEIGHT_SHARE = 0.25
 
-function StepPane({ recipe, session, style, onSelectDish, onExit }) {
+function StepPane({ recipe, session, style, onSelectRecipe, onOpenDishes, onExit }) {
   const { t, i18n } = useTranslation()
-  const { notifications, timers } = useAppStores()
-  const { surface } = useLinenPalette()
-  const [paneSize, handleLayout] = useMeasuredSize()
+  const { annotations, notifications, timers } = useAppStores()
+  const [{ width, height }, handleLayout] = useMeasuredSize()
   const stepIndex = session.getStepIndex(recipe)
   const step = recipe.steps[stepIndex]
-  const textArea = { width: paneSize.width - 2 * GUTTER, height: paneSize.height * TEXT_HEIGHT_SHARE }
+  const note = stepIndex === 0 ? annotations.getNote(recipe.id) : ''
+  const textArea = { width: width - 2 * GUTTER, height: height - RESERVED_HEIGHT }
+  const fontSizes = listStepFontSizes(step.text[i18n.language].length, textArea)
+
+  const renderStep = fontSize => (
+    <View style={styles.text}>
+      <StepText recipe={recipe} stepIndex={stepIndex} fontSize={fontSize} />
+      {note !== '' && (
+        <AppText variant='large' tone='accent'>
+          {t('cook.note', { note })}
+        </AppText>
+      )}
+      <ScaledTimesNote recipeId={recipe.id} />
+    </View>
+  )
 
   return (
     <Material kind='linen' testID='step-pane' onLayout={handleLayout} style={style}>
       <View style={styles.topBar}>
         <IconButton isLarge icon='close' label={t('cook.exit')} onPress={onExit} />
-        <DishSwitcher selectedId={recipe.id} onSelect={onSelectDish} />
+        <DishSwitcher selectedId={recipe.id} onSelect={onSelectRecipe} onOpenDishes={onOpenDishes} />
         {notifications.shouldWarn && (
           <IconButton
             isLarge
@@ -42,31 +56,30 @@ function StepPane({ recipe, session, style, onSelectDish, onExit }) {
           />
         )}
       </View>
-      <ScrollView
+      <FittedScrollView
         key={step.id}
         testID='step-scroll'
-        persistentScrollbar
+        variants={fontSizes}
+        fitKey={[width, height, fontSizes[0], timers.visibleTimers.length].join()}
+        renderContent={renderStep}
         style={styles.scrollView}
-        contentContainerStyle={styles.text}
-      >
-        <StepText
-          recipe={recipe}
-          stepIndex={stepIndex}
-          fontSize={getStepFontSize(step.text[i18n.language].length, textArea)}
-        />
-        <ScaledTimesNote recipeId={recipe.id} />
-      </ScrollView>
-      <LinearGradient colors={[`${surface}00`, surface]} style={styles.scrollFade} />
-      <HeatBarStack paneSize={paneSize} />
+      />
+      <HeatBarGrid
+        timers={timers.visibleTimers}
+        width={textArea.width}
+        maxHeight={height * HEAT_BAR_HEIGHT_SHARE}
+        onPress={timers.openTimer}
+        style={styles.heatBars}
+      />
     </Material>
   )
 }
 
 const styles = StyleSheet.create({
-  topBar: { flexDirection: 'row', alignItems: 'center', paddingTop: 4 },
+  topBar: { flexDirection: 'row', alignItems: 'center' },
   scrollView: { flex: 1 },
-  scrollFade: { height: GUTTER, marginTop: -GUTTER, pointerEvents: 'none' },
-  text: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },
+  text: { gap: 8, paddingVertical: 4 },
+  heatBars: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 10 },
 })
 
 export default observer(StepPane)

@@ -1,5 +1,3 @@
-import { GUTTER } from '../../style/tokens'
-
 // The panes meet in the middle of the crease, and each pads its half of it.
 function getCreaseStyles({ offset, size }, isRow) {
   const halfSize = size / 2
@@ -10,14 +8,14 @@ function getCreaseStyles({ offset, size }, isRow) {
       ]
     : [
         { height: offset + halfSize, paddingBottom: halfSize },
-        { flex: 1, paddingTop: halfSize + GUTTER },
+        { flex: 1, paddingTop: halfSize + 10 },
       ]
 }
 
 function getSizeStyles({ mode, direction, crease }, isChecklistExpanded) {
   if (crease) return getCreaseStyles(crease, direction === 'row')
   if (mode === 'split' || mode === 'landscape') return [{ flex: 1.1 }, { flex: 1 }]
-  return [{ flex: 1 }, isChecklistExpanded ? { height: '58%' } : { maxHeight: '44%' }]
+  return [{ flex: 1 }, isChecklistExpanded ? { height: '58%' } : { maxHeight: '50%' }]
 }
 
 /** Returns the styles of Cook Mode's step pane and control pane for a layout from `resolveLayout`. */

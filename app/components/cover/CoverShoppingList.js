@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
 import EmptyState from '../core/EmptyState'
 import SectionHeading from '../core/SectionHeading'
-import Touchable from '../core/Touchable'
 import ShoppingCheckRow from '../shopping/ShoppingCheckRow'
-import CountdownText from '../timer/CountdownText'
+import CoverTimerBars from './CoverTimerBars'
 
 function CoverShoppingList({ openAppButton }) {
   const { t } = useTranslation()
-  const { cover, shopping } = useAppStores()
+  const { cover, shopping, timers } = useAppStores()
   const rows = shopping.sections.flatMap(({ aisle, items }) => [{ id: aisle, isHeading: true }, ...items])
 
   const renderRow = ({ item: row }) =>
@@ -28,19 +26,10 @@ function CoverShoppingList({ openAppButton }) {
 
   return (
     <>
-      <SectionHeading title={t('tabs.Shopping')}>
-        {cover.timer && (
-          <Touchable
-            fill='control'
-            aria-label={t('cover.showTimer')}
-            onPress={() => cover.setListExpanded(false)}
-            style={styles.timerButton}
-          >
-            <CountdownText timer={cover.timer} maxFontSizeMultiplier={1} />
-          </Touchable>
-        )}
-        {openAppButton}
-      </SectionHeading>
+      <SectionHeading title={t('tabs.Shopping')}>{openAppButton}</SectionHeading>
+      <CoverTimerBars
+        timers={timers.timersByUrgency.filter(timer => timer === cover.timer || timer.state !== 'running')}
+      />
       <FlashList
         persistentScrollbar
         data={rows}
@@ -55,12 +44,6 @@ function CoverShoppingList({ openAppButton }) {
 }
 
 const styles = StyleSheet.create({
-  timerButton: {
-    justifyContent: 'center',
-    minHeight: LARGE_TARGET_SIZE,
-    paddingHorizontal: 12,
-    borderRadius: LARGE_TARGET_SIZE / 2,
-  },
   list: { paddingBottom: 12 },
   heading: { paddingTop: 6 },
 })

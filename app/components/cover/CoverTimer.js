@@ -1,38 +1,42 @@
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useAppStores } from '../../context/AppContext'
+import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import ShoppingCheckRow from '../shopping/ShoppingCheckRow'
-import HeatBar from '../timer/HeatBar'
 import TimerControls from '../timer/TimerControls'
 import TimerFace from '../timer/TimerFace'
+import CoverTimerBars from './CoverTimerBars'
 
 const PREVIEW_ITEM_COUNT = 3
 // The screen's padding and the two buttons beside the digits.
 const RESERVED_WIDTH = 150
 const DIGIT_WIDTH_RATIO = 0.64
-const MAX_HEIGHT_SHARE = 0.18
+// The label, heat bar, controls and list items.
+const RESERVED_HEIGHT = 270
+const DIGIT_HEIGHT_RATIO = 1.2
 
-function getCountdownFontSize(timer, { width, height }) {
+function getCountdownFontSize(timer, { width, height }, insets) {
+  const digitHeight = Math.max(LARGE_TARGET_SIZE, height - insets.top - insets.bottom - RESERVED_HEIGHT)
   const characterCount = (timer.durationSec >= 3600 ? '00:00:00' : '00:00').length + (timer.state === 'done' ? 1 : 0)
   return Math.floor(
-    Math.min((width - RESERVED_WIDTH) / (characterCount * DIGIT_WIDTH_RATIO), height * MAX_HEIGHT_SHARE),
+    Math.min((width - RESERVED_WIDTH) / (characterCount * DIGIT_WIDTH_RATIO), digitHeight / DIGIT_HEIGHT_RATIO),
   )
 }
 
 function CoverTimer({ timer, openAppButton }) {
   const { t } = useTranslation()
   const { cover, layout, shopping, timers } = useAppStores()
+  const insets = useSafeAreaInsets()
   const otherTimers = timers.timersByUrgency.filter(other => other.id !== timer.id)
-
-  const renderOtherTimer = other => <HeatBar key={other.id} timer={other} onPress={cover.pinTimer} />
 
   return (
     <>
       <View testID='cover-timer' style={styles.timer}>
-        <TimerFace timer={timer} fontSize={getCountdownFontSize(timer, layout.windowSize)}>
+        <TimerFace timer={timer} fontSize={getCountdownFontSize(timer, layout.windowSize, insets)}>
           <IconButton
             isLarge
             fill='control'
@@ -44,20 +48,19 @@ function CoverTimer({ timer, openAppButton }) {
         </TimerFace>
         <TimerControls timer={timer} canCancel={false} />
       </View>
-      <ScrollView persistentScrollbar contentContainerStyle={styles.list}>
-        {otherTimers.filter(other => other.state === 'done').map(renderOtherTimer)}
+      <ScrollView persistentScrollbar>
+        <CoverTimerBars timers={otherTimers.filter(other => other.state !== 'running')} />
         {shopping.uncheckedItems.slice(0, PREVIEW_ITEM_COUNT).map(item => (
           <ShoppingCheckRow key={item.id} item={item} />
         ))}
-        {otherTimers.filter(other => other.state !== 'done').map(renderOtherTimer)}
+        <CoverTimerBars timers={otherTimers.filter(other => other.state === 'running')} />
       </ScrollView>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  timer: { gap: 10 },
-  list: { gap: 4, paddingVertical: 6 },
+  timer: { gap: 4 },
 })
 
 export default observer(CoverTimer)

@@ -1,8 +1,9 @@
+import { observer } from 'mobx-react-lite'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { PaletteContext, usePalette } from '../../context/PaletteContext'
+import { useTimerLabel } from '../../hooks/useTimerLabel'
 import { createDoneTimerPalette } from '../../style/palettes'
 import { LARGE_TARGET_SIZE, RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
@@ -14,34 +15,31 @@ import TimerLabel, { TIMER_STATE_ICONS } from './TimerLabel'
 
 const CONDENSED_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 
-function CondensedContent({ timer }) {
-  const { t } = useTranslation()
+const CondensedContent = observer(function CondensedContent({ timer }) {
   const palette = usePalette()
+  const { title, detail } = useTimerLabel(timer)
   return (
     <>
-      <View style={styles.condensedRow}>
-        <AppText variant='caption' style={styles.condensedDish} {...CONDENSED_TEXT_PROPS}>
-          {timer.label}
+      <AppText variant='caption' style={styles.condensedLabel} {...CONDENSED_TEXT_PROPS}>
+        {title}
+      </AppText>
+      {detail !== '' && (
+        <AppText variant='label' style={styles.condensedLabel} {...CONDENSED_TEXT_PROPS}>
+          {detail}
         </AppText>
-        {timer.stepNumber !== null && (
-          <View>
-            <AppText
-              variant='caption'
-              aria-label={t('timers.step', { number: timer.stepNumber })}
-              {...CONDENSED_TEXT_PROPS}
-            >
-              {`· ${timer.stepNumber}`}
-            </AppText>
-          </View>
-        )}
-      </View>
+      )}
       <View style={styles.condensedRow}>
         <Icon name={TIMER_STATE_ICONS[timer.state]} size={15} color={palette.timerColors[timer.color]} />
-        <CountdownText timer={timer} adjustsFontSizeToFit style={styles.condensedDigits} {...CONDENSED_TEXT_PROPS} />
+        <CountdownText
+          timer={timer}
+          adjustsFontSizeToFit
+          style={[styles.condensedDigits, { fontSize: timer.durationSec < 3600 && timer.state !== 'done' ? 19 : 14 }]}
+          {...CONDENSED_TEXT_PROPS}
+        />
       </View>
     </>
   )
-}
+})
 
 /** `onPress` receives the timer's id. Condensed bars sit side by side and keep the full target height. */
 function HeatBar({ timer, isCondensed = false, onPress }) {
@@ -71,10 +69,10 @@ function HeatBar({ timer, isCondensed = false, onPress }) {
 const styles = StyleSheet.create({
   bar: { minHeight: LARGE_TARGET_SIZE, borderRadius: RADIUS, overflow: 'hidden' },
   full: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8, paddingHorizontal: 12 },
-  condensed: { justifyContent: 'center', paddingHorizontal: 7 },
+  condensed: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 7, paddingTop: 2, paddingBottom: 4 },
   condensedRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  condensedDish: { flexShrink: 1 },
-  condensedDigits: { flexShrink: 1, fontSize: 16, lineHeight: 22 },
+  condensedLabel: { lineHeight: 17 },
+  condensedDigits: { flexShrink: 1, lineHeight: 22 },
 })
 
 export default memo(HeatBar)

@@ -2,13 +2,14 @@ import { LinearGradient } from 'expo-linear-gradient'
 import { reaction } from 'mobx'
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
 import { getProgress } from '../../domain/timer/timerDisplay'
 
-const TICK_ANIMATION = { duration: 1000, easing: Easing.linear }
+// A tick of any but the shortest timer moves the fill by a few pixels, which is not worth a run of animation frames.
+const MIN_ANIMATED_CHANGE = 0.02
 
 /** Fills its parent from the left as `timer` runs. The parent must clip its overflow. */
 export default function HeatFill({ timer, edgeHeight = 4 }) {
@@ -21,7 +22,8 @@ export default function HeatFill({ timer, edgeHeight = 4 }) {
     () =>
       reaction(
         () => getProgress(timer, countdown.getSeconds(timer)),
-        (value, previousValue) => progress.set(previousValue === undefined ? value : withTiming(value, TICK_ANIMATION)),
+        (value, previousValue = value) =>
+          progress.set(Math.abs(value - previousValue) < MIN_ANIMATED_CHANGE ? value : withTiming(value)),
         { fireImmediately: true },
       ),
     [countdown, progress, timer],

@@ -27,13 +27,13 @@ export function TimerPresets({ onSelect }) {
   )
 }
 
-/** Calls `onStart({ durationSec, name })`; `name` may be empty. */
+/** Calls `onStart({ durationSec, label })`; `label` may be empty. */
 export default function NewTimerForm({ onStart }) {
   const { t, i18n } = useTranslation()
   const [name, setName] = useState('')
   const [durationText, setDurationText] = useState('')
   const [hasError, setHasError] = useState(false)
-  const startTimer = durationSec => onStart({ durationSec, name: name.trim() })
+  const startTimer = durationSec => onStart({ durationSec, label: name.trim() })
 
   function startCustomTimer() {
     const durationSec = parseTimerDuration(durationText, i18n.language)

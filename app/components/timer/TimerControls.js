@@ -6,9 +6,9 @@ import AppButton from '../core/AppButton'
 import ButtonRow from '../core/ButtonRow'
 
 export default function TimerControls({ timer, canCancel = true }) {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const { timers } = useAppStores()
-  const buttonProps = { variant: 'tonal', accessibilityHint: formatTimerLabel(timer, t) }
+  const buttonProps = { variant: 'tonal', accessibilityHint: formatTimerLabel(timer, i18n) }
   const mainAction = {
     running: { label: t('timers.pause'), onPress: () => timers.pauseTimer(timer.id) },
     paused: { label: t('timers.resume'), onPress: () => timers.resumeTimer(timer.id) },

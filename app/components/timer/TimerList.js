@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { formatDuration } from '../../i18n/formatters'
 import AppButton from '../core/AppButton'
 import EmptyState from '../core/EmptyState'
 import SectionHeading from '../core/SectionHeading'
@@ -19,9 +18,8 @@ function TimerList() {
   const { timers, layout } = useAppStores()
   const [isFormOpen, setFormOpen] = useState(false)
 
-  function startTimer({ durationSec, name }) {
-    timers.startTimer({ durationSec, label: name || t('timers.defaultName', { time: formatDuration(durationSec, t) }) })
-    setFormOpen(false)
+  function startTimer(fields) {
+    if (timers.startTimer(fields)) setFormOpen(false)
   }
 
   return (

@@ -8,13 +8,13 @@ import BackgroundAlarmWarning from './BackgroundAlarmWarning'
 import TimerCard from './TimerCard'
 
 function TimerSheet() {
-  const { t } = useTranslation()
+  const { i18n } = useTranslation()
   const { timers } = useAppStores()
   const timer = timers.getTimer(timers.openTimerId)
   if (!timer) return null
 
   return (
-    <Sheet title={formatTimerLabel(timer, t)} onDismiss={timers.closeTimer}>
+    <Sheet title={formatTimerLabel(timer, i18n)} onDismiss={timers.closeTimer}>
       <TimerCard timer={timer} />
       <BackgroundAlarmWarning />
     </Sheet>

@@ -61,6 +61,18 @@ const REBUILD_COOK_SESSIONS = `
   DROP TABLE cookSession;
   ALTER TABLE newCookSession RENAME TO cookSession;`
 
+// A chipKey was "index:seconds"; its index now counts only the chips with those seconds.
+const ADD_TIMER_FIELDS = `
+  ALTER TABLE timer ADD COLUMN recipeTitle TEXT;
+  ALTER TABLE timer ADD COLUMN activity TEXT;
+  ALTER TABLE timer ADD COLUMN initialSec INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE timer ADD COLUMN ordinal INTEGER NOT NULL DEFAULT 1;
+  UPDATE timer SET initialSec = durationSec, chipKey = (
+    SELECT count(*) FROM step, json_each(step.durations, '$.en') AS duration
+    WHERE step.id = stepId AND duration.key < CAST(chipKey AS INTEGER)
+      AND chipKey LIKE '%:' || json_extract(duration.value, '$.seconds')
+  ) || substr(chipKey, instr(chipKey, ':'));`
+
 const REPLACE_SETTINGS_TABLE = `
   DROP TABLE settings;
   CREATE TABLE setting (name TEXT PRIMARY KEY, value TEXT, updatedAt INTEGER NOT NULL);`
@@ -98,6 +110,7 @@ export async function migrateDatabase(transaction) {
   await transaction.execAsync(ADD_AMOUNT_SPANS)
   await transaction.execAsync(CREATE_ANNOTATION_TABLES)
   await transaction.execAsync(REBUILD_COOK_SESSIONS)
+  await transaction.execAsync(ADD_TIMER_FIELDS)
   await transaction.execAsync(getResetImportTimesSql('favorite') + getResetImportTimesSql('note'))
   await migrateSettings(transaction)
   await migrateShoppingTables(transaction)

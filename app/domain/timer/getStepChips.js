@@ -1,19 +1,27 @@
+import { findActivity } from './findActivity'
+
 /** Returns the fields that tie a timer to a step. */
-export function getStepTimerFields(recipe, stepIndex, language) {
+export function getStepTimerFields(recipe, stepIndex) {
   return {
-    label: recipe.title[language],
     recipeId: recipe.id,
+    recipeTitle: recipe.title,
     stepId: recipe.steps[stepIndex].id,
     stepNumber: stepIndex + 1,
   }
 }
 
-/** Returns the timer fields for each duration in a step. */
-export function getStepChips(recipe, stepIndex, language) {
-  return recipe.steps[stepIndex].durations[language].map(({ seconds }, chipIndex) => ({
-    ...getStepTimerFields(recipe, stepIndex, language),
-    durationSec: seconds,
-    // The key includes the seconds so that a chip whose duration was edited does not adopt the old timer.
-    chipKey: `${chipIndex}:${seconds}`,
-  }))
+/** Returns the timer fields for each duration in a step. A built-in step has the same durations in every language. */
+export function getStepChips(recipe, stepIndex) {
+  const language = recipe.textLanguage ?? 'en'
+  const step = recipe.steps[stepIndex]
+  return step.durations[language].map((duration, index, durations) => {
+    const occurrence = durations.slice(0, index).filter(({ seconds }) => seconds === duration.seconds).length
+    return {
+      ...getStepTimerFields(recipe, stepIndex),
+      activity: findActivity(step.text[language], duration, language),
+      durationSec: duration.seconds,
+      // An edit of the step's other durations leaves this key unchanged.
+      chipKey: `${occurrence}:${duration.seconds}`,
+    }
+  })
 }

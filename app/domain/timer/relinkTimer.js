@@ -1,12 +1,24 @@
-/** Returns a `timer` of `previousRecipe` with the title and step number of the edited `recipe`; itself if unchanged. */
-export function relinkTimer(timer, { previousRecipe, recipe }) {
+import { getStepChips } from './getStepChips'
+
+function findMatchingChip(timer, chips) {
+  const candidates = chips.filter(chip => timer.chipKey?.endsWith(`:${chip.durationSec}`))
+  const sameActivityChips = candidates.filter(chip => chip.activity === timer.activity)
+  const bestChips = sameActivityChips.length > 0 ? sameActivityChips : candidates
+  return bestChips.find(chip => chip.chipKey === timer.chipKey) ?? bestChips[0]
+}
+
+/** Returns `timer` with the title, step number and chip that it has in the changed `recipe`. */
+export function relinkTimer(timer, { recipe }) {
   if (timer.recipeId !== recipe.id) return timer
+
   const stepIndex = recipe.steps.findIndex(step => step.id === timer.stepId)
-  const stepNumber = stepIndex === -1 ? null : stepIndex + 1
-  // A user recipe has one title in all languages, and a custom timer has its own name in front of it.
-  const previousTitle = previousRecipe.title.en
-  const label = timer.label.endsWith(previousTitle)
-    ? timer.label.slice(0, -previousTitle.length) + recipe.title.en
-    : timer.label
-  return label === timer.label && stepNumber === timer.stepNumber ? timer : { ...timer, label, stepNumber }
+  const chip = stepIndex === -1 ? null : findMatchingChip(timer, getStepChips(recipe, stepIndex))
+  return {
+    ...timer,
+    // A timer from database version 1 has the title in its label.
+    recipeTitle: timer.recipeTitle && recipe.title,
+    stepNumber: stepIndex === -1 ? null : stepIndex + 1,
+    chipKey: chip?.chipKey ?? null,
+    activity: chip ? chip.activity : timer.activity,
+  }
 }

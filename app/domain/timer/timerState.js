@@ -3,6 +3,16 @@ const MIN_TIMER_SECONDS = 1
 const MAX_TIMER_SECONDS = 24 * 60 * 60
 
 const EXTENSION_SECONDS = 60
+const DEFAULT_FIELDS = {
+  label: '',
+  ordinal: 1,
+  recipeId: null,
+  recipeTitle: null,
+  stepId: null,
+  stepNumber: null,
+  chipKey: null,
+  activity: null,
+}
 
 export function isValidTimerDuration(seconds) {
   return seconds >= MIN_TIMER_SECONDS && seconds <= MAX_TIMER_SECONDS
@@ -12,11 +22,29 @@ export function isTimerActive(timer) {
   return timer.state === 'running' || timer.state === 'paused'
 }
 
-/** Returns `preferredColor` if no active timer has it, else the first free color, or null at the timer limit. */
+/**
+ * Returns `preferredColor` if no active timer has it, else the first free color, or null at the timer limit. The color
+ * of a done timer is taken last.
+ */
 export function findFreeColor(timers, preferredColor) {
-  const usedColors = timers.filter(isTimerActive).map(timer => timer.color)
-  const freeColors = TIMER_COLORS.filter(color => !usedColors.includes(color))
-  return freeColors.includes(preferredColor) ? preferredColor : (freeColors[0] ?? null)
+  const isUnusedBy = (candidates, color) => candidates.every(timer => timer.color !== color)
+  const freeColors = TIMER_COLORS.filter(color => isUnusedBy(timers.filter(isTimerActive), color))
+  if (freeColors.includes(preferredColor)) return preferredColor
+  return freeColors.find(color => isUnusedBy(timers, color)) ?? freeColors[0] ?? null
+}
+
+function getLabelKey({ label, recipeTitle, activity, stepNumber, initialSec }) {
+  return [recipeTitle?.en, label || activity || stepNumber || initialSec].join()
+}
+
+/** Returns the number that tells `timer` from those `otherTimers` that have the same label. */
+export function findFreeOrdinal(otherTimers, timer) {
+  const usedOrdinals = otherTimers
+    .filter(other => getLabelKey(other) === getLabelKey(timer))
+    .map(other => other.ordinal)
+  let { ordinal } = timer
+  while (usedOrdinals.includes(ordinal)) ordinal++
+  return ordinal
 }
 
 export function getRemainingSeconds(timer, nowMs) {
@@ -29,7 +57,7 @@ function runTimer(timer, remainingSec, nowMs) {
 }
 
 export function startTimer(fields, nowMs) {
-  const timer = { recipeId: null, stepId: null, stepNumber: null, chipKey: null, createdAt: nowMs, ...fields }
+  const timer = { ...DEFAULT_FIELDS, initialSec: fields.durationSec, createdAt: nowMs, ...fields }
   return runTimer(timer, timer.durationSec, nowMs)
 }
 

@@ -10,8 +10,8 @@ export class CoverStore {
   isAppOpen = false
   #dependencies
 
-  constructor({ layout, timers, alarm }) {
-    this.#dependencies = { layout, timers, alarm }
+  constructor({ layout, timers }) {
+    this.#dependencies = { layout, timers }
     makeStoreObservable(this)
   }
 
@@ -22,7 +22,7 @@ export class CoverStore {
       reaction(() => this.timer?.id ?? null, this.pinTimer, { fireImmediately: true }),
       reaction(
         () => (this.isVisible ? timers.openTimerId : null),
-        timerId => timerId && this.showOpenedTimer(timerId),
+        timerId => timerId && this.showTimer(timerId),
         { fireImmediately: true },
       ),
     ]
@@ -34,9 +34,8 @@ export class CoverStore {
 
   get timer() {
     if (!this.isVisible) return null
-    const { timers, alarm } = this.#dependencies
-    const nearestTimer = alarm.ringingTimers[0] ?? timers.timersByUrgency.find(timer => timer.state === 'running')
-    return timers.getTimer(this.pinnedTimerId) ?? timers.getTimer(nearestTimer?.id)
+    const { timers } = this.#dependencies
+    return timers.getTimer(this.pinnedTimerId) ?? timers.timersByUrgency[0] ?? null
   }
 
   pinTimer(timerId) {
@@ -44,7 +43,7 @@ export class CoverStore {
   }
 
   // The timer sheet would be hidden behind the Cover Screen.
-  showOpenedTimer(timerId) {
+  showTimer(timerId) {
     this.pinTimer(timerId)
     this.isListExpanded = false
     this.#dependencies.timers.closeTimer()

@@ -48,7 +48,7 @@ export class AlarmStore {
       doneTimers.filter(timer => timer.id === id),
     )
     for (const timer of completedTimers) {
-      const announcement = i18n.t('timers.doneAnnouncement', { label: formatTimerLabel(timer, i18n.t) })
+      const announcement = i18n.t('timers.doneAnnouncement', { label: formatTimerLabel(timer, i18n) })
       callOptionalService(() => services.device.announce(announcement))
     }
   }

@@ -3,8 +3,6 @@ import { reaction } from 'mobx'
 import { getDisplaySeconds, getNextTickDelay } from '../../domain/timer/timerDisplay'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 
-const CLOCK_CHANGE_THRESHOLD_MS = 2000
-
 /** Ticks while the app is in the foreground and a timer is counting. In the background, notifications alert instead. */
 export class CountdownStore {
   // Observed per key, so that a tick re-renders only the digits that changed.
@@ -33,26 +31,15 @@ export class CountdownStore {
     return this.secondsByTimerId.get(timer.id) ?? timer.remainingSec
   }
 
-  runTick(clockOffsetMs) {
+  runTick() {
     const { device, timers } = this.#dependencies
     clearTimeout(this.#timeoutId)
     if (!device.isInForeground) return
 
-    timers.advanceTimers(clockOffsetMs)
+    timers.advanceTimers()
     const nowMs = Date.now()
     this.secondsByTimerId.replace(timers.visibleTimers.map(timer => [timer.id, getDisplaySeconds(timer, nowMs)]))
     const delayMs = getNextTickDelay(timers.visibleTimers, nowMs)
-    if (delayMs !== null) this.#scheduleTick(delayMs)
-  }
-
-  // In the foreground the monotonic clock has a constant offset from the system clock unless the latter is changed.
-  #scheduleTick(delayMs) {
-    const getClockSkew = () => Date.now() - performance.now()
-    const initialSkewMs = getClockSkew()
-    this.#timeoutId = setTimeout(() => {
-      const offsetMs = Math.round(getClockSkew() - initialSkewMs)
-      // A forward jump is ignored: device sleep causes the same skew, and a timer must never ring late.
-      this.runTick(offsetMs < -CLOCK_CHANGE_THRESHOLD_MS ? offsetMs : 0)
-    }, delayMs)
+    if (delayMs !== null) this.#timeoutId = setTimeout(this.runTick, delayMs)
   }
 }

@@ -38,7 +38,7 @@ export class LiveActivityPublisher {
       labels: { paused: t('timers.paused'), done: t('timers.done'), channelName: t('notifications.countdownChannel') },
       timers: timers.timersByUrgency.filter(isTimerActive).map(timer => ({
         id: timer.id,
-        label: formatTimerLabel(timer, t),
+        label: formatTimerLabel(timer, { t, language: settings.language }),
         colorHex: ironPalette.timerColors[timer.color],
         state: timer.state,
         endsAt: timer.endsAt,

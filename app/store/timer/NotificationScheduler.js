@@ -63,7 +63,7 @@ export class NotificationScheduler {
     return timers.runningTimers.map(timer => ({
       id: timer.id,
       endsAt: timer.endsAt,
-      title: formatTimerLabel(timer, t),
+      title: formatTimerLabel(timer, { t, language: settings.language }),
       body: t('notifications.body'),
       chime: settings.values.chime,
       haptics: settings.values.haptics,

@@ -13,12 +13,12 @@ function moveStep({ recipe, sessions }, offset, boundaryKey) {
 function changeTimer({ i18n }, timer, applyChange, translationKey) {
   if (!timer) return { translationKey: 'voice.noTimer' }
   if (!applyChange(timer.id)) return { translationKey: 'timers.limitReached' }
-  return { translationKey, values: { label: formatTimerLabel(timer, i18n.t) } }
+  return { translationKey, values: { label: formatTimerLabel(timer, i18n) } }
 }
 
 function startTimer(context) {
-  const { recipe, sessions, settings, timers } = context
-  const chips = getStepChips(recipe, sessions.getSession(recipe.id).getStepIndex(recipe), settings.language)
+  const { recipe, sessions, timers } = context
+  const chips = getStepChips(recipe, sessions.getSession(recipe.id).getStepIndex(recipe))
   if (chips.length === 0) return { translationKey: 'voice.noDuration' }
 
   const chip = timers.findUnusedChip(chips)
@@ -28,7 +28,7 @@ function startTimer(context) {
 
 function startSpokenTimer({ recipe, utterance, i18n, sessions, settings, timers }) {
   const durationSec = readSpokenSeconds(utterance, settings.values.voiceLanguage)
-  const fields = getStepTimerFields(recipe, sessions.getSession(recipe.id).getStepIndex(recipe), settings.language)
+  const fields = getStepTimerFields(recipe, sessions.getSession(recipe.id).getStepIndex(recipe))
   if (!timers.startTimer({ ...fields, durationSec })) return { translationKey: 'timers.limitReached' }
   return { translationKey: 'voice.timerStarted', values: { label: formatDuration(durationSec, i18n.t) } }
 }

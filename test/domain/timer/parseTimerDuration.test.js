@@ -14,11 +14,17 @@ test.each([
   ['0:01', 1],
   ['1440', 86_400],
   ['90 sec', 90],
+  ['1 hour 30', 5400],
+  ['1h30', 5400],
+  ['2 Min. 15', 135],
   ['1 SAAT 15 DAKİKA', 4500],
 ])('%j is %i seconds', (text, expected) => {
   expect(parseTimerDuration(text, 'en')).toBe(expected)
 })
 
-test.each(['', '0', '0:00', '-5', '7:75', '1441', '48 hours', 'soon', '1e3'])('%j is rejected', text => {
-  expect(parseTimerDuration(text, 'en')).toBeNull()
-})
+test.each(['', '0', '0:00', '-5', '7:75', '1441', '48 hours', 'soon', '1e3', '5 min or 100'])(
+  '%j is rejected',
+  text => {
+    expect(parseTimerDuration(text, 'en')).toBeNull()
+  },
+)
