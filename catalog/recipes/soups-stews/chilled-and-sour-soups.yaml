@@ -412,7 +412,7 @@
       - { part: broth }
       - { part: shreds, color: [parmesan, cabbage, mayonnaise], count: 130 }
       - { part: shreds, color: carrot, count: 16 }
-      - { part: meat_chunk, count: 4 }
+      - { part: braised_cube, count: 4, size: 17 }
       - { part: chunk, count: 4, size: 12 }
       - { part: dollop, size: 21 }
       - { part: dill, count: 3 }
@@ -486,7 +486,7 @@
       - { part: broth, color: lentil }
       - { part: rice, color: cream, count: 80, size: 3.4 }
       - { part: cube, color: potato, count: 6 }
-      - { part: meat_chunk, count: 4, size: 13 }
+      - { part: braised_cube, count: 4, size: 15 }
       - { part: cucumber_slice, color: avocado, color2: vine_leaf, count: 9, size: 11 }
       - { part: dill, count: 3 }
       - { part: gherkin, x: 29, y: 34, size: 36, rotation: -32 }
@@ -562,7 +562,7 @@
       - { part: broth, color: beet, color2: orange }
       - { part: shreds, color: [raspberry, beet], count: 70, size: 1.8 }
       - { part: chunk, size: 12, count: 5, submerged: true }
-      - { part: meat_chunk, color: lamb, count: 3 }
+      - { part: braised_cube, count: 3, size: 16, color: walnut }
       - { part: dollop, size: 25 }
       - { part: dill, count: 3, region: center }
   ingredients:
@@ -1344,9 +1344,9 @@
     x: -3
     y: -3
     layers:
-      - { part: sauce, color: paprika }
+      - { part: sauce, color: tomato_cream }
       - { part: rice, count: 80, color: dough }
-      - { part: meat_chunk, count: 7, size: 18 }
+      - { part: braised_cube, count: 7, size: 20 }
       - { part: crumbs, color: chickpea, count: 26 }
       - { part: parsley, count: 4 }
       - { part: walnut, x: 37, y: 27, size: 18 }
