@@ -1,20 +1,10 @@
-import { deflateSync, Zip, ZipPassThrough } from 'fflate'
+import { Zip, ZipPassThrough } from 'fflate'
 
 import { toLocalDateTime } from '../records/calendarDates'
 import { BACKUP_FORMAT, BackupError, getPartPath, getPhotoPath, MANIFEST_PATH } from './backupFormat'
 
 // fflate writes no ZIP64 records, so every offset must fit in 32 bits.
 const MAX_ZIP_BYTES = 2 ** 32 - 1
-const DEFLATE_METHOD = 8
-
-// Zip retains every entry until the end, and with a ZipDeflate entry also its compression buffers.
-class DeflatedEntry extends ZipPassThrough {
-  compression = DEFLATE_METHOD
-
-  process(bytes, isFinal) {
-    this.ondata(null, deflateSync(bytes, { level: 1 }), isFinal)
-  }
-}
 
 export function describeBackupFile(nowMs) {
   const timestamp = toLocalDateTime(nowMs).replace('T', '-').replaceAll(':', '')
@@ -39,20 +29,21 @@ export function createBackupWriter(writeBytes) {
     }
   }
 
-  function writeEntry(entry, bytes) {
+  // Entries are not compressed: photos do not shrink, and deflating the rest would take most of the time on Hermes.
+  function writeEntry(path, bytes) {
+    const entry = new ZipPassThrough(path)
     zip.add(entry)
     entry.push(bytes, true)
     return flushChunks()
   }
 
-  const writeJson = (path, value) =>
-    writeEntry(new DeflatedEntry(path), new TextEncoder().encode(JSON.stringify(value)))
+  const writeJson = (path, value) => writeEntry(path, new TextEncoder().encode(JSON.stringify(value)))
 
   return {
     /** Must be first: the name of the first entry identifies a backup even if its end is missing. */
     writeManifest: manifest => writeJson(MANIFEST_PATH, { format: BACKUP_FORMAT, ...manifest }),
     writePart: userData => writeJson(getPartPath(partCount++), userData),
-    writePhoto: (fileName, bytes) => writeEntry(new ZipPassThrough(getPhotoPath(fileName)), bytes),
+    writePhoto: (fileName, bytes) => writeEntry(getPhotoPath(fileName), bytes),
     finishBackup() {
       zip.end()
       return flushChunks()
