@@ -328,7 +328,7 @@
     - id: 1
       ingredientIds: [potato, salt.potatoes]
       timing: { handsOnMinutes: 8, unattendedMinutes: 28 }
-      en: "Bring the potatoes to a boil in salted water and boil gently for 20 min, until their edges start to crumble. Drain and cover."
+      en: "Bring the potatoes to a boil in salted water and simmer for 20 min, until their edges start to crumble. Drain and cover."
       tr: "Patatesleri soğuk tuzlu suyla ocağa koyun; kaynayınca kenarları dağılmaya başlayana kadar 20 dakika haşlayın. Süzüp kapağını kapatın."
       de: "Kartoffeln in kaltem Salzwasser aufsetzen, aufkochen und 20 Minuten sanft kochen, bis die Kanten mehlig werden. Abgießen und zudecken."
     - id: 2
@@ -386,7 +386,7 @@
     - id: 1
       ingredientIds: [kohlrabi, vegetable_stock]
       timing: { handsOnMinutes: 8, unattendedMinutes: 30 }
-      en: "Peel the kohlrabi, saving the small leaves. Bring them to a boil in the stock and simmer covered on medium-low for 25 min, until almost tender. Keep the stock."
+      en: "Peel the kohlrabi, saving the small leaves. Bring the bulbs to a boil in the stock and simmer covered on medium-low for 25 min, until almost tender. Keep the stock."
       tr: "Alabaşları soyun, körpe yapraklarını ayırın. Bütün hâlde sebze suyunda kaynatın; kapağı kapalı, orta-kısık ateşte hafif diri kalana dek 25 dakika haşlayın. Suyunu saklayın."
       de: "Kohlrabi schälen, die Herzblätter aufheben. Im Ganzen in der Brühe aufkochen und zugedeckt bei schwacher bis mittlerer Hitze 25 Minuten fast gar kochen. Brühe aufheben."
     - id: 2
@@ -426,7 +426,7 @@
     en: "Florets and sliced potato bubble in a Gouda sauce under a crunchy top of crumbs and almonds."
     tr: "Karnabahar ve patates dilimleri gouda peynirli sosta fırınlanır; üstü galeta unu ve bademle çıtırlaşır."
     de: "Röschen und Kartoffelscheiben backen in Gouda-Béchamel, Brösel und Mandelblättchen sorgen für die Kruste."
-  aliases: { en: ["cauliflower casserole", "cauliflower gratin"], tr: ["karnabahar graten", "fırında karnabahar", "beşamel soslu karnabahar"], de: ["Gemüseauflauf", "Blumenkohl-Kartoffel-Auflauf", "Blumenkohlgratin", "Karfiolauflauf"] }
+  aliases: { en: ["cauliflower casserole", "Blumenkohlauflauf"], tr: ["fırında karnabahar", "beşamel soslu karnabahar"], de: ["Gemüseauflauf", "Blumenkohl-Kartoffel-Auflauf", "Blumenkohlgratin", "Karfiolauflauf"] }
   cuisine: de
   kinds: [main_dish, casserole]
   everydayIn: [de]

@@ -542,7 +542,7 @@
     en: "Mashed potato with aged cheese, scallions and parsley, shaped into ovals and fried in a golden coat of egg."
     tr: "Eski kaşarlı, maydanozlu patates harcı una ve yumurtaya bulanıp kızartılır; dışı altın rengi, içi yumuşacık olur."
     de: "Weiche Küchlein aus Kartoffelstampf, gereiftem Käse und Kräutern, in Ei gewendet und goldgelb gebraten."
-  aliases: { en: ["potato patties", "cheesy potato cakes", "patates köftesi"], tr: ["kaşarlı patates köftesi", "patatesli köfte"], de: ["Kartoffelfrikadellen", "Kartoffelplätzchen", "Patates Köftesi"] }
+  aliases: { en: ["potato patties", "cheesy potato cakes", "patates köftesi"], tr: ["kaşarlı patates köftesi"], de: ["Kartoffelfrikadellen", "Kartoffelplätzchen", "Patates Köftesi"] }
   cuisine: tr
   kinds: [main_dish, side_dish, snack]
   goesWithIds: [cacik, coban-salatasi]
@@ -1030,7 +1030,7 @@
     en: "Egypt's breakfast of stewed fava beans, half crushed with cumin, garlic and lemon, with olive oil, eggs and warm pita."
     tr: "Mısır'ın doyurucu kahvaltısı: kimyon, sarımsak ve limonla yarı ezilen bakla; zeytinyağı, yumurta ve sıcak pitayla yenir."
     de: "Ägyptisches Frühstück aus halb zerdrückten Ackerbohnen mit Kreuzkümmel, Knoblauch und Zitrone, dazu Ei und warmes Pitabrot."
-  aliases: { en: ["ful", "foul mudammas", "foul medames", "Egyptian fava beans"], tr: ["ful", "Mısır usulü bakla", "bakla ezmesi"], de: ["Foul", "Ful Mudammas", "ägyptische Bohnen"] }
+  aliases: { en: ["ful", "foul mudammas", "foul medames", "Egyptian fava beans"], tr: ["ful", "Mısır usulü bakla"], de: ["Foul", "Ful Mudammas", "ägyptische Bohnen"] }
   cuisine: eg
   kinds: [breakfast, main_dish, meze]
   goesWithIds: [falafel, lebanese-pickled-turnips]

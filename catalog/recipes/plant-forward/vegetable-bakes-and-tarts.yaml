@@ -273,10 +273,10 @@
   totalMinutes: 65
   holdMinutes: 20
   ingredients:
-    - { amount: 700, unit: g, foodId: baby_potato, preparationIds: [scrubbed, halved], group: base }
-    - { amount: 3, unit: piece, foodId: carrot, preparationIds: [thickly_sliced], group: base }
-    - { amount: 2, unit: tbsp, foodId: olive_oil, group: base }
-    - { amount: 0.5, unit: tsp, foodId: salt, group: base }
+    - { amount: 700, unit: g, foodId: baby_potato, preparationIds: [scrubbed, halved], group: potatoes }
+    - { amount: 2, unit: tbsp, foodId: olive_oil, group: potatoes }
+    - { amount: 0.5, unit: tsp, foodId: salt, group: potatoes }
+    - { amount: 3, unit: piece, foodId: carrot, preparationIds: [thickly_sliced], group: vegetables }
     - { amount: 2, unit: piece, foodId: red_bell_pepper, preparationIds: [bite_size], group: vegetables }
     - { amount: 1, unit: piece, foodId: zucchini, preparationIds: [thickly_sliced], group: vegetables }
     - { amount: 1, unit: piece, foodId: red_onion, preparationIds: [wedges], group: vegetables }
@@ -292,7 +292,7 @@
     - { amount: 15, unit: g, foodId: chives, preparationIds: [thin_rings], group: dip }
   steps:
     - id: 1
-      ingredientIds: [baby_potato, carrot, olive_oil.base, salt.base]
+      ingredientIds: [baby_potato, carrot, olive_oil.potatoes, salt.potatoes]
       timing: { handsOnMinutes: 11 }
       en: "Heat the oven to 220 °C. Dry the potatoes and toss them with the carrots, oil and salt on your largest rimmed baking sheet."
       tr: "Fırını 220 °C'ye ısıtın. Patatesleri kurulayın; en büyük fırın tepsinizde havuç, zeytinyağı ve tuzla harmanlayın."
@@ -1112,7 +1112,7 @@
     en: "Rubbed with cumin oil and roasted dark, the head is carved at the table in a pool of green tahini with pomegranate."
     tr: "Kimyonlu yağla kızaran karnabahar, yeşil tahin sosunun üstünde nar ve Antep fıstığıyla sunulur; pasta gibi dilimlenir."
     de: "Der mit Gewürzöl dunkel gebackene Kopf thront auf grüner Tahinsauce und wird mit Granatapfel und Pistazien angeschnitten."
-  aliases: { en: ["roast cauliflower", "baked cauliflower with tahini"], tr: ["fırında karnabahar", "tahinli karnabahar"], de: ["Ofenblumenkohl", "Blumenkohl aus dem Ofen", "Karfiol im Ganzen"] }
+  aliases: { en: ["roast cauliflower", "baked cauliflower with tahini"], tr: ["tahinli karnabahar", "baharatlı karnabahar"], de: ["Ofenblumenkohl", "Blumenkohl aus dem Ofen", "Karfiol im Ganzen"] }
   cuisine: intl
   kinds: [main_dish, roast, side_dish]
   goesWithIds: [mujaddara, pita, fattoush]

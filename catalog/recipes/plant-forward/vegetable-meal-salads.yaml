@@ -672,7 +672,7 @@
     en: "Sweet foil-baked beets and juicy segments on a bed of labneh, with watercress, pistachios and coriander dressing."
     tr: "Folyoda tatlanan pancar ve portakal dilimleri labnenin üstüne dizilir; su teresi ve Antep fıstığıyla tamamlanır."
     de: "Süß gebackene Bete und Orangenfilets auf Labneh, mit Brunnenkresse, Pistazien und einem Dressing mit Koriandersamen."
-  aliases: { en: ["beetroot and orange salad", "beet salad with labneh"], tr: ["pancar salatası", "labneli pancar salatası"], de: ["Rote-Bete-Salat mit Orangen", "Randensalat mit Orangen"] }
+  aliases: { en: ["beetroot and orange salad", "beet salad with labneh"], tr: ["labneli pancar salatası"], de: ["Rote-Bete-Salat mit Orangen", "Randensalat mit Orangen"] }
   cuisine: intl
   kinds: [starter, salad, side_dish]
   goesWithIds: [sourdough-bread, poached-salmon]
