@@ -35,9 +35,10 @@ export function resemblesItem({ words, text }) {
   )
 }
 
-// "For the sauce", "Lemon glaze"
+// "For the sauce" and "Lemon glaze", but not "kişniş (servis için)"
 function hasLabelWording(line) {
-  const { words } = line
+  const { text, words } = line
+  if (text.endsWith(')') && !PHRASES.groupLabels.matchesStart(words)) return false
   return PHRASES.groupLabels.matchesLine(words) || (PHRASES.partNames.hasWord(words.at(-1)) && !resemblesItem(line))
 }
 
@@ -54,9 +55,9 @@ function hasLabelFormat(line, previousLine, nextLine) {
 }
 
 // "- Dough" above a nested list, or "- For the dough" above an amount
-function isParentItem({ kind, text, words, isIndented }, nextLine) {
+function isParentItem({ kind, words, isIndented }, nextLine) {
   if (kind !== 'phrase' || nextLine.kind !== 'ingredient' || words.length > MAX_WORD_COUNTS.bareLabel) return false
-  return (nextLine.isIndented && !isIndented) || (PHRASES.groupLabels.matchesLine(words) && !text.includes(': '))
+  return (nextLine.isIndented && !isIndented) || (PHRASES.groupLabels.matchesLine(words) && PHRASES.partNames.hasWord(words.at(-1)))
 }
 
 // A few words between full sentences, such as "Make the glaze", title the next step.
