@@ -1,6 +1,7 @@
 import { LANGUAGES } from '../recipe/enums'
+import { splitUnicodeWords } from '../text/splitText'
 import { findMentionedFood } from './findMentionedFood'
-import { splitFoldedWords, stemWord } from './foodWords'
+import { stemWord } from './foodWords'
 
 const getExactKey = words => words.join(' ')
 const getStemKey = (words, language) => words.map(word => stemWord(word, language)).join(' ')
@@ -23,7 +24,7 @@ function createLookup(foods, getKey) {
     const table = new Map()
     for (const food of foods) {
       for (const name of listFoodNames(food, language)) {
-        const key = getKey(splitFoldedWords(name), language)
+        const key = getKey(splitUnicodeWords(name), language)
         const isAmbiguous = table.has(key) && table.get(key) !== food
         table.set(key, isAmbiguous ? null : food)
       }
@@ -59,7 +60,7 @@ export function createFoodIndex(foods) {
   }
 
   function findFoodByExactName(name, preferredLanguage) {
-    const words = splitFoldedWords(name)
+    const words = splitUnicodeWords(name)
     return searchLanguages(preferredLanguage, language => findByExactWords(words, language))
   }
 

@@ -1,9 +1,10 @@
 import { LANGUAGES } from '../recipe/enums'
+import { splitUnicodeWords } from '../text/splitText'
 import { ACCOMPANIMENT_WORDS, AISLES_BY_NOUN, FORMS_BY_WORD } from './aisleVocabulary'
 import { listFoodNames, searchLanguages } from './createFoodIndex'
 import { splitNameWords } from './findMentionedFood'
 import { FOOD_VOCABULARY } from './foodVocabulary'
-import { splitFoldedWords, stemWord } from './foodWords'
+import { stemWord } from './foodWords'
 
 const MAX_NAME_WORD_COUNT = 4
 const MIN_COMPOUND_PART_LENGTH = 2
@@ -17,7 +18,7 @@ const HARD_CONSONANTS = { g: 'k', d: 't', b: 'p' }
 export function findForm(text) {
   const findWordForm = word =>
     FORMS_BY_WORD.get(FORM_PREFIX.exec(word)?.[0] ?? word.replace(GERMAN_ADJECTIVE_ENDING, ''))
-  const forms = splitFoldedWords(text).map(word => FORMS_BY_WORD.get(word) ?? findWordForm(word))
+  const forms = splitUnicodeWords(text).map(word => FORMS_BY_WORD.get(word) ?? findWordForm(word))
   return forms.find(Boolean) ?? null
 }
 

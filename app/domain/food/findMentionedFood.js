@@ -1,5 +1,6 @@
+import { splitUnicodeWords } from '../text/splitText'
 import { FOOD_VOCABULARY } from './foodVocabulary'
-import { isDescriptor, splitFoldedWords } from './foodWords'
+import { isDescriptor } from './foodWords'
 
 const PARENTHESIS = /\([^()]*\)/g
 // A longer text is a sentence, and the search over its word ranges is quadratic.
@@ -8,7 +9,7 @@ const MAX_WORD_COUNT = 12
 /** Returns the folded words of `name` without its remarks: "oil (neutral) for frying" gives ["oil"]. */
 export function splitNameWords(name, language) {
   const { clauseWords, isClauseFirst } = FOOD_VOCABULARY[language]
-  const words = splitFoldedWords(name.replace(PARENTHESIS, ' '))
+  const words = splitUnicodeWords(name.replace(PARENTHESIS, ' '))
   const clauseIndex = words.findIndex(word => clauseWords.includes(word))
   if (clauseIndex === -1) return words
   return isClauseFirst ? words.slice(clauseIndex + 1) : words.slice(0, clauseIndex)

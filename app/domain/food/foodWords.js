@@ -1,13 +1,6 @@
-import { foldText } from '../text/foldText'
 import { FOOD_VOCABULARY } from './foodVocabulary'
 
-const WORD = /[a-z0-9]+/g
 const MIN_STEM_LENGTH = 3
-
-/** Returns the folded words of `text`, without punctuation. */
-export function splitFoldedWords(text) {
-  return foldText(text).match(WORD) ?? []
-}
 
 /** Removes the inflection from a folded `word`, so that "tomato" and "tomatoes" compare equal. */
 export function stemWord(word, language) {

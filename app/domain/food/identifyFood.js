@@ -1,16 +1,18 @@
 import { LANGUAGES } from '../recipe/enums'
+import { splitUnicodeWords } from '../text/splitText'
 import { listEquivalentNames } from './createFoodIndex'
 import { findAisle, findForm, getFormAisle } from './findAisle'
 import { NEUTRAL_WORDS, QUALIFIER_WORDS } from './foodVocabulary'
-import { splitFoldedWords, stemWord } from './foodWords'
+import { stemWord } from './foodWords'
 
 const FORM_ID_PREFIX = /^(?:canned|dried|fresh|frozen)_/
 // This Turkish measure is a can or a box, so it means canned only for a food that has a canned form.
 const CAN_OR_BOX_LABEL = 'kutu'
+const TURKISH_PIECE_WORD = 'tane'
 
 /** Returns whether `clause` only says which kind to buy: "unsalted", "aus der Dose". */
 export function isQualifier(clause) {
-  const words = splitFoldedWords(clause)
+  const words = splitUnicodeWords(clause)
   return words.length > 0 && words.every(word => QUALIFIER_WORDS.has(word) || findForm(word))
 }
 
@@ -25,10 +27,14 @@ function findFoodInForm(food, { form, unitLabel, foodIndex }) {
   return food && foodIndex.getFood(`${idPrefix}_${food.id.replace(FORM_ID_PREFIX, '')}`)
 }
 
-// A measure can be part of a food's name: "1 head garlic" is not a garlic clove.
-function findLabeledFood({ name, unitLabel }, { language, foodIndex }) {
-  const labeledNames = unitLabel ? [`${unitLabel} ${name}`, `${name} ${unitLabel}`, name + unitLabel] : []
-  return labeledNames.map(labeledName => foodIndex.findFoodByExactName(labeledName, language)).find(Boolean)
+// What was read as a measure or a remark can be part of a food's name: "1 head garlic" is not a garlic clove,
+// "2 ears of corn" are not kernels, and "3 tane yenibahar" are whole berries.
+function findLabeledFood({ name, unit, unitLabel, note }, { language, foodIndex }) {
+  const label = unitLabel ?? (unit === 'piece' && language === 'tr' ? TURKISH_PIECE_WORD : null)
+  const [remark] = note?.split(', ', 1) ?? []
+  const labeledNames = label ? [`${label} ${name}`, `${label} of ${name}`, `${name} ${label}`, name + label] : []
+  const annotatedNames = remark ? [label ? `${remark} ${label} ${name}` : `${name} ${remark}`] : []
+  return [...annotatedNames, ...labeledNames].map(text => foodIndex.findFoodByExactName(text, language)).find(Boolean)
 }
 
 /** Returns the `foodId`, which can be null, and the `aisle` of an ingredient or a typed item. */
@@ -37,7 +43,15 @@ export function identifyFood(ingredient, { language, foodIndex }) {
   const form = findForm(`${qualifyName(ingredient)} ${unitLabel ?? ''}`)
   const labeledFood = findLabeledFood(ingredient, { language, foodIndex })
   const namedFood = labeledFood ?? foodIndex.findFoodByExactName(name, language) ?? foodIndex.findFood(name, language)
-  const specificFood = findFoodInForm(namedFood, { form, unitLabel, foodIndex }) ?? labeledFood
+  // A food's own name can hold the word for another form: "haşlanmış kuru fasulye" are canned, not dried.
+  const hasOwnForm =
+    !unitLabel &&
+    qualifyName(ingredient) === name &&
+    FORM_ID_PREFIX.test(namedFood?.id) &&
+    isEquivalentName(name, namedFood)
+  const specificFood = hasOwnForm
+    ? namedFood
+    : (findFoodInForm(namedFood, { form, unitLabel, foodIndex }) ?? labeledFood)
   return {
     foodId: (specificFood ?? namedFood)?.id ?? null,
     aisle: specificFood?.aisle ?? findAisle(name, { form, language, foodIndex }),
@@ -47,7 +61,7 @@ export function identifyFood(ingredient, { language, foodIndex }) {
 /** Returns whether `name` is a name or synonym of `food`, as opposed to a variety, in one of `languages`. */
 export function isEquivalentName(name, food, languages = LANGUAGES) {
   const candidates = languages.flatMap(language => listEquivalentNames(food, language))
-  const getKey = text => splitFoldedWords(text).join(' ')
+  const getKey = text => splitUnicodeWords(text).join(' ')
   // Built-in recipes use the dictionary's spelling, so most names need no folding.
   return candidates.includes(name) || candidates.map(getKey).includes(getKey(name))
 }
@@ -56,7 +70,7 @@ function removeNeutralWords(name, food) {
   const isSoldFresh = food.aisle === 'produce'
   const isNeutral = word =>
     NEUTRAL_WORDS.has(word) || NEUTRAL_WORDS.has(stemWord(word, 'de')) || (isSoldFresh && findForm(word) === 'fresh')
-  return splitFoldedWords(name)
+  return splitUnicodeWords(name)
     .filter(word => !isNeutral(word))
     .join(' ')
 }

@@ -1,5 +1,5 @@
 import { identifyFood } from '../food/identifyFood'
-import { createMentionFinder } from './createMentionFinder'
+import { createMentionFinder } from '../step/ingredientMentions'
 
 function linkIngredient(ingredient, language, foodIndex) {
   return ingredient.foodId ? ingredient : { ...ingredient, ...identifyFood(ingredient, { language, foodIndex }) }

@@ -1,10 +1,10 @@
 import { findMatches } from '../text/findMatches'
-import { splitFoldedWords } from '../food/foodWords'
 import { isSingular } from '../food/getIngredientName'
 import { formatQuantity, inflectUnitName } from '../quantity/formatQuantity'
 import { NO_QUANTITY } from '../quantity/quantityFields'
 import { getOwnUnitSystem } from '../quantity/units'
 import { foldText } from '../text/foldText'
+import { splitUnicodeWords } from '../text/splitText'
 import { HYPHENATED_SIZE_PREFIX } from './ingredientLine/quantityPatterns'
 import { readQuantity } from './ingredientLine/readQuantity'
 import { splitNameAndNotes, trimPunctuation } from './ingredientLine/splitNameAndNotes'
@@ -54,9 +54,9 @@ function removeLeadingConnectors(text, { connectors }) {
 }
 
 // Shared text has milliliters that the app added: "2 su bardağı (≈ 400 ml)", or "1 çay kaşığı (5 ml)" for a tsp.
-function removeDisplayedVolume(reading, language) {
-  const { quantity, notes } = reading
-  if (notes.length === 0) return reading
+function removeDisplayedVolume(parseResult, language) {
+  const { quantity, notes } = parseResult
+  if (notes.length === 0) return parseResult
 
   const options = { ratio: 1, unitSystem: getOwnUnitSystem(quantity.unit), language }
   const displayedQuantity = [quantity, { ...quantity, unit: 'tsp', unitLabel: null }].find(
@@ -64,15 +64,15 @@ function removeDisplayedVolume(reading, language) {
       inflectUnitName(candidate, language) === inflectUnitName(quantity, language) &&
       formatQuantity(candidate, options).endsWith(`(${notes.at(-1).toLowerCase()})`),
   )
-  return displayedQuantity ? { ...reading, quantity: displayedQuantity, notes: notes.slice(0, -1) } : reading
+  return displayedQuantity ? { ...parseResult, quantity: displayedQuantity, notes: notes.slice(0, -1) } : parseResult
 }
 
 // "200 g flour"
 function readLeadingAmount(line, language) {
-  const reading = readQuantity(line, language)
-  if (!reading) return null
+  const parseResult = readQuantity(line, language)
+  if (!parseResult) return null
 
-  const { quantity, notes, rest } = removeDisplayedVolume(reading, language)
+  const { quantity, notes, rest } = removeDisplayedVolume(parseResult, language)
   const description = removeLeadingConnectors(rest, INGREDIENT_VOCABULARY[language])
   if (!quantity.unitLabel || !MISSING_NAME.test(description)) return { quantity, notes, description }
 
@@ -84,12 +84,14 @@ function readLeadingAmount(line, language) {
 function readTrailingAmount({ head, lastWord, tail }, language) {
   if (!hasDigit(tail) || OPEN_REMARK.test(head)) return null
 
-  const reading = readQuantity(tail, language)
-  if (!reading) return null
+  const parseResult = readQuantity(tail, language)
+  if (!parseResult) return null
 
-  const isComplete = reading.hasUnit ? END_OF_AMOUNT.test(reading.rest) : reading.rest === '' && !hasDigit(lastWord)
-  const description = head.replace(AMOUNT_SEPARATOR, '') + reading.rest.replace(/^\)/, '')
-  return isComplete ? { ...reading, description } : null
+  const isComplete = parseResult.hasUnit
+    ? END_OF_AMOUNT.test(parseResult.rest)
+    : parseResult.rest === '' && !hasDigit(lastWord)
+  const description = head.replace(AMOUNT_SEPARATOR, '') + parseResult.rest.replace(/^\)/, '')
+  return isComplete ? { ...parseResult, description } : null
 }
 
 // "zest of 2 limes", "Saft einer Zitrone", "Topping: 50 g almonds"
@@ -97,22 +99,22 @@ function readIntroducedAmount({ head, lastWord, tail }, language) {
   const { connectors, partNames } = INGREDIENT_VOCABULARY[language]
   const hasConnector = includesWord(connectors, lastWord)
   const namesPart = (hasConnector || includesWord(partNames, lastWord)) && !/[,(]/.test(head)
-  const reading = (namesPart || head.endsWith(': ')) && readLeadingAmount(tail, language)
-  if (!reading) return null
+  const parseResult = (namesPart || head.endsWith(': ')) && readLeadingAmount(tail, language)
+  if (!parseResult) return null
 
   const introduction = hasConnector ? head.trimEnd().slice(0, -lastWord.length) : head
-  return { ...reading, notes: [introduction, ...reading.notes] }
+  return { ...parseResult, notes: [introduction, ...parseResult.notes] }
 }
 
 function findLaterAmount(line, language) {
   for (const match of findMatches(line.slice(0, MAX_HEAD_LENGTH), WORD_START).slice(0, MAX_HEAD_WORDS)) {
     const head = line.slice(0, match.index + match[0].length)
-    const lastWord = splitFoldedWords(head).at(-1)
+    const lastWord = splitUnicodeWords(head).at(-1)
     if (!lastWord || includesWord(INGREDIENT_VOCABULARY[language].identifierWords, lastWord)) continue
 
     const parts = { head, lastWord, tail: line.slice(head.length) }
-    const reading = readTrailingAmount(parts, language) ?? readIntroducedAmount(parts, language)
-    if (reading) return reading
+    const parseResult = readTrailingAmount(parts, language) ?? readIntroducedAmount(parts, language)
+    if (parseResult) return parseResult
   }
   return null
 }
@@ -133,11 +135,15 @@ export function parseIngredientLine(line, textLanguage) {
   if (sourceLine.length > MAX_LINE_LENGTH) return unparsedIngredient
 
   const repairedLine = repairLine(sourceLine)
-  const reading = readLeadingAmount(repairedLine, language) ?? findLaterAmount(repairedLine, language)
-  const { quantity, notes, description } = reading ?? { quantity: NO_QUANTITY, notes: [], description: repairedLine }
+  const parseResult = readLeadingAmount(repairedLine, language) ?? findLaterAmount(repairedLine, language)
+  const { quantity, notes, description } = parseResult ?? {
+    quantity: NO_QUANTITY,
+    notes: [],
+    description: repairedLine,
+  }
   const parts = splitNameAndNotes(resolveOptionalPlurals(description, quantity), {
     language,
-    hasAmount: reading !== null,
+    hasAmount: parseResult !== null,
   })
   // "A ingredients" and "5 ingredients" are labels.
   if (!parts.name || PHRASES.ingredientHeadings.matchesWhole([foldText(parts.name)])) return unparsedIngredient

@@ -1,8 +1,9 @@
-import { isDescriptor, splitFoldedWords } from '../food/foodWords'
+import { isDescriptor } from '../food/foodWords'
 import { isQualifier } from '../food/identifyFood'
 import { NO_QUANTITY, parseQuantityFields } from '../quantity/quantityFields'
 import { findUnit } from '../quantity/unitLookup'
 import { foldText } from '../text/foldText'
+import { splitUnicodeWords } from '../text/splitText'
 
 // A comma between digits is a decimal separator, and one in parentheses is part of a remark.
 const ITEM_SEPARATOR = /(?:[;\n]|(?<!\d),|,(?!\d))(?![^()]*\))/
@@ -72,7 +73,7 @@ function parseTypedItem(text, options) {
 // "butter, unsalted" and "milk, 2 l" are one item each.
 function isRemark(text, { language, foodIndex }) {
   if (foodIndex.findFoodByExactName(text, language)) return false
-  const words = splitFoldedWords(text.replace(/\d+/g, ' '))
+  const words = splitUnicodeWords(text.replace(/\d+/g, ' '))
   if (/^\d/.test(text)) return words.every(word => findUnit(word, language)?.measure === null)
   return isQualifier(text) || (words.length > 0 && words.every(word => isDescriptor(word, language)))
 }

@@ -24,13 +24,15 @@ export function getPackageSize({ unitLabel, note }, language) {
 }
 
 function parseAddition(text, firstName, language) {
-  const reading = readQuantity(text, language)
-  if (!reading) return []
+  const parseResult = readQuantity(text, language)
+  if (!parseResult) return []
 
   // "plus 20 g for the pan" names no food, so it is more of the first one.
-  const { name } = splitNameAndNotes(`${firstName} ${reading.rest}`, { language, hasAmount: true })
+  const { name } = splitNameAndNotes(`${firstName} ${parseResult.rest}`, { language, hasAmount: true })
   const addition = parseIngredientLine(text, language)
-  return [name === firstName ? { ...addition, ...reading.quantity, name, note: reading.rest || null } : addition]
+  return [
+    name === firstName ? { ...addition, ...parseResult.quantity, name, note: parseResult.rest || null } : addition,
+  ]
 }
 
 /** Returns the parsed ingredients that are needed besides the first one: the yolks of "3 eggs plus 2 yolks". */

@@ -128,14 +128,18 @@ export function readQuantity(text, language) {
   const first = readTerm(approximation?.rest ?? text, language)
   if (!first) return null
 
-  const reading = readSecondTerm(first, language) ?? { ...first, amount: first.value * first.factor, maxAmount: null }
-  const { amount, maxAmount, unit, unitLabel, hasUnit } = reading
-  const qualifier = takePrefix(reading.rest, QUANTITY_PATTERNS[language].qualifier)
-  const secondAmount = readMeasurementNote(qualifier?.rest ?? reading.rest, SECOND_AMOUNT_PREFIX)
+  const parseResult = readSecondTerm(first, language) ?? {
+    ...first,
+    amount: first.value * first.factor,
+    maxAmount: null,
+  }
+  const { amount, maxAmount, unit, unitLabel, hasUnit } = parseResult
+  const qualifier = takePrefix(parseResult.rest, QUANTITY_PATTERNS[language].qualifier)
+  const secondAmount = readMeasurementNote(qualifier?.rest ?? parseResult.rest, SECOND_AMOUNT_PREFIX)
   return {
     quantity: { amount, maxAmount, unit, unitLabel },
     hasUnit,
-    notes: [approximation?.prefix, ...reading.notes, qualifier?.prefix, ...secondAmount.notes].filter(Boolean),
+    notes: [approximation?.prefix, ...parseResult.notes, qualifier?.prefix, ...secondAmount.notes].filter(Boolean),
     rest: secondAmount.rest,
   }
 }

@@ -1,9 +1,10 @@
 import { findMatches } from '../../text/findMatches'
-import { isDescriptor, splitFoldedWords } from '../../food/foodWords'
+import { isDescriptor } from '../../food/foodWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, findFoldedMatches } from '../../quantity/textScanning'
 import { UNIT_SOURCE } from '../../quantity/unitLookup'
 import { mapLanguages } from '../../recipe/mapLanguages'
+import { splitUnicodeWords } from '../../text/splitText'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
 import { FURTHER_AMOUNT_SOURCES } from './quantityPatterns'
 
@@ -29,7 +30,7 @@ export function trimPunctuation(text) {
 }
 
 function isDescription(text, language) {
-  return text.length <= MAX_DESCRIPTION_LENGTH && splitFoldedWords(text).every(word => isDescriptor(word, language))
+  return text.length <= MAX_DESCRIPTION_LENGTH && splitUnicodeWords(text).every(word => isDescriptor(word, language))
 }
 
 // The comma of "boneless, skinless chicken" follows no noun, and that of "salt, pepper" starts another food.

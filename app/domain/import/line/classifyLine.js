@@ -1,6 +1,6 @@
 import { foldText } from '../../text/foldText'
 import { startsWithMetadata } from '../metadata/metadataPatterns'
-import { buildVocabularySource, PHRASES, splitWords } from '../vocabulary/pageVocabulary'
+import { buildVocabularySource, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
 import { hasCommand, hasCookingVerb, hasFinalVerb } from './hasCommand'
 import * as shapes from './lineShapes'
 
@@ -50,7 +50,7 @@ function findHeadingKind(line, isCommand) {
 function findLabeledKind({ foldedText, words, marker }) {
   if (marker === 'number') return undefined
   if (PHRASES.teasers.matchesLine(words) || PHRASES.adLabels.matchesLine(words)) return 'boilerplate'
-  const labelWords = splitWords(LABEL.exec(foldedText)?.[1] ?? '')
+  const labelWords = splitLetterWords(LABEL.exec(foldedText)?.[1] ?? '')
   if (PHRASES.mailHeaders.matchesLine(labelWords)) return 'frontMatter'
   if (PHRASES.noteHeadings.matchesLine(labelWords)) return 'tip'
   return PHRASES.asideHeadings.matchesLine(labelWords) ? 'asideHeading' : undefined
@@ -114,7 +114,16 @@ function findKind(line) {
  */
 export function classifyLine({ text, marker = null, level, number, isIndented = false, followsBlankLine = false }) {
   const foldedText = foldText(text)
-  const line = { text, marker, level, number, isIndented, followsBlankLine, foldedText, words: splitWords(foldedText) }
+  const line = {
+    text,
+    marker,
+    level,
+    number,
+    isIndented,
+    followsBlankLine,
+    foldedText,
+    words: splitLetterWords(foldedText),
+  }
   line.endsSentence = shapes.hasSentenceEnd(foldedText)
   line.kind = findKind(line)
   return line

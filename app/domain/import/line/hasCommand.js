@@ -1,6 +1,6 @@
 import { buildPhraseSource } from '../../quantity/textScanning'
 import { foldText } from '../../text/foldText'
-import { PAGE_VOCABULARY, PHRASES, splitWords } from '../vocabulary/pageVocabulary'
+import { PAGE_VOCABULARY, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
 
 const MAX_SEARCH_LENGTH = 400
 const MAX_SEARCHED_WORDS = 40
@@ -24,7 +24,7 @@ const FINAL_VERB = new RegExp(`^(?:${FINAL_VERB_SOURCES.join('|')})$`)
 function splitClauses({ foldedText, words }) {
   if (!PUNCTUATION.test(foldedText)) return [words]
   const text = foldedText.slice(0, MAX_SEARCH_LENGTH).replace(PARENTHESES, '')
-  return text.split(CLAUSE_SEPARATOR, MAX_CLAUSE_COUNT).map(splitWords)
+  return text.split(CLAUSE_SEPARATOR, MAX_CLAUSE_COUNT).map(splitLetterWords)
 }
 
 // "slice the lemon", but not "slice of lemon"

@@ -2,7 +2,7 @@ import { RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
 import { YIELD_UNITS } from '../../recipe/enums'
 import { foldText } from '../../text/foldText'
 import { readQuantity } from '../ingredientLine/readQuantity'
-import { buildVocabularySource, PHRASES, splitWords } from '../vocabulary/pageVocabulary'
+import { buildVocabularySource, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
 import { mentionsPan, SERVING_UNIT, TIME_UNIT, VALUE_PREFIX, YIELD_LABEL } from './metadataPatterns'
 
 const MAX_YIELD = 999
@@ -41,7 +41,7 @@ export function parseYield(text, language) {
   const { amount } = parseResult.quantity
   const namedUnit = UNIT_PATTERNS.find(({ pattern }) => pattern.test(value))?.yieldUnit
   if (amount > MAX_YIELD || (amount === 1 && !namedUnit && mentionsPan(value))) return null
-  if (PHRASES.dozenWords.matchesPart(splitWords(value).slice(0, 2)))
+  if (PHRASES.dozenWords.matchesPart(splitLetterWords(value).slice(0, 2)))
     return { baseYield: amount * DOZEN, yieldUnit: 'piece' }
   return { baseYield: amount, yieldUnit: namedUnit ?? (COUNTED_NOUN.test(parseResult.rest) ? 'piece' : 'serving') }
 }
@@ -55,5 +55,5 @@ export function findLabeledYield(text, language) {
 /** Reads "für 4 Personen" or "Waffeln (10 Stück)" from the first line of the folded `text`. */
 export function findUnlabeledYield(text, language) {
   const match = SERVING_COUNT.exec(text) ?? PIECE_COUNT.exec(text)
-  return match && !PHRASES.endHeadings.matchesWhole(splitWords(match[1])) ? parseYield(match[1], language) : null
+  return match && !PHRASES.endHeadings.matchesWhole(splitLetterWords(match[1])) ? parseYield(match[1], language) : null
 }

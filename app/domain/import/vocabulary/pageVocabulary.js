@@ -1,5 +1,5 @@
 import { buildPhraseSource } from '../../quantity/textScanning'
-import { foldText } from '../../text/foldText'
+import { splitUnicodeWords } from '../../text/splitText'
 import { DE_RECIPE_TEXT } from './de/recipeText'
 import { EN_RECIPE_TEXT } from './en/recipeText'
 import { TR_RECIPE_TEXT } from './tr/recipeText'
@@ -10,11 +10,11 @@ export const PAGE_VOCABULARY = { en: EN_RECIPE_TEXT, de: DE_RECIPE_TEXT, tr: TR_
 // Stands for any words before or after a phrase.
 const WILDCARD = '…'
 const APOSTROPHES = /['’]/g
-const WORD = /[a-z]+/g
+const NUMERALS = /[\d¼-¾⅐-⅞]+/g
 
-/** Returns the words of `foldedText`, without numbers and punctuation. */
-export function splitWords(foldedText) {
-  return foldedText.replace(APOSTROPHES, '').match(WORD) ?? []
+/** Returns the folded words of `text`, without numbers. "geht's" and "gehts" give the same word. */
+export function splitLetterWords(text) {
+  return splitUnicodeWords(text.replace(APOSTROPHES, '').replace(NUMERALS, ' '))
 }
 
 // A text can mix languages, so each list is used with the phrases of all of them.
@@ -32,13 +32,13 @@ export function getHeading(listName, language) {
   return PAGE_VOCABULARY[language][listName][0].replaceAll(WILDCARD, '').trim()
 }
 
-const FILLERS = new Set(collectPhrases(({ fillers }) => fillers).flatMap(filler => splitWords(foldText(filler))))
+const FILLERS = new Set(collectPhrases(({ fillers }) => fillers).flatMap(splitLetterWords))
 
 // A map lookup per word is several times faster than a long alternation in an interpreted regular expression.
 function createPhraseMatcher(listName) {
   const phrasesByFirstWord = new Map()
   for (const text of collectPhrases(vocabulary => vocabulary[listName])) {
-    const words = splitWords(foldText(text))
+    const words = splitLetterWords(text)
     const phrase = { words, hasOpenStart: text.startsWith(WILDCARD), hasOpenEnd: text.endsWith(WILDCARD) }
     phrasesByFirstWord.set(words[0], [...(phrasesByFirstWord.get(words[0]) ?? []), phrase])
   }

@@ -87,7 +87,6 @@ export const DE_RECIPE_TEXT = {
     Desserts, Nachspeisen, Süßspeisen, Kuchen und Torten, Gebäck, Soßen, Getränke`),
   titlePrefixes: splitPhrases('Titel:, Rezept:, Rezept für'),
   creditLabels: splitPhrases('Foto, Fotos, Bild'),
-  canWords: splitPhrases('Dose, Dosen'),
   liquids: splitPhrases('Wasser, Milch, Brühe, Fond, Öl, Wein, Saft'),
   connectives: splitPhrases('und, oder, mit, zum, zur, für, der, die, das, den, dem, von, fein, grob'),
   commonWords: splitPhrases(`

@@ -92,7 +92,6 @@ export const EN_RECIPE_TEXT = {
     poultry, fish, seafood, vegetables, desserts, puddings, cakes, baking, breads, breakfast, sauces, drinks`),
   titlePrefixes: splitPhrases('title:, recipe:, recipe for'),
   creditLabels: splitPhrases('photo, photos, image'),
-  canWords: splitPhrases('can, cans, tin, tins, canned, tinned'),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
   connectives: splitPhrases(`
     and, or, of, the, a, an, to, into, in, with, for, plus, about, until, finely, roughly, thinly`),

@@ -66,7 +66,6 @@ export const TR_RECIPE_TEXT = {
     bölüm …, çorbalar, salatalar, mezeler, zeytinyağlılar, … yemekleri, ana yemekler, pilavlar, hamur işleri, tatlılar`),
   titlePrefixes: splitPhrases('başlık:, tarif:'),
   creditLabels: ['fotoğraf'],
-  canWords: splitPhrases('konserve, kutu'),
   liquids: splitPhrases('su, suyu, süt, yağ'),
   connectives: splitPhrases('ve, veya, ile, bir, ince'),
   commonWords: splitPhrases(`
