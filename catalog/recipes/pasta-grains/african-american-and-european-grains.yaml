@@ -264,9 +264,9 @@
 - id: arroz-de-pato
   title: { en: "Portuguese Duck Rice", tr: "Portekiz Usulü Ördekli Pilav", de: "Portugiesischer Entenreis" }
   description:
-    en: "Shredded leg meat hides between two layers of grains cooked in its broth, baked crusty under coins of chorizo."
+    en: "Shredded leg meat hides between two layers of rice cooked in its broth, baked crusty under coins of chorizo."
     tr: "Didiklenmiş ördek, kendi suyunda pişen iki kat pilavın arasında fırınlanır; üstünde domuz sucuğu dilimleri, yanında portakal var."
-    de: "Zerzupftes Keulenfleisch steckt zwischen zwei Lagen Reis aus der eigenen Brühe, knusprig überbacken mit Chorizotalern."
+    de: "Zerzupftes Keulenfleisch steckt zwischen zwei Lagen Reis, der in der Entenbrühe gegart und mit Chorizotalern überbacken wird."
   aliases: { en: ["arroz de pato", "baked duck rice"], tr: ["arroz de pato"], de: ["Arroz de pato", "Reisauflauf mit Ente"] }
   cuisine: pt
   kinds: [main_dish, rice, casserole]
@@ -428,7 +428,7 @@
 - id: reisfleisch
   title: { en: "Viennese Paprika Pork and Rice", tr: "Viyana Usulü Domuz Etli Pirinç", de: "Wiener Reisfleisch" }
   description:
-    en: "It starts as a goulash, then the grains cook in the red juices; turned out in domes with Parmesan, all from one pot."
+    en: "It starts as a goulash, then the rice cooks in the red juices; turned out in domes with Parmesan, all from one pot."
     tr: "Gulaş gibi başlar: et, soğan ve toz biberle yumuşadıktan sonra pirinç aynı tencerede sosu çeker; üstüne parmesan rendelenir."
     de: "Es beginnt wie ein Schweinsgulasch, dann quillt der Reis im Paprikasaft; serviert wird es als Kuppel mit geriebenem Parmesan."
   aliases: { en: ["Reisfleisch", "Serbian pork and rice"], tr: ["Reisfleisch"], de: ["Serbisches Reisfleisch", "Paprika-Reisfleisch", "Reistopf"] }
@@ -887,7 +887,7 @@
       de: "Den Reis mit Wasser und Salz aufkochen und im geschlossenen Topf bei schwacher Hitze 15 Minuten eher trocken dämpfen."
     - id: 2
       ingredientIds: []
-      timing: { handsOnMinutes: 2, unattendedMinutes: 30, isExtensible: true }
+      timing: { handsOnMinutes: 2, unattendedMinutes: 30 }
       en: "Scatter it on a plate and chill uncovered for 30 min, until it behaves like yesterday's."
       tr: "Bir tabağa dağıtın; dünden kalmış gibi sertleşene kadar buzdolabında üstü açık 30 dakika soğutun."
       de: "Auf einer Platte verteilen und offen 30 Minuten kühlen, bis er sich wie Reis vom Vortag verhält."

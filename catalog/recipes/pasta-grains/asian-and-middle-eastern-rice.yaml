@@ -41,7 +41,7 @@
       de: "Zwiebeln in einem schweren Topf (26 cm) im Öl bei mittlerer Hitze 22 Minuten schrumpelig braun braten. Auf Papier heben, das Öl bleibt im Topf."
     - id: 2
       ingredientIds: [chicken_thigh, yogurt, ginger, garlic_clove, kashmiri_chili_powder, garam_masala, salt, lemon_juice]
-      timing: { handsOnMinutes: 12, unattendedMinutes: 120, isExtensible: true }
+      timing: { handsOnMinutes: 12, unattendedMinutes: 120 }
       en: "Crush half the onions into the yogurt, ginger, garlic, ground spices, salt and lemon juice. Slash the chicken, coat it and chill for 2 hours."
       tr: "Soğanın yarısını ufalayıp yoğurt, zencefil, sarımsak, toz baharatlar, tuz ve limon suyuyla karıştırın. Tavuğu çizip buna bulayın, buzdolabında 2 saat bekletin."
       de: "Die Hälfte der Zwiebeln mit Joghurt, Ingwer, Knoblauch, gemahlenen Gewürzen, Salz und Zitronensaft verreiben. Hähnchen einschneiden, einreiben und 2 Stunden kühlen."
@@ -653,7 +653,7 @@
     - id: 4
       ingredientIds: [long_grain_rice, ground_turmeric]
       timing: { handsOnMinutes: 4, unattendedMinutes: 33 }
-      en: "Mix the rice with the turmeric, press it on top and add strained broth to cover by 1 cm. Bring to a boil, then cook covered on low for 28 min."
+      en: "Mix the rice with the turmeric, press it on top and add strained broth to cover by 1 cm. Bring to a boil, then cook covered on low for 28 min, until absorbed."
       tr: "Pirinci zerdeçalla karıştırıp üzerine bastırın, 1 cm geçecek kadar süzülmüş tavuk suyu ekleyin. Kaynayınca kapatın, kısık ateşte suyunu çekene dek 28 dakika pişirin."
       de: "Reis mit Kurkuma mischen, daraufdrücken und 1 cm hoch mit abgeseihter Brühe bedecken. Aufkochen und zugedeckt bei schwacher Hitze 28 Minuten ausquellen lassen."
     - id: 5

@@ -406,16 +406,16 @@
   steps:
     - id: 1
       ingredientIds: [shrimp, bamboo_shoot, lard, salt, sugar, white_pepper, sesame_oil]
-      timing: { handsOnMinutes: 12, unattendedMinutes: 30, isExtensible: true }
+      timing: { handsOnMinutes: 12, unattendedMinutes: 30 }
       en: "Smash half the shrimp to a paste and cut the rest in chunks. Stir with the bamboo, lard and seasonings until gluey, and chill for 30 min."
       tr: "Karidesin yarısını ezerek macun yapın, kalanını iri doğrayın. Bambu, domuz yağı ve çeşnilerle yapışkan olana kadar karıştırıp 30 dakika soğutun."
       de: "Die Hälfte der Garnelen zu Paste quetschen, den Rest grob schneiden. Mit Bambus, Schmalz und den Würzzutaten klebrig rühren und 30 Minuten kühlen."
     - id: 2
       ingredientIds: [wheat_starch, tapioca_starch, water]
       timing: { handsOnMinutes: 3, unattendedMinutes: 8, isConcurrent: true }
-      en: "Pour the water onto both starches at a full rolling boil, stirring fast; cooler water makes only slurry. Cover for 5 min."
-      tr: "Suyu fokur fokur kaynarken iki nişastanın üzerine döküp hızla karıştırın; su yeterince sıcak değilse hamur tutmaz. 5 dakika kapalı bekletin."
-      de: "Das Wasser sprudelnd kochend auf beide Stärken gießen und rasch rühren, mit kühlerem wird es nur Brei. 5 Minuten zudecken."
+      en: "Near the end of that time, pour the water onto both starches at a full rolling boil, stirring fast; cooler water makes only slurry. Cover for 5 min."
+      tr: "Sürenin sonuna doğru suyu fokur fokur kaynarken iki nişastanın üzerine döküp hızla karıştırın; su yeterince sıcak değilse hamur tutmaz. 5 dakika kapalı bekletin."
+      de: "Gegen Ende dieser Zeit das Wasser sprudelnd kochend auf beide Stärken gießen und rasch rühren, mit kühlerem wird es nur Brei. 5 Minuten zudecken."
     - id: 3
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 6 }
@@ -631,7 +631,7 @@
 - id: cheung-fun
   title: { en: "Shrimp Rice Noodle Rolls", tr: "Karidesli Cheung Fun", de: "Cheung Fun mit Garnelen" }
   description:
-    en: "Silky sheets steamed from a thin batter, rolled around pink prawns and scallion and served in sweetened soy sauce."
+    en: "Silky dim sum sheets steamed one by one from a thin batter, rolled up with scallion and served in sweetened soy sauce."
     tr: "Pirinç unundan akışkan bir hamur buharda ipek gibi yapraklara dönüşür; rulo yapılıp tatlımsı soya sosuyla sunulur."
     de: "Seidige Reisteigblätter, einzeln gedämpft, aufgerollt und wie im Dim-Sum-Lokal mit gesüßter Sojasauce umgossen."
   aliases: { en: ["cheung fun", "chee cheong fun", "ha cheung"], tr: ["buharda pirinç rulosu"], de: ["Reisnudelrollen", "Cheong Fun"] }
@@ -1087,7 +1087,7 @@
   goesWithIds: [nuoc-cham, pho-bo]
   baseYield: 12
   yieldUnit: piece
-  totalMinutes: 110
+  totalMinutes: 95
   holdMinutes: 60
   ingredients:
     - { amount: 250, unit: g, foodId: pork_belly }
@@ -1104,7 +1104,7 @@
   steps:
     - id: 1
       ingredientIds: [pork_belly]
-      timing: { handsOnMinutes: 6, unattendedMinutes: 50 }
+      timing: { handsOnMinutes: 6, unattendedMinutes: 38 }
       en: "Lower the pork into boiling salted water and poach on low for 30 min, until well past 63 °C and the juices run clear. Cool it and slice as thin as you can."
       tr: "Domuz etini kaynayan tuzlu suya koyun; kısık ateşte, içi 63 °C'yi geçip suyu berrak akana kadar 30 dakika haşlayın. Soğutup olabildiğince ince dilimleyin."
       de: "Das Fleisch in kochendes Salzwasser legen und 30 Minuten leise sieden, bis es deutlich über 63 °C hat und klarer Saft austritt. Abgekühlt hauchdünn aufschneiden."
@@ -1116,7 +1116,7 @@
       de: "Die Garnelen im selben Wasser 2 Minuten garen, bis sie sich krümmen und orange sind. Schälen und längs halbieren."
     - id: 3
       ingredientIds: [rice_vermicelli]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 15 }
+      timing: { handsOnMinutes: 2, unattendedMinutes: 13 }
       en: "Boil the vermicelli in fresh water for 3 min, until soft. Rinse and leave in the sieve until dry and slightly sticky."
       tr: "Pirinç eriştesini temiz suda yumuşayana kadar 3 dakika haşlayın. Durulayıp kuruyup hafif yapışkan olana dek süzgeçte bırakın."
       de: "Die Reisnudeln in frischem Wasser 3 Minuten weich kochen. Abspülen und im Sieb lassen, bis sie trocken und leicht klebrig sind."
@@ -1173,7 +1173,7 @@
   steps:
     - id: 1
       ingredientIds: [rice_flour, tapioca_starch, water.batter, neutral_oil.batter]
-      timing: { handsOnMinutes: 4, unattendedMinutes: 60, isExtensible: true }
+      timing: { handsOnMinutes: 4, unattendedMinutes: 60 }
       en: "Blend the rice flour, tapioca, water and oil and leave for 1 hour, so the crepes come out supple rather than chalky."
       tr: "Pirinç ununu, tapyokayı, suyu ve yağı karıştırın. Krepler unsu değil esnek olsun diye 1 saat bekletin."
       de: "Reismehl, Tapiokastärke, Wasser und Öl verrühren und 1 Stunde stehen lassen, damit die Crêpes geschmeidig statt mehlig werden."

@@ -134,7 +134,7 @@
 - id: goong-ob-woonsen
   title: { en: "Thai Pot-Baked Shrimp Glass Noodles", tr: "Güveçte Karidesli Cam Erişte", de: "Glasnudeltopf mit Garnelen" }
   description:
-    en: "Clear strands soak up soy, ginger, crushed pepper and pork fat in a covered pot, while prawns steam on top in their shells."
+    en: "Clear strands soak up soy, ginger, crushed pepper and pork fat under a lid, while the shrimp steam on top in their shells."
     tr: "Tayland usulü: erişte, dipteki domuz döşünün yağını, zencefili ve karabiberi çekerken kabuklu karidesler üstünde buğulanır."
     de: "Thailändisches Schmorgericht, bei dem die Nudeln auf Schweinebauch liegen und Sojasauce, Ingwer und viel Pfeffer aufsaugen."
   aliases: { en: ["goong ob woonsen", "kung op wun sen"], tr: ["goong ob woonsen"], de: ["Goong Ob Woonsen", "Thai-Glasnudeln"] }
@@ -970,8 +970,8 @@
 - id: mie-ayam
   title: { en: "Mie Ayam (Indonesian Chicken Noodles)", tr: "Mie Ayam (Tavuklu Endonezya Eriştesi)", de: "Mie Ayam (Indonesische Hähnchennudeln)" }
   description:
-    en: "Diced thigh stewed in sweet soy tops strands slicked with its own fat, with crisp skin and a cup of broth alongside."
-    tr: "Tatlı soya sosunda pekmez gibi koyulaşan but eti noodle'ın üstüne konur; derisi kıtır, kemikleri yanında içilen çorba olur."
+    en: "Thigh meat stewed in sweet soy tops a bowl of egg noodles; the skin turns into cracklings and the bones into a cup of broth."
+    tr: "Tatlı soya sosuyla ağdalanan but eti noodle'ın üstüne konur; derisi kıtırlaştırılır, kemiklerinden yanında içilen çorba çıkar."
     de: "In Ketjap Manis geschmortes Schenkelfleisch mit Pak Choi; die Haut wird zu Grieben, aus den Knochen entsteht die Brühe dazu."
   aliases: { en: ["bakmi ayam", "mi ayam"], tr: ["bakmi ayam"], de: ["Bakmi Ayam"] }
   cuisine: id

@@ -545,9 +545,9 @@
 - id: nudelauflauf
   title: { en: "Creamy Ham and Cheese Pasta Bake", tr: "Domuz Jambonlu Kremalı Fırın Makarna", de: "Nudelauflauf mit Schinken" }
   description:
-    en: "Spirals and peas set in a savory egg custard under bubbling Gouda, a German family supper that needs no white sauce."
+    en: "Fusilli and peas set in a savory egg custard under bubbling Gouda, a German family supper that needs no white sauce."
     tr: "Burgu makarna, bezelye ve domuz jambonu yumurtalı kremayla fırınlanır; beşamel istemeyen, üstü bol peynirli bir Alman ev yemeği."
-    de: "Spiralen und Erbsen in einem Guss aus Sahne und Ei, mit Gouda überbacken: innen saftig, oben kross und ohne Mehlschwitze."
+    de: "Spiralnudeln und Erbsen in einem Guss aus Sahne und Ei, mit Gouda überbacken: innen saftig, oben kross und ohne Mehlschwitze."
   aliases: { en: ["Nudelauflauf", "German pasta bake", "ham and noodle casserole"], tr: ["Nudelauflauf", "Alman usulü fırın makarna"], de: ["Nudelauflauf", "Schinken-Nudel-Auflauf", "Nudelgratin", "überbackene Nudeln"] }
   cuisine: de
   kinds: [main_dish, pasta, casserole]

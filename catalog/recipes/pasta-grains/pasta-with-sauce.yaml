@@ -1167,9 +1167,9 @@
     - id: 3
       ingredientIds: [basil_pesto, lemon_juice, pasta_water, cherry_tomato]
       timing: { handsOnMinutes: 5, isConcurrent: true }
-      en: "In a serving bowl, stir the pesto with the lemon juice and hot pasta water until creamy, and add the tomatoes. In a hot pan the basil would turn dull."
-      tr: "Servis kâsesinde pestoyu limon suyu ve sıcak makarna suyuyla krema kıvamına getirin, domatesleri ekleyin. Sosu tavada ısıtmayın, fesleğen kararır."
-      de: "Das Pesto in einer Servierschüssel mit Zitronensaft und heißem Nudelwasser cremig rühren und die Tomaten zugeben. In der heißen Pfanne würde das Basilikum grau."
+      en: "Shortly before draining, stir the pesto, lemon juice and hot pasta water in a serving bowl until creamy, and add the tomatoes. In a hot pan the basil would turn dull."
+      tr: "Makarnayı süzmeden az önce, servis kâsesinde pestoyu limon suyu ve sıcak makarna suyuyla krema kıvamına getirin, domatesleri ekleyin. Sosu tavada ısıtmayın, fesleğen kararır."
+      de: "Kurz vor dem Abgießen das Pesto in einer Servierschüssel mit Zitronensaft und heißem Nudelwasser cremig rühren und die Tomaten zugeben. In der heißen Pfanne würde das Basilikum grau."
     - id: 4
       ingredientIds: [parmesan, black_pepper]
       timing: { handsOnMinutes: 2 }

@@ -869,9 +869,9 @@
 - id: kuymak
   title: { en: "Kuymak (Black Sea Cheese Cornmeal)", tr: "Kuymak", de: "Kuymak (Maisbrei mit Käse)" }
   description:
-    en: "A buttery, fondue-like pan of toasted corn and kolot that stretches an arm's length, scooped up with bread at breakfast."
-    tr: "Tereyağında kavrulan mısır unu ve kolot peyniri uzadıkça uzar; Karadeniz kahvaltısında sahandan, ekmek banarak yenir."
-    de: "Frühstück vom Schwarzen Meer: In viel Butter geröstetes Maismehl und Kolot ziehen armlange Fäden, getunkt wird mit Brot."
+    en: "A buttery, fondue-like pan of toasted cornmeal and kolot that stretches an arm's length, scooped up with bread at breakfast."
+    tr: "Tereyağında kavrulan mısır ununda eriyen kolot peyniri uzadıkça uzar; Karadeniz kahvaltısında sahandan, ekmek banarak yenir."
+    de: "Frühstück vom Schwarzen Meer: Kolot schmilzt in gebuttertem, geröstetem Maismehl zu armlangen Fäden, getunkt wird mit Brot."
   aliases: { en: ["muhlama", "mıhlama", "Turkish cheese fondue"], tr: ["mıhlama", "muhlama", "Trabzon kuymağı"], de: ["Muhlama", "Mıhlama"] }
   cuisine: tr
   kinds: [breakfast]

@@ -89,7 +89,7 @@
   steps:
     - id: 1
       ingredientIds: [flour, egg.dough, neutral_oil]
-      timing: { handsOnMinutes: 12, unattendedMinutes: 40, isExtensible: true }
+      timing: { handsOnMinutes: 12, unattendedMinutes: 40 }
       en: "Knead the flour, eggs and oil to a stiff noodle dough that shows tiny pores when cut. Keep it wrapped for 40 min."
       tr: "Un, yumurta ve yağla, kesince minik gözenekleri görünen sert bir hamur yoğurun. Sarıp 40 dakika bekletin."
       de: "Mehl, Eier und Öl zu einem festen Nudelteig kneten, der im Anschnitt feine Poren zeigt. Eingewickelt 40 Minuten liegen lassen."
@@ -296,12 +296,12 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 10, unattendedMinutes: 20 }
-      en: "Dipping your hands in cold water, close {8} balls of dough around a few croutons. Poach in hot, never boiling, salted water for 20 min, until they rise."
+      en: "Dipping your hands in cold water, shape {8} balls with a few croutons in the center of each. Poach in hot, never boiling, salted water for 20 min, until they rise."
       tr: "Ellerinizi soğuk suya batırarak, ortasına birkaç kıtır ekmek koyduğunuz {8} top yapın. Kaynamayan sıcak tuzlu suda yüzeye çıkana kadar 20 dakika tutun."
       de: "Mit in kaltes Wasser getauchten Händen {8} Klöße formen, je einige Röstwürfel in die Mitte. In heißem, nie kochendem Salzwasser 20 Minuten ziehen lassen, bis sie steigen."
 
 - id: linsen-mit-spaetzle
-  title: { en: "Swabian Lentils with Spaetzle", tr: "Sosisli Mercimek ve Spätzle", de: "Linsen mit Spätzle" }
+  title: { en: "Swabian Lentils with Spaetzle", tr: "Domuz Sosisli Mercimek ve Spätzle", de: "Linsen mit Spätzle" }
   description:
     en: "Thickened with a dark roux and sharpened with vinegar, the stew goes over hand-scraped noodles with sausages and bacon."
     tr: "Kavrulmuş unla koyulaşan sirkeli yeşil mercimek, ev yapımı hamurun üstünde domuz sosisi ve füme domuz döşüyle sunulur."
@@ -1138,7 +1138,7 @@
     en: "Yeast dough dotted with cubes of roll, boiled as a loaf and cut with a thread into fluffy rounds for mopping up sauce."
     tr: "Ekmek küpleriyle yoğrulan mayalı hamur rulo halinde haşlanıp iple dilimlenir; pamuk gibi dilimler gulaşın sosuna banılır."
     de: "Luftige Hefeteigrollen mit Brötchenwürfeln, im Wasser gegart und mit dem Faden geschnitten, für Gerichte mit viel Sauce."
-  aliases: { en: ["knedliky", "Bohemian dumplings"], tr: ["knedlik"], de: ["Knedliky", "Hefeknödel", "böhmische Klöße"] }
+  aliases: { en: ["knedliky", "Bohemian dumplings"], tr: ["knedlik"], de: ["Knedliky", "böhmische Hefeknödel", "böhmische Klöße"] }
   cuisine: cz
   kinds: [side_dish, dumpling]
   goesWithIds: [svickova, szeged-goulash, oven-roasted-duck-legs]

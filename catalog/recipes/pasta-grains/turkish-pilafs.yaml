@@ -991,7 +991,7 @@
   description:
     en: "A dome of rice cooked in stock and veiled completely in finely ground spiced meat, showy but simple to make."
     tr: "Et suyunda pişen pirinç kubbe yapılır, yenibaharlı kuzu kıymasıyla duvak gibi örtülüp kavrulmuş bademle süslenir."
-    de: "Eine Kuppel aus Brühreis verschwindet unter einem Schleier aus feinkrümeligem Fleisch mit Piment und Zimt; festlich, aber einfach."
+    de: "In Brühe gegarter Reis verschwindet als Kuppel unter einem Schleier aus feinem Hack mit Piment und Zimt; festlich, aber einfach."
   aliases: { en: ["duvaklı pilav", "Turkish wedding rice"], tr: ["kıymalı pilav", "kıymalı bademli pilav", "gelin pilavı"], de: ["Duvaklı Pilav", "türkischer Hochzeitsreis"] }
   cuisine: tr
   kinds: [main_dish, rice]
