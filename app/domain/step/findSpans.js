@@ -22,6 +22,7 @@ import { findTemperatureSpans } from './findTemperatureSpans'
  */
 
 const WORDS = /[\p{L}\p{M}]+/gu
+const NUMERAL = /\p{N}/u
 const MAX_NOUN_DISTANCE = 60
 const PATTERNS = compilePatterns(({ words }) => ({
   dativePrefix: `${words.dativePrefixes} $`,
@@ -80,6 +81,9 @@ function linkAmounts(text, previous, current, language) {
 
 function findSpans(text, context, classifyAmount) {
   const { language } = context
+  // Most texts have no amount, which is much quicker to establish than their sizes, temperatures and durations.
+  if (!NUMERAL.test(text) && findAmounts(text, language, []).length === 0) return []
+
   const sizeSpans = findSizeSpans(text, context)
   const amounts = []
   for (const amount of findAmounts(text, language, [...sizeSpans, ...findTemperatures(text), ...findDurations(text)])) {
