@@ -1,8 +1,10 @@
 import { runTestFiles } from './testRunner'
+import { clearAllTimeouts } from './timeouts'
 
-// The command-line Hermes has only console.log.
+// React Native provides these on a phone.
 console.warn = console.error = console.log
+globalThis.performance = { now: Date.now }
 
-runTestFiles([require.context('../domain', true, /\.test\.js$/), require.context('.', false, /\.test\.js$/)]).catch(
-  error => console.log(error.stack),
-)
+runTestFiles([require.context('../domain', true, /\.test\.js$/), require.context('.', false, /\.test\.js$/)])
+  .catch(error => console.log(error.stack))
+  .finally(clearAllTimeouts)

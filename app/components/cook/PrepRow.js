@@ -37,7 +37,7 @@ function CompactContent({ display, tone }) {
   return (
     <AppText tone={tone} style={styles.compactText}>
       {display.quantityText !== '' && (
-        <AppText variant='largeBold' tone={tone} style={styles.compactText}>{`${display.quantityText} `}</AppText>
+        <AppText variant='bodyBold' tone={tone} style={styles.compactText}>{`${display.quantityText} `}</AppText>
       )}
       {display.name}
       {display.note && (

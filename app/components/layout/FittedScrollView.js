@@ -7,7 +7,8 @@ import { GUTTER } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 
-const OVERFLOW_TOLERANCE = 2
+// Content ends with at least this much blank space.
+const OVERFLOW_TOLERANCE = 6
 
 function OverflowHint() {
   const { t } = useTranslation()

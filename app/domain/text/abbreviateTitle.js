@@ -1,3 +1,5 @@
+const VOWEL = /[aeiouäöüı]/
+
 function getSharedPrefixLength(first, second) {
   let length = 0
   while (length < first.length && first[length] === second[length]) length++
@@ -16,5 +18,8 @@ export function abbreviateTitle(title, otherTitles, visibleLength) {
   const [initial] = title
   const wordStart = title.lastIndexOf(' ', prefixLength) + 1
   const isWordDistinct = wordStart > 0 && prefixLength - wordStart < visibleLength - `${initial}. `.length
-  return isWordDistinct ? `${initial}. ${title.slice(wordStart)}` : `${initial}…${title.slice(prefixLength - 1)}`
+  if (isWordDistinct) return `${initial}. ${title.slice(wordStart)}`
+
+  const syllableStart = VOWEL.test(title[prefixLength]) ? prefixLength - 1 : prefixLength
+  return `${initial}…${title.slice(syllableStart)}`
 }

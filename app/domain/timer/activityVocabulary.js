@@ -14,7 +14,7 @@ export const ACTIVITY_STEMS = {
   steam: { en: 'steam', tr: 'bugula', de: 'dampf' },
   cook: { en: 'cook', tr: 'pisir, pissin', de: 'gar' },
   heat: { en: 'preheat, reheat, melt', tr: 'isit, erit, kizdir', de: 'erhitz, erwarm, heiz, schmelz' },
-  mix: { en: 'mix, stir, whisk, beat, whip, blend', tr: 'karistirin, cirp', de: 'ruhr, schlag, mix, purier' },
+  mix: { en: 'mix, stir, toss, whisk, beat, whip, blend', tr: 'karistirin, cirp', de: 'ruhr, schlag, mix, purier' },
   knead: { en: 'knead', tr: 'yogurun, yogurup', de: 'knet' },
   rise: { en: 'rise, prove, proof, ferment', tr: 'mayalan', de: 'geh' },
   rest: {
@@ -24,5 +24,5 @@ export const ACTIVITY_STEMS = {
   },
   soak: { en: 'soak', tr: 'islat', de: 'einweich, wasser(?=n)' },
   marinate: { en: 'marinate, marinat, cure', tr: 'marine', de: 'marinier, beiz' },
-  cool: { en: 'cool, chill, refrigerate, freeze', tr: 'sogut, soguma, dondur', de: 'kuhl, gefrier, frier' },
+  cool: { en: 'cool, chill, refrigerate, freeze', tr: 'sogut, soguma, dondur', de: 'kuhl, gefrier, frier, kalt' },
 }

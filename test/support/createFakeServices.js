@@ -1,0 +1,79 @@
+import foods from '../../assets/generated/foods.json'
+import { createEmitter } from '../../dev/fakes/createEmitter'
+import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications'
+import { createFakePhotoFiles } from '../../dev/fakes/createFakePhotoFiles'
+import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
+import { createFakeSpeechRecognizer } from '../../dev/fakes/createFakeSpeechRecognizer'
+
+let lastId = 0
+
+const createAsyncMock = result => jest.fn(async () => result)
+
+function createFakeDevice(locale) {
+  const foregroundEmitter = createEmitter()
+  let isInForeground = true
+  return {
+    appVersion: '1.2.3',
+    getLocale: () => locale,
+    createId: () => `id-${++lastId}`,
+    isInForeground: () => isInForeground,
+    subscribeToForeground: foregroundEmitter.subscribe,
+    subscribeToUncaughtErrors: createEmitter().subscribe,
+    getUptimeMs: () => performance.now(),
+    openSystemSettings: createAsyncMock(),
+    announce: jest.fn(),
+    readClipboardText: createAsyncMock(''),
+    shareText: createAsyncMock(),
+
+    setForeground: value => foregroundEmitter.emit((isInForeground = value)),
+  }
+}
+
+function createFakeFileSystem() {
+  const writtenFiles = []
+  async function writeFile({ fileName, writeContent }) {
+    const chunks = []
+    await writeContent(async bytes => chunks.push(bytes))
+    writtenFiles.push({ fileName, bytes: Uint8Array.from(chunks.flatMap(chunk => [...chunk])) })
+    return true
+  }
+  return {
+    saveFile: jest.fn(writeFile),
+    shareFile: jest.fn(writeFile),
+    pickFile: createAsyncMock(null),
+    renameCorruptDatabase: createAsyncMock(),
+    shareDatabaseFile: createAsyncMock(),
+
+    writtenFiles,
+  }
+}
+
+/** Every service but the database and the seed. This module also runs on Hermes. */
+export function createFakeServices({ language = 'en', measurementSystem = 'metric' } = {}) {
+  const postureEmitter = createEmitter()
+  return {
+    foods,
+    catalogHash: 'test-hash',
+    device: createFakeDevice({ languageCodes: [language], measurementSystem }),
+    chimePlayer: { playChime: createAsyncMock(), stopChime: jest.fn() },
+    haptics: { playAlarm: createAsyncMock(), stopAlarm: jest.fn(), playTick: createAsyncMock() },
+    liveActivity: { start: createAsyncMock(), update: createAsyncMock(), end: createAsyncMock() },
+    notifications: createFakeNotifications(),
+    posture: { subscribeToPosture: postureEmitter.subscribe, overridePosture: postureEmitter.emit },
+    purchases: createFakePurchases(),
+    speechRecognizer: createFakeSpeechRecognizer(),
+    fileSystem: createFakeFileSystem(),
+    photoFiles: createFakePhotoFiles(),
+  }
+}
+
+/** Returns what `fileSystem.pickFile` resolves to for a file with `content`, a string or bytes. */
+export function createPickedFile(name, content) {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content)
+  return {
+    name,
+    size: bytes.length,
+    readBytes: async (offset, length) => bytes.slice(offset, offset + length),
+    close: jest.fn(),
+  }
+}
