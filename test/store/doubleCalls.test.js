@@ -32,7 +32,7 @@ const IDEMPOTENT_CALLS = {
   editItem: stores => [stores.shopping.editItem, getItemId(stores), { name: 'leek', aisle: 'dairy' }],
   deleteItem: stores => [stores.shopping.deleteItem, getItemId(stores)],
   clearCheckedItems: stores => [stores.shopping.clearCheckedItems],
-  removeRecipe: stores => [stores.shopping.removeRecipe, 'soup'],
+  removeRecipe: stores => [stores.shopping.removeRecipe, SOUP],
   removeRow: stores => [stores.editor.removeRow, 'ingredientRows', 'stew-1'],
   restoreLine({ editor }) {
     editor.updateDraft({ removedLines: [{ id: 'line', text: 'Enjoy.' }] })
