@@ -27,9 +27,9 @@ const ROLES_BY_SIDE_SECTION = { notes: 'note', aside: 'removed' }
 function endsSideSection({ type, lines }, state) {
   const { section, sectionLine, previousLine } = state
   if (type === 'label') return lines[0].level <= (sectionLine.level ?? Infinity)
-  if (type !== 'content' || state.expectsIngredientHeading) return false
+  if (type !== 'content') return false
   if (lines[0].number === state.stepNumber + 1 && previousLine.marker !== 'number') return true
-  if (section === 'notes' && previousLine === sectionLine) return false
+  if (state.expectsIngredientHeading || (section === 'notes' && previousLine === sectionLine)) return false
   if (state.ingredientLines.length === 0 && (lines.some(hasAmount) || lines[0].marker === 'bullet')) return true
 
   const expectsSteps = section === 'aside' || !state.hasSteps
@@ -66,6 +66,10 @@ function findProseRole(line, state) {
 
 function findRole(line, { type, isIngredient }, state) {
   const sideRole = ROLES_BY_SIDE_SECTION[state.section]
+  // A card can list the equipment of each step above its text.
+  const isBelowStepEquipment =
+    state.sectionLine?.kind === 'equipmentHeading' && !state.expectsList && !state.expectsStepHeading
+  if (isBelowStepEquipment && line.kind === 'instruction') return 'step'
   if (sideRole && (type === 'content' || type === 'label')) return sideRole
   if (type !== 'content') return ROLES_BY_TYPE[type] ?? 'removed'
   if (!isIngredient) return findProseRole(line, state)

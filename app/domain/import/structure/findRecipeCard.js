@@ -1,19 +1,11 @@
-import { hasCookingVerb } from '../line/hasCommand'
 import { PHRASES } from '../vocabulary/pageVocabulary'
-import { createRepetitionTest, findListCopy } from './repetitions'
+import { findMethod, isStatement, isStep, METHOD_END_KINDS } from './findMethod'
+import { findListCopy } from './repetitions'
 
 const MIN_PAGE_SIGN_COUNT = 3
 const MIN_PAGE_LINE_COUNT = 25
 const MAX_PART_COUNT = 6
-const MAX_GAP_LINES = { list: 8, heading: 14, metadata: 25, method: 100, steps: 4, notes: 15 }
-const METHOD_END_KINDS = ['noteHeading', 'equipmentHeading', 'asideHeading', 'endHeading', 'source', 'greeting']
-
-const isStep = ({ kind, marker, endsSentence }) =>
-  kind === 'instruction' || (marker === 'number' && (kind !== 'ingredient' || endsSentence))
-const isStatement = ({ kind, text, endsSentence }) =>
-  (kind === 'sentence' || (kind === 'ingredient' && endsSentence)) && !text.endsWith('?')
-const isCookingSentence = line => isStatement(line) && hasCookingVerb(line)
-
+const MAX_GAP_LINES = { list: 8, heading: 14, metadata: 25, notes: 15 }
 function findIndexWithin(lines, start, lineCount, predicate) {
   const offset = lines.slice(start, start + lineCount).findIndex(predicate)
   return offset === -1 ? undefined : start + offset
@@ -55,24 +47,6 @@ function findHeadingIndex(lines, { start }) {
   return undefined
 }
 
-// In order of preference: a plain heading, step 1, any other heading or instruction, and a heading above the list.
-function findMethodStart(lines, { start, end }) {
-  const isHeading = ({ kind }) => kind === 'stepHeading'
-  const isInstruction = ({ kind, endsSentence }) => kind === 'instruction' && endsSentence
-  const linesBelow = lines.slice(end, end + MAX_GAP_LINES.method)
-  const firstLine = linesBelow.find(line => isHeading(line) || isInstruction(line))
-  const footerIndex = linesBelow.findIndex(
-    (line, index) => line.kind === 'endHeading' && index > linesBelow.indexOf(firstLine),
-  )
-  const bodyLines = footerIndex === -1 ? linesBelow : linesBelow.slice(0, footerIndex)
-  const startLine =
-    bodyLines.find(line => isHeading(line) && PHRASES.stepHeadings.matchesWhole(line.words)) ??
-    bodyLines.find(line => isHeading(line) || line.number === 1) ??
-    firstLine ??
-    lines.slice(0, start).findLast(isHeading)
-  return startLine ? lines.indexOf(startLine) : end
-}
-
 // A blog discusses its ingredients above the recipe card, and a sidebar has other lists with numbers.
 function countCardSigns(lines, list) {
   const linesAbove = lines.slice(Math.max(0, list.start - MAX_GAP_LINES.metadata), list.start)
@@ -103,35 +77,6 @@ function findListStart(lines, list) {
   return findHeadingIndex(lines, list) ?? start
 }
 
-// The heading of another section, a second copy of the list, or a story below numbered steps.
-function closesMethod(line, { lastStep, followsNumberedSteps, nextLines, isRepeated }) {
-  if (nextLines.some(({ number }) => number === lastStep.number + 1)) return false
-  if (line.kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(line.words)) {
-    return nextLines.filter(({ kind }) => kind === 'ingredient').every(isRepeated)
-  }
-  const isStory = followsNumberedSteps && line.marker === null && ['phrase', 'sentence'].includes(line.kind)
-  const opensPart = line.text.endsWith(':') || nextLines.some(({ number }) => number === 1)
-  return METHOD_END_KINDS.includes(line.kind) || (isStory && !opensPart)
-}
-
-// Where nothing closes the method, it ends with the last step before a gap.
-function findMethodEnd(lines, methodStart, isRepeated) {
-  let [end, gapLineCount, lastStep] = [methodStart, 0, null]
-  for (let index = methodStart; index < lines.length; index++) {
-    const line = lines[index]
-    const isAdjacent = index === end
-    const nextLines = lines.slice(index + 1, index + 1 + MAX_GAP_LINES.steps)
-    const followsNumberedSteps = lastStep?.number > 2 && lines[end - 2]?.marker === 'number'
-    if (lastStep && closesMethod(line, { lastStep, followsNumberedSteps, nextLines, isRepeated })) break
-
-    if (isStep(line) || (isAdjacent && isCookingSentence(line))) [end, gapLineCount, lastStep] = [index + 1, 0, line]
-    else if (isAdjacent && (line.kind === 'tip' || (isStatement(line) && lines[index - 1] === lastStep))) end++
-    else if (line.kind !== 'ingredient' && !isCookingSentence(line)) gapLineCount++
-    if (gapLineCount > (lastStep ? MAX_GAP_LINES.steps : MAX_GAP_LINES.heading)) break
-  }
-  return end
-}
-
 function findNoteLines(lines, methodEnd) {
   const index = findIndexWithin(lines, methodEnd, MAX_GAP_LINES.notes, ({ kind }) => kind === 'noteHeading')
   if (index === undefined) return []
@@ -141,11 +86,7 @@ function findNoteLines(lines, methodEnd) {
   return lines.slice(index, end ?? index + MAX_GAP_LINES.notes)
 }
 
-function measureCard(lines, list) {
-  const methodStart = findMethodStart(lines, list)
-  const end = findMethodEnd(lines, methodStart, createRepetitionTest(lines.slice(list.start, list.end)))
-  return { list, start: findListStart(lines, list), methodStart, end }
-}
+const measureCard = (lines, list) => ({ list, start: findListStart(lines, list), ...findMethod(lines, list) })
 
 /** Returns the lines of a web page from its first ingredient list to its last step, and the recipe's notes. */
 export function findRecipeCard(lines) {
@@ -161,7 +102,7 @@ export function findRecipeCard(lines) {
   for (const list of lists.slice(0, lists.indexOf(bestList)).reverse().slice(0, MAX_PART_COUNT)) {
     if (list.signCount < bestList.signCount - 1) continue
     const part = measureCard(lines, list)
-    if (part.methodStart < card.start && part.end > card.start) card = part
+    if (part.methodStart >= list.end && part.methodStart < card.start && part.end > card.start) card = part
   }
 
   const { list, start, methodStart, end } = card

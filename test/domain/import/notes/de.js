@@ -128,4 +128,31 @@ I 100 ml Öl
 S -> verquirlen, unterheben
 
 S 25 Min / 180 °C
+=== a web page with the method above the list and equipment between its steps
+- Startseite
+- Rezepte
+- Suche
+- Anmelden
+T Möhrensuppe mit Ingwer
+- Rezept drucken
+- Arbeitszeit: 10 Min.
+- Kochzeit: 20 Min.
+- Zubereitung
+- Schritt 1
+S Möhren und Ingwer schälen.
+- Utensilien
+- Sparschäler
+- Brett
+- Messer
+- Schüssel
+- Schritt 2
+S In der Brühe 20 Minuten kochen.
+- Zutaten
+I 600 g Möhren
+I 20 g Ingwer
+I 1 l Brühe
+- Auf die Einkaufsliste
+- Newsletter abonnieren
+- Impressum
+- Datenschutz
 `
