@@ -128,7 +128,7 @@ describe('deleting', () => {
       photo,
     })
     expect(stores.library.userSummaries).toMatchObject([{ id: 'stew' }])
-    expect(getShoppingLines(stores)).toContain('carrots 300 g')
+    expect(getShoppingLines(stores)).toEqual(expect.arrayContaining(['onion 3', 'carrots 300 g']))
   })
 
   test('succeeds only once for a double tap, so that the screen goes back once', async () => {

@@ -17,7 +17,14 @@ async function launchFromFixture(fixtureName) {
   if (fixtureName.endsWith('.db')) {
     const databasePath = createTemporaryDatabasePath()
     copyFileSync(fixturePath, databasePath)
-    return launchSampleStores({ recipes: UPDATED_RECIPES, testDatabase: createTestDatabase(databasePath) })
+    const stores = await launchSampleStores({
+      recipes: UPDATED_RECIPES,
+      testDatabase: createTestDatabase(databasePath),
+    })
+    // On a phone, the photo files are beside the database.
+    for (const fileName of stores.photos.fileNamesByRecipeId.values())
+      await stores.services.photoFiles.writeBytes(fileName, new Uint8Array(1))
+    return stores
   }
   const stores = await launchSampleStores({ recipes: UPDATED_RECIPES })
   await restoreBackup(stores, readFileSync(fixturePath))
