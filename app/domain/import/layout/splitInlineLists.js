@@ -9,7 +9,7 @@ import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_LINE_LENGTH = 2000
 // Splitting classifies each item, so this limit bounds the parse time.
-const MAX_TOTAL_LENGTH = 5000
+const MAX_TOTAL_LENGTH = 3000
 const MAX_ITEM_WORDS = 8
 // "Crêpes: 2 eggs, …"
 const LABELED_TEXT = /^([^:]{1,80}:) (.+)$/

@@ -29,7 +29,7 @@ function listMethodStarts(lines, { start, end }) {
 }
 
 // The heading of another section, a second copy of the list, or a story below numbered steps.
-function closesMethod(line, { lastStep, followsNumberedSteps, nextLines, isRepeated }) {
+function closesMethod(line, { followsNumberedSteps, nextLines, isRepeated }) {
   if (line.kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(line.words)) {
     return nextLines.filter(({ kind }) => kind === 'ingredient').every(isRepeated)
   }
@@ -51,7 +51,7 @@ function findMethodEnd(lines, methodStart, isRepeated) {
     const isAdjacent = index === end
     const nextLines = lines.slice(index + 1, index + 1 + MAX_GAP_LINES.betweenSteps)
     const followsNumberedSteps = isAdjacent && lastStep?.number > 2 && lines[end - 2]?.marker === 'number'
-    if (lastStep && closesMethod(line, { lastStep, followsNumberedSteps, nextLines, isRepeated })) break
+    if (lastStep && closesMethod(line, { followsNumberedSteps, nextLines, isRepeated })) break
 
     if (isStep(line) || (isAdjacent && isCookingSentence(line))) [end, gapLineCount, lastStep] = [index + 1, 0, line]
     else if (isAdjacent && (line.kind === 'tip' || (isStatement(line) && lines[index - 1] === lastStep))) end++
