@@ -416,7 +416,7 @@
       ingredientIds: [mayonnaise, iceberg_lettuce]
       timing: { handsOnMinutes: 2 }
       en: "Spread with the mayonnaise. Put lettuce against both slices to shield them from the juice, with tomato and bacon in between."
-      tr: "Mayonezi sürün. Ekmek ıslanmasın diye iki dilime de marul koyun, domatesi ve pastırmayı araya yerleştirin."
+      tr: "Mayonezi sürün. Ekmek ıslanmasın diye iki dilime de marul koyun, domatesi ve domuz pastırmasını araya yerleştirin."
       de: "Mit Mayonnaise bestreichen. An beide Scheiben Salat legen, der den Saft abhält, dazwischen Tomate und Speck."
 
 - id: turkey-burger
@@ -842,7 +842,7 @@
       ingredientIds: [mustard]
       timing: { handsOnMinutes: 2 }
       en: "Open them, add mustard and the raw onion, lay in the sausages and shake the spice mix generously over."
-      tr: "Açıp hardalı ve çiğ soğanı koyun, sosisleri yerleştirin ve baharat karışımını bolca serpin."
+      tr: "Açıp hardalı ve çiğ soğanı koyun, domuz sosislerini yerleştirin ve baharat karışımını bolca serpin."
       de: "Aufklappen, Senf und rohe Zwiebel hineingeben, die Würste einlegen und großzügig mit der Gewürzmischung bestreuen."
 
 - id: mozzarella-in-carrozza

@@ -49,7 +49,7 @@
       ingredientIds: [curry_powder.to_serve, bread_roll]
       timing: { handsOnMinutes: 2 }
       en: "Chop the sausages into thick coins, cover them generously with sauce and sift the last of the curry powder on top. Serve with the rolls."
-      tr: "Sosisleri kalın halkalar halinde kesin, üzerine bolca sos döküp kalan köriyi serpin. Ekmekle servis edin."
+      tr: "Domuz sosislerini kalın halkalar halinde kesin, üzerine bolca sos döküp kalan köriyi serpin. Ekmekle servis edin."
       de: "Die Würste in dicke Scheiben schneiden, mit reichlich Soße übergießen und mit dem restlichen Curry bestäuben. Die Brötchen dazu reichen."
 
 - id: strammer-max
@@ -256,7 +256,7 @@
       ingredientIds: [prepared_horseradish]
       timing: { handsOnMinutes: 2 }
       en: "Mound the kraut on plates, line the sausages up across it and add a spoonful of horseradish, as they do in Franconia."
-      tr: "Lahanayı tabaklara paylaştırın, sosisleri üzerine yan yana dizin. Frankonya usulü, yanına bayır turpu sosu koyun."
+      tr: "Lahanayı tabaklara paylaştırın, domuz sosislerini üzerine yan yana dizin. Frankonya usulü, yanına bayır turpu sosu koyun."
       de: "Das Kraut auf Teller häufen, die Würste nebeneinander darauflegen und wie in Franken Meerrettich dazugeben."
 
 - id: schweinemedaillons-in-pfefferrahm
@@ -539,7 +539,7 @@
       ingredientIds: [neutral_oil, salt]
       timing: { handsOnMinutes: 9, isConcurrent: true }
       en: "Meanwhile, fry the slabs in the oil over medium heat for 3 min per side, until crunchy. Salt the sauce, pour it over the pasta and set them on top."
-      tr: "Bu sırada dilimlerin her yüzünü orta ateşte yağda çıtırlaşana kadar 3 dakika kızartın. Sosu tuzlayıp makarnaya dökün, salamları üzerine koyun."
+      tr: "Bu sırada dilimlerin her yüzünü orta ateşte yağda çıtırlaşana kadar 3 dakika kızartın. Sosu tuzlayıp makarnaya dökün, domuz salamlarını üzerine koyun."
       de: "Inzwischen die Scheiben im Öl bei mittlerer Hitze je Seite 3 Minuten knusprig braten. Die Soße salzen, über die Nudeln geben und die Schnitzel darauflegen."
 
 - id: rahmschwammerl
@@ -647,7 +647,7 @@
       ingredientIds: [sweet_mustard, soft_pretzel]
       timing: { handsOnMinutes: 2 }
       en: "Serve the sausages in their water. Slit each lengthwise, roll it out of the skin and eat with the sweet mustard, pretzels and radish."
-      tr: "Sosisleri suyunun içinde sofraya getirin. Boydan yarıp zarından çıkarın; tatlı hardal, pretzel ve turpla yiyin."
+      tr: "Domuz sosislerini suyunun içinde sofraya getirin. Boydan yarıp zarından çıkarın; tatlı hardal, pretzel ve turpla yiyin."
       de: "Die Würste im Sud auftragen. Längs einschneiden, aus der Haut drehen und mit süßem Senf, Brezen und Rettich essen."
 
 - id: wurstgulasch

@@ -418,13 +418,13 @@
       ingredientIds: [canned_white_bean, tomato_passata, water]
       timing: { handsOnMinutes: 3, unattendedMinutes: 11 }
       en: "Add the beans, passata and water and bring to a boil. Simmer with the lid ajar over medium-low heat for 11 min, until thick and the sausage is at 72 °C."
-      tr: "Fasulyeyi, domates püresini ve suyu ekleyip kaynatın. Kapağı aralık, orta-kısık ateşte sos koyulaşıp sosislerin içi 72 °C olana kadar 11 dakika pişirin."
+      tr: "Fasulyeyi, domates püresini ve suyu ekleyip kaynatın. Kapağı aralık, orta-kısık ateşte sos koyulaşıp domuz sosislerinin içi 72 °C olana kadar 11 dakika pişirin."
       de: "Bohnen, passierte Tomaten und Wasser zugeben und aufkochen. Halb zugedeckt bei mäßiger Hitze 11 Minuten köcheln, bis die Sauce dicklich ist und die Wurst 72 °C hat."
     - id: 4
       ingredientIds: [black_pepper]
       timing: { handsOnMinutes: 1 }
       en: "Mash a spoonful of beans against the side and stir it through. Pepper generously; the sausage usually supplies enough salt."
-      tr: "Fasulyenin birazını tavanın kenarında ezip sosa karıştırın. Bolca karabiber ekleyin; sosisin tuzu genellikle yeterlidir."
+      tr: "Fasulyenin birazını tavanın kenarında ezip sosa karıştırın. Bolca karabiber ekleyin; domuz sosisinin tuzu genellikle yeterlidir."
       de: "Einige Bohnen am Rand zerdrücken und unterrühren. Kräftig pfeffern; Salz bringt die Wurst meist genug mit."
 
 - id: beef-stroganoff
@@ -636,19 +636,19 @@
       ingredientIds: [salt]
       timing: { handsOnMinutes: 7 }
       en: "Take the sausages out. Fry the vegetables with the salt in the fat over high heat for 6 min, until slumped and streaked with brown."
-      tr: "Sosisleri çıkarın. Sebzeleri tuzla birlikte kalan yağda, yüksek ateşte yumuşayıp yer yer kızarana kadar 6 dakika soteleyin."
+      tr: "Domuz sosislerini çıkarın. Sebzeleri tuzla birlikte kalan yağda, yüksek ateşte yumuşayıp yer yer kızarana kadar 6 dakika soteleyin."
       de: "Die Würste herausnehmen. Das Gemüse mit dem Salz im Bratfett bei starker Hitze 6 Minuten braten, bis es zusammenfällt und Röststellen hat."
     - id: 4
       ingredientIds: [dried_oregano, water]
       timing: { handsOnMinutes: 1, unattendedMinutes: 6 }
       en: "Add the oregano and water, set the sausages on top and cover. Steam over medium heat for 6 min, until they register 72 °C."
-      tr: "Kekiği ve suyu ekleyin, sosisleri üzerine koyup kapağı kapatın. Orta ateşte içleri 72 °C olana kadar 6 dakika pişirin."
+      tr: "Kekiği ve suyu ekleyin, domuz sosislerini üzerine koyup kapağı kapatın. Orta ateşte içleri 72 °C olana kadar 6 dakika pişirin."
       de: "Oregano und Wasser zugeben, die Würste darauflegen und zugedeckt bei mittlerer Hitze 6 Minuten auf 72 °C garen."
     - id: 5
       ingredientIds: [red_wine_vinegar]
       timing: { handsOnMinutes: 1 }
       en: "Stir the vinegar through the peppers to cut the richness and halve the sausages diagonally to serve."
-      tr: "Yağın ağırlığını almak için sirkeyi biberlere karıştırın. Sosisleri verevine ikiye bölüp servis edin."
+      tr: "Yağın ağırlığını almak için sirkeyi biberlere karıştırın. Domuz sosislerini verevine ikiye bölüp servis edin."
       de: "Das Gemüse mit dem Essig auffrischen und die Würste zum Servieren schräg halbieren."
 
 - id: gammon-with-egg-and-pineapple

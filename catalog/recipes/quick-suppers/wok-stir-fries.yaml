@@ -1069,7 +1069,7 @@
       ingredientIds: [neutral_oil, pork_shoulder, sugar]
       timing: { handsOnMinutes: 10 }
       en: "Fry the pork in the oil in a wok over high heat for 6 min, sprinkling on the sugar once it turns pale, until caramelized at the edges."
-      tr: "Eti vokta, yüksek ateşte yağda kenarları karamelize olana kadar 6 dakika kavurun; rengi dönünce şekeri serpin."
+      tr: "Domuz etini vokta, yüksek ateşte yağda kenarları karamelize olana kadar 6 dakika kavurun; rengi dönünce şekeri serpin."
       de: "Das Fleisch im Wok im Öl bei starker Hitze 6 Minuten braten, bis die Ränder karamellisieren; den Zucker darüberstreuen, sobald es hell wird."
     - id: 3
       ingredientIds: [onion]

@@ -773,7 +773,7 @@
     en: "Russia's New Year salad hides cured herring among layers of grated potato, carrot, beet and mayonnaise, cut like a magenta cake."
     tr: "Rusların yılbaşı salatası: salamura ringa rende patates, havuç, pancar ve mayonez katlarının arasına saklanır, pasta gibi kesilir."
     de: "Russischer Schichtsalat zu Neujahr: Matjes steckt zwischen geraspelten Kartoffeln, Karotten, Roter Bete und Mayonnaise."
-  aliases: { en: ["shuba", "dressed herring", "selyodka pod shuboy"], tr: ["şuba salatası", "pancarlı ringa salatası"], de: ["Schuba", "russischer Schichtsalat"] }
+  aliases: { en: ["shuba", "dressed herring", "selyodka pod shuboy"], tr: ["şuba salatası"], de: ["Schuba", "russischer Schichtsalat"] }
   cuisine: ru
   kinds: [starter, salad]
   goesWithIds: [olivier-salad, schwarzbrot]

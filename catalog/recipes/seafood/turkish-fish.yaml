@@ -1045,7 +1045,7 @@
     en: "Boned fish steam on sliced potatoes with green peppers, then cook down in butter until the pan crackles and a crust forms."
     tr: "Kılçıksız hamsiler patatesin üzerinde biber ve domatesle pişer; tereyağıyla suyunu çekip dibi çıtırdayınca Rize usulü hazırdır."
     de: "Entgrätete Fische garen mit Tomaten und Paprika auf Kartoffelscheiben, bis es in der Butter knistert und sich eine Kruste bildet."
-  aliases: { en: ["hamsi çıtlaması", "anchovies with potatoes"], tr: ["hamsi çıtlama", "sebzeli hamsi", "hamsi çığırtması"], de: ["Hamsi Çıtlaması"] }
+  aliases: { en: ["hamsi çıtlaması", "anchovies with potatoes"], tr: ["hamsi çıtlama", "sebzeli hamsi"], de: ["Hamsi Çıtlaması"] }
   cuisine: tr
   kinds: [main_dish]
   goesWithIds: [karadeniz-misir-ekmegi, karisik-tursu]
