@@ -1085,9 +1085,9 @@
     - id: 2
       ingredientIds: [guajillo_chili]
       timing: { handsOnMinutes: 8, unattendedMinutes: 15, isConcurrent: true }
-      en: "Meanwhile, light the grill. Press the guajillos on a hot pan until fragrant, then soak them in hot water for 15 min."
-      tr: "Bu arada mangalı yakın. Guajillo biberlerini kokusu çıkana kadar kızgın tavaya bastırın, sonra 15 dakika sıcak suda bekletin."
-      de: "Inzwischen den Grill anheizen. Die Guajillos in eine heiße Pfanne drücken, bis sie duften, und 15 Minuten heiß einweichen."
+      en: "Meanwhile, light the grill or, indoors, heat the oven to 220 °C. Press the guajillos on a hot pan until fragrant, then soak them in hot water for 15 min."
+      tr: "Bu arada mangalı yakın ya da fırını 220 °C'ye ısıtın. Guajillo biberlerini kokusu çıkana kadar kızgın tavaya bastırın, sonra 15 dakika sıcak suda bekletin."
+      de: "Inzwischen den Grill anheizen oder den Ofen auf 220 °C vorheizen. Die Guajillos in eine heiße Pfanne drücken, bis sie duften, und 15 Minuten heiß einweichen."
     - id: 3
       ingredientIds: [garlic_clove, achiote_paste, soy_sauce, orange_juice, mayonnaise]
       timing: { handsOnMinutes: 7 }
@@ -1097,9 +1097,9 @@
     - id: 4
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 3, unattendedMinutes: 13 }
-      en: "Grill the fish in an oiled basket, scales down, over medium coals for 14 min, until the juices simmer in the cuts. Indoors, use a large, hot grill pan."
-      tr: "Balığı yağlanmış kapaklı tele koyun; pulları altta, orta korda çiziklerde suyu kaynayana kadar 14 dakika pişirin. Evde büyük, kızgın bir ızgara tavası kullanın."
-      de: "Den Fisch im geölten Grillkorb mit den Schuppen nach unten über mittlerer Glut 14 Minuten grillen, bis der Saft in den Schnitten köchelt. In der Küche eine große, heiße Grillpfanne nehmen."
+      en: "Grill the fish in an oiled basket, scales down, over medium coals for 14 min, until the juices simmer in the cuts. In the oven, use a sheet pan."
+      tr: "Balığı yağlanmış kapaklı tele koyun; pulları altta, orta korda çiziklerde suyu kaynayana kadar 14 dakika pişirin. Fırında ise tepsi kullanın."
+      de: "Den Fisch im geölten Grillkorb mit den Schuppen nach unten über mittlerer Glut 14 Minuten grillen, bis der Saft in den Schnitten köchelt. Im Ofen ein Blech nehmen."
     - id: 5
       ingredientIds: [corn_tortilla, red_onion]
       timing: { handsOnMinutes: 8 }
