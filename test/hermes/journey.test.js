@@ -93,7 +93,7 @@ test('a backup restores the recipe and the list on a new installation', async ()
   const [{ fileName, bytes }] = stores.services.fileSystem.writtenFiles
   await stores.disposeStores()
   const newStores = await launchStores()
-  newStores.services.fileSystem.pickFile.mockResolvedValue(createPickedFile(fileName, bytes))
+  newStores.services.fileSystem.pickFile = async () => createPickedFile(fileName, bytes)
 
   await newStores.transfer.restoreBackup()
 

@@ -1,5 +1,3 @@
-import { fn } from 'jest-mock'
-
 import { expect } from './expect'
 
 const testCases = []
@@ -16,6 +14,15 @@ function declareTest(name, runTest) {
   testCases.push({ name: [...currentSuite.names, name].join(' > '), tasks: [...currentSuite.setUpTasks, runTest] })
 }
 
+function createMockFunction(implementation) {
+  function mockFunction(...args) {
+    mockFunction.mock.calls.push(args)
+    return implementation?.(...args)
+  }
+  mockFunction.mock = { calls: [] }
+  return mockFunction
+}
+
 for (const declare of [declareSuite, declareTest]) {
   declare.each = rows => (name, callback) => {
     const argumentLists = rows.every(Array.isArray) ? rows : rows.map(row => [row])
@@ -27,7 +34,7 @@ Object.assign(globalThis, {
   beforeEach: task => currentSuite.setUpTasks.push(task),
   describe: declareSuite,
   expect,
-  jest: { fn },
+  jest: { fn: createMockFunction },
   test: declareTest,
 })
 
