@@ -51,7 +51,7 @@ function AddItemField() {
         {hasText && <IconButton icon='plus-circle' tone='accent' label={t('common.add')} onPress={addItem} />}
       </InlineField>
       {confirmation ? (
-        <AppText variant='caption' tone='accent' style={styles.confirmation}>
+        <AppText variant='label' tone='secondaryText' style={styles.confirmation}>
           {confirmation}
         </AppText>
       ) : null}

@@ -18,7 +18,6 @@ const DRAG_THRESHOLD = 6
 const DraggableRow = memo(function DraggableRow({ itemId, offset, isDragged, dragHandlers, onEdit }) {
   const palette = usePalette()
   const dragGesture = usePanGesture({
-    testID: `drag-${itemId}`,
     disableReanimated: true,
     activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onActivate: event => dragHandlers.startDrag(itemId, event),
@@ -67,7 +66,7 @@ function AisleSection({ aisle, rowLimit, scroller, onEditItem }) {
 }
 
 const styles = StyleSheet.create({
-  dragged: { zIndex: 1, borderRadius: RADIUS, boxShadow: FLOATING_SHADOW },
+  dragged: { zIndex: 1, marginHorizontal: -8, paddingHorizontal: 8, borderRadius: RADIUS, boxShadow: FLOATING_SHADOW },
 })
 
 export default observer(AisleSection)

@@ -49,12 +49,12 @@ function CollapsedSection({ aisle, summary, action, children }) {
           onPress={() => setExpanded(!isExpanded)}
           style={styles.toggle}
         >
-          <AppText variant='bodyBold' style={styles.title}>
-            {`${title}  `}
-            <AppText variant='caption' tone='secondaryText'>
+          <View style={styles.texts}>
+            <AppText variant='bodyBold'>{title}</AppText>
+            <AppText variant='caption' tone='secondaryText' style={styles.summary}>
               {summary}
             </AppText>
-          </AppText>
+          </View>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={24} tone='text' />
         </Touchable>
         {action}
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 10,
   },
-  title: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  summary: { flexShrink: 1 },
   action: { maxWidth: '50%', paddingLeft: 4, paddingRight: 14 },
 })

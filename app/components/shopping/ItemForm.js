@@ -17,7 +17,7 @@ export default function ItemForm({ item, onClose }) {
   const { t, i18n } = useTranslation()
   const { shopping } = useAppStores()
   const quantity = getItemDisplayQuantity(item, shopping.displayOptions)
-  const isInAisle = shopping.getSectionItems(item.aisle).includes(item)
+  const isInAisle = shopping.getSectionItems(item.aisle).some(({ id }) => id === item.id)
   const initialFields = {
     name: shopping.describeItem(item).name,
     aisle: item.aisle,
@@ -29,6 +29,7 @@ export default function ItemForm({ item, onClose }) {
   const updateFields = changes => setFields({ ...fields, ...changes })
   const isChanged = fieldName => fields[fieldName] !== initialFields[fieldName]
   const parsedQuantity = parseQuantityFields(fields, quantity, i18n.language)
+  const moveItem = offset => shopping.moveItem(item.id, offset)
   const hasName = fields.name.trim() !== ''
 
   async function saveItem() {
@@ -77,20 +78,10 @@ export default function ItemForm({ item, onClose }) {
       </CheckRow>
       <ButtonRow>
         {isInAisle && (
-          <>
-            <AppButton
-              variant='link'
-              icon='arrow-up'
-              label={t('common.moveUp')}
-              onPress={() => shopping.moveItem(item.id, -1)}
-            />
-            <AppButton
-              variant='link'
-              icon='arrow-down'
-              label={t('common.moveDown')}
-              onPress={() => shopping.moveItem(item.id, 1)}
-            />
-          </>
+          <AppButton variant='link' icon='arrow-up' label={t('common.moveUp')} onPress={() => moveItem(-1)} />
+        )}
+        {isInAisle && (
+          <AppButton variant='link' icon='arrow-down' label={t('common.moveDown')} onPress={() => moveItem(1)} />
         )}
         <AppButton variant='link' icon='trash-can-outline' label={t('common.delete')} onPress={deleteItem} />
       </ButtonRow>

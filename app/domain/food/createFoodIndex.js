@@ -52,6 +52,7 @@ export function createFoodIndex(foods) {
   const findByExactWords = createLookup(foods, getExactKey)
   const findByStems = createLookup(foods, getStemKey)
   const findByWords = (words, language) => findByExactWords(words, language) ?? findByStems(words, language)
+  const findFoodByFirstWord = createLookup(foods, ([firstWord]) => firstWord)
   let foodsById = null
 
   function getFood(id) {
@@ -71,5 +72,5 @@ export function createFoodIndex(foods) {
     })
   }
 
-  return { getFood, findFoodByExactName, findFoodByWords: findByWords, findFood }
+  return { getFood, findFoodByExactName, findFoodByWords: findByWords, findFoodByFirstWord, findFood }
 }

@@ -7,8 +7,11 @@ import { FOOD_VOCABULARY } from './foodVocabulary'
 import { stemWord } from './foodWords'
 
 const MAX_NAME_WORD_COUNT = 4
-const MIN_COMPOUND_PART_LENGTH = 2
+const MIN_COMPOUND_PREFIX_LENGTH = 3
+// A short German noun such as "Öl" also ends many words of other languages.
+const MIN_HEAD_LENGTHS = { preferredLanguage: 2, otherLanguage: 4 }
 const MAX_COMPOUND_HEAD_LENGTH = 20
+const PLURAL_ENDING = /(?:s|(?<=e)n)$/
 const FORM_PREFIX = /^(?:tiefkuhl|dosen)/
 const GERMAN_ADJECTIVE_ENDING = /(?<=.{5})e[mnrs]?$/
 // Turkish softens a final consonant before a suffix: "ekmek" becomes "ekmeği".
@@ -26,7 +29,8 @@ function findPhrase(words, language, foodIndex) {
   const lastWord = words.at(-1)
   const stem = stemWord(lastWord, language)
   const hardStem = language === 'tr' && stem !== lastWord ? stem.replace(/[gdb]$/, end => HARD_CONSONANTS[end]) : stem
-  const nouns = words.length === 1 ? [lastWord, lastWord.replace(/(?<=e)[sn]$/, ''), hardStem] : []
+  const phrase = words.join('-')
+  const nouns = [phrase, phrase.replace(PLURAL_ENDING, ''), [...words.slice(0, -1), hardStem].join('-')]
   const aisle = nouns.map(noun => AISLES_BY_NOUN[language].get(noun)).find(Boolean)
   if (aisle) return { aisle }
   return (
@@ -34,21 +38,23 @@ function findPhrase(words, language, foodIndex) {
   )
 }
 
-function listCompoundHeads(word) {
-  const startIndex = Math.max(MIN_COMPOUND_PART_LENGTH + 1, word.length - MAX_COMPOUND_HEAD_LENGTH)
-  const headCount = word.length - MIN_COMPOUND_PART_LENGTH - startIndex + 1
+function listCompoundHeads(word, minHeadLength) {
+  const startIndex = Math.max(MIN_COMPOUND_PREFIX_LENGTH, word.length - MAX_COMPOUND_HEAD_LENGTH)
+  const headCount = Math.max(0, word.length - minHeadLength - startIndex + 1)
   return Array.from({ length: headCount }, (_, offset) => [word.slice(startIndex + offset)])
 }
 
 // The head noun comes last in all three languages, so the longest known phrase that ends last wins.
-function findHeadNoun(name, { language, splitsCompounds, foodIndex }) {
+function findHeadNoun(name, { language, minHeadLength, foodIndex }) {
   const words = splitNameWords(name, language)
   const accompanimentIndex = words.findIndex(word => ACCOMPANIMENT_WORDS.includes(word))
   const endIndexes = words.map((_, index) => words.length - index)
   for (const endIndex of accompanimentIndex > 0 ? [accompanimentIndex, ...endIndexes] : endIndexes) {
     const lastWords = words.slice(Math.max(0, endIndex - MAX_NAME_WORD_COUNT), endIndex)
     const phrases = lastWords.map((_, startIndex) => lastWords.slice(startIndex))
-    for (const phrase of splitsCompounds ? [...phrases, ...listCompoundHeads(lastWords.at(-1))] : phrases) {
+    if (FOOD_VOCABULARY[language].hasClosedCompounds)
+      phrases.push(...listCompoundHeads(lastWords.at(-1), minHeadLength))
+    for (const phrase of phrases) {
       const match = findPhrase(phrase, language, foodIndex)
       if (match) return match
     }
@@ -74,18 +80,17 @@ export function getFormAisle(food, form) {
  * aisle of the head noun: "frozen strawberries" are not produce.
  */
 export function findAisle(name, { form, language: preferredLanguage, foodIndex }) {
-  const findInLanguage = splitsCompounds => language =>
-    findHeadNoun(name, {
-      language,
-      foodIndex,
-      splitsCompounds:
-        FOOD_VOCABULARY[language].hasClosedCompounds && (splitsCompounds || language === preferredLanguage),
-    })
+  const findByHeadNoun = language => {
+    const minHeadLength = MIN_HEAD_LENGTHS[language === preferredLanguage ? 'preferredLanguage' : 'otherLanguage']
+    return findHeadNoun(name, { language, minHeadLength, foodIndex })
+  }
+  // "Balsamic" is short for the only name that starts with it.
+  const findByShortName = language => foodIndex.findFoodByFirstWord(splitNameWords(name, language).slice(-1), language)
   const exactFood = foodIndex.findFoodByExactName(name, preferredLanguage)
   // Tap water is in the dictionary, but water that is typed on a list is bottled.
   const match =
     (exactFood?.flags.includes('notPurchased') ? null : exactFood) ??
-    searchLanguages(preferredLanguage, findInLanguage(false)) ??
-    searchLanguages(preferredLanguage, findInLanguage(true))
+    searchLanguages(preferredLanguage, findByHeadNoun) ??
+    searchLanguages(preferredLanguage, findByShortName)
   return getFormAisle(match ?? { aisle: form === 'canned' ? 'pantry' : 'other' }, form)
 }
