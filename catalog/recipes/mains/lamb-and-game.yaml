@@ -1003,12 +1003,13 @@
     color: blue
     color2: white
     layers:
-      - { part: parchment, size: 96, rotation: -30 }
-      - { part: potato_wedge, color: butter, color2: golden, count: 9, size: 21, arrangement: ring, x: 0, y: 0, width: 66, height: 48, rotation: -30 }
-      - { part: shank, count: 1, size: 58, rotation: -30 }
-      - { part: cube, count: 5, size: 9, arrangement: ring, spread: 0.72 }
-      - { part: tomato_wedge, count: 2, size: 15, spread: 0.7 }
+      - { part: parchment, color: sand, size: 100, rotation: -35 }
+      - { part: potato_wedge, color: butter, color2: golden, count: 10, size: 24, arrangement: ring, x: 0, y: 0, width: 72, height: 54, rotation: -35 }
+      - { part: shank, count: 1, size: 68, x: 2, y: -2, rotation: -35 }
+      - { part: cube, count: 3, size: 9, arrangement: row, x: 11, y: 17, width: 34, rotation: -35 }
+      - { part: tomato_wedge, size: 17, x: -6, y: -21, rotation: -30 }
       - { part: flakes, color: pesto, spread: 0.6, count: 30 }
+      - { part: lemon_wedge, x: 28, y: 31, rotation: -40 }
   ingredients:
     - { amount: 8, unit: piece, foodId: garlic_clove, preparationIds: [crushed] }
     - { amount: 4, unit: tsp, foodId: dried_oregano }
