@@ -954,10 +954,10 @@
     x: -6
     y: -6
     layers:
-      - { part: gravy, color: olive_oil }
-      - { part: mince, color: [herb, spinach, green_pepper], size: 2.6, count: 240 }
+      - { part: gravy, color: olive }
+      - { part: mince, color: [herb, spinach, green_pepper], size: 2.6, count: 260 }
       - { part: flakes, color: red_pepper, size: 2, count: 45 }
-      - { part: steak, x: 17, y: 28, size: 56, rotation: -16 }
+      - { part: steak, x: 19, y: 27, size: 52, rotation: -16 }
       - { part: mince, on: steak, color: [herb, pea], size: 2.4, count: 55, height: 11, width: 34 }
       - { part: garlic, x: 36, y: -28 }
   ingredients:
