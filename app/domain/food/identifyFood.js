@@ -66,10 +66,13 @@ export function isEquivalentName(name, food, languages = LANGUAGES) {
   return candidates.includes(name) || candidates.map(getKey).includes(getKey(name))
 }
 
+export function isNeutralWord(word) {
+  return NEUTRAL_WORDS.has(word) || NEUTRAL_WORDS.has(stemWord(word, 'de'))
+}
+
 function removeNeutralWords(name, food) {
   const isSoldFresh = food.aisle === 'produce'
-  const isNeutral = word =>
-    NEUTRAL_WORDS.has(word) || NEUTRAL_WORDS.has(stemWord(word, 'de')) || (isSoldFresh && findForm(word) === 'fresh')
+  const isNeutral = word => isNeutralWord(word) || (isSoldFresh && findForm(word) === 'fresh')
   return splitUnicodeWords(name)
     .filter(word => !isNeutral(word))
     .join(' ')

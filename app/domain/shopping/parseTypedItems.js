@@ -1,5 +1,4 @@
-import { isDescriptor } from '../food/foodWords'
-import { isQualifier } from '../food/identifyFood'
+import { isNeutralWord, isQualifier } from '../food/identifyFood'
 import { NO_QUANTITY, parseQuantityFields } from '../quantity/quantityFields'
 import { findUnit } from '../quantity/unitLookup'
 import { foldText } from '../text/foldText'
@@ -15,12 +14,15 @@ const TRAILING_AMOUNT = new RegExp(
 )
 const CONNECTOR = /^of /i
 const MULTIPACK = /^(?:4|6|8|12|24) pack /i
+// Recipes shorten cups and spoons to one letter, but "4 C batteries" are not cups.
+const AMBIGUOUS_UNIT = /^[ct]$/i
 // Shops sell in these measures, but recipes do not use them.
 const SHOP_MEASURE =
   /^(?:dozen|loaf|loaves|rolls?|cases?|punnets?|dutzend|kasten|kisten?|netze?|schalen?|duzine|koli|file|rulo)$/
 
 function readUnit(unitText, language) {
   if (unitText === '') return { unit: 'piece', unitLabel: null }
+  if (AMBIGUOUS_UNIT.test(unitText)) return null
   const typedUnit = { unit: 'piece', unitLabel: unitText }
   const { unit, unitLabel, factor } = findUnit(unitText, language) ?? {}
   if (!unit) return SHOP_MEASURE.test(foldText(unitText)) ? typedUnit : null
@@ -75,7 +77,7 @@ function isRemark(text, { language, foodIndex }) {
   if (foodIndex.findFoodByExactName(text, language)) return false
   const words = splitUnicodeWords(text.replace(/\d+/g, ' '))
   if (/^\d/.test(text)) return words.every(word => findUnit(word, language)?.measure === null)
-  return isQualifier(text) || (words.length > 0 && words.every(word => isDescriptor(word, language)))
+  return isQualifier(text) || (words.length > 0 && words.every(isNeutralWord))
 }
 
 /** Returns the `name` and quantity fields of each item in `text`. A name is never reworded, and a unit never converted. */
