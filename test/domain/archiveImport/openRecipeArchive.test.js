@@ -1,6 +1,5 @@
 import * as fc from 'fast-check'
-import { strToU8, zipSync } from 'fflate'
-import { gzipSync } from 'node:zlib'
+import { gzipSync, strToU8, zipSync } from 'fflate'
 
 import { MAX_ENTRY_BYTES, MAX_ENTRY_COUNT, MAX_FILE_BYTES } from '../../../app/domain/archiveImport/limits'
 import { openRecipeArchive } from '../../../app/domain/archiveImport/openRecipeArchive'
@@ -8,7 +7,8 @@ import { buildFile, buildZipFile, encodeMelaRecipe, encodePaprikaRecipe } from '
 
 const PAPRIKA_SOUP = encodePaprikaRecipe({ uid: 'A1', name: 'Soup' })
 const MELA_SOUP = encodeMelaRecipe({ id: 'a1', title: 'Soup' })
-const DIRECTORY_SIGNATURE = Buffer.from('PK\x01\x02')
+// The last six bytes of a ZIP file are the central directory's offset and an empty comment.
+const viewDirectory = ({ buffer, length }) => new DataView(buffer, new DataView(buffer).getUint32(length - 6, true))
 
 async function readFirstEntry(file) {
   return (await openRecipeArchive(file)).readEntry(0)
@@ -109,11 +109,10 @@ test('directories and the hidden files of macOS are no entries', async () => {
 })
 
 test('an entry whose offset is in a ZIP64 field is read', async () => {
-  const bytes = Buffer.from(zipSync({ 'Soup.melarecipe': [MELA_SOUP, { extra: { 2: new Uint8Array(8) } }] }))
-  const recordOffset = bytes.indexOf(DIRECTORY_SIGNATURE)
+  const bytes = zipSync({ 'Soup.melarecipe': [MELA_SOUP, { extra: { 2: new Uint8Array(8) } }] })
   // fflate writes no ZIP64 field, so the placeholder offset and the field id are set afterwards.
-  bytes.writeUInt32LE(0xffffffff, recordOffset + 42)
-  bytes.writeUInt16LE(1, recordOffset + 46 + 'Soup.melarecipe'.length)
+  viewDirectory(bytes).setUint32(42, 0xffffffff, true)
+  viewDirectory(bytes).setUint16(46 + 'Soup.melarecipe'.length, 1, true)
 
   expect((await readFirstEntry(buildFile('All.melarecipes', bytes))).externalId).toBe('mela:a1')
 })
@@ -134,11 +133,11 @@ test('readEntry reads no other entry', async () => {
 test.each([
   ['no gzip data', strToU8('plain text')],
   ['truncated gzip data', PAPRIKA_SOUP.slice(0, -15)],
-  ['invalid JSON', gzipSync('{"name":')],
+  ['invalid JSON', gzipSync(strToU8('{"name":'))],
   ['JSON that is no object', encodePaprikaRecipe([1])],
   ['no content', encodePaprikaRecipe({ uid: 'C3' })],
   ['too much text', encodePaprikaRecipe({ directions: 'a'.repeat(50_001) })],
-  ['too much data after decompression', gzipSync(`{"name":"Soup"}${' '.repeat(MAX_ENTRY_BYTES)}`)],
+  ['too much data after decompression', gzipSync(strToU8(`{"name":"Soup"}${' '.repeat(MAX_ENTRY_BYTES)}`))],
 ])('an entry with %s fails alone', async (fault, bytes) => {
   const archive = await openRecipeArchive(
     buildZipFile('All.paprikarecipes', { 'Bad One.paprikarecipe': bytes, 'Soup.paprikarecipe': PAPRIKA_SOUP }),
@@ -197,8 +196,8 @@ test.each([
   ['compressedSize', 20],
   ['headerOffset', 42],
 ])('an entry whose %s exceeds the file causes no read beyond its end', async (fieldName, fieldOffset) => {
-  const bytes = Buffer.from(zipSync({ 'Soup.melarecipe': MELA_SOUP }))
-  bytes.writeUInt32LE(100_000, bytes.indexOf(DIRECTORY_SIGNATURE) + fieldOffset)
+  const bytes = zipSync({ 'Soup.melarecipe': MELA_SOUP })
+  viewDirectory(bytes).setUint32(fieldOffset, 100_000, true)
   const file = buildFile('All.melarecipes', bytes)
 
   await expect(readFirstEntry(file)).rejects.toMatchObject({ entryName: 'Soup' })
