@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
+import { splitIntoBatches } from '../../app/domain/records/recordLists'
 import { advanceTime, renderApp } from '../support/renderApp'
 import { suppressWarnings } from '../support/suppressWarnings'
 import {
@@ -15,9 +16,13 @@ import {
 import { recordRenders } from './recordRenders'
 
 const getAisleLines = aisleLabel => getLabels(within(screen.getByLabelText(aisleLabel)).getAllByRole('checkbox'))
-const listBatteries = length => Array.from({ length }, (_, index) => `battery A${index}`).join(', ')
 const scrollList = () =>
   fireEvent.scroll(screen.getByTestId('shopping-scroll'), { nativeEvent: { contentOffset: { y: 900 } } })
+
+function addBatteries(length) {
+  const names = Array.from({ length }, (_, index) => `battery A${index}`)
+  return addShoppingItems(...splitIntoBatches(names, 50).map(batch => batch.join(', ')))
+}
 
 let services
 
@@ -173,8 +178,8 @@ describe('with a listed recipe', () => {
   })
 })
 
-test.each([3, 60])('checking one of %d more items re-renders only its row and the count', async itemCount => {
-  await addShoppingItems(listBatteries(itemCount))
+test.each([60, 500])('checking one of %d more items re-renders only its row and the count', async itemCount => {
+  await addBatteries(itemCount)
 
   const { countsByObserver, updatedElements } = await recordRenders(() => pressControl('checkbox', 'parsley'))
 
@@ -183,7 +188,7 @@ test.each([3, 60])('checking one of %d more items re-renders only its row and th
 })
 
 test('rows below the window mount when the list scrolls', async () => {
-  await addShoppingItems(listBatteries(28))
+  await addBatteries(28)
   expect(screen.getAllByRole('checkbox').length).toBeLessThan(25)
 
   await scrollList()

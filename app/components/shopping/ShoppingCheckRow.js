@@ -5,6 +5,8 @@ import { useAppStores } from '../../context/AppContext'
 import AppText from '../core/AppText'
 import CheckRow from '../core/CheckRow'
 
+const SPACE_AFTER_NUMBER = /(?<=\p{N}) /gu
+
 function ShoppingCheckRow({ item, caption, ...checkRowProps }) {
   const { shopping } = useAppStores()
   const { name, quantityText, text } = shopping.describeItem(item)
@@ -21,7 +23,7 @@ function ShoppingCheckRow({ item, caption, ...checkRowProps }) {
       <AppText variant='large' tone={tone} style={item.checked && styles.checked}>
         {name}
         {quantityText !== '' && (
-          <AppText variant='largeBold' tone={tone}>{` ${quantityText.replace(' ', '\u00a0')}`}</AppText>
+          <AppText variant='largeBold' tone={tone}>{` ${quantityText.replace(SPACE_AFTER_NUMBER, '\u00a0')}`}</AppText>
         )}
       </AppText>
       {caption ? (
