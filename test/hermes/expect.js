@@ -1,5 +1,5 @@
 // Jest's own `expect` imports Node's modules, which Hermes lacks. Its equality functions do not.
-import { equals, iterableEquality, subsetEquality, typeEquality } from '@jest/expect-utils'
+const { equals, iterableEquality, subsetEquality, typeEquality } = require('@jest/expect-utils')
 
 const isEqual = (actual, expected) => equals(actual, expected, [iterableEquality])
 const matchesText = (text, pattern) => (typeof pattern === 'string' ? text.includes(pattern) : pattern.test(text))
