@@ -53,7 +53,7 @@ export function* checkTemperatureNotation({ steps }) {
 export function* checkAmountsInText(recipe) {
   const foodWords = getFoodWords(recipe)
   for (const [index, step] of recipe.steps.entries()) {
-    if (PER_PIECE_WORD.test(step.en)) continue
+    if (PER_PIECE_WORD.test(step.en) || step.markedSpans.en.length > 0) continue
     for (const [phrase, measuredWord] of foldText(step.en).matchAll(MEASURE)) {
       if (foodWords.has(measuredWord)) yield `step ${index + 1} en: text contains the ingredient amount "${phrase}"`
     }

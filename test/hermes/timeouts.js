@@ -3,20 +3,23 @@ const queueTask = globalThis.setTimeout
 const pendingIds = new Set()
 let lastId = 0
 
-globalThis.setTimeout = (callback, delayMs = 0, ...args) => {
+function scheduleCallback(callback, delayMs = 0, isRepeating) {
   const id = ++lastId
-  const dueMs = Date.now() + delayMs
+  let dueMs = Date.now() + delayMs
   pendingIds.add(id)
   queueTask(function runWhenDue() {
     if (!pendingIds.has(id)) return
     if (Date.now() < dueMs) return queueTask(runWhenDue, 0)
-    pendingIds.delete(id)
-    callback(...args)
+    dueMs += delayMs
+    if (isRepeating) queueTask(runWhenDue, 0)
+    callback()
   }, 0)
   return id
 }
 
-globalThis.clearTimeout = id => pendingIds.delete(id)
+globalThis.setTimeout = (callback, delayMs) => scheduleCallback(callback, delayMs, false)
+globalThis.setInterval = (callback, delayMs) => scheduleCallback(callback, delayMs, true)
+globalThis.clearTimeout = globalThis.clearInterval = id => pendingIds.delete(id)
 
 /** Lets the process exit while a timer is still ticking. */
 export function clearAllTimeouts() {

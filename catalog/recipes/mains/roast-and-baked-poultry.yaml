@@ -115,9 +115,9 @@
     - id: 1
       ingredientIds: [whole_turkey, salt, black_pepper]
       timing: { handsOnMinutes: 12, unattendedMinutes: 1440, isExtensible: true }
-      en: "Choose a bird of about {5 kg} and remove the giblets. Rub it with the salt and pepper, working some under the breast skin, and refrigerate uncovered for 24 hours."
-      tr: "Yaklaşık {5 kg} ağırlığında bir hindi seçip sakatatını çıkarın. Göğüs derisinin altına da girerek tuz ve karabiberle ovun; buzdolabında üstü açık 24 saat bekletin."
-      de: "Einen Truthahn von etwa {5 kg} wählen und die Innereien entfernen. Auch unter der Brusthaut mit Salz und Pfeffer einreiben und offen 24 Stunden kalt stellen."
+      en: "Remove the giblets from about {5 kg} of turkey. Rub it with the salt and pepper, working some under the breast skin, and refrigerate uncovered for 24 hours."
+      tr: "Yaklaşık {5 kg} hindinin sakatatını çıkarın. Göğüs derisinin altına da girerek tuz ve karabiberle ovun; buzdolabında üstü açık 24 saat bekletin."
+      de: "Von etwa {5 kg} Truthahn die Innereien entfernen. Auch unter der Brusthaut mit Salz und Pfeffer einreiben und offen 24 Stunden kalt stellen."
     - id: 2
       ingredientIds: [butter, sage_leaf]
       timing: { handsOnMinutes: 10 }
@@ -337,9 +337,9 @@
     - id: 1
       ingredientIds: [whole_goose, salt, black_pepper]
       timing: { handsOnMinutes: 12 }
-      en: "Heat the oven to 160 °C. Pull the giblets and loose fat from a bird of about {4.5 kg}, cut off the tail gland and rub the goose inside and out with salt and pepper."
-      tr: "Fırını 160 °C'ye ısıtın. Yaklaşık {4,5 kg} ağırlığındaki kazın sakatatını ve iç yağını çıkarın, kuyruk bezini kesin. İçini ve dışını tuz ve karabiberle ovun."
-      de: "Den Ofen auf 160 °C vorheizen. Innereien und Flomen aus der Gans (etwa {4,5 kg}) nehmen, die Bürzeldrüse abschneiden. Innen und außen salzen und pfeffern."
+      en: "Heat the oven to 160 °C. Pull the giblets and loose fat from about {4.5 kg} of goose, cut off the tail gland and rub it inside and out with salt and pepper."
+      tr: "Fırını 160 °C'ye ısıtın. Toplam {4,5 kg} kadar kazın sakatatını ve iç yağını çıkarın, kuyruk bezini kesin. İçini ve dışını tuz ve karabiberle ovun."
+      de: "Den Ofen auf 160 °C vorheizen. Innereien und Flomen aus der Gans (insgesamt etwa {4,5 kg}) nehmen, die Bürzeldrüse abschneiden. Innen und außen salzen und pfeffern."
     - id: 2
       ingredientIds: [tart_apple, onion, cooked_chestnut, dried_marjoram]
       timing: { handsOnMinutes: 12 }
