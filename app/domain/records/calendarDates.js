@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000
+export const MS_PER_MINUTE = 60_000
 
 /** Returns the local time at `timeMs` as YYYY-MM-DDTHH:MM:SS. */
 export function toLocalDateTime(timeMs) {
