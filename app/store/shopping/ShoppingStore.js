@@ -9,7 +9,7 @@ import { addTypedItems, editItem } from '../../domain/shopping/editShoppingList'
 import { undoRemoval } from '../../domain/shopping/mergeShoppingItems'
 import { createRecipeEntries } from '../../domain/shopping/shoppingEntries'
 import * as shoppingItems from '../../domain/shopping/shoppingItems'
-import { groupIntoSections, isAtHome, isStaple } from '../../domain/shopping/shoppingSections'
+import { groupIntoSections, HOME_SECTION, isStaple } from '../../domain/shopping/shoppingSections'
 import * as shoppingSources from '../../domain/shopping/shoppingSources'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistTables } from '../core/PersistedValue'
@@ -59,8 +59,9 @@ export class ShoppingStore {
 
   /** What is left to buy, in aisle order. */
   get uncheckedItems() {
-    const options = this.#getStapleOptions()
-    return this.sections.flatMap(section => section.items).filter(item => !item.checked && !isAtHome(item, options))
+    return this.sections.flatMap(({ aisle, items }) =>
+      aisle === HOME_SECTION ? [] : items.filter(item => !item.checked),
+    )
   }
 
   get recipeIds() {
@@ -120,9 +121,9 @@ export class ShoppingStore {
       messages.showError('shopping.textTooLong', { count: MAX_TYPED_LENGTH })
       return null
     }
-    const previousContributions = new Set(this.items.flatMap(item => item.contributions))
+    const previousContributions = new Set(this.items.map(item => item.contributions))
     const pendingWrite = this.#setList(addTypedItems(this.list, text, { ...this.displayOptions, createId }))
-    const addedItems = this.items.filter(item => item.contributions.some(each => !previousContributions.has(each)))
+    const addedItems = this.items.filter(item => !previousContributions.has(item.contributions))
     return (await pendingWrite) ? addedItems : null
   }
 
