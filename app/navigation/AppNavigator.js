@@ -18,6 +18,7 @@ import TimersPanelScreen from '../screens/TimersPanelScreen'
 import TimersScreen from '../screens/TimersScreen'
 import { createNavigationTheme } from '../style/libraryThemes'
 import FloatingTabBar from './FloatingTabBar'
+import { useMessageDismissal } from './useMessageDismissal'
 import { useTimersLink } from './useTimersLink'
 
 const Stack = createNativeStackNavigator()
@@ -45,12 +46,15 @@ function AppNavigator() {
   const { editor } = useAppStores()
   const theme = createNavigationTheme(usePalette())
   const navigationRef = useNavigationContainerRef()
+  const handleNavigation = useMessageDismissal(navigationRef)
   useTimersLink(navigationRef)
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      onReady={handleNavigation}
+      onStateChange={handleNavigation}
       initialState={editor.hasUnsavedWork ? DRAFT_STATE : undefined}
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -12,13 +12,15 @@ const ENTRY_OFFSET = 80
 /** The ways to add a recipe, which spring up from the tab bar's center button. */
 export default function CreationMenu({ onNavigate }) {
   const { t } = useTranslation()
-  const { editor, importer } = useAppStores()
+  const { editor, importer, messages } = useAppStores()
   const progress = useSharedValue(0)
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET }],
   }))
   useEffect(() => progress.set(withSpring(1, SPRING_CONFIG)), [progress])
+  // The message bar would cover the menu.
+  useEffect(() => messages.dismissMessage(), [messages])
 
   function openImport(tab) {
     importer.selectTab(tab)
