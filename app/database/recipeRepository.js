@@ -1,4 +1,5 @@
 import { analyzeRecipe, summarizeRecipe } from '../domain/recipe/derivedFields'
+import { noteEntity } from './entities/annotations'
 import { ENTITIES } from './entities/index'
 import { deleteProperty, DRAFT_PROPERTY } from './propertyRepository'
 import { ingredientTable, recipeTable, stepTable } from './tables'
@@ -74,9 +75,11 @@ export async function replaceRecipes(transaction, recipes) {
   }
 }
 
-/** Saves the recipe of the editor's draft and discards the draft. */
-export async function commitDraft(transaction, recipe) {
+/** Saves the recipe of the editor's draft, with the optional `noteText` of a new one, and discards the draft. */
+export async function commitDraft(transaction, recipe, noteText) {
   await replaceRecipes(transaction, [recipe])
+  const note = { recipeId: recipe.id, text: noteText, updatedAt: recipe.updatedAt }
+  if (noteText) await noteEntity.mergeRecords(transaction, [note])
   await deleteProperty(transaction, DRAFT_PROPERTY)
 }
 

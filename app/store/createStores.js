@@ -46,7 +46,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const catalog = new CatalogStore({ services, database, recipes })
   const library = new LibraryStore({ services, messages, settings, recipes, annotations })
   const editor = new EditorStore({ services, database, i18n, foodIndex, messages, settings, recipes })
-  const importer = new ImportStore({ services, editor })
+  const importer = new ImportStore({ services, database, messages, editor })
   const transfer = new TransferStore({ services, database, i18n, foodIndex, messages, settings, photos, recipes })
 
   const notifications = new NotificationStore({ services, database, messages, device, timers })

@@ -5,11 +5,12 @@ import NumberField from './NumberField'
 import TextField from './TextField'
 
 /** The amount and unit of a form. `onChange` receives `{ amountText }` or `{ unitText }`. */
-export default function QuantityFields({ amountText, unitText, hasError, onChange }) {
+export default function QuantityFields({ amountText, unitText, hasError, amountRef, onChange }) {
   const { t } = useTranslation()
   return (
     <View style={styles.row}>
       <NumberField
+        ref={amountRef}
         label={t('editor.amount')}
         value={amountText}
         errorText={hasError && t('editor.errors.invalidAmount')}

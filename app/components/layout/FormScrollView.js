@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
@@ -7,8 +8,12 @@ const CARET_CLEARANCE = 48
 
 /** The scrolling content of a stack screen. It keeps the focused field above the keyboard. */
 export default function FormScrollView({ children }) {
+  const scrollViewRef = useRef(null)
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      // The library does not notice when new rows push the focused field down.
+      onContentSizeChange={() => scrollViewRef.current?.assureFocusedInputVisible()}
       bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='interactive'

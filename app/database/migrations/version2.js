@@ -3,6 +3,7 @@ import { migrateShoppingRecords, migrateShoppingTables } from './version2Shoppin
 const ADD_RECIPE_FIELDS = `
   ALTER TABLE recipe ADD COLUMN description TEXT;
   ALTER TABLE recipe ADD COLUMN attribution TEXT;
+  ALTER TABLE recipe ADD COLUMN hasImportedDetails INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE recipe ADD COLUMN aliases TEXT NOT NULL DEFAULT '{}';
   ALTER TABLE recipe ADD COLUMN cuisine TEXT;
   ALTER TABLE recipe ADD COLUMN kinds TEXT NOT NULL DEFAULT '[]';

@@ -58,6 +58,8 @@ export const recipeSchema = z.object({
   description: defaultToNull(localizedTextSchema),
   // The book, person or web address that a user recipe comes from.
   attribution: defaultToNull(z.string()),
+  // An import has set the description, attribution and chapter, so a later one does not fill them in.
+  hasImportedDetails: z.boolean().default(false),
   aliases: z.partialRecord(languageSchema, z.array(z.string())).default({}),
   cuisine: defaultToNull(z.string()),
   kinds: z.array(z.string()).default([]),

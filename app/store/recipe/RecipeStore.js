@@ -39,8 +39,8 @@ export class RecipeStore {
   }
 
   /** Saves `recipe` and discards the editor's draft in one transaction. Resolves to whether that committed. */
-  async saveRecipe(recipe) {
-    const isSaved = (await this.#runTransaction(transaction => commitDraft(transaction, recipe))) !== null
+  async saveRecipe(recipe, noteText) {
+    const isSaved = (await this.#runTransaction(transaction => commitDraft(transaction, recipe, noteText))) !== null
     if (isSaved) this.#cacheRecipe(recipe.id, recipe)
     return isSaved
   }
