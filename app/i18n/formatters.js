@@ -1,4 +1,5 @@
 import { formatNumber } from '../domain/quantity/formatNumber'
+import { parseCalendarDate } from '../domain/records/calendarDates'
 import { splitSeconds } from '../domain/timer/timerDisplay'
 
 const MIN_HOURS_SHOWN_AS_DAYS = 48
@@ -23,13 +24,33 @@ export function formatRecipeCount(count, { t, language }) {
   return t('library.recipeCount', { count, amount: formatNumber(count, language, 0) })
 }
 
-/** Returns the chapter and total time of a recipe or summary, as far as they are known. */
-export function formatRecipeCaption({ chapter, totalMinutes }, t) {
-  const parts = [
-    chapter ? t(`chapters.${chapter}`) : t('library.myRecipes'),
-    totalMinutes && formatDuration(totalMinutes * 60, t),
-  ]
+/** Returns `calendarDate` as "3 January", with its year unless that is the current one. */
+export function formatDate(calendarDate, t) {
+  const date = parseCalendarDate(calendarDate)
+  const values = { day: date.getDate(), month: t(`dates.months.${date.getMonth()}`), year: date.getFullYear() }
+  return t(values.year === new Date().getFullYear() ? 'dates.dayMonth' : 'dates.dayMonthYear', values)
+}
+
+/** Omits the falsy `parts`. */
+export function joinCaption(parts) {
   return parts.filter(Boolean).join(' · ')
+}
+
+/** A backup from a later release can hold a `cuisine` that has no name here. */
+export function formatCuisine(cuisine, t) {
+  return t([`cuisines.${cuisine}`, 'cuisines.intl'])
+}
+
+export function formatChapter(chapter, t) {
+  return t(chapter ? `chapters.${chapter}` : 'library.myRecipes')
+}
+
+/** Returns the origin, or else the chapter, and the total time of a recipe or summary. */
+export function formatRecipeCaption({ cuisine, chapter, totalMinutes }, t) {
+  return joinCaption([
+    cuisine ? formatCuisine(cuisine, t) : formatChapter(chapter, t),
+    totalMinutes && formatDuration(totalMinutes * 60, t),
+  ])
 }
 
 function formatTimerDetail({ label, recipeTitle, activity, stepNumber }, t) {

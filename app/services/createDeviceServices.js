@@ -1,5 +1,6 @@
 import catalogVersion from '../../assets/generated/catalogVersion.json'
 import foods from '../../assets/generated/foods.json'
+import illustrations from '../../assets/generated/illustrations'
 import { createChimePlayer } from './chimePlayer'
 import { openDatabase } from './databaseFile'
 import { device } from './device'
@@ -20,6 +21,7 @@ export function createDeviceServices() {
     openDatabase,
     catalogHash: catalogVersion.hash,
     foods,
+    illustrations,
     readCatalogSeed,
     device,
     haptics,

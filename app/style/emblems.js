@@ -1,3 +1,5 @@
+import { hashText } from '../domain/text/hashText'
+
 export const CHAPTER_EMBLEMS = {
   mains: { icon: 'food-steak', color: '#8a3b2c' },
   'quick-suppers': { icon: 'timer-outline', color: '#a8622a' },
@@ -29,3 +31,9 @@ export const COLLECTION_EMBLEMS = {
 }
 
 export const NO_CHAPTER_EMBLEM = { icon: 'notebook-outline', color: '#706b57' }
+
+const MONOGRAM_COLORS = ['#8a3b2c', '#2e6f73', '#87690f', '#4a6fa5', '#4d6b2e', '#9c3c62', '#5b4b8a']
+
+export function getMonogramColor(recipeId) {
+  return MONOGRAM_COLORS[hashText(recipeId) % MONOGRAM_COLORS.length]
+}

@@ -1,3 +1,5 @@
+import { hashText } from '../domain/text/hashText'
+
 export const linenPalette = {
   isDark: false,
   page: '#fafaf7',
@@ -13,6 +15,7 @@ export const linenPalette = {
   onSelected: '#fafaf7',
   error: '#b3261e',
   border: '#dedbcf',
+  tints: ['#f0e2cf', '#e3e7d5', '#f2ded5', '#dee4e6', '#f0e8c8', '#ebdfe7'],
   timerColors: {
     ember: '#a84a2b',
     teal: '#246b70',
@@ -38,6 +41,7 @@ export const ironPalette = {
   onSelected: '#292521',
   error: '#ffb4ab',
   border: '#48423b',
+  tints: ['#43372a', '#333b2c', '#46322b', '#2e383d', '#403b26', '#3d303a'],
   timerColors: {
     ember: '#f5a283',
     teal: '#7cc8cc',
@@ -61,4 +65,9 @@ export const darkLinenPalette = {
 export function createDoneTimerPalette(colorName) {
   const { onAccent, timerColors } = linenPalette
   return { ...linenPalette, page: timerColors[colorName], text: onAccent, timerColors: { [colorName]: onAccent } }
+}
+
+/** Returns the background color of the picture of a recipe. */
+export function getTint(palette, recipeId) {
+  return palette.tints[hashText(recipeId) % palette.tints.length]
 }

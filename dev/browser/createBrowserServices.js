@@ -7,6 +7,7 @@ import { device } from '../../app/services/device'
 import catalogSeedAsset from '../../assets/generated/catalog.seed'
 import catalogVersion from '../../assets/generated/catalogVersion.json'
 import foods from '../../assets/generated/foods.json'
+import illustrations from '../../assets/generated/illustrations'
 import { createFakeNotifications } from '../fakes/createFakeNotifications'
 import { createFakePosture } from '../fakes/createFakePosture'
 import { createFakePurchases } from '../fakes/createFakePurchases'
@@ -39,6 +40,7 @@ export function createBrowserServices() {
   const services = {
     openDatabase,
     foods,
+    illustrations,
     catalogHash: catalogVersion.hash,
     readCatalogSeed,
     device: {

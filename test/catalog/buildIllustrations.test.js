@@ -90,6 +90,6 @@ test('--sheet writes a contact sheet and no asset', () => {
 
 test('the image module requires only the images that exist and have a recipe', () => {
   expect(formatImageModule(['hummus', 'stock'], ['hummus', 'pilaf'])).toBe(
-    "export default {\n  'hummus': require('../../assets/illustrations/hummus.webp'),\n}\n",
+    "export default {\n  'hummus': () => require('../../assets/illustrations/hummus.webp'),\n}\n",
   )
 })

@@ -1,5 +1,6 @@
 import { createI18n } from '../../app/i18n/createI18n'
 import {
+  formatDate,
   formatDuration,
   formatRecipeCaption,
   formatRecipeCount,
@@ -39,6 +40,8 @@ test.each([
 
 test.each([
   [{ chapter: 'soups-stews', totalMinutes: 75 }, 'Soups & Stews · 1 hr 15 min'],
+  [{ cuisine: 'tn', chapter: 'mains', totalMinutes: 25 }, 'Tunisia · 25 min'],
+  [{ cuisine: 'zz', chapter: 'mains', totalMinutes: 25 }, 'International · 25 min'],
   [{ chapter: null, totalMinutes: null }, 'My Recipes'],
 ])('the caption of %j is %j', (summary, expected) => {
   expect(formatRecipeCaption(summary, t)).toBe(expected)
@@ -49,4 +52,12 @@ test.each([
   [null, 'Risotto'],
 ])('a timer with step number %s is labeled %j', (stepNumber, expected) => {
   expect(formatTimerLabel({ label: 'Risotto', stepNumber }, t)).toBe(expected)
+})
+
+test.each([
+  ['en', '2020-03-01', '1 March 2020'],
+  ['tr', '2020-12-31', '31 Aralık 2020'],
+  ['de', `${new Date().getFullYear()}-03-09`, '9. März'],
+])('in %s, the date %s reads %j', (language, date, expected) => {
+  expect(formatDate(date, createI18n(language).t)).toBe(expected)
 })

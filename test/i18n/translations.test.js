@@ -1,8 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs'
 
+import { DISH_KINDS } from '../../app/domain/recipe/enums'
 import de from '../../app/i18n/de.json'
 import en from '../../app/i18n/en.json'
 import tr from '../../app/i18n/tr.json'
+import { CATALOG_RECIPES } from '../support/testCatalog'
 
 const PLACEHOLDER = /{{\w+}}/g
 const PLURAL_SUFFIX = /_(one|other)$/
@@ -31,4 +33,12 @@ test('every translation key in the source has a message', () => {
     .flatMap(path => readFileSync(`app/${path}`, 'utf8').match(KEY_LITERAL) ?? [])
 
   expect(usedKeys.filter(usedKey => !definedKeys.some(key => key.startsWith(`${usedKey}.`)))).toEqual([])
+})
+
+test('every cuisine of the catalog has a name', () => {
+  expect(CATALOG_RECIPES.map(({ cuisine }) => cuisine).filter(cuisine => !en.cuisines[cuisine])).toEqual([])
+})
+
+test('every kind of dish has a name', () => {
+  expect(Object.keys(en.dishKinds)).toEqual(DISH_KINDS)
 })

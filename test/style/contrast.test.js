@@ -43,6 +43,11 @@ describe.each(Object.entries({ linenPalette, darkLinenPalette, ironPalette }))('
     expect(computeContrast(color, palette.control)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST)
   })
 
+  test.each(palette.tints)('text and stars on tint %s meet WCAG AA', tint => {
+    expect(computeContrast(palette.secondaryText, tint)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST)
+    expect(computeContrast(palette.accent, tint)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST)
+  })
+
   test('the timer colors have distinct hues', () => {
     const hues = Object.values(palette.timerColors)
       .map(computeHue)

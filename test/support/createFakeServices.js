@@ -53,6 +53,7 @@ export function createFakeServices({ language = 'en', measurementSystem = 'metri
   const postureEmitter = createEmitter()
   return {
     foods,
+    illustrations: {},
     catalogHash: 'test-hash',
     device: createFakeDevice({ languageCodes: [language], measurementSystem }),
     chimePlayer: { playChime: createAsyncMock(), stopChime: jest.fn() },

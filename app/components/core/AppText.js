@@ -1,11 +1,20 @@
 import { StyleSheet, Text } from 'react-native'
 
 import { usePalette } from '../../context/PaletteContext'
+import { hyphenateText } from '../../domain/text/hyphenateText'
 import { fontFamilies } from '../../style/tokens'
 
 // Like the system's own type scale, large styles grow less than body text does.
 const MAX_FONT_SCALES = { display: 1.4, title: 1.5, digits: 1.4 }
 const DEFAULT_MAX_FONT_SCALE = 2
+const HYPHENATED_VARIANTS = ['display', 'title', 'subtitle']
+
+function getHyphenationProps(variant, text) {
+  if (typeof text !== 'string' || !HYPHENATED_VARIANTS.includes(variant)) return null
+  const children = hyphenateText(text)
+  // Android ignores soft hyphens at its default frequency.
+  return children === text ? null : { children, 'aria-label': text, android_hyphenationFrequency: 'normal' }
+}
 
 export default function AppText({ variant = 'body', tone = 'text', style, ...textProps }) {
   const palette = usePalette()
@@ -14,6 +23,7 @@ export default function AppText({ variant = 'body', tone = 'text', style, ...tex
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[styles[variant], { color: palette[tone] }, style]}
       {...textProps}
+      {...getHyphenationProps(variant, textProps.children)}
     />
   )
 }

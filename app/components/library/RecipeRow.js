@@ -3,36 +3,45 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { usePalette } from '../../context/PaletteContext'
-import { formatRecipeCaption } from '../../i18n/formatters'
+import { formatRecipeCaption, joinCaption } from '../../i18n/formatters'
 import { RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
-import Emblem from '../core/Emblem'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
+import RecipePicture from './RecipePicture'
 
-function RecipeRow({ summary, isSelected, onPress, style }) {
+const PICTURE_SIZE = 92
+const COMPACT_PICTURE_SIZE = 56
+const SELECTION_INSET = 6
+
+/** `detail` is appended to the caption. A row that `isCompact` has a small picture and no description. */
+function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, style }) {
   const { t, i18n } = useTranslation()
-  const palette = usePalette()
   const isFavorite = useAppStores().annotations.favoriteIds.has(summary.id)
   const title = summary.title[i18n.language]
-  const caption = formatRecipeCaption(summary, t)
+  const description = !isCompact && summary.description?.[i18n.language]
+  const caption = joinCaption([formatRecipeCaption(summary, t), detail])
 
   return (
     <Touchable
       testID='recipe-row'
-      fill='surface'
+      fill={isSelected ? 'surface' : null}
       aria-label={title}
-      accessibilityHint={isFavorite ? `${caption} · ${t('recipe.favorite')}` : caption}
+      accessibilityHint={joinCaption([caption, isFavorite && t('recipe.favorite'), description])}
       aria-selected={isSelected}
       onPress={() => onPress(summary.id)}
-      style={[styles.row, { borderColor: isSelected ? palette.accent : palette.surface }, style]}
+      style={[styles.row, style]}
     >
-      <Emblem chapter={summary.chapter} />
+      <RecipePicture recipe={summary} size={isCompact ? COMPACT_PICTURE_SIZE : PICTURE_SIZE} />
       <View style={styles.texts}>
-        <AppText variant='subtitle' maxFontSizeMultiplier={1.6}>
+        <AppText variant='subtitle' maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
+        {description ? (
+          <AppText variant='caption' numberOfLines={2}>
+            {description}
+          </AppText>
+        ) : null}
         <AppText variant='caption' tone='secondaryText'>
           {caption}
         </AppText>
@@ -46,11 +55,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    minHeight: 70,
-    padding: 9,
-    borderWidth: 2,
-    borderRadius: RADIUS,
+    gap: 12,
+    marginHorizontal: -SELECTION_INSET,
+    padding: SELECTION_INSET,
+    borderRadius: RADIUS + SELECTION_INSET,
   },
   texts: { flex: 1, gap: 2 },
 })

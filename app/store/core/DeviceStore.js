@@ -1,3 +1,4 @@
+import { toCalendarDate } from '../../domain/records/calendarDates'
 import { callOptionalService, subscribeToOptionalService } from './callOptionalService'
 import { makeStoreObservable } from './makeStoreObservable'
 
@@ -5,6 +6,8 @@ export class DeviceStore {
   isInForeground = true
   // On the uptime clock, which the user cannot set.
   foregroundSinceMs
+  // As of the last return to the foreground, so that nothing on screen changes at midnight.
+  today = toCalendarDate(Date.now())
   #dependencies
 
   constructor({ services, messages, settings }) {
@@ -23,6 +26,7 @@ export class DeviceStore {
   setForeground(isInForeground) {
     if (isInForeground && !this.isInForeground)
       this.foregroundSinceMs = this.#dependencies.services.device.getUptimeMs()
+    if (isInForeground) this.today = toCalendarDate(Date.now())
     this.isInForeground = isInForeground
   }
 
