@@ -2,7 +2,7 @@ import { findMatches } from '../../text/findMatches'
 import { classifyLine } from '../line/classifyLine'
 import { isUnitOnly } from '../line/lineShapes'
 
-const TABLE_WINDOW = 6
+const TABLE_WINDOW = 12
 // Each pattern reads the cell codes of getCellCode. Only its end shows that a table has the names first: the last
 // amount has no name after it.
 const NAME_FIRST_TABLE = /(?<![na])(?:p[na]){2,}(?![nap])/g
@@ -12,7 +12,8 @@ const AMOUNTS_BEFORE_NAMES = /(?<![na])([na]+)(p+)/g
 // "n" is a bare integer, "a" another amount, "p" a phrase that can be a name, and "-" any other line.
 function getCellCode({ kind, text, marker }) {
   if (kind === 'amount') return /^\d+$/.test(text) ? 'n' : 'a'
-  return kind === 'phrase' && !marker ? 'p' : '-'
+  const isName = kind === 'phrase' ? !text.endsWith(':') : kind === 'sentence' && text.endsWith(')')
+  return isName && !marker ? 'p' : '-'
 }
 
 // A table has several separated amounts, unlike "3 cloves" in a list. Bare integers alone number steps or pages.

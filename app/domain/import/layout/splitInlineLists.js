@@ -21,6 +21,14 @@ const AND = buildVocabularySource(({ conjunctions }) => conjunctions.slice(0, 1)
 // ", ", ", and " and " and ", outside parentheses
 const ITEM_SEPARATOR = new RegExp(String.raw`((?<!\d)[,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
 
+// What stands before the amounts of "2 eggs 1 cup flour + 1 cup milk"
+const AMOUNT_BOUNDARY = /(?<=[^\s\d:,;(–-]{2}) (?:[+/|–-] )?(?=[\d¼-¾])/g
+
+// Puts the missing commas into a list of three or more amounts.
+function insertCommas(text) {
+  return !/[,;] |\(/.test(text) && text.match(AMOUNT_BOUNDARY)?.length > 1 ? text.replace(AMOUNT_BOUNDARY, ', ') : text
+}
+
 function isModifier(word) {
   const describesFood = language =>
     isDescriptor(word, language) || FOOD_VOCABULARY[language].attributes.includes(stemWord(word, language))
@@ -30,11 +38,15 @@ function isModifier(word) {
 // "finely chopped", "1 red", "for frying" and "about 200 g" describe the item before them.
 function isRemark({ kind, text, words }) {
   if (PHRASES.purposeWords.hasWord(words[0]) || PHRASES.valuePrefixes.hasWord(words[0])) return true
-  return kind === 'instruction' || (words.every(isModifier) && !hasCapitalizedWord(text))
+  return (
+    kind === 'instruction' ||
+    (words.every(isModifier) && !hasCapitalizedWord(text) && !PHRASES.staples.hasWord(words.at(-1)))
+  )
 }
 
 // Returns the items of the list `text`, or null when it is none or has fewer than `minAmountCount` amounts.
-function splitItems(text, minAmountCount) {
+function splitItems(rawText, minAmountCount) {
+  const text = insertCommas(rawText)
   if (minAmountCount > 1 && !/[,;] /.test(text)) return null
 
   const parts = text.replace(/[.!]$/, '').split(ITEM_SEPARATOR)
@@ -110,7 +122,9 @@ export function splitInlineLists(lines) {
     const isStep = marker === 'number' || (isInMethod && kind !== 'ingredientHeading')
     if (kind.endsWith('Heading')) isInMethod = kind === 'stepHeading'
     const canHoldList =
-      !['metadata', 'tip', 'frontMatter'].includes(kind) && text.length <= MAX_LINE_LENGTH && /[,;:] /.test(text)
+      !['metadata', 'tip', 'frontMatter'].includes(kind) &&
+      text.length <= MAX_LINE_LENGTH &&
+      /[,;:] /.test(insertCommas(text))
     if (isStep || !canHoldList) return line
     totalLength += text.length
     return totalLength <= MAX_TOTAL_LENGTH ? splitLine(line, isMessage) : line

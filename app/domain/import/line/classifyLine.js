@@ -65,6 +65,8 @@ function findBoilerplateKind(line) {
   if (PHRASES.endHeadings.matchesLine(words) || foldedText.includes('©')) return 'endHeading'
   if (PHRASES.sources.matchesLine(words)) return 'source'
   const isBrief = words.length <= MAX_WORD_COUNTS.phrase && !shapes.hasDigit(foldedText)
+  const isSalutation = words.length <= 2 || (words.length <= 4 && /^\w+[,!]/.test(foldedText))
+  if (isSalutation && PHRASES.greetings.matchesLine(splitLetterWords(foldedText.split(',', 1)[0]))) return 'greeting'
   if (isBrief && PHRASES.greetings.matchesLine(words) && !hasCookingVerb(line)) return 'greeting'
   return isPromotion || isButton(line) ? 'boilerplate' : undefined
 }
@@ -103,7 +105,7 @@ function findKind(line) {
   if (boilerplateKind) return boilerplateKind
   if (isCommand) return 'instruction'
   if (PHRASES.vagueAmounts.matchesWhole(words)) return 'amount'
-  if (hasOtherAmount(line)) return 'ingredient'
+  if (hasOtherAmount(line) && !(hasSetting && !/[,(]/.test(foldedText))) return 'ingredient'
   if (hasSetting) return 'instruction'
   return endsSentence || words.length > MAX_WORD_COUNTS.phrase ? 'sentence' : 'phrase'
 }

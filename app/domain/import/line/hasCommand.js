@@ -1,4 +1,3 @@
-import { buildPhraseSource } from '../../quantity/textScanning'
 import { foldText } from '../../text/foldText'
 import { PAGE_VOCABULARY, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
 
@@ -12,14 +11,12 @@ const CLAUSE_SEPARATOR = /(?:[,;:!]|(?<!\b(?:min|std|ca|dk|pck))\.) | [-–—] 
 const MIN_SENTENCE_WORDS = 10
 const MIN_FULL_CLAUSE_WORDS = 3
 const VOCABULARIES = Object.values(PAGE_VOCABULARY)
-const LEADING_VERBS = new Set(
-  VOCABULARIES.flatMap(({ buildFinalVerbSource, verbs }) => (buildFinalVerbSource ? [] : verbs.map(foldText))),
-)
-const FINAL_VERB_SOURCES = VOCABULARIES.flatMap(
-  ({ buildFinalVerbSource, verbs }) => buildFinalVerbSource?.(buildPhraseSource(verbs)) ?? [],
-)
+const LEADING_VERBS = new Set(VOCABULARIES.flatMap(({ leadingVerbs }) => leadingVerbs.map(foldText)))
+const FINAL_VERB_SOURCES = VOCABULARIES.flatMap(({ finalVerbSource }) => finalVerbSource ?? [])
 // "unterrühren", "ekleyin"
 const FINAL_VERB = new RegExp(`^(?:${FINAL_VERB_SOURCES.join('|')})$`)
+
+const CLAUSE_WORD = new RegExp(`^(?:${VOCABULARIES.map(({ clauseWordSource }) => clauseWordSource).join('|')})$`)
 
 function splitClauses({ foldedText, words }) {
   if (!PUNCTUATION.test(foldedText)) return [words]
@@ -30,10 +27,10 @@ function splitClauses({ foldedText, words }) {
 // "slice the lemon", but not "slice of lemon"
 const isLeadingVerb = (words, index) => LEADING_VERBS.has(words[index]) && words[index + 1] !== 'of'
 
-// "gently fold in the flour"
+// "gently fold in the flour", "schäle die Zwiebel", "schneiden Sie den Lauch"
 function startsWithVerb(words) {
   const index = PHRASES.adverbs.hasWord(words[0]) || words[0]?.endsWith('ly') ? 1 : 0
-  return isLeadingVerb(words, index)
+  return isLeadingVerb(words, index) || (words[index + 1] === 'sie' && FINAL_VERB.test(words[index]))
 }
 
 // "4 Eier unterrühren", but not "Öl zum Braten"
@@ -54,9 +51,12 @@ export function hasCommand(line) {
   if (line.endsSentence || line.words.length >= (line.text.endsWith(':') ? MIN_FULL_CLAUSE_WORDS : MIN_SENTENCE_WORDS))
     return splitClauses(line).some(words => startsWithVerb(words) || endsWithVerb(words))
   // "Garnish" is a label, and "leeks, cut into rings" is an ingredient with a remark.
-  if (line.words.length === 1) return !line.text.endsWith(':') && endsWithVerb(line.words)
+  if (!line.text.includes(' ')) return !line.text.endsWith(':') && endsWithVerb(line.words)
   return startsWithVerb(line.words) || hasFinalVerb(line)
 }
+
+/** Returns true for a word that occurs in sentences and not in the names of foods: "the", "ins", "naneyi". */
+export const isClauseWord = word => CLAUSE_WORD.test(word)
 
 /** Returns whether any word of `line` is a cooking verb. */
 export function hasCookingVerb({ words }) {

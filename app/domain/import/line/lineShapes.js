@@ -16,6 +16,7 @@ const AMOUNT = `(?:${APPROXIMATION}:? ?)?${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SO
 // "tbsp.", "Dose(n)"
 const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
 const UNIT_MODIFIER = buildIngredientSource('unitModifiers')
+const OVEN_WORD = buildVocabularySource(({ ovenWords }) => ovenWords)
 const DEGREES = String.raw`(?:[°º]|${buildVocabularySource(({ degreeWords }) => degreeWords)}\b)`
 
 const DIGIT = /[\d¼-¾⅐-⅞]/
@@ -26,13 +27,15 @@ const AMOUNT_ONLY = new RegExp(
 const UNIT_ONLY = new RegExp(`^(?:${UNIT_MODIFIER} )?${UNIT}$`)
 // "2 eggs", but not "20% off" or "12:30"
 const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?![:%]|[./]\d)`)
-// "2 hours", "180 °C"
-const LEADING_SETTING = new RegExp(String.raw`^${AMOUNT} ?(?:${DEGREES}|${TIME_UNIT}\b)`)
+// "2 hours", "180 °C", "180 fan", "350 for 20 min"
+const LEADING_SETTING = new RegExp(
+  String.raw`^${AMOUNT} ?(?:${DEGREES}|${TIME_UNIT}\b)|^\d{3}(?:,| ?[cf]|[ '’]?d[ae]| for| ${OVEN_WORD})(?![a-z\d])`,
+)
 const LEADING_UNIT = new RegExp(String.raw`^(?:${UNIT}|${TIME_UNIT}\.?) `)
 const DURATION = new RegExp(String.raw`\d ?${TIME_UNIT}\b`)
-// "180 °C", "180c", "Oven 150"
+// "180 °C", "180c", "180 de", "Oven 150"
 const TEMPERATURE = new RegExp(
-  String.raw`\d ?${DEGREES}|\d{3} ?[cf]\b|^${buildVocabularySource(({ ovenWords }) => ovenWords)}\b\D{1,8}\d`,
+  String.raw`\d ?${DEGREES}|\d{3}[ '’]?(?:[cf]|d[ae]|${OVEN_WORD})\b|^${OVEN_WORD}\b\D{1,8}\d`,
 )
 // "milk 250 ml", "eggs: 2", "eggs x2"
 const TRAILING_AMOUNT = new RegExp(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)

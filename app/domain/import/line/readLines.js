@@ -3,8 +3,9 @@ import { foldText } from '../../text/foldText'
 import { startsWithMetadata } from '../metadata/metadataPatterns'
 import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 import { classifyLine } from './classifyLine'
+import { hasDigit } from './lineShapes'
 import { normalizeText, removeBullets } from './normalizeText'
-import { removeMarkup } from './removeMarkup'
+import { CHAT_PREFIX, removeMarkup } from './removeMarkup'
 
 // A browser copies adjacent inline elements with no space between them: "500 gMehl".
 const ATTACHED_UNIT = /^[\d¼-¾][\d.,/]{0,5} ?([A-Za-z]{1,5}?)(?=[A-ZÄÖÜ][a-zäöü])/gm
@@ -77,6 +78,16 @@ function readFrontMatterField(field) {
   return isRecipeField ? lines : lines.map(line => ({ ...line, kind: 'frontMatter' }))
 }
 
+// In a chat, the first sender of a number gives the recipe. The small talk of the others is no part of it.
+function markChatReplies(lines, text) {
+  const parts = text.split(CHAT_PREFIX)
+  const messages = parts.flatMap((sender, index) => (index % 2 ? { sender, body: parts[index + 1].trim() } : []))
+  const author = messages.find(({ body }) => hasDigit(body))?.sender
+  const replies = new Set(messages.filter(({ sender }) => author && sender !== author).map(({ body }) => body))
+  const isSmallTalk = line => replies.has(line.text) && line.kind !== 'instruction' && !hasDigit(line.text)
+  return lines.map(line => (isSmallTalk(line) ? { ...line, kind: 'boilerplate' } : line))
+}
+
 /** Returns { lines, excessTexts }: the classified lines of `text`, and the text of those beyond `maxLineCount`. */
 export function readLines(text, maxLineCount = Infinity) {
   const normalizedText = normalizeText(text)
@@ -87,8 +98,6 @@ export function readLines(text, maxLineCount = Infinity) {
   let lineCount = 0
   const excessIndex = rawLines.findIndex(rawLine => rawLine !== '' && ++lineCount > maxLineCount)
   const excessTexts = excessIndex === -1 ? [] : rawLines.splice(excessIndex).filter(Boolean)
-  return {
-    lines: [...fields.split(FIELD_START).flatMap(readFrontMatterField), ...classifyLines(rawLines)],
-    excessTexts,
-  }
+  const lines = [...fields.split(FIELD_START).flatMap(readFrontMatterField), ...classifyLines(rawLines)]
+  return { lines: markChatReplies(lines, normalizedText), excessTexts }
 }

@@ -1,14 +1,15 @@
 import { foldText } from '../../text/foldText'
 import { isAmountOnly, isUnitOnly } from './lineShapes'
 
+// "[12/03/26, 18:04] Ayşe: " and "12.03.26, 18:04 - Jonas: ", with the sender captured
+export const CHAT_PREFIX = /^ ?\[?\d[\d.:/]{3,9},? [\d.:/]{4,10}(?: [ap]m)?(?:\]| -) ([^:\n]{1,40}): /gim
 const ORG_SYNTAX = /^(?:#\+\w+:|\*{2,4} \w)/m
 const ORG_HEADING = /^\*{1,4}(?= )/gm
 const TABLE_RULE = /^(?=.*\|)[ |:+]*-[ |:+-]*$/m
 
 // Each entry is a pattern and its replacement. Every kind of heading becomes a Markdown "#" heading.
 const REPLACEMENTS = [
-  // "[12/03/26, 18:04] Ayşe: " and "12.03.26, 18:04 - Jonas: "
-  [/^ ?\[?\d[\d.:/]{3,9},? [\d.:/]{4,10}(?: [ap]m)?(?:\]| -) [^:\n]{1,40}: /gim, ''],
+  [CHAT_PREFIX, ''],
   // "#+title: Soup" in org, and 'title: "Soup"' in front matter
   [/^ ?(?:#\+)?tit(?:le|el) ?[:=] ?(["']?)(.{1,200})\1$/gim, '# $2'],
   // Other org settings, and the mark of a quotation

@@ -22,8 +22,8 @@ const VALUE = String.raw`${VALUE_PREFIX}{0,2}\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_S
 const METADATA_SOURCES = [
   // "Prep time: …", "Serves 4", "Energy (kcal) 310", "Servings"
   String.raw`${LABEL}(?: ?\([^()]{1,12}\))?(?: ?[:|=]|$| ?${VALUE_PREFIX}?\d)`,
-  // "4 servings", "310 kcal"
-  String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${NUTRIENT}$)`,
+  // "4 servings", "310 kcal", "1 Blech"
+  String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${NUTRIENT}$|${PAN_WORD}(?:$|\())`,
   // "Serves four", "für drei Personen"
   String.raw`${YIELD_LABEL}(?: [a-z]+){1,3}\.?$|${VALUE_PREFIX}[a-z]+ ${SERVING_UNIT}\W*$`,
   // "für etwa 8 Pfannkuchen"

@@ -97,6 +97,7 @@ export function assignRoles(lines) {
   const lastStepHeadingIndex = blocks.findLastIndex(({ type }) => type === 'stepHeading')
   const lastInstructionIndex = blocks.findLastIndex(block => block.lines.some(({ kind }) => kind === 'instruction'))
   const state = { section: null, ingredientLines: [], hasSteps: false, expectsList: lines.some(hasAmount) }
+  state.hasSentences = lines.some(({ kind, text }) => kind === 'instruction' && text.endsWith('.'))
   const rolesByLine = new Map()
   blocks.forEach((block, blockIndex) => {
     state.expectsIngredientHeading = blockIndex < firstIngredientHeadingIndex

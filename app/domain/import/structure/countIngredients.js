@@ -1,4 +1,4 @@
-import { hasCookingVerb } from '../line/hasCommand'
+import { hasCookingVerb, isClauseWord } from '../line/hasCommand'
 import { hasTemperature } from '../line/lineShapes'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 import { createRepetitionTest } from './repetitions'
@@ -15,21 +15,30 @@ export const isOvenSetting = ({ foldedText, words, endsSentence }) =>
   (words.some(PHRASES.ovenWords.hasWord) || hasCookingVerb({ words: words.slice(0, 1) }))
 const isProse = line => line.endsSentence && !hasAmount(line) && isLong(line)
 
+// In a note without full stops, a step has a verb or a place, or more words than a food without a remark.
+function readsAsClause(line) {
+  const { text, words } = line
+  if (text.includes('(') || PHRASES.remarkWords.matchesPart(words)) return false
+  if (words.length > 2 && (hasCookingVerb(line) || words.some(isClauseWord))) return true
+  return words.length >= MAX_ITEM_WORDS && !PHRASES.staples.hasWord(words.at(-1))
+}
+
 // Returns 1 for a line that reads like an ingredient, -1 for one that reads like a step, and 0 when it could be either.
-function getVote(line) {
+export function getVote(line, hasSentences = true) {
   const { kind, words } = line
   if (kind === 'instruction' || kind === 'metadata') return -1
   if (PHRASES.methodWords.matchesPart(words)) return hasAmount(line) ? 0 : -1
   if (hasAmount(line)) return 1
   if (kind === 'sentence') return isLong(line) || !resemblesItem(line) ? -1 : 0
+  if (!hasSentences && readsAsClause(line)) return -1
   return words.length >= MAX_ITEM_WORDS && !resemblesItem(line) && hasCookingVerb(line) ? -1 : 0
 }
 
 // A block is ingredients followed by steps. Returns the position between them that the most lines agree with.
-function findVotedListEnd(lines, { expectsInstruction }) {
+function findVotedListEnd(lines, { expectsInstruction, hasSentences }) {
   let [balance, maxBalance, end] = [0, 0, 0]
   lines.forEach((line, index) => {
-    balance += getVote(line)
+    balance += getVote(line, hasSentences)
     const extendsList = balance === maxBalance && (end === index || line.marker === 'bullet')
     if (balance > maxBalance || extendsList) [maxBalance, end] = [balance, index + 1]
   })
@@ -55,7 +64,7 @@ function isDetachedText(lines, { section, previousLine, previousRole, expectsLis
   if (ingredientLines.length === 0)
     return expectsList && (section === null || lines[0].endsSentence) && !lines.some(resemblesItem)
   if (previousRole === 'ingredient') return previousLine.marker !== null
-  return previousRole !== 'heading' && !lines.some(resemblesItem)
+  return previousRole !== 'heading' && !resemblesItem(lines[0])
 }
 
 // Among steps, only a label, a colon or new bullets make ingredients of lines with fewer than two amounts.
@@ -63,7 +72,10 @@ function opensShortList(lines, listEnd, { previousLine, previousRole }) {
   const hasBullets = lines[0].marker === 'bullet'
   if (hasBullets && previousLine?.text.endsWith(':')) return true
   if (lines.slice(0, listEnd).some(hasAmount)) {
-    return ['label', 'ingredient'].includes(previousRole) || (hasBullets && previousLine?.marker !== 'bullet')
+    const isBareItem = !lines[0].marker && !lines[0].endsSentence && lines[0].words.length <= 4 && getVote(lines[0]) > 0
+    return (
+      isBareItem || ['label', 'ingredient'].includes(previousRole) || (hasBullets && previousLine?.marker !== 'bullet')
+    )
   }
   return hasBullets && previousRole !== 'step' && listEnd === lines.length && !lines.some(isLong)
 }

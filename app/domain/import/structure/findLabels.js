@@ -4,6 +4,7 @@ import { PHRASES } from '../vocabulary/pageVocabulary'
 const INNER_PUNCTUATION = /[:,;] /
 // "Olive Oil Glaze", but not "Grated Parmesan"
 const TITLE_CASE = /^[A-Z][a-z]+(?:(?<!ed)| \w+) .*\b[A-Z][a-z]+\)?$/
+const MAX_PART_LINES = 8
 const MAX_BARE_LABEL_COUNT = 12
 const MAX_WORD_COUNTS = { label: 9, subheading: 6, bareLabel: 4 }
 
@@ -39,7 +40,12 @@ export function resemblesItem({ words, text }) {
 function hasLabelWording(line) {
   const { text, words } = line
   if (text.endsWith(')') && !PHRASES.groupLabels.matchesStart(words)) return false
-  return PHRASES.groupLabels.matchesLine(words) || (PHRASES.partNames.hasWord(words.at(-1)) && !resemblesItem(line))
+  if (PHRASES.partNames.hasWord(words[0]) && PHRASES.purposeWords.hasWord(words[1]) && !hasDigit(text)) return true
+  return (
+    PHRASES.groupLabels.matchesLine(words) ||
+    ((PHRASES.partNames.matchesWhole(words.slice(-1)) || PHRASES.partNames.matchesWhole(words.slice(-2))) &&
+      !resemblesItem(line))
+  )
 }
 
 // The line stands out from the one below it by its marker, its case or the space above it.
@@ -50,14 +56,17 @@ function hasLabelFormat(line, previousLine, nextLine) {
     return previousLine?.kind === 'instruction'
   if (nextLine.kind === 'ingredientHeading') return line.followsBlankLine
   if (hasDigit(line.text) || nextLine.kind !== 'ingredient' || PHRASES.staples.hasWord(line.words.at(-1))) return false
-  const isTitleCase = TITLE_CASE.test(line.text) && !/\p{Lu}/u.test(nextLine.text)
+  const isTitleCase = TITLE_CASE.test(line.text) && !/ \p{Lu}/u.test(nextLine.text)
   return isTitleCase || (line.followsBlankLine && !nextLine.followsBlankLine && !resemblesItem(line))
 }
 
 // "- Dough" above a nested list, or "- For the dough" above an amount
 function isParentItem({ kind, words, isIndented }, nextLine) {
   if (kind !== 'phrase' || nextLine.kind !== 'ingredient' || words.length > MAX_WORD_COUNTS.bareLabel) return false
-  return (nextLine.isIndented && !isIndented) || (PHRASES.groupLabels.matchesLine(words) && PHRASES.partNames.hasWord(words.at(-1)))
+  return (
+    (nextLine.isIndented && !isIndented) ||
+    (PHRASES.groupLabels.matchesLine(words) && PHRASES.partNames.hasWord(words.at(-1)))
+  )
 }
 
 // A few words between full sentences, such as "Make the glaze", title the next step.
@@ -76,6 +85,13 @@ function isNamedAsPart({ words: nameWords }, lines) {
   const namesPart = ({ words }) =>
     PHRASES.purposeWords.hasWord(words[0]) && words.slice(1, 5).includes(nameWords.at(-1))
   return lines.some(line => line.endsSentence && namesPart(line))
+}
+
+// "Chickpeas" above "1 can chickpeas" is no ingredient, because each of its words has a row below it.
+function isListedBelow(line, index, lines) {
+  if (!isBarePhrase(line, MAX_WORD_COUNTS.bareLabel) || resemblesItem(line)) return false
+  const items = lines.slice(index + 1, index + MAX_PART_LINES).filter(({ kind }) => kind === 'ingredient')
+  return line.words.every(word => items.some(({ foldedText }) => foldedText.replace('(', '').includes(` ${word}`)))
 }
 
 // A bare name such as "Béchamel" is a label when the method calls it a part, or the list has more such names.
@@ -114,5 +130,5 @@ export function findLabels(lines) {
       (hasLabelWording(line) || hasLabelFormat(line, lines[index - 1], nextLine))
     )
   }
-  return new Set([...lines.filter(isLabel), ...findBareLabels(lines)])
+  return new Set([...lines.filter(isLabel), ...lines.filter(isListedBelow), ...findBareLabels(lines)])
 }

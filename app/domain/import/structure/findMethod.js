@@ -6,7 +6,7 @@ import { createRepetitionTest } from './repetitions'
 const MAX_METHOD_LINES = 300
 const MIN_FOOD_LENGTH = 4
 const MAX_START_COUNT = 6
-const MAX_GAP_LINES = { belowList: 100, belowHeading: 14, betweenSteps: 4, betweenNumbers: 25 }
+const MAX_GAP_LINES = { belowList: 100, belowHeading: 14, betweenSteps: 3, betweenNumbers: 25 }
 export const METHOD_END_KINDS = ['noteHeading', 'equipmentHeading', 'asideHeading', 'endHeading', 'source', 'greeting']
 
 export const isStep = ({ kind, marker, endsSentence }) =>
@@ -33,13 +33,19 @@ function closesMethod(line, { followsNumberedSteps, nextLines, isRepeated }) {
   if (line.kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(line.words)) {
     return nextLines.filter(({ kind }) => kind === 'ingredient').every(isRepeated)
   }
-  const isStory = followsNumberedSteps && line.marker === null && ['phrase', 'sentence'].includes(line.kind)
+  const isStory =
+    followsNumberedSteps &&
+    line.marker === null &&
+    ['phrase', 'sentence', 'boilerplate'].includes(line.kind) &&
+    !PHRASES.adLabels.matchesLine(line.words)
   const opensPart = line.text.endsWith(':') || nextLines.some(({ number }) => number === 1)
-  return METHOD_END_KINDS.includes(line.kind) || (isStory && !opensPart)
+  const isQuestion = line.kind === 'sentence' && line.text.endsWith('?')
+  return METHOD_END_KINDS.includes(line.kind) || isQuestion || (isStory && !opensPart)
 }
 
 // Where nothing closes the method, it ends with the last step before a gap.
-function findMethodEnd(lines, methodStart, isRepeated) {
+function findMethodEnd(lines, methodStart, listLines) {
+  const isRepeated = createRepetitionTest(listLines)
   let [end, gapLineCount, lastStep, lastNumber] = [methodStart, 0, null, NaN]
   for (let index = methodStart; index < Math.min(lines.length, methodStart + MAX_METHOD_LINES); index++) {
     const line = lines[index]
@@ -53,7 +59,18 @@ function findMethodEnd(lines, methodStart, isRepeated) {
     const followsNumberedSteps = isAdjacent && lastStep?.number > 2 && lines[end - 2]?.marker === 'number'
     if (lastStep && closesMethod(line, { followsNumberedSteps, nextLines, isRepeated })) break
 
-    if (isStep(line) || (isAdjacent && isCookingSentence(line))) [end, gapLineCount, lastStep] = [index + 1, 0, line]
+    if (
+      lastStep &&
+      gapLineCount > 2 &&
+      isStep(line) &&
+      !line.number &&
+      !isMethod(lines.slice(index, index + 3), listLines)
+    )
+      break
+    const isButton =
+      lastStep?.endsSentence && !isAdjacent && !line.marker && !line.endsSentence && line.words.length <= 3
+    if ((isStep(line) && !isButton) || (isAdjacent && isCookingSentence(line)))
+      [end, gapLineCount, lastStep] = [index + 1, 0, line]
     else if (isAdjacent && (line.kind === 'tip' || (isStatement(line) && lines[index - 1] === lastStep))) end++
     else if (!['ingredient', 'stepHeading'].includes(line.kind) && !isCookingSentence(line)) gapLineCount++
     if (gapLineCount > (lastStep ? MAX_GAP_LINES.betweenSteps : MAX_GAP_LINES.belowHeading)) break
@@ -74,7 +91,7 @@ export function findMethod(lines, list) {
   const listLines = lines.slice(list.start, list.end)
   const methods = listMethodStarts(lines, list).map(methodStart => ({
     methodStart,
-    end: findMethodEnd(lines, methodStart, createRepetitionTest(listLines)),
+    end: findMethodEnd(lines, methodStart, listLines),
   }))
   const method = methods.find(({ methodStart, end }) => isMethod(lines.slice(methodStart, end), listLines))
   return method ?? methods[0]

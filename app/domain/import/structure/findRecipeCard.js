@@ -1,6 +1,6 @@
 import { PHRASES } from '../vocabulary/pageVocabulary'
 import { findMethod, isStatement, isStep, METHOD_END_KINDS } from './findMethod'
-import { findListCopy } from './repetitions'
+import { removeCopies } from './repetitions'
 
 const MIN_PAGE_SIGN_COUNT = 3
 const MIN_PAGE_LINE_COUNT = 25
@@ -86,6 +86,10 @@ function findNoteLines(lines, methodEnd) {
   return lines.slice(index, end ?? index + MAX_GAP_LINES.notes)
 }
 
+// "Helpful for the preparation" and "How healthy are the ingredients?" stand between the list and the method.
+const opensOtherSection = ({ kind, text, words }) =>
+  text.endsWith('?') || (kind === 'stepHeading' && !PHRASES.stepHeadings.matchesStart(words))
+
 const measureCard = (lines, list) => ({ list, start: findListStart(lines, list), ...findMethod(lines, list) })
 
 /** Returns the lines of a web page from its first ingredient list to its last step, and the recipe's notes. */
@@ -107,9 +111,15 @@ export function findRecipeCard(lines) {
 
   const { list, start, methodStart, end } = card
   const cardLines = new Set([
-    ...lines.slice(start, methodStart < start ? list.end : findListCopy(lines, start, methodStart)),
+    ...lines.slice(start, list.end),
+    ...lines
+      .slice(list.end, methodStart)
+      .filter(
+        (line, index, gapLines) =>
+          !gapLines.slice(0, index + 1).some(opensOtherSection) || (isStep(line) && line.endsSentence),
+      ),
     ...lines.slice(methodStart, end),
     ...findNoteLines(lines, end),
   ])
-  return lines.filter(line => cardLines.has(line))
+  return removeCopies(lines.filter(line => cardLines.has(line)))
 }

@@ -1,7 +1,10 @@
+import { isUnitOnly } from '../line/lineShapes'
+
 const MIN_KNOWN_WORD_RATIO = 0.75
 const MIN_COPY_RATIO = 0.8
-const MIN_COPY_LENGTH = 4
-const MAX_COMPARED_ITEMS = 150
+const MIN_LONG_COPY_LENGTH = 5
+const STEP_KEY_LENGTH = 40
+const MAX_COMPARED_ITEMS = 200
 
 /** Returns a function that tells whether a line only repeats the words of `ingredientLines`, in any amounts. */
 export function createRepetitionTest(ingredientLines) {
@@ -9,23 +12,32 @@ export function createRepetitionTest(ingredientLines) {
   return ({ words }) => words.filter(word => knownWords.has(word)).length >= MIN_KNOWN_WORD_RATIO * words.length
 }
 
-/** A page can print its list once per unit system or yield. Returns the index of the second copy, or `end`. */
-export function findListCopy(lines, start, end) {
-  const items = lines
-    .slice(start, end)
-    .filter(({ kind }) => kind === 'ingredient')
-    .slice(0, MAX_COMPARED_ITEMS)
-  const names = items.map(({ words }) => words.at(-1))
-  const isMostlyTrue = values => values.filter(Boolean).length > MIN_COPY_RATIO * values.length
-  const isPeriod = length =>
-    length >= MIN_COPY_LENGTH &&
-    isMostlyTrue(names.slice(0, length).map((name, index) => name === names[length + index])) &&
-    isMostlyTrue(names.slice(length).map(name => names.indexOf(name) < length))
-  const firstCopiedItem = items.find((item, length) => isPeriod(length))
-  if (!firstCopiedItem) return end
+// A page can print its list, or each part of it, once per unit system or yield.
+function findListCopies(lines) {
+  const items = lines.filter(({ kind }) => kind === 'ingredient' || kind === 'phrase').slice(0, MAX_COMPARED_ITEMS)
+  const fullNames = items.map(({ words }) => words.filter(word => !isUnitOnly(word)).join())
+  const lastWords = items.map(({ words }) => words.at(-1))
+  function isCopy(start, length) {
+    // A long copy can rename foods, but a short run ends in the same words by chance: "…, chopped", "…, minced".
+    const names = length < MIN_LONG_COPY_LENGTH ? fullNames : lastWords
+    if (length < 2 || (start !== length && names[start] !== names[start - length])) return false
+    const matches = names.slice(start, start + length).filter((name, index) => name === names[start - length + index])
+    return matches.length > MIN_COPY_RATIO * length
+  }
 
-  const headerTexts = lines.slice(start, lines.indexOf(items[0])).map(({ text }) => text)
-  let index = lines.indexOf(firstCopiedItem)
-  while (headerTexts.includes(lines[index - 1].text)) index--
-  return index
+  const copies = []
+  for (let start = 0; start < items.length;) {
+    const length = [...items.keys()].find(candidate => isCopy(start, candidate)) ?? 0
+    copies.push(...items.slice(start, start + length))
+    start += length || 1
+  }
+  return copies
+}
+
+/** Removes the further copies of a list from `lines`, and the paragraphs that repeat the numbered steps. */
+export function removeCopies(lines) {
+  const getKey = ({ text }) => text.slice(0, STEP_KEY_LENGTH)
+  const stepKeys = new Set(lines.filter(({ number }) => number).map(getKey))
+  const copies = new Set(findListCopies(lines))
+  return lines.filter(line => !copies.has(line) && !(line.endsSentence && !line.number && stepKeys.has(getKey(line))))
 }

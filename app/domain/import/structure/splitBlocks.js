@@ -1,6 +1,7 @@
 import { hasTemperature, hasTimeOrTemperature } from '../line/lineShapes'
 import { findTimes } from '../metadata/parseTimes'
 import { PHRASES } from '../vocabulary/pageVocabulary'
+import { getVote } from './countIngredients'
 import { findLabels } from './findLabels'
 
 const CONTENT_KINDS = ['ingredient', 'instruction', 'sentence', 'phrase']
@@ -22,6 +23,7 @@ function isAdText({ kind, text }, previousLine) {
 // A list starts below an introduction, or with two amounts below two steps.
 function startsList(line, nextLine, blockLines) {
   if (line.kind !== 'ingredient') return false
+  if (!line.marker && !line.endsSentence && getVote(blockLines.at(-1)) < 0) return true
   const followsProse = blockLines.slice(-2).every(({ kind }) => kind === 'instruction' || kind === 'sentence')
   return followsProse && (nextLine?.kind === 'ingredient' || blockLines[0].kind !== 'ingredient')
 }

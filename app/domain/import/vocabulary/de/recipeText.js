@@ -1,7 +1,15 @@
+import { buildPhraseSource } from '../../../quantity/textScanning'
 import { splitPhrases } from '../../../text/splitText'
 
 const VERB_PREFIX =
   '(?:ab|an|auf|aus|beiseite|da?rauf|da?ruber|dazu|durch|heraus|hinein|hinzu|um|unter|ver|vor|weiter|zer|zusammen)'
+const VERB_STEMS = splitPhrases(`
+  arbeit, back, brat, bräun, bring, bröckel, brösel, dämpf, deck, drück, dünst, entfern, entkern, fett, form, füg,
+  füll, gar, geb, gieß, grill, hack, heb, heiz, hitz, hobel, kipp, klopf, knet, koch, köchel, kühl, lass, leg, lös,
+  lösch, mach, meng, misch, mix, nehm, pfeffer, pinsel, press, putz, quirl, raspel, reib, richt, roll, röst, rühr,
+  salz, schäl, schicht, schieb, schlag, schließ, schmeck, schmelz, schmor, schneid, schütt, schwitz, setz, sieb,
+  spül, stampf, stäub, stech, stell, streich, streu, stürz, teil, träufel, trenn, tropf, wärm, wasch, einweich, wend,
+  wickel, würfel, würz, zerkleiner, zieh, zupf, panier, pürier, schalt, schwenk, servier`)
 
 export const DE_RECIPE_TEXT = {
   ingredientHeadings: splitPhrases(`
@@ -43,7 +51,9 @@ export const DE_RECIPE_TEXT = {
     Impressum, herunterladen, Download, folge mir, folge uns, Rechte vorbehalten, Liste hinzufügen, Rabatt, Gutschein,
     Angebot, dem Code`),
   teasers: splitPhrases('auch lecker …, auch interessant …, lies auch …, lesen Sie auch …, mehr zum Thema …'),
-  fillers: splitPhrases('Rezept, der, die, das, dieses, mein, meine, unser, und, für, von, aus, jetzt, alle, Einheit'),
+  fillers: splitPhrases(
+    'Rezept, der, die, das, den, dieses, mein, meine, unser, und, für, von, aus, jetzt, alle, Einheit',
+  ),
   ungroupedHeadings: ['Weitere Zutaten'],
   groupLabels: splitPhrases('für …, zum …, zur …, außerdem, dazu, sonstiges'),
   partNames: splitPhrases(`
@@ -51,8 +61,8 @@ export const DE_RECIPE_TEXT = {
     Dekoration, Garnitur, Beilage`),
   staples: splitPhrases(`
     Salz, Pfeffer, Öl, Olivenöl, Butter, Wasser, Zucker, Mehl, Fett, Muskat, Petersilie, Schnittlauch, Kräuter,
-    Puderzucker`),
-  vagueAmounts: splitPhrases('etwas, wenig, einige, Prise, Schuss, Handvoll, n. B.'),
+    Puderzucker, Käse`),
+  vagueAmounts: splitPhrases('etwas, wenig, bisschen, ein bisschen, reichlich, einige, Prise, Schuss, Handvoll, n. B.'),
   metadataLabels: splitPhrases(`
     Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von`),
   nutrients: splitPhrases('Kalorien, Energie, Brennwert, kJ, Kohlenhydrate, Ballaststoffe'),
@@ -86,6 +96,7 @@ export const DE_RECIPE_TEXT = {
     Kapitel …, Vorspeisen, Suppen, Eintöpfe, Salate, Hauptgerichte, Beilagen, Fleisch, Geflügel, Fisch, Gemüse,
     Desserts, Nachspeisen, Süßspeisen, Kuchen und Torten, Gebäck, Soßen, Getränke`),
   titlePrefixes: splitPhrases('Titel:, Rezept:, Rezept für'),
+  titleSuffixes: splitPhrases('brauchst du, braucht man, braucht ihr, nimmst du, nehme ich'),
   creditLabels: splitPhrases('Foto, Fotos, Bild'),
   liquids: splitPhrases('Wasser, Milch, Brühe, Fond, Öl, Wein, Saft'),
   connectives: splitPhrases('und, oder, mit, zum, zur, für, der, die, das, den, dem, von, fein, grob'),
@@ -93,16 +104,16 @@ export const DE_RECIPE_TEXT = {
     und, mit, die, der, den, das, für, EL, TL, Prise, Salz, Mehl, Eier, Zucker, Milch, Minuten, Pfeffer, Zwiebel,
     Zwiebeln, Wasser, etwas, Zutaten`),
   methodWords: splitPhrases(`
-    alles, dann, danach, anschließend, zuerst, Schluss, dazu, rein, drauf, drüber, darüber, Ofen, Backofen, Kühlschrank`),
-  adverbs: [],
-  verbs: splitPhrases(`
-    arbeit, back, brat, bräun, bring, bröckel, brösel, dämpf, deck, drück, dünst, entfern, entkern, fett, form, füg,
-    füll, gar, geb, gieß, grill, hack, heb, heiz, hitz, hobel, kipp, klopf, knet, koch, köchel, kühl, lass, leg, lös,
-    lösch, mach, meng, misch, mix, nehm, pfeffer, pinsel, press, putz, quirl, raspel, reib, richt, roll, röst, rühr,
-    salz, schäl, schicht, schieb, schlag, schließ, schmeck, schmelz, schmor, schneid, schütt, schwitz, setz, sieb,
-    spül, stampf, stäub, stech, stell, streich, streu, stürz, teil, träufel, trenn, tropf, wärm, wasch, weich, wend,
-    wickel, würfel, würz, zerkleiner, zieh, zupf, panier, pürier`),
+    alles, dann, danach, anschließend, zuerst, Schluss, dazu, rein, drauf, drüber, darüber, drunter, zuletzt, kommt,
+    kommen, wenn, wird, werden, muss, soll, über Nacht, Ofen, Backofen, Kühlschrank`),
+  remarkWords: splitPhrases('zum, zur, z., für, fürs, nach, oder, aus, evtl., optional, wer, von, vom'),
+  clauseWordSource: 'ins?|im|aufs?|bis|bei|nicht|ist|sind|man|darf|erst|noch|den',
+  adverbs: splitPhrases('dann, danach, nun, jetzt, zuerst, du, ich'),
+  // "schäle", "verrühre", "du kochst"
+  leadingVerbs: [
+    ...splitPhrases('gib, gibst, nimm, nimmst, lass, lässt'),
+    ...VERB_STEMS.flatMap(stem => [`${stem}e`, `be${stem}e`, `er${stem}e`, `ver${stem}e`, `${stem}st`, `${stem}est`]),
+  ],
   // "rühren" and "erhitzen" have a listed stem. "abseihen" and "tranchieren" are verbs by their form.
-  buildFinalVerbSource: stem =>
-    `(?:be|er|ein|rein|zu|uber|klein)?${stem}(?:en|(?<=e[lr])n)|${VERB_PREFIX}(?!ge..*[^b]en)[a-z]{3,}e[lr]?n|[a-z]{4,}ieren`,
+  finalVerbSource: `(?:be|er|ein|rein|zu|uber|klein)?${buildPhraseSource(VERB_STEMS)}(?:en|(?<=e[lr])n)|${VERB_PREFIX}(?!ge..*[^b]en)[a-z]{3,}e[lr]?n|[a-z]{4,}ieren`,
 }

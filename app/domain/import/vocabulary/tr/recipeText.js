@@ -1,4 +1,11 @@
+import { buildPhraseSource } from '../../../quantity/textScanning'
 import { splitPhrases } from '../../../text/splitText'
+
+const VERB_STEMS = splitPhrases(`
+  aç, al, aktar, at, bekle, beklet, bırak, böl, çek, çevir, çıkar, çırp, demle, dilimle, dinlendir, diz, doğra,
+  doldur, dök, ed, ekle, erit, ez, geçir, gezdir, haşla, hazırla, ısıt, ıslat, kapat, karıştır, kat, kavur, kayna,
+  kaynat, kes, kır, kızart, koy, piş, pişir, rendele, sar, serp, serpiştir, sık, soğut, sotele, soy, sür, süsle, süz,
+  ver, yağla, yap, yay, yerleştir, yıka, yoğur, harmanla, dinlen, kızar, yuvarla, tuzla, batır, bula, ört, indir, yak, öldür, fırınla, ov`)
 
 export const TR_RECIPE_TEXT = {
   ingredientHeadings: splitPhrases(`
@@ -12,12 +19,12 @@ export const TR_RECIPE_TEXT = {
   equipmentHeadings: splitPhrases('ekipman, ekipmanlar, … gereçler'),
   asideHeadings: splitPhrases('… besin değerleri …, … besin değeri, … videosu, etiketler …, kategoriler …'),
   endHeadings: splitPhrases(`
-    yorumlar, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
+    yorumlar, yorumunuz, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
     … tarifi denediniz …`),
   sources: [],
   greetings: splitPhrases(`
-    merhaba …, selam …, canım, tabii, teşekkürler …, teşekkür ederim …, sağ ol …, öptüm …, öpüyorum …, sevgiler …,
-    kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …, … tarif şöyle, işte tarif …`),
+    merhaba …, selam …, canım …, kızım …, oğlum …, yavrum …, tamam …, tabii, teşekkürler …, teşekkür ederim …, sağ ol …, öptüm …, öpüyorum …, sevgiler …,
+    kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …, bu kadar, … tarif şöyle, işte tarif …`),
   mailHeaders: splitPhrases('kimden, konu, tarih'),
   buttons: splitPhrases(`
     ara, menü, yanıtla, devamı, yazdır, kaydet, paylaş, beğen, beğeni, yorum, oy, yorum yap, giriş yap, tarife git,
@@ -29,11 +36,13 @@ export const TR_RECIPE_TEXT = {
   teasers: splitPhrases('… ilginizi çekebilir …, bunu da deneyin …'),
   fillers: splitPhrases('tarif, tarifi, tarifin, bu, ve, için'),
   ungroupedHeadings: ['Diğer malzemeler'],
-  groupLabels: splitPhrases('… için, üzerine, üzeri, arasına, içine'),
+  groupLabels: splitPhrases('… için, üzerine, üzeri, üstüne, yanına, arasına, içine'),
   partNames: splitPhrases('harcı, harç, hamur, hamuru, şerbeti, şerbet, sos, sosu, kreması, terbiyesi'),
   staples: splitPhrases(`
     tuz, karabiber, yağ, zeytinyağı, tereyağı, su, şeker, un, biber, susam, maydanoz, nane, kekik, kimyon, soya`),
-  vagueAmounts: splitPhrases('biraz, bir tutam, tutam, aldığı kadar, yeteri kadar'),
+  vagueAmounts: splitPhrases(
+    'biraz, bolca, az, bir tutam, tutam, aldığı kadar, yeteri kadar, alabildiği kadar, göz kararı',
+  ),
   metadataLabels: splitPhrases('yazar, şef, kategori, zorluk, güncelleme'),
   nutrients: splitPhrases('kalori, karbonhidrat, enerji'),
   yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon, servis'),
@@ -65,21 +74,21 @@ export const TR_RECIPE_TEXT = {
   chapterNames: splitPhrases(`
     bölüm …, çorbalar, salatalar, mezeler, zeytinyağlılar, … yemekleri, ana yemekler, pilavlar, hamur işleri, tatlılar`),
   titlePrefixes: splitPhrases('başlık:, tarif:'),
+  titleSuffixes: splitPhrases('için, için malzemeler, için gerekenler, malzemeleri, şöyle'),
   creditLabels: ['fotoğraf'],
   liquids: splitPhrases('su, suyu, süt, yağ'),
   connectives: splitPhrases('ve, veya, ile, bir, ince'),
   commonWords: splitPhrases(`
     ve, ile, bir, için, adet, kaşığı, kaşık, bardağı, bardak, su, tuz, un, yumurta, şeker, süt, dakika, soğan,
     malzemeler`),
-  methodWords: splitPhrases('sonra, hepsini, ateşte, fırında, fırına, tencereye, tepsiye, dolapta'),
+  methodWords: splitPhrases(`
+    önce, sonra, en son, hepsi, hepsini, iyice, ateşte, ocakta, tavada, fırında, fırına, tencereye, tepsiye, dolapta, dolaba`),
+  remarkWords: splitPhrases('için, veya, ya da, isteğe, isteyen, arzuya, varsa'),
+  // Case endings and converbs: "naneyi", "yağında", "eklenip", "sararınca"
+  clauseWordSource: '.{3,}(?:[ae]y[aei]|[iu]n[iu]|[iu]nd[ae]|[iu]nc[ae]|[iu]p|[ae]r[ae]k|m[ae]d[ae]n)',
   adverbs: [],
-  verbs: splitPhrases(`
-    aç, al, aktar, at, bekle, beklet, bırak, böl, çek, çevir, çıkar, çırp, demle, dilimle, dinlendir, diz, doğra,
-    doldur, dök, ed, ekle, erit, ez, geçir, gezdir, haşla, hazırla, ısıt, ıslat, kapat, karıştır, kat, kavur, kayna,
-    kaynat, kes, kır, kızart, koy, piş, pişir, rendele, sar, serp, serpiştir, sık, soğut, sotele, soy, sür, süsle, süz,
-    ver, yağla, yap, yay, yerleştir, yıka, yoğur`),
+  leadingVerbs: [],
   // "ekle", "eklenir" and "eklersin" have a listed stem. "ufalayın" and "eziyoruz" are verbs by their form. The bare
   // stems "at" and "soy" are also English words.
-  buildFinalVerbSource: stem =>
-    `${stem}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!^at|^soy))|[a-z]{2,}(?:y[iu]n|[iu]n[iu]z|[ae]lim|yor(?:u[zm]|sun))`,
+  finalVerbSource: `${buildPhraseSource(VERB_STEMS)}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!^at|^soy))|[a-z]{2,}(?:y[iu]n|[iu]n[iu]z|[ae]lim|[ael]c[ae]k(?:sin)?|[ae]rsin|yor(?:u[zm]|sun))`,
 }
