@@ -1,6 +1,6 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -10,20 +10,27 @@ import HingeShadow from '../components/layout/HingeShadow'
 import ScreenFooter from '../components/layout/ScreenFooter'
 import ScreenFrame from '../components/layout/ScreenFrame'
 import ScreenHeader from '../components/layout/ScreenHeader'
+import { getCriterionLabel } from '../components/library/filterLabels'
 import ResultList from '../components/library/ResultList'
 import SearchControls from '../components/library/SearchControls'
+import SearchField from '../components/library/SearchField'
 import RecipeView from '../components/recipe/RecipeView'
 import { useAppStores } from '../context/AppContext'
 import { usePalette } from '../context/PaletteContext'
+import { SHEET_CRITERIA } from '../domain/search/recipeFilters'
+import { RecipeList } from '../store/library/RecipeList'
 import { GUTTER } from '../style/tokens'
 
 const MAX_LIST_WIDTH = 400
 const MIN_THREE_COLUMN_WIDTH = 1100
 
-function getTitleKey({ chapter, isFavorite, isUserRecipe }) {
-  if (isUserRecipe) return 'library.myRecipes'
-  if (isFavorite) return 'library.favorites'
-  return chapter ? `chapters.${chapter}` : 'library.allRecipes'
+function getTitle({ criteria, collection }, { t, language }) {
+  if (collection) return collection.name[language]
+  if (criteria.isUserRecipe) return t('library.myRecipes')
+  if (criteria.isFavorite) return t('library.favorites')
+  if (criteria.chapter) return t(`chapters.${criteria.chapter}`)
+  const name = SHEET_CRITERIA.find(criterionName => criteria[criterionName])
+  return name ? getCriterionLabel(name, criteria[name], t) : t('library.allRecipes')
 }
 
 function SearchResultsScreen({ navigation, route }) {
@@ -33,15 +40,14 @@ function SearchResultsScreen({ navigation, route }) {
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
   const { focusesSearch, ...initialCriteria } = route.params
-  const [criteria, setCriteria] = useState(initialCriteria)
+  const [list] = useState(() => new RecipeList({ library, catalog }, initialCriteria))
   const [selectedId, setSelectedId] = useState(null)
-  const updateCriteria = useCallback(changes => setCriteria(current => ({ ...current, ...changes })), [])
   const clearSelection = () => setSelectedId(null)
 
   const { isWide, verticalCrease: crease, windowSize } = layout
-  const summaries = library.findRecipes(criteria)
-  const collection = catalog.collections.find(({ id }) => id === criteria.collectionId)
-  const shownId = selectedId ?? (isWide ? summaries[0]?.id : null)
+  const title = focusesSearch ? null : getTitle(list, { t, language: i18n.language })
+  const searchField = <SearchField autoFocus={focusesSearch} onChange={list.updateCriteria} />
+  const shownId = selectedId ?? (isWide ? list.firstRecipeId : null)
   // A recipe that was open beside the list stays open, alone, when the window narrows.
   const isListHidden = !isWide && selectedId !== null
   usePreventRemove(isListHidden && isFocused, clearSelection)
@@ -64,24 +70,20 @@ function SearchResultsScreen({ navigation, route }) {
         style={[isWide ? listColumnStyle : styles.fill, isListHidden && styles.hidden]}
       >
         <ScreenHeader
-          title={collection?.name[i18n.language] ?? t(getTitleKey(criteria))}
+          title={title}
+          field={focusesSearch && searchField}
           onBack={navigation.goBack}
           actions={
             <IconButton
               icon='dice-5-outline'
               label={t('library.surpriseMe')}
-              onPress={() => showRecipe(library.pickSurpriseId(criteria))}
+              onPress={() => showRecipe(library.pickSurpriseId(list.criteria))}
             />
           }
         />
-        <SearchControls criteria={criteria} autoFocus={focusesSearch} onChange={updateCriteria} />
-        <ResultList
-          summaries={summaries}
-          criteria={criteria}
-          collection={collection}
-          selectedId={shownId}
-          onOpenRecipe={showRecipe}
-        />
+        {!focusesSearch && <View style={styles.field}>{searchField}</View>}
+        <SearchControls list={list} title={title} />
+        <ResultList list={list} selectedId={shownId} onOpenRecipe={showRecipe} />
         {!shownId && <ScreenFooter />}
       </View>
       {shownId && (
@@ -101,6 +103,7 @@ function SearchResultsScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row' },
   fill: { flex: 1 },
+  field: { paddingHorizontal: GUTTER, paddingTop: 10 },
   // With display: 'none', FlashList would measure its rows as empty and iOS would discard the scroll position.
   hidden: { position: 'absolute', width: '100%', height: '100%', opacity: 0, pointerEvents: 'none' },
 })

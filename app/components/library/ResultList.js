@@ -1,73 +1,76 @@
 import { FlashList } from '@shopify/flash-list'
+import { reaction } from 'mobx'
 import { observer } from 'mobx-react-lite'
-import { useEffect, useRef } from 'react'
+import { useCallback, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { formatRecipeCount } from '../../i18n/formatters'
-import { GUTTER, RADIUS } from '../../style/tokens'
+import { GUTTER } from '../../style/tokens'
 import AppText from '../core/AppText'
-import Emblem from '../core/Emblem'
-import EmptyState from '../core/EmptyState'
-import Material from '../core/Material'
-import CatalogStatus from './CatalogStatus'
 import RecipeRow from './RecipeRow'
+import { HiddenRecipesButton, NoResults, ResultHeader } from './ResultStatus'
 
 // FlashList would otherwise scroll to keep a previously visible row in view when the ranking changes.
 const CONTENT_POSITION_OPTIONS = { disabled: true }
 
-const NoResults = observer(function NoResults({ query }) {
-  const { t } = useTranslation()
-  const { library, catalog } = useAppStores()
-  if (catalog.isSeeding) return null
-  if (query && !library.hasUnfilteredMatch(query)) {
-    return (
-      <EmptyState icon='magnify' title={t('library.noIngredientMatch')} message={t('library.noIngredientMatchHint')} />
-    )
-  }
-  return (
-    <EmptyState icon='filter-outline' title={t('library.noFilterMatch')} message={t('library.noFilterMatchHint')} />
-  )
-})
+const isHeading = item => 'usedCount' in item
+const getItemType = item => (isHeading(item) ? 'heading' : 'recipe')
+const getItemKey = item => (isHeading(item) ? `heading ${item.usedCount}` : item.id)
 
-function ResultList({ summaries, criteria, collection, selectedId, onOpenRecipe }) {
-  const { t, i18n } = useTranslation()
+function PartialMatchHeading({ usedCount, foodCount }) {
+  const { t } = useTranslation()
+  return (
+    <AppText role='heading' variant='label' tone='secondaryText' style={styles.heading}>
+      {t('search.usesFoods', { usedCount, foodCount })}
+    </AppText>
+  )
+}
+
+/** `onOpenRecipe` must keep its identity while the query changes. */
+function ResultList({ list, selectedId, onOpenRecipe }) {
+  const { library } = useAppStores()
   const listRef = useRef(null)
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false })
-  }, [criteria])
+    const scrollToStart = () => listRef.current.scrollToOffset({ offset: 0, animated: false })
+    return reaction(() => ({ ...list.criteria, filters: library.filters }), scrollToStart)
+  }, [list, library])
 
-  const header = (
-    <View style={styles.header}>
-      <CatalogStatus />
-      {collection && (
-        <Material kind='iron' style={styles.collection}>
-          <Emblem collectionEmblem={collection.emblem} size={60} />
-          <AppText variant='subtitle' style={styles.description}>
-            {collection.description[i18n.language]}
-          </AppText>
-        </Material>
-      )}
-      {summaries.length > 0 && (
-        <AppText variant='caption' tone='secondaryText' accessibilityLiveRegion='polite'>
-          {formatRecipeCount(summaries.length, { t, language: i18n.language })}
-        </AppText>
-      )}
-    </View>
+  const renderItem = useCallback(
+    ({ item }) =>
+      isHeading(item) ? (
+        <PartialMatchHeading {...item} />
+      ) : (
+        <RecipeRow
+          summary={item}
+          detail={list.describePartialMatch(item)}
+          isSelected={item.id === selectedId}
+          onPress={onOpenRecipe}
+        />
+      ),
+    [list, selectedId, onOpenRecipe],
+  )
+  const statusProps = useMemo(
+    () => ({
+      ListHeaderComponent: <ResultHeader list={list} />,
+      ListEmptyComponent: <NoResults list={list} />,
+      ListFooterComponent: <HiddenRecipesButton list={list} />,
+    }),
+    [list],
   )
 
   return (
     <FlashList
       ref={listRef}
-      data={summaries}
-      keyExtractor={summary => summary.id}
-      renderItem={({ item }) => (
-        <RecipeRow summary={item} isSelected={item.id === selectedId} onPress={onOpenRecipe} style={styles.row} />
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<NoResults query={criteria.query} />}
+      testID='result-list'
+      data={list.items}
+      // The detail of a row depends on the query only where there are partial matches.
+      extraData={list.results.foodCount > 0 && list.results}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      {...statusProps}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
@@ -78,10 +81,7 @@ function ResultList({ summaries, criteria, collection, selectedId, onOpenRecipe 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  header: { gap: 8, paddingBottom: 8 },
-  collection: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, borderRadius: RADIUS },
-  description: { flex: 1 },
-  row: { marginBottom: 8 },
+  heading: { paddingTop: 10, paddingBottom: 4 },
 })
 
 export default observer(ResultList)

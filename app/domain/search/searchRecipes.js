@@ -1,55 +1,72 @@
-import { QUICK_MAX_MINUTES } from '../recipe/enums'
-import { splitQueryWords } from './createSearchKey'
-import { matchQueryWord } from './matchQueryWord'
+import { listCorrections, splitCompound } from './listCorrections'
+import { getLevelsByEntry, LEVELS, matchPhrase, matchTerms } from './matchTerms'
+import { rankRecipes } from './rankRecipes'
+import { splitTokens } from './searchWords'
 
-// The rank of one query word. Rows are its match level in the title, and columns that in the ingredients: none, part of
-// a word, prefix, whole word. A recipe's rank is the sum over the query's words; lower ranks come first.
-const RANKS_BY_MATCH_LEVEL = [
-  [null, 6, 5, 2],
-  [4, 4, 4, 1],
-  [3, 3, 3, 1],
-  [0, 0, 0, 0],
-]
+// These bound the work for a pasted paragraph.
+const MAX_TOKEN_COUNT = 24
+const MAX_CORRECTION_COUNT = 2
 
-/** Returns null unless every word matches the summary at `index`. */
-function getRank(wordMatches, index) {
-  let rank = 0
-  for (let wordIndex = 0; wordIndex < wordMatches.length; wordIndex++) {
-    const { titleLevels, ingredientLevels } = wordMatches[wordIndex]
-    const wordRank = RANKS_BY_MATCH_LEVEL[titleLevels[index]][ingredientLevels[index]]
-    if (wordRank === null) return null
-    rank += wordRank
-  }
-  return rank
-}
+const getBestScore = ranking => ranking.groups[0]?.score ?? -Infinity
 
-function rankSummaries({ summaries, titleOrder }, wordMatches) {
-  const summariesByRank = []
-  titleOrder.forEach(index => {
-    const rank = getRank(wordMatches, index)
-    if (rank === null) return
-    summariesByRank[rank] ??= []
-    summariesByRank[rank].push(summaries[index])
+/** Returns `search` with the replacement for the unknown `token` that gives the best first result. */
+function replaceUnknownToken(searchIndex, search, token) {
+  const compoundParts = splitCompound(searchIndex, token)
+  const replacements = listCorrections(searchIndex, token).map(corrected => ({
+    tokens: [corrected],
+    corrections: [{ typed: token.text, corrected: corrected.text }],
+  }))
+  if (compoundParts) replacements.unshift({ tokens: compoundParts, corrections: [] })
+
+  const candidates = replacements.map(replacement => {
+    const tokens = search.tokens.flatMap(other => (other.word === token.word ? replacement.tokens : other))
+    const ranking = rankRecipes(searchIndex, matchTerms(searchIndex, tokens))
+    return { tokens, ranking, corrections: [...search.corrections, ...replacement.corrections] }
   })
-  return [].concat(...Object.values(summariesByRank))
+  const selectBetter = (best, other) => (getBestScore(other.ranking) > getBestScore(best.ranking) ? other : best)
+  return candidates.length > 0 ? candidates.reduce(selectBetter) : search
 }
 
-function createPredicates(searchIndex, filters) {
-  const { chapter, collectionId, recipeIds, isUserRecipe, isQuick, isVegetarian, isPorkFree } = filters
-  return [
-    chapter && (summary => summary.chapter === chapter),
-    collectionId && (summary => summary.chefCollectionId === collectionId),
-    recipeIds && (summary => recipeIds.has(summary.id)),
-    isUserRecipe && (summary => summary.source !== 'builtin'),
-    isQuick && (summary => summary.totalMinutes !== null && summary.totalMinutes <= QUICK_MAX_MINUTES),
-    isVegetarian && searchIndex.isVegetarian,
-    isPorkFree && searchIndex.isPorkFree,
-  ].filter(Boolean)
+const createUnrankedResult = summaries => ({
+  sections: [{ missingCount: 0, summaries }],
+  corrections: [],
+  foodCount: 0,
+  listUsedFoods: () => [],
+})
+
+/**
+ * `searchIndex` has `summaries`, `indexesByRecipeId`, their `defaultOrder`, complete `wordIndexes` and a `language`.
+ * Returns `sections` of `{ missingCount, summaries }`, where `missingCount` of the query's `foodCount` foods are not
+ * used, and the `corrections` of typos as `{ typed, corrected }`.
+ */
+export function searchRecipes(searchIndex, query) {
+  if (query.trim() === '') return createUnrankedResult(searchIndex.defaultOrder.map(index => searchIndex.summaries[index]))
+
+  const tokens = splitTokens(query).slice(0, MAX_TOKEN_COUNT)
+  const terms = matchTerms(searchIndex, tokens)
+  if (terms.length === 0) return createUnrankedResult([])
+
+  const unknownTerms = terms.filter(term => term.matches.length === 0).slice(0, MAX_CORRECTION_COUNT)
+  let search = { tokens, corrections: [], ranking: null }
+  for (const term of unknownTerms) search = replaceUnknownToken(searchIndex, search, term.tokens[0])
+
+  const { groups, foodCount, listUsedFoods } = search.ranking ?? rankRecipes(searchIndex, terms)
+  const sections = Array.from(new Set(groups.map(group => group.missingCount)), missingCount => {
+    const sectionGroups = groups.filter(group => group.missingCount === missingCount)
+    return { missingCount, summaries: [].concat(...sectionGroups.map(group => group.summaries)) }
+  })
+  return { sections, corrections: search.corrections, foodCount, listUsedFoods }
 }
 
-/** Returns the summaries that pass every filter and match every word of `query`, best match first. */
-export function searchRecipes(searchIndex, { query = '', language, ...filters }) {
-  const wordMatches = splitQueryWords(query).map(word => matchQueryWord(searchIndex, word, language))
-  const summaries = rankSummaries(searchIndex, wordMatches)
-  return createPredicates(searchIndex, filters).reduce((matches, predicate) => matches.filter(predicate), summaries)
+/** Returns the foods of the dictionary that match `query`: whole words first, and then the most used. */
+export function searchFoods(searchIndex, query) {
+  const words = splitTokens(query).flatMap(token => token.word || [])
+  if (words.length === 0) return []
+
+  const matches = [...getLevelsByEntry(matchPhrase(searchIndex, words.slice(0, MAX_TOKEN_COUNT)))]
+    .filter(([entry]) => entry.food)
+    .map(([{ food, recipeIndexes }, level]) => ({ food, level, useCount: recipeIndexes.length }))
+    .sort((first, second) => second.level - first.level || second.useCount - first.useCount)
+  const minLevel = matches[0]?.level === LEVELS.word ? LEVELS.start : LEVELS.part
+  return [...new Set(matches.filter(match => match.level >= minLevel).map(match => match.food))]
 }

@@ -1,48 +1,60 @@
-import { compareShallow, computed, computedStruct } from 'mobx'
+import { computed, computedStruct } from 'mobx'
 
-import { buildSearchIndex } from '../../domain/search/buildSearchIndex'
-import { buildSearchSegment, createFoodKeys } from '../../domain/search/buildSearchSegment'
 import { pickRandomRecipe } from '../../domain/search/pickRandomRecipe'
-import { searchRecipes } from '../../domain/search/searchRecipes'
+import { createRecipeFilter, isPersonalList, narrowRecipes } from '../../domain/search/recipeFilters'
+import { sortRecipes } from '../../domain/search/sortRecipes'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 
+const CLEARED_FILTERS = { isQuick: false, isVegetarian: false, isPorkFree: false, excludedFamilies: [], excludedFoodIds: [] }
+
+const countSummaries = sections => sections.reduce((count, section) => count + section.summaries.length, 0)
+
+const mapSections = (sections, mapSummaries) =>
+  sections
+    .map(section => ({ ...section, summaries: mapSummaries(section.summaries) }))
+    .filter(section => section.summaries.length > 0)
+
+/**
+ * Lists of recipes. `filters` are saved and apply to every list but Favorites and My Recipes. `criteria` belong to one
+ * list: `query`, `chapter`, `collectionId`, `cuisine`, `kind`, `tag` (a name), `isFavorite`, `isUserRecipe`, `isQuick`,
+ * `sortOrder`, and `showsHidden`, which suspends the filters.
+ */
 export class LibraryStore {
   #lastPickId = null
   #dependencies
 
-  constructor({ services, messages, settings, recipes, annotations }) {
-    this.#dependencies = { services, messages, settings, recipes, annotations }
-    makeStoreObservable(this, {
-      filters: computedStruct,
-      builtinSummaries: computed({ equals: compareShallow }),
-      searchIndex: computed({ keepAlive: true }),
-    })
+  constructor(dependencies) {
+    this.#dependencies = dependencies
+    makeStoreObservable(this, { filters: computedStruct, hiddenSummaries: computed({ keepAlive: true }) })
   }
 
-  get foodKeysById() {
-    const { services, settings } = this.#dependencies
-    return createFoodKeys(services.foods, settings.language)
-  }
-
-  get builtinSegment() {
-    return buildSearchSegment(this.builtinSummaries, this.foodKeysById, this.#dependencies.settings.language)
-  }
-
-  // User recipes have their own segment, so that saving one does not index the catalog again.
-  get searchIndex() {
-    const { services, settings } = this.#dependencies
-    const userSegment = buildSearchSegment(this.userSummaries, this.foodKeysById, settings.language)
-    return buildSearchIndex([this.builtinSegment, userSegment], services.foods)
-  }
-
-  /** These apply to every list and to Surprise Me. */
   get filters() {
-    const { isQuick, isVegetarian, isPorkFree } = this.#dependencies.settings.values
-    return { isQuick, isVegetarian, isPorkFree }
+    const { values } = this.#dependencies.settings
+    return Object.fromEntries(Object.keys(CLEARED_FILTERS).map(name => [name, values[name]]))
   }
 
   get hasActiveFilter() {
-    return Object.values(this.filters).includes(true)
+    return Object.values(this.filters).flat().some(Boolean)
+  }
+
+  /** A backup from another version can name foods that this dictionary lacks. */
+  get excludedFoods() {
+    return this.filters.excludedFoodIds.map(this.#dependencies.foodIndex.getFood).filter(Boolean)
+  }
+
+  get recipeFilter() {
+    return createRecipeFilter(this.filters, this.#dependencies.services.foods)
+  }
+
+  get hiddenSummaries() {
+    if (!this.hasActiveFilter) return new Set()
+    const { isAllowed } = this.recipeFilter
+    return new Set(this.#dependencies.searchIndex.summaries.filter(summary => !isAllowed(summary)))
+  }
+
+  /** Every recipe that fits the saved filters. */
+  get filteredSummaries() {
+    return this.#removeHidden(this.#dependencies.searchIndex.summaries)
   }
 
   get favoriteSummaries() {
@@ -50,39 +62,79 @@ export class LibraryStore {
     return recipes.getSummaries([...annotations.favoriteIds])
   }
 
-  get builtinSummaries() {
-    return [...this.#dependencies.recipes.summariesById.values()].filter(summary => summary.source === 'builtin')
-  }
-
   /** Most recently changed first. */
   get userSummaries() {
-    return [...this.#dependencies.recipes.summariesById.values()]
-      .filter(summary => summary.source !== 'builtin')
-      .sort((first, second) => second.updatedAt - first.updatedAt)
+    return [...this.#dependencies.searchIndex.userSummaries].sort((first, second) => second.updatedAt - first.updatedAt)
+  }
+
+  get cuisineIds() {
+    return [...new Set(this.#dependencies.searchIndex.builtinSummaries.map(summary => summary.cuisine))].filter(Boolean)
+  }
+
+  /** Returns the foods of a recipe that the diet or "Leave out" excludes. */
+  listConflictingFoods(summary) {
+    return this.hasActiveFilter ? this.recipeFilter.listConflictingFoods(summary) : []
   }
 
   toggleFilter(filterName) {
     return this.#dependencies.settings.updateSettings({ [filterName]: !this.filters[filterName] })
   }
 
-  /** `criteria` may have `query`, `chapter`, `collectionId`, `isFavorite` and `isUserRecipe`. */
-  findRecipes({ isFavorite, ...criteria }) {
-    const { settings, annotations } = this.#dependencies
-    const recipeIds = isFavorite ? annotations.favoriteIds : null
-    return searchRecipes(this.searchIndex, { ...criteria, ...this.filters, recipeIds, language: settings.language })
+  /** `filterName` is 'excludedFamilies' or 'excludedFoodIds'. */
+  setExcluded(filterName, ids, isExcluded) {
+    const otherIds = this.filters[filterName].filter(id => !ids.includes(id))
+    return this.#dependencies.settings.updateSettings({ [filterName]: isExcluded ? [...otherIds, ...ids] : otherIds })
   }
 
-  hasUnfilteredMatch(query) {
-    return searchRecipes(this.searchIndex, { query, language: this.#dependencies.settings.language }).length > 0
+  async clearFilters() {
+    const { messages, settings } = this.#dependencies
+    const { filters } = this
+    if (!this.hasActiveFilter || !(await settings.updateSettings(CLEARED_FILTERS))) return
+    messages.showMessage('filters.cleared', { onUndo: () => settings.updateSettings(filters) })
   }
 
-  pickSurpriseId(criteria) {
-    const pick = pickRandomRecipe(this.findRecipes(criteria), this.#lastPickId, Math.random())
-    if (!pick) {
-      this.#dependencies.messages.showError('library.noFilterMatch')
-      return null
+  /** Returns the result of searchRecipes, filtered and sorted, with the `hiddenCount` of the saved filters. */
+  getResults({ query = '', sortOrder, showsHidden, ...criteria }) {
+    const { settings, annotations, tags, history, searchIndex } = this.#dependencies
+    const idSets = [
+      criteria.isFavorite && annotations.favoriteIds,
+      criteria.tag && (tags.findTag(criteria.tag)?.recipeIds ?? new Set()),
+    ].filter(Boolean)
+    const { ratingsByRecipeId } = annotations
+    const sortContext = { language: settings.language, ratingsByRecipeId, datesByRecipeId: history.datesByRecipeId }
+
+    const results = searchIndex.searchRecipes(query)
+    const matching = mapSections(results.sections, summaries => narrowRecipes(summaries, { ...criteria, idSets }))
+    const isFiltered = !showsHidden && !isPersonalList(criteria)
+    const visible = isFiltered ? mapSections(matching, summaries => this.#removeHidden(summaries)) : matching
+    return {
+      ...results,
+      sections: mapSections(visible, summaries => sortRecipes(summaries, sortOrder, sortContext)),
+      recipeCount: countSummaries(visible),
+      hiddenCount: countSummaries(matching) - countSummaries(visible),
+      hasQueryMatch: query.trim() === '' || countSummaries(results.sections) > 0,
     }
-    this.#lastPickId = pick.id
-    return pick.id
+  }
+
+  findRecipes(criteria) {
+    return [].concat(...this.getResults(criteria).sections.map(section => section.summaries))
+  }
+
+  /** Picks among the recipes that use the most of the query's foods. */
+  pickSurpriseId(criteria) {
+    const { messages, catalog } = this.#dependencies
+    const [bestSection] = this.getResults(criteria).sections
+    if (bestSection) {
+      this.#lastPickId = pickRandomRecipe(bestSection.summaries, this.#lastPickId, Math.random()).id
+      return this.#lastPickId
+    }
+    if (catalog.isSeeding) messages.showMessage('search.stillLoading', { icon: 'timer-sand' })
+    else messages.showError(catalog.hasSeedFailed ? 'library.seedFailed' : 'library.noFilterMatch')
+    return null
+  }
+
+  #removeHidden(summaries) {
+    const { hiddenSummaries } = this
+    return hiddenSummaries.size === 0 ? summaries : summaries.filter(summary => !hiddenSummaries.has(summary))
   }
 }

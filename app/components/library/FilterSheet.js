@@ -1,0 +1,131 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { useAppStores } from '../../context/AppContext'
+import { FOOD_FAMILIES } from '../../domain/food/foodFamilies'
+import { DISH_KINDS } from '../../domain/recipe/enums'
+import { SHEET_CRITERIA } from '../../domain/search/recipeFilters'
+import { sortByKey } from '../../domain/search/sortRecipes'
+import { foldText } from '../../domain/text/foldText'
+import { formatRecipeCount } from '../../i18n/formatters'
+import AppButton from '../core/AppButton'
+import AppText from '../core/AppText'
+import ButtonRow from '../core/ButtonRow'
+import Chip from '../core/Chip'
+import PickerChip from '../core/PickerChip'
+import Sheet from '../core/Sheet'
+import ExcludedFoodSheet from './ExcludedFoodSheet'
+import FilterChip from './FilterChip'
+import { capitalizeLabel, getCriterionLabel, getFoodLabel } from './filterLabels'
+
+function ChipGroup({ label, children }) {
+  return (
+    <View style={styles.group}>
+      <AppText role='heading' variant='label' tone='secondaryText'>
+        {label}
+      </AppText>
+      <View style={styles.chips}>{children}</View>
+    </View>
+  )
+}
+
+const ExclusionChips = observer(function ExclusionChips() {
+  const { t, i18n } = useTranslation()
+  const { library } = useAppStores()
+  const [isFoodSheetOpen, setFoodSheetOpen] = useState(false)
+
+  function renderChip(filterName, id, label) {
+    const isExcluded = library.filters[filterName].includes(id)
+    return (
+      <Chip
+        key={id}
+        role='checkbox'
+        icon={isExcluded ? 'cancel' : null}
+        label={capitalizeLabel(label, i18n.language)}
+        isSelected={isExcluded}
+        onPress={() => library.setExcluded(filterName, [id], !isExcluded)}
+      />
+    )
+  }
+
+  return (
+    <ChipGroup label={t('filters.leaveOut')}>
+      {FOOD_FAMILIES.map(family => renderChip('excludedFamilies', family, t(`foodFamilies.${family}`)))}
+      {library.excludedFoods.map(food => renderChip('excludedFoodIds', food.id, getFoodLabel(food, i18n.language)))}
+      <Chip icon='plus' label={t('filters.anotherFood')} onPress={() => setFoodSheetOpen(true)} />
+      {isFoodSheetOpen && <ExcludedFoodSheet onDismiss={() => setFoodSheetOpen(false)} />}
+    </ChipGroup>
+  )
+})
+
+const CriteriaChips = observer(function CriteriaChips({ criteria, onChange }) {
+  const { t } = useTranslation()
+  const { library, tags } = useAppStores()
+  const optionsByName = {
+    cuisine: sortByKey(library.cuisineIds, cuisine => foldText(getCriterionLabel('cuisine', cuisine, t))),
+    kind: DISH_KINDS,
+    tag: tags.sortedTags.map(tag => tag.name),
+  }
+
+  return (
+    <ChipGroup label={t('filters.narrow')}>
+      {SHEET_CRITERIA.filter(name => optionsByName[name].length > 0 || criteria[name]).map(name => (
+        <PickerChip
+          key={name}
+          title={t(`filters.${name}`)}
+          options={[null, ...optionsByName[name]]}
+          value={criteria[name] ?? null}
+          getOptionLabel={value => getCriterionLabel(name, value, t)}
+          isSelected={Boolean(criteria[name])}
+          onChange={value => onChange({ [name]: value })}
+        />
+      ))}
+    </ChipGroup>
+  )
+})
+
+/** Every choice applies at once. `onChange` receives those that belong to `criteria`; the others are saved. */
+function FilterSheet({ criteria, onChange, onConfirm, onDismiss }) {
+  const { t, i18n } = useTranslation()
+  const { library } = useAppStores()
+  const recipes = formatRecipeCount(library.getResults(criteria).recipeCount, { t, language: i18n.language })
+
+  function clearFilters() {
+    onChange(Object.fromEntries(SHEET_CRITERIA.map(name => [name, null])))
+    onDismiss()
+    return library.clearFilters()
+  }
+
+  return (
+    <Sheet title={t('filters.title')} onDismiss={onDismiss}>
+      <ChipGroup label={t('filters.diet')}>
+        <FilterChip filterName='isVegetarian' />
+        <FilterChip filterName='isPorkFree' />
+      </ChipGroup>
+      <ExclusionChips />
+      <AppText variant='caption' tone='secondaryText'>
+        {t('filters.leaveOutHint')}
+      </AppText>
+      <CriteriaChips criteria={criteria} onChange={onChange} />
+      <ButtonRow style={styles.buttons}>
+        <AppButton
+          variant='tonal'
+          label={t('filters.clear')}
+          disabled={!library.hasActiveFilter && !SHEET_CRITERIA.some(name => criteria[name])}
+          onPress={clearFilters}
+        />
+        <AppButton label={t('filters.showResults', { recipes })} onPress={onConfirm} />
+      </ButtonRow>
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  buttons: { marginTop: 6 },
+})
+
+export default observer(FilterSheet)

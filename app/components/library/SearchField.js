@@ -1,0 +1,46 @@
+import debounce from 'lodash.debounce'
+import { useEffect, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import IconButton from '../core/IconButton'
+import InlineField from '../core/InlineField'
+
+const SEARCH_DEBOUNCE_MS = 150
+const MAX_QUERY_LENGTH = 200
+
+/** `onChange` receives `{ query }` and must keep its identity between renders. */
+export default function SearchField({ autoFocus, onChange }) {
+  const { t } = useTranslation()
+  const [text, setText] = useState('')
+  const publishQuery = useMemo(() => debounce(query => onChange({ query }), SEARCH_DEBOUNCE_MS), [onChange])
+  useEffect(() => publishQuery.cancel, [publishQuery])
+
+  function handleTextChange(nextText) {
+    setText(nextText)
+    publishQuery(nextText)
+  }
+
+  return (
+    <InlineField
+      icon='magnify'
+      label={t('library.searchPlaceholder')}
+      value={text}
+      onChangeText={handleTextChange}
+      autoFocus={autoFocus}
+      autoCapitalize='none'
+      autoCorrect={false}
+      enterKeyHint='search'
+      maxLength={MAX_QUERY_LENGTH}
+    >
+      {text !== '' && (
+        <IconButton
+          icon='close-circle'
+          tone='secondaryText'
+          label={t('library.clearSearch')}
+          onPress={() => handleTextChange('')}
+        />
+      )}
+    </InlineField>
+  )
+}
+

@@ -1,0 +1,31 @@
+const MAX_LISTED_NAME_COUNT = 4
+const TOGGLE_NAMES = ['isQuick', 'isVegetarian', 'isPorkFree']
+
+/** The plural, where a food has one. */
+export const getFoodLabel = (food, language) => food.listName[language] ?? food.names[language].at(-1)
+
+export const capitalizeLabel = (label, language) => label[0].toLocaleUpperCase(language) + label.slice(1)
+
+export function formatFoodList(names, t) {
+  const foods = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')
+  const amount = names.length - MAX_LISTED_NAME_COUNT
+  return amount > 0 ? t('filters.andMore', { foods, amount }) : foods
+}
+
+/** `name` is 'cuisine', 'kind' or 'tag', and a `value` of null stands for any. */
+export function getCriterionLabel(name, value, t) {
+  if (value === null) return t(`filters.any.${name}`)
+  return name === 'tag' ? value : t(`${name === 'kind' ? 'dishKinds' : 'cuisines'}.${value}`)
+}
+
+/** Returns a label for each active one of the saved `filters`, with one for all that is left out. */
+export function listFilterLabels(filters, excludedFoods, { t, language }) {
+  const excludedNames = [
+    ...filters.excludedFamilies.map(family => t(`foodFamilies.${family}`)),
+    ...excludedFoods.map(food => getFoodLabel(food, language)),
+  ]
+  return [
+    ...TOGGLE_NAMES.filter(name => filters[name]).map(name => t(`filters.${name}`)),
+    ...(excludedNames.length > 0 ? [t('filters.without', { foods: formatFoodList(excludedNames, t) })] : []),
+  ]
+}

@@ -1,0 +1,102 @@
+// A match `{ entries, level }` says how well a term of the query matches some entries of the word indexes.
+import { FOOD_VOCABULARY } from '../food/foodVocabulary'
+import { SEARCH_VOCABULARY } from './searchVocabulary'
+import { isIgnoredWord, listBases, listWordForms } from './searchWords'
+
+export const LEVELS = { part: 0, start: 1, word: 2 }
+
+// Shorter words occur inside most others.
+export const MIN_PART_LENGTH = 3
+const MAX_FOOD_WORD_COUNT = 4
+
+export const isFoodEntry = entry => entry.field === 'food' || entry.field === 'product'
+
+/** Returns the entries whose complete text is `words`, in any inflection. */
+export function findNamedEntries({ wordIndexes, language }, words) {
+  const names = listWordForms(words.join(''), language)
+  return wordIndexes.flatMap(({ entriesByName }) =>
+    names.filter(name => entriesByName.has(name)).flatMap(name => entriesByName.get(name)),
+  )
+}
+
+function matchWord({ wordIndexes, language }, word) {
+  const forms = listWordForms(word, language)
+  const canBePart = word.length >= MIN_PART_LENGTH
+  const canBeInCompound = canBePart && FOOD_VOCABULARY[language].hasClosedCompounds
+  // A compound drops the ending: "Kartoffeln" are in "Kartoffelsalat".
+  const stem = canBeInCompound ? listBases(word, language).at(-1) : word
+  const opaqueWords = SEARCH_VOCABULARY[language].opaqueWords.filter(opaqueWord => opaqueWord.indexOf(stem) > 0)
+
+  function getLevel(indexedWord) {
+    if (indexedWord.startsWith(word)) return LEVELS.start
+    if (opaqueWords.some(opaqueWord => indexedWord.includes(opaqueWord))) return null
+    // The last part of a compound says what it is: a "Milchbrötchen" is a "Brötchen".
+    return canBeInCompound && forms.some(form => indexedWord.endsWith(form)) ? LEVELS.word : LEVELS.part
+  }
+
+  const matches = []
+  for (const wordIndex of wordIndexes) {
+    const addMatch = (indexedWord, level) => {
+      const entries = wordIndex.entriesByWord.get(indexedWord)
+      if (entries && level !== null) matches.push({ entries, level })
+    }
+    const indexedWords = canBePart ? wordIndex.findWordsContaining(stem) : wordIndex.findWordsStartingWith(stem)
+    forms.forEach(form => addMatch(form, LEVELS.word))
+    indexedWords.forEach(indexedWord => addMatch(indexedWord, getLevel(indexedWord)))
+  }
+  return matches
+}
+
+/** Returns a Map from each entry in `matches` to its best level. */
+export function getLevelsByEntry(matches) {
+  const levelsByEntry = new Map()
+  for (const { entries, level } of matches) {
+    entries.forEach(entry => levelsByEntry.set(entry, Math.max(level, levelsByEntry.get(entry) ?? level)))
+  }
+  return levelsByEntry
+}
+
+/** Matches the entries that have all of `words`, each at the level of its worst word, and the varieties so named. */
+export function matchPhrase(searchIndex, words) {
+  const wordMatches = words.map(word => matchWord(searchIndex, word))
+  const varietyMatch = { entries: findNamedEntries(searchIndex, words).filter(isFoodEntry), level: LEVELS.word }
+  if (words.length === 1) return [varietyMatch].concat(wordMatches[0])
+
+  const levelMaps = wordMatches.map(getLevelsByEntry)
+  const commonEntries = [...levelMaps[0].keys()].filter(entry => levelMaps.every(levels => levels.has(entry)))
+  const getLevel = entry => Math.min(...levelMaps.map(levels => levels.get(entry)))
+  return [varietyMatch, ...commonEntries.map(entry => ({ entries: [entry], level: getLevel(entry) }))]
+}
+
+/** Splits `tokens` at commas and conjunctions. Ignored words count only in a query that has no others. */
+function splitClauses(tokens, language) {
+  const isSignificant = ({ word }) => word !== '' && !isIgnoredWord(word, language)
+  if (!tokens.some(isSignificant)) return [tokens.filter(token => token.word !== '')]
+
+  const clauses = [[]]
+  for (const token of tokens) {
+    if (isSignificant(token)) clauses.at(-1).push(token)
+    else if (!SEARCH_VOCABULARY[language].stopWords.includes(token.word)) clauses.push([])
+  }
+  return clauses
+}
+
+const getWords = tokens => tokens.map(token => token.word)
+
+function groupFoodNames(searchIndex, tokens) {
+  if (tokens.length === 0) return []
+  const isFoodName = length => findNamedEntries(searchIndex, getWords(tokens.slice(0, length))).some(isFoodEntry)
+  let length = Math.min(tokens.length, MAX_FOOD_WORD_COUNT)
+  while (length > 1 && !isFoodName(length)) length--
+  return [tokens.slice(0, length), ...groupFoodNames(searchIndex, tokens.slice(length))]
+}
+
+/** Returns the distinct terms `{ tokens, words, matches }` of a query. A term is a word or a food, such as "olive oil". */
+export function matchTerms(searchIndex, queryTokens) {
+  const groups = splitClauses(queryTokens, searchIndex.language).flatMap(clause => groupFoodNames(searchIndex, clause))
+  const distinctGroups = new Map(groups.map(tokens => [getWords(tokens).join(), tokens]))
+  return Array.from(distinctGroups.values(), tokens => {
+    const words = getWords(tokens)
+    return { tokens, words, matches: matchPhrase(searchIndex, words).filter(match => match.entries.length > 0) }
+  })
+}

@@ -1,0 +1,47 @@
+import { splitWords } from '../food/foodVocabulary'
+
+/**
+ * Folded words and endings of each language.
+ * - conjunctions: separate the foods of a query, as a comma does.
+ * - stopWords: say nothing about the dish.
+ * - endings: inflections that a base of at least `minBaseLength` letters can take.
+ * - alternations: final letters that change before an ending: "cherry" and "cherries", "börek" and "böreği".
+ * - productPattern: matches a food that is made from another one and cannot replace it: "chicken stock".
+ * - opaqueWords: contain another word without being a kind of it: "Knoblauch" is not "Lauch".
+ */
+export const SEARCH_VOCABULARY = {
+  en: {
+    conjunctions: splitWords('and with or n plus'),
+    stopWords: splitWords(`
+      a an the of in on for to my how make recipe recipes dish dishes food cuisine ideas homemade easy simple classic
+      best`),
+    endings: splitWords('s es'),
+    minBaseLength: 3,
+    alternations: { y: 'i', i: 'y' },
+    productPattern: /(?:stock|broth|cubes?|sauce|vinegar|oil|flour|starch|powder|syrup|wine|noodles|vermicelli)$/,
+    opaqueWords: splitWords('pineapple licorice graham bechamel'),
+  },
+  tr: {
+    conjunctions: splitWords('ve ile veya'),
+    stopWords: splitWords(`
+      icin tarif tarifi tarifler tarifleri yemek yemegi yemekler yemekleri mutfagi usulu nasil yapilir ev yapimi kolay
+      klasik cesitleri`),
+    endings: splitWords('i u si su li lu lar ler lari leri da de'),
+    minBaseLength: 2,
+    alternations: { p: 'b', b: 'p', t: 'd', d: 't', k: 'g', g: 'k' },
+    productPattern: /(?:(?:tavuk|et|balik|sebze) suyu|bulyon|sosu|sirkesi|yagi|unu|nisastasi|tozu|eristesi|likoru)$/,
+    opaqueWords: [],
+  },
+  de: {
+    conjunctions: splitWords('und mit oder'),
+    stopWords: splitWords(`
+      der die das dem den in im am an auf aus von vom nach art fur zum zur rezept rezepte gericht gerichte essen kuche
+      einfach einfache einfacher klassisch klassische klassischer selbstgemacht selber machen`),
+    endings: splitWords('e n en er es s'),
+    minBaseLength: 4,
+    alternations: {},
+    productPattern: /(?:bruhe|fond|sauce|sosse|essig|ol|mehl|starke|pulver|sirup|likor|papier|(?:reis|eier).*nudeln)$/,
+    opaqueWords: splitWords(`
+      knoblauch schnittlauch barlauch reis speise fleisch weiss heiss schwein granatapfel muskatnuss leberkase`),
+  },
+}

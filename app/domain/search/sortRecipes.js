@@ -1,0 +1,46 @@
+import { foldText } from '../text/foldText'
+import { appendToKey } from './WordIndex'
+
+// Each gives a key that sorts in ascending order. A recipe without a value comes last.
+const KEY_GETTERS_BY_ORDER = {
+  name: (summary, { language }) => foldText(summary.title[language]),
+  time: summary => summary.totalMinutes ?? Number.MAX_VALUE,
+  // The `createdAt` of a built-in recipe is only the time at which the catalog was stored.
+  newest: summary => (summary.source === 'builtin' ? 1 : -summary.createdAt),
+  rating: (summary, { ratingsByRecipeId }) => -(ratingsByRecipeId.get(summary.id) ?? 0),
+  lastCooked: (summary, { datesByRecipeId }) =>
+    datesByRecipeId.has(summary.id) ? -Date.parse(datesByRecipeId.get(summary.id)[0]) : 0,
+}
+
+export const SORT_ORDERS = ['bestMatch', ...Object.keys(KEY_GETTERS_BY_ORDER)]
+
+/** A stable sort by keys that are all numbers or all strings. It compares only distinct keys, and strings natively. */
+export function sortByKey(elements, getKey) {
+  const elementsByKey = new Map()
+  elements.forEach(element => appendToKey(elementsByKey, getKey(element), element))
+  const keys = [...elementsByKey.keys()]
+  keys.sort(typeof keys[0] === 'number' ? (first, second) => first - second : undefined)
+  return keys.flatMap(key => elementsByKey.get(key))
+}
+
+/** `summaries` are in the order of best match, which also breaks ties. */
+export function sortRecipes(summaries, sortOrder, context) {
+  const getKey = KEY_GETTERS_BY_ORDER[sortOrder]
+  return getKey ? sortByKey(summaries, summary => getKey(summary, context)) : summaries
+}
+
+// From 0 to 7: everyday dishes of the language, the user's recipes, everyday dishes of other languages, the rest.
+function getFamiliarity({ everydayIn, source }, language) {
+  if (everydayIn.includes(language)) return 4 + everydayIn.length
+  return source === 'builtin' ? everydayIn.length : 3
+}
+
+const MAX_TITLE_LENGTH = 100
+
+/** Returns the indexes of `summaries`, best known first. Among equals, the shorter title is the plainer dish. */
+export function getDefaultOrder(summaries, language) {
+  return sortByKey([...summaries.keys()], index => {
+    const summary = summaries[index]
+    return Math.min(summary.title[language].length / MAX_TITLE_LENGTH, 1) - getFamiliarity(summary, language)
+  })
+}
