@@ -8,6 +8,7 @@ import { MessageStore } from './core/MessageStore'
 import { EditorStore } from './import/EditorStore'
 import { ImportStore } from './import/ImportStore'
 import { LibraryStore } from './library/LibraryStore'
+import { SearchIndexStore } from './library/SearchIndexStore'
 import { AnnotationStore } from './recipe/AnnotationStore'
 import { CatalogStore } from './recipe/CatalogStore'
 import { HistoryStore } from './recipe/HistoryStore'
@@ -44,7 +45,9 @@ function constructStores({ services, database, i18n, foodIndex }) {
 
   const recipes = new RecipeStore({ database, messages, photos })
   const catalog = new CatalogStore({ services, database, recipes })
-  const library = new LibraryStore({ services, messages, settings, recipes, annotations })
+  const recipeStores = { recipes, catalog, annotations, tags, history }
+  const searchIndex = new SearchIndexStore({ services, i18n, settings, ...recipeStores })
+  const library = new LibraryStore({ services, foodIndex, messages, settings, searchIndex, ...recipeStores })
   const editor = new EditorStore({ services, database, i18n, foodIndex, messages, settings, recipes })
   const importer = new ImportStore({ services, database, messages, editor })
   const transfer = new TransferStore({ services, database, i18n, foodIndex, messages, settings, photos, recipes })
@@ -72,6 +75,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
     timers,
     recipes,
     catalog,
+    searchIndex,
     library,
     editor,
     importer,

@@ -145,7 +145,9 @@ describe('search', () => {
     await renderLibrary()
     await searchRecipes('lemon')
 
+    await pressButton('Filters')
     await pressControl('checkbox', 'Vegetarian')
+    await pressButton('Show 1 recipe')
 
     expect(getResultTitles()).toEqual(['Red Lentil Soup'])
   })

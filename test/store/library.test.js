@@ -35,10 +35,10 @@ test('Surprise Me reports that nothing matches', () => {
   expect(getMessageText(stores)).toBe('No recipe matches these filters.')
 })
 
-test('hasUnfilteredMatch ignores the filters', () => {
+test('hasQueryMatch ignores the filters', () => {
   stores.library.toggleFilter('isVegetarian')
 
-  expect(['bacon', 'durian'].map(stores.library.hasUnfilteredMatch)).toEqual([true, false])
+  expect(['bacon', 'durian'].map(query => stores.library.getResults({ query }).hasQueryMatch)).toEqual([true, false])
 })
 
 test('search follows the language setting', () => {

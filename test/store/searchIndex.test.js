@@ -1,26 +1,61 @@
+import { advanceTime } from '../support/launchStores'
 import { USER_STEW } from '../support/recipeBuilders'
 import { launchSampleStores } from '../support/sampleStores'
 
-const USER_PIE = { ...USER_STEW, id: 'pie', title: { en: 'Pie', tr: 'Pie', de: 'Pie' } }
-const buildBuiltinRecipe = id => ({ ...USER_STEW, id, source: 'builtin', title: { en: id, tr: id, de: id } })
-
 let stores
 
-beforeEach(async () => {
-  stores = await launchSampleStores({ recipes: ['tart', 'broth'].map(buildBuiltinRecipe) })
-  stores.library.findRecipes({})
+beforeEach(async () => (stores = await launchSampleStores()))
+
+const findIds = query => stores.library.findRecipes({ query }).map(summary => summary.id)
+const isIndexComplete = () => stores.searchIndex.wordIndexes.every(wordIndex => wordIndex.isComplete)
+
+const CHANGES = [
+  ['a note', ({ annotations }) => annotations.saveNote('soup', 'For Grandma'), 'soup'],
+  ['a tag', ({ tags }) => tags.addTag('omelet', 'Grandma'), 'omelet'],
+  ['a recipe', ({ recipes }) => recipes.saveRecipe({ ...USER_STEW, attribution: 'Grandma’s notebook' }), 'stew'],
+]
+
+test.each(CHANGES)('search finds %s as soon as it is saved', async (_, applyChange, expectedId) => {
+  expect(findIds('grandma')).toEqual([])
+
+  await applyChange(stores)
+
+  expect(findIds('grandma')).toEqual([expectedId])
 })
 
-test('a saved recipe is sorted by title among the built-in recipes', async () => {
-  await stores.recipes.saveRecipe(USER_PIE)
+test.each([
+  ...CHANGES.map(change => change.slice(0, 2)),
+  ['a filter', ({ library }) => library.toggleFilter('isQuick')],
+])('saving %s does not index the catalog again', async (_, applyChange) => {
+  const { catalogIndex } = stores.searchIndex
 
-  expect(stores.library.findRecipes({}).map(summary => summary.id)).toEqual(['broth', 'pie', 'tart'])
+  await applyChange(stores)
+
+  expect(stores.searchIndex.catalogIndex === catalogIndex).toBe(true)
 })
 
-test('saving a recipe does not index the built-in recipes again', async () => {
-  const { builtinSegment } = stores.library
+test('a note stays with its recipe when an earlier recipe is deleted', async () => {
+  await stores.recipes.saveRecipe(USER_STEW)
+  await stores.recipes.saveRecipe({ ...USER_STEW, id: 'second' })
+  await stores.annotations.saveNote('second', 'Grandma')
 
-  await stores.recipes.saveRecipe(USER_PIE)
+  await stores.recipes.deleteRecipe('stew')
 
-  expect(stores.library.builtinSegment).toBe(builtinSegment)
+  expect(findIds('grandma')).toEqual(['second'])
+})
+
+test('a list without a query does not wait for the index', () => {
+  expect(findIds('')).toHaveLength(2)
+  expect(isIndexComplete()).toBe(false)
+})
+
+test('the index is built without a query, again after a change of language', async () => {
+  await advanceTime(1000)
+  expect(isIndexComplete()).toBe(true)
+
+  await stores.settings.setLanguage('de')
+  expect(isIndexComplete()).toBe(false)
+  await advanceTime(1000)
+
+  expect(isIndexComplete()).toBe(true)
 })

@@ -6,8 +6,8 @@ import AppText from '../core/AppText'
 import IconButton from '../core/IconButton'
 import Material from '../core/Material'
 
-/** `actions` go at the end of the title line, and `children` below it. */
-export default function ScreenHeader({ title, backIcon = 'arrow-left', onBack, actions, children }) {
+/** A `field` stands in for the title. `actions` go at the end of that line, and `children` below it. */
+export default function ScreenHeader({ title, field, backIcon = 'arrow-left', onBack, actions, children }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   return (
@@ -15,6 +15,7 @@ export default function ScreenHeader({ title, backIcon = 'arrow-left', onBack, a
       <View style={styles.bar}>
         {onBack && <IconButton icon={backIcon} label={t('common.back')} onPress={onBack} />}
         <View style={styles.title}>
+          {field}
           {title && (
             <AppText role='heading' variant='title'>
               {title}

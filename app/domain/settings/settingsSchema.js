@@ -1,7 +1,8 @@
 import * as z from 'zod'
 
+import { FOOD_FAMILIES } from '../food/foodFamilies'
 import { LANGUAGES, UNIT_SYSTEMS } from '../recipe/enums'
-import { languageSchema } from '../records/fieldSchemas'
+import { idSchema, languageSchema } from '../records/fieldSchemas'
 
 /** Each setting is a row of its own, so a new one needs no migration. */
 export const settingsSchema = z.object({
@@ -14,6 +15,8 @@ export const settingsSchema = z.object({
   isQuick: z.boolean().default(false),
   isVegetarian: z.boolean().default(false),
   isPorkFree: z.boolean().default(false),
+  excludedFamilies: z.array(z.enum(FOOD_FAMILIES)).default([]),
+  excludedFoodIds: z.array(idSchema).default([]),
 })
 
 export function createDefaultSettings(locale) {
