@@ -50,7 +50,7 @@ test.each([[[]], [['1 egg', '1 tsp zorblax']]])('a recipe with the ingredients %
 })
 
 test.each([
-  ['nuts', ['50 g zorblaxed cashews'], ['cashew']],
+  ['nuts', ['50 g cashew zorblax'], ['cashew']],
   ['dairy', ['200 ml coconut milk', '1 tsp zorblax'], []],
 ])('leaving out %s, the ingredients %j contain %j', async (family, lines, expectedFoodIds) => {
   const summary = await saveUserRecipe(...lines)

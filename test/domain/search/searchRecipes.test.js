@@ -96,11 +96,9 @@ test('a whole word ranks before part of a word', () => {
   expect(findTitles(recipes, { language: 'tr', query: 'bal' })).toEqual(['Kek', 'Balık'])
 })
 
-test('matches rank from a whole title word down to part of an ingredient', () => {
+test('matches rank from a whole title word down to part of a title', () => {
   const buildIngredientFields = name => ({ source: 'manual', ...listIngredients(`1 ${name}`) })
   const recipes = {
-    A: buildIngredientFields('azorb'),
-    B: buildIngredientFields('zorba'),
     'C azorb': {},
     'D zorba': {},
     E: buildIngredientFields('zorb'),
@@ -108,7 +106,13 @@ test('matches rank from a whole title word down to part of an ingredient', () =>
     'G zorb': {},
   }
 
-  expect(findTitles(recipes, { query: 'zorb' })).toEqual(['G zorb', 'F azorb', 'E', 'D zorba', 'C azorb', 'B', 'A'])
+  expect(findTitles(recipes, { query: 'zorb' })).toEqual(['G zorb', 'F azorb', 'E', 'D zorba', 'C azorb'])
+})
+
+test('an unfinished word matches titles, and then ingredients', () => {
+  const recipes = { Gratin: listIngredients('1 zucchini'), 'Zuccotto Cake': {} }
+
+  expect(findTitles(recipes, { query: 'zuc' })).toEqual(['Zuccotto Cake', 'Gratin'])
 })
 
 test('a recipe with several matching words appears once, at its best rank', () => {
