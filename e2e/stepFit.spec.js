@@ -15,7 +15,11 @@ const INSETS_BY_PRESET = { compact: { top: 47, bottom: 34 }, tabletop: { top: 32
 // Joining the sampled steps into a few recipes makes each one a press of Next instead of a search.
 function buildSampleRecipes() {
   const steps = recipes.flatMap(recipe => recipe.steps)
-  const [sampledSteps] = fc.sample(fc.shuffledSubarray(steps, { minLength: SAMPLE_SIZE, maxLength: SAMPLE_SIZE }), { numRuns: 1, seed: 1, unbiased: true })
+  const [sampledSteps] = fc.sample(fc.shuffledSubarray(steps, { minLength: SAMPLE_SIZE, maxLength: SAMPLE_SIZE }), {
+    numRuns: 1,
+    seed: 1,
+    unbiased: true,
+  })
   const ingredients = recipes.flatMap(recipe => recipe.ingredients)
   return splitIntoBatches(sampledSteps, STEPS_PER_RECIPE).map((batch, index) => ({
     ...recipes[index * STEPS_PER_RECIPE],
@@ -58,6 +62,7 @@ for (const locale of LOCALES) {
           await app.startCooking(0)
           const options = { stepCount: recipe.steps.length, buttonLabel: app.t('cook.next') }
           overflowingSteps.push(...(await page.evaluate(listOverflowingSteps, options)))
+          await expect(app.findControl('button', app.t('cook.finish'))).toBeVisible()
           await app.leaveCookMode()
           await app.returnToLibrary()
         }

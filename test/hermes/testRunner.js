@@ -50,7 +50,7 @@ export async function runTestFiles(contexts) {
       for (const task of tasks) await task()
     } catch (error) {
       failureCount++
-      console.log(`FAIL ${name}\n${error.stack}`)
+      console.log(`FAIL ${name}\n${error.stack}\n${error.cause ?? ''}`)
     }
   }
   console.log(`${testCases.length - failureCount} passed, ${failureCount} failed`)

@@ -4,6 +4,7 @@ import { useEffect } from 'react'
 
 import { advanceTime, renderApp } from '../support/renderApp'
 import {
+  enterText,
   getLabels,
   pressAndroidBack,
   pressButton,
@@ -81,6 +82,34 @@ test("the Timer control starts the step's unused chip", async () => {
   expect(queryButton('Open timer: 2 min')).toBeOnTheScreen()
 })
 
+test('a dish is added without leaving Cook Mode', async () => {
+  await pressButton('Add or end a dish')
+  await enterText('Add a dish', 'risotto')
+
+  await pressButton('Parmesan Risotto')
+
+  expect(getSelectedDish()).toHaveAccessibleName(/^Parmesan Risotto/)
+})
+
+test('a dish is ended from its first step', async () => {
+  await pressButton('Add or end a dish')
+
+  await pressButton('End Scottish Shortbread')
+
+  expect(queryButton('Start cooking')).toBeOnTheScreen()
+})
+
+test("the cook's note shows on the first step", async () => {
+  await pressButton('Exit Cook Mode')
+  await pressButton('Add a note')
+  await enterText('Note', 'Less sugar')
+  await pressButton('Save')
+
+  await pressButton(/cooking$/)
+
+  expect(screen.getByText('Your note: Less sugar')).toBeOnTheScreen()
+})
+
 describe('with a running timer', () => {
   const getHeatBarTimers = () => within(screen.getByTestId('heat-bars')).getAllByRole('timer')
 
@@ -89,7 +118,7 @@ describe('with a running timer', () => {
   test('a second tap on the chip opens its timer and starts no other', async () => {
     await pressButton('Open timer: 2 min')
 
-    expect(queryHeading('Scottish Shortbread · step 1')).toBeOnTheScreen()
+    expect(queryHeading('Scottish Shortbread · Mix')).toBeOnTheScreen()
     await pressButton('Close')
     expect(getHeatBarTimers()).toHaveLength(1)
   })
@@ -102,8 +131,7 @@ describe('with a running timer', () => {
   })
 
   test('a done heat bar is filled with the color of its timer', async () => {
-    jest.setSystemTime(Date.now() + 120_000)
-    await advanceTime(1000)
+    await advanceTime(121_000)
 
     expect(within(screen.getByTestId('heat-bars')).getByRole('button')).toHaveStyle({ backgroundColor: '#a84a2b' })
     expect(getHeatBarTimers()[0]).toHaveStyle({ color: '#ffffff' })

@@ -19,6 +19,14 @@ test.each([
   expect(screen.getByRole('tab', { name: expectedLabel })).toBeSelected()
 })
 
+test('the privacy policy opens while the app is locked', async () => {
+  await renderApp({ purchases: createFakePurchases('locked') })
+
+  await pressButton('Privacy policy')
+
+  expect(queryHeading('What we collect')).toBeOnTheScreen()
+})
+
 describe('purchase', () => {
   const BUY_LABEL = 'Buy for $9.99'
   const renderWithStore = state => renderApp({ purchases: createFakePurchases(state) })
@@ -137,8 +145,7 @@ describe('after a render error', () => {
   })
 
   test('a timer runs to its end and chimes on the recovery screen', async () => {
-    jest.setSystemTime(Date.now() + 59_000)
-    await advanceTime(1000)
+    await advanceTime(60_000)
 
     expect(queryHeading('Something went wrong')).toBeOnTheScreen()
     expect(screen.getByText('Done')).toBeOnTheScreen()

@@ -157,8 +157,7 @@ describe('Cover Screen', () => {
     })
 
     test('a done timer stays shown until it is dismissed', async () => {
-      jest.setSystemTime(Date.now() + 60_000)
-      await advanceTime(1000)
+      await advanceTime(61_000)
       expect(getShownTimer()).toHaveTextContent('+00:01')
 
       await pressButton('Dismiss')
@@ -170,8 +169,17 @@ describe('Cover Screen', () => {
       await pressButton('Show the whole list')
       expect(queryHeading('Shopping')).toBeOnTheScreen()
 
-      await pressButton('Show the timer')
+      await pressButton(/1 min timer/)
       expect(getShownTimer()).toHaveTextContent('01:00')
+    })
+
+    test('the whole list shows a paused timer and a ringing one as such', async () => {
+      await pressButton('Pause')
+      await pressButton('Show the whole list')
+
+      await advanceTime(121_000)
+
+      expect(getLabels(screen.getAllByRole('timer'))).toEqual(['ended 1 sec ago', 'paused, 1 min left'])
     })
 
     test('the back button closes the list, then exits without navigating the hidden app', async () => {

@@ -3,6 +3,7 @@ import { Linking } from 'react-native'
 
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications'
 import { advanceTime, renderApp } from '../support/renderApp'
+import { suppressWarnings } from '../support/suppressWarnings'
 import {
   enterText,
   getLabels,
@@ -172,4 +173,28 @@ test('with six running timers a tick re-renders only CountdownText', async () =>
   expect(updatedElements.map(element => element.props.role)).toEqual(
     Array(countsByObserver.CountdownText).fill('timer'),
   )
+})
+
+test('at the timer limit, the New timer form keeps its input', async () => {
+  await renderApp()
+  await startPresetTimers(...new Array(6).fill('5 min'))
+  await pressButton('Custom time')
+  await enterText('Minutes', '12')
+
+  await pressButton('Start')
+
+  expect(screen.getByLabelText('Minutes')).toHaveProp('value', '12')
+})
+
+test('an exception in an action shows a message and leaves the timers running', async () => {
+  suppressWarnings()
+  const { device } = await renderWithTimer()
+  jest.spyOn(device, 'createId').mockImplementation(() => {
+    throw new TypeError('randomUUID is not a function')
+  })
+
+  await pressButton('10 min')
+
+  expect(screen.getByText(/^That didn't work/)).toBeOnTheScreen()
+  expect(queryButton('Pause')).toBeOnTheScreen()
 })
