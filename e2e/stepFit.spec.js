@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { formatCatalogSeed } from '../app/domain/catalog/catalogSeed'
 import { splitIntoBatches } from '../app/domain/records/recordLists'

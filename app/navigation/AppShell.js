@@ -41,7 +41,13 @@ const AppLayers = observer(function AppLayers() {
 
 function AppShell() {
   const { layout, purchase } = useAppStores()
-  const content = purchase.isUnlocked ? <AppLayers /> : <PurchaseScreen />
+  const content = purchase.isUnlocked ? (
+    <AppLayers />
+  ) : (
+    <Portal.Host>
+      <PurchaseScreen />
+    </Portal.Host>
+  )
   // The root view is measured because useWindowDimensions can be stale after folding.
   return (
     <View testID='app-window' onLayout={event => layout.setWindowSize(event.nativeEvent.layout)} style={styles.fill}>

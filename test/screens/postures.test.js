@@ -177,7 +177,7 @@ describe('Cover Screen', () => {
       await pressButton('Pause')
       await pressButton('Show the whole list')
 
-      await advanceTime(121_000)
+      await advanceTime(181_000)
 
       expect(getLabels(screen.getAllByRole('timer'))).toEqual(['ended 1 sec ago', 'paused, 1 min left'])
     })
