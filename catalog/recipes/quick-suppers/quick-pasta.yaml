@@ -753,7 +753,7 @@
       - { part: crumbs, color: [crust, amber], count: 120, size: 2.4, spread: 0.8 }
       - { part: anchovy, count: 4, size: 20, arrangement: ring, spread: 0.74 }
       - { part: chopped_herb, count: 18, spread: 0.8 }
-      - { part: small_fish, count: 2, size: 48, arrangement: column, x: 21, y: 31, width: 44, height: 24, rotation: -25 }
+      - { part: small_fish, count: 2, size: 46, arrangement: column, x: 21, y: 29, width: 44, height: 24, rotation: -20 }
   ingredients:
     - { amount: 90, unit: g, foodId: stale_bread, preparationIds: [coarsely_grated], group: topping }
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: topping }
