@@ -15,6 +15,8 @@ export function useRecipe(recipeId) {
     })
   }, [recipes, recipeId])
 
+  useEffect(() => recipes.evictUnusedRecipes, [recipes, recipeId])
+
   const hasFailed = failedRecipeId === recipeId
   const isLoading = !recipes.recipesById.has(recipeId) && !hasFailed
   return { recipe: recipes.recipesById.get(recipeId) ?? null, isLoading, hasFailed }

@@ -1,5 +1,6 @@
 import { formatNumber } from '../domain/quantity/formatNumber'
-import { parseCalendarDate } from '../domain/records/calendarDates'
+import { getHandsOnMinutes } from '../domain/recipe/getHandsOnMinutes'
+import { parseCalendarDate, toCalendarDate } from '../domain/records/calendarDates'
 import { splitSeconds } from '../domain/timer/timerDisplay'
 
 const MIN_HOURS_SHOWN_AS_DAYS = 48
@@ -31,6 +32,11 @@ export function formatDate(calendarDate, t) {
   return t(values.year === new Date().getFullYear() ? 'dates.dayMonth' : 'dates.dayMonthYear', values)
 }
 
+export function formatCookedDate(calendarDate, t) {
+  if (calendarDate === toCalendarDate(Date.now())) return t('history.cookedToday')
+  return t('history.cookedOn', { date: formatDate(calendarDate, t) })
+}
+
 /** Omits the falsy `parts`. */
 export function joinCaption(parts) {
   return parts.filter(Boolean).join(' · ')
@@ -50,6 +56,15 @@ export function formatRecipeCaption({ cuisine, chapter, totalMinutes }, t) {
   return joinCaption([
     cuisine ? formatCuisine(cuisine, t) : formatChapter(chapter, t),
     totalMinutes && formatDuration(totalMinutes * 60, t),
+  ])
+}
+
+/** Returns the total and hands-on time of `recipe`, as far as they are known. */
+export function formatRecipeTimes(recipe, t) {
+  const handsOnMinutes = getHandsOnMinutes(recipe)
+  return joinCaption([
+    recipe.totalMinutes && formatDuration(recipe.totalMinutes * 60, t),
+    handsOnMinutes && t('recipe.handsOn', { time: formatDuration(handsOnMinutes * 60, t) }),
   ])
 }
 

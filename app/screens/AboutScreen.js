@@ -25,7 +25,7 @@ export default function AboutScreen({ navigation }) {
       <ScreenHeader title={t('about.title')} onBack={navigation.goBack} />
       <FormScrollView>
         <Wordmark caption={t('about.version', { version: appVersion })} />
-        {['recipes', 'privacy'].map(topic => (
+        {['recipes', 'pictures', 'privacy'].map(topic => (
           <View key={topic}>
             <SectionHeading title={t(`about.${topic}.title`)} />
             <AppText>{t(`about.${topic}.text`)}</AppText>

@@ -1,29 +1,39 @@
 import { observer } from 'mobx-react-lite'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import AppButton from '../components/core/AppButton'
+import ReviewPrompt from '../components/annotation/ReviewPrompt'
 import AppText from '../components/core/AppText'
 import Chip from '../components/core/Chip'
 import Icon from '../components/core/Icon'
 import { inlineFieldStyle } from '../components/core/InlineField'
 import SectionHeading from '../components/core/SectionHeading'
 import Touchable from '../components/core/Touchable'
+import Deferred from '../components/layout/Deferred'
 import TabScrollView from '../components/layout/TabScrollView'
+import ActiveFilters from '../components/library/ActiveFilters'
 import CatalogStatus from '../components/library/CatalogStatus'
 import ChapterGrid from '../components/library/ChapterGrid'
 import CollectionCarousel from '../components/library/CollectionCarousel'
+import CookingCarousel from '../components/library/CookingCarousel'
+import CuisineCarousel from '../components/library/CuisineCarousel'
 import FilterChip from '../components/library/FilterChip'
-import RecipeCarousel from '../components/library/RecipeCarousel'
+import FiltersChip from '../components/library/FiltersChip'
+import { CookedRecently, Favorites, Ideas, ListShortcuts, UserRecipes } from '../components/library/RecipeSections'
+import TagCarousel from '../components/library/TagCarousel'
 import { useAppStores } from '../context/AppContext'
-import { formatRecipeCount } from '../i18n/formatters'
+import { chipRow } from '../style/tokens'
 
 function LibraryScreen({ navigation }) {
-  const { t, i18n } = useTranslation()
-  const { library, recipes, sessions } = useAppStores()
-  const openResults = criteria => navigation.navigate('SearchResults', criteria)
-  const openDetail = recipeId => recipeId && navigation.navigate('RecipeDetail', { recipeId })
-  const cookingSummaries = recipes.getSummaries(sessions.cookingRecipeIds)
+  const { t } = useTranslation()
+  const { library } = useAppStores()
+  const showResults = useCallback(criteria => navigation.navigate('SearchResults', criteria), [navigation])
+
+  function showSurprise() {
+    const recipeId = library.pickSurpriseId({})
+    if (recipeId) navigation.navigate('RecipeDetail', { recipeId })
+  }
 
   return (
     <TabScrollView contentStyle={styles.content}>
@@ -31,7 +41,7 @@ function LibraryScreen({ navigation }) {
       <Touchable
         fill='surface'
         aria-label={t('library.search')}
-        onPress={() => openResults({ focusesSearch: true })}
+        onPress={() => showResults({ focusesSearch: true })}
         style={inlineFieldStyle}
       >
         <Icon name='magnify' size={22} />
@@ -39,56 +49,33 @@ function LibraryScreen({ navigation }) {
           {t('library.searchPlaceholder')}
         </AppText>
       </Touchable>
-      <View style={styles.chips}>
+      <View style={chipRow}>
         <FilterChip filterName='isQuick' />
-        {library.filters.isVegetarian && <FilterChip filterName='isVegetarian' />}
-        {library.filters.isPorkFree && <FilterChip filterName='isPorkFree' />}
-        <Chip
-          icon='dice-5-outline'
-          label={t('library.surpriseMe')}
-          onPress={() => openDetail(library.pickSurpriseId({}))}
-        />
-        {library.hasActiveFilter && (
-          <AppButton
-            variant='link'
-            icon='arrow-right'
-            label={formatRecipeCount(library.findRecipes({}).length, { t, language: i18n.language })}
-            onPress={() => openResults({})}
-          />
-        )}
+        <Chip icon='dice-5-outline' label={t('library.surpriseMe')} onPress={showSurprise} />
+        <FiltersChip onShowResults={showResults} />
       </View>
+      <ActiveFilters />
       <CatalogStatus />
-      {cookingSummaries.length > 0 && (
-        <RecipeCarousel
-          title={t('library.cookingNow')}
-          summaries={cookingSummaries}
-          onOpenRecipe={recipeId => navigation.navigate('CookMode', { recipeId })}
-        />
-      )}
-      <ChapterGrid onOpenChapter={chapter => openResults({ chapter })} />
-      <CollectionCarousel onOpenCollection={collectionId => openResults({ collectionId })} />
-      <RecipeCarousel
-        title={t('library.favorites')}
-        summaries={library.favoriteSummaries}
-        emptyText={t('library.noFavorites')}
-        onOpenRecipe={openDetail}
-        onSeeAll={() => openResults({ isFavorite: true })}
-      />
-      <RecipeCarousel
-        title={t('library.myRecipes')}
-        summaries={library.userSummaries}
-        emptyText={t('library.noUserRecipes')}
-        onOpenRecipe={openDetail}
-        onSeeAll={() => openResults({ isUserRecipe: true })}
-      />
+      <ListShortcuts onShowResults={showResults} />
+      <ReviewPrompt />
+      <CookingCarousel />
+      <Ideas />
+      <ChapterGrid onShowResults={showResults} />
+      <Deferred>
+        <CookedRecently />
+        <CollectionCarousel onShowResults={showResults} />
+        <CuisineCarousel onShowResults={showResults} />
+        <Favorites />
+        <UserRecipes />
+        <TagCarousel onShowResults={showResults} />
+      </Deferred>
     </TabScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { maxWidth: '100%' },
+  content: { maxWidth: '100%', gap: 10 },
   searchText: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 })
 
 export default observer(LibraryScreen)

@@ -1,7 +1,7 @@
 import { getStringAsync } from 'expo-clipboard'
 import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
-import { getLocales } from 'expo-localization'
+import { getCalendars, getLocales } from 'expo-localization'
 import { AccessibilityInfo, Linking, Share } from 'react-native'
 import { isInForeground, subscribeToForeground } from './foregroundState'
 import { subscribeToUncaughtErrors } from './uncaughtErrors'
@@ -16,8 +16,15 @@ function getLocale() {
   }
 }
 
+/** `firstWeekday` is 0 for Sunday, which the library numbers 1. The library gives null for what it cannot determine. */
+function getCalendar() {
+  const [{ firstWeekday, uses24hourClock }] = getCalendars()
+  return { firstWeekday: (firstWeekday ?? 2) - 1, uses24HourClock: uses24hourClock ?? true }
+}
+
 export const device = {
   getLocale,
+  getCalendar,
   appVersion: Constants.expoConfig.version,
   createId: () => randomUUID(),
   openSystemSettings: () => Linking.openSettings(),

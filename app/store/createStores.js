@@ -7,6 +7,7 @@ import { LayoutStore } from './core/LayoutStore'
 import { MessageStore } from './core/MessageStore'
 import { EditorStore } from './import/EditorStore'
 import { ImportStore } from './import/ImportStore'
+import { BrowseStore } from './library/BrowseStore'
 import { LibraryStore } from './library/LibraryStore'
 import { SearchIndexStore } from './library/SearchIndexStore'
 import { AnnotationStore } from './recipe/AnnotationStore'
@@ -37,9 +38,9 @@ function constructStores({ services, database, i18n, foodIndex }) {
 
   const annotations = new AnnotationStore({ database, messages })
   const tags = new TagStore({ database, messages })
-  const history = new HistoryStore({ database, messages, settings })
+  const history = new HistoryStore({ database, i18n, messages })
   const photos = new PhotoStore({ services, database, messages })
-  const sessions = new SessionStore({ database, messages, settings })
+  const sessions = new SessionStore({ database, messages, settings, history })
   const shopping = new ShoppingStore({ services, database, i18n, foodIndex, messages, settings, device })
   const timers = new TimerStore({ services, database, i18n, messages })
 
@@ -48,6 +49,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const recipeStores = { recipes, catalog, annotations, tags, history }
   const searchIndex = new SearchIndexStore({ services, i18n, settings, ...recipeStores })
   const library = new LibraryStore({ services, foodIndex, messages, settings, searchIndex, ...recipeStores })
+  const browse = new BrowseStore({ settings, device, recipes, history, library })
   const editor = new EditorStore({ services, database, i18n, foodIndex, messages, settings, recipes })
   const importer = new ImportStore({ services, database, messages, editor })
   const transfer = new TransferStore({ services, database, i18n, foodIndex, messages, settings, photos, recipes })
@@ -77,6 +79,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
     catalog,
     searchIndex,
     library,
+    browse,
     editor,
     importer,
     transfer,

@@ -20,4 +20,5 @@ export const SCRIM_COLOR = 'rgba(20, 18, 16, 0.6)'
 export const FADE_DURATION_MS = 200
 export const SPRING_CONFIG = { damping: 20, mass: 0.8, stiffness: 100 }
 
+export const chipRow = { flexDirection: 'row', flexWrap: 'wrap', gap: 8 }
 export const centeredColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' }

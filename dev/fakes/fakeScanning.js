@@ -23,6 +23,9 @@ export function createFakePhotos(initialPermission = 'undetermined') {
     getCameraPermission: async () => permission,
     requestCameraPermission: async () => (permission = 'granted'),
     pickPhotos: async () => [SAMPLE_PAGE_URI],
+    pickPhoto: async () => SAMPLE_PAGE_URI,
+    takePhoto: async () => SAMPLE_PAGE_URI,
+    deletePickedPhoto: () => {},
     CameraPreview: SamplePagePreview,
   }
 }

@@ -141,5 +141,12 @@ test('Share as text sends the recipe at the current scale', async () => {
 test('a built-in recipe can be duplicated but not edited or deleted', async () => {
   await pressButton('More actions')
 
-  expect(getLabels(screen.getAllByRole('button'))).toEqual(['Close', 'Duplicate', 'Share as text'])
+  expect(getLabels(screen.getAllByRole('button'))).toEqual([
+    'Close',
+    'Rating, note and photo',
+    'My tags',
+    'Days cooked',
+    'Duplicate',
+    'Share as text',
+  ])
 })

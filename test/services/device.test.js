@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization'
+import { getCalendars, getLocales } from 'expo-localization'
 import { AccessibilityInfo, AppState, Linking, Share } from 'react-native'
 import { device } from '../../app/services/device'
 import { createNativeEmitter } from './support/createNativeEmitter'
@@ -6,7 +6,7 @@ import { createNativeEmitter } from './support/createNativeEmitter'
 jest.mock('expo-clipboard', () => ({ getStringAsync: async () => '2 eggs' }))
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }))
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid-1' }))
-jest.mock('expo-localization', () => ({ getLocales: jest.fn() }))
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }))
 
 function subscribeToForeground() {
   const emitter = createNativeEmitter()
@@ -28,6 +28,21 @@ test('getLocale returns the known language codes in order and the first measurem
   ])
 
   expect(device.getLocale()).toEqual({ languageCodes: ['tr', 'en'], measurementSystem: 'metric' })
+})
+
+test.each([
+  [
+    { firstWeekday: 1, uses24hourClock: false },
+    { firstWeekday: 0, uses24HourClock: false },
+  ],
+  [
+    { firstWeekday: null, uses24hourClock: null },
+    { firstWeekday: 1, uses24HourClock: true },
+  ],
+])('getCalendar converts %j to %j', (calendar, expected) => {
+  getCalendars.mockReturnValue([calendar])
+
+  expect(device.getCalendar()).toEqual(expected)
 })
 
 test('appVersion comes from the app configuration', () => {

@@ -1,10 +1,12 @@
 import { render } from '@testing-library/react-native'
 import { CameraView } from 'expo-camera'
-import { launchImageLibraryAsync } from 'expo-image-picker'
+import { File } from 'expo-file-system'
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker'
 import { createRef } from 'react'
 import { photos } from '../../app/services/photos'
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
+jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }))
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ delete: jest.fn() })) }))
 jest.mock('expo-camera', () => ({
   CameraView: jest.fn(() => null),
   Camera: {
@@ -30,6 +32,31 @@ test('pickPhotos returns the URIs in selection order', async () => {
     allowsMultipleSelection: true,
     orderedSelection: true,
   })
+})
+
+describe.each([
+  ['pickPhoto', launchImageLibraryAsync],
+  ['takePhoto', launchCameraAsync],
+])('%s', (methodName, launchPicker) => {
+  test('returns the URI of one image', async () => {
+    launchPicker.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///a' }] })
+
+    expect(await photos[methodName]()).toBe('file:///a')
+    expect(launchPicker).toHaveBeenLastCalledWith({ mediaTypes: ['images'] })
+  })
+
+  test('returns null when cancelled', async () => {
+    launchPicker.mockResolvedValue({ canceled: true, assets: null })
+
+    expect(await photos[methodName]()).toBeNull()
+  })
+})
+
+test('deletePickedPhoto deletes the file at the URI', () => {
+  photos.deletePickedPhoto('file:///a')
+
+  expect(File).toHaveBeenCalledWith('file:///a')
+  expect(File.mock.results[0].value.delete).toHaveBeenCalledTimes(1)
 })
 
 test('pickPhotos returns no URI when cancelled', async () => {

@@ -116,7 +116,7 @@ describe('cooked dates', () => {
     stores.history.setCooked('soup', true, '2027-01-09')
     await stores.history.removeCookedDate('soup', '2027-01-09')
     expect(stores.history.getCookedDates('soup')).toEqual([])
-    expect(getMessageText(stores)).toContain('January 9, 2027')
+    expect(getMessageText(stores)).toContain('9 January')
 
     await stores.messages.message.onUndo()
 

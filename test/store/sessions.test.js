@@ -77,6 +77,45 @@ test('Undo after Finish restores the progress', async () => {
   expect(session.record).toEqual(record)
 })
 
+test('ending a dish before its last step records no date and offers no review', async () => {
+  session.moveStep(SOUP, -session.getStepIndex(SOUP))
+
+  await stores.sessions.finishCooking(SOUP)
+
+  expect([stores.history.getCookedDates('soup'), stores.history.pendingReviewIds]).toEqual([[], []])
+})
+
+describe('Finish on the last step', () => {
+  beforeEach(() => {
+    jest.setSystemTime(new Date(2027, 2, 5, 23, 59, 58))
+    session.moveStep(SOUP, SOUP.steps.length - 1 - session.getStepIndex(SOUP))
+  })
+
+  test('records the date and offers a review', async () => {
+    await stores.sessions.finishCooking(SOUP)
+
+    expect([stores.history.getCookedDates('soup'), stores.history.pendingReviewIds]).toEqual([['2027-03-05'], ['soup']])
+  })
+
+  test('is reverted by Undo, also after midnight', async () => {
+    await stores.sessions.finishCooking(SOUP)
+    jest.setSystemTime(new Date(2027, 2, 6, 0, 0, 2))
+
+    await stores.messages.message.onUndo()
+
+    expect([stores.history.getCookedDates('soup'), stores.history.pendingReviewIds]).toEqual([[], []])
+  })
+
+  test('keeps an earlier record of the same day after Undo', async () => {
+    await stores.history.setCooked('soup', true)
+    await stores.sessions.finishCooking(SOUP)
+
+    await stores.messages.message.onUndo()
+
+    expect(stores.history.getCookedDates('soup')).toEqual(['2027-03-05'])
+  })
+})
+
 test('a title with placeholder syntax stays text in the Finish message', async () => {
   await stores.sessions.finishCooking({ ...SOUP, title: { en: 'Mac & {{cheese}} $t(cook.next) $&' } })
 

@@ -15,6 +15,7 @@ function createFakeDevice(locale) {
   return {
     appVersion: '1.2.3',
     getLocale: () => locale,
+    getCalendar: () => ({ firstWeekday: 1, uses24HourClock: true }),
     createId: () => `id-${++lastId}`,
     isInForeground: () => isInForeground,
     subscribeToForeground: foregroundEmitter.subscribe,

@@ -8,7 +8,7 @@ import AppText from '../core/AppText'
 import Sheet from '../core/Sheet'
 import RecipePicker from '../library/RecipePicker'
 
-/** `onAdd` receives a recipe id, and `onEnd` a recipe summary. */
+/** `onAdd` receives a recipe id, and `onEnd` a recipe. */
 function DishSheet({ onAdd, onEnd, onDismiss }) {
   const { t, i18n } = useTranslation()
   const { recipes, sessions } = useAppStores()
@@ -23,7 +23,7 @@ function DishSheet({ onAdd, onEnd, onDismiss }) {
             variant='tonal'
             label={t('cook.end')}
             aria-label={t('cook.endDish', { title: summary.title[i18n.language] })}
-            onPress={() => onEnd(summary)}
+            onPress={async () => onEnd(await recipes.loadRecipe(summary.id))}
             style={styles.endButton}
           />
         </View>

@@ -1,33 +1,40 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { useAppStores } from '../../context/AppContext'
 import { GUTTER } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import SectionHeading from '../core/SectionHeading'
 
-export default function CardCarousel({ title, onSeeAll, children }) {
+const CARD_GAP = 12
+
+/** A titled row of cards, each at least `cardWidth` wide. The cards outside the window mount once it is scrolled. */
+function CardCarousel({ title, items, cardWidth, renderCard, actionLabel, onAction }) {
   const { t } = useTranslation()
+  const { width } = useAppStores().layout.windowSize
+  const [hasScrolled, setScrolled] = useState(false)
+  const cardPitch = cardWidth + CARD_GAP
+  const mountedItems = hasScrolled ? items : items.slice(0, Math.ceil(width / cardPitch))
+  const label = onAction && (actionLabel ?? t('library.seeAll'))
+
   return (
     <View>
       <SectionHeading title={title}>
-        {onSeeAll && (
-          <AppButton
-            variant='link'
-            label={t('library.seeAll')}
-            aria-label={`${t('library.seeAll')}: ${title}`}
-            onPress={onSeeAll}
-          />
-        )}
+        {onAction && <AppButton variant='link' label={label} aria-label={`${label}: ${title}`} onPress={onAction} />}
       </SectionHeading>
       <ScrollView
         horizontal
         role='list'
         aria-label={title}
         showsHorizontalScrollIndicator={false}
+        onScroll={hasScrolled ? undefined : () => setScrolled(true)}
+        scrollEventThrottle={16}
         style={styles.scrollView}
-        contentContainerStyle={styles.cards}
+        contentContainerStyle={[styles.cards, { minWidth: items.length * cardPitch }]}
       >
-        {children}
+        {mountedItems.map(renderCard)}
       </ScrollView>
     </View>
   )
@@ -35,5 +42,7 @@ export default function CardCarousel({ title, onSeeAll, children }) {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -GUTTER },
-  cards: { gap: 10, paddingHorizontal: GUTTER },
+  cards: { gap: CARD_GAP, paddingHorizontal: GUTTER },
 })
+
+export default observer(CardCarousel)

@@ -1,43 +1,35 @@
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { formatRecipeCount } from '../../i18n/formatters'
-import { RADIUS } from '../../style/tokens'
-import AppText from '../core/AppText'
 import Emblem from '../core/Emblem'
-import Material from '../core/Material'
-import Touchable from '../core/Touchable'
 import CardCarousel from './CardCarousel'
+import IronCard, { IRON_CARD_PICTURE_SIZE, MIN_IRON_CARD_WIDTH } from './IronCard'
 
-function CollectionCarousel({ onOpenCollection }) {
+function CollectionCarousel({ onShowResults }) {
   const { t, i18n } = useTranslation()
   const { language } = i18n
   const { collections } = useAppStores().catalog
   if (collections.length === 0) return null
 
   return (
-    <CardCarousel title={t('library.collections')}>
-      {collections.map(({ id, name, emblem, recipeIds }) => (
-        <Touchable key={id} aria-label={name[language]} onPress={() => onOpenCollection(id)}>
-          <Material kind='iron' style={styles.card}>
-            <Emblem collectionEmblem={emblem} size={52} />
-            <View>
-              <AppText variant='subtitle'>{name[language]}</AppText>
-              <AppText variant='caption' tone='secondaryText'>
-                {formatRecipeCount(recipeIds.length, { t, language })}
-              </AppText>
-            </View>
-          </Material>
-        </Touchable>
-      ))}
-    </CardCarousel>
+    <CardCarousel
+      title={t('library.collections')}
+      items={collections}
+      cardWidth={MIN_IRON_CARD_WIDTH}
+      renderCard={({ id, name, emblem, recipeIds }) => (
+        <IronCard
+          key={id}
+          title={name[language]}
+          caption={formatRecipeCount(recipeIds.length, { t, language })}
+          onPress={() => onShowResults({ collectionId: id })}
+        >
+          <Emblem collectionEmblem={emblem} size={IRON_CARD_PICTURE_SIZE} />
+        </IronCard>
+      )}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10, paddingRight: 16, borderRadius: RADIUS },
-})
 
 export default observer(CollectionCarousel)

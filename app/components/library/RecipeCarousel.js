@@ -1,30 +1,60 @@
+import { useNavigation } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
+import { useAppStores } from '../../context/AppContext'
+import { formatRecipeCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
 import CardCarousel from './CardCarousel'
-import RecipeRow from './RecipeRow'
+import ContainsNotice from './ContainsNotice'
+import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
 
-const MAX_CARD_COUNT = 10
-const CARD_WIDTH = 280
+const MAX_TILE_COUNT = 10
+const MAX_TILE_SIZE = 176
+// On a phone, part of the third tile shows that the row scrolls.
+const TILE_WIDTH_FRACTION = 0.385
 
-export default function RecipeCarousel({ title, summaries, emptyText, onOpenRecipe, onSeeAll }) {
+/** "See all" opens the results for `criteria`. Without `summaries`, it shows `emptyText` or else nothing. */
+function RecipeCarousel({ title, summaries, emptyText, criteria, formatCaption = formatRecipeCaption }) {
+  const { t, i18n } = useTranslation()
+  const navigation = useNavigation()
   const { fontScale } = useWindowDimensions()
+  const { width } = useAppStores().layout.windowSize
+  const size = Math.round(
+    Math.min(MAX_TILE_SIZE, width * TILE_WIDTH_FRACTION) * Math.min(fontScale, MAX_TILE_FONT_SCALE),
+  )
+
   if (summaries.length === 0) {
-    return (
+    return emptyText ? (
       <View>
         <SectionHeading title={title} />
         <AppText tone='secondaryText'>{emptyText}</AppText>
       </View>
-    )
+    ) : null
   }
 
-  const cardStyle = { width: CARD_WIDTH * Math.min(fontScale, 1.15) }
   return (
-    <CardCarousel title={title} onSeeAll={onSeeAll}>
-      {(onSeeAll ? summaries.slice(0, MAX_CARD_COUNT) : summaries).map(summary => (
-        <RecipeRow key={summary.id} summary={summary} onPress={onOpenRecipe} style={cardStyle} />
-      ))}
-    </CardCarousel>
+    <CardCarousel
+      title={title}
+      items={summaries.slice(0, MAX_TILE_COUNT)}
+      cardWidth={size}
+      onAction={criteria && (() => navigation.navigate('SearchResults', criteria))}
+      renderCard={summary => (
+        <PictureTile
+          key={summary.id}
+          recipe={summary}
+          size={size}
+          title={summary.title[i18n.language]}
+          caption={formatCaption(summary, t)}
+          onPress={() => navigation.navigate('RecipeDetail', { recipeId: summary.id })}
+        >
+          <ContainsNotice summary={summary} />
+        </PictureTile>
+      )}
+    />
   )
 }
+
+export default observer(RecipeCarousel)

@@ -8,6 +8,7 @@ import { RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
+import { useContainsText } from './ContainsNotice'
 import RecipePicture from './RecipePicture'
 
 const PICTURE_SIZE = 92
@@ -18,6 +19,7 @@ const SELECTION_INSET = 6
 function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, style }) {
   const { t, i18n } = useTranslation()
   const isFavorite = useAppStores().annotations.favoriteIds.has(summary.id)
+  const containsText = useContainsText(summary)
   const title = summary.title[i18n.language]
   const description = !isCompact && summary.description?.[i18n.language]
   const caption = joinCaption([formatRecipeCaption(summary, t), detail])
@@ -27,7 +29,7 @@ function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, st
       testID='recipe-row'
       fill={isSelected ? 'surface' : null}
       aria-label={title}
-      accessibilityHint={joinCaption([caption, isFavorite && t('recipe.favorite'), description])}
+      accessibilityHint={joinCaption([caption, containsText, isFavorite && t('recipe.favorite'), description])}
       aria-selected={isSelected}
       onPress={() => onPress(summary.id)}
       style={[styles.row, style]}
@@ -45,6 +47,11 @@ function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, st
         <AppText variant='caption' tone='secondaryText'>
           {caption}
         </AppText>
+        {containsText && (
+          <AppText variant='caption' tone='accent'>
+            {containsText}
+          </AppText>
+        )}
       </View>
       {isFavorite && <Icon name='heart' size={18} tone='accent' />}
     </Touchable>

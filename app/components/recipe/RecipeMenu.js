@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppStores } from '../../context/AppContext'
 import { formatRecipeText } from '../../domain/import/formatRecipeText'
+import CookedDatesSheet from '../annotation/CookedDatesSheet'
+import ReviewSheet from '../annotation/ReviewSheet'
+import TagSheet from '../annotation/TagSheet'
 import ConfirmSheet from '../core/ConfirmSheet'
 import IconButton from '../core/IconButton'
 import ListRow from '../core/ListRow'
@@ -46,6 +49,9 @@ export default function RecipeMenu({ recipe, onDeleted }) {
               onPress={() => openEditor(editor.openExistingRecipe)}
             />
           )}
+          <ListRow icon='star-outline' label={t('review.title')} onPress={() => setOpenSheet('review')} />
+          <ListRow icon='tag-outline' label={t('tags.title')} onPress={() => setOpenSheet('tags')} />
+          <ListRow icon='calendar-check-outline' label={t('history.title')} onPress={() => setOpenSheet('dates')} />
           <ListRow
             icon='content-copy'
             label={t('recipe.duplicate')}
@@ -63,6 +69,9 @@ export default function RecipeMenu({ recipe, onDeleted }) {
           )}
         </Sheet>
       )}
+      {openSheet === 'review' && <ReviewSheet recipe={recipe} onClose={closeSheet} />}
+      {openSheet === 'tags' && <TagSheet recipeId={recipe.id} onClose={closeSheet} />}
+      {openSheet === 'dates' && <CookedDatesSheet recipeId={recipe.id} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <ConfirmSheet
           title={t('recipe.deleteTitle')}

@@ -1,82 +1,119 @@
+import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
+import { useCallback, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { useRecipe } from '../../hooks/useRecipe'
-import { formatRecipeCaption } from '../../i18n/formatters'
-import { GUTTER } from '../../style/tokens'
+import { fontFamilies, GUTTER } from '../../style/tokens'
+import AnnotationSection from '../annotation/AnnotationSection'
+import ReviewPrompt from '../annotation/ReviewPrompt'
 import AppText from '../core/AppText'
-import Emblem from '../core/Emblem'
-import IconButton from '../core/IconButton'
-import Material from '../core/Material'
+import SectionHeading from '../core/SectionHeading'
+import Deferred from '../layout/Deferred'
 import ScreenFooter from '../layout/ScreenFooter'
-import ScreenHeader from '../layout/ScreenHeader'
+import ContainsNotice from '../library/ContainsNotice'
+import RecipeRow from '../library/RecipeRow'
 import IngredientList from './IngredientList'
 import RecipeActions from './RecipeActions'
-import RecipeMenu from './RecipeMenu'
-import RecipeNote from './RecipeNote'
+import RecipeBar from './RecipeBar'
+import RecipeHero from './RecipeHero'
 import RecipePlaceholder from './RecipePlaceholder'
 import ScalePanel from './ScalePanel'
 import StepList from './StepList'
 
-const FavoriteButton = observer(function FavoriteButton({ recipeId }) {
+// In a shorter window the picture shrinks and the description follows the ingredients, so that these are in view.
+const MIN_REGULAR_HEIGHT = 720
+const MIN_REGULAR_COLUMN_HEIGHT = 660
+// An imported description can be several paragraphs long.
+const MAX_LEADING_DESCRIPTION_LENGTH = 240
+
+const Pairings = observer(function Pairings({ recipe, onOpenRecipe }) {
   const { t } = useTranslation()
-  const { annotations } = useAppStores()
-  const isFavorite = annotations.favoriteIds.has(recipeId)
+  const summaries = useAppStores().recipes.getSummaries(recipe.goesWithIds)
+  if (summaries.length === 0) return null
   return (
-    <IconButton
-      role='checkbox'
-      aria-checked={isFavorite}
-      icon={isFavorite ? 'heart' : 'heart-outline'}
-      tone={isFavorite ? 'accent' : 'text'}
-      label={t('recipe.favorite')}
-      onPress={() => annotations.toggleFavorite(recipeId)}
-    />
+    <View>
+      <SectionHeading title={t('recipe.goesWith')} />
+      {summaries.map(summary => (
+        <RecipeRow key={summary.id} isCompact summary={summary} onPress={onOpenRecipe} />
+      ))}
+    </View>
   )
 })
 
+const RecipeContent = observer(function RecipeContent({ recipe, columnGap, onHeroLayout }) {
+  const { t, i18n } = useTranslation()
+  const navigation = useNavigation()
+  const { layout, recipes } = useAppStores()
+  const { fontScale } = useWindowDimensions()
+  const summary = recipes.summariesById.get(recipe.id)
+  const hasColumns = columnGap !== null
+  const isCompact = layout.windowSize.height / fontScale < (hasColumns ? MIN_REGULAR_COLUMN_HEIGHT : MIN_REGULAR_HEIGHT)
+  const columnStyle = [styles.sections, hasColumns && styles.fill]
+  const description = recipe.description && (
+    <AppText maxFontSizeMultiplier={1.7} style={styles.description}>
+      {recipe.description[i18n.language]}
+    </AppText>
+  )
+  const isDescriptionFirst = !isCompact && recipe.description?.[i18n.language].length <= MAX_LEADING_DESCRIPTION_LENGTH
+
+  return (
+    <>
+      <RecipeHero recipe={recipe} isCompact={isCompact} hasColumns={hasColumns} onLayout={onHeroLayout}>
+        {isDescriptionFirst && hasColumns && description}
+      </RecipeHero>
+      <View style={[styles.body, hasColumns && { flexDirection: 'row', columnGap }]}>
+        <View style={columnStyle}>
+          <ReviewPrompt recipeId={recipe.id} />
+          {isDescriptionFirst && !hasColumns && description}
+          {summary && <ContainsNotice summary={summary} />}
+          <ScalePanel recipe={recipe} />
+          <IngredientList recipe={recipe} />
+        </View>
+        <View style={columnStyle}>
+          <Deferred>
+            {!isDescriptionFirst && description}
+            <StepList recipe={recipe} />
+            {recipe.attribution ? (
+              <AppText selectable variant='caption' tone='secondaryText'>
+                {t('recipe.attribution', { source: recipe.attribution })}
+              </AppText>
+            ) : null}
+            <AnnotationSection recipe={recipe} onOpenTag={tag => navigation.push('SearchResults', { tag })} />
+            <Pairings recipe={recipe} onOpenRecipe={recipeId => navigation.push('RecipeDetail', { recipeId })} />
+          </Deferred>
+        </View>
+      </View>
+    </>
+  )
+})
+
+function RecipePage({ recipe, columnGap, onBack, onDeleted }) {
+  const heroHeightRef = useRef(0)
+  const [isTitleHidden, setTitleHidden] = useState(false)
+  const handleHeroLayout = useCallback(event => (heroHeightRef.current = event.nativeEvent.layout.height), [])
+  const handleScroll = event => setTitleHidden(event.nativeEvent.contentOffset.y > heroHeightRef.current / 2)
+
+  return (
+    <>
+      <RecipeBar recipe={recipe} showsTitle={isTitleHidden} onBack={onBack} onDeleted={onDeleted} />
+      <ScrollView testID='recipe-page' onScroll={handleScroll} scrollEventThrottle={32} style={styles.fill}>
+        <RecipeContent recipe={recipe} columnGap={columnGap} onHeroLayout={handleHeroLayout} />
+      </ScrollView>
+    </>
+  )
+}
+
 /** Recipe Detail, as a screen or beside a list. With `columnGap`, ingredients and steps are side by side. */
 function RecipeView({ recipeId, columnGap = null, footerInset, onBack, onDeleted, onTouchStart }) {
-  const { t, i18n } = useTranslation()
   const { recipe, ...loadState } = useRecipe(recipeId)
   if (!recipe) return <RecipePlaceholder {...loadState} onBack={onBack} />
 
-  const hasColumns = columnGap !== null
-  const columnStyle = [styles.sections, hasColumns && styles.fill]
-  const actions = (
-    <>
-      <FavoriteButton recipeId={recipe.id} />
-      <RecipeMenu recipe={recipe} onDeleted={onDeleted} />
-    </>
-  )
-
   return (
     <View onTouchStart={onTouchStart} style={styles.fill}>
-      <ScreenHeader onBack={onBack} actions={actions} />
-      <ScrollView key={recipe.id} style={styles.fill}>
-        <Material kind='linen' style={styles.titleBlock}>
-          <Emblem chapter={recipe.chapter} size={64} />
-          <View style={styles.fill}>
-            <AppText role='heading' variant='display' style={styles.title}>
-              {recipe.title[i18n.language]}
-            </AppText>
-            <AppText variant='caption' tone='secondaryText'>
-              {formatRecipeCaption(recipe, t)}
-            </AppText>
-          </View>
-        </Material>
-        <View style={[styles.body, hasColumns && { flexDirection: 'row', columnGap }]}>
-          <View style={columnStyle}>
-            <ScalePanel recipe={recipe} />
-            <IngredientList recipe={recipe} />
-          </View>
-          <View style={columnStyle}>
-            <StepList recipe={recipe} />
-            <RecipeNote recipeId={recipe.id} />
-          </View>
-        </View>
-      </ScrollView>
+      <RecipePage key={recipe.id} recipe={recipe} columnGap={columnGap} onBack={onBack} onDeleted={onDeleted} />
       <ScreenFooter leftInset={footerInset}>
         <RecipeActions recipe={recipe} />
       </ScreenFooter>
@@ -86,10 +123,9 @@ function RecipeView({ recipeId, columnGap = null, footerInset, onBack, onDeleted
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  titleBlock: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  title: { marginBottom: 2, fontSize: 28, lineHeight: 33 },
-  body: { rowGap: GUTTER, padding: GUTTER },
-  sections: { gap: GUTTER },
+  description: { fontFamily: fontFamilies.serif, fontSize: 19, lineHeight: 23 },
+  body: { rowGap: GUTTER, padding: GUTTER, paddingTop: 12 },
+  sections: { gap: 12 },
 })
 
 export default observer(RecipeView)

@@ -2,11 +2,20 @@
 import { foldText } from '../text/foldText'
 
 export const MAX_RATING = 5
+export const STAR_COUNTS = Array.from({ length: MAX_RATING }, (_, index) => index + 1)
 
 export const normalizeTagName = name => name.normalize('NFC').trim().replace(/\s+/g, ' ')
 
 /** Names that differ only in case, diacritics or spacing are one tag. */
 export const getTagKey = name => foldText(normalizeTagName(name))
+
+/** Splits typed `text` at commas and semicolons, and drops the # that may lead a name. */
+export function parseTagNames(text) {
+  return text
+    .split(/[,;]|(?:^|\s)#(?=\D)/)
+    .map(normalizeTagName)
+    .filter(name => getTagKey(name) !== '')
+}
 
 export function createTagRecord(recipeId, name) {
   return { id: `${recipeId}#${getTagKey(name)}`, recipeId, name: normalizeTagName(name), isAssigned: true }

@@ -1,7 +1,7 @@
 export const SOFT_HYPHEN = '\u00ad'
 
 const LONG_WORD = /[^\s-]{12,}/g
-const MAX_PART_LENGTH = 13
+export const MAX_PART_LENGTH = 13
 const MIN_PART_LENGTH = 3
 
 // Common members of German compounds in the names of dishes.

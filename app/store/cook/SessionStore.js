@@ -10,13 +10,15 @@ export class SessionStore {
   #records
   #settings
   #messages
+  #history
   #sessionsByRecipeId = new Map()
 
-  constructor({ database, messages, settings }) {
+  constructor({ database, messages, settings, history }) {
     // On a full disk the user must still be able to advance through the steps.
     this.#records = persistTable({ database, messages }, cookSessionEntity, { revertsOnFailure: false })
     this.#settings = settings
     this.#messages = messages
+    this.#history = history
     makeStoreObservable(this, { cookingRecipeIds: computedStruct })
   }
 
@@ -33,7 +35,7 @@ export class SessionStore {
 
   /**
    * Finish replaces the Next button, so an extra tap must be reversible. The message of a failed write has no Undo, so
-   * in that case the progress is restored.
+   * in that case the progress is restored. A dish counts as cooked only if it ends on its last step.
    */
   async finishCooking(recipe) {
     const session = this.getSession(recipe.id)
@@ -42,8 +44,11 @@ export class SessionStore {
 
     const restoreProgress = () => session.setProgress(record)
     const values = { title: recipe.title[this.#settings.language] }
+    const isCooked = session.getStepIndex(recipe) === recipe.steps.length - 1
     const isSaved = await session.setProgress(NO_PROGRESS)
-    if (isSaved) this.#messages.showMessage('cook.finished', { values, onUndo: restoreProgress })
+    const revertHistory = isSaved && isCooked ? await this.#history.recordFinish(recipe.id) : null
+    const onUndo = () => Promise.all([restoreProgress(), revertHistory?.()])
+    if (isCooked ? revertHistory : isSaved) this.#messages.showMessage('cook.finished', { values, onUndo })
     else await restoreProgress()
   }
 

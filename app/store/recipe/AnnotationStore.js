@@ -10,11 +10,13 @@ export class AnnotationStore {
   #favorites
   #notes
   #ratings
+  #messages
 
   constructor({ database, messages }) {
     this.#favorites = persistTable({ database, messages }, favoriteEntity)
     this.#notes = persistTable({ database, messages }, noteEntity)
     this.#ratings = persistTable({ database, messages }, ratingEntity)
+    this.#messages = messages
     makeStoreObservable(this, {
       notesByRecipeId: computed({ keepAlive: true }),
       ratingsByRecipeId: computed({ keepAlive: true }),
@@ -60,6 +62,12 @@ export class AnnotationStore {
   /** `starCount` is an integer from 1 to MAX_RATING, or null for no rating. */
   setRating(recipeId, starCount) {
     return this.#writeRecord(this.#ratings, { recipeId, starCount })
+  }
+
+  async removeRating(recipeId) {
+    const starCount = this.getRating(recipeId)
+    if (starCount === null || !(await this.setRating(recipeId, null))) return
+    this.#messages.showMessage('review.ratingRemoved', { onUndo: () => this.setRating(recipeId, starCount) })
   }
 
   #writeRecord(records, record) {

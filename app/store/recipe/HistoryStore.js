@@ -1,21 +1,24 @@
-import { computed } from 'mobx'
+import { computed, observableRef } from 'mobx'
 
 import { cookedDateEntity } from '../../database/entities/annotations'
 import { createCookedDateRecord, groupCookedDates } from '../../domain/recipe/annotations'
-import { parseCalendarDate, toCalendarDate } from '../../domain/records/calendarDates'
+import { toCalendarDate } from '../../domain/records/calendarDates'
 import { upsertVersions } from '../../domain/records/versioning'
+import { formatDate } from '../../i18n/formatters'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistTable } from '../core/PersistedValue'
 
 /** The calendar dates, as YYYY-MM-DD, on which each recipe was cooked. */
 export class HistoryStore {
+  // The dishes finished since launch for which a review is still offered, latest first.
+  pendingReviewIds = []
   #records
   #dependencies
 
-  constructor({ database, messages, settings }) {
-    this.#dependencies = { messages, settings }
+  constructor({ database, i18n, messages }) {
+    this.#dependencies = { i18n, messages }
     this.#records = persistTable({ database, messages }, cookedDateEntity)
-    makeStoreObservable(this, { datesByRecipeId: computed({ keepAlive: true }) })
+    makeStoreObservable(this, { pendingReviewIds: observableRef, datesByRecipeId: computed({ keepAlive: true }) })
   }
 
   loadState() {
@@ -37,12 +40,31 @@ export class HistoryStore {
     return this.#records.setValue(upsertVersions(this.#records.value, [record], { keyField: 'id', nowMs: Date.now() }))
   }
 
+  /** Records today and offers a review. Resolves to a function that reverts both, or to null if the write failed. */
+  async recordFinish(recipeId) {
+    const date = toCalendarDate(Date.now())
+    const wasRecorded = this.getCookedDates(recipeId).includes(date)
+    if (!(await this.setCooked(recipeId, true, date))) return null
+    this.offerReview(recipeId)
+    return () => {
+      this.dismissReview(recipeId)
+      return this.setCooked(recipeId, wasRecorded, date)
+    }
+  }
+
+  offerReview(recipeId) {
+    this.pendingReviewIds = [...new Set([recipeId, ...this.pendingReviewIds])]
+  }
+
+  dismissReview(recipeId) {
+    this.pendingReviewIds = this.pendingReviewIds.filter(id => id !== recipeId)
+  }
+
   async removeCookedDate(recipeId, date) {
-    const { messages, settings } = this.#dependencies
+    const { i18n, messages } = this.#dependencies
     if (!this.getCookedDates(recipeId).includes(date) || !(await this.setCooked(recipeId, false, date))) return
-    const format = { year: 'numeric', month: 'long', day: 'numeric' }
     messages.showMessage('annotations.cookedDateRemoved', {
-      values: { date: parseCalendarDate(date).toLocaleDateString(settings.language, format) },
+      values: { date: formatDate(date, i18n.t) },
       onUndo: () => this.setCooked(recipeId, true, date),
     })
   }

@@ -39,21 +39,25 @@ export class PhotoStore {
 
   /** `source` is the URI or the bytes of an image. Resolves to whether it was saved. */
   setPhoto(recipeId, source) {
-    return this.runFileTask(async () => {
-      const { messages } = this.#dependencies
-      const fileName = await messages.reportFailure('annotations.photoFailed', () => this.createFile(source))
-      return fileName !== null && this.#writeRecord(recipeId, fileName)
-    })
+    return this.runFileTask(() => this.#savePhoto(recipeId, source))
   }
 
-  async removePhoto(recipeId) {
-    const fileName = this.fileNamesByRecipeId.get(recipeId)
-    const { result: isRemoved, runUndoTask } = await this.runRemovalTask(
-      recipeId,
-      () => this.fileNamesByRecipeId.has(recipeId) && this.#writeRecord(recipeId, null),
-    )
-    const onUndo = () => runUndoTask(() => this.#writeRecord(recipeId, fileName))
-    if (isRemoved) this.#dependencies.messages.showMessage('annotations.photoRemoved', { onUndo })
+  /** Resolves to whether the permission is granted. */
+  async requestCameraPermission() {
+    return (await this.#dependencies.services.photos.requestCameraPermission()) === 'granted'
+  }
+
+  takePhoto(recipeId) {
+    return this.#setPickedPhoto(recipeId, 'import.errors.cameraFailed', this.#dependencies.services.photos.takePhoto)
+  }
+
+  pickPhoto(recipeId) {
+    return this.#setPickedPhoto(recipeId, 'import.errors.pickerFailed', this.#dependencies.services.photos.pickPhoto)
+  }
+
+  removePhoto(recipeId) {
+    const removeRecord = () => this.fileNamesByRecipeId.has(recipeId) && this.#writeRecord(recipeId, null)
+    return this.#changeWithUndo(recipeId, 'annotations.photoRemoved', removeRecord)
   }
 
   /** Stores a resized copy of `source` and resolves to its file name. Call it inside `runFileTask`. */
@@ -91,6 +95,29 @@ export class PhotoStore {
         )
       return { result: await task(), runUndoTask }
     })
+  }
+
+  async #setPickedPhoto(recipeId, errorKey, openPicker) {
+    const { services, messages } = this.#dependencies
+    const uri = await messages.reportFailure(errorKey, openPicker)
+    if (uri === null) return
+    await this.#changeWithUndo(recipeId, 'annotations.photoReplaced', () => this.#savePhoto(recipeId, uri))
+    // The picker's full-size copy still has the location.
+    await callOptionalService(() => services.photos.deletePickedPhoto(uri))
+  }
+
+  async #savePhoto(recipeId, source) {
+    const { messages } = this.#dependencies
+    const fileName = await messages.reportFailure('annotations.photoFailed', () => this.createFile(source))
+    return fileName !== null && this.#writeRecord(recipeId, fileName)
+  }
+
+  /** If `task` removes or replaces a photo, shows the message `translationKey` with Undo. */
+  async #changeWithUndo(recipeId, translationKey, task) {
+    const fileName = this.fileNamesByRecipeId.get(recipeId)
+    const { result: isChanged, runUndoTask } = await this.runRemovalTask(recipeId, task)
+    const onUndo = () => runUndoTask(() => this.#writeRecord(recipeId, fileName))
+    if (isChanged && fileName) this.#dependencies.messages.showMessage(translationKey, { onUndo })
   }
 
   #writeRecord(recipeId, fileName) {

@@ -1,10 +1,12 @@
-import { observableRef, observableShallow, runInAction } from 'mobx'
+import { getObserverTree, observableRef, observableShallow, runInAction } from 'mobx'
 
 import { commitDraft, deleteRecipe, readRecipe, readSummaries } from '../../database/recipeRepository'
 import { mergeUserData } from '../../database/userDataRepository'
 import { summarizeRecipe } from '../../domain/recipe/derivedFields'
 import { indexRecords } from '../../domain/records/recordLists'
 import { makeStoreObservable } from '../core/makeStoreObservable'
+
+export const MAX_UNUSED_RECIPE_COUNT = 12
 
 export class RecipeStore {
   summariesById = new Map()
@@ -32,6 +34,12 @@ export class RecipeStore {
   /** Must follow a replacement at once, because cook sessions then refer to the new steps. */
   reloadOpenRecipes(recipeIds) {
     return Promise.all(recipeIds.filter(recipeId => this.recipesById.has(recipeId)).map(this.loadRecipe))
+  }
+
+  /** Drops the loaded recipes that nothing observes, except the latest few. */
+  evictUnusedRecipes() {
+    const unusedIds = [...this.recipesById.keys()].filter(id => !getObserverTree(this.recipesById, id).observers)
+    for (const recipeId of unusedIds.slice(0, -MAX_UNUSED_RECIPE_COUNT)) this.recipesById.delete(recipeId)
   }
 
   getSummaries(recipeIds) {

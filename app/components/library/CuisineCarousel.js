@@ -1,0 +1,71 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+
+import { useAppStores } from '../../context/AppContext'
+import { formatCuisine, formatRecipeCount } from '../../i18n/formatters'
+import { chipRow } from '../../style/tokens'
+import Chip from '../core/Chip'
+import Sheet from '../core/Sheet'
+import CardCarousel from './CardCarousel'
+import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
+
+const MAX_TILE_COUNT = 14
+const TILE_SIZE = 104
+
+function CuisineChips({ cuisines, onSelect }) {
+  const { t, i18n } = useTranslation()
+  const collator = new Intl.Collator(i18n.language)
+  const namedCuisines = cuisines
+    .map(({ id }) => ({ id, name: formatCuisine(id, t) }))
+    .sort((first, second) => collator.compare(first.name, second.name))
+  return (
+    <View style={chipRow}>
+      {namedCuisines.map(({ id, name }) => (
+        <Chip key={id} label={name} onPress={() => onSelect(id)} />
+      ))}
+    </View>
+  )
+}
+
+function CuisineCarousel({ onShowResults }) {
+  const { t, i18n } = useTranslation()
+  const { cuisines } = useAppStores().browse
+  const size = Math.round(TILE_SIZE * Math.min(useWindowDimensions().fontScale, MAX_TILE_FONT_SCALE))
+  const [isSheetOpen, setSheetOpen] = useState(false)
+  if (cuisines.length === 0) return null
+
+  function showCuisine(cuisine) {
+    setSheetOpen(false)
+    onShowResults({ cuisine })
+  }
+
+  return (
+    <>
+      <CardCarousel
+        title={t('library.cuisines')}
+        items={cuisines.slice(0, MAX_TILE_COUNT)}
+        cardWidth={size}
+        onAction={() => setSheetOpen(true)}
+        renderCard={({ id, recipeCount, cover }) => (
+          <PictureTile
+            key={id}
+            recipe={cover}
+            size={size}
+            title={formatCuisine(id, t)}
+            caption={formatRecipeCount(recipeCount, { t, language: i18n.language })}
+            onPress={() => showCuisine(id)}
+          />
+        )}
+      />
+      {isSheetOpen && (
+        <Sheet title={t('library.cuisines')} onDismiss={() => setSheetOpen(false)}>
+          <CuisineChips cuisines={cuisines} onSelect={showCuisine} />
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+export default observer(CuisineCarousel)
