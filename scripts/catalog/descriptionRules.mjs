@@ -9,7 +9,7 @@ const MIN_UNIQUE_OPENING_SHARE = 2 / 3
 const normalizeText = text => splitUnicodeWords(text).join(' ')
 
 export function* checkDescription({ description }) {
-  for (const [language, text] of Object.entries(description ?? {})) {
+  for (const [language, text] of Object.entries(description)) {
     const maximum = MAX_DESCRIPTION_LENGTH[language]
     if (text.length > maximum) yield `description ${language}: length is ${text.length}; expected at most ${maximum}`
     if (!text.endsWith('.')) yield `description ${language}: final period is missing`
@@ -42,8 +42,7 @@ function findOpeningProblems(recipes, language) {
   return [createProblem({ file: 'catalog/recipes' }, message)]
 }
 
-export function findDescriptionProblems(catalog) {
-  const recipes = catalog.recipes.filter(recipe => recipe.description)
+export function findDescriptionProblems({ recipes }) {
   return LANGUAGES.flatMap(language => [
     ...findDuplicateKeyProblems(recipes, `${language} description`, recipe => [
       normalizeText(recipe.description[language]),

@@ -65,7 +65,7 @@ const timing = z.strictObject({
 const step = z.strictObject({
   id: z.int().positive(),
   ingredientIds: uniqueIds.default([]),
-  timing: timing.optional(),
+  timing,
   ...mapLanguages(() => text),
 })
 
@@ -83,16 +83,16 @@ const kinds = z
 export const recipeSchema = z.strictObject({
   id: kebabCaseId,
   title: localizedSchema,
-  description: localizedSchema.optional(),
+  description: localizedSchema,
   aliases: z.partialRecord(language, z.array(text)).default({}),
   cuisine: z.string().refine(isCuisine, 'expected a lower-case ISO 3166 country code or intl'),
-  kinds: kinds.optional(),
+  kinds,
   everydayIn: z.array(language).default([]),
   goesWithIds: uniqueIds.max(3).default([]),
   baseYield: z.int().positive(),
   yieldUnit: z.enum(YIELD_UNITS),
   totalMinutes: z.int().positive(),
-  holdMinutes: z.int().min(0).max(1440).optional(),
+  holdMinutes: z.int().min(0).max(1440),
   pan: pan.optional(),
   illustration: illustrationSchema.optional(),
   ingredients: z.array(ingredientRow).min(1),

@@ -3,7 +3,6 @@ import { LANGUAGES } from '../../app/domain/recipe/enums'
 import { findTemperatures } from '../../app/domain/step/findTemperatures'
 import { compileAmountSpans } from './compileAmountSpans.mjs'
 
-const CONCURRENT_STEP = /^(Meanwhile|While)\b/
 const BOIL_CLAUSE = /\bboil.*?(?=simmer|$)/gi
 const KIDNEY_BEAN_BOIL_MINUTES = 10
 
@@ -52,19 +51,6 @@ export function checkMarkersAgree({ steps }) {
   return checkLanguagesAgree(steps, 'marked numbers', (step, language) =>
     step.markedSpans[language].map(({ start, end }) => step[language].slice(start, end).replace(/\P{N}/gu, '')).sort(),
   )
-}
-
-export function* checkTotalMinutes({ steps, totalMinutes }) {
-  if (steps.every(step => step.timing)) return
-  const sequentialSeconds = steps
-    .filter(step => !CONCURRENT_STEP.test(step.en))
-    .flatMap(step => getSeconds(step.durations.en))
-    .reduce((sum, seconds) => sum + seconds, 0)
-  const allSeconds = steps.flatMap(step => getSeconds(step.durations.en))
-  const minimumMinutes = Math.ceil(Math.max(sequentialSeconds, ...allSeconds) / 60)
-  if (totalMinutes < minimumMinutes) {
-    yield `totalMinutes ${totalMinutes} is less than the ${minimumMinutes} min that the steps' durations require`
-  }
 }
 
 // A simmer does not destroy the toxic lectin of kidney beans.

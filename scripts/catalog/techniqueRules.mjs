@@ -75,17 +75,14 @@ export function* checkBoilBeforeLowHeat({ ingredients, steps }) {
     const liquidMl = getRows(step)
       .filter(isColdCookingLiquid)
       .reduce((sum, row) => sum + row.amount, 0)
-    if (
-      liquidMl >= (hasRiceOrLegume ? MIN_COLD_LIQUID_ML.withRiceOrLegumes : MIN_COLD_LIQUID_ML.otherwise) &&
-      (hasRiceOrLegume || step.timing)
-    ) {
+    if (liquidMl >= (hasRiceOrLegume ? MIN_COLD_LIQUID_ML.withRiceOrLegumes : MIN_COLD_LIQUID_ML.otherwise)) {
       yield `step ${index + 1} en: cold liquid requires a boil before a duration on low heat`
     }
   }
 }
 
 export function* checkOvenPreheating({ steps }) {
-  const ovenStepIndex = steps.findIndex(step => step.timing?.ovenCelsius)
+  const ovenStepIndex = steps.findIndex(step => step.timing.ovenCelsius)
   if (ovenStepIndex < 1 || NO_PREHEATING.test(steps[ovenStepIndex].en)) return
   if (!steps.slice(0, ovenStepIndex).some(step => OVEN.test(step.en) || NO_PREHEATING.test(step.en))) {
     yield `step ${ovenStepIndex + 1}: an earlier step must heat the oven`

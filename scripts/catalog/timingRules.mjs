@@ -20,7 +20,6 @@ export function sumTotalMinutes(timings) {
 }
 
 export function* checkTimingTotal({ steps, totalMinutes }) {
-  if (!steps.every(step => step.timing)) return
   const expectedMinutes = sumTotalMinutes(steps.map(step => step.timing))
   if (totalMinutes !== expectedMinutes)
     yield `totalMinutes is ${totalMinutes}; the step timing gives ${expectedMinutes}`
@@ -28,7 +27,6 @@ export function* checkTimingTotal({ steps, totalMinutes }) {
 
 export function* checkTimingCoversDurations({ steps }) {
   for (const [index, { timing, durations }] of steps.entries()) {
-    if (!timing) continue
     const stepMinutes = timing.handsOnMinutes + timing.unattendedMinutes
     const textMinutes = Math.ceil(durations.en.reduce((sum, { seconds }) => sum + seconds, 0) / 60)
     if (stepMinutes < textMinutes) yield `step ${index + 1}: timing has ${stepMinutes} min; the text has ${textMinutes}`
@@ -37,7 +35,7 @@ export function* checkTimingCoversDurations({ steps }) {
 
 export function* checkConcurrentSteps({ steps }) {
   for (const [index, { timing }] of steps.entries()) {
-    if (!timing?.isConcurrent) continue
+    if (!timing.isConcurrent) continue
     const sequentialStep = steps.slice(0, index).findLast(step => !step.timing.isConcurrent)
     if (!sequentialStep?.timing.unattendedMinutes) {
       yield `step ${index + 1}: isConcurrent requires unattendedMinutes in the sequential step before it`
@@ -50,7 +48,7 @@ export function* checkOvenTemperatures({ steps }) {
   for (const [index, { timing, en }] of steps.entries()) {
     for (const { degrees } of findTemperatures(en)) namedDegrees.add(degrees)
     if (BROILER.test(en)) namedDegrees.add(BROILER_CELSIUS)
-    if (timing?.ovenCelsius && !namedDegrees.has(timing.ovenCelsius)) {
+    if (timing.ovenCelsius && !namedDegrees.has(timing.ovenCelsius)) {
       yield `step ${index + 1}: ovenCelsius ${timing.ovenCelsius} is named by neither this step nor an earlier one`
     }
   }

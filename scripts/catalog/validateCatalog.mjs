@@ -25,7 +25,6 @@ import {
   checkMarkersAgree,
   checkMarkersScale,
   checkTemperaturesAgree,
-  checkTotalMinutes,
 } from './stepValueRules.mjs'
 import {
   checkBoilBeforeLowHeat,
@@ -67,7 +66,6 @@ const RECIPE_RULES = [
   checkAmountsInText,
   checkMarkersAgree,
   checkMarkersScale,
-  checkTotalMinutes,
   checkTimingTotal,
   checkTimingCoversDurations,
   checkConcurrentSteps,

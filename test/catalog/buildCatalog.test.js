@@ -18,12 +18,17 @@ beforeEach(() => {
 
 afterEach(() => rmSync(projectDirectory, { recursive: true }))
 
+function copyDirectory(path) {
+  cpSync(join(__dirname, '../..', path), join(projectDirectory, path), { recursive: true })
+}
+
 function runScript(...paths) {
   const options = { cwd: projectDirectory, encoding: 'utf8' }
   return spawnSync(process.execPath, ['--import', LOADER_URL, SCRIPT_PATH, ...paths], options)
 }
 
 function runBuild(contentByFile, ...paths) {
+  copyDirectory('catalog/illustrations')
   for (const { file, text } of buildSourceFiles({ [SOUP_FILE]: [buildRecipe()], ...contentByFile })) {
     mkdirSync(join(projectDirectory, dirname(file)), { recursive: true })
     writeFileSync(join(projectDirectory, file), text)
@@ -33,7 +38,7 @@ function runBuild(contentByFile, ...paths) {
 
 test('the real catalog validates and compiles to exactly 1,800 recipes', () => {
   const outputDirectory = join(projectDirectory, 'assets/generated')
-  cpSync(join(__dirname, '../../catalog'), join(projectDirectory, 'catalog'), { recursive: true })
+  copyDirectory('catalog')
 
   expect(runScript()).toMatchObject({ status: 0, stderr: '' })
   expect(readdirSync(outputDirectory)).toEqual([

@@ -1,5 +1,7 @@
 import { dump } from 'js-yaml'
+import { findDurations } from '../../app/domain/duration/findDurations'
 import { formatProblem } from '../../scripts/catalog/problems.mjs'
+import { sumTotalMinutes } from '../../scripts/catalog/timingRules.mjs'
 import { validateCatalog } from '../../scripts/catalog/validateCatalog.mjs'
 
 export const SOUP_FILE = 'catalog/recipes/soups-stews/test.yaml'
@@ -64,38 +66,43 @@ export function buildRow(foodId, amount, overrides) {
   return { amount, unit: 'g', foodId, ...overrides }
 }
 
-export function addStepIds(steps) {
-  return steps.map((step, index) => ({ id: index + 1, ...step }))
+function completeStep(step, index) {
+  const seconds = findDurations(step.en ?? '').reduce((sum, duration) => sum + duration.seconds, 0)
+  return { id: index + 1, timing: { handsOnMinutes: 1 + Math.ceil(seconds / 60) }, ...step }
 }
 
 /** Returns a valid soup for 4. Its first step uses every row; `step` overrides fields of that step. */
 export function buildRecipe({
   id = 'soup',
+  title = buildLocalizedText(id),
   ingredients = [buildRow('red_lentils', 990), buildRow('salt', 10)],
+  texts = [`Prepare ${id}.`, `Cook ${id}.`, `Serve ${id}.`],
   step,
+  steps,
   ...overrides
 } = {}) {
   const ingredientIds = [...new Set(ingredients.map(row => row.foodId))]
+  const [firstStep, ...otherSteps] = texts.map(buildLocalizedText)
+  const completeSteps = (steps ?? [{ ingredientIds, ...firstStep, ...step }, ...otherSteps]).map(completeStep)
   return {
     id,
-    title: buildLocalizedText(id),
+    title,
+    description: buildLocalizedText(`${id}: ${title.en}.`),
     cuisine: 'tr',
+    kinds: ['starter'],
     baseYield: 4,
     yieldUnit: 'serving',
-    totalMinutes: 25,
+    totalMinutes: sumTotalMinutes(completeSteps.map(({ timing }) => timing)),
+    holdMinutes: 60,
+    illustration: { vessel: 'bowl', layers: [{ part: 'soup' }] },
     ingredients,
-    steps: addStepIds([
-      { ingredientIds, ...buildLocalizedText(`Prepare ${id}.`), ...step },
-      buildLocalizedText(`Cook ${id}.`),
-      buildLocalizedText(`Serve ${id}.`),
-    ]),
+    steps: completeSteps,
     ...overrides,
   }
 }
 
 export function buildRecipeWithSteps(texts, overrides) {
-  const recipe = buildRecipe({ step: buildLocalizedText(texts[0]), ...overrides })
-  return { ...recipe, steps: addStepIds([recipe.steps[0], ...texts.slice(1).map(buildLocalizedText)]) }
+  return buildRecipe({ texts, ...overrides })
 }
 
 export function buildCollection({ id = 'saucier', ...overrides } = {}) {

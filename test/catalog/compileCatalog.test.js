@@ -24,7 +24,10 @@ test('a seed recipe takes its chapter from the directory and omits null fields',
     goesWithIds: [],
     baseYield: 4,
     yieldUnit: 'serving',
-    totalMinutes: 25,
+    description: expect.any(Object),
+    kinds: ['starter'],
+    holdMinutes: 60,
+    totalMinutes: 5,
     ingredients: [{ id: 'soup:salt', name: { en: 'salt', tr: 'salt', de: 'salt' }, foodId: 'salt', aisle: 'pantry' }],
     steps: expect.any(Array),
   })
@@ -71,6 +74,7 @@ test('a step has full ingredient ids and duration offsets per language', () => {
       tr: [{ start: 0, end: 9, seconds: 1080 }],
       de: [{ start: 5, end: 15, seconds: 1080 }],
     },
+    timing: { handsOnMinutes: 19, unattendedMinutes: 0 },
     ingredientIds: ['soup:red_lentils', 'soup:salt'],
   })
 })

@@ -1,4 +1,4 @@
-import { addStepIds, buildFood, buildRecipe, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
+import { buildFood, buildRecipe, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
 
 const FOOD_IDS = [
   'basmati_rice',
@@ -62,7 +62,7 @@ describe('low heat', () => {
     ]
     const recipe = buildRecipe({
       ingredients: [buildRow('basmati_rice', 300), STOCK_ROW, SALT_ROW],
-      steps: addStepIds(steps),
+      steps,
     })
 
     expect(getRecipeMessages(recipe, 'mains', DICTIONARIES)).toEqual([`step 2 ${BOIL_MESSAGE}`])

@@ -1,0 +1,42 @@
+import { sumTotalMinutes } from '../../scripts/catalog/timingRules.mjs'
+import { buildLocalizedText, buildRecipe, buildRow, getRecipeMessages } from './catalogBuilders'
+
+const SIMMER = { handsOnMinutes: 5, unattendedMinutes: 30 }
+const CONCURRENT = { handsOnMinutes: 20, isConcurrent: true }
+
+/** Returns the messages for a recipe whose first two steps have `texts`, and whose second has `timing`. */
+function getSecondStepMessages(texts, timing) {
+  const [firstStep, secondStep, lastStep] = buildRecipe({ texts: [...texts, 'Serve.'] }).steps
+  return getRecipeMessages(buildRecipe({ steps: [firstStep, { ...secondStep, timing }, lastStep] }))
+}
+
+test.each([
+  ['sequential steps add up, rounded up to five', [SIMMER, { handsOnMinutes: 2 }], 40],
+  ['a concurrent step uses the unattended time', [SIMMER, CONCURRENT], 35],
+  ['concurrent steps follow one another', [SIMMER, CONCURRENT, CONCURRENT], 45],
+  ['a later step waits for both', [SIMMER, CONCURRENT, { handsOnMinutes: 5 }], 40],
+])('%s', (_, timings, expected) => {
+  expect(sumTotalMinutes(timings)).toBe(expected)
+})
+
+test('totalMinutes must equal the step timing', () => {
+  expect(getRecipeMessages(buildRecipe({ totalMinutes: 10 }))).toEqual(['totalMinutes is 10; the step timing gives 5'])
+})
+
+test.each([
+  [['Chop.', 'Fry for 10 min.'], { handsOnMinutes: 8 }, 'timing has 8 min; the text has 10'],
+  [['Chop.', 'Meanwhile, whisk.'], CONCURRENT, 'isConcurrent requires unattendedMinutes'],
+  [['Heat the oven to 200 °C.', 'Bake.'], { ...SIMMER, ovenCelsius: 180 }, 'ovenCelsius 180 is named by neither'],
+  [['Chop.', 'Bake at 180 °C.'], { ...SIMMER, ovenCelsius: 180 }, 'an earlier step must heat the oven'],
+])('%j with the timing %j is rejected: %s', (texts, timing, expected) => {
+  expect(getSecondStepMessages(texts, timing)).toEqual([expect.stringContaining(expected)])
+})
+
+test('700 ml of cold liquid must boil before it is timed on low heat', () => {
+  const ingredients = [buildRow('beef', 500), buildRow('water', 700, { unit: 'ml' }), buildRow('salt', 10)]
+  const step = buildLocalizedText('Poach over low heat for 35 min.')
+
+  expect(getRecipeMessages(buildRecipe({ ingredients, step }))).toContain(
+    'step 1 en: cold liquid requires a boil before a duration on low heat',
+  )
+})
