@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper'
 import ErrorBoundary from '../components/core/ErrorBoundary'
 import MessageBar from '../components/core/MessageBar'
 import PermissionSheets from '../components/settings/PermissionSheets'
+import TransferOutcomeSheet from '../components/settings/TransferOutcomeSheet'
 import TimerSheet from '../components/timer/TimerSheet'
 import { useAppStores } from '../context/AppContext'
 import CoverScreen from '../screens/CoverScreen'
@@ -31,6 +32,7 @@ const AppLayers = observer(function AppLayers() {
           </View>
           <TimerSheet />
           <PermissionSheets />
+          <TransferOutcomeSheet />
         </Portal.Host>
       </View>
       {isCoverVisible && <CoverScreen />}

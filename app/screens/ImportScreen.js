@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native'
 
 import Notice from '../components/core/Notice'
 import SegmentedControl from '../components/core/SegmentedControl'
+import FilePanel from '../components/import/FilePanel'
 import PastePanel from '../components/import/PastePanel'
 import ScanPanel from '../components/import/ScanPanel'
 import FormScrollView from '../components/layout/FormScrollView'
@@ -15,7 +16,7 @@ import { useAppStores } from '../context/AppContext'
 import { MAX_IMPORT_LENGTH } from '../domain/import/validateImportText'
 import { formatNumber } from '../domain/quantity/formatNumber'
 
-const PANELS = { paste: PastePanel, scan: ScanPanel }
+const PANELS = { paste: PastePanel, scan: ScanPanel, file: FilePanel }
 
 function ImportScreen({ navigation }) {
   const { t, i18n } = useTranslation()

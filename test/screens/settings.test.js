@@ -15,7 +15,7 @@ import {
   selectTab,
 } from '../support/userActions'
 
-const ARCHIVE_LABEL = 'Import from Paprika or Mela'
+const ARCHIVE_LABEL = 'Import recipes from a file'
 
 let services
 
@@ -112,7 +112,7 @@ describe('backup', () => {
 
 test.each([
   ['Restore a backup', 'Nothing was restored', /^This file isn't a Simmerfold backup/],
-  [ARCHIVE_LABEL, "The import didn't finish", /^This file isn't a Paprika or Mela export/],
+  [ARCHIVE_LABEL, "The import didn't finish", /^Simmerfold reads the exports of Paprika/],
 ])('%s names the cause for a wrong file', async (buttonLabel, expectedTitle, expectedCause) => {
   await pickFile(buttonLabel, createPickedFile('letter.txt', 'Dear Ada, thank you for the plums.'))
 
@@ -121,7 +121,13 @@ test.each([
 })
 
 describe('archive import', () => {
-  const teaFields = { id: 'tea', title: 'Tea', ingredients: '1 tsp tea', instructions: 'Steep.', images: ['AAAA'] }
+  const teaFields = {
+    id: 'tea',
+    title: 'Tea',
+    ingredients: '1 tsp tea',
+    instructions: 'Steep.',
+    images: ['AAAA', 'BBBB'],
+  }
   const archiveBytes = zipSync({
     'Tea.melarecipe': strToU8(JSON.stringify(teaFields)),
     'Cake.melarecipe': strToU8('{'),
@@ -145,8 +151,8 @@ describe('archive import', () => {
     await importArchive()
 
     expect(screen.getByText('1 recipe imported.')).toBeOnTheScreen()
-    expect(screen.getByText(/^1 couldn't be read: Cake/)).toBeOnTheScreen()
-    expect(screen.getByText(/^1 photo left out/)).toBeOnTheScreen()
+    expect(screen.getByText('Cake.melarecipe')).toBeOnTheScreen()
+    expect(screen.getByText('Further photos; a recipe keeps one (1)')).toBeOnTheScreen()
   })
 
   test('a second import reports the skipped recipe', async () => {

@@ -1,14 +1,14 @@
 import * as fc from 'fast-check'
 import { zipSync } from 'fflate'
 
-import { encodeMelaRecipe } from '../domain/archiveImport/archiveFixtures'
+import { encodeJson } from '../domain/archiveImport/archiveFixtures'
 import { createPickedFile } from '../support/createTestServices'
 import { dumpDatabase } from '../support/databaseFaults'
 import { advanceTime } from '../support/launchStores'
 import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
 
 const encodeEntry = id =>
-  encodeMelaRecipe({
+  encodeJson({
     id,
     title: id,
     ingredients: '2 onions',

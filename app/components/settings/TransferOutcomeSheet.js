@@ -1,10 +1,14 @@
+import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 
+import { useAppStores } from '../../context/AppContext'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import Sheet from '../core/Sheet'
+import OmissionList from '../import/OmissionList'
 
 const MAX_LISTED_NAMES = 20
+const UNKNOWN_FORMAT_CODES = ['unsupportedFile', 'noRecipeInText', 'emptyArchive']
 
 function describeUnreadable(recipeNames, t) {
   const names = recipeNames.slice(0, MAX_LISTED_NAMES).join(', ')
@@ -20,29 +24,35 @@ function describeRestore({ recipeCount, invalidTitles, otherInvalidCount }, t) {
   ].filter(Boolean)
 }
 
-function describeImport({ importedCount, duplicateCount, photoCount, failedEntryNames }, t) {
+function describeImport({ importedCount, completedCount, duplicateCount }, t) {
   return [
     importedCount > 0 ? t('transfer.imported', { count: importedCount }) : t('transfer.nothingImported'),
+    completedCount > 0 && t('transfer.completed', { count: completedCount }),
     duplicateCount > 0 && t('transfer.duplicates', { count: duplicateCount }),
-    describeUnreadable(failedEntryNames, t),
-    photoCount > 0 && t('transfer.photos', { count: photoCount }),
   ].filter(Boolean)
 }
 
 function describeOutcome({ task, result, error }, t) {
+  if (UNKNOWN_FORMAT_CODES.includes(error?.code)) return [t(`transfer.errors.${error.code}`), t('import.formats')]
   if (error) return [t(`transfer.errors.${error.code}`)]
   if (task === 'backup') return [t('transfer.savedAs', result)]
   return task === 'restore' ? describeRestore(result, t) : describeImport(result, t)
 }
 
-export default function TransferOutcomeSheet({ onDismiss, ...outcome }) {
+function TransferOutcomeSheet() {
   const { t } = useTranslation()
+  const { outcome, dismissOutcome } = useAppStores().transfer
+  if (!outcome) return null
+
   return (
-    <Sheet title={t(`transfer.${outcome.task}.${outcome.error ? 'failed' : 'finished'}`)} onDismiss={onDismiss}>
+    <Sheet title={t(`transfer.${outcome.task}.${outcome.error ? 'failed' : 'finished'}`)} onDismiss={dismissOutcome}>
       {describeOutcome(outcome, t).map(line => (
         <AppText key={line}>{line}</AppText>
       ))}
-      <AppButton label={t('common.ok')} onPress={onDismiss} />
+      {outcome.result?.omissions?.length > 0 && <OmissionList omissions={outcome.result.omissions} />}
+      <AppButton label={t('common.ok')} onPress={dismissOutcome} />
     </Sheet>
   )
 }
+
+export default observer(TransferOutcomeSheet)

@@ -8,7 +8,6 @@ import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import ListRow from '../core/ListRow'
 import ProgressIndicator from '../core/ProgressIndicator'
 import SectionHeading from '../core/SectionHeading'
-import TransferOutcomeSheet from './TransferOutcomeSheet'
 
 function TransferProgress({ task, progress }) {
   const { t } = useTranslation()
@@ -25,7 +24,7 @@ function TransferProgress({ task, progress }) {
 }
 
 // The progress takes the place of the pressed row, so that it is always on screen.
-const TransferRow = observer(function TransferRow({ task, ...rowProps }) {
+export const TransferRow = observer(function TransferRow({ task, ...rowProps }) {
   const { t } = useTranslation()
   const { transfer } = useAppStores()
   if (transfer.activeTask === task) return <TransferProgress task={task} progress={transfer.progress} />
@@ -49,7 +48,6 @@ function TransferSettings() {
       <TransferRow task='share' icon='tray-arrow-up' onPress={transfer.shareBackup} />
       <TransferRow task='restore' icon='backup-restore' onPress={transfer.restoreBackup} />
       <TransferRow task='archive' icon='import' onPress={transfer.importArchive} />
-      {transfer.outcome && <TransferOutcomeSheet {...transfer.outcome} onDismiss={transfer.dismissOutcome} />}
     </>
   )
 }

@@ -4,28 +4,47 @@ import { parseYield } from '../import/metadata/parseYield'
 import { parseRecipeLists } from '../import/parseRecipeLists'
 import { MAX_IMPORT_LENGTH } from '../import/validateImportText'
 import { PAGE_VOCABULARY } from '../import/vocabulary/pageVocabulary'
+import { MAX_RATING } from '../recipe/annotations'
+import { ArchiveError } from './archiveError'
+import { findChapter } from './findChapter'
 
 const TEXT_BEFORE_NUMBER = /^\D{1,40}(?=\d)/
-const BARE_NUMBER = /^\d+$/
 const FNV_OFFSET_BASIS = 0x811c9dc5
 const FNV_PRIME = 0x01000193
 
 // 32-bit FNV-1a.
-function hashText(text) {
+export function hashText(text) {
   let hash = FNV_OFFSET_BASIS
   for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME)
   return (hash >>> 0).toString(16)
 }
 
-function readTotalMinutes(timeTexts) {
-  const parseTime = text => parseMinutes(BARE_NUMBER.test(text) ? `${text} min` : text)
-  const minutesByKind = Object.fromEntries(Object.entries(timeTexts).map(([kind, text]) => [kind, parseTime(text)]))
+export function checkTextLength({ length }) {
+  if (length > MAX_IMPORT_LENGTH) {
+    throw new ArchiveError('textTooLong', `The text has ${length} characters; the limit is ${MAX_IMPORT_LENGTH}`)
+  }
+}
+
+function readTotalMinutes({ preparation, cooking, total }) {
   // The parts do not add up to a total such as "2 days".
-  return timeTexts.total ? minutesByKind.total : getTotalMinutes(minutesByKind)
+  if (total) return parseMinutes(total)
+  return getTotalMinutes({ preparation: parseMinutes(preparation), cooking: parseMinutes(cooking) })
+}
+
+const joinRecipeText = ({ title, ingredientText, stepText }) => [title, ingredientText, stepText].join('\n')
+
+function parseContent({ yieldText = '', timeTexts, ...texts }) {
+  const recipeText = joinRecipeText(texts)
+  if (recipeText.trim() === '') throw new Error('The recipe has no title, ingredients or steps')
+  checkTextLength(recipeText)
+
+  const lists = parseRecipeLists(texts)
+  const recipeYield = parseYield(normalizeLine(yieldText).replace(TEXT_BEFORE_NUMBER, ''), lists.language)
+  return { ...lists, baseYield: null, yieldUnit: null, ...recipeYield, totalMinutes: readTotalMinutes(timeTexts) }
 }
 
 // Keeps the text that the recipe has no field for.
-function buildNote({ notes, sources, timeTexts, yieldText }, { language, baseYield, totalMinutes }) {
+function buildNote({ notes, timeTexts = {}, yieldText }, { language, baseYield, totalMinutes }) {
   const { timeLabels, yieldLabels } = PAGE_VOCABULARY[language ?? 'en']
   const labeledValues = [
     [yieldLabels[0], baseYield === null && yieldText],
@@ -34,33 +53,36 @@ function buildNote({ notes, sources, timeTexts, yieldText }, { language, baseYie
     [timeLabels.total[0], totalMinutes === null && timeTexts.total],
   ]
   const metadataLines = labeledValues.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`)
-  const paragraphs = [...notes, metadataLines.join('\n'), sources.filter(Boolean).join('\n')]
-  return normalizeText(paragraphs.filter(Boolean).join('\n\n')) || null
+  return normalizeText([...notes, metadataLines.join('\n')].filter(Boolean).join('\n\n'))
 }
 
-function buildRecipe({ title, ingredientText, stepText, yieldText, timeTexts }) {
-  const { language, ingredients, steps } = parseRecipeLists({ ingredientText, stepText })
-  const recipeYield = parseYield(normalizeLine(yieldText).replace(TEXT_BEFORE_NUMBER, ''), language)
-  return {
-    title,
-    baseYield: recipeYield?.baseYield ?? null,
-    yieldUnit: recipeYield?.yieldUnit ?? null,
-    totalMinutes: readTotalMinutes(timeTexts),
-    language,
-    ingredients,
-    steps,
-    removedLines: [],
+// "Example.com" adds nothing to "https://example.com/soup".
+function joinSources(sources) {
+  const isPartOfLast = source => sources.at(-1).toLowerCase().includes(source.toLowerCase())
+  const distinctSources = [...sources.slice(0, -1).filter(source => !isPartOfLast(source)), sources.at(-1)]
+  return normalizeLine(distinctSources.filter(Boolean).join(', ')) || null
+}
+
+/**
+ * Converts the `fields` that a format gives into { externalId, recipe, note, tagNames, starCount, isFavorite }.
+ * They hold either the texts `ingredientText`, `stepText`, `yieldText` and `timeTexts`, or their parsed `content`.
+ */
+export function convertExportedRecipe(fields, fallbackTitle) {
+  const { appName, id, title, description = '', sources, rating = 0, isFavorite = false } = fields
+  const tagNames = fields.tagNames.map(normalizeLine).filter(Boolean)
+  const recipe = {
+    ...(fields.content ?? parseContent(fields)),
+    title: normalizeLine(title) || normalizeLine(fallbackTitle),
+    description: normalizeText(description) || null,
+    attribution: joinSources(sources),
+    chapter: findChapter(tagNames),
   }
-}
-
-/** Converts the `fields` of an export format's schema into { externalId, recipe, note, isFavorite, photoCount }. */
-export function convertExportedRecipe(fields, { appName, entryName }) {
-  const { id, title, ingredientText, stepText, isFavorite, photoCount } = fields
-  const content = [title, ingredientText, stepText].join('\n')
-  if (content.trim() === '') throw new Error('The recipe has no title, ingredients or steps')
-  if (content.length > MAX_IMPORT_LENGTH) throw new Error(`The recipe text exceeds ${MAX_IMPORT_LENGTH} characters`)
-
-  const recipe = buildRecipe({ ...fields, title: normalizeLine(title) || entryName })
-  const externalId = `${appName}:${id || `${hashText(title)}-${hashText(content)}`}`
-  return { externalId, recipe, note: buildNote(fields, recipe), isFavorite, photoCount }
+  return {
+    externalId: `${appName}:${id || `${hashText(title)}-${hashText(joinRecipeText(fields))}`}`,
+    recipe,
+    note: buildNote(fields, recipe),
+    tagNames,
+    starCount: rating >= 0.5 ? Math.min(Math.round(rating), MAX_RATING) : null,
+    isFavorite,
+  }
 }

@@ -1,10 +1,11 @@
 // fflate reads a ZIP only whole or front to back. The central directory gives the entry count at once and lets each
 // entry be read alone. Field offsets follow PKWARE's APPNOTE.TXT, section 4.3.
-import { createArchiveError } from './archiveError'
-import { inflateBytes } from './decompress'
-import { MAX_DIRECTORY_BYTES, MAX_ENTRY_BYTES } from './limits'
+import { ArchiveError, checkLimit, MAX_DIRECTORY_BYTES, MAX_ENTRY_BYTES } from './archiveError'
+import { createInflatingReader } from './decompress'
 
-const END_RECORD = { signature: 0x06054b50, size: 22, directorySize: 12, directoryOffset: 16 }
+const END_RECORD = { signature: 0x06054b50, size: 22, directorySize: 12, directoryOffset: 16, fieldSize: 4 }
+const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56, directorySize: 40, directoryOffset: 48, fieldSize: 8 }
+const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20, recordOffset: 8 }
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30, nameLength: 26, extraLength: 28 }
 const DIRECTORY_RECORD = {
   signature: 0x02014b50,
@@ -35,17 +36,40 @@ function hasRecord(bytes, offset, record) {
   return offset + record.size <= bytes.length && readInteger(bytes, offset, 4) === record.signature
 }
 
-async function readDirectoryBytes(file) {
+function checkRange(file, offset, length) {
+  if (offset + length > file.size) {
+    throw new ArchiveError('truncatedFile', `${file.name} ends before offset ${offset + length}`)
+  }
+}
+
+async function readRecord(file, offset, record) {
+  checkRange(file, offset, record.size)
+  const bytes = await file.readBytes(offset, record.size)
+  if (hasRecord(bytes, 0, record)) return bytes
+  throw new ArchiveError('truncatedFile', `${file.name} has no ZIP record at offset ${offset}`)
+}
+
+async function readEndRecord(file) {
   const tailLength = Math.min(file.size, END_RECORD.size + MAX_COMMENT_BYTES)
   const tail = await file.readBytes(file.size - tailLength, tailLength)
   let endOffset = tail.length - END_RECORD.size
   while (endOffset >= 0 && !hasRecord(tail, endOffset, END_RECORD)) endOffset--
-  if (endOffset < 0) throw createArchiveError('truncatedFile', `${file.name} has no ZIP end record`)
+  if (endOffset < 0) throw new ArchiveError('truncatedFile', `${file.name} has no ZIP end record`)
 
-  const size = readInteger(tail, endOffset + END_RECORD.directorySize, 4)
-  const offset = readInteger(tail, endOffset + END_RECORD.directoryOffset, 4)
-  if (offset + size > file.size) throw createArchiveError('truncatedFile', `${file.name} ends before its ZIP directory`)
-  if (size > MAX_DIRECTORY_BYTES) throw createArchiveError('fileTooLarge', `The ZIP directory has ${size} bytes`)
+  const locatorOffset = endOffset - ZIP64_LOCATOR.size
+  if (locatorOffset < 0 || !hasRecord(tail, locatorOffset, ZIP64_LOCATOR)) {
+    return { bytes: tail.subarray(endOffset), layout: END_RECORD }
+  }
+  const recordOffset = readInteger(tail, locatorOffset + ZIP64_LOCATOR.recordOffset, 8)
+  return { bytes: await readRecord(file, recordOffset, ZIP64_END_RECORD), layout: ZIP64_END_RECORD }
+}
+
+async function readDirectoryBytes(file) {
+  const { bytes, layout } = await readEndRecord(file)
+  const size = readInteger(bytes, layout.directorySize, layout.fieldSize)
+  const offset = readInteger(bytes, layout.directoryOffset, layout.fieldSize)
+  checkRange(file, offset, size)
+  checkLimit('The size of the ZIP directory', size, MAX_DIRECTORY_BYTES)
   return file.readBytes(offset, size)
 }
 
@@ -61,7 +85,11 @@ function parseDirectoryRecord(bytes) {
   const nameEnd = DIRECTORY_RECORD.size + readInteger(bytes, DIRECTORY_RECORD.nameLength, 2)
   const extraEnd = nameEnd + readInteger(bytes, DIRECTORY_RECORD.extraLength, 2)
   const entry = {
-    path: new TextDecoder().decode(bytes.subarray(DIRECTORY_RECORD.size, nameEnd)),
+    // macOS decomposes accents, and Windows PowerShell writes backslashes.
+    path: new TextDecoder()
+      .decode(bytes.subarray(DIRECTORY_RECORD.size, nameEnd))
+      .normalize('NFC')
+      .replaceAll('\\', '/'),
     method: readInteger(bytes, DIRECTORY_RECORD.method, 2),
     checksum: readInteger(bytes, DIRECTORY_RECORD.checksum, 4),
   }
@@ -84,7 +112,7 @@ export async function listZipEntries(file) {
   let offset = 0
   while (offset < directory.length) {
     if (!hasRecord(directory, offset, DIRECTORY_RECORD)) {
-      throw createArchiveError('truncatedFile', `${file.name} has no ZIP directory record at offset ${offset}`)
+      throw new ArchiveError('truncatedFile', `${file.name} has no ZIP directory record at offset ${offset}`)
     }
     const { entry, recordSize } = parseDirectoryRecord(directory.subarray(offset))
     entries.push(entry)
@@ -93,25 +121,30 @@ export async function listZipEntries(file) {
   return entries
 }
 
-/** Resolves to the decompressed data of one entry from listZipEntries. */
-export async function readZipEntry(file, entry, maxBytes = MAX_ENTRY_BYTES) {
-  const { method, compressedSize, uncompressedSize, headerOffset } = entry
-  const size = Math.max(compressedSize, uncompressedSize)
-  if (size > maxBytes) throw new Error(`The entry has ${size} bytes; the limit is ${maxBytes}`)
-  if (!Object.values(METHODS).includes(method)) throw new Error(`ZIP compression method ${method} is not supported`)
-  if (headerOffset + LOCAL_HEADER.size > file.size)
-    throw new Error(`headerOffset ${headerOffset} is beyond the file's end`)
-
-  const header = await file.readBytes(headerOffset, LOCAL_HEADER.size)
-  if (!hasRecord(header, 0, LOCAL_HEADER)) throw new Error(`There is no ZIP local header at offset ${headerOffset}`)
-
-  const headerSize =
+/** Resolves to one entry from listZipEntries as a file, { name, size, readBytes }, that is decompressed on demand. */
+export async function openZipEntry(file, { path, method, compressedSize, uncompressedSize, headerOffset }) {
+  if (!Object.values(METHODS).includes(method)) {
+    throw new ArchiveError('unsupportedFile', `ZIP compression method ${method} is not supported`)
+  }
+  const header = await readRecord(file, headerOffset, LOCAL_HEADER)
+  const dataOffset =
+    headerOffset +
     LOCAL_HEADER.size +
     readInteger(header, LOCAL_HEADER.nameLength, 2) +
     readInteger(header, LOCAL_HEADER.extraLength, 2)
-  const dataOffset = headerOffset + headerSize
-  if (dataOffset + compressedSize > file.size) throw new Error(`The entry at offset ${dataOffset} is truncated`)
+  checkRange(file, dataOffset, compressedSize)
 
-  const bytes = await file.readBytes(dataOffset, compressedSize)
-  return method === METHODS.stored ? bytes : inflateBytes(bytes, maxBytes)
+  const data = { size: compressedSize, readBytes: (offset, length) => file.readBytes(dataOffset + offset, length) }
+  if (method === METHODS.stored) return { name: path, ...data }
+  return { name: path, size: uncompressedSize, readBytes: createInflatingReader(data) }
+}
+
+export function readWholeFile(file, maxBytes = MAX_ENTRY_BYTES) {
+  checkLimit(`The size of ${file.name}`, file.size, maxBytes)
+  return file.readBytes(0, file.size)
+}
+
+/** Resolves to the decompressed data of one entry from listZipEntries. */
+export async function readZipEntry(file, entry, maxBytes) {
+  return readWholeFile(await openZipEntry(file, entry), maxBytes)
 }

@@ -1,14 +1,12 @@
 import { observableRef, runInAction } from 'mobx'
 
-import { classifyDatabaseError } from '../../database/databaseErrors'
 import { describeBackupFile } from '../../domain/backup/createBackupWriter'
 import { callOptionalService } from '../core/callOptionalService'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { importRecipeArchive } from './importRecipeArchive'
+import { isDiskFullError } from './isDiskFullError'
 import { restoreBackup } from './restoreBackup'
 import { writeBackup } from './writeBackup'
-
-const FILE_SYSTEM_FULL = /ENOSPC|No space left/
 
 /** Backup, restore and imports from other apps. One runs at a time. */
 export class TransferStore {
@@ -45,10 +43,7 @@ export class TransferStore {
   }
 
   importArchive() {
-    const { database, i18n, foodIndex, settings, recipes } = this.#dependencies
-    return this.#processPickedFile('archive', file =>
-      importRecipeArchive(file, { database, i18n, foodIndex, settings, recipes }, this.setProgress),
-    )
+    return this.#processPickedFile('archive', file => importRecipeArchive(file, this.#dependencies, this.setProgress))
   }
 
   setProgress(progress) {
@@ -103,7 +98,6 @@ export class TransferStore {
   #describeError(task, error) {
     if (this.#dependencies.i18n.exists(`transfer.errors.${error.code}`)) return error
     console.warn(`Transfer task ${task} failed:`, error)
-    const isDiskFull = classifyDatabaseError(error) === 'diskFull' || FILE_SYSTEM_FULL.test(error.message)
-    return { code: isDiskFull ? 'diskFull' : 'unknown' }
+    return { code: isDiskFullError(error) ? 'diskFull' : 'unknown' }
   }
 }
