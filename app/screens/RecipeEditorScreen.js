@@ -1,19 +1,20 @@
+import { untracked } from 'mobx'
 import { observer } from 'mobx-react-lite'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 
 import AppButton from '../components/core/AppButton'
 import ConfirmSheet from '../components/core/ConfirmSheet'
-import IngredientFields from '../components/editor/IngredientFields'
+import { DetailFields, SummaryFields } from '../components/editor/DraftFields'
+import EditorList from '../components/editor/EditorList'
 import RemovedLines from '../components/editor/RemovedLines'
-import StepFields from '../components/editor/StepFields'
-import SummaryFields from '../components/editor/SummaryFields'
 import FormScrollView from '../components/layout/FormScrollView'
 import ScreenFooter from '../components/layout/ScreenFooter'
 import ScreenFrame from '../components/layout/ScreenFrame'
 import ScreenHeader from '../components/layout/ScreenHeader'
 import { useAppStores } from '../context/AppContext'
+import { useComputed } from '../hooks/useComputed'
 import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation'
 import { MIN_TARGET_SIZE } from '../style/tokens'
 
@@ -21,8 +22,8 @@ import { MIN_TARGET_SIZE } from '../style/tokens'
 function RecipeEditorScreen({ navigation }) {
   const { t } = useTranslation()
   const { editor, importer } = useAppStores()
-  const { draft } = editor
-  const [mode] = useState(() => draft.mode)
+  const isOpen = useComputed(() => editor.draft !== null)
+  const [{ mode, source }] = useState(() => untracked(() => editor.draft))
   const [savedRecipeId, setSavedRecipeId] = useState(null)
   const { isConfirming, confirmLeave, cancelLeave } = useLeaveConfirmation(editor.hasUnsavedWork)
 
@@ -38,9 +39,11 @@ function RecipeEditorScreen({ navigation }) {
   }, [mode, navigation, savedRecipeId])
 
   async function saveRecipe() {
+    // An invalid field scrolls into view as it gains the focus, so it must not have it already.
+    Keyboard.dismiss()
     const recipeId = await editor.saveDraft()
     if (recipeId === null) return
-    if (mode === 'review') importer.clearInput()
+    if (mode === 'review') importer.clearInput(source)
     setSavedRecipeId(recipeId)
   }
 
@@ -58,12 +61,13 @@ function RecipeEditorScreen({ navigation }) {
         actions={<AppButton label={t('common.save')} onPress={saveRecipe} style={styles.saveButton} />}
       />
       <FormScrollView>
-        {draft && (
+        {isOpen && (
           <>
-            <SummaryFields draft={draft} />
-            <IngredientFields rows={draft.ingredientRows} isReview={mode === 'review'} />
-            <StepFields rows={draft.stepRows} />
-            <RemovedLines lines={draft.removedLines} />
+            <SummaryFields />
+            <EditorList listName='ingredientRows' />
+            <EditorList listName='stepRows' />
+            <DetailFields />
+            <RemovedLines />
           </>
         )}
       </FormScrollView>

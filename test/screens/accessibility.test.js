@@ -59,7 +59,7 @@ const FLOWS = {
     () => pressButtons('Scan a page', 'Use the camera', 'Take photo'),
     () => selectTab('Paste'),
     () => enterText('Recipe text', `${PORRIDGE_TEXT}\nShare this recipe`),
-    () => pressButtons('Parse', 'Add ingredient', 'Add group', /removed line/),
+    () => pressButtons('Parse', '100 g oats', 'Options: Step 1', /removed line/),
   ],
   'Settings and About': [() => selectTab('Settings'), () => pressButton('About')],
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { advanceTime, renderApp, restartApp } from '../support/renderApp'
 import {
@@ -14,6 +14,7 @@ import {
   savePorridge,
   showRecipe,
 } from '../support/userActions'
+import { recordRenders } from './recordRenders'
 
 let services
 
@@ -21,13 +22,22 @@ beforeEach(async () => {
   services = await renderApp()
 })
 
+// A phone reports Return as a submit event, not as a line break.
+async function submitText(label, text) {
+  await enterText(label, text)
+  await fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } })
+}
+
 describe('a new recipe', () => {
   beforeEach(() => createRecipe('Write your own'))
 
   test('Save shows the error of every invalid field', async () => {
     await enterText('Yield', 'some')
     await enterText('Total minutes', 'long')
+    await submitText('Add ingredient', 'salt')
+    await pressButton('salt')
     await enterText('Amount', 'x')
+    await enterText('Name', '')
 
     await pressButton('Save')
 
@@ -42,14 +52,33 @@ describe('a new recipe', () => {
   })
 
   test('Save opens the recipe with its ingredients and duration chips', async () => {
-    const textsByLabel = { Title: 'Tea', Amount: '2', Unit: 'tsp', Name: 'sugar', 'Step 1': 'Steep for 4 min.' }
-    for (const [label, text] of Object.entries(textsByLabel)) await enterText(label, text)
+    await submitText('Title', 'Tea')
+    await submitText('Add ingredient', '2 tsp sugar')
+    await submitText('Add step', 'Steep for 4 min.')
 
     await pressButton('Save')
 
     expect(queryHeading('Tea')).toBeOnTheScreen()
     expect(queryButton('2 tsp sugar')).toBeOnTheScreen()
     expect(queryButton('Start timer: 4 min')).toBeOnTheScreen()
+  })
+
+  test('Return makes a row and leaves the same field, empty and not blurred, for the next', async () => {
+    const entryField = screen.getByLabelText('Add ingredient')
+
+    await submitText('Add ingredient', '100 g breadcrumbs')
+
+    expect(queryButton('100 g breadcrumbs')).toBeOnTheScreen()
+    expect(entryField).toBeOnTheScreen()
+    expect(entryField.props).toMatchObject({ value: '', submitBehavior: 'submit' })
+  })
+
+  test('the error of a missing title does not outlive the editor', async () => {
+    await pressButton('Save')
+
+    await pressButton('Back')
+
+    expect(screen.queryByText('Give the recipe a title.')).toBeNull()
   })
 
   test('an untouched form closes without a question', async () => {
@@ -94,14 +123,16 @@ describe('Import Review', () => {
   beforeEach(() => parseRecipe(`${PORRIDGE_TEXT}\nShare this recipe`))
 
   test('Move up reorders the steps', async () => {
-    await pressButton('Move up: Step 2')
+    await pressButton('Options: Step 2')
+    await pressButton(/^Move up: Stir well/)
 
     expect(screen.getByLabelText('Step 1')).toHaveDisplayValue(/^Stir well/)
-    expect(queryButton('Move up: Step 1')).toBeDisabled()
+    expect(queryButton(/^Move up: Stir well/)).toBeDisabled()
   })
 
   test('Undo restores a removed step at its index', async () => {
-    await pressButton('Remove: Step 1')
+    await pressButton('Options: Step 1')
+    await pressButton(/^Remove: Pour/)
     expect(screen.queryByLabelText('Step 2')).toBeNull()
 
     await pressButton('Undo')
@@ -117,6 +148,27 @@ describe('Import Review', () => {
     expect(screen.getByLabelText('Step 3')).toHaveDisplayValue('Share this recipe')
   })
 
+  test('a step can become the title', async () => {
+    await pressButton('Options: Step 2')
+
+    await pressButton('Change to: Title')
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(/^Stir well/)
+  })
+
+  test.each([
+    ['Title', { DraftField: 1 }],
+    ['Add ingredient', { EntryField: 1 }],
+    ['Name', { EditorRow: 1 }],
+    ['Step 2', { EditorRow: 1 }],
+  ])('a keystroke in %s renders only %j', async (label, expected) => {
+    await pressButton('100 g oats')
+
+    const { countsByObserver } = await recordRenders(() => enterText(label, 'x'))
+
+    expect(countsByObserver).toEqual(expected)
+  })
+
   test('a double tap on Save during a slow write saves and navigates once', async () => {
     services.testDatabase.setInterceptor(() => new Promise(resolve => setTimeout(resolve, 10)))
 
@@ -128,6 +180,24 @@ describe('Import Review', () => {
 
     expect(getLabels(screen.getAllByTestId('recipe-row'))).toEqual(['Plain Porridge'])
   })
+})
+
+test('one tap restores a removed line at its position', async () => {
+  await parseRecipe(PORRIDGE_TEXT.replace('Stir well', 'Advertisement\nStir well'))
+
+  await pressButton('Restore: Advertisement')
+
+  expect(screen.getByLabelText('Step 2')).toHaveDisplayValue('Advertisement')
+})
+
+test('one tap moves an ingredient that stands among the steps', async () => {
+  await parseRecipe(PORRIDGE_TEXT)
+  await submitText('Add step', '1 tbsp honey')
+
+  await pressButton('An ingredient? Move it there: 1 tbsp honey')
+
+  expect(queryButton('1 tbsp honey')).toBeOnTheScreen()
+  expect(screen.queryByLabelText('Step 3')).toBeNull()
 })
 
 test('Edit returns to the recipe with the change', async () => {

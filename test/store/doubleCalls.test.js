@@ -34,9 +34,9 @@ const IDEMPOTENT_CALLS = {
   clearCheckedItems: stores => [stores.shopping.clearCheckedItems],
   removeRecipe: stores => [stores.shopping.removeRecipe, SOUP],
   removeRow: stores => [stores.editor.removeRow, 'ingredientRows', 'stew-1'],
-  restoreLine({ editor }) {
+  convertRow({ editor }) {
     editor.updateDraft({ removedLines: [{ id: 'line', text: 'Enjoy.' }] })
-    return [editor.restoreLine, 'stepRows', editor.draft.removedLines[0]]
+    return [editor.convertRow, 'removedLines', 'line', 'step']
   },
   saveDraft: stores => [stores.editor.saveDraft],
   discardDraft: stores => [stores.editor.discardDraft],
@@ -60,7 +60,7 @@ const REPEATABLE_CALLS = {
   addTypedItem: stores => [stores.shopping.addTypedItem, '1 lemon'],
   toggleItem: stores => [stores.shopping.toggleItem, getItemId(stores)],
   moveItem: stores => [stores.shopping.moveItem, getItemId(stores), 1],
-  addStep: stores => [stores.editor.addStep],
+  enterText: stores => [stores.editor.enterText, 'stepRows', 'Stir.\n'],
   moveRow: stores => [stores.editor.moveRow, 'stepRows', USER_STEW.steps[0].id, 1],
 }
 

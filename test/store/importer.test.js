@@ -1,3 +1,4 @@
+import { relaunchStores } from '../support/launchStores'
 import { launchSampleStores } from '../support/sampleStores'
 
 const PAGE_TEXTS = {
@@ -39,7 +40,7 @@ test.each([
 })
 
 test.each([
-  ['2 eggs', { text: 'Omelet\n2 eggs', errorCode: null }],
+  ['2 eggs', { text: '2 eggs', errorCode: null }],
   [' ', { text: 'Omelet', errorCode: 'emptyClipboard' }],
 ])('pasting the clipboard text %j twice gives %j', async (clipboardText, expected) => {
   const { importer, services } = await launchImporter()
@@ -49,6 +50,57 @@ test.each([
   await Promise.all([importer.pasteClipboard(), importer.pasteClipboard()])
 
   expect(importer).toMatchObject(expected)
+})
+
+test('after a discarded review, the clipboard gives the next recipe', async () => {
+  const { importer, editor, services } = await launchImporter()
+  importer.setText(RECIPE_TEXT)
+  importer.parsePastedText()
+  editor.discardDraft()
+  services.device.readClipboardText.mockResolvedValue('Mint Tea\n1 l water\n10 g mint\nSteep for 5 minutes.')
+
+  await importer.pasteClipboard()
+  importer.parsePastedText()
+
+  expect(editor.draft).toMatchObject({ title: 'Mint Tea', ingredientRows: [{ name: 'water' }, { name: 'mint' }] })
+})
+
+test.each(['pasteClipboard', 'clearText'])('Undo restores the text that %s replaced', async actionName => {
+  const { importer, messages, services } = await launchImporter()
+  services.device.readClipboardText.mockResolvedValue('Tea')
+  importer.setText(RECIPE_TEXT)
+  await importer[actionName]()
+
+  messages.message.onUndo()
+
+  expect(importer.text).toBe(RECIPE_TEXT)
+})
+
+test('the pasted text survives a restart', async () => {
+  const stores = await launchImporter()
+
+  stores.importer.setText(RECIPE_TEXT)
+
+  expect((await relaunchStores(stores)).importer.text).toBe(RECIPE_TEXT)
+})
+
+test('a cancelled scan that finishes late does not replace the next one', async () => {
+  const resolversByUri = {}
+  const recognizeText = uri => new Promise(resolve => (resolversByUri[uri] = resolve))
+  const { importer, editor } = await launchSampleStores({ textRecognizer: { recognizeText } })
+  await importer.takePhoto({ takePhoto: async () => 'old.jpg' })
+  const cancelledScan = importer.recognizePhotos()
+  importer.stopRecognition()
+  importer.removePhoto('old.jpg')
+  await importer.takePhoto({ takePhoto: async () => 'new.jpg' })
+  const nextScan = importer.recognizePhotos()
+
+  resolversByUri['old.jpg'](RECIPE_TEXT.replace('Boiled', 'Old'))
+  await cancelledScan
+  resolversByUri['new.jpg'](RECIPE_TEXT)
+  await nextScan
+
+  expect(editor.draft.title).toBe('Boiled Eggs')
 })
 
 test('several photos are read in order as one recipe', async () => {

@@ -87,7 +87,7 @@ describe('with populated stores', () => {
 
   test('a draft that does not fit on the disk is kept, and saved once there is space', async () => {
     limitPageCount(1)
-    stores.editor.addStep('Stir. '.repeat(2000))
+    stores.editor.enterText('stepRows', 'Stir. '.repeat(2000))
 
     expect(await stores.editor.saveDraft()).toBeNull()
     expect(getMessageText(stores)).toBe("Couldn't save: this device is out of storage.")

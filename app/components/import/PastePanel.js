@@ -30,7 +30,7 @@ function PastePanel({ onReviewReady }) {
           onPress={importer.pasteClipboard}
         />
         {importer.text !== '' && (
-          <AppButton variant='tonal' label={t('import.clearText')} onPress={() => importer.setText('')} />
+          <AppButton variant='tonal' label={t('import.clearText')} onPress={importer.clearText} />
         )}
       </ButtonRow>
       <AppButton label={t('import.parse')} onPress={() => importer.parsePastedText() && onReviewReady()} />

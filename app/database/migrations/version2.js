@@ -128,5 +128,14 @@ export function migrateBackupPart({ recipes, favorites, notes, shoppingItems, ai
 }
 
 export function migrateDraft(draft) {
-  return { ...draft, initial: {} }
+  return {
+    ...draft,
+    initial: {},
+    inputLanguage: draft.language,
+    description: '',
+    attribution: '',
+    note: '',
+    stepRows: draft.stepRows.map(row => ({ ...row, kind: 'step' })),
+    entryTexts: { ingredientRows: '', stepRows: '' },
+  }
 }

@@ -1,6 +1,6 @@
 import { formatNumber } from '../quantity/formatNumber'
-import { formatQuantityFields, NO_QUANTITY } from '../quantity/quantityFields'
 import { recipeSchema } from '../recipe/recipeSchema'
+import { addSuggestion, createGroupRow, createIngredientRow, createStepRow } from './draftRows'
 
 export const EMPTY_RECIPE = {
   title: null,
@@ -12,43 +12,43 @@ export const EMPTY_RECIPE = {
   removedLines: [],
 }
 
-export const EMPTY_INGREDIENT = { ...NO_QUANTITY, name: '', note: null, sourceLine: null }
+// A recipe without a yield is stored as one batch.
+function createYieldFields({ baseYield, yieldUnit }, inputLanguage) {
+  if (baseYield === null || (baseYield === 1 && yieldUnit === 'batch')) return { yieldText: '', yieldUnit: 'serving' }
+  return { yieldText: formatNumber(baseYield, inputLanguage, 3), yieldUnit: yieldUnit ?? 'serving' }
+}
 
-export function createIngredientRow({ id, group, note, ...ingredient }, language) {
+function createLists({ ingredients, steps, removedLines }, { mode, inputLanguage, createId }) {
+  function createIngredientRows(ingredient, index) {
+    const row = createIngredientRow({ id: createId(), ...ingredient }, inputLanguage)
+    const startsGroup = ingredient.group !== (ingredients[index - 1]?.group ?? null)
+    return startsGroup ? [createGroupRow({ id: createId(), name: ingredient.group ?? '' }), row] : [row]
+  }
+
+  // `rowsByIndex` holds the rows of each element of the parser's `list`.
+  function completeList(list, rowsByIndex) {
+    const lines = removedLines.filter(line => line.position?.list === list)
+    const createRemovedRows = index =>
+      lines.filter(line => line.position.index === index).map(({ text }) => ({ id: createId(), kind: 'removed', text }))
+    const rows = [...rowsByIndex, []].flatMap((elementRows, index) => [...createRemovedRows(index), ...elementRows])
+    return mode === 'review' ? rows.map(addSuggestion) : rows
+  }
+
+  const createStepRows = step => [createStepRow({ id: createId(), ...step })]
   return {
-    id,
-    kind: 'ingredient',
-    ...formatQuantityFields(ingredient, language),
-    name: ingredient.name,
-    note: note ?? '',
-    initial: ingredient,
+    ingredientRows: completeList('ingredients', ingredients.map(createIngredientRows)),
+    stepRows: completeList('steps', steps.map(createStepRows)),
+    removedLines: removedLines.filter(line => line.position === null).map(({ text }) => ({ id: createId(), text })),
   }
 }
 
-export function createGroupRow({ id, name }) {
-  return { id, kind: 'group', name }
-}
-
-export function createStepRow({ id, text, ingredientIds = null, ...fields }) {
-  return { id, text, initial: { ...fields, text, ingredientIds } }
-}
-
-function createIngredientRows({ ingredients, language }, createId) {
-  return (ingredients.length > 0 ? ingredients : [{ ...EMPTY_INGREDIENT, group: null }]).flatMap(
-    (ingredient, index) => {
-      const row = createIngredientRow({ id: createId(), ...ingredient }, language)
-      const startsGroup = ingredient.group !== (ingredients[index - 1]?.group ?? null)
-      return startsGroup ? [createGroupRow({ id: createId(), name: ingredient.group ?? '' }), row] : [row]
-    },
-  )
-}
-
-/** Returns the editor's form state for a parsed recipe. `fields` holds `mode`, `recipeId`, `source` and `chapter`. */
+/**
+ * Returns the editor's form state for a parsed recipe. `fields` holds `mode`, `recipeId`, `source`, `chapter`, and the
+ * `inputLanguage` in which numbers are shown and typed.
+ */
 export function createDraft(parsedRecipe, { createId, ...fields }) {
-  const { language, title, baseYield, yieldUnit, totalMinutes, ingredients, steps, note, removedLines, ...initial } =
-    parsedRecipe
-  // The form has no field for the note, so its lines are offered with the removed ones.
-  const noteLines = (note?.split('\n') ?? []).map(text => ({ text, position: null }))
+  const { language, title, description, attribution, totalMinutes, note, ...otherFields } = parsedRecipe
+  const { ingredients, steps, removedLines, ...initial } = otherFields
   return {
     ...fields,
     // The fields that the form lacks, which are saved unchanged.
@@ -56,12 +56,14 @@ export function createDraft(parsedRecipe, { createId, ...fields }) {
     language,
     hasChanges: false,
     title: title ?? '',
-    yieldText: baseYield === null ? '' : formatNumber(baseYield, language, 3),
-    yieldUnit: yieldUnit ?? 'serving',
+    description: description ?? '',
+    attribution: attribution ?? '',
+    note: note ?? '',
+    ...createYieldFields(parsedRecipe, fields.inputLanguage),
     minutesText: String(totalMinutes ?? ''),
-    ingredientRows: createIngredientRows({ ingredients, language }, createId),
-    stepRows: (steps.length > 0 ? steps : [{ text: '' }]).map(step => createStepRow({ id: createId(), ...step })),
-    removedLines: [...noteLines, ...removedLines].map(line => ({ id: createId(), ...line })),
+    ...createLists(parsedRecipe, { ...fields, createId }),
+    // The unfinished line at the end of each list.
+    entryTexts: { ingredientRows: '', stepRows: '' },
   }
 }
 

@@ -1,11 +1,12 @@
-import { compareStructural, computedStruct, runInAction } from 'mobx'
+import { compareStructural, computed, computedStruct, reaction, runInAction } from 'mobx'
 
 import { DRAFT_PROPERTY } from '../../database/propertyRepository'
+import { indexRecords } from '../../domain/records/recordLists'
 import { getUpdateTime } from '../../domain/records/versioning'
-import { moveElement } from '../../domain/records/recordLists'
 import * as drafts from '../../domain/editor/createDraft'
+import { abbreviateRow, listAllRows } from '../../domain/editor/draftRows'
+import * as edits from '../../domain/editor/editDraft'
 import { findDraftErrors, readDraft } from '../../domain/editor/readDraft'
-import { parseIngredientLine } from '../../domain/import/parseIngredientLine'
 import { buildUserRecipe } from '../../domain/recipe/buildUserRecipe'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistProperty } from '../core/PersistedValue'
@@ -14,21 +15,36 @@ import { persistProperty } from '../core/PersistedValue'
 export class EditorStore {
   hasAttemptedSave = false
   isSaving = false
+  focusTargetId = null
   #draft
+  #createId
+  #undoChange = null
   #dependencies
 
   constructor({ services, database, i18n, foodIndex, messages, settings, recipes }) {
-    this.#dependencies = { services, i18n, foodIndex, messages, settings, recipes }
+    this.#dependencies = { i18n, foodIndex, messages, settings, recipes }
     this.#draft = persistProperty({ database, messages }, DRAFT_PROPERTY, { revertsOnFailure: false })
-    makeStoreObservable(this, { errors: computedStruct })
+    this.#createId = services.device.createId
+    makeStoreObservable(this, { errors: computedStruct, rowsById: computed({ keepAlive: true }) })
   }
 
   loadState() {
     return this.#draft.loadValue()
   }
 
+  // An Undo ends with its draft.
+  startEffects() {
+    const { messages } = this.#dependencies
+    const dismissUndo = () => messages.message?.onUndo === this.#undoChange && messages.dismissMessage()
+    return [reaction(() => this.draft?.recipeId, dismissUndo)]
+  }
+
   get draft() {
     return this.#draft.value
+  }
+
+  get rowsById() {
+    return indexRecords(this.draft ? listAllRows(this.draft) : [])
   }
 
   get hasUnsavedWork() {
@@ -63,49 +79,50 @@ export class EditorStore {
     this.#openDraft({ ...flatRecipe, ...catalogFields, title, steps }, { mode: 'create', chapter: recipe.chapter })
   }
 
+  /** `targetId` is a row id, a list name for that list's entry field, or a key of `errors`. */
+  requestFocus(targetId) {
+    this.focusTargetId = targetId
+  }
+
   updateDraft(changes) {
-    this.#changeDraft(() => changes)
+    this.#changeDraft(draft => ({ ...draft, ...changes }))
   }
 
   updateRow(listName, rowId, changes) {
-    this.#changeRows(listName, rows => rows.map(row => (row.id === rowId ? { ...row, ...changes } : row)))
+    const applyChanges = ({ suggestedKind, ...row }) => ({ ...row, ...changes })
+    this.#changeDraft(draft => edits.replaceRow(draft, listName, rowId, applyChanges))
+  }
+
+  enterText(listName, text) {
+    if (this.#checkLength(text)) this.#changeDraft(draft => edits.enterText(draft, listName, text, this.#createId))
+  }
+
+  enterStepText(rowId, text) {
+    const previousRowsById = this.rowsById
+    if (this.#checkLength(text)) this.#changeDraft(draft => edits.enterStepText(draft, rowId, text, this.#createId))
+    this.requestFocus(this.draft?.stepRows.findLast(row => !previousRowsById.has(row.id))?.id ?? null)
+  }
+
+  /** Finishes an ingredient or a group and starts the next ingredient. A blank one is removed instead. */
+  submitRow(rowId) {
+    const newRowId = this.#createId()
+    this.#changeDraft(draft => edits.submitRow(draft, rowId, newRowId))
+    if (this.rowsById.has(rowId)) this.requestFocus(this.rowsById.has(newRowId) ? `${newRowId}.name` : 'ingredientRows')
   }
 
   moveRow(listName, rowId, offset) {
-    const index = this.#findRowIndex(listName, rowId)
-    this.#changeRows(listName, rows => moveElement(rows, index, index + offset))
+    this.#changeDraft(draft => edits.moveRow(draft, listName, rowId, offset))
   }
 
   removeRow(listName, rowId) {
-    const index = this.#findRowIndex(listName, rowId)
-    if (index === -1) return
-    const { recipeId, [listName]: previousRows } = this.draft
-    this.#changeRows(listName, rows => rows.toSpliced(index, 1))
-
-    const onUndo = () => {
-      const canRestore = this.draft?.recipeId === recipeId && this.#findRowIndex(listName, rowId) === -1
-      if (canRestore) this.#changeRows(listName, rows => rows.toSpliced(index, 0, previousRows[index]))
-    }
-    this.#dependencies.messages.showMessage('editor.rowRemoved', { onUndo })
+    this.#changeRowWithUndo('editor.lineRemoved', rowId, draft => edits.removeRow(draft, listName, rowId))
   }
 
-  addIngredient(ingredient = drafts.EMPTY_INGREDIENT) {
-    this.#appendRow('ingredientRows', id => drafts.createIngredientRow({ ...ingredient, id }, this.draft.language))
-  }
-
-  addGroup() {
-    this.#appendRow('ingredientRows', id => drafts.createGroupRow({ id, name: '' }))
-  }
-
-  addStep(text = '') {
-    this.#appendRow('stepRows', id => drafts.createStepRow({ id, text }))
-  }
-
-  restoreLine(listName, line) {
-    if (!this.draft?.removedLines.includes(line)) return
-    this.updateDraft({ removedLines: this.draft.removedLines.filter(other => other !== line) })
-    if (listName === 'stepRows') this.addStep(line.text)
-    else this.addIngredient(parseIngredientLine(line.text, this.draft.language))
+  /** `kind` is 'ingredient', 'group', 'step' or 'title', and `listName` can also be 'removedLines'. */
+  convertRow(listName, rowId, kind) {
+    const convertRow = draft => edits.convertRow(draft, listName, rowId, { kind, createId: this.#createId })
+    if (this.rowsById.get(rowId)?.kind === 'removed') this.#changeDraft(convertRow)
+    else this.#changeRowWithUndo(`editor.converted.${kind}`, rowId, convertRow)
   }
 
   discardDraft() {
@@ -114,16 +131,15 @@ export class EditorStore {
 
   /** Resolves to the saved recipe's id, or to null with the draft intact. */
   async saveDraft() {
-    const { messages, recipes } = this.#dependencies
+    const { recipes } = this.#dependencies
     if (this.isSaving || this.draft === null) return null
     this.hasAttemptedSave = true
-    const [firstErrorCode] = Object.values(this.errors)
-    if (firstErrorCode) {
-      messages.showError(`editor.errors.${firstErrorCode}`)
-      return null
-    }
+    this.#changeDraft(draft => edits.submitPendingText(draft, this.#createId))
+    const [invalidField = null] = Object.keys(this.errors)
+    this.requestFocus(invalidField)
+    if (invalidField !== null) return null
 
-    const { recipeId, mode, hasChanges } = this.draft
+    const { recipeId, mode, hasChanges, note } = this.draft
     if (mode === 'edit' && !hasChanges) {
       this.discardDraft()
       return recipeId
@@ -131,48 +147,49 @@ export class EditorStore {
 
     const recipe = this.#buildRecipe()
     this.isSaving = true
-    const isSaved = await recipes.saveRecipe(recipe)
+    const isSaved = await recipes.saveRecipe(recipe, note.trim())
     runInAction(() => (this.isSaving = false))
     return isSaved ? recipeId : null
   }
 
   #buildRecipe() {
-    const { services, recipes, foodIndex } = this.#dependencies
+    const { recipes, foodIndex } = this.#dependencies
     const { recipeId: id, source, chapter } = this.draft
     const summary = recipes.summariesById.get(id)
     const timestamps = { createdAt: summary?.createdAt ?? Date.now(), updatedAt: getUpdateTime(summary, Date.now()) }
-    const { createId } = services.device
+    const createId = this.#createId
     return buildUserRecipe(readDraft(this.draft), { id, source, chapter, ...timestamps, foodIndex, createId })
   }
 
-  #createId() {
-    return this.#dependencies.services.device.createId()
+  #checkLength(text) {
+    if (edits.isTooLong(text)) this.#dependencies.messages.showError('editor.errors.tooManyLines')
+    return !edits.isTooLong(text)
   }
 
-  #changeDraft(getChanges) {
+  #changeDraft(transformDraft) {
     // A text field can report its last change after the draft was saved or discarded.
     if (this.draft === null) return
-    const draft = { ...this.draft, ...getChanges() }
+    const draft = transformDraft(this.draft)
     if (!compareStructural(draft, this.draft)) this.#draft.setValue({ ...draft, hasChanges: true })
   }
 
-  #changeRows(listName, updateRows) {
-    this.#changeDraft(() => ({ [listName]: updateRows(this.draft[listName]) }))
-  }
-
-  #appendRow(listName, createRow) {
-    this.#changeRows(listName, rows => [...rows, createRow(this.#createId())])
-  }
-
-  #findRowIndex(listName, rowId) {
-    return this.draft?.[listName].findIndex(row => row.id === rowId) ?? -1
+  #changeRowWithUndo(translationKey, rowId, transformDraft) {
+    const [row, previousDraft] = [this.rowsById.get(rowId), this.draft]
+    if (!row) return
+    this.#changeDraft(transformDraft)
+    const revertChange = edits.createReversal(previousDraft, this.draft)
+    this.#undoChange = () => this.#changeDraft(revertChange)
+    const text = abbreviateRow(row)
+    if (text) this.#dependencies.messages.showMessage(translationKey, { values: { text }, onUndo: this.#undoChange })
   }
 
   #openDraft(parsedRecipe, fields) {
-    const { services, settings } = this.#dependencies
-    const defaults = { createId: services.device.createId, recipeId: this.#createId(), source: 'manual', chapter: null }
+    const { settings } = this.#dependencies
+    const defaults = { recipeId: this.#createId(), source: 'manual', chapter: null, inputLanguage: settings.language }
     const language = parsedRecipe.language ?? settings.language
     this.hasAttemptedSave = false
-    this.#draft.setValue(drafts.createDraft({ ...parsedRecipe, language }, { ...defaults, ...fields }))
+    this.#draft.setValue(
+      drafts.createDraft({ ...parsedRecipe, language }, { ...defaults, ...fields, createId: this.#createId }),
+    )
   }
 }

@@ -4,23 +4,35 @@ import { parseRecipeText } from '../../domain/import/parseRecipeText'
 import { findImportTextError } from '../../domain/import/validateImportText'
 import { callOptionalService } from '../core/callOptionalService'
 import { makeStoreObservable } from '../core/makeStoreObservable'
+import { persistProperty } from '../core/PersistedValue'
 
+const TEXT_PROPERTY = 'importText'
 const MIN_RECOGNIZED_LENGTH = 20
 
 /** The Import screen's input. It outlives the screen, so that leaving by accident loses nothing. */
 export class ImportStore {
   tab = 'paste'
-  text = ''
   photoUris = []
   cameraPermission = null
   isRecognizing = false
   errorCode = null
   unreadablePhotoUri = null
+  #text
+  #recognitionId = 0
   #dependencies
 
-  constructor({ services, editor }) {
-    this.#dependencies = { services, editor }
+  constructor({ services, database, messages, editor }) {
+    this.#dependencies = { services, messages, editor }
+    this.#text = persistProperty({ database, messages }, TEXT_PROPERTY, { revertsOnFailure: false })
     makeStoreObservable(this, { photoUris: observableRef })
+  }
+
+  loadState() {
+    return this.#text.loadValue()
+  }
+
+  get text() {
+    return this.#text.value ?? ''
   }
 
   selectTab(tab) {
@@ -29,7 +41,7 @@ export class ImportStore {
   }
 
   setText(text) {
-    this.text = text
+    this.#text.setValue(text)
     this.setError(null)
   }
 
@@ -38,15 +50,20 @@ export class ImportStore {
     this.unreadablePhotoUri = unreadablePhotoUri
   }
 
-  clearInput() {
-    this.setText('')
-    this.photoUris = []
+  /** Clears the input of a saved recipe, whose `source` is 'pasted' or 'scanned'. */
+  clearInput(source) {
+    if (source === 'pasted') this.setText('')
+    else this.photoUris = []
+  }
+
+  clearText() {
+    this.#replaceText('', 'import.textCleared')
   }
 
   async pasteClipboard() {
     const clipboardText = await callOptionalService(() => this.#dependencies.services.device.readClipboardText())
     if (!clipboardText?.trim()) this.setError('emptyClipboard')
-    else if (!this.text.includes(clipboardText)) this.setText([this.text, clipboardText].filter(Boolean).join('\n'))
+    else this.#replaceText(clipboardText, 'import.textReplaced')
   }
 
   /** Returns whether a draft is ready for review. */
@@ -75,6 +92,7 @@ export class ImportStore {
 
   removePhoto(photoUri) {
     this.photoUris = this.photoUris.filter(uri => uri !== photoUri)
+    this.stopRecognition()
     this.setError(null)
   }
 
@@ -82,9 +100,10 @@ export class ImportStore {
   async recognizePhotos() {
     if (this.isRecognizing) return false
     const { photoUris } = this
+    const recognitionId = this.#recognitionId
     this.isRecognizing = true
     const pageTexts = await callOptionalService(() => this.#recognizePages(photoUris))
-    if (!this.isRecognizing) return false
+    if (recognitionId !== this.#recognitionId) return false
     this.stopRecognition()
 
     const unreadableIndex = pageTexts?.findIndex(pageText => pageText.trim().length < MIN_RECOGNIZED_LENGTH)
@@ -97,6 +116,14 @@ export class ImportStore {
   /** A result that arrives afterwards is discarded, so that it cannot replace a draft opened in the meantime. */
   stopRecognition() {
     this.isRecognizing = false
+    this.#recognitionId += 1
+  }
+
+  #replaceText(text, translationKey) {
+    const previousText = this.text
+    this.setText(text)
+    if (previousText.trim() === '' || previousText === text) return
+    this.#dependencies.messages.showMessage(translationKey, { onUndo: () => this.setText(previousText) })
   }
 
   async #recognizePages(photoUris) {

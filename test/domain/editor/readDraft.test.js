@@ -3,7 +3,7 @@ import { findDraftErrors, readDraft } from '../../../app/domain/editor/readDraft
 import { buildParsedRecipe, createIdGenerator, USER_STEW } from '../../support/recipeBuilders'
 
 function buildDraft(parsedRecipe = buildParsedRecipe({ ingredientLines: ['1 onion'] })) {
-  return createDraft(parsedRecipe, { createId: createIdGenerator('row') })
+  return createDraft(parsedRecipe, { createId: createIdGenerator('row'), inputLanguage: 'en' })
 }
 
 function updateFirstIngredient(draft, changes) {
@@ -14,7 +14,8 @@ test.each([
   [{ yieldText: '', minutesText: '', ingredientRows: [] }, {}],
   [{ title: ' \u00a0' }, { title: 'titleRequired' }],
   [{ stepRows: [] }, { stepRows: 'stepRequired' }],
-  [{ stepRows: [{ text: '\r\n' }] }, { stepRows: 'stepRequired' }],
+  [{ stepRows: [{ kind: 'step', text: '\r\n' }] }, { stepRows: 'stepRequired' }],
+  [{ stepRows: [{ kind: 'removed', text: 'Share' }] }, { stepRows: 'stepRequired' }],
   [{ yieldText: '0' }, { yieldText: 'invalidYield' }],
   [{ yieldText: 'many' }, { yieldText: 'invalidYield' }],
   [{ minutesText: '-5' }, { minutesText: 'invalidMinutes' }],
