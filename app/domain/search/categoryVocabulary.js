@@ -25,6 +25,13 @@ const dishKinds = {
   sauce: '| | Soße',
 }
 
+const chapters = {
+  'baking-brunch': 'breakfast | kahvaltılık | Frühstück',
+  desserts: dishKinds.dessert,
+  'plant-forward': 'vegetables | | Gemüse',
+  seafood: 'fish | balık |',
+}
+
 const cuisines = {
   af: 'Afghan | Afgan | afghanisch',
   ar: 'Argentinian | | argentinisch',
@@ -106,6 +113,7 @@ export const CUISINES_BY_REGION = {
 
 const filters = {
   isQuick: 'fast | çabuk, pratik | schnell',
+  isVegan: 'vegan | vegan | vegan',
   isVegetarian: 'veggie, meatless | etsiz, vejeteryan | fleischlos, Veggie',
 }
 
@@ -118,7 +126,7 @@ const foodGroups = {
   shellfish: 'shellfish, seafood | deniz ürünleri | Meeresfrüchte',
 }
 
-const SYNONYMS = { dishKinds, cuisines, regions, filters, foodGroups }
+const SYNONYMS = { dishKinds, chapters, cuisines, regions, filters, foodGroups }
 
 /** `categoryKey` is a group and an id, such as "cuisines.it". */
 export function listCategorySynonyms(categoryKey, language) {

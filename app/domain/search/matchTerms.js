@@ -25,11 +25,14 @@ function matchWord({ wordIndexes, language }, word) {
   const canBeInCompound = canBePart && FOOD_VOCABULARY[language].hasClosedCompounds
   // A compound drops the ending: "Kartoffeln" are in "Kartoffelsalat".
   const stem = canBeInCompound ? listBases(word, language).at(-1) : word
-  const opaqueWords = SEARCH_VOCABULARY[language].opaqueWords.filter(opaqueWord => opaqueWord.indexOf(stem) > 0)
+  const opaqueWords = SEARCH_VOCABULARY[language].opaqueWords.filter(
+    opaqueWord => opaqueWord.includes(stem) && !forms.includes(opaqueWord),
+  )
 
   function getLevel(indexedWord) {
-    if (indexedWord.startsWith(word)) return LEVELS.start
-    if (opaqueWords.some(opaqueWord => indexedWord.includes(opaqueWord))) return null
+    const isOpaque = opaqueWords.length > 0 && opaqueWords.some(opaqueWord => indexedWord.includes(opaqueWord))
+    if (indexedWord.startsWith(word)) return isOpaque ? LEVELS.part : LEVELS.start
+    if (isOpaque) return null
     // The last part of a compound says what it is: a "Milchbrötchen" is a "Brötchen".
     return canBeInCompound && forms.some(form => indexedWord.endsWith(form)) ? LEVELS.word : LEVELS.part
   }

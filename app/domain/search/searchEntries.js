@@ -6,6 +6,8 @@ import { createRecipeFilter, isQuickRecipe } from './recipeFilters'
 import { SEARCH_VOCABULARY } from './searchVocabulary'
 import { appendToKey } from './WordIndex'
 
+const VEGAN_FILTERS = { isVegetarian: true, excludedFamilies: ['dairy', 'egg'], excludedFoodIds: ['honey'] }
+
 // The aisle excludes foods that only contain some, such as gelatin and oyster sauce.
 const isMeatOrFish = food => food.aisle === 'meat_fish'
 const FOOD_GROUP_PREDICATES = {
@@ -54,6 +56,7 @@ function* generateCategoryEntries(indexesByCategory, { language, translate }) {
  */
 export function* generateRecipeEntries(summaries, { firstIndex = 0, foods, includesUnusedFoods, language, translate }) {
   const isVegetarian = createRecipeFilter({ isVegetarian: true }, foods).isAllowed
+  const isVegan = createRecipeFilter(VEGAN_FILTERS, foods).isAllowed
   const indexesByFoodId = new Map()
   const indexesByCategory = new Map()
   let nextIndex = firstIndex
@@ -66,9 +69,10 @@ export function* generateRecipeEntries(summaries, { firstIndex = 0, foods, inclu
     if (summary.chapter) addCategory(`chapters.${summary.chapter}`)
     if (isQuickRecipe(summary)) addCategory('filters.isQuick')
     if (isVegetarian(summary)) addCategory('filters.isVegetarian')
+    if (isVegan(summary)) addCategory('filters.isVegan')
 
     const recipeIndexes = [index]
-    yield { field: 'title', text: summary.title[language], recipeIndexes }
+    yield { field: summary.source === 'builtin' ? 'title' : 'userTitle', text: summary.title[language], recipeIndexes }
     for (const text of summary.aliases[language] ?? []) yield { field: 'alias', text, recipeIndexes }
     if (summary.ingredientNames) yield { field: 'food', text: summary.ingredientNames, recipeIndexes }
     if (summary.attribution) yield { field: 'note', text: summary.attribution, recipeIndexes }

@@ -40,7 +40,8 @@ const createUnrankedResult = summaries => ({
  * used, and the `corrections` of typos as `{ typed, corrected }`.
  */
 export function searchRecipes(searchIndex, query) {
-  if (query.trim() === '') return createUnrankedResult(searchIndex.defaultOrder.map(index => searchIndex.summaries[index]))
+  const getSummary = index => searchIndex.summaries[index]
+  if (query.trim() === '') return createUnrankedResult(searchIndex.defaultOrder.map(getSummary))
 
   const tokens = splitTokens(query).slice(0, MAX_TOKEN_COUNT)
   const terms = matchTerms(searchIndex, tokens)
@@ -53,7 +54,8 @@ export function searchRecipes(searchIndex, query) {
   const { groups, foodCount, listUsedFoods } = search.ranking ?? rankRecipes(searchIndex, terms)
   const sections = Array.from(new Set(groups.map(group => group.missingCount)), missingCount => {
     const sectionGroups = groups.filter(group => group.missingCount === missingCount)
-    return { missingCount, summaries: [].concat(...sectionGroups.map(group => group.summaries)) }
+    const recipeIndexes = [].concat(...sectionGroups.map(group => group.recipeIndexes))
+    return { missingCount, summaries: recipeIndexes.map(getSummary) }
   })
   return { sections, corrections: search.corrections, foodCount, listUsedFoods }
 }

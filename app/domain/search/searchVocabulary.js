@@ -3,8 +3,10 @@ import { splitWords } from '../food/foodVocabulary'
 /**
  * Folded words and endings of each language.
  * - conjunctions: separate the foods of a query, as a comma does.
+ * - negations: exclude the food that follows.
  * - stopWords: say nothing about the dish.
  * - endings: inflections that a base of at least `minBaseLength` letters can take.
+ * - endingsAfterVowel: those of `endings` that follow only a vowel, so "turşu" is no form of "tür".
  * - alternations: final letters that change before an ending: "cherry" and "cherries", "börek" and "böreği".
  * - productPattern: matches a food that is made from another one and cannot replace it: "chicken stock".
  * - opaqueWords: contain another word without being a kind of it: "Knoblauch" is not "Lauch".
@@ -12,6 +14,7 @@ import { splitWords } from '../food/foodVocabulary'
 export const SEARCH_VOCABULARY = {
   en: {
     conjunctions: splitWords('and with or n plus'),
+    negations: splitWords('without no'),
     stopWords: splitWords(`
       a an the of in on for to my how make recipe recipes dish dishes food cuisine ideas homemade easy simple classic
       best`),
@@ -23,10 +26,12 @@ export const SEARCH_VOCABULARY = {
   },
   tr: {
     conjunctions: splitWords('ve ile veya'),
+    negations: [],
     stopWords: splitWords(`
       icin tarif tarifi tarifler tarifleri yemek yemegi yemekler yemekleri mutfagi usulu nasil yapilir ev yapimi kolay
       klasik cesitleri`),
     endings: splitWords('i u si su li lu lar ler lari leri da de'),
+    endingsAfterVowel: ['si', 'su'],
     minBaseLength: 2,
     alternations: { p: 'b', b: 'p', t: 'd', d: 't', k: 'g', g: 'k' },
     productPattern: /(?:(?:tavuk|et|balik|sebze) suyu|bulyon|sosu|sirkesi|yagi|unu|nisastasi|tozu|eristesi|likoru)$/,
@@ -34,6 +39,7 @@ export const SEARCH_VOCABULARY = {
   },
   de: {
     conjunctions: splitWords('und mit oder'),
+    negations: ['ohne'],
     stopWords: splitWords(`
       der die das dem den in im am an auf aus von vom nach art fur zum zur rezept rezepte gericht gerichte essen kuche
       einfach einfache einfacher klassisch klassische klassischer selbstgemacht selber machen`),
@@ -42,6 +48,7 @@ export const SEARCH_VOCABULARY = {
     alternations: {},
     productPattern: /(?:bruhe|fond|sauce|sosse|essig|ol|mehl|starke|pulver|sirup|likor|papier|(?:reis|eier).*nudeln)$/,
     opaqueWords: splitWords(`
-      knoblauch schnittlauch barlauch reis speise fleisch weiss heiss schwein granatapfel muskatnuss leberkase`),
+      knoblauch schnittlauch barlauch reis speise fleisch weiss heiss schwein granatapfel muskatnuss leberkase huhnerei
+      buttermilch zitronengras weintraube eisberg`),
   },
 }

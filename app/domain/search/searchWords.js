@@ -5,6 +5,7 @@ import { SEARCH_VOCABULARY } from './searchVocabulary'
 const APOSTROPHES = /['’‘`´]/g
 const FOLDED_WORD = /[\p{L}\p{N}%]+/gu
 const TOKEN = /[\p{L}\p{N}%][\p{L}\p{N}\p{M}\p{Cf}%'’‘`´]*|[,;&+]/gu
+const VOWELS = [...'aeiou']
 const UMLAUT_DIGRAPHS = /([aou])e/g
 
 const IGNORED_WORDS = mapLanguages(language => {
@@ -29,8 +30,11 @@ export function splitTokens(text) {
 
 /** Returns `word` and each base that it can be an inflection of. */
 export function listBases(word, language) {
-  const { endings, minBaseLength } = SEARCH_VOCABULARY[language]
-  const bases = endings.filter(ending => word.endsWith(ending)).map(ending => word.slice(0, -ending.length))
+  const { endings, endingsAfterVowel = [], minBaseLength } = SEARCH_VOCABULARY[language]
+  const canFollowBase = ending => !endingsAfterVowel.includes(ending) || VOWELS.includes(word.at(-ending.length - 1))
+  const bases = endings
+    .filter(ending => word.endsWith(ending) && canFollowBase(ending))
+    .map(ending => word.slice(0, -ending.length))
   return [word, ...bases.filter(base => base.length >= minBaseLength)]
 }
 

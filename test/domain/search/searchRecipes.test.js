@@ -1,33 +1,18 @@
-import foods from '../../../assets/generated/foods.json'
 import { summarizeRecipe } from '../../../app/domain/recipe/derivedFields'
-import { generateRecipeEntries } from '../../../app/domain/search/searchEntries'
 import { searchFoods, searchRecipes } from '../../../app/domain/search/searchRecipes'
-import { getDefaultOrder } from '../../../app/domain/search/sortRecipes'
-import { WordIndex } from '../../../app/domain/search/WordIndex'
-import { createI18n } from '../../../app/i18n/createI18n'
+import { buildSearchIndex } from '../../support/buildSearchIndex'
 import { buildRecipe } from '../../support/recipeBuilders'
 
-const i18n = createI18n('en')
-
 /** `fieldsByTitle` maps the title of each recipe to its other fields. */
-function buildSearchIndex(fieldsByTitle, { language = 'en', includesUnusedFoods }) {
+function indexRecipes(fieldsByTitle, options) {
   const summaries = Object.entries(fieldsByTitle).map(([title, { ingredientLines, source, ...fields }]) => ({
     ...summarizeRecipe(buildRecipe(title, { ingredientLines, source })),
     ...fields,
   }))
-  const context = { foods, includesUnusedFoods, language, translate: i18n.getFixedT(language) }
-  const wordIndex = new WordIndex(generateRecipeEntries(summaries, context), language)
-  wordIndex.indexEntries()
-  return {
-    language,
-    summaries,
-    indexesByRecipeId: new Map(summaries.map((summary, index) => [summary.id, index])),
-    defaultOrder: getDefaultOrder(summaries, language),
-    wordIndexes: [wordIndex],
-  }
+  return buildSearchIndex(summaries, options)
 }
 
-const runSearch = (fieldsByTitle, options) => searchRecipes(buildSearchIndex(fieldsByTitle, options), options.query)
+const runSearch = (fieldsByTitle, options) => searchRecipes(indexRecipes(fieldsByTitle, options), options.query)
 const getTitles = section => section.summaries.map(summary => summary.id)
 const findTitles = (fieldsByTitle, options) => runSearch(fieldsByTitle, options).sections.flatMap(getTitles)
 const findSections = (fieldsByTitle, options) =>
@@ -190,6 +175,24 @@ test.each([
   expect(findTitles({ Salad: listIngredients('1 tomato') }, { query })).toEqual(expected)
 })
 
+test('"turşu" is no form of "türlü"', () => {
+  expect(findTitles({ Türlü: {} }, { language: 'tr', query: 'turşu' })).toEqual([])
+})
+
+test('the title of a user recipe counts as its kind', () => {
+  const recipes = { Gazpacho: { kinds: ['soup'] }, 'My Green Soup': { source: 'manual' } }
+
+  expect(findTitles(recipes, { query: 'soup' })).toEqual(['My Green Soup', 'Gazpacho'])
+})
+
+test.each([
+  ['cake without eggs', ['No-Bake Cake']],
+  ['no eggs', ['No-Bake Cake']],
+  ['no bake', ['No-Bake Cake']],
+])('a negation applies only to a food: %j finds %j', (query, expected) => {
+  expect(findTitles({ 'Pound Cake': listIngredients('4 eggs'), 'No-Bake Cake': {} }, { query })).toEqual(expected)
+})
+
 test('"lauch" finds leek and not Knoblauch', () => {
   const recipes = { Knoblauchbrot: listIngredients('2 cloves garlic'), Quiche: listIngredients('1 leek') }
 
@@ -287,7 +290,7 @@ describe('typos', () => {
 })
 
 test('searchFoods lists the most used food first, and its other forms too', () => {
-  const searchIndex = buildSearchIndex({ Salad: listIngredients('1 tomato') }, { includesUnusedFoods: true })
+  const searchIndex = indexRecipes({ Salad: listIngredients('1 tomato') }, { includesUnusedFoods: true })
 
   const foodIds = searchFoods(searchIndex, 'Tomatoes').map(food => food.id)
 
