@@ -1,8 +1,6 @@
 import { MIN_PART_LENGTH } from './matchTerms'
 import { collapseDigraphs, listBases, splitFoldedWords, splitTokens } from './searchWords'
 
-// Shorter words are one typo away from too many others.
-const MIN_WORD_LENGTH = 4
 const MIN_UNFINISHED_WORD_LENGTH = 6
 const MAX_CANDIDATE_COUNT = 4
 
@@ -38,9 +36,11 @@ function findSimilarWords(wordIndexes, typedWord) {
 /** Returns the tokens of the most frequent words that are one typo away from `token`, spelled as in the recipes. */
 export function listCorrections({ wordIndexes }, token) {
   const typedWord = splitFoldedWords(token.text).join('')
-  if (token.word.length < MIN_WORD_LENGTH) return []
+  if (typedWord.length < MIN_PART_LENGTH) return []
 
-  const similarWords = [...new Set([token.word, typedWord])].flatMap(word => findSimilarWords(wordIndexes, word))
+  const similarWords = [...new Set([token.word, typedWord])]
+    .filter(word => word.length >= MIN_PART_LENGTH)
+    .flatMap(word => findSimilarWords(wordIndexes, word))
   return [...new Set(similarWords.map(collapseDigraphs))]
     .map(word => ({ word, entries: wordIndexes.flatMap(wordIndex => wordIndex.entriesByWord.get(word) ?? []) }))
     .sort((first, second) => second.entries.length - first.entries.length)
@@ -50,7 +50,8 @@ export function listCorrections({ wordIndexes }, token) {
 
 /** Returns the tokens of the two indexed words that `word` consists of, such as "Kürbis" and "Risotto", or null. */
 export function splitCompound({ wordIndexes, language }, { word, text }) {
-  const isIndexed = part => listBases(part, language).some(base => wordIndexes.some(index => index.entriesByWord.has(base)))
+  const isIndexed = part =>
+    listBases(part, language).some(base => wordIndexes.some(index => index.entriesByWord.has(base)))
   for (let offset = word.length - MIN_PART_LENGTH; offset >= MIN_PART_LENGTH; offset--) {
     if (!isIndexed(word.slice(offset)) || !isIndexed(word.slice(0, offset))) continue
 

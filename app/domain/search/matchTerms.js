@@ -1,13 +1,12 @@
 // A match `{ entries, level }` says how well a term of the query matches some entries of the word indexes.
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { SEARCH_VOCABULARY } from './searchVocabulary'
-import { isIgnoredWord, listBases, listWordForms } from './searchWords'
+import { listBases, listWordForms } from './searchWords'
 
 export const LEVELS = { part: 0, start: 1, word: 2 }
 
 // Shorter words occur inside most others.
 export const MIN_PART_LENGTH = 3
-const MAX_FOOD_WORD_COUNT = 4
 
 export const isFoodEntry = entry => entry.field === 'food' || entry.field === 'product'
 
@@ -43,9 +42,9 @@ function matchWord({ wordIndexes, language }, word) {
       const entries = wordIndex.entriesByWord.get(indexedWord)
       if (entries && level !== null) matches.push({ entries, level })
     }
-    const indexedWords = canBePart ? wordIndex.findWordsContaining(stem) : wordIndex.findWordsStartingWith(stem)
     forms.forEach(form => addMatch(form, LEVELS.word))
-    indexedWords.forEach(indexedWord => addMatch(indexedWord, getLevel(indexedWord)))
+    if (canBePart) wordIndex.findWordsContaining(stem).forEach(other => addMatch(other, getLevel(other)))
+    else wordIndex.findWordsStartingWith(word).forEach(other => addMatch(other, LEVELS.start))
   }
   return matches
 }
@@ -62,44 +61,12 @@ export function getLevelsByEntry(matches) {
 /** Matches the entries that have all of `words`, each at the level of its worst word, and the varieties so named. */
 export function matchPhrase(searchIndex, words) {
   const wordMatches = words.map(word => matchWord(searchIndex, word))
-  const varietyMatch = { entries: findNamedEntries(searchIndex, words).filter(isFoodEntry), level: LEVELS.word }
-  if (words.length === 1) return [varietyMatch].concat(wordMatches[0])
+  const namedFoods = findNamedEntries(searchIndex, words).filter(isFoodEntry)
+  const nameMatches = namedFoods.length > 0 ? [{ entries: namedFoods, level: LEVELS.word }] : []
+  if (words.length === 1) return nameMatches.concat(wordMatches[0])
 
   const levelMaps = wordMatches.map(getLevelsByEntry)
   const commonEntries = [...levelMaps[0].keys()].filter(entry => levelMaps.every(levels => levels.has(entry)))
   const getLevel = entry => Math.min(...levelMaps.map(levels => levels.get(entry)))
-  return [varietyMatch, ...commonEntries.map(entry => ({ entries: [entry], level: getLevel(entry) }))]
-}
-
-/** Splits `tokens` at commas and conjunctions. Ignored words count only in a query that has no others. */
-function splitClauses(tokens, language) {
-  const isSignificant = ({ word }) => word !== '' && !isIgnoredWord(word, language)
-  if (!tokens.some(isSignificant)) return [tokens.filter(token => token.word !== '')]
-
-  const clauses = [[]]
-  for (const token of tokens) {
-    if (isSignificant(token)) clauses.at(-1).push(token)
-    else if (!SEARCH_VOCABULARY[language].stopWords.includes(token.word)) clauses.push([])
-  }
-  return clauses
-}
-
-const getWords = tokens => tokens.map(token => token.word)
-
-function groupFoodNames(searchIndex, tokens) {
-  if (tokens.length === 0) return []
-  const isFoodName = length => findNamedEntries(searchIndex, getWords(tokens.slice(0, length))).some(isFoodEntry)
-  let length = Math.min(tokens.length, MAX_FOOD_WORD_COUNT)
-  while (length > 1 && !isFoodName(length)) length--
-  return [tokens.slice(0, length), ...groupFoodNames(searchIndex, tokens.slice(length))]
-}
-
-/** Returns the distinct terms `{ tokens, words, matches }` of a query. A term is a word or a food, such as "olive oil". */
-export function matchTerms(searchIndex, queryTokens) {
-  const groups = splitClauses(queryTokens, searchIndex.language).flatMap(clause => groupFoodNames(searchIndex, clause))
-  const distinctGroups = new Map(groups.map(tokens => [getWords(tokens).join(), tokens]))
-  return Array.from(distinctGroups.values(), tokens => {
-    const words = getWords(tokens)
-    return { tokens, words, matches: matchPhrase(searchIndex, words).filter(match => match.entries.length > 0) }
-  })
+  return nameMatches.concat(commonEntries.map(entry => ({ entries: [entry], level: getLevel(entry) })))
 }

@@ -1,18 +1,23 @@
 import { findNamedEntries } from './matchTerms'
-import { ANY_MATCH_MASK, flagTerm, RANKS_BY_FLAGS, USED_FOOD_MASK } from './rankingRules'
+import { ANY_MATCH_MASK, RANKS_BY_FLAGS, USED_FOOD_MASK } from './rankingRules'
 import { SEARCH_VOCABULARY } from './searchVocabulary'
 
 // Each of these outweighs everything after it, and the mean rank of the terms comes last.
 const MISSING_TERM_SCORE = -100
 const EXACT_NAME_SCORES = { title: 40, userTitle: 40, alias: 20 }
 
-/** Returns a Map from the index of each recipe whose title or alias is the whole query to its score. */
-function scoreExactNames(searchIndex, terms) {
+/** Returns the titles and aliases that are the whole query. */
+export function findDishNames(searchIndex, terms) {
   const queryWords = terms.flatMap(term => term.words)
-  const scores = findNamedEntries(searchIndex, queryWords)
-    .filter(({ field }) => field in EXACT_NAME_SCORES)
-    .map(({ field, recipeIndexes }) => [recipeIndexes[0], EXACT_NAME_SCORES[field]])
-  return new Map(scores.sort(([, first], [, second]) => first - second))
+  return findNamedEntries(searchIndex, queryWords).filter(({ field }) => field in EXACT_NAME_SCORES)
+}
+
+function scoreDishNames(dishNames, recipeCount) {
+  const scores = new Uint8Array(recipeCount)
+  for (const { field, recipeIndexes } of dishNames) {
+    scores[recipeIndexes[0]] = Math.max(scores[recipeIndexes[0]], EXACT_NAME_SCORES[field])
+  }
+  return scores
 }
 
 /** Takes each "without" and its food out of `terms`, and the recipes with that food out of the default order. */
@@ -33,13 +38,12 @@ function groupByScore(recipeIndexes, { requiredTerms, foodTerms, exactScores }) 
   const maxMissingCount = Math.max(0, foodTerms.length - 1)
   const flagArrays = [...requiredTerms, ...foodTerms].map(term => term.flags)
   const masks = [...requiredTerms.map(() => ANY_MATCH_MASK), ...foodTerms.map(() => USED_FOOD_MASK)]
-  const exactScoresByIndex = Object.fromEntries(exactScores)
   const groupsByScore = new Map()
 
   // This loop runs for every recipe at every keystroke, so it calls no function for a recipe that does not match.
   for (let position = 0; position < recipeIndexes.length; position++) {
     const index = recipeIndexes[position]
-    const exactScore = exactScoresByIndex[index]
+    const exactScore = exactScores[index]
     let rankSum = 0
     let missingCount = 0
     for (let termIndex = 0; termIndex < termCount && missingCount <= maxMissingCount && !exactScore; termIndex++) {
@@ -49,7 +53,7 @@ function groupByScore(recipeIndexes, { requiredTerms, foodTerms, exactScores }) 
     }
     if (missingCount > maxMissingCount) continue
 
-    const score = exactScore ?? missingCount * MISSING_TERM_SCORE + rankSum / (termCount || 1)
+    const score = exactScore || missingCount * MISSING_TERM_SCORE + rankSum / (termCount || 1)
     const group = groupsByScore.get(score)
     if (group) group.recipeIndexes.push(index)
     else groupsByScore.set(score, { score, missingCount, recipeIndexes: [index] })
@@ -61,10 +65,10 @@ function groupByScore(recipeIndexes, { requiredTerms, foodTerms, exactScores }) 
  * Returns `groups` of `{ score, missingCount, recipeIndexes }`, best first and each in the default order. A recipe may
  * lack some of `foodCount` terms, and `listUsedFoods(summary)` gives those that it has, as they were typed.
  */
-export function rankRecipes(searchIndex, matchedTerms) {
-  const exactScores = scoreExactNames(searchIndex, matchedTerms)
-  const flaggedTerms = matchedTerms.map(term => flagTerm(searchIndex, term))
-  const { positiveTerms, recipeIndexes } = applyNegations(searchIndex, flaggedTerms)
+export function rankRecipes(searchIndex, terms) {
+  const dishNames = findDishNames(searchIndex, terms)
+  const exactScores = scoreDishNames(dishNames, searchIndex.summaries.length)
+  const { positiveTerms, recipeIndexes } = applyNegations(searchIndex, terms)
 
   function rankWithFoods(foodTerms) {
     const requiredTerms = positiveTerms.filter(term => !foodTerms.includes(term))
@@ -78,6 +82,6 @@ export function rankRecipes(searchIndex, matchedTerms) {
 
   // An unknown word may be a food that nothing uses.
   const foodTerms = positiveTerms.filter(term => term.isFood || term.matches.length === 0)
-  const ranking = rankWithFoods(exactScores.size === 0 && foodTerms.length > 1 ? foodTerms : [])
+  const ranking = rankWithFoods(dishNames.length === 0 && foodTerms.length > 1 ? foodTerms : [])
   return ranking.groups.length === 0 && positiveTerms.length > 1 ? rankWithFoods(positiveTerms) : ranking
 }

@@ -1,5 +1,5 @@
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
-import { findNamedEntries, isFoodEntry, LEVELS, MIN_PART_LENGTH } from './matchTerms'
+import { findNamedEntries, isFoodEntry, LEVELS, matchPhrase, MIN_PART_LENGTH } from './matchTerms'
 
 // Bit flags for where a term occurs in a recipe. A name is the title or an alias.
 const FLAG_COUNT = 9
@@ -64,9 +64,10 @@ function collectFlags(matches, flagsByField, recipeCount) {
   return flags
 }
 
-/** Returns a matched term with its `flags` by recipe index, and whether it `isFood`. */
-export function flagTerm(searchIndex, term) {
-  const { words, matches } = term
+/** Returns `term` with its `matches`, its `flags` by recipe index, and whether it `isFood`. */
+export function evaluateTerm(searchIndex, term) {
+  const { words } = term
+  const matches = matchPhrase(searchIndex, words)
   const wordEntries = [].concat(...matches.filter(match => match.level === LEVELS.word).map(match => match.entries))
   const hasField = field => wordEntries.some(entry => entry.field === field)
   const namedFoods = findNamedEntries(searchIndex, words).filter(isFoodEntry)

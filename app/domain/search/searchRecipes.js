@@ -1,30 +1,46 @@
 import { listCorrections, splitCompound } from './listCorrections'
-import { getLevelsByEntry, LEVELS, matchPhrase, matchTerms } from './matchTerms'
-import { rankRecipes } from './rankRecipes'
+import { getLevelsByEntry, LEVELS, matchPhrase } from './matchTerms'
+import { evaluateTerm } from './rankingRules'
+import { findDishNames, rankRecipes } from './rankRecipes'
 import { splitTokens } from './searchWords'
+import { splitTerms } from './splitTerms'
 
 // These bound the work for a pasted paragraph.
 const MAX_TOKEN_COUNT = 24
 const MAX_CORRECTION_COUNT = 2
 
+// Shorter words are one typo away from too many others.
+const MIN_UNKNOWN_WORD_LENGTH = 4
+
 const getBestScore = ranking => ranking.groups[0]?.score ?? -Infinity
 
-/** Returns `search` with the replacement for the unknown `token` that gives the best first result. */
-function replaceUnknownToken(searchIndex, search, token) {
-  const compoundParts = splitCompound(searchIndex, token)
-  const replacements = listCorrections(searchIndex, token).map(corrected => ({
-    tokens: [corrected],
-    corrections: [{ typed: token.text, corrected: corrected.text }],
-  }))
-  if (compoundParts) replacements.unshift({ tokens: compoundParts, corrections: [] })
+/** Returns a function from tokens to evaluated terms. The corrections of a query share most of their terms. */
+function createTermEvaluator(searchIndex) {
+  const termsByKey = new Map()
+  return tokens =>
+    splitTerms(searchIndex, tokens).map(term => {
+      const key = term.words.join()
+      if (!termsByKey.has(key)) termsByKey.set(key, evaluateTerm(searchIndex, term))
+      return termsByKey.get(key)
+    })
+}
 
-  const candidates = replacements.map(replacement => {
-    const tokens = search.tokens.flatMap(other => (other.word === token.word ? replacement.tokens : other))
-    const ranking = rankRecipes(searchIndex, matchTerms(searchIndex, tokens))
-    return { tokens, ranking, corrections: [...search.corrections, ...replacement.corrections] }
-  })
-  const selectBetter = (best, other) => (getBestScore(other.ranking) > getBestScore(best.ranking) ? other : best)
-  return candidates.length > 0 ? candidates.reduce(selectBetter) : search
+/**
+ * Returns a query `{ tokens, corrections }` for each replacement of `term`. A word that is short or occurs inside
+ * another may be right as typed, and is replaced only if that makes the query the name of a dish.
+ */
+function listCorrectedQueries(searchIndex, { tokens, corrections }, term) {
+  const [token] = term.tokens
+  const replaceToken = replacement => tokens.flatMap(other => (other.word === token.word ? replacement : other))
+  const queries = listCorrections(searchIndex, token).map(corrected => ({
+    tokens: replaceToken(corrected),
+    corrections: [...corrections, { typed: token.text, corrected: corrected.text }],
+  }))
+  if (term.matches.length > 0 || token.word.length < MIN_UNKNOWN_WORD_LENGTH) {
+    return queries.filter(query => findDishNames(searchIndex, splitTerms(searchIndex, query.tokens)).length > 0)
+  }
+  const compoundParts = splitCompound(searchIndex, token)
+  return compoundParts ? [{ tokens: replaceToken(compoundParts), corrections }, ...queries] : queries
 }
 
 const createUnrankedResult = summaries => ({
@@ -44,20 +60,29 @@ export function searchRecipes(searchIndex, query) {
   if (query.trim() === '') return createUnrankedResult(searchIndex.defaultOrder.map(getSummary))
 
   const tokens = splitTokens(query).slice(0, MAX_TOKEN_COUNT)
-  const terms = matchTerms(searchIndex, tokens)
+  const evaluateTokens = createTermEvaluator(searchIndex)
+  const terms = evaluateTokens(tokens)
   if (terms.length === 0) return createUnrankedResult([])
 
-  const unknownTerms = terms.filter(term => term.matches.length === 0).slice(0, MAX_CORRECTION_COUNT)
-  let search = { tokens, corrections: [], ranking: null }
-  for (const term of unknownTerms) search = replaceUnknownToken(searchIndex, search, term.tokens[0])
+  const suspectTerms = terms
+    .filter(term => term.matches.every(match => match.level === LEVELS.part))
+    .slice(0, MAX_CORRECTION_COUNT)
+  let bestQuery = { tokens, corrections: [], ranking: null }
+  for (const term of suspectTerms) {
+    listCorrectedQueries(searchIndex, bestQuery, term).forEach((candidate, candidateIndex) => {
+      const ranking = rankRecipes(searchIndex, evaluateTokens(candidate.tokens))
+      const isBest = candidateIndex === 0 || getBestScore(ranking) > getBestScore(bestQuery.ranking)
+      if (isBest) bestQuery = { ...candidate, ranking }
+    })
+  }
 
-  const { groups, foodCount, listUsedFoods } = search.ranking ?? rankRecipes(searchIndex, terms)
+  const { groups, foodCount, listUsedFoods } = bestQuery.ranking ?? rankRecipes(searchIndex, terms)
   const sections = Array.from(new Set(groups.map(group => group.missingCount)), missingCount => {
     const sectionGroups = groups.filter(group => group.missingCount === missingCount)
     const recipeIndexes = [].concat(...sectionGroups.map(group => group.recipeIndexes))
     return { missingCount, summaries: recipeIndexes.map(getSummary) }
   })
-  return { sections, corrections: search.corrections, foodCount, listUsedFoods }
+  return { sections, corrections: bestQuery.corrections, foodCount, listUsedFoods }
 }
 
 /** Returns the foods of the dictionary that match `query`: whole words first, and then the most used. */

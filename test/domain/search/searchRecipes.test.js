@@ -176,7 +176,7 @@ test.each([
 })
 
 test('"turşu" is no form of "türlü"', () => {
-  expect(findTitles({ Türlü: {} }, { language: 'tr', query: 'turşu' })).toEqual([])
+  expect(findTitles({ Türlü: {}, Turşu: {} }, { language: 'tr', query: 'turşu' })).toEqual(['Turşu'])
 })
 
 test('the title of a user recipe counts as its kind', () => {
@@ -272,6 +272,12 @@ describe('typos', () => {
     const { corrections } = runSearch({ Käsespätzle: {} }, { language: 'de', query: 'kaesespetzle' })
 
     expect(corrections).toEqual([{ typed: 'kaesespetzle', corrected: 'Käsespätzle' }])
+  })
+
+  test('a typo that occurs inside another word is corrected to the name of a dish', () => {
+    expect(findTitles({ 'Acılı Köfte': {}, 'İçli Köfte': {} }, { language: 'tr', query: 'çili köfte' })).toEqual([
+      'İçli Köfte',
+    ])
   })
 
   test('the other words decide between corrections', () => {
