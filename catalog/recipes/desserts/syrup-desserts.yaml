@@ -4,7 +4,7 @@
     en: "Sheet upon sheet of phyllo and clarified butter bakes crisp around a thick seam of nuts, then hisses under cool syrup."
     tr: "Hazır baklavalık yufka, tereyağı ve bol Antep fıstığıyla kat kat dizilir; şerbetini çektikten sonra da çıtır kalır."
     de: "Blatt für Blatt gebutterter Filoteig backt um eine dicke Nussschicht knusprig und wird ofenheiß mit kaltem Sirup getränkt."
-  aliases: { en: ["baklava", "Turkish baklava", "baklawa"], tr: ["baklava", "hazır yufkadan baklava", "Antep baklavası", "ev baklavası"], de: ["Baklava", "türkisches Baklava", "Baklawa"] }
+  aliases: { en: ["baklava", "Turkish baklava", "baklawa"], tr: ["baklava", "hazır yufkadan baklava", "Antep baklavası", "ev baklavası", "şerbetli tatlı"], de: ["Baklava", "türkisches Baklava", "Baklawa"] }
   cuisine: tr
   kinds: [dessert, pastry]
   everydayIn: [tr]
@@ -78,7 +78,7 @@
     en: "Buttery shredded pastry is fried crisp around unsalted cheese, doused in syrup and eaten while it still stretches."
     tr: "İki kat tereyağlı kadayıfın arasında eriyen tuzsuz peynir; tavada kızarır, şerbeti dökülür dökülmez sıcak yenir."
     de: "Gebutterte Teigfäden braten in der Pfanne um milden Käse knusprig und kommen heiß mit Sirup und Pistazien auf den Tisch."
-  aliases: { en: ["knafeh", "kunafa", "kanafeh"], tr: ["tavada künefe", "Hatay künefesi", "peynirli kadayıf"], de: ["Knafeh", "Kunafa", "Engelshaar mit Käse"] }
+  aliases: { en: ["knafeh", "kunafa", "kanafeh"], tr: ["tavada künefe", "Hatay künefesi", "peynirli kadayıf", "şerbetli tatlı"], de: ["Knafeh", "Kunafa", "Engelshaar mit Käse"] }
   cuisine: tr
   kinds: [dessert, pastry]
   goesWithIds: [maras-dondurmasi, antakya-tray-kebab, adana-kebab]
@@ -153,7 +153,7 @@
     en: "A light, lemony yogurt sponge drinks up ladles of thin syrup and is cut into juicy squares with coconut on top."
     tr: "İrmikli, yoğurtlu, limon kokulu kek ince şerbetini sünger gibi çeker; evdeki malzemelerle bir tepsi tatlı çıkar."
     de: "Lockerer Joghurtbiskuit mit Zitronenschale saugt dünnen Sirup auf und wird in saftigen Quadraten mit Kokos serviert."
-  aliases: { en: ["revani", "ravani", "semolina syrup cake"], tr: ["revani tatlısı", "yoğurtlu revani", "yoğurt tatlısı"], de: ["türkischer Grießkuchen", "Ravani", "Sirupkuchen"] }
+  aliases: { en: ["revani", "ravani", "semolina syrup cake"], tr: ["revani tatlısı", "yoğurtlu revani", "yoğurt tatlısı", "şerbetli tatlı"], de: ["türkischer Grießkuchen", "Ravani", "Sirupkuchen"] }
   cuisine: tr
   kinds: [dessert, cake]
   everydayIn: [tr]
@@ -222,7 +222,7 @@
     en: "Buttery semolina cookies, each with a hazelnut pressed in, are soaked in syrup until they give way to a fork."
     tr: "Ortası fındıklı, irmikli ve tereyağlı kurabiyeler fırından çıkınca şerbetlenir; içine kadar yumuşayıp ağızda dağılır."
     de: "Buttrige Grießplätzchen mit einer Haselnuss in der Mitte ziehen in Sirup, bis sie auf der Zunge zerfallen."
-  aliases: { en: ["Turkish syrup cookies", "shekerpare"], tr: ["şekerpare tatlısı", "irmikli şekerpare"], de: ["türkische Sirupplätzchen", "Grießplätzchen in Sirup"] }
+  aliases: { en: ["Turkish syrup cookies", "shekerpare"], tr: ["şekerpare tatlısı", "irmikli şekerpare", "şerbetli tatlı"], de: ["türkische Sirupplätzchen", "Grießplätzchen in Sirup"] }
   cuisine: tr
   kinds: [dessert, cookie]
   everydayIn: [tr]
@@ -289,7 +289,7 @@
     en: "Ridged nuggets of choux dough start in lukewarm oil and fry slowly, so they crunch outside and spill syrup within."
     tr: "Tırtıklı hamurlar ılık yağa sıkılıp ağır ağır kızarır; dışı çıtır kalır, ısırınca içinden şerbeti akar."
     de: "Gerillte Brandteigstücke werden langsam ausgebacken und in Sirup getaucht: außen kross, innen saftig."
-  aliases: { en: ["Turkish churros", "bamiyeh", "balah el sham"], tr: ["tulumba", "çıtır tulumba"], de: ["türkische Spritzkuchen", "Tulumbe"] }
+  aliases: { en: ["Turkish churros", "bamiyeh", "balah el sham"], tr: ["tulumba", "çıtır tulumba", "şerbetli tatlı"], de: ["türkische Spritzkuchen", "Tulumbe"] }
   cuisine: tr
   kinds: [dessert, snack, pastry]
   baseYield: 8
@@ -365,7 +365,7 @@
     en: "Little puffs of yeast batter are fried twice until they crackle, tossed in cold syrup and dusted with cinnamon."
     tr: "Mayalı cıvık hamurdan dökülen minik toplar iki kez kızarır; şerbete girse de çıtır kalır, tarçınla sıcak yenir."
     de: "Zweimal frittiert, bleiben die luftigen Teigkugeln auch nach dem Sirupbad kross; man isst sie warm mit Zimt."
-  aliases: { en: ["loukoumades", "luqaimat", "Turkish doughnuts"], tr: ["lokma", "saray lokması", "şerbetli lokma"], de: ["Loukoumades", "türkische Krapfen"] }
+  aliases: { en: ["loukoumades", "luqaimat", "Turkish doughnuts"], tr: ["lokma", "saray lokması", "şerbetli lokma", "şerbetli tatlı"], de: ["Loukoumades", "türkische Krapfen"] }
   cuisine: tr
   kinds: [dessert, snack, pastry]
   goesWithIds: [maras-dondurmasi]
@@ -429,7 +429,7 @@
     en: "Fine pastry threads are tossed in butter, pressed around nuts and soaked in syrup, with far less work than baklava."
     tr: "Tereyağıyla harmanlanan teller, arasında bol cevizle nar gibi kızarır; altı şerbetli, üstü çıtır, yapımı zahmetsizdir."
     de: "Gebuttertes Engelshaar backt mit Nussfüllung rotgolden und bleibt unter dem Sirup oben knusprig, einfacher als Baklava."
-  aliases: { en: ["kataifi", "kadaif", "tel kadayıf"], tr: ["kadayıf tatlısı", "tel kadayıf", "fırında kadayıf", "tepsi kadayıfı"], de: ["Kadaifi", "Engelshaar-Dessert", "Tel Kadayıf"] }
+  aliases: { en: ["kataifi", "kadaif", "tel kadayıf"], tr: ["kadayıf tatlısı", "tel kadayıf", "fırında kadayıf", "tepsi kadayıfı", "şerbetli tatlı"], de: ["Kadaifi", "Engelshaar-Dessert", "Tel Kadayıf"] }
   cuisine: tr
   kinds: [dessert, pastry]
   everydayIn: [tr]
@@ -492,7 +492,7 @@
     en: "A dried round of rusk swells and simmers in caramel syrup until mahogany and spoon-soft, then gets a cap of clotted cream."
     tr: "Afyon'un ocakta pişen tatlısı karamelli şerbeti çekip kızıl bir renk alır; üstündeki soğuk kaymak tadını dengeler."
     de: "Ein getrockneter Brotboden köchelt in Karamellsirup, bis er rotbraun und löffelweich ist; obenauf kommt kühler Schichtrahm."
-  aliases: { en: ["Turkish bread pudding", "ekmek kadayif"], tr: ["ekmek kadayıfı", "Afyon ekmek kadayıfı"], de: ["türkisches Brotdessert", "Ekmek Kadayif"] }
+  aliases: { en: ["Turkish bread pudding", "ekmek kadayif"], tr: ["ekmek kadayıfı", "Afyon ekmek kadayıfı", "şerbetli tatlı"], de: ["türkisches Brotdessert", "Ekmek Kadayif"] }
   cuisine: tr
   kinds: [dessert, pudding]
   baseYield: 10
@@ -553,7 +553,7 @@
     en: "Walnut-filled ovals of olive oil and yogurt dough get their dimples from a colander, then bake and soak in syrup."
     tr: "Zeytinyağlı hamur kevgire bastırılarak desenlenir, tarçınlı cevizle doldurulur; bayramların şerbetli ev tatlısıdır."
     de: "Türkisches Festtagsgebäck mit Zimt und Walnüssen, das sein Noppenmuster vom Durchschlag bekommt und in Sirup durchzieht."
-  aliases: { en: ["Turkish walnut syrup pastries", "hurmašice"], tr: ["kalbura bastı", "kalburabastı tatlısı", "hurma tatlısı"], de: ["Hurmašice", "türkisches Walnussgebäck in Sirup"] }
+  aliases: { en: ["Turkish walnut syrup pastries", "hurmašice"], tr: ["kalbura bastı", "kalburabastı tatlısı", "hurma tatlısı", "şerbetli tatlı"], de: ["Hurmašice", "türkisches Walnussgebäck in Sirup"] }
   cuisine: tr
   kinds: [dessert, cookie, pastry]
   goesWithIds: [maras-dondurmasi]
@@ -623,7 +623,7 @@
     en: "Small rounds of fresh cheese and semolina are baked dry, then simmered until plump and served with kaymak and tahini."
     tr: "Tuzsuz peynir ve irmikten minik toplar önce fırınlanır, sonra şerbette kaynayıp şişer; kaymak ve tahinle sunulur."
     de: "Kleine Taler aus mildem Käse und Grieß werden gebacken, in Sirup prall geköchelt und mit Kaymak und Tahin serviert."
-  aliases: { en: ["Turkish cheese dessert", "Kemalpaşa tatlısı"], tr: ["peynir tatlısı", "Mustafakemalpaşa tatlısı", "Kemal Paşa"], de: ["türkisches Käsedessert", "Kemalpascha"] }
+  aliases: { en: ["Turkish cheese dessert", "Kemalpaşa tatlısı"], tr: ["peynir tatlısı", "Mustafakemalpaşa tatlısı", "Kemal Paşa", "şerbetli tatlı"], de: ["türkisches Käsedessert", "Kemalpascha"] }
   cuisine: tr
   kinds: [dessert, dumpling]
   everydayIn: [tr]
@@ -690,7 +690,7 @@
     en: "Phyllo triangles fan open in the oven around pistachios and a soft semolina cream, best eaten on the day."
     tr: "Yaprak yaprak açılan üçgenlerin içinde kaymaklı irmik kreması ve Antep fıstığı var; baklavadan yumuşak, taze yenir."
     de: "Filodreiecke fächern im Ofen um Pistazien und eine zarte Füllung mit Kaymak auf und schmecken am Backtag am besten."
-  aliases: { en: ["shaabiyat", "warbat", "cream baklava"], tr: ["şöbiyet tatlısı", "kaymaklı baklava", "fıstıklı şöbiyet"], de: ["Cremebaklava", "Warbat"] }
+  aliases: { en: ["shaabiyat", "warbat", "cream baklava"], tr: ["şöbiyet tatlısı", "kaymaklı baklava", "fıstıklı şöbiyet", "şerbetli tatlı"], de: ["Cremebaklava", "Warbat"] }
   cuisine: tr
   kinds: [dessert, pastry]
   goesWithIds: [maras-dondurmasi]
@@ -759,7 +759,7 @@
     en: "Shredded pastry is wound tightly around walnuts, dipped in egg and fried, then goes straight into cold syrup."
     tr: "Erzurum'un iftar tatlısı: cevizle sımsıkı sarılan teller yumurtaya bulanıp kızartılır, soğuk şerbete atılır."
     de: "Spezialität aus Erzurum: Teigfäden werden um Walnüsse gewickelt, in Ei gewendet, ausgebacken und in kalten Sirup getaucht."
-  aliases: { en: ["kadayıf dolması", "fried kataifi rolls"], tr: ["Erzurum kadayıf dolması", "kadayıf sarma"], de: ["Kadayıf Dolması", "Engelshaarröllchen"] }
+  aliases: { en: ["kadayıf dolması", "fried kataifi rolls"], tr: ["Erzurum kadayıf dolması", "kadayıf sarma", "şerbetli tatlı"], de: ["Kadayıf Dolması", "Engelshaarröllchen"] }
   cuisine: tr
   kinds: [dessert, pastry]
   goesWithIds: [maras-dondurmasi]
@@ -823,7 +823,7 @@
     en: "Dense, chewy semolina bars from the street carts, studded with peanuts, glazed with grape molasses and soaked in syrup."
     tr: "İzmir'in sokak tatlısı unsuz ve yumurtasız, irmikle yapılır; üstü pekmezle kızarır, yer fıstığıyla süslenir."
     de: "Kompakte, sirupgetränkte Riegel vom Straßenwagen, ohne Ei gebacken, mit Erdnüssen belegt und mit Traubensirup glasiert."
-  aliases: { en: ["shamali", "basbousa", "Damascus dessert"], tr: ["Şam tatlısı", "şambaba", "İzmir şambalisi"], de: ["Basbousa", "Schambali", "Samali"] }
+  aliases: { en: ["shamali", "basbousa", "Damascus dessert"], tr: ["Şam tatlısı", "şambaba", "İzmir şambalisi", "şerbetli tatlı"], de: ["Basbousa", "Schambali", "Samali"] }
   cuisine: tr
   kinds: [dessert, snack, cake]
   goesWithIds: [maras-dondurmasi]
@@ -1030,7 +1030,7 @@
     en: "Hand-rolled, buttered layers are coiled, sliced and folded over walnuts, so they part as they bake and catch the syrup."
     tr: "Elde açılan yufkalar rulo yapılıp dilimlenir, cevizle ikiye katlanır; katları tel tel ayrılan şerbetli bir bayram tatlısı."
     de: "Von Hand ausgerollte Butterteigblätter werden über Walnüssen zu Lippen gefaltet, knusprig gebacken und mit Sirup getränkt."
-  aliases: { en: ["lip-shaped baklava", "beauty's lips"], tr: ["dilberdudağı", "dilber dudağı baklava"], de: ["Frauenlippen", "Lippenbaklava"] }
+  aliases: { en: ["lip-shaped baklava", "beauty's lips"], tr: ["dilberdudağı", "dilber dudağı baklava", "şerbetli tatlı"], de: ["Frauenlippen", "Lippenbaklava"] }
   cuisine: tr
   kinds: [dessert, pastry]
   goesWithIds: [maras-dondurmasi]
@@ -1105,7 +1105,7 @@
     en: "Spongy yeast rounds, cooked on one side, are pinched into cinnamon-scented half-moons, crisped in oil and dipped in syrup."
     tr: "Tek yüzü pişen gözenekli hamurlar tarçınlı cevizle yarım ay gibi kapanır, kızartılıp şerbetlenir; ramazanda aranır."
     de: "Einseitig gebackene Hefefladen werden mit Zimt und Nüssen zu Halbmonden gefaltet, frittiert und in Sirup getaucht."
-  aliases: { en: ["qatayef", "atayef", "katayef"], tr: ["taş kadayıf", "taş kadayıfı", "yassı kadayıf tatlısı"], de: ["Qatayef", "Katayef"] }
+  aliases: { en: ["qatayef", "atayef", "katayef"], tr: ["taş kadayıf", "taş kadayıfı", "yassı kadayıf tatlısı", "şerbetli tatlı"], de: ["Qatayef", "Katayef"] }
   cuisine: tr
   kinds: [dessert, pancake]
   goesWithIds: [maras-dondurmasi]

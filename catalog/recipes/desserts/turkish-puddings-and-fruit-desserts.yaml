@@ -4,7 +4,7 @@
     en: "Light and milky, it is browned in clay bowls until the skin blisters, then eaten cold with toasted hazelnuts."
     tr: "Güveç kaplarında üstü benek benek kızaran, altı akışkan kalan bol sütlü pirinç tatlısı; fındıkla soğuk yenir."
     de: "In Tonschalen dunkel gefleckt überbacken und darunter cremig leicht, wird er gut gekühlt mit Haselnüssen gelöffelt."
-  aliases: { en: ["sütlaç", "fırın sütlaç", "Turkish rice pudding"], tr: ["sütlaç", "fırında sütlaç", "Hamsiköy sütlacı"], de: ["Sütlaç", "türkischer Milchreis"] }
+  aliases: { en: ["sütlaç", "fırın sütlaç", "Turkish rice pudding"], tr: ["sütlaç", "fırında sütlaç", "Hamsiköy sütlacı", "sütlü tatlı"], de: ["Sütlaç", "türkischer Milchreis"] }
   cuisine: tr
   kinds: [dessert, pudding]
   everydayIn: [tr]
@@ -75,7 +75,7 @@
     en: "Scorched on purpose over a burner, this stretchy Istanbul dessert is scraped up cold and curled to show its bittersweet base."
     tr: "Koyu muhallebinin dibi ocak üstünde pudra şekeriyle yakılır; soğuyunca kazınıp karamelli yüzü dışa gelecek şekilde sarılır."
     de: "Der dicke türkische Milchpudding brennt auf dem Herd absichtlich an und wird kalt mit der herbsüßen Seite nach außen gerollt."
-  aliases: { en: ["burnt milk pudding", "Turkish burnt pudding"], tr: ["kazan dibi", "kazandibi tatlısı"], de: ["Kazan Dibi", "türkischer Karamellpudding"] }
+  aliases: { en: ["burnt milk pudding", "Turkish burnt pudding"], tr: ["kazan dibi", "kazandibi tatlısı", "sütlü tatlı"], de: ["Kazan Dibi", "türkischer Karamellpudding"] }
   cuisine: tr
   kinds: [dessert, pudding]
   everydayIn: [tr]
@@ -138,7 +138,7 @@
     en: "Hair-fine threads of meat vanish into sweet milk, leaving no taste but a remarkable chewy stretch, under cinnamon."
     tr: "Tel tel ayrılan gerçek tavuk eti sütte dövülerek kaybolur; geriye tadı değil, sakız gibi uzayan kıvamı kalır."
     de: "Haarfeine Fleischfasern verschwinden in süßer Milch: Man schmeckt sie nicht, doch sie machen den Pudding unter dem Zimt elastisch."
-  aliases: { en: ["tavuk göğsü", "Turkish chicken pudding"], tr: ["tavuk göğsü tatlısı", "gerçek tavukgöğsü"], de: ["Tavuk Göğsü", "türkischer Hähnchenpudding"] }
+  aliases: { en: ["tavuk göğsü", "Turkish chicken pudding"], tr: ["tavuk göğsü tatlısı", "gerçek tavukgöğsü", "sütlü tatlı"], de: ["Tavuk Göğsü", "türkischer Hähnchenpudding"] }
   cuisine: tr
   kinds: [dessert, pudding]
   goesWithIds: [maras-dondurmasi]
@@ -200,7 +200,7 @@
     en: "Ground nuts steep in milk before yolks and rice flour thicken it to a soft, pale gold cream that is served cold."
     tr: "Toz bademle demlenen süt, pirinç unu ve yumurta sarısıyla bağlanır; kaşıktan ağır ağır akan, fıstıkla süslü bir tatlıdır."
     de: "Gemahlene Mandeln ziehen in Milch, die mit Eigelb und Reismehl zu einer weichen, kühl servierten türkischen Creme bindet."
-  aliases: { en: ["Turkish almond custard"], tr: ["bademli keşkül", "keşkül-i fukara", "keşkül tatlısı"], de: ["türkischer Mandelpudding", "türkische Mandelcreme"] }
+  aliases: { en: ["Turkish almond custard"], tr: ["bademli keşkül", "keşkül-i fukara", "keşkül tatlısı", "sütlü tatlı"], de: ["türkischer Mandelpudding", "türkische Mandelcreme"] }
   cuisine: tr
   kinds: [dessert, pudding]
   goesWithIds: [maras-dondurmasi]
@@ -260,7 +260,7 @@
     en: "A little tree resin gives this snow-white Turkish dessert a cool, piney scent and a slight, glossy stretch."
     tr: "Damla sakızının ferah kokusunu taşıyan bembeyaz süt tatlısı, piştikten sonra çırpıldığı için parlak ve pürüzsüz olur."
     de: "Ein wenig Baumharz gibt dem schneeweißen türkischen Milchpudding seinen frischen Duft; der Mixer macht ihn seidig."
-  aliases: { en: ["muhallebi", "mahalabia", "Turkish milk pudding"], tr: ["muhallebi", "damla sakızlı muhallebi"], de: ["türkischer Milchpudding", "Mastixpudding", "Muhallebi"] }
+  aliases: { en: ["muhallebi", "mahalabia", "Turkish milk pudding"], tr: ["muhallebi", "damla sakızlı muhallebi", "sütlü tatlı"], de: ["türkischer Milchpudding", "Mastixpudding", "Muhallebi"] }
   cuisine: tr
   kinds: [dessert, pudding]
   everydayIn: [tr]
@@ -328,7 +328,7 @@
     en: "Paper-thin starch leaves soften in rose-scented milk around walnuts, a cool Ramadan dessert topped with pomegranate."
     tr: "Gül sulu ılık sütle ıslanan incecik yaprakların arasında ceviz, üstünde nar ve fıstık; iftardan sonra hafif gelir."
     de: "Hauchdünne Stärkeblätter quellen mit Walnüssen in Rosenmilch, ein kühles Ramadan-Dessert mit Granatapfelkernen."
-  aliases: { en: ["Turkish Ramadan dessert"], tr: ["sütlü güllaç", "cevizli güllaç", "güllaç tatlısı"], de: ["türkisches Ramadan-Dessert"] }
+  aliases: { en: ["Turkish Ramadan dessert"], tr: ["sütlü güllaç", "cevizli güllaç", "güllaç tatlısı", "sütlü tatlı"], de: ["türkisches Ramadan-Dessert"] }
   cuisine: tr
   kinds: [dessert, pudding]
   everydayIn: [tr]
@@ -540,7 +540,7 @@
     en: "The pudding-shop favorite, dark and mirror-glossy from cocoa, butter and a splash of ice water, with a ladyfinger at the bottom."
     tr: "Muhallebicideki gibi koyu ve parlak, bol kakaolu, bitter çikolatalı bir kâse; dibinden yumuşamış kedidili çıkar."
     de: "Wie in Istanbuls Puddingläden: dunkel, durch einen Schuss Eiswasser spiegelglatt und mit Löffelbiskuit am Boden der Schale."
-  aliases: { en: ["soupe anglaise", "supanglez"], tr: ["sup", "supanglez", "pastane usulü supangle"], de: ["Supanglez"] }
+  aliases: { en: ["soupe anglaise", "supanglez"], tr: ["sup", "supanglez", "pastane usulü supangle", "sütlü tatlı"], de: ["Supanglez"] }
   cuisine: tr
   kinds: [dessert, pudding]
   goesWithIds: [vanilla-ice-cream]
@@ -1237,7 +1237,7 @@
     en: "A quarter of an hour at the stove gives a light, lemony pudding that sets in the dish, topped with coconut and cinnamon."
     tr: "Tek tencerede çeyrek saatte pişip dolapta dilimlenecek kıvama gelir; limon kokulu, Hindistan cevizli ve hafiftir."
     de: "In einer Viertelstunde gekocht und im Kühlschrank schnittfest: ein leichter Nachtisch mit Zitronenschale, Kokos und Zimt."
-  aliases: { en: ["sütlü irmik tatlısı", "Turkish semolina pudding"], tr: ["irmik tatlısı", "irmikli muhallebi"], de: ["Grießschnitten", "türkischer Grießpudding"] }
+  aliases: { en: ["sütlü irmik tatlısı", "Turkish semolina pudding"], tr: ["irmik tatlısı", "irmikli muhallebi", "sütlü tatlı"], de: ["Grießschnitten", "türkischer Grießpudding"] }
   cuisine: tr
   kinds: [dessert, pudding]
   everydayIn: [tr]

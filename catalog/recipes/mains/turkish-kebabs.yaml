@@ -162,7 +162,7 @@
     en: "Cubes of leg, softened overnight in onion juice and milk, grilled with bits of tail fat and rested in lavash."
     tr: "Soğan suyu ve sütle terbiye edilen but eti, aralarında kuyruk yağıyla közde pişer; kekikle lavaşa alınır."
     de: "Keulenwürfel werden über Nacht in Zwiebelsaft und Milch zart und kommen vom Grill mit Oregano ins Lavash."
-  aliases: { en: ["kuzu şiş", "lamb skewers", "shish kabob", "lamb kebabs"], tr: ["şiş kebap", "kuşbaşı şiş", "et şiş"], de: ["Şiş Kebap", "Schisch-Kebab", "Lammspieße"] }
+  aliases: { en: ["kuzu şiş", "lamb skewers", "shish kabob", "lamb kebabs"], tr: ["şiş kebap", "kuşbaşı şiş", "et şiş", "çöp şiş"], de: ["Şiş Kebap", "Schisch-Kebab", "Lammspieße"] }
   cuisine: tr
   kinds: [main_dish, grill]
   goesWithIds: [meyhane-pilavi, sumakli-sogan-salatasi, acili-ezme]
