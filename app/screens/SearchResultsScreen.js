@@ -26,6 +26,7 @@ const MIN_THREE_COLUMN_WIDTH = 1100
 
 function getTitle({ criteria, collection }, { t, language }) {
   if (collection) return collection.name[language]
+  if (criteria.isCooked) return t('library.cookedRecently')
   if (criteria.isUserRecipe) return t('library.myRecipes')
   if (criteria.isFavorite) return t('library.favorites')
   if (criteria.chapter) return t(`chapters.${criteria.chapter}`)

@@ -98,8 +98,10 @@ test.each([
   [{ chapter: 'soups-stews' }, ['chicken soup']],
   [{ tag: 'SUNDAY' }, ['omelet']],
   [{ tag: 'deleted' }, []],
+  [{ isCooked: true }, ['jelly']],
 ])('the criteria %j list %j', async (criteria, expected) => {
   await stores.tags.addTag('omelet', 'Sunday')
+  await stores.history.setCooked('jelly', true)
 
   expect(findIds(criteria)).toEqual(expected)
 })

@@ -10,6 +10,7 @@ import { SHEET_CRITERIA } from '../../domain/search/recipeFilters'
 import { sortByKey } from '../../domain/search/sortRecipes'
 import { foldText } from '../../domain/text/foldText'
 import { formatRecipeCount } from '../../i18n/formatters'
+import { chipRow } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import ButtonRow from '../core/ButtonRow'
@@ -26,7 +27,7 @@ function ChipGroup({ label, children }) {
       <AppText role='heading' variant='label' tone='secondaryText'>
         {label}
       </AppText>
-      <View style={styles.chips}>{children}</View>
+      <View style={chipRow}>{children}</View>
     </View>
   )
 }
@@ -124,7 +125,6 @@ function FilterSheet({ criteria, onChange, onConfirm, onDismiss }) {
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   buttons: { marginTop: 6 },
 })
 

@@ -63,7 +63,6 @@ function ResultList({ list, selectedId, onOpenRecipe }) {
   return (
     <FlashList
       ref={listRef}
-      testID='result-list'
       data={list.items}
       // The detail of a row depends on the query only where there are partial matches.
       extraData={list.results.foodCount > 0 && list.results}

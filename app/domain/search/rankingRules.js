@@ -81,6 +81,7 @@ export function evaluateTerm(searchIndex, term) {
   }
   return {
     ...term,
+    matches,
     flags: collectFlags(matches, flagsByField, searchIndex.summaries.length),
     // "Soup" is a kind of dish although "soup noodles" are a food.
     isFood: namedFoods.length > 0 || (!isCategory && wordEntries.some(isFoodEntry)),

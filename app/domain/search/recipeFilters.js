@@ -9,7 +9,8 @@ export const SHEET_CRITERIA = ['cuisine', 'kind', 'tag']
 export const isQuickRecipe = ({ totalMinutes }) => totalMinutes !== null && totalMinutes <= QUICK_MAX_MINUTES
 
 /** The saved filters hide nothing in the user's own lists. */
-export const isPersonalList = ({ isFavorite, isUserRecipe }) => Boolean(isFavorite || isUserRecipe)
+export const isPersonalList = ({ isFavorite, isUserRecipe, isCooked }) =>
+  Boolean(isFavorite || isUserRecipe || isCooked)
 
 const joinStems = (text, language) =>
   ` ${splitUnicodeWords(text)
@@ -46,7 +47,8 @@ export function createRecipeFilter(filters, foods) {
   const isExcludedFlag = flag => excludedFlags.includes(flag)
   const isExcludedFamily = family => excludedFamilies.includes(family)
   const excludedFoods = foods.filter(
-    food => excludedFoodIds.includes(food.id) || food.flags.some(isExcludedFlag) || food.families.some(isExcludedFamily),
+    food =>
+      excludedFoodIds.includes(food.id) || food.flags.some(isExcludedFlag) || food.families.some(isExcludedFamily),
   )
   const excludedFoodsById = new Map(excludedFoods.map(food => [food.id, food]))
   const isExcludedId = foodId => excludedFoodsById.has(foodId)

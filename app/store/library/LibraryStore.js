@@ -5,7 +5,13 @@ import { createRecipeFilter, isPersonalList, narrowRecipes } from '../../domain/
 import { sortRecipes } from '../../domain/search/sortRecipes'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 
-const CLEARED_FILTERS = { isQuick: false, isVegetarian: false, isPorkFree: false, excludedFamilies: [], excludedFoodIds: [] }
+const CLEARED_FILTERS = {
+  isQuick: false,
+  isVegetarian: false,
+  isPorkFree: false,
+  excludedFamilies: [],
+  excludedFoodIds: [],
+}
 
 const countSummaries = sections => sections.reduce((count, section) => count + section.summaries.length, 0)
 
@@ -15,9 +21,9 @@ const mapSections = (sections, mapSummaries) =>
     .filter(section => section.summaries.length > 0)
 
 /**
- * Lists of recipes. `filters` are saved and apply to every list but Favorites and My Recipes. `criteria` belong to one
- * list: `query`, `chapter`, `collectionId`, `cuisine`, `kind`, `tag` (a name), `isFavorite`, `isUserRecipe`, `isQuick`,
- * `sortOrder`, and `showsHidden`, which suspends the filters.
+ * Lists of recipes. `filters` are saved and apply to every list but the personal ones. `criteria` belong to one list:
+ * `query`, `chapter`, `collectionId`, `cuisine`, `kind`, `tag` (a name), `isFavorite`, `isUserRecipe`, `isCooked`,
+ * `isQuick`, `sortOrder`, and `showsHidden`, which suspends the filters.
  */
 export class LibraryStore {
   #lastPickId = null
@@ -98,6 +104,7 @@ export class LibraryStore {
     const { settings, annotations, tags, history, searchIndex } = this.#dependencies
     const idSets = [
       criteria.isFavorite && annotations.favoriteIds,
+      criteria.isCooked && history.datesByRecipeId,
       criteria.tag && (tags.findTag(criteria.tag)?.recipeIds ?? new Set()),
     ].filter(Boolean)
     const { ratingsByRecipeId } = annotations

@@ -1,0 +1,170 @@
+import { screen, within } from '@testing-library/react-native'
+import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+
+import { advanceTime, NAMED_RECIPES, renderApp, restartApp } from '../support/renderApp'
+import {
+  enterText,
+  getLabels,
+  pressButton,
+  pressControl,
+  queryButton,
+  queryHeading,
+  searchRecipes,
+  showRecipe,
+} from '../support/userActions'
+import { recordRenders } from './recordRenders'
+
+const renderLibrary = () => renderApp({ seed: { recipes: NAMED_RECIPES, collections: [] } })
+
+// FlashList recycles its cells, so their order in the tree is not that on the screen.
+const getRowOffset = element => StyleSheet.flatten(element.props.style)?.top ?? getRowOffset(element.parent)
+const getResultTitles = () =>
+  getLabels(screen.queryAllByTestId('recipe-row').sort((first, second) => getRowOffset(first) - getRowOffset(second)))
+
+async function renderResults(query) {
+  const services = await renderLibrary()
+  await searchRecipes(query)
+  return services
+}
+
+async function switchFilters(...labels) {
+  await pressButton(/^Filters/)
+  for (const label of labels) await pressControl('checkbox', label)
+  await pressButton(/^Show \d/)
+}
+
+describe('query', () => {
+  test('results follow the query after the debounce delay', async () => {
+    await renderResults('')
+
+    await enterText('Ingredient or dish', 'lemon')
+    expect(screen.getByText('4 recipes')).toBeOnTheScreen()
+    await advanceTime(150)
+
+    expect(getResultTitles().sort()).toEqual(['Red Lentil Soup', 'Roast Chicken'])
+  })
+
+  test('the list says that it corrected a typo', async () => {
+    await renderResults('risoto')
+
+    expect(screen.getByText(/No match for “risoto”. Showing “risotto”./i)).toBeOnTheScreen()
+    expect(getResultTitles()).toEqual(['Parmesan Risotto'])
+  })
+
+  test('a partial match has a heading and names the foods that it uses', async () => {
+    await renderResults('lentils, lemon and parmesan')
+
+    expect(queryHeading('Uses 2 of your 3')).toBeOnTheScreen()
+    expect(queryButton('Red Lentil Soup')).toHaveTextContent(/ · lentils, lemon/)
+  })
+
+  test('a keystroke that keeps the results invalidates only the list and its count', async () => {
+    await renderResults('lemo')
+
+    const { countsByObserver } = await recordRenders(async () => {
+      await enterText('Ingredient or dish', 'lemon')
+      await advanceTime(150)
+    })
+
+    expect(countsByObserver).toEqual({ ResultList: 1, ResultCount: 1 })
+  })
+
+  test.each([
+    ['durian', 'No recipes use that ingredient.'],
+    ['lemon', 'No recipe matches these filters.'],
+  ])('searching the empty favorites for "%s" shows "%s"', async (query, expectedTitle) => {
+    await renderResults(query)
+
+    await pressControl('checkbox', 'Favorites')
+
+    expect(queryHeading(expectedTitle)).toBeOnTheScreen()
+  })
+})
+
+describe('filters', () => {
+  test('active filters are named outside the scrolling chips, also after a restart', async () => {
+    const services = await renderResults('')
+    await switchFilters('Vegetarian', 'Mushrooms')
+
+    await restartApp(services)
+    await searchRecipes('lemon')
+
+    expect(screen.getByTestId('active-filters')).toHaveTextContent('Vegetarian · no mushrooms')
+    expect(screen.getByText('1 recipe · 1 hidden by filters')).toBeOnTheScreen()
+  })
+
+  test('changing a saved filter scrolls the list to its start', async () => {
+    await renderResults('')
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear()
+
+    await switchFilters('No pork')
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }))
+  })
+
+  test('any food can be left out, and a hidden recipe shows on request with the reason', async () => {
+    await renderResults('lemon')
+    await pressButton('Filters')
+    await pressButton('Another food')
+    await enterText('Food to leave out', 'lentil')
+    await pressControl('checkbox', /^All \d+ matches/)
+    await pressButton('Done')
+    await pressButton('Show 1 recipe')
+    expect(getResultTitles()).toEqual(['Roast Chicken'])
+
+    await pressButton('Show hidden recipes')
+
+    expect(screen.getByText('Contains red lentils')).toBeOnTheScreen()
+  })
+
+  test('a favorite stays listed and says what it contains', async () => {
+    await renderLibrary()
+    await showRecipe('Scottish Shortbread')
+    await pressControl('checkbox', 'Favorite')
+    await pressButton('Back')
+    await switchFilters('Dairy')
+
+    await pressControl('checkbox', 'Favorites')
+
+    expect(within(screen.getByTestId('recipe-row')).getByText(/^Contains .*butter/)).toBeOnTheScreen()
+  })
+
+  test('the sheet of the Library opens a list of the chosen cuisine', async () => {
+    await renderLibrary()
+    await pressButton('Filters')
+    await pressButton('Cuisine: Any cuisine')
+    await pressControl('radio', 'Italy')
+
+    await pressButton('Show 1 recipe')
+
+    expect(queryHeading('Italy')).toBeOnTheScreen()
+    expect(getResultTitles()).toEqual(['Parmesan Risotto'])
+  })
+
+  test('the chapter picker narrows the results', async () => {
+    await renderResults('lemon')
+
+    await pressButton('Chapter: All chapters')
+    await pressControl('radio', 'Mains')
+
+    expect(getResultTitles()).toEqual(['Roast Chicken'])
+  })
+
+  test('opening a sheet dismisses the keyboard of the field behind it', async () => {
+    await renderResults('')
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+
+    await pressButton('Filters')
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1)
+  })
+})
+
+test('the list sorts by name', async () => {
+  await renderResults('')
+
+  await pressButton('Sort by: Best match')
+  await pressControl('radio', 'Name')
+
+  expect(getResultTitles()).toEqual(['Parmesan Risotto', 'Red Lentil Soup', 'Roast Chicken', 'Scottish Shortbread'])
+})
