@@ -1,0 +1,26 @@
+import { CLAUSE_ENDS, MEANWHILE, PREHEATING } from './timelineVocabulary'
+
+const MAX_SUMMARY_LENGTH = 120
+const SENTENCE_END = /(?<!\b(?:ca|Min|Std|Pck|approx|tbsp|tsp))[.!?]\s+(?=[\p{Lu}\d])|[.!?]$|[;:]\s|\n/u
+
+function splitFirstClause(sentence, language) {
+  const match = CLAUSE_ENDS[language].exec(sentence)
+  return match ? [sentence.slice(0, match.index), sentence.slice(match.index + match[0].length)] : [sentence, '']
+}
+
+function findFirstInstruction(text, language) {
+  for (const sentence of text.split(SENTENCE_END)) {
+    const [firstClause, remainder] = splitFirstClause(sentence.trim().replace(MEANWHILE, ''), language)
+    const clause = PREHEATING.test(firstClause) ? splitFirstClause(remainder, language)[0] : firstClause
+    if (clause !== '') return clause[0].toLocaleUpperCase(language) + clause.slice(1)
+  }
+  return text.replace(/\.$/, '')
+}
+
+/** Returns the first instruction in a step's `text`. It skips preheating, which has its own line in a timeline. */
+export function summarizeStep(text, language) {
+  const summary = findFirstInstruction(text, language)
+  return summary.length > MAX_SUMMARY_LENGTH
+    ? `${summary.slice(0, MAX_SUMMARY_LENGTH).replace(/,? \S*$/, '')}…`
+    : summary
+}

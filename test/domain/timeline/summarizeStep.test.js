@@ -1,0 +1,21 @@
+import { summarizeStep } from '../../../app/domain/timeline/summarizeStep'
+
+test.each([
+  ['en', 'Brown the beef, then add the stock. Simmer.', 'Brown the beef'],
+  ['en', 'Bake for about 25–30 minutes.', 'Bake'],
+  ['en', 'Wait 5 minutes.', 'Wait 5 minutes'],
+  ['en', 'Heat the oven to 200 °C. Peel the potatoes.', 'Peel the potatoes'],
+  ['en', 'Heat the oven to 200 °C and butter a dish.', 'Butter a dish'],
+  ['en', 'Preheat the oven to 200 °C.', 'Preheat the oven to 200 °C'],
+  ['en', 'Meanwhile, whisk the eggs until pale.', 'Whisk the eggs'],
+  ['de', 'Mehl, Zwiebeln und Salz mischen und 10 Minuten kneten.', 'Mehl, Zwiebeln und Salz mischen'],
+  ['de', 'Den Ofen auf 180 °C vorheizen und die Form fetten.', 'Die Form fetten'],
+  ['tr', 'Bu arada iç harcı hazırlayın ve soğutun.', 'İç harcı hazırlayın'],
+  ['tr', 'Şeker, tarçın ve unu karıştırın, kenara alın.', 'Şeker, tarçın ve unu karıştırın'],
+])('summarizeStep shortens %s "%s"', (language, text, expectedSummary) => {
+  expect(summarizeStep(text, language)).toBe(expectedSummary)
+})
+
+test('summarizeStep cuts a long text without punctuation at a word', () => {
+  expect(summarizeStep('stir '.repeat(500), 'en')).toMatch(/^Stir( stir){10,30}…$/)
+})
