@@ -3,13 +3,15 @@ import { detectLanguage } from './metadata/detectLanguage'
 import { buildContent } from './structure/buildContent'
 import { findLabels, isMarkedLabel } from './structure/findLabels'
 
+const isGroupName = ({ kind, text }) => kind !== 'ingredient' && text.endsWith(':')
+
 /** Returns { language, ingredients, steps } for lists that are already apart, as in an export. It removes no line. */
 export function parseRecipeLists({ ingredientText, stepText }) {
   const [ingredientLines, stepLines] = [ingredientText, stepText].map(text => readLines(text).lines)
   const language = detectLanguage([...ingredientLines, ...stepLines])
   const subheadings = findLabels(stepLines)
   const rolesByLine = new Map([
-    ...ingredientLines.map(line => [line, isMarkedLabel(line) ? 'label' : 'ingredient']),
+    ...ingredientLines.map(line => [line, isMarkedLabel(line) || isGroupName(line) ? 'label' : 'ingredient']),
     ...stepLines.map(line => [line, subheadings.has(line) && line !== stepLines.at(-1) ? 'label' : 'step']),
   ])
   const { ingredients, steps } = buildContent(rolesByLine, language)

@@ -18,7 +18,7 @@ const MISREAD_AMOUNTS = [
 ]
 // "1 l Milch" is often read as "11 Milch".
 const MISREAD_LITER = /^(\d(?:[.,/]\d)?) ?[1|I] /
-const LIQUID = new RegExp(`${buildVocabularySource(({ liquids }) => liquids)}$`)
+const LIQUID = new RegExp(`${buildVocabularySource('liquids')}$`)
 
 const isUnfinishedText = line => ['phrase', 'instruction'].includes(line?.kind) && !line.endsSentence && !line.marker
 

@@ -1,9 +1,6 @@
-import { FOOD_VOCABULARY } from '../../food/foodVocabulary'
-import { isDescriptor, stemWord } from '../../food/foodWords'
-import { LANGUAGES } from '../../recipe/enums'
 import { foldText } from '../../text/foldText'
 import { classifyLine } from '../line/classifyLine'
-import { endsWithAbbreviation, hasCapitalizedWord, isUnitOnly } from '../line/lineShapes'
+import { endsWithAbbreviation, isModifierPhrase } from '../line/lineShapes'
 import { readLine } from '../line/readLines'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
@@ -17,7 +14,7 @@ const LABELED_TEXT = /^([^:]{1,80}:) (.+)$/
 const INTRODUCED_LIST = /^([^\d,:]{1,60}) (\d.+)$/
 // After a sentence, or before the number of "2. Boil"
 const SENTENCE_BOUNDARY = /(?<=\D[.!?]) | (?=\d\. \p{Lu})/u
-const AND = buildVocabularySource(({ conjunctions }) => conjunctions.slice(0, 1))
+const AND = buildVocabularySource('listConjunctions')
 // ", ", ", and " and " and ", outside parentheses
 const ITEM_SEPARATOR = new RegExp(String.raw`((?<!\d)[,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
 
@@ -29,18 +26,15 @@ function insertCommas(text) {
   return !/[,;] |\(/.test(text) && text.match(AMOUNT_BOUNDARY)?.length > 1 ? text.replace(AMOUNT_BOUNDARY, ', ') : text
 }
 
-function isModifier(word) {
-  const describesFood = language =>
-    isDescriptor(word, language) || FOOD_VOCABULARY[language].attributes.includes(stemWord(word, language))
-  return PHRASES.connectives.hasWord(word) || isUnitOnly(word) || LANGUAGES.some(describesFood)
-}
-
-// "finely chopped", "1 red", "for frying" and "about 200 g" describe the item before them.
-function isRemark({ kind, text, words }) {
-  if (PHRASES.purposeWords.hasWord(words[0]) || PHRASES.valuePrefixes.hasWord(words[0])) return true
+// "finely chopped", "for frying" and "about 200 g" describe the item before them.
+function isRemark(item) {
+  const { purposeWords, valuePrefixes } = PHRASES
+  const [firstWord] = item.words
   return (
-    kind === 'instruction' ||
-    (words.every(isModifier) && !hasCapitalizedWord(text) && !PHRASES.staples.hasWord(words.at(-1)))
+    ['instruction', 'amount'].includes(item.kind) ||
+    purposeWords.hasWord(firstWord) ||
+    valuePrefixes.hasWord(firstWord) ||
+    isModifierPhrase(item)
   )
 }
 
@@ -66,19 +60,15 @@ function splitItems(rawText, minAmountCount) {
 }
 
 // Only in a message can any words introduce a list. Elsewhere such a sentence is a step.
-function splitIntroducedList(text, isMessage) {
+function splitIntroducedList(text) {
   const [, introduction, list] = INTRODUCED_LIST.exec(text) ?? []
-  if (!list) return null
-
-  const label = classifyLine({ text: `${introduction}:` })
-  const isHeading = label.kind === 'ingredientHeading'
-  const items = isHeading || (isMessage && label.words.length > 1) ? splitItems(list, 2) : null
-  return items && [label, ...items]
+  const items = introduction?.includes(' ') ? splitItems(list, 2) : null
+  return items && [classifyLine({ text: `${introduction}:` }), ...items]
 }
 
 function splitSentence(text, isMessage) {
   const [, labelText, content] = LABELED_TEXT.exec(text) ?? []
-  if (!content) return splitIntroducedList(text, isMessage) ?? splitItems(text, 2)
+  if (!content) return (isMessage && splitIntroducedList(text)) || splitItems(text, 2)
 
   const label = classifyLine({ text: labelText })
   if (PHRASES.stepHeadings.matchesWhole(label.words)) return [label, readLine(content)]
@@ -101,15 +91,9 @@ function splitLine(line, isMessage) {
   const parts = sentences.map(sentence => splitSentence(sentence, isMessage))
   if (!parts.some(Boolean)) return line
 
-  const { marker, isIndented, followsBlankLine } = line
-  return parts
-    .flatMap((lines, index) => lines ?? readLine(sentences[index]))
-    .map((part, index) => ({
-      ...part,
-      marker: part.marker ?? marker,
-      isIndented,
-      followsBlankLine: followsBlankLine && index === 0,
-    }))
+  const [firstLine, ...otherLines] = parts.flatMap((lines, index) => lines ?? readLine(sentences[index]))
+  const inheritMarker = part => ({ ...part, marker: part.marker ?? line.marker })
+  return [{ ...firstLine, followsBlankLine: line.followsBlankLine }, ...otherLines].map(inheritMarker)
 }
 
 /** Gives each part of "400 g Mehl, 4 Eier", "Ingredients: 2 eggs, salt" or "Method: Whisk." a line of its own. */

@@ -4,46 +4,39 @@ import { buildVocabularySource, PHRASES, splitLetterWords } from '../vocabulary/
 import { hasCommand, hasCookingVerb, hasFinalVerb } from './hasCommand'
 import * as shapes from './lineShapes'
 
-const MAX_WORD_COUNTS = { heading: 9, trailingAmount: 5, metadata: 6, phrase: 14, ingredient: 45 }
+const MAX_WORD_COUNTS = { heading: 9, trailingAmount: 5, metadata: 6, phrase: 14 }
 // In order of precedence: "Tools you'll need" is no ingredient heading.
 const HEADING_KINDS = ['equipmentHeading', 'noteHeading', 'asideHeading', 'ingredientHeading', 'stepHeading']
-// "1x 2x 3x", "USMetric", "$12", "https://…", "#soup", "example.com"
+// "1x 2x 3x", "USMetric", "$12", "https://…", "#soup", "example.com", "(344 KB)"
 const WIDGET =
-  /(?:^|\d[x×] ?)[\d½./]{1,3} ?[x×]$|metric$|^[$£€] ?\d|^[\d.,]+ ?[€₺]|^(?:https?:\S+|[@#]\w.*|\w{3,}\.[a-z]{2,}\S*)$/
+  /(?:^|\d[x×] ?)[\d½./]{1,3} ?[x×]$|metric$|\d ?[km]b\)$|^[$£€] ?\d|^[\d.,]+ ?[€₺]|^(?:https?:\S+|[@#]\w.*|\w{3,}\.[a-z]{2,}\S*)$/
 // "Plum cake – Photo: …"
-const PHOTO_CREDIT = new RegExp(`[-–—|(] ?${buildVocabularySource(({ creditLabels }) => creditLabels)}: `)
+const PHOTO_CREDIT = new RegExp(`[-–—|(] ?${buildVocabularySource('creditLabels')}: `)
 // "1 kg Braten" and "1 Dose Ananasscheiben (400 g)" only end like a verb.
 const FINAL_NOUN = /^[^,(]* \p{Lu}\p{Ll}+(?: \(.*|, [^ ]+)?$/u
+const SALUTATION = /^\w+[,!]/
 const LABEL = /^([^:]{1,30}): ?\S/
-
-const isListed = ({ marker }) => marker === 'bullet' || marker === 'number'
 
 function isButton({ foldedText, words }) {
   return words.length <= MAX_WORD_COUNTS.heading && (WIDGET.test(foldedText) || PHRASES.buttons.matchesLine(words))
 }
 
 function findKindAfterAmount(line) {
-  const { foldedText, words, endsSentence } = line
+  const { foldedText, words } = line
   if (shapes.isAmountOnly(foldedText)) return 'amount'
   if (startsWithMetadata(foldedText)) return 'metadata'
-  if (PHRASES.endHeadings.matchesWhole(words)) return 'endHeading'
-  if (WIDGET.test(foldedText) || PHRASES.buttons.matchesWhole(words)) return 'boilerplate'
-  if (words.length > 1 && hasFinalVerb(line) && !FINAL_NOUN.test(line.text)) return 'instruction'
-  return endsSentence && words.length > MAX_WORD_COUNTS.ingredient ? 'sentence' : 'ingredient'
+  if (WIDGET.test(foldedText) || PHRASES.buttons.matchesWhole(words) || PHRASES.endHeadings.matchesWhole(words))
+    return 'boilerplate'
+  return words.length > 1 && hasFinalVerb(line) && !FINAL_NOUN.test(line.text) ? 'instruction' : 'ingredient'
 }
 
 // "Zutaten verrühren" and the list item "dry ingredients" only resemble a heading.
 function findHeadingKind(line, isCommand) {
-  const { text, words } = line
+  const { text, words, marker } = line
   if (words.length > MAX_WORD_COUNTS.heading) return undefined
-
-  const isSentence = isCommand || (text.endsWith('.') && words.length > 2)
-  return HEADING_KINDS.find(kind => {
-    const headings = PHRASES[`${kind}s`]
-    if (!headings.matchesLine(words)) return false
-    const isOtherText = isSentence || isListed(line) || isButton(line) || (hasCookingVerb(line) && text.includes(','))
-    return !isOtherText || headings.matchesWhole(words)
-  })
+  const kind = HEADING_KINDS.find(headingKind => PHRASES[`${headingKind}s`].matchesLine(words))
+  const isOtherText = kind && (isCommand || text.endsWith('.') || marker === 'bullet' || isButton(line))
+  return isOtherText && !PHRASES[`${kind}s`].matchesWhole(words) ? undefined : kind
 }
 
 // The kinds that a label decides, whatever follows it: "Tip: serve it cold."
@@ -56,6 +49,14 @@ function findLabeledKind({ foldedText, words, marker }) {
   return PHRASES.asideHeadings.matchesLine(labelWords) ? 'asideHeading' : undefined
 }
 
+// "Love, Aunt Bev" and "Hi! Wie versprochen", but not "ok now boil the pasta"
+function isGreeting(line) {
+  const { foldedText, words } = line
+  if (words.length > MAX_WORD_COUNTS.phrase || shapes.hasDigit(foldedText)) return false
+  if (words.length <= 4 && SALUTATION.test(foldedText) && PHRASES.greetings.matchesLine(words.slice(0, 1))) return true
+  return PHRASES.greetings.matchesLine(words) && (words.length <= 2 || !hasCookingVerb(line))
+}
+
 function findBoilerplateKind(line) {
   const { foldedText, words } = line
   // Users type bullets, which a copied page lacks.
@@ -64,10 +65,7 @@ function findBoilerplateKind(line) {
   const isPromotion = PHRASES.promotions.matchesPart(words) || PHOTO_CREDIT.test(foldedText)
   if (PHRASES.endHeadings.matchesLine(words) || foldedText.includes('©')) return 'endHeading'
   if (PHRASES.sources.matchesLine(words)) return 'source'
-  const isBrief = words.length <= MAX_WORD_COUNTS.phrase && !shapes.hasDigit(foldedText)
-  const isSalutation = words.length <= 2 || (words.length <= 4 && /^\w+[,!]/.test(foldedText))
-  if (isSalutation && PHRASES.greetings.matchesLine(splitLetterWords(foldedText.split(',', 1)[0]))) return 'greeting'
-  if (isBrief && PHRASES.greetings.matchesLine(words) && !hasCookingVerb(line)) return 'greeting'
+  if (isGreeting(line)) return 'greeting'
   return isPromotion || isButton(line) ? 'boilerplate' : undefined
 }
 
@@ -85,8 +83,7 @@ function hasOtherAmount({ foldedText, words, endsSentence }) {
 
 function findKind(line) {
   const { foldedText, words, marker, endsSentence } = line
-  const hasNumber = shapes.hasDigit(foldedText)
-  if (hasNumber && shapes.hasLeadingAmount(foldedText)) return findKindAfterAmount(line)
+  if (shapes.hasDigit(foldedText) && shapes.hasLeadingAmount(foldedText)) return findKindAfterAmount(line)
 
   const labeledKind = findLabeledKind(line)
   if (labeledKind) return labeledKind
@@ -105,7 +102,7 @@ function findKind(line) {
   if (boilerplateKind) return boilerplateKind
   if (isCommand) return 'instruction'
   if (PHRASES.vagueAmounts.matchesWhole(words)) return 'amount'
-  if (hasOtherAmount(line) && !(hasSetting && !/[,(]/.test(foldedText))) return 'ingredient'
+  if (hasOtherAmount(line) && (!hasSetting || /[,(]/.test(foldedText))) return 'ingredient'
   if (hasSetting) return 'instruction'
   return endsSentence || words.length > MAX_WORD_COUNTS.phrase ? 'sentence' : 'phrase'
 }
@@ -116,16 +113,8 @@ function findKind(line) {
  */
 export function classifyLine({ text, marker = null, level, number, isIndented = false, followsBlankLine = false }) {
   const foldedText = foldText(text)
-  const line = {
-    text,
-    marker,
-    level,
-    number,
-    isIndented,
-    followsBlankLine,
-    foldedText,
-    words: splitLetterWords(foldedText),
-  }
+  const words = splitLetterWords(foldedText)
+  const line = { text, marker, level, number, isIndented, followsBlankLine, foldedText, words }
   line.endsSentence = shapes.hasSentenceEnd(foldedText)
   line.kind = findKind(line)
   return line

@@ -1,5 +1,5 @@
 import { foldText } from '../../text/foldText'
-import { PAGE_VOCABULARY, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
+import { collectPhrases, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
 
 const MAX_SEARCH_LENGTH = 400
 const MAX_SEARCHED_WORDS = 40
@@ -10,13 +10,10 @@ const PARENTHESES = /\([^()]*\)/g
 const CLAUSE_SEPARATOR = /(?:[,;:!]|(?<!\b(?:min|std|ca|dk|pck))\.) | [-–—] /
 const MIN_SENTENCE_WORDS = 10
 const MIN_FULL_CLAUSE_WORDS = 3
-const VOCABULARIES = Object.values(PAGE_VOCABULARY)
-const LEADING_VERBS = new Set(VOCABULARIES.flatMap(({ leadingVerbs }) => leadingVerbs.map(foldText)))
-const FINAL_VERB_SOURCES = VOCABULARIES.flatMap(({ finalVerbSource }) => finalVerbSource ?? [])
+const LEADING_VERBS = new Set(collectPhrases('leadingVerbs').map(foldText))
 // "unterrühren", "ekleyin"
-const FINAL_VERB = new RegExp(`^(?:${FINAL_VERB_SOURCES.join('|')})$`)
-
-const CLAUSE_WORD = new RegExp(`^(?:${VOCABULARIES.map(({ clauseWordSource }) => clauseWordSource).join('|')})$`)
+const FINAL_VERB = new RegExp(`^(?:${collectPhrases('finalVerbSource').join('|')})$`)
+const CLAUSE_WORD = new RegExp(`^(?:${collectPhrases('clauseWordSource').join('|')})$`)
 
 function splitClauses({ foldedText, words }) {
   if (!PUNCTUATION.test(foldedText)) return [words]

@@ -1,11 +1,13 @@
-// The predicates take folded text, apart from hasCapitalizedWord.
+// The predicates take folded text, apart from isModifierPhrase.
+import { isDescriptor } from '../../food/foodWords'
 import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
 import { UNIT_SOURCE } from '../../quantity/unitLookup'
+import { LANGUAGES } from '../../recipe/enums'
 import { TIME_UNIT } from '../metadata/metadataPatterns'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
-import { buildVocabularySource } from '../vocabulary/pageVocabulary'
+import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
 const buildIngredientSource = listName =>
   buildPhraseSource(Object.values(INGREDIENT_VOCABULARY).flatMap(vocabulary => vocabulary[listName]))
@@ -16,8 +18,8 @@ const AMOUNT = `(?:${APPROXIMATION}:? ?)?${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SO
 // "tbsp.", "Dose(n)"
 const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
 const UNIT_MODIFIER = buildIngredientSource('unitModifiers')
-const OVEN_WORD = buildVocabularySource(({ ovenWords }) => ovenWords)
-const DEGREES = String.raw`(?:[°º]|${buildVocabularySource(({ degreeWords }) => degreeWords)}\b)`
+const OVEN_WORD = buildVocabularySource('ovenWords')
+const DEGREES = String.raw`(?:[°º]|${buildVocabularySource('degreeWords')}\b)`
 
 const DIGIT = /[\d¼-¾⅐-⅞]/
 // "2", "2 heaped tbsp", "1 cup (240 ml)"
@@ -29,7 +31,7 @@ const UNIT_ONLY = new RegExp(`^(?:${UNIT_MODIFIER} )?${UNIT}$`)
 const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?![:%]|[./]\d)`)
 // "2 hours", "180 °C", "180 fan", "350 for 20 min"
 const LEADING_SETTING = new RegExp(
-  String.raw`^${AMOUNT} ?(?:${DEGREES}|${TIME_UNIT}\b)|^\d{3}(?:,| ?[cf]|[ '’]?d[ae]| for| ${OVEN_WORD})(?![a-z\d])`,
+  String.raw`^${AMOUNT} ?(?:${DEGREES}|${TIME_UNIT}\b)|^\d{3}(?:,| ?[cf]|[ '’]?d[ae]| for| \d+ ?${TIME_UNIT}| ${OVEN_WORD})(?![a-z\d])`,
 )
 const LEADING_UNIT = new RegExp(String.raw`^(?:${UNIT}|${TIME_UNIT}\.?) `)
 const DURATION = new RegExp(String.raw`\d ?${TIME_UNIT}\b`)
@@ -48,8 +50,13 @@ const SENTENCE_END = /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u
 // Patterns that are anchored at the end of the line search only this many characters.
 const ENDING_LENGTH = 20
 
-// A German noun such as "Gewürzgurken" can have the form of a participle.
-export const hasCapitalizedWord = text => /\p{Lu}\p{Ll}{3}/u.test(text)
+/** Returns true for "finely chopped". A German noun such as "Gewürzgurken" only has the form of a participle. */
+export function isModifierPhrase({ text, words }) {
+  const isModifier = word =>
+    PHRASES.connectives.hasWord(word) || LANGUAGES.some(language => isDescriptor(word, language))
+  return words.every(isModifier) && !/\p{Lu}\p{Ll}{3}/u.test(text) && !PHRASES.staples.hasWord(words.at(-1))
+}
+
 export const hasDigit = text => DIGIT.test(text)
 export const hasTemperature = text => TEMPERATURE.test(text)
 export const hasTimeOrTemperature = text => hasDigit(text) && (DURATION.test(text) || hasTemperature(text))

@@ -11,7 +11,7 @@ import { CHAT_PREFIX, removeMarkup } from './removeMarkup'
 const ATTACHED_UNIT = /^[\d¼-¾][\d.,/]{0,5} ?([A-Za-z]{1,5}?)(?=[A-ZÄÖÜ][a-zäöü])/gm
 // "#soup" is a hashtag, but "##Soup" is a heading.
 const HEADING_MARK = /^(?:#{2,6} ?|# )/
-const STEP_WORD = buildVocabularySource(({ stepWords }) => stepWords)
+const STEP_WORD = buildVocabularySource('stepWords')
 // "Step 2", "Schritt 2 von 5", "2. Adım"
 const NAMED_NUMBER = String.raw`(?:${STEP_WORD} ?\d{1,2}(?: ?(?:/|[a-z]{2,3}) ?\d{1,2}$)?|\d{1,2}\.? ${STEP_WORD}\b)[ .:|)–—-]*`
 // "2.", "2)", "2- " and the keycap emoji, but not the start of "2.5" or "2- 3"
@@ -39,10 +39,14 @@ export function readLine(text) {
 }
 
 // "Vorbereitung" above "10 Min.", or above "10" and "Minuten"
-function isTimeLabel({ kind, marker, foldedText }, index, lines) {
-  if (kind !== 'stepHeading' || marker || !startsWithMetadata(foldedText)) return false
+function isTimeLabel({ kind, foldedText }, index, lines) {
   const valueLine = lines[index + (lines[index + 1]?.kind === 'amount' ? 2 : 1)]
-  return valueLine?.kind === 'metadata' && /^\d/.test(lines[index + 1].text)
+  return (
+    kind === 'stepHeading' &&
+    valueLine?.kind === 'metadata' &&
+    /^\d/.test(lines[index + 1].text) &&
+    startsWithMetadata(foldedText)
+  )
 }
 
 function classifyLines(rawLines) {

@@ -1,22 +1,21 @@
 // Every pattern in this file applies to folded text.
 import { DURATION_VOCABULARIES } from '../../duration/durationVocabulary'
 import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
-import { buildVocabularySource } from '../vocabulary/pageVocabulary'
+import { buildVocabularySource, collectPhrases } from '../vocabulary/pageVocabulary'
 
 const TIME_UNIT_SOURCES = Object.values(DURATION_VOCABULARIES).flatMap(vocabulary => [
   buildPhraseSource(Object.keys(vocabulary.unitStems)) + vocabulary.unitSuffixSource,
   buildPhraseSource(Object.keys(vocabulary.unitAbbreviations)),
 ])
 export const TIME_UNIT = `(?:${TIME_UNIT_SOURCES.join('|')})`
-export const YIELD_LABEL = buildVocabularySource(({ yieldLabels }) => yieldLabels)
-export const SERVING_UNIT = buildVocabularySource(({ yieldUnits }) => yieldUnits.serving)
-export const VALUE_PREFIX = `(?:${buildVocabularySource(({ valuePrefixes }) => valuePrefixes)} )`
+export const YIELD_LABEL = buildVocabularySource('yieldLabels')
+export const SERVING_UNIT = buildVocabularySource('yieldUnits', 'serving')
+export const VALUE_PREFIX = `(?:${buildVocabularySource('valuePrefixes')} )`
 
-const PAN_WORD = buildVocabularySource(({ panWords }) => panWords)
-const NUTRIENT = buildVocabularySource(({ nutrients }) => nutrients)
-const LABEL = buildVocabularySource(({ yieldLabels, timeLabels, nutrients, metadataLabels }) =>
-  [yieldLabels, ...Object.values(timeLabels), nutrients, metadataLabels].flat(),
-)
+const PAN_WORD = buildVocabularySource('panWords')
+const NUTRIENT = buildVocabularySource('nutrients')
+const TIME_LABEL = buildPhraseSource(collectPhrases('timeLabels').flatMap(Object.values).flat())
+const LABEL = `(?:${YIELD_LABEL}|${TIME_LABEL}|${NUTRIENT}|${buildVocabularySource('metadataLabels')})`
 // "about 4-6"
 const VALUE = String.raw`${VALUE_PREFIX}{0,2}\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?`
 const METADATA_SOURCES = [
@@ -24,10 +23,12 @@ const METADATA_SOURCES = [
   String.raw`${LABEL}(?: ?\([^()]{1,12}\))?(?: ?[:|=]|$| ?${VALUE_PREFIX}?\d)`,
   // "4 servings", "310 kcal", "1 Blech"
   String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${NUTRIENT}$|${PAN_WORD}(?:$|\())`,
+  // "12 Stück / 4 Personen", "10 pieces — 20 minutes"
+  String.raw`${VALUE}${buildVocabularySource('yieldUnits', 'piece')}\S* [/|–—] ${VALUE}(?:${SERVING_UNIT}|${TIME_UNIT})\b`,
   // "Serves four", "für drei Personen"
   String.raw`${YIELD_LABEL}(?: [a-z]+){1,3}\.?$|${VALUE_PREFIX}[a-z]+ ${SERVING_UNIT}\W*$`,
   // "für etwa 8 Pfannkuchen"
-  String.raw`${buildVocabularySource(({ purposeWords }) => purposeWords)} ${VALUE}[a-z]+(?<!${PAN_WORD}):?$`,
+  String.raw`${buildVocabularySource('purposeWords')} ${VALUE}[a-z]+(?<!${PAN_WORD}):?$`,
   // "1 h 20 min", "40 min Gesamtzeit"
   String.raw`(?:(?:${VALUE})?${TIME_UNIT}\.? ?){1,4}(?:$|${LABEL}\b)`,
 ]

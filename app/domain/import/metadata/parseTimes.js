@@ -4,10 +4,10 @@ import { buildVocabularySource, PAGE_VOCABULARY } from '../vocabulary/pageVocabu
 import { TIME_UNIT } from './metadataPatterns'
 
 const TIME_KINDS = Object.keys(PAGE_VOCABULARY.en.timeLabels)
-const LABELS = TIME_KINDS.map(kind => `(?<${kind}>${buildVocabularySource(({ timeLabels }) => timeLabels[kind])})`)
+const LABELS = TIME_KINDS.map(kind => `(?<${kind}>${buildVocabularySource('timeLabels', kind)})`)
 // "prep time", captured in the group `preparation`
 const TIME_LABEL = new RegExp(`(?:${LABELS.join('|')})(?![a-z])`, 'g')
-const CONJUNCTION = buildVocabularySource(({ conjunctions }) => conjunctions)
+const CONJUNCTION = buildVocabularySource('conjunctions')
 // ": about "
 const VALUE_PREFIX = /^[\s:=|~]*(?:[a-z.]{2,13} )?$/
 // Recipe cards repeat each unit for screen readers: "1 hour hr 30 minutes mins".

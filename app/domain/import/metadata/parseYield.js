@@ -8,7 +8,7 @@ import { mentionsPan, SERVING_UNIT, TIME_UNIT, VALUE_PREFIX, YIELD_LABEL } from 
 const MAX_YIELD = 999
 const DOZEN = 12
 // "Serves", "Portion(en)", but not "per portion"
-const LABEL = String.raw`(?<!${buildVocabularySource(({ perWords }) => perWords)} )${YIELD_LABEL}(?:\(\w+\))?(?![a-z])`
+const LABEL = String.raw`(?<!${buildVocabularySource('perWords')} )${YIELD_LABEL}(?:\(\w+\))?(?![a-z])`
 // "Serves 4", "Servings:⏎4"
 const LABELED_VALUE = new RegExp(String.raw`^.*?(?:(?<!\d )${LABEL}[ :=|\n]{0,3}|${LABEL} ?: ?)(.{1,40})`)
 // "für 4-6 Personen", "for three people"
@@ -26,7 +26,7 @@ const DIGIT_LETTER_BOUNDARY = /(?<=\d)(?=[a-z])/
 const COUNTED_NOUN = /^(?![a-z]+ly\b|as )[a-z][a-z -]{2,}(?:$|[(,.|·]|\dx)/
 const UNIT_PATTERNS = YIELD_UNITS.map(yieldUnit => ({
   yieldUnit,
-  pattern: new RegExp(String.raw`^[^(:]{0,24}?\b${buildVocabularySource(({ yieldUnits }) => yieldUnits[yieldUnit])}\b`),
+  pattern: new RegExp(String.raw`^[^(:]{0,24}?\b${buildVocabularySource('yieldUnits', yieldUnit)}\b`),
 }))
 
 /**

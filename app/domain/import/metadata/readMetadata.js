@@ -21,22 +21,10 @@ function canHoldMetadata({ kind, foldedText, endsSentence }) {
 const isLabel = line => line?.kind === 'metadata' && LABEL_LINE.test(line.text)
 const isValue = line => (line?.kind === 'metadata' || line?.kind === 'amount') && VALUE_LINE.test(line.text)
 
-// Follows alternating labels and values from the label at `index`, in the `direction` +1 or -1.
-function findOutermostLabel(lines, index, direction) {
-  let labelIndex = index
-  while (isValue(lines[labelIndex + direction]) && isLabel(lines[labelIndex + 2 * direction])) {
-    labelIndex += 2 * direction
-    if (Math.abs(labelIndex - index) > MAX_ENTRY_COUNT) break
-  }
-  return labelIndex
-}
-
-// Some pages put each value above its label. Such a run starts with a value and ends with a label.
+// Some pages put each value above its label. Such a run of labels and values starts with a value.
 function hasValueAbove(lines, index) {
-  if (!isLabel(lines[index])) return false
-  return (
-    isValue(lines[findOutermostLabel(lines, index, -1) - 1]) && !isValue(lines[findOutermostLabel(lines, index, 1) + 1])
-  )
+  if (!isLabel(lines[index]) || !isValue(lines[index - 1])) return false
+  return !isLabel(lines[index - 2]) || hasValueAbove(lines, index - 2)
 }
 
 function getEntryText(lines, index) {

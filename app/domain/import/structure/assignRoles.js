@@ -1,77 +1,96 @@
-import { countIngredients, hasAmount, isOvenSetting } from './countIngredients'
+import { hasTemperature, hasTimeOrTemperature } from '../line/lineShapes'
+import { findTimes } from '../metadata/parseTimes'
+import { PHRASES } from '../vocabulary/pageVocabulary'
+import { countIngredients, getVote, hasAmount } from './countIngredients'
+import { findLabels } from './findLabels'
 import { createRepetitionTest } from './repetitions'
-import { splitBlocks } from './splitBlocks'
 
-// A block of any other type is removed.
-const ROLES_BY_TYPE = {
-  ingredientHeading: 'heading',
-  stepHeading: 'heading',
-  noteHeading: 'heading',
-  equipmentHeading: 'note',
-  tip: 'note',
-  source: 'note',
-  label: 'label',
-  metadata: 'metadata',
-}
-const SECTIONS_BY_TYPE = {
-  ingredientHeading: 'ingredients',
-  stepHeading: 'steps',
-  noteHeading: 'notes',
-  equipmentHeading: 'notes',
-  asideHeading: 'aside',
-  endHeading: 'aside',
+const CONTENT_KINDS = ['ingredient', 'instruction', 'sentence', 'phrase']
+// The role of a block's line, and the section that it opens. A line of any other type is removed.
+const BLOCK_TYPES = {
+  ingredientHeading: { role: 'heading', section: 'ingredients' },
+  stepHeading: { role: 'heading', section: 'steps' },
+  noteHeading: { role: 'heading', section: 'notes' },
+  equipmentHeading: { role: 'note', section: 'notes' },
+  asideHeading: { section: 'aside' },
+  endHeading: { section: 'aside' },
+  tip: { role: 'note' },
+  source: { role: 'note' },
+  label: { role: 'label' },
+  metadata: { role: 'metadata' },
 }
 const ROLES_BY_SIDE_SECTION = { notes: 'note', aside: 'removed' }
+
+// "Backzeit: 45 Minuten" is metadata above the ingredients, and an instruction below them.
+function isCookingTime({ foldedText }, previousType) {
+  if (!hasTimeOrTemperature(foldedText)) return false
+  return hasTemperature(foldedText) || (previousType !== 'metadata' && !findTimes(foldedText).total)
+}
+
+// An amount below a step starts another list.
+function continuesBlock(previousLine, line) {
+  if (line.marker !== previousLine.marker || line.followsBlankLine || previousLine.text.endsWith(':')) return false
+  return line.kind !== 'ingredient' || getVote(previousLine) >= 0
+}
+
+// Returns [{ type, lines }]. A 'content' block holds adjacent lines of one format. Every other line is a block of its
+// own, whose type is 'label' or the line's kind.
+function splitBlocks(lines) {
+  const labels = findLabels(lines.filter(({ kind }) => kind !== 'boilerplate'))
+  const listStart = lines.findIndex(({ kind }) => kind === 'ingredient')
+  const blocks = []
+
+  function getType(line, index) {
+    const { kind, text, words } = line
+    if (text.endsWith('!') && kind !== 'instruction' && PHRASES.adLabels.matchesLine(lines[index - 1]?.words ?? []))
+      return 'boilerplate'
+    // The name below "Love,"
+    if (index === lines.length - 1 && kind === 'phrase' && lines[index - 1]?.kind === 'greeting') return 'greeting'
+    if (CONTENT_KINDS.includes(kind)) return labels.has(line) ? 'label' : 'content'
+    const isStep = kind === 'metadata' && index > Math.max(listStart, 0) && isCookingTime(line, blocks.at(-1).type)
+    return isStep || (kind === 'amount' && words.length > 0) ? 'content' : kind
+  }
+
+  lines.forEach((line, index) => {
+    const [type, block] = [getType(line, index), blocks.at(-1)]
+    if (type === 'content' && block?.type === type && continuesBlock(lines[index - 1], line)) block.lines.push(line)
+    else blocks.push({ type, lines: [line] })
+  })
+  return blocks
+}
 
 // A side section has no closing heading, so the recipe can go on below it without one.
 function endsSideSection({ type, lines }, state) {
   const { section, sectionLine, previousLine } = state
   if (type === 'label') return lines[0].level <= (sectionLine.level ?? Infinity)
-  if (type !== 'content') return false
-  if (lines[0].number === state.stepNumber + 1 && previousLine.marker !== 'number') return true
+  if (lines[0].number === state.stepNumber + 1) return true
   if (state.expectsIngredientHeading || (section === 'notes' && previousLine === sectionLine)) return false
-  if (state.ingredientLines.length === 0 && (lines.some(hasAmount) || lines[0].marker === 'bullet')) return true
-
-  const expectsSteps = section === 'aside' || !state.hasSteps
-  return expectsSteps && !state.expectsStepHeading && lines.some(({ kind }) => kind === 'instruction')
+  if (state.expectsList) return lines.some(hasAmount)
+  return (section === 'aside' || !state.hasSteps) && lines.some(({ kind }) => kind === 'instruction')
 }
 
 function findSection(block, state) {
   // A method with no list above it has its ingredients among the steps.
   if (block.type === 'stepHeading' && state.expectsList && !state.expectsIngredientHeading) return null
-  // "Tags: quick, vegan" is a whole section on one line.
-  if (block.type === 'asideHeading' && block.lines[0].text.includes(': ')) return state.section
-  if (block.type in SECTIONS_BY_TYPE) return SECTIONS_BY_TYPE[block.type]
-  if (state.section in ROLES_BY_SIDE_SECTION) return endsSideSection(block, state) ? null : state.section
-  // "## Filling" below "### Method" starts another part.
-  return state.section === 'steps' && block.lines[0].level < state.sectionLine.level ? null : state.section
-}
-
-// Some recipe cards repeat the ingredients of each step below it.
-function repeatsIngredients(line, { previousLine, previousRole, ingredientLines }) {
-  const isBelowStep = previousLine.endsSentence || previousRole === 'removed'
-  const isListLine = line.kind === 'ingredient' && !line.marker && !line.endsSentence
-  return isBelowStep && isListLine && createRepetitionTest(ingredientLines)(line)
+  const isClosed = state.section in ROLES_BY_SIDE_SECTION && endsSideSection(block, state)
+  return BLOCK_TYPES[block.type]?.section ?? (isClosed ? null : state.section)
 }
 
 function findProseRole(line, state) {
-  const { section, previousLine } = state
-  // The name below "Love,"
-  if (line.kind === 'phrase' && line.words.length <= 2 && previousLine?.kind === 'greeting') return 'removed'
-  if (section === 'steps') return repeatsIngredients(line, state) ? 'removed' : 'step'
-  if (state.hasSteps || isOvenSetting(line)) return 'step'
-  if (state.expectsStepHeading) return 'note'
-  return state.expectsList && line.kind !== 'instruction' && line.marker !== 'number' ? 'note' : 'step'
+  if (state.section === 'steps') {
+    // Some recipe cards repeat the ingredients of each step beside it.
+    const isListLine = line.kind === 'ingredient' && !line.endsSentence && state.hasSentences
+    return isListLine && createRepetitionTest(state.ingredientLines)(line) ? 'removed' : 'step'
+  }
+  const isIntroduction = state.expectsStepHeading || (state.expectsList && line.kind !== 'instruction')
+  const isOvenSetting = !line.endsSentence && hasTemperature(line.foldedText)
+  return isIntroduction && !state.hasSteps && !isOvenSetting ? 'note' : 'step'
 }
 
 function findRole(line, { type, isIngredient }, state) {
   const sideRole = ROLES_BY_SIDE_SECTION[state.section]
-  // A card can list the equipment of each step above its text.
-  const isBelowStepEquipment =
-    state.sectionLine?.kind === 'equipmentHeading' && !state.expectsList && !state.expectsStepHeading
-  if (isBelowStepEquipment && line.kind === 'instruction') return 'step'
   if (sideRole && (type === 'content' || type === 'label')) return sideRole
-  if (type !== 'content') return ROLES_BY_TYPE[type] ?? 'removed'
+  if (type !== 'content') return BLOCK_TYPES[type]?.role ?? 'removed'
   if (!isIngredient) return findProseRole(line, state)
   return line.text.endsWith(':') && !hasAmount(line) ? 'label' : 'ingredient'
 }
@@ -79,11 +98,11 @@ function findRole(line, { type, isIngredient }, state) {
 function recordLine(state, line, role) {
   state.previousLine = line
   state.previousRole = role
-  if (line.kind in SECTIONS_BY_TYPE) state.sectionLine = line
+  if (BLOCK_TYPES[line.kind]?.section) state.sectionLine = line
   if (role === 'ingredient') state.ingredientLines.push(line)
   if (role === 'step') state.stepNumber = line.number
   state.expectsList &&= role !== 'ingredient'
-  state.hasSteps ||= role === 'step' || (line.kind === 'stepHeading' && state.section === null)
+  state.hasSteps ||= role === 'step'
 }
 
 /**
@@ -96,8 +115,13 @@ export function assignRoles(lines) {
   const firstIngredientHeadingIndex = blocks.findIndex(({ type }) => type === 'ingredientHeading')
   const lastStepHeadingIndex = blocks.findLastIndex(({ type }) => type === 'stepHeading')
   const lastInstructionIndex = blocks.findLastIndex(block => block.lines.some(({ kind }) => kind === 'instruction'))
-  const state = { section: null, ingredientLines: [], hasSteps: false, expectsList: lines.some(hasAmount) }
-  state.hasSentences = lines.some(({ kind, text }) => kind === 'instruction' && text.endsWith('.'))
+  const state = {
+    section: null,
+    ingredientLines: [],
+    hasSteps: false,
+    hasSentences: lines.some(({ kind, text }) => kind === 'instruction' && text.endsWith('.')),
+    expectsList: lines.some(hasAmount),
+  }
   const rolesByLine = new Map()
   blocks.forEach((block, blockIndex) => {
     state.expectsIngredientHeading = blockIndex < firstIngredientHeadingIndex

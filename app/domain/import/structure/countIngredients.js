@@ -1,107 +1,91 @@
 import { hasCookingVerb, isClauseWord } from '../line/hasCommand'
 import { hasTemperature } from '../line/lineShapes'
 import { PHRASES } from '../vocabulary/pageVocabulary'
-import { createRepetitionTest } from './repetitions'
 import { resemblesItem } from './findLabels'
+import { createRepetitionTest } from './repetitions'
 
-const MAX_ITEM_WORDS = 5
+const MAX_NAME_WORDS = 4
 
 export const hasAmount = ({ kind }) => kind === 'ingredient' || kind === 'amount'
-const isLong = ({ words }) => words.length > MAX_ITEM_WORDS
-// "Backen: 25 min, 180 °C", but not "water, at 38 °C"
-export const isOvenSetting = ({ foldedText, words, endsSentence }) =>
-  !endsSentence &&
-  hasTemperature(foldedText) &&
-  (words.some(PHRASES.ovenWords.hasWord) || hasCookingVerb({ words: words.slice(0, 1) }))
-const isProse = line => line.endsSentence && !hasAmount(line) && isLong(line)
 
-// In a note without full stops, a step has a verb or a place, or more words than a food without a remark.
+// "rice in on high heat" has a verb or a clause word, or more words than a food without a remark.
 function readsAsClause(line) {
   const { text, words } = line
-  if (text.includes('(') || PHRASES.remarkWords.matchesPart(words)) return false
-  if (words.length > 2 && (hasCookingVerb(line) || words.some(isClauseWord))) return true
-  return words.length >= MAX_ITEM_WORDS && !PHRASES.staples.hasWord(words.at(-1))
+  if (words.length <= 2 || text.includes('(') || PHRASES.remarkWords.matchesPart(words)) return false
+  const isLong = words.length > MAX_NAME_WORDS && !PHRASES.staples.hasWord(words.at(-1))
+  return isLong || hasCookingVerb(line) || words.some(isClauseWord)
 }
 
-// Returns 1 for a line that reads like an ingredient, -1 for one that reads like a step, and 0 when it could be either.
+/**
+ * Returns 1 for a line that reads like an ingredient, -1 for one that reads like a step, and 0 when it could be either.
+ * `hasSentences` tells that the recipe's steps end with full stops, which a step would then have too.
+ */
 export function getVote(line, hasSentences = true) {
   const { kind, words } = line
   if (kind === 'instruction' || kind === 'metadata') return -1
   if (PHRASES.methodWords.matchesPart(words)) return hasAmount(line) ? 0 : -1
   if (hasAmount(line)) return 1
-  if (kind === 'sentence') return isLong(line) || !resemblesItem(line) ? -1 : 0
-  if (!hasSentences && readsAsClause(line)) return -1
-  return words.length >= MAX_ITEM_WORDS && !resemblesItem(line) && hasCookingVerb(line) ? -1 : 0
+  if (kind === 'sentence') return words.length > MAX_NAME_WORDS + 1 || !resemblesItem(line) ? -1 : 0
+  return !hasSentences && readsAsClause(line) ? -1 : 0
 }
 
 // A block is ingredients followed by steps. Returns the position between them that the most lines agree with.
-function findVotedListEnd(lines, { expectsInstruction, hasSentences }) {
+function findVotedListEnd(lines, { hasSentences, expectsInstruction }) {
   let [balance, maxBalance, end] = [0, 0, 0]
   lines.forEach((line, index) => {
     balance += getVote(line, hasSentences)
-    const extendsList = balance === maxBalance && (end === index || line.marker === 'bullet')
-    if (balance > maxBalance || extendsList) [maxBalance, end] = [balance, index + 1]
+    if (balance >= maxBalance) [maxBalance, end] = [balance, index + 1]
   })
-  // With a method further down, one odd item does not end a bulleted list.
-  const hasStepItems = lines.slice(end).filter(({ kind }) => kind === 'instruction').length > 1
-  return lines[0].marker === 'bullet' && end > 1 && expectsInstruction && !hasStepItems ? lines.length : end
+  // With a method further down, an odd last item still belongs to a bulleted list.
+  return lines[0].marker === 'bullet' && expectsInstruction && end > 1 && end === lines.length - 1 ? lines.length : end
 }
 
-// Between the two headings every line is an ingredient, up to the prose or the buttons below the list.
+// Between the two headings every line is an ingredient, up to the prose, oven setting or buttons below the list.
 function findEnclosedListEnd(lines) {
-  if (lines[0].marker && !isProse(lines[0])) return lines.length
-
+  const endsList = ({ kind, foldedText, endsSentence, words }) =>
+    (endsSentence && words.length > MAX_NAME_WORDS + 1) ||
+    (kind === 'metadata' && hasTemperature(foldedText)) ||
+    (PHRASES.buttons.matchesStart(words) && words.length > 2)
   const lastAmountIndex = lines.findLastIndex(hasAmount)
-  const endsList = line =>
-    isProse(line) || isOvenSetting(line) || (PHRASES.buttons.matchesStart(line.words) && line.words.length > 2)
   const end = lines.findIndex((line, index) => index > lastAmountIndex && endsList(line))
-  return end === -1 ? lines.length : end
+  return end === -1 || (end > 0 && lines[end].marker) ? lines.length : end
 }
 
 // Unmarked text without amounts: a subtitle above the list, a remark below its bullets, or a link among its buttons.
 function isDetachedText(lines, { section, previousLine, previousRole, expectsList, ingredientLines }) {
-  if (lines[0].marker || lines.some(hasAmount) || previousRole === 'label' || lines[0].text.endsWith(':')) return false
-  if (ingredientLines.length === 0)
-    return expectsList && (section === null || lines[0].endsSentence) && !lines.some(resemblesItem)
-  if (previousRole === 'ingredient') return previousLine.marker !== null
-  return previousRole !== 'heading' && !resemblesItem(lines[0])
-}
-
-// Among steps, only a label, a colon or new bullets make ingredients of lines with fewer than two amounts.
-function opensShortList(lines, listEnd, { previousLine, previousRole }) {
-  const hasBullets = lines[0].marker === 'bullet'
-  if (hasBullets && previousLine?.text.endsWith(':')) return true
-  if (lines.slice(0, listEnd).some(hasAmount)) {
-    const isBareItem = !lines[0].marker && !lines[0].endsSentence && lines[0].words.length <= 4 && getVote(lines[0]) > 0
-    return (
-      isBareItem || ['label', 'ingredient'].includes(previousRole) || (hasBullets && previousLine?.marker !== 'bullet')
-    )
-  }
-  return hasBullets && previousRole !== 'step' && listEnd === lines.length && !lines.some(isLong)
+  if (lines[0].marker || lines.some(hasAmount) || resemblesItem(lines[0])) return false
+  if (previousRole === 'ingredient') return previousLine.marker !== null && !lines[0].text.endsWith(':')
+  if (previousRole === 'label' || previousRole === 'heading') return false
+  return ingredientLines.length > 0 || (expectsList && section === null)
 }
 
 /** Returns how many of a content block's `lines`, from its start, are ingredients. assignRoles describes `state`. */
 export function countIngredients(lines, state) {
-  const { section, previousLine, previousRole, ingredientLines, hasSteps } = state
+  const { section, previousLine, previousRole } = state
+  const [firstLine] = lines
   if (isDetachedText(lines, state)) return 0
-
-  const isBelowListHeading = section === 'ingredients' && previousRole !== 'step'
-  if (isBelowListHeading && state.expectsStepHeading) return findEnclosedListEnd(lines)
+  if (section === 'ingredients' && state.expectsStepHeading) return findEnclosedListEnd(lines)
 
   const listEnd = findVotedListEnd(lines, state)
   const amountCount = lines.slice(0, listEnd).filter(hasAmount).length
-  const isNumbered = lines[0].marker === 'number'
-  if (section === 'steps') {
-    const isLabeledList = amountCount > 1 && previousRole === 'label' && !isNumbered
-    return isLabeledList && !lines.slice(0, 2).every(createRepetitionTest(ingredientLines)) ? listEnd : 0
-  }
-  if (amountCount > 1) return isNumbered && previousRole === 'step' ? 0 : listEnd
-  if (isBelowListHeading && ingredientLines.length === 0) return listEnd
-  if (isNumbered || state.expectsIngredientHeading) return 0
-  if (hasSteps || lines[0].endsSentence) return opensShortList(lines, listEnd, state) ? listEnd : 0
 
-  // A heading that the vocabulary lacks can open the method: "Backen", "What happens next".
-  const opensMethod =
-    previousRole === 'label' && ((lines[0].marker && listEnd < lines.length) || previousLine.kind === 'instruction')
-  return amountCount === 0 && opensMethod ? 0 : listEnd
+  function isList() {
+    if (section === 'steps') {
+      return (
+        amountCount > 1 &&
+        previousRole === 'label' &&
+        !lines.slice(0, 2).every(createRepetitionTest(state.ingredientLines))
+      )
+    }
+    // The items below "Stir in:" are ingredients, unless the recipe has listed those under a heading.
+    if (previousRole === 'step' && previousLine.text.endsWith(':')) return section === null
+    if (firstLine.marker === 'number') return amountCount > 1 && previousRole !== 'step'
+    if (amountCount > 1) return true
+    if (state.expectsIngredientHeading || firstLine.endsSentence) return previousRole === 'ingredient'
+    if (!state.hasSteps || previousRole === 'ingredient') return true
+    return getVote(firstLine) > 0
+      ? firstLine.words.length <= MAX_NAME_WORDS || previousRole === 'label'
+      : previousRole === 'label' && firstLine.words.length <= 2
+  }
+  return isList() ? listEnd : 0
 }

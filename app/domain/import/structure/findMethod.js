@@ -13,7 +13,10 @@ export const isStep = ({ kind, marker, endsSentence }) =>
   kind === 'instruction' || (marker === 'number' && (kind !== 'ingredient' || endsSentence))
 export const isStatement = ({ kind, text, endsSentence }) =>
   (kind === 'sentence' || (kind === 'ingredient' && endsSentence)) && !text.endsWith('?')
-const isCookingSentence = line => isStatement(line) && hasCookingVerb(line)
+const givesSetting = ({ kind, foldedText }) => kind === 'instruction' && hasTimeOrTemperature(foldedText)
+// A blogger's story has cooking verbs too, but in the first person.
+const isImpersonal = line => isStatement(line) && !PHRASES.firstPersonWords.matchesStart(line.words)
+const isCookingSentence = line => isImpersonal(line) && hasCookingVerb(line)
 
 // In order of preference: plain headings, other headings and step 1, the first instruction, headings above the list.
 function listMethodStarts(lines, { start, end }) {
@@ -28,19 +31,16 @@ function listMethodStarts(lines, { start, end }) {
   return [...startLines].slice(0, MAX_START_COUNT).map(line => (line ? lines.indexOf(line) : end))
 }
 
-// The heading of another section, a second copy of the list, or a story below numbered steps.
-function closesMethod(line, { followsNumberedSteps, nextLines, isRepeated }) {
-  if (line.kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(line.words)) {
-    return nextLines.filter(({ kind }) => kind === 'ingredient').every(isRepeated)
+// The heading of another section, a second copy of the list, a question to the reader, or other text below numbered steps.
+function closesMethod([line, ...nextLines], { followsNumberedSteps, isRepeated }) {
+  const { kind, text, words } = line
+  if (kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(words)) {
+    return nextLines.filter(nextLine => nextLine.kind === 'ingredient').every(isRepeated)
   }
-  const isStory =
-    followsNumberedSteps &&
-    line.marker === null &&
-    ['phrase', 'sentence', 'boilerplate'].includes(line.kind) &&
-    !PHRASES.adLabels.matchesLine(line.words)
-  const opensPart = line.text.endsWith(':') || nextLines.some(({ number }) => number === 1)
-  const isQuestion = line.kind === 'sentence' && line.text.endsWith('?')
-  return METHOD_END_KINDS.includes(line.kind) || isQuestion || (isStory && !opensPart)
+  if (METHOD_END_KINDS.includes(kind) || (kind === 'sentence' && text.endsWith('?'))) return true
+  const opensPart =
+    text.endsWith(':') || nextLines.some(({ number }) => number === 1) || givesSetting(nextLines[0] ?? line)
+  return followsNumberedSteps && !line.marker && ['phrase', 'sentence', 'boilerplate'].includes(kind) && !opensPart
 }
 
 // Where nothing closes the method, it ends with the last step before a gap.
@@ -55,23 +55,18 @@ function findMethodEnd(lines, methodStart, listLines) {
     lastNumber = line.number ?? lastNumber
 
     const isAdjacent = index === end
-    const nextLines = lines.slice(index + 1, index + 1 + MAX_GAP_LINES.betweenSteps)
     const followsNumberedSteps = isAdjacent && lastStep?.number > 2 && lines[end - 2]?.marker === 'number'
-    if (lastStep && closesMethod(line, { followsNumberedSteps, nextLines, isRepeated })) break
-
     if (
       lastStep &&
-      gapLineCount > 2 &&
-      isStep(line) &&
-      !line.number &&
-      !isMethod(lines.slice(index, index + 3), listLines)
+      closesMethod(lines.slice(index, index + 1 + MAX_GAP_LINES.betweenSteps), { followsNumberedSteps, isRepeated })
     )
       break
-    const isButton =
-      lastStep?.endsSentence && !isAdjacent && !line.marker && !line.endsSentence && line.words.length <= 3
+
+    // Below a gap, "Beitrag teilen" is a button.
+    const isButton = !isAdjacent && lastStep?.endsSentence && !line.marker && !line.endsSentence && !givesSetting(line)
     if ((isStep(line) && !isButton) || (isAdjacent && isCookingSentence(line)))
       [end, gapLineCount, lastStep] = [index + 1, 0, line]
-    else if (isAdjacent && (line.kind === 'tip' || (isStatement(line) && lines[index - 1] === lastStep))) end++
+    else if (isAdjacent && (line.kind === 'tip' || (isImpersonal(line) && lines[index - 1] === lastStep))) end++
     else if (!['ingredient', 'stepHeading'].includes(line.kind) && !isCookingSentence(line)) gapLineCount++
     if (gapLineCount > (lastStep ? MAX_GAP_LINES.betweenSteps : MAX_GAP_LINES.belowHeading)) break
   }
@@ -83,7 +78,7 @@ function isMethod(methodLines, listLines) {
   const instructions = methodLines.filter(({ kind }) => kind === 'instruction')
   const methodWords = new Set(instructions.flatMap(({ words }) => words.filter(word => word.length >= MIN_FOOD_LENGTH)))
   const mentionCount = listLines.filter(({ words }) => words.some(word => methodWords.has(word))).length
-  return mentionCount > 1 || instructions.some(line => line.endsSentence && hasTimeOrTemperature(line.foldedText))
+  return mentionCount > 1 || instructions.some(line => line.endsSentence && givesSetting(line))
 }
 
 /** Returns { methodStart, end }, the range of the method that belongs to the ingredient `list` of a web page. */

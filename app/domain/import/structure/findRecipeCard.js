@@ -66,12 +66,12 @@ function countCardSigns(lines, list) {
 
 // Without a heading, a list can open with a group label or with items that have no amount.
 function findListStart(lines, list) {
-  const isItem = ({ kind, words, marker, text }) =>
-    kind === 'phrase' &&
-    (marker === 'bullet' ||
-      text.endsWith(':') ||
-      PHRASES.staples.hasWord(words.at(-1)) ||
-      PHRASES.groupLabels.matchesLine(words))
+  const isItem = line =>
+    line.kind === 'phrase' &&
+    (line.marker === 'bullet' ||
+      /[:)]$| of \d/.test(line.text) ||
+      PHRASES.staples.matchesEnd(line.words) ||
+      PHRASES.groupLabels.matchesLine(line.words))
   let { start } = list
   while (start > 0 && isItem(lines[start - 1])) start--
   return findHeadingIndex(lines, list) ?? start

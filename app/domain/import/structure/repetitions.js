@@ -29,7 +29,7 @@ function findListCopies(lines) {
   for (let start = 0; start < items.length;) {
     const length = [...items.keys()].find(candidate => isCopy(start, candidate)) ?? 0
     copies.push(...items.slice(start, start + length))
-    start += length || 1
+    start += Math.max(length, 1)
   }
   return copies
 }

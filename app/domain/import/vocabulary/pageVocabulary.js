@@ -18,13 +18,11 @@ export function splitLetterWords(text) {
 }
 
 // A text can mix languages, so each list is used with the phrases of all of them.
-function collectPhrases(selectList) {
-  return Object.values(PAGE_VOCABULARY).flatMap(selectList)
-}
+export const collectPhrases = listName => Object.values(PAGE_VOCABULARY).flatMap(lists => lists[listName] ?? [])
 
-/** Returns a regular expression source for the list that `selectList` picks from each language's vocabulary. */
-export function buildVocabularySource(selectList) {
-  return buildPhraseSource(collectPhrases(selectList))
+/** Returns a regular expression source for the list `listName`, or for its sublist `key`. */
+export function buildVocabularySource(listName, key) {
+  return buildPhraseSource(collectPhrases(listName).flatMap(entry => (key ? entry[key] : entry)))
 }
 
 /** Returns the first phrase of a list, which is the one that shared text prints. */
@@ -32,12 +30,12 @@ export function getHeading(listName, language) {
   return PAGE_VOCABULARY[language][listName][0].replaceAll(WILDCARD, '').trim()
 }
 
-const FILLERS = new Set(collectPhrases(({ fillers }) => fillers).flatMap(splitLetterWords))
+const FILLERS = new Set(collectPhrases('fillers').flatMap(splitLetterWords))
 
 // A map lookup per word is several times faster than a long alternation in an interpreted regular expression.
 function createPhraseMatcher(listName) {
   const phrasesByFirstWord = new Map()
-  for (const text of collectPhrases(vocabulary => vocabulary[listName])) {
+  for (const text of collectPhrases(listName)) {
     const words = splitLetterWords(text)
     const phrase = { words, hasOpenStart: text.startsWith(WILDCARD), hasOpenEnd: text.endsWith(WILDCARD) }
     phrasesByFirstWord.set(words[0], [...(phrasesByFirstWord.get(words[0]) ?? []), phrase])
@@ -68,6 +66,8 @@ function createPhraseMatcher(listName) {
   return {
     hasWord,
     matchesStart: words => hasWord(words[0]) && findPhrasesAt(words, 0).length > 0,
+    matchesEnd: words =>
+      [1, 2].some(length => findPhrasesAt(words, words.length - length).some(phrase => phrase.words.length === length)),
     matchesPart: words => words.some(hasWord) && words.some((word, index) => findPhrasesAt(words, index).length > 0),
     matchesLine,
     matchesWhole: words => matchesLine(words, false),

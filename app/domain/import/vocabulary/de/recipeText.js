@@ -48,7 +48,7 @@ export const DE_RECIPE_TEXT = {
   adLabels: splitPhrases('Anzeige, Werbung'),
   promotions: splitPhrases(`
     abonnieren, abonniere, Einkaufsliste, Einkaufszettel, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz,
-    Impressum, herunterladen, Download, folge mir, folge uns, Rechte vorbehalten, Liste hinzufügen, Rabatt, Gutschein,
+    Einwilligung, Impressum, herunterladen, Download, folge mir, folge uns, Rechte vorbehalten, Liste hinzufügen, Rabatt, Gutschein,
     Angebot, dem Code`),
   teasers: splitPhrases('auch lecker …, auch interessant …, lies auch …, lesen Sie auch …, mehr zum Thema …'),
   fillers: splitPhrases(
@@ -90,6 +90,7 @@ export const DE_RECIPE_TEXT = {
   },
   minuteUnit: 'Min.',
   stepWords: ['Schritt'],
+  listConjunctions: ['und'],
   conjunctions: splitPhrases('und, oder'),
   purposeWords: splitPhrases('zum, zur, für, fürs, nach'),
   chapterNames: splitPhrases(`
@@ -106,8 +107,10 @@ export const DE_RECIPE_TEXT = {
   methodWords: splitPhrases(`
     alles, dann, danach, anschließend, zuerst, Schluss, dazu, rein, drauf, drüber, darüber, drunter, zuletzt, kommt,
     kommen, wenn, wird, werden, muss, soll, über Nacht, Ofen, Backofen, Kühlschrank`),
+  firstPersonWords: splitPhrases('mein, meine'),
   remarkWords: splitPhrases('zum, zur, z., für, fürs, nach, oder, aus, evtl., optional, wer, von, vom'),
-  clauseWordSource: 'ins?|im|aufs?|bis|bei|nicht|ist|sind|man|darf|erst|noch|den',
+  clauseWordSource:
+    'ins?|im|aufs?|bis|bei|nicht|ist|sind|man|darf|erst|noch|den|minuten|stunden?|topf|pfanne|schussel|vorher|kurz',
   adverbs: splitPhrases('dann, danach, nun, jetzt, zuerst, du, ich'),
   // "schäle", "verrühre", "du kochst"
   leadingVerbs: [

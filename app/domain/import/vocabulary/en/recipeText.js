@@ -8,7 +8,7 @@ export const EN_RECIPE_TEXT = {
     let's make it, what to do`),
   noteHeadings: splitPhrases(`
     notes, note, tips, tip, tips for …, hint, hints, storage, variations, variation, option, make ahead, leftovers,
-    substitutions, serving suggestions, before you begin, how to store …, source, sources, references, links, see also, serve with, PS, NB`),
+    substitutions, modifications, serving suggestions, before you begin, how to store …, source, sources, references, links, see also, serve with, PS, NB`),
   equipmentHeadings: splitPhrases('equipment …, special equipment, tools …, utensils …'),
   asideHeadings: splitPhrases(`
     nutrition …, nutritional, nutritional analysis …, nutritional facts …, video, videos, recipe video, watch the video …, tags …, tagged …, keyword …, keywords …,
@@ -55,7 +55,7 @@ export const EN_RECIPE_TEXT = {
     salt, pepper, oil, spray, water, ice, sugar, flour, soy, hot, worcestershire, fish, taste, favorite, choice, desired,
     juice, zest, cheese, butter, parsley, cilantro, herbs, seeds`),
   vagueAmounts: splitPhrases(
-    'pinch, a pinch, good pinch, a little, a few, bit of, a bit of, couple of, lots of, drizzle of, squeeze of, glug, dash, handful, splash, knob, few, some, bunch, sprig',
+    'pinch, a pinch, good pinch, a little, a sprinkle, a dash, a handful, a splash, a knob, plenty of, a few, bit of, a bit of, couple of, lots of, drizzle of, squeeze of, glug, dash, handful, splash, knob, few, some, bunch, sprig',
   ),
   metadataLabels: splitPhrases(`
     author, course, cuisine, category, diet, difficulty, cost, serving, serving size, per serving, updated,
@@ -88,13 +88,14 @@ export const EN_RECIPE_TEXT = {
   },
   minuteUnit: 'min',
   stepWords: ['step'],
+  listConjunctions: ['and'],
   conjunctions: splitPhrases('and, or'),
   purposeWords: splitPhrases('to, for'),
   chapterNames: splitPhrases(`
     chapter …, starters, appetizers, soups, stews, salads, mains, main courses, main dishes, sides, side dishes, meat,
     poultry, fish, seafood, vegetables, desserts, puddings, cakes, baking, breads, breakfast, sauces, drinks`),
   titlePrefixes: splitPhrases('title:, recipe:, recipe for'),
-  titleSuffixes: splitPhrases("you need, you'll need, you will need, u need, ingredients"),
+  titleSuffixes: splitPhrases("you need, you'll need, you will need, u need"),
   creditLabels: splitPhrases('photo, photos, image'),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
   connectives: splitPhrases(`
@@ -104,8 +105,10 @@ export const EN_RECIPE_TEXT = {
   methodWords: splitPhrases(`
     until, till, til, then, meanwhile, when, while, everything in, all in, goes, together, overnight, oven, fridge,
     into a, into the, in the, on top, at the end, it, them`),
+  firstPersonWords: splitPhrases("I, I'm, I've, my"),
   remarkWords: splitPhrases('for, or, if, optional, to taste, to serve, to garnish, as needed'),
-  clauseWordSource: 'the|in|on|out|up|over|is|be|must|should|needs?|dont|not|first|last',
+  clauseWordSource:
+    'the|in|on|out|up|over|is|be|must|should|needs?|dont|not|first|last|minutes|mins?|hours?|hrs?|before|after|onto|at|off|pan|bowl|pot',
   adverbs: splitPhrases(`
     then, now, first, next, just, also`),
   leadingVerbs: splitPhrases(`

@@ -21,7 +21,6 @@ export const TR_RECIPE_TEXT = {
   endHeadings: splitPhrases(`
     yorumlar, yorumunuz, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
     … tarifi denediniz …`),
-  sources: [],
   greetings: splitPhrases(`
     merhaba …, selam …, canım …, kızım …, oğlum …, yavrum …, tamam …, tabii, teşekkürler …, teşekkür ederim …, sağ ol …, öptüm …, öpüyorum …, sevgiler …,
     kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …, bu kadar, … tarif şöyle, işte tarif …`),
@@ -47,7 +46,6 @@ export const TR_RECIPE_TEXT = {
   nutrients: splitPhrases('kalori, karbonhidrat, enerji'),
   yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon, servis'),
   valuePrefixes: ['yaklaşık'],
-  perWords: [],
   dozenWords: ['düzine'],
   degreeWords: splitPhrases('derece, derecede, derecelik'),
   ovenWords: splitPhrases('fırın, fırında, sıcaklık'),
@@ -69,6 +67,7 @@ export const TR_RECIPE_TEXT = {
   },
   minuteUnit: 'dk',
   stepWords: ['adım'],
+  listConjunctions: ['ve'],
   conjunctions: splitPhrases('ve, veya'),
   purposeWords: ['nasıl'],
   chapterNames: splitPhrases(`
@@ -85,10 +84,9 @@ export const TR_RECIPE_TEXT = {
     önce, sonra, en son, hepsi, hepsini, iyice, ateşte, ocakta, tavada, fırında, fırına, tencereye, tepsiye, dolapta, dolaba`),
   remarkWords: splitPhrases('için, veya, ya da, isteğe, isteyen, arzuya, varsa'),
   // Case endings and converbs: "naneyi", "yağında", "eklenip", "sararınca"
-  clauseWordSource: '.{3,}(?:[ae]y[aei]|[iu]n[iu]|[iu]nd[ae]|[iu]nc[ae]|[iu]p|[ae]r[ae]k|m[ae]d[ae]n)',
-  adverbs: [],
-  leadingVerbs: [],
+  clauseWordSource:
+    '.{3,}(?:[ae]y[aei]|[iu]n[iu]|[iu]nd[ae]|[iu]nc[ae]|[iu]p|[ae]r[ae]k|m[ae]d[ae]n|[^aeiou]l[ae]|[iu]l[iu]r|m[ae]k|s[iu]n)|dakika|saat',
   // "ekle", "eklenir" and "eklersin" have a listed stem. "ufalayın" and "eziyoruz" are verbs by their form. The bare
   // stems "at" and "soy" are also English words.
-  finalVerbSource: `${buildPhraseSource(VERB_STEMS)}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!^at|^soy))|[a-z]{2,}(?:y[iu]n|[iu]n[iu]z|[ae]lim|[ael]c[ae]k(?:sin)?|[ae]rsin|yor(?:u[zm]|sun))`,
+  finalVerbSource: `${buildPhraseSource(VERB_STEMS)}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!^at|^soy))|[a-z]{2,}(?:y[iu]n|(?<!bilirs)[iu]n[iu]z|[ae]lim|[ael]c[ae]k(?:sin)?|[ae]rsin|yor(?:u[zm]|sun))`,
 }
