@@ -932,7 +932,7 @@
       - { part: mash, color: pesto }
       - { part: chopped_herb, color: spinach, count: 60 }
       - { part: butter_pat, size: 24, color: mayonnaise }
-      - { part: lettuce, color: herb, count: 2, size: 34, x: 27, y: 32, width: 40, height: 26, rotation: -30, arrangement: pack }
+      - { part: lettuce, color: herb, count: 2, size: 32, x: 27, y: 29, width: 40, height: 26, rotation: -20, arrangement: pack }
   ingredients:
     - { amount: 750, unit: g, foodId: mustard_greens, preparationIds: [washed] }
     - { amount: 300, unit: g, foodId: spinach, preparationIds: [washed] }
