@@ -1,5 +1,5 @@
 # Water
-water: { en: ["water"], tr: ["su"], de: ["Wasser"], units: [ml, tbsp], synonyms: { en: ["warm water", "cold water", "hot water", "boiling water"], tr: ["ılık su", "soğuk su", "sıcak su", "kaynar su"], de: ["lauwarmes Wasser", "kaltes Wasser", "heißes Wasser", "Salzwasser"] }, flags: [notPurchased] }
+water: { en: ["water"], tr: ["su"], de: ["Wasser"], units: [ml, tbsp], synonyms: { en: ["warm water", "cold water", "hot water", "boiling water", "ice water", "iced water"], tr: ["ılık su", "soğuk su", "sıcak su", "kaynar su", "buzlu su"], de: ["lauwarmes Wasser", "kaltes Wasser", "heißes Wasser", "Salzwasser", "Eiswasser"] }, flags: [notPurchased] }
 ice_cube: { en: ["ice cube", "ice cubes"], tr: ["buz küpü"], de: ["Eiswürfel"], units: [piece, g], pieceGrams: 20, synonyms: { en: ["ice"], tr: ["buz"] }, flags: [notPurchased] }
 pasta_water: { en: ["pasta water"], tr: ["makarna suyu"], de: ["Nudelwasser"], units: [ml], synonyms: { en: ["pasta cooking water"], tr: ["makarna haşlama suyu"], de: ["Nudelkochwasser"] }, flags: [notPurchased], families: [gluten] }
 

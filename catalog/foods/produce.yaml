@@ -172,13 +172,13 @@ banana_leaf: { en: ["banana leaf", "banana leaves"], tr: ["muz yaprağı"], de: 
 
 # Citrus
 lemon: { en: ["lemon", "lemons"], tr: ["limon"], de: ["Zitrone", "Zitronen"], units: [piece], pieceGrams: 110, varieties: { de: ["Bio-Zitrone"] } }
-lemon_juice: { en: ["lemon juice"], tr: ["limon suyu"], de: ["Zitronensaft"], units: [tbsp, ml, tsp], source: { foodId: lemon, amount: 40, unit: ml } }
-lemon_zest: { en: ["lemon zest"], tr: ["limon kabuğu rendesi"], de: ["Zitronenabrieb"], units: [tsp], source: { foodId: lemon, amount: 2, unit: tsp }, synonyms: { en: ["lemon peel"], tr: ["limon kabuğu"], de: ["Zitronenschale"] } }
+lemon_juice: { en: ["lemon juice"], tr: ["limon suyu"], de: ["Zitronensaft"], units: [tbsp, ml, tsp], source: { foodId: lemon, amount: 40, unit: ml }, synonyms: { tr: ["limonun suyu"] } }
+lemon_zest: { en: ["lemon zest"], tr: ["limon kabuğu rendesi"], de: ["Zitronenabrieb"], units: [tsp], source: { foodId: lemon, amount: 2, unit: tsp }, synonyms: { en: ["lemon peel"], tr: ["limon kabuğu", "limonun kabuğu"], de: ["Zitronenschale"] } }
 lime: { en: ["lime", "limes"], tr: ["misket limonu"], de: ["Limette", "Limetten"], units: [piece], pieceGrams: 65, synonyms: { tr: ["lime"] } }
 lime_juice: { en: ["lime juice"], tr: ["misket limonu suyu"], de: ["Limettensaft"], units: [tbsp, ml, tsp], source: { foodId: lime, amount: 30, unit: ml }, synonyms: { tr: ["lime suyu"] } }
 lime_zest: { en: ["lime zest"], tr: ["misket limonu kabuğu rendesi"], de: ["Limettenabrieb"], units: [tsp], source: { foodId: lime, amount: 1.5, unit: tsp }, synonyms: { tr: ["lime kabuğu"], de: ["Limettenschale"] } }
 orange: { en: ["orange", "oranges"], tr: ["portakal"], de: ["Orange", "Orangen"], units: [piece], pieceGrams: 200, synonyms: { de: ["Apfelsine", "Apfelsinen"] } }
-orange_zest: { en: ["orange zest"], tr: ["portakal kabuğu rendesi"], de: ["Orangenabrieb"], units: [tsp], source: { foodId: orange, amount: 1, unit: tbsp }, synonyms: { en: ["orange peel"], tr: ["portakal kabuğu"], de: ["Orangenschale"] } }
+orange_zest: { en: ["orange zest"], tr: ["portakal kabuğu rendesi"], de: ["Orangenabrieb"], units: [tsp], source: { foodId: orange, amount: 1, unit: tbsp }, synonyms: { en: ["orange peel"], tr: ["portakal kabuğu", "portakalın kabuğu"], de: ["Orangenschale"] } }
 mandarin: { en: ["mandarin", "mandarins"], tr: ["mandalina"], de: ["Mandarine", "Mandarinen"], units: [piece, g], pieceGrams: 80, varieties: { en: ["clementine", "clementines", "tangerine"], de: ["Clementine", "Clementinen"] } }
 grapefruit: { en: ["grapefruit", "grapefruits"], tr: ["greyfurt"], de: ["Grapefruit", "Grapefruits"], units: [piece], pieceGrams: 350 }
 

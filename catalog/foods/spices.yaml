@@ -10,7 +10,7 @@ green_peppercorn: { en: ["brined green peppercorns"], tr: ["salamura yeşil tane
 sichuan_pepper: { en: ["Sichuan pepper"], tr: ["Siçuan biberi"], de: ["Szechuanpfeffer"], units: [tsp], synonyms: { en: ["Sichuan peppercorns"] } }
 
 # Paprika and chilies
-sweet_paprika: { en: ["sweet paprika"], tr: ["tatlı toz kırmızı biber"], de: ["edelsüßes Paprikapulver"], units: [tsp, tbsp], synonyms: { en: ["paprika"], tr: ["toz biber", "toz kırmızı biber", "kırmızı toz biber"], de: ["Paprikapulver", "Paprikapulver edelsüß"] } }
+sweet_paprika: { en: ["sweet paprika"], tr: ["tatlı toz kırmızı biber"], de: ["edelsüßes Paprikapulver"], units: [tsp, tbsp], synonyms: { en: ["paprika"], tr: ["toz biber", "toz kırmızı biber", "kırmızı toz biber"], de: ["Paprikapulver", "Paprikapulver edelsüß", "Paprika edelsüß"] } }
 hot_paprika: { en: ["hot paprika"], tr: ["acı toz kırmızı biber"], de: ["rosenscharfes Paprikapulver"], units: [tsp], synonyms: { tr: ["acı toz biber"], de: ["Rosenpaprika"] } }
 smoked_paprika: { en: ["smoked paprika"], tr: ["füme toz biber"], de: ["geräuchertes Paprikapulver"], units: [tsp, tbsp], synonyms: { en: ["pimentón"] } }
 aleppo_pepper: { en: ["Aleppo pepper"], tr: ["pul biber"], de: ["Pul Biber"], units: [tsp, tbsp], synonyms: { en: ["pul biber"], tr: ["kırmızı pul biber", "pulbiber"] } }

@@ -3,7 +3,7 @@ import { splitUnicodeWords } from '../text/splitText'
 import { ACCOMPANIMENT_WORDS, AISLES_BY_NOUN, FORMS_BY_WORD } from './aisleVocabulary'
 import { listFoodNames, searchLanguages } from './createFoodIndex'
 import { splitNameWords } from './findMentionedFood'
-import { FOOD_VOCABULARY } from './foodVocabulary'
+import { FOOD_VOCABULARY, QUALIFIER_WORDS } from './foodVocabulary'
 import { stemWord } from './foodWords'
 
 const MAX_NAME_WORD_COUNT = 4
@@ -45,10 +45,13 @@ function listCompoundHeads(word, minHeadLength) {
 }
 
 // The head noun comes last in all three languages, so the longest known phrase that ends last wins.
+// Only a qualifier can follow it: "Milch laktosefrei".
 function findHeadNoun(name, { language, minHeadLength, foodIndex }) {
   const words = splitNameWords(name, language)
   const accompanimentIndex = words.findIndex(word => ACCOMPANIMENT_WORDS.includes(word))
-  const endIndexes = words.map((_, index) => words.length - index)
+  const endIndexes = words
+    .map((_, index) => words.length - index)
+    .filter(index => !QUALIFIER_WORDS.has(words[index - 1]))
   for (const endIndex of accompanimentIndex > 0 ? [accompanimentIndex, ...endIndexes] : endIndexes) {
     const lastWords = words.slice(Math.max(0, endIndex - MAX_NAME_WORD_COUNT), endIndex)
     const phrases = lastWords.map((_, startIndex) => lastWords.slice(startIndex))

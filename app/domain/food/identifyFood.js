@@ -34,7 +34,9 @@ function findLabeledFood({ name, unit, unitLabel, note }, { language, foodIndex 
   const [remark] = note?.split(', ', 1) ?? []
   const labeledNames = label ? [`${label} ${name}`, `${label} of ${name}`, `${name} ${label}`, name + label] : []
   const annotatedNames = remark ? [label ? `${remark} ${label} ${name}` : `${name} ${remark}`] : []
-  return [...annotatedNames, ...labeledNames].map(text => foodIndex.findFoodByExactName(text, language)).find(Boolean)
+  const foods = [...annotatedNames, ...labeledNames].map(text => foodIndex.findFoodByExactName(text, language))
+  // "2 limes, juice" counts limes.
+  return foods.find(food => food && !(food.source && unit === 'piece'))
 }
 
 /** Returns the `foodId`, which can be null, and the `aisle` of an ingredient or a typed item. */

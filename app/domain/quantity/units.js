@@ -29,3 +29,8 @@ export function convertAmount(amount, sourceUnit, targetUnit) {
   if (sourceUnit === targetUnit) return amount
   return (amount * UNIT_DEFINITIONS[sourceUnit].size) / UNIT_DEFINITIONS[targetUnit].size
 }
+
+/** Returns whether a quantity counts the food itself ("2 lemons"), and not a measure of it ("2 cans"). */
+export function isPlainCount({ unit, unitLabel }) {
+  return unit === 'piece' && !unitLabel
+}

@@ -1,16 +1,10 @@
-import { convertAmount, UNIT_DEFINITIONS } from '../quantity/units'
+import { convertAmount, isConvertible } from '../quantity/units'
 
 // A contribution is `{ sourceId, recipeId, entryKey, amount, maxAmount, unit, unitLabel }`: the share of a line that
 // one source needs. A typed contribution is its own source and has no recipeId.
 
 export function pickQuantity({ amount, maxAmount, unit, unitLabel }) {
   return { amount, maxAmount, unit, unitLabel }
-}
-
-/** Returns whether an amount of `first` can be expressed in the unit of `second`. */
-function isConvertible(first, second) {
-  const getDimension = ({ unit }) => UNIT_DEFINITIONS[unit]?.dimension
-  return getDimension(first) === getDimension(second) && first.unitLabel === second.unitLabel
 }
 
 /** Returns the sum of those `quantities` that can be expressed in `unit` and `unitLabel`. */

@@ -1,7 +1,7 @@
 import { isEquivalentName } from '../food/identifyFood'
 import { formatQuantity } from '../quantity/formatQuantity'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
-import { UNIT_DEFINITIONS } from '../quantity/units'
+import { isPlainCount, UNIT_DEFINITIONS } from '../quantity/units'
 import { hasEditedAmount, sumQuantities } from './contributions'
 
 const PACKAGE_SIZE_CONNECTORS = { en: 'of', tr: '×', de: 'à' }
@@ -13,7 +13,7 @@ function getItemName(item, { language, foodIndex }) {
   if (!food || !isEquivalentName(item.name, food) || food.synonyms[language].includes(item.name)) return item.name
 
   const forms = food.names[language]
-  return food.listName[language] ?? (item.unit === 'piece' && !item.unitLabel ? forms[0] : forms.at(-1))
+  return food.listName[language] ?? (isPlainCount(item) ? forms[0] : forms.at(-1))
 }
 
 // An amount that the user typed or edited shows as it was entered.

@@ -1,3 +1,6 @@
+import { findAisle } from '../food/findAisle'
+import { FOOD_VOCABULARY } from '../food/foodVocabulary'
+import { stemWord } from '../food/foodWords'
 import { isNeutralWord, isQualifier } from '../food/identifyFood'
 import { NO_QUANTITY, parseQuantityFields } from '../quantity/quantityFields'
 import { findUnit } from '../quantity/unitLookup'
@@ -5,7 +8,7 @@ import { foldText } from '../text/foldText'
 import { splitUnicodeWords } from '../text/splitText'
 
 // A comma between digits is a decimal separator, and one in parentheses is part of a remark.
-const ITEM_SEPARATOR = /(?:[;\n]|(?<!\d),|,(?!\d))(?![^()]*\))/
+const ITEM_SEPARATOR = /\n|(?:;|(?<!\d),|,(?!\d))(?![^()]*\))/
 const AMOUNT = String.raw`(?<amountText>[.,]?\p{N}(?:[\p{N}.,/⁄ –-]*\p{N})?)`
 const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?<gap> ?[x×] | ?)(?<rest>\p{L}.*)$`, 'u')
 const TRAILING_AMOUNT = new RegExp(
@@ -13,7 +16,14 @@ const TRAILING_AMOUNT = new RegExp(
   'u',
 )
 const CONNECTOR = /^of /i
-const MULTIPACK = /^(?:4|6|8|12|24) pack /i
+const LIST_MARKER = /^ ?(?:(?:[-–•*☐]|\[ ?\]|\d{1,2}[.)]) )+/
+// In folded text, the leading numbers that describe the product: a multipack, a mixing ratio, a rating or a capacity.
+const PRODUCT_NUMBERS = [
+  /^(?:4|6|8|12|24) pack /,
+  /^\d\d\/\d/,
+  /^[\d.,]+ ?(?:v|volt|w|watt|inch|in|cm|mm|zoll|ply|lagig|grain|korn|minute|minuten|numara) /,
+  /^\d+ ?(?:gallon|gal|quart|l|lt|liter|litre) .+(?:bags|liners|beutel|sacke|tuten|poseti|torbasi)$/,
+]
 // Recipes shorten cups and spoons to one letter, but "4 C batteries" are not cups.
 const AMBIGUOUS_UNIT = /^[ct]$/i
 // Shops sell in these measures, but recipes do not use them.
@@ -67,31 +77,41 @@ function readTrailingAmount(text, { language, foodIndex }) {
 function parseTypedItem(text, options) {
   // The lookup ignores "½" unless it is normalized to digits.
   const isProductName =
-    MULTIPACK.test(text) || options.foodIndex.findFoodByExactName(text.normalize('NFKC'), options.language)
+    PRODUCT_NUMBERS.some(pattern => pattern.test(foldText(text))) ||
+    options.foodIndex.findFoodByExactName(text.normalize('NFKC'), options.language)
   const fields = isProductName ? null : (readLeadingAmount(text, options) ?? readTrailingAmount(text, options))
   return fields ?? { ...NO_QUANTITY, name: text }
 }
 
-// "butter, unsalted" and "milk, 2 l" are one item each.
-function isRemark(text, { language, foodIndex }) {
-  if (foodIndex.findFoodByExactName(text, language)) return false
+function isAdjective(word, language) {
+  const { descriptors, attributes } = FOOD_VOCABULARY[language]
+  return [word, stemWord(word, language)].some(form => descriptors.includes(form) || attributes.includes(form))
+}
+
+// "butter, unsalted", "apples, green", "bread, whole wheat" and "beans, 2 cans" are one item each.
+function isRemark(text, previousText, { language, foodIndex }) {
+  const isFood = name => foodIndex.findFoodByExactName(name, language) !== null
+  if (isFood(text)) return false
+
   const words = splitUnicodeWords(text.replace(/\d+/g, ' '))
-  if (/^\d/.test(text)) return words.every(word => findUnit(word, language)?.measure === null)
-  return isQualifier(text) || (words.length > 0 && words.every(isNeutralWord))
+  if (/^\d/.test(text)) return words.every(word => findUnit(word, language) && !isFood(word))
+  if (words.length === 0) return false
+  if (isQualifier(text) || words.every(isNeutralWord)) return true
+
+  const describesFood = isFood(`${text} ${previousText}`) || words.every(word => isAdjective(word, language))
+  return describesFood && findAisle(text, { form: null, language, foodIndex }) === 'other'
 }
 
 /** Returns the `name` and quantity fields of each item in `text`. A name is never reworded, and a unit never converted. */
 export function parseTypedItems(text, options) {
-  const parts = text.split(ITEM_SEPARATOR).map(part =>
-    part
-      .normalize()
-      .replace(/\s+/g, ' ')
-      .replace(/^ ?[-•*☐] /, '')
-      .trim(),
-  )
+  const parts = text
+    .split(ITEM_SEPARATOR)
+    .map(part => part.normalize().replace(/\s+/g, ' ').replace(LIST_MARKER, '').trim())
   const itemTexts = []
   for (const part of parts.filter(Boolean)) {
-    itemTexts.push(itemTexts.length > 0 && isRemark(part, options) ? `${itemTexts.pop()}, ${part}` : part)
+    itemTexts.push(
+      itemTexts.length > 0 && isRemark(part, itemTexts.at(-1), options) ? `${itemTexts.pop()}, ${part}` : part,
+    )
   }
   return itemTexts.map(itemText => parseTypedItem(itemText, options))
 }

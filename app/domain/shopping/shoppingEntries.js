@@ -2,6 +2,7 @@ import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { identifyFood, isEquivalentName, isSameProduct, qualifyName } from '../food/identifyFood'
 import { getPackageSize, listAdditions } from '../import/ingredientLine/noteQuantities'
 import { MEASURES } from '../quantity/measures'
+import { isPlainCount } from '../quantity/units'
 import { LANGUAGES } from '../recipe/enums'
 import { foldText } from '../text/foldText'
 import { pickQuantity, sumQuantities } from './contributions'
@@ -31,9 +32,9 @@ function mergeUnitLabelIntoName(entry, food) {
 }
 
 // "1 sourdough" is a loaf, although the dictionary counts that food in slices.
-function omitsCountingNoun({ name, unit, unitLabel }, food) {
-  if (unit !== 'piece' || unitLabel || !COUNTING_NOUN.test(food.names.en[0])) return false
-  return !Object.values(food.names).flat().map(foldText).includes(foldText(name))
+function omitsCountingNoun(entry, food) {
+  if (!isPlainCount(entry) || !COUNTING_NOUN.test(food.names.en[0])) return false
+  return !Object.values(food.names).flat().map(foldText).includes(foldText(entry.name))
 }
 
 /** Adds `nameKey`, which is equal for names of the same thing to buy. */
@@ -61,6 +62,12 @@ function findStapleId(name, { language, foodIndex }) {
   return foods.every(food => food?.flags.includes('staple')) ? foods[0].id : null
 }
 
+// "1 limon suyu" is the juice of one lemon, so the thing to buy is a lemon.
+function findCountedFruit(entry, foodIndex) {
+  const source = foodIndex.getFood(entry.foodId)?.source
+  return source && source.unit !== 'piece' && isPlainCount(entry) ? foodIndex.getFood(source.foodId) : null
+}
+
 function createIngredientEntry(ingredient, options) {
   const { foodId, aisle } = ingredient.foodId ? ingredient : identifyFood(ingredient, options)
   const entry = {
@@ -71,7 +78,8 @@ function createIngredientEntry(ingredient, options) {
     isTyped: false,
     packageSize: getPackageSize(ingredient, options.language),
   }
-  return addNameKey(entry, options.foodIndex)
+  const fruit = findCountedFruit(entry, options.foodIndex)
+  return addNameKey(fruit ? { ...entry, name: fruit.names.en[0], foodId: fruit.id } : entry, options.foodIndex)
 }
 
 function listUnscaledEntries(recipe, foodIndex) {

@@ -4,6 +4,8 @@ import { mapLanguages } from '../recipe/mapLanguages'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 
 export const APPROXIMATION = String.raw`(?:(?:about|around|roughly|approx\.?|approximately|ca\.|etwa|yaklasik) |~ ?)?`
+// Turkish divides by a number in the dative, without a noun: "8'e bölün", "sekize ayırın".
+export const DIVISION_ENDING = String.raw`['’]?y?[ae]\s(?:bol|ayir|kes)`
 // The dot of an abbreviation ends no clause.
 const CLAUSE_PUNCTUATION = String.raw`[,;:!?]|(?<!\b(?:ca|approx|oz|lb|tsp|tbsp|gr))\.`
 

@@ -12,6 +12,7 @@ function splitNouns(text) {
  * - sizePrefixes: a whole amount after one is a size ("I use a 7 quart").
  * - portions: an amount next to one is the size of each ("30 g balls").
  * - placements: a spoonful in the same clause fills one piece ("put 1 tbsp in the center").
+ * - fillingVerbs, wrappingVerbs: so does a spoonful in a sentence with one of each ("put 1 tbsp on a leaf and roll up").
  * - nonCounts: number words that count nothing without a unit ("an egg wash", "half the eggs").
  * - nonCountSuffixes: after the noun, they turn a number word into "both" ("iki biberi de").
  * - shapes, parts, servings: what a step divides a dish into. Any count of shapes scales, a large count of parts, and a
@@ -43,6 +44,8 @@ export const AMOUNT_VOCABULARIES = {
     placements: splitPhrases(`
       in the center, in the centre, in the middle, into the center, into the centre, into the middle, onto the center,
       onto the centre, in center, down the center, down the middle, drop by`),
+    fillingVerbs: splitPhrases('put, place, spoon, mound'),
+    wrappingVerbs: splitPhrases('roll up, roll it, fold over, fold in half, fold in the sides, seal, pinch the'),
     nonCounts: splitPhrases(`
       a, an, half, a half, one half, quarter, a quarter, one quarter, three quarters, one third, two thirds`),
     nonCountSuffixes: [],
@@ -61,7 +64,9 @@ export const AMOUNT_VOCABULARIES = {
     nonPieces: splitPhrases(`
       layers, strands, ropes, times, turns, folds, batches, additions, rows, sides, corners, halves, count, percent, day,
       days, weeks, months, years, degrees, ends, scoop, pans, cookie sheets, baking sheets`),
-    shapingVerbs: splitPhrases('divide, shape, form, pipe, portion, stamp, cut out, you should have, you should get'),
+    shapingVerbs: splitPhrases(
+      'divide, shape, form, pipe, portion, stamp, cut out, you should have, you should get, makes, yields, serves',
+    ),
     cuttingVerbs: splitPhrases('cut, slice, chop'),
     mixtures: splitPhrases('batter, dough, pastry, filling, mixture, stuffing'),
     partVerbs: splitPhrases('reserv, keep, aside, remove, save, stir, mix in, whisk, fold, add'),
@@ -88,6 +93,8 @@ export const AMOUNT_VOCABULARIES = {
     sizePrefixes: splitPhrases('eine, einen, einem'),
     portions: splitPhrases('schwere, Kugeln, Bällchen, Brötchen, Portionen, Stücke, Teiglinge, Gans, Truthahn'),
     placements: splitPhrases('in die Mitte, auf die Mitte, mittig'),
+    fillingVerbs: splitPhrases('geben, setzen, daraufgeben, daraufsetzen'),
+    wrappingVerbs: splitPhrases('zusammenklappen, zuklappen, aufrollen, einrollen, einwickeln'),
     nonCounts: splitPhrases('ein, eine, einen, einem, einer, eines, halbe, halben, viertel, ein viertel, drei viertel'),
     nonCountSuffixes: [],
     shapes: splitNouns(`
@@ -128,6 +135,10 @@ export const AMOUNT_VOCABULARIES = {
     sizePrefixes: [],
     portions: splitPhrases('ağırlığında, büyüklüğünde, bezeler, parçalar'),
     placements: splitPhrases('ortasına, ortalarına'),
+    fillingVerbs: splitPhrases('koy, yerleştir'),
+    wrappingVerbs: splitPhrases(
+      'sarın, sarıp, saralım, katlayın, katlayıp, katlayalım, koyup kapatın, koyup kapatalım',
+    ),
     nonCounts: ['bir'],
     nonCountSuffixes: ['de', 'da'],
     shapes: splitNouns('beze, top, köfte, şiş, somun'),
@@ -136,7 +147,7 @@ export const AMOUNT_VOCABULARIES = {
     nonPieces: splitPhrases(
       'kat, kata, kez, kere, defa, sefer, seferde, parti, partide, sıra, gün, günlük, aylık, kaşıkla',
     ),
-    shapingVerbs: splitPhrases('böl, şekillendir, şekil ver, elde'),
+    shapingVerbs: splitPhrases('böl, şekillendir, şekil ver, elde, çıkıyor, çıktı, çıkacak'),
     cuttingVerbs: splitPhrases('kes, doğra, böl'),
     mixtures: splitPhrases('hamur, harç, harc, karışım'),
     partVerbs: splitPhrases('ayır, sakla, karıştır, ekle'),

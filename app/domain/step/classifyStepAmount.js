@@ -13,6 +13,8 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   // "# each salt and pepper", "je # Salz und Pfeffer"
   foodList: `(?:${words.distributives} #|# ${words.distributives})([a-z ]+?)(?:,|${words.conjunctions})(${nextWord}{1,2})`,
   placement: words.placements,
+  fillingVerb: `\\b${phrases.fillingVerbs}`,
+  wrappingVerbAfter: `^[^.]*${words.wrappingVerbs}`,
   mixtureAfter: `^(?: of)?${nextWord}? ${nouns.mixtures}`,
   partVerb: `\\b${phrases.partVerbs}`,
   identifierPrefix: `${words.identifierPrefixes} $`,
@@ -40,7 +42,8 @@ function exceedsHalfOfRows({ quantity }, rows) {
 function isPortionOfMixture(amount, rows, language) {
   const patterns = PATTERNS[language]
   const clause = getClause(amount, language)
-  if (isSpoonful(amount) && patterns.placement.test(clause)) return true
+  const isWrapped = patterns.fillingVerb.test(clause) && patterns.wrappingVerbAfter.test(amount.textAfter)
+  if (isSpoonful(amount) && (isWrapped || patterns.placement.test(clause))) return true
 
   const namesMixture = rows.length === 0 && patterns.mixtureAfter.test(amount.textAfter)
   return namesMixture && getMetricAmount(amount) <= MAX_MIXTURE_PORTION && !patterns.partVerb.test(clause)

@@ -4,7 +4,7 @@ import { MIN_AMOUNT } from '../quantity/roundAmount'
 import { findFoldedMatches, getMatchContext, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { findUnit, UNIT_SOURCE } from '../quantity/unitLookup'
 import { mapLanguages } from '../recipe/mapLanguages'
-import { compilePatterns } from './amountContext'
+import { compilePatterns, DIVISION_ENDING } from './amountContext'
 
 // A Turkish possessive ending on a unit's full name: "100 gramını".
 const POSSESSIVE_ENDING = String.raw`(?<=[a-z]{4})(?=(?:s?i)?ni\b)`
@@ -19,7 +19,7 @@ const MAX_AMOUNT = 1_000_000
 
 function compileNumberPattern(language) {
   const { amountWordSource, additionSource } = NUMBER_WORDS[language]
-  const number = String.raw`${amountWordSource}(?=\s)|${NUMBER_SOURCE}`
+  const number = String.raw`${amountWordSource}(?=\s|${DIVISION_ENDING})|${NUMBER_SOURCE}`
   const parts = [
     String.raw`(?<![a-z\d])(?=\S)(?<number>${number})(?:\s(?<addition>${additionSource})(?=\s))?`,
     `(?:${RANGE_SEPARATOR_SOURCE}(?<maxNumber>${number}))?`,

@@ -1,6 +1,7 @@
 import { findDurations } from '../duration/findDurations'
 import { sortSpans } from '../quantity/textScanning'
 import { findMeasure } from '../quantity/unitLookup'
+import { isPlainCount } from '../quantity/units'
 import { findMatches } from '../text/findMatches'
 import { foldText } from '../text/foldText'
 import { APPROXIMATION, compilePatterns } from './amountContext'
@@ -47,7 +48,7 @@ function locateNoun(text, { end, noun, textBefore }, language) {
 /** Returns the span for a result of `findAmounts` that has been classified with a role other than 'fixed'. */
 export function createAmountSpan(text, amount, language) {
   const { start, numberEnd, quantity, role, keepsUnitSystem = false } = amount
-  const end = role === 'pieces' || (quantity.unit === 'piece' && !quantity.unitLabel) ? numberEnd : amount.end
+  const end = role === 'pieces' || isPlainCount(quantity) ? numberEnd : amount.end
   const noun = amount.noun ? locateNoun(text, { ...amount, end }, language) : null
   if (role === 'pieces') return { type: 'pieces', start, end, quantity: { ...quantity, unitLabel: null }, noun }
   return { type: 'amount', start, end, quantity, isScaled: role === 'total', keepsUnitSystem, noun }

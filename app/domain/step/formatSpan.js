@@ -5,7 +5,13 @@ import { getPanSize } from '../quantity/pans'
 import { roundToStep } from '../quantity/roundAmount'
 import { convertSize, formatSize, SYSTEMS_BY_SIZE_UNIT } from '../quantity/sizes'
 import { getOwnUnitSystem } from '../quantity/units'
-import { inflectEnglishArticle, inflectNoun, inflectTurkishEnding } from './inflection'
+import {
+  inflectEnglishArticle,
+  inflectNoun,
+  inflectTurkishDative,
+  inflectTurkishEnding,
+  removeGermanArticle,
+} from './inflection'
 
 // Each formatter returns { text, unit, isScaled, quantity? }, or null when the span stays as written.
 
@@ -18,10 +24,10 @@ function formatChangedQuantity(writtenQuantity, sourceQuantity, options) {
   return { text, unit: quantity.unit, quantity }
 }
 
-function formatAmountSpan({ quantity, isScaled, keepsUnitSystem }, options) {
+function formatAmountSpan({ quantity, sourceQuantity = quantity, isScaled, keepsUnitSystem }, options) {
   const ratio = isScaled ? options.ratio : 1
-  const unitSystem = keepsUnitSystem ? getOwnUnitSystem(quantity.unit) : options.unitSystem
-  const result = formatChangedQuantity(quantity, quantity, { ratio, unitSystem, language: options.language })
+  const unitSystem = keepsUnitSystem ? getOwnUnitSystem(sourceQuantity.unit) : options.unitSystem
+  const result = formatChangedQuantity(quantity, sourceQuantity, { ratio, unitSystem, language: options.language })
   return result && { ...result, isScaled: ratio !== 1 }
 }
 
@@ -60,8 +66,12 @@ const FORMATTERS_BY_TYPE = {
 const VOLUME_SUFFIX = /( \([^)]*\))?$/
 
 /** Returns { end, text } for a `result` that must fit what follows its `span` in `sourceText`. */
-function joinFollowingText(sourceText, { type, end }, { text, unit }, language) {
-  const ending = language === 'tr' && inflectTurkishEnding(sourceText, end, unit)
+function joinFollowingText(sourceText, { type, end }, { text, unit, quantity }, language) {
+  const ending =
+    language === 'tr' &&
+    (type === 'pieces'
+      ? inflectTurkishDative(sourceText, end, quantity.amount)
+      : inflectTurkishEnding(sourceText, end, unit))
   if (ending) return { end: end + ending.length, text: text.replace(VOLUME_SUFFIX, `${ending.text}$1`) }
   // "26er Springform" becomes "20-cm-Springform".
   if (type === 'size' && ' -'.includes(sourceText[end - 1])) return { end, text: `${text}-` }
@@ -85,9 +95,11 @@ export function formatSpan(sourceText, span, options) {
   if (!result) return []
 
   const { language } = options
+  const nounReplacement = replaceNoun(sourceText, span, result, options)
   return [
+    language === 'de' && nounReplacement && removeGermanArticle(sourceText, span.start),
     language === 'en' && result.unit && inflectEnglishArticle(sourceText, span.start, result.text),
     { start: span.start, ...joinFollowingText(sourceText, span, result, language), isScaled: result.isScaled },
-    replaceNoun(sourceText, span, result, options),
+    nounReplacement,
   ].filter(Boolean)
 }

@@ -11,12 +11,17 @@ const NOUN_FORMS_BY_WORD = mapLanguages(language => {
 // A German plural with another ending takes "n" in the dative: "mit 2 Eiern".
 const INVARIABLE_PLURAL = /[nsaiou]$|eigelb$|eiweiss$/
 
+function findNounForms(foldedWord, language, foodIndex) {
+  const forms =
+    NOUN_FORMS_BY_WORD[language].get(foldedWord) ?? foodIndex.findFoodByExactName(foldedWord, language)?.names[language]
+  return forms?.some(form => foldText(form) === foldedWord) ? forms : null
+}
+
 /** Returns the singular or plural of the noun `word`, or `word` if its forms are unknown. */
 export function inflectNoun(word, { isSingular, isDative, language, foodIndex }) {
-  const foldedWord = foldText(word)
-  const forms =
-    NOUN_FORMS_BY_WORD[language].get(foldedWord) ?? foodIndex.findFoodByExactName(word, language)?.names[language]
-  if (!forms?.some(form => foldText(form) === foldedWord)) return word
+  const findForms = candidate => findNounForms(foldText(candidate), language, foodIndex)
+  const forms = findForms(word) ?? (isDative && findForms(word.replace(/n$/, '')))
+  if (!forms) return word
 
   const [singular, plural = singular] = forms
   if (isSingular) return singular
@@ -32,6 +37,25 @@ export function inflectEnglishArticle(text, offset, numberText) {
   if (!match) return null
   const end = offset - 1
   return { start: end - match[1].length, end, text: NUMBER_WITH_VOWEL_SOUND.test(numberText) ? 'n' : '' }
+}
+
+const GERMAN_PLURAL_ARTICLE = /(?<!\p{L})(?:die|den) $/iu
+
+/** Returns the replacement that removes a German plural article before `offset`, or null. The noun's gender is unknown. */
+export function removeGermanArticle(text, offset) {
+  const [article] = GERMAN_PLURAL_ARTICLE.exec(text.slice(Math.max(0, offset - ' die '.length), offset)) ?? []
+  return article ? { start: offset - article.length, end: offset, text: '' } : null
+}
+
+// Indexed by digit. The last spoken word of a number decides its ending: "on altıya", "otuza", "yüze".
+const TURKISH_DATIVES = { ones: ' e ye e e e ya ye e a'.split(' '), tens: 'e a ye a a ye a e e a'.split(' ') }
+const TURKISH_DATIVE = /^['’]?y?[ae](?= )/i
+
+/** Returns { length, text }: the length of the Turkish dative at `offset`, and its form after `count`. Null if none. */
+export function inflectTurkishDative(text, offset, count) {
+  const [writtenEnding] = TURKISH_DATIVE.exec(text.slice(offset)) ?? []
+  const ending = TURKISH_DATIVES.ones[count % 10] || TURKISH_DATIVES.tens[(count % 100) / 10]
+  return writtenEnding ? { length: writtenEnding.length, text: `'${ending}` } : null
 }
 
 // A Turkish ending follows the sound of the spoken unit: "gramlık", "onsluk", "inçlik".

@@ -121,9 +121,11 @@ export function findCountedIngredients({ textBefore, textAfter, textAfterNumber 
   }
 
   const words = splitLeadingWords(textAfter)
-  const rows = countedRows.filter(row => findCountedNoun(words, row, language))
-  const noun = rows.length > 0 ? findCountedNoun(words, rows[0], language) : eggAfter.exec(textAfter)?.[1]
-  return noun ? { rows, noun } : null
+  const rowNouns = countedRows.map(row => findCountedNoun(words, row, language))
+  const nouns = [...rowNouns, eggAfter.exec(textAfter)?.[1]].filter(Boolean)
+  // The last of adjacent nouns is the counted one: "2 egg whites" are not 2 eggs.
+  const noun = words.find((word, index) => nouns.includes(word) && !nouns.includes(words[index + 1]))
+  return noun ? { rows: countedRows.filter((_, index) => rowNouns[index]), noun } : null
 }
 
 /** Returns the ingredients that the folded `textAfter` a unit names, directly or after modifiers: " of warm milk". */

@@ -1,5 +1,5 @@
 import { foldText } from '../text/foldText'
-import { compilePatterns, getClause } from './amountContext'
+import { compilePatterns, DIVISION_ENDING, getClause } from './amountContext'
 import { mentionsIngredient } from './ingredientMentions'
 
 // "Divide into 2 parts" and "3 pieces" are layers or strands, unless the recipe yields that many.
@@ -8,14 +8,16 @@ const MIN_PART_COUNT = 4
 const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   pieceNoun: `^${nextWord}{0,3}? (?:(?<shape>${nouns.shapes})|(?<part>${nouns.parts})|(?<serving>${nouns.servings}))`,
   distributiveBefore: `${words.distributives}(?! ${words.distributiveExceptions}| of (?:the )?#).*#`,
+  // A verb without an object has that of the clause before it: "roll out each ball and cut into 8 wedges".
+  distributiveObject: `${words.distributives}(?! ${words.distributiveExceptions})[^.;]*${words.conjunctions} (?:${words.cuttingVerbs} )?(?:${words.resultPrefixes} )?$`,
   nonPieceAfter: [
-    String.raw`^[^ .,;]|^ ?[%x×]\W`,
+    String.raw`^(?!${DIVISION_ENDING})[^ .,;]|^ ?[%x×]\W`,
     `^${nextWord}{0,3} ${words.nonPieces}`,
     `^${nextWord}? ${words.distributives}`,
     `^${nextWord}{0,4} ${words.repetitions}(?! ${words.distributiveExceptions})`,
   ].join('|'),
   cuttingVerb: `\\b${phrases.cuttingVerbs}`,
-  shapingVerb: `\\b${phrases.shapingVerbs}`,
+  shapingVerb: `\\b${phrases.shapingVerbs}|#${DIVISION_ENDING}`,
   mixture: nouns.mixtures,
 }))
 
@@ -36,9 +38,10 @@ export function findPieceNoun(amount, language) {
 /** Returns whether `amount` counts the pieces of the dish: "roll into 8 balls", not "cut each apple into 8 wedges". */
 export function isPieceCount(amount, context) {
   const { language, baseYield } = context
-  const { distributiveBefore, nonPieceAfter, cuttingVerb, shapingVerb, mixture } = PATTERNS[language]
+  const { distributiveBefore, distributiveObject, nonPieceAfter, cuttingVerb, shapingVerb, mixture } =
+    PATTERNS[language]
   const count = amount.quantity.amount
-  if (count < 2 || !Number.isInteger(count)) return false
+  if (count < 2 || !Number.isInteger(count) || distributiveObject.test(amount.textBefore)) return false
 
   const clause = getClause(amount, language)
   if (distributiveBefore.test(clause) || nonPieceAfter.test(amount.textAfterNumber)) return false

@@ -1,8 +1,5 @@
-import { createFoodIndex } from '../../../app/domain/food/createFoodIndex'
 import { getIngredientName } from '../../../app/domain/food/getIngredientName'
-import { SAMPLE_FOODS } from './sampleFoods'
-
-const foodIndex = createFoodIndex(SAMPLE_FOODS)
+import { foodIndex } from '../../support/recipeBuilders'
 
 test.each([
   ['Ei', 'egg', { amount: 3 }, 'de', 'Eier'],
@@ -15,7 +12,13 @@ test.each([
   ['yumurta', 'egg', { amount: 3 }, 'tr', 'yumurta'],
   ['Ei', 'egg', { amount: 3 }, 'en', 'Eier'],
   ['Eggs', 'egg', { amount: 2 }, 'en', 'Eggs'],
-  ['large egg', 'egg', { amount: 3 }, 'en', 'large egg'],
+  ['large egg', 'egg', { amount: 3 }, 'en', 'large eggs'],
+  ['chopped onion', 'onion', { amount: 2, unit: 'cup' }, 'en', 'chopped onion'],
+  ['kleine Zwiebeln', 'onion', { amount: 1 }, 'de', 'kleine Zwiebel'],
+  ['Bio-Ei', 'egg', { amount: 2 }, 'de', 'Bio-Eier'],
+  ['großes Ei', 'egg', { amount: 2 }, 'de', 'großes Ei'],
+  ['Äpfel', 'apple', { amount: 1 }, 'de', 'Apfel'],
+  ['Apfel', 'apple', { amount: 2 }, 'de', 'Äpfel'],
   ['quince', null, { amount: 3 }, 'en', 'quince'],
 ])('%p (%s) with %j in %s reads %p', (text, foodId, quantity, language, expectedName) => {
   const ingredient = { name: { en: text, tr: text, de: text }, foodId }

@@ -65,6 +65,14 @@ test.each(['6 oz', '6 to 8 oz', 'about 6 ounces', '6 oz/170 g'])('4 (%s) fillets
   expect(formatLine(`4 (${size}) fillets`, { unitSystem: 'imperial' })).toBe(`8 fillets (${size} each)`)
 })
 
+test.each([
+  ['200g/7oz feta', 'imperial', '14.1 oz feta (400 g)'],
+  ['½ cup (120 ml) milk', 'metric', '240 ml milk (1 cup)'],
+  ['½ cup (115 g) butter', 'metric', '240 ml butter (230 g)'],
+])('%j × 2 in %s does not give one unit twice', (line, unitSystem, expected) => {
+  expect(formatLine(line, { unitSystem })).toBe(expected)
+})
+
 test('a note converts its lengths and the amounts of other foods', () => {
   const text = formatLine('200 g leeks or 100 g onions, in 5 mm rings', { ratio: 1, unitSystem: 'imperial' })
 

@@ -13,7 +13,7 @@ const INGREDIENT_LINES = {
     '1 tsp salt',
     'pepper',
   ],
-  de: ['3 Eier', '1 TL Salz', '1 TL Pfeffer', '1 Pck. Backpulver'],
+  de: ['3 Eier', '2 Äpfel', '1 TL Salz', '1 TL Pfeffer', '1 Pck. Backpulver'],
   tr: ['3 yumurta', '2 su bardağı süt'],
 }
 
@@ -63,6 +63,7 @@ test.each([
   ['en', 'Set aside 3 tbsp of the batter.', 'Set aside 6 tbsp of the batter.'],
   ['tr', 'Yumurtaların 2 tanesini ayırın.', 'Yumurtaların 4 tanesini ayırın.'],
   ['tr', 'Unun 100 gramını ayırın.', "Unun 200 g'ını ayırın."],
+  ['en', 'Brush with 2 tbsp butter and roll up.', 'Brush with 4 tbsp butter and roll up.'],
 ])('%s × 2: %s', (language, text, expected) => {
   expect(scaleText(text, { ratio: 2, language })).toBe(expected)
 })
@@ -117,6 +118,15 @@ test.each([
   ['de', 'Die Eier in 4 Scheiben schneiden.'],
   ['tr', 'Her birine 1 yemek kaşığı harç koyun.'],
   ['tr', "400 g'lık konserveyi 2 litrelik tencereye boşaltın."],
+  ['en', 'Place 1 tbsp rice on a leaf and roll up.'],
+  ['de', '1 TL Marmelade daraufgeben und zusammenklappen.'],
+  ['tr', 'Geniş kısmına 1 yemek kaşığı peynir koyup sarın.'],
+  ['tr', "Yumurtaları 4'e bölün."],
+  ['tr', "Her bezeyi 4'e kesin."],
+  ['tr', "Her bezeyi açın ve 4'e kesin."],
+  ['en', 'Roll out each ball and cut into 8 wedges.'],
+  ['tr', 'Hamuru ikiye bölün.'],
+  ['tr', "Fırını 200'e ayarlayın."],
 ])('%s × 2 stays: %s', (language, text) => {
   expect(scaleText(text, { ratio: 2, language })).toBe(text)
 })
@@ -139,6 +149,9 @@ test.each([
   ['de', 'Mit 2 Eiern verrühren.', 0.5, 'Mit 1 Ei verrühren.'],
   ['de', 'Mit 1 Ei verrühren.', 2, 'Mit 2 Eiern verrühren.'],
   ['tr', '1 yumurta kırın.', 3, '3 yumurta kırın.'],
+  ['en', 'Whip 2 egg whites.', 0.5, 'Whip 1 egg white.'],
+  ['de', 'Mit 2 Äpfeln belegen.', 0.5, 'Mit 1 Apfel belegen.'],
+  ['de', 'Die 2 Eier trennen.', 0.5, '1 Ei trennen.'],
 ])('a counted food follows its number in %s: %s', (language, text, ratio, expected) => {
   expect(scaleText(text, { ratio, language })).toBe(expected)
 })
@@ -157,6 +170,12 @@ test.each([
   ['de', 'Den Teig in 6 gleich große Stücke teilen.', 2, 'Den Teig in 12 gleich große Stücke teilen.'],
   ['tr', 'Hamuru on bezeye ayırın.', 2, 'Hamuru 20 bezeye ayırın.'],
   ['tr', 'Hamuru 6 eşit parçaya bölüp her birini açın.', 2, 'Hamuru 12 eşit parçaya bölüp her birini açın.'],
+  ['en', 'Shape into a dozen balls.', 2, 'Shape into 24 balls.'],
+  ['en', 'Makes 24 truffles.', 0.5, 'Makes 12 truffles.'],
+  ['tr', "Hamuru 8'e bölün.", 2, "Hamuru 16'ya bölün."],
+  ['tr', 'Hamuru 6’ya ayırın.', 5, "Hamuru 30'a ayırın."],
+  ['tr', 'Hamuru sekize bölün.', 1.5, "Hamuru 12'ye bölün."],
+  ['tr', '20 adet poğaça çıkıyor.', 2, '40 adet poğaça çıkıyor.'],
 ])('a count of pieces scales in whole numbers in %s: %s × %d', (language, text, ratio, expected) => {
   expect(scaleText(text, { ratio, language })).toBe(expected)
 })
