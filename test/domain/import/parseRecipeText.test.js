@@ -148,6 +148,8 @@ test.each([
     ['500g mince', '1 onion, finely chopped', '2 cloves garlic'],
   ],
   ['2 lemons, 1 juiced, 1 sliced\n1 onion, about 200 g', ['2 lemons, 1 juiced, 1 sliced', '1 onion, about 200 g']],
+  ['1 cup flour, plus 2 tbsp for dusting\n1 egg', ['1 cup flour, plus 2 tbsp for dusting', '1 egg']],
+  ['20 g Hefe, oder 7 g Trockenhefe\n1 Ei', ['20 g Hefe, oder 7 g Trockenhefe', '1 Ei']],
 ])('%j gives its ingredient lines', (text, expectedLines) => {
   expect(parseRecipeText(text).ingredients.map(ingredient => ingredient.sourceLine)).toEqual(expectedLines)
 })

@@ -1,4 +1,5 @@
 import { foldText } from '../../text/foldText'
+import { FURTHER_AMOUNT_SOURCES } from '../ingredientLine/quantityPatterns'
 import { classifyLine } from '../line/classifyLine'
 import { endsWithAbbreviation, isModifierPhrase } from '../line/lineShapes'
 import { readLine } from '../line/readLines'
@@ -17,6 +18,7 @@ const SENTENCE_BOUNDARY = /(?<=\D[.!?]) | (?=\d\. \p{Lu})/u
 const AND = buildVocabularySource('listConjunctions')
 // ", ", ", and " and " and ", outside parentheses
 const ITEM_SEPARATOR = new RegExp(String.raw`((?<!\d)[,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
+const FURTHER_AMOUNT = new RegExp(`^(?:${Object.values(FURTHER_AMOUNT_SOURCES).join('|')})`)
 
 // What stands before the amounts of "2 eggs 1 cup flour + 1 cup milk"
 const AMOUNT_BOUNDARY = /(?<=[^\s\d:,;(–-]{2}) (?:[+/|–-] )?(?=[\d¼-¾])/g
@@ -26,7 +28,7 @@ function insertCommas(text) {
   return !/[,;] |\(/.test(text) && text.match(AMOUNT_BOUNDARY)?.length > 1 ? text.replace(AMOUNT_BOUNDARY, ', ') : text
 }
 
-// "finely chopped", "for frying" and "about 200 g" describe the item before them.
+// "finely chopped", "for frying", "about 200 g" and "plus 1 tbsp" describe the item before them.
 function isRemark(item) {
   const { purposeWords, valuePrefixes } = PHRASES
   const [firstWord] = item.words
@@ -34,6 +36,7 @@ function isRemark(item) {
     ['instruction', 'amount'].includes(item.kind) ||
     purposeWords.hasWord(firstWord) ||
     valuePrefixes.hasWord(firstWord) ||
+    FURTHER_AMOUNT.test(foldText(item.text)) ||
     isModifierPhrase(item)
   )
 }
