@@ -20,6 +20,7 @@ const CHANNELS = [
   { id: 'timer-vibration-v2', nameKey: 'vibration', chime: false, haptics: true },
   { id: 'timer-silent-v1', nameKey: 'silent', chime: false, haptics: false },
 ]
+export const REMINDER_CHANNEL_ID = 'meal-reminder-v1'
 const RETIRED_CHANNEL_IDS = ['timer-chime-vibration-v1', 'timer-chime-v1', 'timer-vibration-v1']
 
 function createChannel({ id, chime, haptics }, name) {
@@ -37,6 +38,12 @@ function createChannel({ id, chime, haptics }, name) {
 export async function createChannels(channelNames) {
   if (Platform.OS !== 'android') return
   await Promise.all(CHANNELS.map(channel => createChannel(channel, channelNames[channel.nameKey])))
+  // Without `sound`, a channel plays the system's notification tone at the notification volume.
+  await setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+    name: channelNames.reminders,
+    importance: AndroidImportance.HIGH,
+    enableVibrate: true,
+  })
   await Promise.all(RETIRED_CHANNEL_IDS.map(id => deleteNotificationChannelAsync(id)))
 }
 

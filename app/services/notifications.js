@@ -1,16 +1,19 @@
 import * as Notifications from 'expo-notifications'
+import { getReminderMealId } from '../domain/timeline/reminderIds'
 import { isInForeground } from './foregroundState'
-import { createChannels, getAlertContent, getChannelId } from './notificationChannels'
+import { createChannels, getAlertContent, getChannelId, REMINDER_CHANNEL_ID } from './notificationChannels'
 import { toPermissionState } from './toPermissionState'
 
 const CATEGORY_ID = 'timer'
 const ADD_MINUTE_ACTION_ID = 'addMinute'
 const MIN_TRIGGER_DELAY_MS = 1000
 
-// The app plays its own chime in the foreground, and the library's default would add a second one. Android also
+const isReminder = notification => getReminderMealId(notification.request.identifier) !== null
+
+// The app plays a timer's chime in the foreground, and the library's default would add a second one. Android also
 // calls the handler for about 700 ms after the activity pauses, when the app has already stopped chiming.
-async function getNotificationBehavior() {
-  const shouldAlert = !isInForeground()
+async function getNotificationBehavior(notification) {
+  const shouldAlert = isReminder(notification) || !isInForeground()
   return {
     shouldShowBanner: shouldAlert,
     shouldShowList: shouldAlert,
@@ -72,6 +75,23 @@ async function scheduleNotification({ id, endsAt, title, body, chime, haptics })
   })
 }
 
+async function scheduleReminder({ id, triggerAtMs, title, body }) {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: getTriggerTime(triggerAtMs),
+      channelId: REMINDER_CHANNEL_ID,
+    },
+  })
+}
+
+async function dismissReminders() {
+  const reminders = (await Notifications.getPresentedNotificationsAsync()).filter(isReminder)
+  await Promise.all(reminders.map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)))
+}
+
 async function getScheduledIds() {
   const requests = await Notifications.getAllScheduledNotificationsAsync()
   return requests.map(request => request.identifier)
@@ -82,12 +102,12 @@ export function createNotifications() {
   let lastResponseKey = null
 
   function deliverResponse({ actionIdentifier, notification }, listener) {
-    const timerId = notification.request.identifier
-    const responseKey = [timerId, notification.date, actionIdentifier].join()
+    const notificationId = notification.request.identifier
+    const responseKey = [notificationId, notification.date, actionIdentifier].join()
     Notifications.clearLastNotificationResponse()
     if (responseKey === lastResponseKey) return
     lastResponseKey = responseKey
-    listener({ timerId, action: actionIdentifier === ADD_MINUTE_ACTION_ID ? 'addMinute' : 'open' })
+    listener({ notificationId, action: actionIdentifier === ADD_MINUTE_ACTION_ID ? 'addMinute' : 'open' })
   }
 
   function subscribeToResponses(listener) {
@@ -105,6 +125,8 @@ export function createNotifications() {
     requestExactAlarmPermission,
     configureNotifications,
     scheduleNotification,
+    scheduleReminder,
+    dismissReminders,
     cancelNotification: id => Notifications.cancelScheduledNotificationAsync(id),
     dismissNotification: id => Notifications.dismissNotificationAsync(id),
     getScheduledIds,

@@ -10,6 +10,9 @@ import { ImportStore } from './import/ImportStore'
 import { BrowseStore } from './library/BrowseStore'
 import { LibraryStore } from './library/LibraryStore'
 import { SearchIndexStore } from './library/SearchIndexStore'
+import { ClockStore } from './plan/ClockStore'
+import { MealStore } from './plan/MealStore'
+import { PlanStore } from './plan/PlanStore'
 import { AnnotationStore } from './recipe/AnnotationStore'
 import { CatalogStore } from './recipe/CatalogStore'
 import { HistoryStore } from './recipe/HistoryStore'
@@ -54,10 +57,22 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const importer = new ImportStore({ services, database, messages, editor })
   const transfer = new TransferStore({ services, database, i18n, foodIndex, messages, settings, photos, recipes })
 
-  const notifications = new NotificationStore({ services, database, messages, device, timers })
+  const clock = new ClockStore({ services, device })
+  const plan = new PlanStore({ services, database, i18n, messages, clock, recipes, history, sessions, shopping })
+  const meals = new MealStore({ database, i18n, foodIndex, messages, settings, clock, recipes, sessions, timers, plan })
+
+  const notifications = new NotificationStore({ services, database, messages, device, timers, meals })
   const alarm = new AlarmStore({ services, i18n, settings, device, timers, notifications })
   const countdown = new CountdownStore({ device, timers })
-  const notificationScheduler = new NotificationScheduler({ services, i18n, settings, device, timers, notifications })
+  const notificationScheduler = new NotificationScheduler({
+    services,
+    i18n,
+    settings,
+    device,
+    timers,
+    meals,
+    notifications,
+  })
   const liveActivityPublisher = new LiveActivityPublisher({ services, i18n, settings, device, timers })
   const cover = new CoverStore({ layout, timers })
   const voice = new VoiceStore({ services, i18n, messages, settings, device, sessions, recipes, timers, alarm, cover })
@@ -83,6 +98,9 @@ function constructStores({ services, database, i18n, foodIndex }) {
     editor,
     importer,
     transfer,
+    clock,
+    plan,
+    meals,
     notifications,
     alarm,
     countdown,

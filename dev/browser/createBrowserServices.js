@@ -45,6 +45,10 @@ export function createBrowserServices() {
     readCatalogSeed,
     device: {
       ...device,
+      getCalendar: () =>
+        navigator.language === 'en-US'
+          ? { firstWeekday: 0, uses24HourClock: false }
+          : { firstWeekday: 1, uses24HourClock: true },
       shareText: text => setStringAsync(text),
       openSystemSettings: doNothing,
       subscribeToUncaughtErrors,

@@ -9,7 +9,7 @@ export function createFakeNotifications(initialPermissions) {
 
   function getPendingRequests() {
     for (const request of requestsById.values()) {
-      if (request.endsAt > Date.now()) continue
+      if ((request.endsAt ?? request.triggerAtMs) > Date.now()) continue
       requestsById.delete(request.id)
       deliveredRequestsById.set(request.id, request)
     }
@@ -22,6 +22,12 @@ export function createFakeNotifications(initialPermissions) {
     requestExactAlarmPermission: async () => (permissions.exactAlarms = 'granted'),
     configureNotifications: async () => {},
     scheduleNotification: async request => getPendingRequests().set(request.id, request),
+    scheduleReminder: async request => getPendingRequests().set(request.id, request),
+    async dismissReminders() {
+      getPendingRequests()
+      for (const { id, triggerAtMs } of deliveredRequestsById.values())
+        if (triggerAtMs) deliveredRequestsById.delete(id)
+    },
     cancelNotification: async id => getPendingRequests().delete(id),
     dismissNotification: async id => deliveredRequestsById.delete(id),
     getScheduledIds: async () => [...getPendingRequests().keys()],

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { applyProgress } from '../../app/domain/timeline/applyProgress'
 import { scheduleMeal } from '../../app/domain/timeline/scheduleMeal'

@@ -33,14 +33,14 @@ test.each([
 
   emitResponse(buildResponse(actionIdentifier))
 
-  expect(listener.mock.calls).toEqual([[{ timerId: 't1', action }]])
+  expect(listener.mock.calls).toEqual([[{ notificationId: 't1', action }]])
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1)
 })
 
 test('the launch response is delivered and cleared', () => {
   const { listener } = subscribeToResponses(buildResponse('addMinute'))
 
-  expect(listener.mock.calls).toEqual([[{ timerId: 't1', action: 'addMinute' }]])
+  expect(listener.mock.calls).toEqual([[{ notificationId: 't1', action: 'addMinute' }]])
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1)
 })
 

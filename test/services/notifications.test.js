@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import * as Notifications from 'expo-notifications'
 import { AppState, Platform } from 'react-native'
+import { createReminderId } from '../../app/domain/timeline/reminderIds'
 import { createNotifications } from '../../app/services/notifications'
 
 jest.mock('expo-notifications', () => ({
@@ -16,6 +17,7 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: jest.fn(),
   getExactAlarmPermissionsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestExactAlarmPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -27,8 +29,15 @@ jest.mock('expo-notifications', () => ({
 const NOW_MS = 1_000_000
 const VIBRATION = [0, ...new Array(22).fill([800, 450]).flat()]
 const TIMER = { id: 't1', endsAt: 1_060_000, title: 'Risotto', body: 'Step 2', chime: true, haptics: true }
+const REMINDER_ID = createReminderId('2027-01-16', 'step:1')
 const LABELS = {
-  channelNames: { chimeAndVibration: 'Both', chime: 'Chime', vibration: 'Vibration', silent: 'Silent' },
+  channelNames: {
+    chimeAndVibration: 'Both',
+    chime: 'Chime',
+    vibration: 'Vibration',
+    silent: 'Silent',
+    reminders: 'Meals',
+  },
   addMinuteLabel: '+1 min',
 }
 const notifications = createNotifications()
@@ -81,7 +90,7 @@ test.each([
   expect(trigger.date).toBe(expectedDate)
 })
 
-test('configureNotifications creates four alarm channels on Android and none on iOS', async () => {
+test('configureNotifications creates four alarm channels and one for reminders on Android and none on iOS', async () => {
   const alarm = {
     importance: 6,
     lockscreenVisibility: 1,
@@ -93,6 +102,7 @@ test('configureNotifications creates four alarm channels on Android and none on 
     ['timer-chime-v2', { ...alarm, name: 'Chime', sound: 'timer_alarm.wav', enableVibrate: false }],
     ['timer-vibration-v2', { ...alarm, name: 'Vibration', sound: null, ...vibration }],
     ['timer-silent-v1', { ...alarm, name: 'Silent', sound: null, enableVibrate: false }],
+    ['meal-reminder-v1', { name: 'Meals', importance: 6, enableVibrate: true }],
   ]
 
   await notifications.configureNotifications(LABELS)
@@ -117,12 +127,43 @@ test.each([
   AppState.currentState = appState
 
   const [handler] = Notifications.setNotificationHandler.mock.lastCall
-  expect(await handler.handleNotification()).toEqual({
+  expect(await handler.handleNotification({ request: { identifier: 't1' } })).toEqual({
     shouldShowBanner: shouldAlert,
     shouldShowList: shouldAlert,
     shouldPlaySound: shouldAlert,
     shouldSetBadge: false,
   })
+})
+
+test('scheduleReminder requests an ordinary notification with the default sound', async () => {
+  await notifications.scheduleReminder({ id: REMINDER_ID, triggerAtMs: 1_060_000, title: 'Soup', body: 'Chop' })
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: REMINDER_ID,
+    content: { title: 'Soup', body: 'Chop', sound: true },
+    trigger: { type: 'date', date: 1_060_000, channelId: 'meal-reminder-v1' },
+  })
+})
+
+test('the notification handler shows a reminder in the foreground', async () => {
+  await notifications.configureNotifications(LABELS)
+  AppState.currentState = 'active'
+
+  const [handler] = Notifications.setNotificationHandler.mock.lastCall
+  expect(await handler.handleNotification({ request: { identifier: REMINDER_ID } })).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  })
+})
+
+test('dismissReminders leaves the notifications of timers', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue(
+    ['t1', REMINDER_ID].map(identifier => ({ request: { identifier } })),
+  )
+
+  await notifications.dismissReminders()
+
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([[REMINDER_ID]])
 })
 
 test('cancelNotification removes only the scheduled notification', async () => {

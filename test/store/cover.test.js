@@ -115,7 +115,7 @@ describe('folded with two running timers', () => {
   })
 
   test('a notification shows its timer on the Cover Screen instead of in a sheet', () => {
-    stores.services.notifications.emitResponse({ timerId: stores.timers.visibleTimers[0].id, action: 'open' })
+    stores.services.notifications.emitResponse({ notificationId: stores.timers.visibleTimers[0].id, action: 'open' })
 
     expect([stores.cover.timer.label, stores.timers.openTimerId]).toEqual(['Later', null])
   })

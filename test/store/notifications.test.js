@@ -111,7 +111,7 @@ describe('a delivered notification', () => {
     const { stores, service, timerId } = await launchWithTimer()
     stores.services.device.setForeground(false)
     await advanceTime(70_000)
-    service.emitResponse({ timerId: service.getDeliveredRequests()[0].id, action })
+    service.emitResponse({ notificationId: service.getDeliveredRequests()[0].id, action })
     stores.services.device.setForeground(true)
     await advanceTime()
     return { stores, service, timerId }

@@ -1,5 +1,6 @@
 import { cookedDateEntity, favoriteEntity, noteEntity, photoEntity, ratingEntity, tagEntity } from './annotations'
 import { cookSessionEntity } from './cookSession'
+import { mealEntity, planEntryEntity } from './plan'
 import { settingEntity } from './setting'
 import { SHOPPING_ENTITIES } from './shopping'
 import { timerEntity } from './timer'
@@ -15,5 +16,7 @@ export const ENTITIES = [
   cookedDateEntity,
   cookSessionEntity,
   timerEntity,
+  planEntryEntity,
+  mealEntity,
   ...Object.values(SHOPPING_ENTITIES),
 ]

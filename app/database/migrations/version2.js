@@ -1,3 +1,4 @@
+import { CREATE_PLAN_TABLES } from './version2Plan'
 import { migrateShoppingRecords, migrateShoppingTables } from './version2Shopping'
 
 const ADD_RECIPE_FIELDS = `
@@ -110,6 +111,7 @@ export async function migrateDatabase(transaction) {
   await transaction.execAsync(ADD_RECIPE_FIELDS)
   await transaction.execAsync(ADD_AMOUNT_SPANS)
   await transaction.execAsync(CREATE_ANNOTATION_TABLES)
+  await transaction.execAsync(CREATE_PLAN_TABLES)
   await transaction.execAsync(REBUILD_COOK_SESSIONS)
   await transaction.execAsync(ADD_TIMER_FIELDS)
   await transaction.execAsync(getResetImportTimesSql('favorite') + getResetImportTimesSql('note'))

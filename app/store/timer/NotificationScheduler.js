@@ -5,14 +5,16 @@ import { excludeRecords } from '../../domain/records/recordLists'
 import { formatTimerLabel } from '../../i18n/formatters'
 import { callOptionalService } from '../core/callOptionalService'
 
-/** Keeps exactly one notification scheduled per running timer. */
+const isTimerRequest = request => 'endsAt' in request
+
+/** Keeps exactly one notification scheduled per running timer and per coming reminder. */
 export class NotificationScheduler {
   #requestsById = new Map()
   #enqueueTask = createTaskQueue()
   #dependencies
 
-  constructor({ services, i18n, settings, device, timers, notifications }) {
-    this.#dependencies = { service: services.notifications, i18n, settings, device, timers, notifications }
+  constructor({ services, i18n, settings, device, timers, meals, notifications }) {
+    this.#dependencies = { service: services.notifications, i18n, settings, device, timers, meals, notifications }
   }
 
   startEffects() {
@@ -32,6 +34,12 @@ export class NotificationScheduler {
       reaction(
         () => [device.foregroundSinceMs, notifications.permissions],
         () => this.#enqueueCall(() => this.#reconcileNotifications({ reschedulesAll: true })),
+      ),
+      // Android limits the notifications that an app shows, so those of past reminders must not accumulate.
+      reaction(
+        () => device.isInForeground,
+        () => device.isInForeground && this.#enqueueCall(() => service.dismissReminders()),
+        { fireImmediately: true },
       ),
       reaction(
         () => timers.doneTimers,
@@ -57,10 +65,11 @@ export class NotificationScheduler {
     return { channelNames: t('notifications.channels', { returnObjects: true }), addMinuteLabel: t('timers.addMinute') }
   }
 
+  /** Timers come first, so that they are also scheduled first. */
   #createRequests() {
-    const { settings, timers } = this.#dependencies
+    const { settings, timers, meals } = this.#dependencies
     const t = this.#getTranslator()
-    return timers.runningTimers.map(timer => ({
+    const timerRequests = timers.runningTimers.map(timer => ({
       id: timer.id,
       endsAt: timer.endsAt,
       title: formatTimerLabel(timer, { t, language: settings.language }),
@@ -68,6 +77,7 @@ export class NotificationScheduler {
       chime: settings.values.chime,
       haptics: settings.values.haptics,
     }))
+    return [...timerRequests, ...meals.reminders]
   }
 
   async #reconcileNotifications({ reschedulesAll = false } = {}) {
@@ -81,15 +91,18 @@ export class NotificationScheduler {
       if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancelNotification(id))
     }
     // In the background an overdue timer is still running, and scheduling it again would alert a second time.
-    const pendingRequests = requests.filter(({ endsAt }) => endsAt > Date.now())
+    const pendingRequests = requests.filter(request => (request.endsAt ?? request.triggerAtMs) > Date.now())
     for (const request of pendingRequests) {
       const isCurrent =
         scheduledIds.includes(request.id) && compareStructural(previousRequestsById.get(request.id), request)
       await callOptionalService(async () => {
-        if (reschedulesAll || !isCurrent) await service.scheduleNotification(request)
+        const methodName = isTimerRequest(request) ? 'scheduleNotification' : 'scheduleReminder'
+        if (reschedulesAll || !isCurrent) await service[methodName](request)
         this.#requestsById.set(request.id, request)
       })
     }
-    notifications.setSchedulingFailed(this.#requestsById.size < pendingRequests.length)
+    notifications.setSchedulingFailed(
+      pendingRequests.filter(isTimerRequest).some(({ id }) => !this.#requestsById.has(id)),
+    )
   }
 }

@@ -1,5 +1,6 @@
 import { observableStruct, reaction, runInAction } from 'mobx'
 
+import { getReminderMealId } from '../../domain/timeline/reminderIds'
 import { callOptionalService, subscribeToOptionalService } from '../core/callOptionalService'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 import { persistProperty } from '../core/PersistedValue'
@@ -11,8 +12,8 @@ export class NotificationStore {
   #hasExplainedPermission
   #dependencies
 
-  constructor({ services, database, messages, device, timers }) {
-    this.#dependencies = { services, messages, device, timers }
+  constructor({ services, database, messages, device, timers, meals }) {
+    this.#dependencies = { services, messages, device, timers, meals }
     this.#hasExplainedPermission = persistProperty({ database, messages }, 'hasExplainedNotifications', {
       revertsOnFailure: false,
     })
@@ -79,7 +80,13 @@ export class NotificationStore {
     }
   }
 
-  handleResponse({ timerId, action }) {
+  handleResponse({ notificationId, action }) {
+    const mealId = getReminderMealId(notificationId)
+    if (mealId) this.#dependencies.meals.openTimeline(mealId)
+    else this.#handleTimerResponse(notificationId, action)
+  }
+
+  #handleTimerResponse(timerId, action) {
     const { services, timers } = this.#dependencies
     // Android keeps a notification after a tap on its action button.
     callOptionalService(() => services.notifications.dismissNotification(timerId))

@@ -1,0 +1,21 @@
+import { autorun } from 'mobx'
+import { useEffect } from 'react'
+
+import { useAppStores } from '../context/AppContext'
+
+/** Opens the screen that a reminder or the Cover Screen asks for. Both are outside the navigator. */
+export function useRequestedRoute(navigationRef) {
+  const { cover, meals } = useAppStores()
+
+  useEffect(
+    () =>
+      autorun(() => {
+        const route = meals.requestedRoute
+        if (route === null) return
+        meals.requestRoute(null)
+        if (cover.isVisible) cover.openApp()
+        navigationRef.navigate(route.name, route.params, { pop: true })
+      }),
+    [cover, meals, navigationRef],
+  )
+}
