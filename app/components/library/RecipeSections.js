@@ -12,7 +12,7 @@ import RecipeCarousel from './RecipeCarousel'
 
 const FAVORITE_CRITERIA = { isFavorite: true }
 const USER_RECIPE_CRITERIA = { isUserRecipe: true, sortOrder: 'newest' }
-const COOKED_CRITERIA = { sortOrder: 'lastCooked' }
+const COOKED_CRITERIA = { isCooked: true, sortOrder: 'lastCooked' }
 
 export const Ideas = observer(function Ideas() {
   const { t } = useTranslation()
