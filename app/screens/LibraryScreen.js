@@ -53,10 +53,10 @@ function LibraryScreen({ navigation }) {
         <FilterChip filterName='isQuick' />
         <Chip icon='dice-5-outline' label={t('library.surpriseMe')} onPress={showSurprise} />
         <FiltersChip onShowResults={showResults} />
+        <ListShortcuts onShowResults={showResults} />
       </View>
       <ActiveFilters />
       <CatalogStatus />
-      <ListShortcuts onShowResults={showResults} />
       <ReviewPrompt />
       <CookingCarousel />
       <Ideas />

@@ -31,7 +31,7 @@ function RatingControl({ recipeId, isRemovable = false }) {
       </View>
       {isRemovable && rating !== null && (
         <IconButton
-          icon='close'
+          icon='star-off-outline'
           tone='secondaryText'
           label={t('review.removeRating')}
           onPress={() => annotations.removeRating(recipeId)}

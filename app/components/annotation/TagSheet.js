@@ -138,10 +138,13 @@ export default function TagSheet({ recipeId, onClose }) {
   const { t } = useTranslation()
   const { tags } = useAppStores()
   const formRef = useRef(null)
+  const [hasSaveFailed, setSaveFailed] = useState(false)
   const [editedName, setEditedName] = useState(null)
 
+  // After a failed save the sheet stays open once, so that a full disk cannot trap the user in it.
   async function dismissSheet() {
-    if (await formRef.current.saveText()) onClose()
+    if ((await formRef.current.saveText()) || hasSaveFailed) onClose()
+    else setSaveFailed(true)
   }
 
   async function startEditing(name) {

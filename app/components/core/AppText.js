@@ -9,21 +9,27 @@ const MAX_FONT_SCALES = { display: 1.4, title: 1.5, digits: 1.4 }
 const DEFAULT_MAX_FONT_SCALE = 2
 const HYPHENATED_VARIANTS = ['display', 'title', 'subtitle']
 
-function getHyphenationProps(variant, text) {
-  if (typeof text !== 'string' || !HYPHENATED_VARIANTS.includes(variant)) return null
+function getHyphenationProps(text) {
+  if (typeof text !== 'string') return null
   const children = hyphenateText(text)
   // Android ignores soft hyphens at its default frequency.
   return children === text ? null : { children, 'aria-label': text, android_hyphenationFrequency: 'normal' }
 }
 
-export default function AppText({ variant = 'body', tone = 'text', style, ...textProps }) {
+export default function AppText({
+  variant = 'body',
+  tone = 'text',
+  isHyphenated = HYPHENATED_VARIANTS.includes(variant),
+  style,
+  ...textProps
+}) {
   const palette = usePalette()
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[styles[variant], { color: palette[tone] }, style]}
       {...textProps}
-      {...getHyphenationProps(variant, textProps.children)}
+      {...(isHyphenated && getHyphenationProps(textProps.children))}
     />
   )
 }

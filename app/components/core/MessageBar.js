@@ -59,7 +59,7 @@ function MessageBar() {
               {message.caption}
             </AppText>
           )}
-          <AppText>{message.text}</AppText>
+          <AppText isHyphenated>{message.text}</AppText>
         </View>
         {message.onUndo && (
           <AppButton variant='link' label={t('common.undo')} onPress={handleUndo} style={styles.undo} />

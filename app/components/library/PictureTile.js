@@ -1,23 +1,35 @@
 import { StyleSheet } from 'react-native'
 
+import { joinCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
 import RecipePicture from './RecipePicture'
 
 export const MAX_TILE_FONT_SCALE = 1.4
 
-/** The picture of `recipe` above a title, a caption and `children`. */
-export default function PictureTile({ recipe, size, title, caption, onPress, children }) {
+const SPACE_AFTER_NUMBER = /(\d) /g
+
+/** The picture of `recipe` above a title, a caption and an optional `notice`. */
+export default function PictureTile({ recipe, size, title, caption, notice, onPress }) {
   return (
-    <Touchable aria-label={title} accessibilityHint={caption} onPress={onPress} style={{ width: size }}>
+    <Touchable
+      aria-label={title}
+      accessibilityHint={joinCaption([caption, notice])}
+      onPress={onPress}
+      style={{ width: size }}
+    >
       <RecipePicture recipe={recipe} size={size} />
       <AppText variant='subtitle' numberOfLines={3} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} style={styles.title}>
         {title}
       </AppText>
-      <AppText variant='caption' tone='secondaryText'>
-        {caption}
+      <AppText variant='caption' tone='secondaryText' maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+        {caption.replace(SPACE_AFTER_NUMBER, '$1\u00a0')}
       </AppText>
-      {children}
+      {notice && (
+        <AppText variant='caption' tone='accent'>
+          {notice}
+        </AppText>
+      )}
     </Touchable>
   )
 }

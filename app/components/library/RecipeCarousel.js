@@ -8,7 +8,7 @@ import { formatRecipeCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
 import CardCarousel from './CardCarousel'
-import ContainsNotice from './ContainsNotice'
+import { useContainsText } from './ContainsNotice'
 import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
 
 const MAX_TILE_COUNT = 10
@@ -16,9 +16,24 @@ const MAX_TILE_SIZE = 176
 // On a phone, part of the third tile shows that the row scrolls.
 const TILE_WIDTH_FRACTION = 0.385
 
+const RecipeTile = observer(function RecipeTile({ summary, size, caption }) {
+  const navigation = useNavigation()
+  const { language } = useAppStores().settings
+  return (
+    <PictureTile
+      recipe={summary}
+      size={size}
+      title={summary.title[language]}
+      caption={caption}
+      notice={useContainsText(summary)}
+      onPress={() => navigation.navigate('RecipeDetail', { recipeId: summary.id })}
+    />
+  )
+})
+
 /** "See all" opens the results for `criteria`. Without `summaries`, it shows `emptyText` or else nothing. */
 function RecipeCarousel({ title, summaries, emptyText, criteria, formatCaption = formatRecipeCaption }) {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const navigation = useNavigation()
   const { fontScale } = useWindowDimensions()
   const { width } = useAppStores().layout.windowSize
@@ -42,16 +57,7 @@ function RecipeCarousel({ title, summaries, emptyText, criteria, formatCaption =
       cardWidth={size}
       onAction={criteria && (() => navigation.navigate('SearchResults', criteria))}
       renderCard={summary => (
-        <PictureTile
-          key={summary.id}
-          recipe={summary}
-          size={size}
-          title={summary.title[i18n.language]}
-          caption={formatCaption(summary, t)}
-          onPress={() => navigation.navigate('RecipeDetail', { recipeId: summary.id })}
-        >
-          <ContainsNotice summary={summary} />
-        </PictureTile>
+        <RecipeTile key={summary.id} summary={summary} size={size} caption={formatCaption(summary, t)} />
       )}
     />
   )

@@ -1,13 +1,10 @@
 // Each section observes its own list, so that a change to one list does not re-render the whole Library.
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { formatDate, formatRecipeCount, joinCaption } from '../../i18n/formatters'
-import { MIN_TARGET_SIZE } from '../../style/tokens'
-import AppButton from '../core/AppButton'
-import ButtonRow from '../core/ButtonRow'
+import Chip from '../core/Chip'
 import RecipeCarousel from './RecipeCarousel'
 
 const FAVORITE_CRITERIA = { isFavorite: true }
@@ -64,31 +61,24 @@ export const UserRecipes = observer(function UserRecipes() {
   )
 })
 
-/** Buttons to My Recipes and Favorites for the top of the Library. An empty list has none. */
+/** Chips that lead to My Recipes and Favorites for the top of the Library. An empty list has none. */
 export const ListShortcuts = observer(function ListShortcuts({ onShowResults }) {
   const { t, i18n } = useTranslation()
   const { userSummaries, favoriteSummaries } = useAppStores().library
-  if (userSummaries.length + favoriteSummaries.length === 0) return null
 
   const renderShortcut = (label, icon, { length }, criteria) =>
     length > 0 && (
-      <AppButton
-        variant='tonal'
+      <Chip
         icon={icon}
         label={label}
         aria-label={joinCaption([label, formatRecipeCount(length, { t, language: i18n.language })])}
         onPress={() => onShowResults(criteria)}
-        style={styles.shortcut}
       />
     )
   return (
-    <ButtonRow>
+    <>
       {renderShortcut(t('library.myRecipes'), 'notebook-outline', userSummaries, USER_RECIPE_CRITERIA)}
       {renderShortcut(t('library.favorites'), 'heart-outline', favoriteSummaries, FAVORITE_CRITERIA)}
-    </ButtonRow>
+    </>
   )
-})
-
-const styles = StyleSheet.create({
-  shortcut: { minHeight: MIN_TARGET_SIZE },
 })

@@ -20,7 +20,7 @@ function IngredientRow({ recipe, ingredient, onPressAmount }) {
   const isOnHand = sessions.getSession(recipe.id).onHandIngredientId === ingredient.id
 
   return (
-    <View style={[styles.row, { borderColor: palette.border }]}>
+    <View testID='ingredient-row' style={[styles.row, { borderColor: palette.border }]}>
       {ingredient.amount === null ? (
         <View style={styles.amountTarget} />
       ) : (
