@@ -6,12 +6,16 @@ import AppText from '../core/AppText'
 import IconButton from '../core/IconButton'
 import Material from '../core/Material'
 
+const LinenMaterial = props => <Material kind='linen' {...props} />
+
 /** A `field` stands in for the title. `actions` go at the end of that line, and `children` below it. */
 export default function ScreenHeader({ title, field, backIcon = 'arrow-left', onBack, actions, children }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  // A field has the color of linen.
+  const Background = field ? View : LinenMaterial
   return (
-    <Material kind='linen' style={{ paddingTop: insets.top }}>
+    <Background style={{ paddingTop: insets.top }}>
       <View style={styles.bar}>
         {onBack && <IconButton icon={backIcon} label={t('common.back')} onPress={onBack} />}
         <View style={styles.title}>
@@ -25,7 +29,7 @@ export default function ScreenHeader({ title, field, backIcon = 'arrow-left', on
         {actions}
       </View>
       {children}
-    </Material>
+    </Background>
   )
 }
 

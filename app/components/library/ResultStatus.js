@@ -40,6 +40,7 @@ export const ResultHeader = observer(function ResultHeader({ list }) {
   const { collection } = list
   const corrections = useComputed(() => list.results.corrections)
   const hasCount = useComputed(() => list.results.recipeCount + list.results.hiddenCount > 0)
+  const hasRows = useComputed(() => list.results.recipeCount > 0)
   const joinWords = key => corrections.map(correction => correction[key]).join(', ')
 
   return (
@@ -61,7 +62,7 @@ export const ResultHeader = observer(function ResultHeader({ list }) {
       {hasCount && (
         <View style={styles.countRow}>
           <ResultCount list={list} />
-          <SortButton list={list} />
+          {hasRows && <SortButton list={list} />}
         </View>
       )}
     </View>

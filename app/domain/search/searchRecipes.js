@@ -85,14 +85,18 @@ export function searchRecipes(searchIndex, query) {
   return { sections, corrections: bestQuery.corrections, foodCount, listUsedFoods }
 }
 
-/** Returns the foods of the dictionary that match `query`: whole words first, and then the most used. */
+/** Returns the foods of the dictionary that match `query`: whole words first, then the most used, and products last. */
 export function searchFoods(searchIndex, query) {
   const words = splitTokens(query).flatMap(token => token.word || [])
   if (words.length === 0) return []
 
   const matches = [...getLevelsByEntry(matchPhrase(searchIndex, words.slice(0, MAX_TOKEN_COUNT)))]
     .filter(([entry]) => entry.food)
-    .map(([{ food, recipeIndexes }, level]) => ({ food, level, useCount: recipeIndexes.length }))
+    .map(([{ food, field, recipeIndexes }, level]) => ({
+      food,
+      level,
+      useCount: field === 'product' ? 0 : recipeIndexes.length,
+    }))
     .sort((first, second) => second.level - first.level || second.useCount - first.useCount)
   const minLevel = matches[0]?.level === LEVELS.word ? LEVELS.start : LEVELS.part
   return [...new Set(matches.filter(match => match.level >= minLevel).map(match => match.food))]
