@@ -13,19 +13,19 @@ test('a backup file carries a pasted recipe to another install', async ({ app, p
   await app.pressButton('common.save')
   await app.pressButton('recipe.addToList')
   await app.pressButton('common.back')
-  await app.selectTab('Settings')
+  await app.pressButton('settings.title')
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('transfer.backup.label')])
 
   const otherApp = new AppDriver(await browser.newPage(), 'en')
   await otherApp.launchApp()
-  await otherApp.selectTab('Settings')
+  await otherApp.pressButton('settings.title')
   const [fileChooser] = await Promise.all([
     otherApp.page.waitForEvent('filechooser'),
     otherApp.pressButton('transfer.restore.label'),
   ])
   await fileChooser.setFiles(await download.path())
   await otherApp.pressButton('common.ok')
-  await otherApp.selectTab('Library')
+  await otherApp.pressButton('common.back')
 
   await expect(otherApp.findControl('button', 'Lemon Barley Soup')).toBeVisible()
 })

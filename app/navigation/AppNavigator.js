@@ -9,16 +9,19 @@ import AboutScreen from '../screens/AboutScreen'
 import CookModeScreen from '../screens/CookModeScreen'
 import ImportScreen from '../screens/ImportScreen'
 import LibraryScreen from '../screens/LibraryScreen'
+import PlanScreen from '../screens/PlanScreen'
 import RecipeDetailScreen from '../screens/RecipeDetailScreen'
 import RecipeEditorScreen from '../screens/RecipeEditorScreen'
 import SearchResultsScreen from '../screens/SearchResultsScreen'
 import SettingsScreen from '../screens/SettingsScreen'
 import ShoppingListScreen from '../screens/ShoppingListScreen'
+import TimelineScreen from '../screens/TimelineScreen'
 import TimersPanelScreen from '../screens/TimersPanelScreen'
 import TimersScreen from '../screens/TimersScreen'
 import { createNavigationTheme } from '../style/libraryThemes'
 import FloatingTabBar from './FloatingTabBar'
 import { useMessageDismissal } from './useMessageDismissal'
+import { useRequestedRoute } from './useRequestedRoute'
 import { useTimersLink } from './useTimersLink'
 
 const Stack = createNativeStackNavigator()
@@ -35,9 +38,9 @@ function TabScreens() {
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={tabBarProps => <FloatingTabBar {...tabBarProps} />}>
       <Tab.Screen name='Library' component={LibraryScreen} />
+      <Tab.Screen name='Plan' component={PlanScreen} />
       <Tab.Screen name='Shopping' component={ShoppingListScreen} />
       <Tab.Screen name='Timers' component={TimersScreen} />
-      <Tab.Screen name='Settings' component={SettingsScreen} />
     </Tab.Navigator>
   )
 }
@@ -48,6 +51,7 @@ function AppNavigator() {
   const navigationRef = useNavigationContainerRef()
   const handleNavigation = useMessageDismissal(navigationRef)
   useTimersLink(navigationRef)
+  useRequestedRoute(navigationRef)
 
   return (
     <NavigationContainer
@@ -61,6 +65,8 @@ function AppNavigator() {
         <Stack.Screen name='Tabs' component={TabScreens} />
         <Stack.Screen name='SearchResults' component={SearchResultsScreen} />
         <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />
+        <Stack.Screen name='Timeline' component={TimelineScreen} />
+        <Stack.Screen name='Settings' component={SettingsScreen} />
         <Stack.Screen name='About' component={AboutScreen} />
         <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
           <Stack.Screen name='CookMode' component={CookModeScreen} />

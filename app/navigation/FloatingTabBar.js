@@ -28,9 +28,9 @@ import CreationMenu from './CreationMenu'
 
 const TAB_ICONS = {
   Library: 'book-open-variant',
+  Plan: 'calendar-text-outline',
   Shopping: 'basket-outline',
   Timers: 'timer-outline',
-  Settings: 'cog-outline',
 }
 const CENTER_BUTTON_OVERHANG = 12
 const BACKDROP_FADE_HEIGHT = 16

@@ -14,7 +14,8 @@ export function useRequestedRoute(navigationRef) {
         if (route === null) return
         meals.requestRoute(null)
         if (cover.isVisible) cover.openApp()
-        navigationRef.navigate(route.name, route.params, { pop: true })
+        // A timeline opens on top of Cook Mode, which asks before it closes. Cook Mode is never opened twice.
+        navigationRef.navigate(route.name, route.params, { pop: route.name === 'CookMode' })
       }),
     [cover, meals, navigationRef],
   )

@@ -8,6 +8,7 @@ import IconButton from '../components/core/IconButton'
 import Material from '../components/core/Material'
 import CoverShoppingList from '../components/cover/CoverShoppingList'
 import CoverTimer from '../components/cover/CoverTimer'
+import DueNextLine from '../components/timeline/DueNextLine'
 import { useAppStores } from '../context/AppContext'
 import { useHardwareBack } from '../hooks/useHardwareBack'
 
@@ -40,6 +41,7 @@ function CoverScreen() {
       ) : (
         <CoverShoppingList openAppButton={openAppButton} />
       )}
+      <DueNextLine />
     </Material>
   )
 }

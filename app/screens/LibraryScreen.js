@@ -22,6 +22,8 @@ import FilterChip from '../components/library/FilterChip'
 import FiltersChip from '../components/library/FiltersChip'
 import { CookedRecently, Favorites, Ideas, ListShortcuts, UserRecipes } from '../components/library/RecipeSections'
 import TagCarousel from '../components/library/TagCarousel'
+import TodaysDishes from '../components/plan/TodaysDishes'
+import SettingsButton from '../components/settings/SettingsButton'
 import { useAppStores } from '../context/AppContext'
 import { chipRow } from '../style/tokens'
 
@@ -37,7 +39,9 @@ function LibraryScreen({ navigation }) {
 
   return (
     <TabScrollView contentStyle={styles.content}>
-      <SectionHeading variant='display' title='Simmerfold' />
+      <SectionHeading variant='display' title='Simmerfold'>
+        <SettingsButton />
+      </SectionHeading>
       <Touchable
         fill='surface'
         aria-label={t('library.search')}
@@ -59,6 +63,7 @@ function LibraryScreen({ navigation }) {
       <CatalogStatus />
       <ReviewPrompt />
       <CookingCarousel />
+      <TodaysDishes />
       <Ideas />
       <ChapterGrid onShowResults={showResults} />
       <Deferred>

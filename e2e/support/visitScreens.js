@@ -68,14 +68,15 @@ async function visitFirstLaunch(app, inspectScreen) {
 }
 
 async function visitSettings(app, inspectScreen) {
-  await app.selectTab('Settings')
+  await app.selectTab('Library')
+  await app.pressButton('settings.title')
   await inspectScreen('settings')
   await app.pressButton('voice.phrases')
   await inspectScreen('voice-phrases')
   await app.dismissSheet()
   await app.pressButton('about.title')
   await inspectScreen('about')
-  await app.pressButton('common.back')
+  await app.returnToLibrary()
 }
 
 async function visitRecipe(app, inspectScreen) {

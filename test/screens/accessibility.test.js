@@ -61,7 +61,7 @@ const FLOWS = {
     () => enterText('Recipe text', `${PORRIDGE_TEXT}\nShare this recipe`),
     () => pressButtons('Parse', '100 g oats', 'Options: Step 1', /removed line/),
   ],
-  'Settings and About': [() => selectTab('Settings'), () => pressButton('About')],
+  'Settings and About': [() => pressButton('Settings'), () => pressButton('About')],
 }
 
 function isControl({ type, props }) {

@@ -12,7 +12,6 @@ import {
   queryHeading,
   savePorridge,
   selectOption,
-  selectTab,
 } from '../support/userActions'
 
 const ARCHIVE_LABEL = 'Import recipes from a file'
@@ -21,7 +20,7 @@ let services
 
 async function renderSettings() {
   services = await renderApp()
-  await selectTab('Settings')
+  await pressButton('Settings')
 }
 
 async function pickFile(buttonLabel, file) {
@@ -34,7 +33,7 @@ beforeEach(renderSettings)
 test('switching the language translates the interface and the recipes', async () => {
   await selectOption('Language', 'Deutsch')
 
-  await selectTab('Rezepte')
+  await pressButton('Zurück')
   await pressButton('Suppen & Eintöpfe')
 
   expect(queryButton('Rote Linsensuppe')).toBeOnTheScreen()
@@ -44,7 +43,7 @@ test('a switch keeps its state across a restart', async () => {
   await pressControl('switch', 'Chime')
 
   await restartApp(services)
-  await selectTab('Settings')
+  await pressButton('Settings')
 
   expect(getLabels(screen.getAllByRole('switch', { checked: true }))).toEqual(['Haptics'])
 })
@@ -66,8 +65,10 @@ test('About shows the version, the privacy statement and the font licenses', asy
 
 describe('backup', () => {
   test('a saved backup restores a recipe on another device', async () => {
+    await pressButton('Back')
     await savePorridge()
     await pressButton('Back')
+    await pressButton('Settings')
     await pressButton('Save a backup')
     const [{ fileName, bytes }] = services.fileSystem.writtenFiles
     await screen.unmount()
@@ -77,7 +78,7 @@ describe('backup', () => {
 
     expect(screen.getByText('1 recipe added or updated.')).toBeOnTheScreen()
     await pressButton('OK')
-    await selectTab('Library')
+    await pressButton('Back')
     expect(queryButton('Plain Porridge')).toBeOnTheScreen()
   })
 

@@ -7,6 +7,7 @@ import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import Sheet from '../core/Sheet'
 import RecipePicker from '../library/RecipePicker'
+import CookModeMealRow from '../timeline/CookModeMealRow'
 
 /** `onAdd` receives a recipe id, and `onEnd` a recipe. */
 function DishSheet({ onAdd, onEnd, onDismiss }) {
@@ -28,6 +29,7 @@ function DishSheet({ onAdd, onEnd, onDismiss }) {
           />
         </View>
       ))}
+      <CookModeMealRow onOpen={onDismiss} />
       <RecipePicker label={t('cook.addDish')} excludedIds={sessions.cookingRecipeIds} onSelect={onAdd} />
     </Sheet>
   )

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { useComputed } from '../../hooks/useComputed'
 import { GUTTER, LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
 import FittedScrollView from '../layout/FittedScrollView'
+import DueNextLine from '../timeline/DueNextLine'
 import PrepRow from './PrepRow'
 
 function ChecklistLabel(textProps) {
@@ -19,16 +21,15 @@ function ChecklistLabel(textProps) {
 /** The current step's ingredients, then the others. With `onToggleExpanded`, the others show only if `isExpanded`. */
 function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpanded }) {
   const { t } = useTranslation()
-  const { windowSize, panes } = useAppStores().layout
+  const { layout, meals } = useAppStores()
+  const { windowSize, panes } = layout
   const step = recipe.steps[session.getStepIndex(recipe)]
   const stepIngredients = recipe.ingredients.filter(({ id }) => step.ingredientIds.includes(id))
   const otherIngredients = recipe.ingredients.filter(ingredient => !stepIngredients.includes(ingredient))
   const checkedCount = recipe.ingredients.filter(({ id }) => session.checkedIngredientIds.includes(id)).length
-  const progressText = (
-    <ChecklistLabel>
-      {t('cook.prepProgress', { checked: checkedCount, total: recipe.ingredients.length })}
-    </ChecklistLabel>
-  )
+  const progressText = t('cook.prepProgress', { checked: checkedCount, total: recipe.ingredients.length })
+  const dueProps = { recipeId: recipe.id, visibleStepId: step.id }
+  const hasDueEvent = useComputed(() => meals.findDueEvent(dueProps) !== null)
 
   const regularLayout = { columnCount, isCompact: false }
   const compactLayout = { columnCount: 2 * columnCount, isCompact: true }
@@ -54,7 +55,7 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
 
   const otherRows = (
     <>
-      {!onToggleExpanded && progressText}
+      {!onToggleExpanded && <ChecklistLabel>{progressText}</ChecklistLabel>}
       {onToggleExpanded && otherIngredients.length > 0 && (
         <ChecklistLabel role='heading'>{t('cook.otherSteps')}</ChecklistLabel>
       )}
@@ -73,12 +74,22 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
         footer={isExpanded && otherRows}
         style={styles.list}
       />
-      {onToggleExpanded && (
-        <Touchable aria-expanded={isExpanded} onPress={onToggleExpanded} style={styles.toggle}>
-          {progressText}
-          <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={24} />
-        </Touchable>
-      )}
+      <View style={(hasDueEvent || onToggleExpanded) && styles.footer}>
+        <DueNextLine {...dueProps} style={styles.fill} />
+        {onToggleExpanded && (
+          <Touchable
+            aria-label={progressText}
+            aria-expanded={isExpanded}
+            onPress={onToggleExpanded}
+            style={[styles.toggle, !hasDueEvent && styles.fill]}
+          >
+            <ChecklistLabel>
+              {hasDueEvent ? `${checkedCount}/${recipe.ingredients.length}` : progressText}
+            </ChecklistLabel>
+            <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={24} />
+          </Touchable>
+        )}
+      </View>
     </>
   )
 }
@@ -87,13 +98,13 @@ const styles = StyleSheet.create({
   list: { flexGrow: 1, flexShrink: 1 },
   heading: { flexShrink: 1, paddingVertical: 4 },
   rows: { flexDirection: 'row', flexWrap: 'wrap' },
+  footer: { flexDirection: 'row', gap: 12, marginBottom: -8, paddingHorizontal: GUTTER },
+  fill: { flex: 1 },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: LARGE_TARGET_SIZE,
-    marginBottom: -8,
-    paddingHorizontal: GUTTER,
   },
 })
 

@@ -8,6 +8,7 @@ import { usePalette } from '../../context/PaletteContext'
 import { getTint } from '../../style/palettes'
 import AppText from '../core/AppText'
 import IconButton from '../core/IconButton'
+import AddToPlanButton from '../plan/AddToPlanButton'
 import RecipeMenu from './RecipeMenu'
 
 function RecipeBar({ recipe, showsTitle, onBack, onDeleted }) {
@@ -27,6 +28,7 @@ function RecipeBar({ recipe, showsTitle, onBack, onDeleted }) {
           </AppText>
         )}
       </View>
+      <AddToPlanButton recipe={recipe} />
       <IconButton
         role='checkbox'
         aria-checked={isFavorite}
