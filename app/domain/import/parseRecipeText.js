@@ -12,26 +12,8 @@ import { buildContent } from './structure/buildContent'
 import { findRecipeCard, isWebPage } from './structure/findRecipeCard'
 
 // The limits bound the parse time. A long web page has about 1,300 lines.
-const MAX_LINE_COUNT = 2000
+const MAX_LINE_COUNT = 1500
 const MAX_INGREDIENT_COUNT = 200
-const PAGE_LAYOUT_STAGES = [joinTableCells, markBareStepNumbers]
-const NOTE_LAYOUT_STAGES = [splitInlineLists, repairScannedLines, joinContinuedLines, ...PAGE_LAYOUT_STAGES]
-
-const applyStages = (stages, lines) => stages.reduce((result, applyStage) => applyStage(result), lines)
-
-// On a web page the recipe is one card among menus, stories and comments.
-function locatePageRecipe(pageLines) {
-  const lines = applyStages(PAGE_LAYOUT_STAGES, pageLines)
-  const recipeLines = findRecipeCard(lines)
-  return { lines, recipeLines, titleLine: findPageTitleLine(lines, recipeLines), unusedMetadataRole: 'removed' }
-}
-
-// All of a note, a message or a scanned page is the recipe.
-function locateNoteRecipe(noteLines) {
-  const lines = applyStages(NOTE_LAYOUT_STAGES, noteLines)
-  const titleLine = findNoteTitleLine(lines)
-  return { lines, recipeLines: lines.filter(line => line !== titleLine), titleLine, unusedMetadataRole: 'note' }
-}
 
 /**
  * Extracts the recipe from any `text` in any of the three languages. Returns
@@ -41,8 +23,13 @@ function locateNoteRecipe(noteLines) {
  */
 export function parseRecipeText(text) {
   const { lines: inputLines, excessTexts } = readLines(text, MAX_LINE_COUNT)
-  const locateRecipe = isWebPage(inputLines) ? locatePageRecipe : locateNoteRecipe
-  const { lines, recipeLines, titleLine, unusedMetadataRole } = locateRecipe(inputLines)
+  // On a web page the recipe is one card among menus, stories and comments. All of a note or a scan is the recipe.
+  const isPage = isWebPage(inputLines)
+  const unwrappedLines = isPage ? inputLines : joinContinuedLines(repairScannedLines(splitInlineLists(inputLines)))
+  const lines = markBareStepNumbers(joinTableCells(unwrappedLines))
+  const cardLines = isPage ? findRecipeCard(lines) : lines
+  const titleLine = isPage ? findPageTitleLine(lines, cardLines) : findNoteTitleLine(lines)
+  const recipeLines = cardLines.filter(line => line !== titleLine)
   const language = detectLanguage(recipeLines)
   const rolesByLine = assignRoles(recipeLines)
   const { yieldLine, timeLine, ...metadata } = readMetadata(lines, rolesByLine, language)
@@ -52,7 +39,8 @@ export function parseRecipeText(text) {
     if (role !== 'heading' && [titleLine, yieldLine, timeLine].includes(line)) return 'used'
     // A page can repeat its title above each section.
     if (line.text === titleLine?.text && line.kind === 'phrase' && nextLine?.kind === 'stepHeading') return 'removed'
-    return role === 'metadata' ? unusedMetadataRole : role
+    if (role === 'metadata') return isPage ? 'removed' : 'note'
+    return role
   }
 
   const finalRoles = new Map(lines.map((line, index) => [line, getFinalRole(line, lines[index + 1])]))

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check'
 
+import { parseRecipeLists } from '../../../app/domain/import/parseRecipeLists'
 import { parseRecipeText } from '../../../app/domain/import/parseRecipeText'
 import { foldText } from '../../../app/domain/text/foldText'
 import { expectPositiveOrNull, expectValidIngredient, PROPERTY_OPTIONS, recipeLikeText } from './parserProperties'
@@ -142,6 +143,8 @@ test.each([
   ['Das brauchts\nMenge\tZutaten\n1 kg\tKartoffeln\n2 dl\tRahm', ['1 kg Kartoffeln', '2 dl Rahm']],
   ['Ingredients\nDeselect All\nTwo 8-ounce steaks\nSalt', ['Two 8-ounce steaks', 'Salt']],
   ['Für den Salat brauchst du 2 Gurken, 1 Becher Joghurt, Dill.', ['2 Gurken', '1 Becher Joghurt', 'Dill']],
+  ['1 lt süt 1 bardak şeker 2 kaşık nişasta', ['1 lt süt', '1 bardak şeker', '2 kaşık nişasta']],
+  ['1/2 cup oats + 1/2 cup milk + 1 tsp honey', ['1/2 cup oats', '1/2 cup milk', '1 tsp honey']],
   ['400 g Mehl, 4 Eier, 150 ml Wasser, Salz', ['400 g Mehl', '4 Eier', '150 ml Wasser', 'Salz']],
   [
     '500g mince, 1 onion, finely chopped, 2 cloves garlic',
@@ -161,7 +164,10 @@ test.each([
   ['Stir *gently*. [photo:1]\nServe with [recipe:Garlic Bread].', ['Stir gently.', 'Serve with Garlic Bread.']],
   ['Serve hot 👩‍🍳❤️‍🔥', ['Serve hot 👩‍🍳❤️‍🔥']],
   ['1. 4 Eier\n2. 300 g Mehl dazu', ['4 Eier', '300 g Mehl dazu']],
-  ['Teig rühren.\nNährwerte pro Stück: 300 kcal | 9 g E | 8 g F | 40 g KH\nReste kühlen.', ['Teig rühren.']],
+  [
+    'Teig rühren.\nNährwerte pro Stück: 300 kcal | 9 g E | 8 g F | 40 g KH\nReste kühlen.',
+    ['Teig rühren.', 'Reste kühlen.'],
+  ],
   [
     'Gut rühren. Mehl zugeben.\nMilch zugießen.\nGut rühren.',
     ['Gut rühren. Mehl zugeben.', 'Milch zugießen.', 'Gut rühren.'],
@@ -175,6 +181,10 @@ test.each([
 test.each([
   ['title: Waffeln', { title: 'Waffeln' }],
   ['Hier das Rezept für Waffeln', { title: 'Waffeln' }],
+  ['Waffle recipe for beginners', { title: 'Waffle recipe for beginners' }],
+  ['Waffeln.', { title: 'Waffeln' }],
+  ['also für die Waffeln brauchst du:', { title: 'Waffeln' }],
+  ['Waffle için malzemeler', { title: 'Waffle' }],
   ['Waffeln (10 Stück)', { title: 'Waffeln', baseYield: 10, yieldUnit: 'piece' }],
 ])('the first line %j gives %j', (firstLine, expectedFields) => {
   expect(parseRecipeText(`${firstLine}\n2 Eier\n100 g Mehl\nAlles verrühren.`)).toMatchObject(expectedFields)
@@ -192,6 +202,19 @@ test('a one-paragraph recipe gives its title, ingredients and steps', () => {
     ingredients: [{ name: 'onion' }, { name: 'carrots' }, { amount: 1, unit: 'l', name: 'stock' }],
     steps: [{ text: 'Fry the onion.' }, { text: 'Simmer for 20 minutes.' }],
   })
+})
+
+test('the replies in a chat are no steps', () => {
+  const messages = ['Ben: dal?', 'Mum: 1 cup lentils', 'Mum: 3 cups water', 'Mum: boil 20 min', 'Ben: you are the best']
+  const text = messages.map(message => `[12/03/26, 18:04] ${message}`).join('\n')
+
+  expect(parseRecipeText(text).steps).toEqual([{ text: 'boil 20 min' }])
+})
+
+test('a line that ends with a colon names a group in a separate ingredient list', () => {
+  const { ingredients } = parseRecipeLists({ ingredientText: 'für den Braten:\n1 kg Rind', stepText: '' })
+
+  expect(ingredients).toMatchObject([{ name: 'Rind', group: 'für den Braten' }])
 })
 
 test('a price is no part of an ingredient', () => {

@@ -8,6 +8,8 @@ const TABLE_WINDOW = 12
 const NAME_FIRST_TABLE = /(?<![na])(?:p[na]){2,}(?![nap])/g
 // One amount and its name, or a whole column of amounts and then their names, as text recognition gives them.
 const AMOUNTS_BEFORE_NAMES = /(?<![na])([na]+)(p+)/g
+// "200", "g" and "Mehl"
+const AMOUNT_BEFORE_TWO_CELLS = /[na](?=.p)/g
 
 // "n" is a bare integer, "a" another amount, "p" a phrase that can be a name, and "-" any other line.
 function getCellCode({ kind, text, marker }) {
@@ -32,17 +34,13 @@ function joinPairs(lines, pairs) {
   return joinedLines.filter(Boolean)
 }
 
-function findUnitPairs(lines) {
-  const precedesUnit = ({ kind, words }, index) =>
-    kind === 'amount' &&
-    words.length === 0 &&
-    lines[index + 2]?.kind === 'phrase' &&
-    isUnitOnly(lines[index + 1].foldedText)
-  return lines.flatMap((line, index) => (precedesUnit(line, index) ? [[index, index + 1]] : []))
+function findUnitPairs(codes, lines) {
+  return findMatches(codes, AMOUNT_BEFORE_TWO_CELLS)
+    .filter(({ index }) => lines[index].words.length === 0 && isUnitOnly(lines[index + 1].foldedText))
+    .map(({ index }) => [index, index + 1])
 }
 
-function findNameFirstPairs(lines) {
-  const codes = lines.map(getCellCode).join('')
+function findNameFirstPairs(codes) {
   return findMatches(codes, NAME_FIRST_TABLE)
     .filter(({ 0: table, index }) => isInTable(codes, index + table.length - 1))
     .flatMap(({ 0: table, index }) =>
@@ -50,8 +48,7 @@ function findNameFirstPairs(lines) {
     )
 }
 
-function findAmountFirstPairs(lines) {
-  const codes = lines.map(getCellCode).join('')
+function findAmountFirstPairs(codes) {
   return findMatches(codes, AMOUNTS_BEFORE_NAMES).flatMap(({ 1: amounts, 2: names, index }) => {
     const nameIndex = index + amounts.length
     if (!isInTable(codes, nameIndex)) return []
@@ -63,5 +60,8 @@ function findAmountFirstPairs(lines) {
 /** Joins each amount that stands on a line of its own with its unit and its name. */
 export function joinTableCells(lines) {
   const pairFinders = [findUnitPairs, findNameFirstPairs, findAmountFirstPairs]
-  return pairFinders.reduce((result, findPairs) => joinPairs(result, findPairs(result)), lines)
+  return pairFinders.reduce(
+    (result, findPairs) => joinPairs(result, findPairs(result.map(getCellCode).join(''), result)),
+    lines,
+  )
 }

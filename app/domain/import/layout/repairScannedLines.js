@@ -1,108 +1,118 @@
 import { classifyLine } from '../line/classifyLine'
-import { startsWithUnit } from '../line/lineShapes'
+import { hasCookingVerb, hasFinalVerb } from '../line/hasCommand'
+import { UNIT } from '../line/lineShapes'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
-import { endsMidPhrase } from './joinLines'
-import { joinWrappedLines, MIN_COLUMN_WIDTH } from './joinWrappedLines'
+import { endsMidPhrase, joinLines } from './joinLines'
 
-const MAX_COLUMN_WIDTH = 130
-const SHORT_LINE_RATIO = 0.75
-const MIN_INTERLEAVED_LINES = 2
-const INNER_SENTENCE_END = /[a-z]{4}[.!?] [a-z]/
-const PAGE_NUMBER = /^\d{2,3}$/
-const PAGE_HEADER = /^(?:\d{2,3} [^\d]{3,30}|[^\d]{3,30} \d{2,3})$/
+const COLUMN_WIDTHS = { min: 24, max: 130 }
+// Letters differ in width, so the full lines of one column differ in length.
+const LINE_RATIOS = { short: 0.75, full: 0.85 }
+const WIDTH_WINDOW = 3
+const TEXT_KINDS = ['phrase', 'sentence', 'instruction']
 const LIST_KINDS = ['ingredient', 'amount', 'ingredientHeading']
-const MISREAD_AMOUNTS = [
-  { pattern: /^[Il|] /, replacement: '1 ' },
-  { pattern: /^[YV]2 /, replacement: '½ ' },
-  { pattern: /^[YV]4 /, replacement: '¼ ' },
-]
-// "1 l Milch" is often read as "11 Milch".
-const MISREAD_LITER = /^(\d(?:[.,/]\d)?) ?[1|I] /
-const LIQUID = new RegExp(`${buildVocabularySource('liquids')}$`)
+const PAGE_NUMBER = /^\d{2,3}$/
+// "48 Soups", "Soups 49"
+const PAGE_HEADER = /^(?:\d{2,3} \D{3,30}|\D{3,30} \d{2,3})$/
+// "I cup", "Y2 tsp", "V4 tsp"
+const MISREAD_AMOUNT = new RegExp(`^(?:[Il|]|[YV]([24]))(?= ${UNIT} )`, 'i')
+// "11 Milch" for "1 l Milch"
+const MISREAD_LITER = new RegExp(String.raw`^(\d(?:[.,/]\d)?) ?[1|i] (?=.*${buildVocabularySource('liquids')}$)`)
 
-const isUnfinishedText = line => ['phrase', 'instruction'].includes(line?.kind) && !line.endsSentence && !line.marker
+const isUnfinishedText = line =>
+  TEXT_KINDS.includes(line?.kind) && !line.endsSentence && line.text.length >= COLUMN_WIDTHS.min
 
+// An ingredient between two lines of one sentence
 function interruptsSentence(line, index, lines) {
-  const previousLine = lines[index - 1]
-  if (line.kind !== 'ingredient' || line.endsSentence || !isUnfinishedText(previousLine)) return false
-  if (previousLine.text.length < MIN_COLUMN_WIDTH || !lines[index + 1]?.endsSentence) return false
-  return line.text.length < SHORT_LINE_RATIO * previousLine.text.length
+  if (line.kind !== 'ingredient' || !isUnfinishedText(lines[index - 1]) || !lines[index + 1]?.endsSentence) return false
+  return line.text.length < LINE_RATIOS.short * lines[index - 1].text.length
 }
 
 function breaksSentence(line, index, lines) {
   const nextLine = lines[index + 1]
-  if (line.text.length < MIN_COLUMN_WIDTH || line.endsSentence || !nextLine || nextLine.marker) return false
-  if (endsMidPhrase(line)) return true
-  if (line.kind === 'ingredient') return false
-  return (nextLine.endsSentence && nextLine.text.length < line.text.length) || INNER_SENTENCE_END.test(line.foldedText)
-}
-
-function isHardWrapped(lines) {
+  if (line.text.length < COLUMN_WIDTHS.min || !nextLine || nextLine.marker) return false
   return (
-    lines.every(line => line.text.length <= MAX_COLUMN_WIDTH) &&
-    (lines.some(breaksSentence) || lines.some(interruptsSentence))
+    endsMidPhrase(line) || (isUnfinishedText(line) && nextLine.endsSentence && nextLine.text.length < line.text.length)
   )
 }
 
 function repairAmount(line) {
-  if (line.kind === 'ingredient' && MISREAD_LITER.test(line.text) && LIQUID.test(line.foldedText)) {
-    return classifyLine({ ...line, text: line.text.replace(MISREAD_LITER, '$1 l ') })
-  }
-  if (line.kind !== 'phrase' || line.words.length < 3) return line
-
-  const misreading = MISREAD_AMOUNTS.find(({ pattern }) => pattern.test(line.text))
-  if (!misreading || !startsWithUnit(line.foldedText.slice(line.text.indexOf(' ') + 1))) return line
-  return classifyLine({ ...line, text: line.text.replace(misreading.pattern, misreading.replacement) })
-}
-
-function isOutsideList(lines, index) {
-  return ![lines[index - 1], lines[index + 1], lines[index + 2]].some(line => LIST_KINDS.includes(line?.kind))
-}
-
-function isPageNumber(lines, index) {
-  if (!PAGE_NUMBER.test(lines[index].text) || lines[index - 1]?.kind === 'metadata') return false
-  return lines[index + 1]?.endsSentence || isOutsideList(lines, index)
-}
-
-function isPageHeader(lines, index) {
-  const { text, kind, marker, endsSentence } = lines[index]
-  if (marker || kind === 'metadata' || kind === 'instruction' || endsSentence || !PAGE_HEADER.test(text)) return false
-  return (index === 0 || lines[index - 1].endsSentence) && isOutsideList(lines, index)
+  if (line.kind !== 'phrase' && line.kind !== 'ingredient') return line
+  const liter = MISREAD_LITER.exec(line.foldedText)
+  const text = liter
+    ? `${liter[1]} l ${line.text.slice(liter[0].length)}`
+    : line.text.replace(MISREAD_AMOUNT, (match, denominator) => ({ 2: '½', 4: '¼' })[denominator] ?? '1')
+  return text === line.text ? line : classifyLine({ ...line, text })
 }
 
 // A header stays as boilerplate, so that the cook can restore a title that only looks like one.
-function removePageMargins(lines) {
-  return lines
-    .map((line, index) => (isPageHeader(lines, index) ? { ...line, kind: 'boilerplate' } : line))
-    .filter((line, index) => !isPageNumber(lines, index))
+function removePageMargin(line, index, lines) {
+  const [previousLine, nextLine] = [lines[index - 1], lines[index + 1]]
+  const isOutsideList = ![previousLine, nextLine, lines[index + 2]].some(other => LIST_KINDS.includes(other?.kind))
+  if (PAGE_NUMBER.test(line.text) && (isOutsideList || nextLine?.endsSentence)) return []
+  const isHeader = ['phrase', 'ingredient'].includes(line.kind) && PAGE_HEADER.test(line.text) && !line.endsSentence
+  return isHeader && isOutsideList && (previousLine?.endsSentence ?? true) ? { ...line, kind: 'boilerplate' } : line
 }
 
 // "Chapter three" and "Soups and stews" above the title
 function markChapterHeaders(lines) {
   const titleIndex = lines.findIndex(({ words, marker }) => marker || !PHRASES.chapterNames.matchesLine(words))
-  const hasTitle =
-    ['phrase', 'instruction'].includes(lines[titleIndex]?.kind) &&
-    !lines[titleIndex].marker &&
-    (lines[0].text === lines[0].text.toUpperCase() || !['ingredient', 'phrase'].includes(lines[titleIndex + 1]?.kind))
-  return lines.map((line, index) => (hasTitle && index < titleIndex ? { ...line, kind: 'boilerplate' } : line))
+  if (titleIndex < 1 || !TEXT_KINDS.includes(lines[titleIndex].kind) || lines[titleIndex].marker) return lines
+  const isListed = ['ingredient', 'phrase'].includes(lines[titleIndex + 1]?.kind)
+  if (isListed && lines[0].text !== lines[0].text.toUpperCase()) return lines
+  return lines.map((line, index) => (index < titleIndex ? { ...line, kind: 'boilerplate' } : line))
 }
 
 // A recognizer that orders lines from top to bottom alternates between the ingredient column and the method column.
 function separateColumns(lines) {
   const interruptions = lines.filter(interruptsSentence)
-  if (interruptions.length < MIN_INTERLEAVED_LINES) return lines
+  if (interruptions.length < 2) return lines
 
-  const width = lines[lines.indexOf(interruptions[0]) - 1].text.length
+  const maxLength = LINE_RATIOS.short * lines[lines.indexOf(interruptions[0]) - 1].text.length
   const start = lines.findIndex(line => LIST_KINDS.includes(line.kind))
-  const isListLine = ({ kind, text, endsSentence }) =>
-    !endsSentence && (LIST_KINDS.includes(kind) || (kind === 'phrase' && text.length < SHORT_LINE_RATIO * width))
-  const columnLines = lines.slice(start)
-  return [...lines.slice(0, start), ...columnLines.filter(isListLine), ...columnLines.filter(line => !isListLine(line))]
+  const isInFirstColumn = ({ kind, text }, index) =>
+    index < start || LIST_KINDS.includes(kind) || (kind === 'phrase' && text.length < maxLength)
+  return [...lines.filter(isInFirstColumn), ...lines.filter((line, index) => !isInFirstColumn(line, index))]
 }
 
-/** Undoes the page layout and common misreadings in recognized text. */
+// A line is full when the first word of the next one would not have fitted on it.
+function isFullLine(lines, index, paragraphStart) {
+  const nearbyLines = lines.slice(Math.max(paragraphStart, index - WIDTH_WINDOW), index + WIDTH_WINDOW)
+  const width = Math.max(...nearbyLines.map(line => line.text.length))
+  return `${lines[index].text} ${lines[index + 1].text.split(' ', 1)[0]}`.length >= LINE_RATIOS.full * width
+}
+
+function continuesOnNextLine(lines, index, paragraphStart) {
+  const [line, nextLine] = [lines[index], lines[index + 1]]
+  if (line.text.length < COLUMN_WIDTHS.min || !nextLine || nextLine.marker) return false
+  if (endsMidPhrase(line)) return true
+  if (nextLine.followsBlankLine || (nextLine.kind.endsWith('Heading') && nextLine.words.length === 1)) return false
+  const isFull = isFullLine(lines, index, paragraphStart)
+  // Only a list marker shows that the next sentence belongs to the same step.
+  if (line.endsSentence) return isFull && lines[paragraphStart].marker !== null && TEXT_KINDS.includes(nextLine.kind)
+  if (index > paragraphStart) return true
+
+  // The last item of a list can be as long as the first line of the method.
+  const isListItem =
+    [lines[index - 1]?.kind, nextLine.kind].includes('ingredient') &&
+    (line.kind === 'ingredient' || !hasCookingVerb(line))
+  const isComplete = line.marker === 'heading' || ['metadata', 'boilerplate'].includes(line.kind) || hasFinalVerb(line)
+  return isFull && !isListItem && !isComplete && !line.text.endsWith(':')
+}
+
+function joinWrappedLines(lines) {
+  const paragraphs = []
+  for (let start = 0, end = 0; start < lines.length; start = ++end) {
+    while (continuesOnNextLine(lines, end, start)) end++
+    const paragraphLines = lines.slice(start, end + 1)
+    paragraphs.push(lines[end].endsSentence || lines[start].marker ? joinLines(paragraphLines) : paragraphLines)
+  }
+  return paragraphs.flat()
+}
+
+/** Undoes the page layout, the line wrapping and common misreadings in recognized text. */
 export function repairScannedLines(pageLines) {
   const lines = markChapterHeaders(pageLines)
-  if (!isHardWrapped(lines)) return lines
-  return joinWrappedLines(separateColumns(removePageMargins(lines.map(repairAmount))))
+  const isWrapped = lines.some(breaksSentence) || lines.some(interruptsSentence)
+  if (!isWrapped || lines.some(line => line.text.length > COLUMN_WIDTHS.max)) return lines
+  return joinWrappedLines(separateColumns(lines.map(repairAmount).flatMap(removePageMargin)))
 }

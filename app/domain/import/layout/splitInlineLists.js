@@ -1,11 +1,10 @@
-import { foldText } from '../../text/foldText'
 import { FURTHER_AMOUNT_SOURCES } from '../ingredientLine/quantityPatterns'
 import { classifyLine } from '../line/classifyLine'
-import { endsWithAbbreviation, isModifierPhrase } from '../line/lineShapes'
+import { isModifierPhrase, UNIT } from '../line/lineShapes'
 import { readLine } from '../line/readLines'
+import { TIME_UNIT } from '../metadata/metadataPatterns'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
-const MAX_LINE_LENGTH = 2000
 // Splitting classifies each item, so this limit bounds the parse time.
 const MAX_TOTAL_LENGTH = 3000
 const MAX_ITEM_WORDS = 8
@@ -13,8 +12,11 @@ const MAX_ITEM_WORDS = 8
 const LABELED_TEXT = /^([^:]{1,80}:) (.+)$/
 // "you need 2 eggs, …"
 const INTRODUCED_LIST = /^([^\d,:]{1,60}) (\d.+)$/
-// After a sentence, or before the number of "2. Boil"
-const SENTENCE_BOUNDARY = /(?<=\D[.!?]) | (?=\d\. \p{Lu})/u
+// After a sentence, but not after "1 Pck." or "z. B."; or before the number of "2. Boil"
+const SENTENCE_BOUNDARY = new RegExp(
+  String.raw` (?<=\D[.!?] )(?<![\d ](?:${UNIT}|${TIME_UNIT}|ca|approx|[a-z])\. )|(?<!:) (?=\d\. [a-z])`,
+  'i',
+)
 const AND = buildVocabularySource('listConjunctions')
 // ", ", ", and " and " and ", outside parentheses
 const ITEM_SEPARATOR = new RegExp(String.raw`((?<!\d)[,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
@@ -30,16 +32,12 @@ function insertCommas(text) {
 
 // "finely chopped", "for frying", "about 200 g" and "plus 1 tbsp" describe the item before them.
 function isRemark(item) {
-  const { purposeWords, valuePrefixes } = PHRASES
-  const [firstWord] = item.words
-  return (
-    ['instruction', 'amount'].includes(item.kind) ||
-    purposeWords.hasWord(firstWord) ||
-    valuePrefixes.hasWord(firstWord) ||
-    FURTHER_AMOUNT.test(foldText(item.text)) ||
-    isModifierPhrase(item)
-  )
+  if (PHRASES.purposeWords.hasWord(item.words[0]) || PHRASES.valuePrefixes.hasWord(item.words[0])) return true
+  return ['instruction', 'amount'].includes(item.kind) || FURTHER_AMOUNT.test(item.foldedText) || isModifierPhrase(item)
 }
+
+const isItem = ({ kind, words }) =>
+  words.length <= MAX_ITEM_WORDS && kind !== 'instruction' && !PHRASES.methodWords.matchesPart(words)
 
 // Returns the items of the list `text`, or null when it is none or has fewer than `minAmountCount` amounts.
 function splitItems(rawText, minAmountCount) {
@@ -53,13 +51,8 @@ function splitItems(rawText, minAmountCount) {
     if (index === 0 || !isRemark(item)) items.push(item)
     else items.push(classifyLine({ text: items.pop().text + parts[index - 1] + item.text }))
   }
-  const isItem = ({ kind, words }) =>
-    words.length <= MAX_ITEM_WORDS &&
-    !['instruction', 'metadata'].includes(kind) &&
-    !PHRASES.methodWords.matchesPart(words)
-  return items.every(isItem) && items.filter(({ kind }) => kind === 'ingredient').length >= minAmountCount
-    ? items
-    : null
+  const amountCount = items.filter(({ kind }) => kind === 'ingredient').length
+  return amountCount >= minAmountCount && items.every(isItem) ? items : null
 }
 
 // Only in a message can any words introduce a list. Elsewhere such a sentence is a step.
@@ -79,18 +72,8 @@ function splitSentence(text, isMessage) {
   return lines && [label, ...lines]
 }
 
-function splitSentences(text) {
-  const sentences = []
-  for (const part of text.split(SENTENCE_BOUNDARY)) {
-    const isContinuation =
-      sentences.length > 0 && (endsWithAbbreviation(foldText(sentences.at(-1))) || sentences.at(-1).endsWith(':'))
-    sentences.push(isContinuation ? `${sentences.pop()} ${part}` : part)
-  }
-  return sentences
-}
-
 function splitLine(line, isMessage) {
-  const sentences = splitSentences(line.text)
+  const sentences = line.text.split(SENTENCE_BOUNDARY)
   const parts = sentences.map(sentence => splitSentence(sentence, isMessage))
   if (!parts.some(Boolean)) return line
 
@@ -108,11 +91,8 @@ export function splitInlineLists(lines) {
     const { kind, marker, text } = line
     const isStep = marker === 'number' || (isInMethod && kind !== 'ingredientHeading')
     if (kind.endsWith('Heading')) isInMethod = kind === 'stepHeading'
-    const canHoldList =
-      !['metadata', 'tip', 'frontMatter'].includes(kind) &&
-      text.length <= MAX_LINE_LENGTH &&
-      /[,;:] /.test(insertCommas(text))
-    if (isStep || !canHoldList) return line
+    if (isStep || ['metadata', 'tip', 'frontMatter'].includes(kind) || !/[,;:] | \d.* \d/.test(text.slice(0, 200)))
+      return line
     totalLength += text.length
     return totalLength <= MAX_TOTAL_LENGTH ? splitLine(line, isMessage) : line
   })

@@ -59,8 +59,9 @@ function isGreeting(line) {
 
 function findBoilerplateKind(line) {
   const { foldedText, words } = line
-  // Users type bullets, which a copied page lacks.
-  if (line.marker === 'bullet' && !line.endsSentence && words.length > 2) return undefined
+  // Users type bullets, which a copied page lacks, and no button starts with a food.
+  const isItem = line.marker === 'bullet' ? words.length > 2 : PHRASES.staples.matchesStart(words)
+  if (isItem && !line.endsSentence) return undefined
 
   const isPromotion = PHRASES.promotions.matchesPart(words) || PHOTO_CREDIT.test(foldedText)
   if (PHRASES.endHeadings.matchesLine(words) || foldedText.includes('©')) return 'endHeading'

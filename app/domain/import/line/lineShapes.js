@@ -16,7 +16,7 @@ const APPROXIMATION = buildIngredientSource('approximations')
 // "about 2-3"
 const AMOUNT = `(?:${APPROXIMATION}:? ?)?${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SOURCE}${NUMBER_SOURCE})?`
 // "tbsp.", "Dose(n)"
-const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
+export const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
 const UNIT_MODIFIER = buildIngredientSource('unitModifiers')
 const OVEN_WORD = buildVocabularySource('ovenWords')
 const DEGREES = String.raw`(?:[°º]|${buildVocabularySource('degreeWords')}\b)`
@@ -41,10 +41,6 @@ const TEMPERATURE = new RegExp(
 )
 // "milk 250 ml", "eggs: 2", "eggs x2"
 const TRAILING_AMOUNT = new RegExp(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)
-// "1 Pck.", "ca.", "z. B."
-const ABBREVIATION = new RegExp(
-  String.raw`(?<![a-z])(?=[a-z]{1,5}\.$)(?:${UNIT_SOURCE}|${TIME_UNIT}|${UNIT_MODIFIER}|${APPROXIMATION}|[a-z])\.?$`,
-)
 // The mark can be followed by a quote or an emoji.
 const SENTENCE_END = /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u
 // Patterns that are anchored at the end of the line search only this many characters.
@@ -66,5 +62,4 @@ export const isNumberWord = word => Object.values(NUMBER_WORDS).some(({ valuesBy
 export const hasLeadingAmount = text => LEADING_AMOUNT.test(text) && !LEADING_SETTING.test(text)
 export const startsWithUnit = text => LEADING_UNIT.test(text)
 export const hasTrailingAmount = text => TRAILING_AMOUNT.test(text.slice(-ENDING_LENGTH))
-export const endsWithAbbreviation = text => ABBREVIATION.test(text.slice(-ENDING_LENGTH))
 export const hasSentenceEnd = text => SENTENCE_END.test(text.slice(-ENDING_LENGTH))

@@ -77,8 +77,7 @@ function classifyLines(rawLines) {
 // Fields such as "layout: post" configure a site. The title, the metadata and the lists belong to the recipe.
 function readFrontMatterField(field) {
   const lines = classifyLines(removeMarkup(field.replace(/^([a-z]+)_/i, '$1 ')).split('\n'))
-  const isRecipeField =
-    lines[0]?.marker === 'heading' || ['metadata', 'ingredientHeading', 'stepHeading'].includes(lines[0]?.kind)
+  const isRecipeField = lines[0]?.level || ['metadata', 'ingredientHeading', 'stepHeading'].includes(lines[0]?.kind)
   return isRecipeField ? lines : lines.map(line => ({ ...line, kind: 'frontMatter' }))
 }
 

@@ -2,7 +2,7 @@ import { findFoldedMatches } from '../../quantity/textScanning'
 import { trimPunctuation } from '../ingredientLine/splitNameAndNotes'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
-const MAX_WORD_COUNTS = { title: 16, usualTitle: 10, sentenceTitle: 4, searched: 40 }
+const MAX_WORD_COUNTS = { title: 16, usualTitle: 7, sentenceTitle: 4, searched: 40 }
 const LINE_COUNTS = { searched: 300, description: 25, cardHeader: 11 }
 const STEM_LENGTHS = { min: 3, max: 5 }
 const MIN_COMPOUND_LENGTH = 11

@@ -7,11 +7,12 @@ const TIME_KINDS = Object.keys(PAGE_VOCABULARY.en.timeLabels)
 const LABELS = TIME_KINDS.map(kind => `(?<${kind}>${buildVocabularySource('timeLabels', kind)})`)
 // "prep time", captured in the group `preparation`
 const TIME_LABEL = new RegExp(`(?:${LABELS.join('|')})(?![a-z])`, 'g')
-const CONJUNCTION = buildVocabularySource('conjunctions')
 // ": about "
 const VALUE_PREFIX = /^[\s:=|~]*(?:[a-z.]{2,13} )?$/
 // Recipe cards repeat each unit for screen readers: "1 hour hr 30 minutes mins".
-const TERM_SEPARATOR = new RegExp(String.raw`^(?:[\s.,&]|${TIME_UNIT}\b|${CONJUNCTION}){0,8}$`)
+const TERM_SEPARATOR = new RegExp(
+  String.raw`^(?:[\s.,&]|${TIME_UNIT}\b|${buildVocabularySource('conjunctions')}){0,8}$`,
+)
 // Each entry is a pattern and its replacement, for "1:10", "pt1h10m", "10m" and "10 minscook time".
 const SPELLINGS = [
   [/(?<![\d:.])(\d{1,2}):([0-5]\d)(?: ?(?:h|std)\b|(?! ?[a-z\d]))/, '$1 h $2 min'],
@@ -37,25 +38,16 @@ export function parseMinutes(text) {
   return Number.isSafeInteger(minutes) && minutes > 0 ? minutes : null
 }
 
-function findTrailingDuration(text) {
-  return TRAILING_DURATION.exec(text)?.[0] ?? ''
-}
-
-// In "15 dk hazırlık, 30 dk pişirme" each value stands before its label.
-function hasLeadingValues(line, labels) {
-  return line.endsWith(labels.at(-1)[0]) && findTrailingDuration(line.slice(0, labels[0].index)) !== ''
-}
-
 /** Returns the minutes by kind of time, for the labels in the first line of the folded `text`. */
 export function findTimes(text) {
   const [firstLine] = text.split('\n', 1)
   const labels = findMatches(firstLine, TIME_LABEL).slice(0, MAX_LABEL_COUNT)
+  const getValueBefore = ({ index }) => TRAILING_DURATION.exec(firstLine.slice(0, index))?.[0] ?? ''
+  // In "15 dk hazırlık, 30 dk pişirme" each value stands before its label.
+  const hasLeadingValues = labels.length > 0 && firstLine.endsWith(labels.at(-1)[0]) && getValueBefore(labels[0]) !== ''
   const minutesByKind = {}
   for (const { 0: label, groups, index } of labels) {
-    const value = hasLeadingValues(firstLine, labels)
-      ? findTrailingDuration(firstLine.slice(0, index))
-      : text.slice(index + label.length)
-    const minutes = parseMinutes(value)
+    const minutes = parseMinutes(hasLeadingValues ? getValueBefore({ index }) : text.slice(index + label.length))
     if (minutes) minutesByKind[TIME_KINDS.find(kind => groups[kind])] ??= minutes
   }
   return minutesByKind

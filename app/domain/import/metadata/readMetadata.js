@@ -63,8 +63,11 @@ function readTotalMinutes(entries) {
   }
   if (Object.keys(minutesByKind).length > 0) return { totalMinutes: getTotalMinutes(minutesByKind), timeLine: null }
 
-  const entry = entries.find(({ line, isAbove }) => isAbove && line.kind === 'metadata' && parseMinutes(line.text))
-  return { totalMinutes: entry ? parseMinutes(entry.line.text) : null, timeLine: entry?.line }
+  const entry = entries.find(({ line, isAbove }) => isAbove && parseMinutes(line.text))
+  return {
+    totalMinutes: entry ? parseMinutes(entry.line.text) : null,
+    timeLine: entry?.line.kind === 'metadata' ? entry.line : null,
+  }
 }
 
 /** Returns { baseYield, yieldUnit, totalMinutes }, and as `yieldLine` and `timeLine` the lines that state them. */

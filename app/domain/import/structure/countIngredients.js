@@ -83,9 +83,8 @@ export function countIngredients(lines, state) {
     if (amountCount > 1) return true
     if (state.expectsIngredientHeading || firstLine.endsSentence) return previousRole === 'ingredient'
     if (!state.hasSteps || previousRole === 'ingredient') return true
-    return getVote(firstLine) > 0
-      ? firstLine.words.length <= MAX_NAME_WORDS || previousRole === 'label'
-      : previousRole === 'label' && firstLine.words.length <= 2
+    const isName = firstLine.words.length <= (getVote(firstLine) > 0 ? MAX_NAME_WORDS : 2)
+    return previousRole === 'label' ? isName || amountCount > 0 : isName && getVote(firstLine) > 0
   }
   return isList() ? listEnd : 0
 }

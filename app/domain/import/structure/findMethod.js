@@ -37,7 +37,7 @@ function closesMethod([line, ...nextLines], { followsNumberedSteps, isRepeated }
   if (kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(words)) {
     return nextLines.filter(nextLine => nextLine.kind === 'ingredient').every(isRepeated)
   }
-  if (METHOD_END_KINDS.includes(kind) || (kind === 'sentence' && text.endsWith('?'))) return true
+  if (METHOD_END_KINDS.includes(kind) || (text.includes('?') && PHRASES.endHeadings.matchesStart(words))) return true
   const opensPart =
     text.endsWith(':') || nextLines.some(({ number }) => number === 1) || givesSetting(nextLines[0] ?? line)
   return followsNumberedSteps && !line.marker && ['phrase', 'sentence', 'boilerplate'].includes(kind) && !opensPart

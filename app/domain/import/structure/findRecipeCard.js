@@ -5,11 +5,9 @@ import { removeCopies } from './repetitions'
 const MIN_PAGE_SIGN_COUNT = 3
 const MIN_PAGE_LINE_COUNT = 25
 const MAX_PART_COUNT = 6
-const MAX_GAP_LINES = { list: 8, heading: 14, metadata: 25, notes: 15 }
-function findIndexWithin(lines, start, lineCount, predicate) {
-  const offset = lines.slice(start, start + lineCount).findIndex(predicate)
-  return offset === -1 ? undefined : start + offset
-}
+const MAX_GAP_LINES = { list: 8, heading: 14, notes: 15 }
+// "For the dough:", "Orange juice (fresh)", "The juice of 2 limes"
+const ITEM_OR_LABEL = /[:)]$| of \d/
 
 /** Returns whether `lines` have the buttons and footers of a site around the recipe. Otherwise they are a note. */
 export function isWebPage(lines) {
@@ -18,8 +16,13 @@ export function isWebPage(lines) {
   return lines.length >= MIN_PAGE_LINE_COUNT && signs.length >= MIN_PAGE_SIGN_COUNT + markedHeadings.length
 }
 
-function closesList({ kind, marker, words, endsSentence }) {
-  if (kind === 'instruction') return endsSentence && marker !== 'bullet'
+function takeUntil(lines, predicate) {
+  const end = lines.findIndex(predicate)
+  return end === -1 ? lines : lines.slice(0, end)
+}
+
+function closesList({ kind, words, endsSentence }) {
+  if (kind === 'instruction') return endsSentence
   return kind === 'stepHeading' || METHOD_END_KINDS.includes(kind) || PHRASES.ingredientHeadings.matchesWhole(words)
 }
 
@@ -38,25 +41,20 @@ function findLists(lines) {
   return lists
 }
 
-function findHeadingIndex(lines, { start }) {
-  for (let index = start - 1; index >= Math.max(0, start - MAX_GAP_LINES.heading); index--) {
-    if (lines[index].kind === 'ingredientHeading') return index
-    // A heading directly below another one is a tab.
-    if (lines[index].kind.endsWith('Heading') && lines[index - 1]?.kind !== 'ingredientHeading') break
-  }
-  return undefined
+function findListHeading(lines, { start }) {
+  return lines
+    .slice(Math.max(0, start - MAX_GAP_LINES.heading), start)
+    .findLast(({ kind }) => kind === 'ingredientHeading')
 }
 
 // A blog discusses its ingredients above the recipe card, and a sidebar has other lists with numbers.
 function countCardSigns(lines, list) {
-  const linesAbove = lines.slice(Math.max(0, list.start - MAX_GAP_LINES.metadata), list.start)
   const linesBelow = lines.slice(list.end, list.end + MAX_GAP_LINES.heading)
   const stepHeading = linesBelow.find(({ kind }) => kind === 'stepHeading')
   const signs = {
     hasTwoAmounts: list.amountCount > 1,
     hasThreeAmounts: list.amountCount > 2,
-    hasHeading: findHeadingIndex(lines, list) !== undefined,
-    followsMetadata: linesAbove.some(({ kind }) => kind === 'metadata'),
+    hasHeading: findListHeading(lines, list) !== undefined,
     precedesSentences: linesBelow.some(({ endsSentence }) => endsSentence),
     precedesStepHeading: stepHeading !== undefined,
     precedesPlainStepHeading: PHRASES.stepHeadings.matchesWhole(stepHeading?.words ?? []),
@@ -66,39 +64,33 @@ function countCardSigns(lines, list) {
 
 // Without a heading, a list can open with a group label or with items that have no amount.
 function findListStart(lines, list) {
-  const isItem = line =>
-    line.kind === 'phrase' &&
-    (line.marker === 'bullet' ||
-      /[:)]$| of \d/.test(line.text) ||
-      PHRASES.staples.matchesEnd(line.words) ||
-      PHRASES.groupLabels.matchesLine(line.words))
-  let { start } = list
-  while (start > 0 && isItem(lines[start - 1])) start--
-  return findHeadingIndex(lines, list) ?? start
+  const heading = findListHeading(lines, list)
+  const isItem = ({ kind, marker, text, words }) =>
+    kind === 'phrase' &&
+    (marker || ITEM_OR_LABEL.test(text) || PHRASES.staples.matchesEnd(words) || PHRASES.groupLabels.matchesLine(words))
+  return heading ? lines.indexOf(heading) : lines.slice(0, list.start).findLastIndex(line => !isItem(line)) + 1
 }
 
-function findNoteLines(lines, methodEnd) {
-  const index = findIndexWithin(lines, methodEnd, MAX_GAP_LINES.notes, ({ kind }) => kind === 'noteHeading')
-  if (index === undefined) return []
-
-  const isNoteText = line => line.kind === 'tip' || isStep(line) || isStatement(line)
-  const end = findIndexWithin(lines, index + 1, MAX_GAP_LINES.notes, line => !isNoteText(line))
-  return lines.slice(index, end ?? index + MAX_GAP_LINES.notes)
+// Up to the method, the list goes on until a question or a heading such as "Helpful for the preparation".
+function findGapLines(lines) {
+  const opensOtherSection = ({ kind, text, words }) =>
+    text.endsWith('?') || (kind === 'stepHeading' && !PHRASES.stepHeadings.matchesStart(words))
+  return [...takeUntil(lines, opensOtherSection), ...lines.filter(line => isStep(line) && line.endsSentence)]
 }
 
-// "Helpful for the preparation" and "How healthy are the ingredients?" stand between the list and the method.
-const opensOtherSection = ({ kind, text, words }) =>
-  text.endsWith('?') || (kind === 'stepHeading' && !PHRASES.stepHeadings.matchesStart(words))
+function findNoteLines(linesBelow) {
+  const index = linesBelow.slice(0, MAX_GAP_LINES.notes).findIndex(({ kind }) => kind === 'noteHeading')
+  const endsNotes = (line, offset) => offset > 0 && line.kind !== 'tip' && !isStep(line) && !isStatement(line)
+  return index === -1 ? [] : takeUntil(linesBelow.slice(index, index + MAX_GAP_LINES.notes), endsNotes)
+}
 
 const measureCard = (lines, list) => ({ list, start: findListStart(lines, list), ...findMethod(lines, list) })
 
 /** Returns the lines of a web page from its first ingredient list to its last step, and the recipe's notes. */
 export function findRecipeCard(lines) {
   const lists = findLists(lines).map(list => ({ ...list, signCount: countCardSigns(lines, list) }))
-  const [bestList] = [...lists].sort(
-    (first, second) =>
-      second.signCount - first.signCount || second.amountCount - first.amountCount || second.start - first.start,
-  )
+  const compareLists = (first, second) => first.signCount - second.signCount || first.amountCount - second.amountCount
+  const bestList = [...lists].sort(compareLists).at(-1)
   if (!bestList) return lines
 
   // The best list can be a later part of the recipe. Then the method of the part above it runs on to it.
@@ -109,17 +101,11 @@ export function findRecipeCard(lines) {
     if (part.methodStart >= list.end && part.methodStart < card.start && part.end > card.start) card = part
   }
 
-  const { list, start, methodStart, end } = card
   const cardLines = new Set([
-    ...lines.slice(start, list.end),
-    ...lines
-      .slice(list.end, methodStart)
-      .filter(
-        (line, index, gapLines) =>
-          !gapLines.slice(0, index + 1).some(opensOtherSection) || (isStep(line) && line.endsSentence),
-      ),
-    ...lines.slice(methodStart, end),
-    ...findNoteLines(lines, end),
+    ...lines.slice(card.start, card.list.end),
+    ...findGapLines(lines.slice(card.list.end, card.methodStart)),
+    ...lines.slice(card.methodStart, card.end),
+    ...findNoteLines(lines.slice(card.end)),
   ])
   return removeCopies(lines.filter(line => cardLines.has(line)))
 }

@@ -20,9 +20,13 @@ function findListCopies(lines) {
   function isCopy(start, length) {
     // A long copy can rename foods, but a short run ends in the same words by chance: "…, chopped", "…, minced".
     const names = length < MIN_LONG_COPY_LENGTH ? fullNames : lastWords
-    if (length < 2 || (start !== length && names[start] !== names[start - length])) return false
+    if (length < 2 || length > start || (start !== length && names[start] !== names[start - length])) return false
     const matches = names.slice(start, start + length).filter((name, index) => name === names[start - length + index])
-    return matches.length > MIN_COPY_RATIO * length
+    // Parts with the same foods differ in their labels.
+    const hasOwnLabel = items
+      .slice(start - length, start)
+      .some(({ kind, text }, index) => kind === 'phrase' && text !== items[start + index]?.text)
+    return matches.length > MIN_COPY_RATIO * length && !hasOwnLabel
   }
 
   const copies = []

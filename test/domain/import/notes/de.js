@@ -155,4 +155,33 @@ I 1 l Brühe
 - Newsletter abonnieren
 - Impressum
 - Datenschutz
+=== amounts and steps that alternate
+T Schneller Schokokuchen
+I 4 Eier
+I 200 g Zucker
+S schaumig schlagen
+I 200 g Butter
+I 200 g Schokolade
+S schmelzen und dazu
+I 100 g Mehl
+S unterheben
+S Bei 180 Grad ca 25 Minuten
+=== a step with an unlisted verb
+T Salatsoße wie bei Mutti
+I 3 Teile Öl
+I 1 Teil Essig
+I bisschen Senf
+I Honig
+S ins Schraubglas und schütteln
+=== a greeting that ends like a verb
+- Hi! Hier wie versprochen
+T Kürbissuppe 🎃
+I 1 Hokkaido
+I 1 Dose Kokosmilch
+I daumengroßes Stück Ingwer
+I 700ml Brühe
+S Kürbis muss man nicht schälen
+S 20 min in der Brühe, dann Pürierstab
+S Kokosmilch rein, abschmecken, fertig
+- Liebe Grüße Anja
 `

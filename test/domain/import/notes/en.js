@@ -196,4 +196,54 @@ S Whisk, pour over the rhubarb and bake for 25 minutes.
 - 2 Comments
 - I would add 1 tsp ginger and bake it longer.
 - Reply
+=== shorthand with a fan oven setting
+T mums crumble
+I 4 big bramleys
+I 6oz flour
+I 3oz butter
+I 3oz sugar
+I cinnamon if you like
+S apples in dish w/ a bit of sugar
+S rub the rest to crumbs
+S 180 fan 35-40 mins
+=== steps that are statements
+T Yorkshire puds
+I eggs - 3
+I flour - 140g
+I milk - 200ml
+I dripping
+
+S Batter needs to rest an hour
+S Fat must be smoking hot
+S 220, 20 mins, DON'T open the door
+=== a list with no numbers
+T egg fried rice
+I leftover rice
+I couple of eggs
+I frozen peas
+I soy sauce
+I spring onion
+S scramble eggs first and take out
+S rice in on high heat
+S peas, soy, eggs back in
+=== a step with no verb
+T hummus
+I can chickpeas
+I 3 tbs tahini
+I juice of 1 lemon
+I garlic clove
+I ice water
+S food processor 5 whole minutes
+S more lemon if it needs it
+=== a bare temperature and time
+T meatloaf
+I 2 lb ground beef
+I 1 sleeve saltines crushed
+I 2 eggs
+I 1 pkt onion soup mix
+- glaze
+I ketchup
+I brown sugar
+S 350 1 hr
+S glaze last 15 min
 `

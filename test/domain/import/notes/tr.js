@@ -54,4 +54,48 @@ I -Aldığı kadar su
 S 1-Mercimeği haşlayın
 S 2-Bulguru ekleyip 20 dakika bekletin
 S 3-Yoğurup şekil verin
+=== labels without colons, and a bare temperature
+T POĞAÇA
+I 1 bardak yoğurt
+I 1 bardak sıvıyağ
+I 1 pk kabartma tozu
+I aldığı kadar un
+- içine
+I peynir
+I maydanoz
+- üstüne
+I yumurta sarısı
+I çörekotu
+S kulak memesi kıvamında hamur olacak
+S 180 de üstü kızarana kadar
+=== colloquial verb forms
+T teyzemin keki
+I 3 yumurta
+I 1,5 sb şeker
+I 1 sb yoğurt
+I yarım sb yağ
+I 3 sb un
+I k.tozu vanilya
+S yumurta şeker beyazlayana kadar çırpılcak
+S kalanlar eklenip kalıba
+S 170 derece 40 dk kapağı açma
+=== number words and passive steps
+T Zeytinyağlı fasulye (anneannem)
+I Yarım kilo taze fasulye
+I Bir baş soğan
+I İki domates rendesi
+I Bir kesme şeker
+I Bolca zeytinyağı
+S Soğan öldürülür fasulye konur sararınca domates
+S Su koymadan kısıkta 1 saat
+=== parts with terse steps
+T Trileçe
+- keki
+I 5 yumurta
+I 1 bardak un
+S 170 de 30 dk
+- sütü
+I 3 bardak süt
+I 1 kutu krema
+S soğuk keke yedir
 `

@@ -44,7 +44,7 @@ export const DE_RECIPE_TEXT = {
     teilen, drucken, ausdrucken, speichern, merken, pinnen, bewerten, kommentieren, anmelden, antworten, bearbeiten,
     Menü, Startseite, Suche, Rezepte, mehr, Menge, Zutat, Stimmen, Sterne, Medien ausgeschlossen, zum Rezept …,
     direkt zum Rezept, Kochmodus …, per E-Mail …, … PDF …, Foto …, Bild …, … umrechnen, … berechnen, … anzeigen,
-    … ansehen, … ausblenden, … einkaufen, … jetzt kaufen`),
+    … ansehen, … ausblenden, … einkaufen, … jetzt kaufen, über uns, über mich, Kontakt`),
   adLabels: splitPhrases('Anzeige, Werbung'),
   promotions: splitPhrases(`
     abonnieren, abonniere, Einkaufsliste, Einkaufszettel, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz,

@@ -5,7 +5,7 @@ const VERB_STEMS = splitPhrases(`
   aç, al, aktar, at, bekle, beklet, bırak, böl, çek, çevir, çıkar, çırp, demle, dilimle, dinlendir, diz, doğra,
   doldur, dök, ed, ekle, erit, ez, geçir, gezdir, haşla, hazırla, ısıt, ıslat, kapat, karıştır, kat, kavur, kayna,
   kaynat, kes, kır, kızart, koy, piş, pişir, rendele, sar, serp, serpiştir, sık, soğut, sotele, soy, sür, süsle, süz,
-  ver, yağla, yap, yay, yerleştir, yıka, yoğur, harmanla, dinlen, kızar, yuvarla, tuzla, batır, bula, ört, indir, yak, öldür, fırınla, ov`)
+  ver, yağla, yap, yay, yerleştir, yıka, yoğur, harmanla, dinlen, kızar, yuvarla, tuzla, batır, bula, ört, indir, yak, öldür, fırınla, ov, ovala, yedir, bastır, tut, ser, ayır, sal`)
 
 export const TR_RECIPE_TEXT = {
   ingredientHeadings: splitPhrases(`
@@ -21,12 +21,14 @@ export const TR_RECIPE_TEXT = {
   endHeadings: splitPhrases(`
     yorumlar, yorumunuz, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
     … tarifi denediniz …`),
+  sources: splitPhrases('… bardağı ölçüsü …, … bardak ölçüsü …'),
   greetings: splitPhrases(`
     merhaba …, selam …, canım …, kızım …, oğlum …, yavrum …, tamam …, tabii, teşekkürler …, teşekkür ederim …, sağ ol …, öptüm …, öpüyorum …, sevgiler …,
     kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …, bu kadar, … tarif şöyle, işte tarif …`),
   mailHeaders: splitPhrases('kimden, konu, tarih'),
   buttons: splitPhrases(`
     ara, menü, yanıtla, devamı, yazdır, kaydet, paylaş, beğen, beğeni, yorum, oy, yorum yap, giriş yap, tarife git,
+    hakkımızda, iletişim,
     deftere ekle, ana sayfa, anasayfa, tarifler, medya dahil edilmedi, fotoğraf …, … göster`),
   adLabels: splitPhrases('reklam, sponsorlu …'),
   promotions: splitPhrases(`
@@ -85,7 +87,7 @@ export const TR_RECIPE_TEXT = {
   remarkWords: splitPhrases('için, veya, ya da, isteğe, isteyen, arzuya, varsa'),
   // Case endings and converbs: "naneyi", "yağında", "eklenip", "sararınca"
   clauseWordSource:
-    '.{3,}(?:[ae]y[aei]|[iu]n[iu]|[iu]nd[ae]|[iu]nc[ae]|[iu]p|[ae]r[ae]k|m[ae]d[ae]n|[^aeiou]l[ae]|[iu]l[iu]r|m[ae]k|s[iu]n)|dakika|saat',
+    '.{3,}(?:[ae]y[aei]|[iu]n[iu]|[iu]nd[ae]|[iu]nc[ae]|[iu]p|[ae]r[ae]k|m[ae]d[ae]n|[^aeiou]l[ae]|[iu]l[iu]r|m[ae]k|s[iu]n)|dakika|saat|.{4,}[ae]n[ae]',
   // "ekle", "eklenir" and "eklersin" have a listed stem. "ufalayın" and "eziyoruz" are verbs by their form. The bare
   // stems "at" and "soy" are also English words.
   finalVerbSource: `${buildPhraseSource(VERB_STEMS)}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!^at|^soy))|[a-z]{2,}(?:y[iu]n|(?<!bilirs)[iu]n[iu]z|[ae]lim|[ael]c[ae]k(?:sin)?|[ae]rsin|yor(?:u[zm]|sun))`,
