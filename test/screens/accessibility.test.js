@@ -58,7 +58,7 @@ const FLOWS = {
     () => pressButton('Add a recipe'),
     () => pressButtons('Scan a page', 'Use the camera', 'Take photo'),
     () => selectTab('Paste'),
-    () => enterText('Recipe text', `${PORRIDGE_TEXT}\nShare this recipe`),
+    () => enterText('Recipe text', `${PORRIDGE_TEXT}\nShare this recipe\nPrint\nLeave a comment`),
     () => pressButtons('Parse', '100 g oats', 'Options: Step 1', /removed line/),
   ],
   'Settings and About': [() => pressButton('Settings'), () => pressButton('About')],

@@ -4,7 +4,6 @@ import { advanceTime, renderApp, restartApp } from '../support/renderApp'
 import {
   createRecipe,
   enterText,
-  getLabels,
   parseRecipe,
   PORRIDGE_TEXT,
   pressAndroidBack,
@@ -120,7 +119,7 @@ describe('a new recipe', () => {
 })
 
 describe('Import Review', () => {
-  beforeEach(() => parseRecipe(`${PORRIDGE_TEXT}\nShare this recipe`))
+  beforeEach(() => parseRecipe(`${PORRIDGE_TEXT}\nShare this recipe\nPrint\nLeave a comment`))
 
   test('Move up reorders the steps', async () => {
     await pressButton('Options: Step 2')
@@ -140,7 +139,7 @@ describe('Import Review', () => {
     expect(screen.getByLabelText('Step 1')).toHaveDisplayValue(/^Pour 400 ml milk/)
   })
 
-  test('a removed line can be restored as a step', async () => {
+  test('a line from after the recipe can be restored as a step', async () => {
     await pressButton(/removed line/)
 
     await pressButton('As step: Share this recipe')
@@ -159,7 +158,7 @@ describe('Import Review', () => {
   test.each([
     ['Title', { DraftField: 1 }],
     ['Add ingredient', { EntryField: 1 }],
-    ['Name', { EditorRow: 1 }],
+    ['Name', { EditorRow: 1, IngredientEditorRow: 1, RowActions: 1 }],
     ['Step 2', { EditorRow: 1 }],
   ])('a keystroke in %s renders only %j', async (label, expected) => {
     await pressButton('100 g oats')
@@ -178,7 +177,7 @@ describe('Import Review', () => {
     await advanceTime(10)
     await pressButton('Back')
 
-    expect(getLabels(screen.getAllByTestId('recipe-row'))).toEqual(['Plain Porridge'])
+    expect(screen.getAllByRole('button', { name: 'Plain Porridge' })).toHaveLength(1)
   })
 })
 

@@ -20,7 +20,7 @@ const changeEntries = updateEntries =>
   zipSync(Object.fromEntries(updateEntries(Object.entries(unzipSync(backupBytes)))))
 
 function corruptPhoto() {
-  const offset = backupBytes.indexOf(PHOTO_TEXT)
+  const offset = Buffer.from(backupBytes).indexOf(PHOTO_TEXT)
   return backupBytes.fill(0, offset, offset + 1)
 }
 

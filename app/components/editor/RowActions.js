@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   suggestion: { marginBottom: 10, borderWidth: 1, borderRadius: RADIUS },
-  suggestionButton: { flex: 1, justifyContent: 'flex-start', paddingLeft: 10 },
+  suggestionButton: { flex: 1, justifyContent: 'flex-start', paddingLeft: 10, paddingVertical: 4 },
 })

@@ -2,6 +2,8 @@ import { formatNumber } from '../quantity/formatNumber'
 import { recipeSchema } from '../recipe/recipeSchema'
 import { addSuggestion, createGroupRow, createIngredientRow, createStepRow } from './draftRows'
 
+const MAX_EDGE_LINES = 2
+
 export const EMPTY_RECIPE = {
   title: null,
   baseYield: null,
@@ -18,7 +20,19 @@ function createYieldFields({ baseYield, yieldUnit }, inputLanguage) {
   return { yieldText: formatNumber(baseYield, inputLanguage, 3), yieldUnit: yieldUnit ?? 'serving' }
 }
 
-function createLists({ ingredients, steps, removedLines }, { mode, inputLanguage, createId }) {
+// A longer run of removed lines before the first ingredient or after the last step is the page around the recipe.
+function clearEdgePositions({ removedLines, steps }) {
+  const findLines = (list, index) =>
+    removedLines.filter(({ position }) => position?.list === list && position.index === index)
+  const edgeRuns = [findLines('ingredients', 0), findLines('steps', steps.length)]
+  const outsideLines = new Set(edgeRuns.filter(lines => lines.length > MAX_EDGE_LINES).flat())
+  return removedLines.map(line => (outsideLines.has(line) ? { ...line, position: null } : line))
+}
+
+function createLists(parsedRecipe, { mode, inputLanguage, createId }) {
+  const { ingredients, steps } = parsedRecipe
+  const removedLines = clearEdgePositions(parsedRecipe)
+
   function createIngredientRows(ingredient, index) {
     const row = createIngredientRow({ id: createId(), ...ingredient }, inputLanguage)
     const startsGroup = ingredient.group !== (ingredients[index - 1]?.group ?? null)
