@@ -94,7 +94,7 @@ export const recipeSchema = z.strictObject({
   totalMinutes: z.int().positive(),
   holdMinutes: z.int().min(0).max(1440),
   pan: pan.optional(),
-  illustration: illustrationSchema.optional(),
+  illustration: illustrationSchema,
   ingredients: z.array(ingredientRow).min(1),
   steps: z.array(step).refine(steps => hasUniqueValues(steps.map(({ id }) => id)), 'contains a duplicate id'),
 })
