@@ -193,7 +193,7 @@ test('one tap moves an ingredient that stands among the steps', async () => {
   await parseRecipe(PORRIDGE_TEXT)
   await submitText('Add step', '1 tbsp honey')
 
-  await pressButton('An ingredient? Move it there: 1 tbsp honey')
+  await pressButton('Move to ingredients: 1 tbsp honey')
 
   expect(queryButton('1 tbsp honey')).toBeOnTheScreen()
   expect(screen.queryByLabelText('Step 3')).toBeNull()

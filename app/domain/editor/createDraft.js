@@ -2,7 +2,7 @@ import { formatNumber } from '../quantity/formatNumber'
 import { recipeSchema } from '../recipe/recipeSchema'
 import { addSuggestion, createGroupRow, createIngredientRow, createStepRow } from './draftRows'
 
-const MAX_EDGE_LINES = 2
+const MAX_RUN_LENGTHS = { edge: 2, inner: 20 }
 
 export const EMPTY_RECIPE = {
   title: null,
@@ -20,18 +20,19 @@ function createYieldFields({ baseYield, yieldUnit }, inputLanguage) {
   return { yieldText: formatNumber(baseYield, inputLanguage, 3), yieldUnit: yieldUnit ?? 'serving' }
 }
 
-// A longer run of removed lines before the first ingredient or after the last step is the page around the recipe.
-function clearEdgePositions({ removedLines, steps }) {
-  const findLines = (list, index) =>
-    removedLines.filter(({ position }) => position?.list === list && position.index === index)
-  const edgeRuns = [findLines('ingredients', 0), findLines('steps', steps.length)]
-  const outsideLines = new Set(edgeRuns.filter(lines => lines.length > MAX_EDGE_LINES).flat())
-  return removedLines.map(line => (outsideLines.has(line) ? { ...line, position: null } : line))
+// A longer run of removed lines is part of the page, not of the recipe, and is listed after it.
+function clearPagePositions({ removedLines, steps }) {
+  const keys = removedLines.map(({ position }) => `${position?.list}:${position?.index}`)
+  const edgeKeys = ['ingredients:0', `steps:${steps.length}`]
+  const runLengths = {}
+  for (const key of keys) runLengths[key] = (runLengths[key] ?? 0) + 1
+  const isPageRun = key => runLengths[key] > MAX_RUN_LENGTHS[edgeKeys.includes(key) ? 'edge' : 'inner']
+  return removedLines.map((line, index) => (isPageRun(keys[index]) ? { ...line, position: null } : line))
 }
 
 function createLists(parsedRecipe, { mode, inputLanguage, createId }) {
   const { ingredients, steps } = parsedRecipe
-  const removedLines = clearEdgePositions(parsedRecipe)
+  const removedLines = clearPagePositions(parsedRecipe)
 
   function createIngredientRows(ingredient, index) {
     const row = createIngredientRow({ id: createId(), ...ingredient }, inputLanguage)

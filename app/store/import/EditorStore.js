@@ -24,7 +24,7 @@ export class EditorStore {
   constructor({ services, database, i18n, foodIndex, messages, settings, recipes }) {
     this.#dependencies = { i18n, foodIndex, messages, settings, recipes }
     this.#draft = persistProperty({ database, messages }, DRAFT_PROPERTY, { revertsOnFailure: false })
-    this.#createId = services.device.createId
+    this.#createId = () => services.device.createId()
     makeStoreObservable(this, { errors: computedStruct, rowsById: computed({ keepAlive: true }) })
   }
 

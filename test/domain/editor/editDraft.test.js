@@ -126,6 +126,12 @@ describe('a review', () => {
     expect(draft.removedLines).toMatchObject([{ text: 'Menu' }])
   })
 
+  test('lists a menu above the first ingredient after the recipe', () => {
+    const menuLines = ['Home', 'Recipes', 'About'].map(text => ({ text, position: { list: 'ingredients', index: 0 } }))
+
+    expect(buildDraft({ removedLines: menuLines })).toMatchObject({ ingredientRows: [], removedLines: [{}, {}, {}] })
+  })
+
   test('saves no removed line', () => {
     expect(readDraft(draft)).toMatchObject({
       ingredients: [{ name: 'egg' }, { name: 'salt' }],
