@@ -31,7 +31,7 @@ function CookButton({ icon, label, fill = 'control', tone = 'text', style, ...to
 }
 
 function CookControls({ recipe, session, onFinish }) {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const { timers, voice } = useAppStores()
   const [isTimerFormOpen, setTimerFormOpen] = useState(false)
   const stepIndex = session.getStepIndex(recipe)
@@ -41,7 +41,7 @@ function CookControls({ recipe, session, onFinish }) {
       : { icon: 'chevron-right', label: t('cook.next'), isRepeatable: true, onPress: () => session.moveStep(recipe, 1) }
 
   function handleTimerPress() {
-    const chip = timers.findUnusedChip(getStepChips(recipe, stepIndex))
+    const chip = timers.findUnusedChip(getStepChips(recipe, stepIndex, i18n.language))
     if (chip) timers.startTimer(chip)
     else setTimerFormOpen(true)
   }

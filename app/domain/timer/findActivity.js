@@ -1,37 +1,47 @@
 import { splitPhrases, splitUnicodeWords } from '../text/splitText'
-import { ACTIVITY_STEMS } from './activityVocabulary'
+import { ACTIVITY_STEMS, IGNORED_PHRASES, LOCATION_PATTERNS } from './activityVocabulary'
 
 const SENTENCE_END = /[.!?;]\s+(?=\p{Lu})|;/u
 
-// English stems take an inflection, Turkish ones any suffix, and German ones also a prefix such as "an" or "auf".
-const WORD_TEMPLATES = {
-  en: stems => `^(?:${stems})(?:s|.?ing)?$`,
-  tr: stems => `^(?:${stems})(?!.*m[iu]s$)`,
-  de: stems => `^(?:ab|an|auf|aus|durch|ein|uber|ver|vor|weiter|mit)?(?:${stems})(?:e?n|e|t)?$`,
+// Turkish stems take any suffix except a participle's ("karıştırarak"), and German ones also a prefix such as "an".
+const VERB_TEMPLATES = {
+  en: stems => `^(?:${stems})(?:.?ing)?$`,
+  tr: stems => `^(?:${stems})(?!.*(?:m[iu]s|[ae]r[ae]k|m[ae]d[ae]n|[iu]c[iu]|[dt][iu]g)|m[ae]$)`,
+  de: stems => `^(?:ab|an|auf|durch|uber|ver|vor|weiter|mit)?(?:${stems})(?:e?n|e|t)?$`,
 }
 
-const patternsByLanguage = new Map()
+const verbPatternsByLanguage = new Map()
 
-function getPatterns(language) {
-  if (!patternsByLanguage.has(language)) {
-    const patterns = Object.entries(ACTIVITY_STEMS).map(([activity, stems]) => ({
-      activity,
-      pattern: new RegExp(WORD_TEMPLATES[language](splitPhrases(stems[language]).join('|'))),
-    }))
-    patternsByLanguage.set(language, patterns)
+function getVerbPatterns(language) {
+  if (!verbPatternsByLanguage.has(language)) {
+    const compilePattern = stems => new RegExp(VERB_TEMPLATES[language](splitPhrases(stems).join('|')))
+    const entries = Object.entries(ACTIVITY_STEMS)
+      .filter(([, stems]) => stems[language])
+      .map(([activity, stems]) => [activity, compilePattern(stems[language])])
+    verbPatternsByLanguage.set(language, Object.fromEntries(entries))
   }
-  return patternsByLanguage.get(language)
+  return verbPatternsByLanguage.get(language)
+}
+
+function matchActivity(texts, patternsByActivity) {
+  const activities = Object.keys(patternsByActivity)
+  for (const text of texts) {
+    const activity = activities.find(candidate => patternsByActivity[candidate].test(text))
+    if (activity) return activity
+  }
+  return null
 }
 
 /** Returns what happens during the `duration` span of a step's `text`, such as 'bake', or null. */
 export function findActivity(text, duration, language) {
-  const wordsBefore = splitUnicodeWords(text.slice(0, duration.start).split(SENTENCE_END).at(-1)).reverse()
-  const wordsAfter = splitUnicodeWords(text.slice(duration.end).split(SENTENCE_END)[0])
-  // The verb precedes its duration in English, and follows it in Turkish and German.
-  const words = language === 'en' ? [...wordsBefore, ...wordsAfter] : [...wordsAfter, ...wordsBefore]
-  for (const word of words) {
-    const match = getPatterns(language).find(({ pattern }) => pattern.test(word))
-    if (match) return match.activity
-  }
-  return null
+  const readWords = part => splitUnicodeWords(part).join(' ').replace(IGNORED_PHRASES[language], '').split(' ')
+  const wordsBefore = readWords(text.slice(0, duration.start).split(SENTENCE_END).at(-1))
+  const wordsAfter = readWords(text.slice(duration.end).split(SENTENCE_END)[0])
+  // The verb precedes its duration in English, and usually follows it in Turkish and German.
+  const nearestWords = [...(language === 'en' ? [] : wordsAfter), ...[...wordsBefore].reverse()]
+  const activity = matchActivity(nearestWords, getVerbPatterns(language))
+  if (activity !== null && activity !== 'mix') return activity
+
+  // "Stir over low heat" cooks, and "toss and put in the fridge" cools.
+  return matchActivity([wordsBefore.join(' '), wordsAfter.join(' ')], LOCATION_PATTERNS) ?? activity
 }

@@ -10,9 +10,12 @@ export function getStepTimerFields(recipe, stepIndex) {
   }
 }
 
-/** Returns the timer fields for each duration in a step. A built-in step has the same durations in every language. */
-export function getStepChips(recipe, stepIndex) {
-  const language = recipe.textLanguage ?? 'en'
+/**
+ * Returns the timer fields for each duration in a step. A built-in step has the same durations in every language, and
+ * its text in `displayLanguage` gives the activity.
+ */
+export function getStepChips(recipe, stepIndex, displayLanguage = 'en') {
+  const language = recipe.textLanguage ?? displayLanguage
   const step = recipe.steps[stepIndex]
   return step.durations[language].map((duration, index, durations) => {
     const occurrence = durations.slice(0, index).filter(({ seconds }) => seconds === duration.seconds).length

@@ -17,8 +17,8 @@ function changeTimer({ i18n }, timer, applyChange, translationKey) {
 }
 
 function startTimer(context) {
-  const { recipe, sessions, timers } = context
-  const chips = getStepChips(recipe, sessions.getSession(recipe.id).getStepIndex(recipe))
+  const { recipe, i18n, sessions, timers } = context
+  const chips = getStepChips(recipe, sessions.getSession(recipe.id).getStepIndex(recipe), i18n.language)
   if (chips.length === 0) return { translationKey: 'voice.noDuration' }
 
   const chip = timers.findUnusedChip(chips)
