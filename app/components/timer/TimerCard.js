@@ -9,7 +9,7 @@ import TimerFace from './TimerFace'
 function TimerCard({ timer }) {
   return (
     <Material kind='iron' testID='timer-card' style={styles.card}>
-      <TimerFace timer={timer} />
+      <TimerFace timer={timer} isLabelMultiline />
       <TimerControls timer={timer} />
     </Material>
   )

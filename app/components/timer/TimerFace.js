@@ -10,13 +10,13 @@ import TimerLabel from './TimerLabel'
 const TRACK_HEIGHT = 8
 
 /** A timer's label, large countdown and heat bar. `children` go beside the countdown. */
-export default function TimerFace({ timer, fontSize = 40, children }) {
+export default function TimerFace({ timer, fontSize = 40, isLabelMultiline = false, children }) {
   const { t } = useTranslation()
   const palette = usePalette()
   return (
     <View style={styles.face}>
       <View style={styles.row}>
-        <TimerLabel timer={timer} />
+        <TimerLabel timer={timer} isMultiline={isLabelMultiline} />
         {timer.state !== 'running' && (
           <AppText variant='label' tone='accent' maxFontSizeMultiplier={1.4}>
             {t(`timers.${timer.state}`)}

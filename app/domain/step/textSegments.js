@@ -47,12 +47,12 @@ export function joinSegments(segments) {
 
 /**
  * Splits step segments into the words between which a line may break. A word is an array of segments, so that a
- * duration chip stays on one line with the punctuation around it.
+ * duration chip or a scaled amount stays on one line with the punctuation around it.
  */
 export function splitStepWords(segments) {
   const words = [[]]
   for (const segment of segments) {
-    if (segment.type === 'duration') {
+    if (segment.type !== 'text') {
       words.at(-1).push(segment)
       continue
     }

@@ -50,3 +50,9 @@ test.each([
 ])('%j has the words %j', (markedText, expected) => {
   expect(splitMarkedText(markedText)).toEqual(expected)
 })
+
+test('a scaled amount is one word', () => {
+  const segment = { type: 'scaled', text: '180 ml' }
+
+  expect(splitStepWords([segment])).toEqual([[segment]])
+})
