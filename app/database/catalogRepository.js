@@ -1,5 +1,6 @@
 import { readProperty, writeProperty } from './propertyRepository'
 import { readLinkedRecipeIds } from './recipeRepository'
+import { recoverRetiredNotes } from './retiredDishRepository'
 import { chefCollectionTable } from './tables'
 
 const CATALOG_HASH_PROPERTY = 'catalogHash'
@@ -20,6 +21,8 @@ export async function completeCatalog(connection, { collections, recipeIds }, ca
   // A recipe that leaves the catalog is retained while any of the user's data needs it.
   const retainedIds = [...recipeIds, ...(await readLinkedRecipeIds(connection))]
   await connection.runAsync(DELETE_OBSOLETE_RECIPES, [JSON.stringify(retainedIds)])
+  // For a backup that was restored while the catalog was loading.
+  await recoverRetiredNotes(connection)
   await connection.runAsync('DELETE FROM chefCollection', [])
   await chefCollectionTable.insertRecords(connection, collections)
   await writeProperty(connection, CATALOG_HASH_PROPERTY, catalogHash)

@@ -15,11 +15,14 @@ function describeUnreadable(recipeNames, t) {
   return recipeNames.length > 0 && t('transfer.unreadable', { count: recipeNames.length, names })
 }
 
-function describeRestore({ recipeCount, invalidTitles, otherInvalidCount }, t) {
+function describeRestore({ recipeCount, invalidTitles, otherInvalidCount, retiredDishes }, t) {
+  const { titles, noteCount } = retiredDishes
   return [
     recipeCount > 0 ? t('transfer.restored', { count: recipeCount }) : t('transfer.nothingImported'),
     describeUnreadable(invalidTitles, t),
     otherInvalidCount > 0 && t('transfer.damagedRecords', { count: otherInvalidCount }),
+    titles.length > 0 && t('transfer.retiredDishes', { names: titles.join(', ') }),
+    noteCount > 0 && t('transfer.retiredNotes', { count: noteCount }),
     t('transfer.restoredRest'),
   ].filter(Boolean)
 }

@@ -25,10 +25,17 @@ export async function detectDamage(readData) {
   }
 }
 
+// A backup that was unpacked and compressed again has a root directory, and its entries can be in any order.
+const isManifestPath = path => path.split('/').at(-1) === MANIFEST_PATH
+
+async function hasManifestEntry(file) {
+  const entries = await listZipEntries(file).catch(() => [])
+  return entries.some(entry => isManifestPath(entry.path))
+}
+
 async function openZipFile(file) {
   const entriesByPath = new Map((await listZipEntries(file)).map(entry => [entry.path, entry]))
-  // A backup that was unpacked and compressed again has a root directory.
-  const manifestPath = [...entriesByPath.keys()].find(path => path.split('/').at(-1) === MANIFEST_PATH)
+  const manifestPath = [...entriesByPath.keys()].find(isManifestPath)
   if (!manifestPath) throw new Error(`${file.name} has no ${MANIFEST_PATH}`)
   const findEntry = path => entriesByPath.get(manifestPath.slice(0, -MANIFEST_PATH.length) + path)
 
@@ -61,10 +68,12 @@ async function openJsonFile(file) {
  */
 export async function openBackup(file, latestVersion) {
   const signature = new TextDecoder().decode(await file.readBytes(0, Math.min(file.size, SIGNATURE_BYTES)))
-  if (!signature.includes(BACKUP_FORMAT)) throw new BackupError('notBackup', `${file.name} has no backup signature`)
+  const isZip = signature.startsWith('PK')
+  const isBackup = signature.includes(BACKUP_FORMAT) || (isZip && (await hasManifestEntry(file)))
+  if (!isBackup) throw new BackupError('notBackup', `${file.name} has no backup signature`)
 
   return detectDamage(async () => {
-    const { manifest, ...readers } = await (signature.startsWith('PK') ? openZipFile(file) : openJsonFile(file))
+    const { manifest, ...readers } = await (isZip ? openZipFile(file) : openJsonFile(file))
     if (manifest.version > latestVersion) {
       throw new BackupError('newerBackup', `version ${manifest.version} exceeds latestVersion ${latestVersion}`)
     }

@@ -56,7 +56,12 @@ export class TransferStore {
 
   #getBackupOptions() {
     const { services, database } = this.#dependencies
-    return { database, photoFiles: services.photoFiles, reportProgress: this.setProgress }
+    return {
+      database,
+      photoFiles: services.photoFiles,
+      catalogHash: services.catalogHash,
+      reportProgress: this.setProgress,
+    }
   }
 
   #createBackupFile() {

@@ -1,4 +1,6 @@
+import { readCatalogHash } from '../../database/catalogRepository'
 import { FORMAT_VERSION, migrateBackupPart } from '../../database/migrations/index'
+import { recoverRetiredNotes } from '../../database/retiredDishRepository'
 import { mergeUserData, validateUserData } from '../../database/userDataRepository'
 import { detectDamage, openBackup } from '../../domain/backup/openBackup'
 
@@ -17,7 +19,7 @@ function summarizeRestore(recipeCount, invalidRecords) {
  * Merges a picked backup `file` part by part, in one transaction, and resolves to a summary. A damaged file changes
  * nothing; an invalid record in an intact file is left out. The caller deletes the photo files that have no record.
  */
-export async function restoreBackup(file, { database, photoFiles, reportProgress }) {
+export async function restoreBackup(file, { database, photoFiles, catalogHash, reportProgress }) {
   const backup = await openBackup(file, FORMAT_VERSION)
   const storedPhotoNames = new Set(await photoFiles.listFileNames())
   const isFileMissing = ({ fileName }) => fileName !== null && !backup.hasPhoto(fileName)
@@ -44,6 +46,8 @@ export async function restoreBackup(file, { database, photoFiles, reportProgress
       recipeCount += await mergeUserData(transaction, { ...userData, photo: photoRecords })
       invalidRecordLists.push(invalidRecords, userData.photo.filter(isFileMissing))
     }
-    return summarizeRestore(recipeCount, invalidRecordLists.flat())
+    const isCatalogLoaded = (await readCatalogHash(transaction)) === catalogHash
+    const retiredDishes = isCatalogLoaded ? await recoverRetiredNotes(transaction) : { titles: [], noteCount: 0 }
+    return { ...summarizeRestore(recipeCount, invalidRecordLists.flat()), retiredDishes }
   })
 }

@@ -1,0 +1,60 @@
+import { readFileSync } from 'node:fs'
+
+import { dumpDatabase } from '../support/databaseFaults'
+import { advanceTime, launchStores } from '../support/launchStores'
+import { createSampleServices, launchSampleStores, restoreBackup } from '../support/sampleStores'
+
+const VERSION_1_TEXT = JSON.stringify({
+  ...JSON.parse(readFileSync('test/fixtures/backup-v1.json', 'utf8')),
+  recipes: [],
+  favorites: [{ recipeId: 'plum-tart', isFavorite: true, updatedAt: 1 }],
+  notes: [
+    { recipeId: 'soup', text: 'Less salt', updatedAt: 1 },
+    { recipeId: 'oat-biscuits', text: 'Half the sugar', updatedAt: 1 },
+  ],
+})
+
+function listUserRecipeNotes({ library, annotations }) {
+  return library.userSummaries.map(({ id, title }) => [title.en, annotations.getNote(id)])
+}
+
+describe('after restoring a version 1 backup', () => {
+  let stores
+
+  beforeEach(async () => {
+    stores = await launchSampleStores()
+    await restoreBackup(stores, VERSION_1_TEXT)
+  })
+
+  test("a note on a retired dish is on a user recipe with the dish's name", () => {
+    expect(listUserRecipeNotes(stores)).toEqual([['Oat Biscuits', 'Half the sugar']])
+  })
+
+  test('the outcome names the retired dishes with a note or a favorite', () => {
+    expect(stores.transfer.outcome.result.retiredDishes).toEqual({
+      titles: ['Oat Biscuits', 'Plum Tart'],
+      noteCount: 1,
+    })
+  })
+
+  test('a second restore keeps an edit of the recovered note and adds nothing', async () => {
+    await stores.annotations.saveNote(stores.library.userSummaries[0].id, 'No sugar')
+    const expectedDump = dumpDatabase(stores.services.testDatabase)
+
+    await restoreBackup(stores, VERSION_1_TEXT)
+
+    expect(dumpDatabase(stores.services.testDatabase)).toEqual(expectedDump)
+  })
+})
+
+test('a restore before the catalog has loaded recovers only the note on the retired dish', async () => {
+  const services = createSampleServices()
+  const pendingSeed = Promise.withResolvers()
+  const stores = await launchStores({ ...services, readCatalogSeed: () => pendingSeed.promise })
+  await restoreBackup(stores, VERSION_1_TEXT)
+
+  pendingSeed.resolve(services.readCatalogSeed())
+  await advanceTime()
+
+  expect(listUserRecipeNotes(stores)).toEqual([['Oat Biscuits', 'Half the sugar']])
+})
