@@ -51,7 +51,7 @@ test.each([
   [4, 'Risotto · step 4'],
   [null, 'Risotto'],
 ])('a timer with step number %s is labeled %j', (stepNumber, expected) => {
-  expect(formatTimerLabel({ label: 'Risotto', stepNumber }, t)).toBe(expected)
+  expect(formatTimerLabel({ label: 'Risotto', stepNumber }, { t, language: 'en' })).toBe(expected)
 })
 
 test.each([
