@@ -1149,7 +1149,7 @@
       de: "Durch das verquirlte Ei ziehen, in den Bröseln wälzen und 15 Minuten im Kühlschrank fest werden lassen."
     - id: 5
       ingredientIds: [neutral_oil]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 10, isConcurrent: true }
+      timing: { handsOnMinutes: 12, isConcurrent: true }
       en: "Heat the oil to 170 °C over medium heat in a deep pot that it fills no more than halfway."
       tr: "Yağı, en çok yarısına kadar dolduracağı derin bir tencerede orta ateşte 170 °C'ye ısıtın."
       de: "Das Öl in einem hohen, höchstens halb gefüllten Topf bei mittlerer Hitze auf 170 °C erhitzen."

@@ -4,7 +4,7 @@
     en: "Vanilla and cocoa batters swirl through a buttery Bundt that sour cream keeps moist, and no two slices look alike."
     tr: "Vanilyalı ve kakaolu iki hamur çatalla birbirine dolanır; tereyağlı, yumuşak kekin her diliminde başka bir desen çıkar."
     de: "Heller Vanille- und dunkler Kakaoteig im Gugelhupf, mit saurer Sahne so saftig, dass er auch nach dem Geburtstag noch schmeckt."
-  aliases: { en: ["marble Bundt cake", "Marmorkuchen", "chocolate swirl cake"], tr: ["mermer kek", "iki renkli kek"], de: ["Marmorgugelhupf", "Marmorcake", "Rührkuchen"] }
+  aliases: { en: ["marble Bundt cake", "Marmorkuchen", "chocolate swirl cake"], tr: ["mozaik kek", "mermer kek", "iki renkli kek"], de: ["Marmorgugelhupf", "Marmorcake", "Rührkuchen"] }
   cuisine: de
   kinds: [snack, dessert, cake]
   everydayIn: [de, tr]

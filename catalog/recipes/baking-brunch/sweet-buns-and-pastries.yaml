@@ -317,7 +317,7 @@
       de: "Mehl, Backpulver und Salz einrühren und den Teig 10 Minuten stehen lassen. Er soll schwer reißend vom Löffel fallen."
     - id: 3
       ingredientIds: [neutral_oil]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 8, isConcurrent: true }
+      timing: { handsOnMinutes: 11, isConcurrent: true }
       en: "Warm the oil to 165 °C in a tall pot over medium heat. Dip a small ice cream scoop in it, then use it to drop in balls of batter."
       tr: "Yağı derin tencerede orta ateşte 165 °C'ye ısıtın. Küçük bir dondurma kaşığını yağa batırın, hamurdan toplar alıp içine bırakın."
       de: "Öl in einem hohen Topf bei mittlerer Hitze auf 165 °C erhitzen. Einen kleinen Eisportionierer eintauchen und damit Teigkugeln ins Öl setzen."
@@ -875,7 +875,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 90 }
       en: "Let it double under a cover for 60 min, then chill for 30 min so the rings cut cleanly."
-      tr: "Üstü kapalı 60 dakika iki katına çıkarın; halkalar düzgün kesilsin diye ardından 30 dakika soğutun."
+      tr: "Üstü kapalı, iki katına çıkana kadar 60 dakika mayalandırın; ardından halkalar düzgün kesilsin diye 30 dakika soğutun."
       de: "Zugedeckt 60 Minuten aufs Doppelte gehen lassen, dann 30 Minuten kühlen, damit sich die Ringe sauber ausstechen lassen."
     - id: 3
       ingredientIds: []

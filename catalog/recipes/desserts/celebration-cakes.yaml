@@ -1376,7 +1376,7 @@
     en: "Broken tea biscuits and walnuts set in chocolate sauce in the freezer, with no oven and easy enough for children."
     tr: "Kırık pötibör ve ceviz çikolatalı sosa bulanıp dondurulur; fırın istemez, çocuklarla birlikte yapılır."
     de: "Butterkeksstücke und Walnüsse werden in Schokoladensauce im Gefrierfach schnittfest, ganz ohne Backen."
-  aliases: { en: ["chocolate biscuit cake", "chocolate salami", "fridge cake", "mozaik pasta"], tr: ["mozaik kek", "piramit pasta", "bisküvili mozaik"], de: ["Mozaik Pasta", "Schokosalami", "Mosaikkuchen"] }
+  aliases: { en: ["chocolate biscuit cake", "chocolate salami", "fridge cake", "mozaik pasta"], tr: ["piramit pasta", "bisküvili mozaik"], de: ["Mozaik Pasta", "Schokosalami", "Mosaikkuchen"] }
   cuisine: tr
   kinds: [dessert, cake]
   everydayIn: [tr]

@@ -324,9 +324,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 30, isExtensible: true }
-      en: "Cut into bars while still warm and flexible. Let harden for 30 min and store away from moisture."
-      tr: "Henüz ılık ve esnekken çubuklar halinde kesin. 30 dakika sertleşmeye bırakın, nemden uzak saklayın."
-      de: "Noch warm und biegsam in Riegel schneiden. 30 Minuten aushärten lassen und trocken aufbewahren."
+      en: "Cut into {20} bars while still warm and flexible. Let harden for 30 min and store away from moisture."
+      tr: "Henüz ılık ve esnekken {20} çubuk halinde kesin. 30 dakika sertleşmeye bırakın, nemden uzak saklayın."
+      de: "Noch warm und biegsam in {20} Riegel schneiden. 30 Minuten aushärten lassen und trocken aufbewahren."
 
 - id: gebrannte-mandeln
   title: { en: "German Candied Almonds", tr: "Tarçınlı Karamelize Badem", de: "Gebrannte Mandeln" }
@@ -1148,9 +1148,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 10, unattendedMinutes: 60, isExtensible: true }
-      en: "Squeeze portions in your fist, roll them until they gleam and let them firm up for 1 hour."
-      tr: "Parçaları avucunuzda sıkın, parlayana kadar yuvarlayın ve 1 saat sertleşmeye bırakın."
-      de: "Portionen in der Faust pressen, rollen, bis sie glänzen, und 1 Stunde fest werden lassen."
+      en: "Squeeze {16} portions in your fist, roll them until they gleam and let them firm up for 1 hour."
+      tr: "Karışımı {16} parçaya bölüp avucunuzda sıkın, parlayana kadar yuvarlayın ve 1 saat sertleşmeye bırakın."
+      de: "In {16} Portionen teilen, diese in der Faust pressen, rollen, bis sie glänzen, und 1 Stunde fest werden lassen."
 
 - id: black-sesame-tangyuan
   title: { en: "Black Sesame Tangyuan", tr: "Tangyuan (Susamlı Pirinç Topları)", de: "Tangyuan mit schwarzem Sesam" }

@@ -1156,7 +1156,7 @@
       timing: { handsOnMinutes: 14 }
       en: "Whisk the sugar, cornstarch, salt and yolks to a paste in a saucepan, then thin with the milk. Whisk over medium heat for 10 min, until thick and bubbling."
       tr: "Şekeri, nişastayı, tuzu ve sarıları tencerede macun gibi karıştırıp sütle açın. Orta ateşte göz göz kaynayana kadar 10 dakika çırpın."
-      de: "Zucker, Stärke, Salz und Eigelbe im Topf zu einer Paste rühren und mit der Milch verdünnen. Bei mittlerer Hitze 10 Minuten rühren, bis es dick blubbert."
+      de: "Zucker, Stärke, Salz und Eigelbe im Topf zu einer Paste rühren und mit der Milch verdünnen. Bei mittlerer Hitze 10 Minuten rühren, bis der Pudding dick ist und kocht."
     - id: 2
       ingredientIds: [butter, vanilla_extract]
       timing: { handsOnMinutes: 3, unattendedMinutes: 15 }

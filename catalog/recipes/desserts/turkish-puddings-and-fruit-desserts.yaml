@@ -1037,9 +1037,9 @@
     - id: 5
       ingredientIds: [walnut]
       timing: { handsOnMinutes: 12 }
-      en: "Press spoonfuls against the side of the pot to form smooth ovals, slide them onto a plate and top with walnuts."
-      tr: "Helvayı kaşıkla tencerenin kenarına bastırarak şekillendirin, tabağa kaydırıp üzerlerine ceviz serpin."
-      de: "Mit einem Löffel an der Topfwand glatte Nocken formen, auf einen Teller gleiten lassen und mit Walnüssen bestreuen."
+      en: "Press spoonfuls against the side of the pot to form {20} smooth ovals, slide them onto a plate and top with walnuts."
+      tr: "Helvayı kaşıkla tencerenin kenarına bastırarak {20} oval parça yapın, tabağa kaydırıp üzerlerine ceviz serpin."
+      de: "Mit einem Löffel an der Topfwand {20} glatte Nocken formen, auf einen Teller gleiten lassen und mit Walnüssen bestreuen."
 
 - id: hosmerim
   title: { en: "Höşmerim (Sweet Cheese Halva)", tr: "Höşmerim", de: "Höşmerim (süße Käsehelva)" }

@@ -135,7 +135,7 @@
     - id: 4
       ingredientIds: [sugar, ground_cinnamon, raisin]
       timing: { handsOnMinutes: 4 }
-      en: "Strew the crumbs over one third of the sheet. Toss the apples with the sugar, cinnamon and raisins and heap them on the crumbs."
+      en: "Scatter the crumbs over one third of the dough. Toss the apples with the sugar, cinnamon and raisins and heap them on the crumbs."
       tr: "Galeta ununu hamurun üçte birine serpin. Elmaları şeker, tarçın ve kuru üzümle harmanlayıp üzerine yığın."
       de: "Die Brösel auf ein Drittel des Teigs streuen. Äpfel mit Zucker, Zimt und Rosinen mischen und darauf häufen."
     - id: 5

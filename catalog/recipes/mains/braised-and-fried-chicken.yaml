@@ -1332,9 +1332,9 @@
     - id: 3
       ingredientIds: [cinnamon_stick, salt, water]
       timing: { handsOnMinutes: 2, unattendedMinutes: 20 }
-      en: "Add the cinnamon, salt and water, put on the lid and simmer over low heat for 20 min, until the onions yield to a knife."
-      tr: "Tarçın, tuz ve suyu ekleyin. Kapağını kapatıp kısık ateşte soğanlar yumuşayana kadar 20 dakika pişirin."
-      de: "Zimt, Salz und Wasser zugeben und zugedeckt bei schwacher Hitze 20 Minuten köcheln, bis die Zwiebeln weich sind."
+      en: "Add the cinnamon, salt and water, put on the lid and simmer over low heat for 20 min, until the chicken is cooked through and the onions yield to a knife."
+      tr: "Tarçın, tuz ve suyu ekleyin. Kapağını kapatıp kısık ateşte tavuğun içi pişip soğanlar yumuşayana kadar 20 dakika pişirin."
+      de: "Zimt, Salz und Wasser zugeben und zugedeckt bei schwacher Hitze 20 Minuten köcheln, bis das Fleisch gar ist und die Zwiebeln weich sind."
     - id: 4
       ingredientIds: [dried_apricot, raisin]
       timing: { handsOnMinutes: 3, unattendedMinutes: 15 }

@@ -832,9 +832,9 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 15 }
-      en: "Light the charcoal and let it burn down to medium heat. Indoors, heat a grill pan or the broiler."
-      tr: "Mangalı yakın, közün harı ortaya inene kadar bekleyin. Evde döküm tavayı ya da fırının ızgarasını ısıtın."
-      de: "Die Holzkohle anzünden und zu mittlerer Glut herunterbrennen lassen. Drinnen eine Grillpfanne oder den Backofengrill erhitzen."
+      en: "Light the charcoal and let it burn down to medium heat. Indoors, heat a grill pan or the broiler just before cooking."
+      tr: "Mangalı yakın, közün harı ortaya inene kadar bekleyin. Evde döküm tavayı ya da fırının ızgarasını pişirmeden hemen önce ısıtın."
+      de: "Die Holzkohle anzünden und zu mittlerer Glut herunterbrennen lassen. Drinnen eine Grillpfanne oder den Backofengrill erst kurz vor dem Grillen erhitzen."
     - id: 4
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 10 }
@@ -1214,9 +1214,9 @@
     - id: 6
       ingredientIds: [wooden_skewer]
       timing: { handsOnMinutes: 16, unattendedMinutes: 10 }
-      en: "Light the charcoal or, indoors, heat a grill pan. Thread lamb, apricot and onion closely, keeping the marinade."
-      tr: "Mangalı yakın ya da evde döküm tavayı ısıtın. Eti, kayısıyı ve soğanı sıkıca şişe dizin; marine sosunu saklayın."
-      de: "Die Holzkohle anzünden oder drinnen eine Grillpfanne erhitzen. Lamm, Aprikosen und Zwiebeln dicht aufspießen, die Marinade aufheben."
+      en: "Light the charcoal. Thread lamb, apricot and onion closely, keeping the marinade. Indoors, now heat a grill pan."
+      tr: "Mangalı yakın. Eti, kayısıyı ve soğanı sıkıca şişe dizin; marine sosunu saklayın. Evde pişirecekseniz döküm tavayı şimdi ısıtın."
+      de: "Die Holzkohle anzünden. Lamm, Aprikosen und Zwiebeln dicht aufspießen, die Marinade aufheben. Drinnen erst jetzt eine Grillpfanne erhitzen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 12 }

@@ -53,7 +53,7 @@
       de: "Alle Saucenzutaten in einem Topf zugedeckt bei mittlerer Hitze 25 Minuten kochen, bis die Tomaten musig und die Cashews weich sind."
     - id: 3
       ingredientIds: []
-      timing: { handsOnMinutes: 20, isConcurrent: true }
+      timing: { handsOnMinutes: 20, ovenCelsius: 250, isConcurrent: true }
       en: "Meanwhile, broil the chicken on the top rack for 6 min per side, until blackened in spots, and cut it into large bites."
       tr: "Bu arada tavukları fırının ızgarasında, en üst rafta yer yer kararana kadar her yüzünü 6 dakika kızartın; iri lokmalar hâlinde kesin."
       de: "Inzwischen das Fleisch ganz oben unter dem Backofengrill je Seite 6 Minuten dunkel fleckig rösten und in große Stücke schneiden."
@@ -594,7 +594,7 @@
       de: "Knoblauch, Ingwer, Curry- und Chilipulver kurz mitbraten. Passierte Tomaten und Wasser zugeben, aufkochen und 18 Minuten köcheln, bis sich Öltupfen zeigen."
     - id: 4
       ingredientIds: []
-      timing: { handsOnMinutes: 18, isConcurrent: true }
+      timing: { handsOnMinutes: 18, ovenCelsius: 250, isConcurrent: true }
       en: "Meanwhile, skewer the chicken loosely and bridge the skewers over a pan. Broil at full power for 9 min, turning once, until the corners char."
       tr: "Bu arada tavukları aralıklı şişleyip şişleri bir tepsinin kenarlarına oturtun. En yüksek ızgara ayarında, bir kez çevirerek köşeleri yanana kadar 9 dakika kızartın."
       de: "Inzwischen das Fleisch locker aufspießen und die Spieße über eine Form legen. Auf höchster Grillstufe 9 Minuten rösten, einmal wenden, bis die Ecken dunkel sind."

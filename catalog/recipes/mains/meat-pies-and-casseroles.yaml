@@ -1026,7 +1026,7 @@
   title: { en: "Red Pork Tamales", tr: "Domuz Etli Tamale", de: "Tamales mit Schweinefleisch" }
   description:
     en: "Whipped corn dough and shredded shoulder in red chili sauce, steamed in husks: a project to share with many hands."
-    tr: "Kabarık mısır hamuru ve kırmızı biber soslu tiftik et, mısır yapraklarına sarılıp buharda pişer; Meksika'nın bayram işi."
+    tr: "Meksika'nın bayram yemeği: kabarık mısır hamuru ve kırmızı biber soslu tiftik et, mısır yapraklarına sarılıp buharda pişer."
     de: "Mexikanische Päckchen aus luftigem Maisteig und Schulter in roter Chilisauce, in Maisblättern gedämpft."
   aliases: { en: ["tamales rojos", "tamales de puerco"], tr: ["tamales", "tamal"], de: ["rote Tamales", "Tamales rojos"] }
   cuisine: mx
@@ -1063,9 +1063,9 @@
     - id: 8
       ingredientIds: [corn_husk]
       timing: { handsOnMinutes: 2 }
-      en: "Cover the husks with hot tap water and weigh them down, so that they soften while the filling cooks."
+      en: "Cover the husks with hot water and weigh them down, so that they soften while the filling cooks."
       tr: "Mısır yapraklarını sıcak suya koyup üstüne ağırlık bastırın; harç pişerken yumuşasınlar."
-      de: "Die Maisblätter mit heißem Leitungswasser bedecken und beschweren, damit sie weich werden, solange die Füllung gart."
+      de: "Die Maisblätter mit heißem Wasser bedecken und beschweren, damit sie weich werden, solange die Füllung gart."
     - id: 1
       ingredientIds: [pork_shoulder, water, onion, salt.filling]
       timing: { handsOnMinutes: 8, unattendedMinutes: 112 }
@@ -1087,9 +1087,9 @@
     - id: 4
       ingredientIds: [lard, baking_powder, salt.dough, masa_harina]
       timing: { handsOnMinutes: 13 }
-      en: "Whip the lard, baking powder and salt. Add the masa and warm broth until soft as hummus, and beat for 8 min, until a bit floats in cold water."
-      tr: "Domuz yağını kabartma tozu ve tuzla köpürtün. Masa harinayı ve humus kıvamına gelene kadar ılık et suyunu ekleyin; bir parçası soğuk suda yüzene dek 8 dakika çırpın."
-      de: "Schmalz, Backpulver und Salz aufschlagen. Masa und so viel warme Brühe zugeben, dass der Teig weich wie Hummus ist. 8 Minuten rühren, bis ein Klecks in Wasser schwimmt."
+      en: "Whip the lard, baking powder and salt. Add the masa and about {600 ml} of warm broth, until soft as hummus. Beat for 8 min, until a bit floats in cold water."
+      tr: "Domuz yağını kabartma tozu ve tuzla köpürtün. Masa harinayı ve yaklaşık {600 ml} ılık et suyunu ekleyip humus kıvamına getirin; bir parçası soğuk suda yüzene dek 8 dakika çırpın."
+      de: "Schmalz, Backpulver und Salz aufschlagen. Masa und etwa {600 ml} warme Brühe zugeben, bis der Teig weich wie Hummus ist. 8 Minuten rühren, bis ein Klecks in kaltem Wasser schwimmt."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 30 }
@@ -1330,7 +1330,7 @@
     - id: 3
       ingredientIds: [tomato_paste, aleppo_pepper, salt, water]
       timing: { handsOnMinutes: 4 }
-      en: "Redden it with the tomato paste and Aleppo pepper and add the salt and water. Plant the florets in it stems down and spoon sauce over them."
+      en: "Stir in the tomato paste and Aleppo pepper, then the salt and water. Set the florets in the pot stems down and spoon sauce over them."
       tr: "Salçayı ve pul biberi ekleyip çevirin, tuzu ve suyu katın. Karnabaharları sapları alta gelecek şekilde dizin, üstlerine sosundan gezdirin."
       de: "Tomatenmark und Pul Biber anschwitzen, Salz und Wasser zufügen. Die Röschen mit dem Stiel nach unten hineinsetzen und mit Sauce übergießen."
     - id: 4
@@ -1342,7 +1342,7 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 4 }
-      en: "Dish up with the meat ladled on top and a spoonful of the yogurt, sharpened with the garlic."
+      en: "Stir the garlic into the yogurt. Serve the cauliflower with the meat ladled on top and the yogurt alongside."
       tr: "Kıyması üstüne gelecek şekilde tabaklara alın, sarımsaklı yoğurtla servis edin."
       de: "Mit dem Hack obenauf anrichten und den mit Knoblauch verrührten Joghurt dazugeben."
 
@@ -1494,7 +1494,7 @@
   title: { en: "Sausage Casserole", tr: "Fasulyeli Domuz Sosisi Yahnisi", de: "Englischer Bratwursttopf" }
   description:
     en: "Browned pork sausages simmered in one pot with white beans, peppers and a smoky tomato sauce."
-    tr: "Kızartılan sosisler fasulye, havuç ve biberle isli bir domates sosunda pişer; tek tencerede bir İngiliz akşam yemeği."
+    tr: "Kızartılan domuz sosisleri fasulye, havuç ve biberle isli bir domates sosunda pişer; tek tencerede bir İngiliz akşam yemeği."
     de: "Gebräunte Würste schmoren mit weißen Bohnen, Paprika und Karotten in rauchiger Tomatensauce, alles in einem Topf."
   aliases: { en: ["sausage and bean casserole", "sausage stew", "sausage hotpot"], tr: ["sosisli fasulye"], de: ["Bratwurst-Bohnen-Topf", "Würstcheneintopf", "Sausage Casserole"] }
   cuisine: gb

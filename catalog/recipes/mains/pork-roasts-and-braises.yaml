@@ -73,7 +73,7 @@
   title: { en: "German Pork Roast with Crackling", tr: "Çıtır Derili Domuz Rosto", de: "Krustenbraten" }
   description:
     en: "Shoulder starts rind down in stock and ends in a hot oven, for juicy slices, blistered squares and a beer gravy."
-    tr: "Ağır ağır pişen domuz küreğinin kare kare çizilen derisi en sonda yüksek ısıda kabarır; biralı sosuyla dilimlenir."
+    tr: "Ağır ağır pişen domuz kürek etinin kare kare çizilen derisi en sonda yüksek ısıda kabarır; biralı sosuyla dilimlenir."
     de: "Saftige Schweineschulter mit krachender Schwarte und einer Biersauce, die nach Kümmel und Majoran duftet."
   aliases: { en: ["roast pork", "roast pork shoulder", "pork and crackling"], tr: ["fırında domuz eti"], de: ["Schweinebraten", "Schweinsbraten", "Schweinekrustenbraten", "Schwartenbraten"] }
   cuisine: de
@@ -1183,7 +1183,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Remove the orange and turn the heat to medium-high for 10 min. As the last water goes, the milk and juice give the meat a copper crust."
       tr: "Portakalı çıkarın, ateşi 10 dakika orta-yükseğe alın. Kalan su uçarken süt ve portakal suyu ete bakır rengi bir kabuk verir."
-      de: "Die Orange entfernen und 10 Minuten auf mittelstarke Hitze gehen. Ist das Wasser verdampft, geben Milch und Saft dem Fleisch eine kupferne Kruste."
+      de: "Die Orange entfernen und bei mittelstarker Hitze 10 Minuten weiterbraten. Ist das Wasser verdampft, geben Milch und Saft dem Fleisch eine kupferne Kruste."
     - id: 6
       ingredientIds: [corn_tortilla, onion, cilantro, pickled_jalapeno]
       timing: { handsOnMinutes: 11 }
@@ -1195,7 +1195,7 @@
   title: { en: "Bangers and Mash", tr: "Patates Püreli Domuz Sosisi", de: "Bratwurst mit Püree und Zwiebelsauce" }
   description:
     en: "Slowly browned pork sausages on buttery potatoes, with a sweet onion gravy made in the same pan."
-    tr: "Ağır ağır kızaran sosisler tereyağlı pürenin üstünde, aynı tavada yapılan soğanlı et sosuyla; bir İngiliz pub yemeği."
+    tr: "Ağır ağır kızaran domuz sosisleri tereyağlı pürenin üstünde, aynı tavada yapılan soğanlı et sosuyla; bir İngiliz pub yemeği."
     de: "Englisches Pub-Essen: langsam gebräunte Würste auf buttrigem Kartoffelbrei, die dunkle Sauce entsteht im Bratsatz."
   aliases: { en: ["sausage and mash", "sausages with onion gravy"], tr: ["bangers and mash", "sosis ve püre"], de: ["Bangers and Mash", "Bratwurst mit Kartoffelbrei", "Bratwurst mit Zwiebelsoße"] }
   cuisine: gb

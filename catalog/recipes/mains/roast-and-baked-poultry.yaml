@@ -205,9 +205,9 @@
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 40, ovenCelsius: 220 }
-      en: "Raise the heat to 220 °C and bake for another 40 min, turning once, until blistered and crackling crisp."
-      tr: "Isıyı 220 °C'ye yükseltin. Bir kez çevirerek, derileri kabarıp çıtırlaşana kadar 40 dakika daha pişirin."
-      de: "Auf 220 °C erhöhen und weitere 40 Minuten backen, dabei einmal wenden, bis die Haut blasig und kross ist."
+      en: "Raise the heat to 220 °C and bake for another 40 min, turning once, until blistered, crackling crisp and past 74 °C at the bone."
+      tr: "Isıyı 220 °C'ye yükseltin. Bir kez çevirerek, derileri kabarıp çıtırlaşana ve kemiğe yakın yeri 74 °C'yi geçene kadar 40 dakika daha pişirin."
+      de: "Auf 220 °C erhöhen und weitere 40 Minuten backen, dabei einmal wenden, bis die Haut blasig und kross ist und das Fleisch am Knochen über 74 °C hat."
     - id: 4
       ingredientIds: [blue_cheese, sour_cream, lemon_juice]
       timing: { handsOnMinutes: 4, isConcurrent: true }

@@ -996,9 +996,9 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 15, unattendedMinutes: 10 }
-      en: "Build a medium charcoal fire or, indoors, heat a grill pan. Squeeze egg-size portions of the meat along flat skewers."
-      tr: "Orta harlı bir mangal hazırlayın ya da evde döküm tavayı ısıtın. Harçtan yumurta kadar parçaları yassı şişlere sıkarak saplayın."
-      de: "Eine mittelstarke Holzkohleglut vorbereiten oder drinnen eine Grillpfanne erhitzen. Eigroße Portionen der Masse länglich um Flachspieße drücken."
+      en: "Build a medium charcoal fire. Squeeze egg-size portions of the meat along flat skewers. Indoors, now heat a grill pan."
+      tr: "Orta harlı bir mangal hazırlayın. Harçtan yumurta kadar parçaları yassı şişlere sıkarak saplayın. Evde pişirecekseniz döküm tavayı şimdi ısıtın."
+      de: "Eine mittelstarke Holzkohleglut vorbereiten. Eigroße Portionen der Masse länglich um Flachspieße drücken. Drinnen erst jetzt eine Grillpfanne erhitzen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 10 }
@@ -1357,9 +1357,9 @@
     - id: 4
       ingredientIds: [pide_bread]
       timing: { handsOnMinutes: 7 }
-      en: "Grill the rolls for 6 min, nudging them around until browned and cooked through, with the pide lying on top to warm in the smoke."
-      tr: "Köfteleri yuvarlayarak, kızarıp içi pişene kadar 6 dakika pişirin; pideyi dumanında ısınsın diye üstlerine koyun."
-      de: "Die Röllchen 6 Minuten rundum braun und gar grillen; das Fladenbrot dabei obenauf im Rauch erwärmen."
+      en: "Grill the rolls for 6 min, turning, until browned and cooked through. Only then lay the pide on top to warm and take up their juices."
+      tr: "Köfteleri yuvarlayarak, kızarıp içi pişene kadar 6 dakika pişirin. Pideyi ancak bundan sonra, ısınıp yağını çeksin diye üstlerine koyun."
+      de: "Die Röllchen 6 Minuten rundum braun und gar grillen. Erst dann das Fladenbrot darauflegen, damit es warm wird und ihren Saft aufnimmt."
     - id: 5
       ingredientIds: [beef_stock, yogurt]
       timing: { handsOnMinutes: 5 }
@@ -1371,7 +1371,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Heat the butter until it froths, pour it over the meat and finish with sumac and parsley."
       tr: "Tereyağını köpürene kadar kızdırıp kebapların üstüne dökün; sumak ve maydanoz serpin."
-      de: "Die Butter aufschäumen lassen, über das Fleisch gießen und mit Sumach und Petersilie vollenden."
+      de: "Die Butter aufschäumen lassen, über das Fleisch gießen und mit Sumach und Petersilie bestreuen."
 
 - id: kuzu-tandir
   title: { en: "Slow-Roasted Tandır Lamb", tr: "Kuzu Tandır", de: "Tandır-Lammschulter" }

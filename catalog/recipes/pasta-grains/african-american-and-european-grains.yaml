@@ -146,7 +146,7 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 9 }
-      en: "Plant the mussels hinge down, lay the shrimp between them and cook on low for 9 min, tented with foil, until the rice is dry. Discard unopened mussels."
+      en: "Push in the mussels hinge down, lay the shrimp between them and cook on low for 9 min, tented with foil, until the rice is dry. Discard unopened mussels."
       tr: "Midyeleri dik olarak pirince gömün, karidesleri aralarına dizin. Folyoyla örtüp kısık ateşte, pirinç kuruyana kadar 9 dakika pişirin. Açılmayan midyeleri atın."
       de: "Muscheln aufrecht hineinstecken, Garnelen dazwischenlegen und unter Folie bei schwacher Hitze 9 Minuten garen, bis der Reis trocken ist. Ungeöffnete Muscheln wegwerfen."
     - id: 6

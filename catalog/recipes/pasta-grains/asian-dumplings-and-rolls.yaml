@@ -1000,7 +1000,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Grind the peanuts with the sugar. Stuff each bun with mustard greens, a dripping slice of pork, cilantro and peanut powder."
       tr: "Yer fıstığını şekerle toz haline getirin. Çöreklere hardal otu turşusu, soslu bir dilim et, kişniş ve fıstık tozu doldurun."
-      de: "Erdnüsse mit dem Zucker mahlen. Jedes Brötchen mit Senfkohl, einer triefenden Scheibe Fleisch, Koriander und Erdnusspulver füllen."
+      de: "Erdnüsse mit dem Zucker mahlen. Jedes Brötchen mit Senfkohl, einer saftigen Scheibe Fleisch, Koriander und Erdnusspulver füllen."
 
 - id: kimchi-mandu
   title: { en: "Kimchi Mandu", tr: "Kimçili Kore Mantısı (Mandu)", de: "Kimchi-Mandu" }

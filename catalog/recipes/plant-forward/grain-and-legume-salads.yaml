@@ -909,7 +909,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 25 }
       en: "Bring the lentils, ideally Puy, to a boil in plenty of water with the bay and thyme. Simmer gently on medium-low for 18 min, until nearly done."
       tr: "Mercimeği (varsa Puy) defne ve kekikle bol soğuk suda ocağa koyun. Kaynayınca orta-kısık ateşte hafif diri kalana dek 18 dakika ağır ağır haşlayın."
-      de: "Linsen, am besten Puy, mit Lorbeer und Thymian in reichlich Wasser aufkochen und bei mäßiger Hitze 18 Minuten leise fast gar köcheln."
+      de: "Linsen, am besten Puy, mit Lorbeer und Thymian in reichlich Wasser aufkochen und bei mäßiger Hitze 18 Minuten leise köcheln, bis sie fast gar sind."
     - id: 2
       ingredientIds: [shallot, red_wine_vinegar, salt]
       timing: { handsOnMinutes: 4, isConcurrent: true }

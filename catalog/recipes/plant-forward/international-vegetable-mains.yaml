@@ -54,7 +54,7 @@
     - id: 4
       ingredientIds: [monterey_jack, flour]
       timing: { handsOnMinutes: 7, isConcurrent: true }
-      en: "Meanwhile, stuff the chiles with the cheese, overlap the slits to close them and roll in the flour so the batter will grip."
+      en: "Meanwhile, stuff the chilies with the cheese, overlap the slits to close them and roll in the flour so the batter will grip."
       tr: "Bu arada biberleri peynirle doldurun, yarıkları üst üste getirerek kapatın; yumurta tutunsun diye una bulayın."
       de: "Inzwischen die Schoten mit Käse füllen, die Schlitze überlappend schließen und in Mehl wälzen, damit der Teig haftet."
     - id: 5
@@ -66,14 +66,14 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 18 }
-      en: "Coat each chile in foam and fry singly for 2 min a side, spooning oil over the edges, until golden. Drain and serve in the tomato broth."
+      en: "Coat each chili in foam and fry singly for 2 min a side, spooning oil over the edges, until golden. Drain and serve in the tomato broth."
       tr: "Biberleri köpüğe bulayın; tek tek, yanlarına kaşıkla yağ dökerek altın rengi olana kadar her yüzünü 2 dakika kızartın. Süzdürüp domates sosunun içinde sunun."
       de: "Schoten in Schaum hüllen und einzeln je Seite 2 Minuten goldgelb ausbacken, die Ränder mit Öl begießen. Abgetropft im Tomatensud servieren."
 
 - id: rajas-con-crema
   title: { en: "Poblano Strips in Cream", tr: "Kremalı Köz Poblano Biberi", de: "Rajas con Crema" }
   description:
-    en: "Smoky ribbons of mild green chile with corn and buttery onion, bound in crème fraîche to fold into warm tortillas."
+    en: "Smoky ribbons of mild green chili with corn and buttery onion, bound in crème fraîche to fold into warm tortillas."
     tr: "Şerit şerit köz biber, mısır ve tereyağlı soğan kremada buluşur; Meksika usulü, sıcak tortillaya sarılarak yenir."
     de: "Rauchige Streifen milder grüner Chilis mit Mais und Zwiebel in Crème fraîche, als Füllung für warme Tortillas."
   aliases: { en: ["rajas con crema", "rajas poblanas", "creamy poblano tacos"], tr: ["rajas con crema", "kremalı köz biber"], de: ["Poblano-Streifen in Sahne", "Rajas Poblanas"] }
@@ -212,7 +212,7 @@
 - id: tacos-de-hongos
   title: { en: "Garlic Mushroom Tacos", tr: "Sarımsaklı Mantar Tako", de: "Pilz-Tacos" }
   description:
-    en: "Oyster mushrooms seared hard in red chile oil, heaped on corn tortillas with crisp garlic, avocado and lime."
+    en: "Oyster mushrooms seared hard in red chili oil, heaped on corn tortillas with crisp garlic, avocado and lime."
     tr: "Kuru biberli yağda harlı ateşte kızaran istiridye mantarı; çıtır sarımsak, avokado ve peynirle tortillaya dolar."
     de: "Scharf angebratene Austernpilze mit knusprigem Knoblauch und Guajillo-Chili, dazu Avocado und Limette in Maistortillas."
   aliases: { en: ["tacos de hongos", "vegetarian tacos", "hongos al ajillo"], tr: ["mantarlı taco", "vejetaryen tako"], de: ["Tacos de Hongos", "vegetarische Tacos", "Austernpilz-Tacos"] }
@@ -263,7 +263,7 @@
     - id: 3
       ingredientIds: [onion, epazote, salt]
       timing: { handsOnMinutes: 6 }
-      en: "Return them all with the onion and salt and toss for 3 min, until it wilts. Mix in the epazote, garlic and chile rings."
+      en: "Return them all with the onion and salt and toss for 3 min, until it wilts. Mix in the epazote, garlic and chili rings."
       tr: "Hepsini soğan ve tuzla birlikte tavaya alın, soğan sönene kadar 3 dakika çevirin. Epazoteyi, sarımsağı ve biber halkalarını katın."
       de: "Alle Pilze mit Zwiebel und Salz 3 Minuten schwenken, bis diese zusammenfällt. Epazote, Knoblauch und Chiliringe untermischen."
     - id: 4
@@ -321,7 +321,7 @@
     - id: 1
       ingredientIds: [tomato, onion, habanero, neutral_oil, salt.tomato_sauce]
       timing: { handsOnMinutes: 6, unattendedMinutes: 15 }
-      en: "Puree the tomatoes and onion. Fry in the oil with the salt and the whole habanero over medium heat for 15 min, until thick. Remove the chile."
+      en: "Puree the tomatoes and onion. Fry in the oil with the salt and the whole habanero over medium heat for 15 min, until thick. Remove the chili."
       tr: "Domatesi ve soğanı püre yapın. Tuz ve bütün habaneroyla yağda orta ateşte koyulaşana kadar 15 dakika pişirin. Biberi çıkarın."
       de: "Tomaten und Zwiebel pürieren. Mit Salz und der ganzen Habanero im Öl bei mittlerer Hitze 15 Minuten dick einkochen. Die Chili entfernen."
     - id: 2
@@ -713,7 +713,7 @@
 - id: papa-a-la-huancaina
   title: { en: "Papa a la Huancaína", tr: "Huancaína Soslu Patates", de: "Kartoffeln mit Huancaína-Sauce" }
   description:
-    en: "Cold sliced potatoes under a creamy, gently hot Peruvian sauce of yellow chile and fresh cheese, with egg and olives."
+    en: "Cold sliced potatoes under a creamy, gently hot Peruvian sauce of yellow chili and fresh cheese, with egg and olives."
     tr: "Peru'nun soğuk başlangıcı: haşlanmış patates, sarı biberli ve peynirli hafif acı sosla kaplanır; yumurta ve zeytinle süslenir."
     de: "Kalte Vorspeise aus Peru: Kartoffelscheiben unter einer mild-scharfen Creme aus gelber Chili und Käse, mit Ei und Oliven."
   aliases: { en: ["Peruvian potatoes in cheese sauce", "huancaina potatoes"], tr: ["papa a la huancaína", "Peru usulü patates"], de: ["Papa a la Huancaína", "peruanische Kartoffeln mit Käsesauce"] }
@@ -757,19 +757,19 @@
     - id: 2
       ingredientIds: [neutral_oil, red_onion, garlic_clove, aji_amarillo_paste]
       timing: { handsOnMinutes: 9, isConcurrent: true }
-      en: "Meanwhile, fry the onion, garlic and ají paste in the oil over medium heat for 6 min, until the onion is soft and the chile smells fruity."
+      en: "Meanwhile, fry the onion, garlic and ají paste in the oil over medium heat for 6 min, until the onion is soft and the chili smells fruity."
       tr: "Bu arada soğanı, sarımsağı ve biber ezmesini yağda orta ateşte, soğan yumuşayıp biberin meyvemsi kokusu çıkana kadar 6 dakika kavurun."
       de: "Inzwischen Zwiebel, Knoblauch und Ají-Paste im Öl bei mittlerer Hitze 6 Minuten braten, bis die Zwiebel weich ist und es fruchtig duftet."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 6, unattendedMinutes: 25, isExtensible: true }
-      en: "Drain and peel the potatoes. Let them and the chile mixture cool for 25 min, as the dish is eaten cold."
+      en: "Drain and peel the potatoes. Let them and the chili mixture cool for 25 min, as the dish is eaten cold."
       tr: "Patatesleri süzüp soyun. Bu yemek soğuk yendiğinden patatesi de biberli karışımı da 25 dakika soğutun."
       de: "Kartoffeln abgießen und pellen. Wie die Chilimischung 25 Minuten abkühlen lassen, denn das Gericht wird kalt gegessen."
     - id: 4
       ingredientIds: [queso_fresco, evaporated_milk, cracker, lime_juice, salt]
       timing: { handsOnMinutes: 6 }
-      en: "Blend the chile mixture with the cheese and milk, adding crackers one by one until the sauce falls in a thick ribbon. Season with lime and salt."
+      en: "Blend the chili mixture with the cheese and milk, adding crackers one by one until the sauce falls in a thick ribbon. Season with lime and salt."
       tr: "Biberli karışımı peynir ve sütle çekin; sos kalın bir şerit hâlinde akana kadar krakerleri tek tek ekleyin. Misket limonu ve tuzla tatlandırın."
       de: "Chilimischung mit Käse und Milch mixen und einzeln Cracker zugeben, bis die Sauce als dickes Band fließt. Mit Limette und Salz abschmecken."
     - id: 5

@@ -737,9 +737,9 @@
     - id: 2
       ingredientIds: [olive_oil]
       timing: { handsOnMinutes: 3, unattendedMinutes: 10, ovenCelsius: 210 }
-      en: "Rub the caps with the oil and roast hollow side down in a baking dish for 10 min, until they shed their water. Pour it off."
-      tr: "Şapkaları zeytinyağıyla ovun, fırın kabına oyukları alta gelecek şekilde dizip suyunu salana kadar 10 dakika fırınlayın. Biriken suyu dökün."
-      de: "Die Hüte mit Öl einreiben und mit der Öffnung nach unten in einer Form 10 Minuten backen, bis Wasser austritt. Dieses abgießen."
+      en: "Rub the caps with the oil and roast hollow side down in one layer in a wide baking dish for 10 min, until they shed their water. Pour it off."
+      tr: "Şapkaları zeytinyağıyla ovun, geniş bir fırın kabına oyukları alta gelecek şekilde tek kat dizip suyunu salana kadar 10 dakika fırınlayın. Biriken suyu dökün."
+      de: "Die Hüte mit Öl einreiben und mit der Öffnung nach unten nebeneinander in einer weiten Form 10 Minuten backen, bis Wasser austritt. Dieses abgießen."
     - id: 3
       ingredientIds: [butter, red_pointed_pepper, turkish_green_pepper, garlic_clove, dried_oregano, salt]
       timing: { handsOnMinutes: 12, isConcurrent: true }

@@ -953,7 +953,7 @@
       de: "Die Brötchen aufschneiden und mit Mayonnaise bestreichen. Die Eier hineinfalten, dann ausgedrückte Karotte, Gurke, Chili und ganze Korianderstiele dazustecken."
 
 - id: bosna
-  title: { en: "Salzburg Bosna", tr: "Salzburg Usulü Bosna Sosisli", de: "Salzburger Bosna" }
+  title: { en: "Salzburg Bosna", tr: "Bosna (Domuz Sosisli Salzburg Sandviçi)", de: "Salzburger Bosna" }
   description:
     en: "Austria's sausage-stand hot dog: thin bratwursts in a pressed bun with raw onion, mustard and curry powder."
     tr: "Avusturya büfelerinin sosislisi: bastırılmış ekmekte ince domuz sosisleri, çiğ soğan, hardal ve bolca köri."

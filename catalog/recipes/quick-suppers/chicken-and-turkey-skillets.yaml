@@ -711,9 +711,9 @@
     - id: 4
       ingredientIds: [tomato, water, salt]
       timing: { handsOnMinutes: 2, unattendedMinutes: 6 }
-      en: "Add the tomatoes, water and salt. Cover and cook over medium heat for 6 min, until the tomatoes melt into a thick sauce."
-      tr: "Domatesi, suyu ve tuzu ekleyin. Kapağı kapalı, orta ateşte domatesler eriyip özleşene kadar 6 dakika pişirin."
-      de: "Tomaten, Wasser und Salz zugeben. Zugedeckt bei mittlerer Hitze 6 Minuten schmoren, bis die Tomaten zu einer sämigen Sauce zerfallen."
+      en: "Add the tomatoes, water and salt. Cover and cook over medium heat for 6 min, until the tomatoes melt into a thick sauce and the chicken is cooked through."
+      tr: "Domatesi, suyu ve tuzu ekleyin. Kapağı kapalı, orta ateşte domatesler eriyip özleşene ve tavuğun içi pişene kadar 6 dakika pişirin."
+      de: "Tomaten, Wasser und Salz zugeben. Zugedeckt bei mittlerer Hitze 6 Minuten schmoren, bis die Tomaten zu einer sämigen Sauce zerfallen und das Fleisch gar ist."
     - id: 5
       ingredientIds: [dried_oregano, aleppo_pepper]
       timing: { handsOnMinutes: 1 }

@@ -1,5 +1,5 @@
 - id: currywurst
-  title: { en: "Currywurst", tr: "Körili Sosis (Currywurst)", de: "Currywurst" }
+  title: { en: "Currywurst", tr: "Körili Domuz Sosisi (Currywurst)", de: "Currywurst" }
   description:
     en: "Germany's snack-stand favorite: fried bratwurst cut into chunks under a fruity homemade curry ketchup."
     tr: "Alman büfelerinin gözdesi: kızarmış domuz sosisi dilimlenir, üzerine elma suyuyla pişen ev yapımı körili ketçap dökülür."
@@ -247,7 +247,7 @@
       de: "Erst auf dem Teller salzen und pfeffern, dann mit Apfelringen und Zwiebeln belegen."
 
 - id: nuernberger-rostbratwuerste-mit-kraut
-  title: { en: "Nuremberg Sausages with Sauerkraut", tr: "Lahana Turşulu Nürnberg Sosisi", de: "Nürnberger Rostbratwürste mit Kraut" }
+  title: { en: "Nuremberg Sausages with Sauerkraut", tr: "Lahana Turşulu Nürnberg Domuz Sosisi", de: "Nürnberger Rostbratwürste mit Kraut" }
   description:
     en: "Finger-sized pork sausages browned in a grill pan, on sauerkraut mellowed with apple juice and juniper."
     tr: "Parmak boyundaki domuz sosisleri ızgara tavasında kızarır, elma suyu ve ardıçla pişmiş lahana turşusunun üzerine dizilir."
@@ -437,7 +437,7 @@
       de: "Die Eier halbieren, in die Soße setzen, die abgegossenen Kartoffeln dazugeben und die Kresse darüberschneiden."
 
 - id: bayerischer-wurstsalat
-  title: { en: "Bavarian Sausage Salad", tr: "Bavyera Usulü Salam Salatası", de: "Bayerischer Wurstsalat" }
+  title: { en: "Bavarian Sausage Salad", tr: "Bavyera Usulü Domuz Salamı Salatası", de: "Bayerischer Wurstsalat" }
   description:
     en: "Thin slices of sausage, pickle and red onion in a light vinegar marinade, a beer-garden supper with no cooking."
     tr: "İnce dilimli domuz salamı, turşu ve kırmızı soğan sirkeli sosta dinlenir; bira bahçelerinin ocak yakmadan hazırlanan yemeği."
@@ -1090,7 +1090,7 @@
       de: "Das Caquelon bei kleiner Flamme auf das Rechaud stellen. Mit jedem Brotwürfel über den Boden rühren, damit nichts ansetzt."
 
 - id: berner-wuerstel
-  title: { en: "Bacon-Wrapped Cheese Sausages", tr: "Peynir Dolgulu Sosis Sarma", de: "Berner Würstel" }
+  title: { en: "Bacon-Wrapped Cheese Sausages", tr: "Peynir Dolgulu Domuz Sosisi Sarması", de: "Berner Würstel" }
   description:
     en: "An Austrian inn favorite: frankfurters filled with Emmental, wound in bacon and fried crisp, with fresh horseradish."
     tr: "Avusturya lokantalarından: emmental doldurulmuş domuz sosisleri, domuz pastırmasına sarılıp çıtır çıtır kızartılır."

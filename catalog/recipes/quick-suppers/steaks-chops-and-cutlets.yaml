@@ -437,7 +437,7 @@
       de: "Das Fleisch bei schwacher Hitze nur 2 Minuten in der Sauce erwärmen, sonst wird es zäh. Das Brot zum Auftunken dazu reichen."
 
 - id: salsiccia-e-fagioli
-  title: { en: "Italian Sausage and Beans", tr: "Fasulyeli İtalyan Sosisi", de: "Salsiccia mit weißen Bohnen" }
+  title: { en: "Italian Sausage and Beans", tr: "Fasulyeli İtalyan Domuz Sosisi", de: "Salsiccia mit weißen Bohnen" }
   description:
     en: "Browned sausage simmers with white beans, sage and tomato into a thick Tuscan stew that tastes slow-cooked."
     tr: "Kızarmış domuz sosisi konserve fasulye, adaçayı ve domatesle koyulaşır; saatlerce pişmiş tadı veren bir Toskana yemeği."
@@ -692,7 +692,7 @@
       de: "Saft, Essig und Senf einrühren und die Koteletts zwischen die Äpfel legen. 4 Minuten köcheln, bis das Fleisch am Knochen 63 °C hat."
 
 - id: sausage-and-peppers
-  title: { en: "Sausage and Peppers", tr: "Biberli Soğanlı Sosis Tava", de: "Salsiccia-Paprika-Pfanne" }
+  title: { en: "Sausage and Peppers", tr: "Biberli Soğanlı Domuz Sosisi", de: "Salsiccia-Paprika-Pfanne" }
   description:
     en: "Italian-American street-fair food from one skillet: juicy pork sausages on a heap of soft, browned peppers and onions."
     tr: "Sulu İtalyan domuz sosisleri, yağında kızaran bol biber ve soğanın üzerinde pişer; Amerikan panayırlarından tek tavalık bir yemek."

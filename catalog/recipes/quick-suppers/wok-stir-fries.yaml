@@ -1255,7 +1255,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Ease the heat to medium, as the paste scorches easily. Add it with the onion and stir for 4 min, until the pork is cooked and sticky."
       tr: "Ezme çabuk yandığı için ateşi ortaya alın. Ezmeyi soğanla birlikte ekleyin, et pişip sos yapışana kadar 4 dakika karıştırın."
-      de: "Auf mittlere Hitze gehen, die Paste brennt leicht an. Sie mit der Zwiebel zugeben und 4 Minuten rühren, bis das Fleisch gar und klebrig ist."
+      de: "Auf mittlere Hitze schalten, die Paste brennt leicht an. Sie mit der Zwiebel zugeben und 4 Minuten rühren, bis das Fleisch gar und klebrig ist."
     - id: 4
       ingredientIds: [scallion, sesame_oil, butter_lettuce]
       timing: { handsOnMinutes: 4 }

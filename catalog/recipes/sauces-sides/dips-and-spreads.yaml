@@ -743,7 +743,7 @@
       de: "Die Kresse erst beim Servieren über den Salat schneiden."
 
 - id: fleischsalat
-  title: { en: "Fleischsalat (Creamy Bologna Salad)", tr: "Mayonezli Alman Salam Salatası", de: "Fleischsalat" }
+  title: { en: "Fleischsalat (Creamy Bologna Salad)", tr: "Mayonezli Domuz Salamı Salatası", de: "Fleischsalat" }
   description:
     en: "Fine strips of bologna and pickle in a tangy mayonnaise, the German butcher's topping for a crusty roll."
     tr: "İnce doğranmış domuz salamı ve turşu, ekşimsi mayonezde dinlenir; Almanya'da çıtır ekmeğin üzerine konur."

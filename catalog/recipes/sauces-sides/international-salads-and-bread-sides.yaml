@@ -366,7 +366,7 @@
       de: "Ei, Buttermilch und Zwiebel mit wenigen Zügen einrühren. 15 Minuten quellen lassen, bis der Teig locker ist und auf dem Löffel die Form hält."
     - id: 3
       ingredientIds: [neutral_oil]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 8, isConcurrent: true }
+      timing: { handsOnMinutes: 10, isConcurrent: true }
       en: "Meanwhile, bring the oil to 180 °C in a heavy pot that it fills no more than halfway."
       tr: "Bu sırada yağı, en fazla yarısına kadar dolacak kalın bir tencerede 180 °C'ye ısıtın."
       de: "Inzwischen das Öl in einem schweren, höchstens halb gefüllten Topf auf 180 °C erhitzen."

@@ -268,7 +268,7 @@
       de: "Kartoffeln in 12 mm dicke Stäbe schneiden. Kurz abspülen und rundum abtrocknen, denn nasse Pommes lassen das Öl überschäumen."
     - id: 2
       ingredientIds: [neutral_oil]
-      timing: { handsOnMinutes: 22, unattendedMinutes: 6 }
+      timing: { handsOnMinutes: 28 }
       en: "Heat the oil to 150 °C in a tall pot, at most half full. Cook in three batches for 6 min each, until soft enough to pinch but uncolored."
       tr: "Yağı en çok yarısına kadar dolu derin bir tencerede 150 °C'ye ısıtın. Üç partide, her birini renk almadan yumuşayana kadar 6 dakika pişirin."
       de: "Öl in einem hohen, höchstens halb vollen Topf auf 150 °C erhitzen. In drei Portionen je 6 Minuten vorgaren, bis die Stäbe weich, aber noch blass sind."
@@ -280,7 +280,7 @@
       de: "Topf vom Herd nehmen und die Pommes 30 Minuten auf einem Gitter ausbreiten, bis sie kalt sind und eine trockene Haut haben."
     - id: 4
       ingredientIds: []
-      timing: { handsOnMinutes: 13, unattendedMinutes: 5 }
+      timing: { handsOnMinutes: 18 }
       en: "Reheat the oil to 180 °C. Fry each batch again for 3 min, until golden and rustling, letting the oil recover in between."
       tr: "Yağı 180 °C'ye kızdırın. Her partiyi altın rengi olup hışırdayana kadar 3 dakika daha kızartın; aralarda yağın yeniden ısınmasını bekleyin."
       de: "Öl auf 180 °C erhitzen. Jede Portion nochmals 3 Minuten frittieren, bis sie goldgelb ist und raschelt; das Öl dazwischen wieder heiß werden lassen."
@@ -483,7 +483,7 @@
       de: "Lückenlos erst in Eiweiß, dann in Semmelbröseln wenden. 30 Minuten kalt stellen, bis sich die Panade trocken anfühlt."
     - id: 6
       ingredientIds: [neutral_oil]
-      timing: { handsOnMinutes: 14, unattendedMinutes: 6 }
+      timing: { handsOnMinutes: 20 }
       en: "Heat the oil to 175 °C in a deep pot. Fry a few at a time for 3 min, until evenly golden. Lift out promptly onto paper towels."
       tr: "Yağı derin tencerede 175 °C'ye ısıtın. Kroketleri azar azar, her yanı altın rengi olana kadar 3 dakika kızartın. Bekletmeden kâğıt havluya alın."
       de: "Das Öl in einem hohen Topf auf 175 °C erhitzen. Die Kroketten portionsweise 3 Minuten gleichmäßig goldbraun frittieren. Sofort auf Küchenpapier heben."
@@ -953,7 +953,7 @@
       de: "Kartoffeln anschneiden und mit einer Drehung des Messers unregelmäßige Stücke von 3 cm abbrechen. Gründlich abtrocknen."
     - id: 4
       ingredientIds: [olive_oil.potatoes]
-      timing: { handsOnMinutes: 13, unattendedMinutes: 6 }
+      timing: { handsOnMinutes: 19 }
       en: "Heat the frying oil to 140 °C in a deep pot. Poach the potatoes in it for 12 min, until tender right through, and lift out."
       tr: "Kızartma yağını derin bir tencerede 140 °C'ye ısıtın. Patatesleri içi tamamen yumuşayana kadar 12 dakika pişirip çıkarın."
       de: "Das Frittieröl in einem hohen Topf auf 140 °C erhitzen. Die Kartoffeln darin 12 Minuten garen, bis sie durch und durch weich sind, und herausheben."

@@ -229,7 +229,7 @@
       de: "Inzwischen den Knoblauch im Olivenöl andünsten, Tomaten, Zucker und Salz zugeben und bei mittlerer Hitze 15 Minuten dick einkochen."
     - id: 3
       ingredientIds: [neutral_oil]
-      timing: { handsOnMinutes: 14, unattendedMinutes: 5 }
+      timing: { handsOnMinutes: 19 }
       en: "Heat the frying oil to 180 °C in a deep pan. Fry the eggplant in three batches for 4 min each, until golden, and drain on paper towels."
       tr: "Kızartma yağını derin bir tavada 180 °C'ye ısıtın. Patlıcanı üç partide, her birini altın rengi olana kadar 4 dakika kızartıp kâğıt havluya alın."
       de: "Frittieröl in einem hohen Topf auf 180 °C erhitzen. Auberginen in drei Portionen je 4 Minuten goldbraun frittieren und auf Küchenpapier abtropfen lassen."

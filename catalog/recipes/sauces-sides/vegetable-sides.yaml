@@ -1205,10 +1205,10 @@
       de: "Beide Mehle mit den Fingern einarbeiten, das Wasser nur zugeben, wenn trockene Stellen bleiben. Die Zwiebeln sollen gerade eben zusammenkleben."
     - id: 4
       ingredientIds: [neutral_oil]
-      timing: { handsOnMinutes: 18, unattendedMinutes: 5 }
-      en: "Heat the oil to 170 °C in a deep pan. Drop in loose, straggly clumps, five at a time, and fry for 5 min, turning, until red-gold."
-      tr: "Yağı derin bir tavada 170 °C'ye ısıtın. Sıkıştırmadan aldığınız tutamları beşer beşer bırakın; çevirerek kızıl altın rengi olana kadar 5 dakika kızartın."
-      de: "Öl in einem hohen Topf auf 170 °C erhitzen. Je fünf lockere, zerzauste Häufchen hineingeben und unter Wenden 5 Minuten rotgolden frittieren."
+      timing: { handsOnMinutes: 23 }
+      en: "Heat the oil to 170 °C in a deep pan. Make {16} loose, straggly clumps and fry them, five at a time, for 5 min, turning, until red-gold."
+      tr: "Yağı derin bir tavada 170 °C'ye ısıtın. Harcı sıkıştırmadan {16} tutama ayırıp beşer beşer yağa bırakın; çevirerek kızıl altın rengi olana kadar 5 dakika kızartın."
+      de: "Öl in einem hohen Topf auf 170 °C erhitzen. Die Masse in {16} lockere Häufchen teilen und je fünf unter Wenden 5 Minuten rotgolden frittieren."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1 }

@@ -727,7 +727,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 12 }
       en: "Cook for 2 min per side; the egg should set without browning. Wipe and re-oil the pan between batches."
-      tr: "Her yüzünü 2 dakika pişirin; yumurta kızarmadan tutmalı. Her seferden sonra tavayı silip yeniden yağlayın."
+      tr: "Her yüzünü 2 dakika pişirin; yumurta kızarmadan tutmalı. Her partiden sonra tavayı silip yeniden yağlayın."
       de: "2 Minuten pro Seite braten; das Ei soll stocken, ohne zu bräunen. Die Pfanne zwischendurch auswischen und neu ölen."
     - id: 5
       ingredientIds: [soy_sauce, rice_vinegar]

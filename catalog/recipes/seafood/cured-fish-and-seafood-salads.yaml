@@ -562,9 +562,15 @@
     - { amount: 1, unit: piece, foodId: carrot, preparationIds: [matchsticks] }
     - { amount: 20, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
+    - id: 6
+      ingredientIds: [mussel]
+      timing: { handsOnMinutes: 6 }
+      en: "Scrub and debeard the mussels. Discard any that are cracked or stay open when tapped."
+      tr: "Midyeleri fırçalayıp sakallarını koparın. Kırık olanları ve vurunca kapanmayanları atın."
+      de: "Die Muscheln abbürsten und entbarten. Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
     - id: 1
-      ingredientIds: [mussel, white_wine]
-      timing: { handsOnMinutes: 12, unattendedMinutes: 4 }
+      ingredientIds: [white_wine]
+      timing: { handsOnMinutes: 6, unattendedMinutes: 4 }
       en: "Cook the mussels in the wine under a lid on high for 4 min. Shell the ones that open, discard the others and filter {50 ml} of their liquid."
       tr: "Midyeleri şarapta, kapağı kapalı, yüksek ateşte 4 dakika pişirin. Açılanların içini çıkarın, diğerlerini atın; suyundan {50 ml} süzün."
       de: "Die Muscheln im Wein zugedeckt bei starker Hitze 4 Minuten garen. Geöffnete auslösen, die anderen wegwerfen und {50 ml} Sud filtern."

@@ -406,7 +406,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 2 }
       en: "Skim loose flakes from the oil between batches. Drain the shrimp on a rack and serve around the dip."
-      tr: "Her seferden sonra yağdaki kırıntıları toplayın. Karidesleri telde süzdürüp sosun çevresine dizin."
+      tr: "Her partiden sonra yağdaki kırıntıları toplayın. Karidesleri telde süzdürüp sosun çevresine dizin."
       de: "Zwischen den Portionen lose Raspel aus dem Öl fischen. Die Garnelen auf einem Gitter abtropfen lassen und um den Dip anrichten."
 
 - id: crab-rangoon
@@ -824,9 +824,9 @@
     - id: 5
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 25 }
-      en: "Heat the oil to 180 °C in a deep pot. Mold three-sided ovals between two soup spoons. Fry five at a time for 3 min, until golden; in cooler oil they burst."
-      tr: "Yağı derin tencerede 180 °C'ye ısıtın. İki yemek kaşığı arasında üç yüzlü ovaller yapın. Beşer beşer, kızarana kadar 3 dakika pişirin; yağ soğursa patlarlar."
-      de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Mit zwei Esslöffeln dreikantige Nocken formen. Je fünf Stück 3 Minuten goldbraun frittieren; in kühlerem Öl platzen sie."
+      en: "Heat the oil to 180 °C in a deep pot. Mold {24} ovals between two soup spoons. Fry five at a time for 3 min, until golden; in cooler oil they burst."
+      tr: "Yağı derin tencerede 180 °C'ye ısıtın. İki yemek kaşığı arasında {24} oval köfte yapın. Beşer beşer, kızarana kadar 3 dakika pişirin; yağ soğursa patlarlar."
+      de: "Das Öl in einem hohen Topf auf 180 °C erhitzen. Mit zwei Esslöffeln {24} Nocken formen. Je fünf Stück 3 Minuten goldbraun frittieren; in kühlerem Öl platzen sie."
 
 - id: fritto-misto-di-mare
   title: { en: "Italian Mixed Seafood Fry", tr: "İtalyan Usulü Deniz Ürünleri Tava", de: "Fritto misto di mare" }

@@ -654,7 +654,7 @@
       de: "Den Karpfen samt Kopf und Flossen längs spalten lassen, die Kiemen entfernen. Alles Blut abwaschen, salzen, pfeffern und 20 Minuten ruhen lassen."
     - id: 2
       ingredientIds: [ghee]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 8 }
+      timing: { handsOnMinutes: 11 }
       en: "Heat the oven to 100 °C. Melt the ghee in a deep, wide pot, no more than half full, and bring it to 170 °C."
       tr: "Fırını 100 °C'ye ısıtın. Sadeyağı, yarısını geçmeyecek kadar derin ve geniş bir tencerede eritip 170 °C'ye getirin."
       de: "Den Ofen auf 100 °C vorheizen. Das Butterschmalz in einem weiten, hohen Topf, höchstens halb voll, auf 170 °C erhitzen."

@@ -958,9 +958,9 @@
     - id: 1
       ingredientIds: [clam, water, coarse_salt]
       timing: { handsOnMinutes: 5, unattendedMinutes: 120 }
-      en: "Purge the clams of sand in the cold salted water for 2 hours in the refrigerator. Lift them out, rinse and discard any that hang open."
-      tr: "Kumunu atması için midyeleri tuzlu soğuk suda, buzdolabında 2 saat bekletin. Elle sudan alın, durulayın ve açık kalanları atın."
-      de: "Die Muscheln im kalten Salzwasser 2 Stunden im Kühlschrank entsanden. Herausheben, abspülen und offen bleibende wegwerfen."
+      en: "Purge the clams of sand in the cold salted water for 2 hours in the refrigerator. Lift them out, rinse and discard any that are cracked or stay open when tapped."
+      tr: "Kumunu atması için midyeleri tuzlu soğuk suda, buzdolabında 2 saat bekletin. Elle sudan alın, durulayın; kırık olanları ve vurunca kapanmayanları atın."
+      de: "Die Muscheln im kalten Salzwasser 2 Stunden im Kühlschrank entsanden. Herausheben und abspülen; beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
     - id: 2
       ingredientIds: [olive_oil, garlic_clove, cilantro]
       timing: { handsOnMinutes: 8 }
@@ -1080,9 +1080,15 @@
     - { amount: 35, unit: g, foodId: panko }
     - { amount: 0.5, unit: piece, foodId: lemon, preparationIds: [wedges] }
   steps:
+    - id: 6
+      ingredientIds: [clam]
+      timing: { handsOnMinutes: 4 }
+      en: "Scrub the clams. Discard any that are cracked or stay open when tapped."
+      tr: "Midyeleri fırçalayın. Kırık olanları ve vurunca kapanmayanları atın."
+      de: "Die Muscheln abbürsten. Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
     - id: 1
-      ingredientIds: [clam, white_wine]
-      timing: { handsOnMinutes: 11 }
+      ingredientIds: [white_wine]
+      timing: { handsOnMinutes: 7 }
       en: "Steam the clams in the wine, covered, on high for 5 min, plucking each out as it pops. Discard unopened ones and keep the broth."
       tr: "Midyeleri şarapta, kapağı kapalı, yüksek ateşte 5 dakika buğulayın; açılanı hemen alın. Açılmayanları atın, suyunu saklayın."
       de: "Die Muscheln im Wein zugedeckt bei starker Hitze 5 Minuten dämpfen und jede herausnehmen, sobald sie aufspringt. Geschlossene wegwerfen, den Sud aufheben."

@@ -405,7 +405,7 @@
       de: "Die Garnelen zugedeckt 5 Minuten in der Sauce gar ziehen lassen. Die Frühlingszwiebeln zugeben und um eine Insel aus Reis anrichten."
 
 - id: lowcountry-boil
-  title: { en: "Lowcountry Shrimp Boil", tr: "Mısırlı Sosisli Karides Kazanı", de: "Südstaaten-Garnelentopf mit Mais" }
+  title: { en: "Lowcountry Shrimp Boil", tr: "Mısırlı, Domuz Sosisli Karides Kazanı", de: "Südstaaten-Garnelentopf mit Mais" }
   description:
     en: "Potatoes, smoked sausage, corn and shell-on shrimp go into one huge spiced pot, then onto the table for everyone to dig in."
     tr: "Patates, füme domuz sosisi, mısır ve kabuklu karides aynı baharatlı suda haşlanır; masaya dökülüp tereyağına banarak elle yenir."
@@ -1188,7 +1188,7 @@
       timing: { handsOnMinutes: 4, unattendedMinutes: 30 }
       en: "Stir in the shrimp and lemon juice off the heat, as boiling toughens them. Press into {4} ramekins (7 cm) and chill for 30 min, until set."
       tr: "Kaynarsa sertleşeceği için karidesi limon suyuyla ocaktan alınca katın. 7 cm'lik {4} kaba bastırıp donana kadar 30 dakika soğutun."
-      de: "Krabben und Zitronensaft neben dem Herd einrühren, Kochen macht sie zäh. In {4} Förmchen (7 cm) drücken und 30 Minuten kalt fest werden lassen."
+      de: "Krabben und Zitronensaft neben dem Herd einrühren, Kochen macht sie zäh. In {4} Förmchen (7 cm) drücken und im Kühlschrank 30 Minuten fest werden lassen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 120, isExtensible: true }

@@ -375,9 +375,9 @@
     - id: 1
       ingredientIds: [grape_leaf]
       timing: { handsOnMinutes: 6, unattendedMinutes: 15 }
-      en: "Soak the grape leaves in warm water for 15 min to remove the brine, then dry them and snip off the stems. Heat a grill or grill pan to medium-high."
-      tr: "Asma yapraklarını tuzu çıksın diye ılık suda 15 dakika bekletin, kurulayıp saplarını kesin. Mangalı ya da ızgara tavasını orta-yüksek ısıya getirin."
-      de: "Die Weinblätter 15 Minuten in warmem Wasser entsalzen, trocknen und entstielen. Grill oder Grillpfanne auf mittlere bis starke Hitze bringen."
+      en: "Soak the grape leaves in warm water for 15 min to remove the brine, then dry them and snip off the stems. If you are using charcoal, light it now."
+      tr: "Asma yapraklarını tuzu çıksın diye ılık suda 15 dakika bekletin, kurulayıp saplarını kesin. Mangalda pişirecekseniz kömürü şimdi yakın."
+      de: "Die Weinblätter 15 Minuten in warmem Wasser entsalzen, trocknen und entstielen. Einen Holzkohlegrill schon jetzt anheizen."
     - id: 2
       ingredientIds: [fresh_sardine, olive_oil, garlic_clove, lemon_zest, salt, black_pepper]
       timing: { handsOnMinutes: 10, isConcurrent: true }
@@ -387,9 +387,9 @@
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 12 }
-      en: "Roll each fish snugly in a leaf, shiny side out, with head and tail showing. Brush the leaves with the oil left in the bowl."
-      tr: "Her balığı, yaprağın parlak yüzü dışta, başı ve kuyruğu açıkta kalacak şekilde sıkıca sarın. Kâsede kalan yağı yapraklara sürün."
-      de: "Jeden Fisch straff in ein Blatt wickeln, glänzende Seite außen, Kopf und Schwanz frei. Mit dem Öl aus der Schüssel bestreichen."
+      en: "Heat the grill or a grill pan to medium-high. Roll each fish snugly in a leaf, shiny side out, with head and tail showing. Brush the leaves with the leftover oil."
+      tr: "Izgarayı ya da ızgara tavasını orta-yüksek ısıya getirin. Her balığı, yaprağın parlak yüzü dışta, başı ve kuyruğu açıkta kalacak şekilde sıkıca sarın. Kâsede kalan yağı yapraklara sürün."
+      de: "Grill oder Grillpfanne auf mittlere bis starke Hitze bringen. Jeden Fisch straff in ein Blatt wickeln, glänzende Seite außen, Kopf und Schwanz frei. Mit dem Öl aus der Schüssel bestreichen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 12 }

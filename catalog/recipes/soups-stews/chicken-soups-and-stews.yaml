@@ -259,6 +259,7 @@
     - { amount: 150, unit: g, foodId: frozen_corn }
     - { amount: 100, unit: g, foodId: sour_cream }
     - { amount: 2, unit: tbsp, foodId: lime_juice }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 80, unit: g, foodId: monterey_jack, preparationIds: [grated] }
   steps:
     - id: 1
@@ -286,11 +287,11 @@
       tr: "Fasulyenin üçte birini çatalla ezin. Hepsini mısırla birlikte ekleyip kapağı açık, koyulaşana kadar 12 dakika kaynatın."
       de: "Ein Drittel der Bohnen mit der Gabel zerdrücken. Alle Bohnen und den Mais zugeben und offen 12 Minuten dick einköcheln."
     - id: 5
-      ingredientIds: [sour_cream, lime_juice, monterey_jack]
+      ingredientIds: [sour_cream, lime_juice, salt, monterey_jack]
       timing: { handsOnMinutes: 4 }
-      en: "Off the heat, stir in the shredded chicken, sour cream and lime juice. Let the cheese melt over each bowl."
-      tr: "Ocaktan alın; didiklediğiniz tavuğu, ekşi kremayı ve misket limonu suyunu katın. Peyniri kâselerin üzerine serpin."
-      de: "Neben dem Herd das zerzupfte Fleisch, saure Sahne und Limettensaft einrühren. Den Käse auf den Portionen schmelzen lassen."
+      en: "Off the heat, stir in the shredded chicken, sour cream and lime juice, and salt to taste. Let the cheese melt over each bowl."
+      tr: "Ocaktan alın; didiklediğiniz tavuğu, ekşi kremayı ve misket limonu suyunu katıp tuzunu ayarlayın. Peyniri kâselerin üzerine serpin."
+      de: "Neben dem Herd das zerzupfte Fleisch, saure Sahne und Limettensaft einrühren und mit Salz abschmecken. Den Käse auf den Portionen schmelzen lassen."
 
 - id: brunswick-stew
   title: { en: "Brunswick Stew", tr: "Brunswick Yahnisi", de: "Brunswick-Eintopf" }
@@ -538,6 +539,7 @@
     - { amount: 2, unit: piece, foodId: ancho_chili, preparationIds: [seeded, torn] }
     - { amount: 1400, unit: ml, foodId: chicken_stock }
     - { amount: 400, unit: g, foodId: chicken_breast }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 1, unit: piece, foodId: avocado, preparationIds: [cubed] }
     - { amount: 100, unit: g, foodId: queso_fresco, preparationIds: [crumbled] }
     - { amount: 1, unit: piece, foodId: lime, preparationIds: [wedges] }
@@ -567,11 +569,11 @@
       tr: "Tavuk suyuyla açıp kaynatın. Tavuğu ekleyip kısık ateşte içi 74 °C olana kadar 18 dakika pişirin. Çıkarıp didikleyin."
       de: "Mit der Brühe aufgießen, aufkochen und das Hähnchen darin 18 Minuten schwach köcheln, bis es 74 °C hat. Herausnehmen und zerzupfen."
     - id: 5
-      ingredientIds: [avocado, queso_fresco, lime]
+      ingredientIds: [salt, avocado, queso_fresco, lime]
       timing: { handsOnMinutes: 5 }
-      en: "Build each bowl from chicken, avocado, cheese and tortilla strips. Pour the broth on at the table and squeeze in lime."
-      tr: "Kâselere tavuğu, avokadoyu, peyniri ve tortilla şeritlerini yerleştirin. Çorbayı sofrada üzerine döküp misket limonu sıkın."
-      de: "Fleisch, Avocado, Käse und Tortillastreifen in Schalen schichten. Die Brühe bei Tisch angießen und Limette darüber ausdrücken."
+      en: "Build each bowl from chicken, avocado, cheese and tortilla strips. Salt the broth to taste, pour it on at the table and squeeze in lime."
+      tr: "Kâselere tavuğu, avokadoyu, peyniri ve tortilla şeritlerini yerleştirin. Çorbanın tuzunu ayarlayın, sofrada üzerine döküp misket limonu sıkın."
+      de: "Fleisch, Avocado, Käse und Tortillastreifen in Schalen schichten. Die Brühe mit Salz abschmecken, bei Tisch angießen und Limette darüber ausdrücken."
 
 - id: sopa-de-lima
   title: { en: "Yucatán Lime Soup", tr: "Misket Limonlu Yucatán Çorbası", de: "Limettensuppe aus Yucatán" }
@@ -1237,6 +1239,7 @@
     - { amount: 0.25, unit: tsp, foodId: white_pepper }
     - { amount: 3, unit: piece, foodId: egg }
     - { amount: 1, unit: tsp, foodId: sesame_oil }
+    - { foodId: salt, preparationIds: [to_taste] }
   steps:
     - id: 1
       ingredientIds: [chicken_stock, ginger, scallion]
@@ -1257,11 +1260,11 @@
       tr: "Yumurtaları su gibi olana kadar çırpın. Ateşi kısın, çorbayı yavaşça döndürüp yumurtayı yüksekten ip gibi akıtın."
       de: "Eier dünnflüssig verquirlen. Hitze klein stellen, die Suppe langsam in Drehung versetzen und die Eier von oben in feinem Strahl eingießen."
     - id: 4
-      ingredientIds: [sesame_oil]
+      ingredientIds: [sesame_oil, salt]
       timing: { handsOnMinutes: 1 }
-      en: "Wait 20 seconds for the egg to bloom, then part it gently. Add the sesame oil and scallion greens."
-      tr: "Yumurtanın çiçek gibi açılması için 20 saniye bekleyip nazikçe dağıtın. Susam yağını ve soğan yeşillerini ekleyin."
-      de: "20 Sekunden warten, bis das Ei aufblüht, dann sacht zerteilen. Sesamöl und Zwiebelgrün zugeben."
+      en: "Wait 20 seconds for the egg to bloom, then part it gently. Add the sesame oil and scallion greens, and salt to taste."
+      tr: "Yumurtanın çiçek gibi açılması için 20 saniye bekleyip nazikçe dağıtın. Susam yağını ve soğan yeşillerini ekleyip tuzunu ayarlayın."
+      de: "20 Sekunden warten, bis das Ei aufblüht, dann sacht zerteilen. Sesamöl und Zwiebelgrün zugeben und mit Salz abschmecken."
 
 - id: canja-de-galinha
   title: { en: "Portuguese Chicken and Rice Soup", tr: "Canja (Naneli Pirinçli Tavuk Çorbası)", de: "Canja (Hühnersuppe mit Reis und Minze)" }

@@ -658,6 +658,7 @@
     - { amount: 250, unit: g, foodId: sorrel, preparationIds: [stemmed, strips] }
     - { amount: 20, unit: g, foodId: dill, preparationIds: [chopped] }
     - { amount: 120, unit: g, foodId: sour_cream }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
     - id: 1
@@ -685,11 +686,11 @@
       tr: "Kuzukulağını ve dereotunu çorbaya atın; yapraklar zeytin yeşiline dönüp ekşisini verene kadar yalnızca 2 dakika pişirin."
       de: "Sauerampfer und Dill in die Suppe geben und nur 2 Minuten kochen, bis die Blätter olivgrün werden und ihre Säure abgeben."
     - id: 5
-      ingredientIds: [sour_cream, black_pepper]
+      ingredientIds: [sour_cream, salt, black_pepper]
       timing: { handsOnMinutes: 2 }
-      en: "Put the egg in the bowls, ladle the soup on top and mellow it with sour cream and pepper."
-      tr: "Yumurtaları kâselere paylaştırıp üzerine çorbayı dökün, ekşi krema ve karabiber ekleyin."
-      de: "Ei in die Teller geben, die Suppe darüberschöpfen und mit saurer Sahne und Pfeffer abrunden."
+      en: "Season the soup with salt and pepper. Put the egg in the bowls, ladle the soup on top and mellow it with sour cream."
+      tr: "Çorbanın tuzunu ve karabiberini ayarlayın. Yumurtaları kâselere paylaştırıp üzerine çorbayı dökün, ekşi krema ekleyin."
+      de: "Die Suppe mit Salz und Pfeffer abschmecken. Ei in die Teller geben, die Suppe darüberschöpfen und mit saurer Sahne abrunden."
 
 - id: zurek
   title: { en: "Polish Sour Rye Soup", tr: "Żurek (Ekşi Çavdar Çorbası)", de: "Żurek (polnische Sauermehlsuppe)" }
@@ -796,6 +797,7 @@
     - { amount: 2, unit: tbsp, foodId: white_wine_vinegar }
     - { amount: 2, unit: tsp, foodId: sugar }
     - { amount: 25, unit: g, foodId: dill, preparationIds: [chopped] }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 4, unit: piece, foodId: egg, preparationIds: [very_fresh] }
   steps:
     - id: 1
@@ -817,11 +819,11 @@
       tr: "Ekşi kremayı sıcak çorbayla açıp tencereye katın. Sirke ve şekerle tatlı ekşi bir tat verin, dereotunu ocaktan alınca ekleyin."
       de: "Schmand mit heißer Suppe glatt rühren und zugeben. Mit Essig und Zucker süßsauer abschmecken, den Dill neben dem Herd einrühren."
     - id: 4
-      ingredientIds: [egg]
+      ingredientIds: [salt, egg]
       timing: { handsOnMinutes: 8 }
-      en: "Poach the eggs in a pan of gently simmering water for 3 min and set one in each bowl. The yolks will be liquid and not fully cooked."
-      tr: "Yumurtaları hafifçe kaynayan suya kırıp 3 dakika poşe edin, her kâseye bir tane koyun. Sarıları akışkan kalır, tam pişmez."
-      de: "Eier in sanft siedendem Wasser 3 Minuten pochieren und je eines in die Teller setzen. Das Eigelb bleibt flüssig und ist nicht durchgegart."
+      en: "Salt the soup to taste. Poach the eggs in a pan of gently simmering water for 3 min and set one in each bowl. The yolks will be liquid and not fully cooked."
+      tr: "Çorbanın tuzunu ayarlayın. Yumurtaları hafifçe kaynayan suya kırıp 3 dakika poşe edin, her kâseye bir tane koyun. Sarıları akışkan kalır, tam pişmez."
+      de: "Die Suppe mit Salz abschmecken. Eier in sanft siedendem Wasser 3 Minuten pochieren und je eines in die Teller setzen. Das Eigelb bleibt flüssig und ist nicht durchgegart."
 
 - id: kapustnica
   title: { en: "Slovak Sauerkraut Soup", tr: "Kapustnica (Slovak Turşu Çorbası)", de: "Slowakische Sauerkrautsuppe" }

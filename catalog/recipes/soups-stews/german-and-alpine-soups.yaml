@@ -39,6 +39,7 @@
     - { amount: 2, unit: tsp, foodId: dried_marjoram }
     - { amount: 100, unit: g, foodId: schmand }
     - { amount: 0.25, unit: tsp, foodId: nutmeg }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [chopped] }
   steps:
     - id: 1
@@ -66,11 +67,11 @@
       tr: "Sebzelerin yaklaşık yarısını patates ezeceğiyle ezin; blender çorbayı sakızlaştırır. Ekşi kremayı ve muskatı katın."
       de: "Etwa die Hälfte mit dem Kartoffelstampfer zerdrücken, der Mixer würde die Suppe kleistrig machen. Schmand und Muskat einrühren."
     - id: 5
-      ingredientIds: [parsley]
+      ingredientIds: [salt, parsley]
       timing: { handsOnMinutes: 2 }
-      en: "Serve in deep plates with the crisp bacon and parsley on top."
-      tr: "Çukur tabaklara paylaştırıp üzerine kıtır domuz döşünü ve maydanozu serpin."
-      de: "In tiefen Tellern mit dem knusprigen Speck und der Petersilie anrichten."
+      en: "Salt to taste and serve in deep plates with the crisp bacon and parsley on top."
+      tr: "Tuzunu ayarlayın. Çukur tabaklara paylaştırıp üzerine kıtır domuz döşünü ve maydanozu serpin."
+      de: "Mit Salz abschmecken und in tiefen Tellern mit dem knusprigen Speck und der Petersilie anrichten."
 
 - id: german-wedding-soup
   title: { en: "German Wedding Soup", tr: "Alman Düğün Çorbası", de: "Hochzeitssuppe" }
@@ -629,6 +630,7 @@
     - { amount: 0.5, unit: piece, foodId: leek, preparationIds: [finely_diced] }
     - { amount: 100, unit: ml, foodId: heavy_cream }
     - { foodId: nutmeg, preparationIds: [to_taste] }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 10, unit: g, foodId: parsley, preparationIds: [finely_chopped] }
   steps:
     - id: 1
@@ -650,11 +652,11 @@
       tr: "Minik doğranmış havucu ve pırasayı ekleyip renkleri solmadan yumuşayana kadar 8 dakika pişirin."
       de: "Karotten- und Lauchwürfelchen zugeben und 8 Minuten mitgaren, bis sie weich, aber noch farbig sind."
     - id: 4
-      ingredientIds: [heavy_cream, nutmeg, parsley]
+      ingredientIds: [heavy_cream, nutmeg, salt, parsley]
       timing: { handsOnMinutes: 3 }
-      en: "Enrich with the cream, grate in a little nutmeg and stir the parsley through."
-      tr: "Kremayı katın, biraz muskat rendeleyin; maydanozu ekleyip karıştırın."
-      de: "Mit der Sahne verfeinern, etwas Muskat hineinreiben und die Petersilie unterziehen."
+      en: "Enrich with the cream, grate in a little nutmeg, salt to taste and stir the parsley through."
+      tr: "Kremayı katın, biraz muskat rendeleyip tuzunu ayarlayın; maydanozu ekleyip karıştırın."
+      de: "Mit der Sahne verfeinern, mit Muskat und Salz abschmecken und die Petersilie unterziehen."
 
 - id: riebele-soup
   title: { en: "Swabian Grated Noodle Soup", tr: "Svabya Usulü Rende Hamur Çorbası", de: "Riebelesuppe" }
@@ -1021,6 +1023,7 @@
     - { amount: 2, unit: piece, foodId: rye_bread, preparationIds: [diced], group: croutons }
     - { amount: 150, unit: ml, foodId: heavy_cream, group: to_finish }
     - { amount: 1, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: to_finish }
+    - { foodId: salt, preparationIds: [to_taste], group: to_finish }
     - { foodId: white_pepper, preparationIds: [to_taste], group: to_finish }
   steps:
     - id: 1
@@ -1042,11 +1045,11 @@
       tr: "Bu sırada çavdar ekmeği küplerini tereyağında orta ateşte kıtır kıtır olana kadar 5 dakika çevirin."
       de: "Inzwischen die Brotwürfel in der Butter bei mittlerer Hitze 5 Minuten rösten, bis sie in der Pfanne rascheln."
     - id: 4
-      ingredientIds: [heavy_cream, garlic_clove.to_finish, white_pepper]
+      ingredientIds: [heavy_cream, garlic_clove.to_finish, salt, white_pepper]
       timing: { handsOnMinutes: 4 }
-      en: "Add the cream, white pepper and, for a fresh kick, the raw garlic. Blend until frothy, reheat briefly and serve with the croutons."
-      tr: "Kremayı, beyaz biberi ve keskinlik vermesi için çiğ sarımsağı ekleyin. Köpürene kadar blenderden geçirin, kısaca ısıtıp kıtır ekmekle servis edin."
-      de: "Sahne, weißen Pfeffer und für frische Schärfe den rohen Knoblauch zugeben. Schaumig mixen, kurz erhitzen und mit den Croûtons servieren."
+      en: "Add the cream, salt, white pepper and, for a fresh kick, the raw garlic. Blend until frothy, reheat briefly and serve with the croutons."
+      tr: "Kremayı, tuzu, beyaz biberi ve keskinlik vermesi için çiğ sarımsağı ekleyin. Köpürene kadar blenderden geçirin, kısaca ısıtıp kıtır ekmekle servis edin."
+      de: "Sahne, Salz, weißen Pfeffer und für frische Schärfe den rohen Knoblauch zugeben. Schaumig mixen, kurz erhitzen und mit den Croûtons servieren."
 
 - id: chestnut-soup
   title: { en: "Chestnut Soup", tr: "Kestane Çorbası", de: "Maronisuppe" }
@@ -1295,6 +1298,7 @@
     - { amount: 150, unit: ml, foodId: red_wine }
     - { amount: 1, unit: piece, foodId: bay_leaf }
     - { amount: 2, unit: piece, foodId: whole_clove }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { amount: 100, unit: g, foodId: gruyere, preparationIds: [finely_grated] }
   steps:
     - id: 1
@@ -1316,11 +1320,11 @@
       tr: "Soğuk et suyunu ve şarabı çırparak ekleyin, defneyi ve karanfili atıp kaynatın. Kapağı kapalı, kısık ateşte arada karıştırarak tadı oturana kadar 60 dakika pişirin."
       de: "Kalte Brühe und Wein einrühren, Lorbeer und Nelken zugeben und aufkochen. Zugedeckt 60 Minuten schwach köcheln, bis die Suppe rund schmeckt, zwischendurch rühren."
     - id: 4
-      ingredientIds: [gruyere]
+      ingredientIds: [salt, gruyere]
       timing: { handsOnMinutes: 6 }
-      en: "Pass through a sieve into hot bowls and let everyone stir in their own Gruyère."
-      tr: "Süzgeçten geçirip sıcak kâselere paylaştırın, gravyeri yanında verin."
-      de: "Durch ein Sieb in heiße Teller passieren und den Gruyère zum Einrühren dazu reichen."
+      en: "Salt to taste, pass through a sieve into hot bowls and let everyone stir in their own Gruyère."
+      tr: "Tuzunu ayarlayın. Süzgeçten geçirip sıcak kâselere paylaştırın, gravyeri yanında verin."
+      de: "Mit Salz abschmecken, durch ein Sieb in heiße Teller passieren und den Gruyère zum Einrühren dazu reichen."
 
 - id: swiss-white-wine-soup
   title: { en: "Swiss White Wine Soup", tr: "İsviçre Usulü Beyaz Şarap Çorbası", de: "Weißweinsuppe" }

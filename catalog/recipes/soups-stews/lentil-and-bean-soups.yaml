@@ -281,7 +281,7 @@
 - id: alaca-soup
   title: { en: "Alaca Wheat and Chickpea Soup", tr: "Alaca Çorba", de: "Alaca-Suppe mit Weizen und Kichererbsen" }
   description:
-    en: "Wheat, chickpeas and green lentils simmer until the onions melt, then get a sizzle of clarified butter, chili and tarragon."
+    en: "Wheat, chickpeas and green lentils simmer with plenty of onions, then get a sizzle of clarified butter, chili and tarragon."
     tr: "Antep'in kış çorbasında buğday, nohut ve yeşil mercimek bol soğanla pişer; üstüne tarhunlu, pul biberli sadeyağ yakılır."
     de: "Wintersuppe aus Gaziantep mit Linsen und vielen Zwiebeln, über die zuletzt heißes Butterschmalz mit Estragon und Pul Biber kommt."
   aliases: { en: ["alaca corba"], tr: ["alaca çorbası", "Antep alaca çorbası"], de: ["Alaca Çorba"] }

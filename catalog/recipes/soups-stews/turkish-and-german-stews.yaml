@@ -1327,7 +1327,7 @@
   title: { en: "Pork and Sauerkraut Goulash", tr: "Lahana Turşulu Segedin Gulaşı", de: "Szegediner Gulasch" }
   description:
     en: "Sour cream and sweet paprika mellow the sauerkraut in a caraway-scented stew of soft pork shoulder that reheats well."
-    tr: "Domuz küreği lahana turşusu, toz biber ve Frenk kimyonuyla ağır ağır pişer; ekşi krema sosunu yumuşatıp bağlar."
+    tr: "Domuz kürek eti lahana turşusu, toz biber ve Frenk kimyonuyla ağır ağır pişer; ekşi krema sosunu yumuşatıp bağlar."
     de: "Schweineschulter schmort mit Sauerkraut, Paprika und Kümmel weich, saure Sahne macht den Saft mild und cremig."
   aliases: { en: ["Szeged goulash", "Székely goulash", "Transylvanian goulash"], tr: ["Szeged gulaşı"], de: ["Szegedinergulasch", "Krautfleisch", "Sauerkrautgulasch", "Krautgulasch"] }
   cuisine: at

@@ -1183,6 +1183,7 @@
     - { amount: 80, unit: g, foodId: stale_bread, preparationIds: [diced] }
     - { amount: 2, unit: tbsp, foodId: olive_oil }
     - { amount: 1, unit: tsp, foodId: dried_mint }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
     - id: 1
@@ -1210,11 +1211,11 @@
       tr: "Bu sırada ekmekleri zeytinyağında orta ateşte 5 dakika kıtırlaştırın, naneyle harmanlayın."
       de: "Inzwischen das Brot im Öl bei mittlerer Hitze 5 Minuten knusprig rösten und mit der Minze schwenken."
     - id: 5
-      ingredientIds: [black_pepper]
+      ingredientIds: [salt, black_pepper]
       timing: { handsOnMinutes: 1 }
-      en: "Pepper the soup and float the minted croutons on it at the last moment."
-      tr: "Çorbaya karabiber serpin, naneli kıtır ekmekleri son anda üzerine koyun."
-      de: "Die Suppe pfeffern und die Minzcroûtons erst im letzten Moment daraufgeben."
+      en: "Season the soup with salt and pepper and float the minted croutons on it at the last moment."
+      tr: "Çorbanın tuzunu ayarlayıp karabiber serpin, naneli kıtır ekmekleri son anda üzerine koyun."
+      de: "Die Suppe mit Salz und Pfeffer abschmecken und die Minzcroûtons erst im letzten Moment daraufgeben."
 
 - id: sehriye-corbasi
   title: { en: "Tomato Vermicelli Soup", tr: "Domatesli Tel Şehriye Çorbası", de: "Türkische Tomatensuppe mit Fadennudeln" }

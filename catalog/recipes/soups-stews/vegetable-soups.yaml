@@ -860,6 +860,7 @@
     - { amount: 1, unit: piece, foodId: carrot, preparationIds: [coarsely_grated] }
     - { amount: 220, unit: g, foodId: cheddar, preparationIds: [grated] }
     - { amount: 1, unit: tsp, foodId: hot_sauce }
+    - { foodId: salt, preparationIds: [to_taste] }
   steps:
     - id: 1
       ingredientIds: [broccoli]
@@ -886,11 +887,11 @@
       tr: "Brokoli çiçeklerini ve havucu ekleyin; kısık ateşte yeşilliğini yitirmeden yumuşayana kadar 8 dakika pişirin. Bir kısmını hafifçe ezin."
       de: "Röschen und Karotte zugeben und 8 Minuten schwach köcheln, bis der Brokkoli weich, aber noch grün ist. Leicht anstampfen."
     - id: 5
-      ingredientIds: [cheddar, hot_sauce]
+      ingredientIds: [cheddar, hot_sauce, salt]
       timing: { handsOnMinutes: 5 }
-      en: "Take the pot off the heat and melt in the cheddar by handfuls; boiling would make it grainy. Finish with the hot sauce."
-      tr: "Tencereyi ocaktan alın, çedarı avuç avuç ekleyerek eritin; kaynarsa pütürlenir. En son acı sosu katın."
-      de: "Topf vom Herd nehmen und den Cheddar portionsweise darin schmelzen, beim Kochen würde er flocken. Mit der Chilisauce abschmecken."
+      en: "Take the pot off the heat and melt in the cheddar by handfuls; boiling would make it grainy. Add the hot sauce and salt to taste."
+      tr: "Tencereyi ocaktan alın, çedarı avuç avuç ekleyerek eritin; kaynarsa pütürlenir. En son acı sosu katıp tuzunu ayarlayın."
+      de: "Topf vom Herd nehmen und den Cheddar portionsweise darin schmelzen, beim Kochen würde er flocken. Mit Chilisauce und Salz abschmecken."
 
 - id: corn-chowder
   title: { en: "Corn Chowder", tr: "Kremalı Mısır Çorbası", de: "Mais-Chowder" }
@@ -1060,6 +1061,7 @@
     - { amount: 4, unit: tbsp, foodId: neutral_oil, preparationIds: [for_frying] }
     - { amount: 120, unit: ml, foodId: light_cream }
     - { amount: 1, unit: tbsp, foodId: lemon_juice }
+    - { foodId: salt, preparationIds: [to_taste] }
   steps:
     - id: 1
       ingredientIds: [parsnip]
@@ -1086,11 +1088,11 @@
       tr: "Bu sırada şeritleri yağda orta ateşte altın rengini alana kadar 2 dakika kızartın. Yağı süzülürken çıtırlaşırlar."
       de: "Inzwischen die Streifen im Öl bei mittlerer Hitze 2 Minuten goldgelb ausbacken. Beim Abtropfen werden sie knusprig."
     - id: 5
-      ingredientIds: [light_cream, lemon_juice]
+      ingredientIds: [light_cream, lemon_juice, salt]
       timing: { handsOnMinutes: 4 }
-      en: "Blend the soup, stir in the cream and then the lemon juice, and pile the parsnip chips on top."
-      tr: "Çorbayı blenderden geçirin; önce kremayı, sonra limon suyunu katın. Üzerine çıtır şeritleri yığın."
-      de: "Suppe pürieren, erst die Sahne, dann den Zitronensaft einrühren und die Pastinakenchips daraufhäufen."
+      en: "Blend the soup, stir in the cream and then the lemon juice, and salt to taste. Pile the parsnip chips on top."
+      tr: "Çorbayı blenderden geçirin; önce kremayı, sonra limon suyunu katıp tuzunu ayarlayın. Üzerine çıtır şeritleri yığın."
+      de: "Suppe pürieren, erst die Sahne, dann den Zitronensaft einrühren, mit Salz abschmecken und die Pastinakenchips daraufhäufen."
 
 - id: caldo-verde
   title: { en: "Caldo Verde", tr: "Caldo Verde (Portekiz Lahana Çorbası)", de: "Caldo Verde" }
@@ -1338,6 +1340,7 @@
     - { amount: 2, unit: piece, foodId: egg_yolk }
     - { amount: 3, unit: tbsp, foodId: lemon_juice }
     - { amount: 10, unit: g, foodId: dill, preparationIds: [finely_chopped] }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
     - id: 1
@@ -1365,8 +1368,8 @@
       tr: "Yumurta sarılarını limon suyuyla çırpın, sıcak çorbayla ılıştırıp tencereye akıtın. En kısık ateşte bağlanana kadar 2 dakika karıştırın."
       de: "Eigelbe und Zitronensaft verquirlen, mit heißer Suppe angleichen und einlaufen lassen. Bei kleinster Hitze 2 Minuten cremig rühren."
     - id: 5
-      ingredientIds: [dill, black_pepper]
+      ingredientIds: [dill, salt, black_pepper]
       timing: { handsOnMinutes: 2 }
-      en: "Add the dill and pepper and serve promptly, before the lemon dulls the green."
-      tr: "Dereotunu ve karabiberi ekleyin; limon rengini soldurmadan hemen servis edin."
-      de: "Dill und Pfeffer zugeben und gleich servieren, bevor die Zitrone das Grün verblassen lässt."
+      en: "Add the dill, salt and pepper and serve promptly, before the lemon dulls the green."
+      tr: "Dereotunu, tuzu ve karabiberi ekleyin; limon rengini soldurmadan hemen servis edin."
+      de: "Dill, Salz und Pfeffer zugeben und gleich servieren, bevor die Zitrone das Grün verblassen lässt."
