@@ -1,4 +1,4 @@
-import { autorun } from 'mobx'
+import { reaction } from 'mobx'
 import { useEffect } from 'react'
 
 import { useAppStores } from '../context/AppContext'
@@ -7,16 +7,15 @@ import { useAppStores } from '../context/AppContext'
 export function useRequestedRoute(navigationRef) {
   const { cover, meals } = useAppStores()
 
-  useEffect(
-    () =>
-      autorun(() => {
-        const route = meals.requestedRoute
-        if (route === null) return
-        meals.requestRoute(null)
-        if (cover.isVisible) cover.openApp()
-        // A timeline opens on top of Cook Mode, which asks before it closes. Cook Mode is never opened twice.
-        navigationRef.navigate(route.name, route.params, { pop: route.name === 'CookMode' })
-      }),
-    [cover, meals, navigationRef],
-  )
+  useEffect(() => {
+    function openRoute(route) {
+      if (route === null) return
+      meals.requestRoute(null)
+      if (cover.isVisible) cover.openApp()
+      // A timeline opens on top of Cook Mode, which asks before it closes. Cook Mode is never opened twice.
+      navigationRef.navigate(route.name, route.params, { pop: route.name === 'CookMode' })
+    }
+
+    return reaction(() => meals.requestedRoute, openRoute, { fireImmediately: true })
+  }, [cover, meals, navigationRef])
 }

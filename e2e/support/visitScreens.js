@@ -67,6 +67,25 @@ async function visitFirstLaunch(app, inspectScreen) {
   await app.page.unroute(CATALOG_SEED_URL)
 }
 
+async function visitPlan(app, inspectScreen) {
+  const recipe = getRecipe('roast-chicken')
+  await app.selectTab('Library')
+  await app.showRecipe(recipe)
+  await app.pressButton('plan.addToPlan')
+  await inspectScreen('plan-days')
+  await app.page.getByText(app.t('dates.tomorrow'), { exact: true }).click()
+  await app.pressButton('common.dismissMessage')
+  await app.pressButton('plan.addToPlan')
+  await app.page.getByText(app.t('dates.today'), { exact: true }).click()
+  await app.pressButton('common.dismissMessage')
+  await app.returnToLibrary()
+  await app.selectTab('Plan')
+  await inspectScreen('plan')
+  await app.findControl('button', app.t('timeline.chooseTime')).last().click()
+  await inspectScreen('timeline')
+  await app.pressButton('common.back')
+}
+
 async function visitSettings(app, inspectScreen) {
   await app.selectTab('Library')
   await app.pressButton('settings.title')
@@ -116,6 +135,7 @@ export async function visitScreens(app, inspectScreen) {
   await visitRecipe(app, inspectScreen)
   await visitTabs('')
   await visitItemSheet(app, inspectScreen)
+  await visitPlan(app, inspectScreen)
   await visitSettings(app, inspectScreen)
   await visitTimerStates(app, inspectScreen)
 }

@@ -84,6 +84,14 @@ describe('cooking', () => {
     expect(describeDueEvent(await relaunchStores(stores, toMs(10)))).toBe('18:45 Slice 400 g tomatoes')
   })
 
+  test('a dish that was made ahead on its start day is not scheduled again', async () => {
+    stores = await launchMealStores([SALAD, buildTimedRecipe('trifle', '30+1440x')])
+
+    await stores.history.setCooked('trifle', true, '2027-01-15')
+
+    expect([stores.meal.tasks.length, stores.meal.delayMs]).toEqual([SALAD.steps.length, 0])
+  })
+
   test('a meal that is never finished ends by the next morning', async () => {
     meal.startCooking()
 
@@ -161,6 +169,14 @@ describe('reminders', () => {
     await suspendApp(stores, 1000)
 
     expect(stores.services.notifications.getDeliveredRequests()).toEqual([])
+  })
+
+  test('one that was delivered does not alert again when it moves', async () => {
+    meal.startCooking()
+
+    await suspendApp(stores, toMs(100))
+
+    expect((await listReminders(stores)).map(text => text.slice(6))).toEqual(['Roast: Carve'])
   })
 
   test('they leave room for the notifications of six timers', async () => {

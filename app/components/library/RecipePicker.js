@@ -9,13 +9,13 @@ import RecipeRow from './RecipeRow'
 
 const MAX_ROW_COUNT = 8
 
-/** A search field with its best matches, for a sheet. Without a query it lists the favorites. */
-function RecipePicker({ label, excludedIds = [], onSelect }) {
+/** A search field with its best matches, for a sheet. Without a query it lists `suggestions`, or the favorites. */
+function RecipePicker({ label, excludedIds = [], suggestions, onSelect }) {
   const { t } = useTranslation()
   const { library } = useAppStores()
   const [text, setText] = useState('')
   const query = useDeferredValue(text.trim())
-  const matches = query === '' ? library.favoriteSummaries : library.findRecipes({ query })
+  const matches = query === '' ? (suggestions ?? library.favoriteSummaries) : library.findRecipes({ query })
   const summaries = matches.filter(({ id }) => !excludedIds.includes(id)).slice(0, MAX_ROW_COUNT)
 
   return (

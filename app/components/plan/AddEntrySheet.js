@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -10,11 +11,13 @@ import Sheet from '../core/Sheet'
 import RecipePicker from '../library/RecipePicker'
 import EntryTextForm from './EntryTextForm'
 
-export default function AddEntrySheet({ date, onDismiss }) {
+function AddEntrySheet({ date, onDismiss }) {
   const { t } = useTranslation()
-  const { plan } = useAppStores()
+  const { browse, library, meals, plan, recipes } = useAppStores()
   const [kind, setKind] = useState('recipe')
   const plannedIds = plan.getDishEntries(date).map(entry => entry.recipeId)
+  const companions = recipes.getSummaries(meals.getMeal(date).recipes.flatMap(recipe => recipe.goesWithIds))
+  const suggestions = [...new Set([...companions, ...library.favoriteSummaries, ...browse.ideas])]
 
   function addEntry(fields) {
     onDismiss()
@@ -34,6 +37,7 @@ export default function AddEntrySheet({ date, onDismiss }) {
         <RecipePicker
           label={t('plan.addDish')}
           excludedIds={plannedIds}
+          suggestions={suggestions}
           onSelect={recipeId => addEntry({ recipeId })}
         />
       ) : (
@@ -49,3 +53,5 @@ export default function AddEntrySheet({ date, onDismiss }) {
     </Sheet>
   )
 }
+
+export default observer(AddEntrySheet)

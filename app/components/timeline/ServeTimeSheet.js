@@ -14,7 +14,7 @@ import Chip from '../core/Chip'
 import Sheet from '../core/Sheet'
 import Grid from '../layout/Grid'
 
-const PRESET_HOURS = [9, 12.5, 18, 18.5, 19.5, 20]
+const PRESET_HOURS = [9, 12.5, 18, 19, 19.5, 20]
 const OFFSETS = [
   { minutes: -60, labelKey: 'timeline.hourEarlier' },
   { minutes: 60, labelKey: 'timeline.hourLater' },

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '../records/calendarDates'
 
-const MAX_INTERVAL_MS = 90 * MS_PER_MINUTE
-const SHORTENED_INTERVAL_MS = 30 * MS_PER_MINUTE
+const MAX_INTERVAL_MS = 180 * MS_PER_MINUTE
+const SHORTENED_INTERVAL_MS = 60 * MS_PER_MINUTE
 
 /**
  * Maps each of `times` to a position from 0 to 1. A long interval between two of them, such as a night, is shortened so

@@ -1,7 +1,7 @@
 import { computedStruct } from 'mobx'
 
 import { floorToMinute, toClockMinute, toTimeMs } from '../../domain/plan/calendar'
-import { MS_PER_MINUTE } from '../../domain/records/calendarDates'
+import { MS_PER_MINUTE, toCalendarDate } from '../../domain/records/calendarDates'
 import { upsertVersions } from '../../domain/records/versioning'
 import { applyProgress } from '../../domain/timeline/applyProgress'
 import { findEarliestServeTime } from '../../domain/timeline/findEarliestServeTime'
@@ -91,7 +91,11 @@ export class Meal {
     const { plan, sessions } = this.#dependencies
     const wasStarted = ({ id }) =>
       (this.isCooking && this.record.progress.recipeIds.includes(id)) ||
-      plan.isCooked({ recipeId: id, date: this.date })
+      plan.isCooked({
+        recipeId: id,
+        date: this.date,
+        startDate: toCalendarDate(this.getAdvanceStartMs(id) ?? toTimeMs(this.date, 0)),
+      })
     return this.recipes.filter(recipe => sessions.getSession(recipe.id).isCooking || !wasStarted(recipe))
   }
 

@@ -67,7 +67,7 @@ export class MealStore {
       .sort((first, second) => first.events[0].startMs - second.events[0].startMs)
       .slice(0, MAX_REMINDER_COUNT)
       .map(({ meal, events }) => ({
-        id: createReminderId(meal.id, events[0].key),
+        id: createReminderId(meal.id, `${meal.serveAtMs}:${events[0].key}`),
         triggerAtMs: events[0].startMs,
         title: [...new Set(events.map(event => meal.getRecipe(event.recipeId).title[settings.language]))].join(' · '),
         body: events.map(event => this.getEventTitle(meal, event)).join('\n'),

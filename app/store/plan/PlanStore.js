@@ -45,8 +45,9 @@ export class PlanStore {
     return text ?? recipes.summariesById.get(recipeId)?.title[i18n.language]
   }
 
-  isCooked({ recipeId, date }) {
-    return this.#dependencies.history.getCookedDates(recipeId).includes(date)
+  /** `startDate` is the first on which the dish may have been made ahead. */
+  isCooked({ recipeId, date, startDate = date }) {
+    return this.#dependencies.history.getCookedDates(recipeId).some(each => each >= startDate && each <= date)
   }
 
   getOpenEntries(date) {

@@ -10,6 +10,8 @@ const isTimerRequest = request => 'endsAt' in request
 /** Keeps exactly one notification scheduled per running timer and per coming reminder. */
 export class NotificationScheduler {
   #requestsById = new Map()
+  // While the cook is behind, a reminder moves every minute, and must not alert each time.
+  #deliveredReminderIds = new Set()
   #enqueueTask = createTaskQueue()
   #dependencies
 
@@ -86,12 +88,17 @@ export class NotificationScheduler {
     const requests = this.#createRequests()
     const previousRequestsById = this.#requestsById
     this.#requestsById = new Map()
+    for (const { id, triggerAtMs } of previousRequestsById.values()) {
+      if (triggerAtMs <= Date.now()) this.#deliveredReminderIds.add(id)
+    }
 
     for (const id of scheduledIds) {
       if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancelNotification(id))
     }
     // In the background an overdue timer is still running, and scheduling it again would alert a second time.
-    const pendingRequests = requests.filter(request => (request.endsAt ?? request.triggerAtMs) > Date.now())
+    const pendingRequests = requests.filter(
+      ({ id, endsAt, triggerAtMs }) => (endsAt ?? triggerAtMs) > Date.now() && !this.#deliveredReminderIds.has(id),
+    )
     for (const request of pendingRequests) {
       const isCurrent =
         scheduledIds.includes(request.id) && compareStructural(previousRequestsById.get(request.id), request)

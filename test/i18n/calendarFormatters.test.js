@@ -1,0 +1,23 @@
+import { formatDateRange, formatStartHint, formatTime } from '../../app/i18n/calendarFormatters'
+import { createI18n } from '../../app/i18n/createI18n'
+import { parseTime } from '../support/timedRecipes'
+
+const { t } = createI18n('en')
+
+test.each([
+  ['00:05', 16, false, '12:05 am'],
+  ['12:30', 16, false, '12:30 pm'],
+  ['07:05', 16, true, '07:05'],
+  ['22:40', 15, true, 'Fri 22:40'],
+  ['22:40', 2, true, '2 January'],
+])('formatTime of %s on day %d with uses24HourClock %s', (clockText, day, uses24HourClock, expectedText) => {
+  expect(formatTime(parseTime(clockText, day), { t, uses24HourClock, baseDate: '2027-01-16' })).toContain(expectedText)
+})
+
+test('formatStartHint names the weekday and the time of day', () => {
+  expect(formatStartHint(parseTime('22:40', 13), '2027-01-14', t)).toBe('Start on Wednesday evening')
+})
+
+test('formatDateRange names a shared month once', () => {
+  expect(formatDateRange('2027-01-11', '2027-01-17', t)).toMatch(/^11–17 January/)
+})
