@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { advanceTime, NAMED_RECIPES, renderApp, restartApp } from '../support/renderApp'
@@ -75,6 +75,27 @@ describe('seeding', () => {
   })
 })
 
+describe('a recipe', () => {
+  beforeEach(async () => {
+    const fields = { goesWithIds: ['retired-salad', 'red-lentil-soup'], attribution: 'Family notebook' }
+    await renderApp({ seed: { ...SEED, recipes: SEED.recipes.map(recipe => ({ ...recipe, ...fields })) } })
+    await showRecipe('Roast Chicken')
+  })
+
+  test('names its source', () => {
+    expect(screen.getByText('Source: Family notebook')).toBeOnTheScreen()
+  })
+
+  test('opens what it goes with, and Back returns to it', async () => {
+    await pressButton('Red Lentil Soup')
+    expect(queryHeading('Red Lentil Soup')).toBeOnTheScreen()
+
+    await pressButton('Back')
+
+    expect(queryHeading('Roast Chicken')).toBeOnTheScreen()
+  })
+})
+
 describe('Library', () => {
   test('empty rows say how to fill them', async () => {
     await renderLibrary()
@@ -106,6 +127,7 @@ describe('Library', () => {
 
   test.each([
     ['Soups & Stews', ['Red Lentil Soup']],
+    ['Italy', ['Parmesan Risotto']],
     ['Sunday Roasts', ['Roast Chicken']],
   ])('the %s tile lists its recipes', async (tileLabel, expectedTitles) => {
     await renderLibrary()
@@ -114,6 +136,68 @@ describe('Library', () => {
 
     expect(queryHeading(tileLabel)).toBeOnTheScreen()
     expect(getResultTitles()).toEqual(expectedTitles)
+  })
+
+  test('an idea opens its recipe', async () => {
+    await renderLibrary()
+
+    await pressControl('button', 'Parmesan Risotto', within(screen.getByLabelText('Ideas for today')))
+
+    expect(queryHeading('Parmesan Risotto')).toBeOnTheScreen()
+  })
+
+  test('Ideas for today says when the filters leave no main dish', async () => {
+    await renderLibrary()
+
+    await pressControl('checkbox', 'Quick-25')
+
+    expect(screen.getByText(/^No main dish fits your filters/)).toBeOnTheScreen()
+  })
+
+  test('a cuisine from the full list opens its recipes', async () => {
+    await renderLibrary()
+    await pressButton('See all: Cuisines')
+
+    await pressButton('Türkiye')
+
+    expect(getResultTitles()).toEqual(['Red Lentil Soup'])
+  })
+
+  test('a shortcut to My Recipes appears with the first user recipe', async () => {
+    await renderLibrary()
+    await savePorridge()
+    await pressButton('Back')
+
+    await pressButton('My Recipes · 1 recipe')
+
+    expect(getResultTitles()).toEqual(['Plain Porridge'])
+  })
+
+  test('a recipe without a picture or a chapter shows its initial', async () => {
+    await renderLibrary()
+    await savePorridge()
+    await pressButton('Back')
+
+    const tiles = within(screen.getByLabelText('My Recipes'))
+
+    expect(tiles.getByText('P', { includeHiddenElements: true })).toBeOnTheScreen()
+  })
+
+  test('a row mounts the cards outside the window once it is scrolled', async () => {
+    const collections = ['a', 'b', 'c', 'd', 'e'].map(id => ({ ...SEED.collections[0], id }))
+    await renderApp({ seed: { ...SEED, collections: [...SEED.collections, ...collections] } })
+    const countCards = () => screen.getAllByRole('button', { name: 'Sunday Roasts' }).length
+    expect(countCards()).toBe(2)
+
+    await fireEvent.scroll(screen.getByLabelText('Chef collections'))
+
+    expect(countCards()).toBe(6)
+  })
+
+  test('a long German chapter name can break with a hyphen', async () => {
+    await renderApp({ language: 'de' })
+
+    expect(screen.getByText('Haupt\u00adgerichte')).toHaveProp('android_hyphenationFrequency', 'normal')
   })
 
   test('Surprise Me says when the filters match nothing', async () => {

@@ -23,6 +23,17 @@ beforeEach(async () => {
   await showRecipe('Parmesan Risotto')
 })
 
+test('the header names the chapter, origin, total and hands-on time', () => {
+  expect(screen.getByText('Pasta & Grains · Italy')).toBeOnTheScreen()
+  expect(screen.getByText(/^\d+ min · \d+ min hands-on$/)).toBeOnTheScreen()
+})
+
+test('the title moves into the bar when the header scrolls away', async () => {
+  await fireEvent.scroll(screen.getByTestId('recipe-page'), { nativeEvent: { contentOffset: { y: 400 } } })
+
+  expect(screen.getByTestId('recipe-bar-title')).toHaveTextContent('Parmesan Risotto')
+})
+
 describe('scaling', () => {
   test.each([
     [-120, '×1.50', '450 g arborio rice'],

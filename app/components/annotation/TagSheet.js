@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { getTagKey, parseTagNames } from '../../domain/recipe/annotations'
 import { formatRecipeCount } from '../../i18n/formatters'
-import { MIN_TARGET_SIZE } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import ButtonRow from '../core/ButtonRow'
@@ -81,11 +80,13 @@ const TagList = observer(function TagList({ formRef, recipeId, onEdit }) {
             maxLength={MAX_TEXT_LENGTH}
             style={styles.fill}
           />
-          <AppButton
+          <IconButton
+            icon='plus'
+            fill='accentFill'
+            tone='onAccent'
             label={t('common.add')}
             disabled={text.trim() === ''}
             onPress={saveText}
-            style={styles.addButton}
           />
         </View>
       )}
@@ -172,5 +173,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1, paddingVertical: 8 },
   entry: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  addButton: { minHeight: MIN_TARGET_SIZE },
 })

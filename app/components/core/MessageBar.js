@@ -53,17 +53,19 @@ function MessageBar() {
     >
       <View style={[styles.bar, { backgroundColor: palette.raised }]}>
         <Icon name={message.icon} size={24} tone='accent' />
-        <View style={styles.texts}>
-          {message.caption && (
-            <AppText variant='caption' tone='secondaryText'>
-              {message.caption}
-            </AppText>
+        <View style={styles.content}>
+          <View style={styles.texts}>
+            {message.caption && (
+              <AppText variant='caption' tone='secondaryText'>
+                {message.caption}
+              </AppText>
+            )}
+            <AppText isHyphenated>{message.text}</AppText>
+          </View>
+          {message.onUndo && (
+            <AppButton variant='link' label={t('common.undo')} onPress={handleUndo} style={styles.undo} />
           )}
-          <AppText isHyphenated>{message.text}</AppText>
         </View>
-        {message.onUndo && (
-          <AppButton variant='link' label={t('common.undo')} onPress={handleUndo} style={styles.undo} />
-        )}
         <IconButton icon='close' tone='secondaryText' label={t('common.dismissMessage')} onPress={dismissMessage} />
       </View>
     </KeyboardStickyView>
@@ -84,7 +86,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     boxShadow: FLOATING_SHADOW,
   },
-  texts: { flex: 1, paddingVertical: 8 },
+  // Undo wraps below the text where it would leave too little width for a word.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  texts: { flexGrow: 1, flexBasis: 130, paddingVertical: 8 },
   undo: { minWidth: LARGE_TARGET_SIZE, minHeight: LARGE_TARGET_SIZE },
 })
 

@@ -9,6 +9,14 @@ import AppButton from '../core/AppButton'
 import SectionHeading from '../core/SectionHeading'
 
 const CARD_GAP = 12
+const VISIBLE_LAST_CARD_FRACTION = 0.3
+
+/** Returns a card width of at least `minWidth` at which the window's edge cuts a card, which shows that the row scrolls. */
+export function fitCardWidth(minWidth, windowWidth) {
+  const rowWidth = windowWidth - GUTTER
+  const wholeCardCount = Math.max(1, Math.floor(rowWidth / (minWidth + CARD_GAP) - VISIBLE_LAST_CARD_FRACTION))
+  return Math.round(rowWidth / (wholeCardCount + VISIBLE_LAST_CARD_FRACTION) - CARD_GAP)
+}
 
 /** A titled row of cards, each at least `cardWidth` wide. The cards outside the window mount once it is scrolled. */
 function CardCarousel({ title, items, cardWidth, renderCard, actionLabel, onAction }) {

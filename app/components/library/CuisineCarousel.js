@@ -8,11 +8,11 @@ import { formatCuisine, formatRecipeCount } from '../../i18n/formatters'
 import { chipRow } from '../../style/tokens'
 import Chip from '../core/Chip'
 import Sheet from '../core/Sheet'
-import CardCarousel from './CardCarousel'
+import CardCarousel, { fitCardWidth } from './CardCarousel'
 import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
 
 const MAX_TILE_COUNT = 14
-const TILE_SIZE = 104
+const MIN_TILE_SIZE = 100
 
 function CuisineChips({ cuisines, onSelect }) {
   const { t, i18n } = useTranslation()
@@ -31,8 +31,12 @@ function CuisineChips({ cuisines, onSelect }) {
 
 function CuisineCarousel({ onShowResults }) {
   const { t, i18n } = useTranslation()
-  const { cuisines } = useAppStores().browse
-  const size = Math.round(TILE_SIZE * Math.min(useWindowDimensions().fontScale, MAX_TILE_FONT_SCALE))
+  const { browse, layout } = useAppStores()
+  const { cuisines } = browse
+  const size = fitCardWidth(
+    MIN_TILE_SIZE * Math.min(useWindowDimensions().fontScale, MAX_TILE_FONT_SCALE),
+    layout.windowSize.width,
+  )
   const [isSheetOpen, setSheetOpen] = useState(false)
   if (cuisines.length === 0) return null
 

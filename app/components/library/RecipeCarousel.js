@@ -7,14 +7,13 @@ import { useAppStores } from '../../context/AppContext'
 import { formatRecipeCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
-import CardCarousel from './CardCarousel'
+import CardCarousel, { fitCardWidth } from './CardCarousel'
 import { useContainsText } from './ContainsNotice'
 import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
 
 const MAX_TILE_COUNT = 10
-const MAX_TILE_SIZE = 176
-// On a phone, part of the third tile shows that the row scrolls.
-const TILE_WIDTH_FRACTION = 0.385
+const WIDE_TILE_SIZE = 160
+const TILE_WIDTH_FRACTION = 0.35
 
 const RecipeTile = observer(function RecipeTile({ summary, size, caption }) {
   const navigation = useNavigation()
@@ -37,8 +36,9 @@ function RecipeCarousel({ title, summaries, emptyText, criteria, formatCaption =
   const navigation = useNavigation()
   const { fontScale } = useWindowDimensions()
   const { width } = useAppStores().layout.windowSize
-  const size = Math.round(
-    Math.min(MAX_TILE_SIZE, width * TILE_WIDTH_FRACTION) * Math.min(fontScale, MAX_TILE_FONT_SCALE),
+  const size = fitCardWidth(
+    Math.min(WIDE_TILE_SIZE, width * TILE_WIDTH_FRACTION) * Math.min(fontScale, MAX_TILE_FONT_SCALE),
+    width,
   )
 
   if (summaries.length === 0) {

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { Fragment, useState } from 'react'
+import { Fragment, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -13,6 +13,9 @@ import Sheet from '../core/Sheet'
 import AmountOnHandForm from './AmountOnHandForm'
 import IngredientRow from './IngredientRow'
 import PanButton from './PanButton'
+
+// The rows after these are below the fold of a phone, and mount after the first paint.
+const INITIAL_ROW_COUNT = 6
 
 const OnHandCaption = observer(function OnHandCaption({ recipe, ingredient }) {
   const { t } = useTranslation()
@@ -32,6 +35,7 @@ const ListCaption = observer(function ListCaption({ recipe }) {
 function IngredientList({ recipe }) {
   const { t, i18n } = useTranslation()
   const [onHandIngredient, setOnHandIngredient] = useState(null)
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT)
   const closeSheet = () => setOnHandIngredient(null)
 
   return (
@@ -40,7 +44,7 @@ function IngredientList({ recipe }) {
       <AppText variant='caption' tone='secondaryText'>
         <ListCaption recipe={recipe} />
       </AppText>
-      {recipe.ingredients.map((ingredient, index) => {
+      {recipe.ingredients.slice(0, rowLimit).map((ingredient, index) => {
         const groupHeading = getGroupHeading(recipe.ingredients, index, i18n.language)
         return (
           <Fragment key={ingredient.id}>

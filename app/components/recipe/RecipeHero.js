@@ -17,6 +17,14 @@ import Sheet from '../core/Sheet'
 import Touchable from '../core/Touchable'
 import RecipePicture from '../library/RecipePicture'
 
+function Caption({ children }) {
+  return (
+    <AppText variant='caption' tone='secondaryText' maxFontSizeMultiplier={1.5} style={styles.caption}>
+      {children}
+    </AppText>
+  )
+}
+
 const ReviewSummary = observer(function ReviewSummary({ recipeId }) {
   const { t } = useTranslation()
   const { annotations, history } = useAppStores()
@@ -33,11 +41,7 @@ const ReviewSummary = observer(function ReviewSummary({ recipeId }) {
           ))}
         </View>
       )}
-      {lastDate && (
-        <AppText variant='caption' tone='secondaryText' style={styles.caption}>
-          {formatCookedDate(lastDate, t)}
-        </AppText>
-      )}
+      {lastDate && <Caption>{formatCookedDate(lastDate, t)}</Caption>}
     </View>
   )
 })
@@ -85,18 +89,14 @@ function RecipeHero({ recipe, isCompact, hasColumns, onLayout, children }) {
       <View style={styles.texts}>
         <View style={styles.origin}>
           <Emblem chapter={recipe.chapter} size={26} />
-          <AppText variant='caption' tone='secondaryText' style={styles.caption}>
+          <Caption>
             {joinCaption([formatChapter(recipe.chapter, t), recipe.cuisine && formatCuisine(recipe.cuisine, t)])}
-          </AppText>
+          </Caption>
         </View>
         <AppText role='heading' variant='display' maxFontSizeMultiplier={maxTitleScale} style={titleStyle}>
           {title}
         </AppText>
-        {times !== '' && (
-          <AppText variant='caption' tone='secondaryText'>
-            {times}
-          </AppText>
-        )}
+        {times !== '' && <Caption>{times}</Caption>}
         <ReviewSummary recipeId={recipe.id} />
         {children}
       </View>

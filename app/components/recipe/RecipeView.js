@@ -24,8 +24,7 @@ import ScalePanel from './ScalePanel'
 import StepList from './StepList'
 
 // In a shorter window the picture shrinks and the description follows the ingredients, so that these are in view.
-const MIN_REGULAR_HEIGHT = 720
-const MIN_REGULAR_COLUMN_HEIGHT = 660
+const MIN_REGULAR_HEIGHT = 700
 // An imported description can be several paragraphs long.
 const MAX_LEADING_DESCRIPTION_LENGTH = 240
 
@@ -50,7 +49,7 @@ const RecipeContent = observer(function RecipeContent({ recipe, columnGap, onHer
   const { fontScale } = useWindowDimensions()
   const summary = recipes.summariesById.get(recipe.id)
   const hasColumns = columnGap !== null
-  const isCompact = layout.windowSize.height / fontScale < (hasColumns ? MIN_REGULAR_COLUMN_HEIGHT : MIN_REGULAR_HEIGHT)
+  const isCompact = layout.windowSize.height / fontScale < MIN_REGULAR_HEIGHT
   const columnStyle = [styles.sections, hasColumns && styles.fill]
   const description = recipe.description && (
     <AppText maxFontSizeMultiplier={1.7} style={styles.description}>
@@ -73,7 +72,7 @@ const RecipeContent = observer(function RecipeContent({ recipe, columnGap, onHer
           <IngredientList recipe={recipe} />
         </View>
         <View style={columnStyle}>
-          <Deferred>
+          <Deferred isInView={hasColumns}>
             {!isDescriptionFirst && description}
             <StepList recipe={recipe} />
             {recipe.attribution ? (
