@@ -1,4 +1,4 @@
-import { joinContinuedLines } from './layout/joinLines'
+import { joinTips } from './layout/joinLines'
 import { joinTableCells } from './layout/joinTableCells'
 import { markBareStepNumbers } from './layout/markBareStepNumbers'
 import { repairScannedLines } from './layout/repairScannedLines'
@@ -25,7 +25,7 @@ export function parseRecipeText(text) {
   const { lines: inputLines, excessTexts } = readLines(text, MAX_LINE_COUNT)
   // On a web page the recipe is one card among menus, stories and comments. All of a note or a scan is the recipe.
   const isPage = isWebPage(inputLines)
-  const unwrappedLines = isPage ? inputLines : joinContinuedLines(repairScannedLines(splitInlineLists(inputLines)))
+  const unwrappedLines = isPage ? joinTips(inputLines) : repairScannedLines(splitInlineLists(inputLines))
   const lines = markBareStepNumbers(joinTableCells(unwrappedLines))
   const cardLines = isPage ? findRecipeCard(lines) : lines
   const titleLine = isPage ? findPageTitleLine(lines, cardLines) : findNoteTitleLine(lines)

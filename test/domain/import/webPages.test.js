@@ -32,13 +32,14 @@ test('a part that is printed in two unit systems is read once', () => {
 
 test.each([
   ['end in the same words', ['1 leek, chopped', '1 chili, minced', '1 onion, chopped', '1 shallot, minced']],
+  ['start a later name', ['1 Zwiebel', 'Tomaten', '2 EL Tomatenmark', '1 l Brühe']],
   ['are capitalized German nouns', ['200 g Mehl', 'Gehackte und geröstete Nüsse', '1 Ei', '50 g Butter']],
 ])('ingredients that %s are all kept', (name, list) => {
   expect(parsePage({ list }).ingredientLines).toEqual(list)
 })
 
-test('two parts with the same foods are both kept', () => {
-  const list = ['For the base', '100 g butter', '50 g sugar', 'For the topping', '30 g butter', '20 g sugar']
+test.each(['For the topping', 'Ingredients for the topping'])('a part %j with the same foods is kept', label => {
+  const list = ['For the base', '100 g butter', '50 g sugar', label, '30 g butter', '20 g sugar']
 
   expect(parsePage({ list }).ingredientLines).toHaveLength(4)
 })
@@ -79,6 +80,18 @@ test('a baking step below numbered steps and an ad is kept', () => {
   const method = [...NUMBERED_METHOD, 'Advertisement', 'Bake for 10 minutes.']
 
   expect(parsePage({ method }).stepTexts).toEqual([...METHOD, 'Bake for 10 minutes.'])
+})
+
+test('a timed step below a long gap is kept', () => {
+  const gap = ['Advertisement', 'Summer sale', 'Garden chairs', 'Print', 'Share', 'Save']
+
+  expect(parsePage({ method: [...METHOD, ...gap, 'Bake for 10 minutes.'] }).stepTexts.at(-1)).toContain('10 minutes')
+})
+
+test('a tip on two lines between steps loses no step', () => {
+  const method = [METHOD[0], 'Tip:', 'Oil works too.', ...METHOD.slice(1)]
+
+  expect(parsePage({ method }).stepTexts).toEqual(METHOD)
 })
 
 test('a question between steps loses no step', () => {

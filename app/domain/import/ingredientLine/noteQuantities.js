@@ -1,10 +1,9 @@
 import { findMeasure } from '../../quantity/unitLookup'
 import { foldText } from '../../text/foldText'
 import { parseIngredientLine } from '../parseIngredientLine'
-import { QUANTITY_PATTERNS } from './quantityPatterns'
+import { QUANTITY_PATTERNS, takePrefix } from './quantityPatterns'
 import { readQuantity } from './readQuantity'
 import { splitNameAndNotes } from './splitNameAndNotes'
-import { takePrefix } from './takePrefix'
 
 // Both functions take an ingredient whose `name` and `note` are plain strings.
 

@@ -1,11 +1,12 @@
 import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
-import { buildPhraseSource, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
+import { buildPhraseSource, findFoldedMatches, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
 import { UNIT_SOURCE } from '../../quantity/unitLookup'
 import { mapLanguages } from '../../recipe/mapLanguages'
 import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
-import { compilePrefix } from './takePrefix'
 
+// Longer than any prefix, so that the cost of a match does not grow with the line.
+const SEARCH_LENGTH = 60
 const WORD_END = "(?![a-z'’])"
 // "Dose(n)", "Zehe/n", and the Turkish case endings of "2 su bardağına yakın".
 const UNIT_ENDING = String.raw`(?:\((?:e?[ns]|e)\)|/e?n|(?<=gi)n(?:a|dan))?`
@@ -18,6 +19,9 @@ const DIMENSIONS = `${NUMBER_OR_RANGE}(?:(?:-by-| ?[x×] ?)${NUMBER_SOURCE})?`
 const MEASUREMENT = String.raw`${DIMENSIONS}[ -]{0,2}(?:${UNIT_SOURCE}\.?${WORD_END}|${LENGTH_UNIT}(?:-[a-z]+)?)`
 const MEASUREMENTS = `${MEASUREMENT}(?:[ /]${MEASUREMENT})?(?!-)`
 const PARENTHESIS = String.raw`\([^()]*\)|\[[^\]]*\]`
+
+/** Compiles a `source` for folded text into a pattern for takePrefix. */
+export const compilePrefix = source => new RegExp(`^(?:${source})`, 'g')
 
 export const UNIT_PREFIX = compilePrefix(UNIT)
 export const RANGE_SEPARATOR_PREFIX = compilePrefix(RANGE_SEPARATOR_SOURCE)
@@ -52,3 +56,10 @@ export const FURTHER_AMOUNT_SOURCES = mapLanguages(language => {
 })
 
 export const QUANTITY_PATTERNS = mapLanguages(compileVocabulary)
+
+/** Returns { prefix, rest, groups } when `text` starts with `pattern`, else null. Only `groups` holds folded text. */
+export function takePrefix(text, pattern) {
+  const [match] = findFoldedMatches(text.slice(0, SEARCH_LENGTH), pattern)
+  if (!match) return null
+  return { prefix: text.slice(0, match.end).trim(), rest: text.slice(match.end).trimStart(), groups: match.groups }
+}

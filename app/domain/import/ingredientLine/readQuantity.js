@@ -13,8 +13,8 @@ import {
   SECOND_AMOUNT_PREFIX,
   SIZE_PREFIX,
   UNIT_PREFIX,
+  takePrefix,
 } from './quantityPatterns'
-import { takePrefix } from './takePrefix'
 
 const PLAIN_PIECE = { unit: 'piece', factor: 1, unitLabel: null }
 const MAX_AMOUNT = 100_000

@@ -5,6 +5,8 @@ const HYPHENATED_END = /\p{L}[-‐¬]$/u
 const LETTER_END = /\p{L}$/u
 // "Bio-" and "Zitrone" are a compound; "Zit-" and "rone" are one word.
 const COMPOUND_BREAK = /^\p{Ll}-\P{Ll}/u
+// "Tip:", but not "Notes:" or "Notizen:"
+const SINGULAR_LABEL = /^[a-z]+(?<!s|en|l[ae]r):$/
 
 const isHyphenated = text => HYPHENATED_END.test(text.slice(-2))
 
@@ -26,20 +28,14 @@ export function joinLines(lines) {
   return classifyLine({ ...lines[0], text: lines.map((line, index) => getTextBefore(line, lines[index + 1])).join('') })
 }
 
-// The indented second line of a list item, or the line after "and".
-function continuesLine(previousLine, line) {
-  if (line.marker || line.followsBlankLine || previousLine.marker === 'heading') return false
-  if (previousLine.marker) return line.isIndented && !previousLine.isIndented && line.kind !== 'ingredient'
-  return line.kind === 'instruction' && PHRASES.conjunctions.hasWord(previousLine.words.at(-1))
-}
-
-/** Joins each line that evidently continues the one above it. */
-export function joinContinuedLines(lines) {
-  const groups = []
-  for (const line of lines) {
-    const group = groups.at(-1)
-    if (group && continuesLine(group[0].marker ? group[0] : group.at(-1), line)) group.push(line)
-    else groups.push([line])
-  }
-  return groups.map(joinLines)
+/** Joins "Tip:" to the sentence below it where both stand between steps, so that the label opens no section. */
+export function joinTips(lines) {
+  const isTipLabel = index =>
+    lines[index]?.kind === 'noteHeading' &&
+    SINGULAR_LABEL.test(lines[index].foldedText) &&
+    lines[index - 1]?.kind === 'instruction' &&
+    lines[index + 1]?.endsSentence
+  return lines.flatMap((line, index) =>
+    isTipLabel(index) ? [] : joinLines(isTipLabel(index - 1) ? [lines[index - 1], line] : [line]),
+  )
 }

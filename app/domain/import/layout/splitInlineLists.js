@@ -8,6 +8,8 @@ import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 // Splitting classifies each item, so this limit bounds the parse time.
 const MAX_TOTAL_LENGTH = 3000
 const MAX_ITEM_WORDS = 8
+// "flour, salt", "Method: Whisk", "2 eggs 1 cup flour 1 cup milk"
+const LIST_HINT = /[,;:] | [\d¼-¾].{1,80} [\d¼-¾]/
 // "Crêpes: 2 eggs, …"
 const LABELED_TEXT = /^([^:]{1,80}:) (.+)$/
 // "you need 2 eggs, …"
@@ -91,8 +93,7 @@ export function splitInlineLists(lines) {
     const { kind, marker, text } = line
     const isStep = marker === 'number' || (isInMethod && kind !== 'ingredientHeading')
     if (kind.endsWith('Heading')) isInMethod = kind === 'stepHeading'
-    if (isStep || ['metadata', 'tip', 'frontMatter'].includes(kind) || !/[,;:] | \d.* \d/.test(text.slice(0, 200)))
-      return line
+    if (isStep || ['metadata', 'tip', 'frontMatter'].includes(kind) || !LIST_HINT.test(text)) return line
     totalLength += text.length
     return totalLength <= MAX_TOTAL_LENGTH ? splitLine(line, isMessage) : line
   })

@@ -72,14 +72,11 @@ function findBoilerplateKind(line) {
 
 // "milk 250 ml", "two eggs", "a pinch of salt"
 function hasOtherAmount({ foldedText, words, endsSentence }) {
-  if (words.length <= MAX_WORD_COUNTS.trailingAmount && shapes.hasTrailingAmount(foldedText.split(', ', 1)[0]))
-    return true
+  const [name] = foldedText.split(', ', 1)
+  if (words.length <= MAX_WORD_COUNTS.trailingAmount && shapes.hasTrailingAmount(name)) return true
   if (endsSentence || words.length < 2) return false
-  const textAfterNumber = foldedText.slice(words[0].length).replace(/^[\d -]+/, '')
-  return (
-    PHRASES.vagueAmounts.matchesStart(words) ||
-    (shapes.isNumberWord(words[0]) && shapes.startsWithUnit(textAfterNumber))
-  )
+  if (PHRASES.vagueAmounts.matchesStart(words)) return true
+  return shapes.isNumberWord(words[0]) && shapes.startsWithUnit(foldedText.replace(/^[a-z]+[\d -]+/, ''))
 }
 
 function findKind(line) {

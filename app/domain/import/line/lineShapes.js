@@ -19,6 +19,7 @@ const AMOUNT = `(?:${APPROXIMATION}:? ?)?${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SO
 export const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
 const UNIT_MODIFIER = buildIngredientSource('unitModifiers')
 const OVEN_WORD = buildVocabularySource('ovenWords')
+const DAY_WORD = buildVocabularySource('dayWords')
 const DEGREES = String.raw`(?:[°º]|${buildVocabularySource('degreeWords')}\b)`
 
 const DIGIT = /[\d¼-¾⅐-⅞]/
@@ -29,10 +30,10 @@ const AMOUNT_ONLY = new RegExp(
 const UNIT_ONLY = new RegExp(`^(?:${UNIT_MODIFIER} )?${UNIT}$`)
 // "2 eggs", but not "20% off" or "12:30"
 const LEADING_AMOUNT = new RegExp(String.raw`^${AMOUNT}(?![:%]|[./]\d)`)
-// "2 hours", "180 °C", "180 fan", "350 for 20 min"
-const LEADING_SETTING = new RegExp(
-  String.raw`^${AMOUNT} ?(?:${DEGREES}|${TIME_UNIT}\b)|^\d{3}(?:,| ?[cf]|[ '’]?d[ae]| for| \d+ ?${TIME_UNIT}| ${OVEN_WORD})(?![a-z\d])`,
-)
+// "2 hours", "3 days", "180 °C"
+const LEADING_SETTING = new RegExp(String.raw`^${AMOUNT} ?(?:${DEGREES}|(?:${TIME_UNIT}|${DAY_WORD})\b)`)
+// "220,", "180c", "180 de", "350 for", "350 1 hr", "180 fan"
+const BARE_DEGREES = new RegExp(String.raw`^\d{3}(?:, |(?: ?[cf]|[ '’]?d[ae]| for| \d+ ?${TIME_UNIT}| ${OVEN_WORD})\b)`)
 const LEADING_UNIT = new RegExp(String.raw`^(?:${UNIT}|${TIME_UNIT}\.?) `)
 const DURATION = new RegExp(String.raw`\d ?${TIME_UNIT}\b`)
 // "180 °C", "180c", "180 de", "Oven 150"
@@ -59,7 +60,8 @@ export const hasTimeOrTemperature = text => hasDigit(text) && (DURATION.test(tex
 export const isAmountOnly = text => AMOUNT_ONLY.test(text)
 export const isUnitOnly = text => UNIT_ONLY.test(text)
 export const isNumberWord = word => Object.values(NUMBER_WORDS).some(({ valuesByKey }) => valuesByKey.has(word))
-export const hasLeadingAmount = text => LEADING_AMOUNT.test(text) && !LEADING_SETTING.test(text)
+export const hasLeadingAmount = text =>
+  LEADING_AMOUNT.test(text) && !LEADING_SETTING.test(text) && !BARE_DEGREES.test(text)
 export const startsWithUnit = text => LEADING_UNIT.test(text)
 export const hasTrailingAmount = text => TRAILING_AMOUNT.test(text.slice(-ENDING_LENGTH))
 export const hasSentenceEnd = text => SENTENCE_END.test(text.slice(-ENDING_LENGTH))

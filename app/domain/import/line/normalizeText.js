@@ -19,11 +19,7 @@ export function normalizeText(text) {
 
 /** Normalizes `text` into one trimmed line. */
 export function normalizeLine(text) {
-  return normalizeText(text)
-    .split('\n')
-    .map(line => line.trim())
-    .filter(Boolean)
-    .join(' ')
+  return normalizeText(text).replace(/\s+/g, ' ').trim()
 }
 
 /** Removes the list bullets, checkboxes and emoji at the start of a normalized `line`. */

@@ -9,6 +9,7 @@ const TABLE_RULE = /^(?=.*\|)[ |:+]*-[ |:+-]*$/m
 
 // Each entry is a pattern and its replacement. Every kind of heading becomes a Markdown "#" heading.
 const REPLACEMENTS = [
+  [/ $/gm, ''],
   [CHAT_PREFIX, ''],
   // "#+title: Soup" in org, and 'title: "Soup"' in front matter
   [/^ ?(?:#\+)?tit(?:le|el) ?[:=] ?(["']?)(.{1,200})\1$/gim, '# $2'],
@@ -54,10 +55,7 @@ function flattenTables(text) {
 
 /** Reduces the Markdown, org and chat markup of a normalized `text` to "#" headings and list markers. */
 export function removeMarkup(text) {
-  const trimmedText = text.replace(/ $/gm, '')
-  const markdown = ORG_SYNTAX.test(text)
-    ? trimmedText.replace(ORG_HEADING, stars => '#'.repeat(stars.length + 1))
-    : trimmedText
+  const markdown = ORG_SYNTAX.test(text) ? text.replace(ORG_HEADING, stars => '#'.repeat(stars.length + 1)) : text
   const plainText = REPLACEMENTS.reduce((result, [pattern, value]) => result.replace(pattern, value), markdown)
   return plainText.includes('|') ? flattenTables(plainText) : plainText
 }

@@ -20,6 +20,8 @@ const TITLE_MARGINS = /^.*[»›>] |(?<=\p{L}{4})\.$/gu
 const TRAILING_YIELD = / \([^()\d]{0,12}\d[^()]{0,20}\)$/
 // "Written by …", "3 May 2026"
 const BYLINE = /^(?:(?:written |posted |recipe )?by|von)\b|\b20\d\d(?!\d)/
+// "Makes:", "Soups · Vegan"
+const LABEL_OR_TAGS = /:$|·/
 const STATEMENT_END = /[^.]\.$|\?$/
 const LOWER_CASE_WORD = /^\p{Ll}.{3}/u
 
@@ -40,8 +42,8 @@ export function findNoteTitleLine(lines) {
 
   const isSmallTalk = ({ kind, text }) =>
     ['boilerplate', 'frontMatter', 'greeting'].includes(kind) || text.endsWith(',')
-  const isCandidate = line => !line.text.endsWith('?') && (!isSmallTalk(line) || hasMatch(line, TITLE_PREFIX))
-  const [line, nextLine] = lines.filter(isCandidate)
+  const isRecipeText = line => !line.text.endsWith('?') && (!isSmallTalk(line) || hasMatch(line, TITLE_PREFIX))
+  const [line, nextLine] = lines.filter(isRecipeText)
   if (!nextLine) return null
 
   // "Menemen için:" names the dish, unless the note has further labels of that form.
@@ -64,8 +66,8 @@ function getStems({ words }) {
     .map(word => word.slice(0, STEM_LENGTHS.max))
 }
 
-function countTitleSigns(index, { lines, recipeStems, storyStems }) {
-  const { kind, text, words, stems, key } = lines[index]
+function countTitleSigns(index, { lines, listText, recipeStems, storyStems }) {
+  const { kind, text, foldedText, words, stems, key } = lines[index]
   const getNextLines = count => lines.slice(index + 1, index + 1 + count)
   const description = getNextLines(LINE_COUNTS.description)
     .filter(line => line.isProse)
@@ -73,11 +75,12 @@ function countTitleSigns(index, { lines, recipeStems, storyStems }) {
   const describedCount = countItems(stems, stem => description.some(line => line.stems.includes(stem)))
   const recipeWordCount = countItems(stems, stem => recipeStems.has(stem))
   const metadataCount = countItems(getNextLines(LINE_COUNTS.cardHeader), line => line.kind === 'metadata')
-  const isSpecific = stems.length > 1 || text.length >= MIN_COMPOUND_LENGTH
+  const isSpecific = stems.length > 1 || words[0].length >= MIN_COMPOUND_LENGTH
   const signs = {
     isPhrase: kind === 'phrase' && words.length <= MAX_WORD_COUNTS.usualTitle,
     hasTitleCase: countItems(text.split(' '), word => LOWER_CASE_WORD.test(word)) <= words.length / 4,
     isRepeated: isSpecific && lines.some((line, otherIndex) => otherIndex !== index && line.key.includes(key)),
+    isNoIngredient: !listText.includes(foldedText),
     sharesWordWithDescription: describedCount > 0,
     sharesHalfWithDescription: describedCount >= stems.length / 2,
     sharesWordsWithStory: countItems(stems, stem => storyStems.has(stem)) > 1,
@@ -99,21 +102,28 @@ function describePageLine(line) {
   return { ...line, stems, key: stems.join(' '), isProse, isByline }
 }
 
+function isCandidate(line, previousLine) {
+  // "Side dish" below "Course", and "Waffle iron" below "Equipment"
+  if (['metadata', 'equipmentHeading'].includes(previousLine?.kind) && !/\d|: ./.test(previousLine.text)) return false
+  if (line.isByline || LABEL_OR_TAGS.test(line.text) || PHRASES.metadataLabels.matchesStart(line.words)) return false
+  return TEXT_KINDS.includes(line.kind) && line.key !== '' && canBeTitle(line)
+}
+
 /** Returns the line above `recipeLines` that has the most signs of a title. The nearest one wins a tie. */
 export function findPageTitleLine(pageLines, recipeLines) {
   const recipeStart = pageLines.indexOf(recipeLines[0])
   const start = Math.max(0, recipeStart - LINE_COUNTS.searched)
   const lines = pageLines.slice(start, recipeStart + LINE_COUNTS.searched).map(describePageLine)
   const linesAbove = lines.slice(0, recipeStart - start)
-  const recipeStems = new Set(recipeLines.flatMap(getStems))
-  const storyStems = new Set(linesAbove.flatMap(({ endsSentence, stems }) => (endsSentence ? stems : [])))
-  const signCounts = linesAbove.map((line, index) => {
-    // "Side dish" below "Course", and "Waffle iron" below "Equipment"
-    const isValue =
-      ['metadata', 'equipmentHeading'].includes(lines[index - 1]?.kind) && !/\d|: ./.test(lines[index - 1].text)
-    const isText = TEXT_KINDS.includes(line.kind) && line.key !== '' && !line.isByline && !/:$|·/.test(line.text)
-    return isText && !isValue && canBeTitle(line) ? countTitleSigns(index, { lines, recipeStems, storyStems }) : -1
-  })
+  const page = {
+    lines,
+    listText: recipeLines.map(({ kind, foldedText }) => (kind === 'ingredient' ? foldedText : '')).join(),
+    recipeStems: new Set(recipeLines.flatMap(getStems)),
+    storyStems: new Set(linesAbove.flatMap(({ endsSentence, stems }) => (endsSentence ? stems : []))),
+  }
+  const signCounts = linesAbove.map((line, index) =>
+    isCandidate(line, lines[index - 1]) ? countTitleSigns(index, page) : -1,
+  )
   const index = signCounts.lastIndexOf(Math.max(0, ...signCounts))
   return index === -1 ? null : pageLines[start + index]
 }

@@ -28,10 +28,8 @@ function hasValueAbove(lines, index) {
 }
 
 function getEntryText(lines, index) {
-  const entryLines = hasValueAbove(lines, index)
-    ? [lines[index], lines[index - 1]]
-    : lines.slice(index, index + ENTRY_LINE_COUNT)
-  return entryLines.map(line => line.foldedText.slice(0, MAX_ENTRY_LENGTH)).join('\n')
+  const valueLines = hasValueAbove(lines, index) ? [lines[index - 1]] : lines.slice(index + 1, index + ENTRY_LINE_COUNT)
+  return [lines[index], ...valueLines].map(line => line.foldedText.slice(0, MAX_ENTRY_LENGTH)).join('\n')
 }
 
 // Sidebars show the metadata of other recipes, so the entries nearest to the ingredients come first.

@@ -6,12 +6,13 @@ import { parseIngredientLine } from '../parseIngredientLine'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_JOINED_LINES = 4
+// ", cubed", "(optional)", "or frozen)"
+const REMARK = /^,|^\(.*\)$|^[^(]*\)/
 
-// "(optional)", ", cubed", "or margarine" and "finely chopped" on a line of their own
+// A remark, "or margarine" and "finely chopped" on a line of their own
 function continuesIngredient(previousLine, { kind, marker, text, words }) {
   if (marker || kind === 'ingredient' || kind === 'amount') return false
-  if (/^,|^\(.*\)$|^[^(]*\)/.test(text) || endsMidPhrase(previousLine) || PHRASES.conjunctions.hasWord(words[0]))
-    return true
+  if (REMARK.test(text) || endsMidPhrase(previousLine) || PHRASES.conjunctions.hasWord(words[0])) return true
   return isModifierPhrase({ text, words })
 }
 

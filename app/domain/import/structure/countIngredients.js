@@ -5,13 +5,17 @@ import { resemblesItem } from './findLabels'
 import { createRepetitionTest } from './repetitions'
 
 const MAX_NAME_WORDS = 4
+// "cloves - not too many", "mint (from the garden)"
+const REMARK = /^\S+ [-–] |\(/
 
 export const hasAmount = ({ kind }) => kind === 'ingredient' || kind === 'amount'
 
 // "rice in on high heat" has a verb or a clause word, or more words than a food without a remark.
 function readsAsClause(line) {
   const { text, words } = line
-  if (words.length <= 2 || text.includes('(') || PHRASES.remarkWords.matchesPart(words)) return false
+  if (words.length <= 2) return words.length === 1 && hasCookingVerb(line)
+  const hasPurpose = words.length === 3 && PHRASES.purposeWords.hasWord(words[1])
+  if (hasPurpose || REMARK.test(text) || PHRASES.remarkWords.matchesPart(words)) return false
   const isLong = words.length > MAX_NAME_WORDS && !PHRASES.staples.hasWord(words.at(-1))
   return isLong || hasCookingVerb(line) || words.some(isClauseWord)
 }
@@ -59,32 +63,32 @@ function isDetachedText(lines, { section, previousLine, previousRole, expectsLis
   return ingredientLines.length > 0 || (expectsList && section === null)
 }
 
+// Returns whether `items`, which read like ingredients, stand where a list can.
+function isList(items, { section, previousLine, previousRole, ingredientLines, hasSteps, expectsIngredientHeading }) {
+  const [firstItem] = items
+  const amountCount = items.filter(hasAmount).length
+  if (section === 'steps') {
+    return (
+      amountCount > 1 && previousRole === 'label' && !items.slice(0, 2).every(createRepetitionTest(ingredientLines))
+    )
+  }
+  // The items below "Stir in:" are ingredients, unless the recipe has listed those under a heading.
+  if (previousRole === 'step' && previousLine.text.endsWith(':')) return section === null
+  if (firstItem.marker === 'number') return amountCount > 1 && previousRole !== 'step'
+  if (amountCount > 1 || previousRole === 'ingredient') return true
+  if (expectsIngredientHeading || firstItem.endsSentence) return false
+  if (!hasSteps) return true
+
+  // Below steps, a list with fewer than two amounts must be short or labeled.
+  if (previousRole === 'label') return amountCount > 0 || firstItem.words.length <= 2
+  return getVote(firstItem) > 0 && firstItem.words.length <= MAX_NAME_WORDS
+}
+
 /** Returns how many of a content block's `lines`, from its start, are ingredients. assignRoles describes `state`. */
 export function countIngredients(lines, state) {
-  const { section, previousLine, previousRole } = state
-  const [firstLine] = lines
   if (isDetachedText(lines, state)) return 0
-  if (section === 'ingredients' && state.expectsStepHeading) return findEnclosedListEnd(lines)
+  if (state.section === 'ingredients' && state.expectsStepHeading) return findEnclosedListEnd(lines)
 
   const listEnd = findVotedListEnd(lines, state)
-  const amountCount = lines.slice(0, listEnd).filter(hasAmount).length
-
-  function isList() {
-    if (section === 'steps') {
-      return (
-        amountCount > 1 &&
-        previousRole === 'label' &&
-        !lines.slice(0, 2).every(createRepetitionTest(state.ingredientLines))
-      )
-    }
-    // The items below "Stir in:" are ingredients, unless the recipe has listed those under a heading.
-    if (previousRole === 'step' && previousLine.text.endsWith(':')) return section === null
-    if (firstLine.marker === 'number') return amountCount > 1 && previousRole !== 'step'
-    if (amountCount > 1) return true
-    if (state.expectsIngredientHeading || firstLine.endsSentence) return previousRole === 'ingredient'
-    if (!state.hasSteps || previousRole === 'ingredient') return true
-    const isName = firstLine.words.length <= (getVote(firstLine) > 0 ? MAX_NAME_WORDS : 2)
-    return previousRole === 'label' ? isName || amountCount > 0 : isName && getVote(firstLine) > 0
-  }
-  return isList() ? listEnd : 0
+  return listEnd > 0 && isList(lines.slice(0, listEnd), state) ? listEnd : 0
 }

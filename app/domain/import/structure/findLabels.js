@@ -4,8 +4,6 @@ import { PHRASES } from '../vocabulary/pageVocabulary'
 const INNER_PUNCTUATION = /[:,;] /
 // "Olive Oil Glaze", but not "Grated Parmesan"
 const TITLE_CASE = /^[A-Z][a-z]+(?:(?<!ed)| \w+) .*\b[A-Z][a-z]+\)?$/
-// "Cream Cheese Swirl"
-const LONG_TITLE_CASE = /^(?!\w+(?:ed|ly) )(?:[A-Z][^ A-Z]+ ){2,}[A-Z]\S+$/
 const MAX_BARE_LABEL_COUNT = 12
 const MAX_PART_LINES = 8
 const MAX_WORD_COUNTS = { label: 9, subheading: 6, bareLabel: 4 }
@@ -42,9 +40,8 @@ function hasLabelWording(line) {
 function hasLabelFormat(line, nextLine) {
   if (nextLine.marker === 'bullet' || (isUpperCase(line) && !isUpperCase(nextLine))) return true
   if (!isIngredient(nextLine) || hasDigit(line.text) || PHRASES.staples.hasWord(line.words.at(-1))) return false
-  const isTitleCase = LONG_TITLE_CASE.test(line.text) || (TITLE_CASE.test(line.text) && !/ \p{Lu}/u.test(nextLine.text))
-  if (isTitleCase) return !PHRASES.remarkWords.matchesPart(line.words.slice(0, -1))
-  return line.followsBlankLine && !nextLine.followsBlankLine
+  const isTitleCase = TITLE_CASE.test(line.text) && !/ \p{Lu}/u.test(nextLine.text)
+  return isTitleCase || (line.followsBlankLine && !nextLine.followsBlankLine)
 }
 
 // A few words between full sentences, such as "Make the glaze", title the next step.
@@ -78,12 +75,12 @@ function isLabel(line, index, lines) {
 function namesPart(line, lines) {
   const index = lines.indexOf(line)
   const items = lines.slice(index + 1, index + MAX_PART_LINES).filter(isIngredient)
-  const isListed = word => items.some(({ words }) => words.some(itemWord => itemWord.startsWith(word)))
+  const isListed = word => items.some(({ words }) => words.includes(word))
   const opensStep = ({ words }) =>
     PHRASES.purposeWords.hasWord(words[0]) && words.slice(1, 5).includes(line.words.at(-1))
   const titlesStep = (step, stepIndex) =>
     step.endsSentence && stepIndex > index + 1 && lines[stepIndex - 1].text === line.text
-  return line.words.every(isListed) || lines.some(opensStep) || lines.some(titlesStep)
+  return (items.length > 1 && line.words.every(isListed)) || lines.some(opensStep) || lines.some(titlesStep)
 }
 
 // A bare name such as "Béchamel" is a label when it names a part, or when the list has more such names.

@@ -13,7 +13,8 @@ export const isStep = ({ kind, marker, endsSentence }) =>
   kind === 'instruction' || (marker === 'number' && (kind !== 'ingredient' || endsSentence))
 export const isStatement = ({ kind, text, endsSentence }) =>
   (kind === 'sentence' || (kind === 'ingredient' && endsSentence)) && !text.endsWith('?')
-const givesSetting = ({ kind, foldedText }) => kind === 'instruction' && hasTimeOrTemperature(foldedText)
+const givesSetting = line =>
+  line.kind === 'instruction' && hasTimeOrTemperature(line.foldedText) && hasCookingVerb(line)
 // A blogger's story has cooking verbs too, but in the first person.
 const isImpersonal = line => isStatement(line) && !PHRASES.firstPersonWords.matchesStart(line.words)
 const isCookingSentence = line => isImpersonal(line) && hasCookingVerb(line)
@@ -31,24 +32,27 @@ function listMethodStarts(lines, { start, end }) {
   return [...startLines].slice(0, MAX_START_COUNT).map(line => (line ? lines.indexOf(line) : end))
 }
 
-// The heading of another section, a second copy of the list, a question to the reader, or other text below numbered steps.
+// Another section, a second copy of the list, a question to the reader, or other text below numbered steps.
 function closesMethod([line, ...nextLines], { followsNumberedSteps, isRepeated }) {
-  const { kind, text, words } = line
+  const { kind, marker, text, words } = line
   if (kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(words)) {
     return nextLines.filter(nextLine => nextLine.kind === 'ingredient').every(isRepeated)
   }
   if (METHOD_END_KINDS.includes(kind) || (text.includes('?') && PHRASES.endHeadings.matchesStart(words))) return true
-  const opensPart =
-    text.endsWith(':') || nextLines.some(({ number }) => number === 1) || givesSetting(nextLines[0] ?? line)
-  return followsNumberedSteps && !line.marker && ['phrase', 'sentence', 'boilerplate'].includes(kind) && !opensPart
+  if (!followsNumberedSteps || marker || text.endsWith(':') || PHRASES.adLabels.matchesLine(words)) return false
+  const precedesSteps = nextLines.some(({ number }) => number === 1) || nextLines.slice(0, 1).some(givesSetting)
+  return ['phrase', 'sentence', 'boilerplate'].includes(kind) && !precedesSteps
 }
 
+// "Beitrag teilen" has no full stop, unlike the steps above it.
+const resemblesButton = (line, previousLine) =>
+  !line.marker && !line.endsSentence && !givesSetting(line) && !PHRASES.adLabels.matchesLine(previousLine.words)
+
 // Where nothing closes the method, it ends with the last step before a gap.
-function findMethodEnd(lines, methodStart, listLines) {
-  const isRepeated = createRepetitionTest(listLines)
+function findMethodEnd(lines, methodStart, isRepeated) {
   let [end, gapLineCount, lastStep, lastNumber] = [methodStart, 0, null, NaN]
   for (let index = methodStart; index < Math.min(lines.length, methodStart + MAX_METHOD_LINES); index++) {
-    const line = lines[index]
+    const [line, nearLines] = [lines[index], lines.slice(index, index + 1 + MAX_GAP_LINES.betweenSteps)]
     const nextNumber = lines.slice(index, index + MAX_GAP_LINES.betweenNumbers).find(({ number }) => number)?.number
     // Whatever stands between two consecutive numbers belongs to the method.
     if (!line.number && nextNumber === lastNumber + 1) continue
@@ -56,19 +60,16 @@ function findMethodEnd(lines, methodStart, listLines) {
 
     const isAdjacent = index === end
     const followsNumberedSteps = isAdjacent && lastStep?.number > 2 && lines[end - 2]?.marker === 'number'
-    if (
-      lastStep &&
-      closesMethod(lines.slice(index, index + 1 + MAX_GAP_LINES.betweenSteps), { followsNumberedSteps, isRepeated })
-    )
-      break
+    if (lastStep && closesMethod(nearLines, { followsNumberedSteps, isRepeated })) break
 
-    // Below a gap, "Beitrag teilen" is a button.
-    const isButton = !isAdjacent && lastStep?.endsSentence && !line.marker && !line.endsSentence && !givesSetting(line)
-    if ((isStep(line) && !isButton) || (isAdjacent && isCookingSentence(line)))
-      [end, gapLineCount, lastStep] = [index + 1, 0, line]
+    const isButton = lastStep?.endsSentence && resemblesButton(line, lines[index - 1])
+    const isMethodLine = isAdjacent ? isStep(line) || isCookingSentence(line) : isStep(line) && !isButton
+    if (isMethodLine) [end, gapLineCount, lastStep] = [index + 1, 0, line]
     else if (isAdjacent && (line.kind === 'tip' || (isImpersonal(line) && lines[index - 1] === lastStep))) end++
     else if (!['ingredient', 'stepHeading'].includes(line.kind) && !isCookingSentence(line)) gapLineCount++
-    if (gapLineCount > (lastStep ? MAX_GAP_LINES.betweenSteps : MAX_GAP_LINES.belowHeading)) break
+
+    const expectsStep = !lastStep || nearLines.some(givesSetting)
+    if (gapLineCount > (expectsStep ? MAX_GAP_LINES.belowHeading : MAX_GAP_LINES.betweenSteps)) break
   }
   return end
 }
@@ -84,10 +85,8 @@ function isMethod(methodLines, listLines) {
 /** Returns { methodStart, end }, the range of the method that belongs to the ingredient `list` of a web page. */
 export function findMethod(lines, list) {
   const listLines = lines.slice(list.start, list.end)
-  const methods = listMethodStarts(lines, list).map(methodStart => ({
-    methodStart,
-    end: findMethodEnd(lines, methodStart, listLines),
-  }))
-  const method = methods.find(({ methodStart, end }) => isMethod(lines.slice(methodStart, end), listLines))
-  return method ?? methods[0]
+  const isRepeated = createRepetitionTest(listLines)
+  const measureMethod = methodStart => ({ methodStart, end: findMethodEnd(lines, methodStart, isRepeated) })
+  const methods = listMethodStarts(lines, list).map(measureMethod)
+  return methods.find(({ methodStart, end }) => isMethod(lines.slice(methodStart, end), listLines)) ?? methods[0]
 }

@@ -12,9 +12,12 @@ export function createRepetitionTest(ingredientLines) {
   return ({ words }) => words.filter(word => knownWords.has(word)).length >= MIN_KNOWN_WORD_RATIO * words.length
 }
 
+const isItemOrLabel = ({ kind, words }) =>
+  kind === 'ingredient' || kind === 'phrase' || (kind === 'ingredientHeading' && words.length > 1)
+
 // A page can print its list, or each part of it, once per unit system or yield.
 function findListCopies(lines) {
-  const items = lines.filter(({ kind }) => kind === 'ingredient' || kind === 'phrase').slice(0, MAX_COMPARED_ITEMS)
+  const items = lines.filter(isItemOrLabel).slice(0, MAX_COMPARED_ITEMS)
   const fullNames = items.map(({ words }) => words.filter(word => !isUnitOnly(word)).join())
   const lastWords = items.map(({ words }) => words.at(-1))
   function isCopy(start, length) {
@@ -25,7 +28,7 @@ function findListCopies(lines) {
     // Parts with the same foods differ in their labels.
     const hasOwnLabel = items
       .slice(start - length, start)
-      .some(({ kind, text }, index) => kind === 'phrase' && text !== items[start + index]?.text)
+      .some(({ kind, text }, index) => kind !== 'ingredient' && text !== items[start + index]?.text)
     return matches.length > MIN_COPY_RATIO * length && !hasOwnLabel
   }
 

@@ -13,8 +13,9 @@ const VERB_STEMS = splitPhrases(`
 
 export const DE_RECIPE_TEXT = {
   ingredientHeadings: splitPhrases(`
-    Zutaten …, … Zutaten, Zutatenliste, Einkauf, Einkaufsliste, man nehme, … du brauchst, … brauchst du, Sie brauchen,
-    … brauchen Sie, … braucht man, … man braucht, ihr braucht, das braucht's, das braucht es, … benötigt, … du benötigst`),
+    Zutaten …, … Zutaten, Zutatenliste, Einkauf, Einkaufsliste, man nehme, … du brauchst, … brauchst du,
+    Sie brauchen, … brauchen Sie, … braucht man, … man braucht, ihr braucht, das braucht's, das braucht es,
+    … benötigt, … du benötigst`),
   stepHeadings: splitPhrases(`
     Zubereitung …, … Zubereitung, Vorbereitung, … Anleitung …, Anleitungen, Anweisungen, Zubereitungsschritte,
     Zubereitungsart, Zubereitungsweise, Kochanleitung, Backanleitung, Herstellung, Arbeitsablauf,
@@ -48,8 +49,8 @@ export const DE_RECIPE_TEXT = {
   adLabels: splitPhrases('Anzeige, Werbung'),
   promotions: splitPhrases(`
     abonnieren, abonniere, Einkaufsliste, Einkaufszettel, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz,
-    Einwilligung, Impressum, herunterladen, Download, folge mir, folge uns, Rechte vorbehalten, Liste hinzufügen, Rabatt, Gutschein,
-    Angebot, dem Code`),
+    Einwilligung, Impressum, herunterladen, Download, folge mir, folge uns, Rechte vorbehalten, Liste hinzufügen,
+    Rabatt, Gutschein, Angebot, dem Code`),
   teasers: splitPhrases('auch lecker …, auch interessant …, lies auch …, lesen Sie auch …, mehr zum Thema …'),
   fillers: splitPhrases(
     'Rezept, der, die, das, den, dieses, mein, meine, unser, und, für, von, aus, jetzt, alle, Einheit',
@@ -70,6 +71,7 @@ export const DE_RECIPE_TEXT = {
   valuePrefixes: splitPhrases('für, ca., ca, etwa'),
   perWords: ['pro'],
   dozenWords: ['Dutzend'],
+  dayWords: splitPhrases('Tage, Wochen'),
   degreeWords: ['Grad'],
   ovenWords: splitPhrases('Ofen, Backofen, Temperatur, Umluft, Heißluft, Unterhitze'),
   panWords: splitPhrases('Form, Blech'),

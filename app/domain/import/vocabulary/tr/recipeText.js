@@ -5,7 +5,8 @@ const VERB_STEMS = splitPhrases(`
   aç, al, aktar, at, bekle, beklet, bırak, böl, çek, çevir, çıkar, çırp, demle, dilimle, dinlendir, diz, doğra,
   doldur, dök, ed, ekle, erit, ez, geçir, gezdir, haşla, hazırla, ısıt, ıslat, kapat, karıştır, kat, kavur, kayna,
   kaynat, kes, kır, kızart, koy, piş, pişir, rendele, sar, serp, serpiştir, sık, soğut, sotele, soy, sür, süsle, süz,
-  ver, yağla, yap, yay, yerleştir, yıka, yoğur, harmanla, dinlen, kızar, yuvarla, tuzla, batır, bula, ört, indir, yak, öldür, fırınla, ov, ovala, yedir, bastır, tut, ser, ayır, sal`)
+  ver, yağla, yap, yay, yerleştir, yıka, yoğur, harmanla, dinlen, kızar, yuvarla, tuzla, batır, bula, ört, indir,
+  yak, öldür, fırınla, ov, ovala, yedir, bastır, tut, ser, ayır, sal`)
 
 export const TR_RECIPE_TEXT = {
   ingredientHeadings: splitPhrases(`
@@ -19,12 +20,13 @@ export const TR_RECIPE_TEXT = {
   equipmentHeadings: splitPhrases('ekipman, ekipmanlar, … gereçler'),
   asideHeadings: splitPhrases('… besin değerleri …, … besin değeri, … videosu, etiketler …, kategoriler …'),
   endHeadings: splitPhrases(`
-    yorumlar, yorumunuz, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …, sıkça sorulan …,
-    … tarifi denediniz …`),
+    yorumlar, yorumunuz, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …,
+    sonraki tarif …, sıkça sorulan …, … tarifi denediniz …`),
   sources: splitPhrases('… bardağı ölçüsü …, … bardak ölçüsü …'),
   greetings: splitPhrases(`
-    merhaba …, selam …, canım …, kızım …, oğlum …, yavrum …, tamam …, tabii, teşekkürler …, teşekkür ederim …, sağ ol …, öptüm …, öpüyorum …, sevgiler …,
-    kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …, şimdiden afiyet …, bu kadar, … tarif şöyle, işte tarif …`),
+    merhaba …, selam …, canım …, kızım …, oğlum …, yavrum …, tamam …, tabii, teşekkürler …, teşekkür ederim …,
+    sağ ol …, öptüm …, öpüyorum …, sevgiler …, kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …,
+    şimdiden afiyet …, bu kadar, … tarif şöyle, işte tarif …`),
   mailHeaders: splitPhrases('kimden, konu, tarih'),
   buttons: splitPhrases(`
     ara, menü, yanıtla, devamı, yazdır, kaydet, paylaş, beğen, beğeni, yorum, oy, yorum yap, giriş yap, tarife git,
@@ -49,6 +51,7 @@ export const TR_RECIPE_TEXT = {
   yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon, servis'),
   valuePrefixes: ['yaklaşık'],
   dozenWords: ['düzine'],
+  dayWords: splitPhrases('gün, gece, hafta'),
   degreeWords: splitPhrases('derece, derecede, derecelik'),
   ovenWords: splitPhrases('fırın, fırında, sıcaklık'),
   panWords: splitPhrases('kalıp, kalıbı, tepsi, tepsisi, borcam'),
@@ -83,7 +86,8 @@ export const TR_RECIPE_TEXT = {
     ve, ile, bir, için, adet, kaşığı, kaşık, bardağı, bardak, su, tuz, un, yumurta, şeker, süt, dakika, soğan,
     malzemeler`),
   methodWords: splitPhrases(`
-    önce, sonra, en son, hepsi, hepsini, iyice, ateşte, ocakta, tavada, fırında, fırına, tencereye, tepsiye, dolapta, dolaba`),
+    önce, sonra, en son, hepsi, hepsini, iyice, ateşte, ocakta, tavada, fırında, fırına, tencereye, tepsiye, dolapta,
+    dolaba`),
   remarkWords: splitPhrases('için, veya, ya da, isteğe, isteyen, arzuya, varsa'),
   // Case endings and converbs: "naneyi", "yağında", "eklenip", "sararınca"
   clauseWordSource:
