@@ -186,7 +186,7 @@ test('progress is reported per recipe', async () => {
 
   await importArchive(ARCHIVE)
 
-  expect(completedCounts).toEqual([0, 1, null])
+  expect(completedCounts).toEqual([1, 2, null])
 })
 
 test('imported recipes, including one without steps, can be backed up and restored', async () => {

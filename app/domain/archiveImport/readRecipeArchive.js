@@ -93,7 +93,7 @@ class ArchiveReader {
 
   async #readRecipe(fields, path, zip) {
     const { onProgress, onRecipe } = this.#callbacks
-    onProgress?.({ completedCount: this.#completedCount++, totalCount: this.#totalCount })
+    onProgress?.({ completedCount: ++this.#completedCount, totalCount: this.#totalCount })
     const fileTitle = removeExtension(getFileName(path))
     const entry = await this.#catchOmission(fields.title || fileTitle, () => convertExportedRecipe(fields, fileTitle))
     if (entry === null) return
