@@ -142,6 +142,7 @@ describe('archive import', () => {
 
     // Unlike fireEvent, userEvent does not await the handler's promise.
     await userEvent.press(queryButton(ARCHIVE_LABEL))
+    await advanceTime(200)
     expect(screen.getByRole('progressbar', { name: 'Importing 1 of 2…' })).toBeOnTheScreen()
 
     await advanceTime(10_000)
