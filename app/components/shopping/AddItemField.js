@@ -11,7 +11,7 @@ import InlineField from '../core/InlineField'
 
 function AddItemField() {
   const { t } = useTranslation()
-  const { shopping } = useAppStores()
+  const { shopping, foodIndex } = useAppStores()
   const [text, setText] = useState('')
   // The keyboard hides the message bar and most aisles, so the confirmation goes under the field.
   const [confirmation, setConfirmation] = useState(null)
@@ -42,6 +42,8 @@ function AddItemField() {
         icon='plus'
         label={t('shopping.addItem')}
         value={text}
+        // The keyboard's animation hides the time that this takes.
+        onFocus={foodIndex.buildTables}
         onChangeText={setText}
         onSubmitEditing={addItem}
         submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}

@@ -16,26 +16,23 @@ export function listFoodNames(food, language) {
   return [...listEquivalentNames(food, language), ...food.varieties[language]]
 }
 
-// Each language's table is built at its first use, because the index is created at launch.
-function createLookup(foods, getKey) {
-  const tablesByLanguage = {}
+// Each language's data is built at its first use, because the index is created at launch.
+function memoizeByLanguage(buildValue) {
+  const valuesByLanguage = {}
+  return language => (valuesByLanguage[language] ??= buildValue(language))
+}
 
-  function buildTable(language) {
+function createLookup(listNames, getKey) {
+  const getTable = memoizeByLanguage(language => {
     const table = new Map()
-    for (const food of foods) {
-      for (const name of listFoodNames(food, language)) {
-        const key = getKey(splitUnicodeWords(name), language)
-        const isAmbiguous = table.has(key) && table.get(key) !== food
-        table.set(key, isAmbiguous ? null : food)
-      }
+    for (const { food, words } of listNames(language)) {
+      const key = getKey(words, language)
+      const isAmbiguous = table.has(key) && table.get(key) !== food
+      table.set(key, isAmbiguous ? null : food)
     }
     return table
-  }
-
-  return (words, language) => {
-    tablesByLanguage[language] ??= buildTable(language)
-    return tablesByLanguage[language].get(getKey(words, language)) ?? null
-  }
+  })
+  return (words, language) => getTable(language).get(getKey(words, language)) ?? null
 }
 
 /** Returns the first result of `findInLanguage(language)`, starting with `preferredLanguage`, or null. */
@@ -49,10 +46,13 @@ export function searchLanguages(preferredLanguage, findInLanguage) {
 
 /** Returns lookups over the food dictionary. Each tries the preferred language first, and can give null. */
 export function createFoodIndex(foods) {
-  const findByExactWords = createLookup(foods, getExactKey)
-  const findByStems = createLookup(foods, getStemKey)
+  const listNames = memoizeByLanguage(language =>
+    foods.flatMap(food => listFoodNames(food, language).map(name => ({ food, words: splitUnicodeWords(name) }))),
+  )
+  const findByExactWords = createLookup(listNames, getExactKey)
+  const findByStems = createLookup(listNames, getStemKey)
   const findByWords = (words, language) => findByExactWords(words, language) ?? findByStems(words, language)
-  const findFoodByFirstWord = createLookup(foods, ([firstWord]) => firstWord)
+  const findFoodByFirstWord = createLookup(listNames, ([firstWord]) => firstWord)
   let foodsById = null
 
   function getFood(id) {
@@ -72,5 +72,10 @@ export function createFoodIndex(foods) {
     })
   }
 
-  return { getFood, findFoodByExactName, findFoodByWords: findByWords, findFoodByFirstWord, findFood }
+  /** Builds every table now, so that a later lookup does not have to. No words match no food in any table. */
+  function buildTables() {
+    searchLanguages(null, language => findByWords([], language) ?? findFoodByFirstWord([], language))
+  }
+
+  return { buildTables, getFood, findFoodByExactName, findFoodByWords: findByWords, findFoodByFirstWord, findFood }
 }

@@ -1,5 +1,12 @@
+import { isConvertible } from '../quantity/units'
 import { upsertRecord } from '../records/recordLists'
-import { removeContributions, removeRecipeContributions, resetAmount, setContributions } from './contributions'
+import {
+  removeContributions,
+  removeRecipeContributions,
+  resetAmount,
+  setContributions,
+  sumQuantities,
+} from './contributions'
 import { createRecipeEntries, getEntryKey, scaleEntry } from './shoppingEntries'
 import { addEntry, createContribution } from './shoppingItems'
 
@@ -94,6 +101,30 @@ function relinkContributions(list, recipe, foodIndex) {
   return { ...list, items }
 }
 
+/** Returns `previousEntry` in the unit that an edit gave it in `entries`: 500 g is 0.5 kg once the recipe says 1 kg. */
+function convertToEditedUnit(previousEntry, { entries, previousEntries }) {
+  const hasEntry = (candidates, entry) => candidates.some(other => getEntryKey(other) === getEntryKey(entry))
+  if (hasEntry(entries, previousEntry)) return previousEntry
+
+  const convertedEntries = entries
+    .filter(entry => isConvertible(previousEntry, entry))
+    .map(entry => ({ ...previousEntry, ...sumQuantities([previousEntry], entry) }))
+  return convertedEntries.find(entry => hasEntry(entries, entry) && !hasEntry(previousEntries, entry)) ?? previousEntry
+}
+
+/** Like `applyEntries`, but an entry whose unit was edited keeps its lines. */
+function applyEditedEntries(list, entryLists, options) {
+  let { items } = list
+  const previousEntries = entryLists.previousEntries.map(entry => convertToEditedUnit(entry, entryLists))
+  previousEntries.forEach((entry, index) => {
+    const originalEntry = entryLists.previousEntries[index]
+    const convertShare = share => ({ ...sumQuantities([share], entry), entryKey: getEntryKey(entry) })
+    if (entry !== originalEntry)
+      items = mapContributions(items, createShareMatcher(options.source, originalEntry), convertShare)
+  })
+  return applyEntries({ ...list, items }, { ...entryLists, previousEntries }, options)
+}
+
 // A source from a version 1 list has no ratio, but its amounts imply one.
 function getSourceRatio({ items }, source, recipe, foodIndex) {
   if (source.ratio !== null) return source.ratio
@@ -141,7 +172,7 @@ export function updateRecipe(list, { previousRecipe, recipe, foodIndex, createId
       const [previousEntries, entries] = [previousRecipe, recipe].map(each =>
         createRecipeEntries(each, { ratio, foodIndex }),
       )
-      return applyEntries(updatedList, { entries, previousEntries }, { source: { ...source, ratio }, createId })
+      return applyEditedEntries(updatedList, { entries, previousEntries }, { source: { ...source, ratio }, createId })
     },
     relinkContributions(list, previousRecipe, foodIndex),
   )
