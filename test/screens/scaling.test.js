@@ -29,11 +29,11 @@ describe('a typed rectangular pan', () => {
   beforeEach(async () => {
     await pressButton('Pan 26 cm')
     await pressControl('radio', 'Rectangular')
-    await enterText('Width', '20')
+    await enterText('Width (cm)', '20')
   })
 
   test('sets the ratio by area', async () => {
-    await enterText('Length', '30')
+    await enterText('Length (cm)', '30')
 
     await pressButton('Scale recipe')
 

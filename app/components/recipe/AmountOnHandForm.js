@@ -25,7 +25,7 @@ function AmountOnHandForm({ recipe, ingredient, onClose }) {
   const [errorCode, setErrorCode] = useState(null)
 
   function applyAmount() {
-    const result = computeOnHandRatio(text, quantity, session.displayOptions)
+    const result = computeOnHandRatio(text, quantity, { ...session.displayOptions, ingredient })
     if (result.errorCode) return setErrorCode(result.errorCode)
     session.setRatio(result.ratio, ingredient.id)
     onClose()

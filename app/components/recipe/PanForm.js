@@ -75,8 +75,7 @@ function PanForm({ recipe, onClose }) {
         {sides.map(side => (
           <NumberField
             key={side}
-            label={t(`scale.pan.sides.${side}`)}
-            suffix={getSizeUnitName(unit, language)}
+            label={`${t(`scale.pan.sides.${side}`)} (${getSizeUnitName(unit, language)})`}
             value={textsBySide[side]}
             errorText={errorsBySide[side]}
             onChangeText={text => setTextsBySide({ ...textsBySide, [side]: text })}

@@ -6,6 +6,7 @@ import { isRatioInRange } from '../quantity/ratio'
 import { findMeasure } from '../quantity/unitLookup'
 import { convertAmount, UNIT_DEFINITIONS } from '../quantity/units'
 import { AMBIGUOUS_UNITS } from '../quantity/unitVocabulary'
+import { mentionsIngredient } from '../step/ingredientMentions'
 import { foldText } from '../text/foldText'
 
 const EGG_ID = 'egg'
@@ -61,11 +62,15 @@ export function getOnHandBasis(recipe, ingredient, foodIndex) {
   }
 }
 
-/** Returns { ratio } or { errorCode }. Without a unit, `text` is in the unit in which `options` displays `quantity`. */
-export function computeOnHandRatio(text, quantity, options) {
+/**
+ * Returns { ratio } or { errorCode }. Without a unit, `text` is in the unit in which `options` displays `quantity`.
+ * The name of `ingredient` can follow the amount.
+ */
+export function computeOnHandRatio(text, quantity, { ingredient, ...options }) {
   const { language } = options
   const reading = readQuantity(text.trim(), language)
-  if (!reading || reading.rest || reading.notes.length > 0 || reading.quantity.maxAmount)
+  const hasOtherText = reading?.rest && !mentionsIngredient(reading.rest, { ingredients: [ingredient], language })
+  if (!reading || hasOtherText || reading.notes.length > 0 || reading.quantity.maxAmount)
     return { errorCode: 'invalidNumber' }
 
   const displayQuantity = { ...getDisplayQuantity(quantity, options), amount: reading.quantity.amount, maxAmount: null }

@@ -4,8 +4,8 @@ import { isWithinError } from '../quantity/roundAmount'
 import { convertAmount, isConvertible, UNIT_DEFINITIONS } from '../quantity/units'
 import { buildTextSegments, joinSegments } from '../step/textSegments'
 
-// Authors round their conversions: "25 g (1 oz)".
-const MAX_EQUIVALENT_ERROR = 0.15
+// Authors round their conversions: "25 g (1 oz)". A British pint is a fifth more than 2 cups.
+const MAX_EQUIVALENT_ERROR = 0.25
 
 const getUnitSystem = ({ unit }) => UNIT_DEFINITIONS[unit].system
 

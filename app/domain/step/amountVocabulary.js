@@ -45,7 +45,9 @@ export const AMOUNT_VOCABULARIES = {
       in the center, in the centre, in the middle, into the center, into the centre, into the middle, onto the center,
       onto the centre, in center, down the center, down the middle, drop by`),
     fillingVerbs: splitPhrases('put, place, spoon, mound'),
-    wrappingVerbs: splitPhrases('roll up, roll it, fold over, fold in half, fold in the sides, seal, pinch the'),
+    wrappingVerbs: splitPhrases(
+      'roll up, roll it, fold over, fold in half, fold in the sides, seal the edges, pinch the',
+    ),
     nonCounts: splitPhrases(`
       a, an, half, a half, one half, quarter, a quarter, one quarter, three quarters, one third, two thirds`),
     nonCountSuffixes: [],

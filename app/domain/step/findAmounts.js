@@ -3,6 +3,7 @@ import { NUMBER_SOURCE } from '../quantity/parseNumber'
 import { MIN_AMOUNT } from '../quantity/roundAmount'
 import { findFoldedMatches, getMatchContext, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { findUnit, UNIT_SOURCE } from '../quantity/unitLookup'
+import { convertAmount } from '../quantity/units'
 import { mapLanguages } from '../recipe/mapLanguages'
 import { compilePatterns, DIVISION_ENDING } from './amountContext'
 
@@ -79,6 +80,20 @@ function parseAmount(text, { start, end: numberEnd, groups }, language) {
   }
 }
 
+/** Makes one amount of "1 lb 2 oz". */
+function joinPoundsAndOunces(amounts) {
+  const joinedAmounts = []
+  for (const current of amounts) {
+    const { quantity, start, end, textAfter } = current
+    const previous = joinedAmounts.at(-1)
+    if (previous?.quantity.unit === 'lb' && quantity.unit === 'oz' && start <= previous.end + 1) {
+      const amount = convertAmount(previous.quantity.amount, 'lb', 'oz') + quantity.amount
+      joinedAmounts.push({ ...joinedAmounts.pop(), end, textAfter, quantity: { ...quantity, amount, maxAmount: null } })
+    } else joinedAmounts.push(current)
+  }
+  return joinedAmounts
+}
+
 /**
  * Returns each number or range in `text` outside `excludedSpans`, with its unit and its folded context. A number
  * without a unit has the unit 'piece'. `isCount` marks a number of things, as opposed to a weight or volume.
@@ -86,8 +101,9 @@ function parseAmount(text, { start, end: numberEnd, groups }, language) {
 export function findAmounts(text, language, excludedSpans) {
   const exclusionMask = new Uint8Array(text.length)
   for (const { start, end } of excludedSpans) exclusionMask.fill(1, start, end)
-  return findFoldedMatches(text, NUMBER_PATTERNS[language])
+  const amounts = findFoldedMatches(text, NUMBER_PATTERNS[language])
     .filter(({ start, end }) => !exclusionMask[start] && !exclusionMask[end - 1])
     .map(match => parseAmount(text, match, language))
     .filter(Boolean)
+  return joinPoundsAndOunces(amounts)
 }

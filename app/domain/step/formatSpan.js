@@ -78,15 +78,15 @@ function joinFollowingText(sourceText, { type, end }, { text, unit, quantity }, 
   return { end, text: sourceText[end] === '.' && text.endsWith('.') ? text.slice(0, -1) : text }
 }
 
-function replaceNoun(sourceText, { noun, quantity }, result, options) {
+function replaceNoun(sourceText, { end: amountEnd, noun, quantity }, result, options) {
   if (!noun || isSingular(result.quantity) === isSingular(quantity)) return null
-  const { start, end, isDative } = noun
-  const text = inflectNoun(sourceText.slice(start, end), {
-    ...options,
-    isSingular: isSingular(result.quantity),
-    isDative,
-  })
-  return { start, end, text }
+
+  const { end, isDative } = noun
+  const inflection = { ...options, isSingular: isSingular(result.quantity), isDative }
+  // The dictionary has the forms of "bay leaf", but not those of "leaf".
+  return [noun.start, amountEnd + 1]
+    .map(start => ({ start, end, text: inflectNoun(sourceText.slice(start, end), inflection) }))
+    .find(({ text }) => text !== null)
 }
 
 /** Returns the replacements, [{ start, end, text, isScaled }], that show one `span` of `sourceText` with `options`. */

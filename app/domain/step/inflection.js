@@ -17,11 +17,11 @@ function findNounForms(foldedWord, language, foodIndex) {
   return forms?.some(form => foldText(form) === foldedWord) ? forms : null
 }
 
-/** Returns the singular or plural of the noun `word`, or `word` if its forms are unknown. */
+/** Returns the singular or plural of the noun `word`, or null if its forms are unknown. */
 export function inflectNoun(word, { isSingular, isDative, language, foodIndex }) {
   const findForms = candidate => findNounForms(foldText(candidate), language, foodIndex)
   const forms = findForms(word) ?? (isDative && findForms(word.replace(/n$/, '')))
-  if (!forms) return word
+  if (!forms) return null
 
   const [singular, plural = singular] = forms
   if (isSingular) return singular

@@ -2,7 +2,8 @@ import { computeOnHandRatio, formatOnHandUnit, getOnHandBasis } from '../../../a
 import { buildRecipe, foodIndex } from '../../support/recipeBuilders'
 import { buildQuantity } from '../quantity/buildQuantity'
 
-const METRIC = { ratio: 1, unitSystem: 'metric', language: 'en' }
+const [FLOUR] = buildRecipe('recipe', { ingredientLines: ['300 g flour'] }).ingredients
+const METRIC = { ratio: 1, unitSystem: 'metric', language: 'en', ingredient: FLOUR }
 const IMPERIAL = { ...METRIC, unitSystem: 'imperial' }
 
 describe('computeOnHandRatio', () => {
@@ -13,6 +14,7 @@ describe('computeOnHandRatio', () => {
     ['1', 200, 'g', { ...IMPERIAL, ratio: 4 }, 2.268],
     ['1.000', 500, 'g', { ...METRIC, language: 'de' }, 2],
     ['250 g', 300, 'g', METRIC, 250 / 300],
+    ['250 g flour', 500, 'g', METRIC, 0.5],
     ['250g', 500, 'g', IMPERIAL, 0.5],
     ['1,5 kg', 500, 'g', METRIC, 3],
     ['1 cup + 2 tbsp', 540, 'ml', METRIC, 0.5],

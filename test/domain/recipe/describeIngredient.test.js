@@ -66,6 +66,8 @@ test.each(['6 oz', '6 to 8 oz', 'about 6 ounces', '6 oz/170 g'])('4 (%s) fillets
 })
 
 test.each([
+  ['500g/1lb 2oz flour', 'imperial', '2¼ lb flour (1,000 g)'],
+  ['300ml/½ pint milk', 'imperial', '2½ cups milk (600 ml)'],
   ['200g/7oz feta', 'imperial', '14.1 oz feta (400 g)'],
   ['½ cup (120 ml) milk', 'metric', '240 ml milk (1 cup)'],
   ['½ cup (115 g) butter', 'metric', '240 ml butter (230 g)'],

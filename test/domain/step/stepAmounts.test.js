@@ -64,6 +64,8 @@ test.each([
   ['tr', 'Yumurtaların 2 tanesini ayırın.', 'Yumurtaların 4 tanesini ayırın.'],
   ['tr', 'Unun 100 gramını ayırın.', "Unun 200 g'ını ayırın."],
   ['en', 'Brush with 2 tbsp butter and roll up.', 'Brush with 4 tbsp butter and roll up.'],
+  ['en', 'Add 1 lb 12 oz potatoes.', 'Add 1.59 kg potatoes.'],
+  ['en', 'Put 2 tbsp soy sauce in a bag and seal.', 'Put 4 tbsp soy sauce in a bag and seal.'],
 ])('%s × 2: %s', (language, text, expected) => {
   expect(scaleText(text, { ratio: 2, language })).toBe(expected)
 })
@@ -184,6 +186,7 @@ test.each([
   ['2 tbsp oil', 'Brush each fillet with 2 tbsp oil.', 'Brush each fillet with 4 tbsp oil.'],
   ['8 tbsp oil', 'Brush each fillet with 2 tbsp oil.', 'Brush each fillet with 2 tbsp oil.'],
   ['3 kg turkey', 'Dry a bird of about 3 kg.', 'Dry a bird of about 6 kg.'],
+  ['1 bay leaf', 'Add 1 bay leaf.', 'Add 2 bay leaves.'],
 ])('with %s in the list, %j × 2 is %j', (line, text, expected) => {
   expect(scaleText(text, { ratio: 2, ingredientLines: [line] })).toBe(expected)
 })
