@@ -1127,9 +1127,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 6 }
-      en: "Fish out the tomatoes, onions and as much habanero as you dare, blend them and sieve back into the pot. Stir in the peanut paste."
-      tr: "Domatesleri, soğanları ve dilediğiniz kadar habaneroyu çıkarıp püre yapın, süzerek tencereye dökün. Fıstıklı karışımı katın."
-      de: "Tomaten, Zwiebeln und so viel Habanero wie gewünscht herausfischen, pürieren und durch ein Sieb zurückgießen. Die Erdnusspaste einrühren."
+      en: "Fish out the tomatoes, onions and as much habanero as you dare, purée them with an immersion blender and sieve back into the pot. Stir in the peanut paste."
+      tr: "Domatesleri, soğanları ve dilediğiniz kadar habaneroyu çıkarıp el blenderiyle püre yapın, süzerek tencereye dökün. Fıstıklı karışımı katın."
+      de: "Tomaten, Zwiebeln und so viel Habanero wie gewünscht herausfischen, mit dem Stabmixer pürieren und durch ein Sieb zurückgießen. Die Erdnusspaste einrühren."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 35 }

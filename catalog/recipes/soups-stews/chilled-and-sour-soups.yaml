@@ -244,9 +244,9 @@
     - id: 3
       ingredientIds: [milk]
       timing: { handsOnMinutes: 7 }
-      en: "Blend briefly with the milk, stopping before the potato turns gummy, and rub through a fine sieve."
-      tr: "Sütle birlikte, patates sakızlaşmayacak kadar kısa süre blenderden geçirin; ince süzgeçten süzün."
-      de: "Mit der Milch nur kurz pürieren, damit die Kartoffeln nicht zäh werden, und durch ein feines Sieb streichen."
+      en: "Add the milk and purée briefly with an immersion blender, stopping before the potato turns gummy, and rub through a fine sieve."
+      tr: "Sütle birlikte, patates sakızlaşmayacak kadar kısa süre el blenderinden geçirin; ince süzgeçten süzün."
+      de: "Die Milch zugießen, mit dem Stabmixer nur kurz pürieren, damit die Kartoffeln nicht zäh werden, und durch ein feines Sieb streichen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 255, isExtensible: true }

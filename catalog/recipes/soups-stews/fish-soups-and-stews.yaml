@@ -152,9 +152,9 @@
     - id: 5
       ingredientIds: [heavy_cream, cayenne_pepper]
       timing: { handsOnMinutes: 6 }
-      en: "Blend the rest with the cream and cayenne, sieve once more and pour piping hot around the reserved shrimp."
-      tr: "Kalanını krema ve acı biberle blenderden geçirip yeniden süzün; ayırdığınız karideslerin çevresine sıcak sıcak dökün."
-      de: "Den Rest mit Sahne und Cayenne mixen, nochmals passieren und sehr heiß um die übrigen Garnelen gießen."
+      en: "Using an immersion blender, purée the rest with the cream and cayenne, sieve once more and pour piping hot around the reserved shrimp."
+      tr: "Kalanını krema ve acı biberle el blenderinden geçirip yeniden süzün; ayırdığınız karideslerin çevresine sıcak sıcak dökün."
+      de: "Den Rest samt Sahne und Cayenne mit dem Stabmixer pürieren, nochmals passieren und sehr heiß um die übrigen Garnelen gießen."
 
 - id: new-england-clam-chowder
   title: { en: "New England Clam Chowder", tr: "Kremalı Kum Midyesi Çorbası", de: "Clam Chowder" }
@@ -765,9 +765,9 @@
     - id: 3
       ingredientIds: [heavy_cream]
       timing: { handsOnMinutes: 9 }
-      en: "Purée and sieve the soup and bring it back to a boil. Whip the cream to soft peaks and fold it in off the heat."
-      tr: "Çorbayı blenderden geçirip süzün, yeniden kaynatın. Kremayı yumuşak kıvamda çırpın, ocaktan aldığınız çorbaya söndürmeden katın."
-      de: "Suppe pürieren, passieren und nochmals aufkochen. Die Sahne halb steif schlagen und neben dem Herd unterheben."
+      en: "Purée the soup with an immersion blender, sieve it and bring it back to a boil. Whip the cream to soft peaks and fold it in off the heat."
+      tr: "Çorbayı el blenderinden geçirip süzün, yeniden kaynatın. Kremayı yumuşak kıvamda çırpın, ocaktan aldığınız çorbaya söndürmeden katın."
+      de: "Suppe mit dem Stabmixer pürieren, passieren und nochmals aufkochen. Die Sahne halb steif schlagen und neben dem Herd unterheben."
     - id: 4
       ingredientIds: [brown_shrimp.to_finish, dill]
       timing: { handsOnMinutes: 3 }
@@ -1349,9 +1349,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 8 }
-      en: "Blend the broth with a quarter of the cassava. Reheat with the remaining cassava and flaked tuna and bury each bowl in pickled onions."
-      tr: "Suyunu manyokun dörtte biriyle blenderden geçirin. Kalan manyok ve parçalanmış balıkla ısıtın, üzerini ovduğunuz soğanla bolca kaplayın."
-      de: "Sud mit einem Viertel des Manioks pürieren. Mit dem übrigen Maniok und dem zerteilten Fisch erhitzen und dick mit den Zwiebeln bedecken."
+      en: "Purée the broth and a quarter of the cassava with an immersion blender. Reheat with the remaining cassava and flaked tuna and bury each bowl in pickled onions."
+      tr: "Suyunu manyokun dörtte biriyle el blenderinden geçirin. Kalan manyok ve parçalanmış balıkla ısıtın, üzerini ovduğunuz soğanla bolca kaplayın."
+      de: "Sud und ein Viertel des Manioks mit dem Stabmixer pürieren. Mit dem übrigen Maniok und dem zerteilten Fisch erhitzen und dick mit den Zwiebeln bedecken."
 
 - id: bourride
   title: { en: "Monkfish Bourride", tr: "Bourride (Aiolili Fener Balığı Yahnisi)", de: "Bourride mit Seeteufel" }

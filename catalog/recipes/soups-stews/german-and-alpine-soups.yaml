@@ -212,9 +212,9 @@
     - id: 4
       ingredientIds: [butter, flour]
       timing: { handsOnMinutes: 7, unattendedMinutes: 15 }
-      en: "Make a white roux of the butter and flour over medium heat and whisk in the stock. Add the stalks, simmer for 15 min, until soft, and blend."
-      tr: "Unu tereyağında orta ateşte sarartmadan kavurup kuşkonmaz suyuyla açın. Sapları ekleyin, yumuşayana kadar 15 dakika pişirip blenderden geçirin."
-      de: "Aus Butter und Mehl bei mittlerer Hitze eine helle Schwitze rühren und mit dem Sud aufgießen. Spargelscheiben darin 15 Minuten weich köcheln und pürieren."
+      en: "Make a white roux of the butter and flour over medium heat and whisk in the stock. Add the stalks, simmer for 15 min, until soft, and purée with an immersion blender."
+      tr: "Unu tereyağında orta ateşte sarartmadan kavurup kuşkonmaz suyuyla açın. Sapları ekleyin, yumuşayana kadar 15 dakika pişirip el blenderinden geçirin."
+      de: "Aus Butter und Mehl bei mittlerer Hitze eine helle Schwitze rühren und mit dem Sud aufgießen. Spargelscheiben darin 15 Minuten weich köcheln und mit dem Stabmixer pürieren."
     - id: 5
       ingredientIds: [heavy_cream, egg_yolk]
       timing: { handsOnMinutes: 4 }
@@ -769,9 +769,9 @@
     - id: 4
       ingredientIds: [heavy_cream]
       timing: { handsOnMinutes: 4 }
-      en: "Off the heat, add the cold cream and the chervil leaves and blend until bright green. Rewarm without boiling, or the anise scent is lost."
-      tr: "Ocaktan alın; soğuk kremayı ve yaprakları ekleyip yemyeşil olana kadar blenderden geçirin. Anason kokusu uçmasın diye kaynatmadan ısıtın."
-      de: "Neben dem Herd kalte Sahne und Kerbelblättchen zugeben und leuchtend grün mixen. Nur noch erwärmen, beim Kochen verfliegt das Anisaroma."
+      en: "Off the heat, add the cold cream and the chervil leaves and purée with an immersion blender until bright green. Rewarm without boiling, or the anise scent is lost."
+      tr: "Ocaktan alın; soğuk kremayı ve yaprakları ekleyip yemyeşil olana kadar el blenderinden geçirin. Anason kokusu uçmasın diye kaynatmadan ısıtın."
+      de: "Neben dem Herd kalte Sahne und Kerbelblättchen zugeben und mit dem Stabmixer leuchtend grün pürieren. Nur noch erwärmen, beim Kochen verfliegt das Anisaroma."
     - id: 5
       ingredientIds: [lemon_juice, salt]
       timing: { handsOnMinutes: 1 }
@@ -1047,9 +1047,9 @@
     - id: 4
       ingredientIds: [heavy_cream, garlic_clove.to_finish, salt, white_pepper]
       timing: { handsOnMinutes: 4 }
-      en: "Add the cream, salt, white pepper and, for a fresh kick, the raw garlic. Blend until frothy, reheat briefly and serve with the croutons."
-      tr: "Kremayı, tuzu, beyaz biberi ve keskinlik vermesi için çiğ sarımsağı ekleyin. Köpürene kadar blenderden geçirin, kısaca ısıtıp kıtır ekmekle servis edin."
-      de: "Sahne, Salz, weißen Pfeffer und für frische Schärfe den rohen Knoblauch zugeben. Schaumig mixen, kurz erhitzen und mit den Croûtons servieren."
+      en: "Add the cream, salt, white pepper and, for a fresh kick, the raw garlic. Froth with an immersion blender, reheat briefly and serve with the croutons."
+      tr: "Kremayı, tuzu, beyaz biberi ve keskinlik vermesi için çiğ sarımsağı ekleyin. Köpürene kadar el blenderinden geçirin, kısaca ısıtıp kıtır ekmekle servis edin."
+      de: "Sahne, Salz, weißen Pfeffer und für frische Schärfe den rohen Knoblauch zugeben. Mit dem Stabmixer aufschäumen, kurz erhitzen und mit den Croûtons servieren."
 
 - id: chestnut-soup
   title: { en: "Chestnut Soup", tr: "Kestane Çorbası", de: "Maronisuppe" }
@@ -1111,9 +1111,9 @@
     - id: 4
       ingredientIds: [heavy_cream]
       timing: { handsOnMinutes: 4 }
-      en: "Pull out the thyme, add the cream and blend for a full 2 min; chestnuts stay grainy longer than you expect."
-      tr: "Kekiği çıkarın, kremayı ekleyip tam 2 dakika blenderden geçirin; kestanenin pütürü kolay kaybolmaz."
-      de: "Thymian entfernen, Sahne zugießen und volle 2 Minuten mixen, denn Maroni bleiben lange grießig."
+      en: "Pull out the thyme, add the cream and purée with an immersion blender for a full 2 min; chestnuts stay grainy longer than you expect."
+      tr: "Kekiği çıkarın, kremayı ekleyip tam 2 dakika el blenderinden geçirin; kestanenin pütürü kolay kaybolmaz."
+      de: "Thymian entfernen, Sahne zugießen und volle 2 Minuten mit dem Stabmixer pürieren, denn Maroni bleiben lange grießig."
     - id: 5
       ingredientIds: [apple_cider_vinegar, salt]
       timing: { handsOnMinutes: 3 }

@@ -59,9 +59,9 @@
     - id: 4
       ingredientIds: [salt]
       timing: { handsOnMinutes: 3 }
-      en: "Add the salt and blend off the heat until completely smooth. Cover to keep warm."
-      tr: "Tuzu ekleyin, tencereyi ocaktan alıp çorbayı blenderle pürüzsüz olana kadar çekin. Soğumaması için kapağını kapatın."
-      de: "Salzen, vom Herd nehmen und ganz fein pürieren. Zugedeckt warm halten."
+      en: "Add the salt and purée off the heat with an immersion blender until completely smooth. Cover to keep warm."
+      tr: "Tuzu ekleyin, tencereyi ocaktan alıp çorbayı el blenderiyle pürüzsüz olana kadar çekin. Soğumaması için kapağını kapatın."
+      de: "Salzen, vom Herd nehmen und mit dem Stabmixer ganz fein pürieren. Zugedeckt warm halten."
     - id: 5
       ingredientIds: [butter, aleppo_pepper]
       timing: { handsOnMinutes: 2 }
@@ -628,9 +628,9 @@
     - id: 4
       ingredientIds: [olive_oil.soup, salt, lemon_juice]
       timing: { handsOnMinutes: 6 }
-      en: "Blend with the oil, salt and lemon juice to the texture of pouring cream. Reheat gently for 3 min, until steaming."
-      tr: "Zeytinyağı, tuz ve limon suyuyla akışkan krema kıvamına gelene kadar blenderden geçirin. Kısık ateşte buharı tütene kadar 3 dakika ısıtın."
-      de: "Mit Öl, Salz und Zitronensaft sahnig-glatt pürieren. 3 Minuten sanft erhitzen, bis die Suppe dampft."
+      en: "Add the oil, salt and lemon juice and purée with an immersion blender to the texture of pouring cream. Reheat gently for 3 min, until steaming."
+      tr: "Zeytinyağı, tuz ve limon suyuyla akışkan krema kıvamına gelene kadar el blenderinden geçirin. Kısık ateşte buharı tütene kadar 3 dakika ısıtın."
+      de: "Öl, Salz und Zitronensaft zugeben und mit dem Stabmixer sahnig-glatt pürieren. 3 Minuten sanft erhitzen, bis die Suppe dampft."
     - id: 5
       ingredientIds: [olive_oil.topping, ground_cumin, hot_paprika]
       timing: { handsOnMinutes: 1 }
@@ -697,9 +697,9 @@
     - id: 4
       ingredientIds: [tomato_passata, salt]
       timing: { handsOnMinutes: 5 }
-      en: "Discard the rosemary. Purée about a third of the beans with some broth and stir them back in with the passata and salt."
-      tr: "Biberiyeyi çıkarın. Barbunyanın yaklaşık üçte birini biraz suyuyla püre yapın; domates püresi ve tuzla birlikte tencereye katın."
-      de: "Rosmarin entfernen. Etwa ein Drittel der Bohnen mit etwas Brühe pürieren und mit passierten Tomaten und Salz wieder einrühren."
+      en: "Discard the rosemary. Using an immersion blender, purée about a third of the beans with some broth and stir them back in with the passata and salt."
+      tr: "Biberiyeyi çıkarın. Barbunyanın yaklaşık üçte birini biraz suyuyla el blenderinden geçirin; domates püresi ve tuzla birlikte tencereye katın."
+      de: "Rosmarin entfernen. Etwa ein Drittel der Bohnen samt etwas Brühe mit dem Stabmixer pürieren und mit passierten Tomaten und Salz wieder einrühren."
     - id: 5
       ingredientIds: [ditalini]
       timing: { handsOnMinutes: 11 }
@@ -1362,9 +1362,9 @@
     - id: 4
       ingredientIds: [coconut_milk]
       timing: { handsOnMinutes: 9 }
-      en: "Take out and shred the chicken. Blend the soup with the coconut milk, return the meat and warm over low heat for 3 min."
-      tr: "Tavuğu çıkarıp didikleyin. Çorbayı Hindistan cevizi sütüyle blenderden geçirin, eti geri ekleyip kısık ateşte 3 dakika ısıtın."
-      de: "Fleisch herausnehmen und zerzupfen. Die Suppe mit der Kokosmilch pürieren und das Fleisch darin bei schwacher Hitze 3 Minuten erwärmen."
+      en: "Take out and shred the chicken. Purée the soup and coconut milk with an immersion blender, return the meat and warm over low heat for 3 min."
+      tr: "Tavuğu çıkarıp didikleyin. Çorbayı Hindistan cevizi sütüyle el blenderinden geçirin, eti geri ekleyip kısık ateşte 3 dakika ısıtın."
+      de: "Fleisch herausnehmen und zerzupfen. Die Suppe samt Kokosmilch mit dem Stabmixer pürieren und das Fleisch darin bei schwacher Hitze 3 Minuten erwärmen."
     - id: 5
       ingredientIds: [lime_juice, salt, fried_onion]
       timing: { handsOnMinutes: 2 }

@@ -1352,9 +1352,9 @@
     - id: 5
       ingredientIds: [milk, salt, aged_kasar]
       timing: { handsOnMinutes: 5 }
-      en: "Blend in the milk, bring back to steaming and add salt. Garnish with the chopped pepper and the cheese."
-      tr: "Sütü ekleyip blenderden geçirin, yeniden ısıtıp tuzunu ayarlayın. Köz biber ve eski kaşarla süsleyin."
-      de: "Mit der Milch pürieren, nochmals erhitzen und salzen. Mit der gehackten Paprika und dem Käse garnieren."
+      en: "Add the milk, purée with an immersion blender, bring back to steaming and add salt. Garnish with the chopped pepper and the cheese."
+      tr: "Sütü ekleyip el blenderinden geçirin, yeniden ısıtıp tuzunu ayarlayın. Köz biber ve eski kaşarla süsleyin."
+      de: "Die Milch zugießen, mit dem Stabmixer pürieren, nochmals erhitzen und salzen. Mit der gehackten Paprika und dem Käse garnieren."
 
 - id: sulu-kofte
   title: { en: "Turkish Meatballs in Tomato Broth", tr: "Sulu Köfte", de: "Sulu Köfte (Hackbällchen in Tomatenbrühe)" }

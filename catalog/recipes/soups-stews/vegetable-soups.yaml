@@ -63,9 +63,9 @@
     - id: 5
       ingredientIds: [heavy_cream, sugar]
       timing: { handsOnMinutes: 8 }
-      en: "Blend and sieve out the seeds and skins. Stir in the cream, add a pinch of sugar if it tastes sharp, and top with basil leaves."
-      tr: "Blenderden geçirip çekirdek ve kabuklarını süzün. Kremayı katın, ekşiyse bir tutam şeker ekleyin; fesleğen yapraklarıyla servis edin."
-      de: "Pürieren und durch ein Sieb streichen. Sahne einrühren, zu viel Säure mit einer Prise Zucker ausgleichen und mit Basilikumblättern anrichten."
+      en: "Purée with an immersion blender and sieve out the seeds and skins. Stir in the cream, add a pinch of sugar if it tastes sharp, and top with basil leaves."
+      tr: "El blenderinden geçirip çekirdek ve kabuklarını süzün. Kremayı katın, ekşiyse bir tutam şeker ekleyin; fesleğen yapraklarıyla servis edin."
+      de: "Mit dem Stabmixer pürieren und durch ein Sieb streichen. Sahne einrühren, zu viel Säure mit einer Prise Zucker ausgleichen und mit Basilikumblättern anrichten."
 
 - id: cream-of-mushroom-soup
   title: { en: "Cream of Mushroom Soup", tr: "Kremalı Mantar Çorbası", de: "Champignoncremesuppe" }
@@ -135,9 +135,9 @@
     - id: 5
       ingredientIds: [heavy_cream, lemon_juice, salt, black_pepper]
       timing: { handsOnMinutes: 5 }
-      en: "Purée with the cream, return the reserved mushrooms and heat through. Lift the flavor with lemon juice, salt and pepper."
-      tr: "Kremayla birlikte blenderden geçirin, ayırdığınız mantarları ekleyip ısıtın. Limon suyu, tuz ve karabiberle tatlandırın."
-      de: "Mit der Sahne pürieren und die übrigen Pilze darin erhitzen. Mit Zitronensaft, Salz und Pfeffer abschmecken."
+      en: "Add the cream, purée with an immersion blender, return the reserved mushrooms and heat through. Lift the flavor with lemon juice, salt and pepper."
+      tr: "Kremayla birlikte el blenderinden geçirin, ayırdığınız mantarları ekleyip ısıtın. Limon suyu, tuz ve karabiberle tatlandırın."
+      de: "Die Sahne zugießen, die Suppe mit dem Stabmixer pürieren und die übrigen Pilze darin erhitzen. Mit Zitronensaft, Salz und Pfeffer abschmecken."
 
 - id: carrot-ginger-soup
   title: { en: "Carrot Ginger Soup", tr: "Zencefilli Havuç Çorbası", de: "Karotten-Ingwer-Suppe" }
@@ -191,9 +191,9 @@
     - id: 3
       ingredientIds: [orange_juice, ginger.to_finish]
       timing: { handsOnMinutes: 5 }
-      en: "Blend with the orange juice and the raw grated ginger until glossy. Warm it again, but keep it from boiling so both stay fresh."
-      tr: "Portakal suyu ve çiğ rendelenmiş zencefille pürüzsüz olana kadar blenderden geçirin. Ferah tatları kaybolmasın diye kaynatmadan ısıtın."
-      de: "Mit Orangensaft und dem rohen geriebenen Ingwer fein pürieren. Wieder erwärmen, aber nicht kochen, damit beides frisch schmeckt."
+      en: "Add the orange juice and the raw grated ginger and purée with an immersion blender until glossy. Warm it again, but keep it from boiling so both stay fresh."
+      tr: "Portakal suyu ve çiğ rendelenmiş zencefille pürüzsüz olana kadar el blenderinden geçirin. Ferah tatları kaybolmasın diye kaynatmadan ısıtın."
+      de: "Orangensaft und den rohen geriebenen Ingwer zugeben und mit dem Stabmixer fein pürieren. Wieder erwärmen, aber nicht kochen, damit beides frisch schmeckt."
     - id: 4
       ingredientIds: [yogurt]
       timing: { handsOnMinutes: 1 }
@@ -265,9 +265,9 @@
     - id: 5
       ingredientIds: [sherry_vinegar, salt, goat_cheese]
       timing: { handsOnMinutes: 4 }
-      en: "Purée finely, offset the sweetness with vinegar and salt and dot with goat cheese."
-      tr: "İyice püre yapın, tatlılığını sirke ve tuzla dengeleyin; keçi peyniri serperek servis edin."
-      de: "Fein pürieren, die Süße mit Essig und Salz ausbalancieren und mit Ziegenkäse bestreuen."
+      en: "Purée finely with an immersion blender, offset the sweetness with vinegar and salt and dot with goat cheese."
+      tr: "El blenderiyle iyice püre yapın, tatlılığını sirke ve tuzla dengeleyin; keçi peyniri serperek servis edin."
+      de: "Mit dem Stabmixer fein pürieren, die Süße mit Essig und Salz ausbalancieren und mit Ziegenkäse bestreuen."
 
 - id: german-pumpkin-soup
   title: { en: "Pumpkin Soup with Pumpkin Seed Oil", tr: "Bal Kabağı Çorbası", de: "Kürbissuppe" }
@@ -335,9 +335,9 @@
     - id: 5
       ingredientIds: [heavy_cream, nutmeg, salt, pumpkin_seed_oil]
       timing: { handsOnMinutes: 4 }
-      en: "Blend the soup with the cream, nutmeg and salt. Finish each plate with dark drops of seed oil and the toasted seeds."
-      tr: "Çorbayı krema, muskat ve tuzla blenderden geçirin. Tabaklara kabak çekirdeği yağı damlatıp kavrulmuş çekirdekleri serpin."
-      de: "Suppe mit Sahne, Muskat und Salz pürieren. Jeden Teller mit Kernöl beträufeln und mit den Kernen bestreuen."
+      en: "Using an immersion blender, purée the soup with the cream, nutmeg and salt. Finish each plate with dark drops of seed oil and the toasted seeds."
+      tr: "Çorbayı krema, muskat ve tuzla el blenderinden geçirin. Tabaklara kabak çekirdeği yağı damlatıp kavrulmuş çekirdekleri serpin."
+      de: "Suppe samt Sahne, Muskat und Salz mit dem Stabmixer pürieren. Jeden Teller mit Kernöl beträufeln und mit den Kernen bestreuen."
 
 - id: kohlrabi-soup
   title: { en: "Kohlrabi Soup", tr: "Alabaş Çorbası", de: "Kohlrabisuppe" }
@@ -404,9 +404,9 @@
     - id: 5
       ingredientIds: [cream_cheese, lemon_zest, salt, garden_cress]
       timing: { handsOnMinutes: 5 }
-      en: "Blend the soup with the cream cheese and zest and add salt. Spoon the fried kohlrabi into the center and snip the cress over it."
-      tr: "Çorbayı krem peynir ve limon kabuğuyla blenderden geçirip tuzlayın. Ortasına sotelenmiş alabaşı koyun, tere serpin."
-      de: "Suppe mit Frischkäse und Zitronenschale pürieren und salzen. Den gebratenen Kohlrabi in die Mitte geben und die Kresse darüberschneiden."
+      en: "Using an immersion blender, purée the soup with the cream cheese and zest and add salt. Spoon the fried kohlrabi into the center and snip the cress over it."
+      tr: "Çorbayı krem peynir ve limon kabuğuyla el blenderinden geçirip tuzlayın. Ortasına sotelenmiş alabaşı koyun, tere serpin."
+      de: "Suppe samt Frischkäse und Zitronenschale mit dem Stabmixer pürieren und salzen. Den gebratenen Kohlrabi in die Mitte geben und die Kresse darüberschneiden."
 
 - id: cream-of-celeriac-soup
   title: { en: "Cream of Celeriac Soup", tr: "Kremalı Kereviz Çorbası", de: "Selleriecremesuppe" }
@@ -468,9 +468,9 @@
     - id: 4
       ingredientIds: [heavy_cream, salt]
       timing: { handsOnMinutes: 4 }
-      en: "Blend the soup with the cream and salt until velvety, then spoon on the apple, nuts and brown butter."
-      tr: "Çorbayı krema ve tuzla kadife gibi olana kadar blenderden geçirin; üzerine elmalı fındığı yağıyla birlikte gezdirin."
-      de: "Suppe mit Sahne und Salz samtig mixen, dann Apfel und Nüsse samt brauner Butter darauflöffeln."
+      en: "Using an immersion blender, purée the soup with the cream and salt until velvety, then spoon on the apple, nuts and brown butter."
+      tr: "Çorbayı krema ve tuzla kadife gibi olana kadar el blenderinden geçirin; üzerine elmalı fındığı yağıyla birlikte gezdirin."
+      de: "Sahne und Salz zur Suppe geben und mit dem Stabmixer samtig pürieren, dann Apfel und Nüsse samt brauner Butter darauflöffeln."
 
 - id: french-onion-soup
   title: { en: "French Onion Soup", tr: "Fransız Soğan Çorbası", de: "Französische Zwiebelsuppe" }
@@ -677,9 +677,9 @@
     - id: 5
       ingredientIds: [egg_yolk, creme_fraiche, salt]
       timing: { handsOnMinutes: 7 }
-      en: "Purée the soup. Mix the yolks with the crème fraîche, whisk in and stir on low for 3 min, short of a boil, until it coats the ladle. Add salt."
-      tr: "Çorbayı püre yapın. Yumurta sarılarını krem freşle karıştırıp ekleyin; kısık ateşte kaynatmadan, kepçeyi kaplayana kadar 3 dakika karıştırın. Tuzlayın."
-      de: "Suppe pürieren. Eigelbe mit Crème fraîche verquirlen, zugeben und bei schwacher Hitze 3 Minuten rühren, ohne zu kochen, bis sie die Kelle überzieht. Salzen."
+      en: "Purée the soup with an immersion blender. Mix the yolks with the crème fraîche, whisk in and stir on low for 3 min, short of a boil, until it coats the ladle. Add salt."
+      tr: "Çorbayı el blenderiyle püre yapın. Yumurta sarılarını krem freşle karıştırıp ekleyin; kısık ateşte kaynatmadan, kepçeyi kaplayana kadar 3 dakika karıştırın. Tuzlayın."
+      de: "Suppe mit dem Stabmixer pürieren. Eigelbe mit Crème fraîche verquirlen, zugeben und bei schwacher Hitze 3 Minuten rühren, ohne zu kochen, bis sie die Kelle überzieht. Salzen."
     - id: 6
       ingredientIds: [chervil]
       timing: { handsOnMinutes: 2 }
@@ -960,9 +960,9 @@
     - id: 5
       ingredientIds: [heavy_cream, scallion]
       timing: { handsOnMinutes: 5 }
-      en: "Blend a third of the chowder with the cream, stir it back in and heat through. Scatter the bacon and scallions over the top."
-      tr: "Çorbanın üçte birini kremayla blenderden geçirip tencereye katın ve ısıtın. Üzerine domuz pastırmasını ve taze soğanı serpin."
-      de: "Ein Drittel der Suppe mit der Sahne pürieren, zurückgießen und erhitzen. Mit Speck und Frühlingszwiebeln bestreuen."
+      en: "Using an immersion blender, purée a third of the chowder with the cream, stir it back in and heat through. Scatter the bacon and scallions over the top."
+      tr: "Çorbanın üçte birini kremayla el blenderinden geçirip tencereye katın ve ısıtın. Üzerine domuz pastırmasını ve taze soğanı serpin."
+      de: "Ein Drittel der Suppe samt Sahne mit dem Stabmixer pürieren, zurückgießen und erhitzen. Mit Speck und Frühlingszwiebeln bestreuen."
 
 - id: pea-and-mint-soup
   title: { en: "Pea and Mint Soup", tr: "Naneli Bezelye Çorbası", de: "Erbsen-Minz-Suppe" }
@@ -1016,9 +1016,9 @@
     - id: 3
       ingredientIds: [mint, salt]
       timing: { handsOnMinutes: 4 }
-      en: "Scoop out a ladle of peas. Add the mint and salt to the pot and blend immediately, until no flecks of skin remain."
-      tr: "Bir kepçe bezelyeyi ayırın. Naneyi ve tuzu tencereye ekleyip hemen, kabuk parçası kalmayana kadar blenderden geçirin."
-      de: "Eine Kelle Erbsen herausnehmen. Minze und Salz in den Topf geben und sofort pürieren, bis keine Schalenstückchen mehr bleiben."
+      en: "Scoop out a ladle of peas. Add the mint and salt to the pot and purée at once with an immersion blender, until no flecks of skin remain."
+      tr: "Bir kepçe bezelyeyi ayırın. Naneyi ve tuzu tencereye ekleyip hemen, kabuk parçası kalmayana kadar el blenderinden geçirin."
+      de: "Eine Kelle Erbsen herausnehmen. Minze und Salz in den Topf geben und sofort mit dem Stabmixer pürieren, bis keine Schalenstückchen mehr bleiben."
     - id: 4
       ingredientIds: [creme_fraiche, lemon_zest]
       timing: { handsOnMinutes: 2 }
@@ -1090,9 +1090,9 @@
     - id: 5
       ingredientIds: [light_cream, lemon_juice, salt]
       timing: { handsOnMinutes: 4 }
-      en: "Blend the soup, stir in the cream and then the lemon juice, and salt to taste. Pile the parsnip chips on top."
-      tr: "Çorbayı blenderden geçirin; önce kremayı, sonra limon suyunu katıp tuzunu ayarlayın. Üzerine çıtır şeritleri yığın."
-      de: "Suppe pürieren, erst die Sahne, dann den Zitronensaft einrühren, mit Salz abschmecken und die Pastinakenchips daraufhäufen."
+      en: "Purée the soup with an immersion blender, stir in the cream and then the lemon juice, and salt to taste. Pile the parsnip chips on top."
+      tr: "Çorbayı el blenderinden geçirin; önce kremayı, sonra limon suyunu katıp tuzunu ayarlayın. Üzerine çıtır şeritleri yığın."
+      de: "Suppe mit dem Stabmixer pürieren, erst die Sahne, dann den Zitronensaft einrühren, mit Salz abschmecken und die Pastinakenchips daraufhäufen."
 
 - id: caldo-verde
   title: { en: "Caldo Verde", tr: "Caldo Verde (Portekiz Lahana Çorbası)", de: "Caldo Verde" }
@@ -1141,9 +1141,9 @@
     - id: 3
       ingredientIds: [olive_oil]
       timing: { handsOnMinutes: 3 }
-      en: "Take out the chorizo. Blend the soup while pouring in the oil, until pale and creamy."
-      tr: "Chorizoyu çıkarın. Zeytinyağını akıtarak çorbayı açık renkli ve kremamsı olana kadar blenderden geçirin."
-      de: "Chorizo herausnehmen. Die Suppe pürieren und dabei das Öl einlaufen lassen, bis sie hell und cremig ist."
+      en: "Take out the chorizo. Purée the soup with an immersion blender while pouring in the oil, until pale and creamy."
+      tr: "Chorizoyu çıkarın. Zeytinyağını akıtarak çorbayı açık renkli ve kremamsı olana kadar el blenderinden geçirin."
+      de: "Chorizo herausnehmen. Die Suppe mit dem Stabmixer pürieren und dabei das Öl einlaufen lassen, bis sie hell und cremig ist."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 6 }
@@ -1229,9 +1229,9 @@
     - id: 5
       ingredientIds: [parsley, lemon_juice, salt, black_pepper]
       timing: { handsOnMinutes: 3 }
-      en: "Discard the bay leaf, add the parsley and lemon juice and season with salt and pepper. Serve it chunky, or blend it for a smooth soup."
-      tr: "Defneyi çıkarın, maydanozu ve limon suyunu ekleyin; tuzunu ve karabiberini ayarlayın. Taneli bırakın ya da blenderden geçirin."
-      de: "Lorbeer entfernen, Petersilie und Zitronensaft zugeben, mit Salz und Pfeffer abschmecken. Stückig servieren oder nach Belieben pürieren."
+      en: "Discard the bay leaf, add the parsley and lemon juice and season with salt and pepper. Serve it chunky, or use an immersion blender for a smooth soup."
+      tr: "Defneyi çıkarın, maydanozu ve limon suyunu ekleyin; tuzunu ve karabiberini ayarlayın. Taneli bırakın ya da el blenderinden geçirin."
+      de: "Lorbeer entfernen, Petersilie und Zitronensaft zugeben, mit Salz und Pfeffer abschmecken. Stückig servieren oder nach Belieben mit dem Stabmixer pürieren."
 
 - id: leek-and-potato-soup
   title: { en: "Leek and Potato Soup", tr: "Pırasalı Patates Çorbası", de: "Kartoffel-Lauch-Suppe" }
@@ -1294,9 +1294,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 3 }
-      en: "Take out the thyme. Crush the soup with a potato masher to keep some texture, or blend it briefly; long blending makes potato gluey."
-      tr: "Kekik dallarını çıkarın. Çorbayı hafif taneli kalacak şekilde patates ezeceğiyle ezin ya da kısaca blenderden geçirin; uzun çekilirse sakızlaşır."
-      de: "Thymian herausnehmen. Die Suppe mit dem Kartoffelstampfer grob zerdrücken oder kurz pürieren; langes Mixen macht sie kleistrig."
+      en: "Take out the thyme. Crush the soup with a potato masher to keep some texture, or purée it briefly with an immersion blender; long blending makes potato gluey."
+      tr: "Kekik dallarını çıkarın. Çorbayı hafif taneli kalacak şekilde patates ezeceğiyle ezin ya da kısaca el blenderinden geçirin; uzun çekilirse sakızlaşır."
+      de: "Thymian herausnehmen. Die Suppe mit dem Kartoffelstampfer grob zerdrücken oder kurz mit dem Stabmixer pürieren; langes Mixen macht sie kleistrig."
     - id: 5
       ingredientIds: [milk, black_pepper, heavy_cream]
       timing: { handsOnMinutes: 4 }
