@@ -1285,9 +1285,9 @@
     - id: 5
       ingredientIds: [heavy_cream]
       timing: { handsOnMinutes: 13 }
-      en: "Remove the meat and spices. Simmer the rest with the cream for 5 min, then blend and sieve it until perfectly smooth."
-      tr: "Eti ve baharatları çıkarın. Kalanı kremayla 5 dakika kaynatın; blenderdan ve süzgeçten geçirip tamamen pürüzsüzleştirin."
-      de: "Fleisch und Gewürze herausnehmen. Den Rest mit der Sahne 5 Minuten köcheln, pürieren und durch ein Sieb ganz glatt streichen."
+      en: "Remove the meat and spices. Simmer the rest with the cream for 5 min, then purée with an immersion blender and sieve it until perfectly smooth."
+      tr: "Eti ve baharatları çıkarın. Kalanı kremayla 5 dakika kaynatın; el blenderinden ve süzgeçten geçirip tamamen pürüzsüzleştirin."
+      de: "Fleisch und Gewürze herausnehmen. Den Rest mit der Sahne 5 Minuten köcheln, mit dem Stabmixer pürieren und durch ein Sieb ganz glatt streichen."
     - id: 6
       ingredientIds: [lemon, lingonberry_jam]
       timing: { handsOnMinutes: 5 }

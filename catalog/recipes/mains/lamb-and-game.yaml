@@ -633,9 +633,9 @@
     - id: 5
       ingredientIds: [pumpernickel, plum_butter]
       timing: { handsOnMinutes: 18 }
-      en: "Strain the liquid, simmer it with the pumpernickel and plum butter for 10 min and blend to a dark gravy. Slice the roast and warm it in the gravy."
-      tr: "Suyunu süzün; pumpernickel ekmeği ve erik marmeladıyla 10 dakika kaynatıp koyu bir sos olana kadar çekin. Eti dilimleyip sosta ısıtın."
-      de: "Den Fond abseihen, mit Pumpernickel und Pflaumenmus 10 Minuten köcheln und zu einer dunklen Sauce pürieren. Den Braten aufschneiden und darin erwärmen."
+      en: "Strain the liquid, simmer it with the pumpernickel and plum butter for 10 min and purée with an immersion blender. Slice the roast and warm it in this gravy."
+      tr: "Suyunu süzün; pumpernickel ekmeği ve erik marmeladıyla 10 dakika kaynatıp koyu bir sos olana kadar el blenderiyle çekin. Eti dilimleyip sosta ısıtın."
+      de: "Den Fond abseihen, mit Pumpernickel und Pflaumenmus 10 Minuten köcheln und mit dem Stabmixer zu einer dunklen Sauce pürieren. Den Braten aufschneiden und darin erwärmen."
 
 - id: venison-ragout
   title: { en: "Venison Ragout with Chanterelles", tr: "Mantarlı Geyik Yahnisi", de: "Hirschragout mit Pfifferlingen" }

@@ -60,9 +60,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 9, unattendedMinutes: 10 }
-      en: "Blend the sauce and force it through a fine sieve, which is what makes it satiny. Simmer the chicken in it over low heat for 10 min, until cooked through."
-      tr: "Sosu blenderdan, sonra ince süzgeçten geçirin; ipeksi dokusu buradan gelir. Tavukları içinde kısık ateşte, tamamen pişene kadar 10 dakika kaynatın."
-      de: "Die Sauce pürieren und durch ein feines Sieb streichen, erst das macht sie seidig. Das Fleisch darin bei schwacher Hitze 10 Minuten gar köcheln."
+      en: "Purée the sauce with an immersion blender and force it through a fine sieve to make it satiny. Simmer the chicken in it over low heat for 10 min, until cooked through."
+      tr: "Sosu el blenderinden, sonra ince süzgeçten geçirin; ipeksi dokusu buradan gelir. Tavukları içinde kısık ateşte, tamamen pişene kadar 10 dakika kaynatın."
+      de: "Die Sauce mit dem Stabmixer pürieren und durch ein feines Sieb streichen, erst das macht sie seidig. Das Fleisch darin bei schwacher Hitze 10 Minuten gar köcheln."
     - id: 5
       ingredientIds: [butter, heavy_cream, honey, dried_fenugreek_leaf]
       timing: { handsOnMinutes: 3 }
@@ -519,9 +519,9 @@
     - id: 5
       ingredientIds: [mint, dried_fenugreek_leaf]
       timing: { handsOnMinutes: 5 }
-      en: "Add the mint and fenugreek and purée the dal so smoothly that no vegetable can be recognized."
-      tr: "Naneyi ve çemen yaprağını ekleyin; hiçbir sebze seçilmeyecek kadar pürüzsüz bir püre yapın."
-      de: "Minze und Bockshornklee zugeben und das Dal so glatt pürieren, dass kein Gemüse mehr zu erkennen ist."
+      en: "Add the mint and fenugreek and purée the dal with an immersion blender, so smoothly that no vegetable can be recognized."
+      tr: "Naneyi ve çemen yaprağını ekleyin; el blenderiyle, hiçbir sebze seçilmeyecek kadar pürüzsüz bir püre yapın."
+      de: "Minze und Bockshornklee zugeben und das Dal mit dem Stabmixer so glatt pürieren, dass kein Gemüse mehr zu erkennen ist."
     - id: 6
       ingredientIds: [tamarind_paste, palm_sugar]
       timing: { handsOnMinutes: 10, unattendedMinutes: 11 }

@@ -994,9 +994,9 @@
     - id: 3
       ingredientIds: [cilantro, salt]
       timing: { handsOnMinutes: 4 }
-      en: "Blend them with the cilantro, salt and {250 ml} of the cooking liquid. Heat the oven to 200 °C."
-      tr: "Kişniş, tuz ve {250 ml} haşlama suyuyla blenderdan geçirin. Fırını 200 °C'ye ısıtın."
-      de: "Mit Koriander, Salz und {250 ml} Brühe pürieren. Den Ofen auf 200 °C vorheizen."
+      en: "Blend them with the cilantro, salt and {250 ml} of the cooking liquid, leaving the lid's vent open under a towel so steam can escape. Heat the oven to 200 °C."
+      tr: "Kişniş, tuz ve {250 ml} haşlama suyuyla blenderdan geçirin; buhar çıkabilsin diye kapağın tıpasını çıkarıp üstünü bezle örtün. Fırını 200 °C'ye ısıtın."
+      de: "Mit Koriander, Salz und {250 ml} Brühe pürieren; die Öffnung im Mixerdeckel nur mit einem Tuch abdecken, damit der Dampf entweicht. Den Ofen auf 200 °C vorheizen."
     - id: 4
       ingredientIds: [neutral_oil, corn_tortilla]
       timing: { handsOnMinutes: 7 }

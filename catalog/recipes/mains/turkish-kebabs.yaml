@@ -619,6 +619,7 @@
     - { amount: 40, unit: g, foodId: butter, group: tomato_sauce }
     - { amount: 3, unit: piece, foodId: tomato, preparationIds: [grated], group: tomato_sauce }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper, group: tomato_sauce }
+    - { amount: 0.25, unit: tsp, foodId: salt, group: tomato_sauce }
     - { amount: 350, unit: g, foodId: greek_yogurt, preparationIds: [room_temperature], group: yogurt_sauce }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [crushed], group: yogurt_sauce }
   steps:
@@ -635,11 +636,11 @@
       tr: "Bu arada patatesleri 2 mm'lik kibrit çöpü doğrayın. Suyu berraklaşana kadar yıkayıp bezle iyice kurulayın."
       de: "Inzwischen die Kartoffeln in 2 mm feine Stifte schneiden. Waschen, bis das Wasser klar bleibt, und im Tuch gründlich trocknen."
     - id: 3
-      ingredientIds: [butter, tomato, aleppo_pepper, greek_yogurt, garlic_clove]
+      ingredientIds: [butter, tomato, aleppo_pepper, salt.tomato_sauce, greek_yogurt, garlic_clove]
       timing: { handsOnMinutes: 16, isConcurrent: true }
-      en: "Cook the tomatoes with the butter and Aleppo pepper in a small pan over medium heat for 10 min, until thickened. Separately, beat the yogurt with the garlic."
-      tr: "Domatesi tereyağı ve pul biberle küçük bir tavada, orta ateşte koyulaşana kadar 10 dakika pişirin. Ayrı bir kapta yoğurdu sarımsakla çırpın."
-      de: "Tomaten mit Butter und Pul Biber in einem kleinen Topf bei mittlerer Hitze 10 Minuten eindicken. Den Joghurt separat mit dem Knoblauch glatt schlagen."
+      en: "Cook the tomatoes with the butter, Aleppo pepper and salt in a small pan over medium heat for 10 min, until thickened. Separately, beat the yogurt with the garlic."
+      tr: "Domatesi tereyağı, pul biber ve tuzla küçük bir tavada, orta ateşte koyulaşana kadar 10 dakika pişirin. Ayrı bir kapta yoğurdu sarımsakla çırpın."
+      de: "Tomaten mit Butter, Pul Biber und Salz in einem kleinen Topf bei mittlerer Hitze 10 Minuten eindicken. Den Joghurt separat mit dem Knoblauch glatt schlagen."
     - id: 4
       ingredientIds: [neutral_oil, salt.potatoes]
       timing: { handsOnMinutes: 26 }
