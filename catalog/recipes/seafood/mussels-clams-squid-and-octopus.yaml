@@ -912,9 +912,9 @@
     - id: 4
       ingredientIds: [tomato_passata, white_wine, squid_ink, fish_stock]
       timing: { handsOnMinutes: 4, unattendedMinutes: 10 }
-      en: "Add the passata, wine and the ink dissolved in the stock. Boil for 8 min and blend until jet black and smooth."
-      tr: "Domates püresini, şarabı ve balık suyunda açtığınız mürekkebi ekleyin. 8 dakika kaynatıp simsiyah ve pürüzsüz olana kadar blenderdan geçirin."
-      de: "Passierte Tomaten, Wein und die im Fond gelöste Tinte zugeben. 8 Minuten kochen und tiefschwarz und glatt pürieren."
+      en: "Add the passata, wine and the ink dissolved in the stock. Boil for 8 min and purée with an immersion blender until jet black and smooth."
+      tr: "Domates püresini, şarabı ve balık suyunda açtığınız mürekkebi ekleyin. 8 dakika kaynatıp simsiyah ve pürüzsüz olana kadar el blenderinden geçirin."
+      de: "Passierte Tomaten, Wein und die im Fond gelöste Tinte zugeben. 8 Minuten kochen und mit dem Stabmixer tiefschwarz und glatt pürieren."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 33 }

@@ -1197,9 +1197,9 @@
     - id: 3
       ingredientIds: [coconut_milk]
       timing: { handsOnMinutes: 5 }
-      en: "Mash the hot cassava, then pulse it with the coconut milk and stock only until creamy; overworked, it turns to glue."
-      tr: "Sıcak manyoku ezin; Hindistan cevizi sütü ve karides suyuyla yalnızca kremamsı olana kadar çekin. Fazlası sakız gibi yapar."
-      de: "Den heißen Maniok stampfen und mit Kokosmilch und Fond nur kurz cremig mixen, sonst wird er kleistrig."
+      en: "Mash the hot cassava, add the coconut milk and stock and pulse with an immersion blender only until creamy; overworked, it turns to glue."
+      tr: "Sıcak manyoku ezin; Hindistan cevizi sütü ve karides suyuyla yalnızca kremamsı olana kadar el blenderinden geçirin. Fazlası sakız gibi yapar."
+      de: "Den heißen Maniok stampfen, Kokosmilch und Fond zugeben und mit dem Stabmixer nur kurz cremig pürieren, sonst wird er kleistrig."
     - id: 4
       ingredientIds: [olive_oil, onion, red_bell_pepper, garlic_clove, red_chili, tomato]
       timing: { handsOnMinutes: 14, unattendedMinutes: 7 }
@@ -1403,9 +1403,9 @@
     - id: 2
       ingredientIds: [fish_stock, baharat]
       timing: { handsOnMinutes: 4, unattendedMinutes: 11 }
-      en: "Simmer the rest with the stock and baharat for 8 min and blend smooth. Set a quarter of this dark broth aside for the sauce."
-      tr: "Kalanını balık suyu ve baharat karışımıyla 8 dakika kaynatıp blenderdan geçirin. Bu koyu suyun dörtte birini sos için ayırın."
-      de: "Den Rest mit Fond und Baharat 8 Minuten köcheln und glatt pürieren. Ein Viertel der dunklen Brühe für die Sauce abnehmen."
+      en: "Simmer the rest with the stock and baharat for 8 min and purée with an immersion blender. Set a quarter of this dark broth aside for the sauce."
+      tr: "Kalanını balık suyu ve baharat karışımıyla 8 dakika kaynatıp el blenderinden geçirin. Bu koyu suyun dörtte birini sos için ayırın."
+      de: "Den Rest mit Fond und Baharat 8 Minuten köcheln und mit dem Stabmixer glatt pürieren. Ein Viertel der dunklen Brühe für die Sauce abnehmen."
     - id: 3
       ingredientIds: [long_grain_rice, salt.rice]
       timing: { handsOnMinutes: 3, unattendedMinutes: 21 }
