@@ -36,6 +36,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const messages = new MessageStore({ services, i18n })
   const settings = new SettingsStore({ services, database, i18n, messages })
   const device = new DeviceStore({ services, messages, settings })
+  const clock = new ClockStore({ services, device })
   const purchase = new PurchaseStore({ services, database, messages })
   const layout = new LayoutStore({ services })
 
@@ -52,12 +53,11 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const recipeStores = { recipes, catalog, annotations, tags, history }
   const searchIndex = new SearchIndexStore({ services, i18n, settings, ...recipeStores })
   const library = new LibraryStore({ services, foodIndex, messages, settings, searchIndex, ...recipeStores })
-  const browse = new BrowseStore({ settings, device, recipes, history, library })
+  const browse = new BrowseStore({ settings, clock, recipes, history, library })
   const editor = new EditorStore({ services, database, i18n, foodIndex, messages, settings, recipes })
   const importer = new ImportStore({ services, database, messages, editor })
   const transfer = new TransferStore({ services, database, i18n, foodIndex, messages, settings, photos, recipes })
 
-  const clock = new ClockStore({ services, device })
   const plan = new PlanStore({ services, database, i18n, messages, clock, recipes, history, sessions, shopping })
   const meals = new MealStore({ database, i18n, foodIndex, messages, settings, clock, recipes, sessions, timers, plan })
 

@@ -1,4 +1,3 @@
-import { toCalendarDate } from '../../domain/records/calendarDates'
 import { callOptionalService, subscribeToOptionalService } from './callOptionalService'
 import { makeStoreObservable } from './makeStoreObservable'
 
@@ -6,8 +5,6 @@ export class DeviceStore {
   isInForeground = true
   // On the uptime clock, which the user cannot set.
   foregroundSinceMs
-  // As of the last return to the foreground, so that nothing on screen changes at midnight.
-  today = toCalendarDate(Date.now())
   #dependencies
 
   constructor({ services, messages, settings }) {
@@ -26,7 +23,6 @@ export class DeviceStore {
   setForeground(isInForeground) {
     if (isInForeground && !this.isInForeground)
       this.foregroundSinceMs = this.#dependencies.services.device.getUptimeMs()
-    if (isInForeground) this.today = toCalendarDate(Date.now())
     this.isInForeground = isInForeground
   }
 

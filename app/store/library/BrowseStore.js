@@ -8,14 +8,14 @@ import { makeStoreObservable } from '../core/makeStoreObservable'
 export class BrowseStore {
   #dependencies
 
-  constructor({ settings, device, recipes, history, library }) {
-    this.#dependencies = { settings, device, recipes, history, library }
+  constructor({ settings, clock, recipes, history, library }) {
+    this.#dependencies = { settings, clock, recipes, history, library }
     makeStoreObservable(this, { ideas: computed({ equals: compareShallow }) })
   }
 
   get ideas() {
-    const { settings, device, library } = this.#dependencies
-    return pickIdeas(library.filteredSummaries, { date: device.today, language: settings.language })
+    const { settings, clock, library } = this.#dependencies
+    return pickIdeas(library.filteredSummaries, { date: clock.today, language: settings.language })
   }
 
   get chapters() {
