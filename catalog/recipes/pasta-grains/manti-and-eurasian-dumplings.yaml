@@ -320,6 +320,7 @@
     - { amount: 350, unit: ml, foodId: chicken_stock, preparationIds: [hot], group: main }
     - { amount: 500, unit: g, foodId: yogurt, preparationIds: [room_temperature], group: topping }
     - { amount: 2, unit: piece, foodId: garlic_clove, preparationIds: [pounded], group: topping }
+    - { amount: 0.5, unit: tsp, foodId: salt, group: topping }
     - { amount: 60, unit: g, foodId: butter, group: topping }
     - { amount: 50, unit: g, foodId: hazelnut, preparationIds: [chopped], group: topping }
     - { amount: 1, unit: tsp, foodId: aleppo_pepper, group: topping }
@@ -343,11 +344,11 @@
       tr: "Sıcak tavuk suyunu her rulonun içine gezdirin. Tepsiyi kapatıp, şekli bozulmadan mantı gibi yumuşayana kadar 5 dakika bekleyin."
       de: "Die heiße Brühe in jede Schnecke löffeln und zugedeckt 5 Minuten warten, bis sie weich wie Nudeln sind, aber ihre Form halten."
     - id: 4
-      ingredientIds: [yogurt, garlic_clove]
+      ingredientIds: [yogurt, garlic_clove, salt]
       timing: { handsOnMinutes: 3, isConcurrent: true }
-      en: "Whip the yogurt and garlic until runny and pour it over so it seeps between the layers."
-      tr: "Yoğurdu sarımsakla akışkan olana kadar çırpın, katların arasına işleyecek şekilde üzerine dökün."
-      de: "Joghurt und Knoblauch flüssig rühren und so darübergießen, dass er zwischen die Lagen sickert."
+      en: "Whip the yogurt, garlic and salt until runny and pour it over so it seeps between the layers."
+      tr: "Yoğurdu sarımsak ve tuzla akışkan olana kadar çırpın, katların arasına işleyecek şekilde üzerine dökün."
+      de: "Den Joghurt mit Knoblauch und Salz flüssig rühren und so darübergießen, dass er zwischen die Lagen sickert."
     - id: 5
       ingredientIds: [butter, hazelnut, aleppo_pepper]
       timing: { handsOnMinutes: 5 }

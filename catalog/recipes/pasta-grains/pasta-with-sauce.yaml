@@ -582,9 +582,9 @@
     - id: 3
       ingredientIds: [spaghetti, pasta_water]
       timing: { handsOnMinutes: 4, unattendedMinutes: 15 }
-      en: "Boil the spaghetti in salted water for 8 min, until quite firm. Blend a third of the zucchini with the pasta water to a thin cream."
-      tr: "Spagettiyi tuzlu suda, oldukça diri kalacak şekilde 8 dakika haşlayın. Kabağın üçte birini makarna suyuyla blenderda akışkan bir krema yapın."
-      de: "Spaghetti in Salzwasser 8 Minuten sehr bissfest kochen. Ein Drittel der Zucchini mit dem Nudelwasser zu einer dünnen Creme pürieren."
+      en: "Boil the spaghetti in salted water for 8 min, until quite firm. Using an immersion blender, purée a third of the zucchini with the pasta water to a thin cream."
+      tr: "Spagettiyi tuzlu suda, oldukça diri kalacak şekilde 8 dakika haşlayın. Kabağın üçte birini makarna suyuyla el blenderinden geçirip akışkan bir krema yapın."
+      de: "Spaghetti in Salzwasser 8 Minuten sehr bissfest kochen. Ein Drittel der Zucchini samt Nudelwasser mit dem Stabmixer zu einer dünnen Creme pürieren."
     - id: 4
       ingredientIds: [butter, garlic_clove]
       timing: { handsOnMinutes: 4 }

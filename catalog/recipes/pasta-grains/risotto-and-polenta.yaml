@@ -330,9 +330,9 @@
     - id: 1
       ingredientIds: [chicken_stock, frozen_pea.broth]
       timing: { handsOnMinutes: 4, unattendedMinutes: 10 }
-      en: "Boil the peas for the broth in the stock for 4 min, then blend to a smooth, pale green liquid and keep it hot."
-      tr: "Suyu için ayırdığınız bezelyeyi tavuk suyunda 4 dakika haşlayın. Blenderdan geçirip açık yeşil, pürüzsüz bir su elde edin ve sıcak tutun."
-      de: "Die Erbsen für den Sud 4 Minuten in der Brühe kochen, alles fein und hellgrün pürieren und heiß halten."
+      en: "Boil the peas for the broth in the stock for 4 min, then purée with an immersion blender to a smooth, pale green liquid and keep it hot."
+      tr: "Suyu için ayırdığınız bezelyeyi tavuk suyunda 4 dakika haşlayın. El blenderinden geçirip açık yeşil, pürüzsüz bir su elde edin ve sıcak tutun."
+      de: "Die Erbsen für den Sud 4 Minuten in der Brühe kochen, alles mit dem Stabmixer fein und hellgrün pürieren und heiß halten."
     - id: 2
       ingredientIds: [butter.rice, pancetta, scallion]
       timing: { handsOnMinutes: 8, isConcurrent: true }
