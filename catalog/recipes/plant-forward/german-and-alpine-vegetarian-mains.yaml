@@ -469,9 +469,9 @@
     - id: 4
       ingredientIds: [creme_fraiche, nutmeg]
       timing: { handsOnMinutes: 4 }
-      en: "Puree the scooped flesh with the crème fraîche, nutmeg and enough stock for a pouring sauce. Tip it into a 24 cm baking dish."
-      tr: "Çıkan içleri krem freş, muskat ve akıcı bir sos olacak kadar haşlama suyuyla püre yapın. 24 cm'lik fırın kabına dökün."
-      de: "Das Innere mit Crème fraîche, Muskat und so viel Brühe pürieren, dass eine Sauce entsteht. In eine Auflaufform (24 cm) gießen."
+      en: "Using an immersion blender, puree the scooped flesh with the crème fraîche, nutmeg and enough stock for a pouring sauce. Tip it into a 24 cm baking dish."
+      tr: "Çıkan içleri krem freş, muskat ve akıcı bir sos olacak kadar haşlama suyuyla el blenderinden geçirin. 24 cm'lik fırın kabına dökün."
+      de: "Das Innere samt Crème fraîche und Muskat mit dem Stabmixer pürieren und so viel Brühe zugießen, dass eine Sauce entsteht. In eine Auflaufform (24 cm) gießen."
     - id: 5
       ingredientIds: [mountain_cheese]
       timing: { handsOnMinutes: 6 }

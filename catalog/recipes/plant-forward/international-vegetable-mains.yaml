@@ -339,9 +339,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 4 }
-      en: "Blend the powder with the strained tea until like heavy cream. Keep it warm in a wide pan but never let it boil, or it curdles."
-      tr: "Tozu süzdüğünüz çayla krema kıvamına gelene kadar çekin. Geniş bir tavada ılık tutun; sakın kaynatmayın, kesilir."
-      de: "Das Pulver mit dem abgeseihten Sud sahnig mixen. In einer weiten Pfanne warm halten, aber nie kochen, sonst gerinnt die Sauce."
+      en: "Using an immersion blender, work the powder into the strained tea until like heavy cream. Keep it warm in a wide pan but never let it boil, or it curdles."
+      tr: "Tozu süzdüğünüz çayla krema kıvamına gelene kadar el blenderinden geçirin. Geniş bir tavada ılık tutun; sakın kaynatmayın, kesilir."
+      de: "Das Pulver im abgeseihten Sud mit dem Stabmixer sahnig pürieren. In einer weiten Pfanne warm halten, aber nie kochen, sonst gerinnt die Sauce."
     - id: 5
       ingredientIds: [corn_tortilla, egg.main]
       timing: { handsOnMinutes: 14 }

@@ -118,9 +118,9 @@
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 8 }
-      en: "Blend very thoroughly and rub through a fine sieve. The straining is what makes the sauce satiny."
-      tr: "Blenderle iyice çekip ince süzgeçten geçirin. Sosu ipeksi yapan bu süzmedir."
-      de: "Sehr gründlich pürieren und durch ein feines Sieb streichen. Erst das Passieren macht die Sauce seidig."
+      en: "Puree very thoroughly with an immersion blender and rub through a fine sieve. The straining is what makes the sauce satiny."
+      tr: "El blenderiyle iyice çekip ince süzgeçten geçirin. Sosu ipeksi yapan bu süzmedir."
+      de: "Mit dem Stabmixer sehr gründlich pürieren und durch ein feines Sieb streichen. Erst das Passieren macht die Sauce seidig."
     - id: 3
       ingredientIds: [butter, kashmiri_chili_powder, salt, sugar]
       timing: { handsOnMinutes: 3, unattendedMinutes: 10 }
@@ -348,9 +348,9 @@
     - id: 3
       ingredientIds: [heavy_cream, garam_masala, ground_cardamom, salt.sauce]
       timing: { handsOnMinutes: 5, unattendedMinutes: 5 }
-      en: "Puree until no grit remains. Add the cream, garam masala, cardamom and salt and heat on low for 5 min, until it coats a spoon."
-      tr: "Pütürü kalmayana kadar çekin. Kremayı, garam masalayı, kakuleyi ve tuzu ekleyip kısık ateşte kıvam alana kadar 5 dakika ısıtın."
-      de: "Ganz fein pürieren. Sahne, Garam Masala, Kardamom und Salz zugeben und bei schwacher Hitze 5 Minuten sämig werden lassen."
+      en: "Puree with an immersion blender until no grit remains. Add the cream, garam masala, cardamom and salt and heat on low for 5 min, until it coats a spoon."
+      tr: "Pütürü kalmayana kadar el blenderiyle çekin. Kremayı, garam masalayı, kakuleyi ve tuzu ekleyip kısık ateşte kıvam alana kadar 5 dakika ısıtın."
+      de: "Mit dem Stabmixer ganz fein pürieren. Sahne, Garam Masala, Kardamom und Salz zugeben und bei schwacher Hitze 5 Minuten sämig werden lassen."
     - id: 4
       ingredientIds: [paneer, cornstarch, salt.dumplings]
       timing: { handsOnMinutes: 6 }

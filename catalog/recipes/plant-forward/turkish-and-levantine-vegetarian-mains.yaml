@@ -1375,11 +1375,12 @@
     - { amount: 90, unit: g, foodId: tahini, group: sauce }
     - { amount: 2, unit: tbsp, foodId: lemon_juice, group: sauce }
     - { amount: 70, unit: ml, foodId: water, group: sauce }
+    - { amount: 0.25, unit: tsp, foodId: salt, group: sauce }
     - { amount: 4, unit: piece, foodId: pita, preparationIds: [warmed], group: to_serve }
     - { amount: 3, unit: tbsp, foodId: amba, group: to_serve }
   steps:
     - id: 1
-      ingredientIds: [eggplant, salt]
+      ingredientIds: [eggplant, salt.filling]
       timing: { handsOnMinutes: 5, unattendedMinutes: 25 }
       en: "Cut the eggplants into 1 cm rounds, salt both sides and leave on a towel for 25 min, until beaded with moisture."
       tr: "Patlıcanları 1 cm'lik halkalar hâlinde kesin, iki yüzünü tuzlayın ve bez üzerinde terleyene kadar 25 dakika bekletin."
@@ -1391,11 +1392,11 @@
       tr: "Bu arada yumurtaları 10 dakika katı haşlayın. Ilıkken soyup dilimleyin."
       de: "Inzwischen die Eier 10 Minuten hart kochen. Noch lauwarm pellen und in Scheiben schneiden."
     - id: 3
-      ingredientIds: [tomato, small_cucumber, pickle, parsley, tahini, lemon_juice, water]
+      ingredientIds: [tomato, small_cucumber, pickle, parsley, tahini, lemon_juice, water, salt.sauce]
       timing: { handsOnMinutes: 10, isConcurrent: true }
-      en: "Toss the tomatoes, cucumbers, pickle and parsley in one bowl. In another, beat the tahini with the lemon juice and water until creamy."
-      tr: "Bir kâsede domatesi, salatalığı, turşuyu ve maydanozu karıştırın. Başka bir kâsede tahini limon suyu ve suyla krema gibi çırpın."
-      de: "Tomaten, Gurken, Gewürzgurke und Petersilie mischen. In einer zweiten Schüssel Tahin mit Zitronensaft und Wasser cremig rühren."
+      en: "Toss the tomatoes, cucumbers, pickle and parsley in one bowl. In another, beat the tahini with the lemon juice, water and salt until creamy."
+      tr: "Bir kâsede domatesi, salatalığı, turşuyu ve maydanozu karıştırın. Başka bir kâsede tahini limon suyu, su ve tuzla krema gibi çırpın."
+      de: "Tomaten, Gurken, Gewürzgurke und Petersilie mischen. In einer zweiten Schüssel Tahin mit Zitronensaft, Wasser und Salz cremig rühren."
     - id: 4
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 15 }
