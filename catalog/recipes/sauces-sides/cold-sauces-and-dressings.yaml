@@ -991,9 +991,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 60, isExtensible: true }
-      en: "Close, shake and let stand for 1 hour, until the garlic has mellowed. Refrigerate any that is left."
-      tr: "Kapatıp çalkalayın, sarımsağın keskinliği azalana kadar 1 saat bekletin. Artanı buzdolabına kaldırın."
-      de: "Verschließen, schütteln und 1 Stunde ziehen lassen, bis der Knoblauch milder ist. Reste im Kühlschrank aufbewahren."
+      en: "Close, shake and let stand for 1 hour, until the garlic has mellowed. Refrigerate any that is left and use it within four days."
+      tr: "Kapatıp çalkalayın, sarımsağın keskinliği azalana kadar 1 saat bekletin. Artanı buzdolabına kaldırın ve dört gün içinde tüketin."
+      de: "Verschließen, schütteln und 1 Stunde ziehen lassen, bis der Knoblauch milder ist. Reste im Kühlschrank aufbewahren und innerhalb von vier Tagen verbrauchen."
 
 - id: ranch-dressing
   title: { en: "Ranch Dressing", tr: "Ranch Sos", de: "Ranch-Dressing" }

@@ -942,9 +942,9 @@
     - id: 2
       ingredientIds: [smoked_paprika, hot_paprika, flour, chicken_stock, sherry_vinegar]
       timing: { handsOnMinutes: 5, unattendedMinutes: 8 }
-      en: "Off the heat, stir in both paprikas and the flour. Add the stock, simmer for 8 min, until it coats a spoon, and blend with the vinegar."
-      tr: "Ocaktan alıp iki toz biberi ve unu ekleyip karıştırın. Tavuk suyunu ekleyin, kaşığı kaplayana kadar 8 dakika pişirin ve sirkeyle blenderdan geçirin."
-      de: "Neben dem Herd beide Paprikapulver und das Mehl einrühren. Brühe zugeben, 8 Minuten sämig köcheln und mit dem Essig pürieren."
+      en: "Off the heat, stir in both paprikas and the flour. Add the stock, simmer for 8 min, until it coats a spoon, add the vinegar and puree with an immersion blender."
+      tr: "Ocaktan alıp iki toz biberi ve unu ekleyip karıştırın. Tavuk suyunu ekleyin, kaşığı kaplayana kadar 8 dakika pişirin ve sirkeyle el blenderinden geçirin."
+      de: "Neben dem Herd beide Paprikapulver und das Mehl einrühren. Brühe zugeben, 8 Minuten sämig köcheln und samt Essig mit dem Stabmixer pürieren."
     - id: 3
       ingredientIds: [potato]
       timing: { handsOnMinutes: 8, isConcurrent: true }

@@ -230,9 +230,9 @@
     - id: 5
       ingredientIds: [apple_cider_vinegar, brown_sugar, salt]
       timing: { handsOnMinutes: 3 }
-      en: "Pulse with the vinegar, sugar and salt to a gravelly texture. Store in the fridge and stir up from the bottom to serve."
-      tr: "Sirke, şeker ve tuzla birlikte iri taneli kalacak şekilde çekin. Buzdolabında saklayın, kullanırken dipten karıştırın."
-      de: "Mit Essig, Zucker und Salz in kurzen Stößen körnig mixen. Im Kühlschrank aufbewahren und vor dem Servieren vom Boden her aufrühren."
+      en: "Pulse with the vinegar, sugar and salt to a gravelly texture. Refrigerate for up to a week or freeze, and stir up from the bottom to serve."
+      tr: "Sirke, şeker ve tuzla birlikte iri taneli kalacak şekilde çekin. Buzdolabında en fazla bir hafta saklayın ya da dondurun; kullanırken dipten karıştırın."
+      de: "Mit Essig, Zucker und Salz in kurzen Stößen körnig mixen. Höchstens eine Woche im Kühlschrank aufbewahren oder einfrieren; vor dem Servieren vom Boden her aufrühren."
 
 - id: mango-chutney
   title: { en: "Mango Chutney", tr: "Mango Chutney", de: "Mango-Chutney" }
@@ -694,9 +694,9 @@
     - id: 5
       ingredientIds: [peanut]
       timing: { handsOnMinutes: 3, unattendedMinutes: 40 }
-      en: "Cool for 40 min before adding the shallots, garlic and peanuts, so they stay crisp. Keep in a jar in the fridge."
-      tr: "Yağı 40 dakika soğutun; çıtır kalmaları için şalotu, sarımsağı ve yer fıstığını sonra ekleyin. Kavanozda, buzdolabında saklayın."
-      de: "40 Minuten abkühlen lassen und erst dann Schalotten, Knoblauch und Erdnüsse zugeben, damit sie knusprig bleiben. Im Glas gekühlt aufbewahren."
+      en: "Cool for 40 min before adding the shallots, garlic and peanuts, so they stay crisp. Keep in a jar in the fridge for up to a week, or freeze."
+      tr: "Yağı 40 dakika soğutun; çıtır kalmaları için şalotu, sarımsağı ve yer fıstığını sonra ekleyin. Kavanozda, buzdolabında en fazla bir hafta saklayın ya da dondurun."
+      de: "40 Minuten abkühlen lassen und erst dann Schalotten, Knoblauch und Erdnüsse zugeben, damit sie knusprig bleiben. Im Glas gekühlt höchstens eine Woche aufbewahren oder einfrieren."
 
 - id: ginger-scallion-sauce
   title: { en: "Ginger Scallion Sauce", tr: "Zencefilli Taze Soğan Sosu", de: "Ingwer-Frühlingszwiebel-Sauce" }

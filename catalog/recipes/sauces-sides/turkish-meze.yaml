@@ -371,9 +371,9 @@
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 4 }
-      en: "Puree while hot. It should pour like thick cake batter; if it is thinner, stir it over the heat a little longer."
-      tr: "Sıcakken blenderdan geçirin. Koyu kek hamuru gibi akmalı; daha suluysa ateşte karıştırarak biraz daha çektirin."
-      de: "Heiß pürieren. Die Masse soll wie dicker Rührteig fließen; ist sie dünner, noch etwas unter Rühren einkochen."
+      en: "Puree while hot with an immersion blender. It should pour like thick cake batter; if it is thinner, stir it over the heat a little longer."
+      tr: "Sıcakken el blenderinden geçirin. Koyu kek hamuru gibi akmalı; daha suluysa ateşte karıştırarak biraz daha çektirin."
+      de: "Heiß mit dem Stabmixer pürieren. Die Masse soll wie dicker Rührteig fließen; ist sie dünner, noch etwas unter Rühren einkochen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 390, isExtensible: true }

@@ -370,9 +370,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 5 }
-      en: "Blend until silky and rub through a sieve back into the pan."
-      tr: "Blenderda ipeksi bir kıvam alana kadar çekin, süzgeçten geçirerek tencereye geri alın."
-      de: "Seidig fein pürieren und durch ein Sieb zurück in den Topf streichen."
+      en: "Puree with an immersion blender until silky and rub through a sieve back into the pan."
+      tr: "El blenderiyle ipeksi bir kıvam alana kadar çekin, süzgeçten geçirerek tencereye geri alın."
+      de: "Mit dem Stabmixer seidig fein pürieren und durch ein Sieb zurück in den Topf streichen."
     - id: 5
       ingredientIds: [heavy_cream, white_pepper]
       timing: { handsOnMinutes: 2 }
@@ -759,9 +759,9 @@
     - id: 4
       ingredientIds: [lemon_juice, salt, nutmeg]
       timing: { handsOnMinutes: 3 }
-      en: "Off the heat, blend in half the leaves and stir in the rest. Add the lemon juice, salt and nutmeg and serve while bright green."
-      tr: "Ocaktan alın; yaprakların yarısını ekleyip blenderdan geçirin, kalanını kaşıkla katın. Limon suyu, tuz ve muskatı ekleyip rengi canlıyken servis edin."
-      de: "Neben dem Herd die Hälfte der Blätter untermixen, den Rest einrühren. Mit Zitronensaft, Salz und Muskat würzen und servieren, solange die Soße leuchtend grün ist."
+      en: "Off the heat, work in half the leaves with an immersion blender and stir in the rest. Add the lemon juice, salt and nutmeg and serve while bright green."
+      tr: "Ocaktan alın; yaprakların yarısını ekleyip el blenderinden geçirin, kalanını kaşıkla katın. Limon suyu, tuz ve muskatı ekleyip rengi canlıyken servis edin."
+      de: "Neben dem Herd die Hälfte der Blätter mit dem Stabmixer einarbeiten, den Rest einrühren. Mit Zitronensaft, Salz und Muskat würzen und servieren, solange die Soße leuchtend grün ist."
 
 - id: onion-gravy
   title: { en: "Onion Gravy", tr: "İngiliz Usulü Soğan Sosu", de: "Englische Zwiebelsauce" }
