@@ -6,7 +6,7 @@ import { TIME_UNIT } from '../metadata/metadataPatterns'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
 // Splitting classifies each item, so this limit bounds the parse time.
-const MAX_TOTAL_LENGTH = 3000
+const MAX_TOTAL_LENGTH = 2500
 const MAX_ITEM_WORDS = 8
 // "flour, salt", "Method: Whisk", "2 eggs 1 cup flour 1 cup milk"
 const LIST_HINT = /[,;:] | [\d¼-¾].{1,80} [\d¼-¾]/

@@ -6,6 +6,8 @@ import { parseIngredientLine } from '../parseIngredientLine'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_JOINED_LINES = 4
+// Bounds the parse time.
+const MAX_TESTED_LINES = 300
 // ", cubed", "(optional)", "or frozen)"
 const REMARK = /^,|^\(.*\)$|^[^(]*\)/
 
@@ -19,10 +21,11 @@ function continuesIngredient(previousLine, { kind, marker, text, words }) {
 // Returns [{ line, role }], with one line for each ingredient.
 function joinContinuations(rolesByLine) {
   const entries = []
+  let testedCount = 0
   for (const [line, role] of rolesByLine) {
     const { lines, role: previousRole } = entries.at(-1) ?? {}
     const canContinue = role === 'ingredient' && previousRole === role && lines.length < MAX_JOINED_LINES
-    if (canContinue && continuesIngredient(lines.at(-1), line)) lines.push(line)
+    if (canContinue && testedCount++ < MAX_TESTED_LINES && continuesIngredient(lines.at(-1), line)) lines.push(line)
     else entries.push({ lines: [line], role })
   }
   return entries.map(({ lines, role }) => ({ line: joinLines(lines), role }))
