@@ -42,6 +42,20 @@ async function listOverflowingSteps({ stepCount, buttonLabel }) {
   return stepTexts
 }
 
+test('a step whose amounts do not fit shows that there is more', async ({ app, page }) => {
+  const recipe = recipes.find(({ ingredients }) => ingredients.length >= 12)
+  const steps = [{ ...recipe.steps[0], ingredientIds: recipe.ingredients.map(({ id }) => id) }]
+  const body = formatCatalogSeed({ collections, recipes: [{ ...recipe, steps }] })
+  await page.route(/catalog\.seed/, route => route.fulfill({ body }))
+  await page.setViewportSize({ width: 375, height: 667 })
+  await app.launchApp()
+  await app.showRecipe(recipe)
+
+  await app.startCooking(0)
+
+  await expect(page.getByTestId('overflow-hint').last()).toBeInViewport()
+})
+
 for (const locale of LOCALES) {
   test.describe(locale, () => {
     test.use({ locale })
