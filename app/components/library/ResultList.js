@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { reaction } from 'mobx'
 import { observer } from 'mobx-react-lite'
-import { useCallback, useEffect, useMemo, useRef } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -13,6 +13,10 @@ import { HiddenRecipesButton, NoResults, ResultHeader } from './ResultStatus'
 
 // FlashList would otherwise scroll to keep a previously visible row in view when the ranking changes.
 const CONTENT_POSITION_OPTIONS = { disabled: true }
+
+// Every drawn row renders at each keystroke, so a list that rests at its start draws only one beyond the window.
+const RESTING_DRAW_DISTANCE = 40
+const SCROLLED_DRAW_DISTANCE = 250
 
 const isHeading = item => 'usedCount' in item
 const getItemType = item => (isHeading(item) ? 'heading' : 'recipe')
@@ -31,6 +35,8 @@ function PartialMatchHeading({ usedCount, foodCount }) {
 function ResultList({ list, selectedId, onOpenRecipe }) {
   const { library } = useAppStores()
   const listRef = useRef(null)
+  const [isScrolled, setScrolled] = useState(false)
+  const handleScroll = useCallback(event => setScrolled(event.nativeEvent.contentOffset.y > 0), [])
 
   useEffect(() => {
     const scrollToStart = () => listRef.current.scrollToOffset({ offset: 0, animated: false })
@@ -70,6 +76,8 @@ function ResultList({ list, selectedId, onOpenRecipe }) {
       getItemType={getItemType}
       renderItem={renderItem}
       {...statusProps}
+      drawDistance={isScrolled ? SCROLLED_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
+      onScroll={handleScroll}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'

@@ -35,13 +35,24 @@ const ResultCount = observer(function ResultCount({ list }) {
   )
 })
 
-export const ResultHeader = observer(function ResultHeader({ list }) {
-  const { t, i18n } = useTranslation()
-  const { collection } = list
+export const CorrectionNotice = observer(function CorrectionNotice({ list, style }) {
+  const { t } = useTranslation()
   const corrections = useComputed(() => list.results.corrections)
+  if (corrections.length === 0) return null
+
+  const joinWords = key => corrections.map(correction => correction[key]).join(', ')
+  return (
+    <AppText accessibilityLiveRegion='polite' style={style}>
+      {t('search.corrected', { typed: joinWords('typed'), corrected: joinWords('corrected') })}
+    </AppText>
+  )
+})
+
+export const ResultHeader = observer(function ResultHeader({ list }) {
+  const { i18n } = useTranslation()
+  const { collection } = list
   const hasCount = useComputed(() => list.results.recipeCount + list.results.hiddenCount > 0)
   const hasRows = useComputed(() => list.results.recipeCount > 0)
-  const joinWords = key => corrections.map(correction => correction[key]).join(', ')
 
   return (
     <View>
@@ -54,11 +65,7 @@ export const ResultHeader = observer(function ResultHeader({ list }) {
           </AppText>
         </Material>
       )}
-      {corrections.length > 0 && (
-        <AppText accessibilityLiveRegion='polite' style={styles.correction}>
-          {t('search.corrected', { typed: joinWords('typed'), corrected: joinWords('corrected') })}
-        </AppText>
-      )}
+      <CorrectionNotice list={list} style={styles.correction} />
       {hasCount && (
         <View style={styles.countRow}>
           <ResultCount list={list} />

@@ -2,11 +2,11 @@ import debounce from 'lodash.debounce'
 import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { MAX_QUERY_LENGTH } from '../../domain/search/searchRecipes'
 import IconButton from '../core/IconButton'
 import InlineField from '../core/InlineField'
 
 const SEARCH_DEBOUNCE_MS = 150
-const MAX_QUERY_LENGTH = 200
 
 /** `onChange` receives `{ query }` and must keep its identity between renders. */
 export default function SearchField({ autoFocus, onChange }) {
@@ -43,4 +43,3 @@ export default function SearchField({ autoFocus, onChange }) {
     </InlineField>
   )
 }
-

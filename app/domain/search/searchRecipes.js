@@ -6,12 +6,14 @@ import { splitTokens } from './searchWords'
 import { splitTerms } from './splitTerms'
 
 // These bound the work for a pasted paragraph.
+export const MAX_QUERY_LENGTH = 200
 const MAX_TOKEN_COUNT = 24
 const MAX_CORRECTION_COUNT = 2
 
 // Shorter words are one typo away from too many others.
 const MIN_UNKNOWN_WORD_LENGTH = 4
 
+const splitQuery = query => splitTokens(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_TOKEN_COUNT)
 const getBestScore = ranking => ranking.groups[0]?.score ?? -Infinity
 
 /** Returns a function from tokens to evaluated terms. The corrections of a query share most of their terms. */
@@ -59,7 +61,7 @@ export function searchRecipes(searchIndex, query) {
   const getSummary = index => searchIndex.summaries[index]
   if (query.trim() === '') return createUnrankedResult(searchIndex.defaultOrder.map(getSummary))
 
-  const tokens = splitTokens(query).slice(0, MAX_TOKEN_COUNT)
+  const tokens = splitQuery(query)
   const evaluateTokens = createTermEvaluator(searchIndex)
   const terms = evaluateTokens(tokens)
   if (terms.length === 0) return createUnrankedResult([])
@@ -87,10 +89,10 @@ export function searchRecipes(searchIndex, query) {
 
 /** Returns the foods of the dictionary that match `query`: whole words first, then the most used, and products last. */
 export function searchFoods(searchIndex, query) {
-  const words = splitTokens(query).flatMap(token => token.word || [])
+  const words = splitQuery(query).flatMap(token => token.word || [])
   if (words.length === 0) return []
 
-  const matches = [...getLevelsByEntry(matchPhrase(searchIndex, words.slice(0, MAX_TOKEN_COUNT)))]
+  const matches = [...getLevelsByEntry(matchPhrase(searchIndex, words))]
     .filter(([entry]) => entry.food)
     .map(([{ food, field, recipeIndexes }, level]) => ({
       food,

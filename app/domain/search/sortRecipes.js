@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../recipe/enums'
 import { foldText } from '../text/foldText'
 import { appendToKey } from './WordIndex'
 
@@ -29,10 +30,14 @@ export function sortRecipes(summaries, sortOrder, context) {
   return getKey ? sortByKey(summaries, summary => getKey(summary, context)) : summaries
 }
 
-// From 0 to 7: everyday dishes of the language, the user's recipes, everyday dishes of other languages, the rest.
-function getFamiliarity({ everydayIn, source }, language) {
-  if (everydayIn.includes(language)) return 4 + everydayIn.length
-  return source === 'builtin' ? everydayIn.length : 3
+// Above the everyday dishes of other languages, and below those of the current one.
+const USER_RECIPE_FAMILIARITY = LANGUAGES.length
+
+function getFamiliarity({ everydayIn, source, kinds }, language) {
+  if (source !== 'builtin') return USER_RECIPE_FAMILIARITY
+  if (!everydayIn.includes(language)) return everydayIn.length
+  // Everybody knows béchamel, but a list should open with dishes.
+  return USER_RECIPE_FAMILIARITY + (kinds[0] === 'condiment' ? 1 : everydayIn.length)
 }
 
 const MAX_TITLE_LENGTH = 100
