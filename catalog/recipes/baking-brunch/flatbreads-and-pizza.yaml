@@ -642,7 +642,7 @@
     - { amount: 1, unit: tsp, foodId: dried_oregano }
     - { amount: 0.25, unit: tsp, foodId: chili_flake }
     - { amount: 220, unit: g, foodId: shredded_mozzarella }
-    - { amount: 90, unit: g, foodId: salami, preparationIds: [thinly_sliced] }
+    - { amount: 90, unit: g, foodId: pepperoni, preparationIds: [thinly_sliced] }
   steps:
     - id: 1
       ingredientIds: [bread_flour, water, instant_yeast, salt]
@@ -663,15 +663,15 @@
       tr: "Fırını 250 °C'ye ısıtın. Domates püresini küçük bir tencerede sarımsak, kekik ve acı biberle, kısık ateşte koyulaşana kadar 10 dakika kaynatın."
       de: "Den Ofen auf 250 °C vorheizen. Die Tomaten in einem kleinen Topf mit Knoblauch, Oregano und Chili bei schwacher Hitze 10 Minuten dick einkochen."
     - id: 4
-      ingredientIds: [shredded_mozzarella, salami]
+      ingredientIds: [shredded_mozzarella, pepperoni]
       timing: { handsOnMinutes: 5 }
-      en: "Pop any big bubbles and spread on the sauce. Take the cheese right up to the iron for a lacy edge, then cover with spicy pepperoni salami."
+      en: "Pop any big bubbles and spread on the sauce. Take the cheese right up to the iron for a lacy edge, then cover with the pepperoni."
       tr: "İri kabarcıkları söndürüp sosu sürün. Kenarları çıtır olsun diye peyniri tavaya değecek şekilde serpin, acılı domuz salamını dizin."
-      de: "Große Blasen aufstechen und die Sauce verstreichen. Für einen Knusperrand den Käse bis ans Eisen streuen, dann mit scharfer Salami belegen."
+      de: "Große Blasen aufstechen und die Sauce verstreichen. Für einen Knusperrand den Käse bis ans Eisen streuen, dann mit der Salami belegen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 16, ovenCelsius: 250 }
-      en: "Bake on the bottom rack for 16 min, until the salami curls and the base is fried golden. Loosen the edge and slide onto a board."
+      en: "Bake on the bottom rack for 16 min, until the pepperoni curls and the base is fried golden. Loosen the edge and slide onto a board."
       tr: "En alt rafta, domuz salamı dilimleri kıvrılıp taban kızarana kadar 16 dakika pişirin. Kenarlarını ayırıp tahtaya kaydırın."
       de: "Auf unterster Schiene 16 Minuten backen, bis sich die Salami wölbt und der Boden goldbraun ist. Den Rand lösen und die Pizza auf ein Brett schieben."
 

@@ -405,9 +405,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 60, ovenCelsius: 200 }
-      en: "Put the pan in, turn down to 200 °C and bake for 50 min. Unmold and bake 10 min more to crisp the sides."
-      tr: "Kalıbı fırına verin, ısıyı 200 °C'ye düşürüp 50 dakika pişirin. Yanları da kızarsın diye kalıptan çıkarıp 10 dakika daha fırınlayın."
-      de: "Einschieben, auf 200 °C zurückschalten und 50 Minuten backen. Ohne Form 10 Minuten nachbacken, damit auch die Seiten knusprig werden."
+      en: "Put the pan in, turn down to 200 °C and bake for 50 min. Unmold and bake 10 min more, until the sides are crisp and the base sounds hollow when tapped."
+      tr: "Kalıbı fırına verin, ısıyı 200 °C'ye düşürüp 50 dakika pişirin. Kalıptan çıkarın; yanları kızarıp altına vurunca tok bir ses gelene kadar 10 dakika daha fırınlayın."
+      de: "Einschieben, auf 200 °C zurückschalten und 50 Minuten backen. Ohne Form 10 Minuten nachbacken, bis die Seiten knusprig sind und die Unterseite beim Klopfen hohl klingt."
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 120, isExtensible: true }
@@ -537,9 +537,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 50, ovenCelsius: 200 }
-      en: "Cut a diamond pattern in the top. Bake for 50 min, dropping to 200 °C and removing the pan once the crust colors."
-      tr: "Üstünü baklava dilimi şeklinde çizin. 50 dakika pişirin; kabuk renk alınca su kabını çıkarıp ısıyı 200 °C'ye düşürün."
-      de: "Rautenförmig einschneiden und 50 Minuten backen; sobald die Kruste bräunt, die Schale entfernen und auf 200 °C schalten."
+      en: "Cut a diamond pattern in the top and bake for 10 min. Take out the water pan and bake at 200 °C for 40 min more, until the base sounds hollow when tapped."
+      tr: "Üstünü baklava dilimi şeklinde çizip 10 dakika pişirin. Su kabını çıkarın; 200 °C'de, altına vurunca tok bir ses gelene kadar 40 dakika daha pişirin."
+      de: "Rautenförmig einschneiden und 10 Minuten anbacken. Die Schale entfernen und bei 200 °C weitere 40 Minuten backen, bis die Unterseite beim Klopfen hohl klingt."
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 0, unattendedMinutes: 75, isExtensible: true }
@@ -613,7 +613,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 40, ovenCelsius: 180 }
       en: "Brush with cream, slit lengthwise and bake for 40 min, until richly browned; tent with foil if it darkens early."
       tr: "Krema sürüp boydan çizin, iyice kızarana kadar 40 dakika pişirin; erken koyulaşırsa folyo örtün."
-      de: "Mit Sahne bestreichen, längs einschneiden und 40 Minuten satt braun backen; notfalls mit Folie abdecken."
+      de: "Mit Sahne bestreichen, längs einschneiden und 40 Minuten satt braun backen; notfalls mit Alufolie abdecken."
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 60, isExtensible: true }

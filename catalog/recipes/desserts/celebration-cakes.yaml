@@ -767,7 +767,7 @@
   title: { en: "Tarta de Santiago", tr: "Santiago Badem Keki", de: "Tarta de Santiago (Mandelkuchen)" }
   description:
     en: "Galicia's flourless almond cake is low, moist and fragrant with lemon and cinnamon under a stenciled cross."
-    tr: "Galiçya'nın unsuz keki alçak ve nemlidir; limon ve tarçın kokar, üstü şablonla elenen pudra şekeriyle süslenir."
+    tr: "Galiçya'nın unsuz badem keki ince ve nemlidir; limon ve tarçın kokar, üstü şablonla elenen pudra şekeriyle süslenir."
     de: "Flach, saftig und ohne Mehl: Der galicische Kuchen duftet nach Zitrone und Zimt und trägt ein Kreuz im Puderzucker."
   aliases: { en: ["Spanish almond cake", "Santiago cake", "flourless almond cake"], tr: ["unsuz bademli kek", "İspanyol badem keki"], de: ["spanischer Mandelkuchen", "Mandelkuchen ohne Mehl", "Jakobstorte"] }
   cuisine: es
@@ -802,14 +802,14 @@
     - id: 1
       ingredientIds: [butter, ground_almond]
       timing: { handsOnMinutes: 10, unattendedMinutes: 5 }
-      en: "Heat the oven to 175 °C; butter and base-line a 26 cm springform. Stir the almonds in a dry skillet over low heat for 5 min, until fragrant, and cool."
+      en: "Heat the oven to 175 °C; butter a 26 cm springform and line its base. Stir the almonds in a dry skillet over low heat for 5 min, until fragrant, and cool."
       tr: "Fırını 175 °C'ye ısıtın; 26 cm'lik kelepçeli kalıbı yağlayıp tabanına kâğıt serin. Bademi yağsız tavada kısık ateşte kokusu çıkana kadar 5 dakika çevirip soğutun."
       de: "Ofen auf 175 °C vorheizen, eine Springform (26 cm) buttern und den Boden mit Backpapier belegen. Mandeln ohne Fett bei schwacher Hitze 5 Minuten rösten, bis sie duften; abkühlen lassen."
     - id: 2
       ingredientIds: [sugar, lemon_zest, ground_cinnamon, salt, egg]
       timing: { handsOnMinutes: 6 }
       en: "Rub the sugar with the zest, cinnamon and salt. Stir in the eggs without whipping, then the almonds; this cake should be low and moist."
-      tr: "Şekeri limon kabuğu, tarçın ve tuzla ovun. Yumurtaları köpürtmeden yedirin, ardından bademi katın; bu kek alçak ve nemli olmalı."
+      tr: "Şekeri limon kabuğu, tarçın ve tuzla ovun. Yumurtaları köpürtmeden yedirin, ardından bademi katın; bu kek ince ve nemli olmalı."
       de: "Zucker mit Zitronenschale, Zimt und Salz verreiben. Eier einrühren, ohne sie aufzuschlagen, dann die Mandeln; der Kuchen soll flach und saftig werden."
     - id: 3
       ingredientIds: []

@@ -474,7 +474,7 @@
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 20, ovenCelsius: 180 }
-      en: "Bake in a base-lined 26 cm springform for 20 min, until light gold."
+      en: "Line the base of a 26 cm springform and bake the batter in it for 20 min, until light gold."
       tr: "Tabanı kâğıtlı 26 cm'lik kelepçeli kalıpta hafif kızarana kadar 20 dakika pişirin."
       de: "In einer mit Backpapier belegten Springform (26 cm) 20 Minuten hellgolden backen."
     - id: 7

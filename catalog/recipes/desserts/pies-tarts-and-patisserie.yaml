@@ -638,9 +638,9 @@
     - id: 1
       ingredientIds: [milk, vanilla_bean, egg_yolk, sugar, cornstarch]
       timing: { handsOnMinutes: 13 }
-      en: "Simmer the milk with the vanilla and strain it into the yolks, sugar and cornstarch, whisking. Cook over medium heat for 3 min, until stiff and bubbling."
-      tr: "Sütü vanilyayla kaynatın; sarılar, şeker ve nişastanın üzerine çırparak süzün. Orta ateşte katılaşıp fokurdayana kadar 3 dakika pişirin."
-      de: "Milch mit Vanille aufkochen und unter Rühren zu Eigelben, Zucker und Stärke seihen. Bei mittlerer Hitze 3 Minuten kochen, bis die Creme steif ist und blubbert."
+      en: "Simmer the milk with the vanilla and strain it into the yolks, sugar and cornstarch, whisking. Whisk in the pan over medium heat for 3 min, until stiff and bubbling."
+      tr: "Sütü vanilyayla kaynatın; sarılar, şeker ve nişastanın üzerine çırparak süzün. Tencereye geri alın; orta ateşte durmadan çırparak, katılaşıp fokurdayana kadar 3 dakika pişirin."
+      de: "Milch mit Vanille aufkochen und unter Rühren zu Eigelben, Zucker und Stärke seihen. Zurück im Topf bei mittlerer Hitze unter ständigem Schlagen 3 Minuten kochen, bis die Creme steif ist und blubbert."
     - id: 2
       ingredientIds: [butter]
       timing: { handsOnMinutes: 3, unattendedMinutes: 120, isExtensible: true }

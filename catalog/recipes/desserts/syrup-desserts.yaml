@@ -494,7 +494,7 @@
     de: "Ein getrockneter Brotboden köchelt in Karamellsirup, bis er rotbraun und löffelweich ist; obenauf kommt kühler Schichtrahm."
   aliases: { en: ["Turkish bread pudding", "ekmek kadayif"], tr: ["ekmek kadayıfı", "Afyon ekmek kadayıfı", "şerbetli tatlı"], de: ["türkisches Brotdessert", "Ekmek Kadayif"] }
   cuisine: tr
-  kinds: [dessert, pudding]
+  kinds: [dessert]
   baseYield: 10
   yieldUnit: slice
   totalMinutes: 205

@@ -178,9 +178,9 @@
     - id: 3
       ingredientIds: [milk, rice_flour, wheat_starch, water]
       timing: { handsOnMinutes: 15 }
-      en: "Bring the milk to a simmer over medium heat. Mix the rice flour and starch with the water, whisk in and cook for 6 min, until thick."
-      tr: "Sütü orta ateşte kaynama noktasına getirin. Pirinç ununu ve nişastayı suyla ezip çırparak ekleyin, koyulaşana kadar 6 dakika pişirin."
-      de: "Milch bei mittlerer Hitze zum Sieden bringen. Reismehl und Stärke mit dem Wasser anrühren, einrühren und 6 Minuten dick kochen."
+      en: "Bring the milk to a simmer over medium heat. Mix the rice flour and starch with the water, whisk in and cook for 6 min, stirring constantly, until thick."
+      tr: "Sütü orta ateşte kaynama noktasına getirin. Pirinç ununu ve nişastayı suyla ezip çırparak ekleyin, sürekli karıştırarak koyulaşana kadar 6 dakika pişirin."
+      de: "Milch bei mittlerer Hitze zum Sieden bringen. Reismehl und Stärke mit dem Wasser anrühren, zugießen und unter ständigem Rühren 6 Minuten dick kochen."
     - id: 4
       ingredientIds: [sugar]
       timing: { handsOnMinutes: 20 }

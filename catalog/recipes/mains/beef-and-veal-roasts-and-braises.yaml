@@ -1062,7 +1062,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 180 }
       en: "Wrap tightly in butcher paper or foil. Cook at 135 °C for about 3 hours, until the core is 94 °C and a probe sinks in as into butter."
       tr: "Kasap kâğıdına ya da folyoya sıkıca sarın. 135 °C'de yaklaşık 3 saat, içi 94 °C olup termometre hiç zorlanmadan girene kadar pişirin."
-      de: "Fest in Metzgerpapier oder Folie wickeln. Bei 135 °C etwa 3 Stunden garen, bis der Kern 94 °C hat und der Fühler wie in Butter gleitet."
+      de: "Fest in Metzgerpapier oder Alufolie wickeln. Bei 135 °C etwa 3 Stunden garen, bis der Kern 94 °C hat und der Fühler wie in Butter gleitet."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 120 }
@@ -1142,9 +1142,9 @@
     - id: 5
       ingredientIds: [green_olive]
       timing: { handsOnMinutes: 3 }
-      en: "Mix in the olives, and a little more broth if the meat looks dry; it should be juicy enough to soak rice."
-      tr: "Zeytinleri katın; et kuru görünüyorsa biraz daha et suyu ekleyin. Yanındaki pilavı ıslatacak kadar sulu olmalıdır."
-      de: "Die Oliven untermischen und bei Bedarf noch etwas Brühe; das Fleisch soll saftig genug sein, um Reis zu tränken."
+      en: "Mix in the olives, and a little more broth if the meat looks dry; it should be juicy enough to soak rice. Taste for salt."
+      tr: "Zeytinleri katın; et kuru görünüyorsa biraz daha et suyu ekleyin. Yanındaki pilavı ıslatacak kadar sulu olmalıdır. Tuzunu kontrol edin."
+      de: "Die Oliven untermischen und bei Bedarf noch etwas Brühe; das Fleisch soll saftig genug sein, um Reis zu tränken. Mit Salz abschmecken."
 
 - id: galbi-jjim
   title: { en: "Korean Braised Short Ribs", tr: "Kore Usulü Dana Kaburga (Galbi-jjim)", de: "Galbi-jjim (Geschmorte Rinderrippen)" }

@@ -560,7 +560,7 @@
       timing: { handsOnMinutes: 15 }
       en: "Rest the saddle under foil. Boil the red wine and stock in the pan for 12 min, until halved, then strain and whisk in the crème fraîche."
       tr: "Eti folyo altında dinlendirin. Kırmızı şarabı ve et suyunu aynı kapta yarıya inene kadar 12 dakika kaynatın; süzüp krem freşi çırparak ekleyin."
-      de: "Den Rücken unter Folie ruhen lassen. Rotwein und Fond im Bräter 12 Minuten auf die Hälfte einkochen, abseihen und die Crème fraîche einrühren."
+      de: "Den Rücken unter Alufolie ruhen lassen. Rotwein und Fond im Bräter 12 Minuten auf die Hälfte einkochen, abseihen und die Crème fraîche einrühren."
     - id: 5
       ingredientIds: [red_currant_jelly]
       timing: { handsOnMinutes: 8 }

@@ -451,7 +451,7 @@
       ingredientIds: [heavy_cream, dried_thyme, salt.filling, frozen_pea]
       timing: { handsOnMinutes: 7, unattendedMinutes: 20, isConcurrent: true }
       en: "Add the stock, cream, thyme and salt and boil for 3 min, until thick. Off the heat, add the chicken and frozen peas and cool in a deep 25 cm dish."
-      tr: "Tavuk suyu, krema, kekik ve tuzu ekleyip koyulaşana kadar 3 dakika kaynatın. Ocaktan alın; tavuğu ve donuk bezelyeyi katıp 25 cm'lik derin kapta ılıtın."
+      tr: "Tavuk suyu, krema, kekik ve tuzu ekleyip koyulaşana kadar 3 dakika kaynatın. Ocaktan alın; tavuğu ve dondurulmuş bezelyeyi katıp 25 cm'lik derin kapta ılıtın."
       de: "Brühe, Sahne, Thymian und Salz zugeben und 3 Minuten dick kochen. Abseits des Herds Fleisch und gefrorene Erbsen zufügen, in einer tiefen Form (25 cm) abkühlen lassen."
     - id: 5
       ingredientIds: [egg]

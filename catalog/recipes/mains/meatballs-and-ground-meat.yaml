@@ -1046,7 +1046,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 40, ovenCelsius: 175 }
       en: "Fold in the beef with a light hand. Shape a freestanding 24 × 12 cm loaf on a foil-lined sheet and bake for 40 min, until firm outside."
       tr: "Kıymayı ekleyip fazla yoğurmadan karıştırın. Folyolu tepside, kalıpsız, 24 × 12 cm'lik bir somun yapın; dışı sertleşene kadar 40 dakika pişirin."
-      de: "Das Hack locker untermengen. Auf einem Blech mit Folie einen Laib von 24 × 12 cm formen und 40 Minuten backen, bis er außen fest ist."
+      de: "Das Hack locker untermengen. Auf einem Blech mit Alufolie einen Laib von 24 × 12 cm formen und 40 Minuten backen, bis er außen fest ist."
     - id: 4
       ingredientIds: [ketchup, brown_sugar, apple_cider_vinegar]
       timing: { handsOnMinutes: 3, unattendedMinutes: 20, ovenCelsius: 200 }

@@ -805,7 +805,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 110, ovenCelsius: 150 }
       en: "Put it cut side down in a roasting pan with the juice, tent tightly with foil and bake for 110 min, until about 50 °C near the bone."
       tr: "Kesik yüzü altta, elma suyuyla fırın kabına koyun. Folyoyla sıkıca örtüp kemiğe yakın yeri yaklaşık 50 °C olana kadar 110 dakika pişirin."
-      de: "Mit der Schnittfläche nach unten zum Saft in einen Bräter setzen, dicht mit Folie abdecken und 110 Minuten erwärmen, bis er am Knochen etwa 50 °C hat."
+      de: "Mit der Schnittfläche nach unten zum Saft in einen Bräter setzen, dicht mit Alufolie abdecken und 110 Minuten erwärmen, bis er am Knochen etwa 50 °C hat."
     - id: 3
       ingredientIds: [honey, brown_sugar, dijon_mustard, apple_cider_vinegar, butter]
       timing: { handsOnMinutes: 8, unattendedMinutes: 15, isConcurrent: true }

@@ -511,7 +511,7 @@
       timing: { handsOnMinutes: 14 }
       en: "Rest the roll under foil while you simmer the juices with the cream over medium heat for 10 min, until they coat a spoon. Untie and slice."
       tr: "Ruloyu folyo altında dinlendirirken suyunu kremayla orta ateşte, kaşığı kaplayana kadar 10 dakika kaynatın. İpini çözüp dilimleyin."
-      de: "Den Braten unter Folie ruhen lassen und den Fond mit der Sahne bei mittlerer Hitze 10 Minuten sämig kochen. Das Garn entfernen und aufschneiden."
+      de: "Den Braten unter Alufolie ruhen lassen und den Fond mit der Sahne bei mittlerer Hitze 10 Minuten sämig kochen. Das Garn entfernen und aufschneiden."
 
 - id: turkish-baked-chicken-and-potatoes
   title: { en: "Turkish Baked Chicken and Potatoes", tr: "Fırında Patatesli Tavuk", de: "Türkisches Ofenhähnchen mit Kartoffeln" }
@@ -987,7 +987,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 70, ovenCelsius: 180 }
       en: "Seal the pot with foil under the lid and bake without opening for 70 min. The garlic should be soft as butter and the thigh at 74 °C."
       tr: "Tencereyi folyoyla, sonra kapağıyla kapatın ve hiç açmadan 70 dakika fırınlayın. Sarımsaklar krema gibi yumuşamalı, but 74 °C olmalıdır."
-      de: "Den Topf mit Folie und Deckel dicht verschließen und ungeöffnet 70 Minuten im Ofen garen. Der Knoblauch soll butterweich sein, die Keule 74 °C haben."
+      de: "Den Topf mit Alufolie und Deckel dicht verschließen und ungeöffnet 70 Minuten im Ofen garen. Der Knoblauch soll butterweich sein, die Keule 74 °C haben."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 10 }

@@ -929,7 +929,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 25, ovenCelsius: 180 }
       en: "Pour on the molasses thinned with the water. Seal with foil and bake at 180 °C for 25 min, until the onions are sweet and slippery."
       tr: "Nar ekşisini suyla açıp üstüne gezdirin. Folyoyla sıkıca kapatın; soğanlar tatlanıp iyice yumuşayana kadar 180 °C'de 25 dakika terletin."
-      de: "Den Sirup mit dem Wasser verdünnen und darübergießen. Mit Folie verschlossen bei 180 °C 25 Minuten garen, bis die Zwiebeln süß und butterweich sind."
+      de: "Den Sirup mit dem Wasser verdünnen und darübergießen. Mit Alufolie verschlossen bei 180 °C 25 Minuten garen, bis die Zwiebeln süß und butterweich sind."
     - id: 5
       ingredientIds: [pide_bread]
       timing: { handsOnMinutes: 5 }
@@ -1418,7 +1418,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Wedge the meat, fat up, into a heavy pot on the onions, bay and water. Tuck damp parchment over it and seal the lid with foil."
       tr: "Kalın bir tencereye soğanı, defneyi ve suyu koyun; etleri yağlı yüzü üstte sıkıca yerleştirin. Islak pişirme kâğıdıyla örtüp kapağın çevresini folyoyla kapatın."
-      de: "Das Fleisch mit der Fettseite nach oben eng auf Zwiebeln, Lorbeer und Wasser in einen schweren Topf legen. Mit feuchtem Backpapier bedecken, den Deckel mit Folie abdichten."
+      de: "Das Fleisch mit der Fettseite nach oben eng auf Zwiebeln, Lorbeer und Wasser in einen schweren Topf legen. Mit feuchtem Backpapier bedecken, den Deckel mit Alufolie abdichten."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 240, ovenCelsius: 150 }

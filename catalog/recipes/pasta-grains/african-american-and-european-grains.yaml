@@ -148,7 +148,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 9 }
       en: "Push in the mussels hinge down, lay the shrimp between them and cook on low for 9 min, tented with foil, until the rice is dry. Discard unopened mussels."
       tr: "Midyeleri dik olarak pirince gömün, karidesleri aralarına dizin. Folyoyla örtüp kısık ateşte, pirinç kuruyana kadar 9 dakika pişirin. Açılmayan midyeleri atın."
-      de: "Muscheln aufrecht hineinstecken, Garnelen dazwischenlegen und unter Folie bei schwacher Hitze 9 Minuten garen, bis der Reis trocken ist. Ungeöffnete Muscheln wegwerfen."
+      de: "Muscheln aufrecht hineinstecken, Garnelen dazwischenlegen und unter Alufolie bei schwacher Hitze 9 Minuten garen, bis der Reis trocken ist. Ungeöffnete Muscheln wegwerfen."
     - id: 6
       ingredientIds: [lemon]
       timing: { handsOnMinutes: 1, unattendedMinutes: 5 }
@@ -1124,7 +1124,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 37 }
       en: "Stir in the stock, salt and rice and bring to a boil; it will look dry. Seal with foil and a lid and steam on low for 35 min, turning once, until tender."
       tr: "Tavuk suyunu, tuzu ve pirinci ekleyip kaynatın; suyu az görünecektir. Folyo ve kapakla kapatıp kısık ateşte, bir kez çevirerek yumuşayana kadar 35 dakika buharında pişirin."
-      de: "Brühe, Salz und Reis einrühren und aufkochen, es wirkt zu trocken. Mit Folie und Deckel verschließen und bei schwacher Hitze 35 Minuten weich dämpfen, einmal wenden."
+      de: "Brühe, Salz und Reis einrühren und aufkochen, es wirkt zu trocken. Mit Alufolie und Deckel verschließen und bei schwacher Hitze 35 Minuten weich dämpfen, einmal wenden."
     - id: 5
       ingredientIds: [butter]
       timing: { handsOnMinutes: 4, unattendedMinutes: 10 }
@@ -1269,7 +1269,7 @@
       de: "Das Öl in einem hohen Topf mittelstark erhitzen. Zwiebeln mit der Stärke bestäuben und in zwei Durchgängen je 12 Minuten braun frittieren. Abtropfen lassen, das Öl aufheben."
     - id: 2
       ingredientIds: [green_lentil]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 18, isConcurrent: true }
+      timing: { handsOnMinutes: 2, unattendedMinutes: 22, isConcurrent: true }
       en: "Meanwhile, give the lentils 16 min in boiling water, until swollen but firm, and strain."
       tr: "Bu sırada mercimeği kaynar suda, şişip diri kalacak şekilde 16 dakika haşlayın ve süzün."
       de: "Inzwischen die Linsen 16 Minuten in Wasser kochen, bis sie gequollen, aber fest sind, und abseihen."

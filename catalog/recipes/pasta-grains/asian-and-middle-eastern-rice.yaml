@@ -76,7 +76,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 40 }
       en: "Seal with foil and the lid. Heat on medium-high until steam pushes out, then set the pot on a griddle on low for 35 min, until the chicken is 74 °C."
       tr: "Folyo ve kapakla sıkıca kapatın. Orta-yüksek ateşte buhar çıkana kadar ısıtın; sonra altına sac koyup kısık ateşte, tavuk 74 °C olana dek 35 dakika pişirin."
-      de: "Mit Folie und Deckel abdichten. Mittelstark erhitzen, bis Dampf austritt, dann den Topf in eine Eisenpfanne stellen und 35 Minuten sanft garen, bis das Fleisch 74 °C hat."
+      de: "Mit Alufolie und Deckel abdichten. Mittelstark erhitzen, bis Dampf austritt, dann den Topf in eine Eisenpfanne stellen und 35 Minuten sanft garen, bis das Fleisch 74 °C hat."
     - id: 7
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 10 }

@@ -1021,13 +1021,13 @@
       tr: "Domatesler patlayıp karamelleşene kadar 35 dakika fırınlayın; peynirin keskinliğini bu tatlılık dengeler."
       de: "35 Minuten backen, bis die Tomaten geplatzt und karamellisiert sind. Ihre Süße zähmt den kräftigen Käse."
     - id: 3
-      ingredientIds: [fusilli]
+      ingredientIds: [fusilli, pasta_water]
       timing: { handsOnMinutes: 2, unattendedMinutes: 18, isConcurrent: true }
-      en: "Meanwhile, time the fusilli to finish with the oven: 10 min in lightly salted boiling water, until al dente."
-      tr: "Bu sırada burgu makarnayı, fırınla aynı anda bitecek şekilde az tuzlu suda 10 dakika diri haşlayın."
-      de: "Inzwischen die Fusilli in leicht gesalzenem Wasser 10 Minuten bissfest kochen, sodass sie gleichzeitig fertig sind."
+      en: "Meanwhile, time the fusilli to finish with the oven: 10 min in lightly salted boiling water, until al dente. Scoop out the pasta water before draining."
+      tr: "Bu sırada burgu makarnayı, fırınla aynı anda bitecek şekilde az tuzlu suda 10 dakika diri haşlayın. Süzmeden önce makarna suyunu ayırın."
+      de: "Inzwischen die Fusilli in leicht gesalzenem Wasser 10 Minuten bissfest kochen, sodass sie gleichzeitig fertig sind. Vor dem Abgießen das Nudelwasser abschöpfen."
     - id: 4
-      ingredientIds: [pasta_water]
+      ingredientIds: []
       timing: { handsOnMinutes: 2 }
       en: "Crush the feta, garlic and tomatoes with a fork while sizzling, adding the pasta water until the sauce is creamy and orange."
       tr: "Fetayı, sarımsağı ve domatesi henüz cızırdarken çatalla ezin. Sos kremamsı ve turuncu olana kadar makarna suyunu ekleyin."

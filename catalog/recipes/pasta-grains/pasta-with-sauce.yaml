@@ -241,13 +241,13 @@
       tr: "Midyeleri ve şarabı ekleyin, kapağı kapatıp yüksek ateşte sallayarak 4 dakika pişirin. Açılanları bir kâseye alın, açılmayanları atın."
       de: "Muscheln und Wein zugeben und zugedeckt bei starker Hitze 4 Minuten rütteln. Geöffnete in eine Schüssel heben, die anderen wegwerfen."
     - id: 4
-      ingredientIds: [spaghetti]
+      ingredientIds: [spaghetti, pasta_water]
       timing: { handsOnMinutes: 2, unattendedMinutes: 14 }
-      en: "Parboil the spaghetti in barely salted water for 7 min, so it bends but has a hard core."
-      tr: "Spagettiyi çok az tuzlu suda 7 dakika haşlayın; bükülmeli ama ortası sert kalmalıdır."
-      de: "Spaghetti in kaum gesalzenem Wasser 7 Minuten vorkochen, sodass sie biegsam, im Kern aber hart sind."
+      en: "Parboil the spaghetti in barely salted water for 7 min, so it bends but has a hard core. Scoop out the pasta water before draining."
+      tr: "Spagettiyi çok az tuzlu suda 7 dakika haşlayın; bükülmeli ama ortası sert kalmalıdır. Süzmeden önce makarna suyunu ayırın."
+      de: "Spaghetti in kaum gesalzenem Wasser 7 Minuten vorkochen, sodass sie biegsam, im Kern aber hart sind. Vor dem Abgießen das Nudelwasser abschöpfen."
     - id: 5
-      ingredientIds: [pasta_water, parsley]
+      ingredientIds: [parsley]
       timing: { handsOnMinutes: 5 }
       en: "Finish it in the clam juices with the pasta water, tossing hard on high for 3 min, until the sauce turns creamy. Return the clams with the parsley."
       tr: "Makarnayı, makarna suyuyla birlikte tavaya alın. Yüksek ateşte sos bağlanana kadar 3 dakika hızla çevirin. Midyeleri ve maydanozu ekleyin."
@@ -509,17 +509,17 @@
     - id: 2
       ingredientIds: [onion, white_wine]
       timing: { handsOnMinutes: 4, unattendedMinutes: 12 }
-      en: "Add the onion and wine, lower the heat and braise covered for 12 min, until the onion is soft and the wine is syrupy."
-      tr: "Soğanı ve şarabı ekleyip ateşi kısın. Kapağı kapalı, soğan yumuşayıp şarap koyulaşana kadar 12 dakika pişirin."
-      de: "Zwiebel und Wein zugeben, Hitze reduzieren und zugedeckt 12 Minuten schmoren, bis die Zwiebel weich und der Wein sirupartig ist."
+      en: "Add the onion and wine, lower the heat and braise half covered for 12 min, until the onion is soft and the wine is syrupy."
+      tr: "Soğanı ve şarabı ekleyip ateşi kısın. Kapağı aralık, soğan yumuşayıp şarap koyulaşana kadar 12 dakika pişirin."
+      de: "Zwiebel und Wein zugeben, Hitze reduzieren und halb zugedeckt 12 Minuten schmoren, bis die Zwiebel weich und der Wein sirupartig ist."
     - id: 3
-      ingredientIds: [penne]
+      ingredientIds: [penne, pasta_water]
       timing: { handsOnMinutes: 2, unattendedMinutes: 16, isConcurrent: true }
-      en: "Meanwhile, boil the penne in salted water for 10 min, stopping just short of al dente."
-      tr: "Bu sırada makarnayı tuzlu suda, epey diri kalacak şekilde 10 dakika haşlayın."
-      de: "Inzwischen die Penne in Salzwasser 10 Minuten knapp bissfest kochen."
+      en: "Meanwhile, boil the penne in salted water for 10 min, stopping just short of al dente. Scoop out the pasta water before draining."
+      tr: "Bu sırada makarnayı tuzlu suda, epey diri kalacak şekilde 10 dakika haşlayın. Süzmeden önce makarna suyunu ayırın."
+      de: "Inzwischen die Penne in Salzwasser 10 Minuten knapp bissfest kochen. Vor dem Abgießen das Nudelwasser abschöpfen."
     - id: 4
-      ingredientIds: [ricotta, heavy_cream, pasta_water, nutmeg]
+      ingredientIds: [ricotta, heavy_cream, nutmeg]
       timing: { handsOnMinutes: 2 }
       en: "Whisk the ricotta, cream, pasta water and a scrape of nutmeg in a bowl until completely smooth."
       tr: "Ricottayı, kremayı, makarna suyunu ve biraz muskatı bir kâsede pürüzsüz olana kadar çırpın."

@@ -1049,7 +1049,7 @@
       ingredientIds: [frozen_pea]
       timing: { handsOnMinutes: 1, unattendedMinutes: 10 }
       en: "Tip into a bowl with the frozen peas and let cool for 10 min. Heat the oven to 190 °C."
-      tr: "Donuk bezelyeyle birlikte bir kaba alıp 10 dakika soğutun. Fırını 190 °C'ye ısıtın."
+      tr: "Dondurulmuş bezelyeyle birlikte bir kaba alıp 10 dakika soğutun. Fırını 190 °C'ye ısıtın."
       de: "Mit den gefrorenen Erbsen in einer Schüssel 10 Minuten abkühlen lassen. Backofen auf 190 °C vorheizen."
     - id: 3
       ingredientIds: [quark, egg, mountain_cheese, salt, nutmeg]

@@ -701,9 +701,9 @@
     - id: 2
       ingredientIds: [orzo]
       timing: { handsOnMinutes: 2, unattendedMinutes: 13 }
-      en: "Bring a large pot of water to a boil and cook the orzo for 7 min, stirring at first so it does not stick."
-      tr: "Arpa şehriyeyi bol kaynar suda 7 dakika haşlayın; dibe yapışmaması için başta karıştırın."
-      de: "Kritharaki 7 Minuten in reichlich sprudelndem Wasser kochen und anfangs rühren, damit sie nicht am Topf kleben."
+      en: "Bring a large pot of salted water to a boil and cook the orzo for 7 min, stirring at first so it does not stick."
+      tr: "Arpa şehriyeyi tuz attığınız bol kaynar suda 7 dakika haşlayın; dibe yapışmaması için başta karıştırın."
+      de: "Kritharaki 7 Minuten in reichlich sprudelndem Salzwasser kochen und anfangs rühren, damit sie nicht am Topf kleben."
     - id: 3
       ingredientIds: [green_asparagus, frozen_pea]
       timing: { handsOnMinutes: 3, unattendedMinutes: 3 }
@@ -713,9 +713,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 15 }
-      en: "Drain and cool on a tray for 15 min. Dress it only then, because hot lemon juice dulls the greens."
+      en: "Drain and cool on a tray for 15 min. Dress it only then, because lemon juice dulls the greens while they are hot."
       tr: "Süzüp bir tepside 15 dakika soğutun. Sosla ancak o zaman karıştırın; sıcakta limon yeşilleri soldurur."
-      de: "Abgießen und auf einem Blech 15 Minuten abkühlen lassen. Erst dann anmachen, denn heißer Zitronensaft macht das Grün grau."
+      de: "Abgießen und auf einem Blech 15 Minuten abkühlen lassen. Erst dann anmachen, denn Zitronensaft färbt heißes grünes Gemüse grau."
     - id: 5
       ingredientIds: [feta, dill, pine_nut]
       timing: { handsOnMinutes: 4 }
@@ -975,9 +975,9 @@
     - id: 1
       ingredientIds: [farro]
       timing: { handsOnMinutes: 2, unattendedMinutes: 25 }
-      en: "Cook semi-pearled farro in plenty of boiling water over medium heat for 18 min, until swollen but still firm."
-      tr: "Kabuğu kısmen alınmış gerniği bol kaynar suda, orta ateşte 18 dakika haşlayın; şişmeli ama diri kalmalı."
-      de: "Halb geschliffenen Emmer in reichlich kochendes Wasser geben und bei mittlerer Hitze 18 Minuten kochen, bis er gequollen, aber noch fest ist."
+      en: "Cook semi-pearled farro in plenty of boiling salted water over medium heat for 18 min, until swollen but still firm."
+      tr: "Kabuğu kısmen alınmış gerniği tuz attığınız bol kaynar suda, orta ateşte 18 dakika haşlayın; şişmeli ama diri kalmalı."
+      de: "Halb geschliffenen Emmer in reichlich kochendes Salzwasser geben und bei mittlerer Hitze 18 Minuten kochen, bis er gequollen, aber noch fest ist."
     - id: 2
       ingredientIds: [cherry_tomato, garlic_clove, red_wine_vinegar, salt]
       timing: { handsOnMinutes: 6, isConcurrent: true }

@@ -137,7 +137,7 @@
       timing: { handsOnMinutes: 20 }
       en: "Mix in the scallions, parsley and lemon juice. Squeeze walnut-size lumps in a wet fist, leaving the finger marks, and serve on the lettuce."
       tr: "Taze soğanı, maydanozu ve limon suyunu katın. Islak elle ceviz kadar parçalar koparıp parmak izi kalacak şekilde sıkın, marulların üzerine dizin."
-      de: "Frühlingszwiebeln, Petersilie und Zitronensaft untermischen. Mit nasser Faust längliche Köfte mit Fingerabdrücken formen und auf dem Salat anrichten."
+      de: "Frühlingszwiebeln, Petersilie und Zitronensaft untermischen. Walnussgroße Portionen in der nassen Faust zu länglichen Köfte mit Fingerabdrücken formen und auf dem Salat anrichten."
 
 - id: etsiz-cig-kofte
   title: { en: "Meatless Çiğ Köfte", tr: "Etsiz Çiğ Köfte", de: "Çiğ Köfte ohne Fleisch" }

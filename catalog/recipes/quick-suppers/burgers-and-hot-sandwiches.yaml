@@ -759,9 +759,9 @@
     - id: 2
       ingredientIds: [garlic_clove, orange_juice, lime_juice]
       timing: { handsOnMinutes: 4 }
-      en: "Add the garlic and both juices and let them boil onto the meat for 1 min. Slice it into ribbons and rinse the pan."
-      tr: "Sarımsağı, portakal ve misket limonu suyunu ekleyip ete işleyene kadar 1 dakika kaynatın. Eti şerit şerit kesin, tavayı çalkalayın."
-      de: "Knoblauch und beide Säfte zugeben und 1 Minute am Fleisch einkochen. Das Fleisch in Streifen schneiden und die Pfanne ausspülen."
+      en: "Add the garlic and both juices and let them boil onto the meat for 1 min. Slice it into ribbons, then rinse and dry the pan."
+      tr: "Sarımsağı, portakal ve misket limonu suyunu ekleyip ete işleyene kadar 1 dakika kaynatın. Eti şerit şerit kesin, tavayı durulayıp kurulayın."
+      de: "Knoblauch und beide Säfte zugeben und 1 Minute am Fleisch einkochen. Das Fleisch in Streifen schneiden, die Pfanne ausspülen und abtrocknen."
     - id: 3
       ingredientIds: [hoagie_roll, mustard, ham, emmental, pickle]
       timing: { handsOnMinutes: 3 }

@@ -407,22 +407,22 @@
   steps:
     - id: 1
       ingredientIds: [baby_potato]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 16 }
-      en: "Cover the potatoes with boiling water from the kettle, salt it and cook for 16 min, until a knife slips in."
-      tr: "Patateslerin üzerini ısıtıcıda kaynattığınız suyla örtüp tuzlayın. Bıçak rahatça batana kadar 16 dakika haşlayın."
-      de: "Die Kartoffeln mit kochendem Wasser aus dem Wasserkocher bedecken, salzen und 16 Minuten kochen, bis ein Messer leicht hineingleitet."
-    - id: 2
-      ingredientIds: [egg]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 8, isConcurrent: true }
-      en: "Meanwhile, lower the eggs into a second pot of boiling water for 8 min, for fudgy yolks. Rinse them cold and peel."
-      tr: "Bu sırada yumurtaları ayrı bir tencerede kaynar suda, kayısı kıvamında olacak şekilde 8 dakika haşlayın. Soğuk sudan geçirip soyun."
-      de: "Inzwischen die Eier in einem zweiten Topf 8 Minuten wachsweich kochen, abschrecken und pellen."
+      timing: { handsOnMinutes: 3, unattendedMinutes: 7 }
+      en: "Cover the potatoes generously with boiling water from the kettle, in a pot with room for the eggs. Salt it and boil for 7 min."
+      tr: "Patatesleri yumurtaların da sığacağı bir tencereye alın, üzerini ısıtıcıda kaynattığınız bol suyla örtün. Tuzlayıp 7 dakika haşlayın."
+      de: "Die Kartoffeln in einem Topf, in den auch die Eier passen, reichlich mit kochendem Wasser aus dem Wasserkocher bedecken, salzen und 7 Minuten kochen."
     - id: 3
       ingredientIds: [butter, flour, vegetable_stock, milk]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 6, isConcurrent: true }
-      en: "Meanwhile, cook the butter and flour to a pale paste. Whisk in the stock and milk, bring to a boil and simmer over low heat for 6 min, until no longer floury."
-      tr: "Yumurtalar haşlanırken unu tereyağında rengi dönmeden kavurun. Sebze suyunu ve sütü çırparak ekleyin; kaynayınca un tadı gidene kadar kısık ateşte 6 dakika pişirin."
-      de: "Währenddessen das Mehl in der Butter hell anschwitzen. Brühe und Milch einrühren, aufkochen und bei schwacher Hitze 6 Minuten köcheln, bis der Mehlgeschmack weg ist."
+      timing: { handsOnMinutes: 7, isConcurrent: true }
+      en: "Meanwhile, cook the butter and flour to a pale paste in a saucepan over medium heat. Whisk in the stock and milk, bring to a boil and leave to simmer on low."
+      tr: "Bu sırada unu küçük bir tencerede, tereyağında orta ateşte rengi dönmeden kavurun. Sebze suyunu ve sütü çırparak ekleyin; kaynayınca kısık ateşte pişmeye bırakın."
+      de: "Inzwischen das Mehl in einem zweiten Topf bei mittlerer Hitze in der Butter hell anschwitzen. Brühe und Milch einrühren, aufkochen und bei schwacher Hitze köcheln lassen."
+    - id: 2
+      ingredientIds: [egg]
+      timing: { handsOnMinutes: 1, unattendedMinutes: 8 }
+      en: "Lower the eggs in with the potatoes and boil for 8 min more, until the yolks are fudgy and a knife slips into the potatoes. Stir the sauce now and then."
+      tr: "Yumurtaları patateslerin yanına indirin; kayısı kıvamına gelip patateslere bıçak rahatça batana kadar 8 dakika daha haşlayın. Sosu ara sıra karıştırın."
+      de: "Die Eier zu den Kartoffeln legen und 8 Minuten wachsweich kochen; dann sollte auch ein Messer leicht in die Kartoffeln gleiten. Die Soße ab und zu umrühren."
     - id: 4
       ingredientIds: [mustard, sugar, pickle_brine, salt]
       timing: { handsOnMinutes: 1 }
@@ -431,10 +431,10 @@
       de: "Die Soße vom Herd ziehen, denn gekochter Senf wird bitter. Senf, Zucker und Gurkenwasser einrühren und mit Salz abschmecken."
     - id: 5
       ingredientIds: [garden_cress]
-      timing: { handsOnMinutes: 2 }
-      en: "Halve the eggs onto pools of sauce, add the drained potatoes and snip the cress over."
-      tr: "Sosu tabaklara paylaştırın, yumurtaları ikiye bölüp içine yerleştirin. Süzdüğünüz patatesleri ekleyip tere serpin."
-      de: "Die Eier halbieren, in die Soße setzen, die abgegossenen Kartoffeln dazugeben und die Kresse darüberschneiden."
+      timing: { handsOnMinutes: 5 }
+      en: "Rinse the eggs cold, peel them and halve onto pools of sauce. Add the drained potatoes and snip the cress over."
+      tr: "Yumurtaları soğuk sudan geçirip soyun. Sosu tabaklara paylaştırın, yumurtaları ikiye bölüp içine yerleştirin. Süzdüğünüz patatesleri ekleyip tere serpin."
+      de: "Die Eier abschrecken, pellen, halbieren, in die Soße setzen, die abgegossenen Kartoffeln dazugeben und die Kresse darüberschneiden."
 
 - id: bayerischer-wurstsalat
   title: { en: "Bavarian Sausage Salad", tr: "Bavyera Usulü Domuz Salamı Salatası", de: "Bayerischer Wurstsalat" }

@@ -805,9 +805,9 @@
     - id: 1
       ingredientIds: [egg]
       timing: { handsOnMinutes: 1, unattendedMinutes: 13 }
-      en: "Lower the eggs into a large pot of boiling water for 9 min, until firm, then move them to cold water. Keep the pot boiling for the noodles."
-      tr: "Yumurtaları büyük bir tencerede, kaynar suda katılaşana kadar 9 dakika haşlayıp soğuk suya alın. Tencere erişte için kaynamaya devam etsin."
-      de: "Die Eier in einem großen Topf in sprudelndem Wasser 9 Minuten hart kochen und in kaltes Wasser legen. Das Wasser für die Nudeln weiterkochen lassen."
+      en: "Lower the eggs into a large pot of boiling water from the kettle for 9 min, until firm, then move them to cold water. Keep the pot boiling for the noodles."
+      tr: "Yumurtaları büyük bir tencerede, ısıtıcıda kaynattığınız suda katılaşana kadar 9 dakika haşlayıp soğuk suya alın. Tencere erişte için kaynamaya devam etsin."
+      de: "Die Eier in einem großen Topf mit kochendem Wasser aus dem Wasserkocher 9 Minuten hart kochen und in kaltes Wasser legen. Das Wasser für die Nudeln weiterkochen lassen."
     - id: 2
       ingredientIds: [kimchi, gochujang, rice_vinegar, sugar, sesame_oil]
       timing: { handsOnMinutes: 4, isConcurrent: true }

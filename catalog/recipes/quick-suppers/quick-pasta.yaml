@@ -833,7 +833,7 @@
       ingredientIds: [frozen_pea, water, salt]
       timing: { handsOnMinutes: 1, unattendedMinutes: 3 }
       en: "Add the frozen peas, boiling water and salt, cover and bring back to a boil over high heat, about 3 min."
-      tr: "Donuk bezelyeyi, kaynar suyu ve tuzu ekleyin. Kapağı kapalı, yüksek ateşte yaklaşık 3 dakika içinde yeniden kaynatın."
+      tr: "Dondurulmuş bezelyeyi, kaynar suyu ve tuzu ekleyin. Kapağı kapalı, yüksek ateşte yaklaşık 3 dakika içinde yeniden kaynatın."
       de: "Gefrorene Erbsen, kochendes Wasser und Salz zugeben und zugedeckt bei starker Hitze in etwa 3 Minuten wieder aufkochen."
     - id: 3
       ingredientIds: [ditalini]

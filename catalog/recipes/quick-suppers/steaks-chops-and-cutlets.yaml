@@ -106,7 +106,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Tent the steak with foil on a board. Stew the shallots in the butter in the same pan over medium heat for 7 min, until soft and tan."
       tr: "Eti tahtaya alıp folyoyla gevşekçe örtün. Aynı tavada şalotları tereyağıyla, orta ateşte yumuşayıp renk alana kadar 7 dakika kavurun."
-      de: "Das Steak auf einem Brett locker mit Folie abdecken. Die Schalotten in derselben Pfanne in der Butter bei mittlerer Hitze 7 Minuten weich und hellbraun dünsten."
+      de: "Das Steak auf einem Brett locker mit Alufolie abdecken. Die Schalotten in derselben Pfanne in der Butter bei mittlerer Hitze 7 Minuten weich und hellbraun dünsten."
     - id: 3
       ingredientIds: [red_wine_vinegar, red_wine]
       timing: { handsOnMinutes: 1, unattendedMinutes: 3 }

@@ -763,7 +763,7 @@
       timing: { handsOnMinutes: 8 }
       en: "Deepen the cut along each shrimp so it opens as it cooks, dry well and toss with the salt and cornstarch. Pull the strings off the snow peas."
       tr: "Pişerken açılmaları için karideslerin sırtını derince çizin, kurulayıp tuz ve nişastayla karıştırın. Bezelyelerin kılçığını alın."
-      de: "Die Garnelen am Rücken tief einschneiden, damit sie aufblühen, trocknen und mit Salz und Stärke mischen. Die Zuckerschoten entfädeln."
+      de: "Die Garnelen am Rücken tief einschneiden, damit sie sich beim Braten öffnen, trocken tupfen und mit Salz und Stärke mischen. Die Zuckerschoten entfädeln."
     - id: 2
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 3 }
@@ -775,7 +775,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Keep the snow peas, ginger and garlic moving in the wok for 2 min, until the pods turn jade green."
       tr: "Bezelyeyi, zencefili ve sarımsağı vokta, bezelyeler parlak yeşil olana kadar 2 dakika çevirin."
-      de: "Zuckerschoten, Ingwer und Knoblauch 2 Minuten im Wok bewegen, bis die Schoten jadegrün sind."
+      de: "Zuckerschoten, Ingwer und Knoblauch im Wok 2 Minuten unter Rühren braten, bis die Schoten jadegrün sind."
     - id: 4
       ingredientIds: [shaoxing_wine, chicken_stock, sesame_oil]
       timing: { handsOnMinutes: 2 }

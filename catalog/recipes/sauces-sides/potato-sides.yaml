@@ -99,7 +99,7 @@
       timing: { handsOnMinutes: 1, unattendedMinutes: 55, ovenCelsius: 220 }
       en: "Bake directly on the rack, with no foil, for 55 min, until they yield to a squeeze and read 96 °C in the middle."
       tr: "Folyoya sarmadan doğrudan fırın telinde, sıkınca yumuşak gelene ve ortası 96 °C olana kadar 55 dakika pişirin."
-      de: "Ohne Folie direkt auf dem Rost 55 Minuten backen, bis sie auf Druck nachgeben und in der Mitte 96 °C haben."
+      de: "Ohne Alufolie direkt auf dem Rost 55 Minuten backen, bis sie auf Druck nachgeben und in der Mitte 96 °C haben."
     - id: 3
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 2, unattendedMinutes: 10, ovenCelsius: 220 }

@@ -822,7 +822,7 @@
   title: { en: "Nước Chấm", tr: "Nước Chấm (Vietnam Dip Sosu)", de: "Nước Chấm" }
   description:
     en: "Fish sauce, lime and sugar in balance, with garlic and chili floating on top, Vietnam's dip for rolls and noodles."
-    tr: "Balık sosu, misket limonu ve şekerin dengelendiği, sarımsaklı ve acı biberli hafif sos; rulolar buna batırılır."
+    tr: "Balık sosu, misket limonu ve şekerin dengelendiği, sarımsaklı, acı biberli hafif sos; pirinç yufkası dürümlerine ve erişteye eşlik eder."
     de: "Vietnams leichter Dip aus Fischsauce, Limette, Zucker, Knoblauch und Chili für Sommerrollen und Reisnudeln."
   aliases: { en: ["Vietnamese dipping sauce", "nuoc mam cham"], tr: ["nuoc mam"], de: ["vietnamesischer Dip", "Fischsaucen-Dip"] }
   cuisine: vn

@@ -1028,7 +1028,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 60, isExtensible: true }
       en: "Grate in the apple, coat everything with the dressing and chill for 1 hour, until the shreds have relaxed but still crunch."
       tr: "Elmayı da rendeleyip hepsini sosla karıştırın. Kereviz diriliğini kaybetmeden hafifçe yumuşayana kadar 1 saat soğutun."
-      de: "Den Apfel dazuraspeln, alles mit dem Dressing mischen und 1 Stunde kühlen, bis die Raspel mürbe, aber noch knackig sind."
+      de: "Den Apfel dazuraspeln, alles mit dem Dressing mischen und 1 Stunde kühlen, bis die Raspel etwas weicher sind, aber noch Biss haben."
     - id: 4
       ingredientIds: [walnut]
       timing: { handsOnMinutes: 2 }

@@ -788,6 +788,7 @@
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [thin_rings] }
     - { amount: 4, unit: tbsp, foodId: olive_oil }
     - { amount: 1.5, unit: tbsp, foodId: red_wine_vinegar }
+    - { amount: 0.25, unit: tsp, foodId: salt }
     - { amount: 4, unit: piece, foodId: sourdough_bread }
   steps:
     - id: 1
@@ -803,11 +804,11 @@
       tr: "Biberleri ilk harlı ateşte her yanı kararana kadar 12 dakika közleyin. Üzerini örtüp ılıtın, soyup şeritlere ayırın. Evde, iyice ısıttığınız fırın ızgarasını kullanın."
       de: "Die Paprika über der ersten starken Glut 12 Minuten rundum schwarz rösten. Abgedeckt etwas abkühlen lassen, häuten und in Streifen zupfen. Ohne Holzkohle den heißen Backofengrill nehmen."
     - id: 3
-      ingredientIds: [tomato, onion, olive_oil, red_wine_vinegar]
+      ingredientIds: [tomato, onion, olive_oil, red_wine_vinegar, salt]
       timing: { handsOnMinutes: 5 }
-      en: "Dress the peppers, tomatoes and onion with the oil and vinegar."
-      tr: "Köz biberi, domatesi ve soğanı zeytinyağı ve sirkeyle harmanlayın."
-      de: "Paprika, Tomaten und Zwiebel mit Öl und Essig anmachen."
+      en: "Dress the peppers, tomatoes and onion with the oil, vinegar and salt."
+      tr: "Köz biberi, domatesi ve soğanı zeytinyağı, sirke ve tuzla harmanlayın."
+      de: "Paprika, Tomaten und Zwiebel mit Öl, Essig und Salz anmachen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 9 }
@@ -817,9 +818,9 @@
     - id: 5
       ingredientIds: [sourdough_bread]
       timing: { handsOnMinutes: 1 }
-      en: "Serve on the bread, with the salad. Pick the flesh from the bones, leave the innards, and eat the juice-soaked bread last."
-      tr: "Ekmek dilimlerinin üzerinde, salatayla sunun. Eti kılçığından ayırın, içini bırakın; yağını çekmiş ekmeği en son yiyin."
-      de: "Auf dem Brot mit dem Salat servieren. Das Fleisch von den Gräten lösen, die Innereien liegen lassen und das getränkte Brot zuletzt essen."
+      en: "Serve on the bread, with the salad. Pull off the scaly skin, pick the flesh from the bones, leave the innards, and eat the juice-soaked bread last."
+      tr: "Ekmek dilimlerinin üzerinde, salatayla sunun. Pullu deriyi sıyırıp eti kılçığından ayırın, iç organlarını yemeyin; yağını çekmiş ekmeği en son yiyin."
+      de: "Auf dem Brot mit dem Salat servieren. Die schuppige Haut abziehen, das Fleisch von den Gräten lösen, die Innereien liegen lassen und das getränkte Brot zuletzt essen."
 
 - id: brandade-de-morue
   title: { en: "Salt Cod Brandade", tr: "Morina Brandade", de: "Brandade vom Klippfisch" }

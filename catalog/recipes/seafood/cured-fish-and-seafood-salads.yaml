@@ -54,7 +54,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Cut the bass into 2 cm cubes, saving the ragged ends. Lime does not make raw fish safe, so use fish that was frozen for eating raw."
       tr: "Levreği 2 cm'lik küplere kesin, düzensiz uçlarını ayırın. Limon çiğ balığı güvenli kılmaz; çiğ tüketim için dondurulmuş balık kullanın."
-      de: "Den Fisch 2 cm groß würfeln, die Abschnitte aufheben. Limette macht rohen Fisch nicht keimfrei, daher für den Rohverzehr gefrorene Ware nehmen."
+      de: "Den Fisch 2 cm groß würfeln, die Abschnitte aufheben. Limette macht rohen Fisch nicht unbedenklich, daher für den Rohverzehr gefrorene Ware nehmen."
     - id: 4
       ingredientIds: [lime_juice, celery_stalk, ginger, ice_cube]
       timing: { handsOnMinutes: 7 }

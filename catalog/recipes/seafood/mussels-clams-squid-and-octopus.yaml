@@ -122,7 +122,7 @@
       timing: { handsOnMinutes: 11 }
       en: "Check the mussel meats for beards and grit and dry them on a towel, or they will pop in the oil. Thread four or five on each skewer."
       tr: "İç midyelerin sakalını ve kumunu ayıklayın; yağda patlamasınlar diye bezde kurulayın. Her şişe dört beş tane dizin."
-      de: "Das Muschelfleisch von Bärten und Sand befreien und gut trocknen, sonst platzt es im Öl. Je vier bis fünf Stück aufspießen."
+      de: "Das Muschelfleisch von Bärten und Sand befreien und gut trocken tupfen, sonst platzt es im Öl. Je vier bis fünf Stück aufspießen."
     - id: 3
       ingredientIds: [flour.batter, salt, beer]
       timing: { handsOnMinutes: 3 }
@@ -1235,9 +1235,9 @@
     - id: 3
       ingredientIds: [shaoxing_wine, oyster_sauce, sugar, cornstarch]
       timing: { handsOnMinutes: 4 }
-      en: "Decant {120 ml} of the clear broth and rinse the wok. Stir the wine, oyster sauce, sugar and cornstarch together and add that broth."
-      tr: "Duru suyundan {120 ml} ayırıp voku çalkalayın. Şarabı, istiridye sosunu, şekeri ve nişastayı karıştırın, ayırdığınız suyu ekleyin."
-      de: "{120 ml} klaren Sud abnehmen und den Wok ausspülen. Wein, Austernsauce, Zucker und Stärke verrühren und den Sud zugeben."
+      en: "Decant {120 ml} of the clear broth, then rinse and dry the wok. Stir the wine, oyster sauce, sugar and cornstarch together and add that broth."
+      tr: "Duru suyundan {120 ml} ayırın, voku durulayıp kurulayın. Şarabı, istiridye sosunu, şekeri ve nişastayı karıştırın, ayırdığınız suyu ekleyin."
+      de: "{120 ml} klaren Sud abnehmen, den Wok ausspülen und abtrocknen. Wein, Austernsauce, Zucker und Stärke verrühren und den Sud zugeben."
     - id: 4
       ingredientIds: [fermented_black_bean, garlic_clove, ginger, neutral_oil]
       timing: { handsOnMinutes: 6 }

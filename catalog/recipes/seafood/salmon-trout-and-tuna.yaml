@@ -401,9 +401,9 @@
     - id: 5
       ingredientIds: [salt, white_pepper]
       timing: { handsOnMinutes: 4 }
-      en: "Season the salmon and sear in a dry nonstick pan over high heat for 1 min in all, turning once; the center stays raw. Lay it on the sauce."
-      tr: "Somonu tuzlayıp biberleyin. Yağsız, yapışmaz tavada yüksek ateşte bir kez çevirerek toplam 1 dakika pişirin; ortası çiğ kalır. Sosun üzerine yerleştirin."
-      de: "Den Lachs würzen und ohne Fett in einer beschichteten Pfanne bei starker Hitze insgesamt 1 Minute braten, einmal wenden; der Kern bleibt roh. Auf der Sauce anrichten."
+      en: "Season the salmon and sear in a dry nonstick pan over medium-high heat for 1 min in all, turning once; the center stays raw. Lay it on the sauce."
+      tr: "Somonu tuzlayıp biberleyin. Yağsız, yapışmaz tavada orta-yüksek ateşte bir kez çevirerek toplam 1 dakika pişirin; ortası çiğ kalır. Sosun üzerine yerleştirin."
+      de: "Den Lachs würzen und ohne Fett in einer beschichteten Pfanne bei mittelstarker Hitze insgesamt 1 Minute braten, einmal wenden; der Kern bleibt roh. Auf der Sauce anrichten."
 
 - id: rillettes-de-saumon
   title: { en: "Salmon Rillettes", tr: "Somon Rillettes", de: "Lachsrillettes" }

@@ -163,7 +163,7 @@
       timing: { handsOnMinutes: 11 }
       en: "Peel the shrimp and keep the shells. Dry both very well, since any water makes the oil spit, and salt the shrimp."
       tr: "Karidesleri soyun, kabuklarını atmayın. Su yağı sıçratacağı için ikisini de iyice kurulayın ve karidesleri tuzlayın."
-      de: "Die Garnelen schälen, die Schalen aufheben. Beides sehr gut trocknen, da Wasser das Öl spritzen lässt, und die Garnelen salzen."
+      de: "Die Garnelen schälen, die Schalen aufheben. Beides sehr gut trocken tupfen, da Wasser das Öl spritzen lässt, und die Garnelen salzen."
     - id: 2
       ingredientIds: [olive_oil]
       timing: { handsOnMinutes: 3, unattendedMinutes: 7 }
@@ -1243,7 +1243,7 @@
       timing: { handsOnMinutes: 18 }
       en: "Heat the oil to 185 °C in a wok. Trim the legs off the shrimp, dry and dust with the cornstarch. Fry in batches for 2 min, until the shells are crisp enough to eat."
       tr: "Yağı vokta 185 °C'ye ısıtın. Karideslerin bacaklarını kesin, kurulayıp nişastaya bulayın. Azar azar, kabukları yenecek kadar çıtırlaşana dek 2 dakika kızartın."
-      de: "Das Öl im Wok auf 185 °C erhitzen. Die Garnelen von den Beinen befreien, trocknen und mit Stärke bestäuben. Portionsweise 2 Minuten frittieren, bis die Schalen zum Mitessen kross sind."
+      de: "Das Öl im Wok auf 185 °C erhitzen. Die Garnelen von den Beinen befreien, trocken tupfen und mit Stärke bestäuben. Portionsweise 2 Minuten frittieren, bis die Schalen zum Mitessen kross sind."
     - id: 2
       ingredientIds: [butter, egg_yolk]
       timing: { handsOnMinutes: 7 }

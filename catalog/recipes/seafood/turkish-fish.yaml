@@ -996,7 +996,7 @@
       timing: { handsOnMinutes: 15, isConcurrent: true }
       en: "Meanwhile, strip the anchovies of heads, guts and backbones. Rinse, dry and cut the fillets in half."
       tr: "Bu arada hamsilerin başını, içini ve kılçığını ayıklayın. Yıkayıp kurulayın ve filetoları ikiye bölün."
-      de: "Inzwischen die Sardellen von Köpfen, Innereien und Gräten befreien. Abspülen, trocknen und die Filets halbieren."
+      de: "Inzwischen die Sardellen von Köpfen, Innereien und Gräten befreien. Abspülen, trocken tupfen und die Filets halbieren."
     - id: 3
       ingredientIds: [chard, scallion, mint]
       timing: { handsOnMinutes: 7 }

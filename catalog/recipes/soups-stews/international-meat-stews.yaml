@@ -552,9 +552,9 @@
     - id: 2
       ingredientIds: [beef_shank, tomato, banana_pepper, caraway_seed, salt.soup]
       timing: { handsOnMinutes: 11, unattendedMinutes: 45 }
-      en: "Add the beef, tomatoes, peppers, caraway and salt. Cover and stew in their own juices on low for 45 min, until reduced to a thick base."
-      tr: "Eti, domatesi, biberi, Frenk kimyonunu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte kendi suyuyla koyulaşana kadar 45 dakika pişirin."
-      de: "Fleisch, Tomaten, Paprika, Kümmel und Salz zugeben. Zugedeckt im eigenen Saft 45 Minuten schwach schmoren, bis ein dicker Ansatz bleibt."
+      en: "Add the beef, tomatoes, peppers, caraway and salt. Cover and stew in their own juices on low for 45 min, until the vegetables melt into a thick base."
+      tr: "Eti, domatesi, biberi, Frenk kimyonunu ve tuzu ekleyin. Kapağı kapalı, kısık ateşte kendi suyuyla, sebzeler eriyip koyulaşana kadar 45 dakika pişirin."
+      de: "Fleisch, Tomaten, Paprika, Kümmel und Salz zugeben. Zugedeckt im eigenen Saft 45 Minuten schwach schmoren, bis das Gemüse zu einem dicken Ansatz zerfällt."
     - id: 3
       ingredientIds: [water]
       timing: { handsOnMinutes: 1, unattendedMinutes: 52 }
