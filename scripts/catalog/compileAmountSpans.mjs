@@ -7,7 +7,6 @@ import { findSizeSpans } from '../../app/domain/step/findSizeSpans'
 import { createAmountSpan } from '../../app/domain/step/findSpans'
 import { findTemperatureSpans } from '../../app/domain/step/findTemperatureSpans'
 import { findCountedIngredients } from '../../app/domain/step/ingredientMentions'
-import { findPieceNoun } from '../../app/domain/step/pieceCounts'
 
 const NUMERALS = /\p{N}/gu
 
@@ -62,7 +61,7 @@ function classifyMarkedAmount(amount, englishAmounts, { ingredients, language })
   const countsIngredient = findCountedIngredients(englishAmount, { ingredients, language: 'en' }) !== null
   return {
     role: countsIngredient || !Number.isInteger(quantity.amount) ? 'total' : 'pieces',
-    noun: findCountedIngredients(amount, { ingredients, language })?.noun ?? findPieceNoun(amount, language),
+    noun: findCountedIngredients(amount, { ingredients, language })?.noun,
   }
 }
 

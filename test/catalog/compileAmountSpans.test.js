@@ -24,6 +24,15 @@ test.each([
   expect(formatSourceStep({ en }, { ratio: 1.5, unitSystem })).toBe(expected)
 })
 
+test.each([
+  ['en', 'Roll into 1 long rope.'],
+  ['de', 'Zu 1 langen Strang rollen.'],
+])('a marked count that scales to one takes the singular in %s', (language, expected) => {
+  const texts = { en: 'Roll into {2} long ropes.', de: 'Zu {2} langen Strängen rollen.' }
+
+  expect(formatSourceStep(texts, { ratio: 0.5, unitSystem: 'metric', language })).toBe(expected)
+})
+
 test('a marked Turkish spoon is the spoon of the English text', () => {
   const texts = { en: 'Add {1 tsp} of the salt.', tr: '{1 çay kaşığı} tuzu ekleyin.' }
 

@@ -73,6 +73,12 @@ test.each(LANGUAGES)('every recipe with a pan has a step in %s that can name ano
   expect(recipes.filter(recipe => recipe.pan && !namesPan(recipe)).map(recipe => recipe.id)).toEqual([])
 })
 
+test.each(['en', 'de'])('every count of pieces in %s has a noun that can take the singular', language => {
+  const lacksNoun = step => step.amountSpans?.[language].some(span => span.type === 'pieces' && !span.noun)
+
+  expect(steps.filter(lacksNoun).map(step => step.text[language])).toEqual([])
+})
+
 test.each([
   ['daifuku-mochi', 'en', 2, /into 16 balls/],
   ['chocolate-eclairs', 'en', 0.5, /[Pp]ipe 6 /],

@@ -43,7 +43,7 @@ export const MEASURES = {
     ...definePackages(['container/containers', 'block/blocks']),
     defineMeasure('package/packages', { isPackage: true, spellings: ['pkg', 'pkgs', 'pkt'] }),
     defineVessel('glass/glasses'),
-    defineVessel('ladle/ladles', { spellings: ['ladleful', 'ladlefuls'] }),
+    defineVessel('ladle/ladles', { isLadle: true, spellings: ['ladleful', 'ladlefuls'] }),
     defineVessel('dessertspoon/dessertspoons'),
   ],
   de: [
@@ -67,7 +67,7 @@ export const MEASURES = {
     defineMeasure('Becher', { isPackage: true, spellings: ['Bch'] }),
     defineMeasure('Fl.', { isPackage: true, spellings: ['Fl'] }),
     defineVessel('Tasse/Tassen'),
-    defineVessel('Kelle/Kellen'),
+    defineVessel('Kelle/Kellen', { isLadle: true }),
   ],
   tr: [
     ...definePieces(['diş', 'dilim', 'dal', 'sap', 'demet', 'bağ', 'baş', 'yaprak', 'tutam', 'çimdik', 'fiske']),
@@ -81,6 +81,7 @@ export const MEASURES = {
     defineVessel('tatlı kaşığı', { spellings: ['tatlı kaşık', 't. kaşığı', 'tatlı k', 't.k', 'tk'] }),
     defineVessel('kahve kaşığı'),
     defineVessel('kahve fincanı', { spellings: ['türk kahvesi fincanı'] }),
-    ...['çay fincanı', 'fincan', 'bardak', 'kaşık', 'kase', 'kepçe'].map(name => defineVessel(name)),
+    ...['çay fincanı', 'fincan', 'bardak', 'kaşık', 'kase'].map(name => defineVessel(name)),
+    defineVessel('kepçe', { isLadle: true }),
   ],
 }

@@ -12,6 +12,12 @@ function buildCardinals(smallNumberWords, tensWords, joinWords) {
   return Object.fromEntries([...smallNumbers, ...tens, ...compounds])
 }
 
+/** Adds the stems that Turkish `cardinals` have before a vowel: "dört" becomes "dörde". */
+function addVoicedStems(cardinals) {
+  const stems = Object.entries(cardinals).map(([word, value]) => [word.replace(/t$/, 'd'), value])
+  return { ...cardinals, ...Object.fromEntries(stems) }
+}
+
 /**
  * Numbers in words. A space in a phrase also matches a hyphen or nothing.
  * - additions: follow a number or a unit and add to the number ("1 buçuk saat", "an hour and a half").
@@ -98,10 +104,12 @@ export const NUMBER_VOCABULARIES = {
   },
   tr: {
     numberWords: {
-      ...buildCardinals(
-        'bir iki üç dört beş altı yedi sekiz dokuz',
-        'on yirmi otuz kırk elli altmış yetmiş seksen doksan',
-        (tens, ones) => `${tens} ${ones}`,
+      ...addVoicedStems(
+        buildCardinals(
+          'bir iki üç dört beş altı yedi sekiz dokuz',
+          'on yirmi otuz kırk elli altmış yetmiş seksen doksan',
+          (tens, ones) => `${tens} ${ones}`,
+        ),
       ),
       birer: 1,
       ikişer: 2,

@@ -6,8 +6,8 @@ import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 export const APPROXIMATION = String.raw`(?:(?:about|around|roughly|approx\.?|approximately|ca\.|etwa|yaklasik) |~ ?)?`
 // Turkish divides by a number in the dative, without a noun: "8'e bölün", "sekize ayırın".
 export const DIVISION_ENDING = String.raw`['’]?y?[ae]\s(?:bol|ayir|kes)`
-// The dot of an abbreviation ends no clause.
-const CLAUSE_PUNCTUATION = String.raw`[,;:!?]|(?<!\b(?:ca|approx|oz|lb|tsp|tbsp|gr))\.`
+// Neither the dot of an abbreviation nor the comma of "for each pancake," ends a clause.
+const CLAUSE_PUNCTUATION = String.raw`[;:!?]|(?<!for each [a-z]+),|(?<!\b(?:ca|approx|oz|lb|tsp|tbsp|gr))\.`
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]))

@@ -2,12 +2,14 @@ import { findMeasure } from '../quantity/unitLookup'
 import { convertAmount, isConvertible, UNIT_DEFINITIONS } from '../quantity/units'
 import { APPROXIMATION, compilePatterns, getClause, getSizeRole, isDistributed } from './amountContext'
 import { findCountedIngredients, findMeasuredIngredients, mentionsIngredient } from './ingredientMentions'
-import { findPieceNoun, isPieceCount, isPieceNoun } from './pieceCounts'
+import { isPieceCount, isPieceNoun, MIN_PART_COUNT } from './pieceCounts'
 
 const FIXED = { role: 'fixed' }
 // In grams or milliliters.
 const MAX_MIXTURE_PORTION = 125
 const MIN_ROAST_WEIGHT = 1000
+// "The remaining 2 eggs" are a share of the eggs, but "the remaining 11 wrappers" are all except the first.
+const MIN_SERIES_COUNT = 7
 
 const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   // "# each salt and pepper", "je # Salz und Pfeffer"
@@ -16,6 +18,14 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   fillingVerb: `\\b${phrases.fillingVerbs}`,
   wrappingVerbAfter: `^[^.]*${words.wrappingVerbs}`,
   mixtureAfter: `^(?: of)?${nextWord}? ${nouns.mixtures}`,
+  mixture: nouns.mixtures,
+  destinationAfter: `^ ${words.destinations}`,
+  cookingSurface: nouns.cookingSurfaces,
+  portioningVerb: words.portioningVerbs,
+  liquid: nouns.liquids,
+  remainder: `${words.remainders} #|# ${words.remainders}`,
+  repeatWord: `\\b${phrases.repeatWords}[^.]*#|#[^.]*\\b${phrases.repeatWords}`,
+  takingVerb: `\\b${phrases.takingVerbs}`,
   partVerb: `\\b${phrases.partVerbs}`,
   identifierPrefix: `${words.identifierPrefixes} $`,
   resultPrefix: `${words.resultPrefixes} ${APPROXIMATION}$`,
@@ -30,12 +40,24 @@ function isSpoonful({ quantity, measure }) {
   return ['tsp', 'tbsp'].includes(quantity.unit) || (measure?.roundingClass === 'spoon' && !measure.milliliters)
 }
 
-/** An amount that is used once per piece fits at least twice into what the list has of its food. */
-function exceedsHalfOfRows({ quantity }, rows) {
-  const listedAmount = rows
+/** Returns the total of the ingredient `rows` in the unit of `quantity`. */
+function sumRows(rows, quantity) {
+  return rows
     .filter(row => isConvertible(row, quantity))
     .reduce((sum, row) => sum + convertAmount(row.maxAmount ?? row.amount, row.unit, quantity.unit), 0)
+}
+
+/** An amount that is used once per piece fits at least twice into what the list has of its food. */
+function exceedsHalfOfRows({ quantity }, rows) {
+  const listedAmount = sumRows(rows, quantity)
   return listedAmount > 0 && quantity.amount > listedAmount / 2
+}
+
+// "ladle ½ cup into the pan"
+function impliesMixture({ measure, textBefore, textAfter }, clause, language) {
+  const { destinationAfter, cookingSurface, mixture, portioningVerb, liquid } = PATTERNS[language]
+  if (!destinationAfter.test(textAfter) || !cookingSurface.test(clause)) return false
+  return mixture.test(textBefore) || ((measure?.isLadle || portioningVerb.test(clause)) && !liquid.test(textBefore))
 }
 
 // "put 1 tsp in the center", "use ¼ cup batter"
@@ -46,7 +68,8 @@ function isPortionOfMixture(amount, rows, language) {
   if (isSpoonful(amount) && (isWrapped || patterns.placement.test(clause))) return true
 
   const namesMixture = rows.length === 0 && patterns.mixtureAfter.test(amount.textAfter)
-  return namesMixture && getMetricAmount(amount) <= MAX_MIXTURE_PORTION && !patterns.partVerb.test(clause)
+  const isMixture = namesMixture || impliesMixture(amount, clause, language)
+  return isMixture && getMetricAmount(amount) <= MAX_MIXTURE_PORTION && !patterns.partVerb.test(clause)
 }
 
 /** `rows` are the listed ingredients that `amount` names. */
@@ -65,9 +88,9 @@ function isMeasuredAlike(row, { quantity, measure }) {
 
 // "use a teaspoon", "shape with two tablespoons", "pour into four cups.", "keep a cup of the water"
 function isUtensil(amount, rows) {
-  const { quantity, measure, textAfter, isInWords, isSingleUnit } = amount
+  const { quantity, textAfter, isInWords, isSingleUnit } = amount
   const isSpoonPair = isSpoonful(amount) && quantity.amount === 2 && quantity.maxAmount === null
-  const mayBeUtensil = measure || isSingleUnit || isSpoonPair || (quantity.unit === 'cup' && !textAfter.startsWith(' '))
+  const mayBeUtensil = isSingleUnit || isSpoonPair || (quantity.unit === 'cup' && !textAfter.startsWith(' '))
   return isInWords && mayBeUtensil && !rows.some(row => isMeasuredAlike(row, amount))
 }
 
@@ -89,20 +112,40 @@ function getWeightOrVolumeRole(amount, context) {
 function findCountedRows(amount, context) {
   if (!amount.measure) return findCountedIngredients(amount, context)
 
-  const rows = findMeasuredIngredients(amount.textAfter, context)
-  const isListed = rows.length > 0 || context.ingredients.some(row => row.unitLabel === amount.quantity.unitLabel)
-  const isProduced = PATTERNS[context.language].resultPrefix.test(amount.textBefore) || !isListed
+  const namedRows = findMeasuredIngredients(amount.textAfter, context)
+  const rows =
+    namedRows.length > 0 ? namedRows : context.ingredients.filter(row => row.unitLabel === amount.quantity.unitLabel)
+  const isProduced = PATTERNS[context.language].resultPrefix.test(amount.textBefore) || rows.length === 0
   return isProduced && isPieceNoun(amount.quantity.unitLabel, context.language) ? null : { rows }
+}
+
+/** Returns whether `amount` counts all pieces except the first. `listedCount` is 0 for pieces that are not listed. */
+function excludesFirstPiece({ quantity, textBefore, textAfter }, listedCount, { language, baseYield }) {
+  const { remainder, repeatWord } = PATTERNS[language]
+  const text = `${textBefore}#${textAfter}`
+  if (!remainder.test(text)) return false
+
+  const totalCount = quantity.amount + 1
+  // Without a listed total, an even one is assumed: 7 remain of 8, but 4 are a second batch.
+  if (listedCount === 0) return totalCount === baseYield || totalCount % 2 === 0
+  return totalCount === listedCount && (quantity.amount >= MIN_SERIES_COUNT || repeatWord.test(text))
 }
 
 function classifyCount(amount, context) {
   const { quantity } = amount
-  const { identifierPrefix, nonCountSuffix } = PATTERNS[context.language]
+  const { identifierPrefix, nonCountSuffix, takingVerb } = PATTERNS[context.language]
   if (amount.isHyphenated || amount.hasSizeEnding || identifierPrefix.test(amount.textBefore)) return FIXED
 
   const mention = findCountedRows(amount, context)
-  if (!mention)
-    return isPieceCount(amount, context) ? { role: 'pieces', noun: findPieceNoun(amount, context.language) } : FIXED
+  if (!mention && !isPieceCount(amount, context)) return FIXED
+
+  const listedCount = sumRows(mention?.rows ?? [], quantity)
+  if (excludesFirstPiece(amount, listedCount, context)) return { role: 'pieces', excludedCount: 1 }
+  if (!mention) return { role: 'pieces' }
+
+  // "Lay 1 wrapper on the board"
+  const isOneOfMany = quantity.amount === 1 && listedCount >= MIN_PART_COUNT
+  if (isOneOfMany && takingVerb.test(getClause(amount, context.language))) return FIXED
 
   // Words also give portions: "top with half an egg", where the list has several.
   const isPortion = quantity.amount <= 1 && !mention.rows.some(row => isConvertible(row, quantity) && row.amount <= 1)

@@ -2,11 +2,11 @@ import { findDurations } from '../duration/findDurations'
 import { sortSpans } from '../quantity/textScanning'
 import { findMeasure } from '../quantity/unitLookup'
 import { isPlainCount } from '../quantity/units'
-import { findMatches } from '../text/findMatches'
 import { foldText } from '../text/foldText'
 import { APPROXIMATION, compilePatterns } from './amountContext'
 import { classifyNoteAmount } from './classifyNoteAmount'
 import { classifyStepAmount } from './classifyStepAmount'
+import { locateNoun } from './countedNouns'
 import { findAmounts } from './findAmounts'
 import { findSizeSpans } from './findSizeSpans'
 import { findTemperatures } from './findTemperatures'
@@ -15,42 +15,28 @@ import { findTemperatureSpans } from './findTemperatureSpans'
 /*
  * A span is { type, start, end } for a part of a text that follows the ratio, the unit system or the pan.
  * - 'amount' adds { quantity, isScaled, keepsUnitSystem, noun } and is rounded like the ingredient list.
- * - 'pieces' adds { quantity, noun } and scales in whole numbers. `noun` is the word that follows the number's plural.
+ * - 'pieces' adds { quantity, noun, excludedCount? } and scales in whole numbers. `noun` is the word that follows the
+ *   number's plural. `excludedCount` is the part of the total that the number leaves out: 1 for "the remaining 11".
  * - 'size', 'panShape' and 'temperature' are described where they are found.
  *
  * The role of an amount says what it follows: 'total' the ratio and the unit system, 'pieces' the ratio, 'perPiece' the
  * unit system, and 'fixed' nothing.
  */
 
-const WORDS = /[\p{L}\p{M}]+/gu
 const NUMERAL = /\p{N}/u
-const MAX_NOUN_DISTANCE = 60
 const PATTERNS = compilePatterns(({ words }) => ({
-  dativePrefix: `${words.dativePrefixes} $`,
   // What separates an amount from the same amount in another unit: "1 cup milk (240 ml)", "30 g / 1 oz".
   equivalentSeparator: String.raw`^\.?(?:(?:\s[a-z-]+){0,3}\s?\(|\s?[/=;]\s?|\s(?:or|oder|veya)\s)${APPROXIMATION}$`,
-  listSeparator: String.raw`^(?:\s(?!${words.distributives})[a-z-]+){1,2}(?:,|,?\s${words.conjunctions})\s$`,
+  listSeparator: String.raw`^(?:\s(?!${words.distributives})[a-z-]+){1,2}(?:,|,?\s${words.conjunctions})(?:\s[a-z]+\swith|\smit)?\s$`,
 }))
-
-function locateNoun(text, { end, noun, textBefore }, language) {
-  const words = findMatches(text.slice(end, end + MAX_NOUN_DISTANCE), WORDS)
-  const word = words.find(([candidate]) => foldText(candidate) === noun)
-  if (!word) return null
-
-  const start = end + word.index
-  return {
-    start,
-    end: start + word[0].length,
-    isDative: PATTERNS[language].dativePrefix.test(textBefore),
-  }
-}
 
 /** Returns the span for a result of `findAmounts` that has been classified with a role other than 'fixed'. */
 export function createAmountSpan(text, amount, language) {
-  const { start, numberEnd, quantity, role, keepsUnitSystem = false } = amount
+  const { start, numberEnd, quantity, role, excludedCount, keepsUnitSystem = false } = amount
   const end = role === 'pieces' || isPlainCount(quantity) ? numberEnd : amount.end
-  const noun = amount.noun ? locateNoun(text, { ...amount, end }, language) : null
-  if (role === 'pieces') return { type: 'pieces', start, end, quantity: { ...quantity, unitLabel: null }, noun }
+  const noun = locateNoun(text, { ...amount, end }, language)
+  if (role === 'pieces')
+    return { type: 'pieces', start, end, quantity: { ...quantity, unitLabel: null }, noun, excludedCount }
   return { type: 'amount', start, end, quantity, isScaled: role === 'total', keepsUnitSystem, noun }
 }
 

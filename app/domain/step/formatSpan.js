@@ -1,17 +1,11 @@
-import { isSingular } from '../food/getIngredientName'
 import { formatQuantity } from '../quantity/formatQuantity'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'
 import { getPanSize } from '../quantity/pans'
 import { roundToStep } from '../quantity/roundAmount'
 import { convertSize, formatSize, SYSTEMS_BY_SIZE_UNIT } from '../quantity/sizes'
 import { getOwnUnitSystem } from '../quantity/units'
-import {
-  inflectEnglishArticle,
-  inflectNoun,
-  inflectTurkishDative,
-  inflectTurkishEnding,
-  removeGermanArticle,
-} from './inflection'
+import { inflectNounPhrase } from './countedNouns'
+import { inflectEnglishArticle, inflectTurkishDative, inflectTurkishEnding } from './inflection'
 
 // Each formatter returns { text, unit, isScaled, quantity? }, or null when the span stays as written.
 
@@ -31,9 +25,9 @@ function formatAmountSpan({ quantity, sourceQuantity = quantity, isScaled, keeps
   return result && { ...result, isScaled: ratio !== 1 }
 }
 
-function formatPiecesSpan({ quantity }, { ratio, unitSystem, language }) {
+function formatPiecesSpan({ quantity, excludedCount = 0 }, { ratio, unitSystem, language }) {
   const [amount, maxAmount] = [quantity.amount, quantity.maxAmount ?? quantity.amount].map(count =>
-    Math.max(1, roundToStep(count * ratio, 1)),
+    Math.max(1, roundToStep((count + excludedCount) * ratio, 1) - excludedCount),
   )
   const scaledQuantity = { amount, maxAmount: maxAmount > amount ? maxAmount : null, unit: 'piece' }
   const result = formatChangedQuantity(quantity, scaledQuantity, { ratio: 1, unitSystem, language })
@@ -78,28 +72,15 @@ function joinFollowingText(sourceText, { type, end }, { text, unit, quantity }, 
   return { end, text: sourceText[end] === '.' && text.endsWith('.') ? text.slice(0, -1) : text }
 }
 
-function replaceNoun(sourceText, { end: amountEnd, noun, quantity }, result, options) {
-  if (!noun || isSingular(result.quantity) === isSingular(quantity)) return null
-
-  const { end, isDative } = noun
-  const inflection = { ...options, isSingular: isSingular(result.quantity), isDative }
-  // The dictionary has the forms of "bay leaf", but not those of "leaf".
-  return [noun.start, amountEnd + 1]
-    .map(start => ({ start, end, text: inflectNoun(sourceText.slice(start, end), inflection) }))
-    .find(({ text }) => text !== null)
-}
-
 /** Returns the replacements, [{ start, end, text, isScaled }], that show one `span` of `sourceText` with `options`. */
 export function formatSpan(sourceText, span, options) {
   const result = FORMATTERS_BY_TYPE[span.type](span, options)
   if (!result) return []
 
   const { language } = options
-  const nounReplacement = replaceNoun(sourceText, span, result, options)
   return [
-    language === 'de' && nounReplacement && removeGermanArticle(sourceText, span.start),
     language === 'en' && result.unit && inflectEnglishArticle(sourceText, span.start, result.text),
     { start: span.start, ...joinFollowingText(sourceText, span, result, language), isScaled: result.isScaled },
-    nounReplacement,
+    ...inflectNounPhrase(sourceText, span, result.quantity, options),
   ].filter(Boolean)
 }

@@ -1,33 +1,3 @@
-import { mapLanguages } from '../recipe/mapLanguages'
-import { foldText } from '../text/foldText'
-import { AMOUNT_VOCABULARIES } from './amountVocabulary'
-
-const NOUN_FORMS_BY_WORD = mapLanguages(language => {
-  const { shapes, parts, servings, eggs } = AMOUNT_VOCABULARIES[language]
-  return new Map(
-    [...shapes, ...parts, ...servings, ...eggs].flatMap(forms => forms.map(form => [foldText(form), forms])),
-  )
-})
-// A German plural with another ending takes "n" in the dative: "mit 2 Eiern".
-const INVARIABLE_PLURAL = /[nsaiou]$|eigelb$|eiweiss$/
-
-function findNounForms(foldedWord, language, foodIndex) {
-  const forms =
-    NOUN_FORMS_BY_WORD[language].get(foldedWord) ?? foodIndex.findFoodByExactName(foldedWord, language)?.names[language]
-  return forms?.some(form => foldText(form) === foldedWord) ? forms : null
-}
-
-/** Returns the singular or plural of the noun `word`, or null if its forms are unknown. */
-export function inflectNoun(word, { isSingular, isDative, language, foodIndex }) {
-  const findForms = candidate => findNounForms(foldText(candidate), language, foodIndex)
-  const forms = findForms(word) ?? (isDative && findForms(word.replace(/n$/, '')))
-  if (!forms) return null
-
-  const [singular, plural = singular] = forms
-  if (isSingular) return singular
-  return isDative && !INVARIABLE_PLURAL.test(foldText(plural)) ? `${plural}n` : plural
-}
-
 const ENGLISH_ARTICLE = /(?:^|[\s(])a(n?) $/i
 const NUMBER_WITH_VOWEL_SOUND = /^(?:8|1[18](?!\d))/
 
@@ -37,14 +7,6 @@ export function inflectEnglishArticle(text, offset, numberText) {
   if (!match) return null
   const end = offset - 1
   return { start: end - match[1].length, end, text: NUMBER_WITH_VOWEL_SOUND.test(numberText) ? 'n' : '' }
-}
-
-const GERMAN_PLURAL_ARTICLE = /(?<!\p{L})(?:die|den) $/iu
-
-/** Returns the replacement that removes a German plural article before `offset`, or null. The noun's gender is unknown. */
-export function removeGermanArticle(text, offset) {
-  const [article] = GERMAN_PLURAL_ARTICLE.exec(text.slice(Math.max(0, offset - ' die '.length), offset)) ?? []
-  return article ? { start: offset - article.length, end: offset, text: '' } : null
 }
 
 // Indexed by digit. The last spoken word of a number decides its ending: "on altıya", "otuza", "yüze".

@@ -8,6 +8,8 @@ import { compilePatterns } from './amountContext'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 
 const LEADING_WORDS = /^(?: [a-z-]+){1,5}/
+// "12 egg-size pieces" are not eggs.
+const SIZE_COMPARISON = / [a-z]+-(?:sized?|shaped|wide)\b/
 const PATTERNS = compilePatterns(({ phrases, words, nextWord }) => ({
   partitive: `^ ${phrases.partitives}`,
   eggAfter: `^${nextWord}? (${words.eggs})`,
@@ -88,7 +90,7 @@ export function createMentionFinder(ingredients, language, foodIndex) {
 }
 
 function splitLeadingWords(textAfter) {
-  return splitUnicodeWords(LEADING_WORDS.exec(textAfter)?.[0] ?? '')
+  return splitUnicodeWords(LEADING_WORDS.exec(textAfter.replace(SIZE_COMPARISON, ''))?.[0] ?? '')
 }
 
 function includesWordForm(nameWords, word, language) {

@@ -273,7 +273,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Stir the rum into the plum butter. Pat the dough into {4} discs, thicker in the middle, fill them and pinch tightly shut."
       tr: "Romu erik marmeladına katın. Hamuru ortası daha kalın {4} daire halinde açın, doldurup sıkıca büzerek kapatın."
-      de: "Pflaumenmus mit Rum verrühren. Den Teig zu {4} in der Mitte dickeren Scheiben drücken, füllen und fest zusammenkneifen."
+      de: "Pflaumenmus mit Rum verrühren. Den Teig zu {4} Scheiben mit dickerer Mitte drücken, füllen und fest zusammenkneifen."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 25 }

@@ -197,6 +197,24 @@ test('the batter for one crepe does not scale', () => {
   expect(scaleText(text, { ratio: 2, unitSystem: 'imperial' })).toBe(text)
 })
 
+test.each([
+  ['en', 'Ladle ½ cup into the pan.'],
+  ['en', 'Stir the batter and pour ¼ cup onto the hot griddle.'],
+  ['de', '1 Kelle in die heiße Pfanne geben.'],
+  ['de', 'Den Teig durchrühren und 3 EL ins Waffeleisen geben.'],
+  ['tr', 'Tavaya 1 kepçe dökün.'],
+])('a portion of a batter that is not named stays in %s: %s', (language, text) => {
+  expect(scaleText(text, { ratio: 2, unitSystem: 'imperial', language })).toBe(text)
+})
+
+test.each([
+  'Ladle ½ cup stock into the pan.',
+  'Ladle ½ cup into the yolks.',
+  'Save the pasta water and ladle ½ cup into the pan.',
+])('a ladled amount that is no batter scales: %s', text => {
+  expect(scaleText(text, { ratio: 2, unitSystem: 'imperial' })).toBe(text.replace('½', '1'))
+})
+
 test('an abbreviated measure at the end of a sentence has one period', () => {
   expect(scaleText('Backpulver zugeben, 1 Pck.', { ratio: 0.5, language: 'de' })).toBe('Backpulver zugeben, ½ Pck.')
 })

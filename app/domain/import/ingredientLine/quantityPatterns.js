@@ -1,3 +1,4 @@
+import { MEASURES } from '../../quantity/measures'
 import { NUMBER_WORDS } from '../../quantity/numberWords'
 import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, findFoldedMatches, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
@@ -31,9 +32,16 @@ export const HYPHENATED_SIZE_PREFIX = compilePrefix(String.raw`${NUMBER_SOURCE}-
 export const SIZE_PREFIX = compilePrefix(MEASUREMENTS)
 export const SECOND_AMOUNT_PREFIX = compilePrefix(`(?:[/|=–-] ?|or )?${MEASUREMENTS}`)
 
+function listPackageNames(language) {
+  return MEASURES[language]
+    .filter(measure => measure.isPackage)
+    .flatMap(({ singular, plural, spellings }) => [singular, plural, ...spellings])
+}
+
 function compileVocabulary(language) {
   const vocabulary = INGREDIENT_VOCABULARY[language]
   const { amountWordSource, additionSource } = NUMBER_WORDS[language]
+  const qualifier = buildPhraseSource([...vocabulary.qualifiers, ...listPackageNames(language)])
   return {
     number: compilePrefix(
       `(?<number>${NUMBER_SOURCE}|${amountWordSource}(?= ))${DISTRIBUTIVE_ENDING}(?: (?<addition>${additionSource}) )?`,
@@ -41,7 +49,7 @@ function compileVocabulary(language) {
     approximation: compilePrefix(`${buildPhraseSource(vocabulary.approximations)}${WORD_END}`),
     unitModifiers: compilePrefix(`(?:${buildPhraseSource(vocabulary.unitModifiers)} ){1,2}`),
     literalLabel: compilePrefix(`${buildPhraseSource(vocabulary.literalLabels)} `),
-    qualifier: compilePrefix(`,? ?${buildPhraseSource(vocabulary.qualifiers)},? `),
+    qualifier: compilePrefix(`,? ?(?!bottle gourd)${qualifier},? `),
     portionCut: new RegExp(String.raw`${buildPhraseSource(vocabulary.portionCuts)}[ns]?\b`),
     totalWord: new RegExp(String.raw`\b${buildPhraseSource(vocabulary.totalWords)}\b`),
     additionWord: compilePrefix(String.raw`,? ?(?:\+|${buildPhraseSource(vocabulary.additionWords)} )`),

@@ -7,7 +7,7 @@ export const EN_INGREDIENT_LINE = {
   unitModifiers: splitPhrases(`
     heaping, heaped, level, rounded, scant, generous, good, packed, lightly, loosely, firmly, tightly, large, big,
     medium, small, thin, thick, full, fat, or more, or so`),
-  qualifiers: splitPhrases('each, heaped, level, can, tin, jar, pack, packet, bag, tub'),
+  qualifiers: splitPhrases('each, heaped, level'),
   literalLabels: splitPhrases('piece, pieces, dozen, inch, inches, cm'),
   formatSizePerPiece: size => `${size} each`,
   portionCuts: splitPhrases(`
