@@ -1,3 +1,4 @@
+import { capitalizeText } from '../text/capitalizeText'
 import { CLAUSE_ENDS, MEANWHILE, PREHEATING } from './timelineVocabulary'
 
 const MAX_SUMMARY_LENGTH = 120
@@ -12,7 +13,7 @@ function findFirstInstruction(text, language) {
   for (const sentence of text.split(SENTENCE_END)) {
     const [firstClause, remainder] = splitFirstClause(sentence.trim().replace(MEANWHILE, ''), language)
     const clause = PREHEATING.test(firstClause) ? splitFirstClause(remainder, language)[0] : firstClause
-    if (clause !== '') return clause[0].toLocaleUpperCase(language) + clause.slice(1)
+    if (clause !== '') return capitalizeText(clause, language)
   }
   return text.replace(/\.$/, '')
 }
