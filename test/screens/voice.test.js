@@ -43,6 +43,12 @@ describe('with voice on', () => {
     expect(screen.getByText('Step 2 of 6')).toBeOnTheScreen()
   })
 
+  test('the answer to a command stays clear of the amounts', async () => {
+    await act(() => recognizer.emitUtterance('next step'))
+
+    expect(screen.getByTestId('message-bar')).toHaveStyle({ top: 0 })
+  })
+
   test('"start timer" in a step without a duration says so', async () => {
     await act(() => recognizer.emitUtterance('start timer'))
 

@@ -40,9 +40,10 @@ function MessageBar() {
   const isInCookMode = voice.recipe !== null
   const stripHeight = timers.visibleTimers.length > 0 && !isInCookMode ? LARGE_TARGET_SIZE + 4 : 0
   const bottom = insets.bottom + (cover.isVisible ? GUTTER : BOTTOM_OFFSET + stripHeight)
-  // At the bottom, the bar would cover the controls of an open sheet.
-  const isAtTop = layout.hasOpenSheet && !cover.isVisible
-  const position = isAtTop ? { top: insets.top + GUTTER } : { bottom }
+  const isVoiceAnswer = message.icon === 'microphone'
+  // At the bottom, the bar would cover the controls of an open sheet, or the amounts of a step that was asked for.
+  const isAtTop = (layout.hasOpenSheet || isVoiceAnswer) && !cover.isVisible
+  const position = isAtTop ? { top: insets.top + (isVoiceAnswer ? 0 : GUTTER) } : { bottom }
   return (
     <KeyboardStickyView
       testID='message-bar'
