@@ -61,9 +61,9 @@ export function isContainerSize({ quantity, textBefore, textAfter, isHyphenated,
 
 /** Returns the role 'perPiece' for the size of a portion, 'fixed' for that of a container, and otherwise null. */
 export function getSizeRole(amount, language) {
-  const { quantity, textBefore, textAfter, isHyphenated, hasSizeEnding } = amount
+  const { quantity, textBefore, textAfter, hasSizeEnding } = amount
   const { sizePrefix, portionBefore, portionAfter } = PATTERNS[language]
-  if (!isHyphenated && (portionBefore.test(textBefore) || portionAfter.test(textAfter))) return 'perPiece'
+  if (portionBefore.test(textBefore) || portionAfter.test(textAfter)) return 'perPiece'
   // The article of "a ½ cup of milk" belongs to the fraction.
   if (isContainerSize(amount, language) || (quantity.amount >= 1 && sizePrefix.test(textBefore))) return 'fixed'
   return hasSizeEnding ? 'perPiece' : null

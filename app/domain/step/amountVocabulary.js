@@ -14,7 +14,6 @@ function splitNouns(text) {
  * - placements: a spoonful in the same clause fills one piece ("put 1 tbsp in the center") or tests a jam.
  * - fillingVerbs, wrappingVerbs: so does a spoonful in a sentence with one of each ("put 1 tbsp on a leaf and roll up").
  * - nonCounts: number words that count nothing without a unit ("an egg wash", "half the eggs").
- * - nonCountSuffixes: after the noun, they turn a number word into "both" ("iki biberi de").
  * - shapes, parts: what a step divides a dish into. Any count of shapes scales, and a count of parts that is large or
  *   equals the yield. After shapingVerbs any noun is a part. A count of nonPieces never scales.
  * - cuttingVerbs: with a listed ingredient as the object, or after preparationVerbs, the count is per piece of it.
@@ -53,7 +52,6 @@ export const AMOUNT_VOCABULARIES = {
     ),
     nonCounts: splitPhrases(`
       a, an, half, a half, one half, quarter, a quarter, one quarter, three quarters, one third, two thirds`),
-    nonCountSuffixes: [],
     shapes: splitNouns(`
       ball/balls, patty/patties, loaf/loaves, bun/buns, roll/rolls, meatball/meatballs, burger/burgers, mound/mounds,
       dumpling/dumplings, cookie/cookies, pancake/pancakes, fritter/fritters, skewer/skewers`),
@@ -106,7 +104,6 @@ export const AMOUNT_VOCABULARIES = {
     fillingVerbs: splitPhrases('geben, setzen, daraufgeben, daraufsetzen'),
     wrappingVerbs: splitPhrases('zusammenklappen, zuklappen, aufrollen, einrollen, einwickeln'),
     nonCounts: splitPhrases('ein, eine, einen, einem, einer, eines, halbe, halben, viertel, ein viertel, drei viertel'),
-    nonCountSuffixes: [],
     shapes: splitNouns(`
       Kugel/Kugeln, Bällchen, Laib/Laibe, Brötchen, Frikadelle/Frikadellen, Bratling/Bratlinge, Fladen,
       Kloß/Klöße, Knödel, Taler, Häufchen, Teigling/Teiglinge, Pfannkuchen,
@@ -120,8 +117,8 @@ export const AMOUNT_VOCABULARIES = {
       Bogen/Bögen, Tuff/Tuffs, Päckchen,
       Schale/Schalen, Schälchen, Schüssel/Schüsseln, Teller, Glas/Gläser, Tasse/Tassen, Form/Formen`),
     nonPieces: splitPhrases(`
-      Böden, Lagen, Schichten, Stränge, Strängen, Mal, Touren, Reihen, Seiten, Ecken, Hälften, Prozent, Tag, Tage, Wochen,
-      Monate, Jahre, zugeben, unterheben, unterrühren, einrühren`),
+      Böden, Lagen, Schichten teilen, Stränge, Strängen, Mal, Touren, Reihen, Seiten, Ecken, Hälften, Prozent, Tag, Tage,
+      Wochen, Monate, Jahre, zugeben, unterheben, unterrühren, einrühren`),
     shapingVerbs: splitPhrases('teilen, aufteilen, formen, spritzen, portionieren, ausstechen, abstechen, ergibt'),
     cuttingVerbs: splitPhrases('schneiden, zerteilen'),
     mixtures: splitPhrases('Teig, Teigs, Teiges, Masse, Füllung, Mischung'),
@@ -159,7 +156,6 @@ export const AMOUNT_VOCABULARIES = {
       'sarın, sarıp, saralım, katlayın, katlayıp, katlayalım, koyup kapatın, koyup kapatalım',
     ),
     nonCounts: ['bir'],
-    nonCountSuffixes: ['de', 'da'],
     shapes: splitNouns('beze, top, köfte, şiş, somun, kurabiye, poğaça'),
     parts: splitNouns(`
       parça, porsiyon, dilim, şerit/şerit/şerid, kare, üçgen, daire, küp, çukur, öbek,
@@ -169,7 +165,7 @@ export const AMOUNT_VOCABULARIES = {
     ),
     shapingVerbs: splitPhrases('böl, şekillendir, şekil ver, elde, çıkıyor, çıktı, çıkacak'),
     cuttingVerbs: splitPhrases('kes, doğra, böl'),
-    mixtures: splitPhrases('hamur, harç, harc, karışım'),
+    mixtures: splitPhrases('hamur, milföy, harç, harc, karışım'),
     partVerbs: splitPhrases('ayır, sakla, karıştır, ekle'),
     destinations: splitPhrases('dökün, döküp, dökelim, alıp, alın, koyun, tavaya'),
     cookingSurfaces: splitPhrases('tava, tepsi, makine'),

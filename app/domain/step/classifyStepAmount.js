@@ -29,7 +29,6 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   partVerb: `\\b${phrases.partVerbs}`,
   identifierPrefix: `${words.identifierPrefixes} $`,
   resultPrefix: `${words.resultPrefixes} ${APPROXIMATION}$`,
-  nonCountSuffix: `^ [a-z]+ ${words.nonCountSuffixes}`,
 }))
 
 function getMetricAmount({ quantity, measure }) {
@@ -133,8 +132,8 @@ function excludesFirstPiece({ quantity, textBefore, textAfter }, listedCount, { 
 
 function classifyCount(amount, context) {
   const { quantity } = amount
-  const { identifierPrefix, nonCountSuffix, takingVerb } = PATTERNS[context.language]
-  if (amount.isHyphenated || amount.hasSizeEnding || identifierPrefix.test(amount.textBefore)) return FIXED
+  const { identifierPrefix, takingVerb } = PATTERNS[context.language]
+  if (identifierPrefix.test(amount.textBefore)) return FIXED
 
   const mention = findCountedRows(amount, context)
   if (!mention && !isPieceCount(amount, context)) return FIXED
@@ -149,7 +148,7 @@ function classifyCount(amount, context) {
 
   // Words also give portions: "top with half an egg", where the list has several.
   const isPortion = quantity.amount <= 1 && !mention.rows.some(row => isConvertible(row, quantity) && row.amount <= 1)
-  if (amount.isInWords && (isPortion || nonCountSuffix.test(amount.textAfter))) return FIXED
+  if (amount.isInWords && isPortion) return FIXED
   return isPerPiece(amount, mention.rows, context) ? FIXED : { role: 'total', noun: mention.noun }
 }
 

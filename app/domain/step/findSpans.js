@@ -50,11 +50,8 @@ function linkAmounts(text, previous, current, language) {
     equivalentSeparator.test(separator)
   ) {
     if (previous.measure?.isPackage) return [previous, { ...current, role: 'fixed' }]
-    // "Cut each into 3 pieces (50 g)"
-    if (previous.isCount && previous.role === 'fixed' && current.role !== 'fixed')
-      return [previous, { ...current, role: 'perPiece' }]
     const keepsUnitSystem = !previous.isCount && !current.isCount
-    const role = previous.role === 'total' || current.hasSizeEnding ? current.role : previous.role
+    const role = previous.role === 'total' ? current.role : previous.role
     return [
       { ...previous, keepsUnitSystem: previous.keepsUnitSystem || keepsUnitSystem },
       { ...current, role, keepsUnitSystem: current.keepsUnitSystem || keepsUnitSystem },

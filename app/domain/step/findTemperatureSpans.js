@@ -24,7 +24,6 @@ function compileWordStarts(wordStarts) {
 
 const OVEN = compileWordStarts('oven, preheat, bake, baking, roast, ofen, backen, backofen, vorheiz, umluft, fırın')
 const OVEN_DIRECTLY_BEFORE = new RegExp(`${OVEN.source} (?:at|to) $`)
-const FRYING = compileWordStarts('oil, fry, öl, fett, frittier, yağ, kızart')
 const SUGAR = compileWordStarts('sugar, syrup, caramel, candy, zucker, sirup, karamel, şeker, şurup, şurub, şerbet')
 const READING = compileWordStarts(`
   thermometer, internal, inside, core, center, centre, read, register, reach, at least, boil, kern, inner, erreich,
@@ -55,8 +54,7 @@ function isDialSetting(text, temperature, celsius) {
 
   const sentence = `${before} ${after}`
   if (isMarkedAsSetting || OVEN.test(sentence)) return true
-  if (celsius <= MAX_SYRUP_CELSIUS) return !SUGAR.test(sentence) && !READING.test(sentence)
-  return FRYING.test(sentence) || !SUGAR.test(sentence)
+  return !SUGAR.test(sentence) && (celsius > MAX_SYRUP_CELSIUS || !READING.test(sentence))
 }
 
 /** Returns whether the words around `temperature` say that it is measured inside the food. */

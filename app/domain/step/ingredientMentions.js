@@ -137,8 +137,7 @@ export function findMeasuredIngredients(textAfter, { ingredients, language }) {
   const phrase = nounIndex === -1 ? words : words.slice(0, nounIndex + 1)
   return ingredients.filter(ingredient => {
     const nameWords = splitUnicodeWords(ingredient.name[language])
-    const keywords = nameWords.filter(word => word === nameWords.at(-1) || !isDescriptor(word, language))
-    return phrase.some(word => includesWordForm(keywords, word, language))
+    return phrase.some(word => includesWordForm(nameWords, word, language))
   })
 }
 

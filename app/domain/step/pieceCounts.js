@@ -18,7 +18,7 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   nonPieceAfter: [
     String.raw`^(?!${DIVISION_ENDING})[^ .,;]|^ ?[%x×]\W`,
     `^${nextWord}{0,3} ${words.nonPieces}`,
-    `^${nextWord}? ${words.distributives}`,
+    `^${nextWord}{0,3} ${words.distributives}(?:$|[.,;]| ${words.conjunctions})`,
     `^${nextWord}{0,4} ${words.repetitions}(?! ${words.distributiveExceptions})`,
   ].join('|'),
   cuttingVerb: `\\b${phrases.cuttingVerbs}`,

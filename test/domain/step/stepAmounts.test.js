@@ -66,6 +66,13 @@ test.each([
   ['en', 'Brush with 2 tbsp butter and roll up.', 'Brush with 4 tbsp butter and roll up.'],
   ['en', 'Add 1 lb 12 oz potatoes.', 'Add 1.59 kg potatoes.'],
   ['en', 'Put 2 tbsp soy sauce in a bag and seal.', 'Put 4 tbsp soy sauce in a bag and seal.'],
+  ['en', 'Whisk in each egg then add 100 g flour.', 'Whisk in each egg then add 200 g flour.'],
+  ['en', 'Add the 2 remaining onions.', 'Add the 4 remaining onions.'],
+  ['en', 'Shape 12 buns (80 g each).', 'Shape 24 buns (80 g each).'],
+  ['en', 'Shape 12 buns each weighing 80 g.', 'Shape 24 buns each weighing 80 g.'],
+  ['en', 'Add a ¼ tsp of salt.', 'Add a ½ tsp of salt.'],
+  ['de', 'Die Creme in 4 Gläser schichten.', 'Die Creme in 8 Gläser schichten.'],
+  ['tr', 'İki su bardağı su ekleyin.', '4 su bardağı su ekleyin.'],
 ])('%s × 2: %s', (language, text, expected) => {
   expect(scaleText(text, { ratio: 2, language })).toBe(expected)
 })
@@ -129,6 +136,10 @@ test.each([
   ['en', 'Roll out each ball and cut into 8 wedges.'],
   ['tr', 'Hamuru ikiye bölün.'],
   ['tr', "Fırını 200'e ayarlayın."],
+  ['en', 'Grease the 2 quart baking dish.'],
+  ['en', 'Step 4 shape the balls.'],
+  ['en', 'Cut them into 12 long triangles each.'],
+  ['de', 'Die 70 % Schokolade in Stücke brechen.'],
 ])('%s × 2 stays: %s', (language, text) => {
   expect(scaleText(text, { ratio: 2, language })).toBe(text)
 })
