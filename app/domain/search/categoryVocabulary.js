@@ -113,9 +113,10 @@ export const CUISINES_BY_REGION = {
 
 const filters = {
   isQuick: 'fast | çabuk, pratik | schnell',
-  isVegan: 'vegan | vegan | vegan',
   isVegetarian: 'veggie, meatless | etsiz, vejeteryan | fleischlos, Veggie',
 }
+
+const diets = { vegan: 'vegan | vegan | vegan' }
 
 const foodGroups = {
   fish: 'fish | balık | Fisch',
@@ -126,7 +127,7 @@ const foodGroups = {
   shellfish: 'shellfish, seafood | deniz ürünleri | Meeresfrüchte',
 }
 
-const SYNONYMS = { dishKinds, chapters, cuisines, regions, filters, foodGroups }
+const SYNONYMS = { dishKinds, chapters, cuisines, regions, filters, diets, foodGroups }
 
 /** `categoryKey` is a group and an id, such as "cuisines.it". */
 export function listCategorySynonyms(categoryKey, language) {

@@ -69,7 +69,7 @@ export function* generateRecipeEntries(summaries, { firstIndex = 0, foods, inclu
     if (summary.chapter) addCategory(`chapters.${summary.chapter}`)
     if (isQuickRecipe(summary)) addCategory('filters.isQuick')
     if (isVegetarian(summary)) addCategory('filters.isVegetarian')
-    if (isVegan(summary)) addCategory('filters.isVegan')
+    if (isVegan(summary)) addCategory('diets.vegan')
 
     const recipeIndexes = [index]
     yield { field: summary.source === 'builtin' ? 'title' : 'userTitle', text: summary.title[language], recipeIndexes }

@@ -156,6 +156,7 @@ test.each([
   ['en', 'asian', { cuisine: 'th' }],
   ['en', 'quick', { totalMinutes: 20 }],
   ['en', 'vegetarian', listIngredients('1 leek')],
+  ['de', 'vegane Rezepte', listIngredients('1 leek')],
   ['en', 'fish', listIngredients('200 g salmon fillet')],
   ['en', 'ottolenghi', { attribution: 'Ottolenghi, page 12' }],
   ['tr', 'hint tatlıları', { cuisine: 'in', kinds: ['dessert'] }],
