@@ -15,7 +15,8 @@ beef_sirloin_roast: { en: ["sirloin roast"], tr: ["bütün dana kontrfile"], de:
 ribeye_steak: { en: ["ribeye steak", "ribeye steaks"], tr: ["dana antrikot"], de: ["Rib-Eye-Steak", "Rib-Eye-Steaks"], units: [g, piece], pieceGrams: 300, synonyms: { en: ["ribeye"], tr: ["antrikot"], de: ["Entrecôte", "Rostbraten"] }, flags: [meat] }
 flank_steak: { en: ["flank steak"], tr: ["dana pençeta"], de: ["Flanksteak"], units: [g], varieties: { en: ["skirt steak", "bavette"] }, flags: [meat] }
 oxtail: { en: ["oxtail"], tr: ["dana kuyruğu"], de: ["Ochsenschwanz"], units: [g], synonyms: { tr: ["pöç"] }, flags: [meat] }
-beef_bone: { en: ["beef bones"], tr: ["ilikli dana kemiği"], de: ["Rinderknochen"], units: [g], synonyms: { tr: ["ilikli kemik"], de: ["Suppenknochen"] }, varieties: { en: ["marrow bones"], de: ["Markknochen"] }, flags: [meat] }
+beef_bone: { en: ["beef bones"], tr: ["dana kemiği"], de: ["Rinderknochen"], units: [g], synonyms: { de: ["Suppenknochen"] }, flags: [meat] }
+marrow_bone: { en: ["beef marrow bones"], tr: ["ilikli dana kemiği"], de: ["Rindermarkknochen"], units: [g], synonyms: { en: ["marrow bones"], tr: ["ilikli kemik"], de: ["Markknochen"] }, flags: [meat] }
 beef_marrow: { en: ["beef marrow"], tr: ["dana iliği"], de: ["Rindermark"], units: [g], flags: [meat] }
 beef_suet: { en: ["shredded beef suet"], tr: ["rendelenmiş dana iç yağı"], de: ["geraspeltes Rindernierenfett"], units: [g], synonyms: { en: ["suet"] }, flags: [meat] }
 veal_cutlet: { en: ["veal cutlet", "veal cutlets"], tr: ["süt danası şnitzel eti"], de: ["Kalbsschnitzel"], units: [g, piece], pieceGrams: 150, synonyms: { en: ["veal escalope", "veal scaloppine"] }, flags: [meat] }

@@ -3,7 +3,7 @@
   description:
     en: "An hour of stirring turns sugar and starch into soft, springy pink cubes scented with rose water, with no gelatin."
     tr: "Şeker ve nişasta bir saat karıştırılarak gül kokulu, yumuşak ve esnek pembe küplere dönüşür; kahvenin yanına yakışır."
-    de: "Eine Stunde Rühren macht aus Zucker und Stärke weiche, federnde rosa Würfel mit Rosenduft, ganz ohne Gelatine."
+    de: "Eine Stunde Rühren macht aus Zucker und Stärke weiche, elastische rosa Würfel mit Rosenduft, ganz ohne Gelatine."
   aliases: { en: ["Turkish delight", "lokum", "loukoum"], tr: ["lokum", "gül lokumu", "Türk lokumu"], de: ["Lokum", "Turkish Delight"] }
   cuisine: tr
   kinds: [dessert, snack, candy]

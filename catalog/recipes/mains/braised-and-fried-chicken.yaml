@@ -82,9 +82,9 @@
 - id: chicken-basquaise
   title: { en: "Chicken Basquaise", tr: "Bask Usulü Biberli Tavuk", de: "Baskisches Hähnchen" }
   description:
-    en: "Golden thighs simmered in a jammy stew of sweet peppers, tomatoes and cured ham, warmed with Espelette pepper."
+    en: "Golden chicken thighs simmered in a jammy stew of sweet peppers, tomatoes and cured ham, warmed with Espelette pepper."
     tr: "Kızarmış butlar tatlı biber, domates ve domuz jambonuyla, sosu koyulaşana kadar pişer; acısı hafif ve meyvemsidir."
-    de: "Goldbraune Oberschenkel schmoren in Paprika, Tomaten und Rohschinken; Piment d'Espelette gibt milde Schärfe."
+    de: "Goldbraune Hähnchenteile schmoren in Paprika, Tomaten und Rohschinken; Piment d'Espelette gibt milde Schärfe."
   aliases: { en: ["Basque chicken", "poulet basquaise", "chicken with peppers"], tr: ["biberli domatesli tavuk"], de: ["Poulet basquaise", "Hähnchen baskische Art"] }
   cuisine: fr
   kinds: [main_dish, stew]
@@ -363,9 +363,9 @@
 - id: chicken-paprikash
   title: { en: "Chicken Paprikash", tr: "Tavuk Paprikaş", de: "Ungarisches Paprikahuhn" }
   description:
-    en: "Hungarian stewed legs in a brick-orange sauce of slow-cooked onions, sweet paprika and sour cream."
+    en: "Chicken legs stewed the Hungarian way, in a brick-orange sauce of slow-cooked onions, sweet paprika and sour cream."
     tr: "Macar usulü tavuk yahnisi; erimiş soğan, bol tatlı toz biber ve ekşi kremayla kiremit renginde, kadife gibi bir sosu olur."
-    de: "Weich geschmorte Schenkel in samtiger Sauce aus viel Zwiebel, edelsüßem Paprika und saurer Sahne."
+    de: "Weich geschmorte Hähnchenschenkel in samtiger Sauce aus viel Zwiebel, edelsüßem Paprika und saurer Sahne."
   aliases: { en: ["paprika chicken", "paprikás csirke", "chicken paprikas"], tr: ["Macar usulü tavuk", "paprikalı tavuk"], de: ["Paprikahendl", "Paprikahähnchen", "Paprikasch"] }
   cuisine: hu
   kinds: [main_dish, stew]
@@ -570,7 +570,7 @@
 - id: chicken-adobo
   title: { en: "Chicken Adobo", tr: "Filipin Usulü Tavuk Adobo", de: "Hähnchen-Adobo" }
   description:
-    en: "Filipino thighs braised in vinegar, soy sauce, garlic and peppercorns, from little more than pantry staples."
+    en: "Filipino chicken thighs braised in vinegar, soy sauce, garlic and peppercorns, from little more than pantry staples."
     tr: "Sirke, soya sosu, bol sarımsak ve tane karabiberle pişen butlar; az malzemeyle koyu, parlak ve mayhoş bir sos verir."
     de: "Philippinisches Schmorgericht aus dem Vorrat: Essig, Sojasauce, Knoblauch und Pfeffer kochen zur dunklen Glasur ein."
   aliases: { en: ["adobong manok", "Filipino adobo"], tr: ["sirkeli soya soslu tavuk"], de: ["Chicken Adobo", "Adobong Manok"] }
@@ -637,7 +637,7 @@
   description:
     en: "Senegalese chicken, marinated in lime and mustard, charred and then simmered in a mound of caramelized onions."
     tr: "Senegal usulü butlar misket limonu ve hardalda bekler, ızgarada kızarır, sonra bol karamelize soğanın içinde pişer."
-    de: "Schenkel aus dem Senegal: in Limette und Senf mariniert, geröstet und in reichlich karamellisierten Zwiebeln geschmort."
+    de: "Hähnchen wie im Senegal: in Limette und Senf mariniert, geröstet und in reichlich karamellisierten Zwiebeln geschmort."
   aliases: { en: ["poulet yassa", "yassa au poulet", "yassa ginaar"], tr: ["Senegal usulü soğanlı tavuk"], de: ["Yassa-Hähnchen", "senegalesisches Zwiebelhuhn"] }
   cuisine: sn
   kinds: [main_dish, stew]
@@ -704,9 +704,9 @@
 - id: chicken-tagine-with-preserved-lemon
   title: { en: "Chicken Tagine with Lemon and Olives", tr: "Limon Turşulu Zeytinli Tavuk Tajin", de: "Hähnchen-Tajine mit Salzzitrone und Oliven" }
   description:
-    en: "Moroccan legs, yellow with saffron and ginger, cooked gently on onions that melt into a salty, lemony sauce."
+    en: "Moroccan chicken legs, yellow with saffron and ginger, cooked gently on onions that melt into a salty, lemony sauce."
     tr: "Safran ve zencefille sararan butlar soğan yatağında ağır ağır pişer; sosu tuzlu, mayhoş ve limon kokuludur."
-    de: "Marokkanische Schenkel mit Safran und Ingwer, sanft auf Zwiebeln gegart, die zu einer würzig-säuerlichen Sauce zerfallen."
+    de: "Marokkanische Hähnchenschenkel mit Safran und Ingwer, sanft auf Zwiebeln gegart, die zu einer würzig-säuerlichen Sauce zerfallen."
   aliases: { en: ["Moroccan chicken", "chicken tajine", "djaj mqualli", "preserved lemon chicken"], tr: ["Fas usulü tavuk", "tavuk tajin"], de: ["marokkanisches Zitronenhuhn", "Hähnchen-Tagine"] }
   cuisine: ma
   kinds: [main_dish, stew]
@@ -840,9 +840,9 @@
 - id: mole-poblano
   title: { en: "Chicken in Mole Poblano", tr: "Mole Poblano Soslu Tavuk", de: "Hähnchen in Mole Poblano" }
   description:
-    en: "Dried chilies, almonds, sesame and a little chocolate make a dark, gently spicy feast-day sauce for poached legs."
+    en: "Dried chilies, almonds, sesame and a little chocolate make a dark, gently spicy feast-day sauce for poached chicken."
     tr: "Kuru biber, badem, susam ve biraz bitter çikolatadan yapılan koyu, hafif acı Meksika sosu haşlanmış butları örter."
-    de: "Getrocknete Chilis, Mandeln, Sesam und etwas Schokolade ergeben Mexikos dunkle Festtagssauce für pochierte Schenkel."
+    de: "Getrocknete Chilis, Mandeln, Sesam und etwas Schokolade ergeben Mexikos dunkle Festtagssauce für pochiertes Huhn."
   aliases: { en: ["chicken mole", "pollo con mole", "pollo en mole"], tr: ["çikolata soslu tavuk", "tavuk mole"], de: ["Mole mit Huhn", "Huhn in Schokoladen-Chili-Sauce"] }
   cuisine: mx
   kinds: [main_dish, stew]
@@ -924,7 +924,7 @@
     - id: 7
       ingredientIds: [dark_chocolate, sugar]
       timing: { handsOnMinutes: 10, unattendedMinutes: 35 }
-      en: "Thin with broth to the texture of cream and bring to a boil. Melt in the chocolate and sugar and simmer over low heat for 40 min, stirring, until fat beads on top."
+      en: "Thin with broth to the texture of cream and bring to a boil. Melt in the chocolate and sugar and simmer over low heat for 40 min, stirring often, until fat beads on top."
       tr: "Tavuk suyuyla krema kıvamına açıp kaynatın. Çikolatayı ve şekeri ekleyin; ara sıra karıştırarak, yağı üstte damla damla belirene kadar kısık ateşte 40 dakika pişirin."
       de: "Mit Brühe sahnig verdünnen und aufkochen. Schokolade und Zucker darin schmelzen und bei schwacher Hitze 40 Minuten köcheln, bis sich Fettperlen zeigen; öfter umrühren."
     - id: 8
@@ -1146,7 +1146,7 @@
 - id: chicken-kyiv
   title: { en: "Chicken Kyiv", tr: "Tavuk Kievski", de: "Kiewer Kotelett" }
   description:
-    en: "Breasts rolled around garlic and dill butter and double-crumbed, so that it floods out at the first cut."
+    en: "Chicken breasts rolled around garlic and dill butter and double-crumbed, so that it floods out at the first cut."
     tr: "İki kat panelenen tavuk göğsünü kesince içinden sarımsaklı, dereotlu erimiş tereyağı akar."
     de: "Doppelt panierte Hähnchenbrust, aus der beim Anschneiden flüssige Kräuterbutter mit Knoblauch und Dill läuft."
   aliases: { en: ["chicken Kiev", "garlic Kiev"], tr: ["kievski", "Kiev usulü tavuk", "piliç kievski"], de: ["Hähnchen Kiew", "Chicken Kiev", "Kotelett Kiewer Art"] }
@@ -1283,7 +1283,7 @@
 - id: mahmudiye
   title: { en: "Ottoman Chicken with Apricots and Almonds", tr: "Mahmudiye", de: "Osmanisches Honighuhn mit Aprikosen" }
   description:
-    en: "Buttery thighs and pearl onions simmered with cinnamon and dried fruit, then glazed with honey and lemon."
+    en: "Buttery chicken thighs and pearl onions simmered with cinnamon and dried fruit, then glazed with honey and lemon."
     tr: "Kuru kayısı, üzüm ve tarçınla pişen, bal ve limonla parlatılıp bademle sunulan Osmanlı usulü tavuk yemeği."
     de: "In Butter gebratenes Hähnchen, mit Perlzwiebeln, Zimt und Trockenfrüchten süßsäuerlich geschmort und mit Mandeln bestreut."
   aliases: { en: ["mahmudiye", "apricot chicken"], tr: ["ballı mahmudiye", "kayısılı bademli tavuk"], de: ["Mahmudiye", "Aprikosenhähnchen"] }

@@ -643,9 +643,9 @@
 - id: yakitori
   title: { en: "Chicken and Scallion Yakitori", tr: "Yakitori (Japon Tavuk Şiş)", de: "Yakitori" }
   description:
-    en: "Skin-on thigh and scallion skewers, grilled plain and then brushed to a shine with reduced soy, mirin and sake."
+    en: "Chicken thigh and scallion skewers, grilled plain and then brushed to a shine with reduced soy, mirin and sake."
     tr: "Derili but eti ve taze soğan sırayla şişe dizilir; ızgarada soya, mirin ve sakeli tatlı bir sosla kat kat parlatılır."
-    de: "Japanische Spießchen aus Schenkelfleisch und Frühlingszwiebeln, glasiert mit eingekochter Sojasauce, Mirin und Sake."
+    de: "Japanische Spießchen aus Hähnchenfleisch und Frühlingszwiebeln, glasiert mit eingekochter Sojasauce, Mirin und Sake."
   aliases: { en: ["negima", "Japanese chicken skewers"], tr: ["negima"], de: ["japanische Hähnchenspieße", "Yakitori-Spieße", "Negima"] }
   cuisine: jp
   kinds: [main_dish, grill, snack]
@@ -774,7 +774,7 @@
       de: "Beide Pasten mit dem Sesam verrühren. Fleisch mit einem Klecks Paste in ein Salatblatt wickeln und mit einem Bissen essen."
 
 - id: suya
-  title: { en: "Beef Suya", tr: "Suya (Nijerya Usulü Fıstıklı Şiş)", de: "Suya-Spieße" }
+  title: { en: "Beef Suya", tr: "Suya (Nijerya Usulü Yer Fıstıklı Şiş)", de: "Suya-Spieße" }
   description:
     en: "Nigerian street skewers of thin beef, crusted in a hot, dry rub of ground peanuts, ginger and cayenne."
     tr: "Yaprak gibi ince dana eti; yer fıstığı, zencefil ve acı biberli kuru bir harca bulanıp közde pişirilir."
@@ -833,7 +833,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 15 }
       en: "Light the charcoal and let it burn down to medium heat. Indoors, heat a grill pan or the broiler just before cooking."
-      tr: "Mangalı yakın, közün harı ortaya inene kadar bekleyin. Evde döküm tavayı ya da fırının ızgarasını pişirmeden hemen önce ısıtın."
+      tr: "Mangalı yakın, köz orta ısıya düşene kadar bekleyin. Evde döküm tavayı ya da fırının ızgarasını pişirmeden hemen önce ısıtın."
       de: "Die Holzkohle anzünden und zu mittlerer Glut herunterbrennen lassen. Drinnen eine Grillpfanne oder den Backofengrill erst kurz vor dem Grillen erhitzen."
     - id: 4
       ingredientIds: [neutral_oil]
@@ -845,8 +845,8 @@
       ingredientIds: [red_onion, tomato]
       timing: { handsOnMinutes: 6 }
       en: "Slice off the sticks onto paper, dust with the saved yaji and add the raw onion and tomato."
-      tr: "Etleri şişten kâğıdın üstüne doğrayın, ayırdığınız yajiyi serpin; çiğ soğan ve domatesle verin."
-      de: "Vom Spieß auf Papier schneiden, mit dem übrigen Yaji bestäuben und rohe Zwiebel und Tomate dazulegen."
+      tr: "Etleri şişten çıkarıp doğrayın, kâğıda alıp ayırdığınız yajiyi serpin; çiğ soğan ve domatesle verin."
+      de: "Das Fleisch abstreifen, klein schneiden und auf Papier anrichten. Mit dem übrigen Yaji bestäuben und rohe Zwiebel und Tomate dazulegen."
 
 - id: bun-cha
   title: { en: "Bún Chả (Hanoi Grilled Pork)", tr: "Bún Chả (Hanoi Usulü Izgara Köfte)", de: "Bún Chả" }

@@ -497,9 +497,9 @@
     - id: 6
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 4 }
-      en: "Beat the yogurt smooth with the garlic. Serve the zucchini in some of their broth, with the cool yogurt on top."
-      tr: "Yoğurdu sarımsakla çırpın. Dolmaları biraz suyuyla tabaklara alın, üstlerine sarımsaklı yoğurt gezdirin."
-      de: "Den Joghurt mit dem Knoblauch glatt rühren. Die Zucchini mit etwas Sud anrichten und den kühlen Joghurt darübergeben."
+      en: "Beat the yogurt smooth with the garlic and a pinch of salt. Serve the zucchini in some of their broth, with the cool yogurt on top."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla çırpın. Dolmaları biraz suyuyla tabaklara alın, üstlerine sarımsaklı yoğurt gezdirin."
+      de: "Den Joghurt mit dem Knoblauch und einer Prise Salz glatt rühren. Die Zucchini mit etwas Sud anrichten und den kühlen Joghurt darübergeben."
 
 - id: saddle-of-venison-baden-baden
   title: { en: "Saddle of Venison Baden-Baden", tr: "Armutlu Karaca Sırtı", de: "Rehrücken Baden-Baden" }
@@ -1178,7 +1178,7 @@
       ingredientIds: [lamb_shoulder, water.meat, onion, cardamom_pod, bay_leaf]
       timing: { handsOnMinutes: 10, unattendedMinutes: 102 }
       en: "Boil the lamb in the water and skim well. Add the onion, cardamom and bay, but no salt, and simmer covered for 90 min, until nearly tender. Strain, keeping the broth."
-      tr: "Eti suda kaynatıp köpüğünü iyice alın. Tuz koymadan soğan, kakule ve defneyi ekleyin; kapağı kapalı, yumuşamaya yakın olana kadar 90 dakika haşlayın. Suyunu süzüp saklayın."
+      tr: "Eti suda kaynatıp köpüğünü iyice alın. Tuz koymadan soğan, kakule ve defneyi ekleyin; kapağı kapalı, neredeyse yumuşayana kadar 90 dakika haşlayın. Suyunu süzüp saklayın."
       de: "Das Lamm im Wasser aufkochen und gut abschäumen. Mit Zwiebel, Kardamom und Lorbeer, ohne Salz, zugedeckt 90 Minuten fast weich köcheln. Die Brühe abseihen und aufheben."
     - id: 3
       ingredientIds: [yogurt, cornstarch]

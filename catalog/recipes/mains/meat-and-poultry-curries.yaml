@@ -222,7 +222,7 @@
 - id: chicken-korma
   title: { en: "Chicken Korma", tr: "Tavuk Korma", de: "Hähnchen-Korma" }
   description:
-    en: "Mild, rich thighs in a sauce of fried onions, almonds and yogurt, scented with cardamom, saffron and rose water."
+    en: "Chicken thighs in a mild, rich sauce of fried onions, almonds and yogurt, scented with cardamom, saffron and rose water."
     tr: "Kızarmış soğan, badem ve yoğurtlu sosta pişen, kakule, safran ve gül suyu kokulu, acısı az bir Hint yemeği."
     de: "Mildes Festtagscurry mit einer Creme aus Röstzwiebeln, Mandeln und Joghurt, das nach Kardamom, Safran und Rose duftet."
   aliases: { en: ["murgh korma", "chicken qorma", "shahi korma"], tr: ["bademli tavuk köri", "chicken korma"], de: ["Chicken Korma", "Mandelcurry mit Hähnchen"] }
@@ -661,7 +661,7 @@
       ingredientIds: [coriander_seed, cumin_seed, chili_flake]
       timing: { handsOnMinutes: 16 }
       en: "Pluck off the skins with tongs, crush the tomatoes and add the coriander, cumin and chili flakes. Boil hard for 12 min, stirring, until nearly dry."
-      tr: "Kabukları maşayla alın, domatesleri ezin; kişniş, kimyon ve acı biberi ekleyin. Harlı ateşte karıştırarak suyunu çekene kadar 12 dakika pişirin."
+      tr: "Kabukları maşayla alın, domatesleri ezin; kişniş, kimyon ve pul biberi ekleyin. Harlı ateşte karıştırarak suyunu çekene kadar 12 dakika pişirin."
       de: "Die Häute mit der Zange abzupfen, die Tomaten zerdrücken, Koriander, Kreuzkümmel und Chiliflocken zugeben. Unter Rühren 12 Minuten fast trocken kochen."
     - id: 4
       ingredientIds: [yogurt]
@@ -1267,9 +1267,9 @@
 - id: kuku-paka
   title: { en: "Kuku Paka", tr: "Kuku Paka (Hindistan Cevizli Köz Tavuk)", de: "Kuku Paka (Grillhähnchen in Kokossauce)" }
   description:
-    en: "From the Swahili coast: legs charred over coals, then simmered in a golden coconut sauce with green chili and lemon."
+    en: "From the Swahili coast: chicken legs charred over coals, then simmered in a golden coconut sauce with green chili and lemon."
     tr: "Doğu Afrika kıyılarından: önce közlenen butlar, zerdeçallı ve limonlu Hindistan cevizi sosuna is kokusunu bırakır."
-    de: "Curry von Kenias Küste: Die Schenkel werden erst geröstet und geben ihr Raucharoma an die gelbe, zitronige Sauce ab."
+    de: "Curry von Kenias Küste: Die Hähnchenschenkel werden erst geröstet und geben ihr Raucharoma an die gelbe, zitronige Sauce ab."
   aliases: { en: ["coconut chicken curry", "Kenyan chicken curry", "kuku wa kupaka"], tr: ["Hindistan cevizi sütlü tavuk"], de: ["Kokos-Hähnchen-Curry", "kenianisches Hähnchencurry"] }
   cuisine: ke
   kinds: [main_dish, curry]

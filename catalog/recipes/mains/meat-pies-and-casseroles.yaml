@@ -772,7 +772,7 @@
       ingredientIds: [chicken_stock, carrot, thyme_sprig, bay_leaf]
       timing: { handsOnMinutes: 6, unattendedMinutes: 60 }
       en: "Bring the beans and rind to a boil in the stock with the carrot and herbs. Simmer for 50 min, until almost tender. Drain, keeping the broth; discard carrot and herbs."
-      tr: "Fasulyeyi ve deriyi havuç ve otlarla tavuk suyunda kaynatın; kısık ateşte yumuşamaya yakın olana kadar 50 dakika pişirin. Suyunu saklayarak süzün; havucu ve otları atın."
+      tr: "Fasulyeyi ve deriyi havuç ve otlarla tavuk suyunda kaynatın; kısık ateşte neredeyse yumuşayana kadar 50 dakika pişirin. Suyunu saklayarak süzün; havucu ve otları atın."
       de: "Bohnen und Schwarte mit Karotte und Kräutern in der Brühe aufkochen und 50 Minuten fast weich köcheln. Abgießen, den Sud auffangen, Karotte und Kräuter entfernen."
     - id: 4
       ingredientIds: [toulouse_sausage]
@@ -1342,9 +1342,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 4 }
-      en: "Stir the garlic into the yogurt. Serve the cauliflower with the meat ladled on top and the yogurt alongside."
-      tr: "Kıyması üstüne gelecek şekilde tabaklara alın, sarımsaklı yoğurtla servis edin."
-      de: "Mit dem Hack obenauf anrichten und den mit Knoblauch verrührten Joghurt dazugeben."
+      en: "Stir the garlic and a pinch of salt into the yogurt. Serve the cauliflower with the meat ladled on top and the yogurt alongside."
+      tr: "Kıyması üstüne gelecek şekilde tabaklara alın; sarımsak ve bir tutam tuzla çırptığınız yoğurtla servis edin."
+      de: "Mit dem Hack obenauf anrichten und den mit Knoblauch und einer Prise Salz verrührten Joghurt dazugeben."
 
 - id: filettopf
   title: { en: "Pork Tenderloin and Mushroom Casserole", tr: "Kremalı Mantarlı Domuz Bonfile Güveci", de: "Filettopf" }

@@ -75,7 +75,7 @@
   description:
     en: "Stubby rolls of beef and lamb with no spice at all; a night's rest makes them springy and juicy on the grill."
     tr: "Hiç baharat girmeyen, tadını ve esnekliğini bir gece dinlenmekten alan tombul köfteler, biberle birlikte ızgarada pişer."
-    de: "Türkische Grillröllchen aus Rind und Lamm, ganz ohne Gewürze; eine Nacht Ruhe gibt ihnen Saft und federnden Biss."
+    de: "Türkische Grillröllchen aus Rind und Lamm, ganz ohne Gewürze; eine Nacht Ruhe gibt ihnen Saft und festen Biss."
   aliases: { en: ["İnegöl köfte", "Turkish grilled kofta"], tr: ["ızgara köfte", "İnegöl köftesi", "köfteci köftesi"], de: ["Grillköfte", "gegrillte Köfte"] }
   cuisine: tr
   kinds: [main_dish, grill]
@@ -630,9 +630,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 4, unattendedMinutes: 15 }
-      en: "Let them settle for 15 min. Whip the yogurt with the garlic and spoon it over the hot rolls."
-      tr: "15 dakika dinlendirin. Yoğurdu sarımsakla çırpıp sıcak sarmaların üstüne dökün."
-      de: "15 Minuten ruhen lassen. Den Joghurt mit dem Knoblauch cremig schlagen und über die heißen Röllchen geben."
+      en: "Let them settle for 15 min. Whip the yogurt with the garlic and a pinch of salt and spoon it over the hot rolls."
+      tr: "15 dakika dinlendirin. Yoğurdu sarımsak ve bir tutam tuzla çırpıp sıcak sarmaların üstüne dökün."
+      de: "15 Minuten ruhen lassen. Den Joghurt mit dem Knoblauch und einer Prise Salz cremig schlagen und über die heißen Röllchen geben."
 
 - id: koenigsberger-klopse
   title: { en: "Königsberg Meatballs in Caper Sauce", tr: "Kapari Soslu Königsberg Köftesi", de: "Königsberger Klopse" }
@@ -907,15 +907,15 @@
     - id: 3
       ingredientIds: [bacon]
       timing: { handsOnMinutes: 7 }
-      en: "Lay half in a roasting pan as a 26 cm base and set the eggs on it tip to tip. Cover with the rest, smooth into a humped back and drape with bacon."
-      tr: "Harcın yarısını fırın kabına 26 cm boyunda yayın, yumurtaları uç uca dizin. Kalanıyla örtüp kubbe gibi düzeltin, üstünü domuz pastırmasıyla kaplayın."
-      de: "Die Hälfte als 26 cm langen Sockel in einen Bräter geben, die Eier Spitze an Spitze auflegen. Mit dem Rest zu einem Laib formen und mit Speck belegen."
+      en: "Lay half in a roasting pan as a long, narrow base and set the eggs on it tip to tip. Cover with the rest, smooth into a humped back and drape with bacon."
+      tr: "Harcın yarısını fırın kabına uzun, dar bir taban hâlinde yayın, yumurtaları uç uca dizin. Kalanıyla örtüp kubbe gibi düzeltin, üstünü domuz pastırmasıyla kaplayın."
+      de: "Die Hälfte als langen, schmalen Sockel in einen Bräter geben, die Eier Spitze an Spitze auflegen. Mit dem Rest zu einem Laib formen und mit Speck belegen."
     - id: 4
       ingredientIds: [carrot, beef_stock]
       timing: { handsOnMinutes: 5, unattendedMinutes: 58, ovenCelsius: 180 }
       en: "Scatter the carrot around and roast for 60 min, pouring in the stock once the bacon colors, until the meat registers 72 °C."
-      tr: "Havucu çevresine serpin. Et 72 °C olana kadar 60 dakika pişirin; üstü renk almaya başlayınca et suyunu ekleyin."
-      de: "Die Karotte ringsum verteilen und 60 Minuten braten, bis das Hack 72 °C hat. Die Brühe angießen, sobald der Speck bräunt."
+      tr: "Havucu çevresine serpin. Köfteyi içi 72 °C olana kadar 60 dakika fırınlayın; üstü renk almaya başlayınca et suyunu ekleyin."
+      de: "Die Karotte ringsum verteilen und den Laib 60 Minuten im Ofen braten, bis das Hack 72 °C hat. Die Brühe angießen, sobald der Speck bräunt."
     - id: 5
       ingredientIds: [schmand, flour]
       timing: { handsOnMinutes: 11 }
@@ -1044,9 +1044,9 @@
     - id: 3
       ingredientIds: [ground_beef]
       timing: { handsOnMinutes: 6, unattendedMinutes: 40, ovenCelsius: 175 }
-      en: "Fold in the beef with a light hand. Shape a freestanding 24 × 12 cm loaf on a foil-lined sheet and bake for 40 min, until firm outside."
-      tr: "Kıymayı ekleyip fazla yoğurmadan karıştırın. Folyolu tepside, kalıpsız, 24 × 12 cm'lik bir somun yapın; dışı sertleşene kadar 40 dakika pişirin."
-      de: "Das Hack locker untermengen. Auf einem Blech mit Alufolie einen Laib von 24 × 12 cm formen und 40 Minuten backen, bis er außen fest ist."
+      en: "Fold in the beef with a light hand. Shape a freestanding loaf, 12 cm wide and 5 cm high, on a foil-lined sheet and bake for 40 min, until firm outside."
+      tr: "Kıymayı ekleyip fazla yoğurmadan karıştırın. Folyolu tepside, kalıpsız, 12 cm eninde ve 5 cm yüksekliğinde bir somun yapın; dışı sertleşene kadar 40 dakika pişirin."
+      de: "Das Hack locker untermengen. Auf einem Blech mit Alufolie einen 12 cm breiten, 5 cm hohen Laib formen und 40 Minuten backen, bis er außen fest ist."
     - id: 4
       ingredientIds: [ketchup, brown_sugar, apple_cider_vinegar]
       timing: { handsOnMinutes: 3, unattendedMinutes: 20, ovenCelsius: 200 }

@@ -596,9 +596,9 @@
     - id: 1
       ingredientIds: [starchy_potato]
       timing: { handsOnMinutes: 8, unattendedMinutes: 28 }
-      en: "Put the potatoes on in cold water and boil them for 20 min, until soft to the middle."
-      tr: "Patatesleri soğuk suyla ocağa koyun, ortalarına kadar yumuşayana dek 20 dakika haşlayın."
-      de: "Die Kartoffeln kalt aufsetzen und 20 Minuten kochen, bis sie durch und durch weich sind."
+      en: "Put the potatoes on in cold water and boil them for 20 min, until soft to the middle. Drain and keep covered."
+      tr: "Patatesleri soğuk suyla ocağa koyun, ortalarına kadar yumuşayana dek 20 dakika haşlayın. Süzüp kapağı kapalı bekletin."
+      de: "Die Kartoffeln kalt aufsetzen und 20 Minuten kochen, bis sie durch und durch weich sind. Abgießen und zugedeckt warm halten."
     - id: 2
       ingredientIds: [tart_apple, sugar, water]
       timing: { handsOnMinutes: 6, unattendedMinutes: 10, isConcurrent: true }
@@ -614,9 +614,9 @@
     - id: 4
       ingredientIds: [milk, butter, salt, nutmeg]
       timing: { handsOnMinutes: 5 }
-      en: "Drain and mash the potatoes with the milk, butter, salt and nutmeg, then marble the apples through."
-      tr: "Patatesleri süzüp süt, tereyağı, tuz ve muskatla ezin; elmaları tam karıştırmadan içine katın."
-      de: "Die Kartoffeln abgießen, mit Milch, Butter, Salz und Muskat stampfen und die Äpfel locker unterziehen."
+      en: "Mash the potatoes with the milk, butter, salt and nutmeg, then marble the apples through."
+      tr: "Patatesleri süt, tereyağı, tuz ve muskatla ezin; elmaları tam karıştırmadan içine katın."
+      de: "Die Kartoffeln mit Milch, Butter, Salz und Muskat stampfen und die Äpfel locker unterziehen."
     - id: 5
       ingredientIds: [blood_sausage, flour]
       timing: { handsOnMinutes: 7 }

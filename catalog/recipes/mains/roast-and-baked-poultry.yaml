@@ -1006,7 +1006,7 @@
   description:
     en: "Palestinian roast chicken on flatbread, soaked in olive oil and piled with sweet onions, tart sumac and pine nuts."
     tr: "Filistin usulü fırın but; zeytinyağında eriyen bol sumaklı soğanla kaplı ekmeğin üstünde, elle yenir."
-    de: "Palästinensisches Festessen: gebratene Schenkel auf ölgetränktem Fladenbrot mit süßen Zwiebeln und Pinienkernen."
+    de: "Palästinensisches Festessen: gebratene Hähnchenschenkel auf ölgetränktem Fladenbrot mit süßen Zwiebeln und Pinienkernen."
   aliases: { en: ["sumac chicken", "msakhan", "Palestinian chicken"], tr: ["musakhan", "Filistin usulü tavuk"], de: ["Msakhan", "palästinensisches Hähnchen"] }
   cuisine: ps
   kinds: [main_dish, roast]
@@ -1146,9 +1146,9 @@
 - id: tandoori-chicken
   title: { en: "Tandoori Chicken", tr: "Tanduri Tavuk", de: "Tandoori-Hähnchen" }
   description:
-    en: "Slashed legs marinated in spiced yogurt and roasted in a very hot home oven, until red and charred at the ridges."
+    en: "Scored chicken legs marinated in spiced yogurt and roasted in a very hot home oven, until red and charred at the ridges."
     tr: "Zencefilli, baharatlı yoğurtta saatlerce bekleyen butlar çok sıcak fırında, tandırdan çıkmış gibi yer yer közlenir."
-    de: "Indische Schenkel aus der Joghurtmarinade mit Ingwer und Garam Masala, im sehr heißen Ofen rot und röstig gebraten."
+    de: "Indische Hähnchenschenkel aus der Joghurtmarinade mit Ingwer und Garam Masala, im sehr heißen Ofen rot und röstig gebraten."
   aliases: { en: ["tandoori murgh", "chicken tandoori"], tr: ["tandoori tavuk", "Hint usulü fırın tavuk"], de: ["Tandoori Chicken", "Tandoori-Huhn"] }
   cuisine: in
   kinds: [main_dish, roast, grill]
@@ -1351,9 +1351,9 @@
 - id: jerk-chicken
   title: { en: "Jerk Chicken", tr: "Jamaika Usulü Jerk Tavuk", de: "Jerk Chicken" }
   description:
-    en: "Jamaican legs, steeped overnight in habanero, allspice and thyme, then baked and blackened; hot and fragrant."
+    en: "Jamaican chicken legs, steeped overnight in habanero, allspice and thyme, then baked and blackened; hot and fragrant."
     tr: "Habanero, yenibahar ve kekikli macunda bir gece bekleyen butlar fırında yer yer kararır; çok acı, çok kokulu."
-    de: "Jamaikanische Schenkel, über Nacht in Habanero, Piment und Thymian eingelegt und im Ofen dunkel geröstet; richtig scharf."
+    de: "Jamaikanische Hähnchenschenkel, über Nacht in Habanero, Piment und Thymian eingelegt und im Ofen dunkel geröstet; richtig scharf."
   aliases: { en: ["Jamaican chicken", "oven jerk chicken"], tr: ["jerk chicken", "Karayip usulü tavuk"], de: ["Jerk-Hähnchen", "jamaikanisches Hähnchen"] }
   cuisine: jm
   kinds: [main_dish, roast, grill]

@@ -714,7 +714,7 @@
       ingredientIds: [water]
       timing: { handsOnMinutes: 3, unattendedMinutes: 50 }
       en: "Stir in the hot water and keep at a quiet simmer, covered, for 50 min, until the meat is almost soft."
-      tr: "Sıcak suyu karıştırarak ekleyin; kapağı kapalı, kısık ateşte et yumuşamaya yakın olana kadar 50 dakika pişirin."
+      tr: "Sıcak suyu karıştırarak ekleyin; kapağı kapalı, kısık ateşte et neredeyse yumuşayana kadar 50 dakika pişirin."
       de: "Das heiße Wasser einrühren und zugedeckt 50 Minuten leise köcheln, bis das Fleisch beinahe weich ist."
     - id: 4
       ingredientIds: [olive_oil, carrot, waxy_potato]
@@ -832,6 +832,7 @@
     - { amount: 200, unit: ml, foodId: neutral_oil, preparationIds: [for_frying], group: vegetables }
     - { amount: 120, unit: g, foodId: cherry_tomato, group: vegetables }
     - { amount: 2, unit: piece, foodId: turkish_green_pepper, preparationIds: [pieces], group: vegetables }
+    - { amount: 8, unit: piece, foodId: toothpick, group: vegetables }
   steps:
     - id: 1
       ingredientIds: [butter, stewing_lamb, onion]
@@ -858,7 +859,7 @@
       tr: "Dilimleri tavada, sıvı yağda orta-yüksek ateşte, sararıp bükülecek hâle gelene kadar her yüzünü 2 dakika kızartın, yağını süzdürün. Fırını 190 °C'ye ısıtın."
       de: "Die Bahnen in einer Pfanne im Öl bei mittelstarker Hitze je Seite 2 Minuten goldgelb und biegsam braten, abtropfen lassen. Den Ofen auf 190 °C vorheizen."
     - id: 5
-      ingredientIds: [cherry_tomato, turkish_green_pepper]
+      ingredientIds: [cherry_tomato, turkish_green_pepper, toothpick]
       timing: { handsOnMinutes: 15 }
       en: "Cross two ribbons, spoon lamb in the center and fold up. Set the parcels seam down in a 22 × 32 cm dish and pin pepper and a tomato on each with a toothpick."
       tr: "İki dilimi artı şeklinde koyun, ortasına et yerleştirip kapatın. Bohçaları kat yeri altta 22 × 32 cm'lik fırın kabına dizin; üstlerine kürdanla biber ve domates tutturun."

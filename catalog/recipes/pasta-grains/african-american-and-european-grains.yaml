@@ -701,9 +701,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 19 }
-      en: "Crush a quarter of the beans against the side and cook uncovered for 25 min, stirring, until the liquid is a creamy gravy."
-      tr: "Fasulyenin dörtte birini tencerenin kenarında ezin. Suyu kremamsı olana kadar, kapağı açık ve karıştırarak 25 dakika pişirin."
-      de: "Ein Viertel der Bohnen an der Topfwand zerdrücken und offen unter Rühren 25 Minuten kochen, bis die Flüssigkeit cremig ist."
+      en: "Crush a quarter of the beans against the side and cook uncovered for 25 min, stirring often, until the liquid is a creamy gravy."
+      tr: "Fasulyenin dörtte birini tencerenin kenarında ezin. Suyu kremamsı olana kadar, kapağı açık ve sık sık karıştırarak 25 dakika pişirin."
+      de: "Ein Viertel der Bohnen an der Topfwand zerdrücken und offen unter häufigem Rühren 25 Minuten kochen, bis die Flüssigkeit cremig ist."
     - id: 6
       ingredientIds: [long_grain_rice, apple_cider_vinegar]
       timing: { handsOnMinutes: 4, unattendedMinutes: 17, isConcurrent: true }
@@ -1422,9 +1422,9 @@
     - id: 2
       ingredientIds: [water, dried_porcini, salt]
       timing: { handsOnMinutes: 2, unattendedMinutes: 14 }
-      en: "Stand back and add the boiling water, porcini and salt. Cover and leave on low for 14 min, with no stirring, until the water is gone."
-      tr: "Sıçramasına dikkat ederek kaynar suyu, kuru mantarı ve tuzu ekleyin. Kapatıp kısık ateşte, karıştırmadan suyunu çekene kadar 14 dakika pişirin."
-      de: "Mit Abstand das kochende Wasser, Steinpilze und Salz zugeben. Zugedeckt ohne Rühren bei schwacher Hitze 14 Minuten garen, bis das Wasser weg ist."
+      en: "Stand back and add the boiling water, porcini and salt. Cover and leave on low for 14 min, with no stirring, until the water is gone. Turn off the heat."
+      tr: "Sıçramasına dikkat ederek kaynar suyu, kuru mantarı ve tuzu ekleyin. Kapatıp kısık ateşte, karıştırmadan suyunu çekene kadar 14 dakika pişirin. Altını kapatın."
+      de: "Mit Abstand das kochende Wasser, Steinpilze und Salz zugeben. Zugedeckt ohne Rühren bei schwacher Hitze 14 Minuten garen, bis das Wasser weg ist. Vom Herd nehmen."
     - id: 3
       ingredientIds: [neutral_oil, mushroom, onion]
       timing: { handsOnMinutes: 21, isConcurrent: true }
@@ -1434,9 +1434,9 @@
     - id: 4
       ingredientIds: [butter]
       timing: { handsOnMinutes: 2, unattendedMinutes: 15 }
-      en: "Put the mushrooms and butter on the kasha, close the pot and swaddle it in a thick towel, off the stove, for 15 min."
-      tr: "Mantarı ve tereyağını karabuğdayın üzerine koyun. Tencereyi kapatıp ocaktan alın, kalın bir havluya sararak 15 dakika demlendirin."
-      de: "Pilze und Butter auf die Kascha geben, den Topf schließen und neben dem Herd 15 Minuten in ein dickes Handtuch wickeln."
+      en: "Put the mushrooms and butter on the kasha, close the pot and swaddle it in a thick towel for 15 min."
+      tr: "Mantarı ve tereyağını karabuğdayın üzerine koyun. Tencereyi kapatın, kalın bir havluya sararak 15 dakika demlendirin."
+      de: "Pilze und Butter auf die Kascha geben, den Topf schließen und 15 Minuten in ein dickes Handtuch wickeln."
     - id: 5
       ingredientIds: [dill, sour_cream]
       timing: { handsOnMinutes: 3 }

@@ -343,7 +343,7 @@
     - id: 4
       ingredientIds: [coconut_oil, mustard_seed, urad_dal, green_chili, curry_leaf]
       timing: { handsOnMinutes: 4 }
-      en: "Heat the oil on medium-high with the mustard seeds and dal for 90 seconds, until one pops and the other is gold. Crisp the chili and leaves in it."
+      en: "Heat the oil on medium-high with the mustard seeds and dal for 90 seconds, until the seeds pop and the dal is golden. Crisp the chili and leaves in it."
       tr: "Yağı hardal tohumu ve urad dalla orta-yüksek ateşte, tohumlar patlayıp dal sararana kadar 90 saniye ısıtın. Biberi ve yaprakları içinde çıtırlaştırın."
       de: "Das Öl mit Senfkörnern und Dal 90 Sekunden mittelstark erhitzen, bis die Körner springen und das Dal golden ist. Chili und Blätter darin knusprig braten."
     - id: 5
@@ -1158,9 +1158,9 @@
     - id: 3
       ingredientIds: [shallot, garlic_clove, shrimp_paste, water.sauce]
       timing: { handsOnMinutes: 18, unattendedMinutes: 10 }
-      en: "Purée the chilies, shallots, garlic, shrimp paste and water. Add carefully to that oil and stir on medium-low for 20 min, until dark and the oil breaks out."
-      tr: "Biberi şalot, sarımsak, karides ezmesi ve suyla püre yapın. Dikkatle aynı yağa ekleyip orta-kısık ateşte, koyulaşıp yağını salana kadar 20 dakika kavurun."
-      de: "Chilis, Schalotten, Knoblauch, Garnelenpaste und Wasser pürieren. Vorsichtig in dieses Öl geben und bei mäßiger Hitze 20 Minuten rühren, bis es dunkel ist und das Öl austritt."
+      en: "Purée the chilies, shallots, garlic, shrimp paste and water. Add carefully to that oil and fry on medium-low for 20 min, stirring often, until dark and oily."
+      tr: "Biberi şalot, sarımsak, karides ezmesi ve suyla püre yapın. Dikkatle aynı yağa ekleyip orta-kısık ateşte sık sık karıştırarak, koyulaşıp yağını salana kadar 20 dakika kavurun."
+      de: "Chilis, Schalotten, Knoblauch, Garnelenpaste und Wasser pürieren. Vorsichtig in dieses Öl geben und bei mäßiger Hitze 20 Minuten unter häufigem Rühren braten, bis es dunkel ist und das Öl austritt."
     - id: 4
       ingredientIds: [jasmine_rice, coconut_milk, water.rice, pandan_leaf, salt]
       timing: { handsOnMinutes: 4, unattendedMinutes: 20, isConcurrent: true }

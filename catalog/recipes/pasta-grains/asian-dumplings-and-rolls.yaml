@@ -639,7 +639,7 @@
 - id: lo-mai-gai
   title: { en: "Sticky Rice in Lotus Leaf", tr: "Lotus Yaprağında Tavuklu Pirinç", de: "Klebreis im Lotusblatt" }
   description:
-    en: "Fragrant dim sum parcels that open on chicken, Chinese sausage and shiitake in a thick gravy, scented like tea."
+    en: "Fragrant dim sum parcels filled with chicken, Chinese sausage and shiitake in a thick gravy, scented like tea."
     tr: "Yapışkan pirincin arasında soslu tavuk, Çin domuz sosisi ve şitake var; buharda pişerken yaprağın çayı andıran kokusu içine siner."
     de: "Gedämpfte Dim-Sum-Päckchen, die nach Tee duften und Hähnchen, chinesische Wurst und Shiitake in dicker Sauce umschließen."
   aliases: { en: ["lo mai gai", "nuo mi ji", "sticky rice parcels"], tr: ["lo mai gai"], de: ["Lo Mai Gai", "Klebreispäckchen"] }
@@ -927,7 +927,7 @@
   title: { en: "Gua Bao (Pork Belly Buns)", tr: "Gua Bao", de: "Gua Bao mit Schweinebauch" }
   description:
     en: "Fluffy steamed folds from Taiwan, each holding a soy-braised slice of meat, sour greens, cilantro and sweet peanut powder."
-    tr: "Tayvan'ın buharda pişen pofuduk ekmeği; arasında soya sosunda yumuşamış domuz döşü, turşu, kişniş ve şekerli fıstık tozu var."
+    tr: "Tayvan'ın buharda pişen pofuduk ekmeği; arasında soya sosunda yumuşamış domuz döşü, turşu, kişniş ve şekerli yer fıstığı tozu var."
     de: "Flaumige Klappbrötchen aus Taiwan, gefüllt mit in Sojasauce geschmortem Fleisch, saurem Senfkohl und süßem Erdnusspulver."
   aliases: { en: ["bao buns", "pork bao", "steamed buns"], tr: ["bao", "bao ekmeği"], de: ["Bao Buns", "Bao-Burger"] }
   cuisine: tw
@@ -1255,10 +1255,10 @@
   steps:
     - id: 1
       ingredientIds: [pork_belly]
-      timing: { handsOnMinutes: 6, unattendedMinutes: 38 }
-      en: "Lower the pork into boiling salted water and poach on low for 30 min, until well past 63 °C and the juices run clear. Cool it and slice as thin as you can."
-      tr: "Domuz etini kaynayan tuzlu suya koyun; kısık ateşte, içi 63 °C'yi geçip suyu berrak akana kadar 30 dakika haşlayın. Soğutup olabildiğince ince dilimleyin."
-      de: "Das Fleisch in kochendes Salzwasser legen und 30 Minuten leise sieden, bis es deutlich über 63 °C hat und klarer Saft austritt. Abgekühlt hauchdünn aufschneiden."
+      timing: { handsOnMinutes: 3, unattendedMinutes: 38 }
+      en: "Lower the pork into boiling salted water and poach on low for 30 min, until well past 63 °C and the juices run clear. Lift it out to cool."
+      tr: "Domuz etini kaynayan tuzlu suya koyun; kısık ateşte, içi 63 °C'yi geçip suyu berrak akana kadar 30 dakika haşlayın. Çıkarıp soğumaya bırakın."
+      de: "Das Fleisch in kochendes Salzwasser legen und 30 Minuten leise sieden, bis es deutlich über 63 °C hat und klarer Saft austritt. Herausheben und abkühlen lassen."
     - id: 2
       ingredientIds: [shrimp]
       timing: { handsOnMinutes: 9 }
@@ -1273,10 +1273,10 @@
       de: "Die Reisnudeln in frischem Wasser 3 Minuten weich kochen. Abspülen und im Sieb lassen, bis sie trocken und leicht klebrig sind."
     - id: 4
       ingredientIds: [hoisin_sauce, peanut_butter, water, sambal_oelek]
-      timing: { handsOnMinutes: 4, isConcurrent: true }
-      en: "Melt the hoisin, peanut butter and water together on low for 2 min, until smooth, and top with the sambal."
-      tr: "Hoisin sosunu, fıstık ezmesini ve suyu kısık ateşte pürüzsüz olana kadar 2 dakika karıştırın, üzerine sambalı koyun."
-      de: "Hoisinsauce, Erdnussbutter und Wasser bei schwacher Hitze 2 Minuten glatt rühren und das Sambal daraufgeben."
+      timing: { handsOnMinutes: 8, isConcurrent: true }
+      en: "Meanwhile, stir the hoisin, peanut butter and water on low for 2 min, until smooth, and top with the sambal. Slice the cooled pork as thin as you can."
+      tr: "Bu sırada hoisin sosunu, yer fıstığı ezmesini ve suyu kısık ateşte pürüzsüz olana kadar 2 dakika karıştırın, üzerine sambalı koyun. Soğuyan eti olabildiğince ince dilimleyin."
+      de: "Inzwischen Hoisinsauce, Erdnussbutter und Wasser bei schwacher Hitze 2 Minuten glatt rühren und das Sambal daraufgeben. Das abgekühlte Fleisch hauchdünn aufschneiden."
     - id: 5
       ingredientIds: [rice_paper, butter_lettuce, mint]
       timing: { handsOnMinutes: 14 }

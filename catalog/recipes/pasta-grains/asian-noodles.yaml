@@ -2,7 +2,7 @@
   title: { en: "Pad Thai", tr: "Pad Thai", de: "Pad Thai" }
   description:
     en: "Rice noodles stir-fried in sweet-sour tamarind sauce with shrimp, tofu and egg, finished with sprouts, peanuts and lime."
-    tr: "Tayland'ın wok yemeği: pirinç eriştesi tatlı-ekşi demirhindi sosunda karides, tofu ve yumurtayla çevrilir, fıstıkla sunulur."
+    tr: "Tayland'ın wok yemeği: pirinç eriştesi tatlı-ekşi demirhindi sosunda karides, tofu ve yumurtayla çevrilir, yer fıstığıyla sunulur."
     de: "Thailändische Reisnudeln aus dem Wok in süßsaurer Tamarindensauce, mit Garnelen, Tofu, Ei, Sprossen und Erdnüssen."
   aliases: { en: ["phad thai", "shrimp pad thai", "Thai fried noodles"], tr: ["Tayland eriştesi", "karidesli pad thai"], de: ["Phat Thai", "gebratene Reisnudeln", "Thai-Nudeln"] }
   cuisine: th
@@ -843,7 +843,7 @@
   title: { en: "Mee Goreng Mamak", tr: "Mee Goreng Mamak", de: "Mee Goreng Mamak" }
   description:
     en: "Sweet, hot and sticky egg noodles from Malaysia's Indian Muslim stalls, fried with tofu, potato and a chili-peanut paste."
-    tr: "Malezya tezgâhlarının tatlı-acı noodle'ı; tofu, patates, yumurta ve fıstıklı biber ezmesiyle karamelleşene dek kavrulur."
+    tr: "Malezya tezgâhlarının tatlı-acı noodle'ı; tofu, patates, yumurta ve yer fıstıklı biber ezmesiyle karamelleşene dek kavrulur."
     de: "Süß-scharfe malaysische Bratnudeln mit Tofu, Kartoffeln, Ei und einer Chili-Erdnuss-Paste, die im Wok leicht karamellisiert."
   aliases: { en: ["mi goreng", "mie goreng", "Malaysian fried noodles"], tr: ["mi goreng"], de: ["Mie Goreng", "Bami Goreng"] }
   cuisine: my

@@ -1247,7 +1247,7 @@
     - id: 2
       ingredientIds: [onion, tomato_paste, red_wine]
       timing: { handsOnMinutes: 12 }
-      en: "Give the onions 6 min on medium, until golden. Rub the tomato paste over the bottom of the pot and dissolve it with the wine."
+      en: "Fry the onions on medium for 6 min, until golden. Rub the tomato paste over the bottom of the pot and dissolve it with the wine."
       tr: "Soğanı orta ateşte sararana kadar 6 dakika kavurun. Salçayı tencerenin dibinde ezerek çevirin, şarapla açın."
       de: "Zwiebeln bei mittlerer Hitze 6 Minuten goldgelb braten. Tomatenmark am Topfboden anrösten und mit dem Wein lösen."
     - id: 3
@@ -1459,9 +1459,9 @@
     - id: 1
       ingredientIds: [onion, flour, butter]
       timing: { handsOnMinutes: 12, unattendedMinutes: 13 }
-      en: "Heat the oven to 200 °C. Shake the onion rings with the flour and fry slowly in the butter over medium-low heat for 20 min, until brown and crisp."
-      tr: "Fırını 200 °C'ye ısıtın. Soğan halkalarını una bulayın. Tereyağında orta-kısık ateşte, kızarıp kıtırlaşana kadar ağır ağır 20 dakika kızartın."
-      de: "Den Ofen auf 200 °C vorheizen. Zwiebelringe im Mehl wenden und in der Butter bei mäßiger Hitze 20 Minuten langsam braun und knusprig braten."
+      en: "Heat the oven to 200 °C. Shake the onion rings with the flour and fry slowly in the butter over medium-low heat for 20 min, until brown and crisp. Set aside."
+      tr: "Fırını 200 °C'ye ısıtın. Soğan halkalarını una bulayın. Tereyağında orta-kısık ateşte, kızarıp kıtırlaşana kadar ağır ağır 20 dakika kızartın. Kenara alın."
+      de: "Den Ofen auf 200 °C vorheizen. Zwiebelringe im Mehl wenden und in der Butter bei mäßiger Hitze 20 Minuten langsam braun und knusprig braten. Beiseitestellen."
     - id: 2
       ingredientIds: [waxy_potato, macaroni, vegetable_stock]
       timing: { handsOnMinutes: 13, unattendedMinutes: 8, isConcurrent: true }

@@ -149,9 +149,9 @@
     - id: 6
       ingredientIds: [yogurt, garlic_clove, sumac]
       timing: { handsOnMinutes: 3 }
-      en: "Carry the pan to the table with the garlic stirred into the yogurt and the sumac for sprinkling."
-      tr: "Yoğurdu sarımsakla karıştırın. Tepsiyi sarımsaklı yoğurt ve sumakla birlikte sofraya getirin."
-      de: "Den Knoblauch in den Joghurt rühren und die Mantı in der Form auftragen. Den Joghurt und Sumach zum Bestreuen dazu reichen."
+      en: "Stir the garlic and a pinch of salt into the yogurt. Carry the pan to the table with the yogurt, and the sumac for sprinkling."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla karıştırın. Tepsiyi sarımsaklı yoğurt ve sumakla birlikte sofraya getirin."
+      de: "Den Knoblauch und eine Prise Salz in den Joghurt rühren und die Mantı in der Form auftragen. Den Joghurt und Sumach zum Bestreuen dazu reichen."
 
 - id: hingel
   title: { en: "Hingel (Sivas Potato Dumplings)", tr: "Hingel", de: "Hingel (Kartoffeltaschen aus Sivas)" }
@@ -432,9 +432,9 @@
     - id: 6
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 3 }
-      en: "Mix the yogurt and garlic. To eat, roll one layer around a fork and dunk it."
-      tr: "Yoğurdu sarımsakla karıştırın. Katları tek tek çatala sarıp yoğurda batırarak yiyin."
-      de: "Joghurt und Knoblauch mischen. Zum Essen jeweils eine Lage um die Gabel rollen und eintunken."
+      en: "Mix the yogurt, garlic and a pinch of salt. To eat, roll one layer around a fork and dunk it."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla karıştırın. Katları tek tek çatala sarıp yoğurda batırarak yiyin."
+      de: "Joghurt, Knoblauch und eine Prise Salz mischen. Zum Essen jeweils eine Lage um die Gabel rollen und eintunken."
 
 - id: nohutlu-manti
   title: { en: "Bilecik Chickpea Manti", tr: "Nohutlu Mantı", de: "Kichererbsen-Mantı aus Bilecik" }
@@ -953,9 +953,9 @@
     - id: 6
       ingredientIds: [greek_yogurt, garlic_clove, dried_mint]
       timing: { handsOnMinutes: 5 }
-      en: "Blend the yogurt and garlic and spread half on a platter. Add the dumplings, the remaining yogurt, the meat sauce and the mint."
-      tr: "Yoğurdu sarımsakla karıştırıp yarısını servis tabağına yayın. Üzerine mantıları, kalan yoğurdu, kıymalı sosu ve naneyi ekleyin."
-      de: "Joghurt mit Knoblauch verrühren und die Hälfte auf eine Platte streichen. Teigtaschen, übrigen Joghurt, Hacksauce und Minze daraufgeben."
+      en: "Mix the yogurt, garlic and a pinch of salt and spread half on a platter. Add the dumplings, the remaining yogurt, the meat sauce and the mint."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla karıştırıp yarısını servis tabağına yayın. Üzerine mantıları, kalan yoğurdu, kıymalı sosu ve naneyi ekleyin."
+      de: "Joghurt mit Knoblauch und einer Prise Salz verrühren und die Hälfte auf eine Platte streichen. Teigtaschen, übrigen Joghurt, Hacksauce und Minze daraufgeben."
 
 - id: khanum
   title: { en: "Khanum (Uzbek Steamed Roll)", tr: "Hanım (Özbek Rulo Mantısı)", de: "Chanum (Usbekische Dampfrolle)" }

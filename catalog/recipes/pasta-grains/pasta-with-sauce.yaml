@@ -178,7 +178,7 @@
     - id: 4
       ingredientIds: [rigatoni, basil]
       timing: { handsOnMinutes: 3, unattendedMinutes: 17 }
-      en: "Give the rigatoni 11 min in boiling salted water, until al dente. Drain and fold into the sauce with the basil and half the eggplant."
+      en: "Boil the rigatoni in salted water for 11 min, until al dente. Drain and fold into the sauce with the basil and half the eggplant."
       tr: "Rigatoniyi kaynar tuzlu suda diri kalacak şekilde 11 dakika haşlayın. Süzüp fesleğen ve patlıcanın yarısıyla birlikte sosa katın."
       de: "Rigatoni in Salzwasser 11 Minuten bissfest garen. Abgießen und mit Basilikum und der Hälfte der Auberginen unter die Sauce heben."
     - id: 5
@@ -890,9 +890,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove, aleppo_pepper]
       timing: { handsOnMinutes: 4 }
-      en: "Toss the pasta with the meat sauce. Beat the yogurt with the garlic, spoon some over each plate and dust with Aleppo pepper."
-      tr: "Makarnayı kıymalı sosla harmanlayın. Yoğurdu sarımsakla çırpıp her tabağa birkaç kaşık koyun, üzerine pul biber serpin."
-      de: "Die Nudeln mit der Hacksauce mischen. Joghurt und Knoblauch verrühren, auf jeden Teller etwas davon geben und mit Pul Biber bestreuen."
+      en: "Toss the pasta with the meat sauce. Beat the yogurt with the garlic and a pinch of salt, spoon some over each plate and dust with Aleppo pepper."
+      tr: "Makarnayı kıymalı sosla harmanlayın. Yoğurdu sarımsak ve bir tutam tuzla çırpıp her tabağa birkaç kaşık koyun, üzerine pul biber serpin."
+      de: "Die Nudeln mit der Hacksauce mischen. Joghurt, Knoblauch und eine Prise Salz verrühren, auf jeden Teller etwas davon geben und mit Pul Biber bestreuen."
 
 - id: pasta-e-patate
   title: { en: "Pasta e Patate", tr: "Napoli Usulü Patatesli Makarna", de: "Neapolitanische Kartoffelpasta" }
@@ -1288,9 +1288,9 @@
     - id: 4
       ingredientIds: [chicken_stock, heavy_cream]
       timing: { handsOnMinutes: 2, unattendedMinutes: 5 }
-      en: "Scrape up the dark crust with the stock, add the cream and bubble over medium heat for 6 min, until it coats a spoon."
-      tr: "Tavuk suyuyla tavanın dibini sıyırın, kremayı ekleyin. Orta ateşte kaşığı kaplayana kadar 6 dakika kaynatın."
-      de: "Den dunklen Bratsatz mit der Brühe lösen, Sahne zugießen und bei mittlerer Hitze 6 Minuten kochen, bis die Sauce einen Löffel überzieht."
+      en: "Scrape up the dark crust with the stock, add the cream and bubble over medium heat for 6 min, until it coats a spoon. Turn off the heat."
+      tr: "Tavuk suyuyla tavanın dibini sıyırın, kremayı ekleyin. Orta ateşte kaşığı kaplayana kadar 6 dakika kaynatın. Altını kapatın."
+      de: "Den dunklen Bratsatz mit der Brühe lösen, Sahne zugießen und bei mittlerer Hitze 6 Minuten kochen, bis die Sauce einen Löffel überzieht. Den Herd ausschalten."
     - id: 5
       ingredientIds: [fettuccine, parmesan]
       timing: { handsOnMinutes: 3, unattendedMinutes: 15, isConcurrent: true }

@@ -948,7 +948,7 @@
     en: "Romanian cornmeal shaped around salty sheep's cheese and bacon, roasted crusty and topped with an egg and sour cream."
     tr: "Rumen çobanlarının yemeği: koyun peyniri ve füme domuz döşüyle doldurulan mısır topları fırınlanır, yumurtayla sunulur."
     de: "Hirtenessen aus festem Maisbrei, mit Brimsen und Speck gefüllt, kross gebacken und mit Spiegelei und saurer Sahne serviert."
-  aliases: { en: ["bulz ciobănesc", "stuffed mămăligă"], tr: ["mamaliga"], de: ["Mămăligă mit Käse", "Hirtenpolenta"] }
+  aliases: { en: ["bulz ciobănesc", "stuffed mămăligă"], tr: ["peynirli polenta topları"], de: ["Mămăligă mit Käse", "Hirtenpolenta"] }
   cuisine: ro
   kinds: [main_dish]
   goesWithIds: [refrigerator-dill-pickles, tomatensalat]
@@ -980,9 +980,9 @@
     - id: 1
       ingredientIds: [water, salt, polenta]
       timing: { handsOnMinutes: 20, unattendedMinutes: 18 }
-      en: "Salt the boiling water, stream in the polenta and work it over low heat for 30 min to make a stiff mămăligă."
-      tr: "Kaynayan suya tuzu atın, mısır irmiğini yavaşça dökün. Kısık ateşte 30 dakika karıştırarak katı bir mamaliga pişirin."
-      de: "Das kochende Wasser salzen, Polenta einstreuen und bei schwacher Hitze 30 Minuten zu einer steifen Mămăligă rühren."
+      en: "Bring the water to a boil with the salt and whisk in the polenta. Cook over low heat for 30 min, stirring often, to make a stiff mămăligă."
+      tr: "Suyu tuzla kaynatın, mısır irmiğini çırparak yavaşça ekleyin. Kısık ateşte sık sık karıştırarak, katı bir mamaliga olana kadar 30 dakika pişirin."
+      de: "Das Wasser mit dem Salz aufkochen und die Polenta einrühren. Bei schwacher Hitze 30 Minuten zu einer steifen Mămăligă kochen, dabei oft umrühren."
     - id: 2
       ingredientIds: [slab_bacon, bryndza]
       timing: { handsOnMinutes: 10 }

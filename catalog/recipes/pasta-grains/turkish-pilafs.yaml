@@ -1002,9 +1002,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 3, unattendedMinutes: 7 }
-      en: "While the pilaf rests for 10 min, beat the yogurt with the garlic. Serve a cold spoonful on each hot portion."
-      tr: "Pilav 10 dakika demlenirken yoğurdu sarımsakla çırpın. Sıcak pilavın üzerine birer kaşık soğuk yoğurt koyarak sunun."
-      de: "Während der Pilaw 10 Minuten ruht, den Joghurt mit dem Knoblauch verrühren. Auf jede heiße Portion einen Löffel kalten Joghurt geben."
+      en: "While the pilaf rests for 10 min, beat the yogurt with the garlic and a pinch of salt. Serve a cold spoonful on each hot portion."
+      tr: "Pilav 10 dakika demlenirken yoğurdu sarımsak ve bir tutam tuzla çırpın. Sıcak pilavın üzerine birer kaşık soğuk yoğurt koyarak sunun."
+      de: "Während der Pilaw 10 Minuten ruht, den Joghurt mit dem Knoblauch und einer Prise Salz verrühren. Auf jede heiße Portion einen Löffel kalten Joghurt geben."
 
 - id: fellah-koftesi
   title: { en: "Bulgur Buttons in Garlic Tomato Sauce", tr: "Fellah Köftesi", de: "Bulgurknöpfe in Knoblauch-Tomatensauce" }
@@ -1129,9 +1129,9 @@
     - id: 3
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 4 }
-      en: "Mound the wheat on a deep platter and dig a well in the top. Whisk the yogurt with the garlic and pour it around like a moat."
-      tr: "Haşılı derin bir tabağa tepeleme alın, ortasını havuz gibi açın. Yoğurdu sarımsakla çırpıp çevresine dökün."
-      de: "Den Brei auf einer tiefen Platte aufhäufen und oben eine Mulde formen. Joghurt mit Knoblauch verrühren und rundherum gießen."
+      en: "Mound the wheat on a deep platter and dig a well in the top. Whisk the yogurt with the garlic and a pinch of salt and pour it around like a moat."
+      tr: "Haşılı derin bir tabağa tepeleme alın, ortasını havuz gibi açın. Yoğurdu sarımsak ve bir tutam tuzla çırpıp çevresine dökün."
+      de: "Den Brei auf einer tiefen Platte aufhäufen und oben eine Mulde formen. Joghurt mit Knoblauch und einer Prise Salz verrühren und rundherum gießen."
     - id: 4
       ingredientIds: [butter]
       timing: { handsOnMinutes: 5 }
@@ -1272,9 +1272,9 @@
     - id: 5
       ingredientIds: [greek_yogurt, garlic_clove]
       timing: { handsOnMinutes: 4, unattendedMinutes: 5 }
-      en: "Thin the yogurt and garlic with enough of that water to pour, and fold in the marbles once they stop steaming."
-      tr: "Süzme yoğurdu ve sarımsağı bu suyla akışkan olana kadar açın. Köftelerin buharı kesilince yoğurda katın."
-      de: "Joghurt und Knoblauch mit etwas Kochwasser gießfähig rühren und die Kügelchen unterheben, sobald sie nicht mehr dampfen."
+      en: "Thin the yogurt and garlic with enough of that water to pour, salt it lightly and fold in the marbles once they stop steaming."
+      tr: "Süzme yoğurdu ve sarımsağı bu suyla akışkan olana kadar açıp hafifçe tuzlayın. Köftelerin buharı kesilince yoğurda katın."
+      de: "Joghurt und Knoblauch mit etwas Kochwasser gießfähig rühren, leicht salzen und die Kügelchen unterheben, sobald sie nicht mehr dampfen."
     - id: 6
       ingredientIds: [butter, aleppo_pepper]
       timing: { handsOnMinutes: 3 }
@@ -1325,7 +1325,7 @@
     - id: 1
       ingredientIds: [olive_oil, onion]
       timing: { handsOnMinutes: 8 }
-      en: "Give the onion 5 min in the oil over medium heat, until it turns pale gold."
+      en: "Cook the onion in the oil over medium heat for 5 min, until it turns pale gold."
       tr: "Soğanı zeytinyağında orta ateşte, hafifçe pembeleşene kadar 5 dakika kavurun."
       de: "Die Zwiebel im Öl bei mittlerer Hitze 5 Minuten dünsten, bis sie zart Farbe annimmt."
     - id: 2

@@ -552,7 +552,7 @@
     - id: 1
       ingredientIds: [dried_lima_bean]
       timing: { handsOnMinutes: 2, unattendedMinutes: 720, isExtensible: true }
-      en: "Give the beans 12 hours in your biggest bowl of cold water; they swell enormously."
+      en: "Soak the beans for 12 hours in your biggest bowl of cold water; they swell enormously."
       tr: "Fasulyeyi en büyük kabınızda, soğuk suda 12 saat bekletin; çok şişer."
       de: "Die Bohnen in der größten Schüssel 12 Stunden kalt einweichen; sie quellen enorm."
     - id: 2

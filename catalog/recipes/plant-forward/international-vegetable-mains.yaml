@@ -213,7 +213,7 @@
   title: { en: "Garlic Mushroom Tacos", tr: "Sarımsaklı Mantar Tako", de: "Pilz-Tacos" }
   description:
     en: "Oyster mushrooms seared hard in red chili oil, heaped on corn tortillas with crisp garlic, avocado and lime."
-    tr: "Kuru biberli yağda harlı ateşte kızaran istiridye mantarı; çıtır sarımsak, avokado ve peynirle tortillaya dolar."
+    tr: "Kuru biberli yağda harlı ateşte kızaran istiridye mantarı; çıtır sarımsak, avokado ve peynirle tortillaya doldurulur."
     de: "Scharf angebratene Austernpilze mit knusprigem Knoblauch und Guajillo-Chili, dazu Avocado und Limette in Maistortillas."
   aliases: { en: ["tacos de hongos", "vegetarian tacos", "hongos al ajillo"], tr: ["mantarlı taco", "vejetaryen tako"], de: ["Tacos de Hongos", "vegetarische Tacos", "Austernpilz-Tacos"] }
   cuisine: mx
@@ -502,7 +502,7 @@
 - id: llapingachos
   title: { en: "Llapingachos with Peanut Sauce", tr: "Llapingacho (Ekvador Patates Köftesi)", de: "Llapingachos mit Erdnusssauce" }
   description:
-    en: "Ecuador's orange potato cakes hide melted cheese under a thin crust, and come with warm peanut sauce and avocado."
+    en: "Ecuador's golden potato cakes hide melted cheese under a thin crust, and come with warm peanut sauce and avocado."
     tr: "İçinden erimiş peynir çıkan turuncu patates köfteleri az yağda kızarır; ılık yer fıstığı sosu ve avokadoyla yenir."
     de: "Orangegelbe Kartoffelküchlein aus Ecuador mit zarter Kruste und geschmolzenem Käsekern, dazu Avocado und Tomate."
   aliases: { en: ["Ecuadorian potato cakes", "cheese-stuffed potato patties"], tr: ["llapingachos", "peynirli patates köftesi"], de: ["ecuadorianische Kartoffelküchlein", "Kartoffeltaler mit Käse"] }
@@ -559,9 +559,9 @@
     - id: 4
       ingredientIds: [peanut_butter, milk, scallion, ground_cumin]
       timing: { handsOnMinutes: 10, isConcurrent: true }
-      en: "Meanwhile, whisk unsweetened peanut butter with the milk, scallions and cumin over low heat for 8 min, until smooth and pourable."
-      tr: "Bu arada şekersiz yer fıstığı ezmesini süt, taze soğan ve kimyonla kısık ateşte, pürüzsüz ve akıcı olana kadar 8 dakika çırpın."
-      de: "Inzwischen ungesüßte Erdnussbutter mit Milch, Frühlingszwiebeln und Kreuzkümmel bei schwacher Hitze 8 Minuten zu einer glatten Sauce rühren."
+      en: "Meanwhile, whisk unsweetened peanut butter with the milk, scallions, cumin and a pinch of salt over low heat for 8 min, until smooth and pourable."
+      tr: "Bu arada şekersiz yer fıstığı ezmesini süt, taze soğan, kimyon ve bir tutam tuzla kısık ateşte, pürüzsüz ve akıcı olana kadar 8 dakika çırpın."
+      de: "Inzwischen ungesüßte Erdnussbutter mit Milch, Frühlingszwiebeln, Kreuzkümmel und einer Prise Salz bei schwacher Hitze 8 Minuten zu einer glatten Sauce rühren."
     - id: 5
       ingredientIds: [shredded_mozzarella]
       timing: { handsOnMinutes: 10 }
@@ -571,9 +571,9 @@
     - id: 6
       ingredientIds: [neutral_oil.frying, avocado, tomato]
       timing: { handsOnMinutes: 18 }
-      en: "Brown in batches in a barely oiled nonstick pan over medium-high heat for 4 min a side; in more oil they dissolve. Serve with the sauce, avocado and tomatoes."
-      tr: "Partiler hâlinde, çok az yağlı yapışmaz tavada orta-yüksek ateşte her yüzünü 4 dakika kızartın; bol yağda dağılırlar. Sos, avokado ve domatesle sunun."
-      de: "Portionsweise in einer kaum geölten beschichteten Pfanne recht heiß je Seite 4 Minuten bräunen; in mehr Öl zerfallen sie. Mit Sauce, Avocado und Tomaten servieren."
+      en: "Brown in batches in a barely oiled nonstick pan over medium-high heat for 4 min a side; in more oil they dissolve. Serve with the rewarmed sauce, avocado and tomatoes."
+      tr: "Partiler hâlinde, çok az yağlı yapışmaz tavada orta-yüksek ateşte her yüzünü 4 dakika kızartın; bol yağda dağılırlar. Yeniden ısıttığınız sosla, yanında avokado ve domatesle sunun."
+      de: "Portionsweise in einer kaum geölten beschichteten Pfanne bei mittelstarker Hitze je Seite 4 Minuten bräunen; in mehr Öl zerfallen sie. Mit der wieder erwärmten Sauce, Avocado und Tomaten servieren."
 
 - id: humitas
   title: { en: "Chilean Humitas", tr: "Humita (Yaprağında Mısır Ezmesi)", de: "Chilenische Humitas" }
@@ -783,8 +783,8 @@
   title: { en: "Barbecue Jackfruit Sandwiches", tr: "Barbekü Soslu Jak Meyvesi Sandviçi", de: "Pulled-Jackfruit-Burger" }
   description:
     en: "Young jackfruit pulls into shreds that roast chewy, smoky and sticky, piled on buns with pickles and red slaw."
-    tr: "Et gibi lif lif ayrılan ham jak meyvesi fırında isli sosla kızarır; turşu ve kırmızı lahana salatasıyla ekmeğe dolar."
-    de: "Junge Jackfrucht zerfasert wie Fleisch, röstet in Barbecuesauce klebrig und kommt mit Rotkohlsalat ins Brötchen."
+    tr: "Et gibi lif lif ayrılan ham jak meyvesi fırında isli sosla kızarır; turşu ve kırmızı lahana salatasıyla ekmek arasına konur."
+    de: "Junge Jackfrucht zerfasert wie Fleisch, karamellisiert in Barbecuesauce und kommt mit Rotkohlsalat ins Brötchen."
   aliases: { en: ["pulled jackfruit", "BBQ jackfruit", "vegetarian pulled pork"], tr: ["jackfruit burger", "jackfruit sandviç"], de: ["Pulled Jackfruit", "Jackfrucht-Burger"] }
   cuisine: us
   kinds: [main_dish, sandwich]
@@ -837,9 +837,9 @@
     - id: 4
       ingredientIds: [red_cabbage, mayonnaise, apple_cider_vinegar]
       timing: { handsOnMinutes: 6, isConcurrent: true }
-      en: "Meanwhile, make a sharp slaw of the cabbage, mayonnaise and vinegar."
-      tr: "Bu arada lahanayı mayonez ve sirkeyle karıştırıp ekşice bir salata yapın."
-      de: "Inzwischen aus Kohl, Mayonnaise und Essig einen säuerlichen Krautsalat mischen."
+      en: "Meanwhile, make a sharp slaw of the cabbage, mayonnaise, vinegar and a pinch of salt."
+      tr: "Bu arada lahanayı mayonez, sirke ve bir tutam tuzla karıştırıp ekşice bir salata yapın."
+      de: "Inzwischen aus Kohl, Mayonnaise, Essig und einer Prise Salz einen säuerlichen Krautsalat mischen."
     - id: 5
       ingredientIds: [barbecue_sauce]
       timing: { handsOnMinutes: 2, unattendedMinutes: 10, ovenCelsius: 210 }
@@ -917,7 +917,7 @@
     - id: 5
       ingredientIds: [celery_stalk]
       timing: { handsOnMinutes: 4, unattendedMinutes: 12, ovenCelsius: 230 }
-      en: "Brush the florets all over with the hot butter and bake for 12 min, until crisp again. Serve with the dip and celery."
+      en: "Brush the florets all over with the spicy butter and bake for 12 min, until crisp again. Serve with the dip and celery."
       tr: "Karnabaharların her yanına acılı tereyağını sürün; yeniden çıtırlaşana kadar 12 dakika fırınlayın. Peynirli sos ve kereviz sapıyla sunun."
       de: "Röschen rundum mit der scharfen Butter bepinseln und 12 Minuten wieder knusprig backen. Mit Dip und Sellerie servieren."
 
@@ -1203,9 +1203,9 @@
     - id: 4
       ingredientIds: [greek_yogurt, garlic_clove]
       timing: { handsOnMinutes: 4, isConcurrent: true }
-      en: "Meanwhile, beat the yogurt and garlic until loose and smear two thirds over a platter."
-      tr: "Bu arada yoğurdu sarımsakla akışkan olana dek çırpın, üçte ikisini servis tabağına yayın."
-      de: "Inzwischen Joghurt und Knoblauch geschmeidig schlagen und zwei Drittel auf einer Platte verstreichen."
+      en: "Meanwhile, beat the yogurt, garlic and a pinch of salt until loose and smear two thirds over a platter."
+      tr: "Bu arada yoğurdu sarımsak ve bir tutam tuzla akışkan olana dek çırpın, üçte ikisini servis tabağına yayın."
+      de: "Inzwischen Joghurt, Knoblauch und eine Prise Salz geschmeidig schlagen und zwei Drittel auf einer Platte verstreichen."
     - id: 5
       ingredientIds: [dried_mint, naan]
       timing: { handsOnMinutes: 4 }

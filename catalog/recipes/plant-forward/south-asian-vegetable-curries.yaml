@@ -1071,7 +1071,7 @@
       de: "Klößchen obenauf setzen und 15 Minuten mitdämpfen, bis die Kartoffeln weich sind. So anrichten, dass Bohnen und Sud oben liegen."
 
 - id: bagara-baingan
-  title: { en: "Bagara Baingan", tr: "Bagara Baingan (Fıstık Soslu Patlıcan)", de: "Bagara Baingan" }
+  title: { en: "Bagara Baingan", tr: "Bagara Baingan (Yer Fıstığı Soslu Patlıcan)", de: "Bagara Baingan" }
   description:
     en: "Small whole eggplants braised Hyderabad style in a sweet-sour tamarind sauce of roasted peanuts, sesame and coconut."
     tr: "Minik patlıcanlar Haydarabad usulü; yer fıstığı, susam ve Hindistan cevizli, demirhindiyle ekşitilmiş koyu sosta bütün pişer."

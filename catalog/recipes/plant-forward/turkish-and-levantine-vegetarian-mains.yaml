@@ -349,9 +349,9 @@
     - id: 5
       ingredientIds: [greek_yogurt, garlic_clove]
       timing: { handsOnMinutes: 3, isConcurrent: true }
-      en: "Stir the garlic into the yogurt and serve it cold against the warm, sweet pumpkin."
-      tr: "Sarımsağı yoğurda katın, ılık kabağın yanında soğuk olarak sunun."
-      de: "Knoblauch in den Joghurt rühren und kalt zum warmen, süßen Kürbis reichen."
+      en: "Stir the garlic and a pinch of salt into the yogurt and serve it cold against the warm, sweet pumpkin."
+      tr: "Sarımsağı ve bir tutam tuzu yoğurda katın, ılık kabağın yanında soğuk olarak sunun."
+      de: "Knoblauch und eine Prise Salz in den Joghurt rühren und kalt zum warmen, süßen Kürbis reichen."
 
 - id: kumpir
   title: { en: "Kumpir", tr: "Kumpir", de: "Kumpir" }
@@ -618,9 +618,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove, sumac]
       timing: { handsOnMinutes: 3 }
-      en: "Mix the yogurt and garlic, dust with the sumac and serve on the side so the crust stays crisp."
-      tr: "Yoğurdu sarımsakla karıştırıp sumak serpin. Kızartma yumuşamasın diye yanında servis edin."
-      de: "Joghurt mit Knoblauch verrühren, mit Sumach bestäuben und getrennt reichen, damit die Hülle knusprig bleibt."
+      en: "Mix the yogurt, garlic and a pinch of salt, dust with the sumac and serve on the side so the crust stays crisp."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla karıştırıp sumak serpin. Kızartma yumuşamasın diye yanında servis edin."
+      de: "Joghurt mit Knoblauch und einer Prise Salz verrühren, mit Sumach bestäuben und getrennt reichen, damit die Hülle knusprig bleibt."
 
 - id: patates-koftesi
   title: { en: "Turkish Potato Köfte", tr: "Patates Köftesi", de: "Türkische Kartoffelköfte" }
@@ -792,9 +792,9 @@
     - id: 1
       ingredientIds: [greek_yogurt, garlic_clove]
       timing: { handsOnMinutes: 3 }
-      en: "Whip the yogurt with the garlic and leave it on the counter to lose its chill."
-      tr: "Yoğurdu sarımsakla çırpın, soğuğu kırılsın diye tezgâhta bırakın."
-      de: "Joghurt mit dem Knoblauch cremig schlagen und Zimmertemperatur annehmen lassen."
+      en: "Whip the yogurt with the garlic and a pinch of salt and leave it on the counter to lose its chill."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla çırpın, soğuğu kırılsın diye tezgâhta bırakın."
+      de: "Joghurt mit dem Knoblauch und einer Prise Salz cremig schlagen und Zimmertemperatur annehmen lassen."
     - id: 2
       ingredientIds: [olive_oil, onion, spinach]
       timing: { handsOnMinutes: 20 }
@@ -892,9 +892,9 @@
     - id: 6
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 4 }
-      en: "Heap the vegetables on a platter. Cover with the yogurt, mixed with the garlic, and run the tomato sauce down the middle."
-      tr: "Sebzeleri servis tabağına alın. Sarımsakla çırptığınız yoğurdu yayın, ortasına domates sosunu dökün."
-      de: "Gemüse auf eine Platte häufen. Den mit Knoblauch verrührten Joghurt darübergeben und die Tomatensauce in die Mitte gießen."
+      en: "Heap the vegetables on a platter. Cover with the yogurt, mixed with the garlic and a pinch of salt, and run the tomato sauce down the middle."
+      tr: "Sebzeleri servis tabağına alın. Sarımsak ve bir tutam tuzla çırptığınız yoğurdu yayın, ortasına domates sosunu dökün."
+      de: "Gemüse auf eine Platte häufen. Den mit Knoblauch und einer Prise Salz verrührten Joghurt darübergeben und die Tomatensauce in die Mitte gießen."
 
 - id: pirasa-koftesi
   title: { en: "Leek Patties", tr: "Pırasa Köftesi", de: "Lauchköfte" }
@@ -1097,9 +1097,9 @@
     - id: 3
       ingredientIds: [tomato, tomato_paste, canned_chickpea, water, salt]
       timing: { handsOnMinutes: 6, unattendedMinutes: 12, isConcurrent: true }
-      en: "Add the tomatoes, paste, chickpeas, water and salt and simmer for 12 min, until the tomatoes have become a sauce."
-      tr: "Domatesi, salçayı, nohudu, suyu ve tuzu ekleyin; domatesler sosa dönene kadar 12 dakika kaynatın."
-      de: "Tomaten, Tomatenmark, Kichererbsen, Wasser und Salz zugeben und 12 Minuten köcheln, bis eine Sauce entsteht."
+      en: "Add the tomatoes, paste, chickpeas, water and salt and bring to a boil. Simmer over medium heat for 12 min, until the tomatoes have become a sauce."
+      tr: "Domatesi, salçayı, nohudu, suyu ve tuzu ekleyip kaynatın; orta ateşte domatesler sosa dönene kadar 12 dakika pişirin."
+      de: "Tomaten, Tomatenmark, Kichererbsen, Wasser und Salz zugeben, aufkochen und bei mittlerer Hitze 12 Minuten köcheln, bis eine Sauce entsteht."
     - id: 4
       ingredientIds: [dried_mint]
       timing: { handsOnMinutes: 2, unattendedMinutes: 15 }

@@ -649,9 +649,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 3 }
-      en: "Beat the yogurt smooth with the garlic and spoon it beside the pods."
-      tr: "Yoğurdu sarımsakla çırpın, baklanın yanında servis edin."
-      de: "Joghurt mit dem Knoblauch glatt rühren und zu den Schoten reichen."
+      en: "Beat the yogurt smooth with the garlic and a pinch of salt and spoon it beside the pods."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla çırpın, baklanın yanında servis edin."
+      de: "Joghurt mit dem Knoblauch und einer Prise Salz glatt rühren und zu den Schoten reichen."
 
 - id: zeytinyagli-bamya
   title: { en: "Okra with Tomatoes in Olive Oil", tr: "Zeytinyağlı Bamya", de: "Okra mit Tomaten in Olivenöl" }
@@ -1091,9 +1091,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 3, unattendedMinutes: 20 }
-      en: "Stir once and let settle off the heat for 20 min. Mix the yogurt with the garlic and dollop it on each plate."
-      tr: "Bir kez karıştırıp ocaktan alın, 20 dakika dinlendirin. Yoğurdu sarımsakla karıştırıp her porsiyonun üzerine koyun."
-      de: "Einmal umrühren und neben dem Herd 20 Minuten ruhen lassen. Joghurt mit Knoblauch verrühren und auf jede Portion geben."
+      en: "Stir once and let settle off the heat for 20 min. Mix the yogurt with the garlic and a pinch of salt and dollop it on each plate."
+      tr: "Bir kez karıştırıp ocaktan alın, 20 dakika dinlendirin. Yoğurdu sarımsak ve bir tutam tuzla karıştırıp her porsiyonun üzerine koyun."
+      de: "Einmal umrühren und neben dem Herd 20 Minuten ruhen lassen. Joghurt mit Knoblauch und einer Prise Salz verrühren und auf jede Portion geben."
 
 - id: kabak-kalye
   title: { en: "Zucchini Kalye with Mint and Dill", tr: "Kabak Kalye", de: "Zucchini-Kalye mit Minze und Dill" }

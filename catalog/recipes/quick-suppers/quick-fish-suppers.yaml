@@ -1019,7 +1019,7 @@
       ingredientIds: [tomato, garlic_clove, bay_leaf, salt]
       timing: { handsOnMinutes: 3, unattendedMinutes: 3 }
       en: "Add the tomatoes, garlic, bay, salt and any liquid from the fish. Cook for 4 min, until the pan is nearly dry."
-      tr: "Domatesi, sarımsağı, defneyi, tuzu ve balığın saldığı suyu ekleyin. Suyunu çekmeye yakın olana kadar 4 dakika pişirin."
+      tr: "Domatesi, sarımsağı, defneyi, tuzu ve balığın saldığı suyu ekleyin. Suyunu neredeyse çekene kadar 4 dakika pişirin."
       de: "Tomaten, Knoblauch, Lorbeer, Salz und ausgetretenen Fischsaft zugeben. 4 Minuten kochen, bis die Pfanne fast trocken ist."
     - id: 5
       ingredientIds: [butter, aleppo_pepper]
@@ -1161,7 +1161,7 @@
   description:
     en: "Scored squid curls up in seconds and catches a fiery, slightly sweet gochujang sauce, with onion and carrot for crunch."
     tr: "Baklava deseniyle çizilen kalamar vokta kıvrılır, acı ve hafif tatlı Kore biber ezmesini tutar; soğanı ve havucu diri kalır."
-    de: "Eingeritzter Tintenfisch rollt sich im Wok ein und fängt eine feurige, leicht süße koreanische Chilisauce, dazu knackiges Gemüse."
+    de: "Eingeritzter Tintenfisch rollt sich im Wok ein und nimmt eine feurige, leicht süße koreanische Chilisauce auf, dazu knackiges Gemüse."
   aliases: { en: ["ojingeo bokkeum", "spicy squid", "gochujang squid"], tr: ["kalamar sote", "ojingeo bokkeum"], de: ["scharfer koreanischer Tintenfisch", "Tintenfischpfanne"] }
   cuisine: kr
   kinds: [main_dish, stir_fry]
@@ -1198,7 +1198,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Slit the squid tubes open and score the inside in fine diamonds. Cut into 2 × 5 cm strips, divide any tentacles and dry it all."
       tr: "Kalamar gövdelerini yarıp açın, iç yüzünü ince baklava deseniyle çizin. 2 × 5 cm'lik şeritler kesin, varsa bacakları ayırın ve hepsini kurulayın."
-      de: "Die Tuben aufschneiden und innen fein rautenförmig einritzen. In Streifen von 2 × 5 cm schneiden, etwaige Fangarme teilen und alles trocknen."
+      de: "Die Tuben aufschneiden und innen fein rautenförmig einritzen. In Streifen von 2 × 5 cm schneiden, etwaige Fangarme teilen und alles trocken tupfen."
     - id: 2
       ingredientIds: [gochugaru, gochujang, soy_sauce, sugar, garlic_clove]
       timing: { handsOnMinutes: 3 }
@@ -1209,7 +1209,7 @@
       ingredientIds: [neutral_oil, scallion, onion, carrot]
       timing: { handsOnMinutes: 7 }
       en: "Sear the scallions, onion and carrot in the oil in a wok over the highest heat for 3 min, until almost tender."
-      tr: "Taze soğanı, soğanı ve havucu vokta, en harlı ateşte yağda yumuşamaya yakın olana kadar 3 dakika soteleyin."
+      tr: "Taze soğanı, soğanı ve havucu vokta, en harlı ateşte yağda hafifçe yumuşayana kadar 3 dakika soteleyin."
       de: "Frühlingszwiebeln, Zwiebel und Karotte im Wok im Öl bei größter Hitze 3 Minuten scharf anbraten, bis sie fast gar sind."
     - id: 4
       ingredientIds: [sesame_oil]

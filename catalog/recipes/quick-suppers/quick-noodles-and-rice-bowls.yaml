@@ -585,7 +585,7 @@
   title: { en: "Cold Sesame Noodles", tr: "Susam Soslu Soğuk Noodle", de: "Kalte Sesamnudeln" }
   description:
     en: "Cool, chewy noodles in a creamy sesame and black vinegar dressing, with cucumber, peanuts and chili oil."
-    tr: "Soğuk noodle, tahini andıran susam ezmesi ve siyah sirkeyle yapılan sosla harmanlanır; üzerinde salatalık, fıstık ve acı yağ."
+    tr: "Soğuk noodle, tahini andıran susam ezmesi ve siyah sirkeyle yapılan sosla harmanlanır; üzerinde salatalık, yer fıstığı ve acı yağ."
     de: "Chinesisches Sommeressen: kühle Eiernudeln in cremiger Sesamsauce mit schwarzem Essig, Gurke, Erdnüssen und Chiliöl."
   aliases: { en: ["ma jiang mian", "sesame noodle salad"], tr: ["noodle salatası", "susamlı noodle"], de: ["asiatischer Nudelsalat", "Ma Jiang Mian"] }
   cuisine: cn
@@ -876,7 +876,7 @@
       de: "Dashi, Gochujang, Gochugaru, Zucker und Knoblauch in einer weiten, flachen Pfanne verrühren und aufkochen."
     - id: 3
       ingredientIds: [white_cabbage]
-      timing: { handsOnMinutes: 4, unattendedMinutes: 5 }
+      timing: { handsOnMinutes: 9 }
       en: "Add the drained rice cakes and cabbage. Boil over medium-high heat for 8 min, scraping the bottom, until the cakes swell and soften."
       tr: "Süzdüğünüz pirinç keklerini ve lahanayı ekleyin. Dibini sıyırarak orta-yüksek ateşte, kekler şişip yumuşayana kadar 8 dakika kaynatın."
       de: "Abgetropfte Reiskuchen und Kohl zugeben. Bei mittelstarker Hitze 8 Minuten kochen und am Boden rühren, bis die Reiskuchen aufquellen und weich sind."

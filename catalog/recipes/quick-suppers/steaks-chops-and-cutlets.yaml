@@ -1195,7 +1195,7 @@
     - id: 1
       ingredientIds: [sirloin_steak, salt]
       timing: { handsOnMinutes: 3 }
-      en: "Allow one steak per person, 2.5 cm thick. Notch the band of fat so that they lie flat, dry them very well with paper towels and salt both sides."
+      en: "Allow one steak per person, 2.5 cm thick. Notch the band of fat so that the steaks lie flat, dry them very well with paper towels and salt both sides."
       tr: "Kişi başına 2,5 cm kalınlığında bir dilim et kullanın. Kıvrılmamaları için kenar yağını çentin, kâğıt havluyla iyice kurulayıp iki yüzünü tuzlayın."
       de: "Pro Person ein 2,5 cm dickes Steak nehmen. Den Fettrand einschneiden, damit es sich nicht wölbt, das Fleisch gründlich trocken tupfen und beidseitig salzen."
     - id: 2

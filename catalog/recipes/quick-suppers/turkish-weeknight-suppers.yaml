@@ -573,9 +573,9 @@
     - id: 4
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 3, isConcurrent: true }
-      en: "Meanwhile, crush the garlic into the yogurt and beat it smooth. Spoon it cold over the hot spinach."
-      tr: "Bu sırada sarımsağı ezip yoğurtla çırpın. Sıcak ıspanağın üzerine soğuk soğuk koyarak servis edin."
-      de: "Inzwischen den Knoblauch in den Joghurt pressen und glatt rühren. Kalt auf den heißen Spinat geben."
+      en: "Meanwhile, crush the garlic into the yogurt and beat it smooth with a pinch of salt. Spoon it cold over the hot spinach."
+      tr: "Bu sırada sarımsağı ezip yoğurt ve bir tutam tuzla çırpın. Sıcak ıspanağın üzerine soğuk soğuk koyarak servis edin."
+      de: "Inzwischen den Knoblauch in den Joghurt pressen und mit einer Prise Salz glatt rühren. Kalt auf den heißen Spinat geben."
 
 - id: kiymali-yumurta
   title: { en: "Skillet Eggs with Ground Beef", tr: "Kıymalı Yumurta", de: "Eier auf Hackfleisch" }
@@ -700,9 +700,9 @@
     - id: 4
       ingredientIds: [yogurt, garlic_clove]
       timing: { handsOnMinutes: 4 }
-      en: "Whisk the yogurt with the garlic and spread it over the bread. Layer on the onion salad, then the lamb."
-      tr: "Yoğurdu sarımsakla çırpıp pidelerin üzerine yayın. Önce sumaklı soğanı, sonra kıymayı koyun."
-      de: "Joghurt mit Knoblauch verrühren und auf dem Brot verstreichen. Erst den Zwiebelsalat, dann das Lamm daraufschichten."
+      en: "Whisk the yogurt with the garlic and a pinch of salt and spread it over the bread. Layer on the onion salad, then the lamb."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla çırpıp pidelerin üzerine yayın. Önce sumaklı soğanı, sonra kıymayı koyun."
+      de: "Joghurt mit Knoblauch und einer Prise Salz verrühren und auf dem Brot verstreichen. Erst den Zwiebelsalat, dann das Lamm daraufschichten."
     - id: 5
       ingredientIds: [butter, aleppo_pepper]
       timing: { handsOnMinutes: 3 }
@@ -1164,9 +1164,9 @@
     - id: 5
       ingredientIds: [yogurt, garlic_clove, sumac]
       timing: { handsOnMinutes: 3 }
-      en: "Beat the yogurt and garlic until pourable and cover each plateful with it. Finish with the red butter and sumac."
-      tr: "Yoğurdu sarımsakla akışkan olana kadar çırpıp tabaklara bolca dökün. Üzerine salçalı yağı gezdirip sumak serpin."
-      de: "Joghurt und Knoblauch gießfähig rühren und jede Portion damit bedecken. Rote Butter und Sumach darübergeben."
+      en: "Beat the yogurt, garlic and a pinch of salt until pourable and cover each plateful with it. Finish with the red butter and sumac."
+      tr: "Yoğurdu sarımsak ve bir tutam tuzla akışkan olana kadar çırpıp tabaklara bolca dökün. Üzerine salçalı yağı gezdirip sumak serpin."
+      de: "Joghurt, Knoblauch und eine Prise Salz gießfähig rühren und jede Portion damit bedecken. Rote Butter und Sumach darübergeben."
 
 - id: yumurtali-fasulye-kavurmasi
   title: { en: "Black Sea Green Beans with Eggs", tr: "Yumurtalı Fasulye Kavurması", de: "Gebratene grüne Bohnen mit Ei" }

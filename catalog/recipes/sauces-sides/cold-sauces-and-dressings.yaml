@@ -803,9 +803,9 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 0, unattendedMinutes: 10080, isExtensible: true }
-      en: "Let it mature in the fridge for 7 days. It tastes bitter at first, then round and malty. Keep it refrigerated."
-      tr: "Buzdolabında 7 gün olgunlaştırın. İlk başta acımsıdır, sonra tadı oturur ve karamelsi olur. Buzdolabında saklayın."
-      de: "Im Kühlschrank 7 Tage reifen lassen. Anfangs schmeckt er bitter, dann rund und malzig. Gekühlt aufbewahren."
+      en: "Let it mature in the fridge for 7 days. It tastes bitter at first, then round and malty. Keep it refrigerated for up to three months."
+      tr: "Buzdolabında 7 gün olgunlaştırın. İlk başta acımsıdır, sonra tadı oturur ve karamelsi olur. Buzdolabında en fazla üç ay saklayın."
+      de: "Im Kühlschrank 7 Tage reifen lassen. Anfangs schmeckt er bitter, dann rund und malzig. Gekühlt höchstens drei Monate aufbewahren."
 
 - id: apfelkren
   title: { en: "Apple Horseradish Sauce", tr: "Elmalı Bayır Turpu Sosu", de: "Apfelkren" }
@@ -1111,9 +1111,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 60, isExtensible: true }
-      en: "Funnel into a scalded bottle, cool for 1 hour and store in the fridge; this ketchup is not shelf-stable."
-      tr: "Kaynar sudan geçirilmiş bir şişeye doldurun, 1 saat soğutup buzdolabına kaldırın; bu ketçap dışarıda saklanmaz."
-      de: "In eine heiß ausgespülte Flasche füllen, 1 Stunde abkühlen lassen und in den Kühlschrank stellen; ungekühlt ist der Ketchup nicht haltbar."
+      en: "Funnel into a scalded bottle, cool for 1 hour and store in the fridge for up to three weeks; this ketchup is not shelf-stable."
+      tr: "Kaynar sudan geçirilmiş bir şişeye doldurun, 1 saat soğutup buzdolabına kaldırın ve üç hafta içinde tüketin; bu ketçap dışarıda saklanmaz."
+      de: "In eine heiß ausgespülte Flasche füllen, 1 Stunde abkühlen lassen und höchstens drei Wochen im Kühlschrank aufbewahren; ungekühlt ist der Ketchup nicht haltbar."
 
 - id: english-mint-sauce
   title: { en: "English Mint Sauce", tr: "İngiliz Usulü Nane Sosu", de: "Englische Minzsauce" }

@@ -873,9 +873,9 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 120, isExtensible: true }
-      en: "Scrape into a crock and refrigerate for 2 hours, until white and spreadable. Store it cold."
-      tr: "Bir çömleğe aktarın, beyazlaşıp sürülecek kıvama gelene kadar buzdolabında 2 saat bekletin. Soğukta saklayın."
-      de: "In einen Steinguttopf füllen und 2 Stunden kalt stellen, bis das Schmalz weiß und streichfest ist. Kühl aufbewahren."
+      en: "Scrape into a crock and refrigerate for 2 hours, until white and spreadable. Keep it in the fridge for up to a week."
+      tr: "Bir çömleğe aktarın, beyazlaşıp sürülecek kıvama gelene kadar buzdolabında 2 saat bekletin. Soğukta en fazla bir hafta saklayın."
+      de: "In einen Steinguttopf füllen und 2 Stunden kalt stellen, bis das Schmalz weiß und streichfest ist. Höchstens eine Woche im Kühlschrank aufbewahren."
 
 - id: liptauer
   title: { en: "Liptauer", tr: "Liptauer (Kırmızı Biberli Peynir Ezmesi)", de: "Liptauer" }

@@ -525,7 +525,7 @@
     - id: 1
       ingredientIds: [waxy_potato]
       timing: { handsOnMinutes: 2, unattendedMinutes: 26 }
-      en: "Give the potatoes 20 min in gently boiling water, skins on, until barely tender. Run cold water over them."
+      en: "Boil the potatoes gently in their skins for 20 min, until barely tender. Run cold water over them."
       tr: "Patatesleri kabuklarıyla hafif kaynayan suda, hafif diri kalacak şekilde 20 dakika haşlayın. Soğuk sudan geçirin."
       de: "Kartoffeln in der Schale 20 Minuten sanft kochen, bis sie knapp gar sind. Kalt abschrecken."
     - id: 2

@@ -193,9 +193,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 10080, isExtensible: true }
-      en: "Close and refrigerate for 7 days, until they have turned from grass green to yellow. Keep them chilled and take them out with a clean fork."
-      tr: "Kapatıp yeşilden sarıya dönene kadar buzdolabında 7 gün bekletin. Soğukta saklayın ve temiz çatalla alın."
-      de: "Verschlossen 7 Tage kalt stellen, bis sie von Grasgrün zu Gelb gewechselt haben. Gekühlt lagern und mit sauberer Gabel entnehmen."
+      en: "Close and refrigerate for 7 days, until they have turned from grass green to yellow. Keep them chilled for up to two months and take them out with a clean fork."
+      tr: "Kapatıp yeşilden sarıya dönene kadar buzdolabında 7 gün bekletin. Soğukta en fazla iki ay saklayın ve temiz çatalla alın."
+      de: "Verschlossen 7 Tage kalt stellen, bis sie von Grasgrün zu Gelb gewechselt haben. Gekühlt höchstens zwei Monate lagern und mit sauberer Gabel entnehmen."
 
 - id: patlican-tursusu
   title: { en: "Stuffed Pickled Eggplants", tr: "Patlıcan Turşusu", de: "Gefüllte eingelegte Auberginen" }
@@ -267,9 +267,9 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 14400, isExtensible: true }
-      en: "Keep in the fridge for 10 days, until sour to the center, and store them there. Slice into rounds to show the filling."
-      tr: "Ortasına kadar ekşimesi için buzdolabında 10 gün bekletin ve orada saklayın. İçi görünecek şekilde halka halka keserek sunun."
-      de: "10 Tage im Kühlschrank bis zur Mitte durchsäuern lassen und dort lagern. In Scheiben servieren, damit man die Füllung sieht."
+      en: "Keep in the fridge for 10 days, until sour to the center, and store them there for up to a month. Slice into rounds to show the filling."
+      tr: "Ortasına kadar ekşimesi için buzdolabında 10 gün bekletin ve orada en fazla bir ay saklayın. İçi görünecek şekilde halka halka keserek sunun."
+      de: "10 Tage im Kühlschrank bis zur Mitte durchsäuern lassen und dort höchstens einen Monat lagern. In Scheiben servieren, damit man die Füllung sieht."
 
 - id: yesil-domates-tursusu
   title: { en: "Pickled Green Tomatoes", tr: "Yeşil Domates Turşusu", de: "Eingelegte grüne Tomaten" }
@@ -463,9 +463,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 2880, isExtensible: true }
-      en: "Store in the refrigerator, waiting 2 days before the first taste, when the cubes are amber throughout."
-      tr: "Buzdolabında saklayın; küplerin içi de kehribar rengini alsın diye tatmadan önce 2 gün bekleyin."
-      de: "Im Kühlschrank aufbewahren und vor dem ersten Probieren 2 Tage warten, bis die Würfel durchgehend bernsteinfarben sind."
+      en: "Store in the refrigerator, waiting 2 days before the first taste, when the cubes are amber throughout. Eat within a month."
+      tr: "Buzdolabında saklayın; küplerin içi de kehribar rengini alsın diye tatmadan önce 2 gün bekleyin. Bir ay içinde tüketin."
+      de: "Im Kühlschrank aufbewahren und vor dem ersten Probieren 2 Tage warten, bis die Würfel durchgehend bernsteinfarben sind. Innerhalb eines Monats verbrauchen."
 
 - id: homemade-sauerkraut
   title: { en: "Homemade Sauerkraut", tr: "Sauerkraut (Alman Lahana Turşusu)", de: "Selbst gemachtes Sauerkraut" }
@@ -723,9 +723,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 255, isExtensible: true }
-      en: "Ladle into clean jars, let the steam die down and chill for 4 hours, until the vinegar has calmed. Store in the fridge."
-      tr: "Temiz kavanozlara doldurun; buharı kesilince sirkenin keskinliği yatışana kadar 4 saat soğutun. Buzdolabında saklayın."
-      de: "In saubere Gläser schöpfen, ausdampfen lassen und 4 Stunden kühlen, bis der Essig milder wirkt. Im Kühlschrank aufbewahren."
+      en: "Ladle into clean jars, let the steam die down and chill for 4 hours, until the vinegar has calmed. Store in the fridge for up to two weeks."
+      tr: "Temiz kavanozlara doldurun; buharı kesilince sirkenin keskinliği yatışana kadar 4 saat soğutun. Buzdolabında en fazla iki hafta saklayın."
+      de: "In saubere Gläser schöpfen, ausdampfen lassen und 4 Stunden kühlen, bis der Essig milder wirkt. Höchstens zwei Wochen im Kühlschrank aufbewahren."
 
 - id: pickled-red-onions
   title: { en: "Yucatán Pickled Red Onions", tr: "Kırmızı Soğan Turşusu", de: "Eingelegte rote Zwiebeln" }
@@ -784,9 +784,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 120, isExtensible: true }
-      en: "Chill for 2 hours, pushing the rings under as they slump, until shocking pink. Keep them in the fridge."
-      tr: "Yumuşayan halkaları suya bastırarak, canlı pembe olana kadar 2 saat soğutun. Buzdolabında saklayın."
-      de: "2 Stunden kühlen und die nachgebenden Ringe in den Saft drücken, bis sie knallpink sind. Im Kühlschrank aufbewahren."
+      en: "Chill for 2 hours, pushing the rings under as they slump, until shocking pink. Keep them in the fridge for up to a week."
+      tr: "Yumuşayan halkaları suya bastırarak, canlı pembe olana kadar 2 saat soğutun. Buzdolabında en fazla bir hafta saklayın."
+      de: "2 Stunden kühlen und die nachgebenden Ringe in den Saft drücken, bis sie knallpink sind. Höchstens eine Woche im Kühlschrank aufbewahren."
 
 - id: jalapenos-en-escabeche
   title: { en: "Jalapeños en Escabeche", tr: "Havuçlu Jalapeño Turşusu", de: "Jalapeños en escabeche" }
@@ -996,9 +996,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 1470, isExtensible: true }
-      en: "Once cool, seal and give it 24 hours in the fridge, until sweet all the way through. Store it cold, under the liquid."
-      tr: "Soğuyunca kapatın, tatlılığı içine işleyene kadar buzdolabında 24 saat bekletin. Suyunun içinde, soğukta saklayın."
-      de: "Abgekühlt verschließen und 24 Stunden im Kühlschrank ziehen lassen, bis die Süße durchgedrungen ist. Mit Sud bedeckt kalt lagern."
+      en: "Once cool, seal and give it 24 hours in the fridge, until sweet all the way through. Store it cold, under the liquid, for up to two months."
+      tr: "Soğuyunca kapatın, tatlılığı içine işleyene kadar buzdolabında 24 saat bekletin. Suyunun içinde, soğukta en fazla iki ay saklayın."
+      de: "Abgekühlt verschließen und 24 Stunden im Kühlschrank ziehen lassen, bis die Süße durchgedrungen ist. Mit Sud bedeckt höchstens zwei Monate kalt lagern."
 
 - id: do-chua
   title: { en: "Vietnamese Pickled Daikon and Carrot", tr: "Vietnam Usulü Turp ve Havuç Turşusu", de: "Đồ Chua (eingelegter Rettich mit Karotte)" }
@@ -1176,9 +1176,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 4320, isExtensible: true }
-      en: "Keep in the fridge, shaking daily. After 3 days the heat has spread evenly, and the vinegar is a hot sauce in its own right."
-      tr: "Buzdolabında saklayın, her gün çalkalayın. 3 gün sonra acısı her yerine dağılır; sirkesi de başlı başına bir acı sos olur."
-      de: "Im Kühlschrank lagern und täglich schütteln. Nach 3 Tagen hat sich die Schärfe verteilt, und der Essig taugt selbst als Würzsauce."
+      en: "Keep in the fridge, shaking daily. After 3 days the heat has spread evenly, and the vinegar is a hot sauce in its own right. Use within a month."
+      tr: "Buzdolabında saklayın, her gün çalkalayın. 3 gün sonra acısı her yerine dağılır; sirkesi de başlı başına bir acı sos olur. Bir ay içinde tüketin."
+      de: "Im Kühlschrank lagern und täglich schütteln. Nach 3 Tagen hat sich die Schärfe verteilt, und der Essig taugt selbst als Würzsauce. Innerhalb eines Monats verbrauchen."
 
 - id: gajar-ka-achar
   title: { en: "Gajar ka Achar (Indian Carrot Pickle)", tr: "Hint Usulü Baharatlı Havuç Turşusu", de: "Gajar ka Achar (Karotten-Pickle)" }

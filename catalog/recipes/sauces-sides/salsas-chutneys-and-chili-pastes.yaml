@@ -167,7 +167,7 @@
       de: "Zwiebel und Wasser einrühren. Die Salsa darf etwas dünn wirken, denn Tomatillos gelieren beim Stehen."
 
 - id: salsa-macha
-  title: { en: "Salsa Macha", tr: "Salsa Macha (Fıstıklı Acı Yağ)", de: "Salsa macha" }
+  title: { en: "Salsa Macha", tr: "Salsa Macha (Yer Fıstıklı Acı Yağ)", de: "Salsa macha" }
   description:
     en: "Three dried chilies, peanuts, sesame and garlic fried in oil and ground to a crunchy rubble for tacos and eggs."
     tr: "Üç çeşit kuru biber, yer fıstığı, susam ve sarımsak yağda kızarıp iri çekilir; Meksika'da tacoya ve yumurtaya gezdirilir."
@@ -300,9 +300,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 60, isExtensible: true }
-      en: "Pick out the cardamom, fill scalded jars and cool for 1 hour. Keep refrigerated; the vinegar softens with time."
-      tr: "Kakuleleri çıkarın; chutney'yi kaynar sudan geçirilmiş kavanozlara doldurup 1 saat soğutun. Buzdolabında saklayın; sirke tadı zamanla yumuşar."
-      de: "Kardamom herauslesen, das Chutney in heiß ausgespülte Gläser füllen und 1 Stunde abkühlen lassen. Gekühlt lagern; die Säure wird mit der Zeit milder."
+      en: "Pick out the cardamom, fill scalded jars and cool for 1 hour. Keep refrigerated for up to a month; the vinegar mellows with time."
+      tr: "Kakuleleri çıkarın; chutney'yi kaynar sudan geçirilmiş kavanozlara doldurup 1 saat soğutun. Buzdolabında en fazla bir ay saklayın; sirke tadı zamanla yumuşar."
+      de: "Kardamom herauslesen, das Chutney in heiß ausgespülte Gläser füllen und 1 Stunde abkühlen lassen. Gekühlt höchstens einen Monat lagern; die Säure wird mit der Zeit milder."
 
 - id: green-chutney
   title: { en: "Cilantro-Mint Green Chutney", tr: "Kişnişli Naneli Yeşil Chutney", de: "Grünes Koriander-Minz-Chutney" }

@@ -505,7 +505,7 @@
 - id: cerkez-tavugu
   title: { en: "Circassian Chicken", tr: "Çerkez Tavuğu", de: "Tscherkessisches Huhn" }
   description:
-    en: "Finely shredded poached legs in a pale walnut and garlic sauce, served cold under a trickle of red paprika oil."
+    en: "Finely shredded poached chicken in a pale walnut and garlic sauce, served cold under a trickle of red paprika oil."
     tr: "Didiklenmiş tavuk kendi suyuyla açılan sarımsaklı ceviz sosuna bulanır; biberli ceviz yağıyla soğuk bir davet mezesidir."
     de: "Fein gezupftes Fleisch in heller Walnuss-Knoblauch-Sauce, kalt und mit rotem Paprikaöl als festliche Meze gereicht."
   aliases: { en: ["chicken in walnut sauce"], tr: ["Çerkes tavuğu", "cevizli tavuk mezesi"], de: ["Tscherkessenhuhn", "Hähnchen in Walnusssauce"] }

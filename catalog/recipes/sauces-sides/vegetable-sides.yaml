@@ -54,7 +54,7 @@
       ingredientIds: [apple_juice, bay_leaf, whole_clove, juniper_berry]
       timing: { handsOnMinutes: 3 }
       en: "Add the cabbage with its liquid and the apple juice. Bury the bay leaves in it, with the cloves and juniper in a tea ball."
-      tr: "Lahanayı saldığı suyla ekleyin, elma suyunu dökün. Defneyi ve çay süzgecine koyduğunuz karanfille ardıcı içine gömün."
+      tr: "Lahanayı saldığı suyla ekleyin, elma suyunu dökün. Defneyi ve tülbende bağladığınız karanfille ardıcı içine gömün."
       de: "Kohl samt Saft und den Apfelsaft zugeben. Lorbeer sowie Nelken und Wacholder in einem Tee-Ei hineinstecken."
     - id: 4
       ingredientIds: []

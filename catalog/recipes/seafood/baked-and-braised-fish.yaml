@@ -182,7 +182,7 @@
       ingredientIds: [swordfish, salt]
       timing: { handsOnMinutes: 10 }
       en: "Heat the oven to 220 °C. Tap the swordfish out to 3 mm between sheets of paper, trim into palm-size pieces and salt. Mince the offcuts."
-      tr: "Fırını 220 °C'ye ısıtın. Balığı iki kâğıt arasında hafifçe döverek 3 mm'ye inceltin, avuç kadar parçalara kesip tuzlayın. Artıklarını kıyın."
+      tr: "Fırını 220 °C'ye ısıtın. Balığı iki kâğıt arasında hafifçe döverek 3 mm'ye inceltin, avuç kadar parçalara kesip tuzlayın. Kırpıntılarını kıyın."
       de: "Den Ofen auf 220 °C vorheizen. Den Fisch zwischen Papier 3 mm dünn klopfen, handtellergroß zuschneiden und salzen. Die Abschnitte hacken."
     - id: 2
       ingredientIds: [stale_bread, pecorino, caper, garlic_clove, parsley, olive_oil.stuffing]
@@ -904,7 +904,7 @@
   title: { en: "Monkfish à l'Américaine", tr: "Konyaklı Domates Sosunda Fener Balığı", de: "Seeteufel à l'américaine" }
   description:
     en: "Meaty medallions, flamed in brandy and simmered in tomato, white wine and tarragon, the sauce that France makes for lobster."
-    tr: "Etli madalyonlar konyakla alevlendirilir; Fransızların ıstakoza yaptığı beyaz şaraplı, tarhunlu sosta pişen bir davet yemeği."
+    tr: "Konyakla alevlendirilen dolgun madalyonlar, Fransızların ıstakoz için yaptığı beyaz şaraplı, tarhunlu sosta pişer."
     de: "Feste Medaillons werden flambiert und in der Sauce aus Tomaten, Weißwein und Estragon gegart, die Frankreich sonst zum Hummer kocht."
   aliases: { en: ["lotte à l'américaine", "lotte à l'armoricaine", "monkfish in tomato sauce"], tr: ["Amerikan soslu fener balığı"], de: ["Lotte à l'armoricaine", "Seeteufel in Tomatensauce"] }
   cuisine: fr
@@ -965,9 +965,9 @@
     - id: 5
       ingredientIds: [canned_tomato, white_wine, fish_stock, cayenne_pepper]
       timing: { handsOnMinutes: 2, unattendedMinutes: 22 }
-      en: "Add the tomatoes, wine, stock and cayenne and reduce for 20 min, until rather too thick; the fish will loosen it."
-      tr: "Domatesi, şarabı, balık suyunu ve acı biberi ekleyip fazlaca koyulaşana kadar 20 dakika çektirin; balık su salınca açılacaktır."
-      de: "Tomaten, Wein, Fond und Cayennepfeffer zugeben und 20 Minuten eher zu dick einkochen; der Fisch gibt noch Saft ab."
+      en: "Add the tomatoes, wine, stock and cayenne and reduce over medium heat for 20 min, until very thick; the fish will loosen it."
+      tr: "Domatesi, şarabı, balık suyunu ve acı biberi ekleyip orta ateşte iyice koyulaşana kadar 20 dakika çektirin; balık su salınca açılacaktır."
+      de: "Tomaten, Wein, Fond und Cayennepfeffer zugeben und bei mittlerer Hitze 20 Minuten sehr dick einkochen; der Fisch gibt noch Saft ab."
     - id: 6
       ingredientIds: [tarragon]
       timing: { handsOnMinutes: 2, unattendedMinutes: 6 }

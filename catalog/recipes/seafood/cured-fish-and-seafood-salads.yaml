@@ -583,7 +583,7 @@
     - id: 3
       ingredientIds: [shrimp]
       timing: { handsOnMinutes: 3 }
-      en: "Give the shrimp 2 min in the same water, until opaque, and drain well."
+      en: "Cook the shrimp in the same water for 2 min, until opaque, and drain well."
       tr: "Karidesleri aynı suda matlaşana kadar 2 dakika haşlayıp iyice süzün."
       de: "Die Garnelen im selben Wasser 2 Minuten gar ziehen und gut abtropfen lassen."
     - id: 4

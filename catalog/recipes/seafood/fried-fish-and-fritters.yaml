@@ -698,7 +698,7 @@
   description:
     en: "Red curry paste, lime leaves and sliced green beans flavor these springy fried patties, served with a cucumber-peanut relish."
     tr: "Kırmızı köri, misket limonu yaprağı ve taze fasulyeyle yoğrulan esnek köfteler kızartılır, salatalıklı tatlı acı sosa banılır."
-    de: "Federnd-saftige Taler mit roter Currypaste, Limettenblättern und grünen Bohnen, dazu süße Chilisauce mit Gurke und Erdnüssen."
+    de: "Saftige, bissfeste Taler mit roter Currypaste, Limettenblättern und grünen Bohnen, dazu süße Chilisauce mit Gurke und Erdnüssen."
   aliases: { en: ["tod mun pla", "thot man pla", "Thai fishcakes"], tr: ["tod mun pla"], de: ["Tod Man Pla", "Thai-Fischfrikadellen"] }
   cuisine: th
   kinds: [starter, snack]

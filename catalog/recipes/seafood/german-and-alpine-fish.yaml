@@ -885,9 +885,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 5760, isExtensible: true }
-      en: "Pack into a scalded jar with any spare onion and submerge in the cold vinegar. Refrigerate for 96 hours, until white throughout, and keep chilled."
-      tr: "Artan soğanla birlikte kaynar sudan geçirilmiş kavanoza dizin, soğuk sirkeyle örtün. İçi beyazlaşana kadar buzdolabında 96 saat bekletin ve soğukta saklayın."
-      de: "Mit übriger Zwiebel in ein ausgekochtes Glas schichten und mit kaltem Sud bedecken. 96 Stunden kühlen, bis sie durchgehend weiß sind, und kalt aufbewahren."
+      en: "Pack into a scalded jar with any spare onion and submerge in the cold vinegar. Refrigerate for 96 hours, until white throughout. Keep chilled and eat within a week."
+      tr: "Artan soğanla birlikte kaynar sudan geçirilmiş kavanoza dizin, soğuk sirkeyle örtün. İçi beyazlaşana kadar buzdolabında 96 saat bekletin. Soğukta saklayıp bir hafta içinde tüketin."
+      de: "Mit übriger Zwiebel in ein ausgekochtes Glas schichten und mit kaltem Sud bedecken. 96 Stunden kühlen, bis sie durchgehend weiß sind. Kalt aufbewahren und binnen einer Woche essen."
 
 - id: steckerlfisch
   title: { en: "Beer Garden Mackerel on a Stick", tr: "Bavyera Usulü Çubukta Uskumru", de: "Steckerlfisch" }
@@ -1132,13 +1132,13 @@
       ingredientIds: [carrot, celeriac, leek]
       timing: { handsOnMinutes: 12 }
       en: "Cut the carrots, celeriac and leek into fine, finger-long matchsticks and keep the clean trimmings."
-      tr: "Havucu, kerevizi ve pırasayı parmak boyunda, kibrit çöpü inceliğinde doğrayın; temiz artıklarını atmayın."
+      tr: "Havucu, kerevizi ve pırasayı parmak boyunda, kibrit çöpü inceliğinde doğrayın; temiz kırpıntılarını atmayın."
       de: "Karotten, Sellerie und Lauch in feine, fingerlange Streifen schneiden und die sauberen Abschnitte aufheben."
     - id: 2
       ingredientIds: [fish_stock, white_wine, apple_cider_vinegar, sugar, juniper_berry, bay_leaf]
       timing: { handsOnMinutes: 3, unattendedMinutes: 17 }
       en: "Bring the trimmings, stock, wine, vinegar, sugar, juniper and bay to a boil and simmer over medium heat for 12 min. Strain into a wide pan."
-      tr: "Artıkları balık suyu, şarap, sirke, şeker, ardıç ve defneyle kaynatın; orta ateşte 12 dakika pişirin. Yayvan bir tencereye süzün."
+      tr: "Sebze kırpıntılarını balık suyu, şarap, sirke, şeker, ardıç ve defneyle kaynatın; orta ateşte 12 dakika pişirin. Yayvan bir tencereye süzün."
       de: "Die Abschnitte mit Fond, Wein, Essig, Zucker, Wacholder und Lorbeer aufkochen und bei mittlerer Hitze 12 Minuten köcheln. In einen weiten Topf seihen."
     - id: 3
       ingredientIds: [catfish_fillet, salt]

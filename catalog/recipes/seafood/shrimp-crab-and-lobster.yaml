@@ -1274,7 +1274,7 @@
   description:
     en: "Springy, garlicky shrimp paste is molded around sweet cane, steamed and grilled, then wrapped in lettuce with mint."
     tr: "Vietnam'ın davet lokması: sarımsak ve domuz yağıyla çekilen karides kamışa sarılır, ızgarada kızarıp naneyle marula dürülür."
-    de: "Vietnamesische Vorspeise: Federnde Garnelenfarce wird am süßen Rohr gedämpft, gegrillt und mit Minze in Salatblätter gewickelt."
+    de: "Vietnamesische Vorspeise: Saftige Garnelenfarce wird am süßen Rohr gedämpft, gegrillt und mit Minze in Salatblätter gewickelt."
   aliases: { en: ["chạo tôm", "sugarcane prawns"], tr: ["chao tom"], de: ["Chao Tom", "Zuckerrohrgarnelen"] }
   cuisine: vn
   kinds: [starter, grill]

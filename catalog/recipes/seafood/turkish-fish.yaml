@@ -407,7 +407,7 @@
   title: { en: "Swordfish Skewers with Bay Leaves", tr: "Kılıç Şiş", de: "Schwertfischspieße mit Lorbeer" }
   description:
     en: "Meaty cubes marinated in onion juice take on the scent of charring bay, threaded with peppers, tomatoes and lemon the Turkish way."
-    tr: "Soğan suyunda dinlenen kılçıksız, etli küpler biber, domates ve limonla dizilir; her parça yanındaki defnenin kokusunu alır."
+    tr: "Soğan suyunda dinlenen kılçıksız, dolgun küpler biber, domates ve limonla dizilir; her parça yanındaki defnenin kokusunu alır."
     de: "Feste Würfel, auf türkische Art in Zwiebelsaft mariniert, grillen mit Paprika, Tomaten und Zitrone zwischen duftenden Blättern."
   aliases: { en: ["kılıç şiş", "swordfish kebabs", "fish kebabs"], tr: ["kılıç balığı şiş", "balık şiş"], de: ["Kılıç Şiş", "Fischspieße"] }
   cuisine: tr

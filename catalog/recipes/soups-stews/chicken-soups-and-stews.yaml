@@ -837,9 +837,9 @@
     - id: 2
       ingredientIds: [starchy_potato, corn_cob]
       timing: { handsOnMinutes: 13, unattendedMinutes: 26 }
-      en: "Boil the starchy potatoes and corn in the broth over medium heat for 30 min, stirring roughly, until the slices disintegrate."
-      tr: "Nişastalı patatesleri ve mısırı bu suda orta ateşte, sertçe karıştırarak dilimler eriyene kadar 30 dakika kaynatın."
-      de: "Mehlige Kartoffeln und Mais in der Brühe bei mittlerer Hitze 30 Minuten kochen und kräftig rühren, bis die Scheiben zerfallen."
+      en: "Boil the starchy potatoes and corn in the broth over medium heat for 30 min, stirring hard now and then, until the slices disintegrate."
+      tr: "Nişastalı patatesleri ve mısırı bu suda orta ateşte, ara sıra sertçe karıştırarak dilimler eriyene kadar 30 dakika kaynatın."
+      de: "Mehlige Kartoffeln und Mais in der Brühe bei mittlerer Hitze 30 Minuten kochen und ab und zu kräftig rühren, bis die Scheiben zerfallen."
     - id: 3
       ingredientIds: [waxy_potato, baby_potato]
       timing: { handsOnMinutes: 6, unattendedMinutes: 22 }
@@ -1140,9 +1140,9 @@
 - id: egyptian-molokhia
   title: { en: "Egyptian Molokhia with Chicken", tr: "Mısır Usulü Tavuklu Molehiya", de: "Ägyptische Molokhia mit Huhn" }
   description:
-    en: "Minced jute leaves make a silky, slippery green soup, sizzled with garlic and coriander and served with crisp-skinned legs."
+    en: "Minced jute leaves make a silky, slippery green soup, sizzled with garlic and coriander and served with crisp chicken legs."
     tr: "Kıyılmış molehiya yaprağından bamya gibi kaygan, yemyeşil bir çorba; sarımsaklı kişnişli yağıyla, yanında kızarmış tavuk butları."
-    de: "Gehackte Juteblätter ergeben eine seidig-sämige grüne Suppe mit geröstetem Knoblauch und Koriander, dazu gibt es knusprige Schenkel."
+    de: "Gehackte Juteblätter ergeben eine seidig-sämige grüne Suppe mit geröstetem Knoblauch und Koriander, dazu gibt es knusprige Hähnchenschenkel."
   aliases: { en: ["mulukhiyah", "molokheya", "jute mallow soup"], tr: ["molohiya", "mulukhiye", "mlehiye"], de: ["Muluchiya", "Molokheya"] }
   cuisine: eg
   kinds: [main_dish, soup, stew]
@@ -1184,9 +1184,9 @@
     - id: 2
       ingredientIds: [frozen_molokhia]
       timing: { handsOnMinutes: 9, unattendedMinutes: 6 }
-      en: "Strain the broth and melt the molokhia in it over medium-low heat for 12 min, whisking. Do not cover or boil it, or the leaves will sink."
-      tr: "Suyunu süzün, molehiyayı içinde orta-kısık ateşte çırparak 12 dakika çözdürün. Kapağını kapatmayın ve fokurdatmayın; yapraklar dibe çöker."
-      de: "Brühe abseihen und die Molokhia darin bei mäßiger Hitze 12 Minuten unter Rühren auftauen. Nicht zudecken oder kochen, sonst setzen sich die Blätter ab."
+      en: "Strain the broth and melt the molokhia in it over medium-low heat for 12 min, whisking often. Do not cover or boil it, or the leaves will sink."
+      tr: "Suyunu süzün, molehiyayı içinde orta-kısık ateşte sık sık çırparak 12 dakika çözdürün. Kapağını kapatmayın ve fokurdatmayın; yapraklar dibe çöker."
+      de: "Brühe abseihen und die Molokhia darin bei mäßiger Hitze 12 Minuten unter häufigem Rühren auftauen. Nicht zudecken oder kochen, sonst setzen sich die Blätter ab."
     - id: 3
       ingredientIds: [ghee]
       timing: { handsOnMinutes: 7, isConcurrent: true }
@@ -1328,7 +1328,7 @@
 - id: chakhokhbili
   title: { en: "Georgian Chicken and Tomato Stew", tr: "Çahohbili (Gürcü Tavuk Yahnisi)", de: "Tschachochbili" }
   description:
-    en: "Browned thighs stew in nothing but grated tomatoes and onions, then get a late burst of garlic, spices, cilantro and basil."
+    en: "Browned chicken thighs stew in nothing but grated tomatoes and onions, then get a late burst of garlic, spices, cilantro and basil."
     tr: "Kızarmış tavuk hiç su eklenmeden domates ve soğanla pişer; sarımsak, hmeli suneli, kişniş ve fesleğen en son girer."
     de: "Georgisches Schmorhuhn, das ohne Wasser in Tomaten und Zwiebeln gart und erst zuletzt Knoblauch, Koriander und Basilikum bekommt."
   aliases: { en: ["chakhokhbili"], tr: ["çahohbili", "domatesli tavuk yahnisi"], de: ["georgisches Tomatenhuhn", "Chakhokhbili"] }

@@ -413,15 +413,15 @@
     - id: 1
       ingredientIds: [butter, onion]
       timing: { handsOnMinutes: 13 }
-      en: "Give the onions 9 min in the butter over low heat, until clear and sweet."
+      en: "Cook the onions in the butter over low heat for 9 min, until translucent and sweet."
       tr: "Soğanları tereyağında kısık ateşte şeffaflaşıp tatlanana kadar 9 dakika pişirin."
       de: "Zwiebeln in der Butter bei schwacher Hitze 9 Minuten dünsten, bis sie glasig und süß sind."
     - id: 2
       ingredientIds: [starchy_potato, water]
-      timing: { handsOnMinutes: 5, unattendedMinutes: 17 }
-      en: "Add the potatoes and water, cover and cook for 15 min, until soft. Leave out salt, as the fish has enough."
-      tr: "Patatesi ve suyu ekleyin, kapağı kapalı yumuşayana kadar 15 dakika pişirin. Balık yeterince tuzlu olduğundan tuz koymayın."
-      de: "Kartoffeln und Wasser zugeben und zugedeckt 15 Minuten weich kochen. Nicht salzen, der Fisch bringt genug mit."
+      timing: { handsOnMinutes: 5, unattendedMinutes: 18 }
+      en: "Add the potatoes and water and bring to a boil. Cover and simmer on medium-low for 15 min, until soft. Leave out salt, as the fish has enough."
+      tr: "Patatesi ve suyu ekleyip kaynatın; kapağı kapalı, orta-kısık ateşte yumuşayana kadar 15 dakika pişirin. Balık yeterince tuzlu olduğundan tuz koymayın."
+      de: "Kartoffeln und Wasser zugeben, aufkochen und zugedeckt bei mäßiger Hitze 15 Minuten weich garen. Nicht salzen, der Fisch bringt genug mit."
     - id: 3
       ingredientIds: [smoked_haddock, milk, bay_leaf]
       timing: { handsOnMinutes: 3, unattendedMinutes: 15, isConcurrent: true }

@@ -664,7 +664,7 @@
     en: "A stiff egg dough rubbed through a grater makes tiny homemade noodles for clear beef broth, with no rolling pin needed."
     tr: "Sert yumurtalı hamur rendelenip berrak et suyunda pişirilir; oklavasız hazırlanan, çocukların sevdiği sade bir çorba."
     de: "Fester Eierteig wird einfach gerieben statt ausgerollt und gart in wenigen Minuten in klarer Rinderbrühe."
-  aliases: { en: ["rivel soup", "Riebelesuppe"], tr: ["ovmaç çorbası", "hamur çorbası"], de: ["Riebelessuppe", "Eiergerstlsuppe", "Reibgerstlsuppe"] }
+  aliases: { en: ["rivel soup", "Riebelesuppe"], tr: ["hamur çorbası", "Riebelesuppe"], de: ["Riebelessuppe", "Eiergerstlsuppe", "Reibgerstlsuppe"] }
   cuisine: de
   kinds: [starter, soup]
   goesWithIds: [swabian-zwiebelrostbraten, kaesespaetzle]

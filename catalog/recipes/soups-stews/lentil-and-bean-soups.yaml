@@ -893,7 +893,7 @@
     - id: 1
       ingredientIds: [dried_chickpea]
       timing: { handsOnMinutes: 2, unattendedMinutes: 720, isExtensible: true }
-      en: "Give the chickpeas 12 hours in a large bowl of water; they will double in size."
+      en: "Soak the chickpeas for 12 hours in a large bowl of water; they will double in size."
       tr: "Nohudu büyük bir kapta suda 12 saat bekletin; hacmi iki katına çıkacaktır."
       de: "Kichererbsen 12 Stunden in einer großen Schüssel Wasser einweichen, sie verdoppeln ihr Volumen."
     - id: 2

@@ -1060,7 +1060,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Work the egg and flour into the yogurt. Thin it with ladles of the cooking water until pourable and warm, then stir it into the pot."
       tr: "Yumurtayı ve unu yoğurda yedirin. Akışkan ve ılık olana kadar kepçeyle haşlama suyu ekleyin, sonra karıştırarak tencereye dökün."
-      de: "Ei und Mehl unter den Joghurt arbeiten. Mit Kochwasser verrühren, bis er warm und gießfähig ist, dann in den Topf geben."
+      de: "Ei und Mehl unter den Joghurt arbeiten. Kellenweise Kochwasser einrühren, bis er warm und gießfähig ist, dann unter Rühren in den Topf geben."
     - id: 4
       ingredientIds: [salt, mint]
       timing: { handsOnMinutes: 6, unattendedMinutes: 15 }
