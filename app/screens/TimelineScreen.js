@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import AppButton from '../components/core/AppButton'
 import ButtonRow from '../components/core/ButtonRow'
@@ -23,6 +23,9 @@ import { useTimeFormatter } from '../hooks/useTimeFormatter'
 import { formatWeekday } from '../i18n/calendarFormatters'
 import { GUTTER } from '../style/tokens'
 
+// With larger text, the time would leave the title no room beside it.
+const MAX_INLINE_FONT_SCALE = 1.3
+
 function TimelineScreen({ navigation, route }) {
   const { t } = useTranslation()
   const { layout, notifications, plan } = useAppStores()
@@ -31,6 +34,7 @@ function TimelineScreen({ navigation, route }) {
   const [isTimeSheetOpen, setTimeSheetOpen] = useState(false)
   const { date, period } = getDayPeriod(meal.serveAtMs)
   const time = formatTime(meal.serveAtMs)
+  const isTimeInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE
   const hasTasks = meal.tasks.length > 0
   const openCookMode = recipeId => navigation.navigate('CookMode', { recipeId }, { pop: true })
 
@@ -48,23 +52,27 @@ function TimelineScreen({ navigation, route }) {
     navigation.navigate('RecipeDetail', { recipeId })
   }
 
+  const timeChip = (
+    <View style={isTimeInline ? styles.inlineTime : styles.stackedTime}>
+      <Chip
+        isSelected
+        icon='clock-outline'
+        label={time}
+        aria-label={`${t('timeline.servingTime')}: ${time}`}
+        onPress={() => setTimeSheetOpen(true)}
+      />
+    </View>
+  )
+
   return (
     <ScreenFrame>
       <ScreenHeader
         title={t(`timeline.titles.${period}`, { weekday: formatWeekday(date, t) })}
         onBack={navigation.goBack}
-        actions={
-          <View style={styles.timeChip}>
-            <Chip
-              isSelected
-              icon='clock-outline'
-              label={time}
-              aria-label={`${t('timeline.servingTime')}: ${time}`}
-              onPress={() => setTimeSheetOpen(true)}
-            />
-          </View>
-        }
-      />
+        actions={isTimeInline && timeChip}
+      >
+        {!isTimeInline && timeChip}
+      </ScreenHeader>
       <ScrollView contentContainerStyle={styles.content}>
         {hasTasks && (
           <PageColumns gap={12}>
@@ -115,7 +123,8 @@ function TimelineScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  timeChip: { marginRight: 10 },
+  inlineTime: { marginRight: 10 },
+  stackedTime: { alignSelf: 'flex-start', marginLeft: GUTTER, marginBottom: 8 },
   content: { padding: GUTTER },
 })
 

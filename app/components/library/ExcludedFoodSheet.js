@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { capitalizeText } from '../../domain/text/capitalizeText'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import CheckRow from '../core/CheckRow'
 import InlineField from '../core/InlineField'
 import Sheet from '../core/Sheet'
-import { capitalizeLabel, getFoodLabel } from './filterLabels'
+import { getFoodLabel } from './filterLabels'
 
 const MAX_ROW_COUNT = 20
 
@@ -34,7 +35,7 @@ const FoodRows = observer(function FoodRows({ query }) {
 
   return [
     foods.length > 1 && renderRow(foods, t('filters.allFoods', { amount: foods.length })),
-    ...foods.map(food => renderRow([food], capitalizeLabel(getFoodLabel(food, i18n.language), i18n.language))),
+    ...foods.map(food => renderRow([food], capitalizeText(getFoodLabel(food, i18n.language), i18n.language))),
   ]
 })
 

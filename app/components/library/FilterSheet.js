@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { capitalizeText } from '../../domain/text/capitalizeText'
 import { FOOD_FAMILIES } from '../../domain/food/foodFamilies'
 import { DISH_KINDS } from '../../domain/recipe/enums'
 import { SHEET_CRITERIA } from '../../domain/search/recipeFilters'
@@ -19,7 +20,7 @@ import PickerChip from '../core/PickerChip'
 import Sheet from '../core/Sheet'
 import ExcludedFoodSheet from './ExcludedFoodSheet'
 import FilterChip from './FilterChip'
-import { capitalizeLabel, getCriterionLabel, getFoodLabel } from './filterLabels'
+import { getCriterionLabel, getFoodLabel } from './filterLabels'
 
 function ChipGroup({ label, children }) {
   return (
@@ -44,7 +45,7 @@ const ExclusionChips = observer(function ExclusionChips() {
         key={id}
         role='checkbox'
         icon={isExcluded ? 'cancel' : null}
-        label={capitalizeLabel(label, i18n.language)}
+        label={capitalizeText(label, i18n.language)}
         isSelected={isExcluded}
         onPress={() => library.setExcluded(filterName, [id], !isExcluded)}
       />

@@ -4,8 +4,6 @@ const TOGGLE_NAMES = ['isQuick', 'isVegetarian', 'isPorkFree']
 /** The plural, where a food has one. */
 export const getFoodLabel = (food, language) => food.listName[language] ?? food.names[language].at(-1)
 
-export const capitalizeLabel = (label, language) => label[0].toLocaleUpperCase(language) + label.slice(1)
-
 export function formatFoodList(names, t) {
   const foods = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')
   const amount = names.length - MAX_LISTED_NAME_COUNT

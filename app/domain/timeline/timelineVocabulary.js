@@ -18,8 +18,8 @@ export const TIME_CRITICAL_WORK = {
 
 /** Where the first instruction of a sentence ends. In Turkish and German that is after its verb. */
 export const CLAUSE_ENDS = {
-  // Hermes does not backtrack into a greedy `.*` inside a lookbehind.
-  en: /,? (?:and )?(?:then|until|so that) |(?<!^(?:Give|Allow|Wait)\b.*?|\b(?:an?|and|over|the|in|within|after|every|first|last|about|to)),? (?:for )?(?:about |at least |another |a further |just |only |up to )?[\d–½ ]+ (?:sec|min|hour)|(?<=°[CF]),? and |(?<=.{36}), /,
+  // On Hermes, `^` inside a lookbehind does not match.
+  en: /,? (?:and )?(?:then|until|so that) |(?<!(?:Give|Allow|Wait)\b.*|\b(?:an?|and|over|the|in|within|after|every|first|last|about|to)),? (?:for )?(?:about |at least |another |a further |just |only |up to )?[\d–½ ]+ (?:sec|min|hour)|(?<=°[CF]),? and |(?<=.{36}), /,
   tr: /(?<=\p{L}{2}[ıiuü]n)(?<!tarçın|zeytin|tahin|jelatin|için|uzun|kalın|yoğun|bütün|derin)(?:,| ve) /u,
   de: /(?<= (?!den |einen )\p{Ll}+[elr]n)(?:,| und) /u,
 }
