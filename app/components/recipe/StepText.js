@@ -76,6 +76,16 @@ function StepText({ recipe, stepIndex, fontSize }) {
       </AppText>
     )
 
+  function renderWord(word, index) {
+    const hasChip = word.some(segment => segment.type === 'duration')
+    if (word.length === 1 && !hasChip) return renderSegment(word[0], index)
+    return (
+      <View key={index} style={[styles.word, hasChip && chipWordStyle]}>
+        {word.map(renderSegment)}
+      </View>
+    )
+  }
+
   return (
     <View
       testID='step-text'
@@ -85,11 +95,7 @@ function StepText({ recipe, stepIndex, fontSize }) {
       ]}
     >
       <View accessible aria-label={sentence} style={StyleSheet.absoluteFill} />
-      {splitStepWords(segments).map((word, index) => (
-        <View key={index} style={[styles.word, word.some(segment => segment.type === 'duration') && chipWordStyle]}>
-          {word.map(renderSegment)}
-        </View>
-      ))}
+      {splitStepWords(segments).map(renderWord)}
     </View>
   )
 }
