@@ -1,10 +1,13 @@
 import { connectDatabase } from '../database/connectDatabase'
+import { planEntryEntity } from '../database/entities/plan'
+import { SHOPPING_ENTITIES } from '../database/entities/shopping'
 import { createFoodIndex } from '../domain/food/createFoodIndex'
 import { CoverStore } from './cook/CoverStore'
 import { SessionStore } from './cook/SessionStore'
 import { DeviceStore } from './core/DeviceStore'
 import { LayoutStore } from './core/LayoutStore'
 import { MessageStore } from './core/MessageStore'
+import { persistTables } from './core/PersistedValue'
 import { EditorStore } from './import/EditorStore'
 import { ImportStore } from './import/ImportStore'
 import { BrowseStore } from './library/BrowseStore'
@@ -45,7 +48,9 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const history = new HistoryStore({ database, i18n, messages })
   const photos = new PhotoStore({ services, database, messages })
   const sessions = new SessionStore({ database, messages, settings, history })
-  const shopping = new ShoppingStore({ services, database, i18n, foodIndex, messages, settings, device })
+  // One value, loaded by ShoppingStore, so that a plan entry and its shopping source are written in one transaction.
+  const listAndPlan = persistTables({ database, messages }, { ...SHOPPING_ENTITIES, planEntries: planEntryEntity })
+  const shopping = new ShoppingStore({ services, listAndPlan, i18n, foodIndex, messages, settings, device })
   const timers = new TimerStore({ services, database, i18n, messages })
 
   const recipes = new RecipeStore({ database, messages, photos })
@@ -58,7 +63,7 @@ function constructStores({ services, database, i18n, foodIndex }) {
   const importer = new ImportStore({ services, database, messages, editor })
   const transfer = new TransferStore({ services, database, i18n, foodIndex, messages, settings, photos, recipes })
 
-  const plan = new PlanStore({ services, database, i18n, messages, clock, recipes, history, sessions, shopping })
+  const plan = new PlanStore({ services, listAndPlan, i18n, messages, clock, recipes, history, sessions, shopping })
   const meals = new MealStore({ database, i18n, foodIndex, messages, settings, clock, recipes, sessions, timers, plan })
 
   const notifications = new NotificationStore({ services, database, messages, device, timers, meals })

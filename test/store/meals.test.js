@@ -92,6 +92,23 @@ describe('cooking', () => {
     expect([stores.meal.tasks.length, stores.meal.delayMs]).toEqual([SALAD.steps.length, 0])
   })
 
+  test('a dish that was made ahead is no open entry of its day', async () => {
+    stores = await launchMealStores([buildTimedRecipe('trifle', '30+1440x')])
+
+    await stores.history.setCooked('trifle', true, '2027-01-15')
+
+    expect(stores.meal.openEntries).toEqual([])
+  })
+
+  test('a dish that was cooked for its entry on the day before does not count as made ahead', async () => {
+    stores = await launchMealStores([buildTimedRecipe('trifle', '30+1440x')])
+    await stores.plan.addEntry('2027-01-15', { recipeId: 'trifle' })
+
+    await stores.history.setCooked('trifle', true, '2027-01-15')
+
+    expect(stores.meal.tasks).toHaveLength(1)
+  })
+
   test('a meal that is never finished ends by the next morning', async () => {
     meal.startCooking()
 

@@ -1,3 +1,4 @@
+import { failStatements } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { advanceToTime, launchMealStores, MEAL_DATE } from '../support/mealStores'
 import { USER_STEW } from '../support/recipeBuilders'
@@ -8,6 +9,7 @@ import {
   restoreBackup,
   saveBackup,
 } from '../support/sampleStores'
+import { suppressWarnings } from '../support/suppressWarnings'
 import { parseTime, SALAD } from '../support/timedRecipes'
 
 const NEXT_DATE = '2027-01-17'
@@ -75,6 +77,19 @@ test('a removal takes the unchecked share off the list, and Undo restores both',
   await undoLastChange()
 
   expect([listTitles(MEAL_DATE), getShoppingLines(stores)]).toEqual([['Salad'], ['tomatoes 400 g']])
+})
+
+test.each([
+  ['setRatio', () => plan.setRatio(entryId, 2)],
+  ['removeEntry', () => plan.removeEntry(entryId)],
+])('%s keeps the stored entry if the write of its shopping source fails', async (_, changeEntry) => {
+  suppressWarnings()
+  await plan.addToShoppingList(MEAL_DATE)
+  failStatements(stores.services.testDatabase, sql => /^(INSERT INTO|DELETE FROM) shoppingSource/.test(sql))
+
+  await changeEntry()
+
+  expect((await relaunchStores(stores)).plan.getEntry(entryId)).toMatchObject({ ratio: 1 })
 })
 
 test('a removal leaves what is already bought', async () => {

@@ -16,7 +16,7 @@ const PICTURE_SIZE = 52
 const MIN_WIDTH_FOR_PICTURE = 340
 
 /** A planned recipe, which opens its page. `children` go at the end of the row. */
-function DishRow({ entry, startHint, children }) {
+function DishRow({ entry, isCooked, startHint, children }) {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const { layout, plan, recipes, shopping } = useAppStores()
@@ -29,7 +29,7 @@ function DishRow({ entry, startHint, children }) {
   const title = summary.title[i18n.language]
   const caption = joinCaption([
     formatYield(scaleYield(summary.baseYield, entry.ratio), summary.yieldUnit, { t, language: i18n.language }),
-    plan.isCooked(entry) ? t('plan.cooked') : isListed && t('plan.listed'),
+    isCooked ? t('plan.cooked') : isListed && t('plan.listed'),
   ])
 
   function openRecipe() {

@@ -24,7 +24,7 @@ function PlanDay({ date, onAdd, onOpenEntry }) {
   const entries = plan.getEntries(date)
   const day = formatDay(date, t)
   const isToday = date === clock.today
-  const hasTimeline = meal.isCooking || (date >= clock.today && plan.getOpenEntries(date).length > 0)
+  const hasTimeline = meal.isCooking || (date >= clock.today && meal.openEntries.length > 0)
   const addLabel = t('plan.addToDay', { day })
   const addButton = <IconButton icon='plus' tone='secondaryText' label={addLabel} onPress={() => onAdd(date)} />
 
@@ -48,9 +48,15 @@ function PlanDay({ date, onAdd, onOpenEntry }) {
         </View>
       )
     }
-    const startMs = hasTimeline ? meal.getAdvanceStartMs(entry.recipeId) : null
+    const isCooked = meal.isCooked(entry.recipeId)
+    const startMs = hasTimeline && !isCooked ? meal.getAdvanceStartMs(entry.recipeId) : null
     return (
-      <DishRow key={entry.id} entry={entry} startHint={startMs && formatStartHint(startMs, date, t)}>
+      <DishRow
+        key={entry.id}
+        entry={entry}
+        isCooked={isCooked}
+        startHint={startMs && formatStartHint(startMs, date, t)}
+      >
         {buttons}
       </DishRow>
     )

@@ -19,7 +19,7 @@ function TodaysDishes() {
   const { clock, plan } = useAppStores()
   const palette = usePalette()
   const meal = useMeal(clock.today)
-  const entries = plan.getOpenEntries(clock.today)
+  const entries = meal.openEntries
   if (entries.length === 0) return null
 
   function startCooking(entry) {

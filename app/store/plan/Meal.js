@@ -88,15 +88,13 @@ export class Meal {
   }
 
   get openRecipes() {
-    const { plan, sessions } = this.#dependencies
-    const wasStarted = ({ id }) =>
-      (this.isCooking && this.record.progress.recipeIds.includes(id)) ||
-      plan.isCooked({
-        recipeId: id,
-        date: this.date,
-        startDate: toCalendarDate(this.getAdvanceStartMs(id) ?? toTimeMs(this.date, 0)),
-      })
+    const { sessions } = this.#dependencies
+    const wasStarted = ({ id }) => (this.isCooking && this.record.progress.recipeIds.includes(id)) || this.isCooked(id)
     return this.recipes.filter(recipe => sessions.getSession(recipe.id).isCooking || !wasStarted(recipe))
+  }
+
+  get openEntries() {
+    return this.#dependencies.plan.getDishEntries(this.date).filter(entry => !this.isCooked(entry.recipeId))
   }
 
   get progress() {
@@ -143,6 +141,11 @@ export class Meal {
   getAdvanceStartMs(recipeId) {
     const startMs = this.schedule.tasks.find(task => task.recipeId === recipeId)?.startMs
     return startMs < toTimeMs(this.date, 0) ? startMs : null
+  }
+
+  isCooked(recipeId) {
+    const startDate = toCalendarDate(this.getAdvanceStartMs(recipeId) ?? toTimeMs(this.date, 0))
+    return this.#dependencies.plan.isCooked({ recipeId, date: this.date, startDate })
   }
 
   setServeTime(serveAtMs) {

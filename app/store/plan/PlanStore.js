@@ -1,31 +1,30 @@
-import { planEntryEntity } from '../../database/entities/plan'
 import { getNextOrder, groupEntriesByDate, sumRatios } from '../../domain/plan/planEntries'
 import { indexRecords } from '../../domain/records/recordLists'
 import { upsertVersions } from '../../domain/records/versioning'
 import { formatDay } from '../../i18n/calendarFormatters'
 import { makeStoreObservable } from '../core/makeStoreObservable'
-import { persistTable } from '../core/PersistedValue'
 
 /** The recipes and free texts of each calendar date, and their shares of the shopping list. */
 export class PlanStore {
-  #records
+  #listAndPlan
   #dependencies
 
-  constructor({ services, database, i18n, messages, clock, recipes, history, sessions, shopping }) {
+  constructor({ services, listAndPlan, i18n, messages, clock, recipes, history, sessions, shopping }) {
     this.#dependencies = { services, i18n, messages, clock, recipes, history, sessions, shopping }
-    this.#records = persistTable({ database, messages }, planEntryEntity)
+    this.#listAndPlan = listAndPlan
     makeStoreObservable(this)
   }
 
-  loadState() {
-    return this.#records.loadValue()
+  /** Includes removed entries, which stop an older backup from restoring them. */
+  get records() {
+    return this.#listAndPlan.value.planEntries
   }
 
   /** A restored entry is hidden until the catalog has loaded its recipe. */
   get entriesByDate() {
     const { summariesById } = this.#dependencies.recipes
     const isVisible = ({ isPlanned, recipeId }) => isPlanned && (recipeId === null || summariesById.has(recipeId))
-    return groupEntriesByDate(this.#records.value.filter(isVisible))
+    return groupEntriesByDate(this.records.filter(isVisible))
   }
 
   getEntries(date) {
@@ -37,7 +36,7 @@ export class PlanStore {
   }
 
   getEntry(entryId) {
-    return this.#records.value.find(entry => entry.id === entryId && entry.isPlanned) ?? null
+    return this.records.find(entry => entry.id === entryId && entry.isPlanned) ?? null
   }
 
   getEntryTitle({ recipeId, text }) {
@@ -45,13 +44,13 @@ export class PlanStore {
     return text ?? recipes.summariesById.get(recipeId)?.title[i18n.language]
   }
 
-  /** `startDate` is the first on which the dish may have been made ahead. */
+  /** The dish may have been made ahead from `startDate` on, except on a date that has its own entry for it. */
   isCooked({ recipeId, date, startDate = date }) {
-    return this.#dependencies.history.getCookedDates(recipeId).some(each => each >= startDate && each <= date)
-  }
-
-  getOpenEntries(date) {
-    return this.getDishEntries(date).filter(entry => !this.isCooked(entry))
+    const isMadeAhead = cookedDate =>
+      cookedDate >= startDate &&
+      cookedDate < date &&
+      !this.getEntries(cookedDate).some(entry => entry.recipeId === recipeId)
+    return this.#dependencies.history.getCookedDates(recipeId).some(each => each === date || isMadeAhead(each))
   }
 
   /** The dishes from today to `lastDate` that are neither cooked nor on the shopping list. */
@@ -60,8 +59,8 @@ export class PlanStore {
     return [...this.entriesByDate.keys()]
       .filter(date => date >= clock.today && date <= lastDate)
       .sort()
-      .flatMap(date => this.getOpenEntries(date))
-      .filter(entry => !shopping.hasSource(entry.id))
+      .flatMap(date => this.getDishEntries(date))
+      .filter(entry => !this.isCooked(entry) && !shopping.hasSource(entry.id))
   }
 
   /** `fields` has `recipeId` and optionally `ratio`, or `text`. */
@@ -97,13 +96,18 @@ export class PlanStore {
   }
 
   async setRatio(entryId, ratio) {
-    const isSaved = await this.#updateEntry(entryId, { ratio })
-    if (isSaved && this.#dependencies.shopping.hasSource(entryId)) await this.#setShoppingSources([entryId])
+    const { shopping } = this.#dependencies
+    if (!shopping.hasSource(entryId)) return this.#updateEntry(entryId, { ratio })
+    const recipesById = await this.#loadRecipes([entryId])
+    if (!recipesById) return false
+    this.#updateEntry(entryId, { ratio })
+    return this.#setShoppingSources([entryId], recipesById)
   }
 
   async addToShoppingList(lastDate) {
     const entryIds = this.getUnlistedEntries(lastDate).map(entry => entry.id)
-    if (entryIds.length === 0 || !(await this.#setShoppingSources(entryIds))) return
+    const recipesById = entryIds.length > 0 && (await this.#loadRecipes(entryIds))
+    if (!recipesById || !(await this.#setShoppingSources(entryIds, recipesById))) return
     const { messages, shopping } = this.#dependencies
     const onUndo = () => entryIds.forEach(shopping.removeSource)
     messages.showMessage('plan.addedToList', { values: { count: entryIds.length }, onUndo })
@@ -129,34 +133,43 @@ export class PlanStore {
   }
 
   #saveEntry(entry) {
-    return this.#records.setValue(upsertVersions(this.#records.value, [entry], { keyField: 'id', nowMs: Date.now() }))
+    const planEntries = upsertVersions(this.records, [entry], { keyField: 'id', nowMs: Date.now() })
+    return this.#listAndPlan.setValue({ ...this.#listAndPlan.value, planEntries })
   }
 
   /** Resolves to false if the write fails, or if the entry was deleted with its recipe. */
   async #updateEntry(entryId, changes) {
-    const entry = this.#records.value.find(record => record.id === entryId)
+    const entry = this.records.find(record => record.id === entryId)
     return entry !== undefined && this.#saveEntry({ ...entry, ...changes })
   }
 
   /** Resolves to a function that undoes the removal, or to null if nothing was removed. */
   async #unplanEntry(entryId) {
     const { shopping } = this.#dependencies
-    if (!(await this.#updateEntry(entryId, { isPlanned: false }))) return null
-    const restoreShare = shopping.hasSource(entryId) ? shopping.removeSource(entryId) : null
-    return async () => (await this.#updateEntry(entryId, { isPlanned: true })) && restoreShare?.()
+    const pendingWrite = this.#updateEntry(entryId, { isPlanned: false })
+    const restoreSource = shopping.hasSource(entryId) ? shopping.removeSource(entryId) : null
+    const undoRemoval = () => Promise.all([restoreSource?.(), this.#updateEntry(entryId, { isPlanned: true })])
+    return (await pendingWrite) ? undoRemoval : null
   }
 
-  #setShoppingSources(entryIds) {
-    const { messages, recipes, shopping } = this.#dependencies
-    const listEntries = () => entryIds.map(this.getEntry).filter(Boolean)
+  #listEntries(entryIds) {
+    return entryIds.map(this.getEntry).filter(Boolean)
+  }
+
+  /** Resolves to the recipes of `entryIds` by id, or to null if one fails to load. */
+  #loadRecipes(entryIds) {
+    const { messages, recipes } = this.#dependencies
+    const loadRecipe = ({ recipeId }) => recipes.recipesById.get(recipeId) ?? recipes.loadRecipe(recipeId)
     return messages.reportFailure('errors.unexpected', async () => {
-      const loadedRecipes = await Promise.all(listEntries().map(entry => recipes.loadRecipe(entry.recipeId)))
-      const recipesById = indexRecords(loadedRecipes.filter(Boolean))
-      // The entries are read again, because they can change while their recipes load.
-      return shopping.setSources(
-        listEntries().map(({ id, recipeId, ratio }) => ({ id, ratio, recipe: recipesById.get(recipeId) })),
-      )
+      const loadedRecipes = await Promise.all(this.#listEntries(entryIds).map(loadRecipe))
+      return indexRecords(loadedRecipes.filter(Boolean))
     })
+  }
+
+  #setShoppingSources(entryIds, recipesById) {
+    const { shopping } = this.#dependencies
+    const createSource = ({ id, recipeId, ratio }) => ({ id, ratio, recipe: recipesById.get(recipeId) })
+    return shopping.setSources(this.#listEntries(entryIds).map(createSource))
   }
 
   #showMessage(translationKey, entry, onUndo) {

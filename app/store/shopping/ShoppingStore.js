@@ -1,7 +1,6 @@
 import debounce from 'lodash.debounce'
 import { observableRef, runInAction } from 'mobx'
 
-import { SHOPPING_ENTITIES } from '../../database/entities/shopping'
 import { excludeRecords } from '../../domain/records/recordLists'
 import { getContributingRecipeIds } from '../../domain/shopping/contributions'
 import { describeShoppingItem, getItemDisplayQuantity } from '../../domain/shopping/describeShoppingItem'
@@ -12,7 +11,6 @@ import * as shoppingItems from '../../domain/shopping/shoppingItems'
 import { groupIntoSections, HOME_SECTION, isStaple } from '../../domain/shopping/shoppingSections'
 import * as shoppingSources from '../../domain/shopping/shoppingSources'
 import { makeStoreObservable } from '../core/makeStoreObservable'
-import { persistTables } from '../core/PersistedValue'
 
 const BASKET_DELAY_MS = 2000
 const MAX_TYPED_LENGTH = 1000
@@ -24,9 +22,9 @@ export class ShoppingStore {
   #dependencies
   #scheduleBasketUpdate = debounce(() => runInAction(() => (this.recentlyCheckedIds = [])), BASKET_DELAY_MS)
 
-  constructor({ services, database, i18n, foodIndex, messages, settings, device }) {
+  constructor({ services, listAndPlan, i18n, foodIndex, messages, settings, device }) {
     this.#dependencies = { createId: () => services.device.createId(), i18n, foodIndex, messages, settings, device }
-    this.#storedList = persistTables({ database, messages }, SHOPPING_ENTITIES)
+    this.#storedList = listAndPlan
     makeStoreObservable(this, { recentlyCheckedIds: observableRef })
   }
 
