@@ -3,7 +3,17 @@ import { roundToStep } from '../quantity/roundAmount'
 import { findTemperatures } from '../step/findTemperatures'
 import { foldText } from '../text/foldText'
 import { findActivity } from '../timer/findActivity'
-import { MEANWHILE, OVEN_USE, OVERNIGHT, STOVE_USE } from './timelineVocabulary'
+import { listSequentialDurations } from './listSequentialDurations'
+import { isOnlyPreheating } from './summarizeStep'
+import {
+  CONSTANT_WORK,
+  MEANWHILE,
+  OVEN_HEATING,
+  OVEN_USE,
+  OVERNIGHT,
+  STOVE_USE,
+  UNTIMED_WAITS,
+} from './timelineVocabulary'
 
 const UNTIMED_STEP_MINUTES = 5
 const UNTIMED_BAKING_MINUTES = 30
@@ -11,6 +21,8 @@ const SETUP_MINUTES = 2
 const OVERNIGHT_MINUTES = 8 * 60
 const MIN_UNATTENDED_MINUTES = 5
 const MAX_HANDS_ON_MINUTES = 30
+// In a step that names the stove, only a longer duration can be in the oven.
+const MAX_STOVE_MINUTES = 10
 const DEFAULT_OVEN_CELSIUS = 180
 // A lower temperature is that of the food.
 const MIN_OVEN_CELSIUS = 100
@@ -28,20 +40,33 @@ function findOvenCelsius(text) {
     .find(celsius => celsius >= MIN_OVEN_CELSIUS)
 }
 
-function listPeriods({ text, durations }, language) {
-  const foldedText = foldText(text[language])
-  const periods = (durations?.[language] ?? findDurations(text[language])).map(duration => {
-    const activity = findActivity(text[language], duration, language)
+function listUntimedPeriods(foldedText) {
+  if (OVEN_USE.test(foldedText) && !OVEN_HEATING.test(foldedText) && !STOVE_USE.test(foldedText)) {
+    return [{ minutes: UNTIMED_BAKING_MINUTES, isInOven: true }]
+  }
+  return UNTIMED_WAITS.filter(({ pattern }) => pattern.test(foldedText)).map(({ minutes, canBeInOven }) => ({
+    minutes,
+    canBeInOven,
+  }))
+}
+
+/** Returns the parts of a step as `{ minutes, isHandsOn, isExtensible, isInOven, canBeInOven }`. */
+function listPeriods(step, language) {
+  const text = step.text[language]
+  const foldedText = foldText(text)
+  const periods = listSequentialDurations(text, step.durations?.[language] ?? findDurations(text)).map(duration => {
+    const activity = findActivity(text, duration, language)
     const minutes = Math.ceil(duration.seconds / 60)
-    const isInOven =
-      (activity === 'bake' && !STOVE_USE.test(foldedText)) ||
-      (OVEN_ACTIVITIES.includes(activity) && OVEN_USE.test(foldedText))
-    const needsCook = HANDS_ON_ACTIVITIES.includes(activity) && !isInOven && minutes <= MAX_HANDS_ON_MINUTES
+    const isOnStove = STOVE_USE.test(foldedText)
+    const canBeInOven = OVEN_ACTIVITIES.includes(activity) && !(isOnStove && minutes <= MAX_STOVE_MINUTES)
+    const isBaking = activity === 'bake' && !isOnStove && minutes >= MIN_UNATTENDED_MINUTES
+    const isInOven = canBeInOven && (OVEN_USE.test(foldedText) || isBaking)
+    const isAttended = HANDS_ON_ACTIVITIES.includes(activity) || CONSTANT_WORK.test(foldedText)
+    const isHandsOn = minutes < MIN_UNATTENDED_MINUTES || (isAttended && !isInOven && minutes <= MAX_HANDS_ON_MINUTES)
     const isExtensible = EXTENSIBLE_ACTIVITIES.includes(activity) && minutes >= MIN_EXTENSIBLE_MINUTES
-    return { minutes, isInOven, isExtensible, isHandsOn: needsCook || minutes < MIN_UNATTENDED_MINUTES }
+    return { minutes, isHandsOn, isExtensible, isInOven, canBeInOven }
   })
-  if (periods.length === 0 && OVEN_USE.test(foldedText)) return [{ minutes: UNTIMED_BAKING_MINUTES, isInOven: true }]
-  if (!OVERNIGHT.test(foldedText)) return periods
+  if (!OVERNIGHT.test(foldedText)) return periods.length > 0 ? periods : listUntimedPeriods(foldedText)
 
   // "2 hours or overnight" is one wait.
   const longPeriod = periods.find(period => period.minutes >= 60)
@@ -51,19 +76,33 @@ function listPeriods({ text, durations }, language) {
 
 const sumMinutes = periods => periods.reduce((sum, period) => sum + period.minutes, 0)
 
+/** If a recipe heats the oven and never says what goes in, that is its longest cooking from `heatingIndex` on. */
+function listOvenPeriods(periodsByStep, heatingIndex) {
+  const ovenPeriods = periodsByStep.flat().filter(period => period.isInOven)
+  if (ovenPeriods.length > 0 || heatingIndex === -1) return ovenPeriods
+  const candidates = periodsByStep.slice(heatingIndex).flatMap(periods => periods.filter(period => period.canBeInOven))
+  return candidates.sort((first, second) => second.minutes - first.minutes).slice(0, 1)
+}
+
 function estimateTimings({ steps, textLanguage }) {
   const language = textLanguage ?? 'en'
+  const periodsByStep = steps.map(step => listPeriods(step, language))
+  const heatingIndex = steps.findIndex(step => OVEN_HEATING.test(foldText(step.text[language])))
+  const ovenPeriods = listOvenPeriods(periodsByStep, heatingIndex)
   let ovenCelsius = DEFAULT_OVEN_CELSIUS
-  return steps.map(step => {
-    ovenCelsius = findOvenCelsius(step.text[language]) ?? ovenCelsius
-    const periods = listPeriods(step, language)
+  return periodsByStep.map((periods, stepIndex) => {
+    const text = steps[stepIndex].text[language]
+    ovenCelsius = findOvenCelsius(text) ?? ovenCelsius
+    // The timeline has its own event for preheating, shortly before the oven is needed.
+    if (periods.length === 0 && ovenPeriods.length > 0 && isOnlyPreheating(text, language)) {
+      return { handsOnMinutes: 0, unattendedMinutes: 0 }
+    }
     const handsOnMinutes = sumMinutes(periods.filter(period => period.isHandsOn))
-    const isInOven = periods.some(period => period.isInOven)
     return {
       handsOnMinutes: periods.length === 0 ? UNTIMED_STEP_MINUTES : SETUP_MINUTES + handsOnMinutes,
       unattendedMinutes: sumMinutes(periods) - handsOnMinutes,
-      ovenCelsius: isInOven ? ovenCelsius : null,
-      isConcurrent: MEANWHILE.test(step.text[language]),
+      ovenCelsius: periods.some(period => ovenPeriods.includes(period)) ? ovenCelsius : null,
+      isConcurrent: MEANWHILE.test(text),
       isExtensible: Boolean(periods.at(-1)?.isExtensible),
     }
   })

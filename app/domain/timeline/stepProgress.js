@@ -1,15 +1,24 @@
 import { roundToStep } from '../quantity/roundAmount'
 import { MS_PER_MINUTE } from '../records/calendarDates'
 import { getStepChips } from '../timer/getStepChips'
+import { listSequentialDurations } from './listSequentialDurations'
+
+function listSequentialChips(recipe, stepIndex) {
+  const language = recipe.textLanguage ?? 'en'
+  const { text, durations } = recipe.steps[stepIndex]
+  const sequentialDurations = listSequentialDurations(text[language], durations[language])
+  return getStepChips(recipe, stepIndex).filter((_, index) => sequentialDurations.includes(durations[language][index]))
+}
 
 /** Returns when the step of `timer` ends if that timer ends at `timerEndMs`, since other durations can follow it. */
 export function getTimedStepEndMs(recipe, timer, timerEndMs) {
   const stepIndex = recipe.steps.findIndex(step => step.id === timer.stepId)
-  const chips = stepIndex === -1 ? [] : getStepChips(recipe, stepIndex)
+  const chips = stepIndex === -1 ? [] : listSequentialChips(recipe, stepIndex)
   const chipIndex = chips.findIndex(chip => chip.chipKey === timer.chipKey)
-  const laterChips = chipIndex === -1 ? [] : chips.slice(chipIndex + 1)
-  const endMs = laterChips.reduce((sum, chip) => sum + chip.durationSec * 1000, timerEndMs)
-  return roundToStep(endMs, MS_PER_MINUTE)
+  const laterSec = chips.slice(chipIndex + 1).reduce((sum, chip) => sum + chip.durationSec, 0)
+  // The timer for a part of a duration, as in "turn after 20 minutes", leaves the rest of it.
+  const remainingSec = chipIndex === -1 ? Math.max(0, laterSec - timer.initialSec) : laterSec
+  return roundToStep(timerEndMs + (timer.chipKey ? remainingSec * 1000 : 0), MS_PER_MINUTE)
 }
 
 /**

@@ -15,12 +15,14 @@ function findFirstInstruction(text, language) {
     const clause = PREHEATING.test(firstClause) ? splitFirstClause(remainder, language)[0] : firstClause
     if (clause !== '') return capitalizeText(clause, language)
   }
-  return text.replace(/\.$/, '')
+  return null
 }
+
+export const isOnlyPreheating = (text, language) => findFirstInstruction(text, language) === null
 
 /** Returns the first instruction in a step's `text`. It skips preheating, which has its own line in a timeline. */
 export function summarizeStep(text, language) {
-  const summary = findFirstInstruction(text, language)
+  const summary = findFirstInstruction(text, language) ?? text.replace(/\.$/, '')
   return summary.length > MAX_SUMMARY_LENGTH
     ? `${summary.slice(0, MAX_SUMMARY_LENGTH).replace(/,? \S*$/, '')}…`
     : summary

@@ -7,7 +7,7 @@ const MIN_BREAK_MS = 5 * MS_PER_MINUTE
 
 /**
  * Returns what to do when, as `{ key, type, recipeId, startMs, isDone }`. Type 'step' adds the fields of its task, and
- * 'preheat' those of its oven interval.
+ * 'preheat' those of its oven interval. A task without a duration has no event.
  */
 export function listEvents(tasks, nowMs) {
   const preheatEvents = listOvenIntervals(tasks).map(interval => ({
@@ -17,12 +17,14 @@ export function listEvents(tasks, nowMs) {
     startMs: interval.preheatMs,
     isDone: interval.preheatMs + PREHEAT_DUE_MS <= nowMs,
   }))
-  const stepEvents = tasks.map(task => ({
-    ...task,
-    key: `step:${task.stepId}`,
-    type: 'step',
-    isDone: Boolean(task.isDone),
-  }))
+  const stepEvents = tasks
+    .filter(task => task.endMs > task.startMs)
+    .map(task => ({
+      ...task,
+      key: `step:${task.stepId}`,
+      type: 'step',
+      isDone: Boolean(task.isDone),
+    }))
   return [...preheatEvents, ...stepEvents].sort((first, second) => first.startMs - second.startMs)
 }
 

@@ -1,12 +1,36 @@
 // These match folded text.
 export const OVERNIGHT = /\b(?:overnight|uber nacht|bir gece|gece boyunca|geceden|aksamdan)\b/
 export const OVEN_USE =
-  /\b(?:bake|roast|(?:in|into|to) (?:the |an? )?(?:\w+ )?(?<!dutch )oven|(?:im|in den) (?:\w+ )?(?:back)?ofen|firind?a)\b/
-export const STOVE_USE = /\b(?:pfanne|ausbacken|waffeleisen|skillet|griddle)/
+  /\b(?:(?<!(?:the|with|your|pasta|pot) |-)(?:bake|roast)(?!-)|schiene|firinlayin|(?:in|into|to) (?:the |an? )?(?:\w+ )?(?<!dutch )oven|(?:im|in den) (?:\w+ )?(?:back)?ofen|firind?a)\b/
+export const OVEN_HEATING =
+  /preheat|heat (?:the |your )?oven|oven and heat|(?:vor|auf)heizen|\bfirini [^.]*(?:isit|ayarla)/
+export const STOVE_USE =
+  /\b(?:pfanne|ausbacken|waffeleisen|skillet|griddle|(?:dry|frying) pan|(?:over|on) (?:a )?(?:low|medium|high)|ateste|tavada)/
+export const CONSTANT_WORK = /\b(?:constantly|continuously|standig|ununterbrochen|surekli|durmadan)/
+
+/** Waits that a step can describe without a duration. */
+export const UNTIMED_WAITS = [
+  { pattern: /\b(?:doubled|verdoppelt|iki katina)\b/, minutes: 60 },
+  { pattern: /\b(?:uber)?backen(?:[.,]|$)/, minutes: 30, canBeInOven: true },
+  {
+    pattern: /according to (?:the )?pack|pack\w* (?:instr|direc)|al dente|packungsan|paket\w* (?:tarif|talimat)/,
+    minutes: 15,
+  },
+]
+
+// These match the folded text of a sentence before or after a duration.
+export const SHELF_LIFE = {
+  prefix: /\b(?:keeps|will keep|leftovers|stored?|kept|halt(?:en)? sich)\b[^,]*$|\bkeep\b[^,]*up to $/,
+  suffix: /^[^,]*\b(?:haltbar|aufbewahr|sakla(?:y|n)abil|dayanir)/,
+}
+export const CHECKPOINT = { prefix: /\b(?:after|nach) (?:about |ca\.? |etwa )?$/, suffix: /^ sonra\b/ }
+export const SUBINTERVAL_PREFIX = /\b(?:every|the (?:first|last|final)|alle|ersten|letzten|her|son) $/
+export const ALTERNATIVE_PREFIX =
+  /\b(?:or|oder|veya|ya da) (?:(?:on|at|in|bei|im) [^,]{1,25}|for )?$|\b(?:and|or|und|oder) (?:for )?(?:up to|bis zu) $/
 
 // These match text as it is written.
 export const MEANWHILE =
-  /^(?:meanwhile|in the meantime|inzwischen|währenddessen|in der zwischenzeit|bu arada|bu sırada),?\s+/i
+  /^(?:meanwhile|in the meantime|while [^,.]{1,60}(?=,)|inzwischen|währenddessen|in der zwischenzeit|bu arada|bu sırada),?\s+/i
 export const PREHEATING = /^(?:pre)?heat (?:the |your )?oven|ofen\b.*(?:vor|auf)heizen|^fırını .*(?:ısıt|ayarla)/i
 
 /** Work after which the food cannot wait: heating, whipping, proving and dressing. */
@@ -19,7 +43,7 @@ export const TIME_CRITICAL_WORK = {
 /** Where the first instruction of a sentence ends. In Turkish and German that is after its verb. */
 export const CLAUSE_ENDS = {
   // On Hermes, `^` inside a lookbehind does not match.
-  en: /,? (?:and )?(?:then|until|so that) |(?<!(?:Give|Allow|Wait)\b.*|\b(?:an?|and|over|the|in|within|after|every|first|last|about|to)),? (?:for )?(?:about |at least |another |a further |just |only |up to )?[\d–½ ]+ (?:sec|min|hour)|(?<=°[CF]),? and |(?<=.{36}), /,
-  tr: /(?<=\p{L}{2}[ıiuü]n)(?<!tarçın|zeytin|tahin|jelatin|için|uzun|kalın|yoğun|bütün|derin)(?:,| ve) /u,
+  en: /,? (?:and )?(?:then|until|so that) |(?<!(?:Give|Allow|Wait)\b.*|After[^,]*|\b(?:an?|and|over|the|in|within|after|every|first|last|about|to)),? (?:for )?(?:about |at least |another |a further |just |only |up to )?[\d–½ ]+ (?:sec|min|hour)\w*|(?<=°[CF]|[Hh]eat (?:the |your )?oven.*),? and |(?<=.{36})(?<!(?:After|When|Once|As soon|With|For) [^,]*), /,
+  tr: /(?<= \p{L}{2,}[ıiuü]n)(?<!l[ae]r[ıi]n|kızgın|tarçın|zeytin|tahin|jelatin|için|uzun|kalın|yoğun|bütün|derin)(?:,| ve) /u,
   de: /(?<= (?!den |einen )\p{Ll}+[elr]n)(?:,| und) /u,
 }
