@@ -21,7 +21,7 @@ const FIRST_COLUMN_DAY_COUNT = 4
 
 function PlanScreen() {
   const { t } = useTranslation()
-  const { clock, layout, plan } = useAppStores()
+  const { clock, layout, messages, plan } = useAppStores()
   const [weekOffset, setWeekOffset] = useState(0)
   const [addDate, setAddDate] = useState(null)
   const [openEntryId, setOpenEntryId] = useState(null)
@@ -31,7 +31,14 @@ function PlanScreen() {
   const unlistedCount = useComputed(() => plan.getUnlistedEntries(lastDate).length)
   const openEntry = plan.getEntry(openEntryId)
   const titleKey = TITLE_KEYS[weekOffset] ?? (weekOffset > 0 ? 'plan.inWeeks' : 'plan.weeksAgo')
-  const days = dates.map(date => <PlanDay key={date} date={date} onAdd={setAddDate} onOpenEntry={setOpenEntryId} />)
+
+  function openAddSheet(date) {
+    // The message about the previous entry would cover the sheet's date.
+    messages.dismissMessage()
+    setAddDate(date)
+  }
+
+  const days = dates.map(date => <PlanDay key={date} date={date} onAdd={openAddSheet} onOpenEntry={setOpenEntryId} />)
 
   return (
     <TabScrollView contentStyle={layout.isWide && styles.wideContent}>

@@ -3,6 +3,7 @@ import { summarizeStep } from '../../../app/domain/timeline/summarizeStep'
 test.each([
   ['en', 'Brown the beef, then add the stock. Simmer.', 'Brown the beef'],
   ['en', 'Bake for about 25–30 minutes.', 'Bake'],
+  ['en', 'Bake for 40-45 minutes.', 'Bake'],
   ['en', 'Wait 5 minutes.', 'Wait 5 minutes'],
   ['en', 'Heat the oven to 200 °C. Peel the potatoes.', 'Peel the potatoes'],
   ['en', 'Heat the oven to 200 °C and butter a dish.', 'Butter a dish'],
