@@ -1,3 +1,4 @@
+import { splitInlineLists } from '../import/layout/splitInlineLists'
 import { normalizeLine, normalizeText } from '../import/line/normalizeText'
 import { readLine } from '../import/line/readLines'
 import { detectLanguage } from '../import/metadata/detectLanguage'
@@ -62,7 +63,7 @@ function splitLines(text) {
 function createIngredientRows(lines, context) {
   // Several lines at once were pasted, so their numbers follow their own language.
   const inputLanguage = (lines.length > 1 && detectLanguage(lines)) || context.inputLanguage
-  return lines.map(({ text, kind, marker }) =>
+  return splitInlineLists(lines).map(({ text, kind, marker }) =>
     kind !== 'ingredient' && (marker === 'heading' || text.endsWith(':'))
       ? createRow('group', text, context)
       : createRow('ingredient', convertTypedNumbers(text, { ...context, inputLanguage }), context),

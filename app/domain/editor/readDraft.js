@@ -1,4 +1,4 @@
-import { findDurations } from '../duration/findDurations'
+import { parseMinutes } from '../import/metadata/parseTimes'
 import { parseNumber } from '../quantity/parseNumber'
 import { parseQuantityFields } from '../quantity/quantityFields'
 import { isBlank, isFilledRow } from './draftRows'
@@ -15,7 +15,7 @@ function parseYield({ yieldText, inputLanguage }) {
 }
 
 function parseTotalMinutes({ minutesText, inputLanguage }) {
-  const minutes = Math.round(parseNumber(minutesText, inputLanguage) ?? findDurations(minutesText)[0]?.seconds / 60)
+  const minutes = Math.round(parseNumber(minutesText, inputLanguage) ?? parseMinutes(minutesText))
   return minutes > 0 && minutes <= MAX_TOTAL_MINUTES ? minutes : null
 }
 

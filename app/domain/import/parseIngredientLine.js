@@ -81,7 +81,7 @@ function readLeadingAmount(line, language) {
 
 // "milk 1 l", "Mehl: 500 g", "onion 2"
 function readTrailingAmount({ head, lastWord, tail }, language) {
-  if (!hasDigit(tail) || OPEN_REMARK.test(head)) return null
+  if (!(hasDigit(tail) || head.endsWith(': ')) || OPEN_REMARK.test(head)) return null
 
   const parseResult = readQuantity(tail, language)
   if (!parseResult) return null
@@ -98,7 +98,7 @@ function readIntroducedAmount({ head, lastWord, tail }, language) {
   const { connectors, partNames } = INGREDIENT_VOCABULARY[language]
   const hasConnector = includesWord(connectors, lastWord)
   const namesPart = (hasConnector || includesWord(partNames, lastWord)) && !/[,(]/.test(head)
-  const parseResult = (namesPart || head.endsWith(': ')) && readLeadingAmount(tail, language)
+  const parseResult = (namesPart || (head.endsWith(': ') && hasDigit(tail))) && readLeadingAmount(tail, language)
   if (!parseResult) return null
 
   const introduction = hasConnector ? head.trimEnd().slice(0, -lastWord.length) : head

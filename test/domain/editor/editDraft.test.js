@@ -28,6 +28,12 @@ describe('enterText', () => {
     ])
   })
 
+  test('a line with several amounts becomes several ingredients', () => {
+    const draft = edits.enterText(buildDraft(), 'ingredientRows', '500 g mince, 1 onion, salt\n', createId)
+
+    expect(draft.ingredientRows.map(formatRow)).toEqual(['500 g mince', '1 onion', 'salt'])
+  })
+
   test('pasted steps lose their numbers', () => {
     const draft = edits.enterText(buildDraft({ stepTexts: [] }), 'stepRows', '1. Mix.\n2) Bake.', createId)
 

@@ -35,6 +35,8 @@ test.each([
 test.each([
   [{ minutesText: '45' }, { totalMinutes: 45 }],
   [{ minutesText: '1 hour 15 min' }, { totalMinutes: 75 }],
+  [{ minutesText: '1:30' }, { totalMinutes: 90 }],
+  [{ minutesText: '36 hours' }, { totalMinutes: 2160 }],
   [{ minutesText: '' }, { totalMinutes: null }],
   [{ yieldText: '1½' }, { baseYield: 1.5 }],
   [{ title: ' Stew ' }, { title: 'Stew' }],

@@ -33,6 +33,7 @@ const LINES_BY_LANGUAGE = {
     ['2 large, ripe pears, cored', { amount: 2, unit: 'piece', name: 'large, ripe pears', note: 'cored' }],
     ['zest of 2 limes', { amount: 2, unit: 'piece', name: 'limes', note: 'zest' }],
     ['Topping: 50 g almonds', { amount: 50, unit: 'g', name: 'almonds', note: 'Topping' }],
+    ['butter: half a slab', { name: 'butter: half a slab' }],
     ['milk 1 l', { amount: 1, unit: 'l', name: 'milk' }],
     ['onion 2', { amount: 2, unit: 'piece', name: 'onion' }],
     ['eggs x6', { amount: 6, unit: 'piece', name: 'eggs' }],
@@ -69,6 +70,8 @@ const LINES_BY_LANGUAGE = {
     ['200 g', { name: '200 g' }],
   ],
   de: [
+    ['2 gr. Zwiebeln', { amount: 2, unit: 'piece', name: 'gr. Zwiebeln' }],
+    ['20 gr. Hefe', { amount: 20, unit: 'g', name: 'Hefe' }],
     ['1.000 g Mehl', { amount: 1000, unit: 'g', name: 'Mehl' }],
     ['0,125 l Milch', { amount: 0.125, unit: 'l', name: 'Milch' }],
     ['250 ml 3,5% Milch', { amount: 250, unit: 'ml', name: '3,5% Milch' }],
@@ -93,6 +96,7 @@ const LINES_BY_LANGUAGE = {
     ['Dill, fein gehackt', { name: 'Dill', note: 'fein gehackt' }],
   ],
   tr: [
+    ['Kıyma: yarım kilo', { amount: 0.5, unit: 'kg', name: 'Kıyma' }],
     ['3 adet yumurta', { amount: 3, unit: 'piece', name: 'yumurta' }],
     ['2 yemek kasigi salça', { amount: 2, unit: 'tbsp', name: 'salça' }],
     ['yarım kilo kıyma', { amount: 0.5, unit: 'kg', name: 'kıyma' }],

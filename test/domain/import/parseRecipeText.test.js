@@ -145,6 +145,13 @@ test.each([
   ['Für den Salat brauchst du 2 Gurken, 1 Becher Joghurt, Dill.', ['2 Gurken', '1 Becher Joghurt', 'Dill']],
   ['1 lt süt 1 bardak şeker 2 kaşık nişasta', ['1 lt süt', '1 bardak şeker', '2 kaşık nişasta']],
   ['1/2 cup oats + 1/2 cup milk + 1 tsp honey', ['1/2 cup oats', '1/2 cup milk', '1 tsp honey']],
+  ['2 yumurta,2 bardak süt,1,5 bardak un,tuz', ['2 yumurta', '2 bardak süt', '1,5 bardak un', 'tuz']],
+  ['125 gr yağ-2 bardak irmik-2 bardak süt', ['125 gr yağ', '2 bardak irmik', '2 bardak süt']],
+  ['6 Semmeln / 2 Eier / 1 Zwiebel / Petersilie', ['6 Semmeln', '2 Eier', '1 Zwiebel', 'Petersilie']],
+  ['Çorba\n2 kaşık pirinç\nÜzeri için: tereyağı, kuru nane', ['2 kaşık pirinç', 'tereyağı', 'kuru nane']],
+  ['Pasta\nSauce:\n2 leeks\n1 onion\nnutmeg\n2 tbsp oil', ['2 leeks', '1 onion', 'nutmeg', '2 tbsp oil']],
+  ['Suppe\nLauch\n2 Möhren\n4 Wiener\nMajoran\n1 l Brühe', ['Lauch', '2 Möhren', '4 Wiener', 'Majoran', '1 l Brühe']],
+  ['Hummus\n2 tbsp tahini\nJuice of half a lemon\nblend well', ['2 tbsp tahini', 'Juice of half a lemon']],
   ['400 g Mehl, 4 Eier, 150 ml Wasser, Salz', ['400 g Mehl', '4 Eier', '150 ml Wasser', 'Salz']],
   [
     '500g mince, 1 onion, finely chopped, 2 cloves garlic',
@@ -163,6 +170,10 @@ test.each([
   ['Mix.\nMy Latest Videos\nBake.', ['Mix.', 'Bake.']],
   ['Stir *gently*. [photo:1]\nServe with [recipe:Garlic Bread].', ['Stir gently.', 'Serve with Garlic Bread.']],
   ['Serve hot 👩‍🍳❤️‍🔥', ['Serve hot 👩‍🍳❤️‍🔥']],
+  [
+    'Kıymayı kavur\nKızım salçalı suyu unutma\n30 dk pişir',
+    ['Kıymayı kavur', 'Kızım salçalı suyu unutma', '30 dk pişir'],
+  ],
   ['1. 4 Eier\n2. 300 g Mehl dazu', ['4 Eier', '300 g Mehl dazu']],
   [
     'Teig rühren.\nNährwerte pro Stück: 300 kcal | 9 g E | 8 g F | 40 g KH\nReste kühlen.',
@@ -182,12 +193,29 @@ test.each([
   ['title: Waffeln', { title: 'Waffeln' }],
   ['Hier das Rezept für Waffeln', { title: 'Waffeln' }],
   ['Waffle recipe for beginners', { title: 'Waffle recipe for beginners' }],
+  ['Du wolltest doch das Rezept für die Waffeln 😊', { title: 'Waffeln' }],
+  ["Here's my waffle recipe!", { title: 'waffle' }],
+  ['Canım waffle tarifini yazıyorum', { title: 'waffle' }],
+  ['Von: Oma\nAn: Mama\nBetreff: AW: Waffeln', { title: 'Waffeln', note: null }],
+  ['What you need:', { title: null }],
+  ['Waffeln\n(von Oma, 1988)', { title: 'Waffeln', note: '(von Oma, 1988)' }],
+  ['Waffeln\nca. 10 Stück', { baseYield: 10, yieldUnit: 'piece' }],
   ['Waffeln.', { title: 'Waffeln' }],
   ['also für die Waffeln brauchst du:', { title: 'Waffeln' }],
   ['Waffle için malzemeler', { title: 'Waffle' }],
   ['Waffeln (10 Stück)', { title: 'Waffeln', baseYield: 10, yieldUnit: 'piece' }],
 ])('the first line %j gives %j', (firstLine, expectedFields) => {
   expect(parseRecipeText(`${firstLine}\n2 Eier\n100 g Mehl\nAlles verrühren.`)).toMatchObject(expectedFields)
+})
+
+test.each([
+  ['Method: 1) Mash 2) Stir in the egg 3) Bake 55 minutes', ['Mash', 'Stir in the egg', 'Bake 55 minutes']],
+  [
+    'Zubereitung: 1. Alles gut verkneten 2. Von jeder Seite 6 Min braten',
+    ['Alles gut verkneten', 'Von jeder Seite 6 Min braten'],
+  ],
+])('the numbers in the line %j separate its steps', (method, expectedSteps) => {
+  expect(parseRecipeText(`200 g flour\n1 egg\n${method}`).steps.map(step => step.text)).toEqual(expectedSteps)
 })
 
 test('a breadcrumb gives the title', () => {

@@ -18,6 +18,8 @@ import {
 
 const PLAIN_PIECE = { unit: 'piece', factor: 1, unitLabel: null }
 const MAX_AMOUNT = 100_000
+// "gr." means large in "2 gr. Zwiebeln", and grams in "20 gr. Hefe".
+const MAX_SIZED_COUNT = 4
 const MAX_PORTION_GRAMS = 280
 // What makes a number part of a name: "3,5% Milch", "7up", "5-spice", "10:30".
 const NON_AMOUNT_SUFFIX = /^(?: ?[%°]|\p{L}{1,2}(?!\p{L})|['’"”]|-\p{L}|[:/]\d)/u
@@ -46,10 +48,11 @@ function readBareUnit(text, language) {
   return unit && { ...unit, notes: [], rest: match.rest }
 }
 
-function readUnit(text, language) {
+function readUnit(text, amount, language) {
   const modifiers = takePrefix(text, QUANTITY_PATTERNS[language].unitModifiers)
   const modifiedUnit = modifiers && readBareUnit(modifiers.rest, language)
-  return modifiedUnit ? { ...modifiedUnit, notes: [modifiers.prefix] } : readBareUnit(text, language)
+  if (modifiedUnit) return { ...modifiedUnit, notes: [modifiers.prefix] }
+  return modifiers && amount <= MAX_SIZED_COUNT ? null : readBareUnit(text, language)
 }
 
 // The measurement patterns are slow to compile, and few lines have a second number.
@@ -79,7 +82,7 @@ function readTerm(text, language) {
 
   const multiplier = takePrefix(number.rest, MULTIPLIER_PREFIX)
   const size = readMeasurementNote(multiplier?.rest ?? number.rest, SIZE_PREFIX)
-  const unit = readUnit(size.rest, language)
+  const unit = readUnit(size.rest, number.value, language)
   if (!unit && !multiplier && NON_AMOUNT_SUFFIX.test(number.suffix)) return null
 
   // The size in "2 (6 oz) fillets" must not scale with the count; that of a package never does.

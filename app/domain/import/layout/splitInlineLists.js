@@ -9,14 +9,14 @@ import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 const MAX_TOTAL_LENGTH = 2500
 const MAX_ITEM_WORDS = 8
 // "flour, salt", "Method: Whisk", "2 eggs 1 cup flour 1 cup milk"
-const LIST_HINT = /[,;:] | [\d¼-¾].{1,80} [\d¼-¾]/
+const LIST_HINT = /[,;:]|[ -][\d¼-¾].{1,80}[ -][\d¼-¾]/
 // "Crêpes: 2 eggs, …"
 const LABELED_TEXT = /^([^:]{1,80}:) (.+)$/
 // "you need 2 eggs, …"
 const INTRODUCED_LIST = /^([^\d,:]{1,60}) (\d.+)$/
 // After a sentence, but not after "1 Pck." or "z. B."; or before the number of "2. Boil"
 const SENTENCE_BOUNDARY = new RegExp(
-  String.raw` (?<=\D[.!?] )(?<![\d ](?:${UNIT}|${TIME_UNIT}|ca|approx|[a-z])\. )|(?<!:) (?=\d\. [a-z])`,
+  String.raw` (?<=\D[.!?] )(?<![\d ](?:${UNIT}|${TIME_UNIT}|ca|approx|[a-z])\. )|(?<!:) (?<!\([^()]{0,60})(?=\d[.)] [^\d\s])`,
   'i',
 )
 const AND = buildVocabularySource('listConjunctions')
@@ -24,12 +24,15 @@ const AND = buildVocabularySource('listConjunctions')
 const ITEM_SEPARATOR = new RegExp(String.raw`((?<!\d)[,;] (?:${AND} )?| ${AND} )(?![^()]*\))`, 'i')
 const FURTHER_AMOUNT = new RegExp(`^(?:${Object.values(FURTHER_AMOUNT_SOURCES).join('|')})`)
 
-// What stands before the amounts of "2 eggs 1 cup flour + 1 cup milk"
-const AMOUNT_BOUNDARY = /(?<=[^\s\d:,;(–-]{2}) (?:[+/|–-] )?(?=[\d¼-¾])/g
+// What stands before the amounts of "2 eggs 1 cup flour + 1 cup milk-2 apples"
+const AMOUNT_BOUNDARY = /(?<=[^\s\d:,;(–-]{2})(?: |-| [+/|·•–-] )(?=[\d¼-¾])/g
+const SYMBOL_SEPARATOR = / [+/|·•] /g
+const UNSPACED_COMMA = /(?<=[^\s\d])[,;](?=\S)/g
 
-// Puts the missing commas into a list of three or more amounts.
+// Gives ", " to "flour,salt", and to a list of three or more amounts that has other separators or none.
 function insertCommas(text) {
-  return !/[,;] |\(/.test(text) && text.match(AMOUNT_BOUNDARY)?.length > 1 ? text.replace(AMOUNT_BOUNDARY, ', ') : text
+  if (/\D[,;]|\(/.test(text) || !(text.match(AMOUNT_BOUNDARY)?.length > 1)) return text.replace(UNSPACED_COMMA, ', ')
+  return text.replace(AMOUNT_BOUNDARY, ', ').replace(SYMBOL_SEPARATOR, ', ')
 }
 
 // "finely chopped", "for frying", "about 200 g" and "plus 1 tbsp" describe the item before them.
@@ -64,19 +67,21 @@ function splitIntroducedList(text) {
   return items && [classifyLine({ text: `${introduction}:` }), ...items]
 }
 
-function splitSentence(text, isMessage) {
+function splitSentence(text, context) {
   const [, labelText, content] = LABELED_TEXT.exec(text) ?? []
-  if (!content) return (isMessage && splitIntroducedList(text)) || splitItems(text, 2)
+  if (!content) return (context.isMessage && splitIntroducedList(text)) || splitItems(text, 2)
 
   const label = classifyLine({ text: labelText })
   if (PHRASES.stepHeadings.matchesWhole(label.words)) return [label, readLine(content)]
-  const lines = label.kind === 'ingredientHeading' ? splitItems(content, 0) : splitSentence(content, isMessage)
+  const namesPart = PHRASES.groupLabels.matchesLine(label.words) || PHRASES.partNames.matchesEnd(label.words)
+  const isListLabel = label.kind === 'ingredientHeading' || (namesPart && !context.marker && /, .*[^.]$/.test(content))
+  const lines = isListLabel ? splitItems(content, 0) : splitSentence(content, context)
   return lines && [label, ...lines]
 }
 
 function splitLine(line, isMessage) {
   const sentences = line.text.split(SENTENCE_BOUNDARY)
-  const parts = sentences.map(sentence => splitSentence(sentence, isMessage))
+  const parts = sentences.map(sentence => splitSentence(sentence, { isMessage, marker: line.marker }))
   if (!parts.some(Boolean)) return line
 
   const [firstLine, ...otherLines] = parts.flatMap((lines, index) => lines ?? readLine(sentences[index]))
@@ -93,7 +98,9 @@ export function splitInlineLists(lines) {
     const { kind, marker, text } = line
     const isStep = marker === 'number' || (isInMethod && kind !== 'ingredientHeading')
     if (kind.endsWith('Heading')) isInMethod = kind === 'stepHeading'
-    if (isStep || ['metadata', 'tip', 'frontMatter'].includes(kind) || !LIST_HINT.test(text)) return line
+    // "Zubereitung:" labels a time or the method.
+    const isField = kind === 'metadata' ? line.words.length <= MAX_ITEM_WORDS : ['tip', 'frontMatter'].includes(kind)
+    if (isStep || isField || !LIST_HINT.test(text)) return line
     totalLength += text.length
     return totalLength <= MAX_TOTAL_LENGTH ? splitLine(line, isMessage) : line
   })

@@ -23,8 +23,8 @@ function isButton({ foldedText, words }) {
 
 function findKindAfterAmount(line) {
   const { foldedText, words } = line
-  if (shapes.isAmountOnly(foldedText)) return 'amount'
   if (startsWithMetadata(foldedText)) return 'metadata'
+  if (shapes.isAmountOnly(foldedText)) return 'amount'
   if (WIDGET.test(foldedText) || PHRASES.buttons.matchesWhole(words) || PHRASES.endHeadings.matchesWhole(words))
     return 'boilerplate'
   return words.length > 1 && hasFinalVerb(line) && !FINAL_NOUN.test(line.text) ? 'instruction' : 'ingredient'

@@ -1,6 +1,6 @@
-import { findFoldedMatches } from '../../quantity/textScanning'
+import { foldText } from '../../text/foldText'
 import { trimPunctuation } from '../ingredientLine/splitNameAndNotes'
-import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
+import { collectPhrases, PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_WORD_COUNTS = { title: 16, usualTitle: 7, sentenceTitle: 4, searched: 40 }
 const LINE_COUNTS = { searched: 300, description: 25, cardHeader: 11 }
@@ -8,14 +8,14 @@ const STEM_LENGTHS = { min: 3, max: 5 }
 const MIN_COMPOUND_LENGTH = 11
 const TEXT_KINDS = ['phrase', 'instruction', 'sentence', 'ingredient', 'stepHeading']
 const HEADER_KINDS = ['boilerplate', 'metadata', 'endHeading']
-const [PURPOSE_WORD, FILLER] = ['purposeWords', 'fillers'].map(listName => buildVocabularySource(listName))
-// "Recipe: " and "Hi, here is the recipe for ", but not "Relish recipe for "
-const TITLE_PREFIX = new RegExp(`^(?:[^:]{0,50}?\\b${FILLER} )?${buildVocabularySource('titlePrefixes')} `, 'g')
-// "so for the " and " you need:" around the dish
-const PURPOSE_PREFIX = new RegExp(`^.*\\b${PURPOSE_WORD} (?:${FILLER} )?`, 'g')
-const TITLE_SUFFIX = new RegExp(` ${buildVocabularySource('titleSuffixes')}[:;]?$`, 'g')
-// "Home » Soups » " and the full stop of "French toast."
-const TITLE_MARGINS = /^.*[»›>] |(?<=\p{L}{4})\.$/gu
+// In a template, "_" is the dish, "…" any words and "/" a choice. The groups are the words before the dish, and the dish.
+const PLACEHOLDER_SOURCES = { _: ')(.+? )', '…': '(?:.* )?' }
+const compileWord = word => PLACEHOLDER_SOURCES[word] ?? `(?:${foldText(word).replaceAll('/', '|')})[^a-z]*? `
+const TEMPLATES = collectPhrases('titleTemplates').map(
+  text => new RegExp(`^(${text.split(' ').map(compileWord).join('')}$`),
+)
+// "Home » Soups » ", the full stop of "French toast." and closing emoji
+const TITLE_MARGINS = /^.*[»›>] |(?<=\p{L}{4})\.$| [^\p{L}\p{N}\p{P}]+$/gu
 // " (10 Stück)"
 const TRAILING_YIELD = / \([^()\d]{0,12}\d[^()]{0,20}\)$/
 // "Written by …", "3 May 2026"
@@ -26,7 +26,20 @@ const STATEMENT_END = /[^.]\.$|\?$/
 const LOWER_CASE_WORD = /^\p{Ll}.{3}/u
 
 const countItems = (items, predicate) => items.filter(predicate).length
-const hasMatch = ({ text }, pattern) => findFoldedMatches(text, pattern).length > 0
+
+// Returns "dal" for "Hi, here is the recipe for dal", and undefined when no template matches.
+function findDish({ text, foldedText, words }) {
+  if (words.length > MAX_WORD_COUNTS.title || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
+  const [, prefix, dish] = TEMPLATES.map(template => template.exec(`${foldedText} `)).find(Boolean) ?? []
+  const countWords = spacedText => spacedText.split(' ').length - 1
+  return (
+    dish &&
+    text
+      .split(' ')
+      .slice(countWords(prefix), countWords(prefix + dish))
+      .join(' ')
+  )
+}
 
 function canBeTitle({ kind, text, words }) {
   if (words.length > MAX_WORD_COUNTS.title || STATEMENT_END.test(text)) return false
@@ -34,28 +47,29 @@ function canBeTitle({ kind, text, words }) {
   return !kind.endsWith('Heading') || !PHRASES[`${kind}s`].matchesWhole(words)
 }
 
-/** Returns the title line of a note: its top heading, or else its first line unless that already starts the recipe. */
+/** Returns the title line of a note: its top heading, its first line unless that starts the recipe, or its subject. */
 export function findNoteTitleLine(lines) {
   const listIndex = lines.findIndex(({ kind, marker }) => kind === 'ingredient' && marker !== 'heading')
   const heading = lines.slice(0, listIndex).find(line => line.level === 1 && canBeTitle(line))
   if (heading) return heading
 
-  const isSmallTalk = ({ kind, text }) =>
-    ['boilerplate', 'frontMatter', 'greeting'].includes(kind) || text.endsWith(',')
-  const isRecipeText = line => !line.text.endsWith('?') && (!isSmallTalk(line) || hasMatch(line, TITLE_PREFIX))
-  const [line, nextLine] = lines.filter(isRecipeText)
+  const firstLines = lines.slice(0, LINE_COUNTS.searched)
+  const isSmallTalk = ({ kind, text }) => kind === 'boilerplate' || kind === 'greeting' || text.endsWith(',')
+  const isRecipeText = line => !line.text.endsWith('?') && (!isSmallTalk(line) || findDish(line))
+  const [line, nextLine] = firstLines.filter(line => line.kind !== 'frontMatter' && isRecipeText(line))
   if (!nextLine) return null
 
   // "Menemen için:" names the dish, unless the note has further labels of that form.
   const hasParts = lines.some(other => other !== line && PHRASES.groupLabels.matchesLine(other.words))
   const isShortSentence = line.kind === 'sentence' && line.words.length <= MAX_WORD_COUNTS.sentenceTitle
-  if (isShortSentence || (!hasParts && hasMatch(line, TITLE_SUFFIX))) return line
+  if (isShortSentence || (!hasParts && findDish(line))) return line
 
   // "3 Bean Salad" looks like an ingredient, but stands in no list.
   const isItem = line.marker ? line.marker !== 'heading' : line.kind === 'ingredient'
   const startsList =
     isItem && line.marker === nextLine.marker && !['metadata', 'ingredientHeading'].includes(nextLine.kind)
-  return canBeTitle(line) && !startsList ? line : null
+  if (canBeTitle(line) && !startsList) return line
+  return firstLines.find(other => other.kind === 'frontMatter' && findDish(other)) ?? null
 }
 
 function getStems({ words }) {
@@ -130,8 +144,6 @@ export function findPageTitleLine(pageLines, recipeLines) {
 
 /** Returns the dish in `titleLine`, without breadcrumbs, the words that introduce it or a yield read from it. */
 export function formatTitle(titleLine, yieldLine) {
-  const [suffix] = findFoldedMatches(titleLine.text, TITLE_SUFFIX)
-  const [prefix] = findFoldedMatches(titleLine.text, suffix ? PURPOSE_PREFIX : TITLE_PREFIX)
-  const text = titleLine.text.slice(prefix?.end, suffix?.start).replace(TITLE_MARGINS, '')
+  const text = (findDish(titleLine) ?? titleLine.text).replace(TITLE_MARGINS, '')
   return trimPunctuation(titleLine === yieldLine ? text.replace(TRAILING_YIELD, '') : text) || null
 }

@@ -12,6 +12,7 @@ export const YIELD_LABEL = buildVocabularySource('yieldLabels')
 export const SERVING_UNIT = buildVocabularySource('yieldUnits', 'serving')
 export const VALUE_PREFIX = `(?:${buildVocabularySource('valuePrefixes')} )`
 
+const PIECE_UNIT = buildVocabularySource('yieldUnits', 'piece')
 const PAN_WORD = buildVocabularySource('panWords')
 const NUTRIENT = buildVocabularySource('nutrients')
 const TIME_LABEL = buildPhraseSource(collectPhrases('timeLabels').flatMap(Object.values).flat())
@@ -23,8 +24,8 @@ const METADATA_SOURCES = [
   String.raw`${LABEL}(?: ?\([^()]{1,12}\))?(?: ?[:|=]|$| ?${VALUE_PREFIX}?\d)`,
   // "4 servings", "310 kcal", "1 Blech"
   String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${NUTRIENT}$|${PAN_WORD}(?:$|\())`,
-  // "12 Stück / 4 Personen", "10 pieces — 20 minutes"
-  String.raw`${VALUE}${buildVocabularySource('yieldUnits', 'piece')}\S* [/|–—] ${VALUE}(?:${SERVING_UNIT}|${TIME_UNIT})\b`,
+  // "ca. 10 Stück", "12 Stück / 4 Personen", "10 pieces — 20 minutes"
+  String.raw`${VALUE_PREFIX}${VALUE}${PIECE_UNIT}\)?$|${VALUE}${PIECE_UNIT}\S* [/|–—] ${VALUE}(?:${SERVING_UNIT}|${TIME_UNIT})\b`,
   // "Serves four", "für drei Personen"
   String.raw`${YIELD_LABEL}(?: [a-z]+){1,3}\.?$|${VALUE_PREFIX}[a-z]+ ${SERVING_UNIT}\W*$`,
   // "für etwa 8 Pfannkuchen"

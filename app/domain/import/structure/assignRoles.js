@@ -38,6 +38,7 @@ function continuesBlock(previousLine, line) {
 function splitBlocks(lines) {
   const labels = findLabels(lines.filter(({ kind }) => kind !== 'boilerplate'))
   const listStart = lines.findIndex(({ kind }) => kind === 'ingredient')
+  const methodEnd = lines.findLastIndex(({ kind }) => kind === 'instruction')
   const blocks = []
 
   function getType(line, index) {
@@ -46,6 +47,9 @@ function splitBlocks(lines) {
       return 'boilerplate'
     // The name below "Love,"
     if (index === lines.length - 1 && kind === 'phrase' && lines[index - 1]?.kind === 'greeting') return 'greeting'
+    // Inside the recipe, "ok and the lid stays on" only starts like small talk.
+    if (kind === 'greeting' && words.length > 3 && index > Math.max(listStart, 0) && index < methodEnd) return 'content'
+    if (kind === 'phrase' && index === 0 && /^\(.*\)$/.test(text)) return 'source'
     if (CONTENT_KINDS.includes(kind)) return labels.has(line) ? 'label' : 'content'
     const isStep = kind === 'metadata' && index > Math.max(listStart, 0) && isCookingTime(line, blocks.at(-1).type)
     return isStep || (kind === 'amount' && words.length > 0) ? 'content' : kind

@@ -85,16 +85,13 @@ function namesPart(line, lines) {
 
 // A bare name such as "Béchamel" is a label when it names a part, or when the list has more such names.
 function findBareLabels(lines) {
-  const isName = line => isBarePhrase(line, MAX_WORD_COUNTS.bareLabel) && !resemblesItem(line)
+  const isName = line => isBarePhrase(line, MAX_WORD_COUNTS.bareLabel) && !resemblesItem(line) && !isMarkedLabel(line)
   const names = lines.filter(isName).slice(0, MAX_BARE_LABEL_COUNT)
   const precedesAmount = (line, distance) => isIngredient(lines[lines.indexOf(line) + distance])
   const candidates = names.filter(line => precedesAmount(line, 1))
   const opensList = candidates[0] === lines[lines.findIndex(isIngredient) - 1]
-  const hasBareLabels =
-    candidates.length > 1 &&
-    (opensList || candidates.some(hasLabelWording)) &&
-    candidates.some(line => precedesAmount(line, 2))
-  return [...(hasBareLabels ? candidates : []), ...names.filter(line => namesPart(line, lines))]
+  const hasParts = candidates.some(hasLabelWording) || (opensList && candidates.every(line => precedesAmount(line, 2)))
+  return [...(hasParts && candidates.length > 1 ? candidates : []), ...names.filter(line => namesPart(line, lines))]
 }
 
 /** Returns the set of the `lines` that name the ingredients or the steps below them. */

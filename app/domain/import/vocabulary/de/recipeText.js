@@ -31,16 +31,15 @@ export const DE_RECIPE_TEXT = {
   asideHeadings: splitPhrases(`
     Nährwerte …, Nährwert …, Nährwertangaben …, Schlagwörter …, Stichworte …, Kategorien …, Allergene …`),
   endHeadings: splitPhrases(`
-    Kommentare, Kommentar schreiben,
-    Bewertungen, ähnliche …, weitere Rezepte …, mehr Rezepte …, noch mehr Rezepte …, passende Rezepte …,
+    Kommentare, Kommentar schreiben, Bewertungen, ähnliche …, weitere Rezepte …, … mehr Rezepte …, passende Rezepte …,
     das könnte …, häufige Fragen …, vorheriges …, nächstes Rezept …, schreibe einen …, hast du das …, hast du dieses …,
     hast du mein …, du hast das Rezept …, haben Sie das Rezept …, wie hat …, hat es dir …, hat's geschmeckt …`),
   sources: splitPhrases('Rezept von …, Rezept nach …, Rezept aus …, nach einem Rezept …'),
   greetings: splitPhrases(`
     hallo …, huhu …, klar, gerne, danke …, vielen Dank …, LG …, VG …, Gruß …, … Grüße …, Bussi …,
     Kuss …, guten Appetit …, en Guete, gutes Gelingen …, viel Spaß …, lass es dir schmecken …, lasst es euch …,
-    hier ist …, hier das Rezept …, … gesendet`),
-  mailHeaders: splitPhrases('Betreff, Gesendet, Datum'),
+    hier ist …, hier das Rezept …, … gesendet, anbei …, liebe …, dein …, deine …, bis bald, bis dann`),
+  mailHeaders: splitPhrases('Von, An, Betreff, Gesendet, Datum'),
   buttons: splitPhrases(`
     teilen, drucken, ausdrucken, speichern, merken, pinnen, bewerten, kommentieren, anmelden, antworten, bearbeiten,
     Menü, Startseite, Suche, Rezepte, mehr, Menge, Zutat, Stimmen, Sterne, Medien ausgeschlossen, zum Rezept …,
@@ -98,8 +97,10 @@ export const DE_RECIPE_TEXT = {
   chapterNames: splitPhrases(`
     Kapitel …, Vorspeisen, Suppen, Eintöpfe, Salate, Hauptgerichte, Beilagen, Fleisch, Geflügel, Fisch, Gemüse,
     Desserts, Nachspeisen, Süßspeisen, Kuchen und Torten, Gebäck, Soßen, Getränke`),
-  titlePrefixes: splitPhrases('Titel:, Rezept:, Rezept für'),
-  titleSuffixes: splitPhrases('brauchst du, braucht man, braucht ihr, nimmst du, nehme ich'),
+  titleTemplates: splitPhrases(`
+    Betreff: AW:/WG:/Re:/Fwd: _, Titel:/Rezept:/Betreff: _, Rezept für _, … das/mein/unser Rezept für den/die/das _,
+    … das/mein/unser Rezept für/vom _, … für den/die/das _ brauchst/braucht/nimmst/nehme du/man/ihr/ich,
+    … für _ brauchst/braucht/nimmst/nehme du/man/ihr/ich`),
   creditLabels: splitPhrases('Foto, Fotos, Bild'),
   liquids: splitPhrases('Wasser, Milch, Brühe, Fond, Öl, Wein, Saft'),
   connectives: splitPhrases('und, oder, mit, zum, zur, für, der, die, das, den, dem, von, fein, grob'),

@@ -24,13 +24,13 @@ export const EN_RECIPE_TEXT = {
     rate this …, copyright …`),
   sources: splitPhrases(`
     … adapted from …, recipe by …, recipe from …, recipe found …, recipe created …, recipe courtesy …, inspired by …,
-    … originally published …, … originally appeared …, reprinted …, excerpted …,
-    see note …, see notes …`),
+    … originally published …, … originally appeared …, reprinted …, excerpted …, see note …, see notes …,
+    from the kitchen of …`),
   greetings: splitPhrases(`
     hi …, hey …, hello …, dear …, sure, ok …, okay …, thanks …, thank you …, love, love you …, lots of love …, … xx,
     … xxx, x, … xoxo, cheers, … regards, good luck …, let me know …, hope …, happy cooking, happy baking,
-    bon appétit, … that's it, lol, here you go …, here it is …, here's …, here is …, sent from my …`),
-  mailHeaders: splitPhrases('from, subject, sent, date'),
+    bon appétit, … that's it, lol, here you go …, here it is …, here's …, here is …, sent from my …, see you …, lmk …`),
+  mailHeaders: splitPhrases('from, to, cc, subject, sent, date'),
   buttons: splitPhrases(`
     print, pin, save, saved, share, tweet, email, rate, review, comment, reply, close, edit, copy, copy ingredients,
     menu, home, search, recipes, log in, log out, sign up, twitter, whatsapp, scale, units …, us, usa, about,
@@ -55,13 +55,14 @@ export const EN_RECIPE_TEXT = {
   partNames: splitPhrases(`
     sauce, dough, batter, pastry, filling, topping, toppings, crust, base, frosting, icing, glaze, dressing, marinade,
     garnish, garnishes, rub, brine, streusel, crumble, ganache, buttercream, cake, salad, slaw, vinaigrette, coating,
-    assembly, layer, mixture, add-ins, mix-ins, stir-fry, seasonings, other, main, stuffing, sponge, egg wash`),
+    assembly, layer, mixture, add-ins, mix-ins, stir-fry, seasonings, other, main, stuffing, sponge, egg wash, drizzle`),
   staples: splitPhrases(`
     salt, pepper, oil, spray, water, ice, sugar, flour, soy, hot, worcestershire, fish, taste, favorite, choice,
     desired, juice, zest, cheese, butter, parsley, cilantro, herbs, seeds`),
   vagueAmounts: splitPhrases(`
     pinch, a pinch, good pinch, a little, a sprinkle, a dash, a handful, a splash, a knob, plenty of, a few, bit of,
-    a bit of, couple of, lots of, drizzle of, squeeze of, glug, dash, handful, splash, knob, few, some, bunch, sprig`),
+    a bit of, couple of, lots of, drizzle of, squeeze of, glug, dash, handful, splash, knob, few, some, bunch, sprig,
+    juice of, zest of`),
   metadataLabels: splitPhrases(`
     author, course, cuisine, category, diet, difficulty, cost, serving, serving size, per serving, updated,
     published, by`),
@@ -101,8 +102,10 @@ export const EN_RECIPE_TEXT = {
   chapterNames: splitPhrases(`
     chapter …, starters, appetizers, soups, stews, salads, mains, main courses, main dishes, sides, side dishes, meat,
     poultry, fish, seafood, vegetables, desserts, puddings, cakes, baking, breads, breakfast, sauces, drinks`),
-  titlePrefixes: splitPhrases('title:, recipe:, recipe for'),
-  titleSuffixes: splitPhrases("you need, you'll need, you will need, u need"),
+  titleTemplates: splitPhrases(`
+    subject: re:/fw:/fwd: _, title:/recipe:/subject: _, recipe for _, … the/my/this/our recipe for the _,
+    … the/my/this/our recipe for _, … here's/heres/is the/my/that _ recipe …, … for the _ you/you'll/u … need,
+    … for _ you/you'll/u … need, _ you/you'll/u … need, … ok/so for the _`),
   creditLabels: splitPhrases('photo, photos, image'),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
   connectives: splitPhrases(`
@@ -116,8 +119,7 @@ export const EN_RECIPE_TEXT = {
   remarkWords: splitPhrases('for, or, if, optional, to taste, to serve, to garnish, as needed'),
   clauseWordSource:
     'the|in|on|out|up|over|is|be|must|should|needs?|dont|not|first|last|minutes|mins?|hours?|hrs?|before|after|onto|at|off|pan|bowl|pot',
-  adverbs: splitPhrases(`
-    then, now, first, next, just, also`),
+  adverbs: splitPhrases('then, now, first, next, just, also'),
   leadingVerbs: splitPhrases(`
     add, adjust, allow, arrange, assemble, bake, baste, beat, blanch, blend, blitz, boil, bring, broil, brush, check,
     chill, chop, coat, combine, continue, cook, cool, cover, crack, crush, cut, decorate, deglaze, dice, dip,

@@ -25,17 +25,16 @@ export const TR_RECIPE_TEXT = {
   sources: splitPhrases('… bardağı ölçüsü …, … bardak ölçüsü …'),
   greetings: splitPhrases(`
     merhaba …, selam …, canım …, kızım …, oğlum …, yavrum …, tamam …, tabii, teşekkürler …, teşekkür ederim …,
-    sağ ol …, öptüm …, öpüyorum …, sevgiler …, kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …,
-    şimdiden afiyet …, bu kadar, … tarif şöyle, işte tarif …`),
-  mailHeaders: splitPhrases('kimden, konu, tarih'),
+    sağ ol …, öptüm …, öpüyorum …, sevgiler …, … kolay gelsin …, afiyet olsun …, afiyetler …, deneyenlere …,
+    şimdiden afiyet …, bu kadar, … tarif şöyle, işte tarif …, ellerine sağlık …`),
+  mailHeaders: splitPhrases('kimden, kime, konu, tarih'),
   buttons: splitPhrases(`
     ara, menü, yanıtla, devamı, yazdır, kaydet, paylaş, beğen, beğeni, yorum, oy, yorum yap, giriş yap, tarife git,
-    hakkımızda, iletişim,
-    deftere ekle, ana sayfa, anasayfa, tarifler, medya dahil edilmedi, fotoğraf …, … göster`),
+    hakkımızda, iletişim, deftere ekle, ana sayfa, anasayfa, tarifler, medya dahil edilmedi, fotoğraf …, … göster`),
   adLabels: splitPhrases('reklam, sponsorlu …'),
   promotions: splitPhrases(`
     abone, tıklayın, tıklayınız, alışveriş listesi, alışveriş listesine, hakları saklıdır, yorumlarda, takip etmeyi,
-    indirim, kupon`),
+    beğenmeyi, indirim, kupon`),
   teasers: splitPhrases('… ilginizi çekebilir …, bunu da deneyin …'),
   fillers: splitPhrases('tarif, tarifi, tarifin, bu, ve, için'),
   ungroupedHeadings: ['Diğer malzemeler'],
@@ -77,8 +76,9 @@ export const TR_RECIPE_TEXT = {
   purposeWords: ['nasıl'],
   chapterNames: splitPhrases(`
     bölüm …, çorbalar, salatalar, mezeler, zeytinyağlılar, … yemekleri, ana yemekler, pilavlar, hamur işleri, tatlılar`),
-  titlePrefixes: splitPhrases('başlık:, tarif:'),
-  titleSuffixes: splitPhrases('için, için malzemeler, için gerekenler, malzemeleri, şöyle'),
+  titleTemplates: splitPhrases(`
+    başlık:/tarif:/konu: _, … canım/kızım/oğlum/sana/işte _ tarifi/tarifini …, _ tarifini …, _ tarifi şöyle,
+    _ için malzemeler/gerekenler, _ için/malzemeleri/şöyle`),
   creditLabels: ['fotoğraf'],
   liquids: splitPhrases('su, suyu, süt, yağ'),
   connectives: splitPhrases('ve, veya, ile, bir, ince'),
