@@ -152,6 +152,9 @@ test.each([
   ['Pasta\nSauce:\n2 leeks\n1 onion\nnutmeg\n2 tbsp oil', ['2 leeks', '1 onion', 'nutmeg', '2 tbsp oil']],
   ['Suppe\nLauch\n2 Möhren\n4 Wiener\nMajoran\n1 l Brühe', ['Lauch', '2 Möhren', '4 Wiener', 'Majoran', '1 l Brühe']],
   ['Hummus\n2 tbsp tahini\nJuice of half a lemon\nblend well', ['2 tbsp tahini', 'Juice of half a lemon']],
+  ['2 leeks\nOyster Sauce\n1 lime\nFry.', ['2 leeks', 'Oyster Sauce', '1 lime']],
+  ['Salad\nlettuce\nfeta\ndressing\nChop and toss.', ['lettuce', 'feta', 'dressing']],
+  ['200 g flour;\nnutmeg;\n2 eggs;\n1 lemon;', ['200 g flour;', 'nutmeg;', '2 eggs;', '1 lemon;']],
   ['400 g Mehl, 4 Eier, 150 ml Wasser, Salz', ['400 g Mehl', '4 Eier', '150 ml Wasser', 'Salz']],
   [
     '500g mince, 1 onion, finely chopped, 2 cloves garlic',

@@ -5,11 +5,14 @@ const INNER_PUNCTUATION = /[:,;] /
 // "Olive Oil Glaze", but not "Grated Parmesan"
 const TITLE_CASE = /^[A-Z][a-z]+(?:(?<!ed)| \w+) .*\b[A-Z][a-z]+\)?$/
 const MAX_BARE_LABEL_COUNT = 12
+const LIST_KINDS = ['ingredient', 'phrase', 'ingredientHeading']
 const MAX_PART_LINES = 8
 const MAX_WORD_COUNTS = { label: 9, subheading: 6, bareLabel: 4 }
 
 const isUpperCase = ({ text }) => text === text.toUpperCase()
 const isIngredient = line => line?.kind === 'ingredient'
+const standsOut = (line, nextLine = line) =>
+  nextLine.marker === 'bullet' || (isUpperCase(line) && !isUpperCase(nextLine))
 
 /** Returns whether `line` is marked as a label: "# Sauce", "Sos için:". "Whisk in:" is a step. */
 export function isMarkedLabel({ text, foldedText, words, kind, marker }) {
@@ -38,7 +41,7 @@ function hasLabelWording(line) {
 
 // The line stands out from the list below it by its marker, its case or the space above it.
 function hasLabelFormat(line, nextLine) {
-  if (nextLine.marker === 'bullet' || (isUpperCase(line) && !isUpperCase(nextLine))) return true
+  if (standsOut(line, nextLine)) return true
   if (!isIngredient(nextLine) || hasDigit(line.text) || PHRASES.staples.hasWord(line.words.at(-1))) return false
   const isTitleCase = TITLE_CASE.test(line.text) && !/ \p{Lu}/u.test(nextLine.text)
   return isTitleCase || (line.followsBlankLine && !nextLine.followsBlankLine)
@@ -57,7 +60,8 @@ function isSubheading({ kind, marker, words, endsSentence, text }, previousLine,
 
 function isLabel(line, index, lines) {
   const [previousLine, nextLine] = [lines[index - 1], lines[index + 1]]
-  if (isMarkedLabel(line)) return true
+  // A semicolon ends a label, or every item of a list.
+  if (isMarkedLabel(line)) return !(line.text.endsWith(';') && isIngredient(nextLine) && /[;.]$/.test(nextLine.text))
   if (!nextLine) return false
   // "- Dough" above a nested list
   if (line.marker === 'bullet')
@@ -94,7 +98,19 @@ function findBareLabels(lines) {
   return [...(hasParts && candidates.length > 1 ? candidates : []), ...names.filter(line => namesPart(line, lines))]
 }
 
+// "teriyaki sauce" inside a list is an ingredient when the part that it would name has fewer than two items.
+function isItemOfList(line, lines, labels) {
+  if (!isBarePhrase(line, MAX_WORD_COUNTS.bareLabel) || isMarkedLabel(line)) return false
+  const index = lines.indexOf(line)
+  const [previousLine, ...nextLines] = [lines[index - 1], lines[index + 1], lines[index + 2]]
+  const isListLine = other => LIST_KINDS.includes(other?.kind)
+  if (!['ingredient', 'phrase'].includes(previousLine?.kind) || PHRASES.groupLabels.matchesLine(line.words))
+    return false
+  return !standsOut(line, nextLines[0]) && !nextLines.every(other => isListLine(other) && !labels.has(other))
+}
+
 /** Returns the set of the `lines` that name the ingredients or the steps below them. */
 export function findLabels(lines) {
-  return new Set([...lines.filter(isLabel), ...findBareLabels(lines)])
+  const labels = new Set([...lines.filter(isLabel), ...findBareLabels(lines)])
+  return new Set([...labels].filter(line => !isItemOfList(line, lines, labels)))
 }
