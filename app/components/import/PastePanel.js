@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
-import ButtonRow from '../core/ButtonRow'
 import TextField from '../core/TextField'
 
 function PastePanel({ onReviewReady }) {
@@ -22,18 +21,14 @@ function PastePanel({ onReviewReady }) {
         autoCorrect={false}
         inputStyle={styles.textArea}
       />
-      <ButtonRow>
-        <AppButton
-          variant='tonal'
-          icon='content-paste'
-          label={t('import.pasteClipboard')}
-          onPress={importer.pasteClipboard}
-        />
-        {importer.text !== '' && (
-          <AppButton variant='tonal' label={t('import.clearText')} onPress={importer.clearText} />
-        )}
-      </ButtonRow>
+      <AppButton
+        variant='tonal'
+        icon='content-paste'
+        label={t('import.pasteClipboard')}
+        onPress={importer.pasteClipboard}
+      />
       <AppButton label={t('import.parse')} onPress={() => importer.parsePastedText() && onReviewReady()} />
+      {importer.text !== '' && <AppButton variant='tonal' label={t('import.clearText')} onPress={importer.clearText} />}
     </>
   )
 }
