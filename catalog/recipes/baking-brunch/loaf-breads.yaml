@@ -59,7 +59,7 @@
       de: "Einen Gusseisentopf (24 cm) im Ofen bei 250 °C 40 Minuten aufheizen. Den kalten Laib auf Backpapier stürzen, 1 cm tief einschneiden und hineinsetzen."
     - id: 6
       ingredientIds: []
-      timing: { handsOnMinutes: 2, unattendedMinutes: 45, ovenCelsius: 225 }
+      timing: { handsOnMinutes: 2, unattendedMinutes: 45, ovenCelsius: 250 }
       en: "Bake with the lid on for 20 min. Uncover, reduce to 225 °C and bake for 25 min more, until the crust is chestnut brown."
       tr: "Kapağı kapalı 20 dakika pişirin. Kapağı alın, fırını 225 °C'ye düşürüp kabuk kestane rengini alana kadar 25 dakika daha pişirin."
       de: "Mit Deckel 20 Minuten backen. Deckel abnehmen, auf 225 °C schalten und weitere 25 Minuten kastanienbraun backen."

@@ -1047,9 +1047,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2 }
-      en: "Run lukewarm water over the molds and pull the paletas out without twisting."
-      tr: "Kalıpları ılık suya tutun, dondurmaları çevirmeden çekip çıkarın."
-      de: "Lauwarmes Wasser über die Formen laufen lassen und die Paletas ohne Drehen herausziehen."
+      en: "Run lukewarm water over the molds and pull the paletas out without twisting. Keep them in the freezer until serving."
+      tr: "Kalıpları ılık suya tutun, dondurmaları çevirmeden çekip çıkarın. Servise kadar dondurucuda tutun."
+      de: "Lauwarmes Wasser über die Formen laufen lassen und die Paletas ohne Drehen herausziehen. Bis zum Servieren ins Gefrierfach legen."
 
 - id: baked-alaska
   title: { en: "Baked Alaska", tr: "Baked Alaska (Bezeli Dondurma Pastası)", de: "Omelette surprise (Baked Alaska)" }
