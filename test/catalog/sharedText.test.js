@@ -1,6 +1,6 @@
 import { createFoodIndex } from '../../app/domain/food/createFoodIndex'
 import { formatRecipeText } from '../../app/domain/import/formatRecipeText'
-import { linkIngredientsToFoods } from '../../app/domain/import/linkIngredientsToFoods'
+import { linkIngredientsToFoods } from '../../app/domain/recipe/linkIngredientsToFoods'
 import { parseRecipeText } from '../../app/domain/import/parseRecipeText'
 import { LANGUAGES } from '../../app/domain/recipe/enums'
 import { ingredientSchema } from '../../app/domain/recipe/recipeSchema'

@@ -1,4 +1,4 @@
-import { listAdditions } from '../import/ingredientLine/noteQuantities'
+import { listAdditions } from './noteQuantities'
 import { readQuantity } from '../import/ingredientLine/readQuantity'
 import { formatUnitName, inflectUnitName } from '../quantity/formatQuantity'
 import { getDisplayQuantity } from '../quantity/getDisplayQuantity'

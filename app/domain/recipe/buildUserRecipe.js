@@ -1,4 +1,4 @@
-import { linkIngredientsToFoods } from '../import/linkIngredientsToFoods'
+import { linkIngredientsToFoods } from './linkIngredientsToFoods'
 import { analyzeRecipe } from './derivedFields'
 import { mapLanguages } from './mapLanguages'
 import { recipeSchema } from './recipeSchema'

@@ -1,6 +1,6 @@
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { identifyFood, isEquivalentName, isSameProduct, qualifyName } from '../food/identifyFood'
-import { getPackageSize, listAdditions } from '../import/ingredientLine/noteQuantities'
+import { getPackageSize, listAdditions } from '../recipe/noteQuantities'
 import { MEASURES } from '../quantity/measures'
 import { isPlainCount } from '../quantity/units'
 import { LANGUAGES } from '../recipe/enums'

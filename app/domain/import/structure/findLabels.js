@@ -5,7 +5,7 @@ const INNER_PUNCTUATION = /[:,;] /
 // "Olive Oil Glaze", but not "Grated Parmesan"
 const TITLE_CASE = /^[A-Z][a-z]+(?:(?<!ed)| \w+) .*\b[A-Z][a-z]+\)?$/
 const MAX_BARE_LABEL_COUNT = 12
-const LIST_KINDS = ['ingredient', 'phrase', 'ingredientHeading']
+const ITEM_KINDS = ['ingredient', 'phrase']
 const MAX_PART_LINES = 8
 const MAX_WORD_COUNTS = { label: 9, subheading: 6, bareLabel: 4 }
 
@@ -103,9 +103,8 @@ function isItemOfList(line, lines, labels) {
   if (!isBarePhrase(line, MAX_WORD_COUNTS.bareLabel) || isMarkedLabel(line)) return false
   const index = lines.indexOf(line)
   const [previousLine, ...nextLines] = [lines[index - 1], lines[index + 1], lines[index + 2]]
-  const isListLine = other => LIST_KINDS.includes(other?.kind)
-  if (!['ingredient', 'phrase'].includes(previousLine?.kind) || PHRASES.groupLabels.matchesLine(line.words))
-    return false
+  const isListLine = other => [...ITEM_KINDS, 'ingredientHeading'].includes(other?.kind)
+  if (!ITEM_KINDS.includes(previousLine?.kind) || PHRASES.groupLabels.matchesLine(line.words)) return false
   return !standsOut(line, nextLines[0]) && !nextLines.every(other => isListLine(other) && !labels.has(other))
 }
 

@@ -1,5 +1,5 @@
 import { createFoodIndex } from '../../../app/domain/food/createFoodIndex'
-import { linkIngredientsToFoods } from '../../../app/domain/import/linkIngredientsToFoods'
+import { linkIngredientsToFoods } from '../../../app/domain/recipe/linkIngredientsToFoods'
 import { parseIngredientLine } from '../../../app/domain/import/parseIngredientLine'
 import { SAMPLE_FOODS } from '../food/sampleFoods'
 

@@ -1,4 +1,4 @@
-import { getPackageSize, listAdditions } from '../../../app/domain/import/ingredientLine/noteQuantities'
+import { getPackageSize, listAdditions } from '../../../app/domain/recipe/noteQuantities'
 import { parseIngredientLine } from '../../../app/domain/import/parseIngredientLine'
 import { buildQuantity } from '../quantity/buildQuantity'
 

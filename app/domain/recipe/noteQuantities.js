@@ -1,9 +1,9 @@
-import { findMeasure } from '../../quantity/unitLookup'
-import { foldText } from '../../text/foldText'
-import { parseIngredientLine } from '../parseIngredientLine'
-import { QUANTITY_PATTERNS, takePrefix } from './quantityPatterns'
-import { readQuantity } from './readQuantity'
-import { splitNameAndNotes } from './splitNameAndNotes'
+import { findMeasure } from '../quantity/unitLookup'
+import { foldText } from '../text/foldText'
+import { parseIngredientLine } from '../import/parseIngredientLine'
+import { QUANTITY_PATTERNS, takePrefix } from '../import/ingredientLine/quantityPatterns'
+import { readQuantity } from '../import/ingredientLine/readQuantity'
+import { splitNameAndNotes } from '../import/ingredientLine/splitNameAndNotes'
 
 // Both functions take an ingredient whose `name` and `note` are plain strings.
 
