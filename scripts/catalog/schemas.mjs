@@ -35,7 +35,7 @@ export const foodSchema = z
     source: z.strictObject({ foodId: text, amount: z.number().positive(), unit }).optional(),
     synonyms: z.partialRecord(language, z.array(text)).default({}),
     varieties: z.partialRecord(language, z.array(text)).default({}),
-    flags: z.array(z.enum(['meat', 'pork', 'fish', 'herb', 'notPurchased', 'staple'])).default([]),
+    flags: z.array(z.enum(['meat', 'pork', 'fish', 'cheese', 'herb', 'notPurchased', 'staple'])).default([]),
     families: z.array(z.enum(FOOD_FAMILIES)).refine(hasUniqueValues, 'contains a duplicate family').default([]),
   })
   .refine(

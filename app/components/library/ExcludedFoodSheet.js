@@ -17,7 +17,7 @@ const MAX_ROW_COUNT = 20
 const FoodRows = observer(function FoodRows({ query }) {
   const { t, i18n } = useTranslation()
   const { library, searchIndex } = useAppStores()
-  const foods = searchIndex.searchFoods(query).slice(0, MAX_ROW_COUNT)
+  const foods = searchIndex.searchFoods(query)
   if (foods.length === 0) {
     return <AppText tone='secondaryText'>{t(query === '' ? 'filters.foodSearchHint' : 'filters.noFoodMatch')}</AppText>
   }
@@ -35,7 +35,9 @@ const FoodRows = observer(function FoodRows({ query }) {
 
   return [
     foods.length > 1 && renderRow(foods, t('filters.allFoods', { amount: foods.length })),
-    ...foods.map(food => renderRow([food], capitalizeText(getFoodLabel(food, i18n.language), i18n.language))),
+    ...foods
+      .slice(0, MAX_ROW_COUNT)
+      .map(food => renderRow([food], capitalizeText(getFoodLabel(food, i18n.language), i18n.language))),
   ]
 })
 

@@ -118,7 +118,10 @@ const filters = {
 
 const diets = { vegan: 'vegan | vegan | vegan' }
 
+const foodFamilies = { dairy: 'lactose | laktoz | Laktose', egg: '| | Eier' }
+
 const foodGroups = {
+  cheese: 'cheese | peynir | Käse',
   fish: 'fish | balık | Fisch',
   meat: 'meat | et | Fleisch',
   mushrooms: 'mushrooms | mantar | Pilze',
@@ -127,7 +130,7 @@ const foodGroups = {
   shellfish: 'shellfish, seafood | deniz ürünleri | Meeresfrüchte',
 }
 
-const SYNONYMS = { dishKinds, chapters, cuisines, regions, filters, diets, foodGroups }
+const SYNONYMS = { dishKinds, chapters, cuisines, regions, filters, diets, foodFamilies, foodGroups }
 
 /** `categoryKey` is a group and an id, such as "cuisines.it". */
 export function listCategorySynonyms(categoryKey, language) {

@@ -1,7 +1,7 @@
 // A match `{ entries, level }` says how well a term of the query matches some entries of the word indexes.
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { SEARCH_VOCABULARY } from './searchVocabulary'
-import { listBases, listWordForms } from './searchWords'
+import { isIgnoredWord, listBases, listWordForms } from './searchWords'
 
 export const LEVELS = { part: 0, start: 1, word: 2 }
 
@@ -18,8 +18,12 @@ export function findNamedEntries({ wordIndexes, language }, words) {
   )
 }
 
+export const findFamilyEntries = (searchIndex, words) =>
+  findNamedEntries(searchIndex, words).filter(entry => entry.field === 'family')
+
 function matchWord({ wordIndexes, language }, word) {
-  const forms = listWordForms(word, language)
+  // An ignored word is no form of another: "Kuchen" must not match "Küche" or "Gemüseküche".
+  const forms = listWordForms(word, language).filter(form => form === word || !isIgnoredWord(form, language))
   const canBePart = word.length >= MIN_PART_LENGTH
   const canBeInCompound = canBePart && FOOD_VOCABULARY[language].hasClosedCompounds
   // A compound drops the ending: "Kartoffeln" are in "Kartoffelsalat".

@@ -1,6 +1,5 @@
 import { findNamedEntries } from './matchTerms'
 import { ANY_MATCH_MASK, RANKS_BY_FLAGS, USED_FOOD_MASK } from './rankingRules'
-import { SEARCH_VOCABULARY } from './searchVocabulary'
 
 // Each of these outweighs everything after it, and the mean rank of the terms comes last.
 const MISSING_TERM_SCORE = -100
@@ -18,18 +17,6 @@ function scoreDishNames(dishNames, recipeCount) {
     scores[recipeIndexes[0]] = Math.max(scores[recipeIndexes[0]], EXACT_NAME_SCORES[field])
   }
   return scores
-}
-
-/** Takes each "without" and its food out of `terms`, and the recipes with that food out of the default order. */
-function applyNegations({ defaultOrder, language }, terms) {
-  const { negations } = SEARCH_VOCABULARY[language]
-  const isNegated = position => terms[position]?.isFood && negations.includes(terms[position - 1]?.words[0])
-  return {
-    positiveTerms: terms.filter((_, position) => !isNegated(position) && !isNegated(position + 1)),
-    recipeIndexes: terms
-      .filter((_, position) => isNegated(position))
-      .reduce((indexes, { flags }) => indexes.filter(index => !(flags[index] & USED_FOOD_MASK)), defaultOrder),
-  }
 }
 
 /** A recipe needs all of `requiredTerms` and, if there are any, one of `foodTerms`. */
@@ -68,15 +55,15 @@ function groupByScore(recipeIndexes, { requiredTerms, foodTerms, exactScores }) 
 export function rankRecipes(searchIndex, terms) {
   const dishNames = findDishNames(searchIndex, terms)
   const exactScores = scoreDishNames(dishNames, searchIndex.summaries.length)
-  const { positiveTerms, recipeIndexes } = applyNegations(searchIndex, terms)
+  const positiveTerms = terms.filter(term => !term.negatedWords)
 
   function rankWithFoods(foodTerms) {
-    const requiredTerms = positiveTerms.filter(term => !foodTerms.includes(term))
+    const requiredTerms = terms.filter(term => !foodTerms.includes(term))
     const listUsedFoods = ({ id }) =>
       foodTerms
         .filter(({ flags }) => flags[searchIndex.indexesByRecipeId.get(id)] & USED_FOOD_MASK)
         .map(({ tokens }) => tokens.map(token => token.text).join(' '))
-    const groups = groupByScore(recipeIndexes, { requiredTerms, foodTerms, exactScores })
+    const groups = groupByScore(searchIndex.defaultOrder, { requiredTerms, foodTerms, exactScores })
     return { groups, foodCount: foodTerms.length, listUsedFoods }
   }
 

@@ -1,5 +1,5 @@
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
-import { findNamedEntries, isFoodEntry, LEVELS, matchPhrase, MIN_PART_LENGTH } from './matchTerms'
+import { findFamilyEntries, findNamedEntries, isFoodEntry, LEVELS, matchPhrase, MIN_PART_LENGTH } from './matchTerms'
 
 // Bit flags for where a term occurs in a recipe. A name is the title or an alias.
 const FLAG_COUNT = 9
@@ -64,8 +64,27 @@ function collectFlags(matches, flagsByField, recipeCount) {
   return flags
 }
 
+/** Matches the recipes without the food, and those whose title, tag or note has the negation: "Gluten-Free Bread". */
+function evaluateNegation(searchIndex, term) {
+  const recipeCount = searchIndex.summaries.length
+  const foodFlags = evaluateTerm(searchIndex, { words: term.negatedWords }).flags
+  for (const { recipeIndexes } of findFamilyEntries(searchIndex, term.negatedWords)) {
+    recipeIndexes.forEach(index => (foodFlags[index] |= FOOD))
+  }
+  // One sugar-free ingredient does not make a recipe sugar-free.
+  const matches = matchPhrase(searchIndex, term.words)
+    .filter(match => match.level === LEVELS.word)
+    .map(match => ({ ...match, entries: match.entries.filter(entry => !isFoodEntry(entry)) }))
+  const flags = collectFlags(matches, FLAGS_BY_FIELD, recipeCount)
+  for (let index = 0; index < recipeCount; index++) {
+    if (!(foodFlags[index] & USED_FOOD_MASK)) flags[index] |= OTHER_PART
+  }
+  return { ...term, matches, flags, isFood: false }
+}
+
 /** Returns `term` with its `matches`, its `flags` by recipe index, and whether it `isFood`. */
 export function evaluateTerm(searchIndex, term) {
+  if (term.negatedWords) return evaluateNegation(searchIndex, term)
   const { words } = term
   const matches = matchPhrase(searchIndex, words)
   const wordEntries = [].concat(...matches.filter(match => match.level === LEVELS.word).map(match => match.entries))

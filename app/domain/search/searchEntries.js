@@ -1,5 +1,6 @@
 // The texts that search covers, as entries for a WordIndex. The generators do their work only as entries are taken.
 import { listEquivalentNames } from '../food/createFoodIndex'
+import { FOOD_FAMILIES } from '../food/foodFamilies'
 import { foldText } from '../text/foldText'
 import { CUISINES_BY_REGION, listCategorySynonyms } from './categoryVocabulary'
 import { createRecipeFilter, isQuickRecipe } from './recipeFilters'
@@ -11,6 +12,7 @@ const VEGAN_FILTERS = { isVegetarian: true, excludedFamilies: ['dairy', 'egg'], 
 // The aisle excludes foods that only contain some, such as gelatin and oyster sauce.
 const isMeatOrFish = food => food.aisle === 'meat_fish'
 const FOOD_GROUP_PREDICATES = {
+  cheese: food => food.flags.includes('cheese'),
   fish: food => isMeatOrFish(food) && food.flags.includes('fish') && !food.families.includes('shellfish'),
   meat: food => isMeatOrFish(food) && food.flags.includes('meat'),
   pork: food => isMeatOrFish(food) && food.flags.includes('pork'),
@@ -19,28 +21,44 @@ const FOOD_GROUP_PREDICATES = {
   nuts: food => food.families.includes('nuts'),
 }
 
-function* generateFoodEntries(foods, indexesByFoodId, language) {
+const listCategoryNames = (categoryKey, { language, translate }) => [
+  translate(categoryKey, { defaultValue: '' }),
+  ...listCategorySynonyms(categoryKey, language),
+]
+
+function* generateFoodEntries(foods, indexesByFoodId, { language, translate }) {
   const getIndexes = food => indexesByFoodId.get(food.id) ?? []
   for (const food of foods) {
     const recipeIndexes = getIndexes(food)
     const isProduct = SEARCH_VOCABULARY[language].productPattern.test(foldText(food.names[language][0]))
-    const field = isProduct ? 'product' : 'food'
-    for (const text of listEquivalentNames(food, language)) yield { field, text, recipeIndexes, food }
-    for (const text of food.varieties[language]) yield { field, text, recipeIndexes, food, isWholeName: true }
+    const entry = { field: isProduct ? 'product' : 'food', recipeIndexes, foods: [food] }
+    for (const text of listEquivalentNames(food, language)) yield { ...entry, text }
+    for (const text of food.varieties[language]) yield { ...entry, text, isWholeName: true }
   }
+  const createGroupEntry = (field, members) => ({
+    field,
+    recipeIndexes: members.flatMap(getIndexes),
+    foods: members,
+    isWholeName: true,
+  })
   for (const [group, isInGroup] of Object.entries(FOOD_GROUP_PREDICATES)) {
-    const recipeIndexes = foods.filter(isInGroup).flatMap(getIndexes)
-    for (const text of listCategorySynonyms(`foodGroups.${group}`, language)) {
-      yield { field: 'food', text, recipeIndexes, isWholeName: true }
-    }
+    const entry = createGroupEntry('food', foods.filter(isInGroup))
+    for (const text of listCategorySynonyms(`foodGroups.${group}`, language)) yield { ...entry, text }
+  }
+  // A family only excludes: "without eggs" excludes mayonnaise, but "eggs" does not find it.
+  for (const family of FOOD_FAMILIES) {
+    const members = foods.filter(food => food.families.includes(family))
+    const entry = createGroupEntry('family', members)
+    for (const text of listCategoryNames(`foodFamilies.${family}`, { language, translate })) yield { ...entry, text }
   }
 }
 
 function* generateCategoryEntries(indexesByCategory, { language, translate }) {
   for (const [categoryKey, recipeIndexes] of indexesByCategory) {
     const field = categoryKey.startsWith('chapters.') ? 'chapter' : 'category'
-    const texts = [translate(categoryKey, { defaultValue: '' }), ...listCategorySynonyms(categoryKey, language)]
-    for (const text of texts) yield { field, text, recipeIndexes }
+    for (const text of listCategoryNames(categoryKey, { language, translate })) {
+      yield { field, text, recipeIndexes, categoryKey }
+    }
   }
   for (const [region, cuisines] of Object.entries(CUISINES_BY_REGION)) {
     const recipeIndexes = cuisines.flatMap(cuisine => indexesByCategory.get(`cuisines.${cuisine}`) ?? [])
@@ -78,7 +96,7 @@ export function* generateRecipeEntries(summaries, { firstIndex = 0, foods, inclu
     if (summary.attribution) yield { field: 'note', text: summary.attribution, recipeIndexes }
   }
   const indexedFoods = includesUnusedFoods ? foods : foods.filter(food => indexesByFoodId.has(food.id))
-  yield* generateFoodEntries(indexedFoods, indexesByFoodId, language)
+  yield* generateFoodEntries(indexedFoods, indexesByFoodId, { language, translate })
   yield* generateCategoryEntries(indexesByCategory, { language, translate })
 }
 

@@ -1,5 +1,5 @@
 import { listCorrections, splitCompound } from './listCorrections'
-import { getLevelsByEntry, LEVELS, matchPhrase } from './matchTerms'
+import { findFamilyEntries, getLevelsByEntry, LEVELS, matchPhrase } from './matchTerms'
 import { evaluateTerm } from './rankingRules'
 import { findDishNames, rankRecipes } from './rankRecipes'
 import { splitTokens } from './searchWords'
@@ -67,7 +67,7 @@ export function searchRecipes(searchIndex, query) {
   if (terms.length === 0) return createUnrankedResult([])
 
   const suspectTerms = terms
-    .filter(term => term.matches.every(match => match.level === LEVELS.part))
+    .filter(term => !term.negatedWords && term.matches.every(match => match.level === LEVELS.part))
     .slice(0, MAX_CORRECTION_COUNT)
   let bestQuery = { tokens, corrections: [], ranking: null }
   for (const term of suspectTerms) {
@@ -84,7 +84,7 @@ export function searchRecipes(searchIndex, query) {
     const recipeIndexes = [].concat(...sectionGroups.map(group => group.recipeIndexes))
     return { missingCount, summaries: recipeIndexes.map(getSummary) }
   })
-  return { sections, corrections: bestQuery.corrections, foodCount, listUsedFoods }
+  return { sections, corrections: groups.length > 0 ? bestQuery.corrections : [], foodCount, listUsedFoods }
 }
 
 /** Returns the foods of the dictionary that match `query`: whole words first, then the most used, and products last. */
@@ -92,13 +92,11 @@ export function searchFoods(searchIndex, query) {
   const words = splitQuery(query).flatMap(token => token.word || [])
   if (words.length === 0) return []
 
-  const matches = [...getLevelsByEntry(matchPhrase(searchIndex, words))]
-    .filter(([entry]) => entry.food)
-    .map(([{ food, field, recipeIndexes }, level]) => ({
-      food,
-      level,
-      useCount: field === 'product' ? 0 : recipeIndexes.length,
-    }))
+  const familyMatch = { entries: findFamilyEntries(searchIndex, words), level: LEVELS.word }
+  const matches = [...getLevelsByEntry([...matchPhrase(searchIndex, words), familyMatch])]
+    .flatMap(([{ foods = [], field, recipeIndexes }, level]) =>
+      foods.map(food => ({ food, level, useCount: field === 'food' ? recipeIndexes.length : 0 })),
+    )
     .sort((first, second) => second.level - first.level || second.useCount - first.useCount)
   const minLevel = matches[0]?.level === LEVELS.word ? LEVELS.start : LEVELS.part
   return [...new Set(matches.filter(match => match.level >= minLevel).map(match => match.food))]

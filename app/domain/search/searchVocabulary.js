@@ -3,7 +3,8 @@ import { splitWords } from '../food/foodVocabulary'
 /**
  * Folded words and endings of each language.
  * - conjunctions: separate the foods of a query, as a comma does.
- * - negations: exclude the food that follows.
+ * - negations: exclude the list of foods that follows, up to the `affirmation`: "without nuts or eggs, with apples".
+ * - negationSuffixes: exclude the food that they follow, attached or not: "eggless", "gluten free".
  * - stopWords: say nothing about the dish.
  * - endings: inflections that a base of at least `minBaseLength` letters can take.
  * - endingsAfterVowel: those of `endings` that follow only a vowel, so "turşu" is no form of "tür".
@@ -15,9 +16,11 @@ export const SEARCH_VOCABULARY = {
   en: {
     conjunctions: splitWords('and with or n plus'),
     negations: splitWords('without no'),
+    affirmation: 'with',
+    negationSuffixes: splitWords('free less'),
     stopWords: splitWords(`
       a an the of in on for to my how make recipe recipes dish dishes food cuisine ideas homemade easy simple classic
-      best`),
+      best what can i cook have meal meals`),
     endings: splitWords('s es'),
     minBaseLength: 3,
     alternations: { y: 'i', i: 'y' },
@@ -27,9 +30,10 @@ export const SEARCH_VOCABULARY = {
   tr: {
     conjunctions: splitWords('ve ile veya'),
     negations: [],
+    negationSuffixes: splitWords('siz suz olmadan icermeyen'),
     stopWords: splitWords(`
       icin tarif tarifi tarifler tarifleri yemek yemegi yemekler yemekleri mutfagi usulu nasil yapilir ev yapimi kolay
-      klasik cesitleri`),
+      klasik cesitleri ne pisirsem yapabilirim`),
     endings: splitWords('i u si su li lu lar ler lari leri da de'),
     endingsAfterVowel: ['si', 'su'],
     minBaseLength: 2,
@@ -40,9 +44,11 @@ export const SEARCH_VOCABULARY = {
   de: {
     conjunctions: splitWords('und mit oder'),
     negations: ['ohne'],
+    affirmation: 'mit',
+    negationSuffixes: splitWords('frei freie freier freies los lose loser loses'),
     stopWords: splitWords(`
       der die das dem den in im am an auf aus von vom nach art fur zum zur rezept rezepte gericht gerichte essen kuche
-      einfach einfache einfacher klassisch klassische klassischer selbstgemacht selber machen`),
+      einfach einfache einfacher klassisch klassische klassischer selbstgemacht selber machen was kann ich kochen`),
     endings: splitWords('e n en er es s'),
     minBaseLength: 4,
     alternations: {},

@@ -1011,7 +1011,7 @@
     de: "Der geschmeidige Hefeteig mit Olivenöl ist in rund zwei Stunden fertig, reißt nicht und wird auch im Haushaltsofen kross."
   aliases: { en: ["pizza base", "pizza crust", "homemade pizza dough"], tr: ["pizza tabanı", "kolay pizza hamuru", "mayalı pizza hamuru"], de: ["Pizzaboden", "Hefeteig für Pizza", "Pizzateig Grundrezept"] }
   cuisine: it
-  kinds: [main_dish, pizza]
+  kinds: [side_dish, pizza]
   everydayIn: [en, tr, de]
   goesWithIds: [marinara-sauce, green-salad]
   baseYield: 4

@@ -194,6 +194,55 @@ test.each([
   expect(findTitles({ 'Pound Cake': listIngredients('4 eggs'), 'No-Bake Cake': {} }, { query })).toEqual(expected)
 })
 
+describe('negation', () => {
+  const RECIPES = {
+    Alpha: listIngredients('2 apples', '2 eggs', '200 g flour'),
+    Beta: listIngredients('2 apples', '50 g walnuts', '100 g Gouda'),
+    Gamma: listIngredients('2 apples'),
+    Delta: listIngredients('2 tbsp mayonnaise'),
+  }
+
+  test.each([
+    ['en', 'gluten-free apples', ['Beta', 'Gamma']],
+    ['en', 'eggless', ['Beta', 'Gamma']],
+    ['en', 'apples without dairy', ['Alpha', 'Gamma']],
+    ['en', 'apples, no cheese', ['Alpha', 'Gamma']],
+    ['en', 'without nuts and eggs', ['Gamma']],
+    ['en', 'without nuts, with apples', ['Alpha', 'Gamma']],
+    ['tr', 'yumurtasız', ['Beta', 'Gamma']],
+    ['tr', 'glutensiz elmalı', ['Beta', 'Gamma']],
+    ['de', 'ohne Ei', ['Beta', 'Gamma']],
+    ['de', 'ohne Eier und Nüsse', ['Gamma']],
+    ['de', 'laktosefreies mit Apfel', ['Alpha', 'Gamma']],
+  ])('in %s, %j finds %j', (language, query, expected) => {
+    expect(findTitles(RECIPES, { language, query }).sort()).toEqual(expected)
+  })
+
+  test('a title with the negation matches although an ingredient is linked to the food', () => {
+    const recipes = { 'Gluten-Free Rolls': listIngredients('200 g flour'), Rolls: listIngredients('200 g flour') }
+
+    expect(findTitles(recipes, { query: 'gluten free' })).toEqual(['Gluten-Free Rolls'])
+  })
+})
+
+test('a correction without results is not reported', () => {
+  expect(runSearch({ Toast: {} }, { query: 'safron', includesUnusedFoods: true }).corrections).toEqual([])
+})
+
+test.each([
+  ['fish', 'trout'],
+  ['cheese', 'gorgonzola'],
+  ['lactose', 'yogurt'],
+])('searchFoods expands the group %j to its member %s', (query, expectedId) => {
+  const foods = searchFoods(indexRecipes({}, { includesUnusedFoods: true }), query)
+
+  expect(foods.map(food => food.id)).toContain(expectedId)
+})
+
+test('"Kuchen" does not match the chapter "Gemüseküche"', () => {
+  expect(findTitles({ Farinata: { chapter: 'plant-forward' } }, { language: 'de', query: 'Kuchen' })).toEqual([])
+})
+
 test('"lauch" finds leek and not Knoblauch', () => {
   const recipes = { Knoblauchbrot: listIngredients('2 cloves garlic'), Quiche: listIngredients('1 leek') }
 
