@@ -221,7 +221,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Add the spinach by the handful with the salt. Cook over high heat for 5 min, until no water pools when you push it aside."
       tr: "Ispanağı avuç avuç, tuzla birlikte ekleyin. Kenara itince su birikmeyene kadar yüksek ateşte 5 dakika kavurun."
-      de: "Den Spinat handvollweise mit dem Salz zugeben. Bei starker Hitze 5 Minuten garen, bis sich beim Beiseiteschieben kein Wasser mehr sammelt."
+      de: "Den Spinat nach und nach mit dem Salz zugeben. Bei starker Hitze 5 Minuten garen, bis sich beim Beiseiteschieben kein Wasser mehr sammelt."
     - id: 3
       ingredientIds: [egg]
       timing: { handsOnMinutes: 2, unattendedMinutes: 4 }
@@ -709,7 +709,7 @@
     - id: 4
       ingredientIds: [egg]
       timing: { handsOnMinutes: 2, unattendedMinutes: 6 }
-      en: "Crack each egg into its own hollow and drag a little sauce over the whites. Cover and cook on low for 6 min, until they set around runny yolks."
+      en: "Crack each egg into its own hollow and drag a little sauce over the whites. Cover and cook on low for 6 min, until the whites set around runny yolks."
       tr: "Yumurtaları açtığınız çukurlara kırın, akların üzerine biraz sos çekin. Kapağı kapalı, kısık ateşte 6 dakika pişirin; aklar tutsun, sarılar akışkan kalsın."
       de: "Jedes Ei in eine eigene Mulde schlagen und etwas Sauce über das Eiweiß ziehen. Zugedeckt bei schwacher Hitze 6 Minuten stocken lassen; die Dotter bleiben flüssig."
     - id: 5
@@ -778,9 +778,9 @@
     - id: 3
       ingredientIds: [canned_pinto_bean, water]
       timing: { handsOnMinutes: 5, isConcurrent: true }
-      en: "Meanwhile, heat the beans with the water over low heat for 4 min, mashing them until creamy."
-      tr: "Bu arada barbunyayı suyla kısık ateşte, ezerek püre olana kadar 4 dakika ısıtın."
-      de: "Inzwischen die Bohnen mit dem Wasser bei schwacher Hitze 4 Minuten erwärmen und cremig stampfen."
+      en: "Meanwhile, heat the beans with the water over low heat for 4 min, mashing them until creamy. Taste for salt."
+      tr: "Bu arada barbunyayı suyla kısık ateşte, ezerek püre olana kadar 4 dakika ısıtın. Tuzunu kontrol edin."
+      de: "Inzwischen die Bohnen mit dem Wasser bei schwacher Hitze 4 Minuten erwärmen und cremig stampfen. Mit Salz abschmecken."
     - id: 4
       ingredientIds: [neutral_oil.main, corn_tortilla]
       timing: { handsOnMinutes: 4 }
@@ -1134,7 +1134,7 @@
       timing: { handsOnMinutes: 8 }
       en: "Season the sausage meat with the thyme, mustard and pepper. Press a portion for each egg into a thin oval between sheets of plastic wrap."
       tr: "Domuz sosisi harcını kekik, hardal tozu ve karabiberle yoğurun. Her yumurta için bir parçayı streç film arasında ince bir oval halinde açın."
-      de: "Das Brät mit Thymian, Senfpulver und Pfeffer würzen. Pro Ei eine Portion zwischen Folie zu einem dünnen Oval drücken."
+      de: "Das Brät mit Thymian, Senfpulver und Pfeffer würzen. Pro Ei eine Portion zwischen Frischhaltefolie zu einem dünnen Oval drücken."
     - id: 3
       ingredientIds: [flour]
       timing: { handsOnMinutes: 10 }

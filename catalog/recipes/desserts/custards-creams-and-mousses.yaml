@@ -160,7 +160,7 @@
       ingredientIds: [sugar.caramel, water]
       timing: { handsOnMinutes: 12 }
       en: "Cook the sugar and water over medium heat for 8 min without stirring, until dark copper. Quickly pour into {6} ramekins (8 cm) and tilt to cover the bases."
-      tr: "Şekerle suyu orta ateşte karıştırmadan, koyu bakır rengine dönene kadar 8 dakika pişirin. Hemen 8 cm'lik {6} kaba döküp eğerek tabanlarına yayın."
+      tr: "Şekerle suyu orta ateşte karıştırmadan, koyu bakır rengine dönene kadar 8 dakika pişirin. Hemen 8 cm'lik {6} küçük fırın kabına döküp eğerek tabanlarına yayın."
       de: "Zucker und Wasser bei mittlerer Hitze ohne Rühren 8 Minuten kupferbraun kochen. Rasch in {6} Förmchen (8 cm) gießen und durch Schwenken verteilen."
     - id: 2
       ingredientIds: [milk, egg, egg_yolk, sugar.custard, vanilla_extract]
@@ -223,9 +223,9 @@
     - id: 1
       ingredientIds: [milk, vanilla_bean, egg_yolk, sugar.custard]
       timing: { handsOnMinutes: 8 }
-      en: "Bring the milk and vanilla to a simmer. Whisk the yolks and sugar until pale, pour the milk over them and return everything to the pan."
-      tr: "Sütü vanilyayla kaynama noktasına getirin. Sarıları şekerle rengi açılana kadar çırpın, sütü üzerine döküp hepsini tencereye geri alın."
-      de: "Milch mit der Vanille zum Sieden bringen. Eigelbe und Zucker hell rühren, die Milch dazugießen und alles zurück in den Topf geben."
+      en: "Bring the milk and vanilla to a simmer. Whisk the yolks and sugar until pale, whisk in the hot milk little by little and return everything to the pan."
+      tr: "Sütü vanilyayla kaynama noktasına getirin. Sarıları şekerle rengi açılana kadar çırpın, sıcak sütü çırparak azar azar ekleyip hepsini tencereye geri alın."
+      de: "Milch mit der Vanille zum Sieden bringen. Eigelbe und Zucker hell rühren, die heiße Milch nach und nach unterrühren und alles zurück in den Topf geben."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 120, isExtensible: true }
@@ -474,9 +474,9 @@
     - id: 2
       ingredientIds: [egg_yolk, sugar]
       timing: { handsOnMinutes: 12 }
-      en: "Whisk the yolks and sugar in a metal bowl, add the milk and stir over simmering water for 8 min, until it reaches 80 °C and coats the spoon."
-      tr: "Sarıları şekerle metal kâsede çırpıp sütü ekleyin. Benmaride 8 dakika, 80 °C'ye ulaşıp kaşığı kaplayana kadar karıştırın."
-      de: "Eigelbe und Zucker in einer Metallschüssel verrühren, Milch zugießen und über siedendem Wasser 8 Minuten rühren, bis die Creme 80 °C hat und den Löffel überzieht."
+      en: "Whisk the yolks and sugar in a metal bowl, gradually whisk in the milk and stir over simmering water for 8 min, until it reaches 80 °C and coats the spoon."
+      tr: "Sarıları şekerle metal kâsede çırpın, sütü karıştırarak azar azar ekleyin. Benmaride 8 dakika, 80 °C'ye ulaşıp kaşığı kaplayana kadar karıştırın."
+      de: "Eigelbe und Zucker in einer Metallschüssel verrühren, die Milch nach und nach einrühren und über siedendem Wasser 8 Minuten rühren, bis die Creme 80 °C hat und den Löffel überzieht."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 14 }
@@ -601,7 +601,7 @@
       ingredientIds: [milk, cornstarch.cream, vanilla_sugar]
       timing: { handsOnMinutes: 9 }
       en: "Whisk the milk, cornstarch and vanilla sugar to a boil over medium heat and cook for 1 min. Off the heat, fold in the whites, which stay partly raw."
-      tr: "Sütü, nişastayı ve vanilini orta ateşte çırparak 1 dakika kaynatın. Ocaktan alıp akları katın; aklar kısmen çiğ kalır."
+      tr: "Sütü, nişastayı ve şekerli vanilini orta ateşte çırparak kaynatın, 1 dakika pişirin. Ocaktan alıp akları katın; aklar kısmen çiğ kalır."
       de: "Milch, Stärke und Vanillezucker bei mittlerer Hitze unter Rühren aufkochen und 1 Minute kochen. Vom Herd nehmen und den Eischnee unterziehen; er bleibt teilweise roh."
     - id: 3
       ingredientIds: []
@@ -659,15 +659,15 @@
     - id: 1
       ingredientIds: [milk, custard_powder, sugar]
       timing: { handsOnMinutes: 9 }
-      en: "Blend the custard powder and sugar with a splash of the milk. Boil the rest over medium heat, whisk in the paste and cook for 1 min, until thick."
+      en: "Blend the custard powder and sugar with a splash of the milk. Boil the rest over medium heat, whisk in the paste and cook for 1 min, stirring, until thick."
       tr: "Puding tozunu ve şekeri biraz sütle ezin. Kalan sütü orta ateşte kaynatın, karışımı ekleyip koyulaşana kadar 1 dakika çırparak pişirin."
-      de: "Puddingpulver und Zucker mit etwas Milch anrühren. Übrige Milch bei mittlerer Hitze aufkochen, das Pulver einrühren und 1 Minute dick kochen."
+      de: "Puddingpulver und Zucker mit etwas Milch anrühren. Übrige Milch bei mittlerer Hitze aufkochen, das angerührte Pulver zugeben und unter Rühren 1 Minute dick kochen."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 120, isExtensible: true }
       en: "Lay plastic wrap directly on the pudding and chill for 2 hours. It must be fully cold, or the chocolate will melt and turn it gray."
       tr: "Streç filmi pudingin yüzeyine değdirerek kapatın, 2 saat soğutun. Tam soğumazsa çikolata erir ve rengini bulandırır."
-      de: "Folie direkt auf den Pudding legen und 2 Stunden kühlen. Er muss ganz kalt sein, sonst schmilzt die Schokolade und färbt ihn grau."
+      de: "Frischhaltefolie direkt auf den Pudding legen und 2 Stunden kühlen. Er muss ganz kalt sein, sonst schmilzt die Schokolade und färbt ihn grau."
     - id: 3
       ingredientIds: [rum, dark_chocolate]
       timing: { handsOnMinutes: 7 }
@@ -717,9 +717,9 @@
     - id: 1
       ingredientIds: [sour_cherry_juice, cornstarch, jarred_sour_cherry]
       timing: { handsOnMinutes: 7, unattendedMinutes: 30 }
-      en: "Stir the cornstarch into the cold juice and bring to a boil over medium heat, until glossy. Add the cherries and cool for 30 min."
-      tr: "Nişastayı soğuk vişne suyunda ezin, orta ateşte parlayana kadar kaynatın. Vişneleri ekleyip 30 dakika soğutun."
-      de: "Stärke in den kalten Saft rühren und bei mittlerer Hitze aufkochen, bis er glänzt. Kirschen zugeben und 30 Minuten abkühlen lassen."
+      en: "Stir the cornstarch into the cold juice and bring to a boil over medium heat, stirring, until glossy. Add the cherries and cool for 30 min."
+      tr: "Nişastayı soğuk vişne suyunda ezin, orta ateşte karıştırarak parlayana kadar kaynatın. Vişneleri ekleyip 30 dakika soğutun."
+      de: "Stärke in den kalten Saft rühren und bei mittlerer Hitze unter Rühren aufkochen, bis er glänzt. Kirschen zugeben und 30 Minuten abkühlen lassen."
     - id: 2
       ingredientIds: [pumpernickel]
       timing: { handsOnMinutes: 9, isConcurrent: true }
@@ -805,7 +805,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 140, isExtensible: true }
       en: "Pour into {6} small bowls and, if you dislike a skin, press plastic wrap onto the surface. Eat warm, or let cool and chill for 2 hours, until set."
       tr: "Pudingi {6} kâseye paylaştırın; kaymak tutmasını istemiyorsanız yüzeyine streç film yapıştırın. Ilık yiyin ya da ilk sıcağı çıkınca buzdolabında 2 saat soğutun."
-      de: "In {6} Schälchen füllen; wer keine Haut mag, legt Folie direkt darauf. Warm essen oder abkühlen lassen und 2 Stunden kalt stellen, bis der Pudding fest ist."
+      de: "In {6} Schälchen füllen; wer keine Haut mag, legt Frischhaltefolie direkt darauf. Warm essen oder abkühlen lassen und 2 Stunden kalt stellen, bis der Pudding fest ist."
 
 - id: vermicelles
   title: { en: "Swiss Chestnut Vermicelles", tr: "Bezeli Kestane Püresi Tatlısı", de: "Vermicelles" }
@@ -846,9 +846,9 @@
     - id: 1
       ingredientIds: [cooked_chestnut, milk, sugar.puree]
       timing: { handsOnMinutes: 5, unattendedMinutes: 20 }
-      en: "Bring the chestnuts, milk and sugar to a simmer and cook over low heat for 20 min, until they crumble and most of the milk is gone."
-      tr: "Kestaneleri süt ve şekerle kaynama noktasına getirin; kısık ateşte, dağılıp sütün çoğunu çekene kadar 20 dakika pişirin."
-      de: "Maronen mit Milch und Zucker aufkochen und bei schwacher Hitze 20 Minuten köcheln, bis sie zerfallen und die Milch fast aufgesogen ist."
+      en: "Bring the chestnuts, milk and sugar to a simmer and cook over low heat for 20 min, stirring now and then, until they crumble and most of the milk is gone."
+      tr: "Kestaneleri süt ve şekerle kaynama noktasına getirin; kısık ateşte ara sıra karıştırarak, dağılıp sütün çoğunu çekene kadar 20 dakika pişirin."
+      de: "Maronen mit Milch und Zucker aufkochen und bei schwacher Hitze 20 Minuten unter gelegentlichem Rühren köcheln, bis sie zerfallen und die Milch fast aufgesogen ist."
     - id: 2
       ingredientIds: [vanilla_extract, kirsch]
       timing: { handsOnMinutes: 10, unattendedMinutes: 120, isExtensible: true }
@@ -974,9 +974,9 @@
     - id: 1
       ingredientIds: [egg_yolk, sugar, cornstarch, milk, vanilla_extract]
       timing: { handsOnMinutes: 13 }
-      en: "Mix the yolks, sugar and cornstarch in a pan, whisk in the milk and stir over medium-low heat for 6 min, until thick enough to hold a trail. Add the vanilla."
-      tr: "Sarıları, şekeri ve nişastayı tencerede karıştırıp sütü ekleyin. Orta-kısık ateşte, iz tutacak kadar koyulaşana dek 6 dakika karıştırın. Vanilyayı katın."
-      de: "Eigelbe, Zucker und Stärke im Topf verrühren, Milch zugießen und bei schwacher bis mittlerer Hitze 6 Minuten rühren, bis Spuren stehen bleiben. Vanille zugeben."
+      en: "Mix the yolks, sugar and cornstarch in a pan, slowly whisk in the hot milk and stir over medium-low heat for 6 min, until thick enough to hold a trail. Add the vanilla."
+      tr: "Sarıları, şekeri ve nişastayı tencerede karıştırın, sıcak sütü çırparak azar azar ekleyin. Orta-kısık ateşte, iz tutacak kadar koyulaşana dek 6 dakika karıştırın. Vanilyayı katın."
+      de: "Eigelbe, Zucker und Stärke im Topf verrühren, die heiße Milch langsam einrühren und bei schwacher bis mittlerer Hitze 6 Minuten rühren, bis Spuren stehen bleiben. Vanille zugeben."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 60 }

@@ -297,7 +297,7 @@
   title: { en: "Pistachio Gelato", tr: "Antep Fıstıklı Gelato", de: "Sizilianisches Pistazieneis" }
   description:
     en: "Gently toasted nuts are ground to a flowing paste and churned into an eggless milk base, dense as in Sicily."
-    tr: "Hafifçe kavrulup ezme yapılan fıstık, yumurtasız süt karışımıyla Sicilya usulü yoğun bir dondurmaya dönüşür."
+    tr: "Hafifçe kavrulup ezme yapılan Antep fıstığı, yumurtasız süt karışımıyla Sicilya usulü yoğun bir dondurmaya dönüşür."
     de: "Sanft geröstete Kerne werden zu Mus gemahlen und mit Milch gefroren: ohne Ei, dicht und intensiv nussig."
   aliases: { en: ["pistachio ice cream", "gelato al pistacchio"], tr: ["fıstıklı dondurma", "Antep fıstıklı dondurma"], de: ["Pistazieneis", "Pistaziengelato", "Pistazienglace"] }
   cuisine: it
@@ -333,7 +333,7 @@
       ingredientIds: [pistachio]
       timing: { handsOnMinutes: 2, unattendedMinutes: 8 }
       en: "Heat the oven to 150 °C and spread the pistachios on a baking sheet."
-      tr: "Fırını 150 °C'ye ısıtın, fıstıkları tepsiye yayın."
+      tr: "Fırını 150 °C'ye ısıtın, Antep fıstıklarını tepsiye yayın."
       de: "Ofen auf 150 °C vorheizen und die Pistazien auf einem Blech verteilen."
     - id: 1
       ingredientIds: []
@@ -435,7 +435,7 @@
     en: "Honeyed egg foam and cream freeze soft enough to slice, full of crushed almond torrone and with no machine needed."
     tr: "Ballı yumurta köpüğü ve krema, dövülmüş bademli nugayla kalıpta donar; makine istemez, dilim dilim sunulur."
     de: "Halbgefrorenes aus Honigschaum, Sahne und knusprigem Mandelnougat, das ohne Eismaschine zart und schnittfest wird."
-  aliases: { en: ["semifreddo al torrone", "nougat parfait", "nougat glacé"], tr: ["semifreddo", "bademli parfe"], de: ["Halbgefrorenes", "Nougatparfait", "Semifreddo al torrone"] }
+  aliases: { en: ["semifreddo al torrone", "nougat parfait", "nougat glacé"], tr: ["semifreddo", "bademli parfe"], de: ["Halbgefrorenes", "Torrone-Parfait", "Semifreddo al torrone"] }
   cuisine: it
   kinds: [dessert, ice_cream]
   goesWithIds: [pears-in-red-wine]
@@ -580,9 +580,9 @@
     - id: 1
       ingredientIds: [water, sugar.filling, cocoa_powder.filling, dark_chocolate, rum]
       timing: { handsOnMinutes: 7 }
-      en: "Boil the water, sugar and cocoa over medium heat for 2 min. Stir in the chocolate and rum and chill; sugar and alcohol keep this center from freezing."
-      tr: "Suyu, şekeri ve kakaoyu orta ateşte 2 dakika kaynatın. Çikolatayı ve romu ekleyip karıştırın, soğutun; şeker ve alkol dolgunun donmasını önler."
-      de: "Wasser, Zucker und Kakao bei mittlerer Hitze 2 Minuten kochen. Schokolade und Rum einrühren und kühlen; Zucker und Alkohol halten den Kern flüssig."
+      en: "Boil the water, sugar and cocoa over medium heat for 2 min, whisking. Stir in the chocolate and rum and chill; sugar and alcohol keep this center from freezing."
+      tr: "Suyu, şekeri ve kakaoyu orta ateşte çırparak 2 dakika kaynatın. Çikolatayı ve romu ekleyip karıştırın, soğutun; şeker ve alkol dolgunun donmasını önler."
+      de: "Wasser, Zucker und Kakao bei mittlerer Hitze unter Rühren 2 Minuten kochen. Schokolade und Rum einrühren und kühlen; Zucker und Alkohol halten den Kern flüssig."
     - id: 2
       ingredientIds: [hazelnut_ice_cream]
       timing: { handsOnMinutes: 10, unattendedMinutes: 60, isExtensible: true }
@@ -599,7 +599,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 240, isExtensible: true }
       en: "Gather the wrap, twist each into a knobbly ball like a truffle and freeze for 4 hours."
-      tr: "Streci toplayıp burun, her birine trüf mantarı gibi yamru yumru bir top şekli verin ve 4 saat dondurun."
+      tr: "Streç filmi toplayıp bükün, her birine trüf mantarı gibi yamru yumru bir top şekli verin ve 4 saat dondurun."
       de: "Die Folie zusammennehmen, zu unregelmäßigen, trüffelartigen Kugeln drehen und 4 Stunden gefrieren."
     - id: 5
       ingredientIds: [cocoa_powder.coating, sugar.coating]
@@ -646,9 +646,9 @@
     - id: 2
       ingredientIds: [goat_milk]
       timing: { handsOnMinutes: 40 }
-      en: "Warm the milk, sprinkle in the mixture while whisking and bring to a boil. Simmer over low heat for 30 min, stirring, until it falls from a ladle in ropes."
+      en: "Warm the milk on medium, whisk in the mixture gradually and bring to a boil. Simmer on low for 30 min, stirring, until it falls from a ladle in ropes."
       tr: "Sütü orta ateşte ılıtın, karışımı çırparak ince ince serpin. Kaynayınca kısık ateşte karıştırarak, kepçeden ip gibi akana kadar 30 dakika pişirin."
-      de: "Milch erwärmen, die Mischung unter Rühren einrieseln lassen und aufkochen. Bei schwacher Hitze 30 Minuten rühren, bis sie in Strängen von der Kelle läuft."
+      de: "Milch bei mittlerer Hitze erwärmen, die Mischung unter Rühren einrieseln lassen und aufkochen. Bei schwacher Hitze 30 Minuten rühren, bis sie in Strängen von der Kelle läuft."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 41 }
@@ -836,7 +836,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Freeze an 11 × 25 cm loaf pan lined with plastic wrap. Whip the cream and powdered sugar until nearly stiff, divide among three bowls and refrigerate."
       tr: "Streç filmle kapladığınız 11 × 25 cm'lik baton kalıbı dondurucuya koyun. Kremayı pudra şekeriyle katıya yakın çırpın, üç kâseye bölüp buzdolabına kaldırın."
-      de: "Eine mit Folie ausgelegte Kastenform (11 × 25 cm) vorfrieren. Sahne mit Puderzucker fast steif schlagen, auf drei Schüsseln verteilen und kalt stellen."
+      de: "Eine mit Frischhaltefolie ausgelegte Kastenform (11 × 25 cm) vorfrieren. Sahne mit Puderzucker fast steif schlagen, auf drei Schüsseln verteilen und kalt stellen."
     - id: 2
       ingredientIds: [dark_chocolate, milk]
       timing: { handsOnMinutes: 7, unattendedMinutes: 50 }
@@ -924,8 +924,8 @@
   title: { en: "Saffron and Cardamom Kulfi", tr: "Kulfi (Hint Dondurması)", de: "Kulfi mit Safran und Kardamom" }
   description:
     en: "India's ice cream needs no churning: milk is simmered down to a third and frozen in cones, dense and nutty with pistachios."
-    tr: "Üçte birine inene kadar kaynayan süt safran, kakule ve fıstıkla kalıplarda donar; yoğundur ve makine istemez."
-    de: "Für Indiens dichtes Eis wird Milch auf ein Drittel eingekocht und mit Pistazien in Kegelformen gefroren, ohne Maschine."
+    tr: "Üçte birine inene kadar kaynayan süt safran, kakule ve Antep fıstığıyla kalıplarda donar; yoğundur ve makine istemez."
+    de: "Für Indiens kompaktes Eis wird Milch auf ein Drittel eingekocht und mit Pistazien in Kegelformen gefroren, ohne Maschine."
   aliases: { en: ["Indian ice cream", "kesar pista kulfi", "pistachio kulfi"], tr: ["safranlı dondurma"], de: ["indisches Eis", "Safraneis"] }
   cuisine: in
   kinds: [dessert, ice_cream]
@@ -963,14 +963,14 @@
     - id: 2
       ingredientIds: [sugar, saffron]
       timing: { handsOnMinutes: 7 }
-      en: "Scrape the skin from the sides back in; it gives kulfi its grain. Add the sugar and saffron and cook for 6 min, until thick again."
-      tr: "Kenarlarda biriken kaymağı kazıyıp süte katın; kulfiye dokusunu bu verir. Şekeri ve safranı ekleyip yeniden koyulaşana kadar 6 dakika pişirin."
-      de: "Die Haut vom Topfrand zurück in die Milch schaben, sie gibt Kulfi die Körnung. Zucker und Safran zugeben und 6 Minuten wieder dick kochen."
+      en: "Scrape the skin from the sides back in; it gives kulfi its grain. Add the sugar and saffron and stir for 6 min, until thick again."
+      tr: "Kenarlarda biriken kaymağı kazıyıp süte katın; kulfiye dokusunu bu verir. Şekeri ve safranı ekleyip yeniden koyulaşana kadar 6 dakika karıştırarak pişirin."
+      de: "Die Haut vom Topfrand zurück in die Milch schaben, sie gibt Kulfi die Körnung. Zucker und Safran zugeben und unter Rühren 6 Minuten wieder dick kochen."
     - id: 3
       ingredientIds: [ground_cardamom, pistachio]
       timing: { handsOnMinutes: 4, unattendedMinutes: 60 }
       en: "Stir in the cardamom and pistachios and cool for 1 hour. Do not whisk, as kulfi should be dense."
-      tr: "Kakuleyi ve fıstığı ekleyip karıştırın, 1 saat soğutun. Çırpmayın; kulfi yoğun olmalı."
+      tr: "Kakuleyi ve Antep fıstığını ekleyip karıştırın, 1 saat soğutun. Çırpmayın; kulfi yoğun olmalı."
       de: "Kardamom und Pistazien einrühren und 1 Stunde abkühlen lassen. Nicht aufschlagen, Kulfi soll kompakt sein."
     - id: 4
       ingredientIds: []
@@ -1088,7 +1088,7 @@
       timing: { handsOnMinutes: 10, unattendedMinutes: 240, isExtensible: true }
       en: "Line an 18 cm bowl with plastic wrap. Spread the strawberry ice cream up its sides, pack the vanilla into the middle and freeze for 4 hours."
       tr: "18 cm'lik kâseyi streç filmle kaplayın. Çilekli dondurmayı kenarlarına yayın, ortasına vanilyalıyı bastırıp 4 saat dondurun."
-      de: "Eine Schüssel (18 cm) mit Folie auslegen. Das Erdbeereis an der Wand hochstreichen, Vanilleeis in die Mitte drücken und 4 Stunden gefrieren."
+      de: "Eine Schüssel (18 cm) mit Frischhaltefolie auslegen. Das Erdbeereis an der Wand hochstreichen, Vanilleeis in die Mitte drücken und 4 Stunden gefrieren."
     - id: 2
       ingredientIds: [egg, sugar.base, neutral_oil, flour, cocoa_powder, baking_powder]
       timing: { handsOnMinutes: 10, isConcurrent: true }

@@ -41,9 +41,9 @@
     - id: 2
       ingredientIds: [sour_cherry, red_currant]
       timing: { handsOnMinutes: 20 }
-      en: "Whisk in the starch. When the liquid clears, add the cherries and currants and cook for 2 min, until the first currants pop."
-      tr: "Nişastayı çırparak ekleyin. Sıvı berraklaşınca vişneleri ve frenk üzümlerini katın, ilk taneler patlayana kadar 2 dakika pişirin."
-      de: "Die Stärke einrühren. Sobald der Saft klar ist, Kirschen und Johannisbeeren zugeben und 2 Minuten kochen, bis die ersten Beeren platzen."
+      en: "Whisk in the starch. When the liquid clears, add the cherries and currants and cook for 2 min, stirring gently, until the first currants pop."
+      tr: "Nişastayı çırparak ekleyin. Sıvı berraklaşınca vişneleri ve frenk üzümlerini katın, ilk taneler patlayana kadar hafifçe karıştırarak 2 dakika pişirin."
+      de: "Die Stärke einrühren. Sobald der Saft klar ist, Kirschen und Johannisbeeren zugeben und unter vorsichtigem Rühren 2 Minuten kochen, bis die ersten Beeren platzen."
     - id: 3
       ingredientIds: [raspberry]
       timing: { handsOnMinutes: 2 }
@@ -104,7 +104,7 @@
     - id: 2
       ingredientIds: [marzipan, raisin, hazelnut, honey, ground_cinnamon]
       timing: { handsOnMinutes: 7 }
-      en: "Crumble the almond paste and knead it with the raisins, hazelnuts, honey and cinnamon. Stuff the apples firmly."
+      en: "Crumble the marzipan and knead it with the raisins, hazelnuts, honey and cinnamon. Stuff the apples firmly."
       tr: "Badem ezmesini ufalayıp kuru üzüm, fındık, bal ve tarçınla yoğurun. Elmaları sıkıca doldurun."
       de: "Marzipan zerbröckeln und mit Rosinen, Haselnüssen, Honig und Zimt verkneten. Fest in die Äpfel drücken."
     - id: 3
@@ -176,7 +176,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Layer apples and crumbs in {6} glasses just before serving, so the crumbs stay crisp. Whip the cream lightly and draw it over the top as the veil."
       tr: "Kırıntılar çıtır kalsın diye elmayla birlikte servisten hemen önce {6} bardağa kat kat koyun. Kremayı hafifçe çırpıp duvak gibi üstüne örtün."
-      de: "Äpfel und Brösel erst kurz vor dem Servieren in {6} Gläser schichten, damit sie knusprig bleiben. Sahne locker schlagen und als Schleier darüberziehen."
+      de: "Äpfel und Brösel erst kurz vor dem Servieren in {6} Gläser schichten, damit die Brösel knusprig bleiben. Sahne locker schlagen und als Schleier darüberziehen."
     - id: 5
       ingredientIds: [red_currant_jelly]
       timing: { handsOnMinutes: 2 }
@@ -795,9 +795,9 @@
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 20 }
-      en: "In a 22 cm nonstick pan over medium-high heat, make {8} very thin crêpes, cooking each for 2 min and flipping once, until lightly freckled."
-      tr: "22 cm'lik yapışmaz tavada, orta-yüksek ateşte {8} incecik krep yapın; her birini bir kez çevirerek hafif benekli olana kadar 2 dakika pişirin."
-      de: "In einer beschichteten Pfanne (22 cm) bei mittlerer bis starker Hitze {8} hauchdünne Crêpes je 2 Minuten backen und einmal wenden, bis sie zart gesprenkelt sind."
+      en: "In a 22 cm nonstick pan over medium heat, make {8} very thin crêpes, cooking each for 2 min and flipping once, until lightly freckled."
+      tr: "22 cm'lik yapışmaz tavada, orta ateşte {8} incecik krep yapın; her birini bir kez çevirerek hafif benekli olana kadar 2 dakika pişirin."
+      de: "In einer beschichteten Pfanne (22 cm) bei mittlerer Hitze {8} hauchdünne Crêpes je 2 Minuten backen und einmal wenden, bis sie zart gesprenkelt sind."
     - id: 3
       ingredientIds: [sugar, butter.sauce]
       timing: { handsOnMinutes: 5 }
@@ -945,7 +945,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Halve the bananas lengthwise and crosswise. Baste them in the sauce for 2 min, until the edges soften but the pieces hold."
       tr: "Muzları hem boyuna hem enine ikiye bölün. Sosu üzerlerine gezdirerek, dağılmadan kenarları yumuşayana kadar 2 dakika pişirin."
-      de: "Bananen längs und quer halbieren. 2 Minuten in der Pfanne mit der Sauce begießen, bis die Kanten weich werden, die Stücke aber ganz bleiben."
+      de: "Bananen längs und quer halbieren. In der Pfanne 2 Minuten mit der Sauce begießen, bis die Kanten weich werden, die Stücke aber ganz bleiben."
     - id: 4
       ingredientIds: [rum]
       timing: { handsOnMinutes: 2 }

@@ -65,8 +65,8 @@
       ingredientIds: [sour_cherry_juice, cornstarch.fruit, jarred_sour_cherry]
       timing: { handsOnMinutes: 8, unattendedMinutes: 45, isConcurrent: true }
       en: "Meanwhile, whisk the cold juice and cornstarch to a boil over medium heat and cook for 1 min, until clear. Fold in the cherries and let cool."
-      tr: "Bu arada soğuk vişne suyunu nişastayla çırpın, orta ateşte saydamlaşana kadar 1 dakika kaynatın. Vişneleri katıp soğutun."
-      de: "Inzwischen den kalten Saft mit der Stärke verrühren, bei mittlerer Hitze aufkochen und 1 Minute kochen, bis er klar ist. Kirschen unterheben und abkühlen lassen."
+      tr: "Bu arada soğuk vişne suyunu nişastayla çırpın, orta ateşte karıştırarak kaynatın ve saydamlaşana kadar 1 dakika pişirin. Vişneleri katıp soğutun."
+      de: "Inzwischen den kalten Saft mit der Stärke verrühren, bei mittlerer Hitze unter Rühren aufkochen und 1 Minute kochen, bis er klar ist. Kirschen unterheben und abkühlen lassen."
     - id: 5
       ingredientIds: [heavy_cream, powdered_sugar, cream_stabilizer, kirsch]
       timing: { handsOnMinutes: 9 }
@@ -220,8 +220,8 @@
       ingredientIds: [milk.filling, custard_powder, sugar.filling]
       timing: { handsOnMinutes: 8, isConcurrent: true }
       en: "Meanwhile, whisk the milk, custard powder and sugar to a boil over medium heat and cook for 1 min, until stiff. Press plastic wrap onto it and cool."
-      tr: "Bu arada sütü, puding tozunu ve şekeri çırpın; orta ateşte iyice koyulaşana kadar 1 dakika kaynatın. Yüzeyine streç film yapıştırıp soğutun."
-      de: "Inzwischen Milch, Puddingpulver und Zucker verrühren, bei mittlerer Hitze aufkochen und unter Rühren 1 Minute zu festem Pudding kochen. Folie direkt auflegen und abkühlen lassen."
+      tr: "Bu arada sütü, puding tozunu ve şekeri orta ateşte sürekli çırparak kaynatın; iyice koyulaşana kadar 1 dakika pişirin. Yüzeyine streç film yapıştırıp soğutun."
+      de: "Inzwischen Milch, Puddingpulver und Zucker bei mittlerer Hitze unter Rühren aufkochen und 1 Minute zu festem Pudding kochen. Frischhaltefolie direkt auflegen und abkühlen lassen."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 25 }
@@ -663,9 +663,9 @@
     - id: 6
       ingredientIds: [apple_juice, red_currant_jelly, agar]
       timing: { handsOnMinutes: 10, unattendedMinutes: 60, isExtensible: true }
-      en: "Bring the juice, jelly and agar to a boil and cook for 2 min. When it starts to thicken, spoon it over from the center out. Chill for 1 hour."
-      tr: "Elma suyunu, jöleyi ve agarı orta ateşte 2 dakika kaynatın. Ilıyıp koyulaşmaya başlayınca ortadan dışa doğru çileklere gezdirin. 1 saat soğutun."
-      de: "Saft, Gelee und Agar-Agar aufkochen und 2 Minuten kochen lassen. Sobald der Guss anzieht, von der Mitte aus auf den Beeren verteilen. 1 Stunde kühlen."
+      en: "Stir the juice, jelly and agar to a boil on medium and cook for 2 min. When it starts to thicken, spoon it over from the center out. Chill for 1 hour."
+      tr: "Elma suyunu, jöleyi ve agarı orta ateşte karıştırarak 2 dakika kaynatın. Ilıyıp koyulaşmaya başlayınca ortadan dışa doğru çileklere gezdirin. 1 saat soğutun."
+      de: "Saft, Gelee und Agar-Agar bei mittlerer Hitze unter Rühren aufkochen und 2 Minuten kochen lassen. Sobald der Guss anzieht, von der Mitte aus auf den Beeren verteilen. 1 Stunde kühlen."
 
 - id: prinzregententorte
   title: { en: "Prince Regent Torte", tr: "Yedi Katlı Bavyera Pastası", de: "Prinzregententorte" }
@@ -1150,7 +1150,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 120, isExtensible: true }
       en: "Turn the cake onto its top so it flattens and cool for 2 hours. Split it once horizontally."
-      tr: "Üstü düzleşsin diye keki ters çevirip 2 saat soğutun. Enlemesine ikiye kesin."
+      tr: "Üstü düzleşsin diye keki ters çevirip 2 saat soğutun. Yatay olarak ikiye kesin."
       de: "Die Torte stürzen, damit sie eben wird, und 2 Stunden auskühlen lassen. Einmal waagerecht durchschneiden."
     - id: 4
       ingredientIds: [apricot_jam]
@@ -1536,7 +1536,7 @@
       ingredientIds: [water, sugar.syrup, kirsch.syrup]
       timing: { handsOnMinutes: 5, unattendedMinutes: 60, isExtensible: true }
       en: "Cool the sponge for 1 hour and shave off its top skin. Dissolve the sugar in the hot water and, once cold, add the kirsch."
-      tr: "Pandispanyayı 1 saat soğutup üst kabuğunu ince kesin. Şekeri sıcak suda eritin, soğuyunca kiraz brendisini ekleyin."
+      tr: "Pandispanyayı 1 saat soğutup üst kabuğunu ince bir tabaka halinde kesip alın. Şekeri sıcak suda eritin, soğuyunca kiraz brendisini ekleyin."
       de: "Biskuit 1 Stunde auskühlen lassen und die Backhaut abschneiden. Zucker im heißen Wasser lösen und nach dem Erkalten das Kirschwasser zugeben."
     - id: 4
       ingredientIds: [butter, powdered_sugar.cream, red_currant_jelly, kirsch.cream]

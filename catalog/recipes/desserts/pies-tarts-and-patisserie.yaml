@@ -136,7 +136,7 @@
       ingredientIds: [evaporated_milk, egg]
       timing: { handsOnMinutes: 4, unattendedMinutes: 45, ovenCelsius: 165 }
       en: "Off the heat, whisk in the evaporated milk and then the eggs. Pour into the warm crust and bake for 45 min, until only the middle 5 cm jiggles."
-      tr: "Ocaktan alıp önce yoğunlaştırılmış sütü, sonra yumurtaları çırparak ekleyin. Ilık hamura dökün, yalnızca ortadaki 5 cm titreyene kadar 45 dakika pişirin."
+      tr: "Ocaktan alıp önce şekersiz yoğunlaştırılmış sütü, sonra yumurtaları çırparak ekleyin. Ilık hamura dökün, yalnızca ortadaki 5 cm titreyene kadar 45 dakika pişirin."
       de: "Vom Herd nehmen, erst Kondensmilch, dann Eier einrühren. In den warmen Boden gießen und 45 Minuten backen, bis nur noch die mittleren 5 cm wackeln."
     - id: 5
       ingredientIds: [heavy_cream]
@@ -566,8 +566,8 @@
       ingredientIds: [milk.cream, egg_yolk, sugar, cornstarch, dark_chocolate.cream]
       timing: { handsOnMinutes: 13 }
       en: "Scald the milk and whisk it into the yolks, sugar and cornstarch. Boil in the pan over medium heat for 1 min, whisking. Melt in the chocolate, cover and chill."
-      tr: "Sütü ısıtıp şeker ve nişastayla çırptığınız sarılara dökün. Tencereye geri alıp orta ateşte çırparak 1 dakika kaynatın, çikolatayı içinde eritin; örtüp soğutun."
-      de: "Milch erhitzen und auf die mit Zucker und Stärke verrührten Eigelbe gießen. Im Topf bei mittlerer Hitze unter Rühren 1 Minute kochen, Schokolade einrühren und abgedeckt kühlen."
+      tr: "Sütü ısıtıp şeker ve nişastayla çırptığınız sarılara karıştırarak ekleyin. Tencereye geri alıp orta ateşte çırparak 1 dakika kaynatın, çikolatayı içinde eritin; örtüp soğutun."
+      de: "Milch erhitzen und in die mit Zucker und Stärke verquirlten Eigelbe rühren. Im Topf bei mittlerer Hitze unter Rühren 1 Minute kochen, Schokolade einrühren und abgedeckt kühlen."
     - id: 2
       ingredientIds: [milk.dough, water, butter, salt, flour]
       timing: { handsOnMinutes: 7 }
@@ -646,7 +646,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 120, isExtensible: true }
       en: "Beat in the butter, spread the cream in a flat dish under plastic wrap and chill for 2 hours."
       tr: "Tereyağını yedirin, kremayı yayvan bir kaba yayıp streçle örtün ve 2 saat soğutun."
-      de: "Butter unterschlagen, die Creme flach in eine Schale streichen und unter Folie 2 Stunden kühlen."
+      de: "Butter unterschlagen, die Creme flach in eine Schale streichen und unter Frischhaltefolie 2 Stunden kühlen."
     - id: 3
       ingredientIds: [puff_pastry]
       timing: { handsOnMinutes: 6, unattendedMinutes: 8, isConcurrent: true }
@@ -803,7 +803,7 @@
       ingredientIds: [egg_yolk, milk]
       timing: { handsOnMinutes: 4, unattendedMinutes: 60 }
       en: "Mix the yolk and milk and brush the top only, since drips would glue the layers. Chill for 1 hour. Near the end, heat the oven to 190 °C and brush again."
-      tr: "Yumurta sarısını sütle karıştırıp yalnızca üste sürün; kenara akarsa katları yapıştırır. 1 saat soğutun. Sürenin sonuna doğru fırını 190 °C'ye ısıtıp yeniden sürün."
+      tr: "Yumurta sarısını sütle karıştırıp yalnızca üste sürün; kenara akarsa katları yapıştırır. 1 saat soğutun. Sürenin sonuna doğru fırını 190 °C'ye ısıtın, turtaya yine yumurta sürün."
       de: "Eigelb mit Milch verrühren und nur die Oberseite bestreichen, Tropfen verkleben die Schichten. 1 Stunde kühlen. Gegen Ende den Ofen auf 190 °C vorheizen und die Galette erneut bestreichen."
     - id: 5
       ingredientIds: []
@@ -1006,9 +1006,9 @@
     - id: 3
       ingredientIds: [flour, milk]
       timing: { handsOnMinutes: 7 }
-      en: "Whisk the flour into the cold milk and cook over medium heat for 4 min, until it thickens. Off the heat, whisk in the syrup in a thread."
-      tr: "Unu soğuk sütle çırpın, orta ateşte koyulaşana kadar 4 dakika pişirin. Ocaktan alıp şurubu ip gibi akıtarak karıştırın."
-      de: "Mehl in die kalte Milch rühren und bei mittlerer Hitze 4 Minuten andicken lassen. Vom Herd nehmen und den Sirup in feinem Strahl einrühren."
+      en: "Whisk the flour into the cold milk and stir over medium heat for 4 min, until it thickens. Off the heat, whisk in the syrup in a thread."
+      tr: "Unu soğuk sütle çırpın, orta ateşte karıştırarak koyulaşana kadar 4 dakika pişirin. Ocaktan alıp şurubu ip gibi akıtarak karıştırın."
+      de: "Mehl in die kalte Milch rühren und bei mittlerer Hitze unter ständigem Rühren 4 Minuten andicken. Vom Herd nehmen und den Sirup in feinem Strahl einrühren."
     - id: 4
       ingredientIds: [egg_yolk]
       timing: { handsOnMinutes: 6, unattendedMinutes: 15 }
@@ -1095,15 +1095,15 @@
       ingredientIds: [pistachio, candied_orange_peel]
       timing: { handsOnMinutes: 12 }
       en: "Fill the cold shells from both ends only when ready to eat. Dip one end in pistachios and press orange peel into the other."
-      tr: "Soğumuş kabukları, yenmeden hemen önce iki ucundan doldurun. Bir ucunu fıstığa batırın, diğerine portakal şekerlemesi bastırın."
+      tr: "Soğumuş kabukları, yenmeden hemen önce iki ucundan doldurun. Bir ucunu Antep fıstığına batırın, diğerine portakal şekerlemesi bastırın."
       de: "Die kalten Rollen erst direkt vor dem Essen von beiden Seiten füllen. Ein Ende in Pistazien tauchen, ins andere Orangeat drücken."
 
 - id: torta-della-nonna
   title: { en: "Torta della Nonna", tr: "Çam Fıstıklı Büyükanne Turtası", de: "Torta della Nonna" }
   description:
     en: "Tuscany's grandmother's tart encloses lemon-scented custard in sweet pastry, under pine nuts and powdered sugar."
-    tr: "Toskana'nın ev turtası: iki kat tatlı hamurun arasında limon kokulu koyu krema, üstünde fıstık ve pudra şekeri."
-    de: "Toskanischer Kuchen aus zwei Lagen Mürbeteig mit zitronenduftender Creme, bestreut mit Pinienkernen und Puderzucker."
+    tr: "Toskana'nın ev turtası: iki kat tatlı hamurun arasında limon kokulu koyu krema, üstünde çam fıstığı ve pudra şekeri."
+    de: "Toskanischer Kuchen aus zwei Lagen Mürbeteig mit nach Zitrone duftender Creme, bestreut mit Pinienkernen und Puderzucker."
   aliases: { en: ["Italian custard tart", "grandmother's cake", "pine nut tart"], tr: ["torta della nonna", "kremalı turta"], de: ["italienischer Puddingkuchen", "Großmutterkuchen", "Pinienkerntorte"] }
   cuisine: it
   kinds: [dessert, pie, cake]
@@ -1327,8 +1327,8 @@
       ingredientIds: [sour_cherry_juice, cornstarch, sugar, jarred_sour_cherry]
       timing: { handsOnMinutes: 7, unattendedMinutes: 30, isConcurrent: true }
       en: "Meanwhile, blend the juice, cornstarch and sugar and stir over medium heat for 4 min, until it turns clear. Mix in the cherries and chill."
-      tr: "Bu arada vişne suyunu, nişastayı ve şekeri karıştırın; orta ateşte berraklaşana kadar 4 dakika pişirin. Vişneleri ekleyip soğutun."
-      de: "Inzwischen Saft, Stärke und Zucker verrühren und bei mittlerer Hitze 4 Minuten kochen, bis die Masse klar wird. Kirschen untermischen und kalt stellen."
+      tr: "Bu arada vişne suyunu, nişastayı ve şekeri çırpın; orta ateşte karıştırarak berraklaşana kadar 4 dakika pişirin. Vişneleri ekleyip soğutun."
+      de: "Inzwischen Saft, Stärke und Zucker verrühren und bei mittlerer Hitze unter Rühren 4 Minuten kochen, bis die Masse klar wird. Kirschen untermischen und kalt stellen."
     - id: 5
       ingredientIds: [heavy_cream, vanilla_sugar, powdered_sugar]
       timing: { handsOnMinutes: 11 }

@@ -47,9 +47,9 @@
     - id: 3
       ingredientIds: [wheat_starch, milk.liaison, egg_yolk]
       timing: { handsOnMinutes: 7 }
-      en: "Whisk the starch, cold milk and yolk with a ladle of the hot milk. Stir into the pot and cook for 4 min, until the grains stay suspended."
+      en: "Whisk the starch, cold milk and yolk with a ladle of the hot milk. Stir into the pot and cook for 4 min, stirring, until the grains stay suspended."
       tr: "Nişastayı, soğuk sütü ve yumurta sarısını bir kepçe sıcak sütle çırpın. Tencereye ekleyip pirinçler dibe çökmeyene kadar 4 dakika karıştırarak pişirin."
-      de: "Stärke, kalte Milch und Eigelb mit einer Kelle heißer Milch verquirlen. In den Topf rühren und 4 Minuten kochen, bis der Reis nicht mehr absinkt."
+      de: "Stärke, kalte Milch und Eigelb mit einer Kelle heißer Milch verquirlen. In den Topf geben und unter Rühren 4 Minuten kochen, bis der Reis nicht mehr absinkt."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 8 }
@@ -198,8 +198,8 @@
   title: { en: "Keşkül Almond Pudding", tr: "Keşkül", de: "Keşkül (Mandelpudding)" }
   description:
     en: "Ground nuts steep in milk before yolks and rice flour thicken it to a soft, pale gold cream that is served cold."
-    tr: "Toz bademle demlenen süt, pirinç unu ve yumurta sarısıyla bağlanır; kaşıktan ağır ağır akan, fıstıkla süslü bir tatlıdır."
-    de: "Gemahlene Mandeln ziehen in Milch, die mit Eigelb und Reismehl zu einer weichen, kühl servierten türkischen Creme bindet."
+    tr: "Toz bademle demlenen süt, pirinç unu ve yumurta sarısıyla bağlanır; kaşıktan ağır ağır akan, Antep fıstığıyla süslü bir tatlıdır."
+    de: "Gemahlene Mandeln ziehen in Milch, die mit Eigelb und Reismehl zu einer weichen, kühl servierten türkischen Creme gebunden wird."
   aliases: { en: ["Turkish almond custard"], tr: ["bademli keşkül", "keşkül-i fukara", "keşkül tatlısı", "sütlü tatlı"], de: ["türkischer Mandelpudding", "türkische Mandelcreme"] }
   cuisine: tr
   kinds: [dessert, pudding]
@@ -251,7 +251,7 @@
       ingredientIds: [sliced_almond, pistachio]
       timing: { handsOnMinutes: 4, unattendedMinutes: 205, isExtensible: true }
       en: "Ladle into {6} bowls, let cool and chill for 3 hours. Decorate with almonds and pistachios at the last moment so they stay crunchy."
-      tr: "Keşkülü {6} kâseye paylaştırın, ılıyınca buzdolabında 3 saat soğutun. Çıtır kalmaları için bademi ve fıstığı servisten hemen önce serpin."
+      tr: "Keşkülü {6} kâseye paylaştırın, ılıyınca buzdolabında 3 saat soğutun. Çıtır kalmaları için bademi ve Antep fıstığını servisten hemen önce serpin."
       de: "In {6} Schälchen füllen, abkühlen lassen und 3 Stunden kalt stellen. Erst kurz vor dem Servieren mit Mandeln und Pistazien bestreuen, damit sie knackig bleiben."
 
 - id: sakizli-muhallebi
@@ -439,9 +439,9 @@
     - id: 2
       ingredientIds: [water, short_grain_rice, salt]
       timing: { handsOnMinutes: 8, unattendedMinutes: 92 }
-      en: "Bring the wheat, water, rice and salt to a boil in a very large pot. Simmer over low heat for 80 min, skimming, until the grains burst and the liquid is silky."
-      tr: "Buğdayı çok büyük bir tencerede su, pirinç ve tuzla kaynatın. Köpüğünü alarak kısık ateşte 80 dakika pişirin; taneler patlayıp özünü salmalı."
-      de: "Weizen in einem sehr großen Topf mit Wasser, Reis und Salz aufkochen. Bei schwacher Hitze 80 Minuten köcheln und abschäumen, bis die Körner platzen und der Sud sämig ist."
+      en: "Bring the wheat, water, rice and salt to a boil in a very large pot. Skim, then simmer on low for 80 min, stirring now and then, until the grains burst."
+      tr: "Buğdayı çok büyük bir tencerede su, pirinç ve tuzla kaynatın. Köpüğünü alın, kısık ateşte ara sıra karıştırarak 80 dakika pişirin; taneler patlayıp özünü salmalı."
+      de: "Weizen in einem sehr großen Topf mit Wasser, Reis und Salz aufkochen. Abschäumen und bei schwacher Hitze 80 Minuten köcheln, ab und zu rühren, bis die Körner platzen und der Sud sämig ist."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 10, unattendedMinutes: 75, isConcurrent: true }
@@ -457,9 +457,9 @@
     - id: 5
       ingredientIds: [sugar]
       timing: { handsOnMinutes: 5, unattendedMinutes: 12 }
-      en: "Only now stir in the sugar. Simmer for 15 min, to the consistency of a thick soup; it sets a good deal as it cools."
-      tr: "Şekeri en son ekleyin. Koyu çorba kıvamına gelene kadar 15 dakika kaynatın; soğudukça epey katılaşır."
-      de: "Erst jetzt den Zucker einrühren. 15 Minuten köcheln, bis die Masse einer dicken Suppe gleicht; beim Abkühlen zieht sie stark an."
+      en: "Only now stir in the sugar. Simmer for 15 min, stirring now and then, to the consistency of a thick soup; it sets a good deal as it cools."
+      tr: "Şekeri en son ekleyin. Ara sıra karıştırarak koyu çorba kıvamına gelene kadar 15 dakika kaynatın; soğudukça epey katılaşır."
+      de: "Erst jetzt den Zucker einrühren. 15 Minuten unter gelegentlichem Rühren köcheln, bis die Masse einer dicken Suppe gleicht; beim Abkühlen zieht sie stark an."
     - id: 6
       ingredientIds: [dried_fig, walnut, pomegranate_seed, ground_cinnamon]
       timing: { handsOnMinutes: 15, unattendedMinutes: 120, isExtensible: true }
@@ -471,8 +471,8 @@
   title: { en: "Zerde (Saffron Rice Jelly)", tr: "Zerde", de: "Zerde (Safran-Reisdessert)" }
   description:
     en: "Clear, golden and made without milk, this Ottoman wedding dessert is scented with rose water and dotted with pine nuts."
-    tr: "Düğün sofralarının sütsüz pirinç tatlısı safranla sararır, gül suyu kokar; kuş üzümü, fıstık ve narla süslenir."
-    de: "Goldgelb, klar und ohne Milch: Die osmanische Hochzeitsspeise duftet nach Rosenwasser und trägt Pinienkerne und Korinthen."
+    tr: "Düğün sofralarının sütsüz pirinç tatlısı safranla sararır, gül suyu kokar; kuş üzümü, dolmalık fıstık ve narla süslenir."
+    de: "Goldgelb, klar und ohne Milch: Die osmanische Hochzeitsspeise duftet nach Rosenwasser und wird mit Pinienkernen und Korinthen bestreut."
   aliases: { en: ["saffron rice pudding", "Turkish saffron pudding"], tr: ["zerde tatlısı", "safranlı zerde", "düğün zerdesi"], de: ["Safranpudding", "süßer Safranreis"] }
   cuisine: tr
   kinds: [dessert, pudding]
@@ -607,7 +607,7 @@
   title: { en: "Candied Pumpkin with Tahini", tr: "Kabak Tatlısı", de: "Kandierter Kürbis mit Tahin" }
   description:
     en: "Thick slabs cook in nothing but their own sugared juice until glassy, then meet bitter sesame paste and walnuts."
-    tr: "Geceden şekerlenen bal kabağı kendi suyunda pişer, fırında cam gibi olur; kış sofrasına tahin ve cevizle gelir."
+    tr: "Akşamdan şekere yatırılan bal kabağı kendi suyunda pişer, fırında cam gibi olur; kış sofrasına tahin ve cevizle gelir."
     de: "Türkisches Winterdessert: Dicke Stücke garen im eigenen Zuckersaft glasig, herbes Sesammus und Walnüsse kommen darüber."
   aliases: { en: ["Turkish pumpkin dessert", "kabak tatlısı"], tr: ["tahinli kabak tatlısı", "fırında kabak tatlısı", "bal kabağı tatlısı"], de: ["türkisches Kürbisdessert", "Kabak Tatlısı"] }
   cuisine: tr
@@ -914,7 +914,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 300, isExtensible: true }
       en: "Move to the fridge for 5 hours to firm up, and serve sprinkled with walnuts."
       tr: "Kıvam alması için 5 saat buzdolabında bekletin, ceviz serperek servis edin."
-      de: "Im Kühlschrank 5 Stunden nachfestigen lassen und mit Walnüssen bestreut servieren."
+      de: "Im Kühlschrank 5 Stunden fest werden lassen und mit Walnüssen bestreut servieren."
 
 - id: irmik-helvasi
   title: { en: "Semolina Halva with Pine Nuts", tr: "İrmik Helvası", de: "Grießhelva mit Pinienkernen" }
@@ -959,7 +959,7 @@
       ingredientIds: [butter, semolina, pine_nut]
       timing: { handsOnMinutes: 20 }
       en: "Melt the butter in a wide pot. Toast the semolina and pine nuts over medium-low heat for 18 min, stirring all the time, until both are light brown."
-      tr: "Tereyağını geniş tencerede eritin. İrmiği ve fıstığı orta-kısık ateşte, durmadan karıştırarak ikisi de açık kahve olana kadar 18 dakika kavurun."
+      tr: "Tereyağını geniş tencerede eritin. İrmiği ve dolmalık fıstığı orta-kısık ateşte, durmadan karıştırarak ikisi de açık kahve olana kadar 18 dakika kavurun."
       de: "Butter in einem weiten Topf zerlassen. Grieß und Pinienkerne bei schwacher bis mittlerer Hitze 18 Minuten unter ständigem Rühren hellbraun rösten."
     - id: 3
       ingredientIds: []
@@ -1275,9 +1275,9 @@
     - id: 2
       ingredientIds: [butter, vanilla_sugar, lemon_zest]
       timing: { handsOnMinutes: 7 }
-      en: "Let it bubble over low heat for 4 min, until the spoon leaves a track. Off the heat, beat in the butter, vanilla sugar and zest."
-      tr: "Kaşık iz bırakana kadar kısık ateşte 4 dakika fokurdatın. Ocaktan alıp tereyağını, vanilini ve limon kabuğunu yedirin."
-      de: "Bei schwacher Hitze 4 Minuten blubbern lassen, bis der Löffel eine Spur zieht. Vom Herd nehmen und Butter, Vanillezucker und Zitronenschale unterschlagen."
+      en: "Let it bubble over low heat for 4 min, still stirring, until the spoon leaves a track. Off the heat, beat in the butter, vanilla sugar and zest."
+      tr: "Kaşık iz bırakana kadar kısık ateşte karıştırarak 4 dakika fokurdatın. Ocaktan alıp tereyağını, vanilini ve limon kabuğunu yedirin."
+      de: "Bei schwacher Hitze unter Rühren 4 Minuten blubbern lassen, bis der Löffel eine Spur zieht. Vom Herd nehmen und Butter, Vanillezucker und Zitronenschale unterschlagen."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 260, isExtensible: true }

@@ -194,7 +194,7 @@
       ingredientIds: [onion, carrot, celery_stalk, garlic_clove, rosemary_sprig]
       timing: { handsOnMinutes: 14 }
       en: "Take out the breast pieces. Scatter the onion, carrot, celery, garlic and rosemary between the rest and soften over medium heat for 7 min."
-      tr: "Göğüs parçalarını çıkarın. Soğan, havuç, kereviz sapı, sarımsak ve biberiyeyi kalan parçaların arasına serpip orta ateşte 7 dakika yumuşatın."
+      tr: "Göğüs parçalarını çıkarın. Soğan, havuç, kereviz sapı, sarımsak ve biberiyeyi kalan parçaların arasına serpip orta ateşte yumuşayana kadar 7 dakika kavurun."
       de: "Die Bruststücke herausnehmen. Zwiebel, Karotte, Sellerie, Knoblauch und Rosmarin zwischen die übrigen Teile streuen und bei mittlerer Hitze 7 Minuten dünsten."
     - id: 3
       ingredientIds: [red_wine, canned_tomato]
@@ -343,7 +343,7 @@
       de: "Die Teile abtrocknen und in Mehl, Ei und Bröseln panieren. Nur leicht andrücken, aber keine Stelle frei lassen."
     - id: 3
       ingredientIds: [neutral_oil, ghee]
-      timing: { handsOnMinutes: 24 }
+      timing: { handsOnMinutes: 26 }
       en: "Heat the oil and ghee to 160 °C in a deep pan. Fry the thighs and drumsticks for 16 min, turning once, until hazelnut brown and 74 °C inside."
       tr: "Sıvı yağı ve sadeyağı derin tavada 160 °C'ye ısıtın. But parçalarını bir kez çevirerek, fındık rengini alıp içi 74 °C olana kadar 16 dakika kızartın."
       de: "Öl und Butterschmalz in einer tiefen Pfanne auf 160 °C erhitzen. Die Keulenteile 16 Minuten haselnussbraun backen, einmal wenden, bis sie innen 74 °C haben."
@@ -752,7 +752,7 @@
       ingredientIds: [olive_oil, onion, water]
       timing: { handsOnMinutes: 8, unattendedMinutes: 10 }
       en: "Make a bed of the onions and oil in a tagine or heavy pot. Lay the chicken on it, add the water and bring slowly to a simmer."
-      tr: "Tajinin ya da kalın bir tencerenin dibine soğanı ve zeytinyağını yayın. Tavukları üstüne dizin, suyu ekleyip yavaş yavaş kaynamaya getirin."
+      tr: "Tajinin ya da kalın bir tencerenin dibine soğanı ve zeytinyağını yayın. Tavukları üstüne dizin, suyu ekleyip ağır ateşte kaynamaya bırakın."
       de: "Zwiebeln und Öl in einer Tajine oder einem schweren Topf verteilen. Das Fleisch darauflegen, das Wasser angießen und langsam zum Köcheln bringen."
     - id: 4
       ingredientIds: []
@@ -827,9 +827,9 @@
     - id: 4
       ingredientIds: [pomegranate_molasses]
       timing: { handsOnMinutes: 12, unattendedMinutes: 45 }
-      en: "Add them to the walnuts with the pomegranate molasses. Simmer gently for 55 min, stirring often, until the meat leaves the bone and the sauce is thick and dark."
-      tr: "Nar ekşisiyle birlikte cevizli sosa ekleyin. Sık sık karıştırarak, et kemikten ayrılıp sos çikolata rengini alana kadar çok kısık ateşte 55 dakika pişirin."
-      de: "Mit dem Granatapfelsirup zu den Nüssen geben. Unter häufigem Rühren 55 Minuten ganz sanft schmoren, bis sich das Fleisch vom Knochen löst und die Sauce dick und schokoladenbraun ist."
+      en: "Add them to the walnuts with the pomegranate molasses. Simmer gently for 55 min, stirring now and then, until the meat leaves the bone and the sauce is thick and dark."
+      tr: "Nar ekşisiyle birlikte cevizli sosa ekleyin. Ara sıra karıştırarak, et kemikten ayrılıp sos çikolata rengini alana kadar çok kısık ateşte 55 dakika pişirin."
+      de: "Mit dem Granatapfelsirup zu den Nüssen geben. Unter gelegentlichem Rühren 55 Minuten ganz sanft schmoren, bis sich das Fleisch vom Knochen löst und die Sauce dick und schokoladenbraun ist."
     - id: 5
       ingredientIds: [sugar, pomegranate_seed]
       timing: { handsOnMinutes: 3 }
@@ -924,9 +924,9 @@
     - id: 7
       ingredientIds: [dark_chocolate, sugar]
       timing: { handsOnMinutes: 10, unattendedMinutes: 35 }
-      en: "Thin with broth to the texture of cream and bring to a boil. Melt in the chocolate and sugar and simmer over low heat for 40 min, stirring often, until fat beads on top."
+      en: "Thin with broth to the texture of cream and bring to a boil. Melt in the chocolate and sugar and simmer on low for 40 min, stirring now and then, until fat beads on top."
       tr: "Tavuk suyuyla krema kıvamına açıp kaynatın. Çikolatayı ve şekeri ekleyin; ara sıra karıştırarak, yağı üstte damla damla belirene kadar kısık ateşte 40 dakika pişirin."
-      de: "Mit Brühe sahnig verdünnen und aufkochen. Schokolade und Zucker darin schmelzen und bei schwacher Hitze 40 Minuten köcheln, bis sich Fettperlen zeigen; öfter umrühren."
+      de: "Mit Brühe sahnig verdünnen und aufkochen. Schokolade und Zucker darin schmelzen und bei schwacher Hitze 40 Minuten köcheln, bis sich Fettperlen zeigen; ab und zu umrühren."
     - id: 8
       ingredientIds: [sesame_seed.garnish]
       timing: { handsOnMinutes: 2, unattendedMinutes: 12 }
@@ -1003,7 +1003,7 @@
       de: "Auf die Tortillas häufen und mit Avocado und Käse belegen."
 
 - id: karaage
-  title: { en: "Chicken Karaage", tr: "Karaage (Japon Kızarmış Tavuk)", de: "Karaage" }
+  title: { en: "Chicken Karaage", tr: "Karaage (Japon Usulü Kızarmış Tavuk)", de: "Karaage" }
   description:
     en: "Japanese fried thigh, marinated in soy and ginger and fried twice in potato starch for a light, dry crunch."
     tr: "Soya sosu ve zencefille marine edilen but lokmaları patates nişastasında iki kez kızarır; kabuğu ince ve çıtırdır."
@@ -1146,7 +1146,7 @@
 - id: chicken-kyiv
   title: { en: "Chicken Kyiv", tr: "Tavuk Kievski", de: "Kiewer Kotelett" }
   description:
-    en: "Chicken breasts rolled around garlic and dill butter and double-crumbed, so that it floods out at the first cut."
+    en: "Double-crumbed chicken breasts, rolled around a garlic and dill butter that floods out at the first cut."
     tr: "İki kat panelenen tavuk göğsünü kesince içinden sarımsaklı, dereotlu erimiş tereyağı akar."
     de: "Doppelt panierte Hähnchenbrust, aus der beim Anschneiden flüssige Kräuterbutter mit Knoblauch und Dill läuft."
   aliases: { en: ["chicken Kiev", "garlic Kiev"], tr: ["kievski", "Kiev usulü tavuk", "piliç kievski"], de: ["Hähnchen Kiew", "Chicken Kiev", "Kotelett Kiewer Art"] }
@@ -1189,7 +1189,7 @@
       timing: { handsOnMinutes: 15 }
       en: "Butterfly the breasts, beat them to 5 mm between plastic without making holes and salt them. Fold the sides over the butter and roll up tightly."
       tr: "Göğüsleri kitap gibi açın, streç arasında delmeden 5 mm'ye inceltip tuzlayın. Kenarlarını tereyağının üstüne katlayarak sıkıca sarın."
-      de: "Die Brüste aufklappen, zwischen Folie ohne Löcher 5 mm dünn klopfen und salzen. Die Seiten über die Butter schlagen und straff aufrollen."
+      de: "Die Brüste aufklappen, zwischen Frischhaltefolie ohne Löcher 5 mm dünn klopfen und salzen. Die Seiten über die Butter schlagen und straff aufrollen."
     - id: 3
       ingredientIds: [flour, egg, breadcrumb]
       timing: { handsOnMinutes: 10, unattendedMinutes: 20 }
@@ -1248,7 +1248,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Slice each breast horizontally into two thin cutlets. Pound them between plastic to an even 7 mm and season with the salt and pepper."
       tr: "Her göğsü yatay keserek iki ince dilime ayırın. Streç arasında her yeri 7 mm olana kadar dövün; tuz ve karabiber serpin."
-      de: "Jede Brust waagerecht in zwei dünne Schnitzel schneiden. Zwischen Folie gleichmäßig 7 mm dünn klopfen, salzen und pfeffern."
+      de: "Jede Brust waagerecht in zwei dünne Schnitzel schneiden. Zwischen Frischhaltefolie gleichmäßig 7 mm dünn klopfen, salzen und pfeffern."
     - id: 2
       ingredientIds: [flour, sweet_paprika, egg, mustard, breadcrumb]
       timing: { handsOnMinutes: 3 }
@@ -1351,9 +1351,9 @@
 - id: pollo-al-ajillo
   title: { en: "Spanish Garlic Chicken", tr: "İspanyol Usulü Sarımsaklı Tavuk", de: "Pollo al Ajillo" }
   description:
-    en: "Bone-in pieces fried crusty in olive oil with plenty of garlic in its skin, then simmered with sherry."
+    en: "Bone-in pieces browned well in olive oil with plenty of garlic in its skin, then simmered with sherry."
     tr: "Kemikli tavuk parçaları bol sarımsaklı zeytinyağında kızarır; şeriyle özleşen sosu ekmek banmak içindir."
-    de: "Spanische Hähnchenstücke, mit viel Knoblauch knusprig gebraten; Olivenöl und Sherry verbinden sich zur Sauce."
+    de: "Spanische Hähnchenstücke, mit viel Knoblauch kräftig angebraten; Olivenöl und Sherry verbinden sich zur Sauce."
   aliases: { en: ["pollo al ajillo", "chicken with garlic and sherry"], tr: ["pollo al ajillo", "tavada sarımsaklı tavuk"], de: ["spanisches Knoblauchhähnchen", "Knoblauchhuhn"] }
   cuisine: es
   kinds: [main_dish]
@@ -1394,7 +1394,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Let the garlic perfume the oil in a large skillet over medium-low heat for 6 min. Take it out once it is soft and tan."
       tr: "Sarımsakları büyük bir tavada, orta-kısık ateşte 6 dakika çevirerek kokusunu yağa geçirin. Yumuşayıp renk alınca çıkarın."
-      de: "Den Knoblauch in einer großen Pfanne bei mäßiger Hitze 6 Minuten das Öl aromatisieren lassen. Herausnehmen, sobald er weich und hellbraun ist."
+      de: "Den Knoblauch in einer großen Pfanne im Öl bei mäßiger Hitze 6 Minuten ziehen lassen, damit es sein Aroma annimmt. Herausnehmen, sobald er weich und hellbraun ist."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 17 }

@@ -66,9 +66,9 @@
 - id: pork-gyros
   title: { en: "Pork Gyros", tr: "Gyros (Yunan Döneri)", de: "Gyros-Pita" }
   description:
-    en: "Spiced slices roasted as a tower in a home oven, shaved crisp and wrapped in pita with tzatziki and tomato."
+    en: "Spiced slices roasted as a tower in a home oven, shaved, crisped and wrapped in pita with tzatziki and tomato."
     tr: "Baharatlı domuz dilimleri ev fırınında üst üste pişer, ince ince kesilip koyu cacık ve domatesle pitaya sarılır."
-    de: "Gewürzter Schweinenacken, im Ofen als Turm gebraten, knusprig heruntergeschnitten und mit Tzatziki eingerollt."
+    de: "Gewürzter Schweinenacken, im Ofen als Turm gebraten, dünn geschnitten, kross übergrillt und mit Tzatziki eingerollt."
   aliases: { en: ["gyro", "gyros pita", "Greek kebab wrap"], tr: ["giros", "domuz döner"], de: ["Gyros", "Gyros mit Tzatziki", "Ofengyros"] }
   cuisine: gr
   kinds: [main_dish, sandwich]
@@ -358,7 +358,7 @@
   title: { en: "Tacos al Pastor", tr: "Tacos al Pastor", de: "Tacos al Pastor" }
   description:
     en: "Thin pork steaks, red with guajillo and achiote, grilled beside pineapple and slivered into corn tortillas."
-    tr: "Guajillo biberi ve achiote ile kızaran ince domuz dilimleri, ızgara ananasla birlikte mısır tortillasına doldurulur."
+    tr: "Guajillo biberi ve achiote ile marine edilen ince domuz dilimleri, ızgara ananasla birlikte mısır tortillasına doldurulur."
     de: "Schweineschulter in roter Chili-Achiote-Marinade, mit Ananas gegrillt und fein geschnitten in Maistortillas serviert."
   aliases: { en: ["pork and pineapple tacos", "pastor tacos"], tr: ["ananaslı domuz taco"], de: ["Tacos mit Schweinefleisch und Ananas"] }
   cuisine: mx
@@ -484,7 +484,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 13 }
       en: "Move to the cool side, fat facing the fire, and cook for about 14 min, until the fat is golden and the center a red-pink 54 °C."
       tr: "Yağı ateşe bakacak şekilde kömürsüz tarafa alın; yağ kızarıp ortası koyu pembe ve 54 °C olana kadar yaklaşık 14 dakika pişirin."
-      de: "Mit dem Fett zur Glut auf der kühleren Seite etwa 14 Minuten garen, bis es golden ist und der Kern dunkelrosa 54 °C hat."
+      de: "Mit dem Fett zur Glut auf der kühleren Seite etwa 14 Minuten garen, bis das Fett golden und der Kern dunkelrosa ist (54 °C)."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 5 }
@@ -612,14 +612,14 @@
     - id: 2
       ingredientIds: [palm_sugar, salt, water]
       timing: { handsOnMinutes: 14, unattendedMinutes: 10 }
-      en: "Blend with the sugar, salt and water. Return to the pan and stir for 10 min, until thick, with red oil at the rim."
-      tr: "Şeker, tuz ve suyla blenderdan geçirin. Tavaya geri alın; koyulaşıp kenarında kırmızı yağ belirene kadar 10 dakika karıştırın."
-      de: "Mit Zucker, Salz und Wasser mixen. In der Pfanne 10 Minuten rühren, bis die Sauce dick ist und am Rand rotes Öl austritt."
+      en: "Blend with the sugar, salt and water. Return to the pan and stir over medium-low heat for 10 min, until thick, with red oil at the rim."
+      tr: "Şeker, tuz ve suyla blenderdan geçirin. Tavaya geri alın; orta-kısık ateşte koyulaşıp kenarında kırmızı yağ belirene kadar 10 dakika karıştırın."
+      de: "Mit Zucker, Salz und Wasser mixen. In der Pfanne bei mäßiger Hitze 10 Minuten rühren, bis die Sauce dick ist und am Rand rotes Öl austritt."
     - id: 3
       ingredientIds: [boneless_chicken_thigh, sweet_soy_sauce.chicken, ground_coriander]
       timing: { handsOnMinutes: 10, unattendedMinutes: 30, isExtensible: true }
       en: "Cut the chicken into 1.5 cm dice. Mix with the kecap manis, coriander and a small ladle of cooled peanut sauce and chill for 30 min."
-      tr: "Tavuğu 1,5 cm'lik doğrayın. Tatlı soya sosu, kişniş ve küçük bir kepçe soğumuş fıstık sosuyla karıştırıp buzdolabında 30 dakika bekletin."
+      tr: "Tavuğu 1,5 cm'lik doğrayın. Tatlı soya sosu, toz kişniş ve küçük bir kepçe soğumuş yer fıstığı sosuyla karıştırıp buzdolabında 30 dakika bekletin."
       de: "Das Fleisch 1,5 cm klein würfeln. Mit Ketjap Manis, Koriander und einer kleinen Kelle abgekühlter Erdnusssauce mischen, 30 Minuten kühlen."
     - id: 6
       ingredientIds: []
@@ -637,7 +637,7 @@
       ingredientIds: [sweet_soy_sauce.to_serve, shallot, lime]
       timing: { handsOnMinutes: 4 }
       en: "Pour the peanut sauce over the satay, zigzag with kecap manis and add the raw shallots and lime."
-      tr: "Fıstık sosunu şişlerin üstüne dökün, tatlı soya sosu gezdirin; çiğ şalot ve misket limonuyla sunun."
+      tr: "Yer fıstığı sosunu şişlerin üstüne dökün, tatlı soya sosu gezdirin; çiğ şalot ve misket limonuyla sunun."
       de: "Die Erdnusssauce über die Spieße gießen, mit Ketjap Manis beträufeln und rohe Schalotten und Limette dazugeben."
 
 - id: yakitori
@@ -763,9 +763,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 16 }
-      en: "Spread small batches on a scorching griddle, skillet or fine grill mesh and cook for 3 min each, turning once, until the sugar catches at the edges."
-      tr: "Kızgın döküm plakaya, tavaya ya da sık gözlü tele azar azar yayın; bir kez çevirerek, kenarları karamelleşene kadar 3 dakika pişirin."
-      de: "In kleinen Portionen auf einer glühend heißen Platte, Pfanne oder einem feinen Gitter je 3 Minuten grillen, einmal wenden, bis die Ränder karamellisieren."
+      en: "Spread small batches on a scorching griddle, iron skillet or fine grill mesh and cook for 3 min each, turning once, until the sugar catches at the edges."
+      tr: "Kızgın döküm plakaya, demir tavaya ya da sık gözlü tele azar azar yayın; bir kez çevirerek, kenarları karamelleşene kadar 3 dakika pişirin."
+      de: "In kleinen Portionen in einer sehr heißen Eisenpfanne, auf der Grillplatte oder einem feinen Gitter je 3 Minuten grillen, einmal wenden, bis die Ränder karamellisieren."
     - id: 5
       ingredientIds: [doenjang, gochujang, sesame_seed, butter_lettuce]
       timing: { handsOnMinutes: 5 }
@@ -827,7 +827,7 @@
       ingredientIds: [sirloin_steak, wooden_skewer]
       timing: { handsOnMinutes: 18, unattendedMinutes: 60, isExtensible: true }
       en: "Cut the beef into wide 3 mm sheets and weave them flat onto the skewers. Press into the yaji until crusted and chill for 1 hour."
-      tr: "Eti 3 mm'lik geniş yapraklar hâlinde kesip şişlere yassı olarak geçirin. Her yanı kaplanana kadar yajiye bastırın, 1 saat soğutun."
+      tr: "Eti 3 mm'lik geniş yapraklar hâlinde kesip şişlere yassı olarak geçirin. Her yanı kaplanana kadar yajiye bastırın, buzdolabında 1 saat bekletin."
       de: "Das Fleisch in breite, 3 mm dünne Scheiben schneiden und flach auf die Spieße fädeln. Ins Yaji drücken, bis es bedeckt ist, und 1 Stunde kühlen."
     - id: 6
       ingredientIds: []
@@ -981,7 +981,7 @@
       ingredientIds: [lemongrass, cilantro, garlic_clove, white_pepper, fish_sauce.marinade, dark_soy_sauce]
       timing: { handsOnMinutes: 14 }
       en: "Pick and save the cilantro leaves. Pound the stems with the lemongrass, garlic and pepper, and wet the paste with the fish sauce and soy sauce."
-      tr: "Kişniş yapraklarını ayırıp saklayın. Saplarını limon otu, sarımsak ve biberle dövün; balık sosu ve soya sosuyla açın."
+      tr: "Kişniş yapraklarını ayırıp saklayın. Saplarını limon otu, sarımsak ve beyaz biberle dövün; balık sosu ve soya sosuyla açın."
       de: "Die Korianderblätter abzupfen und aufheben. Die Stiele mit Zitronengras, Knoblauch und Pfeffer mörsern, Fisch- und Sojasauce einrühren."
     - id: 2
       ingredientIds: [whole_chicken]
@@ -1210,7 +1210,7 @@
       timing: { handsOnMinutes: 10, unattendedMinutes: 1440, isExtensible: true }
       en: "Immerse the lamb and apricots and refrigerate for 24 hours, stirring once, until the meat is yellow and the fruit plump."
       tr: "Eti ve kayısıları sosa gömün. Bir kez karıştırarak, et sararıp kayısılar şişene kadar buzdolabında 24 saat bekletin."
-      de: "Lamm und Aprikosen einlegen und 24 Stunden kühlen, einmal umrühren, bis das Fleisch gelb und die Früchte prall sind."
+      de: "Lamm und Aprikosen einlegen und 24 Stunden kühlen, einmal umrühren, bis das Fleisch gelb ist und die Früchte prall sind."
     - id: 6
       ingredientIds: [wooden_skewer]
       timing: { handsOnMinutes: 16, unattendedMinutes: 10 }
