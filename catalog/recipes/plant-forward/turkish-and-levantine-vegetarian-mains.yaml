@@ -416,9 +416,9 @@
     - id: 3
       ingredientIds: [carrot, frozen_pea, frozen_corn, mayonnaise]
       timing: { handsOnMinutes: 6, unattendedMinutes: 9, isConcurrent: true }
-      en: "Boil the carrot, peas and corn together for 5 min, until tender. Rinse cold, shake dry and bind with the mayonnaise."
-      tr: "Havucu, bezelyeyi ve mısırı yumuşayana kadar 5 dakika haşlayın. Soğuk sudan geçirip süzün, mayonezle karıştırın."
-      de: "Karotte, Erbsen und Mais 5 Minuten weich kochen. Abschrecken, gut abtropfen lassen und mit der Mayonnaise mischen."
+      en: "Boil the carrot, peas and corn in salted water for 5 min, until tender. Rinse cold, shake dry and bind with the mayonnaise."
+      tr: "Havucu, bezelyeyi ve mısırı tuzlu suda yumuşayana kadar 5 dakika haşlayın. Soğuk sudan geçirip süzün, mayonezle karıştırın."
+      de: "Karotte, Erbsen und Mais in Salzwasser 5 Minuten weich kochen. Abschrecken, gut abtropfen lassen und mit der Mayonnaise mischen."
     - id: 4
       ingredientIds: [butter, kasar, salt.potatoes]
       timing: { handsOnMinutes: 8 }
@@ -430,7 +430,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Load each with separate mounds of vegetable salad, cabbage, pickles and olives, and zigzag the ketchup across."
       tr: "Üzerlerine mayonezli salatayı, lahanayı, turşuyu ve zeytini öbek öbek koyun, ketçap gezdirin."
-      de: "Gemüsesalat, Rotkohl, Gurken und Oliven in Häufchen daraufsetzen und Ketchup im Zickzack darübergeben."
+      de: "Gemüsesalat, Rotkohl, Gewürzgurken und Oliven in Häufchen daraufsetzen und Ketchup im Zickzack darübergeben."
 
 - id: karalahana-diblesi
   title: { en: "Black Sea Collards with Rice", tr: "Karalahana Diblesi", de: "Schwarzmeer-Blattkohl mit Reis" }
@@ -1117,7 +1117,7 @@
   title: { en: "Chickpea Fatteh", tr: "Nohutlu Fette", de: "Kichererbsen-Fatteh" }
   description:
     en: "Crisp pita, warm cumin chickpeas and garlicky tahini yogurt in layers, with pine nuts poured over in hot ghee."
-    tr: "Lübnan usulü kat kat: çıtır pita, kimyonlu sıcak nohut ve tahinli yoğurt; en üste sadeyağda kavrulmuş fıstık dökülür."
+    tr: "Lübnan usulü kat kat: çıtır pita, kimyonlu sıcak nohut ve tahinli yoğurt; en üste sadeyağda kavrulmuş dolmalık fıstık dökülür."
     de: "Libanesisch geschichtet: krosses Pitabrot, warme Kichererbsen und Tahinjoghurt, darüber Pinienkerne in heißem Butterschmalz."
   aliases: { en: ["fattet hummus", "fatteh", "fetteh", "tiss'iye"], tr: ["fatteh", "yoğurtlu nohut", "fettet humus"], de: ["Fattet Hummus", "Fatteh", "Kichererbsen mit Joghurt"] }
   cuisine: lb
@@ -1185,7 +1185,7 @@
       ingredientIds: [sweet_paprika]
       timing: { handsOnMinutes: 3 }
       en: "Layer the bread, the chickpeas with a small ladle of broth, and the yogurt. Top with paprika, nuts and hot ghee and eat before the crunch goes."
-      tr: "Tabağa sırayla ekmeği, küçük bir kepçe suyuyla nohudu ve yoğurdu koyun. Toz biberi, fıstığı ve kızgın yağı ekleyip ekmek yumuşamadan yiyin."
+      tr: "Tabağa sırayla ekmeği, küçük bir kepçe suyuyla nohudu ve yoğurdu koyun. Toz biberi, dolmalık fıstığı ve kızgın yağı ekleyip ekmek yumuşamadan yiyin."
       de: "Brot, Kichererbsen mit einer kleinen Kelle Sud und Joghurt schichten. Paprikapulver, Kerne und heißes Butterschmalz darübergeben und sofort essen."
 
 - id: ful-medames

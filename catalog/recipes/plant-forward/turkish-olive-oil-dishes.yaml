@@ -359,7 +359,7 @@
   title: { en: "Stuffed Grape Leaves in Olive Oil", tr: "Zeytinyağlı Yaprak Sarma", de: "Gefüllte Weinblätter in Olivenöl" }
   description:
     en: "Finger-thin rolls of rice, sweet onions, pine nuts and currants, scented with allspice and simmered with lemon."
-    tr: "Fıstıklı, kuş üzümlü, yenibaharlı pirinç asma yaprağına incecik sarılır; limon dilimleriyle pişer, soğuk yenir."
+    tr: "Dolmalık fıstıklı, kuş üzümlü, yenibaharlı pirinç asma yaprağına incecik sarılır; limon dilimleriyle pişer, soğuk yenir."
     de: "Fingerdünne Röllchen mit Reis, Pinienkernen, Korinthen und Zimt, unter Zitronenscheiben gegart und kalt gegessen."
   aliases: { en: ["dolma", "dolmades", "stuffed vine leaves", "yaprak sarma"], tr: ["yaprak sarması", "yalancı dolma", "yaprak dolması", "zeytinyağlı sarma"], de: ["Dolma", "Dolmades", "Yaprak Sarma", "Weinblätter mit Reis"] }
   cuisine: tr
@@ -658,7 +658,7 @@
   description:
     en: "Tiny whole pods cook undisturbed in a lemony tomato sauce, so they turn tender without becoming slimy."
     tr: "Başları külah gibi soyulan minik bamyalar, domatesli ve bol limonlu sosta kaşık değmeden, salyalanmadan pişer."
-    de: "Kleine ganze Schoten garen ungerührt in zitroniger Tomatensauce und werden so zart, ohne zu schleimen."
+    de: "Kleine ganze Schoten garen ohne Umrühren in zitroniger Tomatensauce und werden so zart, aber nicht schleimig."
   aliases: { en: ["Turkish okra", "bamya", "stewed okra", "bamies"], tr: ["bamya yemeği", "etsiz bamya", "domatesli bamya"], de: ["Bamya", "Okraschoten in Tomatensoße", "türkische Okra"] }
   cuisine: tr
   kinds: [side_dish, main_dish, meze]

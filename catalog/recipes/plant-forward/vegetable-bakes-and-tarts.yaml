@@ -48,9 +48,9 @@
     - id: 2
       ingredientIds: [olive_oil, garlic_clove, tomato_passata, salt.tomato_sauce]
       timing: { handsOnMinutes: 5, unattendedMinutes: 33, isConcurrent: true }
-      en: "Meanwhile, fry the garlic in the olive oil until golden. Add the passata and salt, bring to a boil and simmer on low for 30 min, until thick. Discard the garlic."
-      tr: "Bu arada sarımsağı zeytinyağında sarartın; domates püresini ve tuzu ekleyip kaynatın. Kısık ateşte koyulaşana kadar 30 dakika pişirin. Sarımsağı çıkarın."
-      de: "Inzwischen Knoblauch im Olivenöl anbraten, Tomaten und Salz zugeben, aufkochen und bei schwacher Hitze 30 Minuten dick einkochen. Knoblauch entfernen."
+      en: "Meanwhile, fry the garlic golden in the olive oil on medium. Add the passata and salt, bring to a boil and simmer on low for 30 min, until thick. Discard the garlic."
+      tr: "Bu arada sarımsağı zeytinyağında orta ateşte sarartın; domates püresini ve tuzu ekleyip kaynatın. Kısık ateşte koyulaşana kadar 30 dakika pişirin. Sarımsağı çıkarın."
+      de: "Inzwischen Knoblauch im Olivenöl bei mittlerer Hitze goldgelb braten, Tomaten und Salz zugeben, aufkochen und bei schwacher Hitze 30 Minuten dick einkochen. Knoblauch entfernen."
     - id: 3
       ingredientIds: [flour, neutral_oil]
       timing: { handsOnMinutes: 45 }
@@ -376,9 +376,9 @@
     - id: 6
       ingredientIds: [greek_yogurt, garlic_clove, lemon_juice, chives]
       timing: { handsOnMinutes: 4, isConcurrent: true }
-      en: "While they finish, stir the garlic, lemon juice and chives into the yogurt. Serve it cold beside the hot vegetables."
-      tr: "Sebzeler pişerken yoğurdu sarımsak, limon suyu ve Frenk soğanıyla karıştırın. Sıcak sebzelerin yanında soğuk sunun."
-      de: "Währenddessen den Joghurt mit Knoblauch, Zitronensaft und Schnittlauch verrühren. Kalt zum heißen Gemüse reichen."
+      en: "While they finish, stir the garlic, lemon juice, chives and a pinch of salt into the yogurt. Serve it cold beside the hot vegetables."
+      tr: "Sebzeler pişerken yoğurdu sarımsak, limon suyu, Frenk soğanı ve bir tutam tuzla karıştırın. Sıcak sebzelerin yanında soğuk sunun."
+      de: "Währenddessen den Joghurt mit Knoblauch, Zitronensaft, Schnittlauch und einer Prise Salz verrühren. Kalt zum heißen Gemüse reichen."
 
 - id: ratatouille
   title: { en: "Ratatouille", tr: "Ratatuy", de: "Ratatouille" }
@@ -440,9 +440,9 @@
     - id: 4
       ingredientIds: [olive_oil.frying]
       timing: { handsOnMinutes: 6 }
-      en: "Tip it into the pot and brown the zucchini in the frying oil for 5 min. Fried apart, each vegetable keeps its own taste."
-      tr: "Patlıcanı tencereye alın, kabağı kızartma yağında 5 dakika kızartın. Ayrı ayrı kızaran sebzeler kendi tadını korur."
-      de: "In den Topf geben und die Zucchini im Bratöl 5 Minuten bräunen. Getrennt gebraten behält jedes Gemüse seinen Geschmack."
+      en: "Tip it into the pot and brown the zucchini in the skillet with the remaining oil for 5 min. Fried apart, each vegetable keeps its own taste."
+      tr: "Patlıcanı tencereye alın, kabağı aynı tavada kalan zeytinyağıyla 5 dakika kızartın. Ayrı ayrı kızaran sebzeler kendi tadını korur."
+      de: "In den Topf geben und die Zucchini in der Pfanne im übrigen Öl 5 Minuten bräunen. Getrennt gebraten behält jedes Gemüse seinen Geschmack."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 24 }
@@ -603,8 +603,8 @@
   title: { en: "Flamiche (Picardy Leek Pie)", tr: "Flamiche (Pırasalı Fransız Turtası)", de: "Flamiche (Lauchkuchen aus der Picardie)" }
   description:
     en: "Leeks melted slowly in butter and crème fraîche, sealed between two crisp, golden rounds of puff pastry."
-    tr: "Tereyağında ağır ağır eriyen pırasa, krem freşle birlikte iki kat milföyün arasında nar gibi kızarır."
-    de: "Langsam in Butter geschmolzener Lauch mit Crème fraîche und Muskat, gebacken zwischen zwei Lagen Blätterteig."
+    tr: "Tereyağında ağır ağır yumuşayan pırasa ve krem freş, nar gibi kızaran iki kat milföyün arasında pişer."
+    de: "Langsam in Butter weich gedünsteter Lauch mit Crème fraîche und Muskat, gebacken zwischen zwei Lagen Blätterteig."
   aliases: { en: ["flamiche aux poireaux", "French leek tart", "leek pie"], tr: ["pırasalı turta", "pırasalı milföy"], de: ["Lauchkuchen", "Porreetorte", "Lauchtarte"] }
   cuisine: fr
   kinds: [main_dish, pie, starter, pastry]
@@ -1003,9 +1003,9 @@
     - id: 3
       ingredientIds: [butter, mushroom, shallot, thyme_sprig]
       timing: { handsOnMinutes: 26 }
-      en: "Cook the minced mushrooms, shallots and thyme in the butter for 15 min, until dark and so dry that they start to stick."
-      tr: "Kıyılmış mantarı, şalotu ve kekiği tereyağında, rengi koyulaşıp tavaya yapışacak kadar kuruyana dek 15 dakika kavurun."
-      de: "Gehackte Pilze, Schalotten und Thymian in der Butter 15 Minuten braten, bis sie dunkel und so trocken sind, dass sie ansetzen."
+      en: "Cook the minced mushrooms, shallots and thyme in the butter over medium-high heat for 15 min, until dark and so dry that they start to stick."
+      tr: "Kıyılmış mantarı, şalotu ve kekiği tereyağında orta-yüksek ateşte, rengi koyulaşıp tavaya yapışacak kadar kuruyana dek 15 dakika kavurun."
+      de: "Gehackte Pilze, Schalotten und Thymian in der Butter bei mittlerer bis starker Hitze 15 Minuten braten, bis sie dunkel und so trocken sind, dass sie ansetzen."
     - id: 4
       ingredientIds: [cooked_chestnut, breadcrumb, soy_sauce, salt]
       timing: { handsOnMinutes: 5, unattendedMinutes: 40 }
@@ -1038,7 +1038,7 @@
       de: "Auf einem Brett 10 Minuten ruhen lassen und mit dem Brotmesser dick aufschneiden."
 
 - id: nut-roast
-  title: { en: "Nut Roast", tr: "Fırında Kuruyemişli Rulo", de: "Nussbraten" }
+  title: { en: "Nut Roast", tr: "Fırında Kuruyemişli Rosto", de: "Nussbraten" }
   description:
     en: "Three kinds of toasted nuts, lentils, parsnip and cheddar bake into a moist, sliceable loaf for a meatless Sunday dinner."
     tr: "İngilizlerin etsiz rostosu: kavrulmuş fındık, ceviz ve kaju; mercimek, adaçayı ve çedarla kalıpta pişip dilimlenir."
@@ -1101,7 +1101,7 @@
       ingredientIds: [red_lentil, vegetable_stock]
       timing: { handsOnMinutes: 2, unattendedMinutes: 17 }
       en: "Add the lentils and stock, bring to a boil and simmer covered on low for 15 min, to a stiff puree. This is what keeps the loaf moist."
-      tr: "Mercimeği ve sebze suyunu ekleyip kaynatın; kapağı kapalı, kısık ateşte koyu bir püre olana kadar 15 dakika pişirin. Ruloyu nemli tutan budur."
+      tr: "Mercimeği ve sebze suyunu ekleyip kaynatın; kapağı kapalı, kısık ateşte koyu bir püre olana kadar 15 dakika pişirin. Rostonun kurumasını bu püre önler."
       de: "Linsen und Brühe zugeben, aufkochen und zugedeckt bei schwacher Hitze 15 Minuten zu festem Püree kochen. Es hält den Braten saftig."
     - id: 4
       ingredientIds: [stale_bread, cheddar, dried_cranberry, egg, salt]
@@ -1331,9 +1331,9 @@
     - id: 5
       ingredientIds: [tahini, parsley, garlic_clove, lemon_juice, water]
       timing: { handsOnMinutes: 6, isConcurrent: true }
-      en: "Meanwhile, blend the tahini, parsley, garlic, lemon juice and water into a bright green sauce."
-      tr: "Bu arada tahini, maydanozu, sarımsağı, limon suyunu ve suyu yemyeşil bir sos olana kadar blenderde çekin."
-      de: "Inzwischen Tahin, Petersilie, Knoblauch, Zitronensaft und Wasser zu einer leuchtend grünen Sauce mixen."
+      en: "Meanwhile, blend the tahini, parsley, garlic, lemon juice, water and a pinch of salt into a bright green sauce."
+      tr: "Bu arada tahini, maydanozu, sarımsağı, limon suyunu, suyu ve bir tutam tuzu yemyeşil bir sos olana kadar blenderde çekin."
+      de: "Inzwischen Tahin, Petersilie, Knoblauch, Zitronensaft, Wasser und eine Prise Salz zu einer leuchtend grünen Sauce mixen."
     - id: 6
       ingredientIds: [pomegranate_seed, pistachio]
       timing: { handsOnMinutes: 4 }
@@ -1408,7 +1408,7 @@
       timing: { handsOnMinutes: 8 }
       en: "Scoop a channel along each neck, leaving a 1.5 cm wall. Mix that flesh with the barley, kale, cranberries and vinegar and mound it back in."
       tr: "Boyun kısımlarını 1,5 cm kenar bırakarak oyun. Çıkan içi arpa, lahana, turna yemişi ve sirkeyle karıştırıp kabaklara tepeleme doldurun."
-      de: "Die Hälse bis auf 1,5 cm Rand aushöhlen. Das Fleisch mit Graupen, Kohl, Cranberrys und Essig mischen und wieder hineinhäufen."
+      de: "Die Hälse bis auf 1,5 cm Rand aushöhlen. Das Fruchtfleisch mit Graupen, Kohl, Cranberrys und Essig mischen und wieder hineinhäufen."
     - id: 6
       ingredientIds: [feta, pecan]
       timing: { handsOnMinutes: 2, unattendedMinutes: 12, ovenCelsius: 200 }

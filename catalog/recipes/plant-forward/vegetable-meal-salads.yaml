@@ -101,7 +101,7 @@
       ingredientIds: [tomato, salt]
       timing: { handsOnMinutes: 6 }
       en: "Halve the tomatoes and grate them down to the skin into a sieve set over a bowl. Salt the pulp."
-      tr: "Domatesleri ikiye bölün, kâseye oturttuğunuz süzgece kabukları kalana kadar rendeleyin. Posasını tuzlayın."
+      tr: "Domatesleri ikiye bölün, kâseye oturttuğunuz süzgece kabukları kalana kadar rendeleyin. Süzgeçte kalan domates rendesini tuzlayın."
       de: "Tomaten halbieren und bis auf die Haut in ein Sieb über einer Schüssel reiben. Das Fruchtfleisch salzen."
     - id: 2
       ingredientIds: [barley_rusk, olive_oil.bread]
@@ -360,9 +360,9 @@
     - id: 1
       ingredientIds: [waxy_potato, green_bean]
       timing: { handsOnMinutes: 12, unattendedMinutes: 21 }
-      en: "Boil the potatoes for 15 min, adding the beans after the first third, until both are tender. Scoop them out and keep the water boiling."
-      tr: "Patatesi 15 dakika haşlayın; sürenin üçte biri geçince fasulyeyi ekleyin. İkisi de yumuşayınca kevgirle alın, suyu kaynar bırakın."
-      de: "Kartoffeln 15 Minuten kochen, nach einem Drittel der Zeit die Bohnen zugeben. Beides gar herausschöpfen, das Wasser weiterkochen lassen."
+      en: "Boil the potatoes in salted water for 15 min, adding the beans after the first third, until both are tender. Scoop them out and keep the water boiling."
+      tr: "Patatesi tuzlu suda 15 dakika haşlayın; sürenin üçte biri geçince fasulyeyi ekleyin. İkisi de yumuşayınca kevgirle alın, suyu kaynar bırakın."
+      de: "Kartoffeln in Salzwasser 15 Minuten kochen, nach einem Drittel der Zeit die Bohnen zugeben. Beides gar herausschöpfen, das Wasser weiterkochen lassen."
     - id: 2
       ingredientIds: [white_cabbage, bean_sprout]
       timing: { handsOnMinutes: 5 }
@@ -446,13 +446,13 @@
       timing: { handsOnMinutes: 4, unattendedMinutes: 18 }
       en: "Rub the paste through the coconut until it is evenly orange. Steam in a bowl over medium heat for 15 min, until the garlic no longer smells raw."
       tr: "Ezmeyi, rengi eşitlenene kadar Hindistan cevizine yedirin. Bir kâsede, orta ateşte sarımsağın çiğ kokusu gidene dek 15 dakika buharda pişirin."
-      de: "Paste ins Kokosfleisch reiben, bis es gleichmäßig korallenrot ist. In einer Schale bei mittlerer Hitze 15 Minuten dämpfen, bis der Knoblauch mild riecht."
+      de: "Paste mit der geraspelten Kokosnuss verkneten, bis diese gleichmäßig korallenrot ist. In einer Schale bei mittlerer Hitze 15 Minuten dämpfen, bis der Knoblauch mild riecht."
     - id: 3
       ingredientIds: [green_bean]
       timing: { handsOnMinutes: 4, unattendedMinutes: 14, isConcurrent: true }
-      en: "Meanwhile, boil the beans in a large pot for 8 min, until tender."
-      tr: "Bu arada fasulyeyi büyük bir tencerede, diriliği gidene kadar 8 dakika haşlayın."
-      de: "Inzwischen die Bohnen in einem großen Topf 8 Minuten kochen, bis sie gar sind."
+      en: "Meanwhile, boil the beans in a large pot of salted water for 8 min, until tender."
+      tr: "Bu arada fasulyeyi büyük bir tencerede, tuzlu suda diriliği gidene kadar 8 dakika haşlayın."
+      de: "Inzwischen die Bohnen in einem großen Topf mit Salzwasser 8 Minuten kochen, bis sie gar sind."
     - id: 4
       ingredientIds: [carrot, spinach, bean_sprout]
       timing: { handsOnMinutes: 9 }
@@ -767,9 +767,9 @@
     - id: 1
       ingredientIds: [hokkaido_squash, red_onion, olive_oil, chili_flake, salt]
       timing: { handsOnMinutes: 12 }
-      en: "Heat the oven to 220 °C. Cut the squash, skin and all, into 2 cm crescents. Lay flat on a sheet with the onions, oil, chili and salt."
-      tr: "Fırını 220 °C'ye ısıtın. Kabağı kabuğuyla 2 cm'lik hilaller hâlinde kesin. Soğan, zeytinyağı, pul biber ve tuzla tepsiye yatırın."
-      de: "Backofen auf 220 °C vorheizen. Kürbis samt Schale in 2 cm dicke Spalten schneiden und mit Zwiebeln, Öl, Chili und Salz flach aufs Blech legen."
+      en: "Heat the oven to 220 °C. Cut the squash, skin and all, into 2 cm crescents. Toss with the onions, oil, chili and salt and lay flat on a sheet."
+      tr: "Fırını 220 °C'ye ısıtın. Kabağı kabuğuyla 2 cm'lik hilaller hâlinde kesin. Soğan, zeytinyağı, pul biber ve tuzla harmanlayıp tepsiye tek kat dizin."
+      de: "Backofen auf 220 °C vorheizen. Kürbis samt Schale in 2 cm dicke Spalten schneiden, mit Zwiebeln, Öl, Chili und Salz mischen und flach aufs Blech legen."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 0, unattendedMinutes: 28, ovenCelsius: 220 }

@@ -48,9 +48,9 @@
     - id: 2
       ingredientIds: [burger_bun, butter]
       timing: { handsOnMinutes: 4 }
-      en: "Toast the cut faces of the buns in the butter in a cast-iron pan over medium heat for 2 min. Wipe the pan and heat it until it smokes."
-      tr: "Ekmeklerin iç yüzünü döküm tavada tereyağıyla, orta ateşte 2 dakika kızartın. Tavayı silip dumanı çıkana kadar ısıtın."
-      de: "Die Schnittflächen der Brötchen in einer Gusspfanne in der Butter bei mittlerer Hitze 2 Minuten rösten. Die Pfanne auswischen und rauchend heiß werden lassen."
+      en: "Toast the cut faces of the buns in the butter in a cast-iron pan over medium heat for 2 min. Wipe the pan and heat it on high until it smokes."
+      tr: "Ekmeklerin iç yüzünü döküm tavada tereyağıyla, orta ateşte 2 dakika kızartın. Tavayı silip yüksek ateşte dumanı çıkana kadar ısıtın."
+      de: "Die Schnittflächen der Brötchen in einer Gusspfanne in der Butter bei mittlerer Hitze 2 Minuten rösten. Die Pfanne auswischen und bei starker Hitze rauchend heiß werden lassen."
     - id: 3
       ingredientIds: [salt]
       timing: { handsOnMinutes: 4 }
@@ -68,7 +68,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Sauce both halves of each bun and build with lettuce, the patty stack, pickles and onion."
       tr: "Ekmeklerin iki yarısına da sos sürün; sırayla marulu, köfteleri, turşuyu ve soğanı yerleştirin."
-      de: "Beide Brötchenhälften mit Sauce bestreichen und mit Salat, Pattys, Gurken und Zwiebel belegen."
+      de: "Beide Brötchenhälften mit Sauce bestreichen und mit Salat, Pattys, Gewürzgurken und Zwiebel belegen."
 
 - id: philly-cheesesteak
   title: { en: "Philly Cheesesteak", tr: "Philly Cheesesteak", de: "Philly Cheesesteak" }
@@ -193,9 +193,9 @@
     - id: 4
       ingredientIds: [burger_bun, butter]
       timing: { handsOnMinutes: 5, isConcurrent: true }
-      en: "Meanwhile, butter the buns and brown them well in another pan so they resist the sauce. Overfill them with the meat."
-      tr: "Bu sırada ekmekleri yağlayın, sosla dağılmamaları için ayrı bir tavada iyice kızartın. Kıymayla taşacak kadar doldurun."
-      de: "Inzwischen die Brötchen buttern und in einer zweiten Pfanne kräftig rösten, damit sie der Sauce standhalten. Üppig mit dem Hack füllen."
+      en: "Meanwhile, butter the buns and brown them well in another pan over medium heat so they resist the sauce. Overfill them with the meat."
+      tr: "Bu sırada ekmeklere tereyağı sürün, sosla dağılmamaları için ayrı bir tavada orta ateşte iyice kızartın. Kıymayla taşacak kadar doldurun."
+      de: "Inzwischen die Brötchen buttern und in einer zweiten Pfanne bei mittlerer Hitze kräftig rösten, damit sie der Sauce standhalten. Üppig mit dem Hack füllen."
 
 - id: reuben-sandwich
   title: { en: "Reuben Sandwich", tr: "Reuben Sandviç", de: "Reuben-Sandwich" }
@@ -375,8 +375,8 @@
       ingredientIds: [mayonnaise, celery_stalk, pickle, scallion, lemon_juice]
       timing: { handsOnMinutes: 5 }
       en: "Bind it with the mayonnaise and mix in the celery, pickle, scallion and lemon juice."
-      tr: "Mayonezle bağlayın; kereviz sapını, turşuyu, taze soğanı ve limon suyunu ekleyip karıştırın."
-      de: "Mit der Mayonnaise binden und Sellerie, Gurke, Frühlingszwiebel und Zitronensaft untermischen."
+      tr: "Mayonezi, kereviz sapını, turşuyu, taze soğanı ve limon suyunu ekleyip karıştırın."
+      de: "Mit der Mayonnaise binden und Sellerie, Gewürzgurke, Frühlingszwiebel und Zitronensaft untermischen."
     - id: 3
       ingredientIds: [english_muffin]
       timing: { handsOnMinutes: 2, unattendedMinutes: 2, ovenCelsius: 250 }
@@ -564,9 +564,9 @@
     - id: 4
       ingredientIds: [avocado, lime_juice, burger_bun]
       timing: { handsOnMinutes: 4, isConcurrent: true }
-      en: "Meanwhile, crush the avocado with the lime juice and toast the buns."
-      tr: "Bu sırada avokadoyu misket limonu suyuyla ezin, ekmekleri kızartın."
-      de: "Inzwischen die Avocado mit dem Limettensaft zerdrücken und die Brötchen toasten."
+      en: "Meanwhile, crush the avocado with the lime juice and a pinch of salt, and toast the buns."
+      tr: "Bu sırada avokadoyu misket limonu suyu ve bir tutam tuzla ezin, ekmekleri kızartın."
+      de: "Inzwischen die Avocado mit dem Limettensaft und einer Prise Salz zerdrücken und die Brötchen toasten."
     - id: 5
       ingredientIds: [tomato, arugula]
       timing: { handsOnMinutes: 3 }
@@ -624,7 +624,7 @@
       timing: { handsOnMinutes: 3, isConcurrent: true }
       en: "Make a quick Louisiana rémoulade from the mayonnaise, mustard, hot sauce and pickle."
       tr: "Mayonez, hardal, acı sos ve turşuyla Louisiana usulü pratik bir sos hazırlayın."
-      de: "Aus Mayonnaise, Senf, Chilisauce und Gurke eine schnelle Louisiana-Remoulade rühren."
+      de: "Aus Mayonnaise, Senf, Chilisauce und Gewürzgurke eine schnelle Louisiana-Remoulade rühren."
     - id: 3
       ingredientIds: [cornmeal, flour, cajun_seasoning]
       timing: { handsOnMinutes: 3, isConcurrent: true }
@@ -686,16 +686,16 @@
       de: "Den Ofen auf 230 °C vorheizen. Butter und Mehl in einem Töpfchen bei mittlerer Hitze 1 Minute farblos aufschäumen lassen."
     - id: 2
       ingredientIds: [milk, dijon_mustard, nutmeg]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 3 }
+      timing: { handsOnMinutes: 6 }
       en: "Add the milk in splashes and cook for 4 min, whisking often, until the béchamel is thick enough to spread. Flavor with the mustard and nutmeg."
       tr: "Sütü azar azar ekleyin, beşamel sürülecek kıvama gelene kadar sık sık çırparak 4 dakika pişirin. Hardal ve muskatla tatlandırın."
       de: "Die Milch schluckweise zugießen und unter häufigem Rühren 4 Minuten kochen, bis die Béchamel streichfähig ist. Mit Senf und Muskat würzen."
     - id: 3
       ingredientIds: [sandwich_bread]
-      timing: { handsOnMinutes: 3, isConcurrent: true }
-      en: "Meanwhile, toast the bread lightly and lay half the slices on a lined baking sheet."
-      tr: "Bu sırada ekmekleri hafifçe kızartın, yarısını kâğıt serili tepsiye dizin."
-      de: "Inzwischen das Brot leicht toasten und die Hälfte der Scheiben auf ein Blech mit Backpapier legen."
+      timing: { handsOnMinutes: 3 }
+      en: "Toast the bread lightly and lay half the slices on a lined baking sheet."
+      tr: "Ekmekleri hafifçe kızartın, yarısını kâğıt serili tepsiye dizin."
+      de: "Das Brot leicht toasten und die Hälfte der Scheiben auf ein Blech mit Backpapier legen."
     - id: 4
       ingredientIds: [ham, gruyere]
       timing: { handsOnMinutes: 4 }
@@ -767,12 +767,12 @@
       timing: { handsOnMinutes: 3 }
       en: "Paint the rolls with the mustard and layer in the ham, pork, cheese and pickles, in that order."
       tr: "Ekmeklere hardal sürün; sırayla domuz jambonunu, eti, peyniri ve turşuyu dizin."
-      de: "Die Brötchen mit Senf bestreichen und der Reihe nach Schinken, Fleisch, Käse und Gurken einschichten."
+      de: "Die Brötchen mit Senf bestreichen und der Reihe nach Schinken, Fleisch, Käse und Gewürzgurken einschichten."
     - id: 4
       ingredientIds: [butter]
       timing: { handsOnMinutes: 10 }
       en: "Butter the crusts. Toast over medium-low heat for 4 min a side, bearing down with a heavy pot, until flat, crackly and melted. Cut on a long diagonal."
-      tr: "Dışlarını yağlayın. Orta-kısık ateşte ağır bir tencereyle bastırarak her yüzünü 4 dakika, yassılaşıp çıtırlaşana kadar kızartın. Verevine kesin."
+      tr: "Dışlarına tereyağı sürün. Orta-kısık ateşte ağır bir tencereyle bastırarak her yüzünü 4 dakika, yassılaşıp çıtırlaşana kadar kızartın. Verevine kesin."
       de: "Außen buttern. Bei mäßiger Hitze je Seite 4 Minuten rösten und mit einem schweren Topf flach pressen, bis die Kruste splittert und der Käse schmilzt. Schräg halbieren."
 
 - id: beans-on-toast
@@ -1110,9 +1110,9 @@
     - id: 2
       ingredientIds: [cheddar, worcestershire_sauce, cayenne_pepper]
       timing: { handsOnMinutes: 5 }
-      en: "On the lowest heat, melt in the cheddar to a smooth paste and season it with the Worcestershire sauce and cayenne."
-      tr: "En kısık ateşte çedarı pürüzsüz bir macun olana kadar eritin. Worcestershire sosu ve kayen biberiyle tatlandırın."
-      de: "Auf kleinster Stufe den Cheddar darin zu einer glatten Masse schmelzen und mit Worcestersauce und Cayennepfeffer würzen."
+      en: "On the lowest heat, stir in the cheddar until it melts to a smooth paste and season it with the Worcestershire sauce and cayenne."
+      tr: "Çedarı ekleyip en kısık ateşte pürüzsüz bir macun olana kadar karıştırarak eritin. Worcestershire sosu ve kayen biberiyle tatlandırın."
+      de: "Auf kleinster Stufe den Cheddar darin unter Rühren zu einer glatten Masse schmelzen und mit Worcestersauce und Cayennepfeffer würzen."
     - id: 3
       ingredientIds: [sourdough_bread]
       timing: { handsOnMinutes: 2, unattendedMinutes: 3 }
@@ -1182,9 +1182,9 @@
     - id: 4
       ingredientIds: [yogurt, tahini, lemon_juice]
       timing: { handsOnMinutes: 3, isConcurrent: true }
-      en: "Meanwhile, whisk the yogurt, tahini and lemon juice. Cut the arayes into wedges and dunk them in it."
-      tr: "Bu sırada yoğurdu, tahini ve limon suyunu çırpın. Pitaları üçgen dilimleyip bu sosa banın."
-      de: "Inzwischen Joghurt, Tahin und Zitronensaft verrühren. Die Arayes in Ecken schneiden und hineintunken."
+      en: "Meanwhile, whisk the yogurt, tahini, lemon juice and a pinch of salt. Cut the arayes into wedges and dunk them in it."
+      tr: "Bu sırada yoğurdu, tahini, limon suyunu ve bir tutam tuzu çırpın. Pitaları üçgen dilimleyip bu sosa banın."
+      de: "Inzwischen Joghurt, Tahin, Zitronensaft und eine Prise Salz verrühren. Die Arayes in Ecken schneiden und hineintunken."
 
 - id: halloumi-burger
   title: { en: "Halloumi Burger", tr: "Hellim Burger", de: "Halloumi-Burger" }

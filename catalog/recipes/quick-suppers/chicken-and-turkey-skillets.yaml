@@ -38,7 +38,7 @@
       ingredientIds: [chicken_breast, salt, flour]
       timing: { handsOnMinutes: 5 }
       en: "Split the chicken breasts horizontally and pound them 1 cm thick. Salt the cutlets, turn them in the flour and shake off the excess."
-      tr: "Tavuk göğüslerini enlemesine ikiye ayırıp 1 cm kalınlığında dövün. Tuzlayın, una bulayın ve fazlasını silkeleyin."
+      tr: "Tavuk göğüslerini yatay keserek ikiye ayırıp 1 cm kalınlığında dövün. Tuzlayın, una bulayın ve fazlasını silkeleyin."
       de: "Hähnchenbrüste waagerecht halbieren und 1 cm dünn klopfen. Salzen, im Mehl wenden und gut abklopfen."
     - id: 2
       ingredientIds: [olive_oil]
@@ -185,7 +185,7 @@
     - id: 3
       ingredientIds: [garlic_clove, sun_dried_tomato]
       timing: { handsOnMinutes: 3 }
-      en: "Lower the heat to medium and stir the garlic and sun-dried tomatoes in the fat for 1 min, until it turns orange."
+      en: "Lower the heat to medium and stir the garlic and sun-dried tomatoes in the fat for 1 min, until the fat turns orange."
       tr: "Ateşi ortaya düşürün, sarımsağı ve kuru domatesi yağ turuncuya dönene kadar 1 dakika çevirin."
       de: "Bei mittlerer Hitze Knoblauch und getrocknete Tomaten 1 Minute im Bratfett rühren, bis es sich orange färbt."
     - id: 4
@@ -264,9 +264,9 @@
     - id: 5
       ingredientIds: [lime_juice]
       timing: { handsOnMinutes: 3 }
-      en: "Toss the corn with the lime juice and the resting juices, then slice the chicken and lay it on top."
-      tr: "Mısırı misket limonu suyu ve tavuğun saldığı suyla harmanlayın. Tavuğu dilimleyip üzerine dizin."
-      de: "Den Mais mit Limettensaft und dem ausgetretenen Fleischsaft mischen. Das Hähnchen aufschneiden und darauf anrichten."
+      en: "Toss the corn with the lime juice, a pinch of salt and the resting juices, then slice the chicken and lay it on top."
+      tr: "Mısırı misket limonu suyu, bir tutam tuz ve tavuğun saldığı suyla harmanlayın. Tavuğu dilimleyip üzerine dizin."
+      de: "Den Mais mit Limettensaft, einer Prise Salz und dem ausgetretenen Fleischsaft mischen. Das Hähnchen aufschneiden und darauf anrichten."
 
 - id: honey-garlic-chicken
   title: { en: "Honey Garlic Chicken", tr: "Ballı Sarımsaklı Tavuk", de: "Honig-Knoblauch-Hähnchen" }
@@ -824,9 +824,9 @@
     - id: 1
       ingredientIds: [boneless_chicken_thigh]
       timing: { handsOnMinutes: 4 }
-      en: "Set a large grill pan over high heat. Pound the thighs between sheets of parchment to just under 1 cm."
-      tr: "Büyük bir ızgara tavasını yüksek ateşe koyun. Butları iki pişirme kâğıdı arasında 1 cm'den biraz ince olacak şekilde dövün."
-      de: "Eine große Grillpfanne stark erhitzen. Die Schenkel zwischen Backpapier auf knapp 1 cm flach klopfen."
+      en: "Set a large cast-iron grill pan over high heat. Pound the thighs between sheets of parchment to just under 1 cm."
+      tr: "Büyük bir döküm ızgara tavasını yüksek ateşe koyun. Butları iki pişirme kâğıdı arasında 1 cm'den biraz ince olacak şekilde dövün."
+      de: "Eine große gusseiserne Grillpfanne stark erhitzen. Die Schenkel zwischen Backpapier auf knapp 1 cm flach klopfen."
     - id: 2
       ingredientIds: [yogurt, olive_oil, red_pepper_paste, garlic_clove, salt]
       timing: { handsOnMinutes: 4 }
@@ -977,7 +977,7 @@
   title: { en: "Balsamic Chicken", tr: "Balzamik Soslu Tavuk", de: "Balsamico-Hähnchen" }
   description:
     en: "Rosemary-scented chicken bites in a dark, sweet-sour glaze, spooned warm over salad leaves with pine nuts."
-    tr: "Biberiyeli yağda kızaran tavuk lokmaları tatlı ekşi, koyu bir sosla kaplanır; yeşillik üzerinde kavrulmuş fıstıkla sunulur."
+    tr: "Biberiyeli yağda kızaran tavuk lokmaları tatlı ekşi, koyu bir sosla kaplanır; yeşillik üzerinde kavrulmuş dolmalık fıstıkla sunulur."
     de: "Hähnchenhappen mit Rosmarinduft in dunkler, süßsaurer Sauce, warm auf Feldsalat mit Pinienkernen angerichtet."
   aliases: { en: ["pollo al balsamico", "balsamic glazed chicken"], tr: ["balzamik sirkeli tavuk", "balsamik tavuk"], de: ["Pollo al Balsamico", "Feldsalat mit Hähnchen"] }
   cuisine: it
@@ -1035,7 +1035,7 @@
       ingredientIds: [lambs_lettuce]
       timing: { handsOnMinutes: 2 }
       en: "Spoon onto a bed of mâche and top with the pine nuts."
-      tr: "Kuzu marulunu tabaklara yayın, tavuğu üzerine paylaştırıp fıstığı serpin."
+      tr: "Kuzu marulunu tabaklara yayın, tavuğu üzerine paylaştırıp dolmalık fıstığı serpin."
       de: "Auf dem Feldsalat anrichten und mit den Pinienkernen bestreuen."
 
 - id: chicken-livers-with-pomegranate
@@ -1043,7 +1043,7 @@
   description:
     en: "Georgian-style seared livers with soft onions, coriander and a tart pomegranate glaze that cuts their richness."
     tr: "Bol soğanla kızaran ciğerler kişniş, çemen ve nar suyuyla pişer; üzerindeki nar taneleri ekşilik ve tazelik verir."
-    de: "Auf georgische Art gebratene Leber mit weichen Zwiebeln und Koriander, der säuerlicher Granatapfelsaft die Schwere nimmt."
+    de: "Auf georgische Art gebratene Leber mit weichen Zwiebeln und Koriander; säuerlicher Granatapfelsaft nimmt ihr die Schwere."
   aliases: { en: ["Georgian chicken livers", "chicken livers and onions"], tr: ["tavuk ciğeri sote", "tavuk ciğeri kavurma"], de: ["Geflügelleber", "Hühnerleber mit Zwiebeln"] }
   cuisine: ge
   kinds: [main_dish, starter]

@@ -119,7 +119,7 @@
       timing: { handsOnMinutes: 3 }
       en: "Slide the eggs onto the ham and add pepper and chives. Cut the pickles into fans and set them alongside."
       tr: "Yumurtaları domuz jambonunun üzerine kaydırın, karabiber ve Frenk soğanı serpin. Turşuları yelpaze gibi kesip yanına koyun."
-      de: "Die Eier auf den Schinken gleiten lassen, mit Pfeffer und Schnittlauch bestreuen. Die Gurken zu Fächern schneiden und dazulegen."
+      de: "Die Eier auf den Schinken gleiten lassen, mit Pfeffer und Schnittlauch bestreuen. Die Gewürzgurken zu Fächern schneiden und dazulegen."
 
 - id: toast-hawaii
   title: { en: "Toast Hawaii", tr: "Hawaii Tostu", de: "Toast Hawaii" }
@@ -165,7 +165,7 @@
       ingredientIds: [sandwich_bread, butter]
       timing: { handsOnMinutes: 4 }
       en: "Toast the bread until barely colored, butter it to the corners and line it up on a baking sheet."
-      tr: "Ekmekleri çok hafif kızartın, köşelerine kadar yağlayıp tepsiye dizin."
+      tr: "Ekmekleri çok hafif kızartın, köşelerine kadar tereyağı sürüp tepsiye dizin."
       de: "Das Brot ganz hell toasten, bis in die Ecken buttern und auf ein Blech legen."
     - id: 3
       ingredientIds: [ham, american_cheese]
@@ -289,9 +289,9 @@
     - id: 2
       ingredientIds: [sauerkraut, apple_juice, juniper_berry, caraway_seed]
       timing: { handsOnMinutes: 2, unattendedMinutes: 16 }
-      en: "Tease the sauerkraut apart into the pot. Add the apple juice, juniper and caraway, cover and braise for 16 min, until mellow."
-      tr: "Lahana turşusunu didikleyerek ekleyin. Elma suyunu, ardıcı ve Frenk kimyonunu katıp kapağı kapalı, ekşiliği yumuşayana kadar 16 dakika pişirin."
-      de: "Das Sauerkraut locker hineinzupfen. Apfelsaft, Wacholder und Kümmel zugeben und zugedeckt 16 Minuten mild schmoren."
+      en: "Tease the sauerkraut apart into the pot. Add the apple juice, juniper and caraway, cover and braise over medium-low heat for 16 min, until mellow."
+      tr: "Lahana turşusunu didikleyerek ekleyin. Elma suyunu, ardıcı ve Frenk kimyonunu katıp kapağı kapalı, orta-kısık ateşte ekşiliği yumuşayana kadar 16 dakika pişirin."
+      de: "Das Sauerkraut locker hineinzupfen. Apfelsaft, Wacholder und Kümmel zugeben und zugedeckt bei mäßiger Hitze 16 Minuten schmoren, bis es mild schmeckt."
     - id: 3
       ingredientIds: [nuremberg_sausage, neutral_oil]
       timing: { handsOnMinutes: 11, isConcurrent: true }
@@ -485,7 +485,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Pull the skin off the sausage. Slice it and the pickles into rounds as thin as you can manage."
       tr: "Domuz salamının kılıfını soyun. Turşularla birlikte olabildiğince ince, yuvarlak dilimleyin."
-      de: "Die Wurst häuten und wie die Gurken in möglichst dünne Scheiben schneiden."
+      de: "Die Wurst häuten und wie die Gewürzgurken in möglichst dünne Scheiben schneiden."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 15, isExtensible: true }
@@ -562,7 +562,7 @@
       ingredientIds: [creme_fraiche, whole_grain_mustard, nutmeg]
       timing: { handsOnMinutes: 2 }
       en: "Bind with the crème fraîche and mustard and grate in some nutmeg."
-      tr: "Krem freş ve hardalla bağlayın, biraz muskat rendeleyin."
+      tr: "Krem freşi ve hardalı ekleyip karıştırın, biraz muskat rendeleyin."
       de: "Mit Crème fraîche und Senf binden und mit Muskat abschmecken."
 
 - id: jagdwurstschnitzel-mit-tomatensosse
@@ -767,9 +767,9 @@
 - id: wurstgulasch
   title: { en: "Sausage Goulash", tr: "Domuz Salamlı Gulaş", de: "Wurstgulasch" }
   description:
-    en: "Crisp-edged sausage cubes in a sweet-sour tomato sauce with pickles, over macaroni; cheap and popular with children."
+    en: "Browned sausage cubes in a sweet-sour tomato sauce with pickles, over macaroni; cheap and popular with children."
     tr: "Kızarmış domuz salamı küpleri, biberli ve turşulu tatlı ekşi domates sosuyla makarnanın üzerine dökülür; hesaplı bir aile yemeği."
-    de: "Kross gebratene Wurstwürfel in süßsaurer Tomatensoße mit Paprika und Gurken auf Hörnchennudeln, günstig und bei Kindern beliebt."
+    de: "Gebratene Wurstwürfel in süßsaurer Tomatensoße mit Paprika und Gewürzgurken auf Hörnchennudeln, günstig und bei Kindern beliebt."
   aliases: { en: ["Wurstgulasch", "sausage pasta"], tr: ["salamlı makarna", "sosisli makarna"], de: ["Würstchengulasch", "Fleischwurstgulasch", "DDR-Wurstgulasch"] }
   cuisine: de
   kinds: [main_dish, pasta]
@@ -826,9 +826,9 @@
     - id: 5
       ingredientIds: [pickle, heavy_cream]
       timing: { handsOnMinutes: 2 }
-      en: "Stir the pickles and cream into the goulash and spoon it over the pasta."
-      tr: "Turşuyu ve kremayı gulaşa karıştırıp makarnanın üzerine paylaştırın."
-      de: "Gurken und Sahne ins Gulasch rühren und es über die Nudeln geben."
+      en: "Stir the pickles and cream into the goulash, taste for salt and spoon it over the pasta."
+      tr: "Turşuyu ve kremayı gulaşa katın, tuzuna bakıp makarnanın üzerine paylaştırın."
+      de: "Gewürzgurken und Sahne ins Gulasch rühren, mit Salz abschmecken und über die Nudeln geben."
 
 - id: krabbenbrot-mit-ruehrei
   title: { en: "North Sea Shrimp and Eggs on Dark Bread", tr: "Karidesli Yumurtalı Açık Sandviç", de: "Krabbenbrot mit Rührei" }
@@ -1079,9 +1079,9 @@
     - id: 4
       ingredientIds: [cornstarch, kirsch, nutmeg, black_pepper]
       timing: { handsOnMinutes: 2 }
-      en: "Dissolve the cornstarch in the kirsch, stir it in and let the fondue bubble for 1 min, until smooth. Season with nutmeg and pepper."
-      tr: "Nişastayı kiraz brendisinde açıp peynire katın. Fondü pürüzsüzleşip bağlanana kadar 1 dakika fokurdatın, muskat ve karabiber ekleyin."
-      de: "Die Stärke im Kirschwasser auflösen, einrühren und 1 Minute aufwallen lassen, bis das Fondue glatt bindet. Mit Muskat und Pfeffer würzen."
+      en: "Dissolve the cornstarch in the kirsch, stir it in and let the fondue bubble for 1 min, stirring, until smooth. Season with nutmeg and pepper."
+      tr: "Nişastayı kiraz brendisinde açıp peynire katın. Fondü pürüzsüzleşip bağlanana kadar karıştırarak 1 dakika fokurdatın, muskat ve karabiber ekleyin."
+      de: "Die Stärke im Kirschwasser auflösen, einrühren und unter Rühren 1 Minute aufwallen lassen, bis das Fondue glatt bindet. Mit Muskat und Pfeffer würzen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1 }
@@ -1258,6 +1258,6 @@
     - id: 4
       ingredientIds: [egg.to_finish, black_pepper, chives]
       timing: { handsOnMinutes: 4 }
-      en: "Pour the beaten eggs over and stir for 90 seconds, stopping while they still shine. Finish with pepper and lots of chives."
-      tr: "Çırpılmış yumurtaları döküp 90 saniye karıştırın, hâlâ parlakken ocaktan alın. Karabiber ve bolca Frenk soğanı serpin."
-      de: "Die verquirlten Eier darübergießen und 90 Sekunden rühren; sie sollen noch glänzen. Pfeffern und mit viel Schnittlauch bestreuen."
+      en: "Season the beaten eggs with a pinch of salt, pour them over and stir for 90 seconds, stopping while they still shine. Finish with pepper and lots of chives."
+      tr: "Çırpılmış yumurtaları bir tutam tuzla birlikte döküp 90 saniye karıştırın, hâlâ parlakken ocaktan alın. Karabiber ve bolca Frenk soğanı serpin."
+      de: "Die verquirlten Eier mit einer Prise Salz würzen, darübergießen und 90 Sekunden rühren; sie sollen noch glänzen. Pfeffern und mit viel Schnittlauch bestreuen."

@@ -58,7 +58,7 @@
       ingredientIds: [butter, lemon_juice]
       timing: { handsOnMinutes: 3 }
       en: "Shake the pan as you feed in the butter, until the sauce is opaque and creamy, then add the lemon juice."
-      tr: "Tavayı sallayarak tereyağını parça parça ekleyin. Sos bulanık ve kremamsı olunca limon suyunu katın."
+      tr: "Tavayı sallayarak tereyağını parça parça ekleyin. Sos koyulaşıp krema kıvamı alınca limon suyunu katın."
       de: "Unter Rütteln der Pfanne die Butter einarbeiten, bis die Sauce hell und cremig ist, dann den Zitronensaft zugeben."
     - id: 5
       ingredientIds: [parsley, baguette]
@@ -71,7 +71,7 @@
   title: { en: "Blackened Catfish", tr: "Cajun Baharatlı Yayın Balığı", de: "Wels mit Cajun-Kruste" }
   description:
     en: "Buttered fillets take on a dark, peppery crust in a searing cast-iron pan and stay moist inside, Louisiana style."
-    tr: "Tereyağına ve bol baharata bulanan filetolar kızgın döküm tavada koyu, acı bir kabuk bağlar; içi sulu kalır."
+    tr: "Tereyağına ve bol baharata bulanan filetolar kızgın döküm tavada koyu renkli, acılı bir kabuk bağlar; içi sulu kalır."
     de: "Wie in Louisiana bekommen gebutterte Filets in der glühend heißen Gusspfanne eine fast schwarze Gewürzkruste und bleiben saftig."
   aliases: { en: ["blackened fish", "Cajun catfish", "Cajun fish"], tr: ["kajun balık", "baharatlı yayın tava"], de: ["Cajun-Fisch", "Blackened Catfish", "scharfes Welsfilet"] }
   cuisine: us
@@ -124,7 +124,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Lay them in the dry pan for 2 min per side, until the crust is nearly black and the flesh flakes at 63 °C. Serve with the lemon."
       tr: "Yağsız tavada her yüzünü 2 dakika pişirin; kabuğu neredeyse siyah, içi 63 °C ve lif lif ayrılır olmalı. Limonla servis edin."
-      de: "In der trockenen Pfanne je Seite 2 Minuten braten, bis die Kruste fast schwarz ist und das Fleisch bei 63 °C blättert. Mit Zitrone servieren."
+      de: "In der trockenen Pfanne je Seite 2 Minuten braten, bis die Kruste fast schwarz ist und das Fleisch 63 °C hat und sich leicht teilen lässt. Mit Zitrone servieren."
 
 - id: salmon-chanchan-yaki
   title: { en: "Salmon Chanchan-yaki", tr: "Misolu Lahanalı Somon (Chanchan-yaki)", de: "Lachs-Chanchan-yaki" }
@@ -363,8 +363,8 @@
       ingredientIds: [soy_sauce, lime_juice, honey, ginger, cucumber]
       timing: { handsOnMinutes: 6 }
       en: "Stir the soy sauce, lime juice, honey and ginger into a dressing. Peel the cucumber into long ribbons and curl them onto plates."
-      tr: "Soya sosunu, misket limonu suyunu, balı ve zencefili karıştırın. Salatalığı soyacakla uzun şeritler halinde kesip tabaklara kıvırın."
-      de: "Sojasauce, Limettensaft, Honig und Ingwer verrühren. Die Gurke mit dem Sparschäler in lange Bänder schneiden und auf Teller drehen."
+      tr: "Soya sosunu, misket limonu suyunu, balı ve zencefili karıştırın. Salatalığı soyacakla uzun şeritler halinde kesip kıvırarak tabaklara yerleştirin."
+      de: "Sojasauce, Limettensaft, Honig und Ingwer verrühren. Die Gurke mit dem Sparschäler in lange Bänder schneiden und locker eingerollt auf Teller legen."
     - id: 2
       ingredientIds: [tuna_steak, wasabi, sesame_seed, black_sesame_seed]
       timing: { handsOnMinutes: 3 }
@@ -644,9 +644,9 @@
     - id: 5
       ingredientIds: [balsamic_vinegar]
       timing: { handsOnMinutes: 1 }
-      en: "Pop the tomatoes with a fork and stir the vinegar into their juices for an instant sauce."
-      tr: "Domatesleri çatalla patlatın, sirkeyi çıkan suya karıştırıp sos olarak kullanın."
-      de: "Die Tomaten mit einer Gabel aufdrücken und den Essig in den Saft rühren; das ergibt die Sauce."
+      en: "Pop the tomatoes with a fork and stir the vinegar and a pinch of salt into their juices for an instant sauce."
+      tr: "Domatesleri çatalla patlatın, sirkeyi ve bir tutam tuzu çıkan suya karıştırıp sos olarak kullanın."
+      de: "Die Tomaten mit einer Gabel aufdrücken und den Essig mit einer Prise Salz in den Saft rühren; das ergibt die Sauce."
 
 - id: sole-meuniere
   title: { en: "Sole Meunière", tr: "Dil Balığı Meunière", de: "Seezunge Müllerinart" }
@@ -701,9 +701,9 @@
     - id: 4
       ingredientIds: [butter]
       timing: { handsOnMinutes: 3 }
-      en: "Wipe the pan and cook the butter for 2 min, until it goes quiet and hazelnut brown. Pour it over at once, so the parsley fizzes."
-      tr: "Tavayı silin, tereyağını sesi kesilip fındık rengi alana kadar 2 dakika kızdırın. Maydanozu cızırdatacak şekilde hemen balığa dökün."
-      de: "Die Pfanne auswischen und die Butter 2 Minuten erhitzen, bis sie still und nussbraun wird. Sofort über den Fisch gießen, sodass die Petersilie zischt."
+      en: "Wipe the pan and cook the butter over medium heat for 2 min, until it goes quiet and hazelnut brown. Pour it over at once, so the parsley fizzes."
+      tr: "Tavayı silin, tereyağını orta ateşte sesi kesilip fındık rengi alana kadar 2 dakika kızdırın. Maydanozu cızırdatacak şekilde hemen balığa dökün."
+      de: "Die Pfanne auswischen und die Butter bei mittlerer Hitze 2 Minuten erhitzen, bis sie nicht mehr brutzelt und nussbraun ist. Sofort über den Fisch gießen, sodass die Petersilie zischt."
 
 - id: garides-saganaki
   title: { en: "Shrimp Saganaki", tr: "Karides Saganaki", de: "Garnelen-Saganaki" }
@@ -757,15 +757,15 @@
     - id: 3
       ingredientIds: [canned_tomato, dried_oregano]
       timing: { handsOnMinutes: 1, unattendedMinutes: 8 }
-      en: "Add the tomatoes and oregano and cook briskly for 8 min, until thicker than you want, as the shrimp will thin it."
-      tr: "Domatesi ve kekiği ekleyin. Karidesler su salacağı için sos istediğinizden koyu olana kadar harlı ateşte 8 dakika pişirin."
-      de: "Tomaten und Oregano zugeben und 8 Minuten kräftig einkochen, dicker als gewünscht, denn die Garnelen geben Saft ab."
+      en: "Add the tomatoes, oregano and a pinch of salt and cook over medium-high heat for 8 min, until thicker than you want, as the shrimp will thin it."
+      tr: "Domatesi, kekiği ve bir tutam tuzu ekleyin. Karidesler su salacağı için sos istediğinizden koyu olana kadar orta-yüksek ateşte 8 dakika pişirin."
+      de: "Tomaten, Oregano und eine Prise Salz zugeben und bei mittelstarker Hitze 8 Minuten einkochen, dicker als gewünscht, denn die Garnelen geben Saft ab."
     - id: 4
       ingredientIds: [shrimp, feta]
       timing: { handsOnMinutes: 2, unattendedMinutes: 5 }
-      en: "Press in the shrimp and break the feta over them in chunks. Cover and simmer for 5 min, until the shrimp are pink and the cheese is creamy."
-      tr: "Karidesleri sosa gömün, fetayı iri parçalar halinde üzerine dağıtın. Kapağı kapalı, karidesler pembeleşip peynir yumuşayana kadar 5 dakika pişirin."
-      de: "Die Garnelen hineindrücken und den Feta grob darüberbrechen. Zugedeckt 5 Minuten köcheln, bis die Garnelen rosa sind und der Käse cremig ist."
+      en: "Press in the shrimp and break the feta over them in chunks. Cover and simmer over medium-low heat for 5 min, until the shrimp are pink and the cheese is creamy."
+      tr: "Karidesleri sosa gömün, fetayı iri parçalar halinde üzerine dağıtın. Kapağı kapalı, orta-kısık ateşte karidesler pembeleşip peynir yumuşayana kadar 5 dakika pişirin."
+      de: "Die Garnelen hineindrücken und den Feta grob darüberbrechen. Zugedeckt bei mäßiger Hitze 5 Minuten köcheln, bis die Garnelen rosa sind und der Käse cremig ist."
     - id: 5
       ingredientIds: [sourdough_bread]
       timing: { handsOnMinutes: 1 }

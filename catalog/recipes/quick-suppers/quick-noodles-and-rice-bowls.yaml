@@ -241,9 +241,9 @@
     - id: 3
       ingredientIds: [egg, mirin]
       timing: { handsOnMinutes: 4 }
-      en: "Beat the eggs with the mirin in a small nonstick pan, then keep beating over medium-low heat for 3 min, until they look like mimosa blossom."
-      tr: "Yumurtaları mirinle küçük bir yapışmaz tavada çırpın. Orta-kısık ateşte çırpmayı sürdürerek, mimoza çiçeği gibi ufalanana kadar 3 dakika pişirin."
-      de: "Eier und Mirin in einem beschichteten Pfännchen verquirlen und bei mäßiger Hitze 3 Minuten weiterrühren, bis sie an Mimosenblüten erinnern."
+      en: "Beat the eggs with the mirin and a pinch of salt in a small nonstick pan, then keep beating over medium-low heat for 3 min, until they set in fine crumbs."
+      tr: "Yumurtaları mirin ve bir tutam tuzla küçük bir yapışmaz tavada çırpın. Orta-kısık ateşte çırpmayı sürdürerek, ince ince ufalanana kadar 3 dakika pişirin."
+      de: "Eier, Mirin und eine Prise Salz in einem beschichteten Pfännchen verquirlen und bei mäßiger Hitze 3 Minuten weiterrühren, bis sie feinkrümelig gestockt sind."
     - id: 4
       ingredientIds: [frozen_pea, cooked_short_grain_rice]
       timing: { handsOnMinutes: 1, unattendedMinutes: 4 }
@@ -434,9 +434,9 @@
     - id: 2
       ingredientIds: [neutral_oil, egg]
       timing: { handsOnMinutes: 3 }
-      en: "Coat a very hot wok with the oil, pour in the eggs and stir for 20 seconds, until about half set."
-      tr: "Çok kızgın voka yağı gezdirin. Yumurtaları döküp yarı yarıya pişene kadar 20 saniye karıştırın."
-      de: "Einen sehr heißen Wok mit dem Öl ausschwenken, die Eier hineingießen und 20 Sekunden rühren, bis sie halb gestockt sind."
+      en: "Coat a very hot steel wok with the oil, pour in the eggs and stir for 20 seconds, until about half set."
+      tr: "Çok kızgın çelik voka yağı gezdirin. Yumurtaları döküp yarı yarıya pişene kadar 20 saniye karıştırın."
+      de: "Einen sehr heißen Stahlwok mit dem Öl ausschwenken, die Eier hineingießen und 20 Sekunden rühren, bis sie halb gestockt sind."
     - id: 3
       ingredientIds: [frozen_pea, salt]
       timing: { handsOnMinutes: 5 }
@@ -564,10 +564,10 @@
       de: "Im Wok im Öl bei mäßiger Hitze 15 Minuten leise brutzeln lassen, bis sie schrumpelig und goldbraun sind. Herausheben, bevor sie schwarz werden."
     - id: 3
       ingredientIds: [ramen_noodle]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 3, isConcurrent: true }
-      en: "Meanwhile, as the scallions begin to color, boil the noodles for 3 min, until bouncy, and drain."
-      tr: "Bu sırada, soğanlar renk almaya başlayınca erişteyi diri kalacak şekilde 3 dakika haşlayıp süzün."
-      de: "Inzwischen, sobald die Zwiebeln Farbe annehmen, die Nudeln 3 Minuten bissfest kochen und abgießen."
+      timing: { handsOnMinutes: 2, unattendedMinutes: 8, isConcurrent: true }
+      en: "Meanwhile, bring a pot of water to a boil. As the scallions begin to color, cook the noodles for 3 min, until bouncy, and drain."
+      tr: "Bu sırada bir tencerede su kaynatın. Soğanlar renk almaya başlayınca erişteyi diri kalacak şekilde 3 dakika haşlayıp süzün."
+      de: "Inzwischen Wasser aufkochen. Sobald die Zwiebeln Farbe annehmen, die Nudeln 3 Minuten bissfest kochen und abgießen."
     - id: 4
       ingredientIds: [soy_sauce, dark_soy_sauce, sugar]
       timing: { handsOnMinutes: 3 }
@@ -825,7 +825,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Work the noodles through the sauce and twist into bowls. Top with the cucumber, sesame seeds and the peeled, halved eggs."
       tr: "Erişteyi sosla iyice harmanlayıp kâselere paylaştırın. Üzerine salatalığı, susamı ve soyup ikiye böldüğünüz yumurtaları koyun."
-      de: "Die Nudeln mit der Sauce vermengen und in Schalen drehen. Gurke, Sesam und die gepellten, halbierten Eier daraufgeben."
+      de: "Die Nudeln mit der Sauce vermengen und in Schalen anrichten. Gurke, Sesam und die gepellten, halbierten Eier daraufgeben."
 
 - id: tteokbokki
   title: { en: "Tteokbokki", tr: "Tteokbokki", de: "Tteokbokki" }
@@ -1073,9 +1073,9 @@
     - id: 2
       ingredientIds: [pineapple]
       timing: { handsOnMinutes: 7 }
-      en: "Sear the pineapple in a dry wok over high heat for 2 min, so its juice will not wet the rice. Remove it and wipe the wok."
-      tr: "Suyu pilavı ıslatmasın diye ananası yağsız vokta, yüksek ateşte 2 dakika dağlayın. Çıkarıp voku silin."
-      de: "Die Ananas im trockenen Wok bei starker Hitze 2 Minuten anrösten, damit ihr Saft den Reis nicht aufweicht. Herausnehmen, den Wok auswischen."
+      en: "Sear the pineapple in a dry steel wok over high heat for 2 min, so its juice will not wet the rice. Remove it and wipe the wok."
+      tr: "Suyu pilavı ıslatmasın diye ananası yağsız çelik vokta, yüksek ateşte 2 dakika dağlayın. Çıkarıp voku silin."
+      de: "Die Ananas im trockenen Stahlwok bei starker Hitze 2 Minuten anrösten, damit ihr Saft den Reis nicht aufweicht. Herausnehmen, den Wok auswischen."
     - id: 3
       ingredientIds: [neutral_oil, shallot, shrimp, egg]
       timing: { handsOnMinutes: 6 }
@@ -1223,9 +1223,9 @@
     - id: 4
       ingredientIds: [olive_oil.frying, banana, egg]
       timing: { handsOnMinutes: 7, isConcurrent: true }
-      en: "Meanwhile, brown the bananas in the frying oil over medium-high heat for 3 min. Remove them and baste the eggs in the oil until crisp-edged and runny-yolked."
-      tr: "Sos pişerken muzları kızartma yağında, orta-yüksek ateşte 3 dakika kızartıp alın. Yumurtaları üzerlerine yağ gezdirerek, kenarı çıtır, sarısı akışkan pişirin."
-      de: "Währenddessen die Bananen im Bratöl bei mittelstarker Hitze 3 Minuten bräunen und herausnehmen. Die Eier darin mit krossem Rand und flüssigem Dotter braten."
+      en: "Meanwhile, pan-fry the bananas in the remaining oil on medium-high for 3 min. Remove them and baste the eggs in the oil until crisp-edged and runny-yolked."
+      tr: "Sos pişerken muzları tavada kalan yağla, orta-yüksek ateşte 3 dakika kızartıp alın. Yumurtaları üzerlerine yağ gezdirerek, kenarı çıtır, sarısı akışkan pişirin."
+      de: "Währenddessen die Bananen in einer Pfanne im übrigen Öl bei mittelstarker Hitze 3 Minuten bräunen und herausnehmen. Die Eier darin mit krossem Rand und flüssigem Dotter braten."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2 }

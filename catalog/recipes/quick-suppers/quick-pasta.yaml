@@ -39,9 +39,9 @@
     - id: 2
       ingredientIds: [spaghetti]
       timing: { handsOnMinutes: 1, unattendedMinutes: 9 }
-      en: "Salt the water only lightly, as the pork and cheese are salty, and boil the spaghetti for 9 min, until al dente."
-      tr: "Domuz eti ve peynir tuzlu olduğundan suyu az tuzlayın. Spagettiyi hafif diri kalacak şekilde 9 dakika haşlayın."
-      de: "Das Wasser nur leicht salzen, Speck und Käse sind salzig. Die Spaghetti darin 9 Minuten al dente kochen."
+      en: "Salt the water only lightly, as the pork and cheese are salty, and boil the spaghetti for 9 min, until al dente. Keep the water."
+      tr: "Domuz eti ve peynir tuzlu olduğundan suyu az tuzlayın. Spagettiyi hafif diri kalacak şekilde 9 dakika haşlayın. Suyunu dökmeyin."
+      de: "Das Wasser nur leicht salzen, Speck und Käse sind salzig. Die Spaghetti darin 9 Minuten al dente kochen. Das Wasser aufheben."
     - id: 3
       ingredientIds: [guanciale]
       timing: { handsOnMinutes: 3, unattendedMinutes: 6, isConcurrent: true }
@@ -155,9 +155,9 @@
     - id: 1
       ingredientIds: [spaghetti]
       timing: { handsOnMinutes: 1, unattendedMinutes: 11 }
-      en: "Cook the spaghetti in a shallow pan of barely salted water for 6 min, until it bends but is far from done."
-      tr: "Spagettiyi yayvan bir tencerede, az miktarda ve çok hafif tuzlu suda, bükülene ama pişmemiş kalana dek 6 dakika haşlayın."
-      de: "Die Spaghetti in einem flachen Topf in wenig, kaum gesalzenem Wasser 6 Minuten kochen, bis sie biegsam, aber längst nicht gar sind."
+      en: "Cook the spaghetti in a shallow pan of barely salted water for 6 min, until it bends but is far from done. Keep the water."
+      tr: "Spagettiyi yayvan bir tencerede, az miktarda ve çok hafif tuzlu suda, bükülene ama pişmemiş kalana dek 6 dakika haşlayın. Suyunu dökmeyin."
+      de: "Die Spaghetti in einem flachen Topf in wenig, kaum gesalzenem Wasser 6 Minuten kochen, bis sie biegsam, aber längst nicht gar sind. Das Wasser aufheben."
     - id: 2
       ingredientIds: [black_peppercorn]
       timing: { handsOnMinutes: 3, isConcurrent: true }
@@ -464,9 +464,9 @@
     - id: 2
       ingredientIds: [gorgonzola, heavy_cream, milk]
       timing: { handsOnMinutes: 3, unattendedMinutes: 3 }
-      en: "Melt the Gorgonzola with the cream and milk over the lowest heat for 4 min, until only blue flecks remain. Boiling would make it oily."
-      tr: "Gorgonzolayı krema ve sütle en kısık ateşte, yalnızca mavi benekleri kalana kadar 4 dakika eritin. Kaynarsa yağı ayrılır."
-      de: "Den Gorgonzola mit Sahne und Milch auf kleinster Stufe 4 Minuten schmelzen, bis nur blaue Sprenkel bleiben. Beim Kochen würde er ölig."
+      en: "Melt the Gorgonzola with the cream and milk over the lowest heat for 4 min, stirring often, until only blue flecks remain. Boiling would make it oily."
+      tr: "Gorgonzolayı krema ve sütle en kısık ateşte, yalnızca mavi benekleri kalana kadar sık sık karıştırarak 4 dakika eritin. Kaynarsa yağı ayrılır."
+      de: "Den Gorgonzola mit Sahne und Milch auf kleinster Stufe unter häufigem Rühren 4 Minuten schmelzen, bis nur blaue Sprenkel bleiben. Beim Kochen würde er ölig."
     - id: 3
       ingredientIds: [gnocchi]
       timing: { handsOnMinutes: 3 }
@@ -515,9 +515,9 @@
     - id: 1
       ingredientIds: [butter, ham]
       timing: { handsOnMinutes: 5 }
-      en: "Set water on to boil. Warm the ham in the butter in a roomy pan over medium heat for 2 min; it should stay pink and soft."
-      tr: "Suyu kaynamaya koyun. Domuz jambonunu geniş bir tavada, orta ateşte tereyağında 2 dakika çevirin; pembe ve yumuşak kalmalı."
-      de: "Wasser aufsetzen. Den Schinken in einer großen Pfanne in der Butter bei mittlerer Hitze 2 Minuten erwärmen; er soll rosa und zart bleiben."
+      en: "Set salted water on to boil. Warm the ham in the butter in a roomy pan over medium heat for 2 min; it should stay pink and soft."
+      tr: "Tuzlu suyu kaynamaya bırakın. Domuz jambonunu geniş bir tavada, orta ateşte tereyağında 2 dakika çevirin; pembe ve yumuşak kalmalı."
+      de: "Salzwasser aufsetzen. Den Schinken in einer großen Pfanne in der Butter bei mittlerer Hitze 2 Minuten erwärmen; er soll rosa und zart bleiben."
     - id: 2
       ingredientIds: [heavy_cream, nutmeg]
       timing: { handsOnMinutes: 1, unattendedMinutes: 3 }
@@ -1101,9 +1101,9 @@
 - id: yogurtlu-makarna
   title: { en: "Turkish Pasta with Garlic Yogurt", tr: "Yoğurtlu Makarna", de: "Türkische Nudeln mit Knoblauchjoghurt" }
   description:
-    en: "Hot pasta under cool garlic yogurt and sizzling chili-mint butter: the flavors of Turkish mantı, with nothing to fold."
+    en: "Hot pasta under garlic yogurt and sizzling chili-mint butter: the flavors of Turkish mantı, with nothing to fold."
     tr: "Sıcak makarnanın üzerinde sarımsaklı yoğurt ve cızırdayan naneli, pul biberli tereyağı; mantı tadında, etsiz ve zahmetsiz."
-    de: "Heiße Nudeln unter kühlem Knoblauchjoghurt und schäumender Chili-Minz-Butter schmecken wie Mantı, nur ohne Fleisch und Mühe."
+    de: "Heiße Nudeln unter Knoblauchjoghurt und schäumender Chili-Minz-Butter schmecken wie Mantı, nur ohne Fleisch und Mühe."
   aliases: { en: ["yoğurtlu makarna", "yogurt pasta"], tr: ["sarımsaklı yoğurtlu makarna", "yoğurt soslu makarna"], de: ["Joghurtnudeln", "Yoğurtlu Makarna", "Nudeln mit Joghurt"] }
   cuisine: tr
   kinds: [main_dish, pasta]
@@ -1135,7 +1135,7 @@
       ingredientIds: [pasta_shell]
       timing: { handsOnMinutes: 2, unattendedMinutes: 17 }
       en: "Bring plenty of salted water to a boil and cook the shells for 11 min, until tender. Scoop out a cupful of the water, then drain without rinsing."
-      tr: "Bol tuzlu su kaynatın, makarnayı yumuşayana kadar 11 dakika haşlayın. Suyundan bir kepçe ayırıp süzün; soğuk sudan geçirmeyin."
+      tr: "Bol suyu kaynatıp tuzlayın, makarnayı yumuşayana kadar 11 dakika haşlayın. Suyundan bir kepçe ayırıp süzün; soğuk sudan geçirmeyin."
       de: "Reichlich Salzwasser aufkochen und die Nudeln darin 11 Minuten gar kochen. Eine Tasse Wasser abschöpfen, dann abgießen und nicht abschrecken."
     - id: 2
       ingredientIds: [yogurt, garlic_clove, salt]
@@ -1198,7 +1198,7 @@
       ingredientIds: [butter, olive_oil, tomato_paste, red_pepper_paste]
       timing: { handsOnMinutes: 4, isConcurrent: true }
       en: "Meanwhile, melt the butter with the oil in a wide pan over medium heat. Stir both pastes in it for 3 min, until they smell sweet and the fat runs red."
-      tr: "Bu sırada tereyağını zeytinyağıyla geniş bir tavada, orta ateşte eritin. İki salçayı da ekleyip çiğ kokusu gidene ve yağ kızarana kadar 3 dakika kavurun."
+      tr: "Bu sırada tereyağını zeytinyağıyla geniş bir tavada, orta ateşte eritin. İki salçayı da ekleyip çiğ kokusu gidene ve yağ kırmızıya dönene kadar 3 dakika kavurun."
       de: "Inzwischen die Butter mit dem Öl in einer weiten Pfanne bei mittlerer Hitze zerlassen. Tomaten- und Paprikamark darin 3 Minuten rösten, bis es süßlich duftet und das Fett rot ist."
     - id: 3
       ingredientIds: [dried_mint, black_pepper, pasta_water]

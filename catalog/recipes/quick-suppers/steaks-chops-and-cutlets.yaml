@@ -159,14 +159,14 @@
       ingredientIds: [pork_chop, salt, lard]
       timing: { handsOnMinutes: 4, unattendedMinutes: 7 }
       en: "Snip the fat rim of the chops and salt them. Fry in the lard in a large pan over medium-high heat for 4 min per side, until they reach 63 °C."
-      tr: "Domuz pirzolalarının yağlı kenarını çentip tuzlayın. Büyük bir tavada, orta-yüksek ateşte yağda her yüzünü 4 dakika, içi 63 °C olana kadar pişirin."
+      tr: "Domuz pirzolalarının yağlı kenarını çentip tuzlayın. Büyük bir tavada, orta-yüksek ateşte domuz yağında her yüzünü 4 dakika, içi 63 °C olana kadar pişirin."
       de: "Den Fettrand der Koteletts einschneiden, salzen. In einer großen Pfanne im Schmalz bei mittelstarker Hitze je Seite 4 Minuten auf 63 °C braten."
     - id: 2
       ingredientIds: [onion, pickle]
       timing: { handsOnMinutes: 4, isConcurrent: true }
       en: "Meanwhile, mince the onion and cut the pickles into fine matchsticks."
       tr: "Bu sırada soğanı incecik, turşuları ise kibrit çöpü şeklinde doğrayın."
-      de: "Inzwischen die Zwiebel fein würfeln und die Gurken in feine Stifte schneiden."
+      de: "Inzwischen die Zwiebel fein würfeln und die Gewürzgurken in feine Stifte schneiden."
     - id: 3
       ingredientIds: [flour, tomato_paste]
       timing: { handsOnMinutes: 4 }
@@ -184,7 +184,7 @@
       timing: { handsOnMinutes: 1 }
       en: "Stop the boil before adding the mustard and pickles, so both keep their bite. Ladle the sauce over the chops."
       tr: "Keskinliklerini yitirmemeleri için hardalı ve turşuyu ocağı kapattıktan sonra ekleyin. Sosu pirzolaların üzerine gezdirin."
-      de: "Senf und Gurken erst in die nicht mehr kochende Sauce geben, damit sie Schärfe und Biss behalten. Über die Koteletts schöpfen."
+      de: "Senf und Gewürzgurken erst in die nicht mehr kochende Sauce geben, damit sie Schärfe und Biss behalten. Über die Koteletts schöpfen."
 
 - id: magret-de-canard-au-miel
   title: { en: "Duck Breast with Honey", tr: "Ballı Ördek Göğsü", de: "Entenbrust mit Honig" }
@@ -350,9 +350,9 @@
     - id: 1
       ingredientIds: [sirloin_steak, neutral_oil]
       timing: { handsOnMinutes: 10 }
-      en: "Use one steak about 3 cm thick. Dry it, rub it with the neutral oil and cook on a scorching grill pan for 3 min each side, until 52 °C in the middle."
-      tr: "Yaklaşık 3 cm kalınlığında tek parça et kullanın. Kurulayıp sıvı yağla ovun; çok kızgın ızgara tavasında her yüzünü 3 dakika, ortası 52 °C olana kadar pişirin."
-      de: "Ein etwa 3 cm dickes Steak trocken tupfen, mit dem neutralen Öl einreiben und in der sehr heißen Grillpfanne je Seite 3 Minuten auf 52 °C im Kern braten."
+      en: "Use one steak about 3 cm thick. Dry it, rub it with the neutral oil and cook on a scorching cast-iron grill pan for 3 min each side, until 52 °C in the middle."
+      tr: "Yaklaşık 3 cm kalınlığında tek parça et kullanın. Kurulayıp sıvı yağla ovun; çok kızgın döküm ızgara tavasında her yüzünü 3 dakika, ortası 52 °C olana kadar pişirin."
+      de: "Ein etwa 3 cm dickes Steak trocken tupfen, mit dem neutralen Öl einreiben und in der sehr heißen gusseisernen Grillpfanne je Seite 3 Minuten auf 52 °C im Kern braten."
     - id: 2
       ingredientIds: [olive_oil, rosemary_sprig, garlic_clove]
       timing: { handsOnMinutes: 2, unattendedMinutes: 5 }
@@ -935,7 +935,7 @@
       ingredientIds: [beef_tenderloin, red_onion, tomato]
       timing: { handsOnMinutes: 5, isConcurrent: true }
       en: "Meanwhile, cut the beef into finger-thick strips and the onion and tomatoes into wide wedges."
-      tr: "Bu sırada eti parmak kalınlığında şeritler, soğanı ve domatesi iri elma dilimleri halinde doğrayın."
+      tr: "Bu sırada eti parmak kalınlığında şeritler, soğanı ve domatesi iri dilimler halinde doğrayın."
       de: "Inzwischen das Fleisch in fingerdicke Streifen, Zwiebel und Tomaten in breite Spalten schneiden."
     - id: 3
       ingredientIds: [neutral_oil.main]
@@ -1149,9 +1149,9 @@
     - id: 4
       ingredientIds: [flour, beef_stock, heavy_cream]
       timing: { handsOnMinutes: 4 }
-      en: "Whisk the flour into the skillet fat, follow with the stock and cream and boil for 3 min, into a smooth brown gravy."
-      tr: "Unu tavadaki yağa çırparak katın, ardından et suyunu ve kremayı ekleyin. Pürüzsüz, kahverengi bir sos olana kadar 3 dakika kaynatın."
-      de: "Das Mehl ins Bratfett rühren, Brühe und Sahne angießen und 3 Minuten zu einer glatten braunen Sauce kochen."
+      en: "Whisk the flour into the skillet fat, follow with the stock and cream and boil for 3 min, whisking, to a smooth brown gravy."
+      tr: "Unu tavadaki yağa çırparak katın, ardından et suyunu ve kremayı ekleyin. Pürüzsüz, kahverengi bir sos olana kadar çırparak 3 dakika kaynatın."
+      de: "Das Mehl ins Bratfett rühren, Brühe und Sahne angießen und unter Rühren 3 Minuten zu einer glatten braunen Sauce kochen."
     - id: 5
       ingredientIds: [pickled_beet]
       timing: { handsOnMinutes: 1 }

@@ -34,9 +34,9 @@
     - id: 1
       ingredientIds: [jalapeno, scallion]
       timing: { handsOnMinutes: 6 }
-      en: "Char the whole jalapeño and scallions in a large dry skillet over high heat for 4 min, until blotched with black. Chop them."
-      tr: "Jalapeño biberini ve taze soğanları bütün halde, büyük ve yağsız bir tavada yüksek ateşte yer yer kararana kadar 4 dakika közleyip doğrayın."
-      de: "Jalapeño und Frühlingszwiebeln im Ganzen in einer großen, trockenen Pfanne bei starker Hitze 4 Minuten schwarzfleckig rösten und hacken."
+      en: "Char the whole jalapeño and scallions in a large, dry cast-iron skillet over high heat for 4 min, until blotched with black. Chop them."
+      tr: "Jalapeño biberini ve taze soğanları bütün halde, büyük ve yağsız bir döküm tavada yüksek ateşte yer yer kararana kadar 4 dakika közleyip doğrayın."
+      de: "Jalapeño und Frühlingszwiebeln im Ganzen in einer großen, trockenen Gusspfanne bei starker Hitze 4 Minuten schwarzfleckig rösten und hacken."
     - id: 2
       ingredientIds: [monterey_jack, cilantro, flour_tortilla]
       timing: { handsOnMinutes: 5 }
@@ -95,9 +95,9 @@
     - id: 1
       ingredientIds: [red_cabbage, lime_juice, sour_cream, chipotle_in_adobo]
       timing: { handsOnMinutes: 6 }
-      en: "Knead the cabbage with the lime juice until it turns magenta. In another bowl, stir the chipotle into the sour cream."
-      tr: "Lahanayı misket limonu suyuyla rengi açılana kadar ovun. Ayrı bir kâsede chipotleyi ekşi kremaya karıştırın."
-      de: "Den Rotkohl mit dem Limettensaft kneten, bis er pink wird. In einer zweiten Schale die Chipotle unter die saure Sahne rühren."
+      en: "Knead the cabbage with the lime juice and a pinch of salt until it turns magenta. In another bowl, stir the chipotle into the sour cream."
+      tr: "Lahanayı misket limonu suyu ve bir tutam tuzla rengi açılana kadar ovun. Ayrı bir kâsede chipotleyi ekşi kremaya karıştırın."
+      de: "Den Rotkohl mit dem Limettensaft und einer Prise Salz kneten, bis er pink wird. In einer zweiten Schale die Chipotle unter die saure Sahne rühren."
     - id: 2
       ingredientIds: [corn_tortilla]
       timing: { handsOnMinutes: 4 }
@@ -293,9 +293,9 @@
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 5 }
-      en: "Off the heat, carefully pour the purée into the oily pan. Stir over medium heat for 5 min, until it is like pouring cream; add water if it gets thicker."
-      tr: "Tavayı ocaktan alıp püreyi kalan yağa dikkatle dökün. Orta ateşte akışkan krema kıvamına gelene kadar 5 dakika karıştırın; fazla koyulaşırsa su ekleyin."
-      de: "Das Püree neben dem Herd vorsichtig in die ölige Pfanne gießen. Bei mittlerer Hitze 5 Minuten rühren, bis es dickflüssig ist; bei Bedarf mit Wasser verdünnen."
+      en: "Off the heat, carefully pour the purée into the oily pan. Stir over medium heat for 5 min, until it is like pouring cream; add water if it gets thicker. Salt to taste."
+      tr: "Tavayı ocaktan alıp püreyi kalan yağa dikkatle dökün. Orta ateşte akışkan krema kıvamına gelene kadar 5 dakika karıştırın; fazla koyulaşırsa su ekleyin. Tuzunu ayarlayın."
+      de: "Das Püree neben dem Herd vorsichtig in die ölige Pfanne gießen. Bei mittlerer Hitze 5 Minuten rühren, bis es dickflüssig ist; bei Bedarf mit Wasser verdünnen. Mit Salz abschmecken."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 4 }
@@ -354,7 +354,7 @@
       ingredientIds: [bread_roll, butter]
       timing: { handsOnMinutes: 3, unattendedMinutes: 2, ovenCelsius: 250 }
       en: "Halve the rolls and pinch out some crumb to make shallow boats. Butter them and broil for 2 min, until toasted inside."
-      tr: "Ekmekleri ikiye kesin, içlerinden biraz alıp kayık şekli verin. Yağlayıp içleri kızarana kadar 2 dakika ızgarada tutun."
+      tr: "Ekmekleri ikiye kesin, içlerinden biraz alıp kayık şekli verin. Tereyağı sürüp içleri kızarana kadar 2 dakika ızgarada tutun."
       de: "Die Brötchen halbieren und etwas Krume herauszupfen, sodass flache Schiffchen entstehen. Buttern und 2 Minuten unter dem Grill rösten."
     - id: 3
       ingredientIds: [refried_bean]
@@ -416,14 +416,14 @@
       ingredientIds: [chicken_breast, neutral_oil.chicken, chili_powder, ground_cumin, salt.chicken]
       timing: { handsOnMinutes: 4 }
       en: "Halve the breasts through their thickness and smear with the oil, chili powder, cumin and salt. Cooked whole, they stay juicier than strips."
-      tr: "Göğüsleri enlemesine ikiye ayırın; yağ, baharat karışımı, kimyon ve tuzla sıvayın. Bütün pişince şeritlerden daha sulu kalırlar."
-      de: "Die Brüste flach halbieren und mit Öl, Chiligewürz, Kreuzkümmel und Salz einstreichen. Am Stück gebraten bleiben sie saftiger als Streifen."
+      tr: "Göğüsleri yatay keserek ikiye ayırın; yağ, baharat karışımı, kimyon ve tuzla sıvayın. Bütün pişince şeritlerden daha sulu kalırlar."
+      de: "Die Brüste waagerecht halbieren und mit Öl, Chiligewürz, Kreuzkümmel und Salz einstreichen. Am Stück gebraten bleiben sie saftiger als Streifen."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 7 }
-      en: "Char them in a cast-iron skillet over medium-high heat for 4 min per side, to 74 °C, and move to a board."
-      tr: "Döküm tavada, orta-yüksek ateşte her yüzünü 4 dakika, içi 74 °C olana kadar kızartıp tahtaya alın."
-      de: "In einer Gusspfanne bei mittelstarker Hitze je Seite 4 Minuten kräftig auf 74 °C braten und auf ein Brett legen."
+      en: "Char them in a cast-iron skillet over medium-high heat for 4 min per side, to 74 °C, and move to a clean board."
+      tr: "Döküm tavada, orta-yüksek ateşte her yüzünü 4 dakika, içi 74 °C olana kadar kızartıp temiz bir tahtaya alın."
+      de: "In einer Gusspfanne bei mittelstarker Hitze je Seite 4 Minuten kräftig auf 74 °C braten und auf ein sauberes Brett legen."
     - id: 3
       ingredientIds: [red_bell_pepper, green_bell_pepper, onion]
       timing: { handsOnMinutes: 5, isConcurrent: true }
@@ -769,9 +769,9 @@
     - id: 3
       ingredientIds: [red_wine_vinegar, dijon_mustard, olive_oil, romaine, watercress]
       timing: { handsOnMinutes: 5, isConcurrent: true }
-      en: "Meanwhile, shake the vinegar, mustard and oil in a jar. Moisten the romaine and watercress with half of it and spread them on a platter."
-      tr: "Onlar pişerken sirkeyi, hardalı ve yağı kavanozda çalkalayın. Yarısıyla marulu ve su teresini harmanlayıp servis tabağına yayın."
-      de: "Währenddessen Essig, Senf und Öl im Schraubglas schütteln. Römersalat und Brunnenkresse mit der Hälfte anmachen und auf einer Platte ausbreiten."
+      en: "Meanwhile, shake the vinegar, mustard, oil and a pinch of salt in a jar. Moisten the romaine and watercress with half of it and spread them on a platter."
+      tr: "Onlar pişerken sirkeyi, hardalı, yağı ve bir tutam tuzu kavanozda çalkalayın. Yarısıyla marulu ve su teresini harmanlayıp servis tabağına yayın."
+      de: "Währenddessen Essig, Senf, Öl und eine Prise Salz im Schraubglas schütteln. Römersalat und Brunnenkresse mit der Hälfte anmachen und auf einer Platte ausbreiten."
     - id: 4
       ingredientIds: [cooked_chicken, tomato, avocado]
       timing: { handsOnMinutes: 8 }
@@ -973,7 +973,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Off the stove, mix in the shallots, fish sauce, lime juice and chili. Sour should lead, with salty close behind."
       tr: "Ocaktan alıp şalotu, balık sosunu, misket limonu suyunu ve pul biberi ekleyin, karıştırın. Önce ekşi, hemen ardından tuz hissedilmeli."
-      de: "Abseits vom Herd Schalotten, Fischsauce, Limettensaft und Chili untermischen. Die Säure soll vorangehen, das Salz dicht folgen."
+      de: "Abseits vom Herd Schalotten, Fischsauce, Limettensaft und Chili untermischen. Es soll vor allem sauer und fast ebenso salzig schmecken."
     - id: 4
       ingredientIds: [mint, cilantro, pointed_cabbage]
       timing: { handsOnMinutes: 4 }
@@ -1025,7 +1025,7 @@
       timing: { handsOnMinutes: 8 }
       en: "Oil the steak and sear it on a ridged pan over high heat for 6 min, turning once, until smoky outside and 54 °C inside."
       tr: "Eti yağlayın. Izgara tavasında, yüksek ateşte bir kez çevirerek dışı iz alıp içi 54 °C olana kadar 6 dakika pişirin."
-      de: "Das Steak ölen und in der Grillpfanne bei starker Hitze 6 Minuten braten, einmal wenden, bis es außen rauchig ist und innen 54 °C hat."
+      de: "Das Steak ölen und in der Grillpfanne bei starker Hitze 6 Minuten braten, einmal wenden, bis es außen Röststreifen und innen 54 °C hat."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 0, unattendedMinutes: 6 }
@@ -1220,7 +1220,7 @@
       timing: { handsOnMinutes: 6 }
       en: "Sweat the shallot and curry powder in the oil over low heat for 4 min, until soft. Uncooked curry powder would taste dusty."
       tr: "Şalotu ve köriyi yağda, kısık ateşte yumuşayana kadar 4 dakika kavurun. Kavrulmamış köri ağızda toz tadı bırakır."
-      de: "Schalotte und Currypulver im Öl bei schwacher Hitze 4 Minuten weich dünsten. Rohes Currypulver würde staubig schmecken."
+      de: "Schalotte und Currypulver im Öl bei schwacher Hitze 4 Minuten weich dünsten. Rohes Currypulver würde mehlig schmecken."
     - id: 3
       ingredientIds: [mango_chutney, lemon_juice]
       timing: { handsOnMinutes: 1, unattendedMinutes: 5 }

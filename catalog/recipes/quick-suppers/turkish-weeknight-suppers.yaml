@@ -323,7 +323,7 @@
   description:
     en: "From Turkey's Aegean coast, a toasted roll crammed with three kinds of fried beef sausage and pan-melted cheese."
     tr: "Tereyağında kızarmış ekmekte sucuk, sosis, salam ve tavada eritilmiş kaşar; domates ve turşusuyla İzmir'in sandviçi."
-    de: "Von der türkischen Ägäis: ein geröstetes Brötchen voll dreierlei gebratener Rinderwurst, mit geschmolzenem Käse, Tomate und Gurke."
+    de: "Von der türkischen Ägäis: ein geröstetes Brötchen voll dreierlei gebratener Rinderwurst, mit geschmolzenem Käse, Tomate und Gewürzgurke."
   aliases: { en: ["kumru", "İzmir sandwich"], tr: ["kumru", "İzmir kumrusu", "kumru sandviç"], de: ["Kumru", "Izmir-Sandwich"] }
   cuisine: tr
   kinds: [main_dish, sandwich]
@@ -358,7 +358,7 @@
       ingredientIds: [bread_roll, butter]
       timing: { handsOnMinutes: 4 }
       en: "Choose soft, tapered sesame rolls if you can. Butter the insides and toast them in a nonstick pan over medium heat for 2 min, until golden."
-      tr: "Bulabilirseniz susamlı kumru ekmeği kullanın. İçlerini yağlayıp yapışmaz tavada, orta ateşte 2 dakika kızartın."
+      tr: "Bulabilirseniz susamlı kumru ekmeği kullanın. İçlerine tereyağı sürüp yapışmaz tavada, orta ateşte 2 dakika kızartın."
       de: "Möglichst weiche, längliche Sesambrötchen nehmen. Innen buttern und in einer beschichteten Pfanne bei mittlerer Hitze 2 Minuten goldgelb rösten."
     - id: 2
       ingredientIds: [sucuk, beef_frankfurter, beef_salami]
@@ -377,14 +377,14 @@
       timing: { handsOnMinutes: 3 }
       en: "Tuck in the tomato and pickle and wrap the lower half in paper to catch the drips."
       tr: "Domatesi ve turşuyu yerleştirin, yağı damlamasın diye alt yarısını kâğıda sarın."
-      de: "Tomate und Gurke hineinstecken und die untere Hälfte in Papier wickeln, damit nichts tropft."
+      de: "Tomate und Gewürzgurke hineinstecken und die untere Hälfte in Papier wickeln, damit nichts tropft."
 
 - id: ayvalik-tostu
   title: { en: "Ayvalık Pressed Sandwich", tr: "Ayvalık Tostu", de: "Ayvalık-Toast" }
   description:
     en: "Turkey's overstuffed toastie: thick bread pressed with sucuk, frankfurter and cheese, then filled with pickles and sauces."
     tr: "Kalın, geniş dilimler arasında sucuk, sosis ve kaşar basılır; domates, turşu, ketçap ve mayonezle tek başına bir öğündür."
-    de: "Üppiger türkischer Toast aus dem Kontaktgrill mit Sucuk, Würstchen und Käse, zuletzt kommen Tomate, Gurke und Saucen hinein."
+    de: "Üppiger türkischer Toast aus dem Kontaktgrill mit Sucuk, Würstchen und Käse, zuletzt kommen Tomate, Gewürzgurke und Saucen hinein."
   aliases: { en: ["Ayvalık tostu", "Ayvalık toast"], tr: ["Ayvalık tost", "sosisli sucuklu tost"], de: ["Ayvalık Tostu"] }
   cuisine: tr
   kinds: [main_dish, sandwich]
@@ -433,14 +433,14 @@
       ingredientIds: [butter]
       timing: { handsOnMinutes: 1, unattendedMinutes: 4 }
       en: "Butter the outsides and press for 4 min, leaning on the lid only lightly, until ridged, crunchy and oozing."
-      tr: "Dış yüzlerini yağlayın. Kapağa fazla yüklenmeden, ekmek çıtırlaşıp kaşar akana kadar 4 dakika bastırın."
+      tr: "Dış yüzlerine tereyağı sürün. Kapağa fazla yüklenmeden, ekmek çıtırlaşıp kaşar akana kadar 4 dakika bastırın."
       de: "Außen buttern und mit nur leichtem Druck 4 Minuten grillen, bis das Brot knusprig ist und der Käse läuft."
     - id: 4
       ingredientIds: [tomato, pickle, ketchup, mayonnaise]
       timing: { handsOnMinutes: 3 }
       en: "Pry off the top slices and add the tomato, pickle, ketchup and mayonnaise now, so they stay cool. Close and cut in half."
       tr: "Üst dilimi kaldırın; domatesi, turşuyu, ketçabı ve mayonezi soğuk kalmaları için şimdi ekleyin. Kapatıp ikiye kesin."
-      de: "Die oberen Scheiben abheben und Tomate, Gurke, Ketchup und Mayonnaise erst jetzt einfüllen, damit sie kühl bleiben. Zuklappen und halbieren."
+      de: "Die oberen Scheiben abheben und Tomate, Gewürzgurke, Ketchup und Mayonnaise erst jetzt einfüllen, damit sie kühl bleiben. Zuklappen und halbieren."
 
 - id: islak-hamburger
   title: { en: "Istanbul Wet Burgers", tr: "Islak Hamburger", de: "Istanbuler Islak-Burger" }
@@ -487,9 +487,9 @@
     - id: 1
       ingredientIds: [butter, garlic_clove, tomato_paste, ketchup, dried_oregano, water]
       timing: { handsOnMinutes: 3, unattendedMinutes: 6 }
-      en: "Sizzle the garlic and tomato paste in the butter, then add the ketchup, oregano and water. Simmer over low heat for 6 min, to a thin sauce."
-      tr: "Sarımsağı ve salçayı tereyağında çevirin; ketçabı, kekiği ve suyu ekleyin. Kısık ateşte akışkan bir sos olana kadar 6 dakika kaynatın."
-      de: "Knoblauch und Tomatenmark in der Butter anschwitzen, Ketchup, Oregano und Wasser zugeben. Bei schwacher Hitze 6 Minuten zu einer dünnen Sauce köcheln."
+      en: "Sizzle the garlic and tomato paste in the butter over medium heat, then add the ketchup, oregano and water. Simmer over low heat for 6 min, to a thin sauce."
+      tr: "Sarımsağı ve salçayı tereyağında orta ateşte çevirin; ketçabı, kekiği ve suyu ekleyin. Kısık ateşte akışkan bir sos olana kadar 6 dakika kaynatın."
+      de: "Knoblauch und Tomatenmark in der Butter bei mittlerer Hitze anschwitzen, Ketchup, Oregano und Wasser zugeben. Bei schwacher Hitze 6 Minuten zu einer dünnen Sauce köcheln."
     - id: 2
       ingredientIds: [ground_beef, breadcrumb, ground_cumin, ground_allspice, salt]
       timing: { handsOnMinutes: 6, isConcurrent: true }
@@ -706,9 +706,9 @@
     - id: 5
       ingredientIds: [butter, aleppo_pepper]
       timing: { handsOnMinutes: 3 }
-      en: "Heat the butter in the emptied pan for 2 min, until it smells nutty, add the Aleppo pepper and pour it sizzling over the top."
-      tr: "Tereyağını boşalan tencerede fındık gibi kokana kadar 2 dakika kızdırın. Pul biberi ekleyip cızırdarken üzerine dökün."
-      de: "Die Butter im leeren Topf 2 Minuten erhitzen, bis sie nussig duftet, Pul Biber zugeben und zischend darübergießen."
+      en: "Heat the butter in the emptied pan over medium heat for 2 min, until it smells nutty, add the Aleppo pepper and pour it sizzling over the top."
+      tr: "Tereyağını boşalan tencerede orta ateşte fındık gibi kokana kadar 2 dakika kızdırın. Pul biberi ekleyip cızırdarken üzerine dökün."
+      de: "Die Butter im leeren Topf bei mittlerer Hitze 2 Minuten aufschäumen, bis sie nussig duftet, Pul Biber zugeben und zischend darübergießen."
 
 - id: salcali-sosis
   title: { en: "Franks and Potatoes in Tomato Sauce", tr: "Salçalı Sosis", de: "Türkische Würstchen in Tomatensauce" }
@@ -808,9 +808,9 @@
     - id: 1
       ingredientIds: [mushroom]
       timing: { handsOnMinutes: 5, unattendedMinutes: 7 }
-      en: "Wipe and quarter the mushrooms. Cook them in a large, very hot pan with no fat or salt for 7 min, until their water is gone and they squeak."
-      tr: "Mantarları silip dörde bölün. Büyük ve çok kızgın bir tavada, yağsız ve tuzsuz, suyunu salıp çekene kadar 7 dakika pişirin."
-      de: "Die Pilze abreiben und vierteln. In einer großen, sehr heißen Pfanne ohne Fett und Salz 7 Minuten braten, bis ihr Wasser verdampft ist."
+      en: "Wipe and quarter the mushrooms. Cook them in a large, very hot steel pan with no fat or salt for 7 min, until their water is gone and they squeak."
+      tr: "Mantarları silip dörde bölün. Büyük ve çok kızgın bir çelik tavada, yağsız ve tuzsuz, suyunu salıp çekene kadar 7 dakika pişirin."
+      de: "Die Pilze abreiben und vierteln. In einer großen, sehr heißen Edelstahlpfanne ohne Fett und Salz 7 Minuten braten, bis ihr Wasser verdampft ist."
     - id: 2
       ingredientIds: [onion, red_pointed_pepper, turkish_green_pepper, tomato, garlic_clove]
       timing: { handsOnMinutes: 7, isConcurrent: true }
@@ -976,7 +976,7 @@
   description:
     en: "Crisp-edged strips of thigh, garlic sauce, pickles and red pepper butter, rolled in flatbread and toasted like a döner wrap."
     tr: "Döner gibi kızaran but şeritleri salçalı sos, sarımsaklı yoğurt, marul ve turşuyla lavaşa sarılıp tavada çevrilir."
-    de: "Kross gebratene Hähnchenstreifen mit Knoblauchsauce, Paprikabutter, Salat und Gurken, gerollt wie beim Dönerladen."
+    de: "Kross gebratene Hähnchenstreifen mit Knoblauchsauce, Paprikabutter, Salat und Gewürzgurken, gerollt wie im Dönerladen."
   aliases: { en: ["tavuk dürüm", "Turkish chicken wrap", "chicken kebab wrap"], tr: ["tavuklu dürüm", "soslu tavuk dürüm", "tavuklu wrap"], de: ["Dürüm", "Tavuk Dürüm", "Hähnchenwrap"] }
   cuisine: tr
   kinds: [main_dish, sandwich]
@@ -1020,7 +1020,7 @@
       timing: { handsOnMinutes: 5, isConcurrent: true }
       en: "Meanwhile, grate the garlic into the yogurt and mayonnaise and mix. Shred the lettuce and cut the pickles into sticks."
       tr: "Bu sırada sarımsağı yoğurt ve mayonezin içine rendeleyip karıştırın. Marulu kıyın, turşuyu çubuk çubuk kesin."
-      de: "Inzwischen den Knoblauch zu Joghurt und Mayonnaise reiben und verrühren. Den Salat in Streifen, die Gurken in Stifte schneiden."
+      de: "Inzwischen den Knoblauch zu Joghurt und Mayonnaise reiben und verrühren. Den Salat in Streifen, die Gewürzgurken in Stifte schneiden."
     - id: 3
       ingredientIds: [butter, red_pepper_paste, water]
       timing: { handsOnMinutes: 2 }
@@ -1140,9 +1140,9 @@
     - id: 1
       ingredientIds: [pasta_shell]
       timing: { handsOnMinutes: 1, unattendedMinutes: 17 }
-      en: "Boil the shells in salted water for 11 min, a little past al dente, so they are as tender as dumpling dough."
-      tr: "Makarnayı tuzlu suda, mantı hamuru gibi yumuşayana kadar 11 dakika haşlayın."
-      de: "Die Muschelnudeln in Salzwasser 11 Minuten etwas weicher als bissfest kochen, so zart wie Mantı-Teig."
+      en: "Boil the shells in salted water for 11 min, a little past al dente, so they are as tender as dumpling dough. Keep the water."
+      tr: "Makarnayı tuzlu suda, mantı hamuru gibi yumuşayana kadar 11 dakika haşlayın. Suyunu dökmeyin."
+      de: "Die Muschelnudeln in Salzwasser 11 Minuten etwas weicher als bissfest kochen, so zart wie Mantı-Teig. Das Wasser aufheben."
     - id: 2
       ingredientIds: [ground_beef, onion, salt, black_pepper]
       timing: { handsOnMinutes: 11, isConcurrent: true }

@@ -120,9 +120,9 @@
     - id: 3
       ingredientIds: [neutral_oil, garlic_clove, ginger]
       timing: { handsOnMinutes: 4 }
-      en: "Swirl the oil into a smoking wok and spread the beef up the sides. Sear for 2 min, until browned, then toss with the garlic and ginger."
-      tr: "Yağı dumanı tüten voka gezdirin, eti kenarlara doğru yayın. Kızarana kadar 2 dakika mühürleyip sarımsak ve zencefille çevirin."
-      de: "Das Öl im rauchend heißen Wok schwenken und das Fleisch bis an die Wände verteilen. 2 Minuten bräunen, dann mit Knoblauch und Ingwer durchschwenken."
+      en: "Swirl the oil into a smoking steel wok and spread the beef up the sides. Sear for 2 min, until browned, then toss with the garlic and ginger."
+      tr: "Yağı dumanı tüten çelik voka gezdirin, eti kenarlara doğru yayın. Kızarana kadar 2 dakika mühürleyip sarımsak ve zencefille çevirin."
+      de: "Das Öl im rauchend heißen Stahlwok schwenken und das Fleisch bis an die Wände verteilen. 2 Minuten bräunen, dann mit Knoblauch und Ingwer durchschwenken."
     - id: 4
       ingredientIds: [oyster_sauce, chicken_stock, sugar, sesame_oil]
       timing: { handsOnMinutes: 3 }
@@ -133,9 +133,9 @@
 - id: mapo-tofu
   title: { en: "Mapo Tofu", tr: "Mapo Tofu", de: "Mapo-Tofu" }
   description:
-    en: "Silky cubes of tofu and crisp crumbs of beef in a red Sichuan sauce that is hot, numbing and made for rice."
-    tr: "İpeksi tofu küpleri ve çıtır dana kıyması, dili uyuşturan acı ve kıpkırmızı bir Siçuan sosunda pişer; yanına sade pilav ister."
-    de: "Seidentofu und krosses Rinderhack in tiefroter Sauce aus Sichuan, die scharf ist, die Zunge betäubt und viel Reis braucht."
+    en: "Silky cubes of tofu and browned ground beef in a red Sichuan sauce that is hot, numbing and made for rice."
+    tr: "İpeksi tofu küpleri ve kavrulmuş dana kıyması, dili uyuşturan acı ve kıpkırmızı bir Siçuan sosunda pişer; yanına sade pilav ister."
+    de: "Seidentofu und gebratenes Rinderhack in tiefroter Sauce aus Sichuan, die scharf ist, auf der Zunge prickelt und viel Reis braucht."
   aliases: { en: ["mapo doufu", "ma po tofu", "mabo dofu", "Sichuan tofu"], tr: ["acılı kıymalı tofu"], de: ["Mapo Doufu", "scharfer Tofu mit Hackfleisch"] }
   cuisine: cn
   kinds: [main_dish, stir_fry]
@@ -247,8 +247,8 @@
       ingredientIds: [neutral_oil.eggs]
       timing: { handsOnMinutes: 3 }
       en: "Pour them into shimmering oil in a wok over high heat. Let them puff up, fold for 40 seconds and tip out while still wet."
-      tr: "Vokta, yüksek ateşte iyice kızan yağa dökün. Kabarınca 40 saniye katlayarak çevirin ve hâlâ ıslakken çıkarın."
-      de: "Bei starker Hitze ins flirrend heiße Öl im Wok gießen. Aufgehen lassen, 40 Sekunden falten und noch feucht herausnehmen."
+      tr: "Vokta, yüksek ateşte iyice kızan yağa dökün. Kabarınca 40 saniye alt üst edin ve hâlâ hafif suluyken çıkarın."
+      de: "Bei starker Hitze ins flirrend heiße Öl im Wok gießen. Aufgehen lassen, 40 Sekunden zusammenschieben und noch feucht herausnehmen."
     - id: 3
       ingredientIds: [neutral_oil.sauce, tomato, sugar, soy_sauce]
       timing: { handsOnMinutes: 6 }
@@ -519,9 +519,9 @@
     - id: 3
       ingredientIds: [neutral_oil, garlic_clove]
       timing: { handsOnMinutes: 5 }
-      en: "Heat the wok until it smokes, or the lamb will stew. Add the oil, lamb, garlic and scallion whites and flip constantly for 2 min, until barely pink."
-      tr: "Et sulanmasın diye voku dumanı çıkana kadar ısıtın. Yağı, eti, sarımsağı ve soğanın beyazını ekleyip pembeliği azalana kadar durmadan 2 dakika çevirin."
-      de: "Den Wok erhitzen, bis er raucht, sonst zieht das Lamm Wasser. Öl, Fleisch, Knoblauch und Zwiebelweiß 2 Minuten ständig wenden, bis kaum noch Rosa zu sehen ist."
+      en: "Heat a steel wok until it smokes, or the lamb will stew. Add the oil, lamb, garlic and scallion whites and flip constantly for 2 min, until barely pink."
+      tr: "Et sulanmasın diye çelik voku dumanı çıkana kadar ısıtın. Yağı, eti, sarımsağı ve soğanın beyazını ekleyip pembeliği azalana kadar durmadan 2 dakika çevirin."
+      de: "Einen Stahlwok erhitzen, bis er raucht, sonst zieht das Lamm Wasser. Öl, Fleisch, Knoblauch und Zwiebelweiß 2 Minuten ständig wenden, bis kaum noch Rosa zu sehen ist."
     - id: 4
       ingredientIds: [soy_sauce, sugar]
       timing: { handsOnMinutes: 1 }
@@ -659,9 +659,9 @@
     - id: 4
       ingredientIds: [chicken_stock, oyster_sauce, cornstarch.sauce, white_pepper]
       timing: { handsOnMinutes: 4 }
-      en: "Blend the stock, oyster sauce, cornstarch and pepper and add with the chicken. Boil for 2 min, until the sauce clears and the meat is cooked."
-      tr: "Tavuk suyunu, istiridye sosunu, nişastayı ve biberi karıştırıp tavukla birlikte ekleyin. Sos berraklaşıp et pişene kadar 2 dakika kaynatın."
-      de: "Brühe, Austernsauce, Stärke und Pfeffer verrühren und mit dem Fleisch zugeben. 2 Minuten kochen, bis die Sauce klar und das Fleisch gar ist."
+      en: "Blend the stock, oyster sauce, cornstarch and pepper and add with the chicken. Boil for 2 min, stirring, until the sauce clears and the meat is cooked."
+      tr: "Tavuk suyunu, istiridye sosunu, nişastayı ve biberi karıştırıp tavukla birlikte ekleyin. Sos berraklaşıp et pişene kadar çevirerek 2 dakika kaynatın."
+      de: "Brühe, Austernsauce, Stärke und Pfeffer verrühren und mit dem Fleisch zugeben. Unter Rühren 2 Minuten kochen, bis die Sauce klar und das Fleisch gar ist."
 
 - id: chicken-in-black-bean-sauce
   title: { en: "Chicken in Black Bean Sauce", tr: "Siyah Fasulye Soslu Tavuk", de: "Hähnchen in Schwarze-Bohnen-Sauce" }
@@ -923,7 +923,7 @@
 - id: gai-pad-king
   title: { en: "Thai Ginger Chicken", tr: "Tayland Usulü Zencefilli Tavuk", de: "Thai-Ingwerhähnchen" }
   description:
-    en: "Fine threads of ginger are the main vegetable in this warming stir-fry of chicken thigh and oyster mushrooms."
+    en: "Fine threads of ginger are used like a vegetable in this warming stir-fry of chicken thigh and oyster mushrooms."
     tr: "İplik gibi doğranan bol zencefil burada baharat değil sebzedir; tavuk but ve istiridye mantarıyla sulu, iç ısıtan bir sote olur."
     de: "Feine Ingwerfäden sind hier das Gemüse: ein wärmendes Wokgericht mit Keulenfleisch, Austernpilzen und Sud für den Reis."
   aliases: { en: ["gai pad king", "pad khing", "ginger chicken stir-fry"], tr: ["zencefilli tavuk sote", "gai pad king"], de: ["Gai Pad King", "Hähnchen mit Ingwer"] }
@@ -1056,9 +1056,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2 }
-      en: "Return the chicken, shake the sauce once more and pour it in. Let it boil for 2 min, until it thickens and the strips are white in the middle."
-      tr: "Tavuğu voka geri alın, sosu bir kez daha çalkalayıp dökün. Sos koyulaşıp etlerin ortası beyazlaşana kadar 2 dakika kaynatın."
-      de: "Das Fleisch zurückgeben, die Sauce noch einmal aufschütteln und zugießen. 2 Minuten kochen, bis sie bindet und die Streifen auch innen weiß sind."
+      en: "Return the chicken, shake the sauce once more and pour it in. Let it boil for 2 min, stirring, until it thickens and the strips are white in the middle."
+      tr: "Tavuğu voka geri alın, sosu bir kez daha çalkalayıp dökün. Sos koyulaşıp etlerin ortası beyazlaşana kadar çevirerek 2 dakika kaynatın."
+      de: "Das Fleisch zurückgeben, die Sauce noch einmal aufschütteln und zugießen. Unter Rühren 2 Minuten kochen, bis sie bindet und die Streifen auch innen weiß sind."
 
 - id: bo-luc-lac
   title: { en: "Vietnamese Shaking Beef", tr: "Vietnam Usulü Bonfile Sote", de: "Bò Lúc Lắc" }

@@ -548,7 +548,7 @@
       ingredientIds: [chives, schmand, salt]
       timing: { handsOnMinutes: 3 }
       en: "Slice the chives finely by hand. Fold them in with the full-fat sour cream, yolk paste, egg whites and salt."
-      tr: "Frenk soğanını bıçakla incecik doğrayın. Tam yağlı ekşi krema, sarı ezmesi, yumurta beyazı ve tuzla birlikte sosa katın."
+      tr: "Frenk soğanını bıçakla incecik doğrayın. Tam yağlı ekşi krema, ezilmiş yumurta sarısı, yumurta beyazı ve tuzla birlikte sosa katın."
       de: "Schnittlauch in feine Röllchen schneiden. Mit Schmand, Eigelbpaste, Eiweiß und Salz unterheben."
     - id: 5
       ingredientIds: []
@@ -999,7 +999,7 @@
   title: { en: "Ranch Dressing", tr: "Ranch Sos", de: "Ranch-Dressing" }
   description:
     en: "Tangy buttermilk, mayonnaise and sour cream with dill and chives, equally good on lettuce or as a dip for wings."
-    tr: "Tuzsuz ayran, mayonez ve ekşi kremayla yapılan dereotlu Amerikan sosu; hem salataya dökülür hem kanat batırılır."
+    tr: "Tuzsuz ayran, mayonez ve ekşi kremayla yapılan dereotlu Amerikan sosu; hem salataya hem tavuk kanadının yanına yakışır."
     de: "Buttermilch, Mayonnaise und saure Sahne mit Dill und Schnittlauch schmecken über Salat wie als Dip zu Hähnchenflügeln."
   aliases: { en: ["ranch dip", "buttermilk dressing", "ranch sauce"], tr: ["ranch dip sos"], de: ["Ranch-Dip", "Buttermilchdressing"] }
   cuisine: us

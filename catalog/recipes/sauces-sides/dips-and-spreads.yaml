@@ -110,7 +110,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 25 }
       en: "Slit them open and scoop the flesh into a sieve, including the smoky brown layer under the skin. Let it drip for 25 min."
       tr: "Yarıp içlerini, kabuğun altındaki isli kahverengi katmanla birlikte süzgece alın. 25 dakika süzülmeye bırakın."
-      de: "Aufschneiden und das Fleisch samt der rauchigen braunen Schicht unter der Haut in ein Sieb schaben. 25 Minuten abtropfen lassen."
+      de: "Aufschneiden und das Fruchtfleisch samt der rauchigen braunen Schicht unter der Haut in ein Sieb schaben. 25 Minuten abtropfen lassen."
     - id: 3
       ingredientIds: [garlic_clove, lemon_juice, salt, tahini]
       timing: { handsOnMinutes: 5 }
@@ -734,7 +734,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 30, isExtensible: true }
       en: "Put the remaining eggs and whites through an egg slicer, lengthwise and across. Fold in with the pickles and chill for 30 min."
       tr: "Kalan yumurtaları ve beyazları dilimleyiciden enine ve boyuna geçirin. Turşuyla birlikte sosa katıp 30 dakika soğutun."
-      de: "Übrige Eier und Eiweiß längs und quer durch den Eierschneider drücken. Mit den Gurken unterheben und 30 Minuten kühlen."
+      de: "Übrige Eier und Eiweiß längs und quer durch den Eierschneider drücken. Mit den Gewürzgurken unterheben und 30 Minuten kühlen."
     - id: 5
       ingredientIds: [garden_cress]
       timing: { handsOnMinutes: 1 }
@@ -930,7 +930,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Chop the capers and anchovies together with the caraway, so the seeds cannot jump. Stir in with the pickle, onion and mustard."
       tr: "Taneler sıçramasın diye Frenk kimyonunu kapari ve ançüezle birlikte kıyın. Turşu, soğan ve hardalla birlikte peynire katıp karıştırın."
-      de: "Kapern und Sardellen zusammen mit dem Kümmel hacken, so springt er nicht weg. Mit Gurke, Zwiebel und Senf einrühren."
+      de: "Kapern und Sardellen zusammen mit dem Kümmel hacken, so springt er nicht weg. Mit Gewürzgurke, Zwiebel und Senf einrühren."
     - id: 4
       ingredientIds: [chives]
       timing: { handsOnMinutes: 2, unattendedMinutes: 60, isExtensible: true }
@@ -1115,9 +1115,9 @@
     - id: 3
       ingredientIds: [cream_cheese, sour_cream, parmesan, hot_sauce]
       timing: { handsOnMinutes: 3 }
-      en: "Turn off the heat and let the cream cheese melt in the pan. Mix in the spinach, sour cream, Parmesan and hot sauce."
-      tr: "Ocağı kapatın, krem peyniri tavanın sıcaklığında eritin. Ispanak, ekşi krema, parmesan ve acı sosu ekleyip karıştırın."
-      de: "Herd ausschalten und den Frischkäse in der Pfanne schmelzen lassen. Spinat, saure Sahne, Parmesan und Chilisauce untermischen."
+      en: "Turn off the heat and let the cream cheese melt in the pan. Mix in the spinach, sour cream, Parmesan and hot sauce. Salt to taste."
+      tr: "Ocağı kapatın, krem peyniri tavanın sıcaklığında eritin. Ispanak, ekşi krema, parmesan ve acı sosu ekleyip karıştırın. Tuzunu ayarlayın."
+      de: "Herd ausschalten und den Frischkäse in der Pfanne schmelzen lassen. Spinat, saure Sahne, Parmesan und Chilisauce untermischen. Mit Salz abschmecken."
     - id: 4
       ingredientIds: [shredded_mozzarella]
       timing: { handsOnMinutes: 1, unattendedMinutes: 20, ovenCelsius: 190 }
@@ -1127,9 +1127,9 @@
     - id: 5
       ingredientIds: [baguette]
       timing: { handsOnMinutes: 2, unattendedMinutes: 5 }
-      en: "Give it 5 min to settle and serve from the skillet with the baguette."
-      tr: "5 dakika dinlendirin, baget dilimleriyle tavasında servis edin."
-      de: "5 Minuten ruhen lassen und mit dem Baguette in der Pfanne servieren."
+      en: "Give it 5 min to settle and serve from the skillet with the baguette, minding the hot handle."
+      tr: "5 dakika dinlendirin, baget dilimleriyle tavasında servis edin; dikkat, sapı çok sıcaktır."
+      de: "5 Minuten ruhen lassen und mit dem Baguette in der Pfanne servieren; Vorsicht, der Griff ist heiß."
 
 - id: caramelized-onion-dip
   title: { en: "Caramelized Onion Dip", tr: "Karamelize Soğanlı Dip Sos", de: "Dip mit karamellisierten Zwiebeln" }
