@@ -307,9 +307,9 @@
     - id: 3
       ingredientIds: [mushroom]
       timing: { handsOnMinutes: 7, unattendedMinutes: 20 }
-      en: "Add the mushrooms. Simmer over low heat for 25 min with the pan off center, skimming the cooler side, until as thick as pouring cream."
-      tr: "Mantarı ekleyin. Tencereyi ateşin biraz kenarına çekin; serin tarafta biriken köpüğü alarak kısık ateşte krema kıvamına gelene kadar 25 dakika pişirin."
-      de: "Pilze zugeben. Topf etwas von der Platte rücken und bei schwacher Hitze 25 Minuten sahnig einköcheln, dabei den Schaum an der kühleren Seite abnehmen."
+      en: "Add the mushrooms. Simmer over low heat for 25 min with the pan off center, stirring now and then and skimming the cooler side, until as thick as pouring cream."
+      tr: "Mantarı ekleyin. Tencereyi ateşin biraz kenarına çekin; serin tarafta biriken köpüğü alıp arada karıştırarak kısık ateşte krema kıvamına gelene kadar 25 dakika pişirin."
+      de: "Pilze zugeben. Topf etwas von der Platte rücken und bei schwacher Hitze 25 Minuten sahnig einköcheln, dabei ab und zu umrühren und den Schaum an der kühleren Seite abnehmen."
     - id: 4
       ingredientIds: [lemon_juice, salt, white_pepper]
       timing: { handsOnMinutes: 3 }
@@ -633,10 +633,10 @@
       de: "Butter bei mittlerer Hitze aufschäumen, das Mehl einstreuen und 1 Minute hell anschwitzen."
     - id: 3
       ingredientIds: [beef_stock, heavy_cream]
-      timing: { handsOnMinutes: 6, unattendedMinutes: 7 }
-      en: "Whisk in the stock, then the cream, and bring to a boil. Let it bubble gently over low heat for 10 min, until smooth and thick."
-      tr: "Önce et suyunu, sonra kremayı çırparak ekleyin. Kaynayınca kısık ateşte pürüzsüz ve koyu olana kadar 10 dakika tıkırdatın."
-      de: "Erst die Brühe, dann die Sahne einrühren und aufkochen. Bei schwacher Hitze 10 Minuten glatt und sämig köcheln."
+      timing: { handsOnMinutes: 13 }
+      en: "Whisk in the stock, then the cream, and bring to a boil. Let it bubble gently over low heat for 10 min, stirring often, until smooth and thick."
+      tr: "Önce et suyunu, sonra kremayı çırparak ekleyin. Kaynayınca kısık ateşte, sık sık karıştırarak pürüzsüz ve koyu olana kadar 10 dakika tıkırdatın."
+      de: "Erst die Brühe, dann die Sahne einrühren und aufkochen. Bei schwacher Hitze unter häufigem Rühren 10 Minuten glatt und sämig köcheln."
     - id: 4
       ingredientIds: [sugar, salt]
       timing: { handsOnMinutes: 1, unattendedMinutes: 3 }
@@ -690,7 +690,7 @@
       timing: { handsOnMinutes: 6 }
       en: "Whisk the yolks and water in a metal bowl over the steam for 4 min, until pale, tripled and thick enough to show the trail of the whisk."
       tr: "Yumurta sarılarını suyla metal bir kâsede, buharın üzerinde 4 dakika çırpın; rengi açılıp üç katına çıkmalı, telin izi kalmalı."
-      de: "Eigelbe und Wasser in einer Metallschüssel über dem Dampf 4 Minuten aufschlagen, bis die Masse hell und dick ist und der Schneebesen Spuren zieht."
+      de: "Eigelbe und Wasser in einer Metallschüssel über dem Dampf 4 Minuten aufschlagen, bis die Masse hell und dick ist, sich verdreifacht hat und der Schneebesen Spuren zieht."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 4 }
@@ -752,10 +752,10 @@
       de: "Schalotte in der Butter bei mittlerer Hitze 3 Minuten weich dünsten, dann das Mehl einrühren, bis nichts Trockenes mehr zu sehen ist."
     - id: 3
       ingredientIds: [milk]
-      timing: { handsOnMinutes: 5, unattendedMinutes: 6 }
-      en: "Whisk in the parsley stock and the milk and bring to a boil. Cook gently over low heat for 8 min, until lightly thickened."
-      tr: "Süzdüğünüz sebze suyunu ve sütü çırparak ekleyin. Kaynayınca kısık ateşte hafifçe koyulaşana kadar 8 dakika pişirin."
-      de: "Petersilienbrühe und Milch mit dem Schneebesen einrühren und aufkochen. Bei schwacher Hitze 8 Minuten leicht sämig köcheln."
+      timing: { handsOnMinutes: 11 }
+      en: "Whisk in the parsley stock and the milk and bring to a boil. Cook gently over low heat for 8 min, stirring often, until lightly thickened."
+      tr: "Süzdüğünüz sebze suyunu ve sütü çırparak ekleyin. Kaynayınca kısık ateşte, sık sık karıştırarak hafifçe koyulaşana kadar 8 dakika pişirin."
+      de: "Petersilienbrühe und Milch mit dem Schneebesen einrühren und aufkochen. Bei schwacher Hitze unter häufigem Rühren 8 Minuten leicht sämig köcheln."
     - id: 4
       ingredientIds: [lemon_juice, salt, nutmeg]
       timing: { handsOnMinutes: 3 }
@@ -946,9 +946,9 @@
     - id: 3
       ingredientIds: [ketchup, molasses, brown_sugar, apple_cider_vinegar, water]
       timing: { handsOnMinutes: 6, unattendedMinutes: 23 }
-      en: "Whisk in the ketchup, molasses, sugar, vinegar and water and bring to a boil. Simmer half covered over low heat for 25 min, until it clings to a brush."
-      tr: "Ketçap, melas, şeker, sirke ve suyu çırparak ekleyip kaynatın. Kapağı aralık, kısık ateşte fırçaya tutunacak kıvama gelene kadar 25 dakika pişirin."
-      de: "Ketchup, Melasse, Zucker, Essig und Wasser einrühren und aufkochen. Halb zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Sauce am Pinsel haftet."
+      en: "Whisk in the ketchup, molasses, sugar, vinegar and water and bring to a boil. Simmer half covered on low for 25 min, stirring now and then, until it clings to a brush."
+      tr: "Ketçap, melas, şeker, sirke ve suyu çırparak ekleyip kaynatın. Kapağı aralık, kısık ateşte arada karıştırarak, fırçaya tutunacak kıvama gelene kadar 25 dakika pişirin."
+      de: "Ketchup, Melasse, Zucker, Essig und Wasser einrühren und aufkochen. Halb zugedeckt bei schwacher Hitze 25 Minuten köcheln, bis die Sauce am Pinsel haftet; ab und zu umrühren."
     - id: 4
       ingredientIds: [worcestershire_sauce, mustard]
       timing: { handsOnMinutes: 2 }
@@ -1068,7 +1068,7 @@
       ingredientIds: [tomato, ground_cumin, evaporated_milk]
       timing: { handsOnMinutes: 7 }
       en: "Add the tomato and cumin and cook for 2 min, until dry. Pour in the evaporated milk and heat until bubbles form at the rim."
-      tr: "Domates ve kimyonu ekleyip suyunu çekene kadar 2 dakika pişirin. Yoğunlaştırılmış sütü ekleyin, kenarlarda kabarcıklar oluşana kadar ısıtın."
+      tr: "Domates ve kimyonu ekleyip suyunu çekene kadar 2 dakika pişirin. Şekersiz yoğunlaştırılmış sütü ekleyin, kenarlarda kabarcıklar oluşana kadar ısıtın."
       de: "Tomate und Kreuzkümmel zugeben und 2 Minuten trocken dünsten. Kondensmilch angießen und erhitzen, bis am Rand Bläschen aufsteigen."
     - id: 4
       ingredientIds: [american_cheese]
@@ -1152,7 +1152,7 @@
     en: "Fried peanuts ground with chili and shallot, simmered with palm sugar and lime leaf and soured with tamarind, for satay."
     tr: "Kavrulmuş yer fıstığı acı biber ve şalotla çekilir; palmiye şekeri ve demirhindiyle şişlerin yanına tatlı ekşi bir sos olur."
     de: "Geröstete Erdnüsse, mit Chili und Schalotten gemahlen und mit Palmzucker und Tamarinde abgeschmeckt, für Spieße und Gemüse."
-  aliases: { en: ["satay sauce", "peanut sauce", "bumbu kacang"], tr: ["satay sos", "fıstık sosu"], de: ["Satésauce", "Erdnusssoße"] }
+  aliases: { en: ["satay sauce", "peanut sauce", "bumbu kacang"], tr: ["satay sos", "yer fıstığı sosu"], de: ["Satésauce", "Erdnusssoße"] }
   cuisine: id
   kinds: [condiment, sauce, dip]
   goesWithIds: [sate-lilit, nasi-goreng, goi-cuon]
@@ -1199,7 +1199,7 @@
       ingredientIds: [water]
       timing: { handsOnMinutes: 3 }
       en: "Blend them with the peanuts and water, stopping while the sauce still has a fine grain."
-      tr: "Fıstık ve suyla birlikte blenderdan geçirin; sos hafif taneli kalsın."
+      tr: "Yer fıstığı ve suyla birlikte blenderdan geçirin; sos hafif taneli kalsın."
       de: "Mit Erdnüssen und Wasser mixen, aber nur so lange, dass die Sauce noch feinkörnig bleibt."
     - id: 4
       ingredientIds: [palm_sugar, makrut_lime_leaf, salt]
@@ -1263,9 +1263,9 @@
     - id: 3
       ingredientIds: [tapioca_starch, water.to_finish]
       timing: { handsOnMinutes: 3 }
-      en: "Mix the starch with the cold water, stir it in and boil for 1 min, until the sauce clears and the flecks hang suspended."
-      tr: "Nişastayı soğuk suyla açıp ekleyin. Sos berraklaşıp biber parçaları içinde asılı kalana kadar 1 dakika kaynatın."
-      de: "Stärke mit dem kalten Wasser anrühren, zugeben und 1 Minute kochen, bis die Sauce klar wird und die Chilistückchen darin schweben."
+      en: "Mix the starch with the cold water, pour it in and boil for 1 min, stirring, until the sauce clears and the flecks hang suspended."
+      tr: "Nişastayı soğuk suyla açıp ekleyin. Sos berraklaşıp biber parçaları içinde asılı kalana kadar karıştırarak 1 dakika kaynatın."
+      de: "Stärke mit dem kalten Wasser anrühren, zugeben und unter Rühren 1 Minute kochen, bis die Sauce klar wird und die Chilistückchen darin schweben."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 20, isExtensible: true }

@@ -47,7 +47,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 9 }
       en: "Set the plate over water at a rolling boil, cover and steam on high for 9 min, until a chopstick sinks to the bone and it reads 63 °C."
-      tr: "Tabağı fokur fokur kaynayan suyun üzerine oturtun. Kapağı kapalı, yüksek ateşte çubuk kılçığa kadar batıp içi 63 °C olana dek 9 dakika pişirin."
+      tr: "Tabağı fokur fokur kaynayan suyun üzerine oturtun. Kapağı kapalı, yüksek ateşte yemek çubuğu kılçığa kadar batıp içi 63 °C olana dek 9 dakika pişirin."
       de: "Den Teller über sprudelndes Wasser setzen und zugedeckt bei starker Hitze 9 Minuten dämpfen, bis ein Stäbchen bis zur Gräte gleitet und der Fisch 63 °C hat."
     - id: 4
       ingredientIds: [soy_sauce, sugar, water]
@@ -180,9 +180,9 @@
     - id: 1
       ingredientIds: [sea_bream, neutral_oil]
       timing: { handsOnMinutes: 6 }
-      en: "Get the fish bone dry. Heat the wok until it smokes before swirling in the oil; together these keep the skin from tearing."
-      tr: "Balığı iyice kurulayın. Yağı, vok dumanı çıkacak kadar kızdıktan sonra gezdirin; böylece deri yapışıp yırtılmaz."
-      de: "Den Fisch völlig trocken tupfen. Den Wok erhitzen, bis er raucht, und erst dann mit dem Öl ausschwenken; so reißt die Haut nicht."
+      en: "Get the fish bone dry. Heat an uncoated wok until it smokes before swirling in the oil; together these keep the skin from tearing."
+      tr: "Balığı iyice kurulayın. Yağı, kaplamasız vok dumanı çıkacak kadar kızdıktan sonra gezdirin; böylece deri yapışıp yırtılmaz."
+      de: "Den Fisch völlig trocken tupfen. Einen unbeschichteten Wok erhitzen, bis er raucht, und erst dann mit dem Öl ausschwenken; so reißt die Haut nicht."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 8 }
@@ -253,7 +253,7 @@
       timing: { handsOnMinutes: 4, unattendedMinutes: 14 }
       en: "Boil enough water to cover the fish in a wok with the sliced ginger and scallions. Add the halves skin up and poach on low for 7 min, to 63 °C."
       tr: "Vokta balığı örtecek kadar suyu dilim zencefil ve taze soğanla kaynatın. Balığı derisi üstte koyup kısık ateşte 63 °C olana kadar 7 dakika pişirin."
-      de: "Im Wok so viel Wasser mit Ingwerscheiben und Frühlingszwiebeln aufkochen, dass es den Fisch bedeckt. Mit der Haut nach oben 7 Minuten auf 63 °C ziehen lassen."
+      de: "Im Wok so viel Wasser mit Ingwerscheiben und Frühlingszwiebeln aufkochen, dass es den Fisch bedeckt. Mit der Haut nach oben bei schwacher Hitze 7 Minuten auf 63 °C ziehen lassen."
     - id: 3
       ingredientIds: [soy_sauce, shaoxing_wine, sugar]
       timing: { handsOnMinutes: 5 }
@@ -263,9 +263,9 @@
     - id: 4
       ingredientIds: [black_vinegar, potato_starch]
       timing: { handsOnMinutes: 2 }
-      en: "Dissolve the starch in the vinegar and stir it in. Cook for just 1 min, until clear and flowing, so the vinegar keeps its fragrance."
-      tr: "Nişastayı sirkede ezip sosa katın. Sirkenin kokusu uçmasın diye yalnızca 1 dakika, sos berraklaşıp bağlanana kadar pişirin."
-      de: "Die Stärke im Essig anrühren und zugießen. Nur 1 Minute kochen, bis die Sauce klar und sämig ist, damit der Essig sein Aroma behält."
+      en: "Dissolve the starch in the vinegar and pour it in. Stir for just 1 min, until clear and flowing, so the vinegar keeps its fragrance."
+      tr: "Nişastayı sirkede ezip sosa katın. Sirkenin kokusu uçmasın diye yalnızca 1 dakika, sos berraklaşıp bağlanana kadar karıştırarak pişirin."
+      de: "Die Stärke im Essig anrühren und zugießen. Unter Rühren nur 1 Minute kochen, bis die Sauce klar und sämig ist, damit der Essig sein Aroma behält."
     - id: 5
       ingredientIds: [ginger.sauce]
       timing: { handsOnMinutes: 3 }
@@ -716,7 +716,7 @@
       timing: { handsOnMinutes: 6 }
       en: "Beat the eggs and strain them for an even yellow coat. Flour the slices, shake off the excess and drop them in the egg."
       tr: "Rengi eşit sarı olsun diye yumurtaları çırpıp süzgeçten geçirin. Dilimleri unlayın, fazlasını silkeleyip yumurtaya batırın."
-      de: "Die Eier verquirlen und für eine gleichmäßig gelbe Hülle durchsieben. Die Scheiben mehlieren, abklopfen und ins Ei legen."
+      de: "Die Eier verquirlen und für eine gleichmäßig gelbe Hülle durch ein Sieb streichen. Die Scheiben mehlieren, abklopfen und ins Ei legen."
     - id: 3
       ingredientIds: [neutral_oil, red_chili, scallion]
       timing: { handsOnMinutes: 5 }
@@ -924,7 +924,7 @@
   steps:
     - id: 1
       ingredientIds: [sea_bass, lemongrass]
-      timing: { handsOnMinutes: 5, unattendedMinutes: 4 }
+      timing: { handsOnMinutes: 7, unattendedMinutes: 4 }
       en: "Fold the bruised lemongrass into the belly of the bass and put the fish on a rimmed plate that fits your steamer. Bring its water to a boil."
       tr: "Ezilmiş limon otunu katlayıp levreğin karnına yerleştirin; balığı buhar tencerenize sığan kenarlı bir tabağa koyun. Tencerenin suyunu kaynatın."
       de: "Das angedrückte Zitronengras geknickt in den Fischbauch stecken und den Fisch auf einen tiefen Teller legen, der in den Dämpfer passt. Das Dämpfwasser aufkochen."
@@ -1017,9 +1017,9 @@
     - id: 5
       ingredientIds: [thai_basil]
       timing: { handsOnMinutes: 3 }
-      en: "Flash the well-dried basil in the oil until glassy; it spits. Pour the warm sauce over the fish at the last second and add the leaves."
-      tr: "İyice kuruladığınız fesleğeni saydamlaşana kadar yağa daldırın; sıçrar. Ilık sosu son anda balıklara döküp yaprakları üstüne koyun."
-      de: "Das gut getrocknete Basilikum kurz glasig frittieren; es spritzt. Die warme Sauce erst im letzten Moment über die Fische geben, die Blätter obenauf."
+      en: "Flash the well-dried basil in the oil until glassy; it spits. Rewarm the sauce, pour it over the fish at the last second and add the leaves."
+      tr: "İyice kuruladığınız fesleğeni saydamlaşana kadar yağa daldırın; sıçrar. Sosu yeniden ısıtın, son anda balıklara döküp yaprakları üstüne koyun."
+      de: "Das gut getrocknete Basilikum kurz glasig frittieren; es spritzt. Die Sauce aufwärmen und erst im letzten Moment über die Fische geben, die Blätter obenauf."
 
 - id: ikan-bakar
   title: { en: "Indonesian Grilled Fish", tr: "Endonezya Usulü Izgara Balık", de: "Ikan Bakar (indonesischer Grillfisch)" }
@@ -1076,7 +1076,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 30 }
       en: "Mix a third of the paste with the sweet soy sauce for a glaze. Push the rest into the fish and chill for 30 min; heat a grill to medium-high."
       tr: "Ezmenin üçte birini tatlı soya sosuyla karıştırıp ayırın. Kalanını balıklara yedirip 30 dakika soğukta bekletin; ızgarayı orta-yüksek ısıya getirin."
-      de: "Ein Drittel der Paste mit süßer Sojasauce zur Glasur rühren. Die Fische mit dem Rest einreiben und 30 Minuten kühlen; den Grill gut vorheizen."
+      de: "Ein Drittel der Paste mit süßer Sojasauce zur Glasur rühren. Die Fische mit dem Rest einreiben und 30 Minuten kühlen; den Grill auf mittlere bis starke Hitze vorheizen."
     - id: 4
       ingredientIds: [banana_leaf]
       timing: { handsOnMinutes: 6, unattendedMinutes: 7 }

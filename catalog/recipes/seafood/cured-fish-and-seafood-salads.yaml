@@ -60,7 +60,7 @@
       timing: { handsOnMinutes: 7 }
       en: "For the tiger's milk, blend those ends with the lime juice, celery, ginger and ice until milky, and strain."
       tr: "Kaplan sütü denen sos için bu uçları misket limonu suyu, kereviz sapı, zencefil ve buzla süt rengi olana kadar çekip süzün."
-      de: "Für die Tigermilch die Abschnitte mit Limettensaft, Sellerie, Ingwer und Eis milchig mixen und durchsieben."
+      de: "Für die Tigermilch die Abschnitte mit Limettensaft, Sellerie, Ingwer und Eis milchig mixen und durch ein Sieb gießen."
     - id: 5
       ingredientIds: [salt, habanero, cilantro]
       timing: { handsOnMinutes: 5 }
@@ -117,7 +117,7 @@
       ingredientIds: [aji_amarillo_paste, lime_juice, ginger, garlic_clove, neutral_oil]
       timing: { handsOnMinutes: 7, isConcurrent: true }
       en: "Meanwhile, blend the chili paste, lime juice, ginger and garlic, adding the oil slowly, into a sunny yellow cream. Sieve it."
-      tr: "Bu arada biber ezmesini, misket limonu suyunu, zencefili ve sarımsağı, yağı yavaşça ekleyerek sapsarı bir krema olana kadar çekin. Süzün."
+      tr: "Bu arada biber ezmesini, misket limonu suyunu, zencefili ve sarımsağı, yağı yavaşça ekleyerek sapsarı bir krema olana kadar çekin. Süzgeçten geçirin."
       de: "Inzwischen Chilipaste, Limettensaft, Ingwer und Knoblauch mixen und das Öl einlaufen lassen, bis eine sonnengelbe Creme entsteht. Passieren."
     - id: 3
       ingredientIds: [flaky_salt]
@@ -138,7 +138,7 @@
     en: "A cold savory cake of lime and yellow chili mashed potato, layered with avocado and tuna mayonnaise and cut into wedges."
     tr: "Misket limonu ve sarı biberle yoğrulan patates püresinin arasında avokado ve mayonezli ton balığı; Peru'dan bir davet tabağı."
     de: "Kalte peruanische Schichttorte aus Kartoffelpüree mit Limette und gelber Chili, gefüllt mit Avocado und Thunfischcreme."
-  aliases: { en: ["causa limeña", "causa rellena", "causa de atún"], tr: ["causa", "ton balıklı patates salatası"], de: ["Causa Limeña", "peruanische Kartoffeltorte"] }
+  aliases: { en: ["causa limeña", "causa rellena", "causa de atún"], tr: ["causa", "Peru usulü patates pastası"], de: ["Causa Limeña", "peruanische Kartoffeltorte"] }
   cuisine: pe
   kinds: [starter, salad]
   goesWithIds: [ceviche, aji-verde]
@@ -174,7 +174,7 @@
       ingredientIds: [starchy_potato]
       timing: { handsOnMinutes: 12, unattendedMinutes: 55 }
       en: "Bring the unpeeled potatoes to a boil and simmer for 28 min, until their skins crack. Peel and rice them twice while hot, then spread out until cold."
-      tr: "Patatesleri, su kaynadıktan sonra kabukları çatlayana kadar 28 dakika haşlayın. Sıcakken soyup iki kez ezecekten geçirin ve yayarak soğutun."
+      tr: "Patatesleri soymadan, su kaynadıktan sonra kabukları çatlayana kadar 28 dakika haşlayın. Sıcakken soyup iki kez ezecekten geçirin ve yayarak soğutun."
       de: "Die ungeschälten Kartoffeln aufkochen und 28 Minuten garen, bis die Schale platzt. Heiß pellen, zweimal durchpressen und ausgebreitet erkalten lassen."
     - id: 2
       ingredientIds: [aji_amarillo_paste, neutral_oil, lime_juice, salt]
@@ -452,7 +452,7 @@
       ingredientIds: [sandwich_bread, butter]
       timing: { handsOnMinutes: 6 }
       en: "Fry the bread in the butter over medium heat for 2 min per side, until golden outside and soft within; a toaster would dry it."
-      tr: "Ekmekleri tereyağında, orta ateşte dışı kızarıp içi yumuşak kalacak şekilde her yüzünü 2 dakika kızartın; makine ekmeği kurutur."
+      tr: "Ekmekleri tereyağında, orta ateşte dışı kızarıp içi yumuşak kalacak şekilde her yüzünü 2 dakika kızartın; ekmek kızartma makinesinde kururlar."
       de: "Das Brot in der Butter bei mittlerer Hitze 2 Minuten pro Seite braten, bis es außen golden und innen weich ist; im Toaster würde es trocken."
     - id: 4
       ingredientIds: [trout_roe, lemon]
@@ -603,7 +603,7 @@
   title: { en: "Venetian Sweet and Sour Sardines", tr: "Venedik Usulü Soğanlı Ekşili Sardalya", de: "Sarde in saor" }
   description:
     en: "Fried sardines mellow for a day under soft vinegared onions, raisins and pine nuts, as in the wine bars of Venice."
-    tr: "Kızarmış sardalyalar sirkeli yumuşacık soğan, kuru üzüm ve fıstığın altında bir gün dinlenir; oda sıcaklığında yenen bir meze."
+    tr: "Kızarmış sardalyalar sirkeli yumuşacık soğan, kuru üzüm ve dolmalık fıstığın altında bir gün dinlenir; oda sıcaklığında yenen bir meze."
     de: "Venezianische Vorspeise zum Vorbereiten: Ausgebackene Sardinen ziehen einen Tag unter Essigzwiebeln, Rosinen und Pinienkernen."
   aliases: { en: ["sarde in saor", "sardines in saor"], tr: ["sarde in saor", "marine sardalya"], de: ["süßsaure Sardinen", "venezianische Sardinen"] }
   cuisine: it
@@ -656,7 +656,7 @@
       ingredientIds: [pine_nut]
       timing: { handsOnMinutes: 5, unattendedMinutes: 1470, isExtensible: true }
       en: "Build layers of sardines, hot onions and pine nuts in a ceramic dish, onions last. Cool, cover and refrigerate for 24 hours."
-      tr: "Seramik kaba sardalyayı, sıcak soğanı ve fıstığı, en üstte soğan olacak şekilde kat kat dizin. Soğuyunca örtüp 24 saat buzdolabında bekletin."
+      tr: "Seramik kaba sardalyayı, sıcak soğanı ve dolmalık fıstığı, en üstte soğan olacak şekilde kat kat dizin. Soğuyunca örtüp 24 saat buzdolabında bekletin."
       de: "Sardinen, heiße Zwiebeln und Pinienkerne in eine Keramikform schichten, zuoberst Zwiebeln. Abgekühlt und abgedeckt 24 Stunden kalt stellen."
     - id: 5
       ingredientIds: []
@@ -775,7 +775,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 20, isConcurrent: true }
       en: "Wrap one in a thick cloth, cup down. Wiggle an oyster knife into the hinge until it gives, then sweep it under the lid to cut the muscle."
-      tr: "İstiridyeyi çukur yüzü altta kalın beze sarın. Bıçağı menteşeye, gevşeyene kadar oynatarak sokun; kapağın altından geçirip kası kesin."
+      tr: "İstiridyeyi çukur yüzü altta kalın beze sarın. İstiridye bıçağını kabukların birleştiği yere, gevşeyene kadar oynatarak sokun; kapağın altından geçirip kası kesin."
       de: "Mit der Wölbung nach unten in ein dickes Tuch legen. Das Austernmesser ins Scharnier drehen, bis es nachgibt, und unter dem Deckel den Muskel durchtrennen."
     - id: 4
       ingredientIds: [ice_cube]
@@ -1133,7 +1133,7 @@
   description:
     en: "Canned tuna beaten fluffy with mayonnaise and studded with celery, pickles and red onion, for lettuce leaves or sandwiches."
     tr: "Konserve ton balığı mayonezle çırpılır, kereviz sapı, turşu ve kırmızı soğanla karışır; marulla ya da sandviç içinde yenir."
-    de: "Dosenthunfisch, mit Mayonnaise cremig geschlagen und knackig von Sellerie, Gurken und Zwiebel, für Salatblätter oder aufs Brot."
+    de: "Dosenthunfisch, mit Mayonnaise cremig geschlagen, dazu knackiger Sellerie, Gewürzgurken und Zwiebel, für Salatblätter oder aufs Brot."
   aliases: { en: ["tuna mayo", "tuna salad", "tuna fish sandwich", "tuna mayonnaise"], tr: ["ton balıklı salata", "ton balığı salatası"], de: ["Thunfischsalat", "Thunfischcreme", "Thunfischaufstrich"] }
   cuisine: us
   kinds: [main_dish, salad, sandwich]
@@ -1187,7 +1187,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 30, isExtensible: true }
       en: "Fold in the onion with its juice, the celery and pickles. Chill for 30 min and serve in scoops on the romaine."
       tr: "Soğanı suyuyla birlikte, kereviz sapını ve turşuyu katın. 30 dakika soğutup marul yapraklarının üzerinde toplar halinde sunun."
-      de: "Die Zwiebel samt Saft, Sellerie und Gurken unterheben. 30 Minuten kühlen und in Kugeln auf den Salatblättern servieren."
+      de: "Die Zwiebel samt Saft, Sellerie und Gewürzgurken unterheben. 30 Minuten kühlen und in Kugeln auf den Salatblättern servieren."
 
 - id: mas-huni
   title: { en: "Maldivian Tuna and Coconut (Mas Huni)", tr: "Mas Huni (Hindistan Cevizli Ton)", de: "Mas Huni (Thunfisch mit Kokos)" }
@@ -1249,9 +1249,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 20 }
-      en: "Roll egg-size pieces of dough paper thin. Cook on a dry pan over medium-high heat for 1 min per side, until they bubble and freckle."
-      tr: "Hamurdan yumurta kadar bezeleri kâğıt gibi açın. Yağsız tavada, orta-yüksek ateşte kabarıp beneklenene kadar her yüzünü 1 dakika pişirin."
-      de: "Eigroße Teigstücke papierdünn ausrollen. Ohne Fett bei mittlerer bis starker Hitze 1 Minute pro Seite backen, bis sie Blasen und Tupfen haben."
+      en: "Roll egg-size pieces of dough paper thin. Cook in a dry cast-iron pan over medium-high heat for 1 min per side, until they bubble and freckle."
+      tr: "Hamurdan yumurta kadar bezeleri kâğıt gibi açın. Yağsız döküm tavada, orta-yüksek ateşte kabarıp beneklenene kadar her yüzünü 1 dakika pişirin."
+      de: "Eigroße Teigstücke papierdünn ausrollen. In einer Gusseisenpfanne ohne Fett bei mittlerer bis starker Hitze 1 Minute pro Seite backen, bis sie Blasen und Tupfen haben."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1 }
@@ -1326,4 +1326,4 @@
       timing: { handsOnMinutes: 8 }
       en: "Mix in the pepper, pickles, olives, onion and dill. Taste before salting, since octopus and olives bring their own."
       tr: "Kapya biberi, turşuyu, zeytini, soğanı ve dereotunu ekleyip karıştırın. Ahtapot ve zeytin tuzlu olduğundan tuz eklemeden önce tadın."
-      de: "Paprika, Gurken, Oliven, Zwiebel und Dill untermischen. Vor dem Salzen probieren, denn Oktopus und Oliven bringen Salz mit."
+      de: "Paprika, Gewürzgurken, Oliven, Zwiebel und Dill untermischen. Vor dem Salzen probieren, denn Oktopus und Oliven bringen Salz mit."

@@ -229,6 +229,7 @@
     - { amount: 40, unit: g, foodId: ghee, group: potatoes }
     - { amount: 80, unit: g, foodId: slab_bacon, preparationIds: [diced], group: potatoes }
     - { amount: 1, unit: piece, foodId: onion, preparationIds: [diced], group: potatoes }
+    - { amount: 0.5, unit: tsp, foodId: salt, group: potatoes }
     - { amount: 250, unit: ml, foodId: fish_stock, group: sauce }
     - { amount: 200, unit: ml, foodId: heavy_cream, group: sauce }
     - { amount: 2, unit: tbsp, foodId: whole_grain_mustard, group: sauce }
@@ -252,13 +253,13 @@
       tr: "Bu arada balık suyuyla kremayı kaşığı kaplayana kadar 10 dakika kaynatın. İki hardalı da ocaktan alınca ekleyin; kaynarsa keskinliği gider."
       de: "Inzwischen Fond und Sahne 10 Minuten sämig einkochen. Beide Senfsorten erst neben dem Herd einrühren, da Kochen ihnen die Schärfe nimmt."
     - id: 3
-      ingredientIds: [slab_bacon, onion]
+      ingredientIds: [slab_bacon, onion, salt.potatoes]
       timing: { handsOnMinutes: 9 }
-      en: "Toss the bacon and onion with the potatoes and fry for 6 min, until the onion browns at the edges. Keep warm uncovered."
-      tr: "Füme domuz döşünü ve soğanı patateslere katın, soğanın kenarları kızarana kadar 6 dakika çevirin. Üstü açık, sıcak tutun."
-      de: "Speck und Zwiebel unter die Kartoffeln schwenken und 6 Minuten mitbraten, bis die Zwiebel bräunt. Offen warm halten."
+      en: "Toss the bacon and onion with the potatoes and fry for 6 min, until the onion browns at the edges. Add the salt and keep warm uncovered."
+      tr: "Füme domuz döşünü ve soğanı patateslere katın, soğanın kenarları kızarana kadar 6 dakika çevirin. Tuzlayın ve üstü açık, sıcak tutun."
+      de: "Speck und Zwiebel unter die Kartoffeln schwenken und 6 Minuten mitbraten, bis die Zwiebel bräunt. Salzen und offen warm halten."
     - id: 4
-      ingredientIds: [cod_fillet, salt, flour, neutral_oil]
+      ingredientIds: [cod_fillet, salt.fish, flour, neutral_oil]
       timing: { handsOnMinutes: 9 }
       en: "Salt and flour the cod. Brown it in the oil in a second pan over medium-high heat for 3 min per side, until the flakes begin to part."
       tr: "Morinayı tuzlayıp unlayın. Ayrı bir tavada, yağda orta-yüksek ateşte katları ayrılmaya başlayana kadar her yüzünü 3 dakika kızartın."
@@ -330,7 +331,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 20 }
       en: "Pack head to tail in a glass dish and cool for 20 min. Pour on the lukewarm pickle and onions to cover completely."
-      tr: "Cam bir kaba başlı kuyruklu dizin ve 20 dakika soğutun. Ilık sirkeli suyu soğanlarıyla birlikte, üzerlerini örtecek şekilde dökün."
+      tr: "Cam bir kaba bir düz bir ters dizin ve 20 dakika soğutun. Ilık sirkeli suyu soğanlarıyla birlikte, üzerlerini örtecek şekilde dökün."
       de: "Gegengleich in eine Glasform schichten und 20 Minuten abkühlen lassen. Mit dem lauwarmen Sud samt Zwiebeln ganz bedecken."
     - id: 5
       ingredientIds: []
@@ -538,7 +539,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Fit the fish into a 20 × 28 cm dish, tucking thin ends under to make an even slab. Season with salt and lemon juice and brush with the mustard."
       tr: "Balığı, ince uçlarını altına kıvırarak 20 × 28 cm'lik kaba eşit kalınlıkta yerleştirin. Tuzunu ve limon suyunu verip hardalı sürün."
-      de: "Den Fisch in eine Form (20 × 28 cm) legen und dünne Enden unterschlagen, damit er gleich dick ist. Salzen, säuern und mit Senf bestreichen."
+      de: "Den Fisch in eine Form (20 × 28 cm) legen und dünne Enden unterschlagen, damit er gleich dick ist. Salzen, mit Zitronensaft beträufeln und mit Senf bestreichen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 22, ovenCelsius: 200 }
@@ -595,7 +596,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Dice the beets, apple and pickles half that size, catching the beet juice as you go."
       tr: "Pancarı, elmayı ve turşuyu bunun yarısı büyüklükte doğrayın; pancarın akan suyunu ayırın."
-      de: "Rote Bete, Apfel und Gurken halb so groß würfeln und den Saft der Bete auffangen."
+      de: "Rote Bete, Apfel und Gewürzgurken halb so groß würfeln und den Saft der Bete auffangen."
     - id: 3
       ingredientIds: [sour_cream, mayonnaise, lingonberry_jam, red_wine_vinegar, red_onion]
       timing: { handsOnMinutes: 6 }
@@ -1073,10 +1074,10 @@
       de: "Den Hecht aufs Gemüse legen und zugedeckt bei schwacher Hitze 8 Minuten ziehen lassen, bis er fest ist. Abgedeckt warm stellen."
     - id: 3
       ingredientIds: [flour, heavy_cream]
-      timing: { handsOnMinutes: 4, unattendedMinutes: 7 }
-      en: "Strain the broth into a saucepan. Shake the flour smooth with the cream, whisk it in and boil gently for 8 min, until lightly thickened."
-      tr: "Suyunu küçük tencereye süzün. Unu kremayla pürüzsüzce açıp çırparak ekleyin ve hafif koyulaşana kadar 8 dakika kaynatın."
-      de: "Den Sud in einen Topf seihen. Das Mehl mit der Sahne glatt rühren, einquirlen und 8 Minuten köcheln, bis die Soße leicht bindet."
+      timing: { handsOnMinutes: 11 }
+      en: "Strain the broth into a saucepan. Shake the flour smooth with the cream, whisk it in and boil gently for 8 min, stirring often, until lightly thickened."
+      tr: "Suyunu küçük tencereye süzün. Unu kremayla pürüzsüzce açıp çırparak ekleyin ve hafif koyulaşana kadar sık sık karıştırarak 8 dakika kaynatın."
+      de: "Den Sud in einen Topf seihen. Das Mehl mit der Sahne glatt rühren, einquirlen und unter häufigem Rühren 8 Minuten köcheln, bis die Soße leicht bindet."
     - id: 4
       ingredientIds: [sour_cream, dill]
       timing: { handsOnMinutes: 4 }

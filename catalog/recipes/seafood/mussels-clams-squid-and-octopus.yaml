@@ -517,10 +517,10 @@
       de: "Den zähen Seitenmuskel abzupfen. Die Muscheln im gesalzenen, leise siedenden Wein 2 Minuten pochieren, halbieren und auf die Pilze legen."
     - id: 3
       ingredientIds: [butter.sauce, flour, creme_fraiche]
-      timing: { handsOnMinutes: 4, unattendedMinutes: 5 }
-      en: "Knead the butter with the flour and whisk it into the wine. Add the crème fraîche and simmer for 6 min, until it coats thickly."
-      tr: "Tereyağını unla yoğurup çırparak şaraba katın. Krem freşi ekleyin ve iyice koyulaşana kadar 6 dakika pişirin."
-      de: "Butter und Mehl verkneten und in den Wein schlagen. Die Crème fraîche zugeben und 6 Minuten köcheln, bis die Sauce dick überzieht."
+      timing: { handsOnMinutes: 9 }
+      en: "Knead the butter with the flour and whisk it into the wine. Add the crème fraîche and simmer for 6 min, stirring, until it coats thickly."
+      tr: "Tereyağını unla yoğurup çırparak şaraba katın. Krem freşi ekleyin ve iyice koyulaşana kadar karıştırarak 6 dakika pişirin."
+      de: "Butter und Mehl verkneten und in den Wein schlagen. Die Crème fraîche zugeben und unter Rühren 6 Minuten köcheln, bis die Sauce den Löffel dick überzieht."
     - id: 4
       ingredientIds: [gruyere, breadcrumb]
       timing: { handsOnMinutes: 5 }
@@ -644,7 +644,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Keep the fuller half of each and line them up on a sheet pan. Strain and save the liquid."
       tr: "Her birinin dolu yarısını tepsiye dizin. Saldıkları suyu süzüp saklayın."
-      de: "Jeweils die volle Schalenhälfte auf ein Blech reihen. Das Muschelwasser durchsieben und aufheben."
+      de: "Jeweils die volle Schalenhälfte auf ein Blech reihen. Das Muschelwasser abseihen und aufheben."
     - id: 3
       ingredientIds: [stale_bread, garlic_clove, parsley, pecorino, black_pepper, olive_oil]
       timing: { handsOnMinutes: 6 }
@@ -708,10 +708,10 @@
       de: "Knoblauch und Chili in einem schweren Topf (22 cm) bei mittlerer Hitze im Öl anziehen. Die ganzen Oktopusse 3 Minuten mitbraten, bis sich die Arme ringeln."
     - id: 2
       ingredientIds: [canned_tomato, parchment_paper]
-      timing: { handsOnMinutes: 3 }
-      en: "Add the tomatoes, but no water or salt. Lay damp parchment over the pot and press the lid onto it as a seal."
-      tr: "Domatesi ekleyin; su ve tuz koymayın. Tencerenin ağzına ıslak pişirme kâğıdı serip kapağı üzerine bastırın."
-      de: "Die Tomaten zugeben, aber weder Wasser noch Salz. Feuchtes Backpapier über den Topf legen und den Deckel dicht daraufdrücken."
+      timing: { handsOnMinutes: 5 }
+      en: "Add the tomatoes, but no water or salt, and bring to a boil. Lay damp parchment over the pot and press the lid onto it as a seal."
+      tr: "Domatesi ekleyip kaynatın; su ve tuz koymayın. Tencerenin ağzına ıslak pişirme kâğıdı serip kapağı üzerine bastırın."
+      de: "Die Tomaten zugeben, aber weder Wasser noch Salz, und aufkochen. Feuchtes Backpapier über den Topf legen und den Deckel dicht daraufdrücken."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 0, unattendedMinutes: 52 }
@@ -1032,13 +1032,13 @@
       ingredientIds: [oyster]
       timing: { handsOnMinutes: 20, isConcurrent: true }
       en: "Meanwhile, heat the oven to 240 °C. Grip each closed oyster in a towel, flat side up, twist a knife in the hinge, lift off the lid and free the meat."
-      tr: "Bu arada fırını 240 °C'ye ısıtın. Kapalı istiridyeleri düz yüzü üstte bezle tutun; bıçağı menteşeye sokup çevirin, kapağı kaldırıp eti gevşetin."
+      tr: "Bu arada fırını 240 °C'ye ısıtın. Kapalı istiridyeleri düz yüzü üstte bezle tutun; bıçağı kabukların birleştiği yere sokup çevirin, kapağı kaldırıp eti gevşetin."
       de: "Inzwischen den Ofen auf 240 °C vorheizen. Geschlossene Austern mit der flachen Seite oben in ein Tuch fassen, am Scharnier aufhebeln und das Fleisch lösen."
     - id: 4
       ingredientIds: [aluminum_foil]
       timing: { handsOnMinutes: 6 }
       en: "Seat the deep shells level on a pan lined with crumpled foil. Spread the paste out to the rims, sealing the oysters in."
-      tr: "Çukur kabukları, buruşturulmuş folyo serili tepsiye düz oturtun. Ezmeyi kenarlara kadar sürerek istiridyeleri kapatın."
+      tr: "Çukur kabukları, buruşturulmuş alüminyum folyo serili tepsiye düz oturtun. Ezmeyi kenarlara kadar sürerek istiridyeleri kapatın."
       de: "Die tiefen Schalen waagerecht auf ein Blech mit zerknüllter Alufolie setzen. Die Paste bis zum Rand aufstreichen, sodass die Austern bedeckt sind."
     - id: 5
       ingredientIds: []
@@ -1176,7 +1176,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Ladle all but a slick of the oil into a metal bowl. Stir-fry the garlic, chilies and scallions over medium-high heat for 1 min, until the garlic is crisp."
       tr: "Vokta incecik bir kat bırakıp yağı kepçeyle metal bir kaba alın. Sarımsağı, biberi ve taze soğanı orta-yüksek ateşte, sarımsak gevreyene kadar 1 dakika çevirin."
-      de: "Das Öl bis auf einen Film in eine Metallschüssel schöpfen. Knoblauch, Chilis und Frühlingszwiebeln bei mittlerer bis starker Hitze 1 Minute knusprig rühren."
+      de: "Das Öl bis auf einen Film in eine Metallschüssel schöpfen. Knoblauch, Chilis und Frühlingszwiebeln bei mittlerer bis starker Hitze unter Rühren 1 Minute braten, bis der Knoblauch knusprig ist."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1 }
@@ -1300,7 +1300,7 @@
       timing: { handsOnMinutes: 6 }
       en: "Cook one omelet per person, sharing out the ingredients. Sear the drained oysters in oil in a 24 cm nonstick pan on medium-high for 1 min."
       tr: "Malzemeyi bölerek kişi başı bir omlet yapın. Süzdüğünüz istiridyeleri 24 cm'lik yapışmaz tavada, yağda orta-yüksek ateşte 1 dakika çevirin."
-      de: "Pro Person ein Omelett backen, die Zutaten aufteilen. Die abgetropften Austern in einer beschichteten Pfanne (24 cm) im Öl 1 Minute kräftig anbraten."
+      de: "Pro Person ein Omelett backen, die Zutaten aufteilen. Die abgetropften Austern in einer beschichteten Pfanne (24 cm) im Öl bei mittlerer bis starker Hitze 1 Minute anbraten."
     - id: 3
       ingredientIds: [tapioca_starch, water.batter, salt, white_pepper]
       timing: { handsOnMinutes: 6 }

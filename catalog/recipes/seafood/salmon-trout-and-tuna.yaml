@@ -255,7 +255,7 @@
       timing: { handsOnMinutes: 8 }
       en: "Cook the patties in the oil in a nonstick pan over medium-high heat for 3 min per side, never pressing, until crusted and just opaque inside."
       tr: "Köfteleri yapışmaz tavada, yağda orta-yüksek ateşte bastırmadan her yüzünü 3 dakika pişirin; dışı kızarmalı, içi kurumadan matlaşmalı."
-      de: "Die Patties im Öl bei mittlerer bis starker Hitze 3 Minuten pro Seite braten, ohne zu drücken, bis sie außen kross und innen gerade gar sind."
+      de: "Die Patties in einer beschichteten Pfanne im Öl bei mittlerer bis starker Hitze 3 Minuten pro Seite braten, ohne zu drücken, bis sie außen kross und innen gerade gar sind."
     - id: 5
       ingredientIds: [burger_bun, small_cucumber, butter_lettuce]
       timing: { handsOnMinutes: 5 }
@@ -319,7 +319,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Spread with the spinach, brush the border with egg and drape on the second sheet. Crimp, glaze, mark scales with a spoon and cut two vents."
       tr: "Ispanağı üzerine yayın, kenarlara yumurta sürüp ikinci hamuru örtün. Kenarları bastırın, yumurta sürün, kaşıkla pul deseni verip iki delik açın."
-      de: "Den Spinat aufstreichen, den Rand mit Ei bepinseln und die zweite Platte auflegen. Andrücken, mit Ei bestreichen, mit einem Löffel Schuppen prägen und zweimal einstechen."
+      de: "Den Spinat aufstreichen, den Rand mit Ei bepinseln und die zweite Platte auflegen. Andrücken, mit Ei bestreichen, mit einem Löffel Schuppen prägen und zwei Dampflöcher schneiden."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 20 }
@@ -401,9 +401,9 @@
     - id: 5
       ingredientIds: [salt, white_pepper]
       timing: { handsOnMinutes: 4 }
-      en: "Season the salmon and sear in a dry nonstick pan over medium-high heat for 1 min in all, turning once; the center stays raw. Lay it on the sauce."
-      tr: "Somonu tuzlayıp biberleyin. Yağsız, yapışmaz tavada orta-yüksek ateşte bir kez çevirerek toplam 1 dakika pişirin; ortası çiğ kalır. Sosun üzerine yerleştirin."
-      de: "Den Lachs würzen und ohne Fett in einer beschichteten Pfanne bei mittelstarker Hitze insgesamt 1 Minute braten, einmal wenden; der Kern bleibt roh. Auf der Sauce anrichten."
+      en: "Season the sauce and salmon. Sear the fish in a dry nonstick pan over medium-high heat for 1 min in all, turning once; the center stays raw. Lay it on the sauce."
+      tr: "Sosu ve somonu tuzlayıp biberleyin. Balığı yağsız, yapışmaz tavada orta-yüksek ateşte bir kez çevirerek toplam 1 dakika pişirin; ortası çiğ kalır. Sosun üzerine yerleştirin."
+      de: "Sauce und Lachs würzen. Den Fisch ohne Fett in einer beschichteten Pfanne bei mittelstarker Hitze insgesamt 1 Minute braten, einmal wenden; der Kern bleibt roh. Auf der Sauce anrichten."
 
 - id: rillettes-de-saumon
   title: { en: "Salmon Rillettes", tr: "Somon Rillettes", de: "Lachsrillettes" }
@@ -605,7 +605,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 15 }
       en: "Close the lid or oven door and cook for 16 min, to 63 °C, spraying out any flames with water. Serve from the plank on a metal tray."
       tr: "Kapağı kapatıp içi 63 °C olana kadar 16 dakika pişirin; alev çıkarsa su püskürtün. Metal tepsi üzerinde, tahtasından servis edin."
-      de: "Im geschlossenen Grill oder Ofen 16 Minuten auf 63 °C garen, Flammen mit Wasser aussprühen. Auf einem Metalltablett direkt vom Brett servieren."
+      de: "Im geschlossenen Grill oder Ofen 16 Minuten auf 63 °C garen, Flammen mit der Wassersprühflasche löschen. Auf einem Metalltablett direkt vom Brett servieren."
 
 - id: salmon-teriyaki
   title: { en: "Salmon Teriyaki", tr: "Teriyaki Somon", de: "Teriyaki-Lachs" }
@@ -1129,9 +1129,9 @@
     - id: 2
       ingredientIds: [onion, garlic_clove, bay_leaf]
       timing: { handsOnMinutes: 13, unattendedMinutes: 20 }
-      en: "In the same oil, cook the onions, garlic and bay leaf over medium-low heat for 25 min, until slumped and honey-colored."
-      tr: "Aynı yağda soğanı, sarımsağı ve defneyi orta-kısık ateşte, iyice sönüp bal rengini alana kadar 25 dakika pişirin."
-      de: "Im selben Öl Zwiebeln, Knoblauch und Lorbeer bei schwacher bis mittlerer Hitze 25 Minuten weich und honigfarben schmoren."
+      en: "In the same oil, cook the onions, garlic and bay leaf over medium-low heat for 25 min, until slumped and honey-colored, stirring now and then."
+      tr: "Aynı yağda soğanı, sarımsağı ve defneyi orta-kısık ateşte, arada karıştırarak iyice sönüp bal rengini alana kadar 25 dakika pişirin."
+      de: "Im selben Öl Zwiebeln, Knoblauch und Lorbeer bei schwacher bis mittlerer Hitze 25 Minuten weich und honigfarben schmoren; ab und zu umrühren."
     - id: 3
       ingredientIds: [sweet_paprika, dried_oregano, sherry, sherry_vinegar, fish_stock]
       timing: { handsOnMinutes: 2, unattendedMinutes: 6 }

@@ -272,16 +272,16 @@
       de: "Die Garnelen salzen und im Öl bei starker Hitze 2 Minuten braten, bis ihre Feuchtigkeit verdampft ist. Herausheben."
     - id: 3
       ingredientIds: [onion, curry_leaf]
-      timing: { handsOnMinutes: 12, unattendedMinutes: 8 }
+      timing: { handsOnMinutes: 20 }
       en: "Brown the onions with the curry leaves in the same pan over medium heat for 14 min."
       tr: "Aynı tavada soğanı köri yapraklarıyla orta ateşte, kahverengileşene kadar 14 dakika kavurun."
       de: "Zwiebeln und Curryblätter in derselben Pfanne bei mittlerer Hitze 14 Minuten bräunen."
     - id: 4
       ingredientIds: [tomato, palm_sugar]
-      timing: { handsOnMinutes: 8, unattendedMinutes: 7 }
+      timing: { handsOnMinutes: 15 }
       en: "Add the tomatoes, paste and sugar and fry for 12 min, scraping often, until it is as thick as chutney and weeps oil."
       tr: "Domatesi, ezmeyi ve şekeri ekleyin; dibini sık sık sıyırarak, reçel gibi koyulaşıp yağını salana kadar 12 dakika kavurun."
-      de: "Tomaten, Paste und Zucker zugeben und unter häufigem Schaben 12 Minuten braten, bis alles dick wie Chutney ist und Öl austritt."
+      de: "Tomaten, Paste und Zucker zugeben und unter häufigem Rühren 12 Minuten braten, bis alles dick wie Chutney ist und Öl austritt."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3 }
@@ -690,7 +690,7 @@
       ingredientIds: [egg, evaporated_milk, oyster_sauce, fish_sauce, chili_oil, sugar]
       timing: { handsOnMinutes: 3 }
       en: "Beat the eggs with the evaporated milk, both sauces, the chili oil and sugar, and keep the bowl by the stove."
-      tr: "Yumurtaları yoğunlaştırılmış süt, iki sos, acı yağ ve şekerle çırpın; kâseyi ocağın yanında hazır tutun."
+      tr: "Yumurtaları şekersiz yoğunlaştırılmış süt, iki sos, acı yağ ve şekerle çırpın; kâseyi ocağın yanında hazır tutun."
       de: "Die Eier mit Kondensmilch, beiden Saucen, Chiliöl und Zucker verquirlen und neben dem Herd bereitstellen."
     - id: 2
       ingredientIds: [neutral_oil, onion, garlic_clove, curry_powder]
@@ -783,7 +783,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Thicken the sauce with the cornstarch stirred into the vinegar. Trickle in the eggs and draw a spoon through for 1 min, until they set in ribbons."
       tr: "Sirkede ezdiğiniz nişastayla sosu koyulaştırın. Yumurtayı ince ince akıtın ve şerit şerit pişene kadar 1 dakika kaşığı içinde gezdirin."
-      de: "Die Sauce mit der im Essig angerührten Stärke binden. Die Eier einlaufen lassen und 1 Minute langsam durchziehen, bis sie in Fäden stocken."
+      de: "Die Sauce mit der im Essig angerührten Stärke binden. Die Eier einlaufen lassen und 1 Minute langsam rühren, bis sie in Fäden stocken."
     - id: 6
       ingredientIds: [cilantro]
       timing: { handsOnMinutes: 2 }
@@ -908,7 +908,7 @@
       timing: { handsOnMinutes: 18, isConcurrent: true }
       en: "Meanwhile, light the grill. Stir the coconut milk, saved paste, tomato paste and turmeric over medium heat for 12 min, until spreadable. Add the tamarind last."
       tr: "Bu arada mangalı yakın. Hindistan cevizi sütünü ayırdığınız ezme, salça ve zerdeçalla orta ateşte, sürülecek kıvama gelene kadar 12 dakika karıştırın. Demirhindiyi en son katın."
-      de: "Inzwischen den Grill anheizen. Kokosmilch, übrige Paste, Tomatenmark und Kurkuma bei mittlerer Hitze 12 Minuten streichfähig einkochen. Zuletzt die Tamarinde einrühren."
+      de: "Inzwischen den Grill anheizen. Kokosmilch, übrige Paste, Tomatenmark und Kurkuma bei mittlerer Hitze unter Rühren 12 Minuten streichfähig einkochen. Zuletzt die Tamarinde einrühren."
     - id: 3
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 6, unattendedMinutes: 12 }
@@ -1132,9 +1132,9 @@
     - id: 4
       ingredientIds: [tamarind_paste, water, salt]
       timing: { handsOnMinutes: 2, unattendedMinutes: 34 }
-      en: "Stir in the tamarind, water and salt, bring to a boil and simmer half covered on low for 30 min, until thick, with green oil on the surface."
-      tr: "Demirhindiyi, suyu ve tuzu katıp kaynatın; kapağı aralık, kısık ateşte koyulaşıp yüzüne yeşil yağ çıkana kadar 30 dakika pişirin."
-      de: "Tamarinde, Wasser und Salz einrühren, aufkochen und halb zugedeckt bei schwacher Hitze 30 Minuten köcheln, bis grünes Öl auf der dicken Sauce steht."
+      en: "Stir in the tamarind, water and salt, bring to a boil and simmer half covered on low for 30 min, until thick, with green oil on top; stir now and then."
+      tr: "Demirhindiyi, suyu ve tuzu katıp kaynatın; kapağı aralık, kısık ateşte arada karıştırarak, koyulaşıp yüzüne yeşil yağ çıkana kadar 30 dakika pişirin."
+      de: "Tamarinde, Wasser und Salz einrühren, aufkochen und halb zugedeckt bei schwacher Hitze 30 Minuten köcheln, bis grünes Öl auf der dicken Sauce steht; ab und zu umrühren."
     - id: 5
       ingredientIds: [white_fish_fillet]
       timing: { handsOnMinutes: 3, unattendedMinutes: 12 }
@@ -1340,9 +1340,9 @@
     - id: 3
       ingredientIds: [mackerel]
       timing: { handsOnMinutes: 7, unattendedMinutes: 60 }
-      en: "Slash the mackerel every 2 cm. Stuff half the marinade into the cuts, gills and bellies and refrigerate for 1 hour. Light the grill toward the end."
-      tr: "Uskumrulara 2 cm arayla çizik atın. Marinadın yarısını kesiklere, solungaçlara ve karna doldurup 1 saat buzdolabında bekletin. Sürenin sonuna doğru mangalı yakın."
-      de: "Die Makrelen alle 2 cm einschneiden. Die halbe Marinade in Schnitte, Kiemen und Bauch streichen und 1 Stunde kalt stellen. Gegen Ende den Grill anheizen."
+      en: "Slash the mackerel every 2 cm. Set half the marinade aside. Stuff the rest into the cuts, gills and bellies and chill for 1 hour. Light the grill toward the end."
+      tr: "Uskumrulara 2 cm arayla çizik atın. Marinadın yarısını ayırın; kalanını kesiklere, solungaçlara ve karna doldurup 1 saat buzdolabında bekletin. Sürenin sonuna doğru mangalı yakın."
+      de: "Die Makrelen alle 2 cm einschneiden. Die halbe Marinade beiseitestellen, den Rest in Schnitte, Kiemen und Bauch streichen und 1 Stunde kalt stellen. Gegen Ende den Grill anheizen."
     - id: 4
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 9 }
@@ -1352,15 +1352,15 @@
     - id: 5
       ingredientIds: [plantain]
       timing: { handsOnMinutes: 19 }
-      en: "Grill fish and plantains over medium coals or under the broiler for 18 min, basting at every turn, until crusted and the fish is 63 °C. Serve with the dip."
-      tr: "Balıkları ve plantainleri orta korda ya da fırın ızgarasında, her çevirişte sos sürerek kabuk bağlayıp balık 63 °C olana kadar 18 dakika pişirin. Sosla sunun."
-      de: "Fische und Kochbananen über mittlerer Glut oder unter dem Backofengrill 18 Minuten grillen und bei jedem Wenden bestreichen, bis der Fisch eine Kruste und 63 °C hat. Mit dem Dip servieren."
+      en: "Grill fish and plantains over medium coals or under the broiler for 18 min, basting at each early turn, until crusted and the fish is 63 °C. Serve with the dip."
+      tr: "Balıkları ve plantainleri orta korda ya da fırın ızgarasında, ilk çevirişlerde sos sürerek kabuk bağlayıp balık 63 °C olana kadar 18 dakika pişirin. Sosla sunun."
+      de: "Fische und Kochbananen über mittlerer Glut oder unter dem Backofengrill 18 Minuten grillen und anfangs beim Wenden bestreichen, bis der Fisch eine Kruste und 63 °C hat. Mit dem Dip servieren."
 
 - id: sayadieh
   title: { en: "Lebanese Fisherman's Rice (Sayadieh)", tr: "Sayadiye (Soğanlı Balıklı Pilav)", de: "Sayadieh (Fisch auf Zwiebelreis)" }
   description:
     en: "Onions fried coffee-brown give the rice its color and sweetness; cumin-rubbed sea bass, pine nuts and a lemony gravy go on top."
-    tr: "Pilav rengini ve tadını iyice kızartılmış soğandan alır; üzerine kimyonlu levrek ve fıstık konur, Lübnan usulü limonlu sosla yenir."
+    tr: "Pilav rengini ve tadını iyice kızartılmış soğandan alır; üzerine kimyonlu levrek ve dolmalık fıstık konur, Lübnan usulü limonlu sosla yenir."
     de: "Libanesisches Küstenessen: Dunkel gebratene Zwiebeln färben den Reis, darauf liegen Wolfsbarsch mit Kreuzkümmel und Pinienkerne."
   aliases: { en: ["sayadiyah", "sayadiyeh", "fish and rice"], tr: ["seyyadiye", "balıklı pilav"], de: ["Sayadiya", "libanesischer Fischreis"] }
   cuisine: lb
@@ -1428,5 +1428,5 @@
       ingredientIds: [pine_nut]
       timing: { handsOnMinutes: 4 }
       en: "Mound the rice, cover with large pieces of fish, the crisp onions and pine nuts, and pass the gravy."
-      tr: "Pilavı tabağa yığın; üzerine iri balık parçalarını, çıtır soğanı ve fıstığı koyun. Sosu yanında verin."
+      tr: "Pilavı tabağa yığın; üzerine iri balık parçalarını, çıtır soğanı ve dolmalık fıstığı koyun. Sosu yanında verin."
       de: "Den Reis aufhäufen, mit großen Fischstücken, Röstzwiebeln und Pinienkernen belegen und die Sauce dazu reichen."

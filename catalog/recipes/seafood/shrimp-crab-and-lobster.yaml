@@ -377,7 +377,7 @@
       ingredientIds: [butter, flour]
       timing: { handsOnMinutes: 11, isConcurrent: true }
       en: "Meanwhile, stir the butter and flour in a heavy pot over medium heat for 10 min without pause, until the roux is the color of peanut butter."
-      tr: "Bu arada tereyağıyla unu kalın tencerede, orta ateşte hiç durmadan karıştırarak fıstık ezmesi rengini alana kadar 10 dakika kavurun."
+      tr: "Bu arada tereyağıyla unu kalın tencerede, orta ateşte hiç durmadan karıştırarak yer fıstığı ezmesi rengini alana kadar 10 dakika kavurun."
       de: "Inzwischen Butter und Mehl in einem schweren Topf bei mittlerer Hitze 10 Minuten ständig rühren, bis die Schwitze erdnussbraun ist."
     - id: 3
       ingredientIds: [onion, celery_stalk, green_bell_pepper, garlic_clove]
@@ -388,9 +388,9 @@
     - id: 4
       ingredientIds: [cajun_seasoning, worcestershire_sauce, salt]
       timing: { handsOnMinutes: 5, unattendedMinutes: 20 }
-      en: "Work in the stock a ladle at a time. Add the seasoning, Worcestershire and salt, bring to a boil and simmer on low for 20 min, to a thick gravy."
-      tr: "Karides suyunu kepçe kepçe yedirin. Baharatı, Worcestershire sosunu ve tuzu ekleyin; kaynayınca kısık ateşte koyulaşana kadar 20 dakika pişirin."
-      de: "Den Fond kellenweise einrühren. Mit Cajun-Gewürz, Worcestersauce und Salz aufkochen und bei schwacher Hitze 20 Minuten dick einköcheln."
+      en: "Work in the stock a ladle at a time. Add the seasoning, Worcestershire and salt, bring to a boil and simmer on low for 20 min, stirring now and then, to a thick gravy."
+      tr: "Karides suyunu kepçe kepçe yedirin. Baharatı, Worcestershire sosunu ve tuzu ekleyin; kaynayınca kısık ateşte, arada karıştırarak koyulaşana kadar 20 dakika pişirin."
+      de: "Den Fond kellenweise einrühren. Mit Cajun-Gewürz, Worcestersauce und Salz aufkochen und bei schwacher Hitze 20 Minuten dick einköcheln; ab und zu umrühren."
     - id: 5
       ingredientIds: [long_grain_rice]
       timing: { handsOnMinutes: 2, unattendedMinutes: 17, isConcurrent: true }
@@ -592,7 +592,7 @@
       ingredientIds: [hot_dog_bun, butter]
       timing: { handsOnMinutes: 6 }
       en: "Shave the crust off the long sides of the buns and butter the bare crumb. Griddle over medium heat for 2 min per side, until golden."
-      tr: "Ekmeklerin uzun yanlarındaki kabuğu incecik kesip açılan yüzleri yağlayın. Orta ateşte her yanını 2 dakika kızartın."
+      tr: "Ekmeklerin uzun yanlarındaki kabuğu incecik kesip açılan yüzlere tereyağı sürün. Orta ateşte her yanını 2 dakika kızartın."
       de: "Die Kruste an den Längsseiten der Brötchen dünn abschneiden und die Flächen buttern. Bei mittlerer Hitze 2 Minuten pro Seite goldbraun rösten."
     - id: 5
       ingredientIds: [chives]
@@ -607,7 +607,7 @@
     en: "The meat is lifted to sit on top of its shell and broiled with paprika-garlic butter, a grand-looking dinner that takes little time."
     tr: "Et kabuğundan çıkarılıp üstüne oturtulur, sarımsaklı, toz biberli tereyağıyla kızarır; az emekle gösterişli bir özel gün tabağı."
     de: "Das Fleisch thront auf der eigenen Schale und gart mit Paprika-Knoblauch-Butter unter dem Backofengrill: festlich und schnell."
-  aliases: { en: ["garlic butter lobster", "grilled lobster tails", "baked lobster tails"], tr: ["ızgara ıstakoz"], de: ["Hummer mit Knoblauchbutter", "Langustenschwänze"] }
+  aliases: { en: ["garlic butter lobster", "grilled lobster tails", "baked lobster tails"], tr: ["ızgara ıstakoz"], de: ["Hummer mit Knoblauchbutter"] }
   cuisine: us
   kinds: [main_dish, grill]
   goesWithIds: [baked-potatoes, pan-seared-steak, green-salad]
@@ -779,10 +779,10 @@
       de: "Die Schalotten in der Butter bei schwacher bis mittlerer Hitze 4 Minuten glasig dünsten und mit dem Mehl bestäuben."
     - id: 4
       ingredientIds: [white_wine, brandy, fish_stock, heavy_cream]
-      timing: { handsOnMinutes: 4, unattendedMinutes: 12 }
-      en: "Whisk in the wine, stock, brandy and cream. Boil over medium heat for 12 min, until reduced by half and heavy on the whisk."
-      tr: "Şarabı, balık suyunu, konyağı ve kremayı çırparak ekleyin. Orta ateşte yarıya inip iyice koyulaşana kadar 12 dakika kaynatın."
-      de: "Wein, Fond, Weinbrand und Sahne einrühren. Bei mittlerer Hitze 12 Minuten auf die Hälfte einkochen, bis die Sauce schwer vom Besen läuft."
+      timing: { handsOnMinutes: 16 }
+      en: "Whisk in the wine, stock, brandy and cream. Boil over medium heat for 12 min, stirring often, until reduced by half and heavy on the whisk."
+      tr: "Şarabı, balık suyunu, konyağı ve kremayı çırparak ekleyin. Orta ateşte, sık sık karıştırarak yarıya inip iyice koyulaşana kadar 12 dakika kaynatın."
+      de: "Wein, Fond, Weinbrand und Sahne einrühren. Bei mittlerer Hitze unter häufigem Rühren 12 Minuten auf die Hälfte einkochen, bis die Sauce schwer vom Besen läuft."
     - id: 5
       ingredientIds: [egg_yolk, dijon_mustard, tarragon]
       timing: { handsOnMinutes: 5 }
@@ -904,7 +904,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 15 }
       en: "Bring both dried chilies and the whole tomatoes to a boil in water to cover and simmer for 10 min, until the chilies are floppy. Drain."
       tr: "İki çeşit kuru biberi ve bütün domatesleri üzerini örtecek suda, biberler yumuşayana kadar 10 dakika haşlayın. Süzün."
-      de: "Beide Chilisorten und die ganzen Tomaten knapp mit Wasser bedeckt aufkochen und 10 Minuten köcheln, bis die Schoten schlaff sind. Abgießen."
+      de: "Beide getrockneten Chilisorten und die ganzen Tomaten knapp mit Wasser bedeckt aufkochen und 10 Minuten köcheln, bis die Schoten schlaff sind. Abgießen."
     - id: 2
       ingredientIds: [chipotle_in_adobo, garlic_clove, orange_juice, salt]
       timing: { handsOnMinutes: 7 }
@@ -982,7 +982,7 @@
       ingredientIds: [mayonnaise, honey, condensed_milk, lemon_juice]
       timing: { handsOnMinutes: 3 }
       en: "In a bowl big enough for the shrimp, smooth together the mayonnaise, honey, condensed milk and lemon juice."
-      tr: "Karideslerin de sığacağı bir kâsede mayonezi, balı, yoğunlaştırılmış sütü ve limon suyunu karıştırın."
+      tr: "Karideslerin de sığacağı bir kâsede mayonezi, balı, şekerli yoğunlaştırılmış sütü ve limon suyunu karıştırın."
       de: "In einer Schüssel, die auch die Garnelen fasst, Mayonnaise, Honig, gezuckerte Kondensmilch und Zitronensaft glatt rühren."
     - id: 4
       ingredientIds: [shrimp, egg_white, salt, cornstarch]
@@ -994,7 +994,7 @@
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 15 }
       en: "Heat the oil to 180 °C in a wok. Fry the shrimp in three batches for 3 min each, until they ball up and rustle against the strainer."
-      tr: "Yağı vokta 180 °C'ye ısıtın. Karidesleri üç seferde, top gibi kıvrılıp kevgirde hışırdayana kadar 3 dakika kızartın."
+      tr: "Yağı vokta 180 °C'ye ısıtın. Karidesleri üç seferde, top gibi kıvrılıp kevgirde hışırdayana kadar her seferinde 3 dakika kızartın."
       de: "Das Öl im Wok auf 180 °C erhitzen. Die Garnelen in drei Portionen je 3 Minuten frittieren, bis sie sich einrollen und in der Kelle rascheln."
     - id: 6
       ingredientIds: []
@@ -1266,7 +1266,7 @@
       ingredientIds: [evaporated_milk, sugar, salt]
       timing: { handsOnMinutes: 2 }
       en: "Add the milk, sugar, salt and shrimp and toss on high for 1 min, until dry. Cover with the egg floss."
-      tr: "Sütü, şekeri, tuzu ve karidesleri ekleyip yüksek ateşte suyu kalmayana kadar 1 dakika çevirin. Yumurta telleriyle örtün."
+      tr: "Şekersiz yoğunlaştırılmış sütü, şekeri, tuzu ve karidesleri ekleyip yüksek ateşte suyu kalmayana kadar 1 dakika çevirin. Yumurta telleriyle örtün."
       de: "Kondensmilch, Zucker, Salz und Garnelen zugeben und bei starker Hitze 1 Minute trocken schwenken. Mit den Eifäden bedecken."
 
 - id: chao-tom

@@ -533,7 +533,7 @@
       ingredientIds: [walnut, dried_currant, ground_cinnamon, ground_allspice, salt, dill]
       timing: { handsOnMinutes: 8, unattendedMinutes: 15 }
       en: "Add the fish flesh, walnuts, currants, spices and salt and stir for 5 min, until the fish is cooked. Mix in the dill and cool to lukewarm."
-      tr: "Balık etini, cevizi, kuş üzümünü, baharatları ve tuzu ekleyip balık pişene kadar 5 dakika karıştırın. Dereotunu katın ve ılımaya bırakın."
+      tr: "Balığın etini, cevizi, kuş üzümünü, baharatları ve tuzu ekleyip balık pişene kadar 5 dakika karıştırın. Dereotunu katın ve ılımaya bırakın."
       de: "Fischfleisch, Walnüsse, Korinthen, Gewürze und Salz zugeben und 5 Minuten unter Rühren garen. Den Dill untermischen und lauwarm abkühlen lassen."
     - id: 5
       ingredientIds: [flour, egg, breadcrumb]
@@ -558,7 +558,7 @@
   title: { en: "Turkish Fish Köfte with Currants", tr: "Balık Köftesi", de: "Türkische Fischköfte" }
   description:
     en: "Flaked white fish, dill and pine nuts make gently sweet, allspice-scented patties, fried to a thin crust and served warm with lemon."
-    tr: "Haşlanıp didiklenen balık dereotu, kuş üzümü, fıstık ve yenibaharla yoğrulur; ince bir kabukla kızarıp ılık, limonla yenir."
+    tr: "Haşlanıp didiklenen balık dereotu, kuş üzümü, dolmalık fıstık ve yenibaharla yoğrulur; ince bir kabukla kızarıp ılık, limonla yenir."
     de: "Zarte Küchlein aus pochiertem Fisch mit Dill, Piment, Korinthen und Pinienkernen, in der Pfanne gebräunt und lauwarm serviert."
   aliases: { en: ["balık köftesi", "Turkish fish cakes"], tr: ["balık köfte", "levrek köftesi"], de: ["Balık Köftesi", "türkische Fischfrikadellen"] }
   cuisine: tr
@@ -600,7 +600,7 @@
       timing: { handsOnMinutes: 4, unattendedMinutes: 18 }
       en: "Poach the fish with the bay leaves in barely simmering water for 5 min, until it flakes. Drain, cool a little and press out the moisture."
       tr: "Balığı defneyle birlikte hafifçe kaynayan suda, lif lif ayrılana kadar 5 dakika haşlayın. Süzün, biraz soğutup suyunu sıkın."
-      de: "Den Fisch mit dem Lorbeer in siedendem Wasser 5 Minuten ziehen lassen, bis er blättrig zerfällt. Abgießen, etwas abkühlen lassen und ausdrücken."
+      de: "Den Fisch mit dem Lorbeer in kaum siedendem Wasser 5 Minuten ziehen lassen, bis er blättrig zerfällt. Abgießen, etwas abkühlen lassen und ausdrücken."
     - id: 2
       ingredientIds: [stale_bread, egg, scallion, dill, ground_allspice, salt]
       timing: { handsOnMinutes: 7 }
@@ -611,7 +611,7 @@
       ingredientIds: [dried_currant, pine_nut]
       timing: { handsOnMinutes: 9, unattendedMinutes: 30, isExtensible: true }
       en: "Work in the flaked fish, currants and pine nuts. Shape egg-size portions into flat ovals and chill for 30 min, until firm."
-      tr: "Didiklediğiniz balığı, kuş üzümünü ve fıstığı katın. Yumurta büyüklüğünde yassı köfteler yapın ve sertleşene kadar 30 dakika buzdolabında bekletin."
+      tr: "Didiklediğiniz balığı, kuş üzümünü ve dolmalık fıstığı katın. Yumurta büyüklüğünde yassı köfteler yapın ve sertleşene kadar 30 dakika buzdolabında bekletin."
       de: "Zerpflückten Fisch, Korinthen und Pinienkerne einarbeiten. Eigroße Portionen zu flachen Ovalen formen und 30 Minuten kalt stellen."
     - id: 4
       ingredientIds: [flour, neutral_oil]
@@ -1201,9 +1201,9 @@
     - id: 3
       ingredientIds: [butter, flour]
       timing: { handsOnMinutes: 9 }
-      en: "Stir the flour into the melted butter over medium heat until it foams. Whisk in the strained milk and simmer for 5 min, until smooth and thick."
-      tr: "Tereyağını orta ateşte eritip unu köpürene kadar kavurun. Süzdüğünüz sütü çırparak ekleyin ve koyulaşana kadar 5 dakika pişirin."
-      de: "Die Butter bei mittlerer Hitze zerlassen und das Mehl darin aufschäumen. Die abgeseihte Milch einrühren und 5 Minuten glatt und dicklich kochen."
+      en: "Stir the flour into the melted butter over medium heat until it foams. Whisk in the strained milk and simmer for 5 min, stirring, until smooth and thick."
+      tr: "Tereyağını orta ateşte eritip unu köpürene kadar kavurun. Süzdüğünüz sütü çırparak ekleyin ve koyulaşana kadar karıştırarak 5 dakika pişirin."
+      de: "Die Butter bei mittlerer Hitze zerlassen und das Mehl darin aufschäumen. Die abgeseihte Milch zugießen und unter Rühren 5 Minuten glatt und dicklich kochen."
     - id: 4
       ingredientIds: [heavy_cream, white_pepper, kasar]
       timing: { handsOnMinutes: 4 }
@@ -1269,7 +1269,7 @@
       ingredientIds: [turkish_green_pepper, tomato]
       timing: { handsOnMinutes: 7, unattendedMinutes: 7 }
       en: "Overlap the fish on top and strew with the peppers and tomatoes. Cover and cook for 7 min with no added water, until the fish whitens."
-      tr: "Hamsileri üstüne bindirerek dizin, biberi ve domatesi serpin. Su eklemeden, kapağı kapalı, balık beyazlaşana kadar 7 dakika pişirin."
+      tr: "Hamsileri üzerine, hafifçe üst üste gelecek şekilde dizin, biberi ve domatesi serpin. Su eklemeden, kapağı kapalı, balık beyazlaşana kadar 7 dakika pişirin."
       de: "Die Fische dachziegelartig darauflegen, mit Paprika und Tomaten bestreuen. Ohne Wasser zugedeckt 7 Minuten garen, bis der Fisch weiß ist."
     - id: 4
       ingredientIds: [butter]
@@ -1326,7 +1326,7 @@
       ingredientIds: [olive_oil, garlic_clove, spinach]
       timing: { handsOnMinutes: 10, unattendedMinutes: 5 }
       en: "Heat the oven to 190 °C. Wilt the spinach with the garlic in the oil over high heat for 2 min, then cool, squeeze hard and chop."
-      tr: "Fırını 190 °C'ye ısıtın. Ispanağı sarımsakla yağda, yüksek ateşte 2 dakika soldurun; soğutup iyice sıkın ve doğrayın."
+      tr: "Fırını 190 °C'ye ısıtın. Ispanağı sarımsakla yağda, yüksek ateşte sönene kadar 2 dakika çevirin; soğutup iyice sıkın ve doğrayın."
       de: "Den Ofen auf 190 °C vorheizen. Spinat mit Knoblauch im Öl bei starker Hitze 2 Minuten zusammenfallen lassen, abkühlen lassen, ausdrücken und hacken."
     - id: 2
       ingredientIds: [shrimp, kasar, sole_fillet, salt]
