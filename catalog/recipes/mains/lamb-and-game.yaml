@@ -283,7 +283,7 @@
   title: { en: "Lamb-Stuffed Quinces", tr: "Etli Ayva Dolması", de: "Quitten mit Lammfüllung" }
   description:
     en: "Ottoman fruit halves filled with cinnamon lamb, pine nuts and currants and baked rosy in grape molasses."
-    tr: "Tarçınlı, fıstıklı, kuş üzümlü kıymayla dolan ayvalar pekmezli suda pembeleşir; tatlıyla tuzluyu buluşturan bir güz yemeği."
+    tr: "Tarçınlı, dolmalık fıstıklı, kuş üzümlü kıymayla dolan ayvalar pekmezli suda pembeleşir; tatlıyla tuzluyu buluşturan bir güz yemeği."
     de: "Osmanisches Herbstgericht: Quittenhälften mit Zimthack, Pinienkernen und Korinthen, in Traubensirup rosig gebacken."
   aliases: { en: ["ayva dolması", "quince dolma"], tr: ["ayva dolması", "kıymalı ayva dolması"], de: ["gefüllte Quitten", "Ayva Dolması"] }
   cuisine: tr
@@ -332,7 +332,7 @@
       ingredientIds: [butter, onion, pine_nut, ground_lamb]
       timing: { handsOnMinutes: 16 }
       en: "Heat the oven to 180 °C. Fry the onion and pine nuts in the butter in a skillet over medium heat until golden, add the lamb and cook for 8 min, until crumbly."
-      tr: "Fırını 180 °C'ye ısıtın. Soğanı ve fıstığı tavada, tereyağında orta ateşte pembeleştirin; kıymayı ekleyip tane tane olana kadar 8 dakika kavurun."
+      tr: "Fırını 180 °C'ye ısıtın. Soğanı ve dolmalık fıstığı tavada, tereyağında orta ateşte pembeleştirin; kıymayı ekleyip tane tane olana kadar 8 dakika kavurun."
       de: "Den Ofen auf 180 °C vorheizen. Zwiebel und Pinienkerne in einer Pfanne in der Butter bei mittlerer Hitze anschwitzen, das Hack zugeben und 8 Minuten krümelig braten."
     - id: 3
       ingredientIds: [baldo_rice, dried_currant, ground_cinnamon, ground_allspice, salt]
@@ -558,9 +558,9 @@
     - id: 4
       ingredientIds: [red_wine, veal_stock, creme_fraiche]
       timing: { handsOnMinutes: 15 }
-      en: "Rest the saddle under foil. Boil the red wine and stock in the pan for 12 min, until halved, then strain and whisk in the crème fraîche."
-      tr: "Eti folyo altında dinlendirin. Kırmızı şarabı ve et suyunu aynı kapta yarıya inene kadar 12 dakika kaynatın; süzüp krem freşi çırparak ekleyin."
-      de: "Den Rücken unter Alufolie ruhen lassen. Rotwein und Fond im Bräter 12 Minuten auf die Hälfte einkochen, abseihen und die Crème fraîche einrühren."
+      en: "Rest the saddle under foil. Boil the red wine and stock in the pan over high heat for 12 min, until halved, then strain and whisk in the crème fraîche."
+      tr: "Eti folyo altında dinlendirin. Kırmızı şarabı ve et suyunu aynı kapta, yüksek ateşte yarıya inene kadar 12 dakika kaynatın; süzüp krem freşi çırparak ekleyin."
+      de: "Den Rücken unter Alufolie ruhen lassen. Rotwein und Fond im Bräter bei starker Hitze 12 Minuten auf die Hälfte einkochen, abseihen und die Crème fraîche einrühren."
     - id: 5
       ingredientIds: [red_currant_jelly]
       timing: { handsOnMinutes: 8 }
@@ -849,9 +849,9 @@
     - id: 5
       ingredientIds: [flour, chicken_stock]
       timing: { handsOnMinutes: 14, isConcurrent: true }
-      en: "Meanwhile, tip most fat from the pan, stir in the flour, then the stock, and boil for 5 min into gravy. Carve toward the bone and serve with both sauces."
-      tr: "Bu arada kaptaki yağın çoğunu dökün; önce unu, sonra tavuk suyunu karıştırarak ekleyip 5 dakika kaynatın. Eti kemiğe doğru dilimleyin, iki sosla servis edin."
-      de: "Inzwischen das meiste Fett abgießen, Mehl und dann Brühe in den Bratsatz rühren und 5 Minuten kochen. Zum Knochen hin aufschneiden und mit beiden Saucen servieren."
+      en: "Meanwhile, tip most fat from the pan, add the flour, then the stock, and stir over medium heat for 5 min into gravy. Carve toward the bone and serve with both sauces."
+      tr: "Bu arada kaptaki yağın çoğunu dökün; önce unu, sonra tavuk suyunu ekleyip orta ateşte karıştırarak 5 dakika kaynatın. Eti kemiğe doğru dilimleyin, iki sosla servis edin."
+      de: "Inzwischen das meiste Fett abgießen, Mehl und dann Brühe in den Bratsatz geben und bei mittlerer Hitze 5 Minuten sämig rühren. Zum Knochen hin aufschneiden und mit beiden Saucen servieren."
 
 - id: herb-crusted-rack-of-lamb
   title: { en: "Herb-Crusted Rack of Lamb", tr: "Ot Kabuklu Kuzu Kafes", de: "Lammkarree mit Kräuterkruste" }
@@ -1301,7 +1301,7 @@
     en: "Persian lamb and kidney bean stew, deep green with heaps of fried herbs and sour with dried limes."
     tr: "Demet demet kavrulmuş yeşillik, kırmızı fasulye ve kuru limonla pişen, koyu yeşil, mayhoş bir kuzu yahnisi."
     de: "Persischer Lammeintopf mit Kidneybohnen, tiefgrün von Bergen gebratener Kräuter und säuerlich von getrockneten Limetten."
-  aliases: { en: ["Persian herb stew", "qormeh sabzi", "gormeh sabzi"], tr: ["ghormeh sabzi", "kurma sebzi", "sebzi kavurma"], de: ["persischer Kräutereintopf", "Ghorme Sabzi"] }
+  aliases: { en: ["Persian herb stew", "qormeh sabzi", "gormeh sabzi"], tr: ["ghormeh sabzi", "kurma sebzi"], de: ["persischer Kräutereintopf", "Ghorme Sabzi"] }
   cuisine: ir
   kinds: [main_dish, stew]
   goesWithIds: [chelow-with-tahdig]
@@ -1423,7 +1423,7 @@
     - id: 4
       ingredientIds: [tomato]
       timing: { handsOnMinutes: 5 }
-      en: "Add the tomato and the awaze and stir for 4 min, until the butter separates in red beads."
+      en: "Add the tomato and the awaze and stir for 4 min, until the ghee separates in red beads."
       tr: "Domatesi ve awazeyi ekleyin; yağ kırmızı damlalar hâlinde ayrılana kadar 4 dakika karıştırın."
       de: "Tomate und Awaze zugeben und 4 Minuten rühren, bis sich das Fett in roten Perlen absetzt."
     - id: 5

@@ -185,9 +185,9 @@
     - id: 1
       ingredientIds: [dried_red_chili, cumin_seed, black_peppercorn, mustard_seed, whole_clove]
       timing: { handsOnMinutes: 6 }
-      en: "Warm the dried chilies, cumin, peppercorns, mustard seeds and cloves in a dry pan for 2 min, until the mustard jumps. Grind to a powder."
-      tr: "Kuru biber, kimyon, tane karabiber, hardal tohumu ve karanfili yağsız tavada, hardallar sıçrayana kadar 2 dakika ısıtın. Toz hâline getirin."
-      de: "Chilischoten, Kreuzkümmel, Pfeffer, Senfkörner und Nelken ohne Fett 2 Minuten erhitzen, bis der Senf springt. Zu Pulver mahlen."
+      en: "Warm the dried chilies, cumin, peppercorns, mustard seeds and cloves in a dry pan over medium heat for 2 min, until the mustard jumps. Grind to a powder."
+      tr: "Kuru biber, kimyon, tane karabiber, hardal tohumu ve karanfili yağsız tavada orta ateşte, hardallar sıçrayana kadar 2 dakika ısıtın. Toz hâline getirin."
+      de: "Chilischoten, Kreuzkümmel, Pfeffer, Senfkörner und Nelken ohne Fett bei mittlerer Hitze 2 Minuten rösten, bis der Senf springt. Zu Pulver mahlen."
     - id: 2
       ingredientIds: [kashmiri_chili_powder, ground_cinnamon, garlic_clove, ginger, apple_cider_vinegar]
       timing: { handsOnMinutes: 10 }
@@ -596,7 +596,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 18, ovenCelsius: 250, isConcurrent: true }
       en: "Meanwhile, skewer the chicken loosely and bridge the skewers over a pan. Broil at full power for 9 min, turning once, until the corners char."
-      tr: "Bu arada tavukları aralıklı şişleyip şişleri bir tepsinin kenarlarına oturtun. En yüksek ızgara ayarında, bir kez çevirerek köşeleri yanana kadar 9 dakika kızartın."
+      tr: "Bu arada tavukları aralıklı şişleyip şişleri bir tepsinin kenarlarına oturtun. En yüksek ızgara ayarında, bir kez çevirerek köşeleri közlenene kadar 9 dakika kızartın."
       de: "Inzwischen das Fleisch locker aufspießen und die Spieße über eine Form legen. Auf höchster Grillstufe 9 Minuten rösten, einmal wenden, bis die Ecken dunkel sind."
     - id: 5
       ingredientIds: [heavy_cream, mango_chutney, garam_masala, cilantro]
@@ -747,9 +747,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 25 }
-      en: "Strain this into the pot, stirring around the meat to keep it whole. Simmer for 25 min, until the gravy is like pouring cream."
-      tr: "Süzgeçten geçirerek tencereye ekleyin; etleri dağıtmadan karıştırın. Sos akışkan krema kıvamına gelene kadar 25 dakika kaynatın."
-      de: "Durch ein Sieb in den Topf gießen und um das Fleisch herum rühren, damit es ganz bleibt. 25 Minuten köcheln, bis die Sauce sahnig fließt."
+      en: "Strain this into the pot, stirring around the meat to keep it whole. Simmer for 25 min, stirring now and then, until the gravy is like pouring cream."
+      tr: "Süzgeçten geçirerek tencereye ekleyin; etleri dağıtmadan karıştırın. Ara sıra karıştırarak, kısık ateşte sos akışkan krema kıvamına gelene kadar 25 dakika kaynatın."
+      de: "Durch ein Sieb in den Topf gießen und um das Fleisch herum rühren, damit es ganz bleibt. Unter gelegentlichem Rühren 25 Minuten köcheln, bis die Sauce sahnig fließt."
     - id: 6
       ingredientIds: [ginger, green_chili, lemon]
       timing: { handsOnMinutes: 6 }
@@ -812,7 +812,7 @@
       ingredientIds: [coconut_milk, water, makrut_lime_leaf, fish_sauce, palm_sugar]
       timing: { handsOnMinutes: 4, unattendedMinutes: 9 }
       en: "Add the coconut milk, water, lime leaves, fish sauce and sugar, bring to a boil and let it bubble gently for 8 min."
-      tr: "Hindistan cevizi sütü, su, limon yaprakları, balık sosu ve şekeri ekleyip kaynatın; kısık ateşte 8 dakika pişirin."
+      tr: "Hindistan cevizi sütü, su, misket limonu yaprakları, balık sosu ve şekeri ekleyip kaynatın; kısık ateşte 8 dakika pişirin."
       de: "Kokosmilch, Wasser, Limettenblätter, Fischsauce und Zucker zugeben, aufkochen und 8 Minuten sanft köcheln."
     - id: 4
       ingredientIds: [long_eggplant, bamboo_shoot]
@@ -1029,7 +1029,7 @@
       ingredientIds: [beef_chuck, lemongrass, makrut_lime_leaf, salt]
       timing: { handsOnMinutes: 15, unattendedMinutes: 145 }
       en: "Add the beef, lemongrass, lime leaves and salt and stir to a boil. Simmer uncovered on medium-low for 150 min, stirring now and then, until thick and oily."
-      tr: "Et, limon otu, limon yaprakları ve tuzu ekleyip karıştırarak kaynatın. Kapaksız, orta-kısık ateşte ara sıra karıştırarak, koyulaşıp yağını salana kadar 150 dakika pişirin."
+      tr: "Et, limon otu, misket limonu yaprakları ve tuzu ekleyip karıştırarak kaynatın. Kapaksız, orta-kısık ateşte ara sıra karıştırarak, koyulaşıp yağını salana kadar 150 dakika pişirin."
       de: "Fleisch, Zitronengras, Limettenblätter und Salz zugeben und unter Rühren aufkochen. Offen bei mäßiger Hitze 150 Minuten dick und ölig einkochen, dabei ab und zu umrühren."
     - id: 3
       ingredientIds: [shredded_coconut]
@@ -1045,9 +1045,9 @@
       de: "Mit der Tamarinde einrühren und auf schwache Hitze schalten. Aus dem Blubbern wird ein Brutzeln, das Fleisch beginnt im Kokosöl zu braten."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 25, unattendedMinutes: 20 }
-      en: "Scrape and fold gently for 45 min, until no sauce is left, only a coffee-dark coating. Remove the lemongrass."
-      tr: "Sos hiç kalmayıp eti kahve renginde bir tabaka sarana kadar, dibini sıyırarak ve nazikçe çevirerek 45 dakika kavurun. Limon otunu çıkarın."
+      timing: { handsOnMinutes: 45 }
+      en: "Cook for 45 min, scraping and folding gently every few minutes, until no sauce is left, only a coffee-dark coating. Remove the lemongrass."
+      tr: "Sos hiç kalmayıp eti kahve renginde bir tabaka sarana kadar, sık sık dibini sıyırarak ve nazikçe çevirerek 45 dakika kavurun. Limon otunu çıkarın."
       de: "45 Minuten immer wieder vom Boden lösen und sanft wenden, bis statt Sauce nur ein kaffeedunkler Überzug bleibt. Das Zitronengras entfernen."
 
 - id: japanese-curry-rice
@@ -1119,9 +1119,9 @@
     - id: 5
       ingredientIds: [soy_sauce, ketchup, worcestershire_sauce]
       timing: { handsOnMinutes: 11 }
-      en: "Loosen the roux with broth and stir it into the pot with the soy sauce, ketchup and Worcestershire. Simmer for 8 min, until thick, and ladle beside the rice."
-      tr: "Kavrulmuş unu yemeğin suyuyla açın; soya sosu, ketçap ve Worcestershire sosuyla tencereye ekleyin. Koyulaşana kadar 8 dakika kaynatıp pilavın yanına koyun."
-      de: "Die Schwitze mit Brühe lösen und mit Sojasauce, Ketchup und Worcestersauce einrühren. 8 Minuten dick köcheln und neben den Reis schöpfen."
+      en: "Loosen the roux with broth and stir it into the pot with the soy sauce, ketchup and Worcestershire. Simmer for 8 min, stirring, until thick, and ladle beside the rice."
+      tr: "Kavrulmuş unu yemeğin suyuyla açın; soya sosu, ketçap ve Worcestershire sosuyla tencereye ekleyin. Karıştırarak koyulaşana kadar 8 dakika kaynatıp pilavın yanına koyun."
+      de: "Die Schwitze mit Brühe lösen und mit Sojasauce, Ketchup und Worcestersauce einrühren. Unter Rühren 8 Minuten dick köcheln und neben den Reis schöpfen."
 
 - id: curry-goat
   title: { en: "Jamaican Curry Goat", tr: "Jamaika Usulü Körili Keçi", de: "Jamaikanisches Ziegencurry" }
@@ -1316,9 +1316,9 @@
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 22 }
-      en: "Light the charcoal or heat the broiler. Grill at medium-high heat for 20 min, turning, until well charred. The smoke is what sets this curry apart."
-      tr: "Mangalı yakın ya da fırının ızgarasını ısıtın. Tavukları orta-yüksek ısıda çevirerek, iyice közlenene kadar 20 dakika pişirin. Bu köriyi farklı kılan is kokusudur."
-      de: "Die Holzkohle anzünden oder den Backofengrill vorheizen. Bei mittelstarker Hitze 20 Minuten rundum kräftig rösten. Der Rauch macht dieses Curry aus."
+      en: "Heat the broiler, or use a charcoal grill lit well ahead. Grill at medium-high heat for 20 min, turning, until well charred. The smoke is what sets this curry apart."
+      tr: "Fırının ızgarasını ısıtın ya da önceden yaktığınız mangalı kullanın. Tavukları orta-yüksek ısıda çevirerek, iyice közlenene kadar 20 dakika pişirin. Bu köriyi farklı kılan is kokusudur."
+      de: "Den Backofengrill oder rechtzeitig den Holzkohlegrill vorheizen. Bei mittelstarker Hitze 20 Minuten rundum kräftig rösten. Der Rauch macht dieses Curry aus."
     - id: 3
       ingredientIds: [onion, tomato, green_chili, coconut_oil, ground_cumin, ground_turmeric, salt.sauce]
       timing: { handsOnMinutes: 19, isConcurrent: true }
@@ -1410,9 +1410,9 @@
     - id: 5
       ingredientIds: [carrot, green_chili, white_vinegar]
       timing: { handsOnMinutes: 6, isConcurrent: true }
-      en: "Meanwhile, dress the carrots with the chili and vinegar for a sharp sambal."
-      tr: "Bu arada havucu acı biber ve sirkeyle karıştırarak keskin bir salata hazırlayın."
-      de: "Inzwischen die Karotten mit Chili und Essig zu einem frischen Sambal anmachen."
+      en: "Meanwhile, dress the carrots with the chili, vinegar and a pinch of salt for a sharp sambal."
+      tr: "Bu arada havucu acı biber, sirke ve bir tutam tuzla karıştırarak keskin bir salata hazırlayın."
+      de: "Inzwischen die Karotten mit Chili, Essig und einer Prise Salz zu einem frischen Sambal anmachen."
     - id: 6
       ingredientIds: [white_bread]
       timing: { handsOnMinutes: 7 }

@@ -242,9 +242,9 @@
     - id: 1
       ingredientIds: [ground_beef, butter, onion]
       timing: { handsOnMinutes: 28 }
-      en: "Crumble the beef in a pan over medium heat. When it is dry, add the butter and onions and cook for 15 min, until they are meltingly soft."
-      tr: "Kıymayı tavada orta ateşte ezerek kavurun. Suyunu çekince tereyağını ve soğanı ekleyin, soğanlar eriyene kadar 15 dakika pişirin."
-      de: "Das Hack bei mittlerer Hitze krümelig braten. Sobald es trocken ist, Butter und Zwiebeln zugeben und 15 Minuten schmelzend weich dünsten."
+      en: "Crumble the beef in a wide pan over medium heat. When it is dry, add the butter and onions and cook for 15 min, until they are meltingly soft."
+      tr: "Kıymayı geniş bir tavada orta ateşte ezerek kavurun. Suyunu çekince tereyağını ve soğanı ekleyin, soğanlar eriyene kadar 15 dakika pişirin."
+      de: "Das Hack in einer weiten Pfanne bei mittlerer Hitze krümelig braten. Sobald es trocken ist, Butter und Zwiebeln zugeben und 15 Minuten schmelzend weich dünsten."
     - id: 2
       ingredientIds: [walnut, aleppo_pepper, black_pepper, salt.filling]
       timing: { handsOnMinutes: 4, unattendedMinutes: 120 }
@@ -698,10 +698,10 @@
       de: "Die Brühe mit Lorbeer und Piment aufkochen. Die Klopse darin bei schwacher Hitze 15 Minuten auf 72 °C gar ziehen lassen. Herausheben, den Sud abseihen."
     - id: 4
       ingredientIds: [butter, flour]
-      timing: { handsOnMinutes: 8, unattendedMinutes: 8 }
-      en: "Make a white roux of the butter and flour in a pot. Whisk in a good half of the stock, bring to a boil and simmer on low for 10 min, until it no longer tastes floury."
-      tr: "Unu tencerede, tereyağında rengini döndürmeden kavurun. Suyun yarısından biraz fazlasını çırparak ekleyip kaynatın; un tadı gidene kadar kısık ateşte 10 dakika pişirin."
-      de: "In einem Topf aus Butter und Mehl eine helle Schwitze bereiten, gut die Hälfte des Suds einrühren, aufkochen und bei schwacher Hitze 10 Minuten köcheln, bis der Mehlgeschmack weg ist."
+      timing: { handsOnMinutes: 13, unattendedMinutes: 3 }
+      en: "Make a white roux of the butter and flour in a pot. Whisk in a good half of the stock, bring to a boil and simmer on low for 10 min, stirring often, until not floury."
+      tr: "Unu tencerede, tereyağında rengini döndürmeden kavurun. Suyun yarısından biraz fazlasını çırparak ekleyip kaynatın; un tadı gidene kadar kısık ateşte sık sık karıştırarak 10 dakika pişirin."
+      de: "In einem Topf aus Butter und Mehl eine helle Schwitze bereiten, gut die Hälfte des Suds einrühren, aufkochen und bei schwacher Hitze 10 Minuten köcheln und oft rühren, bis der Mehlgeschmack weg ist."
     - id: 5
       ingredientIds: [heavy_cream, egg_yolk, caper, lemon_juice, sugar]
       timing: { handsOnMinutes: 4, unattendedMinutes: 5 }
@@ -849,9 +849,9 @@
     - id: 6
       ingredientIds: [heavy_cream, cornstarch]
       timing: { handsOnMinutes: 6 }
-      en: "Untie the rolls on a warm platter. Stir the cornstarch into the cream, boil it in the gravy for 2 min and ladle over them."
-      tr: "Sarmaları sıcak tabağa alıp iplerini çözün. Nişastayı kremada açın, sosa ekleyip 2 dakika kaynatın ve üstlerine dökün."
-      de: "Die Rouladen auf einer warmen Platte vom Garn befreien. Stärke in der Sahne anrühren, 2 Minuten in der Sauce kochen und darüberschöpfen."
+      en: "Untie the rolls on a warm platter. Stir the cornstarch into the cream, whisk it into the gravy, boil for 2 min, stirring, and ladle over them."
+      tr: "Sarmaları sıcak tabağa alıp iplerini çözün. Nişastayı kremada açın, sosa ekleyip karıştırarak 2 dakika kaynatın ve üstlerine dökün."
+      de: "Die Rouladen auf einer warmen Platte vom Garn befreien. Stärke in der Sahne anrühren, unter Rühren 2 Minuten in der Sauce kochen und darüberschöpfen."
 
 - id: falscher-hase
   title: { en: "German Meatloaf with Hidden Eggs", tr: "Yumurtalı Alman Rulo Köftesi", de: "Falscher Hase" }
@@ -919,9 +919,9 @@
     - id: 5
       ingredientIds: [schmand, flour]
       timing: { handsOnMinutes: 11 }
-      en: "Rest the loaf on a board. Strain the juices, whisk in the sour cream blended with the flour and simmer over medium heat for 6 min. Slice thickly."
-      tr: "Köfteyi tahtada dinlendirin. Suyunu süzün, unla karıştırdığınız ekşi kremayı çırparak ekleyip orta ateşte 6 dakika kaynatın. Kalın dilimleyin."
-      de: "Den Braten auf einem Brett ruhen lassen. Den Fond abseihen, mit Mehl verrührten Schmand einrühren und bei mittlerer Hitze 6 Minuten köcheln. Dick aufschneiden."
+      en: "Rest the loaf on a board. Strain the juices, whisk in the sour cream blended with the flour and simmer over medium heat for 6 min, stirring. Slice thickly."
+      tr: "Köfteyi tahtada dinlendirin. Suyunu süzün, unla karıştırdığınız ekşi kremayı çırparak ekleyip orta ateşte karıştırarak 6 dakika kaynatın. Kalın dilimleyin."
+      de: "Den Braten auf einem Brett ruhen lassen. Den Fond abseihen, mit Mehl verrührten Schmand einrühren und bei mittlerer Hitze unter Rühren 6 Minuten köcheln. Dick aufschneiden."
 
 - id: swedish-meatballs
   title: { en: "Swedish Meatballs", tr: "İsveç Köftesi", de: "Köttbullar" }
@@ -1104,9 +1104,9 @@
     - id: 1
       ingredientIds: [olive_oil, shallot, carrot, celery_stalk, stewing_beef, pork_shoulder, white_wine]
       timing: { handsOnMinutes: 18, unattendedMinutes: 35 }
-      en: "Brown the vegetables and both meats in the olive oil in a small pot. Add the wine and cook half covered over low heat for 35 min, until tender and dry."
-      tr: "Sebzeleri ve etleri küçük bir tencerede, zeytinyağında kavurun. Şarabı ekleyin; kapağı aralık, kısık ateşte yumuşayıp suyunu çekene kadar 35 dakika pişirin."
-      de: "Gemüse und beide Fleischsorten in einem kleinen Topf im Olivenöl anbraten. Den Wein zugießen und halb zugedeckt bei schwacher Hitze 35 Minuten weich und trocken schmoren."
+      en: "Brown the vegetables and both meats in the olive oil in a small pot over medium-high heat. Add the wine and cook half covered on low for 35 min, until tender and dry."
+      tr: "Sebzeleri ve etleri küçük bir tencerede, zeytinyağında orta-yüksek ateşte kavurun. Şarabı ekleyin; kapağı aralık, kısık ateşte yumuşayıp suyunu çekene kadar 35 dakika pişirin."
+      de: "Gemüse und beide Fleischsorten in einem kleinen Topf im Olivenöl bei mittelstarker Hitze anbraten. Den Wein zugießen und halb zugedeckt bei schwacher Hitze 35 Minuten weich und trocken schmoren."
     - id: 2
       ingredientIds: [green_olive]
       timing: { handsOnMinutes: 30, isConcurrent: true }

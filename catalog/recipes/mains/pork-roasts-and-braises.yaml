@@ -479,7 +479,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 116, ovenCelsius: 170 }
       en: "Turn on a spit over beech embers, or roast on an oven rack at 170 °C, for 2 hours, brushing with beer, until crusty and 75 °C inside."
       tr: "Kayın közünde şişte çevirerek ya da 170 °C'lik fırının telinde, bira sürerek 2 saat pişirin; dışı kızarmalı, içi 75 °C olmalıdır."
-      de: "Am Drehspieß über Buchenglut oder auf dem Ofenrost bei 170 °C 2 Stunden braten und mit Bier bepinseln, bis er knusprig ist und innen 75 °C hat."
+      de: "Den Braten am Drehspieß über Buchenglut oder auf dem Ofenrost bei 170 °C 2 Stunden braten und mit Bier bepinseln, bis er knusprig ist und innen 75 °C hat."
     - id: 5
       ingredientIds: [butter]
       timing: { handsOnMinutes: 19 }
@@ -694,14 +694,14 @@
       timing: { handsOnMinutes: 12 }
       en: "Pull the meat apart, chopping the bark through it. Wet it with the foil juices and the sauce and stack it in the buns."
       tr: "Eti tiftikleyin, kabuğunu doğrayıp içine katın. Folyodaki su ve sosla ıslatıp ekmeklere doldurun."
-      de: "Das Fleisch zerpflücken und die gehackte Kruste untermischen. Mit Saft aus der Folie und Sauce tränken und in die Brötchen schichten."
+      de: "Das Fleisch zerpflücken und die gehackte Kruste untermischen. Mit Saft aus der Alufolie und Sauce tränken und in die Brötchen schichten."
 
 - id: barbecue-ribs
   title: { en: "Barbecue Ribs", tr: "Barbekü Soslu Domuz Kaburga", de: "Barbecue-Spareribs" }
   description:
     en: "Baked soft in foil with apple juice, then lacquered with three coats of molasses sauce; no grill is needed."
     tr: "Folyoda elma suyuyla yumuşayan kaburgalar, kat kat sürülen isli, tatlı bir sosla fırında ağdalanır; mangal gerekmez."
-    de: "Im Ofen mit Apfelsaft in Folie weich gegart und dreimal mit rauchig-süßer Sauce lackiert, ganz ohne Grill."
+    de: "Im Ofen mit Apfelsaft in Alufolie weich gegart und dreimal mit rauchig-süßer Sauce lackiert, ganz ohne Grill."
   aliases: { en: ["BBQ ribs", "spare ribs", "baby back ribs", "sticky ribs"], tr: ["BBQ kaburga", "fırında domuz kaburga"], de: ["Spareribs", "Rippchen aus dem Ofen", "Schälrippchen", "Ripperl"] }
   cuisine: us
   kinds: [main_dish, roast]
@@ -817,7 +817,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 27, ovenCelsius: 200 }
       en: "Uncover the ham and roast at 200 °C for 30 min, glazing it three times, until lacquered and 63 °C inside."
       tr: "Folyoyu açın; 200 °C'de, üç kez sos sürerek, üstü cilalanıp içi 63 °C olana kadar 30 dakika kızartın."
-      de: "Ohne Folie bei 200 °C 30 Minuten braten und dreimal glasieren, bis er wie lackiert glänzt und innen 63 °C hat."
+      de: "Ohne Alufolie bei 200 °C 30 Minuten braten und dreimal glasieren, bis er wie lackiert glänzt und innen 63 °C hat."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 17 }
@@ -1405,6 +1405,6 @@
     - id: 5
       ingredientIds: [smoked_sausage, prune, black_pepper]
       timing: { handsOnMinutes: 8, unattendedMinutes: 57 }
-      en: "Add the sausage, prunes and pepper and cook uncovered for 1 hour, until brown and thick enough to hold a spoon upright. It improves with reheating."
-      tr: "Füme domuz sosisi, kuru erik ve karabiberi ekleyin; rengi koyulaşıp içinde kaşık dik durana kadar kapaksız 1 saat pişirin. Yeniden ısıtınca daha da güzelleşir."
-      de: "Wurst, Backpflaumen und Pfeffer zugeben und offen 1 Stunde schmoren, bis der Bigos braun ist und ein Löffel darin steht. Aufgewärmt wird er noch besser."
+      en: "Add the sausage, prunes and pepper and cook uncovered for 1 hour, stirring now and then, until brown and thick enough to hold a spoon upright. It improves with reheating."
+      tr: "Füme domuz sosisi, kuru erik ve karabiberi ekleyin; ara sıra karıştırarak, rengi koyulaşıp içinde kaşık dik durana kadar kapaksız 1 saat pişirin. Yeniden ısıtınca daha da güzelleşir."
+      de: "Wurst, Backpflaumen und Pfeffer zugeben und offen unter gelegentlichem Rühren 1 Stunde schmoren, bis der Bigos braun ist und ein Löffel darin steht. Aufgewärmt wird er noch besser."

@@ -145,9 +145,9 @@
     - id: 6
       ingredientIds: [flour, chicken_stock]
       timing: { handsOnMinutes: 18, isConcurrent: true }
-      en: "Meanwhile, brown the flour in {4 tbsp} of that fat in a saucepan over medium heat. Whisk in the stock and skimmed drippings, bring to a boil and simmer for 10 min."
-      tr: "Bu arada unu bu yağdan {4 yemek kaşığı} ile tencerede, orta ateşte kavurun. Tavuk suyunu ve yağı alınmış hindi suyunu çırparak ekleyip kaynatın; koyulaşana kadar 10 dakika pişirin."
-      de: "Inzwischen das Mehl in einem Topf in {4 EL} des Fetts bei mittlerer Hitze bräunen. Brühe und entfetteten Fond einrühren, aufkochen und 10 Minuten sämig köcheln."
+      en: "Meanwhile, brown the flour in {4 tbsp} of that fat in a saucepan over medium heat. Whisk in the stock and skimmed drippings, bring to a boil and stir for 10 min."
+      tr: "Bu arada unu bu yağdan {4 yemek kaşığı} ile tencerede, orta ateşte kavurun. Tavuk suyunu ve yağı alınmış hindi suyunu çırparak ekleyip kaynatın; karıştırarak koyulaşana kadar 10 dakika pişirin."
+      de: "Inzwischen das Mehl in einem Topf in {4 EL} des Fetts bei mittlerer Hitze bräunen. Brühe und entfetteten Fond einrühren, aufkochen und unter Rühren 10 Minuten sämig köcheln."
     - id: 7
       ingredientIds: []
       timing: { handsOnMinutes: 10 }
@@ -367,9 +367,9 @@
     - id: 6
       ingredientIds: [chicken_stock, red_wine, cornstarch]
       timing: { handsOnMinutes: 13, isConcurrent: true }
-      en: "Meanwhile, degrease the pan juices and boil them up with the stock. Stir the cornstarch into the wine, whisk it in and simmer for 8 min, until glossy."
-      tr: "Bu arada kaptaki suyun yağını alıp tavuk suyuyla kaynatın. Nişastayı şarapta açıp ekleyin, sos parlayana kadar 8 dakika pişirin."
-      de: "Inzwischen den Bratfond entfetten und mit der Brühe aufkochen. Die Stärke mit dem Wein verquirlen, einrühren und 8 Minuten köcheln, bis die Sauce glänzt."
+      en: "Meanwhile, degrease the pan juices and boil them up with the stock. Stir the cornstarch into the wine, whisk it in and simmer for 8 min, stirring, until glossy."
+      tr: "Bu arada kaptaki suyun yağını alıp tavuk suyuyla kaynatın. Nişastayı şarapta açıp ekleyin, sos parlayana kadar karıştırarak 8 dakika pişirin."
+      de: "Inzwischen den Bratfond entfetten und mit der Brühe aufkochen. Die Stärke mit dem Wein verquirlen, zugießen und unter Rühren 8 Minuten köcheln, bis die Sauce glänzt."
     - id: 7
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 15 }
@@ -582,7 +582,7 @@
   title: { en: "Turkish Pilaf-Stuffed Chicken", tr: "Tavuk Dolması", de: "Türkisches Hähnchen mit Reisfüllung" }
   description:
     en: "A whole bird filled with cinnamon rice, pine nuts and currants, and browned under a yogurt and tomato glaze."
-    tr: "Fıstıklı, kuş üzümlü iç pilavla doldurulan bütün tavuk, yoğurtlu salça sürülerek kızarır; bir davet yemeği."
+    tr: "Dolmalık fıstıklı, kuş üzümlü iç pilavla doldurulan bütün tavuk, yoğurtlu salça sürülerek kızarır; bir davet yemeği."
     de: "Festlicher Braten, der seine Beilage mitbringt: Pilaw mit Pinienkernen, Korinthen und Zimt, unter rotbrauner Haut."
   aliases: { en: ["tavuk dolması", "rice-stuffed roast chicken"], tr: ["iç pilavlı tavuk", "bütün tavuk dolması"], de: ["gefülltes Hähnchen", "Tavuk Dolması"] }
   cuisine: tr
@@ -642,9 +642,9 @@
     - id: 5
       ingredientIds: [yogurt, tomato_paste, olive_oil]
       timing: { handsOnMinutes: 4, unattendedMinutes: 35, ovenCelsius: 190 }
-      en: "Brush with the yogurt, tomato paste and oil, stirred smooth. Add the foil packet and roast uncovered for 35 min, until thigh and stuffing reach 74 °C."
-      tr: "Yoğurt, salça ve zeytinyağını karıştırıp tavuğa sürün. Folyodaki pilavı da fırına koyun; but ve iç pilav 74 °C olana kadar üstü açık 35 dakika kızartın."
-      de: "Joghurt, Tomatenmark und Öl verrühren und aufstreichen. Das Reispäckchen dazulegen und offen 35 Minuten braten, bis Keule und Füllung 74 °C haben."
+      en: "Brush with the yogurt, tomato paste and oil, stirred smooth. Add the foil packet and roast uncovered for 35 min, until thigh and all rice reach 74 °C."
+      tr: "Yoğurt, salça ve zeytinyağını karıştırıp tavuğa sürün. Folyodaki pilavı da fırına koyun; but ve bütün pilav 74 °C olana kadar üstü açık 35 dakika kızartın."
+      de: "Joghurt, Tomatenmark und Öl verrühren und aufstreichen. Das Reispäckchen dazulegen und offen 35 Minuten braten, bis Keule, Füllung und Päckchen 74 °C haben."
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 6, unattendedMinutes: 10 }
@@ -783,8 +783,8 @@
       ingredientIds: [butter.bechamel, flour, milk, salt.bechamel]
       timing: { handsOnMinutes: 9, isConcurrent: true }
       en: "Meanwhile, heat the oven to 190 °C. Cook the flour in the butter in a saucepan, whisk in the milk and salt and stir over medium heat for 5 min, until thick."
-      tr: "Bu arada fırını 190 °C'ye ısıtın. Unu küçük bir tencerede, tereyağında kokusu çıkana kadar kavurun, sütü ve tuzu çırparak ekleyin ve orta ateşte koyulaşana kadar 5 dakika pişirin."
-      de: "Inzwischen den Ofen auf 190 °C vorheizen. Das Mehl in einem Topf in der Butter anschwitzen, Milch und Salz einrühren und bei mittlerer Hitze 5 Minuten dick kochen."
+      tr: "Bu arada fırını 190 °C'ye ısıtın. Unu küçük bir tencerede, tereyağında kokusu çıkana kadar kavurun, sütü ve tuzu çırparak ekleyin ve orta ateşte karıştırarak koyulaşana kadar 5 dakika pişirin."
+      de: "Inzwischen den Ofen auf 190 °C vorheizen. Das Mehl in einem Topf in der Butter anschwitzen, Milch und Salz zugeben und bei mittlerer Hitze unter Rühren 5 Minuten dick kochen."
     - id: 4
       ingredientIds: [yufka, butter.dough]
       timing: { handsOnMinutes: 10 }
@@ -803,7 +803,7 @@
   description:
     en: "A whole bird roasted to mahogany, with a bittersweet French sauce of caramel, vinegar, fresh juice and zest."
     tr: "Bütün ördek ağır ağır kızarır; karamel, sirke ve taze portakalla yapılan tatlı ekşi sos yağlı etini dengeler."
-    de: "Im Ganzen mahagonibraun gebraten, mit einer herbsüßen französischen Sauce aus Karamell, Orangensaft und Filets."
+    de: "Im Ganzen mahagonibraun gebraten, mit einer herbsüßen französischen Sauce aus Karamell, Orangensaft und Orangenfilets."
   aliases: { en: ["canard à l'orange", "roast duck", "orange duck"], tr: ["portakal soslu ördek", "bütün ördek"], de: ["Orangenente", "Ente mit Orangensauce", "ganze Ente", "Weihnachtsente"] }
   cuisine: fr
   kinds: [main_dish, roast]
@@ -855,7 +855,7 @@
       ingredientIds: [sugar, red_wine_vinegar, orange_juice, veal_stock]
       timing: { handsOnMinutes: 9, unattendedMinutes: 20, isConcurrent: true }
       en: "Meanwhile, melt the sugar in a saucepan over medium heat until amber. Standing back, add the vinegar, then the juice and stock, and boil for 20 min, until syrupy."
-      tr: "Bu arada şekeri tencerede orta ateşte kehribar rengi karamel yapın. Sıçramasına dikkat ederek sirkeyi, ardından portakal ve et suyunu ekleyin; şurup kıvamına gelene kadar 20 dakika kaynatın."
+      tr: "Bu arada şekeri tencerede orta ateşte kehribar rengi karamel yapın. Sıçramasına dikkat ederek sirkeyi, ardından portakal suyunu ve et suyunu ekleyin; şurup kıvamına gelene kadar 20 dakika kaynatın."
       de: "Inzwischen den Zucker in einem Topf bei mittlerer Hitze bernsteinfarben schmelzen. Vorsichtig mit Essig ablöschen, Saft und Fond zugeben und 20 Minuten sirupartig einkochen."
     - id: 5
       ingredientIds: []
@@ -868,7 +868,7 @@
       timing: { handsOnMinutes: 10, unattendedMinutes: 12 }
       en: "Rest it for 15 min. Reheat the sauce with the liqueur and zest, swirl in the butter, add the segments and spoon around the carved duck."
       tr: "Ördeği 15 dakika dinlendirin. Sosu likör ve kabuklarla ısıtın, tereyağını yedirin; portakal dilimlerini ekleyip parçaladığınız ördeğin çevresine dökün."
-      de: "15 Minuten ruhen lassen. Die Sauce mit Likör und Schale erhitzen, die Butter einschwenken, die Filets zugeben und um die tranchierte Ente gießen."
+      de: "15 Minuten ruhen lassen. Die Sauce mit Likör und Schale erhitzen, die Butter einschwenken, die Orangenfilets zugeben und um die tranchierte Ente gießen."
 
 - id: duck-confit
   title: { en: "Duck Confit", tr: "Ördek Konfi", de: "Entenconfit" }
@@ -911,9 +911,9 @@
     - id: 2
       ingredientIds: [duck_fat, garlic_clove]
       timing: { handsOnMinutes: 11 }
-      en: "Heat the oven to 120 °C. Rinse the legs and dry them well. Melt the fat in an ovenproof pot just wide enough for them and submerge them with the garlic."
-      tr: "Fırını 120 °C'ye ısıtın. Butları sudan geçirip iyice kurulayın. Yağı, butların tam sığacağı bir fırın tenceresinde eritin; butları sarımsakla birlikte yağa gömün."
-      de: "Den Ofen auf 120 °C vorheizen. Die Keulen abspülen und gut trocknen. Das Fett in einem engen, ofenfesten Topf schmelzen und Keulen und Knoblauch darin versenken."
+      en: "Heat the oven to 120 °C. Wipe the cure off the legs and dry them. Melt the fat in an ovenproof pot just wide enough for them and submerge them with the garlic."
+      tr: "Fırını 120 °C'ye ısıtın. Butların tuzunu silip iyice kurulayın. Yağı, butların tam sığacağı bir fırın tenceresinde eritin; butları sarımsakla birlikte yağa gömün."
+      de: "Den Ofen auf 120 °C vorheizen. Die Keulen abwischen und gut trocknen. Das Fett in einem engen, ofenfesten Topf schmelzen und Keulen und Knoblauch darin versenken."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 180, ovenCelsius: 120 }
@@ -1265,9 +1265,9 @@
     - id: 3
       ingredientIds: [birds_eye_chili, bay_leaf, olive_oil, lemon_juice, whiskey]
       timing: { handsOnMinutes: 6, unattendedMinutes: 10 }
-      en: "Heat the oven to 220 °C. Steep the chilies and bay in the oil in a small pan over very low heat for 10 min. Off the heat, whisk in the lemon juice and whiskey."
-      tr: "Fırını 220 °C'ye ısıtın. Acı biberleri ve defneyi küçük bir tavada, zeytinyağında çok kısık ateşte 10 dakika demleyin. Ocaktan alıp limon suyu ve viskiyi çırparak ekleyin."
-      de: "Den Ofen auf 220 °C vorheizen. Chilis und Lorbeer in einem kleinen Topf im Öl bei kleinster Hitze 10 Minuten ziehen lassen. Vom Herd nehmen, Zitronensaft und Whisky einrühren."
+      en: "Heat the oven to 220 °C. Steep the chilies and bay in the oil in a small pan over very low heat for 10 min. Cool slightly, then whisk in the lemon juice and whiskey."
+      tr: "Fırını 220 °C'ye ısıtın. Acı biberleri ve defneyi küçük bir tavada, zeytinyağında çok kısık ateşte 10 dakika demleyin. Ocaktan alın, ılıyınca limon suyu ve viskiyi çırparak ekleyin."
+      de: "Den Ofen auf 220 °C vorheizen. Chilis und Lorbeer in einem kleinen Topf im Öl bei kleinster Hitze 10 Minuten ziehen lassen. Etwas abkühlen lassen, Zitronensaft und Whisky einrühren."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 45, ovenCelsius: 220 }

@@ -130,7 +130,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 240 }
       en: "Stack the drained slices, roll them into a tight log in plastic wrap and freeze for 4 hours, until firm enough to shave."
       tr: "Süzdüğünüz etleri üst üste koyup streç filmle sıkı bir rulo yapın. İnce kesilecek kadar sertleşmesi için 4 saat dondurun."
-      de: "Die abgetropften Scheiben stapeln, in Folie zu einer festen Rolle wickeln und 4 Stunden schnittfest gefrieren."
+      de: "Die abgetropften Scheiben stapeln, in Frischhaltefolie zu einer festen Rolle wickeln und 4 Stunden schnittfest gefrieren."
     - id: 3
       ingredientIds: [butter.sauce, tomato_paste, tomato, beef_stock]
       timing: { handsOnMinutes: 8, unattendedMinutes: 12 }
@@ -142,7 +142,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 4, ovenCelsius: 250, isConcurrent: true }
       en: "Meanwhile, broil the pide and peppers for 5 min, until toasted. Cut the bread into bite-size squares and spread on warm plates."
       tr: "Bu arada pideyi ve biberleri fırının ızgarasında 5 dakika kızartın. Pideyi lokmalık doğrayıp sıcak tabaklara yayın."
-      de: "Inzwischen Fladenbrot und Paprika 5 Minuten unter dem Grill rösten. Das Brot mundgerecht würfeln und auf warme Teller verteilen."
+      de: "Inzwischen Fladenbrot und Paprika 5 Minuten unter dem Backofengrill rösten. Das Brot mundgerecht würfeln und auf warme Teller verteilen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 20 }
@@ -162,7 +162,7 @@
     en: "Cubes of leg, softened overnight in onion juice and milk, grilled with bits of tail fat and rested in lavash."
     tr: "Soğan suyu ve sütle terbiye edilen but eti, aralarında kuyruk yağıyla közde pişer; kekikle lavaşa alınır."
     de: "Keulenwürfel werden über Nacht in Zwiebelsaft und Milch zart und kommen vom Grill mit Oregano ins Lavash."
-  aliases: { en: ["kuzu şiş", "lamb skewers", "shish kabob", "lamb kebabs"], tr: ["şiş kebap", "kuşbaşı şiş", "et şiş", "çöp şiş"], de: ["Şiş Kebap", "Schisch-Kebab", "Lammspieße"] }
+  aliases: { en: ["kuzu şiş", "lamb skewers", "shish kabob", "lamb kebabs"], tr: ["şiş kebap", "kuşbaşı şiş", "et şiş"], de: ["Şiş Kebap", "Schisch-Kebab", "Lammspieße"] }
   cuisine: tr
   kinds: [main_dish, grill]
   goesWithIds: [meyhane-pilavi, sumakli-sogan-salatasi, acili-ezme]
@@ -205,9 +205,9 @@
     - id: 3
       ingredientIds: [lamb_tail_fat, salt]
       timing: { handsOnMinutes: 12, unattendedMinutes: 10 }
-      en: "Get a grill or grill pan very hot. Thread the meat on thin metal skewers with a bit of tail fat after every second cube, and salt it now."
+      en: "Get a grill or iron grill pan very hot. Thread the meat on thin metal skewers with a bit of tail fat after every second cube, and salt it now."
       tr: "Mangalı ya da döküm tavayı iyice kızdırın. Etleri, iki parçada bir kuyruk yağı koyarak ince şişlere dizin ve şimdi tuzlayın."
-      de: "Grill oder Grillpfanne stark erhitzen. Das Fleisch auf dünne Metallspieße stecken, nach jedem zweiten Würfel ein Stück Schwanzfett, und erst jetzt salzen."
+      de: "Grill oder gusseiserne Grillpfanne stark erhitzen. Das Fleisch auf dünne Metallspieße stecken, nach jedem zweiten Würfel ein Stück Schwanzfett, und erst jetzt salzen."
     - id: 4
       ingredientIds: [tomato]
       timing: { handsOnMinutes: 9 }
@@ -344,9 +344,9 @@
     - id: 4
       ingredientIds: [butter.sauce, tomato_paste, water]
       timing: { handsOnMinutes: 6, isConcurrent: true }
-      en: "Meanwhile, sizzle the tomato paste in the butter in a small pan over medium heat, whisk in the water and boil for 4 min, until it just coats the spoon."
-      tr: "Bu arada salçayı küçük bir tavada, tereyağında orta ateşte kavurun, suyu ekleyip kaşığı hafifçe kaplayana kadar 4 dakika kaynatın."
-      de: "Inzwischen das Tomatenmark in einem kleinen Topf in der Butter bei mittlerer Hitze anschwitzen, das Wasser einrühren und 4 Minuten leicht sämig kochen."
+      en: "Meanwhile, sizzle the tomato paste in the butter in a small pan over medium heat, whisk in the water and a pinch of salt and boil for 4 min, until it coats the spoon."
+      tr: "Bu arada salçayı küçük bir tavada, tereyağında orta ateşte kavurun, suyu ve bir tutam tuzu ekleyip kaşığı hafifçe kaplayana kadar 4 dakika kaynatın."
+      de: "Inzwischen das Tomatenmark in einem kleinen Topf in der Butter bei mittlerer Hitze anschwitzen, Wasser und eine Prise Salz einrühren und 4 Minuten leicht sämig kochen."
     - id: 5
       ingredientIds: [greek_yogurt, pistachio]
       timing: { handsOnMinutes: 6 }
@@ -650,9 +650,9 @@
     - id: 5
       ingredientIds: [salt.meat]
       timing: { handsOnMinutes: 6 }
-      en: "Sear the beef in two batches in a smoking-hot skillet for 2 min each, until browned but juicy, and add the salt."
-      tr: "Etleri dumanı tüten tavada iki parti hâlinde, kızarıp sulu kalacak şekilde her seferinde 2 dakika soteleyin ve tuzlayın."
-      de: "Das Fleisch in zwei Portionen in einer rauchend heißen Pfanne je 2 Minuten braun, aber saftig braten und salzen."
+      en: "Sear the beef in two batches in a smoking-hot iron skillet for 2 min each, until browned but juicy, and add the salt."
+      tr: "Etleri dumanı tüten döküm tavada iki parti hâlinde, kızarıp sulu kalacak şekilde her seferinde 2 dakika soteleyin ve tuzlayın."
+      de: "Das Fleisch in zwei Portionen in einer rauchend heißen Eisenpfanne je 2 Minuten braun, aber saftig braten und salzen."
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 3 }
@@ -930,7 +930,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 25, ovenCelsius: 180 }
       en: "Pour on the molasses thinned with the water. Seal with foil and bake at 180 °C for 25 min, until the onions are sweet and slippery."
       tr: "Nar ekşisini suyla açıp üstüne gezdirin. Folyoyla sıkıca kapatın; soğanlar tatlanıp iyice yumuşayana kadar 180 °C'de 25 dakika terletin."
-      de: "Den Sirup mit dem Wasser verdünnen und darübergießen. Mit Alufolie verschlossen bei 180 °C 25 Minuten garen, bis die Zwiebeln süß und butterweich sind."
+      de: "Den Granatapfelsirup mit dem Wasser verdünnen und darübergießen. Mit Alufolie verschlossen bei 180 °C 25 Minuten garen, bis die Zwiebeln süß und butterweich sind."
     - id: 5
       ingredientIds: [pide_bread]
       timing: { handsOnMinutes: 5 }
@@ -1218,9 +1218,9 @@
     - id: 5
       ingredientIds: [milk, aged_kasar, nutmeg, salt.puree]
       timing: { handsOnMinutes: 8 }
-      en: "Whisk in the milk in stages and cook for 5 min, until the purée holds a trail. Melt in the cheese with the nutmeg and salt."
-      tr: "Sütü azar azar çırparak ekleyin, kaşığın izi kalana kadar 5 dakika pişirin. Kaşarı, muskatı ve tuzu ekleyip karıştırın."
-      de: "Die Milch nach und nach einrühren und 5 Minuten kochen, bis der Löffel Spuren zieht. Käse, Muskat und Salz unterrühren."
+      en: "Whisk in the milk in stages and cook for 5 min, stirring, until the purée holds a trail. Melt in the cheese with the nutmeg and salt."
+      tr: "Sütü azar azar çırparak ekleyin, kaşığın izi kalana kadar karıştırarak 5 dakika pişirin. Kaşarı, muskatı ve tuzu ekleyip karıştırın."
+      de: "Die Milch nach und nach zugießen und unter Rühren 5 Minuten kochen, bis der Löffel Spuren zieht. Käse, Muskat und Salz unterrühren."
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 3 }
@@ -1299,7 +1299,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Warm the lavash in the pan fat, fill with döner, tomato, pickles and lettuce and roll up tightly."
       tr: "Lavaşları tavadaki yağda ısıtın; döner, domates, turşu ve marulla sıkıca dürüm yapın."
-      de: "Das Lavash im Bratfett erwärmen, mit Döner, Tomate, Gurken und Salat füllen und stramm aufrollen."
+      de: "Das Lavash im Bratfett erwärmen, mit Döner, Tomate, Gewürzgurken und Salat füllen und stramm aufrollen."
 
 - id: manisa-kebab
   title: { en: "Manisa Kebab", tr: "Manisa Kebabı", de: "Manisa-Kebab" }
@@ -1307,7 +1307,7 @@
     en: "Slim grilled rolls of beef and lamb, seasoned only with salt, on diced pide with yogurt and foaming butter."
     tr: "Yalnızca tuzla yoğrulan ince şiş köfteler; et suyuyla ıslanan pide, köz domates, yoğurt ve kızgın tereyağıyla sunulur."
     de: "Fingerdünne, nur gesalzene Grillröllchen aus Rind und Lamm auf Brotwürfeln, mit Joghurt und schäumender Butter."
-  aliases: { en: ["Manisa kebabı", "kofta on pide"], tr: ["Manisa köftesi", "pideli köfte"], de: ["Manisa Kebabı", "Köfte auf Fladenbrot"] }
+  aliases: { en: ["Manisa kebabı", "kofta on pide"], tr: ["Manisa köftesi"], de: ["Manisa Kebabı", "Köfte auf Fladenbrot"] }
   cuisine: tr
   kinds: [main_dish, grill]
   goesWithIds: [sumakli-sogan-salatasi, ezogelin-soup]
@@ -1347,15 +1347,15 @@
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 16 }
-      en: "Heat a grill or grill pan to high. Mold the meat around a thin skewer into finger-slim rolls 10 cm long, sliding each one off onto a tray."
+      en: "Heat a grill or iron grill pan to high. Mold the meat around a thin skewer into finger-slim rolls 10 cm long, sliding each one off onto a tray."
       tr: "Izgarayı ya da döküm tavayı iyice kızdırın. Eti ince bir şişe parmak kalınlığında, 10 cm boyunda sarın; her birini şişten tepsiye sıyırın."
-      de: "Grill oder Grillpfanne stark erhitzen. Die Masse um einen dünnen Spieß zu fingerdünnen, 10 cm langen Röllchen formen und jeweils auf ein Blech abstreifen."
+      de: "Grill oder gusseiserne Grillpfanne stark erhitzen. Die Masse um einen dünnen Spieß zu fingerdünnen, 10 cm langen Röllchen formen und jeweils auf ein Blech abstreifen."
     - id: 3
       ingredientIds: [tomato, turkish_green_pepper]
       timing: { handsOnMinutes: 14 }
-      en: "Grill the tomatoes and peppers for 10 min, until their skins split. Peel the tomatoes and chop them to a rough sauce."
-      tr: "Domates ve biberleri kabukları çatlayana kadar 10 dakika közleyin. Domatesleri soyup sos kıvamında kıyın."
-      de: "Tomaten und Paprika 10 Minuten grillen, bis die Haut platzt. Die Tomaten häuten und zu einer groben Sauce hacken."
+      en: "Grill the tomatoes and peppers for 10 min, until their skins split. Peel the tomatoes and chop them to a rough sauce with a pinch of salt."
+      tr: "Domates ve biberleri kabukları çatlayana kadar 10 dakika közleyin. Domatesleri soyup bir tutam tuzla sos kıvamında kıyın."
+      de: "Tomaten und Paprika 10 Minuten grillen, bis die Haut platzt. Die Tomaten häuten und mit einer Prise Salz zu einer groben Sauce hacken."
     - id: 4
       ingredientIds: [pide_bread]
       timing: { handsOnMinutes: 7 }
@@ -1431,7 +1431,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 16, ovenCelsius: 220 }
       en: "Uncover, spoon the melted fat over the lamb and brown it at 220 °C for 15 min, until the surface crackles."
       tr: "Üstünü açın, eriyen yağı etlere gezdirin ve 220 °C'de, yüzü çıtırlaşana kadar 15 dakika kızartın."
-      de: "Aufdecken, mit dem ausgelassenen Fett begießen und bei 220 °C 15 Minuten bräunen, bis die Oberfläche knistert."
+      de: "Aufdecken, mit dem ausgelassenen Fett begießen und bei 220 °C 15 Minuten bräunen, bis die Oberfläche knusprig ist."
     - id: 5
       ingredientIds: [pide_bread, ground_cumin, dried_oregano]
       timing: { handsOnMinutes: 7 }

@@ -56,7 +56,7 @@
       ingredientIds: [paella_rice, canned_white_bean]
       timing: { handsOnMinutes: 2, unattendedMinutes: 8 }
       en: "Distribute the rice and white beans evenly, and never stir again. Boil on high for 8 min, until the rice starts to show."
-      tr: "Pirinci ve kuru fasulyeyi eşit dağıtın, bir daha hiç karıştırmayın. Pirinç yüzeyde görünene kadar yüksek ateşte 8 dakika kaynatın."
+      tr: "Pirinci ve konserve fasulyeyi eşit dağıtın, bir daha hiç karıştırmayın. Pirinç yüzeyde görünene kadar yüksek ateşte 8 dakika kaynatın."
       de: "Reis und weiße Bohnen gleichmäßig verteilen und ab jetzt nicht mehr rühren. 8 Minuten stark kochen, bis der Reis sichtbar wird."
     - id: 5
       ingredientIds: [rosemary_sprig]
@@ -290,7 +290,7 @@
       timing: { handsOnMinutes: 6 }
       en: "Return the noodles with the monkfish and stock. Boil without stirring for 4 min, until only puddles remain."
       tr: "Şehriyeyi fener balığı ve balık suyuyla tavaya geri koyun. Az suyu kalana kadar karıştırmadan 4 dakika kaynatın."
-      de: "Die Nudeln mit Seeteufel und Fond zurückgeben. Ohne Rühren 4 Minuten kochen, bis nur noch Pfützen übrig sind."
+      de: "Die Nudeln mit Seeteufel und Fond zurückgeben. Ohne Rühren 4 Minuten kochen, bis kaum noch Flüssigkeit übrig ist."
     - id: 5
       ingredientIds: [shrimp]
       timing: { handsOnMinutes: 1, unattendedMinutes: 6, ovenCelsius: 230 }
@@ -372,7 +372,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 18, ovenCelsius: 220 }
       en: "Hide the duck between two layers of rice in a 22 × 32 cm dish. Brush with yolk, add the chorizo and bake for 18 min, until crusty. Serve with the orange."
       tr: "Ördeği 22 × 32 cm'lik kapta iki kat pilavın arasına yayın. Yumurta sarısı sürün, domuz sucuğunu dizip kabuk tutana kadar 18 dakika fırınlayın. Portakalla sunun."
-      de: "Die Ente in einer Form (22 × 32 cm) zwischen zwei Lagen Reis verstecken. Mit Eigelb bestreichen, mit Chorizo belegen und 18 Minuten knusprig backen. Mit Orange servieren."
+      de: "Die Ente in einer Form (22 × 32 cm) zwischen zwei Lagen Reis schichten. Mit Eigelb bestreichen, mit Chorizo belegen und 18 Minuten knusprig backen. Mit Orange servieren."
 
 - id: spanakorizo
   title: { en: "Spanakorizo (Greek Spinach Rice)", tr: "Yunan Usulü Ispanaklı Pilav", de: "Griechischer Spinatreis" }
@@ -707,9 +707,9 @@
     - id: 6
       ingredientIds: [long_grain_rice, apple_cider_vinegar]
       timing: { handsOnMinutes: 4, unattendedMinutes: 17, isConcurrent: true }
-      en: "Meanwhile, boil the rice in ample water for 13 min, until tender, and drain. Wake up the beans with the vinegar and ladle them around a scoop of rice."
-      tr: "Bu sırada pirinci bol suda yumuşayana kadar 13 dakika haşlayıp süzün. Fasulyeyi sirkeyle canlandırın ve bir kepçe pilavın çevresine dökün."
-      de: "Inzwischen den Reis in reichlich Wasser 13 Minuten weich kochen und abgießen. Die Bohnen mit dem Essig auffrischen und um eine Kugel Reis schöpfen."
+      en: "Meanwhile, boil the rice in salted water for 13 min, until tender, and drain. Season the beans with the vinegar and ladle them around a scoop of rice."
+      tr: "Bu sırada pirinci tuzlu suda yumuşayana kadar 13 dakika haşlayıp süzün. Fasulyeye sirkeyi katın ve bir kepçe pilavın çevresine dökün."
+      de: "Inzwischen den Reis in Salzwasser 13 Minuten weich kochen und abgießen. Die Bohnen mit dem Essig abschmecken und um eine Kugel Reis schöpfen."
 
 - id: wild-rice-pilaf
   title: { en: "Wild Rice Pilaf with Pecans", tr: "Pekanlı Yabani Pirinç Pilavı", de: "Wildreispilaw mit Pekannüssen" }
@@ -763,7 +763,7 @@
       ingredientIds: [butter, shallot, celery_stalk, sage_leaf]
       timing: { handsOnMinutes: 11, isConcurrent: true }
       en: "Let the butter turn nutty in the skillet and cook the shallots, celery and sage in it for 5 min, leaving the celery a little crunch."
-      tr: "Tereyağını aynı tavada hafifçe kızdırın. Şalotu, kereviz sapını ve adaçayını, kereviz hafif diri kalacak şekilde 5 dakika kavurun."
+      tr: "Tereyağını aynı tavada fındık kokusu gelene kadar kızdırın. Şalotu, kereviz sapını ve adaçayını, kereviz hafif diri kalacak şekilde 5 dakika kavurun."
       de: "Die Butter in der Pfanne nussig werden lassen und Schalotten, Sellerie und Salbei darin 5 Minuten braten, der Sellerie soll etwas Biss behalten."
     - id: 4
       ingredientIds: [black_pepper]
@@ -843,7 +843,7 @@
   description:
     en: "Drumsticks and annatto-tinted rice share a pot with green sofrito and olives, and everyone gets some of the crunchy bottom."
     tr: "Tavuk bagetleri ve pirinç, kişnişli yeşil harç ve zeytinle aynı tencerede pişer; dipte tutan kıtır kabuk herkese paylaştırılır."
-    de: "Hähnchenunterschenkel und Reis garen mit grünem Sofrito und Oliven in einem Topf; von der Bodenkruste bekommt jeder ein Stück."
+    de: "Hähnchenunterschenkel und Reis garen mit grünem Sofrito und Oliven in einem Topf; von der Reiskruste bekommt jeder ein Stück."
   aliases: { en: ["chicken and rice", "one-pot chicken and rice"], tr: ["arroz con pollo"], de: ["Reis mit Hähnchen", "Hähnchen-Reis-Topf"] }
   cuisine: pr
   kinds: [main_dish, rice]
@@ -1039,7 +1039,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 30 }
       en: "Scatter it on a plate and chill uncovered for 30 min, until it behaves like yesterday's."
       tr: "Bir tabağa dağıtın; dünden kalmış gibi sertleşene kadar buzdolabında üstü açık 30 dakika soğutun."
-      de: "Auf einer Platte verteilen und offen 30 Minuten kühlen, bis er sich wie Reis vom Vortag verhält."
+      de: "Auf einer Platte verteilen und offen 30 Minuten kühlen, bis er fest wie Reis vom Vortag ist."
     - id: 3
       ingredientIds: [neutral_oil, onion, red_bell_pepper]
       timing: { handsOnMinutes: 11, isConcurrent: true }
@@ -1110,9 +1110,9 @@
     - id: 2
       ingredientIds: [neutral_oil, red_onion, tomato_paste, curry_powder, dried_thyme, bay_leaf]
       timing: { handsOnMinutes: 13 }
-      en: "Soften the onions in the oil in a heavy pot. Fry the tomato paste, curry, thyme and bay with them on medium for 5 min, until the paste curdles."
-      tr: "Soğanı kalın bir tencerede yağla yumuşatın. Salçayı, köriyi, kekiği ve defneyi ekleyip orta ateşte salça tanelenene kadar 5 dakika kavurun."
-      de: "Zwiebeln in einem schweren Topf im Öl andünsten. Tomatenmark, Curry, Thymian und Lorbeer bei mittlerer Hitze 5 Minuten mitrösten, bis das Mark ausflockt."
+      en: "Soften the onions in the oil in a heavy uncoated pot. Fry the tomato paste, curry, thyme and bay with them on medium for 5 min, until the paste curdles."
+      tr: "Soğanı kalın, kaplamasız bir tencerede yağla yumuşatın. Salçayı, köriyi, kekiği ve defneyi ekleyip orta ateşte salça tanelenene kadar 5 dakika kavurun."
+      de: "Zwiebeln in einem schweren, unbeschichteten Topf im Öl andünsten. Tomatenmark, Curry, Thymian und Lorbeer bei mittlerer Hitze 5 Minuten mitrösten, bis das Mark ausflockt."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 10 }
@@ -1361,9 +1361,9 @@
     - id: 4
       ingredientIds: [water.grains, salt.grains]
       timing: { handsOnMinutes: 5, unattendedMinutes: 10 }
-      en: "Turn it into a wide dish, sprinkle on the remaining water and the salt, and rub out the lumps between your palms. Let it swell for 10 min."
-      tr: "Geniş bir kaba boşaltın, kalan suyu ve tuzu serpin. Topaklarını avuçlarınızda ovarak açın ve 10 dakika şişmeye bırakın."
-      de: "In eine weite Schale stürzen, mit dem übrigen Wasser und Salz besprengen und die Klumpen zwischen den Handflächen zerreiben. 10 Minuten quellen lassen."
+      en: "Turn it into a wide dish, sprinkle on the remaining water and the salt, and, once cool enough, rub out the lumps between your palms. Let it swell for 10 min."
+      tr: "Geniş bir kaba boşaltın, kalan suyu ve tuzu serpin. El değecek kadar ılıyınca topaklarını avuçlarınızda ovarak açın ve 10 dakika şişmeye bırakın."
+      de: "In eine weite Schale stürzen, mit dem übrigen Wasser und Salz besprengen und, sobald er handwarm ist, die Klumpen zwischen den Handflächen zerreiben. 10 Minuten quellen lassen."
     - id: 5
       ingredientIds: [zucchini, pumpkin]
       timing: { handsOnMinutes: 7, unattendedMinutes: 22 }

@@ -45,8 +45,8 @@
       ingredientIds: [onion, neutral_oil]
       timing: { handsOnMinutes: 28 }
       en: "Fry the onions in the oil in a heavy 26 cm pot on medium for 22 min, until shriveled and brown. Lift onto paper and leave the oil in the pot."
-      tr: "Soğanı 26 cm'lik kalın bir tencerede yağla, orta ateşte büzüşüp kahverengi olana kadar 22 dakika kızartın. Kâğıda alın, yağı tencerede bırakın."
-      de: "Zwiebeln in einem schweren Topf (26 cm) im Öl bei mittlerer Hitze 22 Minuten schrumpelig braun braten. Auf Papier heben, das Öl bleibt im Topf."
+      tr: "Soğanı 26 cm'lik kalın bir tencerede yağla, orta ateşte büzüşüp kahverengi olana kadar 22 dakika kızartın. Kâğıt havluya alın, yağı tencerede bırakın."
+      de: "Zwiebeln in einem schweren Topf (26 cm) im Öl bei mittlerer Hitze 22 Minuten schrumpelig braun braten. Auf Küchenpapier heben, das Öl bleibt im Topf."
     - id: 2
       ingredientIds: [chicken_thigh, yogurt, ginger, garlic_clove, kashmiri_chili_powder, garam_masala, salt, lemon_juice]
       timing: { handsOnMinutes: 12, unattendedMinutes: 120 }
@@ -225,7 +225,7 @@
   description:
     en: "Rice and split mung beans melt into a soft golden porridge with cumin and ginger ghee, gentle food for a tired day."
     tr: "Pirinçle kırık maş zerdeçallı, yumuşacık bir lapaya dönüşür; üstüne kimyonlu, zencefilli sadeyağ gezdirilir, mideyi yormaz."
-    de: "Weicher, goldgelber Brei aus Reis und geschälten Mungbohnen mit Kreuzkümmel und Ingwer, mild genug für müde Tage."
+    de: "Weicher, goldgelber Brei aus Reis und geschälten Mungbohnen mit Kreuzkümmel und Ingwer, mild und leicht bekömmlich."
   aliases: { en: ["kitchari", "khichri", "khichuri"], tr: ["kitchari", "khichdi"], de: ["Kitchari", "Khichri"] }
   cuisine: in
   kinds: [main_dish, rice]
@@ -268,9 +268,9 @@
     - id: 2
       ingredientIds: [water, ground_turmeric, salt]
       timing: { handsOnMinutes: 3, unattendedMinutes: 38 }
-      en: "Boil both in the water and skim the froth. Add the turmeric and salt and cook on low, lid tilted, for 30 min, until they fall apart."
-      tr: "İkisini suda kaynatıp köpüğünü alın. Zerdeçalı ve tuzu ekleyin; kapağı aralık, kısık ateşte taneler dağılana kadar 30 dakika pişirin."
-      de: "Beides im Wasser aufkochen und abschäumen. Kurkuma und Salz zugeben und mit schrägem Deckel 30 Minuten leise köcheln, bis die Körner ihre Form verlieren."
+      en: "Boil both in the water and skim the froth. Add the turmeric and salt and cook on low, lid tilted, for 30 min, stirring now and then, until they fall apart."
+      tr: "İkisini suda kaynatıp köpüğünü alın. Zerdeçalı ve tuzu ekleyin; kapağı aralık, kısık ateşte ara sıra karıştırarak taneler dağılana kadar 30 dakika pişirin."
+      de: "Beides im Wasser aufkochen und abschäumen. Kurkuma und Salz zugeben und mit schrägem Deckel 30 Minuten leise köcheln, bis die Körner ihre Form verlieren. Ab und zu umrühren."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 2 }
@@ -344,7 +344,7 @@
       ingredientIds: [coconut_oil, mustard_seed, urad_dal, green_chili, curry_leaf]
       timing: { handsOnMinutes: 4 }
       en: "Heat the oil on medium-high with the mustard seeds and dal for 90 seconds, until the seeds pop and the dal is golden. Crisp the chili and leaves in it."
-      tr: "Yağı hardal tohumu ve urad dalla orta-yüksek ateşte, tohumlar patlayıp dal sararana kadar 90 saniye ısıtın. Biberi ve yaprakları içinde çıtırlaştırın."
+      tr: "Yağı hardal tohumu ve urad dal ile orta-yüksek ateşte, tohumlar patlayıp taneler sararana kadar 90 saniye ısıtın. Biberi ve yaprakları içinde çıtırlaştırın."
       de: "Das Öl mit Senfkörnern und Dal 90 Sekunden mittelstark erhitzen, bis die Körner springen und das Dal golden ist. Chili und Blätter darin knusprig braten."
     - id: 5
       ingredientIds: [pomegranate_seed]
@@ -755,7 +755,7 @@
       ingredientIds: [chicken_thigh, onion, baharat, salt, water]
       timing: { handsOnMinutes: 11, unattendedMinutes: 37 }
       en: "Heat the oven to 230 °C. Brown the chicken skin down in a dry pot. Add the onion, baharat, salt and water, bring to a boil and simmer covered for 30 min, to 74 °C."
-      tr: "Fırını 230 °C'ye ısıtın. Tavuğu derisi altta, yağsız tencerede kızartın. Soğanı, baharatı, tuzu ve suyu ekleyip kaynatın; içi 74 °C olana kadar kapalı 30 dakika haşlayın."
+      tr: "Fırını 230 °C'ye ısıtın. Tavuğu derisi altta, yağsız tencerede kızartın. Soğanı, baharat karışımını, tuzu ve suyu ekleyip kaynatın; içi 74 °C olana kadar kapalı 30 dakika haşlayın."
       de: "Ofen auf 230 °C vorheizen. Hähnchen ohne Fett auf der Haut anbraten, Zwiebel, Baharat, Salz und Wasser zugeben, aufkochen und zugedeckt 30 Minuten köcheln, bis das Fleisch 74 °C hat."
     - id: 2
       ingredientIds: [eggplant, cauliflower, olive_oil]
@@ -836,7 +836,7 @@
       ingredientIds: [onion, whole_chicken, dried_lime, cardamom_pod, baharat]
       timing: { handsOnMinutes: 22 }
       en: "Brown the onions and chicken in the same fat on medium-high for 12 min. Pierce the dried limes and add them with the cardamom and baharat."
-      tr: "Soğanı ve tavuğu aynı yağda orta-yüksek ateşte 12 dakika kızartın. Kuru limonları delin; kakule ve baharatla birlikte ekleyin."
+      tr: "Soğanı ve tavuğu aynı yağda orta-yüksek ateşte 12 dakika kızartın. Kuru limonları delin; kakule ve baharat karışımıyla birlikte ekleyin."
       de: "Zwiebeln und Hähnchen im selben Fett bei mittelstarker Hitze 12 Minuten bräunen. Die getrockneten Limetten anstechen und mit Kardamom und Baharat zugeben."
     - id: 3
       ingredientIds: [tomato_paste, tomato, salt, water]
@@ -916,7 +916,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Spread half the onions on paper to crisp. Off the heat, add the cumin and, slowly, the water to the rest (it spits). Boil for 3 min, until the water is dark brown."
       tr: "Soğanın yarısını kıtırlaşması için kâğıda yayın. Tencereyi ocaktan çekip kimyonu, sonra sıçramasına dikkat ederek yavaşça suyu ekleyin. Su koyu kahverengi olana kadar 3 dakika kaynatın."
-      de: "Die Hälfte der Zwiebeln auf Papier knusprig werden lassen. Neben dem Herd Kreuzkümmel und langsam das Wasser zu den übrigen geben, es spritzt. 3 Minuten kochen, bis es dunkelbraun ist."
+      de: "Die Hälfte der Zwiebeln auf Küchenpapier knusprig werden lassen. Neben dem Herd Kreuzkümmel und langsam das Wasser zu den übrigen geben, es spritzt. 3 Minuten kochen, bis es dunkelbraun ist."
     - id: 4
       ingredientIds: [long_grain_rice, salt]
       timing: { handsOnMinutes: 3, unattendedMinutes: 19 }
@@ -993,9 +993,9 @@
     - id: 3
       ingredientIds: [neutral_oil.vegetables, zucchini, carrot, shiitake]
       timing: { handsOnMinutes: 20 }
-      en: "Working from pale to dark, fry the zucchini, carrots and mushrooms one after another in the oil on medium-high, 3 min each, until just wilted."
-      tr: "Açık renkten koyuya doğru; kabağı, havucu ve mantarı yağda orta-yüksek ateşte, ayrı ayrı hafif yumuşayana kadar 3 dakika soteleyin."
-      de: "Von hell nach dunkel Zucchini, Karotten und Pilze nacheinander im Öl bei mittelstarker Hitze je 3 Minuten knapp weich braten."
+      en: "Working from pale to dark, fry the zucchini, carrots and mushrooms one after another in the oil on medium-high, 3 min each, until just wilted. Salt them lightly."
+      tr: "Açık renkten koyuya doğru; kabağı, havucu ve mantarı yağda orta-yüksek ateşte, ayrı ayrı hafif yumuşayana kadar 3 dakika soteleyin. Hafifçe tuzlayın."
+      de: "Von hell nach dunkel Zucchini, Karotten und Pilze nacheinander im Öl bei mittelstarker Hitze je 3 Minuten knapp weich braten. Leicht salzen."
     - id: 4
       ingredientIds: [ground_beef, soy_sauce, garlic_clove]
       timing: { handsOnMinutes: 8 }
@@ -1153,7 +1153,7 @@
       ingredientIds: [neutral_oil, peanut, dried_anchovy]
       timing: { handsOnMinutes: 8 }
       en: "Fry the peanuts, then the anchovies, in the oil on medium for 3 min each, until brittle. Keep the salty oil in the pan."
-      tr: "Önce fıstığı, sonra kuru hamsiyi yağda orta ateşte, kıtırlaşana kadar ayrı ayrı 3 dakika kızartın. Tuzlanan yağı tavada bırakın."
+      tr: "Önce yer fıstığını, sonra kuru hamsiyi yağda orta ateşte, kıtırlaşana kadar ayrı ayrı 3 dakika kızartın. Tuzlanan yağı tavada bırakın."
       de: "Erst die Erdnüsse, dann die Sardellen im Öl bei mittlerer Hitze je 3 Minuten kross braten. Das salzige Öl in der Pfanne lassen."
     - id: 3
       ingredientIds: [shallot, garlic_clove, shrimp_paste, water.sauce]
@@ -1177,7 +1177,7 @@
       ingredientIds: [small_cucumber]
       timing: { handsOnMinutes: 5 }
       en: "Surround a dome of rice with separate little piles of sambal, anchovies, peanuts, egg and cucumber."
-      tr: "Pilavı tabağın ortasına kubbe yapın; sambalı, hamsiyi, fıstığı, yumurtayı ve salatalığı çevresine ayrı ayrı dizin."
+      tr: "Pilavı tabağın ortasına kubbe yapın; sambalı, hamsiyi, yer fıstığını, yumurtayı ve salatalığı çevresine ayrı ayrı dizin."
       de: "Eine Reiskuppel mit einzelnen Häufchen aus Sambal, Sardellen, Erdnüssen, Ei und Gurke umgeben."
 
 - id: congee
@@ -1245,7 +1245,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Whisk the congee until silky. Separate the chicken slices into it, add the ginger and simmer for 5 min, until they are white throughout."
       tr: "Lapayı ipeksi olana kadar çırpın. Tavuk dilimlerini tek tek ve zencefili ekleyin; etin içi tamamen beyazlaşana kadar 5 dakika pişirin."
-      de: "Das Congee mit dem Schneebesen seidig schlagen. Fleischscheiben einzeln und den Ingwer zugeben und 5 Minuten köcheln, bis sie durchgehend weiß sind."
+      de: "Das Congee mit dem Schneebesen seidig schlagen. Die Fleischscheiben einzeln einlegen, den Ingwer zugeben und 5 Minuten köcheln, bis sie durchgehend weiß sind."
     - id: 5
       ingredientIds: [scallion, sesame_oil, white_pepper]
       timing: { handsOnMinutes: 3 }

@@ -542,7 +542,7 @@
       ingredientIds: [flour, instant_yeast, water.dough]
       timing: { handsOnMinutes: 9, unattendedMinutes: 40, isConcurrent: true }
       en: "Halfway through that time, knead the flour, yeast and water and let rise for only 40 min, by about half. Fluffier dough would soak up the soup."
-      tr: "Sürenin yarısında unu, mayayı ve suyu yoğurun; yalnızca 40 dakika, yarısı kadar kabarana dek bekletin. Fazla kabaran hamur suyu emer."
+      tr: "Sürenin yarısında unu, mayayı ve suyu yoğurun; yalnızca 40 dakika, bir buçuk katına çıkana dek bekletin. Fazla kabaran hamur suyu emer."
       de: "Nach der Hälfte dieser Zeit Mehl, Hefe und Wasser verkneten und nur 40 Minuten um die Hälfte aufgehen lassen. Luftigerer Teig würde die Suppe aufsaugen."
     - id: 3
       ingredientIds: [ground_pork, soy_sauce, shaoxing_wine, sugar, ginger]
@@ -986,9 +986,9 @@
     - id: 4
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 12, unattendedMinutes: 20, isConcurrent: true }
-      en: "Knead out every bubble, divide into {8} pieces and roll into 15 cm ovals. Oil the tops, fold in half and proof on paper squares for 20 min, until puffy."
-      tr: "Hamuru yoğurarak havasını tamamen alın, {8} parçaya bölüp 15 cm'lik ovaller açın. Üzerlerini yağlayıp ikiye katlayın, kâğıt üzerinde 20 dakika kabartın."
-      de: "Alle Luft herauskneten, in {8} Stücke teilen und zu 15 cm langen Ovalen ausrollen. Ölen, zusammenklappen und auf Papierstücken 20 Minuten aufgehen lassen."
+      en: "Knead out every bubble, divide into {8} pieces and roll into 15 cm ovals. Oil the tops, fold in half and proof on parchment squares for 20 min, until puffy."
+      tr: "Hamuru yoğurarak havasını tamamen alın, {8} parçaya bölüp 15 cm'lik ovaller açın. Üzerlerini yağlayıp ikiye katlayın, pişirme kâğıdında 20 dakika kabartın."
+      de: "Alle Luft herauskneten, in {8} Stücke teilen und zu 15 cm langen Ovalen ausrollen. Ölen, zusammenklappen und auf Backpapierstücken 20 Minuten aufgehen lassen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 16 }
@@ -999,7 +999,7 @@
       ingredientIds: [peanut, sugar.topping, pickled_mustard_greens, cilantro]
       timing: { handsOnMinutes: 9 }
       en: "Grind the peanuts with the sugar. Stuff each bun with mustard greens, a dripping slice of pork, cilantro and peanut powder."
-      tr: "Yer fıstığını şekerle toz haline getirin. Çöreklere hardal otu turşusu, soslu bir dilim et, kişniş ve fıstık tozu doldurun."
+      tr: "Yer fıstığını şekerle toz haline getirin. Çöreklere hardal otu turşusu, soslu bir dilim et, kişniş ve yer fıstığı tozu doldurun."
       de: "Erdnüsse mit dem Zucker mahlen. Jedes Brötchen mit Senfkohl, einer saftigen Scheibe Fleisch, Koriander und Erdnusspulver füllen."
 
 - id: kimchi-mandu
@@ -1125,9 +1125,9 @@
     - id: 3
       ingredientIds: [neutral_oil, egg]
       timing: { handsOnMinutes: 7, isConcurrent: true }
-      en: "Set the eggs in the oiled skillet as one flat omelet, 4 min on medium-low, and cut it into long ribbons."
-      tr: "Yumurtaları yağlı tavada orta-kısık ateşte, düz bir omlet olarak 4 dakika pişirin ve uzun şeritler kesin."
-      de: "Die Eier in der geölten Pfanne bei mäßiger Hitze 4 Minuten zu einem flachen Omelett stocken lassen und in lange Streifen schneiden."
+      en: "Set the lightly salted eggs in the oiled skillet as one flat omelet, 4 min on medium-low, and cut it into long ribbons."
+      tr: "Hafifçe tuzladığınız yumurtaları yağlı tavada orta-kısık ateşte, düz bir omlet olarak 4 dakika pişirin ve uzun şeritler kesin."
+      de: "Die leicht gesalzenen Eier in der geölten Pfanne bei mäßiger Hitze 4 Minuten zu einem flachen Omelett stocken lassen und in lange Streifen schneiden."
     - id: 4
       ingredientIds: [carrot, sirloin_steak, soy_sauce, sugar]
       timing: { handsOnMinutes: 14, isConcurrent: true }
@@ -1196,9 +1196,9 @@
     - id: 2
       ingredientIds: [tomato, garlic_clove, dried_red_chili, sesame_seed, sichuan_pepper, salt.dip]
       timing: { handsOnMinutes: 17, isConcurrent: true }
-      en: "Meanwhile, char the tomatoes and garlic in a dry pan on medium-high for 12 min, until soft. Blend with the chilies, sesame, Sichuan pepper and salt."
-      tr: "Bu sırada domatesi ve sarımsağı yağsız tavada orta-yüksek ateşte, yumuşayana kadar 12 dakika közleyin. Acı biber, susam, Siçuan biberi ve tuzla çekin."
-      de: "Inzwischen Tomaten und Knoblauch ohne Fett bei mittelstarker Hitze 12 Minuten dunkel und weich rösten. Mit Chilis, Sesam, Szechuanpfeffer und Salz pürieren."
+      en: "Meanwhile, char the tomatoes and garlic in a dry iron pan on medium-high for 12 min, until soft. Blend with the chilies, sesame, Sichuan pepper and salt."
+      tr: "Bu sırada domatesi ve sarımsağı yağsız döküm tavada orta-yüksek ateşte, yumuşayana kadar 12 dakika közleyin. Acı biber, susam, Siçuan biberi ve tuzla çekin."
+      de: "Inzwischen Tomaten und Knoblauch in einer Eisenpfanne ohne Fett bei mittelstarker Hitze 12 Minuten dunkel und weich rösten. Mit Chilis, Sesam, Szechuanpfeffer und Salz pürieren."
     - id: 3
       ingredientIds: [ground_chicken, red_onion, ginger, cilantro, garam_masala, salt.filling, ghee, ground_turmeric]
       timing: { handsOnMinutes: 10, isConcurrent: true }
@@ -1222,7 +1222,7 @@
   title: { en: "Vietnamese Summer Rolls", tr: "Karidesli Vietnam Dürümü", de: "Vietnamesische Sommerrollen" }
   description:
     en: "Cool, unfried rice paper wraps with shrimp, pork, noodles, lettuce and mint, and a hoisin-peanut sauce for dipping."
-    tr: "Kızartılmadan, serin yenen şeffaf pirinç yufkası ruloları; içinde domuz döşü, erişte ve nane, yanında fıstık ezmeli sos var."
+    tr: "Kızartılmadan, serin yenen şeffaf pirinç yufkası ruloları; içinde domuz döşü, erişte ve nane, yanında yer fıstığı sosu var."
     de: "Kühl statt frittiert: Durch das Reispapier schimmern Garnelen, Schweinefleisch, Nudeln und Minze, dazu ein Hoisin-Erdnuss-Dip."
   aliases: { en: ["gỏi cuốn", "fresh spring rolls", "rice paper rolls"], tr: ["pirinç yufkası dürümü", "summer roll"], de: ["Glücksrollen", "Reispapierrollen", "Goi Cuon"] }
   cuisine: vn
@@ -1373,7 +1373,7 @@
   description:
     en: "Flat, blistered fried pastries of hand-chopped lamb, onion and caraway, so juicy that you sip from a corner first."
     tr: "Çiböreğin Moğol akrabası: bıçakla kıyılmış kuzu eti ve soğanla dolar, yağda kabarır; önce köşesinden suyu içilir."
-    de: "Flach, blasig ausgebacken und mit handgehacktem Lamm, Zwiebel und Kümmel so saftig gefüllt, dass man sie erst austrinkt."
+    de: "Flach, blasig ausgebacken und mit handgehacktem Lamm, Zwiebel und Kümmel gefüllt; zuerst schlürft man den Saft aus einer Ecke."
   aliases: { en: ["huushuur", "Mongolian fried dumplings"], tr: ["khuushuur"], de: ["Khuushuur", "Huushuur"] }
   cuisine: mn
   kinds: [main_dish, snack, pastry]
@@ -1432,6 +1432,6 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2 }
-      en: "Drain on edge and eat from the hand, biting off a corner first to drink the juice."
-      tr: "Dik tutarak yağını süzdürün. Önce bir köşesini ısırıp suyunu içerek elle yiyin."
-      de: "Hochkant abtropfen lassen und aus der Hand essen, zuerst eine Ecke abbeißen und den Saft trinken."
+      en: "Drain on edge and cool briefly, as the juice is scalding. Eat from the hand, biting off a corner first to sip it."
+      tr: "Dik tutarak yağını süzdürün; suyu çok sıcak olduğundan biraz bekletin. Önce bir köşesini ısırıp suyunu içerek elle yiyin."
+      de: "Hochkant abtropfen und kurz abkühlen lassen, der Saft ist siedend heiß. Aus der Hand essen, zuerst eine Ecke abbeißen und den Saft schlürfen."

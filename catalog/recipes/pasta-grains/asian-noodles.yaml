@@ -76,7 +76,7 @@
       ingredientIds: [bean_sprout, garlic_chives, peanut, lime, chili_flake]
       timing: { handsOnMinutes: 5 }
       en: "Turn off the heat and fold in the sprouts, chives and shrimp. Serve with peanuts and chili, and squeeze the lime over before eating."
-      tr: "Ocağı kapatıp filizleri, sarımsak otunu ve karidesi katın. Fıstık ve pul biberle sunun, yemeden önce misket limonunu sıkın."
+      tr: "Ocağı kapatıp filizleri, sarımsak otunu ve karidesi katın. Yer fıstığı ve pul biberle sunun, yemeden önce misket limonunu sıkın."
       de: "Herd ausschalten, Sprossen, Schnittknoblauch und Garnelen unterheben. Mit Erdnüssen und Chili servieren und vor dem Essen die Limette darüberpressen."
 
 - id: rad-na
@@ -133,7 +133,7 @@
       ingredientIds: [fresh_rice_noodle, dark_soy_sauce, neutral_oil.noodles]
       timing: { handsOnMinutes: 11 }
       en: "Peel the noodles apart and toss them with the dark soy. Scorch in the oil in a very hot wok, half at a time, for 3 min, and put on plates."
-      tr: "Erişteleri ayırıp koyu soya sosuna bulayın. Çok kızgın wokta yağla, iki parti halinde yer yer yanana kadar 3 dakika kızartıp tabaklara alın."
+      tr: "Erişteleri ayırıp koyu soya sosuna bulayın. Çok kızgın wokta yağla, iki parti halinde yer yer kararana kadar her seferinde 3 dakika kızartıp tabaklara alın."
       de: "Die Nudeln trennen und mit der dunklen Sojasauce färben. In zwei Portionen im sehr heißen Wok im Öl je 3 Minuten ansengen und auf Teller geben."
     - id: 3
       ingredientIds: [neutral_oil.sauce, garlic_clove, yellow_bean_paste, chicken_stock, sugar]
@@ -289,7 +289,7 @@
       ingredientIds: [peanut]
       timing: { handsOnMinutes: 3 }
       en: "Coil them onto the sauce and top with the pork and peanuts. Everyone mixes their own bowl straight away, before it clumps."
-      tr: "Sosun üzerine yerleştirin, kıymayı ve fıstığı ekleyin. Erişte yapışmadan herkes kendi kâsesini hemen karıştırsın."
+      tr: "Sosun üzerine yerleştirin, kıymayı ve yer fıstığını ekleyin. Erişte yapışmadan herkes kendi kâsesini hemen karıştırsın."
       de: "Auf die Sauce setzen und mit Hack und Erdnüssen bestreuen. Jeder mischt seine Schale sofort selbst, bevor die Nudeln kleben."
 
 - id: zhajiangmian
@@ -346,10 +346,10 @@
       timing: { handsOnMinutes: 12, unattendedMinutes: 12 }
       en: "Add the pastes and let them fry on low for 22 min, stirring often, until dark and split from the oil. Remove the anise; stir in the scallions."
       tr: "Ezmeleri ekleyin. Kısık ateşte sık karıştırarak, koyulaşıp yağından ayrılana kadar 22 dakika kavurun. Anasonu çıkarıp taze soğanı katın."
-      de: "Die Pasten zugeben und bei schwacher Hitze unter häufigem Rühren 22 Minuten braten, bis sie dunkel sind und sich vom Öl trennen. Anis entfernen, Frühlingszwiebeln einrühren."
+      de: "Die Pasten zugeben und bei schwacher Hitze unter häufigem Rühren 22 Minuten braten, bis sie dunkel sind und sich vom Öl trennen. Sternanis entfernen, Frühlingszwiebeln einrühren."
     - id: 4
       ingredientIds: [chinese_wheat_noodle, edamame]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 12, isConcurrent: true }
+      timing: { handsOnMinutes: 2, unattendedMinutes: 10, isConcurrent: true }
       en: "Meanwhile, boil the noodles together with the edamame for 5 min, until springy, and lift both into large bowls."
       tr: "Bu sırada erişteyi edamameyle birlikte, diri kalacak şekilde 5 dakika haşlayın ve büyük kâselere alın."
       de: "Inzwischen die Nudeln zusammen mit den Edamame 5 Minuten bissfest kochen und beides in große Schalen heben."
@@ -480,9 +480,9 @@
     - id: 3
       ingredientIds: [neutral_oil.meat]
       timing: { handsOnMinutes: 4 }
-      en: "Get the wok smoking, add the oil and spread out the beef. Sear for 90 seconds, flipping once, until crusted. Remove it and wipe the wok."
-      tr: "Woku dumanı tütene kadar ısıtın, yağı ekleyip eti yayın. Bir kez çevirerek 90 saniye mühürleyin. Eti alın, woku silin."
-      de: "Den Wok rauchend heiß werden lassen, Öl zugeben und das Fleisch ausbreiten. 90 Sekunden braun anbraten, einmal wenden. Herausnehmen, den Wok auswischen."
+      en: "Get an uncoated wok smoking, add the oil and spread out the beef. Sear for 90 seconds, flipping once, until crusted. Remove it and wipe the wok."
+      tr: "Kaplamasız bir woku dumanı tütene kadar ısıtın, yağı ekleyip eti yayın. Bir kez çevirerek 90 saniye mühürleyin. Eti alın, woku silin."
+      de: "Einen unbeschichteten Wok rauchend heiß werden lassen, Öl zugeben und das Fleisch ausbreiten. 90 Sekunden braun anbraten, einmal wenden. Herausnehmen, den Wok auswischen."
     - id: 4
       ingredientIds: [neutral_oil.noodles]
       timing: { handsOnMinutes: 3 }
@@ -554,9 +554,9 @@
     - id: 4
       ingredientIds: [chicken_stock, oyster_sauce, soy_sauce, cornstarch, sesame_oil]
       timing: { handsOnMinutes: 4 }
-      en: "Shake the stock, both sauces, starch and sesame oil in a jar, pour in and boil for 2 min, until glossy."
-      tr: "Tavuk suyunu, iki sosu, nişastayı ve susam yağını kavanozda çalkalayıp tavaya dökün. Parlayana kadar 2 dakika kaynatın."
-      de: "Brühe, beide Saucen, Stärke und Sesamöl in einem Glas schütteln, angießen und 2 Minuten glänzend kochen."
+      en: "Shake the stock, both sauces, starch and sesame oil in a jar, pour in and boil for 2 min, stirring, until glossy."
+      tr: "Tavuk suyunu, iki sosu, nişastayı ve susam yağını kavanozda çalkalayıp tavaya dökün. Karıştırarak parlayana kadar 2 dakika kaynatın."
+      de: "Brühe, beide Saucen, Stärke und Sesamöl in einem Glas schütteln, angießen und unter Rühren 2 Minuten kochen, bis die Sauce glänzt."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1 }
@@ -845,7 +845,7 @@
     en: "Sweet, hot and sticky egg noodles from Malaysia's Indian Muslim stalls, fried with tofu, potato and a chili-peanut paste."
     tr: "Malezya tezgâhlarının tatlı-acı noodle'ı; tofu, patates, yumurta ve yer fıstıklı biber ezmesiyle karamelleşene dek kavrulur."
     de: "Süß-scharfe malaysische Bratnudeln mit Tofu, Kartoffeln, Ei und einer Chili-Erdnuss-Paste, die im Wok leicht karamellisiert."
-  aliases: { en: ["mi goreng", "mie goreng", "Malaysian fried noodles"], tr: ["mi goreng"], de: ["Mie Goreng", "Bami Goreng"] }
+  aliases: { en: ["mi goreng", "mie goreng", "Malaysian fried noodles"], tr: ["mi goreng"], de: ["Mie Goreng"] }
   cuisine: my
   kinds: [main_dish, noodles, stir_fry]
   goesWithIds: [chicken-satay]
@@ -1035,10 +1035,10 @@
       de: "Inzwischen den Knoblauch im kalten Öl aufsetzen und bei mäßiger Hitze 5 Minuten knusprig und hellgolden braten. Mit einem Sieb herausheben."
     - id: 3
       ingredientIds: [ground_pork, ground_annatto, flour, fish_sauce]
-      timing: { handsOnMinutes: 9, unattendedMinutes: 10 }
-      en: "Brown the pork in the garlic oil, stir in the annatto and flour, then the broth and fish sauce. Simmer for 10 min, to a thick orange gravy."
-      tr: "Domuz kıymasını sarımsaklı yağda kavurun. Annattoyu ve unu, ardından karides suyunu ve balık sosunu ekleyip karıştırın. Koyu, turuncu bir sos olana kadar 10 dakika pişirin."
-      de: "Das Hack im Knoblauchöl bräunen, Annatto und Mehl, dann Sud und Fischsauce einrühren. 10 Minuten zu einer dicken orangen Sauce köcheln."
+      timing: { handsOnMinutes: 16, unattendedMinutes: 3 }
+      en: "Brown the pork in the garlic oil on medium, stir in the annatto and flour, then the broth and fish sauce. Simmer for 10 min, stirring often, to a thick orange gravy."
+      tr: "Domuz kıymasını sarımsaklı yağda orta ateşte kavurun. Annattoyu ve unu, ardından karides suyunu ve balık sosunu ekleyin. Sık sık karıştırarak koyu, turuncu bir sos olana kadar 10 dakika pişirin."
+      de: "Das Hack im Knoblauchöl bei mittlerer Hitze bräunen, Annatto und Mehl, dann Sud und Fischsauce einrühren. Unter häufigem Rühren 10 Minuten zu einer dicken orangen Sauce köcheln."
     - id: 4
       ingredientIds: [rice_vermicelli]
       timing: { handsOnMinutes: 3, unattendedMinutes: 7 }
@@ -1124,7 +1124,7 @@
       ingredientIds: [peanut, fried_onion]
       timing: { handsOnMinutes: 3 }
       en: "Slide both onto the noodles, add the peanuts and fried onions, and spoon on enough dressing to wet the bottom of the bowl."
-      tr: "İkisini eriştenin üzerine alın, fıstığı ve çıtır soğanı serpin. Kâsenin dibini ıslatacak kadar sos gezdirin."
+      tr: "İkisini eriştenin üzerine alın, yer fıstığını ve çıtır soğanı serpin. Kâsenin dibini ıslatacak kadar sos gezdirin."
       de: "Beides auf die Nudeln geben, Erdnüsse und Röstzwiebeln aufstreuen und so viel Dressing darüberlöffeln, dass es am Schalenboden steht."
 
 - id: mie-ayam
@@ -1346,8 +1346,8 @@
       ingredientIds: [daikon, tomato, cumin_seed, star_anise, salt.sauce, water.sauce]
       timing: { handsOnMinutes: 12, unattendedMinutes: 27, isConcurrent: true }
       en: "Fry the daikon, tomatoes, cumin, anise and salt with it until the tomatoes melt. Add the water, bring to a boil and simmer on low for 25 min, until the meat is tender."
-      tr: "Turpu, domatesi, kimyonu, anasonu ve tuzu ekleyip domates eriyene kadar kavurun. Suyu katıp kaynatın; kısık ateşte et yumuşayana dek 25 dakika pişirin."
-      de: "Rettich, Tomaten, Kreuzkümmel, Anis und Salz mitbraten, bis die Tomaten schmelzen. Wasser zugießen, aufkochen und 25 Minuten leise köcheln, bis das Fleisch zart ist."
+      tr: "Turpu, domatesi, kimyonu, yıldız anasonu ve tuzu ekleyip domates eriyene kadar kavurun. Suyu katıp kaynatın; kısık ateşte et yumuşayana dek 25 dakika pişirin."
+      de: "Rettich, Tomaten, Kreuzkümmel, Sternanis und Salz mitbraten, bis die Tomaten schmelzen. Wasser zugießen, aufkochen und 25 Minuten leise köcheln, bis das Fleisch zart ist."
     - id: 5
       ingredientIds: [red_pointed_pepper, celery_stalk, garlic_clove]
       timing: { handsOnMinutes: 8, isConcurrent: true }
@@ -1358,7 +1358,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 22 }
       en: "Draw each rope through your fingers until 3 mm thick, loop it over your hands like yarn and stretch. Boil for 3 min, until chewy, and ladle on the sauce."
-      tr: "Fitilleri parmaklarınızın arasından çekerek 3 mm'ye inceltin, yün çilesi gibi ellerinize dolayıp gerin. 3 dakika diri haşlayın, üzerine sosu dökün."
+      tr: "Fitilleri parmaklarınızın arasından çekerek 3 mm'ye inceltin, yün çilesi gibi ellerinize dolayıp gerin. Kaynar suda diri kalacak şekilde 3 dakika haşlayın, üzerine sosu dökün."
       de: "Jeden Strang durch die Finger auf 3 mm ziehen, wie Wolle um die Hände legen und dehnen. 3 Minuten bissfest kochen und mit der Sauce übergießen."
 
 - id: shan-noodles
