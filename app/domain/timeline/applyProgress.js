@@ -83,10 +83,10 @@ export function applyProgress({ tasks, serveAtMs }, { progressByRecipeId, nowMs 
 
   const earliestTasks = delayOpenTasks(plannedTasks, context)
   const delayMs = getReadyAtMs(earliestTasks) - serveAtMs
-  // A dish that is not under way, or is in an extensible wait, takes on the delay so as not to be ready early.
+  // A dish that is unstarted, only prepared or in an extensible wait takes on the delay, so as not to be ready early.
   const canDelay = task => {
     const lastDoneTask = listEarlierSteps(task, doneTasks).findLast(other => !other.isConcurrent)
-    return task.startMs > nowMs && (lastDoneTask?.isExtensible ?? true)
+    return !lastDoneTask || lastDoneTask.endsPreparation || lastDoneTask.isExtensible
   }
   const alignedTasks = earliestTasks.map((task, index) =>
     canDelay(task) ? moveTask(task, Math.max(task.startMs, plannedTasks[index].startMs + delayMs)) : task,

@@ -22,6 +22,7 @@ function createSteps(recipe) {
     ovenCelsius: timing.ovenCelsius ?? null,
     isConcurrent: Boolean(timing.isConcurrent),
     isExtensible: Boolean(timing.isExtensible),
+    endsPreparation: false,
   }))
 }
 
@@ -69,10 +70,12 @@ export function createDish(recipe) {
   const holdMs = (recipe.holdMinutes ?? DEFAULT_HOLD_MINUTES) * MS_PER_MINUTE
   const stages = groupSteps(createSteps(recipe)).map(steps => createStage(steps, holdMs))
   const endsExtensibly = stages.at(-1).steps[0].isExtensible
+  const preparationStageCount = countPreparationStages(stages, recipe)
+  if (preparationStageCount > 0) stages[preparationStageCount - 1].steps[0].endsPreparation = true
   return {
     recipeId: recipe.id,
     stages,
-    preparationStageCount: countPreparationStages(stages, recipe),
+    preparationStageCount,
     holdMs: endsExtensibly ? Math.max(holdMs, MAX_EXTENSION_MS) : holdMs,
   }
 }

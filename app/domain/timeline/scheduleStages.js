@@ -26,8 +26,17 @@ function getCollisionShiftMs(task, otherTasks) {
 }
 
 function scheduleStep(step, latestStartMs, { otherTasks, daytimeStepCount }) {
-  const { recipeId, stepId, stepIndex, ovenCelsius, isConcurrent, isExtensible } = step
-  const task = { recipeId, stepId, stepIndex, ovenCelsius, isConcurrent, isExtensible, startMs: latestStartMs }
+  const { recipeId, stepId, stepIndex, ovenCelsius, isConcurrent, isExtensible, endsPreparation } = step
+  const task = {
+    recipeId,
+    stepId,
+    stepIndex,
+    ovenCelsius,
+    isConcurrent,
+    isExtensible,
+    endsPreparation,
+    startMs: latestStartMs,
+  }
   // One attempt only, because the hands-on time of a step can exceed a whole day.
   let canAvoidNight = stepIndex < daytimeStepCount
   let shiftMs = 0

@@ -5,7 +5,7 @@ const MAX_SUMMARY_LENGTH = 120
 const SENTENCE_END = /(?<!\b(?:ca|Min|Std|Pck|approx|tbsp|tsp))[.!?]\s+(?=[\p{Lu}\d])|[.!?]$|[;:]\s|\n/u
 
 function splitFirstClause(sentence, language) {
-  const match = CLAUSE_ENDS[language].exec(sentence)
+  const match = CLAUSE_ENDS[language].exec(sentence.slice(0, 2 * MAX_SUMMARY_LENGTH))
   return match ? [sentence.slice(0, match.index), sentence.slice(match.index + match[0].length)] : [sentence, '']
 }
 

@@ -41,6 +41,17 @@ test('a step that overruns moves the later steps of every dish', () => {
   ])
 })
 
+test.each(['18:30', '18:40'])(
+  'at %s a dish that has not started keeps the delay of the dish in the oven',
+  clockText => {
+    expect(listForecast(clockText, ['18:20', '18:25'])[0]).toBe('19:05 salad 1')
+  },
+)
+
+test('a dish that is only prepared takes on the delay of another dish', () => {
+  expect(listForecast('18:20', ['17:00'], [SALAD, ROAST]).slice(2)).toEqual(['19:20 salad 2', '19:25 roast 3', '19:30'])
+})
+
 test('being early does not bring the meal forward', () => {
   expect(listForecast('17:00', ['17:00'])[0]).toBe('17:50 roast 2')
 })
