@@ -32,13 +32,20 @@ function PlanScreen() {
   const openEntry = plan.getEntry(openEntryId)
   const titleKey = TITLE_KEYS[weekOffset] ?? (weekOffset > 0 ? 'plan.inWeeks' : 'plan.weeksAgo')
 
-  function openAddSheet(date) {
-    // The message about the previous entry would cover the sheet's date.
+  // The previous message would cover the sheet's title, and offer Undo for another change.
+  const createSheetOpener = setSheetValue => value => {
     messages.dismissMessage()
-    setAddDate(date)
+    setSheetValue(value)
   }
 
-  const days = dates.map(date => <PlanDay key={date} date={date} onAdd={openAddSheet} onOpenEntry={setOpenEntryId} />)
+  const days = dates.map(date => (
+    <PlanDay
+      key={date}
+      date={date}
+      onAdd={createSheetOpener(setAddDate)}
+      onOpenEntry={createSheetOpener(setOpenEntryId)}
+    />
+  ))
 
   return (
     <TabScrollView contentStyle={layout.isWide && styles.wideContent}>

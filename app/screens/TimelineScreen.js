@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import AppButton from '../components/core/AppButton'
 import ButtonRow from '../components/core/ButtonRow'
@@ -17,6 +17,7 @@ import TimelineList from '../components/timeline/TimelineList'
 import TimelineNotes from '../components/timeline/TimelineNotes'
 import TimelineSummary from '../components/timeline/TimelineSummary'
 import { useAppStores } from '../context/AppContext'
+import { usePalette } from '../context/PaletteContext'
 import { getDayPeriod } from '../domain/plan/calendar'
 import { useMeal } from '../hooks/useMeal'
 import { useTimeFormatter } from '../hooks/useTimeFormatter'
@@ -29,6 +30,7 @@ const MAX_INLINE_FONT_SCALE = 1.3
 function TimelineScreen({ navigation, route }) {
   const { t } = useTranslation()
   const { layout, notifications, plan } = useAppStores()
+  const palette = usePalette()
   const formatTime = useTimeFormatter()
   const meal = useMeal(route.params.mealId)
   const [isTimeSheetOpen, setTimeSheetOpen] = useState(false)
@@ -74,6 +76,7 @@ function TimelineScreen({ navigation, route }) {
         {!isTimeInline && timeChip}
       </ScreenHeader>
       <ScrollView contentContainerStyle={styles.content}>
+        {!meal.isLoaded && <ActivityIndicator size='large' color={palette.secondaryText} />}
         {hasTasks && (
           <PageColumns gap={12}>
             <>

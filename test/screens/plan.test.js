@@ -64,6 +64,14 @@ test('one tap puts the planned dishes on the shopping list', async () => {
   expect(queryButton(/to the shopping list/)).toBeNull()
 })
 
+test('opening the options of an entry dismisses the previous message', async () => {
+  await planDishes('Roast')
+
+  await pressButton('Options for Roast')
+
+  expect(queryButton('Undo')).toBeNull()
+})
+
 test('a typed note can be moved, removed and brought back', async () => {
   await selectTab('Plan')
   await pressButton(`Add a dish: ${TODAY}`)
