@@ -318,7 +318,7 @@
       timing: { handsOnMinutes: 1, unattendedMinutes: 18, ovenCelsius: 190 }
       en: "Take off the foil and bake for 18 min more, until the peaks are brown and crunchy."
       tr: "Folyoyu alın, üstteki parçalar kızarıp çıtırlaşana kadar 18 dakika daha pişirin."
-      de: "Folie abnehmen und weitere 18 Minuten backen, bis die Spitzen braun und knusprig sind."
+      de: "Alufolie abnehmen und weitere 18 Minuten backen, bis die Spitzen braun und knusprig sind."
 
 - id: hush-puppies
   title: { en: "Hush Puppies", tr: "Hush Puppies (Mısır Unlu Tuzlu Lokma)", de: "Hush Puppies (Maisbällchen)" }
@@ -363,7 +363,7 @@
       timing: { handsOnMinutes: 4, unattendedMinutes: 15 }
       en: "Stir in the egg, buttermilk and onion with a few strokes. Rest for 15 min, until the batter is spongy and holds its shape on a spoon."
       tr: "Yumurta, tuzsuz ayran ve soğanı ekleyip birkaç hamlede karıştırın. Hamur gözeneklenip kaşıkta şeklini koruyana kadar 15 dakika dinlendirin."
-      de: "Ei, Buttermilch und Zwiebel mit wenigen Zügen einrühren. 15 Minuten quellen lassen, bis der Teig locker ist und auf dem Löffel die Form hält."
+      de: "Ei, Buttermilch und Zwiebel nur kurz einrühren. 15 Minuten quellen lassen, bis der Teig locker ist und auf dem Löffel die Form hält."
     - id: 3
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 10, isConcurrent: true }
@@ -443,7 +443,7 @@
       timing: { handsOnMinutes: 1, unattendedMinutes: 5, ovenCelsius: 200 }
       en: "Fold the foil back and give it 5 min more, until the ridges crackle. Pull apart at the table."
       tr: "Folyoyu açın, kenarları çıtırlaşana kadar 5 dakika daha pişirin. Sofrada elle koparın."
-      de: "Folie aufschlagen und noch 5 Minuten backen, bis die Kanten krachen. Bei Tisch auseinanderziehen."
+      de: "Alufolie öffnen und noch 5 Minuten backen, bis die Kanten knusprig sind. Bei Tisch auseinanderziehen."
 
 - id: yorkshire-puddings
   title: { en: "Yorkshire Puddings", tr: "Yorkshire Pudingi", de: "Yorkshire-Puddings" }
@@ -538,13 +538,13 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 15 }
       en: "Halve the tomatoes, thumb out the seeds and dice the flesh. Let it sit with the salt, oil and basil for 15 min at room temperature."
       tr: "Domatesleri ikiye bölüp çekirdeklerini parmağınızla çıkarın ve küp doğrayın. Tuz, zeytinyağı ve fesleğenle oda sıcaklığında 15 dakika bekletin."
-      de: "Tomaten halbieren, die Kerne herausdrücken und das Fleisch würfeln. Mit Salz, Öl und Basilikum 15 Minuten bei Zimmertemperatur ziehen lassen."
+      de: "Tomaten halbieren, die Kerne herausdrücken und das Fruchtfleisch würfeln. Mit Salz, Öl und Basilikum 15 Minuten bei Zimmertemperatur ziehen lassen."
     - id: 2
       ingredientIds: [sourdough_bread]
       timing: { handsOnMinutes: 7, isConcurrent: true }
-      en: "Meanwhile, toast the dry bread on a ridged pan over high heat for 2 min per side, until striped with char but soft within."
-      tr: "Bu sırada ekmeklerin her yüzünü yağsız ızgara tavada yüksek ateşte, içi yumuşak kalıp üzerinde izler oluşana kadar 2 dakika kızartın."
-      de: "Inzwischen das Brot ohne Fett in der Grillpfanne bei starker Hitze 2 Minuten pro Seite rösten, bis es dunkle Streifen hat, innen aber weich ist."
+      en: "Meanwhile, toast the dry bread on a cast-iron grill pan over high heat for 2 min per side, until striped with char but soft within."
+      tr: "Bu sırada ekmeklerin her yüzünü yağsız döküm ızgara tavasında yüksek ateşte, içi yumuşak kalıp üzerinde izler oluşana kadar 2 dakika kızartın."
+      de: "Inzwischen das Brot ohne Fett in einer gusseisernen Grillpfanne bei starker Hitze 2 Minuten pro Seite rösten, bis es dunkle Streifen hat, innen aber weich ist."
     - id: 3
       ingredientIds: [garlic_clove, olive_oil.bread]
       timing: { handsOnMinutes: 2, isConcurrent: true }
@@ -622,7 +622,7 @@
   description:
     en: "Crunchy strands of unripe papaya bruised in a mortar with lime, chilies, dried shrimp and peanuts: hot, sour and sweet."
     tr: "Ham papaya şeritleri havanda misket limonu, acı biber ve kuru karidesle hafifçe dövülür; acı, ekşi ve tatlı bir Tayland salatasıdır."
-    de: "Unreife Papaya wird mit Limette, Chili, getrockneten Garnelen und Palmzucker angestoßen: knackig, scharf und sauer."
+    de: "Unreife Papaya wird im Mörser mit Limette, Chili, getrockneten Garnelen und Erdnüssen leicht gestampft: scharf, sauer und süß."
   aliases: { en: ["som tum", "Thai papaya salad"], tr: ["papaya salatası"], de: ["Som Tum", "thailändischer Papayasalat"] }
   cuisine: th
   kinds: [side_dish, salad, starter]
@@ -924,8 +924,8 @@
   title: { en: "Olivier Salad", tr: "Rus Salatası", de: "Oliviersalat" }
   description:
     en: "Potato, carrot, egg, bologna and pickle cut as small as the peas and bound in mayonnaise, a fixture of New Year's tables."
-    tr: "Bezelye boyunda doğranan patates, havuç, yumurta, turşu ve domuz salamı mayonezle bağlanır; yılbaşı sofralarının mezesidir."
-    de: "Kartoffeln, Karotten, Ei, Fleischwurst und Gurke, erbsenklein gewürfelt in Mayonnaise, gehören in Russland zu Silvester."
+    tr: "Bezelye boyunda doğranan patates, havuç, yumurta, turşu ve domuz salamı mayonezle karışır; yılbaşı sofralarının mezesidir."
+    de: "Kartoffeln, Karotten, Ei, Fleischwurst und Gewürzgurke, erbsenklein gewürfelt in Mayonnaise, gehören in Russland zu Silvester."
   aliases: { en: ["Russian salad", "Russian potato salad"], tr: ["Amerikan salatası", "garnitür salatası"], de: ["russischer Salat", "Salat Olivier"] }
   cuisine: ru
   kinds: [side_dish, salad, starter, meze]
@@ -978,7 +978,7 @@
       timing: { handsOnMinutes: 14 }
       en: "Cut the potatoes, carrots, eggs, sausage and pickles into cubes the size of the peas. Squeeze the brine out of the pickles."
       tr: "Patates, havuç, yumurta, domuz salamı ve turşuyu bezelye büyüklüğünde küpler halinde doğrayın. Turşunun suyunu sıkın."
-      de: "Kartoffeln, Karotten, Eier, Wurst und Gurken erbsengroß würfeln. Die Gurkenwürfel ausdrücken."
+      de: "Kartoffeln, Karotten, Eier, Wurst und Gewürzgurken erbsengroß würfeln. Die Gurkenwürfel ausdrücken."
     - id: 5
       ingredientIds: [mayonnaise, salt, dill]
       timing: { handsOnMinutes: 4, unattendedMinutes: 60, isExtensible: true }
@@ -1029,7 +1029,7 @@
       timing: { handsOnMinutes: 7, unattendedMinutes: 24 }
       en: "Pare off half the eggplant skin and cut the flesh into chunks. Steam with the garlic over boiling water for 20 min, until very soft."
       tr: "Patlıcanları alacalı soyup iri doğrayın. Sarımsakla birlikte kaynar suyun buharında iyice yumuşayana kadar 20 dakika pişirin."
-      de: "Auberginen zur Hälfte schälen und in Stücke schneiden. Mit dem Knoblauch über kochendem Wasser 20 Minuten sehr weich dämpfen."
+      de: "Auberginen streifig schälen und in Stücke schneiden. Mit dem Knoblauch über kochendem Wasser 20 Minuten sehr weich dämpfen."
     - id: 2
       ingredientIds: [tomato, olive_oil, sweet_paprika, ground_cumin, salt]
       timing: { handsOnMinutes: 8, unattendedMinutes: 13, isConcurrent: true }

@@ -129,9 +129,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 1440, isExtensible: true }
-      en: "Add the beets and enough of their water to cover, close and tilt to mix. They are ready after 24 hours in the fridge, where they must stay."
-      tr: "Pancarları ve üzerini örtecek kadar suyunu ekleyin, kapatıp ters düz edin. Buzdolabında 24 saat sonra hazırdır; yine buzdolabında saklayın."
-      de: "Rote Bete einfüllen, mit Kochwasser bedecken, verschließen und schwenken. Nach 24 Stunden im Kühlschrank ist sie fertig; dort auch aufbewahren."
+      en: "Add the beets and enough of their water to cover, close and tilt to mix. They are ready after 24 hours in the fridge and keep there for up to two weeks."
+      tr: "Pancarları ve üzerini örtecek kadar suyunu ekleyin, kapatıp ters düz edin. Buzdolabında 24 saat sonra hazırdır; buzdolabında en fazla iki hafta saklayın."
+      de: "Rote Bete einfüllen, mit Kochwasser bedecken, verschließen und schwenken. Nach 24 Stunden im Kühlschrank ist sie fertig; dort höchstens zwei Wochen aufbewahren."
 
 - id: biber-tursusu
   title: { en: "Turkish Pickled Green Peppers", tr: "Biber Turşusu", de: "Türkische eingelegte Peperoni" }
@@ -375,7 +375,7 @@
       timing: { handsOnMinutes: 12 }
       en: "Peel and halve the cucumbers, scrape out the seeds down to the firm flesh and cut into finger-thick pieces."
       tr: "Salatalıkları soyup boyuna ikiye bölün, çekirdeklerini sert etine kadar kaşıkla kazıyın ve parmak kalınlığında doğrayın."
-      de: "Gurken schälen, längs halbieren, die Kerne bis aufs feste Fleisch herausschaben und die Hälften fingerdick schneiden."
+      de: "Gurken schälen, längs halbieren, die Kerne bis aufs feste Fruchtfleisch herausschaben und die Hälften fingerdick schneiden."
     - id: 2
       ingredientIds: [salt]
       timing: { handsOnMinutes: 2, unattendedMinutes: 240, isExtensible: true }
@@ -392,14 +392,14 @@
       ingredientIds: [onion, fresh_horseradish, dill]
       timing: { handsOnMinutes: 8, unattendedMinutes: 60 }
       en: "Layer into warm, scalded jars with the onion, horseradish and dill, cover with the hot liquid and seeds and cool for 1 hour."
-      tr: "Kaynar sudan geçirilmiş ılık kavanozlara soğan, bayır turpu ve dereotuyla kat kat dizin. Sıcak suyu tohumlarıyla döküp 1 saat soğutun."
+      tr: "Kaynar sudan geçirilmiş ılık kavanozlara soğan, bayır turpu ve dereotuyla kat kat dizin. Sıcak salamurayı tohumlarıyla döküp 1 saat soğutun."
       de: "Mit Zwiebel, Meerrettich und Dill in heiß ausgespülte Gläser schichten, mit dem heißen Sud samt Körnern bedecken und 1 Stunde abkühlen lassen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 4320, isExtensible: true }
-      en: "Allow 3 days in the fridge for the mustard to come through. They are not canned, so they must stay cold."
-      tr: "Hardalın tadı geçsin diye buzdolabında 3 gün bekletin. Konserve olmadığı için hep soğukta kalmalı."
-      de: "3 Tage im Kühlschrank ziehen lassen, bis der Senf durchkommt. Die Gurken sind nicht eingekocht und müssen kalt bleiben."
+      en: "Allow 3 days in the fridge for the mustard to come through. They are not canned, so they must stay cold. Eat within a month."
+      tr: "Hardalın tadı geçsin diye buzdolabında 3 gün bekletin. Konserve olmadığı için hep soğukta kalmalı. Bir ay içinde tüketin."
+      de: "3 Tage im Kühlschrank ziehen lassen, bis der Senf durchkommt. Die Gurken sind nicht eingekocht und müssen kalt bleiben. Innerhalb eines Monats verbrauchen."
 
 - id: kuerbis-suesssauer
   title: { en: "Sweet-and-Sour Pickled Pumpkin", tr: "Tatlı Ekşi Bal Kabağı Turşusu", de: "Kürbis süßsauer" }
@@ -585,7 +585,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 30 }
       en: "Stand the pot in cold water for 30 min, until the brine is cold."
-      tr: "Tencereyi soğuk suya oturtup salamura soğuyana kadar 30 dakika bekletin."
+      tr: "Tencereyi soğuk suya oturtun, salamura soğuyana kadar 30 dakika bekletin."
       de: "Den Topf 30 Minuten in kaltes Wasser stellen, bis die Sole kalt ist."
     - id: 3
       ingredientIds: [egg]
@@ -663,9 +663,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 2880, isExtensible: true }
-      en: "Refrigerate for 48 hours, upending the jar once, until seasoned to the core but still snappy. They keep only in the fridge."
-      tr: "Kavanozu bir kez ters düz ederek, içine kadar tat alıp kütür kütür kalacak şekilde buzdolabında 48 saat bekletin. Yalnızca buzdolabında saklanır."
-      de: "48 Stunden kühlen und das Glas einmal umdrehen, bis sie bis innen gewürzt, aber noch knackig sind. Sie halten sich nur im Kühlschrank."
+      en: "Refrigerate for 48 hours, upending the jar once, until seasoned to the core but still snappy. Keep in the fridge for up to a month."
+      tr: "Kavanozu bir kez ters düz ederek, içine kadar tat alıp kütür kütür kalacak şekilde buzdolabında 48 saat bekletin. Buzdolabında en fazla bir ay saklayın."
+      de: "48 Stunden kühlen und das Glas einmal umdrehen, bis sie bis innen gewürzt, aber noch knackig sind. Höchstens einen Monat im Kühlschrank aufbewahren."
 
 - id: corn-relish
   title: { en: "Corn Relish", tr: "Tatlı Ekşi Mısır Turşusu", de: "Maisrelish" }
@@ -1051,7 +1051,7 @@
     - id: 4
       ingredientIds: [sugar, water, white_vinegar]
       timing: { handsOnMinutes: 3, unattendedMinutes: 60, isExtensible: true }
-      en: "Melt the sugar in the water, add the vinegar and pour over to cover. Eat after 1 hour, while very crunchy, and refrigerate the rest."
+      en: "Dissolve the sugar in the water, add the vinegar and pour over to cover. Eat after 1 hour, while very crunchy, and refrigerate the rest."
       tr: "Şekeri suda eritin, sirkeyi ekleyip sebzeleri örtecek şekilde dökün. 1 saat sonra kütür kütür yenir; kalanını buzdolabında saklayın."
       de: "Zucker im Wasser lösen, Essig zugeben und das Gemüse damit bedecken. Nach 1 Stunde ist es fertig und sehr knackig; den Rest kalt stellen."
 

@@ -294,9 +294,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 3 }
-      en: "Crush about a third of the fruit. It is ready when a spoon drawn across the bottom leaves a channel that does not fill with liquid."
-      tr: "Meyvenin yaklaşık üçte birini ezin. Kaşığın dipte açtığı iz suyla dolmuyorsa kıvamı tamamdır."
-      de: "Etwa ein Drittel der Früchte zerdrücken. Das Chutney ist fertig, wenn eine Löffelspur am Topfboden nicht mehr zuläuft."
+      en: "Stir well so that it does not catch. Crush about a third of the fruit. It is ready when a spoon drawn across the bottom leaves a channel that does not fill with liquid."
+      tr: "Dibi tutmaması için sık sık çevirin. Meyvenin yaklaşık üçte birini ezin. Kaşığın dipte açtığı iz suyla dolmuyorsa kıvamı tamamdır."
+      de: "Gut rühren, damit nichts ansetzt. Etwa ein Drittel der Früchte zerdrücken. Das Chutney ist fertig, wenn eine Löffelspur am Topfboden nicht mehr zuläuft."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 60, isExtensible: true }

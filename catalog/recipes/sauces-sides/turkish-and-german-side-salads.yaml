@@ -102,7 +102,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Work the sumac and salt into the onion with your fingertips, then combine with the diced vegetables and parsley."
       tr: "Soğanı sumak ve tuzla parmak uçlarınızla ovun, doğradığınız sebzeler ve maydanozla karıştırın."
-      de: "Sumach und Salz mit den Fingerspitzen in die Zwiebel reiben, dann mit den Gemüsewürfeln und der Petersilie mischen."
+      de: "Sumach und Salz mit den Fingerspitzen in die Zwiebelwürfel einmassieren, dann mit den Gemüsewürfeln und der Petersilie mischen."
     - id: 3
       ingredientIds: [pomegranate_molasses, olive_oil, aleppo_pepper]
       timing: { handsOnMinutes: 2 }
@@ -166,7 +166,7 @@
       timing: { handsOnMinutes: 1, unattendedMinutes: 10 }
       en: "Rub in the sumac and lemon juice and leave for 10 min, until the slices are stained crimson."
       tr: "Sumak ve limon suyuyla harmanlayın, soğanlar bordo rengini alana kadar 10 dakika bekletin."
-      de: "Sumach und Zitronensaft einreiben und 10 Minuten stehen lassen, bis die Streifen purpurrot sind."
+      de: "Sumach und Zitronensaft einmassieren und 10 Minuten stehen lassen, bis die Streifen purpurrot sind."
     - id: 4
       ingredientIds: [parsley, olive_oil]
       timing: { handsOnMinutes: 2 }
@@ -276,7 +276,7 @@
       timing: { handsOnMinutes: 8 }
       en: "Crack the olives with a pestle and tear the flesh off the pits. Ragged pieces hold more dressing than neat slices."
       tr: "Zeytinleri havan eliyle kırın, etini çekirdeğinden kopararak ayırın. Düzensiz parçalar sosu dilimlerden daha iyi tutar."
-      de: "Oliven mit einem Stößel aufschlagen und das Fleisch vom Stein zupfen. Unregelmäßige Stücke nehmen mehr Dressing auf als Scheiben."
+      de: "Oliven mit einem Stößel aufschlagen und das Fruchtfleisch vom Stein zupfen. Unregelmäßige Stücke nehmen mehr Dressing auf als Scheiben."
     - id: 2
       ingredientIds: [water]
       timing: { handsOnMinutes: 2, unattendedMinutes: 15 }
@@ -710,7 +710,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Combine the mayonnaise, yogurt, mustard, pickles, apple and pepper. Fold into the cold potatoes, adding the eggs last."
       tr: "Mayonez, yoğurt, hardal, turşu, elma ve karabiberi karıştırın. Soğuyan patatese katın, yumurtaları en son ekleyin."
-      de: "Mayonnaise, Joghurt, Senf, Gurken, Apfel und Pfeffer verrühren. Unter die kalten Kartoffeln heben, die Eier zuletzt."
+      de: "Mayonnaise, Joghurt, Senf, Gewürzgurken, Apfel und Pfeffer verrühren. Unter die kalten Kartoffeln heben, die Eier zuletzt."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 0, unattendedMinutes: 120, isExtensible: true }
@@ -941,9 +941,9 @@
     - id: 1
       ingredientIds: [green_bean, dried_savory]
       timing: { handsOnMinutes: 9, unattendedMinutes: 15 }
-      en: "Snap the beans into 4 cm lengths and boil them with the savory for 12 min, until fully tender and no longer squeaky."
-      tr: "Fasulyeleri 4 cm'lik parçalara kırın. Sater otuyla birlikte, dişte gıcırdamayacak kadar yumuşayana dek 12 dakika haşlayın."
-      de: "Bohnen in 4 cm lange Stücke brechen und mit dem Bohnenkraut 12 Minuten kochen, bis sie ganz gar sind und nicht mehr quietschen."
+      en: "Snap the beans into 4 cm lengths and boil them in salted water with the savory for 12 min, until fully tender and no longer squeaky."
+      tr: "Fasulyeleri 4 cm'lik parçalara kırın. Sater otuyla birlikte tuzlu suda, dişte gıcırdamayacak kadar yumuşayana dek 12 dakika haşlayın."
+      de: "Bohnen in 4 cm lange Stücke brechen und mit dem Bohnenkraut in Salzwasser 12 Minuten kochen, bis sie ganz gar sind und nicht mehr quietschen."
     - id: 2
       ingredientIds: [onion]
       timing: { handsOnMinutes: 4 }
@@ -1132,7 +1132,7 @@
 - id: roter-ruebensalat-mit-kren
   title: { en: "Austrian Beet Salad with Horseradish", tr: "Bayır Turplu Pancar Salatası", de: "Roter Rübensalat mit Kren" }
   description:
-    en: "Boiled slices steep in a sweet-sour caraway marinade with the freshly grated root, ready in the fridge for winter dinners."
+    en: "Boiled slices steep in a sweet-sour caraway marinade with freshly grated horseradish, ready in the fridge for winter dinners."
     tr: "Haşlanmış pancar dilimleri Frenk kimyonlu tatlı ekşi suda dinlenir; taze rendelenmiş bayır turpu keskinlik katar."
     de: "Gekochte Scheiben ziehen in süßsaurer Kümmelmarinade, frisch geriebener Meerrettich gibt dem Wintersalat Schärfe."
   aliases: { en: ["beetroot salad", "beet salad"], tr: ["pancar salatası"], de: ["Rote-Bete-Salat", "Randensalat", "Rote Beete Salat"] }
