@@ -133,7 +133,7 @@
       timing: { handsOnMinutes: 14 }
       en: "Heat the oil to 175 °C in a skillet over medium-high heat. Fry in batches for 3 min, rolling them over, until blistered and golden. Drain on paper."
       tr: "Yağı tavada orta-yüksek ateşte 175 °C'ye ısıtın. Börekleri partiler halinde, çevirerek altın rengi olana kadar 3 dakika kızartın. Kâğıt havluya alın."
-      de: "Öl in einer Pfanne bei mittelstarker Hitze auf 175 °C bringen. Die Röllchen portionsweise 3 Minuten rundum goldbraun ausbacken. Auf Küchenpapier entfetten."
+      de: "Öl in einer Pfanne bei mittelstarker Hitze auf 175 °C bringen. Die Röllchen portionsweise 3 Minuten rundum goldbraun ausbacken. Auf Küchenpapier abtropfen lassen."
 
 - id: ispanakli-tepsi-boregi
   title: { en: "Spinach Tray Börek", tr: "Ispanaklı Tepsi Böreği", de: "Spinatbörek vom Blech" }
@@ -268,7 +268,7 @@
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 10, unattendedMinutes: 60 }
       en: "Divide into {6} pieces and roll each to the size of a plate. Stack with the oil between and over them, cover and rest for 60 min."
-      tr: "{6} bezeye ayırıp her birini tabak büyüklüğünde açın. Aralarına ve üstüne sıvı yağı dökerek üst üste koyun, örtüp 60 dakika dinlendirin."
+      tr: "Hamuru {6} bezeye ayırıp her birini tabak büyüklüğünde açın. Aralarına ve üstüne sıvı yağı dökerek üst üste koyun, örtüp 60 dakika dinlendirin."
       de: "In {6} Stücke teilen und tellergroß ausrollen. Mit dem Öl dazwischen und darüber stapeln und abgedeckt 60 Minuten ruhen lassen."
     - id: 3
       ingredientIds: [ground_beef, onion, dried_currant, black_pepper, salt.filling]
@@ -461,7 +461,7 @@
     - id: 1
       ingredientIds: [butter, stewing_lamb, onion]
       timing: { handsOnMinutes: 18 }
-      en: "Sear the lamb in the butter over high heat for 8 min, adding the onion once the meat has taken back its juices."
+      en: "Sear the lamb in the butter over high heat for 8 min, adding the onion once the juices have cooked away."
       tr: "Eti tereyağında yüksek ateşte 8 dakika kavurun; suyunu salıp çekince soğanı ekleyin."
       de: "Das Lamm in der Butter bei starker Hitze 8 Minuten anbraten; die Zwiebel zugeben, sobald der Fleischsaft verkocht ist."
     - id: 2
@@ -677,7 +677,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 60 }
       en: "Let it rise under plastic wrap for 50 min, until doubled. Form 80 g balls and rest them for 10 min."
       tr: "Streç film altında iki katı olana kadar 50 dakika mayalandırın. 80 g'lık bezeler yapıp 10 dakika dinlendirin."
-      de: "Unter Folie 50 Minuten auf doppelte Größe gehen lassen. Kugeln von 80 g formen und 10 Minuten ruhen lassen."
+      de: "Unter Frischhaltefolie 50 Minuten auf doppelte Größe gehen lassen. Kugeln von 80 g formen und 10 Minuten ruhen lassen."
     - id: 3
       ingredientIds: [butter]
       timing: { handsOnMinutes: 15 }
@@ -743,7 +743,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 18 }
       en: "Roll 50 g pieces into 45 cm strands. Twist them together in pairs, close into rings and roll the joins under your palm."
-      tr: "50 g'lık parçaları 45 cm'lik fitiller halinde yuvarlayın. İkişer ikişer burun, halka yapıp ek yerlerini avucunuzun altında yuvarlayarak kaynaştırın."
+      tr: "50 g'lık parçaları 45 cm'lik fitiller halinde yuvarlayın. İkişer ikişer birbirine dolayın, halka yapıp ek yerlerini avucunuzun altında yuvarlayarak kaynaştırın."
       de: "Stücke von 50 g zu 45 cm langen Strängen rollen. Paarweise verzwirbeln, zu Ringen schließen und die Nahtstelle unter der Hand festrollen."
     - id: 4
       ingredientIds: [grape_molasses, water.coating]
@@ -798,8 +798,8 @@
       ingredientIds: [bread_flour, water, lemon_juice, sugar, salt]
       timing: { handsOnMinutes: 19, unattendedMinutes: 30 }
       en: "Knead the flour, cold water, lemon juice, sugar and salt for a full 15 min, until it pulls like gum. Shape {4} balls and cover for 30 min."
-      tr: "Unu, soğuk suyu, limon suyunu, şekeri ve tuzu sakız gibi uzayana kadar tam 15 dakika yoğurun. {4} beze yapıp üstü kapalı 30 dakika bekletin."
-      de: "Mehl, kaltes Wasser, Zitronensaft, Zucker und Salz volle 15 Minuten kneten, bis sich der Teig wie Kaugummi zieht. {4} Kugeln formen und 30 Minuten abdecken."
+      tr: "Unu, soğuk suyu, limon suyunu, şekeri ve tuzu sakız gibi uzayana kadar tam 15 dakika yoğurun. Hamurdan {4} beze yapıp üstü kapalı 30 dakika bekletin."
+      de: "Mehl, kaltes Wasser, Zitronensaft, Zucker und Salz volle 15 Minuten kneten, bis sich der Teig wie Kaugummi zieht. Zu {4} Kugeln formen und zugedeckt 30 Minuten ruhen lassen."
     - id: 2
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 3, unattendedMinutes: 120, isExtensible: true }
@@ -1216,7 +1216,7 @@
       timing: { handsOnMinutes: 10, unattendedMinutes: 40 }
       en: "Combine the milk, yeast, powdered sugar, egg white and butter, then knead in the flour and salt. Cover for 40 min; it rises only slightly."
       tr: "Sütü, mayayı, pudra şekerini, yumurta akını ve tereyağını karıştırın; un ve tuzla yoğurun. Örtüp 40 dakika bekletin; hamur az kabarır."
-      de: "Milch, Hefe, Puderzucker, Eiweiß und Butter vermengen, Mehl und Salz unterkneten. 40 Minuten abdecken; der Teig geht nur wenig auf."
+      de: "Milch, Hefe, Puderzucker, Eiweiß und Butter vermengen, Mehl und Salz unterkneten. Zugedeckt 40 Minuten ruhen lassen; der Teig geht nur wenig auf."
     - id: 2
       ingredientIds: [butter_cookie, cocoa_powder, sugar, ground_cinnamon, walnut, raisin, milk.filling]
       timing: { handsOnMinutes: 10, isConcurrent: true }

@@ -161,13 +161,13 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 60, isExtensible: true }
       en: "Whisk in the melted butter and refrigerate for 60 min; rested batter spreads thinner and tears less."
       tr: "Eritilmiş tereyağını çırparak ekleyin, 60 dakika buzdolabında bekletin; dinlenen hamur daha ince yayılır ve yırtılmaz."
-      de: "Die flüssige Butter einrühren und den Teig 60 Minuten kalt stellen; ausgeruht verläuft er dünner und reißt weniger."
+      de: "Die flüssige Butter einrühren und den Teig 60 Minuten kalt stellen; danach verläuft er dünner und reißt weniger."
     - id: 3
       ingredientIds: [butter.frying]
       timing: { handsOnMinutes: 3 }
-      en: "Rub a 24 cm pan with butter over medium-high heat. Lift it, add a small ladle of batter and roll your wrist to cover the base."
-      tr: "24 cm'lik tavayı orta-yüksek ateşte tereyağıyla hafifçe yağlayın. Tavayı kaldırın, küçük bir kepçe hamur döküp çevirerek tabana yayın."
-      de: "Eine Pfanne (24 cm) bei mittelstarker Hitze mit Butter ausreiben. Anheben, eine kleine Kelle Teig hineingeben und aus dem Handgelenk verteilen."
+      en: "Rub a 24 cm pan with butter and set it over medium-high heat. Lift it, add a small ladle of batter and roll your wrist to cover the base."
+      tr: "24 cm'lik tavayı tereyağıyla hafifçe yağlayıp orta-yüksek ateşte ısıtın. Tavayı kaldırın, küçük bir kepçe hamur döküp çevirerek tabana yayın."
+      de: "Eine Pfanne (24 cm) mit Butter ausreiben und mittelstark erhitzen. Anheben, eine kleine Kelle Teig hineingeben und aus dem Handgelenk verteilen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 26 }
@@ -225,12 +225,12 @@
       timing: { handsOnMinutes: 4 }
       en: "Butter a 30 cm pan over medium-high heat. Swirl in a ladle of batter, which should hiss and pit with holes, and cook for 90 seconds, until dry."
       tr: "30 cm'lik tavayı orta-yüksek ateşte yağlayın. Bir kepçe hamuru yayın; cızırdayıp delik delik olmalı. Üstü kuruyana kadar 90 saniye pişirin."
-      de: "Eine Pfanne (30 cm) bei mittelstarker Hitze buttern. Eine Kelle Teig verteilen, er soll zischen und löchrig werden, und 90 Sekunden trocken backen."
+      de: "Eine Pfanne (30 cm) buttern und mittelstark erhitzen. Eine Kelle Teig verteilen, er soll zischen und löchrig werden. 90 Sekunden backen, bis er oben trocken ist."
     - id: 3
       ingredientIds: [egg.filling, emmental, ham]
       timing: { handsOnMinutes: 4 }
       en: "Reduce to medium. Crack an egg in the middle and spread the white outward so it cooks quickly. Surround the yolk with cheese and ham."
-      tr: "Ateşi ortaya alın. Ortasına bir yumurta kırın, çabuk pişmesi için akını çevreye yayın. Sarının etrafına peynir ve domuz jambonu koyun."
+      tr: "Ocağı orta ateşe getirin. Krepin ortasına bir yumurta kırın, çabuk pişmesi için akını çevreye yayın. Sarının etrafına peynir ve domuz jambonu koyun."
       de: "Auf mittlere Hitze schalten. Ein Ei in die Mitte schlagen und das Eiweiß verstreichen, damit es rasch stockt. Käse und Schinken um das Eigelb legen."
     - id: 4
       ingredientIds: [black_pepper]
@@ -738,7 +738,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Roll 60 g portions in flour. Spin each under an upturned glass to round it, then pat into a puck 2 cm tall."
       tr: "60 g'lık parçaları una bulayın. Ters çevrilmiş bir bardağın altında döndürerek yuvarlayın, 2 cm kalınlığında yassıltın."
-      de: "Portionen von 60 g in Mehl wälzen. Unter einem umgedrehten Glas rund kreisen lassen und zu 2 cm hohen Talern klopfen."
+      de: "Portionen von 60 g in Mehl wälzen. Unter einem umgedrehten Glas durch kreisende Bewegungen rund formen und zu 2 cm hohen Talern klopfen."
     - id: 4
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 13 }
@@ -1005,13 +1005,13 @@
       ingredientIds: [long_grain_rice, urad_dal, water.batter]
       timing: { handsOnMinutes: 3, unattendedMinutes: 300, isExtensible: true }
       en: "Soak the rice and skinned urad dal in the water for 5 hours, until a grain snaps under your nail. Drain, saving the water."
-      tr: "Pirinci ve kabuksuz urad dalı, taneler tırnakla kırılana kadar 5 saat suda bekletin. Süzün, suyunu saklayın."
+      tr: "Pirinci ve kabuksuz urad mercimeğini, taneler tırnakla kırılana kadar 5 saat suda bekletin. Süzün, suyunu saklayın."
       de: "Reis und geschältes Urad Dal 5 Stunden im Wasser einweichen, bis sich ein Korn mit dem Nagel brechen lässt. Abgießen, das Wasser auffangen."
     - id: 2
       ingredientIds: [ground_fenugreek, salt.batter]
       timing: { handsOnMinutes: 10, unattendedMinutes: 720 }
       en: "Grind with the fenugreek, salt and enough saved water for a thick, pourable batter. Ferment, covered and warm, for 12 hours, until risen and sour."
-      tr: "Çemen, tuz ve ayırdığınız sudan yeterince ekleyip koyu, akışkan bir hamur olana kadar çekin. Kapalı, ılık yerde kabarıp ekşiyene dek 12 saat mayalandırın."
+      tr: "Toz çemen otu, tuz ve ayırdığınız sudan yeterince ekleyip koyu, akışkan bir hamur olana kadar çekin. Kapalı, ılık yerde kabarıp ekşiyene dek 12 saat mayalandırın."
       de: "Mit Bockshornklee, Salz und etwas Einweichwasser zu einem dickflüssigen Teig mixen. Zugedeckt im Warmen 12 Stunden gären lassen, bis er luftig und säuerlich ist."
     - id: 3
       ingredientIds: [potato]
@@ -1208,7 +1208,7 @@
   title: { en: "Thracian Yeast Crêpes", tr: "Mayalı Akıtma", de: "Thrakische Hefepfannkuchen" }
   description:
     en: "Soft, spongy pancakes full of little holes are buttered, stacked and cut like a cake, with white cheese to roll inside."
-    tr: "Trakya'nın göz göz, yumuşacık tava hamuru tereyağıyla üst üste dizilir, dilimlenip beyaz peynire sarılır."
+    tr: "Trakya'nın göz göz, yumuşacık tava hamuru tereyağıyla üst üste dizilir; dilimlenip içine beyaz peynir sarılır."
     de: "Weich und voller Poren, werden sie gebuttert, gestapelt und wie eine Torte angeschnitten; hinein rollt man Weißkäse."
   aliases: { en: ["akıtma", "Turkish pancakes"], tr: ["akıtma", "cızlama", "Trakya akıtması"], de: ["Akıtma", "türkische Pfannkuchen"] }
   cuisine: tr

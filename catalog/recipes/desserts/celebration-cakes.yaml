@@ -212,7 +212,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 32, ovenCelsius: 175 }
       en: "Divide between the pans and bake for 32 min, until the tops spring back."
       tr: "Kalıplara bölüştürün; üstleri bastırınca eski haline dönene kadar 32 dakika pişirin."
-      de: "Auf die Formen verteilen und 32 Minuten backen, bis die Oberfläche zurückfedert."
+      de: "Den Teig auf die Formen verteilen und 32 Minuten backen, bis die Oberfläche zurückfedert."
     - id: 7
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 120, isExtensible: true }
@@ -438,9 +438,9 @@
     - id: 1
       ingredientIds: [milk.cream, egg_yolk, sugar.cream, cornstarch, vanilla_extract]
       timing: { handsOnMinutes: 12 }
-      en: "Whisk the milk, yolks, sugar and cornstarch to a boil over medium heat and let it bubble for 2 min, until very thick. Add the vanilla, cover and chill."
-      tr: "Sütü, sarıları, şekeri ve nişastayı orta ateşte çırparak kaynatın; keki taşıyacak kıvam için 2 dakika fokurdatın. Vanilyayı ekleyin, örtüp soğutun."
-      de: "Milch, Eigelbe, Zucker und Stärke bei mittlerer Hitze unter Rühren aufkochen und 2 Minuten blubbern lassen, damit die Creme standfest wird. Vanille zugeben, abgedeckt kalt stellen."
+      en: "Whisk the milk, yolks, sugar and cornstarch to a boil over medium heat and keep whisking for 2 min, until very thick. Add the vanilla, cover and chill."
+      tr: "Sütü, sarıları, şekeri ve nişastayı orta ateşte çırparak kaynatın; keki taşıyacak kıvam için karıştırarak 2 dakika fokurdatın. Vanilyayı ekleyin, örtüp soğutun."
+      de: "Milch, Eigelbe, Zucker und Stärke bei mittlerer Hitze unter Rühren aufkochen und 2 Minuten weiterrühren, damit die Creme standfest wird. Vanille zugeben, abgedeckt kalt stellen."
     - id: 2
       ingredientIds: [egg, sugar.cake]
       timing: { handsOnMinutes: 9 }
@@ -961,7 +961,7 @@
       ingredientIds: [heavy_cream, powdered_sugar, schmand]
       timing: { handsOnMinutes: 18 }
       en: "Whip the cream and powdered sugar and fold in the sour cream. Stack the layers with a generous ladleful between each and coat the outside."
-      tr: "Kremayı pudra şekeriyle çırpıp ekşi kremayı katın. Katları, aralarına bolca krema sürerek dizin ve dışını sıvayın."
+      tr: "Sıvı kremayı pudra şekeriyle çırpıp ekşi kremayı katın. Katları, aralarına bolca krema sürerek dizin ve dışını sıvayın."
       de: "Sahne mit Puderzucker steif schlagen und den Schmand unterziehen. Die Böden mit je einer guten Kelle Creme stapeln und außen einstreichen."
     - id: 6
       ingredientIds: []
@@ -1108,7 +1108,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 60, isExtensible: true }
       en: "Cool the sponge for 1 hour. Split it into two layers and trim 1 cm off all around, to leave room for the berries."
-      tr: "Keki 1 saat soğutun. Enine ikiye bölün; çileklere yer kalsın diye kenarlarından çepeçevre 1 cm kesin."
+      tr: "Keki 1 saat soğutun. Yatay olarak ikiye bölün; çileklere yer kalsın diye kenarlarından çepeçevre 1 cm kesin."
       de: "Den Biskuit 1 Stunde abkühlen lassen. Waagerecht halbieren und rundum 1 cm abschneiden, damit die Beeren Platz haben."
     - id: 4
       ingredientIds: [butter]
@@ -1343,7 +1343,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 90, isExtensible: true }
       en: "Cool for 90 min and cut into three layers, the top one thinnest."
-      tr: "90 dakika soğutun; en incesi üstte olmak üzere enine üç kata bölün."
+      tr: "90 dakika soğutun; en incesi üstte olmak üzere yatay olarak üç kata bölün."
       de: "90 Minuten auskühlen lassen und in drei Böden teilen, den obersten am dünnsten."
     - id: 4
       ingredientIds: [raspberry_jam, heavy_cream]
@@ -1425,7 +1425,7 @@
       ingredientIds: [pistachio]
       timing: { handsOnMinutes: 2, unattendedMinutes: 10 }
       en: "Unwrap, sprinkle the ridge with pistachios and let soften for 10 min before slicing."
-      tr: "Streci açıp üzerine fıstık serpin, dilimlemeden önce 10 dakika yumuşamasını bekleyin."
+      tr: "Streci açıp üzerine Antep fıstığı serpin, dilimlemeden önce 10 dakika yumuşamasını bekleyin."
       de: "Auswickeln, die Oberkante mit Pistazien bestreuen und vor dem Aufschneiden 10 Minuten antauen lassen."
 
 - id: lamingtons

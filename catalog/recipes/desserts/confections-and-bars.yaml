@@ -116,9 +116,9 @@
     - id: 2
       ingredientIds: [sugar, lemon_juice]
       timing: { handsOnMinutes: 45 }
-      en: "Add the sugar and lemon juice. Cook uncovered for 45 min, stirring more as it thickens, until dark, translucent and pulling into one lump."
-      tr: "Şekeri ve limon suyunu ekleyin. Kapaksız, koyulaştıkça daha sık karıştırarak, saydamlaşıp tek parça toplanana kadar 45 dakika pişirin."
-      de: "Zucker und Zitronensaft zugeben. Offen 45 Minuten einkochen und zunehmend öfter rühren, bis die Masse dunkel und glasig ist und sich zum Kloß ballt."
+      en: "Add the sugar and lemon juice. Cook uncovered on medium-low for 45 min, stirring more as it thickens, until dark, translucent and pulling into one lump."
+      tr: "Şekeri ve limon suyunu ekleyin. Kapaksız, orta-kısık ateşte, koyulaştıkça daha sık karıştırarak, saydamlaşıp tek parça toplanana kadar 45 dakika pişirin."
+      de: "Zucker und Zitronensaft zugeben. Offen bei mäßiger Hitze 45 Minuten einkochen und zunehmend öfter rühren, bis die Masse dunkel und glasig ist und sich zum Kloß ballt."
     - id: 3
       ingredientIds: [walnut, ground_cinnamon, ground_clove]
       timing: { handsOnMinutes: 6 }
@@ -320,7 +320,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Stir in the sesame, scrape between the sheets and roll 6 mm thin. Keep your fingers off it: it is scalding."
       tr: "Susamı katıp karıştırın, iki kâğıdın arasına döküp 6 mm kalınlığında açın. Elinizle dokunmayın; çok sıcaktır."
-      de: "Sesam einrühren, zwischen die Bögen geben und 6 mm dünn ausrollen. Nicht anfassen, die Masse ist glühend heiß."
+      de: "Sesam einrühren, zwischen die Bögen geben und 6 mm dünn ausrollen. Nicht anfassen, die Masse ist sehr heiß."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 30, isExtensible: true }
@@ -566,7 +566,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Fold in the warm chocolate, then the flour, salt and walnuts, stopping as the last streak disappears."
       tr: "Ilık çikolatayı, ardından unu, tuzu ve cevizi katın; son un izi kaybolunca bırakın."
-      de: "Die warme Schokolade, dann Mehl, Salz und Walnüsse unterheben, nur bis die letzte Mehlspur verschwindet."
+      de: "Die lauwarme Schokolade, dann Mehl, Salz und Walnüsse unterheben, nur bis die letzte Mehlspur verschwindet."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 26, ovenCelsius: 175 }
@@ -742,7 +742,7 @@
       ingredientIds: [gelatin, water.main, neutral_oil]
       timing: { handsOnMinutes: 5, unattendedMinutes: 10 }
       en: "Sprinkle the gelatin over the cold water in a stand mixer bowl and let it swell for 10 min. Line a 22 × 22 cm pan and oil the paper and a spatula."
-      tr: "Jelatini mikser kâsesindeki soğuk suya serpip 10 dakika şişirin. 22 × 22 cm'lik kalıba kâğıt serin; kâğıdı ve bir spatulayı yağlayın."
+      tr: "Jelatini mikser kâsesindeki soğuk suya serpip şişmesi için 10 dakika bekletin. 22 × 22 cm'lik kalıba kâğıt serin; kâğıdı ve bir spatulayı yağlayın."
       de: "Gelatine in der Schüssel der Küchenmaschine im kalten Wasser 10 Minuten quellen lassen. Eine Form (22 × 22 cm) mit Backpapier auslegen, Papier und Teigschaber ölen."
     - id: 2
       ingredientIds: [sugar, corn_syrup, water.syrup]
@@ -1218,7 +1218,7 @@
       de: "Wasser, Ingwer und braunen Zucker aufkochen und bei schwacher Hitze 12 Minuten köcheln, bis der Sud eine wärmende Schärfe hat."
     - id: 6
       ingredientIds: []
-      timing: { handsOnMinutes: 12, isConcurrent: true }
+      timing: { handsOnMinutes: 16, isConcurrent: true }
       en: "Meanwhile, cook the balls in gently boiling water for 6 min, until they float and swell. Serve in the broth and bite with care: the center is molten."
       tr: "Bu arada topları hafif kaynayan suda, yüzeye çıkıp şişene kadar 6 dakika haşlayın. Zencefilli suda sunun; içi çok sıcak ve akışkandır, dikkatle ısırın."
       de: "Inzwischen die Bällchen in leicht kochendem Wasser 6 Minuten garen, bis sie aufsteigen und quellen. Im Sud servieren und vorsichtig anbeißen, der Kern ist flüssig und heiß."

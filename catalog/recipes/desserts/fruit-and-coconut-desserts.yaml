@@ -104,7 +104,7 @@
     - id: 2
       ingredientIds: [marzipan, raisin, hazelnut, honey, ground_cinnamon]
       timing: { handsOnMinutes: 7 }
-      en: "Crumble the marzipan and knead it with the raisins, hazelnuts, honey and cinnamon. Stuff the apples firmly."
+      en: "Crumble the almond paste and knead it with the raisins, hazelnuts, honey and cinnamon. Stuff the apples firmly."
       tr: "Badem ezmesini ufalayıp kuru üzüm, fındık, bal ve tarçınla yoğurun. Elmaları sıkıca doldurun."
       de: "Marzipan zerbröckeln und mit Rosinen, Haselnüssen, Honig und Zimt verkneten. Fest in die Äpfel drücken."
     - id: 3

@@ -57,7 +57,7 @@
       ingredientIds: [pistachio.layers]
       timing: { handsOnMinutes: 14 }
       en: "Spread the pistachios right to the edges, then layer and butter the other sheets, saving a flawless one for the top."
-      tr: "Fıstığı kenarlara kadar yayın. Kalan yufkaları da yağlayarak serin, en düzgün olanı en üste saklayın."
+      tr: "Antep fıstığını kenarlara kadar yayın. Kalan yufkaları da yağlayarak serin, en düzgün olanı en üste saklayın."
       de: "Pistazien bis zum Rand verteilen. Die übrigen Blätter ebenso buttern und aufschichten, das schönste zuoberst."
     - id: 5
       ingredientIds: []
@@ -144,7 +144,7 @@
       ingredientIds: [pistachio]
       timing: { handsOnMinutes: 2 }
       en: "Off the heat, pour on the syrup and scatter with pistachios. Serve at once, while the cheese still stretches."
-      tr: "Ocaktan alıp şerbeti dökün, fıstığı serpin. Peyniri uzarken hemen servis edin."
+      tr: "Ocaktan alıp şerbeti dökün, Antep fıstığını serpin. Peyniri uzarken hemen servis edin."
       de: "Vom Herd nehmen, mit Sirup übergießen und mit Pistazien bestreuen. Sofort servieren, solange der Käse Fäden zieht."
 
 - id: revani
@@ -152,7 +152,7 @@
   description:
     en: "A light, lemony yogurt sponge drinks up ladles of thin syrup and is cut into juicy squares with coconut on top."
     tr: "İrmikli, yoğurtlu, limon kokulu kek ince şerbetini sünger gibi çeker; evdeki malzemelerle bir tepsi tatlı çıkar."
-    de: "Lockerer Joghurtbiskuit mit Zitronenschale saugt dünnen Sirup auf und wird in saftigen Quadraten mit Kokos serviert."
+    de: "Lockerer Joghurtbiskuit mit Zitronenschale saugt dünnen Sirup auf und kommt in saftigen Stücken mit Kokos auf den Tisch."
   aliases: { en: ["revani", "ravani", "semolina syrup cake"], tr: ["revani tatlısı", "yoğurtlu revani", "yoğurt tatlısı", "şerbetli tatlı"], de: ["türkischer Grießkuchen", "Ravani", "Sirupkuchen"] }
   cuisine: tr
   kinds: [dessert, cake]
@@ -738,7 +738,7 @@
       ingredientIds: [pistachio]
       timing: { handsOnMinutes: 15 }
       en: "Put a little cream and pistachio on each square and fold into a triangle. Do not seal the edges, so they can fan out. Overlap slightly in a rimmed pan."
-      tr: "Her kareye biraz krema ve fıstık koyup üçgen katlayın. Katları açılabilsin diye kenarlarını bastırmayın. Tepsiye hafifçe bindirerek dizin."
+      tr: "Her kareye biraz krema ve Antep fıstığı koyup üçgen katlayın. Katları açılabilsin diye kenarlarını bastırmayın. Tepsiye hafifçe bindirerek dizin."
       de: "Auf jedes Quadrat etwas Creme und Pistazien geben und zum Dreieck falten. Die Ränder nicht andrücken, damit sie aufblättern. Leicht überlappend in eine Form legen."
     - id: 5
       ingredientIds: []
@@ -944,9 +944,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 9 }
-      en: "Beat the custard smooth, spread it in and fold the overhang over it. Lay the other sheets on top and cut only these into large squares."
-      tr: "Muhallebiyi çırpıp yayın, taşan kenarları üzerine kapatın. Kalan yufkaları serin ve yalnızca üst katları iri kareler halinde kesin."
-      de: "Pudding glatt rühren, einfüllen und die Ränder darüberklappen. Die übrigen Blätter auflegen und nur diese in große Quadrate schneiden."
+      en: "Beat the custard smooth, spread it in and fold the overhang over it. Lay the other sheets on top and cut only these into {12} squares."
+      tr: "Muhallebiyi çırpıp yayın, taşan kenarları üzerine kapatın. Kalan yufkaları serin ve yalnızca üst katları keserek {12} kareye bölün."
+      de: "Pudding glatt rühren, einfüllen und die Ränder darüberklappen. Die übrigen Blätter auflegen und nur diese in {12} Quadrate schneiden."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 40, ovenCelsius: 180 }
@@ -1015,7 +1015,7 @@
       ingredientIds: [kaymak, sugar, pistachio.filling]
       timing: { handsOnMinutes: 6 }
       en: "Dot the middles with kaymak and sprinkle with sugar and pistachios. Fold the corners in like an envelope, trapping a little air."
-      tr: "Ortalarına parça parça kaymak koyun, şekeri ve fıstığı serpin. Köşeleri, içinde biraz hava kalacak şekilde zarf gibi kapatın."
+      tr: "Ortalarına parça parça kaymak koyun, şekeri ve Antep fıstığını serpin. Köşeleri, içinde biraz hava kalacak şekilde zarf gibi kapatın."
       de: "Kaymak in Flöckchen auf die Mitte setzen, mit Zucker und Pistazien bestreuen. Die Ecken wie bei einem Briefumschlag einklappen, dabei etwas Luft einschließen."
     - id: 5
       ingredientIds: [ghee, pistachio.topping]
@@ -1224,7 +1224,7 @@
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 22 }
       en: "Heat the oil to only 140 °C in a deep pot. Fry in two batches for 8 min each, swirling the oil so the balls spin, until an even deep brown."
-      tr: "Yağı derin tencerede yalnızca 140 °C'ye ısıtın. Topları iki partide, dönmeleri için yağı karıştırarak her yanı koyu kahve olana kadar 8 dakika kızartın."
+      tr: "Yağı derin tencerede yalnızca 140 °C'ye ısıtın. Topları iki partiye ayırın; dönmeleri için yağı karıştırarak her partiyi koyu kahve olana kadar 8 dakika kızartın."
       de: "Öl in einem hohen Topf auf nur 140 °C erhitzen. In zwei Portionen je 8 Minuten gleichmäßig tiefbraun frittieren, dabei das Öl rühren, damit sich die Kugeln drehen."
     - id: 5
       ingredientIds: []
@@ -1363,7 +1363,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 45, ovenCelsius: 180 }
       en: "Stir in the phyllo a handful at a time so it cannot clump. Spread in a lined 22 × 32 cm dish and bake for 45 min, until deeply golden."
       tr: "Yufkayı topaklanmaması için avuç avuç ekleyip karıştırın. Kâğıt serili 22 × 32 cm'lik kaba yayıp iyice kızarana kadar 45 dakika pişirin."
-      de: "Filoflocken handvollweise einrühren, damit sie nicht verkleben. In einer mit Backpapier ausgelegten Form (22 × 32 cm) 45 Minuten kräftig goldbraun backen."
+      de: "Filoflocken nach und nach einrühren, damit sie nicht verkleben. In einer mit Backpapier ausgelegten Form (22 × 32 cm) 45 Minuten kräftig goldbraun backen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 5, unattendedMinutes: 180, isExtensible: true }
