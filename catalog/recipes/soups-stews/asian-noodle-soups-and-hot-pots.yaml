@@ -52,9 +52,9 @@
     - id: 2
       ingredientIds: [onion, ginger]
       timing: { handsOnMinutes: 13 }
-      en: "Char the onions and ginger over a flame or in a dry pan over high heat for 10 min, until blackened and sweet-smelling. Rub off the soot."
-      tr: "Soğanı ve zencefili alevde ya da yağsız tavada harlı ateşte kararıp tatlı kokana kadar 10 dakika közleyin. Yanık kabuklarını sıyırın."
-      de: "Zwiebeln und Ingwer über der Flamme oder ohne Fett bei starker Hitze 10 Minuten schwarz rösten, bis sie süßlich riechen. Verkohltes abreiben."
+      en: "Char the onions and ginger over a flame or in a dry cast-iron pan over high heat for 10 min, until blackened and sweet-smelling. Rub off the soot."
+      tr: "Soğanı ve zencefili alevde ya da yağsız döküm tavada harlı ateşte kararıp tatlı kokana kadar 10 dakika közleyin. Yanık kabuklarını sıyırın."
+      de: "Zwiebeln und Ingwer über der Flamme oder in einer trockenen Gusspfanne bei starker Hitze 10 Minuten schwarz rösten, bis sie süßlich riechen. Verkohltes abreiben."
     - id: 3
       ingredientIds: [water, salt]
       timing: { handsOnMinutes: 3, unattendedMinutes: 138 }
@@ -162,9 +162,9 @@
     - id: 6
       ingredientIds: [red_cabbage, mint, lime]
       timing: { handsOnMinutes: 9 }
-      en: "Top with thin slices of shank and a piece of knuckle, cover with the red broth and serve with cabbage, mint and lime."
-      tr: "Üzerine ince dana dilimleri ve bir parça domuz inciği koyun, kırmızı suyu dökün. Lahana, nane ve misket limonuyla servis edin."
-      de: "Dünne Rindfleischscheiben und ein Stück Haxe auflegen, mit der roten Brühe auffüllen und mit Kohl, Minze und Limette servieren."
+      en: "Top with thin slices of shank and a piece of knuckle, cover with the boiling red broth and serve with cabbage, mint and lime."
+      tr: "Üzerine ince dana dilimleri ve bir parça domuz inciği koyun, kaynar et suyunu dökün. Lahana, nane ve misket limonuyla servis edin."
+      de: "Dünne Rindfleischscheiben und ein Stück Haxe auflegen, mit der kochenden roten Brühe auffüllen und mit Kohl, Minze und Limette servieren."
 
 - id: bo-kho
   title: { en: "Vietnamese Beef Stew", tr: "Bo Kho (Vietnam Dana Yahnisi)", de: "Bo Kho (vietnamesischer Rindereintopf)" }
@@ -602,9 +602,9 @@
     - id: 5
       ingredientIds: [ribeye_steak]
       timing: { handsOnMinutes: 6 }
-      en: "Lay in a few slices of beef at a time for 40 seconds, just until they lose their redness, and eat as you cook."
-      tr: "Et dilimlerini birkaçar tane koyup kırmızılığı gidene kadar 40 saniye pişirin; piştikçe yiyin."
-      de: "Jeweils wenige Fleischscheiben 40 Sekunden einlegen, bis sie gerade nicht mehr rot sind, und nach und nach essen."
+      en: "Lay in a few slices of beef at a time for 40 seconds, just until they lose their redness, and eat as you cook. Use separate tongs for the raw meat."
+      tr: "Et dilimlerini birkaçar tane koyup kırmızılığı gidene kadar 40 saniye pişirin; piştikçe yiyin. Çiğ et için ayrı bir maşa kullanın."
+      de: "Jeweils wenige Fleischscheiben 40 Sekunden einlegen, bis sie gerade nicht mehr rot sind, und nach und nach essen. Für das rohe Fleisch eine eigene Zange nehmen."
     - id: 6
       ingredientIds: [egg]
       timing: { handsOnMinutes: 1 }
@@ -895,7 +895,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 10 }
       en: "Remove the angelica and whole spices. Add the pepper and tofu puffs and simmer for 10 min, until the puffs are heavy with broth."
       tr: "Kökü ve tane baharatları çıkarın. Beyaz biberi ve tofuyu ekleyip tofular suyu çekene kadar 10 dakika kaynatın."
-      de: "Engelwurz und ganze Gewürze entfernen. Pfeffer und Tofu zugeben und 10 Minuten köcheln, bis er sich vollgesogen hat."
+      de: "Engelwurz und ganze Gewürze entfernen. Pfeffer und Tofu zugeben und 10 Minuten köcheln, bis sich der Tofu vollgesogen hat."
     - id: 5
       ingredientIds: [soy_sauce, birds_eye_chili]
       timing: { handsOnMinutes: 4 }
@@ -973,7 +973,7 @@
       timing: { handsOnMinutes: 6 }
       en: "Ladle the curry and chicken over the soft noodles and balance the crisp ones on top. Serve with shallots, pickled greens and lime."
       tr: "Yumuşak eriştenin üzerine çorbayı ve tavuğu, en üste çıtır erişteyi koyun. Şalot, hardal otu turşusu ve misket limonuyla servis edin."
-      de: "Curry und Keulen über die weichen Nudeln schöpfen, die krossen obenauf setzen. Schalotten, Senfkohl und Limette dazu reichen."
+      de: "Curry und Keulen über die weichen Nudeln schöpfen, die krossen obenauf setzen. Schalotten, eingelegten Senfkohl und Limette dazu reichen."
 
 - id: taiwanese-beef-noodle-soup
   title: { en: "Taiwanese Beef Noodle Soup", tr: "Tayvan Usulü Etli Erişte Çorbası", de: "Taiwanische Rindfleisch-Nudelsuppe" }
@@ -1049,7 +1049,7 @@
       timing: { handsOnMinutes: 8, unattendedMinutes: 13 }
       en: "Boil the noodles in a separate pot for 5 min, until tender, dunking the bok choy in at the end. Serve with beef and broth and a spoonful of pickled greens."
       tr: "Erişteyi ayrı bir tencerede yumuşayana kadar 5 dakika haşlayın, pak choiyi son anda suya daldırın. Et ve suyuyla, üzerinde bir kaşık hardal otu turşusuyla servis edin."
-      de: "Nudeln in einem zweiten Topf 5 Minuten gar kochen, den Pak Choi zuletzt kurz eintauchen. Mit Fleisch, Brühe und einem Löffel Senfkohl anrichten."
+      de: "Nudeln in einem zweiten Topf 5 Minuten gar kochen, den Pak Choi zuletzt kurz eintauchen. Mit Fleisch, Brühe und einem Löffel eingelegtem Senfkohl anrichten."
 
 - id: wonton-soup
   title: { en: "Wonton Soup", tr: "Wonton Çorbası", de: "Wan-Tan-Suppe" }
@@ -1388,10 +1388,10 @@
       de: "Glasnudeln und Kohl mit kochendem Wasser übergießen und 5 Minuten weich werden lassen. Abgießen und mit dem Fleisch in {4} Schalen häufen."
     - id: 6
       ingredientIds: [egg, fried_onion, lime, sambal_oelek]
-      timing: { handsOnMinutes: 4 }
-      en: "Strain the golden broth over the top. Add egg and fried onions, with lime and sambal on the side."
-      tr: "Altın renkli tavuk suyunu üzerine süzün. Yumurtayı ve kızarmış soğanı ekleyin; misket limonunu ve sambalı yanında verin."
-      de: "Die goldene Brühe darüberseihen. Ei und Röstzwiebeln daraufgeben, Limette und Sambal dazustellen."
+      timing: { handsOnMinutes: 7 }
+      en: "Bring the golden broth back to a boil and strain it over the top. Add egg and fried onions, with lime and sambal on the side."
+      tr: "Altın renkli tavuk suyunu yeniden kaynatıp üzerine süzün. Yumurtayı ve kızarmış soğanı ekleyin; misket limonunu ve sambalı yanında verin."
+      de: "Die goldene Brühe wieder aufkochen und darüberseihen. Ei und Röstzwiebeln daraufgeben, Limette und Sambal dazustellen."
 
 - id: thukpa
   title: { en: "Himalayan Thukpa", tr: "Thukpa (Himalaya Erişte Çorbası)", de: "Thukpa (Nudelsuppe aus dem Himalaya)" }

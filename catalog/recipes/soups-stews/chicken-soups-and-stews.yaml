@@ -549,7 +549,7 @@
       timing: { handsOnMinutes: 13 }
       en: "Roast the tomatoes, onion and garlic in a dry cast-iron pan over medium-high heat for 10 min, turning, until blotched with black."
       tr: "Domatesi, soğanı ve sarımsağı yağsız döküm tavada orta-yüksek ateşte çevirerek, yer yer kararana kadar 10 dakika közleyin."
-      de: "Tomaten, Zwiebel und Knoblauch in einer trockenen Gusspfanne bei mittelstarker Hitze 10 Minuten rundum rösten, bis sie schwarz gefleckt sind."
+      de: "Tomaten, Zwiebel und Knoblauch in einer trockenen Gusseisenpfanne bei mittelstarker Hitze 10 Minuten rundum rösten, bis sie schwarz gefleckt sind."
     - id: 2
       ingredientIds: [neutral_oil, corn_tortilla, ancho_chili]
       timing: { handsOnMinutes: 12 }
@@ -1070,7 +1070,7 @@
   title: { en: "Ghanaian Groundnut Soup", tr: "Gana Usulü Yer Fıstıklı Tavuk Çorbası", de: "Ghanaische Erdnusssuppe" }
   description:
     en: "Peanut butter, cooked until its oil runs, makes a rich broth for gingery chicken, as hot with habanero as you choose."
-    tr: "Zencefilli tavuk, yağını salana dek pişirilen fıstık ezmesi ve domatesle yoğun bir çorbaya dönüşür; acısını siz ayarlarsınız."
+    tr: "Zencefilli tavuk, yağını salana dek pişirilen yer fıstığı ezmesi ve domatesle yoğun bir çorbaya dönüşür; acısını siz ayarlarsınız."
     de: "Erdnussbutter und Tomaten ergeben eine gehaltvolle Brühe für Huhn mit Ingwer; wie viel Habanero hineinkommt, bestimmt man selbst."
   aliases: { en: ["nkatenkwan", "peanut soup", "West African peanut stew"], tr: ["yer fıstığı çorbası", "nkatenkwan"], de: ["Nkatenkwan", "afrikanischer Erdnusseintopf"] }
   cuisine: gh
@@ -1122,20 +1122,20 @@
       ingredientIds: [peanut_butter, tomato_paste]
       timing: { handsOnMinutes: 13, isConcurrent: true }
       en: "Meanwhile, stir the peanut butter and tomato paste with a few ladles of broth in a saucepan over medium-low heat for 12 min, until oil seeps out."
-      tr: "Bu sırada fıstık ezmesini ve salçayı birkaç kepçe tavuk suyuyla küçük bir tencerede, orta-kısık ateşte yağını salana kadar 12 dakika karıştırın."
+      tr: "Bu sırada yer fıstığı ezmesini ve salçayı birkaç kepçe tavuk suyuyla küçük bir tencerede, orta-kısık ateşte yağını salana kadar 12 dakika karıştırın."
       de: "Inzwischen Erdnussbutter und Tomatenmark mit einigen Kellen Brühe in einem kleinen Topf bei mäßiger Hitze 12 Minuten rühren, bis Öl austritt."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 6 }
       en: "Fish out the tomatoes, onions and as much habanero as you dare, purée them with an immersion blender and sieve back into the pot. Stir in the peanut paste."
-      tr: "Domatesleri, soğanları ve dilediğiniz kadar habaneroyu çıkarıp el blenderiyle püre yapın, süzerek tencereye dökün. Fıstıklı karışımı katın."
+      tr: "Domatesleri, soğanları ve dilediğiniz kadar habaneroyu çıkarıp el blenderiyle püre yapın, süzerek tencereye dökün. Yer fıstıklı karışımı katın."
       de: "Tomaten, Zwiebeln und so viel Habanero wie gewünscht herausfischen, mit dem Stabmixer pürieren und durch ein Sieb zurückgießen. Die Erdnusspaste einrühren."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 35 }
-      en: "Simmer uncovered on low for 35 min. The soup is ready when red oil pools on the surface and the chicken pulls from the bone."
-      tr: "Kapağı açık, kısık ateşte 35 dakika pişirin. Yüzeyinde kırmızı yağ birikip tavuk kemiğinden ayrıldığında çorba hazırdır."
-      de: "Offen 35 Minuten schwach köcheln. Die Suppe ist fertig, wenn sich rotes Öl an der Oberfläche sammelt und sich das Fleisch vom Knochen löst."
+      timing: { handsOnMinutes: 4, unattendedMinutes: 32 }
+      en: "Simmer uncovered on low for 35 min, stirring now and then. The soup is ready when red oil pools on the surface and the chicken pulls from the bone."
+      tr: "Kapağı açık, kısık ateşte arada karıştırarak 35 dakika pişirin. Yüzeyinde kırmızı yağ birikip tavuk kemiğinden ayrıldığında çorba hazırdır."
+      de: "Offen 35 Minuten schwach köcheln und ab und zu umrühren. Die Suppe ist fertig, wenn sich rotes Öl an der Oberfläche sammelt und sich das Fleisch vom Knochen löst."
 
 - id: egyptian-molokhia
   title: { en: "Egyptian Molokhia with Chicken", tr: "Mısır Usulü Tavuklu Molehiya", de: "Ägyptische Molokhia mit Huhn" }
@@ -1250,9 +1250,9 @@
     - id: 2
       ingredientIds: [cornstarch, water, white_pepper]
       timing: { handsOnMinutes: 3 }
-      en: "Stir the cornstarch, water and pepper together and add to the stock. Simmer for 2 min, until clear; the thickened broth keeps the egg from sinking."
-      tr: "Nişastayı su ve beyaz biberle açıp tencereye ekleyin. Berraklaşana kadar 2 dakika kaynatın; bu kıvam yumurtanın çökmesini önler."
-      de: "Stärke mit Wasser und Pfeffer anrühren und zugeben. 2 Minuten köcheln, bis die Brühe klar wird, die Bindung hält das Ei in der Schwebe."
+      en: "Stir the cornstarch, water and pepper together and add to the stock. Simmer for 2 min, stirring, until clear; the thickened broth keeps the egg from sinking."
+      tr: "Nişastayı su ve beyaz biberle açıp tencereye ekleyin. Berraklaşana kadar karıştırarak 2 dakika kaynatın; bu kıvam yumurtanın çökmesini önler."
+      de: "Stärke mit Wasser und Pfeffer anrühren und zugeben. Unter Rühren 2 Minuten köcheln, bis die Brühe klar wird, die Bindung hält das Ei in der Schwebe."
     - id: 3
       ingredientIds: [egg]
       timing: { handsOnMinutes: 2 }

@@ -751,10 +751,10 @@
       de: "Inzwischen die Eier 9 Minuten kochen, kalt abschrecken und pellen."
     - id: 4
       ingredientIds: [zurek_starter]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 8 }
-      en: "Shake the starter to lift the flour from the bottom and whisk it into the broth. Simmer for 8 min, until thickened and tangy."
-      tr: "Mayayı dibe çöken unu karışsın diye çalkalayın, çırparak tencereye ekleyin. Koyulaşıp ekşisini verene kadar 8 dakika kaynatın."
-      de: "Den Ansatz aufschütteln, damit sich das Mehl vom Boden löst, und in die Brühe rühren. 8 Minuten köcheln, bis sie sämig und säuerlich ist."
+      timing: { handsOnMinutes: 11 }
+      en: "Shake the starter to lift the flour from the bottom and whisk it into the broth. Simmer for 8 min, stirring often, until thickened and tangy."
+      tr: "Mayayı dibe çöken unu karışsın diye çalkalayın, çırparak tencereye ekleyin. Koyulaşıp ekşisini verene kadar sık sık karıştırarak 8 dakika kaynatın."
+      de: "Den Ansatz aufschütteln, damit sich das Mehl vom Boden löst, und in die Brühe rühren. Unter häufigem Rühren 8 Minuten köcheln, bis sie sämig und säuerlich ist."
     - id: 5
       ingredientIds: [garlic_clove, dried_marjoram, prepared_horseradish, heavy_cream, salt]
       timing: { handsOnMinutes: 6 }
@@ -809,9 +809,9 @@
     - id: 2
       ingredientIds: [vegetable_stock, waxy_potato, caraway_seed, allspice_berry]
       timing: { handsOnMinutes: 7, unattendedMinutes: 25 }
-      en: "Work in the stock and add the potatoes, caraway and allspice. Bring to a boil and simmer on low for 20 min, until the potatoes are tender but whole."
-      tr: "Sebze suyunu yedirerek ekleyin; patatesi, Frenk kimyonunu ve yenibaharı katıp kaynatın. Kısık ateşte patatesler dağılmadan yumuşayana kadar 20 dakika pişirin."
-      de: "Brühe einrühren, Kartoffeln, Kümmel und Piment zugeben und aufkochen. 20 Minuten schwach köcheln, bis die Kartoffeln gar sind, aber nicht zerfallen."
+      en: "Work in the stock and add the potatoes, caraway and allspice. Bring to a boil and simmer on low for 20 min, stirring at times, until the potatoes are just tender."
+      tr: "Sebze suyunu yedirerek ekleyin; patatesi, Frenk kimyonunu ve yenibaharı katıp kaynatın. Kısık ateşte arada karıştırarak, patatesler dağılmadan yumuşayana kadar 20 dakika pişirin."
+      de: "Brühe einrühren, Kartoffeln, Kümmel und Piment zugeben und aufkochen. 20 Minuten schwach köcheln, bis die Kartoffeln gar sind, aber nicht zerfallen; ab und zu umrühren."
     - id: 3
       ingredientIds: [schmand, white_wine_vinegar, sugar, dill]
       timing: { handsOnMinutes: 5 }
@@ -873,7 +873,7 @@
       ingredientIds: [dried_porcini, kassler, water, caraway_seed, black_peppercorn]
       timing: { handsOnMinutes: 3, unattendedMinutes: 75 }
       en: "Bring it to a boil with the porcini, pork, water, caraway and peppercorns. Simmer covered over low heat for 60 min, until the broth is brown and smoky."
-      tr: "Porçini, füme domuz eti, su, Frenk kimyonu ve tane karabiberle kaynatın. Kapağı kapalı, kısık ateşte suyu esmerleşip is kokusunu alana kadar 60 dakika pişirin."
+      tr: "Lahanayı porçini, füme domuz eti, su, Frenk kimyonu ve tane karabiberle kaynatın. Kapağı kapalı, kısık ateşte suyu esmerleşip is kokusunu alana kadar 60 dakika pişirin."
       de: "Mit Steinpilzen, Kasseler, Wasser, Kümmel und Pfefferkörnern aufkochen. Zugedeckt bei schwacher Hitze 60 Minuten köcheln, bis die Brühe braun und rauchig ist."
     - id: 3
       ingredientIds: [smoked_sausage, prune]
@@ -1029,9 +1029,9 @@
     - id: 4
       ingredientIds: [cornstarch, water]
       timing: { handsOnMinutes: 2 }
-      en: "Dissolve the cornstarch in the water, stir it in and boil for 1 min, until the slivers hang suspended."
-      tr: "Nişastayı suda açıp karıştırarak ekleyin; malzemeler dibe çökmeyecek kıvama gelene kadar 1 dakika kaynatın."
-      de: "Stärke im Wasser anrühren, zugießen und 1 Minute kochen, bis die Einlage in der Suppe schwebt."
+      en: "Dissolve the cornstarch in the water, pour it in and boil for 1 min, stirring, until the slivers hang suspended."
+      tr: "Nişastayı suda açıp ekleyin; malzemeler dibe çökmeyecek kıvama gelene kadar karıştırarak 1 dakika kaynatın."
+      de: "Stärke im Wasser anrühren, zugießen und unter Rühren 1 Minute kochen, bis die Einlage in der Suppe schwebt."
     - id: 5
       ingredientIds: [egg]
       timing: { handsOnMinutes: 2 }
@@ -1097,7 +1097,7 @@
       ingredientIds: [onion, tomato, fish_sauce]
       timing: { handsOnMinutes: 4, unattendedMinutes: 70 }
       en: "Add the onion, tomatoes and fish sauce. Cover and simmer on low for 70 min, until the pork is tender, then mash the tomatoes into the broth."
-      tr: "Soğanı, domatesi ve balık sosunu ekleyin. Kapağı kapalı, kısık ateşte et yumuşayana kadar 70 dakika pişirin; domatesleri suyuna ezin."
+      tr: "Soğanı, domatesi ve balık sosunu ekleyin. Kapağı kapalı, kısık ateşte et yumuşayana kadar 70 dakika pişirin; domatesleri suyun içinde ezin."
       de: "Zwiebel, Tomaten und Fischsauce zugeben. Zugedeckt 70 Minuten schwach köcheln, bis das Fleisch weich ist, dann die Tomaten in der Brühe zerdrücken."
     - id: 3
       ingredientIds: [daikon, tamarind_paste]
@@ -1231,7 +1231,7 @@
       ingredientIds: [beef_brisket, water, onion, ginger]
       timing: { handsOnMinutes: 8, unattendedMinutes: 110 }
       en: "Bring the brisket, onion and ginger to a boil in the water. Simmer over low heat for 100 min, skimming diligently, until a chopstick pierces the meat."
-      tr: "Dana döşünü, soğanı ve zencefili suyla kaynatın. Köpüğünü özenle alarak kısık ateşte ete çubuk batana kadar 100 dakika haşlayın."
+      tr: "Dana döşünü, soğanı ve zencefili suyla kaynatın. Köpüğünü özenle alarak kısık ateşte ete yemek çubuğu batana kadar 100 dakika haşlayın."
       de: "Rinderbrust, Zwiebel und Ingwer im Wasser aufkochen. Bei schwacher Hitze 100 Minuten köcheln und sorgfältig abschäumen, bis ein Stäbchen ins Fleisch gleitet."
     - id: 2
       ingredientIds: [daikon, small_cucumber, rice_vinegar, sugar, salt]
@@ -1305,9 +1305,9 @@
     - id: 1
       ingredientIds: [jalapeno, scallion]
       timing: { handsOnMinutes: 8, unattendedMinutes: 5 }
-      en: "Blister the jalapeño and scallions in a dry skillet over high heat for 6 min, until spotted black. Let cool and seed the chili."
-      tr: "Jalapeñoyu ve taze soğanları yağsız tavada harlı ateşte yer yer kararana kadar 6 dakika közleyin. Soğuyunca biberin çekirdeklerini çıkarın."
-      de: "Jalapeño und Frühlingszwiebeln ohne Fett bei starker Hitze 6 Minuten rösten, bis sie schwarze Flecken haben. Abkühlen lassen, die Chili entkernen."
+      en: "Blister the jalapeño and scallions in a dry cast-iron skillet over high heat for 6 min, until spotted black. Let cool and seed the chili."
+      tr: "Jalapeñoyu ve taze soğanları yağsız döküm tavada harlı ateşte yer yer kararana kadar 6 dakika közleyin. Soğuyunca biberin çekirdeklerini çıkarın."
+      de: "Jalapeño und Frühlingszwiebeln in einer Gusseisenpfanne ohne Fett bei starker Hitze 6 Minuten rösten, bis sie schwarze Flecken haben. Abkühlen lassen, die Chili entkernen."
     - id: 2
       ingredientIds: [avocado, vegetable_stock, lime_juice, cilantro, sour_cream, salt]
       timing: { handsOnMinutes: 8 }

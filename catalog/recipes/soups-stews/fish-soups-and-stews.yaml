@@ -152,9 +152,9 @@
     - id: 5
       ingredientIds: [heavy_cream, cayenne_pepper]
       timing: { handsOnMinutes: 6 }
-      en: "Using an immersion blender, purée the rest with the cream and cayenne, sieve once more and pour piping hot around the reserved shrimp."
-      tr: "Kalanını krema ve acı biberle el blenderinden geçirip yeniden süzün; ayırdığınız karideslerin çevresine sıcak sıcak dökün."
-      de: "Den Rest samt Sahne und Cayenne mit dem Stabmixer pürieren, nochmals passieren und sehr heiß um die übrigen Garnelen gießen."
+      en: "Using an immersion blender, purée the rest with the cream and cayenne, sieve once more, reheat and pour piping hot around the reserved shrimp."
+      tr: "Kalanını krema ve acı biberle el blenderinden geçirip yeniden süzün ve ısıtın; ayırdığınız karideslerin çevresine sıcak sıcak dökün."
+      de: "Den Rest samt Sahne und Cayenne mit dem Stabmixer pürieren, nochmals passieren, erhitzen und sehr heiß um die übrigen Garnelen gießen."
 
 - id: new-england-clam-chowder
   title: { en: "New England Clam Chowder", tr: "Kremalı Kum Midyesi Çorbası", de: "Clam Chowder" }
@@ -218,10 +218,10 @@
       de: "Speck bei mäßiger Hitze auslassen. Zwiebel und Sellerie darin 8 Minuten hell dünsten, dann das Mehl einrühren."
     - id: 4
       ingredientIds: [starchy_potato, bay_leaf, milk]
-      timing: { handsOnMinutes: 7, unattendedMinutes: 20 }
-      en: "Stir in the clam broth and milk, add the potatoes and bay and bring just to a boil. Simmer for 15 min, until the dice have rounded corners."
-      tr: "Midye suyunu ve sütü karıştırarak ekleyin; patatesi ve defneyi katın. Kaynayınca ateşi kısıp küplerin köşeleri eriyene kadar 15 dakika pişirin."
-      de: "Muschelsud und Milch einrühren, Kartoffeln und Lorbeer zugeben, aufkochen und 15 Minuten köcheln, bis die Würfel runde Ecken bekommen."
+      timing: { handsOnMinutes: 15, unattendedMinutes: 12 }
+      en: "Stir in the clam broth and milk, add the potatoes and bay and bring just to a boil. Simmer for 15 min, stirring often, until the dice have rounded corners."
+      tr: "Midye suyunu ve sütü karıştırarak ekleyin; patatesi ve defneyi katın. Kaynayınca ateşi kısın; sık sık karıştırarak küplerin köşeleri eriyene kadar 15 dakika pişirin."
+      de: "Muschelsud und Milch einrühren, Kartoffeln und Lorbeer zugeben, aufkochen und unter häufigem Rühren 15 Minuten köcheln, bis die Würfel runde Ecken bekommen."
     - id: 5
       ingredientIds: [heavy_cream, black_pepper, cracker]
       timing: { handsOnMinutes: 4 }
@@ -705,16 +705,16 @@
       de: "Karotten, Sellerie und Kartoffel im Öl bei mittlerer Hitze 5 Minuten andünsten, mit Mehl bestäuben und rühren, bis es nicht mehr roh riecht."
     - id: 4
       ingredientIds: []
-      timing: { handsOnMinutes: 3, unattendedMinutes: 16 }
-      en: "Add the fish broth in stages and cook for 15 min, until the vegetables are soft."
-      tr: "Balık suyunu yavaş yavaş ekleyin, sebzeler yumuşayana kadar 15 dakika pişirin."
-      de: "Den Fischsud nach und nach zugießen und 15 Minuten kochen, bis das Gemüse weich ist."
+      timing: { handsOnMinutes: 5, unattendedMinutes: 16 }
+      en: "Stir in the fish broth in stages, bring to a boil and simmer for 15 min, until the vegetables are soft."
+      tr: "Balık suyunu karıştırarak yavaş yavaş ekleyin; kaynayınca kısık ateşte sebzeler yumuşayana kadar 15 dakika pişirin."
+      de: "Den Fischsud nach und nach einrühren, aufkochen und 15 Minuten köcheln, bis das Gemüse weich ist."
     - id: 5
       ingredientIds: [egg_yolk, lemon_juice, parsley]
-      timing: { handsOnMinutes: 6 }
-      en: "Temper the yolks and lemon juice with some soup and stir them in. Add the fish and parsley and keep just below a boil for 3 min, until creamy."
-      tr: "Yumurta sarısı ve limon suyunu çorbayla ılıştırıp tencereye katın. Balığı ve maydanozu ekleyin; kaynatmadan, kıvam alana kadar 3 dakika pişirin."
-      de: "Eigelbe und Zitronensaft mit etwas Suppe angleichen und einrühren. Fisch und Petersilie zugeben und 3 Minuten ohne Kochen cremig ziehen lassen."
+      timing: { handsOnMinutes: 7 }
+      en: "Temper the yolks and lemon juice with some soup and stir them in. Add the fish and parsley and stir gently just below a boil for 3 min, until creamy."
+      tr: "Yumurta sarısı ve limon suyunu çorbayla ılıştırıp tencereye katın. Balığı ve maydanozu ekleyin; kaynatmadan, kıvam alana kadar 3 dakika hafifçe karıştırın."
+      de: "Eigelbe und Zitronensaft mit etwas Suppe angleichen und einrühren. Fisch und Petersilie zugeben und 3 Minuten sacht rühren, bis die Suppe cremig ist; nicht mehr kochen."
 
 - id: buesum-shrimp-soup
   title: { en: "North Sea Shrimp Soup", tr: "Kuzey Denizi Karides Çorbası", de: "Büsumer Krabbensuppe" }
@@ -759,9 +759,9 @@
     - id: 2
       ingredientIds: [tomato_paste, flour, white_wine, fish_stock]
       timing: { handsOnMinutes: 4, unattendedMinutes: 19 }
-      en: "Stir in the tomato paste and flour, then the wine and stock. Bring to a boil and simmer on low for 15 min, until salmon pink and lightly thickened."
-      tr: "Salçayı ve unu, ardından şarabı ve balık suyunu karıştırarak ekleyip kaynatın. Kısık ateşte somon rengini alıp hafifçe koyulaşana kadar 15 dakika pişirin."
-      de: "Tomatenmark und Mehl einrühren, mit Wein und Fond ablöschen und aufkochen. 15 Minuten schwach köcheln, bis die Suppe lachsrosa und leicht gebunden ist."
+      en: "Stir in the tomato paste and flour, then the wine and stock. Bring to a boil and simmer on low for 15 min, stirring at times, until pink and lightly thickened."
+      tr: "Salçayı ve unu, ardından şarabı ve balık suyunu karıştırarak ekleyip kaynatın. Kısık ateşte arada karıştırarak, somon rengini alıp hafifçe koyulaşana kadar 15 dakika pişirin."
+      de: "Tomatenmark und Mehl einrühren, mit Wein und Fond ablöschen und aufkochen. 15 Minuten schwach köcheln, bis die Suppe lachsrosa und leicht gebunden ist; ab und zu umrühren."
     - id: 3
       ingredientIds: [heavy_cream]
       timing: { handsOnMinutes: 9 }
@@ -1132,7 +1132,7 @@
       ingredientIds: [evaporated_milk, queso_fresco, dried_oregano]
       timing: { handsOnMinutes: 4 }
       en: "Pour in the milk, add the cheese and rub the oregano over the top. Heat without boiling and serve with an egg in each bowl."
-      tr: "Sütü dökün, peyniri ekleyip kekiği ovalayarak serpin. Kaynatmadan ısıtın, her kâseye bir yumurta gelecek şekilde servis edin."
+      tr: "Şekersiz yoğunlaştırılmış sütü dökün, peyniri ekleyip kekiği ovalayarak serpin. Kaynatmadan ısıtın, her kâseye bir yumurta gelecek şekilde servis edin."
       de: "Kondensmilch und Käse zugeben und den Oregano darüber zerreiben. Ohne Kochen erhitzen und mit je einem Ei servieren."
 
 - id: canh-chua-ca
@@ -1273,15 +1273,15 @@
     - id: 4
       ingredientIds: [shallot, black_pepper]
       timing: { handsOnMinutes: 9, unattendedMinutes: 30 }
-      en: "Add the fish, flour slurry, whole shallots and pepper to the broth and stir to a boil. Simmer on low for 30 min, until the shallots are soft. Remove the lemongrass."
-      tr: "Balığı, unlu suyu, bütün şalotları ve karabiberi balık suyuna katıp karıştırarak kaynatın. Kısık ateşte şalotlar yumuşayana kadar 30 dakika pişirip limon otunu çıkarın."
-      de: "Fisch, angerührtes Mehl, ganze Schalotten und Pfeffer in den Sud rühren und aufkochen. 30 Minuten schwach köcheln, bis die Schalotten weich sind. Zitronengras entfernen."
+      en: "Stir the fish, flour slurry, whole shallots and pepper into the broth until it boils. Simmer on low for 30 min, stirring at times, to soften the shallots."
+      tr: "Balığı, unlu suyu, bütün şalotları ve karabiberi balık suyuna katıp karıştırarak kaynatın. Kısık ateşte arada karıştırarak şalotlar yumuşayana kadar 30 dakika pişirin."
+      de: "Fisch, angerührtes Mehl, ganze Schalotten und Pfeffer in den Sud rühren und aufkochen. 30 Minuten schwach köcheln, bis die Schalotten weich sind; ab und zu umrühren."
     - id: 5
       ingredientIds: [rice_vermicelli, egg, cilantro, lime]
       timing: { handsOnMinutes: 6, unattendedMinutes: 8 }
-      en: "Boil the vermicelli for 3 min, until soft enough to cut with a spoon. Drain, ladle the soup over it and add egg, cilantro and lime."
-      tr: "Pirinç eriştesini kaşıkla kesilecek kadar yumuşayana dek 3 dakika haşlayıp süzün. Üzerine çorbayı dökün; yumurta, kişniş ve misket limonu ekleyin."
-      de: "Reisnudeln 3 Minuten kochen, bis sie sich mit dem Löffel teilen lassen. Abgießen, mit Suppe bedecken, Ei, Koriandergrün und Limette dazugeben."
+      en: "Remove the lemongrass. Boil the vermicelli for 3 min, until soft enough to cut with a spoon. Drain, ladle the soup over it and add egg, cilantro and lime."
+      tr: "Limon otunu çıkarın. Pirinç eriştesini kaşıkla kesilecek kadar yumuşayana dek 3 dakika haşlayıp süzün. Üzerine çorbayı dökün; yumurta, kişniş ve misket limonu ekleyin."
+      de: "Zitronengras entfernen. Reisnudeln 3 Minuten kochen, bis sie sich mit dem Löffel teilen lassen. Abgießen, mit Suppe bedecken, Ei, Koriandergrün und Limette dazugeben."
 
 - id: ecuadorian-encebollado
   title: { en: "Ecuadorian Tuna and Cassava Soup", tr: "Manyoklu Ton Balığı Çorbası", de: "Encebollado (Thunfischsuppe mit Maniok)" }

@@ -125,7 +125,7 @@
       ingredientIds: [egg, milk, nutmeg, salt.eggs, butter]
       timing: { handsOnMinutes: 5, isConcurrent: true }
       en: "Meanwhile, stir the eggs, milk, nutmeg and salt together without frothing. Pour into a small buttered heatproof dish and cover tightly."
-      tr: "Bu sırada yumurtaları süt, muskat ve tuzla köpürtmeden karıştırın. Yağladığınız ısıya dayanıklı küçük bir kaba döküp üzerini sıkıca kapatın."
+      tr: "Bu sırada yumurtaları süt, muskat ve tuzla köpürtmeden karıştırın. Tereyağıyla yağladığınız, ısıya dayanıklı küçük bir kaba döküp üzerini sıkıca kapatın."
       de: "Inzwischen für den Eierstich Eier, Milch, Muskat und Salz verrühren, nicht schaumig schlagen. In eine kleine gebutterte, hitzefeste Form gießen und gut abdecken."
     - id: 3
       ingredientIds: []
@@ -218,9 +218,9 @@
     - id: 5
       ingredientIds: [heavy_cream, egg_yolk]
       timing: { handsOnMinutes: 4 }
-      en: "Mix the cream and yolk, whisk into the soup and heat for 2 min without boiling, until satiny."
-      tr: "Kremayı yumurta sarısıyla karıştırıp çırparak çorbaya ekleyin. Kaynatmadan, ipeksi bir kıvam alana kadar 2 dakika ısıtın."
-      de: "Sahne und Eigelb verquirlen, die Suppe damit legieren und 2 Minuten erhitzen, aber nicht mehr kochen."
+      en: "Mix the cream and yolk, whisk into the soup and stir on low for 2 min without boiling, until satiny."
+      tr: "Kremayı yumurta sarısıyla karıştırıp çırparak çorbaya ekleyin. Kaynatmadan, ipeksi bir kıvam alana kadar kısık ateşte 2 dakika karıştırın."
+      de: "Sahne und Eigelb verquirlen, die Suppe damit legieren und bei schwacher Hitze 2 Minuten rühren, bis sie samtig ist. Nicht mehr kochen."
     - id: 6
       ingredientIds: [lemon_juice, white_pepper]
       timing: { handsOnMinutes: 2 }
@@ -370,7 +370,7 @@
     en: "Sour, smoky and a little hot, it turns strips of cold cuts, peppers and pickles with their brine into a filling red soup."
     tr: "Domuz salamı ve füme domuz eti şeritleri biber, domates ve turşuyla ekşi, isli, hafif acı bir Doğu Almanya çorbasına dönüşür."
     de: "Säuerlich, rauchig und leicht scharf: Wurst- und Kasselerstreifen mit Paprika, Tomaten und Gewürzgurken samt Gurkenwasser."
-  aliases: { en: ["solyanka", "soljanka", "sausage and pickle soup"], tr: ["soljanka", "salamlı çorba"], de: ["Wurstsoljanka", "DDR-Soljanka", "Soljankasuppe"] }
+  aliases: { en: ["solyanka", "soljanka", "sausage and pickle soup"], tr: ["soljanka", "domuz salamlı çorba"], de: ["Wurstsoljanka", "DDR-Soljanka", "Soljankasuppe"] }
   cuisine: de
   kinds: [main_dish, soup, starter]
   everydayIn: [de]
@@ -512,9 +512,9 @@
     - id: 5
       ingredientIds: [butter, flour]
       timing: { handsOnMinutes: 10, unattendedMinutes: 15 }
-      en: "Cook the butter and flour over medium heat for 7 min, until chestnut brown. Whisk in the broth and simmer for 15 min, until glossy."
+      en: "Stir the butter and flour over medium heat for 7 min, until chestnut brown. Whisk in the broth and simmer for 15 min, until glossy."
       tr: "Unu tereyağında orta ateşte kestane rengini alana kadar 7 dakika kavurun. Et suyunu çırparak ekleyin, parlaklaşana kadar 15 dakika kaynatın."
-      de: "Mehl in der Butter bei mittlerer Hitze 7 Minuten kastanienbraun rösten. Brühe einrühren und 15 Minuten köcheln, bis die Suppe glänzt."
+      de: "Mehl in der Butter bei mittlerer Hitze unter Rühren 7 Minuten kastanienbraun rösten. Brühe einrühren und 15 Minuten köcheln, bis die Suppe glänzt."
     - id: 6
       ingredientIds: [sherry, cayenne_pepper]
       timing: { handsOnMinutes: 3 }
@@ -567,9 +567,9 @@
     - id: 1
       ingredientIds: [lard, onion]
       timing: { handsOnMinutes: 9, unattendedMinutes: 16 }
-      en: "Let the onion rings brown slowly in the lard in a skillet over medium heat for 18 min. Tip them onto a plate."
-      tr: "Soğan halkalarını tavada domuz yağıyla orta ateşte 18 dakika ağır ağır kızartın. Bir tabağa alın."
-      de: "Zwiebelringe in einer Pfanne im Schmalz bei mittlerer Hitze 18 Minuten langsam bräunen. Auf einen Teller geben."
+      en: "Let the onion rings brown slowly in the lard in a skillet over medium heat for 18 min, stirring now and then. Tip them onto a plate."
+      tr: "Soğan halkalarını tavada domuz yağıyla orta ateşte, arada karıştırarak 18 dakika ağır ağır kızartın. Bir tabağa alın."
+      de: "Zwiebelringe in einer Pfanne im Schmalz bei mittlerer Hitze 18 Minuten langsam bräunen und ab und zu wenden. Auf einen Teller geben."
     - id: 2
       ingredientIds: [beef_stock, caraway_seed, garlic_clove, dried_marjoram, salt, black_pepper]
       timing: { handsOnMinutes: 3, unattendedMinutes: 15, isConcurrent: true }
@@ -827,9 +827,9 @@
     - id: 2
       ingredientIds: [beef_stock]
       timing: { handsOnMinutes: 5, unattendedMinutes: 10 }
-      en: "Add the stock bit by bit, bring to a boil and cook over low heat for 10 min, until smooth and as thick as gravy."
-      tr: "Et suyunu azar azar ekleyip kaynatın; kısık ateşte pürüzsüz bir sos kıvamı alana kadar 10 dakika pişirin."
-      de: "Brühe nach und nach zugießen, aufkochen und bei schwacher Hitze 10 Minuten köcheln, bis alles glatt und saucenartig gebunden ist."
+      en: "Whisk in the stock bit by bit, bring to a boil and cook over low heat for 10 min, stirring now and then, until smooth and as thick as gravy."
+      tr: "Et suyunu çırparak azar azar ekleyip kaynatın; kısık ateşte arada karıştırarak, pürüzsüz bir sos kıvamı alana kadar 10 dakika pişirin."
+      de: "Brühe nach und nach einrühren, aufkochen und bei schwacher Hitze 10 Minuten köcheln, bis alles glatt und saucenartig gebunden ist; ab und zu umrühren."
     - id: 3
       ingredientIds: [butter.croutons, soft_pretzel, ground_cinnamon]
       timing: { handsOnMinutes: 6, isConcurrent: true }
@@ -1317,8 +1317,8 @@
       ingredientIds: [beef_stock, red_wine, bay_leaf, whole_clove]
       timing: { handsOnMinutes: 10, unattendedMinutes: 58 }
       en: "Whisk in the cold stock and the wine, add the bay and cloves and stir to a boil. Simmer covered on low for 60 min, until mellow, stirring now and then."
-      tr: "Soğuk et suyunu ve şarabı çırparak ekleyin, defneyi ve karanfili atıp kaynatın. Kapağı kapalı, kısık ateşte arada karıştırarak tadı oturana kadar 60 dakika pişirin."
-      de: "Kalte Brühe und Wein einrühren, Lorbeer und Nelken zugeben und aufkochen. Zugedeckt 60 Minuten schwach köcheln, bis die Suppe rund schmeckt, zwischendurch rühren."
+      tr: "Soğuk et suyunu ve şarabı çırparak ekleyin, defneyi ve karanfili atıp karıştırarak kaynatın. Kapağı kapalı, kısık ateşte arada karıştırarak tadı oturana kadar 60 dakika pişirin."
+      de: "Kalte Brühe und Wein einrühren, Lorbeer und Nelken zugeben und unter Rühren aufkochen. Zugedeckt 60 Minuten schwach köcheln, bis die Suppe rund schmeckt, zwischendurch rühren."
     - id: 4
       ingredientIds: [salt, gruyere]
       timing: { handsOnMinutes: 6 }
