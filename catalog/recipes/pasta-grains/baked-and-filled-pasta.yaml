@@ -55,9 +55,9 @@
     - id: 3
       ingredientIds: [butter, flour, milk, salt.bechamel, nutmeg]
       timing: { handsOnMinutes: 17, isConcurrent: true }
-      en: "Meanwhile, foam the butter with the flour and whisk in the milk. Bring to a boil, then simmer on low for 8 min, until like pouring cream. Add the salt and nutmeg."
-      tr: "Bu sırada unu tereyağında köpürtün, sütü çırparak ekleyip kaynatın. Kısık ateşte akışkan bir krema olana kadar 8 dakika pişirin. Tuzu ve muskatı katın."
-      de: "Inzwischen Mehl in der Butter aufschäumen, Milch einrühren, aufkochen und bei schwacher Hitze 8 Minuten dickflüssig köcheln. Mit Salz und Muskat würzen."
+      en: "Meanwhile, foam the butter with the flour and whisk in the milk. Bring to a boil, then stir on low for 8 min, until like pouring cream. Add the salt and nutmeg."
+      tr: "Bu sırada unu tereyağında köpürtün, sütü çırparak ekleyip kaynatın. Kısık ateşte karıştırarak akışkan bir krema olana kadar 8 dakika pişirin. Tuzu ve muskatı katın."
+      de: "Inzwischen Mehl in der Butter aufschäumen, Milch einrühren, aufkochen und bei schwacher Hitze unter Rühren 8 Minuten dickflüssig köcheln. Mit Salz und Muskat würzen."
     - id: 4
       ingredientIds: [lasagna_sheet, parmesan]
       timing: { handsOnMinutes: 14 }
@@ -153,7 +153,7 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 15, ovenCelsius: 190 }
       en: "Uncover, dot with the mozzarella and return to the oven for 15 min, until browned in patches."
       tr: "Folyoyu açın, mozzarellayı serpiştirin ve yer yer kızarana kadar 15 dakika daha fırınlayın."
-      de: "Folie abnehmen, Mozzarella darauf verteilen und weitere 15 Minuten backen, bis er stellenweise bräunt."
+      de: "Die Alufolie abnehmen, Mozzarella darauf verteilen und weitere 15 Minuten backen, bis er stellenweise bräunt."
 
 - id: tortelli-di-zucca
   title: { en: "Mantuan Pumpkin Tortelli", tr: "Bal Kabaklı Tortelli", de: "Kürbistortelli aus Mantua" }
@@ -214,7 +214,7 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 35 }
-      en: "Roll it 1 mm thin and cut 8 cm squares. Put a walnut of filling on each, fold into a rectangle and press the air out as you seal."
+      en: "Roll it 1 mm thin and cut 8 cm squares. Put a walnut-size ball of filling on each, fold into a rectangle and press the air out as you seal."
       tr: "Hamuru 1 mm inceliğinde açıp 8 cm'lik kareler kesin. Her birine ceviz kadar iç koyun, dikdörtgen katlayın ve havasını alarak kapatın."
       de: "1 mm dünn ausrollen und Quadrate von 8 cm schneiden. Je eine walnussgroße Portion Füllung daraufsetzen, zum Rechteck falten und ohne Luft verschließen."
     - id: 5
@@ -445,9 +445,9 @@
     - id: 3
       ingredientIds: [eggplant, olive_oil.filling]
       timing: { handsOnMinutes: 18, isConcurrent: true }
-      en: "Meanwhile, pan-fry the eggplant slices in the oil on medium-high for 3 min a side, until golden. Heat the oven to 190 °C."
-      tr: "Bu sırada patlıcan dilimlerinin her yüzünü yağda, orta-yüksek ateşte 3 dakika kızartın. Fırını 190 °C'ye ısıtın."
-      de: "Inzwischen die Auberginenscheiben im Öl bei mittelstarker Hitze pro Seite 3 Minuten goldbraun braten. Den Ofen auf 190 °C vorheizen."
+      en: "Meanwhile, pan-fry the lightly salted eggplant slices in the oil on medium-high for 3 min a side, until golden. Heat the oven to 190 °C."
+      tr: "Bu sırada hafifçe tuzladığınız patlıcan dilimlerinin her yüzünü yağda, orta-yüksek ateşte 3 dakika kızartın. Fırını 190 °C'ye ısıtın."
+      de: "Inzwischen die leicht gesalzenen Auberginenscheiben im Öl bei mittelstarker Hitze pro Seite 3 Minuten goldbraun braten. Den Ofen auf 190 °C vorheizen."
     - id: 4
       ingredientIds: [anelletti, pecorino]
       timing: { handsOnMinutes: 4, unattendedMinutes: 17, isConcurrent: true }
@@ -597,9 +597,9 @@
     - id: 4
       ingredientIds: [white_bread, milk, garlic_clove, parmesan.sauce, olive_oil]
       timing: { handsOnMinutes: 4 }
-      en: "Pulse them with the bread, milk, garlic, Parmesan and oil to an ivory sauce with a little grain."
-      tr: "Cevizi ekmek, süt, sarımsak, parmesan ve zeytinyağıyla, hafif taneli, fildişi renginde bir sos olana kadar çekin."
-      de: "Mit Brot, Milch, Knoblauch, Parmesan und Öl zu einer elfenbeinfarbenen, leicht körnigen Sauce mixen."
+      en: "Pulse them with the bread, milk, garlic, Parmesan, oil and a pinch of salt to an ivory sauce with a little grain."
+      tr: "Cevizi ekmek, süt, sarımsak, parmesan, zeytinyağı ve bir tutam tuzla, hafif taneli, fildişi renginde bir sos olana kadar çekin."
+      de: "Mit Brot, Milch, Knoblauch, Parmesan, Öl und einer Prise Salz zu einer elfenbeinfarbenen, leicht körnigen Sauce mixen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 35 }
@@ -810,9 +810,9 @@
     - id: 3
       ingredientIds: [milk, evaporated_milk, salt]
       timing: { handsOnMinutes: 12 }
-      en: "Pour in both milks slowly, add the salt and whisk to a boil. Let it bubble gently for 6 min, until as thick as heavy cream."
-      tr: "İki sütü de yavaşça ekleyin, tuzu atın ve çırparak kaynatın. Hafif ateşte, krema kıvamına gelene kadar 6 dakika pişirin."
-      de: "Milch und Kondensmilch einlaufen lassen, salzen, unter Rühren aufkochen und 6 Minuten leise köcheln, bis die Sauce sahnig dick ist."
+      en: "Pour in both milks slowly, add the salt and whisk to a boil. Let it bubble gently for 6 min, stirring, until as thick as heavy cream."
+      tr: "İki sütü de yavaşça ekleyin, tuzu atın ve çırparak kaynatın. Hafif ateşte karıştırarak, krema kıvamına gelene kadar 6 dakika pişirin."
+      de: "Milch und Kondensmilch einlaufen lassen, salzen, aufkochen und unter ständigem Rühren 6 Minuten leise köcheln, bis die Sauce sahnig dick ist."
     - id: 4
       ingredientIds: [cheddar, monterey_jack]
       timing: { handsOnMinutes: 8 }
@@ -886,9 +886,9 @@
     - id: 3
       ingredientIds: [flour, chicken_stock, milk, lemon_juice, salt]
       timing: { handsOnMinutes: 11 }
-      en: "Dust with the flour, stir in the stock and milk, bring to a boil and simmer for 5 min, until like a cream soup. Sharpen with the lemon juice and salt."
-      tr: "Unu serpin, tavuk suyunu ve sütü karıştırarak ekleyip kaynatın. Kremalı çorba kıvamına gelene kadar 5 dakika pişirin; limon suyu ve tuzla tatlandırın."
-      de: "Mit Mehl bestäuben, Brühe und Milch einrühren, aufkochen und 5 Minuten zur Konsistenz einer Cremesuppe köcheln. Mit Zitronensaft und Salz würzen."
+      en: "Dust with the flour, stir in the stock and milk, bring to a boil and simmer for 5 min, stirring, until like a cream soup. Sharpen with the lemon juice and salt."
+      tr: "Unu serpin, tavuk suyunu ve sütü karıştırarak ekleyip kaynatın. Kremalı çorba kıvamına gelene kadar karıştırarak 5 dakika pişirin; limon suyu ve tuzla tatlandırın."
+      de: "Mit Mehl bestäuben, Brühe und Milch einrühren, aufkochen und unter Rühren 5 Minuten zur Konsistenz einer Cremesuppe köcheln. Mit Zitronensaft und Salz würzen."
     - id: 4
       ingredientIds: [canned_tuna, frozen_pea, cheddar]
       timing: { handsOnMinutes: 5 }
@@ -951,9 +951,9 @@
     - id: 2
       ingredientIds: [olive_oil, italian_sausage, garlic_clove, italian_seasoning, chili_flake, tomato_passata, salt]
       timing: { handsOnMinutes: 11, unattendedMinutes: 17, isConcurrent: true }
-      en: "Meanwhile, brown the sausage in the oil with the garlic, herbs and chili. Add the passata and salt and simmer on low for 15 min to mellow."
-      tr: "Bu sırada domuz sosisini yağda sarımsak, baharat ve pul biberle kavurun. Domates püresini ve tuzu ekleyip kısık ateşte tadı oturana kadar 15 dakika pişirin."
-      de: "Inzwischen das Brät im Öl mit Knoblauch, Kräutern und Chili anbraten. Passierte Tomaten und Salz zugeben und 15 Minuten leise köcheln, bis die Sauce rund schmeckt."
+      en: "Meanwhile, brown the sausage in the oil on medium with the garlic, herbs and chili. Add the passata and salt and simmer on low for 15 min to mellow."
+      tr: "Bu sırada domuz sosisini yağda orta ateşte sarımsak, baharat ve pul biberle kavurun. Domates püresini ve tuzu ekleyip kısık ateşte tadı oturana kadar 15 dakika pişirin."
+      de: "Inzwischen das Brät im Öl bei mittlerer Hitze mit Knoblauch, Kräutern und Chili anbraten. Passierte Tomaten und Salz zugeben und 15 Minuten leise köcheln, bis die Sauce rund schmeckt."
     - id: 3
       ingredientIds: [ricotta, egg, parmesan]
       timing: { handsOnMinutes: 4 }
@@ -1173,9 +1173,9 @@
     - id: 3
       ingredientIds: [butter, flour, milk, egg_yolk, kefalotyri.bechamel, nutmeg]
       timing: { handsOnMinutes: 16, isConcurrent: true }
-      en: "Meanwhile, make a roux of the butter and flour, add the milk and whisk on medium for 7 min, until thick. Off the heat, add the cheese, nutmeg and yolks."
-      tr: "Bu sırada unu tereyağında kavurun, sütü ekleyip orta ateşte koyulaşana kadar 7 dakika çırpın. Ocaktan alıp peyniri, muskatı ve yumurta sarılarını katın."
-      de: "Inzwischen Mehl in Butter anschwitzen, Milch zugießen und bei mittlerer Hitze 7 Minuten dick rühren. Vom Herd nehmen, Käse, Muskat und Eigelbe einrühren."
+      en: "Meanwhile, make a roux of the butter and flour, add the milk and whisk on medium for 7 min, until thick. Off the heat, add the cheese, nutmeg, yolks and some salt."
+      tr: "Bu sırada unu tereyağında kavurun, sütü ekleyip orta ateşte koyulaşana kadar 7 dakika çırpın. Ocaktan alıp peyniri, muskatı, yumurta sarılarını ve biraz tuzu katın."
+      de: "Inzwischen Mehl in Butter anschwitzen, Milch zugießen und bei mittlerer Hitze 7 Minuten dick rühren. Vom Herd nehmen, Käse, Muskat, Eigelbe und etwas Salz einrühren."
     - id: 4
       ingredientIds: [bucatini, egg_white, kefalotyri.pasta]
       timing: { handsOnMinutes: 5, unattendedMinutes: 14, isConcurrent: true }
@@ -1327,9 +1327,9 @@
     - id: 3
       ingredientIds: [milk, salt, black_pepper, egg]
       timing: { handsOnMinutes: 9, unattendedMinutes: 4 }
-      en: "Whisk in the milk, salt and pepper and cook for 7 min, until it bubbles. Let it cool slightly, then whisk in the eggs fast."
-      tr: "Sütü, tuzu ve karabiberi çırparak ekleyin, göz göz olana kadar 7 dakika pişirin. Biraz ılıyınca yumurtaları hızla yedirin."
-      de: "Milch, Salz und Pfeffer einrühren und 7 Minuten kochen, bis die Sauce Blasen wirft. Etwas abkühlen lassen, dann zügig die Eier unterschlagen."
+      en: "Whisk in the milk, salt and pepper and cook for 7 min, stirring constantly, until it bubbles. Let it cool slightly, then whisk in the eggs fast."
+      tr: "Sütü, tuzu ve karabiberi çırparak ekleyin, sürekli karıştırarak göz göz olana kadar 7 dakika pişirin. Biraz ılıyınca yumurtaları hızla yedirin."
+      de: "Milch, Salz und Pfeffer zugeben und unter ständigem Rühren 7 Minuten kochen, bis die Sauce Blasen wirft. Etwas abkühlen lassen, dann zügig die Eier unterschlagen."
     - id: 4
       ingredientIds: [white_cheese, kasar]
       timing: { handsOnMinutes: 6 }
@@ -1465,9 +1465,9 @@
     - id: 2
       ingredientIds: [waxy_potato, macaroni, vegetable_stock]
       timing: { handsOnMinutes: 13, unattendedMinutes: 8, isConcurrent: true }
-      en: "Meanwhile, bring the stock to a boil and simmer the potatoes and macaroni in it for 12 min, stirring, until tender and the liquid is nearly gone. Do not drain."
-      tr: "Bu sırada sebze suyunu kaynatın; patatesi ve makarnayı içinde, karıştırarak, yumuşayıp suyunu çekene kadar 12 dakika pişirin. Süzmeyin."
-      de: "Inzwischen die Brühe aufkochen und Kartoffeln und Magronen darin unter Rühren 12 Minuten köcheln, bis beides gar und die Flüssigkeit fast aufgesogen ist. Nicht abgießen."
+      en: "Meanwhile, bring the stock to a boil and simmer the potatoes and macaroni in it for 12 min, stirring often, until tender and the liquid is nearly gone. Do not drain."
+      tr: "Bu sırada sebze suyunu kaynatın; patatesi ve makarnayı içinde, sık sık karıştırarak, yumuşayıp suyunu çekene kadar 12 dakika pişirin. Süzmeyin."
+      de: "Inzwischen die Brühe aufkochen und Kartoffeln und Nudeln darin unter häufigem Rühren 12 Minuten köcheln, bis beides gar und die Flüssigkeit fast aufgesogen ist. Nicht abgießen."
     - id: 3
       ingredientIds: [heavy_cream, nutmeg, gruyere]
       timing: { handsOnMinutes: 5 }

@@ -101,8 +101,8 @@
     - id: 1
       ingredientIds: [guanciale, dried_red_chili]
       timing: { handsOnMinutes: 12 }
-      en: "Start the guanciale and chili in a cold, dry skillet. Render over medium-low heat for 9 min, until amber and crisp, then spoon the pieces out."
-      tr: "Domuz yanağı pastırmasını ve acı biberi soğuk, yağsız tavaya koyun. Orta-kısık ateşte yağını salıp kıtırlaşana kadar 9 dakika kızartın, parçaları tavadan alın."
+      en: "Start the guanciale and chili in a cold, dry skillet. Render over medium-low heat for 9 min, until amber and crisp, then spoon out the guanciale."
+      tr: "Domuz yanağı pastırmasını ve acı biberi soğuk, yağsız tavaya koyun. Orta-kısık ateşte yağını salıp kıtırlaşana kadar 9 dakika kızartın, et parçalarını tavadan alın."
       de: "Guanciale und Chili in eine kalte, trockene Pfanne geben. Bei mäßiger Hitze 9 Minuten knusprig auslassen, dann die Streifen herausnehmen."
     - id: 2
       ingredientIds: [white_wine, canned_tomato]
@@ -392,7 +392,7 @@
   description:
     en: "Sardines, fennel, saffron, currants and pine nuts make this sweet-salty Sicilian bucatini, topped with toasted crumbs."
     tr: "Taze sardalya; rezene, safran, kuş üzümü ve dolmalık fıstıkla tatlı-tuzlu bir sos olur, peynirin yerini kavrulmuş galeta unu alır."
-    de: "Fenchel, Safran, Korinthen und Pinienkerne machen die Fischsauce süß und salzig zugleich; statt Käse gibt es Röstbrösel."
+    de: "Fenchel, Safran, Korinthen und Pinienkerne machen die Sardinensauce süß und würzig zugleich; statt Käse gibt es Röstbrösel."
   aliases: { en: ["sardine pasta", "Sicilian pasta with sardines"], tr: ["pasta con le sarde", "balıklı makarna"], de: ["Pasta con le sarde", "Sardinennudeln"] }
   cuisine: it
   kinds: [main_dish, pasta]
@@ -441,7 +441,7 @@
       ingredientIds: [olive_oil, onion, anchovy_fillet, fennel_seed, dried_currant, pine_nut]
       timing: { handsOnMinutes: 11 }
       en: "In the same pan, soften the onion in the oil for 7 min. Mash in the anchovies, then add the fennel seeds, currants and pine nuts."
-      tr: "Aynı tavada soğanı zeytinyağında 7 dakika yumuşatın. Ançüezi ezerek eritin; rezene tohumunu, kuş üzümünü ve fıstığı ekleyin."
+      tr: "Aynı tavada soğanı zeytinyağında 7 dakika yumuşatın. Ançüezi ezerek eritin; rezene tohumunu, kuş üzümünü ve dolmalık fıstığı ekleyin."
       de: "In derselben Pfanne die Zwiebel im Öl 7 Minuten weich dünsten. Sardellen darin zerdrücken, Fenchelsamen, Korinthen und Pinienkerne zugeben."
     - id: 4
       ingredientIds: [saffron, fresh_sardine]
@@ -999,7 +999,7 @@
     - id: 2
       ingredientIds: [olive_oil, garlic_clove, chili_flake, tomato_passata]
       timing: { handsOnMinutes: 6 }
-      en: "Color the garlic and chili in the oil in a 32 cm iron pan over medium-high heat. Remove the garlic, carefully add the passata and fry for 2 min, until it darkens."
+      en: "Fry the garlic and chili in the oil in a 32 cm iron pan over medium-high heat. Remove the garlic, carefully add the passata and fry for 2 min, until it darkens."
       tr: "Sarımsağı ve pul biberi 32 cm'lik demir tavada, yağda orta-yüksek ateşte kızartın. Sarımsağı alın, domates püresini dikkatle ekleyip koyulaşana kadar 2 dakika kavurun."
       de: "Knoblauch und Chili in einer Eisenpfanne (32 cm) im Öl bei mittelstarker Hitze anbraten. Knoblauch entfernen, passierte Tomaten vorsichtig zugeben und 2 Minuten braten, bis sie dunkler werden."
     - id: 3
@@ -1215,7 +1215,7 @@
       ingredientIds: [olive_oil]
       timing: { handsOnMinutes: 15 }
       en: "Brown them in the oil in a wide pot over medium-high heat, 7 min a batch, until crusted but raw in the middle. Move to a plate."
-      tr: "Köfteleri geniş bir tencerede yağda, orta-yüksek ateşte parti parti 7 dakika kızartın; dışı kabuk tutsun, içi çiğ kalsın. Tabağa alın."
+      tr: "Köfteleri geniş bir tencerede yağda, orta-yüksek ateşte her partiyi 7 dakika kızartın; dışı kabuk tutsun, içi çiğ kalsın. Tabağa alın."
       de: "In einem weiten Topf im Öl bei mittelstarker Hitze portionsweise 7 Minuten bräunen, innen dürfen sie roh bleiben. Herausnehmen."
     - id: 4
       ingredientIds: [garlic_clove, dried_oregano, canned_tomato, salt.sauce]
@@ -1271,7 +1271,7 @@
       ingredientIds: [chicken_breast, cajun_seasoning]
       timing: { handsOnMinutes: 5 }
       en: "Split the chicken breasts into thin cutlets, dry them and press the seasoning firmly into both sides."
-      tr: "Tavuk göğüslerini enine ikiye ayırıp inceltin, kurulayın ve baharatı iki yüzüne de iyice bastırın."
+      tr: "Tavuk göğüslerini yatay olarak ikiye ayırıp inceltin, kurulayın ve baharatı iki yüzüne de iyice bastırın."
       de: "Hähnchenbrüste waagerecht zu dünnen Schnitzeln halbieren, trocken tupfen und das Gewürz beidseitig fest andrücken."
     - id: 2
       ingredientIds: [neutral_oil]
@@ -1308,7 +1308,7 @@
   title: { en: "Pesto Pasta", tr: "Pesto Soslu Makarna", de: "Nudeln mit Pesto" }
   description:
     en: "Fusilli tossed off the heat with basil sauce from a jar or your mortar, plus cherry tomatoes and toasted pine nuts."
-    tr: "Hazır ya da ev yapımı fesleğen sosu makarna suyuyla açılır; çeri domates ve kavrulmuş fıstıkla yemek, makarna haşlanana dek hazırdır."
+    tr: "Hazır ya da ev yapımı fesleğen sosu makarna suyuyla açılır; çeri domates ve kavrulmuş dolmalık fıstıkla çabucak sofraya gelir."
     de: "Ob aus dem Glas oder dem Mörser: Mit Nudelwasser wird die Basilikumsauce cremig, dazu Kirschtomaten und geröstete Pinienkerne."
   aliases: { en: ["pasta al pesto", "pasta with pesto", "spaghetti with pesto"], tr: ["pestolu makarna", "fesleğenli makarna"], de: ["Pestonudeln", "Spaghetti mit Pesto", "Pasta al pesto"] }
   cuisine: it
@@ -1360,5 +1360,5 @@
       ingredientIds: [parmesan, black_pepper]
       timing: { handsOnMinutes: 2 }
       en: "Drain the fusilli and toss them in the bowl until every groove is green. Scatter with the pine nuts, Parmesan and some pepper."
-      tr: "Makarnayı süzüp kâseye alın, bütün kıvrımları yeşile boyanana kadar harmanlayın. Fıstığı, parmesanı ve biraz karabiberi serpin."
+      tr: "Makarnayı süzüp kâseye alın, bütün kıvrımları yeşile boyanana kadar harmanlayın. Dolmalık fıstığı, parmesanı ve biraz karabiberi serpin."
       de: "Die Fusilli abgießen und in der Schüssel wenden, bis jede Windung grün ist. Mit Pinienkernen, Parmesan und etwas Pfeffer bestreuen."
