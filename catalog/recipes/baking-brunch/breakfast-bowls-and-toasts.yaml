@@ -131,7 +131,7 @@
     en: "Stir up the jars at bedtime and wake to thick, creamy oats that need only sliced banana and a few peanuts."
     tr: "Akşamdan süt, yoğurt ve balla kavanozda karıştırılan yulaf sabaha pişmeden hazırdır; üstüne muz dilimlemek kalır."
     de: "Abends im Glas angerührt, sind die Haferflocken morgens dick und cremig und brauchen nur noch Banane und Erdnüsse."
-  aliases: { en: ["overnight oats", "no-cook oatmeal", "overnight oatmeal"], tr: ["overnight oats", "geceden yulaf", "kavanozda yulaf"], de: ["Overnight Oats", "Haferflocken über Nacht"] }
+  aliases: { en: ["overnight oats", "no-cook oatmeal", "overnight oatmeal"], tr: ["overnight oats", "gecelik yulaf", "kavanozda yulaf", "fıstık ezmeli yulaf"], de: ["Overnight Oats", "Haferflocken über Nacht"] }
   cuisine: intl
   kinds: [breakfast]
   everydayIn: [en]

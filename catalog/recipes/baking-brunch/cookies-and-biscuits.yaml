@@ -237,7 +237,7 @@
       ingredientIds: [raisin, water]
       timing: { handsOnMinutes: 2, unattendedMinutes: 10 }
       en: "Plump the raisins in the hot water for 10 min so they stay soft in the oven, then drain and blot dry."
-      tr: "Kuru üzümleri fırında sertleşmemeleri için sıcak suda 10 dakika şişirin, sonra süzüp kurulayın."
+      tr: "Kuru üzümleri fırında sertleşmemeleri için sıcak suda 10 dakika bekletin, sonra süzüp kurulayın."
       de: "Rosinen 10 Minuten im heißen Wasser quellen lassen, damit sie im Ofen weich bleiben. Abgießen und trocken tupfen."
     - id: 2
       ingredientIds: [butter, brown_sugar, egg, vanilla_extract]
@@ -265,12 +265,12 @@
       de: "Pro Blech 12 Minuten backen, bis die Cookies außen gebräunt und innen noch weich sind. Erst nach 5 Minuten auf ein Gitter setzen."
 
 - id: peanut-butter-cookies
-  title: { en: "Peanut Butter Cookies", tr: "Fıstık Ezmeli Kurabiye", de: "Erdnussbutter-Cookies" }
+  title: { en: "Peanut Butter Cookies", tr: "Yer Fıstığı Ezmeli Kurabiye", de: "Erdnussbutter-Cookies" }
   description:
     en: "Sweet, salty and tender under their fork-pressed crisscross, with chopped peanuts for crunch and no chilling needed."
     tr: "Çatal izli, şekere bulanmış, içi kıtır yer fıstıklı; hamuru dinlendirmeden fırına giren tatlı-tuzlu bir kurabiye."
     de: "Süß-salzige, mürbe Kekse mit Gabelmuster und gehackten Erdnüssen, deren Teig ohne Kühlzeit in den Ofen kann."
-  aliases: { en: ["peanut butter biscuits", "peanut cookies"], tr: ["yer fıstıklı kurabiye", "yer fıstığı ezmeli kurabiye"], de: ["Erdnusskekse", "Erdnussbutterkekse"] }
+  aliases: { en: ["peanut butter biscuits", "peanut cookies"], tr: ["yer fıstıklı kurabiye", "fıstık ezmeli kurabiye"], de: ["Erdnusskekse", "Erdnussbutterkekse"] }
   cuisine: us
   kinds: [snack, dessert, cookie]
   everydayIn: [en]
@@ -303,7 +303,7 @@
       ingredientIds: [peanut_butter, butter, brown_sugar, egg]
       timing: { handsOnMinutes: 6 }
       en: "Heat the oven to 175 °C. Beat the peanut butter, butter and brown sugar for 3 min, until creamy, then mix in the egg."
-      tr: "Fırını 175 °C'ye ısıtın. Fıstık ezmesini, tereyağını ve esmer şekeri krema kıvamına gelene kadar 3 dakika çırpın, yumurtayı ekleyin."
+      tr: "Fırını 175 °C'ye ısıtın. Yer fıstığı ezmesini, tereyağını ve esmer şekeri krema kıvamına gelene kadar 3 dakika çırpın, yumurtayı ekleyin."
       de: "Den Ofen auf 175 °C vorheizen. Erdnussbutter, Butter und braunen Zucker 3 Minuten cremig rühren, dann das Ei untermischen."
     - id: 2
       ingredientIds: [flour, baking_soda, salt, peanut]
@@ -1033,7 +1033,7 @@
       timing: { handsOnMinutes: 12 }
       en: "Heat the oven to 160 °C. Pipe {16} rounds of 6 cm far apart on lined sheets, pat with a damp finger and top each with an almond."
       tr: "Fırını 160 °C'ye ısıtın. Kâğıt serili tepsilere geniş aralıklarla 6 cm'lik {16} yuvarlak sıkın, ıslak parmakla düzeltip birer badem koyun."
-      de: "Den Ofen auf 160 °C vorheizen. {16} Tupfen (6 cm) weit auseinander auf Bleche mit Backpapier spritzen, feucht glätten und mit je einer Mandel belegen."
+      de: "Den Ofen auf 160 °C vorheizen. Weit auseinander {16} Tupfen (6 cm) auf Bleche mit Backpapier spritzen, feucht glätten und mit je einer Mandel belegen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 44, ovenCelsius: 160 }
@@ -1098,7 +1098,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Mix in the walnuts, then the flour and baking powder by the handful. The dough should feel like damp sand and hold when pressed."
       tr: "Cevizi, ardından kabartma tozuyla unu avuç avuç ekleyin. Hamur ıslak kum gibi olmalı, sıkınca dağılmamalı."
-      de: "Walnüsse untermischen, dann Mehl und Backpulver handvollweise. Der Teig soll sich wie feuchter Sand anfühlen und beim Drücken halten."
+      de: "Walnüsse untermischen, dann nach und nach Mehl und Backpulver. Der Teig soll sich wie feuchter Sand anfühlen und beim Drücken halten."
     - id: 3
       ingredientIds: [sesame_seed]
       timing: { handsOnMinutes: 12 }
@@ -1233,7 +1233,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 15 }
       en: "Sift in the flour, starch and baking powder by degrees, gathering a soft dough that leaves the bowl clean. Cover it for 15 min."
       tr: "Unu, nişastayı ve kabartma tozunu azar azar eleyerek ekleyin; ele yapışmayan yumuşak bir hamur toparlayın. Üstünü örtüp 15 dakika dinlendirin."
-      de: "Mehl, Stärke und Backpulver nach und nach dazusieben und zu einem weichen Teig zusammendrücken, der sich von der Schüssel löst. 15 Minuten abdecken."
+      de: "Mehl, Stärke und Backpulver nach und nach dazusieben und zu einem weichen Teig zusammendrücken, der sich von der Schüssel löst. Zugedeckt 15 Minuten ruhen lassen."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 20 }
@@ -1306,7 +1306,7 @@
       ingredientIds: [egg_yolk]
       timing: { handsOnMinutes: 4, unattendedMinutes: 60, isExtensible: true }
       en: "Add the yolks and squeeze into a smooth dough, working no longer than you must. Wrap as {2} flat slabs and chill for 1 hour."
-      tr: "Yumurta sarılarını ekleyin, fazla yoğurmadan pürüzsüz bir hamur toparlayın. {2} yassı parça halinde sarıp buzdolabında 1 saat dinlendirin."
+      tr: "Yumurta sarılarını ekleyin, fazla yoğurmadan pürüzsüz bir hamur toparlayın. Hamuru {2} yassı parça halinde sarıp buzdolabında 1 saat dinlendirin."
       de: "Die Eigelbe zugeben und nur so lange kneten, bis der Teig glatt ist. Zu {2} flachen Platten drücken, einwickeln und 1 Stunde kühlen."
     - id: 3
       ingredientIds: [flour.shaping]

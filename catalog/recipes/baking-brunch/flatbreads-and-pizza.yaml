@@ -324,9 +324,9 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 17 }
-      en: "Lay in a wide, dry pan over medium-high heat for 45 seconds, until blistered. Turn and cook for 30 seconds; any longer dries it out."
-      tr: "Geniş, yağsız tavada orta-yüksek ateşte göz göz kabarana kadar 45 saniye pişirin. Çevirip 30 saniye daha tutun; fazlası kurutur."
-      de: "In einer großen, trockenen Pfanne bei mittelstarker Hitze 45 Sekunden backen, bis Blasen entstehen. Wenden und nur 30 Sekunden weiterbacken, sonst trocknet er aus."
+      en: "Lay in a wide, dry iron pan over medium-high heat for 45 seconds, until blistered. Turn and cook for 30 seconds; any longer dries it out."
+      tr: "Geniş, yağsız bir demir tavada orta-yüksek ateşte göz göz kabarana kadar 45 saniye pişirin. Çevirip 30 saniye daha tutun; fazlası kurutur."
+      de: "In einer großen, trockenen Eisenpfanne bei mittelstarker Hitze 45 Sekunden backen, bis Blasen entstehen. Wenden und nur 30 Sekunden weiterbacken, sonst trocknet er aus."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2 }
@@ -667,7 +667,7 @@
       timing: { handsOnMinutes: 5 }
       en: "Pop any big bubbles and spread on the sauce. Take the cheese right up to the iron for a lacy edge, then cover with the pepperoni."
       tr: "İri kabarcıkları söndürüp sosu sürün. Kenarları çıtır olsun diye peyniri tavaya değecek şekilde serpin, acılı domuz salamını dizin."
-      de: "Große Blasen aufstechen und die Sauce verstreichen. Für einen Knusperrand den Käse bis ans Eisen streuen, dann mit der Salami belegen."
+      de: "Große Blasen aufstechen und die Sauce verstreichen. Für einen Knusperrand den Käse bis an den Pfannenrand streuen, dann mit der Salami belegen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 16, ovenCelsius: 250 }
@@ -749,7 +749,7 @@
   description:
     en: "Yogurt keeps the teardrop breads soft, a very hot iron pan blisters them like a tandoor, and ghee goes on last."
     tr: "Yoğurtlu, çörek otlu yumuşak Hint ekmeği kızgın döküm tavada tandırdaki gibi kabarır; körinin sosuna banmak içindir."
-    de: "Weiche indische Joghurtfladen, die in der heißen Eisenpfanne dunkle Blasen werfen und jede Currysauce auftunken."
+    de: "Weiche indische Joghurtfladen, die in der heißen Eisenpfanne dunkle Blasen werfen; ideal zum Auftunken von Currysauce."
   aliases: { en: ["naan bread", "butter naan", "nan"], tr: ["naan", "Hint ekmeği", "nan ekmeği"], de: ["Naan", "Naanbrot", "indisches Fladenbrot"] }
   cuisine: in
   kinds: [side_dish, bread]
@@ -854,9 +854,9 @@
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 4 }
-      en: "Place one on a dry griddle over medium-high heat for 20 seconds, until tiny bumps rise. Turn and leave for 40 seconds, until freckled."
-      tr: "Birini orta-yüksek ateşteki yağsız tavaya koyun, minik kabarcıklar çıkana kadar 20 saniye tutun. Çevirip beneklenene kadar 40 saniye pişirin."
-      de: "Einen Fladen ohne Fett bei mittelstarker Hitze 20 Sekunden backen, bis kleine Bläschen erscheinen. Wenden und 40 Sekunden backen, bis er braune Tupfen hat."
+      en: "Place one on a dry iron griddle over medium-high heat for 20 seconds, until tiny bumps rise. Turn and leave for 40 seconds, until freckled."
+      tr: "Birini orta-yüksek ateşteki yağsız demir tavaya koyun, minik kabarcıklar çıkana kadar 20 saniye tutun. Çevirip beneklenene kadar 40 saniye pişirin."
+      de: "Einen Fladen in einer trockenen Eisenpfanne bei mittelstarker Hitze 20 Sekunden backen, bis kleine Bläschen erscheinen. Wenden und 40 Sekunden backen, bis er braune Tupfen hat."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 1 }
@@ -937,8 +937,8 @@
       ingredientIds: [ghee]
       timing: { handsOnMinutes: 33 }
       en: "Griddle each over medium heat for 4 min: first dry on both sides, then with ghee, pressing the edges until crisp brown patches form."
-      tr: "Her birini orta ateşte 4 dakika pişirin: önce iki yüzünü yağsız, sonra sadeyağ sürüp kenarlarına bastırarak, yer yer kızarana kadar."
-      de: "Jeden Fladen bei mittlerer Hitze 4 Minuten braten: erst beidseitig trocken, dann mit Butterschmalz. Die Ränder andrücken, bis knusprige braune Stellen entstehen."
+      tr: "Her birini tavada, orta ateşte 4 dakika pişirin: önce iki yüzünü yağsız, sonra sadeyağ sürüp kenarlarına bastırarak, yer yer kızarana kadar."
+      de: "Jeden Fladen in einer Pfanne bei mittlerer Hitze 4 Minuten braten: erst beidseitig trocken, dann mit Butterschmalz. Die Ränder andrücken, bis knusprige braune Stellen entstehen."
 
 - id: pita
   title: { en: "Pita Pockets", tr: "Pita Ekmeği", de: "Pitabrot" }
@@ -983,7 +983,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 10 }
       en: "Heat the oven to 260 °C with a stone or heavy sheet near the bottom. Roll the dough into seamless 80 g balls and cover for 10 min."
       tr: "Alt rafa taş ya da kalın bir tepsi koyup fırını 260 °C'ye ısıtın. Hamurdan 80 g'lık pürüzsüz bezeler yapın, örtüp 10 dakika dinlendirin."
-      de: "Den Ofen mit einem Stein oder schweren Blech unten auf 260 °C vorheizen. Nahtlose Kugeln von 80 g schleifen und 10 Minuten abdecken."
+      de: "Den Ofen mit einem Stein oder schweren Blech unten auf 260 °C vorheizen. Nahtlose Kugeln von 80 g schleifen und zugedeckt 10 Minuten ruhen lassen."
     - id: 3
       ingredientIds: [flour]
       timing: { handsOnMinutes: 9, unattendedMinutes: 15 }
@@ -1058,8 +1058,8 @@
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 30 }
       en: "Shape {4} tight balls and cover for 30 min, longer if chilled. Heat the oven to 250 °C with an upturned baking sheet on the lowest rack."
-      tr: "{4} sıkı beze yapıp üstü örtülü 30 dakika, hamur soğuksa daha uzun dinlendirin. En alt rafa ters çevrilmiş bir tepsi koyup fırını 250 °C'ye ısıtın."
-      de: "{4} straffe Kugeln formen und abgedeckt 30 Minuten ruhen lassen, gekühlte länger. Den Ofen mit einem umgedrehten Blech auf unterster Schiene auf 250 °C vorheizen."
+      tr: "Hamurdan {4} sıkı beze yapıp üstü örtülü 30 dakika, hamur soğuksa daha uzun dinlendirin. En alt rafa ters çevrilmiş bir tepsi koyup fırını 250 °C'ye ısıtın."
+      de: "Zu {4} straffen Kugeln formen und abgedeckt 30 Minuten ruhen lassen, gekühlte länger. Den Ofen mit einem umgedrehten Blech auf unterster Schiene auf 250 °C vorheizen."
     - id: 5
       ingredientIds: [bread_flour.shaping]
       timing: { handsOnMinutes: 10 }
@@ -1117,9 +1117,9 @@
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 3 }
-      en: "Peel onto your palm and drape onto a dry comal or skillet over medium-high heat. Flip after 15 seconds, as soon as it slides."
-      tr: "Avucunuza alıp orta-yüksek ateşteki yağsız saca ya da tavaya yatırın. 15 saniye sonra, tavada kaymaya başlayınca çevirin."
-      de: "Auf die Handfläche abziehen und bei mittelstarker Hitze in eine trockene Pfanne legen. Nach 15 Sekunden wenden, sobald sie sich verschieben lässt."
+      en: "Peel onto your palm and drape onto a dry comal or iron skillet over medium-high heat. Flip after 15 seconds, as soon as it slides."
+      tr: "Avucunuza alıp orta-yüksek ateşteki yağsız saca ya da demir tavaya yatırın. 15 saniye sonra, tavada kaymaya başlayınca çevirin."
+      de: "Auf die Handfläche abziehen und bei mittelstarker Hitze in eine trockene Eisenpfanne legen. Nach 15 Sekunden wenden, sobald sie sich verschieben lässt."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 2 }

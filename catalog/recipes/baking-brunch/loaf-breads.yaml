@@ -258,7 +258,7 @@
       timing: { handsOnMinutes: 6, unattendedMinutes: 40 }
       en: "Oil a 23 × 13 cm loaf pan. Shape a log, roll its top in the oats and proof in the pan for 40 min, until just above the rim. Heat the oven to 200 °C."
       tr: "23 × 13 cm'lik baton kalıbı yağlayın. Hamuru sıkı bir rulo yapıp üstünü yulafa bulayın; kalıpta, kenarı az geçene kadar 40 dakika kabartın. Fırını 200 °C'ye ısıtın."
-      de: "Eine Kastenform (23 × 13 cm) ölen. Eine feste Rolle formen, oben in Haferflocken wälzen und in der Form 40 Minuten bis knapp über den Rand gehen lassen. Den Ofen auf 200 °C vorheizen."
+      de: "Eine Kastenform (23 × 13 cm) ölen. Den Teig fest aufrollen, oben in Haferflocken wälzen und in der Form 40 Minuten bis knapp über den Rand gehen lassen. Den Ofen auf 200 °C vorheizen."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 40, ovenCelsius: 200 }
@@ -813,7 +813,7 @@
       ingredientIds: [bread_flour.shaping]
       timing: { handsOnMinutes: 10, unattendedMinutes: 45 }
       en: "Fold each lengthwise, seal with the heel of your hand and roll to 36 cm. Proof between pleats of a floured linen towel for 45 min."
-      tr: "Her parçayı boyuna katlayın, avuç dibiyle kapatıp 36 cm'ye uzatın. Unlanmış keten bezin kıvrımları arasında 45 dakika mayalandırın."
+      tr: "Her parçayı boyuna katlayın, elinizin ayasıyla kapatıp 36 cm'ye uzatın. Unlanmış keten bezin kıvrımları arasında 45 dakika mayalandırın."
       de: "Jedes Stück längs einschlagen, mit dem Handballen verschließen und auf 36 cm rollen. In den Falten eines bemehlten Leinentuchs 45 Minuten gehen lassen."
     - id: 5
       ingredientIds: []
@@ -1212,7 +1212,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 9 }
       en: "Divide into {4} pieces. Flatten each, roll it up tightly and stretch to a 40 cm strand. For each loaf, pinch four strands together at the top."
-      tr: "{4} parçaya bölün. Her parçayı yassıltıp sıkıca sarın ve 40 cm'lik fitil yapın. Her ekmek için dört fitili üst uçlarından birleştirin."
+      tr: "Hamuru {4} parçaya bölün. Her parçayı yassıltıp sıkıca sarın ve 40 cm'lik fitil yapın. Her ekmek için dört fitili üst uçlarından birleştirin."
       de: "In {4} Stücke teilen, jedes flach drücken, eng aufrollen und zu einem 40 cm langen Strang formen. Pro Zopf vier Stränge oben zusammendrücken."
     - id: 4
       ingredientIds: []

@@ -482,7 +482,7 @@
       ingredientIds: [hazelnut]
       timing: { handsOnMinutes: 7, unattendedMinutes: 18, ovenCelsius: 170 }
       en: "Roast the hazelnuts on a baking sheet for 12 min, until the skins split. Rub them in a towel, cool and grind, leaving some coarse bits."
-      tr: "Fındıkları fırın tepsisinde, zarları çatlayana kadar 12 dakika kavurun. Bezde ovalayın, soğuyunca arada iri parçalar kalacak şekilde çekin."
+      tr: "Fındıkları fırın tepsisinde, zarları çatlayana kadar 12 dakika kavurun. Bir bezin arasında ovalayın, soğuyunca arada iri parçalar kalacak şekilde çekin."
       de: "Die Haselnüsse auf einem Blech 12 Minuten rösten, bis die Haut platzt. Im Tuch abreiben, abkühlen lassen und nicht zu fein mahlen."
     - id: 2
       ingredientIds: [egg_white, salt, sugar]
@@ -706,7 +706,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Stir in the carrots, almonds, flour and baking powder. Do not squeeze the carrots: with no butter, their juice is the moisture."
       tr: "Havucu, bademi, unu ve kabartma tozunu ekleyip karıştırın. Havucun suyunu sıkmayın; yağsız olan bu keki o nemlendirir."
-      de: "Karotten, Mandeln, Mehl und Backpulver untermischen. Die Karotten nicht ausdrücken: Ihr Saft hält die butterlose Torte feucht."
+      de: "Karotten, Mandeln, Mehl und Backpulver untermischen. Die Karotten nicht ausdrücken: Ihr Saft hält die butterlose Torte saftig."
     - id: 3
       ingredientIds: [egg_white, salt]
       timing: { handsOnMinutes: 6 }
@@ -717,7 +717,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 50, ovenCelsius: 180 }
       en: "Fill the pan and bake for 50 min, until the center resists a light press."
-      tr: "Kalıba dökün, ortası hafif baskıya direnene kadar 50 dakika pişirin."
+      tr: "Kalıba dökün, ortası hafifçe bastırınca çökmeyene kadar 50 dakika pişirin."
       de: "Einfüllen und 50 Minuten backen, bis die Mitte leichtem Druck standhält."
     - id: 6
       ingredientIds: []
@@ -863,7 +863,7 @@
       timing: { handsOnMinutes: 7, isConcurrent: true }
       en: "Meanwhile, whisk the milk, sugar, cocoa and oil over medium heat and let bubble for 2 min. The sauce stays runny; set it aside to cool."
       tr: "Bu arada sütü, şekeri, kakaoyu ve yağı orta ateşte çırparak 2 dakika kaynatın. Sos sulu kalır; soğumaya bırakın."
-      de: "Inzwischen Milch, Zucker, Kakao und Öl bei mittlerer Hitze verrühren und 2 Minuten köcheln. Die Sauce bleibt dünn; abkühlen lassen."
+      de: "Inzwischen Milch, Zucker, Kakao und Öl bei mittlerer Hitze unter Rühren aufkochen und 2 Minuten köcheln. Die Sauce bleibt dünn; abkühlen lassen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 10 }

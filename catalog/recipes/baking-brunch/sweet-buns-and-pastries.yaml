@@ -520,9 +520,9 @@
     - id: 2
       ingredientIds: [ground_hazelnut, sugar.filling, ground_cinnamon, heavy_cream, egg_white]
       timing: { handsOnMinutes: 10, unattendedMinutes: 10, isConcurrent: true }
-      en: "Meanwhile, toast the hazelnuts over medium heat for 5 min, until fragrant. Once cool, mix with the sugar, cinnamon, cream and egg whites."
-      tr: "Bu arada fındığı orta ateşte kokusu çıkana kadar 5 dakika kavurun. Soğuyunca şeker, tarçın, krema ve yumurta aklarıyla karıştırın."
-      de: "Inzwischen die Haselnüsse bei mittlerer Hitze 5 Minuten rösten, bis sie duften. Abgekühlt mit Zucker, Zimt, Sahne und Eiweiß verrühren."
+      en: "Meanwhile, stir the hazelnuts in a dry pan over medium heat for 5 min, until fragrant. Once cool, mix with the sugar, cinnamon, cream and egg whites."
+      tr: "Bu arada fındığı yağsız tavada, orta ateşte karıştırarak kokusu çıkana kadar 5 dakika kavurun. Soğuyunca şeker, tarçın, krema ve yumurta aklarıyla karıştırın."
+      de: "Inzwischen die Haselnüsse in einer trockenen Pfanne bei mittlerer Hitze unter Rühren 5 Minuten rösten, bis sie duften. Abgekühlt mit Zucker, Zimt, Sahne und Eiweiß verrühren."
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 10 }
@@ -729,15 +729,15 @@
     - id: 1
       ingredientIds: [tart_apple, butter, sugar.compote, vanilla_bean]
       timing: { handsOnMinutes: 14, unattendedMinutes: 50 }
-      en: "Stew the apples with the butter, sugar and vanilla seeds over medium-low heat for 20 min, to a dry, chunky compote. Chill for 35 min."
-      tr: "Elmaları tereyağı, şeker ve vanilya tohumlarıyla orta-kısık ateşte, susuz ve taneli bir püre olana kadar 20 dakika pişirin. 35 dakika soğutun."
-      de: "Äpfel mit Butter, Zucker und Vanillemark bei mäßiger Hitze 20 Minuten zu einem trockenen, stückigen Kompott kochen. 35 Minuten kalt stellen."
+      en: "Stew the apples with the butter, sugar and vanilla seeds over medium-low heat for 20 min, stirring now and then, to a dry, chunky compote. Chill for 35 min."
+      tr: "Elmaları tereyağı, şeker ve vanilya tohumlarıyla orta-kısık ateşte ara sıra karıştırarak, susuz ve taneli bir püre olana kadar 20 dakika pişirin. 35 dakika soğutun."
+      de: "Äpfel mit Butter, Zucker und Vanillemark bei mäßiger Hitze 20 Minuten zu einem trockenen, stückigen Kompott kochen, ab und zu umrühren. 35 Minuten kalt stellen."
     - id: 2
       ingredientIds: [puff_pastry]
       timing: { handsOnMinutes: 10 }
       en: "Cut {8} fluted rounds of 12 cm from the pastry and roll across only their middles to make 17 cm ovals with thick ends."
       tr: "Milföyden tırtıklı kalıpla 12 cm'lik {8} daire kesin; yalnızca ortalarından merdane geçirerek uçları kalın 17 cm'lik ovaller yapın."
-      de: "{8} gewellte Kreise (12 cm) aus dem Blätterteig stechen und nur in der Mitte zu 17 cm langen Ovalen mit dicken Enden ausrollen."
+      de: "Aus dem Blätterteig {8} gewellte Kreise (12 cm) ausstechen und nur in der Mitte zu 17 cm langen Ovalen mit dicken Enden ausrollen."
     - id: 3
       ingredientIds: [egg_yolk]
       timing: { handsOnMinutes: 9, unattendedMinutes: 25 }
@@ -1008,7 +1008,7 @@
       timing: { handsOnMinutes: 16, unattendedMinutes: 35 }
       en: "Stir the yeast into the milk with the sugar and cardamom. Knead in the flour, salt and butter for 12 min, until elastic; cover for 35 min."
       tr: "Mayayı şeker ve kakuleyle sütte eritin. Unu, tuzu ve tereyağını ekleyip esneyene kadar 12 dakika yoğurun; örtüp 35 dakika bekletin."
-      de: "Hefe mit Zucker und Kardamom in der Milch verrühren. Mehl, Salz und Butter 12 Minuten unterkneten, bis der Teig elastisch ist; 35 Minuten abdecken."
+      de: "Hefe mit Zucker und Kardamom in der Milch verrühren. Mehl, Salz und Butter 12 Minuten unterkneten, bis der Teig elastisch ist; zugedeckt 35 Minuten gehen lassen."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 60 }
@@ -1163,7 +1163,7 @@
       timing: { handsOnMinutes: 9, unattendedMinutes: 55 }
       en: "Line up 95 g balls in rows, 2 cm apart, on a lined sheet. Cover for 55 min, until they touch. Heat the oven to 200 °C."
       tr: "95 g'lık bezeleri kâğıtlı tepsiye 2 cm arayla sıra sıra dizin. Örtüp birbirine değene kadar 55 dakika bekletin. Fırını 200 °C'ye ısıtın."
-      de: "Kugeln von 95 g mit 2 cm Abstand in Reihen auf ein Blech mit Backpapier setzen. Abgedeckt 55 Minuten zusammenwachsen lassen. Den Ofen auf 200 °C vorheizen."
+      de: "Kugeln von 95 g mit 2 cm Abstand in Reihen auf ein Blech mit Backpapier setzen. Abgedeckt 55 Minuten gehen lassen, bis sie sich berühren. Den Ofen auf 200 °C vorheizen."
     - id: 4
       ingredientIds: [flour, water]
       timing: { handsOnMinutes: 6 }
