@@ -66,7 +66,7 @@
       timing: { handsOnMinutes: 3, unattendedMinutes: 20 }
       en: "Add the chickpeas, their broth and the salt. Crush a ladleful against the pan and simmer uncovered for 20 min, until the sauce clings."
       tr: "Nohudu suyuyla birlikte ekleyip tuzunu atın. Bir kepçe kadarını ezin; kapaksız, sos nohutlara tutunana kadar 20 dakika pişirin."
-      de: "Kichererbsen samt Sud und Salz zugeben. Eine Kelle davon zerdrücken und offen 20 Minuten köcheln, bis die Sauce haftet."
+      de: "Die Kichererbsen samt Sud zugeben und salzen. Eine Kelle davon zerdrücken und offen 20 Minuten köcheln, bis die Sauce haftet."
     - id: 6
       ingredientIds: [amchur, garam_masala, ginger]
       timing: { handsOnMinutes: 3 }
@@ -118,7 +118,7 @@
       ingredientIds: [toor_dal]
       timing: { handsOnMinutes: 3, unattendedMinutes: 30, isExtensible: true }
       en: "Wash the dal until the water is no longer cloudy and soak it for 30 min."
-      tr: "Toor dalı suyu bulanık akmayana kadar yıkayın ve 30 dakika suda bekletin."
+      tr: "Toor dal tanelerini suyu bulanık akmayana kadar yıkayın ve 30 dakika suda bekletin."
       de: "Das Dal waschen, bis das Wasser nicht mehr trüb ist, und 30 Minuten einweichen."
     - id: 2
       ingredientIds: [water, ground_turmeric]
@@ -302,9 +302,9 @@
     - id: 7
       ingredientIds: [basmati_rice]
       timing: { handsOnMinutes: 3, unattendedMinutes: 18, isConcurrent: true }
-      en: "Meanwhile, boil the basmati like pasta for 10 min, until tender. Drain, and ladle the rajma generously over it."
-      tr: "Bu arada basmatiyi makarna gibi bol suda, yumuşayana kadar 10 dakika haşlayın. Süzüp üzerine bolca fasulye koyun."
-      de: "Inzwischen den Basmati wie Nudeln 10 Minuten gar kochen. Abgießen und reichlich Rajma darüberschöpfen."
+      en: "Meanwhile, boil the basmati in plenty of salted water for 10 min, until tender. Drain, and ladle the rajma generously over it."
+      tr: "Bu arada basmatiyi bol miktarda tuzlu suda, yumuşayana kadar 10 dakika haşlayın. Süzüp üzerine bolca fasulye koyun."
+      de: "Inzwischen den Basmati in reichlich Salzwasser 10 Minuten gar kochen. Abgießen und reichlich Rajma darüberschöpfen."
 
 - id: parippu
   title: { en: "Parippu (Coconut Red Lentils)", tr: "Parippu (Hindistan Cevizli Mercimek)", de: "Parippu (Kokos-Dal)" }
@@ -433,10 +433,10 @@
       de: "Berbere und Tomate zugeben und bei schwacher Hitze 10 Minuten unter Rühren schmoren, bis das Gewürz dunkelrot ist und nicht mehr staubig schmeckt."
     - id: 4
       ingredientIds: [red_lentil, water]
-      timing: { handsOnMinutes: 6, unattendedMinutes: 25 }
-      en: "Stir in the lentils. Simmer gently for 30 min, adding the water a third at a time, until soft and thick enough to mound."
-      tr: "Mercimeği katıp karıştırın. Suyu üç seferde ekleyerek, yumuşayıp kaşıkta tepe yapacak kıvama gelene kadar 30 dakika ağır ağır pişirin."
-      de: "Linsen einrühren und 30 Minuten sanft köcheln, dabei das Wasser in drei Portionen zugeben, bis sie weich sind und sich häufen lassen."
+      timing: { handsOnMinutes: 12, unattendedMinutes: 19 }
+      en: "Stir in the lentils. Simmer gently for 30 min, stirring often and adding the water a third at a time, until soft and thick enough to mound."
+      tr: "Mercimeği katın. Suyu üç seferde ekleyip sık sık karıştırarak, yumuşayıp kaşıkta tepe yapacak kıvama gelene kadar 30 dakika ağır ağır pişirin."
+      de: "Linsen einrühren und 30 Minuten sanft köcheln, dabei oft rühren und das Wasser in drei Portionen zugeben, bis sie weich sind und sich häufen lassen."
     - id: 5
       ingredientIds: [salt, ground_cardamom]
       timing: { handsOnMinutes: 1, unattendedMinutes: 5 }
@@ -582,7 +582,7 @@
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 60, ovenCelsius: 180 }
-      en: "Bake uncovered for 60 min without stirring, until the top beans are scorched in places and the sauce is down to its oil."
+      en: "Bake uncovered for 60 min without stirring, until the top beans are scorched in places and the sauce is thick and oily."
       tr: "Üstü açık, karıştırmadan 60 dakika fırınlayın; üstteki taneler yer yer kızarmalı, sos yağına kalmalı."
       de: "Offen ohne Rühren 60 Minuten backen, bis die oberen Bohnen stellenweise dunkel sind und die Sauce dick und ölig ist."
     - id: 7
@@ -1001,7 +1001,7 @@
     - id: 3
       ingredientIds: [neutral_oil, onion, garlic_clove, sweet_paprika, ground_cumin]
       timing: { handsOnMinutes: 14, isConcurrent: true }
-      en: "Meanwhile, soften the onion and garlic in the oil over medium-low heat for 10 min. Take off the heat and color with the paprika and cumin."
+      en: "Meanwhile, soften the onion and garlic in the oil over medium-low heat for 10 min. Take off the heat and stir in the paprika and cumin."
       tr: "Bu arada soğanı ve sarımsağı yağda orta-kısık ateşte 10 dakika yumuşatın. Ocaktan alın, toz biberi ve kimyonu ekleyip karıştırın."
       de: "Inzwischen Zwiebel und Knoblauch im Öl bei mäßiger Hitze 10 Minuten weich dünsten. Neben dem Herd Paprikapulver und Kreuzkümmel einrühren."
     - id: 4
@@ -1211,9 +1211,9 @@
     - id: 3
       ingredientIds: [canned_chickpea, water.filling, salt.filling]
       timing: { handsOnMinutes: 3, unattendedMinutes: 39, isConcurrent: true }
-      en: "While the dough goes on rising, add the chickpeas, water and salt and bring to a boil. Simmer on low for 35 min, crushing some, until thick and saucy."
-      tr: "Hamur kabarmayı sürdürürken tavaya nohudu, suyu ve tuzu ekleyip kaynatın. Birazını ezerek kısık ateşte, özleşene kadar 35 dakika pişirin."
-      de: "Während der Teig weiter geht, Kichererbsen, Wasser und Salz in der Pfanne aufkochen. Bei schwacher Hitze 35 Minuten breiig köcheln, einen Teil zerdrücken."
+      en: "While the dough goes on rising, add the chickpeas, water and salt to the onion and bring to a boil. Simmer on low for 35 min, crushing some, until thick and saucy."
+      tr: "Hamur kabarmayı sürdürürken soğanlı tavaya nohudu, suyu ve tuzu ekleyip kaynatın. Birazını ezerek kısık ateşte, özleşene kadar 35 dakika pişirin."
+      de: "Während der Teig weiter geht, Kichererbsen, Wasser und Salz mit den Zwiebeln aufkochen. Bei schwacher Hitze 35 Minuten breiig köcheln, einen Teil zerdrücken."
     - id: 4
       ingredientIds: [neutral_oil.frying]
       timing: { handsOnMinutes: 15 }
@@ -1395,9 +1395,9 @@
     - id: 6
       ingredientIds: [avocado, lime_juice, burger_bun, tomato, iceberg_lettuce]
       timing: { handsOnMinutes: 6 }
-      en: "Crush the avocado with the lime juice, spread it on the buns and stack with lettuce, patty and tomato."
-      tr: "Avokadoyu misket limonu suyuyla ezip ekmeklere sürün; marulu, köfteyi ve domatesi üst üste yerleştirin."
-      de: "Avocado mit Limettensaft zerdrücken, auf die Brötchen streichen und mit Salat, Bratling und Tomate belegen."
+      en: "Crush the avocado with the lime juice and a pinch of salt, spread it on the buns and stack with lettuce, patty and tomato."
+      tr: "Avokadoyu misket limonu suyu ve bir tutam tuzla ezip ekmeklere sürün; marulu, köfteyi ve domatesi üst üste yerleştirin."
+      de: "Avocado mit Limettensaft und einer Prise Salz zerdrücken, auf die Brötchen streichen und mit Salat, Bratling und Tomate belegen."
 
 - id: vegetarian-chili
   title: { en: "Vegetarian Chili", tr: "Etsiz Chili (Acılı Meksika Fasulyesi)", de: "Chili sin Carne" }

@@ -41,9 +41,9 @@
     - id: 2
       ingredientIds: [baby_potato]
       timing: { handsOnMinutes: 3, unattendedMinutes: 28 }
-      en: "Boil the baby potatoes for 20 min, until they slip off a knife. Drain and keep warm under a towel."
-      tr: "Bebek patatesleri bıçaktan kayacak kadar yumuşayana dek 20 dakika haşlayın. Süzüp bez altında sıcak tutun."
-      de: "Die kleinen Kartoffeln 20 Minuten kochen, bis sie vom Messer rutschen. Abgießen und unter einem Tuch warm halten."
+      en: "Boil the baby potatoes in salted water for 20 min, until they slip off a knife. Drain and keep warm under a towel."
+      tr: "Bebek patatesleri tuzlu suda bıçaktan kayacak kadar yumuşayana dek 20 dakika haşlayın. Süzüp bez altında sıcak tutun."
+      de: "Die kleinen Kartoffeln in Salzwasser 20 Minuten kochen, bis sie vom Messer rutschen. Abgießen und unter einem Tuch warm halten."
     - id: 3
       ingredientIds: [salt.vegetables, sugar]
       timing: { handsOnMinutes: 2, unattendedMinutes: 20, isConcurrent: true }
@@ -393,9 +393,9 @@
     - id: 3
       ingredientIds: [butter.vegetables, onion, flour, milk, heavy_cream]
       timing: { handsOnMinutes: 12, isConcurrent: true }
-      en: "Cook the onion in the butter until clear, dust with the flour and whisk in the milk and cream. Simmer on low for 6 min, until it coats a spoon."
-      tr: "Soğanı tereyağında şeffaflaştırın, unu serpin, sütü ve kremayı çırparak ekleyin. Kısık ateşte kaşığı kaplayana kadar 6 dakika pişirin."
-      de: "Zwiebel in der Butter glasig dünsten, mit Mehl bestäuben, Milch und Sahne einrühren. Bei schwacher Hitze 6 Minuten sämig köcheln."
+      en: "Cook the onion in the butter until clear, dust with the flour and whisk in the milk and cream. Simmer on low for 6 min, stirring, until it coats a spoon."
+      tr: "Soğanı tereyağında şeffaflaştırın, unu serpin, sütü ve kremayı çırparak ekleyin. Kısık ateşte karıştırarak kaşığı kaplayana kadar 6 dakika pişirin."
+      de: "Zwiebel in der Butter glasig dünsten, mit Mehl bestäuben, Milch und Sahne einrühren. Bei schwacher Hitze unter Rühren 6 Minuten sämig köcheln."
     - id: 4
       ingredientIds: [salt.vegetables, nutmeg]
       timing: { handsOnMinutes: 3 }
@@ -405,9 +405,9 @@
     - id: 5
       ingredientIds: [butter.eggs, egg]
       timing: { handsOnMinutes: 5 }
-      en: "Fry the eggs in the butter over medium heat for 4 min, until the whites are set and the yolks still runny. Slide onto the spinach, beside the potatoes."
-      tr: "Yumurtaları tereyağında orta ateşte, akı pişip sarısı akışkan kalacak şekilde 4 dakika pişirin. Ispanağın üzerine alıp patatesle servis edin."
-      de: "Eier in der Butter bei mittlerer Hitze 4 Minuten braten, bis das Weiß fest und das Gelb noch flüssig ist. Auf dem Spinat mit den Kartoffeln anrichten."
+      en: "Fry the eggs in the butter over medium heat for 4 min, until the whites are set and the yolks still runny. Salt and slide onto the spinach, beside the potatoes."
+      tr: "Yumurtaları tereyağında orta ateşte, akı pişip sarısı akışkan kalacak şekilde 4 dakika pişirin. Tuzlayın, ıspanağın üzerine alıp patatesle servis edin."
+      de: "Eier in der Butter bei mittlerer Hitze 4 Minuten braten, bis das Weiß fest und das Gelb noch flüssig ist. Salzen und auf dem Spinat mit den Kartoffeln anrichten."
 
 - id: gefuellte-kohlrabi
   title: { en: "Millet-Stuffed Kohlrabi", tr: "Darılı Alabaş Dolması", de: "Gefüllte Kohlrabi" }
@@ -526,9 +526,9 @@
     - id: 1
       ingredientIds: [waxy_potato]
       timing: { handsOnMinutes: 8, unattendedMinutes: 8 }
-      en: "Heat the oven to 200 °C. Bring a large pot of water to a boil and cook the potato slices in it for 4 min."
-      tr: "Fırını 200 °C'ye ısıtın. Patates dilimlerini büyük bir tencerede, kaynar suda 4 dakika haşlayın."
-      de: "Backofen auf 200 °C vorheizen. Kartoffelscheiben in einem großen Topf mit kochendem Wasser 4 Minuten vorkochen."
+      en: "Heat the oven to 200 °C. Bring a large pot of salted water to a boil and cook the potato slices in it for 4 min."
+      tr: "Fırını 200 °C'ye ısıtın. Patates dilimlerini büyük bir tencerede, kaynar tuzlu suda 4 dakika haşlayın."
+      de: "Backofen auf 200 °C vorheizen. Kartoffelscheiben in einem großen Topf mit kochendem Salzwasser 4 Minuten vorkochen."
     - id: 2
       ingredientIds: [cauliflower]
       timing: { handsOnMinutes: 7, unattendedMinutes: 4 }
@@ -538,9 +538,9 @@
     - id: 3
       ingredientIds: [butter, flour, milk]
       timing: { handsOnMinutes: 9 }
-      en: "In the empty pot, froth the butter with the flour over medium heat. Add the milk in stages, whisking, and simmer for 6 min, until thick."
-      tr: "Boş tencerede tereyağını unla orta ateşte köpürtün. Sütü çırparak azar azar ekleyin, koyulaşana kadar 6 dakika kaynatın."
-      de: "Im leeren Topf Butter und Mehl bei mittlerer Hitze hell anschwitzen. Milch nach und nach einrühren und 6 Minuten dicklich kochen."
+      en: "In the empty pot, froth the butter with the flour over medium heat. Add the milk in stages and simmer for 6 min, whisking, until thick."
+      tr: "Boş tencerede tereyağını unla orta ateşte köpürtün. Sütü çırparak azar azar ekleyin, karıştırarak koyulaşana kadar 6 dakika kaynatın."
+      de: "Im leeren Topf Butter und Mehl bei mittlerer Hitze hell anschwitzen. Milch nach und nach zugießen und unter Rühren 6 Minuten dicklich kochen."
     - id: 4
       ingredientIds: [gouda, egg_yolk, salt, nutmeg]
       timing: { handsOnMinutes: 4 }
@@ -605,9 +605,9 @@
     - id: 2
       ingredientIds: [long_grain_rice]
       timing: { handsOnMinutes: 2, unattendedMinutes: 21 }
-      en: "Boil the rice in plenty of water for 15 min, until tender, then drain it and keep it covered."
-      tr: "Pirinci bol suda yumuşayana kadar 15 dakika haşlayın, süzüp üzerini kapatın."
-      de: "Reis in reichlich Wasser 15 Minuten gar kochen, abgießen und zugedeckt warm halten."
+      en: "Boil the rice in salted water for 15 min, until tender, then drain it and keep it covered."
+      tr: "Pirinci tuzlu suda yumuşayana kadar 15 dakika haşlayın, süzüp üzerini kapatın."
+      de: "Reis in Salzwasser 15 Minuten gar kochen, abgießen und zugedeckt warm halten."
     - id: 3
       ingredientIds: [butter, mushroom, flour]
       timing: { handsOnMinutes: 7, isConcurrent: true }
@@ -616,10 +616,10 @@
       de: "Inzwischen die Champignons in der Butter bei mittlerer Hitze 3 Minuten farblos dünsten, die Sauce soll hell bleiben. Mehl einrühren."
     - id: 4
       ingredientIds: []
-      timing: { handsOnMinutes: 4, unattendedMinutes: 7, isConcurrent: true }
-      en: "Work in the stock a ladle at a time and simmer on low for 8 min, until velvety and no longer floury."
-      tr: "Sebze suyunu kepçe kepçe yedirin; kısık ateşte un kokusu gidip kadife gibi olana kadar 8 dakika pişirin."
-      de: "Die Brühe kellenweise einrühren und bei schwacher Hitze 8 Minuten köcheln, bis die Sauce samtig ist und nicht mehr nach Mehl schmeckt."
+      timing: { handsOnMinutes: 8, unattendedMinutes: 3, isConcurrent: true }
+      en: "Work in the stock a ladle at a time and simmer on low for 8 min, stirring often, until velvety and no longer floury."
+      tr: "Sebze suyunu kepçe kepçe yedirin; kısık ateşte sık sık karıştırarak un kokusu gidip kadife gibi olana kadar 8 dakika pişirin."
+      de: "Die Brühe kellenweise zugießen und bei schwacher Hitze unter häufigem Rühren 8 Minuten köcheln, bis die Sauce samtig ist und nicht mehr nach Mehl schmeckt."
     - id: 5
       ingredientIds: [frozen_pea, caper]
       timing: { handsOnMinutes: 4 }
@@ -774,9 +774,9 @@
     - id: 4
       ingredientIds: [bay_leaf, whole_clove, juniper_berry]
       timing: { handsOnMinutes: 4, unattendedMinutes: 20 }
-      en: "Add the bay, cloves and juniper, bring to a boil and simmer on low for 20 min, until smooth and glossy. Fish out the spices."
-      tr: "Defneyi, karanfili ve ardıcı ekleyip kaynatın; kısık ateşte sos parlayana kadar 20 dakika pişirin. Baharatları çıkarın."
-      de: "Lorbeer, Nelken und Wacholder zugeben, aufkochen und bei schwacher Hitze 20 Minuten köcheln, bis die Sauce glänzt. Gewürze herausfischen."
+      en: "Add the bay, cloves and juniper, bring to a boil and simmer on low for 20 min, stirring now and then, until smooth and glossy. Fish out the spices."
+      tr: "Defneyi, karanfili ve ardıcı ekleyip kaynatın; kısık ateşte ara sıra karıştırarak sos parlayana kadar 20 dakika pişirin. Baharatları çıkarın."
+      de: "Lorbeer, Nelken und Wacholder zugeben, aufkochen und bei schwacher Hitze unter gelegentlichem Rühren 20 Minuten köcheln, bis die Sauce glänzt. Gewürze herausfischen."
     - id: 5
       ingredientIds: [red_wine_vinegar, sugar, salt, parsley]
       timing: { handsOnMinutes: 9, unattendedMinutes: 10 }
@@ -974,9 +974,9 @@
     - id: 2
       ingredientIds: [potato]
       timing: { handsOnMinutes: 7, unattendedMinutes: 27 }
-      en: "Boil the potatoes for 20 min, until soft enough to crush into the sauce on the plate."
-      tr: "Patatesleri, tabakta sosla ezilecek kadar yumuşayana dek 20 dakika haşlayın."
-      de: "Kartoffeln 20 Minuten so weich kochen, dass sie sich auf dem Teller in der Sauce zerdrücken lassen."
+      en: "Boil the potatoes in salted water for 20 min, until soft enough to crush into the sauce on the plate."
+      tr: "Patatesleri tuzlu suda, tabakta sosla ezilecek kadar yumuşayana dek 20 dakika haşlayın."
+      de: "Kartoffeln in Salzwasser 20 Minuten so weich kochen, dass sie sich auf dem Teller in der Sauce zerdrücken lassen."
     - id: 3
       ingredientIds: [butter, onion, sugar]
       timing: { handsOnMinutes: 11, isConcurrent: true }
@@ -992,9 +992,9 @@
     - id: 5
       ingredientIds: [schmand, mustard, flour, dill]
       timing: { handsOnMinutes: 6 }
-      en: "Stir the sour cream smooth with the mustard and flour and simmer it in for 3 min, until bound. Add the dill and serve with the drained potatoes."
-      tr: "Ekşi kremayı hardal ve unla çırpıp ekleyin, sos bağlanana kadar 3 dakika pişirin. Dereotunu katın, süzdüğünüz patateslerle servis edin."
-      de: "Schmand mit Senf und Mehl glatt rühren und 3 Minuten mitköcheln, bis die Sauce bindet. Dill zugeben und mit den abgegossenen Kartoffeln servieren."
+      en: "Mix the sour cream, mustard and flour, add to the pan and simmer for 3 min, stirring, until thickened. Add the dill and serve with the drained potatoes."
+      tr: "Ekşi kremayı hardal ve unla çırpıp ekleyin, sos bağlanana kadar karıştırarak 3 dakika pişirin. Dereotunu katın, süzdüğünüz patateslerle servis edin."
+      de: "Schmand mit Senf und Mehl verquirlen und unter Rühren 3 Minuten mitköcheln, bis die Sauce bindet. Dill zugeben und mit den abgegossenen Kartoffeln servieren."
 
 - id: gemuesestrudel
   title: { en: "Vegetable Strudel", tr: "Sebzeli Ştrudel", de: "Gemüsestrudel" }
@@ -1072,9 +1072,9 @@
     - id: 6
       ingredientIds: [sour_cream, chives]
       timing: { handsOnMinutes: 3, unattendedMinutes: 10 }
-      en: "Let the filling settle for 10 min, then saw into thick slices. Serve with the sour cream stirred with the chives."
-      tr: "İçi otursun diye 10 dakika bekletin, tırtıklı bıçakla kalın dilimleyin. Frenk soğanıyla karıştırdığınız ekşi kremayla sunun."
-      de: "10 Minuten ruhen lassen und mit dem Sägemesser in dicke Stücke schneiden. Die saure Sahne mit Schnittlauch verrührt dazu reichen."
+      en: "Let the filling settle for 10 min, then slice thickly with a serrated knife. Serve with the sour cream stirred with the chives and a pinch of salt."
+      tr: "İçi otursun diye 10 dakika bekletin, tırtıklı bıçakla kalın dilimleyin. Frenk soğanı ve bir tutam tuzla karıştırdığınız ekşi kremayla sunun."
+      de: "10 Minuten ruhen lassen und mit dem Sägemesser in dicke Stücke schneiden. Die saure Sahne mit Schnittlauch und einer Prise Salz verrührt dazu reichen."
 
 - id: gebackene-champignons
   title: { en: "Viennese Breaded Mushrooms", tr: "Viyana Usulü Mantar Pane", de: "Gebackene Champignons" }
@@ -1285,9 +1285,9 @@
     - id: 5
       ingredientIds: [sour_cream, flour, dill, rye_bread]
       timing: { handsOnMinutes: 7 }
-      en: "Whisk the flour into the sour cream, fold it in and simmer for 4 min, until creamy. Add the dill off the heat and serve with the bread."
-      tr: "Unu ekşi kremayla çırpıp yavaşça katın, koyulaşana kadar 4 dakika pişirin. Ocaktan alıp dereotunu ekleyin, ekmekle servis edin."
-      de: "Saure Sahne mit Mehl verquirlen, unterziehen und 4 Minuten cremig köcheln. Neben dem Herd den Dill zugeben und mit Brot servieren."
+      en: "Whisk the flour into the sour cream, fold it in and simmer for 4 min, stirring gently, until creamy. Add the dill off the heat and serve with the bread."
+      tr: "Unu ekşi kremayla çırpıp yavaşça katın, nazikçe karıştırarak koyulaşana kadar 4 dakika pişirin. Ocaktan alıp dereotunu ekleyin, ekmekle servis edin."
+      de: "Saure Sahne mit Mehl verquirlen, unterziehen und unter sanftem Rühren 4 Minuten cremig köcheln. Neben dem Herd den Dill zugeben und mit Brot servieren."
 
 - id: walliser-cholera
   title: { en: "Valais Leek, Potato and Apple Pie", tr: "Valais Usulü Pırasalı Elmalı Turta", de: "Walliser Cholera" }

@@ -207,7 +207,7 @@
       timing: { handsOnMinutes: 7 }
       en: "Add the onion, roasted pepper, pickle and herbs to the chickpeas and turn from the bottom, where the dressing collects."
       tr: "Soğanı, köz biberi, turşuyu ve yeşillikleri nohuda ekleyin; sos dipte biriktiği için alttan üste karıştırın."
-      de: "Zwiebel, Röstpaprika, Gurke und Kräuter zu den Kichererbsen geben und von unten her mischen, wo sich das Dressing sammelt."
+      de: "Zwiebel, Röstpaprika, Gewürzgurke und Kräuter zu den Kichererbsen geben und von unten her mischen, wo sich das Dressing sammelt."
 
 - id: batirik
   title: { en: "Batırık (Cold Bulgur and Peanut Bowl)", tr: "Batırık", de: "Batırık (Kalte Bulgur-Erdnuss-Schale)" }
@@ -275,7 +275,7 @@
       ingredientIds: [tahini, red_pepper_paste, dried_basil, salt]
       timing: { handsOnMinutes: 9 }
       en: "Knead the bulgur with the nut meal, tahini, pepper paste, basil and salt for 8 min, until it is an oily dough."
-      tr: "Bulguru çektiğiniz fıstık, tahin, salça, fesleğen ve tuzla, yağlı bir hamur olana kadar 8 dakika yoğurun."
+      tr: "Bulguru çektiğiniz susamlı yer fıstığı, tahin, salça, fesleğen ve tuzla, yağlı bir hamur olana kadar 8 dakika yoğurun."
       de: "Bulgur mit Nussmehl, Tahin, Paprikamark, Basilikum und Salz 8 Minuten zu einem öligen Teig kneten."
     - id: 5
       ingredientIds: [water, lemon_juice]
@@ -354,7 +354,7 @@
       timing: { handsOnMinutes: 5, unattendedMinutes: 40, isExtensible: true }
       en: "Fold in the cold wheat, pickle and dill and refrigerate for 40 min, while the grains thicken the dressing."
       tr: "Soğumuş buğdayı, turşuyu ve dereotunu katın; taneler sosu koyulaştırana kadar buzdolabında 40 dakika bekletin."
-      de: "Kalten Weizen, Gurke und Dill unterheben und 40 Minuten kühlen; dabei binden die Körner das Dressing."
+      de: "Kalten Weizen, Gewürzgurke und Dill unterheben und 40 Minuten kühlen; dabei binden die Körner das Dressing."
     - id: 5
       ingredientIds: [olive_oil, walnut, aleppo_pepper]
       timing: { handsOnMinutes: 4 }
@@ -365,7 +365,7 @@
 - id: mas-fasulyesi-salatasi
   title: { en: "Antep Mung Bean Salad", tr: "Maş Fasulyesi Salatası", de: "Mungbohnensalat mit Granatapfel" }
   description:
-    en: "Little green beans that need no soaking, dressed sweet and sour with green garlic, parsley and pomegranate seeds."
+    en: "Mung beans need no soaking and are dressed sweet and sour with green garlic, parsley and pomegranate seeds."
     tr: "Islatmadan haşlanan maş; Antep usulü nar ekşisi, taze sarımsak ve maydanozla harmanlanıp nar taneleriyle örtülür."
     de: "Die kleinen Bohnen garen ohne Einweichen und werden wie in Antep süßsauer mit jungem Knoblauch und Petersilie angemacht."
   aliases: { en: ["mung bean salad", "maş piyazı"], tr: ["maş piyazı", "maş salatası", "narlı maş salatası"], de: ["Mungobohnensalat"] }
@@ -617,9 +617,9 @@
     - id: 6
       ingredientIds: [sweet_potato, smoked_tofu, neutral_oil]
       timing: { handsOnMinutes: 10 }
-      en: "Heat the oven to 220 °C with a baking sheet inside. Toss the sweet potato and tofu with the oil."
-      tr: "Fırını içindeki tepsiyle birlikte 220 °C'ye ısıtın. Tatlı patatesi ve tofuyu yağla harmanlayın."
-      de: "Backofen samt Blech auf 220 °C vorheizen. Süßkartoffel und Tofu mit dem Öl mischen."
+      en: "Heat the oven to 220 °C with a baking sheet inside. Toss the sweet potato and tofu with the oil and a pinch of salt."
+      tr: "Fırını içindeki tepsiyle birlikte 220 °C'ye ısıtın. Tatlı patatesi ve tofuyu yağ ve bir tutam tuzla harmanlayın."
+      de: "Backofen samt Blech auf 220 °C vorheizen. Süßkartoffel und Tofu mit dem Öl und einer Prise Salz mischen."
     - id: 1
       ingredientIds: []
       timing: { handsOnMinutes: 1, unattendedMinutes: 25, ovenCelsius: 220 }
@@ -987,9 +987,9 @@
     - id: 3
       ingredientIds: [green_bean]
       timing: { handsOnMinutes: 3, unattendedMinutes: 10 }
-      en: "Cook the beans with the farro for a further 10 min, until they no longer squeak, and drain."
+      en: "Cook the beans with the farro for a further 10 min, until tender, and drain."
       tr: "Fasulyeyi gerniğe ekleyin; diriliği gidene kadar 10 dakika daha haşlayıp süzün."
-      de: "Die Bohnen weitere 10 Minuten mit dem Emmer kochen, bis sie nicht mehr quietschen, und abgießen."
+      de: "Die Bohnen weitere 10 Minuten mit dem Emmer kochen, bis sie gar sind, und abgießen."
     - id: 4
       ingredientIds: [olive_oil]
       timing: { handsOnMinutes: 1, unattendedMinutes: 25 }
@@ -1044,9 +1044,9 @@
     - id: 1
       ingredientIds: [long_grain_rice]
       timing: { handsOnMinutes: 2, unattendedMinutes: 17 }
-      en: "Cook the rice, parboiled for preference, in plenty of boiling water for 9 min."
-      tr: "Pirinci (tercihen yarı haşlanmış, parboiled tipi) bol kaynar suda 9 dakika haşlayın."
-      de: "Den Reis, am besten Parboiled, 9 Minuten in reichlich sprudelndem Wasser kochen."
+      en: "Cook the rice, parboiled for preference, in plenty of boiling salted water for 9 min."
+      tr: "Pirinci (tercihen yarı haşlanmış, parboiled tipi) bol kaynar tuzlu suda 9 dakika haşlayın."
+      de: "Den Reis, am besten Parboiled, 9 Minuten in reichlich sprudelndem Salzwasser kochen."
     - id: 2
       ingredientIds: [carrot, frozen_pea]
       timing: { handsOnMinutes: 6, unattendedMinutes: 5 }
@@ -1058,7 +1058,7 @@
       timing: { handsOnMinutes: 10 }
       en: "Dice the cheese, artichokes, peppers, pickle and olives hardly bigger than the peas, so each forkful gets some of everything."
       tr: "Her çatala hepsinden gelsin diye peyniri, enginarı, biberi, turşuyu ve zeytini bezelye iriliğinde doğrayın."
-      de: "Käse, Artischocken, Paprika, Gurke und Oliven kaum größer als Erbsen würfeln, damit jede Gabel von allem bekommt."
+      de: "Käse, Artischocken, Paprika, Gewürzgurke und Oliven kaum größer als Erbsen würfeln, damit in jedem Bissen von allem etwas ist."
     - id: 4
       ingredientIds: [olive_oil, lemon_juice, salt]
       timing: { handsOnMinutes: 3, unattendedMinutes: 120, isExtensible: true }
@@ -1340,7 +1340,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Add the cheese, olives and parsley with a single turn of the spoon, so the cubes stay white and whole."
       tr: "Peynir küpleri beyaz ve bütün kalsın diye peyniri, zeytini ve maydanozu tek bir çevirişte katın."
-      de: "Käse, Oliven und Petersilie mit nur einer Löffeldrehung unterheben, damit die Würfel weiß und ganz bleiben."
+      de: "Käse, Oliven und Petersilie nur kurz unterheben, damit die Würfel weiß und ganz bleiben."
 
 - id: bhel-puri
   title: { en: "Bhel Puri", tr: "Bhel Puri (Pirinç Patlağı Salatası)", de: "Bhel Puri" }
@@ -1412,8 +1412,8 @@
       ingredientIds: [red_onion, tomato, chaat_masala]
       timing: { handsOnMinutes: 6 }
       en: "With everyone seated, add the potato, onion, tomato, chaat masala and both chutneys to the rice and mix fast."
-      tr: "Herkes sofraya oturunca patatesi, soğanı, domatesi, chaat masalayı ve iki sosu pirince ekleyip hızla karıştırın."
-      de: "Wenn alle sitzen, Kartoffel, Zwiebel, Tomate, Chaat Masala und beide Chutneys zum Reis geben und zügig mischen."
+      tr: "Herkes sofraya oturunca patatesi, soğanı, domatesi, chaat masalayı ve iki sosu pirinç patlağına ekleyip hızla karıştırın."
+      de: "Wenn alle sitzen, Kartoffel, Zwiebel, Tomate, Chaat Masala und beide Chutneys zum Puffreis geben und zügig mischen."
     - id: 6
       ingredientIds: [papdi, sev]
       timing: { handsOnMinutes: 2 }

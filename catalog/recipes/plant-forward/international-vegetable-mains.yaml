@@ -37,8 +37,8 @@
       ingredientIds: [poblano]
       timing: { handsOnMinutes: 9 }
       en: "Blister the poblanos over a high flame or right under the broiler for 7 min, turning, until black outside but still firm."
-      tr: "Poblanoları harlı alevde ya da ızgaranın hemen altında çevirerek, dışı kararıp eti diri kalacak şekilde 7 dakika közleyin."
-      de: "Poblanos über starker Flamme oder direkt unter dem Grill 7 Minuten rundum rösten, bis sie außen schwarz, aber noch fest sind."
+      tr: "Poblanoları harlı alevde ya da fırın ızgarasının hemen altında çevirerek, dışı kararıp eti diri kalacak şekilde 7 dakika közleyin."
+      de: "Poblanos über starker Flamme oder direkt unter dem Backofengrill 7 Minuten rundum rösten, bis sie außen schwarz, aber noch fest sind."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 10 }
@@ -327,8 +327,8 @@
     - id: 2
       ingredientIds: [water, epazote, salt.sauce]
       timing: { handsOnMinutes: 2, unattendedMinutes: 9, isConcurrent: true }
-      en: "Meanwhile, bring the salted water to a boil and simmer the epazote in it for 5 min to make a pungent tea."
-      tr: "Bu arada epazoteyi tuzlu suda, keskin kokulu bir çay olana kadar 5 dakika kaynatın."
+      en: "Meanwhile, bring the salted water to a boil and simmer the epazote in it for 5 min to make a pungent broth."
+      tr: "Bu arada epazoteyi tuzlu suda, keskin kokusu suya geçene kadar 5 dakika kaynatın."
       de: "Inzwischen das Epazote im gesalzenen Wasser aufkochen und 5 Minuten zu einem kräftigen Sud köcheln."
     - id: 3
       ingredientIds: [pumpkin_seed]
@@ -339,8 +339,8 @@
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 4 }
-      en: "Using an immersion blender, work the powder into the strained tea until like heavy cream. Keep it warm in a wide pan but never let it boil, or it curdles."
-      tr: "Tozu süzdüğünüz çayla krema kıvamına gelene kadar el blenderinden geçirin. Geniş bir tavada ılık tutun; sakın kaynatmayın, kesilir."
+      en: "Using an immersion blender, work the powder into the strained broth until like heavy cream. Keep it warm in a wide pan but never let it boil, or it curdles."
+      tr: "Tozu süzdüğünüz epazote suyuyla krema kıvamına gelene kadar el blenderinden geçirin. Geniş bir tavada ılık tutun; sakın kaynatmayın, kesilir."
       de: "Das Pulver im abgeseihten Sud mit dem Stabmixer sahnig pürieren. In einer weiten Pfanne warm halten, aber nie kochen, sonst gerinnt die Sauce."
     - id: 5
       ingredientIds: [corn_tortilla, egg.main]
@@ -496,8 +496,8 @@
       ingredientIds: []
       timing: { handsOnMinutes: 18 }
       en: "Cook in batches on a dry griddle over medium-high heat for 4 min a side, until spotted and puffing, with cheese escaping. Top with the curtido."
-      tr: "Partiler hâlinde, yağsız sacda ya da tavada orta-yüksek ateşte, benek benek olup kabarana ve peyniri sızana kadar her yüzünü 4 dakika pişirin. Lahana turşusuyla sunun."
-      de: "Portionsweise in einer trockenen Pfanne bei mittlerer bis starker Hitze je Seite 4 Minuten backen, bis sie fleckig aufgehen und Käse austritt. Mit Curtido belegen."
+      tr: "Partiler hâlinde, yağsız sacda ya da döküm tavada orta-yüksek ateşte, benek benek olup kabarana ve peyniri sızana kadar her yüzünü 4 dakika pişirin. Lahana turşusuyla sunun."
+      de: "Portionsweise in einer trockenen Eisenpfanne bei mittlerer bis starker Hitze je Seite 4 Minuten backen, bis sie fleckig aufgehen und Käse austritt. Mit Curtido belegen."
 
 - id: llapingachos
   title: { en: "Llapingachos with Peanut Sauce", tr: "Llapingacho (Ekvador Patates Köftesi)", de: "Llapingachos mit Erdnusssauce" }
@@ -851,13 +851,13 @@
       timing: { handsOnMinutes: 5 }
       en: "Pile high on the buns over a layer of pickles and cap with slaw."
       tr: "Ekmeklere önce turşuyu dizin, jak meyvesini bolca yığın ve lahana salatasıyla kapatın."
-      de: "Die Brötchen mit Gurken belegen, die Jackfrucht daraufhäufen und mit Krautsalat abschließen."
+      de: "Die Brötchen mit Gewürzgurken belegen, die Jackfrucht daraufhäufen und mit Krautsalat abschließen."
 
 - id: buffalo-cauliflower
   title: { en: "Buffalo Cauliflower", tr: "Buffalo Soslu Karnabahar", de: "Buffalo-Blumenkohl" }
   description:
     en: "Battered florets bake crisp without frying, then get a coat of hot sauce butter and a cooling blue cheese dip."
-    tr: "Pankoya bulanan karnabahar kızartılmadan, fırında çıtırlaşır; acılı tereyağı sürülüp rokforlu sosa batırılarak yenir."
+    tr: "Pankoya bulanan karnabahar kızartılmadan, fırında çıtırlaşır; acılı tereyağı sürülüp küflü peynir sosuna batırılarak yenir."
     de: "Wie Chickenwings ohne Fleisch: ofenknusprige Röschen in scharfer Buttersauce, dazu Blauschimmeldip und Sellerie."
   aliases: { en: ["cauliflower wings", "buffalo cauliflower bites"], tr: ["çıtır karnabahar", "acı soslu karnabahar"], de: ["Blumenkohl-Wings", "Cauliflower Wings"] }
   cuisine: us
@@ -912,7 +912,7 @@
       ingredientIds: [sour_cream, blue_cheese, butter, hot_sauce]
       timing: { handsOnMinutes: 6, isConcurrent: true }
       en: "Meanwhile, mash the blue cheese into the sour cream. Separately, melt the butter on low and whisk in the hot sauce."
-      tr: "Bu arada rokforu ekşi kremanın içinde ezin. Ayrı bir yerde tereyağını kısık ateşte eritip acı sosla çırpın."
+      tr: "Bu arada küflü peyniri ekşi kremanın içinde ezin. Ayrı bir yerde tereyağını kısık ateşte eritip acı sosla çırpın."
       de: "Inzwischen den Blauschimmelkäse in der sauren Sahne zerdrücken. Butter bei schwacher Hitze schmelzen und mit der Chilisauce verquirlen."
     - id: 5
       ingredientIds: [celery_stalk]
@@ -972,9 +972,9 @@
     - id: 2
       ingredientIds: [canned_chickpea, olive_oil]
       timing: { handsOnMinutes: 3, unattendedMinutes: 30, ovenCelsius: 210 }
-      en: "Rub the chickpeas dry, oil them and spread at the other end. Roast for 30 min, until they rattle and the potatoes ooze syrup."
-      tr: "Nohudu bezle kurulayıp yağlayın, tepsinin öbür ucuna yayın. Nohutlar tıkırdayıp patateslerin şerbeti sızana kadar 30 dakika pişirin."
-      de: "Kichererbsen trocken reiben, ölen und danebenstreuen. 30 Minuten rösten, bis sie klappern und aus den Kartoffeln Sirup tritt."
+      en: "Rub the chickpeas dry, oil and lightly salt them and spread at the other end. Roast for 30 min, until they rattle and the potatoes ooze syrup."
+      tr: "Nohudu bezle kurulayıp yağlayın, hafifçe tuzlayıp tepsinin öbür ucuna yayın. Nohutlar tıkırdayıp patateslerin şerbeti sızana kadar 30 dakika pişirin."
+      de: "Kichererbsen trocken reiben, ölen, leicht salzen und danebenstreuen. 30 Minuten rösten, bis sie klappern und aus den Kartoffeln Sirup tritt."
     - id: 3
       ingredientIds: [red_onion, lemon_juice, salt]
       timing: { handsOnMinutes: 4, unattendedMinutes: 20, isConcurrent: true }
@@ -1126,9 +1126,9 @@
     - id: 3
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 3, unattendedMinutes: 12 }
-      en: "Heat the oil in a 26 cm nonstick skillet until a drop sizzles. Pat in the mixture, cover and cook on medium-low for 12 min, until the top is set."
-      tr: "Yağı 26 cm'lik yapışmaz tavada, bir damla harç cızırdayana kadar ısıtın. Harcı yayın; kapağı kapalı, orta-kısık ateşte üstü tutana dek 12 dakika pişirin."
-      de: "Öl in einer beschichteten Pfanne (26 cm) erhitzen, bis ein Tropfen zischt. Masse einstreichen und zugedeckt bei mäßiger Hitze 12 Minuten stocken lassen."
+      en: "Heat the oil in a 26 cm nonstick skillet on medium until a drop sizzles. Pat in the mixture, cover and cook on medium-low for 12 min, until the top is set."
+      tr: "Yağı 26 cm'lik yapışmaz tavada orta ateşte, bir damla harç cızırdayana kadar ısıtın. Harcı yayın; kapağı kapalı, orta-kısık ateşte üstü tutana dek 12 dakika pişirin."
+      de: "Öl in einer beschichteten Pfanne (26 cm) auf mittlerer Stufe erhitzen, bis ein Tropfen zischt. Masse einstreichen und zugedeckt bei mäßiger Hitze 12 Minuten stocken lassen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 3, unattendedMinutes: 6 }
