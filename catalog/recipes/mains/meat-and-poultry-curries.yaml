@@ -1267,7 +1267,7 @@
 - id: kuku-paka
   title: { en: "Kuku Paka", tr: "Kuku Paka (Hindistan Cevizli Köz Tavuk)", de: "Kuku Paka (Grillhähnchen in Kokossauce)" }
   description:
-    en: "From the Swahili coast: chicken legs charred over coals, then simmered in a golden coconut sauce with green chili and lemon."
+    en: "From the Swahili coast: chicken legs charred on the grill or under the broiler, then simmered in a golden, lemony coconut sauce."
     tr: "Doğu Afrika kıyılarından: önce közlenen butlar, zerdeçallı ve limonlu Hindistan cevizi sosuna is kokusunu bırakır."
     de: "Curry von Kenias Küste: Die Hähnchenschenkel werden erst geröstet und geben ihr Raucharoma an die gelbe, zitronige Sauce ab."
   aliases: { en: ["coconut chicken curry", "Kenyan chicken curry", "kuku wa kupaka"], tr: ["Hindistan cevizi sütlü tavuk"], de: ["Kokos-Hähnchen-Curry", "kenianisches Hähnchencurry"] }

@@ -361,7 +361,7 @@
       timing: { handsOnMinutes: 3 }
       en: "Drain and eat hot, each with a dab of ginger and a few drops of soy sauce."
       tr: "Yağını süzdürün; üzerlerine biraz zencefil ve birkaç damla soya sosu koyarak sıcak yiyin."
-      de: "Abtropfen lassen und heiß mit einem Tupfer Ingwer und ein paar Tropfen Sojasauce essen."
+      de: "Abtropfen lassen und heiß mit etwas Ingwer und ein paar Tropfen Sojasauce essen."
 
 - id: buddhas-delight
   title: { en: "Buddha's Delight", tr: "Buda'nın Ziyafeti (Luohan Zhai)", de: "Buddhistische Fastenspeise" }
@@ -431,7 +431,7 @@
       ingredientIds: [snow_pea, sesame_oil]
       timing: { handsOnMinutes: 4 }
       en: "Push the noodles and snow peas into the juices and cook on high for 3 min, until the noodles have soaked up most of them. Add the sesame oil."
-      tr: "Erişteyi ve bezelyeyi suya gömün; yüksek ateşte erişte suyun çoğunu çekene kadar 3 dakika pişirin. Susam yağını ekleyin."
+      tr: "Erişteyi ve sultani bezelyeyi suya gömün; yüksek ateşte erişte suyun çoğunu çekene kadar 3 dakika pişirin. Susam yağını ekleyin."
       de: "Nudeln und Zuckerschoten in den Sud drücken und bei starker Hitze 3 Minuten garen, bis er fast aufgesogen ist. Sesamöl zugeben."
 
 - id: di-san-xian
@@ -497,9 +497,9 @@
     - id: 5
       ingredientIds: [garlic_clove, scallion]
       timing: { handsOnMinutes: 7 }
-      en: "Ladle the hot oil into a dry metal pot. Fry the scallions and garlic in the film left behind on high, then stir the sauce, add it and boil until clear."
-      tr: "Kızgın yağı kepçeyle kuru bir metal tencereye alın. Vokta kalan yağda taze soğanı ve sarımsağı yüksek ateşte çevirin; sosu karıştırıp dökün, şeffaflaşana kadar kaynatın."
-      de: "Das heiße Öl in einen trockenen Metalltopf schöpfen. Frühlingszwiebeln und Knoblauch im Ölfilm bei starker Hitze anbraten, die aufgerührte Sauce zugeben und klar kochen."
+      en: "Ladle the hot oil into a dry metal pot. Fry the scallions and garlic in the film left behind on high, then stir the sauce, add it and stir until thick and clear."
+      tr: "Kızgın yağı kepçeyle kuru bir metal tencereye alın. Vokta kalan yağda taze soğanı ve sarımsağı yüksek ateşte çevirin; sosu çırpıp dökün, şeffaflaşana kadar karıştırarak kaynatın."
+      de: "Das heiße Öl in einen trockenen Metalltopf schöpfen. Frühlingszwiebeln und Knoblauch im Ölfilm bei starker Hitze anbraten, die aufgerührte Sauce zugeben und unter Rühren klar kochen."
     - id: 6
       ingredientIds: []
       timing: { handsOnMinutes: 1 }
@@ -1075,7 +1075,7 @@
       timing: { handsOnMinutes: 11 }
       en: "Make {2} omelets. Pour the egg into the hot oil, where it will puff up, and fry each for 5 min, turning once, until set with crisp edges."
       tr: "{2} omlet yapın. Yumurtayı kızgın yağa dökün, hemen kabaracaktır; bir kez çevirerek içi pişip kenarları çıtırlaşana dek her birini 5 dakika kızartın."
-      de: "{2} Omeletts backen: Ei ins heiße Öl gießen, wo es aufwallt, und jedes 5 Minuten braten, einmal wenden, bis es gestockt und am Rand kraus ist."
+      de: "{2} Omeletts backen: Ei ins heiße Öl gießen, wo es aufwallt, und jedes 5 Minuten braten, einmal wenden, bis es gestockt und am Rand kross ist."
     - id: 6
       ingredientIds: [small_cucumber, fried_onion]
       timing: { handsOnMinutes: 4 }
@@ -1345,9 +1345,9 @@
     - id: 3
       ingredientIds: [broccoli, neutral_oil.vegetables]
       timing: { handsOnMinutes: 5, unattendedMinutes: 14, ovenCelsius: 220 }
-      en: "Turn the nuggets, add the broccoli rubbed with its oil and bake for 14 min more, until the tofu is crunchy and the florets singed."
-      tr: "Tofuyu çevirin, yağladığınız brokoliyi tepsiye ekleyin; tofu çıtırlaşıp brokolinin uçları kızarana kadar 14 dakika daha pişirin."
-      de: "Tofu wenden, den geölten Brokkoli dazulegen und weitere 14 Minuten backen, bis der Tofu kross und der Brokkoli angeröstet ist."
+      en: "Turn the nuggets, add the broccoli rubbed with its oil and a pinch of salt and bake for 14 min more, until the tofu is crunchy and the florets singed."
+      tr: "Tofuyu çevirin, yağlayıp hafifçe tuzladığınız brokoliyi tepsiye ekleyin; tofu çıtırlaşıp brokolinin uçları kızarana kadar 14 dakika daha pişirin."
+      de: "Tofu wenden, den geölten, leicht gesalzenen Brokkoli dazulegen und weitere 14 Minuten backen, bis der Tofu kross und der Brokkoli angeröstet ist."
     - id: 4
       ingredientIds: [soy_sauce, maple_syrup, rice_vinegar, garlic_clove, ginger]
       timing: { handsOnMinutes: 7 }
