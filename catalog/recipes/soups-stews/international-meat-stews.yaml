@@ -141,16 +141,16 @@
       de: "Karotten und Zwiebeln 30 Minuten mitgaren, bis alles weich ist. Abgießen, den Sud auffangen, Lauch, Thymian und Nelken entfernen."
     - id: 4
       ingredientIds: [butter, flour, mushroom]
-      timing: { handsOnMinutes: 8, unattendedMinutes: 13 }
-      en: "Foam the butter and flour together without color and whisk in the broth. Simmer the mushrooms in this sauce for 15 min, until it is velvety."
-      tr: "Unu tereyağında renk aldırmadan köpürtün, et suyunu çırparak ekleyin. Mantarları bu sosta, sos kadife gibi olana kadar 15 dakika pişirin."
-      de: "Butter und Mehl farblos aufschäumen und den Sud einrühren. Die Pilze in dieser Sauce 15 Minuten köcheln, bis sie samtig ist."
+      timing: { handsOnMinutes: 14, unattendedMinutes: 7 }
+      en: "Foam the butter and flour over medium heat without color and whisk in the broth. Simmer the mushrooms in this sauce for 15 min, stirring often, until it is velvety."
+      tr: "Unu tereyağında orta ateşte renk aldırmadan köpürtün, et suyunu çırparak ekleyin. Mantarları bu sosta, sos kadife gibi olana kadar sık sık karıştırarak 15 dakika pişirin."
+      de: "Butter und Mehl bei mittlerer Hitze farblos aufschäumen und den Sud einrühren. Die Pilze in dieser Sauce unter häufigem Rühren 15 Minuten köcheln, bis sie samtig ist."
     - id: 5
       ingredientIds: [egg_yolk, creme_fraiche, lemon_juice]
       timing: { handsOnMinutes: 8 }
-      en: "Reheat the veal and vegetables in it. Mix the yolks, crème fraîche and lemon juice, stir in and keep below a simmer for 3 min, until ivory."
-      tr: "Eti ve sebzeleri sosta ısıtın. Yumurta sarılarını krem freş ve limon suyuyla karıştırıp ekleyin; kaynatmadan, fildişi rengini alana kadar 3 dakika tutun."
-      de: "Fleisch und Gemüse darin erhitzen. Eigelbe, Crème fraîche und Zitronensaft verrühren, zugeben und 3 Minuten ohne Kochen elfenbeinfarben binden lassen."
+      en: "Reheat the veal and vegetables in it. Mix the yolks, crème fraîche and lemon juice, add and stir gently below a simmer for 3 min, until ivory."
+      tr: "Eti ve sebzeleri sosta ısıtın. Yumurta sarılarını krem freş ve limon suyuyla karıştırıp ekleyin; kaynatmadan, fildişi rengini alana kadar 3 dakika hafifçe karıştırın."
+      de: "Fleisch und Gemüse darin erhitzen. Eigelbe, Crème fraîche und Zitronensaft verrühren, zugeben und 3 Minuten sacht rühren, bis die Sauce elfenbeinfarben ist. Nicht mehr kochen."
 
 - id: pot-au-feu
   title: { en: "Pot-au-Feu", tr: "Pot-au-Feu (Fransız Dana Haşlama)", de: "Pot-au-feu" }
@@ -418,9 +418,9 @@
     - id: 5
       ingredientIds: [canned_kidney_bean, masa_harina]
       timing: { handsOnMinutes: 4, unattendedMinutes: 18 }
-      en: "Add the beans, sprinkle in the masa while stirring and cook for 20 min, until the chili mounds on a spoon."
-      tr: "Fasulyeyi ekleyin, masa ununu karıştırarak serpin; kaşıkta tepeleme duracak kıvama gelene kadar 20 dakika pişirin."
-      de: "Bohnen zugeben, Masa unter Rühren einstreuen und 20 Minuten kochen, bis sich das Chili auf dem Löffel häuft."
+      en: "Add the beans, sprinkle in the masa while stirring and cook for 20 min, scraping the bottom now and then, until the chili mounds on a spoon."
+      tr: "Fasulyeyi ekleyin, masa ununu karıştırarak serpin; kaşıkta tepeleme duracak kıvama gelene kadar arada dibini sıyırarak 20 dakika pişirin."
+      de: "Bohnen zugeben, Masa unter Rühren einstreuen und 20 Minuten kochen, bis sich das Chili auf dem Löffel häuft; ab und zu am Topfboden rühren."
     - id: 6
       ingredientIds: [apple_cider_vinegar, cheddar]
       timing: { handsOnMinutes: 3 }
@@ -432,7 +432,7 @@
   title: { en: "Beef Stew with Dumplings", tr: "Hamur Toplu İngiliz Dana Yahnisi", de: "Englischer Rindereintopf mit Klößen" }
   description:
     en: "Thyme and suet dumplings bake crusty on top and fluffy beneath, over chunks of beef, carrot and rutabaga in thick gravy."
-    tr: "Dana eti, havuç ve şalgam fırında koyu bir sosla pişer; üstüne dizilen kekikli hamurların dışı kızarır, içi kabarır."
+    tr: "Dana eti, havuç ve sarı şalgam fırında koyu bir sosla pişer; üstüne dizilen kekikli hamurların dışı kızarır, içi kabarır."
     de: "Rindfleisch, Karotten und Steckrübe schmoren in dunkler Sauce, darauf backen Thymianklöße oben knusprig und unten locker."
   aliases: { en: ["beef stew", "beef casserole", "stew and dumplings"], tr: ["dana yahnisi", "sebzeli dana yahni"], de: ["Rindfleischeintopf", "Beef Stew"] }
   cuisine: gb
@@ -479,7 +479,7 @@
       ingredientIds: [onion, carrot, rutabaga]
       timing: { handsOnMinutes: 14 }
       en: "Fry the onions, carrots and rutabaga in the emptied pot for 6 min, until tinged with brown."
-      tr: "Boşalan tencerede soğanı, havucu ve şalgamı hafifçe renk alana kadar 6 dakika kavurun."
+      tr: "Boşalan tencerede soğanı, havucu ve sarı şalgamı hafifçe renk alana kadar 6 dakika kavurun."
       de: "Zwiebeln, Karotten und Steckrübe im geleerten Bräter 6 Minuten anrösten, bis sie leicht bräunen."
     - id: 3
       ingredientIds: [beef_stock, worcestershire_sauce]
@@ -772,9 +772,9 @@
     - id: 2
       ingredientIds: [guajillo_chili, ancho_chili]
       timing: { handsOnMinutes: 8, unattendedMinutes: 25, isConcurrent: true }
-      en: "Meanwhile, press the chilies onto a hot dry skillet just until they change color, then soak them in hot water for 25 min."
-      tr: "Bu sırada biberleri kızgın, yağsız tavaya renkleri değişene kadar bastırın; ardından sıcak suda 25 dakika bekletin."
-      de: "Inzwischen die Chilis in eine heiße trockene Pfanne drücken, bis sie die Farbe wechseln, und 25 Minuten in heißem Wasser einweichen."
+      en: "Meanwhile, press the chilies onto a hot, dry cast-iron skillet just until they change color, then soak them in hot water for 25 min."
+      tr: "Bu sırada biberleri kızgın, yağsız döküm tavaya renkleri değişene kadar bastırın; ardından sıcak suda 25 dakika bekletin."
+      de: "Inzwischen die Chilis in eine heiße trockene Gusseisenpfanne drücken, bis sie die Farbe wechseln, und 25 Minuten in heißem Wasser einweichen."
     - id: 3
       ingredientIds: [garlic_clove, lard]
       timing: { handsOnMinutes: 14 }
@@ -1214,9 +1214,9 @@
     - id: 1
       ingredientIds: [garlic_clove, dried_oregano, salt, beef_chuck, pork_rib, chicken_drumstick]
       timing: { handsOnMinutes: 12, unattendedMinutes: 30, isExtensible: true }
-      en: "Mash the garlic with the oregano and salt. Rub it into the beef, pork and chicken and chill them for 30 min."
-      tr: "Sarımsağı kekik ve tuzla dövün. Dana etine, domuz kaburgasına ve tavuğa yedirip buzdolabında 30 dakika bekletin."
-      de: "Knoblauch mit Oregano und Salz zerstoßen. Rind, Rippchen und Huhn damit einreiben und 30 Minuten kühlen."
+      en: "Mash the garlic with the oregano and salt. Rub it into the beef, pork and chicken and chill them for 30 min. Keep the chicken cold until it is needed."
+      tr: "Sarımsağı kekik ve tuzla dövün. Dana etine, domuz kaburgasına ve tavuğa yedirip buzdolabında 30 dakika bekletin. Tavuğu sırası gelene kadar soğukta tutun."
+      de: "Knoblauch mit Oregano und Salz zerstoßen. Rind, Rippchen und Huhn damit einreiben und 30 Minuten kühlen. Das Huhn bleibt im Kühlschrank, bis es gebraucht wird."
     - id: 2
       ingredientIds: [neutral_oil, sugar]
       timing: { handsOnMinutes: 14 }
@@ -1239,7 +1239,7 @@
       ingredientIds: [cilantro, lime_juice, avocado]
       timing: { handsOnMinutes: 7, unattendedMinutes: 8 }
       en: "Mash the pumpkin into the broth and simmer for 10 min, until thick and golden. Add the cilantro and lime juice and serve with avocado."
-      tr: "Bal kabağını yemeğin suyuna ezin, koyulaşıp sararana kadar 10 dakika kaynatın. Kişnişi ve misket limonu suyunu ekleyip avokadoyla servis edin."
+      tr: "Bal kabağını yemeğin suyunda ezin, koyulaşıp sararana kadar 10 dakika kaynatın. Kişnişi ve misket limonu suyunu ekleyip avokadoyla servis edin."
       de: "Kürbis in der Brühe zerdrücken und 10 Minuten köcheln, bis sie dick und goldgelb ist. Koriander und Limettensaft zugeben, mit Avocado servieren."
 
 - id: egusi-soup
@@ -1449,7 +1449,7 @@
       ingredientIds: [peanut_butter]
       timing: { handsOnMinutes: 8, unattendedMinutes: 12 }
       en: "Whisk in the peanut butter, toasted flour and, gradually, the broth. Add the oxtail and simmer on low for 15 min, stirring often, until thick."
-      tr: "Fıstık ezmesini, kavrulmuş unu ve azar azar et suyunu çırparak ekleyin. Kuyruğu katıp kısık ateşte sık sık karıştırarak koyulaşana kadar 15 dakika pişirin."
+      tr: "Yer fıstığı ezmesini, kavrulmuş unu ve azar azar et suyunu çırparak ekleyin. Kuyruğu katıp kısık ateşte sık sık karıştırarak koyulaşana kadar 15 dakika pişirin."
       de: "Erdnussbutter, geröstetes Mehl und nach und nach die Brühe einrühren. Ochsenschwanz zugeben und bei schwacher Hitze 15 Minuten unter häufigem Rühren dick einkochen."
     - id: 5
       ingredientIds: [long_eggplant, green_bean, bok_choy]

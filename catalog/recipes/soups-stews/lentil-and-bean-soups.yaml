@@ -116,9 +116,9 @@
     - id: 1
       ingredientIds: [red_lentil, coarse_bulgur, baldo_rice, water]
       timing: { handsOnMinutes: 4, unattendedMinutes: 39 }
-      en: "Bring the lentils, bulgur, rice and water to a boil. Skim, then simmer over low heat for 30 min, until the rice grains split open."
-      tr: "Mercimeği, bulguru ve pirinci suyla kaynatın. Köpüğünü alıp kısık ateşte pirinçler açılana kadar 30 dakika pişirin."
-      de: "Linsen, Bulgur und Reis mit dem Wasser aufkochen. Abschäumen und bei schwacher Hitze 30 Minuten köcheln, bis die Reiskörner aufplatzen."
+      en: "Bring the lentils, bulgur, rice and water to a boil. Skim, then simmer over low heat for 30 min, stirring now and then, until the rice grains split open."
+      tr: "Mercimeği, bulguru ve pirinci suyla kaynatın. Köpüğünü alıp kısık ateşte arada karıştırarak, pirinçler açılana kadar 30 dakika pişirin."
+      de: "Linsen, Bulgur und Reis mit dem Wasser aufkochen. Abschäumen und bei schwacher Hitze 30 Minuten köcheln, bis die Reiskörner aufplatzen; ab und zu umrühren."
     - id: 2
       ingredientIds: [butter, onion, garlic_clove]
       timing: { handsOnMinutes: 11, isConcurrent: true }
@@ -348,7 +348,7 @@
     en: "Bacon, root vegetables and sliced frankfurters make a meal of lentils, finished sweet and sour with vinegar and sugar."
     tr: "Yeşil mercimek kök sebzeler, füme domuz döşü ve domuz sosisiyle pişer; en son eklenen sirke ve şekerle tatlı ekşi olur."
     de: "Mit Speck, Suppengrün, Kartoffeln und Wiener Würstchen gekocht und zum Schluss mit Essig und Zucker süßsauer abgeschmeckt."
-  aliases: { en: ["German lentil soup", "lentil and sausage soup", "Linseneintopf"], tr: ["sosisli mercimek", "Alman mercimek çorbası"], de: ["Linsensuppe", "Linsensuppe mit Würstchen", "süßsaure Linsen"] }
+  aliases: { en: ["German lentil soup", "lentil and sausage soup", "Linseneintopf"], tr: ["domuz sosisli mercimek", "Alman mercimek çorbası"], de: ["Linsensuppe", "Linsensuppe mit Würstchen", "süßsaure Linsen"] }
   cuisine: de
   kinds: [main_dish, stew, soup]
   everydayIn: [de]
@@ -559,10 +559,10 @@
       de: "Passierte Tomaten, Kichererbsen und Salz zugeben. 30 Minuten köcheln, bis das Lamm weich ist und die Tomaten mild schmecken."
     - id: 5
       ingredientIds: [flour, water.to_finish, vermicelli]
-      timing: { handsOnMinutes: 5, unattendedMinutes: 6 }
-      en: "Whisk the flour with the cold water and stream it in, stirring. Add the vermicelli and simmer for 8 min, until velvety and the foam has gone."
-      tr: "Unu soğuk suyla çırpıp karıştırarak çorbaya akıtın. Şehriyeyi ekleyin; köpüğü kaybolup kadife kıvamı alana kadar 8 dakika pişirin."
-      de: "Mehl mit dem kalten Wasser verquirlen und einrühren. Fadennudeln zugeben und 8 Minuten köcheln, bis die Suppe samtig und der Schaum verschwunden ist."
+      timing: { handsOnMinutes: 11 }
+      en: "Whisk the flour with the cold water and stir it in. Add the vermicelli and simmer for 8 min, stirring often, until velvety and the foam has gone."
+      tr: "Unu soğuk suyla çırpıp karıştırarak çorbaya akıtın. Şehriyeyi ekleyin; köpüğü kaybolup kadife kıvamı alana kadar sık sık karıştırarak 8 dakika pişirin."
+      de: "Mehl mit dem kalten Wasser verquirlen und einrühren. Fadennudeln zugeben und unter häufigem Rühren 8 Minuten köcheln, bis die Suppe samtig und der Schaum verschwunden ist."
     - id: 6
       ingredientIds: [cilantro, lemon, date]
       timing: { handsOnMinutes: 4 }
@@ -621,10 +621,10 @@
       de: "Mit Knoblauch und dem frischen Wasser aufkochen. Offen bei starker Hitze 10 Minuten kochen und abschäumen, bis kein Schaum mehr aufsteigt."
     - id: 3
       ingredientIds: []
-      timing: { handsOnMinutes: 0, unattendedMinutes: 45 }
-      en: "Partly cover and cook over low heat for 45 min, until the beans dissolve when you stir."
-      tr: "Kapağı yarı kapatın, kısık ateşte baklalar karıştırınca eriyecek hâle gelene kadar 45 dakika pişirin."
-      de: "Halb zugedeckt bei schwacher Hitze 45 Minuten garen, bis die Bohnen beim Umrühren zerfallen."
+      timing: { handsOnMinutes: 3, unattendedMinutes: 42 }
+      en: "Partly cover and cook over low heat for 45 min, stirring now and then, until the beans dissolve."
+      tr: "Kapağı yarı kapatın, kısık ateşte arada karıştırarak, baklalar eriyecek hâle gelene kadar 45 dakika pişirin."
+      de: "Halb zugedeckt bei schwacher Hitze 45 Minuten garen und ab und zu umrühren, bis die Bohnen zerfallen."
     - id: 4
       ingredientIds: [olive_oil.soup, salt, lemon_juice]
       timing: { handsOnMinutes: 6 }
@@ -1065,7 +1065,7 @@
       de: "Kichererbsen, Bohnen, Spinat und alle frischen Kräuter zugeben. Zugedeckt bei schwacher Hitze 30 Minuten garen, bis das Grün dunkel und weich ist."
     - id: 5
       ingredientIds: [reshteh_noodle]
-      timing: { handsOnMinutes: 6, unattendedMinutes: 10 }
+      timing: { handsOnMinutes: 16 }
       en: "Scatter in the noodles so they do not clump. Simmer for 15 min, stirring from the bottom, until they are soft and the soup is thick."
       tr: "Erişteyi topaklanmaması için serperek ekleyin. Dipten karıştırarak erişte yumuşayıp çorba koyulaşana kadar 15 dakika pişirin."
       de: "Nudeln locker einstreuen, damit sie nicht verkleben. Unter Rühren 15 Minuten köcheln, bis sie weich sind und die Suppe dick ist."
@@ -1082,7 +1082,7 @@
     en: "Garlicky cumin broth and chickpeas soak torn bread, then everyone stirs in their own soft egg, tuna and harissa."
     tr: "Tunus sokaklarından: bayat ekmeğin üstüne kimyonlu, sarımsaklı nohut dökülür; poşe yumurta, ton balığı ve harissayla karıştırılır."
     de: "Straßenessen aus Tunis: Kichererbsen in Kreuzkümmelbrühe tränken altes Brot, dazu rührt jeder Ei, Thunfisch und Harissa."
-  aliases: { en: ["leblebi", "Tunisian chickpea soup"], tr: ["Tunus leblebi çorbası"], de: ["Leblabi"] }
+  aliases: { en: ["Tunisian chickpea soup", "Tunisian leblebi"], tr: ["Tunus usulü nohut çorbası"], de: ["Leblabi"] }
   cuisine: tn
   kinds: [main_dish, soup, breakfast]
   goesWithIds: [harissa-paste, lebanese-pickled-turnips]

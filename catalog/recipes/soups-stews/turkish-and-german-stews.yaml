@@ -138,7 +138,7 @@
     en: "Eggplant, beans, zucchini, peppers and tomatoes are layered over lamb and left to soften in their own juices."
     tr: "Patlıcan, fasulye, kabak ve domates kuzu etinin üstüne dizilir; hiç karıştırılmadan kendi suyunda pişen bir yaz yemeği."
     de: "Auberginen, Bohnen, Zucchini und Tomaten werden auf das Fleisch geschichtet und schmoren ohne Rühren im eigenen Saft."
-  aliases: { en: ["turlu turlu", "Turkish vegetable stew", "guvec"], tr: ["türlü", "etli güveç", "yaz türlüsü", "türlü yemeği"], de: ["türkischer Gemüseeintopf", "Güveç"] }
+  aliases: { en: ["turlu turlu", "Turkish vegetable stew"], tr: ["türlü", "yaz türlüsü", "türlü yemeği"], de: ["türkischer Gemüseeintopf"] }
   cuisine: tr
   kinds: [main_dish, stew]
   everydayIn: [tr]
@@ -275,9 +275,9 @@
     - id: 5
       ingredientIds: [egg_yolk, lemon_juice, parsley]
       timing: { handsOnMinutes: 6 }
-      en: "Whisk the yolks with the lemon juice, warm them with broth and pour in. Rock the pot for 2 min, until pale yellow and silky. Add the parsley."
-      tr: "Yumurta sarılarını limon suyuyla çırpın, yemeğin suyuyla ılıştırıp ekleyin. Tencereyi sallayarak suyu bağlanana kadar 2 dakika pişirin. Maydanoz serpin."
-      de: "Eigelbe mit Zitronensaft schaumig rühren, mit Brühe anwärmen und zugießen. Den Topf 2 Minuten schwenken, bis die Brühe hellgelb bindet. Petersilie zugeben."
+      en: "Whisk the yolks with the lemon juice, warm them with broth and pour in. Rock the pot below a boil for 2 min, until pale yellow and silky. Add the parsley."
+      tr: "Yumurta sarılarını limon suyuyla çırpın, yemeğin suyuyla ılıştırıp ekleyin. Kaynatmadan, tencereyi sallayarak suyu bağlanana kadar 2 dakika pişirin. Maydanoz serpin."
+      de: "Eigelbe mit Zitronensaft schaumig rühren, mit Brühe anwärmen und zugießen. Den Topf 2 Minuten schwenken, bis die Brühe hellgelb bindet; nicht kochen. Petersilie zugeben."
 
 - id: kapuska
   title: { en: "Kapuska Spicy Cabbage Stew", tr: "Kıymalı Kapuska", de: "Kapuska (scharfer Weißkohltopf)" }
@@ -672,9 +672,9 @@
     - id: 3
       ingredientIds: [green_lentil, chard, salt]
       timing: { handsOnMinutes: 6, unattendedMinutes: 35 }
-      en: "Add the lentils, salt and chard, which stands in for Van's wild white beet. Simmer uncovered for 35 min, until thick and very soft."
-      tr: "Mercimeği, tuzu ve Van'ın ak pancarının yerini tutan pazıyı ekleyin. Kapağı açık, koyulaşıp iyice yumuşayana kadar 35 dakika pişirin."
-      de: "Linsen, Salz und den Mangold zugeben, der das Wildgemüse aus Van ersetzt. Offen 35 Minuten köcheln, bis alles dick und sehr weich ist."
+      en: "Add the lentils, salt and chard, which stands in for Van's wild white beet. Simmer uncovered for 35 min, stirring now and then, until thick and very soft."
+      tr: "Mercimeği, tuzu ve Van'ın ak pancarının yerini tutan pazıyı ekleyin. Kapağı açık, arada karıştırarak koyulaşıp iyice yumuşayana kadar 35 dakika pişirin."
+      de: "Linsen, Salz und den Mangold zugeben, der das Wildgemüse aus Van ersetzt. Offen 35 Minuten köcheln, bis alles dick und sehr weich ist; ab und zu umrühren."
     - id: 4
       ingredientIds: [kashk]
       timing: { handsOnMinutes: 7 }
@@ -952,7 +952,7 @@
       ingredientIds: [sugar, rutabaga]
       timing: { handsOnMinutes: 13 }
       en: "Let the sugar caramelize in the fat, then toss the rutabaga in it for 5 min. The caramel takes the edge off its bitterness."
-      tr: "Şekeri yağda karamelize edin, şalgamı içinde 5 dakika çevirin. Karamel, şalgamın acılığını yumuşatır."
+      tr: "Şekeri yağda karamelize edin, sarı şalgamı içinde 5 dakika çevirin. Karamel, şalgamın acılığını yumuşatır."
       de: "Zucker im Fett karamellisieren lassen und die Steckrübe 5 Minuten darin wenden. Das Karamell nimmt ihr die Strenge."
     - id: 3
       ingredientIds: [water, salt]
@@ -1321,7 +1321,7 @@
       timing: { handsOnMinutes: 4 }
       en: "Return the sausage and stir vigorously for 3 min, so the potato starch binds the sauce. Garnish with the pickles."
       tr: "Domuz sosisini geri ekleyin; patatesin nişastası sosu bağlasın diye 3 dakika kuvvetlice karıştırın. Turşu dilimleriyle süsleyin."
-      de: "Wurst zurückgeben und 3 Minuten kräftig rühren, damit die Kartoffelstärke den Saft bindet. Mit den Gurken garnieren."
+      de: "Wurst zurückgeben und 3 Minuten kräftig rühren, damit die Kartoffelstärke den Saft bindet. Mit den Gewürzgurken garnieren."
 
 - id: szeged-goulash
   title: { en: "Pork and Sauerkraut Goulash", tr: "Lahana Turşulu Segedin Gulaşı", de: "Szegediner Gulasch" }
@@ -1365,7 +1365,7 @@
       timing: { handsOnMinutes: 21 }
       en: "Fry the onions in the lard over medium heat for 10 min, until blond. Add the pork and stir until it has whitened on all sides."
       tr: "Soğanı domuz yağında orta ateşte sararana kadar 10 dakika kavurun. Domuz etini ekleyip her yanının rengi dönene kadar çevirin."
-      de: "Zwiebeln im Schmalz bei mittlerer Hitze 10 Minuten hell rösten. Fleisch zugeben und rühren, bis es rundum nicht mehr roh ist."
+      de: "Zwiebeln im Schmalz bei mittlerer Hitze 10 Minuten hell rösten. Fleisch zugeben und rühren, bis es rundum hell geworden ist."
     - id: 2
       ingredientIds: [sweet_paprika, garlic_clove, caraway_seed, salt, water]
       timing: { handsOnMinutes: 3, unattendedMinutes: 48 }
@@ -1380,7 +1380,7 @@
       de: "Sauerkraut kosten und abspülen, falls es sehr sauer ist. Locker untermischen und 45 Minuten garen, bis das Fleisch weich ist und das Kraut noch Biss hat."
     - id: 4
       ingredientIds: [sour_cream, flour]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 5 }
-      en: "Whisk the flour into the sour cream so it cannot curdle, stir it in and simmer for 5 min, until the sauce is a creamy orange."
-      tr: "Kesilmemesi için ekşi kremayı unla çırpıp yemeğe katın; sos turuncu ve kıvamlı olana kadar 5 dakika kaynatın."
-      de: "Saure Sahne mit dem Mehl glatt rühren, damit sie nicht ausflockt. Einrühren und 5 Minuten köcheln, bis der Saft cremig orange ist."
+      timing: { handsOnMinutes: 8 }
+      en: "Whisk the flour into the sour cream so it cannot curdle, add it and simmer for 5 min, stirring, until the sauce is a creamy orange."
+      tr: "Kesilmemesi için ekşi kremayı unla çırpıp yemeğe katın; sos turuncu ve kıvamlı olana kadar karıştırarak 5 dakika kaynatın."
+      de: "Saure Sahne mit dem Mehl glatt rühren, damit sie nicht ausflockt. Zugeben und unter Rühren 5 Minuten köcheln, bis der Saft cremig orange ist."

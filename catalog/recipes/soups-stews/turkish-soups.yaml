@@ -118,10 +118,10 @@
       de: "Erst die kalte Brühe, dann das gequollene Tarhana zugießen. 8 Minuten stetig rühren, bis es kocht, sonst sinkt es ab und brennt an."
     - id: 4
       ingredientIds: [tulum_cheese]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 10 }
-      en: "Simmer over low heat for 10 min, until the foam on top disappears. Serve with the cheese crumbled over."
-      tr: "Kısık ateşte üzerindeki köpük kaybolana kadar 10 dakika pişirin. Tulum peyniri serperek servis edin."
-      de: "Bei schwacher Hitze 10 Minuten köcheln, bis der Schaum an der Oberfläche verschwindet. Mit dem Käse bestreut servieren."
+      timing: { handsOnMinutes: 12 }
+      en: "Simmer over low heat for 10 min, stirring often, until the foam on top disappears. Serve with the cheese crumbled over."
+      tr: "Kısık ateşte sık sık karıştırarak, üzerindeki köpük kaybolana kadar 10 dakika pişirin. Tulum peyniri serperek servis edin."
+      de: "Bei schwacher Hitze unter häufigem Rühren 10 Minuten köcheln, bis der Schaum an der Oberfläche verschwindet. Mit dem Käse bestreut servieren."
 
 - id: turkish-wedding-soup
   title: { en: "Turkish Wedding Soup", tr: "Düğün Çorbası", de: "Türkische Hochzeitssuppe" }
@@ -561,9 +561,9 @@
     - id: 4
       ingredientIds: [butter, flour.soup, tomato_paste, aleppo_pepper]
       timing: { handsOnMinutes: 12, isConcurrent: true }
-      en: "Toast the flour in the butter over medium-low heat for 10 min, until hazelnut brown. Work in the tomato paste and Aleppo pepper."
-      tr: "Unu tereyağında orta-kısık ateşte fındık rengini alana kadar 10 dakika kavurun. Salçayı ve pul biberi yedirin."
-      de: "Mehl in der Butter bei mäßiger Hitze 10 Minuten haselnussbraun rösten. Tomatenmark und Pul Biber einarbeiten."
+      en: "Toast the flour in the butter over medium-low heat for 10 min, stirring, until hazelnut brown. Work in the tomato paste and Aleppo pepper."
+      tr: "Unu tereyağında orta-kısık ateşte sürekli karıştırarak fındık rengini alana kadar 10 dakika kavurun. Salçayı ve pul biberi yedirin."
+      de: "Mehl in der Butter bei mäßiger Hitze unter Rühren 10 Minuten haselnussbraun rösten. Tomatenmark und Pul Biber einarbeiten."
     - id: 5
       ingredientIds: [lemon_juice]
       timing: { handsOnMinutes: 5, unattendedMinutes: 20, isConcurrent: true }
@@ -631,9 +631,9 @@
     - id: 3
       ingredientIds: [canned_chickpea, chard]
       timing: { handsOnMinutes: 4, unattendedMinutes: 15 }
-      en: "Add the chickpeas and chard. Cook without a lid over low heat for 15 min, until the rice is done."
-      tr: "Nohudu ve pazıyı ekleyin. Kapağını kapatmadan kısık ateşte pirinç yumuşayana kadar 15 dakika pişirin."
-      de: "Kichererbsen und Mangold zufügen. Ohne Deckel bei schwacher Hitze 15 Minuten köcheln, bis der Reis gar ist."
+      en: "Add the chickpeas and chard. Cook without a lid over low heat for 15 min, stirring now and then, until the rice is done."
+      tr: "Nohudu ve pazıyı ekleyin. Kapağını kapatmadan kısık ateşte arada karıştırarak, pirinç yumuşayana kadar 15 dakika pişirin."
+      de: "Kichererbsen und Mangold zufügen. Ohne Deckel bei schwacher Hitze 15 Minuten köcheln, bis der Reis gar ist; ab und zu umrühren."
     - id: 4
       ingredientIds: [butter]
       timing: { handsOnMinutes: 8, isConcurrent: true }
@@ -716,10 +716,10 @@
       de: "Zwiebel, Kohl und Salz zu den Bohnen geben und 20 Minuten köcheln, bis die Blätter ganz zart sind."
     - id: 6
       ingredientIds: [cornmeal]
-      timing: { handsOnMinutes: 4, unattendedMinutes: 8 }
-      en: "Sprinkle in the cornmeal while beating with a wooden spoon. Cook on low for 10 min, until the soup is thick and no longer grainy."
-      tr: "Tahta kaşıkla hızlıca karıştırırken mısır ununu serpin. Kısık ateşte çorba koyulaşıp özleşene kadar 10 dakika pişirin."
-      de: "Maismehl unter kräftigem Rühren einstreuen. Bei schwacher Hitze 10 Minuten kochen, bis die Suppe dick und nicht mehr grießig ist."
+      timing: { handsOnMinutes: 12 }
+      en: "Sprinkle in the cornmeal while beating with a wooden spoon. Cook on low for 10 min, stirring often, until the soup is thick and no longer grainy."
+      tr: "Tahta kaşıkla hızlıca karıştırırken mısır ununu serpin. Kısık ateşte sık sık karıştırarak, çorba koyulaşıp özleşene kadar 10 dakika pişirin."
+      de: "Maismehl unter kräftigem Rühren einstreuen. Bei schwacher Hitze 10 Minuten kochen und oft umrühren, bis die Suppe dick und nicht mehr grießig ist."
 
 - id: cold-ayran-soup
   title: { en: "Cold Yogurt and Wheat Soup", tr: "Soğuk Ayran Aşı", de: "Kalte Ayransuppe mit Weizen" }
@@ -786,7 +786,7 @@
       timing: { handsOnMinutes: 3 }
       en: "Stir up from the bottom, ladle over the ice and finish with mint and a thread of oil."
       tr: "Dipten karıştırıp buz koyduğunuz kâselere paylaştırın, nane serpip zeytinyağı gezdirin."
-      de: "Vom Boden her aufrühren, auf die Eiswürfel schöpfen und mit Minze und einem Faden Öl anrichten."
+      de: "Vom Boden her aufrühren, auf die Eiswürfel schöpfen und mit Minze bestreuen. Mit dem Öl beträufeln."
 
 - id: turkish-tripe-soup
   title: { en: "Turkish Tripe Soup", tr: "İşkembe Çorbası", de: "Türkische Kuttelsuppe" }
@@ -857,9 +857,9 @@
     - id: 5
       ingredientIds: [egg_yolk, lemon_juice]
       timing: { handsOnMinutes: 6 }
-      en: "Beat the yolks with the lemon juice and a ladle of soup. Stir into the pot and hold just below a boil for 3 min, until glossy."
-      tr: "Yumurta sarılarını limon suyu ve bir kepçe çorbayla çırpın. Tencereye katıp kaynatmadan, parlaklaşana kadar 3 dakika pişirin."
-      de: "Eigelbe mit Zitronensaft und einer Kelle Suppe verquirlen. Einrühren und 3 Minuten knapp unter dem Siedepunkt halten, bis die Suppe glänzt."
+      en: "Beat the yolks with the lemon juice and a ladle of soup. Add to the pot and stir just below a boil for 3 min, until glossy."
+      tr: "Yumurta sarılarını limon suyu ve bir kepçe çorbayla çırpın. Tencereye katıp kaynatmadan, parlaklaşana kadar 3 dakika karıştırın."
+      de: "Eigelbe mit Zitronensaft und einer Kelle Suppe verquirlen. Zugießen und 3 Minuten knapp unter dem Siedepunkt rühren, bis die Suppe glänzt."
     - id: 6
       ingredientIds: [garlic_clove, white_wine_vinegar, aleppo_pepper]
       timing: { handsOnMinutes: 4 }
@@ -1329,8 +1329,8 @@
       ingredientIds: [eggplant, red_pointed_pepper]
       timing: { handsOnMinutes: 20 }
       en: "Prick the eggplants. Char them and the pepper over a gas flame or under a hot broiler for 18 min, turning, until black and collapsed."
-      tr: "Patlıcanları birkaç yerinden delin. Biberle birlikte ocak alevinde ya da kızgın ızgarada çevirerek, kararıp çökene kadar 18 dakika közleyin."
-      de: "Auberginen einstechen. Mit der Paprika über der Gasflamme oder unter dem heißen Grill 18 Minuten rundum rösten, bis sie schwarz und eingefallen sind."
+      tr: "Patlıcanları birkaç yerinden delin. Biberle birlikte ocak alevinde ya da kızgın fırın ızgarasında çevirerek, kararıp çökene kadar 18 dakika közleyin."
+      de: "Auberginen einstechen. Mit der Paprika über der Gasflamme oder unter dem heißen Backofengrill 18 Minuten rundum rösten, bis sie schwarz und eingefallen sind."
     - id: 2
       ingredientIds: []
       timing: { handsOnMinutes: 8, unattendedMinutes: 10 }
@@ -1346,9 +1346,9 @@
     - id: 4
       ingredientIds: [chicken_stock]
       timing: { handsOnMinutes: 5, unattendedMinutes: 12 }
-      en: "Add the stock gradually, bring to a boil and simmer over low heat for 12 min, until the eggplant has all but dissolved."
-      tr: "Tavuk suyunu yavaş yavaş ekleyip kaynatın, kısık ateşte patlıcan neredeyse eriyene kadar 12 dakika pişirin."
-      de: "Brühe nach und nach zugießen, aufkochen und bei schwacher Hitze 12 Minuten köcheln, bis die Auberginen fast zerfallen sind."
+      en: "Stir in the stock gradually, bring to a boil and simmer over low heat for 12 min, until the eggplant has all but dissolved."
+      tr: "Tavuk suyunu karıştırarak yavaş yavaş ekleyip kaynatın, kısık ateşte patlıcan neredeyse eriyene kadar 12 dakika pişirin."
+      de: "Brühe nach und nach einrühren, aufkochen und bei schwacher Hitze 12 Minuten köcheln, bis die Auberginen fast zerfallen sind."
     - id: 5
       ingredientIds: [milk, salt, aged_kasar]
       timing: { handsOnMinutes: 5 }

@@ -56,10 +56,10 @@
       de: "Gemüse in einen Topf geben, den Knoblauch aus der Schale drücken. Den Röstsatz mit der Brühe vom Blech lösen und mit dem Tomatenmark zufügen."
     - id: 4
       ingredientIds: [basil]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 10 }
-      en: "Drop in the basil stems, saving the leaves, and simmer over low heat for 10 min, until the onion is soft. Remove the stems."
-      tr: "Fesleğenin yapraklarını ayırıp saplarını tencereye atın. Kısık ateşte soğan yumuşayana kadar 10 dakika pişirin, sapları çıkarın."
-      de: "Basilikumblätter abzupfen, die Stiele bei schwacher Hitze 10 Minuten mitköcheln, bis die Zwiebel weich ist. Stiele entfernen."
+      timing: { handsOnMinutes: 2, unattendedMinutes: 13 }
+      en: "Drop in the basil stems, saving the leaves, bring to a boil and simmer over low heat for 10 min, until the onion is soft. Remove the stems."
+      tr: "Fesleğenin yapraklarını ayırıp saplarını tencereye atın. Kaynayınca kısık ateşte soğan yumuşayana kadar 10 dakika pişirin, sapları çıkarın."
+      de: "Basilikumblätter abzupfen, die Stiele zugeben, aufkochen und bei schwacher Hitze 10 Minuten köcheln, bis die Zwiebel weich ist. Stiele entfernen."
     - id: 5
       ingredientIds: [heavy_cream, sugar]
       timing: { handsOnMinutes: 8 }
@@ -475,7 +475,7 @@
 - id: french-onion-soup
   title: { en: "French Onion Soup", tr: "Fransız Soğan Çorbası", de: "Französische Zwiebelsuppe" }
   description:
-    en: "An hour of slow browning turns a heap of onions into a dark, sweet beef broth, served under toast and bubbling Gruyère."
+    en: "An hour of slow browning gives a heap of onions the sweetness for a dark beef broth, served under toast and bubbling Gruyère."
     tr: "Ağır ağır karamelize edilen soğanlar şarap ve et suyuyla pişer; üstü kızarmış baget ve fokurdayan gravyerle kaplanır."
     de: "Langsam karamellisierte Zwiebeln in Rinderbrühe und Weißwein, unter einer Haube aus Baguette und Gruyère überbacken."
   aliases: { en: ["onion soup", "soupe à l'oignon"], tr: ["soğan çorbası", "gratine soğan çorbası"], de: ["Zwiebelsuppe", "überbackene Zwiebelsuppe", "Pariser Zwiebelsuppe"] }
@@ -878,14 +878,14 @@
       ingredientIds: [vegetable_stock, milk]
       timing: { handsOnMinutes: 13 }
       en: "Gradually add the stock and milk and stir to a boil. Simmer for 8 min, stirring, until it is as thick as cream."
-      tr: "Sebze suyunu ve sütü yavaş yavaş ekleyip kaynatın; karıştırarak krema kıvamına gelene kadar 8 dakika pişirin."
-      de: "Brühe und Milch nach und nach zugießen, aufkochen und unter Rühren 8 Minuten sahnig einköcheln."
+      tr: "Sebze suyunu ve sütü yavaş yavaş ekleyip karıştırarak kaynatın; karıştırmayı sürdürerek krema kıvamına gelene kadar 8 dakika pişirin."
+      de: "Brühe und Milch nach und nach zugießen, unter ständigem Rühren aufkochen und 8 Minuten sahnig einköcheln."
     - id: 4
       ingredientIds: [carrot]
       timing: { handsOnMinutes: 2, unattendedMinutes: 8 }
-      en: "Add the florets and carrot and cook on low for 8 min, until tender and still green. Mash lightly to break some up."
-      tr: "Brokoli çiçeklerini ve havucu ekleyin; kısık ateşte yeşilliğini yitirmeden yumuşayana kadar 8 dakika pişirin. Bir kısmını hafifçe ezin."
-      de: "Röschen und Karotte zugeben und 8 Minuten schwach köcheln, bis der Brokkoli weich, aber noch grün ist. Leicht anstampfen."
+      en: "Add the florets and carrot and cook on low for 8 min, stirring now and then, until tender and still green. Mash lightly to break some up."
+      tr: "Brokoli çiçeklerini ve havucu ekleyin; kısık ateşte arada karıştırarak, yeşilliğini yitirmeden yumuşayana kadar 8 dakika pişirin. Bir kısmını hafifçe ezin."
+      de: "Röschen und Karotte zugeben und 8 Minuten schwach köcheln und ab und zu umrühren, bis der Brokkoli weich, aber noch grün ist. Leicht anstampfen."
     - id: 5
       ingredientIds: [cheddar, hot_sauce, salt]
       timing: { handsOnMinutes: 5 }
