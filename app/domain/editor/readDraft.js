@@ -30,7 +30,7 @@ export function findDraftErrors(draft) {
       errors[`${row.id}.amountText`] = 'invalidAmount'
     if (isBlank(row.name)) errors[`${row.id}.name`] = 'nameRequired'
   }
-  if (!draft.stepRows.some(isFilledStepRow)) errors.stepRows = 'stepRequired'
+  if (!draft.stepRows.some(isFilledStepRow) && isBlank(draft.entryTexts.stepRows)) errors.stepRows = 'stepRequired'
   return errors
 }
 

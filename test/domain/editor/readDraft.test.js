@@ -13,6 +13,7 @@ function updateFirstIngredient(draft, changes) {
 test.each([
   [{ yieldText: '', minutesText: '', ingredientRows: [] }, {}],
   [{ title: ' \u00a0' }, { title: 'titleRequired' }],
+  [{ stepRows: [], entryTexts: { stepRows: 'Mix' } }, {}],
   [{ stepRows: [] }, { stepRows: 'stepRequired' }],
   [{ stepRows: [{ kind: 'step', text: '\r\n' }] }, { stepRows: 'stepRequired' }],
   [{ stepRows: [{ kind: 'removed', text: 'Share' }] }, { stepRows: 'stepRequired' }],

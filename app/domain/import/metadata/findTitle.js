@@ -5,6 +5,8 @@ import { collectPhrases, PHRASES } from '../vocabulary/pageVocabulary'
 const MAX_WORD_COUNTS = { title: 16, usualTitle: 7, sentenceTitle: 4, searched: 40 }
 const LINE_COUNTS = { searched: 300, description: 25, cardHeader: 11 }
 const STEM_LENGTHS = { min: 3, max: 5 }
+// The time of a template match grows with the square of the length.
+const MAX_TEMPLATE_INPUT_LENGTH = 160
 const MIN_COMPOUND_LENGTH = 11
 const TEXT_KINDS = ['phrase', 'instruction', 'sentence', 'ingredient', 'stepHeading']
 const HEADER_KINDS = ['boilerplate', 'metadata', 'endHeading']
@@ -29,7 +31,7 @@ const countItems = (items, predicate) => items.filter(predicate).length
 
 // Returns "dal" for "Hi, here is the recipe for dal", and undefined when no template matches.
 function findDish({ text, foldedText, words }) {
-  if (words.length > MAX_WORD_COUNTS.title || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
+  if (text.length > MAX_TEMPLATE_INPUT_LENGTH || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
   const [, prefix, dish] = TEMPLATES.map(template => template.exec(`${foldedText} `)).find(Boolean) ?? []
   const countWords = spacedText => spacedText.split(' ').length - 1
   return (
