@@ -117,6 +117,32 @@ describe('filters', () => {
     expect(screen.getByText('Contains red lentils')).toBeOnTheScreen()
   })
 
+  describe('after leaving out all matches of "cheese"', () => {
+    beforeEach(async () => {
+      await renderResults('')
+      await pressButton('Filters')
+      await pressButton('Another food')
+      await enterText('Food to leave out', 'cheese')
+      await pressControl('checkbox', /^All \d+ matches/)
+    })
+
+    test('a match beyond the listed rows is excluded', async () => {
+      await enterText('Food to leave out', 'reblochon')
+
+      expect(screen.getByRole('checkbox', { name: /^Reblochon/ })).toBeChecked()
+    })
+
+    test('the overflow chip lists the foods, which can be unchecked together', async () => {
+      await pressButton('Done')
+
+      await pressButton(/^\d+ more$/)
+      await pressControl('checkbox', /^All \d+ matches/)
+      await pressButton('Done')
+
+      expect(queryButton('Clear')).toBeDisabled()
+    })
+  })
+
   test('a favorite stays listed and says what it contains', async () => {
     await renderLibrary()
     await showRecipe('Scottish Shortbread')

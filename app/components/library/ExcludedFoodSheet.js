@@ -17,7 +17,9 @@ const MAX_ROW_COUNT = 20
 const FoodRows = observer(function FoodRows({ query }) {
   const { t, i18n } = useTranslation()
   const { library, searchIndex } = useAppStores()
-  const foods = searchIndex.searchFoods(query)
+  // A row stays after it is unchecked, so that it can be checked again.
+  const [initialFoods] = useState(library.excludedFoods)
+  const foods = query === '' ? initialFoods : searchIndex.searchFoods(query)
   if (foods.length === 0) {
     return <AppText tone='secondaryText'>{t(query === '' ? 'filters.foodSearchHint' : 'filters.noFoodMatch')}</AppText>
   }

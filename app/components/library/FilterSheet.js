@@ -22,6 +22,8 @@ import ExcludedFoodSheet from './ExcludedFoodSheet'
 import FilterChip from './FilterChip'
 import { getCriterionLabel, getFoodLabel } from './filterLabels'
 
+const MAX_FOOD_CHIP_COUNT = 6
+
 function ChipGroup({ label, children }) {
   return (
     <View style={styles.group}>
@@ -37,6 +39,9 @@ const ExclusionChips = observer(function ExclusionChips() {
   const { t, i18n } = useTranslation()
   const { library } = useAppStores()
   const [isFoodSheetOpen, setFoodSheetOpen] = useState(false)
+  const openFoodSheet = () => setFoodSheetOpen(true)
+  const chipFoods = library.excludedFoods.slice(-MAX_FOOD_CHIP_COUNT)
+  const overflowCount = library.excludedFoods.length - chipFoods.length
 
   function renderChip(filterName, id, label) {
     const isExcluded = library.filters[filterName].includes(id)
@@ -55,8 +60,11 @@ const ExclusionChips = observer(function ExclusionChips() {
   return (
     <ChipGroup label={t('filters.leaveOut')}>
       {FOOD_FAMILIES.map(family => renderChip('excludedFamilies', family, t(`foodFamilies.${family}`)))}
-      {library.excludedFoods.map(food => renderChip('excludedFoodIds', food.id, getFoodLabel(food, i18n.language)))}
-      <Chip icon='plus' label={t('filters.anotherFood')} onPress={() => setFoodSheetOpen(true)} />
+      {chipFoods.map(food => renderChip('excludedFoodIds', food.id, getFoodLabel(food, i18n.language)))}
+      {overflowCount > 0 && (
+        <Chip isSelected label={t('filters.moreFoods', { amount: overflowCount })} onPress={openFoodSheet} />
+      )}
+      <Chip icon='plus' label={t('filters.anotherFood')} onPress={openFoodSheet} />
       {isFoodSheetOpen && <ExcludedFoodSheet onDismiss={() => setFoodSheetOpen(false)} />}
     </ChipGroup>
   )

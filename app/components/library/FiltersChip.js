@@ -20,7 +20,7 @@ function FiltersChip({ criteria, onChange, onShowResults }) {
     filters.isVegetarian,
     filters.isPorkFree,
     ...filters.excludedFamilies,
-    ...excludedFoods,
+    excludedFoods.length > 0,
     ...SHEET_CRITERIA.map(name => criteria?.[name]),
   ].filter(Boolean).length
 
