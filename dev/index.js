@@ -10,12 +10,13 @@ import { createFakePosture } from './fakes/createFakePosture'
 import { createFakePurchases } from './fakes/createFakePurchases'
 
 async function createDevelopmentServices() {
-  if (Platform.OS === 'web') return createBrowserServices()
-
-  // Imported on demand, because the device's adapters have no browser implementation to bundle.
-  const { createDeviceServices } = await import('../app/services/createDeviceServices')
-  const deviceServices = createDeviceServices()
-  return { ...deviceServices, purchases: createFakePurchases(), posture: createFakePosture(deviceServices.posture) }
+  // The device's adapters have no browser implementation. An export for the web drops this branch, and the import with it.
+  if (Platform.OS !== 'web') {
+    const { createDeviceServices } = await import('../app/services/createDeviceServices')
+    const deviceServices = createDeviceServices()
+    return { ...deviceServices, purchases: createFakePurchases(), posture: createFakePosture(deviceServices.posture) }
+  }
+  return createBrowserServices()
 }
 
 const servicesPromise = createDevelopmentServices()
