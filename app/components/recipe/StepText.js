@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
@@ -17,6 +17,22 @@ const SPACE_WIDTH_RATIO = 0.24
 const SANS_SIZE_RATIO = 0.85
 const CHIP_LINE_HEIGHT_RATIO = 1.6
 
+// A dial step changes few of a step's words.
+const WordText = memo(AppText)
+
+function getTextProps(fontSize) {
+  const textProps = {
+    maxFontSizeMultiplier: Math.min(2, MAX_SCALED_FONT_SIZE / fontSize),
+    style: [styles.text, { fontSize, lineHeight: Math.round(fontSize * STEP_LINE_HEIGHT_RATIO) }],
+  }
+  const scaledTextProps = {
+    ...textProps,
+    tone: 'accent',
+    style: [textProps.style, styles.scaledText, { fontSize: Math.round(fontSize * SANS_SIZE_RATIO) }],
+  }
+  return { textProps, scaledTextProps }
+}
+
 /** A nested Text cannot have padding or a radius on a phone, so a step with chips is a wrapping row of words. */
 function StepText({ recipe, stepIndex, fontSize }) {
   const { sessions, settings, foodIndex } = useAppStores()
@@ -32,15 +48,8 @@ function StepText({ recipe, stepIndex, fontSize }) {
   )
   const chips = useMemo(() => getStepChips(recipe, stepIndex, language), [recipe, stepIndex, language])
   const sentence = joinSegments(segments)
-  const textProps = {
-    maxFontSizeMultiplier: Math.min(2, MAX_SCALED_FONT_SIZE / fontSize),
-    style: [styles.text, { fontSize, lineHeight: Math.round(fontSize * STEP_LINE_HEIGHT_RATIO) }],
-  }
-  const scaledTextProps = {
-    ...textProps,
-    tone: 'accent',
-    style: [textProps.style, styles.scaledText, { fontSize: Math.round(fontSize * SANS_SIZE_RATIO) }],
-  }
+  const { textProps, scaledTextProps } = useMemo(() => getTextProps(fontSize), [fontSize])
+
   if (chips.length === 0)
     return (
       <AppText testID='step-text' aria-label={sentence} {...textProps}>
@@ -71,16 +80,18 @@ function StepText({ recipe, stepIndex, fontSize }) {
         fontSize={Math.max(15, Math.round(fontSize * 0.66))}
       />
     ) : (
-      <AppText key={index} aria-hidden {...(type === 'scaled' ? scaledTextProps : textProps)}>
+      <WordText key={index} aria-hidden {...(type === 'scaled' ? scaledTextProps : textProps)}>
         {text}
-      </AppText>
+      </WordText>
     )
 
   function renderWord(word, index) {
-    const hasChip = word.some(segment => segment.type === 'duration')
-    if (word.length === 1 && !hasChip) return renderSegment(word[0], index)
+    const chipSegment = word.find(segment => segment.type === 'duration')
+    if (word.length === 1 && !chipSegment) return renderSegment(word[0], index)
+    // An amount becomes one word when it is scaled, which changes the index of a later chip.
+    const key = chipSegment ? `chip ${chipSegment.chipIndex}` : index
     return (
-      <View key={index} style={[styles.word, hasChip && chipWordStyle]}>
+      <View key={key} style={[styles.word, chipSegment && chipWordStyle]}>
         {word.map(renderSegment)}
       </View>
     )
