@@ -8,12 +8,16 @@ export function getDisplaySeconds(timer, nowMs) {
   return Math.max(0, Math.floor((nowMs - timer.endsAt) / 1000))
 }
 
-/** Returns the milliseconds until the digits of any timer change, or null if none will. */
+/**
+ * Returns the milliseconds until the next tick, or null if no timer is counting. All timers tick together, once a
+ * second, in phase with the one that ends next, so that it ends on time.
+ */
 export function getNextTickDelay(timers, nowMs) {
-  const delays = timers
-    .filter(timer => timer.endsAt !== null)
-    .map(timer => (((timer.endsAt - nowMs) % 1000) + 1000) % 1000 || 1000)
-  return delays.length > 0 ? Math.min(...delays) : null
+  const remainingDurations = timers.filter(timer => timer.endsAt !== null).map(timer => timer.endsAt - nowMs)
+  if (remainingDurations.length === 0) return null
+  remainingDurations.sort((first, second) => first - second)
+  const remainingMs = remainingDurations.find(durationMs => durationMs > 0) ?? remainingDurations.at(-1)
+  return ((remainingMs % 1000) + 1000) % 1000 || 1000
 }
 
 export function getProgress(timer, displaySeconds) {
