@@ -5,6 +5,7 @@ import { memo } from 'react'
 
 import { useAppStores } from '../context/AppContext'
 import { usePalette } from '../context/PaletteContext'
+import { ScreenVisibilityProvider } from '../context/ScreenVisibilityContext'
 import AboutScreen from '../screens/AboutScreen'
 import CookModeScreen from '../screens/CookModeScreen'
 import ImportScreen from '../screens/ImportScreen'
@@ -34,9 +35,15 @@ const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false }
 const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
 const DRAFT_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'RecipeEditor' }] }
 
+// The other props of a tab bar change their identity at every navigation.
+const renderTabBar = ({ state, navigation, insets }) => (
+  <FloatingTabBar state={state} navigation={navigation} bottomInset={insets.bottom} />
+)
+const renderScreenLayout = ({ children }) => <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>
+
 function TabScreens() {
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={tabBarProps => <FloatingTabBar {...tabBarProps} />}>
+    <Tab.Navigator screenOptions={NO_HEADER} screenLayout={renderScreenLayout} tabBar={renderTabBar}>
       <Tab.Screen name='Library' component={LibraryScreen} />
       <Tab.Screen name='Plan' component={PlanScreen} />
       <Tab.Screen name='Shopping' component={ShoppingListScreen} />
@@ -61,7 +68,7 @@ function AppNavigator() {
       onStateChange={handleNavigation}
       initialState={editor.hasUnsavedWork ? DRAFT_STATE : undefined}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name='Tabs' component={TabScreens} />
         <Stack.Screen name='SearchResults' component={SearchResultsScreen} />
         <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />

@@ -55,7 +55,7 @@ function TabButton({ routeName, isSelected, onPress }) {
   )
 }
 
-function FloatingTabBar({ state, navigation, insets }) {
+function FloatingTabBar({ state, navigation, bottomInset }) {
   const { t } = useTranslation()
   const { rightPageOffset } = useAppStores().layout
   const [backdropHeight, setBackdropHeight] = useState(BACKDROP_FADE_HEIGHT)
@@ -95,7 +95,7 @@ function FloatingTabBar({ state, navigation, insets }) {
         onLayout={handleLayout}
         style={[
           styles.frame,
-          { paddingBottom: Math.max(insets.bottom, GUTTER) },
+          { paddingBottom: Math.max(bottomInset, GUTTER) },
           rightPageOffset ? { left: rightPageOffset, right: 0 } : styles.centered,
         ]}
       >

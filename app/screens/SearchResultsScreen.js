@@ -34,12 +34,17 @@ function getTitle({ criteria, collection }, { t, language }) {
   return name ? getCriterionLabel(name, criteria[name], t) : t('library.allRecipes')
 }
 
+// A component of its own, so that a change of focus does not re-render the list.
+function BackInterceptor({ onBack }) {
+  usePreventRemove(useIsFocused(), onBack)
+  return null
+}
+
 function SearchResultsScreen({ navigation, route }) {
   const { t, i18n } = useTranslation()
   const { catalog, layout, library } = useAppStores()
   const palette = usePalette()
   const insets = useSafeAreaInsets()
-  const isFocused = useIsFocused()
   const { focusesSearch, ...initialCriteria } = route.params
   const [list] = useState(() => new RecipeList({ library, catalog }, initialCriteria))
   const [selectedId, setSelectedId] = useState(null)
@@ -51,7 +56,6 @@ function SearchResultsScreen({ navigation, route }) {
   const shownId = selectedId ?? (isWide ? list.firstRecipeId : null)
   // A recipe that was open beside the list stays open, alone, when the window narrows.
   const isListHidden = !isWide && selectedId !== null
-  usePreventRemove(isListHidden && isFocused, clearSelection)
 
   function showRecipe(recipeId) {
     if (!recipeId) return
@@ -65,6 +69,7 @@ function SearchResultsScreen({ navigation, route }) {
     : { width: Math.min(MAX_LIST_WIDTH, windowSize.width * 0.45), borderRightWidth: 1, borderColor: palette.border }
   return (
     <ScreenFrame style={styles.frame}>
+      {isListHidden && <BackInterceptor onBack={clearSelection} />}
       <View
         aria-hidden={isListHidden}
         collapsable={false}

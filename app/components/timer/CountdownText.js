@@ -1,7 +1,9 @@
+import { untracked } from 'mobx'
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 
 import { useAppStores } from '../../context/AppContext'
+import { useIsScreenVisible } from '../../context/ScreenVisibilityContext'
 import { formatCountdown } from '../../domain/timer/timerDisplay'
 import { formatDuration } from '../../i18n/formatters'
 import AppText from '../core/AppText'
@@ -10,7 +12,8 @@ import AppText from '../core/AppText'
 function CountdownText({ timer, ...textProps }) {
   const { t } = useTranslation()
   const { countdown } = useAppStores()
-  const seconds = countdown.getSeconds(timer)
+  const getSeconds = () => countdown.getSeconds(timer)
+  const seconds = useIsScreenVisible() ? getSeconds() : untracked(getSeconds)
   return (
     <AppText
       role='timer'

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
+import { useIsScreenVisible } from '../../context/ScreenVisibilityContext'
 import { getProgress } from '../../domain/timer/timerDisplay'
 
 // A tick of any but the shortest timer moves the fill by a few pixels, which is not worth a run of animation frames.
@@ -15,19 +16,19 @@ const MIN_ANIMATED_CHANGE = 0.02
 export default function HeatFill({ timer, edgeHeight = 4 }) {
   const { countdown } = useAppStores()
   const color = usePalette().timerColors[timer.color]
+  const isVisible = useIsScreenVisible()
   const progress = useSharedValue(0)
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${(progress.get() - 1) * 100}%` }] }))
 
-  useEffect(
-    () =>
-      reaction(
-        () => getProgress(timer, countdown.getSeconds(timer)),
-        (value, previousValue = value) =>
-          progress.set(Math.abs(value - previousValue) < MIN_ANIMATED_CHANGE ? value : withTiming(value)),
-        { fireImmediately: true },
-      ),
-    [countdown, progress, timer],
-  )
+  useEffect(() => {
+    if (!isVisible) return
+    return reaction(
+      () => getProgress(timer, countdown.getSeconds(timer)),
+      (value, previousValue = value) =>
+        progress.set(Math.abs(value - previousValue) < MIN_ANIMATED_CHANGE ? value : withTiming(value)),
+      { fireImmediately: true },
+    )
+  }, [countdown, isVisible, progress, timer])
 
   return (
     <Animated.View testID={`heat-fill-${timer.color}`} style={[StyleSheet.absoluteFill, fillStyle]}>
