@@ -9,7 +9,7 @@ import { findNoteTitleLine, findPageTitleLine, formatTitle } from './metadata/fi
 import { readMetadata } from './metadata/readMetadata'
 import { assignRoles } from './structure/assignRoles'
 import { buildContent } from './structure/buildContent'
-import { findRecipeCard, isWebPage } from './structure/findRecipeCard'
+import { findRecipeCard, findStoryLines, isWebPage } from './structure/findRecipeCard'
 
 // The limits bound the parse time. A long web page has about 1,300 lines.
 const MAX_LINE_COUNT = 1500
@@ -31,6 +31,7 @@ export function parseRecipeText(text) {
   const titleLine = isPage ? findPageTitleLine(lines, cardLines) : findNoteTitleLine(lines)
   const recipeLines = cardLines.filter(line => line !== titleLine)
   const language = detectLanguage(recipeLines)
+  const storyLines = findStoryLines(recipeLines)
   const rolesByLine = assignRoles(recipeLines)
   const { yieldLine, timeLine, ...metadata } = readMetadata(lines, rolesByLine, language)
 
@@ -40,7 +41,7 @@ export function parseRecipeText(text) {
     // A page can repeat its title above each section.
     if (line.text === titleLine?.text && line.kind === 'phrase' && nextLine?.kind === 'stepHeading') return 'removed'
     if (role === 'metadata') return isPage ? 'removed' : 'note'
-    return role
+    return role === 'note' && line.kind !== 'source' && storyLines.has(line) ? 'removed' : role
   }
 
   const finalRoles = new Map(lines.map((line, index) => [line, getFinalRole(line, lines[index + 1])]))

@@ -64,6 +64,12 @@ test('the introduction and the tips of a note become its note', () => {
   expect(parseRecipeText(text).note).toBe('I drank this all winter.\nTip: warm the pot.\nAdd honey.')
 })
 
+test('the story of a short page is no part of its note', () => {
+  const text = 'Tea\nJump to Recipe\nI drank this all winter.\nIngredients\n2 tea bags\nBoil.\nTip: warm the pot.'
+
+  expect(parseRecipeText(text).note).toBe('Tip: warm the pot.')
+})
+
 test('the notes of a recipe card become its note, without the story', () => {
   expect(parseSample('an English blog page').note).toBe('Keep it covered for three days.')
 })

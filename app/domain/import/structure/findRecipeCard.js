@@ -21,6 +21,12 @@ function takeUntil(lines, predicate) {
   return end === -1 ? lines : lines.slice(0, end)
 }
 
+/** Returns the lines above the recipe when a button or an ad among them shows that they are a site's story. */
+export function findStoryLines(lines) {
+  const introduction = takeUntil(lines, ({ kind }) => ['ingredient', 'tip'].includes(kind) || kind.endsWith('Heading'))
+  return new Set(introduction.some(({ kind }) => kind === 'boilerplate') ? introduction : [])
+}
+
 function closesList({ kind, words, endsSentence }) {
   if (kind === 'instruction') return endsSentence
   return kind === 'stepHeading' || METHOD_END_KINDS.includes(kind) || PHRASES.ingredientHeadings.matchesWhole(words)
