@@ -18,6 +18,7 @@ const SHORT_HOLD_MS = 60 * MS_PER_MINUTE
 const LONG_HOLD_MS = 240 * MS_PER_MINUTE
 const MAKE_AHEAD_MS = 30 * MS_PER_MINUTE
 const REORDERED_DISH_COUNT = 3
+const SERVING_STAGE_COUNTS = [0, 1, 2]
 
 /** The dishes that keep worst are scheduled first and so end last. The leading ones are tried in every order. */
 function listDishOrders(dishes, reorderedCount = REORDERED_DISH_COUNT) {
@@ -34,8 +35,10 @@ function findNightTask(tasks, serveAtMs) {
 
 function getDishCost({ dish, tasks, waitMs }, serveAtMs) {
   const nightCost = findNightTask(tasks, serveAtMs) ? CONFLICT_COST_MS : 0
-  if (waitMs > dish.holdMs) return nightCost + CONFLICT_COST_MS + EXCESS_WAIT_WEIGHT * (waitMs - dish.holdMs)
-  return nightCost + (waitMs && (FULL_HOLD_COST_MS * waitMs) / dish.holdMs)
+  const excessMs = waitMs - dish.holdMs
+  if (excessMs <= 0) return nightCost + (waitMs && (FULL_HOLD_COST_MS * waitMs) / dish.holdMs)
+  const conflictCost = excessMs > HOLD_TOLERANCE_MS ? CONFLICT_COST_MS : 0
+  return nightCost + conflictCost + FULL_HOLD_COST_MS + EXCESS_WAIT_WEIGHT * excessMs
 }
 
 /**
@@ -60,7 +63,7 @@ function scheduleInOrder(shortHoldDishes, { otherDishes, servingStageCount, serv
     return !later || added.waitMs <= holdMs
   }
 
-  const getServingIndex = dish => dish.stages.length - servingStageCount
+  const getServingIndex = dish => Math.max(dish.preparationStageCount, dish.stages.length - servingStageCount)
   for (const dish of shortHoldDishes) prependStages(dish, getServingIndex(dish))
   for (const dish of shortHoldDishes) {
     if (!prependStages(dish, dish.preparationStageCount, getServingIndex(dish))) return null
@@ -119,7 +122,9 @@ export function scheduleMeal({ recipes, serveAtMs }) {
   const otherDishes = dishes.slice(shortHoldDishes.length)
   const { tasks, dishSchedules } = listDishOrders(shortHoldDishes)
     .flatMap(order =>
-      [0, 1].map(servingStageCount => scheduleInOrder(order, { otherDishes, servingStageCount, serveAtMs })),
+      SERVING_STAGE_COUNTS.map(servingStageCount =>
+        scheduleInOrder(order, { otherDishes, servingStageCount, serveAtMs }),
+      ),
     )
     .filter(Boolean)
     .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best))
