@@ -11,6 +11,27 @@ import RatingControl from './RatingControl'
 
 const INPUT_STYLE = { height: 110 }
 
+function NoteField({ initialText, autoFocus, onChange }) {
+  const { t } = useTranslation()
+  const [text, setText] = useState(initialText)
+
+  function changeText(newText) {
+    setText(newText)
+    onChange(newText)
+  }
+
+  return (
+    <TextField
+      multiline
+      autoFocus={autoFocus}
+      label={t('recipe.noteLabel')}
+      value={text}
+      onChangeText={changeText}
+      inputStyle={INPUT_STYLE}
+    />
+  )
+}
+
 // Dismissing the sheet saves the note too, so that typed text is never lost. If that fails, the sheet stays open.
 function ReviewSheet({ recipe, focusesNote = false, onClose }) {
   const { t, i18n } = useTranslation()
@@ -27,14 +48,7 @@ function ReviewSheet({ recipe, focusesNote = false, onClose }) {
   return (
     <Sheet title={recipe.title[i18n.language]} onDismiss={saveNote}>
       <RatingControl isRemovable recipeId={recipe.id} />
-      <TextField
-        multiline
-        autoFocus={focusesNote}
-        label={t('recipe.noteLabel')}
-        defaultValue={note}
-        onChangeText={text => (textRef.current = text)}
-        inputStyle={INPUT_STYLE}
-      />
+      <NoteField initialText={note} autoFocus={focusesNote} onChange={text => (textRef.current = text)} />
       <PhotoControl recipe={recipe} />
       <AppButton label={t('common.save')} onPress={saveNote} />
       {hasSaveFailed && <AppButton variant='plain' label={t('editor.discard')} onPress={onClose} />}

@@ -42,7 +42,7 @@ export const CorrectionNotice = observer(function CorrectionNotice({ list, style
 
   const joinWords = key => corrections.map(correction => correction[key]).join(', ')
   return (
-    <AppText accessibilityLiveRegion='polite' style={style}>
+    <AppText variant='caption' accessibilityLiveRegion='polite' style={style}>
       {t('search.corrected', { typed: joinWords('typed'), corrected: joinWords('corrected') })}
     </AppText>
   )
