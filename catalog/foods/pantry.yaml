@@ -255,7 +255,7 @@ anchovy_fillet: { en: ["anchovy fillet", "anchovy fillets"], tr: ["ançüez file
 
 # Gluten and konjac
 kao_fu: { en: ["kao fu wheat gluten"], tr: ["kao fu (buğday glüteni)"], de: ["Kao Fu (Weizengluten)"], units: [g], families: [gluten] }
-konjac_block: { en: ["konjac block"], tr: ["kalıp konjak"], de: ["Konjakblock"], units: [g], synonyms: { en: ["konnyaku"], tr: ["konjak"] } }
+konjac_block: { en: ["konjac block"], tr: ["konjak"], de: ["Konjakblock"], units: [g], synonyms: { en: ["konnyaku"] } }
 
 # Pickles and olives
 black_olive: { en: ["black olives"], tr: ["siyah zeytin"], de: ["schwarze Oliven"], units: [g], saltPercent: 3.5, varieties: { en: ["olives", "Kalamata olives"], tr: ["zeytin"], de: ["Oliven"] } }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { renderApp } from '../support/renderApp'
 import { pressButton, pressControl } from '../support/userActions'
 
-const CAPTION_OF_AT_MOST_25_MINUTES = / · (1?\d|2[0-5]) min$/
+const CAPTION_OF_AT_MOST_25_MINUTES = /^(1?\d|2[0-5]) min · .* hands-on$/
 
 test('acceptance check 11: with Quick-25 on, ten Surprise Me picks all take 25 minutes or less', async () => {
   await renderApp()

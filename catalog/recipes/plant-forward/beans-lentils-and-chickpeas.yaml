@@ -750,8 +750,8 @@
     vessel: plate
     color: teal
     layers:
-      - { part: flan, color: tomato_cream, color2: coral, x: -17, y: -16, size: 42 }
-      - { part: flan, color: tomato_cream, color2: coral, x: 20, y: -10, size: 40 }
+      - { part: flan, color: tomato_cream, color2: tomato_cream, x: -17, y: -16, size: 42 }
+      - { part: flan, color: tomato_cream, color2: tomato_cream, x: 20, y: -10, size: 40 }
       - { part: cut_bun, color: coral, color2: tomato_cream, color3: tomato_cream, x: -4, y: 18, size: 46 }
       - { part: egg_half, x: -4, y: 21, size: 24 }
       - { part: black_eyed_pea, count: 8, x: 28, y: 22, width: 20 }

@@ -509,8 +509,6 @@
       - { part: chickpea, count: 20 }
       - { part: braised_cube, count: 4, size: 12 }
       - { part: chopped_herb }
-      - { part: raisin, color: gravy, x: 38, y: 24, size: 19, rotation: -60 }
-      - { part: raisin, color: gravy, x: 28, y: 38, size: 19, rotation: -20 }
       - { part: lemon_wedge, x: 2, y: 40 }
   ingredients:
     - { amount: 2, unit: tbsp, foodId: olive_oil, group: soup }
