@@ -475,6 +475,7 @@
     - { amount: 15, unit: g, foodId: butter }
     - { amount: 2, unit: piece, foodId: egg }
     - { amount: 2, unit: piece, foodId: sandwich_bread, preparationIds: [toasted_bread] }
+    - { foodId: salt, preparationIds: [to_taste] }
     - { foodId: black_pepper, preparationIds: [to_taste] }
   steps:
     - id: 1
@@ -487,14 +488,14 @@
       ingredientIds: [bacon, blood_sausage]
       timing: { handsOnMinutes: 6 }
       en: "Raise the heat to medium and add the bacon and blood sausage for 5 min, turning once, until crisp-edged. Move all the meat to the oven."
-      tr: "Ocağı orta ateşe getirin; domuz pastırmasını ve kan sosisini bir kez çevirerek kenarları kızarana kadar 5 dakika pişirin. Etlerin hepsini fırına alın."
+      tr: "Ocağı orta ateşe getirin; domuz pastırmasını ve domuz kanı sosisini bir kez çevirerek kenarları kızarana kadar 5 dakika pişirin. Etlerin hepsini fırına alın."
       de: "Auf mittlere Hitze erhöhen, Speck und Blutwurst 5 Minuten mitbraten und einmal wenden, bis die Ränder kross sind. Alles im Ofen warm stellen."
     - id: 3
-      ingredientIds: [mushroom, tomato]
-      timing: { handsOnMinutes: 3, unattendedMinutes: 6 }
-      en: "Put the mushrooms and tomato cut side down in the drippings and leave for 6 min, until well colored. Add them to the plates."
-      tr: "Mantarları ve domatesi kesik yüzleri altta, tavadaki yağa koyun; iyice kızarana kadar 6 dakika bırakın. Tabaklara ekleyin."
-      de: "Pilze und Tomate mit der Schnittfläche ins Bratfett legen und 6 Minuten kräftig bräunen. Mit auf die Teller geben."
+      ingredientIds: [mushroom, tomato, salt]
+      timing: { handsOnMinutes: 3, unattendedMinutes: 6, ovenCelsius: 100 }
+      en: "Put the mushrooms and tomato cut side down in the drippings and leave for 6 min, until well colored. Salt lightly and add to the plates."
+      tr: "Mantarları ve domatesi kesik yüzleri altta, tavadaki yağa koyun; iyice kızarana kadar 6 dakika bırakın. Hafifçe tuzlayıp tabaklara ekleyin."
+      de: "Pilze und Tomate mit der Schnittfläche ins Bratfett legen und 6 Minuten kräftig bräunen. Leicht salzen und mit auf die Teller geben."
     - id: 4
       ingredientIds: [baked_bean]
       timing: { handsOnMinutes: 1, unattendedMinutes: 5, isConcurrent: true }
@@ -503,7 +504,7 @@
       de: "Inzwischen die Bohnen in einem kleinen Topf bei schwacher Hitze 5 Minuten köcheln, bis die Sauce nicht mehr verläuft."
     - id: 5
       ingredientIds: [butter, egg, sandwich_bread, black_pepper]
-      timing: { handsOnMinutes: 6 }
+      timing: { handsOnMinutes: 6, ovenCelsius: 100 }
       en: "Wipe the skillet and fry the eggs in the butter on medium for 3 min, leaving the yolks runny. Pepper them and serve everything with the toast."
       tr: "Tavayı silin, yumurtaları tereyağında orta ateşte sarıları akışkan kalacak şekilde 3 dakika pişirin. Karabiber serpip hepsini kızarmış ekmekle sunun."
       de: "Die Pfanne auswischen und die Eier in der Butter bei mittlerer Hitze 3 Minuten braten, die Dotter bleiben flüssig. Pfeffern und alles mit Toast servieren."
@@ -813,10 +814,16 @@
       de: "Die Eiermilch langsam angießen und die Form aufstoßen, damit sie durchsickert. 10 Minuten quellen lassen, während der Ofen auf 185 °C vorheizt."
     - id: 4
       ingredientIds: [walnut]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 48, ovenCelsius: 185 }
-      en: "Top with the walnuts and bake for 38 min, until no milk wells up when you press the center. Cut into squares after 10 min."
-      tr: "Cevizi serpin, ortasına bastırınca süt çıkmayana kadar 38 dakika pişirin. 10 dakika sonra kare dilimleyin."
-      de: "Mit Walnüssen bestreuen und 38 Minuten backen, bis auf Druck in der Mitte keine Milch mehr austritt. Nach 10 Minuten in Stücke schneiden."
+      timing: { handsOnMinutes: 2, unattendedMinutes: 38, ovenCelsius: 185 }
+      en: "Top with the walnuts and bake for 38 min, until no milk wells up when you press the center."
+      tr: "Cevizi serpin, ortasına bastırınca süt çıkmayana kadar 38 dakika pişirin."
+      de: "Mit Walnüssen bestreuen und 38 Minuten backen, bis auf Druck in der Mitte keine Milch mehr austritt."
+    - id: 5
+      ingredientIds: []
+      timing: { handsOnMinutes: 1, unattendedMinutes: 10 }
+      en: "Let the oatmeal firm up out of the oven for 10 min, then cut it into squares."
+      tr: "Fırından çıkarıp toparlanması için 10 dakika bekletin, sonra kare kare dilimleyin."
+      de: "Den Auflauf aus dem Ofen nehmen, 10 Minuten fest werden lassen und in Stücke schneiden."
 
 - id: breakfast-strata
   title: { en: "Sausage and Spinach Strata", tr: "Domuz Sosisli Ispanaklı Ekmek Grateni", de: "Herzhafter Brotauflauf mit Spinat" }

@@ -1105,15 +1105,15 @@
     - id: 3
       ingredientIds: [pork_belly, shrimp]
       timing: { handsOnMinutes: 8 }
-      en: "For each crêpe, sear a share of the pork and shrimp in a 28 cm nonstick skillet over medium-high heat for 2 min, until no longer raw."
-      tr: "Her krep için domuz etinin ve karidesin bir bölümünü 28 cm'lik yapışmaz tavada, orta-yüksek ateşte çiğliği gidene kadar 2 dakika soteleyin."
-      de: "Pro Crêpe einen Teil von Schweinebauch und Garnelen in einer beschichteten Pfanne (28 cm) bei mittelstarker Hitze 2 Minuten braten, bis nichts mehr roh ist."
+      en: "Divide the pork and shrimp into {6} portions. For each crêpe, sear one in a 28 cm nonstick skillet over medium-high heat for 2 min, until no longer raw."
+      tr: "Domuz etini ve karidesi {6} porsiyona ayırın. Her krep için birini 28 cm'lik yapışmaz tavada, orta-yüksek ateşte çiğliği gidene kadar 2 dakika soteleyin."
+      de: "Schweinebauch und Garnelen in {6} Portionen teilen. Pro Crêpe eine davon in einer beschichteten Pfanne (28 cm) bei mittelstarker Hitze 2 Minuten braten, bis nichts mehr roh ist."
     - id: 4
       ingredientIds: [bean_sprout]
       timing: { handsOnMinutes: 3 }
       en: "Stir the batter and swirl a ladleful around them and up the sides; it must sizzle loudly. Add a handful of sprouts and cover for 2 min."
-      tr: "Hamuru karıştırıp bir kepçe dökün, tavayı çevirerek kenarlara yayın; yüksek sesle cızırdamalı. Bir avuç filiz koyup 2 dakika kapağı kapatın."
-      de: "Den Teig aufrühren und eine Kelle bis an den Pfannenrand schwenken; es muss laut zischen. Eine Handvoll Sprossen zugeben und 2 Minuten zudecken."
+      tr: "Hamuru karıştırıp bir kepçe dökün, tavayı çevirerek kenarlara yayın; yüksek sesle cızırdamalı. Bir avuç filiz koyup kapağı kapalı 2 dakika pişirin."
+      de: "Den Teig aufrühren, eine Kelle voll angießen und durch Schwenken bis zum Rand verteilen; es muss laut zischen. Eine Handvoll Sprossen zugeben und zugedeckt 2 Minuten garen."
     - id: 5
       ingredientIds: [neutral_oil]
       timing: { handsOnMinutes: 42 }
@@ -1258,12 +1258,12 @@
       timing: { handsOnMinutes: 33 }
       en: "Lightly oil a 24 cm pan over medium heat. Let a ladleful flow across it and cook for 2 min, until full of pores; turn for 30 seconds. Repeat with the rest."
       tr: "24 cm'lik tavayı orta ateşte hafifçe yağlayın. Bir kepçe hamuru akıtıp yayın, üstü gözeneklenene kadar 2 dakika, çevirip 30 saniye pişirin. Kalanları da böyle pişirin."
-      de: "Eine Pfanne (24 cm) bei mittlerer Hitze leicht ölen. Eine Kelle Teig verlaufen lassen und 2 Minuten backen, bis er voller Poren ist; für 30 Sekunden wenden. Die übrigen ebenso backen."
+      de: "Eine Pfanne (24 cm) bei mittlerer Hitze leicht ölen. Eine Kelle Teig verlaufen lassen und 2 Minuten backen, bis er voller Poren ist; wenden und 30 Sekunden fertig backen. Mit dem Rest wiederholen."
     - id: 4
       ingredientIds: [butter, white_cheese]
       timing: { handsOnMinutes: 4 }
       en: "Butter the porous side of each and build a stack. Cut it into wedges like a cake and pass the cheese to roll inside."
-      tr: "Her birinin gözenekli yüzünü yağlayıp üst üste dizin. Pasta gibi dilimleyin, içine sarmak için peynirle sunun."
+      tr: "Her birinin gözenekli yüzüne tereyağı sürüp üst üste dizin. Pasta gibi dilimleyin, içine sarmak için peynirle sunun."
       de: "Jeweils die porige Seite buttern und alle aufstapeln. Wie eine Torte aufschneiden und den Käse zum Einrollen dazu reichen."
 
 - id: kasik-dokmesi

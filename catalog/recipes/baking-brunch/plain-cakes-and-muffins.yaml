@@ -438,7 +438,7 @@
   title: { en: "Toasted Hazelnut Cake", tr: "Fındıklı Baton Kek", de: "Nusskuchen" }
   description:
     en: "Freshly roasted nuts outweigh the flour two to one in a moist loaf, lightened with meringue and coated in milk chocolate."
-    tr: "İçinde unun iki katı taze kavrulmuş fındık var; çırpılmış akla hafifler, üstü sütlü çikolatayla kaplanır."
+    tr: "İçinde unun iki katı taze kavrulmuş fındık var; çırpılmış yumurta akıyla hafifler, üstü sütlü çikolatayla kaplanır."
     de: "Frisch geröstete Haselnüsse, doppelt so viele wie Mehl, machen den Kastenkuchen unter seiner Vollmilchglasur aromatisch und saftig."
   aliases: { en: ["hazelnut cake", "Nusskuchen", "hazelnut loaf"], tr: ["fındıklı kek"], de: ["Haselnusskuchen", "Nusscake"] }
   cuisine: de
@@ -480,10 +480,16 @@
       de: "Den Ofen auf 170 °C vorheizen und eine Kastenform (11 × 25 cm) mit Backpapier auslegen."
     - id: 1
       ingredientIds: [hazelnut]
-      timing: { handsOnMinutes: 7, unattendedMinutes: 18, ovenCelsius: 170 }
-      en: "Roast the hazelnuts on a baking sheet for 12 min, until the skins split. Rub them in a towel, cool and grind, leaving some coarse bits."
-      tr: "Fındıkları fırın tepsisinde, zarları çatlayana kadar 12 dakika kavurun. Bir bezin arasında ovalayın, soğuyunca arada iri parçalar kalacak şekilde çekin."
-      de: "Die Haselnüsse auf einem Blech 12 Minuten rösten, bis die Haut platzt. Im Tuch abreiben, abkühlen lassen und nicht zu fein mahlen."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 12, ovenCelsius: 170 }
+      en: "Roast the hazelnuts on a baking sheet for 12 min, until the skins split."
+      tr: "Fındıkları fırın tepsisinde, zarları çatlayana kadar 12 dakika kavurun."
+      de: "Die Haselnüsse auf einem Blech 12 Minuten rösten, bis die Haut platzt."
+    - id: 8
+      ingredientIds: []
+      timing: { handsOnMinutes: 6, unattendedMinutes: 6 }
+      en: "Rub the nuts in a towel. Once they are cool, grind them in a food processor, leaving some coarse bits."
+      tr: "Fındıkları bir bezin arasında ovalayın; soğuyunca rondoda, arada iri parçalar kalacak şekilde çekin."
+      de: "Die Nüsse in einem Tuch abreiben, abkühlen lassen und im Blitzhacker nicht zu fein mahlen."
     - id: 2
       ingredientIds: [egg_white, salt, sugar]
       timing: { handsOnMinutes: 5 }

@@ -344,9 +344,9 @@
     - id: 2
       ingredientIds: [neutral_oil, salt]
       timing: { handsOnMinutes: 12 }
-      en: "Grind them while warm with the oil and salt for 10 min, with pauses, until they pass from powder to a flowing paste."
-      tr: "Ilıkken yağ ve tuzla, ara vererek tozdan akışkan bir ezmeye dönene kadar 10 dakika çekin."
-      de: "Noch warm mit Öl und Salz 10 Minuten mit Pausen mixen, bis aus dem Pulver ein fließendes Mus wird."
+      en: "Grind the warm nuts with the oil and salt in a food processor for 10 min, with pauses, until they pass from powder to a flowing paste."
+      tr: "Fıstıkları ılıkken yağ ve tuzla rondoda, ara vererek tozdan akışkan bir ezmeye dönene kadar 10 dakika çekin."
+      de: "Die Kerne noch warm mit Öl und Salz im Blitzhacker 10 Minuten mit Pausen mixen, bis aus dem Pulver ein fließendes Mus wird."
     - id: 3
       ingredientIds: [sugar, milk_powder, cornstarch, milk]
       timing: { handsOnMinutes: 11 }

@@ -36,7 +36,7 @@
       ingredientIds: [pork_neck, olive_oil.meat, red_wine_vinegar, garlic_clove, salt, black_pepper]
       timing: { handsOnMinutes: 12, unattendedMinutes: 120, isExtensible: true }
       en: "Dice the pork to 2 cm, fat and all. Mix with the oil, vinegar, garlic, salt and pepper and leave in the refrigerator for 2 hours."
-      tr: "Eti yağıyla birlikte 2 cm'lik doğrayın. Zeytinyağı, sirke, sarımsak, tuz ve karabiberle karıştırıp buzdolabında 2 saat bekletin."
+      tr: "Eti yağıyla birlikte 2 cm'lik küpler hâlinde doğrayın. Zeytinyağı, sirke, sarımsak, tuz ve karabiberle karıştırıp buzdolabında 2 saat bekletin."
       de: "Das Fleisch samt Fett 2 cm groß würfeln. Mit Öl, Essig, Knoblauch, Salz und Pfeffer mischen und 2 Stunden in den Kühlschrank stellen."
     - id: 2
       ingredientIds: [wooden_skewer]

@@ -811,7 +811,7 @@
       - { part: mint, on: bowl }
   ingredients:
     - { amount: 2200, unit: g, foodId: lamb_leg, preparationIds: [bone_in] }
-    - { amount: 5, unit: piece, foodId: garlic_clove, preparationIds: [sticks] }
+    - { amount: 5, unit: piece, foodId: garlic_clove, preparationIds: [sliced] }
     - { amount: 3, unit: piece, foodId: rosemary_sprig }
     - { amount: 2, unit: tbsp, foodId: olive_oil }
     - { amount: 2.5, unit: tsp, foodId: salt }
@@ -832,7 +832,7 @@
       ingredientIds: []
       timing: { handsOnMinutes: 2, unattendedMinutes: 20, ovenCelsius: 220 }
       en: "Roast the lamb in a flameproof pan for 20 min, until the fat turns golden."
-      tr: "Budu ocağa da konabilen bir fırın kabında, yağı altın rengini alana kadar 20 dakika pişirin."
+      tr: "Budu ocağa da konabilen bir kapta fırına verin; yağı altın rengini alana kadar 20 dakika pişirin."
       de: "Die Keule im Bräter 20 Minuten im Ofen anbraten, bis das Fett goldbraun wird."
     - id: 3
       ingredientIds: []

@@ -879,7 +879,7 @@
       timing: { handsOnMinutes: 8 }
       en: "In a skillet, stir the coconut cream and curry paste over medium heat for 7 min, until they sizzle in rust-colored oil. Scrape into the pot."
       tr: "Bir tavada Hindistan cevizi kremasını ve köri ezmesini orta ateşte, kızıl yağı çıkıp cızırdayana kadar 7 dakika karıştırın. Tencereye aktarın."
-      de: "Kokoscreme und Currypaste in einer Pfanne bei mittlerer Hitze 7 Minuten rühren, bis sie in rostrotem Öl brutzeln. In den Topf schaben."
+      de: "Kokoscreme und Currypaste in einer Pfanne bei mittlerer Hitze 7 Minuten rühren, bis sie in rostrotem Öl brutzeln. Alles in den Topf geben."
     - id: 3
       ingredientIds: [waxy_potato, shallot, peanut]
       timing: { handsOnMinutes: 8, unattendedMinutes: 30 }

@@ -637,7 +637,7 @@
 - id: koenigsberger-klopse
   title: { en: "Königsberg Meatballs in Caper Sauce", tr: "Kapari Soslu Königsberg Köftesi", de: "Königsberger Klopse" }
   description:
-    en: "Veal, seasoned with a little anchovy, is poached in balls and served in a lemony white cream sauce."
+    en: "Tender veal meatballs, seasoned with a little anchovy, are poached in broth and served in a lemony cream sauce."
     tr: "Ançüezle tatlanan süt danası köfteleri et suyunda haşlanır; kremalı, limonlu beyaz bir sosla sunulur."
     de: "Zarte Kalbsklößchen mit einem Hauch Sardelle, in Brühe gar gezogen und in heller Kapernsauce mit Zitrone serviert."
   aliases: { en: ["Königsberger Klopse", "German meatballs in white sauce"], tr: ["Alman usulü terbiyeli köfte"], de: ["Kochklopse", "Soßklopse", "Kapernklopse", "saure Klopse"] }
@@ -688,20 +688,20 @@
       ingredientIds: [ground_veal, shallot, anchovy_fillet, egg, salt, white_pepper]
       timing: { handsOnMinutes: 14 }
       en: "Mix it smoothly with the veal, shallots, anchovies, egg, salt and pepper. With wet hands, roll seamless balls 5 cm across."
-      tr: "Kıyma, şalot, ançüez, yumurta, tuz ve biberle pürüzsüz olana kadar yoğurun. Islak elle 5 cm çapında, çatlaksız toplar yapın."
+      tr: "Ekmeği kıyma, şalot, ançüez, yumurta, tuz ve biberle pürüzsüz olana kadar yoğurun. Islak elle 5 cm çapında, çatlaksız toplar yapın."
       de: "Mit Kalbshack, Schalotten, Sardellen, Ei, Salz und Pfeffer glatt verkneten. Mit nassen Händen 5 cm große Klopse ohne Risse rollen."
     - id: 3
       ingredientIds: [beef_stock, bay_leaf, allspice_berry]
       timing: { handsOnMinutes: 6, unattendedMinutes: 20 }
-      en: "Boil the stock with the bay and allspice, turn the heat low and poach the meatballs for 15 min without bubbling, to 72 °C. Lift out and strain."
+      en: "Boil the stock with the bay and allspice, turn the heat low and poach the meatballs for 15 min without bubbling, to 72 °C inside. Lift them out and strain the stock."
       tr: "Et suyunu defne ve yenibaharla kaynatıp ateşi kısın. Köfteleri fokurdatmadan, içi 72 °C olana kadar 15 dakika haşlayın. Köfteleri alın, suyu süzün."
-      de: "Die Brühe mit Lorbeer und Piment aufkochen. Die Klopse darin bei schwacher Hitze 15 Minuten auf 72 °C gar ziehen lassen. Herausheben, den Sud abseihen."
+      de: "Die Brühe mit Lorbeer und Piment aufkochen. Die Klopse darin bei schwacher Hitze 15 Minuten ziehen lassen, bis sie innen 72 °C haben. Herausheben, den Sud abseihen."
     - id: 4
       ingredientIds: [butter, flour]
       timing: { handsOnMinutes: 13, unattendedMinutes: 3 }
       en: "Make a white roux of the butter and flour in a pot. Whisk in a good half of the stock, bring to a boil and simmer on low for 10 min, stirring often, until not floury."
       tr: "Unu tencerede, tereyağında rengini döndürmeden kavurun. Suyun yarısından biraz fazlasını çırparak ekleyip kaynatın; un tadı gidene kadar kısık ateşte sık sık karıştırarak 10 dakika pişirin."
-      de: "In einem Topf aus Butter und Mehl eine helle Schwitze bereiten, gut die Hälfte des Suds einrühren, aufkochen und bei schwacher Hitze 10 Minuten köcheln und oft rühren, bis der Mehlgeschmack weg ist."
+      de: "In einem Topf aus Butter und Mehl eine helle Schwitze bereiten, gut die Hälfte des Suds einrühren, aufkochen und bei schwacher Hitze unter Rühren 10 Minuten köcheln, bis der Mehlgeschmack weg ist."
     - id: 5
       ingredientIds: [heavy_cream, egg_yolk, caper, lemon_juice, sugar]
       timing: { handsOnMinutes: 4, unattendedMinutes: 5 }

@@ -534,7 +534,7 @@
       timing: { handsOnMinutes: 11, unattendedMinutes: 33 }
       en: "Bring the chicken, onion, turmeric, salt and water to a simmer. Stew covered on low for 30 min, until over 74 °C. Boil off the juices and tear into strips."
       tr: "Tavuğu soğan, zerdeçal, tuz ve suyla kaynatın; kapağı kapalı kısık ateşte içi 74 °C'yi geçene kadar 30 dakika pişirin. Suyunu çektirip didikleyin."
-      de: "Hähnchen mit Zwiebel, Kurkuma, Salz und Wasser aufkochen und zugedeckt 30 Minuten sanft schmoren, bis es über 74 °C hat. Trocken einkochen und in Streifen zupfen."
+      de: "Hähnchen mit Zwiebel, Kurkuma, Salz und Wasser aufkochen und zugedeckt 30 Minuten sanft schmoren, bis es über 74 °C hat. Den Sud verkochen lassen und das Fleisch zerzupfen."
     - id: 2
       ingredientIds: [basmati_rice]
       timing: { handsOnMinutes: 4, unattendedMinutes: 15, isConcurrent: true }
@@ -544,21 +544,27 @@
     - id: 3
       ingredientIds: [saffron, water.rice, greek_yogurt, egg_yolk, neutral_oil, salt.rice]
       timing: { handsOnMinutes: 6 }
-      en: "Dissolve the saffron in the hot water. Whisk with the yogurt, yolks, salt and most of the oil, and fold in the rice. Oil a deep 24 cm glass dish with the rest."
-      tr: "Safranı sıcak suda eritin. Yoğurt, yumurta sarıları, tuz ve yağın çoğuyla çırpıp pirinci katın. Kalan yağla 24 cm'lik derin cam kabı yağlayın."
-      de: "Safran im heißen Wasser lösen. Mit Joghurt, Eigelben, Salz und dem Großteil des Öls verquirlen und den Reis unterheben. Mit dem Rest eine hohe Glasform (24 cm) ölen."
+      en: "Dissolve the saffron in the hot water. Whisk with the yogurt, yolks, salt and most of the oil, and fold in the rice. Oil a deep 24 cm glass baking dish with the rest."
+      tr: "Safranı sıcak suda eritin. Yoğurt, yumurta sarıları, tuz ve yağın çoğuyla çırpıp pirinci katın. Kalan yağla 24 cm'lik derin bir cam fırın kabını yağlayın."
+      de: "Safran im heißen Wasser lösen. Mit Joghurt, Eigelben, Salz und dem Großteil des Öls verquirlen und den Reis unterheben. Mit dem Rest eine hohe, ofenfeste Glasform (24 cm) ölen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 4 }
       en: "Tamp down half the rice in the dish, add the chicken short of the edge, and press the other half on top."
       tr: "Pirincin yarısını kaba bastırın. Tavuğu kenarlara değdirmeden yayın, kalan pirinci üzerine bastırarak kapatın."
-      de: "Die Hälfte vom Reis in der Form festdrücken, das Hähnchen mit Abstand zum Rand daraufgeben und die andere Hälfte daraufpressen."
+      de: "Die Hälfte des Reises in der Form festdrücken, das Hähnchen mit Abstand zum Rand daraufgeben und die andere Hälfte daraufpressen."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 90, ovenCelsius: 200 }
-      en: "Bake under foil on the bottom rack for 80 min, until the crust looks deep amber through the glass. Let it settle for 10 min."
-      tr: "Folyoyla örtüp en alt rafta, camdan görünen kabuk koyu kehribar olana kadar 80 dakika pişirin. Çıkarıp 10 dakika dinlendirin."
-      de: "Unter Alufolie auf der untersten Schiene 80 Minuten backen, bis die Kruste durch das Glas tief bernsteinfarben aussieht. 10 Minuten ruhen lassen."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 80, ovenCelsius: 200 }
+      en: "Bake under foil on the bottom rack for 80 min, until the crust looks deep amber through the glass."
+      tr: "Folyoyla örtüp en alt rafta, camdan görünen kabuk koyu kehribar olana kadar 80 dakika pişirin."
+      de: "Unter Alufolie auf der untersten Schiene 80 Minuten backen, bis die Kruste durch das Glas tief bernsteinfarben aussieht."
+    - id: 7
+      ingredientIds: []
+      timing: { handsOnMinutes: 0, unattendedMinutes: 10 }
+      en: "Take the dish out and let it stand for 10 min, so the crust comes away from the glass."
+      tr: "Kabı fırından çıkarın; kabuğun camdan ayrılması için 10 dakika dinlendirin."
+      de: "Die Form aus dem Ofen nehmen und 10 Minuten stehen lassen, damit sich die Kruste vom Glas löst."
     - id: 6
       ingredientIds: [dried_barberry, butter, sugar]
       timing: { handsOnMinutes: 5 }

@@ -947,9 +947,9 @@
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 6, unattendedMinutes: 10 }
-      en: "Boil in salted water for 5 min, ducking them under with a skimmer, until the wrappers are translucent and green."
-      tr: "Tuzlu suda, kevgirle suya bastırarak, hamur şeffaflaşıp yeşili görünene kadar 5 dakika haşlayın."
-      de: "In Salzwasser 5 Minuten kochen und mit der Schaumkelle untertauchen, bis der Teig grün durchscheint."
+      en: "Boil the dumplings in a large pot of salted water for 5 min, pushing them under with a skimmer, until the green shows through. Lift out and drain."
+      tr: "Mantıları büyük bir tencerede tuzlu suda, kevgirle bastırarak hamur şeffaflaşıp yeşili görünene kadar 5 dakika haşlayın. Süzerek çıkarın."
+      de: "Die Taschen in einem großen Topf Salzwasser 5 Minuten kochen und mit der Schaumkelle untertauchen, bis die Füllung grün durchscheint. Herausheben und abtropfen lassen."
     - id: 6
       ingredientIds: [greek_yogurt, garlic_clove, dried_mint]
       timing: { handsOnMinutes: 5 }

@@ -944,9 +944,9 @@
     - id: 3
       ingredientIds: [low_fat_quark, mint, chervil, salt.filling]
       timing: { handsOnMinutes: 10, isConcurrent: true }
-      en: "Wring the quark in a cloth until crumbly. Knead with the cooled potato, herbs and salt, and roll into apricot-size balls."
-      tr: "Kuarkı bezle, ufalanacak hale gelene kadar sıkın. Soğumuş patates, otlar ve tuzla yoğurup kayısı kadar toplar yapın."
-      de: "Den Quark in einem Tuch bröselig auswringen. Mit den abgekühlten Kartoffeln, Kräutern und Salz verkneten und marillengroße Kugeln rollen."
+      en: "Wring the quark in a cloth until crumbly. Knead with the cooled potato, herbs and salt, and roll into {24} walnut-size balls."
+      tr: "Kuarkı bezle, ufalanacak hale gelene kadar sıkın. Soğumuş patates, otlar ve tuzla yoğurup ceviz büyüklüğünde {24} top yapın."
+      de: "Den Quark in einem Tuch bröselig auswringen. Mit den abgekühlten Kartoffeln, Kräutern und Salz verkneten und {24} walnussgroße Kugeln rollen."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 28 }

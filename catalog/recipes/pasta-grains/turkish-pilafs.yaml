@@ -749,13 +749,13 @@
       timing: { handsOnMinutes: 2, unattendedMinutes: 12 }
       en: "Add the stock at arm's length, then the salt. Cover and cook on low for 12 min, until the grains stand on end and the pot is dry."
       tr: "Buharından sakınarak tavuk suyunu, ardından tuzu ekleyin. Kapağı kapalı, kısık ateşte taneler dikleşip suyunu çekene kadar 12 dakika pişirin."
-      de: "Die Brühe mit Abstand zugießen und salzen. Zugedeckt bei schwacher Hitze 12 Minuten garen, bis sich die Körner aufstellen und der Topf trocken ist."
+      de: "Die Brühe vorsichtig zugießen, es dampft stark, und salzen. Zugedeckt bei schwacher Hitze 12 Minuten garen, bis sich die Körner aufstellen und der Topf trocken ist."
     - id: 4
       ingredientIds: [black_pepper]
       timing: { handsOnMinutes: 1, unattendedMinutes: 10 }
-      en: "Let it sit beneath a folded towel for 10 min, then rake the grains apart and pepper them."
-      tr: "Katlanmış bir bezin altında 10 dakika demlendirin. Çatalla tanelerini ayırıp karabiber serpin."
-      de: "Unter einem gefalteten Tuch 10 Minuten nachziehen lassen, dann mit der Gabel lockern und pfeffern."
+      en: "Off the heat, let it sit beneath a folded towel for 10 min, then rake the grains apart and pepper them."
+      tr: "Ocaktan alıp katlanmış bir bezin altında 10 dakika demlendirin. Çatalla tanelerini ayırıp karabiber serpin."
+      de: "Vom Herd nehmen und unter einem gefalteten Tuch 10 Minuten nachziehen lassen, dann mit der Gabel lockern und pfeffern."
 
 - id: sehriyeli-bulgur-pilavi
   title: { en: "Bulgur Pilaf with Vermicelli", tr: "Şehriyeli Bulgur Pilavı", de: "Bulgurpilaw mit Fadennudeln" }

@@ -1218,7 +1218,7 @@
       de: "Kartoffeln mit Majoran, Salz und Petersilie unterschwenken. In der Pfanne auftragen und die saure Sahne dazustellen."
 
 - id: kuerbisgemuese-mit-dill
-  title: { en: "Austrian Creamed Squash with Dill", tr: "Avusturya Usulü Dereotlu Kabak", de: "Kürbisgemüse mit Dill" }
+  title: { en: "Austrian Creamed Squash with Dill", tr: "Avusturya Usulü Dereotlu Bal Kabağı", de: "Kürbisgemüse mit Dill" }
   description:
     en: "Long strands of pumpkin stewed with paprika and a splash of vinegar, then folded into sour cream and eaten with rye bread."
     tr: "Şerit şerit rendelenen bal kabağı toz biber ve sirkeyle pişer, ekşi kremayla bağlanır; çavdar ekmeğiyle yenir."

@@ -1405,9 +1405,9 @@
     - id: 4
       ingredientIds: [cilantro, mint, green_chili, lime_juice, salt]
       timing: { handsOnMinutes: 6 }
-      en: "For the green chutney, grind the cilantro, mint, chilies, lime juice and salt, keeping it as thick as you can."
-      tr: "Yeşil sos için kişnişi, naneyi, acı biberi, misket limonu suyunu ve tuzu olabildiğince koyu kalacak şekilde ezin."
-      de: "Für das grüne Chutney Koriandergrün, Minze, Chilis, Limettensaft und Salz so dick wie möglich pürieren."
+      en: "For the green chutney, purée the cilantro, mint, chilies, lime juice and salt in a small blender, keeping it as thick as you can."
+      tr: "Yeşil sos için kişnişi, naneyi, acı biberi, misket limonu suyunu ve tuzu olabildiğince koyu kalacak şekilde küçük bir blenderde çekin."
+      de: "Für das grüne Chutney Koriandergrün, Minze, Chilis, Limettensaft und Salz in einem kleinen Mixer so dick wie möglich pürieren."
     - id: 5
       ingredientIds: [red_onion, tomato, chaat_masala]
       timing: { handsOnMinutes: 6 }

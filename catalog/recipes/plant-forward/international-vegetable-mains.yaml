@@ -702,7 +702,7 @@
       timing: { handsOnMinutes: 5 }
       en: "It is fragile, so turn it with the help of a plate. Lay cheese on one half and cook for 4 min, until mottled brown beneath."
       tr: "Kolay kırıldığı için bir tabak yardımıyla çevirin. Yarısına peynir dizin, altı benek benek kızarana kadar 4 dakika pişirin."
-      de: "Mithilfe eines Tellers wenden, er bricht leicht. Eine Hälfte mit Käse belegen und 4 Minuten backen, bis die Unterseite braun gefleckt ist."
+      de: "Der Fladen bricht leicht, daher mithilfe eines Tellers wenden. Eine Hälfte mit Käse belegen und 4 Minuten backen, bis die Unterseite braun gefleckt ist."
     - id: 5
       ingredientIds: [butter]
       timing: { handsOnMinutes: 29 }

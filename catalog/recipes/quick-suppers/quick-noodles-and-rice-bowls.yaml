@@ -772,7 +772,7 @@
   title: { en: "Bibim Guksu", tr: "Bibim Guksu (Acılı Soğuk Erişte)", de: "Bibim Guksu" }
   description:
     en: "Thin Korean noodles, served cold in a hot, sweet and sour kimchi dressing with cucumber and boiled egg."
-    tr: "İnce Kore eriştesi soğutulup kimçili, acı, tatlı ve ekşi bir sosla yoğrulur; salatalık ve haşlanmış yumurtayla ferah bir yaz yemeği."
+    tr: "İnce Kore eriştesi soğutulup kimçili, acı, tatlı ve ekşi bir sosla harmanlanır; salatalık ve haşlanmış yumurtayla ferah bir yaz yemeği."
     de: "Dünne koreanische Nudeln, kalt in scharf-süß-saurer Kimchisauce angemacht, mit Gurke und gekochtem Ei."
   aliases: { en: ["Korean spicy cold noodles", "bibim noodles"], tr: ["Kore usulü soğuk noodle"], de: ["scharfe kalte Nudeln", "koreanischer Nudelsalat"] }
   cuisine: kr
@@ -805,9 +805,9 @@
     - id: 1
       ingredientIds: [egg]
       timing: { handsOnMinutes: 1, unattendedMinutes: 13 }
-      en: "Lower the eggs into a large pot of boiling water from the kettle for 9 min, until firm, then move them to cold water. Keep the pot boiling for the noodles."
+      en: "Fill a large pot with boiling water from the kettle. Boil the eggs in it for 9 min, until firm, then move them to cold water. Keep the pot boiling for the noodles."
       tr: "Yumurtaları büyük bir tencerede, ısıtıcıda kaynattığınız suda katılaşana kadar 9 dakika haşlayıp soğuk suya alın. Tencere erişte için kaynamaya devam etsin."
-      de: "Die Eier in einem großen Topf mit kochendem Wasser aus dem Wasserkocher 9 Minuten hart kochen und in kaltes Wasser legen. Das Wasser für die Nudeln weiterkochen lassen."
+      de: "Einen großen Topf mit siedendem Wasser aus dem Wasserkocher füllen. Die Eier darin 9 Minuten hart kochen und kalt abschrecken. Den Topf für die Nudeln auf dem Herd lassen."
     - id: 2
       ingredientIds: [kimchi, gochujang, rice_vinegar, sugar, sesame_oil]
       timing: { handsOnMinutes: 4, isConcurrent: true }

@@ -155,7 +155,7 @@
     - id: 1
       ingredientIds: [spaghetti]
       timing: { handsOnMinutes: 1, unattendedMinutes: 11 }
-      en: "Cook the spaghetti in a shallow pan of barely salted water for 6 min, until it bends but is far from done. Keep the water."
+      en: "Cook the spaghetti in a shallow pan, just covered with barely salted water, for 6 min, until it bends but is far from done. Keep the water."
       tr: "Spagettiyi yayvan bir tencerede, az miktarda ve çok hafif tuzlu suda, bükülene ama pişmemiş kalana dek 6 dakika haşlayın. Suyunu dökmeyin."
       de: "Die Spaghetti in einem flachen Topf in wenig, kaum gesalzenem Wasser 6 Minuten kochen, bis sie biegsam, aber längst nicht gar sind. Das Wasser aufheben."
     - id: 2
@@ -164,18 +164,18 @@
       en: "Meanwhile, toast the pepper in a dry skillet over medium heat for 1 min, until it prickles your nose."
       tr: "Bu sırada karabiberi yağsız tavada, orta ateşte kokusu burnunuza gelene kadar 1 dakika kavurun."
       de: "Inzwischen den Pfeffer in einer trockenen Pfanne bei mittlerer Hitze 1 Minute rösten, bis er in der Nase kitzelt."
+    - id: 4
+      ingredientIds: [pecorino, pasta_water.sauce]
+      timing: { handsOnMinutes: 7, isConcurrent: true }
+      en: "Meanwhile, ladle out the pasta water for the sauce once it is cloudy. Let it cool until you can touch it and mash it into the pecorino to make a smooth paste."
+      tr: "Bu sırada, su bulanıklaşınca sos için gereken makarna suyunu kepçeyle alın. El yakmayacak kadar ılıtın, pecorinoyla ezerek pürüzsüz bir macun yapın."
+      de: "Inzwischen das Nudelwasser für die Sauce abschöpfen, sobald es trüb ist. Handwarm abkühlen lassen und mit dem Pecorino zu einer glatten Paste verrühren."
     - id: 3
       ingredientIds: [pasta_water.pasta]
-      timing: { handsOnMinutes: 2, unattendedMinutes: 2 }
+      timing: { handsOnMinutes: 4 }
       en: "Add the spaghetti and pasta water to the pepper. Simmer for 3 min, stirring often, until al dente in a little starchy liquid."
       tr: "Spagettiyi ve makarna suyunu karabibere ekleyin. Az ve nişastalı bir su kalıp makarna diri pişene kadar sık sık karıştırarak 3 dakika pişirin."
       de: "Spaghetti und Nudelwasser zum Pfeffer geben. Unter häufigem Rühren 3 Minuten köcheln, bis sie al dente sind und wenig sämige Flüssigkeit bleibt."
-    - id: 4
-      ingredientIds: [pecorino, pasta_water.sauce]
-      timing: { handsOnMinutes: 4, isConcurrent: true }
-      en: "Meanwhile, let the rest of the pasta water cool until you can touch it, and mash it into the pecorino to make a smooth paste."
-      tr: "Bu sırada kalan makarna suyunu el yakmayacak kadar ılıtın, pecorinoyla ezerek pürüzsüz bir macun yapın."
-      de: "Inzwischen das übrige Nudelwasser handwarm abkühlen lassen und mit dem Pecorino zu einer glatten Paste verrühren."
     - id: 5
       ingredientIds: []
       timing: { handsOnMinutes: 2 }

@@ -1145,14 +1145,14 @@
       ingredientIds: [frisee]
       timing: { handsOnMinutes: 4 }
       en: "Put a saucepan of water on for the eggs. Tear the pale heart of the frisée into a bowl and make sure it is quite dry."
-      tr: "Yumurtalar için küçük bir tencere su ısıtın. Hindibanın açık renkli göbeğini iyice kurulayıp bir kâseye koparın."
+      tr: "Yumurtalar için küçük bir tencere su ısıtın. Hindibanın açık renkli göbeğini iyice kurulayın, elinizle parçalayıp bir kâseye alın."
       de: "Einen Topf Wasser für die Eier aufsetzen. Das helle Herz des Frisées gut trocknen und in eine Schüssel zupfen."
     - id: 2
       ingredientIds: [slab_bacon, stale_bread]
       timing: { handsOnMinutes: 10 }
-      en: "Cook the lardons over medium heat for 8 min, adding the bread once the fat runs, until both are golden. Spoon them onto the leaves."
-      tr: "Füme domuz döşünü orta ateşte 8 dakika kızartın; yağını salınca ekmekleri ekleyin. İkisi de renk alınca salatanın üzerine alın."
-      de: "Die Speckstreifen bei mittlerer Hitze 8 Minuten braten; das Brot zugeben, sobald Fett austritt. Beides goldbraun auf den Salat geben."
+      en: "Cook the lardons in a skillet over medium heat for 8 min, adding the bread once the fat runs, until both are golden. Spoon them onto the leaves."
+      tr: "Füme domuz döşünü tavada orta ateşte 8 dakika kızartın; yağını salınca ekmekleri ekleyin. İkisi de renk alınca salatanın üzerine alın."
+      de: "Die Speckstreifen in einer Pfanne bei mittlerer Hitze 8 Minuten braten; das Brot zugeben, sobald Fett austritt. Beides goldbraun auf den Salat geben."
     - id: 3
       ingredientIds: [shallot, red_wine_vinegar, dijon_mustard, walnut_oil]
       timing: { handsOnMinutes: 3 }

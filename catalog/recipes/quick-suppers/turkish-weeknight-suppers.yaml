@@ -1011,10 +1011,10 @@
   steps:
     - id: 1
       ingredientIds: [boneless_chicken_thigh, olive_oil, ground_cumin, salt]
-      timing: { handsOnMinutes: 5, unattendedMinutes: 6 }
-      en: "Coat the chicken with the oil, cumin and salt. Spread it in a large pan over high heat and fry for 8 min, until cooked with crisp, döner-like edges."
-      tr: "Tavuğu yağ, kimyon ve tuzla harmanlayın. Büyük bir tavaya yayıp yüksek ateşte, içi pişip kenarları döner gibi kızarana kadar 8 dakika pişirin."
-      de: "Das Hähnchen mit Öl, Kreuzkümmel und Salz mischen. In einer großen Pfanne bei starker Hitze 8 Minuten braten, bis es gar und am Rand kross wie Döner ist."
+      timing: { handsOnMinutes: 9, unattendedMinutes: 6 }
+      en: "Coat the chicken with the oil, cumin and salt. Spread it in a large pan over high heat and fry for 8 min, turning once, until cooked with crisp, döner-like edges."
+      tr: "Tavuğu yağ, kimyon ve tuzla harmanlayın. Büyük bir tavaya yayıp yüksek ateşte bir kez çevirerek, içi pişip kenarları döner gibi kızarana kadar 8 dakika pişirin."
+      de: "Das Hähnchen mit Öl, Kreuzkümmel und Salz mischen. In einer großen Pfanne bei starker Hitze 8 Minuten braten und einmal wenden, bis es gar und am Rand kross wie Döner ist."
     - id: 2
       ingredientIds: [greek_yogurt, mayonnaise, garlic_clove, romaine, pickle]
       timing: { handsOnMinutes: 5, isConcurrent: true }

@@ -894,9 +894,9 @@
 - id: tortillitas-de-camarones
   title: { en: "Andalusian Lacy Shrimp Fritters", tr: "Endülüs Usulü Çimçim Mücveri", de: "Andalusische Krabbenfladen" }
   description:
-    en: "A thin chickpea batter opens into brittle lace in hot olive oil, holding tiny shrimp, scallion and parsley; a tapa from Cádiz."
+    en: "A thin batter of chickpea and wheat flour fries into brittle lace around tiny shrimp, scallion and parsley; a tapa from Cádiz."
     tr: "Nohut unlu sulu hamur kızgın zeytinyağında dantel gibi açılır; minik karidesli, taze soğanlı, cips kadar gevrek bir meze."
-    de: "Tapa aus Cádiz: Dünner Kichererbsenteig mit Krabben, Frühlingszwiebeln und Petersilie backt im Olivenöl löchrig und splitterkross."
+    de: "Tapa aus Cádiz: Dünner Teig aus Kichererbsen- und Weizenmehl mit Krabben und Frühlingszwiebeln backt im Olivenöl löchrig und splitterkross."
   aliases: { en: ["tortillitas de camarones", "Spanish shrimp fritters"], tr: ["karides mücveri"], de: ["Tortillitas de camarones", "Garnelenpuffer"] }
   cuisine: es
   kinds: [snack, starter, meze]
@@ -937,9 +937,9 @@
     - id: 3
       ingredientIds: [olive_oil]
       timing: { handsOnMinutes: 9 }
-      en: "Heat the oil to 185 °C in a 26 cm skillet. Pour in a serving spoon of batter from just above the surface, spreading it so it opens into lace."
-      tr: "Yağı 26 cm'lik tavada 185 °C'ye ısıtın. Bir servis kaşığı hamuru yağın hemen üstünden, dantel gibi açılacak şekilde yayarak dökün."
-      de: "Das Öl in einer Pfanne (26 cm) auf 185 °C erhitzen. Einen Servierlöffel Teig dicht über dem Öl breit eingießen, sodass er löchrig auseinanderläuft."
+      en: "Heat the oil to 185 °C in a deep 26 cm skillet. Pour in a serving spoon of batter from just above the surface, spreading it into lace. Stand back, as it spatters."
+      tr: "Yağı 26 cm'lik derin tavada 185 °C'ye ısıtın. Bir servis kaşığı hamuru yağın hemen üstünden, dantel gibi açılacak şekilde yayarak dökün. Dikkat edin, yağ sıçrar."
+      de: "Das Öl in einer hohen Pfanne (26 cm) auf 185 °C erhitzen. Einen Servierlöffel Teig dicht über dem Öl breit eingießen, sodass er löchrig auseinanderläuft. Vorsicht, es spritzt."
     - id: 4
       ingredientIds: []
       timing: { handsOnMinutes: 18 }

@@ -705,7 +705,7 @@
       timing: { handsOnMinutes: 9 }
       en: "Warm the oil with the garlic and chili in a heavy 22 cm pot over medium heat. Add the whole octopuses and cook for 3 min, until the arms coil."
       tr: "22 cm'lik kalın tencerede yağı sarımsak ve biberle orta ateşte kokulandırın. Bütün ahtapotları ekleyip kolları kıvrılana kadar 3 dakika çevirin."
-      de: "Knoblauch und Chili in einem schweren Topf (22 cm) bei mittlerer Hitze im Öl anziehen. Die ganzen Oktopusse 3 Minuten mitbraten, bis sich die Arme ringeln."
+      de: "Knoblauch und Chili in einem schweren Topf (22 cm) bei mittlerer Hitze im Öl andünsten. Die ganzen Oktopusse 3 Minuten mitbraten, bis sich die Arme ringeln."
     - id: 2
       ingredientIds: [canned_tomato, parchment_paper]
       timing: { handsOnMinutes: 5 }
@@ -715,9 +715,9 @@
     - id: 3
       ingredientIds: []
       timing: { handsOnMinutes: 0, unattendedMinutes: 52 }
-      en: "Cook over very low heat for 50 min without peeking, until a fork goes in with no spring."
-      tr: "Çok kısık ateşte, kapağı açmadan, çatal direnç görmeden batana kadar 50 dakika pişirin."
-      de: "Bei sehr schwacher Hitze 50 Minuten schmoren, ohne zu öffnen, bis eine Gabel ohne Widerstand eindringt."
+      en: "Cook over very low heat for 50 min without lifting the lid. Then test with a fork: it should go in with no spring."
+      tr: "Çok kısık ateşte, kapağı hiç açmadan 50 dakika pişirin. Sonra çatalla yoklayın; kolayca batmalı."
+      de: "Bei sehr schwacher Hitze 50 Minuten schmoren, ohne den Deckel zu heben. Dann mit einer Gabel prüfen: Sie soll ohne Widerstand eindringen."
     - id: 4
       ingredientIds: [black_olive, caper]
       timing: { handsOnMinutes: 4, unattendedMinutes: 10 }
@@ -727,7 +727,7 @@
     - id: 5
       ingredientIds: [parsley, sourdough_bread]
       timing: { handsOnMinutes: 3, unattendedMinutes: 10 }
-      en: "Let the octopus relax in the sauce for 10 min, add the parsley and spoon onto the toast."
+      en: "Let the octopus rest in the sauce for 10 min, add the parsley and spoon onto the toast."
       tr: "Ahtapotu sosunda 10 dakika dinlendirin, maydanozu katıp kızarmış ekmeklerin üzerine paylaştırın."
       de: "Den Oktopus 10 Minuten in der Sauce ruhen lassen, die Petersilie zugeben und auf dem Röstbrot anrichten."
 

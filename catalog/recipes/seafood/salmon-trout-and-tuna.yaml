@@ -1352,9 +1352,9 @@
     - id: 2
       ingredientIds: [black_peppercorn, garlic_clove, ginger, kashmiri_chili_powder, salt]
       timing: { handsOnMinutes: 7 }
-      en: "Grind it with its liquid, the peppercorns, garlic, ginger, chili powder and salt to a smooth, nearly black paste."
-      tr: "Kalan suyuyla birlikte tane karabiber, sarımsak, zencefil, toz biber ve tuzla pürüzsüz, siyaha yakın bir macun olana kadar çekin."
-      de: "Samt Flüssigkeit mit Pfefferkörnern, Knoblauch, Ingwer, Chilipulver und Salz zu einer glatten, fast schwarzen Paste mahlen."
+      en: "Grind it in a blender with its liquid, the peppercorns, garlic, ginger, chili powder and salt to a smooth, nearly black paste."
+      tr: "Kalan suyuyla birlikte tane karabiber, sarımsak, zencefil, toz biber ve tuzla pürüzsüz, siyaha yakın bir macun olana kadar blenderde çekin."
+      de: "Samt Flüssigkeit mit Pfefferkörnern, Knoblauch, Ingwer, Chilipulver und Salz im Mixer zu einer glatten, fast schwarzen Paste pürieren."
     - id: 3
       ingredientIds: [tuna_steak]
       timing: { handsOnMinutes: 5, unattendedMinutes: 20 }
@@ -1371,5 +1371,5 @@
       ingredientIds: []
       timing: { handsOnMinutes: 4, unattendedMinutes: 25 }
       en: "Bring to a simmer and cook half covered on low for 25 min, shaking rather than stirring, until the pot is dry and the fish is firm and black-crusted."
-      tr: "Kaynayınca kapağı aralık, kısık ateşte, karıştırmadan sallayarak suyu bitip balık sıkı ve kara kabuklu olana kadar 25 dakika pişirin."
+      tr: "Kaynayınca kapağı aralık, kısık ateşte, karıştırmak yerine tencereyi sallayarak, suyu bitip balık sıkı ve kara kabuklu olana kadar 25 dakika pişirin."
       de: "Aufkochen, halb zugedeckt bei schwacher Hitze 25 Minuten garen und nur rütteln, bis der Topf trocken und der Fisch fest und schwarz umhüllt ist."

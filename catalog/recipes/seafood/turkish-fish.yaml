@@ -1087,7 +1087,7 @@
 - id: balik-kokorec
   title: { en: "Spicy Chopped Fish Kokoreç", tr: "Balık Kokoreç", de: "Scharfes Fisch-Kokoreç" }
   description:
-    en: "The oregano, cumin and chili of Turkey's late-night offal sandwich, given to seared sea bass and packed into buttery bread."
+    en: "Seared sea bass, chopped with oregano, cumin and chili like Turkey's late-night offal sandwich and packed into buttery bread."
     tr: "Döküm tavada kızarıp ince kıyılan levrek; biber, domates, bol kekik ve kimyonla ekmek arasında sakatatsız kokoreç tadı verir."
     de: "Gewürzt wie das türkische Straßensandwich, nur ohne Innereien: gehackter Wolfsbarsch mit Paprika, Oregano und Chilibutter im Brot."
   aliases: { en: ["balık kokoreç", "spicy fish sandwich"], tr: ["levrek kokoreç"], de: ["Balık Kokoreç"] }
@@ -1125,7 +1125,7 @@
       ingredientIds: [sea_bass_fillet, olive_oil]
       timing: { handsOnMinutes: 8 }
       en: "Sear the fillets in the oil in a cast-iron pan over high heat for 2 min per side, until well browned. Move to a board and chop small."
-      tr: "Filetoları döküm tavada, zeytinyağında yüksek ateşte her yüzü iyice kızarana kadar 2 dakika pişirin. Tahtaya alıp ufak ufak kıyın."
+      tr: "Filetoları döküm tavada kızgın zeytinyağına koyun; yüksek ateşte iyice kızarana kadar her yüzünü 2 dakika pişirin. Tahtaya alıp ufak ufak kıyın."
       de: "Die Filets in einer Eisenpfanne im Öl bei starker Hitze 2 Minuten pro Seite kräftig anbraten. Auf einem Brett klein hacken."
     - id: 2
       ingredientIds: [butter, turkish_green_pepper, garlic_clove, tomato]
@@ -1138,7 +1138,7 @@
       timing: { handsOnMinutes: 3 }
       en: "Return the fish with the oregano, Aleppo pepper, cumin and salt. Chop and turn with a spatula for 2 min, until it crackles."
       tr: "Balığı kekik, pul biber, kimyon ve tuzla tavaya geri alın. Spatulayla kıya kıya, cızırdayana kadar 2 dakika çevirin."
-      de: "Den Fisch mit Oregano, Pul Biber, Kreuzkümmel und Salz zurückgeben. 2 Minuten mit dem Wender hacken und wenden, bis es brutzelt."
+      de: "Den Fisch mit Oregano, Pul Biber, Kreuzkümmel und Salz wieder in die Pfanne geben. 2 Minuten mit dem Pfannenwender zerteilen und mischen, bis es brutzelt."
     - id: 4
       ingredientIds: [baguette]
       timing: { handsOnMinutes: 3 }
@@ -1149,7 +1149,7 @@
 - id: sutlu-balik
   title: { en: "İzmir Sea Bass in Milk Sauce", tr: "Sütlü Balık", de: "Wolfsbarsch in Milchsauce aus Izmir" }
   description:
-    en: "Bite-size pieces of fish bake in a mild, garlicky white sauce under cheese, until the top blisters like a rice pudding."
+    en: "Bite-size pieces of fish bake in a mild, garlicky white sauce under cheese, until the top is blistered and brown."
     tr: "İzmir balıkçılarının yemeği: kılçıksız levrek lokmaları defneli beşamel ve kaşarla, üzeri fırın sütlaç gibi kızarana kadar pişer."
     de: "Mildes türkisches Gratin, in dem grätenfreie Fischstücke mit Knoblauch, Lorbeer und Sahne unter einer Käsekruste backen."
   aliases: { en: ["sütlü balık", "fish gratin"], tr: ["sütlü levrek", "beşamel soslu balık", "balık graten"], de: ["Sütlü Balık"] }
