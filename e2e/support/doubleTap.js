@@ -14,7 +14,8 @@ export async function doubleTap(locator) {
 
   for (const timestamp of [startSec, startSec + TAP_INTERVAL_SEC]) {
     const tap = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp }
-    for (const type of ['mousePressed', 'mouseReleased']) await session.send('Input.dispatchMouseEvent', { ...tap, type })
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await session.send('Input.dispatchMouseEvent', { ...tap, type })
     await page.waitForTimeout(RENDER_DELAY_MS)
   }
 }

@@ -39,7 +39,7 @@ export class WordIndex {
   findWordsContaining(substring) {
     const joinedWords = this.#joinedWords
     const words = []
-    for (let offset = joinedWords.indexOf(substring); offset !== -1; ) {
+    for (let offset = joinedWords.indexOf(substring); offset !== -1;) {
       const endOffset = joinedWords.indexOf(SEPARATOR, offset + 1)
       words.push(joinedWords.slice(joinedWords.lastIndexOf(SEPARATOR, offset) + 1, endOffset))
       offset = joinedWords.indexOf(substring, endOffset)

@@ -10,7 +10,14 @@ export class RecipeList {
 
   constructor({ library, catalog }, criteria) {
     this.#dependencies = { library, catalog }
-    this.criteria = { query: '', chapter: null, sortOrder: 'bestMatch', isQuick: false, showsHidden: false, ...criteria }
+    this.criteria = {
+      query: '',
+      chapter: null,
+      sortOrder: 'bestMatch',
+      isQuick: false,
+      showsHidden: false,
+      ...criteria,
+    }
     makeStoreObservable(this, { criteria: observableShallow })
   }
 
