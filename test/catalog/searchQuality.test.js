@@ -52,6 +52,7 @@ test.each([
   ['tr', 'nohut yemeği', 'etli-nohut'],
   ['tr', 'köfte', 'anne-koftesi'],
   ['tr', 'adana kebap', 'adana-kebab'],
+  ['tr', 'aşue', 'asure'],
   ['de', 'Kartoffelgratin', 'gratin-dauphinois'],
   ['de', 'Brötchen', 'weizenbroetchen'],
 ])('in %s, %j finds %s first', (language, query, expectedId) => {

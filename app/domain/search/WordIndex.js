@@ -59,7 +59,7 @@ export class WordIndex {
     const language = this.#language
     let name = ''
     for (const foldedWord of splitFoldedWords(entry.text)) {
-      const word = collapseDigraphs(foldedWord)
+      const word = collapseDigraphs(foldedWord, language)
       const isIgnored = isIgnoredWord(word, language)
       if (!isIgnored) name += word
       // A title or a tag can consist of ignored words, but "Kuchen" must not match the chapter "Schnelle Küche".

@@ -34,18 +34,20 @@ function findSimilarWords(wordIndexes, typedWord) {
 }
 
 /** Returns the tokens of the most frequent words that are one typo away from `token`, spelled as in the recipes. */
-export function listCorrections({ wordIndexes }, token) {
+export function listCorrections({ wordIndexes, language }, token) {
   const typedWord = splitFoldedWords(token.text).join('')
   if (typedWord.length < MIN_PART_LENGTH) return []
 
   const similarWords = [...new Set([token.word, typedWord])]
     .filter(word => word.length >= MIN_PART_LENGTH)
     .flatMap(word => findSimilarWords(wordIndexes, word))
-  return [...new Set(similarWords.map(collapseDigraphs))]
+  return [...new Set(similarWords.map(word => collapseDigraphs(word, language)))]
     .map(word => ({ word, entries: wordIndexes.flatMap(wordIndex => wordIndex.entriesByWord.get(word) ?? []) }))
     .sort((first, second) => second.entries.length - first.entries.length)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .flatMap(({ word, entries }) => splitTokens(entries[0]?.text ?? '').find(other => other.word === word) ?? [])
+    .flatMap(
+      ({ word, entries }) => splitTokens(entries[0]?.text ?? '', language).find(other => other.word === word) ?? [],
+    )
 }
 
 /** Returns the tokens of the two indexed words that `word` consists of, such as "Kürbis" and "Risotto", or null. */
@@ -57,7 +59,7 @@ export function splitCompound({ wordIndexes, language }, { word, text }) {
 
     // Folding can change the length, and then the offset does not apply to `text`.
     const spelling = text.length === word.length ? text : word
-    return splitTokens(`${spelling.slice(0, offset)} ${spelling.slice(offset)}`)
+    return splitTokens(`${spelling.slice(0, offset)} ${spelling.slice(offset)}`, language)
   }
   return null
 }

@@ -13,7 +13,8 @@ const MAX_CORRECTION_COUNT = 2
 // Shorter words are one typo away from too many others.
 const MIN_UNKNOWN_WORD_LENGTH = 4
 
-const splitQuery = query => splitTokens(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_TOKEN_COUNT)
+const splitQuery = (query, language) =>
+  splitTokens(query.slice(0, MAX_QUERY_LENGTH), language).slice(0, MAX_TOKEN_COUNT)
 const getBestScore = ranking => ranking.groups[0]?.score ?? -Infinity
 
 /** Returns a function from tokens to evaluated terms. The corrections of a query share most of their terms. */
@@ -61,7 +62,7 @@ export function searchRecipes(searchIndex, query) {
   const getSummary = index => searchIndex.summaries[index]
   if (query.trim() === '') return createUnrankedResult(searchIndex.defaultOrder.map(getSummary))
 
-  const tokens = splitQuery(query)
+  const tokens = splitQuery(query, searchIndex.language)
   const evaluateTokens = createTermEvaluator(searchIndex)
   const terms = evaluateTokens(tokens)
   if (terms.length === 0) return createUnrankedResult([])
@@ -89,7 +90,7 @@ export function searchRecipes(searchIndex, query) {
 
 /** Returns the foods of the dictionary that match `query`: whole words first, then the most used, and products last. */
 export function searchFoods(searchIndex, query) {
-  const words = splitQuery(query).flatMap(token => token.word || [])
+  const words = splitQuery(query, searchIndex.language).flatMap(token => token.word || [])
   if (words.length === 0) return []
 
   const familyMatch = { entries: findFamilyEntries(searchIndex, words), level: LEVELS.word }

@@ -14,6 +14,7 @@ import { splitWords } from '../food/foodVocabulary'
  */
 export const SEARCH_VOCABULARY = {
   en: {
+    hasUmlautDigraphs: true,
     conjunctions: splitWords('and with or n plus'),
     negations: splitWords('without no'),
     affirmation: 'with',
@@ -42,6 +43,7 @@ export const SEARCH_VOCABULARY = {
     opaqueWords: [],
   },
   de: {
+    hasUmlautDigraphs: true,
     conjunctions: splitWords('und mit oder'),
     negations: ['ohne'],
     affirmation: 'mit',

@@ -15,16 +15,18 @@ const IGNORED_WORDS = mapLanguages(language => {
 
 export const splitFoldedWords = text => foldText(text).replace(APOSTROPHES, '').match(FOLDED_WORD) ?? []
 
-/** Makes "kaese" equal to "kase", the folded form of "Käse". */
-export const collapseDigraphs = word => word.replace(UMLAUT_DIGRAPHS, '$1')
+/** Makes "kaese" equal to "kase", the folded form of "Käse", in a `language` that spells umlauts that way. */
+export function collapseDigraphs(word, language) {
+  return SEARCH_VOCABULARY[language].hasUmlautDigraphs ? word.replace(UMLAUT_DIGRAPHS, '$1') : word
+}
 
 export const isIgnoredWord = (word, language) => IGNORED_WORDS[language].has(word)
 
 /** Returns each word of `text` as typed (`text`) and as compared (`word`). A list separator has an empty `word`. */
-export function splitTokens(text) {
+export function splitTokens(text, language) {
   return (text.match(TOKEN) ?? []).map(token => ({
     text: token,
-    word: collapseDigraphs(splitFoldedWords(token).join('')),
+    word: collapseDigraphs(splitFoldedWords(token).join(''), language),
   }))
 }
 

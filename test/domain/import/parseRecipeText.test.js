@@ -112,6 +112,8 @@ test.each([
   ['Ergibt 3 Gläser', 3, 'jar'],
   ['6 kişilik', 6, 'serving'],
   ['Yield: 2 dozen', 24, 'piece'],
+  ['12 Stücke', 12, 'slice'],
+  ['12 adet', 12, 'piece'],
   ['Zutaten (12 Muffins)', 12, 'piece'],
   ['Portionen 12 Stücke\nZutaten für eine Springform', 12, 'slice'],
   ['Per serving: 300 kcal', null, null],

@@ -19,6 +19,10 @@ const SERVING_COUNT = new RegExp(
 const PIECE_COUNT = new RegExp(
   String.raw`^(?:[^\d\n]*\(|${VALUE_PREFIX})${VALUE_PREFIX}{0,2}(\d{1,3} [a-z]+)\)?:?(?:\n|$)`,
 )
+// "12 Stücke" or "8 dilim" as a whole line
+export const UNIT_COUNT = new RegExp(
+  String.raw`^(\d{1,3} (?:${YIELD_UNITS.map(unit => buildVocabularySource('yieldUnits', unit)).join('|')}))(?:\n|$)`,
+)
 // "310 kcal", "26er", "24 cm", "20 min"
 const OTHER_MEASUREMENT = new RegExp(String.raw`^[\d.,]+[ -]?(?:kcal|x|er|cm|inch|${TIME_UNIT})(?![a-z])`)
 const DIGIT_LETTER_BOUNDARY = /(?<=\d)(?=[a-z])/
@@ -54,6 +58,6 @@ export function findLabeledYield(text, language) {
 
 /** Reads "für 4 Personen" or "Waffeln (10 Stück)" from the first line of the folded `text`. */
 export function findUnlabeledYield(text, language) {
-  const match = SERVING_COUNT.exec(text) ?? PIECE_COUNT.exec(text)
+  const match = SERVING_COUNT.exec(text) ?? PIECE_COUNT.exec(text) ?? UNIT_COUNT.exec(text)
   return match && !PHRASES.endHeadings.matchesWhole(splitLetterWords(match[1])) ? parseYield(match[1], language) : null
 }

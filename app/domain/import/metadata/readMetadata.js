@@ -1,6 +1,6 @@
 import { SERVING_UNIT, TIME_UNIT } from './metadataPatterns'
 import { findTimes, getTotalMinutes, parseMinutes } from './parseTimes'
-import { findLabeledYield, findUnlabeledYield } from './parseYield'
+import { findLabeledYield, findUnlabeledYield, UNIT_COUNT } from './parseYield'
 
 const MAX_ENTRY_COUNT = 30
 const MAX_ENTRY_LENGTH = 300
@@ -14,7 +14,7 @@ const VALUE_LINE = /^\d[^:]{0,20}$/
 const LABEL_LINE = /^[^\d:]+$/
 
 function canHoldMetadata({ kind, foldedText, endsSentence }) {
-  if (kind === 'metadata' || kind === 'ingredientHeading') return true
+  if (kind === 'metadata' || kind === 'ingredientHeading' || UNIT_COUNT.test(foldedText)) return true
   return kind !== 'ingredient' && !endsSentence && METADATA_HINT.test(foldedText.slice(0, MAX_ENTRY_LENGTH))
 }
 
