@@ -30,7 +30,7 @@ async function visitEditorErrors(app, inspectScreen) {
 
 async function visitEmptyResults(app, inspectScreen) {
   await app.pressButton('library.search')
-  await app.fillField('library.searchPlaceholder', 'durian')
+  await app.fillField('library.searchPlaceholder', 'xylophone')
   await app.findControl('heading', app.t('library.noIngredientMatch')).waitFor()
   await inspectScreen('results-empty')
   await app.pressButton('common.back')
