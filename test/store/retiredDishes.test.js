@@ -49,11 +49,12 @@ describe('after restoring a version 1 backup', () => {
 
 test('a restore before the catalog has loaded recovers only the note on the retired dish', async () => {
   const services = createSampleServices()
-  const pendingSeed = Promise.withResolvers()
-  const stores = await launchStores({ ...services, readCatalogSeed: () => pendingSeed.promise })
+  let resolveSeed
+  const seedPromise = new Promise(resolve => (resolveSeed = resolve))
+  const stores = await launchStores({ ...services, readCatalogSeed: () => seedPromise })
   await restoreBackup(stores, VERSION_1_TEXT)
 
-  pendingSeed.resolve(services.readCatalogSeed())
+  resolveSeed(services.readCatalogSeed())
   await advanceTime()
 
   expect(listUserRecipeNotes(stores)).toEqual([['Oat Biscuits', 'Half the sugar']])

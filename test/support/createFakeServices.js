@@ -30,12 +30,22 @@ function createFakeDevice(locale) {
   }
 }
 
+function concatenateBytes(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0))
+  let offset = 0
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset)
+    offset += chunk.length
+  }
+  return bytes
+}
+
 function createFakeFileSystem() {
   const writtenFiles = []
   async function writeFile({ fileName, writeContent }) {
     const chunks = []
     await writeContent(async bytes => chunks.push(bytes))
-    writtenFiles.push({ fileName, bytes: Uint8Array.from(chunks.flatMap(chunk => [...chunk])) })
+    writtenFiles.push({ fileName, bytes: concatenateBytes(chunks) })
     return true
   }
   return {
