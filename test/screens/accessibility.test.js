@@ -8,6 +8,7 @@ import {
   enterText,
   PORRIDGE_TEXT,
   pressButton,
+  pressButtons,
   pressControl,
   savePorridge,
   searchRecipes,
@@ -19,10 +20,6 @@ import {
 const CONTROL_ROLES = /^(button|checkbox|radio|switch|tab|adjustable)$/
 // An icon is a private-use character, which is not a name.
 const READABLE_NAME = /[\p{L}\p{N}]/u
-
-const pressButtons = async (...names) => {
-  for (const name of names) await pressButton(name)
-}
 
 // Each action of a flow leads to a screen or sheet that is checked.
 const FLOWS = {

@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
-import { advanceTime, renderApp, restartApp } from '../support/renderApp'
+import { renderApp, restartApp } from '../support/renderApp'
 import { suppressWarnings } from '../support/suppressWarnings'
 import {
   enterText,
+  finishDish,
   getLabels,
   pressButton,
   pressControl,
@@ -12,6 +13,7 @@ import {
   returnToLibrary,
   showRecipe,
 } from '../support/userActions'
+import { getResultTitles } from './getResultTitles'
 
 const HIDDEN = { includeHiddenElements: true }
 
@@ -129,7 +131,7 @@ describe('tags', () => {
 
     await pressButton('Guests')
 
-    expect(getLabels(screen.getAllByTestId('recipe-row'))).toEqual(['Parmesan Risotto'])
+    expect(getResultTitles()).toEqual(['Parmesan Risotto'])
   })
 
   test('unchecking a tag removes it and names it', async () => {
@@ -199,7 +201,7 @@ describe('cooked dates', () => {
 
     await pressButton('See all: Cooked recently')
 
-    expect(getLabels(screen.getAllByTestId('recipe-row'))).toEqual(['Parmesan Risotto'])
+    expect(getResultTitles()).toEqual(['Parmesan Risotto'])
   })
 })
 
@@ -208,9 +210,7 @@ describe('Finish', () => {
 
   beforeEach(async () => {
     await pressButton('Start cooking')
-    while (queryButton('Next')) await pressButton('Next')
-    await pressButton('Finish')
-    await advanceTime()
+    await finishDish()
   })
 
   test('records today and offers a rating without covering the recipe', async () => {

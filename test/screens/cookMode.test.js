@@ -5,6 +5,7 @@ import { useEffect } from 'react'
 import { advanceTime, renderApp } from '../support/renderApp'
 import {
   enterText,
+  finishDish,
   getLabels,
   pressAndroidBack,
   pressButton,
@@ -32,11 +33,6 @@ beforeEach(async () => {
   await renderApp()
   await startCooking('Scottish Shortbread')
 })
-
-async function finishDish() {
-  while (queryButton('Next')) await pressButton('Next')
-  await pressButton('Finish')
-}
 
 test('Prev returns to the first step and is disabled there', async () => {
   await pressButton('Next')

@@ -4,7 +4,6 @@ import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { advanceTime, NAMED_RECIPES, renderApp, restartApp } from '../support/renderApp'
 import { suppressWarnings } from '../support/suppressWarnings'
 import {
-  getLabels,
   pressButton,
   pressControl,
   queryButton,
@@ -13,6 +12,7 @@ import {
   showRecipe,
   startCooking,
 } from '../support/userActions'
+import { getResultTitles } from './getResultTitles'
 
 const localizeText = text => ({ en: text, tr: text, de: text })
 const SEED = {
@@ -32,7 +32,6 @@ const SEED = {
 }
 
 const renderLibrary = () => renderApp({ seed: SEED })
-const getResultTitles = () => getLabels(screen.queryAllByTestId('recipe-row')).sort()
 
 describe('seeding', () => {
   function renderWithFailedSeed() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { renderApp } from '../support/renderApp'
-import { pressButton, queryButton, savePorridge, selectTab } from '../support/userActions'
+import { pressButton, pressButtons, queryButton, savePorridge, selectTab } from '../support/userActions'
 
 beforeEach(async () => {
   await renderApp()
@@ -19,7 +19,7 @@ test('a message is dismissed with its screen', async () => {
 
 describe('the Undo of a deleted recipe', () => {
   beforeEach(async () => {
-    for (const name of ['More actions', 'Delete', 'Delete recipe']) await pressButton(name)
+    await pressButtons('More actions', 'Delete', 'Delete recipe')
   })
 
   test('works after its screen has closed', async () => {

@@ -1,25 +1,21 @@
 import { screen, within } from '@testing-library/react-native'
-import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import { Keyboard, ScrollView } from 'react-native'
 
 import { advanceTime, NAMED_RECIPES, renderApp, restartApp } from '../support/renderApp'
 import {
   enterText,
-  getLabels,
   pressButton,
+  pressButtons,
   pressControl,
   queryButton,
   queryHeading,
   searchRecipes,
   showRecipe,
 } from '../support/userActions'
+import { getResultTitles } from './getResultTitles'
 import { recordRenders } from './recordRenders'
 
 const renderLibrary = () => renderApp({ seed: { recipes: NAMED_RECIPES, collections: [] } })
-
-// FlashList recycles its cells, so their order in the tree is not that on the screen.
-const getRowOffset = element => StyleSheet.flatten(element.props.style)?.top ?? getRowOffset(element.parent)
-const getResultTitles = () =>
-  getLabels(screen.queryAllByTestId('recipe-row').sort((first, second) => getRowOffset(first) - getRowOffset(second)))
 
 async function renderResults(query) {
   const services = await renderLibrary()
@@ -31,6 +27,12 @@ async function switchFilters(...labels) {
   await pressButton(/^Filters/)
   for (const label of labels) await pressControl('checkbox', label)
   await pressButton(/^Show \d/)
+}
+
+async function excludeMatchingFoods(query) {
+  await pressButtons('Filters', 'Another food')
+  await enterText('Food to leave out', query)
+  await pressControl('checkbox', /^All \d+ matches/)
 }
 
 describe('query', () => {
@@ -102,28 +104,28 @@ describe('filters', () => {
     expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }))
   })
 
-  test('any food can be left out, and a hidden recipe shows on request with the reason', async () => {
-    await renderResults('lemon')
-    await pressButton('Filters')
-    await pressButton('Another food')
-    await enterText('Food to leave out', 'lentil')
-    await pressControl('checkbox', /^All \d+ matches/)
-    await pressButton('Done')
-    await pressButton('Show 1 recipe')
-    expect(getResultTitles()).toEqual(['Roast Chicken'])
+  describe('after leaving out lentils', () => {
+    beforeEach(async () => {
+      await renderResults('lemon')
+      await excludeMatchingFoods('lentil')
+      await pressButtons('Done', 'Show 1 recipe')
+    })
 
-    await pressButton('Show hidden recipes')
+    test('a recipe with lentils is hidden', () => {
+      expect(getResultTitles()).toEqual(['Roast Chicken'])
+    })
 
-    expect(screen.getByText('Contains red lentils')).toBeOnTheScreen()
+    test('the hidden recipe shows on request, with the reason', async () => {
+      await pressButton('Show hidden recipes')
+
+      expect(screen.getByText('Contains red lentils')).toBeOnTheScreen()
+    })
   })
 
   describe('after leaving out all matches of "cheese"', () => {
     beforeEach(async () => {
       await renderResults('')
-      await pressButton('Filters')
-      await pressButton('Another food')
-      await enterText('Food to leave out', 'cheese')
-      await pressControl('checkbox', /^All \d+ matches/)
+      await excludeMatchingFoods('cheese')
     })
 
     test('a match beyond the listed rows is excluded', async () => {

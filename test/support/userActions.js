@@ -24,6 +24,10 @@ export function pressButton(name) {
   return pressControl('button', name)
 }
 
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name)
+}
+
 export function selectTab(name) {
   return pressControl('tab', name)
 }
@@ -79,8 +83,7 @@ export async function showRecipe(title) {
 
 /** From a recipe that `showRecipe` opened. */
 export async function returnToLibrary() {
-  await pressButton('Back')
-  await pressButton('Back')
+  await pressButtons('Back', 'Back')
 }
 
 export async function addRecipeToList(title) {
@@ -95,10 +98,16 @@ export async function startCooking(title, { stepNumber = 1 } = {}) {
   for (let number = 1; number < stepNumber; number++) await pressButton('Next')
 }
 
+/** From any step in Cook Mode. */
+export async function finishDish() {
+  while (queryButton('Next')) await pressButton('Next')
+  await pressButton('Finish')
+}
+
 /** From any tab. `presetLabels` are labels such as '5 min'. */
 export async function startPresetTimers(...presetLabels) {
   await selectTab('Timers')
-  for (const label of presetLabels) await pressButton(label)
+  await pressButtons(...presetLabels)
 }
 
 /** From any tab. */
