@@ -1,5 +1,8 @@
+// The packages that are published as ES modules, Flow or TypeScript.
 const TRANSFORMED_PACKAGES = [
-  '(jest-)?react-native',
+  'react-native/',
+  'react-native-(gesture-handler|reanimated|worklets)/',
+  'react-native-(keyboard-controller|safe-area-context)/jest/',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
@@ -8,12 +11,36 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ]
 
+// In Jest's sandbox, each read of a global variable is a slow call. Modules receive these as parameters instead.
+// A global that a test replaces (Date) or that a package declares as its own (Symbol) cannot be listed.
+const sandboxInjectedGlobals = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'process',
+  'Reflect',
+  'Set',
+  'String',
+  'WeakMap',
+]
+
 const matchTests = directories => [`<rootDir>/test/{${directories.join()}}/**/*.test.js`]
+
+function createTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform }
+  return ['babel-jest', { caller, configFile: require.resolve('./test/support/babel.config.js') }]
+}
 
 const nodeProject = {
   displayName: 'node',
+  sandboxInjectedGlobals,
   testMatch: matchTests(['catalog', 'database', 'domain', 'i18n', 'plugins', 'store', 'style']),
-  transform: { '\\.m?js$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: { '\\.m?js$': createTransform() },
 }
 
 function createPlatformProject(platform, directories) {
@@ -21,8 +48,10 @@ function createPlatformProject(platform, directories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
+    sandboxInjectedGlobals,
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.js'],
     testMatch: matchTests(directories),
+    transform: { '\\.[jt]sx?$': createTransform(platform) },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   }
 }

@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 import { zipSync } from 'fflate'
 
 import { encodeJson } from '../domain/archiveImport/archiveFixtures'
+import { SAMPLE_FOODS } from '../domain/food/sampleFoods'
 import { createPickedFile } from '../support/createTestServices'
 import { dumpDatabase } from '../support/databaseFaults'
 import { advanceTime } from '../support/launchStores'
@@ -17,6 +18,9 @@ const encodeEntry = id =>
     favorite: true,
   })
 const ARCHIVE = zipSync({ 'tart.melarecipe': encodeEntry('tart'), 'hash.melarecipe': encodeEntry('hash') })
+
+// Each of the hundreds of launches indexes the whole food dictionary for search, so a small one is used.
+const launchDevice = () => launchSampleStores({ foods: SAMPLE_FOODS })
 
 async function importArchive({ transfer, services }) {
   await advanceTime(1000)
@@ -58,7 +62,7 @@ const actionsArbitrary = fc.array(
 )
 
 async function launchWithHistory(actions) {
-  const stores = await launchSampleStores()
+  const stores = await launchDevice()
   await importArchive(stores)
   for (const [actionName, ...parameters] of actions) {
     await advanceTime(1000)
@@ -116,8 +120,8 @@ test('restoring twice equals restoring once', async () => {
 test('the order of an import and a restore does not matter', async () => {
   const property = fc.asyncProperty(actionsArbitrary, async actions => {
     const backupBytes = await saveBackup(await launchWithHistory(actions))
-    const importFirst = await launchSampleStores()
-    const restoreFirst = await launchSampleStores()
+    const importFirst = await launchDevice()
+    const restoreFirst = await launchDevice()
 
     await importArchive(importFirst)
     await restoreBackup(importFirst, backupBytes)

@@ -81,7 +81,7 @@ const commandArbitrary = fc.oneof(
 )
 
 test('1,000 random sequences keep the limit, distinct colors and one notification per running timer', async () => {
-  let stores = await launchSampleStores({ recipes: [] })
+  let stores = await launchSampleStores({ recipes: [], foods: [] })
   let refusedStartCount = 0
 
   async function checkSequence(commands) {

@@ -1,7 +1,7 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json'
 
 import { CHAPTER_EMBLEMS, COLLECTION_EMBLEMS } from '../../app/style/emblems'
-import { TEST_SEED } from '../support/testCatalog'
+import { readSeed } from '../support/readSeed'
 
 test('the 24 emblems have distinct glyphs that the icon font contains', () => {
   const icons = Object.values({ ...CHAPTER_EMBLEMS, ...COLLECTION_EMBLEMS }).map(emblem => emblem.icon)
@@ -10,7 +10,7 @@ test('the 24 emblems have distinct glyphs that the icon font contains', () => {
 })
 
 test('each collection emblem belongs to one collection', () => {
-  expect(TEST_SEED.collections.map(collection => collection.emblem).sort()).toEqual(
-    Object.keys(COLLECTION_EMBLEMS).sort(),
-  )
+  const emblemNames = readSeed().collections.map(collection => collection.emblem)
+
+  expect(emblemNames.sort()).toEqual(Object.keys(COLLECTION_EMBLEMS).sort())
 })

@@ -1,7 +1,6 @@
 import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { createFakeServices } from './createFakeServices'
 import { createTestDatabase } from './createTestDatabase'
-import { TEST_SEED } from './testCatalog'
 
 export { createPickedFile } from './createFakeServices'
 
@@ -10,7 +9,7 @@ export function createTestServices({
   language,
   measurementSystem,
   testDatabase = createTestDatabase(),
-  seed = TEST_SEED,
+  seed,
   ...overrides
 } = {}) {
   return {

@@ -1,6 +1,5 @@
 import { createI18n } from '../../app/i18n/createI18n'
 import { createStores } from '../../app/store/createStores'
-import { createTestServices } from './createTestServices'
 import { START_TIME_MS } from './startTime'
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS }))
@@ -12,7 +11,7 @@ export function advanceTime(durationMs = 0) {
 }
 
 /** Launches the stores without an interface and waits for the catalog. */
-export async function launchStores(services = createTestServices()) {
+export async function launchStores(services) {
   const stores = await createStores(services, createI18n('en'))
   await advanceTime()
   return stores

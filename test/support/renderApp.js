@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
+import { setUpTests } from 'react-native-reanimated'
 
 import App from '../../App'
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications'
@@ -9,15 +10,19 @@ import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
 import { createTestDatabase } from './createTestDatabase'
 import { createTestServices } from './createTestServices'
 import { createTemporaryDatabasePath } from './databaseFaults'
+import { readCatalogRecipes } from './readSeed'
 import { START_TIME_MS } from './startTime'
-import { NAMED_RECIPE_IDS, TEST_SEED } from './testCatalog'
 
-/** The built-in recipes that tests open by title. None of them matches Quick-25. */
-export const NAMED_RECIPES = TEST_SEED.recipes.filter(recipe => NAMED_RECIPE_IDS.includes(recipe.id))
+const NAMED_RECIPE_IDS = ['scottish-shortbread', 'roast-chicken', 'parmesan-risotto', 'red-lentil-soup']
+const QUICK_RECIPE_IDS = ['cheeseburger', 'philly-cheesesteak']
 
 // Seeding recipes and rendering their rows are the largest avoidable costs of a test.
-const QUICK_RECIPES = TEST_SEED.recipes.filter(recipe => recipe.totalMinutes <= 25).slice(0, 2)
-const SEED = { collections: [], recipes: [...NAMED_RECIPES, ...QUICK_RECIPES] }
+const SEED = { collections: [], recipes: readCatalogRecipes([...NAMED_RECIPE_IDS, ...QUICK_RECIPE_IDS]) }
+
+/** The built-in recipes that tests open by title. None of them matches Quick-25. */
+export const NAMED_RECIPES = SEED.recipes.filter(recipe => NAMED_RECIPE_IDS.includes(recipe.id))
+
+setUpTests()
 
 // The preset's default fontScale is 2.
 Dimensions.set({ window: { ...POSTURE_PRESETS.compact.windowSize, scale: 3, fontScale: 1 } })

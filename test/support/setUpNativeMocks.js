@@ -1,24 +1,17 @@
 import '@shopify/flash-list/jestSetup'
 import { configure } from 'mobx'
-import { setTimeout as waitForTimeout } from 'node:timers/promises'
 import { format } from 'node:util'
 import 'react-native-gesture-handler/jestSetup'
-import { setUpTests } from 'react-native-reanimated'
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 
-setUpTests()
-
-// Importing Reanimated requests a frame, which would otherwise run after the teardown of a short test file.
-beforeAll(() => waitForTimeout(1))
-
 // After a render error, a finalizer disposes the observer's reaction, possibly after Jest has cleared the globals.
 configure({ isolateGlobalState: true })
 
-// The preset wraps Date.now in a jest.fn, which would retain each of React's millions of calls.
-performance.now = Date.now
+// React reads this clock millions of times, and the preset's jest.fn would retain each call.
+performance.now = () => jest.now()
 
 // Throwing from console.error would not fail the test, because React and MobX call it inside try blocks.
 const errorMessages = []
