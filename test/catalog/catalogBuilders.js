@@ -101,10 +101,6 @@ export function buildRecipe({
   }
 }
 
-export function buildRecipeWithSteps(texts, overrides) {
-  return buildRecipe({ texts, ...overrides })
-}
-
 export function buildCollection({ id = 'saucier', ...overrides } = {}) {
   return {
     id,

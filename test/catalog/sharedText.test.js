@@ -1,14 +1,12 @@
-import { createFoodIndex } from '../../app/domain/food/createFoodIndex'
 import { formatRecipeText } from '../../app/domain/import/formatRecipeText'
 import { linkIngredientsToFoods } from '../../app/domain/recipe/linkIngredientsToFoods'
 import { parseRecipeText } from '../../app/domain/import/parseRecipeText'
 import { LANGUAGES } from '../../app/domain/recipe/enums'
 import { ingredientSchema } from '../../app/domain/recipe/recipeSchema'
 import { buildStepSegments, joinSegments } from '../../app/domain/step/textSegments'
-import foods from '../../assets/generated/foods.json'
+import { foodIndex } from '../support/recipeBuilders'
 import { CATALOG_RECIPES } from '../support/testCatalog'
 
-const foodIndex = createFoodIndex(foods)
 const recipes = CATALOG_RECIPES.map(recipe => ({
   ...recipe,
   ingredients: recipe.ingredients.map(ingredient => ({ ...ingredient, ...ingredientSchema.parse(ingredient) })),

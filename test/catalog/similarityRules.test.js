@@ -1,21 +1,12 @@
-import {
-  buildRecipe,
-  buildRecipeWithSteps,
-  buildRow,
-  getProblemLines,
-  buildLocalizedText,
-  SOUP_FILE,
-} from './catalogBuilders'
+import { buildRecipe, buildRow, getProblemLines, buildLocalizedText, SOUP_FILE } from './catalogBuilders'
 
-const LENTIL_SOUP = buildRecipeWithSteps([
-  'Rinse the red lentils in a sieve.',
-  'Simmer the red lentils until soft.',
-  'Blend and season with salt.',
-])
+const LENTIL_SOUP = buildRecipe({
+  texts: ['Rinse the red lentils in a sieve.', 'Simmer the red lentils until soft.', 'Blend and season with salt.'],
+})
 
 function compareWithLentilSoup(texts) {
   const ingredients = [buildRow('onion', 990), buildRow('salt', 10)]
-  return getProblemLines({ [SOUP_FILE]: [LENTIL_SOUP, buildRecipeWithSteps(texts, { id: 'onion-soup', ingredients })] })
+  return getProblemLines({ [SOUP_FILE]: [LENTIL_SOUP, buildRecipe({ id: 'onion-soup', texts, ingredients })] })
 }
 
 test('a copy with swapped foods has similarity 1', () => {

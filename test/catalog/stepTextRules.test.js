@@ -1,4 +1,4 @@
-import { buildRecipe, buildRecipeWithSteps, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
+import { buildRecipe, buildRow, getRecipeMessages, buildLocalizedText } from './catalogBuilders'
 
 function getStepMessages(step) {
   return getRecipeMessages(buildRecipe({ ingredients: [buildRow('pasta', 990), buildRow('salt', 10)], step }))
@@ -12,7 +12,7 @@ test.each([
 ])('%i steps give %j', (stepCount, expectedMessages) => {
   const texts = Array.from({ length: stepCount }, (_, index) => `Add layer ${index}.`)
 
-  expect(getRecipeMessages(buildRecipeWithSteps(texts))).toEqual(expectedMessages)
+  expect(getRecipeMessages(buildRecipe({ texts }))).toEqual(expectedMessages)
 })
 
 test.each([

@@ -2,7 +2,6 @@ import {
   buildCollection,
   buildFood,
   buildRecipe,
-  buildRecipeWithSteps,
   getProblemLines,
   buildLocalizedText,
   SOUP_FILE,
@@ -18,7 +17,7 @@ test.each([
   [{ title: { ...buildLocalizedText('Stew'), tr: 'EKŞİ ÇORBA' } }, 'stew: tr title "eksi corba"'],
 ])('a second recipe with %j is a duplicate', (overrides, expectedText) => {
   const soup = buildRecipe({ title: { en: 'Sour Soup', tr: 'Ekşi Çorba', de: 'Saure Suppe' } })
-  const stew = buildRecipeWithSteps(['Brown.', 'Braise.', 'Rest.'], { id: 'stew' })
+  const stew = buildRecipe({ id: 'stew', texts: ['Brown.', 'Braise.', 'Rest.'] })
 
   const lines = getProblemLines({ [SOUP_FILE]: [soup], [MAINS_FILE]: [{ ...stew, ...overrides }] })
 

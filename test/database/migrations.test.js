@@ -1,9 +1,7 @@
-import { copyFileSync } from 'node:fs'
-
 import { connectDatabase } from '../../app/database/connectDatabase'
 import { migrateDatabase } from '../../app/database/migrations/version2'
-import { createTestDatabase } from '../support/createTestDatabase'
-import { createTemporaryDatabasePath, dumpDatabase } from '../support/databaseFaults'
+import { dumpDatabase } from '../support/databaseFaults'
+import { openFixtureDatabase } from '../support/fixtureFiles'
 
 jest.mock('../../app/database/migrations/version2', () => ({
   migrateDatabase: jest.fn(),
@@ -18,9 +16,7 @@ const REBUILD_RECIPE_TABLE = `
 let testDatabase
 
 beforeEach(() => {
-  const databasePath = createTemporaryDatabasePath()
-  copyFileSync('test/fixtures/database-v1.db', databasePath)
-  testDatabase = createTestDatabase(databasePath)
+  testDatabase = openFixtureDatabase('database-v1.db')
   testDatabase.engine.exec('PRAGMA foreign_keys = ON')
 })
 

@@ -13,6 +13,12 @@ test.each([4, null])('the rating %s survives a restart', async starCount => {
   expect((await relaunchStores(stores)).annotations.getRating('soup')).toBe(starCount)
 })
 
+test('a note on a built-in recipe survives a restart', async () => {
+  await stores.annotations.saveNote('soup', ' Less salt\n')
+
+  expect((await relaunchStores(stores)).annotations.getNote('soup')).toBe('Less salt')
+})
+
 describe('tags', () => {
   const getTagNames = () => ['soup', 'omelet'].map(stores.tags.getTagNames)
 

@@ -1,16 +1,15 @@
 import { unzipSync, zipSync } from 'fflate'
 import { reaction } from 'mobx'
-import { readFileSync } from 'node:fs'
 
 import { replaceInBackup } from '../support/backupFiles'
 import { createPickedFile } from '../support/createTestServices'
 import { dumpDatabase } from '../support/databaseFaults'
+import { VERSION_1_BACKUP_TEXT } from '../support/fixtureFiles'
 import { USER_STEW } from '../support/recipeBuilders'
 import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
 import { suppressWarnings } from '../support/suppressWarnings'
 
 const MEGABYTE = 1024 * 1024
-const VERSION_1_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8')
 const PHOTO_TEXT = 'photo bytes'
 let source
 let target
@@ -68,8 +67,8 @@ test.each([
   ['a ZIP without one part', 'damagedBackup', () => changeEntries(entries => entries.toSpliced(2, 1))],
   ['a changed byte in the last entry', 'damagedBackup', corruptPhoto],
   ['the manifest alone', 'damagedBackup', () => unzipSync(backupBytes)['simmerfold-backup.json']],
-  ['a truncated version 1 file', 'damagedBackup', () => VERSION_1_TEXT.slice(0, -9)],
-  ['a version 1 file without a section', 'damagedBackup', () => VERSION_1_TEXT.replace('"notes"', '"other"')],
+  ['a truncated version 1 file', 'damagedBackup', () => VERSION_1_BACKUP_TEXT.slice(0, -9)],
+  ['a version 1 file without a section', 'damagedBackup', () => VERSION_1_BACKUP_TEXT.replace('"notes"', '"other"')],
 ])('%s is rejected as %s and changes nothing', async (_, code, createContent) => {
   const { testDatabase, photoFiles } = target.services
   const initialDump = dumpDatabase(testDatabase)
@@ -81,8 +80,8 @@ test.each([
 })
 
 test.each([
-  ['a byte order mark and a trailing line break', () => `\ufeff${VERSION_1_TEXT}\r\n`],
-  ['more than 100 MB in version 1', () => VERSION_1_TEXT + ' '.repeat(101 * MEGABYTE)],
+  ['a byte order mark and a trailing line break', () => `\ufeff${VERSION_1_BACKUP_TEXT}\r\n`],
+  ['more than 100 MB in version 1', () => VERSION_1_BACKUP_TEXT + ' '.repeat(101 * MEGABYTE)],
   [
     'a root directory and reordered entries',
     () => changeEntries(entries => entries.map(([path, bytes]) => [`Kitchen/${path}`, bytes]).reverse()),

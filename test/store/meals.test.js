@@ -28,11 +28,14 @@ beforeEach(async () => {
 })
 
 describe('cooking', () => {
-  test('nothing is due before the meal starts, or in a dish that is not part of it', () => {
+  test('nothing is due before the meal starts', () => {
     expect(describeDueEvent()).toBeNull()
+  })
 
+  test('nothing is due in a dish that is not part of the meal', () => {
     meal.startCooking()
 
+    expect(describeDueEvent(stores, { recipeId: ROAST.id })).not.toBeNull()
     expect(describeDueEvent(stores, { recipeId: SOUP.id })).toBeNull()
   })
 

@@ -44,12 +44,18 @@ test('a move can be undone', async () => {
   expect([listTitles(MEAL_DATE), listTitles(NEXT_DATE)]).toEqual([['Salad'], []])
 })
 
-test('the same dish on two days is two contributions, and neither is added twice', async () => {
+test('the same dish on two days is two contributions to the list', async () => {
   await plan.addEntry(NEXT_DATE, { recipeId: SALAD.id, ratio: 0.5 })
 
-  await Promise.all([plan.addToShoppingList(NEXT_DATE), plan.addToShoppingList(NEXT_DATE)])
+  await plan.addToShoppingList(NEXT_DATE)
 
   expect([getShoppingLines(stores), plan.getUnlistedEntries(NEXT_DATE)]).toEqual([['tomatoes 600 g'], []])
+})
+
+test('a double call of addToShoppingList lists a dish once', async () => {
+  await Promise.all([plan.addToShoppingList(MEAL_DATE), plan.addToShoppingList(MEAL_DATE)])
+
+  expect(getShoppingLines(stores)).toEqual(['tomatoes 400 g'])
 })
 
 test('at midnight a dish stops being one of the coming days', async () => {

@@ -48,14 +48,14 @@ describe('editing a recipe that is cooking at its timed second step', () => {
     expect(stores.sessions.getSession('stew').checkedIngredientIds).toEqual(['stew-2'])
   })
 
-  test.each([
-    [FIRST_STEP_ID, 'My Stew · Braise'],
-    [TIMED_STEP_ID, 'My Stew · Braise'],
-  ])('removing the step %s leaves the timer running as %j', async (stepId, expected) => {
-    await saveWithoutRows('stepRows', [stepId])
+  test.each([FIRST_STEP_ID, TIMED_STEP_ID])(
+    'removing the step %s leaves the timer running under its title',
+    async stepId => {
+      await saveWithoutRows('stepRows', [stepId])
 
-    expect(getNotificationTitles()).toEqual([expected])
-  })
+      expect(getNotificationTitles()).toEqual(['My Stew · Braise'])
+    },
+  )
 
   test('renaming the recipe renames its timer', async () => {
     stores.editor.updateDraft({ title: '$5 Ragout $&' })

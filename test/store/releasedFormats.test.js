@@ -1,25 +1,16 @@
-import { copyFileSync, readFileSync } from 'node:fs'
-import sqlite from 'node-sqlite3-wasm'
-
 import { createFakePurchases } from '../../dev/fakes/createFakePurchases'
-import { createTestDatabase } from '../support/createTestDatabase'
-import { createTemporaryDatabasePath } from '../support/databaseFaults'
+import { openFixtureDatabase, VERSION_1_BACKUP_TEXT } from '../support/fixtureFiles'
 import { getShoppingLines, launchSampleStores, restoreBackup } from '../support/sampleStores'
 
-// The fixtures stand for files on users' phones. Never regenerate one; add a file for each new format version.
-
 function launchFromDatabase(setupSql = '') {
-  const filePath = createTemporaryDatabasePath()
-  copyFileSync('test/fixtures/database-v1.db', filePath)
-  const database = new sqlite.Database(filePath)
-  database.exec(setupSql)
-  database.close()
-  return launchSampleStores({ testDatabase: createTestDatabase(filePath), purchases: createFakePurchases('refusing') })
+  const testDatabase = openFixtureDatabase('database-v1.db')
+  testDatabase.engine.exec(setupSql)
+  return launchSampleStores({ testDatabase, purchases: createFakePurchases('refusing') })
 }
 
 async function launchFromBackup() {
   const stores = await launchSampleStores()
-  await restoreBackup(stores, readFileSync('test/fixtures/backup-v1.json', 'utf8'))
+  await restoreBackup(stores, VERSION_1_BACKUP_TEXT)
   return stores
 }
 
@@ -56,7 +47,7 @@ describe.each([
   })
 
   test('has a shopping list that its own backup adds nothing to', async () => {
-    await restoreBackup(stores, readFileSync('test/fixtures/backup-v1.json', 'utf8'))
+    await restoreBackup(stores, VERSION_1_BACKUP_TEXT)
 
     expect(getShoppingLines(stores)).toEqual(['soğan 4', 'tereyağı 300 g', 'tuz', 'Kerzen'])
   })
@@ -96,10 +87,7 @@ describe('the amounts in a version 1 step get their spans', () => {
   test('from a backup', async () => {
     const stores = await launchSampleStores()
 
-    await restoreBackup(
-      stores,
-      readFileSync('test/fixtures/backup-v1.json', 'utf8').replaceAll('Die Milch', '100 ml Milch'),
-    )
+    await restoreBackup(stores, VERSION_1_BACKUP_TEXT.replaceAll('Die Milch', '100 ml Milch'))
 
     expect(await loadSpans(stores)).toMatchObject(expectedSpans)
   })

@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs'
-
 import { dumpDatabase } from '../support/databaseFaults'
+import { VERSION_1_BACKUP_TEXT } from '../support/fixtureFiles'
 import { advanceTime, launchStores } from '../support/launchStores'
 import { createSampleServices, launchSampleStores, restoreBackup } from '../support/sampleStores'
 
-const VERSION_1_TEXT = JSON.stringify({
-  ...JSON.parse(readFileSync('test/fixtures/backup-v1.json', 'utf8')),
+const BACKUP_TEXT = JSON.stringify({
+  ...JSON.parse(VERSION_1_BACKUP_TEXT),
   recipes: [],
   favorites: [{ recipeId: 'plum-tart', isFavorite: true, updatedAt: 1 }],
   notes: [
@@ -23,7 +22,7 @@ describe('after restoring a version 1 backup', () => {
 
   beforeEach(async () => {
     stores = await launchSampleStores()
-    await restoreBackup(stores, VERSION_1_TEXT)
+    await restoreBackup(stores, BACKUP_TEXT)
   })
 
   test("a note on a retired dish is on a user recipe with the dish's name", () => {
@@ -41,7 +40,7 @@ describe('after restoring a version 1 backup', () => {
     await stores.annotations.saveNote(stores.library.userSummaries[0].id, 'No sugar')
     const expectedDump = dumpDatabase(stores.services.testDatabase)
 
-    await restoreBackup(stores, VERSION_1_TEXT)
+    await restoreBackup(stores, BACKUP_TEXT)
 
     expect(dumpDatabase(stores.services.testDatabase)).toEqual(expectedDump)
   })
@@ -52,7 +51,7 @@ test('a restore before the catalog has loaded recovers only the note on the reti
   let resolveSeed
   const seedPromise = new Promise(resolve => (resolveSeed = resolve))
   const stores = await launchStores({ ...services, readCatalogSeed: () => seedPromise })
-  await restoreBackup(stores, VERSION_1_TEXT)
+  await restoreBackup(stores, BACKUP_TEXT)
 
   resolveSeed(services.readCatalogSeed())
   await advanceTime()

@@ -25,7 +25,7 @@ describe('a listed recipe', () => {
     await stores.shopping.addRecipe(STEW, 1)
   })
 
-  test('Replace takes the place of an edited amount', async () => {
+  test('Replace overwrites an edited amount', async () => {
     await editLine('beef 90 g', { quantity: buildQuantity(100, 'g') })
 
     await replaceStew(1)

@@ -1,25 +1,22 @@
-import { copyFileSync, readdirSync, readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 
-import { createTestDatabase } from '../support/createTestDatabase'
-import { createTemporaryDatabasePath, dumpDatabase } from '../support/databaseFaults'
+import { dumpDatabase } from '../support/databaseFaults'
+import { openFixtureDatabase } from '../support/fixtureFiles'
+import { readCatalogRecipes } from '../support/readSeed'
 import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
-import { CATALOG_RECIPES } from '../support/testCatalog'
 
-// Each release wrote these fixtures after the same imports, edits, shopping and cooking. Never regenerate one.
+// Each release wrote these fixtures after the same imports, edits, shopping and cooking.
 const FIXTURE_NAMES = readdirSync('test/fixtures').filter(name => name.startsWith('used-'))
 const RECIPE_IDS = ['parmesan-risotto', 'red-lentil-soup', 'roast-chicken', 'su-boregi', 'sigara-boregi']
 
 const insertFirstStep = recipe => ({ ...recipe, steps: [{ ...recipe.steps[0], id: 'inserted' }, ...recipe.steps] })
-const UPDATED_RECIPES = CATALOG_RECIPES.filter(recipe => RECIPE_IDS.includes(recipe.id)).map(insertFirstStep)
+const UPDATED_RECIPES = readCatalogRecipes(RECIPE_IDS).map(insertFirstStep)
 
 async function launchFromFixture(fixtureName) {
-  const fixturePath = `test/fixtures/${fixtureName}`
   if (fixtureName.endsWith('.db')) {
-    const databasePath = createTemporaryDatabasePath()
-    copyFileSync(fixturePath, databasePath)
     const stores = await launchSampleStores({
       recipes: UPDATED_RECIPES,
-      testDatabase: createTestDatabase(databasePath),
+      testDatabase: openFixtureDatabase(fixtureName),
     })
     // On a phone, the photo files are beside the database.
     for (const fileName of stores.photos.fileNamesByRecipeId.values())
@@ -27,7 +24,7 @@ async function launchFromFixture(fixtureName) {
     return stores
   }
   const stores = await launchSampleStores({ recipes: UPDATED_RECIPES })
-  await restoreBackup(stores, readFileSync(fixturePath))
+  await restoreBackup(stores, readFileSync(`test/fixtures/${fixtureName}`))
   return stores
 }
 

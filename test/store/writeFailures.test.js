@@ -1,13 +1,11 @@
-import { readFileSync } from 'node:fs'
-
 import { blockStatement, dumpDatabase, failStatements, failWrites } from '../support/databaseFaults'
+import { VERSION_1_BACKUP_TEXT } from '../support/fixtureFiles'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { launchPopulatedStores } from '../support/populatedStores'
 import { OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
 import { getMessageText, getShoppingLines, restoreBackup, startTimer } from '../support/sampleStores'
 import { suppressWarnings } from '../support/suppressWarnings'
 
-const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8')
 const WRITE_ERROR_MESSAGE = "Couldn't save that change. Please try again."
 
 const ACTIONS = {
@@ -21,7 +19,7 @@ const ACTIONS = {
   'removing a favorite': ({ annotations }) => annotations.toggleFavorite('stew'),
   'finishing a dish': ({ sessions }) => sessions.finishCooking(USER_STEW),
   'changing a setting': ({ settings }) => settings.updateSettings({ chime: false }),
-  'restoring a backup': stores => restoreBackup(stores, BACKUP_TEXT),
+  'restoring a backup': stores => restoreBackup(stores, VERSION_1_BACKUP_TEXT),
 }
 
 function readVisibleState(stores) {
@@ -101,7 +99,7 @@ describe('with populated stores', () => {
     const notes = [{ recipeId: 'soup', text: 'Stir. '.repeat(20_000), updatedAt: 1 }]
     limitPageCount(1)
 
-    const { error } = await restoreBackup(stores, JSON.stringify({ ...JSON.parse(BACKUP_TEXT), notes }))
+    const { error } = await restoreBackup(stores, JSON.stringify({ ...JSON.parse(VERSION_1_BACKUP_TEXT), notes }))
 
     expect(error).toEqual({ code: 'diskFull' })
     expect(dumpDatabase(testDatabase)).toEqual(initialDump)

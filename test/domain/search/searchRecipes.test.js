@@ -165,8 +165,11 @@ test.each([
   expect(findTitles({ Match: fields, Other: {} }, { language, query })).toEqual(['Match'])
 })
 
-test('"Kuchen" does not match the chapter "Schnelle Küche"', () => {
-  expect(findTitles({ Toast: { chapter: 'quick-suppers' } }, { language: 'de', query: 'Kuchen' })).toEqual([])
+test.each([
+  ['Schnelle Küche', 'quick-suppers'],
+  ['Gemüseküche', 'plant-forward'],
+])('"Kuchen" does not match the chapter %j', (_, chapter) => {
+  expect(findTitles({ Toast: { chapter } }, { language: 'de', query: 'Kuchen' })).toEqual([])
 })
 
 test.each([
@@ -237,10 +240,6 @@ test.each([
   const foods = searchFoods(indexRecipes({}, { includesUnusedFoods: true }), query)
 
   expect(foods.map(food => food.id)).toContain(expectedId)
-})
-
-test('"Kuchen" does not match the chapter "Gemüseküche"', () => {
-  expect(findTitles({ Farinata: { chapter: 'plant-forward' } }, { language: 'de', query: 'Kuchen' })).toEqual([])
 })
 
 test('"lauch" finds leek and not Knoblauch', () => {

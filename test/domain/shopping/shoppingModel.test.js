@@ -111,16 +111,25 @@ test('after any sequence of actions, each line has the amount that the cook expe
   fc.assert(property, { seed: 1, numRuns: 200 })
 })
 
-test('merging an earlier state of the list twice equals merging it once, and keeps line ids unique', () => {
-  const property = fc.property(actionSequence, fc.nat(), (actions, position) => {
-    const states = [[], ...[...runActions(actions)].map(({ list }) => list.items)]
-    const backupItems = states[position % states.length]
+describe('merging an earlier state of the list', () => {
+  function assertForAllMerges(checkMerge) {
+    const property = fc.property(actionSequence, fc.nat(), (actions, stateIndex) => {
+      const states = [[], ...[...runActions(actions)].map(({ list }) => list.items)]
+      const backupItems = states[stateIndex % states.length]
+      checkMerge({ backupItems, mergedItems: mergeShoppingItems(backupItems, states.at(-1)) })
+    })
+    fc.assert(property, { seed: 1, numRuns: 50 })
+  }
 
-    const mergedItems = mergeShoppingItems(backupItems, states.at(-1))
-
-    expect(mergeShoppingItems(backupItems, mergedItems)).toEqual(mergedItems)
-    expect(new Set(mergedItems.map(item => item.id)).size).toBe(mergedItems.length)
+  test('twice equals merging it once', () => {
+    assertForAllMerges(({ backupItems, mergedItems }) => {
+      expect(mergeShoppingItems(backupItems, mergedItems)).toEqual(mergedItems)
+    })
   })
 
-  fc.assert(property, { seed: 1, numRuns: 50 })
+  test('keeps line ids unique', () => {
+    assertForAllMerges(({ mergedItems }) => {
+      expect(new Set(mergedItems.map(item => item.id)).size).toBe(mergedItems.length)
+    })
+  })
 })
