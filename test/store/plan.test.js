@@ -58,6 +58,34 @@ test('a double call of addToShoppingList lists a dish once', async () => {
   expect(getShoppingLines(stores)).toEqual(['tomatoes 400 g'])
 })
 
+describe('a planned recipe that was listed from its own page', () => {
+  beforeEach(() => stores.shopping.addRecipe(SALAD, 1))
+
+  test('is not added again by the plan', async () => {
+    await plan.addToShoppingList(NEXT_DATE)
+
+    expect(getShoppingLines(stores)).toEqual(['tomatoes 400 g'])
+  })
+
+  test('covers only the earlier of two days', async () => {
+    await plan.addEntry(NEXT_DATE, { recipeId: SALAD.id })
+
+    expect(plan.getUnlistedEntries(NEXT_DATE).map(entry => entry.date)).toEqual([NEXT_DATE])
+  })
+
+  test('does not cover a larger yield', async () => {
+    await plan.setRatio(plan.getEntries(MEAL_DATE)[0].id, 2)
+
+    expect(plan.getUnlistedEntries(MEAL_DATE)).toHaveLength(1)
+  })
+
+  test('covers nothing once it is bought, since that may have been for another meal', async () => {
+    await stores.shopping.toggleItem(stores.shopping.items[0].id)
+
+    expect(plan.getUnlistedEntries(MEAL_DATE)).toHaveLength(1)
+  })
+})
+
 test('at midnight a dish stops being one of the coming days', async () => {
   await advanceToTime('23:59')
   expect(plan.getUnlistedEntries(NEXT_DATE)).toHaveLength(1)

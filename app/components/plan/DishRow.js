@@ -19,10 +19,10 @@ const MIN_WIDTH_FOR_PICTURE = 340
 function DishRow({ entry, isCooked, startHint, children }) {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
-  const { layout, plan, recipes, shopping } = useAppStores()
+  const { layout, plan, recipes } = useAppStores()
   const { fontScale } = useWindowDimensions()
   const summary = recipes.summariesById.get(entry.recipeId)
-  const isListed = useComputed(() => shopping.hasSource(entry.id))
+  const isListed = useComputed(() => plan.isListed(entry))
   // A deleted recipe can render this row once more before its parent removes it.
   if (!summary) return null
 

@@ -53,14 +53,27 @@ export class PlanStore {
     return this.#dependencies.history.getCookedDates(recipeId).some(each => each === date || isMadeAhead(each))
   }
 
-  /** The dishes from today to `lastDate` that are neither cooked nor on the shopping list. */
-  getUnlistedEntries(lastDate) {
+  /** The dishes from today on that are not cooked and have no share of the shopping list, earliest first. */
+  get pendingEntries() {
     const { clock, shopping } = this.#dependencies
     return [...this.entriesByDate.keys()]
-      .filter(date => date >= clock.today && date <= lastDate)
+      .filter(date => date >= clock.today)
       .sort()
       .flatMap(date => this.getDishEntries(date))
       .filter(entry => !this.isCooked(entry) && !shopping.hasSource(entry.id))
+  }
+
+  /** A recipe that was listed from its own page covers its earliest pending entries, up to the listed ratio. */
+  isListed({ id, recipeId }) {
+    const { shopping } = this.#dependencies
+    const index = this.pendingEntries.findIndex(entry => entry.id === id)
+    if (index === -1) return shopping.hasSource(id)
+    return sumRatios(this.pendingEntries.slice(0, index + 1), recipeId) <= shopping.getUnboughtRatio(recipeId)
+  }
+
+  /** The dishes from today to `lastDate` that are neither cooked nor on the shopping list. */
+  getUnlistedEntries(lastDate) {
+    return this.pendingEntries.filter(entry => entry.date <= lastDate && !this.isListed(entry))
   }
 
   /** `fields` has `recipeId` and optionally `ratio`, or `text`. */

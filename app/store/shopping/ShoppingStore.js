@@ -100,6 +100,13 @@ export class ShoppingStore {
     return this.list.sources.some(source => source.id === sourceId)
   }
 
+  /** Returns the ratio of the source `sourceId` while one of its lines is left to buy, or else 0. */
+  getUnboughtRatio(sourceId) {
+    const source = this.list.sources.find(({ id }) => id === sourceId)
+    const hasShare = item => item.contributions.some(contribution => contribution.sourceId === sourceId)
+    return source?.ratio && this.uncheckedItems.some(hasShare) ? source.ratio : 0
+  }
+
   /** Adds each `{ id, recipe, ratio }` of `sources`, or changes the unchecked share of one that is listed. */
   setSources(sources) {
     const { foodIndex, createId } = this.#dependencies
