@@ -20,9 +20,10 @@ export function formatDateRange(firstDate, lastDate, t) {
   return t('dates.rangeInMonth', { day: first.getDate(), date: formatDate(lastDate, t) })
 }
 
-/** Says when to start a dish for `mealDate`. A week or more ahead, a weekday would be ambiguous. */
-export function formatStartHint(startMs, mealDate, t) {
+/** Says when to start a dish for `mealDate`. Before `today`, or a week or more ahead, a weekday would be ambiguous. */
+export function formatStartHint(startMs, { mealDate, today, t }) {
   const { date, period } = getDayPeriod(startMs)
+  if (toCalendarDate(startMs) < today) return t('plan.startWasDue', { date: formatDate(date, t) })
   if (countDaysBetween(date, mealDate) >= DAYS_PER_WEEK) return t('plan.startOnDate', { date: formatDate(date, t) })
   return t(`plan.startOn.${period}`, { weekday: formatWeekday(date, t) })
 }

@@ -19,7 +19,15 @@ test.each([
 })
 
 test('formatStartHint names the weekday and the time of day', () => {
-  expect(formatStartHint(parseTime('22:40', 13), '2027-01-14', t)).toBe('Start on Wednesday evening')
+  const options = { mealDate: '2027-01-14', today: '2027-01-13', t }
+
+  expect(formatStartHint(parseTime('22:40', 13), options)).toBe('Start on Wednesday evening')
+})
+
+test('formatStartHint names the date of a start before today', () => {
+  const options = { mealDate: '2027-01-14', today: '2027-01-14', t }
+
+  expect(formatStartHint(parseTime('22:40', 13), options)).toBe('Was due to start on 13 January')
 })
 
 test('formatDateRange names a shared month once', () => {

@@ -55,7 +55,7 @@ function PlanDay({ date, onAdd, onOpenEntry }) {
         key={entry.id}
         entry={entry}
         isCooked={isCooked}
-        startHint={startMs && formatStartHint(startMs, date, t)}
+        startHint={startMs && formatStartHint(startMs, { mealDate: date, today: clock.today, t })}
       >
         {buttons}
       </DishRow>
