@@ -85,6 +85,14 @@ test('ending a dish before its last step records no date and offers no review', 
   expect([stores.history.getCookedDates('soup'), stores.history.pendingReviewIds]).toEqual([[], []])
 })
 
+test('ending a dish before its last step does not call it finished', async () => {
+  session.moveStep(SOUP, -1)
+
+  await stores.sessions.finishCooking(SOUP)
+
+  expect(getMessageText(stores)).toBe(`You stopped cooking ${SOUP.title.en}.`)
+})
+
 describe('Finish on the last step', () => {
   beforeEach(() => {
     jest.setSystemTime(new Date(2027, 2, 5, 23, 59, 58))

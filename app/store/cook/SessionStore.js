@@ -48,7 +48,8 @@ export class SessionStore {
     const isSaved = await session.setProgress(NO_PROGRESS)
     const revertHistory = isSaved && isCooked ? await this.#history.recordFinish(recipe.id) : null
     const onUndo = () => Promise.all([restoreProgress(), revertHistory?.()])
-    if (isCooked ? revertHistory : isSaved) this.#messages.showMessage('cook.finished', { values, onUndo })
+    const translationKey = isCooked ? 'cook.finished' : 'cook.ended'
+    if (isCooked ? revertHistory : isSaved) this.#messages.showMessage(translationKey, { values, onUndo })
     else await restoreProgress()
   }
 
