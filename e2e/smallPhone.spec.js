@@ -16,5 +16,18 @@ for (const locale of LOCALES) {
         await app.returnToLibrary()
       }
     })
+
+    test('the button that adds a dish stays in view beside three dishes', async ({ app }) => {
+      await app.launchApp()
+      await app.showRecipe(getRecipe('parmesan-risotto'))
+      await app.startCooking(0)
+      for (const { title } of ['menemen', 'hummus'].map(getRecipe)) {
+        await app.pressButton('cook.dishes')
+        await app.fillField('cook.addDish', title[app.language])
+        await app.findControl('button', title[app.language]).click()
+      }
+
+      await expect(app.findControl('button', app.t('cook.dishes'))).toBeInViewport({ ratio: 1 })
+    })
   })
 }

@@ -70,7 +70,7 @@ function DishSwitcher({ selectedId, onSelect, onOpenDishes }) {
   const [{ width }, handleLayout] = useMeasuredSize(layout.windowSize)
   const titles = recipes.getSummaries(cookingRecipeIds).map(({ title }) => title[i18n.language])
   const scrollRef = useRef(null)
-  const maxTabWidth = Math.max(MIN_TAB_WIDTH, (width - LARGE_TARGET_SIZE) / cookingRecipeIds.length - TAB_GAP)
+  const maxTabWidth = Math.max(MIN_TAB_WIDTH, width / cookingRecipeIds.length - TAB_GAP)
   const selectedTabEnd = (cookingRecipeIds.indexOf(selectedId) + 1) * (maxTabWidth + TAB_GAP)
 
   useEffect(() => {
@@ -78,38 +78,35 @@ function DishSwitcher({ selectedId, onSelect, onOpenDishes }) {
   }, [selectedTabEnd, width])
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role='tablist'
-      onLayout={handleLayout}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.tabs}
-    >
-      {cookingRecipeIds.map(recipeId => (
-        <DishTab
-          key={recipeId}
-          recipeId={recipeId}
-          isSelected={recipeId === selectedId}
-          maxWidth={maxTabWidth}
-          titles={titles}
-          onSelect={recipeId === selectedId ? onOpenDishes : onSelect}
-        />
-      ))}
-      <IconButton
-        isLarge
-        icon='playlist-edit'
-        label={t('cook.dishes')}
-        onPress={onOpenDishes}
-        style={styles.menuButton}
-      />
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        role='tablist'
+        onLayout={handleLayout}
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.tabs}
+      >
+        {cookingRecipeIds.map(recipeId => (
+          <DishTab
+            key={recipeId}
+            recipeId={recipeId}
+            isSelected={recipeId === selectedId}
+            maxWidth={maxTabWidth}
+            titles={titles}
+            onSelect={recipeId === selectedId ? onOpenDishes : onSelect}
+          />
+        ))}
+      </ScrollView>
+      <IconButton isLarge icon='playlist-edit' label={t('cook.dishes')} onPress={onOpenDishes} />
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, gap: TAB_GAP },
-  menuButton: { marginLeft: 'auto' },
+  scrollView: { flex: 1 },
+  tabs: { gap: TAB_GAP },
   target: { justifyContent: 'center', minHeight: LARGE_TARGET_SIZE },
   pill: { alignItems: 'center', justifyContent: 'center', minHeight: 42, borderRadius: 21 },
   singleLine: { flexDirection: 'row', gap: 4, paddingHorizontal: 12 },
