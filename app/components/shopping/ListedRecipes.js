@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
-import Emblem from '../core/Emblem'
 import IconButton from '../core/IconButton'
 import Touchable from '../core/Touchable'
+import RecipePicture from '../library/RecipePicture'
 
 /** `onOpen` and `onRemove` receive the summary of a recipe. */
 function ListedRecipes({ recipeIds, onOpen, onRemove }) {
@@ -21,7 +21,7 @@ function ListedRecipes({ recipeIds, onOpen, onRemove }) {
         return (
           <View key={summary.id} style={styles.row}>
             <Touchable aria-label={title} onPress={() => onOpen(summary)} style={[styles.row, styles.title]}>
-              <Emblem chapter={summary.chapter} size={40} />
+              <RecipePicture recipe={summary} size={44} />
               <AppText variant='subtitle' style={styles.title}>
                 {title}
               </AppText>

@@ -27,10 +27,10 @@ const RemainingCount = observer(function RemainingCount() {
 function ShoppingHeader() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { shopping } = useAppStores()
+  const { recipes, shopping } = useAppStores()
   const [openSheet, setOpenSheet] = useState(null)
   const isEmpty = useComputed(() => shopping.items.length === 0)
-  const recipeCount = useComputed(() => shopping.recipeIds.length)
+  const recipeCount = useComputed(() => recipes.getSummaries(shopping.recipeIds).length)
   const closeSheet = () => setOpenSheet(null)
   const closeSheetBefore = action => value => {
     closeSheet()
