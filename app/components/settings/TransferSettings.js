@@ -12,7 +12,7 @@ import SectionHeading from '../core/SectionHeading'
 function TransferProgress({ task, progress }) {
   const { t } = useTranslation()
   // A locked screen would suspend the app.
-  useKeepAwake()
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   return (
     <View style={styles.progress}>
       <ProgressIndicator
