@@ -1,8 +1,11 @@
 import { findTemperatures } from '../../app/domain/step/findTemperatures'
+import { findActivity } from '../../app/domain/timer/findActivity'
 
 const TOTAL_ROUNDING_MINUTES = 5
 const BROILER = /\bbroil/i
 const BROILER_CELSIUS = 250
+const RESTING_ACTIVITIES = ['rest', 'cool']
+const MAX_TRAILING_REST_MINUTES = 5
 
 /**
  * A step starts when every earlier step has ended. Concurrent steps instead run one after another during the
@@ -50,6 +53,18 @@ export function* checkOvenTemperatures({ steps }) {
     if (BROILER.test(en)) namedDegrees.add(BROILER_CELSIUS)
     if (timing.ovenCelsius && !namedDegrees.has(timing.ovenCelsius)) {
       yield `step ${index + 1}: ovenCelsius ${timing.ovenCelsius} is named by neither this step nor an earlier one`
+    }
+  }
+}
+
+// The timeline reserves the oven until the end of a step.
+export function* checkRestAfterBaking({ steps }) {
+  for (const [index, { timing, en, durations }] of steps.entries()) {
+    if (!timing.ovenCelsius || durations.en.length < 2) continue
+    const lastDuration = durations.en.at(-1)
+    const isRest = RESTING_ACTIVITIES.includes(findActivity(en, lastDuration, 'en'))
+    if (isRest && lastDuration.seconds > MAX_TRAILING_REST_MINUTES * 60) {
+      yield `step ${index + 1}: a rest of over ${MAX_TRAILING_REST_MINUTES} min after baking requires its own step`
     }
   }
 }

@@ -35,6 +35,7 @@ import {
 import {
   checkConcurrentSteps,
   checkOvenTemperatures,
+  checkRestAfterBaking,
   checkTimingCoversDurations,
   checkTimingTotal,
 } from './timingRules.mjs'
@@ -70,6 +71,7 @@ const RECIPE_RULES = [
   checkTimingCoversDurations,
   checkConcurrentSteps,
   checkOvenTemperatures,
+  checkRestAfterBaking,
   checkKidneyBeanBoil,
   checkQuickSupperTime,
   checkDeepFryingVessel,

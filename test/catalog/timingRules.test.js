@@ -28,6 +28,7 @@ test.each([
   [['Chop.', 'Meanwhile, whisk.'], CONCURRENT, 'isConcurrent requires unattendedMinutes'],
   [['Heat the oven to 200 °C.', 'Bake.'], { ...SIMMER, ovenCelsius: 180 }, 'ovenCelsius 180 is named by neither'],
   [['Chop.', 'Bake at 180 °C.'], { ...SIMMER, ovenCelsius: 180 }, 'an earlier step must heat the oven'],
+  [['Heat the oven to 180 °C.', 'Bake for 20 min. Cool for 10 min.'], { ...SIMMER, ovenCelsius: 180 }, 'its own step'],
 ])('%j with the timing %j is rejected: %s', (texts, timing, expected) => {
   expect(getSecondStepMessages(texts, timing)).toEqual([expect.stringContaining(expected)])
 })

@@ -72,10 +72,15 @@
       de: "Den Ofen auf 200 °C vorheizen. Die Blätter locker gewellt einschichten, jedes buttern und nach der Hälfte Käse und Petersilie einstreuen. Mit dem rohen Blatt und der übrigen Butter abschließen."
     - id: 6
       ingredientIds: []
-      timing: { handsOnMinutes: 2, unattendedMinutes: 60, ovenCelsius: 200 }
-      en: "Bake on a low rack for 45 min, until top and bottom are deep gold. Let stand for 15 min and cut into squares."
-      tr: "Alt rafta, altı üstü nar gibi kızarana kadar 45 dakika pişirin. 15 dakika dinlendirip kare kare dilimleyin."
-      de: "Auf der unteren Schiene 45 Minuten backen, bis Ober- und Unterseite goldbraun sind. 15 Minuten ruhen lassen und in Quadrate schneiden."
+      timing: { handsOnMinutes: 2, unattendedMinutes: 45, ovenCelsius: 200 }
+      en: "Bake on a low rack for 45 min, until top and bottom are deep gold."
+      tr: "Alt rafta, altı üstü nar gibi kızarana kadar 45 dakika pişirin."
+      de: "Auf der unteren Schiene 45 Minuten backen, bis Ober- und Unterseite goldbraun sind."
+    - id: 7
+      timing: { handsOnMinutes: 0, unattendedMinutes: 15 }
+      en: "Let stand for 15 min and cut into squares."
+      tr: "15 dakika dinlendirip kare kare dilimleyin."
+      de: "15 Minuten ruhen lassen und in Quadrate schneiden."
 
 - id: sigara-boregi
   title: { en: "Fried Cheese Börek Rolls", tr: "Sigara Böreği", de: "Zigarrenbörek" }
@@ -1396,7 +1401,12 @@
       de: "Mit Sesam bestreuen und bei Raumtemperatur stehen lassen, während der Ofen auf 190 °C vorheizt."
     - id: 7
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 50, ovenCelsius: 190 }
-      en: "Bake just below the middle for 40 min, until puffed and browned underneath too. It sinks a little; wait 10 min before lifting out the pieces."
-      tr: "Ortanın bir alt rafında, kabarıp altı da kızarana kadar 40 dakika pişirin. Çıkınca biraz söner; dilimleri almadan önce 10 dakika bekleyin."
-      de: "Im unteren Drittel 40 Minuten backen, bis er aufgegangen und auch unten gebräunt ist. Er sinkt etwas ein; die Stücke erst nach 10 Minuten herausheben."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 40, ovenCelsius: 190 }
+      en: "Bake just below the middle for 40 min, until puffed and browned underneath too."
+      tr: "Ortanın bir alt rafında, kabarıp altı da kızarana kadar 40 dakika pişirin."
+      de: "Im unteren Drittel 40 Minuten backen, bis er aufgegangen und auch unten gebräunt ist."
+    - id: 8
+      timing: { handsOnMinutes: 0, unattendedMinutes: 10 }
+      en: "Out of the oven it sinks a little; wait 10 min before lifting out the pieces."
+      tr: "Fırından çıkınca biraz söner; dilimleri almadan önce 10 dakika bekleyin."
+      de: "Nach dem Backen sinkt er etwas ein; die Stücke erst nach 10 Minuten herausheben."

@@ -188,10 +188,15 @@
       de: "Den Ofen auf 180 °C vorheizen. Golfballgroße Portionen mit 7 cm Abstand auf Bleche mit Backpapier setzen."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 2, unattendedMinutes: 34, ovenCelsius: 180 }
-      en: "Bake one sheet at a time for 12 min, until the rims are golden and the centers still look underdone. Let set on the sheet for 10 min."
-      tr: "Tepsileri sırayla 12 dakika pişirin; kenarlar kızarmalı, ortalar az pişmiş görünmeli. Tepside 10 dakika toparlanmaya bırakın."
-      de: "Nacheinander je 12 Minuten backen, bis der Rand goldbraun ist und die Mitte noch weich aussieht. Auf dem Blech 10 Minuten fest werden lassen."
+      timing: { handsOnMinutes: 2, unattendedMinutes: 24, ovenCelsius: 180 }
+      en: "Bake one sheet at a time for 12 min, until the rims are golden and the centers still look underdone."
+      tr: "Tepsileri sırayla 12 dakika pişirin; kenarlar kızarmalı, ortalar az pişmiş görünmeli."
+      de: "Nacheinander je 12 Minuten backen, bis der Rand goldbraun ist und die Mitte noch weich aussieht."
+    - id: 6
+      timing: { handsOnMinutes: 0, unattendedMinutes: 10 }
+      en: "Let the cookies set on the sheet for 10 min."
+      tr: "Kurabiyeleri tepside 10 dakika toparlanmaya bırakın."
+      de: "Die Cookies auf dem Blech 10 Minuten fest werden lassen."
 
 - id: oatmeal-raisin-cookies
   title: { en: "Oatmeal Raisin Cookies", tr: "Yulaflı Üzümlü Kurabiye", de: "Hafer-Rosinen-Cookies" }
@@ -319,10 +324,15 @@
       de: "Walnussgroße Kugeln im Zucker wälzen und mit 6 cm Abstand auf Bleche mit Backpapier legen. Mit einer Gabel kreuzweise 1 cm flach drücken."
     - id: 4
       ingredientIds: []
-      timing: { handsOnMinutes: 2, unattendedMinutes: 32, ovenCelsius: 175 }
-      en: "Bake for 11 min per sheet, until puffed and just coloring on the ridges. They are fragile when hot, so leave them untouched for 10 min."
-      tr: "Her tepsiyi, kurabiyeler kabarıp çizgileri renk alana kadar 11 dakika pişirin. Sıcakken kolay dağılırlar; 10 dakika dokunmayın."
-      de: "Je Blech 11 Minuten backen, bis die Rillen gerade Farbe annehmen. Heiß sind die Cookies zerbrechlich, daher 10 Minuten liegen lassen."
+      timing: { handsOnMinutes: 2, unattendedMinutes: 22, ovenCelsius: 175 }
+      en: "Bake for 11 min per sheet, until puffed and just coloring on the ridges."
+      tr: "Her tepsiyi, kurabiyeler kabarıp çizgileri renk alana kadar 11 dakika pişirin."
+      de: "Je Blech 11 Minuten backen, bis die Rillen gerade Farbe annehmen."
+    - id: 5
+      timing: { handsOnMinutes: 0, unattendedMinutes: 10 }
+      en: "The cookies are fragile when hot, so leave them untouched for 10 min."
+      tr: "Kurabiyeler sıcakken kolay dağılır; 10 dakika dokunmayın."
+      de: "Heiß sind die Cookies zerbrechlich, daher 10 Minuten liegen lassen."
 
 - id: zimtsterne
   title: { en: "Cinnamon Stars", tr: "Tarçınlı Yıldız Kurabiye", de: "Zimtsterne" }
@@ -446,10 +456,15 @@
       de: "Die Lebkuchen auf ein Blech mit Backpapier setzen und stehen lassen, während der Ofen auf 160 °C vorheizt."
     - id: 4
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 52, ovenCelsius: 160 }
-      en: "Bake for 22 min, until lightly browned but still soft when pressed. Cool for 30 min."
-      tr: "Orta rafta 22 dakika pişirin; hafifçe kızarmalı ama bastırınca yumuşak olmalılar. 30 dakika soğutun."
-      de: "22 Minuten hellbraun backen; sie sollen auf Druck nachgeben. 30 Minuten abkühlen lassen."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 22, ovenCelsius: 160 }
+      en: "Bake for 22 min, until lightly browned but still soft when pressed."
+      tr: "Orta rafta 22 dakika pişirin; hafifçe kızarmalı ama bastırınca yumuşak olmalılar."
+      de: "22 Minuten hellbraun backen; sie sollen auf Druck nachgeben."
+    - id: 7
+      timing: { handsOnMinutes: 0, unattendedMinutes: 30 }
+      en: "Cool the lebkuchen on a rack for 30 min."
+      tr: "Kurabiyeleri tel üzerinde 30 dakika soğutun."
+      de: "Die Lebkuchen auf einem Gitter 30 Minuten abkühlen lassen."
     - id: 5
       ingredientIds: [dark_chocolate, almond]
       timing: { handsOnMinutes: 15, unattendedMinutes: 40, isExtensible: true }
@@ -646,10 +661,15 @@
       de: "Oblaten (5 cm) auf einem Blech verteilen und mit Teelöffeln je ein hohes, lockeres Häufchen daraufsetzen."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 35, ovenCelsius: 150 }
-      en: "Bake for 20 min, until the tips are golden and the sides still give a little. Cool for 15 min before packing them airtight."
-      tr: "Uçları kızarana kadar 20 dakika pişirin; yanları hafif yumuşak kalmalı. 15 dakika soğutup hava almayan bir kaba koyun."
-      de: "20 Minuten backen, bis die Spitzen goldgelb sind und die Seiten noch leicht nachgeben. 15 Minuten abkühlen lassen und luftdicht verpacken."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 20, ovenCelsius: 150 }
+      en: "Bake for 20 min, until the tips are golden and the sides still give a little."
+      tr: "Uçları kızarana kadar 20 dakika pişirin; yanları hafif yumuşak kalmalı."
+      de: "20 Minuten backen, bis die Spitzen goldgelb sind und die Seiten noch leicht nachgeben."
+    - id: 6
+      timing: { handsOnMinutes: 0, unattendedMinutes: 15 }
+      en: "Cool the macaroons for 15 min before packing them airtight."
+      tr: "Kurabiyeleri 15 dakika soğutup hava almayan bir kaba koyun."
+      de: "Die Makronen 15 Minuten abkühlen lassen und luftdicht verpacken."
 
 - id: vanillekipferl
   title: { en: "Vanilla Crescents", tr: "Vanilyalı Ay Kurabiyesi", de: "Vanillekipferl" }

@@ -1148,10 +1148,15 @@
       de: "Das Flüssige nur so lange unterheben, bis das Mehl feucht ist; Klümpchen dürfen bleiben. Randvoll einfüllen und für eine Kruste mit Zucker bestreuen."
     - id: 4
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 32, ovenCelsius: 180 }
-      en: "Bake for 5 min to push up the domes, then at 180 °C for 17 min, until golden and springy. Take them from the pan after 10 min."
-      tr: "Kubbelenmeleri için 5 dakika, ardından 180 °C'de kızarıp esnekleşene kadar 17 dakika pişirin. 10 dakika sonra kalıptan çıkarın."
-      de: "5 Minuten anbacken, damit sie sich wölben, dann bei 180 °C 17 Minuten goldgelb und elastisch backen. Nach 10 Minuten aus dem Blech nehmen."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 22, ovenCelsius: 180 }
+      en: "Bake for 5 min to push up the domes, then at 180 °C for 17 min, until golden and springy."
+      tr: "Kubbelenmeleri için 5 dakika, ardından 180 °C'de kızarıp esnekleşene kadar 17 dakika pişirin."
+      de: "5 Minuten anbacken, damit sie sich wölben, dann bei 180 °C 17 Minuten goldgelb und elastisch backen."
+    - id: 5
+      timing: { handsOnMinutes: 0, unattendedMinutes: 10 }
+      en: "Cool the muffins for 10 min, then take them from the pan."
+      tr: "Muffinleri 10 dakika soğutup kalıptan çıkarın."
+      de: "Die Muffins 10 Minuten abkühlen lassen und aus dem Blech nehmen."
 
 - id: pound-cake
   title: { en: "Pound Cake", tr: "Tereyağlı Sade Kek", de: "Amerikanischer Sandkuchen" }

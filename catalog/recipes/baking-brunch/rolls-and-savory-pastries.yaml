@@ -251,10 +251,15 @@
       de: "Eine Springform (28 cm) mit Backpapier und dem Teig auslegen, dabei 4 cm Rand hochziehen. Die Masse einfüllen und mit Speck und Kümmel bestreuen."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 70, ovenCelsius: 200 }
-      en: "Bake near the bottom of the oven for 50 min, until set and patched with brown. Wait 20 min and serve lukewarm."
-      tr: "Fırının alt rafında, içi tutup üstü yer yer kızarana kadar 50 dakika pişirin. 20 dakika bekletip ılık servis edin."
-      de: "Im unteren Ofendrittel 50 Minuten backen, bis der Belag gestockt und braun gefleckt ist. 20 Minuten warten und lauwarm servieren."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 50, ovenCelsius: 200 }
+      en: "Bake near the bottom of the oven for 50 min, until set and patched with brown."
+      tr: "Fırının alt rafında, içi tutup üstü yer yer kızarana kadar 50 dakika pişirin."
+      de: "Im unteren Ofendrittel 50 Minuten backen, bis der Belag gestockt und braun gefleckt ist."
+    - id: 6
+      timing: { handsOnMinutes: 0, unattendedMinutes: 20 }
+      en: "Wait 20 min and serve lukewarm."
+      tr: "20 dakika bekletip ılık servis edin."
+      de: "20 Minuten warten und lauwarm servieren."
 
 - id: kaesestangen
   title: { en: "Twisted Cheese Straws", tr: "Peynirli Milföy Burguları", de: "Käsestangen" }
@@ -942,10 +947,15 @@
       de: "Eier, Crème fraîche, Milch, Muskat, Pfeffer und Salz glatt, aber nicht schaumig rühren und über den Speck gießen."
     - id: 6
       ingredientIds: []
-      timing: { handsOnMinutes: 1, unattendedMinutes: 48, ovenCelsius: 170 }
-      en: "Bake for 33 min, until golden with a faint tremble at the center. Rest for 15 min so it slices neatly."
-      tr: "Üstü kızarıp ortası çok hafif titreyene kadar 33 dakika pişirin. Düzgün dilimlenmesi için 15 dakika dinlendirin."
-      de: "33 Minuten backen, bis die Quiche goldgelb ist und in der Mitte kaum noch zittert. Für saubere Stücke 15 Minuten ruhen lassen."
+      timing: { handsOnMinutes: 1, unattendedMinutes: 33, ovenCelsius: 170 }
+      en: "Bake for 33 min, until golden with a faint tremble at the center."
+      tr: "Üstü kızarıp ortası çok hafif titreyene kadar 33 dakika pişirin."
+      de: "33 Minuten backen, bis die Quiche goldgelb ist und in der Mitte kaum noch zittert."
+    - id: 7
+      timing: { handsOnMinutes: 0, unattendedMinutes: 15 }
+      en: "Rest the quiche for 15 min so it slices neatly."
+      tr: "Düzgün dilimlenmesi için 15 dakika dinlendirin."
+      de: "Für saubere Stücke 15 Minuten ruhen lassen."
 
 - id: gougeres
   title: { en: "Gougères", tr: "Gravyerli Şu Topları", de: "Käsewindbeutel" }
@@ -1074,10 +1084,15 @@
       de: "Den Ofen auf 200 °C vorheizen. In 6 cm lange Stücke schneiden, oben einritzen und auf einem Blech mit Backpapier verteilen."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 2, unattendedMinutes: 40, ovenCelsius: 200 }
-      en: "Bake for 30 min, until deeply golden and the meat is at least 72 °C. Lift them out of their fat and cool on a rack for 10 min."
-      tr: "İyice kızarıp etin içi en az 72 °C olana kadar 30 dakika pişirin. Yağın içinde bırakmadan tele alıp 10 dakika bekletin."
-      de: "30 Minuten goldbraun backen, bis das Fleisch im Kern mindestens 72 °C hat. Aus dem Fett heben und 10 Minuten auf ein Gitter legen."
+      timing: { handsOnMinutes: 2, unattendedMinutes: 30, ovenCelsius: 200 }
+      en: "Bake for 30 min, until deeply golden and the meat is at least 72 °C."
+      tr: "İyice kızarıp etin içi en az 72 °C olana kadar 30 dakika pişirin."
+      de: "30 Minuten goldbraun backen, bis das Fleisch im Kern mindestens 72 °C hat."
+    - id: 6
+      timing: { handsOnMinutes: 0, unattendedMinutes: 10 }
+      en: "Lift the rolls out of their fat and cool on a rack for 10 min."
+      tr: "Yağın içinde bırakmadan tele alıp 10 dakika bekletin."
+      de: "Aus dem Fett heben und 10 Minuten auf ein Gitter legen."
 
 - id: english-muffins
   title: { en: "English Muffins", tr: "İngiliz Muffin Ekmeği", de: "Englische Toastbrötchen" }

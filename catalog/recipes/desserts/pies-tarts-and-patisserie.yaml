@@ -1017,10 +1017,15 @@
       de: "15 Minuten abkühlen lassen, Eigelbe einrühren und abseihen. Die dünne Creme bis 1 cm unter den Rand einfüllen."
     - id: 5
       ingredientIds: []
-      timing: { handsOnMinutes: 3, unattendedMinutes: 23, ovenCelsius: 260 }
-      en: "Bake on the hot sheet for 13 min, until the pastry is brown and the custard has black blisters. Unmold after 10 min and eat warm."
-      tr: "Kızgın tepside, hamur kızarıp kremada siyah benekler oluşana kadar 13 dakika pişirin. 10 dakika sonra kalıptan çıkarıp ılık yiyin."
-      de: "Auf dem heißen Blech 13 Minuten backen, bis der Teig braun ist und die Creme schwarze Flecken hat. Nach 10 Minuten auslösen und warm essen."
+      timing: { handsOnMinutes: 3, unattendedMinutes: 13, ovenCelsius: 260 }
+      en: "Bake on the hot sheet for 13 min, until the pastry is brown and the custard has black blisters."
+      tr: "Kızgın tepside, hamur kızarıp kremada siyah benekler oluşana kadar 13 dakika pişirin."
+      de: "Auf dem heißen Blech 13 Minuten backen, bis der Teig braun ist und die Creme schwarze Flecken hat."
+    - id: 6
+      timing: { handsOnMinutes: 0, unattendedMinutes: 10 }
+      en: "Cool for 10 min, then unmold and eat warm."
+      tr: "10 dakika soğutun, sonra kalıptan çıkarıp ılık yiyin."
+      de: "10 Minuten abkühlen lassen, dann auslösen und warm essen."
 
 - id: sicilian-cannoli
   title: { en: "Sicilian Cannoli", tr: "Sicilya Usulü Cannoli", de: "Sizilianische Cannoli" }
