@@ -5,18 +5,15 @@ import { parseRecipeLists } from '../import/parseRecipeLists'
 import { MAX_IMPORT_LENGTH } from '../import/validateImportText'
 import { PAGE_VOCABULARY } from '../import/vocabulary/pageVocabulary'
 import { MAX_RATING } from '../recipe/annotations'
+import { hashText } from '../text/hashText'
 import { ArchiveError } from './archiveError'
 import { findChapter } from './findChapter'
 
 const TEXT_BEFORE_NUMBER = /^\D{1,40}(?=\d)/
-const FNV_OFFSET_BASIS = 0x811c9dc5
-const FNV_PRIME = 0x01000193
 
-// 32-bit FNV-1a.
-export function hashText(text) {
-  let hash = FNV_OFFSET_BASIS
-  for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME)
-  return (hash >>> 0).toString(16)
+/** Returns an id for a recipe whose export has none. Stored recipes have these ids, so the format must not change. */
+export function createContentId(title, text) {
+  return `${hashText(title).toString(16)}-${hashText(text).toString(16)}`
 }
 
 export function checkTextLength({ length }) {
@@ -78,7 +75,7 @@ export function convertExportedRecipe(fields, fallbackTitle) {
     chapter: findChapter(tagNames),
   }
   return {
-    externalId: `${appName}:${id || `${hashText(title)}-${hashText(joinRecipeText(fields))}`}`,
+    externalId: `${appName}:${id || createContentId(title, joinRecipeText(fields))}`,
     recipe,
     note: buildNote(fields, recipe),
     tagNames,

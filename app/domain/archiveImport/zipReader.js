@@ -1,5 +1,7 @@
 // fflate reads a ZIP only whole or front to back. The central directory gives the entry count at once and lets each
 // entry be read alone. Field offsets follow PKWARE's APPNOTE.TXT, section 4.3.
+import { ZipPassThrough } from 'fflate'
+
 import { ArchiveError, checkLimit, MAX_DIRECTORY_BYTES, MAX_ENTRY_BYTES } from './archiveError'
 import { createInflatingReader } from './decompress'
 
@@ -121,8 +123,8 @@ export async function listZipEntries(file) {
   return entries
 }
 
-/** Resolves to one entry from listZipEntries as a file, { name, size, readBytes }, that is decompressed on demand. */
-export async function openZipEntry(file, { path, method, compressedSize, uncompressedSize, headerOffset }) {
+/** Resolves to one entry from listZipEntries as a file, { name, size, checksum, readBytes }, that inflates on demand. */
+export async function openZipEntry(file, { path, method, checksum, compressedSize, uncompressedSize, headerOffset }) {
   if (!Object.values(METHODS).includes(method)) {
     throw new ArchiveError('unsupportedFile', `ZIP compression method ${method} is not supported`)
   }
@@ -135,13 +137,25 @@ export async function openZipEntry(file, { path, method, compressedSize, uncompr
   checkRange(file, dataOffset, compressedSize)
 
   const data = { size: compressedSize, readBytes: (offset, length) => file.readBytes(dataOffset + offset, length) }
-  if (method === METHODS.stored) return { name: path, ...data }
-  return { name: path, size: uncompressedSize, readBytes: createInflatingReader(data) }
+  if (method === METHODS.stored) return { name: path, checksum, ...data }
+  return { name: path, checksum, size: uncompressedSize, readBytes: createInflatingReader(data) }
 }
 
-export function readWholeFile(file, maxBytes = MAX_ENTRY_BYTES) {
+// fflate computes CRC-32 only as part of a ZIP entry.
+function computeChecksum(bytes) {
+  const entry = Object.assign(new ZipPassThrough(''), { ondata() {} })
+  entry.push(bytes, true)
+  return entry.crc >>> 0
+}
+
+/** Verifies the `checksum` of a `file` from openZipEntry. */
+export async function readWholeFile(file, maxBytes = MAX_ENTRY_BYTES) {
   checkLimit(`The size of ${file.name}`, file.size, maxBytes)
-  return file.readBytes(0, file.size)
+  const bytes = await file.readBytes(0, file.size)
+  if (file.checksum !== undefined && computeChecksum(bytes) !== file.checksum) {
+    throw new ArchiveError('truncatedFile', `${file.name} does not match its checksum`)
+  }
+  return bytes
 }
 
 /** Resolves to the decompressed data of one entry from listZipEntries. */

@@ -1,5 +1,3 @@
-import { ZipPassThrough } from 'fflate'
-
 // A backup is a ZIP of a manifest, data parts and photos. A part is a JSON object with an array of records per table
 // name, and is small enough to be held in memory. Version 1 is a single JSON file that is both manifest and part.
 export const BACKUP_FORMAT = 'simmerfold-backup'
@@ -14,11 +12,4 @@ export class BackupError extends Error {
     super(message)
     this.code = code
   }
-}
-
-// fflate computes CRC-32 only as part of a ZIP entry.
-export function computeChecksum(bytes) {
-  const entry = Object.assign(new ZipPassThrough(''), { ondata() {} })
-  entry.push(bytes, true)
-  return entry.crc >>> 0
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { listZipEntries, readZipEntry } from '../archiveImport/zipReader'
-import { BACKUP_FORMAT, BackupError, computeChecksum, getPartPath, getPhotoPath, MANIFEST_PATH } from './backupFormat'
+import { BACKUP_FORMAT, BackupError, getPartPath, getPhotoPath, MANIFEST_PATH } from './backupFormat'
 
 const SIGNATURE_BYTES = 256
 // The longest string that Hermes can create, and so more than any JSON that a phone has saved.
@@ -42,9 +42,7 @@ async function openZipFile(file) {
   async function readEntry(path) {
     const entry = findEntry(path)
     if (!entry) throw new Error(`${file.name} has no ${path}`)
-    const bytes = await readZipEntry(file, entry, MAX_JSON_BYTES)
-    if (computeChecksum(bytes) !== entry.checksum) throw new Error(`${path} does not match its checksum`)
-    return bytes
+    return readZipEntry(file, entry, MAX_JSON_BYTES)
   }
 
   return {

@@ -1,4 +1,4 @@
-/** Returns the 32-bit FNV-1a hash of `text`, for choices that look arbitrary but must repeat. */
+/** Returns the 32-bit FNV-1a hash of `text`. */
 export function hashText(text) {
   let hash = 0x811c9dc5
   for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193)

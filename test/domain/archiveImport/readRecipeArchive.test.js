@@ -141,6 +141,13 @@ test('an archive with too many entries is rejected', async () => {
   await expect(readZip(Object.fromEntries(files), { level: 0 })).rejects.toMatchObject({ code: 'fileTooLarge' })
 })
 
+test('an entry that does not match its checksum is not imported', async () => {
+  const bytes = zipSync({ 'Soup.melarecipe': MELA_SOUP }, { level: 0 })
+  bytes[String.fromCharCode(...bytes).indexOf('2 leeks')] = '7'.charCodeAt(0)
+
+  await expect(readFirstEntry('All.melarecipes', bytes)).rejects.toMatchObject({ code: 'truncatedFile' })
+})
+
 test('an archive with any damaged byte is read, or fails with a code', async () => {
   const property = fc.asyncProperty(fc.nat(PAPRIKA_ARCHIVE.length - 1), fc.nat(255), async (index, value) => {
     const bytes = PAPRIKA_ARCHIVE.slice().fill(value, index, index + 1)

@@ -37,6 +37,11 @@ export const duration = text.transform(value => {
   return minutes >= 1 ? `${Math.round(minutes)} min` : ''
 })
 
+function formatNutrient([key, value]) {
+  const words = key.replace(/_?content$/i, '').replace(/_|(?=[A-Z])/g, ' ')
+  return `${words.toLowerCase()}: ${value}`
+}
+
 /** An object such as { "saturatedFatContent": "2 g" }, as the lines "saturated fat: 2 g". */
 export const nutrition = z
   .record(z.string(), text)
@@ -44,13 +49,7 @@ export const nutrition = z
   .transform(values =>
     Object.entries(values)
       .filter(([key, value]) => value && !/^@|^id$/.test(key))
-      .map(
-        ([key, value]) =>
-          `${key
-            .replace(/_?content$/i, '')
-            .replace(/_|(?=[A-Z])/g, ' ')
-            .toLowerCase()}: ${value}`,
-      )
+      .map(formatNutrient)
       .join('\n'),
   )
 

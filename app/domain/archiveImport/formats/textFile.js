@@ -2,7 +2,7 @@ import { normalizeLine } from '../../import/line/normalizeText'
 import { parseRecipeText } from '../../import/parseRecipeText'
 import { findMatches } from '../../text/findMatches'
 import { ArchiveError } from '../archiveError'
-import { checkTextLength, hashText } from '../convertExportedRecipe'
+import { checkTextLength, createContentId } from '../convertExportedRecipe'
 
 // A file with more lines outside its recipe is a saved web page.
 const MAX_SURROUNDING_LINES = 30
@@ -30,7 +30,7 @@ export function readTextFields(text) {
   const photoPaths = findMatches(text, MARKDOWN_IMAGE).map(([, path]) => path.trim().replaceAll('%20', ' '))
   return {
     appName: 'text',
-    id: `${hashText(title ?? '')}-${hashText(normalizeLine(text))}`,
+    id: createContentId(title ?? '', normalizeLine(text)),
     title: title ?? '',
     content,
     description: getValues('description').map(trimValue).join('\n'),
