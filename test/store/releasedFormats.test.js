@@ -93,6 +93,12 @@ describe('the amounts in a version 1 step get their spans', () => {
   })
 })
 
+test('a version 1 timer stays on the second of two equal durations', async () => {
+  const stores = await launchFromDatabase(`UPDATE step SET durations = replace(durations, ':300}', ':1080}')`)
+
+  expect(stores.timers.visibleTimers[0].chipKey).toBe('1:1080')
+})
+
 describe('a version 1 database also', () => {
   let stores
 

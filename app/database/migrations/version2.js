@@ -1,4 +1,3 @@
-import { CREATE_PLAN_TABLES } from './version2Plan'
 import { migrateShoppingRecords, migrateShoppingTables } from './version2Shopping'
 
 const ADD_RECIPE_FIELDS = `
@@ -36,6 +35,26 @@ const CREATE_ANNOTATION_TABLES = `
     recipeId TEXT NOT NULL,
     date TEXT NOT NULL,
     isCooked INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+  );`
+
+const CREATE_PLAN_TABLES = `
+  CREATE TABLE planEntry (
+    id TEXT PRIMARY KEY,
+    date TEXT NOT NULL,
+    "order" INTEGER NOT NULL,
+    recipeId TEXT,
+    ratio REAL NOT NULL,
+    text TEXT,
+    isPlanned INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+  );
+  CREATE TABLE meal (
+    id TEXT PRIMARY KEY,
+    date TEXT NOT NULL,
+    serveMinute INTEGER NOT NULL,
+    hasReminders INTEGER NOT NULL,
+    progress TEXT,
     updatedAt INTEGER NOT NULL
   );`
 
@@ -109,11 +128,12 @@ function resetImportTimes(records, recipes) {
 
 export async function migrateDatabase(transaction) {
   await transaction.execAsync(ADD_RECIPE_FIELDS)
-  await transaction.execAsync(ADD_AMOUNT_SPANS)
   await transaction.execAsync(CREATE_ANNOTATION_TABLES)
   await transaction.execAsync(CREATE_PLAN_TABLES)
   await transaction.execAsync(REBUILD_COOK_SESSIONS)
+  // ADD_TIMER_FIELDS reads the durations that ADD_AMOUNT_SPANS clears.
   await transaction.execAsync(ADD_TIMER_FIELDS)
+  await transaction.execAsync(ADD_AMOUNT_SPANS)
   await transaction.execAsync(getResetImportTimesSql('favorite') + getResetImportTimesSql('note'))
   await migrateSettings(transaction)
   await migrateShoppingTables(transaction)

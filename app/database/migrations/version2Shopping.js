@@ -46,10 +46,8 @@ export async function migrateShoppingTables(transaction) {
   for (const recipeId of getContributingRecipeIds(items)) {
     await transaction.runAsync('INSERT INTO shoppingSource VALUES (?, ?, NULL)', [recipeId, recipeId])
   }
-  for (const { nameKey } of await transaction.getAllAsync(
-    'SELECT nameKey FROM aislePreference ORDER BY updatedAt',
-    [],
-  )) {
+  const preferences = await transaction.getAllAsync('SELECT nameKey FROM aislePreference ORDER BY updatedAt', [])
+  for (const { nameKey } of preferences) {
     const parameters = [migrateNameKey(nameKey, context), nameKey]
     await transaction.runAsync('UPDATE OR REPLACE aislePreference SET nameKey = ? WHERE nameKey = ?', parameters)
   }
