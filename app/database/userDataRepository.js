@@ -35,11 +35,11 @@ export function splitUserData(userData) {
 export function validateUserData(uncheckedData) {
   const userData = {}
   const invalidRecords = []
-  for (const { name, schema } of [{ name: 'recipe', schema: recipeSchema }, ...BACKUP_ENTITIES]) {
+  for (const { name, schema, resetFields } of [{ name: 'recipe', schema: recipeSchema }, ...BACKUP_ENTITIES]) {
     userData[name] = []
     for (const record of uncheckedData[name] ?? []) {
       const { success, data } = schema.safeParse(record)
-      if (success) userData[name].push(data)
+      if (success) userData[name].push({ ...data, ...resetFields })
       else invalidRecords.push(record)
     }
   }

@@ -131,6 +131,15 @@ describe('deleting', () => {
     expect(getShoppingLines(stores)).toEqual(expect.arrayContaining(['onion 3', 'carrots 300 g']))
   })
 
+  test('a dish that is cooking can be undone with its progress', async () => {
+    const { record } = stores.sessions.getSession('stew')
+    await stores.recipes.deleteRecipe('stew')
+
+    await stores.messages.message.onUndo()
+
+    expect(stores.sessions.getSession('stew').record).toEqual({ ...record, startedAt: expect.any(Number) })
+  })
+
   test('succeeds only once for a double tap, so that the screen goes back once', async () => {
     expect(await Promise.all(['stew', 'stew'].map(stores.recipes.deleteRecipe))).toEqual([true, false])
   })

@@ -6,6 +6,7 @@ import { Table } from '../Table'
  * One kind of user data. Besides the options of Table it takes these:
  *
  * - `isBackedUp`: false for data that belongs to one device.
+ * - `resetFields`: values that replace those of each record in a backup, for fields that belong to one device.
  * - `mergeRecord(record, storedRecord)`: the version of a restored record to keep. By default, the newer one.
  * - `mergeLists(records, storedRecords)`: replaces `mergeRecord` where records with different keys interact.
  * - `recipeLink.getRecipeIds(record)`: the recipes that a record needs. They outlive the catalog and are backed up.
@@ -14,9 +15,16 @@ import { Table } from '../Table'
  *   `previousRecipe`, `recipe`, `foodIndex`, `createId` and the result of `recipeLink.readRelatedData(connection)`.
  */
 export class Entity extends Table {
-  constructor({ isBackedUp = true, mergeRecord = selectNewerRecord, mergeLists, recipeLink = {}, ...tableOptions }) {
+  constructor({
+    isBackedUp = true,
+    resetFields = {},
+    mergeRecord = selectNewerRecord,
+    mergeLists,
+    recipeLink = {},
+    ...tableOptions
+  }) {
     super(tableOptions)
-    Object.assign(this, { isBackedUp, mergeRecord, mergeLists, recipeLink })
+    Object.assign(this, { isBackedUp, resetFields, mergeRecord, mergeLists, recipeLink })
   }
 
   async selectRecipeIds(connection) {
@@ -25,8 +33,9 @@ export class Entity extends Table {
   }
 
   mergeRecords(transaction, records) {
-    if (this.mergeLists)
+    if (this.mergeLists) {
       return this.updateRecords(transaction, storedRecords => this.mergeLists(records, storedRecords))
+    }
 
     const recordsByKey = indexRecords(records, this.keyColumn)
     const mergeByKey = storedRecords => {

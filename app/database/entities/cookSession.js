@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { mergeSession, relinkSession } from '../../domain/recipe/cookSessions'
+import { mergeSession, NO_PROGRESS, relinkSession } from '../../domain/recipe/cookSessions'
 import { UNIT_SYSTEMS } from '../../domain/recipe/enums'
 import { panSchema } from '../../domain/recipe/recipeSchema'
 import { idSchema, timestampSchema } from '../../domain/records/fieldSchemas'
@@ -21,6 +21,7 @@ export const cookSessionEntity = new Entity({
     checkedIngredientIds: z.array(idSchema),
     startedAt: timestampSchema.nullable(),
   }),
+  resetFields: NO_PROGRESS,
   mergeRecord: mergeSession,
   recipeLink: {
     ...linkByRecipeId(session => session.startedAt !== null),

@@ -14,9 +14,9 @@ export function getStepIndex(recipe, currentStepId) {
   return Math.max(0, findStepIndex(recipe, currentStepId))
 }
 
-/** A restore brings back the scale and units. The progress belongs to the device on which the dish is cooking. */
+/** Returns the later scale and units, with the progress of the optional `storedSession`. */
 export function mergeSession(session, storedSession) {
-  return selectNewerRecord({ ...session, ...getProgress(storedSession ?? NO_PROGRESS) }, storedSession)
+  return selectNewerRecord({ ...session, ...getProgress(storedSession ?? session) }, storedSession)
 }
 
 // A removed step gives way to the one after the last completed step that remains, so that none is skipped.

@@ -13,7 +13,7 @@ export const languageSchema = z.enum(LANGUAGES)
 
 export const localizedTextSchema = z.record(languageSchema, z.string())
 
-export const amountSchema = defaultToNull(z.number().nonnegative())
+const amountSchema = defaultToNull(z.number().nonnegative())
 
 export const quantityShape = {
   amount: amountSchema,
