@@ -1,6 +1,7 @@
 import { parseMinutes } from '../import/metadata/parseTimes'
 import { parseNumber } from '../quantity/parseNumber'
 import { parseQuantityFields } from '../quantity/quantityFields'
+import { MIN_YIELD } from '../quantity/ratio'
 import { isBlank, isFilledRow } from './draftRows'
 
 const MAX_YIELD = 10_000
@@ -11,7 +12,7 @@ const isFilledStepRow = row => isFilledRow(row, 'step')
 
 function parseYield({ yieldText, inputLanguage }) {
   const baseYield = parseNumber(yieldText, inputLanguage)
-  return baseYield > 0 && baseYield <= MAX_YIELD ? baseYield : null
+  return baseYield >= MIN_YIELD && baseYield <= MAX_YIELD ? baseYield : null
 }
 
 function parseTotalMinutes({ minutesText, inputLanguage }) {
@@ -26,8 +27,9 @@ export function findDraftErrors(draft) {
   if (!isBlank(draft.yieldText) && parseYield(draft) === null) errors.yieldText = 'invalidYield'
   if (!isBlank(draft.minutesText) && parseTotalMinutes(draft) === null) errors.minutesText = 'invalidMinutes'
   for (const row of draft.ingredientRows.filter(isFilledIngredientRow)) {
-    if (parseQuantityFields(row, row.initial, draft.inputLanguage) === null)
+    if (parseQuantityFields(row, row.initial, draft.inputLanguage) === null) {
       errors[`${row.id}.amountText`] = 'invalidAmount'
+    }
     if (isBlank(row.name)) errors[`${row.id}.name`] = 'nameRequired'
   }
   if (!draft.stepRows.some(isFilledStepRow) && isBlank(draft.entryTexts.stepRows)) errors.stepRows = 'stepRequired'

@@ -8,7 +8,7 @@ export const DIAL_STEP = 0.05
 const MIN_RATIO = 0.05
 const MAX_RATIO = 20
 
-const MIN_YIELD = 0.1
+export const MIN_YIELD = 0.1
 
 function getNextInteger(value, direction) {
   return direction > 0 ? Math.floor(value + EPSILON) + 1 : Math.ceil(value - EPSILON) - 1

@@ -8,7 +8,7 @@ const LETTER_BEFORE_DIGIT = /\p{L}(?=\d)/gu
 // In "1 hour 30" and "2 min 15", the last number is in the next smaller unit.
 function parseWords(text) {
   const [duration] = findDurations(text)
-  if (!duration) return null
+  if (!duration || /\d/.test(text.slice(0, duration.start))) return null
 
   const remainder = text.slice(duration.end).trim()
   if (!/\d/.test(remainder)) return duration.seconds

@@ -3,6 +3,8 @@ import { splitUnicodeWords } from '../text/splitText'
 import { FILLER_WORDS, NAMED_DISH_PATTERNS, SPOKEN_TIMER_WORDS, VOICE_PHRASES } from './voiceVocabulary'
 
 const MIN_STEM_LENGTH = 3
+// The phrases of these commands are only examples: their time or dish is read from the utterance.
+const PARAMETERIZED_COMMANDS = ['startSpokenTimer', 'selectNamedDish']
 
 function splitCommandWords(utterance, language) {
   return splitUnicodeWords(utterance).filter(word => !FILLER_WORDS[language].includes(word))
@@ -46,7 +48,7 @@ export function matchVoiceCommand(utterance, language) {
   const matchesPhrase = phrase => splitUnicodeWords(phrase).join('') === utteranceKey
   const phrasesByCommand = VOICE_PHRASES[language]
   const command = Object.keys(phrasesByCommand).find(name => phrasesByCommand[name].some(matchesPhrase))
-  if (command) return command
+  if (command && !PARAMETERIZED_COMMANDS.includes(command)) return command
   if (readSpokenSeconds(utterance, language) !== null) return 'startSpokenTimer'
   return readDishWords(utterance, language).length > 0 ? 'selectNamedDish' : null
 }

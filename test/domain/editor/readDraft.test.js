@@ -18,6 +18,7 @@ test.each([
   [{ stepRows: [{ kind: 'step', text: '\r\n' }] }, { stepRows: 'stepRequired' }],
   [{ stepRows: [{ kind: 'removed', text: 'Share' }] }, { stepRows: 'stepRequired' }],
   [{ yieldText: '0' }, { yieldText: 'invalidYield' }],
+  [{ yieldText: '0.0001' }, { yieldText: 'invalidYield' }],
   [{ yieldText: 'many' }, { yieldText: 'invalidYield' }],
   [{ minutesText: '-5' }, { minutesText: 'invalidMinutes' }],
   [{ minutesText: '999999999' }, { minutesText: 'invalidMinutes' }],

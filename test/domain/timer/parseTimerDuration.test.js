@@ -22,7 +22,7 @@ test.each([
   expect(parseTimerDuration(text, 'en')).toBe(expected)
 })
 
-test.each(['', '0', '0:00', '-5', '7:75', '1441', '48 hours', 'soon', '1e3', '5 min or 100'])(
+test.each(['', '0', '0:00', '-5', '7:75', '1441', '48 hours', 'soon', '1e3', '5 min or 100', '1 day 2 hours'])(
   '%j is rejected',
   text => {
     expect(parseTimerDuration(text, 'en')).toBeNull()

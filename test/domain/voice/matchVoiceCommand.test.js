@@ -21,6 +21,7 @@ test.each([
   ['en', "don't stop"],
   ['en', 'five minutes'],
   ['en', 'the timer has five minutes left'],
+  ['en', 'timer five please minutes'],
   ['de', 'in fünf Minuten'],
   ['en', 'please'],
   ['en', ''],
