@@ -54,14 +54,16 @@ function listUntimedPeriods(foldedText) {
 function listPeriods(step, language) {
   const text = step.text[language]
   const foldedText = foldText(text)
+  const isOnStove = STOVE_USE.test(foldedText)
+  const namesOven = OVEN_USE.test(foldedText)
+  const isConstantWork = CONSTANT_WORK.test(foldedText)
   const periods = listSequentialDurations(text, step.durations?.[language] ?? findDurations(text)).map(duration => {
     const activity = findActivity(text, duration, language)
     const minutes = Math.ceil(duration.seconds / 60)
-    const isOnStove = STOVE_USE.test(foldedText)
     const canBeInOven = OVEN_ACTIVITIES.includes(activity) && !(isOnStove && minutes <= MAX_STOVE_MINUTES)
     const isBaking = activity === 'bake' && !isOnStove && minutes >= MIN_UNATTENDED_MINUTES
-    const isInOven = canBeInOven && (OVEN_USE.test(foldedText) || isBaking)
-    const isAttended = HANDS_ON_ACTIVITIES.includes(activity) || CONSTANT_WORK.test(foldedText)
+    const isInOven = canBeInOven && (namesOven || isBaking)
+    const isAttended = HANDS_ON_ACTIVITIES.includes(activity) || isConstantWork
     const isHandsOn = minutes < MIN_UNATTENDED_MINUTES || (isAttended && !isInOven && minutes <= MAX_HANDS_ON_MINUTES)
     const isExtensible = EXTENSIBLE_ACTIVITIES.includes(activity) && minutes >= MIN_EXTENSIBLE_MINUTES
     return { minutes, isHandsOn, isExtensible, isInOven, canBeInOven }

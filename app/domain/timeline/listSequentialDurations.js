@@ -1,7 +1,7 @@
 import { foldText } from '../text/foldText'
+import { splitSentenceAround } from '../text/splitText'
 import { ALTERNATIVE_PREFIX, CHECKPOINT, SHELF_LIFE, SUBINTERVAL_PREFIX } from './timelineVocabulary'
 
-const SENTENCE_END = /[.!?]\s+(?=\p{Lu})|;/u
 // Limits the text that is searched on each side of a duration.
 const CONTEXT_LENGTH = 80
 
@@ -10,16 +10,10 @@ const CONTEXT_LENGTH = 80
  * longer duration ("turning after 20 minutes") and an alternative ("or on high for 4 hours").
  */
 export function listSequentialDurations(text, durations) {
-  return durations.filter(({ start, end, seconds }, index) => {
-    const textBefore = foldText(
-      text
-        .slice(Math.max(0, start - CONTEXT_LENGTH), start)
-        .split(SENTENCE_END)
-        .at(-1),
-    )
-    const textAfter = foldText(text.slice(end, end + CONTEXT_LENGTH).split(SENTENCE_END)[0])
+  return durations.filter((duration, index) => {
+    const [textBefore, textAfter] = splitSentenceAround(text, duration, CONTEXT_LENGTH).map(foldText)
     const hasContext = ({ prefix, suffix }) => prefix.test(textBefore) || suffix.test(textAfter)
-    const longerIndex = durations.findIndex(other => other.seconds > seconds)
+    const longerIndex = durations.findIndex(other => other.seconds > duration.seconds)
 
     if (hasContext(SHELF_LIFE) || (index > 0 && ALTERNATIVE_PREFIX.test(textBefore))) return false
     if (longerIndex === -1) return true

@@ -1,7 +1,8 @@
-import { splitPhrases, splitUnicodeWords } from '../text/splitText'
+import { splitPhrases, splitSentenceAround, splitUnicodeWords } from '../text/splitText'
 import { ACTIVITY_STEMS, IGNORED_PHRASES, LOCATION_PATTERNS } from './activityVocabulary'
 
-const SENTENCE_END = /[.!?;]\s+(?=\p{Lu})|;/u
+// A fixed length keeps the time for all durations of a step linear in the length of its text.
+const CONTEXT_LENGTH = 300
 
 // Turkish stems take any suffix except a participle's ("karıştırarak"), and German ones also a prefix such as "an".
 const VERB_TEMPLATES = {
@@ -35,8 +36,7 @@ function matchActivity(texts, patternsByActivity) {
 /** Returns what happens during the `duration` span of a step's `text`, such as 'bake', or null. */
 export function findActivity(text, duration, language) {
   const readWords = part => splitUnicodeWords(part).join(' ').replace(IGNORED_PHRASES[language], '').split(' ')
-  const wordsBefore = readWords(text.slice(0, duration.start).split(SENTENCE_END).at(-1))
-  const wordsAfter = readWords(text.slice(duration.end).split(SENTENCE_END)[0])
+  const [wordsBefore, wordsAfter] = splitSentenceAround(text, duration, CONTEXT_LENGTH).map(readWords)
   // The verb precedes its duration in English, and usually follows it in Turkish and German.
   const nearestWords = [...(language === 'en' ? [] : wordsAfter), ...[...wordsBefore].reverse()]
   const activity = matchActivity(nearestWords, getVerbPatterns(language))
