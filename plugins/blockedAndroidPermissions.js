@@ -1,9 +1,6 @@
-// The system photo and document pickers need no storage permission.
-const TEMPLATE_PERMISSIONS = [
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-]
+// The system photo and document pickers need no storage permission. WRITE_EXTERNAL_STORAGE is not blocked, because
+// expo-image-picker refuses to open the camera without it before Android 10.
+const TEMPLATE_PERMISSIONS = ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW']
 
 // expo-notifications links firebase-messaging and ShortcutBadger. The app uses neither push nor badges.
 const PUSH_PERMISSIONS = ['com.google.android.c2dm.permission.RECEIVE']

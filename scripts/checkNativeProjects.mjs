@@ -56,6 +56,7 @@ test('Android requests only the permissions that a feature needs', () => {
     'android.permission.RECORD_AUDIO',
     'android.permission.SCHEDULE_EXACT_ALARM',
     'android.permission.VIBRATE',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
   ])
 })
 

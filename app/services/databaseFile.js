@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite'
 
@@ -21,7 +21,8 @@ export async function renameCorruptDatabase() {
   const archiveName = `simmerfold-damaged-${Date.now()}`
   // The new database has no photo records, so it would delete the files.
   const photoDirectory = getPhotoDirectory()
-  if (photoDirectory.exists) photoDirectory.rename(`${archiveName}-photos`)
+  // Before Android 8, rename() leaves the content of a directory behind.
+  if (photoDirectory.exists) await photoDirectory.move(new Directory(Paths.document, `${archiveName}-photos`))
   for (const suffix of FILE_SUFFIXES) {
     const file = getDatabaseFile(suffix)
     if (file.exists) file.rename(`${archiveName}.db${suffix}`)

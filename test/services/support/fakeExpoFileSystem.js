@@ -41,13 +41,10 @@ export class Directory {
     return [...contentByUri.keys()].filter(uri => uri.startsWith(`${this.uri}/`)).map(uri => new File(uri))
   }
 
-  rename(name) {
-    const renameUri = uri => uri.replace(this.uri, this.uri.replace(/[^/]+$/, name))
-    for (const uri of [...directoryUris]) {
-      directoryUris.delete(uri)
-      directoryUris.add(renameUri(uri))
-    }
-    for (const file of this.list()) file.move(new File(renameUri(file.uri)))
+  async move(destination) {
+    destination.create()
+    for (const file of this.list()) await file.move(new File(destination, file.name))
+    this.delete()
   }
 
   delete() {
