@@ -103,6 +103,21 @@ describe('cooking', () => {
     expect(stores.meal.openEntries).toEqual([])
   })
 
+  test.each([
+    ['takes a day', 0, '30+1440x', 10],
+    ['keeps for a day', 0, '30', 1440],
+    ['neither takes nor keeps long', 1, '30', 120],
+  ])(
+    'of a dish that %s and was cooked the day before, %i entries are left to buy for',
+    async (_, count, timing, holdMinutes) => {
+      stores = await launchMealStores([buildTimedRecipe('trifle', timing, { holdMinutes })])
+
+      await stores.history.setCooked('trifle', true, '2027-01-15')
+
+      expect(stores.plan.getUnlistedEntries(MEAL_DATE)).toHaveLength(count)
+    },
+  )
+
   test('a dish that was cooked for its entry on the day before does not count as made ahead', async () => {
     stores = await launchMealStores([buildTimedRecipe('trifle', '30+1440x')])
     await stores.plan.addEntry('2027-01-15', { recipeId: 'trifle' })

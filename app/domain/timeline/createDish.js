@@ -11,6 +11,7 @@ const MAX_PAUSE_MS = 15 * MS_PER_MINUTE
 // A long simmer or rise tolerates this share of its time in addition. Food in the oven does not.
 const OVERRUN_SHARE = 0.25
 const MAX_EXTENSION_MS = 14 * 60 * MS_PER_MINUTE
+const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE
 
 function createSteps(recipe) {
   return getStepTimings(recipe).map((timing, stepIndex) => ({
@@ -78,4 +79,11 @@ export function createDish(recipe) {
     preparationStageCount,
     holdMs: endsExtensibly ? Math.max(holdMs, MAX_EXTENSION_MS) : holdMs,
   }
+}
+
+/** Returns how many days before a meal `recipe` can be made: one if it takes and keeps for at least 12 hours in all. */
+export function countMakeAheadDays(recipe) {
+  if (recipe.steps.length === 0) return 0
+  const { stages, holdMs } = createDish(recipe)
+  return Math.round(stages.reduce((sum, stage) => sum + stage.durationMs, holdMs) / MS_PER_DAY)
 }

@@ -1,7 +1,7 @@
 import { computedStruct } from 'mobx'
 
 import { floorToMinute, toClockMinute, toTimeMs } from '../../domain/plan/calendar'
-import { MS_PER_MINUTE, toCalendarDate } from '../../domain/records/calendarDates'
+import { MS_PER_MINUTE } from '../../domain/records/calendarDates'
 import { upsertVersions } from '../../domain/records/versioning'
 import { applyProgress } from '../../domain/timeline/applyProgress'
 import { findEarliestServeTime } from '../../domain/timeline/findEarliestServeTime'
@@ -144,8 +144,7 @@ export class Meal {
   }
 
   isCooked(recipeId) {
-    const startDate = toCalendarDate(this.getAdvanceStartMs(recipeId) ?? toTimeMs(this.date, 0))
-    return this.#dependencies.plan.isCooked({ recipeId, date: this.date, startDate })
+    return this.#dependencies.plan.isCooked({ recipeId, date: this.date })
   }
 
   setServeTime(serveAtMs) {

@@ -1,6 +1,8 @@
+import { addDays } from '../../domain/plan/calendar'
 import { getNextOrder, groupEntriesByDate, sumRatios } from '../../domain/plan/planEntries'
 import { indexRecords } from '../../domain/records/recordLists'
 import { upsertVersions } from '../../domain/records/versioning'
+import { countMakeAheadDays } from '../../domain/timeline/createDish'
 import { formatDay } from '../../i18n/calendarFormatters'
 import { makeStoreObservable } from '../core/makeStoreObservable'
 
@@ -44,13 +46,15 @@ export class PlanStore {
     return text ?? recipes.summariesById.get(recipeId)?.title[i18n.language]
   }
 
-  /** The dish may have been made ahead from `startDate` on, except on a date that has its own entry for it. */
-  isCooked({ recipeId, date, startDate = date }) {
-    const isMadeAhead = cookedDate =>
-      cookedDate >= startDate &&
-      cookedDate < date &&
-      !this.getEntries(cookedDate).some(entry => entry.recipeId === recipeId)
-    return this.#dependencies.history.getCookedDates(recipeId).some(each => each === date || isMadeAhead(each))
+  /** A loaded dish that takes or keeps long may have been made ahead, except on a date with its own entry for it. */
+  isCooked({ recipeId, date }) {
+    const { history, recipes } = this.#dependencies
+    const cookedDates = history.getCookedDates(recipeId)
+    const recipe = cookedDates.length > 0 && recipes.recipesById.get(recipeId)
+    const firstDate = recipe ? addDays(date, -countMakeAheadDays(recipe)) : date
+    const hasOwnEntry = cookedDate => this.getEntries(cookedDate).some(entry => entry.recipeId === recipeId)
+    const isMadeAhead = cookedDate => cookedDate >= firstDate && cookedDate < date && !hasOwnEntry(cookedDate)
+    return cookedDates.includes(date) || cookedDates.some(isMadeAhead)
   }
 
   /** The dishes from today on that are not cooked and have no share of the shopping list, earliest first. */
