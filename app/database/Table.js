@@ -19,6 +19,8 @@ function findCodec(fieldSchema) {
  * as it is, a boolean as 0 or 1, anything else as JSON. Names and clauses come from code; every value is bound.
  */
 export class Table {
+  #defaultValues = null
+
   constructor({ name, keyColumn = 'id', schema }) {
     this.name = name
     this.keyColumn = keyColumn
@@ -26,10 +28,15 @@ export class Table {
     this.columns = Object.entries(schema.shape).map(([field, fieldSchema]) => ({
       field,
       codec: findCodec(fieldSchema),
-      defaultValue: fieldSchema.safeParse(undefined).data ?? null,
     }))
     this.quotedColumns = this.columns.map(({ field }) => `"${field}"`)
     this.keyCondition = `${keyColumn} IN (SELECT value FROM json_each(?))`
+  }
+
+  /** By field. Computed at the first write, because a launch only reads. */
+  get defaultValues() {
+    const getDefault = ({ field }) => [field, this.schema.shape[field].safeParse(undefined).data ?? null]
+    return (this.#defaultValues ??= Object.fromEntries(this.columns.map(getDefault)))
   }
 
   async selectRecords(connection, clause = 'ORDER BY rowid', parameters = []) {
@@ -38,6 +45,20 @@ export class Table {
       if (codec) for (const row of rows) row[field] = codec.decode(row[field])
     }
     return rows
+  }
+
+  /**
+   * Reads `fields` of all rows as one JSON text, which is several times as fast for thousands of rows as converting
+   * each value. A boolean field is not decoded.
+   */
+  async selectFields(connection, fields) {
+    const members = this.columns
+      .filter(({ field }) => fields.includes(field))
+      .map(({ field, codec }) => `'${field}', ${codec ? `json("${field}")` : `"${field}"`}`)
+    const source = `(SELECT * FROM ${this.name} ORDER BY rowid)`
+    const sql = `SELECT json_group_array(json_object(${members})) AS text FROM ${source}`
+    const [{ text }] = await connection.getAllAsync(sql, [])
+    return JSON.parse(text)
   }
 
   selectByKeys(connection, keys, orderColumn = 'rowid') {
@@ -88,10 +109,11 @@ export class Table {
   }
 
   serializeRecords(records) {
+    const { defaultValues } = this
     const values = []
     for (const record of records) {
-      for (const { field, codec, defaultValue } of this.columns) {
-        const value = record[field] ?? defaultValue
+      for (const { field, codec } of this.columns) {
+        const value = record[field] ?? defaultValues[field]
         values.push(codec ? codec.encode(value) : value)
       }
     }

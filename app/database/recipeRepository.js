@@ -6,13 +6,12 @@ import { ingredientTable, recipeTable, stepTable } from './tables'
 
 const CHILD_TABLES = Object.entries({ ingredients: ingredientTable, steps: stepTable })
 
-export async function readSummaries(connection) {
-  const summaries = await recipeTable.selectRecords(connection)
-  // Summaries stay in memory, and each row arrives with its own copies of the same few hundred food ids.
-  const internedIds = new Map()
-  const internId = foodId => internedIds.get(foodId) ?? internedIds.set(foodId, foodId).get(foodId)
-  for (const summary of summaries) summary.foodIds = summary.foodIds.map(internId)
-  return summaries
+// Summaries stay in memory, so they omit what only an open recipe needs.
+const DETAIL_FIELDS = ['goesWithIds', 'hasImportedDetails', 'holdMinutes', 'pan']
+
+export function readSummaries(connection) {
+  const fields = recipeTable.columns.map(({ field }) => field).filter(field => !DETAIL_FIELDS.includes(field))
+  return recipeTable.selectFields(connection, fields)
 }
 
 /** Omits the `recipeIds` that do not exist. */
