@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto'
 import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { isSingular } from '../../app/domain/food/getIngredientName'
+import { NO_BAKE_KIND } from '../../app/domain/recipe/enums'
 import { mapLanguages } from '../../app/domain/recipe/mapLanguages'
 import { compileAmountSpans } from './compileAmountSpans.mjs'
+
+// The kinds of which a dish is expected to need an oven.
+const BAKED_KINDS = ['cake', 'cookie', 'dessert', 'pie']
 
 function compileIngredient(row, recipeId, { preparationsById, groupsById }) {
   const { amount, unit, food } = row
@@ -31,6 +35,11 @@ function compileStep(step, { id: recipeId, ...recipe }) {
   }
 }
 
+function listKinds(kinds, steps) {
+  const isNoBake = kinds.some(kind => BAKED_KINDS.includes(kind)) && !steps.some(step => step.timing?.ovenCelsius)
+  return isNoBake ? [...kinds, NO_BAKE_KIND] : kinds
+}
+
 function compileRecipe({ id, file, illustration, ingredients: rows, steps, ...fields }, catalog) {
   const ingredients = rows.map(row => compileIngredient(row, id, catalog))
   return {
@@ -38,6 +47,7 @@ function compileRecipe({ id, file, illustration, ingredients: rows, steps, ...fi
     source: 'builtin',
     chefCollectionId: catalog.collections.find(collection => collection.recipeIds.includes(id))?.id,
     ...fields,
+    kinds: listKinds(fields.kinds, steps),
     ingredients,
     steps: steps.map(step => compileStep(step, { id, ingredients, pan: fields.pan })),
   }

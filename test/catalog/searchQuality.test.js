@@ -53,6 +53,8 @@ test.each([
   ['tr', 'köfte', 'anne-koftesi'],
   ['tr', 'adana kebap', 'adana-kebab'],
   ['tr', 'aşue', 'asure'],
+  ['tr', 'baklva', 'pistachio-baklava'],
+  ['en', 'no bake cake', 'mozaik-pasta'],
   ['de', 'Kartoffelgratin', 'gratin-dauphinois'],
   ['de', 'Brötchen', 'weizenbroetchen'],
 ])('in %s, %j finds %s first', (language, query, expectedId) => {
@@ -75,4 +77,8 @@ test.each([
   const expectedIds = SUMMARIES.filter(summary => matchesLabel(summary, label)).map(summary => summary.id)
 
   expect(findIds('en', query)).toEqual(expect.arrayContaining(expectedIds))
+})
+
+test('in de, a pancake does not rank as "Kuchen"', () => {
+  expect(findIds('de', 'Kuchen ohne Ei').slice(0, 6)).not.toContain('crumpets')
 })

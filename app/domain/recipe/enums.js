@@ -35,3 +35,6 @@ export const DISH_KINDS = [
   ...['pasta', 'noodles', 'rice', 'dumpling', 'pizza', 'bread', 'pastry', 'pie', 'cake', 'cookie', 'pancake'],
   ...['pudding', 'ice_cream', 'candy', 'sauce', 'dip', 'preserve'],
 ]
+
+/** A kind that only search uses. The catalog's compiler adds it to sweets whose steps need no oven. */
+export const NO_BAKE_KIND = 'no_bake'

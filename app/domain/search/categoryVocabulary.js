@@ -23,6 +23,8 @@ const dishKinds = {
   ice_cream: '| | Eiscreme',
   candy: 'confectionery | | Süßigkeiten',
   sauce: '| | Soße',
+  no_bake:
+    'no-bake, no oven, without baking, without oven | fırınsız, pişmeyen | ohne Backen, ohne Ofen, ohne Backofen',
 }
 
 const chapters = {

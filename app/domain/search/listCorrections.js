@@ -1,19 +1,13 @@
+import { indexRecords } from '../records/recordLists'
+import { classifyTypo, TYPO_COSTS } from './classifyTypo'
 import { MIN_PART_LENGTH } from './matchTerms'
 import { collapseDigraphs, listBases, splitFoldedWords, splitTokens } from './searchWords'
 
 const MIN_UNFINISHED_WORD_LENGTH = 6
+const MIN_DISTINCTIVE_LENGTH = 7
 const MAX_CANDIDATE_COUNT = 4
 
-/** Returns whether `isMatch(candidateRest, typedRest)` holds after one wrong, extra, missing or swapped letter. */
-function matchesAfterTypo(typedWord, candidate, isMatch) {
-  let offset = 0
-  while (offset < typedWord.length && typedWord[offset] === candidate[offset]) offset++
-  const matchesRest = (typedCount, candidateCount) =>
-    isMatch(candidate.slice(offset + candidateCount), typedWord.slice(offset + typedCount))
-  const isSwap = typedWord[offset] === candidate[offset + 1] && typedWord[offset + 1] === candidate[offset]
-  return matchesRest(1, 1) || matchesRest(1, 0) || matchesRest(0, 1) || (isSwap && matchesRest(2, 2))
-}
-
+/** Returns `{ word, cost }` for each indexed word that is one typo away from `typedWord`, or else from its start. */
 function findSimilarWords(wordIndexes, typedWord) {
   // One typo leaves the letters before or those after the middle letter intact.
   const middleOffset = Math.floor(typedWord.length / 2)
@@ -25,15 +19,20 @@ function findSimilarWords(wordIndexes, typedWord) {
       : wordIndex.findWordsContaining(tail)
   const candidates = [].concat(...wordIndexes.flatMap(index => [index.findWordsStartingWith(head), findByTail(index)]))
 
-  const isEqual = (rest, typedRest) => rest === typedRest
-  const similarWords = candidates.filter(
-    word => Math.abs(word.length - typedWord.length) <= 1 && matchesAfterTypo(typedWord, word, isEqual),
+  const classifyWords = (words, isMatch) =>
+    words.map(word => ({ word, cost: classifyTypo(typedWord, word, isMatch) })).filter(({ cost }) => cost !== null)
+  const similarWords = classifyWords(
+    candidates.filter(word => Math.abs(word.length - typedWord.length) <= 1),
+    (rest, typedRest) => rest === typedRest,
   )
   if (similarWords.length > 0 || typedWord.length < MIN_UNFINISHED_WORD_LENGTH) return similarWords
-  return candidates.filter(word => matchesAfterTypo(typedWord, word, (rest, typedRest) => rest.startsWith(typedRest)))
+  return classifyWords(candidates, (rest, typedRest) => rest.startsWith(typedRest))
 }
 
-/** Returns the tokens of the most frequent words that are one typo away from `token`, spelled as in the recipes. */
+/**
+ * Returns `{ corrected, cost, isDoubtful }` for the words that are one typo away from `token`: the likeliest typos
+ * first, then the most frequent words. `corrected` is a token that is spelled as in the recipes.
+ */
 export function listCorrections({ wordIndexes, language }, token) {
   const typedWord = splitFoldedWords(token.text).join('')
   if (typedWord.length < MIN_PART_LENGTH) return []
@@ -41,13 +40,23 @@ export function listCorrections({ wordIndexes, language }, token) {
   const similarWords = [...new Set([token.word, typedWord])]
     .filter(word => word.length >= MIN_PART_LENGTH)
     .flatMap(word => findSimilarWords(wordIndexes, word))
-  return [...new Set(similarWords.map(word => collapseDigraphs(word, language)))]
-    .map(word => ({ word, entries: wordIndexes.flatMap(wordIndex => wordIndex.entriesByWord.get(word) ?? []) }))
-    .sort((first, second) => second.entries.length - first.entries.length)
+    .map(({ word, cost }) => ({ word: collapseDigraphs(word, language), cost }))
+  return [...indexRecords(similarWords, 'word').values()]
+    .map(({ word, cost }) => ({
+      word,
+      cost,
+      entries: wordIndexes.flatMap(index => index.entriesByWord.get(word) ?? []),
+    }))
+    .sort((first, second) => first.cost - second.cost || second.entries.length - first.entries.length)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .flatMap(
-      ({ word, entries }) => splitTokens(entries[0]?.text ?? '', language).find(other => other.word === word) ?? [],
-    )
+    .map(({ word, cost, entries }) => ({
+      corrected: splitTokens(entries[0]?.text ?? '', language).find(other => other.word === word),
+      cost,
+      // A word that the catalog lacks is often one arbitrary letter away from a rare one: "durian" and "Durban".
+      isDoubtful:
+        cost === TYPO_COSTS.arbitraryLetter && entries.length === 1 && typedWord.length < MIN_DISTINCTIVE_LENGTH,
+    }))
+    .filter(({ corrected }) => corrected)
 }
 
 /** Returns the tokens of the two indexed words that `word` consists of, such as "Kürbis" and "Risotto", or null. */

@@ -10,6 +10,9 @@ export const MIN_PART_LENGTH = 3
 
 export const isFoodEntry = entry => entry.field === 'food' || entry.field === 'product'
 
+/** Whether the words of the entry's name are one term, as in "olive oil" and "no bake". */
+export const isPhraseEntry = entry => isFoodEntry(entry) || (entry.field === 'category' && entry.isWholeName)
+
 /** Returns the entries whose complete text is `words`, in any inflection. */
 export function findNamedEntries({ wordIndexes, language }, words) {
   const names = listWordForms(words.join(''), language)
@@ -62,11 +65,11 @@ export function getLevelsByEntry(matches) {
   return levelsByEntry
 }
 
-/** Matches the entries that have all of `words`, each at the level of its worst word, and the varieties so named. */
+/** Matches the entries that have all of `words`, each at the level of its worst word, and the phrases so named. */
 export function matchPhrase(searchIndex, words) {
   const wordMatches = words.map(word => matchWord(searchIndex, word))
-  const namedFoods = findNamedEntries(searchIndex, words).filter(isFoodEntry)
-  const nameMatches = namedFoods.length > 0 ? [{ entries: namedFoods, level: LEVELS.word }] : []
+  const namedEntries = findNamedEntries(searchIndex, words).filter(isPhraseEntry)
+  const nameMatches = namedEntries.length > 0 ? [{ entries: namedEntries, level: LEVELS.word }] : []
   if (words.length === 1) return nameMatches.concat(wordMatches[0])
 
   const levelMaps = wordMatches.map(getLevelsByEntry)

@@ -25,12 +25,15 @@ function groupByScore(recipeIndexes, { requiredTerms, foodTerms, exactScores }) 
   const maxMissingCount = Math.max(0, foodTerms.length - 1)
   const flagArrays = [...requiredTerms, ...foodTerms].map(term => term.flags)
   const masks = [...requiredTerms.map(() => ANY_MATCH_MASK), ...foodTerms.map(() => USED_FOOD_MASK)]
+  const requiredFlags = requiredTerms[0]?.flags
   const groupsByScore = new Map()
 
   // This loop runs for every recipe at every keystroke, so it calls no function for a recipe that does not match.
   for (let position = 0; position < recipeIndexes.length; position++) {
     const index = recipeIndexes[position]
     const exactScore = exactScores[index]
+    if (requiredFlags && !requiredFlags[index] && !exactScore) continue
+
     let rankSum = 0
     let missingCount = 0
     for (let termIndex = 0; termIndex < termCount && missingCount <= maxMissingCount && !exactScore; termIndex++) {
@@ -55,7 +58,7 @@ function groupByScore(recipeIndexes, { requiredTerms, foodTerms, exactScores }) 
 export function rankRecipes(searchIndex, terms) {
   const dishNames = findDishNames(searchIndex, terms)
   const exactScores = scoreDishNames(dishNames, searchIndex.summaries.length)
-  const positiveTerms = terms.filter(term => !term.negatedWords)
+  const positiveTerms = terms.filter(term => !term.isConstraint)
 
   function rankWithFoods(foodTerms) {
     const requiredTerms = terms.filter(term => !foodTerms.includes(term))

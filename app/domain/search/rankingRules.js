@@ -1,5 +1,6 @@
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { findFamilyEntries, findNamedEntries, isFoodEntry, LEVELS, matchPhrase, MIN_PART_LENGTH } from './matchTerms'
+import { takesAtMost } from './recipeFilters'
 
 // Bit flags for where a term occurs in a recipe. A name is the title or an alias.
 const FLAG_COUNT = 9
@@ -64,27 +65,36 @@ function collectFlags(matches, flagsByField, recipeCount) {
   return flags
 }
 
-/** Matches the recipes without the food, and those whose title, tag or note has the negation: "Gluten-Free Bread". */
-function evaluateNegation(searchIndex, term) {
+/** Matches the recipes that `isMet(index)`, and those whose title, tag or note has the words: "Gluten-Free Bread". */
+function evaluateConstraint(searchIndex, term, isMet) {
   const recipeCount = searchIndex.summaries.length
-  const foodFlags = evaluateTerm(searchIndex, { words: term.negatedWords }).flags
-  for (const { recipeIndexes } of findFamilyEntries(searchIndex, term.negatedWords)) {
-    recipeIndexes.forEach(index => (foodFlags[index] |= FOOD))
-  }
   // One sugar-free ingredient does not make a recipe sugar-free.
   const matches = matchPhrase(searchIndex, term.words)
     .filter(match => match.level === LEVELS.word)
     .map(match => ({ ...match, entries: match.entries.filter(entry => !isFoodEntry(entry)) }))
   const flags = collectFlags(matches, FLAGS_BY_FIELD, recipeCount)
   for (let index = 0; index < recipeCount; index++) {
-    if (!(foodFlags[index] & USED_FOOD_MASK)) flags[index] |= OTHER_PART
+    if (isMet(index)) flags[index] |= OTHER_PART
   }
-  return { ...term, matches, flags, isFood: false }
+  return { ...term, matches, flags, isFood: false, isConstraint: true }
 }
 
-/** Returns `term` with its `matches`, its `flags` by recipe index, and whether it `isFood`. */
+function evaluateNegation(searchIndex, term) {
+  const foodFlags = evaluateTerm(searchIndex, { words: term.negatedWords }).flags
+  for (const { recipeIndexes } of findFamilyEntries(searchIndex, term.negatedWords)) {
+    recipeIndexes.forEach(index => (foodFlags[index] |= FOOD))
+  }
+  return evaluateConstraint(searchIndex, term, index => !(foodFlags[index] & USED_FOOD_MASK))
+}
+
+function evaluateTimeLimit(searchIndex, term) {
+  return evaluateConstraint(searchIndex, term, index => takesAtMost(searchIndex.summaries[index], term.maxMinutes))
+}
+
+/** Returns `term` with its `matches`, its `flags` by recipe index, and whether it `isFood` or `isConstraint`. */
 export function evaluateTerm(searchIndex, term) {
   if (term.negatedWords) return evaluateNegation(searchIndex, term)
+  if (term.maxMinutes) return evaluateTimeLimit(searchIndex, term)
   const { words } = term
   const matches = matchPhrase(searchIndex, words)
   const wordEntries = [].concat(...matches.filter(match => match.level === LEVELS.word).map(match => match.entries))

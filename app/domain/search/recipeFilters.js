@@ -6,7 +6,9 @@ import { splitUnicodeWords } from '../text/splitText'
 /** The unsaved criteria that the filter sheet offers. */
 export const SHEET_CRITERIA = ['cuisine', 'kind', 'tag']
 
-export const isQuickRecipe = ({ totalMinutes }) => totalMinutes !== null && totalMinutes <= QUICK_MAX_MINUTES
+export const takesAtMost = ({ totalMinutes }, maxMinutes) => totalMinutes !== null && totalMinutes <= maxMinutes
+
+export const isQuickRecipe = summary => takesAtMost(summary, QUICK_MAX_MINUTES)
 
 /** The saved filters hide nothing in the user's own lists. */
 export const isPersonalList = ({ isFavorite, isUserRecipe, isCooked }) =>

@@ -1,6 +1,7 @@
 // The texts that search covers, as entries for a WordIndex. The generators do their work only as entries are taken.
 import { listEquivalentNames } from '../food/createFoodIndex'
 import { FOOD_FAMILIES } from '../food/foodFamilies'
+import { NO_BAKE_KIND } from '../recipe/enums'
 import { foldText } from '../text/foldText'
 import { CUISINES_BY_REGION, listCategorySynonyms } from './categoryVocabulary'
 import { createRecipeFilter, isQuickRecipe } from './recipeFilters'
@@ -56,8 +57,10 @@ function* generateFoodEntries(foods, indexesByFoodId, { language, translate }) {
 function* generateCategoryEntries(indexesByCategory, { language, translate }) {
   for (const [categoryKey, recipeIndexes] of indexesByCategory) {
     const field = categoryKey.startsWith('chapters.') ? 'chapter' : 'category'
+    // "Bake" alone must not find what is not baked.
+    const isWholeName = categoryKey === `dishKinds.${NO_BAKE_KIND}`
     for (const text of listCategoryNames(categoryKey, { language, translate })) {
-      yield { field, text, recipeIndexes, categoryKey }
+      yield { field, text, recipeIndexes, categoryKey, isWholeName }
     }
   }
   for (const [region, cuisines] of Object.entries(CUISINES_BY_REGION)) {

@@ -1,3 +1,4 @@
+import { extractTimeLimit } from './extractTimeLimit'
 import { listCorrections, splitCompound } from './listCorrections'
 import { findFamilyEntries, getLevelsByEntry, LEVELS, matchPhrase } from './matchTerms'
 import { evaluateTerm } from './rankingRules'
@@ -13,15 +14,18 @@ const MAX_CORRECTION_COUNT = 2
 // Shorter words are one typo away from too many others.
 const MIN_UNKNOWN_WORD_LENGTH = 4
 
+// A likelier typo outweighs a few ranks, but neither the name of a dish nor a missing term.
+const SCORE_PER_TYPO_COST = 3
+
 const splitQuery = (query, language) =>
   splitTokens(query.slice(0, MAX_QUERY_LENGTH), language).slice(0, MAX_TOKEN_COUNT)
-const getBestScore = ranking => ranking.groups[0]?.score ?? -Infinity
+const scoreQuery = ({ ranking, cost }) => (ranking.groups[0]?.score ?? -Infinity) - cost * SCORE_PER_TYPO_COST
 
 /** Returns a function from tokens to evaluated terms. The corrections of a query share most of their terms. */
-function createTermEvaluator(searchIndex) {
+function createTermEvaluator(searchIndex, leadingTerms) {
   const termsByKey = new Map()
   return tokens =>
-    splitTerms(searchIndex, tokens).map(term => {
+    [...leadingTerms, ...splitTerms(searchIndex, tokens)].map(term => {
       const key = term.words.join()
       if (!termsByKey.has(key)) termsByKey.set(key, evaluateTerm(searchIndex, term))
       return termsByKey.get(key)
@@ -35,15 +39,21 @@ function createTermEvaluator(searchIndex) {
 function listCorrectedQueries(searchIndex, { tokens, corrections }, term) {
   const [token] = term.tokens
   const replaceToken = replacement => tokens.flatMap(other => (other.word === token.word ? replacement : other))
-  const queries = listCorrections(searchIndex, token).map(corrected => ({
+  const queries = listCorrections(searchIndex, token).map(({ corrected, cost, isDoubtful }) => ({
     tokens: replaceToken(corrected),
     corrections: [...corrections, { typed: token.text, corrected: corrected.text }],
+    cost,
+    // Other words of the query can confirm a correction.
+    isDoubtful: isDoubtful && tokens.length === 1,
   }))
-  if (term.matches.length > 0 || token.word.length < MIN_UNKNOWN_WORD_LENGTH) {
-    return queries.filter(query => findDishNames(searchIndex, splitTerms(searchIndex, query.tokens)).length > 0)
-  }
+  const isDishName = query => findDishNames(searchIndex, splitTerms(searchIndex, query.tokens)).length > 0
+  if (term.matches.length > 0 || token.word.length < MIN_UNKNOWN_WORD_LENGTH) return queries.filter(isDishName)
+
   const compoundParts = splitCompound(searchIndex, token)
-  return compoundParts ? [{ tokens: replaceToken(compoundParts), corrections }, ...queries] : queries
+  const likelyQueries = queries.filter(query => !query.isDoubtful || isDishName(query))
+  return compoundParts
+    ? [{ tokens: replaceToken(compoundParts), corrections, cost: 0 }, ...likelyQueries]
+    : likelyQueries
 }
 
 const createUnrankedResult = summaries => ({
@@ -62,20 +72,20 @@ export function searchRecipes(searchIndex, query) {
   const getSummary = index => searchIndex.summaries[index]
   if (query.trim() === '') return createUnrankedResult(searchIndex.defaultOrder.map(getSummary))
 
-  const tokens = splitQuery(query, searchIndex.language)
-  const evaluateTokens = createTermEvaluator(searchIndex)
+  const { timeTerms, remainingText } = extractTimeLimit(query.slice(0, MAX_QUERY_LENGTH), searchIndex.language)
+  const tokens = splitQuery(remainingText, searchIndex.language)
+  const evaluateTokens = createTermEvaluator(searchIndex, timeTerms)
   const terms = evaluateTokens(tokens)
   if (terms.length === 0) return createUnrankedResult([])
 
   const suspectTerms = terms
-    .filter(term => !term.negatedWords && term.matches.every(match => match.level === LEVELS.part))
+    .filter(term => !term.isConstraint && term.matches.every(match => match.level === LEVELS.part))
     .slice(0, MAX_CORRECTION_COUNT)
   let bestQuery = { tokens, corrections: [], ranking: null }
   for (const term of suspectTerms) {
     listCorrectedQueries(searchIndex, bestQuery, term).forEach((candidate, candidateIndex) => {
-      const ranking = rankRecipes(searchIndex, evaluateTokens(candidate.tokens))
-      const isBest = candidateIndex === 0 || getBestScore(ranking) > getBestScore(bestQuery.ranking)
-      if (isBest) bestQuery = { ...candidate, ranking }
+      const rankedQuery = { ...candidate, ranking: rankRecipes(searchIndex, evaluateTokens(candidate.tokens)) }
+      if (candidateIndex === 0 || scoreQuery(rankedQuery) > scoreQuery(bestQuery)) bestQuery = rankedQuery
     })
   }
 

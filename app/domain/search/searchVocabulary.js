@@ -6,6 +6,7 @@ import { splitWords } from '../food/foodVocabulary'
  * - negations: exclude the list of foods that follows, up to the `affirmation`: "without nuts or eggs, with apples".
  * - negationSuffixes: exclude the food that they follow, attached or not: "eggless", "gluten free".
  * - stopWords: say nothing about the dish.
+ * - limitWords: say nothing more beside a duration, which is an upper limit: "ready in under 30 minutes".
  * - endings: inflections that a base of at least `minBaseLength` letters can take.
  * - endingsAfterVowel: those of `endings` that follow only a vowel, so "turşu" is no form of "tür".
  * - alternations: final letters that change before an ending: "cherry" and "cherries", "börek" and "böreği".
@@ -22,6 +23,7 @@ export const SEARCH_VOCABULARY = {
     stopWords: splitWords(`
       a an the of in on for to my how make recipe recipes dish dishes food cuisine ideas homemade easy simple classic
       best what can i cook have meal meals`),
+    limitWords: splitWords('under within less than up at most max maximum only just ready'),
     endings: splitWords('s es'),
     minBaseLength: 3,
     alternations: { y: 'i', i: 'y' },
@@ -35,6 +37,7 @@ export const SEARCH_VOCABULARY = {
     stopWords: splitWords(`
       icin tarif tarifi tarifler tarifleri yemek yemegi yemekler yemekleri mutfagi usulu nasil yapilir ev yapimi kolay
       klasik cesitleri ne pisirsem yapabilirim`),
+    limitWords: splitWords('altinda alti icinde en fazla az kisa sadece hazir'),
     endings: splitWords('i u si su li lu lar ler lari leri da de'),
     endingsAfterVowel: ['si', 'su'],
     minBaseLength: 2,
@@ -51,12 +54,13 @@ export const SEARCH_VOCABULARY = {
     stopWords: splitWords(`
       der die das dem den in im am an auf aus von vom nach art fur zum zur rezept rezepte gericht gerichte essen kuche
       einfach einfache einfacher klassisch klassische klassischer selbstgemacht selber machen was kann ich kochen`),
+    limitWords: splitWords('unter innerhalb weniger als bis zu hochstens max maximal nur fertig'),
     endings: splitWords('e n en er es s'),
     minBaseLength: 4,
     alternations: {},
     productPattern: /(?:bruhe|fond|sauce|sosse|essig|ol|mehl|starke|pulver|sirup|likor|papier|(?:reis|eier).*nudeln)$/,
     opaqueWords: splitWords(`
       knoblauch schnittlauch barlauch reis speise fleisch weiss heiss schwein granatapfel muskatnuss leberkase huhnerei
-      buttermilch zitronengras weintraube eisberg`),
+      buttermilch zitronengras weintraube eisberg pfannkuchen`),
   },
 }

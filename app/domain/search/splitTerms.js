@@ -1,8 +1,8 @@
-import { findFamilyEntries, findNamedEntries, isFoodEntry, LEVELS, matchPhrase } from './matchTerms'
+import { findFamilyEntries, findNamedEntries, isFoodEntry, isPhraseEntry, LEVELS, matchPhrase } from './matchTerms'
 import { SEARCH_VOCABULARY } from './searchVocabulary'
 import { isIgnoredWord } from './searchWords'
 
-const MAX_FOOD_WORD_COUNT = 4
+const MAX_PHRASE_WORD_COUNT = 4
 
 /** Splits `tokens` at each comma or conjunction, its `separator`. Ignored words count only if there are no others. */
 function splitClauses(tokens, language) {
@@ -21,12 +21,12 @@ function splitClauses(tokens, language) {
 const getWords = tokens => tokens.map(token => token.word)
 const createTerm = (tokens, negatedWords = null) => ({ tokens, words: getWords(tokens), negatedWords })
 
-function groupFoodNames(searchIndex, tokens) {
+function groupPhrases(searchIndex, tokens) {
   if (tokens.length === 0) return []
-  const isFoodName = length => findNamedEntries(searchIndex, getWords(tokens.slice(0, length))).some(isFoodEntry)
-  let length = Math.min(tokens.length, MAX_FOOD_WORD_COUNT)
-  while (length > 1 && !isFoodName(length)) length--
-  return [createTerm(tokens.slice(0, length)), ...groupFoodNames(searchIndex, tokens.slice(length))]
+  const isPhrase = length => findNamedEntries(searchIndex, getWords(tokens.slice(0, length))).some(isPhraseEntry)
+  let length = Math.min(tokens.length, MAX_PHRASE_WORD_COUNT)
+  while (length > 1 && !isPhrase(length)) length--
+  return [createTerm(tokens.slice(0, length)), ...groupPhrases(searchIndex, tokens.slice(length))]
 }
 
 const isNegatable = (searchIndex, words) =>
@@ -55,7 +55,7 @@ export function splitTerms(searchIndex, queryTokens) {
 
   for (const { separator, tokens } of splitClauses(queryTokens, searchIndex.language)) {
     if (separator === affirmation) negationToken = null
-    groupFoodNames(searchIndex, tokens).forEach((term, termIndex, clauseTerms) => {
+    groupPhrases(searchIndex, tokens).forEach((term, termIndex, clauseTerms) => {
       const previousWords = clauseTerms[termIndex - 1]?.words
       if (previousWords) negationToken = negations.includes(previousWords.join()) ? terms.at(-1).tokens[0] : null
 

@@ -197,6 +197,46 @@ test.each([
   expect(findTitles({ 'Pound Cake': listIngredients('4 eggs'), 'No-Bake Cake': {} }, { query })).toEqual(expected)
 })
 
+describe('time limit', () => {
+  const RECIPES = {
+    Toast: { totalMinutes: 10 },
+    Pasta: { totalMinutes: 30 },
+    'Pasta Bake': { totalMinutes: 31 },
+    Stew: { totalMinutes: null },
+  }
+
+  test.each([
+    ['en', '30 minute meals', ['Toast', 'Pasta']],
+    ['en', 'pasta in under 30 min', ['Pasta']],
+    ['en', '10 minutes or less', ['Toast']],
+    ['tr', '30 dakikalık yemekler', ['Toast', 'Pasta']],
+    ['de', 'Pasta unter 30 Minuten', ['Pasta']],
+    ['de', '10-Minuten-Gerichte', ['Toast']],
+  ])('in %s, %j finds %j', (language, query, expected) => {
+    expect(findTitles(RECIPES, { language, query })).toEqual(expected)
+  })
+
+  test('a title with the duration is found whatever its time', () => {
+    expect(findTitles({ '5-Minute Bread': { totalMinutes: 90 }, Bread: {} }, { query: '5 minute bread' })[0]).toBe(
+      '5-Minute Bread',
+    )
+  })
+})
+
+describe('no-bake dishes', () => {
+  const RECIPES = { Tiramisu: { kinds: ['cake', 'no_bake'] }, Sponge: { kinds: ['cake'] } }
+
+  test.each([
+    ['en', 'no bake cake', ['Tiramisu']],
+    ['en', 'cake without baking', ['Tiramisu']],
+    ['de', 'Kuchen ohne Backen', ['Tiramisu']],
+    ['tr', 'fırınsız', ['Tiramisu']],
+    ['en', 'bake', []],
+  ])('in %s, %j finds %j', (language, query, expected) => {
+    expect(findTitles(RECIPES, { language, query })).toEqual(expected)
+  })
+})
+
 describe('negation', () => {
   const RECIPES = {
     Alpha: listIngredients('2 apples', '2 eggs', '200 g flour'),
@@ -327,6 +367,18 @@ describe('typos', () => {
     expect(findTitles({ 'Acılı Ezme': {}, 'İçli Köfte': {} }, { language: 'tr', query: 'çili köfte' })).toEqual([
       'İçli Köfte',
     ])
+  })
+
+  test('a missing letter is likelier than an extra one', () => {
+    expect(findTitles({ Bakla: {}, Baklava: {} }, { query: 'baklva' })).toEqual(['Baklava'])
+  })
+
+  test.each([
+    ['durian', []],
+    ['durvan', ['Durban Curry']],
+    ['durian curry', ['Durban Curry']],
+  ])('a rare word needs a nearby key or a second word: %j finds %j', (query, expected) => {
+    expect(findTitles({ 'Durban Curry': {} }, { query })).toEqual(expected)
   })
 
   test('the other words decide between corrections', () => {
