@@ -45,7 +45,7 @@ const FoodRows = observer(function FoodRows({ query }) {
 
 const FoodSearch = observer(function FoodSearch({ onDone }) {
   const { t } = useTranslation()
-  const { layout } = useAppStores()
+  const { layout, searchIndex } = useAppStores()
   const [text, setText] = useState('')
   const query = useDeferredValue(text.trim())
   return (
@@ -58,6 +58,7 @@ const FoodSearch = observer(function FoodSearch({ onDone }) {
             label={t('filters.foodSearch')}
             value={text}
             onChangeText={setText}
+            onFocus={searchIndex.prepareIndexes}
             autoCapitalize='none'
             autoCorrect={false}
           />

@@ -15,7 +15,7 @@ const MAX_ROW_COUNT = 8
 /** A search field with its best matches, for a sheet. Without a query it lists `suggestions`, or the favorites. */
 function RecipePicker({ label, excludedIds = [], suggestions, onSelect }) {
   const { t } = useTranslation()
-  const { library, catalog } = useAppStores()
+  const { library, catalog, searchIndex } = useAppStores()
   const [list] = useState(() => new RecipeList({ library, catalog }))
   const hasQuery = list.criteria.query.trim() !== ''
   const matches = hasQuery
@@ -30,6 +30,7 @@ function RecipePicker({ label, excludedIds = [], suggestions, onSelect }) {
         placeholder={t('library.searchPlaceholder')}
         value={list.criteria.query}
         onChangeText={query => list.updateCriteria({ query })}
+        onFocus={searchIndex.prepareIndexes}
         autoCorrect={false}
       />
       <CorrectionNotice list={list} />

@@ -1,4 +1,4 @@
-import { compareShallow, computed, reaction } from 'mobx'
+import { compareShallow, computed } from 'mobx'
 
 import { generateAnnotationEntries, generateRecipeEntries } from '../../domain/search/searchEntries'
 import { searchFoods, searchRecipes } from '../../domain/search/searchRecipes'
@@ -11,7 +11,7 @@ const SLICE_ENTRY_COUNT = 100
 
 /**
  * Keeps one word index each for the catalog, the user's recipes and their annotations, so that a change rebuilds only
- * its own. They are built in slices between frames; a query that comes earlier completes them first.
+ * its own. `prepareIndexes` builds them in slices between frames; a query that comes earlier completes them first.
  */
 export class SearchIndexStore {
   #sliceTimeoutId = null
@@ -22,16 +22,12 @@ export class SearchIndexStore {
     makeStoreObservable(this, {
       builtinSummaries: computed({ equals: compareShallow }),
       orderedRecipes: computed({ keepAlive: true }),
+      wordIndexes: computed({ keepAlive: true }),
     })
   }
 
   startEffects() {
-    const disposeReaction = reaction(
-      () => this.wordIndexes,
-      () => this.#scheduleSlice(),
-      { fireImmediately: true },
-    )
-    return [disposeReaction, () => clearTimeout(this.#sliceTimeoutId)]
+    return [() => clearTimeout(this.#sliceTimeoutId)]
   }
 
   get builtinSummaries() {
@@ -74,6 +70,12 @@ export class SearchIndexStore {
     return [this.catalogIndex, this.userIndex, this.annotationIndex]
   }
 
+  /** For when a search field gains the focus: the keyboard and the first keystroke take longer than the indexing. */
+  prepareIndexes() {
+    clearTimeout(this.#sliceTimeoutId)
+    this.#sliceTimeoutId = setTimeout(() => this.indexSlice() && this.prepareIndexes(), 1)
+  }
+
   /** Returns whether there was anything left to index. */
   indexSlice() {
     const wordIndex = this.wordIndexes.find(({ isComplete }) => !isComplete)
@@ -100,10 +102,5 @@ export class SearchIndexStore {
     const { language } = settings
     const context = { ...options, foods: services.foods, language, translate: i18n.getFixedT(language) }
     return new WordIndex(generateRecipeEntries(summaries, context), language)
-  }
-
-  #scheduleSlice() {
-    clearTimeout(this.#sliceTimeoutId)
-    this.#sliceTimeoutId = setTimeout(() => this.indexSlice() && this.#scheduleSlice(), 1)
   }
 }
