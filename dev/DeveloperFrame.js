@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
-import { SafeAreaView } from 'react-native-safe-area-context'
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 
 import { writeProperty } from '../app/database/propertyRepository'
 import DeveloperPanel from './DeveloperPanel'
@@ -29,21 +29,23 @@ export default function DeveloperFrame({ services, children }) {
 
   if (IS_PANEL_HIDDEN) return children
   return (
-    <SafeAreaView edges={['top']} style={styles.root}>
-      <DeveloperPanel
-        services={services}
-        postureName={postureName}
-        onSelectPosture={name => applyPosture(name, frameSize)}
-        onSelectPurchaseState={applyPurchaseState}
-      />
-      <View
-        key={launchCount}
-        onLayout={event => applyPosture(postureName, event.nativeEvent.layout)}
-        style={[styles.frame, { maxWidth: deviceSize?.width, maxHeight: deviceSize?.height }]}
-      >
-        {children}
-      </View>
-    </SafeAreaView>
+    <SafeAreaProvider>
+      <SafeAreaView edges={['top']} style={styles.root}>
+        <DeveloperPanel
+          services={services}
+          postureName={postureName}
+          onSelectPosture={name => applyPosture(name, frameSize)}
+          onSelectPurchaseState={applyPurchaseState}
+        />
+        <View
+          key={launchCount}
+          onLayout={event => applyPosture(postureName, event.nativeEvent.layout)}
+          style={[styles.frame, { maxWidth: deviceSize?.width, maxHeight: deviceSize?.height }]}
+        >
+          {children}
+        </View>
+      </SafeAreaView>
+    </SafeAreaProvider>
   )
 }
 

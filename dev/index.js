@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo'
 import { Suspense, use } from 'react'
 import { Platform } from 'react-native'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import App from '../App'
 import { createBrowserServices } from './browser/createBrowserServices'
@@ -32,10 +31,8 @@ function DevelopmentApp() {
 
 registerRootComponent(function DevelopmentRoot() {
   return (
-    <SafeAreaProvider>
-      <Suspense>
-        <DevelopmentApp />
-      </Suspense>
-    </SafeAreaProvider>
+    <Suspense>
+      <DevelopmentApp />
+    </Suspense>
   )
 })

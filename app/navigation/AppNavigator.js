@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { memo } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useAppStores } from '../context/AppContext'
 import { usePalette } from '../context/PaletteContext'
@@ -20,7 +21,7 @@ import TimelineScreen from '../screens/TimelineScreen'
 import TimersPanelScreen from '../screens/TimersPanelScreen'
 import TimersScreen from '../screens/TimersScreen'
 import { createNavigationTheme } from '../style/libraryThemes'
-import FloatingTabBar from './FloatingTabBar'
+import FloatingTabBar, { getTabBarHeight } from './FloatingTabBar'
 import { useMessageDismissal } from './useMessageDismissal'
 import { useRequestedRoute } from './useRequestedRoute'
 import { useTimersLink } from './useTimersLink'
@@ -41,13 +42,15 @@ const renderTabBar = ({ state, navigation, insets }) => (
 )
 const renderScreenLayout = ({ children }) => <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>
 
+// With `getComponent`, a screen's module is evaluated when it first opens.
 function TabScreens() {
+  const screenOptions = { ...NO_HEADER, tabBarStyle: { height: getTabBarHeight(useSafeAreaInsets().bottom) } }
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} screenLayout={renderScreenLayout} tabBar={renderTabBar}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout} tabBar={renderTabBar}>
       <Tab.Screen name='Library' component={LibraryScreen} />
-      <Tab.Screen name='Plan' component={PlanScreen} />
-      <Tab.Screen name='Shopping' component={ShoppingListScreen} />
-      <Tab.Screen name='Timers' component={TimersScreen} />
+      <Tab.Screen name='Plan' getComponent={() => PlanScreen} />
+      <Tab.Screen name='Shopping' getComponent={() => ShoppingListScreen} />
+      <Tab.Screen name='Timers' getComponent={() => TimersScreen} />
     </Tab.Navigator>
   )
 }
@@ -70,16 +73,16 @@ function AppNavigator() {
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name='Tabs' component={TabScreens} />
-        <Stack.Screen name='SearchResults' component={SearchResultsScreen} />
-        <Stack.Screen name='RecipeDetail' component={RecipeDetailScreen} />
-        <Stack.Screen name='Timeline' component={TimelineScreen} />
-        <Stack.Screen name='Settings' component={SettingsScreen} />
-        <Stack.Screen name='About' component={AboutScreen} />
+        <Stack.Screen name='SearchResults' getComponent={() => SearchResultsScreen} />
+        <Stack.Screen name='RecipeDetail' getComponent={() => RecipeDetailScreen} />
+        <Stack.Screen name='Timeline' getComponent={() => TimelineScreen} />
+        <Stack.Screen name='Settings' getComponent={() => SettingsScreen} />
+        <Stack.Screen name='About' getComponent={() => AboutScreen} />
         <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
-          <Stack.Screen name='CookMode' component={CookModeScreen} />
-          <Stack.Screen name='TimersPanel' component={TimersPanelScreen} />
-          <Stack.Screen name='Import' component={ImportScreen} />
-          <Stack.Screen name='RecipeEditor' component={RecipeEditorScreen} />
+          <Stack.Screen name='CookMode' getComponent={() => CookModeScreen} />
+          <Stack.Screen name='TimersPanel' getComponent={() => TimersPanelScreen} />
+          <Stack.Screen name='Import' getComponent={() => ImportScreen} />
+          <Stack.Screen name='RecipeEditor' getComponent={() => RecipeEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -33,7 +33,11 @@ const TAB_ICONS = {
   Timers: 'timer-outline',
 }
 const CENTER_BUTTON_OVERHANG = 12
+const BAR_HEIGHT = 64
 const BACKDROP_FADE_HEIGHT = 16
+
+/** Without the timer strip. Starting from this height saves a second render of the bar and the tab after layout. */
+export const getTabBarHeight = bottomInset => CENTER_BUTTON_OVERHANG + BAR_HEIGHT + Math.max(bottomInset, GUTTER)
 
 function TabButton({ routeName, isSelected, onPress }) {
   const { t } = useTranslation()
@@ -58,7 +62,8 @@ function TabButton({ routeName, isSelected, onPress }) {
 function FloatingTabBar({ state, navigation, bottomInset }) {
   const { t } = useTranslation()
   const { rightPageOffset } = useAppStores().layout
-  const [backdropHeight, setBackdropHeight] = useState(BACKDROP_FADE_HEIGHT)
+  const [height, setHeight] = useState(getTabBarHeight(bottomInset))
+  const backdropHeight = height + BACKDROP_FADE_HEIGHT
   const palette = usePalette()
   const reportHeight = use(BottomTabBarHeightCallbackContext)
   const [isMenuOpen, setMenuOpen] = useState(false)
@@ -69,9 +74,11 @@ function FloatingTabBar({ state, navigation, bottomInset }) {
   useHardwareBack(isMenuOpen, closeMenu)
 
   function handleLayout({ nativeEvent: { layout } }) {
-    if (isMenuOpen) return
-    reportHeight(layout.height)
-    setBackdropHeight(layout.height + BACKDROP_FADE_HEIGHT)
+    const isHidden = layout.height === 0
+    const measuredHeight = Math.round(layout.height)
+    if (isMenuOpen || isHidden || measuredHeight === Math.round(height)) return
+    reportHeight(measuredHeight)
+    setHeight(measuredHeight)
   }
 
   function openRoute(routeName) {
@@ -133,7 +140,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     gap: LARGE_TARGET_SIZE,
-    height: 64,
+    height: BAR_HEIGHT,
     padding: 4,
     borderRadius: RADIUS,
     boxShadow: FLOATING_SHADOW,
