@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { PaletteContext } from '../../context/PaletteContext'
 import { ironPalette } from '../../style/palettes'
 import { RADIUS } from '../../style/tokens'
-import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
+import RowTexts from './RowTexts'
 
 export const MIN_IRON_CARD_WIDTH = 220
 export const IRON_CARD_PICTURE_SIZE = 56
@@ -15,14 +15,7 @@ export default function IronCard({ title, caption, onPress, children }) {
     <PaletteContext value={ironPalette}>
       <Touchable fill='surface' aria-label={title} accessibilityHint={caption} onPress={onPress} style={styles.card}>
         {children}
-        <View style={styles.texts}>
-          <AppText variant='subtitle' maxFontSizeMultiplier={1.5}>
-            {title}
-          </AppText>
-          <AppText variant='caption' tone='secondaryText'>
-            {caption}
-          </AppText>
-        </View>
+        <RowTexts title={title} caption={caption} style={styles.texts} />
       </Touchable>
     </PaletteContext>
   )

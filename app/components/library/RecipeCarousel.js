@@ -8,23 +8,25 @@ import { formatRecipeCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
 import CardCarousel, { fitCardWidth } from './CardCarousel'
-import { useContainsText } from './ContainsNotice'
+import { formatContainsText } from './filterLabels'
 import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
 
 const MAX_TILE_COUNT = 10
 const WIDE_TILE_SIZE = 160
 const TILE_WIDTH_FRACTION = 0.35
 
-const RecipeTile = observer(function RecipeTile({ summary, size, caption }) {
+const RecipeTile = observer(function RecipeTile({ summary, size, formatCaption }) {
+  const { t, i18n } = useTranslation()
+  const { language } = i18n
   const navigation = useNavigation()
-  const { language } = useAppStores().settings
+  const { library } = useAppStores()
   return (
     <PictureTile
       recipe={summary}
       size={size}
       title={summary.title[language]}
-      caption={caption}
-      notice={useContainsText(summary)}
+      caption={formatCaption(summary, t)}
+      notice={formatContainsText(library.listConflictingFoods(summary), { t, language })}
       onPress={() => navigation.navigate('RecipeDetail', { recipeId: summary.id })}
     />
   )
@@ -32,7 +34,6 @@ const RecipeTile = observer(function RecipeTile({ summary, size, caption }) {
 
 /** "See all" opens the results for `criteria`. Without `summaries`, it shows `emptyText` or else nothing. */
 function RecipeCarousel({ title, summaries, emptyText, criteria, formatCaption = formatRecipeCaption }) {
-  const { t } = useTranslation()
   const navigation = useNavigation()
   const { fontScale } = useWindowDimensions()
   const { width } = useAppStores().layout.windowSize
@@ -57,7 +58,7 @@ function RecipeCarousel({ title, summaries, emptyText, criteria, formatCaption =
       cardWidth={size}
       onAction={criteria && (() => navigation.navigate('SearchResults', criteria))}
       renderCard={summary => (
-        <RecipeTile key={summary.id} summary={summary} size={size} caption={formatCaption(summary, t)} />
+        <RecipeTile key={summary.id} summary={summary} size={size} formatCaption={formatCaption} />
       )}
     />
   )

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { formatRecipeCaption, joinCaption } from '../../i18n/formatters'
@@ -8,20 +8,24 @@ import { RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
-import { useContainsText } from './ContainsNotice'
+import { formatContainsText } from './filterLabels'
 import RecipePicture from './RecipePicture'
+import RowTexts from './RowTexts'
 
 const PICTURE_SIZE = 92
 const COMPACT_PICTURE_SIZE = 56
 const SELECTION_INSET = 6
+export const MIN_ROW_HEIGHT = PICTURE_SIZE + 2 * SELECTION_INSET
 
 /** `detail` is appended to the caption. A row that `isCompact` has a small picture and no description. */
 function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, style }) {
   const { t, i18n } = useTranslation()
-  const isFavorite = useAppStores().annotations.favoriteIds.has(summary.id)
-  const containsText = useContainsText(summary)
-  const title = summary.title[i18n.language]
-  const description = !isCompact && summary.description?.[i18n.language]
+  const { language } = i18n
+  const { annotations, library } = useAppStores()
+  const isFavorite = annotations.favoriteIds.has(summary.id)
+  const containsText = formatContainsText(library.listConflictingFoods(summary), { t, language })
+  const title = summary.title[language]
+  const description = !isCompact && summary.description?.[language]
   const caption = joinCaption([formatRecipeCaption(summary, t), detail])
 
   return (
@@ -35,24 +39,13 @@ function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, st
       style={[styles.row, style]}
     >
       <RecipePicture recipe={summary} size={isCompact ? COMPACT_PICTURE_SIZE : PICTURE_SIZE} />
-      <View style={styles.texts}>
-        <AppText variant='subtitle' maxFontSizeMultiplier={1.5}>
-          {title}
-        </AppText>
-        {description ? (
-          <AppText variant='caption' numberOfLines={2}>
-            {description}
-          </AppText>
-        ) : null}
-        <AppText variant='caption' tone='secondaryText'>
-          {caption}
-        </AppText>
+      <RowTexts title={title} description={description} caption={caption} style={styles.texts}>
         {containsText && (
           <AppText variant='caption' tone='accent'>
             {containsText}
           </AppText>
         )}
-      </View>
+      </RowTexts>
       {isFavorite && <Icon name='heart' size={18} tone='accent' />}
     </Touchable>
   )

@@ -4,10 +4,16 @@ const TOGGLE_NAMES = ['isQuick', 'isVegetarian', 'isPorkFree']
 /** The plural, where a food has one. */
 export const getFoodLabel = (food, language) => food.listName[language] ?? food.names[language].at(-1)
 
-export function formatFoodList(names, t) {
+function formatFoodList(names, t) {
   const foods = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')
   const amount = names.length - MAX_LISTED_NAME_COUNT
   return amount > 0 ? t('filters.andMore', { foods, amount }) : foods
+}
+
+/** Returns "Contains cashews" for the `foods` of a recipe that the filters exclude, or null if there are none. */
+export function formatContainsText(foods, { t, language }) {
+  const names = foods.map(food => getFoodLabel(food, language))
+  return names.length > 0 ? t('filters.contains', { foods: formatFoodList(names, t) }) : null
 }
 
 /** `name` is 'cuisine', 'kind' or 'tag', and a `value` of null stands for any. */

@@ -10,6 +10,7 @@ import { formatYield, joinCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
 import RecipePicture from '../library/RecipePicture'
+import RowTexts from '../library/RowTexts'
 
 const PICTURE_SIZE = 52
 // In points of unscaled text. On a narrower screen a long word needs the picture's space.
@@ -48,19 +49,13 @@ function DishRow({ entry, isCooked, startHint, children }) {
         {layout.windowSize.width / fontScale >= MIN_WIDTH_FOR_PICTURE && (
           <RecipePicture recipe={summary} size={PICTURE_SIZE} />
         )}
-        <View style={styles.texts}>
-          <AppText variant='subtitle' maxFontSizeMultiplier={1.5}>
-            {title}
-          </AppText>
-          <AppText variant='caption' tone='secondaryText'>
-            {caption}
-          </AppText>
+        <RowTexts title={title} caption={caption} style={styles.texts}>
           {startHint && (
             <AppText variant='label' tone='accent'>
               {startHint}
             </AppText>
           )}
-        </View>
+        </RowTexts>
       </Touchable>
       {children}
     </View>
