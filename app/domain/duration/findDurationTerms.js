@@ -5,6 +5,8 @@ import { DURATION_VOCABULARIES, NON_DURATIONS } from './durationVocabulary'
 
 const GAP = String.raw`[\s'’+‐-–-]{0,3}`
 const SIXTIETHS = String.raw`[0-5]\d(?!\d)`
+// The minutes of "bake 1 hr 15." have no unit, so they must end the phrase.
+const BARE_MINUTES = String.raw`(?<=hrs?|hours?|std\.?|stunden?)\s(?<bareMinutes>[1-5][05])(?=$|[.,;)](?!\d)|\s(?:at|until|bei)\b)`
 const NON_DURATION_KEYS = new Set(NON_DURATIONS.map(getPhraseKey))
 const MID_SENTENCE_DOT = /\.(?!\s*$|\s+\p{Lu}|\.)/uy
 
@@ -24,6 +26,7 @@ function buildTermPattern({ unitStems, unitSuffixSource, unitAbbreviations, fill
     `(?:${GAP}${buildPhraseSource(fillers)})?`,
     `${GAP}(?:${abbreviation}|${unitName})`,
     `(?:(?<=h)(?<trailingSixtieths>${SIXTIETHS})(?:\\s?m(?:in[a-z]{0,4})?)?)?`,
+    `(?:\\.?${BARE_MINUTES})?`,
     `(?:\\s(?<trailingAddition>${addition})(?!\\s(?:the|of)\\b))?(?![a-z])`,
   ]
   return new RegExp(parts.join(''), 'g')
@@ -45,11 +48,11 @@ function hasMidSentenceDot(text, offset) {
 function parseTerm(text, { start, end, groups }, { language, secondsByUnit }) {
   const addition = groups.addition ?? groups.trailingAddition
   const number = parseNumberPhrase({ number: groups.number, addition }, language)
-  const sixtieths = Number(groups.sixtieths ?? groups.trailingSixtieths ?? 0)
+  const sixtieths = Number(groups.sixtieths ?? groups.trailingSixtieths ?? groups.bareMinutes ?? 0)
   const unitSeconds = secondsByUnit.get(getPhraseKey(groups.abbreviation ?? groups.stem))
   return {
     start,
-    end: groups.abbreviation && hasMidSentenceDot(text, end) ? end + 1 : end,
+    end: groups.abbreviation && !groups.bareMinutes && hasMidSentenceDot(text, end) ? end + 1 : end,
     seconds: (number + sixtieths / 60) * unitSeconds,
     unitSeconds,
   }

@@ -127,3 +127,14 @@ test('chips are ordered, disjoint and between 1 second and 24 hours', () => {
     { seed: 1, numRuns: 1000 },
   )
 })
+
+test.each([
+  ['Bake for 1 hr 15.', '1 hr 15', 4500],
+  ['1 Std. 20 bei 160 °C backen', '1 Std. 20', 4800],
+])('a number that ends the phrase after an hour is its minutes: %s', (text, phrase, seconds) => {
+  expect(findChips(text)).toEqual([[phrase, seconds]])
+})
+
+test('a number after an hour is not its minutes if it counts something else', () => {
+  expect(findChips('After 1 hour 20 prunes go in.')).toEqual([['1 hour', 3600]])
+})
