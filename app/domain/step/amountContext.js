@@ -36,6 +36,7 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns }) => ({
   distributive: `(?:${words.distributives}|#.*${words.repetitions})(?! ${words.distributiveExceptions})`,
   containerBefore: `${nouns.containers} ?(?:\\(|a |von )${APPROXIMATION}$`,
   containerAfter: `^\\)?[ -](?:${words.containerModifiers} )*${nouns.containers}`,
+  shareAfter: `^ ${words.shareWords}`,
   sizePrefix: `${words.sizePrefixes} $`,
   portionBefore: `${nouns.portions} (?:\\(|of |von |zu )${APPROXIMATION}$`,
   portionAfter: `^\\)?[ -]${phrases.portions}[a-z]?\\b`,
@@ -50,6 +51,11 @@ export function getClause({ textBefore, textAfter }, language) {
 /** Returns whether the clause says that `amount` is used many times: "30 g each", "1 tbsp at a time". */
 export function isDistributed(amount, language) {
   return PATTERNS[language].distributive.test(getClause(amount, language))
+}
+
+/** Returns whether `amount` is a fraction of a food that the ratio has already scaled: "1/3 of the eggs". */
+export function isShare({ quantity, textAfterNumber }, language) {
+  return quantity.amount < 1 && PATTERNS[language].shareAfter.test(textAfterNumber)
 }
 
 /** Returns whether `amount` is the size of a vessel or a package: "a 2 quart dish", "14-ounce". */

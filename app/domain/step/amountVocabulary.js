@@ -14,6 +14,8 @@ function splitNouns(text) {
  * - placements: a spoonful in the same clause fills one piece ("put 1 tbsp in the center") or tests a jam.
  * - fillingVerbs, wrappingVerbs: so does a spoonful in a sentence with one of each ("put 1 tbsp on a leaf and roll up").
  * - nonCounts: number words that count nothing without a unit ("an egg wash", "half the eggs").
+ * - shareWords: a fraction before one is a share of a food, whatever its amount ("1/3 of the eggs").
+ * - instrumentWords: spoons before one are a utensil. nutritionWords: amounts after one are nutrition values.
  * - shapes, parts: what a step divides a dish into. Any count of shapes scales, and a count of parts that is large or
  *   equals the yield. After shapingVerbs any noun is a part. A count of nonPieces never scales.
  * - cuttingVerbs: with a listed ingredient as the object, or after preparationVerbs, the count is per piece of it.
@@ -35,7 +37,7 @@ export const AMOUNT_VOCABULARIES = {
   en: {
     containers: splitPhrases(`
       pan, saucepan, skillet, pot, stockpot, dish, casserole, bowl, basin, tin, mold, mould, ramekin, oven, cooker, jug,
-      pitcher, can, jar, bottle, carton, package, packet, bag, box, container, scoop, ladle, measure, capacity`),
+      pitcher, can, jar, bottle, carton, package, pkg, pack, packet, bag, box, container, scoop, ladle, measure, capacity`),
     buildNounSource: nouns => `${nouns}(?:e?s)?(?! (?:juices|drippings))`,
     containerModifiers: splitPhrases(`
       baking, roasting, mixing, measuring, muffin, loaf, cake, pie, bundt, pudding, gratin, soufflé, dutch, slow, pressure,
@@ -52,6 +54,9 @@ export const AMOUNT_VOCABULARIES = {
     ),
     nonCounts: splitPhrases(`
       a, an, half, a half, one half, quarter, a quarter, one quarter, three quarters, one third, two thirds`),
+    shareWords: splitPhrases('of the, of your, of it, of them, the, for'),
+    instrumentWords: [],
+    nutritionWords: splitPhrases('calories, kcal, nutrition'),
     shapes: splitNouns(`
       ball/balls, patty/patties, loaf/loaves, bun/buns, roll/rolls, meatball/meatballs, burger/burgers, mound/mounds,
       dumpling/dumplings, cookie/cookies, pancake/pancakes, fritter/fritters, skewer/skewers`),
@@ -104,6 +109,9 @@ export const AMOUNT_VOCABULARIES = {
     fillingVerbs: splitPhrases('geben, setzen, daraufgeben, daraufsetzen'),
     wrappingVerbs: splitPhrases('zusammenklappen, zuklappen, aufrollen, einrollen, einwickeln'),
     nonCounts: splitPhrases('ein, eine, einen, einem, einer, eines, halbe, halben, viertel, ein viertel, drei viertel'),
+    shareWords: splitPhrases('der, des, davon, für'),
+    instrumentWords: [],
+    nutritionWords: splitPhrases('Kalorien, kcal, Nährwerte'),
     shapes: splitNouns(`
       Kugel/Kugeln, Bällchen, Laib/Laibe, Brötchen, Frikadelle/Frikadellen, Bratling/Bratlinge, Fladen,
       Kloß/Klöße, Knödel, Taler, Häufchen, Teigling/Teiglinge, Pfannkuchen,
@@ -156,6 +164,9 @@ export const AMOUNT_VOCABULARIES = {
       'sarın, sarıp, saralım, katlayın, katlayıp, katlayalım, koyup kapatın, koyup kapatalım',
     ),
     nonCounts: ['bir'],
+    shareWords: [],
+    instrumentWords: ['yardımıyla'],
+    nutritionWords: splitPhrases('kalori, kcal, besin değerleri'),
     shapes: splitNouns('beze, top, köfte, şiş, somun, kurabiye, poğaça'),
     parts: splitNouns(`
       parça, porsiyon, dilim, şerit/şerit/şerid, kare, üçgen, daire, küp, çukur, öbek,

@@ -1,5 +1,5 @@
 import { FURTHER_AMOUNT_SOURCES, QUANTITY_PATTERNS } from '../import/ingredientLine/quantityPatterns'
-import { APPROXIMATION, compilePatterns, getClause, getSizeRole, isDistributed } from './amountContext'
+import { APPROXIMATION, compilePatterns, getClause, getSizeRole, isDistributed, isShare } from './amountContext'
 
 const FIXED = { role: 'fixed' }
 const MAX_COUNT = 100
@@ -29,7 +29,7 @@ export function classifyNoteAmount(amount, { language, isPackage }) {
   const { furtherAmountPrefix, furtherAmountClause } = PATTERNS[language]
   // "plus one yolk" is an amount, but "I use one red and one green" is a remark.
   const isRemark = amount.isInWords && amount.isSingleUnit && !furtherAmountClause.test(amount.textBefore)
-  if (amount.isHyphenated || isRemark) return FIXED
+  if (amount.isHyphenated || isRemark || isShare(amount, language)) return FIXED
   if (isDistributed(amount, language)) return amount.isCount || isPackage ? FIXED : { role: 'perPiece' }
   if (amount.isCount) return classifyCount(amount, language)
 

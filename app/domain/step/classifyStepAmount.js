@@ -1,6 +1,6 @@
 import { findMeasure } from '../quantity/unitLookup'
 import { convertAmount, isConvertible, UNIT_DEFINITIONS } from '../quantity/units'
-import { APPROXIMATION, compilePatterns, getClause, getSizeRole, isDistributed } from './amountContext'
+import { APPROXIMATION, compilePatterns, getClause, getSizeRole, isDistributed, isShare } from './amountContext'
 import { findCountedIngredients, findMeasuredIngredients, mentionsIngredient } from './ingredientMentions'
 import { isPieceCount, isPieceNoun, MIN_PART_COUNT } from './pieceCounts'
 
@@ -27,6 +27,9 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   repeatWord: `\\b${phrases.repeatWords}[^.]*#|#[^.]*\\b${phrases.repeatWords}`,
   takingVerb: `\\b${phrases.takingVerbs}`,
   partVerb: `\\b${phrases.partVerbs}`,
+  utensilAfter: `^(?:${nextWord}? ${nouns.shapes}| ${words.instrumentWords})`,
+  // "350 calories and 12 g fat", "nutrition per serving: 20 g protein"
+  nutritionBefore: `(?:\\d ?${phrases.nutritionWords}|${words.nutritionWords}[a-z ]*:)[^.]*$`,
   identifierPrefix: `${words.identifierPrefixes} $`,
   resultPrefix: `${words.resultPrefixes} ${APPROXIMATION}$`,
 }))
@@ -86,9 +89,12 @@ function isMeasuredAlike(row, { quantity, measure }) {
 }
 
 // "use a teaspoon", "shape with two tablespoons", "pour into four cups.", "keep a cup of the water"
-function isUtensil(amount, rows) {
+function isUtensil(amount, rows, language) {
   const { quantity, textAfter, isInWords, isSingleUnit } = amount
   const isSpoonPair = isSpoonful(amount) && quantity.amount === 2 && quantity.maxAmount === null
+  // "mit 2 Esslöffeln Nocken abstechen"
+  if (isSpoonPair && rows.length === 0 && PATTERNS[language].utensilAfter.test(textAfter)) return true
+
   const mayBeUtensil = isSingleUnit || isSpoonPair || (quantity.unit === 'cup' && !textAfter.startsWith(' '))
   return isInWords && mayBeUtensil && !rows.some(row => isMeasuredAlike(row, amount))
 }
@@ -96,7 +102,8 @@ function isUtensil(amount, rows) {
 function getWeightOrVolumeRole(amount, context) {
   const { quantity } = amount
   const rows = findMeasuredIngredients(amount.textAfter, context)
-  if (isUtensil(amount, rows)) return 'fixed'
+  if (isUtensil(amount, rows, context.language)) return 'fixed'
+  if (PATTERNS[context.language].nutritionBefore.test(amount.textBefore)) return 'fixed'
 
   const sizeRole = getSizeRole(amount, context.language)
   // "a bird of about 5 kg", where the list has 5 kg of turkey
@@ -133,7 +140,7 @@ function excludesFirstPiece({ quantity, textBefore, textAfter }, listedCount, { 
 function classifyCount(amount, context) {
   const { quantity } = amount
   const { identifierPrefix, takingVerb } = PATTERNS[context.language]
-  if (identifierPrefix.test(amount.textBefore)) return FIXED
+  if (identifierPrefix.test(amount.textBefore) || isShare(amount, context.language)) return FIXED
 
   const mention = findCountedRows(amount, context)
   if (!mention && !isPieceCount(amount, context)) return FIXED

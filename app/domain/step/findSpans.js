@@ -44,6 +44,10 @@ export function createAmountSpan(text, amount, language) {
 function linkAmounts(text, previous, current, language) {
   const separator = foldText(text.slice(previous.end, current.start))
   const { equivalentSeparator, listSeparator } = PATTERNS[language]
+  // "two 100 g bars"
+  if (isPlainCount(previous.quantity) && previous.role === 'total' && !current.isCount && separator === ' ')
+    return [previous, { ...current, role: 'fixed' }]
+
   if (
     previous.role !== 'pieces' &&
     previous.quantity.unit !== current.quantity.unit &&

@@ -18,7 +18,7 @@ const TEMPERATURE_PATTERN = new RegExp(
   [
     `(?<sign>${SIGN})?(?<number>${NUMBER_SOURCE})`,
     `(?:${DEGREE_SIGN}?${RANGE_SEPARATOR_SOURCE}(?<maxNumber>${NUMBER_SOURCE}))?`,
-    String.raw`(?:[\s-]{0,2}(?:${DEGREE_WORD})(?:\s{0,2}(?<scaleName>${SCALE_NAME}))?|\s?(?<bareScaleName>${SCALE_NAME})|${BARE_OVEN_SETTING_END})`,
+    String.raw`(?:[\s-]{0,2}(?:${DEGREE_WORD})(?:\s{0,2}(?<scaleName>${SCALE_NAME}))?|\s?(?<bareScaleName>${SCALE_NAME})(?: degrees)?|${BARE_OVEN_SETTING_END})`,
   ].join(''),
   'g',
 )

@@ -22,6 +22,7 @@ test.each([
 })
 
 test.each([
+  ['Heat the oven to 350 F degrees.', 'Heat the oven to 180 °C.'],
   ['Roast until the internal temperature is 165 degrees.', 'Roast until the internal temperature is 74 °C.'],
   ['Cook to 145 degrees in the thickest part.', 'Cook to 63 °C in the thickest part.'],
   ['Roast at 180 degrees to an internal 75 degrees.', 'Roast at 180 degrees to an internal 75 degrees.'],

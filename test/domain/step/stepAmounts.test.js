@@ -202,6 +202,31 @@ test.each([
   expect(scaleText(text, { ratio: 2, ingredientLines: [line] })).toBe(expected)
 })
 
+test.each([
+  ['en', 'Fold in 1/3 of the eggs.'],
+  ['en', 'Add ½ the onions.'],
+  ['en', 'Spread 1/2 to 2/3 of the beans on top.'],
+  ['de', '1/3 der Äpfel auf dem Teig verteilen.'],
+])('a share of a listed food stays in %s: %s', (language, text) => {
+  expect(scaleText(text, { ratio: 2, language })).toBe(text)
+})
+
+test.each([
+  ['de', 'Mit 2 Esslöffeln Nocken abstechen.'],
+  ['de', 'Mit 2 Teelöffeln kleine Häufchen aufs Blech setzen.'],
+  ['tr', '2 kaşık yardımıyla şekil verin.'],
+])('a pair of spoons that shapes something stays in %s: %s', (language, text) => {
+  expect(scaleText(text, { ratio: 2, language })).toBe(text)
+})
+
+test.each([
+  ['en', 'Each serving has 350 calories and 12 g fat.'],
+  ['de', 'Nährwerte: 12 g Eiweiß, 40 g Kohlenhydrate.'],
+  ['tr', '1 porsiyonu 250 kalori, 12 g yağ.'],
+])('nutrition values stay in %s: %s', (language, text) => {
+  expect(scaleText(text, { ratio: 2, language })).toBe(text)
+})
+
 test('the batter for one crepe does not scale', () => {
   const text = 'For crepes, use 1/4 cup batter.'
 
