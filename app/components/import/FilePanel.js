@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppStores } from '../../context/AppContext'
 import AppText from '../core/AppText'
-import { TransferRow } from '../settings/TransferSettings'
+import TransferRow from '../transfer/TransferRow'
 
 export default function FilePanel() {
   const { t } = useTranslation()

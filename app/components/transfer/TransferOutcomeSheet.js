@@ -5,7 +5,7 @@ import { useAppStores } from '../../context/AppContext'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import Sheet from '../core/Sheet'
-import OmissionList from '../import/OmissionList'
+import OmissionList from './OmissionList'
 
 const MAX_LISTED_NAMES = 20
 const UNKNOWN_FORMAT_CODES = ['unsupportedFile', 'noRecipeInText', 'emptyArchive']
