@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { parseCalendarDate, toCalendarDate } from '../../domain/records/calendarDates'
-import { getMonthGrid } from '../../domain/records/getMonthGrid'
+import { getMonthGrid } from '../../domain/plan/getMonthGrid'
 import { formatDate } from '../../i18n/formatters'
 import { MIN_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'

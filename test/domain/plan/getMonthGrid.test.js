@@ -1,4 +1,4 @@
-import { getMonthGrid } from '../../../app/domain/records/getMonthGrid'
+import { getMonthGrid } from '../../../app/domain/plan/getMonthGrid'
 
 test.each([
   [1, 4],
