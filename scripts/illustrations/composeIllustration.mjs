@@ -6,7 +6,7 @@ import { getPieceAreas, resolveRegion } from './regions.mjs'
 import { Definitions, formatElement, formatGroup } from './svg.mjs'
 import { TEXTURES } from './textures/index.mjs'
 
-export const IMAGE_SIZE = 480
+const IMAGE_SIZE = 480
 
 const ROOT_ATTRIBUTES = {
   xmlns: 'http://www.w3.org/2000/svg',
