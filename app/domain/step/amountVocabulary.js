@@ -14,6 +14,7 @@ function splitNouns(text) {
  * - placements: a spoonful in the same clause fills one piece ("put 1 tbsp in the center") or tests a jam.
  * - fillingVerbs, wrappingVerbs: so does a spoonful in a sentence with one of each ("put 1 tbsp on a leaf and roll up").
  * - nonCounts: number words that count nothing without a unit ("an egg wash", "half the eggs").
+ * - homonyms: number words that are also ordinary words ("altı" is "its underside"). Their noun must follow at once.
  * - shareWords: a fraction before one is a share of a food, whatever its amount ("1/3 of the eggs").
  * - instrumentWords: spoons before one are a utensil. nutritionWords: amounts after one are nutrition values.
  * - shapes, parts: what a step divides a dish into. Any count of shapes scales, and a count of parts that is large or
@@ -54,6 +55,7 @@ export const AMOUNT_VOCABULARIES = {
     ),
     nonCounts: splitPhrases(`
       a, an, half, a half, one half, quarter, a quarter, one quarter, three quarters, one third, two thirds`),
+    homonyms: [],
     shareWords: splitPhrases('of the, of your, of it, of them, the, for'),
     instrumentWords: [],
     nutritionWords: splitPhrases('calories, kcal, nutrition'),
@@ -109,6 +111,7 @@ export const AMOUNT_VOCABULARIES = {
     fillingVerbs: splitPhrases('geben, setzen, daraufgeben, daraufsetzen'),
     wrappingVerbs: splitPhrases('zusammenklappen, zuklappen, aufrollen, einrollen, einwickeln'),
     nonCounts: splitPhrases('ein, eine, einen, einem, einer, eines, halbe, halben, viertel, ein viertel, drei viertel'),
+    homonyms: [],
     shareWords: splitPhrases('der, des, davon, für'),
     instrumentWords: [],
     nutritionWords: splitPhrases('Kalorien, kcal, Nährwerte'),
@@ -126,7 +129,7 @@ export const AMOUNT_VOCABULARIES = {
       Schale/Schalen, Schälchen, Schüssel/Schüsseln, Teller, Glas/Gläser, Tasse/Tassen, Form/Formen`),
     nonPieces: splitPhrases(`
       Böden, Lagen, Schichten teilen, Stränge, Strängen, Mal, Touren, Reihen, Seiten, Ecken, Hälften, Prozent, Tag, Tage,
-      Wochen, Monate, Jahre, zugeben, unterheben, unterrühren, einrühren`),
+      Wochen, Monate, Jahre, zugeben, unterheben, unterrühren, einrühren, Löffeln`),
     shapingVerbs: splitPhrases('teilen, aufteilen, formen, spritzen, portionieren, ausstechen, abstechen, ergibt'),
     cuttingVerbs: splitPhrases('schneiden, zerteilen'),
     mixtures: splitPhrases('Teig, Teigs, Teiges, Masse, Füllung, Mischung'),
@@ -143,7 +146,7 @@ export const AMOUNT_VOCABULARIES = {
     partitives: [],
     distributiveNumbers: [],
     distributives: splitPhrases('je, jeweils, jede, jeden, jedes, jedem, jeder, pro, à'),
-    repetitions: splitPhrases('nach dem anderen, auf einmal, gleichzeitig, pro, auf jedes, auf jeden'),
+    repetitions: splitPhrases('nach dem anderen, auf einmal, gleichzeitig, zugleich, pro, auf jedes, auf jeden'),
     distributiveExceptions: splitPhrases('Seite, nach, Stelle, Zugabe'),
     conjunctions: ['und'],
     clauseWords: splitPhrases('dann, bis, sowie'),
@@ -164,6 +167,7 @@ export const AMOUNT_VOCABULARIES = {
       'sarın, sarıp, saralım, katlayın, katlayıp, katlayalım, koyup kapatın, koyup kapatalım',
     ),
     nonCounts: ['bir'],
+    homonyms: splitPhrases('altı, yüz'),
     shareWords: [],
     instrumentWords: ['yardımıyla'],
     nutritionWords: splitPhrases('kalori, kcal, besin değerleri'),
@@ -171,9 +175,9 @@ export const AMOUNT_VOCABULARIES = {
     parts: splitNouns(`
       parça, porsiyon, dilim, şerit/şerit/şerid, kare, üçgen, daire, küp, çukur, öbek,
       kase, tabak/tabak/tabağ, bardak/bardak/bardağ, kup, fincan, kavanoz, kalıp/kalıp/kalıb`),
-    nonPieces: splitPhrases(
-      'kat, kata, kez, kere, defa, sefer, seferde, parti, partide, sıra, gün, günlük, aylık, kaşıkla',
-    ),
+    nonPieces: splitPhrases(`
+      kat, kata, kez, kere, defa, sefer, seferde, parti, partide, sıra, gün, günlük, ay, aylık, kaşıkla, yüzü, yüzünü,
+      tarafı, tarafını, ucunu`),
     shapingVerbs: splitPhrases('böl, şekillendir, şekil ver, elde, çıkıyor, çıktı, çıkacak'),
     cuttingVerbs: splitPhrases('kes, doğra, böl'),
     mixtures: splitPhrases('hamur, milföy, harç, harc, karışım'),
@@ -197,6 +201,6 @@ export const AMOUNT_VOCABULARIES = {
     identifierPrefixes: splitPhrases('adım, kademe'),
     resultPrefixes: [],
     sourcePrefixes: [],
-    fillers: splitPhrases('bütün, tam'),
+    fillers: splitPhrases('bütün, tam, eşit'),
   },
 }

@@ -36,6 +36,7 @@ const UNIT_PATTERN = new RegExp(
 const MAX_UNIT_LENGTH = 40
 const PATTERNS = compilePatterns(({ phrases }) => ({
   nonCount: `^${phrases.nonCounts}$`,
+  homonym: `^${phrases.homonyms}$`,
   distributiveNumber: `^${phrases.distributiveNumbers}$`,
 }))
 
@@ -51,7 +52,7 @@ function readUnit(text, language) {
 
 function parseAmount(text, { start, end: numberEnd, groups }, language) {
   const unitEntry = readUnit(text.slice(numberEnd, numberEnd + MAX_UNIT_LENGTH), language)
-  const { nonCount, distributiveNumber } = PATTERNS[language]
+  const { nonCount, homonym, distributiveNumber } = PATTERNS[language]
   if (distributiveNumber.test(groups.number) || (!unitEntry && nonCount.test(groups.number))) return null
 
   const { unit, factor, unitLabel, measure } = unitEntry ?? BARE_COUNT
@@ -74,6 +75,7 @@ function parseAmount(text, { start, end: numberEnd, groups }, language) {
     textAfterNumber: getMatchContext(text, { start, end: numberEnd }).textAfter,
     isCount: unit === 'piece' && measure?.roundingClass !== 'spoon',
     isInWords: LEADING_LETTER.test(groups.number),
+    isHomonym: homonym.test(groups.number),
     isSingleUnit: amount === factor,
     isHyphenated: Boolean(unitEntry?.hyphen),
     hasSizeEnding: Boolean(unitEntry?.sizeEnding),

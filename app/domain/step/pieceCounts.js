@@ -12,6 +12,8 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
     String.raw`${APPROXIMATION}#(?: total| in total| in all| insgesamt)?\)`,
   ].join(''),
   pieceNoun: `^(?:${nextWord}{0,3}?| [a-z]+, [a-z]+) (?:(?<shape>${nouns.shapes})|(?<part>${nouns.parts}))`,
+  adjacentPieceNoun: `^(?:${DIVISION_ENDING}|(?: ${words.fillers})? (?:${nouns.shapes}|${nouns.parts}))`,
+  division: `^${DIVISION_ENDING}`,
   distributiveBefore: `${words.distributives}(?! ${words.distributiveExceptions}| of (?:the )?#).*#`,
   // A verb without an object has that of the clause before it: "roll out each ball and cut into 8 wedges".
   distributiveObject: `${words.distributives}(?! ${words.distributiveExceptions})[^.;]*${words.conjunctions} (?:${words.cuttingVerbs} )?(?:${words.resultPrefixes} )?$`,
@@ -38,6 +40,13 @@ function cutsIngredient({ textBefore }, clause, context) {
   return impliedIngredient.test(textBefore) || mentionsIngredient(clause.split('#')[0], context)
 }
 
+// "Altı kızaran köfteler" are browned underneath, and "dörde bölün" quarters any one thing except the dough.
+function isIdiom({ quantity, textBefore, textAfterNumber, isInWords, isHomonym }, language) {
+  const { adjacentPieceNoun, division, mixture } = PATTERNS[language]
+  if (isHomonym) return !adjacentPieceNoun.test(textAfterNumber)
+  return isInWords && quantity.amount <= MIN_PART_COUNT && division.test(textAfterNumber) && !mixture.test(textBefore)
+}
+
 /** Returns whether `amount` counts the pieces of the dish: "roll into 8 balls", not "cut each apple into 8 wedges". */
 export function isPieceCount(amount, context) {
   const { language, baseYield } = context
@@ -49,7 +58,7 @@ export function isPieceCount(amount, context) {
   const clause = getClause(amount, language)
   if (distributiveBefore.test(clause) || cutsIngredient(amount, clause, context)) return false
   if (parenthesizedCount.test(clause)) return true
-  if (nonPieceAfter.test(amount.textAfterNumber)) return false
+  if (nonPieceAfter.test(amount.textAfterNumber) || isIdiom(amount, language)) return false
 
   const { shape, part } = pieceNoun.exec(amount.textAfterNumber)?.groups ?? {}
   if (shape) return true

@@ -29,6 +29,7 @@ test.each([
   ['en', '200 g chocolate (two 100 g bars)', '400 g chocolate (4 100 g bars)'],
   ['en', '100 g gravy mix (sold in a 50g pkg)', '200 g gravy mix (sold in a 50g pkg)'],
   ['en', '200 g cheese (3/4 for the filling)', '400 g cheese (3/4 for the filling)'],
+  ['tr', '2 soğan (yarım ay doğranmış)', '4 soğan (yarım ay doğranmış)'],
   ['en', '1 lb apples (3 medium)', '2 lb apples (6 medium)'],
   ['en', '1 cup, plus 2 tablespoons milk', '2¼ cups milk'],
   ['en', '1 can tomatoes (or 4 fresh)', '2 cans tomatoes (or 8 fresh)'],

@@ -17,9 +17,26 @@ test.each([
   ['Hamuru yirmi dörde ayırın.', "Hamuru 48'e ayırın."],
   ['Domatesleri dörde bölün.', 'Domatesleri dörde bölün.'],
   ['Domatesleri yıkayın ve dörde bölün.', 'Domatesleri yıkayın ve dörde bölün.'],
+  ['Omleti dörde bölüp çevirin.', 'Omleti dörde bölüp çevirin.'],
   ['Hamuru dörde katlayın.', 'Hamuru dörde katlayın.'],
 ])('"dörde" scales only where it divides the dish: %s', (text, expected) => {
   expect(formatStepText(text, { ratio: 2, language: 'tr', ingredientLines: ['3 domates'] })).toBe(expected)
+})
+
+test.each([
+  ['Altı kızaran köfteleri çevirin.', 'Altı kızaran köfteleri çevirin.'],
+  ['Altı köfte yapın.', '12 köfte yapın.'],
+  ['Hamuru altı eşit parçaya bölün.', 'Hamuru 12 eşit parçaya bölün.'],
+])('"altı" is a number only directly before its noun: %s', (text, expected) => {
+  expect(formatStepText(text, { ratio: 2, language: 'tr' })).toBe(expected)
+})
+
+test.each([
+  ['de', 'Mit zwei nassen Löffeln Nocken abstechen.'],
+  ['de', 'Drei Fladen zugleich backen.'],
+  ['tr', 'Köftelerin iki yüzünü de kızartın.'],
+])('a count of utensils, batches or sides stays in %s: %s', (language, text) => {
+  expect(formatStepText(text, { ratio: 2, language, baseYield: 2 })).toBe(text)
 })
 
 test.each([
