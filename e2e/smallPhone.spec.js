@@ -17,6 +17,12 @@ for (const locale of LOCALES) {
       }
     })
 
+    test('the paywall opens with Buy in view', async ({ app, page }) => {
+      await page.goto('/?panel=off&store=locked')
+
+      await expect(app.findControl('button', app.t('purchase.buyFor', { price: '$9.99' }))).toBeInViewport({ ratio: 1 })
+    })
+
     test('the button that adds a dish stays in view beside three dishes', async ({ app }) => {
       await app.launchApp()
       await app.showRecipe(getRecipe('parmesan-risotto'))

@@ -24,8 +24,19 @@ const FEATURE_ICONS = {
 function PurchaseScreen() {
   const { t } = useTranslation()
   const { priceText, activeRequest, notice, purchaseApp, restorePurchase } = useAppStores().purchase
+  const footer = (
+    <>
+      {notice && <Notice text={t(`purchase.notices.${notice}`)} />}
+      <AppButton
+        label={priceText ? t('purchase.buyFor', { price: priceText }) : t('purchase.buy')}
+        isBusy={activeRequest === 'purchase'}
+        disabled={activeRequest === 'restore'}
+        onPress={purchaseApp}
+      />
+    </>
+  )
   return (
-    <StandaloneFrame>
+    <StandaloneFrame footer={footer}>
       <Wordmark caption={t('purchase.tagline')} />
       <Material kind='iron' style={styles.features}>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
@@ -35,13 +46,6 @@ function PurchaseScreen() {
           </View>
         ))}
       </Material>
-      {notice && <Notice text={t(`purchase.notices.${notice}`)} />}
-      <AppButton
-        label={priceText ? t('purchase.buyFor', { price: priceText }) : t('purchase.buy')}
-        isBusy={activeRequest === 'purchase'}
-        disabled={activeRequest === 'restore'}
-        onPress={purchaseApp}
-      />
       <AppButton
         variant='plain'
         label={t('purchase.restore')}
