@@ -33,6 +33,13 @@ function PurchaseScreen() {
         disabled={activeRequest === 'restore'}
         onPress={purchaseApp}
       />
+      <AppButton
+        variant='plain'
+        label={t('purchase.restore')}
+        isBusy={activeRequest === 'restore'}
+        disabled={activeRequest === 'purchase'}
+        onPress={restorePurchase}
+      />
     </>
   )
   return (
@@ -46,13 +53,6 @@ function PurchaseScreen() {
           </View>
         ))}
       </Material>
-      <AppButton
-        variant='plain'
-        label={t('purchase.restore')}
-        isBusy={activeRequest === 'restore'}
-        disabled={activeRequest === 'purchase'}
-        onPress={restorePurchase}
-      />
       <PrivacyPolicyLink />
     </StandaloneFrame>
   )
