@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient'
 import { memo, useId } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Defs, Path, Pattern, Rect, Svg } from 'react-native-svg'
@@ -15,29 +14,27 @@ const TEXTURE_PATHS = {
 const Texture = memo(function Texture({ kind, color }) {
   const patternId = useId()
   return (
-    <Svg aria-hidden width='100%' height='100%'>
-      <Defs>
-        <Pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits='userSpaceOnUse'>
-          <Path d={TEXTURE_PATHS[kind]} stroke={color} strokeOpacity={0.035} />
-        </Pattern>
-      </Defs>
-      <Rect width='100%' height='100%' fill={`url(#${patternId})`} />
-    </Svg>
+    <View style={styles.texture}>
+      <Svg aria-hidden width='100%' height='100%'>
+        <Defs>
+          <Pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits='userSpaceOnUse'>
+            <Path d={TEXTURE_PATHS[kind]} stroke={color} strokeOpacity={0.035} />
+          </Pattern>
+        </Defs>
+        <Rect width='100%' height='100%' fill={`url(#${patternId})`} />
+      </Svg>
+    </View>
   )
 })
 
 /** A textured surface of `kind` 'linen' or 'iron' that sets the palette of its children. */
 export default function Material({ kind, style, children, ...viewProps }) {
   const linenPalette = useLinenPalette()
-  const palette = kind === 'iron' ? ironPalette : linenPalette
+  const isIron = kind === 'iron'
+  const palette = isIron ? ironPalette : linenPalette
   return (
-    <View style={[styles.material, { backgroundColor: palette.surface }, style]} {...viewProps}>
-      <View style={[StyleSheet.absoluteFill, styles.background]}>
-        {kind === 'iron' && <LinearGradient colors={[palette.surface, palette.page]} style={StyleSheet.absoluteFill} />}
-        <View style={StyleSheet.absoluteFill}>
-          <Texture kind={kind} color={palette.text} />
-        </View>
-      </View>
+    <View style={[styles.material, { backgroundColor: palette.surface }, isIron && styles.iron, style]} {...viewProps}>
+      <Texture kind={kind} color={palette.text} />
       <PaletteContext value={palette}>{children}</PaletteContext>
     </View>
   )
@@ -45,5 +42,6 @@ export default function Material({ kind, style, children, ...viewProps }) {
 
 const styles = StyleSheet.create({
   material: { overflow: 'hidden' },
-  background: { pointerEvents: 'none' },
+  iron: { backgroundImage: `linear-gradient(${ironPalette.surface}, ${ironPalette.page})` },
+  texture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 })
