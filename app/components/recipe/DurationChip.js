@@ -12,10 +12,11 @@ import Touchable from '../core/Touchable'
 import CountdownText from '../timer/CountdownText'
 import { TIMER_STATE_ICONS } from '../timer/TimerLabel'
 
-function DurationChip({ chip, text, fontSize }) {
+/** `duration` is an element of `listStepDurations`, and `onPress` receives its `chipKey`. */
+function DurationChip({ duration, text, fontSize, onPress }) {
   const { t } = useTranslation()
   const { timers } = useAppStores()
-  const timer = timers.findChipTimer(chip)
+  const timer = timers.findChipTimer(duration)
   const textProps = {
     tone: 'onAccent',
     maxFontSizeMultiplier: 1.4,
@@ -23,11 +24,16 @@ function DurationChip({ chip, text, fontSize }) {
   }
   // The label is white on both color schemes, so the fill is always one of the darker, linen colors.
   const backgroundColor = timer ? linenPalette.timerColors[timer.color] : linenPalette.accentFill
+  const durationText = (
+    <AppText variant='bodyBold' {...textProps}>
+      {text}
+    </AppText>
+  )
 
   return (
     <Touchable
       aria-label={t(timer ? 'timers.openChip' : 'timers.startChip', { time: text })}
-      onPress={() => timers.pressChip(chip)}
+      onPress={() => onPress(duration.chipKey)}
       style={styles.target}
     >
       <View style={[styles.pill, { backgroundColor }]}>
@@ -35,18 +41,10 @@ function DurationChip({ chip, text, fontSize }) {
         {/* Both texts always take up their width, so that starting the timer does not reflow the step. */}
         <View style={styles.texts}>
           <View aria-hidden style={styles.widthOnly}>
-            <AppText variant='bodyBold' {...textProps}>
-              {text}
-            </AppText>
-            <AppText variant='digits' {...textProps}>{`+${formatCountdown(chip.durationSec)}`}</AppText>
+            {timer && durationText}
+            <AppText variant='digits' {...textProps}>{`+${formatCountdown(duration.durationSec)}`}</AppText>
           </View>
-          {timer ? (
-            <CountdownText timer={timer} {...textProps} />
-          ) : (
-            <AppText variant='bodyBold' {...textProps}>
-              {text}
-            </AppText>
-          )}
+          {timer ? <CountdownText timer={timer} {...textProps} /> : durationText}
         </View>
       </View>
     </Touchable>

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite'
-import { memo, useMemo } from 'react'
+import { memo, useCallback, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { STEP_LINE_HEIGHT_RATIO } from '../../domain/layout/getStepFontSize'
 import { buildStepSegments, joinSegments, splitStepWords } from '../../domain/step/textSegments'
-import { getStepChips } from '../../domain/timer/getStepChips'
+import { getStepChips, listStepDurations } from '../../domain/timer/getStepChips'
 import { useComputed } from '../../hooks/useComputed'
 import { fontFamilies, LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
@@ -35,22 +35,26 @@ function getTextProps(fontSize) {
 
 /** A nested Text cannot have padding or a radius on a phone, so a step with chips is a wrapping row of words. */
 function StepText({ recipe, stepIndex, fontSize }) {
-  const { sessions, settings, foodIndex } = useAppStores()
-  const { language } = settings
+  const { sessions, settings, timers, foodIndex } = useAppStores()
+  const language = recipe.textLanguage ?? settings.language
   const { fontScale } = useWindowDimensions()
   const step = recipe.steps[stepIndex]
   const segments = useComputed(() =>
     buildStepSegments(step, {
       ...sessions.getSession(recipe.id).displayOptions,
-      language: recipe.textLanguage ?? language,
+      language,
       foodIndex,
     }),
   )
-  const chips = useMemo(() => getStepChips(recipe, stepIndex, language), [recipe, stepIndex, language])
+  const durations = useMemo(() => listStepDurations(step, language), [step, language])
+  const pressChip = useCallback(
+    chipKey => timers.pressChip(getStepChips(recipe, stepIndex, language).find(chip => chip.chipKey === chipKey)),
+    [timers, recipe, stepIndex, language],
+  )
   const sentence = joinSegments(segments)
   const { textProps, scaledTextProps } = useMemo(() => getTextProps(fontSize), [fontSize])
 
-  if (chips.length === 0)
+  if (durations.length === 0)
     return (
       <AppText testID='step-text' aria-label={sentence} {...textProps}>
         {segments.map(({ type, text }, index) =>
@@ -75,9 +79,10 @@ function StepText({ recipe, stepIndex, fontSize }) {
     type === 'duration' ? (
       <DurationChip
         key={index}
-        chip={chips[chipIndex]}
+        duration={durations[chipIndex]}
         text={text}
         fontSize={Math.max(15, Math.round(fontSize * 0.66))}
+        onPress={pressChip}
       />
     ) : (
       <WordText key={index} aria-hidden {...(type === 'scaled' ? scaledTextProps : textProps)}>

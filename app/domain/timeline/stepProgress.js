@@ -1,13 +1,14 @@
 import { roundToStep } from '../quantity/roundAmount'
 import { MS_PER_MINUTE } from '../records/calendarDates'
-import { getStepChips } from '../timer/getStepChips'
+import { listStepDurations } from '../timer/getStepChips'
 import { listSequentialDurations } from './listSequentialDurations'
 
 function listSequentialChips(recipe, stepIndex) {
   const language = recipe.textLanguage ?? 'en'
-  const { text, durations } = recipe.steps[stepIndex]
-  const sequentialDurations = listSequentialDurations(text[language], durations[language])
-  return getStepChips(recipe, stepIndex).filter((_, index) => sequentialDurations.includes(durations[language][index]))
+  const step = recipe.steps[stepIndex]
+  const durations = step.durations[language]
+  const sequentialDurations = listSequentialDurations(step.text[language], durations)
+  return listStepDurations(step, language).filter((_, index) => sequentialDurations.includes(durations[index]))
 }
 
 /** Returns when the step of `timer` ends if that timer ends at `timerEndMs`, since other durations can follow it. */

@@ -10,6 +10,15 @@ export function getStepTimerFields(recipe, stepIndex) {
   }
 }
 
+/** Returns `{ stepId, chipKey, durationSec }` for each duration of `step`. These identify the timer of a chip. */
+export function listStepDurations(step, language) {
+  return step.durations[language].map(({ seconds }, index, durations) => {
+    const occurrence = durations.slice(0, index).filter(other => other.seconds === seconds).length
+    // An edit of the step's other durations leaves the key unchanged.
+    return { stepId: step.id, chipKey: `${occurrence}:${seconds}`, durationSec: seconds }
+  })
+}
+
 /**
  * Returns the timer fields for each duration in a step. A built-in step has the same durations in every language, and
  * its text in `displayLanguage` gives the activity.
@@ -17,14 +26,9 @@ export function getStepTimerFields(recipe, stepIndex) {
 export function getStepChips(recipe, stepIndex, displayLanguage = 'en') {
   const language = recipe.textLanguage ?? displayLanguage
   const step = recipe.steps[stepIndex]
-  return step.durations[language].map((duration, index, durations) => {
-    const occurrence = durations.slice(0, index).filter(({ seconds }) => seconds === duration.seconds).length
-    return {
-      ...getStepTimerFields(recipe, stepIndex),
-      activity: findActivity(step.text[language], duration, language),
-      durationSec: duration.seconds,
-      // An edit of the step's other durations leaves this key unchanged.
-      chipKey: `${occurrence}:${duration.seconds}`,
-    }
-  })
+  return listStepDurations(step, language).map((duration, index) => ({
+    ...getStepTimerFields(recipe, stepIndex),
+    ...duration,
+    activity: findActivity(step.text[language], step.durations[language][index], language),
+  }))
 }

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../recipe/enums'
 import { getStepChips } from './getStepChips'
 
 function findMatchingChip(timer, chips) {
@@ -12,7 +13,9 @@ export function relinkTimer(timer, { recipe }) {
   if (timer.recipeId !== recipe.id) return timer
 
   const stepIndex = recipe.steps.findIndex(step => step.id === timer.stepId)
-  const chip = stepIndex === -1 ? null : findMatchingChip(timer, getStepChips(recipe, stepIndex))
+  // The activity of `timer` is from the language that was displayed when it started.
+  const chips = stepIndex === -1 ? [] : LANGUAGES.flatMap(language => getStepChips(recipe, stepIndex, language))
+  const chip = findMatchingChip(timer, chips)
   return {
     ...timer,
     // A timer from database version 1 has the title in its label.
