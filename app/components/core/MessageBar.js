@@ -40,10 +40,9 @@ function MessageBar() {
   const isInCookMode = voice.recipe !== null
   const stripHeight = timers.visibleTimers.length > 0 && !isInCookMode ? LARGE_TARGET_SIZE + 4 : 0
   const bottom = insets.bottom + (cover.isVisible ? GUTTER : BOTTOM_OFFSET + stripHeight)
-  const isVoiceAnswer = message.icon === 'microphone'
-  // At the bottom, the bar would cover the controls of an open sheet, or the amounts of a step that was asked for.
-  const isAtTop = (layout.hasOpenSheet || isVoiceAnswer) && !cover.isVisible
-  const position = isAtTop ? { top: insets.top + (isVoiceAnswer ? 0 : GUTTER) } : { bottom }
+  // At the bottom, the bar would cover the controls of an open sheet.
+  const isAtTop = (layout.hasOpenSheet || message.isAtTop) && !cover.isVisible
+  const position = isAtTop ? { top: insets.top + (message.isAtTop ? 0 : GUTTER) } : { bottom }
   return (
     <KeyboardStickyView
       testID='message-bar'

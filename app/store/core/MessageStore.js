@@ -19,10 +19,11 @@ export class MessageStore {
     return [subscribeToOptionalService(() => device.subscribeToUncaughtErrors(reportError))]
   }
 
-  showMessage(translationKey, { values, icon = 'check-circle-outline', caption, onUndo } = {}) {
+  /** The message is at the bottom of the window, unless it `isAtTop`. */
+  showMessage(translationKey, { values, icon = 'check-circle-outline', caption, isAtTop = false, onUndo } = {}) {
     const { services, i18n } = this.#dependencies
     const text = i18n.t(translationKey, values)
-    this.message = { text, icon, caption, onUndo }
+    this.message = { text, icon, caption, isAtTop, onUndo }
     callOptionalService(() => services.device.announce(text))
   }
 

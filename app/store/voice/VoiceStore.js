@@ -120,6 +120,8 @@ export class VoiceStore {
     })
     messages.showMessage(outcome.translationKey, {
       icon: 'microphone',
+      // At the bottom, it would cover the amounts of a step that was asked for.
+      isAtTop: true,
       caption: i18n.t('voice.heard', { utterance }),
       values: outcome.values,
     })
