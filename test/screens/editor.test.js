@@ -129,6 +129,17 @@ describe('Import Review', () => {
     expect(queryButton(/^Move up: Stir well/)).toBeDisabled()
   })
 
+  test('a Save that finds an error dismisses the message, which could cover it', async () => {
+    await enterText('Title', '')
+    await pressButton('Options: Step 1')
+    await pressButton(/^Remove: Pour/)
+
+    await pressButton('Save')
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Give the recipe a title.')
+    expect(screen.queryByTestId('message-bar')).toBeNull()
+  })
+
   test('Undo restores a removed step at its index', async () => {
     await pressButton('Options: Step 1')
     await pressButton(/^Remove: Pour/)

@@ -131,9 +131,11 @@ export class EditorStore {
 
   /** Resolves to the saved recipe's id, or to null with the draft intact. */
   async saveDraft() {
-    const { recipes } = this.#dependencies
+    const { messages, recipes } = this.#dependencies
     if (this.isSaving || this.draft === null) return null
     this.hasAttemptedSave = true
+    // An earlier message could cover the error of a field.
+    messages.dismissMessage()
     this.#changeDraft(draft => edits.submitPendingText(draft, this.#createId))
     const [invalidField = null] = Object.keys(this.errors)
     this.requestFocus(invalidField)
