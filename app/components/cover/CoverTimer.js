@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useAppStores } from '../../context/AppContext'
+import { getCountdownLength } from '../../domain/timer/timerDisplay'
 import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import ShoppingCheckRow from '../shopping/ShoppingCheckRow'
@@ -21,7 +22,7 @@ const DIGIT_HEIGHT_RATIO = 1.2
 
 function getCountdownFontSize(timer, { width, height }, insets) {
   const digitHeight = Math.max(LARGE_TARGET_SIZE, height - insets.top - insets.bottom - RESERVED_HEIGHT)
-  const characterCount = (timer.durationSec >= 3600 ? '00:00:00' : '00:00').length + (timer.state === 'done' ? 1 : 0)
+  const characterCount = getCountdownLength(timer)
   return Math.floor(
     Math.min((width - RESERVED_WIDTH) / (characterCount * DIGIT_WIDTH_RATIO), digitHeight / DIGIT_HEIGHT_RATIO),
   )

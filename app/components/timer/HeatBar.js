@@ -3,6 +3,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { PaletteContext, usePalette } from '../../context/PaletteContext'
+import { getCountdownLength } from '../../domain/timer/timerDisplay'
 import { useTimerLabel } from '../../hooks/useTimerLabel'
 import { createDoneTimerPalette } from '../../style/palettes'
 import { LARGE_TARGET_SIZE, RADIUS } from '../../style/tokens'
@@ -14,10 +15,14 @@ import HeatFill from './HeatFill'
 import TimerLabel, { TIMER_STATE_ICONS } from './TimerLabel'
 
 const CONDENSED_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
+const DIGITS_FONT_SIZE = 19
+// For a countdown with hours, or with the plus sign of a done timer.
+const LONG_DIGITS_FONT_SIZE = 14
 
 const CondensedContent = observer(function CondensedContent({ timer }) {
   const palette = usePalette()
   const { title, detail } = useTimerLabel(timer)
+  const hasLongDigits = getCountdownLength(timer) > '00:00'.length
   return (
     <>
       <AppText variant='caption' style={styles.condensedLabel} {...CONDENSED_TEXT_PROPS}>
@@ -33,7 +38,7 @@ const CondensedContent = observer(function CondensedContent({ timer }) {
         <CountdownText
           timer={timer}
           adjustsFontSizeToFit
-          style={[styles.condensedDigits, { fontSize: timer.durationSec < 3600 && timer.state !== 'done' ? 19 : 14 }]}
+          style={[styles.condensedDigits, { fontSize: hasLongDigits ? LONG_DIGITS_FONT_SIZE : DIGITS_FONT_SIZE }]}
           {...CONDENSED_TEXT_PROPS}
         />
       </View>

@@ -45,3 +45,9 @@ export function formatCountdown(totalSeconds) {
   const minutesAndSeconds = [minutes, seconds].map(value => String(value).padStart(2, '0')).join(':')
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds
 }
+
+/** Returns the number of characters to reserve for the countdown of `timer`. A done timer adds a plus sign. */
+export function getCountdownLength({ durationSec, state }) {
+  const template = splitSeconds(durationSec).hours > 0 ? '00:00:00' : '00:00'
+  return template.length + (state === 'done' ? 1 : 0)
+}
