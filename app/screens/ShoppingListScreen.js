@@ -14,13 +14,14 @@ import { useAppStores } from '../context/AppContext'
 import { BASKET_SECTION, HOME_SECTION } from '../domain/shopping/shoppingSections'
 import { useComputed } from '../hooks/useComputed'
 import { useEdgeScroll } from '../hooks/useEdgeScroll'
-import { useRowLimit } from '../hooks/useRowLimit'
+import { useMountHeight } from '../hooks/useMountHeight'
+import { LARGE_TARGET_SIZE } from '../style/tokens'
 
 const COLLAPSED_SECTIONS = { [HOME_SECTION]: HomeSection, [BASKET_SECTION]: BasketSection }
 
-/** Returns the sections to mount, each with its `rowLimit` out of `totalRowLimit`. A heading counts as a row. */
-function limitSections(sections, totalRowLimit) {
-  let remainingCount = totalRowLimit
+/** Returns the sections within `mountHeight`, each with its `rowLimit`. A heading counts as a row. */
+function limitSections(sections, mountHeight) {
+  let remainingCount = Math.ceil(mountHeight / LARGE_TARGET_SIZE)
   return sections.flatMap(({ aisle, items }) => {
     const rowLimit = Math.max(0, Math.min(remainingCount, items.length))
     if (aisle in COLLAPSED_SECTIONS) return [{ aisle, rowLimit }]
@@ -32,16 +33,16 @@ function limitSections(sections, totalRowLimit) {
 function ShoppingListScreen() {
   const { t } = useTranslation()
   const { shopping } = useAppStores()
-  const [totalRowLimit, updateRowLimit] = useRowLimit()
+  const [mountHeight, updateMountHeight] = useMountHeight()
   const { scrollRef, trackScroll, scroller } = useEdgeScroll()
   const [editedItemId, setEditedItemId] = useState(null)
-  const sections = useComputed(() => limitSections(shopping.sections, totalRowLimit))
+  const sections = useComputed(() => limitSections(shopping.sections, mountHeight))
   const editedItem = editedItemId && shopping.getItem(editedItemId)
   const closeSheet = () => setEditedItemId(null)
 
   function handleScroll(event) {
     trackScroll(event)
-    updateRowLimit(event)
+    updateMountHeight(event)
   }
 
   return (

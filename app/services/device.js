@@ -22,6 +22,13 @@ function getCalendar() {
   return { firstWeekday: (firstWeekday ?? 2) - 1, uses24HourClock: uses24hourClock ?? true }
 }
 
+/** Calls `listener` with whether a screen reader is on, now and after each change. */
+function subscribeToScreenReader(listener) {
+  AccessibilityInfo.isScreenReaderEnabled().then(listener)
+  const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener)
+  return () => subscription.remove()
+}
+
 export const device = {
   getLocale,
   getCalendar,
@@ -30,6 +37,7 @@ export const device = {
   openSystemSettings: () => Linking.openSettings(),
   isInForeground,
   subscribeToForeground,
+  subscribeToScreenReader,
   subscribeToUncaughtErrors,
   getUptimeMs,
   announce: text => AccessibilityInfo.announceForAccessibility(text),

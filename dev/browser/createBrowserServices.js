@@ -51,6 +51,8 @@ export function createBrowserServices() {
           : { firstWeekday: 1, uses24HourClock: true },
       shareText: text => setStringAsync(text),
       openSystemSettings: doNothing,
+      // A browser cannot detect a screen reader, and react-native-web always reports one.
+      subscribeToScreenReader: () => doNothing,
       subscribeToUncaughtErrors,
       getUptimeMs: () => performance.now(),
     },

@@ -51,6 +51,11 @@ export class AppDriver {
     await this.findControl('button', title).click()
   }
 
+  /** Scrolls the open recipe to `offset`. Its rows mount as it scrolls. */
+  scrollRecipe(offset) {
+    return this.page.getByTestId('recipe-page').evaluate((element, top) => (element.scrollTop = top), offset)
+  }
+
   async returnToLibrary() {
     await this.pressButton('common.back')
     await this.pressButton('common.back')

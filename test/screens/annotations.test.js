@@ -11,6 +11,7 @@ import {
   queryButton,
   queryHeading,
   returnToLibrary,
+  scrollRecipe,
   showRecipe,
 } from '../support/userActions'
 import { getResultTitles } from './getResultTitles'
@@ -116,6 +117,7 @@ describe('photo', () => {
 
 describe('tags', () => {
   beforeEach(async () => {
+    await scrollRecipe()
     await openMenuItem('My tags')
     await enterText('New tag', 'Guests, Winter')
   })
@@ -230,6 +232,7 @@ describe('Finish', () => {
   })
 
   test('saving a note ends the offer', async () => {
+    await scrollRecipe()
     await pressButton('Add a note or photo')
     await enterText('Note', 'More stock')
 

@@ -9,6 +9,7 @@ import {
   queryButton,
   queryHeading,
   savePorridge,
+  scrollRecipe,
   showRecipe,
   startCooking,
 } from '../support/userActions'
@@ -79,6 +80,7 @@ describe('a recipe', () => {
     const fields = { goesWithIds: ['retired-salad', 'red-lentil-soup'], attribution: 'Family notebook' }
     await renderApp({ seed: { ...SEED, recipes: SEED.recipes.map(recipe => ({ ...recipe, ...fields })) } })
     await showRecipe('Roast Chicken')
+    await scrollRecipe()
   })
 
   test('names its source', () => {

@@ -12,6 +12,7 @@ import {
   pressControl,
   queryButton,
   queryHeading,
+  scrollRecipe,
   searchRecipes,
   selectTab,
   showRecipe,
@@ -96,6 +97,7 @@ describe('a recipe beside the results', () => {
   })
 
   test('the first result keeps an unsaved note in a narrow window without having been selected', async () => {
+    await scrollRecipe()
     await fireEvent(queryButton('Add a note'), 'touchStart')
     await pressButton('Add a note')
     await enterText('Note', 'More butter')

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 
 import { renderApp } from '../support/renderApp'
@@ -9,8 +9,10 @@ import {
   getLabels,
   pressButton,
   queryButton,
+  queryHeading,
   returnToLibrary,
   savePorridge,
+  scrollRecipe,
   selectTab,
   showRecipe,
 } from '../support/userActions'
@@ -32,6 +34,25 @@ test('the title moves into the bar when the header scrolls away', async () => {
   await fireEvent.scroll(screen.getByTestId('recipe-page'), { nativeEvent: { contentOffset: { y: 400 } } })
 
   expect(screen.getByTestId('recipe-bar-title')).toHaveTextContent('Parmesan Risotto')
+})
+
+describe('what is below the window', () => {
+  test('is not mounted on opening', () => {
+    expect(screen.getAllByTestId('ingredient-row')).toHaveLength(8)
+    expect(queryHeading('Steps')).toBeNull()
+  })
+
+  test('mounts when the page scrolls', async () => {
+    await scrollRecipe()
+
+    expect(queryButton('Add a note')).toBeOnTheScreen()
+  })
+
+  test('mounts at once for a screen reader', async () => {
+    await act(() => services.device.setScreenReaderEnabled(true))
+
+    expect(queryButton('Add a note')).toBeOnTheScreen()
+  })
 })
 
 describe('scaling', () => {
@@ -57,6 +78,7 @@ describe('scaling', () => {
   test('a dial step re-renders only the amounts and the scale controls', async () => {
     await returnToLibrary()
     await savePorridge()
+    await scrollRecipe()
 
     const { countsByObserver } = await recordRenders(() => dragDial(-12))
 
@@ -71,6 +93,8 @@ describe('scaling', () => {
   })
 
   test('the stepper scales to the next whole yield', async () => {
+    await scrollRecipe()
+
     await pressButton('Make more')
 
     expect(screen.getByText('5 servings')).toBeOnTheScreen()
@@ -104,6 +128,7 @@ describe('scaling', () => {
 
 describe('notes', () => {
   beforeEach(async () => {
+    await scrollRecipe()
     await pressButton('Add a note')
     await enterText('Note', 'Less salt')
   })

@@ -95,3 +95,17 @@ test('subscribeToForeground emits nothing after unsubscribing', () => {
 
   expect(listener).not.toHaveBeenCalled()
 })
+
+test('subscribeToScreenReader emits the current state and then its changes', async () => {
+  const emitter = createNativeEmitter()
+  jest.spyOn(AccessibilityInfo, 'addEventListener').mockImplementation(emitter.addListener)
+  const currentState = Promise.resolve(true)
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockReturnValue(currentState)
+  const listener = jest.fn()
+
+  device.subscribeToScreenReader(listener)
+  await currentState
+  emitter.emit('screenReaderChanged', false)
+
+  expect(listener.mock.calls).toEqual([[true], [false]])
+})

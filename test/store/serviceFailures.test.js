@@ -5,7 +5,7 @@ import { suppressWarnings } from '../support/suppressWarnings'
 
 const OPTIONAL_METHODS = Object.entries({
   chimePlayer: ['playChime', 'stopChime'],
-  device: ['getLocale', 'subscribeToForeground', 'announce'],
+  device: ['getLocale', 'subscribeToForeground', 'subscribeToScreenReader', 'announce'],
   haptics: ['playAlarm', 'playTick'],
   liveActivity: ['start', 'update', 'end'],
   notifications: [

@@ -11,6 +11,7 @@ const createAsyncMock = result => jest.fn(async () => result)
 
 function createFakeDevice(locale) {
   const foregroundEmitter = createEmitter()
+  const screenReaderEmitter = createEmitter()
   let isInForeground = true
   return {
     appVersion: '1.2.3',
@@ -19,6 +20,7 @@ function createFakeDevice(locale) {
     createId: () => `id-${++lastId}`,
     isInForeground: () => isInForeground,
     subscribeToForeground: foregroundEmitter.subscribe,
+    subscribeToScreenReader: screenReaderEmitter.subscribe,
     subscribeToUncaughtErrors: createEmitter().subscribe,
     getUptimeMs: () => performance.now(),
     openSystemSettings: createAsyncMock(),
@@ -27,6 +29,7 @@ function createFakeDevice(locale) {
     shareText: createAsyncMock(),
 
     setForeground: value => foregroundEmitter.emit((isInForeground = value)),
+    setScreenReaderEnabled: screenReaderEmitter.emit,
   }
 }
 

@@ -81,6 +81,11 @@ export async function showRecipe(title) {
   await pressButton(title)
 }
 
+/** Scrolls the open recipe to its end, which mounts its steps and notes. */
+export function scrollRecipe() {
+  return fireEvent.scroll(screen.getByTestId('recipe-page'), { nativeEvent: { contentOffset: { y: 2000 } } })
+}
+
 /** From a recipe that `showRecipe` opened. */
 export async function returnToLibrary() {
   await pressButtons('Back', 'Back')

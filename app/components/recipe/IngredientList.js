@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { Fragment, useDeferredValue, useState } from 'react'
+import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -13,9 +13,6 @@ import Sheet from '../core/Sheet'
 import AmountOnHandForm from './AmountOnHandForm'
 import IngredientRow from './IngredientRow'
 import PanButton from './PanButton'
-
-// The rows after these are below the fold of a phone, and mount after the first paint.
-const INITIAL_ROW_COUNT = 6
 
 const OnHandCaption = observer(function OnHandCaption({ recipe, ingredient }) {
   const { t } = useTranslation()
@@ -32,10 +29,9 @@ const ListCaption = observer(function ListCaption({ recipe }) {
   return t(recipe.ingredients.length > 0 ? 'recipe.amountHint' : 'recipe.noIngredients')
 })
 
-function IngredientList({ recipe }) {
+function IngredientList({ recipe, rowLimit }) {
   const { t, i18n } = useTranslation()
   const [onHandIngredient, setOnHandIngredient] = useState(null)
-  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT)
   const closeSheet = () => setOnHandIngredient(null)
 
   return (

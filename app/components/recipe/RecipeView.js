@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { useCallback, useRef, useState } from 'react'
+import { memo, useCallback, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { getRecipeRowLimits } from '../../domain/layout/getRecipeRowLimits'
+import { useMountHeight } from '../../hooks/useMountHeight'
 import { useRecipe } from '../../hooks/useRecipe'
 import { fontFamilies, GUTTER } from '../../style/tokens'
 import AnnotationSection from '../annotation/AnnotationSection'
 import ReviewPrompt from '../annotation/ReviewPrompt'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
-import Deferred from '../layout/Deferred'
 import ScreenFooter from '../layout/ScreenFooter'
 import ContainsNotice from '../library/ContainsNotice'
 import RecipeRow from '../library/RecipeRow'
@@ -42,9 +43,24 @@ const Pairings = observer(function Pairings({ recipe, onOpenRecipe }) {
   )
 })
 
-const RecipeContent = observer(function RecipeContent({ recipe, columnGap, onHeroLayout }) {
-  const { t, i18n } = useTranslation()
+const ClosingSections = memo(function ClosingSections({ recipe }) {
+  const { t } = useTranslation()
   const navigation = useNavigation()
+  return (
+    <>
+      {recipe.attribution ? (
+        <AppText selectable variant='caption' tone='secondaryText'>
+          {t('recipe.attribution', { source: recipe.attribution })}
+        </AppText>
+      ) : null}
+      <AnnotationSection recipe={recipe} onOpenTag={tag => navigation.push('SearchResults', { tag })} />
+      <Pairings recipe={recipe} onOpenRecipe={recipeId => navigation.push('RecipeDetail', { recipeId })} />
+    </>
+  )
+})
+
+const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mountHeight, onHeroLayout }) {
+  const { i18n } = useTranslation()
   const { layout, recipes } = useAppStores()
   const { fontScale } = useWindowDimensions()
   const summary = recipes.summariesById.get(recipe.id)
@@ -57,6 +73,7 @@ const RecipeContent = observer(function RecipeContent({ recipe, columnGap, onHer
     </AppText>
   )
   const isDescriptionFirst = !isCompact && recipe.description?.[i18n.language].length <= MAX_LEADING_DESCRIPTION_LENGTH
+  const { ingredientLimit, hasSteps, stepLimit, hasEnd } = getRecipeRowLimits(recipe, mountHeight)
 
   return (
     <>
@@ -69,41 +86,48 @@ const RecipeContent = observer(function RecipeContent({ recipe, columnGap, onHer
           {isDescriptionFirst && !hasColumns && description}
           {summary && <ContainsNotice summary={summary} />}
           <ScalePanel recipe={recipe} />
-          <IngredientList recipe={recipe} />
+          <IngredientList recipe={recipe} rowLimit={ingredientLimit} />
         </View>
         <View style={columnStyle}>
-          <Deferred isInView={hasColumns}>
-            {!isDescriptionFirst && description}
-            <StepList recipe={recipe} />
-            {recipe.attribution ? (
-              <AppText selectable variant='caption' tone='secondaryText'>
-                {t('recipe.attribution', { source: recipe.attribution })}
-              </AppText>
-            ) : null}
-            <AnnotationSection recipe={recipe} onOpenTag={tag => navigation.push('SearchResults', { tag })} />
-            <Pairings recipe={recipe} onOpenRecipe={recipeId => navigation.push('RecipeDetail', { recipeId })} />
-          </Deferred>
+          {hasSteps && !isDescriptionFirst && description}
+          {hasSteps && <StepList recipe={recipe} rowLimit={stepLimit} />}
+          {hasEnd ? (
+            <ClosingSections recipe={recipe} />
+          ) : (
+            // A fling would otherwise stop at the last mounted row.
+            <View style={{ height: layout.windowSize.height }} />
+          )}
         </View>
       </View>
     </>
   )
 })
 
-function RecipePage({ recipe, columnGap, onBack, onDeleted }) {
+const RecipePage = observer(function RecipePage({ recipe, columnGap, onBack, onDeleted }) {
   const heroHeightRef = useRef(0)
   const [isTitleHidden, setTitleHidden] = useState(false)
+  const [mountHeight, updateMountHeight] = useMountHeight({ isUnlimited: columnGap !== null })
   const handleHeroLayout = useCallback(event => (heroHeightRef.current = event.nativeEvent.layout.height), [])
-  const handleScroll = event => setTitleHidden(event.nativeEvent.contentOffset.y > heroHeightRef.current / 2)
+
+  function handleScroll(event) {
+    setTitleHidden(event.nativeEvent.contentOffset.y > heroHeightRef.current / 2)
+    updateMountHeight(event)
+  }
 
   return (
     <>
       <RecipeBar recipe={recipe} showsTitle={isTitleHidden} onBack={onBack} onDeleted={onDeleted} />
       <ScrollView testID='recipe-page' onScroll={handleScroll} scrollEventThrottle={32} style={styles.fill}>
-        <RecipeContent recipe={recipe} columnGap={columnGap} onHeroLayout={handleHeroLayout} />
+        <RecipeContent
+          recipe={recipe}
+          columnGap={columnGap}
+          mountHeight={mountHeight}
+          onHeroLayout={handleHeroLayout}
+        />
       </ScrollView>
     </>
   )
-}
+})
 
 /** Recipe Detail, as a screen or beside a list. With `columnGap`, ingredients and steps are side by side. */
 function RecipeView({ recipeId, columnGap = null, footerInset, onBack, onDeleted, onTouchStart }) {

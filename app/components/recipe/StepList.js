@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -19,14 +20,14 @@ const OvenNote = observer(function OvenNote({ recipeId }) {
   )
 })
 
-export default function StepList({ recipe }) {
+function StepList({ recipe, rowLimit }) {
   const { t } = useTranslation()
   return (
     <View>
       <SectionHeading title={t('recipe.steps')} />
       <ScaledTimesNote recipeId={recipe.id} />
       {recipe.steps.length === 0 && <AppText tone='secondaryText'>{t('recipe.noSteps')}</AppText>}
-      {recipe.steps.map((step, stepIndex) => (
+      {recipe.steps.slice(0, rowLimit).map((step, stepIndex) => (
         <View key={step.id} style={styles.step}>
           <AppText variant='bodyBold' tone='accent' style={styles.number}>
             {stepIndex + 1}
@@ -47,3 +48,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   ovenNote: { marginTop: 6 },
 })
+
+export default memo(StepList)

@@ -3,6 +3,7 @@ import { makeStoreObservable } from './makeStoreObservable'
 
 export class DeviceStore {
   isInForeground = true
+  isScreenReaderEnabled = false
   // On the uptime clock, which the user cannot set.
   foregroundSinceMs
   #dependencies
@@ -17,13 +18,20 @@ export class DeviceStore {
     const { device } = this.#dependencies.services
     // Read together with subscribing, because the state can change while the stores load.
     callOptionalService(() => this.setForeground(device.isInForeground()))
-    return [subscribeToOptionalService(() => device.subscribeToForeground(this.setForeground))]
+    return [
+      subscribeToOptionalService(() => device.subscribeToForeground(this.setForeground)),
+      subscribeToOptionalService(() => device.subscribeToScreenReader(this.setScreenReaderEnabled)),
+    ]
   }
 
   setForeground(isInForeground) {
     if (isInForeground && !this.isInForeground)
       this.foregroundSinceMs = this.#dependencies.services.device.getUptimeMs()
     this.isInForeground = isInForeground
+  }
+
+  setScreenReaderEnabled(isEnabled) {
+    this.isScreenReaderEnabled = isEnabled
   }
 
   getForegroundDurationMs() {
