@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useEffect } from 'react'
 
@@ -13,9 +13,11 @@ import {
   queryButton,
   queryHeading,
   returnToLibrary,
+  scrollRecipe,
   selectTab,
   startCooking,
 } from '../support/userActions'
+import { recordRenders } from './recordRenders'
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }))
 
@@ -95,8 +97,33 @@ test('a dish is ended from its first step', async () => {
   expect(queryButton('Start cooking')).toBeOnTheScreen()
 })
 
+test('Next renders the step once, and neither the top bar nor the controls', async () => {
+  await pressButton('Next')
+
+  const { countsByObserver } = await recordRenders(() => pressButton('Next'))
+
+  expect(countsByObserver).toEqual({
+    DishTab: 1,
+    DueNextLine: 1,
+    DurationChip: 1,
+    PrepChecklist: 1,
+    StepContent: 1,
+    StepPane: 2,
+    StepText: 1,
+  })
+})
+
+test('checking an ingredient re-renders only its row and the count', async () => {
+  await pressButton(/^Mise en place/)
+
+  const { countsByObserver } = await recordRenders(() => fireEvent.press(screen.getAllByRole('checkbox')[0]))
+
+  expect(countsByObserver).toEqual({ PrepRow: 1, PrepChecklist: 1 })
+})
+
 test("the cook's note shows on the first step", async () => {
   await pressButton('Exit Cook Mode')
+  await scrollRecipe()
   await pressButton('Add a note')
   await enterText('Note', 'Less sugar')
   await pressButton('Save')

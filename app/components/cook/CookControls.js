@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { getStepChips, getStepTimerFields } from '../../domain/timer/getStepChips'
+import { useComputed } from '../../hooks/useComputed'
 import { DISABLED_OPACITY, GUTTER, LARGE_TARGET_SIZE, RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
@@ -34,20 +35,21 @@ function CookControls({ recipe, session, onFinish }) {
   const { t, i18n } = useTranslation()
   const { timers, voice } = useAppStores()
   const [isTimerFormOpen, setTimerFormOpen] = useState(false)
-  const stepIndex = session.getStepIndex(recipe)
-  const forwardProps =
-    stepIndex === recipe.steps.length - 1
-      ? { icon: 'check', label: t('cook.finish'), onPress: onFinish }
-      : { icon: 'chevron-right', label: t('cook.next'), isRepeatable: true, onPress: () => session.moveStep(recipe, 1) }
+  const isFirstStep = useComputed(() => session.getStepIndex(recipe) === 0)
+  const isLastStep = useComputed(() => session.getStepIndex(recipe) === recipe.steps.length - 1)
+  const forwardProps = isLastStep
+    ? { icon: 'check', label: t('cook.finish'), onPress: onFinish }
+    : { icon: 'chevron-right', label: t('cook.next'), isRepeatable: true, onPress: () => session.moveStep(recipe, 1) }
 
   function handleTimerPress() {
-    const chip = timers.findUnusedChip(getStepChips(recipe, stepIndex, i18n.language))
+    const chip = timers.findUnusedChip(getStepChips(recipe, session.getStepIndex(recipe), i18n.language))
     if (chip) timers.startTimer(chip)
     else setTimerFormOpen(true)
   }
 
   function startCustomTimer(fields) {
-    if (timers.startTimer({ ...getStepTimerFields(recipe, stepIndex), ...fields })) setTimerFormOpen(false)
+    const stepFields = getStepTimerFields(recipe, session.getStepIndex(recipe))
+    if (timers.startTimer({ ...stepFields, ...fields })) setTimerFormOpen(false)
   }
 
   return (
@@ -56,7 +58,7 @@ function CookControls({ recipe, session, onFinish }) {
         isRepeatable
         icon='chevron-left'
         label={t('cook.previous')}
-        disabled={stepIndex === 0}
+        disabled={isFirstStep}
         onPress={() => session.moveStep(recipe, -1)}
       />
       <CookButton icon='timer-outline' label={t('cook.timer')} onPress={handleTimerPress} />

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
 import { abbreviateTitle } from '../../domain/text/abbreviateTitle'
-import { useMeasuredSize } from '../../hooks/useMeasuredSize'
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth'
 import { useRecipe } from '../../hooks/useRecipe'
 import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import AppText from '../core/AppText'
@@ -14,6 +14,8 @@ import IconButton from '../core/IconButton'
 import Touchable from '../core/Touchable'
 
 const TAB_GAP = 6
+// The exit and menu buttons on either side of the tabs.
+const BUTTONS_WIDTH = 2 * LARGE_TARGET_SIZE
 const MIN_TAB_WIDTH = 76
 const MIN_SINGLE_LINE_TAB_WIDTH = 150
 const LABEL_CHARACTER_WIDTH = 9
@@ -55,9 +57,10 @@ const DishTab = observer(function DishTab({ recipeId, titles, isSelected, maxWid
         <AppText {...textProps} style={styles.title}>
           {abbreviateTitle(title, titles, Math.floor(titleWidth / LABEL_CHARACTER_WIDTH))}
         </AppText>
-        <View>
-          <AppText {...textProps}>{`${isStacked ? '' : '· '}${position.number}/${position.total}`}</AppText>
-        </View>
+        <AppText
+          {...textProps}
+          style={styles.position}
+        >{`${isStacked ? '' : '· '}${position.number}/${position.total}`}</AppText>
       </View>
     </Touchable>
   )
@@ -67,7 +70,7 @@ function DishSwitcher({ selectedId, onSelect, onOpenDishes }) {
   const { t, i18n } = useTranslation()
   const { layout, recipes, sessions } = useAppStores()
   const { cookingRecipeIds } = sessions
-  const [{ width }, handleLayout] = useMeasuredSize(layout.windowSize)
+  const [width, handleLayout] = useMeasuredWidth(layout.windowSize.width - BUTTONS_WIDTH)
   const titles = recipes.getSummaries(cookingRecipeIds).map(({ title }) => title[i18n.language])
   const scrollRef = useRef(null)
   const maxTabWidth = Math.max(MIN_TAB_WIDTH, width / cookingRecipeIds.length - TAB_GAP)
@@ -112,6 +115,7 @@ const styles = StyleSheet.create({
   singleLine: { flexDirection: 'row', gap: 4, paddingHorizontal: 12 },
   stacked: { paddingHorizontal: 10, paddingVertical: 4 },
   title: { flexShrink: 1, maxWidth: '100%' },
+  position: { flexShrink: 0 },
 })
 
 export default observer(DishSwitcher)

@@ -66,10 +66,10 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
   return (
     <>
       <FittedScrollView
-        key={step.id}
         testID='checklist-scroll'
         variants={[regularLayout, compactLayout]}
-        fitKey={[panes.mode, windowSize.width, windowSize.height].join()}
+        contentKey={step.id}
+        sizeKey={[panes.mode, windowSize.width, windowSize.height].join()}
         renderContent={renderStepRows}
         footer={isExpanded && otherRows}
         style={styles.list}

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { useComputed } from '../../hooks/useComputed'
 import { useIngredientDisplay } from '../../hooks/useIngredientDisplay'
 import AppText from '../core/AppText'
 import CheckRow from '../core/CheckRow'
@@ -52,7 +53,7 @@ function PrepRow({ recipe, session, ingredient, columnCount, isCompact }) {
   const { i18n } = useTranslation()
   const { fontScale } = useWindowDimensions()
   const display = useIngredientDisplay(recipe, ingredient)
-  const isChecked = session.checkedIngredientIds.includes(ingredient.id)
+  const isChecked = useComputed(() => session.checkedIngredientIds.includes(ingredient.id))
   const detail = [display.note, ingredient.group?.[i18n.language]].filter(Boolean).join(' · ')
   const longestWordLength = Math.max(...display.name.split(/[\s-]/).map(word => word.length))
   const minWidth = Math.min(2 * MIN_NAME_WIDTH, CHECK_MARK_WIDTH + longestWordLength * BODY_CHARACTER_WIDTH * fontScale)

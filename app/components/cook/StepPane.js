@@ -1,10 +1,11 @@
+import { compareShallow } from 'mobx'
 import { observer } from 'mobx-react-lite'
+import { useLayoutEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { listStepFontSizes } from '../../domain/layout/getStepFontSize'
-import { useMeasuredSize } from '../../hooks/useMeasuredSize'
 import { GUTTER } from '../../style/tokens'
 import AppText from '../core/AppText'
 import IconButton from '../core/IconButton'
@@ -19,11 +20,29 @@ import DishSwitcher from './DishSwitcher'
 const RESERVED_HEIGHT = 150
 const HEAT_BAR_HEIGHT_SHARE = 0.25
 
-function StepPane({ recipe, session, style, onSelectRecipe, onOpenDishes, onExit }) {
+const TopBar = observer(function TopBar({ recipeId, onSelectRecipe, onOpenDishes, onExit }) {
+  const { t } = useTranslation()
+  const { notifications, timers } = useAppStores()
+  return (
+    <View style={styles.topBar}>
+      <IconButton isLarge icon='close' label={t('cook.exit')} onPress={onExit} />
+      <DishSwitcher selectedId={recipeId} onSelect={onSelectRecipe} onOpenDishes={onOpenDishes} />
+      {notifications.shouldWarn && (
+        <IconButton
+          isLarge
+          icon='bell-off-outline'
+          tone='accent'
+          label={t('notifications.warningLabel')}
+          onPress={() => timers.openTimer(timers.runningTimers[0].id)}
+        />
+      )}
+    </View>
+  )
+})
+
+const StepContent = observer(function StepContent({ recipe, stepIndex, width, height }) {
   const { t, i18n } = useTranslation()
-  const { annotations, notifications, timers } = useAppStores()
-  const [{ width, height }, handleLayout] = useMeasuredSize()
-  const stepIndex = session.getStepIndex(recipe)
+  const { annotations, timers } = useAppStores()
   const step = recipe.steps[stepIndex]
   const note = stepIndex === 0 ? annotations.getNote(recipe.id) : ''
   const textArea = { width: width - 2 * GUTTER, height: height - RESERVED_HEIGHT }
@@ -42,25 +61,12 @@ function StepPane({ recipe, session, style, onSelectRecipe, onOpenDishes, onExit
   )
 
   return (
-    <Material kind='linen' testID='step-pane' onLayout={handleLayout} style={style}>
-      <View style={styles.topBar}>
-        <IconButton isLarge icon='close' label={t('cook.exit')} onPress={onExit} />
-        <DishSwitcher selectedId={recipe.id} onSelect={onSelectRecipe} onOpenDishes={onOpenDishes} />
-        {notifications.shouldWarn && (
-          <IconButton
-            isLarge
-            icon='bell-off-outline'
-            tone='accent'
-            label={t('notifications.warningLabel')}
-            onPress={() => timers.openTimer(timers.runningTimers[0].id)}
-          />
-        )}
-      </View>
+    <>
       <FittedScrollView
-        key={step.id}
         testID='step-scroll'
         variants={fontSizes}
-        fitKey={[width, height, fontSizes[0], timers.visibleTimers.length].join()}
+        contentKey={step.id}
+        sizeKey={[width, height, fontSizes[0], timers.visibleTimers.length].join()}
         renderContent={renderStep}
         style={styles.scrollView}
       />
@@ -71,6 +77,33 @@ function StepPane({ recipe, session, style, onSelectRecipe, onOpenDishes, onExit
         onPress={timers.openTimer}
         style={styles.heatBars}
       />
+    </>
+  )
+})
+
+/**
+ * The pane's height depends on the checklist of the step, and the font size on that height. A step therefore reaches
+ * `StepContent` only together with its measurement, which is before the frame is drawn, and its words render once.
+ */
+function StepPane({ recipe, session, style, ...topBarProps }) {
+  const paneRef = useRef(null)
+  const [contentProps, setContentProps] = useState(null)
+  const stepIndex = session.getStepIndex(recipe)
+
+  function measurePane() {
+    const { offsetWidth = 0, offsetHeight = 0 } = paneRef.current ?? {}
+    const isHidden = offsetWidth === 0 && contentProps !== null
+    const { width, height } = isHidden ? contentProps : { width: offsetWidth, height: offsetHeight }
+    const measuredProps = { recipe, stepIndex, width, height }
+    if (!compareShallow(measuredProps, contentProps)) setContentProps(measuredProps)
+  }
+
+  useLayoutEffect(measurePane)
+
+  return (
+    <Material ref={paneRef} kind='linen' testID='step-pane' onLayout={measurePane} style={style}>
+      <TopBar recipeId={recipe.id} {...topBarProps} />
+      {contentProps && <StepContent {...contentProps} />}
     </Material>
   )
 }

@@ -24,9 +24,12 @@ function OverflowHint() {
 
 /**
  * Shows `renderContent(variant)` with the first of `variants` that fits, or else the last one with a hint to scroll.
- * A new `fitKey` starts again at the first variant. `footer` follows the content and does not have to fit.
+ * A new `sizeKey` or `contentKey` starts again at the first variant, and the latter also at the top. `footer` follows
+ * the content and does not have to fit.
  */
-export default function FittedScrollView({ variants, fitKey, renderContent, footer, style, testID }) {
+export default function FittedScrollView({ variants, sizeKey, contentKey, renderContent, footer, style, testID }) {
+  const fitKey = `${contentKey} ${sizeKey}`
+  const scrollRef = useRef(null)
   const viewportRef = useRef(null)
   const contentRef = useRef(null)
   const scrollOffsetRef = useRef(0)
@@ -45,12 +48,18 @@ export default function FittedScrollView({ variants, fitKey, renderContent, foot
     fitContent()
   }
 
+  useLayoutEffect(() => {
+    if (scrollOffsetRef.current !== 0) scrollRef.current.scrollTo({ y: 0, animated: false })
+    scrollOffsetRef.current = 0
+  }, [contentKey])
+
   // A layout effect runs before the frame is drawn, so a variant that does not fit is never seen.
   useLayoutEffect(fitContent)
 
   return (
     <View ref={viewportRef} collapsable={false} onLayout={fitContent} style={style}>
       <ScrollView
+        ref={scrollRef}
         testID={testID}
         persistentScrollbar
         onScroll={handleScroll}

@@ -6,15 +6,16 @@ import { useAppStores } from '../../context/AppContext'
 import { abbreviateTitle } from '../../domain/text/abbreviateTitle'
 import { createTimeScale } from '../../domain/timeline/createTimeScale'
 import { listOvenIntervals } from '../../domain/timeline/oven'
-import { useMeasuredSize } from '../../hooks/useMeasuredSize'
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth'
 import { useTimeFormatter } from '../../hooks/useTimeFormatter'
 import { toOvenDegrees } from '../../i18n/timelineFormatters'
 import { ironPalette } from '../../style/palettes'
-import { RADIUS } from '../../style/tokens'
+import { GUTTER, RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Material from '../core/Material'
 import { getDishColor } from './dishColors'
 
+const PADDING = 12
 const LABEL_WIDTH_SHARE = 0.3
 const LABEL_CHARACTER_WIDTH = 8
 const MIN_DEGREES_WIDTH = 30
@@ -40,7 +41,7 @@ function TimelineChart({ meal }) {
   const { t, i18n } = useTranslation()
   const { layout, sessions } = useAppStores()
   const formatTime = useTimeFormatter()
-  const [{ width }, handleLayout] = useMeasuredSize(layout.windowSize)
+  const [width, handleLayout] = useMeasuredWidth(layout.windowSize.width - 2 * (GUTTER + PADDING))
   const { tasks, readyAtMs, openRecipes } = meal
   const ovenIntervals = listOvenIntervals(tasks)
   const titles = openRecipes.map(recipe => recipe.title[i18n.language])
@@ -104,7 +105,7 @@ function TimelineChart({ meal }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { padding: 12, borderRadius: RADIUS },
+  chart: { padding: PADDING, borderRadius: RADIUS },
   lanes: { gap: 7 },
   lane: { flexDirection: 'row', alignItems: 'center' },
   label: { width: toPercent(LABEL_WIDTH_SHARE), paddingRight: 6 },
