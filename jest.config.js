@@ -44,6 +44,7 @@ const nodeProject = {
 }
 
 function createPlatformProject(platform, directories) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios'
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -51,6 +52,7 @@ function createPlatformProject(platform, directories) {
     sandboxInjectedGlobals,
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.js'],
     testMatch: matchTests(directories),
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.js$`],
     transform: { '\\.[jt]sx?$': createTransform(platform) },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   }
@@ -65,5 +67,6 @@ module.exports = {
   ],
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/TestSequencer.js',
   testTimeout: 60_000,
 }
