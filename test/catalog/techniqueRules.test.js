@@ -54,6 +54,14 @@ describe('low heat', () => {
     expect(getMessages([buildRow(foodId, 300), STOCK_ROW], text)).toEqual([`step 1 ${BOIL_MESSAGE}`])
   })
 
+  test('700 ml of cold liquid requires a boil, whatever it cooks', () => {
+    const stockRow = buildRow('vegetable_stock', 700, { unit: 'ml' })
+
+    expect(getMessages([buildRow('beef', 500), stockRow], 'Poach over low heat for 35 min.')).toEqual([
+      `step 1 ${BOIL_MESSAGE}`,
+    ])
+  })
+
   test('rice from the previous step requires a boil', () => {
     const steps = [
       { ingredientIds: ['basmati_rice'], ...buildLocalizedText('Rinse the rice.') },

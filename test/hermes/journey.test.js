@@ -4,7 +4,7 @@ import { when } from 'mobx'
 import { getStepChips } from '../../app/domain/timer/getStepChips'
 import { createI18n } from '../../app/i18n/createI18n'
 import { createStores } from '../../app/store/createStores'
-import { createPickedFile } from '../support/createFakeServices'
+import { createPickedFile } from '../support/createPickedFile'
 import { createHermesServices } from './createHermesServices'
 
 const BLOG_PAGE = `Home | Recipes | About

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 import { strToU8, zipSync } from 'fflate'
 
-import { createPickedFile } from '../support/createTestServices'
+import { createPickedFile } from '../support/createPickedFile'
 import { advanceTime, renderApp, restartApp } from '../support/renderApp'
 import { suppressWarnings } from '../support/suppressWarnings'
 import {

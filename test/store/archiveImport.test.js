@@ -6,7 +6,7 @@ import { MAX_DIRECTORY_BYTES, MAX_ENTRY_BYTES } from '../../app/domain/archiveIm
 import { encodeJson, encodePaprikaRecipe } from '../domain/archiveImport/archiveFixtures'
 import VERSION_1_BACKUP from '../fixtures/backup-v1.json'
 import { dumpDatabase, failStatements } from '../support/databaseFaults'
-import { createPickedFile } from '../support/createTestServices'
+import { createPickedFile } from '../support/createPickedFile'
 import { buildRecipe } from '../support/recipeBuilders'
 import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
 import { suppressWarnings } from '../support/suppressWarnings'

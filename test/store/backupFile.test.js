@@ -2,7 +2,7 @@ import { unzipSync, zipSync } from 'fflate'
 import { reaction } from 'mobx'
 
 import { replaceInBackup } from '../support/backupFiles'
-import { createPickedFile } from '../support/createTestServices'
+import { createPickedFile } from '../support/createPickedFile'
 import { dumpDatabase } from '../support/databaseFaults'
 import { VERSION_1_BACKUP_TEXT } from '../support/fixtureFiles'
 import { USER_STEW } from '../support/recipeBuilders'

@@ -41,6 +41,13 @@ describe('a new recipe', () => {
     expect([await editor.saveDraft(), editor.focusTargetId]).toEqual([null, expected])
   })
 
+  test('is saved only by the first of two concurrent calls', async () => {
+    editor.updateDraft({ title: 'Eggs' })
+    editor.enterText('stepRows', 'Boil.')
+
+    expect(await Promise.all([editor.saveDraft(), editor.saveDraft()])).toEqual([expect.any(String), null])
+  })
+
   test('is saved with the lines that lack their Return', async () => {
     editor.updateDraft({ title: 'Eggs' })
     editor.enterText('ingredientRows', '2 eggs')

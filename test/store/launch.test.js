@@ -54,6 +54,7 @@ test('a double tap on Start fresh moves the damaged file aside once and launches
   })
 
   await Promise.all([launch.replaceDamagedDatabase(), launch.replaceDamagedDatabase()])
+  await advanceTime()
 
   expect(services.fileSystem.renameCorruptDatabase).toHaveBeenCalledTimes(1)
   expect(launch.errorCode).toBeNull()
@@ -87,6 +88,7 @@ test('Try again launches after a transient read error', async () => {
   testDatabase.setInterceptor(null)
 
   await launch.launchApp()
+  await advanceTime()
 
   expect(launch.errorCode).toBeNull()
 })
@@ -112,6 +114,7 @@ test('a remount closes the old connection before it opens a new one', async () =
   const openDatabase = jest.spyOn(services, 'openDatabase')
 
   await Promise.all([launch.closeApp(), new LaunchStore(services).launchApp()])
+  await advanceTime()
 
   expect(closeConnection.mock.invocationCallOrder[0]).toBeLessThan(openDatabase.mock.invocationCallOrder[0])
 })

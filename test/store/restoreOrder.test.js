@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { zipSync } from 'fflate'
 
 import { encodeJson } from '../domain/archiveImport/archiveFixtures'
-import { createPickedFile } from '../support/createTestServices'
+import { createPickedFile } from '../support/createPickedFile'
 import { dumpDatabase } from '../support/databaseFaults'
 import { advanceTime } from '../support/launchStores'
 import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'

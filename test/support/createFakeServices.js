@@ -81,14 +81,3 @@ export function createFakeServices({ language = 'en', measurementSystem = 'metri
     photoFiles: createFakePhotoFiles(),
   }
 }
-
-/** Returns what `fileSystem.pickFile` resolves to for a file with `content`, a string or bytes. */
-export function createPickedFile(name, content) {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content)
-  return {
-    name,
-    size: bytes.length,
-    readBytes: async (offset, length) => bytes.slice(offset, offset + length),
-    close: jest.fn(),
-  }
-}

@@ -2,8 +2,6 @@ import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { createFakeServices } from './createFakeServices'
 import { createTestDatabase } from './createTestDatabase'
 
-export { createPickedFile } from './createFakeServices'
-
 /** The services that the stores use. `testDatabase` is the database behind `openDatabase`, and `seed` the catalog. */
 export function createTestServices({
   language,

@@ -1,5 +1,6 @@
 import { compareItems } from '../../app/domain/shopping/shoppingSections'
-import { createPickedFile, createTestServices } from './createTestServices'
+import { createPickedFile } from './createPickedFile'
+import { createTestServices } from './createTestServices'
 import { advanceTime, launchStores } from './launchStores'
 import { OMELET, SOUP } from './recipeBuilders'
 

@@ -1,16 +1,9 @@
 import { gzipSync, strToU8 } from 'fflate'
 
 import { readRecipeArchive } from '../../../app/domain/archiveImport/readRecipeArchive'
+import { createPickedFile } from '../../support/createPickedFile'
 
 export const SOUP_TEXT = 'Leek Soup\n\n2 leeks\n1 l stock\n\nSimmer the leeks in the stock for 20 minutes.'
-
-export function buildFile(name, bytes) {
-  return {
-    name,
-    size: bytes.length,
-    readBytes: jest.fn(async (offset, length) => bytes.slice(offset, offset + length)),
-  }
-}
 
 export const encodeJson = value => strToU8(JSON.stringify(value))
 
@@ -24,5 +17,5 @@ export async function readAllEntries(file) {
 }
 
 export async function readFirstEntry(fileName, bytes) {
-  return (await readAllEntries(buildFile(fileName, bytes))).entries[0]
+  return (await readAllEntries(createPickedFile(fileName, bytes))).entries[0]
 }

@@ -1,14 +1,8 @@
 import { strToU8, zipSync } from 'fflate'
 
 import { findChapter } from '../../../app/domain/archiveImport/findChapter'
-import {
-  buildFile,
-  encodeJson,
-  encodePaprikaRecipe,
-  readAllEntries,
-  readFirstEntry,
-  SOUP_TEXT,
-} from './archiveFixtures'
+import { createPickedFile } from '../../support/createPickedFile'
+import { encodeJson, encodePaprikaRecipe, readAllEntries, readFirstEntry, SOUP_TEXT } from './archiveFixtures'
 
 const PHOTO = [1, 2, 3]
 const PHOTO_BYTES = Uint8Array.from(PHOTO)
@@ -263,7 +257,7 @@ describe('schema.org', () => {
     const recipe = { ...RECIPE, recipeCategory: 'Pasta', keywords: 'kids, cheap', image: 'https://example.com/a.jpg' }
     const files = { 'recipe.json': encodeJson(recipe), 'full.jpg': PHOTO_BYTES, 'thumb.jpg': THUMBNAIL_BYTES }
 
-    expect(await readAllEntries(buildFile('Recipes.zip', zipSync({ Mac: files })))).toMatchObject({
+    expect(await readAllEntries(createPickedFile('Recipes.zip', zipSync({ Mac: files })))).toMatchObject({
       entries: [
         {
           recipe: { title: 'Mac & Cheese', ingredients: [{ amount: 0.5, unit: 'lb' }] },
@@ -278,7 +272,7 @@ describe('schema.org', () => {
   test('every recipe of a graph is read', async () => {
     const graph = [{ '@type': 'WebPage', name: 'Home' }, RECIPE, { ...RECIPE, '@type': ['Recipe'], name: 'Tea' }]
 
-    const { entries } = await readAllEntries(buildFile('page.jsonld', encodeJson([{ '@graph': graph }])))
+    const { entries } = await readAllEntries(createPickedFile('page.jsonld', encodeJson([{ '@graph': graph }])))
 
     expect(entries.map(entry => entry.recipe.title)).toEqual(['Mac & Cheese', 'Tea'])
   })
@@ -342,6 +336,7 @@ describe('text files', () => {
   test('a byte order mark and Windows line breaks give the same recipe', async () => {
     const entry = await readFirstEntry('Soup.TXT', strToU8(`\ufeff${SOUP_TEXT.replaceAll('\n', '\r\n')}\r\n`))
 
+    expect(entry.recipe.title).toBe('Leek Soup')
     expect(entry).toEqual(await readFirstEntry('Soup.txt', strToU8(SOUP_TEXT)))
   })
 })

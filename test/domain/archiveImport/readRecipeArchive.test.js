@@ -2,14 +2,8 @@ import * as fc from 'fast-check'
 import { gzipSync, strToU8, zipSync } from 'fflate'
 
 import { MAX_ENTRY_COUNT, MAX_FILE_BYTES } from '../../../app/domain/archiveImport/archiveError'
-import {
-  buildFile,
-  encodeJson,
-  encodePaprikaRecipe,
-  readAllEntries,
-  readFirstEntry,
-  SOUP_TEXT,
-} from './archiveFixtures'
+import { createPickedFile } from '../../support/createPickedFile'
+import { encodeJson, encodePaprikaRecipe, readAllEntries, readFirstEntry, SOUP_TEXT } from './archiveFixtures'
 
 const PAPRIKA_SOUP = encodePaprikaRecipe({ uid: 'A1', name: 'Soup' })
 const PAPRIKA_ARCHIVE = zipSync({ 'Soup.paprikarecipe': PAPRIKA_SOUP })
@@ -17,7 +11,7 @@ const MELA_SOUP = encodeJson({ id: 'a1', title: 'Soup', ingredients: '2 leeks', 
 const OTHER_BYTES = strToU8('x')
 const END_RECORD_SIZE = 22
 
-const readZip = (files, options) => readAllEntries(buildFile('export.zip', zipSync(files, options)))
+const readZip = (files, options) => readAllEntries(createPickedFile('export.zip', zipSync(files, options)))
 
 function getDirectoryOffset(bytes) {
   return new DataView(bytes.buffer).getUint32(bytes.length - END_RECORD_SIZE + 16, true)
@@ -166,7 +160,8 @@ test.each([
 ])('an entry whose %s exceeds the file causes no read beyond its end', async (_, fieldOffset) => {
   const bytes = zipSync({ 'Soup.melarecipe': MELA_SOUP })
   new DataView(bytes.buffer).setUint32(getDirectoryOffset(bytes) + fieldOffset, 100_000, true)
-  const file = buildFile('All.melarecipes', bytes)
+  const file = createPickedFile('All.melarecipes', bytes)
+  file.readBytes = jest.fn(file.readBytes)
 
   await expect(readAllEntries(file)).rejects.toMatchObject({ code: 'truncatedFile' })
   expect(file.readBytes.mock.calls.filter(([offset, length]) => offset + length > file.size)).toEqual([])
