@@ -11,7 +11,7 @@ export function classifyDatabaseError(error) {
   if (/database or disk is full/.test(error.message)) return 'diskFull'
   if (/disk image is malformed|malformed database schema|file is not a database/.test(error.message)) return 'damaged'
   if (/^foreign_key_check/.test(error.message)) return 'damaged'
-  // SQLite has no checksums, so damage inside a value surfaces only when its JSON is parsed.
-  if (error instanceof SyntaxError) return 'damaged'
+  // SQLite has no checksums, so damage inside a value surfaces only when JavaScript or SQLite parses its JSON.
+  if (error instanceof SyntaxError || /malformed JSON/.test(error.message)) return 'damaged'
   return 'unknown'
 }
