@@ -42,8 +42,9 @@ export const TIME_CRITICAL_WORK = {
 
 /** Where the first instruction of a sentence ends. In Turkish and German that is after its verb. */
 export const CLAUSE_ENDS = {
-  // On Hermes, `^` inside a lookbehind does not match.
-  en: /,? (?:and )?(?:then|until|so that) |(?<!(?:Give|Allow|Wait)\b.*|After[^,]*|\b(?:an?|and|over|the|in|within|after|every|first|last|about|to)),? (?:for )?(?:about |at least |another |a further |just |only |up to )?[\d–½ -]+ (?:sec|min|hour)\w*|(?<=°[CF]|[Hh]eat (?:the |your )?oven.*),? and |(?<=.{36})(?<!(?:After|When|Once|As soon|With|For) [^,]*), /,
+  // On Hermes, `^` inside a lookbehind does not match. A comma before a short item is inside a list of foods.
+  en: /,? (?:and )?(?:then|until|so that) |(?<!(?:Give|Allow|Wait)\b.*|After[^,]*|\b(?:an?|and|over|the|in|within|after|every|first|last|about|to)),? (?:for )?(?:about |at least |another |a further |just |only |up to )?[\d–½ -]+ (?:sec|min|hour)\w*|(?<=°[CF]|[Hh]eat (?:the |your )?oven.*),? and |(?<=.{36})(?<!(?:After|When|Once|As soon|With|For) [^,]*), (?!(?!\w+ing\b)[\p{L}-]+(?: (?!the |it |them )[\p{L}-]+){0,2}(?:,| and ))/u,
   tr: /(?<= \p{L}{2,}[ıiuü]n)(?<!l[ae]r[ıi]n|kızgın|tarçın|zeytin|tahin|jelatin|için|uzun|kalın|yoğun|bütün|derin)(?:,| ve) /u,
-  de: /(?<= (?!den |einen )\p{Ll}+[elr]n)(?:,| und) /u,
+  // After an article, a word with a verb's ending is an adjective: "in einem hohen, weiten Topf".
+  de: /(?<=(?<! (?:eine[mnr]|d(?:e[mnr]|ie)|im|mit|in)) (?!den |einen )\p{Ll}+[elr]n)(?:,| und) /u,
 }

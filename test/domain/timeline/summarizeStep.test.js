@@ -13,6 +13,12 @@ test.each([
   ['en', 'After 8 min off the heat, fluff the rice.', 'After 8 min off the heat, fluff the rice'],
   ['en', 'While a big pot of salted water heats, cut the beans.', 'Cut the beans'],
   ['en', 'When the pestle stands up in the sauce, season it.', 'When the pestle stands up in the sauce, season it'],
+  [
+    'en',
+    'Whisk the flour, sugar, baking powder, soda and salt.',
+    'Whisk the flour, sugar, baking powder, soda and salt',
+  ],
+  ['de', 'Öl in einem hohen, weiten Topf erhitzen, dann frittieren.', 'Öl in einem hohen, weiten Topf erhitzen'],
   ['tr', 'Tarçın ve şekeri karıştırın, serpin.', 'Tarçın ve şekeri karıştırın'],
   ['de', 'Mehl, Zwiebeln und Salz mischen und 10 Minuten kneten.', 'Mehl, Zwiebeln und Salz mischen'],
   ['de', 'Den Ofen auf 180 °C vorheizen und die Form fetten.', 'Die Form fetten'],
