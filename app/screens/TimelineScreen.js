@@ -91,7 +91,7 @@ function TimelineScreen({ navigation, route }) {
           <EmptyState
             icon='silverware-fork-knife'
             title={t('timeline.emptyTitle')}
-            message={t('timeline.emptyMessage')}
+            message={t(meal.recipes.length > 0 ? 'timeline.allCooked' : 'timeline.emptyMessage')}
           >
             <AppButton
               variant='tonal'

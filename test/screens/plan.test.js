@@ -115,6 +115,14 @@ test('the timeline offers the earliest serving time when it is too late', async 
   expect(screen.queryByText(/too late/)).toBeNull()
 })
 
+test('the timeline of a finished meal says so', async () => {
+  await openTimeline('Salad')
+
+  await pressButtons('Cook this meal', 'Next', 'Finish')
+
+  expect(screen.getByText('Every dish of this meal is finished.')).toBeOnTheScreen()
+})
+
 test('the timeline names an oven conflict', async () => {
   const expectedText = /^Gratin will be ready about 1 hr 20 min early: the oven must be hotter for Roast/
   await openTimeline('Roast', 'Gratin')
