@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAppStores } from '../../context/AppContext'
 import { isPersonalList, SHEET_CRITERIA } from '../../domain/search/recipeFilters'
+import { joinCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import { getCriterionLabel, listFilterLabels } from './filterLabels'
 
@@ -20,7 +21,7 @@ function ActiveFilters({ criteria = {}, leadingLabels = [], style }) {
 
   return (
     <AppText testID='active-filters' variant='caption' style={style}>
-      {labels.join(' · ')}
+      {joinCaption(labels)}
     </AppText>
   )
 }

@@ -1,29 +1,26 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { formatCuisine, formatRecipeCount } from '../../i18n/formatters'
 import { chipRow } from '../../style/tokens'
 import Chip from '../core/Chip'
 import Sheet from '../core/Sheet'
-import CardCarousel, { fitCardWidth } from './CardCarousel'
-import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
+import CardCarousel from './CardCarousel'
+import { sortCuisineIds } from './filterLabels'
+import PictureTile, { useTileSize } from './PictureTile'
 
 const MAX_TILE_COUNT = 14
 const MIN_TILE_SIZE = 100
 
 function CuisineChips({ cuisines, onSelect }) {
   const { t, i18n } = useTranslation()
-  const collator = new Intl.Collator(i18n.language)
-  const namedCuisines = cuisines
-    .map(({ id }) => ({ id, name: formatCuisine(id, t) }))
-    .sort((first, second) => collator.compare(first.name, second.name))
   return (
     <View style={chipRow}>
-      {namedCuisines.map(({ id, name }) => (
-        <Chip key={id} label={name} onPress={() => onSelect(id)} />
+      {sortCuisineIds(cuisines, { t, language: i18n.language }).map(id => (
+        <Chip key={id} label={formatCuisine(id, t)} onPress={() => onSelect(id)} />
       ))}
     </View>
   )
@@ -31,12 +28,8 @@ function CuisineChips({ cuisines, onSelect }) {
 
 function CuisineCarousel({ onShowResults }) {
   const { t, i18n } = useTranslation()
-  const { browse, layout } = useAppStores()
-  const { cuisines } = browse
-  const size = fitCardWidth(
-    MIN_TILE_SIZE * Math.min(useWindowDimensions().fontScale, MAX_TILE_FONT_SCALE),
-    layout.windowSize.width,
-  )
+  const { cuisines } = useAppStores().browse
+  const size = useTileSize(MIN_TILE_SIZE)
   const [isSheetOpen, setSheetOpen] = useState(false)
   if (cuisines.length === 0) return null
 

@@ -8,8 +8,6 @@ import { capitalizeText } from '../../domain/text/capitalizeText'
 import { FOOD_FAMILIES } from '../../domain/food/foodFamilies'
 import { DISH_KINDS } from '../../domain/recipe/enums'
 import { SHEET_CRITERIA } from '../../domain/search/recipeFilters'
-import { sortByKey } from '../../domain/search/sortRecipes'
-import { foldText } from '../../domain/text/foldText'
 import { formatRecipeCount } from '../../i18n/formatters'
 import { chipRow } from '../../style/tokens'
 import AppButton from '../core/AppButton'
@@ -20,7 +18,7 @@ import PickerChip from '../core/PickerChip'
 import Sheet from '../core/Sheet'
 import ExcludedFoodSheet from './ExcludedFoodSheet'
 import FilterChip from './FilterChip'
-import { getCriterionLabel, getFoodLabel } from './filterLabels'
+import { getCriterionLabel, getFoodLabel, sortCuisineIds } from './filterLabels'
 
 const MAX_FOOD_CHIP_COUNT = 6
 
@@ -49,7 +47,7 @@ const ExclusionChips = observer(function ExclusionChips() {
       <Chip
         key={id}
         role='checkbox'
-        icon={isExcluded ? 'cancel' : null}
+        icon='cancel'
         label={capitalizeText(label, i18n.language)}
         isSelected={isExcluded}
         onPress={() => library.setExcluded(filterName, [id], !isExcluded)}
@@ -71,10 +69,10 @@ const ExclusionChips = observer(function ExclusionChips() {
 })
 
 const CriteriaChips = observer(function CriteriaChips({ criteria, onChange }) {
-  const { t } = useTranslation()
-  const { library, tags } = useAppStores()
+  const { t, i18n } = useTranslation()
+  const { browse, tags } = useAppStores()
   const optionsByName = {
-    cuisine: sortByKey(library.cuisineIds, cuisine => foldText(getCriterionLabel('cuisine', cuisine, t))),
+    cuisine: sortCuisineIds(browse.cuisines, { t, language: i18n.language }),
     kind: DISH_KINDS,
     tag: tags.sortedTags.map(tag => tag.name),
   }

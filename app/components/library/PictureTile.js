@@ -1,13 +1,21 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
+import { useAppStores } from '../../context/AppContext'
 import { joinCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
+import { fitCardWidth } from './CardCarousel'
 import RecipePicture from './RecipePicture'
 
-export const MAX_TILE_FONT_SCALE = 1.4
-
+const MAX_TILE_FONT_SCALE = 1.4
 const SPACE_AFTER_NUMBER = /(\d) /g
+
+/** Inside an observer: returns the `size` of the tiles in a carousel. `minSize` grows with the text. */
+export function useTileSize(minSize) {
+  const { fontScale } = useWindowDimensions()
+  const { width } = useAppStores().layout.windowSize
+  return fitCardWidth(minSize * Math.min(fontScale, MAX_TILE_FONT_SCALE), width)
+}
 
 /** The picture of `recipe` above a title, a caption and an optional `notice`. */
 export default function PictureTile({ recipe, size, title, caption, notice, onPress }) {

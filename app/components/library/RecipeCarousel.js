@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { formatRecipeCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
-import CardCarousel, { fitCardWidth } from './CardCarousel'
+import CardCarousel from './CardCarousel'
 import { formatContainsText } from './filterLabels'
-import PictureTile, { MAX_TILE_FONT_SCALE } from './PictureTile'
+import PictureTile, { useTileSize } from './PictureTile'
 
 const MAX_TILE_COUNT = 10
 const WIDE_TILE_SIZE = 160
@@ -35,12 +35,8 @@ const RecipeTile = observer(function RecipeTile({ summary, size, formatCaption }
 /** "See all" opens the results for `criteria`. Without `summaries`, it shows `emptyText` or else nothing. */
 function RecipeCarousel({ title, summaries, emptyText, criteria, formatCaption = formatRecipeCaption }) {
   const navigation = useNavigation()
-  const { fontScale } = useWindowDimensions()
   const { width } = useAppStores().layout.windowSize
-  const size = fitCardWidth(
-    Math.min(WIDE_TILE_SIZE, width * TILE_WIDTH_FRACTION) * Math.min(fontScale, MAX_TILE_FONT_SCALE),
-    width,
-  )
+  const size = useTileSize(Math.min(WIDE_TILE_SIZE, width * TILE_WIDTH_FRACTION))
 
   if (summaries.length === 0) {
     return emptyText ? (

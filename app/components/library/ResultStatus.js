@@ -8,7 +8,7 @@ import { useAppStores } from '../../context/AppContext'
 import { isPersonalList } from '../../domain/search/recipeFilters'
 import { useComputed } from '../../hooks/useComputed'
 import { formatNumber } from '../../domain/quantity/formatNumber'
-import { formatRecipeCount } from '../../i18n/formatters'
+import { formatRecipeCount, joinCaption } from '../../i18n/formatters'
 import { RADIUS } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
@@ -30,7 +30,7 @@ const ResultCount = observer(function ResultCount({ list }) {
   ]
   return (
     <AppText variant='caption' tone='secondaryText' accessibilityLiveRegion='polite' style={styles.count}>
-      {parts.filter(Boolean).join(' · ')}
+      {joinCaption(parts)}
     </AppText>
   )
 })

@@ -1,3 +1,5 @@
+import { formatCuisine } from '../../i18n/formatters'
+
 const MAX_LISTED_NAME_COUNT = 4
 const TOGGLE_NAMES = ['isQuick', 'isVegetarian', 'isPorkFree']
 
@@ -19,7 +21,17 @@ export function formatContainsText(foods, { t, language }) {
 /** `name` is 'cuisine', 'kind' or 'tag', and a `value` of null stands for any. */
 export function getCriterionLabel(name, value, t) {
   if (value === null) return t(`filters.any.${name}`)
-  return name === 'tag' ? value : t(`${name === 'kind' ? 'dishKinds' : 'cuisines'}.${value}`)
+  if (name === 'cuisine') return formatCuisine(value, t)
+  return name === 'kind' ? t(`dishKinds.${value}`) : value
+}
+
+/** Returns the ids of `cuisines` in the alphabetical order of their names. */
+export function sortCuisineIds(cuisines, { t, language }) {
+  const collator = new Intl.Collator(language)
+  return cuisines
+    .map(({ id }) => ({ id, name: formatCuisine(id, t) }))
+    .sort((first, second) => collator.compare(first.name, second.name))
+    .map(({ id }) => id)
 }
 
 /** Returns a label for each active one of the saved `filters`, with one for all that is left out. */

@@ -16,7 +16,7 @@ const KEY_GETTERS_BY_ORDER = {
 export const SORT_ORDERS = ['bestMatch', ...Object.keys(KEY_GETTERS_BY_ORDER)]
 
 /** A stable sort by keys that are all numbers or all strings. It compares only distinct keys, and strings natively. */
-export function sortByKey(elements, getKey) {
+function sortByKey(elements, getKey) {
   const elementsByKey = new Map()
   elements.forEach(element => appendToKey(elementsByKey, getKey(element), element))
   const keys = [...elementsByKey.keys()]

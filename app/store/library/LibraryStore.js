@@ -73,10 +73,6 @@ export class LibraryStore {
     return [...this.#dependencies.searchIndex.userSummaries].sort((first, second) => second.updatedAt - first.updatedAt)
   }
 
-  get cuisineIds() {
-    return [...new Set(this.#dependencies.searchIndex.builtinSummaries.map(summary => summary.cuisine))].filter(Boolean)
-  }
-
   /** Returns the foods of a recipe that the diet or "Leave out" excludes. */
   listConflictingFoods(summary) {
     return this.hasActiveFilter ? this.recipeFilter.listConflictingFoods(summary) : []
