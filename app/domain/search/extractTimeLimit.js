@@ -13,7 +13,7 @@ export function extractTimeLimit(query, language) {
   const [duration] = DIGIT.test(query) ? findDurations(query) : []
   if (!duration) return { timeTerms: [], remainingText: query }
 
-  const tokens = splitTokens(query.slice(duration.start, duration.end), language)
+  const tokens = splitTokens(query.slice(duration.start, duration.end), language).filter(({ word }) => word !== '')
   const otherTokens = splitTokens(`${query.slice(0, duration.start)} ${query.slice(duration.end)}`, language).filter(
     ({ word }) => !SEARCH_VOCABULARY[language].limitWords.includes(word),
   )

@@ -6,6 +6,7 @@ import { collapseDigraphs, listBases, splitFoldedWords, splitTokens } from './se
 const MIN_UNFINISHED_WORD_LENGTH = 6
 const MIN_DISTINCTIVE_LENGTH = 7
 const MAX_CANDIDATE_COUNT = 4
+const MAX_COST_DIFFERENCE = 1
 
 /** Returns `{ word, cost }` for each indexed word that is one typo away from `typedWord`, or else from its start. */
 function findSimilarWords(wordIndexes, typedWord) {
@@ -49,6 +50,7 @@ export function listCorrections({ wordIndexes, language }, token) {
     }))
     .sort((first, second) => first.cost - second.cost || second.entries.length - first.entries.length)
     .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(({ cost }, _, [likeliest]) => cost - likeliest.cost <= MAX_COST_DIFFERENCE)
     .map(({ word, cost, entries }) => ({
       corrected: splitTokens(entries[0]?.text ?? '', language).find(other => other.word === word),
       cost,

@@ -55,12 +55,18 @@ const CATEGORY_TERM_FLAGS = { userTitle: TITLE_FLAGS.with(LEVELS.word, TITLE_FLA
 // A short term visits thousands of indexes, and an interpreter pays for each callback or iterator step.
 function collectFlags(matches, flagsByField, recipeCount) {
   const flags = new Uint16Array(recipeCount)
+  // All names of a food or category share one array, which can hold most recipes.
+  const flagsBySharedIndexes = new Map()
   matches.forEach(({ entries, level }) => {
     for (let entryIndex = entries.length - 1; entryIndex >= 0; entryIndex--) {
       const { field, recipeIndexes } = entries[entryIndex]
       const flag = flagsByField[field][level]
-      for (let offset = recipeIndexes.length - 1; offset >= 0; offset--) flags[recipeIndexes[offset]] |= flag
+      if (recipeIndexes.length === 1) flags[recipeIndexes[0]] |= flag
+      else if (flag !== 0) flagsBySharedIndexes.set(recipeIndexes, flag | flagsBySharedIndexes.get(recipeIndexes))
     }
+  })
+  flagsBySharedIndexes.forEach((flag, recipeIndexes) => {
+    for (let offset = recipeIndexes.length - 1; offset >= 0; offset--) flags[recipeIndexes[offset]] |= flag
   })
   return flags
 }

@@ -211,6 +211,7 @@ describe('time limit', () => {
     ['en', '10 minutes or less', ['Toast']],
     ['tr', '30 dakikalık yemekler', ['Toast', 'Pasta']],
     ['de', 'Pasta unter 30 Minuten', ['Pasta']],
+    ['de', '0,5 Stunden', ['Toast', 'Pasta']],
     ['de', '10-Minuten-Gerichte', ['Toast']],
   ])('in %s, %j finds %j', (language, query, expected) => {
     expect(findTitles(RECIPES, { language, query })).toEqual(expected)
