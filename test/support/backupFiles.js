@@ -11,7 +11,11 @@ export function readBackupRecords(bytes, name) {
 /** Returns an intact backup in which `replacement` stands for each `searchText` of the JSON entries. */
 export function replaceInBackup(bytes, searchText, replacement) {
   const contentByPath = unzipSync(bytes)
-  for (const [path, content] of Object.entries(contentByPath).filter(isJsonEntry)) {
+  const jsonEntries = Object.entries(contentByPath).filter(isJsonEntry)
+  if (!jsonEntries.some(([, content]) => strFromU8(content).includes(searchText))) {
+    throw new Error(`No JSON entry of the backup contains searchText ${searchText}`)
+  }
+  for (const [path, content] of jsonEntries) {
     contentByPath[path] = strToU8(strFromU8(content).replaceAll(searchText, replacement))
   }
   return zipSync(contentByPath)
