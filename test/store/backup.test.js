@@ -118,10 +118,14 @@ test('a restored line merges with the same food of another recipe', async () => 
   expect(getShoppingLines(target)).toEqual(['onion 3', 'egg 3', 'bacon 50 g', 'carrots 300 g', 'salt'])
 })
 
-test('a backup cannot overwrite a built-in recipe', async () => {
-  await restoreBackup(target, replaceInBackup(backupBytes, '"id":"stew"', '"id":"omelet"'))
+test('an edited recipe of a backup cannot overwrite a built-in recipe with its id', async () => {
+  await writeVersion(source, SECOND_VERSION)
+  const editedBytes = replaceInBackup(await saveBackup(source), '"id":"stew"', '"id":"omelet"')
 
-  expect(target.recipes.summariesById.get('omelet').title.en).toBe('Omelet')
+  const { result } = await restoreBackup(target, editedBytes)
+
+  expect(result).toMatchObject({ recipeCount: 0, invalidTitles: [] })
+  expect(await target.recipes.loadRecipe('omelet')).toMatchObject({ title: OMELET.title, steps: OMELET.steps })
 })
 
 test('cancelling the file picker shows no outcome', async () => {
