@@ -75,3 +75,11 @@ export const QUALIFIER_WORDS = new Set(
     gesalzen ungesalzen gerauchert ungesusst bio laktosefrei glutenfrei fettarm aus der dem
     tuzlu tuzsuz fume sekersiz organik laktozsuz glutensiz yagsiz`),
 )
+
+/** A single word that finds `foodId` means `namesakeId` if it is measured in one of the folded `units` or unit labels. */
+export const NAMESAKES = [
+  { foodId: 'black_pepper', units: ['piece'], namesakeId: 'red_bell_pepper' },
+  { foodId: 'red_bell_pepper', units: ['tsp'], namesakeId: 'sweet_paprika' },
+  { foodId: 'ground_coriander', units: ['bunch', 'handful', 'sprig'], namesakeId: 'cilantro' },
+  { foodId: 'mint', units: ['cay kasigi', 'tatli kasigi'], namesakeId: 'dried_mint' },
+]

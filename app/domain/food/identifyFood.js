@@ -1,8 +1,9 @@
 import { LANGUAGES } from '../recipe/enums'
+import { foldText } from '../text/foldText'
 import { splitUnicodeWords } from '../text/splitText'
 import { listEquivalentNames } from './createFoodIndex'
 import { findAisle, findForm, getFormAisle } from './findAisle'
-import { NEUTRAL_WORDS, QUALIFIER_WORDS } from './foodVocabulary'
+import { NAMESAKES, NEUTRAL_WORDS, QUALIFIER_WORDS } from './foodVocabulary'
 import { stemWord } from './foodWords'
 
 const FORM_ID_PREFIX = /^(?:canned|dried|fresh|frozen)_/
@@ -39,11 +40,20 @@ function findLabeledFood({ name, unit, unitLabel, note }, { language, foodIndex 
   return foods.find(food => food && !(food.source && unit === 'piece'))
 }
 
+// "2 peppers" are a vegetable, and "1 TL Paprika" is a spice.
+function findNamesake({ name, unit, unitLabel }, { language, foodIndex }) {
+  const food = splitUnicodeWords(name).length === 1 ? foodIndex.findFood(name, language) : null
+  const unitKey = foldText(unitLabel ?? unit ?? '')
+  const namesake = NAMESAKES.find(({ foodId, units }) => foodId === food?.id && units.includes(unitKey))
+  return namesake && foodIndex.getFood(namesake.namesakeId)
+}
+
 /** Returns the `foodId`, which can be null, and the `aisle` of an ingredient or a typed item. */
 export function identifyFood(ingredient, { language, foodIndex }) {
   const { name, unitLabel } = ingredient
   const form = findForm(`${qualifyName(ingredient)} ${unitLabel ?? ''}`)
-  const labeledFood = findLabeledFood(ingredient, { language, foodIndex })
+  const labeledFood =
+    findLabeledFood(ingredient, { language, foodIndex }) ?? findNamesake(ingredient, { language, foodIndex })
   const namedFood = labeledFood ?? foodIndex.findFoodByExactName(name, language) ?? foodIndex.findFood(name, language)
   // A food's own name can hold the word for another form: "haşlanmış kuru fasulye" are canned, not dried.
   const hasOwnForm =
