@@ -11,6 +11,11 @@ export const CONSTANT_WORK = /\b(?:constantly|continuously|standig|ununterbroche
 /** Waits that a step can describe without a duration. */
 export const UNTIMED_WAITS = [
   { pattern: /\b(?:doubled|verdoppelt|iki katina)\b/, minutes: 60 },
+  {
+    pattern: /\bcool completely|\b(?:vollstandig|komplett|ganz) (?:aus|ab)kuhlen|\btamamen sogu/,
+    minutes: 60,
+  },
+  { pattern: /\b(?:chill|refrigerate|freeze)\b[^.]* until (?:set|firm)|\bfest werden lassen/, minutes: 120 },
   { pattern: /\b(?:uber)?backen(?:[.,]|$)/, minutes: 30, canBeInOven: true },
   {
     pattern: /according to (?:the )?pack|pack\w* (?:instr|direc)|al dente|packungsan|paket\w* (?:tarif|talimat)/,
