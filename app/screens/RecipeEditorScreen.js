@@ -6,15 +6,11 @@ import { Keyboard, StyleSheet } from 'react-native'
 
 import AppButton from '../components/core/AppButton'
 import ConfirmSheet from '../components/core/ConfirmSheet'
-import { DetailFields, SummaryFields } from '../components/editor/DraftFields'
-import EditorList from '../components/editor/EditorList'
-import RemovedLines from '../components/editor/RemovedLines'
-import FormScrollView from '../components/layout/FormScrollView'
+import DraftForm from '../components/editor/DraftForm'
 import ScreenFooter from '../components/layout/ScreenFooter'
 import ScreenFrame from '../components/layout/ScreenFrame'
 import ScreenHeader from '../components/layout/ScreenHeader'
 import { useAppStores } from '../context/AppContext'
-import { useComputed } from '../hooks/useComputed'
 import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation'
 import { MIN_TARGET_SIZE } from '../style/tokens'
 
@@ -22,7 +18,6 @@ import { MIN_TARGET_SIZE } from '../style/tokens'
 function RecipeEditorScreen({ navigation }) {
   const { t } = useTranslation()
   const { editor, importer } = useAppStores()
-  const isOpen = useComputed(() => editor.draft !== null)
   const [{ mode, source }] = useState(() => untracked(() => editor.draft))
   const [savedRecipeId, setSavedRecipeId] = useState(null)
   const { isConfirming, confirmLeave, cancelLeave } = useLeaveConfirmation(editor.hasUnsavedWork)
@@ -60,17 +55,7 @@ function RecipeEditorScreen({ navigation }) {
         onBack={navigation.goBack}
         actions={<AppButton label={t('common.save')} onPress={saveRecipe} style={styles.saveButton} />}
       />
-      <FormScrollView>
-        {isOpen && (
-          <>
-            <SummaryFields />
-            <EditorList listName='ingredientRows' />
-            <EditorList listName='stepRows' />
-            <DetailFields />
-            <RemovedLines />
-          </>
-        )}
-      </FormScrollView>
+      <DraftForm />
       <ScreenFooter />
       {isConfirming && (
         <ConfirmSheet

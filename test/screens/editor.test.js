@@ -222,6 +222,31 @@ test('Edit returns to the recipe with the change', async () => {
   expect(queryButton('120 g oats')).toBeOnTheScreen()
 })
 
+describe('the sections below the window of a long recipe', () => {
+  beforeEach(async () => {
+    await createRecipe('Write your own')
+    await enterText('Add ingredient', '1 egg\n'.repeat(12))
+  })
+
+  test('are not mounted', () => {
+    expect([queryHeading('Steps'), screen.queryByLabelText('Description')]).toEqual([null, null])
+  })
+
+  test('mount when the form scrolls', async () => {
+    await fireEvent.scroll(screen.getByTestId('draft-form'), { nativeEvent: { contentOffset: { y: 100 } } })
+
+    expect(screen.getByLabelText('Description')).toBeOnTheScreen()
+  })
+
+  test('mount when Save finds an error in them', async () => {
+    await enterText('Title', 'Eggs')
+
+    await pressButton('Save')
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Add at least one step.')
+  })
+})
+
 test('Duplicate saves an editable copy of a built-in recipe', async () => {
   await showRecipe('Scottish Shortbread')
   await pressButton('More actions')

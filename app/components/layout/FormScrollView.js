@@ -7,7 +7,7 @@ import { centeredColumn, GUTTER } from '../../style/tokens'
 const CARET_CLEARANCE = 48
 
 /** The scrolling content of a stack screen. It keeps the focused field above the keyboard. */
-export default function FormScrollView({ children }) {
+export default function FormScrollView({ children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null)
   return (
     <KeyboardAwareScrollView
@@ -19,6 +19,7 @@ export default function FormScrollView({ children }) {
       keyboardDismissMode='interactive'
       style={styles.scrollView}
       contentContainerStyle={styles.content}
+      {...scrollViewProps}
     >
       {children}
     </KeyboardAwareScrollView>
