@@ -2,6 +2,7 @@ import { expect } from '@playwright/test'
 
 import { findLongestTitleRecipe, getRecipe } from './support/catalog'
 import { LOCALES, test } from './support/fixtures'
+import { emulateFontScale } from './support/measurements'
 
 for (const locale of LOCALES) {
   test.describe(locale, () => {
@@ -21,6 +22,17 @@ for (const locale of LOCALES) {
       await page.goto('/?panel=off&store=locked')
 
       await expect(app.findControl('button', app.t('purchase.buyFor', { price: '$9.99' }))).toBeInViewport({ ratio: 1 })
+    })
+
+    test('at 200% text a recipe opens with an ingredient in view', async ({ app, page }) => {
+      await app.setFontScale(2)
+      await app.launchApp()
+
+      await app.showRecipe(getRecipe('parmesan-risotto'))
+      await expect(page.getByTestId('ingredient-row').first()).toBeAttached()
+      await page.evaluate(emulateFontScale)
+
+      await expect(page.getByTestId('ingredient-row').first()).toBeInViewport({ ratio: 0.5 })
     })
 
     test('the button that adds a dish stays in view beside three dishes', async ({ app }) => {

@@ -29,17 +29,20 @@ const ListCaption = observer(function ListCaption({ recipe }) {
   return t(recipe.ingredients.length > 0 ? 'recipe.amountHint' : 'recipe.noIngredients')
 })
 
-function IngredientList({ recipe, rowLimit }) {
+function IngredientList({ recipe, rowLimit, isCaptionLast }) {
   const { t, i18n } = useTranslation()
   const [onHandIngredient, setOnHandIngredient] = useState(null)
   const closeSheet = () => setOnHandIngredient(null)
+  const caption = (
+    <AppText variant='caption' tone='secondaryText'>
+      <ListCaption recipe={recipe} />
+    </AppText>
+  )
 
   return (
     <View>
       <SectionHeading title={t('recipe.ingredients')}>{recipe.pan && <PanButton recipe={recipe} />}</SectionHeading>
-      <AppText variant='caption' tone='secondaryText'>
-        <ListCaption recipe={recipe} />
-      </AppText>
+      {!isCaptionLast && caption}
       {recipe.ingredients.slice(0, rowLimit).map((ingredient, index) => {
         const groupHeading = getGroupHeading(recipe.ingredients, index, i18n.language)
         return (
@@ -49,6 +52,7 @@ function IngredientList({ recipe, rowLimit }) {
           </Fragment>
         )
       })}
+      {isCaptionLast && caption}
       {onHandIngredient && (
         <Sheet title={t('scale.onHandTitle')} onDismiss={closeSheet}>
           <AmountOnHandForm recipe={recipe} ingredient={onHandIngredient} onClose={closeSheet} />

@@ -14,6 +14,7 @@ import ReviewPrompt from '../annotation/ReviewPrompt'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
 import ScreenFooter from '../layout/ScreenFooter'
+import UnmountedRows from '../layout/UnmountedRows'
 import ContainsNotice from '../library/ContainsNotice'
 import RecipeRow from '../library/RecipeRow'
 import IngredientList from './IngredientList'
@@ -26,6 +27,8 @@ import StepList from './StepList'
 
 // In a shorter window the picture shrinks and the description follows the ingredients, so that these are in view.
 const MIN_REGULAR_HEIGHT = 700
+// With large text in a small window, the scale panel and the hint follow the ingredients too.
+const MIN_LEADING_PANEL_HEIGHT = 400
 // An imported description can be several paragraphs long.
 const MAX_LEADING_DESCRIPTION_LENGTH = 240
 
@@ -59,7 +62,7 @@ const ClosingSections = memo(function ClosingSections({ recipe }) {
   )
 })
 
-const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mountHeight, onHeroLayout }) {
+const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mountHeight, isListFirst, onHeroLayout }) {
   const { i18n } = useTranslation()
   const { layout, recipes } = useAppStores()
   const { fontScale } = useWindowDimensions()
@@ -85,18 +88,14 @@ const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mount
           <ReviewPrompt recipeId={recipe.id} />
           {isDescriptionFirst && !hasColumns && description}
           {summary && <ContainsNotice summary={summary} />}
-          <ScalePanel recipe={recipe} />
-          <IngredientList recipe={recipe} rowLimit={ingredientLimit} />
+          {!isListFirst && <ScalePanel recipe={recipe} />}
+          <IngredientList recipe={recipe} rowLimit={ingredientLimit} isCaptionLast={isListFirst} />
+          {isListFirst && <ScalePanel recipe={recipe} />}
         </View>
         <View style={columnStyle}>
           {hasSteps && !isDescriptionFirst && description}
           {hasSteps && <StepList recipe={recipe} rowLimit={stepLimit} />}
-          {hasEnd ? (
-            <ClosingSections recipe={recipe} />
-          ) : (
-            // A fling would otherwise stop at the last mounted row.
-            <View style={{ height: layout.windowSize.height }} />
-          )}
+          {hasEnd ? <ClosingSections recipe={recipe} /> : <UnmountedRows />}
         </View>
       </View>
     </>
@@ -104,9 +103,13 @@ const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mount
 })
 
 const RecipePage = observer(function RecipePage({ recipe, columnGap, onBack, onDeleted }) {
+  const { windowSize } = useAppStores().layout
+  const { fontScale } = useWindowDimensions()
+  const hasColumns = columnGap !== null
+  const isListFirst = !hasColumns && windowSize.height / fontScale < MIN_LEADING_PANEL_HEIGHT
   const heroHeightRef = useRef(0)
   const [isTitleHidden, setTitleHidden] = useState(false)
-  const [mountHeight, updateMountHeight] = useMountHeight({ isUnlimited: columnGap !== null })
+  const [mountHeight, updateMountHeight] = useMountHeight({ isUnlimited: hasColumns || isListFirst })
   const handleHeroLayout = useCallback(event => (heroHeightRef.current = event.nativeEvent.layout.height), [])
 
   function handleScroll(event) {
@@ -122,6 +125,7 @@ const RecipePage = observer(function RecipePage({ recipe, columnGap, onBack, onD
           recipe={recipe}
           columnGap={columnGap}
           mountHeight={mountHeight}
+          isListFirst={isListFirst}
           onHeroLayout={handleHeroLayout}
         />
       </ScrollView>
