@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import EmptyState from '../core/EmptyState'
 import IconButton from '../core/IconButton'
+import ScreenFooter from '../layout/ScreenFooter'
 import ScreenHeader from '../layout/ScreenHeader'
 
 /** Stands where a recipe is loading, missing or unreadable. A read takes milliseconds, so loading shows no spinner. */
@@ -18,7 +19,12 @@ export default function RecipePlaceholder({ isLoading, hasFailed, onBack }) {
   return (
     <View style={styles.fill}>
       <ScreenHeader onBack={onBack} />
-      <EmptyState icon='book-remove-outline' title={t(hasFailed ? 'errors.read' : 'recipe.missing')} />
+      <EmptyState
+        icon='book-remove-outline'
+        title={t(hasFailed ? 'errors.read' : 'recipe.missing')}
+        style={styles.fill}
+      />
+      <ScreenFooter />
     </View>
   )
 }
