@@ -12,40 +12,24 @@ import Sheet from '../core/Sheet'
 
 const MIN_BUTTON_WIDTH = 136
 
-function RecipeActions({ recipe }) {
+function AddToListButton({ recipe }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const { fontScale } = useWindowDimensions()
-  const { sessions, shopping, messages } = useAppStores()
-  const session = sessions.getSession(recipe.id)
+  const { sessions, shopping } = useAppStores()
   const [isAskingToReplace, setAskingToReplace] = useState(false)
 
   function addToList(options) {
     setAskingToReplace(false)
-    shopping.addRecipe(recipe, session.ratio, options)
+    shopping.addRecipe(recipe, sessions.getSession(recipe.id).ratio, options)
   }
 
-  function handleAddPress() {
+  function handlePress() {
     if (shopping.recipeIds.includes(recipe.id)) setAskingToReplace(true)
     else addToList()
   }
 
-  function startCooking() {
-    messages.dismissMessage()
-    session.startCooking()
-    navigation.navigate('CookMode', { recipeId: recipe.id })
-  }
-
   return (
     <>
-      <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH * fontScale}>
-        <AppButton variant='tonal' label={t('recipe.addToList')} onPress={handleAddPress} style={styles.addButton} />
-        <AppButton
-          label={t(session.isCooking ? 'recipe.continueCooking' : 'recipe.startCooking')}
-          disabled={recipe.steps.length === 0}
-          onPress={startCooking}
-        />
-      </ButtonRow>
+      <AppButton variant='tonal' label={t('recipe.addToList')} onPress={handlePress} style={styles.addButton} />
       {isAskingToReplace && (
         <Sheet title={t('shopping.alreadyListedTitle')} onDismiss={() => setAskingToReplace(false)}>
           <AppText>{t('shopping.alreadyListedMessage')}</AppText>
@@ -59,8 +43,37 @@ function RecipeActions({ recipe }) {
   )
 }
 
+const StartCookingButton = observer(function StartCookingButton({ recipe }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { sessions, messages } = useAppStores()
+  const session = sessions.getSession(recipe.id)
+
+  function startCooking() {
+    messages.dismissMessage()
+    session.startCooking()
+    navigation.navigate('CookMode', { recipeId: recipe.id })
+  }
+
+  return (
+    <AppButton
+      label={t(session.isCooking ? 'recipe.continueCooking' : 'recipe.startCooking')}
+      disabled={recipe.steps.length === 0}
+      onPress={startCooking}
+    />
+  )
+})
+
+export default function RecipeActions({ recipe }) {
+  const { fontScale } = useWindowDimensions()
+  return (
+    <ButtonRow minButtonWidth={MIN_BUTTON_WIDTH * fontScale}>
+      <AddToListButton recipe={recipe} />
+      <StartCookingButton recipe={recipe} />
+    </ButtonRow>
+  )
+}
+
 const styles = StyleSheet.create({
   addButton: { paddingHorizontal: 6 },
 })
-
-export default observer(RecipeActions)

@@ -6,25 +6,21 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
 import { toCalendarDate } from '../../domain/records/calendarDates'
+import { useTimeFormatter } from '../../hooks/useTimeFormatter'
 import { formatDay } from '../../i18n/calendarFormatters'
 import { joinCaption } from '../../i18n/formatters'
 import { formatEventCaption } from '../../i18n/timelineFormatters'
 import { RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
-import { useTimeFormatter } from '../../hooks/useTimeFormatter'
 import { getDishColor } from './dishColors'
 
 const TIME_WIDTHS = { hours24: 52, hours12: 72 }
 const MAX_TIME_FONT_SCALE = 1.3
 
-const TimelineRow = observer(function TimelineRow({ timeMs, title, caption, color, isDue, onPress }) {
+function TimelineRow({ time, timeWidth, title, caption, color, isDue, onPress }) {
   const { t } = useTranslation()
   const palette = usePalette()
-  const { calendar } = useAppStores().clock
-  const { fontScale } = useWindowDimensions()
-  const time = useTimeFormatter()(timeMs)
-  const width = TIME_WIDTHS[calendar.uses24HourClock ? 'hours24' : 'hours12'] * Math.min(fontScale, MAX_TIME_FONT_SCALE)
   const Row = onPress ? Touchable : View
 
   return (
@@ -35,7 +31,7 @@ const TimelineRow = observer(function TimelineRow({ timeMs, title, caption, colo
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.time, { width }]}>
+      <View style={[styles.time, { width: timeWidth }]}>
         <AppText
           variant='caption'
           tone='secondaryText'
@@ -61,13 +57,17 @@ const TimelineRow = observer(function TimelineRow({ timeMs, title, caption, colo
       </View>
     </Row>
   )
-})
+}
 
 /** What is left to do and when, under a heading for each day if there are several. */
 function TimelineList({ meal, onOpenEvent }) {
   const { t, i18n } = useTranslation()
-  const { meals } = useAppStores()
+  const { clock, meals } = useAppStores()
   const palette = usePalette()
+  const { fontScale } = useWindowDimensions()
+  const formatTime = useTimeFormatter()
+  const timeWidth =
+    TIME_WIDTHS[clock.calendar.uses24HourClock ? 'hours24' : 'hours12'] * Math.min(fontScale, MAX_TIME_FONT_SCALE)
   const events = meal.events.filter(event => !event.isDone)
   const rows = [
     ...events.map(event => ({
@@ -86,14 +86,14 @@ function TimelineList({ meal, onOpenEvent }) {
 
   return (
     <View style={styles.list}>
-      {rows.map(({ key, ...rowProps }, index) => (
+      {rows.map(({ key, timeMs, ...rowProps }, index) => (
         <Fragment key={key}>
           {hasHeadings && dates[index] !== dates[index - 1] && (
             <AppText role='heading' variant='subtitle' style={styles.heading}>
               {formatDay(dates[index], t)}
             </AppText>
           )}
-          <TimelineRow {...rowProps} />
+          <TimelineRow time={formatTime(timeMs)} timeWidth={timeWidth} {...rowProps} />
         </Fragment>
       ))}
     </View>

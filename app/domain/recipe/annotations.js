@@ -4,7 +4,7 @@ import { foldText } from '../text/foldText'
 export const MAX_RATING = 5
 export const STAR_COUNTS = Array.from({ length: MAX_RATING }, (_, index) => index + 1)
 
-export const normalizeTagName = name => name.normalize('NFC').trim().replace(/\s+/g, ' ')
+const normalizeTagName = name => name.normalize('NFC').trim().replace(/\s+/g, ' ')
 
 /** Names that differ only in case, diacritics or spacing are one tag. */
 export const getTagKey = name => foldText(normalizeTagName(name))
