@@ -68,5 +68,6 @@ module.exports = {
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: '100%',
   testSequencer: '<rootDir>/test/support/TestSequencer.js',
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test also compiles the app.
+  testTimeout: 120_000,
 }

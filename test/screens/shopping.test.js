@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { splitIntoBatches } from '../../app/domain/records/recordLists'
+import { failWrites } from '../support/databaseFaults'
 import { advanceTime, renderApp } from '../support/renderApp'
 import { suppressWarnings } from '../support/suppressWarnings'
 import {
@@ -40,7 +41,7 @@ test('a typed item goes to its aisle and clears the field', async () => {
 
 test('an item that cannot be saved returns to the field', async () => {
   suppressWarnings()
-  services.testDatabase.setInterceptor(() => Promise.reject(new Error('disk I/O error')))
+  failWrites(services.testDatabase)
 
   await addShoppingItems('milk')
 
