@@ -10,7 +10,8 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // After a render error, a finalizer disposes the observer's reaction, possibly after Jest has cleared the globals.
 configure({ isolateGlobalState: true })
 
-// React reads this clock millions of times, and the preset's jest.fn would retain each call.
+// React reads this clock millions of times, and the preset's jest.fn would retain each call. On the fake clock, React
+// also stops capturing a stack trace for each element, which it otherwise resumes every second.
 performance.now = () => jest.now()
 
 // Throwing from console.error would not fail the test, because React and MobX call it inside try blocks.
