@@ -6,7 +6,7 @@ import { createPickedFile } from '../support/createPickedFile'
 import { dumpDatabase } from '../support/databaseFaults'
 import { VERSION_1_BACKUP_TEXT } from '../support/fixtureFiles'
 import { USER_STEW } from '../support/recipeBuilders'
-import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
+import { launchSampleStores, pickPhoto, restoreBackup, saveBackup } from '../support/sampleStores'
 import { suppressWarnings } from '../support/suppressWarnings'
 
 const MEGABYTE = 1024 * 1024
@@ -31,7 +31,7 @@ async function addRecipes(recipeCount) {
 beforeEach(async () => {
   source = await launchSampleStores()
   await source.recipes.saveRecipe(USER_STEW)
-  await source.photos.setPhoto('stew', Buffer.from(PHOTO_TEXT))
+  await pickPhoto(source, 'stew', Buffer.from(PHOTO_TEXT))
   backupBytes = await saveBackup(source)
   target = await launchSampleStores()
 })
@@ -141,7 +141,7 @@ test('a missing photo file prevents neither the backup nor its restore', async (
 test('a backup of more than 100 MB is restored in reads of at most one entry', async () => {
   await addRecipes(26)
   const photoBytes = new Uint8Array(4 * MEGABYTE)
-  for (const { id } of source.library.userSummaries) await source.photos.setPhoto(id, photoBytes)
+  for (const { id } of source.library.userSummaries) await pickPhoto(source, id, photoBytes)
   const file = createPickedFile('backup.zip', await saveBackup(source))
   const readBytes = jest.spyOn(file, 'readBytes')
   target.services.fileSystem.pickFile.mockResolvedValue(file)

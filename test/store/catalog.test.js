@@ -2,7 +2,7 @@ import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { blockStatement, dumpDatabase, failStatements } from '../support/databaseFaults'
 import { advanceTime, launchStores, relaunchStores } from '../support/launchStores'
 import { buildRecipe, OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
-import { createSampleServices, launchSampleStores } from '../support/sampleStores'
+import { createSampleServices, launchSampleStores, pickPhoto } from '../support/sampleStores'
 import { suppressWarnings } from '../support/suppressWarnings'
 
 const copyRecipe = (recipe, length) => Array.from({ length }, (_, index) => ({ ...recipe, id: `recipe-${index}` }))
@@ -100,7 +100,7 @@ describe('a catalog update', () => {
     ['a note', ({ annotations }) => annotations.saveNote('soup', 'Good')],
     ['a rating', ({ annotations }) => annotations.setRating('soup', 5)],
     ['a tag', ({ tags }) => tags.addTag('soup', 'Winter')],
-    ['a photo', ({ photos }) => photos.setPhoto('soup', 'file:///soup.jpg')],
+    ['a photo', stores => pickPhoto(stores, 'soup', 'file:///soup.jpg')],
     ['a cooked date', ({ history }) => history.setCooked('soup', true)],
     ['a cooking session', ({ sessions }) => sessions.getSession('soup').startCooking()],
     ['shopping items', ({ shopping }) => shopping.addRecipe(SOUP, 1)],

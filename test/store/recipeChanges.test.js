@@ -2,7 +2,7 @@ import { getStepChips } from '../../app/domain/timer/getStepChips'
 import { dumpDatabase } from '../support/databaseFaults'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { OMELET, USER_STEW } from '../support/recipeBuilders'
-import { getShoppingLines, launchSampleStores } from '../support/sampleStores'
+import { getShoppingLines, launchSampleStores, pickPhoto } from '../support/sampleStores'
 
 const [FIRST_STEP_ID, TIMED_STEP_ID, LAST_STEP_ID] = USER_STEW.steps.map(step => step.id)
 let stores
@@ -89,7 +89,7 @@ describe('deleting', () => {
     await stores.annotations.setRating('stew', 5)
     await stores.tags.addTag('stew', 'Winter')
     await stores.history.setCooked('stew', true)
-    await stores.photos.setPhoto('stew', 'file:///photo.jpg')
+    await pickPhoto(stores, 'stew', 'file:///photo.jpg')
     await stores.shopping.addRecipe(USER_STEW, 1)
     await stores.shopping.addRecipe(OMELET, 1)
   })

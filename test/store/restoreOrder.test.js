@@ -5,7 +5,7 @@ import { encodeJson } from '../domain/archiveImport/archiveFixtures'
 import { createPickedFile } from '../support/createPickedFile'
 import { dumpDatabase } from '../support/databaseFaults'
 import { advanceTime } from '../support/launchStores'
-import { launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
+import { launchSampleStores, pickPhoto, restoreBackup, saveBackup } from '../support/sampleStores'
 
 const encodeEntry = id =>
   encodeJson({
@@ -39,7 +39,7 @@ const ACTIONS = {
   rating: ({ annotations }, recipeId, number) => annotations.setRating(recipeId, number),
   tag: ({ tags }, recipeId, number) => tags.addTag(recipeId, `Tag ${number}`),
   deleteTag: ({ tags }, _, number) => tags.deleteTag(`Tag ${number}`),
-  photo: ({ photos }, recipeId, number) => photos.setPhoto(recipeId, `file:///${number}.jpg`),
+  photo: (stores, recipeId, number) => pickPhoto(stores, recipeId, `file:///${number}.jpg`),
   removePhoto: ({ photos }, recipeId) => photos.removePhoto(recipeId),
   cooked: ({ history }, recipeId, number) => history.setCooked(recipeId, true, `2027-01-0${number}`),
   scale: ({ sessions }, recipeId, number) => sessions.getSession(recipeId).setRatio(number),

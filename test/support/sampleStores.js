@@ -31,6 +31,12 @@ export async function suspendApp({ services }, durationMs) {
   await advanceTime()
 }
 
+/** Sets the photo of `recipeId` as if the user had picked `source`, a URI or bytes. */
+export function pickPhoto({ photos, services }, recipeId, source) {
+  services.photos = { pickPhoto: async () => source, deletePickedPhoto: jest.fn() }
+  return photos.pickPhoto(recipeId)
+}
+
 export function getMessageText({ messages }) {
   return messages.message?.text ?? null
 }

@@ -37,11 +37,6 @@ export class PhotoStore {
     return fileName ? this.#dependencies.services.photoFiles.getUri(fileName) : null
   }
 
-  /** `source` is the URI or the bytes of an image. Resolves to whether it was saved. */
-  setPhoto(recipeId, source) {
-    return this.runFileTask(() => this.#savePhoto(recipeId, source))
-  }
-
   /** Resolves to whether the permission is granted. */
   async requestCameraPermission() {
     return (await this.#dependencies.services.photos.requestCameraPermission()) === 'granted'
@@ -60,7 +55,7 @@ export class PhotoStore {
     return this.#changeWithUndo(recipeId, 'annotations.photoRemoved', removeRecord)
   }
 
-  /** Stores a resized copy of `source` and resolves to its file name. Call it inside `runFileTask`. */
+  /** Stores a resized copy of `source`, a URI or bytes, and resolves to its file name. Call it inside `runFileTask`. */
   async createFile(source) {
     const { device, photoFiles } = this.#dependencies.services
     const fileName = `${device.createId()}.jpg`
@@ -106,9 +101,9 @@ export class PhotoStore {
     await callOptionalService(() => services.photos.deletePickedPhoto(uri))
   }
 
-  async #savePhoto(recipeId, source) {
+  async #savePhoto(recipeId, uri) {
     const { messages } = this.#dependencies
-    const fileName = await messages.reportFailure('annotations.photoFailed', () => this.createFile(source))
+    const fileName = await messages.reportFailure('annotations.photoFailed', () => this.createFile(uri))
     return fileName !== null && this.#writeRecord(recipeId, fileName)
   }
 
