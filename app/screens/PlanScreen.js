@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
@@ -33,19 +33,11 @@ function PlanScreen() {
   const titleKey = TITLE_KEYS[weekOffset] ?? (weekOffset > 0 ? 'plan.inWeeks' : 'plan.weeksAgo')
 
   // The previous message would cover the sheet's title, and offer Undo for another change.
-  const createSheetOpener = setSheetValue => value => {
-    messages.dismissMessage()
-    setSheetValue(value)
-  }
+  useEffect(() => {
+    if (addDate || openEntryId) messages.dismissMessage()
+  }, [addDate, openEntryId, messages])
 
-  const days = dates.map(date => (
-    <PlanDay
-      key={date}
-      date={date}
-      onAdd={createSheetOpener(setAddDate)}
-      onOpenEntry={createSheetOpener(setOpenEntryId)}
-    />
-  ))
+  const days = dates.map(date => <PlanDay key={date} date={date} onAdd={setAddDate} onOpenEntry={setOpenEntryId} />)
 
   return (
     <TabScrollView contentStyle={layout.isWide && styles.wideContent}>

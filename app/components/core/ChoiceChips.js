@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { chipRow } from '../../style/tokens'
 import AppText from './AppText'
 import Chip from './Chip'
 
@@ -11,7 +12,7 @@ export default function ChoiceChips({ label, options, value, getOptionLabel, onC
           {label}
         </AppText>
       )}
-      <View role='radiogroup' aria-label={label} style={styles.chips}>
+      <View role='radiogroup' aria-label={label} style={chipRow}>
         {options.map(option => (
           <Chip
             key={String(option)}
@@ -28,5 +29,4 @@ export default function ChoiceChips({ label, options, value, getOptionLabel, onC
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 })

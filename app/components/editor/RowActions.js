@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
 import { abbreviateRow } from '../../domain/editor/draftRows'
-import { RADIUS } from '../../style/tokens'
+import { chipRow, RADIUS } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
 import Chip from '../core/Chip'
@@ -37,7 +37,7 @@ export const RowActions = observer(function RowActions({ listName, row }) {
           onPress={() => editor.removeRow(listName, row.id)}
         />
       </View>
-      <View style={styles.chips}>
+      <View style={chipRow}>
         {ROW_KINDS.filter(kind => kind !== row.kind).map(kind => (
           <Chip
             key={kind}
@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
   actions: { paddingBottom: 12 },
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   suggestion: { marginBottom: 10, borderWidth: 1, borderRadius: RADIUS },
   suggestionButton: { flex: 1, justifyContent: 'flex-start', paddingLeft: 10, paddingVertical: 4 },
 })

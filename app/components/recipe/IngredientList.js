@@ -33,6 +33,7 @@ function IngredientList({ recipe, rowLimit, isCaptionLast }) {
   const { t, i18n } = useTranslation()
   const [onHandIngredient, setOnHandIngredient] = useState(null)
   const closeSheet = () => setOnHandIngredient(null)
+  const amountHint = t('recipe.amountHint')
   const caption = (
     <AppText variant='caption' tone='secondaryText'>
       <ListCaption recipe={recipe} />
@@ -48,7 +49,12 @@ function IngredientList({ recipe, rowLimit, isCaptionLast }) {
         return (
           <Fragment key={ingredient.id}>
             {groupHeading && <SectionHeading variant='subtitle' title={groupHeading} style={styles.groupHeading} />}
-            <IngredientRow recipe={recipe} ingredient={ingredient} onPressAmount={setOnHandIngredient} />
+            <IngredientRow
+              recipe={recipe}
+              ingredient={ingredient}
+              amountHint={amountHint}
+              onPressAmount={setOnHandIngredient}
+            />
           </Fragment>
         )
       })}

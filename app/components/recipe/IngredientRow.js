@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
@@ -12,8 +11,7 @@ import QuantityText from './QuantityText'
 
 const AMOUNT_WIDTH = 92
 
-function IngredientRow({ recipe, ingredient, onPressAmount }) {
-  const { t } = useTranslation()
+function IngredientRow({ recipe, ingredient, amountHint, onPressAmount }) {
   const { sessions } = useAppStores()
   const palette = usePalette()
   const display = useIngredientDisplay(recipe, ingredient)
@@ -26,7 +24,7 @@ function IngredientRow({ recipe, ingredient, onPressAmount }) {
       ) : (
         <Touchable
           aria-label={`${display.quantityText} ${display.name}`}
-          accessibilityHint={t('recipe.amountHint')}
+          accessibilityHint={amountHint}
           onPress={() => onPressAmount(ingredient)}
           style={styles.amountTarget}
         >

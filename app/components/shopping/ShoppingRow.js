@@ -13,18 +13,14 @@ import IconButton from '../core/IconButton'
 import ShoppingCheckRow from './ShoppingCheckRow'
 
 /** Returns what to buy for `item`, or else the recipes that share it. */
-function useCaption(item) {
-  const { t, i18n } = useTranslation()
-  const { recipes, shopping } = useAppStores()
-  if (item === null) return ''
-
+function formatCaption(item, { t, recipes, shopping }) {
   const hint = getPurchaseHint(item, shopping.displayOptions)
   if (hint) return t(hint.isExact ? 'shopping.exactPurchase' : 'shopping.approximatePurchase', hint)
   const recipeIds = getContributingRecipeIds([item])
   return recipeIds.length > 1
     ? recipes
         .getSummaries(recipeIds)
-        .map(({ title }) => title[i18n.language])
+        .map(({ title }) => title[shopping.displayOptions.language])
         .join(', ')
     : ''
 }
@@ -32,13 +28,13 @@ function useCaption(item) {
 /** A row observes only its own line. With `dragGesture`, its edit button is also the handle for dragging. */
 function ShoppingRow({ itemId, isAtHome = false, dragGesture, onEdit, style, onLayout }) {
   const { t } = useTranslation()
-  const { shopping } = useAppStores()
+  const { recipes, shopping } = useAppStores()
   const palette = usePalette()
   const item = useComputed(() => shopping.getItem(itemId))
-  const caption = useCaption(item)
   if (item === null) return null
 
   const { name } = shopping.describeItem(item)
+  const caption = formatCaption(item, { t, recipes, shopping })
   const editButton = (
     <IconButton
       icon='dots-horizontal'

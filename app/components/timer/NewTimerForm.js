@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { parseTimerDuration } from '../../domain/timer/parseTimerDuration'
 import { formatDuration } from '../../i18n/formatters'
+import { chipRow } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import NumberField from '../core/NumberField'
 import TextField from '../core/TextField'
@@ -13,7 +14,7 @@ const PRESET_MINUTES = [1, 3, 5, 10, 15, 30]
 export function TimerPresets({ onSelect }) {
   const { t } = useTranslation()
   return (
-    <View style={styles.presets}>
+    <View style={chipRow}>
       {PRESET_MINUTES.map(minutes => (
         <AppButton
           key={minutes}
@@ -61,7 +62,6 @@ export default function NewTimerForm({ onStart }) {
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   preset: { flexGrow: 1, minWidth: '30%' },
   customRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   durationField: { flex: 1 },
