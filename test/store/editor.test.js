@@ -17,6 +17,21 @@ const saveAndReadRecipe = async () => stores.recipes.loadRecipe(await editor.sav
 describe('a new recipe', () => {
   beforeEach(() => editor.openNewRecipe())
 
+  test("takes the language of its text, not the app's", async () => {
+    editor.updateDraft({ title: 'Poğaça' })
+    editor.enterText('ingredientRows', 'yarım paket kabartma tozu\n')
+    editor.enterText('ingredientRows', '3 su bardağı un\n')
+    editor.enterText('stepRows', 'Yoğurun.\n')
+
+    expect(await saveAndReadRecipe()).toMatchObject({
+      textLanguage: 'tr',
+      ingredients: [
+        { amount: 0.5, unitLabel: 'paket' },
+        { amount: 3, unitLabel: 'su bardağı' },
+      ],
+    })
+  })
+
   test('is saved with its chapter, time, groups and steps', async () => {
     editor.updateDraft({ title: 'Eggs', chapter: 'baking-brunch', minutesText: '12' })
     editor.enterText('ingredientRows', 'Base:\n')

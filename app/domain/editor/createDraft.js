@@ -59,7 +59,7 @@ function createLists(parsedRecipe, { mode, inputLanguage, createId }) {
 
 /**
  * Returns the editor's form state for a parsed recipe. `fields` holds `mode`, `recipeId`, `source`, `chapter`, and the
- * `inputLanguage` in which numbers are shown and typed.
+ * `inputLanguage` in which numbers are shown and typed. With `detectsLanguage`, the draft's `language` follows its text.
  */
 export function createDraft(parsedRecipe, { createId, ...fields }) {
   const { language, title, description, attribution, totalMinutes, note, ...otherFields } = parsedRecipe

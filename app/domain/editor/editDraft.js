@@ -15,6 +15,8 @@ const MAX_ENTERED_LINES = 200
 
 export const isTooLong = text => text.length > MAX_IMPORT_LENGTH || text.split(/\n+/).length > MAX_ENTERED_LINES
 
+const hasNoQuantity = row => row.kind === 'ingredient' && isBlank(row.amountText + row.unitText)
+
 const findRowIndex = (draft, listName, rowId) => draft[listName].findIndex(row => row.id === rowId)
 
 function insertRows(draft, listName, index, rows) {
@@ -70,10 +72,23 @@ function createIngredientRows(lines, context) {
   )
 }
 
+/** Returns `draft` in the language of its rows and `newLines`. After a change, rows without an amount are read again. */
+function applyDetectedLanguage(draft, newLines) {
+  const texts = [...draft.ingredientRows, ...draft.stepRows].map(row => row.initial?.sourceLine ?? formatRow(row))
+  const language = detectLanguage([...splitLines(texts.join('\n')), ...newLines])
+  if (language === null || language === draft.language) return draft
+
+  const reparseRow = row => createRow('ingredient', formatRow(row), { ...draft, language, createId: () => row.id })
+  const ingredientRows = draft.ingredientRows.map(row => (hasNoQuantity(row) ? reparseRow(row) : row))
+  return { ...draft, language, ingredientRows }
+}
+
 /** Sets the text of a list's entry field. Each line that a line break ends becomes a row, and so does all of a paste. */
-export function enterText(draft, listName, text, createId) {
+export function enterText(previousDraft, listName, text, createId) {
   const hasLineBreak = /[\r\n]/.test(text)
   const lines = hasLineBreak ? splitLines(text) : []
+  const draft =
+    hasLineBreak && previousDraft.detectsLanguage ? applyDetectedLanguage(previousDraft, lines) : previousDraft
   const context = { ...draft, createId }
   const rows =
     listName === 'stepRows'
@@ -101,8 +116,7 @@ export function enterStepText(draft, rowId, text, createId) {
 
 // Reads a whole line, such as "100 g breadcrumbs", that was typed into the name field.
 function parseTypedName(row, context) {
-  const isUnparsed = row.kind === 'ingredient' && isBlank(row.amountText + row.unitText)
-  if (!isUnparsed || row.name === row.initial.name) return row
+  if (!hasNoQuantity(row) || row.name === row.initial.name) return row
 
   const parsedRow = createRow('ingredient', convertTypedNumbers(row.name, context), {
     ...context,

@@ -56,7 +56,7 @@ export class EditorStore {
   }
 
   openNewRecipe() {
-    this.#openDraft(drafts.EMPTY_RECIPE, { mode: 'create' })
+    this.#openDraft(drafts.EMPTY_RECIPE, { mode: 'create', detectsLanguage: true })
   }
 
   openReview(parsedRecipe, source) {
