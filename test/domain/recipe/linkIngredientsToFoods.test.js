@@ -41,3 +41,30 @@ test.each([
 ])('in %s, of %j the step %p mentions %j', (language, lines, stepText, expectedIndexes) => {
   expect(linkLines(language, lines, stepText).steps[0].ingredientIndexes).toEqual(expectedIndexes)
 })
+
+describe('a name that is listed twice', () => {
+  const LINES = ['200 g flour', '50 g sugar', '4 apples', '80 g sugar']
+
+  function listMentions(groups, stepTexts) {
+    const ingredients = LINES.map((line, index) => ({
+      ...parseIngredientLine(line, 'en'),
+      group: groups[index] ?? null,
+    }))
+    const recipe = { language: 'en', ingredients, steps: stepTexts.map(text => ({ text })) }
+    return linkIngredientsToFoods(recipe, foodIndex).steps.map(step => step.ingredientIndexes.join())
+  }
+
+  test("means the row in the group of the step's other ingredients", () => {
+    const stepTexts = ['Toss the apples with the sugar.', 'Mix the flour and sugar.', 'Dust with sugar.']
+
+    expect(listMentions(['Dough', 'Dough', 'Filling', 'Filling'], stepTexts)).toEqual(['2,3', '0,1', '1,3'])
+  })
+
+  test('is shared out in order between two steps if there are no groups', () => {
+    expect(listMentions([], ['Mix the flour and sugar.', 'Toss the apples with the sugar.'])).toEqual(['0,1', '2,3'])
+  })
+
+  test('means both rows if only one step names it', () => {
+    expect(listMentions([], ['Mix the flour, apples and sugar.'])).toEqual(['0,1,2,3'])
+  })
+})
