@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { listStepFontSizes } from '../../domain/layout/getStepFontSize'
 import { GUTTER } from '../../style/tokens'
-import AppText from '../core/AppText'
 import IconButton from '../core/IconButton'
 import Material from '../core/Material'
 import FittedScrollView from '../layout/FittedScrollView'
@@ -15,6 +14,7 @@ import ScaledTimesNote from '../recipe/ScaledTimesNote'
 import StepText from '../recipe/StepText'
 import HeatBarGrid from '../timer/HeatBarGrid'
 import DishSwitcher from './DishSwitcher'
+import StepNote from './StepNote'
 
 // For the switcher and one row of heat bars, so that starting a timer seldom resizes the text.
 const RESERVED_HEIGHT = 150
@@ -41,7 +41,7 @@ const TopBar = observer(function TopBar({ recipeId, onSelectRecipe, onOpenDishes
 })
 
 const StepContent = observer(function StepContent({ recipe, stepIndex, width, height }) {
-  const { t, i18n } = useTranslation()
+  const { i18n } = useTranslation()
   const { annotations, timers } = useAppStores()
   const step = recipe.steps[stepIndex]
   const note = stepIndex === 0 ? annotations.getNote(recipe.id) : ''
@@ -51,11 +51,7 @@ const StepContent = observer(function StepContent({ recipe, stepIndex, width, he
   const renderStep = fontSize => (
     <View style={styles.text}>
       <StepText recipe={recipe} stepIndex={stepIndex} fontSize={fontSize} />
-      {note !== '' && (
-        <AppText variant='large' tone='accent'>
-          {t('cook.note', { note })}
-        </AppText>
-      )}
+      {note !== '' && <StepNote note={note} />}
       <ScaledTimesNote recipeId={recipe.id} />
     </View>
   )
