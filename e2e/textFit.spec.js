@@ -25,6 +25,7 @@ for (const locale of LOCALES) {
       await app.showRecipe(recipe)
       await app.findControl('checkbox', app.t('recipe.favorite')).click()
       await app.returnToLibrary()
+      await page.getByTestId('library-page').evaluate(element => (element.scrollTop = element.scrollHeight))
 
       await expect(app.findControl('button', recipe.title[app.language])).toBeVisible()
       expect(await page.evaluate(findClippedTexts)).toEqual([])

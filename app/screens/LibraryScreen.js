@@ -11,6 +11,7 @@ import { inlineFieldStyle } from '../components/core/InlineField'
 import SectionHeading from '../components/core/SectionHeading'
 import Touchable from '../components/core/Touchable'
 import Deferred from '../components/layout/Deferred'
+import MountedOnScroll from '../components/layout/MountedOnScroll'
 import TabScrollView from '../components/layout/TabScrollView'
 import ActiveFilters from '../components/library/ActiveFilters'
 import CatalogStatus from '../components/library/CatalogStatus'
@@ -25,11 +26,16 @@ import TagCarousel from '../components/library/TagCarousel'
 import TodaysDishes from '../components/plan/TodaysDishes'
 import SettingsButton from '../components/settings/SettingsButton'
 import { useAppStores } from '../context/AppContext'
+import { useMountHeight } from '../hooks/useMountHeight'
 import { chipRow } from '../style/tokens'
+
+// The cuisines, and the hints of an empty Favorites and My Recipes.
+const MIN_LAST_SECTIONS_HEIGHT = 360
 
 function LibraryScreen({ navigation }) {
   const { t } = useTranslation()
   const { library } = useAppStores()
+  const [mountHeight, updateMountHeight] = useMountHeight()
   const showResults = useCallback(criteria => navigation.navigate('SearchResults', criteria), [navigation])
 
   function showSurprise() {
@@ -38,7 +44,7 @@ function LibraryScreen({ navigation }) {
   }
 
   return (
-    <TabScrollView contentStyle={styles.content}>
+    <TabScrollView testID='library-page' onScroll={updateMountHeight} contentStyle={styles.content}>
       <SectionHeading variant='display' title='Simmerfold'>
         <SettingsButton />
       </SectionHeading>
@@ -69,10 +75,12 @@ function LibraryScreen({ navigation }) {
       <Deferred>
         <CookedRecently />
         <CollectionCarousel onShowResults={showResults} />
-        <CuisineCarousel onShowResults={showResults} />
-        <Favorites />
-        <UserRecipes />
-        <TagCarousel onShowResults={showResults} />
+        <MountedOnScroll mountHeight={mountHeight} reservedHeight={MIN_LAST_SECTIONS_HEIGHT}>
+          <CuisineCarousel onShowResults={showResults} />
+          <Favorites />
+          <UserRecipes />
+          <TagCarousel onShowResults={showResults} />
+        </MountedOnScroll>
       </Deferred>
     </TabScrollView>
   )

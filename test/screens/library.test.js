@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
 
 import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { advanceTime, NAMED_RECIPES, renderApp, restartApp } from '../support/renderApp'
@@ -94,6 +94,37 @@ describe('a recipe', () => {
     await pressButton('Back')
 
     expect(queryHeading('Roast Chicken')).toBeOnTheScreen()
+  })
+})
+
+describe('a Library that has not been scrolled', () => {
+  const renderUnscrolled = () => renderApp({ seed: SEED }, { scrollsLibrary: false })
+
+  const placeLastSections = y =>
+    fireEvent(screen.getByTestId('unmounted-content'), 'layout', { nativeEvent: { layout: { y, width: 358 } } })
+
+  test('omits the sections below the window', async () => {
+    await renderUnscrolled()
+
+    await placeLastSections(900)
+
+    expect(queryHeading('Cuisines')).toBeNull()
+  })
+
+  test('shows the sections that start inside the window', async () => {
+    await renderUnscrolled()
+
+    await placeLastSections(600)
+
+    expect(queryHeading('Cuisines')).toBeOnTheScreen()
+  })
+
+  test('shows every section to a screen reader', async () => {
+    const services = await renderUnscrolled()
+
+    await act(() => services.device.setScreenReaderEnabled(true))
+
+    expect(queryHeading('My Recipes')).toBeOnTheScreen()
   })
 })
 

@@ -44,15 +44,22 @@ export async function changePosture(services, presetName) {
   await resizeWindow(POSTURE_PRESETS[presetName].windowSize)
 }
 
-async function mountApp(services) {
+// Most tests expect every section of the Library, and its last ones mount when it is scrolled.
+async function scrollLibrary() {
+  const page = screen.queryByTestId('library-page', { includeHiddenElements: true })
+  if (page) await fireEvent.scroll(page, { nativeEvent: { contentOffset: { y: 1 } } })
+}
+
+async function mountApp(services, { scrollsLibrary = true } = {}) {
   await render(<App services={services} />)
   await advanceTime()
   if (screen.queryByTestId('app-window')) await resizeWindow()
   await advanceTime()
+  if (scrollsLibrary) await scrollLibrary()
 }
 
 /** Renders the real App on real SQLite, at a phone's size, and returns its services. */
-export async function renderApp(serviceOverrides) {
+export async function renderApp(serviceOverrides, options) {
   const services = createTestServices({
     seed: SEED,
     posture: createFakePosture(),
@@ -60,7 +67,7 @@ export async function renderApp(serviceOverrides) {
     textRecognizer: fakeTextRecognizer,
     ...serviceOverrides,
   })
-  await mountApp(services)
+  await mountApp(services, options)
   return services
 }
 
