@@ -1,5 +1,6 @@
 import { findDurations } from '../duration/findDurations'
 import { roundToStep } from '../quantity/roundAmount'
+import { findFoldedMatches, sortSpans } from '../quantity/textScanning'
 import { findTemperatures } from '../step/findTemperatures'
 import { foldText } from '../text/foldText'
 import { findActivity } from '../timer/findActivity'
@@ -7,6 +8,7 @@ import { listSequentialDurations } from './listSequentialDurations'
 import { isOnlyPreheating } from './summarizeStep'
 import {
   CONSTANT_WORK,
+  DAY_COUNT,
   MEANWHILE,
   OVEN_HEATING,
   OVEN_USE,
@@ -30,6 +32,8 @@ const HANDS_ON_ACTIVITIES = ['fry', 'grill', 'mix', 'knead']
 const OVEN_ACTIVITIES = ['bake', 'roast', 'braise', 'cook', 'grill', 'fry', null]
 const EXTENSIBLE_ACTIVITIES = ['soak', 'marinate', 'cool']
 const MIN_EXTENSIBLE_MINUTES = 30
+const WAITING_ACTIVITIES = [...EXTENSIBLE_ACTIVITIES, 'rest', 'rise']
+const SECONDS_PER_DAY = 24 * 60 * 60
 
 const timingsByRecipe = new WeakMap()
 
@@ -50,6 +54,15 @@ function listUntimedPeriods(foldedText) {
   }))
 }
 
+/** Returns the durations of a step's timers, and its waits of days, which are too long for a timer. */
+function listDurations(step, language) {
+  const text = step.text[language]
+  const waits = findFoldedMatches(text, DAY_COUNT)
+    .map(({ start, end, groups }) => ({ start, end, seconds: Number(groups.count) * SECONDS_PER_DAY }))
+    .filter(duration => WAITING_ACTIVITIES.includes(findActivity(text, duration, language)))
+  return sortSpans([...(step.durations?.[language] ?? findDurations(text)), ...waits])
+}
+
 /** Returns the parts of a step as `{ minutes, isHandsOn, isExtensible, isInOven, canBeInOven }`. */
 function listPeriods(step, language) {
   const text = step.text[language]
@@ -57,7 +70,7 @@ function listPeriods(step, language) {
   const isOnStove = STOVE_USE.test(foldedText)
   const namesOven = OVEN_USE.test(foldedText)
   const isConstantWork = CONSTANT_WORK.test(foldedText)
-  const periods = listSequentialDurations(text, step.durations?.[language] ?? findDurations(text)).map(duration => {
+  const periods = listSequentialDurations(text, listDurations(step, language)).map(duration => {
     const activity = findActivity(text, duration, language)
     const minutes = Math.ceil(duration.seconds / 60)
     const canBeInOven = OVEN_ACTIVITIES.includes(activity) && !(isOnStove && minutes <= MAX_STOVE_MINUTES)

@@ -1,5 +1,8 @@
 // These match folded text.
 export const OVERNIGHT = /\b(?:overnight|uber nacht|bir gece|gece boyunca|geceden|aksamdan)\b/
+// A range counts as its lower bound. "Up to 3 days" and "2 days old" are no waits.
+export const DAY_COUNT =
+  /(?<!(?:up to|within|bis zu|innerhalb von|en fazla) |[\d.,–-])\b(?<count>\d{1,2})(?: ?(?:[–-]|to|bis|ila) ?\d{1,2})? (?:days?|tage?n?|gun)\b(?! (?:old|alt|ahead|vorher|icinde|once))/g
 export const OVEN_USE =
   /\b(?:(?<!(?:the|with|your|pasta|pot) |-)(?:bake|roast)(?!-)|schiene|firinlayin|(?:in|into|to) (?:the |an? )?(?:\w+ )?(?<!dutch )oven|(?:im|in den) (?:\w+ )?(?:back)?ofen|firind?a)\b/
 export const OVEN_HEATING =
