@@ -86,6 +86,32 @@ describe('a planned recipe that was listed from its own page', () => {
   })
 })
 
+describe('clearing the whole list', () => {
+  beforeEach(() => plan.addToShoppingList(MEAL_DATE))
+
+  test('offers a dish that was not bought again', async () => {
+    await stores.shopping.clearList()
+
+    expect(plan.getUnlistedEntries(MEAL_DATE)).toHaveLength(1)
+  })
+
+  test('does not offer a dish that was bought', async () => {
+    await stores.shopping.toggleItem(stores.shopping.items[0].id)
+
+    await stores.shopping.clearList()
+
+    expect(plan.getUnlistedEntries(MEAL_DATE)).toEqual([])
+  })
+
+  test('is reverted by Undo', async () => {
+    await stores.shopping.clearList()
+
+    await undoLastChange()
+
+    expect([getShoppingLines(stores), plan.getUnlistedEntries(MEAL_DATE)]).toEqual([['tomatoes 400 g'], []])
+  })
+})
+
 test('at midnight a dish stops being one of the coming days', async () => {
   await advanceToTime('23:59')
   expect(plan.getUnlistedEntries(NEXT_DATE)).toHaveLength(1)

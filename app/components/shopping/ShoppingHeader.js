@@ -89,7 +89,7 @@ function ShoppingHeader() {
             icon='trash-can-outline'
             tone='error'
             label={t('shopping.clearAll')}
-            onPress={closeSheetBefore(() => shopping.deleteItems(shopping.items))}
+            onPress={closeSheetBefore(shopping.clearList)}
           />
         </Sheet>
       )}

@@ -103,8 +103,7 @@ export class ShoppingStore {
   /** Returns the ratio of the source `sourceId` while one of its lines is left to buy, or else 0. */
   getUnboughtRatio(sourceId) {
     const source = this.list.sources.find(({ id }) => id === sourceId)
-    const hasShare = item => item.contributions.some(contribution => contribution.sourceId === sourceId)
-    return source?.ratio && this.uncheckedItems.some(hasShare) ? source.ratio : 0
+    return source?.ratio && this.#hasUnboughtShare(source) ? source.ratio : 0
   }
 
   /** Adds each `{ id, recipe, ratio }` of `sources`, or changes the unchecked share of one that is listed. */
@@ -166,11 +165,19 @@ export class ShoppingStore {
     return this.deleteItems(this.items.filter(item => item.checked))
   }
 
-  async deleteItems(removedItems) {
+  /** A source that was not fully bought leaves the list too, so that the plan offers its dish again. */
+  clearList() {
+    return this.deleteItems(
+      this.items,
+      this.list.sources.filter(source => !this.#hasUnboughtShare(source)),
+    )
+  }
+
+  async deleteItems(removedItems, sources = this.list.sources) {
     if (removedItems.length === 0) return
     const values = { count: removedItems.length, name: this.describeItem(removedItems[0]).name }
     const items = excludeRecords(this.items, removedItems)
-    await this.#removeWithUndo({ ...this.list, items }, 'shopping.linesRemoved', values)
+    await this.#removeWithUndo({ ...this.list, items, sources }, 'shopping.linesRemoved', values)
   }
 
   removeRecipe({ id, title }) {
@@ -183,6 +190,10 @@ export class ShoppingStore {
     const formatItem = item => `${item.checked ? '☑' : '☐'} ${this.describeItem(item).text}`
     const formatSection = ({ aisle, items }) => [i18n.t(`aisles.${aisle}`), ...items.map(formatItem)].join('\n')
     return device.shareText(this.sections.map(formatSection).join('\n\n'))
+  }
+
+  #hasUnboughtShare(source) {
+    return this.uncheckedItems.some(item => item.contributions.some(({ sourceId }) => sourceId === source.id))
   }
 
   #getStapleOptions() {
