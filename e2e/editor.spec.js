@@ -33,6 +33,7 @@ test('eight ingredients and four steps take at most eight taps besides typing', 
 
   await expect(app.findControl('heading', 'Croquettes')).toBeVisible()
   for (const line of INGREDIENT_LINES) await expect(app.findControl('button', line)).toBeVisible()
+  await app.scrollRecipe(400)
   for (const text of STEP_TEXTS) await expect(page.getByText(text).or(page.getByLabel(text)).first()).toBeVisible()
   expect(await page.evaluate(() => globalThis.tapCount)).toBeLessThanOrEqual(MAX_TAP_COUNT)
 })
