@@ -2,7 +2,7 @@ import { expect } from '@playwright/test'
 
 import { formatCatalogSeed } from '../app/domain/catalog/catalogSeed'
 import { buildPosture, POSTURE_PRESETS } from '../dev/fakes/posturePresets'
-import { collections, getRecipe } from './support/catalog'
+import { CATALOG_SEED_URL, collections, getRecipe } from './support/catalog'
 import { doubleTap } from './support/doubleTap'
 import { emulateSafeArea } from './support/emulateSafeArea'
 import { test } from './support/fixtures'
@@ -12,7 +12,7 @@ const CHICKEN = getRecipe('roast-chicken')
 
 test.beforeEach(async ({ app, page }) => {
   const body = formatCatalogSeed({ collections, recipes: [RISOTTO, CHICKEN] })
-  await page.route(/catalog\.seed/, route => route.fulfill({ body }))
+  await page.route(CATALOG_SEED_URL, route => route.fulfill({ body }))
   await app.launchApp()
 })
 

@@ -4,7 +4,7 @@ import * as fc from 'fast-check'
 import { formatCatalogSeed } from '../app/domain/catalog/catalogSeed'
 import { splitIntoBatches } from '../app/domain/records/recordLists'
 import { buildPosture, POSTURE_PRESETS } from '../dev/fakes/posturePresets'
-import { collections, recipes } from './support/catalog'
+import { CATALOG_SEED_URL, collections, recipes } from './support/catalog'
 import { emulateSafeArea } from './support/emulateSafeArea'
 import { LOCALES, test } from './support/fixtures'
 
@@ -46,7 +46,7 @@ test('a step whose amounts do not fit shows that there is more', async ({ app, p
   const recipe = recipes.find(({ ingredients }) => ingredients.length >= 12)
   const steps = [{ ...recipe.steps[0], ingredientIds: recipe.ingredients.map(({ id }) => id) }]
   const body = formatCatalogSeed({ collections, recipes: [{ ...recipe, steps }] })
-  await page.route(/catalog\.seed/, route => route.fulfill({ body }))
+  await page.route(CATALOG_SEED_URL, route => route.fulfill({ body }))
   await page.setViewportSize({ width: 375, height: 667 })
   await app.launchApp()
   await app.showRecipe(recipe)
@@ -64,7 +64,7 @@ for (const locale of LOCALES) {
       test(`in ${presetName}, 95% of steps and their amounts fit beside three timers`, async ({ app, page }) => {
         const sampleRecipes = buildSampleRecipes()
         const body = formatCatalogSeed({ collections, recipes: sampleRecipes })
-        await page.route(/catalog\.seed/, route => route.fulfill({ body }))
+        await page.route(CATALOG_SEED_URL, route => route.fulfill({ body }))
         await emulateSafeArea(page, insets)
         await app.launchApp()
         await app.emulateDevice({ ...POSTURE_PRESETS[presetName], ...buildPosture(presetName) })

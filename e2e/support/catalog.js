@@ -2,6 +2,9 @@ import { readFileSync } from 'node:fs'
 
 import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 
+// An exported build has a hash in the file name.
+export const CATALOG_SEED_URL = /catalog(\.\w+)?\.seed/
+
 export const { collections, recipes } = parseCatalogSeed(readFileSync('assets/generated/catalog.seed', 'utf8'))
 
 function findLongest(candidates, getText) {

@@ -1,7 +1,5 @@
 import { SAMPLE_BLOG_TEXT } from '../../dev/samples/sampleTexts'
-import { getRecipe } from './catalog'
-
-const CATALOG_SEED_URL = /catalog\.seed/
+import { CATALOG_SEED_URL, getRecipe } from './catalog'
 
 async function visitImport(app, inspectScreen) {
   await app.pressButton('create.open')
