@@ -16,11 +16,12 @@ import Touchable from '../core/Touchable'
 const TAB_GAP = 6
 // The exit and menu buttons on either side of the tabs.
 const BUTTONS_WIDTH = 2 * LARGE_TARGET_SIZE
-const MIN_TAB_WIDTH = 76
+// Three tabs fit a 320-point phone.
+const MIN_TAB_WIDTH = 64
 const MIN_SINGLE_LINE_TAB_WIDTH = 150
 const LABEL_CHARACTER_WIDTH = 9
 // The padding, the ellipsis and, on a single line, the step number.
-const RESERVED_WIDTHS = { stacked: 30, singleLine: 75 }
+const RESERVED_WIDTHS = { stacked: 24, singleLine: 75 }
 
 const DishTab = observer(function DishTab({ recipeId, titles, isSelected, maxWidth, onSelect }) {
   const { t, i18n } = useTranslation()
@@ -73,8 +74,8 @@ function DishSwitcher({ selectedId, onSelect, onOpenDishes }) {
   const [width, handleLayout] = useMeasuredWidth(layout.windowSize.width - BUTTONS_WIDTH)
   const titles = recipes.getSummaries(cookingRecipeIds).map(({ title }) => title[i18n.language])
   const scrollRef = useRef(null)
-  const maxTabWidth = Math.max(MIN_TAB_WIDTH, width / cookingRecipeIds.length - TAB_GAP)
-  const selectedTabEnd = (cookingRecipeIds.indexOf(selectedId) + 1) * (maxTabWidth + TAB_GAP)
+  const maxTabWidth = Math.max(MIN_TAB_WIDTH, (width + TAB_GAP) / cookingRecipeIds.length - TAB_GAP)
+  const selectedTabEnd = (cookingRecipeIds.indexOf(selectedId) + 1) * (maxTabWidth + TAB_GAP) - TAB_GAP
 
   useEffect(() => {
     scrollRef.current.scrollTo({ x: Math.max(0, selectedTabEnd - width), animated: false })
@@ -113,7 +114,7 @@ const styles = StyleSheet.create({
   target: { justifyContent: 'center', minHeight: LARGE_TARGET_SIZE },
   pill: { alignItems: 'center', justifyContent: 'center', minHeight: 42, borderRadius: 21 },
   singleLine: { flexDirection: 'row', gap: 4, paddingHorizontal: 12 },
-  stacked: { paddingHorizontal: 10, paddingVertical: 4 },
+  stacked: { paddingHorizontal: 7, paddingVertical: 4 },
   title: { flexShrink: 1, maxWidth: '100%' },
   position: { flexShrink: 0 },
 })
