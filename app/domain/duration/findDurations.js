@@ -28,10 +28,15 @@ function mergeTerms(text, terms, combineSeconds) {
   return mergedTerms
 }
 
-/** Returns [{ start, end, seconds }] for the durations in `text`, in any language. A range counts as its upper bound. */
-export function findDurations(text) {
+/** Like findDurations, but `seconds` is neither rounded nor limited to the range of a timer. */
+export function findUnboundedDurations(text) {
   const compoundTerms = mergeTerms(text, findDurationTerms(text), addSmallerUnit)
   return mergeTerms(text, compoundTerms, getUpperBound)
+}
+
+/** Returns [{ start, end, seconds }] for the durations in `text`, in any language. A range counts as its upper bound. */
+export function findDurations(text) {
+  return findUnboundedDurations(text)
     .filter(({ seconds }) => isValidTimerDuration(seconds))
     .map(({ start, end, seconds }) => ({ start, end, seconds: Math.round(seconds) }))
 }

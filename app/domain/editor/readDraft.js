@@ -1,11 +1,10 @@
-import { parseMinutes } from '../import/metadata/parseTimes'
+import { MAX_TOTAL_MINUTES, parseMinutes } from '../import/metadata/parseTimes'
 import { parseNumber } from '../quantity/parseNumber'
 import { parseQuantityFields } from '../quantity/quantityFields'
 import { MIN_YIELD } from '../quantity/ratio'
 import { isBlank, isFilledRow } from './draftRows'
 
 const MAX_YIELD = 10_000
-const MAX_TOTAL_MINUTES = 365 * 24 * 60
 
 const isFilledIngredientRow = row => isFilledRow(row, 'ingredient')
 const isFilledStepRow = row => isFilledRow(row, 'step')

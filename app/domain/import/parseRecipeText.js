@@ -5,15 +5,24 @@ import { repairScannedLines } from './layout/repairScannedLines'
 import { splitInlineLists } from './layout/splitInlineLists'
 import { readLines } from './line/readLines'
 import { detectLanguage } from './metadata/detectLanguage'
-import { findNoteTitleLine, findPageTitleLine, formatTitle } from './metadata/findTitle'
+import { findNoteTitleLine } from './metadata/findNoteTitleLine'
+import { findPageTitleLine } from './metadata/findPageTitleLine'
 import { readMetadata } from './metadata/readMetadata'
+import { formatTitle } from './metadata/titleText'
 import { assignRoles } from './structure/assignRoles'
 import { buildContent } from './structure/buildContent'
-import { findRecipeCard, findStoryLines, isWebPage } from './structure/findRecipeCard'
+import { findRecipeCard, isWebPage } from './structure/findRecipeCard'
 
 // The limits bound the parse time. A long web page has about 1,300 lines.
 const MAX_LINE_COUNT = 1500
 const MAX_INGREDIENT_COUNT = 200
+const PROSE_KINDS = ['instruction', 'sentence', 'tip']
+
+// In a note or a scan the recipe is everything below the title, and any prose above it.
+function findNoteLines(lines, titleLine) {
+  const titleIndex = lines.indexOf(titleLine)
+  return lines.filter((line, index) => index > titleIndex || (index < titleIndex && PROSE_KINDS.includes(line.kind)))
+}
 
 /**
  * Extracts the recipe from any `text` in any of the three languages. Returns
@@ -23,29 +32,28 @@ const MAX_INGREDIENT_COUNT = 200
  */
 export function parseRecipeText(text) {
   const { lines: inputLines, excessTexts } = readLines(text, MAX_LINE_COUNT)
-  // On a web page the recipe is one card among menus, stories and comments. All of a note or a scan is the recipe.
+  // On a web page the recipe is one card among menus, stories and comments.
   const isPage = isWebPage(inputLines)
-  const unwrappedLines = isPage ? joinTips(inputLines) : repairScannedLines(splitInlineLists(inputLines))
-  const lines = markBareStepNumbers(joinTableCells(unwrappedLines))
-  const cardLines = isPage ? findRecipeCard(lines) : lines
+  const joinedLines = markBareStepNumbers(joinTableCells(inputLines))
+  const lines = isPage ? joinTips(joinedLines) : splitInlineLists(repairScannedLines(joinedLines))
+  const cardLines = isPage && findRecipeCard(lines)
   const titleLine = isPage ? findPageTitleLine(lines, cardLines) : findNoteTitleLine(lines)
-  const recipeLines = cardLines.filter(line => line !== titleLine)
+  const title = titleLine && formatTitle(titleLine)
+  const recipeLines = cardLines || findNoteLines(lines, titleLine)
   const language = detectLanguage(recipeLines)
-  const storyLines = findStoryLines(recipeLines)
   const rolesByLine = assignRoles(recipeLines)
-  const { yieldLine, timeLine, ...metadata } = readMetadata(lines, rolesByLine, language)
+  const { fieldLines, ...metadata } = readMetadata(lines, rolesByLine, language)
 
-  function getFinalRole(line, nextLine) {
+  function getFinalRole(line) {
     const role = rolesByLine.get(line) ?? 'outside'
-    if (role !== 'heading' && [titleLine, yieldLine, timeLine].includes(line)) return 'used'
+    if (line === titleLine) return line.text === title ? 'used' : 'outside'
     // A page can repeat its title above each section.
-    if (line.text === titleLine?.text && line.kind === 'phrase' && nextLine?.kind === 'stepHeading') return 'removed'
-    if (role === 'metadata') return isPage ? 'removed' : 'note'
-    return role === 'note' && line.kind !== 'source' && storyLines.has(line) ? 'removed' : role
+    if (role === 'ingredient' && line.text === titleLine?.text && line.words.length > 1) return 'removed'
+    if (role !== 'metadata') return role
+    return fieldLines.includes(line) ? 'used' : isPage ? 'removed' : 'note'
   }
 
-  const finalRoles = new Map(lines.map((line, index) => [line, getFinalRole(line, lines[index + 1])]))
-  const content = buildContent(finalRoles, language, MAX_INGREDIENT_COUNT)
+  const content = buildContent(new Map(lines.map(line => [line, getFinalRole(line)])), language, MAX_INGREDIENT_COUNT)
   for (const excessText of excessTexts) content.removedLines.push({ text: excessText, position: null })
-  return { title: titleLine && formatTitle(titleLine, yieldLine), ...metadata, language, ...content }
+  return { title, ...metadata, language, ...content }
 }

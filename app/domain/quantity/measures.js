@@ -63,7 +63,7 @@ export const MEASURES = {
     ]),
     ...definePackages(['Päckchen', 'Packung/Packungen', 'Paket/Pakete', 'Tafel/Tafeln', 'Rolle/Rollen']),
     ...definePackages(['Fläschchen', 'Würfel', 'Kugel/Kugeln']),
-    defineMeasure('Pck.', { isPackage: true, spellings: ['Pck', 'Pk', 'Pkg', 'Pkt', 'Päck'] }),
+    defineMeasure('Pck.', { isPackage: true, spellings: ['P', 'Pck', 'Pk', 'Pkg', 'Pkt', 'Päck'] }),
     defineMeasure('Becher', { isPackage: true, spellings: ['Bch'] }),
     defineMeasure('Fl.', { isPackage: true, spellings: ['Fl'] }),
     defineVessel('Tasse/Tassen'),

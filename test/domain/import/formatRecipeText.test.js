@@ -66,12 +66,19 @@ test('a user recipe is written in the language of its text', () => {
   expect(formatDoubled({ ...RECIPE, textLanguage: 'de' }, 'en')).toContain('- 1.000 ml Hühnerbrühe')
 })
 
-test.each(['3 Bean Salad', '15 Minute Pasta', 'Share Platter', 'Notes on Rice', 'Ei', 'Mom’s best!', '饺子'])(
-  'the title %p is read back',
-  title => {
-    expect(parseRecipeText(formatDoubled({ ...RECIPE, title: { en: title } }, 'en')).title).toBe(title)
-  },
-)
+test.each([
+  '3 Bean Salad',
+  '15 Minute Pasta',
+  'Share Platter',
+  'Notes on Rice',
+  'Happy Hour Dip',
+  'Bunny Chow (im Brot)',
+  'Ei',
+  'Mom’s best!',
+  '饺子',
+])('the title %p is read back', title => {
+  expect(parseRecipeText(formatDoubled({ ...RECIPE, title: { en: title } }, 'en')).title).toBe(title)
+})
 
 describe.each(LANGUAGES)('in %s', language => {
   test('parseRecipeText reads the text back', () => {

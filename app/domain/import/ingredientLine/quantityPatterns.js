@@ -4,7 +4,7 @@ import { NUMBER_SOURCE } from '../../quantity/parseNumber'
 import { buildPhraseSource, findFoldedMatches, RANGE_SEPARATOR_SOURCE } from '../../quantity/textScanning'
 import { UNIT_SOURCE } from '../../quantity/unitLookup'
 import { mapLanguages } from '../../recipe/mapLanguages'
-import { INGREDIENT_VOCABULARY } from '../vocabulary/ingredientVocabulary'
+import { PAGE_VOCABULARY } from '../vocabulary/pageVocabulary'
 
 // Longer than any prefix, so that the cost of a match does not grow with the line.
 const SEARCH_LENGTH = 60
@@ -15,53 +15,60 @@ const UNIT_ENDING = String.raw`(?:\((?:e?[ns]|e)\)|/e?n|(?<=gi)n(?:a|dan))?`
 const DISTRIBUTIVE_ENDING = "(?:['’]s?[ae]r)?"
 const UNIT = String.raw`(?<unit>${UNIT_SOURCE})${UNIT_ENDING}(?:\.|${WORD_END}(?!-[a-z]))`
 const LENGTH_UNIT = String.raw`(?:(?:inch(?:es)?|in|cm|mm)\.?${WORD_END}|["”″])`
-const NUMBER_OR_RANGE = `${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SOURCE}${NUMBER_SOURCE})?`
+export const NUMBER_OR_RANGE = `${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SOURCE}${NUMBER_SOURCE})?`
 const DIMENSIONS = `${NUMBER_OR_RANGE}(?:(?:-by-| ?[x×] ?)${NUMBER_SOURCE})?`
 const MEASUREMENT = String.raw`${DIMENSIONS}[ -]{0,2}(?:${UNIT_SOURCE}\.?${WORD_END}|${LENGTH_UNIT}(?:-[a-z]+)?)`
 const MEASUREMENTS = `${MEASUREMENT}(?:[ /]${MEASUREMENT})?(?!-)`
 const PARENTHESIS = String.raw`\([^()]*\)|\[[^\]]*\]`
 
-/** Compiles a `source` for folded text into a pattern for takePrefix. */
-export const compilePrefix = source => new RegExp(`^(?:${source})`, 'g')
+// Compiles a `source` for folded text into a pattern for takePrefix.
+const compilePrefix = source => new RegExp(`^(?:${source})`, 'g')
 
-export const UNIT_PREFIX = compilePrefix(UNIT)
-export const RANGE_SEPARATOR_PREFIX = compilePrefix(RANGE_SEPARATOR_SOURCE)
-export const MULTIPLIER_PREFIX = compilePrefix(String.raw`[x×](?=[ \d(]|$)`)
-export const PARENTHESIS_PREFIX = compilePrefix(PARENTHESIS)
-export const HYPHENATED_SIZE_PREFIX = compilePrefix(String.raw`${NUMBER_SOURCE}-(?:${UNIT_SOURCE}|inch)\.?[ -]`)
-export const SIZE_PREFIX = compilePrefix(MEASUREMENTS)
-export const SECOND_AMOUNT_PREFIX = compilePrefix(`(?:[/|=–-] ?|or )?${MEASUREMENTS}`)
-
-function listPackageNames(language) {
-  return MEASURES[language]
-    .filter(measure => measure.isPackage)
-    .flatMap(({ singular, plural, spellings }) => [singular, plural, ...spellings])
-}
-
-function compileVocabulary(language) {
-  const vocabulary = INGREDIENT_VOCABULARY[language]
-  const { amountWordSource, additionSource } = NUMBER_WORDS[language]
-  const qualifier = buildPhraseSource([...vocabulary.qualifiers, ...listPackageNames(language)])
-  return {
-    number: compilePrefix(
-      `(?<number>${NUMBER_SOURCE}|${amountWordSource}(?= ))${DISTRIBUTIVE_ENDING}(?: (?<addition>${additionSource}) )?`,
-    ),
-    approximation: compilePrefix(`${buildPhraseSource(vocabulary.approximations)}${WORD_END}`),
-    unitModifiers: compilePrefix(`(?:${buildPhraseSource(vocabulary.unitModifiers)} ){1,2}`),
-    literalLabel: compilePrefix(`${buildPhraseSource(vocabulary.literalLabels)} `),
-    qualifier: compilePrefix(`,? ?(?!bottle gourd)${qualifier},? `),
-    portionCut: new RegExp(String.raw`${buildPhraseSource(vocabulary.portionCuts)}[ns]?\b`),
-    totalWord: new RegExp(String.raw`\b${buildPhraseSource(vocabulary.totalWords)}\b`),
-    additionWord: compilePrefix(String.raw`,? ?(?:\+|${buildPhraseSource(vocabulary.additionWords)} )`),
-  }
+export const PREFIXES = {
+  unit: compilePrefix(UNIT),
+  rangeSeparator: compilePrefix(RANGE_SEPARATOR_SOURCE),
+  multiplier: compilePrefix(String.raw`[x×](?=[ \d(]|$)`),
+  // "(14 oz)", "15 oz (425 g)", "2 x 3 cm"
+  size: compilePrefix(`${PARENTHESIS}|${MEASUREMENTS}(?: (?:${PARENTHESIS}))?`),
+  // "(115 g)", "/3½ oz", "or 2 cups"
+  secondAmount: compilePrefix(`${PARENTHESIS}|(?:[/|=–-] ?|or )?${MEASUREMENTS}`),
+  // "8-ounce "
+  hyphenatedSize: compilePrefix(String.raw`${NUMBER_SOURCE}-(?:${UNIT_SOURCE}|inch)\.?[ -]`),
 }
 
 /** Per language, a source for the words that introduce a further amount on a line: "plus", "or about". */
 export const FURTHER_AMOUNT_SOURCES = mapLanguages(language => {
-  const { additionWords, alternativeWords, companionWords, approximations } = INGREDIENT_VOCABULARY[language]
+  const { additionWords, alternativeWords, companionWords, approximations } = PAGE_VOCABULARY[language]
   const introduction = buildPhraseSource([...additionWords, ...alternativeWords, ...companionWords])
   return String.raw`(?:\+ ?|(?<![a-z])${introduction}:? )(?:${buildPhraseSource(approximations)} )?`
 })
+
+function compileVocabulary(language) {
+  const getSource = listName => buildPhraseSource(PAGE_VOCABULARY[language][listName])
+  const { amountWordSource, additionSource } = NUMBER_WORDS[language]
+  const number = `(?<number>${NUMBER_SOURCE}|${amountWordSource}(?= ))${DISTRIBUTIVE_ENDING}`
+  const packages = MEASURES[language].filter(measure => measure.isPackage)
+  const packageName = buildPhraseSource(packages.flatMap(item => [item.singular, item.plural, ...item.spellings]))
+  const part = String.raw`[^,(\d]+?(?= (?<connector>${getSource('connectors')}) )|[^,(\d]*\b${getSource('foodParts')}(?= )`
+  const furtherAmount = String.raw`(?<furtherAmount>${FURTHER_AMOUNT_SOURCES[language]}${NUMBER_SOURCE}(?! ?%|[.,]\d|-[a-z]))`
+  return {
+    number: compilePrefix(`${number}(?: (?<addition>${additionSource}) )?`),
+    approximation: compilePrefix(`${getSource('approximations')}${WORD_END}`),
+    unitModifiers: compilePrefix(`(?:${getSource('unitModifiers')} ){1,2}`),
+    literalLabel: compilePrefix(`${getSource('literalLabels')} `),
+    qualifier: compilePrefix(`,? ?(?!bottle gourd)(?:${getSource('qualifiers')}|${packageName}),? `),
+    additionWord: compilePrefix(String.raw`,? ?(?:\+|${getSource('additionWords')} )`),
+    connectors: compilePrefix(`(?:${getSource('connectors')} )+`),
+    // "zest" before "of 2 limes", "Saft" before "einer Zitrone", "Topping:" before "50 g almonds"
+    introduction: compilePrefix(String.raw`${part}|[^:]+:(?= \d.* \S+ \S)`),
+    // "Mehl Type" and "salt (see", after which a number is no amount
+    nameEnd: new RegExp(String.raw`\b${getSource('identifierWords')}\.?$|\([^()]*$`),
+    // " plus 2", " to taste", and the second amount of "1 cup sugar 200 g", which scales only as part of the note
+    remark: new RegExp(` (?:${furtherAmount}|${getSource('remarks')}(?![a-z])|${NUMBER_SOURCE} ?${UNIT_SOURCE}$)`, 'g'),
+    portionCut: new RegExp(String.raw`${getSource('portionCuts')}[ns]?\b`),
+    totalWord: new RegExp(String.raw`\b${getSource('totalWords')}\b`),
+  }
+}
 
 export const QUANTITY_PATTERNS = mapLanguages(compileVocabulary)
 

@@ -2,60 +2,38 @@ import { foldText } from '../../text/foldText'
 import { collectPhrases, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
 
 const MAX_SEARCH_LENGTH = 400
-const MAX_SEARCHED_WORDS = 40
-const MAX_CLAUSE_COUNT = 12
-const PUNCTUATION = /[(.,;:!–—-]/
-const PARENTHESES = /\([^()]*\)/g
 // The dot of "10 Min. backen" ends no clause.
 const CLAUSE_SEPARATOR = /(?:[,;:!]|(?<!\b(?:min|std|ca|dk|pck))\.) | [-–—] /
-const MIN_SENTENCE_WORDS = 10
-const MIN_FULL_CLAUSE_WORDS = 3
+const MIN_WORD_COUNTS = { clause: 3, sentence: 10 }
 const LEADING_VERBS = new Set(collectPhrases('leadingVerbs').map(foldText))
 // "unterrühren", "ekleyin"
 const FINAL_VERB = new RegExp(`^(?:${collectPhrases('finalVerbSource').join('|')})$`)
-const CLAUSE_WORD = new RegExp(`^(?:${collectPhrases('clauseWordSource').join('|')})$`)
 
 function splitClauses({ foldedText, words }) {
-  if (!PUNCTUATION.test(foldedText)) return [words]
-  const text = foldedText.slice(0, MAX_SEARCH_LENGTH).replace(PARENTHESES, '')
-  return text.split(CLAUSE_SEPARATOR, MAX_CLAUSE_COUNT).map(splitLetterWords)
+  if (!/[(.,;:!–—-]./.test(foldedText)) return [words]
+  const text = foldedText.slice(0, MAX_SEARCH_LENGTH).replace(/\([^()]*\)/g, '')
+  return text.split(CLAUSE_SEPARATOR).map(splitLetterWords)
 }
 
 // "slice the lemon", but not "slice of lemon"
-const isLeadingVerb = (words, index) => LEADING_VERBS.has(words[index]) && words[index + 1] !== 'of'
-
-// "gently fold in the flour", "schäle die Zwiebel", "schneiden Sie den Lauch"
-function startsWithVerb(words) {
-  const index = PHRASES.adverbs.hasWord(words[0]) || words[0]?.endsWith('ly') ? 1 : 0
-  return isLeadingVerb(words, index) || (words[index + 1] === 'sie' && FINAL_VERB.test(words[index]))
-}
-
+const hasLeadingVerb = (words, index = 0) => LEADING_VERBS.has(words[index]) && words[index + 1] !== 'of'
 // "4 Eier unterrühren", but not "Öl zum Braten"
-function endsWithVerb(words) {
-  return words.length > 0 && FINAL_VERB.test(words.at(-1)) && !PHRASES.purposeWords.hasWord(words.at(-2))
-}
+const endsWithVerb = words => FINAL_VERB.test(words.at(-1) ?? '') && !PHRASES.purposeWords.hasWord(words.at(-2))
 
 /** Returns whether `line` ends a clause with a cooking verb. In "2 Eier, trennen" the verb belongs to a remark. */
-export function hasFinalVerb(line) {
-  return splitClauses(line).some(
-    (words, index) => (index === 0 || words.length >= MIN_FULL_CLAUSE_WORDS) && endsWithVerb(words),
-  )
-}
+export const hasFinalVerb = line =>
+  splitClauses(line).some((words, index) => (!index || words.length >= MIN_WORD_COUNTS.clause) && endsWithVerb(words))
 
 /** Returns whether a clause of `line` has a cooking verb where its language puts a command: first or last. */
 export function hasCommand(line) {
-  if (line.text.endsWith('?')) return false
-  if (line.endsSentence || line.words.length >= (line.text.endsWith(':') ? MIN_FULL_CLAUSE_WORDS : MIN_SENTENCE_WORDS))
-    return splitClauses(line).some(words => startsWithVerb(words) || endsWithVerb(words))
+  const { text, words, endsSentence } = line
+  if (text.endsWith('?')) return false
+  if (endsSentence || words.length >= (text.endsWith(':') ? MIN_WORD_COUNTS.clause : MIN_WORD_COUNTS.sentence))
+    return splitClauses(line).some(clauseWords => hasLeadingVerb(clauseWords) || endsWithVerb(clauseWords))
   // "Garnish" is a label, and "leeks, cut into rings" is an ingredient with a remark.
-  if (!line.text.includes(' ')) return !line.text.endsWith(':') && endsWithVerb(line.words)
-  return startsWithVerb(line.words) || hasFinalVerb(line)
+  return text.includes(' ') ? hasLeadingVerb(words) || hasFinalVerb(line) : !text.endsWith(':') && endsWithVerb(words)
 }
-
-/** Returns true for a word that occurs in sentences and not in the names of foods: "the", "ins", "naneyi". */
-export const isClauseWord = word => CLAUSE_WORD.test(word)
 
 /** Returns whether any word of `line` is a cooking verb. */
-export function hasCookingVerb({ words }) {
-  return words.slice(0, MAX_SEARCHED_WORDS).some((word, index) => isLeadingVerb(words, index) || FINAL_VERB.test(word))
-}
+export const hasCookingVerb = ({ words }) =>
+  words.some((word, index) => hasLeadingVerb(words, index) || FINAL_VERB.test(word))

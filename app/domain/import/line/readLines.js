@@ -1,11 +1,10 @@
 import { findUnit } from '../../quantity/unitLookup'
 import { foldText } from '../../text/foldText'
-import { startsWithMetadata } from '../metadata/metadataPatterns'
-import { buildVocabularySource } from '../vocabulary/pageVocabulary'
+import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 import { classifyLine } from './classifyLine'
-import { hasDigit } from './lineShapes'
 import { normalizeText, removeBullets } from './normalizeText'
-import { CHAT_PREFIX, removeMarkup } from './removeMarkup'
+import { readChat } from './readChat'
+import { removeMarkup } from './removeMarkup'
 
 // A browser copies adjacent inline elements with no space between them: "500 gMehl".
 const ATTACHED_UNIT = /^[\d¼-¾][\d.,/]{0,5} ?([A-Za-z]{1,5}?)(?=[A-ZÄÖÜ][a-zäöü])/gm
@@ -19,54 +18,35 @@ const LIST_NUMBER = String.raw`\(?\d{1,2}(?:\.?\)|\u20e3|(?:\.\d)?\.(?!\d)|[:-] 
 const NUMBER_MARK = new RegExp(`^(?:${NAMED_NUMBER}|${LIST_NUMBER})`)
 const MAX_NUMBER_MARK_LENGTH = 20
 const CONTENT = /[\p{L}\p{N}]/u
+// An empty line, "---" or "▬▬▬"
+const SEPARATOR = /^(?:([^\p{L}\d])\1+)?$/u
 const FRONT_MATTER = /^\s*(---|\+\+\+) ?\n(\s*[\w-]+ ?[:=][^]*?)\n ?\1/
-const FIELD_START = /\n(?=\w)/
 
 function splitMarker(rawLine) {
   const [headingMark = ''] = HEADING_MARK.exec(rawLine) ?? []
   const item = removeBullets(rawLine.slice(headingMark.length))
   const [numberMark = ''] = NUMBER_MARK.exec(foldText(item.slice(0, MAX_NUMBER_MARK_LENGTH))) ?? []
   const text = item.slice(numberMark.length)
-  if (headingMark && text)
-    return { text: text.replace(/ #+$/, ''), marker: 'heading', level: headingMark.trim().length }
+  if (headingMark) return { text: text.replace(/ #+$/, ''), marker: 'heading', level: headingMark.trim().length }
   if (numberMark) return { text, marker: 'number', number: Number(/\d+/.exec(numberMark)[0]) }
   return { text, marker: item === rawLine ? null : 'bullet' }
 }
 
 /** Classifies one line of `text` that can start with a heading mark, a bullet or a step number. */
-export function readLine(text) {
-  return classifyLine(splitMarker(text))
-}
-
-// "Vorbereitung" above "10 Min.", or above "10" and "Minuten"
-function isTimeLabel({ kind, foldedText }, index, lines) {
-  const valueLine = lines[index + (lines[index + 1]?.kind === 'amount' ? 2 : 1)]
-  return (
-    kind === 'stepHeading' &&
-    valueLine?.kind === 'metadata' &&
-    /^\d/.test(lines[index + 1].text) &&
-    startsWithMetadata(foldedText)
-  )
-}
+export const readLine = text => classifyLine(splitMarker(text))
 
 function classifyLines(rawLines) {
   const lines = []
-  let followsBlankLine = false
-  let pendingMarker = null
+  let pending = {}
   for (const rawLine of rawLines) {
-    const item = rawLine.trim() && splitMarker(rawLine.trim())
-    if (!item) followsBlankLine = true
+    const item = splitMarker(rawLine.trim())
     // A bullet or step number on a line of its own belongs to the next line.
-    else if (!CONTENT.test(item.text)) pendingMarker = /^ ?--/.test(rawLine) ? null : item
-    else {
-      const { marker, level, number } = item.marker ? item : (pendingMarker ?? item)
-      const isIndented = rawLine.startsWith(' ')
-      lines.push(classifyLine({ text: item.text, marker, level, number, isIndented, followsBlankLine }))
-      followsBlankLine = false
-      pendingMarker = null
-    }
+    if (SEPARATOR.test(rawLine.trim())) pending.followsBlankLine = true
+    else if (item.marker) pending = { followsBlankLine: pending.followsBlankLine, ...item }
+    if (!CONTENT.test(item.text)) continue
+    lines.push(classifyLine({ ...pending, text: item.text, isIndented: rawLine.startsWith(' ') }))
+    pending = {}
   }
-  for (const line of lines.filter(isTimeLabel)) line.kind = 'metadata'
   // Spacing that every line has tells nothing about the structure.
   for (const property of ['followsBlankLine', 'isIndented']) {
     if (lines.slice(1).every(line => line[property])) lines.forEach(line => (line[property] = false))
@@ -78,29 +58,23 @@ function classifyLines(rawLines) {
 function readFrontMatterField(field) {
   const lines = classifyLines(removeMarkup(field.replace(/^([a-z]+)_/i, '$1 ')).split('\n'))
   const isRecipeField = lines[0]?.level || ['metadata', 'ingredientHeading', 'stepHeading'].includes(lines[0]?.kind)
-  return isRecipeField ? lines : lines.map(line => ({ ...line, kind: 'frontMatter' }))
+  return isRecipeField ? lines : lines.map(line => ({ ...line, kind: 'header' }))
 }
 
-// In a chat, the first sender of a number gives the recipe. The small talk of the others is no part of it.
-function markChatReplies(lines, text) {
-  const parts = text.split(CHAT_PREFIX)
-  const messages = parts.flatMap((sender, index) => (index % 2 ? { sender, body: parts[index + 1].trim() } : []))
-  const author = messages.find(({ body }) => hasDigit(body))?.sender
-  const replies = new Set(messages.filter(({ sender }) => author && sender !== author).map(({ body }) => body))
-  const isSmallTalk = line => replies.has(line.text) && line.kind !== 'instruction' && !hasDigit(line.text)
-  return lines.map(line => (isSmallTalk(line) ? { ...line, kind: 'boilerplate' } : line))
-}
-
-/** Returns { lines, excessTexts }: the classified lines of `text`, and the text of those beyond `maxLineCount`. */
-export function readLines(text, maxLineCount = Infinity) {
-  const normalizedText = normalizeText(text)
-  const [frontMatter = '', , fields = ''] = FRONT_MATTER.exec(normalizedText) ?? []
-  const rawLines = removeMarkup(normalizedText.slice(frontMatter.length))
+/** Returns { lines, excessTexts }: the classified lines of `rawText`, and the text of those beyond `maxLineCount`. */
+export function readLines(rawText, maxLineCount = Infinity) {
+  const { text, replies } = readChat(normalizeText(rawText))
+  const [frontMatter = '', , fields = ''] = FRONT_MATTER.exec(text) ?? []
+  const rawLines = removeMarkup(text.slice(frontMatter.length))
     .replace(ATTACHED_UNIT, (amount, unit) => (findUnit(unit, 'de') ? `${amount} ` : amount))
     .split('\n')
   let lineCount = 0
   const excessIndex = rawLines.findIndex(rawLine => rawLine !== '' && ++lineCount > maxLineCount)
   const excessTexts = excessIndex === -1 ? [] : rawLines.splice(excessIndex).filter(Boolean)
-  const lines = [...fields.split(FIELD_START).flatMap(readFrontMatterField), ...classifyLines(rawLines)]
-  return { lines: markChatReplies(lines, normalizedText), excessTexts }
+  const lines = [...fields.split(/\n(?=\w)/).flatMap(readFrontMatterField), ...classifyLines(rawLines)]
+  lines.forEach((line, index) => {
+    const isAd = line.text.endsWith('!') && PHRASES.adLabels.matchesLine(lines[index - 1]?.words ?? [])
+    if (['phrase', 'sentence'].includes(line.kind) && (isAd || replies.has(line.text))) line.kind = 'boilerplate'
+  })
+  return { lines, excessTexts }
 }

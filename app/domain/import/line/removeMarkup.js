@@ -1,16 +1,14 @@
 import { foldText } from '../../text/foldText'
-import { isAmountOnly, isUnitOnly } from './lineShapes'
+import { isUnitOnly } from './lineShapes'
 
-// "[12/03/26, 18:04] Ayşe: " and "12.03.26, 18:04 - Jonas: ", with the sender captured
-export const CHAT_PREFIX = /^ ?\[?\d[\d.:/]{3,9},? [\d.:/]{4,10}(?: [ap]m)?(?:\]| -) ([^:\n]{1,40}): /gim
 const ORG_SYNTAX = /^(?:#\+\w+:|\*{2,4} \w)/m
 const ORG_HEADING = /^\*{1,4}(?= )/gm
-const TABLE_RULE = /^(?=.*\|)[ |:+]*-[ |:+-]*$/m
+// "|---|:-:|", with the column names above it
+const TABLE_HEADER = /^(?:(?=.*\|)[^\d\n]*\n+)?(?=.*\|)[ |:+]*-[ |:+-]*$/gm
 
 // Each entry is a pattern and its replacement. Every kind of heading becomes a Markdown "#" heading.
 const REPLACEMENTS = [
   [/ $/gm, ''],
-  [CHAT_PREFIX, ''],
   // "#+title: Soup" in org, and 'title: "Soup"' in front matter
   [/^ ?(?:#\+)?tit(?:le|el) ?[:=] ?(["']?)(.{1,200})\1$/gim, '# $2'],
   // Other org settings, and the mark of a quotation
@@ -31,31 +29,20 @@ const REPLACEMENTS = [
   [/(^|[ (])([*_])(?! )([^*_\n]{1,200})(?<! )\2(?![\p{L}\d])/gmu, '$1$3'],
 ]
 
-// The amount comes first, whatever the order of the columns: "| flour | 200 | g |" gives "200 g flour".
+// "| flour | 200 | g | sifted |" gives "- flour 200 g, sifted".
 function formatTableRow(row) {
   const cells = row.split(/ ?\| ?/).filter(cell => /[^\s:-]/.test(cell))
-  const isQuantityCell = cell => isAmountOnly(foldText(cell)) || isUnitOnly(foldText(cell))
-  const start = cells.findIndex(isQuantityCell)
-  if (start === -1) return cells.join(' ')
-
-  const quantityCells = cells.splice(start, isUnitOnly(foldText(cells[start + 1] ?? '')) ? 2 : 1)
-  return `${quantityCells.join(' ')} ${cells.join(', ')}`
+  const mainCells = cells.splice(0, cells.some(cell => isUnitOnly(foldText(cell))) ? 3 : 2)
+  return `- ${[mainCells.join(' '), ...cells].join(', ')}`
 }
 
-// The rows of a table become list items.
-function flattenTables(text) {
-  const hasRule = TABLE_RULE.test(text)
-  const flattenRow = (line, index, lines) => {
-    if (!line.trimStart().startsWith('|') && !(hasRule && line.includes('|'))) return line
-    const isHeader = TABLE_RULE.test(lines[index + 1] || (lines[index + 2] ?? '')) && !/\d/.test(line)
-    return isHeader || TABLE_RULE.test(line) ? '' : line.replace(/\S.*/, row => `- ${formatTableRow(row)}`)
-  }
-  return text.split('\n').map(flattenRow).join('\n')
-}
-
-/** Reduces the Markdown, org and chat markup of a normalized `text` to "#" headings and list markers. */
+/** Reduces the Markdown and org markup of a normalized `text` to "#" headings and list markers. */
 export function removeMarkup(text) {
   const markdown = ORG_SYNTAX.test(text) ? text.replace(ORG_HEADING, stars => '#'.repeat(stars.length + 1)) : text
   const plainText = REPLACEMENTS.reduce((result, [pattern, value]) => result.replace(pattern, value), markdown)
-  return plainText.includes('|') ? flattenTables(plainText) : plainText
+  if (!plainText.includes('|')) return plainText
+
+  // The rows of a table become list items. Only a table with a rule can omit the outer bars.
+  const rowsText = plainText.replace(TABLE_HEADER, '')
+  return rowsText.replace(rowsText === plainText ? /^ ?\|.*/gm : /^.*\|.*/gm, formatTableRow)
 }

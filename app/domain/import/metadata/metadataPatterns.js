@@ -10,20 +10,20 @@ const TIME_UNIT_SOURCES = Object.values(DURATION_VOCABULARIES).flatMap(vocabular
 export const TIME_UNIT = `(?:${TIME_UNIT_SOURCES.join('|')})`
 export const YIELD_LABEL = buildVocabularySource('yieldLabels')
 export const SERVING_UNIT = buildVocabularySource('yieldUnits', 'serving')
-export const VALUE_PREFIX = `(?:${buildVocabularySource('valuePrefixes')} )`
+export const VALUE_PREFIX = `(?:${buildPhraseSource(['purposeWords', 'approximations'].flatMap(collectPhrases))} )`
 
 const PIECE_UNIT = buildVocabularySource('yieldUnits', 'piece')
 const PAN_WORD = buildVocabularySource('panWords')
-const NUTRIENT = buildVocabularySource('nutrients')
+const OTHER_LABEL = buildVocabularySource('metadataLabels')
 const TIME_LABEL = buildPhraseSource(collectPhrases('timeLabels').flatMap(Object.values).flat())
-const LABEL = `(?:${YIELD_LABEL}|${TIME_LABEL}|${NUTRIENT}|${buildVocabularySource('metadataLabels')})`
+const LABEL = `(?:${YIELD_LABEL}|${TIME_LABEL}|${OTHER_LABEL})`
 // "about 4-6"
 const VALUE = String.raw`${VALUE_PREFIX}{0,2}\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?`
 const METADATA_SOURCES = [
   // "Prep time: …", "Serves 4", "Energy (kcal) 310", "Servings"
   String.raw`${LABEL}(?: ?\([^()]{1,12}\))?(?: ?[:|=]|$| ?${VALUE_PREFIX}?\d)`,
   // "4 servings", "310 kcal", "1 Blech"
-  String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${NUTRIENT}$|${PAN_WORD}(?:$|\())`,
+  String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${OTHER_LABEL}$|${PAN_WORD}(?:$|\())`,
   // "ca. 10 Stück", "12 Stück / 4 Personen", "10 pieces — 20 minutes"
   String.raw`${VALUE_PREFIX}${VALUE}${PIECE_UNIT}\)?$|${VALUE}${PIECE_UNIT}\S* [/|–—] ${VALUE}(?:${SERVING_UNIT}|${TIME_UNIT})\b`,
   // "Serves four", "für drei Personen"

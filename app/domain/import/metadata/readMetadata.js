@@ -1,75 +1,42 @@
 import { SERVING_UNIT, TIME_UNIT } from './metadataPatterns'
 import { findTimes, getTotalMinutes, parseMinutes } from './parseTimes'
-import { findLabeledYield, findUnlabeledYield, UNIT_COUNT } from './parseYield'
+import { findYield } from './parseYield'
 
-const MAX_ENTRY_COUNT = 30
-const MAX_ENTRY_LENGTH = 300
-// A label and its value can be spread over this many lines.
-const ENTRY_LINE_COUNT = 5
-// Metadata mostly stands above the ingredients, so a line below them counts as this many lines further away.
-const BELOW_PENALTY_LINES = 10
-// "Easy | Serves 4", "Waffeln (10 Stück)"
-const METADATA_HINT = new RegExp(String.raw`[:|(·] ?(?:[a-z.]+ ){0,2}\d|\d ?(?:${SERVING_UNIT}|${TIME_UNIT}\b)`)
-const VALUE_LINE = /^\d[^:]{0,20}$/
-const LABEL_LINE = /^[^\d:]+$/
+const MAX_PASSAGE_COUNT = 15
+const MAX_PASSAGE_LENGTH = 500
+const METADATA_KINDS = ['metadata', 'amount', 'ingredientHeading', 'stepHeading']
+// "Easy | Serves 4", "Waffeln (10 Stück)", "12 Stücke"
+const METADATA_HINT = new RegExp(String.raw`[:|(·] ?(?:[a-z.]+ ){0,2}\d|\d ?(?:${SERVING_UNIT}|${TIME_UNIT}\b|\w+$)`)
 
-function canHoldMetadata({ kind, foldedText, endsSentence }) {
-  if (kind === 'metadata' || kind === 'ingredientHeading' || UNIT_COUNT.test(foldedText)) return true
-  return kind !== 'ingredient' && !endsSentence && METADATA_HINT.test(foldedText.slice(0, MAX_ENTRY_LENGTH))
+function canHoldMetadata({ kind, foldedText, endsSentence }, previousLine) {
+  const followsLabel = previousLine?.kind === 'metadata' && !/\d/.test(previousLine.text)
+  if (followsLabel || METADATA_KINDS.includes(kind)) return true
+  return !endsSentence && METADATA_HINT.test(foldedText.slice(0, MAX_PASSAGE_LENGTH))
 }
 
-const isLabel = line => line?.kind === 'metadata' && LABEL_LINE.test(line.text)
-const isValue = line => (line?.kind === 'metadata' || line?.kind === 'amount') && VALUE_LINE.test(line.text)
-
-// Some pages put each value above its label. Such a run of labels and values starts with a value.
-function hasValueAbove(lines, index) {
-  if (!isLabel(lines[index]) || !isValue(lines[index - 1])) return false
-  return !isLabel(lines[index - 2]) || hasValueAbove(lines, index - 2)
+// A label and its value can stand on separate lines, so adjacent lines form one passage. Sidebars show the metadata of
+// other recipes, so the passages just above the ingredients come first.
+function listPassages(lines, rolesByLine) {
+  const [passagesAbove, passagesBelow] = [[''], ['']]
+  let passages = passagesAbove
+  lines.forEach((line, index) => {
+    const isRow = ['ingredient', 'step'].includes(rolesByLine.get(line))
+    if (isRow) passages = passagesBelow
+    passages.push(!isRow && canHoldMetadata(line, lines[index - 1]) ? `${passages.pop()}${line.foldedText}\n` : '')
+  })
+  const orderedPassages = [...passagesAbove.reverse(), ...passagesBelow].filter(passage => passage !== '')
+  return orderedPassages.slice(0, MAX_PASSAGE_COUNT).map(passage => passage.slice(0, MAX_PASSAGE_LENGTH))
 }
 
-function getEntryText(lines, index) {
-  const valueLines = hasValueAbove(lines, index) ? [lines[index - 1]] : lines.slice(index + 1, index + ENTRY_LINE_COUNT)
-  return [lines[index], ...valueLines].map(line => line.foldedText.slice(0, MAX_ENTRY_LENGTH)).join('\n')
-}
-
-// Sidebars show the metadata of other recipes, so the entries nearest to the ingredients come first.
-function listEntries(allLines, rolesByLine) {
-  const isListRow = line => ['ingredient', 'step'].includes(rolesByLine.get(line))
-  const start = Math.max(allLines.findIndex(isListRow), 0)
-  const lines = allLines.filter(line => !isListRow(line))
-  const getDistance = index => (index < start ? start - index : BELOW_PENALTY_LINES + index - start)
-  return [...lines.keys()]
-    .filter(index => canHoldMetadata(lines[index]))
-    .sort((first, second) => getDistance(first) - getDistance(second))
-    .slice(0, MAX_ENTRY_COUNT)
-    .map(index => ({ line: lines[index], text: getEntryText(lines, index), isAbove: index < start }))
-}
-
-function readYield(entries, language) {
-  for (const findYield of [findLabeledYield, findUnlabeledYield]) {
-    const entry = entries.find(({ text }) => findYield(text, language))
-    if (entry) return { ...findYield(entry.text, language), yieldLine: entry.line }
-  }
-  return { baseYield: null, yieldUnit: null, yieldLine: null }
-}
-
-function readTotalMinutes(entries) {
-  let minutesByKind = {}
-  for (const { line, text } of entries) {
-    minutesByKind = { ...findTimes(text), ...minutesByKind }
-    if (minutesByKind.total) return { totalMinutes: minutesByKind.total, timeLine: line }
-  }
-  if (Object.keys(minutesByKind).length > 0) return { totalMinutes: getTotalMinutes(minutesByKind), timeLine: null }
-
-  const entry = entries.find(({ line, isAbove }) => isAbove && parseMinutes(line.text))
-  return {
-    totalMinutes: entry ? parseMinutes(entry.line.text) : null,
-    timeLine: entry?.line.kind === 'metadata' ? entry.line : null,
-  }
-}
-
-/** Returns { baseYield, yieldUnit, totalMinutes }, and as `yieldLine` and `timeLine` the lines that state them. */
+/** Returns { baseYield, yieldUnit, totalMinutes }, and as `fieldLines` the lines that state no more than these. */
 export function readMetadata(lines, rolesByLine, language) {
-  const entries = listEntries(lines, rolesByLine)
-  return { ...readYield(entries, language), ...readTotalMinutes(entries) }
+  const passages = listPassages(lines, rolesByLine)
+  const minutesByKind = Object.assign({}, ...passages.map(findTimes).reverse())
+  const unlabeledTexts = Object.keys(minutesByKind).length === 0 ? passages.slice(0, 3).join('').split('\n') : []
+  const totalMinutes = getTotalMinutes(minutesByKind) ?? unlabeledTexts.map(parseMinutes).find(Boolean) ?? null
+  const { baseYield = null, yieldUnit = null } = findYield(passages.join('\n'), language) ?? {}
+  const isField = ({ foldedText }) =>
+    findYield(foldedText, language)?.baseYield === baseYield || findTimes(foldedText).total === totalMinutes
+  const metadataLines = lines.filter(line => rolesByLine.get(line) === 'metadata').slice(0, MAX_PASSAGE_COUNT)
+  return { baseYield, yieldUnit, totalMinutes, fieldLines: metadataLines.filter(isField) }
 }

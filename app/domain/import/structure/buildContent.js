@@ -1,44 +1,37 @@
 import { trimPunctuation } from '../ingredientLine/splitNameAndNotes'
 import { endsMidPhrase, joinLines } from '../layout/joinLines'
-import { hasDigit, isModifierPhrase } from '../line/lineShapes'
+import { isModifierPhrase } from '../line/lineShapes'
 import { mentionsPan } from '../metadata/metadataPatterns'
 import { parseIngredientLine } from '../parseIngredientLine'
 import { PHRASES } from '../vocabulary/pageVocabulary'
 
 const MAX_JOINED_LINES = 4
-// Bounds the parse time.
-const MAX_TESTED_LINES = 300
 // ", cubed", "(optional)", "or frozen)"
 const REMARK = /^,|^\(.*\)$|^[^(]*\)/
 
 // A remark, "or margarine" and "finely chopped" on a line of their own
 function continuesIngredient(previousLine, { kind, marker, text, words }) {
   if (marker || kind === 'ingredient' || kind === 'amount') return false
-  if (REMARK.test(text) || endsMidPhrase(previousLine) || PHRASES.conjunctions.hasWord(words[0])) return true
+  if (REMARK.test(text) || endsMidPhrase(previousLine) || PHRASES.alternativeWords.matchesStart(words)) return true
   return isModifierPhrase({ text, words })
 }
 
 // Returns [{ line, role }], with one line for each ingredient.
 function joinContinuations(rolesByLine) {
   const entries = []
-  let testedCount = 0
   for (const [line, role] of rolesByLine) {
-    const { lines, role: previousRole } = entries.at(-1) ?? {}
-    const canContinue = role === 'ingredient' && previousRole === role && lines.length < MAX_JOINED_LINES
-    if (canContinue && testedCount++ < MAX_TESTED_LINES && continuesIngredient(lines.at(-1), line)) lines.push(line)
+    const last = entries.at(-1)
+    const canContinue = role === 'ingredient' && last?.role === role && last.lines.length < MAX_JOINED_LINES
+    if (canContinue && continuesIngredient(last.lines.at(-1), line)) last.lines.push(line)
     else entries.push({ lines: [line], role })
   }
   return entries.map(({ lines, role }) => ({ line: joinLines(lines), role }))
 }
 
-const isPlainHeading = ({ kind, words }) => PHRASES[`${kind}s`].matchesWhole(words)
-
-// "Ingredients for the dough" names a part only in a recipe with several headings of its kind. A heading that
-// names a pan stays too, for scaling by pan size.
-function namesPart(line, entries) {
-  if (line.kind === 'ingredientHeading' && mentionsPan(line.foldedText)) return true
-  const isSibling = entry => entry.role === 'heading' && entry.line.kind === line.kind && entry.line !== line
-  return line.kind !== 'noteHeading' && !hasDigit(line.text) && !isPlainHeading(line) && entries.some(isSibling)
+// Beside another heading, "Ingredients for the dough" names a part. A pan's name stays too, for scaling by pan size.
+function namesGroup({ kind, foldedText, words }, headingCount) {
+  if (kind !== 'ingredientHeading' || PHRASES.ingredientHeadings.matchesWhole(words)) return false
+  return mentionsPan(foldedText) || (headingCount > 1 && !/\d/.test(foldedText))
 }
 
 /**
@@ -47,11 +40,11 @@ function namesPart(line, entries) {
  * can be 'outside' the recipe, or 'used' for its title, yield or time.
  */
 export function buildContent(rolesByLine, language, maxIngredientCount = Infinity) {
-  const entries = joinContinuations(rolesByLine)
+  const headingCount = [...rolesByLine.keys()].filter(({ kind }) => kind === 'ingredientHeading').length
   const lists = { ingredients: [], steps: [] }
   const [noteLines, removedLines, pendingLabels] = [[], [], []]
   let [listName, group] = ['ingredients', null]
-  for (const { line, role } of entries) {
+  for (const { line, role } of joinContinuations(rolesByLine)) {
     const { text, words } = line
     if (role === 'ingredient' && lists.ingredients.length < maxIngredientCount) {
       if (pendingLabels.length > 0 || listName === 'steps') group = pendingLabels.splice(0).join(': ') || null
@@ -60,12 +53,12 @@ export function buildContent(rolesByLine, language, maxIngredientCount = Infinit
     } else if (role === 'step') {
       lists.steps.push({ text: [...pendingLabels.splice(0), text].join(': ') })
       listName = 'steps'
-    } else if (role === 'label' || (role === 'heading' && namesPart(line, entries))) {
-      if (PHRASES.ungroupedHeadings.matchesWhole(words) || PHRASES.fillers.matchesWhole(words)) group = null
-      else pendingLabels.push(trimPunctuation(text))
-    } else if (role === 'heading') {
+    } else if (PHRASES.ungroupedHeadings.matchesWhole(words) && role !== 'outside') group = null
+    else if (role === 'label' || (role === 'heading' && namesGroup(line, headingCount)))
+      pendingLabels.push(trimPunctuation(text))
+    else if (role === 'heading') {
       listName = line.kind === 'ingredientHeading' ? 'ingredients' : 'steps'
-      if (!isPlainHeading(line)) removedLines.push({ text, position: null })
+      if (!PHRASES[`${line.kind}s`].matchesWhole(words)) removedLines.push({ text, position: null })
     } else if (role === 'note') noteLines.push(text)
     else if (role === 'outside') removedLines.push({ text, position: null })
     else if (role !== 'used') removedLines.push({ text, position: { list: listName, index: lists[listName].length } })

@@ -1,12 +1,11 @@
-import { hasCookingVerb, isClauseWord } from '../line/hasCommand'
+import { hasCookingVerb } from '../line/hasCommand'
 import { hasTemperature } from '../line/lineShapes'
-import { PHRASES } from '../vocabulary/pageVocabulary'
+import { collectPhrases, PHRASES } from '../vocabulary/pageVocabulary'
 import { resemblesItem } from './findLabels'
-import { createRepetitionTest } from './repetitions'
 
 const MAX_NAME_WORDS = 4
-// "cloves - not too many", "mint (from the garden)"
-const REMARK = /^\S+ [-–] |\(/
+// A word that occurs in sentences and not in the names of foods: "the", "ins", "naneyi"
+const CLAUSE_WORD = new RegExp(`^(?:${collectPhrases('clauseWordSource').join('|')})$`)
 
 export const hasAmount = ({ kind }) => kind === 'ingredient' || kind === 'amount'
 
@@ -14,10 +13,9 @@ export const hasAmount = ({ kind }) => kind === 'ingredient' || kind === 'amount
 function readsAsClause(line) {
   const { text, words } = line
   if (words.length <= 2) return words.length === 1 && hasCookingVerb(line)
-  const hasPurpose = words.length === 3 && PHRASES.purposeWords.hasWord(words[1])
-  if (hasPurpose || REMARK.test(text) || PHRASES.remarkWords.matchesPart(words)) return false
+  if (/^\S+ [-–] |\(/.test(text) || PHRASES.remarkWords.matchesPart(words)) return false
   const isLong = words.length > MAX_NAME_WORDS && !PHRASES.staples.hasWord(words.at(-1))
-  return isLong || hasCookingVerb(line) || words.some(isClauseWord)
+  return isLong || hasCookingVerb(line) || words.some(word => CLAUSE_WORD.test(word))
 }
 
 /**
@@ -26,7 +24,7 @@ function readsAsClause(line) {
  */
 export function getVote(line, hasSentences = true) {
   const { kind, words } = line
-  if (kind === 'instruction' || kind === 'metadata') return -1
+  if (['instruction', 'metadata', 'smallTalk'].includes(kind)) return -1
   if (PHRASES.methodWords.matchesPart(words)) return hasAmount(line) ? 0 : -1
   if (hasAmount(line)) return 1
   if (kind === 'sentence') return words.length > MAX_NAME_WORDS + 1 || !resemblesItem(line) ? -1 : 0
@@ -34,60 +32,51 @@ export function getVote(line, hasSentences = true) {
 }
 
 // A block is ingredients followed by steps. Returns the position between them that the most lines agree with.
-function findVotedListEnd(lines, { hasSentences, expectsInstruction }) {
+function findVotedListEnd(lines, { hasSentences }) {
   let [balance, maxBalance, end] = [0, 0, 0]
   lines.forEach((line, index) => {
     balance += getVote(line, hasSentences)
     if (balance >= maxBalance) [maxBalance, end] = [balance, index + 1]
   })
-  // With a method further down, an odd last item still belongs to a bulleted list.
-  return lines[0].marker === 'bullet' && expectsInstruction && end > 1 && end === lines.length - 1 ? lines.length : end
+  return end
 }
 
-// Between the two headings every line is an ingredient, up to the prose, oven setting or buttons below the list.
+// Between the two headings every line is an ingredient, up to the prose or the oven setting below the list.
 function findEnclosedListEnd(lines) {
-  const endsList = ({ kind, foldedText, endsSentence, words }) =>
-    (endsSentence && words.length > MAX_NAME_WORDS + 1) ||
-    (kind === 'metadata' && hasTemperature(foldedText)) ||
-    (PHRASES.buttons.matchesStart(words) && words.length > 2)
+  const endsList = line => (line.endsSentence && line.words.length > MAX_NAME_WORDS) || hasTemperature(line.foldedText)
   const lastAmountIndex = lines.findLastIndex(hasAmount)
   const end = lines.findIndex((line, index) => index > lastAmountIndex && endsList(line))
   return end === -1 || (end > 0 && lines[end].marker) ? lines.length : end
 }
 
 // Unmarked text without amounts: a subtitle above the list, a remark below its bullets, or a link among its buttons.
-function isDetachedText(lines, { section, previousLine, previousRole, expectsList, ingredientLines }) {
+function isDetachedText(lines, { previousLine, previousRole, expectsList }) {
   if (lines[0].marker || lines.some(hasAmount) || resemblesItem(lines[0])) return false
   if (previousRole === 'ingredient') return previousLine.marker !== null && !lines[0].text.endsWith(':')
-  if (previousRole === 'label' || previousRole === 'heading') return false
-  return ingredientLines.length > 0 || (expectsList && section === null)
+  return previousRole !== 'label' && previousRole !== 'heading' && (expectsList || previousRole !== undefined)
 }
 
 // Returns whether `items`, which read like ingredients, stand where a list can.
-function isList(items, { section, previousLine, previousRole, ingredientLines, hasSteps, expectsIngredientHeading }) {
+function isList(items, { section, previousLine, previousRole, steps, expectsIngredientHeading }) {
   const [firstItem] = items
   const amountCount = items.filter(hasAmount).length
-  if (section === 'steps') {
-    return (
-      amountCount > 1 && previousRole === 'label' && !items.slice(0, 2).every(createRepetitionTest(ingredientLines))
-    )
-  }
+  if (section === 'step') return amountCount > 1 && previousRole === 'label'
   // The items below "Stir in:" are ingredients, unless the recipe has listed those under a heading.
   if (previousRole === 'step' && previousLine.text.endsWith(':')) return section === null
-  if (firstItem.marker === 'number') return amountCount > 1 && previousRole !== 'step'
+  if (firstItem.number && (amountCount < 2 || previousRole === 'step')) return false
   if (amountCount > 1 || previousRole === 'ingredient') return true
   if (expectsIngredientHeading || firstItem.endsSentence) return false
-  if (!hasSteps) return true
+  if (steps.length === 0) return true
 
   // Below steps, a list with fewer than two amounts must be short or labeled.
   if (previousRole === 'label') return amountCount > 0 || firstItem.words.length <= 2
-  return getVote(firstItem) > 0 && firstItem.words.length <= MAX_NAME_WORDS
+  return getVote(firstItem) > 0 && firstItem.words.length <= MAX_NAME_WORDS && !readsAsClause(firstItem)
 }
 
 /** Returns how many of a content block's `lines`, from its start, are ingredients. assignRoles describes `state`. */
 export function countIngredients(lines, state) {
   if (isDetachedText(lines, state)) return 0
-  if (state.section === 'ingredients' && state.expectsStepHeading) return findEnclosedListEnd(lines)
+  if (state.section === 'ingredient' && state.expectsStepHeading) return findEnclosedListEnd(lines)
 
   const listEnd = findVotedListEnd(lines, state)
   return listEnd > 0 && isList(lines.slice(0, listEnd), state) ? listEnd : 0

@@ -1,92 +1,60 @@
 import { hasCookingVerb } from '../line/hasCommand'
 import { hasTimeOrTemperature } from '../line/lineShapes'
 import { PHRASES } from '../vocabulary/pageVocabulary'
-import { createRepetitionTest } from './repetitions'
+import { hasAmount } from './countIngredients'
+import { createMentionMatcher } from './mentions'
 
-const MAX_METHOD_LINES = 300
-const MIN_FOOD_LENGTH = 4
-const MAX_START_COUNT = 6
-const MAX_GAP_LINES = { belowList: 100, belowHeading: 14, betweenSteps: 3, betweenNumbers: 25 }
-export const METHOD_END_KINDS = ['noteHeading', 'equipmentHeading', 'asideHeading', 'endHeading', 'source', 'greeting']
+const MAX_COUNTS = { methodLines: 300, linesBelowList: 100, starts: 6 }
+const MAX_GAP_LINES = { nextNumber: 25, setting: 14, instruction: 3 }
+const END_KINDS = ['noteHeading', 'equipmentHeading', 'asideHeading', 'endHeading', 'source', 'smallTalk']
 
-export const isStep = ({ kind, marker, endsSentence }) =>
-  kind === 'instruction' || (marker === 'number' && (kind !== 'ingredient' || endsSentence))
-export const isStatement = ({ kind, text, endsSentence }) =>
-  (kind === 'sentence' || (kind === 'ingredient' && endsSentence)) && !text.endsWith('?')
-const givesSetting = line =>
-  line.kind === 'instruction' && hasTimeOrTemperature(line.foldedText) && hasCookingVerb(line)
-// A blogger's story has cooking verbs too, but in the first person.
-const isImpersonal = line => isStatement(line) && !PHRASES.firstPersonWords.matchesStart(line.words)
-const isCookingSentence = line => isImpersonal(line) && hasCookingVerb(line)
+const givesSetting = line => hasTimeOrTemperature(line.foldedText) && hasCookingVerb(line)
+export const isStep = ({ kind, marker }) => kind === 'instruction' || marker === 'number'
 
-// In order of preference: plain headings, other headings and step 1, the first instruction, headings above the list.
-function listMethodStarts(lines, { start, end }) {
-  const isHeading = ({ kind }) => kind === 'stepHeading'
-  const linesBelow = lines.slice(end, end + MAX_GAP_LINES.belowList)
-  const startLines = new Set([
-    ...linesBelow.filter(line => isHeading(line) && PHRASES.stepHeadings.matchesWhole(line.words)),
-    ...linesBelow.filter(line => isHeading(line) || line.number === 1),
-    linesBelow.find(line => isStep(line) && line.endsSentence) ?? linesBelow[0],
-    ...lines.slice(0, start).filter(isHeading).reverse(),
-  ])
-  return [...startLines].slice(0, MAX_START_COUNT).map(line => (line ? lines.indexOf(line) : end))
+// The more a line looks like a step, the more other lines can stand between it and the `lastStep`.
+function continuesMethod(line, lastStep, gapLineCount) {
+  const isStatement = ['sentence', 'tip'].includes(line.kind) && !line.text.endsWith('?')
+  if (!lastStep) return (isStep(line) || (isStatement && hasCookingVerb(line))) && gapLineCount <= MAX_GAP_LINES.setting
+  if (line.endsSentence && givesSetting(line)) return gapLineCount <= MAX_GAP_LINES.setting
+  if (gapLineCount === 0) return isStep(line) || isStatement
+  // "Beitrag teilen" has no full stop, and a paragraph no number, unlike the steps above them.
+  const hasStepFormat = line.marker || (!(lastStep.number > 2) && (line.endsSentence || !lastStep.endsSentence))
+  return isStep(line) && hasStepFormat && gapLineCount <= MAX_GAP_LINES.instruction
 }
 
-// Another section, a second copy of the list, a question to the reader, or other text below numbered steps.
-function closesMethod([line, ...nextLines], { followsNumberedSteps, isRepeated }) {
-  const { kind, marker, text, words } = line
-  if (kind === 'ingredientHeading' && PHRASES.ingredientHeadings.matchesStart(words)) {
-    return nextLines.filter(nextLine => nextLine.kind === 'ingredient').every(isRepeated)
-  }
-  if (METHOD_END_KINDS.includes(kind) || (text.includes('?') && PHRASES.endHeadings.matchesStart(words))) return true
-  if (!followsNumberedSteps || marker || text.endsWith(':') || PHRASES.adLabels.matchesLine(words)) return false
-  const precedesSteps = nextLines.some(({ number }) => number === 1) || nextLines.slice(0, 1).some(givesSetting)
-  return ['phrase', 'sentence', 'boilerplate'].includes(kind) && !precedesSteps
+// Another section, a question to the reader or a second copy of the list
+function closesMethod([line, ...nextLines], { isRepetition }) {
+  if (line.kind === 'ingredientHeading') return nextLines.filter(hasAmount).every(isRepetition)
+  return END_KINDS.includes(line.kind) || (line.text.includes('?') && PHRASES.endHeadings.matchesStart(line.words))
 }
 
-// "Beitrag teilen" has no full stop, unlike the steps above it.
-const resemblesButton = (line, previousLine) =>
-  !line.marker && !line.endsSentence && !givesSetting(line) && !PHRASES.adLabels.matchesLine(previousLine.words)
-
-// Where nothing closes the method, it ends with the last step before a gap.
-function findMethodEnd(lines, methodStart, isRepeated) {
-  let [end, gapLineCount, lastStep, lastNumber] = [methodStart, 0, null, NaN]
-  for (let index = methodStart; index < Math.min(lines.length, methodStart + MAX_METHOD_LINES); index++) {
-    const [line, nearLines] = [lines[index], lines.slice(index, index + 1 + MAX_GAP_LINES.betweenSteps)]
-    const nextNumber = lines.slice(index, index + MAX_GAP_LINES.betweenNumbers).find(({ number }) => number)?.number
-    // Whatever stands between two consecutive numbers belongs to the method.
-    if (!line.number && nextNumber === lastNumber + 1) continue
-    lastNumber = line.number ?? lastNumber
-
-    const isAdjacent = index === end
-    const followsNumberedSteps = isAdjacent && lastStep?.number > 2 && lines[end - 2]?.marker === 'number'
-    if (lastStep && closesMethod(nearLines, { followsNumberedSteps, isRepeated })) break
-
-    const isButton = lastStep?.endsSentence && resemblesButton(line, lines[index - 1])
-    const isMethodLine = isAdjacent ? isStep(line) || isCookingSentence(line) : isStep(line) && !isButton
-    if (isMethodLine) [end, gapLineCount, lastStep] = [index + 1, 0, line]
-    else if (isAdjacent && (line.kind === 'tip' || (isImpersonal(line) && lines[index - 1] === lastStep))) end++
-    else if (!['ingredient', 'stepHeading'].includes(line.kind) && !isCookingSentence(line)) gapLineCount++
-
-    const expectsStep = !lastStep || nearLines.some(givesSetting)
-    if (gapLineCount > (expectsStep ? MAX_GAP_LINES.belowHeading : MAX_GAP_LINES.betweenSteps)) break
+// Only the next step number reopens a closed method.
+function findMethodEnd(lines, start, listMatcher) {
+  let [end, gapLineCount, lastNumber, isClosed] = [start, 0, NaN, false]
+  for (let index = start; index < Math.min(lines.length, start + MAX_COUNTS.methodLines); index++) {
+    const [line, lastStep] = [lines[index], end > start && lines[end - 1]]
+    isClosed ||= lastStep && closesMethod(lines.slice(index, index + 4), listMatcher)
+    const isNextStep = line.number === lastNumber + 1 && (!isClosed || line.endsSentence)
+    if (isNextStep || (!isClosed && continuesMethod(line, lastStep, gapLineCount))) {
+      ;[end, gapLineCount, lastNumber, isClosed] = [index + 1, 0, line.number ?? lastNumber, false]
+    } else if (!['ingredient', 'stepHeading'].includes(line.kind) && ++gapLineCount > MAX_GAP_LINES.nextNumber) break
   }
   return end
 }
 
-// A tab or a teaser can look like the start of the method, but it gives no time and names no ingredients.
-function isMethod(methodLines, listLines) {
-  const instructions = methodLines.filter(({ kind }) => kind === 'instruction')
-  const methodWords = new Set(instructions.flatMap(({ words }) => words.filter(word => word.length >= MIN_FOOD_LENGTH)))
-  const mentionCount = listLines.filter(({ words }) => words.some(word => methodWords.has(word))).length
-  return mentionCount > 1 || instructions.some(line => line.endsSentence && givesSetting(line))
-}
-
-/** Returns { methodStart, end }, the range of the method that belongs to the ingredient `list` of a web page. */
+/** Returns { start, end }, the range of the method that belongs to the ingredient `list` of a web page. */
 export function findMethod(lines, list) {
-  const listLines = lines.slice(list.start, list.end)
-  const isRepeated = createRepetitionTest(listLines)
-  const measureMethod = methodStart => ({ methodStart, end: findMethodEnd(lines, methodStart, isRepeated) })
-  const methods = listMethodStarts(lines, list).map(measureMethod)
-  return methods.find(({ methodStart, end }) => isMethod(lines.slice(methodStart, end), listLines)) ?? methods[0]
+  const linesBelow = lines.slice(list.end, list.end + MAX_COUNTS.linesBelowList)
+  // In order of preference: headings and step 1, the first instruction, headings above the list
+  const startLines = [
+    ...linesBelow.filter(({ kind, number }) => kind === 'stepHeading' || number === 1),
+    linesBelow.find(line => isStep(line) && line.endsSentence) ?? linesBelow[0],
+    ...lines.filter(({ kind }, index) => kind === 'stepHeading' && index < list.start).reverse(),
+  ]
+  const starts = startLines.slice(0, MAX_COUNTS.starts).map(line => (line ? lines.indexOf(line) : list.end))
+  const listMatcher = createMentionMatcher(lines.slice(list.start, list.end))
+  const methods = starts.map(start => ({ start, end: findMethodEnd(lines, start, listMatcher) }))
+  // A tab or a teaser can look like the start of the method, but it gives no time and names no ingredients.
+  const isEvident = line => line.kind === 'instruction' && (givesSetting(line) || listMatcher.countMentions(line) > 1)
+  return methods.find(({ start, end }) => lines.slice(start, end).some(isEvident)) ?? methods[0]
 }

@@ -184,4 +184,22 @@ S Kürbis muss man nicht schälen
 S 20 min in der Brühe, dann Pürierstab
 S Kokosmilch rein, abschmecken, fertig
 - Liebe Grüße Anja
+=== items that start like a group label or end like a step
+T Fischstäbchen
+I 400 g Seelachs
+I zum Panieren Mehl
+I 1 Brötchen einweichen
+I 2 Eier
+S Panieren und 4 Minuten braten.
+=== a video description with chapter marks
+T Schnelle Laugenecken
+- 12.034 Aufrufe vor 3 Tagen
+- 📝 Zutaten (8 Stück)
+I 1 Rolle Blätterteig
+I 2 EL Natron
+
+S Falten, in die Lauge tauchen und 15 Minuten backen.
+
+- 0:00 Einleitung
+- 1:30 Blätterteig
 `

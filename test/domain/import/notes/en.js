@@ -246,4 +246,51 @@ I ketchup
 I brown sugar
 S 350 1 hr
 S glaze last 15 min
+=== a forwarded e-mail with a preamble and a signature
+- From: Gwen
+- Subject: that tart
+- Dear all,
+
+- Good to see you at the weekend.
+
+T Treacle tart
+
+I 300g golden syrup
+I 100g breadcrumbs
+
+S Warm the syrup, stir in the crumbs and bake for 30 minutes.
+
+- See you at half term
+- Gwen
+=== a post whose author stands above the dish
+- Nora Finch
+- 3h ·
+T Smoky lentils
+I 200 g lentils
+I 1 tsp paprika
+S Simmer the lentils for 25 minutes.
+- My other dinners: https://example.com/nora
+=== a collection's name above the dish
+- Parish Suppers
+T Fish Pie
+- Serves 6
+I 600 g haddock
+I 1 kg potatoes
+S Poach the haddock, top with mash and bake for 30 minutes.
+- (Best with peas)
+=== lists among the steps under one method heading
+T Garlic toast
+- Method
+S Melt in a small pan:
+I - 30 g butter
+I - 2 cloves garlic
+S Brush on the bread and grill for 2 minutes.
+=== an ad with no promotion word
+T Lemonade
+I 4 lemons
+I 100 g sugar
+S Squeeze the lemons.
+- Advertisement
+- Garden chairs at half price!
+S Stir in the sugar.
 `

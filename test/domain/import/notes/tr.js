@@ -98,4 +98,12 @@ S 170 de 30 dk
 I 3 bardak süt
 I 1 kutu krema
 S soğuk keke yedir
+=== a caption with remarks above and below
+T Tahinli kabak
+- Arkadaşlar bugün en sevdiğim tatlıyı yapıyoruz!
+I 1 kg bal kabağı
+I 2 su bardağı şeker
+S Kabağı şekerle 40 dakika pişirin.
+
+- Hepinize güzel bir hafta
 `

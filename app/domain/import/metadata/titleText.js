@@ -1,0 +1,45 @@
+import { foldText } from '../../text/foldText'
+import { trimPunctuation } from '../ingredientLine/splitNameAndNotes'
+import { isConversation } from '../structure/findSurroundingRemarks'
+import { buildVocabularySource, collectPhrases, PHRASES } from '../vocabulary/pageVocabulary'
+import { findYield } from './parseYield'
+
+// This limit also bounds the time of a template match, which grows with the square of the length.
+const MAX_TITLE_LENGTH = 120
+// In a template, "_" is the dish, "…" any words and "/" a choice. The groups are the words before the dish, and the dish.
+const PLACEHOLDER_SOURCES = { _: ')(.+? )', '…': '(?:.* )?' }
+const compileWord = word => PLACEHOLDER_SOURCES[word] ?? `(?:${foldText(word).replaceAll('/', '|')})[^a-z]*? `
+const compileTemplate = text => new RegExp(`^(${text.split(' ').map(compileWord).join('')}$`)
+const TEMPLATES = collectPhrases('titleTemplates').map(compileTemplate)
+const DISH_WORD = new RegExp(`${buildVocabularySource('dishWords')}$`)
+const CAPITALIZED_WORDS = /\p{Lu}\p{L}+(?:[ -]\p{Lu}\p{L}+)*/gu
+// "Home » Soups » ", the full stop of "French toast." and closing emoji
+const TITLE_MARGINS = /^.*[»›>] |(?<=\p{L}{4})\.$| ?[\u2600-\u27bf\ufe0f\u200d\u{1f300}-\u{1faff}]+$/gu
+// " (10 Stück)", " für 4 Personen"
+const TRAILING_YIELD = / \([^()\d]{0,12}\d[^()]{0,20}\)$|(?: \p{Ll}{3,6})? \d[\d–-]* \S+$/u
+
+/** Returns the capitalized name of a dish in `text`, such as "Soda Bread" or "Linsensuppe", or undefined. */
+export const findDishName = text => text.match(CAPITALIZED_WORDS)?.find(name => DISH_WORD.test(foldText(name)))
+
+/** Returns "dal" for "Hi, here is the recipe for dal", and undefined when `line` introduces no dish. */
+export function findDish(line) {
+  const { text, foldedText, words } = line
+  if (text.length > MAX_TITLE_LENGTH || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
+  const [, prefix, dish] = TEMPLATES.map(template => template.exec(`${foldedText} `)).find(Boolean) ?? []
+  if (!dish) return isConversation(line) && / \p{Ll}+ \p{Ll}/u.test(text) ? findDishName(text) : undefined
+  const [start, end] = [prefix, prefix + dish].map(spacedText => spacedText.split(' ').length - 1)
+  return text.split(' ').slice(start, end).join(' ')
+}
+
+/** Returns false for a long line, a statement, a question, metadata, a group label and a plain heading. */
+export function canBeTitle({ kind, text, words }) {
+  if (text.length > MAX_TITLE_LENGTH || /[^.]\.$|\?$|\p{L}{4}[.?] |^(?:by|von) /iu.test(text)) return false
+  if (kind === 'ingredientHeading' || kind === 'metadata' || PHRASES.groupLabels.matchesLine(words)) return false
+  return !kind.endsWith('Heading') || !PHRASES[`${kind}s`].matchesWhole(words)
+}
+
+/** Returns the dish in `titleLine`, without breadcrumbs, the words that introduce it or a yield read from it. */
+export function formatTitle(titleLine) {
+  const text = (findDish(titleLine) ?? titleLine.text).replace(TITLE_MARGINS, '')
+  return trimPunctuation(findYield(titleLine.foldedText) ? text.replace(TRAILING_YIELD, '') : text) || null
+}
