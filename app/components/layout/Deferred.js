@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react'
 
-/** Mounts `children` in a background render after the first paint. For content that is not `isInView` at first. */
-export default function Deferred({ isInView = false, children }) {
-  return useDeferredValue(true, isInView) ? children : null
+/** Mounts `children` in a background render after the first paint. */
+export default function Deferred({ children }) {
+  return useDeferredValue(true, false) ? children : null
 }
