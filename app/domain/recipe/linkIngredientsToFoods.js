@@ -1,51 +1,18 @@
 import { identifyFood } from '../food/identifyFood'
 import { createMentionFinder } from '../step/ingredientMentions'
-import { foldText } from '../text/foldText'
+import { resolveRepeatedRows } from './resolveRepeatedRows'
 
 function linkIngredient(ingredient, language, foodIndex) {
   return ingredient.foodId ? ingredient : { ...ingredient, ...identifyFood(ingredient, { language, foodIndex }) }
-}
-
-/** Returns the indexes of the `ingredients` of each name that is listed more than once. */
-function listRepeatedRows(ingredients) {
-  const indexesByName = new Map()
-  ingredients.forEach(({ name }, index) => {
-    indexesByName.set(foldText(name), [...(indexesByName.get(foldText(name)) ?? []), index])
-  })
-  return [...indexesByName.values()].filter(indexes => indexes.length > 1)
-}
-
-/**
- * Returns `mentionsByStep` with only those of the equally named `rowIndexes` that each step means: the ones in the
- * groups of its other ingredients. Without groups, as many steps as rows take one each, in order.
- */
-function selectRepeatedRows(mentionsByStep, rowIndexes, { ingredients, repeatedIndexes }) {
-  const mentioningSteps = mentionsByStep.filter(mentions => mentions.includes(rowIndexes[0]))
-  const getGroup = index => ingredients[index].group
-  const hasGroups = new Set(rowIndexes.map(getGroup)).size > 1
-
-  function listMeantRows(mentions) {
-    if (!hasGroups)
-      return mentioningSteps.length === rowIndexes.length ? [rowIndexes[mentioningSteps.indexOf(mentions)]] : []
-    const groups = mentions.filter(index => !repeatedIndexes.includes(index)).map(getGroup)
-    return rowIndexes.filter(index => groups.includes(getGroup(index)))
-  }
-
-  return mentionsByStep.map(mentions => {
-    const meantRows = mentioningSteps.includes(mentions) ? listMeantRows(mentions) : []
-    return mentions.filter(index => meantRows.length === 0 || meantRows.includes(index) || !rowIndexes.includes(index))
-  })
 }
 
 /** Adds `foodId` and `aisle` to each unlinked ingredient, and to each step the `ingredientIndexes` that it mentions. */
 export function linkIngredientsToFoods(recipe, foodIndex) {
   const ingredients = recipe.ingredients.map(ingredient => linkIngredient(ingredient, recipe.language, foodIndex))
   const findMentions = createMentionFinder(ingredients, recipe.language ?? 'en', foodIndex)
-  const repeatedRows = listRepeatedRows(ingredients)
-  const context = { ingredients, repeatedIndexes: repeatedRows.flat() }
-  const mentionsByStep = repeatedRows.reduce(
-    (mentions, rowIndexes) => selectRepeatedRows(mentions, rowIndexes, context),
+  const mentionsByStep = resolveRepeatedRows(
     recipe.steps.map(step => findMentions(step.text)),
+    ingredients,
   )
   const steps = recipe.steps.map((step, index) => ({ ...step, ingredientIndexes: mentionsByStep[index] }))
   return { ...recipe, ingredients, steps }
