@@ -78,7 +78,7 @@ test('concurrent photos of two recipes are both kept', async () => {
 })
 
 test('a photo survives an update that moves the documents directory', async () => {
-  new Directory(Paths.document).rename('moved')
+  await new Directory(Paths.document, 'photos').move(new Directory('file:///moved/photos'))
   jest.replaceProperty(Paths, 'document', 'file:///moved')
 
   stores = await relaunchStores(stores)

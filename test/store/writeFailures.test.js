@@ -24,7 +24,12 @@ const ACTIONS = {
 
 function readVisibleState(stores) {
   return {
-    recipes: stores.library.userSummaries,
+    recipes: stores.library.userSummaries.map(({ id, title, totalMinutes, updatedAt }) => [
+      id,
+      title,
+      totalMinutes,
+      updatedAt,
+    ]),
     draft: stores.editor.draft,
     favoriteIds: [...stores.annotations.favoriteIds],
     note: stores.annotations.getNote('stew'),
