@@ -1,13 +1,22 @@
 const { default: Sequencer } = require('@jest/test-sequencer')
 
-const isShortFile = ({ path }) => /[\\/]test[\\/](domain|services)[\\/]/.test(path)
+const DEFAULT_RANK = 1
+const RANKS_BY_DIRECTORY = {
+  // One file per platform. With an empty cache, two workers that start on the same platform both compile all of it.
+  acceptance: 0,
+  // These files are short, so all workers finish together.
+  domain: 2,
+  services: 2,
+}
 
-/**
- * Runs the short test files last, so that all workers finish together. Without the durations of an earlier run, Jest
- * orders files by size, and some of the smallest take longest.
- */
+function getRank({ path, context }) {
+  const [, , directory] = path.slice(context.config.rootDir.length).split(/[\\/]/)
+  return RANKS_BY_DIRECTORY[directory] ?? DEFAULT_RANK
+}
+
+/** Orders test files by the rank of their directory, and within a rank as Jest does. */
 module.exports = class TestSequencer extends Sequencer {
   sort(tests) {
-    return super.sort(tests).sort((first, second) => isShortFile(first) - isShortFile(second))
+    return super.sort(tests).sort((first, second) => getRank(first) - getRank(second))
   }
 }
