@@ -15,7 +15,6 @@ import RowTexts from './RowTexts'
 const PICTURE_SIZE = 92
 const COMPACT_PICTURE_SIZE = 56
 const SELECTION_INSET = 6
-export const MIN_ROW_HEIGHT = PICTURE_SIZE + 2 * SELECTION_INSET
 
 /** `detail` is appended to the caption. A row that `isCompact` has a small picture and no description. */
 function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, style }) {

@@ -1,28 +1,25 @@
 import { FlashList } from '@shopify/flash-list'
 import { reaction } from 'mobx'
 import { observer } from 'mobx-react-lite'
-import { useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { useComputed } from '../../hooks/useComputed'
 import { GUTTER } from '../../style/tokens'
 import AppText from '../core/AppText'
-import RecipeRow, { MIN_ROW_HEIGHT } from './RecipeRow'
-import { HiddenRecipesButton, ResultHeader } from './ResultStatus'
+import RecipeRow from './RecipeRow'
+import { HiddenRecipesButton, NoResults, ResultHeader } from './ResultStatus'
 
 // FlashList would otherwise scroll to keep a previously visible row in view when the ranking changes.
 const CONTENT_POSITION_OPTIONS = { disabled: true }
 
-// The screen's header, chips and count are taller than this, so the first rows always reach past the window.
-const CONTROLS_HEIGHT = 120
-// Enough for one fling. Without a limit, every change of the count would re-render the list.
-const MAX_RESERVED_ROW_COUNT = 30
+// Every drawn row renders at each keystroke, so a list that rests at its start draws only one beyond the window.
+const RESTING_DRAW_DISTANCE = 40
+const SCROLLED_DRAW_DISTANCE = 250
 
-// FlashList takes its scroll offset for 0 when it first has data, so it needs an item before it is scrolled.
-const PLACEHOLDER_ITEMS = [{ id: 'placeholder' }]
-const renderNothing = () => null
+// FlashList would otherwise fill the window two rows at a time, and measure after each step.
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 8 }
 
 const isHeading = item => 'usedCount' in item
 const getItemType = item => (isHeading(item) ? 'heading' : 'recipe')
@@ -37,62 +34,58 @@ function PartialMatchHeading({ usedCount, foodCount }) {
   )
 }
 
-// Keyed by index, so that a keystroke updates the mounted rows instead of replacing them.
-const FirstItems = observer(function FirstItems({ list, rowCount, renderItem }) {
-  return list.items.slice(0, list.countItems(rowCount)).map((item, index) => renderItem({ item, key: index }))
-})
-
-/**
- * FlashList finds the rows that fill the window in several passes of rendering and measuring, and measures again at
- * every keystroke. So those rows are part of its header, and it receives the others once the list is scrolled.
- */
+/** `onOpenRecipe` must keep its identity while the query changes. */
 function ResultList({ list, selectedId, onOpenRecipe }) {
-  const { layout, library } = useAppStores()
+  const { library } = useAppStores()
   const listRef = useRef(null)
-  const [hasScrolled, setScrolled] = useState(false)
-  const firstRowCount = Math.ceil((layout.windowSize.height - CONTROLS_HEIGHT) / MIN_ROW_HEIGHT)
-  const reservedRowCount = useComputed(() => Math.min(list.results.recipeCount, MAX_RESERVED_ROW_COUNT))
+  const [isScrolled, setScrolled] = useState(false)
+  const handleScroll = useCallback(event => setScrolled(event.nativeEvent.contentOffset.y > 0), [])
 
   useEffect(() => {
-    function scrollToStart() {
-      listRef.current.scrollToOffset({ offset: 0, animated: false })
-      setScrolled(false)
-    }
+    const scrollToStart = () => listRef.current.scrollToOffset({ offset: 0, animated: false })
     return reaction(() => ({ ...list.criteria, filters: library.filters }), scrollToStart)
   }, [list, library])
 
-  const renderItem = ({ item, key }) =>
-    isHeading(item) ? (
-      <PartialMatchHeading key={key} {...item} />
-    ) : (
-      <RecipeRow
-        key={key}
-        summary={item}
-        detail={list.describePartialMatch(item)}
-        isSelected={item.id === selectedId}
-        onPress={onOpenRecipe}
-      />
-    )
+  const renderItem = useCallback(
+    ({ item }) =>
+      isHeading(item) ? (
+        <PartialMatchHeading {...item} />
+      ) : (
+        <RecipeRow
+          summary={item}
+          detail={list.describePartialMatch(item)}
+          isSelected={item.id === selectedId}
+          onPress={onOpenRecipe}
+        />
+      ),
+    [list, selectedId, onOpenRecipe],
+  )
+  const statusProps = useMemo(
+    () => ({
+      ListHeaderComponent: <ResultHeader list={list} />,
+      ListEmptyComponent: <NoResults list={list} />,
+      ListFooterComponent: <HiddenRecipesButton list={list} />,
+    }),
+    [list],
+  )
 
   return (
     <FlashList
       ref={listRef}
-      data={hasScrolled ? list.items.slice(list.countItems(firstRowCount)) : PLACEHOLDER_ITEMS}
+      data={list.items}
+      // The detail of a row depends on the query only where there are partial matches.
+      extraData={list.results.foodCount > 0 && list.results}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      renderItem={hasScrolled ? renderItem : renderNothing}
-      ListHeaderComponent={
-        <>
-          <ResultHeader list={list} />
-          <FirstItems list={list} rowCount={firstRowCount} renderItem={renderItem} />
-        </>
-      }
-      ListFooterComponent={<HiddenRecipesButton list={list} />}
-      onScroll={event => event.nativeEvent.contentOffset.y > 0 && setScrolled(true)}
+      renderItem={renderItem}
+      {...statusProps}
+      drawDistance={isScrolled ? SCROLLED_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW_OPTIONS}
+      onScroll={handleScroll}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
-      contentContainerStyle={{ ...styles.content, minHeight: reservedRowCount * MIN_ROW_HEIGHT }}
+      contentContainerStyle={styles.content}
     />
   )
 }

@@ -48,16 +48,6 @@ export const CorrectionNotice = observer(function CorrectionNotice({ list, style
   )
 })
 
-const NoResults = observer(function NoResults({ list }) {
-  const { t } = useTranslation()
-  if (useAppStores().catalog.isSeeding) return null
-  return list.results.hasQueryMatch ? (
-    <EmptyState icon='filter-outline' title={t('library.noFilterMatch')} message={t('library.noFilterMatchHint')} />
-  ) : (
-    <EmptyState icon='magnify' title={t('library.noIngredientMatch')} message={t('library.noIngredientMatchHint')} />
-  )
-})
-
 export const ResultHeader = observer(function ResultHeader({ list }) {
   const { i18n } = useTranslation()
   const { collection } = list
@@ -65,7 +55,7 @@ export const ResultHeader = observer(function ResultHeader({ list }) {
   const hasRows = useComputed(() => list.results.recipeCount > 0)
 
   return (
-    <>
+    <View>
       <CatalogStatus />
       {collection && (
         <Material kind='iron' style={styles.collection}>
@@ -82,8 +72,7 @@ export const ResultHeader = observer(function ResultHeader({ list }) {
           {hasRows && <SortButton list={list} />}
         </View>
       )}
-      {!hasRows && <NoResults list={list} />}
-    </>
+    </View>
   )
 })
 
@@ -99,6 +88,16 @@ export const HiddenRecipesButton = observer(function HiddenRecipesButton({ list 
       label={t(showsHidden ? 'filters.hideAgain' : 'filters.showHidden')}
       onPress={() => list.updateCriteria({ showsHidden: !showsHidden })}
     />
+  )
+})
+
+export const NoResults = observer(function NoResults({ list }) {
+  const { t } = useTranslation()
+  if (useAppStores().catalog.isSeeding) return null
+  return list.results.hasQueryMatch ? (
+    <EmptyState icon='filter-outline' title={t('library.noFilterMatch')} message={t('library.noFilterMatchHint')} />
+  ) : (
+    <EmptyState icon='magnify' title={t('library.noIngredientMatch')} message={t('library.noIngredientMatchHint')} />
   )
 })
 

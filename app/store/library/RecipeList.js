@@ -41,11 +41,6 @@ export class RecipeList {
     return this.#dependencies.catalog.collections.find(({ id }) => id === this.criteria.collectionId)
   }
 
-  /** Returns a number of `items` that includes `rowCount` summaries, wherever the headings are. */
-  countItems(rowCount) {
-    return rowCount + this.results.sections.filter(section => section.missingCount > 0).length
-  }
-
   /** Returns the foods of the query that a recipe uses, or null if it uses all of them. */
   describePartialMatch(summary) {
     const { listUsedFoods, foodCount } = this.results
