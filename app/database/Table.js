@@ -48,8 +48,8 @@ export class Table {
   }
 
   /**
-   * Reads `fields` of all rows as one JSON text, which is several times as fast for thousands of rows as converting
-   * each value. A boolean field is not decoded.
+   * Reads `fields` of all rows as one JSON text, which is faster for thousands of rows than converting each value.
+   * A boolean field is not decoded.
    */
   async selectFields(connection, fields) {
     const members = this.columns

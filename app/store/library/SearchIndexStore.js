@@ -70,7 +70,7 @@ export class SearchIndexStore {
     return [this.catalogIndex, this.userIndex, this.annotationIndex]
   }
 
-  /** For when a search field gains the focus: the keyboard and the first keystroke take longer than the indexing. */
+  /** Called when a search field gains the focus, so that the slices run while the keyboard opens. */
   prepareIndexes() {
     clearTimeout(this.#sliceTimeoutId)
     this.#sliceTimeoutId = setTimeout(() => this.indexSlice() && this.prepareIndexes(), 1)
