@@ -13,7 +13,7 @@ import { normalizeLine, removeBullets } from './line/normalizeText'
 // A longer line is prose. It is kept whole, which also bounds the cost of the searches below.
 const MAX_LINE_LENGTH = 400
 const MAX_HEAD_WORDS = 6
-const WORD_START = /[ :(]+(?:[x×] ?(?=\d))?/gi
+const WORD_START = /(?:[ (]|(?<!\d):)+(?:[x×] ?(?=\d))?/gi
 const OPTIONAL_PLURAL = /(?<=\p{L})(?:\((e?[nsr]?)\)|\/(e?n|er)\b)/giu
 const AMOUNT_SEPARATOR = /(?: [x×]|[ :(,–—-])+$/i
 const LEADING_NUMBER = /^[^\p{L}(]+|^\p{L}+ /u
@@ -91,8 +91,8 @@ export function parseIngredientLine(line, textLanguage) {
   const repairedLine = repairLine(sourceLine)
   const parseResult =
     readLeadingAmount(repairedLine, language) ??
-    readIntroducedAmount(repairedLine, language) ??
-    readTrailingAmount(repairedLine, language)
+    readTrailingAmount(repairedLine, language) ??
+    readIntroducedAmount(repairedLine, language)
   const { quantity = NO_QUANTITY, notes = [], description = repairedLine } = parseResult ?? {}
   // "1 Ei(er)" is "Ei" and "2 Ei(er)" is "Eier".
   const inflectedText = description.replace(OPTIONAL_PLURAL, isSingular(quantity) ? '' : '$1$2')

@@ -19,7 +19,7 @@ const MAX_INGREDIENT_COUNT = 200
 const PROSE_KINDS = ['instruction', 'sentence', 'tip']
 
 // In a note or a scan the recipe is everything below the title, and any prose above it.
-function findNoteLines(lines, titleLine) {
+function findRecipeLines(lines, titleLine) {
   const titleIndex = lines.indexOf(titleLine)
   return lines.filter((line, index) => index > titleIndex || (index < titleIndex && PROSE_KINDS.includes(line.kind)))
 }
@@ -39,7 +39,7 @@ export function parseRecipeText(text) {
   const cardLines = isPage && findRecipeCard(lines)
   const titleLine = isPage ? findPageTitleLine(lines, cardLines) : findNoteTitleLine(lines)
   const title = titleLine && formatTitle(titleLine)
-  const recipeLines = cardLines || findNoteLines(lines, titleLine)
+  const recipeLines = cardLines || findRecipeLines(lines, titleLine)
   const language = detectLanguage(recipeLines)
   const rolesByLine = assignRoles(recipeLines)
   const { fieldLines, ...metadata } = readMetadata(lines, rolesByLine, language)

@@ -142,6 +142,8 @@ test.each([
 test.each([
   ['Zutaten\n1\nkg\nKürbis\n2\nKarotten\n400\nml\nBrühe', ['1 kg Kürbis', '2 Karotten', '400 ml Brühe']],
   ['Ingredients\n2\npounds\nbeef\n, cubed\n3\ncarrots', ['2 pounds beef, cubed', '3 carrots']],
+  ['Ingredients\n2 cups\nflour\n1 tsp\nsalt', ['2 cups flour', '1 tsp salt']],
+  ['Toast Hawaii\nToastbrot\nAnanas\n4 Scheiben Käse', ['Toastbrot', 'Ananas', '4 Scheiben Käse']],
   ['Zutaten\n500 gMehl\n2 ELÖl\n1 BioZitrone', ['500 g Mehl', '2 EL Öl', '1 BioZitrone']],
   ['Das brauchts\nMenge\tZutaten\n1 kg\tKartoffeln\n2 dl\tRahm', ['1 kg Kartoffeln', '2 dl Rahm']],
   ['Ingredients\nDeselect All\nTwo 8-ounce steaks\nSalt', ['Two 8-ounce steaks', 'Salt']],

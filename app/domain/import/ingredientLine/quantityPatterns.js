@@ -54,15 +54,17 @@ function compileVocabulary(language) {
   return {
     number: compilePrefix(`${number}(?: (?<addition>${additionSource}) )?`),
     approximation: compilePrefix(`${getSource('approximations')}${WORD_END}`),
-    unitModifiers: compilePrefix(`(?:${getSource('unitModifiers')} ){1,2}`),
+    unitModifiers: compilePrefix(`(?:${getSource('unitModifiers')} )+`),
     literalLabel: compilePrefix(`${getSource('literalLabels')} `),
     qualifier: compilePrefix(`,? ?(?!bottle gourd)(?:${getSource('qualifiers')}|${packageName}),? `),
     additionWord: compilePrefix(String.raw`,? ?(?:\+|${getSource('additionWords')} )`),
     connectors: compilePrefix(`(?:${getSource('connectors')} )+`),
     // "zest" before "of 2 limes", "Saft" before "einer Zitrone", "Topping:" before "50 g almonds"
-    introduction: compilePrefix(String.raw`${part}|[^:]+:(?= \d.* \S+ \S)`),
-    // "Mehl Type" and "salt (see", after which a number is no amount
-    nameEnd: new RegExp(String.raw`\b${getSource('identifierWords')}\.?$|\([^()]*$`),
+    introduction: compilePrefix(String.raw`${part}|[^:]+:(?= .*\d)`),
+    // "Mehl Type", "salt (see" and "juice of 2 limes", after which a number is not the amount
+    nameEnd: new RegExp(
+      String.raw`\b${getSource('identifierWords')}\.?$|\([^()]*$| ${getSource('connectors')} ${number}`,
+    ),
     // " plus 2", " to taste", and the second amount of "1 cup sugar 200 g", which scales only as part of the note
     remark: new RegExp(` (?:${furtherAmount}|${getSource('remarks')}(?![a-z])|${NUMBER_SOURCE} ?${UNIT_SOURCE}$)`, 'g'),
     portionCut: new RegExp(String.raw`${getSource('portionCuts')}[ns]?\b`),

@@ -1,6 +1,6 @@
 import { findMatches } from '../../text/findMatches'
 import { classifyLine } from '../line/classifyLine'
-import { isUnitOnly } from '../line/lineShapes'
+import { isAmountOnly } from '../line/lineShapes'
 
 const TABLE_WINDOW = 12
 // Each pattern reads the cell codes of getCellCode. Only its end shows that a table has the names first: the last
@@ -22,7 +22,7 @@ const isInTable = (codes, index) =>
 // "200", "g" and "Mehl". Each pair is the index of an amount and the index of the cell to append to it.
 const findUnitPairs = (codes, lines) =>
   findMatches(codes, /[na](?=.p)/g)
-    .filter(({ index }) => lines[index].words.length === 0 && isUnitOnly(lines[index + 1].foldedText))
+    .filter(({ index }) => lines[index].words.length === 0 && isAmountOnly(`1 ${lines[index + 1].foldedText}`))
     .map(({ index }) => [index, index + 1])
 
 const findNameFirstPairs = codes =>

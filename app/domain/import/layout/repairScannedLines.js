@@ -43,7 +43,8 @@ function separateColumns(lines) {
 // A line is full when the first word of the next one would not have fitted into the column.
 function continuesOnNextLine(lines, index, paragraphStart) {
   const [line, nextLine] = [lines[index], lines[index + 1]]
-  if (line.text.length < COLUMN_WIDTHS.min || line.text.endsWith(':') || !nextLine || nextLine.marker) return false
+  if (line.text.length < COLUMN_WIDTHS.min || /[:\udc00-\udfff]$/.test(line.text) || !nextLine || nextLine.marker)
+    return false
   if (endsMidPhrase(line)) return true
   if (nextLine.followsBlankLine || /^\p{L}+:/u.test(nextLine.text) || nextLine.kind === 'stepHeading') return false
 
@@ -52,9 +53,9 @@ function continuesOnNextLine(lines, index, paragraphStart) {
   const isFull = `${line.text} ${nextLine.text.split(' ', 1)[0]}`.length >= FULL_LINE_RATIO * width
   // Only a list marker shows that the next sentence belongs to the same step.
   if (line.endsSentence) return isFull && lines[paragraphStart].marker !== null && isProse(nextLine)
-  // The last item of a list can be as long as the first line of the method.
-  const isListItem = lines[index - 1]?.kind === 'ingredient' && !line.number && !hasCookingVerb(line)
-  return index > paragraphStart || (isFull && isUnfinished(line) && !isListItem && !hasFinalVerb(line))
+  // The title and the last item of a list can be as long as a line of the method.
+  const isComplete = (!index || lines[index - 1].kind === 'ingredient') && !line.number && !hasCookingVerb(line)
+  return index > paragraphStart || (isFull && isUnfinished(line) && !isComplete && !hasFinalVerb(line))
 }
 
 /** Undoes the page layout, the line wrapping and common misreadings in recognized text. */

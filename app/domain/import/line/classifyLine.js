@@ -18,8 +18,8 @@ const FOOTER = /©|^0?0:00 /
 function findKindAfterAmount(line) {
   const { foldedText, words } = line
   if (startsWithMetadata(foldedText)) return 'metadata'
+  if (!shapes.isPrice(foldedText) && (words.length === 0 || shapes.isAmountOnly(foldedText))) return 'amount'
   if (shapes.isWidget(foldedText) || PHRASES.buttons.matchesWhole(words)) return 'boilerplate'
-  if (shapes.isAmountOnly(foldedText) || words.length === 0) return 'amount'
   return words.length > 1 && hasFinalVerb(line) && !FINAL_NOUN.test(line.text) ? 'instruction' : 'ingredient'
 }
 
@@ -32,8 +32,8 @@ function findHeadingKind(line, isCommand) {
 }
 
 // The kinds that a label decides, whatever follows it.
-function findLabeledKind({ text }) {
-  const labelWords = splitLetterWords(LABEL.exec(text)?.[0] ?? '')
+function findLabeledKind(text) {
+  const labelWords = LABEL.test(text) ? splitLetterWords(LABEL.exec(text)[0]) : []
   if (PHRASES.mailHeaders.matchesLine(labelWords)) return 'header'
   if (PHRASES.noteHeadings.matchesLine(labelWords)) return 'tip'
   return PHRASES.asideHeadings.matchesLine(labelWords) ? 'asideHeading' : undefined
@@ -60,8 +60,8 @@ function hasOtherAmount({ foldedText, words, endsSentence }) {
   if (words.length <= MAX_WORD_COUNTS.trailingAmount && shapes.hasTrailingAmount(foldedText.split(', ')[0])) return true
   if (endsSentence || words.length < 2) return false
   const isNumberWord = Object.values(NUMBER_WORDS).some(({ valuesByKey }) => valuesByKey.has(words[0]))
-  const hasUnit = () => shapes.isUnitOnly(words[1]) || shapes.isUnitOnly(`${words[1]} ${words[2]}`)
-  return PHRASES.vagueAmounts.matchesStart(words) || (isNumberWord && hasUnit())
+  if (isNumberWord && [words[1], words.slice(1, 3).join(' ')].some(shapes.isUnitOnly)) return true
+  return PHRASES.vagueAmounts.matchesStart(words)
 }
 
 function findKind(line) {
@@ -70,7 +70,7 @@ function findKind(line) {
   const isDated = words.length <= MAX_WORD_COUNTS.phrase && shapes.hasDate(foldedText)
   if (!isDated && shapes.hasLeadingAmount(foldedText)) return findKindAfterAmount(line)
 
-  const labeledKind = marker !== 'number' && (findLabeledKind(line) ?? (isDated && 'source'))
+  const labeledKind = marker !== 'number' && (findLabeledKind(line.text) ?? (isDated && 'source'))
   if (labeledKind) return labeledKind
 
   const isCommand = hasCommand(line)

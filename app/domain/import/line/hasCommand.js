@@ -2,6 +2,7 @@ import { foldText } from '../../text/foldText'
 import { collectPhrases, PHRASES, splitLetterWords } from '../vocabulary/pageVocabulary'
 
 const MAX_SEARCH_LENGTH = 400
+const MAX_CLAUSE_COUNT = 12
 // The dot of "10 Min. backen" ends no clause.
 const CLAUSE_SEPARATOR = /(?:[,;:!]|(?<!\b(?:min|std|ca|dk|pck))\.) | [-–—] /
 const MIN_WORD_COUNTS = { clause: 3, sentence: 10 }
@@ -12,7 +13,7 @@ const FINAL_VERB = new RegExp(`^(?:${collectPhrases('finalVerbSource').join('|')
 function splitClauses({ foldedText, words }) {
   if (!/[(.,;:!–—-]./.test(foldedText)) return [words]
   const text = foldedText.slice(0, MAX_SEARCH_LENGTH).replace(/\([^()]*\)/g, '')
-  return text.split(CLAUSE_SEPARATOR).map(splitLetterWords)
+  return text.split(CLAUSE_SEPARATOR, MAX_CLAUSE_COUNT).map(splitLetterWords)
 }
 
 // "slice the lemon", but not "slice of lemon"

@@ -1,13 +1,13 @@
 // The predicates take folded text, apart from isModifierPhrase.
 import { isDescriptor } from '../../food/foodWords'
-import { UNIT_SOURCE } from '../../quantity/unitLookup'
+import { findUnit, UNIT_SOURCE } from '../../quantity/unitLookup'
 import { LANGUAGES } from '../../recipe/enums'
 import { NUMBER_OR_RANGE } from '../ingredientLine/quantityPatterns'
 import { TIME_UNIT } from '../metadata/metadataPatterns'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
 
 // "about 2-3"
-const AMOUNT = `(?:${buildVocabularySource('approximations')}:? ?)?${NUMBER_OR_RANGE}`
+const AMOUNT = `(?:(?![0-9])${buildVocabularySource('approximations')}:? ?)?${NUMBER_OR_RANGE}`
 // "tbsp.", "Dose(n)"
 export const UNIT = String.raw`${UNIT_SOURCE}(?:\(e?n?\)|/n)?\.?`
 const MODIFIER = buildVocabularySource('unitModifiers')
@@ -43,7 +43,7 @@ export const hasTrailingAmount = createNumberTest(String.raw`(?:\d ?${UNIT}|(?:[
 // "14.02.2016", "2016-02-14", "14 Feb 2016", "Feb 14, 2016", "2d ·", "Today 18:42"
 const DATE = String.raw`\d([./])\d\d?\1\d\d|\d{4}-\d\d-|(?:\d\.? [a-z]{3,9}|[a-z] \d\d?,) 20\d\d\b`
 export const hasDate = createNumberTest(String.raw`${DATE}|^\d\d? ?[a-z]{1,4}\.? ·$|^[a-z]+ (?:um )?[12]\d:\d\d$`)
-export const isUnitOnly = text => isAmountOnly(`1 ${text}`)
+export const isUnitOnly = text => findUnit(text, 'en') !== null
 export const isPrice = text => /^(?:[$£€] ?\d|[\d.,]+ ?[€₺]|\d\d,\d\d tl$)/.test(text)
 // "1x 2x 3x", "USMetric", "(344 KB)", "https://…", "#soup", "example.com"
 const WIDGET = /(?:^|\d[x×] ?)[\d½./]{1,3} ?[x×]$|metric$|\d ?[km]b\)$|^(?:https?:|[@#]\w|\w{3,}\.[a-z]{2}\S*$)/

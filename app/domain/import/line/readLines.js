@@ -17,7 +17,6 @@ const NAMED_NUMBER = String.raw`(?:${STEP_WORD} ?\d{1,2}(?: ?(?:/|[a-z]{2,3}) ?\
 const LIST_NUMBER = String.raw`\(?\d{1,2}(?:\.?\)|\u20e3|(?:\.\d)?\.(?!\d)|[:-] (?![\d¼-¾])) ?`
 const NUMBER_MARK = new RegExp(`^(?:${NAMED_NUMBER}|${LIST_NUMBER})`)
 const MAX_NUMBER_MARK_LENGTH = 20
-const CONTENT = /[\p{L}\p{N}]/u
 // An empty line, "---" or "▬▬▬"
 const SEPARATOR = /^(?:([^\p{L}\d])\1+)?$/u
 const FRONT_MATTER = /^\s*(---|\+\+\+) ?\n(\s*[\w-]+ ?[:=][^]*?)\n ?\1/
@@ -43,7 +42,7 @@ function classifyLines(rawLines) {
     // A bullet or step number on a line of its own belongs to the next line.
     if (SEPARATOR.test(rawLine.trim())) pending.followsBlankLine = true
     else if (item.marker) pending = { followsBlankLine: pending.followsBlankLine, ...item }
-    if (!CONTENT.test(item.text)) continue
+    if (!/[\p{L}\p{N}]/u.test(item.text)) continue
     lines.push(classifyLine({ ...pending, text: item.text, isIndented: rawLine.startsWith(' ') }))
     pending = {}
   }

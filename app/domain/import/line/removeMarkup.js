@@ -1,4 +1,3 @@
-import { foldText } from '../../text/foldText'
 import { isUnitOnly } from './lineShapes'
 
 const ORG_SYNTAX = /^(?:#\+\w+:|\*{2,4} \w)/m
@@ -32,7 +31,7 @@ const REPLACEMENTS = [
 // "| flour | 200 | g | sifted |" gives "- flour 200 g, sifted".
 function formatTableRow(row) {
   const cells = row.split(/ ?\| ?/).filter(cell => /[^\s:-]/.test(cell))
-  const mainCells = cells.splice(0, cells.some(cell => isUnitOnly(foldText(cell))) ? 3 : 2)
+  const mainCells = cells.splice(0, cells.some(isUnitOnly) ? 3 : 2)
   return `- ${[mainCells.join(' '), ...cells].join(', ')}`
 }
 
@@ -40,8 +39,6 @@ function formatTableRow(row) {
 export function removeMarkup(text) {
   const markdown = ORG_SYNTAX.test(text) ? text.replace(ORG_HEADING, stars => '#'.repeat(stars.length + 1)) : text
   const plainText = REPLACEMENTS.reduce((result, [pattern, value]) => result.replace(pattern, value), markdown)
-  if (!plainText.includes('|')) return plainText
-
   // The rows of a table become list items. Only a table with a rule can omit the outer bars.
   const rowsText = plainText.replace(TABLE_HEADER, '')
   return rowsText.replace(rowsText === plainText ? /^ ?\|.*/gm : /^.*\|.*/gm, formatTableRow)

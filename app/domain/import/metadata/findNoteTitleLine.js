@@ -9,7 +9,7 @@ const MAX_HEADER_LINES = 30
 const MAX_WORD_COUNTS = { phrase: 8, instruction: 5, ingredient: 5, sentence: 4 }
 const PREAMBLE_KINDS = ['header', 'smallTalk', 'boilerplate', 'source']
 // "cook_42", "u/cook", "Posts: 12", a question, and the comma of "Dear Jo,"
-const NON_NAME = /\p{L}[_\d]|^\w\/|: \d|[,?]$/u
+const NON_NAME = /\p{L}[_\d]|^\w\/|: |[,?]$/u
 
 // "Lemon Drizzle" and "French toast.", but not "my recipe as promised" or "Soups and Stews"
 function isName(line, index, lines) {
@@ -17,19 +17,21 @@ function isName(line, index, lines) {
   if (!(words.length <= MAX_WORD_COUNTS[kind]) || NON_NAME.test(text) || isConversation(line)) return false
   if (PHRASES.chapterNames.matchesLine(words) || PHRASES.groupLabels.matchesLine(words)) return false
   // A name above a timestamp is the author of a post.
-  if (index === 0) return !hasDate(lines[1]?.foldedText ?? '')
+  if (index === 0) return words.length > 2 || !hasDate(lines[1]?.foldedText ?? '')
 
   // Below other text, a name can also be the first group or the first ingredient.
-  const isListLine = text.endsWith(':') || (/^(?:\p{Ll}|\S+$)/u.test(text) && (namesPart(line) || resemblesItem(line)))
+  const isListLine =
+    text.endsWith(':') || (/^(?:\p{Ll}|\p{L}+$)/u.test(text) && (namesPart(line) || resemblesItem(line)))
   const isIntroduced = previous.text.endsWith(':') || (!/header|boilerplate/.test(previous.kind) && findDish(previous))
   return kind === 'phrase' && !isListLine && (line.followsBlankLine || !isIntroduced)
 }
 
-// As the last line above the list, "Sponge Cake" can be a group or an ingredient below the title.
+// Directly above an item, "Sponge Cake" can be a group or an ingredient below the title.
 function isDishName(line, index, header) {
-  const startsList = index > 0 && index === header.length - 1
+  const next = header[index + 1]
+  const precedesItem = !next || (next.kind === 'phrase' && next.words.length <= 2 && !namesPart(next))
   const isBare = line.words.length <= MAX_WORD_COUNTS.instruction && /^[^:.]{8,}$/.test(line.text)
-  return isBare && !startsList && findDishName(line.text) && !isConversation(line) && (index === 0 || canBeTitle(line))
+  return isBare && findDishName(line.text) && !isConversation(line) && (!index || (!precedesItem && canBeTitle(line)))
 }
 
 /**
@@ -43,9 +45,8 @@ export function findNoteTitleLine(lines) {
   const isItem = (line, index) => (hasAmount(line) || line.number) && !line.level && !(index === 0 && opensCard)
   const end = lines.findIndex((line, index) => isItem(line, index) || lines[index - 1]?.kind === 'ingredientHeading')
   const header = lines.slice(0, end).slice(0, MAX_HEADER_LINES)
-  // "Menemen için:" introduces the dish, unless the note has further labels of that form.
-  const groupLines = lines.filter(({ words }) => PHRASES.groupLabels.matchesLine(words))
-  const introduction = header.findLast(line => findDish(line) && !(groupLines.length > 1 && groupLines.includes(line)))
+  // "Menemen için:" introduces the dish, and "Hamur için:" a part of it.
+  const introduction = header.findLast(line => findDish(line) && !PHRASES.partNames.hasWord(line.words[0]))
   const heading = header.find(line => line.level === 1 && canBeTitle(line))
   const fallback = header.find(line => line === (opensCard ? lines[0] : firstLine) && canBeTitle(line)) ?? null
   return heading ?? header.find(isDishName) ?? header.find(isName) ?? introduction ?? fallback

@@ -10,7 +10,7 @@ const TIME_UNIT_SOURCES = Object.values(DURATION_VOCABULARIES).flatMap(vocabular
 export const TIME_UNIT = `(?:${TIME_UNIT_SOURCES.join('|')})`
 export const YIELD_LABEL = buildVocabularySource('yieldLabels')
 export const SERVING_UNIT = buildVocabularySource('yieldUnits', 'serving')
-export const VALUE_PREFIX = `(?:${buildPhraseSource(['purposeWords', 'approximations'].flatMap(collectPhrases))} )`
+export const VALUE_PREFIX = `(?:(?![0-9])${buildPhraseSource(['purposeWords', 'approximations'].flatMap(collectPhrases))} )`
 
 const PIECE_UNIT = buildVocabularySource('yieldUnits', 'piece')
 const PAN_WORD = buildVocabularySource('panWords')
@@ -18,7 +18,7 @@ const OTHER_LABEL = buildVocabularySource('metadataLabels')
 const TIME_LABEL = buildPhraseSource(collectPhrases('timeLabels').flatMap(Object.values).flat())
 const LABEL = `(?:${YIELD_LABEL}|${TIME_LABEL}|${OTHER_LABEL})`
 // "about 4-6"
-const VALUE = String.raw`${VALUE_PREFIX}{0,2}\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?`
+const VALUE = String.raw`${VALUE_PREFIX}*\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?`
 const METADATA_SOURCES = [
   // "Prep time: …", "Serves 4", "Energy (kcal) 310", "Servings"
   String.raw`${LABEL}(?: ?\([^()]{1,12}\))?(?: ?[:|=]|$| ?${VALUE_PREFIX}?\d)`,
@@ -31,7 +31,7 @@ const METADATA_SOURCES = [
   // "für etwa 8 Pfannkuchen"
   String.raw`${buildVocabularySource('purposeWords')} ${VALUE}[a-z]+(?<!${PAN_WORD}):?$`,
   // "1 h 20 min", "40 min Gesamtzeit"
-  String.raw`(?:(?:${VALUE})?${TIME_UNIT}\.? ?){1,4}(?:$|${LABEL}\b)`,
+  String.raw`(?:${VALUE})?${TIME_UNIT}(?:[\d., ]{1,6}${TIME_UNIT})*\.? ?(?:$|${LABEL}\b)`,
 ]
 const METADATA = new RegExp(String.raw`^\(?(?:${METADATA_SOURCES.join('|')})`)
 // "9-inch pan", "Springform"

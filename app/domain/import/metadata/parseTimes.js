@@ -19,7 +19,6 @@ const SPELLINGS = [
 ]
 // "1 saat 15 dk"
 const TRAILING_DURATION = new RegExp(String.raw`(?:\d[\d.,]{0,3}\s?${TIME_UNIT}\.?\s?){1,2}$`)
-const MAX_LABEL_COUNT = 6
 const MAX_VALUE_LENGTH = 60
 export const MAX_TOTAL_MINUTES = 365 * 24 * 60
 
@@ -34,7 +33,7 @@ export function parseMinutes(text) {
 
 /** Returns the minutes by kind of time, for the labels in the folded `text`. */
 export function findTimes(text) {
-  const labels = findMatches(text, TIME_LABEL).slice(0, MAX_LABEL_COUNT)
+  const labels = findMatches(text, TIME_LABEL).slice(0, TIME_KINDS.length)
   const getMinutesBefore = ({ index }) => parseMinutes(TRAILING_DURATION.exec(text.slice(0, index))?.[0] ?? '')
   const getMinutesAfter = ({ 0: label, index }) => parseMinutes(text.slice(index + label.length))
   // In "15 dk hazırlık, 30 dk pişirme" each value stands before its label.

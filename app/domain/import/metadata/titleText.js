@@ -26,7 +26,7 @@ export function findDish(line) {
   const { text, foldedText, words } = line
   if (text.length > MAX_TITLE_LENGTH || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
   const [, prefix, dish] = TEMPLATES.map(template => template.exec(`${foldedText} `)).find(Boolean) ?? []
-  if (!dish) return isConversation(line) && / \p{Ll}+ \p{Ll}/u.test(text) ? findDishName(text) : undefined
+  if (!dish) return isConversation(line) && / \p{Ll}.* \p{Ll}/u.test(text) ? findDishName(text) : undefined
   const [start, end] = [prefix, prefix + dish].map(spacedText => spacedText.split(' ').length - 1)
   return text.split(' ').slice(start, end).join(' ')
 }

@@ -75,7 +75,7 @@ function findRole(line, { type, isIngredient }, state) {
   if (type !== 'content') return BLOCK_TYPES[type]?.role ?? 'removed'
   if (expectsList && /^\(.*\)$/.test(line.text)) return 'note'
   if (isIngredient) return line.text.endsWith(':') ? 'label' : 'ingredient'
-  const isOvenSetting = hasTemperature(line.foldedText) && !line.text.includes(', ')
+  const isOvenSetting = hasTemperature(line.foldedText) && line.text.split(', ').length <= 2
   if (section !== 'step') return expectsStepHeading && steps.length === 0 && !isOvenSetting ? 'note' : 'step'
   // Some recipe cards repeat the ingredients of each step beside it.
   const isListLine = line.kind === 'ingredient' && !line.endsSentence && hasSentences

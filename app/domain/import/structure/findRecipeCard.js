@@ -59,7 +59,7 @@ function isListControl({ kind, text }, index, lines) {
 
 function findNoteLines(linesBelow) {
   const index = linesBelow.findIndex(({ kind }) => kind === 'noteHeading')
-  const endsNotes = (line, offset) => offset > 0 && !['tip', 'instruction', 'sentence'].includes(line.kind)
+  const endsNotes = ({ kind, marker }, offset) => offset > 0 && !marker && !/tip|instruction|sentence/.test(kind)
   return index === -1 || index > MAX_GAP_LINES.heading ? [] : takeUntil(linesBelow.slice(index), endsNotes)
 }
 

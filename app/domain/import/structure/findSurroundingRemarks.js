@@ -24,9 +24,9 @@ function isAboutCooking(line, { countMentions }) {
  */
 export function findSurroundingRemarks(lines, { openingSteps, steps, listMatcher }) {
   const closingSteps = steps.slice(-MAX_CLOSING_LINES)
-  const lastIndex = closingSteps.findLastIndex(line => isAboutCooking(line, listMatcher))
+  const lastIndex = closingSteps.findLastIndex((line, index) => index === 0 || isAboutCooking(line, listMatcher))
   const start = closingSteps.findIndex((line, index) => {
-    if (index === 0 || index <= lastIndex) return false
+    if (index <= lastIndex) return false
     const previousStep = closingSteps[index - 1]
     const isDetached = line.followsBlankLine || lines[lines.indexOf(line) - 1] !== previousStep
     const isAside = isConversation(line) && line.kind !== 'instruction'

@@ -5,8 +5,8 @@ const STEM_LENGTHS = { min: 3, max: 5 }
 const MAX_SEARCHED_WORDS = 40
 const MIN_REPEATED_RATIO = 0.75
 
-const isKeyword = word =>
-  word.length >= STEM_LENGTHS.min && !PHRASES.fillers.hasWord(word) && !PHRASES.connectives.hasWord(word)
+const { fillers, connectives } = PHRASES
+const isKeyword = word => word.length >= STEM_LENGTHS.min && !fillers.hasWord(word) && !connectives.hasWord(word)
 
 /** Returns the stems of the words that tell what `line` is about. */
 export function listStems({ words }) {

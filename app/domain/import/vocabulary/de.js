@@ -9,7 +9,7 @@ const VERB_STEMS = splitPhrases(`
   lösch, mach, meng, misch, mix, nehm, pfeffer, pinsel, press, putz, quirl, raspel, reib, richt, roll, röst, rühr,
   salz, schäl, schicht, schieb, schlag, schließ, schmeck, schmelz, schmor, schneid, schütt, schwitz, setz, sieb,
   spül, stampf, stäub, stech, stell, streich, streu, stürz, teil, träufel, trenn, tropf, wärm, wasch, einweich, wend,
-  wickel, würfel, würz, zerkleiner, zieh, zupf, panier, pürier, schalt, schwenk, servier`)
+  wickel, würfel, würz, zerkleiner, zieh, zupf, panier, pürier, schalt, schwenk, servier, wälz`)
 
 export const DE_VOCABULARY = {
   ingredientHeadings: splitPhrases(`
@@ -23,8 +23,8 @@ export const DE_VOCABULARY = {
     Notizen, Notiz, Hinweis, Hinweise, Anmerkung, Anmerkungen, Tipp, Tipps …, Aufbewahrung, Variante, Varianten,
     gut zu wissen, Quelle, dazu passt, Serviervorschlag, Achtung, Wichtig, PS, Fazit`),
   equipmentHeadings: splitPhrases(`
-    … Utensilien, Kochutensilien, … Zubehör, … Geräte, Werkzeug, Hilfsmittel …, Werkzeuge, Gerätschaften,
-    Küchenutensilien, Küchengeräte`),
+    … Utensilien, Kochutensilien, … Zubehör, … Geräte, Werkzeug, Gerätschaften, Küchenutensilien, Hilfsmittel …,
+    Werkzeuge`),
   asideHeadings: splitPhrases('Nährwerte …, Nährwertangaben …, Schlagwörter …, Kategorien …, Allergene …'),
   endHeadings: splitPhrases(`
     Kommentare, Bewertungen, ähnliche …, weitere Rezepte …, … mehr Rezepte …, das könnte …, schreibe einen …,
@@ -41,7 +41,8 @@ export const DE_VOCABULARY = {
     teilen, drucken, speichern, merken, bewerten, kommentieren, anmelden, antworten, Menü, Startseite, Suche, Rezepte,
     mehr, Menge, Zutat, Stimmen, Sterne, Medien ausgeschlossen, zum Rezept …, Kochmodus …, … PDF …, Foto …, … umrechnen,
     … anzeigen, … ausblenden, über uns, über mich, Beiträge, Mitglied …, gefällt mir …, Kommentare, Bewertungen,
-    pro Person, … kopieren, Menge anpassen, per E-Mail …, … ansehen, Kontakt, weitergeleitet, folgen`),
+    pro Person, … kopieren, Menge anpassen, per E-Mail …, … ansehen, Kontakt, weitergeleitet, folgen, … jetzt kaufen,
+    im Angebot`),
   adLabels: splitPhrases('Anzeige, Werbung, auch lecker …, lesen Sie auch …, mehr zum Thema …, Aufrufe …'),
   promotions: splitPhrases(`
     abonnieren, Einkaufsliste, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz, Impressum, herunterladen,
@@ -57,7 +58,7 @@ export const DE_VOCABULARY = {
   vagueAmounts: splitPhrases('etwas, bisschen, einige, Prise, Schuss, Handvoll, n. B., wenig, ein bisschen'),
   metadataLabels: splitPhrases(`
     Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von, Kalorien, Energie,
-    Brennwert, kJ, Kohlenhydrate, Ballaststoffe`),
+    Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück`),
   yieldLabels: splitPhrases('Ergibt, Portionen, Personen, reicht für, Menge, Zutaten für, ergab'),
   dozenWords: ['Dutzend'],
   dayWords: splitPhrases('Tage, Wochen'),
@@ -107,7 +108,7 @@ export const DE_VOCABULARY = {
     ...VERB_STEMS.flatMap(stem => [`${stem}e`, `be${stem}e`, `er${stem}e`, `ver${stem}e`, `${stem}st`, `${stem}est`]),
   ],
   // "rühren" and "erhitzen" have a listed stem. "abseihen" and "tranchieren" are verbs by their form.
-  finalVerbSource: `(?:be|er|ein|rein|zu|uber|klein)?${buildPhraseSource(VERB_STEMS)}(?:en|(?<=e[lr])n)|${VERB_PREFIX}(?!ge..*[^b]en)[a-z]{3,}e[lr]?n|[a-z]{4,}ieren`,
+  finalVerbSource: `(?:be|er|ein|rein|her|zu|uber|klein)?${buildPhraseSource(VERB_STEMS)}(?:en|(?<=e[lr])n)|${VERB_PREFIX}(?!ge..*[^b]en)[a-z]{3,}e[lr]?n|[a-z]{4,}ieren`,
   approximations: splitPhrases('ca., ca, circa, etwa, ungefähr, knapp, gut, je, evtl., evtl, ggf., bis zu, optional'),
   unitModifiers: splitPhrases(`
     geh., gehäufte, gehäufter, gehäuften, gestr., gestrichene, gestrichener, gestrichenen, kl., kleine, kleiner,

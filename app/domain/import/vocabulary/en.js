@@ -2,7 +2,7 @@ import { splitPhrases } from '../../text/splitText'
 
 export const EN_VOCABULARY = {
   ingredientHeadings: splitPhrases(`
-    Ingredients …, … ingredients, … you'll need, … you will need, … you need, shopping, what you need`),
+    Ingredients …, … ingredients, … you'll need, … you will need, … you need, shopping, what you need, stuff you need`),
   stepHeadings: splitPhrases(`
     … Instructions …, … directions …, preparation, steps, … procedure, how to …, prep, what to do, … method …`),
   noteHeadings: splitPhrases(`
@@ -46,7 +46,7 @@ export const EN_VOCABULARY = {
   partNames: splitPhrases(`
     sauce, dough, batter, pastry, filling, topping, toppings, crust, base, frosting, icing, glaze, dressing, marinade,
     garnish, rub, streusel, crumble, ganache, buttercream, cake, salad, vinaigrette, coating, assembly, layer, mixture,
-    stuffing, sponge, mix, fry, wash, seasonings, main, wet, dry, other`),
+    stuffing, sponge, mix, fry, wash, seasonings, main, wet, dry, other, ins`),
   staples: splitPhrases(`
     salt, pepper, oil, spray, water, ice, sugar, flour, soy, hot, worcestershire, fish, taste, favorite, choice,
     desired, juice, zest, cheese, butter, parsley, cilantro, herbs, seeds`),

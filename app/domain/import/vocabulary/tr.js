@@ -26,12 +26,12 @@ export const TR_VOCABULARY = {
     … bardağı ölçüsü …, … bardak ölçüsü …, … çok yakışır …, … iyi gider …, … saklanır, … saklanabilir`),
   greetings: splitPhrases(`
     merhaba …, selam …, canım …, kızım …, oğlum …, tamam …, tabii, teşekkürler …, teşekkür ederim …, öptüm …,
-    sevgiler …, … kolay gelsin …, afiyet olsun …, deneyenlere …, şimdiden afiyet …, işte tarif …, ellerine sağlık …,
-    sevgili …, hayırlı …, iyi akşamlar …, iyi çalışmalar, … selamlar, … öpüyorum …, … gönderildi, günaydın …`),
+    sevgiler …, … kolay gelsin …, deneyenlere …, işte tarif …, ellerine sağlık …, sevgili …, hayırlı …, iyi akşamlar …,
+    iyi çalışmalar, … selamlar, … öpüyorum …, … gönderildi, günaydın …, … afiyet olsun …`),
   mailHeaders: splitPhrases('kimden, kime, konu, tarih, gönderen'),
   buttons: splitPhrases(`
     ara, menü, yanıtla, yazdır, kaydet, paylaş, beğen, yorum, oy, yorum yap, giriş yap, iletişim, ana sayfa, tarifler,
-    medya dahil edilmedi, fotoğraf …, … göster, üye, cevapla, ölçü, … devamı, iletildi, takip et, beğenme`),
+    medya dahil edilmedi, fotoğraf …, … göster, üye, cevapla, ölçü, … devamı, iletildi, takip et, beğenme, … gönder`),
   adLabels: splitPhrases('reklam, sponsorlu …, … ilginizi çekebilir …, ilgili haber …, … görüntüleme …'),
   promotions: splitPhrases(`
     abone, alışveriş listesi, hakları saklıdır, yorumlarda, beğenmeyi, indirim, sepete, kaydetmeyi, çerez`),
