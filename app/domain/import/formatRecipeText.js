@@ -32,17 +32,15 @@ function formatIngredients(ingredients, options) {
   return [getHeading('ingredientHeadings', options.language), ...lines]
 }
 
-const formatStep = (step, options) => joinSegments(buildStepSegments(step, options)).replace(/\n+/g, ' ')
-
 /** Returns `recipe` as plain text at `ratio` and in `unitSystem`, in a form that parseRecipeText reads back. */
 export function formatRecipeText(recipe, { ratio, unitSystem, pan, language, foodIndex }) {
   // Numbers and headings follow the language of the text, because "1.000 g" is read back by that language's rules.
   const options = { ratio, unitSystem, pan, language: recipe.textLanguage ?? language, foodIndex }
-  const stepLines = recipe.steps.map((step, index) => `${index + 1}. ${formatStep(step, options)}`)
+  const stepTexts = recipe.steps.map(step => joinSegments(buildStepSegments(step, options)).replace(/\n+/g, ' '))
   const sections = [
     [recipe.title[options.language], ...formatMetadata(recipe, options)],
     formatIngredients(recipe.ingredients, options),
-    [getHeading('stepHeadings', options.language), ...stepLines],
+    [getHeading('stepHeadings', options.language), ...stepTexts.map((text, index) => `${index + 1}. ${text}`)],
   ]
   return sections.map(lines => lines.join('\n')).join('\n\n')
 }

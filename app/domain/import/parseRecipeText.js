@@ -38,15 +38,15 @@ export function parseRecipeText(text) {
   const lines = isPage ? joinTips(joinedLines) : splitInlineLists(repairScannedLines(joinedLines))
   const cardLines = isPage && findRecipeCard(lines)
   const titleLine = isPage ? findPageTitleLine(lines, cardLines) : findNoteTitleLine(lines)
-  const title = titleLine && formatTitle(titleLine)
   const recipeLines = cardLines || findRecipeLines(lines, titleLine)
   const language = detectLanguage(recipeLines)
   const rolesByLine = assignRoles(recipeLines)
   const { fieldLines, ...metadata } = readMetadata(lines, rolesByLine, language)
+  const title = titleLine && formatTitle(titleLine, metadata.baseYield)
 
   function getFinalRole(line) {
     const role = rolesByLine.get(line) ?? 'outside'
-    if (line === titleLine) return line.text === title ? 'used' : 'outside'
+    if (line === titleLine) return line.text.startsWith(title) ? 'used' : 'outside'
     // A page can repeat its title above each section.
     if (role === 'ingredient' && line.text === titleLine?.text && line.words.length > 1) return 'removed'
     if (role !== 'metadata') return role

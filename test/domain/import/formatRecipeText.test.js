@@ -72,6 +72,7 @@ test.each([
   'Share Platter',
   'Notes on Rice',
   'Happy Hour Dip',
+  'Chicken (3 ways)',
   'Bunny Chow (im Brot)',
   'Ei',
   'Mom’s best!',

@@ -115,6 +115,7 @@ const LINES_BY_LANGUAGE = {
     ['2 y.k. nişasta', { amount: 2, unit: 'tbsp', name: 'nişasta' }],
     ['1, 5 su bardağı süt', { amount: 1.5, unit: 'piece', unitLabel: 'su bardağı', name: 'süt' }],
     ['½ ölçü kabı + 1 yemek kaşığı (135 ml) süt', { amount: 0.5625, unit: 'cup', name: 'süt' }],
+    ['1 er yemek kaşığı salça', { amount: 1, unit: 'tbsp', name: 'salça' }],
     ['1 pk kakao', { amount: 1, unit: 'piece', unitLabel: 'paket', name: 'kakao' }],
     ['bir miktar nane', { name: 'bir miktar nane' }],
   ],

@@ -131,6 +131,7 @@ test.each([
   ['40 min. Gesamtzeit 20 min. Zubereitungszeit', 40],
   ['15dk Hazırlık, 30dk Pişirme', 45],
   ['35 min', 35],
+  ['Makes 1 loaf | 1 hr 10 min', 70],
   ['Total time: 0:20', 20],
   ['Zeit: 1:10', 70],
   ['totalTime: PT1H45M', 105],
@@ -157,6 +158,7 @@ test.each([
   ['Pasta\nSauce:\n2 leeks\n1 onion\nnutmeg\n2 tbsp oil', ['2 leeks', '1 onion', 'nutmeg', '2 tbsp oil']],
   ['Suppe\nLauch\n2 Möhren\n4 Wiener\nMajoran\n1 l Brühe', ['Lauch', '2 Möhren', '4 Wiener', 'Majoran', '1 l Brühe']],
   ['Hummus\n2 tbsp tahini\nJuice of half a lemon\nblend well', ['2 tbsp tahini', 'Juice of half a lemon']],
+  ['1 leek\ntin of beans\nbrown sauce\n2 eggs\n1 lime', ['1 leek', 'tin of beans', 'brown sauce', '2 eggs', '1 lime']],
   ['2 leeks\nOyster Sauce\n1 lime\nFry.', ['2 leeks', 'Oyster Sauce', '1 lime']],
   ['Salad\nlettuce\nfeta\ndressing\nChop and toss.', ['lettuce', 'feta', 'dressing']],
   ['200 g flour;\nnutmeg;\n2 eggs;\n1 lemon;', ['200 g flour;', 'nutmeg;', '2 eggs;', '1 lemon;']],
@@ -176,6 +178,7 @@ test.each([
 
 test.each([
   ['Den Teig rühren.\nBackzeit: 55 Min.\nDann kühlen.', ['Den Teig rühren.', 'Backzeit: 55 Min.', 'Dann kühlen.']],
+  ['1) Mix.\n2) Stir in the rest\nand bake.', ['Mix.', 'Stir in the rest', 'and bake.']],
   ['Mix.\nMy Latest Videos\nBake.', ['Mix.', 'Bake.']],
   ['Stir *gently*. [photo:1]\nServe with [recipe:Garlic Bread].', ['Stir gently.', 'Serve with Garlic Bread.']],
   ['Serve hot 👩‍🍳❤️‍🔥', ['Serve hot 👩‍🍳❤️‍🔥']],
@@ -209,6 +212,8 @@ test.each([
   ['Gestern gab es bei uns wieder Butterkuchen', { title: 'Butterkuchen' }],
   ['Marry Me Chicken Pasta', { title: 'Marry Me Chicken Pasta' }],
   ['Waffeln für 4 Personen', { title: 'Waffeln', baseYield: 4 }],
+  ['Waffeln mit Sahne (von Oma Hilde)\n4 Pers.', { title: 'Waffeln mit Sahne (von Oma Hilde)', baseYield: 4 }],
+  ['Waffeln 🧇', { title: 'Waffeln', removedLines: [] }],
   ['What you need:', { title: null }],
   ['Waffeln\n(von Oma, 1988)', { title: 'Waffeln', note: '(von Oma, 1988)' }],
   ['Waffeln\nca. 10 Stück', { baseYield: 10, yieldUnit: 'piece' }],
@@ -281,6 +286,10 @@ test('a remark below the method becomes the note', () => {
   const text = 'Tea\n2 tea bags\n1 l water\nBoil the water.\n\nA family favourite.'
 
   expect(parseRecipeText(text)).toMatchObject({ steps: [{ text: 'Boil the water.' }], note: 'A family favourite.' })
+})
+
+test('a sign-off is no part of the note', () => {
+  expect(parseRecipeText('Tea\n2 tea bags\n1 l water\nBoil the water.\nSent from my phone').note).toBeNull()
 })
 
 test('a line of which the title is only a part stays restorable', () => {

@@ -12,7 +12,7 @@ const WORD_END = "(?![a-z'’])"
 // "Dose(n)", "Zehe/n", and the Turkish case endings of "2 su bardağına yakın".
 const UNIT_ENDING = String.raw`(?:\((?:e?[ns]|e)\)|/e?n|(?<=gi)n(?:a|dan))?`
 // Turkish "2'şer" is "2 of each".
-const DISTRIBUTIVE_ENDING = "(?:['’]s?[ae]r)?"
+const DISTRIBUTIVE_ENDING = "(?:['’ ]s?[ae]r(?![a-z]))?"
 const UNIT = String.raw`(?<unit>${UNIT_SOURCE})${UNIT_ENDING}(?:\.|${WORD_END}(?!-[a-z]))`
 const LENGTH_UNIT = String.raw`(?:(?:inch(?:es)?|in|cm|mm)\.?${WORD_END}|["”″])`
 export const NUMBER_OR_RANGE = `${NUMBER_SOURCE}(?:${RANGE_SEPARATOR_SOURCE}${NUMBER_SOURCE})?`

@@ -3,15 +3,14 @@ import { PHRASES } from '../vocabulary/pageVocabulary'
 
 // "Bio-" and "Zitrone" are a compound; "Zit-" and "rone" are one word.
 const COMPOUND_BREAK = /^\p{Ll}-\P{Ll}/u
-// A German participle with an ending stands before its noun: "frisch geriebene".
-const FINAL_ATTRIBUTE = / ge\S{3,20}(?:t|en)e[rs]?$/
 
 const isHyphenated = text => /\p{L}[-‐¬]/u.test(text.slice(-2))
 
 /** Returns whether `line` stops where no sentence or list item can: at a hyphen, or at a word such as "and". */
 export function endsMidPhrase({ text, words }) {
   const endsWithConnective = PHRASES.connectives.hasWord(words.at(-1)) && /\p{L}/u.test(text.at(-1))
-  return endsWithConnective || isHyphenated(text) || FINAL_ATTRIBUTE.test(text)
+  // A German participle with an ending stands before its noun: "frisch geriebene".
+  return endsWithConnective || isHyphenated(text) || / ge\S{3,20}(?:t|en)e[rs]?$/.test(text)
 }
 
 function getTextBefore({ text }, nextLine) {

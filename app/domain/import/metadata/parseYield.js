@@ -45,9 +45,8 @@ export function parseYield(text, language) {
   return { baseYield: amount, yieldUnit: namedUnit ?? (COUNTED_NOUN.test(parseResult.rest) ? 'piece' : 'serving') }
 }
 
-/** Returns the first yield that the lines of the folded `text` state, or undefined. */
+/** Returns the first yield that the lines of the folded `text` state, or null. */
 export function findYield(text, language) {
   const values = YIELD_PATTERNS.flatMap(pattern => findMatches(text, pattern)).map(([, value]) => value)
-  const value = values.find(candidate => parseYield(candidate, language))
-  return value && parseYield(value, language)
+  return values.reduce((result, value) => result ?? parseYield(value, language), null)
 }

@@ -32,7 +32,7 @@ function listPassages(lines, rolesByLine) {
 export function readMetadata(lines, rolesByLine, language) {
   const passages = listPassages(lines, rolesByLine)
   const minutesByKind = Object.assign({}, ...passages.map(findTimes).reverse())
-  const unlabeledTexts = Object.keys(minutesByKind).length === 0 ? passages.slice(0, 3).join('').split('\n') : []
+  const unlabeledTexts = Object.keys(minutesByKind).length > 0 ? [] : passages.slice(0, 3).join('').split(/[\n|]/)
   const totalMinutes = getTotalMinutes(minutesByKind) ?? unlabeledTexts.map(parseMinutes).find(Boolean) ?? null
   const { baseYield = null, yieldUnit = null } = findYield(passages.join('\n'), language) ?? {}
   const isField = ({ foldedText }) =>

@@ -38,8 +38,9 @@ export function canBeTitle({ kind, text, words }) {
   return !kind.endsWith('Heading') || !PHRASES[`${kind}s`].matchesWhole(words)
 }
 
-/** Returns the dish in `titleLine`, without breadcrumbs, the words that introduce it or a yield read from it. */
-export function formatTitle(titleLine) {
+/** Returns the dish in `titleLine`, without breadcrumbs, the words that introduce it or the recipe's `baseYield`. */
+export function formatTitle(titleLine, baseYield) {
   const text = (findDish(titleLine) ?? titleLine.text).replace(TITLE_MARGINS, '')
-  return trimPunctuation(findYield(titleLine.foldedText) ? text.replace(TRAILING_YIELD, '') : text) || null
+  const statesYield = findYield(titleLine.foldedText)?.baseYield === baseYield
+  return trimPunctuation(statesYield ? text.replace(TRAILING_YIELD, '') : text) || null
 }

@@ -109,6 +109,7 @@ export function assignRoles(lines) {
     })
   })
   // Amounts that never formed a list leave the whole text to the method.
-  if (!state.expectsList) for (const line of findSurroundingRemarks(lines, state)) rolesByLine.set(line, 'note')
+  const remarks = state.expectsList ? [] : findSurroundingRemarks(lines, state)
+  for (const line of remarks) rolesByLine.set(line, line.kind === 'smallTalk' ? 'removed' : 'note')
   return rolesByLine
 }

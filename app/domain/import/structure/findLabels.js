@@ -24,7 +24,8 @@ function isSubheading({ kind, marker, words, endsSentence, text }, previousLine,
   if (words.length > MAX_WORD_COUNTS.subheading || (marker && marker === nextLine.marker)) return false
   // "Baking" above "Time: 20 minutes"
   if (words.length === 1 && /: \d/.test(nextLine.text)) return previousLine?.kind === 'instruction'
-  return nextLine.endsSentence && (previousLine?.kind === 'stepHeading' || previousLine?.endsSentence)
+  if (!nextLine.endsSentence || PHRASES.listConjunctions.hasWord(nextLine.words[0])) return false
+  return previousLine?.kind === 'stepHeading' || previousLine?.endsSentence
 }
 
 // An unmarked phrase names a group by its wording, or stands out from the list below it by its format.
@@ -37,7 +38,7 @@ function isGroupName(line, previousLine, linesBelow) {
   if (nextLine.marker === 'bullet' || (isUpperCase(line) && !isUpperCase(nextLine))) return true
   // "teriyaki sauce" inside a list is an ingredient when the part that it would name has fewer than two items.
   if (isListLine(previousLine) && !(isListLine(nextLine) && isListLine(secondLine))) return false
-  if (namesPart(line) && !PHRASES.staples.hasWord(words.at(-2))) return true
+  if (namesPart(line) && !PHRASES.staples.hasWord(words.at(-2)) && !/^\p{Ll}+ /u.test(text)) return true
   if (!isIngredient(nextLine) || hasDigit(text) || PHRASES.staples.hasWord(words.at(-1))) return false
 
   // "Chickpeas" above "1 can chickpeas"

@@ -75,6 +75,7 @@ export function findRecipeCard(lines) {
   const cards = parts.slice(-MAX_PART_COUNT).map(part => ({ list: part, method: findMethod(lines, part) }))
   const enclosesBestList = card => card.method.start < bestList.start && card.method.end > bestList.start
   const { list, method } = cards.find(enclosesBestList) ?? cards.at(-1)
+
   // Up to the method, the list goes on until a question or a heading such as "Helpful for the preparation".
   const gapLines = lines.slice(list.end, method.start)
   const listTail = takeUntil(gapLines, ({ kind, text }) => text.endsWith('?') || kind === 'stepHeading')

@@ -52,7 +52,7 @@ export const EN_VOCABULARY = {
     desired, juice, zest, cheese, butter, parsley, cilantro, herbs, seeds`),
   vagueAmounts: splitPhrases(`
     pinch, a pinch, a little, a dash, a handful, a splash, a knob, plenty of, a few, bit of, couple of, lots of,
-    squeeze of, dash, handful, splash, knob, few, some, bunch, juice of, zest of, good pinch, a sprinkle`),
+    squeeze of, dash, handful, splash, knob, few, some, bunch, juice of, zest of, good pinch, a sprinkle, glug`),
   metadataLabels: splitPhrases(`
     author, course, cuisine, category, difficulty, serving, serving size, per serving, updated, published, by, calories,
     kcal, energy, fat, total fat, saturated fat, carbs, carbohydrates, protein, fiber, fibre, sodium, cholesterol,

@@ -88,7 +88,7 @@ export const TR_VOCABULARY = {
     '.{3,}(?:[ae]y[aei]|[iu]n[iu]|[iu]nd[ae]|[iu]nc[ae]|[iu]p|[ae]r[ae]k|m[ae]d[ae]n|[^aeiou]l[ae]|[iu]l[iu]r|m[ae]k|s[iu]n)|dakika|saat|.{4,}[ae]n[ae]',
   // "ekle", "eklenir" and "eklersin" have a listed stem. "ufalayın" and "eziyoruz" are verbs by their form. The bare
   // stems "at" and "soy" are also English words.
-  finalVerbSource: `${buildPhraseSource(VERB_STEMS)}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!^at|^soy))|[a-z]{2,}(?:y[iu]n|(?<!bilirs)[iu]n[iu]z|[ae]lim|[ael]c[ae]k(?:sin)?|[ae]rsin|yor(?:u[zm]|sun))`,
+  finalVerbSource: `${buildPhraseSource(VERB_STEMS)}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!\\bat|\\bsoy))|[a-z]{2,}(?:y[iu]n|(?<!bilirs)[iu]n[iu]z|[ae]lim|[ael]c[ae]k(?:sin)?|[ae]rsin|yor(?:u[zm]|sun))`,
   approximations: splitPhrases('yaklaşık, ortalama, en az, isteğe bağlı, isteğe göre, arzuya göre, tepeleme, silme'),
   unitModifiers: splitPhrases('büyük, küçük, orta, boy, tepeleme, silme, dolu, ince, kalın, iri'),
   qualifiers: splitPhrases('dolusu, kadar, yakın, silme, tepeleme, biraz az, biraz fazla, az'),
