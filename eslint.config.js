@@ -33,6 +33,7 @@ const layerRules = [
 // Node has the APIs that Hermes lacks, so no test would notice their use.
 const HERMES_MESSAGE = 'Hermes does not implement this API.'
 const OFFLINE_MESSAGE = 'The app makes no network calls.'
+const ANCHORED_LOOKBEHIND = String.raw`/\(\?<[!=]\^/`
 const runtimeRules = {
   'no-restricted-properties': [
     'error',
@@ -50,6 +51,10 @@ const runtimeRules = {
     'error',
     { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
     { selector: 'NewExpression[callee.name="RegExp"][arguments.1.value=/v/]', message: HERMES_MESSAGE },
+    {
+      selector: `Literal[raw=${ANCHORED_LOOKBEHIND}], TemplateElement[value.raw=${ANCHORED_LOOKBEHIND}]`,
+      message: 'Hermes does not match text after ^ in a lookbehind. Use \\b.',
+    },
     { selector: 'NewExpression[callee.name="Worker"]', message: HERMES_MESSAGE },
     { selector: 'Literal[value=/^https?:/], TemplateElement[value.raw=/^https?:/]', message: OFFLINE_MESSAGE },
   ],
