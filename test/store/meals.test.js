@@ -164,6 +164,19 @@ describe('reminders', () => {
     expect(await listReminders(stores)).toEqual(['18:55 Salad: Slice 400 g tomatoes', '19:15 Roast: Carve'])
   })
 
+  test('one whose step becomes due early is cancelled', async () => {
+    stores = await launchMealStores([ROAST])
+    meal = stores.meal
+    meal.setReminders(true)
+    const timerId = await startRoastTimer('18:15')
+    await advanceToTime('19:00')
+    expect(await listReminders(stores)).toEqual(['19:15 Roast: Carve'])
+
+    stores.timers.cancelTimer(timerId)
+
+    expect(await listReminders(stores)).toEqual([])
+  })
+
   test('those of a meal that is not started keep their times, also across a restart', async () => {
     expect(await listReminders(await relaunchStores(stores, toMs(100)))).toEqual(['18:55 Roast: Carve'])
   })

@@ -92,13 +92,19 @@ export class NotificationScheduler {
       if (triggerAtMs <= Date.now()) this.#deliveredReminderIds.add(id)
     }
 
-    for (const id of scheduledIds) {
-      if (!requests.some(request => request.id === id)) await callOptionalService(() => service.cancelNotification(id))
-    }
     // In the background an overdue timer is still running, and scheduling it again would alert a second time.
     const pendingRequests = requests.filter(
       ({ id, endsAt, triggerAtMs }) => (endsAt ?? triggerAtMs) > Date.now() && !this.#deliveredReminderIds.has(id),
     )
+    // A reminder that has become due ahead of its notification would otherwise alert at its old time.
+    const keptRequests = requests.filter(
+      request =>
+        isTimerRequest(request) || request.triggerAtMs > Date.now() || this.#deliveredReminderIds.has(request.id),
+    )
+    for (const id of scheduledIds) {
+      if (!keptRequests.some(request => request.id === id))
+        await callOptionalService(() => service.cancelNotification(id))
+    }
     for (const request of pendingRequests) {
       const isCurrent =
         scheduledIds.includes(request.id) && compareStructural(previousRequestsById.get(request.id), request)
