@@ -6,6 +6,7 @@ import { readLine } from '../import/line/readLines'
 import { parseIngredientLine } from '../import/parseIngredientLine'
 import { PHRASES } from '../import/vocabulary/pageVocabulary'
 import { formatQuantityFields } from '../quantity/quantityFields'
+import { splitLeadingEmoji } from '../text/emoji'
 
 export const LIST_NAMES = ['ingredientRows', 'stepRows', 'removedLines']
 
@@ -39,7 +40,11 @@ export function createRow(kind, text, { createId, language, inputLanguage }) {
   const id = createId()
   if (kind === 'step') return createStepRow({ id, text })
   if (kind === 'group') return createGroupRow({ id, name: trimPunctuation(normalizeLine(text)) })
-  return createIngredientRow({ id, ...parseIngredientLine(text, language) }, inputLanguage)
+
+  // The parser would remove the emoji as a bullet.
+  const [emoji, rest] = splitLeadingEmoji(text)
+  const ingredient = parseIngredientLine(rest, language)
+  return createIngredientRow({ id, ...ingredient, name: emoji + ingredient.name }, inputLanguage)
 }
 
 export function formatRow({ kind, text, amountText, unitText, name, note }) {

@@ -6,6 +6,7 @@ import { MAX_IMPORT_LENGTH } from '../import/validateImportText'
 import { NUMBER_SEPARATORS } from '../quantity/parseNumber'
 import { formatQuantityFields, parseQuantityFields } from '../quantity/quantityFields'
 import { excludeRecords, moveElement } from '../records/recordLists'
+import { splitLeadingEmoji } from '../text/emoji'
 import { addSuggestion, createRow, formatRow, isBlank, LIST_NAMES } from './draftRows'
 
 // "1,000" and "1.000", whose value depends on the language
@@ -55,21 +56,29 @@ function convertTypedNumbers(text, { language, inputLanguage }) {
   return text.replace(AMBIGUOUS_NUMBER, convertNumber)
 }
 
-function splitLines(text) {
-  return normalizeText(text)
-    .split('\n')
-    .map(line => readLine(line.trim()))
-    .filter(line => line.text !== '')
+function readTypedLine(text) {
+  const [emoji, rest] = splitLeadingEmoji(text)
+  return { ...readLine(rest), emoji }
 }
+
+/** The emoji at the start of a single line becomes its `emoji`. In a paste of several lines it is a bullet. */
+function splitLines(text) {
+  const texts = normalizeText(text).trim().split('\n')
+  const readText = texts.length === 1 ? readTypedLine : readLine
+  return texts.map(line => readText(line.trim())).filter(line => line.text || line.emoji)
+}
+
+const formatLine = ({ emoji = '', text }) => emoji + text
 
 function createIngredientRows(lines, context) {
   // Several lines at once were pasted, so their numbers follow their own language.
   const inputLanguage = (lines.length > 1 && detectLanguage(lines)) || context.inputLanguage
-  return splitInlineLists(lines).map(({ text, kind, marker }) =>
-    kind !== 'ingredient' && (marker === 'heading' || text.endsWith(':'))
+  return splitInlineLists(lines).map((line, index) => {
+    const text = formatLine({ ...line, emoji: lines[index]?.emoji })
+    return line.kind !== 'ingredient' && (line.marker === 'heading' || text.endsWith(':'))
       ? createRow('group', text, context)
-      : createRow('ingredient', convertTypedNumbers(text, { ...context, inputLanguage }), context),
-  )
+      : createRow('ingredient', convertTypedNumbers(text, { ...context, inputLanguage }), context)
+  })
 }
 
 /** Returns `draft` in the language of its rows and `newLines`. After a change, rows without an amount are read again. */
@@ -92,7 +101,7 @@ export function enterText(previousDraft, listName, text, createId) {
   const context = { ...draft, createId }
   const rows =
     listName === 'stepRows'
-      ? lines.map(line => createRow('step', line.text, context))
+      ? lines.map(line => createRow('step', formatLine(line), context))
       : createIngredientRows(lines, context)
   const entryTexts = { ...draft.entryTexts, [listName]: hasLineBreak ? '' : text }
   return insertRows({ ...draft, entryTexts }, listName, draft[listName].length, rows.map(addSuggestion))

@@ -4,6 +4,7 @@ import { getPackageSize, listAdditions } from '../recipe/noteQuantities'
 import { MEASURES } from '../quantity/measures'
 import { isPlainCount } from '../quantity/units'
 import { LANGUAGES } from '../recipe/enums'
+import { hasEmoji } from '../text/emoji'
 import { foldText } from '../text/foldText'
 import { pickQuantity, sumQuantities } from './contributions'
 
@@ -41,8 +42,9 @@ function omitsCountingNoun(entry, food) {
 export function addNameKey(entry, foodIndex) {
   const food = foodIndex.getFood(entry.foodId)
   const hasFoodName = food !== null && isEquivalentName(entry.name, food)
-  // Every typed word counts, so "large onions" is "onions" only in a recipe.
-  const canBeFood = food !== null && (hasFoodName || !entry.isTyped || foodIndex.findFoodByExactName(entry.name))
+  // Every typed word and emoji counts, so "large onions" is "onions" only in a recipe.
+  const isBareName = () => !hasEmoji(entry.name) && (hasFoodName || foodIndex.findFoodByExactName(entry.name))
+  const canBeFood = food !== null && (!entry.isTyped || isBareName())
   if (!canBeFood || omitsCountingNoun(entry, food) || !isSameProduct(entry, food, foodIndex)) {
     return { ...entry, nameKey: `text:${foldText(entry.name).trim().replace(/\s+/g, ' ')}` }
   }

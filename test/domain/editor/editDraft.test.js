@@ -40,6 +40,23 @@ describe('enterText', () => {
     expect(describeRows(draft.stepRows)).toEqual(['step: Mix.', 'step: Bake.'])
   })
 
+  test.each([
+    ['ingredientRows', '🧄 2 cloves garlic\n', ['ingredient: 2 cloves 🧄 garlic']],
+    ['ingredientRows', '🍋\n', ['ingredient: 🍋']],
+    ['ingredientRows', '🍓 Topping:\n', ['group: 🍓 Topping']],
+    [
+      'ingredientRows',
+      '🥚 2 eggs, 1 onion, salt\n',
+      ['ingredient: 2 🥚 eggs', 'ingredient: 1 onion', 'ingredient: salt'],
+    ],
+    ['ingredientRows', '✅ 2 eggs\n✅ 1 onion', ['ingredient: 2 eggs', 'ingredient: 1 onion']],
+    ['stepRows', '👩‍🍳 Mix.\n', ['step: 👩‍🍳 Mix.']],
+  ])('an emoji is a bullet only in a paste: %s %j', (listName, text, expected) => {
+    const draft = edits.enterText(buildDraft({ stepTexts: [] }), listName, text, createId)
+
+    expect(describeRows(draft[listName])).toEqual(expected)
+  })
+
   test('the numbers of pasted lines follow the language of those lines', () => {
     const draft = edits.enterText(buildDraft(), 'ingredientRows', '1.000 g Mehl\nSalz und Pfeffer', createId)
 

@@ -20,6 +20,7 @@ test.each([
   ['en', 'oranges, 6 cloves', ['oranges', 'cloves 6']],
   ['en', 'apples, greens', ['apples', 'greens']],
   ['en', '1. milk\n2) rice\n- [ ] soap', ['milk', 'rice', 'soap']],
+  ['en', '2 cloves garlic 🧄', ['garlic 🧄 2 cloves']],
   ['en', '2 boxes trash bags', ['trash bags 2 boxes']],
   ['en', ' , ', []],
 ])('in %s, typing %j gives %j', (language, text, expected) => {
@@ -61,6 +62,7 @@ test.each([
   ['salt', 'sea salt'],
   ['milk', 'organic milk'],
   ['onions', 'large onions'],
+  ['milk', 'milk 🥛'],
 ])('typing %j and then %j gives two lines', (...texts) => {
   expect(formatLines(buildTypedList(texts))).toEqual(texts)
 })
