@@ -197,6 +197,15 @@ test('rows below the window mount when the list scrolls', async () => {
   expect(screen.getAllByRole('checkbox')).toHaveLength(30)
 })
 
+test('a long list reserves space for its unmounted rows until it is scrolled', async () => {
+  await addBatteries(28)
+  expect(screen.getByTestId('unmounted-rows')).toBeOnTheScreen()
+
+  await scrollList()
+
+  expect(screen.queryByTestId('unmounted-rows')).toBeNull()
+})
+
 test('a message moves to the top while a sheet is open', async () => {
   await pressControl('checkbox', 'lemons 2')
   await advanceTime(2000)
