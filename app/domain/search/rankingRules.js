@@ -1,6 +1,7 @@
 import { FOOD_VOCABULARY } from '../food/foodVocabulary'
 import { findFamilyEntries, findNamedEntries, isFoodEntry, LEVELS, matchPhrase, MIN_PART_LENGTH } from './matchTerms'
 import { takesAtMost } from './recipeFilters'
+import { SEARCH_VOCABULARY } from './searchVocabulary'
 
 // Bit flags for where a term occurs in a recipe. A name is the title or an alias.
 const FLAG_COUNT = 9
@@ -97,10 +98,16 @@ function evaluateTimeLimit(searchIndex, term) {
   return evaluateConstraint(searchIndex, term, index => takesAtMost(searchIndex.summaries[index], term.maxMinutes))
 }
 
+// A negation without a food after it must not match inside a word: "ohne" in "Bohnen". "No" may start "noodles".
+function isUnusedNegation({ words }, language) {
+  return words.every(word => word.length >= MIN_PART_LENGTH && SEARCH_VOCABULARY[language].negations.includes(word))
+}
+
 /** Returns `term` with its `matches`, its `flags` by recipe index, and whether it `isFood` or `isConstraint`. */
 export function evaluateTerm(searchIndex, term) {
   if (term.negatedWords) return evaluateNegation(searchIndex, term)
   if (term.maxMinutes) return evaluateTimeLimit(searchIndex, term)
+  if (isUnusedNegation(term, searchIndex.language)) return evaluateConstraint(searchIndex, term, () => true)
   const { words } = term
   const matches = matchPhrase(searchIndex, words)
   const wordEntries = [].concat(...matches.filter(match => match.level === LEVELS.word).map(match => match.entries))

@@ -262,6 +262,15 @@ describe('negation', () => {
     expect(findTitles(RECIPES, { language, query }).sort()).toEqual(expected)
   })
 
+  test.each([
+    ['de', 'Salat ohne', ['Bohnensalat', 'Gurkensalat']],
+    ['en', 'salad without', ['Egg Salad', 'Bean Salad']],
+  ])('in %s, the unfinished %j finds all of %j', (language, query, titles) => {
+    const recipes = Object.fromEntries(titles.map(title => [title, {}]))
+
+    expect(findSections(recipes, { language, query })).toEqual([[0, titles]])
+  })
+
   test('a title with the negation matches although an ingredient is linked to the food', () => {
     const recipes = { 'Gluten-Free Rolls': listIngredients('200 g flour'), Rolls: listIngredients('200 g flour') }
 
