@@ -73,6 +73,7 @@ describe('query', () => {
 
   test.each([
     ['durian', 'No recipes use that ingredient.'],
+    ['lemon in 2 minutes', 'Nothing found within 2 min'],
     ['lemon', 'No recipe matches these filters.'],
   ])('searching the empty favorites for "%s" shows "%s"', async (query, expectedTitle) => {
     await renderResults(query)

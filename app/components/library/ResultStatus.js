@@ -8,7 +8,7 @@ import { useAppStores } from '../../context/AppContext'
 import { isPersonalList } from '../../domain/search/recipeFilters'
 import { useComputed } from '../../hooks/useComputed'
 import { formatNumber } from '../../domain/quantity/formatNumber'
-import { formatRecipeCount, joinCaption } from '../../i18n/formatters'
+import { formatDuration, formatRecipeCount, joinCaption } from '../../i18n/formatters'
 import { RADIUS } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import AppText from '../core/AppText'
@@ -94,9 +94,18 @@ export const HiddenRecipesButton = observer(function HiddenRecipesButton({ list 
 export const NoResults = observer(function NoResults({ list }) {
   const { t } = useTranslation()
   if (useAppStores().catalog.isSeeding) return null
-  return list.results.hasQueryMatch ? (
-    <EmptyState icon='filter-outline' title={t('library.noFilterMatch')} message={t('library.noFilterMatchHint')} />
-  ) : (
+
+  const { hasQueryMatch, maxMinutes } = list.results
+  if (hasQueryMatch) {
+    return (
+      <EmptyState icon='filter-outline' title={t('library.noFilterMatch')} message={t('library.noFilterMatchHint')} />
+    )
+  }
+  if (maxMinutes) {
+    const title = t('search.noMatchInTime', { time: formatDuration(maxMinutes * 60, t) })
+    return <EmptyState icon='timer-sand' title={title} message={t('search.noMatchInTimeHint')} />
+  }
+  return (
     <EmptyState icon='magnify' title={t('library.noIngredientMatch')} message={t('library.noIngredientMatchHint')} />
   )
 })

@@ -66,7 +66,7 @@ const createUnrankedResult = summaries => ({
 /**
  * `searchIndex` has `summaries`, `indexesByRecipeId`, their `defaultOrder`, complete `wordIndexes` and a `language`.
  * Returns `sections` of `{ missingCount, summaries }`, where `missingCount` of the query's `foodCount` foods are not
- * used, and the `corrections` of typos as `{ typed, corrected }`.
+ * used, the `corrections` of typos as `{ typed, corrected }`, and the query's time limit, if any, as `maxMinutes`.
  */
 export function searchRecipes(searchIndex, query) {
   const getSummary = index => searchIndex.summaries[index]
@@ -95,7 +95,8 @@ export function searchRecipes(searchIndex, query) {
     const recipeIndexes = [].concat(...sectionGroups.map(group => group.recipeIndexes))
     return { missingCount, summaries: recipeIndexes.map(getSummary) }
   })
-  return { sections, corrections: groups.length > 0 ? bestQuery.corrections : [], foodCount, listUsedFoods }
+  const corrections = groups.length > 0 ? bestQuery.corrections : []
+  return { sections, corrections, foodCount, listUsedFoods, maxMinutes: timeTerms[0]?.maxMinutes }
 }
 
 /** Returns the foods of the dictionary that match `query`: whole words first, then the most used, and products last. */
