@@ -4,11 +4,13 @@ import { useEffect } from 'react'
 
 import { advanceTime, renderApp } from '../support/renderApp'
 import {
+  createRecipe,
   enterText,
   finishDish,
   getLabels,
   pressAndroidBack,
   pressButton,
+  pressButtons,
   pressControl,
   queryButton,
   queryHeading,
@@ -64,6 +66,19 @@ test("the expanded checklist lists the current step's ingredients first", async 
     '200 g butter',
     '100 g sugar',
   ])
+})
+
+test('a recipe without ingredients has no mise en place', async () => {
+  await pressButton('Exit Cook Mode')
+  await returnToLibrary()
+  await createRecipe('Write your own')
+  await enterText('Title', 'Ice')
+  await enterText('Add step', 'Freeze the water.')
+
+  await pressButtons('Save', 'Start cooking')
+
+  expect(getSelectedDish()).toHaveAccessibleName('Ice, Step 1 of 1')
+  expect(screen.queryByText(/Mise en place/)).toBeNull()
 })
 
 test('the screen stays awake until Cook Mode is exited', async () => {

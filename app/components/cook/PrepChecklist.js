@@ -27,7 +27,11 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
   const stepIngredients = recipe.ingredients.filter(({ id }) => step.ingredientIds.includes(id))
   const otherIngredients = recipe.ingredients.filter(ingredient => !stepIngredients.includes(ingredient))
   const checkedCount = recipe.ingredients.filter(({ id }) => session.checkedIngredientIds.includes(id)).length
-  const progressText = t('cook.prepProgress', { checked: checkedCount, total: recipe.ingredients.length })
+  const hasIngredients = recipe.ingredients.length > 0
+  const progressText = hasIngredients
+    ? t('cook.prepProgress', { checked: checkedCount, total: recipe.ingredients.length })
+    : t('recipe.noIngredients')
+  const hasToggle = Boolean(onToggleExpanded) && hasIngredients
   const dueProps = { recipeId: recipe.id, visibleStepId: step.id }
   const hasDueEvent = useComputed(() => meals.findDueEvent(dueProps) !== null)
 
@@ -74,9 +78,9 @@ function PrepChecklist({ recipe, session, columnCount, isExpanded, onToggleExpan
         footer={isExpanded && otherRows}
         style={styles.list}
       />
-      <View style={(hasDueEvent || onToggleExpanded) && styles.footer}>
+      <View style={(hasDueEvent || hasToggle) && styles.footer}>
         <DueNextLine {...dueProps} style={styles.fill} />
-        {onToggleExpanded && (
+        {hasToggle && (
           <Touchable
             aria-label={progressText}
             aria-expanded={isExpanded}
