@@ -15,7 +15,6 @@ const MAX_LINE_LENGTH = 400
 const MAX_HEAD_WORDS = 6
 const WORD_START = /(?:[ (]|(?<!\d):)+(?:[x×] ?(?=\d))?/gi
 const OPTIONAL_PLURAL = /(?<=\p{L})(?:\((e?[nsr]?)\)|\/(e?n|er)\b)/giu
-const AMOUNT_SEPARATOR = /(?: [x×]|[ :(,–—-])+$/i
 const LEADING_NUMBER = /^[^\p{L}(]+|^\p{L}+ /u
 const PRICE = String.raw`(?:[$€£₺] ?\d+(?:[.,]\d+)?|\d+(?:[.,]\d+)? ?[€₺])\**`
 // Each entry is a pattern and its replacement, for "($1.10)", "*200 g*", "1, 5" and "2-15 oz cans", which is no range.
@@ -66,7 +65,7 @@ function readTrailingAmount(line, language) {
     const isAmount = (hasDigit(tail) || separator === ': ') && !QUANTITY_PATTERNS[language].nameEnd.test(foldText(head))
     const parseResult = isAmount && readQuantity(tail, language)
     if (parseResult && (parseResult.hasUnit ? /^(?:$|[,;)(])/.test(parseResult.rest) : parseResult.rest === ''))
-      return { ...parseResult, description: head.replace(AMOUNT_SEPARATOR, '') + parseResult.rest.replace(/^\)/, '') }
+      return { ...parseResult, description: trimPunctuation(head) + parseResult.rest.replace(/^\)/, '') }
   }
   return null
 }

@@ -44,16 +44,17 @@ export function parseRecipeText(text) {
   const { fieldLines, ...metadata } = readMetadata(lines, rolesByLine, language)
   const title = titleLine && formatTitle(titleLine, metadata.baseYield)
 
-  function getFinalRole(line) {
+  function getFinalRole(line, index) {
     const role = rolesByLine.get(line) ?? 'outside'
     if (line === titleLine) return line.text.startsWith(title) ? 'used' : 'outside'
-    // A page can repeat its title above each section.
-    if (role === 'ingredient' && line.text === titleLine?.text && line.words.length > 1) return 'removed'
+    // A page can repeat its title above the method.
+    if (role === 'ingredient' && line.text === title && lines[index + 1]?.kind === 'stepHeading') return 'removed'
     if (role !== 'metadata') return role
     return fieldLines.includes(line) ? 'used' : isPage ? 'removed' : 'note'
   }
 
-  const content = buildContent(new Map(lines.map(line => [line, getFinalRole(line)])), language, MAX_INGREDIENT_COUNT)
+  const finalRoles = new Map(lines.map((line, index) => [line, getFinalRole(line, index)]))
+  const content = buildContent(finalRoles, language, MAX_INGREDIENT_COUNT)
   for (const excessText of excessTexts) content.removedLines.push({ text: excessText, position: null })
   return { title, ...metadata, language, ...content }
 }

@@ -145,6 +145,9 @@ test.each([
   ['Ingredients\n2\npounds\nbeef\n, cubed\n3\ncarrots', ['2 pounds beef, cubed', '3 carrots']],
   ['Ingredients\n2 cups\nflour\n1 tsp\nsalt', ['2 cups flour', '1 tsp salt']],
   ['Toast Hawaii\nToastbrot\nAnanas\n4 Scheiben Käse', ['Toastbrot', 'Ananas', '4 Scheiben Käse']],
+  ['1 cup rice\t4 cups milk\n2 egg yolks\t1 tsp salt', ['1 cup rice', '4 cups milk', '2 egg yolks', '1 tsp salt']],
+  ['Ben bunu çok severim:\n\n- bayat ekmek\n- 250 g kıyma', ['bayat ekmek', '250 g kıyma']],
+  ['Malzemeler\n- 3 ayva\n- Servis için kaymak', ['3 ayva', 'Servis için kaymak']],
   ['Zutaten\n500 gMehl\n2 ELÖl\n1 BioZitrone', ['500 g Mehl', '2 EL Öl', '1 BioZitrone']],
   ['Das brauchts\nMenge\tZutaten\n1 kg\tKartoffeln\n2 dl\tRahm', ['1 kg Kartoffeln', '2 dl Rahm']],
   ['Ingredients\nDeselect All\nTwo 8-ounce steaks\nSalt', ['Two 8-ounce steaks', 'Salt']],
@@ -214,6 +217,9 @@ test.each([
   ['Waffeln für 4 Personen', { title: 'Waffeln', baseYield: 4 }],
   ['Waffeln mit Sahne (von Oma Hilde)\n4 Pers.', { title: 'Waffeln mit Sahne (von Oma Hilde)', baseYield: 4 }],
   ['Waffeln 🧇', { title: 'Waffeln', removedLines: [] }],
+  ['Canım dünkü kol böreği 🥰', { title: 'kol böreği' }],
+  ['Cold out, so it is a Scotch Broth night 🌧️', { title: 'Scotch Broth' }],
+  ['Grilled squid salad with mint and lemon oil', { title: 'Grilled squid salad with mint and lemon oil' }],
   ['What you need:', { title: null }],
   ['Waffeln\n(von Oma, 1988)', { title: 'Waffeln', note: '(von Oma, 1988)' }],
   ['Waffeln\nca. 10 Stück', { baseYield: 10, yieldUnit: 'piece' }],
@@ -310,6 +316,10 @@ test('a price is no part of an ingredient', () => {
 
 test('a list of 200 ingredients is read whole', () => {
   expect(parseRecipeText('1 egg\n'.repeat(200)).ingredients).toHaveLength(200)
+})
+
+test('a long run of time units is parsed without exponential backtracking', () => {
+  expect(parseRecipeText(`${'min.'.repeat(200)} x`).ingredients).toEqual([])
 })
 
 test('empty text gives an empty recipe', () => {

@@ -44,7 +44,7 @@ export const FURTHER_AMOUNT_SOURCES = mapLanguages(language => {
 })
 
 function compileVocabulary(language) {
-  const getSource = listName => buildPhraseSource(PAGE_VOCABULARY[language][listName])
+  const getSource = listName => buildPhraseSource(PAGE_VOCABULARY[language][listName] ?? [])
   const { amountWordSource, additionSource } = NUMBER_WORDS[language]
   const number = `(?<number>${NUMBER_SOURCE}|${amountWordSource}(?= ))${DISTRIBUTIVE_ENDING}`
   const packages = MEASURES[language].filter(measure => measure.isPackage)
@@ -54,7 +54,7 @@ function compileVocabulary(language) {
   return {
     number: compilePrefix(`${number}(?: (?<addition>${additionSource}) )?`),
     approximation: compilePrefix(`${getSource('approximations')}${WORD_END}`),
-    unitModifiers: compilePrefix(`(?:${getSource('unitModifiers')} )+`),
+    unitModifiers: compilePrefix(`(?:${getSource('unitModifiers')} ){1,2}`),
     literalLabel: compilePrefix(`${getSource('literalLabels')} `),
     qualifier: compilePrefix(`,? ?(?!bottle gourd)(?:${getSource('qualifiers')}|${packageName}),? `),
     additionWord: compilePrefix(String.raw`,? ?(?:\+|${getSource('additionWords')} )`),

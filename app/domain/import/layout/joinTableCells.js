@@ -41,9 +41,8 @@ const findAmountFirstPairs = codes =>
 
 function joinPairs(lines, findPairs) {
   const joinedLines = [...lines]
-  for (const [amountIndex, cellIndex] of findPairs(lines.map(getCellCode).join(''), lines)) {
-    const amountLine = lines[amountIndex]
-    joinedLines[amountIndex] = classifyLine({ ...amountLine, text: `${amountLine.text} ${lines[cellIndex].text}` })
+  for (const [index, cellIndex] of findPairs(lines.map(getCellCode).join(''), lines)) {
+    joinedLines[index] = classifyLine({ ...lines[index], text: `${lines[index].text} ${lines[cellIndex].text}` })
     joinedLines[cellIndex] = null
   }
   return joinedLines.filter(Boolean)

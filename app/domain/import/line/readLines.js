@@ -8,6 +8,8 @@ import { removeMarkup } from './removeMarkup'
 
 // A browser copies adjacent inline elements with no space between them: "500 gMehl".
 const ATTACHED_UNIT = /^[\d¼-¾][\d.,/]{0,5} ?([A-Za-z]{1,5}?)(?=[A-ZÄÖÜ][a-zäöü])/gm
+// A list in two columns: "3 tbsp butter⇥6 cups cereal"
+const COLUMN_GAP = /^([\d¼-¾]\S{0,5} \S{1,12} [^\t\n]{2,30})\t+(?=[\d¼-¾]\S{0,5} \S{1,12} \p{L})/gmu
 // "#soup" is a hashtag, but "##Soup" is a heading.
 const HEADING_MARK = /^(?:#{2,6} ?|# )/
 const STEP_WORD = buildVocabularySource('stepWords')
@@ -47,9 +49,7 @@ function classifyLines(rawLines) {
     pending = {}
   }
   // Spacing that every line has tells nothing about the structure.
-  for (const property of ['followsBlankLine', 'isIndented']) {
-    if (lines.slice(1).every(line => line[property])) lines.forEach(line => (line[property] = false))
-  }
+  if (lines.slice(1).every(line => line.followsBlankLine)) lines.forEach(line => (line.followsBlankLine = false))
   return lines
 }
 
@@ -62,7 +62,7 @@ function readFrontMatterField(field) {
 
 /** Returns { lines, excessTexts }: the classified lines of `rawText`, and the text of those beyond `maxLineCount`. */
 export function readLines(rawText, maxLineCount = Infinity) {
-  const { text, replies } = readChat(normalizeText(rawText))
+  const { text, replies } = readChat(normalizeText(rawText.replace(COLUMN_GAP, '$1\n')))
   const [frontMatter = '', , fields = ''] = FRONT_MATTER.exec(text) ?? []
   const rawLines = removeMarkup(text.slice(frontMatter.length))
     .replace(ATTACHED_UNIT, (amount, unit) => (findUnit(unit, 'de') ? `${amount} ` : amount))

@@ -1,7 +1,6 @@
 import { isUnitOnly } from './lineShapes'
 
 const ORG_SYNTAX = /^(?:#\+\w+:|\*{2,4} \w)/m
-const ORG_HEADING = /^\*{1,4}(?= )/gm
 // "|---|:-:|", with the column names above it
 const TABLE_HEADER = /^(?:(?=.*\|)[^\d\n]*\n+)?(?=.*\|)[ |:+]*-[ |:+-]*$/gm
 
@@ -37,7 +36,7 @@ function formatTableRow(row) {
 
 /** Reduces the Markdown and org markup of a normalized `text` to "#" headings and list markers. */
 export function removeMarkup(text) {
-  const markdown = ORG_SYNTAX.test(text) ? text.replace(ORG_HEADING, stars => '#'.repeat(stars.length + 1)) : text
+  const markdown = ORG_SYNTAX.test(text) ? text.replace(/^\*+(?= )/gm, stars => '#'.repeat(stars.length + 1)) : text
   const plainText = REPLACEMENTS.reduce((result, [pattern, value]) => result.replace(pattern, value), markdown)
   // The rows of a table become list items. Only a table with a rule can omit the outer bars.
   const rowsText = plainText.replace(TABLE_HEADER, '')

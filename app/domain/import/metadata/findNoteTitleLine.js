@@ -18,12 +18,13 @@ function isName(line, index, lines) {
   if (PHRASES.chapterNames.matchesLine(words) || PHRASES.groupLabels.matchesLine(words)) return false
   // A name above a timestamp is the author of a post.
   if (index === 0) return words.length > 2 || !hasDate(lines[1]?.foldedText ?? '')
+  if (kind !== 'phrase' || (line.marker === 'bullet' && lines[index + 1]?.marker !== null)) return false
 
   // Below other text, a name can also be the first group or the first ingredient.
   const isListLine =
     text.endsWith(':') || (/^(?:\p{Ll}|\p{L}+$)/u.test(text) && (namesPart(line) || resemblesItem(line)))
   const isIntroduced = previous.text.endsWith(':') || (!/header|boilerplate/.test(previous.kind) && findDish(previous))
-  return kind === 'phrase' && !isListLine && (line.followsBlankLine || !isIntroduced)
+  return !isListLine && (line.followsBlankLine || !isIntroduced)
 }
 
 // Directly above an item, "Sponge Cake" can be a group or an ingredient below the title.

@@ -20,10 +20,10 @@ function countTitleSigns(line, linesBelow, { pageText, recipe, story }) {
     sharesWordsWithStory: story.countMentions(line) > 1,
     sharesWordWithRecipe: recipe.countMentions(line) > 0,
     sharesWordsWithRecipe: recipe.countMentions(line) > 1,
+    isSpecific,
     precedesByline: countBelow(2, /source/) > 0,
     precedesButtons: countBelow(LINE_COUNTS.buttons, /boilerplate|metadata|endHeading/) > 0,
     precedesMetadata: countBelow(LINE_COUNTS.cardHeader, /metadata/) > 0,
-    precedesMetadataList: countBelow(LINE_COUNTS.cardHeader, /metadata/) > 1,
   }
   return Object.values(signs).filter(Boolean).length
 }

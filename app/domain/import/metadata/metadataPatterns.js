@@ -18,12 +18,12 @@ const OTHER_LABEL = buildVocabularySource('metadataLabels')
 const TIME_LABEL = buildPhraseSource(collectPhrases('timeLabels').flatMap(Object.values).flat())
 const LABEL = `(?:${YIELD_LABEL}|${TIME_LABEL}|${OTHER_LABEL})`
 // "about 4-6"
-const VALUE = String.raw`${VALUE_PREFIX}*\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?`
+const VALUE = String.raw`${VALUE_PREFIX}{0,2}\d[\d.,]{0,5}(?:${RANGE_SEPARATOR_SOURCE}\d{1,3})? ?`
 const METADATA_SOURCES = [
   // "Prep time: …", "Serves 4", "Energy (kcal) 310", "Servings"
   String.raw`${LABEL}(?: ?\([^()]{1,12}\))?(?: ?[:|=]|$| ?${VALUE_PREFIX}?\d)`,
-  // "4 servings", "310 kcal", "1 Blech"
-  String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${OTHER_LABEL}$|${PAN_WORD}(?:$|\())`,
+  // "4 servings", "310 kcal", "1 Blech", "26er Springform"
+  String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${OTHER_LABEL}$|(?:er [a-z]*)?${PAN_WORD}(?:$|\())`,
   // "ca. 10 Stück", "12 Stück / 4 Personen", "10 pieces — 20 minutes"
   String.raw`${VALUE_PREFIX}${VALUE}${PIECE_UNIT}\)?$|${VALUE}${PIECE_UNIT}\S* [/|–—] ${VALUE}(?:${SERVING_UNIT}|${TIME_UNIT})\b`,
   // "Serves four", "für drei Personen"
@@ -31,7 +31,7 @@ const METADATA_SOURCES = [
   // "für etwa 8 Pfannkuchen"
   String.raw`${buildVocabularySource('purposeWords')} ${VALUE}[a-z]+(?<!${PAN_WORD}):?$`,
   // "1 h 20 min", "40 min Gesamtzeit"
-  String.raw`(?:${VALUE})?${TIME_UNIT}(?:[\d., ]{1,6}${TIME_UNIT})*\.? ?(?:$|${LABEL}\b)`,
+  String.raw`(?:${VALUE})?${TIME_UNIT}(?:[\d., ]{1,6}${TIME_UNIT}){0,3}\.? ?(?:$|${LABEL}\b)`,
 ]
 const METADATA = new RegExp(String.raw`^\(?(?:${METADATA_SOURCES.join('|')})`)
 // "9-inch pan", "Springform"

@@ -19,7 +19,7 @@ const YIELD_PATTERNS = [
   // "für 4-6 Personen", "for three people"
   String.raw`((?:${COUNT}\s?|(?<=${VALUE_PREFIX})[a-z]+ )${SERVING_UNIT})\b`,
   // "Zutaten (12 Muffins)", "für etwa 8 Pfannkuchen"
-  String.raw`(?:\(|^${VALUE_PREFIX})${VALUE_PREFIX}*(\d{1,3} [a-z]+)\)?:?$`,
+  String.raw`(?:\(|^${VALUE_PREFIX})${VALUE_PREFIX}{0,2}(\d{1,3} [a-z]+)\)?:?$`,
   // "12 Stücke"
   String.raw`^(\d{1,3} (?:${UNIT_SOURCES.join('|')}))$`,
 ].map(source => new RegExp(source, 'gm'))

@@ -21,19 +21,28 @@ const TRAILING_YIELD = / \([^()\d]{0,12}\d[^()]{0,20}\)$|(?: \p{Ll}{3,6})? \d[\d
 /** Returns the capitalized name of a dish in `text`, such as "Soda Bread" or "Linsensuppe", or undefined. */
 export const findDishName = text => text.match(CAPITALIZED_WORDS)?.find(name => DISH_WORD.test(foldText(name)))
 
+// In a sentence, the dish is a capitalized name, or a dish word with the word before it: "tepsi böreği".
+function findMentionedDish(text) {
+  const words = text.split(/[ ,.!:]+/)
+  const index = words.findIndex((word, position) => position > 0 && DISH_WORD.test(foldText(word)))
+  const [properName] = /(?<=\p{Ll}:? )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)+/u.exec(text) ?? []
+  return findDishName(text) ?? properName ?? (index === -1 ? undefined : `${words[index - 1]} ${words[index]}`)
+}
+
 /** Returns "dal" for "Hi, here is the recipe for dal", and undefined when `line` introduces no dish. */
 export function findDish(line) {
   const { text, foldedText, words } = line
   if (text.length > MAX_TITLE_LENGTH || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
   const [, prefix, dish] = TEMPLATES.map(template => template.exec(`${foldedText} `)).find(Boolean) ?? []
-  if (!dish) return isConversation(line) && / \p{Ll}.* \p{Ll}/u.test(text) ? findDishName(text) : undefined
+  const isProse = / \p{Ll}.* \p{Ll}/u.test(text) && (isConversation(line) || /[.!] |[!\udc00-\udfff]/.test(text))
+  if (!dish || /^\d/.test(dish)) return isProse ? findMentionedDish(text) : undefined
   const [start, end] = [prefix, prefix + dish].map(spacedText => spacedText.split(' ').length - 1)
   return text.split(' ').slice(start, end).join(' ')
 }
 
 /** Returns false for a long line, a statement, a question, metadata, a group label and a plain heading. */
 export function canBeTitle({ kind, text, words }) {
-  if (text.length > MAX_TITLE_LENGTH || /[^.]\.$|\?$|\p{L}{4}[.?] |^(?:by|von) /iu.test(text)) return false
+  if (text.length > MAX_TITLE_LENGTH || /[^.]\.$|\?$|\p{L}{4}[.?] | \/ |^(?:by|von) /iu.test(text)) return false
   if (kind === 'ingredientHeading' || kind === 'metadata' || PHRASES.groupLabels.matchesLine(words)) return false
   return !kind.endsWith('Heading') || !PHRASES[`${kind}s`].matchesWhole(words)
 }

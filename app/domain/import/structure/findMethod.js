@@ -16,7 +16,7 @@ function continuesMethod(line, lastStep, gapLineCount) {
   const isStatement = ['sentence', 'tip'].includes(line.kind) && !line.text.endsWith('?')
   if (!lastStep) return (isStep(line) || (isStatement && hasCookingVerb(line))) && gapLineCount <= MAX_GAP_LINES.setting
   if (line.endsSentence && givesSetting(line)) return gapLineCount <= MAX_GAP_LINES.setting
-  if (gapLineCount === 0) return isStep(line) || isStatement
+  if (gapLineCount === 0) return isStep(line) || (isStatement && lastStep.kind !== 'tip')
   // "Beitrag teilen" has no full stop, and a paragraph no number, unlike the steps above them.
   const hasStepFormat = line.marker || (!(lastStep.number > 2) && (line.endsSentence || !lastStep.endsSentence))
   return isStep(line) && hasStepFormat && gapLineCount <= MAX_GAP_LINES.instruction
@@ -55,6 +55,7 @@ export function findMethod(lines, list) {
   const listMatcher = createMentionMatcher(lines.slice(list.start, list.end))
   const methods = starts.map(start => ({ start, end: findMethodEnd(lines, start, listMatcher) }))
   // A tab or a teaser can look like the start of the method, but it gives no time and names no ingredients.
-  const isEvident = line => line.kind === 'instruction' && (givesSetting(line) || listMatcher.countMentions(line) > 1)
+  const namesFoods = line => listMatcher.countMentions(line) > 1 || PHRASES.ingredientHeadings.matchesPart(line.words)
+  const isEvident = line => line.kind === 'instruction' && line.endsSentence && (givesSetting(line) || namesFoods(line))
   return methods.find(({ start, end }) => lines.slice(start, end).some(isEvident)) ?? methods[0]
 }

@@ -53,7 +53,8 @@ function describeList(lines, list) {
 // The controls for the yield stand between the heading and the yield, and a shop's products above their prices.
 function isListControl({ kind, text }, index, lines) {
   const header = takeUntil(lines.slice(0, MAX_GAP_LINES.controls), line => line.kind === 'ingredient')
-  if (kind !== 'ingredientHeading' && index < header.findLastIndex(line => line.kind === 'metadata')) return true
+  const isAboveYield = index > 0 && index < header.findLastIndex(line => line.kind === 'metadata')
+  if (isAboveYield || (index === 1 && kind === 'amount')) return true
   return !/^[\d¼-¾]/.test(text) && isPrice(lines[index + 1]?.foldedText ?? '')
 }
 

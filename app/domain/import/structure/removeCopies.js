@@ -9,13 +9,11 @@ export function removeCopies(lines) {
   const names = items.map(({ words }) => words.filter(word => !isUnitOnly(word)).join())
   // A long copy can rename foods. A label counts whole, since parts with the same foods differ only there.
   const lastWords = items.map(({ kind, words }) => (kind === 'ingredient' ? words.at(-1) : words.join()))
-  function isCopy(start, length) {
-    const keys = length < MIN_LONG_COPY_LENGTH ? names : lastWords
-    return length > 1 && keys.slice(start - length, start).every((key, offset) => key === keys[start + offset])
-  }
-
   const copies = items.flatMap((item, start) => {
-    const firstIndex = lastWords.findIndex((key, index) => key === lastWords[start] && isCopy(start, start - index))
+    const firstIndex = lastWords.slice(0, Math.max(start - 1, 0)).findIndex((word, index) => {
+      const keys = start - index < MIN_LONG_COPY_LENGTH ? names : lastWords
+      return word === lastWords[start] && keys.slice(index, start).every((key, offset) => key === keys[start + offset])
+    })
     return firstIndex === -1 ? [] : items.slice(start, 2 * start - firstIndex)
   })
   return lines.filter(line => !copies.includes(line))

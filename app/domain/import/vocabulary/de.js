@@ -13,18 +13,18 @@ const VERB_STEMS = splitPhrases(`
 
 export const DE_VOCABULARY = {
   ingredientHeadings: splitPhrases(`
-    Zutaten …, … Zutaten, Zutatenliste, Einkaufsliste, man nehme, … du brauchst, … brauchst du, … braucht man,
-    … man braucht, das braucht's, … benötigt, … Zutaten für Personen, ich nehme, ihr braucht …, … braucht ihr`),
+    Zutaten …, … Zutaten, Zutatenliste, man nehme, … du brauchst, … brauchst du, … braucht man, … man braucht,
+    das braucht's, … benötigt, … Zutaten für Personen, ich nehme, ihr braucht …, … braucht ihr, … brauchen Sie …`),
   stepHeadings: splitPhrases(`
     Zubereitung …, … Zubereitung, Vorbereitung, … Anleitung …, Anweisungen, Zubereitungsschritte, Arbeitsschritte,
     Schritte, Vorgehen, Vorgehensweise, zubereiten, … geht's, … so geht es, … wird's gemacht, … wird es gemacht,
-    Schritt für Schritt …, Zubereitungsart, wie's geht`),
+    Schritt für Schritt …, Zubereitungsart, wie's geht, so gehen Sie vor`),
   noteHeadings: splitPhrases(`
     Notizen, Notiz, Hinweis, Hinweise, Anmerkung, Anmerkungen, Tipp, Tipps …, Aufbewahrung, Variante, Varianten,
     gut zu wissen, Quelle, dazu passt, Serviervorschlag, Achtung, Wichtig, PS, Fazit`),
   equipmentHeadings: splitPhrases(`
     … Utensilien, Kochutensilien, … Zubehör, … Geräte, Werkzeug, Gerätschaften, Küchenutensilien, Hilfsmittel …,
-    Werkzeuge`),
+    Werkzeuge, Küchengeräte`),
   asideHeadings: splitPhrases('Nährwerte …, Nährwertangaben …, Schlagwörter …, Kategorien …, Allergene …'),
   endHeadings: splitPhrases(`
     Kommentare, Bewertungen, ähnliche …, weitere Rezepte …, … mehr Rezepte …, das könnte …, schreibe einen …,
@@ -35,14 +35,13 @@ export const DE_VOCABULARY = {
   greetings: splitPhrases(`
     hallo …, klar, gerne, danke …, vielen Dank …, LG …, VG …, Gruß …, … Grüße …, Bussi …, guten Appetit …,
     gutes Gelingen …, viel Spaß …, lass es dir schmecken …, hier ist …, … gesendet, anbei …, liebe …, dein …, deine …,
-    bis bald, moin …, grüß …, en Guete`),
+    bis bald, moin …, grüß …, en Guete, huhu …`),
   mailHeaders: splitPhrases('Von, An, Betreff, Gesendet, Datum'),
   buttons: splitPhrases(`
     teilen, drucken, speichern, merken, bewerten, kommentieren, anmelden, antworten, Menü, Startseite, Suche, Rezepte,
     mehr, Menge, Zutat, Stimmen, Sterne, Medien ausgeschlossen, zum Rezept …, Kochmodus …, … PDF …, Foto …, … umrechnen,
-    … anzeigen, … ausblenden, über uns, über mich, Beiträge, Mitglied …, gefällt mir …, Kommentare, Bewertungen,
-    pro Person, … kopieren, Menge anpassen, per E-Mail …, … ansehen, Kontakt, weitergeleitet, folgen, … jetzt kaufen,
-    im Angebot`),
+    … anzeigen, … ausblenden, über mich, Beiträge, Mitglied …, gefällt mir …, Kommentare, Bewertungen, pro Person,
+    … kopieren, Menge anpassen, per E-Mail …, … ansehen, Kontakt, weitergeleitet, … jetzt kaufen, im Angebot`),
   adLabels: splitPhrases('Anzeige, Werbung, auch lecker …, lesen Sie auch …, mehr zum Thema …, Aufrufe …'),
   promotions: splitPhrases(`
     abonnieren, Einkaufsliste, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz, Impressum, herunterladen,
@@ -58,7 +57,7 @@ export const DE_VOCABULARY = {
   vagueAmounts: splitPhrases('etwas, bisschen, einige, Prise, Schuss, Handvoll, n. B., wenig, ein bisschen'),
   metadataLabels: splitPhrases(`
     Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von, Kalorien, Energie,
-    Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück`),
+    Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück, einfach, simpel, vegetarisch`),
   yieldLabels: splitPhrases('Ergibt, Portionen, Personen, reicht für, Menge, Zutaten für, ergab'),
   dozenWords: ['Dutzend'],
   dayWords: splitPhrases('Tage, Wochen'),
@@ -92,13 +91,11 @@ export const DE_VOCABULARY = {
     … für _ brauchst/braucht/nimmst/nehme du/man/ihr/ich`),
   liquids: splitPhrases('Wasser, Milch, Brühe, Fond, Öl, Wein, Saft'),
   connectives: splitPhrases('und, oder, mit, zum, zur, für, der, die, das, den, dem, von, fein, grob'),
-  commonWords: splitPhrases(`
-    und, mit, die, der, das, für, EL, TL, Prise, Salz, Mehl, Eier, Zucker, Milch, Pfeffer, Zwiebeln, Wasser, Zutaten`),
+  commonWords: splitPhrases('und, mit, die, der, das, für, EL, TL, Prise, Eier, Milch, Zwiebeln, Minuten, Zutaten'),
   methodWords: splitPhrases(`
     alles, dann, danach, anschließend, zuerst, Schluss, dazu, rein, drauf, drüber, darüber, drunter, zuletzt, kommt,
     kommen, wenn, wird, werden, muss, soll, über Nacht, Ofen, Backofen, Kühlschrank`),
-  conversationWords: splitPhrases(`
-    ich, mir, mich, wir, uns, dir, dich, ihr, euch, versprochen, Video, Kanal, Link, heute, gestern, hier`),
+  conversationWords: splitPhrases('ich, mir, mich, wir, dir, dich, ihr, euch, Video, Kanal, heute, gestern, hier'),
   remarkWords: splitPhrases('zum, zur, z., für, fürs, nach, oder, aus, evtl., optional, wer, von, vom'),
   clauseWordSource:
     'ins?|im|aufs?|bis|bei|nicht|ist|sind|man|darf|erst|noch|den|minuten|stunden?|topf|pfanne|schussel|vorher|kurz',

@@ -8,7 +8,7 @@ export const EN_VOCABULARY = {
   noteHeadings: splitPhrases(`
     notes, note, tips, tip, tips for …, hint, storage, variations, make ahead, leftovers, substitutions,
     serving suggestions, how to store …, source, sources, links, see also, serve with, PS, edit, update, next time,
-    important, option, information, references, variation, modifications`),
+    important, option, information, references, variation, modifications, ETA`),
   equipmentHeadings: splitPhrases('equipment …, special equipment, tools …, utensils …'),
   asideHeadings: splitPhrases(`
     nutrition …, video, videos, tags …, keywords …, allergens …, categories …, … products, keyword …, details,
@@ -20,7 +20,7 @@ export const EN_VOCABULARY = {
   sources: splitPhrases(`
     … adapted from …, recipe by …, recipe from …, recipe courtesy …, … originally published …, reprinted …, see notes …,
     from the kitchen of …, contributed by …, written by …, posted by …, keeps …, freezes …, can be frozen …,
-    goes well with …, great with …, doubles …`),
+    goes well with …, great with …, doubles …, submitted by …`),
   greetings: splitPhrases(`
     hi …, hey …, hello …, dear …, sure, ok …, okay …, thanks …, thank you …, … xx, cheers, … regards, good luck …,
     let me know …, hope …, bon appétit, … that's it, here you go …, here's …, here is …, sent from my …, happy …,
@@ -31,7 +31,8 @@ export const EN_VOCABULARY = {
     log in, scale, units …, us, contact, metric, us customary, imperial, stars, star, votes, vote, likes, select all,
     amount, quantity, ingredient, media omitted, jump to …, skip to …, cook mode …, add to favorites, add to list,
     shop ingredients …, … buy now, get ingredients, view …, show …, hide …, convert …, photo …, image …, posts, member,
-    comments, reviews, ratings, get started, get recipe …, deselect all, like, done, follow, cups, about`),
+    comments, reviews, ratings, get started, get recipe …, deselect all, like, done, follow, cups, about, ingredients,
+    volume, grams, original recipe …, shop this …, local offers`),
   adLabels: splitPhrases('ad, advertisement …, sponsored …, read more …, … latest videos, views …'),
   promotions: splitPhrases(`
     subscribe, newsletter, affiliate, sponsored, your email, your inbox, save this, share this, a comment,
@@ -56,7 +57,7 @@ export const EN_VOCABULARY = {
   metadataLabels: splitPhrases(`
     author, course, cuisine, category, difficulty, serving, serving size, per serving, updated, published, by, calories,
     kcal, energy, fat, total fat, saturated fat, carbs, carbohydrates, protein, fiber, fibre, sodium, cholesterol,
-    potassium, calcium, iron, vitamin a, vitamin c, dietary fiber, total fiber`),
+    potassium, calcium, iron, vitamin a, vitamin c, dietary fiber, total fiber, easy, vegan, vegetarian`),
   yieldLabels: splitPhrases('Yield, yields, serves, servings, makes, portions, feeds, number of servings, portion'),
   dozenWords: ['dozen'],
   dayWords: splitPhrases('days, weeks'),
@@ -87,12 +88,10 @@ export const EN_VOCABULARY = {
   titleTemplates: splitPhrases(`
     subject: re:/fw:/fwd: _, title:/recipe:/subject: _, recipe for _, … the/my/this/our recipe for the _,
     … the/my/this/our recipe for _, … here's/heres/is the/my/that _ recipe …, … for the _ you/you'll/u … need,
-    … for _ you/you'll/u … need, _ you/you'll/u … need, … ok/so for the _, recipe name: _`),
+    … for _ you/you'll/u … need, _ you/you'll/u … need, … ok/so for the _`),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
-  connectives: splitPhrases(`
-    and, or, of, the, a, an, to, into, in, with, for, plus, about, until, finely, roughly, thinly`),
-  commonWords: splitPhrases(`
-    the, and, with, until, of, to, cup, cups, tbsp, tsp, salt, flour, eggs, sugar, oil, milk, minutes, ingredients`),
+  connectives: splitPhrases('and, or, of, the, a, an, to, into, in, with, for, plus, about, until, finely, roughly'),
+  commonWords: splitPhrases('the, and, with, of, to, cup, cups, tbsp, tsp, eggs, milk, minutes, ingredients'),
   methodWords: splitPhrases(`
     until, till, then, meanwhile, when, while, everything in, all in, goes, together, overnight, oven, fridge, into the,
     in the, on top, at the end, it, them`),

@@ -22,8 +22,7 @@ export const TR_VOCABULARY = {
   endHeadings: splitPhrases(`
     yorumlar, yorumunuz, yorum yaz, benzer …, ilgili …, diğer tarifler …, bunları da …, önceki tarif …, sonraki tarif …,
     sıkça sorulan …, … tarifi denediniz …`),
-  sources: splitPhrases(`
-    … bardağı ölçüsü …, … bardak ölçüsü …, … çok yakışır …, … iyi gider …, … saklanır, … saklanabilir`),
+  sources: splitPhrases('… bardağı ölçüsü …, … bardak ölçüsü …, … çok yakışır …, … saklanır, bardak ölçüm …'),
   greetings: splitPhrases(`
     merhaba …, selam …, canım …, kızım …, oğlum …, tamam …, tabii, teşekkürler …, teşekkür ederim …, öptüm …,
     sevgiler …, … kolay gelsin …, deneyenlere …, işte tarif …, ellerine sağlık …, sevgili …, hayırlı …, iyi akşamlar …,
@@ -33,8 +32,7 @@ export const TR_VOCABULARY = {
     ara, menü, yanıtla, yazdır, kaydet, paylaş, beğen, yorum, oy, yorum yap, giriş yap, iletişim, ana sayfa, tarifler,
     medya dahil edilmedi, fotoğraf …, … göster, üye, cevapla, ölçü, … devamı, iletildi, takip et, beğenme, … gönder`),
   adLabels: splitPhrases('reklam, sponsorlu …, … ilginizi çekebilir …, ilgili haber …, … görüntüleme …'),
-  promotions: splitPhrases(`
-    abone, alışveriş listesi, hakları saklıdır, yorumlarda, beğenmeyi, indirim, sepete, kaydetmeyi, çerez`),
+  promotions: splitPhrases('abone, alışveriş listesi, hakları saklıdır, beğenmeyi, indirim, sepete, kaydetmeyi'),
   fillers: splitPhrases('tarif, tarifi, tarifin, bu, ve, için'),
   ungroupedHeadings: splitPhrases('Diğer malzemeler, tarif'),
   groupLabels: splitPhrases('… için, üzerine, üzeri, üstüne, yanına, arasına, içine, tarif'),
@@ -42,8 +40,8 @@ export const TR_VOCABULARY = {
   staples: splitPhrases(`
     tuz, karabiber, yağ, zeytinyağı, tereyağı, su, şeker, un, biber, susam, maydanoz, nane, kekik, kimyon, soya`),
   vagueAmounts: splitPhrases('biraz, bolca, az, bir tutam, tutam, aldığı kadar, yeteri kadar, göz kararı'),
-  metadataLabels: splitPhrases('yazar, şef, kategori, zorluk, güncelleme, kalori, karbonhidrat, enerji'),
-  yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon, servis'),
+  metadataLabels: splitPhrases('yazar, şef, kategori, zorluk, güncelleme, kalori, karbonhidrat, enerji, kolay'),
+  yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon'),
   dozenWords: ['düzine'],
   dayWords: splitPhrases('gün, gece, hafta'),
   degreeWords: splitPhrases('derece, derecede, derecelik'),
@@ -75,13 +73,12 @@ export const TR_VOCABULARY = {
     _ tarifi şöyle, _ için malzemeler/gerekenler, _ için/malzemeleri/şöyle, yemeğin/tarifin adı: _`),
   liquids: splitPhrases('su, suyu, süt, yağ'),
   connectives: splitPhrases('ve, veya, ile, bir, ince'),
-  commonWords: splitPhrases(`
-    ve, ile, bir, için, adet, kaşığı, kaşık, bardağı, su, tuz, un, yumurta, şeker, süt, dakika, soğan`),
+  commonWords: splitPhrases('ve, ile, bir, için, adet, kaşığı, kaşık, bardağı, bardak, yumurta, süt, dakika, soğan'),
   methodWords: splitPhrases(`
     önce, sonra, en son, hepsi, hepsini, iyice, ateşte, tavada, fırında, fırına, tencereye, tepsiye, dolapta`),
   conversationWords: splitPhrases(`
     ben, bana, beni, benim, biz, bizim, sana, seni, sizin, sizlere, kızlar, arkadaşlar, canlar, tarifimi, tarifini,
-    video, videoyu, kanalıma, bugün, dün, yazıyorum, aldım, unutmayın`),
+    video, videoyu, kanalıma, bugün, dün, yazıyorum, aldım, unutmayın, valla`),
   remarkWords: splitPhrases('için, veya, ya da, isteğe, isteyen, arzuya, varsa'),
   // Case endings and converbs: "naneyi", "yağında", "eklenip", "sararınca"
   clauseWordSource:
@@ -99,7 +96,6 @@ export const TR_VOCABULARY = {
   alternativeWords: splitPhrases('veya, ya da, yoksa, yerine'),
   companionWords: ['ile'],
   totalWords: splitPhrases('toplam, toplamda'),
-  connectors: [],
   foodParts: splitPhrases('için, üzerine'),
   identifierWords: splitPhrases('no, numara, tip, sayfa, adım'),
   remarks: splitPhrases('isteğe bağlı, isteğe göre, arzuya göre, damak tadına göre, yeteri kadar, lazım'),
