@@ -128,6 +128,23 @@ describe('tags', () => {
     expect(getLabels(screen.getAllByRole('button', { name: /^(Guests|Winter)$/ }))).toEqual(['Guests', 'Winter'])
   })
 
+  test('a list of tags can be longer than one name', async () => {
+    const names = ['Birthday parties for children', 'Dinner with the neighbors', 'Sunday lunch']
+    await enterText('New tag', names.join(', '))
+
+    await pressButton('Add')
+
+    expect(getLabels(screen.getAllByRole('checkbox', { name: /^(Birthday|Dinner|Sunday)/ }))).toEqual(names)
+  })
+
+  test('a name of over 60 characters keeps the sheet open with an error', async () => {
+    await enterText('New tag', 'x'.repeat(61))
+
+    await pressButton('Close')
+
+    expect(screen.getByText('A tag can have up to 60 characters. Separate tags with commas.')).toBeOnTheScreen()
+  })
+
   test('a tag opens its list', async () => {
     await pressButton('Close')
 

@@ -12,10 +12,11 @@ import ButtonRow from '../core/ButtonRow'
 import CheckRow from '../core/CheckRow'
 import IconButton from '../core/IconButton'
 import ListRow from '../core/ListRow'
+import Notice from '../core/Notice'
 import Sheet from '../core/Sheet'
 import TextField from '../core/TextField'
 
-const MAX_TEXT_LENGTH = 60
+const MAX_NAME_LENGTH = 60
 
 const TagRow = observer(function TagRow({ tag, recipeId, onEdit }) {
   const { t, i18n } = useTranslation()
@@ -57,9 +58,12 @@ const TagList = observer(function TagList({ formRef, recipeId, onEdit }) {
   const { t } = useTranslation()
   const { tags } = useAppStores()
   const [text, setText] = useState('')
+  const names = parseTagNames(text)
+  const hasLongName = names.some(name => name.length > MAX_NAME_LENGTH)
 
   async function saveText() {
-    const results = await Promise.all(parseTagNames(text).map(name => tags.addTag(recipeId, name)))
+    if (hasLongName) return false
+    const results = await Promise.all(names.map(name => tags.addTag(recipeId, name)))
     const isSaved = results.every(Boolean)
     if (isSaved) setText('')
     return isSaved
@@ -77,7 +81,6 @@ const TagList = observer(function TagList({ formRef, recipeId, onEdit }) {
             onChangeText={setText}
             onSubmitEditing={saveText}
             submitBehavior='submit'
-            maxLength={MAX_TEXT_LENGTH}
             style={styles.fill}
           />
           <IconButton
@@ -85,11 +88,12 @@ const TagList = observer(function TagList({ formRef, recipeId, onEdit }) {
             fill='accentFill'
             tone='onAccent'
             label={t('common.add')}
-            disabled={text.trim() === ''}
+            disabled={names.length === 0 || hasLongName}
             onPress={saveText}
           />
         </View>
       )}
+      {hasLongName && <Notice text={t('tags.nameTooLong', { limit: MAX_NAME_LENGTH })} />}
       <View>
         {tags.sortedTags.map(tag => (
           <TagRow key={tag.key} tag={tag} recipeId={recipeId} onEdit={onEdit} />
@@ -123,7 +127,7 @@ function RenameForm({ formRef, name, onClose }) {
         errorText={isEmpty ? t('tags.nameRequired') : null}
         onChangeText={setText}
         onSubmitEditing={submitName}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
       />
       <ButtonRow>
         <AppButton label={t('common.save')} disabled={isEmpty} onPress={submitName} />
