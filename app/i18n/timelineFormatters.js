@@ -1,14 +1,9 @@
-import { roundToStep } from '../domain/quantity/roundAmount'
+import { toOvenDegrees } from '../domain/quantity/temperatures'
 import { buildStepSegments, joinSegments } from '../domain/step/textSegments'
 import { summarizeStep } from '../domain/timeline/summarizeStep'
 import { formatDuration, joinCaption } from './formatters'
 
-const FAHRENHEIT_DIAL_STEP = 25
 const TEMPERATURE_UNITS = { metric: '°C', imperial: '°F' }
-
-export function toOvenDegrees(celsius, unitSystem) {
-  return unitSystem === 'metric' ? celsius : roundToStep(celsius * 1.8 + 32, FAHRENHEIT_DIAL_STEP)
-}
 
 /** `options` are those of buildStepSegments, and `t`. */
 export function formatEventTitle(event, recipe, { t, ...options }) {

@@ -1,6 +1,12 @@
 import { NUMBER_WORDS, parseNumberPhrase } from '../quantity/numberWords'
 import { NUMBER_SOURCE } from '../quantity/parseNumber'
-import { buildPhraseSource, findFoldedMatches, getPhraseKey, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
+import {
+  buildPhraseSource,
+  findFoldedMatches,
+  getPhraseKey,
+  indexByPhraseKey,
+  RANGE_SEPARATOR_SOURCE,
+} from '../quantity/textScanning'
 import { DURATION_VOCABULARIES, NON_DURATIONS } from './durationVocabulary'
 
 const GAP = String.raw`[\s'’+‐-–-]{0,3}`
@@ -33,8 +39,7 @@ function buildTermPattern({ unitStems, unitSuffixSource, unitAbbreviations, fill
 }
 
 function buildScanner([language, vocabulary]) {
-  const entries = Object.entries({ ...vocabulary.unitStems, ...vocabulary.unitAbbreviations })
-  const secondsByUnit = new Map(entries.map(([unit, seconds]) => [getPhraseKey(unit), seconds]))
+  const secondsByUnit = indexByPhraseKey(Object.entries({ ...vocabulary.unitStems, ...vocabulary.unitAbbreviations }))
   return { language, secondsByUnit, pattern: buildTermPattern(vocabulary, language) }
 }
 

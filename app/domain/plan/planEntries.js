@@ -1,12 +1,11 @@
+import { groupByKey } from '../records/groupByKey'
+
 export const MAX_ENTRY_TEXT_LENGTH = 120
 
 /** Returns the `entries` of each date in the order in which they were planned. */
 export function groupEntriesByDate(entries) {
-  const entriesByDate = new Map()
-  for (const entry of [...entries].sort((first, second) => first.order - second.order)) {
-    entriesByDate.set(entry.date, [...(entriesByDate.get(entry.date) ?? []), entry])
-  }
-  return entriesByDate
+  const orderedEntries = [...entries].sort((first, second) => first.order - second.order)
+  return groupByKey(orderedEntries, entry => entry.date)
 }
 
 export const getNextOrder = dayEntries => (dayEntries.at(-1)?.order ?? 0) + 1

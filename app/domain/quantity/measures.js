@@ -16,6 +16,9 @@ function defineVessel(names, properties) {
   return defineMeasure(names, { roundingClass: 'spoon', ...properties })
 }
 
+/** Returns whether the optional `measure` is a volume, such as a glass or a ladle, and not a number of things. */
+export const isVessel = measure => measure?.roundingClass === 'spoon'
+
 /** The measures outside the unit enum. A quantity stores one as the unit 'piece' with a `unitLabel`. */
 export const MEASURES = {
   en: [

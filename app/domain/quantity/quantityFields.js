@@ -1,12 +1,12 @@
 import { formatAmount } from './formatAmount'
 import { inflectUnitName } from './formatQuantity'
 import { parseNumber } from './parseNumber'
+import { MAX_AMOUNT } from './roundAmount'
 import { RANGE_SEPARATOR_SOURCE } from './textScanning'
 import { findUnit } from './unitLookup'
 
 export const NO_QUANTITY = { amount: null, maxAmount: null, unit: null, unitLabel: null }
 
-const MAX_AMOUNT = 1_000_000
 const RANGE_SEPARATOR = new RegExp(RANGE_SEPARATOR_SOURCE, 'i')
 
 /** Returns the texts of a form's amount and unit fields. */

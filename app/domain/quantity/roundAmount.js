@@ -11,6 +11,7 @@ const FINEST_STEP = 1 / 8
 const MIN_FRACTION_AMOUNT = (FINEST_STEP + PINCH_TEASPOONS) / 2
 const HALF_TABLESPOON_CUPS = 1 / 32
 export const MIN_AMOUNT = 0.001
+export const MAX_AMOUNT = 1_000_000
 export const MAX_ROUNDING_ERROR = 0.05
 
 export function roundToStep(value, step) {

@@ -24,6 +24,11 @@ export function getPhraseKey(phrase) {
   return foldText(phrase).replace(WORD_SEPARATORS, '')
 }
 
+/** Returns a Map from the key of each phrase in `entries`, which are `[phrase, value]`, to its value. */
+export function indexByPhraseKey(entries) {
+  return new Map(entries.map(([phrase, value]) => [getPhraseKey(phrase), value]))
+}
+
 function mapFoldedOffsets(text) {
   const sourceOffsets = []
   let sourceOffset = 0

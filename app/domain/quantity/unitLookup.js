@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../recipe/enums'
 import { mapLanguages } from '../recipe/mapLanguages'
 import { MEASURES } from './measures'
-import { buildPhraseSource, getPhraseKey } from './textScanning'
+import { buildPhraseSource, getPhraseKey, indexByPhraseKey } from './textScanning'
 import { HOMOGRAPH_KEYS, KEYS_BY_UPPER_CASE_SPELLING, UNIT_SPELLINGS } from './unitVocabulary'
 
 function listSpellings(language) {
@@ -18,13 +18,8 @@ function listSpellings(language) {
 }
 
 const ALL_SPELLINGS = LANGUAGES.flatMap(listSpellings)
-
-function indexSpellings(spellings) {
-  return new Map(spellings.map(([spelling, entry]) => [getPhraseKey(spelling), entry]))
-}
-
-const SHARED_INDEX = indexSpellings(ALL_SPELLINGS)
-const INDEXES_BY_LANGUAGE = mapLanguages(language => indexSpellings(listSpellings(language)))
+const SHARED_INDEX = indexByPhraseKey(ALL_SPELLINGS)
+const INDEXES_BY_LANGUAGE = mapLanguages(language => indexByPhraseKey(listSpellings(language)))
 
 /** Matches any spelling of a unit or measure in folded text, without a final dot. It checks no word boundary. */
 export const UNIT_SOURCE = buildPhraseSource(

@@ -1,4 +1,5 @@
 // The id of a tag or cooked date derives from its content, so that two devices give the same fact the same id.
+import { appendToKey } from '../records/groupByKey'
 import { foldText } from '../text/foldText'
 
 export const MAX_RATING = 5
@@ -43,8 +44,7 @@ export function groupCookedDates(records) {
     first.date === second.date ? second.updatedAt - first.updatedAt : first.date < second.date ? 1 : -1
   const datesByRecipeId = new Map()
   for (const { recipeId, date } of records.filter(record => record.isCooked).sort(compareLatestFirst)) {
-    if (!datesByRecipeId.has(recipeId)) datesByRecipeId.set(recipeId, [])
-    datesByRecipeId.get(recipeId).push(date)
+    appendToKey(datesByRecipeId, recipeId, date)
   }
   return datesByRecipeId
 }

@@ -1,5 +1,5 @@
 import { identifyFood } from '../food/identifyFood'
-import { createMentionFinder } from '../step/ingredientMentions'
+import { createMentionFinder } from './createMentionFinder'
 import { resolveRepeatedRows } from './resolveRepeatedRows'
 
 function linkIngredient(ingredient, language, foodIndex) {

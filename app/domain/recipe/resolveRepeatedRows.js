@@ -1,11 +1,9 @@
+import { groupByKey } from '../records/groupByKey'
 import { foldText } from '../text/foldText'
 
 /** Returns the indexes of the `ingredients` of each name that is listed more than once. */
 function listRepeatedRows(ingredients) {
-  const indexesByName = new Map()
-  ingredients.forEach(({ name }, index) => {
-    indexesByName.set(foldText(name), [...(indexesByName.get(foldText(name)) ?? []), index])
-  })
+  const indexesByName = groupByKey([...ingredients.keys()], index => foldText(ingredients[index].name))
   return [...indexesByName.values()].filter(indexes => indexes.length > 1)
 }
 

@@ -1,12 +1,7 @@
+import { appendToKey } from '../records/groupByKey'
 import { collapseDigraphs, isIgnoredWord, splitFoldedWords } from './searchWords'
 
 const SEPARATOR = '\n'
-
-export function appendToKey(listsByKey, key, element) {
-  const elements = listsByKey.get(key)
-  if (elements) elements.push(element)
-  else listsByKey.set(key, [element])
-}
 
 /**
  * An inverted index of entries `{ field, text, recipeIndexes }`, which it takes from `entryIterator` in as many calls

@@ -20,12 +20,12 @@ const joinStems = (text, language) =>
     .join(' ')} `
 
 /** Returns a function that finds `excludedFoods` in the ingredients of a user recipe that are linked to no food. */
-function createMentionFinder(excludedFoods, foods) {
+function createUnlinkedFoodFinder(excludedFoods, foods) {
   const namesByLanguage = {}
   const listStemmedNames = language =>
     excludedFoods.flatMap(food => listEquivalentNames(food, language).map(name => [joinStems(name, language), food]))
 
-  return function findMentionedFoods({ foodIds, ingredientNames, textLanguage }) {
+  return function findUnlinkedFoods({ foodIds, ingredientNames, textLanguage }) {
     if (!ingredientNames || excludedFoods.length === 0 || !foodIds.includes(null)) return []
     const language = textLanguage ?? 'en'
     namesByLanguage[language] ??= listStemmedNames(language)
@@ -54,7 +54,7 @@ export function createRecipeFilter(filters, foods) {
   )
   const excludedFoodsById = new Map(excludedFoods.map(food => [food.id, food]))
   const isExcludedId = foodId => excludedFoodsById.has(foodId)
-  const findMentionedFoods = createMentionFinder(excludedFoods, foods)
+  const findUnlinkedFoods = createUnlinkedFoodFinder(excludedFoods, foods)
 
   function isAllowed(summary) {
     const { foodIds } = summary
@@ -62,12 +62,12 @@ export function createRecipeFilter(filters, foods) {
     if (excludedFoods.length === 0) return true
     // An ingredient that is not in the food dictionary has unknown flags, so it fails both diets.
     if (excludedFlags.length > 0 && (foodIds.length === 0 || foodIds.includes(null))) return false
-    return !foodIds.some(isExcludedId) && findMentionedFoods(summary).length === 0
+    return !foodIds.some(isExcludedId) && findUnlinkedFoods(summary).length === 0
   }
 
   function listConflictingFoods(summary) {
     const linkedFoods = summary.foodIds.filter(isExcludedId).map(foodId => excludedFoodsById.get(foodId))
-    return [...new Set([...linkedFoods, ...findMentionedFoods(summary)])]
+    return [...new Set([...linkedFoods, ...findUnlinkedFoods(summary)])]
   }
 
   return { isAllowed, listConflictingFoods }

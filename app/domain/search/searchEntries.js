@@ -2,11 +2,11 @@
 import { listEquivalentNames } from '../food/createFoodIndex'
 import { FOOD_FAMILIES } from '../food/foodFamilies'
 import { NO_BAKE_KIND } from '../recipe/enums'
+import { appendToKey } from '../records/groupByKey'
 import { foldText } from '../text/foldText'
 import { CUISINES_BY_REGION, listCategorySynonyms } from './categoryVocabulary'
 import { createRecipeFilter, isQuickRecipe } from './recipeFilters'
 import { SEARCH_VOCABULARY } from './searchVocabulary'
-import { appendToKey } from './WordIndex'
 
 const VEGAN_FILTERS = { isVegetarian: true, excludedFamilies: ['dairy', 'egg'], excludedFoodIds: ['honey'] }
 

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../recipe/enums'
+import { groupByKey } from '../records/groupByKey'
 import { foldText } from '../text/foldText'
-import { appendToKey } from './WordIndex'
 
 // Each gives a key that sorts in ascending order. A recipe without a value comes last.
 const KEY_GETTERS_BY_ORDER = {
@@ -17,8 +17,7 @@ export const SORT_ORDERS = ['bestMatch', ...Object.keys(KEY_GETTERS_BY_ORDER)]
 
 /** A stable sort by keys that are all numbers or all strings. It compares only distinct keys, and strings natively. */
 function sortByKey(elements, getKey) {
-  const elementsByKey = new Map()
-  elements.forEach(element => appendToKey(elementsByKey, getKey(element), element))
+  const elementsByKey = groupByKey(elements, getKey)
   const keys = [...elementsByKey.keys()]
   keys.sort(typeof keys[0] === 'number' ? (first, second) => first - second : undefined)
   return keys.flatMap(key => elementsByKey.get(key))

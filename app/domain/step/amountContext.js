@@ -3,6 +3,7 @@ import { UNIT_DEFINITIONS } from '../quantity/units'
 import { mapLanguages } from '../recipe/mapLanguages'
 import { AMOUNT_VOCABULARIES } from './amountVocabulary'
 
+export const FIXED = { role: 'fixed' }
 export const APPROXIMATION = String.raw`(?:(?:about|around|roughly|approx\.?|approximately|ca\.|etwa|yaklasik) |~ ?)?`
 // Turkish divides by a number in the dative, without a noun: "8'e bölün", "sekize ayırın".
 export const DIVISION_ENDING = String.raw`['’]?y?[ae]\s(?:bol|ayir|kes)`
@@ -16,14 +17,16 @@ function mapValues(object, mapValue) {
 const SOURCES = mapLanguages(language => {
   const { buildNounSource, ...lists } = AMOUNT_VOCABULARIES[language]
   const phrases = mapValues(lists, list => buildPhraseSource(list.flat()))
+  const stems = mapValues(phrases, source => `\\b${source}`)
   const words = mapValues(phrases, source => `\\b${source}\\b`)
   const nouns = mapValues(phrases, source => `\\b${buildNounSource(source)}\\b`)
-  return { language, phrases, words, nouns, nextWord: `(?: (?!${words.conjunctions})[a-z\\d'’-]+)` }
+  return { language, phrases, stems, words, nouns, nextWord: `(?: (?!${words.conjunctions})[a-z\\d'’-]+)` }
 })
 
 /**
  * Returns, per language, the patterns for the sources that `buildSources` returns by name. It receives each list of
- * the vocabulary as a source for folded text: bare in `phrases`, as whole `words`, and as inflected `nouns`.
+ * the vocabulary as a source for folded text: bare in `phrases`, at the start of a word in `stems`, as whole `words`,
+ * and as inflected `nouns`. `nextWord` matches a space and any word but a conjunction.
  */
 export function compilePatterns(buildSources) {
   return mapLanguages(language => mapValues(buildSources(SOURCES[language]), source => new RegExp(source)))
@@ -36,11 +39,15 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns }) => ({
   distributive: `(?:${words.distributives}|#.*${words.repetitions})(?! ${words.distributiveExceptions})`,
   containerBefore: `${nouns.containers} ?(?:\\(|a |von )${APPROXIMATION}$`,
   containerAfter: `^\\)?[ -](?:${words.containerModifiers} )*${nouns.containers}`,
+  resultPrefix: `${words.resultPrefixes} ${APPROXIMATION}$`,
   shareAfter: `^ ${words.shareWords}`,
   sizePrefix: `${words.sizePrefixes} $`,
   portionBefore: `${nouns.portions} (?:\\(|of |von |zu )${APPROXIMATION}$`,
   portionAfter: `^\\)?[ -]${phrases.portions}[a-z]?\\b`,
 }))
+
+/** Returns the folded text around `amount`, with "#" for the amount itself. */
+export const getSurroundingText = ({ textBefore, textAfter }) => `${textBefore}#${textAfter}`
 
 /** Returns the folded clause around `amount`, with "#" for the amount itself. */
 export function getClause({ textBefore, textAfter }, language) {
@@ -51,6 +58,11 @@ export function getClause({ textBefore, textAfter }, language) {
 /** Returns whether the clause says that `amount` is used many times: "30 g each", "1 tbsp at a time". */
 export function isDistributed(amount, language) {
   return PATTERNS[language].distributive.test(getClause(amount, language))
+}
+
+/** Returns whether `amount` is what a step produces: "into 8 slices". */
+export function isResult({ textBefore }, language) {
+  return PATTERNS[language].resultPrefix.test(textBefore)
 }
 
 /** Returns whether `amount` is a fraction of a food that the ratio has already scaled: "1/3 of the eggs". */

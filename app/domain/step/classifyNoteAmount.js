@@ -1,7 +1,15 @@
 import { FURTHER_AMOUNT_SOURCES, QUANTITY_PATTERNS } from '../import/ingredientLine/quantityPatterns'
-import { APPROXIMATION, compilePatterns, getClause, getSizeRole, isDistributed, isShare } from './amountContext'
+import {
+  APPROXIMATION,
+  compilePatterns,
+  FIXED,
+  getClause,
+  getSizeRole,
+  isDistributed,
+  isResult,
+  isShare,
+} from './amountContext'
 
-const FIXED = { role: 'fixed' }
 const MAX_COUNT = 100
 const LAST_WORD_OF_CLAUSE = /^(?: [a-z]+){0,2} ([a-z]+)(?:$|[,;)])/
 
@@ -10,14 +18,14 @@ const PATTERNS = compilePatterns(({ language, phrases, words, nouns, nextWord })
   furtherAmountClause: `(?:^|[,;] )${FURTHER_AMOUNT_SOURCES[language]}$`,
   countPrefix: `(?:^|[,;] |\\(|${FURTHER_AMOUNT_SOURCES[language]}|${words.sourcePrefixes} )${APPROXIMATION}$`,
   countSuffix: `^(?:$|[,;)]| (?!%|${words.nonPieces}))`,
-  resultPrefix: `${words.resultPrefixes} ${APPROXIMATION}$`,
   resultSuffix: `^${nextWord}{0,3} ${nouns.parts} ${phrases.cuttingVerbs}`,
 }))
 
 // "3 medium", "or 4 fresh", "from 2 lemons", but not "Type 405", "3,5%" or "cut into 8 pieces".
-function classifyCount({ quantity, measure, textBefore, textAfterNumber }, language) {
-  const { countPrefix, countSuffix, resultPrefix, resultSuffix } = PATTERNS[language]
-  if (quantity.amount > MAX_COUNT || resultPrefix.test(textBefore) || resultSuffix.test(textAfterNumber)) return FIXED
+function classifyCount(amount, language) {
+  const { quantity, measure, textBefore, textAfterNumber } = amount
+  const { countPrefix, countSuffix, resultSuffix } = PATTERNS[language]
+  if (quantity.amount > MAX_COUNT || isResult(amount, language) || resultSuffix.test(textAfterNumber)) return FIXED
   if (measure) return { role: 'total' }
 
   const isCount = countPrefix.test(textBefore) && countSuffix.test(textAfterNumber)

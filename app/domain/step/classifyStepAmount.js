@@ -1,21 +1,30 @@
+import { isVessel } from '../quantity/measures'
 import { findMeasure } from '../quantity/unitLookup'
 import { convertAmount, isConvertible, UNIT_DEFINITIONS } from '../quantity/units'
-import { APPROXIMATION, compilePatterns, getClause, getSizeRole, isDistributed, isShare } from './amountContext'
+import {
+  compilePatterns,
+  FIXED,
+  getClause,
+  getSizeRole,
+  getSurroundingText,
+  isDistributed,
+  isResult,
+  isShare,
+} from './amountContext'
 import { findCountedIngredients, findMeasuredIngredients, mentionsIngredient } from './ingredientMentions'
 import { isPieceCount, isPieceNoun, MIN_PART_COUNT } from './pieceCounts'
 
-const FIXED = { role: 'fixed' }
 // In grams or milliliters.
 const MAX_MIXTURE_PORTION = 125
 const MIN_ROAST_WEIGHT = 1000
 // "The remaining 2 eggs" are a share of the eggs, but "the remaining 11 wrappers" are all except the first.
 const MIN_SERIES_COUNT = 7
 
-const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
+const PATTERNS = compilePatterns(({ phrases, stems, words, nouns, nextWord }) => ({
   // "# each salt and pepper", "je # Salz und Pfeffer"
   foodList: `(?:${words.distributives} #|# ${words.distributives})([a-z ]+?)(?:,|${words.conjunctions})(${nextWord}{1,2})`,
   placement: words.placements,
-  fillingVerb: `\\b${phrases.fillingVerbs}`,
+  fillingVerb: stems.fillingVerbs,
   wrappingVerbAfter: `^[^.]*${words.wrappingVerbs}`,
   mixtureAfter: `^(?: of)?${nextWord}? ${nouns.mixtures}`,
   mixture: nouns.mixtures,
@@ -24,14 +33,13 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
   portioningVerb: words.portioningVerbs,
   liquid: nouns.liquids,
   remainder: `${words.remainders} #|# ${words.remainders}`,
-  repeatWord: `\\b${phrases.repeatWords}[^.]*#|#[^.]*\\b${phrases.repeatWords}`,
-  takingVerb: `\\b${phrases.takingVerbs}`,
-  partVerb: `\\b${phrases.partVerbs}`,
+  repeatWord: `${stems.repeatWords}[^.]*#|#[^.]*${stems.repeatWords}`,
+  takingVerb: stems.takingVerbs,
+  partVerb: stems.partVerbs,
   utensilAfter: `^(?:${nextWord}? ${nouns.shapes}| ${words.instrumentWords})`,
   // "350 calories and 12 g fat", "nutrition per serving: 20 g protein"
   nutritionBefore: `(?:\\d ?${phrases.nutritionWords}|${words.nutritionWords}[a-z ]*:)[^.]*$`,
   identifierPrefix: `${words.identifierPrefixes} $`,
-  resultPrefix: `${words.resultPrefixes} ${APPROXIMATION}$`,
 }))
 
 function getMetricAmount({ quantity, measure }) {
@@ -39,7 +47,7 @@ function getMetricAmount({ quantity, measure }) {
 }
 
 function isSpoonful({ quantity, measure }) {
-  return ['tsp', 'tbsp'].includes(quantity.unit) || (measure?.roundingClass === 'spoon' && !measure.milliliters)
+  return ['tsp', 'tbsp'].includes(quantity.unit) || (isVessel(measure) && !measure.milliliters)
 }
 
 /** Returns the total of the ingredient `rows` in the unit of `quantity`. */
@@ -77,13 +85,13 @@ function isPortionOfMixture(amount, rows, language) {
 /** `rows` are the listed ingredients that `amount` names. */
 function isPerPiece(amount, rows, context) {
   const { language } = context
-  const listedFoods = PATTERNS[language].foodList.exec(`${amount.textBefore}#${amount.textAfter}`)?.slice(1)
+  const listedFoods = PATTERNS[language].foodList.exec(getSurroundingText(amount))?.slice(1)
   if (exceedsHalfOfRows(amount, rows) || listedFoods?.every(food => mentionsIngredient(food, context))) return false
   return isDistributed(amount, language) || isPortionOfMixture(amount, rows, language)
 }
 
 function isMeasuredAlike(row, { quantity, measure }) {
-  if (measure) return findMeasure(row.unitLabel)?.roundingClass === 'spoon'
+  if (measure) return isVessel(findMeasure(row.unitLabel))
   const { system } = UNIT_DEFINITIONS[quantity.unit]
   return system === null || system === UNIT_DEFINITIONS[row.unit]?.system
 }
@@ -121,14 +129,15 @@ function findCountedRows(amount, context) {
   const namedRows = findMeasuredIngredients(amount.textAfter, context)
   const rows =
     namedRows.length > 0 ? namedRows : context.ingredients.filter(row => row.unitLabel === amount.quantity.unitLabel)
-  const isProduced = PATTERNS[context.language].resultPrefix.test(amount.textBefore) || rows.length === 0
+  const isProduced = isResult(amount, context.language) || rows.length === 0
   return isProduced && isPieceNoun(amount.quantity.unitLabel, context.language) ? null : { rows }
 }
 
 /** Returns whether `amount` counts all pieces except the first. `listedCount` is 0 for pieces that are not listed. */
-function excludesFirstPiece({ quantity, textBefore, textAfter }, listedCount, { language, baseYield }) {
+function excludesFirstPiece(amount, listedCount, { language, baseYield }) {
+  const { quantity } = amount
   const { remainder, repeatWord } = PATTERNS[language]
-  const text = `${textBefore}#${textAfter}`
+  const text = getSurroundingText(amount)
   if (!remainder.test(text)) return false
 
   const totalCount = quantity.amount + 1

@@ -1,6 +1,7 @@
+import { isVessel } from '../quantity/measures'
 import { NUMBER_WORDS, parseNumberPhrase } from '../quantity/numberWords'
 import { NUMBER_SOURCE } from '../quantity/parseNumber'
-import { MIN_AMOUNT } from '../quantity/roundAmount'
+import { MAX_AMOUNT, MIN_AMOUNT } from '../quantity/roundAmount'
 import { findFoldedMatches, getMatchContext, RANGE_SEPARATOR_SOURCE } from '../quantity/textScanning'
 import { findUnit, UNIT_SOURCE } from '../quantity/unitLookup'
 import { convertAmount } from '../quantity/units'
@@ -16,7 +17,6 @@ const LEADING_LETTER = /^[a-z]/
 const ABBREVIATION_DOT = /^\.\s?[\p{Ll}()]/u
 // What stands between an amount and the words that it measures: an ending, or the same amount in another unit.
 const UNIT_TAIL = new RegExp(String.raw`^(?:${SIZE_ENDING})?(?: ?\([^)]*\)| ?/ ?[\d.,]+ ?[a-z]+)?`)
-const MAX_AMOUNT = 1_000_000
 
 function compileNumberPattern(language) {
   const { amountWordSource, additionSource } = NUMBER_WORDS[language]
@@ -73,7 +73,7 @@ function parseAmount(text, { start, end: numberEnd, groups }, language) {
     textBefore,
     textAfter: textAfter.replace(UNIT_TAIL, ''),
     textAfterNumber: getMatchContext(text, { start, end: numberEnd }).textAfter,
-    isCount: unit === 'piece' && measure?.roundingClass !== 'spoon',
+    isCount: unit === 'piece' && !isVessel(measure),
     isInWords: LEADING_LETTER.test(groups.number),
     isHomonym: homonym.test(groups.number),
     isSingleUnit: amount === factor,

@@ -6,6 +6,7 @@ import {
   findFoldedMatches,
   getMatchContext,
   getPhraseKey,
+  indexByPhraseKey,
   RANGE_SEPARATOR_SOURCE,
 } from '../quantity/textScanning'
 import { mapLanguages } from '../recipe/mapLanguages'
@@ -20,11 +21,7 @@ const MAX_SHAPE_WORD_DISTANCE = 25
 const SIDE_SEPARATOR = '(?:[ -]{0,2}[x×][ -]?|-? ?by[ -])'
 const EQUIVALENT_SEPARATOR = /^ ?[(/] ?$|^ (?:or|oder|veya) $/
 
-function indexByPhraseKey(valuesByPhrase) {
-  return new Map(Object.entries(valuesByPhrase).map(([phrase, value]) => [getPhraseKey(phrase), value]))
-}
-
-function compilePatterns(language) {
+function compileSizePatterns(language) {
   const vocabulary = SIZE_VOCABULARIES[language]
   const buildSource = listName => buildPhraseSource(vocabulary[listName])
   const unit = `(?!${buildSource('nonUnits')}\\b)${buildPhraseSource(Object.keys(vocabulary.unitsBySpelling))}`
@@ -44,12 +41,12 @@ function compilePatterns(language) {
     square: new RegExp(`\\b${buildSource('squareWords')}`),
     oblong: new RegExp(`\\b${buildSource('oblongWords')}`),
     shapeWord: new RegExp(`\\b(?<word>${buildPhraseSource(Object.keys(vocabulary.neutralPanWords))})\\b`, 'g'),
-    unitsByKey: indexByPhraseKey(vocabulary.unitsBySpelling),
-    neutralWordsByKey: indexByPhraseKey(vocabulary.neutralPanWords),
+    unitsByKey: indexByPhraseKey(Object.entries(vocabulary.unitsBySpelling)),
+    neutralWordsByKey: indexByPhraseKey(Object.entries(vocabulary.neutralPanWords)),
   }
 }
 
-const SIZE_PATTERNS = mapLanguages(compilePatterns)
+const SIZE_PATTERNS = mapLanguages(compileSizePatterns)
 
 function parseSize({ start, end, groups }, language) {
   const values = [groups.first, groups.second, groups.third].filter(Boolean).map(text => parseNumber(text, language))
@@ -118,7 +115,7 @@ function isEquivalentPair(text, first, second) {
 }
 
 function findShapeSpans(text, panSizes, { language, pan }) {
-  const { shapeWord, neutralWordsByKey } = SIZE_PATTERNS[language]
+  const { shapeWord, neutralWordsByKey, panAfter } = SIZE_PATTERNS[language]
   const isNearSize = word =>
     panSizes.some(size => Math.max(word.start - size.end, size.start - word.end) <= MAX_SHAPE_WORD_DISTANCE)
   return findFoldedMatches(text, shapeWord)
@@ -126,16 +123,9 @@ function findShapeSpans(text, panSizes, { language, pan }) {
     .flatMap(word => {
       const neutralText = neutralWordsByKey.get(getPhraseKey(word.groups.word))
       // An adjective goes with its space, and only in front of the pan: not the "round" of "a 26 cm round of dough".
-      if (!neutralText && !SIZE_PATTERNS[language].panAfter.test(getMatchContext(text, word).textAfter)) return []
-      return [
-        {
-          type: 'panShape',
-          start: word.start,
-          end: neutralText ? word.end : word.end + 1,
-          shape: pan.shape,
-          neutralText,
-        },
-      ]
+      if (!neutralText && !panAfter.test(getMatchContext(text, word).textAfter)) return []
+      const end = neutralText ? word.end : word.end + 1
+      return { type: 'panShape', start: word.start, end, shape: pan.shape, neutralText }
     })
 }
 

@@ -1,12 +1,9 @@
-import { roundToStep } from '../quantity/roundAmount'
+import { convertDegrees, roundToOvenDial } from '../quantity/temperatures'
 import { buildPhraseSource, getMatchContext } from '../quantity/textScanning'
 import { splitPhrases } from '../text/splitText'
 import { findTemperatures } from './findTemperatures'
 
 const UNIT_SYSTEMS_BY_SCALE = { C: 'metric', F: 'imperial' }
-const OVEN_DIAL_STEPS = { C: 10, F: 25 }
-const FAHRENHEIT_PER_CELSIUS = 1.8
-const FREEZING_FAHRENHEIT = 32
 const MIN_CORE_CELSIUS = 45
 const MIN_SAFE_CORE_CELSIUS = 60
 const MAX_EQUIVALENT_DISTANCE = 16
@@ -63,11 +60,6 @@ function isCoreTemperature(text, temperature) {
   return CORE_AFTER.test(after) || (CORE.test(before) && !OVEN_DIRECTLY_BEFORE.test(before))
 }
 
-function convertDegrees(degrees, targetScale, isDifference) {
-  const offset = isDifference ? 0 : FREEZING_FAHRENHEIT
-  return targetScale === 'F' ? degrees * FAHRENHEIT_PER_CELSIUS + offset : (degrees - offset) / FAHRENHEIT_PER_CELSIUS
-}
-
 // Only English recipes use both scales, so "165 degrees" has no known scale there, except inside food.
 function resolveScale(text, temperature, language) {
   if (!temperature.isScaleAmbiguous || language !== 'en') return temperature
@@ -83,11 +75,11 @@ function roundReading(degrees, scale) {
 }
 
 function formatInScale(text, temperature, scale) {
-  const celsius = temperature.scale === 'C' ? temperature.degrees : convertDegrees(temperature.degrees, 'C', false)
+  const celsius = temperature.scale === 'C' ? temperature.degrees : convertDegrees(temperature.degrees, 'C')
   const isDialValue = isDialSetting(text, temperature, celsius)
   const bounds = [temperature.degrees, temperature.maxDegrees ?? temperature.degrees]
     .map(degrees => convertDegrees(degrees, scale, temperature.isDifference))
-    .map(degrees => (isDialValue ? roundToStep(degrees, OVEN_DIAL_STEPS[scale]) : roundReading(degrees, scale)))
+    .map(degrees => (isDialValue ? roundToOvenDial(degrees, scale) : roundReading(degrees, scale)))
   return `${[...new Set(bounds)].join('–')} °${scale}`
 }
 

@@ -5,10 +5,10 @@ import { mentionsIngredient } from './ingredientMentions'
 // "Divide into 2 parts" and "3 pieces" are layers or strands, unless the recipe yields that many.
 export const MIN_PART_COUNT = 4
 
-const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
+const PATTERNS = compilePatterns(({ stems, words, nouns, nextWord }) => ({
   // "roll into balls (about 24)", "(makes 24)"
   parenthesizedCount: [
-    String.raw`(?:(?:${nouns.shapes}|${nouns.parts}|\b${phrases.shapingVerbs})[^(]*\(|\(${words.shapingVerbs} )`,
+    String.raw`(?:(?:${nouns.shapes}|${nouns.parts}|${stems.shapingVerbs})[^(]*\(|\(${words.shapingVerbs} )`,
     String.raw`${APPROXIMATION}#(?: total| in total| in all| insgesamt)?\)`,
   ].join(''),
   pieceNoun: `^(?:${nextWord}{0,3}?| [a-z]+, [a-z]+) (?:(?<shape>${nouns.shapes})|(?<part>${nouns.parts}))`,
@@ -23,9 +23,9 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns, nextWord }) => ({
     `^${nextWord}{0,3} ${words.distributives}(?:$|[.,;]| ${words.conjunctions})`,
     `^${nextWord}{0,4} ${words.repetitions}(?! ${words.distributiveExceptions})`,
   ].join('|'),
-  cuttingVerb: `\\b${phrases.cuttingVerbs}`,
-  impliedIngredient: `\\b${phrases.preparationVerbs}[^.;]*$|${words.remainders} ${words.resultPrefixes} $`,
-  shapingVerb: `\\b${phrases.shapingVerbs}|#${DIVISION_ENDING}`,
+  cuttingVerb: stems.cuttingVerbs,
+  impliedIngredient: `${stems.preparationVerbs}[^.;]*$|${words.remainders} ${words.resultPrefixes} $`,
+  shapingVerb: `${stems.shapingVerbs}|#${DIVISION_ENDING}`,
   mixture: nouns.mixtures,
 }))
 

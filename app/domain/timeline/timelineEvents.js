@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '../records/calendarDates'
+import { groupByKey } from '../records/groupByKey'
 import { listOvenIntervals } from './oven'
 
 // Nothing tells the app that the oven is on, so preheating stays due for this long.
@@ -42,12 +43,8 @@ export function groupReminderEvents(events, nowMs) {
     return previous?.recipeId === event.recipeId && event.startMs - previous.handsOnEndMs < MIN_BREAK_MS
   }
 
-  const groupsByTime = new Map()
-  for (const event of events) {
-    if (event.isDone || event.startMs < nowMs || isContinuation(event)) continue
-    groupsByTime.set(event.startMs, [...(groupsByTime.get(event.startMs) ?? []), event])
-  }
-  return [...groupsByTime.values()]
+  const comingEvents = events.filter(event => !event.isDone && event.startMs >= nowMs && !isContinuation(event))
+  return [...groupByKey(comingEvents, event => event.startMs).values()]
 }
 
 export const sumHandsOnMs = tasks => tasks.reduce((sum, task) => sum + task.handsOnEndMs - task.startMs, 0)
