@@ -49,3 +49,16 @@ for (const locale of LOCALES) {
     })
   })
 }
+
+test('three timers show their whole countdown in Cook Mode', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await app.launchApp()
+  await app.startPresetTimers([5, 10, 15])
+  await app.showRecipe(getRecipe('parmesan-risotto'))
+
+  await app.startCooking(0)
+
+  const countdowns = page.getByTestId('heat-bars').getByRole('timer')
+  const overflows = await countdowns.evaluateAll(texts => texts.map(text => text.scrollWidth - text.clientWidth))
+  expect(overflows).toEqual([0, 0, 0])
+})

@@ -16,13 +16,13 @@ import TimerLabel, { TIMER_STATE_ICONS } from './TimerLabel'
 
 const CONDENSED_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 const DIGITS_FONT_SIZE = 19
-// For a countdown with hours, or with the plus sign of a done timer.
-const LONG_DIGITS_FONT_SIZE = 14
+// For a narrow bar, and for a countdown with hours or with the plus sign of a done timer.
+const SMALL_DIGITS_FONT_SIZE = 14
 
-const CondensedContent = observer(function CondensedContent({ timer }) {
+const CondensedContent = observer(function CondensedContent({ timer, isNarrow }) {
   const palette = usePalette()
   const { title, detail } = useTimerLabel(timer)
-  const hasLongDigits = getCountdownLength(timer) > '00:00'.length
+  const hasSmallDigits = isNarrow || getCountdownLength(timer) > '00:00'.length
   return (
     <>
       <AppText variant='caption' style={styles.condensedLabel} {...CONDENSED_TEXT_PROPS}>
@@ -38,7 +38,7 @@ const CondensedContent = observer(function CondensedContent({ timer }) {
         <CountdownText
           timer={timer}
           adjustsFontSizeToFit
-          style={[styles.condensedDigits, { fontSize: hasLongDigits ? LONG_DIGITS_FONT_SIZE : DIGITS_FONT_SIZE }]}
+          style={[styles.condensedDigits, { fontSize: hasSmallDigits ? SMALL_DIGITS_FONT_SIZE : DIGITS_FONT_SIZE }]}
           {...CONDENSED_TEXT_PROPS}
         />
       </View>
@@ -47,7 +47,7 @@ const CondensedContent = observer(function CondensedContent({ timer }) {
 })
 
 /** `onPress` receives the timer's id. Condensed bars sit side by side and keep the full target height. */
-function HeatBar({ timer, isCondensed = false, onPress }) {
+function HeatBar({ timer, isCondensed = false, isNarrow = false, onPress }) {
   const palette = usePalette()
   const isDone = timer.state === 'done'
   return (
@@ -59,7 +59,7 @@ function HeatBar({ timer, isCondensed = false, onPress }) {
       >
         {!isDone && <HeatFill timer={timer} />}
         {isCondensed ? (
-          <CondensedContent timer={timer} />
+          <CondensedContent timer={timer} isNarrow={isNarrow} />
         ) : (
           <>
             <TimerLabel timer={timer} />
