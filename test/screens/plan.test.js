@@ -174,6 +174,14 @@ test('Cook Mode has a due line only once its dishes have a serving time', async 
   expect(queryButton(/^Due next/)).toBeOnTheScreen()
 })
 
+test('the timeline of a dish that is under way names no start time', async () => {
+  await startCooking('Roast', { stepNumber: 2 })
+
+  await pressButtons('Add or end a dish', 'Serve at…')
+
+  expect(screen.getByText(/^On time for about/)).toBeOnTheScreen()
+})
+
 test('a tap on a reminder opens its timeline', async () => {
   await openTimeline('Roast')
   await pressControl('switch', 'Remind me')

@@ -15,7 +15,8 @@ function TimelineSummary({ meal }) {
   const formatTime = useTimeFormatter()
   const formatOtherDay = timeMs => toCalendarDate(timeMs) !== meal.date && formatDay(toCalendarDate(timeMs), t)
 
-  if (meal.isCooking) {
+  const isUnderWayOnTime = meal.delayMs === 0 && meal.tasks.some(task => task.isDone)
+  if (meal.isCooking || isUnderWayOnTime) {
     const values = { time: formatTime(meal.readyAtMs, meal.date), duration: formatDuration(meal.delayMs / 1000, t) }
     return <AppText>{t(meal.delayMs > 0 ? 'timeline.behind' : 'timeline.onTime', values)}</AppText>
   }
