@@ -10,32 +10,26 @@ import Icon from '../components/core/Icon'
 import { inlineFieldStyle } from '../components/core/InlineField'
 import SectionHeading from '../components/core/SectionHeading'
 import Touchable from '../components/core/Touchable'
-import Deferred from '../components/layout/Deferred'
-import MountedOnScroll from '../components/layout/MountedOnScroll'
 import TabScrollView from '../components/layout/TabScrollView'
 import ActiveFilters from '../components/library/ActiveFilters'
 import CatalogStatus from '../components/library/CatalogStatus'
 import ChapterGrid from '../components/library/ChapterGrid'
 import CollectionCarousel from '../components/library/CollectionCarousel'
 import CookingCarousel from '../components/library/CookingCarousel'
-import CuisineCarousel from '../components/library/CuisineCarousel'
 import FilterChip from '../components/library/FilterChip'
 import FiltersChip from '../components/library/FiltersChip'
-import { CookedRecently, Favorites, Ideas, ListShortcuts, UserRecipes } from '../components/library/RecipeSections'
-import TagCarousel from '../components/library/TagCarousel'
+import LastSections from '../components/library/LastSections'
+import { CookedRecently, Ideas, ListShortcuts } from '../components/library/RecipeSections'
 import TodaysDishes from '../components/plan/TodaysDishes'
 import SettingsButton from '../components/settings/SettingsButton'
 import { useAppStores } from '../context/AppContext'
-import { useMountHeight } from '../hooks/useMountHeight'
+import { useMountLength } from '../hooks/useMountLength'
 import { chipRow } from '../style/tokens'
-
-// The cuisines, and the hints of an empty Favorites and My Recipes.
-const MIN_LAST_SECTIONS_HEIGHT = 360
 
 function LibraryScreen({ navigation }) {
   const { t } = useTranslation()
   const { library } = useAppStores()
-  const [mountHeight, updateMountHeight] = useMountHeight()
+  const [mountLength, updateMountLength] = useMountLength()
   const showResults = useCallback(criteria => navigation.navigate('SearchResults', criteria), [navigation])
 
   function showSurprise() {
@@ -44,7 +38,7 @@ function LibraryScreen({ navigation }) {
   }
 
   return (
-    <TabScrollView testID='library-page' onScroll={updateMountHeight} contentStyle={styles.content}>
+    <TabScrollView testID='library-page' onScroll={updateMountLength} contentStyle={styles.content}>
       <SectionHeading variant='display' title='Simmerfold'>
         <SettingsButton />
       </SectionHeading>
@@ -72,16 +66,9 @@ function LibraryScreen({ navigation }) {
       <TodaysDishes />
       <Ideas />
       <ChapterGrid onShowResults={showResults} />
-      <Deferred>
-        <CookedRecently />
-        <CollectionCarousel onShowResults={showResults} />
-        <MountedOnScroll mountHeight={mountHeight} reservedHeight={MIN_LAST_SECTIONS_HEIGHT}>
-          <CuisineCarousel onShowResults={showResults} />
-          <Favorites />
-          <UserRecipes />
-          <TagCarousel onShowResults={showResults} />
-        </MountedOnScroll>
-      </Deferred>
+      <CookedRecently />
+      <CollectionCarousel onShowResults={showResults} />
+      <LastSections mountLength={mountLength} onShowResults={showResults} />
     </TabScrollView>
   )
 }

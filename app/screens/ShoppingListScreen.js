@@ -12,41 +12,43 @@ import { BasketSection, HomeSection } from '../components/shopping/CollapsedSect
 import ItemForm from '../components/shopping/ItemForm'
 import ShoppingHeader from '../components/shopping/ShoppingHeader'
 import { useAppStores } from '../context/AppContext'
+import { getRowLimits } from '../domain/layout/getRowLimits'
 import { BASKET_SECTION, HOME_SECTION } from '../domain/shopping/shoppingSections'
 import { useComputed } from '../hooks/useComputed'
 import { useEdgeScroll } from '../hooks/useEdgeScroll'
-import { useMountHeight } from '../hooks/useMountHeight'
+import { useMountLength } from '../hooks/useMountLength'
 import { LARGE_TARGET_SIZE } from '../style/tokens'
 
 const COLLAPSED_SECTIONS = { [HOME_SECTION]: HomeSection, [BASKET_SECTION]: BasketSection }
 
-/** Returns the `sections` within `mountHeight`, each with its `rowLimit`. A heading counts as a row. */
-function limitSections(allSections, mountHeight) {
-  let remainingCount = Math.ceil(mountHeight / LARGE_TARGET_SIZE)
-  let hasUnmountedRows = false
-  const sections = allSections.flatMap(({ aisle, items }) => {
-    const rowLimit = Math.max(0, Math.min(remainingCount, items.length))
-    if (aisle in COLLAPSED_SECTIONS) return [{ aisle, rowLimit }]
-    remainingCount -= items.length + 1
-    if (rowLimit < items.length) hasUnmountedRows = true
-    return rowLimit > 0 ? [{ aisle, rowLimit }] : []
-  })
-  return { sections, hasUnmountedRows }
+/** Returns the `sections` within `mountLength`, each as `{ aisle, rowLimit }`, and `hasEnd` if those are all. */
+function limitSections(allSections, mountLength) {
+  const rowHeight = LARGE_TARGET_SIZE
+  const openSections = allSections.filter(({ aisle }) => !(aisle in COLLAPSED_SECTIONS))
+  const { rowLimits, hasEnd } = getRowLimits(
+    openSections.map(({ items }) => ({ headerHeight: rowHeight, rowHeight, rowCount: items.length })),
+    mountLength,
+  )
+  // The collapsed sections come last, and the offset of one depends on whether the other is expanded.
+  const maxRowCount = Math.ceil(mountLength / rowHeight)
+  const mountedSections = hasEnd ? allSections : allSections.slice(0, rowLimits.length)
+  const sections = mountedSections.map(({ aisle }, index) => ({ aisle, rowLimit: rowLimits[index] ?? maxRowCount }))
+  return { sections, hasEnd }
 }
 
 function ShoppingListScreen() {
   const { t } = useTranslation()
   const { shopping } = useAppStores()
-  const [mountHeight, updateMountHeight] = useMountHeight()
+  const [mountLength, updateMountLength] = useMountLength()
   const { scrollRef, trackScroll, scroller } = useEdgeScroll()
   const [editedItemId, setEditedItemId] = useState(null)
-  const { sections, hasUnmountedRows } = useComputed(() => limitSections(shopping.sections, mountHeight))
+  const { sections, hasEnd } = useComputed(() => limitSections(shopping.sections, mountLength))
   const editedItem = editedItemId && shopping.getItem(editedItemId)
   const closeSheet = () => setEditedItemId(null)
 
   function handleScroll(event) {
     trackScroll(event)
-    updateMountHeight(event)
+    updateMountLength(event)
   }
 
   return (
@@ -60,7 +62,7 @@ function ShoppingListScreen() {
         const Section = COLLAPSED_SECTIONS[section.aisle] ?? AisleSection
         return <Section key={section.aisle} {...section} scroller={scroller} onEditItem={setEditedItemId} />
       })}
-      {hasUnmountedRows && <UnmountedRows />}
+      {!hasEnd && <UnmountedRows />}
       {editedItem && (
         <Sheet title={t('shopping.editTitle')} onDismiss={closeSheet}>
           <ItemForm item={editedItem} onClose={closeSheet} />

@@ -100,13 +100,13 @@ describe('a recipe', () => {
 describe('a Library that has not been scrolled', () => {
   const renderUnscrolled = () => renderApp({ seed: SEED }, { scrollsLibrary: false })
 
-  const placeLastSections = y =>
-    fireEvent(screen.getByTestId('unmounted-content'), 'layout', { nativeEvent: { layout: { y, width: 358 } } })
+  const layOutLastSections = y =>
+    fireEvent(screen.getByTestId('unmounted-rows'), 'layout', { nativeEvent: { layout: { y, width: 358 } } })
 
   test('omits the sections below the window', async () => {
     await renderUnscrolled()
 
-    await placeLastSections(900)
+    await layOutLastSections(900)
 
     expect(queryHeading('Cuisines')).toBeNull()
   })
@@ -114,7 +114,7 @@ describe('a Library that has not been scrolled', () => {
   test('shows the sections that start inside the window', async () => {
     await renderUnscrolled()
 
-    await placeLastSections(600)
+    await layOutLastSections(600)
 
     expect(queryHeading('Cuisines')).toBeOnTheScreen()
   })
@@ -215,13 +215,13 @@ describe('Library', () => {
     expect(tiles.getByText('P', { includeHiddenElements: true })).toBeOnTheScreen()
   })
 
-  test('a row mounts the cards outside the window once it is scrolled', async () => {
+  test('a row mounts the cards outside the window as it scrolls', async () => {
     const collections = ['a', 'b', 'c', 'd', 'e'].map(id => ({ ...SEED.collections[0], id }))
     await renderApp({ seed: { ...SEED, collections: [...SEED.collections, ...collections] } })
     const countCards = () => screen.getAllByRole('button', { name: 'Sunday Roasts' }).length
     expect(countCards()).toBe(2)
 
-    await fireEvent.scroll(screen.getByLabelText('Chef collections'))
+    await fireEvent.scroll(screen.getByLabelText('Chef collections'), { nativeEvent: { contentOffset: { x: 700 } } })
 
     expect(countCards()).toBe(6)
   })

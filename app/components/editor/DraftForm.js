@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite'
 
 import { useAppStores } from '../../context/AppContext'
+import { getRowLimits } from '../../domain/layout/getRowLimits'
 import { useComputed } from '../../hooks/useComputed'
-import { useMountHeight } from '../../hooks/useMountHeight'
+import { useMountLength } from '../../hooks/useMountLength'
 import { MIN_TARGET_SIZE } from '../../style/tokens'
 import FormScrollView from '../layout/FormScrollView'
 import UnmountedRows from '../layout/UnmountedRows'
@@ -15,22 +16,24 @@ import RemovedLines from './RemovedLines'
 const SUMMARY_HEIGHT = 280
 const EMPTY_LIST_HEIGHT = 140
 
-const getListHeight = rows => EMPTY_LIST_HEIGHT + rows.length * MIN_TARGET_SIZE
-
-function findMountedSections({ ingredientRows, stepRows }, mountHeight) {
-  const stepsOffset = SUMMARY_HEIGHT + getListHeight(ingredientRows)
-  return { hasSteps: stepsOffset < mountHeight, hasDetails: stepsOffset + getListHeight(stepRows) < mountHeight }
+function findMountedSections({ ingredientRows, stepRows }, mountLength) {
+  const sections = [
+    { headerHeight: SUMMARY_HEIGHT + EMPTY_LIST_HEIGHT, rowHeight: MIN_TARGET_SIZE, rowCount: ingredientRows.length },
+    { headerHeight: EMPTY_LIST_HEIGHT, rowHeight: MIN_TARGET_SIZE, rowCount: stepRows.length },
+  ]
+  const { rowLimits, hasEnd } = getRowLimits(sections, mountLength)
+  return { hasSteps: rowLimits.length > 1, hasDetails: hasEnd }
 }
 
 /** The sections below the window mount as it scrolls, or when one of their fields is asked to take the focus. */
 function DraftForm() {
   const { editor } = useAppStores()
   const isFocusPending = useComputed(() => editor.focusTargetId !== null)
-  const [mountHeight, updateMountHeight] = useMountHeight({ isUnlimited: isFocusPending })
-  const sections = useDraftValue(draft => findMountedSections(draft, mountHeight))
+  const [mountLength, updateMountLength] = useMountLength({ isUnlimited: isFocusPending })
+  const sections = useDraftValue(draft => findMountedSections(draft, mountLength))
 
   return (
-    <FormScrollView testID='draft-form' onScroll={updateMountHeight}>
+    <FormScrollView testID='draft-form' onScroll={updateMountLength}>
       {sections && (
         <>
           <SummaryFields />

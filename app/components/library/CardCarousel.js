@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { useAppStores } from '../../context/AppContext'
+import { useMountLength } from '../../hooks/useMountLength'
 import { GUTTER } from '../../style/tokens'
 import AppButton from '../core/AppButton'
 import SectionHeading from '../core/SectionHeading'
@@ -18,13 +17,12 @@ export function fitCardWidth(minWidth, windowWidth) {
   return Math.round(rowWidth / (wholeCardCount + VISIBLE_LAST_CARD_FRACTION) - CARD_GAP)
 }
 
-/** A titled row of cards, each at least `cardWidth` wide. The cards outside the window mount once it is scrolled. */
+/** A titled row of cards, each at least `cardWidth` wide. The cards outside the window mount as it scrolls. */
 function CardCarousel({ title, items, cardWidth, renderCard, actionLabel, onAction }) {
   const { t } = useTranslation()
-  const { width } = useAppStores().layout.windowSize
-  const [hasScrolled, setScrolled] = useState(false)
+  const [mountLength, updateMountLength] = useMountLength({ isHorizontal: true })
   const cardPitch = cardWidth + CARD_GAP
-  const mountedItems = hasScrolled ? items : items.slice(0, Math.ceil(width / cardPitch))
+  const mountedItems = items.slice(0, Math.ceil(mountLength / cardPitch))
   const label = onAction && (actionLabel ?? t('library.seeAll'))
 
   return (
@@ -37,7 +35,7 @@ function CardCarousel({ title, items, cardWidth, renderCard, actionLabel, onActi
         role='list'
         aria-label={title}
         showsHorizontalScrollIndicator={false}
-        onScroll={hasScrolled ? undefined : () => setScrolled(true)}
+        onScroll={updateMountLength}
         scrollEventThrottle={16}
         style={styles.scrollView}
         contentContainerStyle={[styles.cards, { minWidth: items.length * cardPitch }]}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
-import { getRecipeRowLimits } from '../../domain/layout/getRecipeRowLimits'
-import { useMountHeight } from '../../hooks/useMountHeight'
+import { getRowLimits } from '../../domain/layout/getRowLimits'
+import { useMountLength } from '../../hooks/useMountLength'
 import { useRecipe } from '../../hooks/useRecipe'
 import { fontFamilies, GUTTER } from '../../style/tokens'
 import AnnotationSection from '../annotation/AnnotationSection'
@@ -31,6 +31,12 @@ const MIN_REGULAR_HEIGHT = 700
 const MIN_LEADING_PANEL_HEIGHT = 400
 // An imported description can be several paragraphs long.
 const MAX_LEADING_DESCRIPTION_LENGTH = 240
+
+// The first header stands for the bar, the hero, the scale panel, the heading and the footer.
+const listSections = ({ ingredients, steps }) => [
+  { headerHeight: 420, rowHeight: 57, rowCount: ingredients.length },
+  { headerHeight: 44, rowHeight: 43, rowCount: steps.length },
+]
 
 const Pairings = observer(function Pairings({ recipe, onOpenRecipe }) {
   const { t } = useTranslation()
@@ -62,7 +68,7 @@ const ClosingSections = memo(function ClosingSections({ recipe }) {
   )
 })
 
-const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mountHeight, isListFirst, onHeroLayout }) {
+const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mountLength, isListFirst, onHeroLayout }) {
   const { i18n } = useTranslation()
   const { layout, recipes } = useAppStores()
   const { fontScale } = useWindowDimensions()
@@ -76,7 +82,9 @@ const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mount
     </AppText>
   )
   const isDescriptionFirst = !isCompact && recipe.description?.[i18n.language].length <= MAX_LEADING_DESCRIPTION_LENGTH
-  const { ingredientLimit, hasSteps, stepLimit, hasEnd } = getRecipeRowLimits(recipe, mountHeight)
+  const { rowLimits, hasEnd } = getRowLimits(listSections(recipe), mountLength)
+  const [ingredientLimit, stepLimit] = rowLimits
+  const hasSteps = stepLimit !== undefined
 
   return (
     <>
@@ -109,12 +117,12 @@ const RecipePage = observer(function RecipePage({ recipe, columnGap, onBack, onD
   const isListFirst = !hasColumns && windowSize.height / fontScale < MIN_LEADING_PANEL_HEIGHT
   const heroHeightRef = useRef(0)
   const [isTitleHidden, setTitleHidden] = useState(false)
-  const [mountHeight, updateMountHeight] = useMountHeight({ isUnlimited: hasColumns || isListFirst })
+  const [mountLength, updateMountLength] = useMountLength({ isUnlimited: hasColumns || isListFirst })
   const handleHeroLayout = useCallback(event => (heroHeightRef.current = event.nativeEvent.layout.height), [])
 
   function handleScroll(event) {
     setTitleHidden(event.nativeEvent.contentOffset.y > heroHeightRef.current / 2)
-    updateMountHeight(event)
+    updateMountLength(event)
   }
 
   return (
@@ -124,7 +132,7 @@ const RecipePage = observer(function RecipePage({ recipe, columnGap, onBack, onD
         <RecipeContent
           recipe={recipe}
           columnGap={columnGap}
-          mountHeight={mountHeight}
+          mountLength={mountLength}
           isListFirst={isListFirst}
           onHeroLayout={handleHeroLayout}
         />
