@@ -21,10 +21,9 @@ function isName(line, index, lines) {
   if (kind !== 'phrase' || (line.marker === 'bullet' && lines[index + 1]?.marker !== null)) return false
 
   // Below other text, a name can also be the first group or the first ingredient.
-  const isListLine =
-    text.endsWith(':') || (/^(?:\p{Ll}|\p{L}+$)/u.test(text) && (namesPart(line) || resemblesItem(line)))
+  const isListLine = /^(?:\p{Ll}|\p{L}+$)/u.test(text) && (namesPart(line) || resemblesItem(line))
   const isIntroduced = previous.text.endsWith(':') || (!/header|boilerplate/.test(previous.kind) && findDish(previous))
-  return !isListLine && (line.followsBlankLine || !isIntroduced)
+  return !isListLine && !text.endsWith(':') && (line.followsBlankLine || !isIntroduced)
 }
 
 // Directly above an item, "Sponge Cake" can be a group or an ingredient below the title.

@@ -6,12 +6,14 @@ import { findYield } from './parseYield'
 
 // This limit also bounds the time of a template match, which grows with the square of the length.
 const MAX_TITLE_LENGTH = 120
-// In a template, "_" is the dish, "…" any words and "/" a choice. The groups are the words before the dish, and the dish.
-const PLACEHOLDER_SOURCES = { _: ')(.+? )', '…': '(?:.* )?' }
+// In a template, "_" is the dish, "…" any words and "/" a choice. The groups are what precedes the dish, and the dish.
+const PLACEHOLDER_SOURCES = { _: `(?:(?<=.)${buildVocabularySource('connectives')} )?)(.+? )`, '…': '(?:.* )?' }
 const compileWord = word => PLACEHOLDER_SOURCES[word] ?? `(?:${foldText(word).replaceAll('/', '|')})[^a-z]*? `
 const compileTemplate = text => new RegExp(`^(${text.split(' ').map(compileWord).join('')}$`)
 const TEMPLATES = collectPhrases('titleTemplates').map(compileTemplate)
 const DISH_WORD = new RegExp(`${buildVocabularySource('dishWords')}$`)
+// Eight words or more, with a second sentence, an exclamation mark or an emoji
+const PROSE = /^(?=(?:\S+ ){7}).*(?:\. |[!\u2600-\u27bf\udc00-\udfff])/
 const CAPITALIZED_WORDS = /\p{Lu}\p{L}+(?:[ -]\p{Lu}\p{L}+)*/gu
 // "Home » Soups » ", the full stop of "French toast." and closing emoji
 const TITLE_MARGINS = /^.*[»›>] |(?<=\p{L}{4})\.$| ?[\u2600-\u27bf\ufe0f\u200d\u{1f300}-\u{1faff}]+$/gu
@@ -34,7 +36,7 @@ export function findDish(line) {
   const { text, foldedText, words } = line
   if (text.length > MAX_TITLE_LENGTH || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
   const [, prefix, dish] = TEMPLATES.map(template => template.exec(`${foldedText} `)).find(Boolean) ?? []
-  const isProse = / \p{Ll}.* \p{Ll}/u.test(text) && (isConversation(line) || /[.!] |[!\udc00-\udfff]/.test(text))
+  const isProse = isConversation(line) ? / \p{Ll}.* \p{Ll}/u.test(text) : PROSE.test(text)
   if (!dish || /^\d/.test(dish)) return isProse ? findMentionedDish(text) : undefined
   const [start, end] = [prefix, prefix + dish].map(spacedText => spacedText.split(' ').length - 1)
   return text.split(' ').slice(start, end).join(' ')
@@ -42,7 +44,7 @@ export function findDish(line) {
 
 /** Returns false for a long line, a statement, a question, metadata, a group label and a plain heading. */
 export function canBeTitle({ kind, text, words }) {
-  if (text.length > MAX_TITLE_LENGTH || /[^.]\.$|\?$|\p{L}{4}[.?] | \/ |^(?:by|von) /iu.test(text)) return false
+  if (text.length > MAX_TITLE_LENGTH || /[^.]\.$|\?$|\p{L}{4}[.?] | \/ |: \d|^(?:by|von) /iu.test(text)) return false
   if (kind === 'ingredientHeading' || kind === 'metadata' || PHRASES.groupLabels.matchesLine(words)) return false
   return !kind.endsWith('Heading') || !PHRASES[`${kind}s`].matchesWhole(words)
 }

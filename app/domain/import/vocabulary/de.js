@@ -14,7 +14,7 @@ const VERB_STEMS = splitPhrases(`
 export const DE_VOCABULARY = {
   ingredientHeadings: splitPhrases(`
     Zutaten …, … Zutaten, Zutatenliste, man nehme, … du brauchst, … brauchst du, … braucht man, … man braucht,
-    das braucht's, … benötigt, … Zutaten für Personen, ich nehme, ihr braucht …, … braucht ihr, … brauchen Sie …`),
+    … benötigt, … Zutaten für Personen, ich nehme, ihr braucht …, … braucht ihr, … brauchen Sie …, das braucht's …`),
   stepHeadings: splitPhrases(`
     Zubereitung …, … Zubereitung, Vorbereitung, … Anleitung …, Anweisungen, Zubereitungsschritte, Arbeitsschritte,
     Schritte, Vorgehen, Vorgehensweise, zubereiten, … geht's, … so geht es, … wird's gemacht, … wird es gemacht,
@@ -40,8 +40,8 @@ export const DE_VOCABULARY = {
   buttons: splitPhrases(`
     teilen, drucken, speichern, merken, bewerten, kommentieren, anmelden, antworten, Menü, Startseite, Suche, Rezepte,
     mehr, Menge, Zutat, Stimmen, Sterne, Medien ausgeschlossen, zum Rezept …, Kochmodus …, … PDF …, Foto …, … umrechnen,
-    … anzeigen, … ausblenden, über mich, Beiträge, Mitglied …, gefällt mir …, Kommentare, Bewertungen, pro Person,
-    … kopieren, Menge anpassen, per E-Mail …, … ansehen, Kontakt, weitergeleitet, … jetzt kaufen, im Angebot`),
+    … anzeigen, über mich, Beiträge, Mitglied …, gefällt mir …, Kommentare, Bewertungen, pro Person, … kopieren,
+    Menge anpassen, per E-Mail …, … ansehen, Kontakt, weitergeleitet, … jetzt kaufen, im Angebot, über uns`),
   adLabels: splitPhrases('Anzeige, Werbung, auch lecker …, lesen Sie auch …, mehr zum Thema …, Aufrufe …'),
   promotions: splitPhrases(`
     abonnieren, Einkaufsliste, Warenkorb, bestellen, Kommentar, Bewertung, Datenschutz, Impressum, herunterladen,
@@ -57,7 +57,7 @@ export const DE_VOCABULARY = {
   vagueAmounts: splitPhrases('etwas, bisschen, einige, Prise, Schuss, Handvoll, n. B., wenig, ein bisschen'),
   metadataLabels: splitPhrases(`
     Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von, Kalorien, Energie,
-    Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück, einfach, simpel, vegetarisch`),
+    Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück, einfach, vegetarisch, Lesezeit`),
   yieldLabels: splitPhrases('Ergibt, Portionen, Personen, reicht für, Menge, Zutaten für, ergab'),
   dozenWords: ['Dutzend'],
   dayWords: splitPhrases('Tage, Wochen'),
@@ -84,18 +84,18 @@ export const DE_VOCABULARY = {
   listConjunctions: ['und'],
   purposeWords: splitPhrases('zum, zur, für, fürs, nach'),
   chapterNames: splitPhrases('Kapitel …, Suppen, Eintöpfe, Salate, Desserts, … Kochbuch, … Rezeptsammlung'),
-  dishWords: splitPhrases('Suppe, Eintopf, Salat, Kuchen, Torte, Brot, Auflauf, Gulasch, Braten, Nudeln, Knödel'),
+  dishWords: splitPhrases(`
+    Suppe, Eintopf, Salat, Kuchen, Torte, Brot, Brötchen, Plätzchen, Auflauf, Gulasch, Braten, Nudeln, Knödel`),
   titleTemplates: splitPhrases(`
-    Betreff: AW:/WG:/Re:/Fwd: _, Titel:/Rezept:/Betreff: _, Rezept für _, … das/mein/unser Rezept für den/die/das _,
-    … das/mein/unser Rezept für/vom _, … für den/die/das _ brauchst/braucht/nimmst/nehme du/man/ihr/ich,
-    … für _ brauchst/braucht/nimmst/nehme du/man/ihr/ich`),
+    Betreff: AW:/WG:/Re:/Fwd: _, Titel:/Rezept:/Betreff: _, Rezept für _, … das/mein/unser Rezept für _ von/vom …,
+    … das/mein/unser Rezept für/vom _, … für _ brauchst/braucht/nimmst/nehme du/man/ihr/ich`),
   liquids: splitPhrases('Wasser, Milch, Brühe, Fond, Öl, Wein, Saft'),
   connectives: splitPhrases('und, oder, mit, zum, zur, für, der, die, das, den, dem, von, fein, grob'),
   commonWords: splitPhrases('und, mit, die, der, das, für, EL, TL, Prise, Eier, Milch, Zwiebeln, Minuten, Zutaten'),
   methodWords: splitPhrases(`
     alles, dann, danach, anschließend, zuerst, Schluss, dazu, rein, drauf, drüber, darüber, drunter, zuletzt, kommt,
     kommen, wenn, wird, werden, muss, soll, über Nacht, Ofen, Backofen, Kühlschrank`),
-  conversationWords: splitPhrases('ich, mir, mich, wir, dir, dich, ihr, euch, Video, Kanal, heute, gestern, hier'),
+  conversationWords: splitPhrases('ich, mir, mich, wir, dir, dich, ihr, euch, Video, heute, gestern, hier, uns'),
   remarkWords: splitPhrases('zum, zur, z., für, fürs, nach, oder, aus, evtl., optional, wer, von, vom'),
   clauseWordSource:
     'ins?|im|aufs?|bis|bei|nicht|ist|sind|man|darf|erst|noch|den|minuten|stunden?|topf|pfanne|schussel|vorher|kurz',

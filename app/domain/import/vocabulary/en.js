@@ -84,11 +84,11 @@ export const EN_VOCABULARY = {
   listConjunctions: ['and'],
   purposeWords: splitPhrases('to, for'),
   chapterNames: splitPhrases('chapter …, starters, soups, stews, salads, desserts, … dishes, … recipes, … cookbook'),
-  dishWords: splitPhrases('soup, stew, salad, cake, pie, bread, cookies, crumble, curry, rice, pasta, chicken'),
+  dishWords: splitPhrases(`
+    soup, stew, salad, cake, pie, bread, cookies, muffins, pancakes, crumble, curry, chili, rice, pasta, chicken`),
   titleTemplates: splitPhrases(`
-    subject: re:/fw:/fwd: _, title:/recipe:/subject: _, recipe for _, … the/my/this/our recipe for the _,
-    … the/my/this/our recipe for _, … here's/heres/is the/my/that _ recipe …, … for the _ you/you'll/u … need,
-    … for _ you/you'll/u … need, _ you/you'll/u … need, … ok/so for the _`),
+    subject: re:/fw:/fwd: _, title:/recipe:/subject: _, recipe for _, … the/my/this/our recipe for _,
+    … here's/heres/is the/my/that _ recipe …, … for _ you/you'll/u … need, _ you/you'll/u … need, … here is _`),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
   connectives: splitPhrases('and, or, of, the, a, an, to, into, in, with, for, plus, about, until, finely, roughly'),
   commonWords: splitPhrases('the, and, with, of, to, cup, cups, tbsp, tsp, eggs, milk, minutes, ingredients'),

@@ -15,8 +15,7 @@ export const TR_VOCABULARY = {
   stepHeadings: splitPhrases(`
     … Hazırlanışı, hazırlanış, hazırlık, … yapılışı, yapılış, … yapımı, … nasıl yapılır …, … nasıl hazırlanır,
     talimatlar, adımlar, … adımları, … yapım aşamaları, yöntem, hazırlanması, işlem basamakları, nasıl yapıyoruz`),
-  noteHeadings: splitPhrases(`
-    not, notlar, … püf noktası, … püf noktaları …, ipucu, ipuçları, … önerisi, kaynak, … notu, dikkat`),
+  noteHeadings: splitPhrases('not, notlar, ipucu, ipuçları, … önerisi, kaynak, … notu, dikkat, … püf …'),
   equipmentHeadings: splitPhrases('ekipman, ekipmanlar, … gereçler'),
   asideHeadings: splitPhrases('… besin değerleri …, … besin değeri, … videosu, etiketler …, kategoriler …'),
   endHeadings: splitPhrases(`
