@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite'
 
+import { getColumnGap } from '../components/layout/PageColumns'
 import ScreenFrame from '../components/layout/ScreenFrame'
 import RecipeView from '../components/recipe/RecipeView'
 import { useAppStores } from '../context/AppContext'
-import { GUTTER } from '../style/tokens'
 
 function RecipeDetailScreen({ navigation, route }) {
   const { layout } = useAppStores()
-  const columnGap = layout.isWide ? 2 * GUTTER + (layout.verticalCrease?.size ?? 0) : null
+  const columnGap = layout.isWide ? getColumnGap(layout.verticalCrease) : null
   return (
     <ScreenFrame>
       <RecipeView

@@ -1,18 +1,12 @@
 import { useState } from 'react'
 
 import Chip from './Chip'
-import ChoiceChips from './ChoiceChips'
-import Sheet from './Sheet'
+import OptionSheet from './OptionSheet'
 
-/** A chip that shows the current `value` and opens a sheet of `options`. */
-export default function PickerChip({ title, options, value, getOptionLabel, isSelected, onChange }) {
+/** A chip that shows the current `value` and opens an OptionSheet. */
+export default function PickerChip({ isSelected, ...sheetProps }) {
+  const { title, value, getOptionLabel } = sheetProps
   const [isOpen, setOpen] = useState(false)
-
-  function selectOption(option) {
-    onChange(option)
-    setOpen(false)
-  }
-
   return (
     <>
       <Chip
@@ -22,11 +16,7 @@ export default function PickerChip({ title, options, value, getOptionLabel, isSe
         isSelected={isSelected}
         onPress={() => setOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={title} onDismiss={() => setOpen(false)}>
-          <ChoiceChips options={options} value={value} getOptionLabel={getOptionLabel} onChange={selectOption} />
-        </Sheet>
-      )}
+      {isOpen && <OptionSheet {...sheetProps} onDismiss={() => setOpen(false)} />}
     </>
   )
 }

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { GUTTER } from '../../style/tokens'
 
+export const getColumnGap = crease => 2 * GUTTER + (crease?.size ?? 0)
+
 /** Two children, one below the other or, in a wide window, on either side of the crease. `gap` separates rows. */
 function PageColumns({ gap, children }) {
   const { isWide, verticalCrease } = useAppStores().layout
   return (
-    <View style={isWide ? [styles.row, { gap: 2 * GUTTER + (verticalCrease?.size ?? 0) }] : { gap }}>
+    <View style={isWide ? [styles.row, { gap: getColumnGap(verticalCrease) }] : { gap }}>
       {Children.map(children, child => (
         <View style={[{ gap }, isWide && styles.column]}>{child}</View>
       ))}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { preventBreakAfterNumbers } from '../../domain/text/preventBreakAfterNumbers'
 import { joinCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import Touchable from '../core/Touchable'
@@ -8,7 +9,6 @@ import { fitCardWidth } from './CardCarousel'
 import RecipePicture from './RecipePicture'
 
 const MAX_TILE_FONT_SCALE = 1.4
-const SPACE_AFTER_NUMBER = /(\d) /g
 
 /** Inside an observer: returns the `size` of the tiles in a carousel. `minSize` grows with the text. */
 export function useTileSize(minSize) {
@@ -31,7 +31,7 @@ export default function PictureTile({ recipe, size, title, caption, notice, onPr
         {title}
       </AppText>
       <AppText variant='caption' tone='secondaryText' maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
-        {caption.replace(SPACE_AFTER_NUMBER, '$1\u00a0')}
+        {preventBreakAfterNumbers(caption)}
       </AppText>
       {notice && (
         <AppText variant='caption' tone='accent'>

@@ -8,8 +8,8 @@ import { formatRecipeCaption } from '../../i18n/formatters'
 import AppText from '../core/AppText'
 import SectionHeading from '../core/SectionHeading'
 import CardCarousel from './CardCarousel'
-import { formatContainsText } from './filterLabels'
 import PictureTile, { useTileSize } from './PictureTile'
+import { useContainsText } from './useContainsText'
 
 const MAX_TILE_COUNT = 10
 const WIDE_TILE_SIZE = 160
@@ -17,16 +17,15 @@ const TILE_WIDTH_FRACTION = 0.35
 
 const RecipeTile = observer(function RecipeTile({ summary, size, formatCaption }) {
   const { t, i18n } = useTranslation()
-  const { language } = i18n
   const navigation = useNavigation()
-  const { library } = useAppStores()
+  const containsText = useContainsText(summary)
   return (
     <PictureTile
       recipe={summary}
       size={size}
-      title={summary.title[language]}
+      title={summary.title[i18n.language]}
       caption={formatCaption(summary, t)}
-      notice={formatContainsText(library.listConflictingFoods(summary), { t, language })}
+      notice={containsText}
       onPress={() => navigation.navigate('RecipeDetail', { recipeId: summary.id })}
     />
   )

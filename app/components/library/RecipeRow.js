@@ -8,21 +8,21 @@ import { RADIUS } from '../../style/tokens'
 import AppText from '../core/AppText'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
-import { formatContainsText } from './filterLabels'
 import RecipePicture from './RecipePicture'
 import RowTexts from './RowTexts'
+import { useContainsText } from './useContainsText'
 
 const PICTURE_SIZE = 92
 const COMPACT_PICTURE_SIZE = 56
 const SELECTION_INSET = 6
 
 /** `detail` is appended to the caption. A row that `isCompact` has a small picture and no description. */
-function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, style }) {
+function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress }) {
   const { t, i18n } = useTranslation()
   const { language } = i18n
-  const { annotations, library } = useAppStores()
+  const { annotations } = useAppStores()
   const isFavorite = annotations.favoriteIds.has(summary.id)
-  const containsText = formatContainsText(library.listConflictingFoods(summary), { t, language })
+  const containsText = useContainsText(summary)
   const title = summary.title[language]
   const description = !isCompact && summary.description?.[language]
   const caption = joinCaption([formatRecipeCaption(summary, t), detail])
@@ -35,7 +35,7 @@ function RecipeRow({ summary, detail, isCompact = false, isSelected, onPress, st
       accessibilityHint={joinCaption([caption, containsText, isFavorite && t('recipe.favorite'), description])}
       aria-selected={isSelected}
       onPress={() => onPress(summary.id)}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       <RecipePicture recipe={summary} size={isCompact ? COMPACT_PICTURE_SIZE : PICTURE_SIZE} />
       <RowTexts title={title} description={description} caption={caption} style={styles.texts}>

@@ -4,20 +4,13 @@ import { useTranslation } from 'react-i18next'
 
 import { SORT_ORDERS } from '../../domain/search/sortRecipes'
 import AppButton from '../core/AppButton'
-import ChoiceChips from '../core/ChoiceChips'
-import Sheet from '../core/Sheet'
+import OptionSheet from '../core/OptionSheet'
 
 function SortButton({ list }) {
   const { t } = useTranslation()
   const [isOpen, setOpen] = useState(false)
   const getLabel = sortOrder => t(`sorting.${sortOrder}`)
   const { sortOrder } = list.criteria
-
-  function selectOrder(selectedOrder) {
-    list.updateCriteria({ sortOrder: selectedOrder })
-    setOpen(false)
-  }
-
   return (
     <>
       <AppButton
@@ -28,9 +21,14 @@ function SortButton({ list }) {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('sorting.title')} onDismiss={() => setOpen(false)}>
-          <ChoiceChips options={SORT_ORDERS} value={sortOrder} getOptionLabel={getLabel} onChange={selectOrder} />
-        </Sheet>
+        <OptionSheet
+          title={t('sorting.title')}
+          options={SORT_ORDERS}
+          value={sortOrder}
+          getOptionLabel={getLabel}
+          onChange={option => list.updateCriteria({ sortOrder: option })}
+          onDismiss={() => setOpen(false)}
+        />
       )}
     </>
   )

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { memo, useCallback, useRef, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -9,14 +8,12 @@ import { getRowLimits } from '../../domain/layout/getRowLimits'
 import { useMountLength } from '../../hooks/useMountLength'
 import { useRecipe } from '../../hooks/useRecipe'
 import { fontFamilies, GUTTER } from '../../style/tokens'
-import AnnotationSection from '../annotation/AnnotationSection'
 import ReviewPrompt from '../annotation/ReviewPrompt'
 import AppText from '../core/AppText'
-import SectionHeading from '../core/SectionHeading'
 import ScreenFooter from '../layout/ScreenFooter'
 import UnmountedRows from '../layout/UnmountedRows'
 import ContainsNotice from '../library/ContainsNotice'
-import RecipeRow from '../library/RecipeRow'
+import ClosingSections from './ClosingSections'
 import IngredientList from './IngredientList'
 import RecipeActions from './RecipeActions'
 import RecipeBar from './RecipeBar'
@@ -37,36 +34,6 @@ const listSections = ({ ingredients, steps }) => [
   { headerHeight: 420, rowHeight: 57, rowCount: ingredients.length },
   { headerHeight: 44, rowHeight: 43, rowCount: steps.length },
 ]
-
-const Pairings = observer(function Pairings({ recipe, onOpenRecipe }) {
-  const { t } = useTranslation()
-  const summaries = useAppStores().recipes.getSummaries(recipe.goesWithIds)
-  if (summaries.length === 0) return null
-  return (
-    <View>
-      <SectionHeading title={t('recipe.goesWith')} />
-      {summaries.map(summary => (
-        <RecipeRow key={summary.id} isCompact summary={summary} onPress={onOpenRecipe} />
-      ))}
-    </View>
-  )
-})
-
-const ClosingSections = memo(function ClosingSections({ recipe }) {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  return (
-    <>
-      {recipe.attribution ? (
-        <AppText selectable variant='caption' tone='secondaryText'>
-          {t('recipe.attribution', { source: recipe.attribution })}
-        </AppText>
-      ) : null}
-      <AnnotationSection recipe={recipe} onOpenTag={tag => navigation.push('SearchResults', { tag })} />
-      <Pairings recipe={recipe} onOpenRecipe={recipeId => navigation.push('RecipeDetail', { recipeId })} />
-    </>
-  )
-})
 
 const RecipeContent = observer(function RecipeContent({ recipe, columnGap, mountLength, isListFirst, onHeroLayout }) {
   const { i18n } = useTranslation()

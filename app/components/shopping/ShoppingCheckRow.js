@@ -2,10 +2,9 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
+import { preventBreakAfterNumbers } from '../../domain/text/preventBreakAfterNumbers'
 import AppText from '../core/AppText'
 import CheckRow from '../core/CheckRow'
-
-const SPACE_AFTER_NUMBER = /(?<=\p{N}) /gu
 
 function ShoppingCheckRow({ item, caption, ...checkRowProps }) {
   const { shopping } = useAppStores()
@@ -23,7 +22,7 @@ function ShoppingCheckRow({ item, caption, ...checkRowProps }) {
       <AppText variant='large' tone={tone} style={item.checked && styles.checked}>
         {name}
         {quantityText !== '' && (
-          <AppText variant='largeBold' tone={tone}>{` ${quantityText.replace(SPACE_AFTER_NUMBER, '\u00a0')}`}</AppText>
+          <AppText variant='largeBold' tone={tone}>{` ${preventBreakAfterNumbers(quantityText)}`}</AppText>
         )}
       </AppText>
       {caption ? (
