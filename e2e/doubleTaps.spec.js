@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test'
 
-import { formatCatalogSeed } from '../app/domain/catalog/catalogSeed'
-import { buildPosture, POSTURE_PRESETS } from '../dev/fakes/posturePresets'
-import { CATALOG_SEED_URL, collections, getRecipe } from './support/catalog'
+import { getRecipe, serveCatalog } from './support/catalog'
 import { doubleTap } from './support/doubleTap'
 import { emulateSafeArea } from './support/emulateSafeArea'
 import { test } from './support/fixtures'
@@ -11,8 +9,7 @@ const RISOTTO = getRecipe('parmesan-risotto')
 const CHICKEN = getRecipe('roast-chicken')
 
 test.beforeEach(async ({ app, page }) => {
-  const body = formatCatalogSeed({ collections, recipes: [RISOTTO, CHICKEN] })
-  await page.route(CATALOG_SEED_URL, route => route.fulfill({ body }))
+  await serveCatalog(page, [RISOTTO, CHICKEN])
   await app.launchApp()
 })
 
@@ -37,7 +34,7 @@ test('on the Cover Screen, a double tap acts once', async ({ app, page }) => {
   await app.pressButton('recipe.addToList')
   await app.pressButton('common.dismissMessage')
   await emulateSafeArea(page, { top: 24, bottom: 24 })
-  await app.emulateDevice({ ...POSTURE_PRESETS.folded, ...buildPosture('folded') })
+  await app.emulatePreset('folded')
   await expect(items.nth(2)).toBeInViewport({ ratio: 1 })
   const secondItemText = await items.nth(1).textContent()
 
@@ -77,7 +74,7 @@ test("a double tap on the Cover Screen's Dismiss leaves the next timer running",
   await app.pressButton('timers.custom')
   await app.fillField('timers.customTime', '0:02')
   await app.pressButton('timers.start')
-  await app.emulateDevice({ ...POSTURE_PRESETS.folded, ...buildPosture('folded') })
+  await app.emulatePreset('folded')
 
   await doubleTap(app.findControl('button', 'Dismiss'))
 

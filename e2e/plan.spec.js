@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { formatDay } from '../app/i18n/calendarFormatters'
-import { buildPosture, POSTURE_PRESETS } from '../dev/fakes/posturePresets'
+import { POSTURE_PRESETS } from '../dev/fakes/posturePresets'
 import { getRecipe } from './support/catalog'
 import { test } from './support/fixtures'
 
@@ -26,8 +26,8 @@ test('a planned meal shows what is due in every posture after a restart', async 
   await page.getByRole('button', { name: app.t('timeline.serveAt', { time: '' }) }).click()
   await app.pressButton('recipe.continueCooking')
 
-  for (const [presetName, preset] of Object.entries(POSTURE_PRESETS)) {
-    await app.emulateDevice({ ...preset, ...buildPosture(presetName) })
+  for (const presetName of Object.keys(POSTURE_PRESETS)) {
+    await app.emulatePreset(presetName)
     await expect(page.getByRole('button', { name: app.t('timeline.dueNext') }), presetName).toBeInViewport({ ratio: 1 })
   }
 })

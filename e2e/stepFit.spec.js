@@ -1,10 +1,8 @@
 import { expect } from '@playwright/test'
 import * as fc from 'fast-check'
 
-import { formatCatalogSeed } from '../app/domain/catalog/catalogSeed'
 import { splitIntoBatches } from '../app/domain/records/recordLists'
-import { buildPosture, POSTURE_PRESETS } from '../dev/fakes/posturePresets'
-import { CATALOG_SEED_URL, collections, recipes } from './support/catalog'
+import { recipes, serveCatalog } from './support/catalog'
 import { emulateSafeArea } from './support/emulateSafeArea'
 import { LOCALES, test } from './support/fixtures'
 
@@ -45,8 +43,7 @@ async function listOverflowingSteps({ stepCount, buttonLabel }) {
 test('a step whose amounts do not fit shows that there is more', async ({ app, page }) => {
   const recipe = recipes.find(({ ingredients }) => ingredients.length >= 12)
   const steps = [{ ...recipe.steps[0], ingredientIds: recipe.ingredients.map(({ id }) => id) }]
-  const body = formatCatalogSeed({ collections, recipes: [{ ...recipe, steps }] })
-  await page.route(CATALOG_SEED_URL, route => route.fulfill({ body }))
+  await serveCatalog(page, [{ ...recipe, steps }])
   await page.setViewportSize({ width: 375, height: 667 })
   await app.launchApp()
   await app.showRecipe(recipe)
@@ -63,11 +60,10 @@ for (const locale of LOCALES) {
     for (const [presetName, insets] of Object.entries(INSETS_BY_PRESET)) {
       test(`in ${presetName}, 95% of steps and their amounts fit beside three timers`, async ({ app, page }) => {
         const sampleRecipes = buildSampleRecipes()
-        const body = formatCatalogSeed({ collections, recipes: sampleRecipes })
-        await page.route(CATALOG_SEED_URL, route => route.fulfill({ body }))
+        await serveCatalog(page, sampleRecipes)
         await emulateSafeArea(page, insets)
         await app.launchApp()
-        await app.emulateDevice({ ...POSTURE_PRESETS[presetName], ...buildPosture(presetName) })
+        await app.emulatePreset(presetName)
         await app.startPresetTimers([30, 30, 30])
 
         const overflowingSteps = []

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { createI18n } from '../../app/i18n/createI18n'
+import { buildPosture, POSTURE_PRESETS } from '../../dev/fakes/posturePresets'
 
 const FIRST_LAUNCH_TIMEOUT_MS = 180_000
 
@@ -83,6 +84,10 @@ export class AppDriver {
       hinge,
       fold,
     })
+  }
+
+  emulatePreset(presetName) {
+    return this.emulateDevice({ ...POSTURE_PRESETS[presetName], ...buildPosture(presetName) })
   }
 
   async dragControl(locator, { x = 0, y = 0 }) {

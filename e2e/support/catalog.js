@@ -1,11 +1,17 @@
 import { readFileSync } from 'node:fs'
 
-import { parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
+import { formatCatalogSeed, parseCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 
 // An exported build has a hash in the file name.
 export const CATALOG_SEED_URL = /catalog(\.\w+)?\.seed/
 
 export const { collections, recipes } = parseCatalogSeed(readFileSync('assets/generated/catalog.seed', 'utf8'))
+
+/** Makes `page` seed a catalog of only `catalogRecipes`. */
+export function serveCatalog(page, catalogRecipes) {
+  const body = formatCatalogSeed({ collections, recipes: catalogRecipes })
+  return page.route(CATALOG_SEED_URL, route => route.fulfill({ body }))
+}
 
 function findLongest(candidates, getText) {
   return candidates.reduce((longest, candidate) =>
