@@ -70,12 +70,14 @@ function splitLines(text) {
 
 const formatLine = ({ emoji = '', text }) => emoji + text
 
+const isGroupLine = ({ kind, marker, text }) => kind !== 'ingredient' && (marker === 'heading' || text.endsWith(':'))
+
 function createIngredientRows(lines, context) {
   // Several lines at once were pasted, so their numbers follow their own language.
   const inputLanguage = (lines.length > 1 && detectLanguage(lines)) || context.inputLanguage
   return splitInlineLists(lines).map((line, index) => {
     const text = formatLine({ ...line, emoji: lines[index]?.emoji })
-    return line.kind !== 'ingredient' && (line.marker === 'heading' || text.endsWith(':'))
+    return isGroupLine(line)
       ? createRow('group', text, context)
       : createRow('ingredient', convertTypedNumbers(text, { ...context, inputLanguage }), context)
   })
@@ -174,7 +176,14 @@ function findTargetIndex(draft, { listName, index, targetListName }) {
   return listName === 'ingredientRows' ? targetRows.findLastIndex(row => row.wasIngredient) + 1 : targetRows.length
 }
 
-/** Turns a row, or one of the `removedLines`, into the title or into a row of `kind`. */
+/** A list such as "400 g flour, 4 eggs" gives an ingredient for each item. */
+function createConvertedRows(kind, text, context) {
+  const lines = kind === 'ingredient' ? splitInlineLists([readLine(text)]) : []
+  if (lines.length < 2) return [createRow(kind, text, context)]
+  return lines.map(line => addSuggestion(createRow(isGroupLine(line) ? 'group' : kind, line.text, context)))
+}
+
+/** Turns a row, or one of the `removedLines`, into the title or into rows of `kind`. */
 export function convertRow(draft, listName, rowId, { kind, createId }) {
   const index = findRowIndex(draft, listName, rowId)
   if (index === -1) return draft
@@ -184,6 +193,7 @@ export function convertRow(draft, listName, rowId, { kind, createId }) {
   if (kind === 'title') return { ...remainingDraft, title: normalizeLine(text) }
 
   const targetListName = kind === 'step' ? 'stepRows' : 'ingredientRows'
-  const row = { ...createRow(kind, text, { ...draft, createId }), wasIngredient: listName === 'ingredientRows' }
-  return insertRows(remainingDraft, targetListName, findTargetIndex(draft, { listName, index, targetListName }), [row])
+  const wasIngredient = listName === 'ingredientRows'
+  const rows = createConvertedRows(kind, text, { ...draft, createId }).map(row => ({ ...row, wasIngredient }))
+  return insertRows(remainingDraft, targetListName, findTargetIndex(draft, { listName, index, targetListName }), rows)
 }

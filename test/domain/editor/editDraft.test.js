@@ -100,6 +100,17 @@ describe('a whole line in the name field', () => {
 })
 
 describe('convertRow', () => {
+  test('a step that lists several amounts becomes several ingredients', () => {
+    const draft = buildDraft({ ingredients: [], stepTexts: ['Dough: 400 g flour, 4 eggs, salt'] })
+
+    expect(describeRows(convertFirstRow(draft, 'stepRows', 'ingredient').ingredientRows)).toEqual([
+      'group: Dough',
+      'ingredient: 400 g flour',
+      'ingredient: 4 eggs',
+      'ingredient: salt',
+    ])
+  })
+
   test('ingredients become the first steps, in their order and wording', () => {
     const draft = buildDraft({ ingredientLines: ['Oven 150', '2 hours, stir once'] })
 
