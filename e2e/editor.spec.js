@@ -26,8 +26,8 @@ test('eight ingredients and four steps take at most eight taps besides typing', 
   await app.pressButton('create.open')
   await app.pressButton('create.write')
   await expect(app.findControl('textbox', app.t('editor.title'))).toBeFocused()
-  await page.keyboard.type(['Croquettes', ...INGREDIENT_LINES, ''].join('\n'))
-  await app.findControl('textbox', app.t('editor.addStep')).click()
+  await page.keyboard.type(['Croquettes', ...INGREDIENT_LINES, '', ''].join('\n'))
+  await expect(app.findControl('textbox', app.t('editor.addStep'))).toBeFocused()
   await page.keyboard.type(STEP_TEXTS.join('\n'))
   await app.pressButton('common.save')
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
+import { isBlank } from '../../domain/editor/draftRows'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useComputed } from '../../hooks/useComputed'
 import AppText from '../core/AppText'
@@ -53,11 +54,14 @@ const EntryField = observer(function EntryField({ listName }) {
   const errorText = useErrorText(listName)
   useAnnouncement(errorText)
 
-  // The event has the text after autocorrection. Return on an empty line moves on to the steps.
-  function submitLine({ nativeEvent }) {
-    if (nativeEvent.text.trim() === '') editor.requestFocus('stepRows')
-    else editor.enterText(listName, `${nativeEvent.text}\n`)
+  // Return on an empty line moves on to the steps.
+  function enterText(newText) {
+    editor.enterText(listName, newText)
+    if (isBlank(newText) && newText.endsWith('\n')) editor.requestFocus('stepRows')
   }
+
+  // The event has the text after autocorrection.
+  const submitLine = ({ nativeEvent }) => enterText(`${nativeEvent.text}\n`)
 
   return (
     <View style={styles.entry}>
@@ -70,7 +74,7 @@ const EntryField = observer(function EntryField({ listName }) {
           autoCapitalize={listName === 'stepRows' ? 'sentences' : 'none'}
           returnKeyType='next'
           submitBehavior='submit'
-          onChangeText={newText => editor.enterText(listName, newText)}
+          onChangeText={enterText}
           onSubmitEditing={submitLine}
         />
       </View>
