@@ -82,6 +82,17 @@ describe('query', () => {
 
     expect(queryHeading(expectedTitle)).toBeOnTheScreen()
   })
+
+  test.each([
+    ['Favorites', /^Tap the heart/],
+    ['My Recipes', /^Tap \+ to paste/],
+  ])('the empty list %s says how to fill it', async (label, expectedTitle) => {
+    await renderResults('')
+
+    await pressControl('checkbox', label)
+
+    expect(queryHeading(expectedTitle)).toBeOnTheScreen()
+  })
 })
 
 describe('filters', () => {

@@ -93,9 +93,17 @@ export const HiddenRecipesButton = observer(function HiddenRecipesButton({ list 
 
 export const NoResults = observer(function NoResults({ list }) {
   const { t } = useTranslation()
-  if (useAppStores().catalog.isSeeding) return null
+  const { catalog, library } = useAppStores()
+  if (catalog.isSeeding) return null
 
   const { hasQueryMatch, maxMinutes } = list.results
+  const { query, isFavorite, isUserRecipe } = list.criteria
+  if (query === '' && isFavorite && library.favoriteSummaries.length === 0) {
+    return <EmptyState icon='heart-outline' title={t('library.noFavorites')} />
+  }
+  if (query === '' && isUserRecipe && library.userSummaries.length === 0) {
+    return <EmptyState icon='notebook-outline' title={t('library.noUserRecipes')} />
+  }
   if (hasQueryMatch) {
     return (
       <EmptyState icon='filter-outline' title={t('library.noFilterMatch')} message={t('library.noFilterMatchHint')} />
