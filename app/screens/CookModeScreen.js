@@ -22,8 +22,8 @@ function HandsFreeEffects({ recipe, selectRecipe }) {
 }
 
 function CookModeScreen({ navigation, route }) {
-  const { t } = useTranslation()
-  const { sessions, timers } = useAppStores()
+  const { t, i18n } = useTranslation()
+  const { messages, sessions, timers } = useAppStores()
   const { recipe, ...loadState } = useRecipe(route.params.recipeId)
   const isFocused = useIsFocused()
   const [isDishSheetOpen, setDishSheetOpen] = useState(false)
@@ -37,10 +37,11 @@ function CookModeScreen({ navigation, route }) {
     if (isFinished) navigation.goBack()
   }, [isFinished, navigation])
 
-  function addRecipe(recipeId) {
+  function addRecipe({ id, title, steps }) {
+    if (steps.length === 0) return messages.showError('cook.noSteps', { title: title[i18n.language] })
     setDishSheetOpen(false)
-    sessions.getSession(recipeId).startCooking()
-    selectRecipe(recipeId)
+    sessions.getSession(id).startCooking()
+    selectRecipe(id)
   }
 
   function finishRecipe(finishedRecipe) {

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useEffect } from 'react'
 
-import { advanceTime, renderApp } from '../support/renderApp'
+import { advanceTime, NAMED_RECIPES, renderApp } from '../support/renderApp'
 import {
   createRecipe,
   enterText,
@@ -102,6 +102,20 @@ test('a dish is added without leaving Cook Mode', async () => {
   await pressButton('Parmesan Risotto')
 
   expect(getSelectedDish()).toHaveAccessibleName(/^Parmesan Risotto/)
+})
+
+test('a recipe without steps is not added as a dish', async () => {
+  const recipes = NAMED_RECIPES.map(recipe => (recipe.id === 'parmesan-risotto' ? { ...recipe, steps: [] } : recipe))
+  await screen.unmount()
+  await renderApp({ seed: { collections: [], recipes } })
+  await startCooking('Scottish Shortbread')
+  await pressButton('Add or end a dish')
+  await enterText('Add a dish', 'risotto')
+
+  await pressButton('Parmesan Risotto')
+
+  expect(screen.getByText('Parmesan Risotto has no steps to cook from.')).toBeOnTheScreen()
+  expect(queryButton('End Parmesan Risotto')).toBeNull()
 })
 
 test('a dish is ended from its first step', async () => {

@@ -9,7 +9,7 @@ import Sheet from '../core/Sheet'
 import RecipePicker from '../library/RecipePicker'
 import CookModeMealRow from '../timeline/CookModeMealRow'
 
-/** `onAdd` receives a recipe id, and `onEnd` a recipe. */
+/** `onAdd` and `onEnd` receive a recipe. */
 function DishSheet({ onAdd, onEnd, onDismiss }) {
   const { t, i18n } = useTranslation()
   const { recipes, sessions } = useAppStores()
@@ -30,7 +30,11 @@ function DishSheet({ onAdd, onEnd, onDismiss }) {
         </View>
       ))}
       <CookModeMealRow onOpen={onDismiss} />
-      <RecipePicker label={t('cook.addDish')} excludedIds={sessions.cookingRecipeIds} onSelect={onAdd} />
+      <RecipePicker
+        label={t('cook.addDish')}
+        excludedIds={sessions.cookingRecipeIds}
+        onSelect={async recipeId => onAdd(await recipes.loadRecipe(recipeId))}
+      />
     </Sheet>
   )
 }
