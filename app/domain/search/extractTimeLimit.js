@@ -2,15 +2,22 @@ import { findDurations } from '../duration/findDurations'
 import { SEARCH_VOCABULARY } from './searchVocabulary'
 import { isIgnoredWord, splitTokens } from './searchWords'
 
-// "A minute steak" has no time limit, and most queries need no search for a duration.
 const DIGIT = /\d/
+// "A minute steak" has no time limit.
+const MIN_LIMIT_SECONDS = 120
+
+function findLimit(query, language) {
+  // Most queries need no search for a duration.
+  const canHaveDuration = DIGIT.test(query) || SEARCH_VOCABULARY[language].timeUnitPattern.test(query)
+  return canHaveDuration ? findDurations(query).find(({ seconds }) => seconds >= MIN_LIMIT_SECONDS) : undefined
+}
 
 /**
  * Returns the first duration in `query` as `timeTerms`, which is empty or has one `{ tokens, words, maxMinutes }`, and
  * the `remainingText` of the query.
  */
 export function extractTimeLimit(query, language) {
-  const [duration] = DIGIT.test(query) ? findDurations(query) : []
+  const duration = findLimit(query, language)
   if (!duration) return { timeTerms: [], remainingText: query }
 
   const tokens = splitTokens(query.slice(duration.start, duration.end), language).filter(({ word }) => word !== '')

@@ -7,6 +7,7 @@ import { splitWords } from '../food/foodVocabulary'
  * - negationSuffixes: exclude the food that they follow, attached or not: "eggless", "gluten free".
  * - stopWords: say nothing about the dish.
  * - limitWords: say nothing more beside a duration, which is an upper limit: "ready in under 30 minutes".
+ * - timeUnitPattern: matches a query that may have a duration without digits: "half an hour".
  * - endings: inflections that a base of at least `minBaseLength` letters can take.
  * - endingsAfterVowel: those of `endings` that follow only a vowel, so "turşu" is no form of "tür".
  * - alternations: final letters that change before an ending: "cherry" and "cherries", "börek" and "böreği".
@@ -24,6 +25,7 @@ export const SEARCH_VOCABULARY = {
       a an the of in on for to my how make recipe recipes dish dishes food cuisine ideas homemade easy simple classic
       best what can i cook have meal meals`),
     limitWords: splitWords('under within less than up at most max maximum only just ready'),
+    timeUnitPattern: /minute|hour/i,
     endings: splitWords('s es'),
     minBaseLength: 3,
     alternations: { y: 'i', i: 'y' },
@@ -38,6 +40,7 @@ export const SEARCH_VOCABULARY = {
       icin tarif tarifi tarifler tarifleri yemek yemegi yemekler yemekleri mutfagi usulu nasil yapilir ev yapimi kolay
       klasik cesitleri ne pisirsem yapabilirim`),
     limitWords: splitWords('altinda alti icinde en fazla az kisa sadece hazir'),
+    timeUnitPattern: /dak|saat/i,
     endings: splitWords('i u si su li lu lar ler lari leri da de'),
     endingsAfterVowel: ['si', 'su'],
     minBaseLength: 2,
@@ -55,6 +58,7 @@ export const SEARCH_VOCABULARY = {
       der die das dem den in im am an auf aus von vom nach art fur zum zur rezept rezepte gericht gerichte essen kuche
       einfach einfache einfacher klassisch klassische klassischer selbstgemacht selber machen was kann ich kochen`),
     limitWords: splitWords('unter innerhalb weniger als bis zu hochstens max maximal nur fertig'),
+    timeUnitPattern: /minute|stunde/i,
     endings: splitWords('e n en er es s'),
     minBaseLength: 4,
     alternations: {},

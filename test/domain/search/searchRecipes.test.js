@@ -209,12 +209,20 @@ describe('time limit', () => {
     ['en', '30 minute meals', ['Toast', 'Pasta']],
     ['en', 'pasta in under 30 min', ['Pasta']],
     ['en', '10 minutes or less', ['Toast']],
+    ['en', 'pasta in half an hour', ['Pasta']],
+    ['en', 'ten minute meals', ['Toast']],
+    ['tr', 'yarım saatte', ['Toast', 'Pasta']],
+    ['de', 'Pasta in einer halben Stunde', ['Pasta']],
     ['tr', '30 dakikalık yemekler', ['Toast', 'Pasta']],
     ['de', 'Pasta unter 30 Minuten', ['Pasta']],
     ['de', '0,5 Stunden', ['Toast', 'Pasta']],
     ['de', '10-Minuten-Gerichte', ['Toast']],
   ])('in %s, %j finds %j', (language, query, expected) => {
     expect(findTitles(RECIPES, { language, query })).toEqual(expected)
+  })
+
+  test('"a minute steak" has no time limit', () => {
+    expect(findTitles({ 'Minute Steak': { totalMinutes: 15 } }, { query: 'a minute steak' })).toEqual(['Minute Steak'])
   })
 
   test('a title with the duration is found whatever its time', () => {
