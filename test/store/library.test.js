@@ -35,6 +35,11 @@ test('Surprise Me reports that nothing matches', () => {
   expect(getMessageText(stores)).toBe('No recipe matches these filters.')
 })
 
+test('Surprise Me reports that the query finds nothing', () => {
+  expect(stores.library.pickSurpriseId({ query: 'durian' })).toBeNull()
+  expect(getMessageText(stores)).toMatch(/^No recipe found/)
+})
+
 test('hasQueryMatch ignores the filters', () => {
   stores.library.toggleFilter('isVegetarian')
 

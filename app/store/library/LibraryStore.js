@@ -126,13 +126,15 @@ export class LibraryStore {
   /** Picks among the recipes that use the most of the query's foods. */
   pickSurpriseId(criteria) {
     const { messages, catalog } = this.#dependencies
-    const [bestSection] = this.getResults(criteria).sections
+    const { sections, hasQueryMatch } = this.getResults(criteria)
+    const [bestSection] = sections
     if (bestSection) {
       this.#lastPickId = pickRandomRecipe(bestSection.summaries, this.#lastPickId, Math.random()).id
       return this.#lastPickId
     }
     if (catalog.isSeeding) messages.showMessage('search.stillLoading', { icon: 'timer-sand' })
-    else messages.showError(catalog.hasSeedFailed ? 'library.seedFailed' : 'library.noFilterMatch')
+    else if (catalog.hasSeedFailed) messages.showError('library.seedFailed')
+    else messages.showError(hasQueryMatch ? 'library.noFilterMatch' : 'search.noMatch')
     return null
   }
 
