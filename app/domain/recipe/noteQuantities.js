@@ -4,6 +4,7 @@ import { parseIngredientLine } from '../import/parseIngredientLine'
 import { QUANTITY_PATTERNS, takePrefix } from '../import/ingredientLine/quantityPatterns'
 import { readQuantity } from '../import/ingredientLine/readQuantity'
 import { splitNameAndNotes } from '../import/ingredientLine/splitNameAndNotes'
+import { statesTotal } from '../step/amountContext'
 
 // Both functions take an ingredient whose `name` and `note` are plain strings.
 
@@ -17,7 +18,7 @@ export function getPackageSize({ unitLabel, note }, language) {
 
   const sizes = note
     .split(CLAUSE_SEPARATOR)
-    .filter(clause => !QUANTITY_PATTERNS[language].totalWord.test(foldText(clause)))
+    .filter(clause => !statesTotal(foldText(clause), language))
     .map(clause => readQuantity(clause.replace(SIZE_MARKS, ' ').trim(), language)?.quantity)
   return sizes.find(size => size && size.unit !== 'piece') ?? null
 }

@@ -41,6 +41,7 @@ const PATTERNS = compilePatterns(({ phrases, words, nouns }) => ({
   containerAfter: `^\\)?[ -](?:${words.containerModifiers} )*${nouns.containers}`,
   resultPrefix: `${words.resultPrefixes} ${APPROXIMATION}$`,
   shareAfter: `^ ${words.shareWords}`,
+  totalWord: words.totalWords,
   sizePrefix: `${words.sizePrefixes} $`,
   portionBefore: `${nouns.portions} (?:\\(|of |von |zu )${APPROXIMATION}$`,
   portionAfter: `^\\)?[ -]${phrases.portions}[a-z]?\\b`,
@@ -69,6 +70,9 @@ export function isResult({ textBefore }, language) {
 export function isShare({ quantity, textAfterNumber }, language) {
   return quantity.amount < 1 && PATTERNS[language].shareAfter.test(textAfterNumber)
 }
+
+/** Returns whether the folded `clause` gives the amount of all packages together: "800 g in all". */
+export const statesTotal = (clause, language) => PATTERNS[language].totalWord.test(clause)
 
 /** Returns whether `amount` is the size of a vessel or a package: "a 2 quart dish", "14-ounce". */
 export function isContainerSize({ quantity, textBefore, textAfter, isHyphenated, hasSizeEnding }, language) {

@@ -17,6 +17,7 @@ function splitNouns(text) {
  * - homonyms: number words that are also ordinary words ("altı" is "its underside"). Their noun must follow at once.
  * - shareWords: a fraction before one is a share of a food, whatever its amount ("1/3 of the eggs").
  * - instrumentWords: spoons before one are a utensil. nutritionWords: amounts after one are nutrition values.
+ * - totalWords: an amount beside one is that of all packages together ("2 cans, 800 g in all").
  * - shapes, parts: what a step divides a dish into. Any count of shapes scales, and a count of parts that is large or
  *   equals the yield. After shapingVerbs any noun is a part. A count of nonPieces never scales.
  * - cuttingVerbs: with a listed ingredient as the object, or after preparationVerbs, the count is per piece of it.
@@ -59,6 +60,7 @@ export const AMOUNT_VOCABULARIES = {
     shareWords: splitPhrases('of the, of your, of it, of them, the, for'),
     instrumentWords: [],
     nutritionWords: splitPhrases('calories, kcal, nutrition'),
+    totalWords: splitPhrases('total, in all, altogether'),
     shapes: splitNouns(`
       ball/balls, patty/patties, loaf/loaves, bun/buns, roll/rolls, meatball/meatballs, burger/burgers, mound/mounds,
       dumpling/dumplings, cookie/cookies, pancake/pancakes, fritter/fritters, skewer/skewers`),
@@ -115,6 +117,7 @@ export const AMOUNT_VOCABULARIES = {
     shareWords: splitPhrases('der, des, davon, für'),
     instrumentWords: [],
     nutritionWords: splitPhrases('Kalorien, kcal, Nährwerte'),
+    totalWords: splitPhrases('insgesamt, gesamt, zusammen'),
     shapes: splitNouns(`
       Kugel/Kugeln, Bällchen, Laib/Laibe, Brötchen, Frikadelle/Frikadellen, Bratling/Bratlinge, Fladen,
       Kloß/Klöße, Knödel, Taler, Häufchen, Teigling/Teiglinge, Pfannkuchen,
@@ -171,6 +174,7 @@ export const AMOUNT_VOCABULARIES = {
     shareWords: [],
     instrumentWords: ['yardımıyla'],
     nutritionWords: splitPhrases('kalori, kcal, besin değerleri'),
+    totalWords: splitPhrases('toplam, toplamda'),
     shapes: splitNouns('beze, top, köfte, şiş, somun, kurabiye, poğaça'),
     parts: splitNouns(`
       parça, porsiyon, dilim, şerit/şerit/şerid, kare, üçgen, daire, küp, çukur, öbek,

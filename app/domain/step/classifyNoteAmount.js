@@ -1,4 +1,4 @@
-import { FURTHER_AMOUNT_SOURCES, QUANTITY_PATTERNS } from '../import/ingredientLine/quantityPatterns'
+import { FURTHER_AMOUNT_SOURCES } from '../import/ingredientLine/quantityPatterns'
 import {
   APPROXIMATION,
   compilePatterns,
@@ -8,6 +8,7 @@ import {
   isDistributed,
   isResult,
   isShare,
+  statesTotal,
 } from './amountContext'
 
 const MAX_COUNT = 100
@@ -42,8 +43,7 @@ export function classifyNoteAmount(amount, { language, isPackage }) {
   if (amount.isCount) return classifyCount(amount, language)
 
   const isFurtherAmount = furtherAmountPrefix.test(amount.textBefore)
-  if (isPackage && !isFurtherAmount && !QUANTITY_PATTERNS[language].totalWord.test(getClause(amount, language)))
-    return FIXED
+  if (isPackage && !isFurtherAmount && !statesTotal(getClause(amount, language), language)) return FIXED
 
   // An equivalent is there to give the other unit system, but the amount of another food converts.
   const namesFood = isFurtherAmount && amount.textAfter.startsWith(' ')

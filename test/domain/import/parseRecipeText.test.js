@@ -221,6 +221,15 @@ test.each([
   ['Cold out, so it is a Scotch Broth night 🌧️', { title: 'Scotch Broth' }],
   ['Grilled squid salad with mint and lemon oil', { title: 'Grilled squid salad with mint and lemon oil' }],
   ['Jo, here is the lentil bake', { title: 'lentil bake' }],
+  ["right, here's the apple cobbler", { title: 'apple cobbler' }],
+  ['Na klar, Waffeln gehen so:', { title: 'Waffeln' }],
+  ['Servus! Fürs Erdäpfelgulasch brauchst', { title: 'Erdäpfelgulasch' }],
+  ['Bu sabah evde herkes erken kalktı 😍 Pofuduk BAZLAMA', { title: 'BAZLAMA' }],
+  ['Tarif adı: Bazlama', { title: 'Bazlama' }],
+  ['* Waffeln :backen:süß:\n** Zutaten', { title: 'Waffeln' }],
+  ['Betreff: Was backe ich heute?\n\nWaffeln', { title: 'Waffeln' }],
+  ['Lena Vogt\nBacktreff · 5 Std.\n\nWaffeln', { title: 'Waffeln' }],
+  ['Waffeln, 10 Stück', { title: 'Waffeln', baseYield: 10 }],
   ['für die Soße:', { title: null }],
   ['Lachs mit Spinat und Nudeln 🍝', { title: 'Lachs mit Spinat und Nudeln' }],
   ['What you need:', { title: null }],
@@ -242,6 +251,25 @@ test.each([
   ],
 ])('the numbers in the line %j separate its steps', (method, expectedSteps) => {
   expect(parseRecipeText(`200 g flour\n1 egg\n${method}`).steps.map(step => step.text)).toEqual(expectedSteps)
+})
+
+test('the dot of "Eßl." does not end a labeled list', () => {
+  const { ingredients } = parseRecipeText('Teig: 200 g Mehl, 1 Ei\nBelag: 2 Eßl. Honig, 50 g Mandeln')
+
+  expect(ingredients.map(ingredient => ingredient.name)).toEqual(['Mehl', 'Ei', 'Honig', 'Mandeln'])
+})
+
+test('a step number with a dash is no range before an amount', () => {
+  const text = '1 l süt\n2 yumurta\n1- Sütü ısıtın.\n2- 10 dk kaynatın.'
+
+  expect(parseRecipeText(text).steps).toEqual([{ text: 'Sütü ısıtın.' }, { text: '10 dk kaynatın.' }])
+})
+
+test.each([
+  ['Base: 200 g biscuits, 80 g butter, 1 tbsp brown sugar', 'Press into the tin and chill for 20 minutes.'],
+  ['1 l Brühe\n2 Möhren\n\nDie Möhren in der Brühe 25 Min. köcheln', 'Sahne dazu, nicht mehr kochen!'],
+])('the full line %j does not run on into the next step', (text, lastStep) => {
+  expect(parseRecipeText(`Rezept\n${text}\n${lastStep}`).steps.at(-1)).toEqual({ text: lastStep })
 })
 
 test('a breadcrumb gives the title', () => {

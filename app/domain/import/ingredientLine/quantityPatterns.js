@@ -68,7 +68,6 @@ function compileVocabulary(language) {
     // " plus 2", " to taste", and the second amount of "1 cup sugar 200 g", which scales only as part of the note
     remark: new RegExp(` (?:${furtherAmount}|${getSource('remarks')}(?![a-z])|${NUMBER_SOURCE} ?${UNIT_SOURCE}$)`, 'g'),
     portionCut: new RegExp(String.raw`${getSource('portionCuts')}[ns]?\b`),
-    totalWord: new RegExp(String.raw`\b${getSource('totalWords')}\b`),
   }
 }
 

@@ -1,5 +1,5 @@
 import { classifyLine } from '../line/classifyLine'
-import { hasCookingVerb, hasFinalVerb } from '../line/hasCommand'
+import { endsWithVerb, hasCookingVerb, hasFinalVerb, hasLeadingVerb } from '../line/hasCommand'
 import { UNIT } from '../line/lineShapes'
 import { buildVocabularySource } from '../vocabulary/pageVocabulary'
 import { endsMidPhrase, joinLines } from './joinLines'
@@ -53,6 +53,7 @@ function continuesOnNextLine(lines, index, paragraphStart) {
   const isFull = `${line.text} ${nextLine.text.split(' ', 1)[0]}`.length >= FULL_LINE_RATIO * width
   // Only a list marker shows that the next sentence belongs to the same step.
   if (line.endsSentence) return isFull && lines[paragraphStart].marker !== null && isProse(nextLine)
+  if (/^\P{Ll}/u.test(nextLine.text) && (endsWithVerb(line.words) || hasLeadingVerb(nextLine.words))) return false
   // The title and the last item of a list can be as long as a line of the method.
   const isComplete = (!index || lines[index - 1].kind === 'ingredient') && !line.number && !hasCookingVerb(line)
   return index > paragraphStart || (isFull && isUnfinished(line) && !isComplete && !hasFinalVerb(line))

@@ -16,7 +16,7 @@ const LABELED_TEXT = /^([^:]{1,80}): (.+)$/
 // "you need 2 eggs, …"
 const INTRODUCED_LIST = /^([^\d,:]{1,30} [^\d,:]{1,30}) (\d.+)$/
 // After a sentence, but not after "1 Pck." or "z. B."
-const SENTENCE_END = String.raw` (?<=\D[.!?] )(?<![\d ](?:${UNIT}|${TIME_UNIT}|ca|approx|[a-z])\. )`
+const SENTENCE_END = String.raw` (?<=\D[.!?] )(?<![\d ](?:${UNIT}|${TIME_UNIT}|eßl|ca|approx|[a-z])\. )`
 // Also before the number of "2. Boil"
 const SENTENCE_BOUNDARY = new RegExp(String.raw`${SENTENCE_END}|(?<!:) (?<!\([^()]{0,60})(?=\d[.)] [^\d\s])`, 'i')
 const AND = buildVocabularySource('listConjunctions')

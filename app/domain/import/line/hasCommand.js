@@ -17,9 +17,9 @@ function splitClauses({ foldedText, words }) {
 }
 
 // "slice the lemon", but not "slice of lemon"
-const hasLeadingVerb = (words, index = 0) => LEADING_VERBS.has(words[index]) && words[index + 1] !== 'of'
+export const hasLeadingVerb = (words, index = 0) => LEADING_VERBS.has(words[index]) && words[index + 1] !== 'of'
 // "4 Eier unterrühren", but not "Öl zum Braten"
-const endsWithVerb = words => FINAL_VERB.test(words.at(-1) ?? '') && !PHRASES.purposeWords.hasWord(words.at(-2))
+export const endsWithVerb = words => FINAL_VERB.test(words.at(-1) ?? '') && !PHRASES.purposeWords.hasWord(words.at(-2))
 
 /** Returns whether `line` ends a clause with a cooking verb. In "2 Eier, trennen" the verb belongs to a remark. */
 export const hasFinalVerb = line =>

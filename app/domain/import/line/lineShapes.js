@@ -40,9 +40,10 @@ export const isAmountOnly = createNumberTest(String.raw`^${AMOUNT}(?: ?${UNIT_PH
 export const hasLeadingAmount = createNumberTest(String.raw`^(?!${SETTING}|${BARE_DEGREES})${AMOUNT}(?![:%]|[./]\d)`)
 // "milk 250 ml", "eggs: 2", "eggs x2"
 export const hasTrailingAmount = createNumberTest(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)
-// "14.02.2016", "2016-02-14", "14 Feb 2016", "Feb 14, 2016", "2d ·", "Today 18:42"
+// "14.02.2016", "2016-02-14", "14 Feb 2016", "Feb 14, 2016", "2d ·", "Cooks · 2y ago", "Today 18:42"
 const DATE = String.raw`\d([./])\d\d?\1\d\d|\d{4}-\d\d-|(?:\d\.? [a-z]{3,9}|[a-z] \d\d?,) 20\d\d\b`
-export const hasDate = createNumberTest(String.raw`${DATE}|^\d\d? ?[a-z]{1,4}\.? ·$|^[a-z]+ (?:um )?[12]\d:\d\d$`)
+const AGE = String.raw`^\d\d? ?[a-z]{1,4}\.? ·$|^\D+[·•] \d\d? ?(?:[dgwy]|std|sa)\.?(?: ago)?$`
+export const hasDate = createNumberTest(String.raw`${DATE}|${AGE}|^[a-z]+ (?:um )?[12]\d:\d\d$`)
 export const isUnitOnly = text => findUnit(text, 'en') !== null
 export const isPrice = text => /^(?:[$£€] ?\d|[\d.,]+ ?[€₺]|\d\d,\d\d tl$)/.test(text)
 // "1x 2x 3x", "USMetric", "(344 KB)", "https://…", "#soup", "example.com"

@@ -9,8 +9,8 @@ const REPLACEMENTS = [
   [/ $/gm, ''],
   // "#+title: Soup" in org, and 'title: "Soup"' in front matter
   [/^ ?(?:#\+)?tit(?:le|el) ?[:=] ?(["']?)(.{1,200})\1$/gim, '# $2'],
-  // Other org settings, and the mark of a quotation
-  [/^#\+.*|^ ?> ?/gm, ''],
+  // Other org settings, the ":tags:" of an org heading, and the mark of a quotation
+  [/^#\+.*| :\S+:$|^ ?> ?/gm, ''],
   // An underlined heading
   [/^(\p{L}.{0,80}[^.\n])\n(?:={3,}|-{4,})$/gmu, '## $1'],
   // "![Soup](soup.jpg)", "[[file:soup.jpg]]", "[photo:1]" and the footnote mark "[^1]"

@@ -27,7 +27,7 @@ export const findDishName = text => text.match(CAPITALIZED_WORDS)?.find(name => 
 function findMentionedDish(text) {
   const words = text.split(/[ ,.!:]+/)
   const index = words.findIndex((word, position) => position > 0 && DISH_WORD.test(foldText(word)))
-  const [properName] = /(?<=\p{Ll}:? )\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)+/u.exec(text) ?? []
+  const [properName] = /(?<=\p{Ll}:? )(?:\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)+|\p{Lu}{4,})/u.exec(text) ?? []
   return findDishName(text) ?? properName ?? (index === -1 ? undefined : `${words[index - 1]} ${words[index]}`)
 }
 
@@ -37,7 +37,7 @@ export function findDish(line) {
   if (text.length > MAX_TITLE_LENGTH || PHRASES.ingredientHeadings.matchesWhole(words)) return undefined
   const [, prefix, dish] = TEMPLATES.map(template => template.exec(`${foldedText} `)).find(Boolean) ?? []
   const isProse = isConversation(line) ? / \p{Ll}.* \p{Ll}/u.test(text) : PROSE.test(text)
-  if (!dish || /^\d/.test(dish)) return isProse ? findMentionedDish(text) : undefined
+  if (!dish || /^\d|\? $/.test(dish)) return isProse ? findMentionedDish(text) : undefined
   const [start, end] = [prefix, prefix + dish].map(spacedText => spacedText.split(' ').length - 1)
   return text.split(' ').slice(start, end).join(' ')
 }

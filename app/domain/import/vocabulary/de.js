@@ -17,8 +17,8 @@ export const DE_VOCABULARY = {
     … benötigt, … Zutaten für Personen, ich nehme, ihr braucht …, … braucht ihr, … brauchen Sie …, das braucht's …`),
   stepHeadings: splitPhrases(`
     Zubereitung …, … Zubereitung, Vorbereitung, … Anleitung …, Anweisungen, Zubereitungsschritte, Arbeitsschritte,
-    Schritte, Vorgehen, Vorgehensweise, zubereiten, … geht's, … so geht es, … wird's gemacht, … wird es gemacht,
-    Schritt für Schritt …, Zubereitungsart, wie's geht, so gehen Sie vor`),
+    Schritte, Vorgehen, Vorgehensweise, zubereiten, … geht's, so geht's, … so geht es, … wird's gemacht,
+    … wird es gemacht, Schritt für Schritt …, Zubereitungsart, wie's geht, so gehen Sie vor`),
   noteHeadings: splitPhrases(`
     Notizen, Notiz, Hinweis, Hinweise, Anmerkung, Anmerkungen, Tipp, Tipps …, Aufbewahrung, Variante, Varianten,
     gut zu wissen, Quelle, dazu passt, Serviervorschlag, Achtung, Wichtig, PS, Fazit`),
@@ -35,7 +35,7 @@ export const DE_VOCABULARY = {
   greetings: splitPhrases(`
     hallo …, klar, gerne, danke …, vielen Dank …, LG …, VG …, Gruß …, … Grüße …, Bussi …, guten Appetit …,
     gutes Gelingen …, viel Spaß …, lass es dir schmecken …, hier ist …, … gesendet, anbei …, liebe …, dein …, deine …,
-    bis bald, moin …, grüß …, en Guete, huhu …`),
+    bis bald, moin …, grüß …, en Guete, huhu …, servus …`),
   mailHeaders: splitPhrases('Von, An, Betreff, Gesendet, Datum'),
   buttons: splitPhrases(`
     teilen, drucken, speichern, merken, bewerten, kommentieren, anmelden, antworten, Menü, Startseite, Suche, Rezepte,
@@ -57,7 +57,7 @@ export const DE_VOCABULARY = {
   vagueAmounts: splitPhrases('etwas, bisschen, einige, Prise, Schuss, Handvoll, n. B., wenig, ein bisschen'),
   metadataLabels: splitPhrases(`
     Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von, Kalorien, Energie,
-    Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück, einfach, vegetarisch, Lesezeit`),
+    Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück, einfach, vegetarisch, glutenfrei, laktosefrei, Lesezeit`),
   yieldLabels: splitPhrases('Ergibt, Portionen, Personen, reicht für, Menge, Zutaten für, ergab'),
   dozenWords: ['Dutzend'],
   dayWords: splitPhrases('Tage, Wochen'),
@@ -85,10 +85,11 @@ export const DE_VOCABULARY = {
   purposeWords: splitPhrases('zum, zur, für, fürs, nach'),
   chapterNames: splitPhrases('Kapitel …, Suppen, Eintöpfe, Salate, Desserts, … Kochbuch, … Rezeptsammlung'),
   dishWords: splitPhrases(`
-    Suppe, Eintopf, Salat, Kuchen, Torte, Brot, Brötchen, Plätzchen, Auflauf, Gulasch, Braten, Nudeln, Knödel`),
+    Suppe, Eintopf, Salat, Kuchen, Torte, Brot, Brötchen, Plätzchen, Auflauf, Gulasch, Braten, Nudeln, Knödel, Pfanne,
+    Klöße, Spätzle, Strudel, Schnitten, Kekse, Stollen, Zopf, Waffeln, Gratin, Ragout, Rouladen, Puffer, Brei, Likör`),
   titleTemplates: splitPhrases(`
     Betreff: AW:/WG:/Re:/Fwd: _, Titel:/Rezept:/Betreff: _, Rezept für _, … das/mein/unser Rezept für _ von/vom …,
-    … das/mein/unser Rezept für/vom _, … für _ brauchst/braucht/nimmst/nehme du/man/ihr/ich`),
+    … das/mein/unser Rezept für/vom _, … für/fürs _ brauchst/braucht/nimmst/nehme …, … _ geht/gehen so`),
   liquids: splitPhrases('Wasser, Milch, Brühe, Fond, Öl, Wein, Saft'),
   connectives: splitPhrases('und, oder, mit, zum, zur, für, der, die, das, den, dem, von, fein, grob'),
   commonWords: splitPhrases('und, mit, die, der, das, für, EL, TL, Prise, Eier, Milch, Zwiebeln, Minuten, Zutaten'),
@@ -117,7 +118,6 @@ export const DE_VOCABULARY = {
   additionWords: ['plus', 'und', 'sowie', '&'],
   alternativeWords: splitPhrases('oder, bzw., alternativ, ersatzweise'),
   companionWords: splitPhrases('mit, in, verrührt mit, verquirlt mit, aufgelöst in, eingeweicht in'),
-  totalWords: splitPhrases('insgesamt, gesamt, zusammen'),
   connectors: ['von'],
   foodParts: splitPhrases('Saft, Abrieb, Schale, Zesten, Mark'),
   identifierWords: splitPhrases('Type, Typ, Tipo, Größe, Gr, Nr, Seite, S, Klasse, Schritt, Tag, Teil'),

@@ -32,7 +32,7 @@ export const EN_VOCABULARY = {
     amount, quantity, ingredient, media omitted, jump to …, skip to …, cook mode …, add to favorites, add to list,
     shop ingredients …, … buy now, get ingredients, view …, show …, hide …, convert …, photo …, image …, posts, member,
     comments, reviews, ratings, get started, get recipe …, deselect all, like, done, follow, cups, about, ingredients,
-    volume, grams, original recipe …, shop this …, local offers`),
+    volume, upvotes, grams, original recipe …, shop this …, local offers`),
   adLabels: splitPhrases('ad, advertisement …, sponsored …, read more …, … latest videos, views …'),
   promotions: splitPhrases(`
     subscribe, newsletter, affiliate, sponsored, your email, your inbox, save this, share this, a comment,
@@ -57,7 +57,7 @@ export const EN_VOCABULARY = {
   metadataLabels: splitPhrases(`
     author, course, cuisine, category, difficulty, serving, serving size, per serving, updated, published, by, calories,
     kcal, energy, fat, total fat, saturated fat, carbs, carbohydrates, protein, fiber, fibre, sodium, cholesterol,
-    potassium, calcium, iron, vitamin a, vitamin c, dietary fiber, total fiber, easy, vegan, vegetarian`),
+    potassium, calcium, iron, vitamin a, vitamin c, dietary fiber, total fiber, easy, vegan, vegetarian, gluten-free`),
   yieldLabels: splitPhrases('Yield, yields, serves, servings, makes, portions, feeds, number of servings, portion'),
   dozenWords: ['dozen'],
   dayWords: splitPhrases('days, weeks'),
@@ -85,10 +85,12 @@ export const EN_VOCABULARY = {
   purposeWords: splitPhrases('to, for'),
   chapterNames: splitPhrases('chapter …, starters, soups, stews, salads, desserts, … dishes, … recipes, … cookbook'),
   dishWords: splitPhrases(`
-    soup, stew, salad, cake, pie, bread, cookies, muffins, pancakes, crumble, curry, chili, rice, pasta, chicken`),
+    soup, stew, salad, cake, pie, bread, cookies, muffins, pancakes, crumble, curry, chili, rice, pasta, chicken,
+    casserole, pudding, tart, brownies, scones, biscuits, buns, chowder, lasagna, risotto, chutney, loaf, cobbler`),
   titleTemplates: splitPhrases(`
     subject: re:/fw:/fwd: _, title:/recipe:/subject: _, recipe for _, … the/my/this/our recipe for _,
-    … here's/heres/is the/my/that _ recipe …, … for _ you/you'll/u … need, _ you/you'll/u … need, … here is _`),
+    … here's/heres/is the/my/that _ recipe …, … for _ you/you'll/u … need, _ you/you'll/u … need,
+    … here/here's/heres is/the/my _`),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
   connectives: splitPhrases('and, or, of, the, a, an, to, into, in, with, for, plus, about, until, finely, roughly'),
   commonWords: splitPhrases('the, and, with, of, to, cup, cups, tbsp, tsp, eggs, milk, minutes, ingredients'),
@@ -124,7 +126,6 @@ export const EN_VOCABULARY = {
   alternativeWords: splitPhrases('or, or use, or substitute, substitute, alternatively'),
   companionWords: splitPhrases(`
     with, in, mixed with, beaten with, whisked with, combined with, thinned with, dissolved in, soaked in`),
-  totalWords: splitPhrases('total, in all, altogether'),
   connectors: splitPhrases('of, from, a, an'),
   foodParts: splitPhrases('juice, zest, rind'),
   identifierWords: splitPhrases('type, tipo, size, no, number, note, notes, page, step, grade, omega, day, part'),

@@ -14,7 +14,8 @@ export const TR_VOCABULARY = {
     … malzemeleri nelerdir, … için malzemeler, neler gerekiyor, neler lazım, lazım olanlar`),
   stepHeadings: splitPhrases(`
     … Hazırlanışı, hazırlanış, hazırlık, … yapılışı, yapılış, … yapımı, … nasıl yapılır …, … nasıl hazırlanır,
-    talimatlar, adımlar, … adımları, … yapım aşamaları, yöntem, hazırlanması, işlem basamakları, nasıl yapıyoruz`),
+    talimatlar, adımlar, … adımları, … yapım aşamaları, yöntem, hazırlanması, yapılması, işlem basamakları,
+    nasıl yapıyoruz`),
   noteHeadings: splitPhrases('not, notlar, ipucu, ipuçları, … önerisi, kaynak, … notu, dikkat, … püf …'),
   equipmentHeadings: splitPhrases('ekipman, ekipmanlar, … gereçler'),
   asideHeadings: splitPhrases('… besin değerleri …, … besin değeri, … videosu, etiketler …, kategoriler …'),
@@ -29,9 +30,12 @@ export const TR_VOCABULARY = {
   mailHeaders: splitPhrases('kimden, kime, konu, tarih, gönderen'),
   buttons: splitPhrases(`
     ara, menü, yanıtla, yazdır, kaydet, paylaş, beğen, yorum, oy, yorum yap, giriş yap, iletişim, ana sayfa, tarifler,
-    medya dahil edilmedi, fotoğraf …, … göster, üye, cevapla, ölçü, … devamı, iletildi, takip et, beğenme, … gönder`),
+    medya dahil edilmedi, fotoğraf …, … göster, mesajlar, üye, cevapla, ölçü, … devamı, iletildi, takip et, beğenme,
+    … gönder`),
   adLabels: splitPhrases('reklam, sponsorlu …, … ilginizi çekebilir …, ilgili haber …, … görüntüleme …'),
-  promotions: splitPhrases('abone, alışveriş listesi, hakları saklıdır, beğenmeyi, indirim, sepete, kaydetmeyi'),
+  promotions: splitPhrases(
+    'abone, alışveriş listesi, listesine, hakları saklıdır, beğenmeyi, indirim, sepete, kaydetmeyi',
+  ),
   fillers: splitPhrases('tarif, tarifi, tarifin, bu, ve, için'),
   ungroupedHeadings: splitPhrases('Diğer malzemeler, tarif'),
   groupLabels: splitPhrases('… için, üzerine, üzeri, üstüne, yanına, arasına, içine, tarif'),
@@ -66,10 +70,12 @@ export const TR_VOCABULARY = {
   listConjunctions: ['ve'],
   purposeWords: ['nasıl'],
   chapterNames: splitPhrases('bölüm …, çorbalar, salatalar, tatlılar, … yemekleri, … tarifleri, … tarif defteri'),
-  dishWords: splitPhrases('çorbası, salatası, kek, keki, böreği, kurabiye, pilavı, köfte, tatlısı, helvası, poğaça'),
+  dishWords: splitPhrases(`
+    çorbası, salatası, kek, keki, böreği, börek, kurabiye, kurabiyesi, pilavı, pilav, köfte, köftesi, tatlısı, helvası,
+    poğaça, kebabı, sarması, dolması, çörek, çöreği, pastası, turşusu, reçeli, kavurması, sote, mantısı`),
   titleTemplates: splitPhrases(`
     konu: ynt:/re:/ilt: _, başlık:/tarif:/konu: _, … canım/kızım/oğlum/sana/işte _ tarifi/tarifini …, _ tarifini …,
-    _ tarifi şöyle, _ için malzemeler/gerekenler, _ için/malzemeleri/şöyle, yemeğin/tarifin adı: _`),
+    _ tarifi şöyle, _ için malzemeler/gerekenler, _ için/malzemeleri/şöyle, yemeğin/tarifin/tarif adı: _`),
   liquids: splitPhrases('su, suyu, süt, yağ'),
   connectives: splitPhrases('ve, veya, ile, bir, ince'),
   commonWords: splitPhrases('ve, ile, bir, için, adet, kaşığı, kaşık, bardağı, bardak, yumurta, süt, dakika, soğan'),
@@ -94,7 +100,6 @@ export const TR_VOCABULARY = {
   additionWords: ['artı', 've'],
   alternativeWords: splitPhrases('veya, ya da, yoksa, yerine'),
   companionWords: ['ile'],
-  totalWords: splitPhrases('toplam, toplamda'),
   foodParts: splitPhrases('için, üzerine'),
   identifierWords: splitPhrases('no, numara, tip, sayfa, adım'),
   remarks: splitPhrases('isteğe bağlı, isteğe göre, arzuya göre, damak tadına göre, yeteri kadar, lazım'),
