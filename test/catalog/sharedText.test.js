@@ -1,4 +1,4 @@
-import { formatRecipeText } from '../../app/domain/import/formatRecipeText'
+import { formatRecipeText } from '../../app/domain/recipe/formatRecipeText'
 import { linkIngredientsToFoods } from '../../app/domain/recipe/linkIngredientsToFoods'
 import { parseRecipeText } from '../../app/domain/import/parseRecipeText'
 import { LANGUAGES } from '../../app/domain/recipe/enums'

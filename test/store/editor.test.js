@@ -1,4 +1,4 @@
-import { formatRecipeText } from '../../app/domain/import/formatRecipeText'
+import { formatRecipeText } from '../../app/domain/recipe/formatRecipeText'
 import { relaunchStores } from '../support/launchStores'
 import { buildParsedRecipe, buildRecipe, foodIndex, SOUP } from '../support/recipeBuilders'
 import { getMessageText, launchSampleStores } from '../support/sampleStores'

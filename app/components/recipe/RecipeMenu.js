@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useAppStores } from '../../context/AppContext'
-import { formatRecipeText } from '../../domain/import/formatRecipeText'
+import { formatRecipeText } from '../../domain/recipe/formatRecipeText'
 import CookedDatesSheet from '../annotation/CookedDatesSheet'
 import ReviewSheet from '../annotation/ReviewSheet'
 import TagSheet from '../annotation/TagSheet'

@@ -1,5 +1,5 @@
 import { createFoodIndex } from '../../../app/domain/food/createFoodIndex'
-import { formatRecipeText } from '../../../app/domain/import/formatRecipeText'
+import { formatRecipeText } from '../../../app/domain/recipe/formatRecipeText'
 import { parseRecipeText } from '../../../app/domain/import/parseRecipeText'
 import { LANGUAGES, YIELD_UNITS } from '../../../app/domain/recipe/enums'
 import { mapLanguages } from '../../../app/domain/recipe/mapLanguages'

@@ -1,9 +1,9 @@
+import { getHeading, PAGE_VOCABULARY } from '../import/vocabulary/pageVocabulary'
 import { formatNumber } from '../quantity/formatNumber'
 import { formatQuantity } from '../quantity/formatQuantity'
 import { scaleYield } from '../quantity/ratio'
-import { describeIngredient } from '../recipe/describeIngredient'
 import { buildStepSegments, joinSegments } from '../step/textSegments'
-import { getHeading, PAGE_VOCABULARY } from './vocabulary/pageVocabulary'
+import { describeIngredient } from './describeIngredient'
 
 function formatMetadata({ baseYield, yieldUnit, totalMinutes }, { ratio, language }) {
   const { yieldLabels, yieldUnits, timeLabels, minuteUnit } = PAGE_VOCABULARY[language]
