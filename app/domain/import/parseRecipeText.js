@@ -8,6 +8,7 @@ import { detectLanguage } from './metadata/detectLanguage'
 import { findNoteTitleLine } from './metadata/findNoteTitleLine'
 import { findPageTitleLine } from './metadata/findPageTitleLine'
 import { readMetadata } from './metadata/readMetadata'
+import { splitSharedTitle } from './metadata/splitSharedTitle'
 import { formatTitle } from './metadata/titleText'
 import { assignRoles } from './structure/assignRoles'
 import { buildContent } from './structure/buildContent'
@@ -31,18 +32,20 @@ function findRecipeLines(lines, titleLine) {
  * stood before the element `index` of the list 'ingredients' or 'steps'.
  */
 export function parseRecipeText(text) {
-  const { lines: inputLines, excessTexts } = readLines(text, MAX_LINE_COUNT)
+  const { sharedTitle, body } = splitSharedTitle(text)
+  const { lines: inputLines, excessTexts } = readLines(body, MAX_LINE_COUNT)
   // On a web page the recipe is one card among menus, stories and comments.
   const isPage = isWebPage(inputLines)
   const joinedLines = markBareStepNumbers(joinTableCells(inputLines))
   const lines = isPage ? joinTips(joinedLines) : splitInlineLists(repairScannedLines(joinedLines))
   const cardLines = isPage && findRecipeCard(lines)
-  const titleLine = isPage ? findPageTitleLine(lines, cardLines) : findNoteTitleLine(lines)
+  const findTitleLine = isPage ? findPageTitleLine : findNoteTitleLine
+  const titleLine = sharedTitle ? null : findTitleLine(lines, cardLines)
   const recipeLines = cardLines || findRecipeLines(lines, titleLine)
   const language = detectLanguage(recipeLines)
   const rolesByLine = assignRoles(recipeLines)
   const { fieldLines, ...metadata } = readMetadata(lines, rolesByLine, language)
-  const title = titleLine && formatTitle(titleLine, metadata.baseYield)
+  const title = sharedTitle || (titleLine && formatTitle(titleLine, metadata.baseYield))
 
   function getFinalRole(line, index) {
     const role = rolesByLine.get(line) ?? 'outside'

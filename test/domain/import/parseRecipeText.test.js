@@ -272,6 +272,10 @@ test.each([
   expect(parseRecipeText(`Rezept\n${text}\n${lastStep}`).steps.at(-1)).toEqual({ text: lastStep })
 })
 
+test.each(['# Dal', '**Dal**', 'Title: Dal'])('the title %j loses its markup in the layout of shared text', title => {
+  expect(parseRecipeText(`${title}\n\nIngredients\n- 1 cup lentils\n\nInstructions\n1. Boil.`).title).toBe('Dal')
+})
+
 test('a breadcrumb gives the title', () => {
   expect(parseRecipeText('Tarifler > Tatlılar > Sütlaç\nMalzemeler\n1 l süt').title).toBe('Sütlaç')
 })

@@ -77,6 +77,12 @@ test.each([
   'Ei',
   'Mom’s best!',
   '饺子',
+  'Für Elise',
+  'Why not?',
+  'Lemon Cake 🍋',
+  'Recipe for disaster',
+  '1. Advent Plätzchen',
+  'The chicken soup we make when I am ill',
 ])('the title %p is read back', title => {
   expect(parseRecipeText(formatDoubled({ ...RECIPE, title: { en: title } }, 'en')).title).toBe(title)
 })
