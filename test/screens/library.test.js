@@ -126,6 +126,15 @@ describe('a Library that has not been scrolled', () => {
 
     expect(queryHeading('My Recipes')).toBeOnTheScreen()
   })
+
+  test('shows every card of a row to a screen reader', async () => {
+    const collections = ['a', 'b', 'c', 'd', 'e'].map(id => ({ ...SEED.collections[0], id }))
+    const services = await renderApp({ seed: { ...SEED, collections } }, { scrollsLibrary: false })
+
+    await act(() => services.device.setScreenReaderEnabled(true))
+
+    expect(screen.getAllByRole('button', { name: 'Sunday Roasts' })).toHaveLength(5)
+  })
 })
 
 describe('Library', () => {

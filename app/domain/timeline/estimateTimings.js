@@ -1,5 +1,6 @@
 import { findDurations } from '../duration/findDurations'
 import { roundToStep } from '../quantity/roundAmount'
+import { convertDegrees } from '../quantity/temperatures'
 import { findFoldedMatches, sortSpans } from '../quantity/textScanning'
 import { findTemperatures } from '../step/findTemperatures'
 import { foldText } from '../text/foldText'
@@ -40,7 +41,7 @@ const timingsByRecipe = new WeakMap()
 function findOvenCelsius(text) {
   return findTemperatures(text)
     .filter(temperature => !temperature.isDifference)
-    .map(({ degrees, scale }) => (scale === 'F' ? roundToStep(((degrees - 32) * 5) / 9, 5) : degrees))
+    .map(({ degrees, scale }) => (scale === 'F' ? roundToStep(convertDegrees(degrees, 'C'), 5) : degrees))
     .find(celsius => celsius >= MIN_OVEN_CELSIUS)
 }
 
