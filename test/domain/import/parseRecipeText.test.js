@@ -181,7 +181,7 @@ test.each([
 
 test.each([
   ['Den Teig rühren.\nBackzeit: 55 Min.\nDann kühlen.', ['Den Teig rühren.', 'Backzeit: 55 Min.', 'Dann kühlen.']],
-  ['1) Mix.\n2) Stir in the rest\nand bake.', ['Mix.', 'Stir in the rest', 'and bake.']],
+  ['1) Mix.\n2) Stir in the rest\nand bake.', ['Mix.', 'Stir in the rest and bake.']],
   ['Mix.\nMy Latest Videos\nBake.', ['Mix.', 'Bake.']],
   ['Stir *gently*. [photo:1]\nServe with [recipe:Garlic Bread].', ['Stir gently.', 'Serve with Garlic Bread.']],
   ['Serve hot 👩‍🍳❤️‍🔥', ['Serve hot 👩‍🍳❤️‍🔥']],

@@ -10,19 +10,24 @@ const MAX_JOINED_LINES = 4
 const REMARK = /^,|^\(.*\)$|^[^(]*\)/
 
 // A remark, "or margarine" and "finely chopped" on a line of their own
-function continuesIngredient(previousLine, { kind, marker, text, words }) {
+function continuesIngredient(itemLines, { kind, marker, text, words }) {
   if (marker || kind === 'ingredient' || kind === 'amount') return false
-  if (REMARK.test(text) || endsMidPhrase(previousLine) || PHRASES.alternativeWords.matchesStart(words)) return true
+  if (REMARK.test(text) || endsMidPhrase(itemLines.at(-1)) || PHRASES.alternativeWords.matchesStart(words)) return true
   return isModifierPhrase({ text, words })
 }
 
-// Returns [{ line, role }], with one line for each ingredient.
+// The rest of a numbered step's sentence, wrapped by hand
+const continuesStep = (stepLines, { marker, followsBlankLine, text }) =>
+  stepLines[0].number && !stepLines.at(-1).endsSentence && !marker && !followsBlankLine && /^\p{Ll}/u.test(text)
+
+// Returns [{ line, role }], with one line for each ingredient and step.
 function joinContinuations(rolesByLine) {
   const entries = []
   for (const [line, role] of rolesByLine) {
     const last = entries.at(-1)
-    const canContinue = role === 'ingredient' && last?.role === role && last.lines.length < MAX_JOINED_LINES
-    if (canContinue && continuesIngredient(last.lines.at(-1), line)) last.lines.push(line)
+    const continuesEntry = { ingredient: continuesIngredient, step: continuesStep }[role]
+    const canContinue = last?.role === role && last.lines.length < MAX_JOINED_LINES
+    if (canContinue && continuesEntry?.(last.lines, line)) last.lines.push(line)
     else entries.push({ lines: [line], role })
   }
   return entries.map(({ lines, role }) => ({ line: joinLines(lines), role }))
