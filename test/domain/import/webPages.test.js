@@ -50,6 +50,10 @@ test("a shop's products below the list are no ingredients", () => {
   expect(parsePage({ list }).ingredientLines).toEqual(LIST)
 })
 
+test('a rating inside the list is no ingredient', () => {
+  expect(parsePage({ list: ['4,8 (96 oy)', ...LIST] }).ingredientLines).toEqual(LIST)
+})
+
 test('the controls for the yield are no ingredients', () => {
   expect(parsePage({ list: ['fewer', 'more people', 'Servings', ...LIST] }).ingredientLines).toEqual(LIST)
 })

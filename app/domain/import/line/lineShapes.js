@@ -40,15 +40,16 @@ export const isAmountOnly = createNumberTest(String.raw`^${AMOUNT}(?: ?${UNIT_PH
 export const hasLeadingAmount = createNumberTest(String.raw`^(?!${SETTING}|${BARE_DEGREES})${AMOUNT}(?![:%]|[./]\d)`)
 // "milk 250 ml", "eggs: 2", "eggs x2"
 export const hasTrailingAmount = createNumberTest(String.raw`(?:\d ?${UNIT}|(?:[:–-] | x ?)\d{1,2})$`)
-// "14.02.2016", "2016-02-14", "14 Feb 2016", "Feb 14, 2016", "2d ·", "Cooks · 2y ago", "Today 18:42"
+// "14.02.2016", "2016-02-14", "14 Feb 2016", "Feb 14, 2016", "5 Nisan ·", "Cooks · 2y ago", "Today 18:42"
 const DATE = String.raw`\d([./])\d\d?\1\d\d|\d{4}-\d\d-|(?:\d\.? [a-z]{3,9}|[a-z] \d\d?,) 20\d\d\b`
-const AGE = String.raw`^\d\d? ?[a-z]{1,4}\.? ·$|^\D+[·•] \d\d? ?(?:[dgwy]|std|sa)\.?(?: ago)?$`
+const AGE = String.raw`\d.{0,12} ·$|^\D+[·•] \d\d? ?(?:[dgwy]|std|sa)\.?(?: ago)?$`
 export const hasDate = createNumberTest(String.raw`${DATE}|${AGE}|^[a-z]+ (?:um )?[12]\d:\d\d$`)
 export const isUnitOnly = text => findUnit(text, 'en') !== null
 export const isPrice = text => /^(?:[$£€] ?\d|[\d.,]+ ?[€₺]|\d\d,\d\d tl$)/.test(text)
-// "1x 2x 3x", "USMetric", "(344 KB)", "https://…", "#soup", "example.com"
+// "1x 2x 3x", "USMetric", "4,8 (96 oy)", "(344 KB)", "https://…", "#soup", "example.com"
 const WIDGET = /(?:^|\d[x×] ?)[\d½./]{1,3} ?[x×]$|metric$|\d ?[km]b\)$|^(?:https?:|[@#]\w|\w{3,}\.[a-z]{2}\S*$)/
-export const isWidget = text => WIDGET.test(text) || isPrice(text)
+const RATING = /^[1-5][.,]\d \(\d[\d.,]*(?: oy)?\)$/
+export const isWidget = text => WIDGET.test(text) || RATING.test(text) || isPrice(text)
 // The mark can be followed by a quote or an emoji.
 export const hasSentenceEnd = text => /[.!?…][)"'”“’*]*(?: ?[^\p{L}\p{N}\p{P} ]+)?$/u.test(text.slice(-ENDING_LENGTH))
 

@@ -8,8 +8,10 @@ import { canBeTitle, findDish, findDishName } from './titleText'
 const MAX_HEADER_LINES = 30
 const MAX_WORD_COUNTS = { phrase: 8, instruction: 5, ingredient: 5, sentence: 4 }
 const PREAMBLE_KINDS = ['header', 'smallTalk', 'boilerplate', 'source']
-// "cook_42", "u/cook", "Posts: 12", a question, and the comma of "Dear Jo,"
-const NON_NAME = /\p{L}[_\d]|^\w\/|: |[,?]$/u
+// "cook_42", "u/cook"
+const USER_NAME = /^\S*(?:\p{L}[_\d]|^\w\/)/u
+// "Posts: 12", a question, and the comma of "Dear Jo,"
+const NON_NAME = new RegExp(`${USER_NAME.source}|: |[,?]$`, 'u')
 
 // "Lemon Drizzle" and "French toast.", but not "my recipe as promised" or "Soups and Stews"
 function isName(line, index, lines) {
@@ -39,7 +41,7 @@ function isDishName(line, index, header) {
  * dish, else the first bare name, else a line that introduces the dish ("Subject: dal"), else the first line.
  */
 export function findNoteTitleLine(lines) {
-  const firstLine = lines.find(({ kind }) => !PREAMBLE_KINDS.includes(kind))
+  const firstLine = lines.find(({ kind, text }) => !PREAMBLE_KINDS.includes(kind) && !USER_NAME.test(text))
   // "3 Bean Salad" and "Happy Hour Dip" look like an ingredient and a greeting, but stand where only a title does.
   const opensCard = /metadata|Heading/.test(lines[1]?.kind) || (!lines[0]?.marker && lines[1]?.marker === 'bullet')
   const isItem = (line, index) => (hasAmount(line) || line.number) && !line.level && !(index === 0 && opensCard)

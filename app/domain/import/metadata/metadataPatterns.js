@@ -9,8 +9,9 @@ const TIME_UNIT_SOURCES = Object.values(DURATION_VOCABULARIES).flatMap(vocabular
 ])
 export const TIME_UNIT = `(?:${TIME_UNIT_SOURCES.join('|')})`
 export const YIELD_LABEL = buildVocabularySource('yieldLabels')
+export const YIELD_VERB = buildVocabularySource('yieldVerbs')
 export const SERVING_UNIT = buildVocabularySource('yieldUnits', 'serving')
-export const VALUE_PREFIX = `(?:(?![0-9])${buildPhraseSource(['purposeWords', 'approximations'].flatMap(collectPhrases))} )`
+export const VALUE_PREFIX = `(?:(?![0-9])${buildPhraseSource(['purposeWords', 'approximations'].flatMap(collectPhrases))} |~)`
 
 const PIECE_UNIT = buildVocabularySource('yieldUnits', 'piece')
 const PAN_WORD = buildVocabularySource('panWords')
@@ -26,6 +27,8 @@ const METADATA_SOURCES = [
   String.raw`${VALUE}(?:${SERVING_UNIT}(?:$| ?[^a-z ])|${OTHER_LABEL}$|(?:er [a-z]*)?${PAN_WORD}(?:$|\())`,
   // "ca. 10 Stück", "12 Stück / 4 Personen", "10 pieces — 20 minutes"
   String.raw`${VALUE_PREFIX}${VALUE}${PIECE_UNIT}\)?$|${VALUE}${PIECE_UNIT}\S* [/|–—] ${VALUE}(?:${SERVING_UNIT}|${TIME_UNIT})\b`,
+  // "6 kase çıkıyor"
+  String.raw`${VALUE}[a-z]+ ${YIELD_VERB}\.?$`,
   // "Serves four", "für drei Personen"
   String.raw`${YIELD_LABEL}(?: [a-z]+){1,3}\.?$|${VALUE_PREFIX}[a-z]+ ${SERVING_UNIT}\W*$`,
   // "für etwa 8 Pfannkuchen"

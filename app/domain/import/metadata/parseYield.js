@@ -4,7 +4,7 @@ import { findMatches } from '../../text/findMatches'
 import { foldText } from '../../text/foldText'
 import { readQuantity } from '../ingredientLine/readQuantity'
 import { buildVocabularySource, PHRASES } from '../vocabulary/pageVocabulary'
-import { mentionsPan, SERVING_UNIT, TIME_UNIT, VALUE_PREFIX, YIELD_LABEL } from './metadataPatterns'
+import { mentionsPan, SERVING_UNIT, TIME_UNIT, VALUE_PREFIX, YIELD_LABEL, YIELD_VERB } from './metadataPatterns'
 
 const MAX_YIELD = 999
 const DOZEN = 12
@@ -20,8 +20,8 @@ const YIELD_PATTERNS = [
   String.raw`((?:${COUNT}\s?|(?<=${VALUE_PREFIX})[a-z]+ )${SERVING_UNIT})\b`,
   // "Zutaten (12 Muffins)", "für etwa 8 Pfannkuchen"
   String.raw`(?:\(|^${VALUE_PREFIX})${VALUE_PREFIX}{0,2}(\d{1,3} [a-z]+)\)?:?$`,
-  // "12 Stücke", "Dampfnudeln, 8 Stück"
-  String.raw`(?:^|, )(\d{1,3} (?:${UNIT_SOURCES.join('|')}))$`,
+  // "12 Stücke", "Dampfnudeln, 8 Stück", "6 adet çıkıyor"
+  String.raw`(?:^|, )(\d{1,3} (?:${UNIT_SOURCES.join('|')}))(?: ${YIELD_VERB}\.?)?$`,
 ].map(source => new RegExp(source, 'gm'))
 // "310 kcal", "26er", "24 cm", "20 min"
 const OTHER_MEASUREMENT = new RegExp(String.raw`^[\d.,]+[ -]?(?:kcal|x|er|cm|inch|${TIME_UNIT})(?![a-z])`)

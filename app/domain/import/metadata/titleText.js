@@ -14,6 +14,7 @@ const TEMPLATES = collectPhrases('titleTemplates').map(compileTemplate)
 const DISH_WORD = new RegExp(`${buildVocabularySource('dishWords')}$`)
 // Eight words or more, with a second sentence, an exclamation mark or an emoji
 const PROSE = /^(?=(?:\S+ ){7}).*(?:\. |[!\u2600-\u27bf\udc00-\udfff])/
+const EMOJI_RUN = / ?[\u2600-\u27bf\ufe0f\u200d\u{1f1e6}-\u{1faff}]+ ?/u
 const CAPITALIZED_WORDS = /\p{Lu}\p{L}+(?:[ -]\p{Lu}\p{L}+)*/gu
 // "Home » Soups » ", the full stop of "French toast." and closing emoji
 const TITLE_MARGINS = /^.*[»›>] |(?<=\p{L}{4})\.$| ?[\u2600-\u27bf\ufe0f\u200d\u{1f300}-\u{1faff}]+$/gu
@@ -23,12 +24,13 @@ const TRAILING_YIELD = / \([^()\d]{0,12}\d[^()]{0,20}\)$|(?: \p{Ll}{3,6})? \d[\d
 /** Returns the capitalized name of a dish in `text`, such as "Soda Bread" or "Linsensuppe", or undefined. */
 export const findDishName = text => text.match(CAPITALIZED_WORDS)?.find(name => DISH_WORD.test(foldText(name)))
 
-// In a sentence, the dish is a capitalized name, or a dish word with the word before it: "tepsi böreği".
+// In a sentence, the dish is a capitalized name, a dish word with the word before it, or a few words beside an emoji.
 function findMentionedDish(text) {
   const words = text.split(/[ ,.!:]+/)
   const index = words.findIndex((word, position) => position > 0 && DISH_WORD.test(foldText(word)))
   const [properName] = /(?<=\p{Ll}:? )(?:\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)+|\p{Lu}{4,})/u.exec(text) ?? []
-  return findDishName(text) ?? properName ?? (index === -1 ? undefined : `${words[index - 1]} ${words[index]}`)
+  const shortPart = text.split(EMOJI_RUN).find(part => part !== text && /^\S+(?: \S+){0,2}[^.!?]$/.test(part))
+  return findDishName(text) ?? properName ?? (index === -1 ? shortPart : `${words[index - 1]} ${words[index]}`)
 }
 
 /** Returns "dal" for "Hi, here is the recipe for dal", and undefined when `line` introduces no dish. */

@@ -18,7 +18,7 @@ export const DE_VOCABULARY = {
   stepHeadings: splitPhrases(`
     Zubereitung …, … Zubereitung, Vorbereitung, … Anleitung …, Anweisungen, Zubereitungsschritte, Arbeitsschritte,
     Schritte, Vorgehen, Vorgehensweise, zubereiten, … geht's, so geht's, … so geht es, … wird's gemacht,
-    … wird es gemacht, Schritt für Schritt …, Zubereitungsart, wie's geht, so gehen Sie vor`),
+    … wird es gemacht, Schritt für Schritt …, Zubereitungsart, wie's geht, so gehen Sie vor, wie es geht, so gelingt es`),
   noteHeadings: splitPhrases(`
     Notizen, Notiz, Hinweis, Hinweise, Anmerkung, Anmerkungen, Tipp, Tipps …, Aufbewahrung, Variante, Varianten,
     gut zu wissen, Quelle, dazu passt, Serviervorschlag, Achtung, Wichtig, PS, Fazit`),
@@ -31,7 +31,7 @@ export const DE_VOCABULARY = {
     hast du das …, hast du dieses …, wie hat …, hat es dir …, hat's geschmeckt …, du hast das Rezept …`),
   sources: splitPhrases(`
     Rezept von …, Rezept nach …, Rezept aus …, nach einem Rezept …, eingereicht von …, hält sich …, lässt sich gut …,
-    dazu passt …, dazu gibt es …, kann man gut …`),
+    dazu passt …, dazu gibt es …, kann man gut …, letztes Mal …, nächstes Mal …`),
   greetings: splitPhrases(`
     hallo …, klar, gerne, danke …, vielen Dank …, LG …, VG …, Gruß …, … Grüße …, Bussi …, guten Appetit …,
     gutes Gelingen …, viel Spaß …, lass es dir schmecken …, hier ist …, … gesendet, anbei …, liebe …, dein …, deine …,
@@ -56,7 +56,7 @@ export const DE_VOCABULARY = {
     Salz, Pfeffer, Öl, Butter, Wasser, Zucker, Mehl, Fett, Muskat, Petersilie, Schnittlauch, Kräuter, Käse, Olivenöl`),
   vagueAmounts: splitPhrases('etwas, bisschen, einige, Prise, Schuss, Handvoll, n. B., wenig, ein bisschen'),
   metadataLabels: splitPhrases(`
-    Autor, Autorin, Gericht, Küche, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von, Kalorien, Energie,
+    Autor, Autorin, Gericht, Küche, Stand, Kategorie, Schwierigkeit, Schwierigkeitsgrad, pro Portion, von, Kalorien, Energie,
     Brennwert, kJ, Kohlenhydrate, Ballaststoffe, pro Stück, einfach, vegetarisch, glutenfrei, laktosefrei, Lesezeit`),
   yieldLabels: splitPhrases('Ergibt, Portionen, Personen, reicht für, Menge, Zutaten für, ergab'),
   dozenWords: ['Dutzend'],
@@ -107,7 +107,9 @@ export const DE_VOCABULARY = {
   ],
   // "rühren" and "erhitzen" have a listed stem. "abseihen" and "tranchieren" are verbs by their form.
   finalVerbSource: `(?:be|er|ein|rein|her|zu|uber|klein)?${buildPhraseSource(VERB_STEMS)}(?:en|(?<=e[lr])n)|${VERB_PREFIX}(?!ge..*[^b]en)[a-z]{3,}e[lr]?n|[a-z]{4,}ieren`,
-  approximations: splitPhrases('ca., ca, circa, etwa, ungefähr, knapp, gut, je, evtl., evtl, ggf., bis zu, optional'),
+  approximations: splitPhrases(
+    'ca., ca, circa, etwa, ungefähr, knapp, gut, je, evtl., evtl, ggf., bis zu, optional, ~',
+  ),
   unitModifiers: splitPhrases(`
     geh., gehäufte, gehäufter, gehäuften, gestr., gestrichene, gestrichener, gestrichenen, kl., kleine, kleiner,
     kleines, gr., große, großer, großes, dicke, dünne, gute, guter, knappe, knapper, kräftige, leicht`),

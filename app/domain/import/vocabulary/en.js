@@ -19,8 +19,8 @@ export const EN_VOCABULARY = {
     have you tried …, tried this …, if you make this …, love this recipe …, rate this …, copyright …`),
   sources: splitPhrases(`
     … adapted from …, recipe by …, recipe from …, recipe courtesy …, … originally published …, reprinted …, see notes …,
-    from the kitchen of …, contributed by …, written by …, posted by …, keeps …, freezes …, can be frozen …,
-    goes well with …, great with …, doubles …, submitted by …`),
+    from the kitchen of …, contributed by …, written by …, posted by …, keeps …, freezes …, next time …,
+    can be frozen …, goes well with …, great with …, doubles …, submitted by …`),
   greetings: splitPhrases(`
     hi …, hey …, hello …, dear …, sure, ok …, okay …, thanks …, thank you …, … xx, cheers, … regards, good luck …,
     let me know …, hope …, bon appétit, … that's it, here you go …, here's …, here is …, sent from my …, happy …,

@@ -45,6 +45,7 @@ export const TR_VOCABULARY = {
   vagueAmounts: splitPhrases('biraz, bolca, az, bir tutam, tutam, aldığı kadar, yeteri kadar, göz kararı'),
   metadataLabels: splitPhrases('yazar, şef, kategori, zorluk, güncelleme, kalori, karbonhidrat, enerji, kolay'),
   yieldLabels: splitPhrases('Miktar, kaç kişilik, kişi sayısı, porsiyon'),
+  yieldVerbs: splitPhrases('çıkıyor, çıkar'),
   dozenWords: ['düzine'],
   dayWords: splitPhrases('gün, gece, hafta'),
   degreeWords: splitPhrases('derece, derecede, derecelik'),
@@ -91,7 +92,7 @@ export const TR_VOCABULARY = {
   // "ekle", "eklenir" and "eklersin" have a listed stem. "ufalayın" and "eziyoruz" are verbs by their form. The bare
   // stems "at" and "soy" are also English words.
   finalVerbSource: `${buildPhraseSource(VERB_STEMS)}(?:[iu]n|[iu]?[ln][iu]r|[aeiu]?r?s[iu]n|y?[iu]p|(?<!\\bat|\\bsoy))|[a-z]{2,}(?:y[iu]n|(?<!bilirs)[iu]n[iu]z|[ae]lim|[ael]c[ae]k(?:sin)?|[ae]rsin|yor(?:u[zm]|sun))`,
-  approximations: splitPhrases('yaklaşık, ortalama, en az, isteğe bağlı, isteğe göre, arzuya göre, tepeleme, silme'),
+  approximations: splitPhrases('yaklaşık, ortalama, en az, isteğe bağlı, isteğe göre, arzuya göre, tepeleme, silme, ~'),
   unitModifiers: splitPhrases('büyük, küçük, orta, boy, tepeleme, silme, dolu, ince, kalın, iri'),
   qualifiers: splitPhrases('dolusu, kadar, yakın, silme, tepeleme, biraz az, biraz fazla, az'),
   literalLabels: splitPhrases('düzine, cm'),
