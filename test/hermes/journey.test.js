@@ -5,6 +5,7 @@ import { getStepChips } from '../../app/domain/timer/getStepChips'
 import { createI18n } from '../../app/i18n/createI18n'
 import { createStores } from '../../app/store/createStores'
 import { createPickedFile } from '../support/createPickedFile'
+import { findRecipes } from '../support/findRecipes'
 import { createHermesServices } from './createHermesServices'
 
 const BLOG_PAGE = `Home | Recipes | About
@@ -43,7 +44,7 @@ test('the first launch seeds the catalog', async () => {
 })
 
 test('search ignores case and diacritics', () => {
-  expect(stores.library.findRecipes({ query: 'IMAM bayildi' })[0].id).toBe('imam-bayildi')
+  expect(findRecipes(stores.library, { query: 'IMAM bayildi' })[0].id).toBe('imam-bayildi')
 })
 
 test('a pasted blog page is saved without its story', async () => {

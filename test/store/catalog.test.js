@@ -1,5 +1,6 @@
 import { formatCatalogSeed } from '../../app/domain/catalog/catalogSeed'
 import { blockStatement, dumpDatabase, failStatements } from '../support/databaseFaults'
+import { findRecipes } from '../support/findRecipes'
 import { advanceTime, launchStores, relaunchStores } from '../support/launchStores'
 import { buildRecipe, OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
 import { createSampleServices, launchSampleStores, pickPhoto } from '../support/sampleStores'
@@ -74,7 +75,7 @@ describe('seeding', () => {
     const { catalog, library } = await relaunchStores(stores)
 
     expect(catalog.hasSeedFailed).toBe(true)
-    expect(library.findRecipes({})).toMatchObject([{ id: 'stew' }])
+    expect(findRecipes(library, {})).toMatchObject([{ id: 'stew' }])
   })
 
   test.each([

@@ -1,4 +1,5 @@
 import { RecipeList } from '../../app/store/library/RecipeList'
+import { findRecipes } from '../support/findRecipes'
 import { relaunchStores } from '../support/launchStores'
 import { buildRecipe } from '../support/recipeBuilders'
 import { getMessageText, launchSampleStores, restoreBackup, saveBackup } from '../support/sampleStores'
@@ -14,7 +15,7 @@ let stores
 
 beforeEach(async () => (stores = await launchSampleStores({ recipes: RECIPES })))
 
-const findIds = (criteria = {}) => stores.library.findRecipes(criteria).map(summary => summary.id)
+const findIds = (criteria = {}) => findRecipes(stores.library, criteria).map(summary => summary.id)
 const excludeFamily = family => stores.library.setExcluded('excludedFamilies', [family], true)
 
 async function saveUserRecipe(...ingredientLines) {

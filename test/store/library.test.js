@@ -1,3 +1,4 @@
+import { findRecipes } from '../support/findRecipes'
 import { advanceTime, relaunchStores } from '../support/launchStores'
 import { buildRecipe, OMELET, SOUP, USER_STEW } from '../support/recipeBuilders'
 import { getMessageText, launchSampleStores } from '../support/sampleStores'
@@ -47,20 +48,20 @@ test('hasQueryMatch ignores the filters', () => {
 })
 
 test('search follows the language setting', () => {
-  expect(stores.library.findRecipes({ query: 'yumurta' })).toEqual([])
+  expect(findRecipes(stores.library, { query: 'yumurta' })).toEqual([])
 
   stores.settings.setLanguage('tr')
 
-  expect(getIds(stores.library.findRecipes({ query: 'yumurta' }))).toEqual(['omelet'])
+  expect(getIds(findRecipes(stores.library, { query: 'yumurta' }))).toEqual(['omelet'])
 })
 
 test('search follows a recipe being saved and deleted', async () => {
   await stores.recipes.saveRecipe(USER_STEW)
-  expect(getIds(stores.library.findRecipes({ query: 'carrot' }))).toEqual(['stew'])
+  expect(getIds(findRecipes(stores.library, { query: 'carrot' }))).toEqual(['stew'])
 
   await stores.recipes.deleteRecipe('stew')
 
-  expect(stores.library.findRecipes({ query: 'carrot' })).toEqual([])
+  expect(findRecipes(stores.library, { query: 'carrot' })).toEqual([])
 })
 
 test('My Recipes lists the most recently changed first', async () => {
@@ -82,5 +83,5 @@ test('favorites survive a restart, most recent first', async () => {
 test('the favorite filter narrows a search', () => {
   stores.annotations.toggleFavorite('omelet')
 
-  expect(getIds(stores.library.findRecipes({ query: 'onion', isFavorite: true }))).toEqual(['omelet'])
+  expect(getIds(findRecipes(stores.library, { query: 'onion', isFavorite: true }))).toEqual(['omelet'])
 })

@@ -1,3 +1,4 @@
+import { findRecipes } from '../support/findRecipes'
 import { advanceTime } from '../support/launchStores'
 import { USER_STEW } from '../support/recipeBuilders'
 import { launchSampleStores } from '../support/sampleStores'
@@ -6,7 +7,7 @@ let stores
 
 beforeEach(async () => (stores = await launchSampleStores()))
 
-const findIds = query => stores.library.findRecipes({ query }).map(summary => summary.id)
+const findIds = query => findRecipes(stores.library, { query }).map(summary => summary.id)
 const isIndexComplete = () => stores.searchIndex.wordIndexes.every(wordIndex => wordIndex.isComplete)
 
 const CHANGES = [

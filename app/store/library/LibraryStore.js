@@ -119,10 +119,6 @@ export class LibraryStore {
     }
   }
 
-  findRecipes(criteria) {
-    return [].concat(...this.getResults(criteria).sections.map(section => section.summaries))
-  }
-
   /** Picks among the recipes that use the most of the query's foods. */
   pickSurpriseId(criteria) {
     const { messages, catalog } = this.#dependencies
