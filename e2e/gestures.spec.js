@@ -33,3 +33,22 @@ test('dragging a shopping item by its handle reorders the aisle', async ({ app }
   await expect(dairyAisle.getByRole('checkbox')).toHaveText([/Parmesan 90\sg/, /butter 50\sg/])
   await expect(app.page.getByRole('dialog')).toBeHidden()
 })
+
+test('a scroll into unmounted rows keeps its offset when they mount', async ({ app, page }) => {
+  const names = Array.from({ length: 45 }, (_, index) => `Item #${index}`)
+  const shoppingList = page.getByTestId('shopping-scroll')
+  await app.returnToLibrary()
+  await page.setViewportSize({ width: 320, height: 480 })
+  await app.selectTab('Shopping')
+  await app.fillField('shopping.addItem', names.join(', '))
+  await page.keyboard.press('Enter')
+  await page.getByTestId('unmounted-rows').waitFor()
+
+  const offset = await shoppingList.evaluate(element => {
+    element.scrollTop = element.scrollHeight
+    return element.scrollTop
+  })
+  await page.getByRole('checkbox').nth(20).waitFor()
+
+  expect(await shoppingList.evaluate(element => element.scrollTop)).toBe(offset)
+})
