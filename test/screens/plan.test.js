@@ -107,6 +107,16 @@ test('the timeline follows the chosen serving time', async () => {
   expect(queryButton('About 18:40: Heat the oven to 200 °C')).toBeOnTheScreen()
 })
 
+test('the timeline keeps each number on one line with its unit', async () => {
+  const exactMatch = { normalizer: text => text }
+  await openTimeline('Roast', 'Salad')
+
+  await pressButtons('Serving time: 19:00', 'One hour later', 'Save')
+
+  expect(screen.getByText(/about 40\u00a0min/, exactMatch)).toBeOnTheScreen()
+  expect(screen.getByText('Heat the oven to 200\u00a0°C', exactMatch)).toBeOnTheScreen()
+})
+
 test('the timeline offers the earliest serving time when it is too late', async () => {
   await openTimeline('Roast', 'Gratin')
   expect(screen.getByText(/too late/)).toBeOnTheScreen()

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { preventBreakAfterNumbers } from '../../domain/text/preventBreakAfterNumbers'
 import AppText from '../core/AppText'
 
 /** The text column of a row or card with a picture. `children` go below the `caption`. */
@@ -15,7 +16,7 @@ export default function RowTexts({ title, description, caption, style, children 
         </AppText>
       ) : null}
       <AppText variant='caption' tone='secondaryText'>
-        {caption}
+        {preventBreakAfterNumbers(caption)}
       </AppText>
       {children}
     </View>

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAppStores } from '../../context/AppContext'
 import { usePalette } from '../../context/PaletteContext'
 import { toCalendarDate } from '../../domain/records/calendarDates'
+import { preventBreakAfterNumbers } from '../../domain/text/preventBreakAfterNumbers'
 import { useTimeFormatter } from '../../hooks/useTimeFormatter'
 import { formatDay } from '../../i18n/calendarFormatters'
 import { joinCaption } from '../../i18n/formatters'
@@ -47,11 +48,11 @@ function TimelineRow({ time, timeWidth, title, caption, color, isDue, onPress })
       <View style={[styles.card, { backgroundColor: isDue ? palette.selectedFill : palette.surface }]}>
         <View style={[styles.stripe, { backgroundColor: color }]} />
         <AppText variant='bodyBold' tone={isDue ? 'onSelected' : 'text'}>
-          {title}
+          {preventBreakAfterNumbers(title)}
         </AppText>
         {caption && (
           <AppText variant='caption' tone={isDue ? 'onSelected' : 'secondaryText'}>
-            {caption}
+            {preventBreakAfterNumbers(caption)}
           </AppText>
         )}
       </View>

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useTranslation } from 'react-i18next'
 
 import { toCalendarDate } from '../../domain/records/calendarDates'
+import { preventBreakAfterNumbers } from '../../domain/text/preventBreakAfterNumbers'
 import { sumHandsOnMs } from '../../domain/timeline/timelineEvents'
 import { useTimeFormatter } from '../../hooks/useTimeFormatter'
 import { formatDay } from '../../i18n/calendarFormatters'
@@ -18,7 +19,9 @@ function TimelineSummary({ meal }) {
   const isUnderWayOnTime = meal.delayMs === 0 && meal.tasks.some(task => task.isDone)
   if (meal.isCooking || isUnderWayOnTime) {
     const values = { time: formatTime(meal.readyAtMs, meal.date), duration: formatDuration(meal.delayMs / 1000, t) }
-    return <AppText>{t(meal.delayMs > 0 ? 'timeline.behind' : 'timeline.onTime', values)}</AppText>
+    return (
+      <AppText>{preventBreakAfterNumbers(t(meal.delayMs > 0 ? 'timeline.behind' : 'timeline.onTime', values))}</AppText>
+    )
   }
 
   if (meal.delayMs > 0) {
@@ -39,7 +42,7 @@ function TimelineSummary({ meal }) {
   const day = formatOtherDay(startMs)
   const start = t(day ? 'timeline.startOnDay' : 'timeline.start', { day, time: formatTime(startMs) })
   const handsOn = t('timeline.handsOn', { duration: formatDuration(sumHandsOnMs(meal.tasks) / 1000, t) })
-  return <AppText>{`${start} ${handsOn}`}</AppText>
+  return <AppText>{preventBreakAfterNumbers(`${start} ${handsOn}`)}</AppText>
 }
 
 export default observer(TimelineSummary)
