@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useAppStores } from '../../context/AppContext'
 import { getCountdownLength } from '../../domain/timer/timerDisplay'
+import { useComputed } from '../../hooks/useComputed'
 import { LARGE_TARGET_SIZE } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import ShoppingCheckRow from '../shopping/ShoppingCheckRow'
@@ -20,9 +21,8 @@ const DIGIT_WIDTH_RATIO = 0.64
 const RESERVED_HEIGHT = 270
 const DIGIT_HEIGHT_RATIO = 1.2
 
-function getCountdownFontSize(timer, { width, height }, insets) {
+function getCountdownFontSize(characterCount, { width, height }, insets) {
   const digitHeight = Math.max(LARGE_TARGET_SIZE, height - insets.top - insets.bottom - RESERVED_HEIGHT)
-  const characterCount = getCountdownLength(timer)
   return Math.floor(
     Math.min((width - RESERVED_WIDTH) / (characterCount * DIGIT_WIDTH_RATIO), digitHeight / DIGIT_HEIGHT_RATIO),
   )
@@ -30,14 +30,15 @@ function getCountdownFontSize(timer, { width, height }, insets) {
 
 function CoverTimer({ timer, openAppButton }) {
   const { t } = useTranslation()
-  const { cover, layout, shopping, timers } = useAppStores()
+  const { countdown, cover, layout, shopping, timers } = useAppStores()
   const insets = useSafeAreaInsets()
+  const characterCount = useComputed(() => getCountdownLength(timer, countdown.getSeconds(timer)))
   const otherTimers = timers.timersByUrgency.filter(other => other.id !== timer.id)
 
   return (
     <>
       <View testID='cover-timer' style={styles.timer}>
-        <TimerFace timer={timer} fontSize={getCountdownFontSize(timer, layout.windowSize, insets)}>
+        <TimerFace timer={timer} fontSize={getCountdownFontSize(characterCount, layout.windowSize, insets)}>
           <IconButton
             isLarge
             fill='control'

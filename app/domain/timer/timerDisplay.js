@@ -46,8 +46,11 @@ export function formatCountdown(totalSeconds) {
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds
 }
 
-/** Returns the number of characters to reserve for the countdown of `timer`. A done timer adds a plus sign. */
-export function getCountdownLength({ durationSec, state }) {
+/**
+ * Returns the number of characters to reserve for the countdown of `timer`. A done timer adds a plus sign, and its
+ * `displaySeconds` can exceed its duration.
+ */
+export function getCountdownLength({ durationSec, state }, displaySeconds = 0) {
   const template = splitSeconds(durationSec).hours > 0 ? '00:00:00' : '00:00'
-  return template.length + (state === 'done' ? 1 : 0)
+  return Math.max(template.length, formatCountdown(displaySeconds).length) + (state === 'done' ? 1 : 0)
 }

@@ -1,5 +1,6 @@
 import {
   formatCountdown,
+  getCountdownLength,
   getDisplaySeconds,
   getNextTickDelay,
   getProgress,
@@ -55,4 +56,12 @@ test('urgency orders done, running and paused timers, each by time', () => {
   ]
 
   expect(sortByUrgency(timers.toReversed())).toEqual(timers)
+})
+
+test.each([
+  ['running', 25, '00:00'],
+  ['done', 3599, '+00:00'],
+  ['done', 3600, '+1:00:00'],
+])('a %s 100 s timer that displays %d s reserves the length of "%s"', (state, displaySeconds, template) => {
+  expect(getCountdownLength(buildTimer(state, 0), displaySeconds)).toBe(template.length)
 })
