@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test'
 
+import { LARGE_TARGET_SIZE } from '../app/style/tokens'
 import { findLongestTitleRecipe, getRecipe } from './support/catalog'
 import { LOCALES, test } from './support/fixtures'
-import { emulateFontScale } from './support/measurements'
+import { emulateFontScale, findClippedTexts } from './support/measurements'
 
 for (const locale of LOCALES) {
   test.describe(locale, () => {
@@ -61,4 +62,44 @@ test('three timers show their whole countdown in Cook Mode', async ({ app, page 
   const countdowns = page.getByTestId('heat-bars').getByRole('timer')
   const overflows = await countdowns.evaluateAll(texts => texts.map(text => text.scrollWidth - text.clientWidth))
   expect(overflows).toEqual([0, 0, 0])
+})
+
+test.describe('de-DE at 200% text', () => {
+  test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } })
+
+  test.beforeEach(async ({ app, page }) => {
+    await page.clock.install()
+    await app.setFontScale(2)
+    await app.launchApp()
+  })
+
+  test('a message stays above both buttons of a recipe', async ({ app, page }) => {
+    await app.showRecipe(getRecipe('parmesan-risotto'))
+
+    await app.pressButton('recipe.addToList')
+    await page.evaluate(emulateFontScale)
+
+    const messageBox = await page.getByTestId('message-bar').boundingBox()
+    const buttonBox = await app.findControl('button', app.t('recipe.addToList')).boundingBox()
+    expect(messageBox.y + messageBox.height).toBeLessThanOrEqual(buttonBox.y)
+  })
+
+  test('an ingredient name that is wider than its column wraps', async ({ app, page }) => {
+    await app.showRecipe(getRecipe('cacik'))
+    await page.getByText('Knoblauchzehe', { exact: true }).waitFor()
+
+    await page.evaluate(emulateFontScale)
+
+    expect(await page.evaluate(findClippedTexts)).toEqual([])
+  })
+
+  test('the timer strip keeps its height with two timers that ended hours ago', async ({ app, page }) => {
+    await app.startPresetTimers([5, 10])
+
+    await page.clock.fastForward('02:00:00')
+    await expect(page.getByTestId('timer-strip')).toContainText('+1:')
+    await page.evaluate(emulateFontScale)
+
+    expect((await page.getByTestId('timer-strip').boundingBox()).height).toBe(LARGE_TARGET_SIZE)
+  })
 })

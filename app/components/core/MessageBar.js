@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -16,12 +16,22 @@ import IconButton from './IconButton'
 const DISPLAY_DURATION_MS = 4000
 const UNDO_DURATION_MS = 8000
 const BOTTOM_OFFSET = 96
+const STRIP_HEIGHT = LARGE_TARGET_SIZE + 4
+// With enlarged text, a footer's two buttons can wrap into two rows.
+const SECOND_ROW_HEIGHT = LARGE_TARGET_SIZE + 8
+
+/** Returns the offset that clears a screen's footer. It leaves at least half of the window `height` to the bar. */
+function getFooterOffset(hasTimerStrip, { height, fontScale }) {
+  const offset = BOTTOM_OFFSET + (hasTimerStrip ? STRIP_HEIGHT : 0) + (fontScale > 1 ? SECOND_ROW_HEIGHT : 0)
+  return Math.min(offset, height / 2)
+}
 
 function MessageBar() {
   const { t } = useTranslation()
   const { messages, layout, cover, timers, voice } = useAppStores()
   const palette = usePalette()
   const insets = useSafeAreaInsets()
+  const windowDimensions = useWindowDimensions()
   const { message, dismissMessage } = messages
 
   useEffect(() => {
@@ -38,8 +48,8 @@ function MessageBar() {
   }
 
   const isInCookMode = voice.recipe !== null
-  const stripHeight = timers.visibleTimers.length > 0 && !isInCookMode ? LARGE_TARGET_SIZE + 4 : 0
-  const bottom = insets.bottom + (cover.isVisible ? GUTTER : BOTTOM_OFFSET + stripHeight)
+  const footerOffset = isInCookMode ? BOTTOM_OFFSET : getFooterOffset(timers.visibleTimers.length > 0, windowDimensions)
+  const bottom = insets.bottom + (cover.isVisible ? GUTTER : footerOffset)
   // At the bottom, the bar would cover the controls of an open sheet.
   const isAtTop = (layout.hasOpenSheet || message.isAtTop) && !cover.isVisible
   const position = isAtTop ? { top: insets.top + (message.isAtTop ? 0 : GUTTER) } : { bottom }

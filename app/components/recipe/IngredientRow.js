@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   },
   amount: { justifyContent: 'center', minHeight: 38, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 8 },
   amountText: { textAlign: 'center' },
-  name: { flex: 1, paddingVertical: 6 },
+  name: { flex: 1, minWidth: 0, paddingVertical: 6 },
 })
 
 export default observer(IngredientRow)

@@ -11,6 +11,9 @@ import Touchable from '../core/Touchable'
 import CountdownText from './CountdownText'
 import TimerLabel from './TimerLabel'
 
+// The label and the countdown share one row.
+const MAX_FONT_SCALE = 1.2
+
 function TimerStrip({ style }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -29,12 +32,22 @@ function TimerStrip({ style }) {
         <View style={styles.labels}>
           <TimerLabel timer={timer} variant='body' />
           {otherTimers.length > 0 && (
-            <AppText variant='caption' tone='secondaryText' maxFontSizeMultiplier={1.4} style={styles.moreCount}>
+            <AppText
+              variant='caption'
+              tone='secondaryText'
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.moreCount}
+            >
               {t('timers.more', { count: otherTimers.length })}
             </AppText>
           )}
         </View>
-        <CountdownText timer={timer} tone={timer.state === 'done' ? 'accent' : 'text'} />
+        <CountdownText
+          timer={timer}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          tone={timer.state === 'done' ? 'accent' : 'text'}
+        />
       </Material>
     </Touchable>
   )
