@@ -238,6 +238,8 @@ test.each([
   ['Ann Tibbs\nMay 4 at 3:27 PM ·\n\nWaffles', { title: 'Waffles' }],
   ['Waffles\nmakes ~12', { baseYield: 12 }],
   ['Waffle\n6 adet çıkıyor', { baseYield: 6, yieldUnit: 'piece' }],
+  ['Waffeln\nfür 4', { baseYield: 4, yieldUnit: 'serving', ingredients: [{ group: null }, { group: null }] }],
+  ["Hi love, here's the dal you asked for x", { title: 'dal' }],
   ['für die Soße:', { title: null }],
   ['Lachs mit Spinat und Nudeln 🍝', { title: 'Lachs mit Spinat und Nudeln' }],
   ['What you need:', { title: null }],

@@ -31,8 +31,8 @@ const METADATA_SOURCES = [
   String.raw`${VALUE}[a-z]+ ${YIELD_VERB}\.?$`,
   // "Serves four", "für drei Personen"
   String.raw`${YIELD_LABEL}(?: [a-z]+){1,3}\.?$|${VALUE_PREFIX}[a-z]+ ${SERVING_UNIT}\W*$`,
-  // "für etwa 8 Pfannkuchen"
-  String.raw`${buildVocabularySource('purposeWords')} ${VALUE}[a-z]+(?<!${PAN_WORD}):?$`,
+  // "für 4", "für etwa 8 Pfannkuchen"
+  String.raw`${buildVocabularySource('purposeWords')} ${VALUE}[a-z]*(?<!${PAN_WORD}):?$`,
   // "1 h 20 min", "40 min Gesamtzeit"
   String.raw`(?:${VALUE})?${TIME_UNIT}(?:[\d., ]{1,6}${TIME_UNIT}){0,3}\.? ?(?:$|${LABEL}\b)`,
 ]

@@ -18,8 +18,8 @@ const YIELD_PATTERNS = [
   String.raw`(?:(?<!\d )${LABEL}[ :=|\n]{0,3}|${LABEL} ?: ?)(?=(.{1,40}))`,
   // "für 4-6 Personen", "for three people"
   String.raw`((?:${COUNT}\s?|(?<=${VALUE_PREFIX})[a-z]+ )${SERVING_UNIT})\b`,
-  // "Zutaten (12 Muffins)", "für etwa 8 Pfannkuchen"
-  String.raw`(?:\(|^${VALUE_PREFIX})${VALUE_PREFIX}{0,2}(\d{1,3} [a-z]+)\)?:?$`,
+  // "Zutaten (12 Muffins)", "für 4", "für etwa 8 Pfannkuchen"
+  String.raw`(?:\(|^${VALUE_PREFIX})${VALUE_PREFIX}{0,2}(\d{1,3}(?: [a-z]+|$))\)?:?$`,
   // "12 Stücke", "Dampfnudeln, 8 Stück", "6 adet çıkıyor"
   String.raw`(?:^|, )(\d{1,3} (?:${UNIT_SOURCES.join('|')}))(?: ${YIELD_VERB}\.?)?$`,
 ].map(source => new RegExp(source, 'gm'))

@@ -90,7 +90,7 @@ export const EN_VOCABULARY = {
   titleTemplates: splitPhrases(`
     subject: re:/fw:/fwd: _, title:/recipe:/subject: _, recipe for _, … the/my/this/our recipe for _,
     … here's/heres/is the/my/that _ recipe …, … for _ you/you'll/u … need, _ you/you'll/u … need,
-    … here/here's/heres is/the/my _`),
+    … here/here's/heres is/the/my _ you/u …, … here/here's/heres is/the/my _`),
   liquids: splitPhrases('water, milk, stock, broth, oil'),
   connectives: splitPhrases('and, or, of, the, a, an, to, into, in, with, for, plus, about, until, finely, roughly'),
   commonWords: splitPhrases('the, and, with, of, to, cup, cups, tbsp, tsp, eggs, milk, minutes, ingredients'),
