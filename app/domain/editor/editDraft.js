@@ -2,6 +2,7 @@ import { splitInlineLists } from '../import/layout/splitInlineLists'
 import { normalizeLine, normalizeText } from '../import/line/normalizeText'
 import { readLine } from '../import/line/readLines'
 import { detectLanguage } from '../import/metadata/detectLanguage'
+import { isGroupLine } from '../import/parseRecipeLists'
 import { MAX_IMPORT_LENGTH } from '../import/validateImportText'
 import { NUMBER_SEPARATORS } from '../quantity/parseNumber'
 import { formatQuantityFields, parseQuantityFields } from '../quantity/quantityFields'
@@ -69,8 +70,6 @@ function splitLines(text) {
 }
 
 const formatLine = ({ emoji = '', text }) => emoji + text
-
-const isGroupLine = ({ kind, marker, text }) => kind !== 'ingredient' && (marker === 'heading' || text.endsWith(':'))
 
 function createIngredientRows(lines, context) {
   // Several lines at once were pasted, so their numbers follow their own language.

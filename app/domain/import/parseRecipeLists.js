@@ -3,8 +3,12 @@ import { detectLanguage } from './metadata/detectLanguage'
 import { buildContent } from './structure/buildContent'
 import { findLabels } from './structure/findLabels'
 
-const isGroupName = ({ kind, marker, text }, index, lines) =>
-  kind !== 'ingredient' && (marker === 'heading' || text.endsWith(':')) && index < lines.length - 1
+export const isGroupLine = ({ kind, marker, text }) =>
+  kind !== 'ingredient' && (marker === 'heading' || text.endsWith(':'))
+
+// The last line has nothing below it to label.
+const listRoles = (lines, role, isLabel) =>
+  lines.map(line => [line, isLabel(line) && line !== lines.at(-1) ? 'label' : role])
 
 /** Returns { language, ingredients, steps } for lists that are already apart, as in an export. It removes no line. */
 export function parseRecipeLists({ ingredientText, stepText }) {
@@ -12,8 +16,8 @@ export function parseRecipeLists({ ingredientText, stepText }) {
   const language = detectLanguage([...ingredientLines, ...stepLines])
   const subheadings = findLabels(stepLines)
   const rolesByLine = new Map([
-    ...ingredientLines.map((line, index, lines) => [line, isGroupName(line, index, lines) ? 'label' : 'ingredient']),
-    ...stepLines.map(line => [line, subheadings.has(line) && line !== stepLines.at(-1) ? 'label' : 'step']),
+    ...listRoles(ingredientLines, 'ingredient', isGroupLine),
+    ...listRoles(stepLines, 'step', line => subheadings.has(line)),
   ])
   const { ingredients, steps } = buildContent(rolesByLine, language)
   return { language, ingredients, steps }
